@@ -1,0 +1,8 @@
+import { Router } from 'express';
+import type { DevContext } from '../fakeAdapters.js';
+import { createAccountControls } from './accounts.js';
+
+/** Unauthenticated routes for the dev menu and flow tests. Only the dev entry mounts them. */
+export function createControlRouter(context: DevContext): Router {
+  return Router().use(createAccountControls(context));
+}

@@ -1,0 +1,42 @@
+import { parseArgs } from 'node:util';
+import { systemClock } from '../src/adapters/clock.js';
+import { createLogger } from '../src/logger.js';
+import { runCommand } from '../src/runCommand.js';
+import { createSorrelServer, stopOnSignal } from '../src/server.js';
+import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from './databases.js';
+import { createDevApp } from './devApp.js';
+import { parseDevConfig } from './devConfig.js';
+import { createFakeAdapters } from './fakeAdapters.js';
+import { seedDemoOnce } from './seed/index.js';
+
+const { values: options } = parseArgs({
+  options: {
+    /** Runs on a new sibling database with this suffix, leaving the dev database alone. */
+    scratch: { type: 'string' },
+    'no-seed': { type: 'boolean' },
+    /** Rebuilds the database and exits. */
+    reset: { type: 'boolean' },
+  },
+});
+
+await runCommand(async () => {
+  const { DATABASE_URL } = parseDevConfig();
+  const databaseUrl = options.scratch ? getSiblingDatabaseUrl(DATABASE_URL, options.scratch) : DATABASE_URL;
+  const config = parseDevConfig({ DATABASE_URL: databaseUrl });
+  if (options.scratch || options.reset) await dropDatabase(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl);
+
+  const server = await createSorrelServer(config, createLogger(config.LOG_LEVEL), (infrastructure) =>
+    createFakeAdapters(infrastructure, systemClock),
+  );
+  if (!options['no-seed']) await seedDemoOnce(server.context);
+  if (options.reset) {
+    console.log('Rebuilt the dev database.');
+    process.exit(0);
+  }
+
+  await server.startWorker();
+  const port = await server.listen(createDevApp(server.context));
+  stopOnSignal(server);
+  console.log(`Sorrel's dev server is listening on port ${port}.`);
+});

@@ -1,0 +1,22 @@
+import { hash } from 'node:crypto';
+import { addLocalDays, listDates, type LocalDate, toLocalDate } from '../../src/domain/dates.js';
+import type { DevContext } from '../fakeAdapters.js';
+import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
+
+/** A number in [0, 1) that depends only on `keys`, so that the demo is the same on every rebuild. */
+export function drawNumber(...keys: (string | number)[]): number {
+  return hash('sha256', keys.join(':'), 'buffer').readUInt32BE() / 2 ** 32;
+}
+
+export function getMemberToday({ clock }: DevContext, member: DemoMember): LocalDate {
+  return toLocalDate(clock.now(), member.timezone);
+}
+
+/** The dates on which she has logs, oldest first. Includes today unless she has gone silent. */
+export function listLoggedDates(context: DevContext, member: DemoMember): LocalDate[] {
+  const today = getMemberToday(context, member);
+  return listDates({
+    from: addLocalDays(today, -DEMO_HISTORY_DAYS),
+    to: addLocalDays(today, -member.silentDayCount),
+  });
+}

@@ -1,0 +1,37 @@
+import { users } from '../../src/db/schema/accounts.js';
+import type { DevContext } from '../fakeAdapters.js';
+import { seedBilling } from './billing.js';
+import { seedCheckIns } from './checkIns.js';
+import { seedCoaching } from './coaching.js';
+import { seedCommunity } from './community.js';
+import { seedHabits } from './habits.js';
+import { seedMedia } from './media.js';
+import { seedMessages } from './messages.js';
+import { seedNutrition } from './nutrition.js';
+import { seedTraining } from './training.js';
+import { type DemoPeople, seedPeople } from './people.js';
+
+export type DemoSeed = (context: DevContext, people: DemoPeople) => Promise<void>;
+
+/** In dependency order. */
+const SEEDS = [
+  seedBilling,
+  seedCoaching,
+  seedNutrition,
+  seedTraining,
+  seedHabits,
+  seedMedia,
+  seedMessages,
+  seedCommunity,
+  seedCheckIns,
+];
+
+/** Fills an empty database with a demo program whose dates are relative to today. */
+export async function seedDemoOnce(context: DevContext): Promise<void> {
+  if ((await context.db.$count(users)) > 0) return;
+  await context.db.transaction(async (db) => {
+    const transaction = { ...context, db };
+    const people = await seedPeople(transaction);
+    for (const seedArea of SEEDS) await seedArea(transaction, people);
+  });
+}

@@ -1,0 +1,3 @@
+import type { DemoSeed } from './index.js';
+
+export const seedTraining: DemoSeed = async () => {};

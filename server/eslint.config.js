@@ -1,0 +1,42 @@
+import javascript from '@eslint/js';
+import { defineConfig } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+function forbidImports(directory, forbiddenDirectories) {
+  const group = ['dev', 'test', ...forbiddenDirectories].map((name) => `**/${name}/**`);
+  return {
+    files: [`${directory}/**/*.ts`],
+    ignores: ['**/*.test.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group, message: `Imports run one way; ${directory} may not depend on this layer.` }] },
+      ],
+    },
+  };
+}
+
+const ENTRY_LAYERS = ['routes', 'realtime', 'jobs', 'middleware'];
+
+export default defineConfig(
+  { ignores: ['dist', 'storage'] },
+  javascript.configs.recommended,
+  typescript.configs.recommended,
+  {
+    files: ['{src,dev,bench}/**/*.ts'],
+    ignores: ['**/*.test.ts'],
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }], eqeqeq: 'error' },
+  },
+  forbidImports('src', []),
+  forbidImports('src/services', ENTRY_LAYERS),
+  forbidImports('src/adapters', [...ENTRY_LAYERS, 'services']),
+  forbidImports('src/db', [...ENTRY_LAYERS, 'services', 'adapters']),
+  forbidImports('src/domain', [...ENTRY_LAYERS, 'services', 'adapters', 'db']),
+);

@@ -1,0 +1,251 @@
+CREATE TYPE "public"."role" AS ENUM('member', 'coach', 'lead', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."unit_system" AS ENUM('metric', 'imperial');--> statement-breakpoint
+CREATE TYPE "public"."session_kind" AS ENUM('weekly', 'onboarding');--> statement-breakpoint
+CREATE TYPE "public"."habit_key" AS ENUM('water_ml', 'sleep_min', 'steps', 'weight_kg', 'mood_1_5');--> statement-breakpoint
+CREATE TYPE "public"."habit_source" AS ENUM('manual', 'health', 'wearable');--> statement-breakpoint
+CREATE TYPE "public"."exclusion_tag" AS ENUM('dairy', 'egg', 'gluten', 'peanut', 'tree_nut', 'soy', 'fish', 'shellfish', 'sesame', 'pork', 'meat', 'animal_products');--> statement-breakpoint
+CREATE TYPE "public"."experience_level" AS ENUM('beginner', 'intermediate', 'advanced');--> statement-breakpoint
+CREATE TYPE "public"."goal" AS ENUM('lose', 'maintain', 'gain', 'recomp');--> statement-breakpoint
+CREATE TYPE "public"."notification_category" AS ENUM('plan', 'message', 'review', 'check_in', 'session', 'community', 'billing', 'member');--> statement-breakpoint
+CREATE TYPE "public"."meal_slot" AS ENUM('breakfast', 'lunch', 'dinner', 'snack');--> statement-breakpoint
+CREATE TYPE "public"."content_type" AS ENUM('workout', 'breathwork', 'meditation');--> statement-breakpoint
+CREATE TABLE "password_reset_codes" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session_tokens" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"parent_token_id" uuid,
+	"access_token_hash" text NOT NULL,
+	"refresh_token_hash" text NOT NULL,
+	"access_expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "session_tokens_accessTokenHash_unique" UNIQUE("access_token_hash"),
+	CONSTRAINT "session_tokens_refreshTokenHash_unique" UNIQUE("refresh_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_token_id" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"password_hash" text NOT NULL,
+	"role" "role" NOT NULL,
+	"display_name" text NOT NULL,
+	"timezone" text NOT NULL,
+	"units" "unit_system" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"product_id" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_auto_renewing" boolean NOT NULL,
+	"grace_ends_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "group_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" "session_kind" NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"duration_min" integer NOT NULL,
+	"join_url" text NOT NULL,
+	"cohort_id" uuid,
+	CONSTRAINT "group_sessions_cohortId_unique" UNIQUE("cohort_id"),
+	CONSTRAINT "cohort_matches_kind" CHECK (("group_sessions"."kind" = 'onboarding') = ("group_sessions"."cohort_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "habit_entries" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"habit_key" "habit_key" NOT NULL,
+	"source" "habit_source" NOT NULL,
+	"value" double precision,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "habit_entries_member_id_date_habit_key_source_pk" PRIMARY KEY("member_id","date","habit_key","source")
+);
+--> statement-breakpoint
+CREATE TABLE "habit_goals" (
+	"member_id" uuid NOT NULL,
+	"habit_key" "habit_key" NOT NULL,
+	"daily_goal" double precision NOT NULL,
+	CONSTRAINT "habit_goals_member_id_habit_key_pk" PRIMARY KEY("member_id","habit_key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+CREATE TABLE "macro_targets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kcal" integer NOT NULL,
+	"protein_g" integer NOT NULL,
+	"carbs_g" integer NOT NULL,
+	"fat_g" integer NOT NULL,
+	"effective_from" date NOT NULL,
+	"set_by" uuid,
+	CONSTRAINT "macro_targets_memberId_effectiveFrom_unique" UNIQUE("member_id","effective_from"),
+	CONSTRAINT "minimum_kcal" CHECK ("macro_targets"."kcal" >= 1200)
+);
+--> statement-breakpoint
+CREATE TABLE "intakes" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"age_years" integer NOT NULL,
+	"height_cm" double precision NOT NULL,
+	"start_weight_kg" double precision NOT NULL,
+	"goal" "goal" NOT NULL,
+	"activity_level" double precision NOT NULL,
+	"experience_level" "experience_level" NOT NULL,
+	"injuries" text NOT NULL,
+	"exclusions" "exclusion_tag"[] NOT NULL,
+	"disliked_ingredients" text[] NOT NULL,
+	"is_pregnant_or_breastfeeding" boolean NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "member_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"coach_id" uuid,
+	"cohort_id" uuid,
+	"plan_confirmed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "onboarding_cohorts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"coach_id" uuid,
+	"capacity" integer NOT NULL,
+	CONSTRAINT "capacity_range" CHECK ("onboarding_cohorts"."capacity" between 1 and 8)
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"category" "notification_category" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"path" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "food_logs" (
+	"member_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	"grams" double precision,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"planned_slot" "meal_slot",
+	"is_deleted" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "food_logs_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_plan_entries" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"slot" "meal_slot" NOT NULL,
+	"recipe_id" uuid NOT NULL,
+	"servings" double precision NOT NULL,
+	CONSTRAINT "meal_plan_entries_member_id_date_slot_pk" PRIMARY KEY("member_id","date","slot")
+);
+--> statement-breakpoint
+CREATE TABLE "recipes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "content_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" "content_type" NOT NULL,
+	"title" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"equipment" text[] NOT NULL,
+	"exercises" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "program_day_items" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"content_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "program_day_items_member_id_date_content_id_pk" PRIMARY KEY("member_id","date","content_id")
+);
+--> statement-breakpoint
+CREATE TABLE "program_days" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "program_days_member_id_date_pk" PRIMARY KEY("member_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "workout_logs" (
+	"member_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"content_id" uuid NOT NULL,
+	"completed_at" timestamp (3) with time zone NOT NULL,
+	"rpe" integer,
+	"is_deleted" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "workout_logs_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "habit_goals" ADD CONSTRAINT "habit_goals_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "macro_targets" ADD CONSTRAINT "macro_targets_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "macro_targets" ADD CONSTRAINT "macro_targets_set_by_users_id_fk" FOREIGN KEY ("set_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "intakes" ADD CONSTRAINT "intakes_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "onboarding_cohorts" ADD CONSTRAINT "onboarding_cohorts_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_logs" ADD CONSTRAINT "food_logs_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_day_fk" FOREIGN KEY ("member_id","date") REFERENCES "public"."program_days"("member_id","date") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_days" ADD CONSTRAINT "program_days_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "member_profiles_coach_id_index" ON "member_profiles" USING btree ("coach_id");--> statement-breakpoint
+CREATE INDEX "member_profiles_cohort_id_index" ON "member_profiles" USING btree ("cohort_id");--> statement-breakpoint
+CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "food_logs_member_id_date_index" ON "food_logs" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "workout_logs_member_id_date_index" ON "workout_logs" USING btree ("member_id","date");

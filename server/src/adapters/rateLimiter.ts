@@ -1,0 +1,50 @@
+import { createHash } from 'node:crypto';
+import type pg from 'pg';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { Problem } from '../problems/index.js';
+
+export interface RateLimit {
+  name: string;
+  maxAttempts: number;
+  windowSeconds: number;
+}
+
+export interface RateLimiter {
+  /** Counts one attempt by `subject`, and throws `rate_limited` beyond the limit. */
+  consume(limit: RateLimit, subject: string): Promise<void>;
+  reset(limit: RateLimit, subject: string): Promise<void>;
+}
+
+/** Subjects are email and IP addresses, which the table must not hold. */
+const hashSubject = (subject: string) => createHash('sha256').update(subject).digest('base64url');
+
+export function createRateLimiter(pool: pg.Pool): RateLimiter {
+  const createStore = (limit: RateLimit) =>
+    new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      keyPrefix: limit.name,
+      points: limit.maxAttempts,
+      duration: limit.windowSeconds,
+    });
+
+  return {
+    async consume(limit, subject) {
+      try {
+        await createStore(limit).consume(hashSubject(subject));
+      } catch (rejection) {
+        if (!(rejection instanceof RateLimiterRes)) throw rejection;
+        throw new Problem(
+          'rate_limited',
+          `${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowSeconds} s`,
+        );
+      }
+    },
+    async reset(limit, subject) {
+      await createStore(limit).delete(hashSubject(subject));
+    },
+  };
+}

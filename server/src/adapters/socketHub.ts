@@ -1,0 +1,33 @@
+import type { Server } from 'socket.io';
+import type { z } from 'zod';
+
+export interface ServerEvent<Schema extends z.ZodType = z.ZodType> {
+  name: string;
+  /** Needs a `meta({ id })`, under which it appears in the OpenAPI file. */
+  payload: Schema;
+}
+
+/** Reaches open sockets in every server process. Call it after the transaction commits. */
+export interface SocketHub {
+  emit<Schema extends z.ZodType>(
+    userIds: string[],
+    event: ServerEvent<Schema>,
+    payload: z.input<Schema>,
+  ): void;
+  disconnectSessions(sessionIds: string[]): void;
+}
+
+export const getUserRoom = (userId: string) => `user:${userId}`;
+export const getSessionRoom = (sessionId: string) => `session:${sessionId}`;
+
+export function createSocketHub(io: Server): SocketHub {
+  // Socket.IO reads an empty room list as "every socket", hence the length checks.
+  return {
+    emit(userIds, event, payload) {
+      if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event.name, event.payload.parse(payload));
+    },
+    disconnectSessions(sessionIds) {
+      if (sessionIds.length > 0) io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import type { Context } from './context.js';
+import { createProblemHandler, rejectUnknownRoute } from './middleware/problems.js';
+import { createRequestLog } from './middleware/requestLog.js';
+import { createRouter } from './routes/createRouter.js';
+import { routes } from './routes/index.js';
+
+const MAX_JSON_BYTES = 256 * 1024;
+
+export function createApp(context: Context): Express {
+  const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.set('etag', false);
+  app.use(createRequestLog(context.logger));
+  // Access depends on bearer tokens and signed URLs, never on cookies, so other origins may load media.
+  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(express.json({ limit: MAX_JSON_BYTES }));
+  app.use(createRouter(context, routes));
+  app.use(rejectUnknownRoute);
+  app.use(createProblemHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+export const databaseConfigSchema = z.object({ DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }) });
+
+const configSchema = databaseConfigSchema.extend({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** The number of reverse proxies in front of the server; rate limits use the address behind them. */
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** A failure that the operator can fix from its one-line message. */
+export class StartupError extends Error {}
+
+export function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  const causes = result.error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  throw new StartupError(`Invalid configuration. ${causes.join('; ')}`);
+}
+
+export function parseConfig(environment: NodeJS.ProcessEnv): Config {
+  return parseEnvironment(configSchema, environment);
+}

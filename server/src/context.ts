@@ -1,0 +1,34 @@
+import type { Logger } from 'pino';
+import type { Clock } from './adapters/clock.js';
+import type { Mailer } from './adapters/mailer.js';
+import type { Notifier } from './adapters/notifier.js';
+import type { RateLimiter } from './adapters/rateLimiter.js';
+import type { SocketHub } from './adapters/socketHub.js';
+import type { Config } from './config.js';
+import type { Database } from './db/database.js';
+
+/** What differs between the release entry, the dev entry and tests. */
+export interface Adapters {
+  clock: Clock;
+  mailer: Mailer;
+  notifier: Notifier;
+}
+
+/** What every entry builds the same way. */
+export interface Infrastructure {
+  config: Config;
+  db: Database;
+  logger: Logger;
+  rateLimiter: RateLimiter;
+  socketHub: SocketHub;
+}
+
+export type Context = Infrastructure & Adapters;
+
+/** Runs `operation` with a context whose `db` is one transaction. Nested calls use a savepoint. */
+export function runInTransaction<Result>(
+  context: Context,
+  operation: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction((db) => operation({ ...context, db }));
+}

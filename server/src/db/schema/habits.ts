@@ -1,0 +1,27 @@
+import { date, doublePrecision, pgEnum, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import { HABIT_KEYS, HABIT_SOURCES } from '../../domain/enums.js';
+import { timestampColumn } from '../columns.js';
+import { ownerIdColumn } from './accounts.js';
+
+export const habitKeyEnum = pgEnum('habit_key', HABIT_KEYS);
+export const habitSourceEnum = pgEnum('habit_source', HABIT_SOURCES);
+
+export const habitEntries = pgTable(
+  'habit_entries',
+  {
+    memberId: ownerIdColumn(),
+    date: date().notNull(),
+    habitKey: habitKeyEnum().notNull(),
+    source: habitSourceEnum().notNull(),
+    /** Null once cleared. The row stays so that an older write cannot bring the value back. */
+    value: doublePrecision(),
+    updatedAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.date, table.habitKey, table.source] })],
+);
+
+export const habitGoals = pgTable(
+  'habit_goals',
+  { memberId: ownerIdColumn(), habitKey: habitKeyEnum().notNull(), dailyGoal: doublePrecision().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.habitKey] })],
+);

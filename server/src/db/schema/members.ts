@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { type ActivityLevel, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../../domain/enums.js';
+import { idColumn, timestampColumn } from '../columns.js';
+import { authorIdColumn, ownerIdColumn, users } from './accounts.js';
+
+export const goalEnum = pgEnum('goal', GOALS);
+export const experienceLevelEnum = pgEnum('experience_level', EXPERIENCE_LEVELS);
+export const exclusionTagEnum = pgEnum('exclusion_tag', EXCLUSION_TAGS);
+
+/** A cohort's session time is stored on its group session. */
+export const onboardingCohorts = pgTable(
+  'onboarding_cohorts',
+  { id: idColumn(), coachId: authorIdColumn(), capacity: integer().notNull() },
+  (table) => [check('capacity_range', sql`${table.capacity} between 1 and 8`)],
+);
+
+export const memberProfiles = pgTable(
+  'member_profiles',
+  {
+    userId: ownerIdColumn().primaryKey(),
+    coachId: uuid().references(() => users.id, { onDelete: 'restrict' }),
+    cohortId: uuid().references(() => onboardingCohorts.id, { onDelete: 'restrict' }),
+    planConfirmedAt: timestampColumn(),
+  },
+  (table) => [index().on(table.coachId), index().on(table.cohortId)],
+);
+
+export const intakes = pgTable('intakes', {
+  memberId: ownerIdColumn().primaryKey(),
+  ageYears: integer().notNull(),
+  heightCm: doublePrecision().notNull(),
+  startWeightKg: doublePrecision().notNull(),
+  goal: goalEnum().notNull(),
+  activityLevel: doublePrecision().$type<ActivityLevel>().notNull(),
+  experienceLevel: experienceLevelEnum().notNull(),
+  injuries: text().notNull(),
+  exclusions: exclusionTagEnum().array().notNull(),
+  dislikedIngredients: text().array().notNull(),
+  isPregnantOrBreastfeeding: boolean().notNull(),
+  submittedAt: timestampColumn().notNull(),
+});

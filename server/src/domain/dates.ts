@@ -1,0 +1,29 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
+
+/** A calendar day as `YYYY-MM-DD`, with no time zone. Values sort and compare as strings. */
+export type LocalDate = string;
+
+/** Both ends are inclusive. */
+export interface DateRange {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export function toLocalDate(instant: Date, timezone: string): LocalDate {
+  return format(instant, 'yyyy-MM-dd', { in: tz(timezone) });
+}
+
+export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Positive when `to` is after `from`. */
+export function countDaysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+}
+
+export function listDates({ from, to }: DateRange): LocalDate[] {
+  return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addLocalDays(from, index));
+}

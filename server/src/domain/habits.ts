@@ -1,0 +1,16 @@
+import type { HabitKey } from './enums.js';
+
+interface HabitType {
+  minValue: number;
+  maxValue: number;
+  /** Null for habits whose goal is to log them at all. */
+  defaultDailyGoal: number | null;
+}
+
+export const HABIT_TYPES = {
+  water_ml: { minValue: 0, maxValue: 15_000, defaultDailyGoal: 2000 },
+  sleep_min: { minValue: 0, maxValue: 1440, defaultDailyGoal: 480 },
+  steps: { minValue: 0, maxValue: 200_000, defaultDailyGoal: 8000 },
+  weight_kg: { minValue: 30, maxValue: 300, defaultDailyGoal: null },
+  mood_1_5: { minValue: 1, maxValue: 5, defaultDailyGoal: null },
+} as const satisfies Record<HabitKey, HabitType>;

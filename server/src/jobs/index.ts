@@ -1,0 +1,13 @@
+import { deleteExpiredCredentialsJob } from '../services/cleanup.js';
+import { seatWaitlistJob } from '../services/cohorts.js';
+import type { Job } from '../services/jobQueue.js';
+import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications.js';
+import { sendResetCodeJob } from '../services/passwordReset.js';
+
+export const jobs: Job[] = [
+  deleteExpiredCredentialsJob,
+  deliverNotificationsJob,
+  emitAccountChangeJob,
+  seatWaitlistJob,
+  sendResetCodeJob,
+];

@@ -1,0 +1,23 @@
+import { systemClock } from './adapters/clock.js';
+import { createSmtpMailer, smtpConfigSchema } from './adapters/mailer.js';
+import { createSocketNotifier } from './adapters/notifier.js';
+import { createApp } from './app.js';
+import { parseConfig, parseEnvironment } from './config.js';
+import { createLogger } from './logger.js';
+import { runCommand } from './runCommand.js';
+import { createSorrelServer, stopOnSignal } from './server.js';
+
+await runCommand(async () => {
+  const config = parseConfig(process.env);
+  const mailer = createSmtpMailer(parseEnvironment(smtpConfigSchema, process.env));
+  const logger = createLogger(config.LOG_LEVEL);
+  const server = await createSorrelServer(config, logger, ({ socketHub }) => ({
+    clock: systemClock,
+    mailer,
+    notifier: createSocketNotifier(socketHub),
+  }));
+  await server.startWorker();
+  const port = await server.listen(createApp(server.context));
+  stopOnSignal(server);
+  logger.info({ port }, 'listening');
+});

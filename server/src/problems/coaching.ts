@@ -1,0 +1,1 @@
+export const COACHING_PROBLEMS = {} as const;

@@ -1,0 +1,1 @@
+export const HABITS_PROBLEMS = {} as const;

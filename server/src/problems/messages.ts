@@ -1,0 +1,1 @@
+export const MESSAGES_PROBLEMS = {} as const;

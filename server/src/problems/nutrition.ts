@@ -1,0 +1,1 @@
+export const NUTRITION_PROBLEMS = {} as const;

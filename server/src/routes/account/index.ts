@@ -1,0 +1,3 @@
+import type { Route } from '../defineRoute.js';
+
+export const accountRoutes: Route[] = [];

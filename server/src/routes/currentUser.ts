@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import {
+  currentUserSchema,
+  displayNameSchema,
+  timezoneSchema,
+  unitSystemSchema,
+} from '../schemas/accounts.js';
+import { ACCESS } from '../services/access.js';
+import { getCurrentUser, updateCurrentUser } from '../services/users.js';
+import { defineRoute } from './defineRoute.js';
+
+export const currentUserRoutes = [
+  defineRoute({
+    operationId: 'getCurrentUser',
+    summary: 'Get the signed-in user with her role and member status',
+    method: 'get',
+    path: '/me',
+    access: ACCESS.signedIn,
+    response: currentUserSchema,
+    handle: ({ context, actor }) => getCurrentUser(context, actor.id),
+  }),
+  defineRoute({
+    operationId: 'updateCurrentUser',
+    summary: 'Change her name, time zone or units',
+    method: 'patch',
+    path: '/me',
+    access: ACCESS.signedIn,
+    body: z
+      .object({ displayName: displayNameSchema, timezone: timezoneSchema, units: unitSystemSchema })
+      .partial(),
+    response: currentUserSchema,
+    handle: ({ context, actor, body }) => updateCurrentUser(context, actor, body),
+  }),
+];

@@ -1,0 +1,3 @@
+import { habitEntryRoutes } from './habitEntries.js';
+
+export const habitsRoutes = [...habitEntryRoutes];

@@ -1,0 +1,3 @@
+import { foodLogRoutes } from './foodLogs.js';
+
+export const nutritionRoutes = [...foodLogRoutes];

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { idSchema } from '../schemas/common.js';
+import { cohortSchema, intakeInputSchema, intakeSchema, onboardingSchema } from '../schemas/onboarding.js';
+import { ACCESS } from '../services/access.js';
+import { getOnboarding, listOpenCohorts, moveMemberToCohort } from '../services/cohorts.js';
+import { getIntake, saveIntake } from '../services/intakes.js';
+import { defineRoute } from './defineRoute.js';
+
+export const onboardingRoutes = [
+  defineRoute({
+    operationId: 'getIntake',
+    summary: "Get a member's intake",
+    method: 'get',
+    path: '/members/{memberId}/intake',
+    access: ACCESS.history,
+    response: intakeSchema,
+    handle: ({ context, member }) => getIntake(context, member.id),
+  }),
+  defineRoute({
+    operationId: 'saveIntake',
+    summary: 'Submit or update her intake; the first submission reserves a cohort seat',
+    method: 'put',
+    path: '/members/{memberId}/intake',
+    access: ACCESS.subscriber,
+    body: intakeInputSchema,
+    response: onboardingSchema,
+    handle: async ({ context, member, body }) =>
+      getOnboarding(context, await saveIntake(context, member, body)),
+  }),
+  defineRoute({
+    operationId: 'listOpenCohorts',
+    summary: 'List future cohorts that have a free seat',
+    method: 'get',
+    path: '/cohorts/open',
+    access: { ...ACCESS.staff, memberStatuses: ['onboarding'] },
+    response: z.array(cohortSchema),
+    handle: ({ context }) => listOpenCohorts(context),
+  }),
+  defineRoute({
+    operationId: 'moveToCohort',
+    summary: 'Move an onboarding member to another cohort, whose coach becomes hers',
+    method: 'put',
+    path: '/members/{memberId}/cohort',
+    access: { staffRoles: ['admin'], memberStatuses: ['onboarding'] },
+    body: z.object({ cohortId: idSchema }),
+    response: onboardingSchema,
+    handle: async ({ context, member, body }) =>
+      getOnboarding(context, await moveMemberToCohort(context, member, body.cohortId)),
+  }),
+];

@@ -1,0 +1,3 @@
+import { workoutLogRoutes } from './workoutLogs.js';
+
+export const trainingRoutes = [...workoutLogRoutes];

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { idSchema } from '../../schemas/common.js';
+import { workoutLogInputSchema, workoutLogSchema } from '../../schemas/training.js';
+import { ACCESS } from '../../services/access.js';
+import { saveWorkoutLog } from '../../services/workoutLogs.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const workoutLogRoutes = [
+  defineRoute({
+    operationId: 'saveWorkoutLog',
+    summary: 'Create, edit or delete a workout log; the newer updatedAt wins',
+    method: 'put',
+    path: '/members/{memberId}/workout-logs/{workoutLogId}',
+    access: ACCESS.queuedLog,
+    params: z.object({ workoutLogId: idSchema }),
+    body: workoutLogInputSchema,
+    response: workoutLogSchema,
+    handle: ({ context, member, params, body }) =>
+      saveWorkoutLog(context, member, { ...body, id: params.workoutLogId }),
+  }),
+];

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { MEMBER_STATUSES, ROLES, SUBSCRIPTION_STATES, UNIT_SYSTEMS } from '../domain/enums.js';
+import { createTextSchema, personSchema, timestampSchema } from './common.js';
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
+export const newPasswordSchema = z.string().min(10).max(200);
+export const currentPasswordSchema = z.string().min(1).max(200);
+export const displayNameSchema = createTextSchema(1, 60);
+export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
+export const memberStatusSchema = z.enum(MEMBER_STATUSES).meta({ id: 'MemberStatus' });
+export const unitSystemSchema = z.enum(UNIT_SYSTEMS).meta({ id: 'UnitSystem' });
+
+function isTimezone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timezoneSchema = createTextSchema(1, 64).refine(isTimezone, 'must be an IANA time zone');
+
+export const entitlementSchema = z
+  .object({ state: z.enum(SUBSCRIPTION_STATES), accessEndsAt: timestampSchema })
+  .meta({ id: 'Entitlement' });
+
+export const currentUserSchema = z
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    displayName: z.string(),
+    role: roleSchema,
+    timezone: z.string(),
+    units: unitSystemSchema,
+    member: z
+      .object({
+        status: memberStatusSchema,
+        entitlement: entitlementSchema.nullable(),
+        hasIntake: z.boolean(),
+        coach: personSchema.nullable(),
+      })
+      .nullable(),
+  })
+  .meta({ id: 'CurrentUser' });
+
+export const tokenPairSchema = z
+  .object({ accessToken: z.string(), refreshToken: z.string() })
+  .meta({ id: 'TokenPair' });
+
+export const authenticationSchema = z
+  .object({ tokens: tokenPairSchema, user: currentUserSchema })
+  .meta({ id: 'Authentication' });
+
+/** Tells an open app that its role, status, coach or cohort changed, so that it refetches. */
+export const accountChangedEvent = {
+  name: 'account:changed',
+  payload: z.object({ userId: z.uuid() }).meta({ id: 'AccountChangedEvent' }),
+};

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { ACTIVITY_LEVELS, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../domain/enums.js';
+import { HABIT_TYPES } from '../domain/habits.js';
+import { createTextSchema, personSchema, timestampSchema } from './common.js';
+
+export const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
+
+const intakeFields = {
+  ageYears: z.int().min(18).max(100),
+  heightCm: z.number().min(120).max(230),
+  startWeightKg: z.number().min(HABIT_TYPES.weight_kg.minValue).max(HABIT_TYPES.weight_kg.maxValue),
+  goal: z.enum(GOALS).meta({ id: 'Goal' }),
+  activityLevel: z.literal(ACTIVITY_LEVELS).meta({ id: 'ActivityLevel' }),
+  experienceLevel: z.enum(EXPERIENCE_LEVELS).meta({ id: 'ExperienceLevel' }),
+  injuries: createTextSchema(0, 1000),
+  exclusions: z.array(exclusionTagSchema).max(EXCLUSION_TAGS.length),
+  dislikedIngredients: z.array(createTextSchema(1, 60)).max(30),
+  isPregnantOrBreastfeeding: z.boolean(),
+};
+
+export const intakeInputSchema = z.object(intakeFields).meta({ id: 'IntakeInput' });
+export const intakeSchema = z
+  .object({ ...intakeFields, submittedAt: timestampSchema })
+  .meta({ id: 'Intake' });
+
+export const cohortSchema = z
+  .object({
+    id: z.uuid(),
+    coach: personSchema.nullable(),
+    sessionId: z.uuid(),
+    sessionAt: timestampSchema,
+    durationMin: z.int(),
+    capacity: z.int(),
+    seatedCount: z.int(),
+  })
+  .meta({ id: 'Cohort' });
+
+export const onboardingSchema = z
+  .object({
+    cohort: cohortSchema.nullable().meta({ description: 'Null before intake and on the waitlist.' }),
+    isPlanConfirmed: z.boolean(),
+  })
+  .meta({ id: 'Onboarding' });

@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { groupSessionSchema } from './groupSessions.js';
+import { habitEntrySchema, habitGoalsSchema } from './habits.js';
+import { macroTargetSchema } from './macroTargets.js';
+import { foodLogSchema, plannedMealSchema } from './nutrition.js';
+import { onboardingSchema } from './onboarding.js';
+import { programDaySchema, workoutLogSchema } from './training.js';
+
+export const daySummarySchema = z
+  .object({
+    date: z.string(),
+    program: programDaySchema.nullable(),
+    target: macroTargetSchema.nullable(),
+    meals: z.array(plannedMealSchema),
+    workoutLogs: z.array(workoutLogSchema),
+    foodLogs: z.array(foodLogSchema),
+    habitEntries: z.array(habitEntrySchema),
+  })
+  .meta({ id: 'DaySummary', description: "One day's plan and logs." });
+
+export const todaySummarySchema = z
+  .object({
+    day: daySummarySchema,
+    habitGoals: habitGoalsSchema,
+    nextSession: groupSessionSchema.nullable(),
+    onboarding: onboardingSchema.nullable().meta({ description: 'Null once she is active.' }),
+    unreadNotificationCount: z.int(),
+  })
+  .meta({ id: 'TodaySummary' });

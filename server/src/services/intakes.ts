@@ -1,0 +1,40 @@
+import { eq } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../context.js';
+import { intakes } from '../db/schema/members.js';
+import { Problem } from '../problems/index.js';
+import { reserveSeat } from './cohorts.js';
+import { getMember, type Member } from './members.js';
+import { notifyUsers } from './notifications.js';
+
+export type Intake = typeof intakes.$inferSelect;
+export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;
+
+export async function getIntake({ db }: Context, memberId: string): Promise<Intake> {
+  const [intake] = await db.select().from(intakes).where(eq(intakes.memberId, memberId));
+  if (!intake) throw new Problem('intake_required', `member ${memberId} has no intake`);
+  return intake;
+}
+
+async function updateIntake(transaction: Context, member: Member, answers: IntakeAnswers): Promise<void> {
+  await transaction.db.update(intakes).set(answers).where(eq(intakes.memberId, member.id));
+  await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
+    category: 'member',
+    title: `${member.displayName} updated her intake`,
+    body: 'Check whether her plan still fits.',
+    path: `/members/${member.id}`,
+  });
+}
+
+/** The first submission reserves a cohort seat; a later one notifies her coach. */
+export function saveIntake(context: Context, member: Member, answers: IntakeAnswers): Promise<Member> {
+  return runInTransaction(context, async (transaction) => {
+    const [firstSubmission] = await transaction.db
+      .insert(intakes)
+      .values({ ...answers, memberId: member.id, submittedAt: context.clock.now() })
+      .onConflictDoNothing()
+      .returning({ memberId: intakes.memberId });
+    if (firstSubmission) await reserveSeat(transaction, member);
+    else await updateIntake(transaction, member, answers);
+    return getMember(transaction, member.id);
+  });
+}

@@ -1,0 +1,110 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { Context } from '../context.js';
+import type { Database } from '../db/database.js';
+import { definePreparedQuery } from '../db/queries.js';
+import { users } from '../db/schema/accounts.js';
+import { subscriptions } from '../db/schema/billing.js';
+import { groupSessions } from '../db/schema/groupSessions.js';
+import { intakes, memberProfiles } from '../db/schema/members.js';
+import type { MemberStatus, Role, UnitSystem } from '../domain/enums.js';
+import { deriveActivatedAt, deriveMemberStatus } from '../domain/memberStatus.js';
+import { deriveEntitlement, type Entitlement } from '../domain/subscription.js';
+import { Problem } from '../problems/index.js';
+
+export interface User {
+  id: string;
+  email: string;
+  role: Role;
+  displayName: string;
+  timezone: string;
+  units: UnitSystem;
+}
+
+export interface Member extends User {
+  status: MemberStatus;
+  entitlement: Entitlement | null;
+  coachId: string | null;
+  cohortId: string | null;
+  intakeSubmittedAt: Date | null;
+  welcomeSessionAt: Date | null;
+  planConfirmedAt: Date | null;
+  activatedAt: Date | null;
+}
+
+/** A user with her membership, which is null for staff. */
+export interface Account extends User {
+  member: Member | null;
+}
+
+/** Selects users with every stored fact that their status derives from. */
+export function selectAccountRows(db: Database) {
+  return db
+    .select({
+      id: users.id,
+      email: users.email,
+      role: users.role,
+      displayName: users.displayName,
+      timezone: users.timezone,
+      units: users.units,
+      coachId: memberProfiles.coachId,
+      cohortId: memberProfiles.cohortId,
+      planConfirmedAt: memberProfiles.planConfirmedAt,
+      intakeSubmittedAt: intakes.submittedAt,
+      welcomeSessionAt: groupSessions.startsAt,
+      subscription: {
+        expiresAt: subscriptions.expiresAt,
+        isAutoRenewing: subscriptions.isAutoRenewing,
+        graceEndsAt: subscriptions.graceEndsAt,
+        revokedAt: subscriptions.revokedAt,
+      },
+    })
+    .from(users)
+    .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
+    .leftJoin(intakes, eq(intakes.memberId, users.id))
+    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+    .leftJoin(groupSessions, eq(groupSessions.cohortId, memberProfiles.cohortId));
+}
+
+type AccountRow = Awaited<ReturnType<typeof selectAccountRows>>[number];
+
+export function toMember({ subscription, ...row }: AccountRow, now: Date): Member {
+  const entitlement = deriveEntitlement(subscription, now);
+  const activatedAt = deriveActivatedAt(row, now);
+  return { ...row, entitlement, activatedAt, status: deriveMemberStatus(entitlement, activatedAt) };
+}
+
+export function toAccount(row: AccountRow, now: Date): Account {
+  const { id, email, role, displayName, timezone, units } = row;
+  return {
+    id,
+    email,
+    role,
+    displayName,
+    timezone,
+    units,
+    member: role === 'member' ? toMember(row, now) : null,
+  };
+}
+
+const accountByIdQuery = definePreparedQuery('accountById', (db) =>
+  selectAccountRows(db).where(eq(users.id, sql.placeholder('userId'))),
+);
+
+export async function findAccount({ db, clock }: Context, userId: string): Promise<Account | undefined> {
+  const [row] = await accountByIdQuery(db).execute({ userId });
+  return row && toAccount(row, clock.now());
+}
+
+/** Loads a member without an access check. Requests go through `getAccessibleMember`. */
+export async function getMember(context: Context, memberId: string): Promise<Member> {
+  const account = await findAccount(context, memberId);
+  if (!account?.member) throw new Problem('not_found', `member ${memberId} does not exist`);
+  return account.member;
+}
+
+/** `condition` may use the columns of `users`, `memberProfiles`, `intakes` and `subscriptions`. */
+export async function listMembers({ db, clock }: Context, condition?: SQL): Promise<Member[]> {
+  const rows = await selectAccountRows(db).where(and(eq(users.role, 'member'), condition));
+  const now = clock.now();
+  return rows.map((row) => toMember(row, now));
+}

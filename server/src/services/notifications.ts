@@ -1,0 +1,56 @@
+import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
+import type { Notification } from '../adapters/notifier.js';
+import type { Context } from '../context.js';
+import { definePreparedQuery, getFirstRow } from '../db/queries.js';
+import { notifications } from '../db/schema/notifications.js';
+import { accountChangedEvent } from '../schemas/accounts.js';
+import { defineJob, enqueueJob } from './jobQueue.js';
+
+/** `title` and `body` can appear on a lock screen: no health value, no message text. */
+export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'path'>;
+
+export const deliverNotificationsJob = defineJob({
+  name: 'deliverNotifications',
+  async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
+    const rows = await db.select().from(notifications).where(inArray(notifications.id, notificationIds));
+    for (const notification of rows) await notifier.send(notification);
+  },
+});
+
+/** Stores a notification per user and queues its delivery. Call it in the transaction of the write. */
+export async function notifyUsers(
+  context: Context,
+  userIds: string[],
+  content: NotificationContent,
+): Promise<void> {
+  if (userIds.length === 0) return;
+  const createdAt = context.clock.now();
+  const rows = await context.db
+    .insert(notifications)
+    .values(userIds.map((userId) => ({ ...content, userId, createdAt })))
+    .returning({ id: notifications.id });
+  await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
+}
+
+export const emitAccountChangeJob = defineJob({
+  name: 'emitAccountChange',
+  async run({ socketHub }, { userId }: { userId: string }) {
+    socketHub.emit([userId], accountChangedEvent, { userId });
+  },
+});
+
+/** Makes the user's open apps refetch her account after the transaction commits, or at `runAt`. */
+export function announceAccountChange(context: Context, userId: string, runAt?: Date): Promise<void> {
+  return enqueueJob(context, emitAccountChangeJob, { userId }, { runAt });
+}
+
+const unreadCountQuery = definePreparedQuery('unreadNotificationCount', (db) =>
+  db
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(and(eq(notifications.userId, sql.placeholder('userId')), isNull(notifications.readAt))),
+);
+
+export async function countUnreadNotifications({ db }: Context, userId: string): Promise<number> {
+  return getFirstRow(await unreadCountQuery(db).execute({ userId })).unreadCount;
+}

@@ -1,0 +1,138 @@
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { addDays, addMinutes } from 'date-fns';
+import { and, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../context.js';
+import { definePreparedQuery } from '../db/queries.js';
+import { sessions, sessionTokens, users } from '../db/schema/accounts.js';
+import { Problem } from '../problems/index.js';
+import { type Account, selectAccountRows, toAccount } from './members.js';
+
+const ACCESS_TOKEN_MINUTES = 15;
+export const SESSION_IDLE_DAYS = 90;
+
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
+}
+
+/** The account behind a request or socket event. */
+export interface Actor extends Account {
+  accessToken: string;
+}
+
+const generateToken = () => randomBytes(32).toString('base64url');
+const hashToken = (token: string) => hash('sha256', token, 'base64url');
+
+async function issueTokenPair(
+  { db, clock }: Context,
+  sessionId: string,
+  parentTokenId: string | null,
+): Promise<TokenPair> {
+  const tokens = { accessToken: generateToken(), refreshToken: generateToken() };
+  await db.insert(sessionTokens).values({
+    sessionId,
+    parentTokenId,
+    accessTokenHash: hashToken(tokens.accessToken),
+    refreshTokenHash: hashToken(tokens.refreshToken),
+    accessExpiresAt: addMinutes(clock.now(), ACCESS_TOKEN_MINUTES),
+  });
+  return tokens;
+}
+
+export async function createSession(context: Context, userId: string): Promise<TokenPair> {
+  const id = randomUUID();
+  await context.db
+    .insert(sessions)
+    .values({ id, userId, expiresAt: addDays(context.clock.now(), SESSION_IDLE_DAYS) });
+  return issueTokenPair(context, id, null);
+}
+
+const accountByAccessTokenQuery = definePreparedQuery('accountByAccessToken', (db) =>
+  selectAccountRows(db)
+    .innerJoin(sessions, eq(sessions.userId, users.id))
+    .innerJoin(sessionTokens, eq(sessionTokens.sessionId, sessions.id))
+    .where(
+      and(
+        eq(sessionTokens.accessTokenHash, sql.placeholder('tokenHash')),
+        gt(sessionTokens.accessExpiresAt, sql.placeholder('now')),
+      ),
+    ),
+);
+
+const createTokenProblem = () =>
+  new Problem('unauthenticated', 'the access token is missing, expired or revoked');
+
+export async function authenticateToken({ db, clock }: Context, accessToken: string): Promise<Actor> {
+  const now = clock.now();
+  const [row] = await accountByAccessTokenQuery(db).execute({
+    tokenHash: hashToken(accessToken),
+    now: now.toISOString(),
+  });
+  if (!row) throw createTokenProblem();
+  return { ...toAccount(row, now), accessToken };
+}
+
+export async function getActorSession(
+  { db }: Context,
+  actor: Actor,
+): Promise<{ sessionId: string; accessExpiresAt: Date }> {
+  const [session] = await db
+    .select({ sessionId: sessionTokens.sessionId, accessExpiresAt: sessionTokens.accessExpiresAt })
+    .from(sessionTokens)
+    .where(eq(sessionTokens.accessTokenHash, hashToken(actor.accessToken)));
+  if (!session) throw createTokenProblem();
+  return session;
+}
+
+async function revokeSessions({ db, socketHub }: Context, condition: SQL | undefined): Promise<void> {
+  const revoked = await db.delete(sessions).where(condition).returning({ id: sessions.id });
+  socketHub.disconnectSessions(revoked.map(({ id }) => id));
+}
+
+export function revokeUserSessions(context: Context, userId: string, keptSessionId?: string): Promise<void> {
+  return revokeSessions(
+    context,
+    and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined),
+  );
+}
+
+async function lockSessionByRefreshToken({ db }: Context, refreshToken: string) {
+  const [row] = await db
+    .select({ session: sessions, token: sessionTokens })
+    .from(sessionTokens)
+    .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
+    .where(eq(sessionTokens.refreshTokenHash, hashToken(refreshToken)))
+    .for('update', { of: sessions });
+  return row;
+}
+
+export async function signOut(context: Context, refreshToken: string): Promise<void> {
+  const row = await lockSessionByRefreshToken(context, refreshToken);
+  if (row) await revokeSessions(context, eq(sessions.id, row.session.id));
+}
+
+/**
+ * Exchanges a refresh token for a new pair. A token stays valid until its successor is used, so a
+ * lost response can be retried. Any older token indicates theft and revokes the session.
+ */
+export async function refreshSession(context: Context, refreshToken: string): Promise<TokenPair> {
+  const tokens = await runInTransaction(context, async (transaction) => {
+    const row = await lockSessionByRefreshToken(transaction, refreshToken);
+    if (!row) return null;
+    const { session, token } = row;
+    const now = context.clock.now();
+    const isCurrent = session.lastUsedTokenId === token.id || session.lastUsedTokenId === token.parentTokenId;
+    if (!isCurrent || session.expiresAt <= now) {
+      await revokeSessions(transaction, eq(sessions.id, session.id));
+      return null;
+    }
+    await transaction.db
+      .update(sessions)
+      .set({ lastUsedTokenId: token.id, expiresAt: addDays(now, SESSION_IDLE_DAYS) })
+      .where(eq(sessions.id, session.id));
+    return issueTokenPair(transaction, session.id, token.id);
+  });
+  // Thrown outside the transaction so that the revocation commits.
+  if (!tokens) throw new Problem('invalid_refresh_token', 'refreshToken is unknown, expired or superseded');
+  return tokens;
+}

@@ -1,0 +1,54 @@
+import type { Context } from '../context.js';
+import { getFirstRow } from '../db/queries.js';
+import { type DateRange, listDates, type LocalDate, toLocalDate } from '../domain/dates.js';
+import { getOnboarding } from './cohorts.js';
+import { listFoodLogs } from './foodLogs.js';
+import { findNextSession } from './groupSessions.js';
+import { getHabitGoals, listHabitEntries } from './habits.js';
+import { findTargetForDate, listMacroTargets } from './macroTargets.js';
+import { listPlannedMeals } from './mealPlans.js';
+import type { Member } from './members.js';
+import { countUnreadNotifications } from './notifications.js';
+import { listProgramDays } from './programDays.js';
+import { listWorkoutLogs } from './workoutLogs.js';
+
+export async function listDaySummaries(context: Context, member: Member, range: DateRange) {
+  const memberId = member.id;
+  const [programDays, targets, meals, workoutLogs, foodLogs, habitEntries] = await Promise.all([
+    listProgramDays(context, memberId, range),
+    listMacroTargets(context, memberId),
+    listPlannedMeals(context, memberId, range),
+    listWorkoutLogs(context, memberId, range),
+    listFoodLogs(context, memberId, range),
+    listHabitEntries(context, memberId, range),
+  ]);
+  // Days after a lapse are not history, so their plan stays locked.
+  const lastPlannedDate =
+    member.entitlement?.state === 'expired'
+      ? toLocalDate(member.entitlement.accessEndsAt, member.timezone)
+      : range.to;
+  return listDates(range).map((date) => {
+    const isOnDate = (row: { date: LocalDate }) => row.date === date;
+    const isPlanVisible = date <= lastPlannedDate;
+    return {
+      date,
+      program: isPlanVisible ? (programDays.find(isOnDate) ?? null) : null,
+      target: findTargetForDate(targets, date),
+      meals: isPlanVisible ? meals.filter(isOnDate) : [],
+      workoutLogs: workoutLogs.filter(isOnDate),
+      foodLogs: foodLogs.filter(isOnDate),
+      habitEntries: habitEntries.filter(isOnDate),
+    };
+  });
+}
+
+export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
+  const [days, habitGoals, nextSession, onboarding, unreadNotificationCount] = await Promise.all([
+    listDaySummaries(context, member, { from: date, to: date }),
+    getHabitGoals(context, member.id),
+    findNextSession(context, member),
+    member.status === 'onboarding' ? getOnboarding(context, member) : null,
+    countUnreadNotifications(context, member.id),
+  ]);
+  return { day: getFirstRow(days), habitGoals, nextSession, onboarding, unreadNotificationCount };
+}

@@ -1,0 +1,92 @@
+import { describe, expect, test } from 'vitest';
+import { DEV_PASSWORD } from '../dev/factories/accounts.js';
+import { users } from '../src/db/schema/accounts.js';
+import { startTestServer } from './support/testServer.js';
+
+const { anonymousApi, createMember, db } = await startTestServer();
+
+const signUp = (fields) =>
+  anonymousApi
+    .post('/auth/signup')
+    .send({
+      password: 'a long password',
+      displayName: 'Maya',
+      timezone: 'Asia/Kolkata',
+      units: 'metric',
+      ...fields,
+    });
+const signIn = (email, password) => anonymousApi.post('/auth/signin').send({ email, password });
+
+describe('signUp', () => {
+  test('creates a member who has not paid, whatever role the request names', async () => {
+    const { body } = await signUp({ email: 'role@example.com', role: 'admin' });
+
+    expect(body.user).toMatchObject({
+      role: 'member',
+      member: { status: 'pending_payment', hasIntake: false },
+    });
+  });
+
+  test('refuses an address that differs from an existing one only in case and spaces', async () => {
+    await createMember({ email: 'taken@example.com' });
+
+    const { body } = await signUp({ email: ' Taken@Example.com ' });
+
+    expect(body).toMatchObject({ status: 409, code: 'email_taken' });
+  });
+
+  test.each([
+    ['password', '123456789'],
+    ['email', 'maya.example.com'],
+    ['displayName', '   '],
+    ['timezone', 'Mars/Olympus'],
+  ])('names an invalid %s', async (field, value) => {
+    const { body } = await signUp({ email: 'invalid@example.com', [field]: value });
+
+    expect(body).toMatchObject({ status: 400, errors: [{ path: field }] });
+  });
+
+  test('stores the password as an Argon2id hash', async () => {
+    const { body } = await signUp({ email: 'hash@example.com' });
+
+    const storedUser = (await db.select().from(users)).find(({ id }) => id === body.user.id);
+    expect(storedUser.passwordHash).toMatch(/^\$argon2id\$/);
+  });
+});
+
+describe('signIn', () => {
+  test('ignores case and outer spaces in the address', async () => {
+    const member = await createMember({ email: 'name@example.com' });
+
+    const { body } = await signIn(' Name@Example.com ', DEV_PASSWORD);
+
+    expect(body.user.id).toBe(member.id);
+  });
+
+  test('accepts an accented password in either Unicode form', async () => {
+    await signUp({ email: 'accent@example.com', password: 'crème brûlée'.normalize('NFC') });
+
+    const { status } = await signIn('accent@example.com', 'crème brûlée'.normalize('NFD'));
+
+    expect(status).toBe(200);
+  });
+
+  test('answers a wrong password and an unknown address alike', async () => {
+    const member = await createMember();
+
+    const wrongPassword = await signIn(member.email, 'not her password');
+    const unknownAddress = await signIn('nobody@example.com', 'not her password');
+
+    expect(wrongPassword.body.code).toBe('invalid_credentials');
+    expect(unknownAddress.body).toEqual(wrongPassword.body);
+  });
+
+  test('refuses even the right password after 10 wrong ones', async () => {
+    const member = await createMember();
+    await Promise.all(Array.from({ length: 10 }, () => signIn(member.email, 'not her password')));
+
+    const { body } = await signIn(member.email, DEV_PASSWORD);
+
+    expect(body).toMatchObject({ status: 429, code: 'rate_limited' });
+  });
+});

@@ -1,0 +1,98 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+import { runOnce } from 'graphile-worker';
+import { io } from 'socket.io-client';
+import supertest from 'supertest';
+import { afterAll, beforeEach, onTestFinished } from 'vitest';
+import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
+import { createDevApp } from '../../dev/devApp.js';
+import { parseDevConfig } from '../../dev/devConfig.js';
+import {
+  insertMember,
+  insertStaff,
+  type MemberOptions,
+  type UserOptions,
+} from '../../dev/factories/accounts.js';
+import { createFakeAdapters } from '../../dev/fakeAdapters.js';
+import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
+import type { StaffRole } from '../../src/domain/enums.js';
+import { createWorkerOptions } from '../../src/jobs/worker.js';
+import { createLogger } from '../../src/logger.js';
+import { createSorrelServer } from '../../src/server.js';
+import { createSession } from '../../src/services/sessions.js';
+import { getTestDatabaseUrl, TEMPLATE_DATABASE_URL } from './databaseUrls.js';
+import { createFakeClock, START_TIME } from './fakeClock.js';
+
+/** Starts one more server on an existing database, as a second process would. */
+export async function startServerOn(databaseUrl: string, clock: ReturnType<typeof createFakeClock>) {
+  const config = parseDevConfig({ DATABASE_URL: databaseUrl, PORT: '0' });
+  const server = await createSorrelServer(config, createLogger('error'), (infrastructure) =>
+    createFakeAdapters(infrastructure, clock),
+  );
+  return { ...server, url: `http://127.0.0.1:${await server.listen(createDevApp(server.context))}` };
+}
+
+/** Connects a socket that closes when the test ends. Rejects if the handshake is refused. */
+export function connectSocket(url: string, accessToken: string) {
+  const socket = io(url, {
+    transports: ['websocket'],
+    auth: { accessToken },
+    reconnection: false,
+    forceNew: true,
+  });
+  onTestFinished(() => void socket.close());
+  return new Promise<typeof socket>((resolve, reject) => {
+    socket.on('connect', () => resolve(socket)).on('connect_error', reject);
+  });
+}
+
+/** Starts a server on a new database for the calling test file. Await it once, at the top level. */
+export async function startTestServer() {
+  const databaseUrl = getTestDatabaseUrl(process.env.VITEST_POOL_ID ?? '0');
+  await dropDatabase(databaseUrl);
+  await createDatabaseIfMissing(databaseUrl, TEMPLATE_DATABASE_URL);
+  const clock = createFakeClock();
+  const { context, pool, url, stop } = await startServerOn(databaseUrl, clock);
+  const { db } = context;
+
+  beforeEach(() => clock.setTime(START_TIME));
+  afterAll(stop);
+
+  const createClient = (accessToken: string) => supertest.agent(url).auth(accessToken, { type: 'bearer' });
+
+  /** Her token does not expire, so that tests can move the clock freely. */
+  async function signInUser<User extends { id: string }>(user: User) {
+    const { accessToken, refreshToken } = await createSession(context, user.id);
+    const sessionIds = db.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, user.id));
+    await db
+      .update(sessionTokens)
+      .set({ accessExpiresAt: new Date('2100-01-01') })
+      .where(inArray(sessionTokens.sessionId, sessionIds));
+    return { ...user, accessToken, refreshToken, api: createClient(accessToken) };
+  }
+
+  /** Runs every queued job that is due. Scheduled jobs are tested by calling their `run`. */
+  const runJobs = () => runOnce({ ...createWorkerOptions(context, pool), concurrency: 1 });
+
+  return {
+    url,
+    context,
+    db,
+    clock,
+    runJobs,
+    createClient,
+    signInUser,
+    anonymousApi: supertest(url),
+    createMember: async (options?: MemberOptions) => signInUser(await insertMember(context, options)),
+    createStaff: async (role: StaffRole, options?: UserOptions) =>
+      signInUser(await insertStaff(context, role, options)),
+    /** What the notifier has sent to the user, after running the queued jobs. */
+    async listSentNotifications(userId: string) {
+      await runJobs();
+      return context.notifier.sentNotifications.filter((notification) => notification.userId === userId);
+    },
+    /** For tests of program-wide state. Empties `users` and every table that references it. */
+    async deleteAllAccounts() {
+      await db.execute(sql`truncate users, rate_limits cascade`);
+    },
+  };
+}
