@@ -1,0 +1,3 @@
+export * from './libraryThemes';
+export * from './tokens';
+export * from './typography';

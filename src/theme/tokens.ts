@@ -1,0 +1,65 @@
+export const colors = {
+  background: '#0A0F1A',
+  surface: '#131922',
+  surfaceRaised: '#212833',
+  field: '#0D131C',
+  border: 'rgba(255, 255, 255, 0.08)',
+  borderStrong: 'rgba(255, 255, 255, 0.34)',
+  divider: 'rgba(255, 255, 255, 0.06)',
+  backdrop: 'rgba(2, 6, 23, 0.72)',
+  text: '#FFFFFF',
+  textMuted: '#9DA8B6',
+  primary: '#00C97C',
+  /** White on `primary` has a contrast ratio of only 2.2:1. */
+  onPrimary: '#04140D',
+  blue: '#60A5FA',
+  amber: '#F5B04C',
+  violet: '#A78BFA',
+  error: '#FB7185',
+  badge: '#DC2626',
+} as const;
+
+/** Accent colors that text, icons, chips and rings select through their `tone` prop. */
+export const tones = {
+  default: colors.text,
+  muted: colors.textMuted,
+  primary: colors.primary,
+  onPrimary: colors.onPrimary,
+  blue: colors.blue,
+  amber: colors.amber,
+  violet: colors.violet,
+  error: colors.error,
+} as const;
+
+export type Tone = keyof typeof tones;
+
+export const macroTones = { protein: 'blue', carbs: 'amber', fat: 'violet' } as const;
+
+export const gradients = {
+  background: [colors.background, '#0F1419', '#020617'],
+  button: ['#14DB8F', '#00A86B'],
+  coverGreen: ['#0B6B4B', '#0F4F45', '#12304A'],
+  coverBlue: ['#1D5C96', '#19436F', '#152A4A'],
+  coverViolet: ['#5B45A8', '#3D3580', '#1B2450'],
+  coverAmber: ['#8F5A1C', '#63401F', '#2B2433'],
+  coverSlate: ['#26334D', '#1C2639', '#141B27'],
+} as const;
+
+export const spacing = { xs: 6, sm: 10, md: 12, lg: 16, xl: 20, xxl: 28, gutter: 20 } as const;
+
+export const radii = { field: 12, card: 16, cover: 20, panel: 22, button: 26, pill: 999 } as const;
+
+export const layout = {
+  touchTarget: 44,
+  tabBarHeight: 66,
+  pressedOpacity: 0.7,
+  disabledOpacity: 0.45,
+} as const;
+
+export const motion = { durationMs: 320, staggerMs: 100, fillDurationMs: 600 } as const;
+
+/** Appends an alpha channel to a `#RRGGBB` color. The default `opacity` is the tint of chips and icon discs. */
+export function applyOpacity(hexColor: string, opacity = 0.13): string {
+  const alpha = Math.round(opacity * 255).toString(16);
+  return `${hexColor}${alpha.padStart(2, '0')}`;
+}
