@@ -1,0 +1,120 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '../theme';
+import { AppText } from './AppText';
+import { confirmDiscard } from './ConfirmDialog';
+import { IconButton } from './IconButton';
+import { Row, Stack } from './Stack';
+
+/** True inside a sheet, where a text input must report its focus to the sheet. */
+export const IsInSheetContext = createContext(false);
+
+export interface SheetProps {
+  isVisible: boolean;
+  /** Called when the user dismisses the sheet, and not when `isVisible` becomes false. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** Disables the dismiss gestures, and makes the close button ask first. */
+  hasUnsavedChanges?: boolean;
+  /** Mounted on each opening. Contexts of the calling screen, such as its route, do not reach them. */
+  children: ReactNode;
+}
+
+/** A modal bottom sheet that fits its content and scrolls when that is taller than the screen. */
+export function Sheet({ isVisible, onClose, title, subtitle, hasUnsavedChanges = false, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const modal = modalRef.current;
+    isPresented.current = true;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      // Dismissing a modal that is already dismissed makes it ignore the next present().
+      if (isPresented.current) modal?.dismiss();
+      isPresented.current = false;
+    };
+  }, [isVisible]);
+
+  const requestClose = useCallback(async () => {
+    if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
+  }, [hasUnsavedChanges, onClose]);
+
+  useEffect(() => {
+    if (!isVisible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      void requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isVisible, requestClose]);
+
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      enablePanDownToClose={!hasUnsavedChanges}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      backdropComponent={hasUnsavedChanges ? InertBackdrop : Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <Stack role="dialog" aria-modal style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+          <Row align="flex-start">
+            <Stack flex gap={2}>
+              <AppText variant="title" role="heading">
+                {title}
+              </AppText>
+              {subtitle ? (
+                <AppText variant="caption" tone="muted">
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </Stack>
+            <IconButton icon="close" label="Close" variant="tinted" tone="muted" size={30} onPress={requestClose} />
+          </Row>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </Stack>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.65} />;
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps) {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.panel, backgroundColor: colors.surface },
+  handle: { width: 36, backgroundColor: colors.borderStrong },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+});

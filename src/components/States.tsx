@@ -1,0 +1,83 @@
+import { openSettings } from 'expo-linking';
+import { StyleSheet } from 'react-native';
+
+import { fonts, spacing, type Tone } from '../theme';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import type { Action } from './Card';
+import { useDesignSystem } from './DesignSystemContext';
+import { IconDisc, type IconName } from './Icon';
+import { Stack } from './Stack';
+
+interface EmptyStateProps {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  action?: Action;
+}
+
+/** Centers itself in the free space of a screen. Wrap it in a `Card` when it is one section among others. */
+export function EmptyState({ icon, tone = 'primary', title, message, action }: EmptyStateProps) {
+  return (
+    <Stack align="center" justify="center" gap="lg" style={styles.container}>
+      <IconDisc name={icon} tone={tone} size={72} />
+      <Stack gap="xs">
+        <AppText variant="heading" align="center" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {message ? (
+          <AppText tone="muted" align="center" style={styles.message}>
+            {message}
+          </AppText>
+        ) : null}
+      </Stack>
+      {action && <Button variant={tone === 'primary' ? 'primary' : 'secondary'} style={styles.action} {...action} />}
+    </Stack>
+  );
+}
+
+export function OfflineState({ onRetry }: { onRetry?: () => void }) {
+  return (
+    <EmptyState
+      icon="cloud-offline"
+      tone="amber"
+      title="You're offline."
+      message="This will be here as soon as you're connected again."
+      action={onRetry && { label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+/** Explains a failed request, as `OfflineState` when the server was unreachable. */
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { getErrorMessage, isOfflineError } = useDesignSystem();
+  if (isOfflineError(error)) return <OfflineState onRetry={onRetry} />;
+  return (
+    <EmptyState
+      icon="alert-circle"
+      tone="error"
+      title="We couldn't load this"
+      message={getErrorMessage(error)}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
+export function PermissionDeniedState(props: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>) {
+  return <EmptyState {...props} tone="amber" action={{ label: 'Open settings', onPress: openSettings }} />;
+}
+
+/** Explains a failed save inside a form. Renders nothing without an `error`. */
+export function ErrorBanner({ error }: { error: unknown }) {
+  const { getErrorMessage } = useDesignSystem();
+  return error ? <Banner tone="error" message={getErrorMessage(error)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, paddingVertical: spacing.md },
+  title: { fontFamily: fonts.bold },
+  message: { maxWidth: 310, fontSize: 15 },
+  action: { minWidth: 200 },
+});

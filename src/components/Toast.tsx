@@ -1,0 +1,64 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { create } from 'zustand';
+
+import { colors, layout, radii, spacing, typography } from '../theme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Row } from './Stack';
+
+const DURATION_MS = 3500;
+const LONG_DURATION_MS = 6000;
+
+interface ToastOptions {
+  isError?: boolean;
+  onUndo?: () => void;
+}
+
+const useToastStore = create<ToastOptions & { id: number; message: string; isVisible: boolean }>(() => ({
+  id: 0,
+  message: '',
+  isVisible: false,
+}));
+
+/** Shows the result of an action, replacing the current toast. */
+export function showToast(message: string, { isError, onUndo }: ToastOptions = {}): void {
+  useToastStore.setState(({ id }) => ({ id: id + 1, message, isError, onUndo, isVisible: true }));
+}
+
+function hideToast(): void {
+  useToastStore.setState({ isVisible: false });
+}
+
+export function ToastHost() {
+  const { id, message, isError, onUndo, isVisible } = useToastStore();
+  useEffect(() => hideToast, []);
+  if (!isVisible) return null;
+
+  return (
+    <Snackbar
+      key={id}
+      visible
+      onDismiss={hideToast}
+      duration={onUndo || isError ? LONG_DURATION_MS : DURATION_MS}
+      action={onUndo && { label: 'Undo', onPress: onUndo, labelStyle: typography.label }}
+      wrapperStyle={styles.wrapper}
+      style={[styles.toast, !onUndo && styles.passThrough]}
+    >
+      <Row>
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'error' : 'primary'} />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </Row>
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: layout.tabBarHeight + spacing.md },
+  toast: { marginHorizontal: spacing.gutter, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1 },
+});

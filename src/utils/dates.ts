@@ -1,0 +1,89 @@
+import { addDays, differenceInCalendarDays, differenceInMinutes, format, isSameMonth, parseISO } from 'date-fns';
+
+/** A `Date`, an ISO timestamp, or a local date (`YYYY-MM-DD`), which is never shifted by a time zone. */
+type DateInput = Date | string;
+
+const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+function parseDate(date: DateInput): Date {
+  return typeof date === 'string' ? parseISO(date) : date;
+}
+
+/** The calendar date of `date` in the device's time zone, as `YYYY-MM-DD`. */
+export function toLocalDate(date: DateInput = new Date()): string {
+  return format(parseDate(date), 'yyyy-MM-dd');
+}
+
+export function addDaysToDate(localDate: string, dayCount: number): string {
+  return toLocalDate(addDays(parseISO(localDate), dayCount));
+}
+
+/** `dayCount` consecutive local dates, beginning with `startDate`. */
+export function listDates(startDate: string, dayCount: number): string[] {
+  return Array.from({ length: dayCount }, (_, index) => addDaysToDate(startDate, index));
+}
+
+/** `Monday, January 11`. */
+export function formatLongDate(date: DateInput): string {
+  return format(parseDate(date), 'EEEE, MMMM d');
+}
+
+/** `Jan 11`. */
+export function formatShortDate(date: DateInput): string {
+  return format(parseDate(date), 'MMM d');
+}
+
+/** `Jan 11, 2027`. */
+export function formatDateWithYear(date: DateInput): string {
+  return format(parseDate(date), 'MMM d, yyyy');
+}
+
+/** `M`, `Mon` or `Monday`. */
+export function formatWeekday(date: DateInput, width: 'narrow' | 'short' | 'long' = 'short'): string {
+  return format(parseDate(date), { narrow: 'EEEEE', short: 'EEE', long: 'EEEE' }[width]);
+}
+
+/** `Jan 11–17` or `Jan 28 – Feb 3`. */
+export function formatDateRange(startDate: DateInput, endDate: DateInput): string {
+  if (toLocalDate(startDate) === toLocalDate(endDate)) return formatShortDate(startDate);
+  return isSameMonth(parseDate(startDate), parseDate(endDate))
+    ? `${formatShortDate(startDate)}–${parseDate(endDate).getDate()}`
+    : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
+}
+
+/** `6:00 PM` or `18:00`, following the device's locale. */
+export function formatTime(date: DateInput): string {
+  return parseDate(date).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** Formats an `HH:mm` value like `formatTime`. */
+export function formatTimeOfDay(timeOfDay: string): string {
+  return formatTime(`2000-01-01T${timeOfDay}`);
+}
+
+/** `Thursday, Jan 14 at 6:00 PM`. */
+export function formatDateTime(date: DateInput): string {
+  return `${format(parseDate(date), 'EEEE, MMM d')} at ${formatTime(date)}`;
+}
+
+/** `Today`, `Yesterday`, `Tomorrow`, `Mon, Jan 11`, or `Jan 11, 2026` in another year. */
+export function formatRelativeDay(date: DateInput, now = new Date()): string {
+  const parsedDate = parseDate(date);
+  const dayName = RELATIVE_DAY_NAMES[differenceInCalendarDays(parsedDate, now)];
+  if (dayName) return dayName;
+  return parsedDate.getFullYear() === now.getFullYear() ? format(parsedDate, 'EEE, MMM d') : formatDateWithYear(date);
+}
+
+/** The age of a past timestamp: `just now`, `5 min ago`, `3 h ago`, `yesterday`, `4 days ago`, `Jan 4`. */
+export function formatRelativeTime(date: DateInput, now = new Date()): string {
+  const parsedDate = parseDate(date);
+  const elapsedMinutes = differenceInMinutes(now, parsedDate);
+  if (elapsedMinutes < 1) return 'just now';
+  if (elapsedMinutes < 60) return `${elapsedMinutes} min ago`;
+  if (elapsedMinutes < 24 * 60) return `${Math.floor(elapsedMinutes / 60)} h ago`;
+
+  const elapsedDays = differenceInCalendarDays(now, parsedDate);
+  if (elapsedDays <= 1) return 'yesterday';
+  if (elapsedDays < 7) return `${elapsedDays} days ago`;
+  return parsedDate.getFullYear() === now.getFullYear() ? formatShortDate(date) : formatDateWithYear(date);
+}
