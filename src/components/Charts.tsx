@@ -32,17 +32,37 @@ interface ChartProps<Point> {
 
 type DailyPoint = { date: string; value: number | null };
 
-function ChartFrame({ summary, height, children }: { summary: string; height: number; children: (width: number) => ReactNode }) {
+function ChartFrame({
+  summary,
+  height,
+  children,
+}: {
+  summary: string;
+  height: number;
+  children: (width: number) => ReactNode;
+}) {
   const [width, setWidth] = useState(0);
   return (
-    <View accessible role="img" aria-label={summary} style={{ height }} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
       {width > 0 && children(width)}
     </View>
   );
 }
 
 /** One bar for each day. Bars below `goal` are dimmed. */
-export function DailyBarChart({ points, summary, goal, tone = 'primary', height = 150 }: ChartProps<DailyPoint>) {
+export function DailyBarChart({
+  points,
+  summary,
+  goal,
+  tone = 'primary',
+  height = 150,
+}: ChartProps<DailyPoint>) {
   const maxValue = Math.max(goal ?? 0, 1, ...points.map((point) => point.value ?? 0));
   const firstBarIndex = points.findIndex((point) => point.value);
   const formatDate = points.length <= DAYS_PER_WEEK ? formatWeekday : formatShortDate;
@@ -64,7 +84,10 @@ export function DailyBarChart({ points, summary, goal, tone = 'primary', height 
           formatYLabel={() => ''}
           renderBar={({ bar }) => {
             // BarChart has no reference lines, so the first bar draws the goal at its own scale.
-            const goalY = goal && bar.dataIndex === firstBarIndex ? bar.baselineY - (bar.height / bar.value) * goal : null;
+            const goalY =
+              goal && bar.dataIndex === firstBarIndex
+                ? bar.baselineY - (bar.height / bar.value) * goal
+                : null;
             return (
               <G key={bar.key}>
                 <Rect
@@ -77,7 +100,14 @@ export function DailyBarChart({ points, summary, goal, tone = 'primary', height 
                   opacity={goal && Math.round(bar.value) < Math.round(goal) ? 0.42 : 1}
                 />
                 {goalY !== null && (
-                  <Line x1={0} x2={width} y1={goalY} y2={goalY} stroke={colors.borderStrong} strokeDasharray={GOAL_DASH_PATTERN} />
+                  <Line
+                    x1={0}
+                    x2={width}
+                    y1={goalY}
+                    y2={goalY}
+                    stroke={colors.borderStrong}
+                    strokeDasharray={GOAL_DASH_PATTERN}
+                  />
                 )}
               </G>
             );
@@ -104,8 +134,15 @@ export function TrendChart({
   const color = tones[tone];
   const hasTrend = points.some((point) => typeof point.trend === 'number');
   const data = points.map(({ date, value, trend = null }) => ({ date: parseISO(date), value, trend }));
-  const values = [goal, ...points.flatMap((point) => [point.value, point.trend])].filter((value) => typeof value === 'number');
-  const lineStyle = { color, strokeWidth: 2.5, area: true, areaFill: { fromColor: color, toColor: color, fromOpacity: 0.22, toOpacity: 0 } };
+  const values = [goal, ...points.flatMap((point) => [point.value, point.trend])].filter(
+    (value) => typeof value === 'number',
+  );
+  const lineStyle = {
+    color,
+    strokeWidth: 2.5,
+    area: true,
+    areaFill: { fromColor: color, toColor: color, fromOpacity: 0.22, toOpacity: 0 },
+  };
 
   return (
     <ChartFrame summary={summary} height={height}>
@@ -117,7 +154,11 @@ export function TrendChart({
             series={
               hasTrend
                 ? [
-                    { yKey: 'value', strokeOpacity: 0, dot: { radius: 2.2, fill: colors.textMuted, strokeWidth: 0, opacity: 0.7 } },
+                    {
+                      yKey: 'value',
+                      strokeOpacity: 0,
+                      dot: { radius: 2.2, fill: colors.textMuted, strokeWidth: 0, opacity: 0.7 },
+                    },
                     { yKey: 'trend', ...lineStyle, dot: false },
                   ]
                 : [{ yKey: 'value', ...lineStyle, dot: { radius: 3, fill: color, strokeWidth: 0 } }]
@@ -131,7 +172,9 @@ export function TrendChart({
             labelMinGap={36}
             showHorizontalGridLines
             yDomain={[Math.ceil(Math.min(...values) - 1), Math.floor(Math.max(...values) + 1)]}
-            referenceLines={goal ? [{ y: goal, color: colors.borderStrong, strokeDasharray: GOAL_DASH_PATTERN }] : []}
+            referenceLines={
+              goal ? [{ y: goal, color: colors.borderStrong, strokeDasharray: GOAL_DASH_PATTERN }] : []
+            }
             formatXLabel={(date) => formatShortDate(new Date(date))}
             formatYLabel={formatValue}
           />

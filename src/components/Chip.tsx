@@ -47,7 +47,13 @@ interface SelectableChipProps {
 function SelectableChip({ label, icon, isSelected, onPress, role }: SelectableChipProps) {
   const tone = isSelected ? 'primary' : 'default';
   return (
-    <Touchable role={role} aria-label={label} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={styles.target}
+    >
       <View style={[styles.selectable, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={15} tone={tone} />}
         <AppText variant="label" tone={tone} style={styles.label}>
@@ -79,7 +85,11 @@ function ChipList<Value extends string | number | null>({
   onPress: (value: Value) => void;
 }) {
   const chips = (
-    <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label} style={[styles.list, !isScrollable && styles.wrapped]}>
+    <View
+      role={role === 'radio' ? 'radiogroup' : 'group'}
+      aria-label={label}
+      style={[styles.list, !isScrollable && styles.wrapped]}
+    >
       {options.map((option) => (
         <SelectableChip
           key={String(option.value)}

@@ -22,7 +22,16 @@ interface ChoiceCardProps {
   onPress: () => void;
 }
 
-export function ChoiceCard({ title, description, icon, iconTone, badge, trailing, isSelected, onPress }: ChoiceCardProps) {
+export function ChoiceCard({
+  title,
+  description,
+  icon,
+  iconTone,
+  badge,
+  trailing,
+  isSelected,
+  onPress,
+}: ChoiceCardProps) {
   const tickMark = <TickMark isChecked={isSelected} />;
   return (
     <Touchable

@@ -62,7 +62,11 @@ export function ConfirmDialogHost() {
             variant={pending.isDestructive ? 'danger' : 'primary'}
             onPress={() => settleConfirmation(true)}
           />
-          <Button label={pending.cancelLabel ?? 'Cancel'} variant="secondary" onPress={() => settleConfirmation(false)} />
+          <Button
+            label={pending.cancelLabel ?? 'Cancel'}
+            variant="secondary"
+            onPress={() => settleConfirmation(false)}
+          />
         </Stack>
       </Dialog>
     </Portal>
@@ -70,7 +74,12 @@ export function ConfirmDialogHost() {
 }
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: radii.panel, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  dialog: {
+    borderRadius: radii.panel,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   content: { paddingHorizontal: spacing.xl, paddingBottom: spacing.xl },
   message: { marginBottom: spacing.sm },
 });

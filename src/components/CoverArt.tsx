@@ -30,7 +30,14 @@ interface CoverArtProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function CoverArt({ type, height, icon = COVERS[type].icon, imageUrl, children, style }: CoverArtProps) {
+export function CoverArt({
+  type,
+  height,
+  icon = COVERS[type].icon,
+  imageUrl,
+  children,
+  style,
+}: CoverArtProps) {
   const isThumbnail = height <= THUMBNAIL_MAX_HEIGHT;
   const iconSize = Math.min(68, height * 0.46);
   const canvasSize = height * 3;
@@ -43,7 +50,12 @@ export function CoverArt({ type, height, icon = COVERS[type].icon, imageUrl, chi
       colors={COVERS[type].gradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.cover, { minHeight: height }, isThumbnail && [styles.thumbnail, { width: height }], style]}
+      style={[
+        styles.cover,
+        { minHeight: height },
+        isThumbnail && [styles.thumbnail, { width: height }],
+        style,
+      ]}
     >
       <View style={[styles.art, center]}>
         <Svg width={canvasSize} height={canvasSize} style={styles.arcs}>

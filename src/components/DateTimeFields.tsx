@@ -31,7 +31,12 @@ function PickerField({ displayValue, error, ...pickerProps }: PickerFieldProps) 
         aria-label={`${pickerProps.label}, ${displayValue}`}
         aria-expanded={isOpen}
         onPress={togglePicker}
-        style={[fieldStyles.frame, styles.frame, isOpen && fieldStyles.focused, error ? fieldStyles.invalid : null]}
+        style={[
+          fieldStyles.frame,
+          styles.frame,
+          isOpen && fieldStyles.focused,
+          error ? fieldStyles.invalid : null,
+        ]}
       >
         <Stack flex gap={2}>
           <AppText variant="small" tone="muted">

@@ -34,7 +34,11 @@ export function DayStrip({ dates, value, onChange, markedDates = [] }: DayStripP
             <AppText variant="small" tone={isSelected ? 'onPrimary' : 'muted'} maxFontSizeMultiplier={1.2}>
               {formatWeekday(date)}
             </AppText>
-            <AppText tone={isSelected ? 'onPrimary' : 'default'} maxFontSizeMultiplier={1.2} style={styles.dayNumber}>
+            <AppText
+              tone={isSelected ? 'onPrimary' : 'default'}
+              maxFontSizeMultiplier={1.2}
+              style={styles.dayNumber}
+            >
               {parseISO(date).getDate()}
             </AppText>
             {markedDates.includes(date) && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
@@ -60,6 +64,13 @@ const styles = StyleSheet.create({
   today: { borderColor: colors.primary },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   dayNumber: { fontFamily: fonts.bold },
-  dot: { position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2, backgroundColor: colors.primary },
+  dot: {
+    position: 'absolute',
+    bottom: 3,
+    width: 4,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
+  },
   selectedDot: { backgroundColor: colors.onPrimary },
 });

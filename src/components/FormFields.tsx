@@ -22,9 +22,19 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...fieldProps
 }: BoundProps<Values, Output, TextFieldProps>) {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
   return (
-    <TextField {...fieldProps} ref={ref} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} error={fieldState.error?.message} />
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value ?? ''}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
   );
 }
 
@@ -58,7 +68,14 @@ export function FormNumberField<Values extends FieldValues, Output>({
   isInteger,
   ...fieldProps
 }: BoundProps<Values, Output, TextFieldProps> & { isInteger?: boolean }) {
-  return <FormTextField inputMode={isInteger ? 'numeric' : 'decimal'} maxLength={12} selectTextOnFocus {...fieldProps} />;
+  return (
+    <FormTextField
+      inputMode={isInteger ? 'numeric' : 'decimal'}
+      maxLength={12}
+      selectTextOnFocus
+      {...fieldProps}
+    />
+  );
 }
 
 export interface Choice<Value> extends Option<Value> {
@@ -77,7 +94,13 @@ export function FormChoiceField<Values extends FieldValues, Output>({
   return (
     <Stack role="radiogroup" aria-label={label} gap="sm">
       {options.map(({ value, label: title, ...cardProps }) => (
-        <ChoiceCard key={value} {...cardProps} title={title} isSelected={field.value === value} onPress={() => field.onChange(value)} />
+        <ChoiceCard
+          key={value}
+          {...cardProps}
+          title={title}
+          isSelected={field.value === value}
+          onPress={() => field.onChange(value)}
+        />
       ))}
       <FieldMessage error={fieldState.error?.message} />
     </Stack>
@@ -110,7 +133,15 @@ export function FormChipsField<Values extends FieldValues, Output>({
 }
 
 /** A visible label and an error around a control that has neither. */
-export function LabeledField({ label, error, children }: { label: string; error?: string; children: ReactNode }) {
+export function LabeledField({
+  label,
+  error,
+  children,
+}: {
+  label: string;
+  error?: string;
+  children: ReactNode;
+}) {
   return (
     <Stack gap={4}>
       <AppText variant="label" tone="muted">
@@ -137,7 +168,14 @@ export function FormDateField<Values extends FieldValues, Output>({
   ...fieldProps
 }: BoundProps<Values, Output, DateFieldProps>) {
   const { field, fieldState } = useController({ control, name });
-  return <DateField {...fieldProps} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <DateField
+      {...fieldProps}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
 }
 
 export function FormTimeField<Values extends FieldValues, Output>({
@@ -146,5 +184,12 @@ export function FormTimeField<Values extends FieldValues, Output>({
   label,
 }: BoundProps<Values, Output, { label: string }>) {
   const { field, fieldState } = useController({ control, name });
-  return <TimeField label={label} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+  return (
+    <TimeField
+      label={label}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
 }

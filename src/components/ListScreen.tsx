@@ -94,7 +94,8 @@ export function ListScreen<Item>({
 }
 
 function NextPageStatus({ query, onRetry }: { query: ListQueryState; onRetry: () => void }) {
-  if (query.isFetchingNextPage) return <ActivityIndicator aria-label="Loading more" style={styles.nextPage} />;
+  if (query.isFetchingNextPage)
+    return <ActivityIndicator aria-label="Loading more" style={styles.nextPage} />;
   if (!query.isFetchNextPageError) return null;
   return (
     <View style={styles.nextPage}>

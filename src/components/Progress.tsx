@@ -1,6 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedProps, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedProps,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import { applyOpacity, colors, motion, radii, tones, type Tone } from '../theme';
@@ -40,7 +45,13 @@ interface ProgressRingProps extends ProgressProps {
   children?: ReactNode;
 }
 
-export function ProgressRing({ size = 48, strokeWidth = 5, tone = 'primary', children, ...props }: ProgressRingProps) {
+export function ProgressRing({
+  size = 48,
+  strokeWidth = 5,
+  tone = 'primary',
+  children,
+  ...props
+}: ProgressRingProps) {
   const { animatedFraction, accessibilityProps } = useProgress(props);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
@@ -83,6 +94,11 @@ export function ProgressBar({ tone = 'primary', height = 5, ...props }: Progress
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center' },
   ringCanvas: { position: 'absolute', inset: 0, transform: [{ rotate: '-90deg' }] },
-  track: { alignSelf: 'stretch', borderRadius: radii.pill, backgroundColor: colors.border, overflow: 'hidden' },
+  track: {
+    alignSelf: 'stretch',
+    borderRadius: radii.pill,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
   fill: { height: '100%', borderRadius: radii.pill },
 });

@@ -9,10 +9,17 @@ export type QueryState = Pick<UseQueryResult<unknown, unknown>, 'error' | 'fetch
 };
 
 /** What a query without data shows: offline, error or loading. */
-export function QueryFallback({ query, skeleton = <SkeletonRows /> }: { query: QueryState; skeleton?: ReactNode }) {
+export function QueryFallback({
+  query,
+  skeleton = <SkeletonRows />,
+}: {
+  query: QueryState;
+  skeleton?: ReactNode;
+}) {
   const retryQuery = () => void query.refetch();
   if (query.fetchStatus === 'paused') return <OfflineState />;
-  if (query.error && query.fetchStatus === 'idle') return <ErrorState error={query.error} onRetry={retryQuery} />;
+  if (query.error && query.fetchStatus === 'idle')
+    return <ErrorState error={query.error} onRetry={retryQuery} />;
   return skeleton;
 }
 
@@ -24,5 +31,9 @@ interface QueryViewProps<Data> {
 
 /** Renders `children` whenever `query` has data, so that a failed refetch never hides cached content. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
-  return query.data === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : children(query.data);
+  return query.data === undefined ? (
+    <QueryFallback query={query} skeleton={skeleton} />
+  ) : (
+    children(query.data)
+  );
 }

@@ -30,7 +30,14 @@ export interface SheetProps {
 }
 
 /** A modal bottom sheet that fits its content and scrolls when that is taller than the screen. */
-export function Sheet({ isVisible, onClose, title, subtitle, hasUnsavedChanges = false, children }: SheetProps) {
+export function Sheet({
+  isVisible,
+  onClose,
+  title,
+  subtitle,
+  hasUnsavedChanges = false,
+  children,
+}: SheetProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
@@ -84,7 +91,11 @@ export function Sheet({ isVisible, onClose, title, subtitle, hasUnsavedChanges =
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack role="dialog" aria-modal style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+        <Stack
+          role="dialog"
+          aria-modal
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+        >
           <Row align="flex-start">
             <Stack flex gap={2}>
               <AppText variant="title" role="heading">
@@ -96,7 +107,14 @@ export function Sheet({ isVisible, onClose, title, subtitle, hasUnsavedChanges =
                 </AppText>
               ) : null}
             </Stack>
-            <IconButton icon="close" label="Close" variant="tinted" tone="muted" size={30} onPress={requestClose} />
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="tinted"
+              tone="muted"
+              size={30}
+              onPress={requestClose}
+            />
           </Row>
           <IsInSheetContext value>{children}</IsInSheetContext>
         </Stack>

@@ -28,7 +28,12 @@ export function SkeletonGroup({ children }: { children: ReactNode }) {
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   return (
-    <Animated.View accessible role="progressbar" aria-label="Loading" style={[{ gap: spacing.md }, animatedStyle]}>
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      style={[{ gap: spacing.md }, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

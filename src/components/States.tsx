@@ -33,7 +33,9 @@ export function EmptyState({ icon, tone = 'primary', title, message, action }: E
           </AppText>
         ) : null}
       </Stack>
-      {action && <Button variant={tone === 'primary' ? 'primary' : 'secondary'} style={styles.action} {...action} />}
+      {action && (
+        <Button variant={tone === 'primary' ? 'primary' : 'secondary'} style={styles.action} {...action} />
+      )}
     </Stack>
   );
 }

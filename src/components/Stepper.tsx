@@ -20,11 +20,25 @@ export function Stepper({ label, value, onChange, min, max, step = 1, formatValu
   const changeBy = (delta: number) => onChange(Math.min(max, Math.max(min, roundNumber(value + delta, 4))));
   return (
     <Row gap="md">
-      <IconButton icon="remove" label={`Decrease ${label}`} variant="tinted" size={36} disabled={value <= min} onPress={() => changeBy(-step)} />
+      <IconButton
+        icon="remove"
+        label={`Decrease ${label}`}
+        variant="tinted"
+        size={36}
+        disabled={value <= min}
+        onPress={() => changeBy(-step)}
+      />
       <AppText variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
         {formatValue ? formatValue(value) : formatNumber(value, 2)}
       </AppText>
-      <IconButton icon="add" label={`Increase ${label}`} variant="tinted" size={36} disabled={value >= max} onPress={() => changeBy(step)} />
+      <IconButton
+        icon="add"
+        label={`Increase ${label}`}
+        variant="tinted"
+        size={36}
+        disabled={value >= max}
+        onPress={() => changeBy(step)}
+      />
     </Row>
   );
 }

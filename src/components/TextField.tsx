@@ -1,6 +1,13 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useState, type ComponentType, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { colors, fonts, layout, radii, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -29,7 +36,12 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }) {
   if (!error && !hint) return null;
   return (
-    <AppText variant="caption" tone={error ? 'error' : 'muted'} role={error ? 'alert' : undefined} aria-live="polite">
+    <AppText
+      variant="caption"
+      tone={error ? 'error' : 'muted'}
+      role={error ? 'alert' : undefined}
+      aria-live="polite"
+    >
       {error ?? hint}
     </AppText>
   );
@@ -45,7 +57,17 @@ export interface TextFieldProps extends Omit<BareInputProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ label, error, hint, suffix, trailing, style, onFocus, onBlur, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  error,
+  hint,
+  suffix,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   // The input fills the frame so that all of it is a touch target; this padding clears the label.
   const [labelHeight, setLabelHeight] = useState(16);
@@ -112,7 +134,13 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         {...inputProps}
       />
       {inputProps.value !== '' && (
-        <IconButton icon="close-circle" label="Clear search" variant="plain" tone="muted" onPress={() => inputProps.onChangeText('')} />
+        <IconButton
+          icon="close-circle"
+          label="Clear search"
+          variant="plain"
+          tone="muted"
+          onPress={() => inputProps.onChangeText('')}
+        />
       )}
     </View>
   );
@@ -132,12 +160,25 @@ export const fieldStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  input: { minWidth: 0, padding: 0, fontFamily: fonts.regular, fontSize: 16, color: colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  input: {
+    minWidth: 0,
+    padding: 0,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   field: { gap: spacing.xs },
   label: { position: 'absolute', top: 9, left: spacing.md, right: spacing.xs, pointerEvents: 'none' },
   framedInput: { flex: 1, minHeight: 58, paddingHorizontal: spacing.md, paddingBottom: spacing.sm },
   multilineInput: { minHeight: 112, maxHeight: 220, textAlignVertical: 'top' },
-  suffix: { alignSelf: 'flex-end', marginLeft: -spacing.xs, paddingRight: spacing.md, paddingBottom: spacing.sm },
+  suffix: {
+    alignSelf: 'flex-end',
+    marginLeft: -spacing.xs,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   search: { gap: spacing.sm, paddingLeft: 14 },
   searchInput: { flex: 1, minHeight: layout.touchTarget + 2 },
 });

@@ -58,7 +58,12 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   wrapper: { bottom: layout.tabBarHeight + spacing.md },
-  toast: { marginHorizontal: spacing.gutter, borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
+  toast: {
+    marginHorizontal: spacing.gutter,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
   passThrough: { pointerEvents: 'none' },
   message: { flex: 1 },
 });

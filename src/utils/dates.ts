@@ -1,4 +1,11 @@
-import { addDays, differenceInCalendarDays, differenceInMinutes, format, isSameMonth, parseISO } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  isSameMonth,
+  parseISO,
+} from 'date-fns';
 
 /** A `Date`, an ISO timestamp, or a local date (`YYYY-MM-DD`), which is never shifted by a time zone. */
 type DateInput = Date | string;
@@ -71,7 +78,9 @@ export function formatRelativeDay(date: DateInput, now = new Date()): string {
   const parsedDate = parseDate(date);
   const dayName = RELATIVE_DAY_NAMES[differenceInCalendarDays(parsedDate, now)];
   if (dayName) return dayName;
-  return parsedDate.getFullYear() === now.getFullYear() ? format(parsedDate, 'EEE, MMM d') : formatDateWithYear(date);
+  return parsedDate.getFullYear() === now.getFullYear()
+    ? format(parsedDate, 'EEE, MMM d')
+    : formatDateWithYear(date);
 }
 
 /** The age of a past timestamp: `just now`, `5 min ago`, `3 h ago`, `yesterday`, `4 days ago`, `Jan 4`. */

@@ -58,7 +58,8 @@ export function parseNumberInput(text: string, rules: NumberRules): NumberParseR
   if (alternative !== undefined) {
     return { isValid: false, message: `Do you mean ${value} or ${roundNumber(alternative, 2)}?` };
   }
-  if (rules.isInteger && !Number.isInteger(value)) return { isValid: false, message: 'Enter a whole number.' };
+  if (rules.isInteger && !Number.isInteger(value))
+    return { isValid: false, message: 'Enter a whole number.' };
   return { isValid: true, value };
 }
 
@@ -76,7 +77,9 @@ export function createNumberSchema(rules: NumberRules) {
 
 /** Like `createNumberSchema`, but blank text yields `null`. */
 export function createOptionalNumberSchema(rules: NumberRules) {
-  return z.string().transform((text, context) => (text.trim() === '' ? null : parseFieldText(text, rules, context)));
+  return z
+    .string()
+    .transform((text, context) => (text.trim() === '' ? null : parseFieldText(text, rules, context)));
 }
 
 function parseFieldText(text: string, rules: NumberRules, context: z.RefinementCtx): number {
