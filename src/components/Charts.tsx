@@ -64,7 +64,7 @@ export function DailyBarChart({
   height = 150,
 }: ChartProps<DailyPoint>) {
   const maxValue = Math.max(goal ?? 0, 1, ...points.map((point) => point.value ?? 0));
-  const firstBarIndex = points.findIndex((point) => point.value);
+  const lastBarIndex = points.findLastIndex((point) => point.value);
   const formatDate = points.length <= DAYS_PER_WEEK ? formatWeekday : formatShortDate;
 
   return (
@@ -83,11 +83,9 @@ export function DailyBarChart({
           formatXLabel={(date) => formatDate(String(date))}
           formatYLabel={() => ''}
           renderBar={({ bar }) => {
-            // BarChart has no reference lines, so the first bar draws the goal at its own scale.
+            // BarChart has no reference lines, so the last bar draws the goal at its own scale.
             const goalY =
-              goal && bar.dataIndex === firstBarIndex
-                ? bar.baselineY - (bar.height / bar.value) * goal
-                : null;
+              goal && bar.dataIndex === lastBarIndex ? bar.baselineY - (bar.height / bar.value) * goal : null;
             return (
               <G key={bar.key}>
                 <Rect
