@@ -138,6 +138,25 @@ CREATE TABLE "onboarding_cohorts" (
 	CONSTRAINT "capacity_range" CHECK ("onboarding_cohorts"."capacity" between 1 and 8)
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"sender_id" uuid,
+	"is_from_member" boolean NOT NULL,
+	"body" text NOT NULL,
+	"plan_update" jsonb,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"read_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"last_message_at" timestamp (3) with time zone NOT NULL,
+	"waiting_since" timestamp (3) with time zone,
+	"member_unread_count" integer DEFAULT 0 NOT NULL,
+	"staff_unread_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -231,6 +250,9 @@ ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_user_id_users_id_f
 ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "onboarding_cohorts" ADD CONSTRAINT "onboarding_cohorts_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_member_id_threads_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."threads"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_logs" ADD CONSTRAINT "food_logs_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -245,6 +267,11 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "member_profiles_coach_id_index" ON "member_profiles" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "member_profiles_cohort_id_index" ON "member_profiles" USING btree ("cohort_id");--> statement-breakpoint
+CREATE INDEX "messages_member_id_sent_at_id_index" ON "messages" USING btree ("member_id","sent_at","id");--> statement-breakpoint
+CREATE INDEX "messages_unread_index" ON "messages" USING btree ("member_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "threads_last_message_at_member_id_index" ON "threads" USING btree ("last_message_at","member_id");--> statement-breakpoint
+CREATE INDEX "threads_waiting_since_member_id_index" ON "threads" USING btree ("waiting_since","member_id") WHERE "threads"."waiting_since" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "food_logs_member_id_date_index" ON "food_logs" USING btree ("member_id","date");--> statement-breakpoint
