@@ -1,0 +1,66 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+
+/** Layers of src/, highest first. A module imports only from its own layer and the layers below it. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['hooks', 'components'],
+  ['offline'],
+  ['api'],
+  ['stores', 'services'],
+  ['utils', 'theme'],
+].map((directories) => directories.map((directory) => `./src/${directory}`));
+
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: layer,
+  from: LAYERS.slice(0, index + 1).flat(),
+  message: 'Imports run from higher layers to lower layers; see LAYERS in eslint.config.js.',
+}));
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
+
+module.exports = defineConfig([
+  globalIgnores(['server', 'src/api/generated', '**/dist', '**/.expo', 'test-results', 'playwright-report']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [{ target: '.', from: './server' }] }],
+      // The type checker covers these rules, which parse every imported package.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, { target: '.', from: ['./dev', './server', './test', './e2e'] }] },
+      ],
+      'no-restricted-globals': ['error', { name: '__DEV__', message: 'Pass a service from dev/ instead.' }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'src/ targets phones. Pass a browser stand-in from dev/ instead.',
+        },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    // Playwright's fixture callback is named `use`, which this rule reads as React's hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+  {
+    files: ['**/*.js'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+]);
