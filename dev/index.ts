@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevRoot } from './DevRoot';
+
+registerRootComponent(DevRoot);

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+
+import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
+import { ROOT_DIRECTORY } from '../support/environment';
+import { test as base, expect, signInAccount, type Account, type OpenApp } from '../support/fixtures';
+
+export * from '../support/api';
+export { expect, setOffline } from '../support/fixtures';
+
+/** A small Android phone and a large iPhone. */
+const PHONES = [
+  { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
+  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
+] as const;
+
+type Phone = (typeof PHONES)[number];
+type OpenArguments = Parameters<OpenApp>;
+
+interface ScreenshotFixtures {
+  /** Like `openApp`. A string is the first name of a demo account, such as `maya`. */
+  openDemo: (account: string | Account | null, path?: string, options?: OpenArguments[2]) => Promise<Page>;
+  /** Writes `screenshots/<area>/<name>-<width>.png` for each phone. Wait for the content first. */
+  capture: (page: Page, name: string) => Promise<void>;
+}
+
+async function emulatePhone(page: Page, { width, height, insets }: Phone): Promise<void> {
+  await page.setViewportSize({ width, height });
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
+/** Resolves when two consecutive screenshots are equal, or after `maxAttemptCount` for an endless animation. */
+async function waitForStableFrame(page: Page, maxAttemptCount = 8): Promise<void> {
+  let previousFrame: Buffer | undefined;
+  for (let attempt = 0; attempt < maxAttemptCount; attempt++) {
+    await page.waitForTimeout(150);
+    const frame = await page.screenshot({ type: 'jpeg', quality: 40 });
+    if (previousFrame?.equals(frame)) return;
+    previousFrame = frame;
+  }
+}
+
+export const test = base.extend<ScreenshotFixtures>({
+  openDemo: ({ openApp }, use) =>
+    use(async (account, deepLink, options) =>
+      openApp(typeof account === 'string' ? await signInAccount(`${account}@example.com`) : account, deepLink, {
+        storage: { [PREVIEW_STORAGE_KEYS.isDevMenuHidden]: 'true', ...options?.storage },
+        prepare: async (page) => {
+          await emulatePhone(page, PHONES[0]);
+          await options?.prepare?.(page);
+        },
+      }),
+    ),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  capture: ({}, use, testInfo) =>
+    use(async (page, name) => {
+      const area = path.basename(testInfo.file, '.screens.ts');
+      await expect(page.locator('#root')).toContainText(/\S/);
+      for (const phone of PHONES) {
+        await emulatePhone(page, phone);
+        await waitForStableFrame(page);
+        await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', area, `${name}-${phone.width}.png`) });
+      }
+      await emulatePhone(page, PHONES[0]);
+    }),
+});

@@ -1,0 +1,3 @@
+import { createConfig } from '../support/createConfig';
+
+export default createConfig('--scratch screenshots', { testDir: '.', testMatch: '*.screens.ts' });

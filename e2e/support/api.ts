@@ -1,0 +1,50 @@
+import type { Authentication, CurrentUser, IntakeInput, MemberStatus, Role } from '../../src/api/generated';
+import { API_URL, TIMEZONE } from './environment';
+
+export type Account = CurrentUser & Pick<Authentication, 'tokens'> & { password?: string };
+
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+
+/** Calls the API as `account`. Rejects on any status other than 2xx. */
+export async function callApi(account: Account | null, method: Method, path: string, body?: unknown): Promise<any> {
+  const response = await fetch(API_URL + path, {
+    method,
+    headers: {
+      'Content-Type': 'application/json',
+      ...(account && { Authorization: `Bearer ${account.tokens.accessToken}` }),
+    },
+    body: body === undefined ? undefined : JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`${method} ${path} returned status ${response.status}: ${text}`);
+  return text ? JSON.parse(text) : undefined;
+}
+
+/** Calls a control route of the dev server. `path` is relative to `/dev`. */
+export function callControl(method: Method, path: string, body?: unknown) {
+  return callApi(null, method, `/dev${path}`, body);
+}
+
+interface AccountOptions extends Partial<Pick<CurrentUser, 'displayName' | 'email' | 'timezone' | 'units'>> {
+  /** Default: `member`. */
+  role?: Role;
+  /** Default: `active`. */
+  status?: MemberStatus;
+  coachId?: string;
+  /** Null waitlists her. */
+  cohortId?: string | null;
+  /** Null leaves the intake unsubmitted. */
+  intake?: Partial<IntakeInput> | null;
+  activeDayCount?: number;
+}
+
+export async function createAccount(options: AccountOptions = {}): Promise<Account> {
+  const { user, tokens, password } = await callControl('POST', '/accounts', { timezone: TIMEZONE, ...options });
+  return { ...user, tokens, password };
+}
+
+/** Starts another session of an existing account. */
+export async function signInAccount(email: string): Promise<Account> {
+  const { user, tokens } = await callControl('POST', '/sessions', { email });
+  return { ...user, tokens };
+}

@@ -1,0 +1,45 @@
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
+
+import { CHROMIUM_PATH, PREVIEW_PORT, PREVIEW_URL, ROOT_DIRECTORY, SERVER_PORT, TIMEZONE } from './environment';
+
+/** Runs the dev server with `serverArguments` and serves a static export of the preview. */
+export function createConfig(serverArguments: string, overrides: PlaywrightTestConfig) {
+  return defineConfig(
+    {
+      // Tests share one database, and with it the cohort seats.
+      workers: 1,
+      forbidOnly: Boolean(process.env.CI),
+      timeout: 90_000,
+      expect: { timeout: 15_000 },
+      reporter: 'list',
+      outputDir: `${ROOT_DIRECTORY}/test-results`,
+      use: {
+        baseURL: PREVIEW_URL,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        timezoneId: TIMEZONE,
+        actionTimeout: 15_000,
+        screenshot: 'only-on-failure',
+        contextOptions: { reducedMotion: 'reduce' },
+        launchOptions: { executablePath: CHROMIUM_PATH },
+      },
+      webServer: [
+        {
+          command: 'node e2e/support/servePreview.js',
+          cwd: ROOT_DIRECTORY,
+          env: { PREVIEW_PORT },
+          port: Number(PREVIEW_PORT),
+          timeout: 600_000,
+        },
+        {
+          command: `node --import tsx dev/main.ts ${serverArguments}`,
+          cwd: `${ROOT_DIRECTORY}/server`,
+          env: { PORT: SERVER_PORT },
+          port: Number(SERVER_PORT),
+          timeout: 300_000,
+        },
+      ],
+    },
+    overrides,
+  );
+}

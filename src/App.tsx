@@ -1,0 +1,35 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { configureApiClient } from './api/apiClient';
+import { restoreSession } from './api/session';
+import { AppProviders } from './AppProviders';
+import { RootNavigator } from './navigation/RootNavigator';
+import { subscribeToDeviceState } from './offline/queryClient';
+import { ErrorBoundary } from './screens/startup/ErrorBoundary';
+import type { Services } from './services/services';
+import { fontAssets } from './theme';
+
+export function App({ services }: { services: Services }) {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+
+  useEffect(() => {
+    configureApiClient(services.apiUrl);
+    void restoreSession(services.tokenStorage);
+    return subscribeToDeviceState();
+  }, [services]);
+
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="light" />
+      <ErrorBoundary>
+        <AppProviders services={services}>
+          <RootNavigator />
+        </AppProviders>
+      </ErrorBoundary>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,3 @@
+import type { ProblemMessages } from './types';
+
+export const adminMessages: ProblemMessages = {};

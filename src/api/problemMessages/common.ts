@@ -1,0 +1,14 @@
+import type { ProblemMessages } from './types';
+
+export const commonMessages: ProblemMessages = {
+  invalid_request: "Something in there doesn't look right. Check it and try again.",
+  role_forbidden: "Your account can't do that.",
+  status_forbidden: 'That needs an active subscription.',
+  not_found: "We couldn't find that. It may have been removed.",
+  request_too_large: "That's too large to send.",
+  email_taken: 'That email already has an account. Try signing in.',
+  invalid_credentials: "That email and password don't match.",
+  invalid_reset_code: "That code isn't right, or it has expired.",
+  cohort_unavailable: 'That session has just filled up. Please pick another.',
+  intake_required: 'Tell us about you first.',
+};

@@ -1,0 +1,57 @@
+import type { Credentials, TokenStorage } from '../services/tokenStorage';
+import { useSessionStore } from '../stores/session';
+import { toApiProblem } from './apiProblem';
+import { refreshSession } from './generated';
+
+let tokenStorage: TokenStorage;
+let credentials: Credentials | null = null;
+let pendingRefresh: Promise<void> | null = null;
+
+function setCredentials(nextCredentials: Credentials | null): void {
+  credentials = nextCredentials;
+  useSessionStore.setState({ isRestored: true, accountId: credentials?.accountId ?? null });
+}
+
+export function getCredentials(): Credentials | null {
+  return credentials;
+}
+
+/** Loads the session from `storage`, which also receives every later change. Unreadable storage means signed out. */
+export async function restoreSession(storage: TokenStorage): Promise<void> {
+  tokenStorage = storage;
+  setCredentials(await storage.load().catch(() => null));
+}
+
+/** Saves before use: the server revokes the previous refresh token once its successor is used. */
+export async function saveSession(nextCredentials: Credentials): Promise<void> {
+  await tokenStorage.save(nextCredentials);
+  setCredentials(nextCredentials);
+}
+
+export async function clearSession(): Promise<void> {
+  setCredentials(null);
+  await tokenStorage.clear();
+}
+
+/**
+ * Replaces `rejectedAccessToken`, unless it has been replaced already. Concurrent callers share one
+ * request. A refusal clears the session; any other failure keeps it and rejects.
+ */
+export async function refreshAccessToken(rejectedAccessToken: string): Promise<void> {
+  if (credentials?.accessToken !== rejectedAccessToken) return;
+  pendingRefresh ??= rotateTokens(credentials).finally(() => {
+    pendingRefresh = null;
+  });
+  await pendingRefresh;
+}
+
+async function rotateTokens(previous: Credentials): Promise<void> {
+  try {
+    const { data } = await refreshSession({ body: { refreshToken: previous.refreshToken } });
+    if (credentials !== previous) return;
+    await saveSession({ ...previous, ...data });
+  } catch (error) {
+    if (toApiProblem(error).kind !== 'unauthenticated') throw error;
+    if (credentials === previous) await clearSession();
+  }
+}

@@ -1,0 +1,43 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+import { createContext, use } from 'react';
+
+import type { CurrentUser } from '../api/generated';
+import { getCurrentUserQueryKey, updateCurrentUserMutation } from '../api/generated/@tanstack/react-query.gen';
+import { useIsOffline } from '../stores/connectivity';
+import { useOnForeground } from './useOnForeground';
+
+/** The response of `getCurrentUser`, or null when signed out. */
+export const AccountContext = createContext<CurrentUser | null>(null);
+
+/** The signed-in user. For a member, `id` is the `memberId` of her operations. */
+export function useAccount(): CurrentUser {
+  const account = use(AccountContext);
+  if (!account) throw new Error('useAccount requires a signed-in account');
+  return account;
+}
+
+/** True for a member with access who has submitted her intake. */
+export function useIsEnrolledMember(): boolean {
+  const { member } = useAccount();
+  return member !== null && member.hasIntake && (member.status === 'onboarding' || member.status === 'active');
+}
+
+export function useUpdateAccount() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...updateCurrentUserMutation(),
+    onSuccess: (account) => queryClient.setQueryData(getCurrentUserQueryKey(), account),
+  });
+}
+
+/** Keeps the account's time zone equal to the phone's. */
+export function useTimezoneSync(): void {
+  const account = useAccount();
+  const { mutate: updateAccount } = useUpdateAccount();
+
+  useOnForeground(() => {
+    const timezone = getCalendars()[0].timeZone;
+    if (timezone && timezone !== account.timezone) updateAccount({ body: { timezone } });
+  }, !useIsOffline());
+}

@@ -1,0 +1,36 @@
+import { useQuery, type QueryKey, type UseQueryOptions } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+
+import { showToast } from '../components';
+import { useQueueEntries } from '../offline/durableQueue';
+import { applyPendingLogs, enqueueLog, logOutbox, type LogKindName, type LogOfKind } from '../offline/logOutbox';
+
+/** `useQuery` with the unsent logs applied, so that a refetch never hides one. */
+export function useQueryWithPendingLogs<Response, QueryError, Key extends QueryKey>(
+  options: Omit<UseQueryOptions<Response, QueryError, Response, Key>, 'select'>,
+) {
+  const entries = useQueueEntries(logOutbox);
+  return useQuery({
+    ...options,
+    select: (response) => applyPendingLogs(options.queryKey, response, entries),
+  });
+}
+
+/** Queues a log. Resolves to false, after telling the member, if the phone could not store it. */
+export async function saveLog<Name extends LogKindName>(kind: Name, log: LogOfKind<Name>): Promise<boolean> {
+  try {
+    await enqueueLog(kind, log);
+    return true;
+  } catch {
+    showToast("We couldn't save that. Free up some space on your phone and try again.", { isError: true });
+    return false;
+  }
+}
+
+export function usePendingLogCount(): number {
+  return useStore(logOutbox.store, (entries) => entries.filter(({ problem }) => problem === null).length);
+}
+
+export function useSetAsideLogCount(): number {
+  return useStore(logOutbox.store, (entries) => entries.filter(({ problem }) => problem !== null).length);
+}

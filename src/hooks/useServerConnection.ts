@@ -1,0 +1,31 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+
+import { openSocket } from '../api/socket';
+import { flushQueues } from '../offline/queues';
+import { useServices } from '../services/services';
+import { useConnectivityStore, useIsOffline } from '../stores/connectivity';
+import { useOnForeground } from './useOnForeground';
+import { useSocketEvent } from './useSocketEvent';
+
+/** Keeps the socket open, flushes the queues when the server is back, and refetches what it says has changed. */
+export function useServerConnection(): void {
+  const { apiUrl } = useServices();
+  const queryClient = useQueryClient();
+  const hasNetwork = useConnectivityStore((state) => state.hasNetwork);
+  const hasConnected = useRef(false);
+
+  useEffect(() => (hasNetwork ? openSocket(apiUrl) : undefined), [apiUrl, hasNetwork]);
+  useOnForeground(flushQueues, !useIsOffline());
+
+  // Only mounted queries refetch. A notification accompanies every change that another user makes.
+  const invalidateQueries = () => void queryClient.invalidateQueries();
+  useSocketEvent('account:changed', invalidateQueries);
+  useSocketEvent('notification:new', invalidateQueries);
+  useSocketEvent('connect', () => {
+    useConnectivityStore.setState({ isServerReachable: true });
+    // Events are delivered at most once, so any that were emitted while disconnected are lost.
+    if (hasConnected.current) invalidateQueries();
+    hasConnected.current = true;
+  });
+}

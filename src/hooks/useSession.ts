@@ -1,0 +1,35 @@
+import { signOut, type Authentication } from '../api/generated';
+import { clearSession, getCredentials, saveSession } from '../api/session';
+import { requestConfirmation } from '../components';
+import { countUnsentEntries, QUEUES } from '../offline/queues';
+import { formatCount } from '../utils/numbers';
+
+/** Signs the app in with the response of `signIn`, `signUp` or `resetPassword`. */
+export function startSession({ user, tokens }: Authentication): Promise<void> {
+  return saveSession({ accountId: user.id, ...tokens });
+}
+
+/** Deletes the account's tokens, cache and unsent entries from the phone. Succeeds offline too. */
+export async function endSession(): Promise<void> {
+  const credentials = getCredentials();
+  if (!credentials) return;
+  await Promise.all(QUEUES.map((queue) => queue.discardAll()));
+  await clearSession();
+  // If this request fails, the session expires on the server; no copy of its tokens remains.
+  signOut({ body: { refreshToken: credentials.refreshToken } }).catch(() => undefined);
+}
+
+/** Signs out, after a warning if anything is still unsent. */
+export async function requestSignOut(): Promise<void> {
+  const unsentCount = countUnsentEntries();
+  const isConfirmed =
+    unsentCount === 0 ||
+    (await requestConfirmation({
+      title: `${formatCount(unsentCount, "entry hasn't", "entries haven't")} synced yet`,
+      message: "If you sign out now, what hasn't synced will be lost. Stay signed in and it will sync once you're online.",
+      confirmLabel: 'Sign out anyway',
+      cancelLabel: 'Stay signed in',
+      isDestructive: true,
+    }));
+  if (isConfirmed) await endSession();
+}

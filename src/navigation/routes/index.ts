@@ -1,0 +1,59 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { Audience } from '../audiences';
+import type { ParamListOf, StackRoute, TabRoute } from '../defineRoute';
+import { accountRoutes } from './account';
+import { adminRoutes } from './admin';
+import { billingRoutes } from './billing';
+import { coachingRoutes } from './coaching';
+import { communityRoutes } from './community';
+import { habitsRoutes } from './habits';
+import { mediaRoutes } from './media';
+import { messagesRoutes } from './messages';
+import { nutritionRoutes } from './nutrition';
+import { todayRoutes } from './today';
+import { trainingRoutes } from './training';
+
+const ROUTES = {
+  ...accountRoutes,
+  ...adminRoutes,
+  ...billingRoutes,
+  ...coachingRoutes,
+  ...communityRoutes,
+  ...habitsRoutes,
+  ...mediaRoutes,
+  ...messagesRoutes,
+  ...nutritionRoutes,
+  ...todayRoutes,
+  ...trainingRoutes,
+};
+
+type TabParamList = ParamListOf<typeof ROUTES, 'tab'>;
+type StackParamList = ParamListOf<typeof ROUTES, 'stack'> & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging types `useNavigation`.
+    interface RootParamList extends StackParamList {}
+  }
+}
+
+type Named<Route> = Route & { name: string };
+
+export interface AudienceRoutes {
+  tabs: Named<TabRoute>[];
+  screens: Named<StackRoute>[];
+  initialRouteName: string;
+}
+
+export function getAudienceRoutes(audience: Audience): AudienceRoutes {
+  const routes = Object.entries(ROUTES as Record<string, unknown>)
+    .map(([name, route]) => ({ ...(route as StackRoute | TabRoute), name }))
+    .filter(({ audiences }) => audiences.includes(audience));
+  const screens = routes.filter((route) => route.kind === 'stack');
+  const tabs = routes.filter((route) => route.kind === 'tab').sort((first, second) => first.order - second.order);
+  const initialRouteName = screens.find(({ initialFor }) => initialFor?.includes(audience))?.name ?? 'Tabs';
+  return { tabs, screens, initialRouteName };
+}

@@ -1,0 +1,29 @@
+import { saveHabitEntry, type HabitEntry, type HabitEntryInput, type HabitKey } from '../../api/generated';
+import { formatShortDate } from '../../utils/dates';
+import { applyToDay, replaceRow, type LogKind } from './logKind';
+
+export const HABIT_NAMES: Record<HabitKey, string> = {
+  water_ml: 'Water',
+  sleep_min: 'Sleep',
+  steps: 'Steps',
+  weight_kg: 'Weight',
+  mood_1_5: 'Mood',
+};
+
+function applyManualEntry(entries: HabitEntry[], log: HabitEntryInput): HabitEntry[] {
+  return replaceRow(
+    entries,
+    ({ date, habitKey, source }) => date === log.date && habitKey === log.habitKey && source === 'manual',
+    log.value === null ? null : { ...log, source: 'manual' },
+  );
+}
+
+export const habitEntryKind: LogKind<HabitEntryInput> = {
+  describe: ({ habitKey, date }) => `${HABIT_NAMES[habitKey]} for ${formatShortDate(date)}`,
+  send: async (log, memberId) => (await saveHabitEntry({ path: { memberId }, body: log })).data,
+  apply: {
+    ...applyToDay((day, log) => ({ ...day, habitEntries: applyManualEntry(day.habitEntries, log) })),
+    listHabitEntries: (entries, log, { query }) =>
+      log.date >= query.from && log.date <= query.to ? applyManualEntry(entries, log) : entries,
+  },
+};

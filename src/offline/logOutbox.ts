@@ -1,0 +1,81 @@
+import type { Query, QueryKey } from '@tanstack/react-query';
+
+import { getOperationKey } from '../api/queryKeys';
+import { createDurableQueue, type QueueContext, type QueueEntry } from './durableQueue';
+import { LOG_KINDS } from './logKinds';
+import type { LogKind } from './logKinds/logKind';
+import { savePersistedQueries } from './queryPersistence';
+
+export type LogKindName = keyof typeof LOG_KINDS;
+export type LogOfKind<Name extends LogKindName> = Parameters<(typeof LOG_KINDS)[Name]['send']>[0];
+
+export interface QueuedLog {
+  kind: LogKindName;
+  log: unknown;
+}
+
+type ApplyLog = <Response>(response: Response, log: unknown, request: unknown) => Response;
+
+function getLogKind(name: LogKindName): LogKind<unknown> {
+  return LOG_KINDS[name] as LogKind<unknown>;
+}
+
+function applyLog<Response>(queryKey: QueryKey, response: Response, { kind, log }: QueuedLog): Response {
+  const request = getOperationKey(queryKey);
+  const apply = getLogKind(kind).apply[request._id] as ApplyLog | undefined;
+  return apply && !request._infinite ? apply(response, log, request) : response;
+}
+
+async function deliverLog({ kind, log }: QueuedLog, context: QueueContext): Promise<void> {
+  const { accountId, queryClient, signal } = context;
+  const { send, apply, invalidates = [] } = getLogKind(kind);
+  const acknowledged = { kind, log: await send(log, accountId) };
+
+  const operationIds = [...Object.keys(apply), ...invalidates];
+  const predicate = ({ queryKey }: Query) => operationIds.includes(getOperationKey(queryKey)._id);
+
+  // A response in flight may predate the write, and would overwrite the acknowledged row.
+  const inFlightQueries = queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' });
+  await queryClient.cancelQueries({ predicate });
+  if (signal.aborted) return;
+
+  for (const { queryKey, state } of queryClient.getQueryCache().findAll({ predicate })) {
+    if (state.data === undefined) continue;
+    const response = applyLog(queryKey, state.data, acknowledged);
+    queryClient.setQueryData(queryKey, response, { updatedAt: state.dataUpdatedAt });
+  }
+  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  void Promise.allSettled(inFlightQueries.map((query) => query.fetch()));
+  await savePersistedQueries(context);
+}
+
+export const logOutbox = createDurableQueue<QueuedLog>({
+  name: 'logs',
+  deliver: deliverLog,
+  // One refetch after a batch of logs, instead of one for each log.
+  onIdle: ({ queryClient }) =>
+    void queryClient.refetchQueries({
+      type: 'active',
+      fetchStatus: 'idle',
+      predicate: ({ state }) => state.isInvalidated && state.status !== 'error',
+    }),
+});
+
+export function enqueueLog<Name extends LogKindName>(kind: Name, log: LogOfKind<Name>): Promise<void> {
+  return logOutbox.enqueue({ kind, log });
+}
+
+/** Overlays the pending `entries` on the cached `response` of `queryKey`. Set-aside entries are skipped. */
+export function applyPendingLogs<Response>(
+  queryKey: QueryKey,
+  response: Response,
+  entries: QueueEntry<QueuedLog>[],
+): Response {
+  return entries
+    .filter(({ problem }) => problem === null)
+    .reduce((result, { payload }) => applyLog(queryKey, result, payload), response);
+}
+
+export function describeLog({ kind, log }: QueuedLog): string {
+  return getLogKind(kind).describe(log);
+}

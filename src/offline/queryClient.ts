@@ -1,0 +1,46 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+import { toApiProblem } from '../api/apiProblem';
+import { selectIsOffline, useConnectivityStore } from '../stores/connectivity';
+import { PERSISTED_OPERATIONS } from './persistedOperations';
+
+const STALE_TIME_MS = 15_000;
+
+export function createQueryClient(): QueryClient {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // networkMode 'always' makes a request fail when offline instead of pausing, so that a screen
+      // without cached data shows "You're offline." instead of a skeleton.
+      queries: {
+        networkMode: 'always',
+        refetchOnReconnect: 'always',
+        staleTime: STALE_TIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && toApiProblem(error).kind === 'serverError',
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+  for (const operationId of PERSISTED_OPERATIONS) {
+    queryClient.setQueryDefaults([{ _id: operationId }], { gcTime: Infinity });
+  }
+  return queryClient;
+}
+
+/** Connects TanStack Query to the phone's network and foreground state. Returns the unsubscribe function. */
+export function subscribeToDeviceState(): () => void {
+  // API responses decide whether the server is reachable; NetInfo's own probe would contact a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    useConnectivityStore.setState({ hasNetwork: isConnected !== false, isServerReachable: true });
+  });
+  onlineManager.setEventListener((setOnline) =>
+    useConnectivityStore.subscribe((state) => setOnline(!selectIsOffline(state))),
+  );
+  focusManager.setEventListener((setFocused) => {
+    const subscription = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+    return () => subscription.remove();
+  });
+  return unsubscribeFromNetInfo;
+}

@@ -1,0 +1,14 @@
+import { logOutbox } from './logOutbox';
+
+/** Every durable queue. They open at sign-in, flush on reconnection and are emptied at sign-out. */
+export const QUEUES = [
+  logOutbox,
+];
+
+export function countUnsentEntries(): number {
+  return QUEUES.reduce((count, queue) => count + queue.store.getState().length, 0);
+}
+
+export function flushQueues(): void {
+  for (const queue of QUEUES) void queue.flush();
+}

@@ -1,0 +1,20 @@
+import { createContext, use, type ComponentType } from 'react';
+
+import type { DateTimePickerProps } from '../components/DesignSystemContext';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything that differs between the release entry, the dev entry and tests. */
+export interface Services {
+  apiUrl: string;
+  /** Replaces the native date and time picker. */
+  DateTimePicker?: ComponentType<DateTimePickerProps>;
+  tokenStorage: TokenStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

@@ -1,0 +1,23 @@
+import type { Services } from '../src/services/services';
+import type { Credentials, TokenStorage } from '../src/services/tokenStorage';
+import { API_URL } from './mockApi';
+
+export function createMemoryTokenStorage(initialCredentials: Credentials | null = null): TokenStorage {
+  let credentials = initialCredentials;
+  return {
+    load: async () => credentials,
+    save: async (nextCredentials) => void (credentials = nextCredentials),
+    clear: async () => void (credentials = null),
+  };
+}
+
+export function createCredentials(accountId: string): Credentials {
+  return { accountId, accessToken: 'access-1', refreshToken: 'refresh-1' };
+}
+
+export function createTestServices(accountId: string | undefined): Services {
+  return {
+    apiUrl: API_URL,
+    tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
+  };
+}
