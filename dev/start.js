@@ -7,7 +7,10 @@ const previewPort = process.env.PREVIEW_PORT ?? '8081';
 const { result } = concurrently(
   [
     { command: 'npm run --silent dev --prefix server', env: { PORT: serverPort } },
-    { command: `expo start dev --port ${previewPort} ${process.argv.slice(2).join(' ')}`, env: { EXPO_PUBLIC_SERVER_PORT: serverPort } },
+    {
+      command: `expo start dev --port ${previewPort} ${process.argv.slice(2).join(' ')}`,
+      env: { EXPO_PUBLIC_SERVER_PORT: serverPort },
+    },
   ],
   { raw: true, killOthersOn: ['failure', 'success'] },
 );

@@ -38,11 +38,7 @@ export function AppProviders({ services, children }: ChildrenProps & { services:
 
 function SignedOutProviders({ children }: ChildrenProps) {
   const [queryClient] = useState(createQueryClient);
-  return (
-    <QueryClientProvider client={queryClient}>
-      {children}
-    </QueryClientProvider>
-  );
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 
 function SignedInProviders({ accountId, children }: ChildrenProps & { accountId: string }) {
@@ -58,7 +54,10 @@ function SignedInProviders({ accountId, children }: ChildrenProps & { accountId:
 function AccountProvider({ children }: ChildrenProps) {
   // A response to this poll marks the server reachable again, which refetches the other queries.
   const isPolling = useConnectivityStore((state) => state.hasNetwork && !state.isServerReachable);
-  const query = useQuery({ ...getCurrentUserOptions(), refetchInterval: isPolling && REACHABILITY_POLL_INTERVAL_MS });
+  const query = useQuery({
+    ...getCurrentUserOptions(),
+    refetchInterval: isPolling && REACHABILITY_POLL_INTERVAL_MS,
+  });
   return (
     <AccountContext value={query.data ?? null}>
       {query.data ? children : <AccountLoadingScreen query={query} />}

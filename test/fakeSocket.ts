@@ -25,5 +25,6 @@ export async function emitServerEvent(eventName: string, payload?: unknown) {
 export function resetFakeSocket() {
   serverEvents.removeAllListeners();
   Object.assign(fakeSocket, { active: true, connected: false });
-  for (const method of ['connect', 'disconnect', 'emit', 'emitWithAck'] as const) fakeSocket[method].mockReset();
+  for (const method of ['connect', 'disconnect', 'emit', 'emitWithAck'] as const)
+    fakeSocket[method].mockReset();
 }

@@ -51,7 +51,9 @@ export async function renderWithProviders(element: ReactElement, options: Render
         onUnhandledAction={({ type, payload }: any) => onNavigate(payload?.name ?? type, payload?.params)}
       >
         <AppDesignSystem>
-          <Stack.Navigator screenOptions={{ header: ({ options }) => <View>{options.headerRight?.({})}</View> }}>
+          <Stack.Navigator
+            screenOptions={{ header: ({ options }) => <View>{options.headerRight?.({})}</View> }}
+          >
             <Stack.Screen name="ScreenUnderTest" initialParams={params}>
               {() => element}
             </Stack.Screen>

@@ -22,5 +22,10 @@ export function AccountsSection() {
     void controlApi.get<DemoLogin[]>('/demo-logins').then(({ data }) => setLogins(data));
   }, []);
 
-  return <DevSection title="Sign in as" actions={logins.map(({ email, label }) => ({ label, run: () => switchAccount(email) }))} />;
+  return (
+    <DevSection
+      title="Sign in as"
+      actions={logins.map(({ email, label }) => ({ label, run: () => switchAccount(email) }))}
+    />
+  );
 }

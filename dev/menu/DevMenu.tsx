@@ -8,12 +8,10 @@ import { AccountsSection } from './AccountsSection';
 import { CohortsSection } from './CohortsSection';
 import { CloseMenuContext } from './DevSection';
 
-const SECTIONS = [
-  CohortsSection,
-  AccountsSection,
-];
+const SECTIONS = [CohortsSection, AccountsSection];
 
-const isHandleHidden = Platform.OS === 'web' && localStorage.getItem(PREVIEW_STORAGE_KEYS.isDevMenuHidden) !== null;
+const isHandleHidden =
+  Platform.OS === 'web' && localStorage.getItem(PREVIEW_STORAGE_KEYS.isDevMenuHidden) !== null;
 
 /** Wraps the app from outside, so its sections cannot read the app's contexts. */
 export function DevMenu({ children }: { children: ReactNode }) {
@@ -23,7 +21,12 @@ export function DevMenu({ children }: { children: ReactNode }) {
     <View style={styles.root}>
       {children}
       {!isHandleHidden && (
-        <Pressable role="button" aria-label="Open dev menu" onPress={() => setIsOpen(true)} style={styles.handle}>
+        <Pressable
+          role="button"
+          aria-label="Open dev menu"
+          onPress={() => setIsOpen(true)}
+          style={styles.handle}
+        >
           <View style={styles.grip} />
         </Pressable>
       )}
@@ -46,7 +49,13 @@ export function DevMenu({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: colors.background },
-  handle: { position: 'absolute', right: 0, top: '42%', paddingVertical: spacing.sm, paddingLeft: spacing.md },
+  handle: {
+    position: 'absolute',
+    right: 0,
+    top: '42%',
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+  },
   grip: { width: 5, height: 44, borderRadius: radii.pill, backgroundColor: colors.borderStrong },
   content: { gap: spacing.lg, padding: spacing.gutter, paddingVertical: 48 },
 });

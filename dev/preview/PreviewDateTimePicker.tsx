@@ -6,7 +6,14 @@ import { colors, fonts, radii, spacing } from '../../src/theme';
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
 /** The browser's own date or time input. */
-export function PreviewDateTimePicker({ label, mode, value, minimumDate, maximumDate, onChange }: DateTimePickerProps) {
+export function PreviewDateTimePicker({
+  label,
+  mode,
+  value,
+  minimumDate,
+  maximumDate,
+  onChange,
+}: DateTimePickerProps) {
   const formatInput = (date?: Date) => date && format(date, INPUT_FORMATS[mode]);
   return (
     <input

@@ -44,13 +44,17 @@ async function waitForStableFrame(page: Page, maxAttemptCount = 8): Promise<void
 export const test = base.extend<ScreenshotFixtures>({
   openDemo: ({ openApp }, use) =>
     use(async (account, deepLink, options) =>
-      openApp(typeof account === 'string' ? await signInAccount(`${account}@example.com`) : account, deepLink, {
-        storage: { [PREVIEW_STORAGE_KEYS.isDevMenuHidden]: 'true', ...options?.storage },
-        prepare: async (page) => {
-          await emulatePhone(page, PHONES[0]);
-          await options?.prepare?.(page);
+      openApp(
+        typeof account === 'string' ? await signInAccount(`${account}@example.com`) : account,
+        deepLink,
+        {
+          storage: { [PREVIEW_STORAGE_KEYS.isDevMenuHidden]: 'true', ...options?.storage },
+          prepare: async (page) => {
+            await emulatePhone(page, PHONES[0]);
+            await options?.prepare?.(page);
+          },
         },
-      }),
+      ),
     ),
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   capture: ({}, use, testInfo) =>
@@ -60,7 +64,9 @@ export const test = base.extend<ScreenshotFixtures>({
       for (const phone of PHONES) {
         await emulatePhone(page, phone);
         await waitForStableFrame(page);
-        await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', area, `${name}-${phone.width}.png`) });
+        await page.screenshot({
+          path: path.join(ROOT_DIRECTORY, 'screenshots', area, `${name}-${phone.width}.png`),
+        });
       }
       await emulatePhone(page, PHONES[0]);
     }),

@@ -6,7 +6,12 @@ export type Account = CurrentUser & Pick<Authentication, 'tokens'> & { password?
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 /** Calls the API as `account`. Rejects on any status other than 2xx. */
-export async function callApi(account: Account | null, method: Method, path: string, body?: unknown): Promise<any> {
+export async function callApi(
+  account: Account | null,
+  method: Method,
+  path: string,
+  body?: unknown,
+): Promise<any> {
   const response = await fetch(API_URL + path, {
     method,
     headers: {
@@ -39,7 +44,10 @@ interface AccountOptions extends Partial<Pick<CurrentUser, 'displayName' | 'emai
 }
 
 export async function createAccount(options: AccountOptions = {}): Promise<Account> {
-  const { user, tokens, password } = await callControl('POST', '/accounts', { timezone: TIMEZONE, ...options });
+  const { user, tokens, password } = await callControl('POST', '/accounts', {
+    timezone: TIMEZONE,
+    ...options,
+  });
   return { ...user, tokens, password };
 }
 

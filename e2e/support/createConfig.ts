@@ -1,6 +1,13 @@
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
-import { CHROMIUM_PATH, PREVIEW_PORT, PREVIEW_URL, ROOT_DIRECTORY, SERVER_PORT, TIMEZONE } from './environment';
+import {
+  CHROMIUM_PATH,
+  PREVIEW_PORT,
+  PREVIEW_URL,
+  ROOT_DIRECTORY,
+  SERVER_PORT,
+  TIMEZONE,
+} from './environment';
 
 /** Runs the dev server with `serverArguments` and serves a static export of the preview. */
 export function createConfig(serverArguments: string, overrides: PlaywrightTestConfig) {

@@ -30,7 +30,9 @@ export type OpenApp = (account: Account | null, path?: string, options?: OpenOpt
 function createStorageState(account: Account | null, storage: Record<string, string> = {}) {
   const values = {
     [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL,
-    [PREVIEW_STORAGE_KEYS.credentials]: JSON.stringify(account && { accountId: account.id, ...account.tokens }),
+    [PREVIEW_STORAGE_KEYS.credentials]: JSON.stringify(
+      account && { accountId: account.id, ...account.tokens },
+    ),
     ...storage,
   };
   const localStorage = Object.entries(values).map(([name, value]) => ({ name, value }));
@@ -49,7 +51,9 @@ export const test = base.extend<{ openApp: OpenApp }>({
       page.on('pageerror', (error) => consoleProblems.push(error.stack ?? error.message));
       page.on('console', (message) => {
         const isProblem = message.type() === 'error' || message.type() === 'warning';
-        const isExpected = [BROWSER_NETWORK_MESSAGE, ...PREVIEW_WARNINGS].some((pattern) => pattern.test(message.text()));
+        const isExpected = [BROWSER_NETWORK_MESSAGE, ...PREVIEW_WARNINGS].some((pattern) =>
+          pattern.test(message.text()),
+        );
         if (isProblem && !isExpected) consoleProblems.push(message.text());
       });
       await prepare?.(page);

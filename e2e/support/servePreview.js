@@ -17,7 +17,9 @@ function getLatestChangeMs(file) {
 }
 
 function exportPreviewIfStale() {
-  const sourceTimeMs = Math.max(...SOURCE_PATHS.map((name) => getLatestChangeMs(path.join(ROOT_DIRECTORY, name))));
+  const sourceTimeMs = Math.max(
+    ...SOURCE_PATHS.map((name) => getLatestChangeMs(path.join(ROOT_DIRECTORY, name))),
+  );
   if (fs.existsSync(INDEX_FILE) && fs.statSync(INDEX_FILE).mtimeMs > sourceTimeMs) return;
 
   const startTime = new Date();

@@ -3,7 +3,10 @@ import { getCalendars } from 'expo-localization';
 import { createContext, use } from 'react';
 
 import type { CurrentUser } from '../api/generated';
-import { getCurrentUserQueryKey, updateCurrentUserMutation } from '../api/generated/@tanstack/react-query.gen';
+import {
+  getCurrentUserQueryKey,
+  updateCurrentUserMutation,
+} from '../api/generated/@tanstack/react-query.gen';
 import { useIsOffline } from '../stores/connectivity';
 import { useOnForeground } from './useOnForeground';
 
@@ -20,7 +23,9 @@ export function useAccount(): CurrentUser {
 /** True for a member with access who has submitted her intake. */
 export function useIsEnrolledMember(): boolean {
   const { member } = useAccount();
-  return member !== null && member.hasIntake && (member.status === 'onboarding' || member.status === 'active');
+  return (
+    member !== null && member.hasIntake && (member.status === 'onboarding' || member.status === 'active')
+  );
 }
 
 export function useUpdateAccount() {

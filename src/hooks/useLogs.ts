@@ -3,7 +3,13 @@ import { useStore } from 'zustand';
 
 import { showToast } from '../components';
 import { useQueueEntries } from '../offline/durableQueue';
-import { applyPendingLogs, enqueueLog, logOutbox, type LogKindName, type LogOfKind } from '../offline/logOutbox';
+import {
+  applyPendingLogs,
+  enqueueLog,
+  logOutbox,
+  type LogKindName,
+  type LogOfKind,
+} from '../offline/logOutbox';
 
 /** `useQuery` with the unsent logs applied, so that a refetch never hides one. */
 export function useQueryWithPendingLogs<Response, QueryError, Key extends QueryKey>(

@@ -26,7 +26,8 @@ export async function requestSignOut(): Promise<void> {
     unsentCount === 0 ||
     (await requestConfirmation({
       title: `${formatCount(unsentCount, "entry hasn't", "entries haven't")} synced yet`,
-      message: "If you sign out now, what hasn't synced will be lost. Stay signed in and it will sync once you're online.",
+      message:
+        "If you sign out now, what hasn't synced will be lost. Stay signed in and it will sync once you're online.",
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
       isDestructive: true,

@@ -48,12 +48,21 @@ function MenuButton({ onOpenMenu }: MenuProps) {
   return onOpenMenu && <IconButton icon="person" tone="primary" label="Open menu" onPress={onOpenMenu} />;
 }
 
-export function TabHeader({ onOpenMenu, ...titleProps }: MenuProps & Pick<HeaderProps, 'title' | 'hasWordmark'>) {
+export function TabHeader({
+  onOpenMenu,
+  ...titleProps
+}: MenuProps & Pick<HeaderProps, 'title' | 'hasWordmark'>) {
   return <Header {...titleProps} left={<MenuButton onOpenMenu={onOpenMenu} />} />;
 }
 
 /** Supports the `title`, `headerRight` and `headerTransparent` options. */
-export function StackHeader({ navigation, route, options, back, onOpenMenu }: NativeStackHeaderProps & MenuProps) {
+export function StackHeader({
+  navigation,
+  route,
+  options,
+  back,
+  onOpenMenu,
+}: NativeStackHeaderProps & MenuProps) {
   return (
     <Header
       title={options.title}

@@ -31,23 +31,31 @@ function AudienceNavigator({ audience }: { audience: Audience }) {
   const openMenu = isSignedIn ? () => setIsMenuOpen(true) : undefined;
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking}><AppDesignSystem>
-      <Stack.Navigator
-        initialRouteName={routes.initialRouteName}
-        screenOptions={{ header: (props) => <StackHeader {...props} onOpenMenu={openMenu} /> }}
-      >
-        {routes.tabs.length > 0 && (
-          <Stack.Screen name="Tabs" options={{ headerShown: false }}>
-            {() => <TabNavigator routes={routes} onOpenMenu={openMenu} />}
-          </Stack.Screen>
-        )}
-        {routes.screens.map(({ name, component, title, options, initialParams }) => (
-          <Stack.Screen key={name} name={name} component={component} initialParams={initialParams} options={{ title, ...options }} />
-        ))}
-      </Stack.Navigator>
-      {isMenuOpen && <SideMenu screens={routes.screens} onClose={() => setIsMenuOpen(false)} />}
-      {isSignedIn && <AccountEffects />}
-</AppDesignSystem></NavigationContainer>
+    <NavigationContainer theme={navigationTheme} linking={linking}>
+      <AppDesignSystem>
+        <Stack.Navigator
+          initialRouteName={routes.initialRouteName}
+          screenOptions={{ header: (props) => <StackHeader {...props} onOpenMenu={openMenu} /> }}
+        >
+          {routes.tabs.length > 0 && (
+            <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+              {() => <TabNavigator routes={routes} onOpenMenu={openMenu} />}
+            </Stack.Screen>
+          )}
+          {routes.screens.map(({ name, component, title, options, initialParams }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              initialParams={initialParams}
+              options={{ title, ...options }}
+            />
+          ))}
+        </Stack.Navigator>
+        {isMenuOpen && <SideMenu screens={routes.screens} onClose={() => setIsMenuOpen(false)} />}
+        {isSignedIn && <AccountEffects />}
+      </AppDesignSystem>
+    </NavigationContainer>
   );
 }
 
@@ -60,7 +68,10 @@ function TabNavigator({ routes: { tabs }, onOpenMenu }: { routes: AudienceRoutes
           name={name}
           component={component}
           initialParams={initialParams}
-          options={{ title, header: () => <TabHeader title={title} hasWordmark={hasWordmark} onOpenMenu={onOpenMenu} /> }}
+          options={{
+            title,
+            header: () => <TabHeader title={title} hasWordmark={hasWordmark} onOpenMenu={onOpenMenu} />,
+          }}
         />
       ))}
     </Tab.Navigator>

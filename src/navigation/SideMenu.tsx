@@ -44,7 +44,10 @@ export function SideMenu({ screens, onClose }: SideMenuProps) {
       <Animated.View
         entering={SlideInLeft}
         exiting={SlideOutLeft}
-        style={[styles.panel, { paddingTop: insets.top + spacing.xs, paddingBottom: insets.bottom + spacing.md }]}
+        style={[
+          styles.panel,
+          { paddingTop: insets.top + spacing.xs, paddingBottom: insets.bottom + spacing.md },
+        ]}
       >
         <Row justify="space-between">
           <AppText variant="wordmark">Sorrel</AppText>
@@ -68,7 +71,14 @@ export function SideMenu({ screens, onClose }: SideMenuProps) {
             ))}
           </RowGroup>
         </ScrollView>
-        <ListRow title="Sign out" titleTone="error" icon="log-out-outline" iconTone="error" trailing={null} onPress={requestSignOut} />
+        <ListRow
+          title="Sign out"
+          titleTone="error"
+          icon="log-out-outline"
+          iconTone="error"
+          trailing={null}
+          onPress={requestSignOut}
+        />
       </Animated.View>
     </View>
   );

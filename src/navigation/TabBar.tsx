@@ -35,7 +35,15 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
 
 const useNoBadge = () => 0;
 
-function TabButton({ tab, isSelected, onPress }: { tab: TabRoute; isSelected: boolean; onPress: () => void }) {
+function TabButton({
+  tab,
+  isSelected,
+  onPress,
+}: {
+  tab: TabRoute;
+  isSelected: boolean;
+  onPress: () => void;
+}) {
   const { title, icon, useBadgeCount = useNoBadge } = tab;
   const badgeCount = useBadgeCount();
   const tone = isSelected ? 'primary' : 'muted';

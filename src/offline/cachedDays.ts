@@ -23,7 +23,11 @@ export function listCachedResponses<Id extends OperationId>(
 }
 
 /** The newest copy of `date` in any cached response. */
-export function findCachedDay(queryClient: QueryClient, memberId: string, date: string): Cached<DaySummary> | undefined {
+export function findCachedDay(
+  queryClient: QueryClient,
+  memberId: string,
+  date: string,
+): Cached<DaySummary> | undefined {
   const summaries = listCachedResponses(queryClient, 'getTodaySummary', memberId);
   const ranges = listCachedResponses(queryClient, 'listDaySummaries', memberId);
   return [
@@ -35,7 +39,11 @@ export function findCachedDay(queryClient: QueryClient, memberId: string, date: 
 }
 
 /** Combines the cached `date` with the rest of the newest summary, for a day that begins offline. */
-export function composeCachedSummary(queryClient: QueryClient, memberId: string, date: string): Cached<TodaySummary> | undefined {
+export function composeCachedSummary(
+  queryClient: QueryClient,
+  memberId: string,
+  date: string,
+): Cached<TodaySummary> | undefined {
   const [summary] = listCachedResponses(queryClient, 'getTodaySummary', memberId);
   const day = findCachedDay(queryClient, memberId, date);
   return summary && day && { data: { ...summary.data, day: day.data }, updatedAt: summary.updatedAt };

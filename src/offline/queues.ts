@@ -1,9 +1,7 @@
 import { logOutbox } from './logOutbox';
 
 /** Every durable queue. They open at sign-in, flush on reconnection and are emptied at sign-out. */
-export const QUEUES = [
-  logOutbox,
-];
+export const QUEUES = [logOutbox];
 
 export function countUnsentEntries(): number {
   return QUEUES.reduce((count, queue) => count + queue.store.getState().length, 0);

@@ -25,5 +25,13 @@ export function createMember({ member, ...overrides }: MemberOverrides = {}): Cu
 }
 
 export function createStaff(overrides: Partial<CurrentUser> = {}): CurrentUser {
-  return { ...createMember(), id: COACH_ID, email: 'dana@example.com', displayName: 'Dana Reyes', role: 'coach', member: null, ...overrides };
+  return {
+    ...createMember(),
+    id: COACH_ID,
+    email: 'dana@example.com',
+    displayName: 'Dana Reyes',
+    role: 'coach',
+    member: null,
+    ...overrides,
+  };
 }

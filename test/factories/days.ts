@@ -6,7 +6,15 @@ export function createDaySummary(overrides: Partial<DaySummary> = {}): DaySummar
   return {
     date: toLocalDate(),
     program: null,
-    target: { id: 'target-1', kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46, effectiveFrom: '2020-01-01', setBy: COACH_ID },
+    target: {
+      id: 'target-1',
+      kcal: 1659,
+      proteinG: 140,
+      carbsG: 171,
+      fatG: 46,
+      effectiveFrom: '2020-01-01',
+      setBy: COACH_ID,
+    },
     meals: [],
     workoutLogs: [],
     foodLogs: [],

@@ -53,7 +53,9 @@ export function getAudienceRoutes(audience: Audience): AudienceRoutes {
     .map(([name, route]) => ({ ...(route as StackRoute | TabRoute), name }))
     .filter(({ audiences }) => audiences.includes(audience));
   const screens = routes.filter((route) => route.kind === 'stack');
-  const tabs = routes.filter((route) => route.kind === 'tab').sort((first, second) => first.order - second.order);
+  const tabs = routes
+    .filter((route) => route.kind === 'tab')
+    .sort((first, second) => first.order - second.order);
   const initialRouteName = screens.find(({ initialFor }) => initialFor?.includes(audience))?.name ?? 'Tabs';
   return { tabs, screens, initialRouteName };
 }

@@ -26,7 +26,11 @@ export function SyncBanner() {
           action={pendingCount + setAsideCount > 0 ? action : undefined}
         />
       ) : (
-        <Banner tone="error" title={`${formatCount(setAsideCount, 'log')} couldn't be saved.`} action={action} />
+        <Banner
+          tone="error"
+          title={`${formatCount(setAsideCount, 'log')} couldn't be saved.`}
+          action={action}
+        />
       )}
     </Stack>
   );

@@ -11,7 +11,12 @@ async function renderWithRefusedLog() {
   mockApi('put', HABIT_ENTRIES_PATH, createProblemResponse(403, 'status_forbidden'));
   const { user } = await renderWithProviders(<UnsentLogsScreen />);
   await act(() =>
-    enqueueLog('habitEntry', { date: '2027-01-11', habitKey: 'water_ml', value: 500, updatedAt: '2027-01-11T12:00:00Z' }),
+    enqueueLog('habitEntry', {
+      date: '2027-01-11',
+      habitKey: 'water_ml',
+      value: 500,
+      updatedAt: '2027-01-11T12:00:00Z',
+    }),
   );
   await screen.findByText('Not saved');
   return user;

@@ -1,5 +1,15 @@
 import { getProblemMessage } from '../../api/problemMessages';
-import { AppText, Button, Card, Chip, EmptyState, ListScreen, requestConfirmation, Row, Stack } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  Chip,
+  EmptyState,
+  ListScreen,
+  requestConfirmation,
+  Row,
+  Stack,
+} from '../../components';
 import { useQueueEntries, type QueueEntry } from '../../offline/durableQueue';
 import { describeLog, logOutbox, type QueuedLog } from '../../offline/logOutbox';
 import { formatRelativeTime } from '../../utils/dates';
@@ -15,7 +25,9 @@ export function UnsentLogsScreen() {
       items={[...entries.filter(({ problem }) => problem), ...entries.filter(({ problem }) => !problem)]}
       keyExtractor={({ id }) => String(id)}
       renderItem={(entry) => <UnsentLogCard entry={entry} />}
-      emptyState={<EmptyState icon="cloud-done" title="All synced" message="Everything you've logged is saved." />}
+      emptyState={
+        <EmptyState icon="cloud-done" title="All synced" message="Everything you've logged is saved." />
+      }
     />
   );
 }
@@ -48,8 +60,21 @@ function UnsentLogCard({ entry }: { entry: QueueEntry<QueuedLog> }) {
         <>
           <AppText variant="caption">{getProblemMessage(entry.problem)}</AppText>
           <Row justify="flex-end" gap="xl">
-            <Button variant="text" tone="error" label="Delete" accessibilityLabel={`Delete ${description}`} onPress={discardLog} />
-            <Button variant="secondary" size="small" icon="refresh" label="Retry" accessibilityLabel={`Retry ${description}`} onPress={() => logOutbox.retry(entry)} />
+            <Button
+              variant="text"
+              tone="error"
+              label="Delete"
+              accessibilityLabel={`Delete ${description}`}
+              onPress={discardLog}
+            />
+            <Button
+              variant="secondary"
+              size="small"
+              icon="refresh"
+              label="Retry"
+              accessibilityLabel={`Retry ${description}`}
+              onPress={() => logOutbox.retry(entry)}
+            />
           </Row>
         </>
       )}

@@ -9,7 +9,11 @@ import { useServices } from '../../services/services';
 export function AppDesignSystem({ children }: { children: ReactNode }) {
   const { DateTimePicker } = useServices();
   return (
-    <DesignSystemProvider getErrorMessage={getErrorMessage} isOfflineError={isOfflineError} DateTimePicker={DateTimePicker}>
+    <DesignSystemProvider
+      getErrorMessage={getErrorMessage}
+      isOfflineError={isOfflineError}
+      DateTimePicker={DateTimePicker}
+    >
       {children}
     </DesignSystemProvider>
   );
