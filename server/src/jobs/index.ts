@@ -1,3 +1,4 @@
+import { purgeAccountJob } from '../services/account/accountDeletion.js';
 import { deleteExpiredCredentialsJob } from '../services/cleanup.js';
 import { seatWaitlistJob } from '../services/cohorts.js';
 import type { Job } from '../services/jobQueue.js';
@@ -8,6 +9,7 @@ export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   deliverNotificationsJob,
   emitAccountChangeJob,
+  purgeAccountJob,
   seatWaitlistJob,
   sendResetCodeJob,
 ];

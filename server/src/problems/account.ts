@@ -1,1 +1,4 @@
-export const ACCOUNT_PROBLEMS = {} as const;
+export const ACCOUNT_PROBLEMS = {
+  coach_has_members: 409,
+  last_admin: 409,
+} as const;

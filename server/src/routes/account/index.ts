@@ -1,3 +1,5 @@
 import type { Route } from '../defineRoute.js';
+import { accountSettingsRoutes } from './accountSettings.js';
+import { notificationRoutes } from './notifications.js';
 
-export const accountRoutes: Route[] = [];
+export const accountRoutes: Route[] = [...accountSettingsRoutes, ...notificationRoutes];

@@ -1,0 +1,48 @@
+import { pipeline } from 'node:stream/promises';
+import { z } from 'zod';
+import { currentPasswordSchema, newPasswordSchema } from '../../schemas/accounts.js';
+import { ACCESS } from '../../services/access.js';
+import { deleteAccount } from '../../services/account/accountDeletion.js';
+import { createExportArchive } from '../../services/account/accountExport.js';
+import { changePassword } from '../../services/account/passwordChange.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const accountSettingsRoutes = [
+  defineRoute({
+    operationId: 'changePassword',
+    summary: 'Change her password and revoke her other sessions',
+    method: 'put',
+    path: '/me/password',
+    access: ACCESS.signedIn,
+    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    handle: ({ context, actor, body }) => changePassword(context, actor, body),
+  }),
+  defineRoute({
+    operationId: 'exportAccountData',
+    summary: 'Download her data as a ZIP archive of CSV and media files',
+    method: 'get',
+    path: '/me/export',
+    access: ACCESS.anyMember,
+    openApi: {
+      responses: {
+        200: {
+          description: 'The archive',
+          content: { 'application/zip': { schema: { type: 'string', format: 'binary' } } },
+        },
+      },
+    },
+    async handle({ context, actor, response }) {
+      const archive = await createExportArchive(context, actor.id);
+      await pipeline(archive, response.attachment('sorrel-data.zip'));
+    },
+  }),
+  defineRoute({
+    operationId: 'deleteAccount',
+    summary: 'Delete her account and her data',
+    method: 'post',
+    path: '/me/deletion',
+    access: ACCESS.signedIn,
+    body: z.object({ password: currentPasswordSchema, shouldErasePosts: z.boolean() }),
+    handle: ({ context, actor, body }) => deleteAccount(context, actor, body),
+  }),
+];
