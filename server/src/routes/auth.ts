@@ -10,6 +10,7 @@ import {
   tokenPairSchema,
   unitSystemSchema,
 } from '../schemas/accounts.js';
+import { createTextSchema } from '../schemas/common.js';
 import { signIn, signUp } from '../services/auth.js';
 import { requestPasswordReset, resetPassword } from '../services/passwordReset.js';
 import { refreshSession, signOut } from '../services/sessions.js';
@@ -19,7 +20,7 @@ const SIGN_UP_LIMIT: RateLimit = { name: 'signUp', maxAttempts: 30, windowSecond
 const SIGN_IN_LIMIT: RateLimit = { name: 'signIn', maxAttempts: 300, windowSeconds: 900 };
 const PASSWORD_RESET_LIMIT: RateLimit = { name: 'passwordReset', maxAttempts: 60, windowSeconds: 3600 };
 
-const refreshTokenSchema = z.object({ refreshToken: z.string().max(200) });
+const refreshTokenSchema = z.object({ refreshToken: createTextSchema(1, 200) });
 
 export const authRoutes = [
   defineRoute({

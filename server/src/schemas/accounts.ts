@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { MEMBER_STATUSES, ROLES, SUBSCRIPTION_STATES, UNIT_SYSTEMS } from '../domain/enums.js';
-import { createTextSchema, personSchema, timestampSchema } from './common.js';
+import { createTextSchema, personSchema, storableStringSchema, timestampSchema } from './common.js';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
-export const newPasswordSchema = z.string().min(10).max(200);
-export const currentPasswordSchema = z.string().min(1).max(200);
+export const newPasswordSchema = storableStringSchema.min(10).max(200);
+export const currentPasswordSchema = storableStringSchema.min(1).max(200);
 export const displayNameSchema = createTextSchema(1, 60);
 export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 export const memberStatusSchema = z.enum(MEMBER_STATUSES).meta({ id: 'MemberStatus' });

@@ -3,14 +3,13 @@ import { countDaysBetween } from '../domain/dates.js';
 
 export const idSchema = z.uuid().toLowerCase();
 
-/** Trimmed text. PostgreSQL stores neither NUL nor, in JSON, a lone surrogate. */
+/** PostgreSQL stores neither NUL nor, in JSON, a lone surrogate. */
+export const storableStringSchema = z
+  .string()
+  .refine((text) => !text.includes('\0') && text.isWellFormed(), 'must be well-formed text without NUL');
+
 export function createTextSchema(minLength: number, maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine((text) => !text.includes('\0') && text.isWellFormed(), 'must be well-formed text without NUL');
+  return storableStringSchema.trim().min(minLength).max(maxLength);
 }
 
 const isSupportedYear = (isoText: string) => isoText >= '1970' && isoText < '2200';

@@ -1,0 +1,60 @@
+import { type ChildProcess, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+
+export interface ListeningProcess {
+  url: string;
+  child: ChildProcess;
+  /** Resolves to the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+/** Starts a Node program on a free port, and waits for its JSON log line that names the `port`. */
+export async function startListeningProcess(
+  nodeArguments: string[],
+  environment: NodeJS.ProcessEnv,
+): Promise<ListeningProcess> {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, PORT: '0', ...environment },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit');
+  const killChild = () => child.kill('SIGKILL');
+  process.on('exit', killChild);
+  void exit.then(() => process.off('exit', killChild));
+
+  for await (const line of createInterface(child.stdout)) {
+    const port = /"port":(\d+)/.exec(line)?.[1];
+    if (!port) continue;
+    // Discards the rest of the log, so that the pipe never fills.
+    setImmediate(() => child.stdout.resume());
+    return {
+      url: `http://127.0.0.1:${port}`,
+      child,
+      async stop(signal = 'SIGTERM') {
+        child.kill(signal);
+        return (await exit)[0];
+      },
+    };
+  }
+  throw new Error(`${nodeArguments.join(' ')} exited before listening`);
+}
+
+/** Starts the built release entry (`npm run build`), for benchmarks and fault tests. */
+export function startReleaseProcess(
+  databaseUrl: string,
+  environment: NodeJS.ProcessEnv = {},
+): Promise<ListeningProcess> {
+  return startListeningProcess(['dist/main.js'], {
+    NODE_ENV: 'production',
+    LOG_LEVEL: 'info',
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: 'smtp://127.0.0.1:1025',
+    MAIL_FROM: 'hello@example.com',
+    ...environment,
+  });
+}
