@@ -4,15 +4,13 @@ import { definePreparedQuery, isInMemberRange } from '../db/queries.js';
 import { contentItems, programDayItems, programDays } from '../db/schema/training.js';
 import type { DateRange, LocalDate } from '../domain/dates.js';
 
-interface ProgramDay {
-  date: LocalDate;
-  isPaused: boolean;
-  items: (typeof contentItems.$inferSelect)[];
-}
+type ProgramDay = typeof programDays.$inferSelect & {
+  items: (typeof contentItems.$inferSelect & { movedFromDate: LocalDate | null })[];
+};
 
 const programDaysQuery = definePreparedQuery('programDays', (db) =>
   db
-    .select({ date: programDays.date, isPaused: programDays.isPaused, item: contentItems })
+    .select({ day: programDays, item: contentItems, movedFromDate: programDayItems.movedFromDate })
     .from(programDays)
     .leftJoin(
       programDayItems,
@@ -29,10 +27,10 @@ export async function listProgramDays(
   range: DateRange,
 ): Promise<ProgramDay[]> {
   const daysByDate = new Map<LocalDate, ProgramDay>();
-  for (const { date, isPaused, item } of await programDaysQuery(db).execute({ memberId, ...range })) {
-    const day = daysByDate.get(date) ?? { date, isPaused, items: [] };
-    if (item) day.items.push(item);
-    daysByDate.set(date, day);
+  for (const row of await programDaysQuery(db).execute({ memberId, ...range })) {
+    const day = daysByDate.get(row.day.date) ?? { ...row.day, items: [] };
+    if (row.item) day.items.push({ ...row.item, movedFromDate: row.movedFromDate });
+    daysByDate.set(day.date, day);
   }
   return [...daysByDate.values()];
 }

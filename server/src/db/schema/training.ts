@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
+  check,
   date,
   foreignKey,
   index,
@@ -12,29 +14,57 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { CONTENT_TYPES } from '../../domain/enums.js';
+import {
+  type BreathPattern,
+  EQUIPMENT,
+  type Exercise,
+  type LoggedExercise,
+  PAUSE_REASONS,
+  WORKOUT_STYLES,
+} from '../../domain/training.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
 
 export const contentTypeEnum = pgEnum('content_type', CONTENT_TYPES);
+export const workoutStyleEnum = pgEnum('workout_style', WORKOUT_STYLES);
+export const equipmentEnum = pgEnum('equipment', EQUIPMENT);
+export const pauseReasonEnum = pgEnum('pause_reason', PAUSE_REASONS);
 
-export const contentItems = pgTable('content_items', {
-  id: idColumn(),
-  type: contentTypeEnum().notNull(),
-  title: text().notNull(),
-  durationMin: integer().notNull(),
-  equipment: text().array().notNull(),
-  exercises: jsonb().$type<{ name: string; sets: number; reps: number }[]>().notNull(),
-});
+export const contentItems = pgTable(
+  'content_items',
+  {
+    id: idColumn(),
+    type: contentTypeEnum().notNull(),
+    workoutStyle: workoutStyleEnum(),
+    title: text().notNull(),
+    description: text().notNull().default(''),
+    durationMin: integer().notNull(),
+    equipment: equipmentEnum().array().notNull(),
+    exercises: jsonb().$type<Exercise[]>().notNull(),
+    breathPattern: jsonb().$type<BreathPattern>(),
+    /** An archived item leaves the Library but stays on the days and templates that hold it. */
+    isArchived: boolean().notNull().default(false),
+    createdAt: timestampColumn().notNull().defaultNow(),
+  },
+  (table) => [index().on(table.isArchived, table.createdAt, table.id)],
+);
 
 const contentIdColumn = () =>
   uuid()
     .notNull()
     .references(() => contentItems.id);
 
-/** A day with no items is a rest day. */
+/** A planned day with no items is a rest day. */
 export const programDays = pgTable(
   'program_days',
-  { memberId: ownerIdColumn(), date: date().notNull(), isPaused: boolean().notNull().default(false) },
+  {
+    memberId: ownerIdColumn(),
+    date: date().notNull(),
+    /** False for a row that exists only to hold a pause. */
+    isPlanned: boolean().notNull().default(true),
+    isPaused: boolean().notNull().default(false),
+    pauseReason: pauseReasonEnum(),
+  },
   (table) => [primaryKey({ columns: [table.memberId, table.date] })],
 );
 
@@ -45,6 +75,8 @@ export const programDayItems = pgTable(
     date: date().notNull(),
     contentId: contentIdColumn(),
     position: integer().notNull(),
+    /** The date that staff planned, when the member has moved the item. */
+    movedFromDate: date(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.date, table.contentId] }),
@@ -53,6 +85,33 @@ export const programDayItems = pgTable(
       columns: [table.memberId, table.date],
       foreignColumns: [programDays.memberId, programDays.date],
     }).onDelete('cascade'),
+  ],
+);
+
+export const programTemplates = pgTable('program_templates', {
+  id: idColumn(),
+  title: text().notNull(),
+  description: text().notNull(),
+  weekCount: integer().notNull(),
+  createdAt: timestampColumn().notNull(),
+});
+
+export const programTemplateItems = pgTable(
+  'program_template_items',
+  {
+    templateId: uuid()
+      .notNull()
+      .references(() => programTemplates.id, { onDelete: 'cascade' }),
+    /** Days after the start date. A day without items is a rest day. */
+    dayIndex: integer().notNull(),
+    contentId: contentIdColumn(),
+    position: integer().notNull(),
+  },
+  (table) => [
+    primaryKey({
+      name: 'program_template_items_pk',
+      columns: [table.templateId, table.dayIndex, table.contentId],
+    }),
   ],
 );
 
@@ -65,8 +124,16 @@ export const workoutLogs = pgTable(
     contentId: contentIdColumn(),
     completedAt: timestampColumn().notNull(),
     rpe: integer(),
+    /** Null when she ticked the item without opening the player. */
+    durationSeconds: integer(),
+    exercises: jsonb().$type<LoggedExercise[]>().notNull().default([]),
     isDeleted: boolean().notNull(),
     updatedAt: timestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.id] }), index().on(table.memberId, table.date)],
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.id] }),
+    index().on(table.memberId, table.date),
+    index().on(table.memberId, table.completedAt, table.id),
+    check('rpe_range', sql`${table.rpe} between 1 and 10`),
+  ],
 );
