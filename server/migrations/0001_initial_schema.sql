@@ -9,6 +9,9 @@ CREATE TYPE "public"."goal" AS ENUM('lose', 'maintain', 'gain', 'recomp');--> st
 CREATE TYPE "public"."notification_category" AS ENUM('plan', 'message', 'review', 'check_in', 'session', 'community', 'billing', 'member');--> statement-breakpoint
 CREATE TYPE "public"."meal_slot" AS ENUM('breakfast', 'lunch', 'dinner', 'snack');--> statement-breakpoint
 CREATE TYPE "public"."content_type" AS ENUM('workout', 'breathwork', 'meditation');--> statement-breakpoint
+CREATE TYPE "public"."equipment" AS ENUM('mat', 'dumbbells', 'kettlebell', 'resistance_band', 'bench', 'pilates_ring');--> statement-breakpoint
+CREATE TYPE "public"."pause_reason" AS ENUM('ill', 'away', 'other');--> statement-breakpoint
+CREATE TYPE "public"."workout_style" AS ENUM('strength', 'pilates');--> statement-breakpoint
 CREATE TABLE "password_reset_codes" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -203,10 +206,15 @@ CREATE TABLE "recipes" (
 CREATE TABLE "content_items" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"type" "content_type" NOT NULL,
+	"workout_style" "workout_style",
 	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
 	"duration_min" integer NOT NULL,
-	"equipment" text[] NOT NULL,
-	"exercises" jsonb NOT NULL
+	"equipment" "equipment"[] NOT NULL,
+	"exercises" jsonb NOT NULL,
+	"breath_pattern" jsonb,
+	"is_archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "program_day_items" (
@@ -214,14 +222,33 @@ CREATE TABLE "program_day_items" (
 	"date" date NOT NULL,
 	"content_id" uuid NOT NULL,
 	"position" integer NOT NULL,
+	"moved_from_date" date,
 	CONSTRAINT "program_day_items_member_id_date_content_id_pk" PRIMARY KEY("member_id","date","content_id")
 );
 --> statement-breakpoint
 CREATE TABLE "program_days" (
 	"member_id" uuid NOT NULL,
 	"date" date NOT NULL,
+	"is_planned" boolean DEFAULT true NOT NULL,
 	"is_paused" boolean DEFAULT false NOT NULL,
+	"pause_reason" "pause_reason",
 	CONSTRAINT "program_days_member_id_date_pk" PRIMARY KEY("member_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "program_template_items" (
+	"template_id" uuid NOT NULL,
+	"day_index" integer NOT NULL,
+	"content_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "program_template_items_pk" PRIMARY KEY("template_id","day_index","content_id")
+);
+--> statement-breakpoint
+CREATE TABLE "program_templates" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"week_count" integer NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "workout_logs" (
@@ -231,9 +258,12 @@ CREATE TABLE "workout_logs" (
 	"content_id" uuid NOT NULL,
 	"completed_at" timestamp (3) with time zone NOT NULL,
 	"rpe" integer,
+	"duration_seconds" integer,
+	"exercises" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"is_deleted" boolean NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "workout_logs_member_id_id_pk" PRIMARY KEY("member_id","id")
+	CONSTRAINT "workout_logs_member_id_id_pk" PRIMARY KEY("member_id","id"),
+	CONSTRAINT "rpe_range" CHECK ("workout_logs"."rpe" between 1 and 10)
 );
 --> statement-breakpoint
 ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +290,8 @@ ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_recipe_id_reci
 ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_day_fk" FOREIGN KEY ("member_id","date") REFERENCES "public"."program_days"("member_id","date") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_days" ADD CONSTRAINT "program_days_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_template_items" ADD CONSTRAINT "program_template_items_template_id_program_templates_id_fk" FOREIGN KEY ("template_id") REFERENCES "public"."program_templates"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_template_items" ADD CONSTRAINT "program_template_items_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
@@ -275,4 +307,6 @@ CREATE INDEX "threads_waiting_since_member_id_index" ON "threads" USING btree ("
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "food_logs_member_id_date_index" ON "food_logs" USING btree ("member_id","date");--> statement-breakpoint
-CREATE INDEX "workout_logs_member_id_date_index" ON "workout_logs" USING btree ("member_id","date");
+CREATE INDEX "content_items_is_archived_created_at_id_index" ON "content_items" USING btree ("is_archived","created_at","id");--> statement-breakpoint
+CREATE INDEX "workout_logs_member_id_date_index" ON "workout_logs" USING btree ("member_id","date");--> statement-breakpoint
+CREATE INDEX "workout_logs_member_id_completed_at_id_index" ON "workout_logs" USING btree ("member_id","completed_at","id");

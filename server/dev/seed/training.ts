@@ -44,13 +44,22 @@ function listDayItems(week: LibraryKey[][], dayIndex: number): LibraryKey[] {
 async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds): Promise<void> {
   for (const [index, { week, ...template }] of Object.values(TEMPLATES).entries()) {
     const templateId = randomUUID();
-    await db.insert(programTemplates).values({ ...template, id: templateId, createdAt: subHours(clock.now(), index + 1) });
+    await db
+      .insert(programTemplates)
+      .values({ ...template, id: templateId, createdAt: subHours(clock.now(), index + 1) });
     const dayIndexes = [...Array(template.weekCount * DAYS_PER_WEEK).keys()];
-    await db.insert(programTemplateItems).values(
-      dayIndexes.flatMap((dayIndex) =>
-        listDayItems(week, dayIndex).map((key, position) => ({ templateId, dayIndex, position, contentId: contentIds[key] })),
-      ),
-    );
+    await db
+      .insert(programTemplateItems)
+      .values(
+        dayIndexes.flatMap((dayIndex) =>
+          listDayItems(week, dayIndex).map((key, position) => ({
+            templateId,
+            dayIndex,
+            position,
+            contentId: contentIds[key],
+          })),
+        ),
+      );
   }
 }
 
@@ -62,14 +71,23 @@ function createLoggedExercise(exercise: DemoExercise, dayIndex: number): LoggedE
     ? { loadKg: exercise.startLoadKg + stepCount * loadStepKg, reps: exercise.reps }
     : { loadKg: null, reps: exercise.reps };
   const sets = Array.from({ length: exercise.sets }, (_, index) =>
-    exercise.isWeighted && index === exercise.sets - 1 ? { ...loggedSet, reps: loggedSet.reps - 2 } : loggedSet,
+    exercise.isWeighted && index === exercise.sets - 1
+      ? { ...loggedSet, reps: loggedSet.reps - 2 }
+      : loggedSet,
   );
   return { name: exercise.name, measure: exercise.measure, sets };
 }
 
 function getMorningTime(context: DevContext, member: DemoMember, date: LocalDate, position: number): Date {
   const day = new Date(date);
-  const morning = new TZDate(day.getUTCFullYear(), day.getUTCMonth(), day.getUTCDate(), 7, 20 + position * 15, member.timezone);
+  const morning = new TZDate(
+    day.getUTCFullYear(),
+    day.getUTCMonth(),
+    day.getUTCDate(),
+    7,
+    20 + position * 15,
+    member.timezone,
+  );
   return new Date(min([morning, context.clock.now()]));
 }
 
@@ -84,10 +102,26 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
     return { date, dayIndex, isPaused: PAUSED_DAY_INDEXES.includes(dayIndex) };
   });
   const items = days.flatMap((day) =>
-    listDayItems(week, day.dayIndex).map((key, position) => ({ ...day, key, position, contentId: contentIds[key] })),
+    listDayItems(week, day.dayIndex).map((key, position) => ({
+      ...day,
+      key,
+      position,
+      contentId: contentIds[key],
+    })),
   );
-  await db.insert(programDays).values(days.map(({ date, isPaused }) => ({ memberId, date, isPaused, pauseReason: isPaused ? ('away' as const) : null })));
-  await db.insert(programDayItems).values(items.map(({ date, contentId, position }) => ({ memberId, date, contentId, position })));
+  await db
+    .insert(programDays)
+    .values(
+      days.map(({ date, isPaused }) => ({
+        memberId,
+        date,
+        isPaused,
+        pauseReason: isPaused ? ('away' as const) : null,
+      })),
+    );
+  await db
+    .insert(programDayItems)
+    .values(items.map(({ date, contentId, position }) => ({ memberId, date, contentId, position })));
 
   const loggedDates = listLoggedDates(context, member);
   const completedItems = items.filter(({ date, key, isPaused }) => {

@@ -1,5 +1,12 @@
 export const WORKOUT_STYLES = ['strength', 'pilates'] as const;
-export const EQUIPMENT = ['mat', 'dumbbells', 'kettlebell', 'resistance_band', 'bench', 'pilates_ring'] as const;
+export const EQUIPMENT = [
+  'mat',
+  'dumbbells',
+  'kettlebell',
+  'resistance_band',
+  'bench',
+  'pilates_ring',
+] as const;
 export const EXERCISE_MEASURES = ['reps', 'seconds'] as const;
 export const PAUSE_REASONS = ['ill', 'away', 'other'] as const;
 export const DAYS_PER_WEEK = 7;

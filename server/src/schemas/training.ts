@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { PAUSE_REASONS } from '../domain/training.js';
 import { idSchema, localDateSchema, logFields, timestampInputSchema, timestampSchema } from './common.js';
-import { contentItemSchema, exerciseMeasureSchema, exerciseNameSchema, MAX_EXERCISE_COUNT } from './content.js';
+import {
+  contentItemSchema,
+  exerciseMeasureSchema,
+  exerciseNameSchema,
+  MAX_EXERCISE_COUNT,
+} from './content.js';
 
 export const pauseReasonSchema = z.enum(PAUSE_REASONS).meta({ id: 'PauseReason' });
 
