@@ -1,1 +1,3 @@
-export const COACHING_PROBLEMS = {} as const;
+export const COACHING_PROBLEMS = {
+  target_required: 409,
+} as const;

@@ -1,8 +1,13 @@
-import { desc, eq, sql } from 'drizzle-orm';
-import type { Context } from '../context.js';
-import { definePreparedQuery } from '../db/queries.js';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../context.js';
+import { definePreparedQuery, getFirstRow } from '../db/queries.js';
 import { macroTargets } from '../db/schema/macroTargets.js';
-import type { LocalDate } from '../domain/dates.js';
+import { type LocalDate, toLocalDate } from '../domain/dates.js';
+import type { BodyProfile, TargetValues } from '../domain/macroTargets.js';
+import { listWeighIns } from './coaching/weighIns.js';
+import { getIntake } from './intakes.js';
+import type { Member, User } from './members.js';
+import { notifyUsers } from './notifications.js';
 
 export type MacroTarget = typeof macroTargets.$inferSelect;
 
@@ -21,4 +26,63 @@ export function listMacroTargets({ db }: Context, memberId: string): Promise<Mac
 
 export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: LocalDate): MacroTarget | null {
   return targetsNewestFirst.find(({ effectiveFrom }) => effectiveFrom <= date) ?? null;
+}
+
+/** Stores a target that applies from her today on, replacing one set earlier today. Notifies nobody. */
+export async function storeMacroTarget(
+  { db, clock }: Context,
+  member: Member,
+  values: TargetValues,
+  setBy: string,
+): Promise<MacroTarget> {
+  const effectiveFrom = toLocalDate(clock.now(), member.timezone);
+  // After she travels west, a target set on her former "today" would otherwise override this one tomorrow.
+  await db
+    .delete(macroTargets)
+    .where(and(eq(macroTargets.memberId, member.id), gt(macroTargets.effectiveFrom, effectiveFrom)));
+  return getFirstRow(
+    await db
+      .insert(macroTargets)
+      .values({ ...values, memberId: member.id, effectiveFrom, setBy })
+      .onConflictDoUpdate({
+        target: [macroTargets.memberId, macroTargets.effectiveFrom],
+        set: { ...values, setBy },
+      })
+      .returning(),
+  );
+}
+
+/** A target set by staff notifies the member; one that she sets notifies her coach. */
+export function saveMacroTarget(
+  context: Context,
+  actor: User,
+  member: Member,
+  values: TargetValues,
+): Promise<MacroTarget> {
+  return runInTransaction(context, async (transaction) => {
+    const target = await storeMacroTarget(transaction, member, values, actor.id);
+    if (actor.id === member.id) {
+      await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
+        category: 'member',
+        title: `${member.displayName} changed her targets`,
+        body: 'Check whether her meal plan still fits.',
+        path: `/members/${member.id}?tab=plan`,
+      });
+    } else {
+      await notifyUsers(transaction, [member.id], {
+        category: 'plan',
+        title: 'Your daily targets were updated',
+        body: `${actor.displayName} set new targets, starting today.`,
+        path: '/today',
+      });
+    }
+    return target;
+  });
+}
+
+/** Her intake answers with her latest weigh-in, or her starting weight when she has none. */
+export async function getBodyProfile(context: Context, memberId: string): Promise<BodyProfile> {
+  const intake = await getIntake(context, memberId);
+  const weighIns = await listWeighIns(context, memberId);
+  return { ...intake, weightKg: weighIns.at(-1)?.weightKg ?? intake.startWeightKg };
 }

@@ -1,3 +1,5 @@
 import type { Route } from '../defineRoute.js';
+import { macroTargetRoutes } from './macroTargets.js';
+import { memberRoutes } from './members.js';
 
-export const coachingRoutes: Route[] = [];
+export const coachingRoutes: Route[] = [...memberRoutes, ...macroTargetRoutes];

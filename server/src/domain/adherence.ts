@@ -1,0 +1,50 @@
+export const ADHERENCE_DAY_COUNT = 7;
+
+/** What a member had scheduled and did. Each array holds day offsets: 0 is her today, 1 is yesterday. */
+export interface AdherenceHistory {
+  /** Days before this offset do not count. */
+  activationOffset: number;
+  /** One entry per scheduled item. */
+  scheduledItemOffsets: number[];
+  /** One entry per scheduled item that she completed on its day. */
+  completedItemOffsets: number[];
+  waterGoalOffsets: number[];
+  pausedOffsets: number[];
+}
+
+export interface Adherence {
+  /** Null while nothing is scheduled or due. */
+  percent: number | null;
+  completedItemCount: number;
+  dueItemCount: number;
+  waterGoalDayCount: number;
+  dueDayCount: number;
+}
+
+/** Adherence over the 7 days that end at `endOffset`. Today counts only what is already done. */
+export function calculateAdherence(history: AdherenceHistory, endOffset = 0): Adherence {
+  const countedOffsets: number[] = [];
+  for (let offset = endOffset; offset < endOffset + ADHERENCE_DAY_COUNT; offset++) {
+    if (offset <= history.activationOffset && !history.pausedOffsets.includes(offset)) {
+      countedOffsets.push(offset);
+    }
+  }
+  const filterCounted = (offsets: number[]) => offsets.filter((offset) => countedOffsets.includes(offset));
+  const countDue = (scheduled: number[], done: number[]) =>
+    scheduled.filter((offset) => offset > 0).length + done.filter((offset) => offset === 0).length;
+
+  const scheduledItems = filterCounted(history.scheduledItemOffsets);
+  const completedItems = filterCounted(history.completedItemOffsets);
+  const waterGoalDays = filterCounted(history.waterGoalOffsets);
+  const dueItemCount = countDue(scheduledItems, completedItems);
+  const dueDayCount = countDue(countedOffsets, waterGoalDays);
+  const doneCount = completedItems.length + waterGoalDays.length;
+  const dueCount = dueItemCount + dueDayCount;
+  return {
+    percent: scheduledItems.length > 0 && dueCount > 0 ? Math.round((100 * doneCount) / dueCount) : null,
+    completedItemCount: completedItems.length,
+    dueItemCount,
+    waterGoalDayCount: waterGoalDays.length,
+    dueDayCount,
+  };
+}

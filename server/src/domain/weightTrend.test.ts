@@ -1,0 +1,43 @@
+import { describe, expect, test } from 'vitest';
+import { calculateWeeklyRateKg, calculateWeightTrend } from './weightTrend.js';
+
+const createWeighIns = (weightsByDay) =>
+  Object.entries(weightsByDay).map(([day, weightKg]) => ({
+    date: `2027-01-${day.padStart(2, '0')}`,
+    weightKg,
+  }));
+
+describe('calculateWeightTrend', () => {
+  test('moves a tenth of the way to each weigh-in', () => {
+    const points = calculateWeightTrend(createWeighIns({ 1: 70, 2: 71 }));
+
+    expect(points.map(({ trendKg }) => trendKg)).toEqual([70, expect.closeTo(70.1)]);
+  });
+
+  test('interpolates the days between weigh-ins', () => {
+    expect(calculateWeightTrend(createWeighIns({ 1: 70, 3: 68 }))).toEqual([
+      { date: '2027-01-01', weightKg: 70, trendKg: 70 },
+      { date: '2027-01-02', weightKg: null, trendKg: expect.closeTo(69.9) },
+      { date: '2027-01-03', weightKg: 68, trendKg: expect.closeTo(69.71) },
+    ]);
+  });
+
+  test('is empty without weigh-ins', () => {
+    expect(calculateWeightTrend([])).toEqual([]);
+  });
+});
+
+describe('calculateWeeklyRateKg', () => {
+  test('fits only the last 21 days', () => {
+    const weighIns = createWeighIns({ 9: 90, 10: 70, 17: 69.5, 24: 69 });
+
+    expect(calculateWeeklyRateKg(weighIns, '2027-01-30')).toBeCloseTo(-0.5);
+  });
+
+  test.each([
+    ['2 weigh-ins', { 10: 70, 30: 69 }],
+    ['a span of 13 days', { 17: 70, 20: 69.5, 30: 69 }],
+  ])('is null with %s', (_description, weightsByDay) => {
+    expect(calculateWeeklyRateKg(createWeighIns(weightsByDay), '2027-01-30')).toBeNull();
+  });
+});

@@ -1,0 +1,68 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { type SQL, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { habitGoals } from '../../db/schema/habits.js';
+import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
+import {
+  type Adherence,
+  ADHERENCE_DAY_COUNT,
+  type AdherenceHistory,
+  calculateAdherence,
+} from '../../domain/adherence.js';
+import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
+import { HABIT_TYPES } from '../../domain/habits.js';
+import type { Member } from '../members.js';
+import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
+import { selectShownHabitValues } from './weighIns.js';
+
+/** This week and the week before it. */
+const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
+
+const { memberId, today } = memberBatch;
+const firstDate = sql`${today} - ${HISTORY_DAY_COUNT - 1}`.inlineParams();
+const isInHistory = sql`member_id = ${memberId} and date between ${firstDate} and ${today}`;
+const waterGoal = sql`coalesce(
+  (select daily_goal from ${habitGoals} where member_id = ${memberId} and habit_key = 'water_ml'),
+  ${HABIT_TYPES.water_ml.defaultDailyGoal}
+)`.inlineParams();
+
+/** The day offsets of the rows, as JSON because the driver parses that faster than an array. */
+const selectOffsets = (rows: SQL) => sql<number[]>`to_json(array(select ${today} - date from ${rows}))`;
+
+export const adherenceColumns = {
+  scheduledItemOffsets: selectOffsets(sql`${programDayItems} where ${isInHistory}`),
+  completedItemOffsets: selectOffsets(sql`(
+    select date, content_id from ${programDayItems} where ${isInHistory}
+    intersect
+    select date, content_id from ${workoutLogs} where ${isInHistory} and not is_deleted
+  ) completed_item`),
+  waterGoalOffsets: selectOffsets(
+    sql`${selectShownHabitValues('water_ml', { memberId, from: firstDate, to: today })} water
+      where value >= ${waterGoal} - 1e-6`,
+  ),
+  pausedOffsets: selectOffsets(sql`${programDays} where ${isInHistory} and is_paused`),
+};
+
+/** -1 before activation. An activation older than the history is not converted to her time zone. */
+export function getActivationOffset({ member, today }: DatedMember): number {
+  if (!member.activatedAt) return -1;
+  const approximateOffset = (Date.parse(today) - member.activatedAt.getTime()) / millisecondsInDay;
+  if (approximateOffset > HISTORY_DAY_COUNT + 1) return Infinity;
+  return countDaysBetween(toLocalDate(member.activatedAt, member.timezone), today);
+}
+
+const adherenceQuery = definePreparedQuery('adherence', (db) =>
+  db.select(adherenceColumns).from(memberBatch.table),
+);
+
+async function getAdherenceHistory({ db }: Context, datedMember: DatedMember): Promise<AdherenceHistory> {
+  const offsets = getFirstRow(await adherenceQuery(db).execute(toBatchParameters([datedMember])));
+  return { ...offsets, activationOffset: getActivationOffset(datedMember) };
+}
+
+/** Her adherence over the 7 days ending today. */
+export async function getAdherence(context: Context, member: Member): Promise<Adherence> {
+  const today = toLocalDate(context.clock.now(), member.timezone);
+  return calculateAdherence(await getAdherenceHistory(context, { member, today }));
+}
