@@ -1,3 +1,3 @@
-import type { Route } from '../defineRoute.js';
+import { threadRoutes } from './threads.js';
 
-export const messagesRoutes: Route[] = [];
+export const messagesRoutes = [...threadRoutes];

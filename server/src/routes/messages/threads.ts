@@ -1,0 +1,51 @@
+import { z } from 'zod';
+import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
+import { inboxThreadSchema, messagePageSchema, threadSchema } from '../../schemas/messages.js';
+import { ACCESS } from '../../services/access.js';
+import { countInboxUnread, listInboxThreads } from '../../services/messages/inbox.js';
+import { getThread, listMessages } from '../../services/messages/threads.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const threadRoutes = [
+  defineRoute({
+    operationId: 'getThread',
+    summary: "Get the participants of a member's thread",
+    method: 'get',
+    path: '/members/{memberId}/thread',
+    access: ACCESS.history,
+    response: threadSchema,
+    handle: ({ context, member }) => getThread(context, member),
+  }),
+  defineRoute({
+    operationId: 'listMessages',
+    summary: "List the messages of a member's thread, newest first",
+    method: 'get',
+    path: '/members/{memberId}/messages',
+    access: ACCESS.history,
+    query: pageQuerySchema,
+    response: messagePageSchema,
+    handle: ({ context, member, query }) => listMessages(context, member.id, query),
+  }),
+  defineRoute({
+    operationId: 'listInboxThreads',
+    summary: 'List waiting threads, longest wait first, or answered threads, newest first',
+    method: 'get',
+    path: '/inbox/threads',
+    access: ACCESS.staff,
+    query: pageQuerySchema.extend({
+      state: z.enum(['waiting', 'answered']),
+      scope: z.enum(['mine', 'all']).default('mine'),
+    }),
+    response: createPageSchema(inboxThreadSchema).meta({ id: 'InboxThreadPage' }),
+    handle: ({ context, actor, query }) => listInboxThreads(context, actor, query),
+  }),
+  defineRoute({
+    operationId: 'getInboxUnreadCount',
+    summary: 'Count the unread messages in the threads that the caller answers',
+    method: 'get',
+    path: '/inbox/unread-count',
+    access: ACCESS.staff,
+    response: z.object({ unreadCount: z.int() }).meta({ id: 'InboxUnreadCount' }),
+    handle: async ({ context, actor }) => ({ unreadCount: await countInboxUnread(context, actor) }),
+  }),
+];

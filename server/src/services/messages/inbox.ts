@@ -1,0 +1,66 @@
+import { and, asc, desc, eq, gt, isNotNull, isNull, or, type SQL, sum } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context.js';
+import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { messages, threads } from '../../db/schema/messages.js';
+import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
+import type { User } from '../members.js';
+
+interface InboxRequest extends PageRequest {
+  state: 'waiting' | 'answered';
+  scope: 'mine' | 'all';
+}
+
+const coaches = alias(users, 'coaches');
+
+/** Her assigned members; for a lead or admin, also the members who have no coach. */
+function isAnsweredBy(staff: User): SQL | undefined {
+  return or(
+    eq(memberProfiles.coachId, staff.id),
+    isLeadOrAdmin(staff) ? isNull(memberProfiles.coachId) : undefined,
+  );
+}
+
+/** Waiting threads come longest wait first, answered ones newest first. */
+export async function listInboxThreads({ db }: Context, staff: User, { state, scope, cursor, limit }: InboxRequest) {
+  const { condition, order } = {
+    waiting: {
+      condition: and(isNotNull(threads.waitingSince), isAfterCursor(threads.waitingSince, threads.memberId, cursor)),
+      order: [asc(threads.waitingSince), asc(threads.memberId)],
+    },
+    answered: {
+      condition: and(isNull(threads.waitingSince), isBeforeCursor(threads.lastMessageAt, threads.memberId, cursor)),
+      order: [desc(threads.lastMessageAt), desc(threads.memberId)],
+    },
+  }[state];
+  const rows = await db
+    .select({
+      id: threads.memberId,
+      member: { id: users.id, displayName: users.displayName },
+      coach: { id: coaches.id, displayName: coaches.displayName },
+      waitingSince: threads.waitingSince,
+      unreadCount: threads.staffUnreadCount,
+      lastMessage: messages,
+    })
+    .from(threads)
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, threads.memberId))
+    .innerJoin(users, eq(users.id, threads.memberId))
+    .innerJoin(messages, and(eq(messages.memberId, threads.memberId), eq(messages.sentAt, threads.lastMessageAt)))
+    .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
+    .where(and(eq(users.role, 'member'), scope === 'mine' ? isAnsweredBy(staff) : isVisibleToStaff(staff), condition))
+    .orderBy(...order)
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ waitingSince, lastMessage }) => waitingSince ?? lastMessage.sentAt);
+}
+
+export async function countInboxUnread({ db }: Context, staff: User): Promise<number> {
+  const rows = await db
+    .select({ unreadCount: sum(threads.staffUnreadCount) })
+    .from(threads)
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, threads.memberId))
+    .where(and(gt(threads.staffUnreadCount, 0), isAnsweredBy(staff)));
+  return Number(getFirstRow(rows).unreadCount);
+}

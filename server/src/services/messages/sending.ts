@@ -1,0 +1,120 @@
+import { addMilliseconds, max, subMilliseconds } from 'date-fns';
+import { eq, sql } from 'drizzle-orm';
+import type { RateLimit } from '../../adapters/rateLimiter.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { getFirstRow } from '../../db/queries.js';
+import { messages, threads } from '../../db/schema/messages.js';
+import type { PlanUpdate } from '../../domain/messages.js';
+import { Problem } from '../../problems/index.js';
+import { messageCreatedEvent } from '../../schemas/messages.js';
+import { defineJob, enqueueJob } from '../jobQueue.js';
+import { getMember, type Member, type User } from '../members.js';
+import { recordRead } from './receipts.js';
+import { findMessage, getUnreadCounts, listAudienceIds, type Message } from './threads.js';
+import { scheduleUnreadNotification } from './unreadNotifications.js';
+
+const SEND_RATE_LIMIT: RateLimit = { name: 'sendMessage', maxAttempts: 120, windowSeconds: 60 };
+
+/** Creates or locks her thread until the transaction ends, and returns the next message's `sentAt`. */
+async function lockThread({ db, clock }: Context, memberId: string): Promise<Date> {
+  const now = clock.now();
+  const { lastMessageAt } = getFirstRow(
+    await db
+      .insert(threads)
+      .values({ memberId, lastMessageAt: subMilliseconds(now, 1) })
+      .onConflictDoUpdate({ target: threads.memberId, set: { memberId } })
+      .returning({ lastMessageAt: threads.lastMessageAt }),
+  );
+  return max([now, addMilliseconds(lastMessageAt, 1)]);
+}
+
+async function emitMessage(context: Context, member: Member, message: Message): Promise<void> {
+  const [audienceIds, counts] = await Promise.all([
+    listAudienceIds(context, member),
+    getUnreadCounts(context, member.id),
+  ]);
+  context.socketHub.emit(audienceIds, messageCreatedEvent, { message, counts });
+}
+
+/** A member's message starts or continues her wait; a staff message ends it. */
+function getThreadChanges(isFromMember: boolean, sentAt: Date) {
+  return isFromMember
+    ? {
+        staffUnreadCount: sql`${threads.staffUnreadCount} + 1`,
+        waitingSince: sql`coalesce(${threads.waitingSince}, ${sentAt.toISOString()})`,
+      }
+    : { memberUnreadCount: sql`${threads.memberUnreadCount} + 1`, waitingSince: null };
+}
+
+async function storeMessage(
+  transaction: Context,
+  sender: User,
+  member: Member,
+  { id, body }: { id: string; body: string },
+): Promise<Message> {
+  const sentAt = await lockThread(transaction, member.id);
+  const isFromMember = sender.id === member.id;
+  const [row] = await transaction.db
+    .insert(messages)
+    .values({ id, body, sentAt, isFromMember, memberId: member.id, senderId: sender.id })
+    .onConflictDoNothing()
+    .returning();
+  if (!row) {
+    const stored = await findMessage(transaction, id);
+    if (stored?.memberId === member.id && stored.sender?.id === sender.id) return stored;
+    throw new Problem('message_id_conflict', `message id ${id} belongs to another sender or thread`);
+  }
+  await transaction.db
+    .update(threads)
+    .set({ lastMessageAt: sentAt, ...getThreadChanges(isFromMember, sentAt) })
+    .where(eq(threads.memberId, member.id));
+  await scheduleUnreadNotification(transaction, { messageId: id, memberId: member.id, isFromMember });
+  return { ...row, sender };
+}
+
+/** Idempotent on `message.id`. A repeat is emitted again, since the first attempt may have failed before that. */
+export async function sendMessage(
+  context: Context,
+  sender: User,
+  member: Member,
+  newMessage: { id: string; body: string },
+): Promise<Message> {
+  if (member.status === 'pending_payment') {
+    throw new Problem('member_not_subscribed', `member ${member.id} has status pending_payment`);
+  }
+  await context.rateLimiter.consume(SEND_RATE_LIMIT, sender.id);
+  const message = await runInTransaction(context, (transaction) =>
+    storeMessage(transaction, sender, member, newMessage),
+  );
+  await emitMessage(context, member, message);
+  // Whoever replies has read what came before, also a lead who covers for the coach.
+  if (!message.isFromMember) await recordRead(context, member, { isReadByMember: false, lastSentAt: message.sentAt });
+  return message;
+}
+
+export const emitPlanUpdateJob = defineJob({
+  name: 'emitPlanUpdate',
+  async run(context, { messageId }: { messageId: string }) {
+    const message = await findMessage(context, messageId);
+    if (message) await emitMessage(context, await getMember(context, message.memberId), message);
+  },
+});
+
+/**
+ * Adds a plan update card to her thread. Call it in the transaction of the change. The card is
+ * not a reply and is never unread: the change sends its own notification.
+ */
+export async function postPlanUpdate(
+  transaction: Context,
+  staffId: string,
+  memberId: string,
+  planUpdate: PlanUpdate,
+): Promise<void> {
+  const id = crypto.randomUUID();
+  const sentAt = await lockThread(transaction, memberId);
+  await transaction.db
+    .insert(messages)
+    .values({ id, memberId, planUpdate, sentAt, readAt: sentAt, senderId: staffId, isFromMember: false, body: '' });
+  await transaction.db.update(threads).set({ lastMessageAt: sentAt }).where(eq(threads.memberId, memberId));
+  await enqueueJob(transaction, emitPlanUpdateJob, { messageId: id });
+}

@@ -1,0 +1,87 @@
+import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { definePreparedQuery } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { messages, threads } from '../../db/schema/messages.js';
+import { ACCESS } from '../access.js';
+import type { Member } from '../members.js';
+
+export type Message = Awaited<ReturnType<typeof selectMessages>>[number];
+
+const personColumns = { id: users.id, displayName: users.displayName };
+
+export const unreadCountColumns = {
+  memberUnreadCount: threads.memberUnreadCount,
+  staffUnreadCount: threads.staffUnreadCount,
+};
+
+function selectMessages({ db }: Context) {
+  return db
+    .select({
+      id: messages.id,
+      memberId: messages.memberId,
+      sender: personColumns,
+      isFromMember: messages.isFromMember,
+      body: messages.body,
+      planUpdate: messages.planUpdate,
+      sentAt: messages.sentAt,
+      readAt: messages.readAt,
+    })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.senderId));
+}
+
+export async function findMessage(context: Context, messageId: string): Promise<Message | undefined> {
+  const [message] = await selectMessages(context).where(eq(messages.id, messageId));
+  return message;
+}
+
+export async function listMessages(context: Context, memberId: string, { cursor, limit }: PageRequest) {
+  const rows = await selectMessages(context)
+    .where(and(eq(messages.memberId, memberId), isBeforeCursor(messages.sentAt, messages.id, cursor)))
+    .orderBy(desc(messages.sentAt), desc(messages.id))
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ sentAt }) => sentAt);
+}
+
+const leadsQuery = definePreparedQuery('leadsAndAdmins', (db) =>
+  db
+    .select(personColumns)
+    .from(users)
+    .where(inArray(users.role, ACCESS.lead.staffRoles))
+    // The role enum sorts leads before admins.
+    .orderBy(asc(users.role), asc(users.createdAt)),
+);
+
+/** The staff who answer her: her coach, or every lead and admin while she has none. */
+export async function listResponderIds({ db }: Context, { coachId }: Member): Promise<string[]> {
+  return coachId ? [coachId] : (await leadsQuery(db).execute()).map(({ id }) => id);
+}
+
+/** The users who may follow her thread live at this moment. Rooms are per user, so access is never stale. */
+export async function listAudienceIds({ db }: Context, member: Member): Promise<string[]> {
+  const audienceIds = (await leadsQuery(db).execute()).map(({ id }) => id);
+  if (member.coachId) audienceIds.push(member.coachId);
+  if (member.status === 'onboarding' || member.status === 'active') audienceIds.push(member.id);
+  return audienceIds;
+}
+
+export async function getThread({ db }: Context, member: Member) {
+  const [contact = null] = member.coachId
+    ? await db.select(personColumns).from(users).where(eq(users.id, member.coachId))
+    : await leadsQuery(db).execute();
+  return { member, memberStatus: member.status, hasCoach: member.coachId !== null, contact };
+}
+
+const unreadCountsQuery = definePreparedQuery('threadUnreadCounts', (db) =>
+  db
+    .select(unreadCountColumns)
+    .from(threads)
+    .where(eq(threads.memberId, sql.placeholder('memberId'))),
+);
+
+export async function getUnreadCounts({ db }: Context, memberId: string) {
+  const [counts] = await unreadCountsQuery(db).execute({ memberId });
+  return counts ?? { memberUnreadCount: 0, staffUnreadCount: 0 };
+}
