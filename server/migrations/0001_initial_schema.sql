@@ -296,6 +296,7 @@ ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_member_id_users_id_fk" F
 ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "member_profiles_coach_id_index" ON "member_profiles" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "member_profiles_cohort_id_index" ON "member_profiles" USING btree ("cohort_id");--> statement-breakpoint

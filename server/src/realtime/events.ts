@@ -1,8 +1,15 @@
 import type { ServerEvent } from '../adapters/socketHub.js';
 import { accountChangedEvent } from '../schemas/accounts.js';
+import { messageCreatedEvent, messagesReadEvent } from '../schemas/messages.js';
 import { notificationCreatedEvent } from '../schemas/notifications.js';
 import type { ClientEvent } from './defineClientEvent.js';
+import { messageClientEvents } from './messageEvents.js';
 
-export const serverEvents: ServerEvent[] = [accountChangedEvent, notificationCreatedEvent];
+export const serverEvents: ServerEvent[] = [
+  accountChangedEvent,
+  messageCreatedEvent,
+  messagesReadEvent,
+  notificationCreatedEvent,
+];
 
-export const clientEvents: ClientEvent[] = [];
+export const clientEvents: ClientEvent[] = messageClientEvents;

@@ -24,6 +24,7 @@ export const todaySummarySchema = z
     habitGoals: habitGoalsSchema,
     nextSession: groupSessionSchema.nullable(),
     onboarding: onboardingSchema.nullable().meta({ description: 'Null once she is active.' }),
+    unreadMessageCount: z.int(),
     unreadNotificationCount: z.int(),
   })
   .meta({ id: 'TodaySummary' });

@@ -8,6 +8,7 @@ import { getHabitGoals, listHabitEntries } from './habits.js';
 import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { listPlannedMeals } from './mealPlans.js';
 import type { Member } from './members.js';
+import { getUnreadCounts } from './messages/threads.js';
 import { countUnreadNotifications } from './notifications.js';
 import { listProgramDays } from './programDays.js';
 import { listWorkoutLogs } from './workoutLogs.js';
@@ -43,12 +44,21 @@ export async function listDaySummaries(context: Context, member: Member, range: 
 }
 
 export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
-  const [days, habitGoals, nextSession, onboarding, unreadNotificationCount] = await Promise.all([
-    listDaySummaries(context, member, { from: date, to: date }),
-    getHabitGoals(context, member.id),
-    findNextSession(context, member),
-    member.status === 'onboarding' ? getOnboarding(context, member) : null,
-    countUnreadNotifications(context, member.id),
-  ]);
-  return { day: getFirstRow(days), habitGoals, nextSession, onboarding, unreadNotificationCount };
+  const [days, habitGoals, nextSession, onboarding, unreadNotificationCount, unreadCounts] =
+    await Promise.all([
+      listDaySummaries(context, member, { from: date, to: date }),
+      getHabitGoals(context, member.id),
+      findNextSession(context, member),
+      member.status === 'onboarding' ? getOnboarding(context, member) : null,
+      countUnreadNotifications(context, member.id),
+      getUnreadCounts(context, member.id),
+    ]);
+  return {
+    day: getFirstRow(days),
+    habitGoals,
+    nextSession,
+    onboarding,
+    unreadNotificationCount,
+    unreadMessageCount: unreadCounts.memberUnreadCount,
+  };
 }

@@ -5,16 +5,20 @@ import { idColumn, timestampColumn } from '../columns.js';
 export const roleEnum = pgEnum('role', ROLES);
 export const unitSystemEnum = pgEnum('unit_system', UNIT_SYSTEMS);
 
-export const users = pgTable('users', {
-  id: idColumn(),
-  email: text().notNull().unique(),
-  passwordHash: text().notNull(),
-  role: roleEnum().notNull(),
-  displayName: text().notNull(),
-  timezone: text().notNull(),
-  units: unitSystemEnum().notNull(),
-  createdAt: timestampColumn().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text().notNull().unique(),
+    passwordHash: text().notNull(),
+    role: roleEnum().notNull(),
+    displayName: text().notNull(),
+    timezone: text().notNull(),
+    units: unitSystemEnum().notNull(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.role)],
+);
 
 /** The user whose data the row is. The row is deleted with her account. */
 export const ownerIdColumn = () =>

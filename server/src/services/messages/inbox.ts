@@ -25,14 +25,24 @@ function isAnsweredBy(staff: User): SQL | undefined {
 }
 
 /** Waiting threads come longest wait first, answered ones newest first. */
-export async function listInboxThreads({ db }: Context, staff: User, { state, scope, cursor, limit }: InboxRequest) {
+export async function listInboxThreads(
+  { db }: Context,
+  staff: User,
+  { state, scope, cursor, limit }: InboxRequest,
+) {
   const { condition, order } = {
     waiting: {
-      condition: and(isNotNull(threads.waitingSince), isAfterCursor(threads.waitingSince, threads.memberId, cursor)),
+      condition: and(
+        isNotNull(threads.waitingSince),
+        isAfterCursor(threads.waitingSince, threads.memberId, cursor),
+      ),
       order: [asc(threads.waitingSince), asc(threads.memberId)],
     },
     answered: {
-      condition: and(isNull(threads.waitingSince), isBeforeCursor(threads.lastMessageAt, threads.memberId, cursor)),
+      condition: and(
+        isNull(threads.waitingSince),
+        isBeforeCursor(threads.lastMessageAt, threads.memberId, cursor),
+      ),
       order: [desc(threads.lastMessageAt), desc(threads.memberId)],
     },
   }[state];
@@ -48,9 +58,18 @@ export async function listInboxThreads({ db }: Context, staff: User, { state, sc
     .from(threads)
     .innerJoin(memberProfiles, eq(memberProfiles.userId, threads.memberId))
     .innerJoin(users, eq(users.id, threads.memberId))
-    .innerJoin(messages, and(eq(messages.memberId, threads.memberId), eq(messages.sentAt, threads.lastMessageAt)))
+    .innerJoin(
+      messages,
+      and(eq(messages.memberId, threads.memberId), eq(messages.sentAt, threads.lastMessageAt)),
+    )
     .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
-    .where(and(eq(users.role, 'member'), scope === 'mine' ? isAnsweredBy(staff) : isVisibleToStaff(staff), condition))
+    .where(
+      and(
+        eq(users.role, 'member'),
+        scope === 'mine' ? isAnsweredBy(staff) : isVisibleToStaff(staff),
+        condition,
+      ),
+    )
     .orderBy(...order)
     .limit(limit + 1);
   return toPage(rows, limit, ({ waitingSince, lastMessage }) => waitingSince ?? lastMessage.sentAt);

@@ -47,7 +47,9 @@ async function storeRead(transaction: Context, member: Member, position: ReadPos
 /** Marks the other side's messages read up to `position.lastSentAt`, and emits the receipt. */
 export async function recordRead(context: Context, member: Member, position: ReadPosition): Promise<void> {
   const readAt = context.clock.now();
-  const counts = await runInTransaction(context, (transaction) => storeRead(transaction, member, position, readAt));
+  const counts = await runInTransaction(context, (transaction) =>
+    storeRead(transaction, member, position, readAt),
+  );
   if (!counts) return;
   const receipt = { ...position, memberId: member.id, readAt, counts };
   context.socketHub.emit(await listAudienceIds(context, member), messagesReadEvent, receipt);

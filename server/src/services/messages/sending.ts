@@ -88,7 +88,8 @@ export async function sendMessage(
   );
   await emitMessage(context, member, message);
   // Whoever replies has read what came before, also a lead who covers for the coach.
-  if (!message.isFromMember) await recordRead(context, member, { isReadByMember: false, lastSentAt: message.sentAt });
+  if (!message.isFromMember)
+    await recordRead(context, member, { isReadByMember: false, lastSentAt: message.sentAt });
   return message;
 }
 
@@ -114,7 +115,16 @@ export async function postPlanUpdate(
   const sentAt = await lockThread(transaction, memberId);
   await transaction.db
     .insert(messages)
-    .values({ id, memberId, planUpdate, sentAt, readAt: sentAt, senderId: staffId, isFromMember: false, body: '' });
+    .values({
+      id,
+      memberId,
+      planUpdate,
+      sentAt,
+      readAt: sentAt,
+      senderId: staffId,
+      isFromMember: false,
+      body: '',
+    });
   await transaction.db.update(threads).set({ lastMessageAt: sentAt }).where(eq(threads.memberId, memberId));
   await enqueueJob(transaction, emitPlanUpdateJob, { messageId: id });
 }

@@ -60,7 +60,11 @@ export function scheduleUnreadNotification(
   );
 }
 
-export async function clearUnreadNotifications(context: Context, member: Member, isMemberSide: boolean): Promise<void> {
+export async function clearUnreadNotifications(
+  context: Context,
+  member: Member,
+  isMemberSide: boolean,
+): Promise<void> {
   await context.db
     .update(notifications)
     .set({ readAt: context.clock.now() })
