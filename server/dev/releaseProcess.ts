@@ -2,6 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { parseDevConfig } from './devConfig.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 
@@ -49,10 +50,13 @@ export function startReleaseProcess(
   databaseUrl: string,
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ListeningProcess> {
+  const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET } = parseDevConfig({ DATABASE_URL: databaseUrl });
   return startListeningProcess(['dist/main.js'], {
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY,
+    MEDIA_SIGNING_SECRET,
     SMTP_URL: 'smtp://127.0.0.1:1025',
     MAIL_FROM: 'hello@example.com',
     ...environment,

@@ -3,6 +3,11 @@ CREATE TYPE "public"."unit_system" AS ENUM('metric', 'imperial');--> statement-b
 CREATE TYPE "public"."session_kind" AS ENUM('weekly', 'onboarding');--> statement-breakpoint
 CREATE TYPE "public"."habit_key" AS ENUM('water_ml', 'sleep_min', 'steps', 'weight_kg', 'mood_1_5');--> statement-breakpoint
 CREATE TYPE "public"."habit_source" AS ENUM('manual', 'health', 'wearable');--> statement-breakpoint
+CREATE TYPE "public"."media_kind" AS ENUM('form_check', 'progress_photo', 'message_image', 'content_video', 'content_cover', 'session_recording');--> statement-breakpoint
+CREATE TYPE "public"."media_status" AS ENUM('uploading', 'ready', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."pose" AS ENUM('front', 'side', 'back');--> statement-breakpoint
+CREATE TYPE "public"."submission_kind" AS ENUM('form_check', 'progress_photo');--> statement-breakpoint
+CREATE TYPE "public"."submission_status" AS ENUM('uploading', 'pending', 'reviewed', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."exclusion_tag" AS ENUM('dairy', 'egg', 'gluten', 'peanut', 'tree_nut', 'soy', 'fish', 'shellfish', 'sesame', 'pork', 'meat', 'animal_products');--> statement-breakpoint
 CREATE TYPE "public"."experience_level" AS ENUM('beginner', 'intermediate', 'advanced');--> statement-breakpoint
 CREATE TYPE "public"."goal" AS ENUM('lose', 'maintain', 'gain', 'recomp');--> statement-breakpoint
@@ -110,6 +115,49 @@ CREATE TABLE "macro_targets" (
 	"set_by" uuid,
 	CONSTRAINT "macro_targets_memberId_effectiveFrom_unique" UNIQUE("member_id","effective_from"),
 	CONSTRAINT "minimum_kcal" CHECK ("macro_targets"."kcal" >= 1200)
+);
+--> statement-breakpoint
+CREATE TABLE "feedback" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"submission_id" uuid NOT NULL,
+	"coach_id" uuid,
+	"text" text NOT NULL,
+	"at_seconds" double precision,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" "media_kind" NOT NULL,
+	"status" "media_status" NOT NULL,
+	"member_id" uuid,
+	"uploaded_by" uuid,
+	"submission_id" uuid,
+	"pose" "pose",
+	"is_attached" boolean NOT NULL,
+	"storage_key" uuid NOT NULL,
+	"width" integer,
+	"height" integer,
+	"duration_seconds" double precision,
+	"upload_started_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_files_storageKey_unique" UNIQUE("storage_key"),
+	CONSTRAINT "media_files_submissionId_pose_unique" UNIQUE("submission_id","pose")
+);
+--> statement-breakpoint
+CREATE TABLE "media_submissions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"member_id" uuid NOT NULL,
+	"kind" "submission_kind" NOT NULL,
+	"status" "submission_status" NOT NULL,
+	"file_count" integer NOT NULL,
+	"date" date NOT NULL,
+	"note" text NOT NULL,
+	"content_id" uuid,
+	"exercise_name" text,
+	"is_private" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "only_photos_are_private" CHECK ("media_submissions"."kind" = 'progress_photo' or not "media_submissions"."is_private")
 );
 --> statement-breakpoint
 CREATE TABLE "intakes" (
@@ -275,6 +323,12 @@ ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_member_id_users_id_fk"
 ALTER TABLE "habit_goals" ADD CONSTRAINT "habit_goals_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "macro_targets" ADD CONSTRAINT "macro_targets_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "macro_targets" ADD CONSTRAINT "macro_targets_set_by_users_id_fk" FOREIGN KEY ("set_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_submission_id_media_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."media_submissions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "feedback" ADD CONSTRAINT "feedback_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_uploaded_by_users_id_fk" FOREIGN KEY ("uploaded_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_submission_id_media_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."media_submissions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_submissions" ADD CONSTRAINT "media_submissions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "intakes" ADD CONSTRAINT "intakes_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE restrict ON UPDATE no action;--> statement-breakpoint
@@ -298,6 +352,11 @@ CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree (
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "feedback_submission_id_index" ON "feedback" USING btree ("submission_id");--> statement-breakpoint
+CREATE INDEX "media_files_member_id_index" ON "media_files" USING btree ("member_id");--> statement-breakpoint
+CREATE INDEX "media_files_uploaded_by_index" ON "media_files" USING btree ("uploaded_by");--> statement-breakpoint
+CREATE INDEX "media_submissions_member_id_kind_created_at_id_index" ON "media_submissions" USING btree ("member_id","kind","created_at","id");--> statement-breakpoint
+CREATE INDEX "media_submissions_queue_index" ON "media_submissions" USING btree ("submitted_at","id") WHERE "media_submissions"."status" = 'pending' and not "media_submissions"."is_private";--> statement-breakpoint
 CREATE INDEX "member_profiles_coach_id_index" ON "member_profiles" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "member_profiles_cohort_id_index" ON "member_profiles" USING btree ("cohort_id");--> statement-breakpoint
 CREATE INDEX "messages_member_id_sent_at_id_index" ON "messages" USING btree ("member_id","sent_at","id");--> statement-breakpoint

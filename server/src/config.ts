@@ -5,6 +5,10 @@ export const databaseConfigSchema = z.object({ DATABASE_URL: z.url({ protocol: /
 const configSchema = databaseConfigSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  /** Where uploaded files are stored. Every process must see the same directory. */
+  MEDIA_DIRECTORY: z.string().min(1),
+  /** Signs media URLs. Every process must use the same value. */
+  MEDIA_SIGNING_SECRET: z.string().min(32),
   /** The number of reverse proxies in front of the server; rate limits use the address behind them. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
 });

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 import type { Clock } from './adapters/clock.js';
 import type { Mailer } from './adapters/mailer.js';
+import type { MediaStorage } from './adapters/mediaStorage.js';
 import type { Notifier } from './adapters/notifier.js';
 import type { RateLimiter } from './adapters/rateLimiter.js';
 import type { SocketHub } from './adapters/socketHub.js';
@@ -19,6 +20,7 @@ export interface Infrastructure {
   config: Config;
   db: Database;
   logger: Logger;
+  mediaStorage: MediaStorage;
   rateLimiter: RateLimiter;
   socketHub: SocketHub;
 }

@@ -6,6 +6,7 @@ import { run as runWorker } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { Server as SocketServer } from 'socket.io';
+import { createDiskMediaStorage } from './adapters/mediaStorage.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
 import { createSocketHub } from './adapters/socketHub.js';
 import type { Config } from './config.js';
@@ -55,6 +56,7 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
     config,
     logger,
     db: createDatabase(pool),
+    mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
     rateLimiter: createRateLimiter(pool),
     socketHub: createSocketHub(io),
   };

@@ -4,11 +4,15 @@ import { seatWaitlistJob } from '../services/cohorts.js';
 import type { Job } from '../services/jobQueue.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
+import { cleanUpMediaJob } from '../services/media/cleanup.js';
+import { deleteStoredFilesJob } from '../services/media/deletion.js';
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications.js';
 import { sendResetCodeJob } from '../services/passwordReset.js';
 
 export const jobs: Job[] = [
+  cleanUpMediaJob,
   deleteExpiredCredentialsJob,
+  deleteStoredFilesJob,
   deliverNotificationsJob,
   emitAccountChangeJob,
   emitPlanUpdateJob,

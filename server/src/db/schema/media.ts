@@ -1,0 +1,104 @@
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  MEDIA_KINDS,
+  MEDIA_STATUSES,
+  POSES,
+  SUBMISSION_KINDS,
+  SUBMISSION_STATUSES,
+} from '../../domain/media.js';
+import { timestampColumn } from '../columns.js';
+import { authorIdColumn, ownerIdColumn, users } from './accounts.js';
+
+export const mediaKindEnum = pgEnum('media_kind', MEDIA_KINDS);
+export const mediaStatusEnum = pgEnum('media_status', MEDIA_STATUSES);
+export const submissionKindEnum = pgEnum('submission_kind', SUBMISSION_KINDS);
+export const submissionStatusEnum = pgEnum('submission_status', SUBMISSION_STATUSES);
+export const poseEnum = pgEnum('pose', POSES);
+
+/** A form check with its video, or a photo set with one photo per pose. */
+export const mediaSubmissions = pgTable(
+  'media_submissions',
+  {
+    id: uuid().primaryKey(),
+    memberId: ownerIdColumn(),
+    kind: submissionKindEnum().notNull(),
+    status: submissionStatusEnum().notNull(),
+    /** The number of files that must be ready before the status becomes `pending`. */
+    fileCount: integer().notNull(),
+    date: date().notNull(),
+    note: text().notNull(),
+    /** The workout that a form check came from. Not a foreign key: content items reference media. */
+    contentId: uuid(),
+    exerciseName: text(),
+    isPrivate: boolean().notNull(),
+    createdAt: timestampColumn().notNull(),
+    /** When it last entered the review queue; the queue's sort key. */
+    submittedAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    index().on(table.memberId, table.kind, table.createdAt, table.id),
+    index('media_submissions_queue_index')
+      .on(table.submittedAt, table.id)
+      .where(sql`${table.status} = 'pending' and not ${table.isPrivate}`),
+    check('only_photos_are_private', sql`${table.kind} = 'progress_photo' or not ${table.isPrivate}`),
+  ],
+);
+
+const submissionIdColumn = () => uuid().references(() => mediaSubmissions.id, { onDelete: 'cascade' });
+
+export const mediaFiles = pgTable(
+  'media_files',
+  {
+    id: uuid().primaryKey(),
+    kind: mediaKindEnum().notNull(),
+    status: mediaStatusEnum().notNull(),
+    /** The member whose data the file is; null for program media. */
+    memberId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    uploadedBy: authorIdColumn(),
+    submissionId: submissionIdColumn(),
+    pose: poseEnum(),
+    /** Whether a submission, message, content item or session uses the file. Others expire. */
+    isAttached: boolean().notNull(),
+    /** New for each upload attempt, so that a superseded attempt cannot overwrite a later one. */
+    storageKey: uuid().notNull().unique(),
+    width: integer(),
+    height: integer(),
+    durationSeconds: doublePrecision(),
+    uploadStartedAt: timestampColumn().notNull(),
+  },
+  (table) => [
+    unique().on(table.submissionId, table.pose),
+    index().on(table.memberId),
+    index().on(table.uploadedBy),
+  ],
+);
+
+/** A reference to a media file from another table. It becomes null when the file is deleted. */
+export const mediaIdColumn = () => uuid().references(() => mediaFiles.id, { onDelete: 'set null' });
+
+export const feedback = pgTable(
+  'feedback',
+  {
+    id: uuid().primaryKey(),
+    submissionId: submissionIdColumn().notNull(),
+    coachId: authorIdColumn(),
+    text: text().notNull(),
+    /** The position in the video that the comment refers to. */
+    atSeconds: doublePrecision(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.submissionId)],
+);

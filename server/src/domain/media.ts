@@ -1,0 +1,40 @@
+export const SUBMISSION_KINDS = ['form_check', 'progress_photo'] as const;
+/** Media that belongs to the program, not to a member. */
+export const PROGRAM_MEDIA_KINDS = ['content_video', 'content_cover', 'session_recording'] as const;
+export const MEDIA_KINDS = [...SUBMISSION_KINDS, 'message_image', ...PROGRAM_MEDIA_KINDS] as const;
+export const MEDIA_STATUSES = ['uploading', 'ready', 'failed'] as const;
+export const MEDIA_VARIANTS = ['full', 'thumbnail'] as const;
+export const SUBMISSION_STATUSES = ['uploading', 'pending', 'reviewed', 'failed'] as const;
+export const POSES = ['front', 'side', 'back'] as const;
+
+export type SubmissionKind = (typeof SUBMISSION_KINDS)[number];
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+export type MediaStatus = (typeof MEDIA_STATUSES)[number];
+export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
+export type SubmissionStatus = (typeof SUBMISSION_STATUSES)[number];
+export type Pose = (typeof POSES)[number];
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_VIDEO_SECONDS = 60;
+/** Encoders round up to a whole frame or audio packet, so a 60 s recording can measure 60.02 s. */
+export const VIDEO_TOLERANCE_SECONDS = 0.5;
+
+export const MEDIA_RULES: Record<MediaKind, { type: 'image' | 'video'; maxBytes: number }> = {
+  form_check: { type: 'video', maxBytes: 100 * MEGABYTE },
+  progress_photo: { type: 'image', maxBytes: 10 * MEGABYTE },
+  message_image: { type: 'image', maxBytes: 10 * MEGABYTE },
+  content_video: { type: 'video', maxBytes: 2048 * MEGABYTE },
+  content_cover: { type: 'image', maxBytes: 10 * MEGABYTE },
+  session_recording: { type: 'video', maxBytes: 2048 * MEGABYTE },
+};
+
+/** The name of a variant's file within its storage entry. Videos have one variant. */
+export function getFileName(kind: MediaKind, variant: MediaVariant): string {
+  return MEDIA_RULES[kind].type === 'video' ? 'full.mp4' : `${variant}.jpg`;
+}
+
+/** The status of an unreviewed submission that expects `fileCount` files. */
+export function deriveUploadStatus(fileStatuses: MediaStatus[], fileCount: number): SubmissionStatus {
+  if (fileStatuses.filter((status) => status === 'ready').length >= fileCount) return 'pending';
+  return fileStatuses.includes('failed') ? 'failed' : 'uploading';
+}

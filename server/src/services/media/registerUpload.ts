@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
+import type { MediaKind, SubmissionKind } from '../../domain/media.js';
+import { Problem } from '../../problems/index.js';
+import type { UploadFields } from '../../schemas/media.js';
+import { ACCESS, type AccessRule, getAccessibleMember } from '../access.js';
+import type { Account } from '../members.js';
+import type { MediaFile } from './signedUrls.js';
+import { isUploaded, lockSubmission } from './submissionStatus.js';
+
+type SubmissionFields = Extract<UploadFields, { kind: SubmissionKind }>;
+
+export const UPLOAD_ACCESS: Record<MediaKind, AccessRule> = {
+  form_check: ACCESS.subscriber,
+  progress_photo: ACCESS.subscriber,
+  message_image: ACCESS.subscriberOrStaff,
+  content_video: ACCESS.lead,
+  content_cover: ACCESS.lead,
+  session_recording: ACCESS.lead,
+};
+
+/** Creates the submission with its first file, and checks that it has room for this one. */
+async function reserveSubmissionSlot(context: Context, memberId: string, fields: SubmissionFields) {
+  const { submissionId, kind, date, note } = fields;
+  const now = context.clock.now();
+  const details =
+    fields.kind === 'form_check'
+      ? { fileCount: 1, isPrivate: false, contentId: fields.contentId, exerciseName: fields.exerciseName }
+      : { fileCount: fields.photoCount, isPrivate: fields.isPrivate };
+  await context.db
+    .insert(mediaSubmissions)
+    .values({
+      id: submissionId,
+      memberId,
+      kind,
+      date,
+      note,
+      status: 'uploading',
+      createdAt: now,
+      submittedAt: now,
+      ...details,
+    })
+    .onConflictDoNothing();
+
+  const submission = await lockSubmission(context, submissionId);
+  if (submission?.memberId !== memberId || submission.kind !== kind) {
+    throw new Problem('media_conflict', `submissionId ${submissionId} is already in use`);
+  }
+  const files = await context.db.select().from(mediaFiles).where(eq(mediaFiles.submissionId, submissionId));
+  const isRepeat = files.some((file) => file.id === fields.id);
+  if (!isRepeat && (isUploaded(submission) || files.length >= submission.fileCount)) {
+    throw new Problem(
+      'media_conflict',
+      `submission ${submissionId} already has its ${submission.fileCount} files`,
+    );
+  }
+  return { memberId, submissionId, pose: fields.kind === 'progress_photo' ? fields.pose : null };
+}
+
+async function resolveOwner(context: Context, uploader: Account, fields: UploadFields) {
+  if ('submissionId' in fields) return reserveSubmissionSlot(context, uploader.id, fields);
+  const member = 'memberId' in fields ? await getAccessibleMember(context, uploader, fields.memberId) : null;
+  return { memberId: member?.id ?? null, submissionId: null, pose: null };
+}
+
+/** Creates the row of an upload, or returns the row that an earlier request with the same `id` created. */
+export function registerUpload(
+  context: Context,
+  uploader: Account,
+  fields: UploadFields,
+): Promise<MediaFile> {
+  return runInTransaction(context, async (transaction) => {
+    const { id, kind } = fields;
+    const owner = await resolveOwner(transaction, uploader, fields);
+    await transaction.db
+      .insert(mediaFiles)
+      .values({
+        id,
+        kind,
+        ...owner,
+        status: 'uploading',
+        uploadedBy: uploader.id,
+        isAttached: owner.submissionId !== null,
+        storageKey: randomUUID(),
+        uploadStartedAt: context.clock.now(),
+      })
+      .onConflictDoNothing();
+
+    const [file] = await transaction.db.select().from(mediaFiles).where(eq(mediaFiles.id, id));
+    if (!file) throw new Problem('media_conflict', `the set already has a photo with pose ${owner.pose}`);
+    const isSameUpload =
+      file.uploadedBy === uploader.id &&
+      file.kind === kind &&
+      file.memberId === owner.memberId &&
+      file.submissionId === owner.submissionId;
+    if (!isSameUpload) throw new Problem('media_conflict', `id ${id} is already in use`);
+    return file;
+  });
+}

@@ -1,0 +1,57 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
+import { deriveUploadStatus } from '../../domain/media.js';
+import { getMember } from '../members.js';
+import { notifyUsers } from '../notifications.js';
+
+export type SubmissionRow = typeof mediaSubmissions.$inferSelect;
+
+/** Matches the submissions in the review queue. The literals let PostgreSQL use the queue's partial index. */
+export const isAwaitingReview = sql`(${mediaSubmissions.status} = 'pending' and not ${mediaSubmissions.isPrivate})`;
+
+export const getSubmissionPath = (submissionId: string) => `/submissions/${submissionId}`;
+
+export function isUploaded({ status }: Pick<SubmissionRow, 'status'>): boolean {
+  return status === 'pending' || status === 'reviewed';
+}
+
+/** Serializes changes to a submission and its files. Take it before writing to `mediaFiles`. */
+export async function lockSubmission(
+  { db }: Context,
+  submissionId: string,
+): Promise<SubmissionRow | undefined> {
+  const [submission] = await db
+    .select()
+    .from(mediaSubmissions)
+    .where(eq(mediaSubmissions.id, submissionId))
+    .for('update');
+  return submission;
+}
+
+/** Moves a submission to the end of the review queue and notifies the member's coach. */
+export async function enqueueReview(context: Context, submission: SubmissionRow): Promise<void> {
+  await context.db
+    .update(mediaSubmissions)
+    .set({ submittedAt: context.clock.now() })
+    .where(eq(mediaSubmissions.id, submission.id));
+  const { coachId, displayName } = await getMember(context, submission.memberId);
+  await notifyUsers(context, coachId ? [coachId] : [], {
+    category: 'review',
+    title: submission.kind === 'form_check' ? 'New form check' : 'New progress photos',
+    body: `${displayName} would like your feedback.`,
+    path: getSubmissionPath(submission.id),
+  });
+}
+
+/** Derives the status of a locked submission from its files. An uploaded submission keeps its status. */
+export async function updateUploadStatus(context: Context, submission: SubmissionRow): Promise<void> {
+  if (isUploaded(submission)) return;
+  const files = await context.db.select().from(mediaFiles).where(eq(mediaFiles.submissionId, submission.id));
+  const status = deriveUploadStatus(
+    files.map((file) => file.status),
+    submission.fileCount,
+  );
+  await context.db.update(mediaSubmissions).set({ status }).where(eq(mediaSubmissions.id, submission.id));
+  if (status === 'pending' && !submission.isPrivate) await enqueueReview(context, submission);
+}

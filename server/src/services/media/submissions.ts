@@ -1,0 +1,125 @@
+import { and, asc, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import type { SubmissionKind } from '../../domain/media.js';
+import { Problem } from '../../problems/index.js';
+import type { Account, User } from '../members.js';
+import { canViewMemberMedia } from './files.js';
+import { signMedia } from './signedUrls.js';
+import { enqueueReview, lockSubmission } from './submissionStatus.js';
+
+const personColumns = { id: users.id, displayName: users.displayName };
+
+export function selectSubmissionRows({ db }: Context) {
+  return db
+    .select({ submission: mediaSubmissions, member: personColumns, coachId: memberProfiles.coachId })
+    .from(mediaSubmissions)
+    .innerJoin(users, eq(users.id, mediaSubmissions.memberId))
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, mediaSubmissions.memberId));
+}
+
+type SelectedRow = Awaited<ReturnType<typeof selectSubmissionRows>>[number];
+
+/** Adds each submission's signed files and its feedback, in two queries. */
+export async function loadSubmissionDetails(context: Context, rows: SelectedRow[]) {
+  const ids = rows.map(({ submission }) => submission.id);
+  const files = await context.db
+    .select()
+    .from(mediaFiles)
+    .where(and(inArray(mediaFiles.submissionId, ids), eq(mediaFiles.status, 'ready')))
+    .orderBy(asc(mediaFiles.pose));
+  const comments = await context.db
+    .select({ comment: feedback, coach: personColumns })
+    .from(feedback)
+    .leftJoin(users, eq(users.id, feedback.coachId))
+    .where(inArray(feedback.submissionId, ids))
+    .orderBy(asc(feedback.createdAt), asc(feedback.atSeconds));
+  return rows.map(({ submission, member }) => ({
+    ...submission,
+    member,
+    files: files
+      .filter((file) => file.submissionId === submission.id)
+      .map((file) => signMedia(context, file)),
+    feedback: comments
+      .filter(({ comment }) => comment.submissionId === submission.id)
+      .map(({ comment, coach }) => ({ ...comment, coach })),
+  }));
+}
+
+/** Staff see neither private sets nor unfinished uploads. */
+function isVisibleTo(viewer: User): SQL | undefined {
+  if (viewer.role === 'member') return undefined;
+  return and(
+    eq(mediaSubmissions.isPrivate, false),
+    inArray(mediaSubmissions.status, ['pending', 'reviewed']),
+  );
+}
+
+/** Newest first. The caller must have checked that `viewer` may access the member. */
+export async function listSubmissions(
+  context: Context,
+  viewer: User,
+  { memberId, kind, cursor, limit }: PageRequest & { memberId: string; kind: SubmissionKind },
+) {
+  const rows = await selectSubmissionRows(context)
+    .where(
+      and(
+        eq(mediaSubmissions.memberId, memberId),
+        eq(mediaSubmissions.kind, kind),
+        isVisibleTo(viewer),
+        isBeforeCursor(mediaSubmissions.createdAt, mediaSubmissions.id, cursor),
+      ),
+    )
+    .orderBy(desc(mediaSubmissions.createdAt), desc(mediaSubmissions.id))
+    .limit(limit + 1);
+  return toPage(await loadSubmissionDetails(context, rows), limit, (submission) => submission.createdAt);
+}
+
+/** A submission that `viewer` may not see gets the same answer as one that does not exist. */
+export async function getAccessibleSubmission(context: Context, viewer: Account, submissionId: string) {
+  const [row] = await selectSubmissionRows(context).where(
+    and(eq(mediaSubmissions.id, submissionId), isVisibleTo(viewer)),
+  );
+  if (!row || !canViewMemberMedia(viewer, { ...row.submission, coachId: row.coachId })) {
+    throw new Problem('not_found', `submission ${submissionId} does not exist`);
+  }
+  return getFirstRow(await loadSubmissionDetails(context, [row]));
+}
+
+/** The submission, and for a photo set the one before it that `viewer` may see. */
+export async function getSubmissionWithPrevious(context: Context, viewer: Account, submissionId: string) {
+  const submission = await getAccessibleSubmission(context, viewer, submissionId);
+  const { id, memberId, kind, createdAt } = submission;
+  if (kind === 'form_check') return { submission, previousSet: null };
+  const cursor = { timestamp: createdAt, id };
+  const { items } = await listSubmissions(context, viewer, { memberId, kind, cursor, limit: 1 });
+  return { submission, previousSet: items[0] ?? null };
+}
+
+/** Sharing an unreviewed set puts it in the review queue. */
+export function setPhotoSetPrivacy(
+  context: Context,
+  actor: Account,
+  submissionId: string,
+  isPrivate: boolean,
+) {
+  return runInTransaction(context, async (transaction) => {
+    const submission = await lockSubmission(transaction, submissionId);
+    if (submission?.memberId !== actor.id || submission.kind !== 'progress_photo') {
+      throw new Problem('not_found', `photo set ${submissionId} does not exist`);
+    }
+    if (!isPrivate && actor.member?.status === 'lapsed') {
+      throw new Problem('status_forbidden', 'member status lapsed may not share a photo set');
+    }
+    await transaction.db
+      .update(mediaSubmissions)
+      .set({ isPrivate })
+      .where(eq(mediaSubmissions.id, submissionId));
+    if (submission.isPrivate && !isPrivate && submission.status === 'pending')
+      await enqueueReview(transaction, submission);
+  });
+}
