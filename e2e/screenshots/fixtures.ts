@@ -6,7 +6,7 @@ import { ROOT_DIRECTORY } from '../support/environment';
 import { test as base, expect, signInAccount, type Account, type OpenApp } from '../support/fixtures';
 
 export * from '../support/api';
-export { expect, setOffline } from '../support/fixtures';
+export { expect, restartApp, setOffline } from '../support/fixtures';
 
 /** A small Android phone and a large iPhone. */
 const PHONES = [

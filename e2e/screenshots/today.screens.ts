@@ -1,4 +1,4 @@
-import { expect, setOffline, test } from './fixtures';
+import { expect, restartApp, setOffline, test } from './fixtures';
 
 test('side menu and offline banner', async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
@@ -6,7 +6,7 @@ test('side menu and offline banner', async ({ openDemo, capture }) => {
   await capture(page, 'today');
   await setOffline(page, true);
   await expect(page.getByText("You're offline.")).toBeVisible();
-  await page.reload();
+  await restartApp(page);
   await capture(page, 'offline');
   await page.getByRole('button', { name: 'Open menu' }).click();
   await capture(page, 'side-menu');

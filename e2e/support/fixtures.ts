@@ -70,3 +70,9 @@ export const test = base.extend<{ openApp: OpenApp }>({
 export function setOffline(page: Page, isOffline: boolean): Promise<void> {
   return page.context().setOffline(isOffline);
 }
+
+/** Restarts the app, in airplane mode too: a phone loads its bundle without a network. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.route(`${PREVIEW_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await page.reload();
+}

@@ -1,3 +1,61 @@
+import { habitEntries, healthConnections, reminders } from '../../src/db/schema/habits.js';
+import { countDaysBetween, type LocalDate } from '../../src/domain/dates.js';
+import type { HabitKey } from '../../src/domain/enums.js';
+import { getIntake } from '../../src/services/intakes.js';
+import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
+import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 
-export const seedHabits: DemoSeed = async () => {};
+type DemoEntry = [habitKey: HabitKey, value: number, source: 'manual' | 'health' | 'wearable'];
+
+const WEIGHT_CHANGE_KG_PER_DAY = { lose: -0.05, maintain: 0, recomp: -0.01, gain: 0.025 };
+
+const roundTo = (value: number, step: number) => Number((Math.round(value / step) * step).toFixed(1));
+
+function createPastEntries(member: DemoMember, date: LocalDate, trendWeightKg: number): DemoEntry[] {
+  const draw = (key: string) => drawNumber(member.email, date, key);
+  const meetsWaterGoal = draw('waterGoal') < member.diligence;
+  const entries: DemoEntry[] = [
+    ['water_ml', roundTo((meetsWaterGoal ? 2000 : 1000) + draw('water') * 700, 250), 'manual'],
+    ['steps', Math.round(3500 + member.diligence * 2500 + draw('steps') * 5500), 'health'],
+    ['sleep_min', Math.round(385 + draw('sleep') * 135), 'wearable'],
+  ];
+  if (draw('hasWeight') < member.diligence * 0.85) {
+    entries.push(['weight_kg', roundTo(trendWeightKg + (draw('weight') - 0.5) * 0.8, 0.1), 'manual']);
+  }
+  if (draw('hasMood') < member.diligence * 0.8) entries.push(['mood_1_5', Math.round(2.3 + draw('mood') * 2.7), 'manual']);
+  return entries;
+}
+
+function createTodayEntries(trendWeightKg: number): DemoEntry[] {
+  return [
+    ['water_ml', 1250, 'manual'],
+    ['steps', 6240, 'health'],
+    ['sleep_min', 440, 'wearable'],
+    ['weight_kg', roundTo(trendWeightKg, 0.1), 'manual'],
+  ];
+}
+
+export const seedHabits: DemoSeed = async (context, { members, membersWithHistory }) => {
+  const { db } = context;
+  const now = context.clock.now();
+
+  for (const member of membersWithHistory) {
+    const { startWeightKg, goal } = await getIntake(context, member.id);
+    const today = getMemberToday(context, member);
+    const rows = listLoggedDates(context, member).flatMap((date) => {
+      const elapsedDays = DEMO_HISTORY_DAYS - countDaysBetween(date, today);
+      const trendWeightKg = startWeightKg + WEIGHT_CHANGE_KG_PER_DAY[goal] * member.diligence * elapsedDays;
+      const entries = date === today ? createTodayEntries(trendWeightKg) : createPastEntries(member, date, trendWeightKg);
+      const updatedAt = date === today ? now : new Date(`${date}T12:00:00Z`);
+      return entries.map(([habitKey, value, source]) => ({ memberId: member.id, date, habitKey, value, source, updatedAt }));
+    });
+    await db.insert(habitEntries).values(rows);
+  }
+
+  await db.insert(healthConnections).values({ memberId: members.maya.id, isEnabled: true, lastSyncedAt: now });
+  await db.insert(reminders).values([
+    { memberId: members.maya.id, habitKey: 'water_ml', time: '15:00', isEnabled: true },
+    { memberId: members.maya.id, habitKey: 'mood_1_5', time: '20:30', isEnabled: true },
+  ]);
+};

@@ -4,8 +4,14 @@ import type { SocketHub } from './socketHub.js';
 
 export type Notification = typeof notifications.$inferSelect;
 
+export interface DeviceToken {
+  token: string;
+  platform: 'ios' | 'android';
+}
+
 export interface Notifier {
-  send(notification: Notification): Promise<void>;
+  /** `deviceTokens` identify the recipient's signed-in phones, for an adapter that uses a push service. */
+  send(notification: Notification, deviceTokens: DeviceToken[]): Promise<void>;
 }
 
 export function createSocketNotifier(socketHub: SocketHub): Notifier {

@@ -14,3 +14,18 @@ export const HABIT_TYPES = {
   weight_kg: { minValue: 30, maxValue: 300, defaultDailyGoal: null },
   mood_1_5: { minValue: 1, maxValue: 5, defaultDailyGoal: null },
 } as const satisfies Record<HabitKey, HabitType>;
+
+export const DEFAULT_REMINDER_TIMES: Record<HabitKey, string> = {
+  water_ml: '15:00',
+  sleep_min: '08:30',
+  steps: '18:00',
+  weight_kg: '07:30',
+  mood_1_5: '20:30',
+};
+
+/** The habits that a phone's health store can supply. */
+export const SYNCED_HABIT_KEYS = ['water_ml', 'sleep_min', 'steps', 'weight_kg'] as const;
+
+export function isInHabitRange(habitKey: HabitKey, value: number): boolean {
+  return value >= HABIT_TYPES[habitKey].minValue && value <= HABIT_TYPES[habitKey].maxValue;
+}

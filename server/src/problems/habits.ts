@@ -1,1 +1,1 @@
-export const HABITS_PROBLEMS = {} as const;
+export const HABITS_PROBLEMS = { health_sync_disabled: 409 } as const;

@@ -1,22 +1,31 @@
 import { z } from 'zod';
-import { HABIT_KEYS, HABIT_SOURCES } from '../domain/enums.js';
-import { HABIT_TYPES } from '../domain/habits.js';
-import { logFields, timestampSchema } from './common.js';
+import { HABIT_KEYS, HABIT_SOURCES, type HabitKey } from '../domain/enums.js';
+import { HABIT_TYPES, SYNCED_HABIT_KEYS } from '../domain/habits.js';
+import { localDateSchema, logFields, timestampSchema } from './common.js';
+
+const MAX_SYNC_DAYS = 92;
 
 const habitKeySchema = z.enum(HABIT_KEYS).meta({ id: 'HabitKey' });
 
-export const habitEntryInputSchema = z
-  .object({
+function createEntryInputSchema<Key extends HabitKey>(habitKey: Key) {
+  const { minValue, maxValue } = HABIT_TYPES[habitKey];
+  return z.object({
     ...logFields,
-    habitKey: habitKeySchema,
-    value: z.number().nullable().meta({ description: 'Null clears the manual value.' }),
-  })
-  .refine(
-    ({ habitKey, value }) =>
-      value === null || (value >= HABIT_TYPES[habitKey].minValue && value <= HABIT_TYPES[habitKey].maxValue),
-    { path: ['value'], message: 'is outside the range of habitKey' },
-  )
-  .meta({ id: 'HabitEntryInput' });
+    habitKey: z.literal(habitKey),
+    value: z.number().min(minValue).max(maxValue).nullable(),
+  });
+}
+
+/** One variant per habit, so that each range reaches the app's forms through the OpenAPI file. */
+export const habitEntryInputSchema = z
+  .discriminatedUnion('habitKey', [
+    createEntryInputSchema('water_ml'),
+    createEntryInputSchema('sleep_min'),
+    createEntryInputSchema('steps'),
+    createEntryInputSchema('weight_kg'),
+    createEntryInputSchema('mood_1_5'),
+  ])
+  .meta({ id: 'HabitEntryInput', description: 'A null value clears the manual value.' });
 
 export const habitEntrySchema = z
   .object({
@@ -31,3 +40,50 @@ export const habitEntrySchema = z
 export const habitGoalsSchema = z
   .object({ water_ml: z.number(), sleep_min: z.number(), steps: z.number() })
   .meta({ id: 'HabitGoals' });
+
+const reminderFields = {
+  habitKey: habitKeySchema,
+  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  isEnabled: z.boolean(),
+};
+
+export const healthSyncSchema = z
+  .object({ isEnabled: z.boolean(), lastSyncedAt: timestampSchema.nullable() })
+  .meta({ id: 'HealthSync' });
+
+export const habitSettingsSchema = z
+  .object({
+    goals: habitGoalsSchema,
+    healthSync: healthSyncSchema,
+    reminders: z.array(z.object(reminderFields).meta({ id: 'Reminder' })),
+  })
+  .meta({ id: 'HabitSettings' });
+
+export const habitSettingsChangesSchema = z
+  .object({
+    goals: z
+      .object({
+        water_ml: z.number().min(250).max(8000),
+        sleep_min: z.number().min(180).max(840),
+        steps: z.number().min(500).max(50_000),
+      })
+      .partial()
+      .meta({ id: 'HabitGoalChanges' }),
+    isHealthSyncEnabled: z.boolean(),
+    reminder: z.object(reminderFields),
+  })
+  .partial()
+  .meta({ id: 'HabitSettingsChanges' });
+
+const healthReadingSchema = z
+  .object({
+    date: localDateSchema,
+    habitKey: z.enum(SYNCED_HABIT_KEYS),
+    source: z.enum(['health', 'wearable']),
+    value: z.number().meta({ description: "A value outside the habit's range is skipped." }),
+  })
+  .meta({ id: 'HealthReading' });
+
+export const healthReadingsSchema = z.object({
+  readings: z.array(healthReadingSchema).max(MAX_SYNC_DAYS * SYNCED_HABIT_KEYS.length),
+});

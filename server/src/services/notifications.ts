@@ -4,6 +4,7 @@ import type { Context } from '../context.js';
 import { definePreparedQuery, getFirstRow } from '../db/queries.js';
 import { notifications } from '../db/schema/notifications.js';
 import { accountChangedEvent } from '../schemas/accounts.js';
+import { listDeviceTokens } from './deviceTokens.js';
 import { defineJob, enqueueJob } from './jobQueue.js';
 
 /** `title` and `body` can appear on a lock screen: no health value, no message text. */
@@ -13,7 +14,10 @@ export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',
   async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
     const rows = await db.select().from(notifications).where(inArray(notifications.id, notificationIds));
-    for (const notification of rows) await notifier.send(notification);
+    const deviceTokens = await listDeviceTokens({ db }, rows.map(({ userId }) => userId));
+    for (const notification of rows) {
+      await notifier.send(notification, deviceTokens.filter(({ userId }) => userId === notification.userId));
+    }
   },
 });
 

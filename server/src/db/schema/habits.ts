@@ -1,4 +1,4 @@
-import { date, doublePrecision, pgEnum, pgTable, primaryKey } from 'drizzle-orm/pg-core';
+import { boolean, date, doublePrecision, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { HABIT_KEYS, HABIT_SOURCES } from '../../domain/enums.js';
 import { timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
@@ -23,5 +23,23 @@ export const habitEntries = pgTable(
 export const habitGoals = pgTable(
   'habit_goals',
   { memberId: ownerIdColumn(), habitKey: habitKeyEnum().notNull(), dailyGoal: doublePrecision().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.habitKey] })],
+);
+
+export const healthConnections = pgTable('health_connections', {
+  memberId: ownerIdColumn().primaryKey(),
+  isEnabled: boolean().notNull(),
+  lastSyncedAt: timestampColumn(),
+});
+
+export const reminders = pgTable(
+  'reminders',
+  {
+    memberId: ownerIdColumn(),
+    habitKey: habitKeyEnum().notNull(),
+    /** `HH:mm` on her phone's clock. */
+    time: text().notNull(),
+    isEnabled: boolean().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.memberId, table.habitKey] })],
 );

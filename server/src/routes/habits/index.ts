@@ -1,3 +1,5 @@
+import { deviceTokenRoutes } from './deviceTokens.js';
 import { habitEntryRoutes } from './habitEntries.js';
+import { habitSettingsRoutes } from './habitSettings.js';
 
-export const habitsRoutes = [...habitEntryRoutes];
+export const habitsRoutes = [...habitEntryRoutes, ...habitSettingsRoutes, ...deviceTokenRoutes];

@@ -1,0 +1,14 @@
+import { pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sessions } from './accounts.js';
+
+export const devicePlatformEnum = pgEnum('device_platform', ['ios', 'android']);
+
+/** A token belongs to a session, so that signing out or revoking the session deletes it. */
+export const deviceTokens = pgTable('device_tokens', {
+  token: text().primaryKey(),
+  platform: devicePlatformEnum().notNull(),
+  sessionId: uuid()
+    .notNull()
+    .unique()
+    .references(() => sessions.id, { onDelete: 'cascade' }),
+});

@@ -1,0 +1,52 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../context.js';
+import { habitEntries, healthConnections } from '../db/schema/habits.js';
+import type { LocalDate } from '../domain/dates.js';
+import type { HabitKey } from '../domain/enums.js';
+import { isInHabitRange } from '../domain/habits.js';
+import { Problem } from '../problems/index.js';
+
+interface HealthReading {
+  date: LocalDate;
+  habitKey: HabitKey;
+  source: 'health' | 'wearable';
+  value: number;
+}
+
+/**
+ * Stores each reading as the one synced value of its day and habit. Manual values, and days without a
+ * reading, stay as they are. An implausible reading is skipped, so that it cannot block the others.
+ */
+export async function saveHealthReadings(context: Context, memberId: string, readings: HealthReading[]) {
+  const now = context.clock.now();
+  const readingsByDay = new Map(
+    readings
+      .filter(({ habitKey, value }) => isInHabitRange(habitKey, value))
+      .map((reading) => [`${reading.date}:${reading.habitKey}`, reading]),
+  );
+  const rows = [...readingsByDay.values()].map((reading) => ({ ...reading, memberId, updatedAt: now }));
+
+  return runInTransaction(context, async ({ db }) => {
+    // The update also locks the row, which serializes concurrent syncs of one member.
+    const [connection] = await db
+      .update(healthConnections)
+      .set({ lastSyncedAt: now })
+      .where(and(eq(healthConnections.memberId, memberId), eq(healthConnections.isEnabled, true)))
+      .returning();
+    if (!connection) throw new Problem('health_sync_disabled', `member ${memberId} has health sync disabled`);
+    if (rows.length === 0) return connection;
+
+    const keys = rows.map(({ date, habitKey }) => sql`(${date}::date, ${habitKey}::habit_key)`);
+    await db
+      .delete(habitEntries)
+      .where(
+        and(
+          eq(habitEntries.memberId, memberId),
+          ne(habitEntries.source, 'manual'),
+          sql`(${habitEntries.date}, ${habitEntries.habitKey}) in (values ${sql.join(keys, sql`, `)})`,
+        ),
+      );
+    await db.insert(habitEntries).values(rows);
+    return connection;
+  });
+}
