@@ -12,11 +12,17 @@ const LAYERS = [
   ['utils', 'theme'],
 ].map((directories) => directories.map((directory) => `./src/${directory}`));
 
-const layerZones = LAYERS.slice(1).map((layer, index) => ({
-  target: layer,
-  from: LAYERS.slice(0, index + 1).flat(),
-  message: 'Imports run from higher layers to lower layers; see LAYERS in eslint.config.js.',
-}));
+const layerZones = LAYERS.flatMap((layer, index) =>
+  LAYERS.slice(0, index)
+    .flat()
+    .map((higherDirectory) => ({
+      target: layer,
+      from: higherDirectory,
+      // Every layer may use the generated API types.
+      except: ['./generated'],
+      message: 'Imports run from higher layers to lower layers; see LAYERS in eslint.config.js.',
+    })),
+);
 
 const NON_RELEASE_PATHS = ['./dev', './server', './test', './e2e'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];

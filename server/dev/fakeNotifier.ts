@@ -1,4 +1,9 @@
-import { createSocketNotifier, type DeviceToken, type Notification, type Notifier } from '../src/adapters/notifier.js';
+import {
+  createSocketNotifier,
+  type DeviceToken,
+  type Notification,
+  type Notifier,
+} from '../src/adapters/notifier.js';
 import type { SocketHub } from '../src/adapters/socketHub.js';
 
 export interface FakeNotifier extends Notifier {

@@ -1,5 +1,6 @@
 CREATE TYPE "public"."role" AS ENUM('member', 'coach', 'lead', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."unit_system" AS ENUM('metric', 'imperial');--> statement-breakpoint
+CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."session_kind" AS ENUM('weekly', 'onboarding');--> statement-breakpoint
 CREATE TYPE "public"."habit_key" AS ENUM('water_ml', 'sleep_min', 'steps', 'weight_kg', 'mood_1_5');--> statement-breakpoint
 CREATE TYPE "public"."habit_source" AS ENUM('manual', 'health', 'wearable');--> statement-breakpoint
@@ -63,6 +64,13 @@ CREATE TABLE "subscriptions" (
 	"revoked_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "device_tokens" (
+	"token" text PRIMARY KEY NOT NULL,
+	"platform" "device_platform" NOT NULL,
+	"session_id" uuid NOT NULL,
+	CONSTRAINT "device_tokens_sessionId_unique" UNIQUE("session_id")
+);
+--> statement-breakpoint
 CREATE TABLE "group_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "session_kind" NOT NULL,
@@ -90,6 +98,20 @@ CREATE TABLE "habit_goals" (
 	"habit_key" "habit_key" NOT NULL,
 	"daily_goal" double precision NOT NULL,
 	CONSTRAINT "habit_goals_member_id_habit_key_pk" PRIMARY KEY("member_id","habit_key")
+);
+--> statement-breakpoint
+CREATE TABLE "health_connections" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"is_enabled" boolean NOT NULL,
+	"last_synced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reminders" (
+	"member_id" uuid NOT NULL,
+	"habit_key" "habit_key" NOT NULL,
+	"time" text NOT NULL,
+	"is_enabled" boolean NOT NULL,
+	CONSTRAINT "reminders_member_id_habit_key_pk" PRIMARY KEY("member_id","habit_key")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -318,9 +340,12 @@ ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_goals" ADD CONSTRAINT "habit_goals_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "health_connections" ADD CONSTRAINT "health_connections_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reminders" ADD CONSTRAINT "reminders_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "macro_targets" ADD CONSTRAINT "macro_targets_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "macro_targets" ADD CONSTRAINT "macro_targets_set_by_users_id_fk" FOREIGN KEY ("set_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_submission_id_media_submissions_id_fk" FOREIGN KEY ("submission_id") REFERENCES "public"."media_submissions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -23,7 +23,8 @@ function createPastEntries(member: DemoMember, date: LocalDate, trendWeightKg: n
   if (draw('hasWeight') < member.diligence * 0.85) {
     entries.push(['weight_kg', roundTo(trendWeightKg + (draw('weight') - 0.5) * 0.8, 0.1), 'manual']);
   }
-  if (draw('hasMood') < member.diligence * 0.8) entries.push(['mood_1_5', Math.round(2.3 + draw('mood') * 2.7), 'manual']);
+  if (draw('hasMood') < member.diligence * 0.8)
+    entries.push(['mood_1_5', Math.round(2.3 + draw('mood') * 2.7), 'manual']);
   return entries;
 }
 
@@ -46,14 +47,24 @@ export const seedHabits: DemoSeed = async (context, { members, membersWithHistor
     const rows = listLoggedDates(context, member).flatMap((date) => {
       const elapsedDays = DEMO_HISTORY_DAYS - countDaysBetween(date, today);
       const trendWeightKg = startWeightKg + WEIGHT_CHANGE_KG_PER_DAY[goal] * member.diligence * elapsedDays;
-      const entries = date === today ? createTodayEntries(trendWeightKg) : createPastEntries(member, date, trendWeightKg);
+      const entries =
+        date === today ? createTodayEntries(trendWeightKg) : createPastEntries(member, date, trendWeightKg);
       const updatedAt = date === today ? now : new Date(`${date}T12:00:00Z`);
-      return entries.map(([habitKey, value, source]) => ({ memberId: member.id, date, habitKey, value, source, updatedAt }));
+      return entries.map(([habitKey, value, source]) => ({
+        memberId: member.id,
+        date,
+        habitKey,
+        value,
+        source,
+        updatedAt,
+      }));
     });
     await db.insert(habitEntries).values(rows);
   }
 
-  await db.insert(healthConnections).values({ memberId: members.maya.id, isEnabled: true, lastSyncedAt: now });
+  await db
+    .insert(healthConnections)
+    .values({ memberId: members.maya.id, isEnabled: true, lastSyncedAt: now });
   await db.insert(reminders).values([
     { memberId: members.maya.id, habitKey: 'water_ml', time: '15:00', isEnabled: true },
     { memberId: members.maya.id, habitKey: 'mood_1_5', time: '20:30', isEnabled: true },

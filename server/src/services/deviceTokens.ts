@@ -6,11 +6,19 @@ import { deviceTokens } from '../db/schema/deviceTokens.js';
 import { type Actor, getActorSession } from './sessions.js';
 
 /** Replaces the session's token. A token that another session registered moves to this one. */
-export async function saveDeviceToken(context: Context, actor: Actor, deviceToken: DeviceToken): Promise<void> {
+export async function saveDeviceToken(
+  context: Context,
+  actor: Actor,
+  deviceToken: DeviceToken,
+): Promise<void> {
   const { sessionId } = await getActorSession(context, actor);
   const row = { ...deviceToken, sessionId };
   await runInTransaction(context, async ({ db }) => {
-    await db.select({ id: sessions.id }).from(sessions).where(eq(sessions.id, sessionId)).for('no key update');
+    await db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(eq(sessions.id, sessionId))
+      .for('no key update');
     await db.delete(deviceTokens).where(eq(deviceTokens.sessionId, sessionId));
     await db.insert(deviceTokens).values(row).onConflictDoUpdate({ target: deviceTokens.token, set: row });
   });

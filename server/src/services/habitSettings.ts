@@ -16,7 +16,11 @@ export async function getHabitSettings(context: Context, memberId: string) {
     db.select().from(reminders).where(eq(reminders.memberId, memberId)),
   ]);
   const getReminder = (habitKey: HabitKey): Reminder =>
-    reminderRows.find((row) => row.habitKey === habitKey) ?? { habitKey, time: DEFAULT_REMINDER_TIMES[habitKey], isEnabled: false };
+    reminderRows.find((row) => row.habitKey === habitKey) ?? {
+      habitKey,
+      time: DEFAULT_REMINDER_TIMES[habitKey],
+      isEnabled: false,
+    };
   return {
     goals,
     healthSync: connection ?? { isEnabled: false, lastSyncedAt: null },
@@ -42,7 +46,10 @@ export async function updateHabitSettings(context: Context, memberId: string, ch
       await db
         .insert(habitGoals)
         .values(goalRows)
-        .onConflictDoUpdate({ target: [habitGoals.memberId, habitGoals.habitKey], set: takeInsertedValues(['dailyGoal']) });
+        .onConflictDoUpdate({
+          target: [habitGoals.memberId, habitGoals.habitKey],
+          set: takeInsertedValues(['dailyGoal']),
+        });
     }
     if (isHealthSyncEnabled !== undefined) {
       // Resetting lastSyncedAt makes the next sync read the full initial range.

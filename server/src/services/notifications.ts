@@ -14,9 +14,15 @@ export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',
   async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
     const rows = await db.select().from(notifications).where(inArray(notifications.id, notificationIds));
-    const deviceTokens = await listDeviceTokens({ db }, rows.map(({ userId }) => userId));
+    const deviceTokens = await listDeviceTokens(
+      { db },
+      rows.map(({ userId }) => userId),
+    );
     for (const notification of rows) {
-      await notifier.send(notification, deviceTokens.filter(({ userId }) => userId === notification.userId));
+      await notifier.send(
+        notification,
+        deviceTokens.filter(({ userId }) => userId === notification.userId),
+      );
     }
   },
 });

@@ -11,9 +11,11 @@ async function createMemberWithToken(token: string) {
 }
 
 async function listNotifiedTokens(userId: string) {
-  await notifyUsers(context, [userId], { category: 'account', title: 'Title', body: 'Body', path: '/today' });
+  await notifyUsers(context, [userId], { category: 'plan', title: 'Title', body: 'Body', path: '/today' });
   const notifications = await listSentNotifications(userId);
-  return notifications.flatMap(({ id }) => context.notifier.deviceTokensByNotificationId.get(id) ?? []).map(({ token }) => token);
+  return notifications
+    .flatMap(({ id }) => context.notifier.deviceTokensByNotificationId.get(id) ?? [])
+    .map(({ token }) => token);
 }
 
 test("passes the session's latest token to the notifier", async () => {

@@ -19,7 +19,9 @@ test('changes one goal without rounding it or touching the others', async () => 
   const { id, api } = await createMember();
   await api.patch(`/members/${id}/habit-settings`).send({ goals: { water_ml: 2500, steps: 10_000 } });
 
-  const { body } = await api.patch(`/members/${id}/habit-settings`).send({ goals: { water_ml: 1892.705892 } });
+  const { body } = await api
+    .patch(`/members/${id}/habit-settings`)
+    .send({ goals: { water_ml: 1892.705892 } });
 
   expect(body.goals).toEqual({ water_ml: 1892.705892, sleep_min: 480, steps: 10_000 });
 });

@@ -7,16 +7,25 @@ const DATE = '2027-01-05';
 
 async function createSyncingMember() {
   const { id, api } = await createMember();
-  const setSyncEnabled = (isHealthSyncEnabled: boolean) => api.patch(`/members/${id}/habit-settings`).send({ isHealthSyncEnabled }).expect(200);
+  const setSyncEnabled = (isHealthSyncEnabled: boolean) =>
+    api.patch(`/members/${id}/habit-settings`).send({ isHealthSyncEnabled }).expect(200);
   await setSyncEnabled(true);
   return {
     setSyncEnabled,
     syncReadings: (...readings: object[]) =>
       api.post(`/members/${id}/health-readings`).send({
-        readings: readings.map((reading) => ({ date: DATE, habitKey: 'water_ml', source: 'health', ...reading })),
+        readings: readings.map((reading) => ({
+          date: DATE,
+          habitKey: 'water_ml',
+          source: 'health',
+          ...reading,
+        })),
       }),
     saveManualValue: (value: number | null) =>
-      api.put(`/members/${id}/habit-entries`).send({ date: DATE, habitKey: 'water_ml', value, updatedAt: clock.now() }).expect(200),
+      api
+        .put(`/members/${id}/habit-entries`)
+        .send({ date: DATE, habitKey: 'water_ml', value, updatedAt: clock.now() })
+        .expect(200),
     async listValues() {
       const { body } = await api.get(`/members/${id}/habit-entries`).query({ from: DATE, to: DATE });
       return body.map(({ source, value }: { source: string; value: number }) => `${source} ${value}`).sort();
@@ -80,7 +89,10 @@ test('stores one row when a request repeats a day', async () => {
 test('stores one row when two syncs run concurrently', async () => {
   const member = await createSyncingMember();
 
-  await Promise.all([member.syncReadings({ value: 500 }).expect(200), member.syncReadings({ value: 500 }).expect(200)]);
+  await Promise.all([
+    member.syncReadings({ value: 500 }).expect(200),
+    member.syncReadings({ value: 500 }).expect(200),
+  ]);
 
   expect(await member.listValues()).toEqual(['health 500']);
 });

@@ -1,14 +1,7 @@
-import { saveHabitEntry, type HabitEntry, type HabitEntryInput, type HabitKey } from '../../api/generated';
+import { saveHabitEntry, type HabitEntry, type HabitEntryInput } from '../../api/generated';
 import { formatShortDate } from '../../utils/dates';
+import { HABIT_NAMES } from '../../utils/habits';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
-
-export const HABIT_NAMES: Record<HabitKey, string> = {
-  water_ml: 'Water',
-  sleep_min: 'Sleep',
-  steps: 'Steps',
-  weight_kg: 'Weight',
-  mood_1_5: 'Mood',
-};
 
 function applyManualEntry(entries: HabitEntry[], log: HabitEntryInput): HabitEntry[] {
   return replaceRow(

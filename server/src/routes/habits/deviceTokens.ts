@@ -11,7 +11,9 @@ export const deviceTokenRoutes = [
     method: 'put',
     path: '/me/device-token',
     access: ACCESS.signedIn,
-    body: z.object({ token: createTextSchema(1, 512), platform: z.enum(['ios', 'android']) }).meta({ id: 'DeviceToken' }),
+    body: z
+      .object({ token: createTextSchema(1, 512), platform: z.enum(['ios', 'android']) })
+      .meta({ id: 'DeviceToken' }),
     handle: ({ context, actor, body }) => saveDeviceToken(context, actor, body),
   }),
 ];

@@ -1,4 +1,9 @@
-import { habitSettingsChangesSchema, habitSettingsSchema, healthReadingsSchema, healthSyncSchema } from '../../schemas/habits.js';
+import {
+  habitSettingsChangesSchema,
+  habitSettingsSchema,
+  healthReadingsSchema,
+  healthSyncSchema,
+} from '../../schemas/habits.js';
 import { ACCESS } from '../../services/access.js';
 import { getHabitSettings, updateHabitSettings } from '../../services/habitSettings.js';
 import { saveHealthReadings } from '../../services/healthSync.js';
