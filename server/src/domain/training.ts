@@ -10,6 +10,8 @@ export const EQUIPMENT = [
 export const EXERCISE_MEASURES = ['reps', 'seconds'] as const;
 export const PAUSE_REASONS = ['ill', 'away', 'other'] as const;
 export const DAYS_PER_WEEK = 7;
+export const MAX_ITEMS_PER_DAY = 6;
+export const MAX_TEMPLATE_WEEK_COUNT = 16;
 
 export type Equipment = (typeof EQUIPMENT)[number];
 export type ExerciseMeasure = (typeof EXERCISE_MEASURES)[number];

@@ -3,8 +3,8 @@ import { CONTENT_TYPES } from '../domain/enums.js';
 import { EQUIPMENT, EXERCISE_MEASURES, WORKOUT_STYLES } from '../domain/training.js';
 import { createTextSchema, pageQuerySchema } from './common.js';
 
-const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
-const workoutStyleSchema = z.enum(WORKOUT_STYLES).meta({ id: 'WorkoutStyle' });
+export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
+export const workoutStyleSchema = z.enum(WORKOUT_STYLES).meta({ id: 'WorkoutStyle' });
 const equipmentSchema = z.enum(EQUIPMENT).meta({ id: 'Equipment' });
 export const exerciseMeasureSchema = z.enum(EXERCISE_MEASURES).meta({ id: 'ExerciseMeasure' });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { PAUSE_REASONS } from '../domain/training.js';
+import { MAX_ITEMS_PER_DAY, PAUSE_REASONS } from '../domain/training.js';
 import { idSchema, localDateSchema, logFields, timestampInputSchema, timestampSchema } from './common.js';
 import {
   contentItemSchema,
@@ -35,7 +35,7 @@ export const scheduleDaySchema = z
 
 export const dayContentIdsSchema = z
   .array(idSchema)
-  .max(6)
+  .max(MAX_ITEMS_PER_DAY)
   .refine((ids) => new Set(ids).size === ids.length, 'must not repeat an id');
 
 export const programDaysInputSchema = z

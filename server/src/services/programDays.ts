@@ -18,7 +18,7 @@ const programDaysQuery = definePreparedQuery('programDays', (db) =>
     )
     .leftJoin(contentItems, eq(contentItems.id, programDayItems.contentId))
     .where(isInMemberRange(programDays))
-    .orderBy(asc(programDays.date), asc(programDayItems.position)),
+    .orderBy(asc(programDays.date), asc(programDayItems.position), asc(programDayItems.contentId)),
 );
 
 export async function listProgramDays(

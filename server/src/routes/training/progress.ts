@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { createDateRangeSchema, createPageSchema, pageQuerySchema } from '../../schemas/common.js';
+import { exerciseSummarySchema, progressSummarySchema, weightTrendSchema, workoutDaySchema, workoutHistoryEntrySchema } from '../../schemas/progress.js';
+import { ACCESS } from '../../services/access.js';
+import { getExerciseHistory, getProgressSummary, getWeightTrend, listWorkoutDays, listWorkoutHistory } from '../../services/training/progress.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const progressRoutes = [
+  defineRoute({
+    operationId: 'getProgressSummary',
+    summary: 'Get the streak, adherence and count of recent personal records',
+    method: 'get',
+    path: '/members/{memberId}/progress',
+    access: ACCESS.history,
+    response: progressSummarySchema,
+    handle: ({ context, member }) => getProgressSummary(context, member),
+  }),
+  defineRoute({
+    operationId: 'getWeightTrend',
+    summary: 'Get the daily weight trend from the first weigh-in to the last',
+    method: 'get',
+    path: '/members/{memberId}/weight-trend',
+    access: ACCESS.history,
+    response: weightTrendSchema,
+    handle: ({ context, member }) => getWeightTrend(context, member),
+  }),
+  defineRoute({
+    operationId: 'listWorkoutDays',
+    summary: 'List the workout status of each day, for the streak calendar',
+    method: 'get',
+    path: '/members/{memberId}/workout-days',
+    access: ACCESS.history,
+    query: createDateRangeSchema(31),
+    response: z.array(workoutDaySchema),
+    handle: ({ context, member, query }) => listWorkoutDays(context, member, query),
+  }),
+  defineRoute({
+    operationId: 'listWorkoutHistory',
+    summary: 'List completed items with their personal records, newest first',
+    method: 'get',
+    path: '/members/{memberId}/workout-logs',
+    access: ACCESS.history,
+    query: pageQuerySchema,
+    response: createPageSchema(workoutHistoryEntrySchema),
+    handle: ({ context, member, query }) => listWorkoutHistory(context, member.id, query),
+  }),
+  defineRoute({
+    operationId: 'listExerciseSummaries',
+    summary: 'List the last sets and the best set of each exercise that she has logged',
+    method: 'get',
+    path: '/members/{memberId}/exercise-summaries',
+    access: ACCESS.history,
+    response: z.array(exerciseSummarySchema),
+    handle: async ({ context, member }) => (await getExerciseHistory(context, member.id)).summaries,
+  }),
+];

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { createDateRangeSchema, idSchema, localDateSchema } from '../../schemas/common.js';
+import { pauseReasonSchema, programDaysInputSchema, scheduleDaySchema } from '../../schemas/training.js';
+import { ACCESS } from '../../services/access.js';
+import { saveProgramDays } from '../../services/training/programEditing.js';
+import { getSchedule, moveScheduledItem, pauseDays, resumeDays } from '../../services/training/schedule.js';
+import { defineRoute } from '../defineRoute.js';
+
+const dateRangeSchema = createDateRangeSchema(31);
+
+export const scheduleRoutes = [
+  defineRoute({
+    operationId: 'getSchedule',
+    summary: "List each day's program items, with completions, moves and pauses",
+    method: 'get',
+    path: '/members/{memberId}/schedule',
+    access: ACCESS.subscriberOrStaff,
+    query: dateRangeSchema,
+    response: z.array(scheduleDaySchema),
+    handle: ({ context, member, query }) => getSchedule(context, member.id, query),
+  }),
+  defineRoute({
+    operationId: 'saveProgramDays',
+    summary: 'Replace the items of the given days, and notify the member once',
+    method: 'patch',
+    path: '/members/{memberId}/schedule',
+    access: ACCESS.staff,
+    body: programDaysInputSchema,
+    handle: ({ context, member, body }) => saveProgramDays(context, member, body.days),
+  }),
+  defineRoute({
+    operationId: 'moveScheduledItem',
+    summary: 'Move an unfinished item to today or a later day',
+    method: 'post',
+    path: '/members/{memberId}/schedule/moves',
+    access: ACCESS.subscriber,
+    body: z.object({ contentId: idSchema, fromDate: localDateSchema, toDate: localDateSchema }),
+    handle: ({ context, member, body }) => moveScheduledItem(context, member, body),
+  }),
+  defineRoute({
+    operationId: 'pauseDays',
+    summary: 'Exclude days from the streak and from adherence, and notify the coach',
+    method: 'post',
+    path: '/members/{memberId}/schedule/pauses',
+    access: ACCESS.subscriber,
+    body: z.object({ range: dateRangeSchema, reason: pauseReasonSchema }),
+    handle: ({ context, member, body }) => pauseDays(context, member, body.range, body.reason),
+  }),
+  defineRoute({
+    operationId: 'resumeDays',
+    summary: 'Remove the pause from days',
+    method: 'delete',
+    path: '/members/{memberId}/schedule/pauses',
+    access: ACCESS.subscriber,
+    query: dateRangeSchema,
+    handle: ({ context, member, query }) => resumeDays(context, member, query),
+  }),
+];

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { WORKOUT_DAY_STATUSES } from '../domain/streak.js';
+import { contentTypeSchema, exerciseMeasureSchema, workoutStyleSchema } from './content.js';
+import { loggedSetSchema, workoutLogSchema } from './training.js';
+
+export const progressSummarySchema = z
+  .object({
+    streak: z.object({ current: z.int(), best: z.int() }),
+    workoutDayCount: z.int(),
+    adherencePercent: z.number().nullable(),
+    recentRecordCount: z.int().meta({ description: 'Personal records set in the last 30 days.' }),
+  })
+  .meta({ id: 'ProgressSummary' });
+
+export const workoutDaySchema = z
+  .object({ date: z.string(), status: z.enum(WORKOUT_DAY_STATUSES).meta({ id: 'WorkoutDayStatus' }) })
+  .meta({ id: 'WorkoutDay' });
+
+export const weightTrendSchema = z
+  .object({
+    points: z.array(z.object({ date: z.string(), weightKg: z.number().nullable(), trendKg: z.number() })),
+    weeklyRateKg: z.number().nullable(),
+  })
+  .meta({ id: 'WeightTrend' });
+
+export const exerciseSummarySchema = z
+  .object({
+    name: z.string(),
+    measure: exerciseMeasureSchema,
+    lastSets: z.array(loggedSetSchema),
+    bestSet: loggedSetSchema,
+    bestDate: z.string(),
+  })
+  .meta({ id: 'ExerciseSummary' });
+
+export const workoutHistoryEntrySchema = workoutLogSchema
+  .extend({
+    title: z.string(),
+    type: contentTypeSchema,
+    workoutStyle: workoutStyleSchema.nullable(),
+    records: z.array(
+      z.object({ name: z.string(), measure: exerciseMeasureSchema, set: loggedSetSchema }).meta({ id: 'PersonalRecord' }),
+    ),
+  })
+  .meta({ id: 'WorkoutHistoryEntry' });

@@ -1,0 +1,78 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { programDayItems, programDays } from '../../db/schema/training.js';
+import type { LocalDate } from '../../domain/dates.js';
+import type { Member } from '../members.js';
+import { notifyUsers } from '../notifications.js';
+
+export interface DayPlan {
+  date: LocalDate;
+  contentIds: string[];
+}
+
+type DayItem = typeof programDayItems.$inferSelect;
+
+/** Serializes the writes to these members' programs until the transaction ends. */
+export async function lockPrograms({ db }: Context, memberIds: string[]): Promise<void> {
+  await db
+    .select({ userId: memberProfiles.userId })
+    .from(memberProfiles)
+    .where(inArray(memberProfiles.userId, memberIds))
+    .orderBy(memberProfiles.userId)
+    .for('no key update');
+}
+
+/** Creates the missing days. An existing day keeps its pause. */
+export async function markDaysPlanned({ db }: Context, memberId: string, dates: LocalDate[]): Promise<void> {
+  await db
+    .insert(programDays)
+    .values(dates.map((date) => ({ memberId, date })))
+    .onConflictDoUpdate({ target: [programDays.memberId, programDays.date], set: { isPlanned: true } });
+}
+
+function describeItems(items: Pick<DayItem, 'date' | 'position' | 'contentId'>[]): string {
+  return items.map(({ date, position, contentId }) => `${date}:${position}:${contentId}`).sort().join();
+}
+
+/**
+ * Replaces the items of `days`, and returns whether anything changed. An item that stays on its day
+ * keeps its `movedFromDate`. Call it in a transaction, after `lockPrograms`.
+ */
+export async function replaceDays(context: Context, memberId: string, days: DayPlan[]): Promise<boolean> {
+  const { db } = context;
+  const dates = days.map(({ date }) => date);
+  const plannedDayCount = await db.$count(
+    programDays,
+    and(eq(programDays.memberId, memberId), inArray(programDays.date, dates), programDays.isPlanned),
+  );
+  await markDaysPlanned(context, memberId, dates);
+  const oldItems = await db
+    .delete(programDayItems)
+    .where(and(eq(programDayItems.memberId, memberId), inArray(programDayItems.date, dates)))
+    .returning();
+  const newItems = days.flatMap(({ date, contentIds }) =>
+    contentIds.map((contentId, position) => {
+      const oldItem = oldItems.find((item) => item.date === date && item.contentId === contentId);
+      return { memberId, date, contentId, position, movedFromDate: oldItem?.movedFromDate };
+    }),
+  );
+  if (newItems.length > 0) await db.insert(programDayItems).values(newItems);
+  return plannedDayCount < dates.length || describeItems(oldItems) !== describeItems(newItems);
+}
+
+export function notifyProgramUpdated(context: Context, memberIds: string[]): Promise<void> {
+  return notifyUsers(context, memberIds, {
+    category: 'plan',
+    title: 'Your workouts were updated',
+    body: 'See what is coming up in your week.',
+    path: '/week',
+  });
+}
+
+export function saveProgramDays(context: Context, member: Member, days: DayPlan[]): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await lockPrograms(transaction, [member.id]);
+    if (await replaceDays(transaction, member.id, days)) await notifyProgramUpdated(transaction, [member.id]);
+  });
+}

@@ -1,0 +1,36 @@
+import { formatWeight, type UnitSystem } from './units';
+
+/** Loads this close are equal, so that rounding between kilograms and pounds sets no record. */
+const LOAD_TOLERANCE_KG = 0.06;
+
+interface ExerciseSet {
+  loadKg: number | null;
+  reps: number;
+}
+
+interface ExerciseIdentity {
+  name: string;
+  measure: 'reps' | 'seconds';
+}
+
+export function isSameExercise(exercise: ExerciseIdentity, other: ExerciseIdentity): boolean {
+  return exercise.measure === other.measure && exercise.name.toLowerCase() === other.name.toLowerCase();
+}
+
+/** The server's personal record rule, repeated here because the finish summary works offline. */
+export function isBetterSet(set: ExerciseSet, other: ExerciseSet): boolean {
+  const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
+  return Math.abs(loadDifferenceKg) > LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;
+}
+
+/** `sets` must not be empty. */
+export function getBestSet(sets: ExerciseSet[]): ExerciseSet {
+  return sets.reduce((best, set) => (isBetterSet(set, best) ? set : best));
+}
+
+/** `14 kg × 10`, `12 reps`, `30 s`, `8 kg × 30 s`. */
+export function formatSet({ loadKg, reps }: ExerciseSet, measure: ExerciseIdentity['measure'], units: UnitSystem): string {
+  const amount = measure === 'seconds' ? `${reps} s` : String(reps);
+  if (loadKg) return `${formatWeight(loadKg, units)} × ${amount}`;
+  return measure === 'seconds' ? amount : `${amount} ${reps === 1 ? 'rep' : 'reps'}`;
+}
