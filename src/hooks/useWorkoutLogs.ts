@@ -34,7 +34,10 @@ export async function deleteWorkoutLogs(logs: WorkoutLog[]): Promise<void> {
     showToast('Marked as not done', { onUndo: () => void setLogsDeleted(logs, false) });
 }
 
-export function isItemCompleted({ workoutLogs }: Pick<DaySummary, 'workoutLogs'>, contentId: string): boolean {
+export function isItemCompleted(
+  { workoutLogs }: Pick<DaySummary, 'workoutLogs'>,
+  contentId: string,
+): boolean {
   return workoutLogs.some((log) => log.contentId === contentId);
 }
 

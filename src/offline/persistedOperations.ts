@@ -6,4 +6,5 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'getTodaySummary',
   'listDaySummaries',
   'listHabitEntries',
+  'listExerciseSummaries',
 ];

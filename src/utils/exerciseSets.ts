@@ -29,7 +29,11 @@ export function getBestSet(sets: ExerciseSet[]): ExerciseSet {
 }
 
 /** `14 kg × 10`, `12 reps`, `30 s`, `8 kg × 30 s`. */
-export function formatSet({ loadKg, reps }: ExerciseSet, measure: ExerciseIdentity['measure'], units: UnitSystem): string {
+export function formatSet(
+  { loadKg, reps }: ExerciseSet,
+  measure: ExerciseIdentity['measure'],
+  units: UnitSystem,
+): string {
   const amount = measure === 'seconds' ? `${reps} s` : String(reps);
   if (loadKg) return `${formatWeight(loadKg, units)} × ${amount}`;
   return measure === 'seconds' ? amount : `${amount} ${reps === 1 ? 'rep' : 'reps'}`;

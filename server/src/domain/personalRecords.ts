@@ -54,7 +54,13 @@ export function summarizeExercises(logs: ExerciseLog[]) {
       const isRecord = previous !== undefined && isBetterSet(topSet, previous.bestSet);
       if (isRecord) records.push({ workoutLogId: id, date, name, measure, set: topSet });
       const best = previous && !isRecord ? previous : { bestSet: topSet, bestDate: date };
-      summariesByKey.set(key, { name, measure, lastSets: sets, bestSet: best.bestSet, bestDate: best.bestDate });
+      summariesByKey.set(key, {
+        name,
+        measure,
+        lastSets: sets,
+        bestSet: best.bestSet,
+        bestDate: best.bestDate,
+      });
     }
   }
   return { summaries: [...summariesByKey.values()], records };

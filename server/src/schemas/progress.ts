@@ -39,7 +39,9 @@ export const workoutHistoryEntrySchema = workoutLogSchema
     type: contentTypeSchema,
     workoutStyle: workoutStyleSchema.nullable(),
     records: z.array(
-      z.object({ name: z.string(), measure: exerciseMeasureSchema, set: loggedSetSchema }).meta({ id: 'PersonalRecord' }),
+      z
+        .object({ name: z.string(), measure: exerciseMeasureSchema, set: loggedSetSchema })
+        .meta({ id: 'PersonalRecord' }),
     ),
   })
   .meta({ id: 'WorkoutHistoryEntry' });

@@ -17,7 +17,8 @@ function applyToExerciseSummaries(summaries: ExerciseSummary[], log: WorkoutLog)
 }
 
 export const workoutLogKind: LogKind<WorkoutLog> = {
-  describe: ({ date, isDeleted }) => `${isDeleted ? 'Removed' : 'Completed'} session for ${formatShortDate(date)}`,
+  describe: ({ date, isDeleted }) =>
+    `${isDeleted ? 'Removed' : 'Completed'} session for ${formatShortDate(date)}`,
   send: async ({ id, ...body }, memberId) =>
     (await saveWorkoutLog({ path: { memberId, workoutLogId: id }, body })).data,
   apply: {
@@ -29,7 +30,9 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
       days.map((day) => ({
         ...day,
         items: day.items.map((item) =>
-          day.date === log.date && item.id === log.contentId ? { ...item, isCompleted: !log.isDeleted } : item,
+          day.date === log.date && item.id === log.contentId
+            ? { ...item, isCompleted: !log.isDeleted }
+            : item,
         ),
       })),
     listExerciseSummaries: applyToExerciseSummaries,

@@ -5,7 +5,13 @@ import { formatDuration } from '../../utils/units';
 
 /** The kinds that users see: a workout goes by its style. */
 export const CONTENT_CATEGORIES = {
-  strength: { label: 'Strength', icon: 'barbell', tone: 'primary', type: 'workout', workoutStyle: 'strength' },
+  strength: {
+    label: 'Strength',
+    icon: 'barbell',
+    tone: 'primary',
+    type: 'workout',
+    workoutStyle: 'strength',
+  },
   pilates: { label: 'Pilates', icon: 'body', tone: 'primary', type: 'workout', workoutStyle: 'pilates' },
   breathwork: { label: 'Breathwork', icon: 'leaf', tone: 'violet', type: 'breathwork', workoutStyle: null },
   meditation: { label: 'Meditation', icon: 'moon', tone: 'violet', type: 'meditation', workoutStyle: null },

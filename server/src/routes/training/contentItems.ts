@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { createPageSchema, idSchema } from '../../schemas/common.js';
 import { contentItemInputSchema, contentItemSchema, contentQuerySchema } from '../../schemas/content.js';
 import { ACCESS, assertAccess } from '../../services/access.js';
-import { getContentItem, listContentItems, saveContentItem, setContentItemArchived } from '../../services/training/contentItems.js';
+import {
+  getContentItem,
+  listContentItems,
+  saveContentItem,
+  setContentItemArchived,
+} from '../../services/training/contentItems.js';
 import { defineRoute } from '../defineRoute.js';
 
 const contentParamsSchema = z.object({ contentId: idSchema });

@@ -1,8 +1,21 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
-import { programTemplateInputSchema, programTemplateSchema, programTemplateSummarySchema, templateApplicationResultSchema, templateApplicationSchema } from '../../schemas/programTemplates.js';
+import {
+  programTemplateInputSchema,
+  programTemplateSchema,
+  programTemplateSummarySchema,
+  templateApplicationResultSchema,
+  templateApplicationSchema,
+} from '../../schemas/programTemplates.js';
 import { ACCESS } from '../../services/access.js';
-import { applyTemplate, applyTemplateToCohort, deleteProgramTemplate, getProgramTemplate, listProgramTemplates, saveProgramTemplate } from '../../services/training/programTemplates.js';
+import {
+  applyTemplate,
+  applyTemplateToCohort,
+  deleteProgramTemplate,
+  getProgramTemplate,
+  listProgramTemplates,
+  saveProgramTemplate,
+} from '../../services/training/programTemplates.js';
 import { defineRoute } from '../defineRoute.js';
 
 const templateParamsSchema = z.object({ templateId: idSchema });

@@ -1,8 +1,20 @@
 import { z } from 'zod';
 import { createDateRangeSchema, createPageSchema, pageQuerySchema } from '../../schemas/common.js';
-import { exerciseSummarySchema, progressSummarySchema, weightTrendSchema, workoutDaySchema, workoutHistoryEntrySchema } from '../../schemas/progress.js';
+import {
+  exerciseSummarySchema,
+  progressSummarySchema,
+  weightTrendSchema,
+  workoutDaySchema,
+  workoutHistoryEntrySchema,
+} from '../../schemas/progress.js';
 import { ACCESS } from '../../services/access.js';
-import { getExerciseHistory, getProgressSummary, getWeightTrend, listWorkoutDays, listWorkoutHistory } from '../../services/training/progress.js';
+import {
+  getExerciseHistory,
+  getProgressSummary,
+  getWeightTrend,
+  listWorkoutDays,
+  listWorkoutHistory,
+} from '../../services/training/progress.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const progressRoutes = [

@@ -65,7 +65,15 @@ export async function saveContentItem(
   );
 }
 
-export async function setContentItemArchived({ db }: Context, contentId: string, isArchived: boolean): Promise<void> {
-  const [item] = await db.update(contentItems).set({ isArchived }).where(eq(contentItems.id, contentId)).returning();
+export async function setContentItemArchived(
+  { db }: Context,
+  contentId: string,
+  isArchived: boolean,
+): Promise<void> {
+  const [item] = await db
+    .update(contentItems)
+    .set({ isArchived })
+    .where(eq(contentItems.id, contentId))
+    .returning();
   assertFound(item, contentId);
 }

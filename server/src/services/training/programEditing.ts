@@ -32,7 +32,10 @@ export async function markDaysPlanned({ db }: Context, memberId: string, dates: 
 }
 
 function describeItems(items: Pick<DayItem, 'date' | 'position' | 'contentId'>[]): string {
-  return items.map(({ date, position, contentId }) => `${date}:${position}:${contentId}`).sort().join();
+  return items
+    .map(({ date, position, contentId }) => `${date}:${position}:${contentId}`)
+    .sort()
+    .join();
 }
 
 /**

@@ -75,7 +75,12 @@ interface Application {
  * The days that a template gives one member: none before her today, with what she has completed
  * today kept, and with the items that she has moved left where she put them.
  */
-async function fitToMember(context: Context, member: Member, templateDays: DayPlan[], startDate: LocalDate): Promise<DayPlan[]> {
+async function fitToMember(
+  context: Context,
+  member: Member,
+  templateDays: DayPlan[],
+  startDate: LocalDate,
+): Promise<DayPlan[]> {
   const today = toLocalDate(context.clock.now(), member.timezone);
   // She can have moved an item to a day outside the template.
   const schedule = await getSchedule(context, member.id, {
@@ -91,7 +96,9 @@ async function fitToMember(context: Context, member: Member, templateDays: DayPl
   return templateDays
     .filter(({ date }) => date >= today)
     .map(({ date, contentIds }) => {
-      const unmovedIds = contentIds.filter((id) => !movedItems.some((item) => item.id === id && item.movedFromDate === date));
+      const unmovedIds = contentIds.filter(
+        (id) => !movedItems.some((item) => item.id === id && item.movedFromDate === date),
+      );
       const keptIds = keptItems.filter((item) => item.date === date).map(({ id }) => id);
       return { date, contentIds: [...new Set([...unmovedIds, ...keptIds])] };
     });
@@ -105,7 +112,10 @@ export function applyTemplate(context: Context, members: Member[], { templateId,
       date: addLocalDays(startDate, dayIndex),
       contentIds: items.map(({ id }) => id),
     }));
-    await lockPrograms(transaction, members.map(({ id }) => id));
+    await lockPrograms(
+      transaction,
+      members.map(({ id }) => id),
+    );
     const changedMemberIds = [];
     for (const member of members) {
       const days = await fitToMember(transaction, member, templateDays, startDate);
@@ -123,5 +133,9 @@ export async function applyTemplateToCohort(context: Context, cohortId: string, 
   if ((await context.db.$count(onboardingCohorts, eq(onboardingCohorts.id, cohortId))) === 0)
     throw new Problem('not_found', `cohort ${cohortId} does not exist`);
   const members = await listMembers(context, eq(memberProfiles.cohortId, cohortId));
-  return applyTemplate(context, members.filter(({ status }) => status !== 'lapsed'), application);
+  return applyTemplate(
+    context,
+    members.filter(({ status }) => status !== 'lapsed'),
+    application,
+  );
 }

@@ -45,7 +45,9 @@ const workoutDaysQuery = definePreparedQuery('workoutDays', (db) =>
 /** Omits days with neither a plan nor a log. A lapsed member's calendar ends with her access. */
 export async function listWorkoutDays(context: Context, member: Member, range: DateRange) {
   const lapseDate =
-    member.entitlement?.state === 'expired' ? toLocalDate(member.entitlement.accessEndsAt, member.timezone) : null;
+    member.entitlement?.state === 'expired'
+      ? toLocalDate(member.entitlement.accessEndsAt, member.timezone)
+      : null;
   const to = lapseDate && lapseDate < range.to ? lapseDate : range.to;
   const days = await workoutDaysQuery(context.db).execute({ memberId: member.id, from: range.from, to });
   const today = lapseDate ?? getMemberToday(context, member);
@@ -100,7 +102,12 @@ export async function getWeightTrend(context: Context, member: Member) {
 export async function listWorkoutHistory(context: Context, memberId: string, { cursor, limit }: PageRequest) {
   const [rows, { records }] = await Promise.all([
     context.db
-      .select({ log: workoutLogs, title: contentItems.title, type: contentItems.type, workoutStyle: contentItems.workoutStyle })
+      .select({
+        log: workoutLogs,
+        title: contentItems.title,
+        type: contentItems.type,
+        workoutStyle: contentItems.workoutStyle,
+      })
       .from(workoutLogs)
       .innerJoin(contentItems, eq(contentItems.id, workoutLogs.contentId))
       .where(

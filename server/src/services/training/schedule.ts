@@ -3,7 +3,13 @@ import { and, between, eq, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
-import { countDaysBetween, type DateRange, listDates, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import {
+  countDaysBetween,
+  type DateRange,
+  listDates,
+  type LocalDate,
+  toLocalDate,
+} from '../../domain/dates.js';
 import { MAX_ITEMS_PER_DAY, type PauseReason } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
@@ -26,7 +32,10 @@ export async function getSchedule(context: Context, memberId: string, range: Dat
     const day = days.find((other) => other.date === date);
     if (!day) return { date, isPlanned: false, isPaused: false, pauseReason: null, items: [] };
     const completedIds = logs.filter((log) => log.date === date).map(({ contentId }) => contentId);
-    return { ...day, items: day.items.map((item) => ({ ...item, isCompleted: completedIds.includes(item.id) })) };
+    return {
+      ...day,
+      items: day.items.map((item) => ({ ...item, isCompleted: completedIds.includes(item.id) })),
+    };
   });
 }
 
@@ -50,7 +59,11 @@ interface Move {
   toDate: LocalDate;
 }
 
-export async function moveScheduledItem(context: Context, member: Member, { contentId, fromDate, toDate }: Move): Promise<void> {
+export async function moveScheduledItem(
+  context: Context,
+  member: Member,
+  { contentId, fromDate, toDate }: Move,
+): Promise<void> {
   assertDateInWindow(context, member, fromDate, MAX_DAYS_BACK);
   assertDateInWindow(context, member, toDate, 0);
   await runInTransaction(context, async (transaction) => {
@@ -59,12 +72,16 @@ export async function moveScheduledItem(context: Context, member: Member, { cont
     const target = await getScheduleDay(transaction, member.id, toDate);
     const item = source.items.find(({ id }) => id === contentId);
     if (!item) throw new Problem('item_not_scheduled', `item ${contentId} is not scheduled on ${fromDate}`);
-    if (item.isCompleted) throw new Problem('item_already_completed', `item ${contentId} has a log on ${fromDate}`);
+    if (item.isCompleted)
+      throw new Problem('item_already_completed', `item ${contentId} has a log on ${fromDate}`);
     if (target.items.some(({ id }) => id === contentId))
       throw new Problem('item_already_scheduled', `item ${contentId} is already scheduled on ${toDate}`);
     if (target.isPaused) throw new Problem('day_paused', `toDate ${toDate} is paused`);
     if (target.items.length >= MAX_ITEMS_PER_DAY)
-      throw new Problem('day_full', `toDate ${toDate} already has MAX_ITEMS_PER_DAY ${MAX_ITEMS_PER_DAY} items`);
+      throw new Problem(
+        'day_full',
+        `toDate ${toDate} already has MAX_ITEMS_PER_DAY ${MAX_ITEMS_PER_DAY} items`,
+      );
 
     const plannedDate = item.movedFromDate ?? fromDate;
     await markDaysPlanned(transaction, member.id, [toDate]);
@@ -82,7 +99,12 @@ export async function moveScheduledItem(context: Context, member: Member, { cont
 }
 
 /** Tells her coach the dates but not the reason, which may be about her health. */
-export async function pauseDays(context: Context, member: Member, range: DateRange, pauseReason: PauseReason): Promise<void> {
+export async function pauseDays(
+  context: Context,
+  member: Member,
+  range: DateRange,
+  pauseReason: PauseReason,
+): Promise<void> {
   assertDateInWindow(context, member, range.from, MAX_DAYS_BACK);
   assertDateInWindow(context, member, range.to, MAX_DAYS_BACK);
   const pause = { isPaused: true, pauseReason };
