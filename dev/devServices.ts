@@ -4,19 +4,27 @@ import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
 import { DEV_API_URL } from './controlApi';
 import { PreviewDateTimePicker } from './preview/PreviewDateTimePicker';
+import { createPreviewFileSharer } from './preview/previewFileSharer';
 import { createPreviewTokenStorage } from './preview/previewTokenStorage';
+
+const DEV_LINKS = {
+  termsUrl: 'https://example.com/terms',
+  privacyUrl: 'https://example.com/privacy',
+  supportEmail: 'support@example.com',
+};
 
 /** Stand-ins for native parts that a browser lacks. */
 function createPreviewServices(): Partial<Services> {
   return {
     DateTimePicker: PreviewDateTimePicker,
+    fileSharer: createPreviewFileSharer(),
     tokenStorage: createPreviewTokenStorage(),
   };
 }
 
 export function createDevServices(): Services {
   return {
-    ...createDeviceServices(DEV_API_URL),
+    ...createDeviceServices(DEV_API_URL, DEV_LINKS),
     ...(Platform.OS === 'web' && createPreviewServices()),
   };
 }

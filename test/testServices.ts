@@ -18,6 +18,12 @@ export function createCredentials(accountId: string): Credentials {
 export function createTestServices(accountId: string | undefined): Services {
   return {
     apiUrl: API_URL,
+    fileSharer: { shareDownload: jest.fn() },
+    links: {
+      termsUrl: 'https://sorrel.test/terms',
+      privacyUrl: 'https://sorrel.test/privacy',
+      supportEmail: 'support@sorrel.test',
+    },
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
   };
 }

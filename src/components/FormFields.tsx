@@ -20,6 +20,7 @@ type BoundProps<Values extends FieldValues, Output, Props> = Omit<Props, 'value'
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onChangeText,
   ...fieldProps
 }: BoundProps<Values, Output, TextFieldProps>) {
   const {
@@ -31,7 +32,10 @@ export function FormTextField<Values extends FieldValues, Output>({
       {...fieldProps}
       ref={ref}
       value={value ?? ''}
-      onChangeText={onChange}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
       onBlur={onBlur}
       error={fieldState.error?.message}
     />

@@ -78,10 +78,12 @@ interface ScreenProps extends ScreenFrameProps {
   footer?: ReactNode;
   /** Enables pull to refresh. The spinner stops when the returned promise settles. */
   onRefresh?: () => unknown;
+  /** A change of this value remounts the content, scrolled to the top. */
+  scrollKey?: string | number;
 }
 
 /** A scrolling screen. It owns the gutter, the gap between children, the safe area and the keyboard. */
-export function Screen({ children, footer, onRefresh, ...frameProps }: ScreenProps) {
+export function Screen({ children, footer, onRefresh, scrollKey, ...frameProps }: ScreenProps) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
@@ -89,6 +91,7 @@ export function Screen({ children, footer, onRefresh, ...frameProps }: ScreenPro
   return (
     <ScreenFrame {...frameProps}>
       <KeyboardAwareScrollView
+        key={scrollKey}
         bottomOffset={(footer ? footerHeight : 0) + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}

@@ -24,6 +24,7 @@ export * from './NativeDateTimePicker';
 export * from './Progress';
 export * from './QueryView';
 export * from './Screen';
+export * from './ScreenIntro';
 export * from './SegmentedControl';
 export * from './Sheet';
 export * from './Skeleton';

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, IconButton, Row } from '../components';
+import { NotificationBell } from '../screens/notifications/NotificationBell';
 import { SyncBanner } from '../screens/offline/SyncBanner';
 import { colors, layout, spacing } from '../theme';
 
@@ -52,7 +53,9 @@ export function TabHeader({
   onOpenMenu,
   ...titleProps
 }: MenuProps & Pick<HeaderProps, 'title' | 'hasWordmark'>) {
-  return <Header {...titleProps} left={<MenuButton onOpenMenu={onOpenMenu} />} />;
+  return (
+    <Header {...titleProps} left={<MenuButton onOpenMenu={onOpenMenu} />} right={<NotificationBell />} />
+  );
 }
 
 /** Supports the `title`, `headerRight` and `headerTransparent` options. */

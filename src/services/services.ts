@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
+import type { FileSharer } from './fileSharer';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that differs between the release entry, the dev entry and tests. */
@@ -8,6 +9,8 @@ export interface Services {
   apiUrl: string;
   /** Replaces the native date and time picker. */
   DateTimePicker?: ComponentType<DateTimePickerProps>;
+  fileSharer: FileSharer;
+  links: { termsUrl: string; privacyUrl: string; supportEmail: string };
   tokenStorage: TokenStorage;
 }
 

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { isPast } from 'date-fns';
+import { useState } from 'react';
+
+import type { Cohort } from '../../api/generated';
+import {
+  AppText,
+  Avatar,
+  Button,
+  CoverArt,
+  EmptyState,
+  FadeIn,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  ScreenIntro,
+  SectionHeader,
+  SkeletonCards,
+} from '../../components';
+import { useTodaySummary } from '../../hooks/useDays';
+import { formatLongDate, formatTime } from '../../utils/dates';
+import { formatDuration } from '../../utils/units';
+import { ChangeSessionSheet } from './ChangeSessionSheet';
+
+export function WelcomeSessionScreen() {
+  const navigation = useNavigation();
+  const query = useTodaySummary();
+
+  return (
+    <Screen
+      onRefresh={query.refetch}
+      footer={
+        <Button
+          label="Go to Today"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Today' }, { pop: true })}
+        />
+      }
+    >
+      <QueryView query={query} skeleton={<SkeletonCards heights={[80, 150, 130]} />}>
+        {({ onboarding }) => {
+          if (!onboarding)
+            return (
+              <EmptyState
+                icon="checkmark-circle"
+                title="You're all set"
+                message="Your plan is waiting on Today."
+              />
+            );
+          return onboarding.cohort ? <BookedSession cohort={onboarding.cohort} /> : <Waitlist />;
+        }}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function BookedSession({ cohort }: { cohort: Cohort }) {
+  const [isChanging, setIsChanging] = useState(false);
+  return (
+    <FadeIn>
+      {isPast(cohort.sessionAt) ? (
+        <ScreenIntro
+          title="Your plan is next"
+          message="It appears on Today as soon as your coach confirms it."
+        />
+      ) : (
+        <ScreenIntro
+          title="Your seat is saved"
+          message="Meet your coach in a small group, shape your plan together and ask anything."
+        />
+      )}
+      <CoverArt type="workout" icon="people" height={156}>
+        <AppText variant="overline">{`${formatTime(cohort.sessionAt)} · ${formatDuration(cohort.durationMin)}`}</AppText>
+        <AppText variant="title">{formatLongDate(cohort.sessionAt)}</AppText>
+      </CoverArt>
+      <RowGroup>
+        {cohort.coach && (
+          <ListRow
+            leading={<Avatar name={cohort.coach.displayName} />}
+            title={cohort.coach.displayName}
+            subtitle="Your macro coach"
+          />
+        )}
+        <ListRow
+          icon="videocam"
+          iconTone="blue"
+          title="A video call"
+          subtitle="Join from Sessions, in the Connect tab"
+        />
+        <ListRow
+          icon="calendar"
+          iconTone="amber"
+          title="Change session"
+          subtitle="If this time doesn't suit you"
+          onPress={() => setIsChanging(true)}
+        />
+      </RowGroup>
+      <ChangeSessionSheet
+        isVisible={isChanging}
+        onClose={() => setIsChanging(false)}
+        currentCohortId={cohort.id}
+      />
+    </FadeIn>
+  );
+}
+
+function Waitlist() {
+  return (
+    <FadeIn>
+      <ScreenIntro
+        icon="hourglass"
+        tone="amber"
+        title="You're on the waitlist"
+        message="Every welcome session is full right now. We'll book you into the next one and let you know."
+      />
+      <SectionHeader title="In the meantime" />
+      <RowGroup>
+        <ListRow icon="barbell" title="Try a workout" subtitle="The whole Library is already yours" />
+        <ListRow
+          icon="chatbubbles"
+          iconTone="violet"
+          title="Ask us anything"
+          subtitle="Write to the program lead in Connect"
+        />
+      </RowGroup>
+    </FadeIn>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ActivityLevel, ExclusionTag, ExperienceLevel, Goal, UnitSystem } from '../../api/generated';
+import type { Choice, Option } from '../../components';
+
+export const UNIT_OPTIONS: Option<UnitSystem>[] = [
+  { value: 'metric', label: 'kg · cm · ml' },
+  { value: 'imperial', label: 'lb · ft · fl oz' },
+];
+
+export const GOAL_OPTIONS: Choice<Goal>[] = [
+  {
+    value: 'lose',
+    label: 'Lose weight',
+    description: 'Steadily, without going hungry',
+    icon: 'trending-down',
+  },
+  {
+    value: 'recomp',
+    label: 'Recomposition',
+    description: 'More muscle and less fat at a similar weight',
+    icon: 'sync',
+    iconTone: 'violet',
+  },
+  {
+    value: 'maintain',
+    label: 'Maintain',
+    description: 'Feel strong and keep what you have',
+    icon: 'heart',
+    iconTone: 'error',
+  },
+  {
+    value: 'gain',
+    label: 'Gain',
+    description: 'Build muscle and put on healthy weight',
+    icon: 'barbell',
+    iconTone: 'blue',
+  },
+];
+
+export const ACTIVITY_OPTIONS: Choice<ActivityLevel>[] = [
+  {
+    value: 1.2,
+    label: 'Mostly sitting',
+    description: 'A desk day, with little exercise',
+    icon: 'cafe',
+    iconTone: 'amber',
+  },
+  { value: 1.375, label: 'Lightly active', description: 'Walks, or 1 to 3 workouts a week', icon: 'walk' },
+  {
+    value: 1.55,
+    label: 'Moderately active',
+    description: 'On your feet, or 3 to 5 workouts a week',
+    icon: 'bicycle',
+    iconTone: 'blue',
+  },
+  {
+    value: 1.725,
+    label: 'Very active',
+    description: 'A physical job, or training most days',
+    icon: 'flame',
+    iconTone: 'error',
+  },
+];
+
+export const EXPERIENCE_OPTIONS: Choice<ExperienceLevel>[] = [
+  {
+    value: 'beginner',
+    label: 'Beginner',
+    description: 'New to it, or back after a long break',
+    icon: 'leaf',
+  },
+  {
+    value: 'intermediate',
+    label: 'Intermediate',
+    description: 'Comfortable with the basic moves',
+    icon: 'barbell',
+    iconTone: 'blue',
+  },
+  {
+    value: 'advanced',
+    label: 'Advanced',
+    description: 'Training regularly for years',
+    icon: 'trophy',
+    iconTone: 'amber',
+  },
+];
+
+export const EXCLUSION_OPTIONS: Option<ExclusionTag>[] = [
+  { value: 'dairy', label: 'Dairy' },
+  { value: 'egg', label: 'Eggs' },
+  { value: 'gluten', label: 'Gluten' },
+  { value: 'peanut', label: 'Peanuts' },
+  { value: 'tree_nut', label: 'Tree nuts' },
+  { value: 'soy', label: 'Soy' },
+  { value: 'fish', label: 'Fish' },
+  { value: 'shellfish', label: 'Shellfish' },
+  { value: 'sesame', label: 'Sesame' },
+  { value: 'pork', label: 'Pork' },
+  { value: 'meat', label: 'Meat' },
+  { value: 'animal_products', label: 'All animal products' },
+];
+
+export function getOptionLabel<Value>(options: readonly Option<Value>[], value: Value): string {
+  return options.find((option) => option.value === value)?.label ?? '';
+}

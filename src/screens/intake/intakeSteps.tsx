@@ -1,0 +1,174 @@
+import type { ComponentType } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { UnitSystem } from '../../api/generated';
+import {
+  FormChipsField,
+  FormChoiceField,
+  FormNumberField,
+  FormSwitchRow,
+  FormTextField,
+  Row,
+  RowGroup,
+} from '../../components';
+import { getUnitLabel } from '../../utils/units';
+import { MAX_INJURIES_LENGTH, type IntakeForm, type IntakeValues } from './intakeForm';
+import { ACTIVITY_OPTIONS, EXCLUSION_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS } from './intakeOptions';
+
+interface StepFieldsProps {
+  control: IntakeForm['control'];
+  units: UnitSystem;
+}
+
+interface IntakeStep {
+  /** The section title when all steps share one screen. */
+  name: string;
+  question: string;
+  explanation: string;
+  fieldNames: (keyof IntakeValues)[];
+  Fields: ComponentType<StepFieldsProps>;
+}
+
+function BodyFields({ control, units }: StepFieldsProps) {
+  return (
+    <>
+      <FormNumberField control={control} name="ageYears" label="Age" suffix="years" isInteger />
+      {units === 'metric' ? (
+        <FormNumberField control={control} name="height.centimeters" label="Height" suffix="cm" />
+      ) : (
+        <Row align="flex-start">
+          <FormNumberField
+            control={control}
+            name="height.feet"
+            label="Height"
+            aria-label="Height, feet"
+            suffix="ft"
+            isInteger
+            style={styles.column}
+          />
+          <FormNumberField
+            control={control}
+            name="height.inches"
+            label="Inches"
+            aria-label="Height, inches"
+            suffix="in"
+            style={styles.column}
+          />
+        </Row>
+      )}
+      <FormNumberField
+        control={control}
+        name="weight"
+        label="Starting weight"
+        suffix={getUnitLabel('weight', units)}
+      />
+    </>
+  );
+}
+
+function HealthFields({ control }: StepFieldsProps) {
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="injuries"
+        label="Injuries or pain (optional)"
+        placeholder="For example, a sore left knee in lunges"
+        multiline
+        maxLength={MAX_INJURIES_LENGTH}
+      />
+      <RowGroup>
+        <FormSwitchRow
+          control={control}
+          name="isPregnantOrBreastfeeding"
+          title="Pregnant or breastfeeding"
+          subtitle="Optional. We won't suggest a calorie deficit."
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+function FoodFields({ control }: StepFieldsProps) {
+  return (
+    <>
+      <FormChipsField
+        control={control}
+        name="exclusions"
+        label="I don't eat"
+        options={EXCLUSION_OPTIONS}
+        isMultiple
+      />
+      <FormTextField
+        control={control}
+        name="dislikedIngredients"
+        label="Ingredients I dislike (optional)"
+        placeholder="Mushrooms, olives"
+        hint="Put commas between them."
+      />
+    </>
+  );
+}
+
+export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
+  {
+    name: 'Goal',
+    question: "What's your goal?",
+    explanation: 'You can change it whenever you like.',
+    fieldNames: ['goal'],
+    Fields: ({ control }) => (
+      <FormChoiceField control={control} name="goal" label="Goal" options={GOAL_OPTIONS} />
+    ),
+  },
+  {
+    name: 'Starting point',
+    question: 'Your starting point',
+    explanation: 'Your coach works out your macros from these.',
+    fieldNames: ['ageYears', 'height', 'weight'],
+    Fields: BodyFields,
+  },
+  {
+    name: 'Activity',
+    question: 'How active are you?',
+    explanation: 'Think of a usual week, not your best one.',
+    fieldNames: ['activityLevel'],
+    Fields: ({ control }) => (
+      <FormChoiceField
+        control={control}
+        name="activityLevel"
+        label="Activity level"
+        options={ACTIVITY_OPTIONS}
+      />
+    ),
+  },
+  {
+    name: 'Experience',
+    question: 'How much have you trained?',
+    explanation: 'Your workouts will start where you are.',
+    fieldNames: ['experienceLevel'],
+    Fields: ({ control }) => (
+      <FormChoiceField
+        control={control}
+        name="experienceLevel"
+        label="Experience"
+        options={EXPERIENCE_OPTIONS}
+      />
+    ),
+  },
+  {
+    name: 'Health',
+    question: 'Anything to work around?',
+    explanation: 'It helps your coach keep your plan safe.',
+    fieldNames: ['injuries', 'isPregnantOrBreastfeeding'],
+    Fields: HealthFields,
+  },
+  {
+    name: 'Food',
+    question: 'What stays off your plate?',
+    explanation: 'Your meal plan will leave these out.',
+    fieldNames: ['exclusions', 'dislikedIngredients'],
+    Fields: FoodFields,
+  },
+];
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

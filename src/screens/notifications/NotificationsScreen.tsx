@@ -1,0 +1,67 @@
+import { useLinkTo } from '@react-navigation/native';
+
+import type { Notification } from '../../api/generated';
+import { getErrorMessage } from '../../api/problemMessages';
+import { EmptyState, ListScreen, SectionHeader, showToast, SkeletonCards } from '../../components';
+import {
+  useMarkNotificationsRead,
+  useNotifications,
+  useUnreadNotificationCount,
+} from '../../hooks/useNotifications';
+import { NotificationCard } from './NotificationCard';
+
+export function NotificationsScreen() {
+  const linkTo = useLinkTo();
+  const query = useNotifications();
+  const unreadCount = useUnreadNotificationCount();
+  const markRead = useMarkNotificationsRead();
+  const notifications = query.data?.pages.flatMap((page) => page.items);
+
+  function markAllRead() {
+    markRead.mutate(
+      { body: {} },
+      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
+    );
+  }
+
+  function openNotification({ id, path, readAt }: Notification) {
+    if (!readAt) markRead.mutate({ body: { notificationId: id } });
+    try {
+      linkTo(path);
+    } catch {
+      // linkTo throws when the current audience has no screen for `path`, as after a lapse.
+      showToast("That isn't open to your account right now.", { isError: true });
+    }
+  }
+
+  return (
+    <ListScreen
+      query={query}
+      items={notifications}
+      keyExtractor={({ id }) => id}
+      renderItem={(notification) => (
+        <NotificationCard notification={notification} onPress={() => openNotification(notification)} />
+      )}
+      listHeader={
+        notifications?.length ? (
+          <SectionHeader
+            title={unreadCount > 0 ? `${unreadCount} unread` : 'All caught up'}
+            action={
+              unreadCount > 0
+                ? { label: 'Mark all read', icon: 'checkmark-done', onPress: markAllRead }
+                : undefined
+            }
+          />
+        ) : null
+      }
+      skeleton={<SkeletonCards heights={[88, 88, 88, 88]} />}
+      emptyState={
+        <EmptyState
+          icon="notifications"
+          title="Nothing new yet"
+          message="Plan updates, replies and session reminders will appear here."
+        />
+      }
+    />
+  );
+}

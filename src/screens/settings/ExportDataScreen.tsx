@@ -1,0 +1,51 @@
+import { Button, ErrorBanner, ListRow, RowGroup, Screen, ScreenIntro } from '../../components';
+import { useExportAccountData } from '../../hooks/useAccountExport';
+
+export function ExportDataScreen() {
+  const { mutate: exportData, isPending, error } = useExportAccountData();
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={isPending ? 'Preparing your file' : 'Export my data'}
+            icon="download"
+            onPress={exportData}
+            isLoading={isPending}
+          />
+        </>
+      }
+    >
+      <ScreenIntro
+        title="Your data is yours"
+        message="You'll get one ZIP file to save or share. It holds health details, so keep it somewhere private."
+      />
+      <RowGroup>
+        <ListRow
+          icon="person"
+          title="Profile and plan"
+          subtitle="Your answers, targets, meals and subscription"
+        />
+        <ListRow
+          icon="stats-chart"
+          iconTone="blue"
+          title="Every log"
+          subtitle="Food, habits, workouts and check-ins, as spreadsheets in metric units"
+        />
+        <ListRow
+          icon="chatbubbles"
+          iconTone="violet"
+          title="Conversations"
+          subtitle="Messages, coach feedback and your posts"
+        />
+        <ListRow
+          icon="images"
+          iconTone="amber"
+          title="Photos and videos"
+          subtitle="These can be large, so Wi-Fi is best"
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,104 @@
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  Banner,
+  Icon,
+  ListRow,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  showToast,
+  Stack,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useServices } from '../../services/services';
+import { spacing } from '../../theme';
+import { LegalLinks } from './LegalLinks';
+
+const MEMBER_QUESTIONS = [
+  {
+    question: 'Who can see my data?',
+    answer:
+      'Your coach and the program leads. Other members see only your name and what you post in the community. Photos that you keep private are yours alone.',
+  },
+  {
+    question: 'Can I log without a connection?',
+    answer:
+      "Yes. Today, your meal plan, groceries and habits work offline, and your logs sync once you're connected again.",
+  },
+  {
+    question: "What if I'm ill or away?",
+    answer:
+      "Pause those days in your week. They won't break your streak or count against you, and your coach can see them.",
+  },
+  {
+    question: 'How do I cancel?',
+    answer:
+      "Open Subscription in the menu and follow the link to your app store. You keep access until the end of the period you've paid for.",
+  },
+];
+
+export function HelpScreen() {
+  const { supportEmail } = useServices().links;
+  const { member } = useAccount();
+
+  function composeEmail() {
+    openURL(`mailto:${supportEmail}`).catch(() =>
+      showToast(`No mail app is set up. Write to ${supportEmail}.`, { isError: true }),
+    );
+  }
+
+  return (
+    <Screen>
+      <RowGroup>
+        <ListRow icon="mail" title="Email support" subtitle={supportEmail} onPress={composeEmail} />
+      </RowGroup>
+      {member && (
+        <>
+          <SectionHeader title="Common questions" />
+          <RowGroup>
+            {MEMBER_QUESTIONS.map((entry) => (
+              <QuestionRow key={entry.question} {...entry} />
+            ))}
+          </RowGroup>
+          <Banner
+            tone="blue"
+            icon="medkit"
+            title="Sorrel isn't medical care."
+            message="In an emergency, call your local emergency number."
+          />
+        </>
+      )}
+      <Stack flex gap={0} justify="flex-end">
+        <LegalLinks />
+        <AppText
+          variant="small"
+          tone="muted"
+          align="center"
+        >{`Sorrel ${Constants.expoConfig?.version}`}</AppText>
+      </Stack>
+    </Screen>
+  );
+}
+
+function QuestionRow({ question, answer }: { question: string; answer: string }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View>
+      <ListRow
+        title={question}
+        trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="muted" />}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+      {isExpanded && (
+        <AppText tone="muted" style={{ paddingBottom: spacing.lg }}>
+          {answer}
+        </AppText>
+      )}
+    </View>
+  );
+}

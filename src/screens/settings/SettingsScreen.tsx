@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Avatar, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { requestSignOut } from '../../hooks/useSession';
+import { UnitsSetting } from './UnitsSetting';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  const { displayName, email, member } = useAccount();
+  const isEnrolledMember = useIsEnrolledMember();
+
+  return (
+    <Screen>
+      <RowGroup>
+        <ListRow
+          leading={<Avatar name={displayName} size={52} />}
+          title={displayName}
+          subtitle={email}
+          subtitleLines={1}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        {isEnrolledMember && (
+          <ListRow
+            icon="clipboard"
+            title="About you"
+            subtitle="Goal, activity, injuries and foods"
+            onPress={() => navigation.navigate('EditIntake')}
+          />
+        )}
+      </RowGroup>
+
+      <SectionHeader title="Preferences" />
+      <UnitsSetting />
+
+      <SectionHeader title="Account" />
+      <RowGroup>
+        <ListRow
+          icon="key"
+          iconTone="amber"
+          title="Change password"
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        {member && (
+          <ListRow
+            icon="download"
+            iconTone="blue"
+            title="Export my data"
+            onPress={() => navigation.navigate('ExportData')}
+          />
+        )}
+        <ListRow
+          icon="help-buoy"
+          iconTone="violet"
+          title="Help and contact"
+          onPress={() => navigation.navigate('Help')}
+        />
+      </RowGroup>
+      <RowGroup>
+        <ListRow icon="log-out" iconTone="muted" title="Sign out" trailing={null} onPress={requestSignOut} />
+        <ListRow
+          icon="trash"
+          iconTone="error"
+          title="Delete account"
+          titleTone="error"
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { AppText, BareInput, FieldMessage, fieldStyles, Row, Stack } from '../../components';
+
+export const CODE_LENGTH = 6;
+
+interface CodeFieldProps {
+  value: string;
+  onChange: (code: string) => void;
+  error?: string;
+  ref?: Ref<TextInput>;
+}
+
+/** Six digit boxes under one transparent input, so that paste and one-time-code autofill work. */
+export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
+
+  return (
+    <Stack gap="xs">
+      <View>
+        <Row gap={8} aria-hidden>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              style={[
+                fieldStyles.frame,
+                styles.box,
+                index === activeIndex && fieldStyles.focused,
+                error ? fieldStyles.invalid : null,
+              ]}
+            >
+              <AppText variant="title">{value[index]}</AppText>
+            </View>
+          ))}
+        </Row>
+        <BareInput
+          ref={ref}
+          aria-label="Six-digit code"
+          value={value}
+          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          autoFocus
+          caretHidden
+          style={styles.input}
+        />
+      </View>
+      <FieldMessage error={error} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flex: 1, height: 58, justifyContent: 'center' },
+  // iOS delivers no touches to a view whose opacity is below 0.01.
+  input: { position: 'absolute', inset: 0, opacity: 0.02, color: 'transparent' },
+});
