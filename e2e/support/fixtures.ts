@@ -13,6 +13,7 @@ const BROWSER_NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection 
 /** Warnings that libraries print in any browser, about native features that it lacks. */
 const PREVIEW_WARNINGS = [
   /`useNativeDriver` is not supported/,
+  /^could not find scrollable ref/,
   /\[Reanimated\] Reduced motion setting is enabled/,
   /\[expo-notifications\] Listening to push token changes/,
 ];

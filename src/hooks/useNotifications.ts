@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
   getUnreadNotificationCountOptions,
@@ -8,13 +8,10 @@ import {
 import { invalidateOperations } from '../api/queryKeys';
 import { useIsEnrolledMember } from './useAccount';
 import { useTodaySummaryOptions } from './useDays';
+import { usePagedQuery } from './usePagedQuery';
 
 export function useNotifications() {
-  return useInfiniteQuery({
-    ...listNotificationsInfiniteOptions(),
-    initialPageParam: {},
-    getNextPageParam: (page) => page.nextCursor,
-  });
+  return usePagedQuery(listNotificationsInfiniteOptions());
 }
 
 /** An enrolled member's count arrives with Today's summary, which saves a request at startup. */

@@ -99,7 +99,7 @@ function formatWeightInput(weightKg: number, units: UnitSystem): string {
 }
 
 export function useIntakeForm(units: UnitSystem, intake?: Intake) {
-  return useForm({
+  return useForm<IntakeValues, unknown, IntakeInput>({
     resolver: zodResolver(createIntakeSchema(units)),
     defaultValues: intake
       ? {

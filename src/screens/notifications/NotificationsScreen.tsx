@@ -15,7 +15,7 @@ export function NotificationsScreen() {
   const query = useNotifications();
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
-  const notifications = query.data?.pages.flatMap((page) => page.items);
+  const notifications = query.data;
 
   function markAllRead() {
     markRead.mutate(

@@ -1,0 +1,37 @@
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryFunction,
+  type QueryKey,
+  type SkipToken,
+} from '@tanstack/react-query';
+
+interface Page {
+  items: unknown[];
+  nextCursor: string | null;
+}
+
+/** The result of a generated `…InfiniteOptions` function. */
+interface PagedOptions<Data, Key extends QueryKey, PageParam> {
+  queryKey: Key;
+  queryFn?: QueryFunction<Data, Key, PageParam> | SkipToken;
+}
+
+/** Runs a keyset-paginated operation. `data` holds the items of all loaded pages. */
+export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>({
+  queryKey,
+  queryFn,
+}: PagedOptions<Data, Key, PageParam>) {
+  return useInfiniteQuery<Data, Error, Data['items'], Key, PageParam>({
+    queryKey,
+    queryFn,
+    // A generated queryFn reads an object as request overrides, and a string as the cursor.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: (page) => page.nextCursor as PageParam,
+    select: flattenPages,
+  });
+}
+
+function flattenPages({ pages }: InfiniteData<Page>): unknown[] {
+  return pages.flatMap((page) => page.items);
+}
