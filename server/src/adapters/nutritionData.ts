@@ -1,0 +1,128 @@
+import { readFile } from 'node:fs/promises';
+import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
+import { countAlcoholAsCarbs } from '../domain/alcohol.js';
+import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
+import { expandExclusionTags } from '../domain/exclusions.js';
+import {
+  AISLES,
+  calculateRecipeMacros,
+  INGREDIENT_UNITS,
+  normalizeIngredientName,
+} from '../domain/recipeIngredients.js';
+
+const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
+const RECIPE_FILES = ['recipes/breakfast.json', 'recipes/mains.json', 'recipes/snacks.json'];
+
+const usdaRowSchema = z.object({
+  ndb_number: z.string(),
+  description: z.string(),
+  food_group: z.string(),
+  kcal: z.coerce.number(),
+  protein_g: z.coerce.number(),
+  carbs_g: z.coerce.number(),
+  fat_g: z.coerce.number(),
+  portion_description: z.string(),
+  portion_grams: z.coerce.number(),
+});
+
+const ingredientRowSchema = z.object({
+  name: z.string(),
+  ndb_number: z.string(),
+  aisle: z.enum(AISLES),
+  unit: z.enum(INGREDIENT_UNITS),
+  grams_per_unit: z.coerce.number().positive(),
+  exclusion_tags: z
+    .string()
+    .transform((tags) => tags.split(' ').filter(Boolean))
+    .pipe(z.array(z.enum(EXCLUSION_TAGS))),
+});
+
+const starterRecipeSchema = z.object({
+  title: z.string(),
+  slots: z.array(z.enum(MEAL_SLOTS)),
+  prepMinutes: z.int(),
+  ingredients: z.record(z.string(), z.number().positive()),
+  steps: z.array(z.string()),
+});
+
+function readDataFile(fileName: string): Promise<string> {
+  return readFile(new URL(fileName, DATA_DIRECTORY), 'utf8');
+}
+
+async function readCsvRows<Schema extends z.ZodType>(fileName: string, rowSchema: Schema) {
+  return z.array(rowSchema).parse(parse(await readDataFile(fileName), { columns: true }));
+}
+
+/** Reads the USDA foods, with macros per 100 g. */
+export async function readUsdaFoods() {
+  const rows = await readCsvRows('usda-foods.csv', usdaRowSchema);
+  return rows.map((row) => ({
+    ndbNumber: row.ndb_number,
+    description: row.description,
+    foodGroup: row.food_group,
+    portionDescription: row.portion_grams > 0 ? row.portion_description : null,
+    portionGrams: row.portion_grams > 0 ? row.portion_grams : null,
+    ...countAlcoholAsCarbs({
+      description: row.description,
+      listedKcal: row.kcal,
+      proteinG: row.protein_g,
+      carbsG: row.carbs_g,
+      fatG: row.fat_g,
+    }),
+  }));
+}
+
+async function readIngredientTable() {
+  const foodsByNumber = new Map((await readUsdaFoods()).map((food) => [food.ndbNumber, food]));
+  const rows = await readCsvRows('ingredients.csv', ingredientRowSchema);
+  return new Map(
+    rows.map((row) => {
+      const food = foodsByNumber.get(row.ndb_number);
+      if (!food) throw new Error(`ndb_number ${row.ndb_number} of ingredient "${row.name}" is not a USDA food`);
+      const factor = row.grams_per_unit / 100;
+      const ingredient = {
+        name: row.name,
+        ndbNumber: row.ndb_number,
+        aisle: row.aisle,
+        unit: row.unit,
+        exclusionTags: expandExclusionTags(row.exclusion_tags),
+        macrosPerUnit: {
+          proteinG: food.proteinG * factor,
+          carbsG: food.carbsG * factor,
+          fatG: food.fatG * factor,
+        },
+      };
+      return [normalizeIngredientName(row.name), ingredient];
+    }),
+  );
+}
+
+let ingredientTable: ReturnType<typeof readIngredientTable> | undefined;
+
+/** Returns the ingredient table, keyed by normalized name. The files are read once per process. */
+export function getIngredientTable() {
+  ingredientTable ??= readIngredientTable();
+  return ingredientTable;
+}
+
+/** Reads the starter recipes, with macros and exclusion tags computed from the ingredient table. */
+export async function readStarterRecipes() {
+  const table = await getIngredientTable();
+  const files = await Promise.all(RECIPE_FILES.map(readDataFile));
+  const recipes = files.flatMap((file) => z.array(starterRecipeSchema).parse(JSON.parse(file)));
+
+  return recipes.map((recipe) => {
+    const entries = Object.entries(recipe.ingredients).map(([name, quantity]) => {
+      const entry = table.get(normalizeIngredientName(name));
+      if (!entry) throw new Error(`ingredient "${name}" of recipe "${recipe.title}" is not in ingredients.csv`);
+      return { ...entry, quantity };
+    });
+    return {
+      ...recipe,
+      ...calculateRecipeMacros(entries),
+      exclusionTags: expandExclusionTags(entries.flatMap((entry) => entry.exclusionTags)),
+      ingredients: entries.map(({ name, quantity, unit, aisle, macrosPerUnit }) => ({ name, quantity, unit, aisle, macrosPerUnit })),
+    };
+  });
+}
