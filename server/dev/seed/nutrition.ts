@@ -1,3 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { subDays, subHours } from 'date-fns';
+import { foodLogs, mealPlanEntries } from '../../src/db/schema/nutrition.js';
+import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
+import { generateMealPlan, type PlannedMeal } from '../../src/domain/mealPlanGenerator.js';
+import { getIntake } from '../../src/services/intakes.js';
+import { findTargetForDate, listMacroTargets } from '../../src/services/macroTargets.js';
+import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
+import { listActiveRecipes, loadStarterRecipes, type Recipe } from '../../src/services/nutrition/recipeLibrary.js';
+import type { DevContext } from '../fakeAdapters.js';
+import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
+import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 
-export const seedNutrition: DemoSeed = async () => {};
+/** Free of every exclusion, so that any member can have logged them. */
+const EXTRA_FOODS = [
+  { name: 'Banana', grams: 118, proteinG: 1.3, carbsG: 27, fatG: 0.4 },
+  { name: 'Coconut latte', grams: 240, proteinG: 1, carbsG: 9, fatG: 4.5 },
+  { name: 'Dark chocolate', grams: 20, proteinG: 1.6, carbsG: 9.2, fatG: 8.5 },
+  { name: 'Clementines', grams: 148, proteinG: 1.3, carbsG: 17.8, fatG: 0.2 },
+  { name: 'Pea protein shake', grams: null, proteinG: 24, carbsG: 3, fatG: 2 },
+];
+
+/** Plans from her activation to six days ahead, each week different from the one before. */
+async function planHistory(context: DevContext, member: DemoMember, library: Recipe[]) {
+  const today = getMemberToday(context, member);
+  const restrictions = await getIntake(context, member.id);
+  const targets = await listMacroTargets(context, member.id);
+  const meals: (PlannedMeal & { date: LocalDate })[] = [];
+  for (let from = addLocalDays(today, -DEMO_HISTORY_DAYS); from <= today; from = addLocalDays(from, 7)) {
+    const dates = listDates({ from, to: addLocalDays(from, 6) });
+    const week = generateMealPlan({
+      dailyTargets: dates.flatMap((date) => findTargetForDate(targets, date) ?? targets.slice(-1)),
+      recipes: library,
+      restrictions,
+      recentRecipeIds: new Set(meals.slice(-28).map(({ recipe }) => recipe.id)),
+    });
+    meals.push(...week.flatMap((day, index) => day.map((meal) => ({ ...meal, date: addLocalDays(from, index) }))));
+  }
+  return meals.map((meal) => ({ ...meal, memberId: member.id, recipeId: meal.recipe.id, plannedKcal: meal.kcal }));
+}
+
+async function seedMember(context: DevContext, member: DemoMember, library: Recipe[]): Promise<void> {
+  const meals = await planHistory(context, member, library);
+  if (meals.length === 0) return;
+  await context.db.insert(mealPlanEntries).values(meals);
+
+  const today = getMemberToday(context, member);
+  const loggedDates = listLoggedDates(context, member);
+  const createLogFields = (date: LocalDate) => ({
+    id: randomUUID(),
+    memberId: member.id,
+    date,
+    isDeleted: false,
+    updatedAt: subDays(subHours(context.clock.now(), 1), countDaysBetween(date, today)),
+  });
+  const eatenMeals = meals.filter(({ date, slot }) => {
+    if (!loggedDates.includes(date)) return false;
+    if (date === today) return slot === 'breakfast' || slot === 'lunch';
+    return drawNumber(member.email, date, slot) < Math.sqrt(member.diligence);
+  });
+  await context.db.insert(foodLogs).values([
+    ...eatenMeals.map((meal) => ({ ...meal, ...createLogFields(meal.date), name: meal.recipe.title, plannedSlot: meal.slot })),
+    ...loggedDates.flatMap((date) =>
+      EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({ ...food, ...createLogFields(date) })),
+    ),
+  ]);
+}
+
+export const seedNutrition: DemoSeed = async (context, { members, membersWithHistory }) => {
+  await loadStarterRecipes(context);
+  const library = await listActiveRecipes(context);
+  for (const member of membersWithHistory) await seedMember(context, member, library);
+
+  const today = getMemberToday(context, members.maya);
+  await generateGroceryList(context, members.maya.id, { from: today, to: addLocalDays(today, 2) });
+  await saveManualGroceryItem(context, members.maya, {
+    id: randomUUID(),
+    name: 'Sparkling water',
+    isChecked: false,
+    isDeleted: false,
+    updatedAt: context.clock.now(),
+  });
+};

@@ -3,16 +3,21 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations as runWorkerMigrations } from 'graphile-worker';
 import type pg from 'pg';
 import { createDatabase } from './database.js';
+import { loadFoodsOnce } from './loadFoods.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
-/** Applies pending migrations. An advisory lock makes processes that start together take turns. */
+/**
+ * Applies pending migrations and loads the USDA foods. An advisory lock makes processes that start
+ * together take turns.
+ */
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();
   try {
     await client.query(`select pg_advisory_lock(hashtext('sorrel.migrations'))`);
     await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runWorkerMigrations({ pgPool: pool });
+    await loadFoodsOnce(createDatabase(client));
   } finally {
     // Closing the connection releases the lock.
     client.release(true);

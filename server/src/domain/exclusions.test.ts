@@ -1,25 +1,25 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { expandExclusionTags, isRecipeAllowed } from './exclusions.js';
 
 const createRecipe = (name, exclusionTags = []) => ({ ingredients: [{ name }], exclusionTags });
 
 describe('expandExclusionTags', () => {
-  it('adds meat and animal products to pork', () => {
+  test('adds meat and animal products to pork', () => {
     expect(expandExclusionTags(['pork'])).toEqual(['pork', 'meat', 'animal_products']);
   });
 
-  it('adds nothing to a plant allergen', () => {
+  test('adds nothing to a plant allergen', () => {
     expect(expandExclusionTags(['soy'])).toEqual(['soy']);
   });
 });
 
 describe('isRecipeAllowed', () => {
-  it('rejects a recipe with an excluded tag', () => {
+  test('rejects a recipe with an excluded tag', () => {
     const recipe = createRecipe('feta cheese', ['dairy']);
     expect(isRecipeAllowed(recipe, { exclusions: ['dairy'], dislikedIngredients: [] })).toBe(false);
   });
 
-  it.each([
+  test.each([
     [' Mushroom ', 'mushrooms'],
     ['tomato', 'cherry tomatoes'],
     ['berries', 'blueberries'],
@@ -30,7 +30,7 @@ describe('isRecipeAllowed', () => {
     expect(isRecipeAllowed(createRecipe(name), { exclusions: [], dislikedIngredients: [dislike] })).toBe(false);
   });
 
-  it.each([
+  test.each([
     ['peas', 'peanut butter'],
     ['olives', 'olive oil'],
     ['black beans', 'green beans'],
@@ -39,7 +39,7 @@ describe('isRecipeAllowed', () => {
     expect(isRecipeAllowed(createRecipe(name), { exclusions: [], dislikedIngredients: [dislike] })).toBe(true);
   });
 
-  it('rejects a recipe when a dislike names one of its tags', () => {
+  test('rejects a recipe when a dislike names one of its tags', () => {
     const recipe = createRecipe('cod fillet', ['fish']);
     expect(isRecipeAllowed(recipe, { exclusions: [], dislikedIngredients: ['fish'] })).toBe(false);
   });

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { sumGroceries } from './groceries.js';
 
 const createMeal = (name, quantity, servings = 1, unit = 'piece') => ({
@@ -9,22 +9,22 @@ const createMeal = (name, quantity, servings = 1, unit = 'piece') => ({
 describe('sumGroceries', () => {
   const threeDaysOfEggs = [createMeal('eggs', 2), createMeal('eggs', 2), createMeal('eggs', 2)];
 
-  it('sums an ingredient over the meals', () => {
+  test('sums an ingredient over the meals', () => {
     expect(sumGroceries(threeDaysOfEggs)).toEqual([{ name: 'eggs', quantity: 6, unit: 'piece', aisle: 'dairy_eggs' }]);
   });
 
-  it('multiplies by servings and ignores case and outer spaces', () => {
+  test('multiplies by servings and ignores case and outer spaces', () => {
     expect(sumGroceries([...threeDaysOfEggs, createMeal('Eggs ', 1, 1.5)])).toMatchObject([{ name: 'eggs', quantity: 7.5 }]);
   });
 
-  it('keeps different units apart', () => {
+  test('keeps different units apart', () => {
     expect(sumGroceries([createMeal('eggs', 2), createMeal('eggs', 100, 1, 'g')])).toMatchObject([
       { quantity: 2, unit: 'piece' },
       { quantity: 100, unit: 'g' },
     ]);
   });
 
-  it('leaves no floating-point error in a sum', () => {
+  test('leaves no floating-point error in a sum', () => {
     expect(sumGroceries([createMeal('limes', 0.1), createMeal('limes', 0.2)])[0].quantity).toBe(0.3);
   });
 });

@@ -29,3 +29,11 @@ export function sumGroceries(meals: readonly GrocerySource[]): GroceryAmount[] {
     quantity: Math.round(amount.quantity * 10_000) / 10_000,
   }));
 }
+
+export function areGroceriesEqual(left: readonly GroceryAmount[], right: readonly GroceryAmount[]): boolean {
+  const leftQuantities = new Map(left.map((amount) => [createGroceryKey(amount), amount.quantity]));
+  return (
+    left.length === right.length &&
+    right.every((amount) => leftQuantities.get(createGroceryKey(amount)) === amount.quantity)
+  );
+}

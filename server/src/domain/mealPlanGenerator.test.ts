@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { beforeAll, describe, expect, it } from 'vitest';
-import { readStarterRecipes } from '../adapters/nutritionData.js';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { readStarterRecipes } from '../db/nutritionData.js';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from './enums.js';
 import { calculateKcal } from './macros.js';
 import { generateMealPlan } from './mealPlanGenerator.js';
@@ -27,27 +27,27 @@ function listMissedNutrients(meals, target) {
 const listRecipeIds = (week) => week.flat().map((meal) => meal.recipe.id);
 
 describe('generateMealPlan', () => {
-  it('returns the same plan whatever the order of the recipes', () => {
+  test('returns the same plan whatever the order of the recipes', () => {
     expect(planWeek({ recipes: [...recipes].reverse() })).toEqual(planWeek());
   });
 
-  it('changes most meals when given the previous plan', () => {
+  test('changes most meals when given the previous plan', () => {
     const previousIds = listRecipeIds(planWeek());
     const nextIds = listRecipeIds(planWeek({ recentRecipeIds: new Set(previousIds) }));
     expect(nextIds.filter((id, index) => id !== previousIds[index]).length).toBeGreaterThan(14);
   });
 
-  it('omits disliked ingredients', () => {
+  test('omits disliked ingredients', () => {
     const ingredients = planWeek({ dislikedIngredients: ['Chicken'] }).flat().flatMap((meal) => meal.recipe.ingredients);
     expect(ingredients.filter(({ name }) => name.includes('chicken'))).toEqual([]);
   });
 
-  it('gives a gluten-free vegan at least 14 different recipes', () => {
+  test('gives a gluten-free vegan at least 14 different recipes', () => {
     const week = planWeek({ target: { kcal: 1900, proteinG: 120, carbsG: 236, fatG: 53 }, exclusions: ['animal_products', 'gluten'] });
     expect(new Set(listRecipeIds(week)).size).toBeGreaterThanOrEqual(14);
   });
 
-  it('leaves a slot empty when no recipe serves it', () => {
+  test('leaves a slot empty when no recipe serves it', () => {
     const [firstDay] = planWeek({ recipes: recipes.filter((recipe) => !recipe.slots.includes('snack')) });
     expect(firstDay.map((meal) => meal.slot)).toEqual(['breakfast', 'lunch', 'dinner']);
   });
@@ -88,26 +88,26 @@ describe('generateMealPlan over 200 random intakes', () => {
     });
   }, 120_000);
 
-  it('never plans an excluded recipe', () => {
+  test('never plans an excluded recipe', () => {
     const excludedMeals = plans.flatMap(({ week, exclusions }) =>
       week.flat().filter((meal) => meal.recipe.exclusionTags.some((tag) => exclusions.includes(tag))),
     );
     expect(excludedMeals).toEqual([]);
   });
 
-  it('fills every slot of every day', () => {
+  test('fills every slot of every day', () => {
     expect(plans.flatMap(({ week }) => week).filter((meals) => meals.length < MEAL_SLOTS.length)).toEqual([]);
   });
 
-  it('keeps at least 95% of days within the calorie tolerance', () => {
+  test('keeps at least 95% of days within the calorie tolerance', () => {
     expect(calculatePassRate(plans, (misses) => !misses.includes('kcal'))).toBeGreaterThanOrEqual(0.95);
   });
 
-  it('keeps at least 95% of days within every tolerance where the protein target is reachable', () => {
+  test('keeps at least 95% of days within every tolerance where the protein target is reachable', () => {
     expect(calculatePassRate(plans.filter(hasReachableProtein), (misses) => misses.length === 0)).toBeGreaterThanOrEqual(0.95);
   });
 
-  it('uses no recipe more than 3 times a week', () => {
+  test('uses no recipe more than 3 times a week', () => {
     const useCounts = plans.flatMap(({ week }) =>
       listRecipeIds(week).map((id, _index, ids) => ids.filter((otherId) => otherId === id).length),
     );

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { calculateSwapRange, findSwapOptions } from './mealSwaps.js';
 
 const NO_RESTRICTIONS = { exclusions: [], dislikedIngredients: [] };
@@ -10,29 +10,29 @@ function createRecipe(id, overrides = {}) {
 }
 
 describe('calculateSwapRange', () => {
-  it('spans 10% on either side of the planned calories', () => {
+  test('spans 10% on either side of the planned calories', () => {
     expect(calculateSwapRange(500)).toEqual({ minKcal: 450, maxKcal: 550 });
   });
 });
 
 describe('findSwapOptions', () => {
-  it('scales servings in quarters to fit the range', () => {
+  test('scales servings in quarters to fit the range', () => {
     const recipe = createRecipe('small', { proteinG: 32, carbsG: 32, fatG: 16 });
     expect(findSwapOptions(meal, [recipe], NO_RESTRICTIONS)).toMatchObject([{ servings: 1.25, kcal: 500 }]);
   });
 
-  it('omits a recipe that no quarter serving fits', () => {
+  test('omits a recipe that no quarter serving fits', () => {
     const recipe = createRecipe('large', { proteinG: 0, carbsG: 300, fatG: 0 });
     expect(findSwapOptions(meal, [recipe], NO_RESTRICTIONS)).toEqual([]);
   });
 
-  it('measures the range from the planned calories after an earlier swap', () => {
+  test('measures the range from the planned calories after an earlier swap', () => {
     const swappedMeal = { ...meal, carbsG: 52 };
     const recipe = createRecipe('590 kcal', { carbsG: 62.5 });
     expect(findSwapOptions(swappedMeal, [recipe], NO_RESTRICTIONS)).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['the current recipe', createRecipe('current')],
     ['a recipe for another slot', createRecipe('other', { slots: ['dinner'] })],
     ['an excluded recipe', createRecipe('other', { exclusionTags: ['dairy'] })],
@@ -40,7 +40,7 @@ describe('findSwapOptions', () => {
     expect(findSwapOptions(meal, [recipe], { ...NO_RESTRICTIONS, exclusions: ['dairy'] })).toEqual([]);
   });
 
-  it('lists the closest macros first', () => {
+  test('lists the closest macros first', () => {
     const recipes = [createRecipe('far', { proteinG: 10, carbsG: 70 }), createRecipe('near', { proteinG: 38, carbsG: 42 })];
     const options = findSwapOptions(meal, recipes, NO_RESTRICTIONS);
     expect(options.map((option) => option.recipe.id)).toEqual(['near', 'far']);

@@ -1,7 +1,8 @@
 import type { MealSlot } from './enums.js';
 import { isRecipeAllowed, type DietaryRestrictions } from './exclusions.js';
 import type { Macros } from './macros.js';
-import { listPortions, type PlannableRecipe, type Portion } from './portions.js';
+import { SLOT_KCAL_SHARES } from './mealPlanGenerator.js';
+import { listPortions, type PlannableRecipe, type Portion, scaleMacros, sumMacros } from './portions.js';
 
 const SWAP_TOLERANCE_PERCENT = 10;
 
@@ -26,6 +27,19 @@ function calculateMacroDistance(left: Macros, right: Macros): number {
   );
 }
 
+/** The portion of each allowed recipe for `slot` that is closest to `macros`, closest first. */
+function listClosestPortions<Recipe extends PlannableRecipe>(
+  { slot, macros, recipes, restrictions }: { slot: MealSlot; macros: Macros; recipes: readonly Recipe[]; restrictions: DietaryRestrictions },
+  isEligible: (portion: Portion<Recipe>) => boolean,
+): Portion<Recipe>[] {
+  const compareDistance = (left: Macros, right: Macros) =>
+    calculateMacroDistance(left, macros) - calculateMacroDistance(right, macros);
+  return recipes
+    .filter((recipe) => recipe.slots.includes(slot) && isRecipeAllowed(recipe, restrictions))
+    .flatMap((recipe) => listPortions(recipe).filter(isEligible).sort(compareDistance).slice(0, 1))
+    .sort(compareDistance);
+}
+
 /** Lists one portion of every recipe that may replace `meal`, closest macros first. */
 export function findSwapOptions<Recipe extends PlannableRecipe>(
   meal: SwappableMeal,
@@ -33,17 +47,26 @@ export function findSwapOptions<Recipe extends PlannableRecipe>(
   restrictions: DietaryRestrictions,
 ): Portion<Recipe>[] {
   const { minKcal, maxKcal } = calculateSwapRange(meal.plannedKcal);
-  const compareDistance = (left: Macros, right: Macros) =>
-    calculateMacroDistance(left, meal) - calculateMacroDistance(right, meal);
+  return listClosestPortions(
+    { slot: meal.slot, macros: meal, recipes, restrictions },
+    ({ recipe, kcal }) => recipe.id !== meal.recipeId && kcal >= minKcal && kcal <= maxKcal,
+  );
+}
 
-  return recipes
-    .filter((recipe) => recipe.id !== meal.recipeId && recipe.slots.includes(meal.slot))
-    .filter((recipe) => isRecipeAllowed(recipe, restrictions))
-    .flatMap((recipe) =>
-      listPortions(recipe)
-        .filter((portion) => portion.kcal >= minKcal && portion.kcal <= maxKcal)
-        .sort(compareDistance)
-        .slice(0, 1),
-    )
-    .sort(compareDistance);
+/**
+ * Ranks a coach's choices for `slot` by how well they supply its share of what `otherMeals` leave of
+ * `target`. Without a target, every choice is one serving.
+ */
+export function rankMealOptions<Recipe extends PlannableRecipe>(
+  { slot, target, otherMeals }: { slot: MealSlot; target: Macros | null; otherMeals: (Macros & { slot: MealSlot })[] },
+  recipes: readonly Recipe[],
+  restrictions: DietaryRestrictions,
+): Portion<Recipe>[] {
+  const negatedPlannedMacros = scaleMacros(sumMacros(otherMeals), -1);
+  const openShare = otherMeals.reduce((share, meal) => share - SLOT_KCAL_SHARES[meal.slot], 1);
+  const remainingMacros = sumMacros(target ? [target, negatedPlannedMacros] : []);
+  return listClosestPortions(
+    { slot, macros: scaleMacros(remainingMacros, SLOT_KCAL_SHARES[slot] / openShare), recipes, restrictions },
+    ({ servings }) => target !== null || servings === 1,
+  );
 }

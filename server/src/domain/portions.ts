@@ -44,7 +44,7 @@ export function sumMacros(items: readonly Macros[]): Macros {
 
 export function createPortion<Recipe extends Macros>(recipe: Recipe, servings: number): Portion<Recipe> {
   const macros = scaleMacros(recipe, servings);
-  return { recipe, servings, ...macros, kcal: calculateKcal(macros) };
+  return { recipe, servings, ...macros, kcal: Math.round(calculateKcal(macros)) };
 }
 
 /** Lists the portions of `recipe` that a draft or swap may use: quarter servings from 0.5 to 3. */

@@ -1,12 +1,12 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { chooseCorrection } from './spelling.js';
 
 describe('chooseCorrection', () => {
-  it.each(['samon', 'sallmon', 'salmin', 'slamon'])('corrects the single edit in "%s"', (typedStem) => {
+  test.each(['samon', 'sallmon', 'salmin', 'slamon'])('corrects the single edit in "%s"', (typedStem) => {
     expect(chooseCorrection(typedStem, [{ stem: 'salmon', foodCount: 1, similarity: 0.2 }])).toBe('salmon');
   });
 
-  it('prefers the more frequent of two candidates one edit away', () => {
+  test('prefers the more frequent of two candidates one edit away', () => {
     const candidates = [
       { stem: 'beet', foodCount: 10, similarity: 0.4 },
       { stem: 'beef', foodCount: 900, similarity: 0.4 },
@@ -14,7 +14,7 @@ describe('chooseCorrection', () => {
     expect(chooseCorrection('beeg', candidates)).toBe('beef');
   });
 
-  it('returns undefined when no candidate is close', () => {
+  test('returns undefined when no candidate is close', () => {
     expect(chooseCorrection('xyzzy', [{ stem: 'pizza', foodCount: 50, similarity: 0.1 }])).toBeUndefined();
   });
 });

@@ -1,4 +1,5 @@
-import { and, asc, eq, not } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { and, asc, desc, eq, gte, isNull, not, sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import {
   createPlaceholders,
@@ -9,11 +10,18 @@ import {
   takeInsertedValues,
 } from '../db/queries.js';
 import { foodLogs } from '../db/schema/nutrition.js';
-import type { DateRange } from '../domain/dates.js';
+import { addLocalDays, type DateRange, toLocalDate } from '../domain/dates.js';
+import type { MealSlot } from '../domain/enums.js';
 import { acceptLog } from './logs.js';
 import type { Member } from './members.js';
+import { getRecipe } from './nutrition/recipeLibrary.js';
 
-type FoodLog = typeof foodLogs.$inferSelect;
+export type FoodLog = typeof foodLogs.$inferSelect;
+type FoodLogInput = Omit<FoodLog, 'memberId' | 'plannedSlot' | 'recipeId' | 'servings'>;
+type EatenMealInput = Omit<FoodLogInput, 'id' | 'grams'> & { slot: MealSlot; recipeId: string; servings: number };
+
+const RECENT_FOOD_DAYS = 60;
+const RECENT_FOOD_LIMIT = 20;
 
 const EDITABLE_COLUMNS = [
   'date',
@@ -33,7 +41,8 @@ const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) =>
     .onConflictDoUpdate({
       target: [foodLogs.memberId, foodLogs.id],
       set: takeInsertedValues(EDITABLE_COLUMNS),
-      setWhere: isNewerWrite(foodLogs),
+      // The snapshot of an eaten meal changes only through `saveEatenMeal`.
+      setWhere: and(isNewerWrite(foodLogs), isNull(foodLogs.plannedSlot)),
     })
     .returning(),
 );
@@ -42,7 +51,7 @@ const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) =>
 export async function saveFoodLog(
   context: Context,
   member: Member,
-  log: Omit<FoodLog, 'memberId' | 'plannedSlot'>,
+  log: FoodLogInput,
 ): Promise<FoodLog> {
   const { db } = context;
   const [savedLog] = await upsertFoodLogQuery(db).execute(acceptLog(context, member, log));
@@ -55,6 +64,39 @@ export async function saveFoodLog(
         .where(and(eq(foodLogs.memberId, member.id), eq(foodLogs.id, log.id))),
     )
   );
+}
+
+/** Marks or unmarks a planned meal as eaten. Each date and slot has one snapshot. */
+export async function saveEatenMeal(context: Context, member: Member, meal: EatenMealInput): Promise<FoodLog> {
+  const { db } = context;
+  const { slot, ...log } = acceptLog(context, member, meal);
+  await getRecipe(context, log.recipeId);
+  const [savedLog] = await db
+    .insert(foodLogs)
+    .values({ ...log, id: randomUUID(), plannedSlot: slot })
+    .onConflictDoUpdate({
+      target: [foodLogs.memberId, foodLogs.date, foodLogs.plannedSlot],
+      set: takeInsertedValues([...EDITABLE_COLUMNS, 'recipeId', 'servings']),
+      setWhere: isNewerWrite(foodLogs),
+    })
+    .returning();
+  const isSameMeal = and(eq(foodLogs.memberId, member.id), eq(foodLogs.date, log.date), eq(foodLogs.plannedSlot, slot));
+  return savedLog ?? getFirstRow(await db.select().from(foodLogs).where(isSameMeal));
+}
+
+/** The latest portion of each food that she logged herself, most recent first. */
+export function listRecentFoods({ db, clock }: Context, member: Member) {
+  const earliestDate = addLocalDays(toLocalDate(clock.now(), member.timezone), -RECENT_FOOD_DAYS);
+  const lowercaseName = sql`lower(${foodLogs.name})`;
+  const latestLogs = db
+    .selectDistinctOn([lowercaseName])
+    .from(foodLogs)
+    .where(
+      and(eq(foodLogs.memberId, member.id), gte(foodLogs.date, earliestDate), isNull(foodLogs.plannedSlot), not(foodLogs.isDeleted)),
+    )
+    .orderBy(lowercaseName, desc(foodLogs.updatedAt))
+    .as('latest_logs');
+  return db.select().from(latestLogs).orderBy(desc(latestLogs.updatedAt)).limit(RECENT_FOOD_LIMIT);
 }
 
 const foodLogsQuery = definePreparedQuery('foodLogs', (db) =>

@@ -1,38 +1,82 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
+  check,
   date,
   doublePrecision,
   index,
+  integer,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { MEAL_SLOTS } from '../../domain/enums.js';
+import type { GroceryAmount } from '../../domain/groceries.js';
+import type { RecipeIngredient } from '../../domain/recipeIngredients.js';
 import { idColumn, macroColumns, timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
+import { exclusionTagEnum } from './members.js';
 
 export const mealSlotEnum = pgEnum('meal_slot', MEAL_SLOTS);
 
-export const recipes = pgTable('recipes', {
-  id: idColumn(),
-  title: text().notNull(),
-  ...macroColumns(),
+/** Macros and ingredient quantities describe one serving. */
+export const recipes = pgTable(
+  'recipes',
+  {
+    id: idColumn(),
+    title: text().notNull(),
+    slots: mealSlotEnum().array().notNull(),
+    prepMinutes: integer(),
+    ingredients: jsonb().$type<RecipeIngredient[]>().notNull(),
+    steps: text().array().notNull(),
+    exclusionTags: exclusionTagEnum().array().notNull(),
+    ...macroColumns(),
+    hasTypedMacros: boolean().notNull().default(false),
+    isArchived: boolean().notNull().default(false),
+    /** The title in the starter library, so that loading it again skips a renamed recipe. */
+    starterTitle: text().unique(),
+  },
+  (table) => [uniqueIndex('recipes_title_index').on(sql`lower(${table.title})`)],
+);
+
+const mealKeyColumns = () => ({
+  memberId: ownerIdColumn(),
+  date: date().notNull(),
+  slot: mealSlotEnum().notNull(),
 });
 
+/** The published plan. */
 export const mealPlanEntries = pgTable(
   'meal_plan_entries',
   {
-    memberId: ownerIdColumn(),
-    date: date().notNull(),
-    slot: mealSlotEnum().notNull(),
+    ...mealKeyColumns(),
     recipeId: uuid()
       .notNull()
       .references(() => recipes.id),
     servings: doublePrecision().notNull(),
+    /** The calories that the coach published. Every swap is measured against it. */
+    plannedKcal: integer().notNull(),
+    /** The recipe conflicts with her exclusions, and no allowed recipe could replace it. */
+    isFlagged: boolean().notNull().default(false),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.date, table.slot] })],
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.date, table.slot] }),
+    index().on(table.recipeId, table.date),
+  ],
+);
+
+/** Unpublished changes, visible to staff only. A row without a recipe removes the slot's meal. */
+export const mealPlanDrafts = pgTable(
+  'meal_plan_drafts',
+  { ...mealKeyColumns(), recipeId: uuid().references(() => recipes.id), servings: doublePrecision() },
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.date, table.slot] }),
+    check('servings_with_recipe', sql`(${table.recipeId} is null) = (${table.servings} is null)`),
+  ],
 );
 
 export const foodLogs = pgTable(
@@ -44,10 +88,48 @@ export const foodLogs = pgTable(
     name: text().notNull(),
     grams: doublePrecision(),
     ...macroColumns(),
-    /** Set when the row is the snapshot of a planned meal that she marked as eaten. */
+    /** Set, with `recipeId` and `servings`, on the snapshot of a planned meal that she marked as eaten. */
     plannedSlot: mealSlotEnum(),
+    recipeId: uuid().references(() => recipes.id),
+    servings: doublePrecision(),
     isDeleted: boolean().notNull(),
     updatedAt: timestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.id] }), index().on(table.memberId, table.date)],
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.id] }),
+    uniqueIndex().on(table.memberId, table.date, table.plannedSlot),
+  ],
+);
+
+/** The generated part of a member's list. Regenerating replaces the row. */
+export const groceryLists = pgTable('grocery_lists', {
+  memberId: ownerIdColumn().primaryKey(),
+  rangeStart: date().notNull(),
+  rangeEnd: date().notNull(),
+  amounts: jsonb().$type<GroceryAmount[]>().notNull(),
+});
+
+/** Keyed by name and unit, so that a check outlives the list that it was made on. */
+export const groceryChecks = pgTable(
+  'grocery_checks',
+  {
+    memberId: ownerIdColumn(),
+    key: text().notNull(),
+    isChecked: boolean().notNull(),
+    updatedAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.key] })],
+);
+
+export const manualGroceryItems = pgTable(
+  'manual_grocery_items',
+  {
+    memberId: ownerIdColumn(),
+    id: uuid().notNull(),
+    name: text().notNull(),
+    isChecked: boolean().notNull(),
+    isDeleted: boolean().notNull(),
+    updatedAt: timestampColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.id] })],
 );

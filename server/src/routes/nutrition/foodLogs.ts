@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
-import { foodLogInputSchema, foodLogSchema } from '../../schemas/nutrition.js';
+import { eatenMealInputSchema, foodLogInputSchema, foodLogSchema, mealKeySchema, recentFoodSchema } from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
-import { saveFoodLog } from '../../services/foodLogs.js';
+import { listRecentFoods, saveEatenMeal, saveFoodLog } from '../../services/foodLogs.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const foodLogRoutes = [
@@ -17,5 +17,25 @@ export const foodLogRoutes = [
     response: foodLogSchema,
     handle: ({ context, member, params, body }) =>
       saveFoodLog(context, member, { ...body, id: params.foodLogId }),
+  }),
+  defineRoute({
+    operationId: 'saveEatenMeal',
+    summary: 'Mark or unmark a planned meal as eaten; the newer updatedAt wins',
+    method: 'put',
+    path: '/members/{memberId}/eaten-meals/{date}/{slot}',
+    access: ACCESS.queuedLog,
+    params: mealKeySchema,
+    body: eatenMealInputSchema,
+    response: foodLogSchema,
+    handle: ({ context, member, params, body }) => saveEatenMeal(context, member, { ...body, ...params }),
+  }),
+  defineRoute({
+    operationId: 'listRecentFoods',
+    summary: 'List the foods that she logged most recently',
+    method: 'get',
+    path: '/members/{memberId}/recent-foods',
+    access: ACCESS.subscriber,
+    response: z.array(recentFoodSchema),
+    handle: ({ context, member }) => listRecentFoods(context, member),
   }),
 ];

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../schemas/common.js';
+import { foodSchema } from '../../schemas/nutrition.js';
+import { ACCESS } from '../../services/access.js';
+import { searchFoods } from '../../services/nutrition/foodSearch.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const foodRoutes = [
+  defineRoute({
+    operationId: 'searchFoods',
+    summary: 'Search the USDA foods, most likely food first',
+    method: 'get',
+    path: '/foods',
+    access: ACCESS.subscriberOrStaff,
+    query: z.object({ search: createTextSchema(1, 100) }),
+    response: z.array(foodSchema),
+    handle: ({ context, query }) => searchFoods(context, query.search),
+  }),
+];

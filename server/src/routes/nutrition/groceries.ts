@@ -1,0 +1,74 @@
+import { z } from 'zod';
+import { createDateRangeSchema, createTextSchema, idSchema, logFields } from '../../schemas/common.js';
+import { groceryListSchema } from '../../schemas/groceries.js';
+import { ingredientNameSchema, ingredientUnitSchema } from '../../schemas/recipes.js';
+import { ACCESS } from '../../services/access.js';
+import { generateGroceryList, getGroceryList, saveGroceryCheck, saveManualGroceryItem, uncheckGroceries } from '../../services/nutrition/groceries.js';
+import { defineRoute } from '../defineRoute.js';
+
+const { updatedAt } = logFields;
+
+export const groceryRoutes = [
+  defineRoute({
+    operationId: 'getGroceryList',
+    summary: 'Get her grocery list',
+    method: 'get',
+    path: '/members/{memberId}/grocery-list',
+    access: ACCESS.history,
+    response: groceryListSchema,
+    handle: ({ context, member }) => getGroceryList(context, member.id),
+  }),
+  defineRoute({
+    operationId: 'generateGroceryList',
+    summary: 'Replace the generated items with the ingredients of 1 to 7 days of meals',
+    method: 'put',
+    path: '/members/{memberId}/grocery-list',
+    access: ACCESS.subscriber,
+    body: createDateRangeSchema(7),
+    response: groceryListSchema,
+    async handle({ context, member, body }) {
+      await generateGroceryList(context, member.id, body);
+      return getGroceryList(context, member.id);
+    },
+  }),
+  defineRoute({
+    operationId: 'saveGroceryCheck',
+    summary: 'Check or uncheck a generated item by name and unit; the newer updatedAt wins',
+    method: 'put',
+    path: '/members/{memberId}/grocery-list/checks',
+    access: ACCESS.queuedLog,
+    body: z.object({ name: ingredientNameSchema, unit: ingredientUnitSchema, isChecked: z.boolean(), updatedAt }),
+    response: groceryListSchema,
+    async handle({ context, member, body }) {
+      await saveGroceryCheck(context, member, body);
+      return getGroceryList(context, member.id);
+    },
+  }),
+  defineRoute({
+    operationId: 'saveManualGroceryItem',
+    summary: 'Add, check or delete a manual item; the newer updatedAt wins',
+    method: 'put',
+    path: '/members/{memberId}/grocery-list/items/{itemId}',
+    access: ACCESS.queuedLog,
+    params: z.object({ itemId: idSchema }),
+    body: z.object({ name: createTextSchema(1, 100), isChecked: z.boolean(), isDeleted: z.boolean(), updatedAt }),
+    response: groceryListSchema,
+    async handle({ context, member, params, body }) {
+      await saveManualGroceryItem(context, member, { ...body, id: params.itemId });
+      return getGroceryList(context, member.id);
+    },
+  }),
+  defineRoute({
+    operationId: 'uncheckGroceries',
+    summary: 'Clear every check made up to updatedAt',
+    method: 'post',
+    path: '/members/{memberId}/grocery-list/resets',
+    access: ACCESS.queuedLog,
+    body: z.object({ updatedAt }),
+    response: groceryListSchema,
+    async handle({ context, member, body }) {
+      await uncheckGroceries(context, member, body);
+      return getGroceryList(context, member.id);
+    },
+  }),
+];

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { createPageSchema, createTextSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import { mealSlotSchema } from '../../schemas/nutrition.js';
+import { catalogIngredientSchema, recipeInputSchema, recipeSchema, recipeTitleSchema } from '../../schemas/recipes.js';
+import { ACCESS } from '../../services/access.js';
+import { listCatalogIngredients, saveRecipe, setRecipeArchived } from '../../services/nutrition/recipeEditing.js';
+import { getRecipe, listRecipes, loadStarterRecipes } from '../../services/nutrition/recipeLibrary.js';
+import { defineRoute } from '../defineRoute.js';
+
+const recipeParamsSchema = z.object({ recipeId: idSchema });
+
+export const recipeRoutes = [
+  defineRoute({
+    operationId: 'listRecipes',
+    summary: 'List recipes in title order',
+    method: 'get',
+    path: '/recipes',
+    access: ACCESS.staff,
+    query: pageQuerySchema.extend({
+      cursor: recipeTitleSchema.optional(),
+      search: createTextSchema(0, 100).optional(),
+      slot: mealSlotSchema.optional(),
+      status: z.enum(['active', 'archived']).default('active'),
+    }),
+    response: createPageSchema(recipeSchema),
+    handle: ({ context, query }) => listRecipes(context, { ...query, isArchived: query.status === 'archived' }),
+  }),
+  defineRoute({
+    operationId: 'getRecipe',
+    summary: 'Get a recipe',
+    method: 'get',
+    path: '/recipes/{recipeId}',
+    access: ACCESS.staff,
+    params: recipeParamsSchema,
+    response: recipeSchema,
+    handle: ({ context, params }) => getRecipe(context, params.recipeId),
+  }),
+  defineRoute({
+    operationId: 'saveRecipe',
+    summary: 'Create or replace a recipe',
+    method: 'put',
+    path: '/recipes/{recipeId}',
+    access: ACCESS.staff,
+    params: recipeParamsSchema,
+    body: recipeInputSchema,
+    response: recipeSchema,
+    handle: ({ context, params, body }) => saveRecipe(context, params.recipeId, body),
+  }),
+  defineRoute({
+    operationId: 'setRecipeArchived',
+    summary: 'Archive or restore a recipe',
+    method: 'patch',
+    path: '/recipes/{recipeId}',
+    access: ACCESS.staff,
+    params: recipeParamsSchema,
+    body: z.object({ isArchived: z.boolean() }),
+    response: recipeSchema,
+    handle: ({ context, params, body }) => setRecipeArchived(context, params.recipeId, body.isArchived),
+  }),
+  defineRoute({
+    operationId: 'loadStarterRecipes',
+    summary: 'Add the starter recipes that the library lacks',
+    method: 'post',
+    path: '/starter-recipes',
+    access: ACCESS.lead,
+    response: z.object({ addedCount: z.int() }),
+    handle: ({ context }) => loadStarterRecipes(context),
+  }),
+  defineRoute({
+    operationId: 'listCatalogIngredients',
+    summary: 'List the ingredient table',
+    method: 'get',
+    path: '/ingredients',
+    access: ACCESS.staff,
+    response: z.array(catalogIngredientSchema),
+    handle: () => listCatalogIngredients(),
+  }),
+];

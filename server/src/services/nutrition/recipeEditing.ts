@@ -1,0 +1,81 @@
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+import { type Context, runInTransaction } from '../../context.js';
+import { isUniqueViolation } from '../../db/errors.js';
+import { getIngredientTable } from '../../db/nutritionData.js';
+import { getFirstRow } from '../../db/queries.js';
+import { recipes } from '../../db/schema/nutrition.js';
+import { MEAL_SLOTS } from '../../domain/enums.js';
+import { expandExclusionTags } from '../../domain/exclusions.js';
+import { calculateKcal, type Macros } from '../../domain/macros.js';
+import { calculateRecipeMacros, normalizeIngredientName } from '../../domain/recipeIngredients.js';
+import { Problem } from '../../problems/index.js';
+import type { recipeInputSchema } from '../../schemas/recipes.js';
+import { resolveMealConflicts } from './mealConflicts.js';
+import { getRecipe, type Recipe } from './recipeLibrary.js';
+
+type RecipeInput = z.output<typeof recipeInputSchema>;
+
+/** Keeps the largest portion, 4 servings, within the macro limits of a food log. */
+const MAX_SERVING_MACRO_GRAMS = 250;
+
+function computeMacros({ ingredients }: RecipeInput): Macros {
+  return calculateRecipeMacros(
+    ingredients.map(({ name, quantity, macrosPerUnit }) => {
+      if (!macrosPerUnit) {
+        throw new Problem('invalid_request', `ingredient "${name}" needs macrosPerUnit when typedMacros is null`);
+      }
+      return { quantity, macrosPerUnit };
+    }),
+  );
+}
+
+function assertPlausibleMacros(macros: Macros): void {
+  const largestGrams = Math.max(macros.proteinG, macros.carbsG, macros.fatG);
+  if (calculateKcal(macros) < 1 || largestGrams > MAX_SERVING_MACRO_GRAMS) {
+    throw new Problem('invalid_request', `a serving needs at least 1 kcal and at most ${MAX_SERVING_MACRO_GRAMS} g of each macro`);
+  }
+}
+
+export async function listCatalogIngredients() {
+  return [...(await getIngredientTable()).values()];
+}
+
+/** Creates or replaces a recipe. Ingredients from the ingredient table add their own exclusion tags. */
+export async function saveRecipe(context: Context, recipeId: string, input: RecipeInput): Promise<Recipe> {
+  const macros = input.typedMacros ?? computeMacros(input);
+  assertPlausibleMacros(macros);
+  const ingredientTable = await getIngredientTable();
+  const ingredientTags = input.ingredients.flatMap(
+    ({ name }) => ingredientTable.get(normalizeIngredientName(name))?.exclusionTags ?? [],
+  );
+  const { typedMacros, ...fields } = input;
+  const values = {
+    ...fields,
+    ...macros,
+    slots: MEAL_SLOTS.filter((slot) => input.slots.includes(slot)),
+    exclusionTags: expandExclusionTags([...input.exclusionTags, ...ingredientTags]),
+    hasTypedMacros: typedMacros !== null,
+  };
+
+  try {
+    return await runInTransaction(context, async (transaction) => {
+      const rows = await transaction.db
+        .insert(recipes)
+        .values({ ...values, id: recipeId })
+        .onConflictDoUpdate({ target: recipes.id, set: values })
+        .returning();
+      await resolveMealConflicts(transaction, { recipeId });
+      return getFirstRow(rows);
+    });
+  } catch (error) {
+    if (isUniqueViolation(error)) throw new Problem('recipe_title_taken', `title "${input.title}" belongs to another recipe`);
+    throw error;
+  }
+}
+
+/** An archived recipe stays in the plans that have it, and leaves drafts and swaps. */
+export async function setRecipeArchived(context: Context, recipeId: string, isArchived: boolean): Promise<Recipe> {
+  await context.db.update(recipes).set({ isArchived }).where(eq(recipes.id, recipeId));
+  return getRecipe(context, recipeId);
+}

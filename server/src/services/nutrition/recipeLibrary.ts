@@ -1,0 +1,72 @@
+import { and, arrayContains, asc, eq, not, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { readStarterRecipes } from '../../db/nutritionData.js';
+import type { Page } from '../../db/pagination.js';
+import { recipes } from '../../db/schema/nutrition.js';
+import type { MealSlot } from '../../domain/enums.js';
+import type { Portion } from '../../domain/portions.js';
+import { Problem } from '../../problems/index.js';
+
+export type Recipe = typeof recipes.$inferSelect;
+
+interface RecipeFilter {
+  search?: string;
+  slot?: MealSlot;
+  isArchived: boolean;
+  /** The title of the last recipe of the previous page. */
+  cursor?: string;
+  limit: number;
+}
+
+export async function getRecipe({ db }: Context, recipeId: string): Promise<Recipe> {
+  const [recipe] = await db.select().from(recipes).where(eq(recipes.id, recipeId));
+  if (!recipe) throw new Problem('not_found', `recipe ${recipeId} does not exist`);
+  return recipe;
+}
+
+/** Every recipe that a draft or swap may use. */
+export function listActiveRecipes({ db }: Context): Promise<Recipe[]> {
+  return db.select().from(recipes).where(not(recipes.isArchived));
+}
+
+/** A page in title order. `search` matches the title or an ingredient's name. */
+export async function listRecipes({ db }: Context, filter: RecipeFilter): Promise<Page<Recipe>> {
+  const lowercaseTitle = sql`lower(${recipes.title})`;
+  const searchedText = sql`lower(${recipes.title} || jsonb_path_query_array(${recipes.ingredients}, '$[*].name')::text)`;
+  const rows = await db
+    .select()
+    .from(recipes)
+    .where(
+      and(
+        eq(recipes.isArchived, filter.isArchived),
+        filter.slot && arrayContains(recipes.slots, [filter.slot]),
+        filter.search ? sql`strpos(${searchedText}, lower(${filter.search})) > 0` : undefined,
+        filter.cursor ? sql`${lowercaseTitle} > lower(${filter.cursor})` : undefined,
+      ),
+    )
+    .orderBy(asc(lowercaseTitle))
+    .limit(filter.limit + 1);
+  const items = rows.slice(0, filter.limit);
+  return { items, nextCursor: rows.length > filter.limit ? (items.at(-1)?.title ?? null) : null };
+}
+
+/** Adds the starter recipes that are missing. Edited, renamed and archived ones stay as they are. */
+export async function loadStarterRecipes({ db }: Pick<Context, 'db'>): Promise<{ addedCount: number }> {
+  const starterRecipes = await readStarterRecipes();
+  const addedRows = await db
+    .insert(recipes)
+    .values(starterRecipes.map((recipe) => ({ ...recipe, starterTitle: recipe.title })))
+    .onConflictDoNothing()
+    .returning({ id: recipes.id });
+  return { addedCount: addedRows.length };
+}
+
+export function toMealOption({ recipe, ...portion }: Portion<Recipe>) {
+  return {
+    ...portion,
+    recipeId: recipe.id,
+    title: recipe.title,
+    prepMinutes: recipe.prepMinutes,
+    ingredientNames: recipe.ingredients.map(({ name }) => name),
+  };
+}
