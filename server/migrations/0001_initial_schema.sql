@@ -71,6 +71,24 @@ CREATE TABLE "device_tokens" (
 	CONSTRAINT "device_tokens_sessionId_unique" UNIQUE("session_id")
 );
 --> statement-breakpoint
+CREATE TABLE "food_stems" (
+	"stem" text PRIMARY KEY NOT NULL,
+	"food_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "foods" (
+	"ndb_number" text PRIMARY KEY NOT NULL,
+	"description" text NOT NULL,
+	"protein_g" double precision NOT NULL,
+	"carbs_g" double precision NOT NULL,
+	"fat_g" double precision NOT NULL,
+	"has_alcohol" boolean NOT NULL,
+	"portion_description" text,
+	"portion_grams" double precision,
+	"stems" text[] NOT NULL,
+	"obscurity" double precision NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "group_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "session_kind" NOT NULL,
@@ -251,9 +269,46 @@ CREATE TABLE "food_logs" (
 	"carbs_g" double precision NOT NULL,
 	"fat_g" double precision NOT NULL,
 	"planned_slot" "meal_slot",
+	"recipe_id" uuid,
+	"servings" double precision,
 	"is_deleted" boolean NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "food_logs_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "grocery_checks" (
+	"member_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"is_checked" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "grocery_checks_member_id_key_pk" PRIMARY KEY("member_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "grocery_lists" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"range_start" date NOT NULL,
+	"range_end" date NOT NULL,
+	"amounts" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "manual_grocery_items" (
+	"member_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"is_checked" boolean NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "manual_grocery_items_member_id_id_pk" PRIMARY KEY("member_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "meal_plan_drafts" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"slot" "meal_slot" NOT NULL,
+	"recipe_id" uuid,
+	"servings" double precision,
+	CONSTRAINT "meal_plan_drafts_member_id_date_slot_pk" PRIMARY KEY("member_id","date","slot"),
+	CONSTRAINT "servings_with_recipe" CHECK (("meal_plan_drafts"."recipe_id" is null) = ("meal_plan_drafts"."servings" is null))
 );
 --> statement-breakpoint
 CREATE TABLE "meal_plan_entries" (
@@ -262,15 +317,26 @@ CREATE TABLE "meal_plan_entries" (
 	"slot" "meal_slot" NOT NULL,
 	"recipe_id" uuid NOT NULL,
 	"servings" double precision NOT NULL,
+	"planned_kcal" integer NOT NULL,
+	"is_flagged" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "meal_plan_entries_member_id_date_slot_pk" PRIMARY KEY("member_id","date","slot")
 );
 --> statement-breakpoint
 CREATE TABLE "recipes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"title" text NOT NULL,
+	"slots" "meal_slot"[] NOT NULL,
+	"prep_minutes" integer,
+	"ingredients" jsonb NOT NULL,
+	"steps" text[] NOT NULL,
+	"exclusion_tags" "exclusion_tag"[] NOT NULL,
 	"protein_g" double precision NOT NULL,
 	"carbs_g" double precision NOT NULL,
-	"fat_g" double precision NOT NULL
+	"fat_g" double precision NOT NULL,
+	"has_typed_macros" boolean DEFAULT false NOT NULL,
+	"is_archived" boolean DEFAULT false NOT NULL,
+	"starter_title" text,
+	CONSTRAINT "recipes_starterTitle_unique" UNIQUE("starter_title")
 );
 --> statement-breakpoint
 CREATE TABLE "content_items" (
@@ -364,6 +430,12 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN K
 ALTER TABLE "threads" ADD CONSTRAINT "threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_logs" ADD CONSTRAINT "food_logs_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "food_logs" ADD CONSTRAINT "food_logs_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grocery_checks" ADD CONSTRAINT "grocery_checks_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grocery_lists" ADD CONSTRAINT "grocery_lists_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "manual_grocery_items" ADD CONSTRAINT "manual_grocery_items_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_plan_drafts" ADD CONSTRAINT "meal_plan_drafts_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meal_plan_drafts" ADD CONSTRAINT "meal_plan_drafts_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +448,8 @@ ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_content_id_content_items
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
+CREATE INDEX "food_stems_trigram_index" ON "food_stems" USING gist ("stem" gist_trgm_ops);--> statement-breakpoint
+CREATE INDEX "foods_stems_index" ON "foods" USING gin ("stems");--> statement-breakpoint
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_submission_id_index" ON "feedback" USING btree ("submission_id");--> statement-breakpoint
 CREATE INDEX "media_files_member_id_index" ON "media_files" USING btree ("member_id");--> statement-breakpoint
@@ -391,7 +465,9 @@ CREATE INDEX "threads_last_message_at_member_id_index" ON "threads" USING btree 
 CREATE INDEX "threads_waiting_since_member_id_index" ON "threads" USING btree ("waiting_since","member_id") WHERE "threads"."waiting_since" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_id") WHERE "notifications"."read_at" is null;--> statement-breakpoint
-CREATE INDEX "food_logs_member_id_date_index" ON "food_logs" USING btree ("member_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "food_logs_member_id_date_planned_slot_index" ON "food_logs" USING btree ("member_id","date","planned_slot");--> statement-breakpoint
+CREATE INDEX "meal_plan_entries_recipe_id_date_index" ON "meal_plan_entries" USING btree ("recipe_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "recipes_title_index" ON "recipes" USING btree (lower("title"));--> statement-breakpoint
 CREATE INDEX "content_items_is_archived_created_at_id_index" ON "content_items" USING btree ("is_archived","created_at","id");--> statement-breakpoint
 CREATE INDEX "workout_logs_member_id_date_index" ON "workout_logs" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "workout_logs_member_id_completed_at_id_index" ON "workout_logs" USING btree ("member_id","completed_at","id");

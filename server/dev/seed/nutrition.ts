@@ -6,7 +6,11 @@ import { generateMealPlan, type PlannedMeal } from '../../src/domain/mealPlanGen
 import { getIntake } from '../../src/services/intakes.js';
 import { findTargetForDate, listMacroTargets } from '../../src/services/macroTargets.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
-import { listActiveRecipes, loadStarterRecipes, type Recipe } from '../../src/services/nutrition/recipeLibrary.js';
+import {
+  listActiveRecipes,
+  loadStarterRecipes,
+  type Recipe,
+} from '../../src/services/nutrition/recipeLibrary.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
@@ -35,9 +39,16 @@ async function planHistory(context: DevContext, member: DemoMember, library: Rec
       restrictions,
       recentRecipeIds: new Set(meals.slice(-28).map(({ recipe }) => recipe.id)),
     });
-    meals.push(...week.flatMap((day, index) => day.map((meal) => ({ ...meal, date: addLocalDays(from, index) }))));
+    meals.push(
+      ...week.flatMap((day, index) => day.map((meal) => ({ ...meal, date: addLocalDays(from, index) }))),
+    );
   }
-  return meals.map((meal) => ({ ...meal, memberId: member.id, recipeId: meal.recipe.id, plannedKcal: meal.kcal }));
+  return meals.map((meal) => ({
+    ...meal,
+    memberId: member.id,
+    recipeId: meal.recipe.id,
+    plannedKcal: meal.kcal,
+  }));
 }
 
 async function seedMember(context: DevContext, member: DemoMember, library: Recipe[]): Promise<void> {
@@ -59,12 +70,22 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
     if (date === today) return slot === 'breakfast' || slot === 'lunch';
     return drawNumber(member.email, date, slot) < Math.sqrt(member.diligence);
   });
-  await context.db.insert(foodLogs).values([
-    ...eatenMeals.map((meal) => ({ ...meal, ...createLogFields(meal.date), name: meal.recipe.title, plannedSlot: meal.slot })),
-    ...loggedDates.flatMap((date) =>
-      EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({ ...food, ...createLogFields(date) })),
-    ),
-  ]);
+  await context.db
+    .insert(foodLogs)
+    .values([
+      ...eatenMeals.map((meal) => ({
+        ...meal,
+        ...createLogFields(meal.date),
+        name: meal.recipe.title,
+        plannedSlot: meal.slot,
+      })),
+      ...loggedDates.flatMap((date) =>
+        EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({
+          ...food,
+          ...createLogFields(date),
+        })),
+      ),
+    ]);
 }
 
 export const seedNutrition: DemoSeed = async (context, { members, membersWithHistory }) => {

@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 
 /** Socket errors, SQLSTATE classes 08 (connection) and 57P (shutdown, start-up), and too many connections. */
 const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
@@ -14,6 +15,10 @@ function getDriverError(error: unknown): { code?: string; message?: string } {
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return getDriverError(error).code === FOREIGN_KEY_VIOLATION;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return getDriverError(error).code === UNIQUE_VIOLATION;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

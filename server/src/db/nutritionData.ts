@@ -79,7 +79,8 @@ async function readIngredientTable() {
   return new Map(
     rows.map((row) => {
       const food = foodsByNumber.get(row.ndb_number);
-      if (!food) throw new Error(`ndb_number ${row.ndb_number} of ingredient "${row.name}" is not a USDA food`);
+      if (!food)
+        throw new Error(`ndb_number ${row.ndb_number} of ingredient "${row.name}" is not a USDA food`);
       const factor = row.grams_per_unit / 100;
       const ingredient = {
         name: row.name,
@@ -115,14 +116,21 @@ export async function readStarterRecipes() {
   return recipes.map((recipe) => {
     const entries = Object.entries(recipe.ingredients).map(([name, quantity]) => {
       const entry = table.get(normalizeIngredientName(name));
-      if (!entry) throw new Error(`ingredient "${name}" of recipe "${recipe.title}" is not in ingredients.csv`);
+      if (!entry)
+        throw new Error(`ingredient "${name}" of recipe "${recipe.title}" is not in ingredients.csv`);
       return { ...entry, quantity };
     });
     return {
       ...recipe,
       ...calculateRecipeMacros(entries),
       exclusionTags: expandExclusionTags(entries.flatMap((entry) => entry.exclusionTags)),
-      ingredients: entries.map(({ name, quantity, unit, aisle, macrosPerUnit }) => ({ name, quantity, unit, aisle, macrosPerUnit })),
+      ingredients: entries.map(({ name, quantity, unit, aisle, macrosPerUnit }) => ({
+        name,
+        quantity,
+        unit,
+        aisle,
+        macrosPerUnit,
+      })),
     };
   });
 }

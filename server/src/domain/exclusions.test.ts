@@ -27,7 +27,9 @@ describe('isRecipeAllowed', () => {
     ['olive oil', 'olive oil'],
     ['jalapeño', 'Jalapenos'],
   ])('rejects a recipe when the dislike "%s" names its ingredient "%s"', (dislike, name) => {
-    expect(isRecipeAllowed(createRecipe(name), { exclusions: [], dislikedIngredients: [dislike] })).toBe(false);
+    expect(isRecipeAllowed(createRecipe(name), { exclusions: [], dislikedIngredients: [dislike] })).toBe(
+      false,
+    );
   });
 
   test.each([
@@ -36,7 +38,9 @@ describe('isRecipeAllowed', () => {
     ['black beans', 'green beans'],
     ['?', 'eggs'],
   ])('allows a recipe when the dislike "%s" differs from its ingredient "%s"', (dislike, name) => {
-    expect(isRecipeAllowed(createRecipe(name), { exclusions: [], dislikedIngredients: [dislike] })).toBe(true);
+    expect(isRecipeAllowed(createRecipe(name), { exclusions: [], dislikedIngredients: [dislike] })).toBe(
+      true,
+    );
   });
 
   test('rejects a recipe when a dislike names one of its tags', () => {

@@ -46,7 +46,11 @@ function removeParentheses(description: string): string {
  * Estimates how rarely a food is the one meant, whatever the query. Lower is more common.
  * `isStaple` marks a food that the ingredient table uses.
  */
-export function calculateObscurity(food: { description: string; foodGroup: string; isStaple: boolean }): number {
+export function calculateObscurity(food: {
+  description: string;
+  foodGroup: string;
+  isStaple: boolean;
+}): number {
   const description = removeParentheses(food.description);
   return (
     extractStems(description).length * 0.4 +
@@ -66,7 +70,8 @@ function calculateMatchCost(description: string, terms: readonly SearchTerm[]): 
 
   const termCosts = terms.map((term) => {
     const index = segments.findIndex((stems) => stems.some((stem) => term.matchingStems.includes(stem)));
-    const distance = index === -1 ? MAX_SEGMENT_INDEX : Math.min(Math.max(index - nameIndex, 0), MAX_SEGMENT_INDEX);
+    const distance =
+      index === -1 ? MAX_SEGMENT_INDEX : Math.min(Math.max(index - nameIndex, 0), MAX_SEGMENT_INDEX);
     const isCompletion = !segments.some((stems) => stems.includes(term.stem));
     return distance * SEGMENT_COST + (isCompletion ? COMPLETION_COST : 0);
   });
@@ -78,7 +83,10 @@ function calculateMatchCost(description: string, terms: readonly SearchTerm[]): 
 }
 
 /** Orders `foods`, which all match `terms`, with the most likely food first. */
-export function rankFoods<Food extends RankableFood>(foods: readonly Food[], terms: readonly SearchTerm[]): Food[] {
+export function rankFoods<Food extends RankableFood>(
+  foods: readonly Food[],
+  terms: readonly SearchTerm[],
+): Food[] {
   return foods
     .map((food) => ({ food, cost: food.obscurity + calculateMatchCost(food.description, terms) }))
     .sort((left, right) => left.cost - right.cost)

@@ -10,11 +10,15 @@ describe('sumGroceries', () => {
   const threeDaysOfEggs = [createMeal('eggs', 2), createMeal('eggs', 2), createMeal('eggs', 2)];
 
   test('sums an ingredient over the meals', () => {
-    expect(sumGroceries(threeDaysOfEggs)).toEqual([{ name: 'eggs', quantity: 6, unit: 'piece', aisle: 'dairy_eggs' }]);
+    expect(sumGroceries(threeDaysOfEggs)).toEqual([
+      { name: 'eggs', quantity: 6, unit: 'piece', aisle: 'dairy_eggs' },
+    ]);
   });
 
   test('multiplies by servings and ignores case and outer spaces', () => {
-    expect(sumGroceries([...threeDaysOfEggs, createMeal('Eggs ', 1, 1.5)])).toMatchObject([{ name: 'eggs', quantity: 7.5 }]);
+    expect(sumGroceries([...threeDaysOfEggs, createMeal('Eggs ', 1, 1.5)])).toMatchObject([
+      { name: 'eggs', quantity: 7.5 },
+    ]);
   });
 
   test('keeps different units apart', () => {

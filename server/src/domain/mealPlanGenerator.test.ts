@@ -38,12 +38,17 @@ describe('generateMealPlan', () => {
   });
 
   test('omits disliked ingredients', () => {
-    const ingredients = planWeek({ dislikedIngredients: ['Chicken'] }).flat().flatMap((meal) => meal.recipe.ingredients);
+    const ingredients = planWeek({ dislikedIngredients: ['Chicken'] })
+      .flat()
+      .flatMap((meal) => meal.recipe.ingredients);
     expect(ingredients.filter(({ name }) => name.includes('chicken'))).toEqual([]);
   });
 
   test('gives a gluten-free vegan at least 14 different recipes', () => {
-    const week = planWeek({ target: { kcal: 1900, proteinG: 120, carbsG: 236, fatG: 53 }, exclusions: ['animal_products', 'gluten'] });
+    const week = planWeek({
+      target: { kcal: 1900, proteinG: 120, carbsG: 236, fatG: 53 },
+      exclusions: ['animal_products', 'gluten'],
+    });
     expect(new Set(listRecipeIds(week)).size).toBeGreaterThanOrEqual(14);
   });
 
@@ -66,7 +71,12 @@ describe('generateMealPlan over 200 random intakes', () => {
   function calculateTarget({ ageYears, heightCm, weightKg, activityLevel, goalFactor }) {
     const bmr = 10 * weightKg + 6.25 * heightCm - 5 * ageYears - 161;
     const kcal = Math.max(1200, Math.floor(bmr * activityLevel * goalFactor));
-    return { kcal, proteinG: 2 * weightKg, carbsG: (kcal * 0.75 - 8 * weightKg) / 4, fatG: (kcal * 0.25) / 9 };
+    return {
+      kcal,
+      proteinG: 2 * weightKg,
+      carbsG: (kcal * 0.75 - 8 * weightKg) / 4,
+      fatG: (kcal * 0.25) / 9,
+    };
   }
 
   function hasReachableProtein({ target, exclusions }) {
@@ -76,7 +86,9 @@ describe('generateMealPlan over 200 random intakes', () => {
   }
 
   function calculatePassRate(selectedPlans, isPassing) {
-    const results = selectedPlans.flatMap(({ week, target }) => week.map((meals) => isPassing(listMissedNutrients(meals, target))));
+    const results = selectedPlans.flatMap(({ week, target }) =>
+      week.map((meals) => isPassing(listMissedNutrients(meals, target))),
+    );
     return results.filter(Boolean).length / results.length;
   }
 
@@ -104,7 +116,9 @@ describe('generateMealPlan over 200 random intakes', () => {
   });
 
   test('keeps at least 95% of days within every tolerance where the protein target is reachable', () => {
-    expect(calculatePassRate(plans.filter(hasReachableProtein), (misses) => misses.length === 0)).toBeGreaterThanOrEqual(0.95);
+    expect(
+      calculatePassRate(plans.filter(hasReachableProtein), (misses) => misses.length === 0),
+    ).toBeGreaterThanOrEqual(0.95);
   });
 
   test('uses no recipe more than 3 times a week', () => {

@@ -6,7 +6,15 @@ const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
 const meal = { slot: 'lunch', recipeId: 'current', plannedKcal: 500, ...MACROS_500_KCAL };
 
 function createRecipe(id, overrides = {}) {
-  return { id, title: id, slots: ['lunch'], exclusionTags: [], ingredients: [], ...MACROS_500_KCAL, ...overrides };
+  return {
+    id,
+    title: id,
+    slots: ['lunch'],
+    exclusionTags: [],
+    ingredients: [],
+    ...MACROS_500_KCAL,
+    ...overrides,
+  };
 }
 
 describe('calculateSwapRange', () => {
@@ -41,7 +49,10 @@ describe('findSwapOptions', () => {
   });
 
   test('lists the closest macros first', () => {
-    const recipes = [createRecipe('far', { proteinG: 10, carbsG: 70 }), createRecipe('near', { proteinG: 38, carbsG: 42 })];
+    const recipes = [
+      createRecipe('far', { proteinG: 10, carbsG: 70 }),
+      createRecipe('near', { proteinG: 38, carbsG: 42 }),
+    ];
     const options = findSwapOptions(meal, recipes, NO_RESTRICTIONS);
     expect(options.map((option) => option.recipe.id)).toEqual(['near', 'far']);
   });

@@ -29,7 +29,12 @@ function calculateMacroDistance(left: Macros, right: Macros): number {
 
 /** The portion of each allowed recipe for `slot` that is closest to `macros`, closest first. */
 function listClosestPortions<Recipe extends PlannableRecipe>(
-  { slot, macros, recipes, restrictions }: { slot: MealSlot; macros: Macros; recipes: readonly Recipe[]; restrictions: DietaryRestrictions },
+  {
+    slot,
+    macros,
+    recipes,
+    restrictions,
+  }: { slot: MealSlot; macros: Macros; recipes: readonly Recipe[]; restrictions: DietaryRestrictions },
   isEligible: (portion: Portion<Recipe>) => boolean,
 ): Portion<Recipe>[] {
   const compareDistance = (left: Macros, right: Macros) =>
@@ -58,7 +63,11 @@ export function findSwapOptions<Recipe extends PlannableRecipe>(
  * `target`. Without a target, every choice is one serving.
  */
 export function rankMealOptions<Recipe extends PlannableRecipe>(
-  { slot, target, otherMeals }: { slot: MealSlot; target: Macros | null; otherMeals: (Macros & { slot: MealSlot })[] },
+  {
+    slot,
+    target,
+    otherMeals,
+  }: { slot: MealSlot; target: Macros | null; otherMeals: (Macros & { slot: MealSlot })[] },
   recipes: readonly Recipe[],
   restrictions: DietaryRestrictions,
 ): Portion<Recipe>[] {

@@ -34,7 +34,9 @@ export function normalizeIngredientName(name: string): string {
   return name.trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
-export function calculateRecipeMacros(ingredients: readonly { quantity: number; macrosPerUnit: Macros }[]): Macros {
+export function calculateRecipeMacros(
+  ingredients: readonly { quantity: number; macrosPerUnit: Macros }[],
+): Macros {
   return sumMacros(
     ingredients.map(({ quantity, macrosPerUnit }) => ({
       proteinG: macrosPerUnit.proteinG * quantity,

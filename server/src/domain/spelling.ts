@@ -29,7 +29,10 @@ const MIN_SIMILARITY = 0.45;
  * Chooses the correction of `typedStem`: the most frequent candidate one edit away, otherwise the
  * most similar one above MIN_SIMILARITY.
  */
-export function chooseCorrection(typedStem: string, candidates: readonly SpellingCandidate[]): string | undefined {
+export function chooseCorrection(
+  typedStem: string,
+  candidates: readonly SpellingCandidate[],
+): string | undefined {
   if (typedStem.length < MIN_CORRECTABLE_LENGTH) return undefined;
   const [mostFrequent] = candidates
     .filter((candidate) => isOneEditApart(typedStem, candidate.stem))

@@ -18,7 +18,10 @@ const manualGroceryItemSchema = z
 
 export const groceryListSchema = z
   .object({
-    range: z.object({ from: z.string(), to: z.string() }).nullable().meta({ description: 'Null until generated.' }),
+    range: z
+      .object({ from: z.string(), to: z.string() })
+      .nullable()
+      .meta({ description: 'Null until generated.' }),
     isOutdated: z.boolean().meta({ description: 'The meals in the range have changed since generation.' }),
     generatedItems: z.array(generatedGroceryItemSchema),
     manualItems: z.array(manualGroceryItemSchema),

@@ -9,7 +9,9 @@ const mealPlanDaySchema = z
     target: macroTargetSchema.nullable(),
     meals: z.array(plannedMealSchema.extend({ isEaten: z.boolean() }).meta({ id: 'MealPlanMeal' })),
     totals: z.object({ kcal: z.int(), ...macroFields }),
-    misses: z.array(z.object({ nutrient: z.enum(NUTRIENTS), difference: z.int() }).meta({ id: 'TargetMiss' })),
+    misses: z.array(
+      z.object({ nutrient: z.enum(NUTRIENTS), difference: z.int() }).meta({ id: 'TargetMiss' }),
+    ),
     hasDraft: z.boolean(),
   })
   .meta({ id: 'MealPlanDay' });
@@ -21,4 +23,7 @@ export const mealPlanWeekSchema = z
     today: z.string().meta({ description: "The member's local date. Earlier days are read-only." }),
     days: z.array(mealPlanDaySchema),
   })
-  .meta({ id: 'MealPlanWeek', description: 'Seven days as staff see them: the draft over the published plan.' });
+  .meta({
+    id: 'MealPlanWeek',
+    description: 'Seven days as staff see them: the draft over the published plan.',
+  });

@@ -47,7 +47,11 @@ export const recipeSchema = z
     prepMinutes: z.int().nullable(),
     ingredients: z.array(
       z
-        .object({ ...ingredientFields, quantity: z.number(), macrosPerUnit: z.object(macroFields).nullable() })
+        .object({
+          ...ingredientFields,
+          quantity: z.number(),
+          macrosPerUnit: z.object(macroFields).nullable(),
+        })
         .meta({ id: 'RecipeIngredient' }),
     ),
     steps: z.array(z.string()),

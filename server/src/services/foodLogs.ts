@@ -18,7 +18,11 @@ import { getRecipe } from './nutrition/recipeLibrary.js';
 
 export type FoodLog = typeof foodLogs.$inferSelect;
 type FoodLogInput = Omit<FoodLog, 'memberId' | 'plannedSlot' | 'recipeId' | 'servings'>;
-type EatenMealInput = Omit<FoodLogInput, 'id' | 'grams'> & { slot: MealSlot; recipeId: string; servings: number };
+type EatenMealInput = Omit<FoodLogInput, 'id' | 'grams'> & {
+  slot: MealSlot;
+  recipeId: string;
+  servings: number;
+};
 
 const RECENT_FOOD_DAYS = 60;
 const RECENT_FOOD_LIMIT = 20;
@@ -48,11 +52,7 @@ const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) =>
 );
 
 /** Returns the stored row, which is the existing one when that is newer than `log`. */
-export async function saveFoodLog(
-  context: Context,
-  member: Member,
-  log: FoodLogInput,
-): Promise<FoodLog> {
+export async function saveFoodLog(context: Context, member: Member, log: FoodLogInput): Promise<FoodLog> {
   const { db } = context;
   const [savedLog] = await upsertFoodLogQuery(db).execute(acceptLog(context, member, log));
   return (
@@ -67,7 +67,11 @@ export async function saveFoodLog(
 }
 
 /** Marks or unmarks a planned meal as eaten. Each date and slot has one snapshot. */
-export async function saveEatenMeal(context: Context, member: Member, meal: EatenMealInput): Promise<FoodLog> {
+export async function saveEatenMeal(
+  context: Context,
+  member: Member,
+  meal: EatenMealInput,
+): Promise<FoodLog> {
   const { db } = context;
   const { slot, ...log } = acceptLog(context, member, meal);
   await getRecipe(context, log.recipeId);
@@ -80,7 +84,11 @@ export async function saveEatenMeal(context: Context, member: Member, meal: Eate
       setWhere: isNewerWrite(foodLogs),
     })
     .returning();
-  const isSameMeal = and(eq(foodLogs.memberId, member.id), eq(foodLogs.date, log.date), eq(foodLogs.plannedSlot, slot));
+  const isSameMeal = and(
+    eq(foodLogs.memberId, member.id),
+    eq(foodLogs.date, log.date),
+    eq(foodLogs.plannedSlot, slot),
+  );
   return savedLog ?? getFirstRow(await db.select().from(foodLogs).where(isSameMeal));
 }
 
@@ -92,7 +100,12 @@ export function listRecentFoods({ db, clock }: Context, member: Member) {
     .selectDistinctOn([lowercaseName])
     .from(foodLogs)
     .where(
-      and(eq(foodLogs.memberId, member.id), gte(foodLogs.date, earliestDate), isNull(foodLogs.plannedSlot), not(foodLogs.isDeleted)),
+      and(
+        eq(foodLogs.memberId, member.id),
+        gte(foodLogs.date, earliestDate),
+        isNull(foodLogs.plannedSlot),
+        not(foodLogs.isDeleted),
+      ),
     )
     .orderBy(lowercaseName, desc(foodLogs.updatedAt))
     .as('latest_logs');

@@ -10,7 +10,12 @@ const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
   db
     .select({
       entry: mealPlanEntries,
-      recipe: { title: recipes.title, proteinG: recipes.proteinG, carbsG: recipes.carbsG, fatG: recipes.fatG },
+      recipe: {
+        title: recipes.title,
+        proteinG: recipes.proteinG,
+        carbsG: recipes.carbsG,
+        fatG: recipes.fatG,
+      },
     })
     .from(mealPlanEntries)
     .innerJoin(recipes, eq(recipes.id, mealPlanEntries.recipeId))
@@ -21,12 +26,17 @@ const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
 /** The published meals in `range`, with macros for the whole portion. */
 export async function listPlannedMeals({ db }: Context, memberId: string, range: DateRange) {
   const rows = await plannedMealsQuery(db).execute({ memberId, ...range });
-  return rows.map(({ entry, recipe }) => ({ ...entry, title: recipe.title, ...scaleMacros(recipe, entry.servings) }));
+  return rows.map(({ entry, recipe }) => ({
+    ...entry,
+    title: recipe.title,
+    ...scaleMacros(recipe, entry.servings),
+  }));
 }
 
 /** The recipes of her published and eaten meals in `range`, up to the day of a lapse. */
 export function listPlannedRecipes({ db }: Context, member: Member, range: DateRange) {
-  const lapseDate = member.entitlement?.state === 'expired' && toLocalDate(member.entitlement.accessEndsAt, member.timezone);
+  const lapseDate =
+    member.entitlement?.state === 'expired' && toLocalDate(member.entitlement.accessEndsAt, member.timezone);
   const to = lapseDate && lapseDate < range.to ? lapseDate : range.to;
   const plannedIds = db
     .select({ id: mealPlanEntries.recipeId })
@@ -35,7 +45,9 @@ export function listPlannedRecipes({ db }: Context, member: Member, range: DateR
   const eatenIds = db
     .select({ id: foodLogs.recipeId })
     .from(foodLogs)
-    .where(and(eq(foodLogs.memberId, member.id), between(foodLogs.date, range.from, to), not(foodLogs.isDeleted)));
+    .where(
+      and(eq(foodLogs.memberId, member.id), between(foodLogs.date, range.from, to), not(foodLogs.isDeleted)),
+    );
   return db
     .select()
     .from(recipes)

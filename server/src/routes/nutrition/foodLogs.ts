@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
-import { eatenMealInputSchema, foodLogInputSchema, foodLogSchema, mealKeySchema, recentFoodSchema } from '../../schemas/nutrition.js';
+import {
+  eatenMealInputSchema,
+  foodLogInputSchema,
+  foodLogSchema,
+  mealKeySchema,
+  recentFoodSchema,
+} from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { listRecentFoods, saveEatenMeal, saveFoodLog } from '../../services/foodLogs.js';
 import { defineRoute } from '../defineRoute.js';

@@ -3,7 +3,13 @@ import { createDateRangeSchema, createTextSchema, idSchema, logFields } from '..
 import { groceryListSchema } from '../../schemas/groceries.js';
 import { ingredientNameSchema, ingredientUnitSchema } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
-import { generateGroceryList, getGroceryList, saveGroceryCheck, saveManualGroceryItem, uncheckGroceries } from '../../services/nutrition/groceries.js';
+import {
+  generateGroceryList,
+  getGroceryList,
+  saveGroceryCheck,
+  saveManualGroceryItem,
+  uncheckGroceries,
+} from '../../services/nutrition/groceries.js';
 import { defineRoute } from '../defineRoute.js';
 
 const { updatedAt } = logFields;
@@ -37,7 +43,12 @@ export const groceryRoutes = [
     method: 'put',
     path: '/members/{memberId}/grocery-list/checks',
     access: ACCESS.queuedLog,
-    body: z.object({ name: ingredientNameSchema, unit: ingredientUnitSchema, isChecked: z.boolean(), updatedAt }),
+    body: z.object({
+      name: ingredientNameSchema,
+      unit: ingredientUnitSchema,
+      isChecked: z.boolean(),
+      updatedAt,
+    }),
     response: groceryListSchema,
     async handle({ context, member, body }) {
       await saveGroceryCheck(context, member, body);
@@ -51,7 +62,12 @@ export const groceryRoutes = [
     path: '/members/{memberId}/grocery-list/items/{itemId}',
     access: ACCESS.queuedLog,
     params: z.object({ itemId: idSchema }),
-    body: z.object({ name: createTextSchema(1, 100), isChecked: z.boolean(), isDeleted: z.boolean(), updatedAt }),
+    body: z.object({
+      name: createTextSchema(1, 100),
+      isChecked: z.boolean(),
+      isDeleted: z.boolean(),
+      updatedAt,
+    }),
     response: groceryListSchema,
     async handle({ context, member, params, body }) {
       await saveManualGroceryItem(context, member, { ...body, id: params.itemId });

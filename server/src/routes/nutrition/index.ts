@@ -5,4 +5,11 @@ import { mealPlanRoutes } from './mealPlans.js';
 import { mealRoutes } from './meals.js';
 import { recipeRoutes } from './recipes.js';
 
-export const nutritionRoutes = [...foodLogRoutes, ...foodRoutes, ...groceryRoutes, ...mealPlanRoutes, ...mealRoutes, ...recipeRoutes];
+export const nutritionRoutes = [
+  ...foodLogRoutes,
+  ...foodRoutes,
+  ...groceryRoutes,
+  ...mealPlanRoutes,
+  ...mealRoutes,
+  ...recipeRoutes,
+];

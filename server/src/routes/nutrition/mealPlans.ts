@@ -3,7 +3,13 @@ import { createDateRangeSchema, localDateSchema } from '../../schemas/common.js'
 import { mealPlanWeekSchema } from '../../schemas/mealPlans.js';
 import { mealKeySchema, mealOptionSchema, portionInputSchema } from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
-import { copyMealPlanDays, discardDraftWeek, draftMealPlanWeek, listMealOptions, saveDraftMeal } from '../../services/nutrition/mealPlanDrafts.js';
+import {
+  copyMealPlanDays,
+  discardDraftWeek,
+  draftMealPlanWeek,
+  listMealOptions,
+  saveDraftMeal,
+} from '../../services/nutrition/mealPlanDrafts.js';
 import { publishMealPlanWeek } from '../../services/nutrition/mealPlanPublishing.js';
 import { getMealPlanWeek } from '../../services/nutrition/mealPlanWeek.js';
 import { defineRoute } from '../defineRoute.js';
@@ -13,7 +19,7 @@ const weekStartSchema = z.object({ from: localDateSchema });
 export const mealPlanRoutes = [
   defineRoute({
     operationId: 'getMealPlanWeek',
-    summary: "Get seven days of her plan and draft against her targets, by default from her today",
+    summary: 'Get seven days of her plan and draft against her targets, by default from her today',
     method: 'get',
     path: '/members/{memberId}/meal-plan',
     access: ACCESS.staff,
@@ -61,7 +67,8 @@ export const mealPlanRoutes = [
     access: ACCESS.staff,
     params: mealKeySchema,
     body: portionInputSchema,
-    handle: ({ context, member, params, body }) => saveDraftMeal(context, member, { ...params, portion: body }),
+    handle: ({ context, member, params, body }) =>
+      saveDraftMeal(context, member, { ...params, portion: body }),
   }),
   defineRoute({
     operationId: 'removeDraftMeal',
@@ -88,6 +95,6 @@ export const mealPlanRoutes = [
     path: '/members/{memberId}/meal-plan/publication',
     access: ACCESS.staff,
     body: weekStartSchema,
-    handle: ({ context, member, body }) => publishMealPlanWeek(context, member, body.from),
+    handle: ({ context, actor, member, body }) => publishMealPlanWeek(context, actor.id, member, body.from),
   }),
 ];

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { createDateRangeSchema } from '../../schemas/common.js';
-import { mealKeySchema, plannedMealSchema, portionInputSchema, swapOptionsSchema } from '../../schemas/nutrition.js';
+import {
+  mealKeySchema,
+  plannedMealSchema,
+  portionInputSchema,
+  swapOptionsSchema,
+} from '../../schemas/nutrition.js';
 import { recipeSchema } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
 import { listPlannedRecipes } from '../../services/mealPlans.js';

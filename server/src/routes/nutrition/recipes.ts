@@ -1,9 +1,18 @@
 import { z } from 'zod';
 import { createPageSchema, createTextSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import { mealSlotSchema } from '../../schemas/nutrition.js';
-import { catalogIngredientSchema, recipeInputSchema, recipeSchema, recipeTitleSchema } from '../../schemas/recipes.js';
+import {
+  catalogIngredientSchema,
+  recipeInputSchema,
+  recipeSchema,
+  recipeTitleSchema,
+} from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
-import { listCatalogIngredients, saveRecipe, setRecipeArchived } from '../../services/nutrition/recipeEditing.js';
+import {
+  listCatalogIngredients,
+  saveRecipe,
+  setRecipeArchived,
+} from '../../services/nutrition/recipeEditing.js';
 import { getRecipe, listRecipes, loadStarterRecipes } from '../../services/nutrition/recipeLibrary.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -23,7 +32,8 @@ export const recipeRoutes = [
       status: z.enum(['active', 'archived']).default('active'),
     }),
     response: createPageSchema(recipeSchema),
-    handle: ({ context, query }) => listRecipes(context, { ...query, isArchived: query.status === 'archived' }),
+    handle: ({ context, query }) =>
+      listRecipes(context, { ...query, isArchived: query.status === 'archived' }),
   }),
   defineRoute({
     operationId: 'getRecipe',

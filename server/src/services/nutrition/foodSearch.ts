@@ -26,7 +26,10 @@ const completionsQuery = definePreparedQuery('foodStemCompletions', (db) =>
 
 const spellingCandidatesQuery = definePreparedQuery('foodStemSpellings', (db) =>
   db
-    .select({ ...getTableColumns(foodStems), similarity: sql<number>`similarity(${foodStems.stem}, ${typedStem})` })
+    .select({
+      ...getTableColumns(foodStems),
+      similarity: sql<number>`similarity(${foodStems.stem}, ${typedStem})`,
+    })
     .from(foodStems)
     .orderBy(sql`${foodStems.stem} <-> ${typedStem}`)
     .limit(MAX_SPELLING_CANDIDATE_COUNT),
@@ -44,7 +47,9 @@ async function resolveTerm({ db }: Context, stem: string, isLastWord: boolean): 
 export async function searchFoods(context: Context, query: string) {
   const stems = extractStems(query).slice(0, MAX_TERM_COUNT);
   const resolvedTerms = await Promise.all(
-    stems.map((stem, index) => resolveTerm(context, STEM_SYNONYMS.get(stem) ?? stem, index === stems.length - 1)),
+    stems.map((stem, index) =>
+      resolveTerm(context, STEM_SYNONYMS.get(stem) ?? stem, index === stems.length - 1),
+    ),
   );
   const terms = resolvedTerms.flat();
   if (terms.length === 0) return [];

@@ -1,9 +1,20 @@
 import { and, asc, between, eq, lte, not, notInArray } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { isNewerWrite, takeInsertedValues } from '../../db/queries.js';
-import { groceryChecks, groceryLists, manualGroceryItems, mealPlanEntries, recipes } from '../../db/schema/nutrition.js';
+import {
+  groceryChecks,
+  groceryLists,
+  manualGroceryItems,
+  mealPlanEntries,
+  recipes,
+} from '../../db/schema/nutrition.js';
 import type { DateRange } from '../../domain/dates.js';
-import { areGroceriesEqual, createGroceryKey, type GroceryAmount, sumGroceries } from '../../domain/groceries.js';
+import {
+  areGroceriesEqual,
+  createGroceryKey,
+  type GroceryAmount,
+  sumGroceries,
+} from '../../domain/groceries.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
 
@@ -24,7 +35,10 @@ export async function getGroceryList(context: Context, memberId: string) {
   const { db } = context;
   const [[list], checks, manualItems] = await Promise.all([
     db.select().from(groceryLists).where(eq(groceryLists.memberId, memberId)),
-    db.select().from(groceryChecks).where(and(eq(groceryChecks.memberId, memberId), eq(groceryChecks.isChecked, true))),
+    db
+      .select()
+      .from(groceryChecks)
+      .where(and(eq(groceryChecks.memberId, memberId), eq(groceryChecks.isChecked, true))),
     db
       .select()
       .from(manualGroceryItems)
@@ -38,7 +52,10 @@ export async function getGroceryList(context: Context, memberId: string) {
   return {
     range,
     isOutdated: !areGroceriesEqual(list.amounts, await sumPlannedGroceries(context, memberId, range)),
-    generatedItems: list.amounts.map((amount) => ({ ...amount, isChecked: checkedKeys.has(createGroceryKey(amount)) })),
+    generatedItems: list.amounts.map((amount) => ({
+      ...amount,
+      isChecked: checkedKeys.has(createGroceryKey(amount)),
+    })),
     manualItems,
   };
 }
@@ -54,7 +71,12 @@ export function generateGroceryList(context: Context, memberId: string, range: D
       .onConflictDoUpdate({ target: groceryLists.memberId, set: list });
     await transaction.db
       .delete(groceryChecks)
-      .where(and(eq(groceryChecks.memberId, memberId), notInArray(groceryChecks.key, amounts.map(createGroceryKey))));
+      .where(
+        and(
+          eq(groceryChecks.memberId, memberId),
+          notInArray(groceryChecks.key, amounts.map(createGroceryKey)),
+        ),
+      );
   });
 }
 
@@ -69,7 +91,11 @@ export async function saveGroceryCheck(context: Context, member: Member, check: 
     });
 }
 
-export async function saveManualGroceryItem(context: Context, member: Member, item: ManualGroceryItem): Promise<void> {
+export async function saveManualGroceryItem(
+  context: Context,
+  member: Member,
+  item: ManualGroceryItem,
+): Promise<void> {
   await context.db
     .insert(manualGroceryItems)
     .values(acceptLog(context, member, item))

@@ -27,7 +27,9 @@ async function listUpcomingEntries({ db, clock }: Context, scope: Scope) {
     .leftJoin(foodLogs, isEatenSnapshotOfEntry)
     .where(
       and(
-        'memberId' in scope ? eq(mealPlanEntries.memberId, scope.memberId) : eq(mealPlanEntries.recipeId, scope.recipeId),
+        'memberId' in scope
+          ? eq(mealPlanEntries.memberId, scope.memberId)
+          : eq(mealPlanEntries.recipeId, scope.recipeId),
         // No time zone is more than a day behind UTC.
         gte(mealPlanEntries.date, addLocalDays(toLocalDate(now, 'UTC'), -1)),
         isNull(foodLogs.id),
@@ -43,8 +45,13 @@ async function listUpcomingEntries({ db, clock }: Context, scope: Scope) {
  */
 export async function resolveMealConflicts(transaction: Context, scope: Scope): Promise<void> {
   const rows = await listUpcomingEntries(transaction, scope);
-  const clearedRows = rows.filter(({ entry, recipe, intake }) => entry.isFlagged && isRecipeAllowed(recipe, intake));
-  await upsertMealEntries(transaction, clearedRows.map(({ entry }) => ({ ...entry, isFlagged: false })));
+  const clearedRows = rows.filter(
+    ({ entry, recipe, intake }) => entry.isFlagged && isRecipeAllowed(recipe, intake),
+  );
+  await upsertMealEntries(
+    transaction,
+    clearedRows.map(({ entry }) => ({ ...entry, isFlagged: false })),
+  );
 
   const conflictingRows = rows.filter(({ recipe, intake }) => !isRecipeAllowed(recipe, intake));
   if (conflictingRows.length === 0) return;
@@ -53,7 +60,8 @@ export async function resolveMealConflicts(transaction: Context, scope: Scope): 
     const meal = { ...entry, ...scaleMacros(recipe, entry.servings) };
     const options = findSwapOptions(meal, library, intake).slice(0, ROTATED_OPTION_COUNT);
     const option = options[index % options.length];
-    if (option) return [{ ...entry, recipeId: option.recipe.id, servings: option.servings, isFlagged: false }];
+    if (option)
+      return [{ ...entry, recipeId: option.recipe.id, servings: option.servings, isFlagged: false }];
     return entry.isFlagged ? [] : [{ ...entry, isFlagged: true }];
   });
   await upsertMealEntries(transaction, changedEntries);

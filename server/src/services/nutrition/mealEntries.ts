@@ -39,10 +39,14 @@ export async function lockRestrictions({ db }: Context, memberId: string): Promi
 
 export function assertNotPast({ clock }: Context, member: Member, date: LocalDate): void {
   const today = toLocalDate(clock.now(), member.timezone);
-  if (date < today) throw new Problem('meal_date_past', `date ${date} is before the member's today, ${today}`);
+  if (date < today)
+    throw new Problem('meal_date_past', `date ${date} is before the member's today, ${today}`);
 }
 
-export async function upsertMealEntries({ db }: Context, entries: (typeof mealPlanEntries.$inferSelect)[]): Promise<void> {
+export async function upsertMealEntries(
+  { db }: Context,
+  entries: (typeof mealPlanEntries.$inferSelect)[],
+): Promise<void> {
   if (entries.length === 0) return;
   await db
     .insert(mealPlanEntries)

@@ -5,6 +5,7 @@ import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import { isRecipeAllowed } from '../../domain/exclusions.js';
 import { generateMealPlan } from '../../domain/mealPlanGenerator.js';
+import type { NutrientTotals } from '../../domain/mealPlanTolerance.js';
 import { rankMealOptions } from '../../domain/mealSwaps.js';
 import { Problem } from '../../problems/index.js';
 import { getIntake } from '../intakes.js';
@@ -22,7 +23,13 @@ async function upsertDrafts({ db }: Context, memberId: string, changes: DraftCha
   await db
     .insert(mealPlanDrafts)
     .values(
-      changes.map(({ date, slot, portion }) => ({ memberId, date, slot, recipeId: portion?.recipeId, servings: portion?.servings })),
+      changes.map(({ date, slot, portion }) => ({
+        memberId,
+        date,
+        slot,
+        recipeId: portion?.recipeId,
+        servings: portion?.servings,
+      })),
     )
     .onConflictDoUpdate({
       target: [mealPlanDrafts.memberId, mealPlanDrafts.date, mealPlanDrafts.slot],
@@ -39,15 +46,28 @@ async function getMealPlanDay(context: Context, member: Member, date: LocalDate)
   return getFirstRow(await listMealPlanDays(context, member, { from: date, to: date }));
 }
 
-/** Drafts the seven days from `from`, preferring recipes that are not in them or in the week before. */
-export function draftMealPlanWeek(context: Context, member: Member, from: LocalDate): Promise<void> {
+/**
+ * Drafts the seven days from `from`, preferring recipes that she has not had lately.
+ * `proposedTarget` replaces her saved targets, for a change that is not saved yet.
+ */
+export function draftMealPlanWeek(
+  context: Context,
+  member: Member,
+  from: LocalDate,
+  proposedTarget?: NutrientTotals,
+): Promise<void> {
   assertNotPast(context, member, from);
   return runInTransaction(context, async (transaction) => {
     const restrictions = await lockRestrictions(transaction, member.id);
-    const allDays = await listMealPlanDays(transaction, member, { ...createWeekRange(from), from: addLocalDays(from, -7) });
+    const allDays = await listMealPlanDays(transaction, member, {
+      ...createWeekRange(from),
+      from: addLocalDays(from, -7),
+    });
     const days = allDays.filter(({ date }) => date >= from);
-    const dailyTargets = days.map(({ date, target }) => {
-      if (!target) throw new Problem('meal_target_required', `member ${member.id} has no macro target on ${date}`);
+    const dailyTargets = days.map(({ date, target: savedTarget }) => {
+      const target = proposedTarget ?? savedTarget;
+      if (!target)
+        throw new Problem('meal_target_required', `member ${member.id} has no macro target on ${date}`);
       return target;
     });
     const recentDays = days.some(({ hasDraft }) => hasDraft) ? days : allDays;
@@ -59,10 +79,16 @@ export function draftMealPlanWeek(context: Context, member: Member, from: LocalD
       recentRecipeIds: new Set(recentDays.flatMap(({ meals }) => meals.map(({ recipeId }) => recipeId))),
     });
     if (week.flat().length === 0) {
-      throw new Problem('recipe_library_empty', `no active recipe fits the exclusions of member ${member.id}`);
+      throw new Problem(
+        'recipe_library_empty',
+        `no active recipe fits the exclusions of member ${member.id}`,
+      );
     }
     const changes = week.flatMap((meals, index) =>
-      listDayChanges(addLocalDays(from, index), meals.map((meal) => ({ ...meal, recipeId: meal.recipe.id }))),
+      listDayChanges(
+        addLocalDays(from, index),
+        meals.map((meal) => ({ ...meal, recipeId: meal.recipe.id })),
+      ),
     );
     await upsertDrafts(transaction, member.id, changes);
   });
@@ -91,14 +117,22 @@ export function saveDraftMeal(context: Context, member: Member, change: DraftCha
     const recipe = change.portion && (await getRecipe(transaction, change.portion.recipeId));
     const isAddingArchived = recipe?.isArchived && recipe.id !== currentMeal?.recipeId;
     if (recipe && (isAddingArchived || !isRecipeAllowed(recipe, restrictions))) {
-      throw new Problem('recipe_not_allowed', `recipe ${recipe.id} is archived or excluded for member ${member.id}`);
+      throw new Problem(
+        'recipe_not_allowed',
+        `recipe ${recipe.id} is archived or excluded for member ${member.id}`,
+      );
     }
     await upsertDrafts(transaction, member.id, [change]);
   });
 }
 
 /** Copies the days of `source` into the draft, once for each date in `startDates`. */
-export function copyMealPlanDays(context: Context, member: Member, source: DateRange, startDates: LocalDate[]): Promise<void> {
+export function copyMealPlanDays(
+  context: Context,
+  member: Member,
+  source: DateRange,
+  startDates: LocalDate[],
+): Promise<void> {
   for (const date of startDates) assertNotPast(context, member, date);
   return runInTransaction(context, async (transaction) => {
     await lockRestrictions(transaction, member.id);
@@ -107,9 +141,15 @@ export function copyMealPlanDays(context: Context, member: Member, source: DateR
       throw new Problem('not_found', `no meal is planned in ${source.from}..${source.to}`);
     }
     const mealsByDate = new Map(
-      startDates.flatMap((startDate) => sourceDays.map(({ meals }, index) => [addLocalDays(startDate, index), meals] as const)),
+      startDates.flatMap((startDate) =>
+        sourceDays.map(({ meals }, index) => [addLocalDays(startDate, index), meals] as const),
+      ),
     );
-    await upsertDrafts(transaction, member.id, [...mealsByDate].flatMap(([date, meals]) => listDayChanges(date, meals)));
+    await upsertDrafts(
+      transaction,
+      member.id,
+      [...mealsByDate].flatMap(([date, meals]) => listDayChanges(date, meals)),
+    );
   });
 }
 

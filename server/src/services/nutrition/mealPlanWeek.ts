@@ -30,7 +30,9 @@ export function isDraftInRange(memberId: string, range: DateRange) {
 
 function toEatenMeals({ plannedSlot, recipeId, servings, ...log }: FoodLog): StaffMeal[] {
   if (!plannedSlot || !recipeId || !servings) return [];
-  return [{ ...log, slot: plannedSlot, recipeId, servings, title: log.name, isFlagged: false, isEaten: true }];
+  return [
+    { ...log, slot: plannedSlot, recipeId, servings, title: log.name, isFlagged: false, isEaten: true },
+  ];
 }
 
 /** Each slot shows its eaten snapshot, else its draft, else its published meal. Past drafts are ignored. */
@@ -56,10 +58,16 @@ export async function listMealPlanDays(context: Context, member: Member, range: 
       const publishedMeal = publishedMeals.find(hasKey);
       return { meal: publishedMeal && { ...publishedMeal, isEaten: false }, isDraft: false };
     }
-    const { recipe, draft: { servings } } = draftRow;
+    const {
+      recipe,
+      draft: { servings },
+    } = draftRow;
     if (!recipe || !servings) return { isDraft: true };
     const portion = { recipeId: recipe.id, title: recipe.title, servings, ...scaleMacros(recipe, servings) };
-    return { meal: { ...key, ...portion, isFlagged: !isRecipeAllowed(recipe, intake), isEaten: false }, isDraft: true };
+    return {
+      meal: { ...key, ...portion, isFlagged: !isRecipeAllowed(recipe, intake), isEaten: false },
+      isDraft: true,
+    };
   }
 
   return listDates(range).map((date) => {

@@ -9,7 +9,14 @@ import { Problem } from '../../problems/index.js';
 import { getIntake } from '../intakes.js';
 import { listPlannedMeals } from '../mealPlans.js';
 import type { Member } from '../members.js';
-import { assertNotPast, isEatenSnapshotOfEntry, lockRestrictions, type MealKey, type PortionInput, upsertMealEntries } from './mealEntries.js';
+import {
+  assertNotPast,
+  isEatenSnapshotOfEntry,
+  lockRestrictions,
+  type MealKey,
+  type PortionInput,
+  upsertMealEntries,
+} from './mealEntries.js';
 import { getRecipe, listActiveRecipes, toMealOption } from './recipeLibrary.js';
 
 async function getSwappableEntry(context: Context, member: Member, { date, slot }: MealKey) {
@@ -19,7 +26,13 @@ async function getSwappableEntry(context: Context, member: Member, { date, slot 
     .from(mealPlanEntries)
     .innerJoin(recipes, eq(recipes.id, mealPlanEntries.recipeId))
     .leftJoin(foodLogs, isEatenSnapshotOfEntry)
-    .where(and(eq(mealPlanEntries.memberId, member.id), eq(mealPlanEntries.date, date), eq(mealPlanEntries.slot, slot)));
+    .where(
+      and(
+        eq(mealPlanEntries.memberId, member.id),
+        eq(mealPlanEntries.date, date),
+        eq(mealPlanEntries.slot, slot),
+      ),
+    );
   if (!row) throw new Problem('not_found', `no ${slot} is planned on ${date}`);
   if (row.snapshotId) throw new Problem('meal_already_eaten', `${slot} on ${date} is marked as eaten`);
   return row;
@@ -41,7 +54,10 @@ export function swapMeal(context: Context, member: Member, key: MealKey, portion
     const { entry } = await getSwappableEntry(transaction, member, key);
     const recipe = await getRecipe(transaction, portion.recipeId);
     if (recipe.isArchived || !recipe.slots.includes(key.slot) || !isRecipeAllowed(recipe, restrictions)) {
-      throw new Problem('meal_swap_invalid', `recipe ${recipe.id} is archived, excluded or not for slot ${key.slot}`);
+      throw new Problem(
+        'meal_swap_invalid',
+        `recipe ${recipe.id} is archived, excluded or not for slot ${key.slot}`,
+      );
     }
     const { kcal } = createPortion(recipe, portion.servings);
     const { minKcal, maxKcal } = calculateSwapRange(entry.plannedKcal);

@@ -23,7 +23,10 @@ function computeMacros({ ingredients }: RecipeInput): Macros {
   return calculateRecipeMacros(
     ingredients.map(({ name, quantity, macrosPerUnit }) => {
       if (!macrosPerUnit) {
-        throw new Problem('invalid_request', `ingredient "${name}" needs macrosPerUnit when typedMacros is null`);
+        throw new Problem(
+          'invalid_request',
+          `ingredient "${name}" needs macrosPerUnit when typedMacros is null`,
+        );
       }
       return { quantity, macrosPerUnit };
     }),
@@ -33,7 +36,10 @@ function computeMacros({ ingredients }: RecipeInput): Macros {
 function assertPlausibleMacros(macros: Macros): void {
   const largestGrams = Math.max(macros.proteinG, macros.carbsG, macros.fatG);
   if (calculateKcal(macros) < 1 || largestGrams > MAX_SERVING_MACRO_GRAMS) {
-    throw new Problem('invalid_request', `a serving needs at least 1 kcal and at most ${MAX_SERVING_MACRO_GRAMS} g of each macro`);
+    throw new Problem(
+      'invalid_request',
+      `a serving needs at least 1 kcal and at most ${MAX_SERVING_MACRO_GRAMS} g of each macro`,
+    );
   }
 }
 
@@ -69,13 +75,18 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
       return getFirstRow(rows);
     });
   } catch (error) {
-    if (isUniqueViolation(error)) throw new Problem('recipe_title_taken', `title "${input.title}" belongs to another recipe`);
+    if (isUniqueViolation(error))
+      throw new Problem('recipe_title_taken', `title "${input.title}" belongs to another recipe`);
     throw error;
   }
 }
 
 /** An archived recipe stays in the plans that have it, and leaves drafts and swaps. */
-export async function setRecipeArchived(context: Context, recipeId: string, isArchived: boolean): Promise<Recipe> {
+export async function setRecipeArchived(
+  context: Context,
+  recipeId: string,
+  isArchived: boolean,
+): Promise<Recipe> {
   await context.db.update(recipes).set({ isArchived }).where(eq(recipes.id, recipeId));
   return getRecipe(context, recipeId);
 }

@@ -1,0 +1,199 @@
+import { describe, expect, test } from 'vitest';
+import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
+import { TODAY } from '../support/fakeClock.js';
+import { startTestServer } from '../support/testServer.js';
+import { createCoachedMember, createRecipeInput, TOMORROW } from './fixtures.js';
+
+const server = await startTestServer();
+await loadStarterRecipes(server.context);
+
+const generateWeek = ({ coach, path }, from = TODAY) =>
+  coach.api.post(`${path}/meal-plan/draft`).send({ from });
+const getWeek = async ({ coach, path }, from = TODAY) =>
+  (await coach.api.get(`${path}/meal-plan`).query({ from })).body;
+const copyDays = ({ coach, path }, source, startDates) =>
+  coach.api.post(`${path}/meal-plan/copies`).send({ source, startDates });
+const listRecipeIds = (week) => week.days.flatMap((day) => day.meals.map((meal) => meal.recipeId));
+
+describe('generateMealPlan', () => {
+  test('drafts seven days of four meals on target', async () => {
+    const { body } = await generateWeek(await createCoachedMember(server));
+
+    expect(body.days.map(({ meals, misses, hasDraft }) => [meals.length, misses, hasDraft])).toEqual(
+      Array(7).fill([4, [], true]),
+    );
+  });
+
+  test('hides the draft from the member', async () => {
+    const plan = await createCoachedMember(server);
+
+    await generateWeek(plan);
+
+    expect((await plan.getDay()).meals).toEqual([]);
+  });
+
+  test('gives a different week when drafting again', async () => {
+    const plan = await createCoachedMember(server);
+    const { body: firstWeek } = await generateWeek(plan);
+
+    const { body: secondWeek } = await generateWeek(plan);
+
+    expect(listRecipeIds(secondWeek)).not.toEqual(listRecipeIds(firstWeek));
+  });
+
+  test('reports the protein that a vegan week without soy misses', async () => {
+    const plan = await createCoachedMember(server, { intake: { exclusions: ['animal_products', 'soy'] } });
+
+    const { body } = await generateWeek(plan);
+
+    expect(body.days[0].misses.find(({ nutrient }) => nutrient === 'proteinG').difference).toBeLessThan(-14);
+  });
+
+  test('refuses a member without targets', async () => {
+    const coach = await server.createStaff('coach');
+    const member = await server.createMember({ coachId: coach.id });
+
+    const { body } = await generateWeek({ coach, path: `/members/${member.id}` });
+
+    expect(body.code).toBe('meal_target_required');
+  });
+
+  test("refuses a day that is over in the member's time zone", async () => {
+    const plan = await createCoachedMember(server, { timezone: 'Pacific/Auckland' });
+
+    expect((await generateWeek(plan)).body.code).toBe('meal_date_past');
+  });
+});
+
+describe('editing the draft', () => {
+  test('refuses a recipe that she excludes', async () => {
+    const plan = await createCoachedMember(server, { intake: { exclusions: ['meat'] } });
+
+    const { body } = await plan.draftMeal(await plan.createRecipe({ exclusionTags: ['pork'] }));
+
+    expect(body.code).toBe('recipe_not_allowed');
+  });
+
+  test('refuses to change an eaten meal', async () => {
+    const plan = await createCoachedMember(server);
+    await plan.markEaten(await plan.createRecipe());
+
+    expect((await plan.draftMeal(await plan.createRecipe())).body.code).toBe('meal_already_eaten');
+  });
+
+  test('offers first a meal that keeps the day on target', async () => {
+    const plan = await createCoachedMember(server);
+    await generateWeek(plan);
+    const { body: options } = await plan.coach.api.get(`${plan.path}/meal-plan/draft/${TODAY}/lunch/options`);
+
+    await plan.draftMeal({ id: options[0].recipeId }, { servings: options[0].servings });
+
+    expect((await getWeek(plan)).days[0].misses).toEqual([]);
+  });
+
+  test('copies a day onto other days, emptying their other slots', async () => {
+    const plan = await createCoachedMember(server);
+    const recipe = await plan.createRecipe();
+    await plan.draftMeal(recipe, { servings: 1.5 });
+    await plan.publishMeal(recipe, { date: TOMORROW, slot: 'dinner' });
+
+    await copyDays(plan, { from: TODAY, to: TODAY }, [TOMORROW]);
+
+    expect((await getWeek(plan)).days[1].meals).toMatchObject([{ slot: 'lunch', servings: 1.5 }]);
+  });
+
+  test('copies a week onto the next', async () => {
+    const plan = await createCoachedMember(server);
+    const { body: week } = await generateWeek(plan);
+
+    await copyDays(plan, { from: week.from, to: week.to }, ['2027-01-18']);
+
+    expect(listRecipeIds(await getWeek(plan, '2027-01-18'))).toEqual(listRecipeIds(week));
+  });
+
+  test('discarding restores the published plan', async () => {
+    const plan = await createCoachedMember(server);
+    const recipe = await plan.createRecipe();
+    await plan.publishMeal(recipe);
+    await generateWeek(plan);
+
+    await plan.coach.api.delete(`${plan.path}/meal-plan/draft`).query({ from: TODAY });
+
+    expect(listRecipeIds(await getWeek(plan))).toEqual([recipe.id]);
+  });
+});
+
+describe('publishMealPlan', () => {
+  test('shows the member the drafted meals', async () => {
+    const plan = await createCoachedMember(server);
+    const { body: week } = await generateWeek(plan);
+
+    await plan.publishWeek();
+
+    expect(week.days[0].meals).toMatchObject((await plan.getDay()).meals);
+  });
+
+  test('sends one notification, also when published twice', async () => {
+    const plan = await createCoachedMember(server);
+    await generateWeek(plan);
+
+    await Promise.all([plan.publishWeek(), plan.publishWeek()]);
+
+    expect(await server.listSentNotifications(plan.member.id)).toMatchObject([
+      { title: 'Meal plan updated' },
+    ]);
+  });
+
+  test('removes a meal that the draft removed', async () => {
+    const plan = await createCoachedMember(server);
+    await plan.publishMeal(await plan.createRecipe());
+    await plan.coach.api.delete(`${plan.path}/meal-plan/draft/${TODAY}/lunch`);
+
+    await plan.publishWeek();
+
+    expect((await plan.getDay()).meals).toEqual([]);
+  });
+
+  test('keeps a meal that she ate after it was drafted over', async () => {
+    const plan = await createCoachedMember(server);
+    const recipe = await plan.createRecipe();
+    await plan.publishMeal(recipe);
+    await generateWeek(plan);
+    await plan.markEaten(recipe);
+
+    await plan.publishWeek();
+
+    expect((await plan.getDay()).meals[1]).toMatchObject({ slot: 'lunch', recipeId: recipe.id });
+  });
+
+  test('refuses a draft whose recipe has since gained an excluded tag', async () => {
+    const plan = await createCoachedMember(server, { intake: { exclusions: ['dairy'] } });
+    const recipe = await plan.createRecipe();
+    await plan.draftMeal(recipe);
+    await plan.coach.api.put(`/recipes/${recipe.id}`).send(createRecipeInput({ exclusionTags: ['dairy'] }));
+
+    expect((await plan.publishWeek()).body.code).toBe('meal_plan_conflict');
+  });
+});
+
+describe('listPlannedRecipes', () => {
+  test('lists published recipes and no drafted ones', async () => {
+    const plan = await createCoachedMember(server);
+    const recipe = await plan.createRecipe();
+    await plan.publishMeal(recipe);
+    await generateWeek(plan);
+
+    const { body } = await plan.member.api.get(`${plan.path}/recipes`).query({ from: TODAY, to: TOMORROW });
+
+    expect(body).toEqual([recipe]);
+  });
+
+  test('hides the days after a lapse', async () => {
+    const plan = await createCoachedMember(server, { status: 'lapsed' });
+    await plan.publishMeal(await plan.createRecipe(), { date: TOMORROW });
+
+    const { body } = await plan.member.api.get(`${plan.path}/recipes`).query({ from: TODAY, to: TOMORROW });
+
+    expect(body).toEqual([]);
+  });
+});

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { startTestServer } from '../support/testServer.js';
+import { createIngredient, createRecipeInput } from './fixtures.js';
+
+const { createStaff } = await startTestServer();
+const { api } = await createStaff('lead');
+const { body: firstLoad } = await api.post('/starter-recipes');
+
+const saveRecipe = (overrides, id = randomUUID()) =>
+  api.put(`/recipes/${id}`).send(createRecipeInput(overrides));
+const listRecipes = async (query) => (await api.get('/recipes').query(query)).body;
+
+describe('loadStarterRecipes', () => {
+  test('adds the starter library', () => {
+    expect(firstLoad.addedCount).toBe(90);
+  });
+
+  test('computes tags from the ingredient table', async () => {
+    const { items } = await listRecipes({ search: 'Ham and cheddar' });
+
+    expect(items[0].exclusionTags).toEqual(['dairy', 'egg', 'gluten', 'pork', 'meat', 'animal_products']);
+  });
+
+  test('adds nothing the second time, even after a rename', async () => {
+    const { items } = await listRecipes({ search: 'Berry protein cup' });
+    await saveRecipe({ title: 'Renamed cup' }, items[0].id).expect(200);
+
+    expect((await api.post('/starter-recipes')).body.addedCount).toBe(0);
+  });
+});
+
+describe('saveRecipe', () => {
+  test('computes macros from the ingredients when none are typed', async () => {
+    const eggs = (await api.get('/ingredients')).body.find(({ name }) => name === 'eggs');
+
+    const { body } = await saveRecipe({ typedMacros: null, ingredients: [{ ...eggs, quantity: 2 }] });
+
+    expect(body).toMatchObject({ proteinG: 12.6, carbsG: 0.7, fatG: 9.5, hasTypedMacros: false });
+  });
+
+  test('adds the tags of known ingredients to the typed ones', async () => {
+    const { body } = await saveRecipe({ exclusionTags: ['soy'], ingredients: [createIngredient(' EGGS ')] });
+
+    expect(body.exclusionTags).toEqual(['egg', 'soy', 'animal_products']);
+  });
+
+  test.each([
+    ['computed macros with an unknown ingredient', { typedMacros: null }],
+    ['a serving without calories', { typedMacros: { proteinG: 0, carbsG: 0, fatG: 0 } }],
+    ['a serving with 900 g of carbs', { typedMacros: { proteinG: 0, carbsG: 900, fatG: 0 } }],
+    ['a recipe without a slot', { slots: [] }],
+  ])('refuses %s', async (_description, overrides) => {
+    expect((await saveRecipe(overrides)).body.code).toBe('invalid_request');
+  });
+
+  test("refuses another recipe's title in any case", async () => {
+    expect((await saveRecipe({ title: 'SEITAN FAJITAS' })).body.code).toBe('recipe_title_taken');
+  });
+});
+
+describe('listRecipes', () => {
+  test('continues in title order on the next page', async () => {
+    const firstPage = await listRecipes({ limit: 2 });
+
+    const secondPage = await listRecipes({ limit: 2, cursor: firstPage.nextCursor });
+
+    expect([...firstPage.items, ...secondPage.items]).toEqual((await listRecipes({ limit: 4 })).items);
+  });
+
+  test('filters by ingredient and slot', async () => {
+    const { items } = await listRecipes({ search: 'Peeled Shrimp', slot: 'snack' });
+
+    expect(items.map(({ title }) => title)).toEqual(['Shrimp cocktail with mango salsa']);
+  });
+
+  test('lists an archived recipe only among the archived', async () => {
+    const { body: recipe } = await saveRecipe({});
+
+    await api.patch(`/recipes/${recipe.id}`).send({ isArchived: true });
+
+    expect((await listRecipes({ search: recipe.title })).items).toEqual([]);
+    expect((await listRecipes({ status: 'archived' })).items).toMatchObject([{ id: recipe.id }]);
+  });
+});
