@@ -5,6 +5,7 @@ import type { Services } from '../src/services/services';
 import { DEV_API_URL } from './controlApi';
 import { PreviewDateTimePicker } from './preview/PreviewDateTimePicker';
 import { createPreviewFileSharer } from './preview/previewFileSharer';
+import { createPreviewFileUploader, createPreviewMediaPicker } from './preview/previewMedia';
 import { createPreviewTokenStorage } from './preview/previewTokenStorage';
 
 const DEV_LINKS = {
@@ -18,6 +19,8 @@ function createPreviewServices(): Partial<Services> {
   return {
     DateTimePicker: PreviewDateTimePicker,
     fileSharer: createPreviewFileSharer(),
+    fileUploader: createPreviewFileUploader(),
+    mediaPicker: createPreviewMediaPicker(),
     tokenStorage: createPreviewTokenStorage(),
   };
 }

@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { configureApiClient } from './api/apiClient';
 import { restoreSession } from './api/session';
+import { configureUploads } from './api/uploads';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import { subscribeToDeviceState } from './offline/queryClient';
@@ -17,6 +18,7 @@ export function App({ services }: { services: Services }) {
 
   useEffect(() => {
     configureApiClient(services.apiUrl);
+    configureUploads(services.fileUploader);
     void restoreSession(services.tokenStorage);
     return subscribeToDeviceState();
   }, [services]);

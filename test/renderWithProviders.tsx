@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { configureApiClient } from '../src/api/apiClient';
 import type { CurrentUser } from '../src/api/generated';
 import { restoreSession } from '../src/api/session';
+import { configureUploads } from '../src/api/uploads';
 import { AppProviders } from '../src/AppProviders';
 import { useServerConnection } from '../src/hooks/useServerConnection';
 import { AppDesignSystem } from '../src/screens/startup/AppDesignSystem';
@@ -42,6 +43,7 @@ export async function renderWithProviders(element: ReactElement, options: Render
 
   if (account) mockApi('get', '/me', account);
   configureApiClient(services.apiUrl);
+  configureUploads(services.fileUploader);
   await restoreSession(services.tokenStorage);
 
   const result = render(

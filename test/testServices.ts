@@ -1,5 +1,6 @@
 import type { Services } from '../src/services/services';
 import type { Credentials, TokenStorage } from '../src/services/tokenStorage';
+import { createFakeFileUploader, createFakeMediaPicker } from './fakeMedia';
 import { API_URL } from './mockApi';
 
 export function createMemoryTokenStorage(initialCredentials: Credentials | null = null): TokenStorage {
@@ -24,6 +25,8 @@ export function createTestServices(accountId: string | undefined): Services {
       privacyUrl: 'https://sorrel.test/privacy',
       supportEmail: 'support@sorrel.test',
     },
+    fileUploader: createFakeFileUploader(),
+    mediaPicker: createFakeMediaPicker(),
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
   };
 }

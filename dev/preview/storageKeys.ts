@@ -3,4 +3,5 @@ export const PREVIEW_STORAGE_KEYS = {
   apiUrl: 'preview:apiUrl',
   credentials: 'preview:credentials',
   isDevMenuHidden: 'preview:isDevMenuHidden',
+  isMediaAccessDenied: 'preview:isMediaAccessDenied',
 };

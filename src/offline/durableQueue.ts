@@ -6,7 +6,7 @@ import { createQueueStorage, type QueueEntry } from './queueStorage';
 
 export type { QueueEntry };
 
-const MAX_FAILURE_COUNT = 5;
+const DEFAULT_MAX_FAILURE_COUNT = 5;
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -18,6 +18,7 @@ export interface QueueContext extends AccountScope {
 interface QueueOptions<Payload> {
   /** Part of the storage key. */
   name: string;
+  maxFailureCount?: number;
   /** Sends `payload` and caches the result. Must be idempotent: an entry is delivered at least once. */
   deliver(payload: Payload, context: QueueContext): Promise<void>;
   /** Runs after an entry is discarded, for example to delete its local file. */
@@ -40,9 +41,15 @@ interface Connection<Payload> {
 
 /**
  * A per-account FIFO queue that survives restarts. Network errors, 401 and 429 retry indefinitely with
- * backoff. A refusal, or MAX_FAILURE_COUNT other failures, sets the entry aside and the queue continues.
+ * backoff. A refusal, or `maxFailureCount` other failures, sets the entry aside and the queue continues.
  */
-export function createDurableQueue<Payload>({ name, deliver, onDiscard, onIdle }: QueueOptions<Payload>) {
+export function createDurableQueue<Payload>({
+  name,
+  maxFailureCount = DEFAULT_MAX_FAILURE_COUNT,
+  deliver,
+  onDiscard,
+  onIdle,
+}: QueueOptions<Payload>) {
   type Entry = QueueEntry<Payload>;
   const store = createStore<Entry[]>(() => []);
   let current: Connection<Payload> | null = null;
@@ -77,7 +84,7 @@ export function createDurableQueue<Payload>({ name, deliver, onDiscard, onIdle }
       const problem = toApiProblem(error);
       if (isTransient(problem)) return false;
       const failureCount = entry.failureCount + 1;
-      const isSetAside = problem.kind === 'refused' || failureCount >= MAX_FAILURE_COUNT;
+      const isSetAside = problem.kind === 'refused' || failureCount >= maxFailureCount;
       // If this write fails, the stored entry keeps its previous count and is retried after a restart.
       await replaceEntry(connection, { ...entry, failureCount, problem: isSetAside ? problem : null }).catch(
         () => undefined,

@@ -1,7 +1,8 @@
 import { logOutbox } from './logOutbox';
+import { uploadQueue } from './uploadQueue';
 
 /** Every durable queue. They open at sign-in, flush on reconnection and are emptied at sign-out. */
-export const QUEUES = [logOutbox];
+export const QUEUES = [logOutbox, uploadQueue];
 
 export function countUnsentEntries(): number {
   return QUEUES.reduce((count, queue) => count + queue.store.getState().length, 0);

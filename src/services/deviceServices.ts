@@ -1,4 +1,6 @@
 import { createDeviceFileSharer } from './fileSharer';
+import { createFileUploader } from './fileUploader';
+import { createMediaPicker } from './mediaPicker';
 import type { Services } from './services';
 import { createSecureTokenStorage } from './tokenStorage';
 
@@ -7,6 +9,8 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     apiUrl,
     fileSharer: createDeviceFileSharer(),
     links,
+    fileUploader: createFileUploader(),
+    mediaPicker: createMediaPicker(),
     tokenStorage: createSecureTokenStorage(),
   };
 }

@@ -2,6 +2,8 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
 import type { FileSharer } from './fileSharer';
+import type { FileUploader } from './fileUploader';
+import type { MediaPicker } from './mediaPicker';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that differs between the release entry, the dev entry and tests. */
@@ -11,6 +13,8 @@ export interface Services {
   DateTimePicker?: ComponentType<DateTimePickerProps>;
   fileSharer: FileSharer;
   links: { termsUrl: string; privacyUrl: string; supportEmail: string };
+  fileUploader: FileUploader;
+  mediaPicker: MediaPicker;
   tokenStorage: TokenStorage;
 }
 

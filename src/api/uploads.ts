@@ -1,0 +1,79 @@
+import { AxiosError, type AxiosAdapter } from 'axios';
+
+import type { FileUploader, SendOptions } from '../services/fileUploader';
+import { getProblemCode } from './apiProblem';
+import {
+  getMedia,
+  type Media,
+  type RetryMediaUploadData,
+  type UploadFields,
+  type UploadMediaData,
+} from './generated';
+import { client } from './generated/client.gen';
+
+type UploadOptions = Pick<SendOptions, 'signal' | 'onProgress'>;
+type UploadUrl = (UploadMediaData | RetryMediaUploadData)['url'];
+
+let fileUploader: FileUploader | null = null;
+
+export function configureUploads(uploader: FileUploader): void {
+  fileUploader = uploader;
+}
+
+export function getFileUploader(): FileUploader {
+  if (!fileUploader) throw new Error('configureUploads has not been called');
+  return fileUploader;
+}
+
+/** React Native's XMLHttpRequest reads a whole file into memory on iOS, so uploads use the native uploader. */
+function createUploadAdapter(uri: string, uploadFields: UploadFields, options: UploadOptions): AxiosAdapter {
+  const fields = Object.fromEntries(Object.entries(uploadFields).filter(([, value]) => value !== undefined));
+  return async (config) => {
+    const headers = { Authorization: String(config.headers.Authorization) };
+    const { status, body } = await getFileUploader()
+      .send(uri, { ...options, url: config.url ?? '', headers, fields })
+      .catch((error: Error) => {
+        throw AxiosError.from(error, AxiosError.ERR_NETWORK, config);
+      });
+    const response = { status, statusText: '', data: body, headers: {}, config };
+    if (status < 300) return response;
+    throw new AxiosError(`upload returned status ${status}`, undefined, config, undefined, response);
+  };
+}
+
+/** The server's record of an earlier attempt, or null. The request also renews an expired access token. */
+export async function findUpload(mediaId: string, signal?: AbortSignal): Promise<Media | null> {
+  try {
+    return (await getMedia({ path: { mediaId }, signal })).data;
+  } catch (error) {
+    if (getProblemCode(error) === 'not_found') return null;
+    throw error;
+  }
+}
+
+/** Sends the file unless `earlierAttempt`, the result of `findUpload`, shows that it has arrived. */
+export async function sendUpload(
+  uri: string,
+  fields: UploadFields,
+  earlierAttempt: Media | null,
+  options: UploadOptions,
+): Promise<Media> {
+  if (earlierAttempt?.status === 'ready') return earlierAttempt;
+  const url: UploadUrl = earlierAttempt ? '/media/{mediaId}/retry' : '/media';
+  const { data } = await client.post<{ 200: Media }, unknown, true>({
+    url,
+    path: { mediaId: fields.id },
+    signal: options.signal,
+    adapter: createUploadAdapter(uri, fields, options),
+  });
+  return data;
+}
+
+/** Uploads the file at `uri`. Repeating it with the same `fields.id` stores the file once. */
+export async function uploadFile(
+  uri: string,
+  fields: UploadFields,
+  options: UploadOptions = {},
+): Promise<Media> {
+  return sendUpload(uri, fields, await findUpload(fields.id, options.signal), options);
+}

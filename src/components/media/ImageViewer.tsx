@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { Modal, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getMediaId, type MediaReference } from '../../hooks/useSignedMedia';
+import { colors, layout, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { Row } from '../Stack';
+import { SignedImage } from './SignedImage';
+import { ZoomView, type SwipeDirection } from './ZoomView';
+
+interface ImageViewerProps {
+  images: readonly { media: MediaReference; label: string }[];
+  initialIndex?: number;
+  onClose: () => void;
+  /** Shows a delete button. The viewer closes first, because dialogs render below it. */
+  onDelete?: (mediaId: string) => void;
+}
+
+/** A full-screen viewer with zoom and paging. Mount it to open it. */
+export function ImageViewer({ images, initialIndex = 0, onClose, onDelete }: ImageViewerProps) {
+  const insets = useSafeAreaInsets();
+  const [index, setIndex] = useState(initialIndex);
+  const image = images[index];
+  if (!image) return null;
+
+  const moveBy = (offset: number) => setIndex((index + offset + images.length) % images.length);
+  const handleSwipe = (direction: SwipeDirection) =>
+    direction === 'vertical' ? onClose() : moveBy(direction === 'left' ? 1 : -1);
+  const deleteImage = () => {
+    onClose();
+    onDelete?.(getMediaId(image.media));
+  };
+
+  return (
+    <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.viewer}>
+        <ZoomView key={index} onSwipe={handleSwipe}>
+          <SignedImage
+            media={image.media}
+            variant="full"
+            label={image.label}
+            contentFit="contain"
+            style={StyleSheet.absoluteFill}
+          />
+        </ZoomView>
+        <Row style={[styles.bar, { marginTop: insets.top }]}>
+          <IconButton icon="close" label="Close" onPress={onClose} />
+          <AppText
+            variant="heading"
+            align="center"
+            numberOfLines={1}
+            style={[styles.title, !onDelete && styles.titleWithoutAction]}
+          >
+            {image.label}
+          </AppText>
+          {onDelete && <IconButton icon="trash-outline" label="Delete photo" onPress={deleteImage} />}
+        </Row>
+        {images.length > 1 && (
+          <Row justify="center" gap="xl" style={[styles.bar, { marginBottom: insets.bottom + spacing.sm }]}>
+            <IconButton icon="chevron-back" label="Previous photo" onPress={() => moveBy(-1)} />
+            <AppText variant="label">{`${index + 1} of ${images.length}`}</AppText>
+            <IconButton icon="chevron-forward" label="Next photo" onPress={() => moveBy(1)} />
+          </Row>
+        )}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: {
+    flex: 1,
+    justifyContent: 'space-between',
+    overflow: 'hidden',
+    backgroundColor: colors.background,
+  },
+  bar: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs, backgroundColor: colors.backdrop },
+  title: { flex: 1 },
+  titleWithoutAction: { marginRight: layout.touchTarget + spacing.sm },
+});

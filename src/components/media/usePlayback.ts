@@ -1,0 +1,118 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayer } from 'expo-video';
+import { useEffect, useRef, useState } from 'react';
+
+const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
+
+export interface PlaybackOptions {
+  startSeconds?: number;
+  /** Called on each change while the video plays or seeks, about four times a second. */
+  onPositionChange?: (positionSeconds: number) => void;
+  onEnd?: () => void;
+  onError?: () => void;
+}
+
+function updatePlayer(
+  player: VideoPlayer,
+  settings: Partial<Pick<VideoPlayer, 'currentTime' | 'playbackRate'>>,
+): void {
+  Object.assign(player, settings);
+}
+
+/** Plays `uri`. A new `uri` continues from the same position, at the same speed, playing if it was. */
+export function usePlayback(
+  uri: string | null,
+  { startSeconds = 0, onPositionChange, onEnd, onError }: PlaybackOptions,
+) {
+  const player = useVideoPlayer(uri, (newPlayer) => {
+    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+  });
+  const [loaded, setLoaded] = useState<{ player: VideoPlayer; durationSeconds: number } | null>(null);
+  const [isPlaying, setIsPlaying] = useState(false);
+  const [isBuffering, setIsBuffering] = useState(false);
+  const [positionSeconds, setPositionSeconds] = useState(startSeconds);
+  const [speed, setSpeed] = useState(1);
+  const hasEndedRef = useRef(false);
+  const isLoaded = loaded?.player === player;
+
+  function updatePosition(seconds: number): void {
+    if (seconds === positionSeconds) return;
+    setPositionSeconds(seconds);
+    onPositionChange?.(seconds);
+  }
+
+  useEventListener(player, 'statusChange', ({ status }) => {
+    setIsBuffering(status === 'loading');
+    if (status === 'error') {
+      setLoaded(null);
+      onError?.();
+    }
+    if (status !== 'readyToPlay' || isLoaded) return;
+    updatePlayer(player, {
+      currentTime: positionSeconds < player.duration ? positionSeconds : 0,
+      playbackRate: speed,
+    });
+    if (isPlaying) player.play();
+    else player.pause();
+    setLoaded({ player, durationSeconds: player.duration });
+  });
+  useEventListener(player, 'playingChange', (event) => {
+    // A player also stops while it buffers or after it fails; playback must resume after both.
+    if (isLoaded && (event.isPlaying || player.status === 'readyToPlay')) setIsPlaying(event.isPlaying);
+  });
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => isLoaded && updatePosition(currentTime));
+  useEventListener(player, 'playToEnd', () => {
+    hasEndedRef.current = true;
+    setIsPlaying(false);
+    onEnd?.();
+  });
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
+
+  function seekTo(seconds: number): void {
+    const currentTime = Math.max(0, Math.min(seconds, loaded?.durationSeconds ?? seconds));
+    hasEndedRef.current = false;
+    if (isLoaded) updatePlayer(player, { currentTime });
+    updatePosition(currentTime);
+  }
+
+  function play(): void {
+    if (hasEndedRef.current) seekTo(0);
+    setIsPlaying(true);
+    if (isLoaded) player.play();
+  }
+
+  function pause(): void {
+    setIsPlaying(false);
+    if (isLoaded) player.pause();
+  }
+
+  function changeSpeed(playbackRate: number): void {
+    setSpeed(playbackRate);
+    if (!isLoaded) return;
+    updatePlayer(player, { playbackRate });
+    // On iOS, setting the rate starts a paused player.
+    if (!isPlaying) player.pause();
+  }
+
+  const durationSeconds = loaded?.durationSeconds;
+  const isWaiting = isPlaying && (isBuffering || !isLoaded);
+  return {
+    player,
+    isPlaying,
+    isWaiting,
+    positionSeconds,
+    durationSeconds,
+    speed,
+    play,
+    pause,
+    seekTo,
+    changeSpeed,
+  };
+}
+
+export type Playback = ReturnType<typeof usePlayback>;

@@ -1,0 +1,55 @@
+import { formatNumber } from './numbers';
+import { formatTimer } from './units';
+
+const MEGABYTE = 1024 * 1024;
+const DURATION_TOLERANCE_SECONDS = 0.5;
+
+interface MediaLimits {
+  type: 'image' | 'video';
+  /** The plural that the user reads. */
+  name: string;
+  maxBytes: number;
+  maxDurationSeconds?: number;
+}
+
+const PHOTO_LIMITS: MediaLimits = { type: 'image', name: 'Photos', maxBytes: 10 * MEGABYTE };
+const PROGRAM_VIDEO_LIMITS: MediaLimits = { type: 'video', name: 'Videos', maxBytes: 2048 * MEGABYTE };
+const FORM_CHECK_LIMITS: MediaLimits = {
+  type: 'video',
+  name: 'Form checks',
+  maxBytes: 100 * MEGABYTE,
+  maxDurationSeconds: 60,
+};
+
+/** The server enforces the same limits from the bytes. */
+export const MEDIA_LIMITS = {
+  form_check: FORM_CHECK_LIMITS,
+  progress_photo: PHOTO_LIMITS,
+  message_image: PHOTO_LIMITS,
+  content_cover: PHOTO_LIMITS,
+  content_video: PROGRAM_VIDEO_LIMITS,
+  session_recording: PROGRAM_VIDEO_LIMITS,
+};
+
+/** Rounds up, so that a file over the limit never reads as equal to it. */
+function formatFileSize(sizeBytes: number): string {
+  const megabytes = sizeBytes / MEGABYTE;
+  const [value, unit] = megabytes >= 1024 ? [megabytes / 1024, 'GB'] : [megabytes, 'MB'];
+  return `${formatNumber(Math.ceil(value * 10) / 10, 1)} ${unit}`;
+}
+
+/** The message for a file that exceeds `limits`, or null. An unknown size or duration passes. */
+export function findLimitViolation(
+  { sizeBytes, durationSeconds }: { sizeBytes: number | null; durationSeconds: number | null },
+  { type, name, maxBytes, maxDurationSeconds = Infinity }: MediaLimits,
+): string | null {
+  if (durationSeconds !== null && durationSeconds > maxDurationSeconds + DURATION_TOLERANCE_SECONDS) {
+    const duration = formatTimer(Math.round(durationSeconds));
+    return `That video is ${duration} long. ${name} can be up to ${maxDurationSeconds} seconds.`;
+  }
+  if (sizeBytes !== null && sizeBytes > maxBytes) {
+    const noun = type === 'image' ? 'photo' : 'video';
+    return `That ${noun} is ${formatFileSize(sizeBytes)}. ${name} can be up to ${formatFileSize(maxBytes)}.`;
+  }
+  return null;
+}
