@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
 import { DEV_API_URL } from './controlApi';
+import { createFakeBilling } from './fakeBilling';
 import { PreviewDateTimePicker } from './preview/PreviewDateTimePicker';
 import { createPreviewFileSharer } from './preview/previewFileSharer';
 import { createPreviewFileUploader, createPreviewMediaPicker } from './preview/previewMedia';
@@ -28,6 +29,7 @@ function createPreviewServices(): Partial<Services> {
 export function createDevServices(): Services {
   return {
     ...createDeviceServices(DEV_API_URL, DEV_LINKS),
+    billing: createFakeBilling(),
     ...(Platform.OS === 'web' && createPreviewServices()),
   };
 }

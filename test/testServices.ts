@@ -1,3 +1,4 @@
+import { unavailableBilling } from '../src/services/billing';
 import type { Services } from '../src/services/services';
 import type { Credentials, TokenStorage } from '../src/services/tokenStorage';
 import { createFakeFileUploader, createFakeMediaPicker } from './fakeMedia';
@@ -19,6 +20,7 @@ export function createCredentials(accountId: string): Credentials {
 export function createTestServices(accountId: string | undefined): Services {
   return {
     apiUrl: API_URL,
+    billing: unavailableBilling,
     fileSharer: { shareDownload: jest.fn() },
     links: {
       termsUrl: 'https://sorrel.test/terms',

@@ -5,10 +5,11 @@ import { AppText, IconButton, Row } from '../../src/components';
 import { colors, radii, spacing } from '../../src/theme';
 import { PREVIEW_STORAGE_KEYS } from '../preview/storageKeys';
 import { AccountsSection } from './AccountsSection';
+import { BillingSection } from './BillingSection';
 import { CohortsSection } from './CohortsSection';
 import { CloseMenuContext } from './DevSection';
 
-const SECTIONS = [CohortsSection, AccountsSection];
+const SECTIONS = [CohortsSection, BillingSection, AccountsSection];
 
 const isHandleHidden =
   Platform.OS === 'web' && localStorage.getItem(PREVIEW_STORAGE_KEYS.isDevMenuHidden) !== null;

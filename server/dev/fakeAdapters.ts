@@ -1,11 +1,13 @@
 import type { Clock } from '../src/adapters/clock.js';
 import type { Infrastructure } from '../src/context.js';
+import { createFakeBillingGateway } from './fakeBillingGateway.js';
 import { createFakeMailer } from './fakeMailer.js';
 import { createFakeNotifier } from './fakeNotifier.js';
 
 /** The adapters of the dev entry and of tests. */
-export function createFakeAdapters({ logger, socketHub }: Infrastructure, clock: Clock) {
+export function createFakeAdapters({ db, logger, socketHub }: Infrastructure, clock: Clock) {
   return {
+    billingGateway: createFakeBillingGateway(db, clock),
     clock,
     mailer: createFakeMailer(logger),
     notifier: createFakeNotifier(socketHub),

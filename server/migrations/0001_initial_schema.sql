@@ -1,5 +1,10 @@
 CREATE TYPE "public"."role" AS ENUM('member', 'coach', 'lead', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."unit_system" AS ENUM('metric', 'imperial');--> statement-breakpoint
+CREATE TYPE "public"."audit_event_type" AS ENUM('staff_joined', 'role_changed', 'coach_changed', 'cohort_changed');--> statement-breakpoint
+CREATE TYPE "public"."payment_state" AS ENUM('pending', 'declined', 'paid');--> statement-breakpoint
+CREATE TYPE "public"."product_id" AS ENUM('sorrel.monthly', 'sorrel.yearly');--> statement-breakpoint
+CREATE TYPE "public"."subscription_event_type" AS ENUM('purchase_pending', 'purchase_declined', 'purchased', 'renewed', 'plan_changed', 'plan_change_scheduled', 'auto_renew_off', 'auto_renew_on', 'renewal_failed', 'refunded', 'complimentary_granted', 'complimentary_ended', 'access_ended');--> statement-breakpoint
+CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."session_kind" AS ENUM('weekly', 'onboarding');--> statement-breakpoint
 CREATE TYPE "public"."habit_key" AS ENUM('water_ml', 'sleep_min', 'steps', 'weight_kg', 'mood_1_5');--> statement-breakpoint
@@ -55,13 +60,65 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
-CREATE TABLE "subscriptions" (
+CREATE TABLE "audit_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"type" "audit_event_type" NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"previous_role" "role",
+	"role" "role",
+	"previous_coach_id" uuid,
+	"coach_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "staff_invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"role" "role" NOT NULL,
+	"code_hash" text,
+	"invited_by" uuid,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "staff_invitations_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "announced_states" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"product_id" text NOT NULL,
+	"state" "subscription_state" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "complimentary_grants" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"granted_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "subscription_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer GENERATED ALWAYS AS IDENTITY (sequence name "subscription_events_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"type" "subscription_event_type" NOT NULL,
+	"product_id" "product_id",
+	"ends_at" timestamp (3) with time zone,
+	"actor_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"purchase_id" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purchase_token" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"payment_state" "payment_state" NOT NULL,
+	"product_id" "product_id" NOT NULL,
+	"upcoming_product_id" "product_id",
+	"period_id" text NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	"is_auto_renewing" boolean NOT NULL,
-	"grace_ends_at" timestamp (3) with time zone,
-	"revoked_at" timestamp (3) with time zone
+	"renewal_failed_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	"active_until" timestamp (3) with time zone,
+	"access_ends_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
@@ -405,6 +462,16 @@ CREATE TABLE "workout_logs" (
 ALTER TABLE "password_reset_codes" ADD CONSTRAINT "password_reset_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_subject_id_users_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_previous_coach_id_users_id_fk" FOREIGN KEY ("previous_coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "audit_events" ADD CONSTRAINT "audit_events_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_invitations" ADD CONSTRAINT "staff_invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announced_states" ADD CONSTRAINT "announced_states_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complimentary_grants" ADD CONSTRAINT "complimentary_grants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "complimentary_grants" ADD CONSTRAINT "complimentary_grants_granted_by_users_id_fk" FOREIGN KEY ("granted_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -448,6 +515,11 @@ ALTER TABLE "workout_logs" ADD CONSTRAINT "workout_logs_content_id_content_items
 CREATE INDEX "session_tokens_session_id_index" ON "session_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_role_index" ON "users" USING btree ("role");--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "subscription_events_user_id_sequence_index" ON "subscription_events" USING btree ("user_id","sequence");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "food_stems_trigram_index" ON "food_stems" USING gist ("stem" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "foods_stems_index" ON "foods" USING gin ("stems");--> statement-breakpoint
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { BillingGateway } from './adapters/billingGateway.js';
 import type { Clock } from './adapters/clock.js';
 import type { Mailer } from './adapters/mailer.js';
 import type { MediaStorage } from './adapters/mediaStorage.js';
@@ -10,6 +11,7 @@ import type { Database } from './db/database.js';
 
 /** What differs between the release entry, the dev entry and tests. */
 export interface Adapters {
+  billingGateway: BillingGateway;
   clock: Clock;
   mailer: Mailer;
   notifier: Notifier;

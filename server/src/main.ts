@@ -1,3 +1,4 @@
+import { unavailableBillingGateway } from './adapters/billingGateway.js';
 import { systemClock } from './adapters/clock.js';
 import { createSmtpMailer, smtpConfigSchema } from './adapters/mailer.js';
 import { createSocketNotifier } from './adapters/notifier.js';
@@ -12,6 +13,7 @@ await runCommand(async () => {
   const mailer = createSmtpMailer(parseEnvironment(smtpConfigSchema, process.env));
   const logger = createLogger(config.LOG_LEVEL);
   const server = await createSorrelServer(config, logger, ({ socketHub }) => ({
+    billingGateway: unavailableBillingGateway,
     clock: systemClock,
     mailer,
     notifier: createSocketNotifier(socketHub),

@@ -24,6 +24,8 @@ test('only these operations are public', () => {
   expect(publicOperationIds.sort()).toEqual([
     'checkHealth',
     'getMediaContent',
+    'receiveStoreNotification',
+    'redeemInvitation',
     'refreshSession',
     'requestPasswordReset',
     'resetPassword',

@@ -1,3 +1,4 @@
+import { unavailableBilling } from './billing';
 import { createDeviceFileSharer } from './fileSharer';
 import { createFileUploader } from './fileUploader';
 import { createMediaPicker } from './mediaPicker';
@@ -7,6 +8,7 @@ import { createSecureTokenStorage } from './tokenStorage';
 export function createDeviceServices(apiUrl: string, links: Services['links']): Services {
   return {
     apiUrl,
+    billing: unavailableBilling,
     fileSharer: createDeviceFileSharer(),
     links,
     fileUploader: createFileUploader(),

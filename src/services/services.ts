@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
+import type { Billing } from './billing';
 import type { FileSharer } from './fileSharer';
 import type { FileUploader } from './fileUploader';
 import type { MediaPicker } from './mediaPicker';
@@ -9,6 +10,7 @@ import type { TokenStorage } from './tokenStorage';
 /** Everything that differs between the release entry, the dev entry and tests. */
 export interface Services {
   apiUrl: string;
+  billing: Billing;
   /** Replaces the native date and time picker. */
   DateTimePicker?: ComponentType<DateTimePickerProps>;
   fileSharer: FileSharer;

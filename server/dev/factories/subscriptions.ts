@@ -1,24 +1,32 @@
-import { addDays } from 'date-fns';
-import { subscriptions } from '../../src/db/schema/billing.js';
-import type { SubscriptionState } from '../../src/domain/enums.js';
+import { subDays, subMonths } from 'date-fns';
+import { announcedStates, subscriptionEvents, subscriptions } from '../../src/db/schema/billing.js';
+import { toSubscription } from '../../src/domain/subscription.js';
 import type { DevContext } from '../fakeAdapters.js';
+import { createPurchase } from '../fakeStore/lifecycle.js';
 
-const DAYS_UNTIL_EXPIRY = { active: 300, grace: -2, expired: -10 } satisfies Record<
-  SubscriptionState,
-  number
->;
+const ACTIVE_DAY_COUNT = 65;
+/** Default grace ended 3 days ago. */
+const DAYS_SINCE_EXPIRY = 10;
 
+/**
+ * Buys a subscription in the fake store, under the user's id as her store account, and stores it as
+ * already verified and announced, so that it queues no job and sends no notification.
+ */
 export async function insertSubscription(
-  { db, clock }: DevContext,
+  { db, clock, billingGateway }: DevContext,
   userId: string,
-  state: SubscriptionState,
+  state: 'active' | 'expired',
 ): Promise<void> {
+  const now = clock.now();
+  const startsAt =
+    state === 'active' ? subDays(now, ACTIVE_DAY_COUNT) : subMonths(subDays(now, DAYS_SINCE_EXPIRY), 12);
+  const purchase = { ...createPurchase(userId, 'sorrel.yearly', startsAt), isAcknowledged: true };
+  await billingGateway.insertPurchase(userId, purchase);
+
+  const { productId, expiresAt } = purchase;
+  await db.insert(subscriptions).values({ ...toSubscription(purchase), userId });
+  await db.insert(announcedStates).values({ userId, state });
   await db
-    .insert(subscriptions)
-    .values({
-      userId,
-      productId: 'sorrel.yearly',
-      expiresAt: addDays(clock.now(), DAYS_UNTIL_EXPIRY[state]),
-      isAutoRenewing: true,
-    });
+    .insert(subscriptionEvents)
+    .values({ userId, type: 'purchased', productId, endsAt: expiresAt, createdAt: startsAt });
 }

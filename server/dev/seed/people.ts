@@ -104,6 +104,7 @@ export const DEMO_LOGINS = [
   { email: 'maya@example.com', label: 'Maya, active member' },
   { email: 'nora@example.com', label: 'Nora, onboarding' },
   { email: 'paige@example.com', label: 'Paige, not subscribed' },
+  { email: 'bea@example.com', label: 'Bea, payment in grace' },
   { email: 'lena@example.com', label: 'Lena, lapsed' },
   { email: 'dana@example.com', label: 'Dana, coach' },
   { email: 'imani@example.com', label: 'Imani, coach' },

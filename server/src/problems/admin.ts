@@ -1,1 +1,5 @@
-export const ADMIN_PROBLEMS = {} as const;
+export const ADMIN_PROBLEMS = {
+  already_staff: 409,
+  invalid_invitation_code: 400,
+  invitee_is_subscribed: 409,
+} as const;

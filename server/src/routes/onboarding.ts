@@ -44,7 +44,7 @@ export const onboardingRoutes = [
     access: { staffRoles: ['admin'], memberStatuses: ['onboarding'] },
     body: z.object({ cohortId: idSchema }),
     response: onboardingSchema,
-    handle: async ({ context, member, body }) =>
-      getOnboarding(context, await moveMemberToCohort(context, member, body.cohortId)),
+    handle: async ({ context, actor, member, body }) =>
+      getOnboarding(context, await moveMemberToCohort(context, actor.id, member, body.cohortId)),
   }),
 ];

@@ -4,6 +4,7 @@ import { users } from '../db/schema/accounts.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../db/schema/members.js';
 import { Problem } from '../problems/index.js';
+import { recordAuditEvents } from './admin/auditLog.js';
 import { defineJob } from './jobQueue.js';
 import { getMember, listMembers, type Member } from './members.js';
 import { announceAccountChange, notifyUsers } from './notifications.js';
@@ -52,7 +53,7 @@ export async function listOpenCohorts(context: Context): Promise<Cohort[]> {
 }
 
 /** Locks every future cohort until the transaction ends, so that seats are counted and taken one at a time. */
-async function lockOpenCohorts(transaction: Context): Promise<Cohort[]> {
+export async function lockOpenCohorts(transaction: Context): Promise<Cohort[]> {
   await transaction.db
     .select({ id: onboardingCohorts.id })
     .from(onboardingCohorts)
@@ -63,13 +64,23 @@ async function lockOpenCohorts(transaction: Context): Promise<Cohort[]> {
   return listOpenCohorts(transaction);
 }
 
-async function takeSeat(transaction: Context, member: Member, cohort: Cohort): Promise<void> {
+/** `actorId` is the user who chose the seat; it is omitted when the server did. */
+async function takeSeat(
+  transaction: Context,
+  member: Member,
+  cohort: Cohort,
+  actorId?: string,
+): Promise<void> {
   const coachId = cohort.coach?.id ?? null;
   await transaction.db
     .update(memberProfiles)
     .set({ cohortId: cohort.id, coachId })
     .where(eq(memberProfiles.userId, member.id));
+  await recordAuditEvents(transaction, [
+    { type: 'cohort_changed', subjectId: member.id, actorId, previousCoachId: member.coachId, coachId },
+  ]);
   await announceAccountChange(transaction, member.id);
+  if (member.coachId && member.coachId !== coachId) await announceAccountChange(transaction, member.coachId);
   await notifyUsers(transaction, coachId ? [coachId] : [], {
     category: 'member',
     title: `${member.displayName} joined your welcome session`,
@@ -98,14 +109,14 @@ export async function listWaitlistedMembers(context: Context): Promise<Member[]>
 }
 
 /** Fills free seats from the waitlist, and returns the number of members seated. */
-export function seatWaitlist(context: Context): Promise<number> {
+export function seatWaitlist(context: Context, actorId?: string): Promise<number> {
   return runInTransaction(context, async (transaction) => {
     const openCohorts = await lockOpenCohorts(transaction);
     const waitlist = await listWaitlistedMembers(transaction);
     const seatedIds: string[] = [];
     for (const cohort of openCohorts) {
       for (const member of waitlist.splice(0, cohort.capacity - cohort.seatedCount)) {
-        await takeSeat(transaction, member, cohort);
+        await takeSeat(transaction, member, cohort, actorId);
         seatedIds.push(member.id);
       }
     }
@@ -119,8 +130,35 @@ export function seatWaitlist(context: Context): Promise<number> {
   });
 }
 
+/**
+ * Call it in the transaction that restores a lapsed member's access. If she is still onboarding and
+ * her seat has been taken, or her session passed after `lapsedAt`, she is seated anew or waitlisted.
+ */
+export async function reseatReturningMember(
+  transaction: Context,
+  member: Member,
+  lapsedAt: Date,
+): Promise<void> {
+  if (member.status !== 'onboarding') return;
+  await lockOpenCohorts(transaction);
+  const { cohort } = await getOnboarding(transaction, member);
+  if (cohort) {
+    const isSeatLost =
+      cohort.sessionAt > transaction.clock.now()
+        ? cohort.seatedCount > cohort.capacity
+        : cohort.sessionAt > lapsedAt;
+    if (!isSeatLost) return;
+    await transaction.db
+      .update(memberProfiles)
+      .set({ cohortId: null })
+      .where(eq(memberProfiles.userId, member.id));
+  }
+  await seatWaitlist(transaction);
+}
+
 export async function moveMemberToCohort(
   context: Context,
+  actorId: string,
   member: Member,
   cohortId: string,
 ): Promise<Member> {
@@ -132,13 +170,19 @@ export async function moveMemberToCohort(
   return runInTransaction(context, async (transaction) => {
     const cohort = (await lockOpenCohorts(transaction)).find(({ id }) => id === cohortId);
     if (!cohort) throw new Problem('cohort_unavailable', `cohort ${cohortId} is full, past or unknown`);
-    await takeSeat(transaction, member, cohort);
+    await takeSeat(transaction, member, cohort, actorId);
+    await notifyUsers(transaction, actorId === member.id ? [] : [member.id], {
+      category: 'session',
+      title: 'Your welcome session has a new time',
+      body: 'See when you meet your coach.',
+      path: '/today',
+    });
     await seatWaitlist(transaction);
     return getMember(transaction, member.id);
   });
 }
 
-interface NewCohort {
+export interface NewCohort {
   coachId: string;
   capacity: number;
   sessionAt: Date;

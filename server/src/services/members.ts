@@ -1,14 +1,14 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, max, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import type { Database } from '../db/database.js';
 import { definePreparedQuery } from '../db/queries.js';
 import { users } from '../db/schema/accounts.js';
-import { subscriptions } from '../db/schema/billing.js';
+import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles } from '../db/schema/members.js';
 import type { MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { deriveActivatedAt, deriveMemberStatus } from '../domain/memberStatus.js';
-import { deriveEntitlement, type Entitlement } from '../domain/subscription.js';
+import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/subscription.js';
 import { Problem } from '../problems/index.js';
 
 export interface User {
@@ -38,6 +38,14 @@ export interface Account extends User {
 
 /** Selects users with every stored fact that their status derives from. */
 export function selectAccountRows(db: Database) {
+  const storeAccess = db
+    .select({
+      activeUntil: max(subscriptions.activeUntil).as('store_active_until'),
+      accessEndsAt: max(subscriptions.accessEndsAt).as('store_access_ends_at'),
+    })
+    .from(subscriptions)
+    .where(eq(subscriptions.userId, users.id))
+    .as('store_access');
   return db
     .select({
       id: users.id,
@@ -51,24 +59,22 @@ export function selectAccountRows(db: Database) {
       planConfirmedAt: memberProfiles.planConfirmedAt,
       intakeSubmittedAt: intakes.submittedAt,
       welcomeSessionAt: groupSessions.startsAt,
-      subscription: {
-        expiresAt: subscriptions.expiresAt,
-        isAutoRenewing: subscriptions.isAutoRenewing,
-        graceEndsAt: subscriptions.graceEndsAt,
-        revokedAt: subscriptions.revokedAt,
-      },
+      storeActiveUntil: storeAccess.activeUntil,
+      storeAccessEndsAt: storeAccess.accessEndsAt,
+      complimentaryEndsAt: complimentaryGrants.endsAt,
     })
     .from(users)
     .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
     .leftJoin(intakes, eq(intakes.memberId, users.id))
-    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
+    .crossJoinLateral(storeAccess)
+    .leftJoin(complimentaryGrants, eq(complimentaryGrants.userId, users.id))
     .leftJoin(groupSessions, eq(groupSessions.cohortId, memberProfiles.cohortId));
 }
 
 type AccountRow = Awaited<ReturnType<typeof selectAccountRows>>[number];
 
-export function toMember({ subscription, ...row }: AccountRow, now: Date): Member {
-  const entitlement = deriveEntitlement(subscription, now);
+export function toMember(row: AccountRow, now: Date): Member {
+  const entitlement = deriveEntitlement(listAccessWindows(row), now);
   const activatedAt = deriveActivatedAt(row, now);
   return { ...row, entitlement, activatedAt, status: deriveMemberStatus(entitlement, activatedAt) };
 }
@@ -102,7 +108,7 @@ export async function getMember(context: Context, memberId: string): Promise<Mem
   return account.member;
 }
 
-/** `condition` may use the columns of `users`, `memberProfiles`, `intakes` and `subscriptions`. */
+/** `condition` may use the columns of `users`, `memberProfiles` and `intakes`. */
 export async function listMembers({ db, clock }: Context, condition?: SQL): Promise<Member[]> {
   const rows = await selectAccountRows(db).where(and(eq(users.role, 'member'), condition));
   const now = clock.now();

@@ -35,6 +35,9 @@ export function SettingsScreen() {
 
       <SectionHeader title="Account" />
       <RowGroup>
+        {member && (
+          <ListRow icon="card" title="Subscription" onPress={() => navigation.navigate('Subscription')} />
+        )}
         <ListRow
           icon="key"
           iconTone="amber"

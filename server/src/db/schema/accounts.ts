@@ -17,7 +17,7 @@ export const users = pgTable(
     units: unitSystemEnum().notNull(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.role)],
+  (table) => [index().on(table.role), index().on(table.createdAt, table.id)],
 );
 
 /** The user whose data the row is. The row is deleted with her account. */

@@ -1,12 +1,62 @@
-import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../columns.js';
-import { ownerIdColumn } from './accounts.js';
+import { bigint, boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
+import { PAYMENT_STATES, PRODUCT_IDS } from '../../domain/subscription.js';
+import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/subscriptionEvents.js';
+import { idColumn, timestampColumn } from '../columns.js';
+import { authorIdColumn, ownerIdColumn } from './accounts.js';
 
-export const subscriptions = pgTable('subscriptions', {
+export const productIdEnum = pgEnum('product_id', PRODUCT_IDS);
+export const paymentStateEnum = pgEnum('payment_state', PAYMENT_STATES);
+export const subscriptionStateEnum = pgEnum('subscription_state', SUBSCRIPTION_STATES);
+export const subscriptionEventTypeEnum = pgEnum('subscription_event_type', SUBSCRIPTION_EVENT_TYPES);
+
+/** The newest snapshot of each store purchase. A member has several if she leaves and buys again. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    purchaseId: text().primaryKey(),
+    userId: ownerIdColumn(),
+    purchaseToken: text().notNull(),
+    revision: bigint({ mode: 'number' }).notNull(),
+    paymentState: paymentStateEnum().notNull(),
+    productId: productIdEnum().notNull(),
+    upcomingProductId: productIdEnum(),
+    periodId: text().notNull(),
+    expiresAt: timestampColumn().notNull(),
+    isAutoRenewing: boolean().notNull(),
+    renewalFailedAt: timestampColumn(),
+    revokedAt: timestampColumn(),
+    activeUntil: timestampColumn(),
+    accessEndsAt: timestampColumn(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const complimentaryGrants = pgTable('complimentary_grants', {
   userId: ownerIdColumn().primaryKey(),
-  productId: text().notNull(),
-  expiresAt: timestampColumn().notNull(),
-  isAutoRenewing: boolean().notNull(),
-  graceEndsAt: timestampColumn(),
-  revokedAt: timestampColumn(),
+  endsAt: timestampColumn().notNull(),
+  grantedBy: authorIdColumn(),
 });
+
+/** The state that a member was last told of, so that each change is announced once. It grants nothing. */
+export const announcedStates = pgTable('announced_states', {
+  userId: ownerIdColumn().primaryKey(),
+  state: subscriptionStateEnum().notNull(),
+});
+
+export const subscriptionEvents = pgTable(
+  'subscription_events',
+  {
+    id: idColumn(),
+    /** Orders the history, since one change can record several events at the same instant. */
+    sequence: integer().notNull().generatedAlwaysAsIdentity(),
+    userId: ownerIdColumn(),
+    type: subscriptionEventTypeEnum().notNull(),
+    productId: productIdEnum(),
+    /** The end of the billing period or complimentary grant that the event concerns. */
+    endsAt: timestampColumn(),
+    actorId: authorIdColumn(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.userId, table.sequence)],
+);

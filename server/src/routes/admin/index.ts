@@ -1,3 +1,6 @@
-import type { Route } from '../defineRoute.js';
+import { invitationRoutes } from './invitations.js';
+import { membershipRoutes } from './memberships.js';
+import { programRoutes } from './program.js';
+import { teamRoutes } from './team.js';
 
-export const adminRoutes: Route[] = [];
+export const adminRoutes = [...invitationRoutes, ...teamRoutes, ...membershipRoutes, ...programRoutes];

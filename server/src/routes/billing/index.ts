@@ -1,3 +1,4 @@
-import type { Route } from '../defineRoute.js';
+import { purchaseRoutes } from './purchases.js';
+import { subscriptionRoutes } from './subscriptions.js';
 
-export const billingRoutes: Route[] = [];
+export const billingRoutes = [...purchaseRoutes, ...subscriptionRoutes];

@@ -1,7 +1,13 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { users } from '../../db/schema/accounts.js';
-import { subscriptions } from '../../db/schema/billing.js';
+import { auditEvents } from '../../db/schema/admin.js';
+import {
+  announcedStates,
+  complimentaryGrants,
+  subscriptionEvents,
+  subscriptions,
+} from '../../db/schema/billing.js';
 import { habitEntries, habitGoals } from '../../db/schema/habits.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
@@ -27,7 +33,11 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(memberProfiles.userId),
   exportByOwner(intakes.memberId),
   exportByOwner(notifications.userId),
-  exportByOwner(subscriptions.userId),
+  exportByOwner(subscriptions.userId, [subscriptions.purchaseToken]),
+  exportByOwner(subscriptionEvents.userId),
+  exportByOwner(complimentaryGrants.userId),
+  exportByOwner(announcedStates.userId),
+  exportByOwner(auditEvents.subjectId),
   exportByOwner(macroTargets.memberId),
   exportByOwner(habitEntries.memberId),
   exportByOwner(habitGoals.memberId),

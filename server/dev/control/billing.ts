@@ -1,0 +1,43 @@
+import { Router } from 'express';
+import { z } from 'zod';
+import { PRODUCT_IDS } from '../../src/domain/subscription.js';
+import { parseInput } from '../../src/problems/parseInput.js';
+import { idSchema } from '../../src/schemas/common.js';
+import { receiveStoreNotification } from '../../src/services/billing/purchases.js';
+import type { DevContext } from '../fakeAdapters.js';
+import { CHECKOUT_OUTCOMES } from '../fakeBillingGateway.js';
+import { STORE_ACTIONS } from '../fakeStore/lifecycle.js';
+
+const checkoutSchema = z.object({
+  accountId: idSchema.nullable().default(null),
+  productId: z.enum(PRODUCT_IDS).default('sorrel.yearly'),
+  outcome: z.enum(CHECKOUT_OUTCOMES).default('success'),
+});
+
+const actionSchema = z.object({ action: z.enum(STORE_ACTIONS) });
+
+/** The fake store, as `dev/fakeBilling.ts` and the dev menu use it. A member's store account id is her user id. */
+export function createBillingControls(context: DevContext): Router {
+  const store = context.billingGateway;
+  const router = Router();
+
+  router.post('/store/:storeAccountId/purchases', async (request, response) => {
+    const checkout = parseInput(checkoutSchema, request.body, 'body');
+    const { purchaseToken, paymentState } = await store.checkOut({ ...checkout, ...request.params });
+    response.json({ purchaseToken, isPending: paymentState === 'pending' });
+  });
+
+  router.get('/store/:storeAccountId/purchase', async (request, response) => {
+    const purchase = await store.findOwnedPurchase(request.params.storeAccountId);
+    response.json(purchase && { purchaseToken: purchase.purchaseToken });
+  });
+
+  router.post('/store/:storeAccountId/actions', async (request, response) => {
+    const { action } = parseInput(actionSchema, request.body, 'body');
+    const purchase = await store.advancePurchase(request.params.storeAccountId, action);
+    await receiveStoreNotification(context, { headers: {}, body: store.createNotification(purchase) });
+    response.status(204).end();
+  });
+
+  return router;
+}

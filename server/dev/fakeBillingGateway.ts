@@ -1,0 +1,102 @@
+import { createHmac, randomBytes } from 'node:crypto';
+import { subYears } from 'date-fns';
+import type { BillingGateway } from '../src/adapters/billingGateway.js';
+import type { Clock } from '../src/adapters/clock.js';
+import type { Database } from '../src/db/database.js';
+import { calculateAccessWindow, type ProductId, type StoreSnapshot } from '../src/domain/subscription.js';
+import { Problem } from '../src/problems/index.js';
+import { applyStoreAction, createPurchase, type StoreAction } from './fakeStore/lifecycle.js';
+import { createPurchaseTable, parseSnapshot } from './fakeStore/purchaseTable.js';
+
+export const CHECKOUT_OUTCOMES = ['success', 'pending', 'expired'] as const;
+
+interface Checkout {
+  /** The account that the phone is signed in to at the store. */
+  storeAccountId: string;
+  accountId: string | null;
+  productId: ProductId;
+  outcome: (typeof CHECKOUT_OUTCOMES)[number];
+}
+
+/** An app store: it keeps purchases by store account, and signs its notifications. */
+export function createFakeBillingGateway(db: Database, clock: Clock) {
+  const table = createPurchaseTable(db);
+  const signingKey = randomBytes(32);
+  const signPayload = (payload: string) => createHmac('sha256', signingKey).update(payload).digest('hex');
+  let isReachable = true;
+
+  function assertReachable(): void {
+    if (!isReachable) throw new Problem('store_unavailable', 'the fake store is set to be unreachable');
+  }
+
+  const gateway: BillingGateway = {
+    async fetchSnapshot(purchaseToken) {
+      assertReachable();
+      return table.findByToken(purchaseToken);
+    },
+    async verifyNotification({ body: { payload, signature } }) {
+      if (typeof payload !== 'string' || signature !== signPayload(payload)) {
+        throw new Problem('invalid_signature', 'signature does not match payload');
+      }
+      return parseSnapshot(payload);
+    },
+    async acknowledgePurchase(purchaseToken) {
+      assertReachable();
+      await table.markAcknowledged(purchaseToken);
+    },
+  };
+
+  /** The purchase that a phone signed in to this store account can restore. */
+  async function findOwnedPurchase(storeAccountId: string): Promise<StoreSnapshot | null> {
+    const purchase = await table.findLatest(storeAccountId);
+    if (!purchase) return null;
+    const accessWindow = calculateAccessWindow(purchase);
+    const isRunning = accessWindow !== null && accessWindow.accessEndsAt > clock.now();
+    return isRunning || purchase.paymentState === 'pending' ? purchase : null;
+  }
+
+  async function advancePurchase(
+    storeAccountId: string,
+    action: StoreAction,
+    occurredAt = clock.now(),
+  ): Promise<StoreSnapshot> {
+    const purchase = await table.findLatest(storeAccountId);
+    if (!purchase) throw new Problem('not_found', `store account ${storeAccountId} has no purchase`);
+    return table.updatePurchase(applyStoreAction(purchase, action, occurredAt));
+  }
+
+  /** A store account holds one running subscription, so buying again changes that one. */
+  async function checkOut({
+    storeAccountId,
+    accountId,
+    productId,
+    outcome,
+  }: Checkout): Promise<StoreSnapshot> {
+    const owned = await findOwnedPurchase(storeAccountId);
+    if (owned) {
+      if (owned.paymentState === 'pending' || owned.accountId !== accountId) return owned;
+      return advancePurchase(storeAccountId, owned.productId === productId ? 'resume' : 'switchPlan');
+    }
+    const startsAt = outcome === 'expired' ? subYears(clock.now(), 2) : clock.now();
+    return table.insertPurchase(storeAccountId, {
+      ...createPurchase(accountId, productId, startsAt),
+      paymentState: outcome === 'pending' ? 'pending' : 'paid',
+    });
+  }
+
+  return {
+    ...gateway,
+    checkOut,
+    advancePurchase,
+    findOwnedPurchase,
+    insertPurchase: table.insertPurchase,
+    /** The body that the store posts to the notification endpoint. */
+    createNotification(purchase: StoreSnapshot) {
+      const payload = JSON.stringify(purchase);
+      return { payload, signature: signPayload(payload) };
+    },
+    setReachable(value: boolean): void {
+      isReachable = value;
+    },
+  };
+}

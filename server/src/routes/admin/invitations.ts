@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import type { RateLimit } from '../../adapters/rateLimiter.js';
+import {
+  authenticationSchema,
+  displayNameSchema,
+  emailSchema,
+  newPasswordSchema,
+  timezoneSchema,
+  unitSystemSchema,
+} from '../../schemas/accounts.js';
+import { staffRoleSchema } from '../../schemas/admin.js';
+import { createTextSchema, idSchema } from '../../schemas/common.js';
+import { ACCESS } from '../../services/access.js';
+import { inviteStaff, redeemInvitation, revokeInvitation } from '../../services/admin/invitations.js';
+import { defineRoute } from '../defineRoute.js';
+
+const REDEMPTION_LIMIT: RateLimit = { name: 'invitationRedemption', maxAttempts: 60, windowSeconds: 3600 };
+
+export const invitationRoutes = [
+  defineRoute({
+    operationId: 'inviteStaff',
+    summary: 'Email a single-use code that grants a staff role',
+    method: 'post',
+    path: '/team/invitations',
+    access: ACCESS.admin,
+    body: z.object({ email: emailSchema, role: staffRoleSchema }),
+    handle: ({ context, actor, body }) => inviteStaff(context, actor, body.email, body.role),
+  }),
+  defineRoute({
+    operationId: 'revokeInvitation',
+    summary: 'Void an invitation and its code',
+    method: 'delete',
+    path: '/team/invitations/{invitationId}',
+    access: ACCESS.admin,
+    params: z.object({ invitationId: idSchema }),
+    handle: ({ context, params }) => revokeInvitation(context, params.invitationId),
+  }),
+  defineRoute({
+    operationId: 'redeemInvitation',
+    summary: 'Exchange an invitation code for a staff account, and sign in',
+    method: 'post',
+    path: '/auth/invitation',
+    access: 'public',
+    rateLimit: REDEMPTION_LIMIT,
+    body: z.object({
+      email: emailSchema,
+      code: createTextSchema(1, 40),
+      password: newPasswordSchema,
+      displayName: displayNameSchema,
+      timezone: timezoneSchema,
+      units: unitSystemSchema,
+    }),
+    response: authenticationSchema,
+    handle: ({ context, body }) => redeemInvitation(context, body),
+  }),
+];

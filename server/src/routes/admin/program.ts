@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { auditEventSchema, programOverviewSchema } from '../../schemas/admin.js';
+import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
+import { ACCESS } from '../../services/access.js';
+import { listAuditEvents } from '../../services/admin/auditLog.js';
+import { getProgramOverview } from '../../services/admin/program.js';
+import { seatWaitlist } from '../../services/cohorts.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const programRoutes = [
+  defineRoute({
+    operationId: 'getProgramOverview',
+    summary: 'Get the setup checklist, the upcoming cohorts and the waitlist',
+    method: 'get',
+    path: '/program',
+    access: ACCESS.admin,
+    response: programOverviewSchema,
+    handle: ({ context }) => getProgramOverview(context),
+  }),
+  defineRoute({
+    operationId: 'seatWaitlist',
+    summary: 'Fill free cohort seats from the waitlist, longest wait first',
+    method: 'post',
+    path: '/program/waitlist/seating',
+    access: ACCESS.admin,
+    response: z.object({ seatedCount: z.int() }),
+    handle: async ({ context, actor }) => ({ seatedCount: await seatWaitlist(context, actor.id) }),
+  }),
+  defineRoute({
+    operationId: 'listAuditEvents',
+    summary: 'List role and assignment changes, newest first',
+    method: 'get',
+    path: '/program/audit-events',
+    access: ACCESS.admin,
+    query: pageQuerySchema,
+    response: createPageSchema(auditEventSchema),
+    handle: ({ context, query }) => listAuditEvents(context, query),
+  }),
+];

@@ -1,0 +1,48 @@
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { listMembers, type Member } from '../members.js';
+
+interface DirectoryQuery extends PageRequest {
+  /** Matches any part of her name or email address. */
+  search?: string;
+  coachId?: string;
+}
+
+export async function toMemberships({ db }: Context, members: Member[]) {
+  const coachIds = members.flatMap(({ coachId }) => coachId ?? []);
+  const coaches = await db
+    .select({ id: users.id, displayName: users.displayName })
+    .from(users)
+    .where(inArray(users.id, coachIds));
+  return members.map((member) => ({
+    ...member,
+    coach: coaches.find(({ id }) => id === member.coachId) ?? null,
+  }));
+}
+
+/** Members of every status, newest account first. */
+export async function listMemberships(context: Context, { search, coachId, cursor, limit }: DirectoryQuery) {
+  const rows = await context.db
+    .select({ id: users.id, createdAt: users.createdAt })
+    .from(users)
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, users.id))
+    .where(
+      and(
+        search
+          ? sql`strpos(lower(${users.displayName} || ' ' || ${users.email}), lower(${search})) > 0`
+          : undefined,
+        coachId ? eq(memberProfiles.coachId, coachId) : undefined,
+        isBeforeCursor(users.createdAt, users.id, cursor),
+      ),
+    )
+    .orderBy(desc(users.createdAt), desc(users.id))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(rows, limit, (row) => row.createdAt);
+  const memberIds = items.map(({ id }) => id);
+  const members = await listMembers(context, inArray(users.id, memberIds));
+  members.sort((first, second) => memberIds.indexOf(first.id) - memberIds.indexOf(second.id));
+  return { items: await toMemberships(context, members), nextCursor };
+}

@@ -1,0 +1,60 @@
+import { tz } from '@date-fns/tz';
+import { endOfDay, parseISO } from 'date-fns';
+import { and, eq, gt } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { complimentaryGrants } from '../../db/schema/billing.js';
+import type { LocalDate } from '../../domain/dates.js';
+import { Problem } from '../../problems/index.js';
+import type { Member, User } from '../members.js';
+import { notifyUsers } from '../notifications.js';
+import { changeEntitlement } from './entitlements.js';
+import { recordSubscriptionEvents } from './history.js';
+import { scheduleAccessChecks } from './snapshots.js';
+
+/** Grants access through the end of `lastDate` in her time zone, replacing an earlier grant. */
+export async function grantComplimentaryAccess(
+  context: Context,
+  admin: User,
+  { id: userId, timezone }: Member,
+  lastDate: LocalDate,
+): Promise<void> {
+  const endsAt = new Date(endOfDay(parseISO(lastDate, { in: tz(timezone) })).getTime());
+  if (endsAt <= context.clock.now()) {
+    throw new Problem('invalid_request', `lastDate ${lastDate} is in the past`, [
+      { path: 'lastDate', message: 'must not be in the past' },
+    ]);
+  }
+  await changeEntitlement(context, userId, async (transaction) => {
+    const grant = { endsAt, grantedBy: admin.id };
+    await transaction.db
+      .insert(complimentaryGrants)
+      .values({ userId, ...grant })
+      .onConflictDoUpdate({ target: complimentaryGrants.userId, set: grant });
+    await recordSubscriptionEvents(transaction, [
+      { userId, type: 'complimentary_granted', endsAt, actorId: admin.id },
+    ]);
+    await notifyUsers(transaction, [userId], {
+      category: 'billing',
+      title: 'You have complimentary access',
+      body: 'Your coaching is on us for a while. See the details.',
+      path: '/subscription',
+    });
+    await scheduleAccessChecks(transaction, userId, [endsAt]);
+    return true;
+  });
+}
+
+/** A store subscription that she also has is unaffected. */
+export function endComplimentaryAccess(context: Context, admin: User, userId: string): Promise<void> {
+  return changeEntitlement(context, userId, async (transaction) => {
+    const now = context.clock.now();
+    const endedGrants = await transaction.db
+      .update(complimentaryGrants)
+      .set({ endsAt: now })
+      .where(and(eq(complimentaryGrants.userId, userId), gt(complimentaryGrants.endsAt, now)))
+      .returning({ userId: complimentaryGrants.userId });
+    if (endedGrants.length === 0) return false;
+    await recordSubscriptionEvents(transaction, [{ userId, type: 'complimentary_ended', actorId: admin.id }]);
+    return true;
+  });
+}

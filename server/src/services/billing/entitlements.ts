@@ -1,0 +1,82 @@
+import { eq } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { announcedStates } from '../../db/schema/billing.js';
+import { hasAccess } from '../../domain/subscription.js';
+import { reseatReturningMember } from '../cohorts.js';
+import { getMember, type Member } from '../members.js';
+import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
+import { recordSubscriptionEvents } from './history.js';
+
+const GRACE_NOTIFICATION: NotificationContent = {
+  category: 'billing',
+  title: "Your payment didn't go through",
+  body: 'You still have full access. Update your payment method to keep it.',
+  path: '/subscription',
+};
+
+const ACCESS_ENDED_NOTIFICATION: NotificationContent = {
+  category: 'billing',
+  title: 'Your membership has ended',
+  body: 'Your history is saved, and you can come back any time.',
+  path: '/subscription',
+};
+
+/** Serializes every change to one member's access until the transaction ends. */
+async function lockMember(transaction: Context, memberId: string): Promise<Member> {
+  await transaction.db
+    .select({ id: users.id })
+    .from(users)
+    .where(eq(users.id, memberId))
+    .for('no key update');
+  return getMember(transaction, memberId);
+}
+
+/** Tells her once of each state that she enters. Returns whether the state is new. */
+async function announceState(transaction: Context, { id: userId, entitlement }: Member): Promise<boolean> {
+  if (!entitlement) return false;
+  const { state, accessEndsAt } = entitlement;
+  const [announced] = await transaction.db
+    .select()
+    .from(announcedStates)
+    .where(eq(announcedStates.userId, userId));
+  if (announced?.state === state) return false;
+
+  await transaction.db
+    .insert(announcedStates)
+    .values({ userId, state })
+    .onConflictDoUpdate({ target: announcedStates.userId, set: { state } });
+  if (state === 'grace') await notifyUsers(transaction, [userId], GRACE_NOTIFICATION);
+  if (state === 'expired') {
+    await recordSubscriptionEvents(transaction, [{ userId, type: 'access_ended', endsAt: accessEndsAt }]);
+    await notifyUsers(transaction, [userId], ACCESS_ENDED_NOTIFICATION);
+  }
+  return true;
+}
+
+/**
+ * Runs `write` under the member's row lock, then handles what follows from her new entitlement: her
+ * cohort seat, notifications and open apps. `write` returns whether it changed anything.
+ */
+export function changeEntitlement(
+  context: Context,
+  memberId: string,
+  write: (transaction: Context) => Promise<boolean>,
+): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const before = await lockMember(transaction, memberId);
+    const isChanged = await write(transaction);
+    const after = isChanged ? await getMember(transaction, memberId) : before;
+
+    if (before.entitlement?.state === 'expired' && hasAccess(after.entitlement)) {
+      await reseatReturningMember(transaction, after, before.entitlement.accessEndsAt);
+    }
+    const isNewState = await announceState(transaction, after);
+    if (isChanged || isNewState) await announceAccountChange(transaction, memberId);
+  });
+}
+
+/** Announces a state that the member entered by the clock alone. */
+export function announceEntitlement(context: Context, memberId: string): Promise<void> {
+  return changeEntitlement(context, memberId, async () => false);
+}

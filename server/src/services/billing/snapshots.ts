@@ -1,0 +1,121 @@
+import { and, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { subscriptions } from '../../db/schema/billing.js';
+import { reduceSubscription, type StoreSnapshot } from '../../domain/subscription.js';
+import { listSubscriptionEvents } from '../../domain/subscriptionEvents.js';
+import { Problem } from '../../problems/index.js';
+import { idSchema } from '../../schemas/common.js';
+import { defineJob, enqueueJob } from '../jobQueue.js';
+import { findAccount } from '../members.js';
+import { announceEntitlement, changeEntitlement } from './entitlements.js';
+import { recordSubscriptionEvents } from './history.js';
+
+/** Allows for a database clock that runs ahead of the server's. */
+const DEADLINE_DELAY_MS = 1000;
+
+export const createOwnershipProblem = ({ purchaseId }: StoreSnapshot) =>
+  new Problem('purchase_owned_by_another_account', `purchase ${purchaseId} belongs to another account`);
+
+export async function findSubscription({ db }: Context, purchaseId: string) {
+  const [subscription] = await db
+    .select()
+    .from(subscriptions)
+    .where(eq(subscriptions.purchaseId, purchaseId));
+  return subscription;
+}
+
+/** The member who bought it in the app, unless her account is gone. */
+export async function findBuyerId({ db }: Context, snapshot: StoreSnapshot): Promise<string | undefined> {
+  const accountId = idSchema.safeParse(snapshot.accountId).data;
+  if (!accountId) return undefined;
+  const [buyer] = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, accountId), eq(users.role, 'member')));
+  return buyer?.id;
+}
+
+export const acknowledgePurchaseJob = defineJob({
+  name: 'acknowledgePurchase',
+  run: ({ billingGateway }, { purchaseToken }: { purchaseToken: string }) =>
+    billingGateway.acknowledgePurchase(purchaseToken),
+});
+
+/** Purchase, restore, store notification and reconciliation all end here. */
+export function applySnapshot(context: Context, userId: string, snapshot: StoreSnapshot): Promise<void> {
+  return changeEntitlement(context, userId, async (transaction) => {
+    const stored = await findSubscription(transaction, snapshot.purchaseId);
+    if (stored && stored.userId !== userId) throw createOwnershipProblem(snapshot);
+    const subscription = reduceSubscription(stored, snapshot);
+    if (!subscription) return false;
+
+    // `setWhere` decides between two accounts that claim a new purchase at the same time.
+    const writtenRows = await transaction.db
+      .insert(subscriptions)
+      .values({ ...subscription, userId })
+      .onConflictDoUpdate({
+        target: subscriptions.purchaseId,
+        set: subscription,
+        setWhere: eq(subscriptions.userId, userId),
+      })
+      .returning({ purchaseId: subscriptions.purchaseId });
+    if (writtenRows.length === 0) throw createOwnershipProblem(snapshot);
+
+    const { productId, upcomingProductId, expiresAt, activeUntil, accessEndsAt, purchaseToken } =
+      subscription;
+    await recordSubscriptionEvents(
+      transaction,
+      listSubscriptionEvents(stored, subscription).map((type) => ({
+        userId,
+        type,
+        productId: type === 'plan_change_scheduled' ? upcomingProductId : productId,
+        endsAt: expiresAt,
+      })),
+    );
+    await scheduleAccessChecks(transaction, userId, [activeUntil, accessEndsAt]);
+    if (snapshot.paymentState === 'paid' && !snapshot.isAcknowledged) {
+      const jobKey = `acknowledge:${snapshot.purchaseId}`;
+      await enqueueJob(transaction, acknowledgePurchaseJob, { purchaseToken }, { jobKey });
+    }
+    return true;
+  });
+}
+
+/** Applies the store's current snapshot. A failure is logged and changes nothing. */
+export async function refreshSubscription(
+  context: Context,
+  { userId, purchaseId, purchaseToken }: typeof subscriptions.$inferSelect,
+): Promise<void> {
+  try {
+    const snapshot = await context.billingGateway.fetchSnapshot(purchaseToken);
+    if (snapshot) await applySnapshot(context, userId, snapshot);
+  } catch (error) {
+    context.logger.warn({ err: error, purchaseId }, 'subscription refresh failed');
+  }
+}
+
+/** Asks the store first, so that a renewal whose notification was lost is not announced as a failure. */
+export const checkAccessJob = defineJob({
+  name: 'checkAccess',
+  async run(context, { userId }: { userId: string }) {
+    if (!(await findAccount(context, userId))?.member) return;
+    const rows = await context.db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
+    for (const subscription of rows) await refreshSubscription(context, subscription);
+    await announceEntitlement(context, userId);
+  },
+});
+
+/** Queues a check for each future instant at which her state can change without a write. */
+export async function scheduleAccessChecks(
+  context: Context,
+  userId: string,
+  deadlines: (Date | null)[],
+): Promise<void> {
+  for (const deadline of deadlines) {
+    if (!deadline || deadline <= context.clock.now()) continue;
+    const runAt = new Date(deadline.getTime() + DEADLINE_DELAY_MS);
+    const jobKey = `checkAccess:${userId}:${deadline.toISOString()}`;
+    await enqueueJob(context, checkAccessJob, { userId }, { runAt, jobKey });
+  }
+}

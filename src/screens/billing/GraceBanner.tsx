@@ -1,0 +1,20 @@
+import { openURL } from 'expo-linking';
+
+import { Banner } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { STORE_MANAGEMENT_URL } from '../../services/billing';
+import { formatShortDate } from '../../utils/dates';
+
+/** Renders nothing unless her payment is in grace. */
+export function GraceBanner() {
+  const entitlement = useAccount().member?.entitlement;
+  if (entitlement?.state !== 'grace') return null;
+  return (
+    <Banner
+      icon="card"
+      title="Your payment didn't go through."
+      message={`Update it by ${formatShortDate(entitlement.accessEndsAt)} to keep your access.`}
+      action={{ label: 'Update', onPress: () => openURL(STORE_MANAGEMENT_URL) }}
+    />
+  );
+}

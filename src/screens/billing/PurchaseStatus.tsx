@@ -1,0 +1,52 @@
+import { Banner, ErrorBanner } from '../../components';
+import type { PurchaseState } from '../../hooks/usePurchases';
+
+const FAILURE_TEXTS = {
+  purchaseFailed: { title: "That didn't go through.", message: 'Check your payment method and try again.' },
+  restoreFailed: { title: "We couldn't reach the store.", message: 'Nothing has changed.' },
+  unverified: { title: "We couldn't confirm your purchase yet.", message: "You won't be charged twice." },
+};
+
+export function PendingPurchaseBanner() {
+  return (
+    <Banner
+      icon="time"
+      title="Waiting for approval."
+      message="Your membership starts as soon as the store confirms the payment. You can close the app."
+    />
+  );
+}
+
+/** Reports the progress or result of a purchase or restore. */
+export function PurchaseStatus({ state }: { state: PurchaseState }) {
+  switch (state.name) {
+    case 'idle':
+    case 'restoring':
+      return null;
+    case 'purchasing':
+      return <Banner tone="blue" icon="storefront" message="Waiting for the store…" />;
+    case 'verifying':
+      return <Banner tone="blue" icon="shield-checkmark" message="Confirming your purchase…" />;
+    case 'pending':
+      return <PendingPurchaseBanner />;
+    case 'nothingToRestore':
+      return (
+        <Banner
+          title="Nothing to restore."
+          message="This phone's store account has no active subscription."
+        />
+      );
+    case 'refused':
+      return <ErrorBanner error={state.error} />;
+    case 'purchaseFailed':
+    case 'restoreFailed':
+    case 'unverified':
+      return (
+        <Banner
+          tone="error"
+          {...FAILURE_TEXTS[state.name]}
+          action={{ label: 'Retry', onPress: state.retry }}
+        />
+      );
+  }
+}
