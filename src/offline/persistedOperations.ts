@@ -7,4 +7,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'listDaySummaries',
   'listHabitEntries',
   'listExerciseSummaries',
+  'getGroceryList',
+  'listRecentFoods',
+  'listUpcomingRecipes',
 ];

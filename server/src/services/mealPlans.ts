@@ -1,9 +1,10 @@
-import { and, asc, between, eq, inArray, not, or } from 'drizzle-orm';
+import { and, asc, eq, gte, inArray, lte, or } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { definePreparedQuery, isInMemberRange } from '../db/queries.js';
 import { foodLogs, mealPlanEntries, recipes } from '../db/schema/nutrition.js';
-import { type DateRange, toLocalDate } from '../domain/dates.js';
+import { type DateRange, type LocalDate, toLocalDate } from '../domain/dates.js';
 import { scaleMacros } from '../domain/portions.js';
+import { Problem } from '../problems/index.js';
 import type { Member } from './members.js';
 
 const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
@@ -33,23 +34,44 @@ export async function listPlannedMeals({ db }: Context, memberId: string, range:
   }));
 }
 
-/** The recipes of her published and eaten meals in `range`, up to the day of a lapse. */
-export function listPlannedRecipes({ db }: Context, member: Member, range: DateRange) {
+/** Matches the recipes of her published and eaten meals from `from` on, up to the day of a lapse. */
+function isRecipeOfMember({ db }: Context, member: Member, from?: LocalDate) {
   const lapseDate =
-    member.entitlement?.state === 'expired' && toLocalDate(member.entitlement.accessEndsAt, member.timezone);
-  const to = lapseDate && lapseDate < range.to ? lapseDate : range.to;
-  const plannedIds = db
-    .select({ id: mealPlanEntries.recipeId })
-    .from(mealPlanEntries)
-    .where(and(eq(mealPlanEntries.memberId, member.id), between(mealPlanEntries.date, range.from, to)));
-  const eatenIds = db
-    .select({ id: foodLogs.recipeId })
-    .from(foodLogs)
-    .where(
-      and(eq(foodLogs.memberId, member.id), between(foodLogs.date, range.from, to), not(foodLogs.isDeleted)),
-    );
-  return db
+    member.entitlement?.state === 'expired'
+      ? toLocalDate(member.entitlement.accessEndsAt, member.timezone)
+      : undefined;
+  const selectRecipeIds = (table: typeof mealPlanEntries | typeof foodLogs) =>
+    db
+      .select({ recipeId: table.recipeId })
+      .from(table)
+      .where(
+        and(
+          eq(table.memberId, member.id),
+          from ? gte(table.date, from) : undefined,
+          lapseDate ? lte(table.date, lapseDate) : undefined,
+        ),
+      );
+  return or(
+    inArray(recipes.id, selectRecipeIds(mealPlanEntries)),
+    inArray(recipes.id, selectRecipeIds(foodLogs)),
+  );
+}
+
+/** The recipes of her meals from today on, which the app caches for offline use. */
+export function listUpcomingRecipes(context: Context, member: Member) {
+  const today = toLocalDate(context.clock.now(), member.timezone);
+  return context.db
     .select()
     .from(recipes)
-    .where(or(inArray(recipes.id, plannedIds), inArray(recipes.id, eatenIds)));
+    .where(isRecipeOfMember(context, member, today));
+}
+
+export async function getPlannedRecipe(context: Context, member: Member, recipeId: string) {
+  const [recipe] = await context.db
+    .select()
+    .from(recipes)
+    .where(and(eq(recipes.id, recipeId), isRecipeOfMember(context, member)));
+  if (!recipe)
+    throw new Problem('not_found', `recipe ${recipeId} is not among the meals of member ${member.id}`);
+  return recipe;
 }

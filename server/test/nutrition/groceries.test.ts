@@ -97,43 +97,43 @@ describe('getGroceryList', () => {
 
 describe('queued grocery writes', () => {
   test('an older uncheck loses to a newer check', async () => {
-    const { checkEggs } = await createEggList();
+    const { checkEggs, getList } = await createEggList();
     await checkEggs();
 
-    const { body } = await checkEggs({ isChecked: false, updatedAt: `${TODAY}T09:00:00Z` });
+    await checkEggs({ isChecked: false, updatedAt: `${TODAY}T09:00:00Z` });
 
-    expect(body.generatedItems).toMatchObject([{ isChecked: true }]);
+    expect((await getList()).generatedItems).toMatchObject([{ isChecked: true }]);
   });
 
   test('a deleted manual item leaves the list', async () => {
-    const { saveItem } = await createEggList();
+    const { saveItem, getList } = await createEggList();
     const id = randomUUID();
     await saveItem({}, id);
 
-    const { body } = await saveItem({ isDeleted: true }, id);
+    await saveItem({ isDeleted: true }, id);
 
-    expect(body.manualItems).toEqual([]);
+    expect((await getList()).manualItems).toEqual([]);
   });
 
   test('uncheck all clears generated and manual items', async () => {
-    const { checkEggs, saveItem, uncheckAll } = await createEggList();
+    const { checkEggs, saveItem, uncheckAll, getList } = await createEggList();
     await checkEggs();
     await saveItem({ isChecked: true });
 
-    const { body } = await uncheckAll('11:00');
+    await uncheckAll('11:00');
 
-    expect(body).toMatchObject({
+    expect(await getList()).toMatchObject({
       generatedItems: [{ isChecked: false }],
       manualItems: [{ isChecked: false }],
     });
   });
 
   test('uncheck all keeps a check made after it', async () => {
-    const { checkEggs, uncheckAll } = await createEggList();
+    const { checkEggs, uncheckAll, getList } = await createEggList();
     await checkEggs();
 
-    const { body } = await uncheckAll('09:00');
+    await uncheckAll('09:00');
 
-    expect(body.generatedItems).toMatchObject([{ isChecked: true }]);
+    expect((await getList()).generatedItems).toMatchObject([{ isChecked: true }]);
   });
 });

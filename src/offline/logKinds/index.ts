@@ -1,8 +1,15 @@
+import { eatenMealKind, foodLogKind } from './foodLog';
+import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
 import { habitEntryKind } from './habitEntry';
 import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one strands the unsent logs of that kind. */
 export const LOG_KINDS = {
+  eatenMeal: eatenMealKind,
+  foodLog: foodLogKind,
+  groceryCheck: groceryCheckKind,
+  groceryReset: groceryResetKind,
   habitEntry: habitEntryKind,
+  manualGroceryItem: manualGroceryItemKind,
   workoutLog: workoutLogKind,
 };

@@ -49,11 +49,7 @@ export const groceryRoutes = [
       isChecked: z.boolean(),
       updatedAt,
     }),
-    response: groceryListSchema,
-    async handle({ context, member, body }) {
-      await saveGroceryCheck(context, member, body);
-      return getGroceryList(context, member.id);
-    },
+    handle: ({ context, member, body }) => saveGroceryCheck(context, member, body),
   }),
   defineRoute({
     operationId: 'saveManualGroceryItem',
@@ -68,11 +64,8 @@ export const groceryRoutes = [
       isDeleted: z.boolean(),
       updatedAt,
     }),
-    response: groceryListSchema,
-    async handle({ context, member, params, body }) {
-      await saveManualGroceryItem(context, member, { ...body, id: params.itemId });
-      return getGroceryList(context, member.id);
-    },
+    handle: ({ context, member, params, body }) =>
+      saveManualGroceryItem(context, member, { ...body, id: params.itemId }),
   }),
   defineRoute({
     operationId: 'uncheckGroceries',
@@ -81,10 +74,6 @@ export const groceryRoutes = [
     path: '/members/{memberId}/grocery-list/resets',
     access: ACCESS.queuedLog,
     body: z.object({ updatedAt }),
-    response: groceryListSchema,
-    async handle({ context, member, body }) {
-      await uncheckGroceries(context, member, body);
-      return getGroceryList(context, member.id);
-    },
+    handle: ({ context, member, body }) => uncheckGroceries(context, member, body),
   }),
 ];

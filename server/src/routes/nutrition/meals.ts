@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createDateRangeSchema } from '../../schemas/common.js';
+import { idSchema } from '../../schemas/common.js';
 import {
   mealKeySchema,
   plannedMealSchema,
@@ -8,20 +8,29 @@ import {
 } from '../../schemas/nutrition.js';
 import { recipeSchema } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
-import { listPlannedRecipes } from '../../services/mealPlans.js';
+import { getPlannedRecipe, listUpcomingRecipes } from '../../services/mealPlans.js';
 import { listSwapOptions, swapMeal } from '../../services/nutrition/mealSwaps.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const mealRoutes = [
   defineRoute({
-    operationId: 'listPlannedRecipes',
-    summary: 'List the recipes of her published and eaten meals in a range',
+    operationId: 'listUpcomingRecipes',
+    summary: 'List the recipes of her meals from today on',
     method: 'get',
     path: '/members/{memberId}/recipes',
-    access: ACCESS.history,
-    query: createDateRangeSchema(14),
+    access: ACCESS.subscriber,
     response: z.array(recipeSchema),
-    handle: ({ context, member, query }) => listPlannedRecipes(context, member, query),
+    handle: ({ context, member }) => listUpcomingRecipes(context, member),
+  }),
+  defineRoute({
+    operationId: 'getPlannedRecipe',
+    summary: 'Get the recipe of one of her published or eaten meals',
+    method: 'get',
+    path: '/members/{memberId}/recipes/{recipeId}',
+    access: ACCESS.history,
+    params: z.object({ recipeId: idSchema }),
+    response: recipeSchema,
+    handle: ({ context, member, params }) => getPlannedRecipe(context, member, params.recipeId),
   }),
   defineRoute({
     operationId: 'listSwapOptions',

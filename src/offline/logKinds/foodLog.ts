@@ -1,0 +1,60 @@
+import {
+  saveEatenMeal,
+  saveFoodLog,
+  type EatenMealInput,
+  type FoodLog,
+  type FoodLogInput,
+  type MealSlot,
+} from '../../api/generated';
+import { formatShortDate } from '../../utils/dates';
+import { applyToDay, replaceRow, type LogKind } from './logKind';
+
+type QueuedFoodLog = FoodLogInput & { id: string };
+type QueuedEatenMeal = EatenMealInput & { date: string; slot: MealSlot };
+
+function describeFood({ name, date, isDeleted }: QueuedFoodLog | QueuedEatenMeal): string {
+  return `${isDeleted ? 'Removed ' : ''}${name}, ${formatShortDate(date)}`;
+}
+
+export const foodLogKind: LogKind<QueuedFoodLog> = {
+  describe: describeFood,
+  send: async ({ id, ...body }, memberId) =>
+    (await saveFoodLog({ path: { memberId, foodLogId: id }, body })).data,
+  apply: {
+    ...applyToDay((day, log) => {
+      const row: FoodLog = { ...log, plannedSlot: null, recipeId: null, servings: null };
+      return {
+        ...day,
+        foodLogs: replaceRow(day.foodLogs, ({ id }) => id === log.id, log.isDeleted ? null : row),
+      };
+    }),
+    listRecentFoods: (foods, log) =>
+      log.isDeleted
+        ? foods
+        : [log, ...foods.filter(({ name }) => name.toLowerCase() !== log.name.toLowerCase())],
+  },
+};
+
+export const eatenMealKind: LogKind<QueuedEatenMeal> = {
+  describe: describeFood,
+  async send(log, memberId) {
+    const { date, slot, ...body } = log;
+    const { data } = await saveEatenMeal({ path: { memberId, date, slot }, body });
+    return {
+      ...data,
+      slot,
+      recipeId: data.recipeId ?? log.recipeId,
+      servings: data.servings ?? log.servings,
+    };
+  },
+  apply: applyToDay((day, { slot, ...log }) => {
+    // The server identifies a snapshot by date and slot, and assigns its id.
+    const row: FoodLog = { id: `${log.date}-${slot}`, ...log, grams: null, plannedSlot: slot };
+    const foodLogs = replaceRow(
+      day.foodLogs,
+      ({ plannedSlot }) => plannedSlot === slot,
+      log.isDeleted ? null : row,
+    );
+    return { ...day, foodLogs };
+  }),
+};
