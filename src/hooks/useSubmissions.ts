@@ -1,0 +1,79 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { MediaSubmission } from '../api/generated';
+import {
+  deleteMediaMutation,
+  deleteSubmissionMutation,
+  getSubmissionOptions,
+  listReviewQueueInfiniteOptions,
+  listReviewQueueOptions,
+  listSubmissionsInfiniteOptions,
+  reviewSubmissionMutation,
+  setPhotoSetPrivacyMutation,
+} from '../api/generated/@tanstack/react-query.gen';
+import { getErrorMessage } from '../api/problemMessages';
+import { invalidateOperations } from '../api/queryKeys';
+import { showToast } from '../components';
+import { useQueueEntries } from '../offline/durableQueue';
+import { uploadQueue } from '../offline/uploadQueue';
+import { usePagedQuery } from './usePagedQuery';
+
+const showErrorToast = (error: unknown) => showToast(getErrorMessage(error), { isError: true });
+
+/** A member's submissions, newest first. One that this phone is still sending is in `uploads` instead. */
+export function useSubmissions(memberId: string, kind: MediaSubmission['kind']) {
+  const query = usePagedQuery(listSubmissionsInfiniteOptions({ path: { memberId }, query: { kind } }));
+  const uploads = useQueueEntries(uploadQueue).filter(({ payload }) => payload.kind === kind);
+  const submissions = query.data?.filter(
+    ({ id }) => !uploads.some(({ payload }) => payload.submissionId === id),
+  );
+  return { query, submissions, uploads };
+}
+
+export function useSubmission(submissionId: string) {
+  return useQuery(getSubmissionOptions({ path: { submissionId } }));
+}
+
+export function useDeleteSubmission() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...deleteSubmissionMutation(),
+    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions']),
+    onError: showErrorToast,
+  });
+}
+
+export function useDeletePhoto() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...deleteMediaMutation(),
+    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+    onError: showErrorToast,
+  });
+}
+
+export function useSetPhotoSetPrivacy() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...setPhotoSetPrivacyMutation(),
+    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+    onError: showErrorToast,
+  });
+}
+
+export function useReviewQueue() {
+  return usePagedQuery(listReviewQueueInfiniteOptions());
+}
+
+export function usePendingReviewCount(): number {
+  return useQuery(listReviewQueueOptions({ query: { limit: 1 } })).data?.totalCount ?? 0;
+}
+
+export function useReviewSubmission() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...reviewSubmissionMutation(),
+    // The roster and the member's detail also count pending reviews.
+    onSuccess: () => void queryClient.invalidateQueries(),
+  });
+}

@@ -1,0 +1,125 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import {
+  ActionSheet,
+  AppText,
+  Banner,
+  Button,
+  FormSwitchRow,
+  FormTextField,
+  Row,
+  RowGroup,
+  Screen,
+  useDiscardGuard,
+  type MenuAction,
+} from '../../components';
+import { useMediaPicker } from '../../hooks/useMediaPicker';
+import { enqueuePhotoSet, type Pose } from '../../hooks/useSubmissionUpload';
+import type { PickSource } from '../../services/mediaPicker';
+import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH, POSE_LABELS, POSES } from '../submissions/submissionText';
+import { VisibilityNote } from '../submissions/VisibilityNote';
+import { PhotoTile } from './PhotoTile';
+
+export function AddPhotosScreen() {
+  const navigation = useNavigation();
+  const [uriByPose, setUriByPose] = useState<Partial<Record<Pose, string>>>({});
+  const [menu, setMenu] = useState<{ pose: Pose; isVisible: boolean }>({ pose: 'front', isVisible: false });
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const pickFile = useMediaPicker('progress_photo', setErrorMessage);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '', isPrivate: false } });
+  const isPrivate = useWatch({ control, name: 'isPrivate' });
+  const photos = POSES.flatMap((pose) => (uriByPose[pose] ? { pose, uri: uriByPose[pose] } : []));
+  const { isDirty, isSubmitting } = formState;
+  const { allowLeaving } = useDiscardGuard(photos.length > 0 || isDirty);
+
+  const setMenuPhoto = (uri: string | undefined) => setUriByPose((uris) => ({ ...uris, [menu.pose]: uri }));
+
+  async function pickPhoto(source: PickSource): Promise<void> {
+    setErrorMessage(null);
+    const file = await pickFile(source);
+    if (file) setMenuPhoto(file.uri);
+  }
+
+  const savePhotos = handleSubmit(async (details) => {
+    if (photos.length === 0) return setErrorMessage('Add at least one photo first.');
+    try {
+      await enqueuePhotoSet(photos, details);
+    } catch {
+      return setErrorMessage(COPY_FAILED_MESSAGE);
+    }
+    allowLeaving();
+    navigation.dispatch(StackActions.popTo('PhotoTimeline'));
+  });
+
+  const actions: MenuAction[] = [
+    { label: 'Take a photo', icon: 'camera', onPress: () => pickPhoto('camera') },
+    { label: 'Choose from library', icon: 'images', onPress: () => pickPhoto('library') },
+  ];
+  if (uriByPose[menu.pose])
+    actions.push({
+      label: 'Remove',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => setMenuPhoto(undefined),
+    });
+
+  return (
+    <Screen
+      footer={
+        <>
+          {errorMessage && <Banner tone="error" message={errorMessage} />}
+          <Button
+            label={isPrivate ? 'Save for myself' : 'Send to my coach'}
+            isLoading={isSubmitting}
+            onPress={savePhotos}
+          />
+        </>
+      }
+    >
+      <AppText tone="muted">The same spot, light and outfit each time make changes easy to see.</AppText>
+      <Row gap={8}>
+        {POSES.map((pose) => (
+          <PhotoTile
+            key={pose}
+            caption={POSE_LABELS[pose]}
+            placeholderIcon="add-circle"
+            accessibilityLabel={`${uriByPose[pose] ? 'Change' : 'Add'} ${pose} photo`}
+            onPress={() => setMenu({ pose, isVisible: true })}
+          >
+            {uriByPose[pose] && (
+              <Image source={uriByPose[pose]} cachePolicy="none" style={StyleSheet.absoluteFill} />
+            )}
+          </PhotoTile>
+        ))}
+      </Row>
+      <RowGroup>
+        <FormSwitchRow
+          control={control}
+          name="isPrivate"
+          icon="lock-closed"
+          iconTone="violet"
+          title="Keep to myself"
+          subtitle="You can share it later."
+        />
+      </RowGroup>
+      <VisibilityNote isPrivate={isPrivate} />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        multiline
+        maxLength={MAX_NOTE_LENGTH}
+      />
+      <ActionSheet
+        isVisible={menu.isVisible}
+        onClose={() => setMenu({ ...menu, isVisible: false })}
+        title={`${POSE_LABELS[menu.pose]} photo`}
+        actions={actions}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { MediaSubmission } from '../../api/generated';
+import { Row } from '../../components';
+import { ImageViewer } from '../../components/media/ImageViewer';
+import { formatShortDate } from '../../utils/dates';
+import { POSE_LABELS, POSES } from '../submissions/submissionText';
+import { findPhoto, PhotoTile } from './PhotoTile';
+
+interface PhotoSetViewerProps {
+  photoSet: MediaSubmission;
+  onDeletePhoto: (mediaId: string) => void;
+}
+
+/** A set's photos, each of which opens full screen. */
+export function PhotoSetViewer({ photoSet, onDeletePhoto }: PhotoSetViewerProps) {
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const photos = POSES.flatMap((pose) => {
+    const media = findPhoto(photoSet, pose);
+    return media
+      ? {
+          media,
+          caption: POSE_LABELS[pose],
+          label: `${POSE_LABELS[pose]} · ${formatShortDate(photoSet.date)}`,
+        }
+      : [];
+  });
+
+  return (
+    <Row gap={8}>
+      {photos.map(({ media, caption }, index) => (
+        <PhotoTile
+          key={media.id}
+          photo={media}
+          caption={caption}
+          accessibilityLabel={`${caption} photo`}
+          onPress={() => setOpenIndex(index)}
+        />
+      ))}
+      {openIndex !== null && (
+        <ImageViewer
+          images={photos}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+          onDelete={onDeletePhoto}
+        />
+      )}
+    </Row>
+  );
+}

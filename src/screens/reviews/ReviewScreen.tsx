@@ -1,0 +1,135 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useLayoutEffect, useRef, useState } from 'react';
+
+import type { GetSubmissionResponse } from '../../api/generated';
+import {
+  Avatar,
+  Button,
+  ErrorBanner,
+  QueryFallback,
+  Screen,
+  showToast,
+  SkeletonCards,
+  useDiscardGuard,
+} from '../../components';
+import type { VideoHandle } from '../../components/media/VideoFrame';
+import {
+  usePendingReviewCount,
+  useReviewQueue,
+  useReviewSubmission,
+  useSubmission,
+} from '../../hooks/useSubmissions';
+import { FormCheckVideo } from '../formChecks/FormCheckVideo';
+import { PoseComparison } from '../photos/PoseComparison';
+import { FeedbackCard } from '../submissions/FeedbackCard';
+import { SubmissionSummary } from '../submissions/SubmissionSummary';
+import { CommentField } from './CommentField';
+import { useCommentDrafts } from './useCommentDrafts';
+
+const MAX_COMMENT_COUNT = 20;
+
+export function ReviewScreen({ route }: StaticScreenProps<{ submissionId: string }>) {
+  const query = useSubmission(route.params.submissionId);
+  if (query.data) return <Review key={route.params.submissionId} {...query.data} />;
+  return (
+    <Screen>
+      <QueryFallback query={query} skeleton={<SkeletonCards heights={[240, 110, 110]} />} />
+    </Screen>
+  );
+}
+
+/** The submission's position in the queue for the title, and the one that follows it. */
+function useQueuePosition(submissionId: string) {
+  const queue = useReviewQueue().data ?? [];
+  const pendingCount = Math.max(usePendingReviewCount(), queue.length);
+  const index = queue.findIndex(({ id }) => id === submissionId);
+  if (index < 0) return { titleSuffix: '', nextId: undefined };
+  const next = queue[index + 1] ?? queue.find(({ id }) => id !== submissionId);
+  return { titleSuffix: ` · ${index + 1} of ${pendingCount}`, nextId: next?.id };
+}
+
+function Review({ submission, previousSet }: GetSubmissionResponse) {
+  const navigation = useNavigation();
+  const videoRef = useRef<VideoHandle>(null);
+  const [positionSeconds, setPositionSeconds] = useState(0);
+  const [hasTriedToSend, setHasTriedToSend] = useState(false);
+  const { drafts, comments, addDraft, updateDraft } = useCommentDrafts();
+  const review = useReviewSubmission();
+  const { allowLeaving } = useDiscardGuard(comments.length > 0);
+  const { titleSuffix, nextId } = useQueuePosition(submission.id);
+  const { member, exerciseName } = submission;
+  const isFormCheck = submission.kind === 'form_check';
+
+  const title = (isFormCheck ? 'Form check' : 'Photos') + titleSuffix;
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  const video = {
+    positionSeconds,
+    seekTo: (seconds: number) => videoRef.current?.seekTo(seconds),
+    pauseAndGetPosition() {
+      videoRef.current?.pause();
+      return videoRef.current?.positionSeconds ?? 0;
+    },
+  };
+
+  function finishReview(): void {
+    showToast(`Feedback sent to ${member.displayName}`);
+    allowLeaving();
+    if (nextId) navigation.navigate('Review', { submissionId: nextId });
+    else navigation.goBack();
+  }
+
+  function sendReview(): void {
+    setHasTriedToSend(true);
+    if (comments.length === 0) return;
+    review.mutate({ path: { submissionId: submission.id }, body: { comments } }, { onSuccess: finishReview });
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorBanner error={review.error} />
+          <Button
+            label={nextId ? 'Send and open next' : 'Send feedback'}
+            isLoading={review.isPending}
+            onPress={sendReview}
+          />
+        </>
+      }
+    >
+      {isFormCheck ? (
+        <FormCheckVideo
+          ref={videoRef}
+          submission={submission}
+          onPositionChange={(seconds) => setPositionSeconds(Math.floor(seconds))}
+        />
+      ) : (
+        <PoseComparison before={previousSet} after={submission} />
+      )}
+      <SubmissionSummary
+        submission={submission}
+        title={exerciseName ? `${member.displayName} · ${exerciseName}` : member.displayName}
+        leading={<Avatar name={member.displayName} />}
+      />
+      {submission.feedback.map((feedback) => (
+        <FeedbackCard key={feedback.id} feedback={feedback} onSeek={video.seekTo} />
+      ))}
+      {drafts.map((draft, index) => (
+        <CommentField
+          key={draft.id}
+          draft={draft}
+          label={index === 0 ? 'Your feedback' : `Comment ${index + 1}`}
+          error={
+            index === 0 && hasTriedToSend && comments.length === 0 ? 'Write a comment first.' : undefined
+          }
+          onChange={updateDraft}
+          video={isFormCheck ? video : undefined}
+        />
+      ))}
+      {isFormCheck && comments.length === drafts.length && drafts.length < MAX_COMMENT_COUNT && (
+        <Button variant="text" icon="add" label="Add another comment" onPress={addDraft} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,14 @@
+import { getErrorMessage } from '../../api/problemMessages';
+import { Banner, SkeletonCards, type QueryState } from '../../components';
+
+/** What a card shows until its query has data: a skeleton, or the failure with Retry. */
+export function CardFallback({ query, skeletonHeight }: { query: QueryState; skeletonHeight: number }) {
+  if (!query.error || query.fetchStatus !== 'idle') return <SkeletonCards heights={[skeletonHeight]} />;
+  return (
+    <Banner
+      tone="muted"
+      message={getErrorMessage(query.error)}
+      action={{ label: 'Retry', onPress: query.refetch }}
+    />
+  );
+}
