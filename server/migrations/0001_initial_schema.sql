@@ -406,8 +406,12 @@ CREATE TABLE "content_items" (
 	"equipment" "equipment"[] NOT NULL,
 	"exercises" jsonb NOT NULL,
 	"breath_pattern" jsonb,
+	"video_id" uuid,
+	"cover_id" uuid,
 	"is_archived" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "content_items_videoId_unique" UNIQUE("video_id"),
+	CONSTRAINT "content_items_coverId_unique" UNIQUE("cover_id")
 );
 --> statement-breakpoint
 CREATE TABLE "program_day_items" (
@@ -505,6 +509,8 @@ ALTER TABLE "meal_plan_drafts" ADD CONSTRAINT "meal_plan_drafts_member_id_users_
 ALTER TABLE "meal_plan_drafts" ADD CONSTRAINT "meal_plan_drafts_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meal_plan_entries" ADD CONSTRAINT "meal_plan_entries_recipe_id_recipes_id_fk" FOREIGN KEY ("recipe_id") REFERENCES "public"."recipes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "content_items" ADD CONSTRAINT "content_items_video_id_media_files_id_fk" FOREIGN KEY ("video_id") REFERENCES "public"."media_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "content_items" ADD CONSTRAINT "content_items_cover_id_media_files_id_fk" FOREIGN KEY ("cover_id") REFERENCES "public"."media_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_content_id_content_items_id_fk" FOREIGN KEY ("content_id") REFERENCES "public"."content_items"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_day_items" ADD CONSTRAINT "program_day_items_day_fk" FOREIGN KEY ("member_id","date") REFERENCES "public"."program_days"("member_id","date") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "program_days" ADD CONSTRAINT "program_days_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -10,6 +10,7 @@ import {
 } from '../../src/db/schema/training.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { DAYS_PER_WEEK, type LoggedExercise } from '../../src/domain/training.js';
+import { getSampleUrl, insertMedia } from '../factories/media.js';
 import { insertContentItem } from '../factories/training.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
@@ -29,6 +30,10 @@ async function seedLibrary(context: DevContext): Promise<ContentIds> {
   for (const [index, [key, item]] of Object.entries(LIBRARY).entries()) {
     const { id } = await insertContentItem(context, {
       ...item,
+      videoId: await insertMedia(context, {
+        kind: 'content_video',
+        source: getSampleUrl(`library/${key}.mp4`),
+      }),
       exercises: item.exercises.map(({ startLoadKg: _startLoadKg, ...exercise }) => exercise),
       createdAt: subHours(context.clock.now(), index + 1),
     });
@@ -48,18 +53,16 @@ async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds):
       .insert(programTemplates)
       .values({ ...template, id: templateId, createdAt: subHours(clock.now(), index + 1) });
     const dayIndexes = [...Array(template.weekCount * DAYS_PER_WEEK).keys()];
-    await db
-      .insert(programTemplateItems)
-      .values(
-        dayIndexes.flatMap((dayIndex) =>
-          listDayItems(week, dayIndex).map((key, position) => ({
-            templateId,
-            dayIndex,
-            position,
-            contentId: contentIds[key],
-          })),
-        ),
-      );
+    await db.insert(programTemplateItems).values(
+      dayIndexes.flatMap((dayIndex) =>
+        listDayItems(week, dayIndex).map((key, position) => ({
+          templateId,
+          dayIndex,
+          position,
+          contentId: contentIds[key],
+        })),
+      ),
+    );
   }
 }
 
@@ -109,16 +112,14 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
       contentId: contentIds[key],
     })),
   );
-  await db
-    .insert(programDays)
-    .values(
-      days.map(({ date, isPaused }) => ({
-        memberId,
-        date,
-        isPaused,
-        pauseReason: isPaused ? ('away' as const) : null,
-      })),
-    );
+  await db.insert(programDays).values(
+    days.map(({ date, isPaused }) => ({
+      memberId,
+      date,
+      isPaused,
+      pauseReason: isPaused ? ('away' as const) : null,
+    })),
+  );
   await db
     .insert(programDayItems)
     .values(items.map(({ date, contentId, position }) => ({ memberId, date, contentId, position })));

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { CONTENT_TYPES } from '../domain/enums.js';
 import { EQUIPMENT, EXERCISE_MEASURES, WORKOUT_STYLES } from '../domain/training.js';
-import { createTextSchema, pageQuerySchema } from './common.js';
+import { createTextSchema, idSchema, pageQuerySchema } from './common.js';
+import { mediaSchema } from './media.js';
 
 export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 export const workoutStyleSchema = z.enum(WORKOUT_STYLES).meta({ id: 'WorkoutStyle' });
@@ -40,9 +41,15 @@ export const contentItemSchema = z
     equipment: z.array(equipmentSchema),
     exercises: z.array(z.object(exerciseFields).meta({ id: 'Exercise' })),
     breathPattern: z.object(breathPatternFields).meta({ id: 'BreathPattern' }).nullable(),
+    videoId: z.uuid().nullable(),
+    coverId: z.uuid().nullable(),
     isArchived: z.boolean(),
   })
   .meta({ id: 'ContentItem' });
+
+export const libraryItemSchema = contentItemSchema
+  .extend({ cover: mediaSchema.nullable() })
+  .meta({ id: 'LibraryItem' });
 
 export const contentItemInputSchema = z
   .object({
@@ -54,6 +61,8 @@ export const contentItemInputSchema = z
     equipment: z.array(equipmentSchema).max(EQUIPMENT.length),
     exercises: z.array(z.object(exerciseFields).meta({ id: 'ExerciseInput' })).max(MAX_EXERCISE_COUNT),
     breathPattern: z.object(breathPatternFields).meta({ id: 'BreathPatternInput' }).nullable(),
+    videoId: idSchema.nullable(),
+    coverId: idSchema.nullable(),
   })
   .refine((item) => (item.type === 'workout') === (item.workoutStyle !== null), {
     path: ['workoutStyle'],

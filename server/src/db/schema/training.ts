@@ -24,6 +24,7 @@ import {
 } from '../../domain/training.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
+import { mediaIdColumn } from './media.js';
 
 export const contentTypeEnum = pgEnum('content_type', CONTENT_TYPES);
 export const workoutStyleEnum = pgEnum('workout_style', WORKOUT_STYLES);
@@ -42,6 +43,8 @@ export const contentItems = pgTable(
     equipment: equipmentEnum().array().notNull(),
     exercises: jsonb().$type<Exercise[]>().notNull(),
     breathPattern: jsonb().$type<BreathPattern>(),
+    videoId: mediaIdColumn().unique(),
+    coverId: mediaIdColumn().unique(),
     /** An archived item leaves the Library but stays on the days and templates that hold it. */
     isArchived: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull().defaultNow(),

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema } from '../../schemas/common.js';
-import { contentItemInputSchema, contentItemSchema, contentQuerySchema } from '../../schemas/content.js';
+import {
+  contentItemInputSchema,
+  contentItemSchema,
+  contentQuerySchema,
+  libraryItemSchema,
+} from '../../schemas/content.js';
 import { ACCESS, assertAccess } from '../../services/access.js';
 import {
   getContentItem,
@@ -20,7 +25,7 @@ export const contentItemRoutes = [
     path: '/content-items',
     access: ACCESS.subscriberOrStaff,
     query: contentQuerySchema,
-    response: createPageSchema(contentItemSchema),
+    response: createPageSchema(libraryItemSchema),
     handle({ context, actor, query }) {
       if (query.status === 'archived') assertAccess(actor, ACCESS.lead);
       return listContentItems(context, query);

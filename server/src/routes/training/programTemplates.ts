@@ -68,7 +68,8 @@ export const programTemplateRoutes = [
     access: ACCESS.staff,
     body: templateApplicationSchema,
     response: templateApplicationResultSchema,
-    handle: ({ context, member, body }) => applyTemplate(context, [member], body),
+    handle: ({ context, actor, member, body }) =>
+      applyTemplate(context, [member], { ...body, staffId: actor.id }),
   }),
   defineRoute({
     operationId: 'applyTemplateToCohort',
@@ -79,6 +80,7 @@ export const programTemplateRoutes = [
     params: z.object({ cohortId: idSchema }),
     body: templateApplicationSchema,
     response: templateApplicationResultSchema,
-    handle: ({ context, params, body }) => applyTemplateToCohort(context, params.cohortId, body),
+    handle: ({ context, actor, params, body }) =>
+      applyTemplateToCohort(context, params.cohortId, { ...body, staffId: actor.id }),
   }),
 ];

@@ -26,7 +26,7 @@ export const scheduleRoutes = [
     path: '/members/{memberId}/schedule',
     access: ACCESS.staff,
     body: programDaysInputSchema,
-    handle: ({ context, member, body }) => saveProgramDays(context, member, body.days),
+    handle: ({ context, actor, member, body }) => saveProgramDays(context, actor.id, member.id, body.days),
   }),
   defineRoute({
     operationId: 'moveScheduledItem',

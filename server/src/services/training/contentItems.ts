@@ -1,13 +1,17 @@
 import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { Context } from '../../context.js';
+import { type Context, runInTransaction } from '../../context.js';
 import { isBeforeCursor, toPage } from '../../db/pagination.js';
 import { getFirstRow } from '../../db/queries.js';
+import { mediaFiles } from '../../db/schema/media.js';
 import { contentItems } from '../../db/schema/training.js';
 import { Problem } from '../../problems/index.js';
 import type { contentItemInputSchema, contentQuerySchema } from '../../schemas/content.js';
+import { deleteMedia } from '../media/deletion.js';
+import { attachMedia } from '../media/files.js';
+import { signMedia } from '../media/signedUrls.js';
 
-export type ContentItem = typeof contentItems.$inferSelect;
+type ContentItem = typeof contentItems.$inferSelect;
 
 const searchableText = sql`lower(concat_ws(' ', ${contentItems.title}, ${contentItems.type},
   ${contentItems.workoutStyle}, jsonb_path_query_array(${contentItems.exercises}, '$[*].name')))`;
@@ -17,11 +21,12 @@ function containsAllWords(search: string): SQL | undefined {
 }
 
 /** Newest first. */
-export async function listContentItems({ db }: Context, query: z.output<typeof contentQuerySchema>) {
+export async function listContentItems(context: Context, query: z.output<typeof contentQuerySchema>) {
   const { search, type, workoutStyle, minDurationMin, maxDurationMin, availableEquipment } = query;
-  const rows = await db
-    .select()
+  const rows = await context.db
+    .select({ item: contentItems, cover: mediaFiles })
     .from(contentItems)
+    .leftJoin(mediaFiles, eq(mediaFiles.id, contentItems.coverId))
     .where(
       and(
         eq(contentItems.isArchived, query.status === 'archived'),
@@ -37,7 +42,8 @@ export async function listContentItems({ db }: Context, query: z.output<typeof c
     )
     .orderBy(desc(contentItems.createdAt), desc(contentItems.id))
     .limit(query.limit + 1);
-  return toPage(rows, query.limit, ({ createdAt }) => createdAt);
+  const items = rows.map(({ item, cover }) => ({ ...item, cover: cover && signMedia(context, cover) }));
+  return toPage(items, query.limit, ({ createdAt }) => createdAt);
 }
 
 function assertFound(item: ContentItem | undefined, contentId: string): asserts item {
@@ -50,19 +56,49 @@ export async function getContentItem({ db }: Context, contentId: string): Promis
   return item;
 }
 
-export async function saveContentItem(
-  { db, clock }: Context,
+const MEDIA_FIELDS = [
+  { field: 'videoId', kind: 'content_video' },
+  { field: 'coverId', kind: 'content_cover' },
+] as const;
+
+/** A file belongs to one item, since replacing it deletes it. */
+async function attachUnusedMedia(
+  context: Context,
+  mediaId: string,
+  { field, kind }: (typeof MEDIA_FIELDS)[number],
+) {
+  await attachMedia(context, mediaId, { kind });
+  if ((await context.db.$count(contentItems, eq(contentItems[field], mediaId))) > 0)
+    throw new Problem('media_not_ready', `${field} ${mediaId} belongs to another content item`);
+}
+
+export function saveContentItem(
+  context: Context,
   contentId: string,
   input: z.output<typeof contentItemInputSchema>,
 ): Promise<ContentItem> {
   const fields = { ...input, equipment: [...new Set(input.equipment)] };
-  return getFirstRow(
-    await db
-      .insert(contentItems)
-      .values({ ...fields, id: contentId, createdAt: clock.now() })
-      .onConflictDoUpdate({ target: contentItems.id, set: fields })
-      .returning(),
-  );
+  return runInTransaction(context, async (transaction) => {
+    const { db, clock } = transaction;
+    const [oldItem] = await db
+      .select()
+      .from(contentItems)
+      .where(eq(contentItems.id, contentId))
+      .for('no key update');
+    for (const mediaField of MEDIA_FIELDS) {
+      const oldId = oldItem?.[mediaField.field];
+      const newId = fields[mediaField.field];
+      if (newId && newId !== oldId) await attachUnusedMedia(transaction, newId, mediaField);
+      if (oldId && newId !== oldId) await deleteMedia(transaction, oldId);
+    }
+    return getFirstRow(
+      await db
+        .insert(contentItems)
+        .values({ ...fields, id: contentId, createdAt: clock.now() })
+        .onConflictDoUpdate({ target: contentItems.id, set: fields })
+        .returning(),
+    );
+  });
 }
 
 export async function setContentItemArchived(

@@ -3,7 +3,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
 import type { LocalDate } from '../../domain/dates.js';
-import type { Member } from '../members.js';
+import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
 
 export interface DayPlan {
@@ -40,9 +40,9 @@ function describeItems(items: Pick<DayItem, 'date' | 'position' | 'contentId'>[]
 
 /**
  * Replaces the items of `days`, and returns whether anything changed. An item that stays on its day
- * keeps its `movedFromDate`. Call it in a transaction, after `lockPrograms`.
+ * keeps its `movedFromDate`.
  */
-export async function replaceDays(context: Context, memberId: string, days: DayPlan[]): Promise<boolean> {
+async function replaceDays(context: Context, memberId: string, days: DayPlan[]): Promise<boolean> {
   const { db } = context;
   const dates = days.map(({ date }) => date);
   const plannedDayCount = await db.$count(
@@ -64,18 +64,34 @@ export async function replaceDays(context: Context, memberId: string, days: DayP
   return plannedDayCount < dates.length || describeItems(oldItems) !== describeItems(newItems);
 }
 
-export function notifyProgramUpdated(context: Context, memberIds: string[]): Promise<void> {
-  return notifyUsers(context, memberIds, {
+/** Saves one member's days and, if that changed anything, tells her once. Call it after `lockPrograms`. */
+export async function publishDays(
+  context: Context,
+  staffId: string,
+  memberId: string,
+  days: DayPlan[],
+): Promise<void> {
+  if (!(await replaceDays(context, memberId, days))) return;
+  const dates = days.map(({ date }) => date);
+  const from = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
+  const to = dates.reduce((latest, date) => (date > latest ? date : latest));
+  await postPlanUpdate(context, staffId, memberId, { kind: 'program', from, to });
+  await notifyUsers(context, [memberId], {
     category: 'plan',
     title: 'Your workouts were updated',
-    body: 'See what is coming up in your week.',
+    body: "See what's coming up in your week.",
     path: '/week',
   });
 }
 
-export function saveProgramDays(context: Context, member: Member, days: DayPlan[]): Promise<void> {
+export function saveProgramDays(
+  context: Context,
+  staffId: string,
+  memberId: string,
+  days: DayPlan[],
+): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await lockPrograms(transaction, [member.id]);
-    if (await replaceDays(transaction, member.id, days)) await notifyProgramUpdated(transaction, [member.id]);
+    await lockPrograms(transaction, [memberId]);
+    await publishDays(transaction, staffId, memberId, days);
   });
 }

@@ -9,7 +9,7 @@ import { DAYS_PER_WEEK } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
 import type { programTemplateInputSchema } from '../../schemas/programTemplates.js';
 import { listMembers, type Member } from '../members.js';
-import { type DayPlan, lockPrograms, notifyProgramUpdated, replaceDays } from './programEditing.js';
+import { type DayPlan, lockPrograms, publishDays } from './programEditing.js';
 import { getSchedule, MAX_DAYS_AHEAD } from './schedule.js';
 
 export async function listProgramTemplates({ db }: Context, { cursor, limit }: PageRequest) {
@@ -67,6 +67,7 @@ export async function deleteProgramTemplate({ db }: Context, templateId: string)
 }
 
 interface Application {
+  staffId: string;
   templateId: string;
   startDate: LocalDate;
 }
@@ -105,7 +106,11 @@ async function fitToMember(
 }
 
 /** Replaces the days that the template covers, so that applying it twice equals applying it once. */
-export function applyTemplate(context: Context, members: Member[], { templateId, startDate }: Application) {
+export function applyTemplate(
+  context: Context,
+  members: Member[],
+  { staffId, templateId, startDate }: Application,
+) {
   return runInTransaction(context, async (transaction) => {
     const template = await getProgramTemplate(transaction, templateId);
     const templateDays = template.days.map((items, dayIndex) => ({
@@ -116,14 +121,12 @@ export function applyTemplate(context: Context, members: Member[], { templateId,
       transaction,
       members.map(({ id }) => id),
     );
-    const changedMemberIds = [];
     for (const member of members) {
       const days = await fitToMember(transaction, member, templateDays, startDate);
       if (days.length === 0)
         throw new Problem('template_already_ended', `every day from startDate ${startDate} is in the past`);
-      if (await replaceDays(transaction, member.id, days)) changedMemberIds.push(member.id);
+      await publishDays(transaction, staffId, member.id, days);
     }
-    await notifyProgramUpdated(transaction, changedMemberIds);
     return { memberCount: members.length };
   });
 }

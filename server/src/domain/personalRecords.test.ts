@@ -1,0 +1,40 @@
+import { describe, expect, test } from 'vitest';
+import { summarizeExercises } from './personalRecords.js';
+
+const createLog = (id, sets, name = 'Goblet squat') => ({
+  id,
+  date: '2027-01-11',
+  exercises: [{ name, measure: 'reps', sets }],
+});
+const listRecordLogIds = (logs) => summarizeExercises(logs).records.map(({ workoutLogId }) => workoutLogId);
+
+describe('summarizeExercises', () => {
+  const baseline = createLog('baseline', [{ loadKg: 16, reps: 10 }]);
+
+  test('counts the first log of an exercise as no record', () => {
+    expect(listRecordLogIds([baseline])).toEqual([]);
+  });
+
+  test.each([
+    ['a heavier load with fewer repetitions', { loadKg: 18, reps: 6 }, ['next']],
+    ['more repetitions at the same load', { loadKg: 16, reps: 11 }, ['next']],
+    ['more repetitions at a lighter load', { loadKg: 12, reps: 20 }, []],
+    ['the same load rounded to 35.3 lb', { loadKg: 35.3 * 0.45359237, reps: 10 }, []],
+  ])('compares %s with the best set', (_description, set, expectedIds) => {
+    expect(listRecordLogIds([baseline, createLog('next', [set])])).toEqual(expectedIds);
+  });
+
+  test('matches exercise names whatever their case', () => {
+    expect(
+      listRecordLogIds([baseline, createLog('next', [{ loadKg: 18, reps: 10 }], 'GOBLET Squat')]),
+    ).toEqual(['next']);
+  });
+
+  test('keeps the best set while the last sets follow the newest log', () => {
+    const { summaries } = summarizeExercises([baseline, createLog('next', [{ loadKg: 12, reps: 8 }])]);
+
+    expect(summaries).toMatchObject([
+      { bestSet: { loadKg: 16, reps: 10 }, lastSets: [{ loadKg: 12, reps: 8 }] },
+    ]);
+  });
+});
