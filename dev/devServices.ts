@@ -4,6 +4,7 @@ import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
 import { DEV_API_URL } from './controlApi';
 import { createFakeBilling } from './fakeBilling';
+import { fakeHealthSource, fakeNotifier } from './habitFakes';
 import { PreviewDateTimePicker } from './preview/PreviewDateTimePicker';
 import { createPreviewFileSharer } from './preview/previewFileSharer';
 import { createPreviewFileUploader, createPreviewMediaPicker } from './preview/previewMedia';
@@ -30,6 +31,8 @@ export function createDevServices(): Services {
   return {
     ...createDeviceServices(DEV_API_URL, DEV_LINKS),
     billing: createFakeBilling(),
+    ...(fakeHealthSource && { healthSource: fakeHealthSource }),
+    ...(fakeNotifier && { notifier: fakeNotifier }),
     ...(Platform.OS === 'web' && createPreviewServices()),
   };
 }

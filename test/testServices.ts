@@ -1,4 +1,6 @@
 import { unavailableBilling } from '../src/services/billing';
+import { createFakeHealthSource } from '../dev/fakeHealthSource';
+import { createFakeNotifier } from '../dev/fakeNotifier';
 import type { Services } from '../src/services/services';
 import type { Credentials, TokenStorage } from '../src/services/tokenStorage';
 import { createFakeFileUploader, createFakeMediaPicker } from './fakeMedia';
@@ -28,7 +30,9 @@ export function createTestServices(accountId: string | undefined): Services {
       supportEmail: 'support@sorrel.test',
     },
     fileUploader: createFakeFileUploader(),
+    healthSource: createFakeHealthSource(),
     mediaPicker: createFakeMediaPicker(),
+    notifier: createFakeNotifier(),
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
   };
 }

@@ -8,8 +8,9 @@ import { AccountsSection } from './AccountsSection';
 import { BillingSection } from './BillingSection';
 import { CohortsSection } from './CohortsSection';
 import { CloseMenuContext } from './DevSection';
+import { HealthSection, RemindersSection } from './HabitsSection';
 
-const SECTIONS = [CohortsSection, BillingSection, AccountsSection];
+const SECTIONS = [CohortsSection, BillingSection, HealthSection, RemindersSection, AccountsSection];
 
 const isHandleHidden =
   Platform.OS === 'web' && localStorage.getItem(PREVIEW_STORAGE_KEYS.isDevMenuHidden) !== null;

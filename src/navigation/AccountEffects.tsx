@@ -1,7 +1,9 @@
 import { useServerConnection } from '../hooks/useServerConnection';
-import { useTimezoneSync } from '../hooks/useAccount';
+import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
+import { useDeviceTokenRegistration } from '../hooks/useReminders';
 import { usePurchaseRecovery } from '../hooks/usePurchases';
 import { useIntakeResult } from '../screens/intake/useIntakeResult';
+import { MemberEffects } from './MemberEffects';
 
 /** Background work of a signed-in account, whatever screen is open. Each hook checks the role that it needs. */
 export function AccountEffects() {
@@ -9,5 +11,6 @@ export function AccountEffects() {
   useTimezoneSync();
   useIntakeResult();
   usePurchaseRecovery();
-  return null;
+  useDeviceTokenRegistration();
+  return useIsEnrolledMember() ? <MemberEffects /> : null;
 }

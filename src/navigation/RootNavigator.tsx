@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo, useState } from 'react';
 
 import { AccountContext } from '../hooks/useAccount';
+import { useCancelReminders } from '../hooks/useReminders';
 import { AppDesignSystem } from '../screens/startup/AppDesignSystem';
 import { navigationTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator();
 /** Mounts the navigator of the current audience. A change of role or status resets the navigation state. */
 export function RootNavigator() {
   const audience = getAudience(use(AccountContext));
+  useCancelReminders(audience !== 'member');
   return <AudienceNavigator key={audience} audience={audience} />;
 }
 

@@ -8,6 +8,13 @@ interface Cached<Data> {
   updatedAt: number;
 }
 
+const COMPOSED_DATA_AGE_MS = 10 * 60_000;
+
+/** The `initialDataUpdatedAt` of data composed from other responses, which makes its query refetch at once. */
+export function getStaleTimestamp(): number {
+  return Date.now() - COMPOSED_DATA_AGE_MS;
+}
+
 /** The cached responses of `operationId` for `memberId`, newest first. */
 export function listCachedResponses<Id extends OperationId>(
   queryClient: QueryClient,

@@ -44,7 +44,12 @@ async function deliverLog({ kind, log }: QueuedLog, context: QueueContext): Prom
     const response = applyLog(queryKey, state.data, acknowledged);
     queryClient.setQueryData(queryKey, response, { updatedAt: state.dataUpdatedAt });
   }
-  void queryClient.invalidateQueries({ predicate, refetchType: 'none' });
+  // An unmounted query that `apply` has updated stays fresh, so a tick does not refetch the prefetched week.
+  void queryClient.invalidateQueries({
+    predicate: (query) =>
+      predicate(query) && (query.isActive() || invalidates.includes(getOperationKey(query.queryKey)._id)),
+    refetchType: 'none',
+  });
   void Promise.allSettled(inFlightQueries.map((query) => query.fetch()));
   await savePersistedQueries(context);
 }

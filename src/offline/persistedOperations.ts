@@ -6,6 +6,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'getTodaySummary',
   'listDaySummaries',
   'listHabitEntries',
+  'getHabitSettings',
   'listExerciseSummaries',
   'getGroceryList',
   'listRecentFoods',

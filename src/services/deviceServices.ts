@@ -1,7 +1,12 @@
+import { Platform } from 'react-native';
+
 import { unavailableBilling } from './billing';
 import { createDeviceFileSharer } from './fileSharer';
 import { createFileUploader } from './fileUploader';
+import { createAppleHealthSource } from './health/appleHealthSource';
+import { createHealthConnectSource } from './health/healthConnectSource';
 import { createMediaPicker } from './mediaPicker';
+import { createDeviceNotifier } from './notifier';
 import type { Services } from './services';
 import { createSecureTokenStorage } from './tokenStorage';
 
@@ -12,7 +17,9 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     fileSharer: createDeviceFileSharer(),
     links,
     fileUploader: createFileUploader(),
+    healthSource: Platform.OS === 'ios' ? createAppleHealthSource() : createHealthConnectSource(),
     mediaPicker: createMediaPicker(),
+    notifier: createDeviceNotifier(),
     tokenStorage: createSecureTokenStorage(),
   };
 }

@@ -4,7 +4,9 @@ import type { DateTimePickerProps } from '../components/DesignSystemContext';
 import type { Billing } from './billing';
 import type { FileSharer } from './fileSharer';
 import type { FileUploader } from './fileUploader';
+import type { HealthSource } from './health/healthSource';
 import type { MediaPicker } from './mediaPicker';
+import type { Notifier } from './notifier';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that differs between the release entry, the dev entry and tests. */
@@ -16,7 +18,9 @@ export interface Services {
   fileSharer: FileSharer;
   links: { termsUrl: string; privacyUrl: string; supportEmail: string };
   fileUploader: FileUploader;
+  healthSource: HealthSource;
   mediaPicker: MediaPicker;
+  notifier: Notifier;
   tokenStorage: TokenStorage;
 }
 

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { requestSignOut } from '../../hooks/useSession';
+import { HabitSettingsRows } from '../habits/HabitSettingsRows';
 import { UnitsSetting } from './UnitsSetting';
 
 export function SettingsScreen() {
@@ -32,6 +33,7 @@ export function SettingsScreen() {
 
       <SectionHeader title="Preferences" />
       <UnitsSetting />
+      {isEnrolledMember && <HabitSettingsRows />}
 
       <SectionHeader title="Account" />
       <RowGroup>

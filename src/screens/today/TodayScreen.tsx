@@ -1,13 +1,62 @@
-import { AppText, QueryView, Screen } from '../../components';
-import { usePrefetchWeek, useTodaySummary } from '../../hooks/useDays';
-import { formatLongDate } from '../../utils/dates';
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { TodaySummary } from '../../api/generated';
+import { FadeIn, QueryView, Screen, SkeletonCards } from '../../components';
+import { useTodaySummary } from '../../hooks/useDays';
+import { GraceBanner } from '../billing/GraceBanner';
+import { ConnectCard } from './ConnectCard';
+import { GettingStartedCard } from './GettingStartedCard';
+import { Greeting } from './Greeting';
+import { HabitTiles } from './HabitTiles';
+import { MacrosCard } from './MacrosCard';
+import { NextMealCard } from './NextMealCard';
+import { ProgramSection } from './ProgramSection';
 
 export function TodayScreen() {
-  const query = useTodaySummary();
-  usePrefetchWeek(query.dataUpdatedAt);
+  const queryClient = useQueryClient();
   return (
-    <Screen onRefresh={query.refetch}>
-      <QueryView query={query}>{({ day }) => <AppText>{formatLongDate(day.date)}</AppText>}</QueryView>
+    <Screen onRefresh={() => queryClient.invalidateQueries()}>
+      <Greeting />
+      <GraceBanner />
+      <TodayContent />
     </Screen>
+  );
+}
+
+function TodayContent() {
+  return (
+    <QueryView query={useTodaySummary()} skeleton={<SkeletonCards heights={[132, 64, 168, 108, 64]} />}>
+      {(summary) => <TodayCards {...summary} />}
+    </QueryView>
+  );
+}
+
+/** Each card is memoized and receives only its part of the summary, so a log re-renders only the cards that show it. */
+function TodayCards({ day, habitGoals, onboarding, nextSession, unreadMessageCount }: TodaySummary) {
+  const { date } = day;
+  return (
+    <>
+      <FadeIn>
+        <ProgramSection
+          date={date}
+          program={day.program}
+          workoutLogs={day.workoutLogs}
+          isOnboarding={onboarding !== null}
+        />
+        {onboarding && <GettingStartedCard onboarding={onboarding} />}
+      </FadeIn>
+      {(!onboarding || day.target) && (
+        <FadeIn index={1}>
+          <MacrosCard date={date} foodLogs={day.foodLogs} target={day.target} />
+          <NextMealCard meals={day.meals} foodLogs={day.foodLogs} />
+        </FadeIn>
+      )}
+      <FadeIn index={2}>
+        <HabitTiles date={date} entries={day.habitEntries} goals={habitGoals} />
+      </FadeIn>
+      <FadeIn index={3}>
+        <ConnectCard nextSession={nextSession} unreadMessageCount={unreadMessageCount} />
+      </FadeIn>
+    </>
   );
 }

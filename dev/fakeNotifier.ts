@@ -1,0 +1,69 @@
+import type { DeviceToken } from '../src/api/generated';
+import type { NotificationPermission, Notifier, ScheduledReminder } from '../src/services/notifier';
+import { createMemoryStorage, createStoredState } from './fakeStorage';
+
+export const FAKE_NOTIFIER_STORAGE_KEY = 'fake:notifier';
+
+type RecordedReminder = Omit<ScheduledReminder, 'fireAt'> & { fireAt: string };
+
+export interface FakeNotifierState {
+  permission: NotificationPermission;
+  /** The answer to the permission prompt. */
+  promptAnswer: 'granted' | 'denied';
+  token: DeviceToken | null;
+  scheduled: RecordedReminder[];
+  sent: RecordedReminder[];
+}
+
+/** Records reminders. One whose time has passed moves from `scheduled` to `sent`. */
+export function createFakeNotifier(storage = createMemoryStorage()) {
+  const state = createStoredState<FakeNotifierState>(storage, FAKE_NOTIFIER_STORAGE_KEY, {
+    permission: 'undetermined',
+    promptAnswer: 'granted',
+    token: null,
+    scheduled: [],
+    sent: [],
+  });
+  const { setState } = state;
+  const handlers = new Set<(path: string) => void>();
+
+  function getState(): FakeNotifierState {
+    const { scheduled, sent } = state.getState();
+    const isDue = ({ fireAt }: RecordedReminder) => new Date(fireAt) <= new Date();
+    setState({
+      scheduled: scheduled.filter((reminder) => !isDue(reminder)),
+      sent: [...sent, ...scheduled.filter(isDue)],
+    });
+    return state.getState();
+  }
+  const listOtherReminders = (reminderId: string) =>
+    getState().scheduled.filter(({ id }) => id !== reminderId);
+
+  const notifier: Notifier = {
+    getPermission: async () => getState().permission,
+    async requestPermission() {
+      if (getState().permission === 'undetermined') setState({ permission: getState().promptAnswer });
+      return getState().permission;
+    },
+    getToken: async () => getState().token,
+    schedule: async (reminder) =>
+      setState({
+        scheduled: [
+          ...listOtherReminders(reminder.id),
+          { ...reminder, fireAt: reminder.fireAt.toISOString() },
+        ],
+      }),
+    cancel: async (reminderId) => setState({ scheduled: listOtherReminders(reminderId) }),
+    listScheduledIds: async () => getState().scheduled.map(({ id }) => id),
+    onReceive(handler) {
+      handlers.add(handler);
+      return () => void handlers.delete(handler);
+    },
+  };
+  return {
+    ...notifier,
+    getState,
+    setState,
+    tapNotification: (path: string) => handlers.forEach((handler) => handler(path)),
+  };
+}

@@ -1,0 +1,71 @@
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+
+import { updateHabitSettings, type HabitKey, type HabitSettingsChanges } from '../api/generated';
+import {
+  getHabitSettingsOptions,
+  getHabitSettingsQueryKey,
+  listHabitEntriesOptions,
+} from '../api/generated/@tanstack/react-query.gen';
+import { invalidateOperations } from '../api/queryKeys';
+import { findCachedDay, getStaleTimestamp, listCachedResponses } from '../offline/cachedDays';
+import { addDaysToDate } from '../utils/dates';
+import { createUpdatedAt } from '../utils/timestamps';
+import { useAccount } from './useAccount';
+import { useLocalToday } from './useLocalToday';
+import { saveLog, useQueryWithPendingLogs } from './useLogs';
+
+export const HABIT_HISTORY_DAYS = 30;
+
+/** The newest cached history, with today's entries from the cached day. Covers a day that begins offline. */
+function composeCachedHistory(queryClient: QueryClient, memberId: string, today: string) {
+  const [history] = listCachedResponses(queryClient, 'listHabitEntries', memberId);
+  const day = findCachedDay(queryClient, memberId, today);
+  if (!history && !day) return undefined;
+  return [...(history?.data ?? []).filter(({ date }) => date < today), ...(day?.data.habitEntries ?? [])];
+}
+
+export function getHabitHistoryOptions(memberId: string, today: string) {
+  return listHabitEntriesOptions({
+    path: { memberId },
+    query: { from: addDaysToDate(today, 1 - HABIT_HISTORY_DAYS), to: today },
+  });
+}
+
+/** The signed-in member's entries of the last HABIT_HISTORY_DAYS days, with her unsent logs. */
+export function useHabitHistory() {
+  const queryClient = useQueryClient();
+  const { id: memberId } = useAccount();
+  const today = useLocalToday();
+  return useQueryWithPendingLogs({
+    ...getHabitHistoryOptions(memberId, today),
+    initialData: () => composeCachedHistory(queryClient, memberId, today),
+    initialDataUpdatedAt: getStaleTimestamp,
+  });
+}
+
+export function useHabitSettings() {
+  const { id: memberId } = useAccount();
+  return useQuery(getHabitSettingsOptions({ path: { memberId } }));
+}
+
+export function useUpdateHabitSettings() {
+  const queryClient = useQueryClient();
+  const { id: memberId } = useAccount();
+  const queryKey = getHabitSettingsQueryKey({ path: { memberId } });
+  return useMutation({
+    // Mutations of one scope run in order, so the last response is the current state.
+    scope: { id: 'habitSettings' },
+    mutationFn: async (changes: HabitSettingsChanges) =>
+      (await updateHabitSettings({ path: { memberId }, body: changes })).data,
+    async onSuccess(settings, { goals }) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, settings);
+      if (goals) void invalidateOperations(queryClient, ['getTodaySummary']);
+    },
+  });
+}
+
+/** Sets the manual value of one day. A null `value` clears it. */
+export function saveHabitValue(habitKey: HabitKey, date: string, value: number | null): Promise<boolean> {
+  return saveLog('habitEntry', { habitKey, date, value, updatedAt: createUpdatedAt() });
+}

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useTodaySummaryOptions } from '../hooks/useDays';
+import { useAutomaticHealthSync } from '../hooks/useHealthSync';
+import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
+import { useNotificationTaps, useReminderSchedule } from '../hooks/useReminders';
+
+/** Background work of an enrolled member. It starts once Today has data, so that it never delays the first paint. */
+export function MemberEffects() {
+  const { data: hasSummary } = useQuery({ ...useTodaySummaryOptions(), select: () => true });
+  return hasSummary ? <DeferredEffects /> : null;
+}
+
+function DeferredEffects() {
+  useOfflinePrefetch();
+  useAutomaticHealthSync();
+  useReminderSchedule();
+  useNotificationTaps();
+  return null;
+}

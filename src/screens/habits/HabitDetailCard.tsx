@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
+import { Button, Card, Row, SegmentedControl } from '../../components';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { HABIT_HISTORY_DAYS } from '../../hooks/useHabits';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { spacing } from '../../theme';
+import { addDaysToDate, listDates } from '../../utils/dates';
+import { findDayEntries, formatHabitValue, HABIT_NAMES, hasDailyGoal } from '../../utils/habits';
+import { HabitChart } from './HabitChart';
+import { HabitGoalSheet } from './HabitGoalSheet';
+import { HabitRow } from './HabitRow';
+import { WaterQuickAdd } from './WaterQuickAdd';
+
+const RANGE_OPTIONS = [7, HABIT_HISTORY_DAYS].map((dayCount) => ({
+  value: dayCount,
+  label: `${dayCount} days`,
+}));
+
+interface HabitDetailCardProps {
+  habitKey: HabitKey;
+  entries: HabitEntry[];
+  goals: HabitGoals;
+  onEdit: () => void;
+}
+
+export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetailCardProps) {
+  const { units } = useAccount();
+  const canEdit = useIsEnrolledMember();
+  const today = useLocalToday();
+  const [dayCount, setDayCount] = useState(7);
+  const [isGoalSheetVisible, setIsGoalSheetVisible] = useState(false);
+  const day = findDayEntries(entries, habitKey, today);
+  const name = HABIT_NAMES[habitKey].toLowerCase();
+  const isWater = habitKey === 'water_ml';
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <HabitRow habitKey={habitKey} day={day} goals={goals} />
+      </View>
+      <HabitChart
+        habitKey={habitKey}
+        dates={listDates(addDaysToDate(today, 1 - dayCount), dayCount)}
+        entries={entries}
+        goals={goals}
+      />
+      <SegmentedControl options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+      {canEdit && (
+        <Row gap={8} wrap>
+          {isWater && <WaterQuickAdd date={today} day={day} />}
+          <Button
+            variant="secondary"
+            size="small"
+            label={isWater ? 'Edit' : `${day.value === null ? 'Log' : 'Edit'} ${name}`}
+            accessibilityLabel={isWater ? 'Edit water' : undefined}
+            style={styles.button}
+            onPress={onEdit}
+          />
+        </Row>
+      )}
+      {canEdit && hasDailyGoal(habitKey) && (
+        <>
+          <Button
+            variant="text"
+            icon="flag-outline"
+            label={`Daily goal: ${formatHabitValue(habitKey, goals[habitKey], units)}`}
+            style={styles.goalButton}
+            onPress={() => setIsGoalSheetVisible(true)}
+          />
+          <HabitGoalSheet
+            habitKey={habitKey}
+            goal={goals[habitKey]}
+            isVisible={isGoalSheetVisible}
+            onClose={() => setIsGoalSheetVisible(false)}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { marginVertical: -spacing.md },
+  button: { flexGrow: 1 },
+  goalButton: { marginVertical: -spacing.sm },
+});

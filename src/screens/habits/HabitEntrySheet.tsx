@@ -1,0 +1,144 @@
+import { useState } from 'react';
+
+import type { HabitKey } from '../../api/generated';
+import {
+  AppText,
+  Button,
+  confirmDiscard,
+  IconButton,
+  QueryView,
+  Row,
+  Sheet,
+  showToast,
+  Stack,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/useHabits';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
+import { findDayEntries, formatHabitValue, HABIT_NAMES, type HabitDay } from '../../utils/habits';
+import { SOURCE_NAMES } from './habitAppearance';
+import { getValueRange } from './habitRanges';
+import { HabitValueForm } from './HabitValueForm';
+import { MoodPicker } from './MoodPicker';
+import { WaterQuickAdd } from './WaterQuickAdd';
+
+interface HabitEntrySheetProps {
+  habitKey: HabitKey;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+/** Edits one habit's value for today or an earlier day. */
+export function HabitEntrySheet({ habitKey, isVisible, onClose }: HabitEntrySheetProps) {
+  const [isDirty, setIsDirty] = useState(false);
+  return (
+    <Sheet isVisible={isVisible} onClose={onClose} title={HABIT_NAMES[habitKey]} hasUnsavedChanges={isDirty}>
+      <HabitEntryEditor habitKey={habitKey} isDirty={isDirty} onDirtyChange={setIsDirty} onDone={onClose} />
+    </Sheet>
+  );
+}
+
+interface EditorProps {
+  habitKey: HabitKey;
+  onDirtyChange: (isDirty: boolean) => void;
+  onDone: () => void;
+}
+
+function HabitEntryEditor({ isDirty, ...editorProps }: EditorProps & { isDirty: boolean }) {
+  const today = useLocalToday();
+  const [date, setDate] = useState(today);
+  const history = useHabitHistory();
+
+  async function moveDate(dayCount: number) {
+    if (!isDirty || (await confirmDiscard())) setDate(addDaysToDate(date, dayCount));
+  }
+
+  return (
+    <>
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-back"
+          label="Previous day"
+          size={36}
+          disabled={date <= addDaysToDate(today, 1 - HABIT_HISTORY_DAYS)}
+          onPress={() => moveDate(-1)}
+        />
+        <AppText variant="bodyStrong" aria-live="polite">
+          {formatRelativeDay(date)}
+        </AppText>
+        <IconButton
+          icon="chevron-forward"
+          label="Next day"
+          size={36}
+          disabled={date >= today}
+          onPress={() => moveDate(1)}
+        />
+      </Row>
+      <QueryView query={history}>
+        {(entries) => (
+          <DayEditor {...editorProps} date={date} day={findDayEntries(entries, editorProps.habitKey, date)} />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+function DayEditor({
+  habitKey,
+  date,
+  day,
+  onDirtyChange,
+  onDone,
+}: EditorProps & { date: string; day: HabitDay }) {
+  const { units } = useAccount();
+  const name = HABIT_NAMES[habitKey];
+
+  async function saveValue(value: number | null) {
+    if (!(await saveHabitValue(habitKey, date, value))) return;
+    onDone();
+    showToast(`${name} ${value === null ? 'cleared' : 'saved'}`, {
+      onUndo: () => saveHabitValue(habitKey, date, day.manualValue),
+    });
+  }
+
+  return (
+    <Stack>
+      {habitKey === 'water_ml' && (
+        <Row>
+          <WaterQuickAdd date={date} day={day} />
+        </Row>
+      )}
+      {habitKey === 'mood_1_5' ? (
+        <MoodPicker value={day.value} onChange={saveValue} />
+      ) : (
+        <HabitValueForm
+          // A sync can change the synced value while she types, and must not reset the form.
+          key={`${date}:${day.manualValue}`}
+          habitKey={habitKey}
+          label={habitKey === 'weight_kg' ? name : `${name} for the day`}
+          initialValue={day.value}
+          range={getValueRange(habitKey)}
+          onSubmit={saveValue}
+          onDirtyChange={onDirtyChange}
+        />
+      )}
+      {day.source && day.source !== 'manual' && (
+        <AppText variant="caption" tone="muted" align="center">
+          From {SOURCE_NAMES[day.source]}. A value that you save shows in its place until you clear it.
+        </AppText>
+      )}
+      {day.manualValue !== null && (
+        <Button
+          variant="text"
+          label={
+            day.syncedValue === null
+              ? 'Clear this entry'
+              : `Clear, and use the synced ${formatHabitValue(habitKey, day.syncedValue, units)}`
+          }
+          onPress={() => saveValue(null)}
+        />
+      )}
+    </Stack>
+  );
+}

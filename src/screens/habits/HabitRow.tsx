@@ -1,0 +1,56 @@
+import type { HabitGoals, HabitKey } from '../../api/generated';
+import { AppText, Chip, ListRow } from '../../components';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { formatHabitValue, HABIT_NAMES, hasDailyGoal, isGoalMet, type HabitDay } from '../../utils/habits';
+import { getUnitLabel, type UnitSystem } from '../../utils/units';
+import { HABIT_APPEARANCE, SOURCE_NAMES } from './habitAppearance';
+
+function describeValue(
+  habitKey: HabitKey,
+  value: number | null,
+  goals: HabitGoals,
+  units: UnitSystem,
+): string {
+  if (value === null) return HABIT_APPEARANCE[habitKey].emptyPrompt;
+  const valueText = formatHabitValue(habitKey, value, units);
+  if (!hasDailyGoal(habitKey)) return valueText;
+  if (isGoalMet(habitKey, value, goals)) return `${valueText} · goal met`;
+  const amountText = valueText.replace(` ${getUnitLabel('volume', units)}`, '');
+  return `${amountText} of ${formatHabitValue(habitKey, goals[habitKey], units)}`;
+}
+
+interface HabitRowProps {
+  habitKey: HabitKey;
+  day: HabitDay;
+  goals: HabitGoals;
+  onPress?: () => void;
+}
+
+/** A habit's name, today's value and the source of that value. */
+export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
+  const { units } = useAccount();
+  const canAdd = useIsEnrolledMember() && onPress !== undefined;
+  const { icon, tone } = HABIT_APPEARANCE[habitKey];
+  const addLabel = canAdd ? (
+    <AppText variant="label" tone="primary">
+      Add
+    </AppText>
+  ) : null;
+
+  return (
+    <ListRow
+      title={HABIT_NAMES[habitKey]}
+      subtitle={describeValue(habitKey, day.value, goals, units)}
+      icon={icon}
+      iconTone={tone}
+      trailing={
+        day.source ? (
+          <Chip label={SOURCE_NAMES[day.source]} tone={day.source === 'manual' ? 'muted' : 'primary'} />
+        ) : (
+          addLabel
+        )
+      }
+      onPress={onPress}
+    />
+  );
+}

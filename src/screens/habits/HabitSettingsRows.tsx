@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { HabitSettings } from '../../api/generated';
+import { ListRow, RowGroup } from '../../components';
+import { useHabitSettings } from '../../hooks/useHabits';
+import { useNotificationPermission } from '../../hooks/useReminders';
+import type { NotificationPermission } from '../../services/notifier';
+import { HABIT_NAMES } from '../../utils/habits';
+import { HealthSyncSwitch } from './HealthSyncSwitch';
+
+function describeReminders(
+  reminders: HabitSettings['reminders'],
+  permission: NotificationPermission | null,
+): string {
+  if (permission === 'denied') return "Off. Your phone doesn't allow notifications from Sorrel.";
+  const names = reminders.filter(({ isEnabled }) => isEnabled).map(({ habitKey }) => HABIT_NAMES[habitKey]);
+  return permission === 'granted' && names.length > 0
+    ? names.join(', ')
+    : "A nudge when you're below your goal";
+}
+
+/** The health switch and the way to the reminder times, for Settings and Habits. */
+export function HabitSettingsRows() {
+  const navigation = useNavigation();
+  const { data: settings } = useHabitSettings();
+  const { permission } = useNotificationPermission();
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          title="Reminders"
+          subtitle={describeReminders(settings?.reminders ?? [], permission)}
+          icon="alarm"
+          iconTone="amber"
+          onPress={() => navigation.navigate('Reminders')}
+        />
+      </RowGroup>
+      {settings && (
+        <HealthSyncSwitch healthSync={settings.healthSync}>
+          <ListRow
+            title="What Sorrel reads"
+            icon="shield-checkmark"
+            iconTone="blue"
+            onPress={() => navigation.navigate('HealthData')}
+          />
+        </HealthSyncSwitch>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,138 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { HabitKey } from '../../api/generated';
+import { Button, FormNumberField, Row, Stack } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { createNumberSchema, createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
+import {
+  convertFromMetric,
+  createQuantitySchema,
+  formatDuration,
+  getUnitLabel,
+  type UnitSystem,
+} from '../../utils/units';
+import type { ValueRange } from './habitRanges';
+
+type NumericHabitKey = Exclude<HabitKey, 'mood_1_5'>;
+
+/** `amount` holds the hours for sleep, the only habit that uses `minutes`. */
+interface FormText {
+  amount: string;
+  minutes: string;
+}
+
+interface FormDefinition {
+  schema: z.ZodType<{ value: number }, FormText>;
+  defaultValues: FormText;
+  suffix?: string;
+}
+
+function defineSleepForm(initialValue: number | null, { min, max }: ValueRange): FormDefinition {
+  const totalMinutes = initialValue === null ? null : Math.round(initialValue);
+  const schema = z
+    .object({
+      amount: createNumberSchema({ min: 0, max: 24 }),
+      minutes: createOptionalNumberSchema({ min: 0, max: 59, isInteger: true }),
+    })
+    .transform(({ amount, minutes }) => ({ value: Math.round(amount * 60) + (minutes ?? 0) }))
+    .refine(({ value }) => value >= min && value <= max, {
+      path: ['amount'],
+      message: `Enter ${formatDuration(min)} to ${formatDuration(max)}.`,
+    });
+  return {
+    schema,
+    defaultValues: {
+      amount: formatNumberInput(totalMinutes && Math.floor(totalMinutes / 60)),
+      minutes: formatNumberInput(totalMinutes && totalMinutes % 60),
+    },
+  };
+}
+
+function defineForm(
+  habitKey: NumericHabitKey,
+  initialValue: number | null,
+  range: ValueRange,
+  units: UnitSystem,
+): FormDefinition {
+  if (habitKey === 'sleep_min') return defineSleepForm(initialValue, range);
+
+  const quantity = ({ water_ml: 'volume', weight_kg: 'weight', steps: null } as const)[habitKey];
+  const amountSchema = quantity
+    ? createQuantitySchema(quantity, units, range)
+    : createNumberSchema({ ...range, isInteger: true });
+  const amount =
+    quantity && initialValue !== null ? convertFromMetric(quantity, initialValue, units) : initialValue;
+  return {
+    schema: z
+      .object({ amount: amountSchema, minutes: z.string() })
+      .transform(({ amount: value }) => ({ value })),
+    defaultValues: { amount: formatNumberInput(amount), minutes: '' },
+    suffix: quantity ? getUnitLabel(quantity, units) : undefined,
+  };
+}
+
+interface HabitValueFormProps {
+  habitKey: NumericHabitKey;
+  label: string;
+  /** Metric, like `range` and the argument of `onSubmit`. Read on mount only. */
+  initialValue: number | null;
+  range: ValueRange;
+  onSubmit: (value: number) => Promise<unknown>;
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
+/** Edits a day's value or a daily goal, in the member's units. */
+export function HabitValueForm({
+  habitKey,
+  label,
+  initialValue,
+  range,
+  onSubmit,
+  onDirtyChange,
+}: HabitValueFormProps) {
+  const { units } = useAccount();
+  const { schema, defaultValues, suffix } = defineForm(habitKey, initialValue, range, units);
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty, isSubmitting } = formState;
+  const submitForm = handleSubmit(({ value }) => onSubmit(value));
+
+  useEffect(() => {
+    onDirtyChange(isDirty);
+    return () => onDirtyChange(false);
+  }, [isDirty, onDirtyChange]);
+
+  return (
+    <Stack>
+      {habitKey === 'sleep_min' ? (
+        <Row align="flex-start">
+          <Stack flex>
+            <FormNumberField control={control} name="amount" label="Hours" suffix="h" />
+          </Stack>
+          <Stack flex>
+            <FormNumberField
+              control={control}
+              name="minutes"
+              label="Minutes"
+              suffix="min"
+              isInteger
+              onSubmitEditing={submitForm}
+            />
+          </Stack>
+        </Row>
+      ) : (
+        <FormNumberField
+          control={control}
+          name="amount"
+          label={label}
+          suffix={suffix}
+          isInteger={habitKey === 'steps'}
+          onSubmitEditing={submitForm}
+        />
+      )}
+      <Button label="Save" isLoading={isSubmitting} onPress={submitForm} />
+    </Stack>
+  );
+}

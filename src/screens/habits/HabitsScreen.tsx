@@ -1,0 +1,90 @@
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
+import { QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
+import { useIsEnrolledMember } from '../../hooks/useAccount';
+import { useHabitHistory, useHabitSettings } from '../../hooks/useHabits';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { findDayEntries, HABIT_KEYS } from '../../utils/habits';
+import { HabitDetailCard } from './HabitDetailCard';
+import { HabitEntrySheet } from './HabitEntrySheet';
+import { HabitRow } from './HabitRow';
+import { HabitSettingsRows } from './HabitSettingsRows';
+
+export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey } | undefined>) {
+  const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Habits'>>();
+  const history = useHabitHistory();
+  const settings = useHabitSettings();
+  const canEdit = useIsEnrolledMember();
+  // A deep link can carry any text.
+  const selectedKey = HABIT_KEYS.find((habitKey) => habitKey === route.params?.habitKey) ?? 'water_ml';
+
+  return (
+    <Screen onRefresh={() => Promise.all([history.refetch(), settings.refetch()])}>
+      {history.data && settings.data ? (
+        <HabitCards
+          entries={history.data}
+          goals={settings.data.goals}
+          selectedKey={selectedKey}
+          onSelect={(habitKey) => navigation.setParams({ habitKey })}
+        />
+      ) : (
+        <QueryFallback
+          query={history.data ? settings : history}
+          skeleton={<SkeletonCards heights={[360, 260]} />}
+        />
+      )}
+      {canEdit && settings.data && <HabitSettingsRows />}
+    </Screen>
+  );
+}
+
+interface HabitCardsProps {
+  entries: HabitEntry[];
+  goals: HabitGoals;
+  selectedKey: HabitKey;
+  onSelect: (habitKey: HabitKey) => void;
+}
+
+/** The selected habit expands in place, between the rows before and after it. */
+function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) {
+  const today = useLocalToday();
+  const canEdit = useIsEnrolledMember();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const selectedIndex = HABIT_KEYS.indexOf(selectedKey);
+
+  function renderRows(habitKeys: HabitKey[]) {
+    if (habitKeys.length === 0) return null;
+    return (
+      <RowGroup>
+        {habitKeys.map((habitKey) => {
+          const day = findDayEntries(entries, habitKey, today);
+          function openHabit() {
+            onSelect(habitKey);
+            setIsSheetVisible(canEdit && day.value === null);
+          }
+          return <HabitRow key={habitKey} habitKey={habitKey} day={day} goals={goals} onPress={openHabit} />;
+        })}
+      </RowGroup>
+    );
+  }
+
+  return (
+    <>
+      {renderRows(HABIT_KEYS.slice(0, selectedIndex))}
+      <HabitDetailCard
+        habitKey={selectedKey}
+        entries={entries}
+        goals={goals}
+        onEdit={() => setIsSheetVisible(true)}
+      />
+      {renderRows(HABIT_KEYS.slice(selectedIndex + 1))}
+      <HabitEntrySheet
+        habitKey={selectedKey}
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}

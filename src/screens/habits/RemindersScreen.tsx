@@ -1,0 +1,124 @@
+import { openSettings } from 'expo-linking';
+import { useState } from 'react';
+
+import { getErrorMessage } from '../../api/problemMessages';
+import type { Reminder } from '../../api/generated';
+import {
+  AppText,
+  Banner,
+  Button,
+  ErrorBanner,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  Sheet,
+  showToast,
+  SwitchRow,
+  TimeField,
+} from '../../components';
+import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/useHabits';
+import { useNotificationPermission } from '../../hooks/useReminders';
+import { formatTimeOfDay } from '../../utils/dates';
+import { HABIT_KEYS, HABIT_NAMES, hasDailyGoal } from '../../utils/habits';
+import { HABIT_APPEARANCE } from './habitAppearance';
+
+export function RemindersScreen() {
+  const settings = useHabitSettings();
+  const { permission, requestPermission } = useNotificationPermission();
+
+  return (
+    <Screen onRefresh={settings.refetch}>
+      {permission === 'denied' ? (
+        <Banner
+          icon="notifications-off"
+          title="Reminders are off."
+          message="Allow notifications for Sorrel in your phone's settings."
+          action={{ label: 'Open', onPress: openSettings }}
+        />
+      ) : (
+        <AppText tone="muted">
+          A nudge at the time you choose, and none once you’ve reached that day’s goal.
+        </AppText>
+      )}
+      <QueryView query={settings}>
+        {({ reminders }) =>
+          HABIT_KEYS.flatMap((habitKey) =>
+            reminders.filter((reminder) => reminder.habitKey === habitKey),
+          ).map((reminder) => (
+            <ReminderCard
+              key={reminder.habitKey}
+              reminder={reminder}
+              hasPermission={permission === 'granted'}
+              requestPermission={requestPermission}
+            />
+          ))
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface ReminderCardProps {
+  reminder: Reminder;
+  hasPermission: boolean;
+  requestPermission: () => Promise<boolean>;
+}
+
+function ReminderCard({ reminder, hasPermission, requestPermission }: ReminderCardProps) {
+  const { mutate: updateSettings, isPending, variables } = useUpdateHabitSettings();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { habitKey, time, isEnabled } = (isPending && variables.reminder) || reminder;
+  const { icon, tone } = HABIT_APPEARANCE[habitKey];
+  const name = HABIT_NAMES[habitKey];
+  const isActive = isEnabled && hasPermission;
+
+  async function setEnabled(shouldEnable: boolean) {
+    if (shouldEnable && !(await requestPermission())) return;
+    updateSettings(
+      { reminder: { habitKey, time, isEnabled: shouldEnable } },
+      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
+    );
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title={name}
+          subtitle={hasDailyGoal(habitKey) ? "If you're below your goal" : "If you haven't logged it"}
+          icon={icon}
+          iconTone={tone}
+          value={isActive}
+          onChange={setEnabled}
+        />
+        {isActive && (
+          <ListRow
+            title={`Every day at ${formatTimeOfDay(time)}`}
+            accessibilityLabel={`${name} reminder time, ${formatTimeOfDay(time)}`}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )}
+      </RowGroup>
+      <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title={`${name} reminder`}>
+        <ReminderTimeForm reminder={reminder} onSaved={() => setIsSheetVisible(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+function ReminderTimeForm({ reminder, onSaved }: { reminder: Reminder; onSaved: () => void }) {
+  const [time, setTime] = useState(reminder.time);
+  const { mutate: updateSettings, isPending, error } = useUpdateHabitSettings();
+  return (
+    <>
+      <ErrorBanner error={error} />
+      <TimeField label="Time" value={time} onChange={setTime} />
+      <Button
+        label="Save"
+        isLoading={isPending}
+        onPress={() => updateSettings({ reminder: { ...reminder, time } }, { onSuccess: onSaved })}
+      />
+    </>
+  );
+}

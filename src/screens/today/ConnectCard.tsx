@@ -1,0 +1,56 @@
+import { useLinkTo } from '@react-navigation/native';
+import { addMinutes } from 'date-fns';
+import { memo } from 'react';
+
+import type { TodaySummary } from '../../api/generated';
+import { CountBadge, ListRow, RowGroup } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useClockValue } from '../../hooks/useLocalToday';
+import { formatDateTime } from '../../utils/dates';
+import { formatCount } from '../../utils/numbers';
+
+type ConnectCardProps = Pick<TodaySummary, 'nextSession' | 'unreadMessageCount'>;
+
+export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessageCount }: ConnectCardProps) {
+  const openPath = useLinkTo();
+  const { member } = useAccount();
+  // A summary that was cached offline can name a session that has ended.
+  const hasEnded = useClockValue(
+    (now) => nextSession !== null && addMinutes(nextSession.startsAt, nextSession.durationMin) < now,
+  );
+
+  return (
+    <RowGroup>
+      {nextSession && !hasEnded && (
+        <ListRow
+          title={nextSession.title}
+          subtitle={formatDateTime(nextSession.startsAt)}
+          icon="people"
+          iconTone="amber"
+          onPress={() => openPath('/sessions')}
+        />
+      )}
+      <ListRow
+        title={member?.coach?.displayName ?? 'Your coaching team'}
+        subtitle={
+          unreadMessageCount > 0
+            ? formatCount(unreadMessageCount, 'unread message')
+            : 'Ask anything, any time'
+        }
+        icon="chatbubbles"
+        iconTone="violet"
+        trailing={unreadMessageCount > 0 ? <CountBadge count={unreadMessageCount} /> : undefined}
+        onPress={() => openPath('/messages')}
+      />
+      {member?.status === 'active' && (
+        <ListRow
+          title="Your week"
+          subtitle="See what's ahead, move a day or pause"
+          icon="calendar"
+          iconTone="blue"
+          onPress={() => openPath('/week')}
+        />
+      )}
+    </RowGroup>
+  );
+});

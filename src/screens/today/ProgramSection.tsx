@@ -1,0 +1,107 @@
+import { useLinkTo } from '@react-navigation/native';
+import { memo } from 'react';
+
+import type { ContentItem, DaySummary } from '../../api/generated';
+import {
+  AppText,
+  Banner,
+  Card,
+  CoverArt,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  Tick,
+  Touchable,
+} from '../../components';
+import { isItemCompleted, setItemCompleted } from '../../hooks/useWorkoutLogs';
+import { describeContent, getContentAppearance } from '../training/contentLabels';
+import { UpNextCard } from './UpNextCard';
+
+type ProgramSectionProps = Pick<DaySummary, 'date' | 'program' | 'workoutLogs'> & { isOnboarding: boolean };
+
+export const ProgramSection = memo(function ProgramSection({
+  program,
+  isOnboarding,
+  ...day
+}: ProgramSectionProps) {
+  const openPath = useLinkTo();
+  if (!program) return <NoProgramCard isOnboarding={isOnboarding} />;
+  if (program.isPaused || program.items.length === 0) return <DayOffCard isPaused={program.isPaused} />;
+
+  const nextItem = program.items.find(({ id }) => !isItemCompleted(day, id));
+  const otherItems = program.items.filter((item) => item !== nextItem);
+  const openPlayer = ({ id }: ContentItem) => openPath(`/player/${id}`);
+  const renderTick = ({ id, title }: ContentItem) => (
+    <Tick
+      label={`${title} done`}
+      isChecked={isItemCompleted(day, id)}
+      onChange={(isCompleted) => setItemCompleted(day, id, isCompleted)}
+    />
+  );
+
+  return (
+    <>
+      {nextItem ? (
+        <UpNextCard
+          key={nextItem.id}
+          item={nextItem}
+          tick={renderTick(nextItem)}
+          onPress={() => openPlayer(nextItem)}
+        />
+      ) : (
+        <Banner tone="primary" icon="sparkles" title="Today's plan is done." message="Well earned." />
+      )}
+      {otherItems.length > 0 && (
+        <RowGroup>
+          {otherItems.map((item) => (
+            <ListRow
+              key={item.id}
+              title={item.title}
+              subtitle={describeContent(item)}
+              icon={getContentAppearance(item).icon}
+              iconTone={getContentAppearance(item).tone}
+              control={renderTick(item)}
+              onPress={() => openPlayer(item)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+});
+
+function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
+  const openPath = useLinkTo();
+  return (
+    <Card>
+      <EmptyState
+        icon="sparkles"
+        title="Your coach is building your plan."
+        message={
+          isOnboarding
+            ? 'Workouts and meals will appear here after your welcome session.'
+            : 'Until it’s here, the whole Library is yours.'
+        }
+        action={
+          isOnboarding
+            ? { label: 'Say hello to your coach', onPress: () => openPath('/messages') }
+            : { label: 'Browse the Library', onPress: () => openPath('/library') }
+        }
+      />
+    </Card>
+  );
+}
+
+function DayOffCard({ isPaused }: { isPaused: boolean }) {
+  const openPath = useLinkTo();
+  return (
+    <Touchable onPress={() => openPath('/week')}>
+      <CoverArt type="neutral" icon={isPaused ? 'pause' : 'cafe'} height={132}>
+        <AppText variant="title">{isPaused ? 'Your plan is paused' : 'Rest day'}</AppText>
+        <AppText variant="caption" tone="muted">
+          {isPaused ? 'Your streak is safe. Tap to resume.' : 'Recovery is part of the plan. See your week.'}
+        </AppText>
+      </CoverArt>
+    </Touchable>
+  );
+}

@@ -1,0 +1,117 @@
+import { addDays, eachDayOfInterval, parseISO, setHours, subDays } from 'date-fns';
+import { Linking } from 'react-native';
+import HealthKit, { type HealthInputOptions, type HealthValue } from 'react-native-health';
+
+import type { HealthReading } from '../../api/generated';
+import { toLocalDate } from '../../utils/dates';
+import type { HealthAccess, HealthSource } from './healthSource';
+import { groupSleepPeriods, keepReadingsWithData, toSleepReadings, toWeightReadings } from './readings';
+
+const ASLEEP_VALUES = ['ASLEEP', 'CORE', 'DEEP', 'REM'];
+const ML_PER_LITER = 1000;
+const GRAMS_PER_KG = 1000;
+
+/** The library's declarations type a sleep sample as `HealthValue`, which its native code does not return. */
+interface SleepSample {
+  value: string;
+  startDate: string;
+  endDate: string;
+  sourceName: string;
+}
+
+function callHealthKit<Result>(
+  call: (callback: (error: unknown, result: Result) => void) => void,
+): Promise<Result> {
+  return new Promise((resolve, reject) =>
+    call((error, result) =>
+      error ? reject(new Error('HealthKit call failed', { cause: error })) : resolve(result),
+    ),
+  );
+}
+
+async function getAccess(): Promise<HealthAccess> {
+  return (await callHealthKit<boolean>((callback) => HealthKit.isAvailable(callback)))
+    ? 'granted'
+    : 'unavailable';
+}
+
+/** Prompts only for the types that she has not been asked about on this phone. */
+function authorizeReads(): Promise<unknown> {
+  const { StepCount, SleepAnalysis, Weight, Water } = HealthKit.Constants.Permissions;
+  const permissions = { read: [StepCount, SleepAnalysis, Weight, Water], write: [] };
+  return callHealthKit((callback) => HealthKit.initHealthKit({ permissions }, callback));
+}
+
+/** Both methods run a statistics query, which merges overlapping sources. */
+async function readDailySum(method: 'getStepCount' | 'getWater', day: Date): Promise<number> {
+  const options = { date: setHours(day, 12).toISOString() };
+  // The library recognizes HealthKit's "no data" error by its English text, and reports it in other languages.
+  const result = await callHealthKit<HealthValue>((callback) => HealthKit[method](options, callback)).catch(
+    () => null,
+  );
+  return result?.value ?? 0;
+}
+
+async function readDay(day: Date): Promise<HealthReading[]> {
+  const [stepCount, waterLiters] = await Promise.all([
+    readDailySum('getStepCount', day),
+    readDailySum('getWater', day),
+  ]);
+  const date = toLocalDate(day);
+  return [
+    { date, habitKey: 'steps', source: 'health', value: Math.round(stepCount) },
+    { date, habitKey: 'water_ml', source: 'health', value: waterLiters * ML_PER_LITER },
+  ];
+}
+
+async function readSleep(range: HealthInputOptions): Promise<HealthReading[]> {
+  const samples = await callHealthKit<unknown>((callback) => HealthKit.getSleepSamples(range, callback));
+  const intervals = (samples as SleepSample[])
+    .filter(({ value }) => ASLEEP_VALUES.includes(value))
+    .map(({ startDate, endDate, sourceName }) => ({
+      startMs: parseISO(startDate).getTime(),
+      endMs: parseISO(endDate).getTime(),
+      isWearable: /Apple\sWatch/.test(sourceName),
+    }));
+  return toSleepReadings(groupSleepPeriods(intervals));
+}
+
+async function readWeight(range: HealthInputOptions): Promise<HealthReading[]> {
+  const options = { ...range, unit: HealthKit.Constants.Units.gram };
+  const samples = await callHealthKit<HealthValue[]>((callback) =>
+    HealthKit.getWeightSamples(options, callback),
+  );
+  return toWeightReadings(
+    samples.map(({ startDate, value }) => ({
+      timeMs: parseISO(startDate).getTime(),
+      weightKg: value / GRAMS_PER_KG,
+    })),
+  );
+}
+
+export function createAppleHealthSource(): HealthSource {
+  return {
+    name: 'Apple Health',
+    getAccess,
+    async requestAccess() {
+      if ((await getAccess()) === 'unavailable') return 'unavailable';
+      return authorizeReads().then(
+        () => 'granted',
+        () => 'denied',
+      );
+    },
+    async readDailyTotals(from, to) {
+      await authorizeReads();
+      const [start, end] = [parseISO(from), parseISO(to)];
+      // Sample queries filter by start time, and the night that ends on `from` starts the day before.
+      const range = { startDate: subDays(start, 1).toISOString(), endDate: addDays(end, 1).toISOString() };
+      const readings = await Promise.all([
+        readSleep(range),
+        readWeight(range),
+        ...eachDayOfInterval({ start, end }).map(readDay),
+      ]);
+      return keepReadingsWithData(readings.flat(), from, to);
+    },
+    openSettings: () => Linking.openURL('x-apple-health://'),
+  };
+}

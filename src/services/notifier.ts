@@ -1,0 +1,99 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import type { DeviceToken } from '../api/generated';
+
+export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+export interface ScheduledReminder {
+  id: string;
+  fireAt: Date;
+  title: string;
+  body: string;
+  /** The deep link that a tap opens. */
+  path: string;
+}
+
+export interface Notifier {
+  /** Never prompts. */
+  getPermission(): Promise<NotificationPermission>;
+  requestPermission(): Promise<NotificationPermission>;
+  /** The push token, or null if this build or phone has none. */
+  getToken(): Promise<DeviceToken | null>;
+  schedule(reminder: ScheduledReminder): Promise<void>;
+  cancel(reminderId: string): Promise<void>;
+  listScheduledIds(): Promise<string[]>;
+  /** Calls `handler` for each tapped notification, including one that launched the app. Returns the unsubscribe function. */
+  onReceive(handler: (path: string) => void): () => void;
+}
+
+const CHANNEL_ID = 'reminders';
+
+/** Android 13 shows the permission prompt only after a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+    name: 'Habit reminders',
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Local notifications through expo-notifications. */
+export function createDeviceNotifier(): Notifier {
+  return {
+    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    async requestPermission() {
+      await createChannel();
+      return (await Notifications.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    },
+    // The request throws without push credentials, without a network, and in Expo Go on Android.
+    getToken: () =>
+      Notifications.getDevicePushTokenAsync().then(
+        ({ type, data }) => ({ token: data, platform: type === 'ios' ? 'ios' : 'android' }),
+        () => null,
+      ),
+    async schedule({ id, fireAt, title, body, path }) {
+      await createChannel();
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { path } },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: fireAt,
+          channelId: CHANNEL_ID,
+        },
+      });
+    },
+    cancel: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
+    listScheduledIds: async () =>
+      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    onReceive(handler) {
+      // Without a handler, a notification that fires while the app is open is not shown.
+      Notifications.setNotificationHandler({
+        handleNotification: async () => ({
+          shouldShowBanner: true,
+          shouldShowList: true,
+          shouldPlaySound: true,
+          shouldSetBadge: false,
+        }),
+      });
+      function handleResponse(response: Notifications.NotificationResponse | null) {
+        const path = response?.notification.request.content.data?.path;
+        if (typeof path !== 'string') return;
+        Notifications.clearLastNotificationResponse();
+        handler(path);
+      }
+      handleResponse(Notifications.getLastNotificationResponse());
+      const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+      return () => subscription.remove();
+    },
+  };
+}
