@@ -1,11 +1,9 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import { run as runWorker } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { Server as SocketServer } from 'socket.io';
 import { createDiskMediaStorage } from './adapters/mediaStorage.js';
 import { createRateLimiter } from './adapters/rateLimiter.js';
 import { createSocketHub } from './adapters/socketHub.js';
@@ -15,10 +13,11 @@ import { createDatabase, createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createWorkerOptions } from './jobs/worker.js';
 import { serveSockets } from './realtime/serveSockets.js';
+import { createSocketServer } from './realtime/socketServer.js';
 
 /** Long enough for a 2 GB content video on a slow connection. */
 const REQUEST_TIMEOUT_MS = 2 * 60 * 60 * 1000;
-const MAX_SOCKET_PAYLOAD_BYTES = 64 * 1024;
+const IDLE_CONNECTION_SWEEP_MS = 50;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 export interface Server<ServerAdapters extends Adapters = Adapters> {
@@ -38,20 +37,12 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
   createAdapters: (infrastructure: Infrastructure) => ServerAdapters,
 ): Promise<Server<ServerAdapters>> {
   const pool = createPool(config.DATABASE_URL, logger);
-  // The socket adapter and the worker each hold a connection open to listen on.
-  const backgroundPool = createPool(config.DATABASE_URL, logger);
+  const workerPool = createPool(config.DATABASE_URL, logger);
+  const socketPool = createPool(config.DATABASE_URL, logger);
   await migrateDatabase(pool);
 
   const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
-  const io = new SocketServer({
-    // WebSocket alone needs no sticky sessions across processes.
-    transports: ['websocket'],
-    serveClient: false,
-    maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
-    adapter: createAdapter(backgroundPool, {
-      errorHandler: (error) => logger.warn({ err: error }, 'socket adapter error'),
-    }),
-  });
+  const io = createSocketServer(socketPool, logger);
   const infrastructure = {
     config,
     logger,
@@ -74,13 +65,16 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
       return (httpServer.address() as AddressInfo).port;
     },
     async startWorker() {
-      const worker = await runWorker(createWorkerOptions(context, backgroundPool));
+      const worker = await runWorker(createWorkerOptions(context, workerPool));
       stopWorker = () => worker.stop();
     },
     async stop() {
       stopSocketExpiry();
+      // A keep-alive connection that was busy when the server closed would otherwise stay open.
+      const sweepTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
       await Promise.all([io.close(), stopWorker?.()]);
-      await Promise.all([pool.end(), backgroundPool.end()]);
+      clearInterval(sweepTimer);
+      await Promise.all([pool.end(), workerPool.end(), socketPool.end()]);
     },
   };
 }

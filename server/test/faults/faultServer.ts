@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import supertest from 'supertest';
+import { beforeEach, onTestFinished } from 'vitest';
+import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from '../../dev/databases.js';
+import { startReleaseProcess } from '../../dev/releaseProcess.js';
+import { TODAY } from '../support/fakeClock.js';
+import { startTestServer } from '../support/testServer.js';
+
+/** An in-process server that arranges data, on the real time that the release process reads. */
+export async function startFaultServer() {
+  const testServer = await startTestServer();
+  const databaseUrl = testServer.context.config.DATABASE_URL;
+  beforeEach(() => testServer.clock.setTime(new Date()));
+
+  return {
+    ...testServer,
+    databaseUrl,
+    async startProcess(processDatabaseUrl = databaseUrl, environment = {}) {
+      const releaseProcess = await startReleaseProcess(processDatabaseUrl, environment);
+      onTestFinished(() => void releaseProcess.stop('SIGKILL'));
+      return releaseProcess;
+    },
+    async createEmptyDatabase() {
+      const emptyDatabaseUrl = getSiblingDatabaseUrl(databaseUrl, 'empty');
+      await dropDatabase(emptyDatabaseUrl);
+      await createDatabaseIfMissing(emptyDatabaseUrl);
+      return emptyDatabaseUrl;
+    },
+  };
+}
+
+export const createClient = ({ url }, { accessToken }) =>
+  supertest.agent(url).auth(accessToken, { type: 'bearer' });
+
+export function saveFoodLog(releaseProcess, member) {
+  return createClient(releaseProcess, member).put(`/members/${member.id}/food-logs/${randomUUID()}`).send({
+    date: TODAY,
+    name: 'Yoghurt',
+    grams: 200,
+    proteinG: 20,
+    carbsG: 30,
+    fatG: 10,
+    isDeleted: false,
+    updatedAt: new Date(),
+  });
+}
+
+export async function listFoodLogIds(releaseProcess, member) {
+  const { body } = await createClient(releaseProcess, member)
+    .get(`/members/${member.id}/days`)
+    .query({ from: TODAY, to: TODAY });
+  return body[0].foodLogs.map(({ id }) => id);
+}
