@@ -5,6 +5,8 @@ CREATE TYPE "public"."payment_state" AS ENUM('pending', 'declined', 'paid');--> 
 CREATE TYPE "public"."product_id" AS ENUM('sorrel.monthly', 'sorrel.yearly');--> statement-breakpoint
 CREATE TYPE "public"."subscription_event_type" AS ENUM('purchase_pending', 'purchase_declined', 'purchased', 'renewed', 'plan_changed', 'plan_change_scheduled', 'auto_renew_off', 'auto_renew_on', 'renewal_failed', 'refunded', 'complimentary_granted', 'complimentary_ended', 'access_ended');--> statement-breakpoint
 CREATE TYPE "public"."subscription_state" AS ENUM('active', 'grace', 'expired');--> statement-breakpoint
+CREATE TYPE "public"."post_state" AS ENUM('visible', 'held', 'reported', 'hidden');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('unkind', 'harmful_advice', 'spam', 'private_information', 'other');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."session_kind" AS ENUM('weekly', 'onboarding');--> statement-breakpoint
 CREATE TYPE "public"."habit_key" AS ENUM('water_ml', 'sleep_min', 'steps', 'weight_kg', 'mood_1_5');--> statement-breakpoint
@@ -119,6 +121,62 @@ CREATE TABLE "subscriptions" (
 	"revoked_at" timestamp (3) with time zone,
 	"active_until" timestamp (3) with time zone,
 	"access_ends_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "forum_blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "forum_blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id"),
+	CONSTRAINT "no_self_block" CHECK ("forum_blocks"."blocker_id" <> "forum_blocks"."blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "forum_held_terms" (
+	"term" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "forum_likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "forum_likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "forum_posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"topic_id" uuid NOT NULL,
+	"parent_id" uuid,
+	"author_id" uuid,
+	"body" text,
+	"state" "post_state" NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"edited_at" timestamp (3) with time zone,
+	"pinned_at" timestamp (3) with time zone,
+	"flagged_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "forum_reports" (
+	"post_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" "report_reason" NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"is_resolved" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "forum_reports_post_id_reporter_id_pk" PRIMARY KEY("post_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "forum_suspensions" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"ends_at" timestamp (3) with time zone,
+	"suspended_by" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "forum_topics" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	"position" integer NOT NULL,
+	"is_staff_only" boolean NOT NULL,
+	"is_archived" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "device_tokens" (
@@ -477,6 +535,17 @@ ALTER TABLE "complimentary_grants" ADD CONSTRAINT "complimentary_grants_granted_
 ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_blocks" ADD CONSTRAINT "forum_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_blocks" ADD CONSTRAINT "forum_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_likes" ADD CONSTRAINT "forum_likes_post_id_forum_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."forum_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_likes" ADD CONSTRAINT "forum_likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_topic_id_forum_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."forum_topics"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_parent_id_forum_posts_id_fk" FOREIGN KEY ("parent_id") REFERENCES "public"."forum_posts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_posts" ADD CONSTRAINT "forum_posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_reports" ADD CONSTRAINT "forum_reports_post_id_forum_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."forum_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_reports" ADD CONSTRAINT "forum_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_suspensions" ADD CONSTRAINT "forum_suspensions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "forum_suspensions" ADD CONSTRAINT "forum_suspensions_suspended_by_users_id_fk" FOREIGN KEY ("suspended_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -526,6 +595,15 @@ CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "subscription_events_user_id_sequence_index" ON "subscription_events" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "forum_blocks_blocked_id_index" ON "forum_blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "forum_likes_user_id_index" ON "forum_likes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "forum_posts_feed_index" ON "forum_posts" USING btree ("created_at","id") WHERE "forum_posts"."parent_id" is null;--> statement-breakpoint
+CREATE INDEX "forum_posts_topic_index" ON "forum_posts" USING btree ("topic_id","created_at","id") WHERE "forum_posts"."parent_id" is null;--> statement-breakpoint
+CREATE INDEX "forum_posts_replies_index" ON "forum_posts" USING btree ("parent_id","created_at","id") WHERE "forum_posts"."parent_id" is not null;--> statement-breakpoint
+CREATE INDEX "forum_posts_pinned_index" ON "forum_posts" USING btree ("topic_id") WHERE "forum_posts"."pinned_at" is not null;--> statement-breakpoint
+CREATE INDEX "forum_posts_flagged_index" ON "forum_posts" USING btree ("flagged_at","id") WHERE "forum_posts"."flagged_at" is not null;--> statement-breakpoint
+CREATE INDEX "forum_posts_author_id_index" ON "forum_posts" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "forum_reports_reporter_id_index" ON "forum_reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "food_stems_trigram_index" ON "food_stems" USING gist ("stem" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "foods_stems_index" ON "foods" USING gin ("stems");--> statement-breakpoint
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint

@@ -1,0 +1,108 @@
+import { isNotNull, isNull, sql } from 'drizzle-orm';
+import {
+  type AnyPgColumn,
+  boolean,
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { POST_STATES, REPORT_REASONS } from '../../domain/community.js';
+import { timestampColumn } from '../columns.js';
+import { authorIdColumn, ownerIdColumn } from './accounts.js';
+
+export const postStateEnum = pgEnum('post_state', POST_STATES);
+export const reportReasonEnum = pgEnum('report_reason', REPORT_REASONS);
+
+export const forumTopics = pgTable('forum_topics', {
+  id: uuid().primaryKey(),
+  name: text().notNull(),
+  description: text().notNull(),
+  position: integer().notNull(),
+  /** Only staff start posts; members can reply. */
+  isStaffOnly: boolean().notNull(),
+  isArchived: boolean().notNull(),
+});
+
+export const forumPosts = pgTable(
+  'forum_posts',
+  {
+    id: uuid().primaryKey(),
+    topicId: uuid()
+      .notNull()
+      .references(() => forumTopics.id),
+    /** Set on a reply. Replies have no replies of their own. */
+    parentId: uuid().references((): AnyPgColumn => forumPosts.id),
+    authorId: authorIdColumn(),
+    /** Null once its author has deleted it. The row stays so that its replies do. */
+    body: text(),
+    state: postStateEnum().notNull(),
+    createdAt: timestampColumn().notNull(),
+    /** Null while it has been held since its creation. */
+    publishedAt: timestampColumn(),
+    editedAt: timestampColumn(),
+    pinnedAt: timestampColumn(),
+    /** Set while it is in the moderation queue; the queue's sort key. */
+    flaggedAt: timestampColumn(),
+  },
+  (table) => [
+    index('forum_posts_feed_index').on(table.createdAt, table.id).where(isNull(table.parentId)),
+    index('forum_posts_topic_index')
+      .on(table.topicId, table.createdAt, table.id)
+      .where(isNull(table.parentId)),
+    index('forum_posts_replies_index')
+      .on(table.parentId, table.createdAt, table.id)
+      .where(isNotNull(table.parentId)),
+    index('forum_posts_pinned_index').on(table.topicId).where(isNotNull(table.pinnedAt)),
+    index('forum_posts_flagged_index').on(table.flaggedAt, table.id).where(isNotNull(table.flaggedAt)),
+    index().on(table.authorId),
+  ],
+);
+
+const postIdColumn = () =>
+  uuid()
+    .notNull()
+    .references(() => forumPosts.id, { onDelete: 'cascade' });
+
+export const forumLikes = pgTable(
+  'forum_likes',
+  { postId: postIdColumn(), userId: ownerIdColumn() },
+  (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
+);
+
+export const forumReports = pgTable(
+  'forum_reports',
+  {
+    postId: postIdColumn(),
+    reporterId: ownerIdColumn(),
+    reason: reportReasonEnum().notNull(),
+    details: text().notNull(),
+    createdAt: timestampColumn().notNull(),
+    /** A resolved report is kept, so that its reporter cannot count again. */
+    isResolved: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.postId, table.reporterId] }), index().on(table.reporterId)],
+);
+
+export const forumBlocks = pgTable(
+  'forum_blocks',
+  { blockerId: ownerIdColumn(), blockedId: ownerIdColumn() },
+  (table) => [
+    primaryKey({ columns: [table.blockerId, table.blockedId] }),
+    index().on(table.blockedId),
+    check('no_self_block', sql`${table.blockerId} <> ${table.blockedId}`),
+  ],
+);
+
+export const forumSuspensions = pgTable('forum_suspensions', {
+  memberId: ownerIdColumn().primaryKey(),
+  /** Null lasts until it is lifted. */
+  endsAt: timestampColumn(),
+  suspendedBy: authorIdColumn(),
+});
+
+export const forumHeldTerms = pgTable('forum_held_terms', { term: text().primaryKey() });

@@ -1,0 +1,139 @@
+import { and, asc, desc, eq, isNotNull, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Context } from '../../context.js';
+import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { users } from '../../db/schema/accounts.js';
+import { forumBlocks, forumLikes, forumPosts, forumReports, forumTopics } from '../../db/schema/community.js';
+import { Problem } from '../../problems/index.js';
+import { isLeadOrAdmin } from '../access.js';
+import type { User } from '../members.js';
+
+type Viewer = Pick<User, 'id' | 'role'>;
+
+const replies = alias(forumPosts, 'replies');
+
+/** Moderation and blocks: a held post shows only to its author, and a block applies in both directions. */
+function isPermitted(posts: typeof forumPosts | typeof replies, viewer: Viewer): SQL {
+  if (isLeadOrAdmin(viewer)) return sql`true`;
+  return sql`(${posts.state} = 'visible' or (${posts.state} = 'held' and ${posts.authorId} = ${viewer.id}))
+    and (${posts.authorId} is null or ${posts.authorId} not in (
+      select ${forumBlocks.blockedId} from ${forumBlocks} where ${forumBlocks.blockerId} = ${viewer.id}
+      union all
+      select ${forumBlocks.blockerId} from ${forumBlocks} where ${forumBlocks.blockedId} = ${viewer.id}))`;
+}
+
+function countReplies(viewer: Viewer): SQL<number> {
+  return sql`(select count(*) from ${forumPosts} as replies
+    where ${replies.parentId} = ${forumPosts.id} and ${replies.body} is not null and ${isPermitted(replies, viewer)})`.mapWith(
+    Number,
+  );
+}
+
+/** Every read of a post goes through this query, so that what `viewer` may not see is in no response. */
+export function selectVisiblePosts({ db }: Context, viewer: Viewer, condition: SQL | undefined) {
+  return db
+    .select({
+      id: forumPosts.id,
+      topic: { id: forumTopics.id, name: forumTopics.name, isArchived: forumTopics.isArchived },
+      parentId: forumPosts.parentId,
+      author: { id: users.id, displayName: users.displayName, role: users.role },
+      body: forumPosts.body,
+      state: forumPosts.state,
+      createdAt: forumPosts.createdAt,
+      publishedAt: forumPosts.publishedAt,
+      flaggedAt: forumPosts.flaggedAt,
+      isEdited: sql<boolean>`${forumPosts.editedAt} is not null`,
+      isPinned: sql<boolean>`${forumPosts.pinnedAt} is not null`,
+      likeCount: db.$count(forumLikes, eq(forumLikes.postId, forumPosts.id)),
+      replyCount: countReplies(viewer),
+      isLiked: sql<boolean>`exists (select from ${forumLikes}
+        where ${forumLikes.postId} = ${forumPosts.id} and ${forumLikes.userId} = ${viewer.id})`,
+      isReportedByViewer: sql<boolean>`exists (select from ${forumReports}
+        where ${forumReports.postId} = ${forumPosts.id} and ${forumReports.reporterId} = ${viewer.id})`,
+    })
+    .from(forumPosts)
+    .innerJoin(forumTopics, eq(forumTopics.id, forumPosts.topicId))
+    .leftJoin(users, eq(users.id, forumPosts.authorId))
+    .where(
+      and(
+        condition,
+        isPermitted(forumPosts, viewer),
+        sql`(${forumPosts.body} is not null or ${countReplies(viewer)} > 0)`,
+      ),
+    );
+}
+
+export type Post = Awaited<ReturnType<typeof selectVisiblePosts>>[number];
+
+export const createPostNotFoundProblem = (postId: string) =>
+  new Problem('not_found', `post ${postId} does not exist`);
+
+/** A post that `viewer` may not see, or a reply to one, gets the same answer as one that does not exist. */
+export async function getVisiblePost(context: Context, viewer: Viewer, postId: string): Promise<Post> {
+  const [post] = await selectVisiblePosts(context, viewer, eq(forumPosts.id, postId));
+  if (!post) throw createPostNotFoundProblem(postId);
+  if (post.parentId) await getVisiblePost(context, viewer, post.parentId);
+  return post;
+}
+
+/** Locks a visible post that is not deleted, until the caller's transaction ends. */
+export async function lockPost(context: Context, viewer: Viewer, postId: string): Promise<Post> {
+  await context.db
+    .select({ id: forumPosts.id })
+    .from(forumPosts)
+    .where(eq(forumPosts.id, postId))
+    .for('no key update');
+  const post = await getVisiblePost(context, viewer, postId);
+  if (post.body === null) throw createPostNotFoundProblem(postId);
+  return post;
+}
+
+/**
+ * Newest first, with pinned posts added above the first page. Without `topicId` it lists every open
+ * topic, and only the pins of staff-only topics come first.
+ */
+export async function listPosts(
+  context: Context,
+  viewer: Viewer,
+  { topicId, cursor, limit }: PageRequest & { topicId?: string },
+) {
+  const isInFeed = and(
+    isNull(forumPosts.parentId),
+    topicId ? eq(forumPosts.topicId, topicId) : not(forumTopics.isArchived),
+  );
+  const isListedFirst = topicId
+    ? isNotNull(forumPosts.pinnedAt)
+    : sql`(${isNotNull(forumPosts.pinnedAt)} and ${forumTopics.isStaffOnly})`;
+  const pinnedPosts = cursor
+    ? []
+    : await selectVisiblePosts(context, viewer, and(isInFeed, isListedFirst)).orderBy(
+        desc(forumPosts.pinnedAt),
+      );
+  const posts = await selectVisiblePosts(
+    context,
+    viewer,
+    and(isInFeed, not(isListedFirst), isBeforeCursor(forumPosts.createdAt, forumPosts.id, cursor)),
+  )
+    .orderBy(desc(forumPosts.createdAt), desc(forumPosts.id))
+    .limit(limit + 1);
+  const { items, nextCursor } = toPage(posts, limit, (post) => post.createdAt);
+  return { items: [...pinnedPosts, ...items], nextCursor };
+}
+
+/** Oldest first. */
+export async function listReplies(
+  context: Context,
+  viewer: Viewer,
+  postId: string,
+  { cursor, limit }: PageRequest,
+) {
+  await getVisiblePost(context, viewer, postId);
+  const posts = await selectVisiblePosts(
+    context,
+    viewer,
+    and(eq(forumPosts.parentId, postId), isAfterCursor(forumPosts.createdAt, forumPosts.id, cursor)),
+  )
+    .orderBy(asc(forumPosts.createdAt), asc(forumPosts.id))
+    .limit(limit + 1);
+  return toPage(posts, limit, (post) => post.createdAt);
+}

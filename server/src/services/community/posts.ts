@@ -1,0 +1,119 @@
+import { and, asc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { type Context, runInTransaction } from '../../context.js';
+import { forumPosts, forumTopics } from '../../db/schema/community.js';
+import { findHeldTerms } from '../../domain/community.js';
+import { Problem } from '../../problems/index.js';
+import type { forumPostInputSchema } from '../../schemas/community.js';
+import type { User } from '../members.js';
+import { listHeldTerms } from './heldTerms.js';
+import { notifyModerators, notifyOfReply } from './postNotifications.js';
+import { createPostNotFoundProblem, getVisiblePost, lockPost, type Post } from './postQueries.js';
+import { findSuspension } from './suspensions.js';
+import { getTopic } from './topics.js';
+
+type PostInput = z.output<typeof forumPostInputSchema>;
+
+async function isHeldForReview(context: Context, author: User, body: string): Promise<boolean> {
+  return author.role === 'member' && findHeldTerms(body, await listHeldTerms(context)).length > 0;
+}
+
+async function assertCanPost(
+  context: Context,
+  author: User,
+  { topicId, parentId }: PostInput,
+): Promise<void> {
+  if (await findSuspension(context, author.id)) {
+    throw new Problem('posting_suspended', `member ${author.id} is suspended from posting`);
+  }
+  const topic = await getTopic(context, topicId);
+  if (topic.isArchived || (topic.isStaffOnly && author.role === 'member' && parentId === null)) {
+    throw new Problem('topic_closed', `topic ${topicId} accepts no post from role ${author.role}`);
+  }
+  const parent = parentId && (await getVisiblePost(context, author, parentId));
+  if (parent && (parent.parentId !== null || parent.topic.id !== topicId)) {
+    throw new Problem('invalid_request', `parentId ${parentId} must be a top-level post of topic ${topicId}`);
+  }
+}
+
+async function lockOwnPost(context: Context, author: User, postId: string): Promise<Post> {
+  const post = await lockPost(context, author, postId);
+  if (post.author?.id !== author.id) throw createPostNotFoundProblem(postId);
+  return post;
+}
+
+async function editPost(
+  context: Context,
+  author: User,
+  postId: string,
+  body: string,
+  isHeld: boolean,
+): Promise<void> {
+  const post = await lockOwnPost(context, author, postId);
+  if (post.body === body) return;
+  const now = context.clock.now();
+  const hold =
+    isHeld && post.state === 'visible' ? { state: 'held' as const, flaggedAt: post.flaggedAt ?? now } : null;
+  await context.db
+    .update(forumPosts)
+    .set({ body, editedAt: now, ...hold })
+    .where(eq(forumPosts.id, postId));
+  if (hold) await notifyModerators(context, 'held');
+}
+
+/** Creates the post or reply, or replaces the text of the author's own. Repeating a request changes nothing. */
+export function savePost(context: Context, author: User, postId: string, input: PostInput): Promise<Post> {
+  return runInTransaction(context, async (transaction) => {
+    await assertCanPost(transaction, author, input);
+    const isHeld = await isHeldForReview(transaction, author, input.body);
+    const now = context.clock.now();
+    const status = isHeld
+      ? ({ state: 'held', flaggedAt: now } as const)
+      : ({ state: 'visible', publishedAt: now } as const);
+    const [insertedRow] = await transaction.db
+      .insert(forumPosts)
+      .values({ ...input, ...status, id: postId, authorId: author.id, createdAt: now })
+      .onConflictDoNothing()
+      .returning({ id: forumPosts.id });
+    if (!insertedRow) await editPost(transaction, author, postId, input.body, isHeld);
+
+    const post = await getVisiblePost(transaction, author, postId);
+    if (insertedRow)
+      await (isHeld ? notifyModerators(transaction, 'held') : notifyOfReply(transaction, post));
+    return post;
+  });
+}
+
+async function erasePosts({ db }: Context, condition: SQL): Promise<void> {
+  await db
+    .update(forumPosts)
+    .set({ body: null, authorId: null, editedAt: null, pinnedAt: null, flaggedAt: null })
+    .where(condition);
+}
+
+export function deletePost(context: Context, author: User, postId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await lockOwnPost(transaction, author, postId);
+    await erasePosts(transaction, eq(forumPosts.id, postId));
+  });
+}
+
+/** Erases the text of all her posts. Call it before deleting her account, which unlinks them from her. */
+export function eraseUserPosts(context: Context, userId: string): Promise<void> {
+  return erasePosts(context, eq(forumPosts.authorId, userId));
+}
+
+/** Everything that she has written, for her data export. */
+export function listUserPosts({ db }: Context, userId: string) {
+  return db
+    .select({
+      createdAt: forumPosts.createdAt,
+      topic: forumTopics.name,
+      isReply: isNotNull(forumPosts.parentId).mapWith(Boolean),
+      body: forumPosts.body,
+    })
+    .from(forumPosts)
+    .innerJoin(forumTopics, eq(forumTopics.id, forumPosts.topicId))
+    .where(and(eq(forumPosts.authorId, userId), isNotNull(forumPosts.body)))
+    .orderBy(asc(forumPosts.createdAt));
+}
