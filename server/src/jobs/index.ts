@@ -1,6 +1,8 @@
 import { purgeAccountJob } from '../services/account/accountDeletion.js';
 import { deleteExpiredCredentialsJob } from '../services/cleanup.js';
 import { seatWaitlistJob } from '../services/cohorts.js';
+import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
+import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
@@ -16,8 +18,10 @@ export const jobs: Job[] = [
   deliverNotificationsJob,
   emitAccountChangeJob,
   emitPlanUpdateJob,
+  extendSessionSeriesJob,
   notifyUnreadMessageJob,
   purgeAccountJob,
+  remindOfSessionsJob,
   seatWaitlistJob,
   sendResetCodeJob,
 ];

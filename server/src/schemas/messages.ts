@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { PLAN_UPDATE_KINDS } from '../domain/messages.js';
 import { memberStatusSchema } from './accounts.js';
 import { createPageSchema, createTextSchema, idSchema, personSchema, timestampSchema } from './common.js';
+import { mediaSchema } from './media.js';
 
 const planUpdateSchema = z
   .object({ kind: z.enum(PLAN_UPDATE_KINDS), from: z.string(), to: z.string().nullable() })
@@ -14,6 +15,7 @@ export const messageSchema = z
     sender: personSchema.nullable().meta({ description: 'Null once the account is deleted.' }),
     isFromMember: z.boolean(),
     body: z.string(),
+    image: mediaSchema.nullable(),
     planUpdate: planUpdateSchema.nullable(),
     sentAt: timestampSchema,
     readAt: timestampSchema.nullable(),
@@ -26,8 +28,11 @@ export const messagePageSchema = createPageSchema(messageSchema).meta({
 });
 
 export const newMessageSchema = z
-  .object({ id: idSchema, memberId: idSchema, body: createTextSchema(1, 4000) })
+  .object({ id: idSchema, memberId: idSchema, body: createTextSchema(0, 4000), imageId: idSchema.optional() })
+  .refine(({ body, imageId }) => body !== '' || imageId !== undefined, { path: ['body'], message: 'must not be empty without imageId' })
   .meta({ id: 'NewMessage' });
+
+export type NewMessage = z.output<typeof newMessageSchema>;
 
 export const unreadCountsSchema = z
   .object({ memberUnreadCount: z.int(), staffUnreadCount: z.int() })

@@ -3,7 +3,7 @@ import { getFirstRow } from '../db/queries.js';
 import { type DateRange, listDates, type LocalDate, toLocalDate } from '../domain/dates.js';
 import { getOnboarding } from './cohorts.js';
 import { listFoodLogs } from './foodLogs.js';
-import { findNextSession } from './groupSessions.js';
+import { findNextSession } from './groupSessions/nextSession.js';
 import { getHabitGoals, listHabitEntries } from './habits.js';
 import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { listPlannedMeals } from './mealPlans.js';

@@ -1,26 +1,53 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { SESSION_KINDS } from '../../domain/enums.js';
 import { idColumn, timestampColumn } from '../columns.js';
+import { authorIdColumn } from './accounts.js';
+import { mediaIdColumn } from './media.js';
 import { onboardingCohorts } from './members.js';
 
 export const sessionKindEnum = pgEnum('session_kind', SESSION_KINDS);
+
+const sessionDetailColumns = () => ({
+  title: text().notNull(),
+  description: text().notNull().default(''),
+  durationMin: integer().notNull(),
+  joinUrl: text().notNull(),
+  /** Null for an onboarding session, whose host is its cohort's coach. */
+  hostId: authorIdColumn(),
+});
+
+/** The template from which a weekly series' sessions are created, some weeks ahead. */
+export const sessionSeries = pgTable('session_series', {
+  id: idColumn(),
+  ...sessionDetailColumns(),
+  /** `HH:mm` in `timezone`. */
+  localTime: text().notNull(),
+  timezone: text().notNull(),
+  /** The date of the first session that has not been created yet. */
+  nextDate: date().notNull(),
+});
 
 export const groupSessions = pgTable(
   'group_sessions',
   {
     id: idColumn(),
     kind: sessionKindEnum().notNull(),
-    title: text().notNull(),
+    ...sessionDetailColumns(),
     startsAt: timestampColumn().notNull(),
-    durationMin: integer().notNull(),
-    joinUrl: text().notNull(),
     cohortId: uuid()
       .unique()
       .references(() => onboardingCohorts.id, { onDelete: 'cascade' }),
+    seriesId: uuid().references(() => sessionSeries.id, { onDelete: 'set null' }),
+    /** Its date in the series, which stays when this session alone is moved. */
+    seriesDate: date(),
+    recordingId: mediaIdColumn(),
+    cancelledAt: timestampColumn(),
+    remindedAt: timestampColumn(),
   },
   (table) => [
     index().on(table.startsAt, table.id),
+    index().on(table.seriesId, table.seriesDate),
     check('cohort_matches_kind', sql`(${table.kind} = 'onboarding') = (${table.cohortId} is not null)`),
   ],
 );

@@ -3,6 +3,7 @@ import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm
 import type { PlanUpdate } from '../../domain/messages.js';
 import { timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn } from './accounts.js';
+import { mediaIdColumn } from './media.js';
 
 /**
  * One row per member who has a message. Every write to her messages locks this row and keeps its
@@ -37,6 +38,7 @@ export const messages = pgTable(
     senderId: authorIdColumn(),
     isFromMember: boolean().notNull(),
     body: text().notNull(),
+    imageId: mediaIdColumn(),
     planUpdate: jsonb().$type<PlanUpdate>(),
     /** Strictly increasing within a thread. */
     sentAt: timestampColumn().notNull(),
@@ -46,5 +48,6 @@ export const messages = pgTable(
     index().on(table.memberId, table.sentAt, table.id),
     index('messages_unread_index').on(table.memberId).where(isNull(table.readAt)),
     index().on(table.senderId),
+    index().on(table.imageId).where(sql`${table.imageId} is not null`),
   ],
 );

@@ -1,3 +1,5 @@
+import { cohortRoutes } from './cohorts.js';
+import { groupSessionRoutes } from './groupSessions.js';
 import { threadRoutes } from './threads.js';
 
-export const messagesRoutes = [...threadRoutes];
+export const messagesRoutes = [...threadRoutes, ...groupSessionRoutes, ...cohortRoutes];

@@ -6,11 +6,12 @@ import { getFirstRow } from '../../db/queries.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import type { PlanUpdate } from '../../domain/messages.js';
 import { Problem } from '../../problems/index.js';
-import { messageCreatedEvent } from '../../schemas/messages.js';
+import { messageCreatedEvent, type NewMessage } from '../../schemas/messages.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
+import { attachMedia } from '../media/files.js';
 import { getMember, type Member, type User } from '../members.js';
 import { recordRead } from './receipts.js';
-import { findMessage, getUnreadCounts, listAudienceIds, type Message } from './threads.js';
+import { findMessage, getUnreadCounts, listAudienceIds, type Message, presentMessage } from './threads.js';
 import { scheduleUnreadNotification } from './unreadNotifications.js';
 
 const SEND_RATE_LIMIT: RateLimit = { name: 'sendMessage', maxAttempts: 120, windowSeconds: 60 };
@@ -46,17 +47,19 @@ function getThreadChanges(isFromMember: boolean, sentAt: Date) {
     : { memberUnreadCount: sql`${threads.memberUnreadCount} + 1`, waitingSince: null };
 }
 
-async function storeMessage(
+/** Stores the message without emitting it. */
+export async function storeMessage(
   transaction: Context,
   sender: User,
   member: Member,
-  { id, body }: { id: string; body: string },
+  { id, body, imageId }: NewMessage,
 ): Promise<Message> {
   const sentAt = await lockThread(transaction, member.id);
   const isFromMember = sender.id === member.id;
+  const image = imageId ? await attachMedia(transaction, imageId, { kind: 'message_image', memberId: member.id }) : null;
   const [row] = await transaction.db
     .insert(messages)
-    .values({ id, body, sentAt, isFromMember, memberId: member.id, senderId: sender.id })
+    .values({ id, body, imageId, sentAt, isFromMember, memberId: member.id, senderId: sender.id })
     .onConflictDoNothing()
     .returning();
   if (!row) {
@@ -69,15 +72,15 @@ async function storeMessage(
     .set({ lastMessageAt: sentAt, ...getThreadChanges(isFromMember, sentAt) })
     .where(eq(threads.memberId, member.id));
   await scheduleUnreadNotification(transaction, { messageId: id, memberId: member.id, isFromMember });
-  return { ...row, sender };
+  return presentMessage(transaction, { ...row, sender, image });
 }
 
-/** Idempotent on `message.id`. A repeat is emitted again, since the first attempt may have failed before that. */
+/** Idempotent on `newMessage.id`. A repeat is emitted again, since the first attempt may have failed before that. */
 export async function sendMessage(
   context: Context,
   sender: User,
   member: Member,
-  newMessage: { id: string; body: string },
+  newMessage: NewMessage,
 ): Promise<Message> {
   if (member.status === 'pending_payment') {
     throw new Problem('member_not_subscribed', `member ${member.id} has status pending_payment`);

@@ -3,11 +3,14 @@ import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
+import { mediaFiles } from '../../db/schema/media.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { ACCESS } from '../access.js';
+import { signMedia } from '../media/signedUrls.js';
 import type { Member } from '../members.js';
 
-export type Message = Awaited<ReturnType<typeof selectMessages>>[number];
+type MessageRow = Awaited<ReturnType<typeof selectMessages>>[number];
+export type Message = ReturnType<typeof presentMessage>;
 
 const personColumns = { id: users.id, displayName: users.displayName };
 
@@ -24,17 +27,23 @@ function selectMessages({ db }: Context) {
       sender: personColumns,
       isFromMember: messages.isFromMember,
       body: messages.body,
+      image: mediaFiles,
       planUpdate: messages.planUpdate,
       sentAt: messages.sentAt,
       readAt: messages.readAt,
     })
     .from(messages)
-    .leftJoin(users, eq(users.id, messages.senderId));
+    .leftJoin(users, eq(users.id, messages.senderId))
+    .leftJoin(mediaFiles, eq(mediaFiles.id, messages.imageId));
+}
+
+export function presentMessage(context: Context, row: MessageRow) {
+  return { ...row, image: row.image && signMedia(context, row.image) };
 }
 
 export async function findMessage(context: Context, messageId: string): Promise<Message | undefined> {
-  const [message] = await selectMessages(context).where(eq(messages.id, messageId));
-  return message;
+  const [row] = await selectMessages(context).where(eq(messages.id, messageId));
+  return row && presentMessage(context, row);
 }
 
 export async function listMessages(context: Context, memberId: string, { cursor, limit }: PageRequest) {
@@ -42,7 +51,7 @@ export async function listMessages(context: Context, memberId: string, { cursor,
     .where(and(eq(messages.memberId, memberId), isBeforeCursor(messages.sentAt, messages.id, cursor)))
     .orderBy(desc(messages.sentAt), desc(messages.id))
     .limit(limit + 1);
-  return toPage(rows, limit, ({ sentAt }) => sentAt);
+  return toPage(rows.map((row) => presentMessage(context, row)), limit, ({ sentAt }) => sentAt);
 }
 
 const leadsQuery = definePreparedQuery('leadsAndAdmins', (db) =>

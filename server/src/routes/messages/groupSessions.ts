@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  groupSessionDetailSchema,
+  newWeeklySessionSchema,
+  sessionScopeSchema,
+  weeklySessionUpdateSchema,
+} from '../../schemas/groupSessions.js';
+import { ACCESS } from '../../services/access.js';
+import { getGroupSession, listGroupSessions } from '../../services/groupSessions/listing.js';
+import {
+  cancelWeeklySession,
+  createWeeklySession,
+  saveRecording,
+  updateWeeklySession,
+} from '../../services/groupSessions/weeklySessions.js';
+import { defineRoute } from '../defineRoute.js';
+
+const sessionParamsSchema = z.object({ sessionId: idSchema });
+
+export const groupSessionRoutes = [
+  defineRoute({
+    operationId: 'listGroupSessions',
+    summary: 'List the upcoming or past sessions that the caller may attend',
+    method: 'get',
+    path: '/group-sessions',
+    access: ACCESS.subscriberOrStaff,
+    query: pageQuerySchema.extend({ period: z.enum(['upcoming', 'past']) }),
+    response: createPageSchema(groupSessionDetailSchema).meta({ id: 'GroupSessionPage' }),
+    handle: ({ context, actor, query }) => listGroupSessions(context, actor, query),
+  }),
+  defineRoute({
+    operationId: 'getGroupSession',
+    summary: 'Get a session that the caller may attend',
+    method: 'get',
+    path: '/group-sessions/{sessionId}',
+    access: ACCESS.subscriberOrStaff,
+    params: sessionParamsSchema,
+    response: groupSessionDetailSchema,
+    handle: ({ context, actor, params }) => getGroupSession(context, actor, params.sessionId),
+  }),
+  defineRoute({
+    operationId: 'createWeeklySession',
+    summary: 'Schedule one group coaching session, or a weekly series',
+    method: 'post',
+    path: '/group-sessions',
+    access: ACCESS.lead,
+    body: newWeeklySessionSchema,
+    response: groupSessionDetailSchema,
+    handle: async ({ context, actor, body }) =>
+      getGroupSession(context, actor, await createWeeklySession(context, actor, body)),
+  }),
+  defineRoute({
+    operationId: 'updateWeeklySession',
+    summary: 'Change a session, or its series from that session on, and notify attendees',
+    method: 'put',
+    path: '/group-sessions/{sessionId}',
+    access: ACCESS.lead,
+    params: sessionParamsSchema,
+    body: weeklySessionUpdateSchema,
+    handle: ({ context, actor, params, body }) => updateWeeklySession(context, actor, params.sessionId, body),
+  }),
+  defineRoute({
+    operationId: 'cancelWeeklySession',
+    summary: 'Cancel a session, or end its series with it, and notify attendees',
+    method: 'post',
+    path: '/group-sessions/{sessionId}/cancellation',
+    access: ACCESS.lead,
+    params: sessionParamsSchema,
+    body: z.object({ scope: sessionScopeSchema }),
+    handle: ({ context, actor, params, body }) => cancelWeeklySession(context, actor, params.sessionId, body.scope),
+  }),
+  defineRoute({
+    operationId: 'saveSessionRecording',
+    summary: "Set a weekly session's recording to an uploaded video, or remove it with null",
+    method: 'put',
+    path: '/group-sessions/{sessionId}/recording',
+    access: ACCESS.lead,
+    params: sessionParamsSchema,
+    body: z.object({ mediaId: idSchema.nullable() }),
+    handle: ({ context, actor, params, body }) => saveRecording(context, actor, params.sessionId, body.mediaId),
+  }),
+];

@@ -1,0 +1,87 @@
+import { addMinutes } from 'date-fns';
+import { and, asc, desc, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { users } from '../../db/schema/accounts.js';
+import { groupSessions } from '../../db/schema/groupSessions.js';
+import { mediaFiles } from '../../db/schema/media.js';
+import { onboardingCohorts } from '../../db/schema/members.js';
+import { Problem } from '../../problems/index.js';
+import { canAccessMember, isLeadOrAdmin } from '../access.js';
+import { listCohorts } from '../cohorts.js';
+import { signMedia } from '../media/signedUrls.js';
+import type { Account } from '../members.js';
+import { sessionEndsAt } from './nextSession.js';
+
+/** Weekly sessions are open to all. An onboarding session is for its cohort, its coach, and leads. */
+function isVisibleTo(viewer: Account): SQL | undefined {
+  if (isLeadOrAdmin(viewer)) return undefined;
+  const cohortId = viewer.member?.cohortId;
+  return or(
+    eq(groupSessions.kind, 'weekly'),
+    eq(onboardingCohorts.coachId, viewer.id),
+    cohortId ? eq(groupSessions.cohortId, cohortId) : undefined,
+  );
+}
+
+function selectSessions({ db }: Context, viewer: Account, condition: SQL | undefined) {
+  return db
+    .select({ session: groupSessions, recording: mediaFiles, host: { id: users.id, displayName: users.displayName } })
+    .from(groupSessions)
+    .leftJoin(users, eq(users.id, groupSessions.hostId))
+    .leftJoin(mediaFiles, eq(mediaFiles.id, groupSessions.recordingId))
+    .leftJoin(onboardingCohorts, eq(onboardingCohorts.id, groupSessions.cohortId))
+    .where(and(isVisibleTo(viewer), condition));
+}
+
+async function presentSessions(context: Context, viewer: Account, rows: Awaited<ReturnType<typeof selectSessions>>) {
+  const cohortIds = rows.flatMap(({ session }) => session.cohortId ?? []);
+  const cohorts = cohortIds.length > 0 ? await listCohorts(context, inArray(onboardingCohorts.id, cohortIds)) : [];
+  return rows.map(({ session, recording, host }) => {
+    const cohort = cohorts.find(({ id }) => id === session.cohortId);
+    const isCancelled = session.cancelledAt !== null;
+    const hasEnded = addMinutes(session.startsAt, session.durationMin) <= context.clock.now();
+    return {
+      ...session,
+      isCancelled,
+      recording: recording && signMedia(context, recording),
+      isRepeating: session.seriesId !== null,
+      host: cohort?.coach ?? host,
+      joinUrl: isCancelled || hasEnded ? null : session.joinUrl,
+      cohort: cohort
+        ? { ...cohort, members: cohort.seatedMembers.filter((member) => canAccessMember(viewer, member)) }
+        : null,
+    };
+  });
+}
+
+interface SessionListRequest extends PageRequest {
+  period: 'upcoming' | 'past';
+}
+
+/** Upcoming sessions, which include one in progress, come earliest first; past ones latest first. */
+export async function listGroupSessions(context: Context, viewer: Account, { period, cursor, limit }: SessionListRequest) {
+  const { startsAt, id, cancelledAt } = groupSessions;
+  const now = context.clock.now().toISOString();
+  const { condition, order } = {
+    upcoming: {
+      condition: and(gt(sessionEndsAt, now), isAfterCursor(startsAt, id, cursor)),
+      order: [asc(startsAt), asc(id)],
+    },
+    past: {
+      condition: and(lte(sessionEndsAt, now), isNull(cancelledAt), isBeforeCursor(startsAt, id, cursor)),
+      order: [desc(startsAt), desc(id)],
+    },
+  }[period];
+  const rows = await selectSessions(context, viewer, condition)
+    .orderBy(...order)
+    .limit(limit + 1);
+  return toPage(await presentSessions(context, viewer, rows), limit, (session) => session.startsAt);
+}
+
+export async function getGroupSession(context: Context, viewer: Account, sessionId: string) {
+  const rows = await selectSessions(context, viewer, eq(groupSessions.id, sessionId));
+  const [session] = await presentSessions(context, viewer, rows);
+  if (!session) throw new Problem('not_found', `group session ${sessionId} does not exist`);
+  return session;
+}

@@ -1,0 +1,79 @@
+import { addHours } from 'date-fns';
+import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { groupSessions } from '../../db/schema/groupSessions.js';
+import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
+import { formatSessionTime } from '../../domain/groupSessions.js';
+import { defineJob } from '../jobQueue.js';
+import { findAccount, listMembers, type User } from '../members.js';
+import { notifyUsers } from '../notifications.js';
+
+export type SessionRow = typeof groupSessions.$inferSelect;
+
+/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
+const NOTIFICATION_BATCH_SIZE = 1000;
+
+/** The members who may join `session`, and its host. */
+async function listAttendees(context: Context, { cohortId, hostId }: SessionRow): Promise<User[]> {
+  const members = await listMembers(context, cohortId ? eq(memberProfiles.cohortId, cohortId) : undefined);
+  const [cohort] = cohortId
+    ? await context.db.select().from(onboardingCohorts).where(eq(onboardingCohorts.id, cohortId))
+    : [];
+  const staffId = cohort?.coachId ?? hostId;
+  const host = staffId ? await findAccount(context, staffId) : undefined;
+  const subscribers = members.filter(({ status }) => status === 'onboarding' || status === 'active');
+  return host ? [...subscribers, host] : subscribers;
+}
+
+interface Notice {
+  title: string;
+  /** `sessionTime` is the session's start in the recipient's time zone. */
+  formatBody(sessionTime: string): string;
+  /** Default: the session's screen. */
+  path?: string;
+  /** The user who made the change, and so is not told. */
+  authorId?: string;
+}
+
+export async function notifyAttendees(transaction: Context, session: SessionRow, notice: Notice): Promise<void> {
+  const recipients = (await listAttendees(transaction, session)).filter(({ id }) => id !== notice.authorId);
+  for (const timezone of new Set(recipients.map((user) => user.timezone))) {
+    const userIds = recipients.filter((user) => user.timezone === timezone).map(({ id }) => id);
+    while (userIds.length > 0) {
+      await notifyUsers(transaction, userIds.splice(0, NOTIFICATION_BATCH_SIZE), {
+        category: 'session',
+        title: notice.title,
+        body: notice.formatBody(formatSessionTime(session.startsAt, timezone)),
+        path: notice.path ?? `/sessions/${session.id}`,
+      });
+    }
+  }
+}
+
+/** Setting `remindedAt` claims a session, so that each is announced once whichever process runs. */
+export const remindOfSessionsJob = defineJob({
+  name: 'remindOfSessions',
+  schedule: '* * * * *',
+  run: (context) =>
+    runInTransaction(context, async (transaction) => {
+      const now = transaction.clock.now();
+      const dueSessions = await transaction.db
+        .update(groupSessions)
+        .set({ remindedAt: now })
+        .where(
+          and(
+            gt(groupSessions.startsAt, now),
+            lte(groupSessions.startsAt, addHours(now, 1)),
+            isNull(groupSessions.remindedAt),
+            isNull(groupSessions.cancelledAt),
+          ),
+        )
+        .returning();
+      for (const session of dueSessions) {
+        await notifyAttendees(transaction, session, {
+          title: `${session.title} starts soon`,
+          formatBody: (sessionTime) => `See you ${sessionTime}.`,
+        });
+      }
+    }),
+});
