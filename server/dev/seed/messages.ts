@@ -90,7 +90,7 @@ async function seedThread(context: DevContext, member: Member, staff: Record<'co
       continue;
     }
     const sender = author === 'member' ? member : staff[author];
-    const { sentAt } = await storeMessage(rewindClock(ageMinutes), sender, member, { id: randomUUID(), body });
+    const { sentAt } = await storeMessage(rewindClock(ageMinutes), sender, member, { id: randomUUID(), memberId: member.id, body });
     const isInLastRun = thread.messages.slice(index).every(([, laterAuthor]) => laterAuthor === author);
     if (thread.isUnread && isInLastRun) continue;
     await recordRead(rewindClock(ageMinutes - 15), member, { isReadByMember: author !== 'member', lastSentAt: sentAt });

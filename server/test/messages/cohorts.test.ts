@@ -1,0 +1,143 @@
+import { beforeEach, expect, test } from 'vitest';
+import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
+import { getMember } from '../../src/services/members.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } = await startTestServer();
+
+let lead;
+let coach;
+beforeEach(async () => {
+  await deleteAllAccounts();
+  [lead, coach] = [await createStaff('lead'), await createStaff('coach')];
+});
+
+const createInput = (fields) => ({
+  coachId: coach.id,
+  capacity: 8,
+  sessionAt: '2027-01-14T18:00:00Z',
+  durationMin: 45,
+  joinUrl: 'https://meet.example.com/welcome',
+  ...fields,
+});
+const postCohort = (fields = {}) => lead.api.post('/cohorts').send(createInput(fields));
+const createSession = async (fields = {}) => (await postCohort(fields).expect(200)).body;
+const updateCohort = ({ cohort }, fields) => lead.api.put(`/cohorts/${cohort.id}`).send(createInput(fields));
+const createWaitlistedMember = () => createMember({ status: 'onboarding', cohortId: null });
+const createSeatedMember = ({ cohort }) => createMember({ status: 'onboarding', cohortId: cohort.id, coachId: coach.id });
+const getSession = (user, { id }) => user.api.get(`/group-sessions/${id}`);
+
+test('a new cohort seats the waitlist', async () => {
+  const member = await createWaitlistedMember();
+
+  const { cohort } = await createSession();
+
+  expect(cohort).toMatchObject({ seatedCount: 1, members: [{ id: member.id }] });
+});
+
+test('a cohort holds at most 8', async () => {
+  expect((await postCohort({ capacity: 9 })).body.code).toBe('invalid_request');
+});
+
+test('a member cannot host a cohort', async () => {
+  expect((await postCohort({ coachId: (await createMember()).id })).status).toBe(404);
+});
+
+test('its coach sees who is in it, and the link', async () => {
+  const session = await createSession();
+  const member = await createSeatedMember(session);
+
+  const { body } = await getSession(coach, session);
+
+  expect(body).toMatchObject({ joinUrl: 'https://meet.example.com/welcome', cohort: { members: [{ id: member.id }] } });
+});
+
+test("a seated member does not see the others' names", async () => {
+  const session = await createSession();
+  const [member] = [await createSeatedMember(session), await createSeatedMember(session)];
+
+  const { body } = await getSession(member, session);
+
+  expect(body.cohort).toMatchObject({ seatedCount: 2, members: [{ id: member.id }] });
+});
+
+test.each([
+  ['member', () => createMember()],
+  ['waitlisted member', createWaitlistedMember],
+  ['coach', () => createStaff('coach')],
+])('its session is hidden from an unrelated %s', async (_role, createOutsider) => {
+  const session = await createSession();
+  const outsider = await createOutsider();
+
+  expect((await getSession(outsider, session)).status).toBe(404);
+  expect((await outsider.api.get('/group-sessions').query({ period: 'upcoming' })).body.items).toEqual([]);
+});
+
+test('its reminder goes to its members and coach only', async () => {
+  const session = await createSession();
+  const users = [await createSeatedMember(session), coach, await createMember()];
+  clock.setTime('2027-01-14T17:00:00Z');
+
+  await remindOfSessionsJob.run(context);
+
+  const reminderCounts = [];
+  for (const { id } of users) {
+    reminderCounts.push((await listSentNotifications(id)).filter(({ title }) => title.endsWith('starts soon')).length);
+  }
+  expect(reminderCounts).toEqual([1, 1, 0]);
+});
+
+test('its capacity cannot fall below its seated members', async () => {
+  const session = await createSession();
+  await createSeatedMember(session);
+  await createSeatedMember(session);
+
+  expect((await updateCohort(session, { capacity: 1 })).body.code).toBe('cohort_capacity_too_low');
+});
+
+test('a larger capacity seats the waitlist', async () => {
+  const session = await createSession({ capacity: 1 });
+  await createSeatedMember(session);
+  const member = await createWaitlistedMember();
+
+  await updateCohort(session, { capacity: 2 });
+
+  expect((await getMember(context, member.id)).cohortId).toBe(session.cohort.id);
+});
+
+test('a new coach takes over its members', async () => {
+  const session = await createSession();
+  const member = await createSeatedMember(session);
+  const newCoach = await createStaff('coach');
+
+  await updateCohort(session, { coachId: newCoach.id });
+
+  expect((await getMember(context, member.id)).coachId).toBe(newCoach.id);
+});
+
+test('a move is announced to its members', async () => {
+  const session = await createSession();
+  const member = await createSeatedMember(session);
+
+  await updateCohort(session, { sessionAt: '2027-01-15T19:00:00Z' });
+
+  expect(await listSentNotifications(member.id)).toMatchObject([{ body: "It's now Friday, Jan 15 at 7:00 PM." }]);
+});
+
+test('it cannot move once its session has started', async () => {
+  const session = await createSession();
+  clock.setTime('2027-01-14T18:01:00Z');
+
+  expect((await updateCohort(session, { sessionAt: '2027-01-20T18:00:00Z' })).body.code).toBe('session_not_editable');
+});
+
+test('cancelling it moves its members to the next cohort', async () => {
+  const session = await createSession();
+  const member = await createSeatedMember(session);
+  const nextCoach = await createStaff('coach');
+  const nextSession = await createSession({ coachId: nextCoach.id, sessionAt: '2027-01-21T18:00:00Z' });
+
+  await lead.api.delete(`/cohorts/${session.cohort.id}`).expect(204);
+
+  expect(await getMember(context, member.id)).toMatchObject({ cohortId: nextSession.cohort.id, coachId: nextCoach.id });
+});
