@@ -25,7 +25,7 @@ const listMessages = async (member, query = {}) =>
   (await member.api.get(`/members/${member.id}/messages`).query(query)).body;
 const getUnreadCount = async (member) =>
   (await member.api.get(`/members/${member.id}/today`).query({ date: TODAY })).body.unreadMessageCount;
-const listNotifications = async (user) => (await user.api.get('/notifications')).body.items;
+const listNotifications = async (user) => (await user.api.get('/me/notifications')).body.items;
 
 describe('message:send', () => {
   test('reaches her coach with the unread count', async () => {

@@ -1,0 +1,60 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { getInboxUnreadCountOptions, listInboxThreadsInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
+import { invalidateOperations, type OperationId } from '../api/queryKeys';
+import { cacheMessage, cacheReceipt } from '../offline/messageCache';
+import { messageQueue } from '../offline/messageQueue';
+import { useAccount, useIsEnrolledMember } from './useAccount';
+import { useTodaySummaryOptions } from './useDays';
+import { usePagedQuery } from './usePagedQuery';
+import { useSocketEvent } from './useSocketEvent';
+
+export type InboxScope = 'mine' | 'all';
+
+const MEMBER_OPERATIONS: OperationId[] = ['getTodaySummary'];
+const STAFF_OPERATIONS: OperationId[] = ['getInboxUnreadCount', 'listInboxThreads', 'listRosterMembers'];
+/** Reading a thread also marks its notification read. */
+const NOTIFICATION_OPERATIONS: OperationId[] = ['getUnreadNotificationCount', 'listNotifications'];
+
+/** Waiting threads, then answered ones once every waiting thread has loaded. */
+export function useInbox(scope: InboxScope) {
+  const waiting = usePagedQuery(listInboxThreadsInfiniteOptions({ query: { scope, state: 'waiting' } }));
+  const answered = usePagedQuery(listInboxThreadsInfiniteOptions({ query: { scope, state: 'answered' } }));
+  const isWaitingComplete = waiting.data !== undefined && !waiting.hasNextPage;
+  return {
+    query: {
+      ...(isWaitingComplete ? answered : waiting),
+      refetch: () => Promise.all([waiting.refetch(), answered.refetch()]),
+    },
+    waitingThreads: waiting.data,
+    answeredThreads: isWaitingComplete ? answered.data : [],
+  };
+}
+
+/** A member's count arrives with Today's summary, which saves a request at startup. */
+export function useUnreadMessageCount(): number {
+  const isStaff = useAccount().role !== 'member';
+  const summaryQuery = useQuery({
+    ...useTodaySummaryOptions(),
+    enabled: useIsEnrolledMember(),
+    select: (summary) => summary.unreadMessageCount,
+  });
+  const inboxQuery = useQuery({ ...getInboxUnreadCountOptions(), enabled: isStaff });
+  return (isStaff ? inboxQuery.data?.unreadCount : summaryQuery.data) ?? 0;
+}
+
+/** Applies live messages and receipts to the cached threads and counts, whatever screen is open. */
+export function useMessageEvents(): void {
+  const queryClient = useQueryClient();
+  const countOperations = useAccount().role === 'member' ? MEMBER_OPERATIONS : STAFF_OPERATIONS;
+
+  useSocketEvent('connect', () => void messageQueue.flush());
+  useSocketEvent('message:new', ({ message }) => {
+    cacheMessage(queryClient, message);
+    void invalidateOperations(queryClient, countOperations);
+  });
+  useSocketEvent('message:read', (receipt) => {
+    cacheReceipt(queryClient, receipt);
+    void invalidateOperations(queryClient, [...countOperations, ...NOTIFICATION_OPERATIONS]);
+  });
+}

@@ -1,0 +1,82 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { AppState } from 'react-native';
+
+import type { Message } from '../api/generated';
+import { deleteMediaMutation, getThreadOptions, listMessagesInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
+import { invalidateOperations } from '../api/queryKeys';
+import { useSocketStore } from '../api/socket';
+import { sendSocketRequest } from '../api/socketRequests';
+import { useQueueEntries } from '../offline/durableQueue';
+import { cacheNewestPage } from '../offline/messageCache';
+import { loadDraft, saveDraft } from '../offline/messageDrafts';
+import { messageQueue } from '../offline/messageQueue';
+import { useAccount } from './useAccount';
+import { usePagedQuery } from './usePagedQuery';
+
+/** For work that the next connection or keystroke repeats. */
+const ignoreError = () => undefined;
+
+export function useThread(memberId: string) {
+  return useQuery(getThreadOptions({ path: { memberId } }));
+}
+
+/** `data` is newest first. */
+export function useMessages(memberId: string) {
+  return usePagedQuery(listMessagesInfiniteOptions({ path: { memberId } }));
+}
+
+/** The thread's pending and failed messages, oldest first. */
+export function useUnsentMessages(memberId: string) {
+  const entries = useQueueEntries(messageQueue);
+  return useMemo(() => entries.filter(({ payload }) => payload.memberId === memberId), [entries, memberId]);
+}
+
+/** While the thread is on screen and connected: fetches what it missed, and marks incoming messages read. */
+export function useLiveThread(memberId: string, messages: Message[] | undefined): void {
+  const queryClient = useQueryClient();
+  const { id: accountId, member } = useAccount();
+  const isConnected = useSocketStore((state) => state.isConnected);
+  const isLive = useIsFocused() && isConnected && member?.status !== 'lapsed';
+  const isMember = accountId === memberId;
+  const newestUnreadId = messages?.find(({ isFromMember, readAt }) => isFromMember !== isMember && !readAt)?.id;
+
+  useEffect(() => {
+    if (!isLive) return;
+    sendSocketRequest('thread:join', { memberId }).then((page) => cacheNewestPage(queryClient, memberId, page), ignoreError);
+  }, [isLive, memberId, queryClient]);
+
+  useEffect(() => {
+    if (!isLive || !newestUnreadId) return;
+    const markRead = () => {
+      if (AppState.currentState === 'background') return;
+      sendSocketRequest('message:read', { memberId, messageId: newestUnreadId }).catch(ignoreError);
+    };
+    markRead();
+    const subscription = AppState.addEventListener('change', markRead);
+    return () => subscription.remove();
+  }, [isLive, memberId, newestUnreadId]);
+}
+
+/** The composer's text, which is stored on the phone until it is sent or she signs out. */
+export function useDraft(memberId: string) {
+  const { id: accountId } = useAccount();
+  const [text, setText] = useState<string | null>(null);
+
+  useEffect(() => {
+    loadDraft(accountId, memberId).then((storedText) => setText((typedText) => typedText ?? storedText), ignoreError);
+  }, [accountId, memberId]);
+
+  function updateText(newText: string): void {
+    setText(newText);
+    saveDraft(accountId, memberId, newText).catch(ignoreError);
+  }
+
+  return [text ?? '', updateText] as const;
+}
+
+export function useDeleteMessagePhoto() {
+  const queryClient = useQueryClient();
+  return useMutation({ ...deleteMediaMutation(), onSuccess: () => invalidateOperations(queryClient, ['listMessages']) });
+}

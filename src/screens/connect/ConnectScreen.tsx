@@ -1,0 +1,33 @@
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
+
+import { ScreenFrame, SegmentedControl } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useUnreadMessageCount } from '../../hooks/useInbox';
+import { CoachThread } from '../messages/CoachThread';
+import { Inbox } from '../messages/Inbox';
+import { SessionsSegment } from '../sessions/SessionsSegment';
+
+interface ConnectParams {
+  section: 'messages' | 'sessions';
+}
+
+export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
+  const { section } = route.params;
+  const navigation = useNavigation<NavigationProp<{ Connect: ConnectParams }, 'Connect'>>();
+  const isMember = useAccount().role === 'member';
+  const unreadCount = useUnreadMessageCount();
+
+  const options = [
+    { value: 'messages', label: isMember ? 'Coach' : 'Inbox', badgeCount: section === 'messages' ? 0 : unreadCount },
+    { value: 'sessions', label: 'Sessions' },
+  ] as const;
+
+  return (
+    <ScreenFrame
+      header={<SegmentedControl options={options} value={section} onChange={(value) => navigation.setParams({ section: value })} />}
+    >
+      {section === 'messages' && (isMember ? <CoachThread /> : <Inbox />)}
+      {section === 'sessions' && <SessionsSegment />}
+    </ScreenFrame>
+  );
+}

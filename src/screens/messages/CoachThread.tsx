@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Banner, EmptyState, showToast } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useThread } from '../../hooks/useMessages';
+import { enqueueMessage } from '../../offline/messageQueue';
+import { spacing } from '../../theme';
+import { getFirstName } from '../../utils/names';
+import { Composer } from './Composer';
+import { ContactHeader } from './ContactHeader';
+import { ThreadView } from './ThreadView';
+
+/** The signed-in member's thread. After a lapse it is read-only. */
+export function CoachThread() {
+  const { id: memberId, member } = useAccount();
+  // The account names her coach offline too.
+  const { data: thread = { contact: member?.coach ?? null, hasCoach: Boolean(member?.coach) } } = useThread(memberId);
+  const contactName = thread.contact ? getFirstName(thread.contact.displayName) : 'the team';
+
+  if (member?.status === 'lapsed') {
+    return (
+      <ThreadView
+        memberId={memberId}
+        emptyState={<EmptyState icon="chatbubbles" tone="muted" title="No messages" message="You and your coach didn't chat here." />}
+        footer={
+          <View style={styles.notice}>
+            <Banner icon="lock-closed" message="Renew your subscription to message your coach again." />
+          </View>
+        }
+      />
+    );
+  }
+
+  function sendGreeting(): void {
+    enqueueMessage(memberId, `Hi ${thread.contact ? contactName : 'there'}!`, null).catch(() =>
+      showToast("We couldn't save that message. Please try again.", { isError: true }),
+    );
+  }
+
+  return (
+    <ThreadView
+      memberId={memberId}
+      contactId={thread.contact?.id}
+      header={<ContactHeader thread={thread} />}
+      emptyState={
+        <EmptyState
+          icon="chatbubbles"
+          title={`Say hello to ${contactName}`}
+          message={thread.hasCoach ? 'Ask anything, or tell her how today went.' : 'Ask anything while we find you a coach.'}
+          action={{ label: 'Say hello', onPress: sendGreeting }}
+        />
+      }
+      footer={<Composer memberId={memberId} placeholder={`Message ${contactName}`} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { differenceInHours } from 'date-fns';
+import { StyleSheet } from 'react-native';
+
+import type { InboxThread } from '../../api/generated';
+import { AppText, Avatar, CountBadge, Row, Stack, Touchable } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useClockValue } from '../../hooks/useLocalToday';
+import { spacing } from '../../theme';
+import { formatElapsedTime, formatRelativeTime } from '../../utils/dates';
+import { PLAN_UPDATES } from './PlanUpdateCard';
+
+/** Members are promised a reply every day, so a wait is urgent well before 24 hours. */
+const URGENT_WAIT_HOURS = 12;
+
+function formatPreview({ body, planUpdate, senderId, isFromMember }: InboxThread['lastMessage'], staffId: string): string {
+  if (planUpdate) return PLAN_UPDATES[planUpdate.kind].title;
+  const text = body.replace(/\s+/g, ' ') || 'Photo';
+  if (isFromMember) return text;
+  return `${senderId === staffId ? 'You' : 'Team'}: ${text}`;
+}
+
+export function InboxRow({ thread: { member, coach, waitingSince, unreadCount, lastMessage } }: { thread: InboxThread }) {
+  const navigation = useNavigation();
+  const { id: staffId } = useAccount();
+  const timeLabel = useClockValue((now) =>
+    waitingSince ? `Waiting ${formatElapsedTime(waitingSince, now)}` : formatRelativeTime(lastMessage.sentAt, now),
+  );
+  const isUrgent = useClockValue((now) => waitingSince !== null && differenceInHours(now, waitingSince) >= URGENT_WAIT_HOURS);
+  const waitingTone = isUrgent ? 'error' : 'amber';
+  const preview = formatPreview(lastMessage, staffId);
+
+  return (
+    <Touchable
+      aria-label={[member.displayName, timeLabel, unreadCount > 0 && `${unreadCount} unread`, preview].filter(Boolean).join(', ')}
+      onPress={() => navigation.navigate('Thread', { memberId: member.id })}
+      style={styles.row}
+    >
+      <Avatar name={member.displayName} size={44} />
+      <Stack flex gap={2}>
+        <Row gap="sm">
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
+            {member.displayName}
+          </AppText>
+          <AppText variant={waitingSince ? 'smallStrong' : 'small'} tone={waitingSince ? waitingTone : 'muted'}>
+            {timeLabel}
+          </AppText>
+        </Row>
+        <Row gap="sm">
+          <AppText variant="caption" tone={unreadCount > 0 ? 'default' : 'muted'} numberOfLines={2} style={styles.fill}>
+            {preview}
+          </AppText>
+          <CountBadge count={unreadCount} />
+        </Row>
+        {coach?.id !== staffId && (
+          <AppText variant="small" tone="violet" numberOfLines={1}>
+            {coach ? `Coach: ${coach.displayName}` : 'No coach yet'}
+          </AppText>
+        )}
+      </Stack>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { Message } from '../../api/generated';
+import { getErrorMessage } from '../../api/problemMessages';
+import { requestConfirmation, showToast } from '../../components';
+import { ImageViewer } from '../../components/media/ImageViewer';
+import { useAccount } from '../../hooks/useAccount';
+import { useDeleteMessagePhoto } from '../../hooks/useMessages';
+import { formatRelativeDay, formatTime } from '../../utils/dates';
+
+export function PhotoViewer({ message: { image, sender, sentAt }, onClose }: { message: Message; onClose: () => void }) {
+  const isOwnPhoto = useAccount().id === sender?.id;
+  const { mutateAsync: deletePhoto } = useDeleteMessagePhoto();
+
+  async function confirmAndDelete(mediaId: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this photo?',
+      message: 'It will be removed from the chat for everyone.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletePhoto({ path: { mediaId } }).catch((error) => showToast(getErrorMessage(error), { isError: true }));
+  }
+
+  return (
+    image && (
+      <ImageViewer
+        images={[{ media: image, label: `${formatRelativeDay(sentAt)}, ${formatTime(sentAt)}` }]}
+        onClose={onClose}
+        onDelete={isOwnPhoto ? confirmAndDelete : undefined}
+      />
+    )
+  );
+}

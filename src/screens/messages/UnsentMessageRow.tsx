@@ -1,0 +1,56 @@
+import { Image } from 'expo-image';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getProblemMessage } from '../../api/problemMessages';
+import { getFileUploader } from '../../api/uploads';
+import { AppText, Button, Row } from '../../components';
+import { messageQueue } from '../../offline/messageQueue';
+import { useIsOffline } from '../../stores/connectivity';
+import { Bubble, PHOTO_WIDTH } from './Bubble';
+import type { UnsentMessage } from './threadItems';
+
+export function UnsentMessageRow({ entry, isLast }: { entry: UnsentMessage; isLast: boolean }) {
+  const isOffline = useIsOffline();
+  const { body, imageId } = entry.payload;
+
+  const failureCaption = entry.problem && (
+    <>
+      <AppText variant="small" tone="error" align="right" role="alert">
+        {`Not sent. ${getProblemMessage(entry.problem)}`}
+      </AppText>
+      <Row gap="lg">
+        <Button variant="text" tone="muted" label="Delete" onPress={() => void messageQueue.discard(entry)} />
+        <Button variant="text" label="Retry" icon="refresh" onPress={() => void messageQueue.retry(entry)} />
+      </Row>
+    </>
+  );
+  const pendingCaption = isLast && (
+    <AppText variant="small" tone="muted">
+      {isOffline ? "Will send when you're back online" : 'Sending…'}
+    </AppText>
+  );
+
+  return (
+    <Bubble
+      origin="own"
+      isUnsent
+      body={body}
+      photo={imageId && <LocalPhoto key={imageId} imageId={imageId} />}
+      caption={failureCaption ?? pendingCaption}
+    />
+  );
+}
+
+function LocalPhoto({ imageId }: { imageId: string }) {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => {
+    // The copy is already gone if the message was acknowledged meanwhile.
+    getFileUploader().getCopyUri(imageId).then(setUri, () => undefined);
+  }, [imageId]);
+  return <Image source={uri} cachePolicy="none" accessibilityLabel="Unsent photo" style={styles.photo} />;
+}
+
+const styles = StyleSheet.create({
+  photo: { height: PHOTO_WIDTH, opacity: 0.7 },
+});
