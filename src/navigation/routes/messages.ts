@@ -1,1 +1,28 @@
-export const messagesRoutes = {};
+import { useUnreadMessageCount } from '../../hooks/useInbox';
+import { ConnectScreen } from '../../screens/connect/ConnectScreen';
+import { CoachThread } from '../../screens/messages/CoachThread';
+import { ThreadScreen } from '../../screens/messages/ThreadScreen';
+import { CohortEditorScreen } from '../../screens/sessions/CohortEditorScreen';
+import { GroupSessionScreen } from '../../screens/sessions/GroupSessionScreen';
+import { SessionEditorScreen } from '../../screens/sessions/SessionEditorScreen';
+import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
+import { defineScreen, defineTab } from '../defineRoute';
+
+const connectTab = {
+  component: ConnectScreen,
+  title: 'Connect',
+  path: ':section(messages|sessions|community)',
+  initialParams: { section: 'messages' },
+  icon: 'chatbubbles',
+  useBadgeCount: useUnreadMessageCount,
+} as const;
+
+export const messagesRoutes = {
+  Connect: defineTab({ ...connectTab, audiences: ['member'], order: 5 }),
+  StaffConnect: defineTab({ ...connectTab, audiences: STAFF_AUDIENCES, order: 3 }),
+  MessageHistory: defineTab({ component: CoachThread, title: 'Messages', path: 'messages', audiences: ['lapsed'], icon: 'chatbubbles', order: 5 }),
+  Thread: defineScreen({ component: ThreadScreen, title: 'Messages', path: 'members/:memberId/messages', audiences: STAFF_AUDIENCES }),
+  GroupSession: defineScreen({ component: GroupSessionScreen, title: 'Session', path: 'sessions/:sessionId', audiences: ['member', ...STAFF_AUDIENCES] }),
+  SessionEditor: defineScreen({ component: SessionEditorScreen, title: 'New session', path: 'sessions/new', audiences: LEAD_AUDIENCES }),
+  CohortEditor: defineScreen({ component: CohortEditorScreen, title: 'New cohort', path: 'cohorts/new', audiences: LEAD_AUDIENCES }),
+};

@@ -1,0 +1,34 @@
+import { useFormContext } from 'react-hook-form';
+
+import { FormDateField, FormNumberField, FormTextField, FormTimeField, Row, Stack } from '../../components';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import type { MeetingValues } from './meetingForm';
+
+/** Needs a `FormProvider` whose schema includes `meetingFields`. */
+export function MeetingFields() {
+  const { control } = useFormContext<MeetingValues>();
+  const today = useLocalToday();
+  return (
+    <>
+      <FormDateField control={control} name="date" label="Date" minimumDate={today} />
+      <Row gap="md" align="flex-start">
+        <Stack flex>
+          <FormTimeField control={control} name="time" label="Start time" />
+        </Stack>
+        <Stack flex>
+          <FormNumberField control={control} name="durationMin" label="Length" suffix="min" isInteger />
+        </Stack>
+      </Row>
+      <FormTextField
+        control={control}
+        name="joinUrl"
+        label="Meeting link"
+        placeholder="https://"
+        hint="Only members who can attend will see it."
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { addDays, format, parseISO } from 'date-fns';
+import { z } from 'zod';
+
+import type { GroupSessionDetail } from '../../api/generated';
+import { zCohortInput } from '../../api/generated/zod.gen';
+import { toLocalDate } from '../../utils/dates';
+import { createNumberSchema } from '../../utils/numbers';
+
+/** Accepts a link as it is pasted or typed: `meet.example.com/abc` gets its `https://`. */
+const joinUrlSchema = z
+  .string()
+  .trim()
+  .min(1, 'Paste the meeting link.')
+  .transform((text) => (/^[a-z][\w+.-]*:(?!\d)/i.test(text) ? text : `https://${text}`))
+  .pipe(
+    z
+      .string()
+      .max(zCohortInput.shape.joinUrl.maxLength ?? Infinity, 'That link is too long.')
+      .regex(/^https:\/\/[^\s/]+\.[^\s/]+\S*$/i, 'Use a secure link that starts with https://'),
+  );
+
+/** The fields that the session and cohort editors share. */
+export const meetingFields = {
+  date: z.string(),
+  time: z.string(),
+  durationMin: createNumberSchema({ min: 10, max: 240, isInteger: true }),
+  joinUrl: joinUrlSchema,
+};
+
+export type MeetingValues = z.input<z.ZodObject<typeof meetingFields>>;
+
+/** `date` and `time` are in the phone's time zone. */
+export function toStartsAt({ date, time }: Pick<MeetingValues, 'date' | 'time'>): string {
+  return parseISO(`${date}T${time}`).toISOString();
+}
+
+/** A `superRefine` check: a new or moved session must start in the future. */
+export function createStartCheck(session: GroupSessionDetail | undefined) {
+  return (values: Pick<MeetingValues, 'date' | 'time'>, context: z.RefinementCtx) => {
+    const startsAt = toStartsAt(values);
+    if (startsAt === session?.startsAt || new Date(startsAt) > new Date()) return;
+    context.addIssue({ code: 'custom', path: ['time'], message: 'That time has passed.' });
+  };
+}
+
+export function getMeetingDefaults(session: GroupSessionDetail | undefined, defaultDurationMin: number): MeetingValues {
+  return {
+    date: toLocalDate(session?.startsAt ?? addDays(new Date(), 1)),
+    time: session ? format(session.startsAt, 'HH:mm') : '18:00',
+    durationMin: String(session?.durationMin ?? defaultDurationMin),
+    joinUrl: session?.joinUrl ?? '',
+  };
+}
