@@ -23,7 +23,7 @@ export function createTestServices(accountId: string | undefined): Services {
   return {
     apiUrl: API_URL,
     billing: unavailableBilling,
-    fileSharer: { shareDownload: jest.fn() },
+    fileSharer: { shareDownload: jest.fn(), shareText: jest.fn().mockResolvedValue(undefined) },
     links: {
       termsUrl: 'https://sorrel.test/terms',
       privacyUrl: 'https://sorrel.test/privacy',

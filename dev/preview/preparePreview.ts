@@ -8,6 +8,6 @@ export function preparePreview(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
   const style = document.createElement('style');
-  style.textContent = `body { background: ${colors.background}; } input, textarea { outline: none; }`;
+  style.textContent = `body { background: ${colors.background}; } input, textarea { outline: none; } textarea { field-sizing: content; }`;
   document.head.append(style);
 }

@@ -208,12 +208,31 @@ CREATE TABLE "group_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"kind" "session_kind" NOT NULL,
 	"title" text NOT NULL,
-	"starts_at" timestamp (3) with time zone NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
 	"duration_min" integer NOT NULL,
 	"join_url" text NOT NULL,
+	"host_id" uuid,
+	"starts_at" timestamp (3) with time zone NOT NULL,
 	"cohort_id" uuid,
+	"series_id" uuid,
+	"series_date" date,
+	"recording_id" uuid,
+	"cancelled_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
 	CONSTRAINT "group_sessions_cohortId_unique" UNIQUE("cohort_id"),
 	CONSTRAINT "cohort_matches_kind" CHECK (("group_sessions"."kind" = 'onboarding') = ("group_sessions"."cohort_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "session_series" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"duration_min" integer NOT NULL,
+	"join_url" text NOT NULL,
+	"host_id" uuid,
+	"local_time" text NOT NULL,
+	"timezone" text NOT NULL,
+	"next_date" date NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "habit_entries" (
@@ -350,6 +369,7 @@ CREATE TABLE "messages" (
 	"sender_id" uuid,
 	"is_from_member" boolean NOT NULL,
 	"body" text NOT NULL,
+	"image_id" uuid,
 	"plan_update" jsonb,
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"read_at" timestamp (3) with time zone
@@ -547,7 +567,11 @@ ALTER TABLE "forum_reports" ADD CONSTRAINT "forum_reports_reporter_id_users_id_f
 ALTER TABLE "forum_suspensions" ADD CONSTRAINT "forum_suspensions_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_suspensions" ADD CONSTRAINT "forum_suspensions_suspended_by_users_id_fk" FOREIGN KEY ("suspended_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_cohort_id_onboarding_cohorts_id_fk" FOREIGN KEY ("cohort_id") REFERENCES "public"."onboarding_cohorts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_series_id_session_series_id_fk" FOREIGN KEY ("series_id") REFERENCES "public"."session_series"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "group_sessions" ADD CONSTRAINT "group_sessions_recording_id_media_files_id_fk" FOREIGN KEY ("recording_id") REFERENCES "public"."media_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_series" ADD CONSTRAINT "session_series_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_entries" ADD CONSTRAINT "habit_entries_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "habit_goals" ADD CONSTRAINT "habit_goals_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "health_connections" ADD CONSTRAINT "health_connections_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -567,6 +591,7 @@ ALTER TABLE "member_profiles" ADD CONSTRAINT "member_profiles_cohort_id_onboardi
 ALTER TABLE "onboarding_cohorts" ADD CONSTRAINT "onboarding_cohorts_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_member_id_threads_member_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."threads"("member_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_image_id_media_files_id_fk" FOREIGN KEY ("image_id") REFERENCES "public"."media_files"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "threads" ADD CONSTRAINT "threads_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "food_logs" ADD CONSTRAINT "food_logs_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -607,6 +632,7 @@ CREATE INDEX "forum_reports_reporter_id_index" ON "forum_reports" USING btree ("
 CREATE INDEX "food_stems_trigram_index" ON "food_stems" USING gist ("stem" gist_trgm_ops);--> statement-breakpoint
 CREATE INDEX "foods_stems_index" ON "foods" USING gin ("stems");--> statement-breakpoint
 CREATE INDEX "group_sessions_starts_at_id_index" ON "group_sessions" USING btree ("starts_at","id");--> statement-breakpoint
+CREATE INDEX "group_sessions_series_id_series_date_index" ON "group_sessions" USING btree ("series_id","series_date");--> statement-breakpoint
 CREATE INDEX "feedback_submission_id_index" ON "feedback" USING btree ("submission_id");--> statement-breakpoint
 CREATE INDEX "media_files_member_id_index" ON "media_files" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "media_files_uploaded_by_index" ON "media_files" USING btree ("uploaded_by");--> statement-breakpoint
@@ -617,6 +643,7 @@ CREATE INDEX "member_profiles_cohort_id_index" ON "member_profiles" USING btree 
 CREATE INDEX "messages_member_id_sent_at_id_index" ON "messages" USING btree ("member_id","sent_at","id");--> statement-breakpoint
 CREATE INDEX "messages_unread_index" ON "messages" USING btree ("member_id") WHERE "messages"."read_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "messages_image_id_index" ON "messages" USING btree ("image_id") WHERE "messages"."image_id" is not null;--> statement-breakpoint
 CREATE INDEX "threads_last_message_at_member_id_index" ON "threads" USING btree ("last_message_at","member_id");--> statement-breakpoint
 CREATE INDEX "threads_waiting_since_member_id_index" ON "threads" USING btree ("waiting_since","member_id") WHERE "threads"."waiting_since" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_created_at_id_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint

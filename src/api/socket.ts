@@ -2,9 +2,9 @@ import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 
 import { getCredentials, refreshAccessToken } from './session';
-import type { ClientEvents, ServerEvents } from './socketEvents';
+import type { ServerEvents } from './socketEvents';
 
-export type AppSocket = Socket<ServerEvents, ClientEvents>;
+export type AppSocket = Socket<ServerEvents>;
 
 const MIN_RECONNECT_DELAY_MS = 1_000;
 const MAX_RECONNECT_DELAY_MS = 30_000;

@@ -1,10 +1,27 @@
-import type { AccountChangedEvent, Notification } from './generated';
+import type {
+  AccountChangedEvent,
+  Message,
+  MessageCreated,
+  MessagePage,
+  MessagesRead,
+  NewMessage,
+  Notification,
+  ReadRequest,
+  ThreadJoin,
+  ThreadUnreadCounts,
+} from './generated';
 
 /** Events that the server emits. Payload types come from the OpenAPI components. */
 export type ServerEvents = {
   'account:changed': (event: AccountChangedEvent) => void;
+  'message:new': (event: MessageCreated) => void;
+  'message:read': (receipt: MessagesRead) => void;
   'notification:new': (notification: Notification) => void;
 };
 
-/** Events that the app emits. */
-export type ClientEvents = Record<never, never>;
+/** Events that the app emits through `sendSocketRequest`, with the result that acknowledges each. */
+export interface SocketRequests {
+  'thread:join': { payload: ThreadJoin; result: MessagePage };
+  'message:send': { payload: NewMessage; result: Message };
+  'message:read': { payload: ReadRequest; result: ThreadUnreadCounts };
+}

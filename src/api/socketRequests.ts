@@ -13,7 +13,8 @@ export async function sendSocketRequest<Name extends keyof SocketRequests>(
   payload: SocketRequests[Name]['payload'],
 ): Promise<SocketRequests[Name]['result']> {
   const socket = useSocketStore.getState().socket as Socket | null;
-  if (!socket?.connected) throw new AxiosError(`${eventName} needs a connected socket`, AxiosError.ERR_NETWORK);
+  if (!socket?.connected)
+    throw new AxiosError(`${eventName} needs a connected socket`, AxiosError.ERR_NETWORK);
 
   const reply: { result: SocketRequests[Name]['result'] } | { problem: ProblemDetails } = await socket
     .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)

@@ -28,6 +28,11 @@ export function useIsEnrolledMember(): boolean {
   );
 }
 
+export function useIsLeadOrAdmin(): boolean {
+  const { role } = useAccount();
+  return role === 'lead' || role === 'admin';
+}
+
 export function useUpdateAccount() {
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,6 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getInboxUnreadCountOptions, listInboxThreadsInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
+import {
+  getInboxUnreadCountOptions,
+  listInboxThreadsInfiniteOptions,
+} from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations, type OperationId } from '../api/queryKeys';
 import { cacheMessage, cacheReceipt } from '../offline/messageCache';
 import { messageQueue } from '../offline/messageQueue';
@@ -12,7 +15,7 @@ import { useSocketEvent } from './useSocketEvent';
 export type InboxScope = 'mine' | 'all';
 
 const MEMBER_OPERATIONS: OperationId[] = ['getTodaySummary'];
-const STAFF_OPERATIONS: OperationId[] = ['getInboxUnreadCount', 'listInboxThreads', 'listRosterMembers'];
+const STAFF_OPERATIONS: OperationId[] = ['getInboxUnreadCount', 'listInboxThreads'];
 /** Reading a thread also marks its notification read. */
 const NOTIFICATION_OPERATIONS: OperationId[] = ['getUnreadNotificationCount', 'listNotifications'];
 

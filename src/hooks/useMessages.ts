@@ -4,7 +4,11 @@ import { useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Message } from '../api/generated';
-import { deleteMediaMutation, getThreadOptions, listMessagesInfiniteOptions } from '../api/generated/@tanstack/react-query.gen';
+import {
+  deleteMediaMutation,
+  getThreadOptions,
+  listMessagesInfiniteOptions,
+} from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
 import { useSocketStore } from '../api/socket';
 import { sendSocketRequest } from '../api/socketRequests';
@@ -40,11 +44,16 @@ export function useLiveThread(memberId: string, messages: Message[] | undefined)
   const isConnected = useSocketStore((state) => state.isConnected);
   const isLive = useIsFocused() && isConnected && member?.status !== 'lapsed';
   const isMember = accountId === memberId;
-  const newestUnreadId = messages?.find(({ isFromMember, readAt }) => isFromMember !== isMember && !readAt)?.id;
+  const newestUnreadId = messages?.find(
+    ({ isFromMember, readAt }) => isFromMember !== isMember && !readAt,
+  )?.id;
 
   useEffect(() => {
     if (!isLive) return;
-    sendSocketRequest('thread:join', { memberId }).then((page) => cacheNewestPage(queryClient, memberId, page), ignoreError);
+    sendSocketRequest('thread:join', { memberId }).then(
+      (page) => cacheNewestPage(queryClient, memberId, page),
+      ignoreError,
+    );
   }, [isLive, memberId, queryClient]);
 
   useEffect(() => {
@@ -65,7 +74,10 @@ export function useDraft(memberId: string) {
   const [text, setText] = useState<string | null>(null);
 
   useEffect(() => {
-    loadDraft(accountId, memberId).then((storedText) => setText((typedText) => typedText ?? storedText), ignoreError);
+    loadDraft(accountId, memberId).then(
+      (storedText) => setText((typedText) => typedText ?? storedText),
+      ignoreError,
+    );
   }, [accountId, memberId]);
 
   function updateText(newText: string): void {
@@ -78,5 +90,8 @@ export function useDraft(memberId: string) {
 
 export function useDeleteMessagePhoto() {
   const queryClient = useQueryClient();
-  return useMutation({ ...deleteMediaMutation(), onSuccess: () => invalidateOperations(queryClient, ['listMessages']) });
+  return useMutation({
+    ...deleteMediaMutation(),
+    onSuccess: () => invalidateOperations(queryClient, ['listMessages']),
+  });
 }

@@ -1,6 +1,7 @@
 import { signOut, type Authentication } from '../api/generated';
 import { clearSession, getCredentials, saveSession } from '../api/session';
 import { requestConfirmation } from '../components';
+import { removeDrafts } from '../offline/messageDrafts';
 import { countUnsentEntries, QUEUES } from '../offline/queues';
 import { formatCount } from '../utils/numbers';
 
@@ -14,6 +15,7 @@ export async function endSession(): Promise<void> {
   const credentials = getCredentials();
   if (!credentials) return;
   await Promise.all(QUEUES.map((queue) => queue.discardAll()));
+  await removeDrafts(credentials.accountId);
   await clearSession();
   // If this request fails, the session expires on the server; no copy of its tokens remains.
   signOut({ body: { refreshToken: credentials.refreshToken } }).catch(() => undefined);

@@ -1,5 +1,6 @@
 import { useServerConnection } from '../hooks/useServerConnection';
 import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
+import { useMessageEvents } from '../hooks/useInbox';
 import { useDeviceTokenRegistration } from '../hooks/useReminders';
 import { usePurchaseRecovery } from '../hooks/usePurchases';
 import { useIntakeResult } from '../screens/intake/useIntakeResult';
@@ -8,6 +9,7 @@ import { MemberEffects } from './MemberEffects';
 /** Background work of a signed-in account, whatever screen is open. Each hook checks the role that it needs. */
 export function AccountEffects() {
   useServerConnection();
+  useMessageEvents();
   useTimezoneSync();
   useIntakeResult();
   usePurchaseRecovery();

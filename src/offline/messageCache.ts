@@ -26,7 +26,9 @@ function insertMessages(data: Pages, messages: Message[]): Pages {
   const [newestPage, ...olderPages] = data.pages;
   const newMessages = messages.filter(({ id }) => !hasMessage(data, id));
   if (!newestPage || newMessages.length === 0) return data;
-  const items = [...newMessages, ...newestPage.items].sort((first, second) => second.sentAt.localeCompare(first.sentAt));
+  const items = [...newMessages, ...newestPage.items].sort((first, second) =>
+    second.sentAt.localeCompare(first.sentAt),
+  );
   return { ...data, pages: [{ ...newestPage, items }, ...olderPages] };
 }
 
@@ -34,10 +36,16 @@ export function cacheMessage(queryClient: QueryClient, message: Message): void {
   updateThread(queryClient, message.memberId, (data) => insertMessages(data, [message]));
 }
 
-export function cacheReceipt(queryClient: QueryClient, { memberId, isReadByMember, lastSentAt, readAt }: MessagesRead): void {
-  const isCovered = (message: Message) => message.isFromMember !== isReadByMember && message.sentAt <= lastSentAt;
+export function cacheReceipt(
+  queryClient: QueryClient,
+  { memberId, isReadByMember, lastSentAt, readAt }: MessagesRead,
+): void {
+  const isCovered = (message: Message) =>
+    message.isFromMember !== isReadByMember && message.sentAt <= lastSentAt;
   updateThread(queryClient, memberId, (data) =>
-    mapMessages(data, (message) => (!message.readAt && isCovered(message) ? { ...message, readAt } : message)),
+    mapMessages(data, (message) =>
+      !message.readAt && isCovered(message) ? { ...message, readAt } : message,
+    ),
   );
 }
 

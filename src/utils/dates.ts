@@ -96,3 +96,11 @@ export function formatRelativeTime(date: DateInput, now = new Date()): string {
   if (elapsedDays < 7) return `${elapsedDays} days ago`;
   return parsedDate.getFullYear() === now.getFullYear() ? formatShortDate(date) : formatDateWithYear(date);
 }
+
+/** The time since a past timestamp: `1 min`, `19 h`, `3 days`. */
+export function formatElapsedTime(date: DateInput, now = new Date()): string {
+  const elapsedMinutes = Math.max(1, differenceInMinutes(now, parseDate(date)));
+  if (elapsedMinutes < 60) return `${elapsedMinutes} min`;
+  const elapsedHours = Math.floor(elapsedMinutes / 60);
+  return elapsedHours < 48 ? `${elapsedHours} h` : `${Math.floor(elapsedHours / 24)} days`;
+}

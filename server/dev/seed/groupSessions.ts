@@ -14,18 +14,26 @@ const PAST_TITLES = [
 ];
 
 export const seedGroupSessions: DemoSeed = async (context, { staff: { rosa } }) => {
-  const startsAt = set(nextWednesday(context.clock.now()), { hours: 18, minutes: 0, seconds: 0, milliseconds: 0 });
+  const startsAt = set(nextWednesday(context.clock.now()), {
+    hours: 18,
+    minutes: 0,
+    seconds: 0,
+    milliseconds: 0,
+  });
   const details = {
     hostId: rosa.id,
     durationMin: 60,
     joinUrl: 'https://meet.example.com/group-coaching',
-    description: 'Bring a win and a question. We start with a short topic, then open the floor. Cameras are optional.',
+    description:
+      'Bring a win and a question. We start with a short topic, then open the floor. Cameras are optional.',
   };
   await createSeries(context, { ...details, title: 'Group coaching', startsAt }, rosa.timezone);
 
   for (const [index, title] of PAST_TITLES.entries()) {
     const recordingId =
-      index === 0 ? null : await insertMedia(context, { kind: 'session_recording', source: getSampleUrl('60-seconds.mp4') });
+      index === 0
+        ? null
+        : await insertMedia(context, { kind: 'session_recording', source: getSampleUrl('60-seconds.mp4') });
     await context.db
       .insert(groupSessions)
       .values({ ...details, kind: 'weekly', title, recordingId, startsAt: subWeeks(startsAt, index + 1) });

@@ -25,7 +25,7 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
   maya: {
     isUnread: true,
     messages: [
-      [41 * DAY, 'coach', "Welcome to Sorrel, Maya! Your first week is ready. Ask me anything, any time."],
+      [41 * DAY, 'coach', 'Welcome to Sorrel, Maya! Your first week is ready. Ask me anything, any time.'],
       [41 * DAY - 30, 'member', "Thank you! A bit nervous, but I'm in."],
       [20 * DAY, 'member', 'My knee grumbled on the lunges today. Should I skip them?'],
       [20 * DAY - 50, 'coach', 'Swap them for glute bridges this week, and stop anything that feels sharp.'],
@@ -69,7 +69,9 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
   },
   alexandria: {
     isUnread: true,
-    messages: [[7 * HOUR, 'member', "I've been sleeping badly and I'm hungry every evening. Could that be connected?"]],
+    messages: [
+      [7 * HOUR, 'member', "I've been sleeping badly and I'm hungry every evening. Could that be connected?"],
+    ],
   },
   lena: {
     messages: [
@@ -79,9 +81,17 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
   },
 };
 
-async function seedThread(context: DevContext, member: Member, staff: Record<'coach' | 'lead', User>, thread: DemoThread) {
+async function seedThread(
+  context: DevContext,
+  member: Member,
+  staff: Record<'coach' | 'lead', User>,
+  thread: DemoThread,
+) {
   const now = context.clock.now();
-  const rewindClock = (ageMinutes: number) => ({ ...context, clock: { now: () => subMinutes(now, ageMinutes) } });
+  const rewindClock = (ageMinutes: number) => ({
+    ...context,
+    clock: { now: () => subMinutes(now, ageMinutes) },
+  });
   for (const [index, [ageMinutes, author, body = '']] of thread.messages.entries()) {
     if (author === 'plan') {
       const from = toLocalDate(now, member.timezone);
@@ -90,10 +100,17 @@ async function seedThread(context: DevContext, member: Member, staff: Record<'co
       continue;
     }
     const sender = author === 'member' ? member : staff[author];
-    const { sentAt } = await storeMessage(rewindClock(ageMinutes), sender, member, { id: randomUUID(), memberId: member.id, body });
+    const { sentAt } = await storeMessage(rewindClock(ageMinutes), sender, member, {
+      id: randomUUID(),
+      memberId: member.id,
+      body,
+    });
     const isInLastRun = thread.messages.slice(index).every(([, laterAuthor]) => laterAuthor === author);
     if (thread.isUnread && isInLastRun) continue;
-    await recordRead(rewindClock(ageMinutes - 15), member, { isReadByMember: author !== 'member', lastSentAt: sentAt });
+    await recordRead(rewindClock(ageMinutes - 15), member, {
+      isReadByMember: author !== 'member',
+      lastSentAt: sentAt,
+    });
   }
 }
 
@@ -101,7 +118,12 @@ export const seedMessages: DemoSeed = async (context, people) => {
   const { rosa, dana, imani } = people.staff;
   for (const [key, thread] of Object.entries(DEMO_THREADS)) {
     const member = people.members[key as keyof DemoPeople['members']];
-    await seedThread(context, member, { coach: member.coachId === dana.id ? dana : imani, lead: rosa }, thread);
+    await seedThread(
+      context,
+      member,
+      { coach: member.coachId === dana.id ? dana : imani, lead: rosa },
+      thread,
+    );
   }
   await seedGroupSessions(context, people);
 };

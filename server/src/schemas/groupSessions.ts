@@ -28,7 +28,9 @@ export const groupSessionDetailSchema = groupSessionSchema
         id: z.uuid(),
         capacity: z.int(),
         seatedCount: z.int(),
-        members: z.array(personSchema).meta({ description: 'The seated members whom the caller may access.' }),
+        members: z
+          .array(personSchema)
+          .meta({ description: 'The seated members whom the caller may access.' }),
       })
       .nullable(),
   })
@@ -55,7 +57,9 @@ export const sessionScopeSchema = z
 export const newWeeklySessionSchema = z
   .object({
     ...weeklySessionFields,
-    isRepeating: z.boolean().meta({ description: "Repeats at the same wall-clock time in the caller's time zone." }),
+    isRepeating: z
+      .boolean()
+      .meta({ description: "Repeats at the same wall-clock time in the caller's time zone." }),
   })
   .meta({ id: 'NewWeeklySession' });
 
@@ -64,5 +68,10 @@ export const weeklySessionUpdateSchema = z
   .meta({ id: 'WeeklySessionUpdate' });
 
 export const cohortInputSchema = z
-  .object({ coachId: idSchema, capacity: z.int().min(1).max(8), sessionAt: timestampInputSchema, ...meetingFields })
+  .object({
+    coachId: idSchema,
+    capacity: z.int().min(1).max(8),
+    sessionAt: timestampInputSchema,
+    ...meetingFields,
+  })
   .meta({ id: 'CohortInput' });

@@ -29,7 +29,10 @@ export const messagePageSchema = createPageSchema(messageSchema).meta({
 
 export const newMessageSchema = z
   .object({ id: idSchema, memberId: idSchema, body: createTextSchema(0, 4000), imageId: idSchema.optional() })
-  .refine(({ body, imageId }) => body !== '' || imageId !== undefined, { path: ['body'], message: 'must not be empty without imageId' })
+  .refine(({ body, imageId }) => body !== '' || imageId !== undefined, {
+    path: ['body'],
+    message: 'must not be empty without imageId',
+  })
   .meta({ id: 'NewMessage' });
 
 export type NewMessage = z.output<typeof newMessageSchema>;

@@ -3,7 +3,8 @@ import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js
 import { getMember } from '../../src/services/members.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } = await startTestServer();
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
+  await startTestServer();
 
 let lead;
 let coach;
@@ -24,7 +25,8 @@ const postCohort = (fields = {}) => lead.api.post('/cohorts').send(createInput(f
 const createSession = async (fields = {}) => (await postCohort(fields).expect(200)).body;
 const updateCohort = ({ cohort }, fields) => lead.api.put(`/cohorts/${cohort.id}`).send(createInput(fields));
 const createWaitlistedMember = () => createMember({ status: 'onboarding', cohortId: null });
-const createSeatedMember = ({ cohort }) => createMember({ status: 'onboarding', cohortId: cohort.id, coachId: coach.id });
+const createSeatedMember = ({ cohort }) =>
+  createMember({ status: 'onboarding', cohortId: cohort.id, coachId: coach.id });
 const getSession = (user, { id }) => user.api.get(`/group-sessions/${id}`);
 
 test('a new cohort seats the waitlist', async () => {
@@ -49,7 +51,10 @@ test('its coach sees who is in it, and the link', async () => {
 
   const { body } = await getSession(coach, session);
 
-  expect(body).toMatchObject({ joinUrl: 'https://meet.example.com/welcome', cohort: { members: [{ id: member.id }] } });
+  expect(body).toMatchObject({
+    joinUrl: 'https://meet.example.com/welcome',
+    cohort: { members: [{ id: member.id }] },
+  });
 });
 
 test("a seated member does not see the others' names", async () => {
@@ -82,7 +87,9 @@ test('its reminder goes to its members and coach only', async () => {
 
   const reminderCounts = [];
   for (const { id } of users) {
-    reminderCounts.push((await listSentNotifications(id)).filter(({ title }) => title.endsWith('starts soon')).length);
+    reminderCounts.push(
+      (await listSentNotifications(id)).filter(({ title }) => title.endsWith('starts soon')).length,
+    );
   }
   expect(reminderCounts).toEqual([1, 1, 0]);
 });
@@ -121,14 +128,18 @@ test('a move is announced to its members', async () => {
 
   await updateCohort(session, { sessionAt: '2027-01-15T19:00:00Z' });
 
-  expect(await listSentNotifications(member.id)).toMatchObject([{ body: "It's now Friday, Jan 15 at 7:00 PM." }]);
+  expect(await listSentNotifications(member.id)).toMatchObject([
+    { body: "It's now Friday, Jan 15 at 7:00 PM." },
+  ]);
 });
 
 test('it cannot move once its session has started', async () => {
   const session = await createSession();
   clock.setTime('2027-01-14T18:01:00Z');
 
-  expect((await updateCohort(session, { sessionAt: '2027-01-20T18:00:00Z' })).body.code).toBe('session_not_editable');
+  expect((await updateCohort(session, { sessionAt: '2027-01-20T18:00:00Z' })).body.code).toBe(
+    'session_not_editable',
+  );
 });
 
 test('cancelling it moves its members to the next cohort', async () => {
@@ -139,5 +150,8 @@ test('cancelling it moves its members to the next cohort', async () => {
 
   await lead.api.delete(`/cohorts/${session.cohort.id}`).expect(204);
 
-  expect(await getMember(context, member.id)).toMatchObject({ cohortId: nextSession.cohort.id, coachId: nextCoach.id });
+  expect(await getMember(context, member.id)).toMatchObject({
+    cohortId: nextSession.cohort.id,
+    coachId: nextCoach.id,
+  });
 });

@@ -17,7 +17,8 @@ async function createWaitingMember(options) {
 }
 
 const getInbox = async (staff, query) => (await staff.api.get('/inbox/threads').query(query)).body;
-const listMemberIds = async (staff, query) => (await getInbox(staff, query)).items.map(({ member }) => member.id);
+const listMemberIds = async (staff, query) =>
+  (await getInbox(staff, query)).items.map(({ member }) => member.id);
 const getUnreadCount = async (staff) => (await staff.api.get('/inbox/unread-count')).body.unreadCount;
 
 test('pages waiting threads by their first unanswered message', async () => {
@@ -28,7 +29,9 @@ test('pages waiting threads by their first unanswered message', async () => {
 
   const firstPage = await getInbox(coach, { state: 'waiting', limit: 1 });
 
-  expect(firstPage.items).toMatchObject([{ member: { id: first.id }, unreadCount: 2, lastMessage: { body: 'Are you there?' } }]);
+  expect(firstPage.items).toMatchObject([
+    { member: { id: first.id }, unreadCount: 2, lastMessage: { body: 'Are you there?' } },
+  ]);
   expect(await listMemberIds(coach, { state: 'waiting', cursor: firstPage.nextCursor })).toEqual([second.id]);
 });
 
@@ -56,7 +59,9 @@ test("a lead's reply answers the thread for the coach", async () => {
 
   await (await connectUser(url, await createStaff('lead'))).sendMessage(member.id, 'Covering for Dana');
 
-  expect((await getInbox(coach, { state: 'answered' })).items).toMatchObject([{ waitingSince: null, unreadCount: 0 }]);
+  expect((await getInbox(coach, { state: 'answered' })).items).toMatchObject([
+    { waitingSince: null, unreadCount: 0 },
+  ]);
 });
 
 test("a coach who asks for all threads gets only her members'", async () => {

@@ -13,11 +13,18 @@ const { url, context, createMember, createStaff, listSentNotifications, runJobs 
 async function createThread() {
   const coach = await createStaff('coach');
   const member = await createMember({ coachId: coach.id });
-  return { coach, member, coachApp: await connectUser(url, coach), memberApp: await connectUser(url, member) };
+  return {
+    coach,
+    member,
+    coachApp: await connectUser(url, coach),
+    memberApp: await connectUser(url, member),
+  };
 }
 
 async function insertImage(memberId) {
-  const source = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'green' } }).jpeg().toBuffer();
+  const source = await sharp({ create: { width: 40, height: 30, channels: 3, background: 'green' } })
+    .jpeg()
+    .toBuffer();
   return insertMedia(context, { kind: 'message_image', source, memberId });
 }
 
@@ -146,7 +153,9 @@ describe('message:read', () => {
 
     await coachApp.markRead(message);
 
-    await expect.poll(() => memberApp.readEvents).toMatchObject([{ isReadByMember: false, lastSentAt: message.sentAt }]);
+    await expect
+      .poll(() => memberApp.readEvents)
+      .toMatchObject([{ isReadByMember: false, lastSentAt: message.sentAt }]);
   });
 
   test('leaves later messages unread', async () => {
@@ -208,7 +217,8 @@ describe('the unread message notification', () => {
   test('is listed once per thread', async () => {
     const { coach, member, memberApp } = await createThread();
 
-    for (const body of ['1', '2']) await runNotificationJob((await memberApp.sendMessage(member.id, body)).result);
+    for (const body of ['1', '2'])
+      await runNotificationJob((await memberApp.sendMessage(member.id, body)).result);
 
     expect(await listNotifications(coach)).toMatchObject([{ path: `/members/${member.id}/messages` }]);
   });

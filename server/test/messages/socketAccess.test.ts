@@ -109,7 +109,9 @@ describe("the end of a socket's access", () => {
     await memberApp.waitForRoundTrip();
 
     expect(memberApp.createdEvents).toEqual([]);
-    expect((await member.api.get(`/members/${member.id}/messages`)).body.items).toMatchObject([{ body: 'Take care' }]);
+    expect((await member.api.get(`/members/${member.id}/messages`)).body.items).toMatchObject([
+      { body: 'Take care' },
+    ]);
   });
 
   async function reassignJoinedThread() {

@@ -5,7 +5,8 @@ import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } = await startTestServer();
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
+  await startTestServer();
 
 /** Wednesday at 18:00 in New York. */
 const DETAILS = {
@@ -22,18 +23,25 @@ beforeEach(async () => {
   lead = await createStaff('lead', { timezone: 'America/New_York' });
 });
 
-const postSession = (fields = {}) => lead.api.post('/group-sessions').send({ ...DETAILS, isRepeating: false, ...fields });
+const postSession = (fields = {}) =>
+  lead.api.post('/group-sessions').send({ ...DETAILS, isRepeating: false, ...fields });
 const createSession = async (fields = {}) => (await postSession(fields).expect(200)).body;
-const updateSession = ({ id }, fields) => lead.api.put(`/group-sessions/${id}`).send({ ...DETAILS, scope: 'single', ...fields });
+const updateSession = ({ id }, fields) =>
+  lead.api.put(`/group-sessions/${id}`).send({ ...DETAILS, scope: 'single', ...fields });
 const cancelSession = ({ id }, scope) => lead.api.post(`/group-sessions/${id}/cancellation`).send({ scope });
 const listSessions = async (user, period = 'upcoming') =>
-  (await user.api.get('/group-sessions').query({ period })).body.items.filter(({ kind }) => kind === 'weekly');
+  (await user.api.get('/group-sessions').query({ period })).body.items.filter(
+    ({ kind }) => kind === 'weekly',
+  );
 const listStartTimes = async () => (await listSessions(lead)).map(({ startsAt }) => startsAt.slice(5, 16));
 
 describe('scheduling', () => {
-  test.each(['http://meet.example.com', 'javascript:alert(1)', 'meet.example.com', 'https://'])('refuses the link %s', async (joinUrl) => {
-    expect((await postSession({ joinUrl })).body.code).toBe('invalid_request');
-  });
+  test.each(['http://meet.example.com', 'javascript:alert(1)', 'meet.example.com', 'https://'])(
+    'refuses the link %s',
+    async (joinUrl) => {
+      expect((await postSession({ joinUrl })).body.code).toBe('invalid_request');
+    },
+  );
 
   test('refuses a time in the past', async () => {
     expect((await postSession({ startsAt: '2027-01-11T11:00:00Z' })).body.code).toBe('session_in_past');
@@ -180,7 +188,9 @@ describe('the reminder', () => {
   test('is sent once', async () => {
     await createSession();
 
-    expect(await countReminders(await createMember(), ['2027-01-13T22:00:00Z', '2027-01-13T22:01:00Z'])).toBe(1);
+    expect(await countReminders(await createMember(), ['2027-01-13T22:00:00Z', '2027-01-13T22:01:00Z'])).toBe(
+      1,
+    );
   });
 
   test('is sent again for a new time', async () => {
@@ -207,8 +217,10 @@ describe('the reminder', () => {
 });
 
 describe('recordings', () => {
-  const insertRecording = () => insertMedia(context, { kind: 'session_recording', source: getSampleUrl('60-seconds.mp4') });
-  const saveRecording = ({ id }, mediaId) => lead.api.put(`/group-sessions/${id}/recording`).send({ mediaId });
+  const insertRecording = () =>
+    insertMedia(context, { kind: 'session_recording', source: getSampleUrl('60-seconds.mp4') });
+  const saveRecording = ({ id }, mediaId) =>
+    lead.api.put(`/group-sessions/${id}/recording`).send({ mediaId });
 
   test('a member can play the recording of a past session', async () => {
     const session = await createSession();
@@ -233,6 +245,8 @@ describe('recordings', () => {
   });
 
   test('a future session takes no recording', async () => {
-    expect((await saveRecording(await createSession(), await insertRecording())).body.code).toBe('session_not_started');
+    expect((await saveRecording(await createSession(), await insertRecording())).body.code).toBe(
+      'session_not_started',
+    );
   });
 });

@@ -20,9 +20,36 @@ const connectTab = {
 export const messagesRoutes = {
   Connect: defineTab({ ...connectTab, audiences: ['member'], order: 5 }),
   StaffConnect: defineTab({ ...connectTab, audiences: STAFF_AUDIENCES, order: 3 }),
-  MessageHistory: defineTab({ component: CoachThread, title: 'Messages', path: 'messages', audiences: ['lapsed'], icon: 'chatbubbles', order: 5 }),
-  Thread: defineScreen({ component: ThreadScreen, title: 'Messages', path: 'members/:memberId/messages', audiences: STAFF_AUDIENCES }),
-  GroupSession: defineScreen({ component: GroupSessionScreen, title: 'Session', path: 'sessions/:sessionId', audiences: ['member', ...STAFF_AUDIENCES] }),
-  SessionEditor: defineScreen({ component: SessionEditorScreen, title: 'New session', path: 'sessions/new', audiences: LEAD_AUDIENCES }),
-  CohortEditor: defineScreen({ component: CohortEditorScreen, title: 'New cohort', path: 'cohorts/new', audiences: LEAD_AUDIENCES }),
+  MessageHistory: defineTab({
+    component: CoachThread,
+    title: 'Messages',
+    path: 'messages',
+    audiences: ['lapsed'],
+    icon: 'chatbubbles',
+    order: 5,
+  }),
+  Thread: defineScreen({
+    component: ThreadScreen,
+    title: 'Messages',
+    path: 'members/:memberId/messages',
+    audiences: STAFF_AUDIENCES,
+  }),
+  GroupSession: defineScreen({
+    component: GroupSessionScreen,
+    title: 'Session',
+    path: 'sessions/:sessionId',
+    audiences: ['member', ...STAFF_AUDIENCES],
+  }),
+  SessionEditor: defineScreen({
+    component: SessionEditorScreen,
+    title: 'New session',
+    path: 'sessions/new',
+    audiences: LEAD_AUDIENCES,
+  }),
+  CohortEditor: defineScreen({
+    component: CohortEditorScreen,
+    title: 'New cohort',
+    path: 'cohorts/new',
+    audiences: LEAD_AUDIENCES,
+  }),
 };

@@ -7,9 +7,7 @@ import { CoachThread } from '../messages/CoachThread';
 import { Inbox } from '../messages/Inbox';
 import { SessionsSegment } from '../sessions/SessionsSegment';
 
-interface ConnectParams {
-  section: 'messages' | 'sessions';
-}
+type ConnectParams = { section: 'messages' | 'sessions' };
 
 export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
   const { section } = route.params;
@@ -18,13 +16,23 @@ export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
   const unreadCount = useUnreadMessageCount();
 
   const options = [
-    { value: 'messages', label: isMember ? 'Coach' : 'Inbox', badgeCount: section === 'messages' ? 0 : unreadCount },
+    {
+      value: 'messages',
+      label: isMember ? 'Coach' : 'Inbox',
+      badgeCount: section === 'messages' ? 0 : unreadCount,
+    },
     { value: 'sessions', label: 'Sessions' },
   ] as const;
 
   return (
     <ScreenFrame
-      header={<SegmentedControl options={options} value={section} onChange={(value) => navigation.setParams({ section: value })} />}
+      header={
+        <SegmentedControl
+          options={options}
+          value={section}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      }
     >
       {section === 'messages' && (isMember ? <CoachThread /> : <Inbox />)}
       {section === 'sessions' && <SessionsSegment />}

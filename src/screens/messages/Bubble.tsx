@@ -32,7 +32,9 @@ export function Bubble({ origin, body, photo, senderName, caption, isUnsent }: B
           {senderName}
         </AppText>
       ) : null}
-      <View style={[styles.bubble, styles[isUnsent ? 'unsent' : origin], tail, photo ? styles.withPhoto : null]}>
+      <View
+        style={[styles.bubble, styles[isUnsent ? 'unsent' : origin], tail, photo ? styles.withPhoto : null]}
+      >
         {photo}
         {body ? (
           <AppText selectable tone={tone} style={styles.body}>
@@ -40,7 +42,13 @@ export function Bubble({ origin, body, photo, senderName, caption, isUnsent }: B
               index % 2 === 0 ? (
                 part
               ) : (
-                <AppText key={index} role="link" tone={tone} style={styles.link} onPress={() => openURL(part)}>
+                <AppText
+                  key={index}
+                  role="link"
+                  tone={tone}
+                  style={styles.link}
+                  onPress={() => openURL(part)}
+                >
                   {part}
                 </AppText>
               ),

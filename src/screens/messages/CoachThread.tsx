@@ -14,14 +14,22 @@ import { ThreadView } from './ThreadView';
 export function CoachThread() {
   const { id: memberId, member } = useAccount();
   // The account names her coach offline too.
-  const { data: thread = { contact: member?.coach ?? null, hasCoach: Boolean(member?.coach) } } = useThread(memberId);
+  const { data: thread = { contact: member?.coach ?? null, hasCoach: Boolean(member?.coach) } } =
+    useThread(memberId);
   const contactName = thread.contact ? getFirstName(thread.contact.displayName) : 'the team';
 
   if (member?.status === 'lapsed') {
     return (
       <ThreadView
         memberId={memberId}
-        emptyState={<EmptyState icon="chatbubbles" tone="muted" title="No messages" message="You and your coach didn't chat here." />}
+        emptyState={
+          <EmptyState
+            icon="chatbubbles"
+            tone="muted"
+            title="No messages"
+            message="You and your coach didn't chat here."
+          />
+        }
         footer={
           <View style={styles.notice}>
             <Banner icon="lock-closed" message="Renew your subscription to message your coach again." />
@@ -46,7 +54,11 @@ export function CoachThread() {
         <EmptyState
           icon="chatbubbles"
           title={`Say hello to ${contactName}`}
-          message={thread.hasCoach ? 'Ask anything, or tell her how today went.' : 'Ask anything while we find you a coach.'}
+          message={
+            thread.hasCoach
+              ? 'Ask anything, or tell her how today went.'
+              : 'Ask anything while we find you a coach.'
+          }
           action={{ label: 'Say hello', onPress: sendGreeting }}
         />
       }

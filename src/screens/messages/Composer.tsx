@@ -46,16 +46,30 @@ export function Composer({ memberId, placeholder }: { memberId: string; placehol
     <Stack gap="xs" style={styles.composer}>
       {photoUri && (
         <Row gap="sm">
-          <Image source={photoUri} cachePolicy="none" accessibilityLabel="Attached photo" style={styles.attachment} />
+          <Image
+            source={photoUri}
+            cachePolicy="none"
+            accessibilityLabel="Attached photo"
+            style={styles.attachment}
+          />
           <IconButton icon="close" label="Remove photo" size={32} onPress={() => setPhotoUri(null)} />
         </Row>
       )}
       {excessLength > 0 && (
-        <FieldMessage error={`That's ${formatCount(excessLength, 'character')} too long. Try sending it in two parts.`} />
+        <FieldMessage
+          error={`That's ${formatCount(excessLength, 'character')} too long. Try sending it in two parts.`}
+        />
       )}
       <Row gap="sm" align="flex-end">
         <IconButton icon="image-outline" tone="muted" label="Add a photo" onPress={openSourceMenu} />
-        <BareInput multiline aria-label="Message" placeholder={placeholder} value={text} onChangeText={setText} style={styles.input} />
+        <BareInput
+          multiline
+          aria-label="Message"
+          placeholder={placeholder}
+          value={text}
+          onChangeText={setText}
+          style={styles.input}
+        />
         <IconButton
           icon="arrow-up"
           variant="filled"

@@ -36,6 +36,11 @@ export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'ha
 }
 
 const styles = StyleSheet.create({
-  header: { marginHorizontal: spacing.gutter, paddingVertical: spacing.xs, borderBottomWidth: 1, borderColor: colors.divider },
+  header: {
+    marginHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   notice: { flex: 1 },
 });

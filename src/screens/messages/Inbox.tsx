@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useLinkTo } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,23 +15,35 @@ const SCOPE_OPTIONS = [
 ] as const;
 
 function createSection(title: string, threads: InboxThread[]) {
-  return threads.map((thread, index) => ({ thread, title, isFirst: index === 0, isLast: index === threads.length - 1 }));
+  return threads.map((thread, index) => ({
+    thread,
+    title,
+    isFirst: index === 0,
+    isLast: index === threads.length - 1,
+  }));
 }
 
 export function Inbox() {
-  const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const isCoach = useAccount().role === 'coach';
   const [scope, setScope] = useState<InboxScope>(isCoach ? 'mine' : 'all');
   const { query, waitingThreads, answeredThreads } = useInbox(scope);
   const items = waitingThreads &&
-    answeredThreads && [...createSection('Waiting for a reply', waitingThreads), ...createSection('Answered', answeredThreads)];
+    answeredThreads && [
+      ...createSection('Waiting for a reply', waitingThreads),
+      ...createSection('Answered', answeredThreads),
+    ];
 
   return (
     <ListScreen
       query={query}
       items={items}
       variant="plain"
-      header={!isCoach && <ChipGroup label="Whose members" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />}
+      header={
+        !isCoach && (
+          <ChipGroup label="Whose members" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+        )
+      }
       keyExtractor={({ title, thread }) => `${title}:${thread.member.id}`}
       renderItem={({ thread, title, isFirst, isLast }) => (
         <View style={[styles.item, isLast && styles.sectionEnd]}>
@@ -46,7 +58,7 @@ export function Inbox() {
           icon="chatbubbles"
           title="No messages yet"
           message="When a member writes, she appears here. Whoever has waited longest comes first."
-          action={{ label: 'Open the roster', onPress: () => navigation.navigate('Tabs', { screen: 'Roster' }) }}
+          action={{ label: 'Open the roster', onPress: () => linkTo('/roster') }}
         />
       }
     />

@@ -13,26 +13,39 @@ import { PLAN_UPDATES } from './PlanUpdateCard';
 /** Members are promised a reply every day, so a wait is urgent well before 24 hours. */
 const URGENT_WAIT_HOURS = 12;
 
-function formatPreview({ body, planUpdate, senderId, isFromMember }: InboxThread['lastMessage'], staffId: string): string {
+function formatPreview(
+  { body, planUpdate, senderId, isFromMember }: InboxThread['lastMessage'],
+  staffId: string,
+): string {
   if (planUpdate) return PLAN_UPDATES[planUpdate.kind].title;
   const text = body.replace(/\s+/g, ' ') || 'Photo';
   if (isFromMember) return text;
   return `${senderId === staffId ? 'You' : 'Team'}: ${text}`;
 }
 
-export function InboxRow({ thread: { member, coach, waitingSince, unreadCount, lastMessage } }: { thread: InboxThread }) {
+export function InboxRow({
+  thread: { member, coach, waitingSince, unreadCount, lastMessage },
+}: {
+  thread: InboxThread;
+}) {
   const navigation = useNavigation();
   const { id: staffId } = useAccount();
   const timeLabel = useClockValue((now) =>
-    waitingSince ? `Waiting ${formatElapsedTime(waitingSince, now)}` : formatRelativeTime(lastMessage.sentAt, now),
+    waitingSince
+      ? `Waiting ${formatElapsedTime(waitingSince, now)}`
+      : formatRelativeTime(lastMessage.sentAt, now),
   );
-  const isUrgent = useClockValue((now) => waitingSince !== null && differenceInHours(now, waitingSince) >= URGENT_WAIT_HOURS);
+  const isUrgent = useClockValue(
+    (now) => waitingSince !== null && differenceInHours(now, waitingSince) >= URGENT_WAIT_HOURS,
+  );
   const waitingTone = isUrgent ? 'error' : 'amber';
   const preview = formatPreview(lastMessage, staffId);
 
   return (
     <Touchable
-      aria-label={[member.displayName, timeLabel, unreadCount > 0 && `${unreadCount} unread`, preview].filter(Boolean).join(', ')}
+      aria-label={[member.displayName, timeLabel, unreadCount > 0 && `${unreadCount} unread`, preview]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => navigation.navigate('Thread', { memberId: member.id })}
       style={styles.row}
     >
@@ -42,12 +55,20 @@ export function InboxRow({ thread: { member, coach, waitingSince, unreadCount, l
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.fill}>
             {member.displayName}
           </AppText>
-          <AppText variant={waitingSince ? 'smallStrong' : 'small'} tone={waitingSince ? waitingTone : 'muted'}>
+          <AppText
+            variant={waitingSince ? 'smallStrong' : 'small'}
+            tone={waitingSince ? waitingTone : 'muted'}
+          >
             {timeLabel}
           </AppText>
         </Row>
         <Row gap="sm">
-          <AppText variant="caption" tone={unreadCount > 0 ? 'default' : 'muted'} numberOfLines={2} style={styles.fill}>
+          <AppText
+            variant="caption"
+            tone={unreadCount > 0 ? 'default' : 'muted'}
+            numberOfLines={2}
+            style={styles.fill}
+          >
             {preview}
           </AppText>
           <CountBadge count={unreadCount} />

@@ -76,12 +76,19 @@ export function MessageList({ items, query }: MessageListProps) {
       <View style={styles.topOverlay}>
         {query.isFetchingNextPage && <ActivityIndicator size={20} aria-label="Loading earlier messages" />}
         {query.isFetchNextPageError && !query.isFetching && isScrolledUp && (
-          <Banner message="We couldn't load earlier messages." action={{ label: 'Retry', onPress: loadOlderMessages }} />
+          <Banner
+            message="We couldn't load earlier messages."
+            action={{ label: 'Retry', onPress: loadOlderMessages }}
+          />
         )}
       </View>
       {isScrolledUp && (
         <View style={styles.jumpButton}>
-          <IconButton icon="chevron-down" label="Jump to the latest message" onPress={() => listRef.current?.scrollToEnd({ animated: true })} />
+          <IconButton
+            icon="chevron-down"
+            label="Jump to the latest message"
+            onPress={() => listRef.current?.scrollToEnd({ animated: true })}
+          />
         </View>
       )}
       {photoMessage && <PhotoViewer message={photoMessage} onClose={() => setPhotoMessage(null)} />}

@@ -16,7 +16,13 @@ interface MessageRowProps extends Omit<MessageItem, 'type' | 'key'> {
   onOpenPhoto: (message: Message) => void;
 }
 
-export const MessageRow = memo(function MessageRow({ message, origin, senderName, caption, onOpenPhoto }: MessageRowProps) {
+export const MessageRow = memo(function MessageRow({
+  message,
+  origin,
+  senderName,
+  caption,
+  onOpenPhoto,
+}: MessageRowProps) {
   const { body, image, planUpdate, memberId } = message;
   if (planUpdate) return <PlanUpdateCard planUpdate={planUpdate} memberId={memberId} />;
   return (

@@ -6,7 +6,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDeleteMessagePhoto } from '../../hooks/useMessages';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 
-export function PhotoViewer({ message: { image, sender, sentAt }, onClose }: { message: Message; onClose: () => void }) {
+export function PhotoViewer({
+  message: { image, sender, sentAt },
+  onClose,
+}: {
+  message: Message;
+  onClose: () => void;
+}) {
   const isOwnPhoto = useAccount().id === sender?.id;
   const { mutateAsync: deletePhoto } = useDeleteMessagePhoto();
 
@@ -18,7 +24,9 @@ export function PhotoViewer({ message: { image, sender, sentAt }, onClose }: { m
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deletePhoto({ path: { mediaId } }).catch((error) => showToast(getErrorMessage(error), { isError: true }));
+    await deletePhoto({ path: { mediaId } }).catch((error) =>
+      showToast(getErrorMessage(error), { isError: true }),
+    );
   }
 
   return (

@@ -7,13 +7,22 @@ import { useAccount } from '../../hooks/useAccount';
 import { spacing, type Tone } from '../../theme';
 import { formatDateRange, formatShortDate } from '../../utils/dates';
 
-export const PLAN_UPDATES: Record<PlanUpdate['kind'], { title: string; icon: IconName; tone: Tone; memberPath: string }> = {
+export const PLAN_UPDATES: Record<
+  PlanUpdate['kind'],
+  { title: string; icon: IconName; tone: Tone; memberPath: string }
+> = {
   targets: { title: 'Targets updated', icon: 'pie-chart', tone: 'blue', memberPath: '/today' },
   meal_plan: { title: 'Meal plan updated', icon: 'restaurant', tone: 'primary', memberPath: '/meals' },
   program: { title: 'Workouts updated', icon: 'barbell', tone: 'violet', memberPath: '/today' },
 };
 
-export function PlanUpdateCard({ planUpdate: { kind, from, to }, memberId }: { planUpdate: PlanUpdate; memberId: string }) {
+export function PlanUpdateCard({
+  planUpdate: { kind, from, to },
+  memberId,
+}: {
+  planUpdate: PlanUpdate;
+  memberId: string;
+}) {
   const linkTo = useLinkTo();
   const { member } = useAccount();
   const { title, icon, tone, memberPath } = PLAN_UPDATES[kind];

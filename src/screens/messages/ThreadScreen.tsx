@@ -1,4 +1,4 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useLinkTo, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
 import { getProblemCode } from '../../api/apiProblem';
@@ -14,6 +14,7 @@ import { ThreadView } from './ThreadView';
 export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const { memberId } = route.params;
   const navigation = useNavigation();
+  const linkTo = useLinkTo();
   const { id: staffId } = useAccount();
   const { data: thread, error } = useThread(memberId);
   const memberName = thread?.member.displayName;
@@ -24,15 +25,24 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
     navigation.setOptions({
       title: memberName,
       headerRight: () => (
-        <IconButton icon="person-outline" label="Open her profile" onPress={() => navigation.navigate('MemberDetail', { memberId })} />
+        <IconButton
+          icon="person-outline"
+          label="Open her profile"
+          onPress={() => linkTo(`/members/${memberId}`)}
+        />
       ),
     });
-  }, [navigation, memberId, memberName]);
+  }, [navigation, linkTo, memberId, memberName]);
 
   if (getProblemCode(error) === 'not_found') {
     return (
       <Screen>
-        <EmptyState icon="lock-closed" tone="muted" title="This chat has moved" message="She has another coach now, or has left Sorrel." />
+        <EmptyState
+          icon="lock-closed"
+          tone="muted"
+          title="This chat has moved"
+          message="She has another coach now, or has left Sorrel."
+        />
       </Screen>
     );
   }
@@ -42,8 +52,18 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
     <ScreenFrame key={memberId} header={notice && <Banner tone="muted" message={notice} />}>
       <ThreadView
         memberId={memberId}
-        emptyState={<EmptyState icon="chatbubbles" title={`Say hello to ${firstName}`} message="A first message from you makes it easier for her to ask." />}
-        footer={thread?.memberStatus !== 'pending_payment' && <Composer memberId={memberId} placeholder={`Message ${firstName}`} />}
+        emptyState={
+          <EmptyState
+            icon="chatbubbles"
+            title={`Say hello to ${firstName}`}
+            message="A first message from you makes it easier for her to ask."
+          />
+        }
+        footer={
+          thread?.memberStatus !== 'pending_payment' && (
+            <Composer memberId={memberId} placeholder={`Message ${firstName}`} />
+          )
+        }
       />
     </ScreenFrame>
   );
@@ -51,7 +71,10 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
 
 function getNotice({ memberStatus, hasCoach, contact }: Thread, staffId: string): string | null {
   if (memberStatus === 'pending_payment') return "She hasn't subscribed yet, so she can't get messages.";
-  if (memberStatus === 'lapsed') return "Her subscription has ended. She can read your reply, but can't answer.";
+  if (memberStatus === 'lapsed')
+    return "Her subscription has ended. She can read your reply, but can't answer.";
   if (!hasCoach) return 'She has no coach yet, so the program leads answer her.';
-  return contact && contact.id !== staffId ? `${contact.displayName} is her coach. You write under your own name.` : null;
+  return contact && contact.id !== staffId
+    ? `${contact.displayName} is her coach. You write under your own name.`
+    : null;
 }

@@ -66,5 +66,10 @@ function ThreadSkeleton() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  placeholder: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  placeholder: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+  },
 });

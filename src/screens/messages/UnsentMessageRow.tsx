@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
-import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getProblemMessage } from '../../api/problemMessages';
-import { getFileUploader } from '../../api/uploads';
 import { AppText, Button, Row } from '../../components';
+import { useLocalCopyUri } from '../../hooks/useLocalCopyUri';
 import { messageQueue } from '../../offline/messageQueue';
 import { useIsOffline } from '../../stores/connectivity';
 import { Bubble, PHOTO_WIDTH } from './Bubble';
@@ -43,11 +42,7 @@ export function UnsentMessageRow({ entry, isLast }: { entry: UnsentMessage; isLa
 }
 
 function LocalPhoto({ imageId }: { imageId: string }) {
-  const [uri, setUri] = useState<string>();
-  useEffect(() => {
-    // The copy is already gone if the message was acknowledged meanwhile.
-    getFileUploader().getCopyUri(imageId).then(setUri, () => undefined);
-  }, [imageId]);
+  const uri = useLocalCopyUri(imageId);
   return <Image source={uri} cachePolicy="none" accessibilityLabel="Unsent photo" style={styles.photo} />;
 }
 

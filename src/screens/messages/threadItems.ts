@@ -54,7 +54,9 @@ function getSenderName(message: Message, participants: Participants): string | n
 
 function formatReceipt({ sentAt, readAt }: Message): string {
   if (!readAt) return `Sent ${formatTime(sentAt)}`;
-  return toLocalDate(readAt) === toLocalDate(sentAt) ? `Read ${formatTime(readAt)}` : `${formatTime(sentAt)} · Read`;
+  return toLocalDate(readAt) === toLocalDate(sentAt)
+    ? `Read ${formatTime(readAt)}`
+    : `${formatTime(sentAt)} · Read`;
 }
 
 /** The rows of a thread, oldest first, from `newestFirstMessages` and the queue's `unsentMessages`. */

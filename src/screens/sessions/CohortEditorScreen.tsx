@@ -5,7 +5,19 @@ import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { GroupSessionDetail } from '../../api/generated';
-import { Banner, Button, ErrorBanner, FormChipsField, ListRow, QueryView, RowGroup, Screen, showToast, Stepper, useDiscardGuard } from '../../components';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  FormChipsField,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  showToast,
+  Stepper,
+  useDiscardGuard,
+} from '../../components';
 import { useCohortOptions, useSaveCohort } from '../../hooks/useGroupSessions';
 import { formatCount } from '../../utils/numbers';
 import { MeetingFields } from './MeetingFields';
@@ -14,7 +26,11 @@ import { SessionLoader } from './SessionLoader';
 
 const MAX_CAPACITY = 8;
 
-const formSchema = z.object({ ...meetingFields, coachId: z.string().min(1, 'Choose a coach.'), capacity: z.number() });
+const formSchema = z.object({
+  ...meetingFields,
+  coachId: z.string().min(1, 'Choose a coach.'),
+  capacity: z.number(),
+});
 
 export function CohortEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const sessionId = route.params?.sessionId;
@@ -30,7 +46,11 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
   const { mutate, isPending, error } = useSaveCohort(cohort?.id);
   const form = useForm({
     resolver: zodResolver(formSchema.superRefine(createStartCheck(session))),
-    defaultValues: { ...getMeetingDefaults(session, 45), coachId: session?.host?.id ?? '', capacity: cohort?.capacity ?? MAX_CAPACITY },
+    defaultValues: {
+      ...getMeetingDefaults(session, 45),
+      coachId: session?.host?.id ?? '',
+      capacity: cohort?.capacity ?? MAX_CAPACITY,
+    },
   });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
@@ -57,7 +77,11 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
         optionsQuery.data && (
           <>
             <ErrorBanner error={error} />
-            <Button label={cohort ? 'Save changes' : 'Open cohort'} isLoading={isPending} onPress={submitForm} />
+            <Button
+              label={cohort ? 'Save changes' : 'Open cohort'}
+              isLoading={isPending}
+              onPress={submitForm}
+            />
           </>
         )
       }
@@ -66,9 +90,18 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
         {({ coaches, waitlistCount }) => (
           <FormProvider {...form}>
             {waitlistCount > 0 && (
-              <Banner icon="hourglass" title={`${formatCount(waitlistCount, 'member is', 'members are')} waiting.`} message="Free seats go to the waitlist at once." />
+              <Banner
+                icon="hourglass"
+                title={`${formatCount(waitlistCount, 'member is', 'members are')} waiting.`}
+                message="Free seats go to the waitlist at once."
+              />
             )}
-            <FormChipsField control={form.control} name="coachId" label="Coach" options={coaches.map(({ id, displayName }) => ({ value: id, label: displayName }))} />
+            <FormChipsField
+              control={form.control}
+              name="coachId"
+              label="Coach"
+              options={coaches.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+            />
             <MeetingFields />
             <RowGroup>
               <ListRow
@@ -78,7 +111,15 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
                   <Controller
                     control={form.control}
                     name="capacity"
-                    render={({ field }) => <Stepper label="seats" value={field.value} onChange={field.onChange} min={Math.max(1, seatedCount)} max={MAX_CAPACITY} />}
+                    render={({ field }) => (
+                      <Stepper
+                        label="seats"
+                        value={field.value}
+                        onChange={field.onChange}
+                        min={Math.max(1, seatedCount)}
+                        max={MAX_CAPACITY}
+                      />
+                    )}
                   />
                 }
               />

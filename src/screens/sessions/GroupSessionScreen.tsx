@@ -1,9 +1,21 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useLinkTo, useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { addMinutes } from 'date-fns';
 
 import { getProblemCode } from '../../api/apiProblem';
 import type { GroupSessionDetail } from '../../api/generated';
-import { AppText, Avatar, Banner, CoverArt, EmptyState, ListRow, QueryView, RowGroup, Screen, SectionHeader, SkeletonCards } from '../../components';
+import {
+  AppText,
+  Avatar,
+  Banner,
+  CoverArt,
+  EmptyState,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SkeletonCards,
+} from '../../components';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSession } from '../../hooks/useGroupSessions';
@@ -21,7 +33,12 @@ export function GroupSessionScreen({ route }: StaticScreenProps<{ sessionId: str
   return (
     <Screen onRefresh={query.refetch}>
       {getProblemCode(query.error) === 'not_found' ? (
-        <EmptyState icon="calendar" tone="muted" title="This session isn't on the schedule" message="Look under Sessions for what's coming up." />
+        <EmptyState
+          icon="calendar"
+          tone="muted"
+          title="This session isn't on the schedule"
+          message="Look under Sessions for what's coming up."
+        />
       ) : (
         <QueryView query={query} skeleton={<SkeletonCards heights={[150, 52, 130]} />}>
           {(session) => <SessionDetails session={session} />}
@@ -43,7 +60,11 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
     <>
       {recording ? (
         <>
-          <VideoPlayer media={recording} speeds={PLAYBACK_SPEEDS} poster={<CoverArt type="workout" icon="people" height={150} style={{ flex: 1 }} />} />
+          <VideoPlayer
+            media={recording}
+            speeds={PLAYBACK_SPEEDS}
+            poster={<CoverArt type="workout" icon="people" height={150} style={{ flex: 1 }} />}
+          />
           <AppText variant="title" role="heading">
             {title}
           </AppText>
@@ -51,7 +72,9 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
       ) : (
         <SessionCover session={session} />
       )}
-      {phase === 'cancelled' && <Banner tone="error" icon="close-circle" title="This session is cancelled." />}
+      {phase === 'cancelled' && (
+        <Banner tone="error" icon="close-circle" title="This session is cancelled." />
+      )}
       {canHaveRecording && !recording && !canManage && (
         <Banner tone="muted" message="There's no recording yet. We'll tell you if one is added." />
       )}
@@ -64,33 +87,66 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
           title={formatLongDate(startsAt)}
           subtitle={isRepeating && phase === 'upcoming' ? `${timeRange} · every week` : timeRange}
         />
-        {host && <ListRow leading={<Avatar name={host.displayName} />} title={host.displayName} subtitle={cohort ? 'Macro coach' : 'Program lead'} />}
+        {host && (
+          <ListRow
+            leading={<Avatar name={host.displayName} />}
+            title={host.displayName}
+            subtitle={cohort ? 'Macro coach' : 'Program lead'}
+          />
+        )}
         {cohort && isMember && phase === 'upcoming' && <ChangeSessionRow />}
       </RowGroup>
       {cohort && !isMember && <CohortMembers cohort={cohort} />}
       {canManage && canHaveRecording && <RecordingField session={session} />}
-      {canManage && (phase === 'upcoming' || (phase === 'live' && !cohort)) && <SessionManagement session={session} />}
+      {canManage && (phase === 'upcoming' || (phase === 'live' && !cohort)) && (
+        <SessionManagement session={session} />
+      )}
     </>
   );
 }
 
 function ChangeSessionRow() {
   const navigation = useNavigation();
-  return <ListRow icon="swap-horizontal" title="Can't make it?" subtitle="Move to another welcome session" onPress={() => navigation.navigate('WelcomeSession')} />;
+  return (
+    <ListRow
+      icon="swap-horizontal"
+      title="Can't make it?"
+      subtitle="Move to another welcome session"
+      onPress={() => navigation.navigate('WelcomeSession')}
+    />
+  );
 }
 
-function CohortMembers({ cohort: { members, seatedCount, capacity } }: { cohort: NonNullable<GroupSessionDetail['cohort']> }) {
-  const navigation = useNavigation();
+function CohortMembers({
+  cohort: { members, seatedCount, capacity },
+}: {
+  cohort: NonNullable<GroupSessionDetail['cohort']>;
+}) {
+  const linkTo = useLinkTo();
   const otherCount = seatedCount - members.length;
   return (
     <>
       <SectionHeader title={`Members · ${seatedCount} of ${capacity}`} />
       <RowGroup>
         {members.map(({ id, displayName }) => (
-          <ListRow key={id} leading={<Avatar name={displayName} />} title={displayName} onPress={() => navigation.navigate('MemberDetail', { memberId: id })} />
+          <ListRow
+            key={id}
+            leading={<Avatar name={displayName} />}
+            title={displayName}
+            onPress={() => linkTo(`/members/${id}`)}
+          />
         ))}
-        {otherCount > 0 && <ListRow icon="people" iconTone="muted" title={`${otherCount} with another coach`} />}
-        {seatedCount === 0 && <ListRow icon="people" iconTone="muted" title="Nobody yet" subtitle="New members take a seat when they finish their intake." />}
+        {otherCount > 0 && (
+          <ListRow icon="people" iconTone="muted" title={`${otherCount} with another coach`} />
+        )}
+        {seatedCount === 0 && (
+          <ListRow
+            icon="people"
+            iconTone="muted"
+            title="Nobody yet"
+            subtitle="New members take a seat when they finish their intake."
+          />
+        )}
       </RowGroup>
     </>
   );

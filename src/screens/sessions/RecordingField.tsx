@@ -26,8 +26,19 @@ export function RecordingField({ session }: { session: GroupSessionDetail }) {
 
   return (
     <>
-      <UploadField kind="session_recording" label="Recording" value={session.recording} onChange={({ id }) => saveRecording(id)} />
-      {error && <Banner tone="error" message={getErrorMessage(error)} action={{ label: 'Retry', onPress: () => saveRecording(variables.body.mediaId) }} />}
+      <UploadField
+        kind="session_recording"
+        label="Recording"
+        value={session.recording}
+        onChange={({ id }) => saveRecording(id)}
+      />
+      {error && (
+        <Banner
+          tone="error"
+          message={getErrorMessage(error)}
+          action={{ label: 'Retry', onPress: () => saveRecording(variables.body.mediaId) }}
+        />
+      )}
       {session.recording && <Button variant="danger" label="Remove recording" onPress={confirmRemoval} />}
     </>
   );

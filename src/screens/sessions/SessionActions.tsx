@@ -18,14 +18,24 @@ export function SessionActions({ session }: { session: GroupSessionDetail }) {
     openURL(joinUrl).catch(() => showToast("We couldn't open the meeting link.", { isError: true }));
   const addToCalendar = () =>
     fileSharer
-      .shareText({ text: createCalendarFile({ ...session, joinUrl }), fileName: 'sorrel-session.ics', mimeType: 'text/calendar' })
+      .shareText({
+        text: createCalendarFile({ ...session, joinUrl }),
+        fileName: 'sorrel-session.ics',
+        mimeType: 'text/calendar',
+      })
       .catch(() => showToast("We couldn't create the calendar event.", { isError: true }));
 
   return (
     <Row gap="sm" style={styles.actions}>
       <Button label="Join" icon="videocam" onPress={joinSession} style={styles.action} />
       {phase === 'upcoming' && (
-        <Button label="Add to calendar" variant="secondary" icon="calendar-outline" onPress={addToCalendar} style={styles.action} />
+        <Button
+          label="Add to calendar"
+          variant="secondary"
+          icon="calendar-outline"
+          onPress={addToCalendar}
+          style={styles.action}
+        />
       )}
     </Row>
   );

@@ -6,7 +6,18 @@ import { z } from 'zod';
 
 import type { GroupSessionDetail } from '../../api/generated';
 import { zNewWeeklySession, zSessionScope } from '../../api/generated/zod.gen';
-import { AppText, Button, ErrorBanner, FormChipsField, FormSwitchRow, FormTextField, RowGroup, Screen, showToast, useDiscardGuard } from '../../components';
+import {
+  AppText,
+  Button,
+  ErrorBanner,
+  FormChipsField,
+  FormSwitchRow,
+  FormTextField,
+  RowGroup,
+  Screen,
+  showToast,
+  useDiscardGuard,
+} from '../../components';
 import { useSaveWeeklySession } from '../../hooks/useGroupSessions';
 import { formatTimeOfDay, formatWeekday } from '../../utils/dates';
 import { MeetingFields } from './MeetingFields';
@@ -31,7 +42,9 @@ const SCOPE_OPTIONS = [
 export function SessionEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const sessionId = route.params?.sessionId;
   if (!sessionId) return <SessionForm />;
-  return <SessionLoader sessionId={sessionId}>{(session) => <SessionForm session={session} />}</SessionLoader>;
+  return (
+    <SessionLoader sessionId={sessionId}>{(session) => <SessionForm session={session} />}</SessionLoader>
+  );
 }
 
 function SessionForm({ session }: { session?: GroupSessionDetail }) {
@@ -73,13 +86,24 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
       footer={
         <>
           <ErrorBanner error={error} />
-          <Button label={session ? 'Save changes' : 'Schedule and notify members'} isLoading={isPending} onPress={submitForm} />
+          <Button
+            label={session ? 'Save changes' : 'Schedule and notify members'}
+            isLoading={isPending}
+            onPress={submitForm}
+          />
         </>
       }
     >
       <FormProvider {...form}>
-        {session?.isRepeating && <FormChipsField control={control} name="scope" label="Apply changes to" options={SCOPE_OPTIONS} />}
-        <FormTextField control={control} name="title" label="Title" maxLength={titleRule.maxLength ?? undefined} />
+        {session?.isRepeating && (
+          <FormChipsField control={control} name="scope" label="Apply changes to" options={SCOPE_OPTIONS} />
+        )}
+        <FormTextField
+          control={control}
+          name="title"
+          label="Title"
+          maxLength={titleRule.maxLength ?? undefined}
+        />
         <MeetingFields />
         {!session && (
           <RowGroup>
@@ -91,7 +115,13 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
             />
           </RowGroup>
         )}
-        <FormTextField control={control} name="description" label="What it's about (optional)" multiline maxLength={descriptionRule.maxLength ?? undefined} />
+        <FormTextField
+          control={control}
+          name="description"
+          label="What it's about (optional)"
+          multiline
+          maxLength={descriptionRule.maxLength ?? undefined}
+        />
         {session && (
           <AppText variant="caption" tone="muted">
             Members are told if the time, length or link changes.

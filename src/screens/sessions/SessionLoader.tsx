@@ -5,7 +5,13 @@ import { QueryFallback, Screen } from '../../components';
 import { useGroupSession } from '../../hooks/useGroupSessions';
 
 /** Mounts an editor once the session that it edits has loaded. */
-export function SessionLoader({ sessionId, children }: { sessionId: string; children: (session: GroupSessionDetail) => ReactNode }) {
+export function SessionLoader({
+  sessionId,
+  children,
+}: {
+  sessionId: string;
+  children: (session: GroupSessionDetail) => ReactNode;
+}) {
   const query = useGroupSession(sessionId);
   if (query.data) return children(query.data);
   return (

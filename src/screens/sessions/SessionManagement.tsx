@@ -2,15 +2,33 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { GroupSessionDetail, SessionScope } from '../../api/generated';
-import { ActionSheet, ErrorBanner, ListRow, requestConfirmation, RowGroup, SectionHeader, showToast } from '../../components';
+import {
+  ActionSheet,
+  ErrorBanner,
+  ListRow,
+  requestConfirmation,
+  RowGroup,
+  SectionHeader,
+  showToast,
+} from '../../components';
 import { useCancelWeeklySession, useDeleteCohort } from '../../hooks/useGroupSessions';
 
 function confirmCancellation(title: string, message: string): Promise<boolean> {
-  return requestConfirmation({ title, message, confirmLabel: 'Cancel and notify', cancelLabel: 'Keep it', isDestructive: true });
+  return requestConfirmation({
+    title,
+    message,
+    confirmLabel: 'Cancel and notify',
+    cancelLabel: 'Keep it',
+    isDestructive: true,
+  });
 }
 
 /** The lead's Edit and Cancel. */
-export function SessionManagement({ session: { id: sessionId, cohort, isRepeating } }: { session: GroupSessionDetail }) {
+export function SessionManagement({
+  session: { id: sessionId, cohort, isRepeating },
+}: {
+  session: GroupSessionDetail;
+}) {
   const navigation = useNavigation();
   const [isScopeMenuOpen, setIsScopeMenuOpen] = useState(false);
   const sessionCancellation = useCancelWeeklySession();
@@ -19,7 +37,10 @@ export function SessionManagement({ session: { id: sessionId, cohort, isRepeatin
   async function cancelSession(scope: SessionScope): Promise<void> {
     const title = scope === 'single' ? 'Cancel this session?' : 'Cancel this and all later sessions?';
     if (!(await confirmCancellation(title, "Every member will be told. This can't be undone."))) return;
-    sessionCancellation.mutate({ path: { sessionId }, body: { scope } }, { onSuccess: () => showToast('Cancelled. Members have been told.') });
+    sessionCancellation.mutate(
+      { path: { sessionId }, body: { scope } },
+      { onSuccess: () => showToast('Cancelled. Members have been told.') },
+    );
   }
 
   async function cancelCohort(cohortId: string): Promise<void> {
@@ -48,16 +69,39 @@ export function SessionManagement({ session: { id: sessionId, cohort, isRepeatin
       <SectionHeader title="Manage" />
       <ErrorBanner error={sessionCancellation.error ?? cohortDeletion.error} />
       <RowGroup>
-        <ListRow icon="create" title={`Edit ${noun}`} onPress={() => navigation.navigate(cohort ? 'CohortEditor' : 'SessionEditor', { sessionId })} />
-        <ListRow icon="close-circle" iconTone="error" title={`Cancel ${noun}`} titleTone="error" trailing={null} onPress={startCancellation} />
+        <ListRow
+          icon="create"
+          title={`Edit ${noun}`}
+          onPress={() => navigation.navigate(cohort ? 'CohortEditor' : 'SessionEditor', { sessionId })}
+        />
+        <ListRow
+          icon="close-circle"
+          iconTone="error"
+          title={`Cancel ${noun}`}
+          titleTone="error"
+          trailing={null}
+          onPress={startCancellation}
+        />
       </RowGroup>
       <ActionSheet
         isVisible={isScopeMenuOpen}
         onClose={() => setIsScopeMenuOpen(false)}
         title="Cancel which sessions?"
         actions={[
-          { label: 'Only this one', description: 'The series continues', icon: 'calendar', isDestructive: true, onPress: () => cancelSession('single') },
-          { label: 'This and all later ones', description: 'The series ends', icon: 'repeat', isDestructive: true, onPress: () => cancelSession('following') },
+          {
+            label: 'Only this one',
+            description: 'The series continues',
+            icon: 'calendar',
+            isDestructive: true,
+            onPress: () => cancelSession('single'),
+          },
+          {
+            label: 'This and all later ones',
+            description: 'The series ends',
+            icon: 'repeat',
+            isDestructive: true,
+            onPress: () => cancelSession('following'),
+          },
         ]}
       />
     </>

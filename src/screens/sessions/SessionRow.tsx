@@ -24,7 +24,9 @@ export function SessionRow({ session }: { session: GroupSessionDetail }) {
     <ListRow
       title={title}
       titleTone={isCancelled ? 'muted' : 'default'}
-      subtitle={[`${formatWeekday(startsAt)} ${formatTime(startsAt)}`, host?.displayName].filter(Boolean).join(' · ')}
+      subtitle={[`${formatWeekday(startsAt)} ${formatTime(startsAt)}`, host?.displayName]
+        .filter(Boolean)
+        .join(' · ')}
       subtitleLines={1}
       accessibilityLabel={[title, formatDateTime(startsAt), status].filter(Boolean).join(', ')}
       leading={

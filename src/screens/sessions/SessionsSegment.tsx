@@ -2,7 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { GroupSessionDetail } from '../../api/generated';
-import { ActionSheet, ChipGroup, EmptyState, IconButton, ListScreen, Row, SectionHeader, Stack, Touchable } from '../../components';
+import {
+  ActionSheet,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Row,
+  SectionHeader,
+  Stack,
+  Touchable,
+} from '../../components';
 import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSessions } from '../../hooks/useGroupSessions';
 import { SessionActions } from './SessionActions';
@@ -13,17 +23,29 @@ const FILTERS = {
   upcoming: {
     label: 'Upcoming',
     request: { period: 'upcoming' },
-    emptyState: { icon: 'people', title: 'Nothing scheduled yet', message: 'The next group session will appear here.' },
+    emptyState: {
+      icon: 'people',
+      title: 'Nothing scheduled yet',
+      message: 'The next group session will appear here.',
+    },
   },
   cohorts: {
     label: 'Cohorts',
     request: { period: 'upcoming', kind: 'onboarding' },
-    emptyState: { icon: 'sparkles', title: 'No cohorts ahead', message: 'Welcome sessions for new members appear here.' },
+    emptyState: {
+      icon: 'sparkles',
+      title: 'No cohorts ahead',
+      message: 'Welcome sessions for new members appear here.',
+    },
   },
   past: {
     label: 'Past',
     request: { period: 'past' },
-    emptyState: { icon: 'play', title: 'No past sessions', message: 'Recordings appear here after each session.' },
+    emptyState: {
+      icon: 'play',
+      title: 'No past sessions',
+      message: 'Recordings appear here after each session.',
+    },
   },
 } as const;
 
@@ -59,17 +81,31 @@ export function SessionsSegment() {
                 onChange={setFilterName}
               />
             </Stack>
-            {canSchedule && <IconButton icon="add" variant="filled" size={38} label="Schedule a session" onPress={openScheduleMenu} />}
+            {canSchedule && (
+              <IconButton
+                icon="add"
+                variant="filled"
+                size={38}
+                label="Schedule a session"
+                onPress={openScheduleMenu}
+              />
+            )}
           </Row>
         }
-        listHeader={nextSession && <NextSession session={nextSession} hasLaterSessions={Boolean(rowSessions?.length)} />}
+        listHeader={
+          nextSession && <NextSession session={nextSession} hasLaterSessions={Boolean(rowSessions?.length)} />
+        }
         keyExtractor={({ id }) => id}
         renderItem={(session) => <SessionRow session={session} />}
         emptyState={
           !nextSession && (
             <EmptyState
               {...FILTERS[filterName].emptyState}
-              action={canSchedule && filterName !== 'past' ? { label: 'Schedule one', onPress: openScheduleMenu } : undefined}
+              action={
+                canSchedule && filterName !== 'past'
+                  ? { label: 'Schedule one', onPress: openScheduleMenu }
+                  : undefined
+              }
             />
           )
         }
@@ -79,15 +115,31 @@ export function SessionsSegment() {
         onClose={() => setIsScheduleMenuOpen(false)}
         title="Schedule"
         actions={[
-          { label: 'Group coaching', description: 'For every member, once or weekly', icon: 'people', onPress: () => navigation.navigate('SessionEditor', {}) },
-          { label: 'Welcome cohort', description: 'Up to 8 new members meet their coach', icon: 'sparkles', onPress: () => navigation.navigate('CohortEditor', {}) },
+          {
+            label: 'Group coaching',
+            description: 'For every member, once or weekly',
+            icon: 'people',
+            onPress: () => navigation.navigate('SessionEditor', {}),
+          },
+          {
+            label: 'Welcome cohort',
+            description: 'Up to 8 new members meet their coach',
+            icon: 'sparkles',
+            onPress: () => navigation.navigate('CohortEditor', {}),
+          },
         ]}
       />
     </>
   );
 }
 
-function NextSession({ session, hasLaterSessions }: { session: GroupSessionDetail; hasLaterSessions: boolean }) {
+function NextSession({
+  session,
+  hasLaterSessions,
+}: {
+  session: GroupSessionDetail;
+  hasLaterSessions: boolean;
+}) {
   const navigation = useNavigation();
   return (
     <>

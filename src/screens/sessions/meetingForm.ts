@@ -43,7 +43,10 @@ export function createStartCheck(session: GroupSessionDetail | undefined) {
   };
 }
 
-export function getMeetingDefaults(session: GroupSessionDetail | undefined, defaultDurationMin: number): MeetingValues {
+export function getMeetingDefaults(
+  session: GroupSessionDetail | undefined,
+  defaultDurationMin: number,
+): MeetingValues {
   return {
     date: toLocalDate(session?.startsAt ?? addDays(new Date(), 1)),
     time: session ? format(session.startsAt, 'HH:mm') : '18:00',

@@ -48,6 +48,8 @@ export const messages = pgTable(
     index().on(table.memberId, table.sentAt, table.id),
     index('messages_unread_index').on(table.memberId).where(isNull(table.readAt)),
     index().on(table.senderId),
-    index().on(table.imageId).where(sql`${table.imageId} is not null`),
+    index()
+      .on(table.imageId)
+      .where(sql`${table.imageId} is not null`),
   ],
 );

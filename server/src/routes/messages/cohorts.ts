@@ -20,7 +20,9 @@ export const cohortRoutes = [
     method: 'get',
     path: '/cohorts/options',
     access: ACCESS.lead,
-    response: z.object({ coaches: z.array(personSchema), waitlistCount: z.int() }).meta({ id: 'CohortOptions' }),
+    response: z
+      .object({ coaches: z.array(personSchema), waitlistCount: z.int() })
+      .meta({ id: 'CohortOptions' }),
     handle: ({ context }) => getCohortOptions(context),
   }),
   defineRoute({

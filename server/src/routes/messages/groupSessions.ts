@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   groupSessionDetailSchema,
+  groupSessionSchema,
   newWeeklySessionSchema,
   sessionScopeSchema,
   weeklySessionUpdateSchema,
@@ -25,7 +26,10 @@ export const groupSessionRoutes = [
     method: 'get',
     path: '/group-sessions',
     access: ACCESS.subscriberOrStaff,
-    query: pageQuerySchema.extend({ period: z.enum(['upcoming', 'past']) }),
+    query: pageQuerySchema.extend({
+      period: z.enum(['upcoming', 'past']),
+      kind: groupSessionSchema.shape.kind.optional(),
+    }),
     response: createPageSchema(groupSessionDetailSchema).meta({ id: 'GroupSessionPage' }),
     handle: ({ context, actor, query }) => listGroupSessions(context, actor, query),
   }),
@@ -68,7 +72,8 @@ export const groupSessionRoutes = [
     access: ACCESS.lead,
     params: sessionParamsSchema,
     body: z.object({ scope: sessionScopeSchema }),
-    handle: ({ context, actor, params, body }) => cancelWeeklySession(context, actor, params.sessionId, body.scope),
+    handle: ({ context, actor, params, body }) =>
+      cancelWeeklySession(context, actor, params.sessionId, body.scope),
   }),
   defineRoute({
     operationId: 'saveSessionRecording',
@@ -78,6 +83,7 @@ export const groupSessionRoutes = [
     access: ACCESS.lead,
     params: sessionParamsSchema,
     body: z.object({ mediaId: idSchema.nullable() }),
-    handle: ({ context, actor, params, body }) => saveRecording(context, actor, params.sessionId, body.mediaId),
+    handle: ({ context, actor, params, body }) =>
+      saveRecording(context, actor, params.sessionId, body.mediaId),
   }),
 ];

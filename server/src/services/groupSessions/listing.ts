@@ -6,6 +6,7 @@ import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { onboardingCohorts } from '../../db/schema/members.js';
+import type { SESSION_KINDS } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { canAccessMember, isLeadOrAdmin } from '../access.js';
 import { listCohorts } from '../cohorts.js';
@@ -26,7 +27,11 @@ function isVisibleTo(viewer: Account): SQL | undefined {
 
 function selectSessions({ db }: Context, viewer: Account, condition: SQL | undefined) {
   return db
-    .select({ session: groupSessions, recording: mediaFiles, host: { id: users.id, displayName: users.displayName } })
+    .select({
+      session: groupSessions,
+      recording: mediaFiles,
+      host: { id: users.id, displayName: users.displayName },
+    })
     .from(groupSessions)
     .leftJoin(users, eq(users.id, groupSessions.hostId))
     .leftJoin(mediaFiles, eq(mediaFiles.id, groupSessions.recordingId))
@@ -34,9 +39,14 @@ function selectSessions({ db }: Context, viewer: Account, condition: SQL | undef
     .where(and(isVisibleTo(viewer), condition));
 }
 
-async function presentSessions(context: Context, viewer: Account, rows: Awaited<ReturnType<typeof selectSessions>>) {
+async function presentSessions(
+  context: Context,
+  viewer: Account,
+  rows: Awaited<ReturnType<typeof selectSessions>>,
+) {
   const cohortIds = rows.flatMap(({ session }) => session.cohortId ?? []);
-  const cohorts = cohortIds.length > 0 ? await listCohorts(context, inArray(onboardingCohorts.id, cohortIds)) : [];
+  const cohorts =
+    cohortIds.length > 0 ? await listCohorts(context, inArray(onboardingCohorts.id, cohortIds)) : [];
   return rows.map(({ session, recording, host }) => {
     const cohort = cohorts.find(({ id }) => id === session.cohortId);
     const isCancelled = session.cancelledAt !== null;
@@ -57,10 +67,15 @@ async function presentSessions(context: Context, viewer: Account, rows: Awaited<
 
 interface SessionListRequest extends PageRequest {
   period: 'upcoming' | 'past';
+  kind?: (typeof SESSION_KINDS)[number];
 }
 
 /** Upcoming sessions, which include one in progress, come earliest first; past ones latest first. */
-export async function listGroupSessions(context: Context, viewer: Account, { period, cursor, limit }: SessionListRequest) {
+export async function listGroupSessions(
+  context: Context,
+  viewer: Account,
+  { period, kind, cursor, limit }: SessionListRequest,
+) {
   const { startsAt, id, cancelledAt } = groupSessions;
   const now = context.clock.now().toISOString();
   const { condition, order } = {
@@ -73,7 +88,7 @@ export async function listGroupSessions(context: Context, viewer: Account, { per
       order: [desc(startsAt), desc(id)],
     },
   }[period];
-  const rows = await selectSessions(context, viewer, condition)
+  const rows = await selectSessions(context, viewer, and(condition, kind && eq(groupSessions.kind, kind)))
     .orderBy(...order)
     .limit(limit + 1);
   return toPage(await presentSessions(context, viewer, rows), limit, (session) => session.startsAt);

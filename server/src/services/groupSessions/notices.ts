@@ -4,6 +4,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { formatSessionTime } from '../../domain/groupSessions.js';
+import { hasAccess } from '../../domain/subscription.js';
 import { defineJob } from '../jobQueue.js';
 import { findAccount, listMembers, type User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
@@ -21,7 +22,7 @@ async function listAttendees(context: Context, { cohortId, hostId }: SessionRow)
     : [];
   const staffId = cohort?.coachId ?? hostId;
   const host = staffId ? await findAccount(context, staffId) : undefined;
-  const subscribers = members.filter(({ status }) => status === 'onboarding' || status === 'active');
+  const subscribers = members.filter(({ entitlement }) => hasAccess(entitlement));
   return host ? [...subscribers, host] : subscribers;
 }
 
@@ -35,7 +36,11 @@ interface Notice {
   authorId?: string;
 }
 
-export async function notifyAttendees(transaction: Context, session: SessionRow, notice: Notice): Promise<void> {
+export async function notifyAttendees(
+  transaction: Context,
+  session: SessionRow,
+  notice: Notice,
+): Promise<void> {
   const recipients = (await listAttendees(transaction, session)).filter(({ id }) => id !== notice.authorId);
   for (const timezone of new Set(recipients.map((user) => user.timezone))) {
     const userIds = recipients.filter((user) => user.timezone === timezone).map(({ id }) => id);

@@ -56,7 +56,9 @@ export async function createSeries(
 }
 
 async function lockSeries({ db }: Context, seriesId: string): Promise<Series> {
-  return getFirstRow(await db.select().from(sessionSeries).where(eq(sessionSeries.id, seriesId)).for('no key update'));
+  return getFirstRow(
+    await db.select().from(sessionSeries).where(eq(sessionSeries.id, seriesId)).for('no key update'),
+  );
 }
 
 /** Applies `details` to the series from `occurrence` on. Each later session moves by the same number of days. */
@@ -89,13 +91,21 @@ export async function updateSeriesFrom(
     const newDate = addLocalDays(session.seriesDate ?? seriesDate, shiftDayCount);
     await db
       .update(groupSessions)
-      .set({ ...details, seriesDate: newDate, startsAt: toInstant(newDate, localTime, timezone), remindedAt: null })
+      .set({
+        ...details,
+        seriesDate: newDate,
+        startsAt: toInstant(newDate, localTime, timezone),
+        remindedAt: null,
+      })
       .where(eq(groupSessions.id, session.id));
   }
 }
 
 /** Deletes the template and the future sessions after `occurrence`. */
-export async function endSeriesAfter(transaction: Context, { seriesId, seriesDate }: Occurrence): Promise<void> {
+export async function endSeriesAfter(
+  transaction: Context,
+  { seriesId, seriesDate }: Occurrence,
+): Promise<void> {
   const { db, clock } = transaction;
   await lockSeries(transaction, seriesId);
   await db
@@ -115,7 +125,11 @@ export const extendSessionSeriesJob = defineJob({
   schedule: '17 3 * * *',
   run: (context) =>
     runInTransaction(context, async (transaction) => {
-      const allSeries = await transaction.db.select().from(sessionSeries).orderBy(sessionSeries.id).for('no key update');
+      const allSeries = await transaction.db
+        .select()
+        .from(sessionSeries)
+        .orderBy(sessionSeries.id)
+        .for('no key update');
       for (const series of allSeries) await extendSeries(transaction, series);
     }),
 });

@@ -30,7 +30,12 @@ export function createWeeklySession(
     const values = { ...details, hostId: host.id };
     const session = isRepeating
       ? await createSeries(transaction, values, host.timezone)
-      : getFirstRow(await transaction.db.insert(groupSessions).values({ ...values, kind: 'weekly' }).returning());
+      : getFirstRow(
+          await transaction.db
+            .insert(groupSessions)
+            .values({ ...values, kind: 'weekly' })
+            .returning(),
+        );
     await notifyAttendees(transaction, session, {
       authorId: host.id,
       title: `New session: ${session.title}`,
@@ -41,8 +46,13 @@ export function createWeeklySession(
 }
 
 async function lockWeeklySession({ db }: Context, sessionId: string): Promise<SessionRow> {
-  const [session] = await db.select().from(groupSessions).where(eq(groupSessions.id, sessionId)).for('no key update');
-  if (session?.kind !== 'weekly') throw new Problem('not_found', `weekly session ${sessionId} does not exist`);
+  const [session] = await db
+    .select()
+    .from(groupSessions)
+    .where(eq(groupSessions.id, sessionId))
+    .for('no key update');
+  if (session?.kind !== 'weekly')
+    throw new Problem('not_found', `weekly session ${sessionId} does not exist`);
   return session;
 }
 
@@ -77,7 +87,8 @@ export function updateWeeklySession(
       .set({ ...details, remindedAt: isMoved ? null : session.remindedAt })
       .where(eq(groupSessions.id, sessionId));
 
-    if (!isMoved && session.durationMin === details.durationMin && session.joinUrl === details.joinUrl) return;
+    if (!isMoved && session.durationMin === details.durationMin && session.joinUrl === details.joinUrl)
+      return;
     await notifyAttendees(
       transaction,
       { ...session, ...details },
@@ -94,7 +105,12 @@ export function updateWeeklySession(
 }
 
 /** The session stays listed as cancelled until its time has passed. */
-export function cancelWeeklySession(context: Context, editor: User, sessionId: string, scope: Scope): Promise<void> {
+export function cancelWeeklySession(
+  context: Context,
+  editor: User,
+  sessionId: string,
+  scope: Scope,
+): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const session = await lockEditableSession(transaction, sessionId);
     const occurrence = findOccurrence(session, scope);
@@ -113,7 +129,12 @@ export function cancelWeeklySession(context: Context, editor: User, sessionId: s
 }
 
 /** Replaces or removes a recording. Onboarding sessions have none, since members discuss their health there. */
-export function saveRecording(context: Context, editor: User, sessionId: string, recordingId: string | null): Promise<void> {
+export function saveRecording(
+  context: Context,
+  editor: User,
+  sessionId: string,
+  recordingId: string | null,
+): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const session = await lockWeeklySession(transaction, sessionId);
     if (session.cancelledAt || session.startsAt > transaction.clock.now()) {

@@ -56,7 +56,9 @@ export async function storeMessage(
 ): Promise<Message> {
   const sentAt = await lockThread(transaction, member.id);
   const isFromMember = sender.id === member.id;
-  const image = imageId ? await attachMedia(transaction, imageId, { kind: 'message_image', memberId: member.id }) : null;
+  const image = imageId
+    ? await attachMedia(transaction, imageId, { kind: 'message_image', memberId: member.id })
+    : null;
   const [row] = await transaction.db
     .insert(messages)
     .values({ id, body, imageId, sentAt, isFromMember, memberId: member.id, senderId: sender.id })
@@ -116,18 +118,16 @@ export async function postPlanUpdate(
 ): Promise<void> {
   const id = crypto.randomUUID();
   const sentAt = await lockThread(transaction, memberId);
-  await transaction.db
-    .insert(messages)
-    .values({
-      id,
-      memberId,
-      planUpdate,
-      sentAt,
-      readAt: sentAt,
-      senderId: staffId,
-      isFromMember: false,
-      body: '',
-    });
+  await transaction.db.insert(messages).values({
+    id,
+    memberId,
+    planUpdate,
+    sentAt,
+    readAt: sentAt,
+    senderId: staffId,
+    isFromMember: false,
+    body: '',
+  });
   await transaction.db.update(threads).set({ lastMessageAt: sentAt }).where(eq(threads.memberId, memberId));
   await enqueueJob(transaction, emitPlanUpdateJob, { messageId: id });
 }

@@ -5,6 +5,7 @@ import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { messages, threads } from '../../db/schema/messages.js';
+import { hasAccess } from '../../domain/subscription.js';
 import { ACCESS } from '../access.js';
 import { signMedia } from '../media/signedUrls.js';
 import type { Member } from '../members.js';
@@ -51,7 +52,11 @@ export async function listMessages(context: Context, memberId: string, { cursor,
     .where(and(eq(messages.memberId, memberId), isBeforeCursor(messages.sentAt, messages.id, cursor)))
     .orderBy(desc(messages.sentAt), desc(messages.id))
     .limit(limit + 1);
-  return toPage(rows.map((row) => presentMessage(context, row)), limit, ({ sentAt }) => sentAt);
+  return toPage(
+    rows.map((row) => presentMessage(context, row)),
+    limit,
+    ({ sentAt }) => sentAt,
+  );
 }
 
 const leadsQuery = definePreparedQuery('leadsAndAdmins', (db) =>
@@ -72,7 +77,7 @@ export async function listResponderIds({ db }: Context, { coachId }: Member): Pr
 export async function listAudienceIds({ db }: Context, member: Member): Promise<string[]> {
   const audienceIds = (await leadsQuery(db).execute()).map(({ id }) => id);
   if (member.coachId) audienceIds.push(member.coachId);
-  if (member.status === 'onboarding' || member.status === 'active') audienceIds.push(member.id);
+  if (hasAccess(member.entitlement)) audienceIds.push(member.id);
   return audienceIds;
 }
 

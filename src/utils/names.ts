@@ -1,0 +1,3 @@
+export function getFirstName(displayName: string): string {
+  return displayName.split(/\s/)[0] ?? displayName;
+}
