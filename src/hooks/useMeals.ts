@@ -51,6 +51,11 @@ export function setMealEaten(meal: PlannedMeal, isEaten: boolean): Promise<boole
   });
 }
 
+export function useUpcomingRecipes() {
+  const { id: memberId } = useAccount();
+  return useQuery(listUpcomingRecipesOptions({ path: { memberId } }));
+}
+
 /** The recipe of one of her meals. Works offline for the meals ahead. */
 export function usePlannedRecipe(recipeId: string) {
   const queryClient = useQueryClient();
@@ -72,13 +77,11 @@ export function useSwapMeal() {
   const queryClient = useQueryClient();
   return useMutation({
     ...swapMealMutation(),
-    onSuccess: () =>
-      invalidateOperations(queryClient, [
-        'getTodaySummary',
-        'listDaySummaries',
-        'listUpcomingRecipes',
-        'getGroceryList',
-      ]),
+    onSuccess: (_meal, { path }) => {
+      // No screen need be observing her recipes, and the new one must be cached for offline use.
+      void queryClient.prefetchQuery({ ...listUpcomingRecipesOptions({ path: { memberId: path.memberId } }), staleTime: 0 });
+      return invalidateOperations(queryClient, ['getTodaySummary', 'listDaySummaries', 'getGroceryList']);
+},
   });
 }
 

@@ -1,1 +1,17 @@
-export const nutritionRoutes = {};
+import { TargetsScreen } from '../../screens/foodLog/TargetsScreen';
+import { MealOptionsScreen } from '../../screens/mealPlanning/MealOptionsScreen';
+import { MealPlanDayScreen } from '../../screens/mealPlanning/MealPlanDayScreen';
+import { MealDetailScreen } from '../../screens/meals/MealDetailScreen';
+import { MealsScreen } from '../../screens/meals/MealsScreen';
+import { RecipeEditorScreen } from '../../screens/recipes/RecipeEditorScreen';
+import { STAFF_AUDIENCES } from '../audiences';
+import { defineScreen, defineTab } from '../defineRoute';
+
+export const nutritionRoutes = {
+  Meals: defineTab({ component: MealsScreen, title: 'Meals', path: 'meals/:section?', audiences: ['member', 'lapsed'], icon: 'restaurant', order: 2 }),
+  MealDetail: defineScreen({ component: MealDetailScreen, title: 'Meal', path: 'meals/:date/:slot', audiences: ['member'] }),
+  Targets: defineScreen({ component: TargetsScreen, title: 'Your targets', path: 'targets', audiences: ['member', 'lapsed'] }),
+  MealPlanDay: defineScreen({ component: MealPlanDayScreen, title: 'Meal plan', audiences: STAFF_AUDIENCES }),
+  MealOptions: defineScreen({ component: MealOptionsScreen, title: 'Choose a recipe', audiences: STAFF_AUDIENCES }),
+  RecipeEditor: defineScreen({ component: RecipeEditorScreen, title: 'Recipe', path: 'recipe/:recipeId?', audiences: STAFF_AUDIENCES }),
+};

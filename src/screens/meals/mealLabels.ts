@@ -1,5 +1,6 @@
 import type { MealSlot, PlannedMeal } from '../../api/generated';
 import type { IconName } from '../../components';
+import { MEAL_SLOTS } from '../../hooks/useMeals';
 import type { Tone } from '../../theme';
 import { formatKcal, type Macros } from '../../utils/macros';
 import { formatCount } from '../../utils/numbers';
@@ -11,8 +12,7 @@ export const SLOT_STYLES: Record<MealSlot, { label: string; icon: IconName; tone
   snack: { label: 'Snack', icon: 'nutrition', tone: 'error' },
 };
 
-/** The limits of a `Stepper` for servings. */
-export const SERVING_LIMITS = { min: 0.25, max: 4, step: 0.25 };
+export const SLOT_OPTIONS = MEAL_SLOTS.map((slot) => ({ value: slot, label: SLOT_STYLES[slot].label }));
 
 export function formatServings(servings: number): string {
   return formatCount(servings, 'serving');

@@ -1,0 +1,41 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { StyleSheet } from 'react-native';
+
+import { AppText, IconButton, Row, TickMark, Touchable } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { deleteManualItem, isManualItem, setItemChecked, type GroceryItem } from '../../hooks/useGroceryList';
+import { spacing } from '../../theme';
+import { formatGroceryAmount, formatIngredientName } from '../../utils/ingredientAmounts';
+import { describeGroceryItem } from './grocerySections';
+
+/** The whole row is the checkbox, so that it is easy to hit with one hand in a store. */
+export function GroceryRow({ item }: { item: GroceryItem }) {
+  const { units } = useAccount();
+  const tone = item.isChecked ? 'muted' : 'default';
+
+  function toggleItem() {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    void setItemChecked(item, !item.isChecked);
+  }
+
+  return (
+    <Row>
+      <Touchable role="checkbox" aria-label={describeGroceryItem(item, units)} aria-checked={item.isChecked} onPress={toggleItem} style={styles.row}>
+        <TickMark isChecked={item.isChecked} />
+        <AppText tone={tone} style={[styles.name, item.isChecked && styles.checkedName]}>
+          {formatIngredientName(item.name)}
+        </AppText>
+        {!isManualItem(item) && <AppText variant="label" tone={tone}>{formatGroceryAmount(item, units)}</AppText>}
+      </Touchable>
+      {isManualItem(item) && (
+        <IconButton icon="close" label={`Remove ${item.name}`} variant="plain" tone="muted" size={28} onPress={() => void deleteManualItem(item)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  name: { flex: 1 },
+  checkedName: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { MealPlanDay, MealPlanWeek } from '../../api/generated';
+import { AppText, Banner, Button, Card, CardHeader, Chip, ErrorBanner, ListRow, QueryView, requestConfirmation, RowGroup, SkeletonCards, TextDisc } from '../../components';
+import { useGenerateMealPlan, useMealPlanWeek } from '../../hooks/useMealPlanning';
+import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates';
+import { formatKcal } from '../../utils/macros';
+import { formatCount, formatNumber } from '../../utils/numbers';
+import { WeekPager } from '../meals/WeekPager';
+import { describeMisses, getDayStatus } from './dayStatus';
+import { hasDraft, PublishButton } from './PublishButton';
+import { WeekMenu } from './WeekMenu';
+
+const COLLAPSED_DAY_COUNT = 3;
+
+interface MealPlanCardProps {
+  memberId: string;
+  firstName: string;
+}
+
+/** The coach's view of one week of a member's meals: draft, review, edit and publish. */
+export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
+  const [from, setFrom] = useState<string>();
+  const query = useMealPlanWeek(memberId, from);
+  const week = query.data;
+  const shownFrom = from ?? week?.from;
+
+  return (
+    <Card>
+      <CardHeader title="Meal plan" trailing={week && <WeekMenu memberId={memberId} week={week} onShowWeek={setFrom} />} />
+      {shownFrom && <WeekPager from={shownFrom} onShift={(dayCount) => setFrom(addDaysToDate(shownFrom, dayCount))} />}
+      <QueryView query={query} skeleton={<SkeletonCards heights={[52, 52, 52]} />}>
+        {(data) => <WeekOverview key={data.from} memberId={memberId} firstName={firstName} week={data} />}
+      </QueryView>
+    </Card>
+  );
+}
+
+function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week: MealPlanWeek }) {
+  const navigation = useNavigation();
+  const generate = useGenerateMealPlan();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isEditable = week.from >= week.today;
+  const isEmpty = !hasDraft(week) && week.days.every(({ meals }) => meals.length === 0);
+  const missedDayCount = week.days.filter(({ misses }) => misses.length > 0).length;
+  const openDay = (date: string) => navigation.navigate('MealPlanDay', { memberId, firstName, from: week.from, date });
+
+  async function draftWeek() {
+    const isConfirmed =
+      !hasDraft(week) ||
+      (await requestConfirmation({ title: 'Replace this draft?', message: 'Your unpublished changes to these days will be replaced.', confirmLabel: 'Draft again' }));
+    if (isConfirmed) generate.mutate({ path: { memberId }, body: { from: week.from } });
+  }
+
+  if (isEmpty && !isEditable) return <AppText tone="muted" align="center">No meals were planned for these days.</AppText>;
+  if (isEmpty) {
+    return (
+      <>
+        <AppText tone="muted" align="center">{`No meals yet. Draft a week to ${firstName}'s targets and exclusions, then adjust it before she sees it.`}</AppText>
+        <ErrorBanner error={generate.error} />
+        <Button label="Draft 7 days" icon="sparkles" isLoading={generate.isPending} onPress={draftWeek} />
+        <Button label="Choose meals yourself" variant="text" onPress={() => openDay(week.from)} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      {hasDraft(week) && <Banner tone="blue" icon="eye-off" title="Draft." message={`${firstName} sees it once you publish.`} />}
+      {isEditable && missedDayCount > 0 && (
+        <Banner message={`${formatCount(missedDayCount, 'day misses', 'days miss')} her targets. Open a day to adjust it.`} />
+      )}
+      <RowGroup variant="plain">
+        {week.days.slice(0, isExpanded ? undefined : COLLAPSED_DAY_COUNT).map((day) => (
+          <DayRow key={day.date} day={day} onPress={() => openDay(day.date)} />
+        ))}
+        {!isExpanded && <Button label="Show all 7 days" variant="text" onPress={() => setIsExpanded(true)} />}
+      </RowGroup>
+      <ErrorBanner error={generate.error} />
+      <PublishButton memberId={memberId} firstName={firstName} week={week} />
+      {isEditable && <Button label="Draft again" icon="sparkles" variant="secondary" size="small" isLoading={generate.isPending} onPress={draftWeek} />}
+    </>
+  );
+}
+
+function DayRow({ day, onPress }: { day: MealPlanDay; onPress: () => void }) {
+  const status = getDayStatus(day);
+  const title = day.meals.length > 0 ? `${formatKcal(day.totals)} · P ${formatNumber(day.totals.proteinG)}` : 'No meals';
+  const subtitle = day.misses.length > 0 ? describeMisses(day.misses) : day.meals.length > 0 ? formatCount(day.meals.length, 'meal') : undefined;
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      accessibilityLabel={[formatLongDate(day.date), title, subtitle, status?.label].filter(Boolean).join(', ')}
+      leading={<TextDisc text={formatWeekday(day.date)} tone="muted" />}
+      trailing={status ? <Chip {...status} /> : undefined}
+      onPress={onPress}
+    />
+  );
+}

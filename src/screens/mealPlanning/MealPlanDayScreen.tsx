@@ -1,0 +1,94 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { MealPlanDay, MealPlanMeal, MealPlanWeek, MealSlot } from '../../api/generated';
+import { AppText, Button, Card, CardHeader, Chip, DayStrip, ListRow, QueryView, RowGroup, Screen, SkeletonCards } from '../../components';
+import { useMealPlanWeek } from '../../hooks/useMealPlanning';
+import { MEAL_SLOTS } from '../../hooks/useMeals';
+import { formatRelativeDay, listDates } from '../../utils/dates';
+import { formatMacros } from '../../utils/macros';
+import { formatMealSummary, SLOT_STYLES } from '../meals/mealLabels';
+import { CopyDaySheet } from './CopyDaySheet';
+import { describeMisses, getDayStatus } from './dayStatus';
+import { DraftMealSheet } from './DraftMealSheet';
+import { hasDraft, PublishButton } from './PublishButton';
+import { TargetComparison } from './TargetComparison';
+
+type Params = { memberId: string; firstName: string; from: string; date: string };
+
+export function MealPlanDayScreen({ route }: StaticScreenProps<Params>) {
+  const { memberId, firstName, from } = route.params;
+  const [date, setDate] = useState(route.params.date);
+  const query = useMealPlanWeek(memberId, from);
+  const week = query.data;
+  const draftDates = week?.days.filter((day) => day.hasDraft).map((day) => day.date);
+
+  return (
+    <Screen
+      header={<DayStrip dates={listDates(from, 7)} value={date} markedDates={draftDates} onChange={setDate} />}
+      footer={week && hasDraft(week) && <PublishButton memberId={memberId} firstName={firstName} week={week} />}
+      onRefresh={query.refetch}
+    >
+      <QueryView query={query} skeleton={<SkeletonCards heights={[140, 320]} />}>
+        {(data) => data.days.filter((day) => day.date === date).map((day) => <DayEditor key={date} memberId={memberId} week={data} day={day} />)}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWeek; day: MealPlanDay }) {
+  const navigation = useNavigation();
+  const [editedMeal, setEditedMeal] = useState<MealPlanMeal | null>(null);
+  const [openSheet, setOpenSheet] = useState<'meal' | 'copy' | null>(null);
+  const isEditable = day.date >= week.today;
+  const status = getDayStatus(day);
+  const closeSheet = () => setOpenSheet(null);
+  const chooseRecipe = (slot: MealSlot) => navigation.navigate('MealOptions', { memberId, date: day.date, slot });
+
+  function editMeal(meal: MealPlanMeal) {
+    setEditedMeal(meal);
+    setOpenSheet('meal');
+  }
+
+  function renderSlot(slot: MealSlot) {
+    const { icon, tone } = SLOT_STYLES[slot];
+    const meal = day.meals.find((other) => other.slot === slot);
+    if (!meal) {
+      return isEditable ? (
+        <ListRow key={slot} title={`Add ${slot}`} titleTone="primary" icon="add" onPress={() => chooseRecipe(slot)} />
+      ) : (
+        <ListRow key={slot} title={`No ${slot} planned`} titleTone="muted" icon={icon} iconTone="muted" />
+      );
+    }
+    return (
+      <ListRow
+        key={slot}
+        title={meal.title}
+        subtitle={`${formatMealSummary(meal)}\n${meal.isFlagged ? 'Has something she avoids' : formatMacros(meal)}`}
+        subtitleTone={meal.isFlagged ? 'error' : 'muted'}
+        icon={icon}
+        iconTone={tone}
+        trailing={meal.isEaten ? <Chip label="Eaten" tone="primary" /> : undefined}
+        onPress={isEditable && !meal.isEaten ? () => editMeal(meal) : undefined}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Card>
+        <CardHeader title={formatRelativeDay(day.date)} trailing={status && <Chip {...status} />} />
+        <TargetComparison macros={day.totals} target={day.target} />
+        {day.misses.length > 0 && <AppText variant="caption" tone="amber">{describeMisses(day.misses)}</AppText>}
+      </Card>
+      <RowGroup>{MEAL_SLOTS.map(renderSlot)}</RowGroup>
+      {isEditable && day.meals.length > 0 && (
+        <Button label="Copy to other days" icon="copy-outline" variant="secondary" size="small" onPress={() => setOpenSheet('copy')} />
+      )}
+      {editedMeal && (
+        <DraftMealSheet memberId={memberId} day={day} meal={editedMeal} isVisible={openSheet === 'meal'} onClose={closeSheet} onChangeRecipe={() => chooseRecipe(editedMeal.slot)} />
+      )}
+      <CopyDaySheet memberId={memberId} week={week} date={day.date} isVisible={openSheet === 'copy'} onClose={closeSheet} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { MealPlanDay, TargetMiss } from '../../api/generated';
+import type { Tone } from '../../theme';
+import { formatNumber } from '../../utils/numbers';
+
+const NUTRIENT_UNITS: Record<TargetMiss['nutrient'], string> = {
+  kcal: 'kcal',
+  proteinG: 'g protein',
+  carbsG: 'g carbs',
+  fatG: 'g fat',
+};
+
+/** `24 g protein under, 120 kcal over`. */
+export function describeMisses(misses: TargetMiss[]): string {
+  return misses
+    .map(({ nutrient, difference }) => `${formatNumber(Math.abs(difference))} ${NUTRIENT_UNITS[nutrient]} ${difference > 0 ? 'over' : 'under'}`)
+    .join(', ');
+}
+
+/** Null for a day with no meals or no target to compare with. */
+export function getDayStatus({ meals, misses, target }: MealPlanDay): { label: string; tone: Tone } | null {
+  if (meals.some(({ isFlagged }) => isFlagged)) return { label: 'Conflict', tone: 'error' };
+  if (meals.length === 0 || !target) return null;
+  return misses.length > 0 ? { label: 'Off target', tone: 'amber' } : { label: 'On target', tone: 'primary' };
+}

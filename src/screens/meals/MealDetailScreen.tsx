@@ -1,0 +1,79 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { MealSlot } from '../../api/generated';
+import { AppText, Button, Card, Chip, EmptyState, IconDisc, QueryView, Row, Screen, SkeletonCards, SkeletonRows, Stack } from '../../components';
+import { useDaySummary } from '../../hooks/useDays';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { listDayMeals, setMealEaten, usePlannedRecipe, type DayMeal } from '../../hooks/useMeals';
+import { formatRelativeDay } from '../../utils/dates';
+import { KcalSummary } from '../foodLog/KcalSummary';
+import { FlaggedMealBanner } from './MealCard';
+import { formatServings, SLOT_STYLES } from './mealLabels';
+import { RecipeInstructions } from './RecipeInstructions';
+import { SwapSheet } from './SwapSheet';
+
+export function MealDetailScreen({ route }: StaticScreenProps<{ date: string; slot: MealSlot }>) {
+  const query = useDaySummary(route.params.date);
+  const meal = query.data && listDayMeals(query.data).find(({ slot }) => slot === route.params.slot);
+  if (meal) return <MealDetail meal={meal} />;
+  return (
+    <Screen>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[150, 260, 180]} />}>
+        {() => <EmptyState icon="restaurant" tone="muted" title="This meal is no longer in your plan" />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function MealDetail({ meal }: { meal: DayMeal }) {
+  const today = useLocalToday();
+  const recipeQuery = usePlannedRecipe(meal.recipeId);
+  const [isSwapping, setIsSwapping] = useState(false);
+  const { label, icon, tone } = SLOT_STYLES[meal.slot];
+  const prepMinutes = recipeQuery.data?.prepMinutes;
+
+  const footer = (
+    <Row>
+      {meal.date >= today && !meal.isEaten && (
+        <Button label="Swap" icon="swap-horizontal" variant="secondary" style={styles.action} onPress={() => setIsSwapping(true)} />
+      )}
+      {meal.date <= today && (
+        <Button
+          label={meal.isEaten ? 'Mark as not eaten' : 'Mark as eaten'}
+          variant={meal.isEaten ? 'secondary' : 'primary'}
+          style={styles.action}
+          onPress={() => void setMealEaten(meal, !meal.isEaten)}
+        />
+      )}
+    </Row>
+  );
+
+  return (
+    <Screen footer={footer} onRefresh={recipeQuery.refetch} scrollKey={meal.recipeId}>
+      <Card>
+        <Row gap="lg">
+          <IconDisc name={icon} tone={tone} size={56} />
+          <Stack flex gap={2}>
+            <AppText variant="overline" tone={tone}>{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
+            <AppText variant="title" role="heading">{meal.title}</AppText>
+          </Stack>
+        </Row>
+        <Row gap="xs" wrap>
+          {meal.isEaten && <Chip label="Eaten" icon="checkmark" tone="primary" />}
+          <Chip label={formatServings(meal.servings)} icon="restaurant-outline" />
+          {prepMinutes ? <Chip label={`${prepMinutes} min`} icon="time-outline" /> : null}
+        </Row>
+        <KcalSummary macros={meal} />
+      </Card>
+      {meal.isFlagged && <FlaggedMealBanner />}
+      <QueryView query={recipeQuery} skeleton={<SkeletonRows />}>
+        {(recipe) => <RecipeInstructions recipe={recipe} servings={meal.servings} />}
+      </QueryView>
+      <SwapSheet meal={meal} isVisible={isSwapping} onClose={() => setIsSwapping(false)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { CatalogIngredient, IngredientUnit, RecipeIngredient } from '../../api/generated';
+import { zAisle, zIngredientUnit } from '../../api/generated/zod.gen';
+import { Button, FormChipsField, FormNumberField, FormTextField, type Option } from '../../components';
+import { createNumberSchema, formatNumberInput } from '../../utils/numbers';
+import { AISLE_OPTIONS } from '../groceries/grocerySections';
+import { getOptionLabel } from '../intake/intakeOptions';
+
+/** An ingredient of the recipe, or a search result that has no quantity yet. */
+export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> & Partial<Pick<RecipeIngredient, 'quantity'> & Pick<CatalogIngredient, 'exclusionTags'>>;
+
+const UNIT_OPTIONS: Option<IngredientUnit>[] = [
+  { value: 'g', label: 'g' },
+  { value: 'ml', label: 'ml' },
+  { value: 'piece', label: 'whole' },
+  { value: 'slice', label: 'slices' },
+  { value: 'clove', label: 'cloves' },
+  { value: 'tsp', label: 'tsp' },
+  { value: 'tbsp', label: 'tbsp' },
+  { value: 'cup', label: 'cups' },
+];
+
+const ingredientSchema = z.object({
+  name: z.string().trim().min(1, 'Name the ingredient.'),
+  quantity: createNumberSchema({ min: 0.01, max: 5000 }),
+  unit: zIngredientUnit,
+  aisle: zAisle,
+});
+
+export function IngredientForm({ choice, onSubmit }: { choice: IngredientChoice; onSubmit: (ingredient: RecipeIngredient) => void }) {
+  const { name, aisle, macrosPerUnit } = choice;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(ingredientSchema),
+    defaultValues: { name, aisle, unit: choice.unit, quantity: formatNumberInput(choice.quantity, 2) },
+  });
+  const unit = useWatch({ control, name: 'unit' });
+
+  return (
+    <>
+      <FormTextField control={control} name="name" label="Name on the grocery list" maxLength={200} />
+      <FormNumberField control={control} name="quantity" label="Amount for one serving" suffix={getOptionLabel(UNIT_OPTIONS, unit)} />
+      {/* `macrosPerUnit` holds for one unit only. */}
+      {!macrosPerUnit && <FormChipsField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />}
+      <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
+      <Button label="Done" onPress={handleSubmit((fields) => onSubmit({ ...fields, macrosPerUnit }))} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import type { RecipeIngredient } from '../../api/generated';
+import { Button, Card, CardHeader, FieldMessage, IconButton, ListRow, RowGroup, Sheet } from '../../components';
+import { formatIngredientName, formatRecipeAmount } from '../../utils/ingredientAmounts';
+import { formatKcal, scaleMacros } from '../../utils/macros';
+import { IngredientForm, type IngredientChoice } from './IngredientForm';
+import { IngredientSearch } from './IngredientSearch';
+import { MAX_INGREDIENT_COUNT, type RecipeForm } from './recipeForm';
+
+function describeIngredient(ingredient: RecipeIngredient): string {
+  const { macrosPerUnit, quantity } = ingredient;
+  const nutrition = macrosPerUnit ? formatKcal(scaleMacros(macrosPerUnit, quantity)) : 'no nutrition data';
+  return `${formatRecipeAmount(ingredient, 'metric')} · ${nutrition}`;
+}
+
+export function IngredientsCard({ form }: { form: RecipeForm }) {
+  const { field, fieldState } = useController({ control: form.control, name: 'ingredients' });
+  const ingredients = field.value;
+  const [isOpen, setIsOpen] = useState(false);
+  const [editedIndex, setEditedIndex] = useState(0);
+  const [choice, setChoice] = useState<IngredientChoice>();
+
+  /** The index past the last ingredient adds a new one. */
+  function openSheet(index: number) {
+    setEditedIndex(index);
+    setChoice(ingredients[index]);
+    setIsOpen(true);
+  }
+
+  function saveIngredient(ingredient: RecipeIngredient) {
+    field.onChange([...ingredients.slice(0, editedIndex), ingredient, ...ingredients.slice(editedIndex + 1)]);
+    form.setValue('exclusionTags', [...new Set([...form.getValues('exclusionTags'), ...(choice?.exclusionTags ?? [])])]);
+    setIsOpen(false);
+  }
+
+  return (
+    <Card>
+      <CardHeader title="Ingredients" subtitle="For one serving" />
+      {ingredients.length > 0 && (
+        <RowGroup variant="plain">
+          {ingredients.map((ingredient, index) => (
+            <ListRow
+              key={index}
+              title={formatIngredientName(ingredient.name)}
+              subtitle={describeIngredient(ingredient)}
+              onPress={() => openSheet(index)}
+              control={
+                <IconButton
+                  icon="close"
+                  label={`Remove ${ingredient.name}`}
+                  variant="plain"
+                  tone="muted"
+                  size={28}
+                  onPress={() => field.onChange(ingredients.filter((other) => other !== ingredient))}
+                />
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+      <FieldMessage error={fieldState.error?.message} />
+      {ingredients.length < MAX_INGREDIENT_COUNT && (
+        <Button label="Add ingredient" icon="add" variant="secondary" size="small" onPress={() => openSheet(ingredients.length)} />
+      )}
+      <Sheet title="Ingredient" isVisible={isOpen} onClose={() => setIsOpen(false)}>
+        {choice ? <IngredientForm choice={choice} onSubmit={saveIngredient} /> : <IngredientSearch onSelect={setChoice} />}
+      </Sheet>
+    </Card>
+  );
+}

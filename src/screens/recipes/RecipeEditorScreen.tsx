@@ -1,0 +1,102 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getProblemCode } from '../../api/apiProblem';
+import type { Recipe } from '../../api/generated';
+import { getErrorMessage } from '../../api/problemMessages';
+import { Banner, Button, Card, CardHeader, ErrorBanner, FormChipsField, FormNumberField, FormTextField, QueryView, requestConfirmation, Screen, showToast, SkeletonCards, useDiscardGuard } from '../../components';
+import { useRecipe, useSaveRecipe, useSetRecipeArchived } from '../../hooks/useRecipes';
+import { EXCLUSION_OPTIONS } from '../intake/intakeOptions';
+import { SLOT_OPTIONS } from '../meals/mealLabels';
+import { IngredientsCard } from './IngredientsCard';
+import { createRecipeFormValues, recipeFormSchema } from './recipeForm';
+import { RecipeMacrosCard, StepsCard } from './RecipeSections';
+
+const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) => (option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option));
+
+export function RecipeEditorScreen({ route }: StaticScreenProps<{ recipeId?: string } | undefined>) {
+  const recipeId = route.params?.recipeId;
+  return recipeId ? <ExistingRecipeEditor recipeId={recipeId} /> : <RecipeEditor />;
+}
+
+function ExistingRecipeEditor({ recipeId }: { recipeId: string }) {
+  const query = useRecipe(recipeId);
+  if (query.data) return <RecipeEditor recipe={query.data} />;
+  return (
+    <Screen>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[58, 70, 58, 280]} />}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function RecipeEditor({ recipe }: { recipe?: Recipe }) {
+  const navigation = useNavigation();
+  const [recipeId] = useState(() => recipe?.id ?? randomUUID());
+  const form = useForm({ resolver: zodResolver(recipeFormSchema), defaultValues: createRecipeFormValues(recipe) });
+  const { control, formState } = form;
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const save = useSaveRecipe();
+  const archive = useSetRecipeArchived();
+  const path = { recipeId };
+
+  function leaveEditor(message: string) {
+    showToast(message);
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function showTitleError(error: unknown) {
+    if (getProblemCode(error) !== 'recipe_title_taken') return;
+    form.setError('title', { message: getErrorMessage(error) }, { shouldFocus: true });
+  }
+
+  const saveRecipe = form.handleSubmit(
+    (body) => save.mutate({ path, body }, { onSuccess: () => leaveEditor('Recipe saved'), onError: showTitleError }),
+    () => showToast('A few things need your attention first.', { isError: true }),
+  );
+
+  async function archiveRecipe() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Archive this recipe?',
+      message: 'It stays in the plans that have it, and leaves new drafts and swaps.',
+      confirmLabel: 'Archive',
+      isDestructive: true,
+    });
+    if (isConfirmed) archive.mutate({ path, body: { isArchived: true } }, { onSuccess: () => leaveEditor('Recipe archived') });
+  }
+
+  const isArchived = (archive.data ?? recipe)?.isArchived;
+  const saveError = getProblemCode(save.error) === 'recipe_title_taken' ? null : save.error;
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorBanner error={saveError ?? archive.error} />
+          <Button label="Save recipe" isLoading={save.isPending} onPress={saveRecipe} />
+        </>
+      }
+    >
+      {isArchived && (
+        <Banner
+          icon="archive"
+          message="This recipe is archived."
+          action={{ label: 'Restore', isLoading: archive.isPending, onPress: () => archive.mutate({ path, body: { isArchived: false } }) }}
+        />
+      )}
+      <FormTextField control={control} name="title" label="Title" maxLength={80} autoCapitalize="sentences" />
+      <FormChipsField control={control} name="slots" label="Good for" options={SLOT_OPTIONS} isMultiple />
+      <FormNumberField control={control} name="prepMinutes" label="Time to make (optional)" suffix="min" isInteger />
+      <IngredientsCard form={form} />
+      <RecipeMacrosCard form={form} />
+      <StepsCard form={form} />
+      <Card>
+        <CardHeader title="Contains" subtitle="Members who avoid any of these never get this recipe. Check it for every ingredient that you typed or took from USDA." />
+        <FormChipsField control={control} name="exclusionTags" label="Allergens and animal foods" options={CONTAINS_OPTIONS} isMultiple />
+      </Card>
+      {recipe && !isArchived && <Button label="Archive recipe" variant="text" tone="error" isLoading={archive.isPending} onPress={archiveRecipe} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import { formatNumber, roundNumber } from './numbers';
+import { convertFromMetric, formatQuantity, type UnitSystem } from './units';
+
+interface Amount {
+  quantity: number;
+  unit: 'g' | 'ml' | 'piece' | 'slice' | 'clove' | 'tsp' | 'tbsp' | 'cup';
+}
+
+const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
+const OUNCES_PER_POUND = 16;
+const TEASPOONS_PER_TABLESPOON = 3;
+/** Below half an ounce, imperial cooks weigh in grams too. */
+const MIN_IMPERIAL_GRAMS = 14;
+
+/** Rounds up to a multiple of `step`, ignoring floating-point error. */
+function roundUp(value: number, step: number): number {
+  return Math.max(1, Math.ceil(roundNumber(value / step, 3))) * step;
+}
+
+/** `1½`, to the nearest quarter and at least `¼`. */
+function formatQuarters(value: number): string {
+  const quarterCount = Math.max(1, Math.round(value * 4));
+  return `${quarterCount < 4 ? '' : Math.floor(quarterCount / 4)}${QUARTER_GLYPHS[quarterCount % 4]}`;
+}
+
+function formatKitchenMeasure({ quantity, unit }: Amount): string {
+  const quantityText = formatQuarters(quantity);
+  if (unit === 'piece') return quantityText;
+  const isPlural = Math.round(quantity * 4) > 4 && unit !== 'tsp' && unit !== 'tbsp';
+  return `${quantityText} ${unit}${isPlural ? 's' : ''}`;
+}
+
+/** An amount as a cook measures it: `170 g`, `6 oz`, `1½ tsp`. */
+export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem): string {
+  if (unit === 'g') {
+    return formatQuantity('foodMass', Math.max(1, quantity), quantity < MIN_IMPERIAL_GRAMS ? 'metric' : units);
+  }
+  if (unit === 'ml') {
+    return units === 'metric' ? `${formatNumber(Math.max(1, quantity))} ml` : `${formatQuarters(convertFromMetric('volume', quantity, units))} fl oz`;
+  }
+  return formatKitchenMeasure({ quantity, unit });
+}
+
+function formatMetricPurchase(quantity: number, unit: string, thousandUnit: string): string {
+  const step = quantity <= 50 ? 5 : quantity <= 250 ? 10 : quantity <= 1000 ? 50 : 100;
+  const roundedQuantity = roundUp(quantity, step);
+  return roundedQuantity < 1000 ? `${roundedQuantity} ${unit}` : `${formatNumber(roundedQuantity / 1000, 1)} ${thousandUnit}`;
+}
+
+function formatImperialMassPurchase(grams: number): string {
+  const ounces = roundUp(convertFromMetric('foodMass', grams, 'imperial'), 1);
+  return ounces < OUNCES_PER_POUND ? `${ounces} oz` : `${formatQuarters(roundUp(ounces / OUNCES_PER_POUND, 0.25))} lb`;
+}
+
+/** An amount as a shopper buys it, always rounded up: 7.5 eggs are `8`, 1,120 g is `1.2 kg`. */
+export function formatGroceryAmount({ quantity, unit }: Amount, units: UnitSystem): string {
+  if (unit === 'g') return units === 'metric' ? formatMetricPurchase(quantity, 'g', 'kg') : formatImperialMassPurchase(quantity);
+  if (unit === 'ml') {
+    return units === 'metric' ? formatMetricPurchase(quantity, 'ml', 'L') : `${roundUp(convertFromMetric('volume', quantity, units), 1)} fl oz`;
+  }
+  if (unit === 'tsp' && quantity >= TEASPOONS_PER_TABLESPOON) {
+    return `${roundUp(quantity / TEASPOONS_PER_TABLESPOON, 1)} tbsp`;
+  }
+  return formatKitchenMeasure({ quantity: roundUp(quantity, unit === 'cup' ? 0.25 : 1), unit });
+}
+
+/** Capitalizes the first letter, since the ingredient table is in lowercase. */
+export function formatIngredientName(name: string): string {
+  return name.charAt(0).toUpperCase() + name.slice(1);
+}
