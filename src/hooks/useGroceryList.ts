@@ -2,7 +2,11 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
 import type { GeneratedGroceryItem, ManualGroceryItem } from '../api/generated';
-import { generateGroceryListMutation, getGroceryListOptions, getGroceryListQueryKey } from '../api/generated/@tanstack/react-query.gen';
+import {
+  generateGroceryListMutation,
+  getGroceryListOptions,
+  getGroceryListQueryKey,
+} from '../api/generated/@tanstack/react-query.gen';
 import { showToast } from '../components';
 import { createUpdatedAt } from '../utils/timestamps';
 import { useAccount } from './useAccount';
@@ -36,7 +40,8 @@ export function addManualItem(name: string): Promise<boolean> {
 }
 
 export async function deleteManualItem(item: ManualGroceryItem): Promise<void> {
-  if (await writeManualItem(item, true)) showToast('Removed from your list', { onUndo: () => void writeManualItem(item) });
+  if (await writeManualItem(item, true))
+    showToast('Removed from your list', { onUndo: () => void writeManualItem(item) });
 }
 
 export function setItemChecked(item: GroceryItem, isChecked: boolean): Promise<boolean> {
@@ -48,5 +53,7 @@ export function setItemChecked(item: GroceryItem, isChecked: boolean): Promise<b
 /** Starts a new shop. Undo checks `checkedItems` again. */
 export async function uncheckAllItems(checkedItems: GroceryItem[]): Promise<void> {
   if (!(await saveLog('groceryReset', { updatedAt: createUpdatedAt() }))) return;
-  showToast('Ready for a new shop', { onUndo: () => checkedItems.forEach((item) => void setItemChecked(item, true)) });
+  showToast('Ready for a new shop', {
+    onUndo: () => checkedItems.forEach((item) => void setItemChecked(item, true)),
+  });
 }

@@ -49,5 +49,5 @@ export function useDiscardMealPlanDraft() {
 }
 
 export function usePublishMealPlan() {
-  return useMutation({ ...publishMealPlanMutation(), ...useWeekInvalidation('listDaySummaries', 'listRosterMembers') });
+  return useMutation({ ...publishMealPlanMutation(), ...useWeekInvalidation('listDaySummaries') });
 }

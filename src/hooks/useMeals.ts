@@ -79,9 +79,12 @@ export function useSwapMeal() {
     ...swapMealMutation(),
     onSuccess: (_meal, { path }) => {
       // No screen need be observing her recipes, and the new one must be cached for offline use.
-      void queryClient.prefetchQuery({ ...listUpcomingRecipesOptions({ path: { memberId: path.memberId } }), staleTime: 0 });
+      void queryClient.prefetchQuery({
+        ...listUpcomingRecipesOptions({ path: { memberId: path.memberId } }),
+        staleTime: 0,
+      });
       return invalidateOperations(queryClient, ['getTodaySummary', 'listDaySummaries', 'getGroceryList']);
-},
+    },
   });
 }
 

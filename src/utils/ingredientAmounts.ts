@@ -33,10 +33,16 @@ function formatKitchenMeasure({ quantity, unit }: Amount): string {
 /** An amount as a cook measures it: `170 g`, `6 oz`, `1½ tsp`. */
 export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem): string {
   if (unit === 'g') {
-    return formatQuantity('foodMass', Math.max(1, quantity), quantity < MIN_IMPERIAL_GRAMS ? 'metric' : units);
+    return formatQuantity(
+      'foodMass',
+      Math.max(1, quantity),
+      quantity < MIN_IMPERIAL_GRAMS ? 'metric' : units,
+    );
   }
   if (unit === 'ml') {
-    return units === 'metric' ? `${formatNumber(Math.max(1, quantity))} ml` : `${formatQuarters(convertFromMetric('volume', quantity, units))} fl oz`;
+    return units === 'metric'
+      ? `${formatNumber(Math.max(1, quantity))} ml`
+      : `${formatQuarters(convertFromMetric('volume', quantity, units))} fl oz`;
   }
   return formatKitchenMeasure({ quantity, unit });
 }
@@ -44,19 +50,28 @@ export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem
 function formatMetricPurchase(quantity: number, unit: string, thousandUnit: string): string {
   const step = quantity <= 50 ? 5 : quantity <= 250 ? 10 : quantity <= 1000 ? 50 : 100;
   const roundedQuantity = roundUp(quantity, step);
-  return roundedQuantity < 1000 ? `${roundedQuantity} ${unit}` : `${formatNumber(roundedQuantity / 1000, 1)} ${thousandUnit}`;
+  return roundedQuantity < 1000
+    ? `${roundedQuantity} ${unit}`
+    : `${formatNumber(roundedQuantity / 1000, 1)} ${thousandUnit}`;
 }
 
 function formatImperialMassPurchase(grams: number): string {
   const ounces = roundUp(convertFromMetric('foodMass', grams, 'imperial'), 1);
-  return ounces < OUNCES_PER_POUND ? `${ounces} oz` : `${formatQuarters(roundUp(ounces / OUNCES_PER_POUND, 0.25))} lb`;
+  return ounces < OUNCES_PER_POUND
+    ? `${ounces} oz`
+    : `${formatQuarters(roundUp(ounces / OUNCES_PER_POUND, 0.25))} lb`;
 }
 
 /** An amount as a shopper buys it, always rounded up: 7.5 eggs are `8`, 1,120 g is `1.2 kg`. */
 export function formatGroceryAmount({ quantity, unit }: Amount, units: UnitSystem): string {
-  if (unit === 'g') return units === 'metric' ? formatMetricPurchase(quantity, 'g', 'kg') : formatImperialMassPurchase(quantity);
+  if (unit === 'g')
+    return units === 'metric'
+      ? formatMetricPurchase(quantity, 'g', 'kg')
+      : formatImperialMassPurchase(quantity);
   if (unit === 'ml') {
-    return units === 'metric' ? formatMetricPurchase(quantity, 'ml', 'L') : `${roundUp(convertFromMetric('volume', quantity, units), 1)} fl oz`;
+    return units === 'metric'
+      ? formatMetricPurchase(quantity, 'ml', 'L')
+      : `${roundUp(convertFromMetric('volume', quantity, units), 1)} fl oz`;
   }
   if (unit === 'tsp' && quantity >= TEASPOONS_PER_TABLESPOON) {
     return `${roundUp(quantity / TEASPOONS_PER_TABLESPOON, 1)} tbsp`;

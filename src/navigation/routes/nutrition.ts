@@ -8,10 +8,36 @@ import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
 export const nutritionRoutes = {
-  Meals: defineTab({ component: MealsScreen, title: 'Meals', path: 'meals/:section?', audiences: ['member', 'lapsed'], icon: 'restaurant', order: 2 }),
-  MealDetail: defineScreen({ component: MealDetailScreen, title: 'Meal', path: 'meals/:date/:slot', audiences: ['member'] }),
-  Targets: defineScreen({ component: TargetsScreen, title: 'Your targets', path: 'targets', audiences: ['member', 'lapsed'] }),
+  Meals: defineTab({
+    component: MealsScreen,
+    title: 'Meals',
+    path: 'meals/:section?',
+    audiences: ['member', 'lapsed'],
+    icon: 'restaurant',
+    order: 2,
+  }),
+  MealDetail: defineScreen({
+    component: MealDetailScreen,
+    title: 'Meal',
+    path: 'meals/:date/:slot',
+    audiences: ['member'],
+  }),
+  Targets: defineScreen({
+    component: TargetsScreen,
+    title: 'Your targets',
+    path: 'targets',
+    audiences: ['member', 'lapsed'],
+  }),
   MealPlanDay: defineScreen({ component: MealPlanDayScreen, title: 'Meal plan', audiences: STAFF_AUDIENCES }),
-  MealOptions: defineScreen({ component: MealOptionsScreen, title: 'Choose a recipe', audiences: STAFF_AUDIENCES }),
-  RecipeEditor: defineScreen({ component: RecipeEditorScreen, title: 'Recipe', path: 'recipe/:recipeId?', audiences: STAFF_AUDIENCES }),
+  MealOptions: defineScreen({
+    component: MealOptionsScreen,
+    title: 'Choose a recipe',
+    audiences: STAFF_AUDIENCES,
+  }),
+  RecipeEditor: defineScreen({
+    component: RecipeEditorScreen,
+    title: 'Recipe',
+    path: 'recipe/:recipeId?',
+    audiences: STAFF_AUDIENCES,
+  }),
 };

@@ -20,18 +20,39 @@ export function CopyPreviousDayButton({ day }: { day: DaySummary }) {
   const label = day.date === today ? 'Copy yesterday' : 'Copy the day before';
   return (
     <>
-      <Button label={label} icon="copy-outline" variant="secondary" size="small" onPress={() => setIsOpen(true)} />
-      <Sheet title={label} subtitle="Choose what you had again." isVisible={isOpen} onClose={() => setIsOpen(false)}>
+      <Button
+        label={label}
+        icon="copy-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        title={label}
+        subtitle="Choose what you had again."
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      >
         <FoodChoices sourceDay={previousDay} targetDay={day} onCopied={() => setIsOpen(false)} />
       </Sheet>
     </>
   );
 }
 
-function FoodChoices({ sourceDay, targetDay, onCopied }: { sourceDay: DaySummary; targetDay: DaySummary; onCopied: () => void }) {
+function FoodChoices({
+  sourceDay,
+  targetDay,
+  onCopied,
+}: {
+  sourceDay: DaySummary;
+  targetDay: DaySummary;
+  onCopied: () => void;
+}) {
   const { units } = useAccount();
   const [skippedIds, setSkippedIds] = useState(() =>
-    sourceDay.foodLogs.filter((log) => targetDay.foodLogs.some(({ name }) => name === log.name)).map(({ id }) => id),
+    sourceDay.foodLogs
+      .filter((log) => targetDay.foodLogs.some(({ name }) => name === log.name))
+      .map(({ id }) => id),
   );
   const [isCopying, setIsCopying] = useState(false);
   const selectedLogs = sourceDay.foodLogs.filter(({ id }) => !skippedIds.includes(id));
@@ -54,13 +75,22 @@ function FoodChoices({ sourceDay, targetDay, onCopied }: { sourceDay: DaySummary
               <Tick
                 label={log.name}
                 isChecked={!skippedIds.includes(log.id)}
-                onChange={(isChecked) => setSkippedIds(isChecked ? skippedIds.filter((id) => id !== log.id) : [...skippedIds, log.id])}
+                onChange={(isChecked) =>
+                  setSkippedIds(
+                    isChecked ? skippedIds.filter((id) => id !== log.id) : [...skippedIds, log.id],
+                  )
+                }
               />
             }
           />
         ))}
       </RowGroup>
-      <Button label={`Add ${formatCount(selectedLogs.length, 'food')}`} disabled={selectedLogs.length === 0} isLoading={isCopying} onPress={copyFoods} />
+      <Button
+        label={`Add ${formatCount(selectedLogs.length, 'food')}`}
+        disabled={selectedLogs.length === 0}
+        isLoading={isCopying}
+        onPress={copyFoods}
+      />
     </>
   );
 }

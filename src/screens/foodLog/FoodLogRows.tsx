@@ -51,14 +51,18 @@ export function FoodLogRows({ logs, isEditable }: { logs: FoodLog[]; isEditable:
                 trailing={
                   <Stack gap={0} align="flex-end">
                     <AppText variant="bodyStrong">{formatNumber(calculateKcal(log))}</AppText>
-                    <AppText variant="small" tone="muted">kcal</AppText>
+                    <AppText variant="small" tone="muted">
+                      kcal
+                    </AppText>
                   </Stack>
                 }
               />
             );
           })}
       </RowGroup>
-      {editedLog && <EditFoodLogSheet log={editedLog} isVisible={isEditing} onClose={() => setIsEditing(false)} />}
+      {editedLog && (
+        <EditFoodLogSheet log={editedLog} isVisible={isEditing} onClose={() => setIsEditing(false)} />
+      )}
     </>
   );
 }

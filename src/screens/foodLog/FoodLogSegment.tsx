@@ -33,7 +33,10 @@ function DayLog({ day, isEditable }: { day: DaySummary; isEditable: boolean }) {
   return (
     <>
       <Card>
-        <CardHeader title={formatRelativeDay(day.date)} action={{ label: 'Targets', icon: 'flag-outline', onPress: () => navigation.navigate('Targets') }} />
+        <CardHeader
+          title={formatRelativeDay(day.date)}
+          action={{ label: 'Targets', icon: 'flag-outline', onPress: () => navigation.navigate('Targets') }}
+        />
         <MacroRings foodLogs={day.foodLogs} target={day.target} />
       </Card>
       {isEditable && <Button label="Log food" icon="add" onPress={() => setIsLogging(true)} />}
@@ -44,7 +47,11 @@ function DayLog({ day, isEditable }: { day: DaySummary; isEditable: boolean }) {
           icon="nutrition"
           tone="muted"
           title="Nothing logged"
-          message={isEditable ? 'Tick a planned meal or log a food, and it shows up here.' : 'Choose an earlier day to see what you ate.'}
+          message={
+            isEditable
+              ? 'Tick a planned meal or log a food, and it shows up here.'
+              : 'Choose an earlier day to see what you ate.'
+          }
         />
       )}
       {isEditable && <CopyPreviousDayButton day={day} />}

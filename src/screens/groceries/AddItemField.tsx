@@ -23,7 +23,17 @@ export function AddItemField() {
       returnKeyType="done"
       submitBehavior="submit"
       onSubmitEditing={addItem}
-      trailing={<IconButton icon="add-circle" label="Add to list" variant="plain" tone="primary" size={56} disabled={name === ''} onPress={addItem} />}
+      trailing={
+        <IconButton
+          icon="add-circle"
+          label="Add to list"
+          variant="plain"
+          tone="primary"
+          size={56}
+          disabled={name === ''}
+          onPress={addItem}
+        />
+      }
     />
   );
 }

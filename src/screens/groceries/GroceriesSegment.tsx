@@ -1,7 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { GroceryList } from '../../api/generated';
-import { Banner, Card, CardHeader, ListScreen, QueryView, RowGroupItem, SectionHeader, SkeletonCards } from '../../components';
+import {
+  Banner,
+  Card,
+  CardHeader,
+  ListScreen,
+  QueryView,
+  RowGroupItem,
+  SectionHeader,
+  SkeletonCards,
+} from '../../components';
 import { isManualItem, useGroceryList, type GroceryItem } from '../../hooks/useGroceryList';
 import { useUpcomingRecipes } from '../../hooks/useMeals';
 import { spacing } from '../../theme';
@@ -56,7 +65,11 @@ export function GroceriesSegment() {
       listHeader={
         list && (
           <>
-            {list.range && list.generatedItems.length > 0 ? <GrocerySummary list={list} range={list.range} /> : <NewListCard hasEmptyRange={list.range !== null && !list.isOutdated} />}
+            {list.range && list.generatedItems.length > 0 ? (
+              <GrocerySummary list={list} range={list.range} />
+            ) : (
+              <NewListCard hasEmptyRange={list.range !== null && !list.isOutdated} />
+            )}
             <AddItemField />
           </>
         )
@@ -75,7 +88,9 @@ function NewListCard({ hasEmptyRange }: { hasEmptyRange: boolean }) {
           ) : (
             <>
               <CardHeader title="Make your grocery list" />
-              {hasEmptyRange && <Banner message="No meals are planned on the days you chose. Try more days." />}
+              {hasEmptyRange && (
+                <Banner message="No meals are planned on the days you chose. Try more days." />
+              )}
               <GroceryRangeForm submitLabel="Generate list" />
             </>
           )}
@@ -85,4 +100,7 @@ function NewListCard({ hasEmptyRange }: { hasEmptyRange: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingBottom: spacing.sm }, laterHeading: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  heading: { paddingBottom: spacing.sm },
+  laterHeading: { paddingTop: spacing.md },
+});

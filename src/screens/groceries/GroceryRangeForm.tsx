@@ -35,12 +35,17 @@ export function GroceryRangeForm({ initialDayCount = 7, submitLabel, onGenerated
       <LabeledField label="Number of days">
         <SegmentedControl options={DAY_COUNT_OPTIONS} value={dayCount} onChange={setDayCount} />
       </LabeledField>
-      <AppText variant="caption" tone="muted">{`Everything for your meals on ${formatDateRange(from, to)}.`}</AppText>
+      <AppText
+        variant="caption"
+        tone="muted"
+      >{`Everything for your meals on ${formatDateRange(from, to)}.`}</AppText>
       <ErrorBanner error={generate.error} />
       <Button
         label={submitLabel}
         isLoading={generate.isPending}
-        onPress={() => generate.mutate({ path: { memberId }, body: { from, to } }, { onSuccess: onGenerated })}
+        onPress={() =>
+          generate.mutate({ path: { memberId }, body: { from, to } }, { onSuccess: onGenerated })
+        }
       />
     </Stack>
   );

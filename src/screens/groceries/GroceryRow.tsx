@@ -20,22 +20,46 @@ export function GroceryRow({ item }: { item: GroceryItem }) {
 
   return (
     <Row>
-      <Touchable role="checkbox" aria-label={describeGroceryItem(item, units)} aria-checked={item.isChecked} onPress={toggleItem} style={styles.row}>
+      <Touchable
+        role="checkbox"
+        aria-label={describeGroceryItem(item, units)}
+        aria-checked={item.isChecked}
+        onPress={toggleItem}
+        style={styles.row}
+      >
         <TickMark isChecked={item.isChecked} />
         <AppText tone={tone} style={[styles.name, item.isChecked && styles.checkedName]}>
           {formatIngredientName(item.name)}
         </AppText>
-        {!isManualItem(item) && <AppText variant="label" tone={tone}>{formatGroceryAmount(item, units)}</AppText>}
+        {!isManualItem(item) && (
+          <AppText variant="label" tone={tone}>
+            {formatGroceryAmount(item, units)}
+          </AppText>
+        )}
       </Touchable>
       {isManualItem(item) && (
-        <IconButton icon="close" label={`Remove ${item.name}`} variant="plain" tone="muted" size={28} onPress={() => void deleteManualItem(item)} />
+        <IconButton
+          icon="close"
+          label={`Remove ${item.name}`}
+          variant="plain"
+          tone="muted"
+          size={28}
+          onPress={() => void deleteManualItem(item)}
+        />
       )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
+  row: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
   name: { flex: 1 },
   checkedName: { textDecorationLine: 'line-through' },
 });

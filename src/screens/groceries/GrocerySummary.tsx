@@ -25,7 +25,9 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
   const items = [...list.generatedItems, ...list.manualItems];
   const checkedItems = items.filter(({ isChecked }) => isChecked);
   const isComplete = checkedItems.length === items.length;
-  const progressText = isComplete ? 'You have everything' : `${checkedItems.length} of ${items.length} in your basket`;
+  const progressText = isComplete
+    ? 'You have everything'
+    : `${checkedItems.length} of ${items.length} in your basket`;
   const updateAction = { label: 'Update', onPress: () => setIsRegenerating(true) };
 
   function shareList() {
@@ -44,16 +46,35 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
         />
         <ProgressBar progress={checkedItems.length / items.length} label={progressText} />
         <Row justify="space-between" style={styles.actions}>
-          <Button label="Uncheck all" icon="ellipse-outline" variant="text" disabled={checkedItems.length === 0} onPress={() => void uncheckAllItems(checkedItems)} />
-          <Button label="Share" icon="share-outline" variant="text" disabled={isComplete} onPress={shareList} />
+          <Button
+            label="Uncheck all"
+            icon="ellipse-outline"
+            variant="text"
+            disabled={checkedItems.length === 0}
+            onPress={() => void uncheckAllItems(checkedItems)}
+          />
+          <Button
+            label="Share"
+            icon="share-outline"
+            variant="text"
+            disabled={isComplete}
+            onPress={shareList}
+          />
         </Row>
       </Card>
       {range.to < today ? (
         <Banner message="These days have passed." action={updateAction} />
       ) : (
-        list.isOutdated && <Banner message="Your meals have changed since you made this list." action={updateAction} />
+        list.isOutdated && (
+          <Banner message="Your meals have changed since you made this list." action={updateAction} />
+        )
       )}
-      <Sheet title="Regenerate your list" subtitle="Your own items and your ticks stay." isVisible={isRegenerating} onClose={() => setIsRegenerating(false)}>
+      <Sheet
+        title="Regenerate your list"
+        subtitle="Your own items and your ticks stay."
+        isVisible={isRegenerating}
+        onClose={() => setIsRegenerating(false)}
+      >
         <GroceryRangeForm
           initialDayCount={differenceInCalendarDays(parseISO(range.to), parseISO(range.from)) + 1}
           submitLabel="Update list"

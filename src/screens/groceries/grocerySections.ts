@@ -27,11 +27,17 @@ export interface GrocerySection {
 export function groupGroceries({ generatedItems, manualItems }: GroceryList): GrocerySection[] {
   const sections: GrocerySection[] = [
     { title: 'Added by you', items: manualItems },
-    ...AISLE_OPTIONS.map(({ value, label }) => ({ title: label, items: generatedItems.filter(({ aisle }) => aisle === value) })),
+    ...AISLE_OPTIONS.map(({ value, label }) => ({
+      title: label,
+      items: generatedItems.filter(({ aisle }) => aisle === value),
+    })),
   ];
   return sections
     .filter(({ items }) => items.length > 0)
-    .map(({ title, items }) => ({ title, items: [...items].sort((left, right) => left.name.localeCompare(right.name)) }));
+    .map(({ title, items }) => ({
+      title,
+      items: [...items].sort((left, right) => left.name.localeCompare(right.name)),
+    }));
 }
 
 /** `Eggs, 6`, or the name alone for a manual item. */
@@ -43,7 +49,9 @@ export function describeGroceryItem(item: GroceryItem, units: UnitSystem): strin
 /** The items still to buy, as plain text for the share sheet. */
 export function formatGroceryText(list: GroceryList, units: UnitSystem): string {
   const paragraphs = groupGroceries(list).flatMap(({ title, items }) => {
-    const lines = items.filter(({ isChecked }) => !isChecked).map((item) => `• ${describeGroceryItem(item, units)}`);
+    const lines = items
+      .filter(({ isChecked }) => !isChecked)
+      .map((item) => `• ${describeGroceryItem(item, units)}`);
     return lines.length > 0 ? [[title, ...lines].join('\n')] : [];
   });
   return ['Grocery list', ...paragraphs].join('\n\n');

@@ -46,7 +46,12 @@ function CopyDayForm({ memberId, week, date, onClose }: CopyDayFormProps) {
         label="Copy meals"
         disabled={startDates.length === 0}
         isLoading={copy.isPending}
-        onPress={() => copy.mutate({ path: { memberId }, body: { source: { from: date, to: date }, startDates } }, { onSuccess: finishCopying })}
+        onPress={() =>
+          copy.mutate(
+            { path: { memberId }, body: { source: { from: date, to: date }, startDates } },
+            { onSuccess: finishCopying },
+          )
+        }
       />
     </>
   );

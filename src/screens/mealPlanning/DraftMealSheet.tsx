@@ -51,10 +51,23 @@ function DraftMealForm({ memberId, day, meal, onClose, onChangeRecipe }: DraftMe
         label="Save portion"
         disabled={servings === meal.servings}
         isLoading={save.isPending}
-        onPress={() => save.mutate({ path, body: { recipeId: meal.recipeId, servings } }, { onSuccess: onClose })}
+        onPress={() =>
+          save.mutate({ path, body: { recipeId: meal.recipeId, servings } }, { onSuccess: onClose })
+        }
       />
-      <Button label="Choose another recipe" icon="swap-horizontal" variant="secondary" onPress={changeRecipe} />
-      <Button label="Remove meal" variant="text" tone="error" isLoading={remove.isPending} onPress={() => remove.mutate({ path }, { onSuccess: onClose })} />
+      <Button
+        label="Choose another recipe"
+        icon="swap-horizontal"
+        variant="secondary"
+        onPress={changeRecipe}
+      />
+      <Button
+        label="Remove meal"
+        variant="text"
+        tone="error"
+        isLoading={remove.isPending}
+        onPress={() => remove.mutate({ path }, { onSuccess: onClose })}
+      />
     </>
   );
 }

@@ -7,7 +7,9 @@ import { useMealOptions, useSaveDraftMeal } from '../../hooks/useMealPlanning';
 import { formatWeekday } from '../../utils/dates';
 import { MealOptionRow } from '../meals/MealOptionRow';
 
-export function MealOptionsScreen({ route }: StaticScreenProps<{ memberId: string; date: string; slot: MealSlot }>) {
+export function MealOptionsScreen({
+  route,
+}: StaticScreenProps<{ memberId: string; date: string; slot: MealSlot }>) {
   const navigation = useNavigation();
   const { memberId, date, slot } = route.params;
   const path = { memberId, date, slot };
@@ -15,7 +17,9 @@ export function MealOptionsScreen({ route }: StaticScreenProps<{ memberId: strin
   const save = useSaveDraftMeal();
   const [searchText, setSearchText] = useState('');
   const search = searchText.trim().toLowerCase();
-  const options = query.data?.filter(({ title, ingredientNames }) => [title, ...ingredientNames].some((text) => text.toLowerCase().includes(search)));
+  const options = query.data?.filter(({ title, ingredientNames }) =>
+    [title, ...ingredientNames].some((text) => text.toLowerCase().includes(search)),
+  );
 
   function chooseOption({ recipeId, servings }: MealOption) {
     save.mutate({ path, body: { recipeId, servings } }, { onSuccess: () => navigation.goBack() });
@@ -29,7 +33,11 @@ export function MealOptionsScreen({ route }: StaticScreenProps<{ memberId: strin
       keyExtractor={({ recipeId }) => recipeId}
       header={
         <>
-          <SearchField label="Search recipes or ingredients" value={searchText} onChangeText={setSearchText} />
+          <SearchField
+            label="Search recipes or ingredients"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
           <ErrorBanner error={save.error} />
         </>
       }
@@ -39,10 +47,19 @@ export function MealOptionsScreen({ route }: StaticScreenProps<{ memberId: strin
         </AppText>
       }
       renderItem={(option) => (
-        <MealOptionRow option={option} savingRecipeId={save.isPending ? save.variables.body.recipeId : undefined} onPress={() => chooseOption(option)} />
+        <MealOptionRow
+          option={option}
+          savingRecipeId={save.isPending ? save.variables.body.recipeId : undefined}
+          onPress={() => chooseOption(option)}
+        />
       )}
       emptyState={
-        <EmptyState icon="restaurant" tone="muted" title="No recipe fits" message={search ? 'Try another word.' : `Add a ${slot} recipe that suits her under Content.`} />
+        <EmptyState
+          icon="restaurant"
+          tone="muted"
+          title="No recipe fits"
+          message={search ? 'Try another word.' : `Add a ${slot} recipe that suits her under Content.`}
+        />
       }
     />
   );

@@ -2,7 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { MealPlanDay, MealPlanWeek } from '../../api/generated';
-import { AppText, Banner, Button, Card, CardHeader, Chip, ErrorBanner, ListRow, QueryView, requestConfirmation, RowGroup, SkeletonCards, TextDisc } from '../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  CardHeader,
+  Chip,
+  ErrorBanner,
+  ListRow,
+  QueryView,
+  requestConfirmation,
+  RowGroup,
+  SkeletonCards,
+  TextDisc,
+} from '../../components';
 import { useGenerateMealPlan, useMealPlanWeek } from '../../hooks/useMealPlanning';
 import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates';
 import { formatKcal } from '../../utils/macros';
@@ -28,8 +42,13 @@ export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
 
   return (
     <Card>
-      <CardHeader title="Meal plan" trailing={week && <WeekMenu memberId={memberId} week={week} onShowWeek={setFrom} />} />
-      {shownFrom && <WeekPager from={shownFrom} onShift={(dayCount) => setFrom(addDaysToDate(shownFrom, dayCount))} />}
+      <CardHeader
+        title="Meal plan"
+        trailing={week && <WeekMenu memberId={memberId} week={week} onShowWeek={setFrom} />}
+      />
+      {shownFrom && (
+        <WeekPager from={shownFrom} onShift={(dayCount) => setFrom(addDaysToDate(shownFrom, dayCount))} />
+      )}
       <QueryView query={query} skeleton={<SkeletonCards heights={[52, 52, 52]} />}>
         {(data) => <WeekOverview key={data.from} memberId={memberId} firstName={firstName} week={data} />}
       </QueryView>
@@ -44,20 +63,33 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
   const isEditable = week.from >= week.today;
   const isEmpty = !hasDraft(week) && week.days.every(({ meals }) => meals.length === 0);
   const missedDayCount = week.days.filter(({ misses }) => misses.length > 0).length;
-  const openDay = (date: string) => navigation.navigate('MealPlanDay', { memberId, firstName, from: week.from, date });
+  const openDay = (date: string) =>
+    navigation.navigate('MealPlanDay', { memberId, firstName, from: week.from, date });
 
   async function draftWeek() {
     const isConfirmed =
       !hasDraft(week) ||
-      (await requestConfirmation({ title: 'Replace this draft?', message: 'Your unpublished changes to these days will be replaced.', confirmLabel: 'Draft again' }));
+      (await requestConfirmation({
+        title: 'Replace this draft?',
+        message: 'Your unpublished changes to these days will be replaced.',
+        confirmLabel: 'Draft again',
+      }));
     if (isConfirmed) generate.mutate({ path: { memberId }, body: { from: week.from } });
   }
 
-  if (isEmpty && !isEditable) return <AppText tone="muted" align="center">No meals were planned for these days.</AppText>;
+  if (isEmpty && !isEditable)
+    return (
+      <AppText tone="muted" align="center">
+        No meals were planned for these days.
+      </AppText>
+    );
   if (isEmpty) {
     return (
       <>
-        <AppText tone="muted" align="center">{`No meals yet. Draft a week to ${firstName}'s targets and exclusions, then adjust it before she sees it.`}</AppText>
+        <AppText
+          tone="muted"
+          align="center"
+        >{`No meals yet. Draft a week to ${firstName}'s targets and exclusions, then adjust it before she sees it.`}</AppText>
         <ErrorBanner error={generate.error} />
         <Button label="Draft 7 days" icon="sparkles" isLoading={generate.isPending} onPress={draftWeek} />
         <Button label="Choose meals yourself" variant="text" onPress={() => openDay(week.from)} />
@@ -67,9 +99,18 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
 
   return (
     <>
-      {hasDraft(week) && <Banner tone="blue" icon="eye-off" title="Draft." message={`${firstName} sees it once you publish.`} />}
+      {hasDraft(week) && (
+        <Banner
+          tone="blue"
+          icon="eye-off"
+          title="Draft."
+          message={`${firstName} sees it once you publish.`}
+        />
+      )}
       {isEditable && missedDayCount > 0 && (
-        <Banner message={`${formatCount(missedDayCount, 'day misses', 'days miss')} her targets. Open a day to adjust it.`} />
+        <Banner
+          message={`${formatCount(missedDayCount, 'day misses', 'days miss')} her targets. Open a day to adjust it.`}
+        />
       )}
       <RowGroup variant="plain">
         {week.days.slice(0, isExpanded ? undefined : COLLAPSED_DAY_COUNT).map((day) => (
@@ -79,20 +120,37 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
       </RowGroup>
       <ErrorBanner error={generate.error} />
       <PublishButton memberId={memberId} firstName={firstName} week={week} />
-      {isEditable && <Button label="Draft again" icon="sparkles" variant="secondary" size="small" isLoading={generate.isPending} onPress={draftWeek} />}
+      {isEditable && (
+        <Button
+          label="Draft again"
+          icon="sparkles"
+          variant="secondary"
+          size="small"
+          isLoading={generate.isPending}
+          onPress={draftWeek}
+        />
+      )}
     </>
   );
 }
 
 function DayRow({ day, onPress }: { day: MealPlanDay; onPress: () => void }) {
   const status = getDayStatus(day);
-  const title = day.meals.length > 0 ? `${formatKcal(day.totals)} · P ${formatNumber(day.totals.proteinG)}` : 'No meals';
-  const subtitle = day.misses.length > 0 ? describeMisses(day.misses) : day.meals.length > 0 ? formatCount(day.meals.length, 'meal') : undefined;
+  const title =
+    day.meals.length > 0 ? `${formatKcal(day.totals)} · P ${formatNumber(day.totals.proteinG)}` : 'No meals';
+  const subtitle =
+    day.misses.length > 0
+      ? describeMisses(day.misses)
+      : day.meals.length > 0
+        ? formatCount(day.meals.length, 'meal')
+        : undefined;
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      accessibilityLabel={[formatLongDate(day.date), title, subtitle, status?.label].filter(Boolean).join(', ')}
+      accessibilityLabel={[formatLongDate(day.date), title, subtitle, status?.label]
+        .filter(Boolean)
+        .join(', ')}
       leading={<TextDisc text={formatWeekday(day.date)} tone="muted" />}
       trailing={status ? <Chip {...status} /> : undefined}
       onPress={onPress}

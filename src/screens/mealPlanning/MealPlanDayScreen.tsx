@@ -2,7 +2,19 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState } from 'react';
 
 import type { MealPlanDay, MealPlanMeal, MealPlanWeek, MealSlot } from '../../api/generated';
-import { AppText, Button, Card, CardHeader, Chip, DayStrip, ListRow, QueryView, RowGroup, Screen, SkeletonCards } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  CardHeader,
+  Chip,
+  DayStrip,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  SkeletonCards,
+} from '../../components';
 import { useMealPlanWeek } from '../../hooks/useMealPlanning';
 import { MEAL_SLOTS } from '../../hooks/useMeals';
 import { formatRelativeDay, listDates } from '../../utils/dates';
@@ -25,12 +37,20 @@ export function MealPlanDayScreen({ route }: StaticScreenProps<Params>) {
 
   return (
     <Screen
-      header={<DayStrip dates={listDates(from, 7)} value={date} markedDates={draftDates} onChange={setDate} />}
-      footer={week && hasDraft(week) && <PublishButton memberId={memberId} firstName={firstName} week={week} />}
+      header={
+        <DayStrip dates={listDates(from, 7)} value={date} markedDates={draftDates} onChange={setDate} />
+      }
+      footer={
+        week && hasDraft(week) && <PublishButton memberId={memberId} firstName={firstName} week={week} />
+      }
       onRefresh={query.refetch}
     >
       <QueryView query={query} skeleton={<SkeletonCards heights={[140, 320]} />}>
-        {(data) => data.days.filter((day) => day.date === date).map((day) => <DayEditor key={date} memberId={memberId} week={data} day={day} />)}
+        {(data) =>
+          data.days
+            .filter((day) => day.date === date)
+            .map((day) => <DayEditor key={date} memberId={memberId} week={data} day={day} />)
+        }
       </QueryView>
     </Screen>
   );
@@ -43,7 +63,8 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
   const isEditable = day.date >= week.today;
   const status = getDayStatus(day);
   const closeSheet = () => setOpenSheet(null);
-  const chooseRecipe = (slot: MealSlot) => navigation.navigate('MealOptions', { memberId, date: day.date, slot });
+  const chooseRecipe = (slot: MealSlot) =>
+    navigation.navigate('MealOptions', { memberId, date: day.date, slot });
 
   function editMeal(meal: MealPlanMeal) {
     setEditedMeal(meal);
@@ -55,7 +76,13 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
     const meal = day.meals.find((other) => other.slot === slot);
     if (!meal) {
       return isEditable ? (
-        <ListRow key={slot} title={`Add ${slot}`} titleTone="primary" icon="add" onPress={() => chooseRecipe(slot)} />
+        <ListRow
+          key={slot}
+          title={`Add ${slot}`}
+          titleTone="primary"
+          icon="add"
+          onPress={() => chooseRecipe(slot)}
+        />
       ) : (
         <ListRow key={slot} title={`No ${slot} planned`} titleTone="muted" icon={icon} iconTone="muted" />
       );
@@ -79,16 +106,39 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
       <Card>
         <CardHeader title={formatRelativeDay(day.date)} trailing={status && <Chip {...status} />} />
         <TargetComparison macros={day.totals} target={day.target} />
-        {day.misses.length > 0 && <AppText variant="caption" tone="amber">{describeMisses(day.misses)}</AppText>}
+        {day.misses.length > 0 && (
+          <AppText variant="caption" tone="amber">
+            {describeMisses(day.misses)}
+          </AppText>
+        )}
       </Card>
       <RowGroup>{MEAL_SLOTS.map(renderSlot)}</RowGroup>
       {isEditable && day.meals.length > 0 && (
-        <Button label="Copy to other days" icon="copy-outline" variant="secondary" size="small" onPress={() => setOpenSheet('copy')} />
+        <Button
+          label="Copy to other days"
+          icon="copy-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => setOpenSheet('copy')}
+        />
       )}
       {editedMeal && (
-        <DraftMealSheet memberId={memberId} day={day} meal={editedMeal} isVisible={openSheet === 'meal'} onClose={closeSheet} onChangeRecipe={() => chooseRecipe(editedMeal.slot)} />
+        <DraftMealSheet
+          memberId={memberId}
+          day={day}
+          meal={editedMeal}
+          isVisible={openSheet === 'meal'}
+          onClose={closeSheet}
+          onChangeRecipe={() => chooseRecipe(editedMeal.slot)}
+        />
       )}
-      <CopyDaySheet memberId={memberId} week={week} date={day.date} isVisible={openSheet === 'copy'} onClose={closeSheet} />
+      <CopyDaySheet
+        memberId={memberId}
+        week={week}
+        date={day.date}
+        isVisible={openSheet === 'copy'}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -18,7 +18,10 @@ export function PublishButton({ memberId, firstName, week }: PublishButtonProps)
   if (!hasDraft(week)) return null;
 
   function publishWeek() {
-    publish.mutate({ path: { memberId }, body: { from: week.from } }, { onSuccess: () => showToast(`Published. ${firstName} has been notified.`) });
+    publish.mutate(
+      { path: { memberId }, body: { from: week.from } },
+      { onSuccess: () => showToast(`Published. ${firstName} has been notified.`) },
+    );
   }
 
   return (

@@ -21,11 +21,21 @@ export function TargetComparison({ macros, target }: { macros: Macros; target: M
         return (
           <Stack key={key} flex gap={4}>
             <Stack gap={0} aria-hidden>
-              <AppText variant="small" tone="muted">{label}</AppText>
-              <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>{formatNumber(totals[key])}</AppText>
-              <AppText variant="small" tone="muted">{targetText}</AppText>
+              <AppText variant="small" tone="muted">
+                {label}
+              </AppText>
+              <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+                {formatNumber(totals[key])}
+              </AppText>
+              <AppText variant="small" tone="muted">
+                {targetText}
+              </AppText>
             </Stack>
-            <ProgressBar tone={tone} progress={target ? totals[key] / target[key] : 0} label={`${label}: ${formatNumber(totals[key])} ${targetText}`} />
+            <ProgressBar
+              tone={tone}
+              progress={target ? totals[key] / target[key] : 0}
+              label={`${label}: ${formatNumber(totals[key])} ${targetText}`}
+            />
           </Stack>
         );
       })}

@@ -28,7 +28,10 @@ export function WeekMenu({ memberId, week, onShowWeek }: WeekMenuProps) {
   const nextRange = formatDateRange(nextFrom, addDaysToDate(nextFrom, 6));
 
   function copyWeek() {
-    copyDays.mutate({ path, body: { source: { from, to }, startDates: [nextFrom] } }, { onSuccess: () => onShowWeek(nextFrom), onError: showError });
+    copyDays.mutate(
+      { path, body: { source: { from, to }, startDates: [nextFrom] } },
+      { onSuccess: () => onShowWeek(nextFrom), onError: showError },
+    );
   }
 
   async function discardWeek() {
@@ -43,15 +46,33 @@ export function WeekMenu({ memberId, week, onShowWeek }: WeekMenuProps) {
 
   const actions: MenuAction[] = [];
   if (week.days.some(({ meals }) => meals.length > 0)) {
-    actions.push({ label: `Copy to ${nextRange}`, description: 'Becomes the draft of those days', icon: 'copy', onPress: copyWeek });
+    actions.push({
+      label: `Copy to ${nextRange}`,
+      description: 'Becomes the draft of those days',
+      icon: 'copy',
+      onPress: copyWeek,
+    });
   }
-  if (hasDraft(week)) actions.push({ label: 'Discard draft', icon: 'trash', isDestructive: true, onPress: discardWeek });
+  if (hasDraft(week))
+    actions.push({ label: 'Discard draft', icon: 'trash', isDestructive: true, onPress: discardWeek });
   if (actions.length === 0) return null;
 
   return (
     <>
-      <IconButton icon="ellipsis-horizontal" label="Meal plan options" variant="plain" size={24} onPress={() => setIsOpen(true)} />
-      <ActionSheet title="Meal plan" subtitle={formatDateRange(from, to)} actions={actions} isVisible={isOpen} onClose={() => setIsOpen(false)} />
+      <IconButton
+        icon="ellipsis-horizontal"
+        label="Meal plan options"
+        variant="plain"
+        size={24}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        title="Meal plan"
+        subtitle={formatDateRange(from, to)}
+        actions={actions}
+        isVisible={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

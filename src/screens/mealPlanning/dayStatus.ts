@@ -12,7 +12,10 @@ const NUTRIENT_UNITS: Record<TargetMiss['nutrient'], string> = {
 /** `24 g protein under, 120 kcal over`. */
 export function describeMisses(misses: TargetMiss[]): string {
   return misses
-    .map(({ nutrient, difference }) => `${formatNumber(Math.abs(difference))} ${NUTRIENT_UNITS[nutrient]} ${difference > 0 ? 'over' : 'under'}`)
+    .map(
+      ({ nutrient, difference }) =>
+        `${formatNumber(Math.abs(difference))} ${NUTRIENT_UNITS[nutrient]} ${difference > 0 ? 'over' : 'under'}`,
+    )
     .join(', ');
 }
 

@@ -18,7 +18,11 @@ export function DayPicker({ date, onChange, anchorDate, maxDate }: DayPickerProp
   const from = addDaysToDate(anchorDate, weekIndex * 7);
   return (
     <Stack gap="sm">
-      <WeekPager from={from} isLastWeek={addDaysToDate(from, 6) === maxDate} onShift={(dayCount) => onChange(addDaysToDate(date, dayCount))} />
+      <WeekPager
+        from={from}
+        isLastWeek={addDaysToDate(from, 6) === maxDate}
+        onShift={(dayCount) => onChange(addDaysToDate(date, dayCount))}
+      />
       <DayStrip dates={listDates(from, 7)} value={date} onChange={onChange} />
     </Stack>
   );

@@ -11,7 +11,12 @@ import { formatMealSummary, SLOT_STYLES } from './mealLabels';
 const TEXT_INDENT = 40 + spacing.md;
 
 export function FlaggedMealBanner() {
-  return <Banner tone="error" message="This has something you avoid. Skip it, and ask your coach for another meal." />;
+  return (
+    <Banner
+      tone="error"
+      message="This has something you avoid. Skip it, and ask your coach for another meal."
+    />
+  );
 }
 
 export function MealCard({ meal, onSwap }: { meal: DayMeal; onSwap: () => void }) {
@@ -30,14 +35,25 @@ export function MealCard({ meal, onSwap }: { meal: DayMeal; onSwap: () => void }
         onPress={() => navigation.navigate('MealDetail', { date, slot })}
         control={
           date <= today ? (
-            <Tick label={`${label} eaten`} isChecked={meal.isEaten} onChange={(isEaten) => void setMealEaten(meal, isEaten)} />
+            <Tick
+              label={`${label} eaten`}
+              isChecked={meal.isEaten}
+              onChange={(isEaten) => void setMealEaten(meal, isEaten)}
+            />
           ) : undefined
         }
       />
       <Row justify="space-between" wrap style={styles.footer}>
         <MacroChips {...meal} />
         {date >= today && !meal.isEaten && (
-          <Button label="Swap" accessibilityLabel={`Swap ${slot}`} icon="swap-horizontal" variant="text" style={styles.swap} onPress={onSwap} />
+          <Button
+            label="Swap"
+            accessibilityLabel={`Swap ${slot}`}
+            icon="swap-horizontal"
+            variant="text"
+            style={styles.swap}
+            onPress={onSwap}
+          />
         )}
       </Row>
       {meal.isFlagged && <FlaggedMealBanner />}

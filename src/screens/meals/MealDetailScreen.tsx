@@ -3,7 +3,20 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MealSlot } from '../../api/generated';
-import { AppText, Button, Card, Chip, EmptyState, IconDisc, QueryView, Row, Screen, SkeletonCards, SkeletonRows, Stack } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  Chip,
+  EmptyState,
+  IconDisc,
+  QueryView,
+  Row,
+  Screen,
+  SkeletonCards,
+  SkeletonRows,
+  Stack,
+} from '../../components';
 import { useDaySummary } from '../../hooks/useDays';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { listDayMeals, setMealEaten, usePlannedRecipe, type DayMeal } from '../../hooks/useMeals';
@@ -37,7 +50,13 @@ function MealDetail({ meal }: { meal: DayMeal }) {
   const footer = (
     <Row>
       {meal.date >= today && !meal.isEaten && (
-        <Button label="Swap" icon="swap-horizontal" variant="secondary" style={styles.action} onPress={() => setIsSwapping(true)} />
+        <Button
+          label="Swap"
+          icon="swap-horizontal"
+          variant="secondary"
+          style={styles.action}
+          onPress={() => setIsSwapping(true)}
+        />
       )}
       {meal.date <= today && (
         <Button
@@ -57,7 +76,9 @@ function MealDetail({ meal }: { meal: DayMeal }) {
           <IconDisc name={icon} tone={tone} size={56} />
           <Stack flex gap={2}>
             <AppText variant="overline" tone={tone}>{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
-            <AppText variant="title" role="heading">{meal.title}</AppText>
+            <AppText variant="title" role="heading">
+              {meal.title}
+            </AppText>
           </Stack>
         </Row>
         <Row gap="xs" wrap>

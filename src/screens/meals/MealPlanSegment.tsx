@@ -31,7 +31,12 @@ function DayMeals({ day, isPast }: { day: DaySummary; isPast: boolean }) {
 
   if (meals.length === 0) {
     return isPast ? (
-      <EmptyState icon="restaurant" tone="muted" title="No meals were planned" message="Anything you logged that day is in your food log." />
+      <EmptyState
+        icon="restaurant"
+        tone="muted"
+        title="No meals were planned"
+        message="Anything you logged that day is in your food log."
+      />
     ) : (
       <PlanPendingState message="Your meals for this day will appear here. You can log what you eat in the meantime." />
     );
@@ -51,7 +56,9 @@ function DayMeals({ day, isPast }: { day: DaySummary; isPast: boolean }) {
       <AppText variant="caption" tone="muted" align="center">
         {`Day total: ${formatKcal(total)} · ${formatMacros(total)}`}
       </AppText>
-      {swappedMeal && <SwapSheet meal={swappedMeal} isVisible={isSwapping} onClose={() => setIsSwapping(false)} />}
+      {swappedMeal && (
+        <SwapSheet meal={swappedMeal} isVisible={isSwapping} onClose={() => setIsSwapping(false)} />
+      )}
     </>
   );
 }

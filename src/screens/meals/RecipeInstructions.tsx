@@ -17,7 +17,9 @@ export function RecipeInstructions({ recipe, servings }: { recipe: Recipe; servi
           {recipe.ingredients.map(({ name, quantity, unit }, index) => (
             <Row key={index} accessible style={styles.ingredient}>
               <AppText style={styles.text}>{formatIngredientName(name)}</AppText>
-              <AppText variant="bodyStrong">{formatRecipeAmount({ quantity: quantity * servings, unit }, units)}</AppText>
+              <AppText variant="bodyStrong">
+                {formatRecipeAmount({ quantity: quantity * servings, unit }, units)}
+              </AppText>
             </Row>
           ))}
         </RowGroup>

@@ -2,7 +2,16 @@ import { useState } from 'react';
 
 import type { MealOption, PlannedMeal } from '../../api/generated';
 import { getErrorMessage } from '../../api/problemMessages';
-import { AppText, Button, EmptyState, ErrorBanner, QueryView, RowGroup, Sheet, showToast } from '../../components';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  ErrorBanner,
+  QueryView,
+  RowGroup,
+  Sheet,
+  showToast,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useSwapMeal, useSwapOptions } from '../../hooks/useMeals';
 import { formatNumber } from '../../utils/numbers';
@@ -18,7 +27,12 @@ interface SwapSheetProps {
 
 export function SwapSheet({ meal, isVisible, onClose }: SwapSheetProps) {
   return (
-    <Sheet title={`Swap ${meal.slot}`} subtitle={`Instead of ${meal.title}`} isVisible={isVisible} onClose={onClose}>
+    <Sheet
+      title={`Swap ${meal.slot}`}
+      subtitle={`Instead of ${meal.title}`}
+      isVisible={isVisible}
+      onClose={onClose}
+    >
       <SwapOptions meal={meal} onSwapped={onClose} />
     </Sheet>
   );
@@ -35,7 +49,9 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
   }
 
   function undoSwap() {
-    swap.mutateAsync(createRequest(meal)).catch((error) => showToast(getErrorMessage(error), { isError: true }));
+    swap
+      .mutateAsync(createRequest(meal))
+      .catch((error) => showToast(getErrorMessage(error), { isError: true }));
   }
 
   function swapTo(option: MealOption) {
@@ -51,7 +67,11 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
     <QueryView query={query}>
       {({ options, minKcal, maxKcal }) =>
         options.length === 0 ? (
-          <EmptyState icon="swap-horizontal" title="No swap fits this meal" message="Ask your coach, and she'll find you something else." />
+          <EmptyState
+            icon="swap-horizontal"
+            title="No swap fits this meal"
+            message="Ask your coach, and she'll find you something else."
+          />
         ) : (
           <>
             <AppText variant="caption" tone="muted">
@@ -68,7 +88,13 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
                 />
               ))}
             </RowGroup>
-            {options.length > visibleCount && <Button label="Show more" variant="text" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)} />}
+            {options.length > visibleCount && (
+              <Button
+                label="Show more"
+                variant="text"
+                onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+              />
+            )}
           </>
         )
       }

@@ -13,11 +13,26 @@ interface WeekPagerProps {
 export function WeekPager({ from, onShift, isLastWeek }: WeekPagerProps) {
   return (
     <Row>
-      <IconButton icon="chevron-back" label="Previous week" variant="plain" tone="muted" size={28} onPress={() => onShift(-7)} />
+      <IconButton
+        icon="chevron-back"
+        label="Previous week"
+        variant="plain"
+        tone="muted"
+        size={28}
+        onPress={() => onShift(-7)}
+      />
       <AppText variant="label" align="center" aria-live="polite" style={styles.label}>
         {formatDateRange(from, addDaysToDate(from, 6))}
       </AppText>
-      <IconButton icon="chevron-forward" label="Next week" variant="plain" tone="muted" size={28} disabled={isLastWeek} onPress={() => onShift(7)} />
+      <IconButton
+        icon="chevron-forward"
+        label="Next week"
+        variant="plain"
+        tone="muted"
+        size={28}
+        disabled={isLastWeek}
+        onPress={() => onShift(7)}
+      />
     </Row>
   );
 }

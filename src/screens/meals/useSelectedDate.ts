@@ -6,5 +6,9 @@ import { useLocalToday } from '../../hooks/useLocalToday';
 export function useSelectedDate() {
   const today = useLocalToday();
   const [otherDate, setOtherDate] = useState<string | null>(null);
-  return { today, date: otherDate ?? today, selectDate: (date: string) => setOtherDate(date === today ? null : date) };
+  return {
+    today,
+    date: otherDate ?? today,
+    selectDate: (date: string) => setOtherDate(date === today ? null : date),
+  };
 }

@@ -10,7 +10,8 @@ import { AISLE_OPTIONS } from '../groceries/grocerySections';
 import { getOptionLabel } from '../intake/intakeOptions';
 
 /** An ingredient of the recipe, or a search result that has no quantity yet. */
-export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> & Partial<Pick<RecipeIngredient, 'quantity'> & Pick<CatalogIngredient, 'exclusionTags'>>;
+export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> &
+  Partial<Pick<RecipeIngredient, 'quantity'> & Pick<CatalogIngredient, 'exclusionTags'>>;
 
 const UNIT_OPTIONS: Option<IngredientUnit>[] = [
   { value: 'g', label: 'g' },
@@ -30,7 +31,13 @@ const ingredientSchema = z.object({
   aisle: zAisle,
 });
 
-export function IngredientForm({ choice, onSubmit }: { choice: IngredientChoice; onSubmit: (ingredient: RecipeIngredient) => void }) {
+export function IngredientForm({
+  choice,
+  onSubmit,
+}: {
+  choice: IngredientChoice;
+  onSubmit: (ingredient: RecipeIngredient) => void;
+}) {
   const { name, aisle, macrosPerUnit } = choice;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ingredientSchema),
@@ -41,7 +48,12 @@ export function IngredientForm({ choice, onSubmit }: { choice: IngredientChoice;
   return (
     <>
       <FormTextField control={control} name="name" label="Name on the grocery list" maxLength={200} />
-      <FormNumberField control={control} name="quantity" label="Amount for one serving" suffix={getOptionLabel(UNIT_OPTIONS, unit)} />
+      <FormNumberField
+        control={control}
+        name="quantity"
+        label="Amount for one serving"
+        suffix={getOptionLabel(UNIT_OPTIONS, unit)}
+      />
       {/* `macrosPerUnit` holds for one unit only. */}
       {!macrosPerUnit && <FormChipsField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />}
       <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />

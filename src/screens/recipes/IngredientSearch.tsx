@@ -22,7 +22,9 @@ export function IngredientSearch({ onSelect }: { onSelect: (choice: IngredientCh
   const [searchText, setSearchText] = useState('');
   const { data: catalog = [] } = useCatalogIngredients();
   const name = searchText.trim();
-  const matches = catalog.filter((ingredient) => ingredient.name.toLowerCase().includes(name.toLowerCase())).slice(0, MAX_CATALOG_MATCH_COUNT);
+  const matches = catalog
+    .filter((ingredient) => ingredient.name.toLowerCase().includes(name.toLowerCase()))
+    .slice(0, MAX_CATALOG_MATCH_COUNT);
 
   return (
     <Stack style={styles.container}>
@@ -42,7 +44,12 @@ export function IngredientSearch({ onSelect }: { onSelect: (choice: IngredientCh
               />
             ))}
           </RowGroup>
-          <Button label={`Add “${name}” as typed`} variant="secondary" size="small" onPress={() => onSelect({ name, unit: 'g', aisle: 'other', macrosPerUnit: null })} />
+          <Button
+            label={`Add “${name}” as typed`}
+            variant="secondary"
+            size="small"
+            onPress={() => onSelect({ name, unit: 'g', aisle: 'other', macrosPerUnit: null })}
+          />
           <SectionHeader title="USDA foods" />
           <FoodSearchResults searchText={name} onSelect={(food) => onSelect(toChoice(food))} />
         </>

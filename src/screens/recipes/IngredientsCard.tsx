@@ -2,7 +2,16 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { RecipeIngredient } from '../../api/generated';
-import { Button, Card, CardHeader, FieldMessage, IconButton, ListRow, RowGroup, Sheet } from '../../components';
+import {
+  Button,
+  Card,
+  CardHeader,
+  FieldMessage,
+  IconButton,
+  ListRow,
+  RowGroup,
+  Sheet,
+} from '../../components';
 import { formatIngredientName, formatRecipeAmount } from '../../utils/ingredientAmounts';
 import { formatKcal, scaleMacros } from '../../utils/macros';
 import { IngredientForm, type IngredientChoice } from './IngredientForm';
@@ -31,7 +40,9 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
 
   function saveIngredient(ingredient: RecipeIngredient) {
     field.onChange([...ingredients.slice(0, editedIndex), ingredient, ...ingredients.slice(editedIndex + 1)]);
-    form.setValue('exclusionTags', [...new Set([...form.getValues('exclusionTags'), ...(choice?.exclusionTags ?? [])])]);
+    form.setValue('exclusionTags', [
+      ...new Set([...form.getValues('exclusionTags'), ...(choice?.exclusionTags ?? [])]),
+    ]);
     setIsOpen(false);
   }
 
@@ -62,10 +73,20 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
       )}
       <FieldMessage error={fieldState.error?.message} />
       {ingredients.length < MAX_INGREDIENT_COUNT && (
-        <Button label="Add ingredient" icon="add" variant="secondary" size="small" onPress={() => openSheet(ingredients.length)} />
+        <Button
+          label="Add ingredient"
+          icon="add"
+          variant="secondary"
+          size="small"
+          onPress={() => openSheet(ingredients.length)}
+        />
       )}
       <Sheet title="Ingredient" isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        {choice ? <IngredientForm choice={choice} onSubmit={saveIngredient} /> : <IngredientSearch onSelect={setChoice} />}
+        {choice ? (
+          <IngredientForm choice={choice} onSubmit={saveIngredient} />
+        ) : (
+          <IngredientSearch onSelect={setChoice} />
+        )}
       </Sheet>
     </Card>
   );

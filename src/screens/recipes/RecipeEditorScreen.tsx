@@ -7,7 +7,22 @@ import { useForm } from 'react-hook-form';
 import { getProblemCode } from '../../api/apiProblem';
 import type { Recipe } from '../../api/generated';
 import { getErrorMessage } from '../../api/problemMessages';
-import { Banner, Button, Card, CardHeader, ErrorBanner, FormChipsField, FormNumberField, FormTextField, QueryView, requestConfirmation, Screen, showToast, SkeletonCards, useDiscardGuard } from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  CardHeader,
+  ErrorBanner,
+  FormChipsField,
+  FormNumberField,
+  FormTextField,
+  QueryView,
+  requestConfirmation,
+  Screen,
+  showToast,
+  SkeletonCards,
+  useDiscardGuard,
+} from '../../components';
 import { useRecipe, useSaveRecipe, useSetRecipeArchived } from '../../hooks/useRecipes';
 import { EXCLUSION_OPTIONS } from '../intake/intakeOptions';
 import { SLOT_OPTIONS } from '../meals/mealLabels';
@@ -15,7 +30,9 @@ import { IngredientsCard } from './IngredientsCard';
 import { createRecipeFormValues, recipeFormSchema } from './recipeForm';
 import { RecipeMacrosCard, StepsCard } from './RecipeSections';
 
-const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) => (option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option));
+const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) =>
+  option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option,
+);
 
 export function RecipeEditorScreen({ route }: StaticScreenProps<{ recipeId?: string } | undefined>) {
   const recipeId = route.params?.recipeId;
@@ -27,7 +44,9 @@ function ExistingRecipeEditor({ recipeId }: { recipeId: string }) {
   if (query.data) return <RecipeEditor recipe={query.data} />;
   return (
     <Screen>
-      <QueryView query={query} skeleton={<SkeletonCards heights={[58, 70, 58, 280]} />}>{() => null}</QueryView>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[58, 70, 58, 280]} />}>
+        {() => null}
+      </QueryView>
     </Screen>
   );
 }
@@ -35,7 +54,10 @@ function ExistingRecipeEditor({ recipeId }: { recipeId: string }) {
 function RecipeEditor({ recipe }: { recipe?: Recipe }) {
   const navigation = useNavigation();
   const [recipeId] = useState(() => recipe?.id ?? randomUUID());
-  const form = useForm({ resolver: zodResolver(recipeFormSchema), defaultValues: createRecipeFormValues(recipe) });
+  const form = useForm({
+    resolver: zodResolver(recipeFormSchema),
+    defaultValues: createRecipeFormValues(recipe),
+  });
   const { control, formState } = form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const save = useSaveRecipe();
@@ -54,7 +76,8 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
   }
 
   const saveRecipe = form.handleSubmit(
-    (body) => save.mutate({ path, body }, { onSuccess: () => leaveEditor('Recipe saved'), onError: showTitleError }),
+    (body) =>
+      save.mutate({ path, body }, { onSuccess: () => leaveEditor('Recipe saved'), onError: showTitleError }),
     () => showToast('A few things need your attention first.', { isError: true }),
   );
 
@@ -65,7 +88,11 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       confirmLabel: 'Archive',
       isDestructive: true,
     });
-    if (isConfirmed) archive.mutate({ path, body: { isArchived: true } }, { onSuccess: () => leaveEditor('Recipe archived') });
+    if (isConfirmed)
+      archive.mutate(
+        { path, body: { isArchived: true } },
+        { onSuccess: () => leaveEditor('Recipe archived') },
+      );
   }
 
   const isArchived = (archive.data ?? recipe)?.isArchived;
@@ -83,20 +110,47 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
         <Banner
           icon="archive"
           message="This recipe is archived."
-          action={{ label: 'Restore', isLoading: archive.isPending, onPress: () => archive.mutate({ path, body: { isArchived: false } }) }}
+          action={{
+            label: 'Restore',
+            isLoading: archive.isPending,
+            onPress: () => archive.mutate({ path, body: { isArchived: false } }),
+          }}
         />
       )}
       <FormTextField control={control} name="title" label="Title" maxLength={80} autoCapitalize="sentences" />
       <FormChipsField control={control} name="slots" label="Good for" options={SLOT_OPTIONS} isMultiple />
-      <FormNumberField control={control} name="prepMinutes" label="Time to make (optional)" suffix="min" isInteger />
+      <FormNumberField
+        control={control}
+        name="prepMinutes"
+        label="Time to make (optional)"
+        suffix="min"
+        isInteger
+      />
       <IngredientsCard form={form} />
       <RecipeMacrosCard form={form} />
       <StepsCard form={form} />
       <Card>
-        <CardHeader title="Contains" subtitle="Members who avoid any of these never get this recipe. Check it for every ingredient that you typed or took from USDA." />
-        <FormChipsField control={control} name="exclusionTags" label="Allergens and animal foods" options={CONTAINS_OPTIONS} isMultiple />
+        <CardHeader
+          title="Contains"
+          subtitle="Members who avoid any of these never get this recipe. Check it for every ingredient that you typed or took from USDA."
+        />
+        <FormChipsField
+          control={control}
+          name="exclusionTags"
+          label="Allergens and animal foods"
+          options={CONTAINS_OPTIONS}
+          isMultiple
+        />
       </Card>
-      {recipe && !isArchived && <Button label="Archive recipe" variant="text" tone="error" isLoading={archive.isPending} onPress={archiveRecipe} />}
+      {recipe && !isArchived && (
+        <Button
+          label="Archive recipe"
+          variant="text"
+          tone="error"
+          isLoading={archive.isPending}
+          onPress={archiveRecipe}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { MealSlot, Recipe } from '../../api/generated';
-import { ChipGroup, EmptyState, ErrorBanner, IconButton, ListRow, ListScreen, Row, SearchField, showToast, Stack, type Option } from '../../components';
+import {
+  ChipGroup,
+  EmptyState,
+  ErrorBanner,
+  IconButton,
+  ListRow,
+  ListScreen,
+  Row,
+  SearchField,
+  showToast,
+  Stack,
+  type Option,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLoadStarterRecipes, useRecipes } from '../../hooks/useRecipes';
@@ -12,7 +24,11 @@ import { SLOT_OPTIONS, SLOT_STYLES } from '../meals/mealLabels';
 
 type Filter = MealSlot | 'all' | 'archived';
 
-const FILTER_OPTIONS: Option<Filter>[] = [{ value: 'all', label: 'All' }, ...SLOT_OPTIONS, { value: 'archived', label: 'Archived' }];
+const FILTER_OPTIONS: Option<Filter>[] = [
+  { value: 'all', label: 'All' },
+  ...SLOT_OPTIONS,
+  { value: 'archived', label: 'Archived' },
+];
 
 export function RecipesSegment() {
   const navigation = useNavigation();
@@ -48,7 +64,12 @@ export function RecipesSegment() {
         search === '' && filter === 'all' ? (
           <EmptyLibrary onCreate={() => openEditor()} />
         ) : (
-          <EmptyState icon="search" tone="muted" title="No recipes here" message="Try another word or filter." />
+          <EmptyState
+            icon="search"
+            tone="muted"
+            title="No recipes here"
+            message="Try another word or filter."
+          />
         )
       }
     />
@@ -57,7 +78,15 @@ export function RecipesSegment() {
 
 function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }) {
   const { icon, tone } = SLOT_STYLES[recipe.slots[0] ?? 'lunch'];
-  return <ListRow title={recipe.title} subtitle={`${formatKcal(recipe)} · ${formatMacros(recipe)}`} icon={icon} iconTone={tone} onPress={onPress} />;
+  return (
+    <ListRow
+      title={recipe.title}
+      subtitle={`${formatKcal(recipe)} · ${formatMacros(recipe)}`}
+      icon={icon}
+      iconTone={tone}
+      onPress={onPress}
+    />
+  );
 }
 
 function EmptyLibrary({ onCreate }: { onCreate: () => void }) {
@@ -66,7 +95,11 @@ function EmptyLibrary({ onCreate }: { onCreate: () => void }) {
   const loadAction = {
     label: 'Add the starter recipes',
     isLoading: load.isPending,
-    onPress: () => load.mutate({}, { onSuccess: ({ addedCount }) => showToast(`Added ${formatCount(addedCount, 'recipe')}`) }),
+    onPress: () =>
+      load.mutate(
+        {},
+        { onSuccess: ({ addedCount }) => showToast(`Added ${formatCount(addedCount, 'recipe')}`) },
+      ),
   };
   return (
     <>

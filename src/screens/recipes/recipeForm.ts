@@ -28,13 +28,19 @@ export type RecipeFormValues = z.input<typeof fieldsSchema>;
 
 /** The macros of one serving, or null when an ingredient has none. */
 export function computeMacros(ingredients: RecipeIngredient[]): Macros | null {
-  const amounts = ingredients.flatMap(({ quantity, macrosPerUnit }) => (macrosPerUnit ? [scaleMacros(macrosPerUnit, quantity)] : []));
+  const amounts = ingredients.flatMap(({ quantity, macrosPerUnit }) =>
+    macrosPerUnit ? [scaleMacros(macrosPerUnit, quantity)] : [],
+  );
   return amounts.length === ingredients.length ? sumMacros(amounts) : null;
 }
 
 /** The macros that the form would save as it stands. */
-export function getCurrentMacros(values: Pick<RecipeFormValues, 'ingredients' | 'hasTypedMacros' | keyof Macros>): Macros {
-  return (!values.hasTypedMacros && computeMacros(values.ingredients)) || parseMacroTexts(values, MACRO_SCHEMAS);
+export function getCurrentMacros(
+  values: Pick<RecipeFormValues, 'ingredients' | 'hasTypedMacros' | keyof Macros>,
+): Macros {
+  return (
+    (!values.hasTypedMacros && computeMacros(values.ingredients)) || parseMacroTexts(values, MACRO_SCHEMAS)
+  );
 }
 
 function findMacroProblem(macros: Macros): string | null {
@@ -51,7 +57,11 @@ export const recipeFormSchema = fieldsSchema.transform(
     const computedMacros = hasTypedMacros ? null : computeMacros(fields.ingredients);
     const message = findMacroProblem(computedMacros ?? typedMacros);
     if (message) context.addIssue({ code: 'custom', path: ['hasTypedMacros'], message });
-    return { ...fields, steps: steps.map(({ text }) => text).filter(Boolean), typedMacros: computedMacros ? null : typedMacros };
+    return {
+      ...fields,
+      steps: steps.map(({ text }) => text).filter(Boolean),
+      typedMacros: computedMacros ? null : typedMacros,
+    };
   },
 );
 
