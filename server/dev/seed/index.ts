@@ -7,6 +7,7 @@ import { seedCommunity } from './community.js';
 import { seedHabits } from './habits.js';
 import { seedMedia } from './media.js';
 import { seedMessages } from './messages.js';
+import { seedNotifications } from './notifications.js';
 import { seedNutrition } from './nutrition.js';
 import { seedTraining } from './training.js';
 import { type DemoPeople, seedPeople } from './people.js';
@@ -24,6 +25,7 @@ const SEEDS = [
   seedMessages,
   seedCommunity,
   seedCheckIns,
+  seedNotifications,
 ];
 
 /** Fills an empty database with a demo program whose dates are relative to today. */

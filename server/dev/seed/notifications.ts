@@ -1,0 +1,49 @@
+import { subMinutes } from 'date-fns';
+import { notifications } from '../../src/db/schema/notifications.js';
+import type { DemoSeed } from './index.js';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** Maya's and Dana's inboxes. Notifications older than a day are read. */
+export const seedNotifications: DemoSeed = async (
+  { db, clock },
+  { members: { maya, nora }, staff: { dana } },
+) => {
+  const entries = [
+    [maya, 25, 'review', 'Dana reviewed your form check', 'See what she noticed.', '/form-checks'],
+    [maya, 190, 'plan', 'Your meals for the week are ready', 'Your grocery list is a tap away.', '/meals'],
+    [
+      maya,
+      1.2 * MINUTES_PER_DAY,
+      'session',
+      'Group coaching this week',
+      'Bring your questions for Rosa.',
+      '/sessions',
+    ],
+    [maya, 4 * MINUTES_PER_DAY, 'plan', 'Dana updated your targets', 'See them on Today.', '/today'],
+    [dana, 40, 'review', 'Maya sent a form check', 'It is waiting in Reviews.', '/reviews'],
+    [
+      dana,
+      2 * MINUTES_PER_DAY,
+      'member',
+      `${nora.displayName} joined your welcome session`,
+      'Read her intake and start her plan.',
+      `/members/${nora.id}`,
+    ],
+  ] as const;
+
+  await db.insert(notifications).values(
+    entries.map(([user, ageMinutes, category, title, body, path]) => {
+      const createdAt = subMinutes(clock.now(), ageMinutes);
+      return {
+        userId: user.id,
+        category,
+        title,
+        body,
+        path,
+        createdAt,
+        readAt: ageMinutes > MINUTES_PER_DAY ? createdAt : null,
+      };
+    }),
+  );
+};

@@ -1,0 +1,76 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createStaff } from '../../../test/factories/accounts';
+import { emitServerEvent } from '../../../test/fakeSocket';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { NotificationBell } from './NotificationBell';
+import { NotificationsScreen } from './NotificationsScreen';
+
+const NOTIFICATION = {
+  id: 'notification-1',
+  category: 'review',
+  title: 'New form check',
+  body: 'Maya sent a video.',
+  path: '/reviews',
+  createdAt: '2027-01-01T12:00:00Z',
+  readAt: null,
+};
+
+/** Serves `notifications`, which the caller may mutate. Returns the mark-read requests. */
+function mockInbox(notifications) {
+  mockApi('get', '/me/notifications', () => ({ items: notifications, nextCursor: null }));
+  mockApi('get', '/me/notifications/unread-count', () => ({
+    unreadCount: notifications.filter(({ readAt }) => !readAt).length,
+  }));
+  return mockApi('post', '/me/notifications/read', () => {
+    for (const notification of notifications) notification.readAt = '2027-01-02T12:00:00Z';
+  });
+}
+
+const renderAsCoach = (element) => renderWithProviders(element, { account: createStaff() });
+
+test('opens the subject of a notification and marks it as read', async () => {
+  const readRequests = mockInbox([{ ...NOTIFICATION }]);
+  const { user, onNavigate } = await renderAsCoach(<NotificationsScreen />);
+
+  await user.press(await screen.findByRole('button', { name: /^Unread. New form check/ }));
+
+  await screen.findByText('All caught up');
+  expect(readRequests[0].body).toEqual({ notificationId: NOTIFICATION.id });
+  expect(onNavigate.mock.calls[0][0]).toBe('reviews');
+});
+
+test('marks all notifications as read', async () => {
+  mockInbox([{ ...NOTIFICATION }, { ...NOTIFICATION, id: 'notification-2' }]);
+  const { user } = await renderAsCoach(<NotificationsScreen />);
+
+  await user.press(await screen.findByRole('button', { name: 'Mark all read' }));
+
+  await screen.findByText('All caught up');
+  expect(screen.queryByRole('button', { name: /^Unread/ })).toBeNull();
+});
+
+test.each([
+  ['Nothing new yet', () => ({ items: [], nextCursor: null })],
+  ["You're offline.", createNetworkError],
+  ["We couldn't load this", () => createProblemResponse(400, 'invalid_request')],
+])('shows the state "%s"', async (expectedTitle, createResponse) => {
+  mockApi('get', '/me/notifications', createResponse);
+
+  await renderAsCoach(<NotificationsScreen />);
+
+  expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+test('raises the count on the bell when a notification arrives over the socket', async () => {
+  const notifications = [{ ...NOTIFICATION }];
+  mockInbox(notifications);
+  await renderAsCoach(<NotificationBell />);
+  await screen.findByRole('button', { name: 'Notifications, 1 unread' });
+
+  notifications.push({ ...NOTIFICATION, id: 'notification-2' });
+  await emitServerEvent('notification:new', notifications[1]);
+
+  await waitFor(() => expect(screen.getByRole('button')).toHaveAccessibleName('Notifications, 2 unread'));
+});

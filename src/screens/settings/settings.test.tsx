@@ -1,0 +1,98 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { use } from 'react';
+
+import { createMember } from '../../../test/factories/accounts';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { AccountContext } from '../../hooks/useAccount';
+import { ChangePasswordScreen } from './ChangePasswordScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportDataScreen } from './ExportDataScreen';
+import { UnitsSetting } from './UnitsSetting';
+
+describe('UnitsSetting', () => {
+  it('saves the selected units', async () => {
+    const requests = mockApi('patch', '/me', createMember({ units: 'imperial' }));
+    const { user } = await renderWithProviders(<UnitsSetting />);
+
+    await user.press(screen.getByRole('tab', { name: /^lb/ }));
+
+    await waitFor(() => expect(requests[0]?.body).toEqual({ units: 'imperial' }));
+    expect(screen.getByRole('tab', { name: /^lb/ })).toBeSelected();
+  });
+
+  it('reverts the selection when the save fails', async () => {
+    mockApi('patch', '/me', createNetworkError);
+    const { user } = await renderWithProviders(<UnitsSetting />);
+
+    await user.press(screen.getByRole('tab', { name: /^lb/ }));
+
+    await screen.findByText("You're offline.");
+    expect(screen.getByRole('tab', { name: /^kg/ })).toBeSelected();
+  });
+});
+
+describe('ChangePasswordScreen', () => {
+  it('reports an incorrect current password beside its field', async () => {
+    mockApi('put', '/me/password', createProblemResponse(400, 'invalid_credentials'));
+    const { user } = await renderWithProviders(<ChangePasswordScreen />);
+    await user.paste(screen.getByLabelText('Current password'), 'incorrect');
+    await user.paste(screen.getByLabelText('New password'), 'a long password');
+
+    await user.press(screen.getByRole('button', { name: 'Change password' }));
+
+    expect(await screen.findByRole('alert')).toHaveTextContent("That isn't your current password.");
+  });
+});
+
+describe('ExportDataScreen', () => {
+  it('shares the authenticated download', async () => {
+    const { user, services } = await renderWithProviders(<ExportDataScreen />);
+
+    await user.press(screen.getByRole('button', { name: 'Export my data' }));
+
+    await waitFor(() =>
+      expect(services.fileSharer.shareDownload).toHaveBeenCalledWith(
+        expect.objectContaining({
+          url: `${services.apiUrl}/me/export`,
+          headers: { Authorization: 'Bearer access-1' },
+        }),
+      ),
+    );
+  });
+});
+
+describe('DeleteAccountScreen', () => {
+  // The navigator unmounts the screen when the session ends.
+  const SignedInScreen = () => use(AccountContext) && <DeleteAccountScreen />;
+
+  async function answerConfirmation(answer) {
+    const { user, services } = await renderWithProviders(<SignedInScreen />);
+    await user.paste(screen.getByLabelText('Password'), 'a long password');
+    await user.press(screen.getByRole('button', { name: 'Delete my account' }));
+    await user.press(await screen.findByRole('button', { name: answer }));
+    return services;
+  }
+
+  it('warns a subscriber that the store keeps billing', async () => {
+    await renderWithProviders(<DeleteAccountScreen />);
+
+    expect(screen.getByText(/keeps billing you until you cancel/)).toBeOnTheScreen();
+  });
+
+  it('sends nothing when she keeps her account', async () => {
+    const requests = mockApi('post', '/me/deletion');
+
+    await answerConfirmation('Keep my account');
+
+    expect(requests).toEqual([]);
+  });
+
+  it('clears the session after the deletion', async () => {
+    mockApi('post', '/me/deletion');
+
+    const { tokenStorage } = await answerConfirmation('Delete for good');
+
+    await waitFor(async () => expect(await tokenStorage.load()).toBeNull());
+  });
+});
