@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import {
   changePasswordMutation,
   deleteAccountMutation,
+  redeemInvitationMutation,
   requestPasswordResetMutation,
   resetPasswordMutation,
   signInMutation,
@@ -16,6 +17,10 @@ export function useSignIn() {
 
 export function useSignUp() {
   return useMutation({ ...signUpMutation(), onSuccess: startSession });
+}
+
+export function useRedeemInvitation() {
+  return useMutation({ ...redeemInvitationMutation(), onSuccess: startSession });
 }
 
 export function useRequestPasswordReset() {

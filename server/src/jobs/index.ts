@@ -1,4 +1,10 @@
 import { purgeAccountJob } from '../services/account/accountDeletion.js';
+import { deleteExpiredInvitationsJob, sendInvitationJob } from '../services/admin/invitations.js';
+import {
+  reconcileAllSubscriptionsJob,
+  reconcileUnpaidSubscriptionsJob,
+} from '../services/billing/reconciliation.js';
+import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { deleteExpiredCredentialsJob } from '../services/cleanup.js';
 import { seatWaitlistJob } from '../services/cohorts.js';
 import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
@@ -12,8 +18,11 @@ import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notif
 import { sendResetCodeJob } from '../services/passwordReset.js';
 
 export const jobs: Job[] = [
+  acknowledgePurchaseJob,
+  checkAccessJob,
   cleanUpMediaJob,
   deleteExpiredCredentialsJob,
+  deleteExpiredInvitationsJob,
   deleteStoredFilesJob,
   deliverNotificationsJob,
   emitAccountChangeJob,
@@ -22,6 +31,9 @@ export const jobs: Job[] = [
   notifyUnreadMessageJob,
   purgeAccountJob,
   remindOfSessionsJob,
+  reconcileAllSubscriptionsJob,
+  reconcileUnpaidSubscriptionsJob,
   seatWaitlistJob,
+  sendInvitationJob,
   sendResetCodeJob,
 ];

@@ -1,1 +1,42 @@
-export const adminRoutes = {};
+import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
+import { JoinTeamScreen } from '../../screens/admin/JoinTeamScreen';
+import { ManageScreen } from '../../screens/admin/ManageScreen';
+import { MembershipScreen } from '../../screens/admin/MembershipScreen';
+import { TeamMemberScreen } from '../../screens/admin/TeamMemberScreen';
+import { defineScreen, defineTab } from '../defineRoute';
+
+export const adminRoutes = {
+  Manage: defineTab({
+    component: ManageScreen,
+    title: 'Manage',
+    path: 'manage/:section',
+    initialParams: { section: 'program' },
+    audiences: ['admin'],
+    icon: 'shield-checkmark',
+    order: 5,
+  }),
+  TeamMember: defineScreen({
+    component: TeamMemberScreen,
+    title: 'Team',
+    path: 'team/:staffId',
+    audiences: ['admin'],
+  }),
+  Membership: defineScreen({
+    component: MembershipScreen,
+    title: 'Membership',
+    path: 'members/:memberId/membership',
+    audiences: ['admin'],
+  }),
+  AuditLog: defineScreen({
+    component: AuditLogScreen,
+    title: 'Change history',
+    path: 'change-history',
+    audiences: ['admin'],
+  }),
+  JoinTeam: defineScreen({
+    component: JoinTeamScreen,
+    title: 'Join the team',
+    path: 'join-team',
+    audiences: ['signedOut'],
+  }),
+};

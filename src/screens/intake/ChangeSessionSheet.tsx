@@ -11,13 +11,14 @@ import {
   SkeletonCards,
   type SheetProps,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useMoveToCohort, useOpenCohorts } from '../../hooks/useOnboarding';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 
 interface ChangeSessionSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
-  currentCohortId: string;
+  memberId: string;
+  /** Null on the waitlist. */
+  currentCohortId: string | null;
 }
 
 export function ChangeSessionSheet({ isVisible, ...formProps }: ChangeSessionSheetProps) {
@@ -26,15 +27,18 @@ export function ChangeSessionSheet({ isVisible, ...formProps }: ChangeSessionShe
       isVisible={isVisible}
       onClose={formProps.onClose}
       title="Change session"
-      subtitle="The coach who hosts it becomes your coach."
+      subtitle="The coach who hosts it takes over the coaching."
     >
       <ChangeSessionForm {...formProps} />
     </Sheet>
   );
 }
 
-function ChangeSessionForm({ currentCohortId, onClose }: Omit<ChangeSessionSheetProps, 'isVisible'>) {
-  const memberId = useAccount().id;
+function ChangeSessionForm({
+  memberId,
+  currentCohortId,
+  onClose,
+}: Omit<ChangeSessionSheetProps, 'isVisible'>) {
   const query = useOpenCohorts();
   const moveToCohort = useMoveToCohort();
   const [selectedId, setSelectedId] = useState<string>();
@@ -42,7 +46,7 @@ function ChangeSessionForm({ currentCohortId, onClose }: Omit<ChangeSessionSheet
   const cohortId = cohorts.find(({ id }) => id === selectedId)?.id;
 
   function handleMoved() {
-    showToast('Your session is changed');
+    showToast('Session changed');
     onClose();
   }
 
@@ -64,7 +68,7 @@ function ChangeSessionForm({ currentCohortId, onClose }: Omit<ChangeSessionSheet
             <EmptyState
               icon="calendar"
               title="No other session has a free seat"
-              message="Your own seat is safe. Check again in a few days."
+              message="Nothing has changed. Check again when a new one opens."
             />
           ) : (
             <Button

@@ -18,6 +18,7 @@ import {
   SectionHeader,
   SkeletonCards,
 } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
 import { useTodaySummary } from '../../hooks/useDays';
 import { formatLongDate, formatTime } from '../../utils/dates';
 import { formatDuration } from '../../utils/units';
@@ -55,6 +56,7 @@ export function WelcomeSessionScreen() {
 }
 
 function BookedSession({ cohort }: { cohort: Cohort }) {
+  const memberId = useAccount().id;
   const [isChanging, setIsChanging] = useState(false);
   return (
     <FadeIn>
@@ -97,6 +99,7 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
       </RowGroup>
       <ChangeSessionSheet
         isVisible={isChanging}
+        memberId={memberId}
         onClose={() => setIsChanging(false)}
         currentCohortId={cohort.id}
       />

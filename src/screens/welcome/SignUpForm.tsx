@@ -1,9 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getCalendars, getLocales } from 'expo-localization';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { UnitSystem } from '../../api/generated';
 import { Button, ErrorBanner, FormPasswordField, FormTextField } from '../../components';
 import { useSignUp } from '../../hooks/useAuthentication';
 import {
@@ -13,6 +11,7 @@ import {
   NEW_PASSWORD_HINT,
   newPasswordSchema,
 } from './credentialSchemas';
+import { getDeviceSettings } from './deviceSettings';
 import type { CredentialsFormProps } from './SignInForm';
 
 const signUpSchema = z.object({
@@ -20,13 +19,6 @@ const signUpSchema = z.object({
   email: emailSchema,
   password: newPasswordSchema,
 });
-
-function getDeviceSettings(): { timezone: string; units: UnitSystem } {
-  return {
-    timezone: getCalendars()[0].timeZone ?? 'UTC',
-    units: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric',
-  };
-}
 
 export function SignUpForm({ email, onEmailChange }: CredentialsFormProps) {
   const signUp = useSignUp();

@@ -1,8 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Card, createDiscStyle, FadeIn, Screen, SegmentedControl, Stack } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  createDiscStyle,
+  FadeIn,
+  Screen,
+  SegmentedControl,
+  Stack,
+} from '../../components';
 import { radii, spacing } from '../../theme';
 import { LegalLinks } from '../settings/LegalLinks';
 import { SignInForm } from './SignInForm';
@@ -14,6 +24,7 @@ const MODES = [
 ] as const;
 
 export function WelcomeScreen() {
+  const navigation = useNavigation();
   const [mode, setMode] = useState<'signIn' | 'signUp'>('signIn');
   const [email, setEmail] = useState('');
   const Form = mode === 'signIn' ? SignInForm : SignUpForm;
@@ -38,6 +49,12 @@ export function WelcomeScreen() {
           <SegmentedControl options={MODES} value={mode} onChange={setMode} />
           <Form email={email} onEmailChange={setEmail} />
         </Card>
+        <Button
+          variant="text"
+          tone="muted"
+          label="Invited? Join the team"
+          onPress={() => navigation.navigate('JoinTeam')}
+        />
       </FadeIn>
       <LegalLinks />
     </Screen>

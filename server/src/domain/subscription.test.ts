@@ -1,0 +1,97 @@
+import { describe, expect, test } from 'vitest';
+import {
+  calculateAccessWindow,
+  deriveEntitlement,
+  listAccessWindows,
+  toSubscription,
+} from './subscription.js';
+import { listSubscriptionEvents } from './subscriptionEvents.js';
+
+const march = (day) => new Date(Date.UTC(2027, 2, day));
+
+const createSnapshot = (overrides = {}) => ({
+  paymentState: 'paid',
+  productId: 'sorrel.monthly',
+  upcomingProductId: null,
+  periodId: 'march',
+  expiresAt: march(10),
+  isAutoRenewing: true,
+  renewalFailedAt: null,
+  graceEndsAt: null,
+  refunds: [],
+  ...overrides,
+});
+
+const currentRefund = { periodId: 'march', refundedAt: march(5) };
+const olderRefund = { periodId: 'february', refundedAt: march(6) };
+
+describe('the state of a subscription that expires on March 10', () => {
+  test.each([
+    ['active', 'before it expires', 9, {}],
+    ['grace', 'when it expires unconfirmed', 10, {}],
+    ['grace', '6 days after that', 16, {}],
+    ['expired', '7 days after that', 17, {}],
+    ['active', 'with auto-renew off, before it expires', 9, { isAutoRenewing: false }],
+    ['expired', 'with auto-renew off, when it expires', 10, { isAutoRenewing: false }],
+    ['grace', 'after an early renewal attempt fails', 9, { renewalFailedAt: march(9) }],
+    ['grace', "before the store's later deadline", 25, { graceEndsAt: march(26) }],
+    ['expired', "at the store's earlier deadline", 13, { graceEndsAt: march(13) }],
+    ['active', "in the paid period, whatever the store's deadline", 9, { graceEndsAt: march(8) }],
+    ['expired', 'when the current period is refunded', 5, { refunds: [currentRefund] }],
+    ['active', 'when an older period is refunded', 7, { refunds: [olderRefund] }],
+    ['expired', 'when both periods are refunded', 7, { refunds: [currentRefund, olderRefund] }],
+  ])('is %s %s', (expectedState, _, day, overrides) => {
+    const accessWindow = calculateAccessWindow(createSnapshot(overrides));
+
+    expect(deriveEntitlement([accessWindow], march(day)).state).toBe(expectedState);
+  });
+});
+
+test.each(['pending', 'declined'])('a %s purchase gives no access window', (paymentState) => {
+  expect(calculateAccessWindow(createSnapshot({ paymentState }))).toBeNull();
+});
+
+describe('complimentary access beside a subscription in grace from March 10 to 17', () => {
+  test.each([
+    ['active', 11, 12],
+    ['grace', 13, 12],
+    ['active', 19, 20],
+    ['expired', 20, 20],
+  ])('is %s on March %i when it ends on March %i', (expectedState, day, endDay) => {
+    const windows = listAccessWindows({
+      storeActiveUntil: march(10),
+      storeAccessEndsAt: march(17),
+      complimentaryEndsAt: march(endDay),
+    });
+
+    expect(deriveEntitlement(windows, march(day)).state).toBe(expectedState);
+  });
+});
+
+describe('listSubscriptionEvents', () => {
+  const failedRenewal = { renewalFailedAt: march(10) };
+
+  test.each([
+    [['purchased'], undefined, {}],
+    [['purchase_pending'], undefined, { paymentState: 'pending' }],
+    [['purchase_declined'], { paymentState: 'pending' }, { paymentState: 'declined' }],
+    [['purchased'], { paymentState: 'pending' }, {}],
+    [['renewed'], failedRenewal, { periodId: 'april' }],
+    [['renewed'], { isAutoRenewing: false }, { periodId: 'april' }],
+    [['renewed', 'auto_renew_off'], {}, { periodId: 'april', isAutoRenewing: false }],
+    [['auto_renew_on'], { isAutoRenewing: false }, {}],
+    [['plan_changed'], {}, { periodId: 'april', productId: 'sorrel.yearly' }],
+    [['plan_change_scheduled'], {}, { upcomingProductId: 'sorrel.yearly' }],
+    [['renewal_failed'], {}, failedRenewal],
+    [[], failedRenewal, failedRenewal],
+    [['refunded'], {}, { refunds: [currentRefund], isAutoRenewing: false }],
+    [[], {}, { refunds: [olderRefund] }],
+  ])('is %j from %j to %j', (expectedEvents, previous, next) => {
+    const events = listSubscriptionEvents(
+      previous && toSubscription(createSnapshot(previous)),
+      toSubscription(createSnapshot(next)),
+    );
+
+    expect(events).toEqual(expectedEvents);
+  });
+});

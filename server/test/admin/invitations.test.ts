@@ -1,0 +1,124 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
+import { normalizeInvitationCode } from '../../src/domain/invitationCode.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { anonymousApi, clock, context, createMember, createStaff, deleteAllAccounts, runJobs } =
+  await startTestServer();
+const EMAIL = 'imani@example.com';
+
+let admin;
+beforeEach(async () => {
+  await deleteAllAccounts();
+  admin = await createStaff('admin');
+});
+
+const postInvitation = (role = 'coach') => admin.api.post('/team/invitations').send({ email: EMAIL, role });
+
+/** Returns the emailed code. */
+async function inviteStaff(role = 'coach') {
+  await postInvitation(role).expect(204);
+  await runJobs();
+  return context.mailer.sentEmails.findLast(({ to }) => to === EMAIL).text.match(/code (\w{5}-\w{5})/)[1];
+}
+
+const redeemCode = (code, fields = {}) =>
+  anonymousApi.post('/auth/invitation').send({
+    email: EMAIL,
+    code,
+    password: 'a new password',
+    displayName: 'Imani',
+    timezone: 'UTC',
+    units: 'metric',
+    ...fields,
+  });
+
+test('a code is read as people type it', () => {
+  expect(normalizeInvitationCode(' abOil – 2345z ')).toBe('AB0112345Z');
+});
+
+describe('redeemInvitation', () => {
+  test('signs her in with the invited role, whatever role the request names', async () => {
+    const code = await inviteStaff('lead');
+
+    const { body } = await redeemCode(code.toLowerCase(), { role: 'admin' });
+
+    expect(body.user).toMatchObject({ email: EMAIL, role: 'lead', member: null });
+  });
+
+  test('accepts one of two simultaneous redemptions', async () => {
+    const code = await inviteStaff();
+
+    const responses = await Promise.all([redeemCode(code), redeemCode(code)]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
+  });
+
+  test.each([
+    ['is incorrect', async () => ({ code: '00000-00000' })],
+    ['was sent to another address', async () => ({ email: 'other@example.com' })],
+    ['is 7 days old', async () => clock.advance({ days: 7 })],
+    ['was replaced by a new invitation', async () => void (await inviteStaff())],
+    [
+      'was revoked',
+      async () => {
+        const [{ id }] = (await admin.api.get('/team')).body.invitations;
+        await admin.api.delete(`/team/invitations/${id}`);
+      },
+    ],
+    [
+      'was sent by an admin who has since been demoted',
+      async () =>
+        void (await (await createStaff('admin')).api.put(`/team/${admin.id}/role`).send({ role: 'coach' })),
+    ],
+  ])('refuses a code that %s', async (_, arrange) => {
+    const code = await inviteStaff();
+    const fields = await arrange();
+
+    const { body } = await redeemCode(code, fields);
+
+    expect(body.code).toBe('invalid_invitation_code');
+  });
+
+  test('limits the attempts for one address', async () => {
+    const code = await inviteStaff();
+    await Promise.all(Array.from({ length: 10 }, () => redeemCode('00000-00000')));
+
+    expect((await redeemCode(code)).body.code).toBe('rate_limited');
+  });
+});
+
+describe('someone who registered the invited address', () => {
+  test('stays a member while the code is unused', async () => {
+    const registrant = await createMember({ email: EMAIL, status: 'pending_payment' });
+
+    await inviteStaff('admin');
+
+    expect((await registrant.api.get('/me')).body.role).toBe('member');
+  });
+
+  test('loses her session and password when the code is redeemed', async () => {
+    const registrant = await createMember({ email: EMAIL, status: 'pending_payment' });
+
+    await redeemCode(await inviteStaff()).expect(200);
+
+    expect((await registrant.api.get('/me')).status).toBe(401);
+    expect(
+      (await anonymousApi.post('/auth/signin').send({ email: EMAIL, password: DEV_PASSWORD })).body.code,
+    ).toBe('invalid_credentials');
+  });
+});
+
+describe('inviteStaff', () => {
+  test('refuses the address of a staff user', async () => {
+    await createStaff('coach', { email: EMAIL });
+
+    expect((await postInvitation()).body.code).toBe('already_staff');
+  });
+
+  test('refuses the address of a subscribed member, who would keep paying', async () => {
+    await createMember({ email: EMAIL });
+
+    expect((await postInvitation()).body.code).toBe('invitee_is_subscribed');
+  });
+});

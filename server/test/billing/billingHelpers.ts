@@ -1,0 +1,38 @@
+import type { StoreAction } from '../../dev/fakeStore/lifecycle.js';
+
+/** Steps that the billing tests share, bound to one test server. */
+export function createBillingHelpers({ anonymousApi, context }) {
+  const store = context.billingGateway;
+
+  const deliverNotification = (snapshot) =>
+    anonymousApi.post('/billing/notifications').send(store.createNotification(snapshot)).expect(204);
+  const verifyToken = (member, purchaseToken: string) =>
+    member.api.post(`/members/${member.id}/purchases`).send({ purchaseToken });
+  /** Pays at the store without telling the server. */
+  const checkOut = (member, options = {}) =>
+    store.checkOut({
+      storeAccountId: member.id,
+      accountId: member.id,
+      productId: 'sorrel.monthly',
+      outcome: 'success',
+      ...options,
+    });
+
+  return {
+    store,
+    checkOut,
+    verifyToken,
+    deliverNotification,
+    subscribe: async (member, options = {}) =>
+      verifyToken(member, (await checkOut(member, options)).purchaseToken),
+    /** Changes her purchase at the store, and delivers the notification. */
+    advanceSubscription: async (member, action: StoreAction) =>
+      deliverNotification(await store.advancePurchase(member.id, action)),
+    getMembership: async (member) => (await member.api.get('/me')).body.member,
+    getSubscription: async (member) => (await member.api.get(`/members/${member.id}/subscription`)).body,
+    async listEventTypes(member) {
+      const { body } = await member.api.get(`/members/${member.id}/subscription/events`);
+      return body.items.map(({ type }) => type);
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { expect, test } from 'vitest';
+import { startTestServer } from '../support/testServer.js';
+import { createBillingHelpers } from './billingHelpers.js';
+
+const server = await startTestServer();
+const { clock, createMember, createStaff } = server;
+const { getMembership, getSubscription, listEventTypes } = createBillingHelpers(server);
+const admin = await createStaff('admin', { displayName: 'Avery Collins' });
+
+const grantAccess = (member, lastDate = '2027-01-31') =>
+  admin.api.put(`/members/${member.id}/complimentary-access`).send({ lastDate });
+const endAccess = (member) => admin.api.delete(`/members/${member.id}/complimentary-access`);
+
+test('gives access without a store, and records who granted it', async () => {
+  const member = await createMember({ status: 'pending_payment' });
+
+  await grantAccess(member);
+
+  expect(await getSubscription(member)).toMatchObject({
+    entitlement: { state: 'active' },
+    plan: null,
+    complimentary: { grantedBy: { displayName: 'Avery Collins' } },
+  });
+});
+
+test.each([
+  ['active', '2027-01-31T23:59:00+05:30'],
+  ['lapsed', '2027-02-01T00:00:00+05:30'],
+])('leaves a member in Kolkata %s at %s', async (status, time) => {
+  const member = await createMember({ status: 'lapsed', timezone: 'Asia/Kolkata' });
+  await grantAccess(member, '2027-01-31');
+
+  clock.setTime(time);
+
+  expect(await getMembership(member)).toMatchObject({ status });
+});
+
+test('refuses a date in the past', async () => {
+  const { body } = await grantAccess(await createMember(), '2027-01-10');
+
+  expect(body).toMatchObject({ status: 400, errors: [{ path: 'lastDate' }] });
+});
+
+test('ending it lapses her at once', async () => {
+  const member = await createMember({ status: 'lapsed' });
+  await grantAccess(member);
+
+  await endAccess(member);
+
+  expect(await getMembership(member)).toMatchObject({ status: 'lapsed' });
+});
+
+test('ending it twice records one event', async () => {
+  const member = await createMember();
+  await grantAccess(member);
+
+  await endAccess(member);
+  await endAccess(member);
+
+  expect(await listEventTypes(member)).toEqual(['complimentary_ended', 'complimentary_granted', 'purchased']);
+});
+
+test('ending it leaves a paid subscription running', async () => {
+  const member = await createMember();
+  await grantAccess(member);
+
+  await endAccess(member);
+
+  expect(await getSubscription(member)).toMatchObject({
+    entitlement: { state: 'active' },
+    complimentary: null,
+  });
+});

@@ -1,0 +1,83 @@
+import { addDays } from 'date-fns';
+import { beforeEach, expect, test } from 'vitest';
+import { insertCohort } from '../../dev/factories/accounts.js';
+import { seatWaitlist } from '../../src/services/cohorts.js';
+import { getMember } from '../../src/services/members.js';
+import { START_TIME } from '../support/fakeClock.js';
+import { startTestServer } from '../support/testServer.js';
+import { createBillingHelpers } from './billingHelpers.js';
+
+const server = await startTestServer();
+const { clock, context, createMember, createStaff, deleteAllAccounts } = server;
+const { subscribe, advanceSubscription } = createBillingHelpers(server);
+
+beforeEach(deleteAllAccounts);
+
+async function createSingleSeatCohort(daysAhead) {
+  const coach = await createStaff('coach');
+  return insertCohort(context, { coachId: coach.id, capacity: 1, sessionAt: addDays(START_TIME, daysAhead) });
+}
+
+/** She lapses while she holds the only seat of a session 3 days ahead. */
+async function createLapsedNewcomer() {
+  const member = await createMember({ status: 'onboarding', cohortId: await createSingleSeatCohort(3) });
+  await advanceSubscription(member, 'refund');
+  return member;
+}
+
+async function fillFreedSeat() {
+  await createMember({ status: 'onboarding', cohortId: null });
+  expect(await seatWaitlist(context)).toBe(1);
+}
+
+async function renewMembership(member) {
+  await subscribe(member);
+  return getMember(context, member.id);
+}
+
+test('she returns to onboarding, and to her seat if it is still free', async () => {
+  const member = await createLapsedNewcomer();
+
+  expect(await renewMembership(member)).toMatchObject({ status: 'onboarding', cohortId: member.cohortId });
+});
+
+test('she moves to the next cohort if her seat was taken', async () => {
+  const member = await createLapsedNewcomer();
+  await fillFreedSeat();
+  const nextCohortId = await createSingleSeatCohort(10);
+
+  expect(await renewMembership(member)).toMatchObject({ cohortId: nextCohortId });
+});
+
+test('she is waitlisted if her seat was taken and no other is free', async () => {
+  const member = await createLapsedNewcomer();
+  await fillFreedSeat();
+
+  expect(await renewMembership(member)).toMatchObject({ status: 'onboarding', cohortId: null });
+});
+
+test('she gets a new session if hers took place during the lapse', async () => {
+  const member = await createLapsedNewcomer();
+  const nextCohortId = await createSingleSeatCohort(10);
+  clock.advance({ days: 5 });
+
+  expect(await renewMembership(member)).toMatchObject({ cohortId: nextCohortId });
+});
+
+test('she keeps the cohort whose session took place before the lapse', async () => {
+  const member = await createMember({ status: 'onboarding', cohortId: await createSingleSeatCohort(-1) });
+  await advanceSubscription(member, 'refund');
+  await createSingleSeatCohort(10);
+
+  expect(await renewMembership(member)).toMatchObject({ cohortId: member.cohortId });
+});
+
+test('of two members who return to one seat at once, one gets it', async () => {
+  const first = await createLapsedNewcomer();
+  const second = await createMember({ status: 'onboarding', cohortId: first.cohortId });
+  await advanceSubscription(second, 'refund');
+
+  const members = await Promise.all([first, second].map(renewMembership));
+
+  expect(members.filter(({ cohortId }) => cohortId !== null)).toHaveLength(1);
+});

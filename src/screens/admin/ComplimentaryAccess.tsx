@@ -1,0 +1,110 @@
+import { useState } from 'react';
+
+import type { SubscriptionOverview } from '../../api/generated';
+import {
+  Button,
+  DateField,
+  ErrorBanner,
+  ListRow,
+  requestConfirmation,
+  RowGroup,
+  Sheet,
+  showToast,
+} from '../../components';
+import { useEndComplimentaryAccess, useGrantComplimentaryAccess } from '../../hooks/useSubscription';
+import { addDaysToDate, toLocalDate } from '../../utils/dates';
+
+const DEFAULT_DAY_COUNT = 30;
+
+interface ComplimentaryAccessProps {
+  memberId: string;
+  subscription: SubscriptionOverview;
+}
+
+function GrantForm({
+  memberId,
+  subscription,
+  onGranted,
+}: ComplimentaryAccessProps & { onGranted: () => void }) {
+  const grantAccess = useGrantComplimentaryAccess();
+  const today = toLocalDate();
+  const [lastDate, setLastDate] = useState(
+    subscription.complimentary
+      ? toLocalDate(subscription.complimentary.endsAt)
+      : addDaysToDate(today, DEFAULT_DAY_COUNT),
+  );
+  return (
+    <>
+      <DateField label="Last day" value={lastDate} onChange={setLastDate} minimumDate={today} />
+      <ErrorBanner error={grantAccess.error} />
+      <Button
+        label="Grant access"
+        isLoading={grantAccess.isPending}
+        onPress={() =>
+          grantAccess.mutate({ path: { memberId }, body: { lastDate } }, { onSuccess: onGranted })
+        }
+      />
+    </>
+  );
+}
+
+export function ComplimentaryAccess({ memberId, subscription }: ComplimentaryAccessProps) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const endAccess = useEndComplimentaryAccess();
+  const { complimentary, plan } = subscription;
+  const isPaying = plan !== null && plan.state !== 'expired';
+
+  function handleGranted() {
+    showToast('Complimentary access granted');
+    setIsSheetVisible(false);
+  }
+
+  async function confirmEnd() {
+    const isConfirmed = await requestConfirmation({
+      title: 'End complimentary access?',
+      message: isPaying
+        ? 'Her paid plan continues.'
+        : 'She has no paid plan, so Today locks for her at once.',
+      confirmLabel: 'End access',
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      endAccess.mutate({ path: { memberId } }, { onSuccess: () => showToast('Complimentary access ended') });
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon={complimentary ? 'calendar' : 'gift'}
+          iconTone="violet"
+          title={complimentary ? 'Change the last day' : 'Grant complimentary access'}
+          onPress={() => setIsSheetVisible(true)}
+        />
+        {complimentary && (
+          <ListRow
+            icon="close"
+            iconTone="error"
+            title="End complimentary access"
+            titleTone="error"
+            trailing={null}
+            onPress={confirmEnd}
+          />
+        )}
+      </RowGroup>
+      <ErrorBanner error={endAccess.error} />
+      <Sheet
+        isVisible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        title="Complimentary access"
+        subtitle={
+          isPaying
+            ? 'The store keeps billing her paid plan until she cancels it.'
+            : 'She gets full access, with nothing to pay.'
+        }
+      >
+        <GrantForm memberId={memberId} subscription={subscription} onGranted={handleGranted} />
+      </Sheet>
+    </>
+  );
+}

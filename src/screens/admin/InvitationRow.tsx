@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import type { StaffInvitation } from '../../api/generated';
+import { getErrorMessage } from '../../api/problemMessages';
+import { ActionSheet, ListRow, showToast } from '../../components';
+import { useInviteStaff, useRevokeInvitation } from '../../hooks/useTeam';
+import { formatShortDate } from '../../utils/dates';
+import { ROLE_LABELS } from './roles';
+
+function reportResult(request: Promise<unknown>, successMessage: string): void {
+  request.then(
+    () => showToast(successMessage),
+    (error: unknown) => showToast(getErrorMessage(error), { isError: true }),
+  );
+}
+
+export function InvitationRow({
+  invitation: { id, email, role, expiresAt },
+}: {
+  invitation: StaffInvitation;
+}) {
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const inviteStaff = useInviteStaff();
+  const revokeInvitation = useRevokeInvitation();
+
+  return (
+    <>
+      <ListRow
+        icon="mail"
+        iconTone="amber"
+        title={email}
+        subtitle={`${ROLE_LABELS[role]} · Code works until ${formatShortDate(expiresAt)}`}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        title="Invitation"
+        subtitle={email}
+        actions={[
+          {
+            label: 'Send a new code',
+            description: 'The previous one stops working',
+            icon: 'paper-plane',
+            onPress: () =>
+              reportResult(inviteStaff.mutateAsync({ body: { email, role } }), 'A new code is on its way'),
+          },
+          {
+            label: 'Withdraw invitation',
+            icon: 'close-circle',
+            isDestructive: true,
+            onPress: () =>
+              reportResult(
+                revokeInvitation.mutateAsync({ path: { invitationId: id } }),
+                'Invitation withdrawn',
+              ),
+          },
+        ]}
+      />
+    </>
+  );
+}

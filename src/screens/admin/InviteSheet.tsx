@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { zStaffRole } from '../../api/generated/zod.gen';
+import {
+  Button,
+  ErrorBanner,
+  FormChoiceField,
+  FormTextField,
+  Sheet,
+  showToast,
+  type SheetProps,
+} from '../../components';
+import { useInviteStaff } from '../../hooks/useTeam';
+import { EMAIL_INPUT_PROPS, emailSchema } from '../welcome/credentialSchemas';
+import { ROLE_CHOICES } from './roles';
+
+const invitationSchema = z.object({ email: emailSchema, role: zStaffRole });
+
+export function InviteSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible' | 'onClose'>) {
+  const inviteStaff = useInviteStaff();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: zodResolver(invitationSchema),
+    defaultValues: { email: '', role: 'coach' as const },
+  });
+
+  function closeSheet() {
+    onClose();
+    reset();
+    inviteStaff.reset();
+  }
+
+  const submitForm = handleSubmit((body) =>
+    inviteStaff.mutate(
+      { body },
+      {
+        onSuccess() {
+          showToast(`Invitation sent to ${body.email}`);
+          closeSheet();
+        },
+      },
+    ),
+  );
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      title="Invite to the team"
+      subtitle="She gets a single-use code by email."
+      hasUnsavedChanges={formState.dirtyFields.email}
+    >
+      <FormTextField {...EMAIL_INPUT_PROPS} autoComplete="off" control={control} name="email" />
+      <FormChoiceField control={control} name="role" label="Role" options={ROLE_CHOICES} />
+      <ErrorBanner error={inviteStaff.error} />
+      <Button label="Send invitation" isLoading={inviteStaff.isPending} onPress={submitForm} />
+    </Sheet>
+  );
+}

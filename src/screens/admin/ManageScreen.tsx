@@ -1,0 +1,36 @@
+import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
+
+import { ScreenFrame, SegmentedControl } from '../../components';
+import { MembersSegment } from './MembersSegment';
+import { ProgramSegment } from './ProgramSegment';
+import { TeamSegment } from './TeamSegment';
+
+const SECTIONS = [
+  { value: 'program', label: 'Program' },
+  { value: 'team', label: 'Team' },
+  { value: 'members', label: 'Members' },
+] as const;
+
+type ManageParams = {
+  section: (typeof SECTIONS)[number]['value'];
+};
+
+export function ManageScreen({ route }: StaticScreenProps<ManageParams>) {
+  const { section } = route.params;
+  const navigation = useNavigation<NavigationProp<{ Manage: ManageParams }, 'Manage'>>();
+  return (
+    <ScreenFrame
+      header={
+        <SegmentedControl
+          options={SECTIONS}
+          value={section}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      }
+    >
+      {section === 'program' && <ProgramSegment />}
+      {section === 'team' && <TeamSegment />}
+      {section === 'members' && <MembersSegment />}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+
+import type { Membership, TeamMember } from '../../api/generated';
+import { Banner, ListRow, RowGroup, showToast } from '../../components';
+import { useAssignCoach } from '../../hooks/useMemberships';
+import { formatDateTime } from '../../utils/dates';
+import { ChangeSessionSheet } from '../intake/ChangeSessionSheet';
+import { CoachSheet } from './CoachSheet';
+
+export function MemberAssignment({ membership }: { membership: Membership }) {
+  const { id: memberId, coach, cohortId, status, welcomeSessionAt, intakeSubmittedAt } = membership;
+  const [openSheet, setOpenSheet] = useState<'coach' | 'cohort'>();
+  const assignCoach = useAssignCoach();
+
+  function closeSheet() {
+    setOpenSheet(undefined);
+    assignCoach.reset();
+  }
+
+  function saveCoach({ id: coachId, displayName }: TeamMember) {
+    const onSuccess = () => {
+      showToast(`${displayName} is now her coach`);
+      closeSheet();
+    };
+    assignCoach.mutate({ path: { memberId }, body: { coachId } }, { onSuccess });
+  }
+
+  if (!intakeSubmittedAt)
+    return <Banner tone="blue" message="She gets a coach and a cohort when she completes her intake." />;
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="heart"
+          title="Coach"
+          subtitle={coach?.displayName ?? 'None yet'}
+          onPress={() => setOpenSheet('coach')}
+        />
+        {status === 'onboarding' && (
+          <ListRow
+            icon="calendar"
+            iconTone="amber"
+            title="Welcome session"
+            subtitle={welcomeSessionAt ? formatDateTime(welcomeSessionAt) : 'On the waitlist'}
+            onPress={() => setOpenSheet('cohort')}
+          />
+        )}
+      </RowGroup>
+      <CoachSheet
+        isVisible={openSheet === 'coach'}
+        onClose={closeSheet}
+        title="Choose her coach"
+        currentCoachId={coach?.id}
+        mutation={assignCoach}
+        onSubmit={saveCoach}
+      />
+      <ChangeSessionSheet
+        isVisible={openSheet === 'cohort'}
+        onClose={closeSheet}
+        memberId={memberId}
+        currentCohortId={cohortId}
+      />
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { QueryView, SectionHeader, SkeletonCards } from '../../components';
+import { useMembership } from '../../hooks/useMemberships';
+import { SubscriptionHistory } from '../billing/SubscriptionHistory';
+import { SubscriptionSummary } from '../billing/SubscriptionSummary';
+import { ComplimentaryAccess } from './ComplimentaryAccess';
+import { MemberAssignment } from './MemberAssignment';
+import { MembershipChip } from './MembershipRow';
+import { PersonHeader } from './PersonHeader';
+
+export function MembershipScreen({ route }: StaticScreenProps<{ memberId: string }>) {
+  const { memberId } = route.params;
+  const query = useMembership(memberId);
+
+  return (
+    <SubscriptionHistory
+      memberId={memberId}
+      renderHeader={(subscription) => (
+        <>
+          <QueryView query={query} skeleton={<SkeletonCards heights={[72, 66]} />}>
+            {(membership) => (
+              <>
+                <PersonHeader person={membership} chip={<MembershipChip membership={membership} />} />
+                <MemberAssignment membership={membership} />
+              </>
+            )}
+          </QueryView>
+          <SectionHeader title="Subscription" />
+          <SubscriptionSummary subscription={subscription} />
+          <ComplimentaryAccess memberId={memberId} subscription={subscription} />
+        </>
+      )}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { SetupChecklist } from '../../api/generated';
+import { Card, CardHeader, ErrorBanner, ListRow, ProgressBar, RowGroup, TickMark } from '../../components';
+import { useLoadStarterRecipes } from '../../hooks/useProgramOverview';
+import { InviteSheet } from './InviteSheet';
+
+export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist }) {
+  const linkTo = useLinkTo();
+  const loadRecipes = useLoadStarterRecipes();
+  const [isInviting, setIsInviting] = useState(false);
+
+  const steps = [
+    {
+      isDone: checklist.hasCoach,
+      title: 'Invite a coach',
+      hint: 'Done once she joins with her code',
+      start: () => setIsInviting(true),
+    },
+    {
+      isDone: checklist.hasRecipes,
+      isRunning: loadRecipes.isPending,
+      title: 'Load the starter recipes',
+      hint: 'Coaches build meal plans from them',
+      start: () => loadRecipes.mutate({}),
+    },
+    {
+      isDone: checklist.hasContent,
+      title: 'Add content',
+      hint: 'A workout, breathwork or meditation',
+      start: () => linkTo('/content/new'),
+    },
+    {
+      isDone: checklist.hasCohort,
+      title: 'Open a cohort',
+      hint: 'New members meet their coach there',
+      start: () => linkTo('/cohorts/new'),
+    },
+    {
+      isDone: checklist.hasWeeklySession,
+      title: 'Schedule the weekly session',
+      hint: 'Group coaching for everyone',
+      start: () => linkTo('/sessions/new'),
+    },
+  ];
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+
+  return (
+    <Card>
+      <CardHeader title="Set up your program" subtitle={`${doneCount} of ${steps.length} done`} />
+      <ProgressBar label="Setup progress" progress={doneCount / steps.length} />
+      <RowGroup variant="plain">
+        {steps.map(({ isDone, isRunning, title, hint, start }) => (
+          <ListRow
+            key={title}
+            leading={<TickMark isChecked={isDone} />}
+            title={title}
+            titleTone={isDone ? 'muted' : 'default'}
+            subtitle={isDone ? 'Done' : hint}
+            trailing={isRunning ? <ActivityIndicator size={18} aria-label="Loading" /> : undefined}
+            onPress={isDone || isRunning ? undefined : start}
+          />
+        ))}
+      </RowGroup>
+      <ErrorBanner error={loadRecipes.error} />
+      <InviteSheet isVisible={isInviting} onClose={() => setIsInviting(false)} />
+    </Card>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Role, StaffRole, TeamMember } from '../../api/generated';
+import type { Choice } from '../../components';
+import { formatCount } from '../../utils/numbers';
+
+export const ROLE_LABELS: Record<Role, string> = {
+  member: 'Member',
+  coach: 'Coach',
+  lead: 'Program lead',
+  admin: 'Admin',
+};
+
+export const ROLE_CHOICES: Choice<StaffRole>[] = [
+  {
+    value: 'coach',
+    label: ROLE_LABELS.coach,
+    description: 'Sees and coaches her own members',
+    icon: 'heart',
+  },
+  {
+    value: 'lead',
+    label: ROLE_LABELS.lead,
+    description: 'Also all members, content and moderation',
+    icon: 'star',
+    iconTone: 'blue',
+  },
+  {
+    value: 'admin',
+    label: ROLE_LABELS.admin,
+    description: 'Also the team, assignments and access',
+    icon: 'shield-checkmark',
+    iconTone: 'violet',
+  },
+];
+
+/** Lapsed members take none of her time. */
+export const countLoad = ({ activeCount, onboardingCount }: TeamMember) => activeCount + onboardingCount;
+
+/** `Coach · 8 members`. */
+export function describeTeamMember(staff: TeamMember): string {
+  const load = countLoad(staff);
+  return `${ROLE_LABELS[staff.role]} · ${load === 0 ? 'No members' : formatCount(load, 'member')}`;
+}
