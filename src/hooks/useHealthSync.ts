@@ -48,7 +48,9 @@ export function useSyncHealth() {
       await saveHealthReadings({ path: { memberId }, body: { readings } });
       void invalidateOperations(queryClient, [
         'getHabitSettings',
+        'getProgressSummary',
         'getTodaySummary',
+        'getWeightTrend',
         'listDaySummaries',
         'listHabitEntries',
       ]);

@@ -1,7 +1,10 @@
 import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { listDaySummariesOptions } from '../api/generated/@tanstack/react-query.gen';
+import {
+  listDaySummariesOptions,
+  listExerciseSummariesOptions,
+} from '../api/generated/@tanstack/react-query.gen';
 import type { OperationId, OperationRequest } from '../api/queryKeys';
 import { addDaysToDate } from '../utils/dates';
 import { useAccount } from './useAccount';
@@ -47,7 +50,7 @@ async function prefetchHabitHistory(
   removeInactiveRanges(queryClient, 'listHabitEntries', (_from, to) => to < today);
 }
 
-/** Caches the week ahead and the habit history for offline use, after each response of Today. */
+/** Caches the week ahead, the habit history and her last sets for offline use, after each response of Today. */
 export function useOfflinePrefetch(): void {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
@@ -59,6 +62,10 @@ export function useOfflinePrefetch(): void {
     void Promise.allSettled([
       prefetchWeek(queryClient, memberId, today),
       prefetchHabitHistory(queryClient, memberId, today),
+      queryClient.fetchQuery({
+        ...listExerciseSummariesOptions({ path: { memberId } }),
+        staleTime: STALE_TIME_MS,
+      }),
     ]);
   }, [queryClient, memberId, today, dataUpdatedAt]);
 }

@@ -3,6 +3,7 @@ import { clearSession, getCredentials, saveSession } from '../api/session';
 import { requestConfirmation } from '../components';
 import { removeDrafts } from '../offline/messageDrafts';
 import { countUnsentEntries, QUEUES } from '../offline/queues';
+import { clearWorkoutDrafts } from '../stores/workoutDrafts';
 import { formatCount } from '../utils/numbers';
 
 /** Signs the app in with the response of `signIn`, `signUp` or `resetPassword`. */
@@ -16,6 +17,7 @@ export async function endSession(): Promise<void> {
   if (!credentials) return;
   await Promise.all(QUEUES.map((queue) => queue.discardAll()));
   await removeDrafts(credentials.accountId);
+  clearWorkoutDrafts();
   await clearSession();
   // If this request fails, the session expires on the server; no copy of its tokens remains.
   signOut({ body: { refreshToken: credentials.refreshToken } }).catch(() => undefined);

@@ -1,1 +1,55 @@
-export const trainingRoutes = {};
+import { LibraryScreen } from '../../screens/library/LibraryScreen';
+import { PlayerScreen } from '../../screens/player/PlayerScreen';
+import { ProgressScreen } from '../../screens/progress/ProgressScreen';
+import { RecordsScreen } from '../../screens/progress/RecordsScreen';
+import { StreakScreen } from '../../screens/progress/StreakScreen';
+import { WorkoutHistoryScreen } from '../../screens/progress/WorkoutHistoryScreen';
+import { WeekScreen } from '../../screens/week/WeekScreen';
+import { STAFF_AUDIENCES } from '../audiences';
+import { defineScreen, defineTab } from '../defineRoute';
+
+const HISTORY_AUDIENCES = ['member', 'lapsed', ...STAFF_AUDIENCES] as const;
+
+export const trainingRoutes = {
+  Library: defineTab({
+    component: LibraryScreen,
+    title: 'Library',
+    path: 'library',
+    audiences: ['member'],
+    icon: 'barbell',
+    order: 3,
+  }),
+  Player: defineScreen({
+    component: PlayerScreen,
+    title: '',
+    path: 'player/:contentId',
+    audiences: ['member'],
+  }),
+  Week: defineScreen({ component: WeekScreen, title: 'Your week', path: 'week', audiences: ['member'] }),
+  Progress: defineTab({
+    component: ProgressScreen,
+    title: 'Progress',
+    path: 'progress',
+    audiences: ['member', 'lapsed'],
+    icon: 'trending-up',
+    order: 4,
+  }),
+  Streak: defineScreen({
+    component: StreakScreen,
+    title: 'Workout streak',
+    path: 'members/:memberId/streak',
+    audiences: HISTORY_AUDIENCES,
+  }),
+  Records: defineScreen({
+    component: RecordsScreen,
+    title: 'Personal records',
+    path: 'members/:memberId/records',
+    audiences: HISTORY_AUDIENCES,
+  }),
+  WorkoutHistory: defineScreen({
+    component: WorkoutHistoryScreen,
+    title: 'Workout history',
+    path: 'members/:memberId/workouts',
+    audiences: HISTORY_AUDIENCES,
+  }),
+};

@@ -19,4 +19,5 @@ export const habitEntryKind: LogKind<HabitEntryInput> = {
     listHabitEntries: (entries, log, { query }) =>
       log.date >= query.from && log.date <= query.to ? applyManualEntry(entries, log) : entries,
   },
+  invalidates: ['getProgressSummary', 'getWeightTrend'],
 };

@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import type { ContentItem, DaySummary } from '../../api/generated';
@@ -24,13 +24,13 @@ export const ProgramSection = memo(function ProgramSection({
   isOnboarding,
   ...day
 }: ProgramSectionProps) {
-  const openPath = useLinkTo();
+  const navigation = useNavigation();
   if (!program) return <NoProgramCard isOnboarding={isOnboarding} />;
   if (program.isPaused || program.items.length === 0) return <DayOffCard isPaused={program.isPaused} />;
 
   const nextItem = program.items.find(({ id }) => !isItemCompleted(day, id));
   const otherItems = program.items.filter((item) => item !== nextItem);
-  const openPlayer = ({ id }: ContentItem) => openPath(`/player/${id}`);
+  const openPlayer = ({ id }: ContentItem) => navigation.navigate('Player', { contentId: id });
   const renderTick = ({ id, title }: ContentItem) => (
     <Tick
       label={`${title} done`}
@@ -93,9 +93,9 @@ function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
 }
 
 function DayOffCard({ isPaused }: { isPaused: boolean }) {
-  const openPath = useLinkTo();
+  const navigation = useNavigation();
   return (
-    <Touchable onPress={() => openPath('/week')}>
+    <Touchable onPress={() => navigation.navigate('Week')}>
       <CoverArt type="neutral" icon={isPaused ? 'pause' : 'cafe'} height={132}>
         <AppText variant="title">{isPaused ? 'Your plan is paused' : 'Rest day'}</AppText>
         <AppText variant="caption" tone="muted">

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ContentItem } from '../../api/generated';
-import { AppText, CoverArt, Icon, Row, Stack, Touchable } from '../../components';
+import { AppText, Icon, Row, Stack, Touchable } from '../../components';
 import { colors, spacing } from '../../theme';
 import { formatDuration } from '../../utils/units';
+import { ContentCover } from '../training/ContentCover';
 
 const PLAY_DIAMETER = 48;
 
@@ -20,7 +21,7 @@ export function UpNextCard({
   return (
     <View>
       <Touchable aria-label={`Start ${item.title}`} onPress={onPress}>
-        <CoverArt type={item.type} height={136}>
+        <ContentCover item={item} height={136}>
           <Row align="flex-end" style={styles.content}>
             <Stack flex gap={2}>
               <AppText variant="overline">Up next · {formatDuration(item.durationMin)}</AppText>
@@ -32,7 +33,7 @@ export function UpNextCard({
               <Icon name="play" size={22} tone="onPrimary" />
             </View>
           </Row>
-        </CoverArt>
+        </ContentCover>
       </Touchable>
       <View style={styles.tick}>{tick}</View>
     </View>

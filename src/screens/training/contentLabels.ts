@@ -1,4 +1,4 @@
-import type { ContentItem, Equipment } from '../../api/generated';
+import type { ContentItem, Equipment, Exercise } from '../../api/generated';
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
 import { formatDuration } from '../../utils/units';
@@ -41,4 +41,23 @@ export function getContentAppearance(item: CategoryFields) {
 /** `Breathwork · 5 min`. */
 export function describeContent(item: CategoryFields & Pick<ContentItem, 'durationMin'>): string {
   return `${getContentAppearance(item).label} · ${formatDuration(item.durationMin)}`;
+}
+
+export const CATEGORY_OPTIONS = Object.entries(CONTENT_CATEGORIES).map(([value, { label }]) => ({
+  value: value as ContentCategory,
+  label,
+}));
+
+export const EQUIPMENT_OPTIONS = Object.entries(EQUIPMENT_LABELS).map(([value, label]) => ({
+  value: value as Equipment,
+  label,
+}));
+
+export function describeEquipment(equipment: Equipment[]): string {
+  return equipment.map((key) => EQUIPMENT_LABELS[key]).join(', ') || 'No equipment';
+}
+
+/** `3 × 10` or `2 × 30 s`. */
+export function describePrescription({ sets, reps, measure }: Exercise): string {
+  return `${sets} × ${reps}${measure === 'seconds' ? ' s' : ''}`;
 }

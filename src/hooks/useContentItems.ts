@@ -1,0 +1,70 @@
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+
+import type { ContentItem, ListContentItemsData } from '../api/generated';
+import {
+  getContentItemOptions,
+  listContentItemsInfiniteOptions,
+  saveContentItemMutation,
+  setContentItemArchivedMutation,
+} from '../api/generated/@tanstack/react-query.gen';
+import { invalidateOperations } from '../api/queryKeys';
+import { listCachedResponses } from '../offline/cachedDays';
+import { useAccount } from './useAccount';
+import { usePagedQuery } from './usePagedQuery';
+
+export type ContentQuery = NonNullable<ListContentItemsData['query']>;
+
+export function useContentItems(query: ContentQuery) {
+  return usePagedQuery(listContentItemsInfiniteOptions({ query }));
+}
+
+function findCachedItem(queryClient: QueryClient, memberId: string, contentId: string) {
+  const days = [
+    ...listCachedResponses(queryClient, 'getTodaySummary', memberId).map(({ data }) => data.day),
+    ...listCachedResponses(queryClient, 'listDaySummaries', memberId).flatMap(({ data }) => data),
+  ];
+  const libraryItems = queryClient
+    .getQueriesData<{ pages: { items: ContentItem[] }[] }>({ queryKey: [{ _id: 'listContentItems' }] })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
+  return [...days.flatMap((day) => day.program?.items ?? []), ...libraryItems].find(
+    ({ id }) => id === contentId,
+  );
+}
+
+/** Starts from any cached copy, so that a scheduled item opens at once, and offline. */
+export function usePlayableItem(contentId: string) {
+  const queryClient = useQueryClient();
+  const { id: memberId } = useAccount();
+  return useQuery({
+    ...getContentItemOptions({ path: { contentId } }),
+    initialData: () => findCachedItem(queryClient, memberId, contentId),
+    initialDataUpdatedAt: 0,
+  });
+}
+
+/** Never served from the cache, since a form keeps the values that it starts with. */
+export function useEditableItem(contentId: string) {
+  return useQuery({ ...getContentItemOptions({ path: { contentId } }), gcTime: 0 });
+}
+
+function invalidateContent(queryClient: QueryClient): void {
+  void invalidateOperations(queryClient, [
+    'listContentItems',
+    'getContentItem',
+    'getSchedule',
+    'getProgramTemplate',
+  ]);
+}
+
+export function useSaveContentItem() {
+  const queryClient = useQueryClient();
+  return useMutation({ ...saveContentItemMutation(), onSuccess: () => invalidateContent(queryClient) });
+}
+
+export function useSetContentItemArchived() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...setContentItemArchivedMutation(),
+    onSuccess: () => invalidateContent(queryClient),
+  });
+}

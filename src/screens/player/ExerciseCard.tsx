@@ -1,0 +1,121 @@
+import { StyleSheet } from 'react-native';
+
+import {
+  AppText,
+  Button,
+  Card,
+  CardHeader,
+  Icon,
+  IconDisc,
+  ListRow,
+  Row,
+  RowGroup,
+  Stack,
+  TextDisc,
+} from '../../components';
+import type { SetDraft } from '../../stores/workoutDrafts';
+import { spacing } from '../../theme';
+import type { UnitSystem } from '../../utils/units';
+import { describePrescription } from '../training/contentLabels';
+import { SetColumnHeadings, SetInputRow } from './SetInputRow';
+import { isExerciseDone, MAX_SET_COUNT, type ExerciseRows } from './setRows';
+
+interface CollapsedExerciseProps {
+  exerciseRows: ExerciseRows;
+  exerciseNumber: number;
+  onExpand: () => void;
+}
+
+export function CollapsedExercise({ exerciseRows, exerciseNumber, onExpand }: CollapsedExerciseProps) {
+  const { exercise, rows } = exerciseRows;
+  const doneCount = rows.filter(({ isDone }) => isDone).length;
+  return (
+    <RowGroup>
+      <ListRow
+        title={exercise.name}
+        subtitle={doneCount > 0 ? `${doneCount} of ${rows.length} sets done` : describePrescription(exercise)}
+        leading={
+          isExerciseDone(exerciseRows) ? (
+            <IconDisc name="checkmark" size={34} />
+          ) : (
+            <TextDisc text={String(exerciseNumber)} size={34} />
+          )
+        }
+        trailing={<Icon name="chevron-down" size={18} tone="muted" />}
+        onPress={onExpand}
+      />
+    </RowGroup>
+  );
+}
+
+interface ExerciseCardProps {
+  exerciseRows: ExerciseRows;
+  units: UnitSystem;
+  /** A `setIndex` past the last set adds one. */
+  onChangeSet: (setIndex: number, changes: SetDraft) => void;
+  onStartHold: (seconds: number) => void;
+  onRequestFormCheck: () => void;
+}
+
+export function ExerciseCard({
+  exerciseRows: { exercise, rows },
+  units,
+  onChangeSet,
+  onStartHold,
+  onRequestFormCheck,
+}: ExerciseCardProps) {
+  const holdSeconds = exercise.measure === 'seconds' && rows.find(({ isDone }) => !isDone)?.value?.reps;
+  return (
+    <Card>
+      <CardHeader
+        title={exercise.name}
+        subtitle={exercise.cue}
+        trailing={
+          <AppText variant="caption" tone="muted">
+            {describePrescription(exercise)}
+          </AppText>
+        }
+      />
+      <Stack gap="xs">
+        <SetColumnHeadings exercise={exercise} units={units} />
+        {rows.map((row, index) => (
+          <SetInputRow
+            key={index}
+            exercise={exercise}
+            units={units}
+            row={row}
+            setNumber={index + 1}
+            onChange={(changes) => onChangeSet(index, changes)}
+          />
+        ))}
+      </Stack>
+      {holdSeconds ? (
+        <Button
+          label={`Start ${holdSeconds} s timer`}
+          icon="timer-outline"
+          variant="secondary"
+          size="small"
+          onPress={() => onStartHold(holdSeconds)}
+        />
+      ) : null}
+      <Row wrap gap={0} justify="space-between" style={styles.actions}>
+        <Button
+          label="Add set"
+          icon="add"
+          variant="text"
+          tone="muted"
+          disabled={rows.length >= MAX_SET_COUNT}
+          onPress={() => onChangeSet(rows.length, {})}
+        />
+        <Button
+          label="Request form check"
+          icon="videocam-outline"
+          variant="text"
+          onPress={onRequestFormCheck}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { marginTop: -spacing.xs, marginBottom: -spacing.sm } });

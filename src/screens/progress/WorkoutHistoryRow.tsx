@@ -1,0 +1,86 @@
+import type { WorkoutHistoryEntry } from '../../api/generated';
+import { AppText, Button, Chip, ListRow, RowGroup, Sheet } from '../../components';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { deleteWorkoutLogs } from '../../hooks/useWorkoutLogs';
+import { formatRelativeDay } from '../../utils/dates';
+import { formatSet, isSameExercise } from '../../utils/exerciseSets';
+import { formatCount } from '../../utils/numbers';
+import { formatDuration } from '../../utils/units';
+import { getContentAppearance } from '../training/contentLabels';
+
+function describeEntry({ date, durationSeconds, rpe }: WorkoutHistoryEntry): string {
+  return [
+    formatRelativeDay(date),
+    durationSeconds && formatDuration(durationSeconds / 60),
+    rpe && `Effort ${rpe}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function WorkoutHistoryRow({ entry, onPress }: { entry: WorkoutHistoryEntry; onPress: () => void }) {
+  const { icon, tone } = getContentAppearance(entry);
+  const recordCount = entry.records.length;
+  return (
+    <ListRow
+      icon={icon}
+      iconTone={tone}
+      title={entry.title}
+      subtitle={describeEntry(entry)}
+      accessibilityLabel={[
+        entry.title,
+        describeEntry(entry),
+        ...(recordCount > 0 ? [formatCount(recordCount, 'record')] : []),
+      ].join(', ')}
+      trailing={recordCount > 0 ? <Chip icon="trophy" tone="amber" label={String(recordCount)} /> : undefined}
+      onPress={onPress}
+    />
+  );
+}
+
+/** The sets of one log. Its member can remove it. */
+export function WorkoutLogSheet({
+  entry,
+  onClose,
+}: {
+  entry: WorkoutHistoryEntry | null;
+  onClose: () => void;
+}) {
+  const { units } = useAccount();
+  const canRemove = useIsEnrolledMember();
+
+  function removeLog({ title, type, workoutStyle, records, ...log }: WorkoutHistoryEntry) {
+    onClose();
+    void deleteWorkoutLogs([log]);
+  }
+
+  return (
+    <Sheet
+      isVisible={entry !== null}
+      onClose={onClose}
+      title={entry?.title ?? ''}
+      subtitle={entry ? describeEntry(entry) : undefined}
+    >
+      <RowGroup variant="plain">
+        {entry?.exercises.map((exercise, index) => (
+          <ListRow
+            key={index}
+            title={exercise.name}
+            subtitle={exercise.sets.map((set) => formatSet(set, exercise.measure, units)).join(',  ')}
+            trailing={
+              entry.records.some((record) => isSameExercise(record, exercise)) && (
+                <Chip icon="trophy" tone="amber" label="Record" />
+              )
+            }
+          />
+        ))}
+      </RowGroup>
+      {entry?.type === 'workout' && entry.exercises.length === 0 && (
+        <AppText tone="muted">No sets were logged.</AppText>
+      )}
+      {entry && canRemove && (
+        <Button label="Remove from history" variant="danger" onPress={() => removeLog(entry)} />
+      )}
+    </Sheet>
+  );
+}

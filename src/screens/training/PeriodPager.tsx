@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, IconButton, Row } from '../../components';
+
+interface PeriodPagerProps {
+  title: string;
+  /** Names the period in the labels "Previous …" and "Next …". */
+  periodName: 'week' | 'month';
+  hasPrevious?: boolean;
+  hasNext?: boolean;
+  onStep: (step: -1 | 1) => void;
+}
+
+export function PeriodPager({
+  title,
+  periodName,
+  hasPrevious = true,
+  hasNext = true,
+  onStep,
+}: PeriodPagerProps) {
+  return (
+    <Row>
+      <IconButton
+        icon="chevron-back"
+        label={`Previous ${periodName}`}
+        variant="plain"
+        disabled={!hasPrevious}
+        onPress={() => onStep(-1)}
+      />
+      <AppText variant="bodyStrong" align="center" role="heading" aria-live="polite" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton
+        icon="chevron-forward"
+        label={`Next ${periodName}`}
+        variant="plain"
+        disabled={!hasNext}
+        onPress={() => onStep(1)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 } });

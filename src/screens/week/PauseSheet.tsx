@@ -1,0 +1,89 @@
+import { useState } from 'react';
+
+import type { PauseReason } from '../../api/generated';
+import {
+  AppText,
+  Button,
+  ChipGroup,
+  DateField,
+  ErrorBanner,
+  Row,
+  Sheet,
+  showToast,
+  Stack,
+  Stepper,
+  type SheetProps,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { usePauseDays } from '../../hooks/useSchedule';
+import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { formatCount } from '../../utils/numbers';
+import { PAUSE_REASON_OPTIONS } from '../training/scheduleLabels';
+
+const MAX_DAYS_BACK = 7;
+const MAX_START_DAYS_AHEAD = 60;
+const MAX_PAUSE_DAYS = 28;
+
+export function PauseSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>) {
+  return (
+    <Sheet
+      {...sheetProps}
+      title="Pause some days"
+      subtitle="Paused days don't count against your streak or adherence. Your coach will see them."
+    >
+      <PauseForm onSaved={sheetProps.onClose} />
+    </Sheet>
+  );
+}
+
+function PauseForm({ onSaved }: { onSaved: () => void }) {
+  const { id: memberId } = useAccount();
+  const today = useLocalToday();
+  const [reason, setReason] = useState<PauseReason>('ill');
+  const [from, setFrom] = useState(today);
+  const [dayCount, setDayCount] = useState(1);
+  const pause = usePauseDays();
+  const range = { from, to: addDaysToDate(from, dayCount - 1) };
+  const rangeLabel = formatDateRange(range.from, range.to);
+
+  function savePause() {
+    pause.mutate(
+      { path: { memberId }, body: { range, reason } },
+      {
+        onSuccess: () => {
+          onSaved();
+          showToast(`Paused ${rangeLabel}`);
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <ChipGroup label="Reason" options={PAUSE_REASON_OPTIONS} value={reason} onChange={setReason} />
+      <DateField
+        label="From"
+        value={from}
+        onChange={setFrom}
+        minimumDate={addDaysToDate(today, -MAX_DAYS_BACK)}
+        maximumDate={addDaysToDate(today, MAX_START_DAYS_AHEAD)}
+      />
+      <Row>
+        <Stack flex>
+          <AppText variant="bodyStrong">How long?</AppText>
+        </Stack>
+        <Stepper
+          label="days"
+          value={dayCount}
+          onChange={setDayCount}
+          min={1}
+          max={MAX_PAUSE_DAYS}
+          formatValue={(count) => formatCount(count, 'day')}
+        />
+      </Row>
+      <ErrorBanner error={pause.error} />
+      <Button label={`Pause ${rangeLabel}`} isLoading={pause.isPending} onPress={savePause} />
+    </>
+  );
+}

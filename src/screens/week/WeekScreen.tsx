@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import type { ScheduleDay } from '../../api/generated';
+import { getErrorMessage } from '../../api/problemMessages';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Screen,
+  showToast,
+  SkeletonCards,
+} from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { DAYS_PER_WEEK, useResumeDays, useSchedule } from '../../hooks/useSchedule';
+import { addDaysToDate, formatDateRange, formatRelativeDay } from '../../utils/dates';
+import { getContentAppearance } from '../training/contentLabels';
+import { DayCard } from '../training/DayCard';
+import { PeriodPager } from '../training/PeriodPager';
+import { describePause, describeScheduledItem } from '../training/scheduleLabels';
+import { MoveSheet, type MoveSource } from './MoveSheet';
+import { PauseSheet } from './PauseSheet';
+
+/** The server lets her change days from one week back to 90 days ahead. */
+const WEEK_OFFSET_RANGE = { min: -1, max: 11 };
+
+export function WeekScreen() {
+  const { id: memberId } = useAccount();
+  const today = useLocalToday();
+  const [weekOffset, setWeekOffset] = useState(0);
+  const [moveSource, setMoveSource] = useState<MoveSource | null>(null);
+  const [isPauseSheetVisible, setIsPauseSheetVisible] = useState(false);
+  const from = addDaysToDate(today, weekOffset * DAYS_PER_WEEK);
+  const schedule = useSchedule(memberId, from);
+
+  return (
+    <Screen
+      onRefresh={schedule.refetch}
+      header={
+        <PeriodPager
+          title={formatDateRange(from, addDaysToDate(from, DAYS_PER_WEEK - 1))}
+          periodName="week"
+          hasPrevious={weekOffset > WEEK_OFFSET_RANGE.min}
+          hasNext={weekOffset < WEEK_OFFSET_RANGE.max}
+          onStep={(step) => setWeekOffset(weekOffset + step)}
+        />
+      }
+      footer={
+        <Button
+          label="Pause some days"
+          icon="pause"
+          variant="secondary"
+          onPress={() => setIsPauseSheetVisible(true)}
+        />
+      }
+    >
+      <QueryView query={schedule} skeleton={<SkeletonCards heights={[164, 104, 48, 164]} />}>
+        {(days) =>
+          days.some(({ isPlanned, isPaused }) => isPlanned || isPaused) ? (
+            days.map((day) => <WeekDay key={day.date} day={day} onMove={setMoveSource} />)
+          ) : (
+            <EmptyState
+              icon="sparkles"
+              title={weekOffset < 0 ? 'Nothing was planned that week.' : 'Your coach is building your plan.'}
+              message="The Library is open whenever you feel like moving."
+            />
+          )
+        }
+      </QueryView>
+      <MoveSheet source={moveSource} onClose={() => setMoveSource(null)} />
+      <PauseSheet isVisible={isPauseSheetVisible} onClose={() => setIsPauseSheetVisible(false)} />
+    </Screen>
+  );
+}
+
+function WeekDay({ day, onMove }: { day: ScheduleDay; onMove: (source: MoveSource) => void }) {
+  const navigation = useNavigation();
+  const { id: memberId } = useAccount();
+  const resume = useResumeDays();
+  const { date, items, isPaused, isPlanned } = day;
+
+  function resumeDay() {
+    resume.mutate(
+      { path: { memberId }, query: { from: date, to: date } },
+      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
+    );
+  }
+
+  return (
+    <DayCard
+      title={formatRelativeDay(date)}
+      isToday={date === useLocalToday()}
+      emptyLabel={items.length > 0 ? undefined : isPlanned ? 'Rest day' : 'Not planned yet'}
+      pauseLabel={isPaused ? describePause(day) : undefined}
+      action={isPaused ? { label: 'Resume', isLoading: resume.isPending, onPress: resumeDay } : undefined}
+    >
+      {items.map((item) => (
+        <ListRow
+          key={item.id}
+          title={item.title}
+          titleTone={isPaused ? 'muted' : 'default'}
+          subtitle={describeScheduledItem(item)}
+          icon={getContentAppearance(item).icon}
+          iconTone={isPaused ? 'muted' : getContentAppearance(item).tone}
+          onPress={() => navigation.navigate('Player', { contentId: item.id })}
+          control={
+            item.isCompleted ? (
+              <Chip label="Done" tone="primary" icon="checkmark" />
+            ) : (
+              <Button
+                label="Move"
+                accessibilityLabel={`Move ${item.title}, ${formatRelativeDay(date)}`}
+                variant="text"
+                onPress={() => onMove({ item, date })}
+              />
+            )
+          }
+        />
+      ))}
+    </DayCard>
+  );
+}
