@@ -1,3 +1,5 @@
 export const COACHING_PROBLEMS = {
   target_required: 409,
+  check_in_not_due: 409,
+  check_in_already_replied: 409,
 } as const;

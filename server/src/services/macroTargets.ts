@@ -7,6 +7,7 @@ import type { BodyProfile, TargetValues } from '../domain/macroTargets.js';
 import { listWeighIns } from './coaching/weighIns.js';
 import { getIntake } from './intakes.js';
 import type { Member, User } from './members.js';
+import { postPlanUpdate } from './messages/sending.js';
 import { notifyUsers } from './notifications.js';
 
 export type MacroTarget = typeof macroTargets.$inferSelect;
@@ -28,18 +29,27 @@ export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: Local
   return targetsNewestFirst.find(({ effectiveFrom }) => effectiveFrom <= date) ?? null;
 }
 
-/** Stores a target that applies from her today on, replacing one set earlier today. Notifies nobody. */
+export async function findCurrentTarget(context: Context, member: Member): Promise<MacroTarget | null> {
+  const today = toLocalDate(context.clock.now(), member.timezone);
+  return findTargetForDate(await listMacroTargets(context, member.id), today);
+}
+
+/** Stores a target that applies from her today on, replacing one set earlier today. Sends no notification. */
 export async function storeMacroTarget(
-  { db, clock }: Context,
+  transaction: Context,
   member: Member,
   values: TargetValues,
   setBy: string,
 ): Promise<MacroTarget> {
+  const { db, clock } = transaction;
   const effectiveFrom = toLocalDate(clock.now(), member.timezone);
   // After she travels west, a target set on her former "today" would otherwise override this one tomorrow.
   await db
     .delete(macroTargets)
     .where(and(eq(macroTargets.memberId, member.id), gt(macroTargets.effectiveFrom, effectiveFrom)));
+  if (setBy !== member.id) {
+ await postPlanUpdate(transaction, setBy, member.id, { kind: 'targets', from: effectiveFrom, to: null });
+}
   return getFirstRow(
     await db
       .insert(macroTargets)

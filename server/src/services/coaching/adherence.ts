@@ -13,8 +13,8 @@ import {
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
 import { HABIT_TYPES } from '../../domain/habits.js';
 import type { Member } from '../members.js';
+import { selectShownHabitValues } from './habitValues.js';
 import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
-import { selectShownHabitValues } from './weighIns.js';
 
 /** This week and the week before it. */
 const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
@@ -38,7 +38,7 @@ export const adherenceColumns = {
     select date, content_id from ${workoutLogs} where ${isInHistory} and not is_deleted
   ) completed_item`),
   waterGoalOffsets: selectOffsets(
-    sql`${selectShownHabitValues('water_ml', { memberId, from: firstDate, to: today })} water
+    sql`${selectShownHabitValues({ habitKey: sql`'water_ml'`, memberId, from: firstDate, to: today })} water
       where value >= ${waterGoal} - 1e-6`,
   ),
   pausedOffsets: selectOffsets(sql`${programDays} where ${isInHistory} and is_paused`),

@@ -1,0 +1,64 @@
+import { isNull, sql } from 'drizzle-orm';
+import { check, date, index, integer, jsonb, pgTable, primaryKey, text, unique } from 'drizzle-orm/pg-core';
+import type { WeekFigures } from '../../domain/checkIns.js';
+import type { TargetValues } from '../../domain/macroTargets.js';
+import { idColumn, timestampColumn } from '../columns.js';
+import { authorIdColumn, ownerIdColumn } from './accounts.js';
+
+export const checkIns = pgTable(
+  'check_ins',
+  {
+    id: idColumn(),
+    memberId: ownerIdColumn(),
+    date: date().notNull(),
+    submittedAt: timestampColumn().notNull(),
+    energy: integer().notNull(),
+    hunger: integer().notNull(),
+    stress: integer().notNull(),
+    win: text().notNull(),
+    question: text().notNull(),
+    figures: jsonb().$type<WeekFigures>().notNull(),
+    /** This column and those below are null until staff reply. */
+    repliedAt: timestampColumn(),
+    repliedBy: authorIdColumn(),
+    reply: text(),
+    targetChange: jsonb().$type<{ previous: TargetValues | null; next: TargetValues }>(),
+    mealPlanRange: jsonb().$type<{ from: string; to: string }>(),
+  },
+  (table) => [
+    unique().on(table.memberId, table.date),
+    index().on(table.memberId, table.submittedAt, table.id),
+    index('check_ins_waiting_index').on(table.memberId, table.submittedAt).where(isNull(table.repliedAt)),
+    check(
+      'rating_range',
+      sql`least(${table.energy}, ${table.hunger}, ${table.stress}) >= 1 and greatest(${table.energy}, ${table.hunger}, ${table.stress}) <= 5`,
+    ),
+    check('reply_has_time', sql`(${table.reply} is null) = (${table.repliedAt} is null)`),
+  ],
+);
+
+/** Days that she confirmed in a check-in as fully logged. */
+export const confirmedFoodDays = pgTable(
+  'confirmed_food_days',
+  { memberId: ownerIdColumn(), date: date().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.date] })],
+);
+
+/** The latest due date of which she has been reminded. */
+export const checkInReminders = pgTable('check_in_reminders', {
+  memberId: ownerIdColumn().primaryKey(),
+  dueDate: date().notNull(),
+});
+
+/** Visible to staff only, in exports too. */
+export const staffNotes = pgTable(
+  'staff_notes',
+  {
+    id: idColumn(),
+    memberId: ownerIdColumn(),
+    authorId: authorIdColumn(),
+    body: text().notNull(),
+    createdAt: timestampColumn().notNull(),
+  },
+  (table) => [index().on(table.memberId, table.createdAt, table.id)],
+);

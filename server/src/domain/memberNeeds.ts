@@ -1,0 +1,110 @@
+import type { MemberStatus } from './enums.js';
+
+const PLAN_ENDING_DAYS = 3;
+const NO_LOGS_DAYS = 3;
+const ADHERENCE_DROP_POINTS = 20;
+const FAST_LOSS_PERCENT_PER_WEEK = 1;
+
+/** A reason for a member to need her coach. */
+export type MemberNeed =
+  | { reason: 'unanswered_message'; since: Date }
+  | { reason: 'check_in_waiting'; since: Date; checkInId: string }
+  | { reason: 'review_waiting'; since: Date; reviewCount: number }
+  | { reason: 'plan_to_confirm' }
+  | { reason: 'fast_weight_loss'; percentPerWeek: number }
+  | { reason: 'plan_ending'; plan: 'meals' | 'workouts' | 'both'; daysLeft: number | null }
+  | { reason: 'no_logs'; dayCount: number | null }
+  | { reason: 'adherence_drop'; pointCount: number }
+  | { reason: 'payment_grace' };
+
+/** Most urgent first. */
+const REASON_ORDER: MemberNeed['reason'][] = [
+  'unanswered_message',
+  'check_in_waiting',
+  'review_waiting',
+  'plan_to_confirm',
+  'fast_weight_loss',
+  'plan_ending',
+  'no_logs',
+  'adherence_drop',
+  'payment_grace',
+];
+
+export interface MemberSignals {
+  status: MemberStatus;
+  isInGrace: boolean;
+  isAwaitingConfirmation: boolean;
+  isPausedToday: boolean;
+  messageWaitingSince: Date | null;
+  checkInWaitingSince: Date | null;
+  waitingCheckInId: string | null;
+  reviewWaitingSince: Date | null;
+  pendingReviewCount: number;
+  /** Days from her today to the last planned day: negative once it has passed, null without a plan. */
+  mealDaysLeft: number | null;
+  programDaysLeft: number | null;
+  /** Days since her latest log or her activation, whichever is later; `Infinity` when neither is known. */
+  inactiveDayCount: number;
+  adherencePercent: number | null;
+  previousAdherencePercent: number | null;
+  /** Weekly change as a percentage of her mean weight; negative for a loss. */
+  weeklyRatePercent: number | null;
+}
+
+function findPlanEnding({ mealDaysLeft, programDaysLeft }: MemberSignals): MemberNeed | undefined {
+  const meals = mealDaysLeft ?? -Infinity;
+  const workouts = programDaysLeft ?? -Infinity;
+  if (Math.min(meals, workouts) > PLAN_ENDING_DAYS) return undefined;
+  if (meals === workouts) return { reason: 'plan_ending', plan: 'both', daysLeft: mealDaysLeft };
+  return meals < workouts
+    ? { reason: 'plan_ending', plan: 'meals', daysLeft: mealDaysLeft }
+    : { reason: 'plan_ending', plan: 'workouts', daysLeft: programDaysLeft };
+}
+
+function listActivityNeeds(signals: MemberSignals): MemberNeed[] {
+  const { weeklyRatePercent, inactiveDayCount, adherencePercent, previousAdherencePercent } = signals;
+  const needs: MemberNeed[] = [];
+  if (weeklyRatePercent !== null && -weeklyRatePercent > FAST_LOSS_PERCENT_PER_WEEK) {
+    needs.push({ reason: 'fast_weight_loss', percentPerWeek: -weeklyRatePercent });
+  }
+  const planEnding = findPlanEnding(signals);
+  if (planEnding) needs.push(planEnding);
+  if (inactiveDayCount >= NO_LOGS_DAYS && !signals.isPausedToday) {
+    needs.push({ reason: 'no_logs', dayCount: Number.isFinite(inactiveDayCount) ? inactiveDayCount : null });
+  }
+  if (adherencePercent !== null && previousAdherencePercent !== null) {
+    const pointCount = previousAdherencePercent - adherencePercent;
+    if (pointCount >= ADHERENCE_DROP_POINTS) needs.push({ reason: 'adherence_drop', pointCount });
+  }
+  return needs;
+}
+
+/** In `REASON_ORDER`. A lapsed member has none. */
+export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
+  if (signals.status === 'lapsed') return [];
+  const { messageWaitingSince, checkInWaitingSince, waitingCheckInId, reviewWaitingSince } = signals;
+  const needs: MemberNeed[] = [];
+  if (messageWaitingSince) needs.push({ reason: 'unanswered_message', since: messageWaitingSince });
+  if (checkInWaitingSince && waitingCheckInId) {
+    needs.push({ reason: 'check_in_waiting', since: checkInWaitingSince, checkInId: waitingCheckInId });
+  }
+  if (reviewWaitingSince) {
+    needs.push({ reason: 'review_waiting', since: reviewWaitingSince, reviewCount: signals.pendingReviewCount });
+  }
+  if (signals.isAwaitingConfirmation) needs.push({ reason: 'plan_to_confirm' });
+  if (signals.status === 'active') needs.push(...listActivityNeeds(signals));
+  if (signals.isInGrace) needs.push({ reason: 'payment_grace' });
+  return needs;
+}
+
+const getRank = (need?: MemberNeed) => (need ? REASON_ORDER.indexOf(need.reason) : REASON_ORDER.length);
+const getWaitStart = (need?: MemberNeed) => (need && 'since' in need ? need.since.getTime() : 0);
+
+/** Orders by the most urgent reason, then the longest wait, then the number of reasons. */
+export function compareNeeds(first: MemberNeed[], second: MemberNeed[]): number {
+  return (
+    getRank(first[0]) - getRank(second[0]) ||
+    getWaitStart(first[0]) - getWaitStart(second[0]) ||
+    second.length - first.length
+  );
+}

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import {
+  checkInFormSchema,
+  checkInInputSchema,
+  checkInReplyInputSchema,
+  checkInSchema,
+  weeklyAdjustmentSchema,
+} from '../../schemas/checkIns.js';
+import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import { macroTargetInputSchema } from '../../schemas/macroTargets.js';
+import { mealPlanWeekSchema } from '../../schemas/mealPlans.js';
+import { ACCESS } from '../../services/access.js';
+import { getCheckInForm } from '../../services/coaching/checkInForm.js';
+import { draftNextWeekMeals } from '../../services/coaching/checkInMeals.js';
+import { getWeeklyAdjustment, replyToCheckIn } from '../../services/coaching/checkInReply.js';
+import { getCheckIn, listCheckIns, submitCheckIn } from '../../services/coaching/checkIns.js';
+import { defineRoute } from '../defineRoute.js';
+
+const checkInParamsSchema = z.object({ checkInId: idSchema });
+
+export const checkInRoutes = [
+  defineRoute({
+    operationId: 'getCheckInForm',
+    summary: "Get when her next check-in is due, with her week's figures and the days to confirm",
+    method: 'get',
+    path: '/members/{memberId}/check-in-form',
+    access: ACCESS.subscriber,
+    response: checkInFormSchema,
+    handle: ({ context, member }) => getCheckInForm(context, member),
+  }),
+  defineRoute({
+    operationId: 'submitCheckIn',
+    summary: 'Submit the check-in that is due; a repeat on the same day returns the stored one',
+    method: 'post',
+    path: '/members/{memberId}/check-ins',
+    access: ACCESS.subscriber,
+    body: checkInInputSchema,
+    response: checkInSchema,
+    handle: ({ context, member, body }) => submitCheckIn(context, member, body),
+  }),
+  defineRoute({
+    operationId: 'listCheckIns',
+    summary: "List a member's check-ins, newest first",
+    method: 'get',
+    path: '/members/{memberId}/check-ins',
+    access: ACCESS.history,
+    query: pageQuerySchema,
+    response: createPageSchema(checkInSchema),
+    handle: ({ context, member, query }) => listCheckIns(context, member.id, query),
+  }),
+  defineRoute({
+    operationId: 'getCheckIn',
+    summary: 'Get a check-in with its reply and what the reply changed',
+    method: 'get',
+    path: '/members/{memberId}/check-ins/{checkInId}',
+    access: ACCESS.history,
+    params: checkInParamsSchema,
+    response: checkInSchema,
+    handle: ({ context, member, params }) => getCheckIn(context, member.id, params.checkInId),
+  }),
+  defineRoute({
+    operationId: 'getWeeklyAdjustment',
+    summary: 'Estimate her expenditure over the last 21 days and propose a target',
+    method: 'get',
+    path: '/members/{memberId}/weekly-adjustment',
+    access: ACCESS.staff,
+    response: weeklyAdjustmentSchema,
+    handle: ({ context, member }) => getWeeklyAdjustment(context, member),
+  }),
+  defineRoute({
+    operationId: 'draftNextWeekMeals',
+    summary: 'Draft her next 7 days of meals, for her current target or for one that is not saved yet',
+    method: 'post',
+    path: '/members/{memberId}/weekly-adjustment/meal-draft',
+    access: ACCESS.staff,
+    body: z.object({ target: macroTargetInputSchema.nullable() }),
+    response: mealPlanWeekSchema,
+    handle: ({ context, member, body }) => draftNextWeekMeals(context, member, body.target),
+  }),
+  defineRoute({
+    operationId: 'replyToCheckIn',
+    summary: 'Reply to a check-in, optionally with a new target and new meals, in one notification',
+    method: 'post',
+    path: '/members/{memberId}/check-ins/{checkInId}/reply',
+    access: ACCESS.staff,
+    params: checkInParamsSchema,
+    body: checkInReplyInputSchema,
+    response: checkInSchema,
+    handle: ({ context, actor, member, params, body }) =>
+      replyToCheckIn(context, actor, member, params.checkInId, body),
+  }),
+];

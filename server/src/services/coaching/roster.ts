@@ -1,0 +1,93 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
+import { compareNeeds, listMemberNeeds } from '../../domain/memberNeeds.js';
+import { toWeeklyRateKg } from '../../domain/weightTrend.js';
+import { isLeadOrAdmin } from '../access.js';
+import { getIntake } from '../intakes.js';
+import { findCurrentTarget, getBodyProfile } from '../macroTargets.js';
+import { type Member, selectAccountRows, toMember, type User } from '../members.js';
+import { getActivationOffset } from './adherence.js';
+import { attachLocalDates, type DatedMember } from './memberBatch.js';
+import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
+
+const nameCollator = new Intl.Collator('en');
+
+function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
+  const { member, today } = datedMember;
+  const activationOffset = getActivationOffset(datedMember);
+  const history = { ...activity, activationOffset };
+  const adherence = calculateAdherence(history);
+  const weeklyRateKg = toWeeklyRateKg(activity);
+  const hasIntake = member.intakeSubmittedAt !== null;
+  const needs = listMemberNeeds({
+    ...activity,
+    status: member.status,
+    isInGrace: member.entitlement?.state === 'grace',
+    isAwaitingConfirmation: member.cohortId !== null && member.planConfirmedAt === null,
+    isPausedToday: activity.pausedOffsets.includes(0),
+    inactiveDayCount: Math.min(activity.latestLog?.daysAgo ?? Infinity, activationOffset),
+    adherencePercent: adherence.percent,
+    previousAdherencePercent: calculateAdherence(history, ADHERENCE_DAY_COUNT).percent,
+    weeklyRatePercent:
+      weeklyRateKg !== null && activity.meanWeightKg ? (100 * weeklyRateKg) / activity.meanWeightKg : null,
+  });
+  return {
+    id: member.id,
+    displayName: member.displayName,
+    status: member.status,
+    coach: member.coachId && activity.coachName ? { id: member.coachId, displayName: activity.coachName } : null,
+    hasIntake,
+    today,
+    needs,
+    adherence,
+    adherencePercent: member.status === 'active' ? adherence.percent : null,
+    latestLog: activity.latestLog,
+    unreadMessageCount: activity.unreadMessageCount,
+    pendingReviewCount: activity.pendingReviewCount,
+    hasUpcomingMeals: activity.mealDaysLeft !== null && activity.mealDaysLeft >= 0,
+    hasUpcomingProgram: activity.programDaysLeft !== null && activity.programDaysLeft >= 0,
+  };
+}
+
+async function summarizeMembers(context: Context, members: Member[]) {
+  const datedMembers = attachLocalDates(members, context.clock.now());
+  const activities = await listRosterActivity(context, datedMembers);
+  return datedMembers.flatMap((datedMember, index) => {
+    const activity = activities[index];
+    return activity ? [summarizeMember(datedMember, activity)] : [];
+  });
+}
+
+const isMember = eq(users.role, 'member');
+const allMembersQuery = definePreparedQuery('allMembers', (db) => selectAccountRows(db).where(isMember));
+const coachedMembersQuery = definePreparedQuery('coachedMembers', (db) =>
+  selectAccountRows(db).where(and(isMember, eq(memberProfiles.coachId, sql.placeholder('coachId')))),
+);
+
+/** Everyone whom `staff` may see and who has ever had access, sorted by need. Runs 2 queries. */
+export async function listRosterMembers(context: Context, staff: User) {
+  const { db, clock } = context;
+  const rows = await (isLeadOrAdmin(staff)
+    ? allMembersQuery(db).execute()
+    : coachedMembersQuery(db).execute({ coachId: staff.id }));
+  const now = clock.now();
+  const members = rows.map((row) => toMember(row, now)).filter(({ status }) => status !== 'pending_payment');
+  return (await summarizeMembers(context, members)).sort(
+    (a, b) => compareNeeds(a.needs, b.needs) || nameCollator.compare(a.displayName, b.displayName),
+  );
+}
+
+export async function getMemberOverview(context: Context, member: Member) {
+  const hasIntake = member.intakeSubmittedAt !== null;
+  const [summaries, target, intake, bodyProfile] = await Promise.all([
+    summarizeMembers(context, [member]),
+    findCurrentTarget(context, member),
+    hasIntake ? getIntake(context, member.id) : null,
+    hasIntake ? getBodyProfile(context, member.id) : null,
+  ]);
+  return { ...member, ...getFirstRow(summaries), target, intake, weightKg: bodyProfile?.weightKg ?? null };
+}

@@ -1,0 +1,129 @@
+import { describe, expect, test } from 'vitest';
+import { insertDailyFoodLogs, insertDailyWeighIns, insertMacroTarget } from '../../dev/factories/coaching.js';
+import { listDates } from '../../src/domain/dates.js';
+import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
+import { TODAY } from '../support/fakeClock.js';
+import { startTestServer } from '../support/testServer.js';
+import { createCoachedMember, listNotificationTitles } from './support.js';
+
+const server = await startTestServer();
+const { context } = server;
+await loadStarterRecipes(context);
+
+const FULL_DAYS = { from: '2026-12-28', to: '2027-01-08' };
+const NEW_TARGET = { kcal: 1683, proteinG: 140, carbsG: 176, fatG: 47 };
+
+/** She ate 1,650 kcal on 12 days, half-logged 2 more, and lost 0.3 kg a week. */
+async function createCheckedInMember(confirmedDates = listDates(FULL_DAYS)) {
+  const people = await createCoachedMember(server);
+  const { coach, member, path } = people;
+  await insertMacroTarget(context, member.id);
+  await insertDailyFoodLogs(context, member.id, FULL_DAYS, 1650);
+  await insertDailyFoodLogs(context, member.id, { from: '2027-01-09', to: '2027-01-10' }, 700);
+  await insertDailyWeighIns(context, member.id, TODAY, -0.3);
+  const { body: checkIn } = await member.api
+    .post(`${path}/check-ins`)
+    .send({ energy: 4, hunger: 2, stress: 3, win: '', question: '', confirmedDates });
+  const checkInPath = `${path}/check-ins/${checkIn.id}`;
+  return {
+    ...people,
+    checkIn,
+    checkInPath,
+    draftMeals: (target) => coach.api.post(`${path}/weekly-adjustment/meal-draft`).send({ target }),
+    sendReply: (fields = {}) =>
+      coach.api.post(`${checkInPath}/reply`).send({ reply: 'Great week!', target: null, mealPlanFrom: null, ...fields }),
+    getDay: async (date) => (await member.api.get(`${path}/days`).query({ from: date, to: date })).body[0],
+  };
+}
+
+describe('getWeeklyAdjustment', () => {
+  test('estimates from confirmed days only', async () => {
+    const { coach, path } = await createCheckedInMember();
+
+    const { body } = await coach.api.get(`${path}/weekly-adjustment`);
+
+    expect(body).toMatchObject({ estimate: { expenditureKcal: 1980 }, proposal: { target: NEW_TARGET } });
+  });
+
+  test('does not count a confirmed day that has no logs', async () => {
+    const { coach, path } = await createCheckedInMember(['2026-12-27', ...listDates(FULL_DAYS).slice(1)]);
+
+    const { body } = await coach.api.get(`${path}/weekly-adjustment`);
+
+    expect(body).toMatchObject({ proposal: null, missing: { confirmedDayCount: 1 } });
+  });
+});
+
+describe('draftNextWeekMeals', () => {
+  test('leaves her target and meals as they are', async () => {
+    const { draftMeals, getDay } = await createCheckedInMember();
+
+    await draftMeals(NEW_TARGET).expect(200);
+
+    expect(await getDay('2027-01-12')).toMatchObject({ meals: [], target: { kcal: 1659 } });
+  });
+
+  test.each([
+    ['after her published meals when the target stays', null, '2027-01-19'],
+    ['tomorrow when the target changes', NEW_TARGET, '2027-01-12'],
+  ])('starts %s', async (_description, target, expectedFrom) => {
+    const { draftMeals, sendReply } = await createCheckedInMember();
+    await sendReply({ mealPlanFrom: (await draftMeals(null)).body.from });
+
+    expect((await draftMeals(target)).body.from).toBe(expectedFrom);
+  });
+});
+
+describe('replyToCheckIn', () => {
+  test('applies the target and the meals, and tells her what changed in one notification', async () => {
+    const { member, checkInPath, draftMeals, sendReply, getDay } = await createCheckedInMember();
+    const { body: week } = await draftMeals(NEW_TARGET);
+
+    await sendReply({ target: NEW_TARGET, mealPlanFrom: week.from });
+
+    expect((await member.api.get(checkInPath)).body).toMatchObject({
+      reply: 'Great week!',
+      targetChange: { previous: { kcal: 1659 }, next: NEW_TARGET },
+      mealPlanRange: { from: '2027-01-12', to: '2027-01-18' },
+    });
+    expect(await getDay('2027-01-18')).toMatchObject({ target: NEW_TARGET, meals: { length: 4 } });
+    expect(await listNotificationTitles(server, member)).toEqual(['Dana Reyes replied to your check-in']);
+  });
+
+  test('puts the reply on her Today', async () => {
+    const { member, path, checkIn, sendReply } = await createCheckedInMember();
+
+    await sendReply();
+
+    const { body } = await member.api.get(`${path}/today`).query({ date: TODAY });
+    expect(body.checkInPrompt).toEqual({ state: 'replied', checkInId: checkIn.id });
+  });
+
+  test('changes nothing when the meals cannot be published', async () => {
+    const { member, checkInPath, sendReply, getDay } = await createCheckedInMember();
+
+    await sendReply({ target: NEW_TARGET, mealPlanFrom: '2027-01-12' }).expect(409);
+
+    expect((await member.api.get(checkInPath)).body.reply).toBeNull();
+    expect((await getDay(TODAY)).target.kcal).toBe(1659);
+  });
+
+  test('accepts one of two concurrent replies', async () => {
+    const { sendReply } = await createCheckedInMember();
+
+    const responses = await Promise.all([sendReply(), sendReply()]);
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  test("refuses a check-in addressed through another member's path", async () => {
+    const { checkIn } = await createCheckedInMember();
+    const { coach, path } = await createCoachedMember(server);
+
+    const response = await coach.api
+      .post(`${path}/check-ins/${checkIn.id}/reply`)
+      .send({ reply: 'Hello', target: null, mealPlanFrom: null });
+
+    expect(response.status).toBe(404);
+  });
+});

@@ -1,0 +1,112 @@
+import { describe, expect, test } from 'vitest';
+import { insertCheckIn, insertDailyFoodLogs, insertMacroTarget } from '../../dev/factories/coaching.js';
+import { remindCheckInsJob } from '../../src/services/coaching/checkInSchedule.js';
+import { TODAY } from '../support/fakeClock.js';
+import { startTestServer } from '../support/testServer.js';
+import { createCoachedMember, listNotificationTitles } from './support.js';
+
+const server = await startTestServer();
+const { context, clock } = server;
+
+const ANSWERS = { energy: 4, hunger: 2, stress: 3, win: 'Slept well', question: '', confirmedDates: [] };
+
+const getPrompt = async ({ member, path }) => (await member.api.get(`${path}/today`).query({ date: TODAY })).body.checkInPrompt;
+const submitCheckIn = ({ member, path }, fields = {}) => member.api.post(`${path}/check-ins`).send({ ...ANSWERS, ...fields });
+
+describe('schedule', () => {
+  test.each([
+    [6, null],
+    [7, { state: 'due' }],
+  ])('%i days after activation, the prompt on Today is %j', async (activeDayCount, expectedPrompt) => {
+    expect(await getPrompt(await createCoachedMember(server, { activeDayCount }))).toEqual(expectedPrompt);
+  });
+
+  test('a check-in within 7 days of the last one is refused', async () => {
+    const people = await createCoachedMember(server);
+    await insertCheckIn(context, { memberId: people.member.id, date: '2027-01-05' });
+
+    expect((await submitCheckIn(people)).body.code).toBe('check_in_not_due');
+  });
+
+  test('an onboarding member cannot check in', async () => {
+    const people = await createCoachedMember(server, { status: 'onboarding' });
+
+    expect((await submitCheckIn(people)).body.code).toBe('check_in_not_due');
+  });
+});
+
+describe('getCheckInForm', () => {
+  test('offers the logged days since her last check-in, preselecting those from 80% of target', async () => {
+    const { member, path } = await createCoachedMember(server);
+    await insertMacroTarget(context, member.id);
+    await insertCheckIn(context, { memberId: member.id, date: '2027-01-04' });
+    await insertDailyFoodLogs(context, member.id, { from: '2027-01-03', to: '2027-01-04' }, 1400);
+    await insertDailyFoodLogs(context, member.id, { from: '2027-01-10', to: TODAY }, 800);
+
+    const { body } = await member.api.get(`${path}/check-in-form`);
+
+    expect(body.foodDays).toMatchObject([
+      { date: '2027-01-04', isPreselected: true },
+      { date: '2027-01-10', isPreselected: false },
+    ]);
+  });
+});
+
+describe('submitCheckIn', () => {
+  test('stores her mean intake over the confirmed days only', async () => {
+    const people = await createCoachedMember(server);
+    await insertDailyFoodLogs(context, people.member.id, { from: '2027-01-09', to: '2027-01-09' }, 1600);
+    await insertDailyFoodLogs(context, people.member.id, { from: '2027-01-10', to: '2027-01-10' }, 400);
+
+    const { body } = await submitCheckIn(people, { confirmedDates: ['2027-01-09'] });
+
+    expect(body.figures.meanKcal).toBeCloseTo(1600);
+  });
+
+  test('concurrent repeats store one check-in and notify her coach once', async () => {
+    const people = await createCoachedMember(server);
+
+    const responses = await Promise.all([submitCheckIn(people), submitCheckIn(people)]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+    expect((await people.coach.api.get(`${people.path}/check-ins`)).body.items).toHaveLength(1);
+    expect(await listNotificationTitles(server, people.coach)).toEqual(['Maya Thompson checked in']);
+  });
+});
+
+describe('remindCheckInsJob', () => {
+  const REMINDER_TITLE = 'Time for your weekly check-in';
+
+  test('reminds a member once per due date', async () => {
+    const { member } = await createCoachedMember(server);
+
+    await remindCheckInsJob.run(context);
+    clock.advance({ days: 1 });
+    await remindCheckInsJob.run(context);
+
+    expect(await listNotificationTitles(server, member)).toEqual([REMINDER_TITLE]);
+  });
+
+  test('reminds her again a week after she checked in', async () => {
+    const people = await createCoachedMember(server);
+    await remindCheckInsJob.run(context);
+    await submitCheckIn(people);
+    clock.advance({ days: 7 });
+
+    await remindCheckInsJob.run(context);
+
+    expect(await listNotificationTitles(server, people.member)).toEqual([REMINDER_TITLE, REMINDER_TITLE]);
+  });
+
+  test.each([
+    ['at night in her time zone', { timezone: 'America/Los_Angeles' }],
+    ['before her check-in is due', { activeDayCount: 6 }],
+    ['after a lapse', { status: 'lapsed' }],
+  ])('sends nothing %s', async (_description, memberOptions) => {
+    const { member } = await createCoachedMember(server, memberOptions);
+
+    await remindCheckInsJob.run(context);
+
+    expect(await listNotificationTitles(server, member)).toEqual([]);
+  });
+});
