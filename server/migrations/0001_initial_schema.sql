@@ -123,6 +123,46 @@ CREATE TABLE "subscriptions" (
 	"access_ends_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "check_in_reminders" (
+	"member_id" uuid PRIMARY KEY NOT NULL,
+	"due_date" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"submitted_at" timestamp (3) with time zone NOT NULL,
+	"energy" integer NOT NULL,
+	"hunger" integer NOT NULL,
+	"stress" integer NOT NULL,
+	"win" text NOT NULL,
+	"question" text NOT NULL,
+	"figures" jsonb NOT NULL,
+	"replied_at" timestamp (3) with time zone,
+	"replied_by" uuid,
+	"reply" text,
+	"target_change" jsonb,
+	"meal_plan_range" jsonb,
+	CONSTRAINT "check_ins_memberId_date_unique" UNIQUE("member_id","date"),
+	CONSTRAINT "rating_range" CHECK (least("check_ins"."energy", "check_ins"."hunger", "check_ins"."stress") >= 1 and greatest("check_ins"."energy", "check_ins"."hunger", "check_ins"."stress") <= 5),
+	CONSTRAINT "reply_has_time" CHECK (("check_ins"."reply" is null) = ("check_ins"."replied_at" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "confirmed_food_days" (
+	"member_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "confirmed_food_days_member_id_date_pk" PRIMARY KEY("member_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "staff_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"member_id" uuid NOT NULL,
+	"author_id" uuid,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "forum_blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
@@ -555,6 +595,12 @@ ALTER TABLE "complimentary_grants" ADD CONSTRAINT "complimentary_grants_granted_
 ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_events" ADD CONSTRAINT "subscription_events_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_in_reminders" ADD CONSTRAINT "check_in_reminders_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_replied_by_users_id_fk" FOREIGN KEY ("replied_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "confirmed_food_days" ADD CONSTRAINT "confirmed_food_days_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_notes" ADD CONSTRAINT "staff_notes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_blocks" ADD CONSTRAINT "forum_blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_blocks" ADD CONSTRAINT "forum_blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "forum_likes" ADD CONSTRAINT "forum_likes_post_id_forum_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."forum_posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -620,6 +666,9 @@ CREATE INDEX "audit_events_created_at_id_index" ON "audit_events" USING btree ("
 CREATE INDEX "audit_events_subject_id_index" ON "audit_events" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "subscription_events_user_id_sequence_index" ON "subscription_events" USING btree ("user_id","sequence");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "check_ins_member_id_submitted_at_id_index" ON "check_ins" USING btree ("member_id","submitted_at","id");--> statement-breakpoint
+CREATE INDEX "check_ins_waiting_index" ON "check_ins" USING btree ("member_id","submitted_at") WHERE "check_ins"."replied_at" is null;--> statement-breakpoint
+CREATE INDEX "staff_notes_member_id_created_at_id_index" ON "staff_notes" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "forum_blocks_blocked_id_index" ON "forum_blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "forum_likes_user_id_index" ON "forum_likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "forum_posts_feed_index" ON "forum_posts" USING btree ("created_at","id") WHERE "forum_posts"."parent_id" is null;--> statement-breakpoint

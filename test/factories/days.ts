@@ -29,6 +29,7 @@ export function createTodaySummary(overrides: Partial<TodaySummary> = {}): Today
     habitGoals: { water_ml: 2000, sleep_min: 480, steps: 8000 },
     nextSession: null,
     onboarding: null,
+    checkInPrompt: null,
     unreadMessageCount: 0,
     unreadNotificationCount: 0,
     ...overrides,

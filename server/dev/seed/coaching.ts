@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns';
+import { staffNotes } from '../../src/db/schema/coaching.js';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { suggestTarget } from '../../src/domain/macroTargets.js';
@@ -10,7 +12,7 @@ const EASING_IN_DAYS = 14;
 const EASING_IN_CARBS_G = 25;
 
 /** Each member eased in with extra carbs for two weeks, and has had her suggested target since. */
-export const seedCoaching: DemoSeed = async (context, { membersWithHistory }) => {
+const seedTargets: DemoSeed = async (context, { membersWithHistory }) => {
   for (const member of membersWithHistory) {
     const { target } = suggestTarget(await getBodyProfile(context, member.id));
     const startDate = addLocalDays(getMemberToday(context, member), -DEMO_HISTORY_DAYS);
@@ -25,4 +27,22 @@ export const seedCoaching: DemoSeed = async (context, { membersWithHistory }) =>
       { ...row, effectiveFrom: addLocalDays(startDate, EASING_IN_DAYS) },
     ]);
   }
+};
+
+const seedStaffNotes: DemoSeed = async ({ db, clock }, { members, staff }) => {
+  const notes = [
+    [members.maya, staff.dana, 3, "Her sister's wedding is in six weeks. She likes clear numbers and short messages."],
+    [members.maya, staff.rosa, 20, 'Knee is fine on box squats. Keep lunges shallow.'],
+    [members.maya, staff.dana, 38, 'Cooks for two, mostly on Sundays.'],
+    [members.jade, staff.dana, 9, 'Works night shifts every third week, and logging drops then.'],
+    [members.tess, staff.dana, 1, 'Baby is five months old. Her midwife has cleared her for strength work.'],
+  ] as const;
+  await db.insert(staffNotes).values(
+    notes.map(([member, author, daysAgo, body]) => ({ memberId: member.id, authorId: author.id, createdAt: subDays(clock.now(), daysAgo), body })),
+  );
+};
+
+export const seedCoaching: DemoSeed = async (context, people) => {
+  await seedTargets(context, people);
+  await seedStaffNotes(context, people);
 };

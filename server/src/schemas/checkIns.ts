@@ -23,7 +23,7 @@ export const checkInFormSchema = z
   .object({
     dueDate: z.string(),
     isDue: z.boolean(),
-    week: dateRangeSchema,
+    date: z.string().meta({ description: 'Her local date.' }),
     figures: weekFiguresSchema,
     foodDays: z
       .array(z.object({ date: z.string(), kcal: z.number(), isPreselected: z.boolean() }))

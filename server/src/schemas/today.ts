@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checkInPromptSchema } from './checkIns.js';
 import { groupSessionSchema } from './groupSessions.js';
 import { habitEntrySchema, habitGoalsSchema } from './habits.js';
 import { macroTargetSchema } from './macroTargets.js';
@@ -24,6 +25,7 @@ export const todaySummarySchema = z
     habitGoals: habitGoalsSchema,
     nextSession: groupSessionSchema.nullable(),
     onboarding: onboardingSchema.nullable().meta({ description: 'Null once she is active.' }),
+    checkInPrompt: checkInPromptSchema.nullable(),
     unreadMessageCount: z.int(),
     unreadNotificationCount: z.int(),
   })

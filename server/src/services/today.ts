@@ -1,6 +1,7 @@
 import type { Context } from '../context.js';
 import { getFirstRow } from '../db/queries.js';
 import { type DateRange, listDates, type LocalDate, toLocalDate } from '../domain/dates.js';
+import { findCheckInPrompt } from './coaching/checkInSchedule.js';
 import { getOnboarding } from './cohorts.js';
 import { listFoodLogs } from './foodLogs.js';
 import { findNextSession } from './groupSessions/nextSession.js';
@@ -44,7 +45,7 @@ export async function listDaySummaries(context: Context, member: Member, range: 
 }
 
 export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
-  const [days, habitGoals, nextSession, onboarding, unreadNotificationCount, unreadCounts] =
+  const [days, habitGoals, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
     await Promise.all([
       listDaySummaries(context, member, { from: date, to: date }),
       getHabitGoals(context, member.id),
@@ -52,12 +53,14 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
       member.status === 'onboarding' ? getOnboarding(context, member) : null,
       countUnreadNotifications(context, member.id),
       getUnreadCounts(context, member.id),
+ findCheckInPrompt(context, member, date),
     ]);
   return {
     day: getFirstRow(days),
     habitGoals,
     nextSession,
     onboarding,
+ checkInPrompt,
     unreadNotificationCount,
     unreadMessageCount: unreadCounts.memberUnreadCount,
   };

@@ -1,1 +1,26 @@
-export const coachingRoutes = {};
+import { CheckInDetailScreen } from '../../screens/checkIns/CheckInDetailScreen';
+import { CheckInHistoryScreen } from '../../screens/checkIns/CheckInHistoryScreen';
+import { CheckInReviewScreen } from '../../screens/checkIns/CheckInReviewScreen';
+import { CheckInScreen } from '../../screens/checkIns/CheckInScreen';
+import { MemberDetailScreen } from '../../screens/memberDetail/MemberDetailScreen';
+import { StaffNotesScreen } from '../../screens/memberDetail/StaffNotesScreen';
+import { RosterScreen } from '../../screens/roster/RosterScreen';
+import { STAFF_AUDIENCES } from '../audiences';
+import { defineScreen, defineTab } from '../defineRoute';
+
+export const coachingRoutes = {
+  Roster: defineTab({ component: RosterScreen, title: 'Roster', path: 'roster', audiences: STAFF_AUDIENCES, icon: 'people', order: 1 }),
+  MemberDetail: defineScreen({ component: MemberDetailScreen, title: 'Member', path: 'members/:memberId', audiences: STAFF_AUDIENCES }),
+  StaffNotes: defineScreen({ component: StaffNotesScreen, title: 'Staff notes', path: 'members/:memberId/notes', audiences: STAFF_AUDIENCES }),
+  MemberCheckIns: defineScreen({ component: CheckInHistoryScreen, title: 'Check-ins', path: 'members/:memberId/check-ins', audiences: STAFF_AUDIENCES }),
+  CheckInReview: defineScreen({ component: CheckInReviewScreen, title: 'Check-in', path: 'members/:memberId/check-ins/:checkInId', audiences: STAFF_AUDIENCES }),
+  CheckIn: defineScreen({ component: CheckInScreen, title: 'Weekly check-in', path: 'check-in', audiences: ['member'] }),
+  CheckIns: defineScreen({
+    component: CheckInHistoryScreen,
+    title: 'Check-ins',
+    path: 'check-ins',
+    audiences: ['member', 'lapsed'],
+    menuItem: { icon: 'clipboard-outline', order: 15 },
+  }),
+  CheckInDetail: defineScreen({ component: CheckInDetailScreen, title: 'Your check-in', path: 'check-ins/:checkInId', audiences: ['member', 'lapsed'] }),
+};

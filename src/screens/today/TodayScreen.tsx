@@ -4,6 +4,7 @@ import type { TodaySummary } from '../../api/generated';
 import { FadeIn, QueryView, Screen, SkeletonCards } from '../../components';
 import { useTodaySummary } from '../../hooks/useDays';
 import { GraceBanner } from '../billing/GraceBanner';
+import { CheckInPromptCard } from '../checkIns/CheckInPromptCard';
 import { ConnectCard } from './ConnectCard';
 import { GettingStartedCard } from './GettingStartedCard';
 import { Greeting } from './Greeting';
@@ -32,7 +33,7 @@ function TodayContent() {
 }
 
 /** Each card is memoized and receives only its part of the summary, so a log re-renders only the cards that show it. */
-function TodayCards({ day, habitGoals, onboarding, nextSession, unreadMessageCount }: TodaySummary) {
+function TodayCards({ day, habitGoals, onboarding, checkInPrompt, nextSession, unreadMessageCount }: TodaySummary) {
   const { date } = day;
   return (
     <>
@@ -44,6 +45,7 @@ function TodayCards({ day, habitGoals, onboarding, nextSession, unreadMessageCou
           isOnboarding={onboarding !== null}
         />
         {onboarding && <GettingStartedCard onboarding={onboarding} />}
+{checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}
       </FadeIn>
       {(!onboarding || day.target) && (
         <FadeIn index={1}>

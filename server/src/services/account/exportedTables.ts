@@ -8,6 +8,7 @@ import {
   subscriptionEvents,
   subscriptions,
 } from '../../db/schema/billing.js';
+import { checkInReminders, checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
 import { habitEntries, habitGoals } from '../../db/schema/habits.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
@@ -39,6 +40,9 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(announcedStates.userId),
   exportByOwner(auditEvents.subjectId),
   exportByOwner(macroTargets.memberId),
+  exportByOwner(checkIns.memberId),
+  exportByOwner(confirmedFoodDays.memberId),
+  exportByOwner(checkInReminders.memberId),
   exportByOwner(habitEntries.memberId),
   exportByOwner(habitGoals.memberId),
   exportByOwner(foodLogs.memberId),

@@ -66,7 +66,7 @@ export async function getCheckInForm(context: Context, member: Member) {
   const preselectedDates = period.foodDays.filter((day) => day.isPreselected).map((day) => day.date);
   return {
     ...period,
-    week: getWeekBefore(period.today),
+    date: period.today,
     figures: await getWeekFigures(context, member, period.today, preselectedDates),
   };
 }

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card, CardHeader, QueryView, RowGroup, SkeletonCards } from '../../components';
+import { useCheckIns } from '../../hooks/useCheckIns';
+import { CheckInRow } from './CheckInRow';
+
+const PREVIEW_ROW_COUNT = 3;
+
+export function RecentCheckInsCard({ memberId }: { memberId: string }) {
+  const navigation = useNavigation();
+  const query = useCheckIns(memberId);
+  const hasMore = (query.data?.length ?? 0) > PREVIEW_ROW_COUNT;
+  return (
+    <Card style={{ gap: 0 }}>
+      <CardHeader
+        title="Check-ins"
+        subtitle={query.data?.length === 0 ? 'None yet. She is asked for one every 7 days.' : undefined}
+        action={hasMore ? { label: 'See all', onPress: () => navigation.navigate('MemberCheckIns', { memberId }) } : undefined}
+      />
+      <QueryView query={query} skeleton={<SkeletonCards heights={[120]} />}>
+        {(checkIns) => (
+          <RowGroup variant="plain">
+            {checkIns.slice(0, PREVIEW_ROW_COUNT).map((checkIn) => (
+              <CheckInRow key={checkIn.id} memberId={memberId} checkIn={checkIn} />
+            ))}
+          </RowGroup>
+        )}
+      </QueryView>
+    </Card>
+  );
+}

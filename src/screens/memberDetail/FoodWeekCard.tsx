@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import type { DaySummary } from '../../api/generated';
+import { AppText, Card, CardHeader, DailyBarChart, DayStrip, IconButton, QueryView, Row, SkeletonCards } from '../../components';
+import { useMemberDays } from '../../hooks/useRoster';
+import { addDaysToDate, formatDateRange, listDates } from '../../utils/dates';
+import { calculateKcal, sumMacros } from '../../utils/macros';
+import { formatCount, formatNumber } from '../../utils/numbers';
+import { FoodDay } from './FoodDay';
+
+const DAY_COUNT = 7;
+
+function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
+  const points = days.map(({ date, foodLogs }) => ({
+    date,
+    value: foodLogs.length > 0 ? calculateKcal(sumMacros(foodLogs)) : null,
+  }));
+  if (points.every(({ value }) => value === null)) return null;
+
+  const finishedValues = points.flatMap(({ date, value }) => (date < today ? (value ?? []) : []));
+  const meanKcal = finishedValues.reduce((sum, value) => sum + value, 0) / finishedValues.length;
+  const summary =
+    finishedValues.length > 0
+      ? `${formatNumber(meanKcal)} kcal a day on average, over ${formatCount(finishedValues.length, 'logged day')}`
+      : 'Only today is logged so far';
+  return (
+    <>
+      <AppText variant="caption" tone="muted">
+        {summary}
+      </AppText>
+      <DailyBarChart points={points} goal={days.at(-1)?.target?.kcal} summary={summary} height={130} />
+    </>
+  );
+}
+
+/** A week of her intake against her target, and the foods of one day. */
+export function FoodWeekCard({ memberId, today }: { memberId: string; today: string }) {
+  const [to, setTo] = useState(today);
+  const [selectedDate, setSelectedDate] = useState(today);
+  const from = addDaysToDate(to, 1 - DAY_COUNT);
+  const query = useMemberDays(memberId, { from, to });
+
+  function shiftWeek(dayCount: number) {
+    setTo(addDaysToDate(to, dayCount));
+    setSelectedDate(addDaysToDate(selectedDate, dayCount));
+  }
+
+  return (
+    <Card>
+      <CardHeader
+        title={`Food · ${formatDateRange(from, to)}`}
+        trailing={
+          <Row gap="md">
+            <IconButton icon="chevron-back" label="Previous week" variant="tinted" size={32} onPress={() => shiftWeek(-DAY_COUNT)} />
+            <IconButton icon="chevron-forward" label="Next week" variant="tinted" size={32} disabled={to >= today} onPress={() => shiftWeek(DAY_COUNT)} />
+          </Row>
+        }
+      />
+      <QueryView query={query} skeleton={<SkeletonCards heights={[160, 56, 120]} />}>
+        {(days) => {
+          const selectedDay = days.find(({ date }) => date === selectedDate);
+          return (
+            <>
+              <WeekChart days={days} today={today} />
+              <DayStrip dates={listDates(from, DAY_COUNT)} value={selectedDate} onChange={setSelectedDate} />
+              {selectedDay && <FoodDay day={selectedDay} />}
+            </>
+          );
+        }}
+      </QueryView>
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { StyleSheet } from 'react-native';
+
+import type { Intake, MemberOverview, UnitSystem } from '../../api/generated';
+import { AppText, Card, CardHeader, Chip, EmptyState, Row, RowGroup } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { spacing } from '../../theme';
+import { formatDateWithYear } from '../../utils/dates';
+import { formatHeight, formatWeight } from '../../utils/units';
+import { ACTIVITY_OPTIONS, EXCLUSION_OPTIONS, EXPERIENCE_OPTIONS, getOptionLabel, GOAL_OPTIONS } from '../intake/intakeOptions';
+
+function listAnswers(intake: Intake, units: UnitSystem): [label: string, answer: string][] {
+  return [
+    ['Goal', getOptionLabel(GOAL_OPTIONS, intake.goal)],
+    ['Age', String(intake.ageYears)],
+    ['Height', formatHeight(intake.heightCm, units)],
+    ['Starting weight', formatWeight(intake.startWeightKg, units)],
+    ['Activity', getOptionLabel(ACTIVITY_OPTIONS, intake.activityLevel)],
+    ['Experience', getOptionLabel(EXPERIENCE_OPTIONS, intake.experienceLevel)],
+    ['Pregnant or breastfeeding', intake.isPregnantOrBreastfeeding ? 'Yes' : ''],
+    ['Injuries', intake.injuries || 'None'],
+    ["Doesn't eat", intake.exclusions.map((tag) => getOptionLabel(EXCLUSION_OPTIONS, tag)).join(', ')],
+    ['Dislikes', intake.dislikedIngredients.join(', ')],
+  ];
+}
+
+export function MissingIntakeState() {
+  return <EmptyState icon="document-text" tone="muted" title="No intake yet" message="Her answers appear here once she sends them." />;
+}
+
+export function IntakeCard({ member: { intake, email } }: { member: MemberOverview }) {
+  const { units } = useAccount();
+  if (!intake) {
+    return (
+      <Card>
+        <MissingIntakeState />
+      </Card>
+    );
+  }
+  const answers = [...listAnswers(intake, units), ['Email', email]].filter(([, answer]) => answer);
+  return (
+    <Card style={styles.card}>
+      <CardHeader title="Intake" subtitle={`Sent ${formatDateWithYear(intake.submittedAt)}`} />
+      <RowGroup variant="plain">
+        {answers.map(([label, answer]) => (
+          <Row key={label} gap="lg" align="flex-start" style={styles.row}>
+            <AppText variant="caption" tone="muted">
+              {label}
+            </AppText>
+            <AppText variant="label" align="right" selectable style={styles.answer}>
+              {answer}
+            </AppText>
+          </Row>
+        ))}
+      </RowGroup>
+    </Card>
+  );
+}
+
+/** The answers that shape a plan, at a glance. */
+export function IntakeChips({ intake, weightKg }: { intake: Intake; weightKg: number | null }) {
+  const { units } = useAccount();
+  const weight = formatWeight(weightKg ?? intake.startWeightKg, units);
+  return (
+    <Row gap="xs" wrap>
+      <Chip label={getOptionLabel(GOAL_OPTIONS, intake.goal)} tone="primary" />
+      <Chip label={`${intake.ageYears} y · ${formatHeight(intake.heightCm, units)} · ${weight}`} />
+      {intake.isPregnantOrBreastfeeding && <Chip label="Pregnant or breastfeeding" tone="violet" />}
+      {intake.exclusions.map((tag) => (
+        <Chip key={tag} label={`No ${getOptionLabel(EXCLUSION_OPTIONS, tag).toLowerCase().replace(/^all /, '')}`} tone="error" />
+      ))}
+      {intake.injuries ? <Chip label={intake.injuries} icon="bandage" tone="amber" /> : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  row: { paddingVertical: spacing.sm },
+  answer: { flex: 1 },
+});

@@ -1,0 +1,13 @@
+import type { MemberOverview } from '../../api/generated';
+import { Screen } from '../../components';
+import { FoodWeekCard } from './FoodWeekCard';
+import { HabitsCard } from './HabitsCard';
+
+export function LogsTab({ member, onRefresh }: { member: MemberOverview; onRefresh: () => unknown }) {
+  return (
+    <Screen onRefresh={onRefresh}>
+      <FoodWeekCard memberId={member.id} today={member.today} />
+      <HabitsCard memberId={member.id} today={member.today} />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useLayoutEffect } from 'react';
+
+import type { MemberOverview } from '../../api/generated';
+import {
+  IconButton,
+  QueryFallback,
+  Screen,
+  ScreenFrame,
+  SegmentedControl,
+  SkeletonCards,
+  useDiscardGuard,
+} from '../../components';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
+import { useMemberOverview, useRefetchAfterMutations } from '../../hooks/useRoster';
+import { getFirstName } from '../../utils/names';
+import { formatCount } from '../../utils/numbers';
+import { MemberMediaTab } from '../photos/MemberMediaTab';
+import { useTargetForm } from '../targets/targetForm';
+import { LogsTab } from './LogsTab';
+import { MEMBER_TABS, type MemberTab } from './memberTabs';
+import { OverviewTab } from './OverviewTab';
+import { PlanTab } from './PlanTab';
+
+function useMemberHeader(member: MemberOverview | undefined): void {
+  const navigation = useNavigation();
+  useLayoutEffect(() => {
+    if (!member) return;
+    const { id: memberId, displayName, unreadMessageCount } = member;
+    const unreadLabel = unreadMessageCount > 0 ? `, ${formatCount(unreadMessageCount, 'unread message')}` : '';
+    navigation.setOptions({
+      title: displayName,
+      headerRight: () => (
+        <IconButton
+          icon="chatbubble-outline"
+          label={`Message ${getFirstName(displayName)}${unreadLabel}`}
+          badgeCount={unreadMessageCount}
+          onPress={() => navigation.navigate('Thread', { memberId })}
+        />
+      ),
+    });
+  }, [navigation, member]);
+}
+
+export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: string; tab?: MemberTab }>) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
+  const query = useMemberOverview(route.params.memberId);
+  const member = query.data;
+  // Owned here so that unsaved targets survive a change of tab.
+  const targetForm = useTargetForm(member?.target ?? null);
+  useDiscardGuard(targetForm.formState.isDirty);
+  useMemberHeader(member);
+  useRefetchOnFocus(query.refetch);
+  useRefetchAfterMutations(query.refetch);
+
+  const tab = MEMBER_TABS.find(({ value }) => value === route.params.tab)?.value ?? 'overview';
+  const selectTab = (nextTab: MemberTab) => navigation.setParams({ tab: nextTab } as never);
+  const refreshCards = () => queryClient.refetchQueries({ type: 'active' });
+
+  if (!member) {
+    return (
+      <Screen>
+        <QueryFallback query={query} skeleton={<SkeletonCards heights={[44, 72, 150, 240]} />} />
+      </Screen>
+    );
+  }
+
+  const tabOptions = MEMBER_TABS.map((option) =>
+    option.value === 'photos' ? { ...option, badgeCount: member.pendingReviewCount } : option,
+  );
+  return (
+    <ScreenFrame header={<SegmentedControl options={tabOptions} value={tab} onChange={selectTab} />}>
+      {tab === 'overview' && <OverviewTab member={member} onSelectTab={selectTab} onRefresh={refreshCards} />}
+      {tab === 'plan' && <PlanTab member={member} targetForm={targetForm} onRefresh={refreshCards} />}
+      {tab === 'logs' && <LogsTab member={member} onRefresh={refreshCards} />}
+      {tab === 'photos' && <MemberMediaTab memberId={member.id} firstName={getFirstName(member.displayName)} />}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,34 @@
+import type { MemberOverview } from '../../api/generated';
+import { Banner, Row, Screen, StatTile } from '../../components';
+import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
+import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
+import { IntakeCard } from './IntakeCard';
+import type { MemberTab } from './memberTabs';
+import { NeedsCard } from './NeedsCard';
+import { StaffNotesCard } from './StaffNotesCard';
+
+interface OverviewTabProps {
+  member: MemberOverview;
+  onSelectTab: (tab: MemberTab) => void;
+  onRefresh: () => unknown;
+}
+
+export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps) {
+  const { id: memberId, adherence, adherencePercent } = member;
+  return (
+    <Screen onRefresh={onRefresh}>
+      {member.status === 'lapsed' && <Banner title="Her subscription has ended." message="She can only read her history." />}
+      <NeedsCard member={member} onSelectTab={onSelectTab} />
+      {member.status === 'active' && (
+        <Row align="stretch">
+          <StatTile value={formatAdherence(adherencePercent)} label="last 7 days" tone={getAdherenceTone(adherencePercent)} />
+          <StatTile value={`${adherence.completedItemCount} of ${adherence.dueItemCount}`} label="sessions done" />
+          <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />
+        </Row>
+      )}
+      <StaffNotesCard memberId={memberId} />
+      {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
+      <IntakeCard member={member} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { TargetValues } from '../../api/generated';
+import { zMacroTargetInput } from '../../api/generated/zod.gen';
+import { calculateKcal } from '../../utils/macros';
+import { createNumberSchema, formatNumber, formatNumberInput } from '../../utils/numbers';
+
+const MACRO_TOLERANCE = 0.05;
+
+export type TargetField = keyof TargetValues;
+export type TargetTexts = Record<TargetField, string>;
+
+function createFieldSchema(field: TargetField, unit: string) {
+  const { minValue, maxValue } = zMacroTargetInput.shape[field];
+  return createNumberSchema({ min: minValue ?? 0, max: maxValue ?? Infinity, isInteger: true, unit });
+}
+
+const fieldsSchema = z.object({
+  kcal: createFieldSchema('kcal', 'kcal'),
+  proteinG: createFieldSchema('proteinG', 'g'),
+  carbsG: createFieldSchema('carbsG', 'g'),
+  fatG: createFieldSchema('fatG', 'g'),
+});
+
+export const targetSchema = fieldsSchema.pipe(
+  z.custom<TargetValues>().superRefine((target, context) => {
+    const macroKcal = calculateKcal(target);
+    if (Math.abs(macroKcal - target.kcal) <= target.kcal * MACRO_TOLERANCE) return;
+    const message = `These macros add up to ${formatNumber(macroKcal)} kcal. Keep the two within 5%.`;
+    context.addIssue({ code: 'custom', path: ['kcal'], message });
+  }),
+);
+
+export function toTargetTexts(target: TargetValues | null): TargetTexts {
+  return {
+    kcal: formatNumberInput(target?.kcal),
+    proteinG: formatNumberInput(target?.proteinG),
+    carbsG: formatNumberInput(target?.carbsG),
+    fatG: formatNumberInput(target?.fatG),
+  };
+}
+
+/** The change that keeps kcal and macros equal after an edit: carbs follow kcal, and kcal follows a macro. */
+export function findBalancingChange(texts: TargetTexts, editedField: TargetField): [TargetField, string] | null {
+  if (editedField !== 'kcal') {
+    const macros = fieldsSchema.omit({ kcal: true }).safeParse(texts).data;
+    return macros ? ['kcal', String(calculateKcal(macros))] : null;
+  }
+  const values = fieldsSchema.omit({ carbsG: true }).safeParse(texts).data;
+  if (!values) return null;
+  const carbsKcal = values.kcal - calculateKcal({ ...values, carbsG: 0 });
+  return ['carbsG', String(Math.max(0, Math.round(carbsKcal / 4)))];
+}
+
+/** A form for `TargetFields` that resets whenever the values of `target` change. */
+export function useTargetForm(target: TargetValues | null) {
+  return useForm({ resolver: zodResolver(targetSchema), values: toTargetTexts(target) });
+}
+
+export type TargetForm = ReturnType<typeof useTargetForm>;
