@@ -27,7 +27,8 @@ function simulateMember(seed: number) {
     const completeness = drawNumber('completeness', seed, daysAgo);
     const isUnlogged = completeness < INCOMPLETE_DAY_SHARE / 2;
     const kcal = isUnlogged ? 0 : completeness < INCOMPLETE_DAY_SHARE ? eatenKcal / 2 : eatenKcal;
-    if (!isUnlogged) weighIns.push({ date, weightKg: weightKg + SCALE_NOISE_KG * drawNormal('scale', seed, daysAgo) });
+    if (!isUnlogged)
+      weighIns.push({ date, weightKg: weightKg + SCALE_NOISE_KG * drawNormal('scale', seed, daysAgo) });
     if (daysAgo > 0 && isLikelyFullyLogged(kcal, targetKcal)) confirmedDays.push({ date, kcal });
     weightKg += (eatenKcal - expenditureKcal) / 7700;
   }

@@ -56,6 +56,11 @@ export function useReplyToCheckIn() {
   return useMutation({
     ...replyToCheckInMutation(),
     onSuccess: () =>
-      void invalidateOperations(queryClient, [...TARGET_OPERATIONS, 'getCheckIn', 'listCheckIns', 'listRosterMembers']),
+      void invalidateOperations(queryClient, [
+        ...TARGET_OPERATIONS,
+        'getCheckIn',
+        'listCheckIns',
+        'listRosterMembers',
+      ]),
   });
 }

@@ -15,7 +15,12 @@ import { useSocketEvent } from './useSocketEvent';
 export type InboxScope = 'mine' | 'all';
 
 const MEMBER_OPERATIONS: OperationId[] = ['getTodaySummary'];
-const STAFF_OPERATIONS: OperationId[] = ['getInboxUnreadCount', 'listInboxThreads'];
+const STAFF_OPERATIONS: OperationId[] = [
+  'getMemberOverview',
+  'listRosterMembers',
+  'getInboxUnreadCount',
+  'listInboxThreads',
+];
 /** Reading a thread also marks its notification read. */
 const NOTIFICATION_OPERATIONS: OperationId[] = ['getUnreadNotificationCount', 'listNotifications'];
 

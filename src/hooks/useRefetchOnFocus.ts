@@ -4,5 +4,8 @@ import { useEffect } from 'react';
 /** Calls `refetch` each time the user returns to the screen. */
 export function useRefetchOnFocus(refetch: (options: { cancelRefetch: boolean }) => unknown): void {
   const navigation = useNavigation();
-  useEffect(() => navigation.addListener('focus', () => refetch({ cancelRefetch: false })), [navigation, refetch]);
+  useEffect(
+    () => navigation.addListener('focus', () => refetch({ cancelRefetch: false })),
+    [navigation, refetch],
+  );
 }

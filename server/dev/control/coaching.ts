@@ -15,7 +15,12 @@ export function createCoachingControls(context: DevContext): Router {
     const yesterday = addLocalDays(today, -1);
     await loadStarterRecipes(context);
     await insertMacroTarget(context, id);
-    await insertDailyFoodLogs(context, id, { from: addLocalDays(today, -14), to: addLocalDays(today, -2) }, 1650);
+    await insertDailyFoodLogs(
+      context,
+      id,
+      { from: addLocalDays(today, -14), to: addLocalDays(today, -2) },
+      1650,
+    );
     await insertDailyFoodLogs(context, id, { from: yesterday, to: yesterday }, 700);
     await insertDailyWeighIns(context, id, today, -0.3);
     response.status(204).end();

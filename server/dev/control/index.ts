@@ -6,5 +6,9 @@ import { createCoachingControls } from './coaching.js';
 
 /** Unauthenticated routes for the dev menu and flow tests. Only the dev entry mounts them. */
 export function createControlRouter(context: DevContext): Router {
-  return Router().use(createAccountControls(context), createBillingControls(context), createCoachingControls(context));
+  return Router().use(
+    createAccountControls(context),
+    createBillingControls(context),
+    createCoachingControls(context),
+  );
 }

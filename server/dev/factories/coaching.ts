@@ -9,19 +9,35 @@ import type { DevContext } from '../fakeAdapters.js';
 
 export const DEFAULT_TARGET: TargetValues = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
 
-export async function insertMacroTarget({ db }: DevContext, memberId: string, fields: Partial<typeof macroTargets.$inferInsert> = {}) {
-  await db.insert(macroTargets).values({ ...DEFAULT_TARGET, effectiveFrom: '2020-01-01', ...fields, memberId });
+export async function insertMacroTarget(
+  { db }: DevContext,
+  memberId: string,
+  fields: Partial<typeof macroTargets.$inferInsert> = {},
+) {
+  await db
+    .insert(macroTargets)
+    .values({ ...DEFAULT_TARGET, effectiveFrom: '2020-01-01', ...fields, memberId });
 }
 
 /** One log of `kcal` on each day of `range`. */
-export async function insertDailyFoodLogs({ db, clock }: DevContext, memberId: string, range: DateRange, kcal: number) {
+export async function insertDailyFoodLogs(
+  { db, clock }: DevContext,
+  memberId: string,
+  range: DateRange,
+  kcal: number,
+) {
   const macros = { proteinG: (0.3 * kcal) / 4, carbsG: (0.43 * kcal) / 4, fatG: (0.27 * kcal) / 9 };
   const log = { ...macros, memberId, name: 'Chicken and rice', isDeleted: false, updatedAt: clock.now() };
   await db.insert(foodLogs).values(listDates(range).map((date) => ({ ...log, id: randomUUID(), date })));
 }
 
 /** A weigh-in on each of the 21 days up to `endDate`, on a line that ends at 70 kg. */
-export async function insertDailyWeighIns({ db, clock }: DevContext, memberId: string, endDate: LocalDate, weeklyRateKg: number) {
+export async function insertDailyWeighIns(
+  { db, clock }: DevContext,
+  memberId: string,
+  endDate: LocalDate,
+  weeklyRateKg: number,
+) {
   await db.insert(habitEntries).values(
     Array.from({ length: 21 }, (_, daysAgo) => ({
       memberId,

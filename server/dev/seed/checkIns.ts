@@ -45,8 +45,12 @@ const LATEST_CHECK_INS = {
 
 async function seedCheckIn(context: DevContext, member: DemoMember, daysAgo: number, isAnswered: boolean) {
   const submittedAt = subHours(subDays(context.clock.now(), daysAgo), 2);
-  const { date, figures, foodDays } = await getCheckInForm({ ...context, clock: { now: () => submittedAt } }, member);
-  const drawInteger = (key: string, count: number) => Math.floor(drawNumber(member.email, key, daysAgo) * count);
+  const { date, figures, foodDays } = await getCheckInForm(
+    { ...context, clock: { now: () => submittedAt } },
+    member,
+  );
+  const drawInteger = (key: string, count: number) =>
+    Math.floor(drawNumber(member.email, key, daysAgo) * count);
   const { win, question, reply } = EXCHANGES[drawInteger('exchange', EXCHANGES.length)] ?? EXCHANGES[0];
   await insertCheckIn(context, {
     memberId: member.id,
@@ -65,7 +69,9 @@ async function seedCheckIn(context: DevContext, member: DemoMember, daysAgo: num
       mealPlanRange: { from: addLocalDays(date, 1), to: addLocalDays(date, 7) },
     }),
   });
-  const rows = foodDays.filter((day) => day.isPreselected).map((day) => ({ memberId: member.id, date: day.date }));
+  const rows = foodDays
+    .filter((day) => day.isPreselected)
+    .map((day) => ({ memberId: member.id, date: day.date }));
   if (rows.length > 0) await context.db.insert(confirmedFoodDays).values(rows);
 }
 
@@ -74,7 +80,12 @@ export const seedCheckIns: DemoSeed = async (context, { members }) => {
     const member = members[key as keyof typeof LATEST_CHECK_INS];
     const earlierCount = Math.floor((DEMO_HISTORY_DAYS - 7 - latest.daysAgo) / 7);
     for (let weeksEarlier = earlierCount; weeksEarlier >= 0; weeksEarlier--) {
-      await seedCheckIn(context, member, latest.daysAgo + 7 * weeksEarlier, weeksEarlier > 0 || latest.isAnswered);
+      await seedCheckIn(
+        context,
+        member,
+        latest.daysAgo + 7 * weeksEarlier,
+        weeksEarlier > 0 || latest.isAnswered,
+      );
     }
   }
 };

@@ -31,15 +31,27 @@ const seedTargets: DemoSeed = async (context, { membersWithHistory }) => {
 
 const seedStaffNotes: DemoSeed = async ({ db, clock }, { members, staff }) => {
   const notes = [
-    [members.maya, staff.dana, 3, "Her sister's wedding is in six weeks. She likes clear numbers and short messages."],
+    [
+      members.maya,
+      staff.dana,
+      3,
+      "Her sister's wedding is in six weeks. She likes clear numbers and short messages.",
+    ],
     [members.maya, staff.rosa, 20, 'Knee is fine on box squats. Keep lunges shallow.'],
     [members.maya, staff.dana, 38, 'Cooks for two, mostly on Sundays.'],
     [members.jade, staff.dana, 9, 'Works night shifts every third week, and logging drops then.'],
     [members.tess, staff.dana, 1, 'Baby is five months old. Her midwife has cleared her for strength work.'],
   ] as const;
-  await db.insert(staffNotes).values(
-    notes.map(([member, author, daysAgo, body]) => ({ memberId: member.id, authorId: author.id, createdAt: subDays(clock.now(), daysAgo), body })),
-  );
+  await db
+    .insert(staffNotes)
+    .values(
+      notes.map(([member, author, daysAgo, body]) => ({
+        memberId: member.id,
+        authorId: author.id,
+        createdAt: subDays(clock.now(), daysAgo),
+        body,
+      })),
+    );
 };
 
 export const seedCoaching: DemoSeed = async (context, people) => {

@@ -28,8 +28,14 @@ describe('listMemberNeeds', () => {
 
   test.each([
     [{ mealDaysLeft: 3 }, { reason: 'plan_ending', plan: 'meals', daysLeft: 3 }],
-    [{ mealDaysLeft: 3, programDaysLeft: -1 }, { reason: 'plan_ending', plan: 'workouts', daysLeft: -1 }],
-    [{ mealDaysLeft: null, programDaysLeft: null }, { reason: 'plan_ending', plan: 'both', daysLeft: null }],
+    [
+      { mealDaysLeft: 3, programDaysLeft: -1 },
+      { reason: 'plan_ending', plan: 'workouts', daysLeft: -1 },
+    ],
+    [
+      { mealDaysLeft: null, programDaysLeft: null },
+      { reason: 'plan_ending', plan: 'both', daysLeft: null },
+    ],
     [{ inactiveDayCount: 3 }, { reason: 'no_logs', dayCount: 3 }],
     [{ adherencePercent: 60 }, { reason: 'adherence_drop', pointCount: 20 }],
     [{ weeklyRatePercent: -1.1 }, { reason: 'fast_weight_loss', percentPerWeek: 1.1 }],
@@ -56,5 +62,10 @@ test('compareNeeds orders by reason, then by the longest wait', () => {
   const lateMessage = [{ reason: 'unanswered_message', since: new Date(2) }];
   const noLogs = [{ reason: 'no_logs', dayCount: 9 }];
 
-  expect([[], noLogs, lateMessage, earlyMessage].sort(compareNeeds)).toEqual([earlyMessage, lateMessage, noLogs, []]);
+  expect([[], noLogs, lateMessage, earlyMessage].sort(compareNeeds)).toEqual([
+    earlyMessage,
+    lateMessage,
+    noLogs,
+    [],
+  ]);
 });

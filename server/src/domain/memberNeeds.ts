@@ -89,7 +89,11 @@ export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
     needs.push({ reason: 'check_in_waiting', since: checkInWaitingSince, checkInId: waitingCheckInId });
   }
   if (reviewWaitingSince) {
-    needs.push({ reason: 'review_waiting', since: reviewWaitingSince, reviewCount: signals.pendingReviewCount });
+    needs.push({
+      reason: 'review_waiting',
+      since: reviewWaitingSince,
+      reviewCount: signals.pendingReviewCount,
+    });
   }
   if (signals.isAwaitingConfirmation) needs.push({ reason: 'plan_to_confirm' });
   if (signals.status === 'active') needs.push(...listActivityNeeds(signals));

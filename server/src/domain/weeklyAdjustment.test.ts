@@ -4,7 +4,14 @@ import { estimateExpenditure, isLikelyFullyLogged, proposeTarget } from './weekl
 
 const TODAY = '2027-01-31';
 const TARGET = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
-const PROFILE = { ageYears: 30, heightCm: 165, weightKg: 70, goal: 'lose', activityLevel: 1.375, isPregnantOrBreastfeeding: false };
+const PROFILE = {
+  ageYears: 30,
+  heightCm: 165,
+  weightKg: 70,
+  goal: 'lose',
+  activityLevel: 1.375,
+  isPregnantOrBreastfeeding: false,
+};
 
 const createDays = (dayCount, kcal) =>
   Array.from({ length: dayCount }, (_, index) => ({ date: addLocalDays(TODAY, -1 - index), kcal }));
@@ -28,12 +35,15 @@ describe('estimateExpenditure', () => {
     [11, [14, 7, 0], { confirmedDayCount: 1, weighInCount: 0, spanDays: 0 }],
     [12, [14, 0], { confirmedDayCount: 0, weighInCount: 1, spanDays: 0 }],
     [12, [13, 7, 0], { confirmedDayCount: 0, weighInCount: 0, spanDays: 1 }],
-  ])('reports what is missing with %i days and weigh-ins %j days ago', (dayCount, offsets, expectedMissing) => {
-    expect(estimateExpenditure(createDays(dayCount, 1650), createWeighIns(offsets), TODAY)).toEqual({
-      estimate: null,
-      missing: expectedMissing,
-    });
-  });
+  ])(
+    'reports what is missing with %i days and weigh-ins %j days ago',
+    (dayCount, offsets, expectedMissing) => {
+      expect(estimateExpenditure(createDays(dayCount, 1650), createWeighIns(offsets), TODAY)).toEqual({
+        estimate: null,
+        missing: expectedMissing,
+      });
+    },
+  );
 });
 
 describe('proposeTarget', () => {

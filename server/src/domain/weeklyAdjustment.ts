@@ -77,7 +77,10 @@ export function estimateExpenditure(
 export function proposeTarget(profile: BodyProfile, current: TargetValues, expenditureKcal: number) {
   const goalFactor = getGoalFactor(profile);
   const goalKcal = floorKcal(expenditureKcal * goalFactor);
-  const steppedKcal = Math.min(Math.max(goalKcal, current.kcal - MAX_STEP_KCAL), current.kcal + MAX_STEP_KCAL);
+  const steppedKcal = Math.min(
+    Math.max(goalKcal, current.kcal - MAX_STEP_KCAL),
+    current.kcal + MAX_STEP_KCAL,
+  );
   const safeKcal =
     listDeficitContraindications(profile).length > 0 ? Math.max(steppedKcal, expenditureKcal) : steppedKcal;
   const { target, cautions } = buildTarget(profile, {

@@ -6,6 +6,7 @@ import {
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { deleteExpiredCredentialsJob } from '../services/cleanup.js';
+import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
 import { seatWaitlistJob } from '../services/cohorts.js';
 import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
@@ -30,6 +31,7 @@ export const jobs: Job[] = [
   extendSessionSeriesJob,
   notifyUnreadMessageJob,
   purgeAccountJob,
+  remindCheckInsJob,
   remindOfSessionsJob,
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,

@@ -98,6 +98,8 @@ export const checkInReplyInputSchema = z
   .object({
     reply: createTextSchema(1, 2000),
     target: macroTargetInputSchema.nullable().meta({ description: 'Null keeps her current target.' }),
-    mealPlanFrom: localDateSchema.nullable().meta({ description: 'The first day of a drafted week to publish.' }),
+    mealPlanFrom: localDateSchema
+      .nullable()
+      .meta({ description: 'The first day of a drafted week to publish.' }),
   })
   .meta({ id: 'CheckInReplyInput' });

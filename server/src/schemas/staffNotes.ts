@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { createTextSchema, personSchema, timestampSchema } from './common.js';
 
-export const staffNoteInputSchema = z.object({ body: createTextSchema(1, 2000) }).meta({ id: 'StaffNoteInput' });
+export const staffNoteInputSchema = z
+  .object({ body: createTextSchema(1, 2000) })
+  .meta({ id: 'StaffNoteInput' });
 
 export const staffNoteSchema = z
   .object({ id: z.uuid(), body: z.string(), author: personSchema.nullable(), createdAt: timestampSchema })

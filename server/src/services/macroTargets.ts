@@ -48,8 +48,8 @@ export async function storeMacroTarget(
     .delete(macroTargets)
     .where(and(eq(macroTargets.memberId, member.id), gt(macroTargets.effectiveFrom, effectiveFrom)));
   if (setBy !== member.id) {
- await postPlanUpdate(transaction, setBy, member.id, { kind: 'targets', from: effectiveFrom, to: null });
-}
+    await postPlanUpdate(transaction, setBy, member.id, { kind: 'targets', from: effectiveFrom, to: null });
+  }
   return getFirstRow(
     await db
       .insert(macroTargets)
@@ -83,7 +83,7 @@ export function saveMacroTarget(
         category: 'plan',
         title: 'Your daily targets were updated',
         body: `${actor.displayName} set new targets, starting today.`,
-        path: '/today',
+        path: '/targets',
       });
     }
     return target;

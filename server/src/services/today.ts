@@ -53,14 +53,14 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
       member.status === 'onboarding' ? getOnboarding(context, member) : null,
       countUnreadNotifications(context, member.id),
       getUnreadCounts(context, member.id),
- findCheckInPrompt(context, member, date),
+      findCheckInPrompt(context, member, date),
     ]);
   return {
     day: getFirstRow(days),
     habitGoals,
     nextSession,
     onboarding,
- checkInPrompt,
+    checkInPrompt,
     unreadNotificationCount,
     unreadMessageCount: unreadCounts.memberUnreadCount,
   };

@@ -31,7 +31,9 @@ async function createCheckedInMember(confirmedDates = listDates(FULL_DAYS)) {
     checkInPath,
     draftMeals: (target) => coach.api.post(`${path}/weekly-adjustment/meal-draft`).send({ target }),
     sendReply: (fields = {}) =>
-      coach.api.post(`${checkInPath}/reply`).send({ reply: 'Great week!', target: null, mealPlanFrom: null, ...fields }),
+      coach.api
+        .post(`${checkInPath}/reply`)
+        .send({ reply: 'Great week!', target: null, mealPlanFrom: null, ...fields }),
     getDay: async (date) => (await member.api.get(`${path}/days`).query({ from: date, to: date })).body[0],
   };
 }

@@ -10,8 +10,10 @@ const { context, clock } = server;
 
 const ANSWERS = { energy: 4, hunger: 2, stress: 3, win: 'Slept well', question: '', confirmedDates: [] };
 
-const getPrompt = async ({ member, path }) => (await member.api.get(`${path}/today`).query({ date: TODAY })).body.checkInPrompt;
-const submitCheckIn = ({ member, path }, fields = {}) => member.api.post(`${path}/check-ins`).send({ ...ANSWERS, ...fields });
+const getPrompt = async ({ member, path }) =>
+  (await member.api.get(`${path}/today`).query({ date: TODAY })).body.checkInPrompt;
+const submitCheckIn = ({ member, path }, fields = {}) =>
+  member.api.post(`${path}/check-ins`).send({ ...ANSWERS, ...fields });
 
 describe('schedule', () => {
   test.each([

@@ -17,18 +17,47 @@ const workout = await insertContentItem(context);
 const getPastDate = (daysAgo) => addLocalDays(TODAY, -daysAgo);
 const listRoster = async (staff) => (await staff.api.get('/roster')).body;
 const getRosterRow = async (coach) => (await listRoster(coach))[0];
-const findNeed = async (coach, reason) => (await getRosterRow(coach)).needs.find((need) => need.reason === reason);
+const findNeed = async (coach, reason) =>
+  (await getRosterRow(coach)).needs.find((need) => need.reason === reason);
 
 const insertWater = (member, daysAgo, value, source = 'manual') =>
-  db.insert(habitEntries).values({ memberId: member.id, date: getPastDate(daysAgo), habitKey: 'water_ml', source, value, updatedAt: START_TIME });
+  db
+    .insert(habitEntries)
+    .values({
+      memberId: member.id,
+      date: getPastDate(daysAgo),
+      habitKey: 'water_ml',
+      source,
+      value,
+      updatedAt: START_TIME,
+    });
 const scheduleWorkout = (member, daysAgo, fields = {}) =>
-  insertProgramDay(context, { memberId: member.id, date: getPastDate(daysAgo), contentIds: [workout.id], ...fields });
+  insertProgramDay(context, {
+    memberId: member.id,
+    date: getPastDate(daysAgo),
+    contentIds: [workout.id],
+    ...fields,
+  });
 const logWorkout = (member, daysAgo, fields = {}) =>
-  insertWorkoutLog(context, { memberId: member.id, date: getPastDate(daysAgo), contentId: workout.id, ...fields });
+  insertWorkoutLog(context, {
+    memberId: member.id,
+    date: getPastDate(daysAgo),
+    contentId: workout.id,
+    ...fields,
+  });
 const insertSubmission = (member, fields) =>
   db.insert(mediaSubmissions).values({
-    id: randomUUID(), memberId: member.id, kind: 'progress_photo', status: 'pending', fileCount: 1, date: TODAY, note: '',
-    isPrivate: false, createdAt: START_TIME, submittedAt: START_TIME, ...fields,
+    id: randomUUID(),
+    memberId: member.id,
+    kind: 'progress_photo',
+    status: 'pending',
+    fileCount: 1,
+    date: TODAY,
+    note: '',
+    isPrivate: false,
+    createdAt: START_TIME,
+    submittedAt: START_TIME,
+    ...fields,
   });
 
 describe('members listed', () => {
@@ -82,7 +111,12 @@ describe('adherence', () => {
     const people = await createCoachedMember(server);
     const { member } = people;
     await Promise.all([scheduleWorkout(member, 1), scheduleWorkout(member, 2)]);
-    await Promise.all([logWorkout(member, 1), logWorkout(member, 1), logWorkout(member, 2, { isDeleted: true }), logWorkout(member, 3)]);
+    await Promise.all([
+      logWorkout(member, 1),
+      logWorkout(member, 1),
+      logWorkout(member, 2, { isDeleted: true }),
+      logWorkout(member, 3),
+    ]);
 
     expect(await getAdherence(people)).toMatchObject({ completedItemCount: 1, dueItemCount: 2 });
   });
@@ -119,7 +153,12 @@ describe('latest log', () => {
     await logWorkout(member, 1);
     await insertWater(member, 1, 750);
 
-    expect((await getRosterRow(coach)).latestLog).toEqual({ kind: 'habit', daysAgo: 1, habitKey: 'water_ml', value: 750 });
+    expect((await getRosterRow(coach)).latestLog).toEqual({
+      kind: 'habit',
+      daysAgo: 1,
+      habitKey: 'water_ml',
+      value: 750,
+    });
   });
 
   test('is never a synced value', async () => {
@@ -134,15 +173,25 @@ describe('latest log', () => {
 describe('needs', () => {
   test('an unanswered check-in waits', async () => {
     const { coach, member } = await createCoachedMember(server);
-    await insertCheckIn(context, { memberId: member.id, date: getPastDate(7), reply: 'Good', repliedAt: START_TIME });
+    await insertCheckIn(context, {
+      memberId: member.id,
+      date: getPastDate(7),
+      reply: 'Good',
+      repliedAt: START_TIME,
+    });
     const checkInId = await insertCheckIn(context, { memberId: member.id, date: TODAY });
 
-    expect(await findNeed(coach, 'check_in_waiting')).toEqual({ reason: 'check_in_waiting', checkInId, since: '2027-01-11T08:00:00.000Z' });
+    expect(await findNeed(coach, 'check_in_waiting')).toEqual({
+      reason: 'check_in_waiting',
+      checkInId,
+      since: '2027-01-11T08:00:00.000Z',
+    });
   });
 
   test('private and reviewed submissions do not wait for a review', async () => {
     const { coach, member } = await createCoachedMember(server);
-    for (const fields of [{}, { isPrivate: true }, { status: 'reviewed' }]) await insertSubmission(member, fields);
+    for (const fields of [{}, { isPrivate: true }, { status: 'reviewed' }])
+      await insertSubmission(member, fields);
 
     expect((await findNeed(coach, 'review_waiting')).reviewCount).toBe(1);
   });
@@ -162,7 +211,12 @@ describe('needs', () => {
 
   test('adherence is compared with the week before', async () => {
     const { coach, member } = await createCoachedMember(server);
-    await Promise.all([scheduleWorkout(member, 1), scheduleWorkout(member, 8), logWorkout(member, 8), insertWater(member, 8, 2000)]);
+    await Promise.all([
+      scheduleWorkout(member, 1),
+      scheduleWorkout(member, 8),
+      logWorkout(member, 8),
+      insertWater(member, 8, 2000),
+    ]);
 
     expect(await findNeed(coach, 'adherence_drop')).toEqual({ reason: 'adherence_drop', pointCount: 25 });
   });

@@ -9,12 +9,44 @@ import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
 export const coachingRoutes = {
-  Roster: defineTab({ component: RosterScreen, title: 'Roster', path: 'roster', audiences: STAFF_AUDIENCES, icon: 'people', order: 1 }),
-  MemberDetail: defineScreen({ component: MemberDetailScreen, title: 'Member', path: 'members/:memberId', audiences: STAFF_AUDIENCES }),
-  StaffNotes: defineScreen({ component: StaffNotesScreen, title: 'Staff notes', path: 'members/:memberId/notes', audiences: STAFF_AUDIENCES }),
-  MemberCheckIns: defineScreen({ component: CheckInHistoryScreen, title: 'Check-ins', path: 'members/:memberId/check-ins', audiences: STAFF_AUDIENCES }),
-  CheckInReview: defineScreen({ component: CheckInReviewScreen, title: 'Check-in', path: 'members/:memberId/check-ins/:checkInId', audiences: STAFF_AUDIENCES }),
-  CheckIn: defineScreen({ component: CheckInScreen, title: 'Weekly check-in', path: 'check-in', audiences: ['member'] }),
+  Roster: defineTab({
+    component: RosterScreen,
+    title: 'Roster',
+    path: 'roster',
+    audiences: STAFF_AUDIENCES,
+    icon: 'people',
+    order: 1,
+  }),
+  MemberDetail: defineScreen({
+    component: MemberDetailScreen,
+    title: 'Member',
+    path: 'members/:memberId',
+    audiences: STAFF_AUDIENCES,
+  }),
+  StaffNotes: defineScreen({
+    component: StaffNotesScreen,
+    title: 'Staff notes',
+    path: 'members/:memberId/notes',
+    audiences: STAFF_AUDIENCES,
+  }),
+  MemberCheckIns: defineScreen({
+    component: CheckInHistoryScreen,
+    title: 'Check-ins',
+    path: 'members/:memberId/check-ins',
+    audiences: STAFF_AUDIENCES,
+  }),
+  CheckInReview: defineScreen({
+    component: CheckInReviewScreen,
+    title: 'Check-in',
+    path: 'members/:memberId/check-ins/:checkInId',
+    audiences: STAFF_AUDIENCES,
+  }),
+  CheckIn: defineScreen({
+    component: CheckInScreen,
+    title: 'Weekly check-in',
+    path: 'check-in',
+    audiences: ['member'],
+  }),
   CheckIns: defineScreen({
     component: CheckInHistoryScreen,
     title: 'Check-ins',
@@ -22,5 +54,10 @@ export const coachingRoutes = {
     audiences: ['member', 'lapsed'],
     menuItem: { icon: 'clipboard-outline', order: 15 },
   }),
-  CheckInDetail: defineScreen({ component: CheckInDetailScreen, title: 'Your check-in', path: 'check-ins/:checkInId', audiences: ['member', 'lapsed'] }),
+  CheckInDetail: defineScreen({
+    component: CheckInDetailScreen,
+    title: 'Your check-in',
+    path: 'check-ins/:checkInId',
+    audiences: ['member', 'lapsed'],
+  }),
 };

@@ -32,7 +32,11 @@ export function AnswersCard({ title, checkIn }: { title: string; checkIn: CheckI
             <AppText variant="small" tone="muted">
               {label}
             </AppText>
-            <ProgressBar label={label} progress={checkIn[name] / labels.length} tone={getRatingTone(checkIn[name], isHighGood)} />
+            <ProgressBar
+              label={label}
+              progress={checkIn[name] / labels.length}
+              tone={getRatingTone(checkIn[name], isHighGood)}
+            />
             <AppText variant="label">{labels[checkIn[name] - 1]}</AppText>
           </Stack>
         ))}

@@ -23,7 +23,11 @@ export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: st
               <ReplyCard checkIn={checkIn} onOpenMeals={isEnrolled ? () => linkTo('/meals') : undefined} />
             ) : (
               <Card>
-                <EmptyState icon="paper-plane" title="Check-in sent" message={`${coachName} will look at your week. We'll let you know when she replies.`} />
+                <EmptyState
+                  icon="paper-plane"
+                  title="Check-in sent"
+                  message={`${coachName} will look at your week. We'll let you know when she replies.`}
+                />
               </Card>
             )}
             <AnswersCard title="Your answers" checkIn={checkIn} />

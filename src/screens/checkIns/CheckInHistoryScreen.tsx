@@ -17,7 +17,13 @@ export function CheckInHistoryScreen({ route }: StaticScreenProps<{ memberId: st
       variant="rows"
       keyExtractor={(checkIn) => checkIn.id}
       renderItem={(checkIn) => <CheckInRow memberId={memberId} checkIn={checkIn} />}
-      emptyState={<EmptyState icon="clipboard" title="No check-ins yet" message="The first one opens on Today, a week after the plan starts." />}
+      emptyState={
+        <EmptyState
+          icon="clipboard"
+          title="No check-ins yet"
+          message="The first one opens on Today, a week after the plan starts."
+        />
+      }
     />
   );
 }

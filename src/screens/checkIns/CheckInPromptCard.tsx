@@ -10,7 +10,13 @@ export const CheckInPromptCard = memo(function CheckInPromptCard({ prompt }: { p
   return (
     <RowGroup>
       {prompt.state === 'due' ? (
-        <ListRow icon="clipboard" iconTone="blue" title="Your weekly check-in" subtitle="Under a minute. Your numbers are filled in." onPress={() => navigation.navigate('CheckIn')} />
+        <ListRow
+          icon="clipboard"
+          iconTone="blue"
+          title="Your weekly check-in"
+          subtitle="Under a minute. Your numbers are filled in."
+          onPress={() => navigation.navigate('CheckIn')}
+        />
       ) : (
         <ListRow
           icon="chatbubble-ellipses"

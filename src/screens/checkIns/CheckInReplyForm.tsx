@@ -22,14 +22,17 @@ interface CheckInReplyFormProps {
 }
 
 function areTargetsEqual(first: TargetValues | null, second: TargetValues | null): boolean {
-  return (['kcal', 'proteinG', 'carbsG', 'fatG'] as const).every((field) => first?.[field] === second?.[field]);
+  return (['kcal', 'proteinG', 'carbsG', 'fatG'] as const).every(
+    (field) => first?.[field] === second?.[field],
+  );
 }
 
 /** The next waiting check-in among the members of the same coach. */
 function findNextCheckIn(roster: RosterMember[], memberId: string) {
   const coachId = roster.find(({ id }) => id === memberId)?.coach?.id;
   return roster.flatMap((member) => {
-    const need = member.id !== memberId && member.coach?.id === coachId && findNeed(member, 'check_in_waiting');
+    const need =
+      member.id !== memberId && member.coach?.id === coachId && findNeed(member, 'check_in_waiting');
     return need ? [{ memberId: member.id, checkInId: need.checkInId }] : [];
   })[0];
 }
@@ -49,7 +52,8 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
   const { allowLeaving } = useDiscardGuard(reply.trim() !== '' || targetForm.formState.isDirty);
 
   const typedTarget = targetSchema.safeParse(useWatch({ control: targetForm.control })).data ?? null;
-  const newTarget = decision === 'adjust' && !areTargetsEqual(typedTarget, currentTarget) ? typedTarget : null;
+  const newTarget =
+    decision === 'adjust' && !areTargetsEqual(typedTarget, currentTarget) ? typedTarget : null;
   const isDraftCurrent = areTargetsEqual(draftMeals.variables?.body.target ?? null, newTarget);
   const mealWeek = isDraftCurrent ? draftMeals.data : undefined;
   const isTargetInvalid = decision === 'adjust' && !typedTarget;
@@ -107,7 +111,13 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
         onDraft={requestMealDraft}
         onLeaveOut={draftMeals.reset}
       />
-      <TextField label="Your reply" multiline value={reply} onChangeText={setReply} maxLength={zCheckInReplyInput.shape.reply.maxLength ?? undefined} />
+      <TextField
+        label="Your reply"
+        multiline
+        value={reply}
+        onChangeText={setReply}
+        maxLength={zCheckInReplyInput.shape.reply.maxLength ?? undefined}
+      />
     </Screen>
   );
 }

@@ -23,7 +23,11 @@ export function CheckInReviewScreen({ route }: StaticScreenProps<{ memberId: str
     navigation.setOptions({
       title: displayName,
       headerRight: () => (
-        <IconButton icon="stats-chart-outline" label="Open her logs" onPress={() => navigation.navigate('MemberDetail', { memberId, tab: 'logs' })} />
+        <IconButton
+          icon="stats-chart-outline"
+          label="Open her logs"
+          onPress={() => navigation.navigate('MemberDetail', { memberId, tab: 'logs' })}
+        />
       ),
     });
   }, [navigation, memberId, displayName]);
@@ -33,17 +37,29 @@ export function CheckInReviewScreen({ route }: StaticScreenProps<{ memberId: str
   if (!displayName || !checkIn || !adjustment) {
     const emptyQueries = [memberQuery, checkInQuery, adjustmentQuery].filter(({ data }) => !data);
     const refetch = () => Promise.all(emptyQueries.map((query) => query.refetch()));
-    const { error, fetchStatus } = emptyQueries.find((query) => query.error) ?? emptyQueries[0] ?? memberQuery;
+    const { error, fetchStatus } =
+      emptyQueries.find((query) => query.error) ?? emptyQueries[0] ?? memberQuery;
     return (
       <Screen>
-        <QueryFallback query={{ error, fetchStatus, refetch }} skeleton={<SkeletonCards heights={[200, 180, 220]} />} />
+        <QueryFallback
+          query={{ error, fetchStatus, refetch }}
+          skeleton={<SkeletonCards heights={[200, 180, 220]} />}
+        />
       </Screen>
     );
   }
 
   const firstName = getFirstName(displayName);
   if (!checkIn.repliedAt) {
-    return <CheckInReplyForm key={checkInId} memberId={memberId} firstName={firstName} checkIn={checkIn} adjustment={adjustment} />;
+    return (
+      <CheckInReplyForm
+        key={checkInId}
+        memberId={memberId}
+        firstName={firstName}
+        checkIn={checkIn}
+        adjustment={adjustment}
+      />
+    );
   }
   return (
     <Screen>

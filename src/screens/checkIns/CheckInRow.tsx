@@ -15,9 +15,13 @@ export function CheckInRow({ memberId, checkIn }: { memberId: string; checkIn: C
     <ListRow
       title={formatRelativeDay(checkIn.date)}
       subtitle={RATING_SCALES.map(({ name, title }) => `${title} ${checkIn[name]}`).join(' · ')}
-      trailing={checkIn.repliedAt ? <Chip label="Replied" tone="primary" /> : <Chip label="Waiting" tone="amber" />}
+      trailing={
+        checkIn.repliedAt ? <Chip label="Replied" tone="primary" /> : <Chip label="Waiting" tone="amber" />
+      }
       onPress={() =>
-        isOwn ? navigation.navigate('CheckInDetail', { checkInId }) : navigation.navigate('CheckInReview', { memberId, checkInId })
+        isOwn
+          ? navigation.navigate('CheckInDetail', { checkInId })
+          : navigation.navigate('CheckInReview', { memberId, checkInId })
       }
     />
   );

@@ -28,10 +28,20 @@ import { RATING_SCALES } from './ratingScales';
 import { WeekFiguresCard } from './WeekFiguresCard';
 
 const ratingSchema = z.number('Choose one.');
-const answersSchema = zCheckInInput.extend({ energy: ratingSchema, hunger: ratingSchema, stress: ratingSchema });
+const answersSchema = zCheckInInput.extend({
+  energy: ratingSchema,
+  hunger: ratingSchema,
+  stress: ratingSchema,
+});
 const MAX_TEXT_LENGTH = zCheckInInput.shape.win.maxLength ?? undefined;
 
-function CheckInQuestions({ memberId, form: { date, figures, foodDays } }: { memberId: string; form: CheckInForm }) {
+function CheckInQuestions({
+  memberId,
+  form: { date, figures, foodDays },
+}: {
+  memberId: string;
+  form: CheckInForm;
+}) {
   const navigation = useNavigation();
   const submitCheckIn = useSubmitCheckIn();
   const { control, formState, handleSubmit } = useForm({
@@ -76,7 +86,12 @@ function CheckInQuestions({ memberId, form: { date, figures, foodDays } }: { mem
             control={control}
             name={scale.name}
             render={({ field, fieldState }) => (
-              <RatingField scale={scale} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+              <RatingField
+                scale={scale}
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
             )}
           />
         ))}
@@ -90,12 +105,26 @@ function CheckInQuestions({ memberId, form: { date, figures, foodDays } }: { mem
           <Controller
             control={control}
             name="confirmedDates"
-            render={({ field }) => <FoodDaysField days={foodDays} values={field.value} onChange={field.onChange} />}
+            render={({ field }) => (
+              <FoodDaysField days={foodDays} values={field.value} onChange={field.onChange} />
+            )}
           />
         </Card>
       )}
-      <FormTextField control={control} name="win" label="A win this week (optional)" multiline maxLength={MAX_TEXT_LENGTH} />
-      <FormTextField control={control} name="question" label="A question for your coach (optional)" multiline maxLength={MAX_TEXT_LENGTH} />
+      <FormTextField
+        control={control}
+        name="win"
+        label="A win this week (optional)"
+        multiline
+        maxLength={MAX_TEXT_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="question"
+        label="A question for your coach (optional)"
+        multiline
+        maxLength={MAX_TEXT_LENGTH}
+      />
     </Screen>
   );
 }

@@ -26,7 +26,10 @@ export function FoodDaysField({ days, values, onChange }: FoodDaysFieldProps) {
             onPress={() => onChange(isChecked ? values.filter((other) => other !== date) : [...values, date])}
             style={[styles.day, isChecked && styles.checkedDay]}
           >
-            <Icon name={isChecked ? 'checkmark-circle' : 'ellipse-outline'} tone={isChecked ? 'primary' : 'muted'} />
+            <Icon
+              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+              tone={isChecked ? 'primary' : 'muted'}
+            />
             <AppText variant="captionStrong" maxFontSizeMultiplier={1.2}>
               {formatWeekday(date)} {Number(date.slice(-2))}
             </AppText>
@@ -51,5 +54,8 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.field,
   },
-  checkedDay: { borderColor: applyOpacity(colors.primary, 0.5), backgroundColor: applyOpacity(colors.primary) },
+  checkedDay: {
+    borderColor: applyOpacity(colors.primary, 0.5),
+    backgroundColor: applyOpacity(colors.primary),
+  },
 });

@@ -1,6 +1,9 @@
-import type { MealPlanWeek } from '../../api/generated';
-import { Banner, Button, Card, CardHeader, ErrorBanner, RowGroup } from '../../components';
-import { formatDateRange } from '../../utils/dates';
+import type { MealPlanDay, MealPlanWeek } from '../../api/generated';
+import { Banner, Button, Card, CardHeader, ErrorBanner, ListRow, RowGroup, TextDisc } from '../../components';
+import { formatDateRange, formatWeekday } from '../../utils/dates';
+import { formatKcal } from '../../utils/macros';
+import { formatNumber } from '../../utils/numbers';
+import { describeMisses } from '../mealPlanning/dayStatus';
 
 interface MealDraftCardProps {
   /** The draft that will be published with the reply. */
@@ -13,21 +16,57 @@ interface MealDraftCardProps {
   onLeaveOut: () => void;
 }
 
-export function MealDraftCard({ week, isOutdated, isDrafting, error, onDraft, onLeaveOut }: MealDraftCardProps) {
+function DraftDayRow({ day: { date, totals, meals, misses } }: { day: MealPlanDay }) {
+  const isOnTarget = misses.length === 0;
+  return (
+    <ListRow
+      leading={<TextDisc text={formatWeekday(date)} tone={isOnTarget ? 'primary' : 'amber'} />}
+      title={`${formatKcal(totals)} · P ${formatNumber(totals.proteinG)}`}
+      subtitle={isOnTarget ? meals.map(({ title }) => title).join(', ') : describeMisses(misses)}
+      subtitleTone={isOnTarget ? 'muted' : 'amber'}
+      subtitleLines={1}
+    />
+  );
+}
+
+export function MealDraftCard({
+  week,
+  isOutdated,
+  isDrafting,
+  error,
+  onDraft,
+  onLeaveOut,
+}: MealDraftCardProps) {
   if (!week) {
     return (
       <Card>
-        <CardHeader title="Next week's meals" subtitle="Fitted to her targets and exclusions, and sent with your reply." />
+        <CardHeader
+          title="Next week's meals"
+          subtitle="Fitted to her targets and exclusions, and sent with your reply."
+        />
         {isOutdated && <Banner message="The targets changed, so the last draft won't be sent." />}
         <ErrorBanner error={error} />
-        <Button label="Draft meals" icon="sparkles" variant="secondary" isLoading={isDrafting} onPress={onDraft} />
+        <Button
+          label="Draft meals"
+          icon="sparkles"
+          variant="secondary"
+          isLoading={isDrafting}
+          onPress={onDraft}
+        />
       </Card>
     );
   }
   return (
     <Card style={{ gap: 0 }}>
-      <CardHeader title={`Meals · ${formatDateRange(week.from, week.to)}`} action={{ label: 'Draft again', onPress: onDraft }} />
-      <RowGroup variant="plain">{null}</RowGroup>
+      <CardHeader
+        title={`Meals · ${formatDateRange(week.from, week.to)}`}
+        action={{ label: 'Draft again', onPress: onDraft }}
+      />
+      <RowGroup variant="plain">
+        {week.days.map((day) => (
+          <DraftDayRow key={day.date} day={day} />
+        ))}
+      </RowGroup>
       <Button label="Reply without these meals" variant="text" tone="muted" onPress={onLeaveOut} />
     </Card>
   );

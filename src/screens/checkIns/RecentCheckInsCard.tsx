@@ -15,7 +15,11 @@ export function RecentCheckInsCard({ memberId }: { memberId: string }) {
       <CardHeader
         title="Check-ins"
         subtitle={query.data?.length === 0 ? 'None yet. She is asked for one every 7 days.' : undefined}
-        action={hasMore ? { label: 'See all', onPress: () => navigation.navigate('MemberCheckIns', { memberId }) } : undefined}
+        action={
+          hasMore
+            ? { label: 'See all', onPress: () => navigation.navigate('MemberCheckIns', { memberId }) }
+            : undefined
+        }
       />
       <QueryView query={query} skeleton={<SkeletonCards heights={[120]} />}>
         {(checkIns) => (

@@ -37,9 +37,18 @@ export function ReplyCard({ checkIn, onOpenMeals }: { checkIn: CheckIn; onOpenMe
         <AppText selectable>{reply}</AppText>
       </Card>
       <RowGroup>
-        {targetChange ? <TargetChangeRow {...targetChange} /> : <ListRow icon="checkmark" title="Targets stay the same" />}
+        {targetChange ? (
+          <TargetChangeRow {...targetChange} />
+        ) : (
+          <ListRow icon="checkmark" title="Targets stay the same" />
+        )}
         {mealPlanRange && (
-          <ListRow icon="restaurant" title="New meals" subtitle={formatDateRange(mealPlanRange.from, mealPlanRange.to)} onPress={onOpenMeals} />
+          <ListRow
+            icon="restaurant"
+            title="New meals"
+            subtitle={formatDateRange(mealPlanRange.from, mealPlanRange.to)}
+            onPress={onOpenMeals}
+          />
         )}
       </RowGroup>
     </>

@@ -20,20 +20,36 @@ export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) 
   const cells = [
     { label: 'adherence', value: figures.adherencePercent, format: (percent: number) => `${percent}%` },
     { label: 'kcal a day', value: figures.meanKcal, format: formatNumber },
-    { label: 'protein a day', value: figures.meanProteinG, format: (grams: number) => `${formatNumber(grams)} g` },
-    { label: 'weight a week', value: figures.weeklyRateKg, format: (kg: number) => formatWeightChange(kg, units) },
+    {
+      label: 'protein a day',
+      value: figures.meanProteinG,
+      format: (grams: number) => `${formatNumber(grams)} g`,
+    },
+    {
+      label: 'weight a week',
+      value: figures.weeklyRateKg,
+      format: (kg: number) => formatWeightChange(kg, units),
+    },
     { label: 'steps a day', value: figures.meanSteps, format: formatNumber },
     { label: 'sleep a night', value: figures.meanSleepMin, format: formatDuration },
   ];
   const range = formatDateRange(addDaysToDate(date, -7), addDaysToDate(date, -1));
-  const sessions = figures.dueItemCount > 0 ? ` · ${figures.completedItemCount} of ${figures.dueItemCount} sessions done` : '';
+  const sessions =
+    figures.dueItemCount > 0
+      ? ` · ${figures.completedItemCount} of ${figures.dueItemCount} sessions done`
+      : '';
   return (
     <Card>
       <CardHeader title={title} subtitle={range + sessions} />
       <Row gap={0} align="flex-start" wrap style={styles.grid}>
         {cells.map(({ label, value, format }) => (
           <Stack key={label} accessible gap={0} style={styles.cell}>
-            <AppText variant="heading" tone={value === null ? 'muted' : 'default'} numberOfLines={1} adjustsFontSizeToFit>
+            <AppText
+              variant="heading"
+              tone={value === null ? 'muted' : 'default'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {value === null ? '—' : format(value)}
             </AppText>
             <AppText variant="small" tone="muted">

@@ -7,7 +7,11 @@ function describeWeightChange(weeklyRateKg: number, units: UnitSystem): string {
   return `${weeklyRateKg < 0 ? 'lost' : 'gained'} ${formatWeight(Math.abs(weeklyRateKg), units)} a week`;
 }
 
-function describeMissingData({ confirmedDayCount, weighInCount, spanDays }: NonNullable<WeeklyAdjustment['missing']>) {
+function describeMissingData({
+  confirmedDayCount,
+  weighInCount,
+  spanDays,
+}: NonNullable<WeeklyAdjustment['missing']>) {
   const requirements = [
     confirmedDayCount > 0 && formatCount(confirmedDayCount, 'more fully logged day'),
     weighInCount > 0 && formatCount(weighInCount, 'more weigh-in'),
@@ -16,15 +20,24 @@ function describeMissingData({ confirmedDayCount, weighInCount, spanDays }: NonN
   return `An estimate of what she burns needs ${requirements.join(', and ')}.`;
 }
 
-function describeProposal({ goalFactor, isStepLimited, target }: NonNullable<WeeklyAdjustment['proposal']>): string {
+function describeProposal({
+  goalFactor,
+  isStepLimited,
+  target,
+}: NonNullable<WeeklyAdjustment['proposal']>): string {
   const percent = Math.round(Math.abs(goalFactor - 1) * 100);
   const aim = percent === 0 ? 'Maintenance' : `A ${percent}% ${goalFactor < 1 ? 'deficit' : 'surplus'}`;
   const kcal = `${formatNumber(target.kcal)} kcal`;
-  return isStepLimited ? `${aim} is more than 150 kcal away, so this week's step is ${kcal}.` : `${aim} gives ${kcal}.`;
+  return isStepLimited
+    ? `${aim} is more than 150 kcal away, so this week's step is ${kcal}.`
+    : `${aim} gives ${kcal}.`;
 }
 
 /** Explains the estimate and the proposal, or what the estimate still needs. */
-export function describeAdjustment({ estimate, missing, proposal }: WeeklyAdjustment, units: UnitSystem): string {
+export function describeAdjustment(
+  { estimate, missing, proposal }: WeeklyAdjustment,
+  units: UnitSystem,
+): string {
   if (!estimate) return missing ? describeMissingData(missing) : '';
   const { meanIntakeKcal, confirmedDayCount, weeklyRateKg, expenditureKcal } = estimate;
   const explanation =

@@ -22,8 +22,19 @@ export function AddNoteSheet({ memberId, isVisible, onClose }: AddNoteSheetProps
   }
 
   return (
-    <Sheet isVisible={isVisible} onClose={closeSheet} title="Add a note" subtitle="Only staff can read it." hasUnsavedChanges={hasText}>
-      <TextField label="Note" multiline maxLength={zStaffNoteInput.shape.body.maxLength ?? undefined} onChangeText={setBody} />
+    <Sheet
+      isVisible={isVisible}
+      onClose={closeSheet}
+      title="Add a note"
+      subtitle="Only staff can read it."
+      hasUnsavedChanges={hasText}
+    >
+      <TextField
+        label="Note"
+        multiline
+        maxLength={zStaffNoteInput.shape.body.maxLength ?? undefined}
+        onChangeText={setBody}
+      />
       <ErrorBanner error={createNote.error} />
       <Button
         label="Save note"

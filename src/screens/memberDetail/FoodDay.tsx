@@ -13,8 +13,8 @@ export function FoodDay({ day: { foodLogs, target } }: { day: DaySummary }) {
   }
 
   return (
-<>
-<MacroRings foodLogs={foodLogs} target={target} />
+    <>
+      <MacroRings foodLogs={foodLogs} target={target} />
       <RowGroup variant="plain">
         {foodLogs.map((log) => (
           <ListRow

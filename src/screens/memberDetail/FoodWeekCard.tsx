@@ -1,7 +1,17 @@
 import { useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { AppText, Card, CardHeader, DailyBarChart, DayStrip, IconButton, QueryView, Row, SkeletonCards } from '../../components';
+import {
+  AppText,
+  Card,
+  CardHeader,
+  DailyBarChart,
+  DayStrip,
+  IconButton,
+  QueryView,
+  Row,
+  SkeletonCards,
+} from '../../components';
 import { useMemberDays } from '../../hooks/useRoster';
 import { addDaysToDate, formatDateRange, listDates } from '../../utils/dates';
 import { calculateKcal, sumMacros } from '../../utils/macros';
@@ -51,8 +61,21 @@ export function FoodWeekCard({ memberId, today }: { memberId: string; today: str
         title={`Food · ${formatDateRange(from, to)}`}
         trailing={
           <Row gap="md">
-            <IconButton icon="chevron-back" label="Previous week" variant="tinted" size={32} onPress={() => shiftWeek(-DAY_COUNT)} />
-            <IconButton icon="chevron-forward" label="Next week" variant="tinted" size={32} disabled={to >= today} onPress={() => shiftWeek(DAY_COUNT)} />
+            <IconButton
+              icon="chevron-back"
+              label="Previous week"
+              variant="tinted"
+              size={32}
+              onPress={() => shiftWeek(-DAY_COUNT)}
+            />
+            <IconButton
+              icon="chevron-forward"
+              label="Next week"
+              variant="tinted"
+              size={32}
+              disabled={to >= today}
+              onPress={() => shiftWeek(DAY_COUNT)}
+            />
           </Row>
         }
       />

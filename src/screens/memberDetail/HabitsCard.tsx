@@ -9,7 +9,10 @@ import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
 import { HabitChart } from '../habits/HabitChart';
 
 /** Weight has its own card, with the trend. */
-const HABIT_OPTIONS = HABIT_KEYS.filter((key) => key !== 'weight_kg').map((value) => ({ value, label: HABIT_NAMES[value] }));
+const HABIT_OPTIONS = HABIT_KEYS.filter((key) => key !== 'weight_kg').map((value) => ({
+  value,
+  label: HABIT_NAMES[value],
+}));
 
 const skeleton = <SkeletonCards heights={[160]} />;
 

@@ -6,7 +6,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
 import { formatHeight, formatWeight } from '../../utils/units';
-import { ACTIVITY_OPTIONS, EXCLUSION_OPTIONS, EXPERIENCE_OPTIONS, getOptionLabel, GOAL_OPTIONS } from '../intake/intakeOptions';
+import {
+  ACTIVITY_OPTIONS,
+  EXCLUSION_OPTIONS,
+  EXPERIENCE_OPTIONS,
+  getOptionLabel,
+  GOAL_OPTIONS,
+} from '../intake/intakeOptions';
 
 function listAnswers(intake: Intake, units: UnitSystem): [label: string, answer: string][] {
   return [
@@ -24,7 +30,14 @@ function listAnswers(intake: Intake, units: UnitSystem): [label: string, answer:
 }
 
 export function MissingIntakeState() {
-  return <EmptyState icon="document-text" tone="muted" title="No intake yet" message="Her answers appear here once she sends them." />;
+  return (
+    <EmptyState
+      icon="document-text"
+      tone="muted"
+      title="No intake yet"
+      message="Her answers appear here once she sends them."
+    />
+  );
 }
 
 export function IntakeCard({ member: { intake, email } }: { member: MemberOverview }) {
@@ -66,7 +79,11 @@ export function IntakeChips({ intake, weightKg }: { intake: Intake; weightKg: nu
       <Chip label={`${intake.ageYears} y · ${formatHeight(intake.heightCm, units)} · ${weight}`} />
       {intake.isPregnantOrBreastfeeding && <Chip label="Pregnant or breastfeeding" tone="violet" />}
       {intake.exclusions.map((tag) => (
-        <Chip key={tag} label={`No ${getOptionLabel(EXCLUSION_OPTIONS, tag).toLowerCase().replace(/^all /, '')}`} tone="error" />
+        <Chip
+          key={tag}
+          label={`No ${getOptionLabel(EXCLUSION_OPTIONS, tag).toLowerCase().replace(/^all /, '')}`}
+          tone="error"
+        />
       ))}
       {intake.injuries ? <Chip label={intake.injuries} icon="bandage" tone="amber" /> : null}
     </Row>

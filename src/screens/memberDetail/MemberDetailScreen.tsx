@@ -28,7 +28,8 @@ function useMemberHeader(member: MemberOverview | undefined): void {
   useLayoutEffect(() => {
     if (!member) return;
     const { id: memberId, displayName, unreadMessageCount } = member;
-    const unreadLabel = unreadMessageCount > 0 ? `, ${formatCount(unreadMessageCount, 'unread message')}` : '';
+    const unreadLabel =
+      unreadMessageCount > 0 ? `, ${formatCount(unreadMessageCount, 'unread message')}` : '';
     navigation.setOptions({
       title: displayName,
       headerRight: () => (
@@ -75,7 +76,9 @@ export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: stri
       {tab === 'overview' && <OverviewTab member={member} onSelectTab={selectTab} onRefresh={refreshCards} />}
       {tab === 'plan' && <PlanTab member={member} targetForm={targetForm} onRefresh={refreshCards} />}
       {tab === 'logs' && <LogsTab member={member} onRefresh={refreshCards} />}
-      {tab === 'photos' && <MemberMediaTab memberId={member.id} firstName={getFirstName(member.displayName)} />}
+      {tab === 'photos' && (
+        <MemberMediaTab memberId={member.id} firstName={getFirstName(member.displayName)} />
+      )}
     </ScreenFrame>
   );
 }

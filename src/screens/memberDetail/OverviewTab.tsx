@@ -17,12 +17,21 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
   const { id: memberId, adherence, adherencePercent } = member;
   return (
     <Screen onRefresh={onRefresh}>
-      {member.status === 'lapsed' && <Banner title="Her subscription has ended." message="She can only read her history." />}
+      {member.status === 'lapsed' && (
+        <Banner title="Her subscription has ended." message="She can only read her history." />
+      )}
       <NeedsCard member={member} onSelectTab={onSelectTab} />
       {member.status === 'active' && (
         <Row align="stretch">
-          <StatTile value={formatAdherence(adherencePercent)} label="last 7 days" tone={getAdherenceTone(adherencePercent)} />
-          <StatTile value={`${adherence.completedItemCount} of ${adherence.dueItemCount}`} label="sessions done" />
+          <StatTile
+            value={formatAdherence(adherencePercent)}
+            label="last 7 days"
+            tone={getAdherenceTone(adherencePercent)}
+          />
+          <StatTile
+            value={`${adherence.completedItemCount} of ${adherence.dueItemCount}`}
+            label="sessions done"
+          />
           <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />
         </Row>
       )}

@@ -24,7 +24,10 @@ function describeStart({ welcomeSessionAt }: MemberOverview): string {
 export function PlanStatusCard({ member }: { member: MemberOverview }) {
   return (
     <Card>
-      <CardHeader title={member.planConfirmedAt ? 'Plan confirmed' : 'Her first plan'} subtitle={describeStart(member)} />
+      <CardHeader
+        title={member.planConfirmedAt ? 'Plan confirmed' : 'Her first plan'}
+        subtitle={describeStart(member)}
+      />
       <Row gap="xs" wrap>
         {listPlanParts(member).map(({ label, isReady }) => (
           <Chip
@@ -44,7 +47,9 @@ export function ConfirmPlanButton({ member }: { member: MemberOverview }) {
   const firstName = getFirstName(member.displayName);
 
   async function submitConfirmation() {
-    const missingParts = listPlanParts(member).flatMap(({ label, isReady }) => (isReady ? [] : label.toLowerCase()));
+    const missingParts = listPlanParts(member).flatMap(({ label, isReady }) =>
+      isReady ? [] : label.toLowerCase(),
+    );
     const isAccepted =
       missingParts.length === 0 ||
       (await requestConfirmation({

@@ -4,6 +4,7 @@ import type { MemberOverview } from '../../api/generated';
 import { Button, ErrorBanner, Row, Screen, showToast } from '../../components';
 import { useSaveMacroTarget } from '../../hooks/useMacroTargets';
 import { getFirstName } from '../../utils/names';
+import { MealPlanCard } from '../mealPlanning/MealPlanCard';
 import { type TargetForm, toTargetTexts } from '../targets/targetForm';
 import { TargetHistoryCard } from '../targets/TargetHistoryCard';
 import { TargetsCard } from '../targets/TargetsCard';
@@ -22,7 +23,9 @@ function SaveTargetsFooter({ member, targetForm }: Omit<PlanTabProps, 'onRefresh
 
   const submitForm = targetForm.handleSubmit(async (body) => {
     // The refetched target unmounts this footer, which would drop a callback passed to `mutate`.
-    const savedTarget = await saveTarget.mutateAsync({ path: { memberId: member.id }, body }).catch(() => null);
+    const savedTarget = await saveTarget
+      .mutateAsync({ path: { memberId: member.id }, body })
+      .catch(() => null);
     if (!savedTarget) return;
     targetForm.reset(toTargetTexts(savedTarget));
     showToast(`Targets saved. ${firstName} has been notified.`);
@@ -32,8 +35,18 @@ function SaveTargetsFooter({ member, targetForm }: Omit<PlanTabProps, 'onRefresh
     <>
       <ErrorBanner error={saveTarget.error} />
       <Row>
-        <Button label="Undo" variant="secondary" disabled={saveTarget.isPending} onPress={() => targetForm.reset()} />
-        <Button label="Save targets" isLoading={saveTarget.isPending} onPress={submitForm} style={{ flex: 1 }} />
+        <Button
+          label="Undo"
+          variant="secondary"
+          disabled={saveTarget.isPending}
+          onPress={() => targetForm.reset()}
+        />
+        <Button
+          label="Save targets"
+          isLoading={saveTarget.isPending}
+          onPress={submitForm}
+          style={{ flex: 1 }}
+        />
       </Row>
     </>
   );
@@ -62,6 +75,7 @@ export function PlanTab({ member, targetForm, onRefresh }: PlanTabProps) {
       <IntakeChips intake={intake} weightKg={member.weightKg} />
       {isOnboarding && <PlanStatusCard member={member} />}
       <TargetsCard member={member} form={targetForm} />
+      <MealPlanCard memberId={memberId} firstName={getFirstName(member.displayName)} />
       <TargetHistoryCard memberId={memberId} />
     </Screen>
   );

@@ -1,6 +1,14 @@
 import type { StaffNote } from '../../api/generated';
-import { AppText, IconButton, requestConfirmation, Row, showToast, Stack, useDesignSystem } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import {
+  AppText,
+  IconButton,
+  requestConfirmation,
+  Row,
+  showToast,
+  Stack,
+  useDesignSystem,
+} from '../../components';
+import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useDeleteStaffNote } from '../../hooks/useStaffNotes';
 import { formatRelativeTime } from '../../utils/dates';
 
@@ -8,7 +16,7 @@ export function StaffNoteItem({ memberId, note }: { memberId: string; note: Staf
   const account = useAccount();
   const { getErrorMessage } = useDesignSystem();
   const deleteNote = useDeleteStaffNote();
-  const canDelete = account.role !== 'coach' || note.author?.id === account.id;
+  const canDelete = useIsLeadOrAdmin() || note.author?.id === account.id;
 
   async function confirmDeletion() {
     const isConfirmed = await requestConfirmation({
@@ -33,7 +41,15 @@ export function StaffNoteItem({ memberId, note }: { memberId: string; note: Staf
         </AppText>
       </Stack>
       {canDelete && (
-        <IconButton icon="trash-outline" label="Delete note" variant="plain" tone="muted" size={24} disabled={deleteNote.isPending} onPress={confirmDeletion} />
+        <IconButton
+          icon="trash-outline"
+          label="Delete note"
+          variant="plain"
+          tone="muted"
+          size={24}
+          disabled={deleteNote.isPending}
+          onPress={confirmDeletion}
+        />
       )}
     </Row>
   );

@@ -26,7 +26,11 @@ export function StaffNotesCard({ memberId }: { memberId: string }) {
               <StaffNoteItem key={note.id} memberId={memberId} note={note} />
             ))}
             {notes.length > PREVIEW_NOTE_COUNT && (
-              <Button variant="text" label="All notes" onPress={() => navigation.navigate('StaffNotes', { memberId })} />
+              <Button
+                variant="text"
+                label="All notes"
+                onPress={() => navigation.navigate('StaffNotes', { memberId })}
+              />
             )}
           </>
         )}

@@ -22,7 +22,13 @@ export function StaffNotesScreen({ route }: StaticScreenProps<{ memberId: string
           </Card>
         )}
         skeleton={<SkeletonCards heights={[84, 84, 84]} />}
-        emptyState={<EmptyState icon="lock-closed" title="No notes yet" message="Keep what the team should know about her here." />}
+        emptyState={
+          <EmptyState
+            icon="lock-closed"
+            title="No notes yet"
+            message="Keep what the team should know about her here."
+          />
+        }
         footer={<Button label="Add note" icon="add" onPress={() => setIsAdding(true)} />}
       />
       <AddNoteSheet memberId={memberId} isVisible={isAdding} onClose={() => setIsAdding(false)} />

@@ -6,12 +6,20 @@ import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
-import { describeLatestLog, describeNeed, formatAdherence, getAdherenceTone, NEED_STYLES } from './needLabels';
+import {
+  describeLatestLog,
+  describeNeed,
+  formatAdherence,
+  getAdherenceTone,
+  NEED_STYLES,
+} from './needLabels';
 
 function describeOnboarding({ hasIntake, coach, needs }: RosterMember): string {
   if (!hasIntake) return 'Filling in her intake';
   if (!coach) return 'On the waitlist';
-  return needs.some(({ reason }) => reason === 'plan_to_confirm') ? 'New member' : 'Starts after her welcome session';
+  return needs.some(({ reason }) => reason === 'plan_to_confirm')
+    ? 'New member'
+    : 'Starts after her welcome session';
 }
 
 export function RosterRow({ member, onPress }: { member: RosterMember; onPress: () => void }) {
@@ -23,7 +31,7 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
   const detail = [coachLabel, activity].filter(Boolean).join(' · ');
   const accessibilityLabel = [
     displayName,
-    ...needs.map((need) => describeNeed(need)),
+    ...needs.map(describeNeed),
     unreadMessageCount > 0 && formatCount(unreadMessageCount, 'unread message'),
     detail,
     adherencePercent !== null && `${adherencePercent}% adherence`,
@@ -60,7 +68,11 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
         size={46}
         strokeWidth={4}
       >
-        <AppText variant="smallStrong" tone={adherencePercent === null ? 'muted' : 'default'} allowFontScaling={false}>
+        <AppText
+          variant="smallStrong"
+          tone={adherencePercent === null ? 'muted' : 'default'}
+          allowFontScaling={false}
+        >
           {formatAdherence(adherencePercent)}
         </AppText>
       </ProgressRing>

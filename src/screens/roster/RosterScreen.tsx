@@ -93,7 +93,11 @@ export function RosterScreen() {
                 label={summary.needCount === 1 ? 'needs you' : 'need you'}
                 tone={summary.needCount > 0 ? 'error' : 'muted'}
               />
-              <StatTile value={summary.reviewCount} label="to review" tone={summary.reviewCount > 0 ? 'amber' : 'muted'} />
+              <StatTile
+                value={summary.reviewCount}
+                label="to review"
+                tone={summary.reviewCount > 0 ? 'amber' : 'muted'}
+              />
               <StatTile
                 value={formatAdherence(summary.meanAdherencePercent)}
                 label="adherence"
@@ -106,7 +110,13 @@ export function RosterScreen() {
               onChangeText={setSearchText}
             />
             {filterOptions.length > 1 && (
-              <ChipGroup label="Filter" options={filterOptions} value={filter} onChange={setFilter} isScrollable />
+              <ChipGroup
+                label="Filter"
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+                isScrollable
+              />
             )}
           </>
         )
@@ -127,7 +137,11 @@ export function RosterScreen() {
             action={{ label: 'Show everyone', onPress: resetSelection }}
           />
         ) : (
-          <EmptyState icon="people" title="No members yet" message="They appear here when they join a welcome session." />
+          <EmptyState
+            icon="people"
+            title="No members yet"
+            message="They appear here when they join a welcome session."
+          />
         )
       }
     />

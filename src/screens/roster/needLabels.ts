@@ -1,8 +1,7 @@
-import { differenceInMinutes } from 'date-fns';
-
 import type { LatestLog, MemberNeed, UnitSystem } from '../../api/generated';
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
+import { formatElapsedTime } from '../../utils/dates';
 import { formatHabitValue, HABIT_NAMES } from '../../utils/habits';
 import { formatCount, formatNumber } from '../../utils/numbers';
 
@@ -20,12 +19,6 @@ export const NEED_STYLES: Record<MemberNeed['reason'], { icon: IconName; tone: T
 
 const PLAN_NAMES = { meals: 'Meal plan', workouts: 'Workout plan', both: 'Plan' };
 
-function formatWait(since: string, now: Date): string {
-  const minutes = Math.max(1, differenceInMinutes(now, since));
-  if (minutes < 60) return `${minutes} min`;
-  return minutes < 48 * 60 ? `${Math.floor(minutes / 60)} h` : `${Math.floor(minutes / (24 * 60))} days`;
-}
-
 function describePlanEnding({ plan, daysLeft }: Extract<MemberNeed, { reason: 'plan_ending' }>): string {
   const name = PLAN_NAMES[plan];
   if (daysLeft === null) return `No ${name.toLowerCase()} yet`;
@@ -33,10 +26,10 @@ function describePlanEnding({ plan, daysLeft }: Extract<MemberNeed, { reason: 'p
   return `${name} ends ${['today', 'tomorrow'][daysLeft] ?? `in ${daysLeft} days`}`;
 }
 
-export function describeNeed(need: MemberNeed, now = new Date()): string {
+export function describeNeed(need: MemberNeed): string {
   switch (need.reason) {
     case 'unanswered_message':
-      return `Waiting ${formatWait(need.since, now)} for a reply`;
+      return `Waiting ${formatElapsedTime(need.since)} for a reply`;
     case 'check_in_waiting':
       return 'Check-in to answer';
     case 'review_waiting':

@@ -15,14 +15,18 @@ const hasAnyNeed = (member: RosterMember, reasons: MemberNeed['reason'][]) =>
 
 const FILTERS = {
   all: { label: 'All', matches: ({ status }) => status !== 'lapsed' },
-  mine: { label: 'Mine', matches: ({ status, coach }, staffId) => status !== 'lapsed' && coach?.id === staffId },
+  mine: {
+    label: 'Mine',
+    matches: ({ status, coach }, staffId) => status !== 'lapsed' && coach?.id === staffId,
+  },
   messages: { label: 'Messages', matches: (member) => hasAnyNeed(member, ['unanswered_message']) },
   checkIns: { label: 'Check-ins', matches: (member) => hasAnyNeed(member, ['check_in_waiting']) },
   reviews: { label: 'Reviews', matches: (member) => hasAnyNeed(member, ['review_waiting']) },
   plans: { label: 'Plans', matches: (member) => hasAnyNeed(member, ['plan_to_confirm', 'plan_ending']) },
   atRisk: {
     label: 'At risk',
-    matches: (member) => hasAnyNeed(member, ['fast_weight_loss', 'no_logs', 'adherence_drop', 'payment_grace']),
+    matches: (member) =>
+      hasAnyNeed(member, ['fast_weight_loss', 'no_logs', 'adherence_drop', 'payment_grace']),
   },
   onboarding: { label: 'Onboarding', matches: ({ status }) => status === 'onboarding' },
   lapsed: { label: 'Lapsed', matches: ({ status }) => status === 'lapsed' },
@@ -54,10 +58,17 @@ function normalizeName(text: string): string {
 }
 
 /** A search ignores case, accents and word order. Under "All" it also finds lapsed members. */
-export function selectMembers(members: RosterMember[], filter: RosterFilter, searchText: string, staffId: string) {
+export function selectMembers(
+  members: RosterMember[],
+  filter: RosterFilter,
+  searchText: string,
+  staffId: string,
+) {
   const terms = normalizeName(searchText).split(/\s+/).filter(Boolean);
   const candidates = filter === 'all' && terms.length > 0 ? members : filterMembers(members, filter, staffId);
-  return candidates.filter(({ displayName }) => terms.every((term) => normalizeName(displayName).includes(term)));
+  return candidates.filter(({ displayName }) =>
+    terms.every((term) => normalizeName(displayName).includes(term)),
+  );
 }
 
 const SECTION_TITLES = ['Needs you', 'On track', 'Getting started', 'Lapsed'] as const;

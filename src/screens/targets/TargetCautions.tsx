@@ -9,7 +9,9 @@ const CAUTION_MESSAGES: Record<TargetCaution, string> = {
 };
 
 export function TargetCautions({ cautions }: { cautions: TargetCaution[] }) {
-  return cautions.map((caution) => <Banner key={caution} icon="shield-checkmark" message={CAUTION_MESSAGES[caution]} />);
+  return cautions.map((caution) => (
+    <Banner key={caution} icon="shield-checkmark" message={CAUTION_MESSAGES[caution]} />
+  ));
 }
 
 /** `less 15%`, `plus 10%` or `at maintenance`. */

@@ -22,7 +22,13 @@ const FIELDS: FieldDefinition[] = [
   { name: 'fatG', label: 'Fat', accessibilityLabel: 'Fat', tone: macroTones.fat },
 ];
 
-function TargetInput({ form, name, label, accessibilityLabel, tone }: FieldDefinition & { form: TargetForm }) {
+function TargetInput({
+  form,
+  name,
+  label,
+  accessibilityLabel,
+  tone,
+}: FieldDefinition & { form: TargetForm }) {
   const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
   const {
@@ -93,6 +99,13 @@ const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexBasis: '20%' },
   wideFrame: { flexBasis: '40%' },
   label: { position: 'absolute', top: 9, left: spacing.sm, pointerEvents: 'none' },
-  input: { flex: 1, width: 0, minHeight: 58, paddingLeft: spacing.sm, paddingBottom: spacing.sm, fontFamily: fonts.bold },
+  input: {
+    flex: 1,
+    width: 0,
+    minHeight: 58,
+    paddingLeft: spacing.sm,
+    paddingBottom: spacing.sm,
+    fontFamily: fonts.bold,
+  },
   unit: { position: 'absolute', right: spacing.sm, bottom: spacing.sm, pointerEvents: 'none' },
 });

@@ -9,13 +9,26 @@ import { formatNumber, formatSignedNumber } from '../../utils/numbers';
 
 const COLLAPSED_ROW_COUNT = 3;
 
-function TargetRow({ target, previous, isOwn }: { target: MacroTarget; previous?: MacroTarget; isOwn: boolean }) {
+function TargetRow({
+  target,
+  previous,
+  isOwn,
+}: {
+  target: MacroTarget;
+  previous?: MacroTarget;
+  isOwn: boolean;
+}) {
   const date = formatDateWithYear(target.effectiveFrom);
   return (
     <ListRow
       title={`${formatNumber(target.kcal)} kcal`}
       subtitle={`${formatMacros(target)}\n${date}${isOwn ? ' · Set by her' : ''}`}
-      trailing={previous && previous.kcal !== target.kcal && <Chip label={`${formatSignedNumber(target.kcal - previous.kcal)} kcal`} />}
+      trailing={
+        previous &&
+        previous.kcal !== target.kcal && (
+          <Chip label={`${formatSignedNumber(target.kcal - previous.kcal)} kcal`} />
+        )
+      }
     />
   );
 }
@@ -32,7 +45,12 @@ export function TargetHistoryCard({ memberId }: { memberId: string }) {
       <CardHeader title="Target history" />
       <RowGroup variant="plain">
         {visibleTargets.map((target, index) => (
-          <TargetRow key={target.id} target={target} previous={targets[index + 1]} isOwn={target.setBy === memberId} />
+          <TargetRow
+            key={target.id}
+            target={target}
+            previous={targets[index + 1]}
+            isOwn={target.setBy === memberId}
+          />
         ))}
       </RowGroup>
       {visibleTargets.length < targets.length && (

@@ -17,7 +17,9 @@ function describeSuggestion({ bmrKcal, activityLevel, goalFactor }: TargetSugges
 function describeSavedTarget({ id, displayName, target }: MemberOverview): string {
   if (!target) return 'Start from a suggestion, or type your own.';
   const since = formatShortDate(target.effectiveFrom);
-  return target.setBy === id ? `${getFirstName(displayName)} set these herself on ${since}` : `Since ${since}`;
+  return target.setBy === id
+    ? `${getFirstName(displayName)} set these herself on ${since}`
+    : `Since ${since}`;
 }
 
 /** The coach's editor. The screen that owns `form` saves it. */

@@ -48,7 +48,12 @@ export function TargetsSheet({ memberId, target, isVisible, onClose }: TargetsSh
         Change the calories and your carbs follow. Change a macro and the calories follow.
       </AppText>
       <ErrorBanner error={saveTarget.error} />
-      <Button label="Save targets" onPress={submitForm} isLoading={saveTarget.isPending} disabled={!isDirty} />
+      <Button
+        label="Save targets"
+        onPress={submitForm}
+        isLoading={saveTarget.isPending}
+        disabled={!isDirty}
+      />
     </Sheet>
   );
 }

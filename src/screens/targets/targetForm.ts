@@ -43,7 +43,10 @@ export function toTargetTexts(target: TargetValues | null): TargetTexts {
 }
 
 /** The change that keeps kcal and macros equal after an edit: carbs follow kcal, and kcal follows a macro. */
-export function findBalancingChange(texts: TargetTexts, editedField: TargetField): [TargetField, string] | null {
+export function findBalancingChange(
+  texts: TargetTexts,
+  editedField: TargetField,
+): [TargetField, string] | null {
   if (editedField !== 'kcal') {
     const macros = fieldsSchema.omit({ kcal: true }).safeParse(texts).data;
     return macros ? ['kcal', String(calculateKcal(macros))] : null;

@@ -33,7 +33,14 @@ function TodayContent() {
 }
 
 /** Each card is memoized and receives only its part of the summary, so a log re-renders only the cards that show it. */
-function TodayCards({ day, habitGoals, onboarding, checkInPrompt, nextSession, unreadMessageCount }: TodaySummary) {
+function TodayCards({
+  day,
+  habitGoals,
+  onboarding,
+  checkInPrompt,
+  nextSession,
+  unreadMessageCount,
+}: TodaySummary) {
   const { date } = day;
   return (
     <>
@@ -45,7 +52,7 @@ function TodayCards({ day, habitGoals, onboarding, checkInPrompt, nextSession, u
           isOnboarding={onboarding !== null}
         />
         {onboarding && <GettingStartedCard onboarding={onboarding} />}
-{checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}
+        {checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}
       </FadeIn>
       {(!onboarding || day.target) && (
         <FadeIn index={1}>

@@ -4,4 +4,9 @@ import { macroTargetRoutes } from './macroTargets.js';
 import { memberRoutes } from './members.js';
 import { staffNoteRoutes } from './staffNotes.js';
 
-export const coachingRoutes: Route[] = [...memberRoutes, ...macroTargetRoutes, ...staffNoteRoutes, ...checkInRoutes];
+export const coachingRoutes: Route[] = [
+  ...memberRoutes,
+  ...macroTargetRoutes,
+  ...staffNoteRoutes,
+  ...checkInRoutes,
+];

@@ -1,5 +1,10 @@
 import type { Context } from '../../context.js';
-import { getCheckInDueDate, getConfirmableRange, getWeekBefore, type WeekFigures } from '../../domain/checkIns.js';
+import {
+  getCheckInDueDate,
+  getConfirmableRange,
+  getWeekBefore,
+  type WeekFigures,
+} from '../../domain/checkIns.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { isLikelyFullyLogged } from '../../domain/weeklyAdjustment.js';
 import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/weightTrend.js';
@@ -47,7 +52,8 @@ export async function getCheckInPeriod(context: Context, member: Member) {
   const today = toLocalDate(context.clock.now(), member.timezone);
   const latestCheckIn = await findLatestCheckIn(context, member.id);
   const periodStart = findPeriodStart(member, latestCheckIn?.date);
-  if (!periodStart) throw new Problem('check_in_not_due', `member status is ${member.status}, expected active`);
+  if (!periodStart)
+    throw new Problem('check_in_not_due', `member status is ${member.status}, expected active`);
   const [dailyIntake, targets] = await Promise.all([
     listDailyIntake(context, member.id, getConfirmableRange(periodStart, today)),
     listMacroTargets(context, member.id),

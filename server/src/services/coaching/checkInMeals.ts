@@ -28,5 +28,8 @@ export async function draftNextWeekMeals(context: Context, member: Member, newTa
   await draftMealPlanWeek(context, member, from, newTarget ?? undefined);
   const week = await getMealPlanWeek(context, member, from);
   if (!newTarget) return week;
-  return { ...week, days: week.days.map((day) => ({ ...day, misses: findTargetMisses(day.totals, newTarget) })) };
+  return {
+    ...week,
+    days: week.days.map((day) => ({ ...day, misses: findTargetMisses(day.totals, newTarget) })),
+  };
 }

@@ -24,7 +24,9 @@ export async function getWeeklyAdjustment(context: Context, member: Member) {
     context.db
       .select({ date: confirmedFoodDays.date })
       .from(confirmedFoodDays)
-      .where(and(eq(confirmedFoodDays.memberId, member.id), between(confirmedFoodDays.date, range.from, range.to))),
+      .where(
+        and(eq(confirmedFoodDays.memberId, member.id), between(confirmedFoodDays.date, range.from, range.to)),
+      ),
     listDailyIntake(context, member.id, range),
     listWeighIns(context, member.id, range),
     findCurrentTarget(context, member),
@@ -32,7 +34,8 @@ export async function getWeeklyAdjustment(context: Context, member: Member) {
   ]);
   const confirmedDays = dailyIntake.filter((day) => confirmedRows.some(({ date }) => date === day.date));
   const { estimate, missing } = estimateExpenditure(confirmedDays, weighIns, today);
-  const proposal = estimate && currentTarget && proposeTarget(profile, currentTarget, estimate.expenditureKcal);
+  const proposal =
+    estimate && currentTarget && proposeTarget(profile, currentTarget, estimate.expenditureKcal);
   return { currentTarget, estimate, missing, proposal };
 }
 
@@ -74,7 +77,8 @@ export function replyToCheckIn(
       .set({ reply, repliedAt: clock.now(), repliedBy: staff.id })
       .where(and(isCheckIn, isNull(checkIns.repliedAt)))
       .returning({ id: checkIns.id });
-    if (!claimedRow) throw new Problem('check_in_already_replied', `check-in ${checkInId} already has a reply`);
+    if (!claimedRow)
+      throw new Problem('check_in_already_replied', `check-in ${checkInId} already has a reply`);
 
     const targetChange = target && (await changeTarget(transaction, staff, member, target));
     const mealPlanRange = mealPlanFrom ? await publishMeals(transaction, staff, member, mealPlanFrom) : null;
@@ -82,7 +86,10 @@ export function replyToCheckIn(
     await notifyUsers(transaction, [member.id], {
       category: 'check_in',
       title: `${staff.displayName} replied to your check-in`,
-      body: targetChange || mealPlanRange ? 'Read her reply and see what changed in your plan.' : 'Read her reply.',
+      body:
+        targetChange || mealPlanRange
+          ? 'Read her reply and see what changed in your plan.'
+          : 'Read her reply.',
       path: `/check-ins/${checkInId}`,
     });
     return getCheckIn(transaction, member.id, checkInId);

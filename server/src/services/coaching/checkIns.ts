@@ -22,7 +22,11 @@ function selectCheckIns({ db }: Context, memberId: string, condition: SQL | unde
 
 /** Newest first. */
 export async function listCheckIns(context: Context, memberId: string, { cursor, limit }: PageRequest) {
-  const rows = await selectCheckIns(context, memberId, isBeforeCursor(checkIns.submittedAt, checkIns.id, cursor))
+  const rows = await selectCheckIns(
+    context,
+    memberId,
+    isBeforeCursor(checkIns.submittedAt, checkIns.id, cursor),
+  )
     .orderBy(desc(checkIns.submittedAt), desc(checkIns.id))
     .limit(limit + 1);
   return toPage(rows, limit, ({ submittedAt }) => submittedAt);

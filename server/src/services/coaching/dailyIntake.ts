@@ -10,7 +10,11 @@ export interface DailyIntake {
 }
 
 /** The totals of each day that has a food log, oldest first. */
-export async function listDailyIntake(context: Context, memberId: string, range: DateRange): Promise<DailyIntake[]> {
+export async function listDailyIntake(
+  context: Context,
+  memberId: string,
+  range: DateRange,
+): Promise<DailyIntake[]> {
   const totalsByDate = new Map<LocalDate, DailyIntake>();
   for (const log of await listFoodLogs(context, memberId, range)) {
     const { date, kcal, proteinG } = totalsByDate.get(log.date) ?? { date: log.date, kcal: 0, proteinG: 0 };

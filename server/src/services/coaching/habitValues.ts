@@ -32,6 +32,11 @@ const shownHabitValuesQuery = definePreparedQuery('shownHabitValues', (db) =>
 );
 
 /** One value per day, oldest first. */
-export function listShownHabitValues({ db }: Context, memberId: string, habitKey: HabitKey, range: DateRange) {
+export function listShownHabitValues(
+  { db }: Context,
+  memberId: string,
+  habitKey: HabitKey,
+  range: DateRange,
+) {
   return shownHabitValuesQuery(db).execute({ memberId, habitKey, ...range });
 }

@@ -39,7 +39,8 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     id: member.id,
     displayName: member.displayName,
     status: member.status,
-    coach: member.coachId && activity.coachName ? { id: member.coachId, displayName: activity.coachName } : null,
+    coach:
+      member.coachId && activity.coachName ? { id: member.coachId, displayName: activity.coachName } : null,
     hasIntake,
     today,
     needs,

@@ -17,8 +17,7 @@ import { selectShownHabitValues } from './habitValues.js';
 import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
 
 type LatestLog = { daysAgo: number } & (
-  | { kind: 'food' | 'workout'; name: string }
-  | { kind: 'habit'; habitKey: HabitKey; value: number }
+  { kind: 'food' | 'workout'; name: string } | { kind: 'habit'; habitKey: HabitKey; value: number }
 );
 
 const { memberId, today } = memberBatch;
@@ -78,8 +77,12 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
       ...adherenceColumns,
       latestLog,
       coachName,
-      mealDaysLeft: sql<number | null>`(select max(date) from ${mealPlanEntries} where member_id = ${memberId}) - ${today}`,
-      programDaysLeft: sql<number | null>`(select max(date) from ${programDays} where member_id = ${memberId}) - ${today}`,
+      mealDaysLeft: sql<
+        number | null
+      >`(select max(date) from ${mealPlanEntries} where member_id = ${memberId}) - ${today}`,
+      programDaysLeft: sql<
+        number | null
+      >`(select max(date) from ${programDays} where member_id = ${memberId}) - ${today}`,
       weighInCount: sql<number>`weight_fit.weigh_in_count`,
       spanDays: sql<number>`weight_fit.span_days`,
       slopeKgPerDay: sql<number | null>`weight_fit.slope_kg_per_day`,

@@ -19,7 +19,9 @@ export async function listStaffNotes({ db }: Context, memberId: string, { cursor
     })
     .from(staffNotes)
     .leftJoin(users, eq(users.id, staffNotes.authorId))
-    .where(and(eq(staffNotes.memberId, memberId), isBeforeCursor(staffNotes.createdAt, staffNotes.id, cursor)))
+    .where(
+      and(eq(staffNotes.memberId, memberId), isBeforeCursor(staffNotes.createdAt, staffNotes.id, cursor)),
+    )
     .orderBy(desc(staffNotes.createdAt), desc(staffNotes.id))
     .limit(limit + 1);
   return toPage(rows, limit, ({ createdAt }) => createdAt);
