@@ -53,6 +53,8 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
   };
   const context = { ...infrastructure, ...createAdapters(infrastructure) } satisfies Context;
   const stopSocketExpiry = serveSockets(context, io);
+  // `io.close` also closes the HTTP server, and requires one.
+  const closeSockets = () => (httpServer.listening ? io.close() : io.sockets.adapter.close());
   let stopWorker: (() => Promise<void>) | undefined;
 
   return {
@@ -72,7 +74,7 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
       stopSocketExpiry();
       // A keep-alive connection that was busy when the server closed would otherwise stay open.
       const sweepTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
-      await Promise.all([io.close(), stopWorker?.()]);
+      await Promise.all([closeSockets(), stopWorker?.()]);
       clearInterval(sweepTimer);
       await Promise.all([pool.end(), workerPool.end(), socketPool.end()]);
     },
