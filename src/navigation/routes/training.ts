@@ -1,11 +1,15 @@
+import { ContentEditorScreen } from '../../screens/content/ContentEditorScreen';
+import { ContentScreen } from '../../screens/content/ContentScreen';
 import { LibraryScreen } from '../../screens/library/LibraryScreen';
 import { PlayerScreen } from '../../screens/player/PlayerScreen';
+import { MemberProgramScreen } from '../../screens/programs/MemberProgramScreen';
+import { TemplateEditorScreen } from '../../screens/programs/TemplateEditorScreen';
 import { ProgressScreen } from '../../screens/progress/ProgressScreen';
 import { RecordsScreen } from '../../screens/progress/RecordsScreen';
 import { StreakScreen } from '../../screens/progress/StreakScreen';
 import { WorkoutHistoryScreen } from '../../screens/progress/WorkoutHistoryScreen';
 import { WeekScreen } from '../../screens/week/WeekScreen';
-import { STAFF_AUDIENCES } from '../audiences';
+import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
 const HISTORY_AUDIENCES = ['member', 'lapsed', ...STAFF_AUDIENCES] as const;
@@ -52,4 +56,8 @@ export const trainingRoutes = {
     path: 'members/:memberId/workouts',
     audiences: HISTORY_AUDIENCES,
   }),
+  Content: defineTab({ component: ContentScreen, title: 'Content', path: 'content/:section(library|programs|recipes|sessions)?', audiences: STAFF_AUDIENCES, icon: 'albums', order: 4 }),
+  ContentEditor: defineScreen({ component: ContentEditorScreen, title: '', path: 'content-editor/:contentId?', audiences: LEAD_AUDIENCES }),
+  TemplateEditor: defineScreen({ component: TemplateEditorScreen, title: '', path: 'program-editor/:templateId?', audiences: LEAD_AUDIENCES }),
+  MemberProgram: defineScreen({ component: MemberProgramScreen, title: 'Workouts', path: 'members/:memberId/program', audiences: STAFF_AUDIENCES }),
 };

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import type { BreathPattern, ContentItem, ContentItemInput, Exercise } from '../../api/generated';
+import { zContentItemInput, zExerciseInput } from '../../api/generated/zod.gen';
+import { createNumberSchema } from '../../utils/numbers';
+import { CONTENT_CATEGORIES, getContentCategory, type ContentCategory } from '../training/contentLabels';
+
+export const MAX_EXERCISE_COUNT = 30;
+
+const DEFAULT_BREATH_PATTERN: BreathPattern = { inhaleSeconds: 4, holdInSeconds: 4, exhaleSeconds: 4, holdOutSeconds: 4 };
+
+/** Reads a whole number within the limits of a generated schema. */
+function createIntegerField({ minValue, maxValue }: z.ZodNumber, unit?: string) {
+  return createNumberSchema({ min: minValue ?? 0, max: maxValue ?? Infinity, isInteger: true, unit });
+}
+
+/** The form keeps the fields of every type, so that changing the type and back loses nothing. */
+export const contentFormSchema = zContentItemInput
+  .pick({ description: true, equipment: true, exercises: true, videoId: true, coverId: true })
+  .extend({
+    category: z.custom<ContentCategory>(),
+    title: z.string().trim().min(1, 'Give it a title.'),
+    durationMin: createIntegerField(zContentItemInput.shape.durationMin, 'minutes'),
+    hasPacer: z.boolean(),
+    breathPattern: zContentItemInput.shape.breathPattern.unwrap(),
+  })
+  .transform(({ category, hasPacer, ...fields }): ContentItemInput => {
+    const { type, workoutStyle } = CONTENT_CATEGORIES[category];
+    return {
+      ...fields,
+      type,
+      workoutStyle,
+      equipment: type === 'workout' ? fields.equipment : [],
+      exercises: type === 'workout' ? fields.exercises : [],
+      breathPattern: type === 'breathwork' && hasPacer ? fields.breathPattern : null,
+    };
+  });
+
+export type ContentFormValues = z.input<typeof contentFormSchema>;
+
+export function toContentFormValues(item?: ContentItem): ContentFormValues {
+  return {
+    category: item ? getContentCategory(item) : 'strength',
+    title: item?.title ?? '',
+    description: item?.description ?? '',
+    durationMin: String(item?.durationMin ?? ''),
+    equipment: item?.equipment ?? [],
+    exercises: item?.exercises ?? [],
+    videoId: item?.videoId ?? null,
+    coverId: item?.coverId ?? null,
+    hasPacer: !item || item.breathPattern !== null,
+    breathPattern: item?.breathPattern ?? DEFAULT_BREATH_PATTERN,
+  };
+}
+
+export const exerciseFormSchema = zExerciseInput.extend({
+  name: z.string().trim().min(1, 'Name the exercise.'),
+  sets: createIntegerField(zExerciseInput.shape.sets),
+  reps: createIntegerField(zExerciseInput.shape.reps),
+  restSeconds: createIntegerField(zExerciseInput.shape.restSeconds),
+});
+
+const NEW_EXERCISE: Exercise = { name: '', sets: 3, reps: 10, measure: 'reps', isWeighted: true, restSeconds: 60, cue: '' };
+
+export function toExerciseFormValues(exercise = NEW_EXERCISE): z.input<typeof exerciseFormSchema> {
+  return { ...exercise, sets: String(exercise.sets), reps: String(exercise.reps), restSeconds: String(exercise.restSeconds) };
+}

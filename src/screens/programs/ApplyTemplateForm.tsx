@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import type { ProgramTemplateSummary } from '../../api/generated';
+import { AppText, Button, DateField, ErrorBanner, showToast } from '../../components';
+import { useLocalToday } from '../../hooks/useLocalToday';
+import { useApplyTemplate, type TemplateTarget } from '../../hooks/useProgramTemplates';
+import { DAYS_PER_WEEK } from '../../hooks/useSchedule';
+import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { formatCount } from '../../utils/numbers';
+
+export function describeTemplate({ weekCount, workoutCount }: ProgramTemplateSummary): string {
+  return `${formatCount(weekCount, 'week')} · ${formatCount(workoutCount, 'workout')}`;
+}
+
+interface ApplyTemplateFormProps {
+  template: ProgramTemplateSummary;
+  target: TemplateTarget;
+  onApplied: () => void;
+}
+
+export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplateFormProps) {
+  const today = useLocalToday();
+  const [startDate, setStartDate] = useState(today);
+  const apply = useApplyTemplate(target);
+  const lastDayIndex = template.weekCount * DAYS_PER_WEEK - 1;
+  const dateRange = formatDateRange(startDate < today ? today : startDate, addDaysToDate(startDate, lastDayIndex));
+
+  function applyTemplate() {
+    apply.mutate(
+      { templateId: template.id, startDate },
+      {
+        onSuccess: ({ data }) => {
+          onApplied();
+          showToast(`Applied to ${target.kind === 'member' ? target.name : formatCount(data.memberCount, 'member')}`);
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <DateField label="Day 1" value={startDate} onChange={setStartDate} minimumDate={addDaysToDate(today, -lastDayIndex)} />
+      <AppText variant="caption" tone="muted">
+        {`${template.title} replaces what is planned for ${target.name} on ${dateRange}. Past days, pauses and finished sessions stay as they are.`}
+      </AppText>
+      <ErrorBanner error={apply.error} />
+      <Button label="Apply and notify" isLoading={apply.isPending} onPress={applyTemplate} />
+    </>
+  );
+}
