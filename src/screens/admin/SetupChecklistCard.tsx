@@ -30,7 +30,7 @@ export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist })
       isDone: checklist.hasContent,
       title: 'Add content',
       hint: 'A workout, breathwork or meditation',
-      start: () => linkTo('/content/new'),
+      start: () => linkTo('/content-editor'),
     },
     {
       isDone: checklist.hasCohort,

@@ -6,7 +6,21 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { ContentItem, ContentItemInput, Media } from '../../api/generated';
 import { getErrorMessage } from '../../api/problemMessages';
-import { Banner, Button, ErrorBanner, FormChipsField, FormNumberField, FormTextField, QueryFallback, requestConfirmation, Screen, SectionHeader, showToast, SkeletonCards, useDiscardGuard } from '../../components';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  FormChipsField,
+  FormNumberField,
+  FormTextField,
+  QueryFallback,
+  requestConfirmation,
+  Screen,
+  SectionHeader,
+  showToast,
+  SkeletonCards,
+  useDiscardGuard,
+} from '../../components';
 import { UploadField } from '../../components/media/UploadField';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { useEditableItem, useSaveContentItem, useSetContentItemArchived } from '../../hooks/useContentItems';
@@ -18,7 +32,10 @@ import { PacerFields } from './PacerFields';
 export function ContentEditorScreen({ route }: StaticScreenProps<{ contentId?: string } | undefined>) {
   const navigation = useNavigation();
   const contentId = route.params?.contentId;
-  useLayoutEffect(() => navigation.setOptions({ title: contentId ? 'Edit session' : 'New session' }), [navigation, contentId]);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: contentId ? 'Edit session' : 'New session' }),
+    [navigation, contentId],
+  );
   return contentId ? <ExistingItemEditor contentId={contentId} /> : <ContentForm />;
 }
 
@@ -49,7 +66,8 @@ function ContentForm({ item }: { item?: ContentItem }) {
 
   function attachVideo({ id, durationSeconds }: Media) {
     setValue('videoId', id, { shouldDirty: true });
-    if (durationSeconds && !getValues('durationMin')) setValue('durationMin', String(Math.ceil(durationSeconds / 60)), { shouldValidate: true });
+    if (durationSeconds && !getValues('durationMin'))
+      setValue('durationMin', String(Math.ceil(durationSeconds / 60)), { shouldValidate: true });
   }
 
   function saveItem(body: ContentItemInput) {
@@ -70,7 +88,12 @@ function ContentForm({ item }: { item?: ContentItem }) {
       footer={
         <>
           <ErrorBanner error={save.error} />
-          <Button label={isUploading ? 'Waiting for the upload' : item ? 'Save changes' : 'Publish'} disabled={isUploading} isLoading={save.isPending} onPress={handleSubmit(saveItem)} />
+          <Button
+            label={isUploading ? 'Waiting for the upload' : item ? 'Save changes' : 'Publish'}
+            disabled={isUploading}
+            isLoading={save.isPending}
+            onPress={handleSubmit(saveItem)}
+          />
         </>
       }
     >
@@ -78,16 +101,51 @@ function ContentForm({ item }: { item?: ContentItem }) {
       <FormTextField control={control} name="title" label="Title" maxLength={80} />
       <FormChipsField control={control} name="category" label="Type" options={CATEGORY_OPTIONS} />
       <FormNumberField control={control} name="durationMin" label="Length" suffix="min" isInteger />
-      <FormTextField control={control} name="description" label="Description (optional)" maxLength={600} multiline />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        maxLength={600}
+        multiline
+      />
       <SectionHeader title="Video and cover" />
       {videoId && <VideoPlayer media={videoId} />}
-      <UploadField kind="content_video" label="Video" value={videoId} onChange={attachVideo} onUploadingChange={setIsVideoUploading} />
-      <UploadField kind="content_cover" label="Cover" value={coverId} onChange={({ id }) => setValue('coverId', id, { shouldDirty: true })} onUploadingChange={setIsCoverUploading} />
-      {coverId && <Button label="Remove cover" variant="text" tone="muted" onPress={() => setValue('coverId', null, { shouldDirty: true })} />}
+      <UploadField
+        kind="content_video"
+        label="Video"
+        value={videoId}
+        onChange={attachVideo}
+        onUploadingChange={setIsVideoUploading}
+      />
+      <UploadField
+        kind="content_cover"
+        label="Cover"
+        value={coverId}
+        onChange={({ id }) => setValue('coverId', id, { shouldDirty: true })}
+        onUploadingChange={setIsCoverUploading}
+      />
+      {coverId && (
+        <Button
+          label="Remove cover"
+          variant="text"
+          tone="muted"
+          onPress={() => setValue('coverId', null, { shouldDirty: true })}
+        />
+      )}
       {type === 'workout' && (
         <>
-          <FormChipsField control={control} name="equipment" label="Equipment" options={EQUIPMENT_OPTIONS} isMultiple />
-          <Controller control={control} name="exercises" render={({ field }) => <ExercisesField value={field.value} onChange={field.onChange} />} />
+          <FormChipsField
+            control={control}
+            name="equipment"
+            label="Equipment"
+            options={EQUIPMENT_OPTIONS}
+            isMultiple
+          />
+          <Controller
+            control={control}
+            name="exercises"
+            render={({ field }) => <ExercisesField value={field.value} onChange={field.onChange} />}
+          />
         </>
       )}
       {type === 'breathwork' && <PacerFields control={control} />}
@@ -104,7 +162,8 @@ function ArchiveButton({ item: { id, title, isArchived } }: { item: ContentItem 
       isArchived ||
       (await requestConfirmation({
         title: `Archive ${title}?`,
-        message: 'It leaves the Library, and stays on the days and programs that already have it. You can restore it any time.',
+        message:
+          'It leaves the Library, and stays on the days and programs that already have it. You can restore it any time.',
         confirmLabel: 'Archive',
       }));
     if (!isConfirmed) return;
@@ -117,5 +176,13 @@ function ArchiveButton({ item: { id, title, isArchived } }: { item: ContentItem 
     );
   }
 
-  return <Button label={isArchived ? 'Restore to the Library' : 'Archive'} icon="archive-outline" variant="secondary" isLoading={setArchived.isPending} onPress={toggleArchived} />;
+  return (
+    <Button
+      label={isArchived ? 'Restore to the Library' : 'Archive'}
+      icon="archive-outline"
+      variant="secondary"
+      isLoading={setArchived.isPending}
+      onPress={toggleArchived}
+    />
+  );
 }

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Chip, ChipGroup, EmptyState, IconButton, ListScreen, Row, SearchField, Stack } from '../../components';
+import {
+  Chip,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Row,
+  SearchField,
+  Stack,
+} from '../../components';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
 import { useLibrarySearch } from '../library/useLibrarySearch';
 import { ContentRow } from '../training/ContentRow';
@@ -29,11 +38,22 @@ export function ContentItemsSegment() {
         <Stack gap="xs">
           <Row>
             <Stack flex>
-              <SearchField label="Search the Library" maxLength={80} value={filters.search} onChangeText={(search) => updateFilters({ search })} />
+              <SearchField
+                label="Search the Library"
+                maxLength={80}
+                value={filters.search}
+                onChangeText={(search) => updateFilters({ search })}
+              />
             </Stack>
             <IconButton icon="add" variant="filled" label="Add to the Library" onPress={addItem} />
           </Row>
-          <ChipGroup isScrollable label="Type" options={FILTER_OPTIONS} value={isArchive ? 'archived' : filters.category} onChange={selectFilter} />
+          <ChipGroup
+            isScrollable
+            label="Type"
+            options={FILTER_OPTIONS}
+            value={isArchive ? 'archived' : filters.category}
+            onChange={selectFilter}
+          />
         </Stack>
       }
       renderItem={(item) => (
@@ -47,9 +67,18 @@ export function ContentItemsSegment() {
         isFiltered ? (
           <EmptyState icon="search" title="Nothing matches" message="Try another word or type." />
         ) : isArchive ? (
-          <EmptyState icon="archive" title="Nothing is archived" message="Archived sessions leave the Library and wait here." />
+          <EmptyState
+            icon="archive"
+            title="Nothing is archived"
+            message="Archived sessions leave the Library and wait here."
+          />
         ) : (
-          <EmptyState icon="barbell" title="Start your Library" message="Upload a workout, breathwork or meditation for members to play." action={{ label: 'Add the first one', onPress: addItem }} />
+          <EmptyState
+            icon="barbell"
+            title="Start your Library"
+            message="Upload a workout, breathwork or meditation for members to play."
+            action={{ label: 'Add the first one', onPress: addItem }}
+          />
         )
       }
     />

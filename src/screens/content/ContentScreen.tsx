@@ -22,7 +22,15 @@ export function ContentScreen({ route }: StaticScreenProps<ContentParams>) {
   if (!useIsLeadOrAdmin()) return <RecipesSegment />;
 
   return (
-    <ScreenFrame header={<SegmentedControl options={SECTION_OPTIONS} value={section} onChange={(value) => navigation.setParams({ section: value })} />}>
+    <ScreenFrame
+      header={
+        <SegmentedControl
+          options={SECTION_OPTIONS}
+          value={section}
+          onChange={(value) => navigation.setParams({ section: value })}
+        />
+      }
+    >
       {section === 'library' && <ContentItemsSegment />}
       {section === 'programs' && <TemplatesSegment />}
       {section === 'recipes' && <RecipesSegment />}

@@ -4,7 +4,16 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '../../api/generated';
-import { Button, FormChipsField, FormNumberField, FormSwitchRow, FormTextField, Row, Sheet, type SheetProps } from '../../components';
+import {
+  Button,
+  FormChipsField,
+  FormNumberField,
+  FormSwitchRow,
+  FormTextField,
+  Row,
+  Sheet,
+  type SheetProps,
+} from '../../components';
 import { exerciseFormSchema, toExerciseFormValues } from './contentForm';
 
 const MEASURE_OPTIONS = [
@@ -19,31 +28,72 @@ interface ExerciseFormProps {
   onRemove: () => void;
 }
 
-export function ExerciseSheet({ isVisible, onClose, ...formProps }: Pick<SheetProps, 'isVisible' | 'onClose'> & ExerciseFormProps) {
+export function ExerciseSheet({
+  isVisible,
+  onClose,
+  ...formProps
+}: Pick<SheetProps, 'isVisible' | 'onClose'> & ExerciseFormProps) {
   const [isDirty, setIsDirty] = useState(false);
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={formProps.exercise ? 'Edit exercise' : 'New exercise'} hasUnsavedChanges={isDirty}>
+    <Sheet
+      isVisible={isVisible}
+      onClose={onClose}
+      title={formProps.exercise ? 'Edit exercise' : 'New exercise'}
+      hasUnsavedChanges={isDirty}
+    >
       <ExerciseForm {...formProps} onDirtyChange={setIsDirty} />
     </Sheet>
   );
 }
 
-function ExerciseForm({ exercise, onSave, onRemove, onDirtyChange }: ExerciseFormProps & { onDirtyChange: (isDirty: boolean) => void }) {
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(exerciseFormSchema), defaultValues: toExerciseFormValues(exercise) });
+function ExerciseForm({
+  exercise,
+  onSave,
+  onRemove,
+  onDirtyChange,
+}: ExerciseFormProps & { onDirtyChange: (isDirty: boolean) => void }) {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(exerciseFormSchema),
+    defaultValues: toExerciseFormValues(exercise),
+  });
   const measure = useWatch({ control, name: 'measure' });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   return (
     <>
-      <FormTextField control={control} name="name" label="Name" maxLength={60} hint="Members' history follows the name, across workouts." />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        maxLength={60}
+        hint="Members' history follows the name, across workouts."
+      />
       <FormChipsField control={control} name="measure" label="Counted in" options={MEASURE_OPTIONS} />
       <Row align="flex-start">
         <FormNumberField control={control} name="sets" label="Sets" isInteger style={styles.number} />
-        <FormNumberField control={control} name="reps" label={measure === 'reps' ? 'Reps' : 'Seconds'} isInteger style={styles.number} />
-        <FormNumberField control={control} name="restSeconds" label="Rest" suffix="s" isInteger style={styles.number} />
+        <FormNumberField
+          control={control}
+          name="reps"
+          label={measure === 'reps' ? 'Reps' : 'Seconds'}
+          isInteger
+          style={styles.number}
+        />
+        <FormNumberField
+          control={control}
+          name="restSeconds"
+          label="Rest"
+          suffix="s"
+          isInteger
+          style={styles.number}
+        />
       </Row>
       <FormTextField control={control} name="cue" label="Coaching cue (optional)" maxLength={200} />
-      <FormSwitchRow control={control} name="isWeighted" title="Uses a weight" subtitle="Members can log the load of each set" />
+      <FormSwitchRow
+        control={control}
+        name="isWeighted"
+        title="Uses a weight"
+        subtitle="Members can log the load of each set"
+      />
       <Button label={exercise ? 'Update exercise' : 'Add to workout'} onPress={handleSubmit(onSave)} />
       {exercise && <Button label="Remove exercise" variant="text" tone="error" onPress={onRemove} />}
     </>

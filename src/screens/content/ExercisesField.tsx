@@ -14,7 +14,11 @@ interface ExercisesFieldProps {
 export function ExercisesField({ value: exercises, onChange }: ExercisesFieldProps) {
   // An index past the last exercise adds one.
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
-  const addAction = { label: 'Add exercise', icon: 'add', onPress: () => setEditedIndex(exercises.length) } as const;
+  const addAction = {
+    label: 'Add exercise',
+    icon: 'add',
+    onPress: () => setEditedIndex(exercises.length),
+  } as const;
 
   function replaceEdited(replacement: Exercise[]) {
     if (editedIndex === null) return;
@@ -23,15 +27,24 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
   }
 
   function moveUp(index: number) {
-    onChange([...exercises.slice(0, index - 1), ...exercises.slice(index - 1, index + 1).reverse(), ...exercises.slice(index + 1)]);
+    onChange([
+      ...exercises.slice(0, index - 1),
+      ...exercises.slice(index - 1, index + 1).reverse(),
+      ...exercises.slice(index + 1),
+    ]);
   }
 
   return (
     <>
-      <SectionHeader title="Exercises" action={exercises.length < MAX_EXERCISE_COUNT ? addAction : undefined} />
+      <SectionHeader
+        title="Exercises"
+        action={exercises.length < MAX_EXERCISE_COUNT ? addAction : undefined}
+      />
       {exercises.length === 0 ? (
         <Card>
-          <AppText variant="caption" tone="muted">Add exercises so that members can log their sets and train offline.</AppText>
+          <AppText variant="caption" tone="muted">
+            Add exercises so that members can log their sets and train offline.
+          </AppText>
         </Card>
       ) : (
         <RowGroup>
@@ -42,7 +55,18 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
               subtitle={`${describePrescription(exercise)} · ${exercise.restSeconds} s rest`}
               leading={<TextDisc text={String(index + 1)} size={34} />}
               onPress={() => setEditedIndex(index)}
-              control={index > 0 && <IconButton icon="arrow-up" label={`Move ${exercise.name} up`} variant="tinted" tone="muted" size={32} onPress={() => moveUp(index)} />}
+              control={
+                index > 0 && (
+                  <IconButton
+                    icon="arrow-up"
+                    label={`Move ${exercise.name} up`}
+                    variant="tinted"
+                    tone="muted"
+                    size={32}
+                    onPress={() => moveUp(index)}
+                  />
+                )
+              }
             />
           ))}
         </RowGroup>

@@ -17,7 +17,12 @@ export function PacerFields({ control }: { control: Control<ContentFormValues, u
   const { value: pattern, onChange } = useController({ control, name: 'breathPattern' }).field;
   return (
     <RowGroup>
-      <FormSwitchRow control={control} name="hasPacer" title="Breathing pacer" subtitle="An animated guide with haptics that works offline" />
+      <FormSwitchRow
+        control={control}
+        name="hasPacer"
+        title="Breathing pacer"
+        subtitle="An animated guide with haptics that works offline"
+      />
       {hasPacer &&
         PHASE_FIELDS.map(({ name, label }) => (
           <ListRow

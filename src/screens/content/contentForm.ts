@@ -7,7 +7,12 @@ import { CONTENT_CATEGORIES, getContentCategory, type ContentCategory } from '..
 
 export const MAX_EXERCISE_COUNT = 30;
 
-const DEFAULT_BREATH_PATTERN: BreathPattern = { inhaleSeconds: 4, holdInSeconds: 4, exhaleSeconds: 4, holdOutSeconds: 4 };
+const DEFAULT_BREATH_PATTERN: BreathPattern = {
+  inhaleSeconds: 4,
+  holdInSeconds: 4,
+  exhaleSeconds: 4,
+  holdOutSeconds: 4,
+};
 
 /** Reads a whole number within the limits of a generated schema. */
 function createIntegerField({ minValue, maxValue }: z.ZodNumber, unit?: string) {
@@ -60,8 +65,21 @@ export const exerciseFormSchema = zExerciseInput.extend({
   restSeconds: createIntegerField(zExerciseInput.shape.restSeconds),
 });
 
-const NEW_EXERCISE: Exercise = { name: '', sets: 3, reps: 10, measure: 'reps', isWeighted: true, restSeconds: 60, cue: '' };
+const NEW_EXERCISE: Exercise = {
+  name: '',
+  sets: 3,
+  reps: 10,
+  measure: 'reps',
+  isWeighted: true,
+  restSeconds: 60,
+  cue: '',
+};
 
 export function toExerciseFormValues(exercise = NEW_EXERCISE): z.input<typeof exerciseFormSchema> {
-  return { ...exercise, sets: String(exercise.sets), reps: String(exercise.reps), restSeconds: String(exercise.restSeconds) };
+  return {
+    ...exercise,
+    sets: String(exercise.sets),
+    reps: String(exercise.reps),
+    restSeconds: String(exercise.restSeconds),
+  };
 }

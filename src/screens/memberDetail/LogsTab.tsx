@@ -1,5 +1,6 @@
 import type { MemberOverview } from '../../api/generated';
 import { Screen } from '../../components';
+import { WorkoutHistoryCard } from '../progress/WorkoutHistoryCard';
 import { FoodWeekCard } from './FoodWeekCard';
 import { HabitsCard } from './HabitsCard';
 
@@ -8,6 +9,7 @@ export function LogsTab({ member, onRefresh }: { member: MemberOverview; onRefre
     <Screen onRefresh={onRefresh}>
       <FoodWeekCard memberId={member.id} today={member.today} />
       <HabitsCard memberId={member.id} today={member.today} />
+      <WorkoutHistoryCard memberId={member.id} />
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { MemberOverview } from '../../api/generated';
 import { Banner, Row, Screen, StatTile } from '../../components';
 import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
 import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
+import { WeightTrendCard } from '../progress/WeightTrendCard';
 import { IntakeCard } from './IntakeCard';
 import type { MemberTab } from './memberTabs';
 import { NeedsCard } from './NeedsCard';
@@ -35,6 +36,7 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
           <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />
         </Row>
       )}
+      {member.activatedAt && <WeightTrendCard memberId={memberId} />}
       <StaffNotesCard memberId={memberId} />
       {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
       <IntakeCard member={member} />

@@ -5,6 +5,7 @@ import { Button, ErrorBanner, Row, Screen, showToast } from '../../components';
 import { useSaveMacroTarget } from '../../hooks/useMacroTargets';
 import { getFirstName } from '../../utils/names';
 import { MealPlanCard } from '../mealPlanning/MealPlanCard';
+import { ProgramCard } from '../programs/ProgramCard';
 import { type TargetForm, toTargetTexts } from '../targets/targetForm';
 import { TargetHistoryCard } from '../targets/TargetHistoryCard';
 import { TargetsCard } from '../targets/TargetsCard';
@@ -76,6 +77,7 @@ export function PlanTab({ member, targetForm, onRefresh }: PlanTabProps) {
       {isOnboarding && <PlanStatusCard member={member} />}
       <TargetsCard member={member} form={targetForm} />
       <MealPlanCard memberId={memberId} firstName={getFirstName(member.displayName)} />
+      <ProgramCard memberId={memberId} firstName={getFirstName(member.displayName)} today={member.today} />
       <TargetHistoryCard memberId={memberId} />
     </Screen>
   );

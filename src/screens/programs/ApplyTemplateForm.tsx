@@ -23,7 +23,10 @@ export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplate
   const [startDate, setStartDate] = useState(today);
   const apply = useApplyTemplate(target);
   const lastDayIndex = template.weekCount * DAYS_PER_WEEK - 1;
-  const dateRange = formatDateRange(startDate < today ? today : startDate, addDaysToDate(startDate, lastDayIndex));
+  const dateRange = formatDateRange(
+    startDate < today ? today : startDate,
+    addDaysToDate(startDate, lastDayIndex),
+  );
 
   function applyTemplate() {
     apply.mutate(
@@ -31,7 +34,9 @@ export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplate
       {
         onSuccess: ({ data }) => {
           onApplied();
-          showToast(`Applied to ${target.kind === 'member' ? target.name : formatCount(data.memberCount, 'member')}`);
+          showToast(
+            `Applied to ${target.kind === 'member' ? target.name : formatCount(data.memberCount, 'member')}`,
+          );
         },
       },
     );
@@ -39,7 +44,12 @@ export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplate
 
   return (
     <>
-      <DateField label="Day 1" value={startDate} onChange={setStartDate} minimumDate={addDaysToDate(today, -lastDayIndex)} />
+      <DateField
+        label="Day 1"
+        value={startDate}
+        onChange={setStartDate}
+        minimumDate={addDaysToDate(today, -lastDayIndex)}
+      />
       <AppText variant="caption" tone="muted">
         {`${template.title} replaces what is planned for ${target.name} on ${dateRange}. Past days, pauses and finished sessions stay as they are.`}
       </AppText>

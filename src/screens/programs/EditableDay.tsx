@@ -35,7 +35,11 @@ export function EditableDay({ items, onChange, pickerNotice, ...cardProps }: Edi
 
   return (
     <>
-      <DayCard {...cardProps} emptyLabel={dayItems.length > 0 ? undefined : items ? 'Rest day' : 'Not planned'} action={dayItems.length < MAX_ITEMS_PER_DAY ? addAction : undefined}>
+      <DayCard
+        {...cardProps}
+        emptyLabel={dayItems.length > 0 ? undefined : items ? 'Rest day' : 'Not planned'}
+        action={dayItems.length < MAX_ITEMS_PER_DAY ? addAction : undefined}
+      >
         {dayItems.map((item) => (
           <ListRow
             key={item.id}
@@ -43,14 +47,38 @@ export function EditableDay({ items, onChange, pickerNotice, ...cardProps }: Edi
             subtitle={describeScheduledItem(item)}
             icon={getContentAppearance(item).icon}
             iconTone={getContentAppearance(item).tone}
-            trailing={item.isCompleted ? <Chip label="Done" tone="primary" /> : item.isArchived && <Chip label="Archived" tone="amber" />}
-            control={<IconButton icon="close" label={`Remove ${item.title}, ${cardProps.title}`} variant="tinted" tone="muted" size={30} onPress={() => onChange(dayItems.filter((other) => other !== item))} />}
+            trailing={
+              item.isCompleted ? (
+                <Chip label="Done" tone="primary" />
+              ) : (
+                item.isArchived && <Chip label="Archived" tone="amber" />
+              )
+            }
+            control={
+              <IconButton
+                icon="close"
+                label={`Remove ${item.title}, ${cardProps.title}`}
+                variant="tinted"
+                tone="muted"
+                size={30}
+                onPress={() => onChange(dayItems.filter((other) => other !== item))}
+              />
+            }
           />
         ))}
       </DayCard>
-      <Sheet isVisible={isPickerVisible} onClose={() => setIsPickerVisible(false)} title="Add a session" subtitle={cardProps.title}>
+      <Sheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title="Add a session"
+        subtitle={cardProps.title}
+      >
         {pickerNotice}
-        <ContentChoices excludedItems={dayItems} onPick={(item) => pickItems([...dayItems, item])} onPickRest={items ? undefined : () => pickItems([])} />
+        <ContentChoices
+          excludedItems={dayItems}
+          onPick={(item) => pickItems([...dayItems, item])}
+          onPickRest={items ? undefined : () => pickItems([])}
+        />
       </Sheet>
     </>
   );
@@ -66,18 +94,43 @@ function ContentChoices({ excludedItems, onPick, onPickRest }: ContentChoicesPro
   const { filters, isFiltered, query, updateFilters } = useLibrarySearch();
   return (
     <>
-      <SearchField label="Search sessions or moves" maxLength={80} value={filters.search} onChangeText={(search) => updateFilters({ search })} />
-      <ChipGroup label="Type" options={CATEGORY_FILTER_OPTIONS} value={filters.category} onChange={(category) => updateFilters({ category })} />
-      {onPickRest && !isFiltered && <ListRow title="Rest day" subtitle="Nothing scheduled, on purpose" icon="cafe" iconTone="muted" trailing={null} onPress={onPickRest} />}
+      <SearchField
+        label="Search sessions or moves"
+        maxLength={80}
+        value={filters.search}
+        onChangeText={(search) => updateFilters({ search })}
+      />
+      <ChipGroup
+        label="Type"
+        options={CATEGORY_FILTER_OPTIONS}
+        value={filters.category}
+        onChange={(category) => updateFilters({ category })}
+      />
+      {onPickRest && !isFiltered && (
+        <ListRow
+          title="Rest day"
+          subtitle="Nothing scheduled, on purpose"
+          icon="cafe"
+          iconTone="muted"
+          trailing={null}
+          onPress={onPickRest}
+        />
+      )}
       <PagedRows
         query={query}
-        emptyText={isFiltered ? 'Nothing matches. Try another word or type.' : 'The Library is empty. A program lead can add sessions under Content.'}
+        emptyText={
+          isFiltered
+            ? 'Nothing matches. Try another word or type.'
+            : 'The Library is empty. A program lead can add sessions under Content.'
+        }
         renderItem={(item) =>
           !excludedItems.some(({ id }) => id === item.id) && (
             <ListRow
               key={item.id}
               title={item.title}
-              subtitle={[describeContent(item), item.exercises.map(({ name }) => name).join(', ')].join('\n').trim()}
+              subtitle={[describeContent(item), item.exercises.map(({ name }) => name).join(', ')]
+                .join('\n')
+                .trim()}
               leading={<ContentCover item={item} height={48} />}
               trailing={null}
               onPress={() => onPick(item)}

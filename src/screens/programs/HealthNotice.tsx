@@ -7,7 +7,9 @@ export function HealthNotice({ intake }: { intake: Intake | null | undefined }) 
   return (
     <>
       {intake.injuries ? <Banner icon="bandage" title="Injuries:" message={intake.injuries} /> : null}
-      {intake.isPregnantOrBreastfeeding && <Banner icon="heart" message="She is pregnant or breastfeeding." />}
+      {intake.isPregnantOrBreastfeeding && (
+        <Banner icon="heart" message="She is pregnant or breastfeeding." />
+      )}
     </>
   );
 }

@@ -2,10 +2,20 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect, useState } from 'react';
 
 import type { MemberOverview } from '../../api/generated';
-import { Button, ErrorBanner, QueryFallback, QueryView, Screen, showToast, SkeletonCards, useDiscardGuard } from '../../components';
+import {
+  Button,
+  ErrorBanner,
+  QueryFallback,
+  QueryView,
+  Screen,
+  showToast,
+  SkeletonCards,
+  useDiscardGuard,
+} from '../../components';
 import { useMemberOverview } from '../../hooks/useRoster';
 import { DAYS_PER_WEEK, useSaveProgramDays, useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange, formatShortDate, formatWeekday } from '../../utils/dates';
+import { getFirstName } from '../../utils/names';
 import { PeriodPager } from '../training/PeriodPager';
 import { describePause } from '../training/scheduleLabels';
 import { EditableDay, type DayItem } from './EditableDay';
@@ -33,7 +43,10 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
   const from = addDaysToDate(today, weekOffset * DAYS_PER_WEEK);
   const schedule = useSchedule(memberId, from);
   const save = useSaveProgramDays();
-  const editedDays = Object.entries(editedItemsByDate).map(([date, items]) => ({ date, contentIds: items.map(({ id }) => id) }));
+  const editedDays = Object.entries(editedItemsByDate).map(([date, items]) => ({
+    date,
+    contentIds: items.map(({ id }) => id),
+  }));
   useDiscardGuard(editedDays.length > 0);
   useLayoutEffect(() => navigation.setOptions({ title: `${firstName}'s workouts` }), [navigation, firstName]);
 
@@ -44,7 +57,11 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
       {
         onSuccess: () => {
           // A day edited during the request stays unsaved.
-          setEditedItemsByDate((current) => Object.fromEntries(Object.entries(current).filter(([date, items]) => items !== savedItemsByDate[date])));
+          setEditedItemsByDate((current) =>
+            Object.fromEntries(
+              Object.entries(current).filter(([date, items]) => items !== savedItemsByDate[date]),
+            ),
+          );
           showToast(`${firstName}'s workouts are updated`);
         },
       },
@@ -55,7 +72,13 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
   return (
     <Screen
       onRefresh={schedule.refetch}
-      header={<PeriodPager title={formatDateRange(from, addDaysToDate(from, DAYS_PER_WEEK - 1))} periodName="week" onStep={(step) => setWeekOffset(weekOffset + step)} />}
+      header={
+        <PeriodPager
+          title={formatDateRange(from, addDaysToDate(from, DAYS_PER_WEEK - 1))}
+          periodName="week"
+          onStep={(step) => setWeekOffset(weekOffset + step)}
+        />
+      }
       footer={
         editedDays.length > 0 ? (
           <>
@@ -63,7 +86,12 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
             <Button label={`Save and notify ${firstName}`} isLoading={save.isPending} onPress={saveDays} />
           </>
         ) : (
-          <Button label="Apply a program" icon="calendar-outline" variant="secondary" onPress={() => setIsTemplateSheetVisible(true)} />
+          <Button
+            label="Apply a program"
+            icon="calendar-outline"
+            variant="secondary"
+            onPress={() => setIsTemplateSheetVisible(true)}
+          />
         )
       }
     >
@@ -73,7 +101,9 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
           days.map((day) => (
             <EditableDay
               key={day.date}
-              title={day.date === today ? 'Today' : `${formatWeekday(day.date)}, ${formatShortDate(day.date)}`}
+              title={
+                day.date === today ? 'Today' : `${formatWeekday(day.date)}, ${formatShortDate(day.date)}`
+              }
               isToday={day.date === today}
               pauseLabel={day.isPaused ? describePause(day) : undefined}
               items={editedItemsByDate[day.date] ?? (day.isPlanned ? day.items : null)}
@@ -83,7 +113,11 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
           ))
         }
       </QueryView>
-      <MemberTemplateSheet isVisible={isTemplateSheetVisible} onClose={() => setIsTemplateSheetVisible(false)} member={{ id: memberId, name: firstName }} />
+      <MemberTemplateSheet
+        isVisible={isTemplateSheetVisible}
+        onClose={() => setIsTemplateSheetVisible(false)}
+        member={{ id: memberId, name: firstName }}
+      />
     </Screen>
   );
 }

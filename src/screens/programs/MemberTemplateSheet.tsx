@@ -29,7 +29,12 @@ function TemplateSteps({ target, onApplied }: { target: TemplateTarget; onApplie
       <HealthNotice intake={useMemberOverview(target.id).data?.intake} />
       {template ? (
         <>
-          <ListRow icon="calendar" title={template.title} subtitle={describeTemplate(template)} control={<Button label="Change" variant="text" onPress={() => setTemplate(null)} />} />
+          <ListRow
+            icon="calendar"
+            title={template.title}
+            subtitle={describeTemplate(template)}
+            control={<Button label="Change" variant="text" onPress={() => setTemplate(null)} />}
+          />
           <ApplyTemplateForm template={template} target={target} onApplied={onApplied} />
         </>
       ) : (
@@ -37,7 +42,13 @@ function TemplateSteps({ target, onApplied }: { target: TemplateTarget; onApplie
           query={templates}
           emptyText="There are no programs yet. A program lead can build one under Content."
           renderItem={(choice) => (
-            <ListRow key={choice.id} icon="calendar" title={choice.title} subtitle={`${describeTemplate(choice)}\n${choice.description}`.trim()} onPress={() => setTemplate(choice)} />
+            <ListRow
+              key={choice.id}
+              icon="calendar"
+              title={choice.title}
+              subtitle={`${describeTemplate(choice)}\n${choice.description}`.trim()}
+              onPress={() => setTemplate(choice)}
+            />
           )}
         />
       )}

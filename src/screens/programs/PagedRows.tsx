@@ -15,9 +15,20 @@ export function PagedRows<Item>({ query, emptyText, renderItem }: PagedRowsProps
     <QueryView query={query}>
       {(items) => (
         <>
-          {items.length === 0 && <AppText variant="caption" tone="muted">{emptyText}</AppText>}
+          {items.length === 0 && (
+            <AppText variant="caption" tone="muted">
+              {emptyText}
+            </AppText>
+          )}
           <RowGroup variant="plain">{items.map(renderItem)}</RowGroup>
-          {query.hasNextPage && <Button label="Show more" variant="text" isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />}
+          {query.hasNextPage && (
+            <Button
+              label="Show more"
+              variant="text"
+              isLoading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
         </>
       )}
     </QueryView>

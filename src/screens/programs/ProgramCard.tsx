@@ -3,7 +3,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ScheduleDay } from '../../api/generated';
-import { AppText, Button, Card, CardHeader, Chip, ListRow, RowGroup, Stack, TextDisc } from '../../components';
+import {
+  AppText,
+  Button,
+  Card,
+  CardHeader,
+  Chip,
+  ListRow,
+  RowGroup,
+  Stack,
+  TextDisc,
+} from '../../components';
 import { DAYS_PER_WEEK, useSchedule } from '../../hooks/useSchedule';
 import { spacing } from '../../theme';
 import { addDaysToDate, formatDateRange, formatWeekday } from '../../utils/dates';
@@ -45,15 +55,26 @@ export function ProgramCard({ memberId, firstName, today }: ProgramCardProps) {
       ) : (
         <AppText variant="caption" tone="muted">{`${firstName} has no workouts planned this week.`}</AppText>
       )}
-      <Button label="Apply a program" icon="calendar-outline" variant="secondary" size="small" onPress={() => setIsTemplateSheetVisible(true)} />
-      <MemberTemplateSheet isVisible={isTemplateSheetVisible} onClose={() => setIsTemplateSheetVisible(false)} member={{ id: memberId, name: firstName }} />
+      <Button
+        label="Apply a program"
+        icon="calendar-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => setIsTemplateSheetVisible(true)}
+      />
+      <MemberTemplateSheet
+        isVisible={isTemplateSheetVisible}
+        onClose={() => setIsTemplateSheetVisible(false)}
+        member={{ id: memberId, name: firstName }}
+      />
     </Card>
   );
 }
 
 function DayStatusChip({ day }: { day: ScheduleDay }) {
   if (day.isPaused) return <Chip label={describePause(day)} tone="amber" />;
-  if (day.items.length > 0 && day.items.every(({ isCompleted }) => isCompleted)) return <Chip label="Done" tone="primary" />;
+  if (day.items.length > 0 && day.items.every(({ isCompleted }) => isCompleted))
+    return <Chip label="Done" tone="primary" />;
   return day.items.some(({ movedFromDate }) => movedFromDate) ? <Chip label="Moved" tone="blue" /> : null;
 }
 

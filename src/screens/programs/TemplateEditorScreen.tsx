@@ -6,8 +6,22 @@ import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { ProgramTemplate } from '../../api/generated';
-import { Button, ErrorBanner, FormTextField, QueryFallback, requestConfirmation, Screen, showToast, SkeletonCards, useDiscardGuard } from '../../components';
-import { useDeleteProgramTemplate, useEditableTemplate, useSaveProgramTemplate } from '../../hooks/useProgramTemplates';
+import {
+  Button,
+  ErrorBanner,
+  FormTextField,
+  QueryFallback,
+  requestConfirmation,
+  Screen,
+  showToast,
+  SkeletonCards,
+  useDiscardGuard,
+} from '../../components';
+import {
+  useDeleteProgramTemplate,
+  useEditableTemplate,
+  useSaveProgramTemplate,
+} from '../../hooks/useProgramTemplates';
 import { DAYS_PER_WEEK } from '../../hooks/useSchedule';
 import type { DayItem } from './EditableDay';
 import { TemplateWeeksField } from './TemplateWeeksField';
@@ -20,12 +34,19 @@ const templateFormSchema = z.object({
 
 type TemplateFormValues = z.infer<typeof templateFormSchema>;
 
-const NEW_TEMPLATE: TemplateFormValues = { title: '', description: '', days: Array.from({ length: DAYS_PER_WEEK }, () => []) };
+const NEW_TEMPLATE: TemplateFormValues = {
+  title: '',
+  description: '',
+  days: Array.from({ length: DAYS_PER_WEEK }, () => []),
+};
 
 export function TemplateEditorScreen({ route }: StaticScreenProps<{ templateId?: string } | undefined>) {
   const navigation = useNavigation();
   const templateId = route.params?.templateId;
-  useLayoutEffect(() => navigation.setOptions({ title: templateId ? 'Edit program' : 'New program' }), [navigation, templateId]);
+  useLayoutEffect(
+    () => navigation.setOptions({ title: templateId ? 'Edit program' : 'New program' }),
+    [navigation, templateId],
+  );
   return templateId ? <ExistingTemplateEditor templateId={templateId} /> : <TemplateForm />;
 }
 
@@ -42,7 +63,10 @@ function ExistingTemplateEditor({ templateId }: { templateId: string }) {
 function TemplateForm({ template }: { template?: ProgramTemplate }) {
   const navigation = useNavigation();
   const [templateId] = useState(() => template?.id ?? randomUUID());
-  const { control, handleSubmit, formState } = useForm<TemplateFormValues>({ resolver: zodResolver(templateFormSchema), defaultValues: template ?? NEW_TEMPLATE });
+  const { control, handleSubmit, formState } = useForm<TemplateFormValues>({
+    resolver: zodResolver(templateFormSchema),
+    defaultValues: template ?? NEW_TEMPLATE,
+  });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const save = useSaveProgramTemplate();
   const deletion = useDeleteProgramTemplate();
@@ -65,7 +89,8 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate({ path: { templateId } }, { onSuccess: () => closeEditor('Program deleted') });
+    if (isConfirmed)
+      deletion.mutate({ path: { templateId } }, { onSuccess: () => closeEditor('Program deleted') });
   }
 
   return (
@@ -78,9 +103,26 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
       }
     >
       <FormTextField control={control} name="title" label="Name" maxLength={80} />
-      <FormTextField control={control} name="description" label="Who it suits (optional)" maxLength={300} multiline />
-      <Controller control={control} name="days" render={({ field }) => <TemplateWeeksField value={field.value} onChange={field.onChange} />} />
-      {template && <Button label="Delete program" variant="danger" isLoading={deletion.isPending} onPress={deleteTemplate} />}
+      <FormTextField
+        control={control}
+        name="description"
+        label="Who it suits (optional)"
+        maxLength={300}
+        multiline
+      />
+      <Controller
+        control={control}
+        name="days"
+        render={({ field }) => <TemplateWeeksField value={field.value} onChange={field.onChange} />}
+      />
+      {template && (
+        <Button
+          label="Delete program"
+          variant="danger"
+          isLoading={deletion.isPending}
+          onPress={deleteTemplate}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,18 @@
 import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../api/generated';
-import { AppText, Avatar, Button, ListRow, QueryView, RowGroup, SearchField, SectionHeader, SegmentedControl, Sheet } from '../../components';
+import {
+  AppText,
+  Avatar,
+  Button,
+  ListRow,
+  QueryView,
+  RowGroup,
+  SearchField,
+  SectionHeader,
+  SegmentedControl,
+  Sheet,
+} from '../../components';
 import { useGroupSessions } from '../../hooks/useGroupSessions';
 import type { TemplateTarget } from '../../hooks/useProgramTemplates';
 import { useMemberOverview, useRoster } from '../../hooks/useRoster';
@@ -20,9 +31,20 @@ const KIND_OPTIONS = [
 type PickTarget = { onPick: (target: TemplateTarget) => void };
 
 /** Chooses the member or cohort that receives `template`. */
-export function TemplateTargetSheet({ template, onClose }: { template: ProgramTemplateSummary | null; onClose: () => void }) {
+export function TemplateTargetSheet({
+  template,
+  onClose,
+}: {
+  template: ProgramTemplateSummary | null;
+  onClose: () => void;
+}) {
   return (
-    <Sheet isVisible={template !== null} onClose={onClose} title={`Apply ${template?.title ?? ''}`} subtitle={template ? describeTemplate(template) : undefined}>
+    <Sheet
+      isVisible={template !== null}
+      onClose={onClose}
+      title={`Apply ${template?.title ?? ''}`}
+      subtitle={template ? describeTemplate(template) : undefined}
+    >
       {template && <TargetSteps template={template} onApplied={onClose} />}
     </Sheet>
   );
@@ -35,7 +57,11 @@ function TargetSteps({ template, onApplied }: { template: ProgramTemplateSummary
   if (target) {
     return (
       <>
-        <ListRow icon={kind === 'member' ? 'person' : 'people'} title={target.name} control={<Button label="Change" variant="text" onPress={() => setTarget(null)} />} />
+        <ListRow
+          icon={kind === 'member' ? 'person' : 'people'}
+          title={target.name}
+          control={<Button label="Change" variant="text" onPress={() => setTarget(null)} />}
+        />
         {kind === 'member' && <MemberHealthNotice memberId={target.id} />}
         <ApplyTemplateForm template={template} target={target} onApplied={onApplied} />
       </>
@@ -65,7 +91,8 @@ function MemberChoices({ onPick }: PickTarget) {
   const [search, setSearch] = useState('');
   const matches = (roster.data ?? []).filter(
     ({ displayName, status }) =>
-      (status === 'active' || status === 'onboarding') && displayName.toLowerCase().includes(search.trim().toLowerCase()),
+      (status === 'active' || status === 'onboarding') &&
+      displayName.toLowerCase().includes(search.trim().toLowerCase()),
   );
   const hiddenCount = matches.length - MAX_VISIBLE_MEMBER_COUNT;
   return (
@@ -76,7 +103,13 @@ function MemberChoices({ onPick }: PickTarget) {
           <>
             <RowGroup variant="plain">
               {matches.slice(0, MAX_VISIBLE_MEMBER_COUNT).map(({ id, displayName, coach }) => (
-                <ListRow key={id} leading={<Avatar name={displayName} />} title={displayName} subtitle={coach ? `With ${coach.displayName}` : 'No coach yet'} onPress={() => onPick({ kind: 'member', id, name: displayName })} />
+                <ListRow
+                  key={id}
+                  leading={<Avatar name={displayName} />}
+                  title={displayName}
+                  subtitle={coach ? `With ${coach.displayName}` : 'No coach yet'}
+                  onPress={() => onPick({ kind: 'member', id, name: displayName })}
+                />
               ))}
             </RowGroup>
             {(matches.length === 0 || hiddenCount > 0) && (
@@ -91,7 +124,11 @@ function MemberChoices({ onPick }: PickTarget) {
   );
 }
 
-function CohortChoices({ period, title, onPick }: PickTarget & { period: 'upcoming' | 'past'; title: string }) {
+function CohortChoices({
+  period,
+  title,
+  onPick,
+}: PickTarget & { period: 'upcoming' | 'past'; title: string }) {
   const sessions = useGroupSessions({ period, kind: 'onboarding' });
   return (
     <>
@@ -109,7 +146,9 @@ function CohortChoices({ period, title, onPick }: PickTarget & { period: 'upcomi
               iconTone="amber"
               title={name}
               subtitle={cohort.seatedCount > 0 ? formatCount(cohort.seatedCount, 'member') : 'No members yet'}
-              onPress={cohort.seatedCount > 0 ? () => onPick({ kind: 'cohort', id: cohort.id, name }) : undefined}
+              onPress={
+                cohort.seatedCount > 0 ? () => onPick({ kind: 'cohort', id: cohort.id, name }) : undefined
+              }
             />
           );
         }}

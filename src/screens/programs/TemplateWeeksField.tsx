@@ -26,7 +26,12 @@ export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksField
   async function removeWeek() {
     const isConfirmed =
       weekDays.flat().length === 0 ||
-      (await requestConfirmation({ title: `Remove week ${weekIndex + 1}?`, message: 'Later weeks move up to take its place.', confirmLabel: 'Remove week', isDestructive: true }));
+      (await requestConfirmation({
+        title: `Remove week ${weekIndex + 1}?`,
+        message: 'Later weeks move up to take its place.',
+        confirmLabel: 'Remove week',
+        isDestructive: true,
+      }));
     if (!isConfirmed) return;
     onChange([...days.slice(0, firstDayIndex), ...days.slice(firstDayIndex + DAYS_PER_WEEK)]);
     setWeekIndex(Math.min(weekIndex, weekCount - 2));
@@ -35,19 +40,45 @@ export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksField
   const canAddWeek = weekCount < MAX_WEEK_COUNT;
   return (
     <>
-      <SectionHeader title="Weeks" action={canAddWeek ? { label: 'Add week', icon: 'add', onPress: () => appendWeek(weekDays.map(() => [])) } : undefined} />
-      <ChipGroup label="Week" options={Array.from({ length: weekCount }, (_, index) => ({ value: index, label: String(index + 1) }))} value={weekIndex} onChange={setWeekIndex} />
+      <SectionHeader
+        title="Weeks"
+        action={
+          canAddWeek
+            ? { label: 'Add week', icon: 'add', onPress: () => appendWeek(weekDays.map(() => [])) }
+            : undefined
+        }
+      />
+      <ChipGroup
+        label="Week"
+        options={Array.from({ length: weekCount }, (_, index) => ({
+          value: index,
+          label: String(index + 1),
+        }))}
+        value={weekIndex}
+        onChange={setWeekIndex}
+      />
       {weekDays.map((items, index) => (
         <EditableDay
           key={firstDayIndex + index}
           title={`Week ${weekIndex + 1} · Day ${index + 1}`}
           items={items}
-          onChange={(newItems) => onChange(days.map((other, dayIndex) => (dayIndex === firstDayIndex + index ? newItems : other)))}
+          onChange={(newItems) =>
+            onChange(days.map((other, dayIndex) => (dayIndex === firstDayIndex + index ? newItems : other)))
+          }
         />
       ))}
       <Row wrap justify="space-between">
-        {canAddWeek && <Button label={`Copy as week ${weekCount + 1}`} icon="copy-outline" variant="text" onPress={() => appendWeek(weekDays)} />}
-        {weekCount > 1 && <Button label={`Remove week ${weekIndex + 1}`} variant="text" tone="muted" onPress={removeWeek} />}
+        {canAddWeek && (
+          <Button
+            label={`Copy as week ${weekCount + 1}`}
+            icon="copy-outline"
+            variant="text"
+            onPress={() => appendWeek(weekDays)}
+          />
+        )}
+        {weekCount > 1 && (
+          <Button label={`Remove week ${weekIndex + 1}`} variant="text" tone="muted" onPress={removeWeek} />
+        )}
       </Row>
     </>
   );
