@@ -24,13 +24,13 @@ async function explainDenial(source: PickSource): Promise<void> {
   if (await requestConfirmation({ ...DENIAL_TEXTS[source], ...buttons })) await openSettings();
 }
 
-const showErrorToast = (message: string) => showToast(message, { isError: true });
+const showRejectionToast = (message: string) => showToast(message, { isError: true });
 
 /**
  * Returns a function that opens the camera or the library, and resolves to a file within the limits of
  * `kind`, or to null. It explains a denied permission itself, and passes any other problem to `onRejected`.
  */
-export function useMediaPicker(kind: Media['kind'], onRejected: (message: string) => void = showErrorToast) {
+export function useMediaPicker(kind: Media['kind'], onRejected: (message: string) => void = showRejectionToast) {
   const { mediaPicker } = useServices();
   const limits = MEDIA_LIMITS[kind];
 

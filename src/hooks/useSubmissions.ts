@@ -11,14 +11,11 @@ import {
   reviewSubmissionMutation,
   setPhotoSetPrivacyMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { getErrorMessage } from '../api/problemMessages';
 import { invalidateOperations } from '../api/queryKeys';
-import { showToast } from '../components';
 import { useQueueEntries } from '../offline/durableQueue';
 import { uploadQueue } from '../offline/uploadQueue';
+import { showErrorToast } from './showErrorToast';
 import { usePagedQuery } from './usePagedQuery';
-
-const showErrorToast = (error: unknown) => showToast(getErrorMessage(error), { isError: true });
 
 /** A member's submissions, newest first. One that this phone is still sending is in `uploads` instead. */
 export function useSubmissions(memberId: string, kind: MediaSubmission['kind']) {

@@ -1,3 +1,9 @@
 import type { ProblemMessages } from './types';
 
-export const communityMessages: ProblemMessages = {};
+export const communityMessages: ProblemMessages = {
+  posting_suspended: 'Your posting is paused for now.',
+  topic_closed: "That topic isn't open for new posts.",
+  topic_name_taken: 'Another topic already has that name.',
+  own_post: "That's your own post.",
+  pin_limit_reached: 'A topic can have 3 pinned posts. Unpin one first.',
+};

@@ -1,0 +1,107 @@
+import { useMutation, useQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+
+import type { ForumPost } from '../api/generated';
+import {
+  deleteForumPostMutation,
+  getForumOptions,
+  getForumPostOptions,
+  getForumPostQueryKey,
+  listBlockedMembersOptions,
+  listForumPostsInfiniteOptions,
+  listForumRepliesInfiniteOptions,
+  reportForumPostMutation,
+  saveForumPostMutation,
+  setForumPostLikeMutation,
+  setMemberBlockMutation,
+} from '../api/generated/@tanstack/react-query.gen';
+import { getOperationKey, invalidateOperations } from '../api/queryKeys';
+import { showErrorToast } from './showErrorToast';
+import { usePagedQuery } from './usePagedQuery';
+
+const POST_LISTS = ['listForumPosts', 'listForumReplies'] as const;
+
+export function useInvalidateForum() {
+  const queryClient = useQueryClient();
+  return () =>
+    invalidateOperations(queryClient, [
+      ...POST_LISTS,
+      'getForum',
+      'getForumPost',
+      'listBlockedMembers',
+      'listForumSuspensions',
+      'listHeldTerms',
+      'listModerationQueue',
+    ]);
+}
+
+export function useForum() {
+  return useQuery(getForumOptions());
+}
+
+/** The posts of one topic, or of all. */
+export function useForumPosts(topicId: string | undefined) {
+  return usePagedQuery(listForumPostsInfiniteOptions({ query: { topicId } }));
+}
+
+export function useForumPost(postId: string) {
+  return useQuery(getForumPostOptions({ path: { postId } }));
+}
+
+/** Caches a post from a list, so that its own screen paints without waiting. */
+export function useCacheForumPost() {
+  const queryClient = useQueryClient();
+  return (post: ForumPost) => queryClient.setQueryData(getForumPostQueryKey({ path: { postId: post.id } }), post, { updatedAt: 0 });
+}
+
+export function useForumReplies(postId: string) {
+  return usePagedQuery(listForumRepliesInfiniteOptions({ path: { postId } }));
+}
+
+export function useSaveForumPost() {
+  return useMutation({ ...saveForumPostMutation(), onSuccess: useInvalidateForum() });
+}
+
+export function useDeleteForumPost() {
+  return useMutation({ ...deleteForumPostMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+}
+
+export function useReportForumPost() {
+  return useMutation({ ...reportForumPostMutation(), onSuccess: useInvalidateForum() });
+}
+
+function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolean): void {
+  const updatePost = (post: ForumPost) =>
+    post.id === postId && post.isLiked !== isLiked ? { ...post, isLiked, likeCount: post.likeCount + (isLiked ? 1 : -1) } : post;
+  queryClient.setQueryData<ForumPost>(getForumPostQueryKey({ path: { postId } }), (post) => post && updatePost(post));
+  queryClient.setQueriesData<InfiniteData<{ items: ForumPost[] }>>(
+    { predicate: ({ queryKey }) => POST_LISTS.some((operationId) => operationId === getOperationKey(queryKey)._id) },
+    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(updatePost) })) },
+  );
+}
+
+/** Shows the like at once, and takes it back if the request fails. */
+export function useSetForumPostLike() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...setForumPostLikeMutation(),
+    // Runs the requests in order, so that two quick taps end in the state shown.
+    scope: { id: 'forumLikes' },
+    onMutate: ({ path, body }) => setCachedLike(queryClient, path.postId, body.isLiked),
+    // A refetch that started before the request can have overwritten the optimistic value.
+    onSuccess: (_data, { path, body }) => {
+      if (queryClient.isMutating() === 1) setCachedLike(queryClient, path.postId, body.isLiked);
+    },
+    onError(error, { path, body }) {
+      setCachedLike(queryClient, path.postId, !body.isLiked);
+      showErrorToast(error);
+    },
+  });
+}
+
+export function useBlockedMembers() {
+  return useQuery(listBlockedMembersOptions());
+}
+
+export function useSetMemberBlock() {
+  return useMutation({ ...setMemberBlockMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { ForumPost } from '../../api/generated';
+import { requestConfirmation, showToast, type MenuAction } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useCacheForumPost, useDeleteForumPost, useSetMemberBlock } from '../../hooks/useForum';
+import { useSetPostPin } from '../../hooks/useModeration';
+import { usePostDecision } from '../moderation/usePostDecision';
+
+export type PostSheet = 'actions' | 'report' | 'suspend';
+
+/** Returns a function that lists what the signed-in user can do with a post. */
+export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) => void) {
+  const navigation = useNavigation();
+  const account = useAccount();
+  const cachePost = useCacheForumPost();
+  const deletion = useDeleteForumPost();
+  const block = useSetMemberBlock();
+  const pin = useSetPostPin();
+  const { decide } = usePostDecision();
+
+  function editPost(post: ForumPost): void {
+    cachePost(post);
+    navigation.navigate('EditPost', { postId: post.id });
+  }
+
+  async function deletePost({ id, parentId, replyCount }: ForumPost): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: parentId ? 'Delete your reply?' : 'Delete your post?',
+      message: replyCount > 0 ? "Its replies will stay. This can't be undone." : "This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate({ path: { postId: id } }, { onSuccess: () => showToast('Deleted') });
+  }
+
+  async function blockAuthor({ id, displayName }: NonNullable<ForumPost['author']>): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Block ${displayName}?`,
+      message: "You won't see each other's posts or replies. She isn't told, and you can unblock her from the guidelines page.",
+      confirmLabel: 'Block',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    block.mutate({ path: { userId: id }, body: { isBlocked: true } }, { onSuccess: () => showToast(`${displayName} is blocked`) });
+  }
+
+  function listModeratorActions(post: ForumPost): (MenuAction | false)[] {
+    const { id: postId, isPinned, state } = post;
+    return [
+      !post.parentId &&
+        state === 'visible' && {
+          label: isPinned ? 'Unpin' : 'Pin to the top',
+          icon: 'pin',
+          onPress: () => pin.mutate({ path: { postId }, body: { isPinned: !isPinned } }),
+        },
+      state !== 'visible' && { label: 'Show to everyone', icon: 'eye', onPress: () => decide(post, 'dismiss') },
+      state !== 'hidden' && { label: 'Hide', icon: 'eye-off', isDestructive: true, onPress: () => decide(post, 'hide') },
+      post.author?.role === 'member' && {
+        label: 'Suspend posting',
+        icon: 'pause-circle',
+        isDestructive: true,
+        onPress: () => openSheet('suspend', post),
+      },
+    ];
+  }
+
+  return function listActions(post: ForumPost): MenuAction[] {
+    const { author } = post;
+    const isOwn = author?.id === account.id;
+    const isModerator = account.role === 'lead' || account.role === 'admin';
+    const canBlock = !isOwn && account.role === 'member' && author?.role === 'member';
+    const actions: (MenuAction | false)[] = [
+      isOwn && !post.topic.isArchived && { label: 'Edit', icon: 'create', onPress: () => editPost(post) },
+      ...(isModerator ? listModeratorActions(post) : []),
+      isOwn && { label: 'Delete', icon: 'trash', isDestructive: true, onPress: () => deletePost(post) },
+      !isOwn && !isModerator && !post.isReportedByViewer && { label: 'Report', icon: 'flag', onPress: () => openSheet('report', post) },
+      canBlock && { label: `Block ${author.displayName}`, icon: 'ban', isDestructive: true, onPress: () => blockAuthor(author) },
+    ];
+    return actions.filter((action) => action !== false);
+  };
+}

@@ -1,0 +1,68 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+
+import type { ForumTopic } from '../../api/generated';
+import { Button, EmptyState, IconButton, ListRow, ListScreen, Sheet } from '../../components';
+import { useForum } from '../../hooks/useForum';
+import { useOrderTopics } from '../../hooks/useModeration';
+import { TopicForm } from './TopicForm';
+
+const createBlankTopic = (): ForumTopic => ({ id: randomUUID(), name: '', description: '', isStaffOnly: false, isArchived: false });
+
+function getTopicAppearance({ isArchived, isStaffOnly, description }: ForumTopic) {
+  if (isArchived) return { icon: 'archive', iconTone: 'muted', subtitle: 'Archived' } as const;
+  if (isStaffOnly) return { icon: 'megaphone', iconTone: 'violet', subtitle: 'Only staff start posts' } as const;
+  return { icon: 'chatbubbles', iconTone: 'primary', subtitle: description } as const;
+}
+
+export function TopicsScreen() {
+  const query = useForum();
+  const ordering = useOrderTopics();
+  const [editor, setEditor] = useState(() => ({ topic: createBlankTopic(), isNew: true, isVisible: false }));
+  const [isDirty, setIsDirty] = useState(false);
+  const topics = query.data?.topics;
+  const closeEditor = () => setEditor({ ...editor, isVisible: false });
+
+  function moveTopicUp(topicId: string, index: number): void {
+    const topicIds = (topics ?? []).map(({ id }) => id).filter((id) => id !== topicId);
+    topicIds.splice(index - 1, 0, topicId);
+    ordering.mutate({ body: { topicIds } });
+  }
+
+  return (
+    <>
+      <ListScreen
+        query={query}
+        items={topics}
+        variant="rows"
+        keyExtractor={({ id }) => id}
+        renderItem={(topic, index) => (
+          <ListRow
+            title={topic.name}
+            {...getTopicAppearance(topic)}
+            subtitleLines={2}
+            onPress={() => setEditor({ topic, isNew: false, isVisible: true })}
+            control={
+              index > 0 && (
+                <IconButton
+                  icon="arrow-up"
+                  variant="tinted"
+                  tone="muted"
+                  size={32}
+                  label={`Move ${topic.name} up`}
+                  disabled={ordering.isPending}
+                  onPress={() => moveTopicUp(topic.id, index)}
+                />
+              )
+            }
+          />
+        )}
+        emptyState={<EmptyState icon="albums" title="No topics yet" message="Members can post as soon as there's one." />}
+        footer={<Button icon="add" label="New topic" onPress={() => setEditor({ topic: createBlankTopic(), isNew: true, isVisible: true })} />}
+      />
+      <Sheet isVisible={editor.isVisible} onClose={closeEditor} title={editor.isNew ? 'New topic' : 'Edit topic'} hasUnsavedChanges={isDirty}>
+        <TopicForm topic={editor.topic} isNew={editor.isNew} onDirtyChange={setIsDirty} onDone={closeEditor} />
+      </Sheet>
+    </>
+  );
+}
