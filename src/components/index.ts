@@ -7,6 +7,7 @@ export * from './Card';
 export * from './Charts';
 export * from './Chip';
 export * from './ChoiceCard';
+export * from './ComposerInput';
 export * from './ConfirmDialog';
 export * from './CountBadge';
 export * from './CoverArt';

@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient, type InfiniteData, type QueryClient } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
 
 import type { ForumPost } from '../api/generated';
 import {
@@ -50,7 +56,8 @@ export function useForumPost(postId: string) {
 /** Caches a post from a list, so that its own screen paints without waiting. */
 export function useCacheForumPost() {
   const queryClient = useQueryClient();
-  return (post: ForumPost) => queryClient.setQueryData(getForumPostQueryKey({ path: { postId: post.id } }), post, { updatedAt: 0 });
+  return (post: ForumPost) =>
+    queryClient.setQueryData(getForumPostQueryKey({ path: { postId: post.id } }), post, { updatedAt: 0 });
 }
 
 export function useForumReplies(postId: string) {
@@ -62,7 +69,11 @@ export function useSaveForumPost() {
 }
 
 export function useDeleteForumPost() {
-  return useMutation({ ...deleteForumPostMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...deleteForumPostMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }
 
 export function useReportForumPost() {
@@ -71,11 +82,20 @@ export function useReportForumPost() {
 
 function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolean): void {
   const updatePost = (post: ForumPost) =>
-    post.id === postId && post.isLiked !== isLiked ? { ...post, isLiked, likeCount: post.likeCount + (isLiked ? 1 : -1) } : post;
-  queryClient.setQueryData<ForumPost>(getForumPostQueryKey({ path: { postId } }), (post) => post && updatePost(post));
+    post.id === postId && post.isLiked !== isLiked
+      ? { ...post, isLiked, likeCount: post.likeCount + (isLiked ? 1 : -1) }
+      : post;
+  queryClient.setQueryData<ForumPost>(
+    getForumPostQueryKey({ path: { postId } }),
+    (post) => post && updatePost(post),
+  );
   queryClient.setQueriesData<InfiniteData<{ items: ForumPost[] }>>(
-    { predicate: ({ queryKey }) => POST_LISTS.some((operationId) => operationId === getOperationKey(queryKey)._id) },
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(updatePost) })) },
+    {
+      predicate: ({ queryKey }) =>
+        POST_LISTS.some((operationId) => operationId === getOperationKey(queryKey)._id),
+    },
+    (data) =>
+      data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(updatePost) })) },
   );
 }
 
@@ -103,5 +123,9 @@ export function useBlockedMembers() {
 }
 
 export function useSetMemberBlock() {
-  return useMutation({ ...setMemberBlockMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...setMemberBlockMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }

@@ -30,7 +30,10 @@ const showRejectionToast = (message: string) => showToast(message, { isError: tr
  * Returns a function that opens the camera or the library, and resolves to a file within the limits of
  * `kind`, or to null. It explains a denied permission itself, and passes any other problem to `onRejected`.
  */
-export function useMediaPicker(kind: Media['kind'], onRejected: (message: string) => void = showRejectionToast) {
+export function useMediaPicker(
+  kind: Media['kind'],
+  onRejected: (message: string) => void = showRejectionToast,
+) {
   const { mediaPicker } = useServices();
   const limits = MEDIA_LIMITS[kind];
 

@@ -27,11 +27,19 @@ export function useFlaggedPostCount(): number {
 }
 
 export function useModeratePost() {
-  return useMutation({ ...moderateForumPostMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...moderateForumPostMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }
 
 export function useSetPostPin() {
-  return useMutation({ ...setForumPostPinMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...setForumPostPinMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }
 
 export function useSuspensions() {
@@ -43,7 +51,11 @@ export function useSuspendPosting() {
 }
 
 export function useLiftSuspension() {
-  return useMutation({ ...liftForumSuspensionMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...liftForumSuspensionMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }
 
 export function useHeldTerms() {
@@ -55,7 +67,11 @@ export function useAddHeldTerm() {
 }
 
 export function useRemoveHeldTerm() {
-  return useMutation({ ...removeHeldTermMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...removeHeldTermMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }
 
 export function useSaveTopic() {
@@ -63,5 +79,9 @@ export function useSaveTopic() {
 }
 
 export function useOrderTopics() {
-  return useMutation({ ...orderForumTopicsMutation(), onSuccess: useInvalidateForum(), onError: showErrorToast });
+  return useMutation({
+    ...orderForumTopicsMutation(),
+    onSuccess: useInvalidateForum(),
+    onError: showErrorToast,
+  });
 }

@@ -1,3 +1,4 @@
+import { useFlaggedPostCount } from '../../hooks/useModeration';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
 import { JoinTeamScreen } from '../../screens/admin/JoinTeamScreen';
 import { ManageScreen } from '../../screens/admin/ManageScreen';
@@ -14,6 +15,7 @@ export const adminRoutes = {
     audiences: ['admin'],
     icon: 'shield-checkmark',
     order: 5,
+    useBadgeCount: useFlaggedPostCount,
   }),
   TeamMember: defineScreen({
     component: TeamMemberScreen,

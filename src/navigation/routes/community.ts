@@ -1,20 +1,62 @@
+import { useFlaggedPostCount } from '../../hooks/useModeration';
 import { GuidelinesScreen } from '../../screens/community/GuidelinesScreen';
 import { EditPostScreen, NewPostScreen } from '../../screens/community/PostEditorScreens';
 import { PostScreen } from '../../screens/community/PostScreen';
 import { HeldTermsScreen } from '../../screens/moderation/HeldTermsScreen';
+import { ModerationSegment } from '../../screens/moderation/ModerationSegment';
 import { SuspensionsScreen } from '../../screens/moderation/SuspensionsScreen';
 import { TopicsScreen } from '../../screens/moderation/TopicsScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
-import { defineScreen } from '../defineRoute';
+import { defineScreen, defineTab } from '../defineRoute';
 
 const FORUM_AUDIENCES = ['member', ...STAFF_AUDIENCES] as const;
 
 export const communityRoutes = {
-  Post: defineScreen({ component: PostScreen, title: 'Post', path: 'community/posts/:postId', audiences: FORUM_AUDIENCES }),
-  NewPost: defineScreen({ component: NewPostScreen, title: 'New post', path: 'community/new', audiences: FORUM_AUDIENCES }),
+  Post: defineScreen({
+    component: PostScreen,
+    title: 'Post',
+    path: 'community/posts/:postId',
+    audiences: FORUM_AUDIENCES,
+  }),
+  NewPost: defineScreen({
+    component: NewPostScreen,
+    title: 'New post',
+    path: 'community/new',
+    audiences: FORUM_AUDIENCES,
+  }),
   EditPost: defineScreen({ component: EditPostScreen, title: 'Edit', audiences: FORUM_AUDIENCES }),
-  Guidelines: defineScreen({ component: GuidelinesScreen, title: 'Guidelines', path: 'community/guidelines', audiences: FORUM_AUDIENCES }),
-  ForumTopics: defineScreen({ component: TopicsScreen, title: 'Topics', path: 'moderation/topics', audiences: LEAD_AUDIENCES }),
-  HeldTerms: defineScreen({ component: HeldTermsScreen, title: 'Held terms', path: 'moderation/held-terms', audiences: LEAD_AUDIENCES }),
-  Suspensions: defineScreen({ component: SuspensionsScreen, title: 'Suspended members', path: 'moderation/suspensions', audiences: LEAD_AUDIENCES }),
+  Guidelines: defineScreen({
+    component: GuidelinesScreen,
+    title: 'Guidelines',
+    path: 'community/guidelines',
+    audiences: FORUM_AUDIENCES,
+  }),
+  // An admin has the same screen as a segment of her own Manage tab.
+  Moderation: defineTab({
+    component: ModerationSegment,
+    title: 'Manage',
+    path: 'manage/moderation',
+    audiences: ['lead'],
+    icon: 'shield-checkmark',
+    order: 5,
+    useBadgeCount: useFlaggedPostCount,
+  }),
+  ForumTopics: defineScreen({
+    component: TopicsScreen,
+    title: 'Topics',
+    path: 'moderation/topics',
+    audiences: LEAD_AUDIENCES,
+  }),
+  HeldTerms: defineScreen({
+    component: HeldTermsScreen,
+    title: 'Held terms',
+    path: 'moderation/held-terms',
+    audiences: LEAD_AUDIENCES,
+  }),
+  Suspensions: defineScreen({
+    component: SuspensionsScreen,
+    title: 'Suspended members',
+    path: 'moderation/suspensions',
+    audiences: LEAD_AUDIENCES,
+  }),
 };

@@ -1,6 +1,7 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 
 import { ScreenFrame, SegmentedControl } from '../../components';
+import { ModerationSegment } from '../moderation/ModerationSegment';
 import { MembersSegment } from './MembersSegment';
 import { ProgramSegment } from './ProgramSegment';
 import { TeamSegment } from './TeamSegment';
@@ -9,6 +10,7 @@ const SECTIONS = [
   { value: 'program', label: 'Program' },
   { value: 'team', label: 'Team' },
   { value: 'members', label: 'Members' },
+  { value: 'moderation', label: 'Moderation' },
 ] as const;
 
 type ManageParams = {
@@ -31,6 +33,7 @@ export function ManageScreen({ route }: StaticScreenProps<ManageParams>) {
       {section === 'program' && <ProgramSegment />}
       {section === 'team' && <TeamSegment />}
       {section === 'members' && <MembersSegment />}
+      {section === 'moderation' && <ModerationSegment />}
     </ScreenFrame>
   );
 }

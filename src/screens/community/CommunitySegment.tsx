@@ -3,7 +3,18 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ForumPost, ForumTopic } from '../../api/generated';
-import { AppText, Card, ChipGroup, EmptyState, Icon, IconButton, ListScreen, Row, SkeletonCards, Touchable } from '../../components';
+import {
+  AppText,
+  Card,
+  ChipGroup,
+  EmptyState,
+  Icon,
+  IconButton,
+  ListScreen,
+  Row,
+  SkeletonCards,
+  Touchable,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useCacheForumPost, useForum, useForumPosts } from '../../hooks/useForum';
 import { colors, layout, radii, spacing } from '../../theme';
@@ -50,12 +61,19 @@ export function CommunitySegment() {
               {suspension && <SuspensionBanner suspension={suspension} />}
               <Row>
                 <PostPrompt topic={topic} onPress={canPost ? openEditor : undefined} />
-                <IconButton icon="shield-checkmark-outline" label="Community guidelines" onPress={() => navigation.navigate('Guidelines')} />
+                <IconButton
+                  icon="shield-checkmark-outline"
+                  label="Community guidelines"
+                  onPress={() => navigation.navigate('Guidelines')}
+                />
               </Row>
               <ChipGroup
                 isScrollable
                 label="Topic"
-                options={[{ value: null, label: 'All' }, ...topics.map(({ id, name }) => ({ value: id, label: name }))]}
+                options={[
+                  { value: null, label: 'All' },
+                  ...topics.map(({ id, name }) => ({ value: id, label: name })),
+                ]}
                 value={topic?.id ?? null}
                 onChange={setSelectedTopicId}
               />
@@ -70,7 +88,11 @@ export function CommunitySegment() {
         skeleton={<SkeletonCards heights={[150, 150, 150]} />}
         emptyState={
           forum.data && topics.length === 0 ? (
-            <EmptyState icon="people" title="The community opens soon" message="The program lead is setting up its first topics." />
+            <EmptyState
+              icon="people"
+              title="The community opens soon"
+              message="The program lead is setting up its first topics."
+            />
           ) : (
             <EmptyState
               icon="chatbubbles"
@@ -89,7 +111,12 @@ export function CommunitySegment() {
 function PostPrompt({ topic, onPress }: { topic?: ForumTopic; onPress?: () => void }) {
   const closedText = topic?.isStaffOnly ? 'From the coaching team' : 'Read along';
   return (
-    <Touchable aria-label={onPress ? 'Write a post' : closedText} disabled={!onPress} onPress={onPress} style={styles.prompt}>
+    <Touchable
+      aria-label={onPress ? 'Write a post' : closedText}
+      disabled={!onPress}
+      onPress={onPress}
+      style={styles.prompt}
+    >
       <Icon name={onPress ? 'create-outline' : 'book-outline'} tone={onPress ? 'primary' : 'muted'} />
       <AppText tone="muted" numberOfLines={1} style={styles.promptText}>
         {onPress ? 'Share a win or ask away' : closedText}

@@ -1,14 +1,49 @@
-import { AppText, Avatar, Button, ListRow, QueryView, RowGroup, Screen, SectionHeader, SkeletonRows } from '../../components';
+import {
+  AppText,
+  Avatar,
+  Button,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SkeletonRows,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useBlockedMembers, useForum, useSetMemberBlock } from '../../hooks/useForum';
 import { SuspensionBanner } from './SuspensionBanner';
 
 const GUIDELINES = [
-  { icon: 'heart', iconTone: 'error', title: 'Be kind', subtitle: "Cheer each other on. No comments on anyone's body, and no shaming." },
-  { icon: 'medkit', iconTone: 'blue', title: 'Share, don’t prescribe', subtitle: 'Say what worked for you. No crash diets, pills or medical advice.' },
-  { icon: 'lock-closed', iconTone: 'violet', title: 'Keep it private', subtitle: "What's shared here stays here." },
-  { icon: 'pricetag', iconTone: 'amber', title: 'No selling', subtitle: 'No promotions, referral codes or spam.' },
-  { icon: 'flag', iconTone: 'primary', title: 'Tell us', subtitle: 'Report anything that feels wrong. The program lead reads every report.' },
+  {
+    icon: 'heart',
+    iconTone: 'error',
+    title: 'Be kind',
+    subtitle: "Cheer each other on. No comments on anyone's body, and no shaming.",
+  },
+  {
+    icon: 'medkit',
+    iconTone: 'blue',
+    title: 'Share, don’t prescribe',
+    subtitle: 'Say what worked for you. No crash diets, pills or medical advice.',
+  },
+  {
+    icon: 'lock-closed',
+    iconTone: 'violet',
+    title: 'Keep it private',
+    subtitle: "What's shared here stays here.",
+  },
+  {
+    icon: 'pricetag',
+    iconTone: 'amber',
+    title: 'No selling',
+    subtitle: 'No promotions, referral codes or spam.',
+  },
+  {
+    icon: 'flag',
+    iconTone: 'primary',
+    title: 'Tell us',
+    subtitle: 'Report anything that feels wrong. The program lead reads every report.',
+  },
 ] as const;
 
 export function GuidelinesScreen() {

@@ -35,14 +35,20 @@ export function PostContent({ post, menu, onOpen }: PostContentProps) {
   const { id: postId, body, state, isLiked, likeCount, replyCount } = post;
   const canLike = post.author?.id !== account.id;
   const text = (
-    <AppText tone={body ? 'default' : 'muted'} selectable={!onOpen} numberOfLines={onOpen && PREVIEW_LINE_COUNT}>
+    <AppText
+      tone={body ? 'default' : 'muted'}
+      selectable={!onOpen}
+      numberOfLines={onOpen && PREVIEW_LINE_COUNT}
+    >
       {body ?? 'This post was deleted.'}
     </AppText>
   );
 
   return (
     <Stack gap="sm">
-      {body !== null && <PostHeader post={post} onOpenMenu={menu.hasActions(post) ? () => menu.open(post) : undefined} />}
+      {body !== null && (
+        <PostHeader post={post} onOpenMenu={menu.hasActions(post) ? () => menu.open(post) : undefined} />
+      )}
       {onOpen ? <Touchable onPress={onOpen}>{text}</Touchable> : text}
       <Row gap="xs" wrap style={styles.footer}>
         {body !== null && (
@@ -50,12 +56,22 @@ export function PostContent({ post, menu, onOpen }: PostContentProps) {
             icon={isLiked ? 'heart' : 'heart-outline'}
             tone={isLiked ? 'error' : 'muted'}
             count={likeCount}
-            label={canLike ? `${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}` : formatCount(likeCount, 'like')}
+            label={
+              canLike
+                ? `${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`
+                : formatCount(likeCount, 'like')
+            }
             onPress={canLike ? () => setLike({ path: { postId }, body: { isLiked: !isLiked } }) : undefined}
           />
         )}
         {!post.parentId && (
-          <Counter icon="chatbubble-outline" tone="muted" count={replyCount} label={formatCount(replyCount, 'reply', 'replies')} onPress={onOpen} />
+          <Counter
+            icon="chatbubble-outline"
+            tone="muted"
+            count={replyCount}
+            label={formatCount(replyCount, 'reply', 'replies')}
+            onPress={onOpen}
+          />
         )}
         <Row flex gap="xs" justify="flex-end">
           {post.isPinned && state === 'visible' && <Chip label="Pinned" tone="violet" icon="pin" />}
@@ -89,5 +105,11 @@ function Counter({ icon, tone, count, label, onPress }: CounterProps) {
 
 const styles = StyleSheet.create({
   footer: { marginTop: -spacing.xs, marginBottom: -spacing.md },
-  counter: { minWidth: 52, minHeight: layout.touchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  counter: {
+    minWidth: 52,
+    minHeight: layout.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 });

@@ -11,7 +11,12 @@ export function NewPostScreen({ route }: StaticScreenProps<{ topicId?: string } 
   const forum = useForum();
   if (!forum.data) return <EditorFallback query={forum} />;
   const topics = forum.data.topics.filter((topic) => canStartPost(role, topic));
-  return <PostForm topics={topics} topicId={route.params?.topicId ?? (topics.length === 1 ? topics[0]?.id : undefined)} />;
+  return (
+    <PostForm
+      topics={topics}
+      topicId={route.params?.topicId ?? (topics.length === 1 ? topics[0]?.id : undefined)}
+    />
+  );
 }
 
 export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {

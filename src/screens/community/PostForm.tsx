@@ -6,12 +6,21 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { ForumPost, ForumTopic } from '../../api/generated';
-import { AppText, Button, ErrorBanner, FormChipsField, FormTextField, Screen, showToast, useDiscardGuard } from '../../components';
+import {
+  AppText,
+  Button,
+  ErrorBanner,
+  FormChipsField,
+  FormTextField,
+  Screen,
+  showToast,
+  useDiscardGuard,
+} from '../../components';
 import { useSaveForumPost } from '../../hooks/useForum';
 import { findLengthError, HELD_MESSAGE } from './postText';
 
 const postSchema = z.object({
-  topicId: z.string('Choose a topic.'),
+  topicId: z.string().min(1, 'Choose a topic.'),
   body: z
     .string()
     .trim()
@@ -19,7 +28,9 @@ const postSchema = z.object({
     .refine((body) => !findLengthError(body), { error: ({ input }) => findLengthError(String(input)) }),
 });
 
-type PostFormProps = { post: ForumPost; topics?: never; topicId?: never } | { post?: never; topics: ForumTopic[]; topicId?: string };
+type PostFormProps =
+  | { post: ForumPost; topics?: never; topicId?: never }
+  | { post?: never; topics: ForumTopic[]; topicId?: string };
 
 /** Edits `post`, or writes a new post in one of `topics`. */
 export function PostForm({ post, topics, topicId }: PostFormProps) {
@@ -28,7 +39,7 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
   const save = useSaveForumPost();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(postSchema),
-    defaultValues: { topicId: post?.topic.id ?? topicId, body: post?.body ?? '' },
+    defaultValues: { topicId: post?.topic.id ?? topicId ?? '', body: post?.body ?? '' },
   });
   const { allowLeaving } = useDiscardGuard(formState.dirtyFields.body === true);
 
@@ -38,7 +49,10 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
     navigation.goBack();
   }
   const savePost = handleSubmit((values) =>
-    save.mutate({ path: { postId }, body: { ...values, parentId: post?.parentId ?? null } }, { onSuccess: finishSave }),
+    save.mutate(
+      { path: { postId }, body: { ...values, parentId: post?.parentId ?? null } },
+      { onSuccess: finishSave },
+    ),
   );
 
   return (
@@ -50,7 +64,14 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
         </>
       }
     >
-      {topics && <FormChipsField control={control} name="topicId" label="Topic" options={topics.map(({ id, name }) => ({ value: id, label: name }))} />}
+      {topics && (
+        <FormChipsField
+          control={control}
+          name="topicId"
+          label="Topic"
+          options={topics.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
       <FormTextField
         control={control}
         name="body"

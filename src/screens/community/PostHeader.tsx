@@ -16,14 +16,25 @@ export function PostHeader({ post, onOpenMenu }: PostHeaderProps) {
   const { author, parentId, topic, createdAt, isEdited } = post;
   const avatarSize = parentId ? 32 : 40;
   const badge = author && ROLE_BADGES[author.role];
-  const details = [!parentId && topic.name, formatRelativeTime(createdAt), isEdited && 'edited'].filter(Boolean);
+  const details = [!parentId && topic.name, formatRelativeTime(createdAt), isEdited && 'edited'].filter(
+    Boolean,
+  );
 
   return (
     <Row>
-      {author ? <Avatar name={author.displayName} size={avatarSize} /> : <IconDisc name="person" tone="muted" size={avatarSize} />}
+      {author ? (
+        <Avatar name={author.displayName} size={avatarSize} />
+      ) : (
+        <IconDisc name="person" tone="muted" size={avatarSize} />
+      )}
       <Stack flex gap={0}>
         <Row gap="xs">
-          <AppText variant={parentId ? 'label' : 'bodyStrong'} tone={author ? 'default' : 'muted'} numberOfLines={1} style={styles.name}>
+          <AppText
+            variant={parentId ? 'label' : 'bodyStrong'}
+            tone={author ? 'default' : 'muted'}
+            numberOfLines={1}
+            style={styles.name}
+          >
             {getAuthorName(post)}
           </AppText>
           {badge && <Chip label={badge} tone="primary" icon="ribbon" />}

@@ -3,7 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { getProblemCode } from '../../api/apiProblem';
 import type { ForumPost } from '../../api/generated';
-import { AppText, Banner, Card, EmptyState, ListScreen, QueryFallback, Screen, SectionHeader, SkeletonCards, SkeletonRows } from '../../components';
+import {
+  AppText,
+  Banner,
+  Card,
+  EmptyState,
+  ListScreen,
+  QueryFallback,
+  Screen,
+  SectionHeader,
+  SkeletonCards,
+  SkeletonRows,
+} from '../../components';
 import { useForum, useForumPost, useForumReplies } from '../../hooks/useForum';
 import { spacing } from '../../theme';
 import { PostContent } from './PostContent';
@@ -24,7 +35,12 @@ export function PostScreen({ route: { params } }: StaticScreenProps<{ postId: st
     return (
       <Screen>
         {isGone ? (
-          <EmptyState icon="eye-off" tone="muted" title="This post isn't available" action={{ label: 'Go back', onPress: navigation.goBack }} />
+          <EmptyState
+            icon="eye-off"
+            tone="muted"
+            title="This post isn't available"
+            action={{ label: 'Go back', onPress: navigation.goBack }}
+          />
         ) : (
           <QueryFallback query={post} skeleton={<SkeletonCards heights={[170, 110]} />} />
         )}

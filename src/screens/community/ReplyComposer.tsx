@@ -3,8 +3,15 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { ForumPost } from '../../api/generated';
-import { ErrorBanner, FieldMessage, IconButton, Row, showToast, useDiscardGuard } from '../../components';
-import { ComposerInput } from '../../components/ComposerInput';
+import {
+  ComposerInput,
+  ErrorBanner,
+  FieldMessage,
+  IconButton,
+  Row,
+  showToast,
+  useDiscardGuard,
+} from '../../components';
 import { useSaveForumPost } from '../../hooks/useForum';
 import { findLengthError, HELD_MESSAGE } from './postText';
 
@@ -24,15 +31,30 @@ export function ReplyComposer({ post }: { post: ForumPost }) {
   }
 
   const sendReply = () =>
-    save.mutate({ path: { postId: replyId }, body: { topicId: post.topic.id, parentId: post.id, body } }, { onSuccess: finishReply });
+    save.mutate(
+      { path: { postId: replyId }, body: { topicId: post.topic.id, parentId: post.id, body } },
+      { onSuccess: finishReply },
+    );
 
   return (
     <>
       <ErrorBanner error={save.error} />
       <FieldMessage error={lengthError} />
       <Row align="flex-end">
-        <ComposerInput aria-label="Your reply" placeholder="Write a reply" value={text} onChangeText={setText} readOnly={save.isPending} />
-        <IconButton icon="arrow-up" variant="filled" label="Send reply" disabled={!body || !!lengthError || save.isPending} onPress={sendReply} />
+        <ComposerInput
+          aria-label="Your reply"
+          placeholder="Write a reply"
+          value={text}
+          onChangeText={setText}
+          readOnly={save.isPending}
+        />
+        <IconButton
+          icon="arrow-up"
+          variant="filled"
+          label="Send reply"
+          disabled={!body || !!lengthError || save.isPending}
+          onPress={sendReply}
+        />
       </Row>
     </>
   );

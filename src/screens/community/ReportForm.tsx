@@ -13,18 +13,28 @@ const reportSchema = zReportInput.extend({ reason: z.enum(REASONS, 'Choose a rea
 
 export function ReportForm({ postId, onDone }: { postId: string; onDone: () => void }) {
   const report = useReportForumPost();
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(reportSchema), defaultValues: { details: '' } });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(reportSchema),
+    defaultValues: { details: '' },
+  });
 
   function finishReport(): void {
     showToast('Thank you. The program lead will take a look.');
     onDone();
   }
-  const sendReport = handleSubmit((body) => report.mutate({ path: { postId }, body }, { onSuccess: finishReport }));
+  const sendReport = handleSubmit((body) =>
+    report.mutate({ path: { postId }, body }, { onSuccess: finishReport }),
+  );
 
   return (
     <>
       <FormChipsField control={control} name="reason" label="Reason" options={REASON_OPTIONS} />
-      <FormTextField control={control} name="details" label="Anything to add? (optional)" maxLength={zReportInput.shape.details.maxLength ?? undefined} />
+      <FormTextField
+        control={control}
+        name="details"
+        label="Anything to add? (optional)"
+        maxLength={zReportInput.shape.details.maxLength ?? undefined}
+      />
       <ErrorBanner error={report.error} />
       <Button label="Send report" isLoading={report.isPending} onPress={sendReport} />
     </>

@@ -37,12 +37,16 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
   async function blockAuthor({ id, displayName }: NonNullable<ForumPost['author']>): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Block ${displayName}?`,
-      message: "You won't see each other's posts or replies. She isn't told, and you can unblock her from the guidelines page.",
+      message:
+        "You won't see each other's posts or replies. She isn't told, and you can unblock her from the guidelines page.",
       confirmLabel: 'Block',
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    block.mutate({ path: { userId: id }, body: { isBlocked: true } }, { onSuccess: () => showToast(`${displayName} is blocked`) });
+    block.mutate(
+      { path: { userId: id }, body: { isBlocked: true } },
+      { onSuccess: () => showToast(`${displayName} is blocked`) },
+    );
   }
 
   function listModeratorActions(post: ForumPost): (MenuAction | false)[] {
@@ -54,8 +58,17 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
           icon: 'pin',
           onPress: () => pin.mutate({ path: { postId }, body: { isPinned: !isPinned } }),
         },
-      state !== 'visible' && { label: 'Show to everyone', icon: 'eye', onPress: () => decide(post, 'dismiss') },
-      state !== 'hidden' && { label: 'Hide', icon: 'eye-off', isDestructive: true, onPress: () => decide(post, 'hide') },
+      state !== 'visible' && {
+        label: 'Show to everyone',
+        icon: 'eye',
+        onPress: () => decide(post, 'dismiss'),
+      },
+      state !== 'hidden' && {
+        label: 'Hide',
+        icon: 'eye-off',
+        isDestructive: true,
+        onPress: () => decide(post, 'hide'),
+      },
       post.author?.role === 'member' && {
         label: 'Suspend posting',
         icon: 'pause-circle',
@@ -74,8 +87,19 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
       isOwn && !post.topic.isArchived && { label: 'Edit', icon: 'create', onPress: () => editPost(post) },
       ...(isModerator ? listModeratorActions(post) : []),
       isOwn && { label: 'Delete', icon: 'trash', isDestructive: true, onPress: () => deletePost(post) },
-      !isOwn && !isModerator && !post.isReportedByViewer && { label: 'Report', icon: 'flag', onPress: () => openSheet('report', post) },
-      canBlock && { label: `Block ${author.displayName}`, icon: 'ban', isDestructive: true, onPress: () => blockAuthor(author) },
+      !isOwn &&
+        !isModerator &&
+        !post.isReportedByViewer && {
+          label: 'Report',
+          icon: 'flag',
+          onPress: () => openSheet('report', post),
+        },
+      canBlock && {
+        label: `Block ${author.displayName}`,
+        icon: 'ban',
+        isDestructive: true,
+        onPress: () => blockAuthor(author),
+      },
     ];
     return actions.filter((action) => action !== false);
   };

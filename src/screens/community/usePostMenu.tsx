@@ -29,10 +29,20 @@ export function usePostMenu() {
         subtitle={post.isReportedByViewer ? "You've reported this. Thank you." : undefined}
         actions={listActions(post)}
       />
-      <Sheet isVisible={sheet === 'report'} onClose={closeSheet} title="What's the problem?" subtitle="Only the program leads see who reported it.">
+      <Sheet
+        isVisible={sheet === 'report'}
+        onClose={closeSheet}
+        title="What's the problem?"
+        subtitle="Only the program leads see who reported it."
+      >
         <ReportForm postId={post.id} onDone={closeSheet} />
       </Sheet>
-      <Sheet isVisible={sheet === 'suspend'} onClose={closeSheet} title="Suspend posting" subtitle={getAuthorName(post)}>
+      <Sheet
+        isVisible={sheet === 'suspend'}
+        onClose={closeSheet}
+        title="Suspend posting"
+        subtitle={getAuthorName(post)}
+      >
         {post.author && <SuspendForm member={post.author} onDone={closeSheet} />}
       </Sheet>
     </>

@@ -3,11 +3,12 @@ import { useNavigation, type NavigationProp, type StaticScreenProps } from '@rea
 import { ScreenFrame, SegmentedControl } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useUnreadMessageCount } from '../../hooks/useInbox';
+import { CommunitySegment } from '../community/CommunitySegment';
 import { CoachThread } from '../messages/CoachThread';
 import { Inbox } from '../messages/Inbox';
 import { SessionsSegment } from '../sessions/SessionsSegment';
 
-type ConnectParams = { section: 'messages' | 'sessions' };
+type ConnectParams = { section: 'messages' | 'sessions' | 'community' };
 
 export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
   const { section } = route.params;
@@ -22,6 +23,7 @@ export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
       badgeCount: section === 'messages' ? 0 : unreadCount,
     },
     { value: 'sessions', label: 'Sessions' },
+    { value: 'community', label: 'Community' },
   ] as const;
 
   return (
@@ -36,6 +38,7 @@ export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
     >
       {section === 'messages' && (isMember ? <CoachThread /> : <Inbox />)}
       {section === 'sessions' && <SessionsSegment />}
+      {section === 'community' && <CommunitySegment />}
     </ScreenFrame>
   );
 }

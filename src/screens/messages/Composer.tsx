@@ -2,12 +2,20 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { ActionSheet, BareInput, FieldMessage, IconButton, Row, showToast, Stack } from '../../components';
+import {
+  ActionSheet,
+  ComposerInput,
+  FieldMessage,
+  IconButton,
+  Row,
+  showToast,
+  Stack,
+} from '../../components';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { useDraft } from '../../hooks/useMessages';
 import { enqueueMessage } from '../../offline/messageQueue';
 import type { PickSource } from '../../services/mediaPicker';
-import { colors, layout, radii, spacing } from '../../theme';
+import { radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/numbers';
 
 const MAX_BODY_LENGTH = 4000;
@@ -62,14 +70,7 @@ export function Composer({ memberId, placeholder }: { memberId: string; placehol
       )}
       <Row gap="sm" align="flex-end">
         <IconButton icon="image-outline" tone="muted" label="Add a photo" onPress={openSourceMenu} />
-        <BareInput
-          multiline
-          aria-label="Message"
-          placeholder={placeholder}
-          value={text}
-          onChangeText={setText}
-          style={styles.input}
-        />
+        <ComposerInput aria-label="Message" placeholder={placeholder} value={text} onChangeText={setText} />
         <IconButton
           icon="arrow-up"
           variant="filled"
@@ -95,16 +96,4 @@ export function Composer({ memberId, placeholder }: { memberId: string; placehol
 const styles = StyleSheet.create({
   composer: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   attachment: { width: 72, height: 72, borderRadius: radii.field },
-  input: {
-    flex: 1,
-    minHeight: layout.touchTarget,
-    maxHeight: 132,
-    paddingHorizontal: spacing.lg,
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderRadius: radii.panel,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.field,
-  },
 });

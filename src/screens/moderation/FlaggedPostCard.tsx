@@ -16,17 +16,29 @@ interface FlaggedPostCardProps {
   onOpenMenu: () => void;
 }
 
-export function FlaggedPostCard({ flaggedPost: { post, reports, heldTerms }, pendingDecision, onDecide, onOpenMenu }: FlaggedPostCardProps) {
+export function FlaggedPostCard({
+  flaggedPost: { post, reports, heldTerms },
+  pendingDecision,
+  onDecide,
+  onOpenMenu,
+}: FlaggedPostCardProps) {
   const navigation = useNavigation();
   return (
     <Card>
       <PostHeader post={post} onOpenMenu={onOpenMenu} />
-      <Touchable accessibilityHint="Opens the conversation" onPress={() => navigation.navigate('Post', { postId: post.parentId ?? post.id })}>
+      <Touchable
+        accessibilityHint="Opens the conversation"
+        onPress={() => navigation.navigate('Post', { postId: post.parentId ?? post.id })}
+      >
         <AppText>{post.body}</AppText>
       </Touchable>
       <Stack gap="sm" style={styles.causes}>
         <Row gap="xs" wrap>
-          {post.state === 'visible' ? <Chip label="Still visible" icon="eye" /> : <PostStateChip state={post.state} />}
+          {post.state === 'visible' ? (
+            <Chip label="Still visible" icon="eye" />
+          ) : (
+            <PostStateChip state={post.state} />
+          )}
           {heldTerms.map((term) => (
             <Chip key={term} label={`“${term}”`} />
           ))}

@@ -3,7 +3,16 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { zHeldTermInput } from '../../api/generated/zod.gen';
-import { Button, EmptyState, ErrorBanner, FormTextField, IconButton, ListRow, ListScreen, showToast } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ErrorBanner,
+  FormTextField,
+  IconButton,
+  ListRow,
+  ListScreen,
+  showToast,
+} from '../../components';
 import { useAddHeldTerm, useHeldTerms, useRemoveHeldTerm } from '../../hooks/useModeration';
 import { spacing } from '../../theme';
 
@@ -13,7 +22,10 @@ export function HeldTermsScreen() {
   const query = useHeldTerms();
   const addition = useAddHeldTerm();
   const removal = useRemoveHeldTerm();
-  const { control, handleSubmit, reset } = useForm({ resolver: zodResolver(termSchema), defaultValues: { term: '' } });
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(termSchema),
+    defaultValues: { term: '' },
+  });
   const addTerm = handleSubmit((body) => addition.mutate({ body }, { onSuccess: () => reset() }));
 
   function removeTerm(term: string): void {
@@ -28,7 +40,19 @@ export function HeldTermsScreen() {
       variant="rows"
       keyExtractor={(term) => term}
       renderItem={(term) => (
-        <ListRow title={term} control={<IconButton icon="close" variant="plain" tone="muted" size={24} label={`Remove ${term}`} onPress={() => removeTerm(term)} />} />
+        <ListRow
+          title={term}
+          control={
+            <IconButton
+              icon="close"
+              variant="plain"
+              tone="muted"
+              size={24}
+              label={`Remove ${term}`}
+              onPress={() => removeTerm(term)}
+            />
+          }
+        />
       )}
       header={
         <>
@@ -42,12 +66,22 @@ export function HeldTermsScreen() {
             returnKeyType="done"
             maxLength={zHeldTermInput.shape.term.maxLength ?? undefined}
             onSubmitEditing={addTerm}
-            trailing={<Button variant="text" label="Add" isLoading={addition.isPending} onPress={addTerm} style={{ marginRight: spacing.sm }} />}
+            trailing={
+              <Button
+                variant="text"
+                label="Add"
+                isLoading={addition.isPending}
+                onPress={addTerm}
+                style={{ marginRight: spacing.sm }}
+              />
+            }
           />
           <ErrorBanner error={addition.error} />
         </>
       }
-      emptyState={<EmptyState icon="text" title="No held terms" message="Every post appears as soon as it's written." />}
+      emptyState={
+        <EmptyState icon="text" title="No held terms" message="Every post appears as soon as it's written." />
+      }
     />
   );
 }

@@ -1,7 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Card, EmptyState, Icon, ListScreen, Row, SectionHeader, SkeletonCards } from '../../components';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  Icon,
+  ListScreen,
+  Row,
+  SectionHeader,
+  SkeletonCards,
+} from '../../components';
 import { useModerationQueue } from '../../hooks/useModeration';
 import { spacing } from '../../theme';
 import { usePostMenu } from '../community/usePostMenu';
@@ -51,7 +60,13 @@ export function ModerationSegment() {
           </>
         }
         skeleton={<SkeletonCards heights={[260, 260]} />}
-        emptyState={<EmptyState icon="shield-checkmark" title="Nothing to review" message="Reported and held posts will show up here." />}
+        emptyState={
+          <EmptyState
+            icon="shield-checkmark"
+            title="Nothing to review"
+            message="Reported and held posts will show up here."
+          />
+        }
       />
       {menu.sheets}
     </>

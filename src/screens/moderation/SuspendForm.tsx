@@ -22,14 +22,21 @@ export function SuspendForm({ member, onDone }: { member: Person; onDone: () => 
 
   return (
     <>
-      <AppText tone="muted">{"She's told, and can still read the community. Her plan and coaching carry on."}</AppText>
+      <AppText tone="muted">
+        {"She's told, and can still read the community. Her plan and coaching carry on."}
+      </AppText>
       <ChipGroup label="Duration" options={DURATION_OPTIONS} value={dayCount} onChange={setDayCount} />
       <ErrorBanner error={suspension.error} />
       <Button
         variant="danger"
         label="Suspend"
         isLoading={suspension.isPending}
-        onPress={() => suspension.mutate({ path: { memberId: member.id }, body: { dayCount } }, { onSuccess: finishSuspension })}
+        onPress={() =>
+          suspension.mutate(
+            { path: { memberId: member.id }, body: { dayCount } },
+            { onSuccess: finishSuspension },
+          )
+        }
       />
     </>
   );

@@ -27,7 +27,13 @@ export function SuspensionsScreen() {
           }
         />
       )}
-      emptyState={<EmptyState icon="happy" title="Everyone can post" message="You can suspend a member's posting from the menu on her post." />}
+      emptyState={
+        <EmptyState
+          icon="happy"
+          title="Everyone can post"
+          message="You can suspend a member's posting from the menu on her post."
+        />
+      }
     />
   );
 }

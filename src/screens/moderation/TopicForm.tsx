@@ -20,17 +20,39 @@ interface TopicFormProps {
 
 export function TopicForm({ topic, isNew, onDirtyChange, onDone }: TopicFormProps) {
   const save = useSaveTopic();
-  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(topicSchema), defaultValues: topic });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(topicSchema),
+    defaultValues: topic,
+  });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
-  const saveTopic = handleSubmit((body) => save.mutate({ path: { topicId: topic.id }, body }, { onSuccess: onDone }));
+  const saveTopic = handleSubmit((body) =>
+    save.mutate({ path: { topicId: topic.id }, body }, { onSuccess: onDone }),
+  );
 
   return (
     <>
       <FormTextField control={control} name="name" label="Name" maxLength={name.maxLength ?? undefined} />
-      <FormTextField control={control} name="description" label="Description (optional)" maxLength={description.maxLength ?? undefined} />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        maxLength={description.maxLength ?? undefined}
+      />
       <RowGroup variant="plain">
-        <FormSwitchRow control={control} name="isStaffOnly" title="Only staff start posts" subtitle="Members can still reply." />
-        {!isNew && <FormSwitchRow control={control} name="isArchived" title="Archived" subtitle="Leaves the community. Its posts are kept." />}
+        <FormSwitchRow
+          control={control}
+          name="isStaffOnly"
+          title="Only staff start posts"
+          subtitle="Members can still reply."
+        />
+        {!isNew && (
+          <FormSwitchRow
+            control={control}
+            name="isArchived"
+            title="Archived"
+            subtitle="Leaves the community. Its posts are kept."
+          />
+        )}
       </RowGroup>
       <ErrorBanner error={save.error} />
       <Button label="Save topic" isLoading={save.isPending} onPress={saveTopic} />

@@ -7,11 +7,18 @@ import { useForum } from '../../hooks/useForum';
 import { useOrderTopics } from '../../hooks/useModeration';
 import { TopicForm } from './TopicForm';
 
-const createBlankTopic = (): ForumTopic => ({ id: randomUUID(), name: '', description: '', isStaffOnly: false, isArchived: false });
+const createBlankTopic = (): ForumTopic => ({
+  id: randomUUID(),
+  name: '',
+  description: '',
+  isStaffOnly: false,
+  isArchived: false,
+});
 
 function getTopicAppearance({ isArchived, isStaffOnly, description }: ForumTopic) {
   if (isArchived) return { icon: 'archive', iconTone: 'muted', subtitle: 'Archived' } as const;
-  if (isStaffOnly) return { icon: 'megaphone', iconTone: 'violet', subtitle: 'Only staff start posts' } as const;
+  if (isStaffOnly)
+    return { icon: 'megaphone', iconTone: 'violet', subtitle: 'Only staff start posts' } as const;
   return { icon: 'chatbubbles', iconTone: 'primary', subtitle: description } as const;
 }
 
@@ -57,11 +64,33 @@ export function TopicsScreen() {
             }
           />
         )}
-        emptyState={<EmptyState icon="albums" title="No topics yet" message="Members can post as soon as there's one." />}
-        footer={<Button icon="add" label="New topic" onPress={() => setEditor({ topic: createBlankTopic(), isNew: true, isVisible: true })} />}
+        emptyState={
+          <EmptyState
+            icon="albums"
+            title="No topics yet"
+            message="Members can post as soon as there's one."
+          />
+        }
+        footer={
+          <Button
+            icon="add"
+            label="New topic"
+            onPress={() => setEditor({ topic: createBlankTopic(), isNew: true, isVisible: true })}
+          />
+        }
       />
-      <Sheet isVisible={editor.isVisible} onClose={closeEditor} title={editor.isNew ? 'New topic' : 'Edit topic'} hasUnsavedChanges={isDirty}>
-        <TopicForm topic={editor.topic} isNew={editor.isNew} onDirtyChange={setIsDirty} onDone={closeEditor} />
+      <Sheet
+        isVisible={editor.isVisible}
+        onClose={closeEditor}
+        title={editor.isNew ? 'New topic' : 'Edit topic'}
+        hasUnsavedChanges={isDirty}
+      >
+        <TopicForm
+          topic={editor.topic}
+          isNew={editor.isNew}
+          onDirtyChange={setIsDirty}
+          onDone={closeEditor}
+        />
       </Sheet>
     </>
   );

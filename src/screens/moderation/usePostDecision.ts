@@ -10,10 +10,13 @@ export function usePostDecision() {
 
   function decide(post: ForumPost, decision: Decision): void {
     const onSuccess = () =>
-      decision === 'hide' ? showToast('Post hidden', { onUndo: () => decide(post, 'dismiss') }) : showToast('Everyone can see this post');
+      decision === 'hide'
+        ? showToast('Post hidden', { onUndo: () => decide(post, 'dismiss') })
+        : showToast('Everyone can see this post');
     mutate({ path: { postId: post.id }, body: { decision } }, { onSuccess });
   }
 
-  const getPendingDecision = (postId: string) => (isPending && variables.path.postId === postId ? variables.body.decision : null);
+  const getPendingDecision = (postId: string) =>
+    isPending && variables.path.postId === postId ? variables.body.decision : null;
   return { decide, getPendingDecision };
 }

@@ -38,7 +38,7 @@ export async function notifyModerators(context: Context, cause: 'held' | 'report
       category: 'community',
       title: 'A post needs review',
       body: cause === 'held' ? 'It contains a held term.' : 'It was hidden after several reports.',
-      path: '/moderation',
+      path: '/manage/moderation',
     },
   );
 }
