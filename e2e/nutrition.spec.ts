@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+
+import { callApi, createAccount, expect, restartApp, setOffline, test } from './support/fixtures';
+
+const TARGET = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
+
+async function createCoachedMember() {
+  const coach = await createAccount({ role: 'lead' });
+  const member = await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' });
+  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, TARGET);
+  return { coach, member };
+}
+
+/** A member whose plan has a breakfast of two eggs on each of the next three days. */
+async function createMemberWithEggPlan() {
+  const { coach, member } = await createCoachedMember();
+  const recipeId = randomUUID();
+  await callApi(coach, 'PUT', `/recipes/${recipeId}`, {
+    title: `Boiled eggs ${recipeId}`,
+    slots: ['breakfast'],
+    prepMinutes: 10,
+    ingredients: [{ name: 'eggs', quantity: 2, unit: 'piece', aisle: 'dairy_eggs', macrosPerUnit: null }],
+    steps: ['Boil for 8 minutes.'],
+    exclusionTags: [],
+    typedMacros: { proteinG: 13, carbsG: 1, fatG: 10 },
+  });
+  const planPath = `/members/${member.id}/meal-plan`;
+  const { from, days } = await callApi(coach, 'GET', planPath);
+  for (const { date } of days.slice(0, 3)) {
+    await callApi(coach, 'PUT', `${planPath}/draft/${date}/breakfast`, { recipeId, servings: 1 });
+  }
+  await callApi(coach, 'POST', `${planPath}/publication`, { from });
+  return { member, range: { from, to: days[2].date } };
+}
+
+test('a 3-day plan with 2 eggs a day lists 6 eggs', { tag: '@acceptance' }, async ({ openApp }) => {
+  const { member } = await createMemberWithEggPlan();
+  const page = await openApp(member, '/meals/groceries');
+
+  await page.getByRole('tab', { name: '3', exact: true }).click();
+  await page.getByRole('button', { name: 'Generate list' }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Eggs, 6' })).toBeVisible();
+});
+
+test('regenerating keeps checked and manual items', { tag: '@acceptance' }, async ({ openApp }) => {
+  const { member, range } = await createMemberWithEggPlan();
+  await callApi(member, 'PUT', `/members/${member.id}/grocery-list`, range);
+  const page = await openApp(member, '/meals/groceries');
+  await page.getByRole('checkbox', { name: 'Eggs, 6' }).click();
+  await page.getByLabel('Add an item').fill('Sparkling water');
+  await page.getByRole('button', { name: 'Add to list' }).click();
+
+  await page.getByRole('button', { name: 'Regenerate' }).click();
+  await page.getByRole('tab', { name: '2', exact: true }).click();
+  await page.getByRole('button', { name: 'Update list' }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Eggs, 4' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Sparkling water' })).toBeVisible();
+});
+
+test('a drafted week is published, swapped, eaten and counted in the rings', async ({ openApp }) => {
+  const { coach, member } = await createCoachedMember();
+  await callApi(coach, 'POST', '/starter-recipes');
+  const coachPage = await openApp(coach, `/members/${member.id}?tab=plan`);
+  await coachPage.getByRole('button', { name: 'Draft 7 days' }).click();
+  await coachPage.getByRole('button', { name: 'Publish and notify Maya' }).click();
+  await expect(coachPage.getByText('Published. Maya has been notified.')).toBeVisible();
+  const { from } = await callApi(coach, 'GET', `/members/${member.id}/meal-plan`);
+  const { options } = await callApi(member, 'GET', `/members/${member.id}/meals/${from}/lunch/swap-options`);
+  const [{ title, proteinG }] = options;
+
+  const page = await openApp(member, '/meals');
+  await page.getByRole('button', { name: 'Swap lunch' }).click();
+  await page.getByRole('dialog').getByText(title, { exact: true }).click();
+  await expect(page.getByText(`Swapped for ${title}`)).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Lunch eaten' }).click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+
+  await expect(page.getByRole('progressbar', { name: `Protein: ${Math.round(proteinG)} of 140 g` })).toBeVisible();
+});
+
+test('recipes and the grocery list work after an offline restart, and sync later', async ({ openApp }) => {
+  const { member, range } = await createMemberWithEggPlan();
+  const listPath = `/members/${member.id}/grocery-list`;
+  await callApi(member, 'PUT', listPath, range);
+  const page = await openApp(member);
+  await page.waitForFunction(() =>
+    ['getGroceryList', 'listUpcomingRecipes'].every((operationId) => Object.entries(localStorage).flat().join().includes(operationId)),
+  );
+  await setOffline(page, true);
+  await restartApp(page);
+
+  await page.getByRole('tab', { name: 'Meals' }).click();
+  await page.getByRole('button', { name: /^Boiled eggs/ }).last().click();
+  await expect(page.getByText('Boil for 8 minutes.')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Groceries' }).click();
+  await page.getByRole('checkbox', { name: 'Eggs, 6' }).click();
+  await setOffline(page, false);
+
+  await expect.poll(async () => (await callApi(member, 'GET', listPath)).generatedItems).toMatchObject([{ isChecked: true }]);
+});
+
+test('a searched food becomes a recent food that Today logs in two taps', async ({ openApp }) => {
+  const { member } = await createCoachedMember();
+  const page = await openApp(member);
+  await page.getByRole('button', { name: 'Log food' }).click();
+  await page.getByRole('searchbox').fill('bananna');
+  await page.getByText('Bananas, raw').click();
+  await page.getByRole('radio', { name: 'Grams' }).click();
+  await page.getByLabel('Amount').fill('100');
+  await page.getByRole('button', { name: 'Add to log' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('button', { name: 'Log food' }).click();
+  await page.getByRole('button', { name: 'Add Bananas, raw' }).click();
+
+  await expect(page.getByRole('progressbar', { name: 'Calories: 197 of 1,659 kcal' })).toBeVisible();
+});

@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+
+import { callApi, createAccount, expect, setOffline, test } from './fixtures';
+
+const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
+const scrollToText = (page: Page, text: string) =>
+  page.getByText(text, { exact: true }).last().evaluate((element) => element.scrollIntoView({ block: 'start' }));
+
+test('meal plan, detail and swap', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/meals');
+  await expect(page.getByRole('button', { name: 'Swap dinner' })).toBeVisible();
+  await capture(page, 'plan');
+  await clickButton(page, /Dinner ·/);
+  await expect(page.getByText('Method')).toBeVisible();
+  await capture(page, 'meal-detail');
+  await clickButton(page, 'Swap');
+  await expect(page.getByText(/Closest macros first/)).toBeVisible();
+  await capture(page, 'swap');
+});
+
+test('food log', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/meals/log');
+  await expect(page.getByRole('button', { name: 'Copy yesterday' })).toBeVisible();
+  await capture(page, 'food-log');
+  await clickButton(page, 'Copy yesterday');
+  await capture(page, 'copy-yesterday');
+  await clickButton(page, 'Close');
+  await clickButton(page, /Lunch ·/);
+  await capture(page, 'edit-eaten-meal');
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Targets');
+  await expect(page.getByText('History')).toBeVisible();
+  await capture(page, 'targets');
+});
+
+test('log food', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/meals/log');
+  await clickButton(page, 'Log food');
+  await expect(page.getByText('Recent')).toBeVisible();
+  await capture(page, 'log-recent');
+  await page.getByRole('searchbox').fill('greek yoghurt');
+  await expect(page.getByText('Yogurt, Greek, plain, nonfat', { exact: true })).toBeVisible();
+  await capture(page, 'log-search');
+  await page.getByText('Yogurt, Greek, plain, nonfat', { exact: true }).click();
+  await capture(page, 'log-portion');
+  await clickButton(page, 'Back to search');
+  await clickButton(page, 'Enter macros yourself');
+  await page.getByLabel('Protein', { exact: true }).fill('20');
+  await page.getByLabel('Carbs', { exact: true }).fill('3000');
+  await clickButton(page, 'Add to log');
+  await capture(page, 'log-manual');
+});
+
+test('groceries', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/meals/groceries');
+  await page.getByRole('checkbox').nth(1).click();
+  await capture(page, 'groceries');
+  await setOffline(page, true);
+  await clickButton(page, 'Regenerate');
+  await clickButton(page, 'Update list');
+  await capture(page, 'groceries-regenerate-offline');
+
+  const firstListPage = await openDemo('priya', '/meals/groceries');
+  await expect(firstListPage.getByText('Make your grocery list')).toBeVisible();
+  await capture(firstListPage, 'groceries-first');
+});
+
+test('before the plan exists, and after a lapse', async ({ openDemo, capture }) => {
+  const page = await openDemo(await createAccount({ status: 'onboarding' }), '/meals');
+  await expect(page.getByText('Your coach is building your plan.')).toBeVisible();
+  await capture(page, 'plan-empty');
+  await page.getByRole('tab', { name: 'Food log' }).click();
+  await capture(page, 'food-log-empty');
+  await page.getByRole('tab', { name: 'Groceries' }).click();
+  await expect(page.getByText('Your coach is building your plan.')).toBeVisible();
+  await capture(page, 'groceries-empty');
+
+  const lapsedPage = await openDemo('lena', '/meals');
+  await clickButton(lapsedPage, 'Previous week');
+  await capture(lapsedPage, 'food-log-lapsed');
+});
+
+test('loading and error', async ({ openDemo, capture }) => {
+  const daysUrl = '**/members/*/days?*';
+  const page = await openDemo('maya', '/meals');
+  await expect(page.getByRole('button', { name: 'Swap dinner' })).toBeVisible();
+  await page.route(daysUrl, () => {});
+  await clickButton(page, 'Previous week');
+  await capture(page, 'plan-loading');
+  await page.route(daysUrl, (route) => route.fulfill({ status: 500 }));
+  await clickButton(page, 'Previous week');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(page, 'plan-error');
+});
+
+test('meal planning', async ({ openDemo, capture }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id, intake: { exclusions: ['animal_products', 'gluten'] } });
+  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, { kcal: 1659, proteinG: 150, carbsG: 161, fatG: 46 });
+  const page = await openDemo(coach, `/members/${member.id}?tab=plan`);
+  await expect(page.getByRole('button', { name: 'Draft 7 days' })).toBeVisible();
+  await scrollToText(page, 'Meal plan');
+  await capture(page, 'coach-card-empty');
+  await clickButton(page, 'Draft 7 days');
+  await clickButton(page, 'Show all 7 days');
+  await scrollToText(page, 'Meal plan');
+  await capture(page, 'coach-card-draft');
+  await clickButton(page, /kcal · P/);
+  await expect(page.getByRole('button', { name: 'Copy to other days' })).toBeVisible();
+  await capture(page, 'coach-day');
+  await clickButton(page, 'Copy to other days');
+  await capture(page, 'coach-copy-day');
+  await clickButton(page, 'Close');
+  await clickButton(page, /Lunch ·/);
+  await capture(page, 'coach-meal');
+  await clickButton(page, 'Choose another recipe');
+  await expect(page.getByText(/ min$/).first()).toBeVisible();
+  await capture(page, 'coach-meal-options');
+});
+
+test('recipes', async ({ openDemo, capture }) => {
+  const page = await openDemo('dana', '/content/recipes');
+  await expect(page.getByText('Banana bread pancakes')).toBeVisible();
+  await capture(page, 'recipes');
+  await page.getByText('Banana bread pancakes').click();
+  await expect(page.getByText('Macros per serving')).toBeVisible();
+  await capture(page, 'recipe-editor');
+  await scrollToText(page, 'Macros per serving');
+  await capture(page, 'recipe-editor-method');
+  await clickButton(page, 'Add ingredient');
+  await page.getByRole('searchbox', { name: 'Search ingredients' }).fill('almond');
+  await expect(page.getByText('Nuts, almonds', { exact: true })).toBeVisible();
+  await capture(page, 'ingredient-search');
+  await clickButton(page, /as typed/);
+  await capture(page, 'ingredient-form');
+});

@@ -1,0 +1,102 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createMember } from '../../../test/factories/accounts';
+import { createFoodLog, createPlannedMeal, createRecipe, mockDays } from '../../../test/factories/nutrition';
+import { createNetworkError, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { toLocalDate } from '../../utils/dates';
+import { MealDetailScreen } from './MealDetailScreen';
+import { MealsScreen } from './MealsScreen';
+
+const MEAL_PATH = '/members/:memberId/meals/:date/:slot';
+
+const renderMeals = (options = {}) => renderWithProviders(<MealsScreen route={{ params: undefined }} />, options);
+
+describe('meal plan', () => {
+  test('says that the coach is building the plan when the day has no meals', async () => {
+    mockDays({});
+
+    await renderMeals();
+
+    expect(await screen.findByText('Your coach is building your plan.')).toBeOnTheScreen();
+  });
+
+  test('shows a meal as eaten while its tick is still unsent', async () => {
+    mockDays({ meals: [createPlannedMeal()] });
+    mockApi('put', '/members/:memberId/eaten-meals/:date/:slot', createNetworkError());
+    const { user } = await renderMeals();
+
+    await user.press(await screen.findByRole('checkbox', { name: 'Lunch eaten' }));
+
+    expect(await screen.findByRole('checkbox', { name: 'Lunch eaten', checked: true })).toBeOnTheScreen();
+  });
+
+  test('shows an eaten meal as its snapshot after the plan has changed', async () => {
+    const snapshot = createFoodLog({ name: 'Old lunch', plannedSlot: 'lunch', recipeId: 'recipe-0', servings: 1 });
+    mockDays({ meals: [createPlannedMeal()], foodLogs: [snapshot] });
+
+    await renderMeals();
+
+    expect(await screen.findByText('Old lunch')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Swap lunch' })).toBeNull();
+  });
+
+  test('warns about a meal that conflicts with her exclusions', async () => {
+    mockDays({ meals: [createPlannedMeal({ isFlagged: true })] });
+
+    await renderMeals();
+
+    expect(await screen.findByText(/This has something you avoid/)).toBeOnTheScreen();
+  });
+
+  test('shows a lapsed member her food log without any action', async () => {
+    mockDays({ foodLogs: [createFoodLog()] });
+
+    await renderMeals({ account: createMember({ member: { status: 'lapsed' } }) });
+
+    expect(await screen.findByText('Toast')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Log food|Toast/ })).toBeNull();
+  });
+});
+
+describe('swap', () => {
+  test('swaps back to the original portion on Undo', async () => {
+    const option = { ...createPlannedMeal({ recipeId: 'recipe-2', title: 'Turkey taco bowl', servings: 1.25 }), prepMinutes: 20, ingredientNames: [] };
+    mockDays({ meals: [createPlannedMeal()] });
+    mockApi('get', `${MEAL_PATH}/swap-options`, { minKcal: 468, maxKcal: 572, options: [option] });
+    const requests = mockApi('put', MEAL_PATH, option);
+    const { user } = await renderMeals();
+    await user.press(await screen.findByRole('button', { name: 'Swap lunch' }));
+    await user.press(await screen.findByText('Turkey taco bowl'));
+
+    await user.press(await screen.findByRole('button', { name: 'Undo' }));
+
+    await waitFor(() =>
+      expect(requests.map(({ body }) => body)).toEqual([
+        { recipeId: 'recipe-2', servings: 1.25 },
+        { recipeId: 'recipe-1', servings: 1 },
+      ]),
+    );
+  });
+
+  test('needs the network', async () => {
+    mockDays({ meals: [createPlannedMeal()] });
+    mockApi('get', `${MEAL_PATH}/swap-options`, createNetworkError());
+    const { user } = await renderMeals();
+
+    await user.press(await screen.findByRole('button', { name: 'Swap lunch' }));
+
+    expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
+  });
+});
+
+test('meal detail scales the ingredients to her portion and units', async () => {
+  mockDays({ meals: [createPlannedMeal({ servings: 1.5 })] });
+  mockApi('get', '/members/:memberId/recipes/recipe-1', createRecipe());
+
+  await renderWithProviders(<MealDetailScreen route={{ params: { date: toLocalDate(), slot: 'lunch' } }} />, {
+    account: createMember({ units: 'imperial' }),
+  });
+
+  expect(await screen.findByText('9 oz')).toBeOnTheScreen();
+});

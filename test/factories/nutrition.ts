@@ -1,0 +1,78 @@
+import type { FoodLog, GroceryList, MealPlanWeek, PlannedMeal, Recipe } from '../../src/api/generated';
+import { listDates, toLocalDate } from '../../src/utils/dates';
+import { mockApi } from '../mockApi';
+import { createDaySummary } from './days';
+
+const LUNCH_MACROS = { proteinG: 46, carbsG: 57, fatG: 12 };
+
+export function createPlannedMeal(overrides: Partial<PlannedMeal> = {}): PlannedMeal {
+  return { date: toLocalDate(), slot: 'lunch', recipeId: 'recipe-1', title: 'Lemon chicken rice bowl', servings: 1, ...LUNCH_MACROS, isFlagged: false, ...overrides };
+}
+
+export function createRecipe(overrides: Partial<Recipe> = {}): Recipe {
+  return {
+    id: 'recipe-1',
+    title: 'Lemon chicken rice bowl',
+    slots: ['lunch'],
+    prepMinutes: 25,
+    ingredients: [{ name: 'chicken breast', quantity: 170, unit: 'g', aisle: 'meat_fish', macrosPerUnit: { proteinG: 0.225, carbsG: 0, fatG: 0.026 } }],
+    steps: ['Sear the chicken.'],
+    exclusionTags: ['meat', 'animal_products'],
+    ...LUNCH_MACROS,
+    hasTypedMacros: false,
+    isArchived: false,
+    ...overrides,
+  };
+}
+
+export function createFoodLog(overrides: Partial<FoodLog> = {}): FoodLog {
+  return {
+    id: 'food-log-1',
+    date: toLocalDate(),
+    name: 'Toast',
+    grams: 60,
+    proteinG: 20,
+    carbsG: 30,
+    fatG: 10,
+    plannedSlot: null,
+    recipeId: null,
+    servings: null,
+    isDeleted: false,
+    updatedAt: '2020-01-01T00:00:00Z',
+    ...overrides,
+  };
+}
+
+export function createGroceryList(overrides: Partial<GroceryList> = {}): GroceryList {
+  return {
+    range: { from: toLocalDate(), to: toLocalDate() },
+    isOutdated: false,
+    generatedItems: [
+      { name: 'eggs', quantity: 7.5, unit: 'piece', aisle: 'dairy_eggs', isChecked: false },
+      { name: 'spinach', quantity: 145, unit: 'g', aisle: 'produce', isChecked: false },
+    ],
+    manualItems: [],
+    ...overrides,
+  };
+}
+
+export function createMealPlanWeek(dayOverrides: Partial<MealPlanWeek['days'][number]> = {}): MealPlanWeek {
+  const today = toLocalDate();
+  const days = listDates(today, 7).map((date) => ({
+    date,
+    target: createDaySummary().target,
+    meals: [{ ...createPlannedMeal({ date }), isEaten: false }],
+    totals: { kcal: 520, ...LUNCH_MACROS },
+    misses: [],
+    hasDraft: true,
+    ...dayOverrides,
+  }));
+  return { from: today, to: days[6].date, today, days };
+}
+
+/** Answers each request for one day with the `meals` and `foodLogs` of that date. */
+export function mockDays({ meals = [], foodLogs = [] }: { meals?: PlannedMeal[]; foodLogs?: FoodLog[] }) {
+  return mockApi('get', '/members/:memberId/days', ({ query: { from } }) => [
+    createDaySummary({ date: from, meals: meals.filter(({ date }) => date === from), foodLogs: foodLogs.filter(({ date }) => date === from) }),
+  ]);
+}
