@@ -77,7 +77,9 @@ test('a drafted week is published, swapped, eaten and counted in the rings', asy
   await page.getByRole('checkbox', { name: 'Lunch eaten' }).click();
   await page.getByRole('tab', { name: 'Today' }).click();
 
-  await expect(page.getByRole('progressbar', { name: `Protein: ${Math.round(proteinG)} of 140 g` })).toBeVisible();
+  await expect(
+    page.getByRole('progressbar', { name: `Protein: ${Math.round(proteinG)} of 140 g` }),
+  ).toBeVisible();
 });
 
 test('recipes and the grocery list work after an offline restart, and sync later', async ({ openApp }) => {
@@ -86,20 +88,27 @@ test('recipes and the grocery list work after an offline restart, and sync later
   await callApi(member, 'PUT', listPath, range);
   const page = await openApp(member);
   await page.waitForFunction(() =>
-    ['getGroceryList', 'listUpcomingRecipes'].every((operationId) => Object.entries(localStorage).flat().join().includes(operationId)),
+    ['getGroceryList', 'listUpcomingRecipes'].every((operationId) =>
+      Object.entries(localStorage).flat().join().includes(operationId),
+    ),
   );
   await setOffline(page, true);
   await restartApp(page);
 
   await page.getByRole('tab', { name: 'Meals' }).click();
-  await page.getByRole('button', { name: /^Boiled eggs/ }).last().click();
+  await page
+    .getByRole('button', { name: /^Boiled eggs/ })
+    .last()
+    .click();
   await expect(page.getByText('Boil for 8 minutes.')).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Groceries' }).click();
   await page.getByRole('checkbox', { name: 'Eggs, 6' }).click();
   await setOffline(page, false);
 
-  await expect.poll(async () => (await callApi(member, 'GET', listPath)).generatedItems).toMatchObject([{ isChecked: true }]);
+  await expect
+    .poll(async () => (await callApi(member, 'GET', listPath)).generatedItems)
+    .toMatchObject([{ isChecked: true }]);
 });
 
 test('a searched food becomes a recent food that Today logs in two taps', async ({ openApp }) => {

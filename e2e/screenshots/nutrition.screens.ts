@@ -4,7 +4,10 @@ import { callApi, createAccount, expect, setOffline, test } from './fixtures';
 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 const scrollToText = (page: Page, text: string) =>
-  page.getByText(text, { exact: true }).last().evaluate((element) => element.scrollIntoView({ block: 'start' }));
+  page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
 test('meal plan, detail and swap', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/meals');
@@ -29,8 +32,10 @@ test('food log', async ({ openDemo, capture }) => {
   await capture(page, 'edit-eaten-meal');
   await clickButton(page, 'Close');
   await clickButton(page, 'Targets');
-  await expect(page.getByText('History')).toBeVisible();
+  await expect(page.getByText('Every day')).toBeVisible();
   await capture(page, 'targets');
+  await clickButton(page, 'Set my own targets');
+  await capture(page, 'targets-edit');
 });
 
 test('log food', async ({ openDemo, capture }) => {
@@ -95,8 +100,16 @@ test('loading and error', async ({ openDemo, capture }) => {
 
 test('meal planning', async ({ openDemo, capture }) => {
   const coach = await createAccount({ role: 'coach' });
-  const member = await createAccount({ coachId: coach.id, intake: { exclusions: ['animal_products', 'gluten'] } });
-  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, { kcal: 1659, proteinG: 150, carbsG: 161, fatG: 46 });
+  const member = await createAccount({
+    coachId: coach.id,
+    intake: { exclusions: ['animal_products', 'gluten'] },
+  });
+  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, {
+    kcal: 1659,
+    proteinG: 150,
+    carbsG: 161,
+    fatG: 46,
+  });
   const page = await openDemo(coach, `/members/${member.id}?tab=plan`);
   await expect(page.getByRole('button', { name: 'Draft 7 days' })).toBeVisible();
   await scrollToText(page, 'Meal plan');

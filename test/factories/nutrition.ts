@@ -6,7 +6,16 @@ import { createDaySummary } from './days';
 const LUNCH_MACROS = { proteinG: 46, carbsG: 57, fatG: 12 };
 
 export function createPlannedMeal(overrides: Partial<PlannedMeal> = {}): PlannedMeal {
-  return { date: toLocalDate(), slot: 'lunch', recipeId: 'recipe-1', title: 'Lemon chicken rice bowl', servings: 1, ...LUNCH_MACROS, isFlagged: false, ...overrides };
+  return {
+    date: toLocalDate(),
+    slot: 'lunch',
+    recipeId: 'recipe-1',
+    title: 'Lemon chicken rice bowl',
+    servings: 1,
+    ...LUNCH_MACROS,
+    isFlagged: false,
+    ...overrides,
+  };
 }
 
 export function createRecipe(overrides: Partial<Recipe> = {}): Recipe {
@@ -15,7 +24,15 @@ export function createRecipe(overrides: Partial<Recipe> = {}): Recipe {
     title: 'Lemon chicken rice bowl',
     slots: ['lunch'],
     prepMinutes: 25,
-    ingredients: [{ name: 'chicken breast', quantity: 170, unit: 'g', aisle: 'meat_fish', macrosPerUnit: { proteinG: 0.225, carbsG: 0, fatG: 0.026 } }],
+    ingredients: [
+      {
+        name: 'chicken breast',
+        quantity: 170,
+        unit: 'g',
+        aisle: 'meat_fish',
+        macrosPerUnit: { proteinG: 0.225, carbsG: 0, fatG: 0.026 },
+      },
+    ],
     steps: ['Sear the chicken.'],
     exclusionTags: ['meat', 'animal_products'],
     ...LUNCH_MACROS,
@@ -73,6 +90,10 @@ export function createMealPlanWeek(dayOverrides: Partial<MealPlanWeek['days'][nu
 /** Answers each request for one day with the `meals` and `foodLogs` of that date. */
 export function mockDays({ meals = [], foodLogs = [] }: { meals?: PlannedMeal[]; foodLogs?: FoodLog[] }) {
   return mockApi('get', '/members/:memberId/days', ({ query: { from } }) => [
-    createDaySummary({ date: from, meals: meals.filter(({ date }) => date === from), foodLogs: foodLogs.filter(({ date }) => date === from) }),
+    createDaySummary({
+      date: from,
+      meals: meals.filter(({ date }) => date === from),
+      foodLogs: foodLogs.filter(({ date }) => date === from),
+    }),
   ]);
 }

@@ -1,64 +1,73 @@
-import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { MacroTarget } from '../../api/generated';
-import { listMacroTargetsOptions } from '../../api/generated/@tanstack/react-query.gen';
 import {
   AppText,
+  Button,
   Card,
   CardHeader,
   EmptyState,
-  ListRow,
-  ListScreen,
+  QueryView,
   Row,
-  SectionHeader,
+  Screen,
+  SkeletonCards,
   StatTile,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { useMacroTargets } from '../../hooks/useMacroTargets';
 import { macroTones } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
-import { formatMacros } from '../../utils/macros';
 import { formatNumber } from '../../utils/numbers';
+import { TargetHistoryCard } from '../targets/TargetHistoryCard';
+import { TargetsSheet } from '../targets/TargetsSheet';
 
 export function TargetsScreen() {
   const { id: memberId } = useAccount();
-  const query = useQuery(listMacroTargetsOptions({ path: { memberId } }));
-  const currentTarget = query.data?.[0];
-  const describeAuthor = ({ setBy }: MacroTarget) => (setBy === memberId ? 'you' : 'your coach');
+  const isEditable = useIsEnrolledMember();
+  const query = useMacroTargets(memberId);
+  const [isEditing, setIsEditing] = useState(false);
+  const target = query.data?.[0] ?? null;
+  const editButton = (
+    <Button label="Set my own targets" variant="secondary" onPress={() => setIsEditing(true)} />
+  );
 
   return (
-    <ListScreen
-      query={query}
-      items={query.data}
-      variant="rows"
-      keyExtractor={({ id }) => id}
-      listHeader={
-        currentTarget && (
-          <>
-            <Card>
-              <CardHeader
-                title="Every day"
-                subtitle={`Set by ${describeAuthor(currentTarget)} on ${formatDateWithYear(currentTarget.effectiveFrom)}`}
-              />
-              <AppText variant="display" tone="primary">{`${formatNumber(currentTarget.kcal)} kcal`}</AppText>
-            </Card>
-            <Row align="stretch">
-              <StatTile value={`${currentTarget.proteinG} g`} label="protein" tone={macroTones.protein} />
-              <StatTile value={`${currentTarget.carbsG} g`} label="carbs" tone={macroTones.carbs} />
-              <StatTile value={`${currentTarget.fatG} g`} label="fat" tone={macroTones.fat} />
-            </Row>
-            <SectionHeader title="History" />
-          </>
-        )
-      }
-      renderItem={(target) => (
-        <ListRow
-          title={`${formatNumber(target.kcal)} kcal · ${formatMacros(target)}`}
-          subtitle={`From ${formatDateWithYear(target.effectiveFrom)}, set by ${describeAuthor(target)}`}
+    <Screen onRefresh={query.refetch} footer={isEditable && query.data && editButton}>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[120, 76, 200]} />}>
+        {() =>
+          target ? (
+            <CurrentTarget target={target} isOwn={target.setBy === memberId} />
+          ) : (
+            <EmptyState icon="flag" title="No targets yet" message="Your coach sets them from your intake." />
+          )
+        }
+      </QueryView>
+      <TargetHistoryCard memberId={memberId} />
+      <TargetsSheet
+        memberId={memberId}
+        target={target}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </Screen>
+  );
+}
+
+function CurrentTarget({ target, isOwn }: { target: MacroTarget; isOwn: boolean }) {
+  return (
+    <>
+      <Card>
+        <CardHeader
+          title="Every day"
+          subtitle={`Set by ${isOwn ? 'you' : 'your coach'} on ${formatDateWithYear(target.effectiveFrom)}`}
         />
-      )}
-      emptyState={
-        <EmptyState icon="flag" title="No targets yet" message="Your coach sets them from your intake." />
-      }
-    />
+        <AppText variant="display" tone="primary">{`${formatNumber(target.kcal)} kcal`}</AppText>
+      </Card>
+      <Row align="stretch">
+        <StatTile value={`${target.proteinG} g`} label="protein" tone={macroTones.protein} />
+        <StatTile value={`${target.carbsG} g`} label="carbs" tone={macroTones.carbs} />
+        <StatTile value={`${target.fatG} g`} label="fat" tone={macroTones.fat} />
+      </Row>
+    </>
   );
 }

@@ -7,20 +7,34 @@ import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { FoodLogSegment } from './FoodLogSegment';
 import { LogFoodSheet } from './LogFoodSheet';
 
-const BANANA = { ndbNumber: '09040', description: 'Bananas, raw', proteinG: 1, carbsG: 23, fatG: 0.5, hasAlcohol: false, portionDescription: '1 medium', portionGrams: 120 };
+const BANANA = {
+  ndbNumber: '09040',
+  description: 'Bananas, raw',
+  proteinG: 1,
+  carbsG: 23,
+  fatG: 0.5,
+  hasAlcohol: false,
+  portionDescription: '1 medium',
+  portionGrams: 120,
+};
 
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 let requests;
 const expectSavedLogs = (logs) => waitFor(() => expect(requests.map(({ body }) => body)).toMatchObject(logs));
 beforeEach(() => {
-  requests = mockApi('put', '/members/:memberId/food-logs/:id', ({ body, params }) => ({ ...body, id: params.id }));
+  requests = mockApi('put', '/members/:memberId/food-logs/:id', ({ body, params }) => ({
+    ...body,
+    id: params.id,
+  }));
 });
 
 describe('Log food', () => {
   async function renderSheet(recentFoods = []) {
     mockApi('get', '/members/:memberId/recent-foods', recentFoods);
-    const { user } = await renderWithProviders(<LogFoodSheet date={toLocalDate()} isVisible onClose={jest.fn()} />);
+    const { user } = await renderWithProviders(
+      <LogFoodSheet date={toLocalDate()} isVisible onClose={jest.fn()} />,
+    );
     await screen.findByText(recentFoods.length > 0 ? 'Recent' : /Foods you log/);
     return user;
   }
@@ -118,7 +132,11 @@ describe('food log', () => {
 
   test("copies yesterday's foods, without those already logged today", async () => {
     const date = addDaysToDate(toLocalDate(), -1);
-    const user = await renderLog([createFoodLog(), createFoodLog({ id: 'toast', date }), createFoodLog({ id: 'latte', date, name: 'Latte' })]);
+    const user = await renderLog([
+      createFoodLog(),
+      createFoodLog({ id: 'toast', date }),
+      createFoodLog({ id: 'latte', date, name: 'Latte' }),
+    ]);
     await user.press(await screen.findByRole('button', { name: 'Copy yesterday' }));
 
     await user.press(await screen.findByRole('button', { name: 'Add 1 food' }));

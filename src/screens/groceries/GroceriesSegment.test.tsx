@@ -36,7 +36,9 @@ test('shares the unchecked items as text, by aisle', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Share' }));
 
-  expect(share).toHaveBeenCalledWith({ message: 'Grocery list\n\nProduce\n• Spinach, 150 g\n\nDairy and eggs\n• Eggs, 8' });
+  expect(share).toHaveBeenCalledWith({
+    message: 'Grocery list\n\nProduce\n• Spinach, 150 g\n\nDairy and eggs\n• Eggs, 8',
+  });
 });
 
 test('unchecks everything for a new shop while offline', async () => {

@@ -10,7 +10,11 @@ const PLAN_PATH = '/members/:memberId/meal-plan';
 
 async function renderCard(week) {
   mockApi('get', PLAN_PATH, week);
-  return (await renderWithProviders(<MealPlanCard memberId={MEMBER_ID} firstName="Maya" />, { account: createStaff() })).user;
+  return (
+    await renderWithProviders(<MealPlanCard memberId={MEMBER_ID} firstName="Maya" />, {
+      account: createStaff(),
+    })
+  ).user;
 }
 
 test('says how a draft misses her targets', async () => {

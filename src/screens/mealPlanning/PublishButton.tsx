@@ -17,11 +17,13 @@ export function PublishButton({ memberId, firstName, week }: PublishButtonProps)
   const publish = usePublishMealPlan();
   if (!hasDraft(week)) return null;
 
-  function publishWeek() {
-    publish.mutate(
-      { path: { memberId }, body: { from: week.from } },
-      { onSuccess: () => showToast(`Published. ${firstName} has been notified.`) },
+  async function publishWeek() {
+    // The refetched week can unmount this button, which would drop a callback passed to `mutate`.
+    const isPublished = await publish.mutateAsync({ path: { memberId }, body: { from: week.from } }).then(
+      () => true,
+      () => false,
     );
+    if (isPublished) showToast(`Published. ${firstName} has been notified.`);
   }
 
   return (

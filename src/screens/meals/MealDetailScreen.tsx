@@ -70,7 +70,7 @@ function MealDetail({ meal }: { meal: DayMeal }) {
   );
 
   return (
-    <Screen footer={footer} onRefresh={recipeQuery.refetch} scrollKey={meal.recipeId}>
+    <Screen footer={footer} onRefresh={recipeQuery.refetch}>
       <Card>
         <Row gap="lg">
           <IconDisc name={icon} tone={tone} size={56} />

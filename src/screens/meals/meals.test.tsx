@@ -10,7 +10,8 @@ import { MealsScreen } from './MealsScreen';
 
 const MEAL_PATH = '/members/:memberId/meals/:date/:slot';
 
-const renderMeals = (options = {}) => renderWithProviders(<MealsScreen route={{ params: undefined }} />, options);
+const renderMeals = (options = {}) =>
+  renderWithProviders(<MealsScreen route={{ params: undefined }} />, options);
 
 describe('meal plan', () => {
   test('says that the coach is building the plan when the day has no meals', async () => {
@@ -32,7 +33,12 @@ describe('meal plan', () => {
   });
 
   test('shows an eaten meal as its snapshot after the plan has changed', async () => {
-    const snapshot = createFoodLog({ name: 'Old lunch', plannedSlot: 'lunch', recipeId: 'recipe-0', servings: 1 });
+    const snapshot = createFoodLog({
+      name: 'Old lunch',
+      plannedSlot: 'lunch',
+      recipeId: 'recipe-0',
+      servings: 1,
+    });
     mockDays({ meals: [createPlannedMeal()], foodLogs: [snapshot] });
 
     await renderMeals();
@@ -61,7 +67,11 @@ describe('meal plan', () => {
 
 describe('swap', () => {
   test('swaps back to the original portion on Undo', async () => {
-    const option = { ...createPlannedMeal({ recipeId: 'recipe-2', title: 'Turkey taco bowl', servings: 1.25 }), prepMinutes: 20, ingredientNames: [] };
+    const option = {
+      ...createPlannedMeal({ recipeId: 'recipe-2', title: 'Turkey taco bowl', servings: 1.25 }),
+      prepMinutes: 20,
+      ingredientNames: [],
+    };
     mockDays({ meals: [createPlannedMeal()] });
     mockApi('get', `${MEAL_PATH}/swap-options`, { minKcal: 468, maxKcal: 572, options: [option] });
     const requests = mockApi('put', MEAL_PATH, option);

@@ -6,11 +6,20 @@ import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { RecipeEditorScreen } from './RecipeEditorScreen';
 
-const EGGS = { name: 'eggs', unit: 'piece', aisle: 'dairy_eggs', exclusionTags: ['egg'], macrosPerUnit: { proteinG: 6, carbsG: 0, fatG: 5 } };
+const EGGS = {
+  name: 'eggs',
+  unit: 'piece',
+  aisle: 'dairy_eggs',
+  exclusionTags: ['egg'],
+  macrosPerUnit: { proteinG: 6, carbsG: 0, fatG: 5 },
+};
 
 async function renderEditor(recipe) {
   if (recipe) mockApi('get', '/recipes/:recipeId', recipe);
-  const { user } = await renderWithProviders(<RecipeEditorScreen route={{ params: { recipeId: recipe?.id } }} />, { account: createStaff() });
+  const { user } = await renderWithProviders(
+    <RecipeEditorScreen route={{ params: { recipeId: recipe?.id } }} />,
+    { account: createStaff() },
+  );
   return { user, saveButton: await screen.findByRole('button', { name: 'Save recipe' }) };
 }
 
@@ -47,7 +56,9 @@ test('sends typed macros when an ingredient has no nutrition data', async () => 
 
   await user.press(saveButton);
 
-  await waitFor(() => expect(requests[0]?.body.typedMacros).toEqual({ proteinG: 30.5, carbsG: 57, fatG: 12 }));
+  await waitFor(() =>
+    expect(requests[0]?.body.typedMacros).toEqual({ proteinG: 30.5, carbsG: 57, fatG: 12 }),
+  );
 });
 
 test('shows a taken title beside its field', async () => {

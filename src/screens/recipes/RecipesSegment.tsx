@@ -11,7 +11,6 @@ import {
   ListScreen,
   Row,
   SearchField,
-  showToast,
   Stack,
   type Option,
 } from '../../components';
@@ -19,7 +18,6 @@ import { useAccount } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLoadStarterRecipes, useRecipes } from '../../hooks/useRecipes';
 import { formatKcal, formatMacros } from '../../utils/macros';
-import { formatCount } from '../../utils/numbers';
 import { SLOT_OPTIONS, SLOT_STYLES } from '../meals/mealLabels';
 
 type Filter = MealSlot | 'all' | 'archived';
@@ -95,11 +93,7 @@ function EmptyLibrary({ onCreate }: { onCreate: () => void }) {
   const loadAction = {
     label: 'Add the starter recipes',
     isLoading: load.isPending,
-    onPress: () =>
-      load.mutate(
-        {},
-        { onSuccess: ({ addedCount }) => showToast(`Added ${formatCount(addedCount, 'recipe')}`) },
-      ),
+    onPress: () => load.mutate({}),
   };
   return (
     <>

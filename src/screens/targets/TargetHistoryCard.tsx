@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { MacroTarget } from '../../api/generated';
 import { Button, Card, CardHeader, Chip, ListRow, RowGroup } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
 import { useMacroTargets } from '../../hooks/useMacroTargets';
 import { formatDateWithYear } from '../../utils/dates';
 import { formatMacros } from '../../utils/macros';
@@ -19,10 +20,11 @@ function TargetRow({
   isOwn: boolean;
 }) {
   const date = formatDateWithYear(target.effectiveFrom);
+  const ownNote = useAccount().role === 'member' ? ' · Set by you' : ' · Set by her';
   return (
     <ListRow
       title={`${formatNumber(target.kcal)} kcal`}
-      subtitle={`${formatMacros(target)}\n${date}${isOwn ? ' · Set by her' : ''}`}
+      subtitle={`${formatMacros(target)}\n${date}${isOwn ? ownNote : ''}`}
       trailing={
         previous &&
         previous.kcal !== target.kcal && (
