@@ -20,3 +20,8 @@ export function listLoggedDates(context: DevContext, member: DemoMember): LocalD
     to: addLocalDays(today, -member.silentDayCount),
   });
 }
+
+/** A context whose clock stands at `time`, for seeding history through the real services. */
+export function createPastContext(context: DevContext, time: Date): DevContext {
+  return { ...context, clock: { now: () => time } };
+}

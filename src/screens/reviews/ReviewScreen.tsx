@@ -2,26 +2,13 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import type { GetSubmissionResponse } from '../../api/generated';
-import {
-  Avatar,
-  Button,
-  ErrorBanner,
-  QueryFallback,
-  Screen,
-  showToast,
-  SkeletonCards,
-  useDiscardGuard,
-} from '../../components';
+import { Avatar, Button, ErrorBanner, Screen, showToast, useDiscardGuard } from '../../components';
 import type { VideoHandle } from '../../components/media/VideoFrame';
-import {
-  usePendingReviewCount,
-  useReviewQueue,
-  useReviewSubmission,
-  useSubmission,
-} from '../../hooks/useSubmissions';
+import { usePendingReviewCount, useReviewQueue, useReviewSubmission } from '../../hooks/useSubmissions';
 import { FormCheckVideo } from '../formChecks/FormCheckVideo';
 import { PoseComparison } from '../photos/PoseComparison';
 import { FeedbackCard } from '../submissions/FeedbackCard';
+import { SubmissionLoader } from '../submissions/SubmissionLoader';
 import { SubmissionSummary } from '../submissions/SubmissionSummary';
 import { CommentField } from './CommentField';
 import { useCommentDrafts } from './useCommentDrafts';
@@ -29,12 +16,11 @@ import { useCommentDrafts } from './useCommentDrafts';
 const MAX_COMMENT_COUNT = 20;
 
 export function ReviewScreen({ route }: StaticScreenProps<{ submissionId: string }>) {
-  const query = useSubmission(route.params.submissionId);
-  if (query.data) return <Review key={route.params.submissionId} {...query.data} />;
+  const { submissionId } = route.params;
   return (
-    <Screen>
-      <QueryFallback query={query} skeleton={<SkeletonCards heights={[240, 110, 110]} />} />
-    </Screen>
+    <SubmissionLoader submissionId={submissionId}>
+      {(data) => <Review key={submissionId} {...data} />}
+    </SubmissionLoader>
   );
 }
 

@@ -5,37 +5,29 @@ import type { MediaSubmission } from '../../api/generated';
 import {
   Banner,
   Button,
-  QueryFallback,
   requestConfirmation,
   RowGroup,
   Screen,
   SectionHeader,
   showToast,
-  SkeletonCards,
   SwitchRow,
 } from '../../components';
 import type { VideoHandle } from '../../components/media/VideoFrame';
-import {
-  useDeletePhoto,
-  useDeleteSubmission,
-  useSetPhotoSetPrivacy,
-  useSubmission,
-} from '../../hooks/useSubmissions';
+import { useDeletePhoto, useDeleteSubmission, useSetPhotoSetPrivacy } from '../../hooks/useSubmissions';
 import { formatDateWithYear } from '../../utils/dates';
 import { FormCheckVideo } from '../formChecks/FormCheckVideo';
 import { PhotoSetViewer } from '../photos/PhotoSetViewer';
 import { FeedbackCard } from './FeedbackCard';
+import { SubmissionLoader } from './SubmissionLoader';
 import { SubmissionSummary } from './SubmissionSummary';
 import { getSubmissionTitle } from './submissionText';
 
 /** A member's own form check or photo set, with her coach's feedback. */
 export function SubmissionScreen({ route }: StaticScreenProps<{ submissionId: string }>) {
-  const query = useSubmission(route.params.submissionId);
-  if (query.data) return <SubmissionDetail submission={query.data.submission} onRefresh={query.refetch} />;
   return (
-    <Screen>
-      <QueryFallback query={query} skeleton={<SkeletonCards heights={[240, 96, 110]} />} />
-    </Screen>
+    <SubmissionLoader submissionId={route.params.submissionId}>
+      {({ submission }, refetch) => <SubmissionDetail submission={submission} onRefresh={refetch} />}
+    </SubmissionLoader>
   );
 }
 

@@ -1,8 +1,5 @@
-import path from 'node:path';
-import { promisify } from 'node:util';
 import { z } from 'zod';
 import { MEDIA_VARIANTS } from '../../domain/media.js';
-import { Problem } from '../../problems/index.js';
 import { parseInput } from '../../problems/parseInput.js';
 import { idSchema } from '../../schemas/common.js';
 import { mediaSchema, uploadFieldsSchema } from '../../schemas/media.js';
@@ -13,6 +10,7 @@ import { signMedia } from '../../services/media/signedUrls.js';
 import { retryUpload, uploadMedia } from '../../services/media/uploads.js';
 import { defineRoute } from '../defineRoute.js';
 import { receiveMultipartFile } from './receiveMultipartFile.js';
+import { sendMediaFile } from './sendMediaFile.js';
 
 const UPLOAD_LIMIT = { name: 'upload', maxAttempts: 200, windowSeconds: 3600 };
 
@@ -97,18 +95,11 @@ export const fileRoutes = [
           content: { 'image/jpeg': { schema: binarySchema }, 'video/mp4': { schema: binarySchema } },
         },
         206: { description: 'The requested range' },
+        416: { description: 'The range is outside the file' },
       },
     },
     async handle({ context, params, query: { signature, ...claims }, response }) {
-      const filePath = await resolveSignedUrl(context, { ...params, ...claims }, signature);
-      const sendFile = promisify<string, object>(response.sendFile.bind(response));
-      const options = { root: path.dirname(filePath), headers: { 'Cache-Control': 'private, max-age=600' } };
-      await sendFile(path.basename(filePath), options).catch((error: NodeJS.ErrnoException) => {
-        if (error.code === 'ENOENT')
-          throw new Problem('not_found', `media ${params.mediaId} has no stored file`);
-        // Players close the connection whenever they seek.
-        if (!response.destroyed) throw error;
-      });
+      await sendMediaFile(response, await resolveSignedUrl(context, { ...params, ...claims }, signature));
     },
   }),
 ];

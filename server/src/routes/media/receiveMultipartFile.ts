@@ -12,8 +12,10 @@ export async function receiveMultipartFile<Result>(
   consumeFile: (fields: unknown, source: Readable) => Promise<Result>,
 ): Promise<Result> {
   let consumption: Promise<Result> | undefined;
+  let fileStream: Readable | undefined;
   const storage: StorageEngine = {
     _handleFile(_request, { stream }, onDone) {
+      fileStream = stream;
       consumption = consumeFile(request.body, stream);
       consumption.then(() => {
         stream.resume();
@@ -27,17 +29,13 @@ export async function receiveMultipartFile<Result>(
     multer({ storage, limits: MULTIPART_LIMITS }).single('file')(request, response, resolve);
   });
 
-  const createProblem = () =>
-    new Problem(
-      'invalid_request',
-      `the body must be complete multipart data with one part named file: ${parseError ?? 'no such part'}`,
-    );
-  if (!consumption) throw createProblem();
+  const problem = new Problem(
+    'invalid_request',
+    `the body must be complete multipart data with one part named file: ${parseError ?? 'no such part'}`,
+  );
+  if (!consumption) throw problem;
   return consumption.catch((error) => {
-    // An aborted or truncated body fails the stream with the parser's own error.
-    const isClientFault = !(error instanceof Problem) && (!request.complete || isStreamError(error));
-    throw isClientFault ? createProblem() : error;
+    // The parser fails the stream when the client aborts or the body is truncated.
+    throw error === fileStream?.errored ? problem : error;
   });
 }
-
-const isStreamError = (error: Error) => /Unexpected end of|Premature close/.test(error.message);

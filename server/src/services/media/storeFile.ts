@@ -9,7 +9,7 @@ import { Problem } from '../../problems/index.js';
 import { processImage } from './processImage.js';
 import { processMemberVideo, processProgramVideo } from './processVideo.js';
 
-async function* limitSize(chunks: AsyncIterable<Buffer>, kind: MediaKind) {
+export async function* limitSize(chunks: AsyncIterable<Buffer>, kind: MediaKind) {
   const { maxBytes } = MEDIA_RULES[kind];
   let byteCount = 0;
   for await (const chunk of chunks) {

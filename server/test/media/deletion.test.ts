@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { utimesSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { cleanUpMediaJob } from '../../src/services/media/cleanup.js';
+import { deleteUserMedia } from '../../src/services/media/deletion.js';
+import { registerUpload } from '../../src/services/media/registerUpload.js';
+import {
+  createFormCheckFields,
+  getSubmission,
+  PHOTO,
+  sendFormCheck,
+  sendPhoto,
+  startMediaServer,
+  upload,
+} from './fixtures.js';
+
+const {
+  anonymousApi,
+  clock,
+  context,
+  createCoachedMember,
+  createMember,
+  createStaff,
+  getStorageKey,
+  isStored,
+  runJobs,
+} = await startMediaServer();
+
+describe('deleting', () => {
+  test('a submission ends its URLs and removes its file', async () => {
+    const member = await createMember();
+    const { submissionId, media } = await sendFormCheck(member);
+    const storageKey = await getStorageKey(media.id);
+
+    await member.api.delete(`/submissions/${submissionId}`).expect(204);
+    await runJobs();
+
+    expect((await anonymousApi.get(media.url)).status).toBe(404);
+    expect(isStored(storageKey)).toBe(false);
+  });
+
+  test('one photo keeps the rest of its set', async () => {
+    const member = await createMember();
+    const { submissionId, media } = await sendPhoto(member, { photoCount: 2 });
+    await sendPhoto(member, { submissionId, photoCount: 2, pose: 'side' });
+
+    await member.api.delete(`/media/${media.id}`).expect(204);
+
+    expect(await getSubmission(member, submissionId)).toMatchObject({
+      status: 'pending',
+      files: [{ pose: 'side' }],
+    });
+  });
+
+  test('the last photo deletes its set', async () => {
+    const member = await createMember();
+    const { submissionId, media } = await sendPhoto(member);
+
+    await member.api.delete(`/media/${media.id}`).expect(204);
+
+    expect(await getSubmission(member, submissionId)).toBeUndefined();
+  });
+
+  test('has no effect for her coach or another member', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId, media } = await sendPhoto(member);
+
+    for (const { api } of [coach, await createMember()]) {
+      await api.delete(`/media/${media.id}`);
+      await api.delete(`/submissions/${submissionId}`);
+    }
+
+    expect((await getSubmission(member, submissionId)).files).toHaveLength(1);
+  });
+
+  test("a user's media removes her submissions' files and the images in her thread", async () => {
+    const { member, coach } = await createCoachedMember();
+    const { media } = await sendPhoto(member);
+    const { body: threadImage } = await upload(coach, { kind: 'message_image', memberId: member.id }, PHOTO);
+    const storageKeys = [await getStorageKey(media.id), await getStorageKey(threadImage.id)];
+
+    await deleteUserMedia(context, member.id);
+    await runJobs();
+
+    expect(storageKeys.map(isStored)).toEqual([false, false]);
+  });
+});
+
+describe('the cleanup job', () => {
+  const setModifiedNow = (storageKey) =>
+    utimesSync(context.mediaStorage.getPath(storageKey, ''), clock.now(), clock.now());
+
+  async function createEntry(storageKey = randomUUID()) {
+    await context.mediaStorage.createEntry(storageKey);
+    setModifiedNow(storageKey);
+    return storageKey;
+  }
+
+  function runCleanupAfter(duration) {
+    clock.advance(duration);
+    return cleanUpMediaJob.run(context);
+  }
+
+  /** The row and partial file that a process leaves when it is killed during an upload. */
+  async function abandonUpload(member) {
+    const file = await registerUpload(context, member, createFormCheckFields({ note: '' }));
+    await createEntry(file.storageKey);
+    return file;
+  }
+
+  test('fails an abandoned upload and removes its partial file', async () => {
+    const member = await createMember();
+    const { submissionId, storageKey } = await abandonUpload(member);
+
+    await runCleanupAfter({ hours: 4 });
+
+    expect((await getSubmission(member, submissionId)).status).toBe('failed');
+    expect(isStored(storageKey)).toBe(false);
+  });
+
+  test('leaves an upload that may still be running', async () => {
+    const member = await createMember();
+    const { submissionId, storageKey } = await abandonUpload(member);
+
+    await runCleanupAfter({ hours: 2 });
+
+    expect((await getSubmission(member, submissionId)).status).toBe('uploading');
+    expect(isStored(storageKey)).toBe(true);
+  });
+
+  test('removes an entry without a row, and keeps one in use', async () => {
+    const orphanKey = await createEntry();
+    const usedKey = await getStorageKey((await sendPhoto(await createMember())).media.id);
+    setModifiedNow(usedKey);
+
+    await runCleanupAfter({ days: 30 });
+
+    expect([orphanKey, usedKey].map(isStored)).toEqual([false, true]);
+  });
+
+  test('deletes an upload that nothing has used for a week', async () => {
+    const { body: cover } = await upload(await createStaff('lead'), { kind: 'content_cover' }, PHOTO);
+
+    await runCleanupAfter({ days: 8 });
+
+    expect(await getStorageKey(cover.id)).toBeUndefined();
+  });
+});

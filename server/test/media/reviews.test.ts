@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import { getSubmission, listQueueIds, sendFormCheck, sendPhoto, startMediaServer } from './fixtures.js';
+
+const { clock, createCoachedMember, createStaff, listSentNotifications } = await startMediaServer();
+
+const createComment = (text, atSeconds = null) => ({ id: randomUUID(), text, atSeconds });
+const review = (staff, submissionId, comments) =>
+  staff.api.post(`/submissions/${submissionId}/feedback`).send({ comments });
+
+test('the queue is paged oldest first, with its total', async () => {
+  const { member, coach } = await createCoachedMember();
+  const oldest = await sendPhoto(member);
+  clock.advance({ hours: 1 });
+  const newest = await sendFormCheck(member);
+
+  const { body: firstPage } = await coach.api.get('/review-queue').query({ limit: 1 });
+  const { body: secondPage } = await coach.api
+    .get('/review-queue')
+    .query({ limit: 1, cursor: firstPage.nextCursor });
+
+  expect(firstPage).toMatchObject({ items: [{ id: oldest.submissionId }], totalCount: 2 });
+  expect(secondPage).toMatchObject({ items: [{ id: newest.submissionId }], nextCursor: null });
+});
+
+describe('a review', () => {
+  test('sets reviewed, leaves the queue and lists its comments in video order', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+
+    await review(coach, submissionId, [
+      createComment('Knees out.', 1.5),
+      createComment('Good brace.', 0.5),
+    ]).expect(204);
+
+    expect(await listQueueIds(coach)).toEqual([]);
+    expect(await getSubmission(member, submissionId)).toMatchObject({
+      status: 'reviewed',
+      feedback: [
+        { text: 'Good brace.', atSeconds: 0.5, coach: { id: coach.id } },
+        { text: 'Knees out.', atSeconds: 1.5 },
+      ],
+    });
+  });
+
+  test('sent twice notifies the member once, without its text', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+    const comments = [createComment('Knees out.'), createComment('Good brace.')];
+
+    await review(coach, submissionId, comments).expect(204);
+    await review(coach, submissionId, comments).expect(204);
+
+    expect(await listSentNotifications(member.id)).toMatchObject([
+      {
+        title: 'Your form check was reviewed',
+        body: 'Dana Reyes left you feedback.',
+        path: `/submissions/${submissionId}`,
+      },
+    ]);
+  });
+
+  test.each([
+    ['past the end of a video', sendFormCheck],
+    ['in a photo set', sendPhoto],
+  ])('cannot point to a position %s', async (_name, sendSubmission) => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendSubmission(member);
+
+    const { body } = await review(coach, submissionId, [createComment('Here.', 30)]);
+
+    expect(body.code).toBe('invalid_request');
+  });
+
+  test('by another coach is refused', async () => {
+    const { submissionId } = await sendFormCheck((await createCoachedMember()).member);
+
+    const { body } = await review(await createStaff('coach'), submissionId, [createComment('Hello.')]);
+
+    expect(body.code).toBe('not_found');
+  });
+
+  test('of a set that is still uploading is refused', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendPhoto(member, { photoCount: 2 });
+
+    const { body } = await review(coach, submissionId, [createComment('Hello.')]);
+
+    expect(body.code).toBe('not_found');
+  });
+});
