@@ -44,7 +44,7 @@ test('offline and unsent logs', async ({ openDemo, capture }) => {
   await page.getByRole('button', { name: 'Stay signed in' }).click();
   await page.getByRole('button', { name: 'Close menu' }).click();
 
-  await page.getByRole('button', { name: 'View' }).click();
+  await page.getByRole('button', { name: /will sync later/ }).click();
   await page.route('**/habit-entries', (route) =>
     route.fulfill({ status: 403, json: { code: 'status_forbidden' } }),
   );

@@ -74,6 +74,8 @@ export function setOffline(page: Page, isOffline: boolean): Promise<void> {
 
 /** Restarts the app, in airplane mode too: a phone loads its bundle without a network. */
 export async function restartApp(page: Page): Promise<void> {
+  // Chromium treats a fulfilled document as remote, so it needs this permission to reach the test server.
+  await page.context().grantPermissions(['local-network-access']);
   await page.route(`${PREVIEW_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.reload();
 }

@@ -15,8 +15,8 @@ export function TabBar({ state, navigation, insets, tabs }: BottomTabBarProps & 
     <>
       <LinearGradient
         colors={FADE_COLORS}
-        locations={[0, 0.45]}
-        style={[styles.fade, { height: bottom + layout.tabBarHeight + spacing.sm }]}
+        locations={[0, 0.3]}
+        style={[styles.fade, { height: bottom + layout.tabBarHeight + spacing.lg }]}
       />
       <View role="tablist" style={[styles.bar, { bottom }]}>
         {state.routes.map((route, index) => {

@@ -26,7 +26,19 @@ function applyLog<Response>(queryKey: QueryKey, response: Response, { kind, log 
   return apply && !request._infinite ? apply(response, log, request) : response;
 }
 
-async function deliverLog({ kind, log }: QueuedLog, context: QueueContext): Promise<void> {
+/** Retrying a set-aside log that `delivered` has overwritten would put its outdated value back on screen. */
+async function discardSupersededLogs(delivered: QueuedLog): Promise<void> {
+  const { getRowKey } = getLogKind(delivered.kind);
+  const entries = logOutbox.store.getState();
+  const earlierEntries = entries.slice(0, Math.max(0, entries.findIndex(({ payload }) => payload === delivered)));
+  for (const entry of earlierEntries) {
+    const { kind, log } = entry.payload;
+    if (kind === delivered.kind && getRowKey(log) === getRowKey(delivered.log)) await logOutbox.discard(entry);
+  }
+}
+
+async function deliverLog(queuedLog: QueuedLog, context: QueueContext): Promise<void> {
+  const { kind, log } = queuedLog;
   const { accountId, queryClient, signal } = context;
   const { send, apply, invalidates = [] } = getLogKind(kind);
   const acknowledged = { kind, log: await send(log, accountId) };
@@ -52,6 +64,7 @@ async function deliverLog({ kind, log }: QueuedLog, context: QueueContext): Prom
   });
   void Promise.allSettled(inFlightQueries.map((query) => query.fetch()));
   await savePersistedQueries(context);
+  await discardSupersededLogs(queuedLog);
 }
 
 export const logOutbox = createDurableQueue<QueuedLog>({

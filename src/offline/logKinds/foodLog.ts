@@ -17,6 +17,7 @@ function describeFood({ name, date, isDeleted }: QueuedFoodLog | QueuedEatenMeal
 }
 
 export const foodLogKind: LogKind<QueuedFoodLog> = {
+  getRowKey: ({ id }) => id,
   describe: describeFood,
   send: async ({ id, ...body }, memberId) =>
     (await saveFoodLog({ path: { memberId, foodLogId: id }, body })).data,
@@ -36,6 +37,7 @@ export const foodLogKind: LogKind<QueuedFoodLog> = {
 };
 
 export const eatenMealKind: LogKind<QueuedEatenMeal> = {
+  getRowKey: ({ date, slot }) => `${date}:${slot}`,
   describe: describeFood,
   async send(log, memberId) {
     const { date, slot, ...body } = log;

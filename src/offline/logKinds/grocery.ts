@@ -8,6 +8,7 @@ import {
 import { replaceRow, type LogKind } from './logKind';
 
 export const groceryCheckKind: LogKind<SaveGroceryCheckData['body']> = {
+  getRowKey: ({ name, unit }) => `${name}:${unit}`,
   describe: ({ name, isChecked }) => `${isChecked ? 'Checked' : 'Unchecked'} ${name} on your grocery list`,
   async send(log, memberId) {
     await saveGroceryCheck({ path: { memberId }, body: log });
@@ -24,6 +25,7 @@ export const groceryCheckKind: LogKind<SaveGroceryCheckData['body']> = {
 };
 
 export const manualGroceryItemKind: LogKind<ManualGroceryItem & { isDeleted: boolean }> = {
+  getRowKey: ({ id }) => id,
   describe: ({ name }) => `${name} on your grocery list`,
   async send(log, memberId) {
     const { id, ...body } = log;
@@ -39,6 +41,7 @@ export const manualGroceryItemKind: LogKind<ManualGroceryItem & { isDeleted: boo
 };
 
 export const groceryResetKind: LogKind<{ updatedAt: string }> = {
+  getRowKey: () => 'list',
   describe: () => 'Unchecked your grocery list',
   async send(log, memberId) {
     await uncheckGroceries({ path: { memberId }, body: log });

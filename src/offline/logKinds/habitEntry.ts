@@ -12,6 +12,7 @@ function applyManualEntry(entries: HabitEntry[], log: HabitEntryInput): HabitEnt
 }
 
 export const habitEntryKind: LogKind<HabitEntryInput> = {
+  getRowKey: ({ date, habitKey }) => `${date}:${habitKey}`,
   describe: ({ habitKey, date }) => `${HABIT_NAMES[habitKey]} for ${formatShortDate(date)}`,
   send: async (log, memberId) => (await saveHabitEntry({ path: { memberId }, body: log })).data,
   apply: {

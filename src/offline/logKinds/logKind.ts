@@ -3,6 +3,8 @@ import type { OperationId, OperationRequest, OperationResponse } from '../../api
 
 /** One kind of log that a member can make offline. `Log` is JSON, with its own id and `updatedAt`. */
 export interface LogKind<Log> {
+  /** Identifies the row that `log` writes. An acknowledged log supersedes earlier ones with the same key. */
+  getRowKey(log: Log): string;
   /** Names `log` in the member's words, for the list of unsent logs. */
   describe(log: Log): string;
   /** Makes the idempotent request, and returns the log as the server stored it. */

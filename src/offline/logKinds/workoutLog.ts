@@ -17,6 +17,7 @@ function applyToExerciseSummaries(summaries: ExerciseSummary[], log: WorkoutLog)
 }
 
 export const workoutLogKind: LogKind<WorkoutLog> = {
+  getRowKey: ({ id }) => id,
   describe: ({ date, isDeleted }) =>
     `${isDeleted ? 'Removed' : 'Completed'} session for ${formatShortDate(date)}`,
   send: async ({ id, ...body }, memberId) =>

@@ -29,9 +29,9 @@ interface HabitRowProps {
 /** A habit's name, today's value and the source of that value. */
 export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
   const { units } = useAccount();
-  const canAdd = useIsEnrolledMember() && onPress !== undefined;
+  const canEdit = useIsEnrolledMember();
   const { icon, tone } = HABIT_APPEARANCE[habitKey];
-  const addLabel = canAdd ? (
+  const addLabel = canEdit && onPress ? (
     <AppText variant="label" tone="primary">
       Add
     </AppText>
@@ -40,7 +40,7 @@ export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
   return (
     <ListRow
       title={HABIT_NAMES[habitKey]}
-      subtitle={describeValue(habitKey, day.value, goals, units)}
+      subtitle={day.value === null && !canEdit ? 'Not logged today' : describeValue(habitKey, day.value, goals, units)}
       icon={icon}
       iconTone={tone}
       trailing={

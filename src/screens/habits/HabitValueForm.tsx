@@ -69,7 +69,7 @@ function defineForm(
     schema: z
       .object({ amount: amountSchema, minutes: z.string() })
       .transform(({ amount: value }) => ({ value })),
-    defaultValues: { amount: formatNumberInput(amount), minutes: '' },
+    defaultValues: { amount: formatNumberInput(amount, habitKey === 'weight_kg' ? 1 : 0), minutes: '' },
     suffix: quantity ? getUnitLabel(quantity, units) : undefined,
   };
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner, Stack } from '../../components';
+import { Banner, Touchable } from '../../components';
 import { usePendingLogCount, useSetAsideLogCount } from '../../hooks/useLogs';
 import { useIsOffline } from '../../stores/connectivity';
 import { spacing } from '../../theme';
@@ -15,24 +15,19 @@ export function SyncBanner() {
   const setAsideCount = useSetAsideLogCount();
   if (!isOffline && setAsideCount === 0) return null;
 
-  const action = { label: 'View', onPress: () => navigation.navigate('UnsentLogs') };
-  return (
-    <Stack style={styles.container}>
-      {isOffline ? (
-        <Banner
-          icon="cloud-offline"
-          title="You're offline."
-          message={pendingCount > 0 ? `${formatCount(pendingCount, 'log')} will sync later.` : undefined}
-          action={pendingCount + setAsideCount > 0 ? action : undefined}
-        />
-      ) : (
-        <Banner
-          tone="error"
-          title={`${formatCount(setAsideCount, 'log')} couldn't be saved.`}
-          action={action}
-        />
-      )}
-    </Stack>
+  const hasUnsentLogs = pendingCount + setAsideCount > 0;
+  const banner = isOffline ? (
+    <Banner icon="cloud-offline" title="You're offline." message={pendingCount > 0 ? `${formatCount(pendingCount, 'log')} will sync later.` : undefined} />
+  ) : (
+    <Banner tone="error" title={`${formatCount(setAsideCount, 'log')} didn't save.`} message="Tap to review." />
+  );
+
+  return hasUnsentLogs ? (
+    <Touchable accessibilityHint="Opens your unsent logs" onPress={() => navigation.navigate('UnsentLogs')} style={styles.container}>
+      {banner}
+    </Touchable>
+  ) : (
+    <View style={styles.container}>{banner}</View>
   );
 }
 

@@ -1,0 +1,31 @@
+import { render, screen } from '@testing-library/react-native';
+
+import { createMember, createStaff } from '../test/factories/accounts';
+import { mockApi } from '../test/mockApi';
+import { mockMemberApi } from '../test/mockMemberApi';
+import { createTestServices } from '../test/testServices';
+import { App } from './App';
+
+function startApp(account) {
+  mockApi('get', '/me', account);
+  mockMemberApi();
+  render(<App services={createTestServices(account?.id)} />);
+}
+
+test('opens on Welcome when nobody is signed in', async () => {
+  startApp(null);
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+test('opens on Today for an active member', async () => {
+  startApp(createMember());
+
+  expect(await screen.findByRole('button', { name: 'Log food' })).toBeOnTheScreen();
+});
+
+test('opens on the roster for a coach', async () => {
+  startApp(createStaff());
+
+  expect(await screen.findByRole('tab', { name: 'Roster' })).toBeSelected();
+});

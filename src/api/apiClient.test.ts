@@ -1,0 +1,112 @@
+import { MEMBER_ID } from '../../test/factories/accounts';
+import { API_URL, createNetworkError, createProblemResponse, mockApi } from '../../test/mockApi';
+import { createCredentials, createMemoryTokenStorage } from '../../test/testServices';
+import { useConnectivityStore } from '../stores/connectivity';
+import { useSessionStore } from '../stores/session';
+import { configureApiClient } from './apiClient';
+import { toApiProblem } from './apiProblem';
+import { getCurrentUser } from './generated';
+import { client } from './generated/client.gen';
+import { clearSession, restoreSession, saveSession } from './session';
+
+const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
+
+/** Signs in with an access token that the server rejects. It accepts only NEW_TOKENS. */
+async function signInWithExpiredToken() {
+  const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
+  configureApiClient(API_URL);
+  await restoreSession(tokenStorage);
+  const requests = mockApi('get', '/me', ({ headers }) =>
+    headers.get('Authorization') === `Bearer ${NEW_TOKENS.accessToken}` ? { id: MEMBER_ID } : createProblemResponse(401, 'unauthenticated'),
+  );
+  return { tokenStorage, requests };
+}
+
+const requestProblem = () => getCurrentUser().then(() => null, toApiProblem);
+
+test('refreshes once for five requests, and retries each once', async () => {
+  const { requests } = await signInWithExpiredToken();
+  const refreshRequests = mockApi('post', '/auth/refresh', NEW_TOKENS);
+
+  const problems = await Promise.all(Array.from({ length: 5 }, requestProblem));
+
+  expect(problems).toEqual([null, null, null, null, null]);
+  expect(refreshRequests).toHaveLength(1);
+  expect(requests).toHaveLength(10);
+});
+
+test('stores the rotated tokens', async () => {
+  const { tokenStorage } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', NEW_TOKENS);
+
+  await getCurrentUser();
+
+  expect(await tokenStorage.load()).toEqual({ accountId: MEMBER_ID, ...NEW_TOKENS });
+});
+
+test('does not refresh again when the retry is rejected too', async () => {
+  await signInWithExpiredToken();
+  const refreshRequests = mockApi('post', '/auth/refresh', { ...NEW_TOKENS, accessToken: 'also-rejected' });
+
+  expect(await requestProblem()).toEqual({ kind: 'unauthenticated' });
+  expect(refreshRequests).toHaveLength(1);
+});
+
+test('clears the session when the refresh is refused', async () => {
+  const { tokenStorage } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', createProblemResponse(401, 'invalid_refresh_token'));
+
+  await requestProblem();
+
+  expect(useSessionStore.getState().accountId).toBeNull();
+  expect(await tokenStorage.load()).toBeNull();
+});
+
+test.each([
+  ['loses its connection', createNetworkError()],
+  ['gets a 500', createProblemResponse(500, 'internal_error')],
+  ['is rate-limited', createProblemResponse(429, 'rate_limited')],
+])('keeps the session when the refresh %s', async (_description, response) => {
+  const { tokenStorage } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', response);
+
+  await requestProblem();
+
+  expect(await tokenStorage.load()).toEqual(createCredentials(MEMBER_ID));
+});
+
+test('keeps the session and reports offline when the refresh times out', async () => {
+  await signInWithExpiredToken();
+  client.setConfig({ timeout: 1000 });
+  mockApi('post', '/auth/refresh', () => new Promise(() => {}));
+
+  expect(await requestProblem()).toEqual({ kind: 'offline' });
+  expect(useSessionStore.getState().accountId).toBe(MEMBER_ID);
+});
+
+test('does not restore a session that was signed out during the refresh', async () => {
+  const { tokenStorage } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', () => clearSession().then(() => NEW_TOKENS));
+
+  await requestProblem();
+
+  expect(await tokenStorage.load()).toBeNull();
+});
+
+test("does not retry a request with another account's token", async () => {
+  const { requests } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', () => saveSession({ accountId: 'other-account', ...NEW_TOKENS }).then(() => NEW_TOKENS));
+
+  await requestProblem();
+
+  expect(requests).toHaveLength(1);
+});
+
+test('marks the server unreachable when a request gets no response', async () => {
+  await signInWithExpiredToken();
+  mockApi('get', '/me', createNetworkError());
+
+  await requestProblem();
+
+  expect(useConnectivityStore.getState().isServerReachable).toBe(false);
+});

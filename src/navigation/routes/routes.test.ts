@@ -1,0 +1,16 @@
+import { getAudienceRoutes } from '.';
+import { SIGNED_IN_AUDIENCES } from '../audiences';
+
+describe.each(['signedOut', ...SIGNED_IN_AUDIENCES])('the %s audience', (audience) => {
+  const { tabs, screens, initialRouteName } = getAudienceRoutes(audience);
+
+  test('has a screen to start on', () => {
+    expect(initialRouteName !== 'Tabs' || tabs.length > 0).toBe(true);
+  });
+
+  test('has no two routes with the same deep link', () => {
+    const paths = [...tabs, ...screens].flatMap(({ path }) => path ?? []);
+
+    expect(paths).toEqual([...new Set(paths)]);
+  });
+});

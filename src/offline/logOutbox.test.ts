@@ -1,0 +1,122 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import fc from 'fast-check';
+
+import { MEMBER_ID } from '../../test/factories/accounts';
+import { API_URL } from '../../test/mockApi';
+import { createSimulatedServer, FAULTS } from '../../test/simulatedServer';
+import { createCredentials, createMemoryTokenStorage } from '../../test/testServices';
+import { configureApiClient } from '../api/apiClient';
+import type { DaySummary } from '../api/generated';
+import { getTodaySummaryOptions } from '../api/generated/@tanstack/react-query.gen';
+import { client } from '../api/generated/client.gen';
+import { restoreSession } from '../api/session';
+import { toLocalDate } from '../utils/dates';
+import { createUpdatedAt } from '../utils/timestamps';
+import { openAccountScope } from './accountScope';
+import { applyPendingLogs, enqueueLog, logOutbox } from './logOutbox';
+
+const SEED = 20_270_111;
+const HISTORY_COUNT = 500;
+
+const stepArbitrary = fc.oneof(
+  { weight: 3, arbitrary: fc.record({ type: fc.constant('logHabit'), habitKey: fc.constantFrom('water_ml', 'steps'), value: fc.option(fc.nat(9000)) }) },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant('addFood'), proteinG: fc.nat(3) }) },
+  { weight: 2, arbitrary: fc.record({ type: fc.constant('editFood'), index: fc.nat(), proteinG: fc.nat(99), isDeleted: fc.boolean() }) },
+  { weight: 4, arbitrary: fc.record({ type: fc.constant('wait'), durationMs: fc.constantFrom(30, 60, 110, 1200, 60_000) }) },
+  { weight: 2, arbitrary: fc.record({ type: fc.constant('injectFaults'), fault: fc.constantFrom(...FAULTS), count: fc.constantFrom(1, 2, 6) }) },
+  { weight: 5, arbitrary: fc.record({ type: fc.constantFrom('restart', 'refetch', 'expireToken', 'toggleNetwork', 'retrySetAside') }) },
+);
+
+/** One sorted line per row, so that a doubled row shows as a repeated line. */
+function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
+  return [...habitEntries.map(({ habitKey, value }) => `${habitKey}=${value}`), ...foodLogs.map(({ id, proteinG }) => `${id}=${proteinG}`)].sort();
+}
+
+/** The real session, API client, query cache and outbox, against a simulated server. */
+async function startSimulation() {
+  await AsyncStorage.clear();
+  const server = createSimulatedServer();
+  const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
+  configureApiClient(API_URL);
+  client.setConfig({ adapter: server.adapter });
+  await restoreSession(tokenStorage);
+
+  const date = toLocalDate();
+  const todayOptions = getTodaySummaryOptions({ path: { memberId: MEMBER_ID }, query: { date } });
+  const expectedValues = new Map<string, number | null>();
+  const foodIds: string[] = [];
+  let scope = openAccountScope(MEMBER_ID);
+  let { queryClient } = await scope.ready;
+
+  function saveFood(id: string, proteinG: number, isDeleted: boolean) {
+    expectedValues.set(id, isDeleted ? null : proteinG);
+    return enqueueLog('foodLog', { id, date, name: 'Oats', grams: null, proteinG, carbsG: 0, fatG: 0, isDeleted, updatedAt: createUpdatedAt() });
+  }
+  const listSetAside = () => logOutbox.store.getState().filter(({ problem }) => problem);
+
+  const actions = {
+    logHabit({ habitKey, value }) {
+      expectedValues.set(habitKey, value);
+      return enqueueLog('habitEntry', { date, habitKey, value, updatedAt: createUpdatedAt() });
+    },
+    addFood: ({ proteinG }) => saveFood(`food-${foodIds.push(`food-${foodIds.length + 1}`)}`, proteinG, false),
+    editFood: ({ index, proteinG, isDeleted }) => foodIds.length > 0 && saveFood(foodIds[index % foodIds.length], proteinG, isDeleted),
+    wait: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
+    injectFaults: ({ fault, count }) => server.state.faults.push(...Array(count).fill(fault)),
+    expireToken: () => server.state.accessTokenVersion++,
+    toggleNetwork: () => (server.state.isOnline = !server.state.isOnline),
+    refetch: () => void queryClient.prefetchQuery({ ...todayOptions, staleTime: 0 }),
+    retrySetAside: () => Promise.all(listSetAside().map(logOutbox.retry)),
+    async restart() {
+      scope.close();
+      await restoreSession(tokenStorage);
+      scope = openAccountScope(MEMBER_ID);
+      ({ queryClient } = await scope.ready);
+    },
+  };
+
+  actions.refetch();
+  await jest.runAllTimersAsync();
+
+  return {
+    actions,
+    server,
+    hasSetAside: () => listSetAside().length > 0,
+    listExpectedRows: () => [...expectedValues].filter(([, value]) => value !== null).map(([key, value]) => `${key}=${value}`).sort(),
+    listShownRows: () =>
+      listRows(applyPendingLogs(todayOptions.queryKey, queryClient.getQueryData(todayOptions.queryKey), logOutbox.store.getState()).day),
+    /** Ends the faults, and runs until the outbox has nothing left to send. */
+    async recover() {
+      Object.assign(server.state, { faults: [], isOnline: true });
+      await jest.runAllTimersAsync();
+      await actions.retrySetAside();
+      await jest.runAllTimersAsync();
+    },
+    stop: () => scope.close(),
+  };
+}
+
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
+afterEach(() => jest.useRealTimers());
+
+test(`loses and doubles no log in ${HISTORY_COUNT} random histories`, async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 8, maxLength: 30, size: 'max' }), async (steps) => {
+      const simulation = await startSimulation();
+      for (const step of steps) {
+        await simulation.actions[step.type](step);
+        // A set-aside log leaves the screen for the list of unsent logs.
+        if (!simulation.hasSetAside()) expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
+      }
+
+      await simulation.recover();
+
+      expect(logOutbox.store.getState()).toEqual([]);
+      expect(listRows(simulation.server.getDay())).toEqual(simulation.listExpectedRows());
+      await simulation.actions.restart();
+      expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
+      simulation.stop();
+    }),
+    { seed: SEED, numRuns: HISTORY_COUNT },
+  );
+}, 180_000);

@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createMember } from '../../../test/factories/accounts';
+import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { addDaysToDate, toLocalDate } from '../../utils/dates';
+import { HabitsScreen } from './HabitsScreen';
+
+const POUND_KG = 0.45359237;
+
+async function renderHabits(habitKey, habitEntries = [], account = createMember()) {
+  const { entryRequests, settingsRequests } = mockMemberApi({ habitEntries });
+  const { user } = await renderWithProviders(<HabitsScreen route={{ params: { habitKey } }} />, { account });
+  await screen.findByRole('tab', { name: '7 days' });
+  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+
+  async function fillField(label, text) {
+    const field = await screen.findByLabelText(label);
+    await user.clear(field);
+    await user.paste(field, text);
+  }
+
+  async function waitForSavedEntry() {
+    await waitFor(() => expect(entryRequests).toHaveLength(1));
+    return entryRequests[0].body;
+  }
+  return { user, pressButton, fillField, waitForSavedEntry, settingsRequests };
+}
+
+test('shows the manual value over a synced one, until she clears it', async () => {
+  const { pressButton } = await renderHabits('water_ml', [createHabitEntry('water_ml', 1500), createHabitEntry('water_ml', 500, { source: 'health' })]);
+  expect(screen.getByText('1,500 of 2,000 ml')).toBeOnTheScreen();
+
+  await pressButton('Edit water');
+  await pressButton('Clear, and use the synced 500 ml');
+
+  expect(await screen.findByText('500 of 2,000 ml')).toBeOnTheScreen();
+  expect(screen.getByText('Health')).toBeOnTheScreen();
+});
+
+test('reads 8.000 steps as 8000', async () => {
+  const { pressButton, fillField, waitForSavedEntry } = await renderHabits('steps');
+
+  await pressButton('Log steps');
+  await fillField('Steps for the day', '8.000');
+  await pressButton('Save');
+
+  expect(await waitForSavedEntry()).toMatchObject({ habitKey: 'steps', value: 8000 });
+});
+
+test('saves hours and minutes of sleep for an earlier day', async () => {
+  const { pressButton, fillField, waitForSavedEntry } = await renderHabits('sleep_min');
+
+  await pressButton('Log sleep');
+  await pressButton('Previous day');
+  await fillField('Hours', '6');
+  await fillField('Minutes', '54');
+  await pressButton('Save');
+
+  expect(await waitForSavedEntry()).toMatchObject({ date: addDaysToDate(toLocalDate(), -1), value: 414 });
+});
+
+test('saves 233 lb again without drift', async () => {
+  const { pressButton, waitForSavedEntry } = await renderHabits('weight_kg', [createHabitEntry('weight_kg', 233 * POUND_KG)], createMember({ units: 'imperial' }));
+
+  await pressButton('Edit weight');
+  await pressButton('Save');
+
+  expect((await waitForSavedEntry()).value).toBe(233 * POUND_KG);
+});
+
+test('names the range beside an out-of-range weight', async () => {
+  const { pressButton, fillField } = await renderHabits('weight_kg');
+
+  await pressButton('Log weight');
+  await fillField('Weight', '681');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Enter 30 to 300 kg.')).toBeOnTheScreen();
+});
+
+test('saves a mood with one tap', async () => {
+  const { user, pressButton, waitForSavedEntry } = await renderHabits('mood_1_5');
+
+  await pressButton('Log mood');
+  await user.press(await screen.findByRole('radio', { name: 'Good' }));
+
+  expect(await waitForSavedEntry()).toMatchObject({ habitKey: 'mood_1_5', value: 4 });
+});
+
+test('measures the day against her new goal', async () => {
+  const { pressButton, fillField } = await renderHabits('water_ml', [createHabitEntry('water_ml', 1500)]);
+
+  await pressButton('Daily goal: 2,000 ml');
+  await fillField('Daily goal', '1500');
+  await pressButton('Save');
+
+  expect(await screen.findByText('1,500 ml · goal met')).toBeOnTheScreen();
+});
+
+test('averages only the logged days of the selected range', async () => {
+  const { user } = await renderHabits('steps', [createHabitEntry('steps', 9000), createHabitEntry('steps', 3000, { date: addDaysToDate(toLocalDate(), -20) })]);
+
+  await user.press(screen.getByRole('tab', { name: '30 days' }));
+
+  expect(screen.getByRole('img')).toHaveAccessibleName('Steps, last 30 days. Average 6,000 · goal met on 1 day');
+});
+
+test('offers a lapsed member no way to log', async () => {
+  await renderHabits('water_ml', [], createMember({ member: { status: 'lapsed' } }));
+
+  expect(screen.queryByRole('button', { name: /\+250|Edit|Daily goal/ })).toBeNull();
+});

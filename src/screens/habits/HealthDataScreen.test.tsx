@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeHealthSource } from '../../../dev/fakeHealthSource';
+import { mockMemberApi } from '../../../test/mockMemberApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { useAutomaticHealthSync } from '../../hooks/useHealthSync';
+import { addDaysToDate, listDates, toLocalDate } from '../../utils/dates';
+import { HealthDataScreen } from './HealthDataScreen';
+
+const getPastDate = (dayCount) => addDaysToDate(toLocalDate(), -dayCount);
+const READINGS = listDates(getPastDate(119), 120).map((date) => ({ date, habitKey: 'steps', source: 'health', value: 8000 }));
+
+function ScreenWithSync() {
+  useAutomaticHealthSync();
+  return <HealthDataScreen />;
+}
+
+async function renderScreen(storeState, healthSync = { isEnabled: false, lastSyncedAt: null }) {
+  const healthSource = createFakeHealthSource();
+  healthSource.setState(storeState);
+  const requests = mockMemberApi({ settings: { healthSync } });
+  await renderWithProviders(<ScreenWithSync />, { services: { healthSource } });
+  return requests;
+}
+
+async function switchSyncOn() {
+  fireEvent(await screen.findByRole('switch', { name: 'Apple Health' }), 'valueChange', true);
+}
+
+test('connecting sends 30 days in one request', async () => {
+  const { readingRequests } = await renderScreen({ readings: READINGS });
+
+  await switchSyncOn();
+
+  await screen.findByText('Last synced just now');
+  expect(readingRequests.map(({ body }) => body.readings.length)).toEqual([30]);
+});
+
+test.each([
+  [1, 7],
+  [19, 20],
+  [110, 90],
+])('on open, %d days after the last sync, it sends %d days', async (elapsedDayCount, expectedDayCount) => {
+  const lastSyncedAt = new Date(`${getPastDate(elapsedDayCount)}T12:00`).toISOString();
+
+  const { readingRequests } = await renderScreen({ readings: READINGS }, { isEnabled: true, lastSyncedAt });
+
+  await waitFor(() => expect(readingRequests.map(({ body }) => body.readings.length)).toEqual([expectedDayCount]));
+});
+
+test.each([
+  ['denied', 'Access is off.'],
+  ['unavailable', "Apple Health isn't ready on this phone."],
+])('leaves sync off and says what to do when access is %s', async (access, expectedText) => {
+  const { settingsRequests } = await renderScreen({ access });
+
+  await switchSyncOn();
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  expect(settingsRequests).toEqual([]);
+});
+
+test('says so when it is connected to an empty store', async () => {
+  await renderScreen({ readings: [] });
+
+  await switchSyncOn();
+
+  expect(await screen.findByText('Connected, but no data yet.')).toBeOnTheScreen();
+});

@@ -1,0 +1,60 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeNotifier } from '../../../dev/fakeNotifier';
+import { mockApi } from '../../../test/mockApi';
+import { mockMemberApi } from '../../../test/mockMemberApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { useDeviceTokenRegistration, useReminderSchedule } from '../../hooks/useReminders';
+import { RemindersScreen } from './RemindersScreen';
+
+const WATER_REMINDER = { habitKey: 'water_ml', time: '18:00', isEnabled: true };
+
+function ScreenWithSchedule() {
+  useReminderSchedule();
+  useDeviceTokenRegistration();
+  return <RemindersScreen />;
+}
+
+async function renderScreen(notifierState, reminder = WATER_REMINDER) {
+  const notifier = createFakeNotifier();
+  notifier.setState(notifierState);
+  const requests = mockMemberApi({ settings: { reminders: [reminder] } });
+  await renderWithProviders(<ScreenWithSchedule />, { services: { notifier } });
+  const waterSwitch = await screen.findByRole('switch', { name: 'Water' });
+  return { ...requests, waterSwitch, listPaths: () => [...new Set(notifier.getState().scheduled.map(({ path }) => path))] };
+}
+
+test('switching a reminder on asks for permission and schedules it', async () => {
+  const { waterSwitch, listPaths } = await renderScreen({ permission: 'undetermined' }, { ...WATER_REMINDER, isEnabled: false });
+
+  fireEvent(waterSwitch, 'valueChange', true);
+
+  await waitFor(() => expect(listPaths()).toEqual(['/habits/water_ml']));
+});
+
+test('switching a reminder off cancels it', async () => {
+  const { waterSwitch, listPaths } = await renderScreen({ permission: 'granted' });
+  await waitFor(() => expect(listPaths()).toHaveLength(1));
+
+  fireEvent(waterSwitch, 'valueChange', false);
+
+  await waitFor(() => expect(listPaths()).toEqual([]));
+});
+
+test('says that reminders are off when she refuses the prompt', async () => {
+  const { waterSwitch, settingsRequests } = await renderScreen({ promptAnswer: 'denied' }, { ...WATER_REMINDER, isEnabled: false });
+
+  fireEvent(waterSwitch, 'valueChange', true);
+
+  expect(await screen.findByText('Reminders are off.')).toBeOnTheScreen();
+  expect(settingsRequests).toEqual([]);
+});
+
+test('registers the device token when the phone has one', async () => {
+  const token = { token: 'token-1', platform: 'ios' };
+  const requests = mockApi('put', '/me/device-token');
+
+  await renderScreen({ permission: 'granted', token });
+
+  await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([token]));
+});

@@ -1,0 +1,132 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createMember } from '../../../test/factories/accounts';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
+import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { toLocalDate } from '../../utils/dates';
+import * as macroRingsModule from '../foodLog/MacroRings';
+import * as greetingModule from './Greeting';
+import * as habitTileModule from './HabitTile';
+import { TodayScreen } from './TodayScreen';
+import * as upNextModule from './UpNextCard';
+
+const date = toLocalDate();
+const WORKOUT = { id: 'workout-1', type: 'workout', workoutStyle: 'strength', title: 'Lower body', durationMin: 35, equipment: [], exercises: [] };
+const BREATHWORK = { ...WORKOUT, id: 'breathwork-1', type: 'breathwork', title: 'Box breathing', durationMin: 5 };
+const PROGRAM = { date, isPaused: false, items: [WORKOUT, BREATHWORK] };
+const LUNCH = { date, slot: 'lunch', recipeId: 'recipe-1', title: 'Rice bowl', servings: 1, proteinG: 20, carbsG: 30, fatG: 10, isFlagged: false };
+const DINNER = { ...LUNCH, slot: 'dinner', title: 'Miso salmon' };
+const COHORT = { id: 'cohort-1', sessionAt: '2099-01-14T23:00:00.000Z', capacity: 8, seatedCount: 6 };
+
+async function renderToday(data, account = createMember()) {
+  const requests = mockMemberApi(data);
+  mockApi('put', '/members/:memberId/*', createNetworkError());
+  const result = await renderWithProviders(<TodayScreen />, { account });
+  await screen.findByRole('button', { name: 'All habits' });
+  return { ...result, ...requests };
+}
+
+function renderOnboarding(cohort) {
+  return renderToday({ summary: { onboarding: { cohort, isPlanConfirmed: false } } }, createMember({ member: { status: 'onboarding' } }));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('says that the plan is being built when there is no program day', async () => {
+  await renderToday({ day: { program: null } });
+
+  expect(screen.getByText('Your coach is building your plan.')).toBeOnTheScreen();
+});
+
+test('calls a program day without items a rest day', async () => {
+  await renderToday({ day: { program: { ...PROGRAM, items: [] } } });
+
+  expect(screen.getByText('Rest day')).toBeOnTheScreen();
+  expect(screen.queryByText('Your coach is building your plan.')).toBeNull();
+});
+
+test('shows the welcome session with its seats', async () => {
+  await renderOnboarding(COHORT);
+
+  expect(screen.getByRole('button', { name: /Welcome session/ })).toHaveTextContent(/Jan 14 at 6:00\sPM.*6 of 8/);
+});
+
+test('says that she is on the waitlist without a cohort', async () => {
+  await renderOnboarding(null);
+
+  expect(screen.getByRole('button', { name: /Welcome session/ })).toHaveTextContent(/Waitlist/);
+});
+
+test('shows the unread message count', async () => {
+  await renderToday({ summary: { unreadMessageCount: 2 } });
+
+  expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+});
+
+test('hides a cached session that has ended', async () => {
+  await renderToday({ summary: { nextSession: { id: 'session-1', title: 'Group coaching', startsAt: '2020-01-01T00:00:00.000Z', durationMin: 45 } } });
+
+  expect(screen.queryByText('Group coaching')).toBeNull();
+});
+
+test('ticking the next item brings up the one after, without the network', async () => {
+  const { user } = await renderToday({ day: { program: PROGRAM } });
+
+  await user.press(screen.getByRole('checkbox', { name: 'Lower body done' }));
+
+  expect(await screen.findByRole('button', { name: 'Start Box breathing' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Lower body done' })).toBeChecked();
+});
+
+test('ticking the next meal fills the rings and brings up the meal after', async () => {
+  const { user } = await renderToday({ day: { meals: [LUNCH, DINNER] } });
+
+  await user.press(screen.getByRole('checkbox', { name: 'Rice bowl eaten' }));
+
+  expect(await screen.findByRole('progressbar', { name: 'Calories: 290 of 1,659 kcal' })).toBeOnTheScreen();
+  expect(screen.getByText('Miso salmon')).toBeOnTheScreen();
+});
+
+test('a meal tick re-renders the rings, and neither the screen nor the other cards', async () => {
+  const spies = {
+    rings: jest.spyOn(macroRingsModule, 'MacroRings'),
+    greeting: jest.spyOn(greetingModule, 'Greeting'),
+    habitTile: jest.spyOn(habitTileModule, 'HabitTile'),
+    upNext: jest.spyOn(upNextModule, 'UpNextCard'),
+  };
+  const { user } = await renderToday({ day: { program: PROGRAM, meals: [LUNCH, DINNER] } });
+  Object.values(spies).forEach((spy) => spy.mockClear());
+
+  await user.press(screen.getByRole('checkbox', { name: 'Rice bowl eaten' }));
+  await screen.findByText('Miso salmon');
+
+  expect(Object.keys(spies).filter((name) => spies[name].mock.calls.length > 0)).toEqual(['rings']);
+});
+
+test('quick-add starts from the synced value shown', async () => {
+  const { user } = await renderToday({ habitEntries: [createHabitEntry('water_ml', 500, { source: 'health' })] });
+
+  await user.press(screen.getByRole('button', { name: 'Add 250 ml of water' }));
+
+  expect(await screen.findByRole('button', { name: 'Water, 750 ml' })).toBeOnTheScreen();
+});
+
+test("says You're offline when nothing is cached", async () => {
+  mockApi('get', '/members/:memberId/today', createNetworkError());
+
+  await renderWithProviders(<TodayScreen />);
+
+  expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
+});
+
+test('loads again on Retry after an error', async () => {
+  mockApi('get', '/members/:memberId/today', createProblemResponse(400, 'invalid_request'));
+  const { user } = await renderWithProviders(<TodayScreen />);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockMemberApi();
+
+  await user.press(retryButton);
+
+  await waitFor(() => expect(screen.getByText('Macros')).toBeOnTheScreen());
+});

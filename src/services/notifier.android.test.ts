@@ -1,0 +1,83 @@
+import * as Notifications from 'expo-notifications';
+
+import { createDeviceNotifier } from './notifier';
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+  clearLastNotificationResponse: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const library = jest.mocked(Notifications);
+const notifier = createDeviceNotifier();
+
+const createResponse = (path) => ({ notification: { request: { content: { data: { path } } } } });
+
+beforeEach(() => jest.clearAllMocks());
+
+test.each([
+  [{ granted: true, canAskAgain: true }, 'granted'],
+  [{ granted: false, canAskAgain: true }, 'undetermined'],
+  [{ granted: false, canAskAgain: false }, 'denied'],
+])('reads the permission %j as %s', async (status, expectedPermission) => {
+  library.getPermissionsAsync.mockResolvedValue(status);
+
+  expect(await notifier.getPermission()).toBe(expectedPermission);
+});
+
+test('creates the channel before it prompts', async () => {
+  await notifier.requestPermission();
+
+  expect(library.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(library.requestPermissionsAsync.mock.invocationCallOrder[0]);
+});
+
+test('schedules a one-off notification under the id of the reminder', async () => {
+  const fireAt = new Date(2027, 0, 11, 18);
+
+  await notifier.schedule({ id: 'steps:1', fireAt, title: 'Title', body: 'Body', path: '/habits/steps' });
+
+  expect(library.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
+    identifier: 'steps:1',
+    content: { data: { path: '/habits/steps' } },
+    trigger: { type: 'date', date: fireAt, channelId: 'reminders' },
+  });
+});
+
+test('returns the device token with its platform', async () => {
+  library.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'token-1' });
+
+  expect(await notifier.getToken()).toEqual({ token: 'token-1', platform: 'android' });
+});
+
+test('returns no token when the request throws', async () => {
+  library.getDevicePushTokenAsync.mockRejectedValue(new Error('Default FirebaseApp is not initialized'));
+
+  expect(await notifier.getToken()).toBeNull();
+});
+
+test('reports the tap that launched the app, and clears it', () => {
+  library.getLastNotificationResponse.mockReturnValueOnce(createResponse('/habits/steps'));
+  const handler = jest.fn();
+
+  notifier.onReceive(handler);
+
+  expect(handler.mock.calls).toEqual([['/habits/steps']]);
+  expect(library.clearLastNotificationResponse).toHaveBeenCalled();
+});
+
+test('reports a tap while the app runs', () => {
+  const handler = jest.fn();
+  notifier.onReceive(handler);
+
+  library.addNotificationResponseReceivedListener.mock.lastCall[0](createResponse('/habits/mood_1_5'));
+
+  expect(handler.mock.calls).toEqual([['/habits/mood_1_5']]);
+});

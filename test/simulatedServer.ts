@@ -1,0 +1,58 @@
+import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
+
+import { createDaySummary, createTodaySummary } from './factories/days';
+
+export const FAULTS = ['dropRequest', 'dropResponse', 'status429', 'status500', 'status500AfterCommit', 'status503'] as const;
+
+const LATENCY_MS = 50;
+
+const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENCY_MS));
+
+/**
+ * An axios adapter that follows the server's rules for logs (idempotent, newer `updatedAt` wins) and for
+ * tokens, with latency in both directions. Each request consumes the first of `faults`.
+ */
+export function createSimulatedServer() {
+  const rows = new Map<string, any>();
+  const state = { faults: [] as (typeof FAULTS)[number][], isOnline: true, accessTokenVersion: 1 };
+
+  function upsertRow(key: string, row: { updatedAt: string }) {
+    if (!rows.has(key) || rows.get(key).updatedAt <= row.updatedAt) rows.set(key, row);
+    return rows.get(key);
+  }
+
+  function getDay() {
+    return createDaySummary({
+      habitEntries: [...rows.values()].filter(({ habitKey, value }) => habitKey && value !== null),
+      foodLogs: [...rows.values()].filter(({ id, isDeleted }) => id && !isDeleted),
+    });
+  }
+
+  function handleRequest({ url = '', data, headers }: InternalAxiosRequestConfig): [number, unknown] {
+    const accessToken = `access-${state.accessTokenVersion}`;
+    if (url.endsWith('/auth/refresh')) return [200, { accessToken, refreshToken: 'refresh' }];
+    if (headers.Authorization !== `Bearer ${accessToken}`) return [401, { code: 'unauthenticated' }];
+    if (url.includes('/today')) return [200, createTodaySummary({ day: getDay() })];
+
+    const body = JSON.parse(data);
+    if (url.endsWith('/habit-entries')) return [200, upsertRow(body.habitKey, { ...body, source: 'manual' })];
+    const id = url.split('/').at(-1) ?? '';
+    return [200, upsertRow(id, { ...body, id })];
+  }
+
+  async function adapter(config: InternalAxiosRequestConfig) {
+    const fault = state.isOnline ? state.faults.shift() : 'dropRequest';
+    await waitForLatency();
+    const isHandled = fault === undefined || fault === 'dropResponse' || fault === 'status500AfterCommit';
+    const reply = isHandled ? handleRequest(config) : undefined;
+    await waitForLatency();
+
+    if (fault === 'dropRequest' || fault === 'dropResponse') throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+    const [status, data] = fault ? [Number(fault.match(/\d+/)), {}] : reply!;
+    const response = { status, data, statusText: '', headers: {}, config };
+    if (status >= 400) throw new AxiosError(`status ${status}`, undefined, config, undefined, response);
+    return response;
+  }
+
+  return { adapter, state, getDay };
+}
