@@ -8,7 +8,11 @@ const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
-const EXPECTED_ENTITLEMENTS = ['aps-environment', 'com.apple.developer.healthkit', 'com.apple.developer.healthkit.access'];
+const EXPECTED_ENTITLEMENTS = [
+  'aps-environment',
+  'com.apple.developer.healthkit',
+  'com.apple.developer.healthkit.access',
+];
 
 const EXPECTED_USAGE_KEYS = [
   'NSCameraUsageDescription',
@@ -44,24 +48,46 @@ function generateProjects(projectDirectory) {
 }
 
 function checkProjects(projectDirectory) {
-  const findMatches = (file, pattern) => [...fs.readFileSync(path.join(projectDirectory, file), 'utf8').matchAll(pattern)];
+  const findMatches = (file, pattern) => [
+    ...fs.readFileSync(path.join(projectDirectory, file), 'utf8').matchAll(pattern),
+  ];
   const listNames = (matches) => matches.map(([, name]) => name).sort();
 
-  assert.deepEqual(listNames(findMatches('ios/Sorrel/Sorrel.entitlements', /<key>(.+?)<\/key>/g)), EXPECTED_ENTITLEMENTS);
+  assert.deepEqual(
+    listNames(findMatches('ios/Sorrel/Sorrel.entitlements', /<key>(.+?)<\/key>/g)),
+    EXPECTED_ENTITLEMENTS,
+  );
 
-  const usageTexts = findMatches('ios/Sorrel/Info.plist', /<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g);
+  const usageTexts = findMatches(
+    'ios/Sorrel/Info.plist',
+    /<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)<\/string>/g,
+  );
   // expo-dev-client adds this key for debug builds, with a build phase that strips it from a release.
   const releaseTexts = usageTexts.filter(([, key]) => key !== 'NSLocalNetworkUsageDescription');
-  assert.ok(findMatches('ios/Sorrel.xcodeproj/project.pbxproj', /Strip Local Network Keys for Release/g).length > 0);
+  assert.ok(
+    findMatches('ios/Sorrel.xcodeproj/project.pbxproj', /Strip Local Network Keys for Release/g).length > 0,
+  );
   assert.deepEqual(listNames(releaseTexts), EXPECTED_USAGE_KEYS);
-  for (const [, key, text] of releaseTexts) assert.match(text, /^Sorrel /, `${key} has the default text "${text}"`);
+  for (const [, key, text] of releaseTexts)
+    assert.match(text, /^Sorrel /, `${key} has the default text "${text}"`);
 
   const manifestFile = 'android/app/src/main/AndroidManifest.xml';
-  const permissions = findMatches(manifestFile, /<uses-permission android:name="(?:android\.permission\.)?(.+?)"(.*?)\/>/g);
-  const requestedPermissions = permissions.filter(([, , attributes]) => !attributes.includes('tools:node="remove"'));
+  const permissions = findMatches(
+    manifestFile,
+    /<uses-permission android:name="(?:android\.permission\.)?(.+?)"(.*?)\/>/g,
+  );
+  const requestedPermissions = permissions.filter(
+    ([, , attributes]) => !attributes.includes('tools:node="remove"'),
+  );
   assert.deepEqual(listNames(requestedPermissions), EXPECTED_ANDROID_PERMISSIONS);
-  assert.equal(findMatches(manifestFile, /ACTION_SHOW_PERMISSIONS_RATIONALE/g).length, 1, 'Health Connect rationale intent count');
-  assert.deepEqual(listNames(findMatches('android/gradle.properties', /android\.minSdkVersion=(\d+)/g)), ['26']);
+  assert.equal(
+    findMatches(manifestFile, /ACTION_SHOW_PERMISSIONS_RATIONALE/g).length,
+    1,
+    'Health Connect rationale intent count',
+  );
+  assert.deepEqual(listNames(findMatches('android/gradle.properties', /android\.minSdkVersion=(\d+)/g)), [
+    '26',
+  ]);
 }
 
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'sorrel-prebuild-'));

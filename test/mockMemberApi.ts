@@ -4,8 +4,19 @@ import { HABIT_KEYS } from '../src/utils/habits';
 import { createDaySummary, createTodaySummary } from './factories/days';
 import { mockApi } from './mockApi';
 
-export function createHabitEntry(habitKey: HabitEntry['habitKey'], value: number, overrides: Partial<HabitEntry> = {}): HabitEntry {
-  return { date: toLocalDate(), habitKey, value, source: 'manual', updatedAt: '2027-01-01T00:00:00.000Z', ...overrides };
+export function createHabitEntry(
+  habitKey: HabitEntry['habitKey'],
+  value: number,
+  overrides: Partial<HabitEntry> = {},
+): HabitEntry {
+  return {
+    date: toLocalDate(),
+    habitKey,
+    value,
+    source: 'manual',
+    updatedAt: '2027-01-01T00:00:00.000Z',
+    ...overrides,
+  };
 }
 
 interface MemberData {
@@ -27,7 +38,9 @@ export function mockMemberApi({ day, summary, habitEntries = [], settings }: Mem
 
   function storeEntry(entry: HabitEntry) {
     const getKey = ({ date, habitKey, source }: HabitEntry) => `${date}:${habitKey}:${source}`;
-    entries = [...entries.filter((other) => getKey(other) !== getKey(entry)), entry].filter(({ value }) => value !== null);
+    entries = [...entries.filter((other) => getKey(other) !== getKey(entry)), entry].filter(
+      ({ value }) => value !== null,
+    );
     return entry;
   }
 
@@ -35,9 +48,14 @@ export function mockMemberApi({ day, summary, habitEntries = [], settings }: Mem
   mockApi('get', '/members/:memberId/habit-settings', () => currentSettings);
   return {
     summaryRequests: mockApi('get', '/members/:memberId/today', ({ query: { date } }) =>
-      createTodaySummary({ day: createDaySummary({ date, habitEntries: entries.filter((entry) => entry.date === date), ...day }), ...summary }),
+      createTodaySummary({
+        day: createDaySummary({ date, habitEntries: entries.filter((entry) => entry.date === date), ...day }),
+        ...summary,
+      }),
     ),
-    entryRequests: mockApi('put', '/members/:memberId/habit-entries', ({ body }) => storeEntry({ ...body, source: 'manual' })),
+    entryRequests: mockApi('put', '/members/:memberId/habit-entries', ({ body }) =>
+      storeEntry({ ...body, source: 'manual' }),
+    ),
     readingRequests: mockApi('post', '/members/:memberId/health-readings', ({ body }) => {
       body.readings.forEach(storeEntry);
       return Object.assign(currentSettings.healthSync, { lastSyncedAt: new Date().toISOString() });
@@ -45,7 +63,9 @@ export function mockMemberApi({ day, summary, habitEntries = [], settings }: Mem
     settingsRequests: mockApi('patch', '/members/:memberId/habit-settings', ({ body }) => {
       Object.assign(currentSettings.goals, body.goals);
       currentSettings.healthSync.isEnabled = body.isHealthSyncEnabled ?? currentSettings.healthSync.isEnabled;
-      currentSettings.reminders = currentSettings.reminders.map((reminder) => (reminder.habitKey === body.reminder?.habitKey ? body.reminder : reminder));
+      currentSettings.reminders = currentSettings.reminders.map((reminder) =>
+        reminder.habitKey === body.reminder?.habitKey ? body.reminder : reminder,
+      );
       return currentSettings;
     }),
   };

@@ -2,7 +2,14 @@ import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { createDaySummary, createTodaySummary } from './factories/days';
 
-export const FAULTS = ['dropRequest', 'dropResponse', 'status429', 'status500', 'status500AfterCommit', 'status503'] as const;
+export const FAULTS = [
+  'dropRequest',
+  'dropResponse',
+  'status429',
+  'status500',
+  'status500AfterCommit',
+  'status503',
+] as const;
 
 const LATENCY_MS = 50;
 
@@ -47,7 +54,8 @@ export function createSimulatedServer() {
     const reply = isHandled ? handleRequest(config) : undefined;
     await waitForLatency();
 
-    if (fault === 'dropRequest' || fault === 'dropResponse') throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+    if (fault === 'dropRequest' || fault === 'dropResponse')
+      throw new AxiosError('Network Error', 'ERR_NETWORK', config);
     const [status, data] = fault ? [Number(fault.match(/\d+/)), {}] : reply!;
     const response = { status, data, statusText: '', headers: {}, config };
     if (status >= 400) throw new AxiosError(`status ${status}`, undefined, config, undefined, response);

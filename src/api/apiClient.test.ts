@@ -17,7 +17,9 @@ async function signInWithExpiredToken() {
   configureApiClient(API_URL);
   await restoreSession(tokenStorage);
   const requests = mockApi('get', '/me', ({ headers }) =>
-    headers.get('Authorization') === `Bearer ${NEW_TOKENS.accessToken}` ? { id: MEMBER_ID } : createProblemResponse(401, 'unauthenticated'),
+    headers.get('Authorization') === `Bearer ${NEW_TOKENS.accessToken}`
+      ? { id: MEMBER_ID }
+      : createProblemResponse(401, 'unauthenticated'),
   );
   return { tokenStorage, requests };
 }
@@ -95,7 +97,9 @@ test('does not restore a session that was signed out during the refresh', async 
 
 test("does not retry a request with another account's token", async () => {
   const { requests } = await signInWithExpiredToken();
-  mockApi('post', '/auth/refresh', () => saveSession({ accountId: 'other-account', ...NEW_TOKENS }).then(() => NEW_TOKENS));
+  mockApi('post', '/auth/refresh', () =>
+    saveSession({ accountId: 'other-account', ...NEW_TOKENS }).then(() => NEW_TOKENS),
+  );
 
   await requestProblem();
 

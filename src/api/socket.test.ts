@@ -22,7 +22,9 @@ afterEach(() => {
 
 test('refreshes the token before reconnecting after a refused handshake', async () => {
   mockApi('post', '/auth/refresh', { accessToken: 'access-2', refreshToken: 'refresh-2' });
-  const tokenAtReconnection = new Promise((resolve) => fakeSocket.connect.mockImplementation(() => resolve(getCredentials()?.accessToken)));
+  const tokenAtReconnection = new Promise((resolve) =>
+    fakeSocket.connect.mockImplementation(() => resolve(getCredentials()?.accessToken)),
+  );
 
   await emitServerEvent('connect_error', new Error('unauthenticated'));
 

@@ -71,9 +71,15 @@ export function useLastHealthSync() {
 
 /** Syncs when the app opens, returns to the foreground or comes back online. */
 export function useAutomaticHealthSync(): void {
-  const isEnabled = useHabitSettings().data?.healthSync.isEnabled ?? false;
+  const { data: settings } = useHabitSettings();
   const isOffline = useIsOffline();
   const { isSyncing } = useLastHealthSync();
   const { mutate: syncHealth } = useSyncHealth();
-  useOnForeground(() => isSyncing || syncHealth({ shouldConnect: false }), isEnabled && !isOffline);
+
+  useOnForeground(
+    () => {
+      if (settings?.healthSync.isEnabled && !isSyncing) syncHealth({ shouldConnect: false });
+    },
+    settings !== undefined && !isOffline,
+  );
 }

@@ -6,7 +6,8 @@ import { createDurableQueue } from './durableQueue';
 
 const HOUR_MS = 3_600_000;
 
-const createHttpError = (status?: number) => new AxiosError('request failed', undefined, undefined, undefined, status && { status });
+const createHttpError = (status?: number) =>
+  new AxiosError('request failed', undefined, undefined, undefined, status && { status });
 
 /** `failures` maps a payload to the error that each of its deliveries throws. */
 async function openQueue(failures = {}, accountId = 'account-1') {
@@ -19,7 +20,8 @@ async function openQueue(failures = {}, accountId = 'account-1') {
     },
   });
   await queue.open({ accountId, queryClient: new QueryClient() });
-  const listStates = () => queue.store.getState().map(({ payload, problem }) => `${payload} ${problem ? 'set aside' : 'pending'}`);
+  const listStates = () =>
+    queue.store.getState().map(({ payload, problem }) => `${payload} ${problem ? 'set aside' : 'pending'}`);
   return { queue, attempts, listStates };
 }
 

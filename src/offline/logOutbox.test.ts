@@ -19,17 +19,53 @@ const SEED = 20_270_111;
 const HISTORY_COUNT = 500;
 
 const stepArbitrary = fc.oneof(
-  { weight: 3, arbitrary: fc.record({ type: fc.constant('logHabit'), habitKey: fc.constantFrom('water_ml', 'steps'), value: fc.option(fc.nat(9000)) }) },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      type: fc.constant('logHabit'),
+      habitKey: fc.constantFrom('water_ml', 'steps'),
+      value: fc.option(fc.nat(9000)),
+    }),
+  },
   { weight: 3, arbitrary: fc.record({ type: fc.constant('addFood'), proteinG: fc.nat(3) }) },
-  { weight: 2, arbitrary: fc.record({ type: fc.constant('editFood'), index: fc.nat(), proteinG: fc.nat(99), isDeleted: fc.boolean() }) },
-  { weight: 4, arbitrary: fc.record({ type: fc.constant('wait'), durationMs: fc.constantFrom(30, 60, 110, 1200, 60_000) }) },
-  { weight: 2, arbitrary: fc.record({ type: fc.constant('injectFaults'), fault: fc.constantFrom(...FAULTS), count: fc.constantFrom(1, 2, 6) }) },
-  { weight: 5, arbitrary: fc.record({ type: fc.constantFrom('restart', 'refetch', 'expireToken', 'toggleNetwork', 'retrySetAside') }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      type: fc.constant('editFood'),
+      index: fc.nat(),
+      proteinG: fc.nat(99),
+      isDeleted: fc.boolean(),
+    }),
+  },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: fc.constant('wait'),
+      durationMs: fc.constantFrom(30, 60, 110, 1200, 60_000),
+    }),
+  },
+  {
+    weight: 2,
+    arbitrary: fc.record({
+      type: fc.constant('injectFaults'),
+      fault: fc.constantFrom(...FAULTS),
+      count: fc.constantFrom(1, 2, 6),
+    }),
+  },
+  {
+    weight: 5,
+    arbitrary: fc.record({
+      type: fc.constantFrom('restart', 'refetch', 'expireToken', 'toggleNetwork', 'retrySetAside'),
+    }),
+  },
 );
 
 /** One sorted line per row, so that a doubled row shows as a repeated line. */
 function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
-  return [...habitEntries.map(({ habitKey, value }) => `${habitKey}=${value}`), ...foodLogs.map(({ id, proteinG }) => `${id}=${proteinG}`)].sort();
+  return [
+    ...habitEntries.map(({ habitKey, value }) => `${habitKey}=${value}`),
+    ...foodLogs.map(({ id, proteinG }) => `${id}=${proteinG}`),
+  ].sort();
 }
 
 /** The real session, API client, query cache and outbox, against a simulated server. */
@@ -50,7 +86,17 @@ async function startSimulation() {
 
   function saveFood(id: string, proteinG: number, isDeleted: boolean) {
     expectedValues.set(id, isDeleted ? null : proteinG);
-    return enqueueLog('foodLog', { id, date, name: 'Oats', grams: null, proteinG, carbsG: 0, fatG: 0, isDeleted, updatedAt: createUpdatedAt() });
+    return enqueueLog('foodLog', {
+      id,
+      date,
+      name: 'Oats',
+      grams: null,
+      proteinG,
+      carbsG: 0,
+      fatG: 0,
+      isDeleted,
+      updatedAt: createUpdatedAt(),
+    });
   }
   const listSetAside = () => logOutbox.store.getState().filter(({ problem }) => problem);
 
@@ -59,8 +105,10 @@ async function startSimulation() {
       expectedValues.set(habitKey, value);
       return enqueueLog('habitEntry', { date, habitKey, value, updatedAt: createUpdatedAt() });
     },
-    addFood: ({ proteinG }) => saveFood(`food-${foodIds.push(`food-${foodIds.length + 1}`)}`, proteinG, false),
-    editFood: ({ index, proteinG, isDeleted }) => foodIds.length > 0 && saveFood(foodIds[index % foodIds.length], proteinG, isDeleted),
+    addFood: ({ proteinG }) =>
+      saveFood(`food-${foodIds.push(`food-${foodIds.length + 1}`)}`, proteinG, false),
+    editFood: ({ index, proteinG, isDeleted }) =>
+      foodIds.length > 0 && saveFood(foodIds[index % foodIds.length], proteinG, isDeleted),
     wait: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
     injectFaults: ({ fault, count }) => server.state.faults.push(...Array(count).fill(fault)),
     expireToken: () => server.state.accessTokenVersion++,
@@ -82,9 +130,19 @@ async function startSimulation() {
     actions,
     server,
     hasSetAside: () => listSetAside().length > 0,
-    listExpectedRows: () => [...expectedValues].filter(([, value]) => value !== null).map(([key, value]) => `${key}=${value}`).sort(),
+    listExpectedRows: () =>
+      [...expectedValues]
+        .filter(([, value]) => value !== null)
+        .map(([key, value]) => `${key}=${value}`)
+        .sort(),
     listShownRows: () =>
-      listRows(applyPendingLogs(todayOptions.queryKey, queryClient.getQueryData(todayOptions.queryKey), logOutbox.store.getState()).day),
+      listRows(
+        applyPendingLogs(
+          todayOptions.queryKey,
+          queryClient.getQueryData(todayOptions.queryKey),
+          logOutbox.store.getState(),
+        ).day,
+      ),
     /** Ends the faults, and runs until the outbox has nothing left to send. */
     async recover() {
       Object.assign(server.state, { faults: [], isOnline: true });
@@ -106,7 +164,8 @@ test(`loses and doubles no log in ${HISTORY_COUNT} random histories`, async () =
       for (const step of steps) {
         await simulation.actions[step.type](step);
         // A set-aside log leaves the screen for the list of unsent logs.
-        if (!simulation.hasSetAside()) expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
+        if (!simulation.hasSetAside())
+          expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
       }
 
       await simulation.recover();

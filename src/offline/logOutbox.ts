@@ -30,10 +30,17 @@ function applyLog<Response>(queryKey: QueryKey, response: Response, { kind, log 
 async function discardSupersededLogs(delivered: QueuedLog): Promise<void> {
   const { getRowKey } = getLogKind(delivered.kind);
   const entries = logOutbox.store.getState();
-  const earlierEntries = entries.slice(0, Math.max(0, entries.findIndex(({ payload }) => payload === delivered)));
+  const earlierEntries = entries.slice(
+    0,
+    Math.max(
+      0,
+      entries.findIndex(({ payload }) => payload === delivered),
+    ),
+  );
   for (const entry of earlierEntries) {
     const { kind, log } = entry.payload;
-    if (kind === delivered.kind && getRowKey(log) === getRowKey(delivered.log)) await logOutbox.discard(entry);
+    if (kind === delivered.kind && getRowKey(log) === getRowKey(delivered.log))
+      await logOutbox.discard(entry);
   }
 }
 

@@ -36,7 +36,9 @@ test.each([
 test('creates the channel before it prompts', async () => {
   await notifier.requestPermission();
 
-  expect(library.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(library.requestPermissionsAsync.mock.invocationCallOrder[0]);
+  expect(library.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
+    library.requestPermissionsAsync.mock.invocationCallOrder[0],
+  );
 });
 
 test('schedules a one-off notification under the id of the reminder', async () => {

@@ -10,7 +10,9 @@ const FLUID_OUNCE_ML = 29.5735295625;
 const createEntry = (habitKey, value, source = 'manual') => ({ date: '2027-01-11', habitKey, value, source });
 
 function listFireTimes(habitKey, entries, { now = NOON, goals = GOALS, isEnabled = true } = {}) {
-  return planReminders([{ habitKey, time: '18:00', isEnabled }], goals, entries, now).map(({ fireAt }) => fireAt);
+  return planReminders([{ habitKey, time: '18:00', isEnabled }], goals, entries, now).map(
+    ({ fireAt }) => fireAt,
+  );
 }
 
 test.each([
@@ -28,7 +30,9 @@ test('a manual value below the goal outranks a synced one above it', () => {
 });
 
 test('eight glasses of 8 fl oz meet a goal of 64 fl oz', () => {
-  const totalMl = Array(8).fill(8 * FLUID_OUNCE_ML).reduce((sum, value) => sum + value);
+  const totalMl = Array(8)
+    .fill(8 * FLUID_OUNCE_ML)
+    .reduce((sum, value) => sum + value);
   const goals = { ...GOALS, water_ml: 64 * FLUID_OUNCE_ML };
 
   expect(listFireTimes('water_ml', [createEntry('water_ml', totalMl)], { goals })[0]).toEqual(TOMORROW_AT_18);
@@ -49,7 +53,10 @@ test('plans nothing for a disabled reminder', () => {
 test('keeps the local time across a daylight-saving change', () => {
   const fireTimes = listFireTimes('steps', [], { now: new Date(2027, 2, 13, 12) });
 
-  expect(fireTimes.slice(0, 2)).toEqual([new Date('2027-03-13T18:00-05:00'), new Date('2027-03-14T18:00-04:00')]);
+  expect(fireTimes.slice(0, 2)).toEqual([
+    new Date('2027-03-13T18:00-05:00'),
+    new Date('2027-03-14T18:00-04:00'),
+  ]);
 });
 
 test('stays within the 64 pending notifications of iOS', () => {

@@ -31,16 +31,19 @@ export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
   const { units } = useAccount();
   const canEdit = useIsEnrolledMember();
   const { icon, tone } = HABIT_APPEARANCE[habitKey];
-  const addLabel = canEdit && onPress ? (
-    <AppText variant="label" tone="primary">
-      Add
-    </AppText>
-  ) : null;
+  const addLabel =
+    canEdit && onPress ? (
+      <AppText variant="label" tone="primary">
+        Add
+      </AppText>
+    ) : null;
 
   return (
     <ListRow
       title={HABIT_NAMES[habitKey]}
-      subtitle={day.value === null && !canEdit ? 'Not logged today' : describeValue(habitKey, day.value, goals, units)}
+      subtitle={
+        day.value === null && !canEdit ? 'Not logged today' : describeValue(habitKey, day.value, goals, units)
+      }
       icon={icon}
       iconTone={tone}
       trailing={

@@ -28,7 +28,10 @@ async function renderHabits(habitKey, habitEntries = [], account = createMember(
 }
 
 test('shows the manual value over a synced one, until she clears it', async () => {
-  const { pressButton } = await renderHabits('water_ml', [createHabitEntry('water_ml', 1500), createHabitEntry('water_ml', 500, { source: 'health' })]);
+  const { pressButton } = await renderHabits('water_ml', [
+    createHabitEntry('water_ml', 1500),
+    createHabitEntry('water_ml', 500, { source: 'health' }),
+  ]);
   expect(screen.getByText('1,500 of 2,000 ml')).toBeOnTheScreen();
 
   await pressButton('Edit water');
@@ -61,7 +64,11 @@ test('saves hours and minutes of sleep for an earlier day', async () => {
 });
 
 test('saves 233 lb again without drift', async () => {
-  const { pressButton, waitForSavedEntry } = await renderHabits('weight_kg', [createHabitEntry('weight_kg', 233 * POUND_KG)], createMember({ units: 'imperial' }));
+  const { pressButton, waitForSavedEntry } = await renderHabits(
+    'weight_kg',
+    [createHabitEntry('weight_kg', 233 * POUND_KG)],
+    createMember({ units: 'imperial' }),
+  );
 
   await pressButton('Edit weight');
   await pressButton('Save');
@@ -99,11 +106,16 @@ test('measures the day against her new goal', async () => {
 });
 
 test('averages only the logged days of the selected range', async () => {
-  const { user } = await renderHabits('steps', [createHabitEntry('steps', 9000), createHabitEntry('steps', 3000, { date: addDaysToDate(toLocalDate(), -20) })]);
+  const { user } = await renderHabits('steps', [
+    createHabitEntry('steps', 9000),
+    createHabitEntry('steps', 3000, { date: addDaysToDate(toLocalDate(), -20) }),
+  ]);
 
   await user.press(screen.getByRole('tab', { name: '30 days' }));
 
-  expect(screen.getByRole('img')).toHaveAccessibleName('Steps, last 30 days. Average 6,000 · goal met on 1 day');
+  expect(screen.getByRole('img')).toHaveAccessibleName(
+    'Steps, last 30 days. Average 6,000 · goal met on 1 day',
+  );
 });
 
 test('offers a lapsed member no way to log', async () => {

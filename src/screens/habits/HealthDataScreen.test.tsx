@@ -8,7 +8,12 @@ import { addDaysToDate, listDates, toLocalDate } from '../../utils/dates';
 import { HealthDataScreen } from './HealthDataScreen';
 
 const getPastDate = (dayCount) => addDaysToDate(toLocalDate(), -dayCount);
-const READINGS = listDates(getPastDate(119), 120).map((date) => ({ date, habitKey: 'steps', source: 'health', value: 8000 }));
+const READINGS = listDates(getPastDate(119), 120).map((date) => ({
+  date,
+  habitKey: 'steps',
+  source: 'health',
+  value: 8000,
+}));
 
 function ScreenWithSync() {
   useAutomaticHealthSync();
@@ -45,7 +50,9 @@ test.each([
 
   const { readingRequests } = await renderScreen({ readings: READINGS }, { isEnabled: true, lastSyncedAt });
 
-  await waitFor(() => expect(readingRequests.map(({ body }) => body.readings.length)).toEqual([expectedDayCount]));
+  await waitFor(() =>
+    expect(readingRequests.map(({ body }) => body.readings.length)).toEqual([expectedDayCount]),
+  );
 });
 
 test.each([

@@ -21,11 +21,18 @@ async function renderScreen(notifierState, reminder = WATER_REMINDER) {
   const requests = mockMemberApi({ settings: { reminders: [reminder] } });
   await renderWithProviders(<ScreenWithSchedule />, { services: { notifier } });
   const waterSwitch = await screen.findByRole('switch', { name: 'Water' });
-  return { ...requests, waterSwitch, listPaths: () => [...new Set(notifier.getState().scheduled.map(({ path }) => path))] };
+  return {
+    ...requests,
+    waterSwitch,
+    listPaths: () => [...new Set(notifier.getState().scheduled.map(({ path }) => path))],
+  };
 }
 
 test('switching a reminder on asks for permission and schedules it', async () => {
-  const { waterSwitch, listPaths } = await renderScreen({ permission: 'undetermined' }, { ...WATER_REMINDER, isEnabled: false });
+  const { waterSwitch, listPaths } = await renderScreen(
+    { permission: 'undetermined' },
+    { ...WATER_REMINDER, isEnabled: false },
+  );
 
   fireEvent(waterSwitch, 'valueChange', true);
 
@@ -42,7 +49,10 @@ test('switching a reminder off cancels it', async () => {
 });
 
 test('says that reminders are off when she refuses the prompt', async () => {
-  const { waterSwitch, settingsRequests } = await renderScreen({ promptAnswer: 'denied' }, { ...WATER_REMINDER, isEnabled: false });
+  const { waterSwitch, settingsRequests } = await renderScreen(
+    { promptAnswer: 'denied' },
+    { ...WATER_REMINDER, isEnabled: false },
+  );
 
   fireEvent(waterSwitch, 'valueChange', true);
 

@@ -17,13 +17,25 @@ export function SyncBanner() {
 
   const hasUnsentLogs = pendingCount + setAsideCount > 0;
   const banner = isOffline ? (
-    <Banner icon="cloud-offline" title="You're offline." message={pendingCount > 0 ? `${formatCount(pendingCount, 'log')} will sync later.` : undefined} />
+    <Banner
+      icon="cloud-offline"
+      title="You're offline."
+      message={pendingCount > 0 ? `${formatCount(pendingCount, 'log')} will sync later.` : undefined}
+    />
   ) : (
-    <Banner tone="error" title={`${formatCount(setAsideCount, 'log')} didn't save.`} message="Tap to review." />
+    <Banner
+      tone="error"
+      title={`${formatCount(setAsideCount, 'log')} didn't save.`}
+      message="Tap to review."
+    />
   );
 
   return hasUnsentLogs ? (
-    <Touchable accessibilityHint="Opens your unsent logs" onPress={() => navigation.navigate('UnsentLogs')} style={styles.container}>
+    <Touchable
+      accessibilityHint="Opens your unsent logs"
+      onPress={() => navigation.navigate('UnsentLogs')}
+      style={styles.container}
+    >
       {banner}
     </Touchable>
   ) : (

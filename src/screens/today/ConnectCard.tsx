@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { addMinutes } from 'date-fns';
 import { memo } from 'react';
 
@@ -12,7 +12,7 @@ import { formatCount } from '../../utils/numbers';
 type ConnectCardProps = Pick<TodaySummary, 'nextSession' | 'unreadMessageCount'>;
 
 export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessageCount }: ConnectCardProps) {
-  const openPath = useLinkTo();
+  const navigation = useNavigation();
   const { member } = useAccount();
   // A summary that was cached offline can name a session that has ended.
   const hasEnded = useClockValue(
@@ -27,7 +27,7 @@ export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessag
           subtitle={formatDateTime(nextSession.startsAt)}
           icon="people"
           iconTone="amber"
-          onPress={() => openPath('/sessions')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Connect', params: { section: 'sessions' } })}
         />
       )}
       <ListRow
@@ -40,7 +40,7 @@ export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessag
         icon="chatbubbles"
         iconTone="violet"
         trailing={unreadMessageCount > 0 ? <CountBadge count={unreadMessageCount} /> : undefined}
-        onPress={() => openPath('/messages')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Connect', params: { section: 'messages' } })}
       />
       {member?.status === 'active' && (
         <ListRow
@@ -48,7 +48,7 @@ export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessag
           subtitle="See what's ahead, move a day or pause"
           icon="calendar"
           iconTone="blue"
-          onPress={() => openPath('/week')}
+          onPress={() => navigation.navigate('Week')}
         />
       )}
     </RowGroup>

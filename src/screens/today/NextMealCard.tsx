@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import type { DaySummary } from '../../api/generated';
@@ -8,7 +8,7 @@ import { formatMealSummary, SLOT_STYLES } from '../meals/mealLabels';
 
 /** The first planned meal that she has not eaten. Ticking it brings up the one after. */
 export const NextMealCard = memo(function NextMealCard(day: Pick<DaySummary, 'meals' | 'foodLogs'>) {
-  const openPath = useLinkTo();
+  const navigation = useNavigation();
   const meal = listDayMeals(day).find(({ isEaten }) => !isEaten);
   if (!meal) return null;
   const { label, icon, tone } = SLOT_STYLES[meal.slot];
@@ -28,7 +28,7 @@ export const NextMealCard = memo(function NextMealCard(day: Pick<DaySummary, 'me
         icon={icon}
         iconTone={tone}
         control={<Tick label={`${meal.title} eaten`} isChecked={false} onChange={markEaten} />}
-        onPress={() => openPath('/meals')}
+        onPress={() => navigation.navigate('MealDetail', { date: meal.date, slot: meal.slot })}
       />
     </RowGroup>
   );

@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import type { ContentItem, DaySummary } from '../../api/generated';
@@ -71,7 +71,7 @@ export const ProgramSection = memo(function ProgramSection({
 });
 
 function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
-  const openPath = useLinkTo();
+  const navigation = useNavigation();
   return (
     <Card>
       <EmptyState
@@ -84,8 +84,15 @@ function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
         }
         action={
           isOnboarding
-            ? { label: 'Say hello to your coach', onPress: () => openPath('/messages') }
-            : { label: 'Browse the Library', onPress: () => openPath('/library') }
+            ? {
+                label: 'Say hello to your coach',
+                onPress: () =>
+                  navigation.navigate('Tabs', { screen: 'Connect', params: { section: 'messages' } }),
+              }
+            : {
+                label: 'Browse the Library',
+                onPress: () => navigation.navigate('Tabs', { screen: 'Library' }),
+              }
         }
       />
     </Card>

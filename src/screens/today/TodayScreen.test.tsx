@@ -12,10 +12,34 @@ import { TodayScreen } from './TodayScreen';
 import * as upNextModule from './UpNextCard';
 
 const date = toLocalDate();
-const WORKOUT = { id: 'workout-1', type: 'workout', workoutStyle: 'strength', title: 'Lower body', durationMin: 35, equipment: [], exercises: [] };
-const BREATHWORK = { ...WORKOUT, id: 'breathwork-1', type: 'breathwork', title: 'Box breathing', durationMin: 5 };
+const WORKOUT = {
+  id: 'workout-1',
+  type: 'workout',
+  workoutStyle: 'strength',
+  title: 'Lower body',
+  durationMin: 35,
+  equipment: [],
+  exercises: [],
+};
+const BREATHWORK = {
+  ...WORKOUT,
+  id: 'breathwork-1',
+  type: 'breathwork',
+  title: 'Box breathing',
+  durationMin: 5,
+};
 const PROGRAM = { date, isPaused: false, items: [WORKOUT, BREATHWORK] };
-const LUNCH = { date, slot: 'lunch', recipeId: 'recipe-1', title: 'Rice bowl', servings: 1, proteinG: 20, carbsG: 30, fatG: 10, isFlagged: false };
+const LUNCH = {
+  date,
+  slot: 'lunch',
+  recipeId: 'recipe-1',
+  title: 'Rice bowl',
+  servings: 1,
+  proteinG: 20,
+  carbsG: 30,
+  fatG: 10,
+  isFlagged: false,
+};
 const DINNER = { ...LUNCH, slot: 'dinner', title: 'Miso salmon' };
 const COHORT = { id: 'cohort-1', sessionAt: '2099-01-14T23:00:00.000Z', capacity: 8, seatedCount: 6 };
 
@@ -28,7 +52,10 @@ async function renderToday(data, account = createMember()) {
 }
 
 function renderOnboarding(cohort) {
-  return renderToday({ summary: { onboarding: { cohort, isPlanConfirmed: false } } }, createMember({ member: { status: 'onboarding' } }));
+  return renderToday(
+    { summary: { onboarding: { cohort, isPlanConfirmed: false } } },
+    createMember({ member: { status: 'onboarding' } }),
+  );
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -49,7 +76,9 @@ test('calls a program day without items a rest day', async () => {
 test('shows the welcome session with its seats', async () => {
   await renderOnboarding(COHORT);
 
-  expect(screen.getByRole('button', { name: /Welcome session/ })).toHaveTextContent(/Jan 14 at 6:00\sPM.*6 of 8/);
+  expect(screen.getByRole('button', { name: /Welcome session/ })).toHaveTextContent(
+    /Jan 14 at 6:00\sPM.*6 of 8/,
+  );
 });
 
 test('says that she is on the waitlist without a cohort', async () => {
@@ -65,7 +94,16 @@ test('shows the unread message count', async () => {
 });
 
 test('hides a cached session that has ended', async () => {
-  await renderToday({ summary: { nextSession: { id: 'session-1', title: 'Group coaching', startsAt: '2020-01-01T00:00:00.000Z', durationMin: 45 } } });
+  await renderToday({
+    summary: {
+      nextSession: {
+        id: 'session-1',
+        title: 'Group coaching',
+        startsAt: '2020-01-01T00:00:00.000Z',
+        durationMin: 45,
+      },
+    },
+  });
 
   expect(screen.queryByText('Group coaching')).toBeNull();
 });
@@ -105,7 +143,9 @@ test('a meal tick re-renders the rings, and neither the screen nor the other car
 });
 
 test('quick-add starts from the synced value shown', async () => {
-  const { user } = await renderToday({ habitEntries: [createHabitEntry('water_ml', 500, { source: 'health' })] });
+  const { user } = await renderToday({
+    habitEntries: [createHabitEntry('water_ml', 500, { source: 'health' })],
+  });
 
   await user.press(screen.getByRole('button', { name: 'Add 250 ml of water' }));
 

@@ -4,9 +4,12 @@ import { toLocalDate } from '../../utils/dates';
 
 const store = { isAvailable: true, steps: {}, waterLiters: {}, sleepSamples: [], weighIns: [] };
 
-const replyWithDailySum = (sums, { date }, callback) => callback(null, { value: sums[toLocalDate(date)] ?? 0 });
-const startsInRange = ({ startDate, endDate }) => (sample) =>
-  new Date(sample.startDate) >= new Date(startDate) && new Date(sample.startDate) < new Date(endDate);
+const replyWithDailySum = (sums, { date }, callback) =>
+  callback(null, { value: sums[toLocalDate(date)] ?? 0 });
+const startsInRange =
+  ({ startDate, endDate }) =>
+  (sample) =>
+    new Date(sample.startDate) >= new Date(startDate) && new Date(sample.startDate) < new Date(endDate);
 
 // As under the New Architecture, the methods are on the prototype. This requires the patch to index.js.
 NativeModules.AppleHealthKit = Object.create({
@@ -18,20 +21,28 @@ NativeModules.AppleHealthKit = Object.create({
   getWeightSamples: (options, callback) =>
     callback(
       null,
-      store.weighIns.filter(startsInRange(options)).map(({ startDate, weightKg }) => ({ startDate, value: options.unit === 'gram' ? weightKg * 1000 : weightKg / 0.45359237 })),
+      store.weighIns
+        .filter(startsInRange(options))
+        .map(({ startDate, weightKg }) => ({
+          startDate,
+          value: options.unit === 'gram' ? weightKg * 1000 : weightKg / 0.45359237,
+        })),
     ),
 });
 
 const healthSource = require('./appleHealthSource').createAppleHealthSource();
 
 function createSleepSample(value, start, end, sourceName = 'iPhone') {
-  const formatDate = (text) => `2027-${text.replace(/(\d\d:\d\d)(-\d{4})?/, (_match, time, offset = '-0500') => `${time}:00.000${offset}`)}`;
+  const formatDate = (text) =>
+    `2027-${text.replace(/(\d\d:\d\d)(-\d{4})?/, (_match, time, offset = '-0500') => `${time}:00.000${offset}`)}`;
   return { value, startDate: formatDate(start), endDate: formatDate(end), sourceName };
 }
 
 const readDay = (date = '2027-01-11') => healthSource.readDailyTotals(date, date);
 
-beforeEach(() => Object.assign(store, { isAvailable: true, steps: {}, waterLiters: {}, sleepSamples: [], weighIns: [] }));
+beforeEach(() =>
+  Object.assign(store, { isAvailable: true, steps: {}, waterLiters: {}, sleepSamples: [], weighIns: [] }),
+);
 
 test('asks to read four types and to write none', async () => {
   await healthSource.requestAccess();
@@ -53,7 +64,9 @@ test('returns no reading for a day without data', async () => {
 });
 
 test('treats an error for an empty day as no data', async () => {
-  NativeModules.AppleHealthKit.getStepCount.mockImplementationOnce((_options, callback) => callback({ domain: 'AppleHealthKit' }));
+  NativeModules.AppleHealthKit.getStepCount.mockImplementationOnce((_options, callback) =>
+    callback({ domain: 'AppleHealthKit' }),
+  );
 
   expect(await readDay()).toEqual([]);
 });
@@ -61,7 +74,9 @@ test('treats an error for an empty day as no data', async () => {
 test('converts water from liters', async () => {
   store.waterLiters = { '2027-01-11': 1.25 };
 
-  expect(await readDay()).toEqual([{ date: '2027-01-11', habitKey: 'water_ml', source: 'health', value: 1250 }]);
+  expect(await readDay()).toEqual([
+    { date: '2027-01-11', habitKey: 'water_ml', source: 'health', value: 1250 },
+  ]);
 });
 
 test('returns the last weigh-in of the day in kilograms', async () => {
@@ -82,9 +97,14 @@ test('reads each day once across a daylight-saving change', async () => {
 });
 
 test('counts a night across midnight on the day she wakes', async () => {
-  store.sleepSamples = [createSleepSample('CORE', '01-10T23:05', '01-10T23:50'), createSleepSample('DEEP', '01-10T23:50', '01-11T05:59')];
+  store.sleepSamples = [
+    createSleepSample('CORE', '01-10T23:05', '01-10T23:50'),
+    createSleepSample('DEEP', '01-10T23:50', '01-11T05:59'),
+  ];
 
-  expect(await readDay()).toEqual([{ date: '2027-01-11', habitKey: 'sleep_min', source: 'health', value: 414 }]);
+  expect(await readDay()).toEqual([
+    { date: '2027-01-11', habitKey: 'sleep_min', source: 'health', value: 414 },
+  ]);
 });
 
 test('counts overlapping sleep sources once', async () => {

@@ -1,6 +1,9 @@
 import { NativeModules } from 'react-native';
 
-const ALL_PERMISSIONS = ['Steps', 'Hydration', 'Weight', 'SleepSession'].map((recordType) => ({ accessType: 'read', recordType }));
+const ALL_PERMISSIONS = ['Steps', 'Hydration', 'Weight', 'SleepSession'].map((recordType) => ({
+  accessType: 'read',
+  recordType,
+}));
 
 const nativeModule = {
   getSdkStatus: jest.fn(),
@@ -16,7 +19,9 @@ NativeModules.HealthConnect = nativeModule;
 const healthSource = require('./healthConnectSource').createHealthConnectSource();
 
 function mockGroups(recordType, groups) {
-  nativeModule.aggregateGroupByPeriod.mockImplementation(async (request) => (request.recordType === recordType ? groups : []));
+  nativeModule.aggregateGroupByPeriod.mockImplementation(async (request) =>
+    request.recordType === recordType ? groups : [],
+  );
 }
 
 function mockRecordPages(recordType, pages) {
@@ -54,12 +59,16 @@ test('reads only the granted record types', async () => {
 
   await readDay();
 
-  expect(nativeModule.aggregateGroupByPeriod.mock.calls.map(([{ recordType }]) => recordType)).toEqual(['Steps']);
+  expect(nativeModule.aggregateGroupByPeriod.mock.calls.map(([{ recordType }]) => recordType)).toEqual([
+    'Steps',
+  ]);
   expect(nativeModule.readRecords).not.toHaveBeenCalled();
 });
 
 test('takes steps from the aggregate that merges sources', async () => {
-  mockGroups('Steps', [{ startTime: '2027-01-11T00:00', result: { COUNT_TOTAL: 8000, dataOrigins: ['phone', 'watch'] } }]);
+  mockGroups('Steps', [
+    { startTime: '2027-01-11T00:00', result: { COUNT_TOTAL: 8000, dataOrigins: ['phone', 'watch'] } },
+  ]);
 
   expect(await readDay()).toEqual([{ date: '2027-01-11', habitKey: 'steps', source: 'health', value: 8000 }]);
 });
@@ -71,7 +80,9 @@ test('returns no reading for a day whose total is 0', async () => {
 });
 
 test('reads water in milliliters', async () => {
-  mockGroups('Hydration', [{ startTime: '2027-01-11T00:00', result: { VOLUME_TOTAL: { inLiters: 1.25, inMilliliters: 1250 } } }]);
+  mockGroups('Hydration', [
+    { startTime: '2027-01-11T00:00', result: { VOLUME_TOTAL: { inLiters: 1.25, inMilliliters: 1250 } } },
+  ]);
 
   expect(await readDay()).toMatchObject([{ habitKey: 'water_ml', value: 1250 }]);
 });
@@ -98,18 +109,32 @@ test('aggregates overlapping sleep sessions once, on the day she wakes', async (
   mockRecordPages('SleepSession', [
     [
       { startTime: '2027-01-11T04:05:00Z', endTime: '2027-01-11T10:30:00Z', metadata: { device: null } },
-      { startTime: '2027-01-11T04:30:00Z', endTime: '2027-01-11T10:59:00Z', metadata: { device: { type: 2 } } },
+      {
+        startTime: '2027-01-11T04:30:00Z',
+        endTime: '2027-01-11T10:59:00Z',
+        metadata: { device: { type: 2 } },
+      },
     ],
   ]);
   nativeModule.aggregateRecord.mockImplementation(async ({ timeRangeFilter: { startTime, endTime } }) => ({
     SLEEP_DURATION_TOTAL: (Date.parse(endTime) - Date.parse(startTime)) / 1000,
   }));
 
-  expect(await readDay()).toEqual([{ date: '2027-01-11', habitKey: 'sleep_min', source: 'health', value: 414 }]);
+  expect(await readDay()).toEqual([
+    { date: '2027-01-11', habitKey: 'sleep_min', source: 'health', value: 414 },
+  ]);
 });
 
 test('marks sleep that a watch recorded as wearable', async () => {
-  mockRecordPages('SleepSession', [[{ startTime: '2027-01-11T04:00:00Z', endTime: '2027-01-11T11:00:00Z', metadata: { device: { type: 1 } } }]]);
+  mockRecordPages('SleepSession', [
+    [
+      {
+        startTime: '2027-01-11T04:00:00Z',
+        endTime: '2027-01-11T11:00:00Z',
+        metadata: { device: { type: 1 } },
+      },
+    ],
+  ]);
   nativeModule.aggregateRecord.mockResolvedValue({ SLEEP_DURATION_TOTAL: 24_000 });
 
   expect(await readDay()).toMatchObject([{ source: 'wearable', value: 400 }]);
