@@ -10,6 +10,12 @@ const BYTES_PER_MB = 1024 * 1024;
 const MAX_BYTECODE_MB = 7;
 const NON_RELEASE_SOURCE_PATTERN = /^\/?(dev|server|test|e2e)\/|\.test\.tsx?$/;
 const EXPECTED_FONT_PATTERN = /^(Figtree_\d00[A-Za-z]+|Marcellus_400Regular|Ionicons)$/;
+const RELEASE_SETTINGS = {
+  EXPO_PUBLIC_API_URL: 'https://api.example.com',
+  EXPO_PUBLIC_TERMS_URL: 'https://example.com/terms',
+  EXPO_PUBLIC_PRIVACY_URL: 'https://example.com/privacy',
+  EXPO_PUBLIC_SUPPORT_EMAIL: 'support@example.com',
+};
 
 const readJson = (file) => JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY, file), 'utf8'));
 
@@ -17,7 +23,7 @@ function exportBundles() {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   execFileSync('npx', ['expo', 'export', ...platformArguments, '--source-maps', '--dump-assetmap'], {
     cwd: ROOT_DIRECTORY,
-    env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
+    env: { ...RELEASE_SETTINGS, ...process.env },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }

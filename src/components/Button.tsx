@@ -37,6 +37,9 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
+  // A translucent gradient turns muddy, so a disabled primary button is drawn as a secondary one.
+  const isNeutral = disabled && variant === 'primary';
+  const labelTone = isNeutral ? 'default' : tone;
   const isCompact = size === 'small' || variant === 'text';
   return (
     <Touchable
@@ -44,9 +47,15 @@ export function Button({
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.base, isCompact && styles.compact, styles[variant], disabled && styles.disabled, style]}
+      style={[
+        styles.base,
+        isCompact && styles.compact,
+        styles[isNeutral ? 'secondary' : variant],
+        disabled && styles.disabled,
+        style,
+      ]}
     >
-      {variant === 'primary' && (
+      {variant === 'primary' && !isNeutral && (
         <LinearGradient
           colors={gradients.button}
           start={{ x: 0, y: 0 }}
@@ -55,10 +64,10 @@ export function Button({
         />
       )}
       {isLoading && <ActivityIndicator size={16} color={tones[tone]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 19} tone={tone} />}
+      {icon && !isLoading && <Icon name={icon} size={isCompact ? 16 : 19} tone={labelTone} />}
       <AppText
         variant={isCompact ? 'label' : 'bodyStrong'}
-        tone={tone}
+        tone={labelTone}
         align="center"
         style={[styles.label, variant !== 'text' && styles.boldLabel]}
       >

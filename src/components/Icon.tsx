@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
 import { View } from 'react-native';
 
 import { applyOpacity, tones, type Tone } from '../theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = IoniconsIconName;
 
 interface IconProps {
   name: IconName;

@@ -46,7 +46,7 @@ export function OfflineState({ onRetry }: { onRetry?: () => void }) {
       icon="cloud-offline"
       tone="amber"
       title="You're offline."
-      message="This will be here as soon as you're connected again."
+      message="This will load once you're connected."
       action={onRetry && { label: 'Retry', onPress: onRetry }}
     />
   );

@@ -152,7 +152,7 @@ export const fieldStyles = StyleSheet.create({
     alignItems: 'center',
     borderRadius: radii.field,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.fieldBorder,
     backgroundColor: colors.field,
   },
   focused: { borderColor: colors.primary },

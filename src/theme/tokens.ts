@@ -4,6 +4,7 @@ export const colors = {
   surfaceRaised: '#212833',
   field: '#0D131C',
   border: 'rgba(255, 255, 255, 0.08)',
+  fieldBorder: 'rgba(255, 255, 255, 0.14)',
   borderStrong: 'rgba(255, 255, 255, 0.34)',
   divider: 'rgba(255, 255, 255, 0.06)',
   backdrop: 'rgba(2, 6, 23, 0.72)',

@@ -2,7 +2,6 @@ import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Marcellus_400Regular } from '@expo-google-fonts/marcellus/400Regular';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TextStyle } from 'react-native';
 
 /** The argument of `useFonts`. Importing each weight by path keeps the other font files out of the bundle. */
@@ -11,7 +10,7 @@ export const fontAssets = {
   Figtree_600SemiBold,
   Figtree_700Bold,
   Marcellus_400Regular,
-  ...Ionicons.font,
+  Ionicons: require('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
 };
 
 export const fonts = {

@@ -57,6 +57,7 @@ export function WelcomeSessionScreen() {
 
 function BookedSession({ cohort }: { cohort: Cohort }) {
   const memberId = useAccount().id;
+  const navigation = useNavigation();
   const [isChanging, setIsChanging] = useState(false);
   return (
     <FadeIn>
@@ -87,7 +88,8 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
           icon="videocam"
           iconTone="blue"
           title="A video call"
-          subtitle="Join from Sessions, in the Connect tab"
+          subtitle="Join it, or add it to your calendar"
+          onPress={() => navigation.navigate('GroupSession', { sessionId: cohort.sessionId })}
         />
         <ListRow
           icon="calendar"
@@ -108,6 +110,7 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
 }
 
 function Waitlist() {
+  const navigation = useNavigation();
   return (
     <FadeIn>
       <ScreenIntro
@@ -118,12 +121,20 @@ function Waitlist() {
       />
       <SectionHeader title="In the meantime" />
       <RowGroup>
-        <ListRow icon="barbell" title="Try a workout" subtitle="The whole Library is already yours" />
+        <ListRow
+          icon="barbell"
+          title="Try a workout"
+          subtitle="The whole Library is already yours"
+          onPress={() => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true })}
+        />
         <ListRow
           icon="chatbubbles"
           iconTone="violet"
           title="Ask us anything"
-          subtitle="Write to the program lead in Connect"
+          subtitle="Write to the program lead"
+          onPress={() =>
+            navigation.navigate('Tabs', { screen: 'Connect', params: { section: 'messages' } }, { pop: true })
+          }
         />
       </RowGroup>
     </FadeIn>

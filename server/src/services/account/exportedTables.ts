@@ -1,53 +1,112 @@
-import { eq, type SQL } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { type PgColumn, type PgTable, QueryBuilder } from 'drizzle-orm/pg-core';
 import { users } from '../../db/schema/accounts.js';
 import { auditEvents } from '../../db/schema/admin.js';
+import { complimentaryGrants, subscriptionEvents, subscriptions } from '../../db/schema/billing.js';
+import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
 import {
-  announcedStates,
-  complimentaryGrants,
-  subscriptionEvents,
-  subscriptions,
-} from '../../db/schema/billing.js';
-import { checkInReminders, checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
-import { habitEntries, habitGoals } from '../../db/schema/habits.js';
+  forumBlocks,
+  forumLikes,
+  forumPosts,
+  forumReports,
+  forumSuspensions,
+} from '../../db/schema/community.js';
+import { habitEntries, habitGoals, healthConnections, reminders } from '../../db/schema/habits.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
+import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
+import { messages } from '../../db/schema/messages.js';
 import { notifications } from '../../db/schema/notifications.js';
-import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
-import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
+import {
+  foodLogs,
+  groceryChecks,
+  groceryLists,
+  manualGroceryItems,
+  mealPlanEntries,
+  recipes,
+} from '../../db/schema/nutrition.js';
+import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 
 export interface ExportedTable {
   table: PgTable;
   /** Selects the rows that the user may see. */
   createCondition: (userId: string) => SQL | undefined;
   omittedColumns?: PgColumn[];
+  /** Adds a `title` column from the row that `foreignKey` references. */
+  titleSource?: { foreignKey: PgColumn; table: typeof recipes | typeof contentItems };
+}
+
+interface ExportOptions extends Pick<ExportedTable, 'omittedColumns' | 'titleSource'> {
+  /** Leaves out the tombstones of rows that the user has deleted. */
+  isDeletedColumn?: PgColumn;
 }
 
 /** Exports the rows whose `ownerColumn` is the user's id. */
-function exportByOwner(ownerColumn: PgColumn, omittedColumns?: PgColumn[]): ExportedTable {
-  return { table: ownerColumn.table, createCondition: (userId) => eq(ownerColumn, userId), omittedColumns };
+function exportByOwner(
+  ownerColumn: PgColumn,
+  { isDeletedColumn, ...options }: ExportOptions = {},
+): ExportedTable {
+  return {
+    ...options,
+    table: ownerColumn.table,
+    createCondition: (userId) => and(eq(ownerColumn, userId), isDeletedColumn && eq(isDeletedColumn, false)),
+  };
 }
+
+const selectSubmissionIds = (userId: string) =>
+  new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: mediaSubmissions.id })
+    .from(mediaSubmissions)
+    .where(eq(mediaSubmissions.memberId, userId));
 
 /** test/account/accountData.test.ts fails when a table is neither listed here nor exempted there. */
 export const EXPORTED_TABLES: ExportedTable[] = [
-  exportByOwner(users.id, [users.passwordHash]),
+  exportByOwner(users.id, { omittedColumns: [users.passwordHash] }),
   exportByOwner(memberProfiles.userId),
   exportByOwner(intakes.memberId),
   exportByOwner(notifications.userId),
-  exportByOwner(subscriptions.userId, [subscriptions.purchaseToken]),
+  exportByOwner(auditEvents.subjectId),
+
+  exportByOwner(subscriptions.userId, { omittedColumns: [subscriptions.purchaseToken] }),
   exportByOwner(subscriptionEvents.userId),
   exportByOwner(complimentaryGrants.userId),
-  exportByOwner(announcedStates.userId),
-  exportByOwner(auditEvents.subjectId),
-  exportByOwner(macroTargets.memberId),
-  exportByOwner(checkIns.memberId),
-  exportByOwner(confirmedFoodDays.memberId),
-  exportByOwner(checkInReminders.memberId),
+
   exportByOwner(habitEntries.memberId),
   exportByOwner(habitGoals.memberId),
-  exportByOwner(foodLogs.memberId),
-  exportByOwner(mealPlanEntries.memberId),
+  exportByOwner(healthConnections.memberId),
+  exportByOwner(reminders.memberId),
+
+  exportByOwner(checkIns.memberId),
+  exportByOwner(confirmedFoodDays.memberId),
+  exportByOwner(macroTargets.memberId),
+  exportByOwner(foodLogs.memberId, { isDeletedColumn: foodLogs.isDeleted }),
+  exportByOwner(mealPlanEntries.memberId, {
+    titleSource: { foreignKey: mealPlanEntries.recipeId, table: recipes },
+  }),
+  exportByOwner(groceryLists.memberId),
+  exportByOwner(groceryChecks.memberId),
+  exportByOwner(manualGroceryItems.memberId, { isDeletedColumn: manualGroceryItems.isDeleted }),
+
   exportByOwner(programDays.memberId),
-  exportByOwner(programDayItems.memberId),
-  exportByOwner(workoutLogs.memberId),
+  exportByOwner(programDayItems.memberId, {
+    titleSource: { foreignKey: programDayItems.contentId, table: contentItems },
+  }),
+  exportByOwner(workoutLogs.memberId, {
+    isDeletedColumn: workoutLogs.isDeleted,
+    titleSource: { foreignKey: workoutLogs.contentId, table: contentItems },
+  }),
+
+  exportByOwner(mediaSubmissions.memberId),
+  exportByOwner(mediaFiles.memberId, { omittedColumns: [mediaFiles.storageKey] }),
+  {
+    table: feedback,
+    createCondition: (userId) => inArray(feedback.submissionId, selectSubmissionIds(userId)),
+  },
+
+  exportByOwner(messages.memberId),
+  exportByOwner(forumPosts.authorId),
+  exportByOwner(forumLikes.userId),
+  exportByOwner(forumReports.reporterId),
+  exportByOwner(forumBlocks.blockerId),
+  exportByOwner(forumSuspensions.memberId),
 ];
