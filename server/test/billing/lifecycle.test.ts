@@ -77,7 +77,7 @@ describe('store events', () => {
       await advanceSubscription(member, action);
 
     expect(await listNotificationTitles(member)).toEqual([
-      "Your payment didn't go through",
+      "We haven't received your payment",
       'Your membership has ended',
     ]);
   });

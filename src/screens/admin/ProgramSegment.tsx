@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import type { ProgramOverview } from '../../api/generated';
 import {
@@ -18,7 +18,7 @@ import { SetupChecklistCard } from './SetupChecklistCard';
 import { Waitlist } from './Waitlist';
 
 function Seats({ upcomingCohorts, waitlist }: ProgramOverview) {
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const seatedCount = upcomingCohorts.reduce((sum, cohort) => sum + cohort.seatedCount, 0);
   const freeSeatCount = upcomingCohorts
     .filter(({ coach }) => coach !== null)
@@ -34,7 +34,7 @@ function Seats({ upcomingCohorts, waitlist }: ProgramOverview) {
       {waitlist.length > 0 && <Waitlist waitlist={waitlist} freeSeatCount={freeSeatCount} />}
       <SectionHeader
         title="Upcoming cohorts"
-        action={{ label: 'New cohort', icon: 'add', onPress: () => linkTo('/cohorts/new') }}
+        action={{ label: 'New cohort', icon: 'add', onPress: () => navigation.navigate('CohortEditor') }}
       />
       {upcomingCohorts.map((cohort) => (
         <CohortCard key={cohort.id} cohort={cohort} />

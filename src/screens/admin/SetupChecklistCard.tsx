@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -9,6 +9,7 @@ import { InviteSheet } from './InviteSheet';
 
 export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist }) {
   const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const loadRecipes = useLoadStarterRecipes();
   const [isInviting, setIsInviting] = useState(false);
 
@@ -36,13 +37,13 @@ export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist })
       isDone: checklist.hasCohort,
       title: 'Open a cohort',
       hint: 'New members meet their coach there',
-      start: () => linkTo('/cohorts/new'),
+      start: () => navigation.navigate('CohortEditor'),
     },
     {
       isDone: checklist.hasWeeklySession,
       title: 'Schedule the weekly session',
       hint: 'Group coaching for everyone',
-      start: () => linkTo('/sessions/new'),
+      start: () => navigation.navigate('SessionEditor'),
     },
   ];
   const doneCount = steps.filter(({ isDone }) => isDone).length;

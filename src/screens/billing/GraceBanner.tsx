@@ -12,8 +12,8 @@ export function GraceBanner() {
   return (
     <Banner
       icon="card"
-      title="Your payment didn't go through."
-      message={`Update it by ${formatShortDate(entitlement.accessEndsAt)} to keep your access.`}
+      title="We haven't received your payment."
+      message={`Update your payment method by ${formatShortDate(entitlement.accessEndsAt)} to keep your access.`}
       action={{ label: 'Update', onPress: () => openURL(STORE_MANAGEMENT_URL) }}
     />
   );

@@ -10,7 +10,7 @@ import { recordSubscriptionEvents } from './history.js';
 
 const GRACE_NOTIFICATION: NotificationContent = {
   category: 'billing',
-  title: "Your payment didn't go through",
+  title: "We haven't received your payment",
   body: 'You still have full access. Update your payment method to keep it.',
   path: '/subscription',
 };
@@ -65,18 +65,21 @@ export function changeEntitlement(
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const before = await lockMember(transaction, memberId);
-    const isChanged = await write(transaction);
-    const after = isChanged ? await getMember(transaction, memberId) : before;
+    if (!(await write(transaction))) return;
+    const after = await getMember(transaction, memberId);
 
     if (before.entitlement?.state === 'expired' && hasAccess(after.entitlement)) {
       await reseatReturningMember(transaction, after, before.entitlement.accessEndsAt);
     }
-    const isNewState = await announceState(transaction, after);
-    if (isChanged || isNewState) await announceAccountChange(transaction, memberId);
+    await announceState(transaction, after);
+    await announceAccountChange(transaction, memberId);
   });
 }
 
 /** Announces a state that the member entered by the clock alone. */
 export function announceEntitlement(context: Context, memberId: string): Promise<void> {
-  return changeEntitlement(context, memberId, async () => false);
+  return runInTransaction(context, async (transaction) => {
+    const isNewState = await announceState(transaction, await lockMember(transaction, memberId));
+    if (isNewState) await announceAccountChange(transaction, memberId);
+  });
 }

@@ -1,19 +1,14 @@
 import { subDays } from 'date-fns';
-import { and, eq, gt, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { announcedStates, subscriptions } from '../../db/schema/billing.js';
 import { defineJob } from '../jobQueue.js';
 import { listMembers } from '../members.js';
 import { announceEntitlement } from './entitlements.js';
-import { refreshSubscription } from './snapshots.js';
+import { refreshSubscriptions } from './snapshots.js';
 
 /** Stores keep retrying a failed payment after grace has ended. */
 const BILLING_RETRY_DAYS = 60;
-
-async function refreshSubscriptions(context: Context, condition: SQL | undefined): Promise<void> {
-  const rows = await context.db.select().from(subscriptions).where(condition);
-  for (const subscription of rows) await refreshSubscription(context, subscription);
-}
 
 async function announceMissedStates(context: Context): Promise<void> {
   const rows = await context.db.select().from(announcedStates);

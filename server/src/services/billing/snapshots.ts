@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
@@ -82,16 +82,19 @@ export function applySnapshot(context: Context, userId: string, snapshot: StoreS
   });
 }
 
-/** Applies the store's current snapshot. A failure is logged and changes nothing. */
-export async function refreshSubscription(
-  context: Context,
-  { userId, purchaseId, purchaseToken }: typeof subscriptions.$inferSelect,
-): Promise<void> {
-  try {
-    const snapshot = await context.billingGateway.fetchSnapshot(purchaseToken);
-    if (snapshot) await applySnapshot(context, userId, snapshot);
-  } catch (error) {
-    context.logger.warn({ err: error, purchaseId }, 'subscription refresh failed');
+/**
+ * Applies the store's current snapshot of each matching subscription, latest period first.
+ * A failure is logged and changes nothing.
+ */
+export async function refreshSubscriptions(context: Context, condition: SQL | undefined): Promise<void> {
+  const rows = await context.db.select().from(subscriptions).where(condition).orderBy(desc(subscriptions.expiresAt));
+  for (const { userId, purchaseId, purchaseToken } of rows) {
+    try {
+      const snapshot = await context.billingGateway.fetchSnapshot(purchaseToken);
+      if (snapshot) await applySnapshot(context, userId, snapshot);
+    } catch (error) {
+      context.logger.warn({ err: error, purchaseId }, 'subscription refresh failed');
+    }
   }
 }
 
@@ -100,8 +103,7 @@ export const checkAccessJob = defineJob({
   name: 'checkAccess',
   async run(context, { userId }: { userId: string }) {
     if (!(await findAccount(context, userId))?.member) return;
-    const rows = await context.db.select().from(subscriptions).where(eq(subscriptions.userId, userId));
-    for (const subscription of rows) await refreshSubscription(context, subscription);
+    await refreshSubscriptions(context, eq(subscriptions.userId, userId));
     await announceEntitlement(context, userId);
   },
 });

@@ -1,0 +1,69 @@
+import type { Route } from '@playwright/test';
+
+import { callControl, createAccount, expect, setOffline, test } from './fixtures';
+
+const SUBSCRIBE_BUTTON = { name: 'Subscribe for $599 a year' };
+
+test('Subscribe', async ({ openDemo, capture }) => {
+  const member = await createAccount({ status: 'pending_payment' });
+  const page = await openDemo(member);
+  await expect(page.getByRole('button', SUBSCRIBE_BUTTON)).toBeVisible();
+  await capture(page, 'subscribe');
+
+  await page.getByRole('button', { name: 'Restore purchase' }).click();
+  await expect(page.getByText('Nothing to restore.')).toBeVisible();
+  await capture(page, 'subscribe-nothing-to-restore');
+
+  await page.route('**/dev/store/*/purchases', (route) => route.abort(), { times: 1 });
+  await page.getByRole('button', SUBSCRIBE_BUTTON).click();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(page, 'subscribe-failed');
+
+  await callControl('POST', `/store/${member.id}/purchases`, { accountId: member.id, outcome: 'pending' });
+  const heldRequests: Route[] = [];
+  await page.route('**/members/*/purchases', (route) => heldRequests.push(route));
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Confirming your purchase…')).toBeVisible();
+  await capture(page, 'subscribe-verifying');
+
+  await heldRequests[0]?.continue();
+  await expect(page.getByText('Waiting for approval.')).toBeVisible();
+  await capture(page, 'subscribe-pending');
+});
+
+test('a lapsed member', async ({ openDemo, capture }) => {
+  const page = await openDemo('lena');
+  await expect(page.getByRole('button', SUBSCRIBE_BUTTON)).toBeVisible();
+  await capture(page, 'welcome-back');
+
+  await setOffline(page, true);
+  await expect(page.getByText('Connect to the internet to subscribe.')).toBeVisible();
+  await capture(page, 'subscribe-offline');
+  await setOffline(page, false);
+
+  await page.getByRole('button', { name: 'See your history' }).click();
+  await capture(page, 'lapsed-history');
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await capture(page, 'locked-today');
+});
+
+for (const [name, state] of Object.entries({ sana: 'plan-change', chloe: 'ending', bea: 'grace' })) {
+  test(`Subscription, ${state}`, async ({ openDemo, capture }) => {
+    const page = await openDemo(name, '/subscription');
+    await expect(page.getByText('Subscribed')).toBeVisible();
+    await capture(page, `subscription-${state}`);
+  });
+}
+
+test('changing plan', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/subscription');
+  await page.getByRole('button', { name: 'Change plan' }).click();
+  await expect(page.getByRole('button', { name: 'Continue at $79 a month' })).toBeVisible();
+  await capture(page, 'change-plan');
+});
+
+test('the grace banner on Today', async ({ openDemo, capture }) => {
+  const page = await openDemo('bea');
+  await expect(page.getByText("We haven't received your payment.")).toBeVisible();
+  await capture(page, 'today-grace');
+});

@@ -1,0 +1,81 @@
+import type { Page } from '@playwright/test';
+
+import { runDevMenuAction } from './support/devMenu';
+import { callControl, createAccount, expect, restartApp, test } from './support/fixtures';
+
+const getSubscribeButton = (page: Page) => page.getByRole('button', { name: 'Subscribe for $599 a year' });
+const getIntakeHeading = (page: Page) => page.getByRole('heading', { name: 'About you' });
+const getLibraryTab = (page: Page) => page.getByRole('tab', { name: 'Library' });
+
+test('Today is locked and Subscribe is shown when a subscription expires past grace', { tag: '@acceptance' }, async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+  await runDevMenuAction(page, 'Fail a renewal');
+  await expect(page.getByText("We haven't received your payment.")).toBeVisible();
+
+  await runDevMenuAction(page, 'End grace or period');
+
+  await expect(getSubscribeButton(page)).toBeVisible();
+  await page.getByRole('button', { name: 'See your history' }).click();
+  await page.getByRole('tab', { name: 'Today' }).click();
+  await expect(page.getByText('Today is locked', { exact: true })).toBeVisible();
+});
+
+test('a failed purchase succeeds on Retry', async ({ openApp }) => {
+  const page = await openApp(await createAccount({ status: 'pending_payment' }));
+  await runDevMenuAction(page, 'Purchase failed');
+  await getSubscribeButton(page).click();
+
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(getIntakeHeading(page)).toBeVisible();
+});
+
+test('a pending purchase waits across a restart, and gives access when approved', async ({ openApp }) => {
+  const page = await openApp(await createAccount({ status: 'pending_payment' }));
+  await runDevMenuAction(page, 'Purchase pending');
+  await getSubscribeButton(page).click();
+  await expect(page.getByText('Waiting for approval.')).toBeVisible();
+  await restartApp(page);
+  await expect(page.getByText('Waiting for approval.')).toBeVisible();
+
+  await runDevMenuAction(page, 'Approve pending purchase');
+
+  await expect(getIntakeHeading(page)).toBeVisible();
+});
+
+test('an app that is killed after paying completes the purchase at its next start', async ({ openApp }) => {
+  const member = await createAccount({ status: 'pending_payment' });
+  const verificationUrl = `**/members/${member.id}/purchases`;
+  const page = await openApp(member);
+  await page.route(verificationUrl, () => undefined);
+  await getSubscribeButton(page).click();
+  await expect(page.getByText('Confirming your purchase…')).toBeVisible();
+  await page.goto('about:blank');
+  await page.unroute(verificationUrl);
+
+  await page.goto('/');
+
+  await expect(getIntakeHeading(page)).toBeVisible();
+});
+
+test('a restore on a new install gives access and skips her finished intake', async ({ openApp }) => {
+  const member = await createAccount({ status: 'lapsed' });
+  await callControl('POST', `/store/${member.id}/purchases`, { accountId: member.id });
+  const page = await openApp(member);
+
+  await page.getByRole('button', { name: 'Restore purchase' }).click();
+
+  await expect(page.getByText('Your purchase is restored')).toBeVisible();
+  await expect(getLibraryTab(page)).toBeVisible();
+});
+
+test('a lapsed member who subscribes again returns to Today', async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+  await runDevMenuAction(page, 'Refund');
+  await expect(page.getByRole('heading', { name: 'Welcome back, Maya' })).toBeVisible();
+
+  await getSubscribeButton(page).click();
+
+  await expect(getLibraryTab(page)).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Today' })).toHaveAttribute('aria-selected', 'true');
+});

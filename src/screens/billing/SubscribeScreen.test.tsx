@@ -1,0 +1,143 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { createMember } from '../../../test/factories/accounts';
+import { createStubBilling, mockSubscription } from '../../../test/factories/billing';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { unavailableBilling } from '../../services/billing';
+import { useConnectivityStore } from '../../stores/connectivity';
+import { SubscribeScreen } from './SubscribeScreen';
+
+const PURCHASES_PATH = '/members/:memberId/purchases';
+const SUBSCRIBE_BUTTON = { name: 'Subscribe for $599 a year' };
+const unpaidMember = createMember({ member: { status: 'pending_payment', entitlement: null, hasIntake: false } });
+
+let billing;
+beforeEach(() => {
+  billing = createStubBilling();
+  mockSubscription();
+});
+
+const renderSubscribe = (account = unpaidMember) => renderWithProviders(<SubscribeScreen />, { account, services: { billing } });
+const mockVerification = (result) => mockApi('post', PURCHASES_PATH, { result, user: unpaidMember });
+
+async function pressButton(button) {
+  const { user } = await renderSubscribe();
+  await screen.findByRole('button', SUBSCRIBE_BUTTON);
+  await user.press(screen.getByRole('button', button));
+  return user;
+}
+
+describe('offers', () => {
+  test("compares the yearly plan with the monthly plan's price", async () => {
+    await renderSubscribe();
+
+    expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(/Yearly.*Save 37%.*\$49\.92 a month.*\$599/);
+  });
+
+  test('load again on Retry after the store failed', async () => {
+    billing.getOffers.mockRejectedValueOnce(new Error('store failure'));
+    const { user } = await renderSubscribe();
+
+    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByRole('button', SUBSCRIBE_BUTTON)).toBeEnabled();
+  });
+
+  test('are not available in a release without a store adapter', async () => {
+    billing = unavailableBilling;
+    await renderSubscribe();
+
+    expect(await screen.findByText("Subscriptions aren't available yet")).toBeOnTheScreen();
+  });
+
+  test('cannot be bought offline', async () => {
+    await renderSubscribe();
+    await screen.findByRole('button', SUBSCRIBE_BUTTON);
+
+    await act(async () => useConnectivityStore.setState({ hasNetwork: false }));
+
+    expect(screen.getByRole('button', SUBSCRIBE_BUTTON)).toBeDisabled();
+  });
+});
+
+describe('purchase', () => {
+  test('buys the selected plan for her account and sends its token to the server', async () => {
+    const requests = mockVerification('entitled');
+    const { user } = await renderSubscribe();
+    await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
+
+    await user.press(screen.getByRole('button', { name: 'Subscribe for $79 a month' }));
+
+    expect(await screen.findByText("You're subscribed")).toBeOnTheScreen();
+    expect(billing.purchase).toHaveBeenCalledWith('sorrel.monthly', unpaidMember.id);
+    expect(requests.map(({ body }) => body)).toEqual([{ purchaseToken: 'token-1' }]);
+  });
+
+  test('shows no error when she cancels', async () => {
+    billing.purchase.mockResolvedValue({ outcome: 'cancelled' });
+
+    await pressButton(SUBSCRIBE_BUTTON);
+
+    expect(screen.queryByText(/Waiting for the store|Retry/)).toBeNull();
+  });
+
+  test('buys again on Retry when the purchase had already expired', async () => {
+    mockVerification('ended');
+    const user = await pressButton(SUBSCRIBE_BUTTON);
+
+    await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(billing.purchase).toHaveBeenCalledTimes(2);
+  });
+
+  test.each([
+    ['the server is unreachable', createNetworkError],
+    ['the store is unreachable', () => createProblemResponse(503, 'store_unavailable')],
+  ])('verifies again on Retry, without buying twice, when %s', async (_, createFailure) => {
+    mockApi('post', PURCHASES_PATH, createFailure);
+    const user = await pressButton(SUBSCRIBE_BUTTON);
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    mockVerification('entitled');
+
+    await user.press(retryButton);
+
+    expect(await screen.findByText("You're subscribed")).toBeOnTheScreen();
+    expect(billing.purchase).toHaveBeenCalledTimes(1);
+  });
+
+  test('waits when the store reports a pending purchase without a token', async () => {
+    billing.purchase.mockResolvedValue({ outcome: 'pending' });
+
+    await pressButton(SUBSCRIBE_BUTTON);
+
+    expect(await screen.findByText('Waiting for approval.')).toBeOnTheScreen();
+  });
+});
+
+describe('restore', () => {
+  test('says when there is nothing to restore', async () => {
+    await pressButton({ name: 'Restore purchase' });
+
+    expect(await screen.findByText('Nothing to restore.')).toBeOnTheScreen();
+  });
+
+  test('says when the purchase belongs to another account', async () => {
+    billing.restore.mockResolvedValue({ purchaseToken: 'token-1' });
+    mockApi('post', PURCHASES_PATH, createProblemResponse(409, 'purchase_owned_by_another_account'));
+
+    await pressButton({ name: 'Restore purchase' });
+
+    expect(await screen.findByText(/belongs to a different Sorrel account/)).toBeOnTheScreen();
+  });
+});
+
+test('tells a lapsed member when her membership ended', async () => {
+  const entitlement = { state: 'expired', accessEndsAt: '2027-01-07T12:00:00.000Z' };
+
+  await renderSubscribe(createMember({ member: { status: 'lapsed', entitlement } }));
+
+  await screen.findByRole('button', SUBSCRIBE_BUTTON);
+  expect(screen.getByText(/Your membership ended on Jan 7/)).toBeOnTheScreen();
+});
