@@ -1,24 +1,28 @@
 import type { Page } from '@playwright/test';
 
 import { runDevMenuAction } from './support/devMenu';
-import { callControl, createAccount, expect, restartApp, test } from './support/fixtures';
+import { callControl, createAccount, expect, test } from './support/fixtures';
 
 const getSubscribeButton = (page: Page) => page.getByRole('button', { name: 'Subscribe for $599 a year' });
 const getIntakeHeading = (page: Page) => page.getByRole('heading', { name: 'About you' });
 const getLibraryTab = (page: Page) => page.getByRole('tab', { name: 'Library' });
 
-test('Today is locked and Subscribe is shown when a subscription expires past grace', { tag: '@acceptance' }, async ({ openApp }) => {
-  const page = await openApp(await createAccount());
-  await runDevMenuAction(page, 'Fail a renewal');
-  await expect(page.getByText("We haven't received your payment.")).toBeVisible();
+test(
+  'Today is locked and Subscribe is shown when a subscription expires past grace',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const page = await openApp(await createAccount());
+    await runDevMenuAction(page, 'Fail a renewal');
+    await expect(page.getByText('Your payment is due.')).toBeVisible();
 
-  await runDevMenuAction(page, 'End grace or period');
+    await runDevMenuAction(page, 'End grace or period');
 
-  await expect(getSubscribeButton(page)).toBeVisible();
-  await page.getByRole('button', { name: 'See your history' }).click();
-  await page.getByRole('tab', { name: 'Today' }).click();
-  await expect(page.getByText('Today is locked', { exact: true })).toBeVisible();
-});
+    await expect(getSubscribeButton(page)).toBeVisible();
+    await page.getByRole('button', { name: 'See your history' }).click();
+    await page.getByRole('tab', { name: 'Today' }).click();
+    await expect(page.getByText('Today is locked', { exact: true })).toBeVisible();
+  },
+);
 
 test('a failed purchase succeeds on Retry', async ({ openApp }) => {
   const page = await openApp(await createAccount({ status: 'pending_payment' }));
@@ -34,9 +38,9 @@ test('a pending purchase waits across a restart, and gives access when approved'
   const page = await openApp(await createAccount({ status: 'pending_payment' }));
   await runDevMenuAction(page, 'Purchase pending');
   await getSubscribeButton(page).click();
-  await expect(page.getByText('Waiting for approval.')).toBeVisible();
-  await restartApp(page);
-  await expect(page.getByText('Waiting for approval.')).toBeVisible();
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
 
   await runDevMenuAction(page, 'Approve pending purchase');
 

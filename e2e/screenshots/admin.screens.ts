@@ -18,7 +18,7 @@ test('the Manage tab', async ({ openDemo, capture }) => {
   await expect(page.getByText('Rosa Marquez')).toBeVisible();
   await capture(page, 'team');
 
-  await page.getByRole('button', { name: 'Invite to the team' }).click();
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await capture(page, 'invite');
   await closeSheet(page);
 
@@ -31,8 +31,16 @@ test('the Manage tab', async ({ openDemo, capture }) => {
 });
 
 test('an empty program with a waitlist', async ({ openDemo, capture }) => {
-  const checklist = { hasCoach: true, hasRecipes: true, hasContent: false, hasCohort: false, hasWeeklySession: false };
-  const waitlist = [{ id: '1', displayName: 'Nora Lindqvist', status: 'onboarding', intakeSubmittedAt: new Date() }];
+  const checklist = {
+    hasCoach: true,
+    hasRecipes: true,
+    hasContent: false,
+    hasCohort: false,
+    hasWeeklySession: false,
+  };
+  const waitlist = [
+    { id: '1', displayName: 'Nora Lindqvist', status: 'onboarding', intakeSubmittedAt: new Date() },
+  ];
   const page = await openDemo('avery', '/manage/program', {
     prepare: (newPage) =>
       newPage.route(`${API_URL}/program`, async (route) =>

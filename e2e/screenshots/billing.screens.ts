@@ -27,7 +27,7 @@ test('Subscribe', async ({ openDemo, capture }) => {
   await capture(page, 'subscribe-verifying');
 
   await heldRequests[0]?.continue();
-  await expect(page.getByText('Waiting for approval.')).toBeVisible();
+  await expect(page.getByText('Waiting for approval')).toBeVisible();
   await capture(page, 'subscribe-pending');
 });
 
@@ -37,7 +37,7 @@ test('a lapsed member', async ({ openDemo, capture }) => {
   await capture(page, 'welcome-back');
 
   await setOffline(page, true);
-  await expect(page.getByText('Connect to the internet to subscribe.')).toBeVisible();
+  await expect(page.getByText('Connect to subscribe.')).toBeVisible();
   await capture(page, 'subscribe-offline');
   await setOffline(page, false);
 
@@ -64,6 +64,6 @@ test('changing plan', async ({ openDemo, capture }) => {
 
 test('the grace banner on Today', async ({ openDemo, capture }) => {
   const page = await openDemo('bea');
-  await expect(page.getByText("We haven't received your payment.")).toBeVisible();
+  await expect(page.getByText('Your payment is due.')).toBeVisible();
   await capture(page, 'today-grace');
 });

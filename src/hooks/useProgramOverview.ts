@@ -5,7 +5,6 @@ import { useCallback } from 'react';
 import {
   getProgramOverviewOptions,
   listAuditEventsInfiniteOptions,
-  loadStarterRecipesMutation,
   seatWaitlistMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { showToast } from '../components';
@@ -18,17 +17,6 @@ export function useProgramOverview() {
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return query;
-}
-
-export function useLoadStarterRecipes() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...loadStarterRecipesMutation(),
-    onSuccess({ addedCount }) {
-      showToast(`${formatCount(addedCount, 'recipe')} added`);
-      return queryClient.invalidateQueries();
-    },
-  });
 }
 
 export function useSeatWaitlist() {

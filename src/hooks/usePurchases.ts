@@ -108,6 +108,11 @@ export function usePurchaseFlow(purchasedMessage: string) {
     }
   }
 
+  /** Call it when she selects another product, which `retry` would not buy. */
+  function clearPurchaseFailure() {
+    if (state.name === 'purchaseFailed') setState({ name: 'idle' });
+  }
+
   const isBusy = state.name === 'purchasing' || state.name === 'restoring' || state.name === 'verifying';
-  return { state, isBusy, purchaseProduct, restorePurchase };
+  return { state, isBusy, purchaseProduct, restorePurchase, clearPurchaseFailure };
 }

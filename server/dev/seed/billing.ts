@@ -25,10 +25,20 @@ const seedTeamHistory: DemoSeed = async (context, { staff: { avery, rosa, dana, 
     [84, { type: 'staff_joined', subjectId: dana.id, actorId, role: 'coach' }],
     [60, { type: 'role_changed', subjectId: rosa.id, actorId, previousRole: 'coach', role: 'lead' }],
     [55, { type: 'staff_joined', subjectId: imani.id, actorId, role: 'coach' }],
-    [43, { type: 'coach_changed', subjectId: members.chloe.id, actorId, previousCoachId: dana.id, coachId: imani.id }],
+    [
+      43,
+      {
+        type: 'coach_changed',
+        subjectId: members.chloe.id,
+        actorId,
+        previousCoachId: dana.id,
+        coachId: imani.id,
+      },
+    ],
     [0, { type: 'cohort_changed', subjectId: members.nora.id, coachId: dana.id }],
   ] as const;
-  for (const [daysAgo, event] of eventsByDaysAgo) await recordAuditEvents(rewindClock(context, daysAgo), [event]);
+  for (const [daysAgo, event] of eventsByDaysAgo)
+    await recordAuditEvents(rewindClock(context, daysAgo), [event]);
   await inviteStaff(context, avery, 'sofia@example.com', 'coach');
 };
 

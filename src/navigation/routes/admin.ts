@@ -10,7 +10,7 @@ export const adminRoutes = {
   Manage: defineTab({
     component: ManageScreen,
     title: 'Manage',
-    path: 'manage/:section',
+    path: 'manage/:section(program|team|members|moderation)',
     initialParams: { section: 'program' },
     audiences: ['admin'],
     icon: 'shield-checkmark',

@@ -7,10 +7,11 @@ import { defineScreen, defineTab } from '../defineRoute';
 export const billingRoutes = {
   Subscribe: defineScreen({
     component: SubscribeScreen,
-    title: 'Membership',
+    title: '',
     path: 'subscribe',
     audiences: ['unpaid', 'lapsed'],
     initialFor: ['unpaid', 'lapsed'],
+    options: { headerTransparent: true },
   }),
   Subscription: defineScreen({
     component: SubscriptionScreen,

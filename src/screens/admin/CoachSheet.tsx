@@ -67,7 +67,7 @@ export function CoachSheet({ isVisible, onClose, title, ...formProps }: CoachShe
       isVisible={isVisible}
       onClose={onClose}
       title={title}
-      subtitle="Messages and waiting reviews move to the new coach at once."
+      subtitle="Messages and waiting reviews move too."
     >
       <CoachForm {...formProps} />
     </Sheet>

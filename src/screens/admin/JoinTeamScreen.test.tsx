@@ -7,8 +7,14 @@ import { JoinTeamScreen } from './JoinTeamScreen';
 test('keeps the form and names the cause when the code is refused', async () => {
   mockApi('post', '/auth/invitation', createProblemResponse(400, 'invalid_invitation_code'));
   const { user } = await renderWithProviders(<JoinTeamScreen />, { account: null });
-  const values = { Email: 'imani@example.com', 'Invitation code': 'ABCDE-12345', Name: 'Imani', Password: 'a long password' };
-  for (const [label, value] of Object.entries(values)) fireEvent.changeText(screen.getByLabelText(label), value);
+  const values = {
+    Email: 'imani@example.com',
+    'Invitation code': 'ABCDE-12345',
+    Name: 'Imani',
+    Password: 'a long password',
+  };
+  for (const [label, value] of Object.entries(values))
+    fireEvent.changeText(screen.getByLabelText(label), value);
 
   await user.press(screen.getByRole('button', { name: 'Create team account' }));
 

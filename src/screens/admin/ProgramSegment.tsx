@@ -55,7 +55,7 @@ export function ProgramSegment() {
         {(program) => (
           <>
             {Object.values(program.checklist).includes(false) && (
-              <SetupChecklistCard checklist={program.checklist} />
+              <SetupChecklistCard checklist={program.checklist} onChange={() => void query.refetch()} />
             )}
             {(program.checklist.hasCohort || program.waitlist.length > 0) && <Seats {...program} />}
             <RowGroup>

@@ -1,14 +1,18 @@
-import { useLinkTo, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { SetupChecklist } from '../../api/generated';
 import { Card, CardHeader, ErrorBanner, ListRow, ProgressBar, RowGroup, TickMark } from '../../components';
-import { useLoadStarterRecipes } from '../../hooks/useProgramOverview';
+import { useLoadStarterRecipes } from '../../hooks/useRecipes';
 import { InviteSheet } from './InviteSheet';
 
-export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist }) {
-  const linkTo = useLinkTo();
+interface SetupChecklistCardProps {
+  checklist: SetupChecklist;
+  onChange: () => void;
+}
+
+export function SetupChecklistCard({ checklist, onChange }: SetupChecklistCardProps) {
   const navigation = useNavigation();
   const loadRecipes = useLoadStarterRecipes();
   const [isInviting, setIsInviting] = useState(false);
@@ -25,18 +29,18 @@ export function SetupChecklistCard({ checklist }: { checklist: SetupChecklist })
       isRunning: loadRecipes.isPending,
       title: 'Load the starter recipes',
       hint: 'Coaches build meal plans from them',
-      start: () => loadRecipes.mutate({}),
+      start: () => loadRecipes.mutate({}, { onSuccess: onChange }),
     },
     {
       isDone: checklist.hasContent,
       title: 'Add content',
       hint: 'A workout, breathwork or meditation',
-      start: () => linkTo('/content-editor'),
+      start: () => navigation.navigate('ContentEditor', {}),
     },
     {
       isDone: checklist.hasCohort,
       title: 'Open a cohort',
-      hint: 'New members meet their coach there',
+      hint: 'Where new members meet a coach',
       start: () => navigation.navigate('CohortEditor'),
     },
     {

@@ -59,7 +59,7 @@ export function TeamMemberActions({ staff }: { staff: TeamMember }) {
             icon="swap-horizontal"
             iconTone="blue"
             title="Move all her members"
-            subtitle="Needed before she can leave the team"
+            subtitle="Before she can leave the team"
             onPress={() => setOpenSheet('transfer')}
           />
         ) : (

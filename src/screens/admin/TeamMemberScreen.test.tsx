@@ -7,12 +7,21 @@ import { TeamMemberScreen } from './TeamMemberScreen';
 
 const noLoad = { activeCount: 0, onboardingCount: 0, lapsedCount: 0 };
 const avery = { id: 'avery', displayName: 'Avery', email: 'avery@example.com', role: 'admin', ...noLoad };
-const dana = { id: 'dana', displayName: 'Dana', email: 'dana@example.com', role: 'coach', ...noLoad, lapsedCount: 2 };
+const dana = {
+  id: 'dana',
+  displayName: 'Dana',
+  email: 'dana@example.com',
+  role: 'coach',
+  ...noLoad,
+  lapsedCount: 2,
+};
 
 function renderTeamMember(staffId) {
   mockApi('get', '/team', { staff: [avery, dana], invitations: [] });
   mockApi('get', '/memberships', { items: [], nextCursor: null });
-  return renderWithProviders(<TeamMemberScreen route={{ params: { staffId } }} />, { account: createStaff({ role: 'admin' }) });
+  return renderWithProviders(<TeamMemberScreen route={{ params: { staffId } }} />, {
+    account: createStaff({ role: 'admin' }),
+  });
 }
 
 test('explains why the last admin cannot step down', async () => {

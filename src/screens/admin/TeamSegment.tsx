@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { TeamMember } from '../../api/generated';
 import {
   Avatar,
-  Button,
   ListRow,
   ProgressBar,
   QueryView,
@@ -56,6 +55,10 @@ export function TeamSegment() {
       <QueryView query={query} skeleton={<SkeletonRows rowCount={4} />}>
         {({ staff, invitations }) => (
           <>
+            <SectionHeader
+              title="Members per coach"
+              action={{ label: 'Invite', icon: 'person-add', onPress: () => setIsInviting(true) }}
+            />
             <StaffList staff={staff} />
             {invitations.length > 0 && (
               <>
@@ -67,7 +70,6 @@ export function TeamSegment() {
                 </RowGroup>
               </>
             )}
-            <Button label="Invite to the team" icon="person-add" onPress={() => setIsInviting(true)} />
           </>
         )}
       </QueryView>

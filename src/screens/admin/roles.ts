@@ -13,20 +13,20 @@ export const ROLE_CHOICES: Choice<StaffRole>[] = [
   {
     value: 'coach',
     label: ROLE_LABELS.coach,
-    description: 'Sees and coaches her own members',
+    description: 'Sees her own members',
     icon: 'heart',
   },
   {
     value: 'lead',
     label: ROLE_LABELS.lead,
-    description: 'Also all members, content and moderation',
+    description: 'All members, content and forum',
     icon: 'star',
     iconTone: 'blue',
   },
   {
     value: 'admin',
     label: ROLE_LABELS.admin,
-    description: 'Also the team, assignments and access',
+    description: 'Everything, and the team',
     icon: 'shield-checkmark',
     iconTone: 'violet',
   },

@@ -12,8 +12,8 @@ export function GraceBanner() {
   return (
     <Banner
       icon="card"
-      title="We haven't received your payment."
-      message={`Update your payment method by ${formatShortDate(entitlement.accessEndsAt)} to keep your access.`}
+      title="Your payment is due."
+      message={`Fix it by ${formatShortDate(entitlement.accessEndsAt)} to keep your access.`}
       action={{ label: 'Update', onPress: () => openURL(STORE_MANAGEMENT_URL) }}
     />
   );

@@ -2,20 +2,10 @@ import { Banner, ErrorBanner } from '../../components';
 import type { PurchaseState } from '../../hooks/usePurchases';
 
 const FAILURE_TEXTS = {
-  purchaseFailed: { title: "That didn't go through.", message: 'Check your payment method and try again.' },
+  purchaseFailed: { title: "That didn't go through.", message: 'Check your payment method.' },
   restoreFailed: { title: "We couldn't reach the store.", message: 'Nothing has changed.' },
   unverified: { title: "We couldn't confirm your purchase yet.", message: "You won't be charged twice." },
 };
-
-export function PendingPurchaseBanner() {
-  return (
-    <Banner
-      icon="time"
-      title="Waiting for approval."
-      message="Your membership starts as soon as the store confirms the payment. You can close the app."
-    />
-  );
-}
 
 /** Reports the progress or result of a purchase or restore. */
 export function PurchaseStatus({ state }: { state: PurchaseState }) {
@@ -28,7 +18,9 @@ export function PurchaseStatus({ state }: { state: PurchaseState }) {
     case 'verifying':
       return <Banner tone="blue" icon="shield-checkmark" message="Confirming your purchase…" />;
     case 'pending':
-      return <PendingPurchaseBanner />;
+      return (
+        <Banner icon="time" title="Waiting for approval." message="It starts when the store confirms it." />
+      );
     case 'nothingToRestore':
       return (
         <Banner

@@ -10,7 +10,9 @@ import { SubscribeScreen } from './SubscribeScreen';
 
 const PURCHASES_PATH = '/members/:memberId/purchases';
 const SUBSCRIBE_BUTTON = { name: 'Subscribe for $599 a year' };
-const unpaidMember = createMember({ member: { status: 'pending_payment', entitlement: null, hasIntake: false } });
+const unpaidMember = createMember({
+  member: { status: 'pending_payment', entitlement: null, hasIntake: false },
+});
 
 let billing;
 beforeEach(() => {
@@ -18,7 +20,8 @@ beforeEach(() => {
   mockSubscription();
 });
 
-const renderSubscribe = (account = unpaidMember) => renderWithProviders(<SubscribeScreen />, { account, services: { billing } });
+const renderSubscribe = (account = unpaidMember) =>
+  renderWithProviders(<SubscribeScreen />, { account, services: { billing } });
 const mockVerification = (result) => mockApi('post', PURCHASES_PATH, { result, user: unpaidMember });
 
 async function pressButton(button) {
@@ -32,7 +35,9 @@ describe('offers', () => {
   test("compares the yearly plan with the monthly plan's price", async () => {
     await renderSubscribe();
 
-    expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(/Yearly.*Save 37%.*\$49\.92 a month.*\$599/);
+    expect(await screen.findByRole('radio', { checked: true })).toHaveTextContent(
+      /Yearly.*Save 37%.*\$49\.92 a month.*\$599/,
+    );
   });
 
   test('load again on Retry after the store failed', async () => {
@@ -90,6 +95,16 @@ describe('purchase', () => {
 
     await screen.findByRole('button', { name: 'Retry' });
     expect(billing.purchase).toHaveBeenCalledTimes(2);
+  });
+
+  test('withdraws Retry when she selects another plan', async () => {
+    billing.purchase.mockRejectedValue(new Error('declined'));
+    const user = await pressButton(SUBSCRIBE_BUTTON);
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await user.press(screen.getByRole('radio', { name: /Monthly/ }));
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   test.each([

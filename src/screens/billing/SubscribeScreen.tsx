@@ -1,91 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProductId } from '../../api/generated';
-import { AppText, Button, FadeIn, ListRow, Row, RowGroup, Screen, Stack } from '../../components';
+import { AppText, Button, Row, Screen } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { usePurchaseFlow, type PurchaseFlow } from '../../hooks/usePurchases';
 import { useOffers, useSubscription } from '../../hooks/useSubscription';
 import type { Offer } from '../../services/billing';
 import { useIsOffline } from '../../stores/connectivity';
-import { formatShortDate } from '../../utils/dates';
+import { layout } from '../../theme';
 import { LegalLinks } from '../settings/LegalLinks';
 import { OfferList } from './OfferList';
 import { formatBilledPrice, PRODUCTS } from './products';
-import { PendingPurchaseBanner, PurchaseStatus } from './PurchaseStatus';
+import { PurchaseStatus } from './PurchaseStatus';
+import { Benefits, Headline, HistoryLink, PendingPurchaseCard } from './SubscribeSections';
 
-const BENEFITS = [
-  {
-    icon: 'restaurant',
-    title: 'Your own macros and meals',
-    subtitle: 'With a grocery list that writes itself',
-  },
-  {
-    icon: 'barbell',
-    iconTone: 'blue',
-    title: 'Strength, pilates and breathwork',
-    subtitle: 'Scheduled for you every day',
-  },
-  {
-    icon: 'chatbubbles',
-    iconTone: 'violet',
-    title: 'Daily replies from your coach',
-    subtitle: 'Plus form checks and weekly group calls',
-  },
-] as const;
-
-function Introduction() {
-  return (
-    <FadeIn>
-      <Stack gap="xs">
-        <AppText variant="overline" tone="primary">
-          Sorrel coaching
-        </AppText>
-        <AppText variant="display" role="heading">
-          A plan built for you, and a coach who checks in
-        </AppText>
-        <RowGroup variant="plain">
-          {BENEFITS.map((benefit) => (
-            <ListRow key={benefit.title} {...benefit} />
-          ))}
-        </RowGroup>
-      </Stack>
-    </FadeIn>
-  );
-}
-
-function WelcomeBack({ accessEndedAt }: { accessEndedAt: string }) {
-  const navigation = useNavigation();
-  const { displayName, member } = useAccount();
-  return (
-    <FadeIn>
-      <Stack>
-        <Stack gap="xs">
-          <AppText variant="overline" tone="primary">
-            Sorrel coaching
-          </AppText>
-          <AppText variant="display" role="heading">
-            Welcome back, {displayName.split(' ')[0]}
-          </AppText>
-          <AppText tone="muted">
-            Your membership ended on {formatShortDate(accessEndedAt)}, so Today is locked. Subscribe to pick
-            up where you left off.
-          </AppText>
-        </Stack>
-        {member?.hasIntake && (
-          <RowGroup>
-            <ListRow
-              icon="trending-up"
-              title="See your history"
-              subtitle="Everything you logged is still yours"
-              onPress={() => navigation.navigate('Tabs')}
-            />
-          </RowGroup>
-        )}
-      </Stack>
-    </FadeIn>
-  );
-}
+/** In a shorter window the offers come first, so that both prices show without scrolling. */
+const MIN_HEIGHT_FOR_BENEFITS_FIRST = 780;
 
 function Checkout({ offer, flow }: { offer: Offer; flow: PurchaseFlow }) {
   const isOffline = useIsOffline();
@@ -100,7 +31,7 @@ function Checkout({ offer, flow }: { offer: Offer; flow: PurchaseFlow }) {
       />
       <AppText variant="small" tone="muted" align="center">
         {isOffline
-          ? 'Connect to the internet to subscribe.'
+          ? "You're offline. Connect to subscribe."
           : `Renews every ${PRODUCTS[offer.productId].period} until you cancel. Cancel any time.`}
       </AppText>
     </>
@@ -110,6 +41,7 @@ function Checkout({ offer, flow }: { offer: Offer; flow: PurchaseFlow }) {
 export function SubscribeScreen() {
   const { id, member } = useAccount();
   const isOffline = useIsOffline();
+  const { height, fontScale } = useWindowDimensions();
   const offers = useOffers().data;
   const subscriptionQuery = useSubscription(id);
   const flow = usePurchaseFlow("You're subscribed");
@@ -117,16 +49,24 @@ export function SubscribeScreen() {
 
   const offer = offers?.find(({ productId }) => productId === selectedId) ?? offers?.[0];
   const isPurchasePending = subscriptionQuery.data?.isPurchasePending ?? false;
+  const areBenefitsFirst = member?.status !== 'lapsed' && height / fontScale >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
+
+  function selectOffer(productId: ProductId) {
+    setSelectedId(productId);
+    flow.clearPurchaseFailure();
+  }
 
   return (
     <Screen
       hasGlow
+      isHeaderless
+      header={<View style={styles.headerSpacer} />}
       onRefresh={subscriptionQuery.refetch}
       footer={
         <>
           <PurchaseStatus state={flow.state} />
-          {isPurchasePending ? <PendingPurchaseBanner /> : offer && <Checkout offer={offer} flow={flow} />}
-          <Row justify="center" gap="md" wrap>
+          {offer && !isPurchasePending && <Checkout offer={offer} flow={flow} />}
+          <Row justify="center" gap="lg" wrap>
             <Button
               variant="text"
               label="Restore purchase"
@@ -139,12 +79,18 @@ export function SubscribeScreen() {
         </>
       }
     >
-      {member?.entitlement ? (
-        <WelcomeBack accessEndedAt={member.entitlement.accessEndsAt} />
+      <Headline />
+      {areBenefitsFirst && <Benefits />}
+      {isPurchasePending ? (
+        <PendingPurchaseCard />
       ) : (
-        <Introduction />
+        <OfferList selectedId={offer?.productId} onSelect={selectOffer} />
       )}
-      {!isPurchasePending && <OfferList selectedId={offer?.productId} onSelect={setSelectedId} />}
+      {member?.hasIntake && <HistoryLink />}
+      {!areBenefitsFirst && <Benefits />}
     </Screen>
   );
 }
+
+/** The navigator's header is transparent, so that the glow shows behind it. */
+const styles = StyleSheet.create({ headerSpacer: { height: layout.touchTarget } });

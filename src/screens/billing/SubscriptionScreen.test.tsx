@@ -8,7 +8,12 @@ import { SubscriptionScreen } from './SubscriptionScreen';
 
 test.each([
   ['Active', 'Renews on', 'Nov 7, 2027', {}],
-  ["Won't renew", 'Access until', 'Nov 7, 2027', { isAutoRenewing: false, accessEndsAt: '2027-11-07T12:00:00Z' }],
+  [
+    "Won't renew",
+    'Access until',
+    'Nov 7, 2027',
+    { isAutoRenewing: false, accessEndsAt: '2027-11-07T12:00:00Z' },
+  ],
   ['Payment due', 'Access until', 'Nov 14, 2027', { state: 'grace' }],
   ['Refunded', 'Ended on', 'Nov 14, 2027', { state: 'expired', isRefunded: true }],
   ['Active', 'Then changes to', 'Monthly', { upcomingProductId: 'sorrel.monthly' }],

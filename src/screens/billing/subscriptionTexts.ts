@@ -38,9 +38,9 @@ interface EventStyle {
 const EVENT_STYLES: Record<SubscriptionEventType, EventStyle> = {
   purchase_pending: { title: 'Waiting for approval', icon: 'time', iconTone: 'amber' },
   purchase_declined: { title: 'Purchase declined', icon: 'close', iconTone: 'muted' },
-  purchased: { title: 'Subscribed', icon: 'checkmark', iconTone: 'primary', endLabel: 'paid to' },
-  renewed: { title: 'Renewed', icon: 'refresh', iconTone: 'primary', endLabel: 'paid to' },
-  plan_changed: { title: 'Plan changed', icon: 'swap-horizontal', iconTone: 'blue', endLabel: 'paid to' },
+  purchased: { title: 'Subscribed', icon: 'checkmark', iconTone: 'primary' },
+  renewed: { title: 'Renewed', icon: 'refresh', iconTone: 'primary' },
+  plan_changed: { title: 'Plan changed', icon: 'swap-horizontal', iconTone: 'blue' },
   plan_change_scheduled: {
     title: 'Plan change booked',
     icon: 'calendar',

@@ -1,5 +1,6 @@
 import type { MemberOverview } from '../../api/generated';
 import { Banner, Row, Screen, StatTile } from '../../components';
+import { MembershipLink } from '../admin/MembershipLink';
 import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
 import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
 import { WeightTrendCard } from '../progress/WeightTrendCard';
@@ -40,6 +41,7 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
       <StaffNotesCard memberId={memberId} />
       {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
       <IntakeCard member={member} />
+      <MembershipLink memberId={memberId} />
     </Screen>
   );
 }

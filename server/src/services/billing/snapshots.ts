@@ -87,7 +87,11 @@ export function applySnapshot(context: Context, userId: string, snapshot: StoreS
  * A failure is logged and changes nothing.
  */
 export async function refreshSubscriptions(context: Context, condition: SQL | undefined): Promise<void> {
-  const rows = await context.db.select().from(subscriptions).where(condition).orderBy(desc(subscriptions.expiresAt));
+  const rows = await context.db
+    .select()
+    .from(subscriptions)
+    .where(condition)
+    .orderBy(desc(subscriptions.expiresAt));
   for (const { userId, purchaseId, purchaseToken } of rows) {
     try {
       const snapshot = await context.billingGateway.fetchSnapshot(purchaseToken);

@@ -1,0 +1,106 @@
+import type { Page } from '@playwright/test';
+
+import { runDevMenuAction } from './support/devMenu';
+import { test } from './support/emptyProgram';
+import { expect } from './support/fixtures';
+import { pressButton, signUp, submitIntake } from './support/joining';
+
+const ADMIN_EMAIL = 'avery@example.com';
+const COACH_EMAIL = 'dana@example.com';
+const MEETING_URL = 'https://meet.example.com/sorrel';
+
+const fillField = (page: Page, name: string, value: string) =>
+  page.getByRole('textbox', { name }).fill(value);
+const expectSetupProgress = (page: Page, doneCount: number) =>
+  expect(page.getByText(`${doneCount} of 5 done`)).toBeVisible();
+
+test('an empty database becomes a program with an active member and a full Today', async ({
+  openApp,
+  emptyProgram,
+}) => {
+  test.slow();
+  const openWelcome = () => openApp(null, '/', { storage: emptyProgram.storage });
+  const adminPage = await openWelcome();
+  const coachPage = await openWelcome();
+  const memberPage = await openWelcome();
+
+  await test.step('the first admin signs in and finds the checklist', async () => {
+    const password = emptyProgram.createAdmin(ADMIN_EMAIL, 'Avery Collins');
+    await fillField(adminPage, 'Email', ADMIN_EMAIL);
+    await fillField(adminPage, 'Password', password);
+    await pressButton(adminPage, 'Sign in');
+    await pressButton(adminPage, 'Set up your program');
+    await expectSetupProgress(adminPage, 0);
+  });
+
+  await test.step('a coach joins with an emailed code', async () => {
+    await pressButton(adminPage, 'Invite a coach');
+    await fillField(adminPage, 'Email', COACH_EMAIL);
+    await pressButton(adminPage, 'Send invitation');
+    await pressButton(coachPage, 'Join the team');
+    await fillField(coachPage, 'Invitation code', await emptyProgram.readInvitationCode(COACH_EMAIL));
+    await fillField(coachPage, 'Email', COACH_EMAIL);
+    await fillField(coachPage, 'Name', 'Dana Reyes');
+    await fillField(coachPage, 'Password', 'a long password');
+    await pressButton(coachPage, 'Create team account');
+    await expectSetupProgress(adminPage, 1);
+  });
+
+  await test.step('the admin adds recipes and a workout', async () => {
+    await pressButton(adminPage, 'Load the starter recipes');
+    await expectSetupProgress(adminPage, 2);
+    await pressButton(adminPage, 'Add content');
+    await fillField(adminPage, 'Title', 'First steps');
+    await pressButton(adminPage, 'Add exercise');
+    await fillField(adminPage, 'Name', 'Goblet squat');
+    await pressButton(adminPage, 'Add to workout');
+    await pressButton(adminPage, 'Publish');
+    await expectSetupProgress(adminPage, 3);
+  });
+
+  await test.step('the admin opens a cohort and schedules the weekly session', async () => {
+    await pressButton(adminPage, 'Open a cohort');
+    await adminPage.getByRole('radio', { name: 'Dana Reyes' }).click();
+    await fillField(adminPage, 'Meeting link', MEETING_URL);
+    await pressButton(adminPage, 'Open cohort');
+    await expectSetupProgress(adminPage, 4);
+    await pressButton(adminPage, 'Schedule the weekly session');
+    await fillField(adminPage, 'Meeting link', MEETING_URL);
+    await pressButton(adminPage, 'Schedule and notify members');
+    await expect(adminPage.getByText('Upcoming cohorts')).toBeVisible();
+    await expect(adminPage.getByText(/of 5 done/)).toBeHidden();
+  });
+
+  await test.step('a member subscribes and gets a seat', async () => {
+    await signUp(memberPage, 'maya@example.com');
+    await pressButton(memberPage, /^Subscribe for/);
+    await submitIntake(memberPage);
+    await expect(memberPage.getByText('Your seat is saved')).toBeVisible();
+    await pressButton(memberPage, /^Back/);
+  });
+
+  await test.step('her coach builds and confirms the plan', async () => {
+    await pressButton(coachPage, /^Maya Thompson/);
+    await coachPage.getByRole('tab', { name: 'Plan' }).click();
+    await pressButton(coachPage, 'Suggest');
+    await pressButton(coachPage, 'Save targets');
+    await pressButton(coachPage, 'Draft 7 days');
+    await pressButton(coachPage, 'Publish and notify Maya');
+    await pressButton(coachPage, 'Edit days');
+    await pressButton(coachPage, 'Add, Today');
+    await pressButton(coachPage, /First steps/);
+    await pressButton(coachPage, 'Save and notify Maya');
+    await pressButton(coachPage, 'Confirm plan');
+    await expect(coachPage.getByRole('button', { name: 'Confirm plan' })).toBeHidden();
+  });
+
+  await test.step('after her welcome session she is active, with a full Today', async () => {
+    await runDevMenuAction(memberPage, 'Move my welcome session into the past');
+    await expect(memberPage.getByRole('button', { name: 'Start First steps' })).toBeVisible();
+    await expect(memberPage.getByRole('progressbar', { name: 'Calories: 0 of 1,659 kcal' })).toBeVisible();
+    await expect(memberPage.getByRole('checkbox', { name: /eaten/ })).toBeVisible();
+    await expect(memberPage.getByText('Group coaching')).toBeVisible();
+    await adminPage.getByRole('tab', { name: 'Members' }).click();
+    await expect(adminPage.getByRole('button', { name: /Maya Thompson.*Active/ })).toBeVisible();
+  });
+});

@@ -1,0 +1,63 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
+import { ROOT_DIRECTORY, SERVER_PORT } from './environment';
+import { expect, test as base } from './fixtures';
+
+const PORT = String(Number(SERVER_PORT) + 2);
+const API_URL = `http://localhost:${PORT}`;
+const DATABASE_SUFFIX = 'e2e_setup';
+const SERVER_DIRECTORY = `${ROOT_DIRECTORY}/server`;
+
+function runServerScript(scriptArguments: string[], environment: Record<string, string> = {}): string {
+  return execFileSync(process.execPath, ['--import', 'tsx', ...scriptArguments], {
+    cwd: SERVER_DIRECTORY,
+    env: { ...process.env, ...environment },
+    encoding: 'utf8',
+  }).trim();
+}
+
+const emptyProgram = {
+  /** The `storage` option of `openApp` that points the app at this server. */
+  storage: { [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL },
+
+  /** Runs the `create-admin` command, and returns the password that it prints. */
+  createAdmin(email: string, name: string): string {
+    const DATABASE_URL = runServerScript(['dev/printScratchUrl.ts', DATABASE_SUFFIX]);
+    const output = runServerScript(['src/commands/createAdmin.ts', '--email', email, '--name', name], {
+      DATABASE_URL,
+    });
+    return output.replace(/^.*Password: /s, '');
+  },
+
+  async readInvitationCode(email: string): Promise<string> {
+    const listEmails = async () => (await fetch(`${API_URL}/dev/emails?to=${email}`)).json();
+    await expect.poll(listEmails).toHaveLength(1);
+    return (await listEmails())[0].text.match(/code (\w+-\w+)/)[1];
+  },
+};
+
+/** Adds a second dev server with an empty database, since other flows leave accounts in the shared one. */
+export const test = base.extend<{ emptyProgram: typeof emptyProgram }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  emptyProgram: async ({}, use) => {
+    const server = spawn(
+      process.execPath,
+      ['--import', 'tsx', 'dev/main.ts', '--scratch', DATABASE_SUFFIX, '--no-seed'],
+      {
+        cwd: SERVER_DIRECTORY,
+        env: { ...process.env, PORT },
+        stdio: ['ignore', 'ignore', 'inherit'],
+      },
+    );
+    const exit = once(server, 'exit');
+    try {
+      await expect(() => fetch(`${API_URL}/health`)).toPass({ timeout: 60_000, intervals: [250] });
+      await use(emptyProgram);
+    } finally {
+      server.kill();
+      await exit;
+    }
+  },
+});

@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { AppText, Card, EmptyState, FadeIn, ListRow, RowGroup, Stack } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { formatShortDate } from '../../utils/dates';
+import { getFirstName } from '../../utils/names';
+
+const BENEFITS = [
+  {
+    icon: 'restaurant',
+    title: 'Your own macros and meals',
+    subtitle: 'With a grocery list that writes itself',
+  },
+  {
+    icon: 'barbell',
+    iconTone: 'blue',
+    title: 'Strength, pilates and breathwork',
+    subtitle: 'Scheduled for you every day',
+  },
+  {
+    icon: 'chatbubbles',
+    iconTone: 'violet',
+    title: 'Daily replies from your coach',
+    subtitle: 'Plus form checks and weekly group calls',
+  },
+] as const;
+
+/** Welcomes back a member who has had access before. */
+export function Headline() {
+  const { displayName, member } = useAccount();
+  const entitlement = member?.entitlement;
+  return (
+    <FadeIn>
+      <Stack gap="xs">
+        <AppText variant="overline" tone="primary">
+          Sorrel coaching
+        </AppText>
+        <AppText variant="display" role="heading">
+          {entitlement
+            ? `Welcome back, ${getFirstName(displayName)}`
+            : 'A plan built for you, and a coach who checks in'}
+        </AppText>
+        {entitlement && (
+          <AppText tone="muted">
+            Your membership ended on {formatShortDate(entitlement.accessEndsAt)}. Subscribe to unlock Today
+            again.
+          </AppText>
+        )}
+      </Stack>
+    </FadeIn>
+  );
+}
+
+export function Benefits() {
+  return (
+    <FadeIn index={1}>
+      <RowGroup variant="plain">
+        {BENEFITS.map((benefit) => (
+          <ListRow key={benefit.title} {...benefit} />
+        ))}
+      </RowGroup>
+    </FadeIn>
+  );
+}
+
+export function HistoryLink() {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="trending-up"
+        title="See your history"
+        subtitle="Everything you logged is still yours"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Progress' })}
+      />
+    </RowGroup>
+  );
+}
+
+export function PendingPurchaseCard() {
+  return (
+    <Card>
+      <EmptyState
+        icon="time"
+        tone="amber"
+        title="Waiting for approval"
+        message="Your membership starts as soon as the store confirms the payment. You can close the app."
+      />
+    </Card>
+  );
+}
