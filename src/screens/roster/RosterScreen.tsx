@@ -21,6 +21,7 @@ import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useRoster } from '../../hooks/useRoster';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/numbers';
+import { EmptyRoster } from './EmptyRoster';
 import { formatAdherence, getAdherenceTone } from './needLabels';
 import {
   createRosterItems,
@@ -137,11 +138,7 @@ export function RosterScreen() {
             action={{ label: 'Show everyone', onPress: resetSelection }}
           />
         ) : (
-          <EmptyState
-            icon="people"
-            title="No members yet"
-            message="They appear here when they join a welcome session."
-          />
+          <EmptyRoster />
         )
       }
     />
