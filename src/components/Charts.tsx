@@ -65,7 +65,12 @@ export function DailyBarChart({
 }: ChartProps<DailyPoint>) {
   const maxValue = Math.max(goal ?? 0, 1, ...points.map((point) => point.value ?? 0));
   const lastBarIndex = points.findLastIndex((point) => point.value);
-  const formatDate = points.length <= DAYS_PER_WEEK ? formatWeekday : formatShortDate;
+
+  function formatDateLabel(date: unknown, index: number): string {
+    if (points.length <= DAYS_PER_WEEK) return formatWeekday(String(date));
+    // A date centered under the first narrow bar would be clipped by the chart's edge.
+    return index === 0 ? '' : formatShortDate(String(date));
+  }
 
   return (
     <ChartFrame summary={summary} height={height}>
@@ -80,7 +85,7 @@ export function DailyBarChart({
           yDomain={[0, maxValue]}
           showYAxisLabels={false}
           showHorizontalGridLines={false}
-          formatXLabel={(date) => formatDate(String(date))}
+          formatXLabel={formatDateLabel}
           formatYLabel={() => ''}
           renderBar={({ bar }) => {
             // BarChart has no reference lines, so the last bar draws the goal at its own scale.

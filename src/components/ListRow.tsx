@@ -90,7 +90,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          color={colors.primary}
+          trackColor={{ false: colors.fieldBorder, true: colors.primary }}
+          color={colors.text}
         />
       }
     />

@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+
+import { callApi, createAccount, expect, test } from './support/fixtures';
+
+test('a notification arrives live and opens its subject', async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id, displayName: 'Priya Nair' });
+  const page = await openApp(coach);
+  await expect(page.getByText('Priya')).toBeVisible();
+  const intakePath = `/members/${member.id}/intake`;
+
+  await callApi(member, 'PUT', intakePath, { ...(await callApi(member, 'GET', intakePath)), goal: 'gain' });
+  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await page.getByRole('button', { name: 'Priya Nair updated her intake' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
+});
+
+test('a lapsed member exports her data', async ({ openApp }) => {
+  const page = await openApp(await createAccount({ status: 'lapsed' }), '/settings/export');
+  const pendingDownload = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Export my data' }).click();
+
+  const archive = await readFile(await (await pendingDownload).path());
+  expect(archive.includes('intakes.csv')).toBe(true);
+});
+
+test('deleting the account returns to Welcome', async ({ openApp }) => {
+  const member = await createAccount();
+  const page = await openApp(member, '/settings/delete-account');
+  await page.getByLabel('Password').fill(member.password!);
+
+  await page.getByRole('button', { name: 'Delete my account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Create account' })).toBeVisible();
+  await expect(callApi(member, 'GET', '/me')).rejects.toThrow('401');
+});

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import { callControl, createAccount, expect, signInAccount, test } from './support/fixtures';
+
+const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
+
+async function chooseAndContinue(page: Page, name: string) {
+  await page.getByRole('radio', { name }).click();
+  await pressButton(page, 'Continue');
+}
+
+async function submitIntake(page: Page) {
+  await chooseAndContinue(page, 'Lose weight');
+  await page.getByLabel('Age', { exact: true }).fill('30');
+  await page.getByLabel('Height').fill('165');
+  await page.getByLabel('Starting weight').fill('70');
+  await pressButton(page, 'Continue');
+  await chooseAndContinue(page, 'Lightly active');
+  await chooseAndContinue(page, 'Beginner');
+  await expect(page.getByLabel('Injuries or pain')).toBeVisible();
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Finish');
+}
+
+test('buying the plan on a new account leads to Intake', { tag: '@acceptance' }, async ({ openApp }) => {
+  const email = `${randomUUID()}@example.com`;
+  const page = await openApp(null);
+  await page.getByRole('tab', { name: 'Create account' }).click();
+  await page.getByLabel('Name').fill('Maya Thompson');
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill('a long password');
+  await pressButton(page, 'Create account');
+
+  await pressButton(page, /^Subscribe for/);
+
+  await expect(page.getByRole('heading', { name: "What's your goal?" })).toBeVisible();
+  expect((await signInAccount(email)).member?.status).toBe('onboarding');
+});
+
+test('Suggest calculates targets from the submitted intake', { tag: '@acceptance' }, async ({ openApp }) => {
+  const member = await createAccount({ status: 'onboarding', intake: null });
+  const memberPage = await openApp(member);
+  await submitIntake(memberPage);
+  await expect(memberPage.getByRole('heading', { name: 'Welcome session' })).toBeVisible();
+  const staffPage = await openApp(await createAccount({ role: 'lead' }), `/members/${member.id}?tab=plan`);
+
+  await pressButton(staffPage, 'Suggest');
+
+  await expect(staffPage.getByText('BMR 1,420')).toBeVisible();
+  await expect(staffPage.getByRole('textbox', { name: 'Calories' })).toHaveValue('1659');
+  await expect(staffPage.getByRole('textbox', { name: 'Protein' })).toHaveValue('140');
+});
+
+test('a waitlisted member sees her session when a cohort opens', async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach', displayName: 'Imani Brooks' });
+  const page = await openApp(
+    await createAccount({ status: 'onboarding', cohortId: null }),
+    '/welcome-session',
+  );
+  await expect(page.getByText("You're on the waitlist")).toBeVisible();
+
+  await callControl('POST', '/cohorts', { coachId: coach.id });
+
+  await expect(page.getByText('Your seat is saved')).toBeVisible();
+});
+
+test('an emailed code resets the password and signs her in', async ({ openApp }) => {
+  const { email } = await createAccount();
+  const page = await openApp(null, '/password-reset');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await pressButton(page, 'Send code');
+  const listEmails = () => callControl('GET', `/emails?to=${email}`);
+  await expect.poll(listEmails).toHaveLength(1);
+  const [{ text }] = await listEmails();
+
+  await page.getByLabel('Six-digit code').fill(text.match(/\d{6}/)[0]);
+  await page.getByLabel('New password').fill('a new long password');
+  await pressButton(page, 'Save and sign in');
+
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+});
