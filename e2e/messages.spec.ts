@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from './support/environment';
+import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
+
+async function createPair() {
+  const coach = await createAccount({ role: 'coach', displayName: 'Dana Reyes' });
+  return { coach, member: await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' }) };
+}
+
+async function sendMessage(page: Page, text: string) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+test('a member and her coach chat live through a disconnect and a restart', async ({ openApp }) => {
+  const { coach, member } = await createPair();
+  const coachPage = await openApp(coach, '/messages');
+  const memberPage = await openApp(member, '/messages');
+  await expect(coachPage.getByText('No messages yet')).toBeVisible();
+
+  await memberPage.getByRole('button', { name: 'Say hello' }).click();
+  await expect(coachPage.getByRole('tab', { name: 'Connect, 1 new' })).toBeVisible();
+  await coachPage.getByRole('button', { name: /Maya Thompson, Waiting/ }).click();
+  await expect(memberPage.getByText(/^Read /)).toBeVisible();
+
+  await setOffline(memberPage, true);
+  await expect(memberPage.getByText("You're offline.")).toBeVisible();
+  await sendMessage(memberPage, 'First offline');
+  await sendMessage(memberPage, 'Second offline');
+  await sendMessage(coachPage, 'Sent while you were away');
+  await memberPage.reload();
+  await expect(memberPage.getByText('Second offline')).toBeVisible();
+  await expect(memberPage.getByText("Will send when you're back online")).toBeVisible();
+
+  await setOffline(memberPage, false);
+  await expect(memberPage.getByText('Sent while you were away')).toBeVisible();
+  await expect(coachPage.getByText('Second offline').last()).toBeVisible();
+  const { items } = await callApi(member, 'GET', `/members/${member.id}/messages`);
+  expect(items.map(({ body }) => body)).toEqual(['Second offline', 'First offline', 'Sent while you were away', 'Hi Dana!']);
+});
+
+test('a photo from her coach raises the unread count until she opens it', async ({ openApp }) => {
+  const { coach, member } = await createPair();
+  const memberPage = await openApp(member, '/today');
+  const coachPage = await openApp(coach, `/members/${member.id}/messages`);
+
+  await coachPage.getByRole('button', { name: 'Add a photo' }).click();
+  const fileChooser = coachPage.waitForEvent('filechooser');
+  await coachPage.getByRole('button', { name: 'Choose from library' }).click();
+  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+  await expect(coachPage.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await sendMessage(coachPage, 'Like this');
+
+  await memberPage.getByRole('tab', { name: 'Connect, 1 new' }).click();
+  await expect(memberPage.getByRole('tab', { name: 'Connect', exact: true })).toBeVisible();
+  await memberPage.getByRole('button', { name: 'Open photo' }).click();
+  await expect(memberPage.getByRole('img', { name: /^Today, / })).toBeVisible();
+});
+
+test('the lead schedules a session that a member adds to her calendar and joins', async ({ openApp }) => {
+  const [lead, member] = [await createAccount({ role: 'lead' }), await createAccount()];
+  const leadPage = await openApp(lead, '/sessions/new');
+  await leadPage.getByRole('textbox', { name: 'Title' }).fill('Protein, simply');
+  await leadPage.getByRole('textbox', { name: 'Meeting link' }).fill('meet.example.com/protein');
+  await leadPage.getByRole('button', { name: 'Schedule and notify members' }).click();
+  await expect(leadPage.getByText('Session scheduled')).toBeVisible();
+
+  const memberPage = await openApp(member, '/notifications');
+  await memberPage.getByText('New session: Protein, simply').click();
+  const download = memberPage.waitForEvent('download');
+  await memberPage.getByRole('button', { name: 'Add to calendar' }).click();
+  expect((await download).suggestedFilename()).toBe('sorrel-session.ics');
+
+  await memberPage.context().route('https://meet.example.com/**', (route) => route.fulfill({ body: 'Meeting' }));
+  const meetingRequest = memberPage.context().waitForEvent('request', (request) => request.url().includes('meet.example.com'));
+  await memberPage.getByRole('button', { name: 'Join' }).click();
+  expect((await meetingRequest).url()).toBe('https://meet.example.com/protein');
+});

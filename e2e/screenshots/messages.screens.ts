@@ -1,0 +1,89 @@
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from '../support/environment';
+import { createAccount, expect, setOffline, test } from './fixtures';
+
+const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
+
+test("a member's thread", async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/messages');
+  await expect(page.getByText('Protein first, and enjoy it.')).toBeVisible();
+  await capture(page, 'thread');
+
+  await clickButton(page, 'Add a photo');
+  await capture(page, 'photo-source');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Choose from library');
+  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+  await page.getByRole('textbox', { name: 'Message' }).fill('Found this on the menu. It comes with rice, greens and a lemon dressing. Would it work?');
+  await capture(page, 'composer');
+  await clickButton(page, 'Send');
+  await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
+  await setOffline(page, true);
+  await page.getByRole('textbox', { name: 'Message' }).fill('Will do');
+  await clickButton(page, 'Send');
+  await capture(page, 'thread-offline');
+});
+
+test('empty and read-only threads', async ({ openDemo, capture }) => {
+  const emptyPage = await openDemo('tess', '/messages');
+  await expect(emptyPage.getByText('Say hello to Dana')).toBeVisible();
+  await capture(emptyPage, 'thread-empty');
+  const lapsedPage = await openDemo('lena', '/messages');
+  await expect(lapsedPage.getByText(/taking a break/)).toBeVisible();
+  await capture(lapsedPage, 'thread-lapsed');
+});
+
+test('the inbox', async ({ openDemo, capture }) => {
+  const coachPage = await openDemo('dana', '/messages');
+  await expect(coachPage.getByText('Priya Nair')).toBeVisible();
+  await capture(coachPage, 'inbox-coach');
+  const leadPage = await openDemo('rosa', '/messages');
+  await expect(leadPage.getByText('Priya Nair')).toBeVisible();
+  await capture(leadPage, 'inbox-lead');
+  await clickButton(leadPage, /^Priya Nair/);
+  await capture(leadPage, 'thread-staff');
+  await capture(await openDemo(await createAccount({ role: 'coach' }), '/messages'), 'inbox-empty');
+});
+
+test("a member's sessions", async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/sessions');
+  await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
+  await capture(page, 'sessions');
+  await clickButton(page, /^Group coaching, /);
+  await capture(page, 'session');
+  await clickButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await capture(page, 'sessions-past');
+  await clickButton(page, /Recording$/);
+  await capture(page, 'recording');
+});
+
+test("the lead's sessions and cohorts", async ({ openDemo, capture }) => {
+  const page = await openDemo('rosa', '/sessions');
+  await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
+  await capture(page, 'sessions-lead');
+  await clickButton(page, /^Group coaching, /);
+  await clickButton(page, 'Cancel session');
+  await capture(page, 'session-cancel');
+  await page.reload();
+  await clickButton(page, 'Edit session');
+  await capture(page, 'session-edit');
+
+  await page.goto('/sessions');
+  await page.getByRole('radio', { name: 'Cohorts' }).click();
+  await clickButton(page, /^Welcome session, .*2 of 8/);
+  await capture(page, 'cohort');
+  await clickButton(page, 'Edit cohort');
+  await capture(page, 'cohort-edit');
+
+  await page.goto('/sessions');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await clickButton(page, /^Sleep, stress/);
+  await capture(page, 'recording-upload');
+
+  await page.goto('/sessions/new');
+  await clickButton(page, 'Schedule and notify members');
+  await capture(page, 'session-new');
+});
