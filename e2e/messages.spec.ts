@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import path from 'node:path';
+import { io } from 'socket.io-client';
 
-import { ROOT_DIRECTORY } from './support/environment';
+import { API_URL, ROOT_DIRECTORY } from './support/environment';
 import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
 
 async function createPair() {
@@ -39,6 +41,26 @@ test('a member and her coach chat live through a disconnect and a restart', asyn
   await expect(coachPage.getByText('Second offline').last()).toBeVisible();
   const { items } = await callApi(member, 'GET', `/members/${member.id}/messages`);
   expect(items.map(({ body }) => body)).toEqual(['Second offline', 'First offline', 'Sent while you were away', 'Hi Dana!']);
+});
+
+test('a long thread opens at its newest message and pages back to its first', async ({ openApp }) => {
+  const { coach, member } = await createPair();
+  const socket = io(API_URL, { transports: ['websocket'], auth: { accessToken: coach.tokens.accessToken } });
+  for (let number = 1; number <= 70; number++) {
+    await socket.emitWithAck('message:send', { id: randomUUID(), memberId: member.id, body: `Tip ${number}.` });
+  }
+  socket.close();
+
+  const page = await openApp(member, '/messages');
+  await expect(page.getByText('Tip 70.')).toBeInViewport();
+  await page.getByText('Tip 70.').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -900);
+    await expect(page.getByText('Tip 1.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+
+  await page.getByRole('button', { name: 'Jump to the latest message' }).click();
+  await expect(page.getByText('Tip 70.')).toBeInViewport();
 });
 
 test('a photo from her coach raises the unread count until she opens it', async ({ openApp }) => {

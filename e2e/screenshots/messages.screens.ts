@@ -44,7 +44,7 @@ test('the inbox', async ({ openDemo, capture }) => {
   await capture(leadPage, 'inbox-lead');
   await clickButton(leadPage, /^Priya Nair/);
   await capture(leadPage, 'thread-staff');
-  await capture(await openDemo(await createAccount({ role: 'coach' }), '/messages'), 'inbox-empty');
+  await capture(await openDemo(await createAccount({ role: 'coach', displayName: 'Lucia Ferrari' }), '/messages'), 'inbox-empty');
 });
 
 test("a member's sessions", async ({ openDemo, capture }) => {

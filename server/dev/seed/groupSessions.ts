@@ -15,7 +15,7 @@ const PAST_TITLES = [
 
 export const seedGroupSessions: DemoSeed = async (context, { staff: { rosa } }) => {
   const startsAt = set(nextWednesday(context.clock.now()), {
-    hours: 18,
+    hours: 19,
     minutes: 0,
     seconds: 0,
     milliseconds: 0,

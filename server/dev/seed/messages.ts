@@ -42,6 +42,7 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
     messages: [
       [6 * DAY, 'coach', 'How did the lentil bowls go down?'],
       [6 * DAY - 90, 'member', 'Loved them. Even my kids ate them.'],
+      [6 * DAY - 120, 'coach', "That's the best review. They stay in the plan."],
       [19 * HOUR + 3, 'member', "I'm struggling to reach my protein without meat."],
       [19 * HOUR, 'member', 'Is a shake every day okay?'],
     ],

@@ -110,6 +110,16 @@ describe('editing', () => {
     expect((await listStartTimes()).at(-1)).toBe('03-11T22:00');
   });
 
+  test('a new link for the following sessions keeps the time of one that was moved', async () => {
+    const session = await createSession({ isRepeating: true });
+    const [, secondSession] = await listSessions(lead);
+    await updateSession(secondSession, { startsAt: '2027-01-21T22:00:00Z' });
+
+    await updateSession(session, { joinUrl: 'https://meet.example.com/new', scope: 'following' });
+
+    expect((await listSessions(lead))[1]).toMatchObject({ startsAt: '2027-01-21T22:00:00.000Z', joinUrl: 'https://meet.example.com/new' });
+  });
+
   test('a move sends each member one notification, in her time zone', async () => {
     const session = await createSession({ isRepeating: true });
     const member = await createMember({ timezone: 'Asia/Kolkata' });

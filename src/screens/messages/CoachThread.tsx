@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, showToast } from '../../components';
@@ -12,6 +13,7 @@ import { ThreadView } from './ThreadView';
 
 /** The signed-in member's thread. After a lapse it is read-only. */
 export function CoachThread() {
+  const navigation = useNavigation();
   const { id: memberId, member } = useAccount();
   // The account names her coach offline too.
   const { data: thread = { contact: member?.coach ?? null, hasCoach: Boolean(member?.coach) } } =
@@ -32,7 +34,7 @@ export function CoachThread() {
         }
         footer={
           <View style={styles.notice}>
-            <Banner icon="lock-closed" message="Renew your subscription to message your coach again." />
+            <Banner icon="lock-closed" message="Messaging needs a subscription." action={{ label: 'Renew', onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }) }} />
           </View>
         }
       />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Thread } from '../../api/generated';
 import { useSocketStore } from '../../api/socket';
@@ -6,10 +7,13 @@ import { AppText, Avatar, Icon, Row, Stack } from '../../components';
 import { useIsOffline } from '../../stores/connectivity';
 import { colors, spacing } from '../../theme';
 
-/** Tells a member who answers her, and that the thread is not for emergencies. */
+/** Tells a member who answers her, and that the thread is not for emergencies. Hidden while she types. */
 export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'hasCoach'> }) {
   const isConnected = useSocketStore((state) => state.isConnected);
   const isConnecting = !useIsOffline() && !isConnected;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return null;
+
   const name = thread.contact?.displayName ?? 'Sorrel team';
   const role = thread.hasCoach ? 'Your macro coach' : 'Program lead';
   return (

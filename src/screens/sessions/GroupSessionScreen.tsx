@@ -85,7 +85,7 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
           icon="calendar"
           iconTone="amber"
           title={formatLongDate(startsAt)}
-          subtitle={isRepeating && phase === 'upcoming' ? `${timeRange} · every week` : timeRange}
+          subtitle={isRepeating && phase === 'upcoming' ? `${timeRange} · weekly` : timeRange}
         />
         {host && (
           <ListRow

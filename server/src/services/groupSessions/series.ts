@@ -61,63 +61,52 @@ async function lockSeries({ db }: Context, seriesId: string): Promise<Series> {
   );
 }
 
-/** Applies `details` to the series from `occurrence` on. Each later session moves by the same number of days. */
+/** The future sessions of the series, from `occurrence` on. */
+function isAtOrAfter({ clock }: Context, { seriesId, seriesDate }: Occurrence) {
+  return and(
+    eq(groupSessions.seriesId, seriesId),
+    gte(groupSessions.seriesDate, seriesDate),
+    gt(groupSessions.startsAt, clock.now()),
+  );
+}
+
 export async function updateSeriesFrom(
   transaction: Context,
-  { seriesId, seriesDate }: Occurrence,
-  { startsAt, ...details }: SessionDetails,
+  occurrence: Occurrence,
+  details: Omit<SessionDetails, 'startsAt'>,
 ): Promise<void> {
-  const { db, clock } = transaction;
-  const { timezone, nextDate } = await lockSeries(transaction, seriesId);
+  await transaction.db.update(sessionSeries).set(details).where(eq(sessionSeries.id, occurrence.seriesId));
+  await transaction.db.update(groupSessions).set(details).where(isAtOrAfter(transaction, occurrence));
+}
+
+/** Moves `occurrence` to `startsAt`, and each later session to the same weekday and wall-clock time. */
+export async function moveSeriesFrom(transaction: Context, occurrence: Occurrence, startsAt: Date): Promise<void> {
+  const { db } = transaction;
+  const { timezone, nextDate } = await lockSeries(transaction, occurrence.seriesId);
   const localTime = toLocalTime(startsAt, timezone);
-  const shiftDayCount = countDaysBetween(seriesDate, toLocalDate(startsAt, timezone));
+  const shiftDayCount = countDaysBetween(occurrence.seriesDate, toLocalDate(startsAt, timezone));
   await db
     .update(sessionSeries)
-    .set({ ...details, localTime, nextDate: addLocalDays(nextDate, shiftDayCount) })
-    .where(eq(sessionSeries.id, seriesId));
+    .set({ localTime, nextDate: addLocalDays(nextDate, shiftDayCount) })
+    .where(eq(sessionSeries.id, occurrence.seriesId));
 
-  const sessions = await db
-    .select()
-    .from(groupSessions)
-    .where(
-      and(
-        eq(groupSessions.seriesId, seriesId),
-        gte(groupSessions.seriesDate, seriesDate),
-        gt(groupSessions.startsAt, clock.now()),
-      ),
-    );
-  // A series has only the sessions within its horizon ahead, so this loop is short.
-  for (const session of sessions) {
-    const newDate = addLocalDays(session.seriesDate ?? seriesDate, shiftDayCount);
+  // The horizon bounds this loop.
+  for (const session of await db.select().from(groupSessions).where(isAtOrAfter(transaction, occurrence))) {
+    const seriesDate = addLocalDays(session.seriesDate ?? occurrence.seriesDate, shiftDayCount);
     await db
       .update(groupSessions)
-      .set({
-        ...details,
-        seriesDate: newDate,
-        startsAt: toInstant(newDate, localTime, timezone),
-        remindedAt: null,
-      })
+      .set({ seriesDate, startsAt: toInstant(seriesDate, localTime, timezone), remindedAt: null })
       .where(eq(groupSessions.id, session.id));
   }
 }
 
 /** Deletes the template and the future sessions after `occurrence`. */
-export async function endSeriesAfter(
-  transaction: Context,
-  { seriesId, seriesDate }: Occurrence,
-): Promise<void> {
-  const { db, clock } = transaction;
+export async function endSeriesAfter(transaction: Context, { seriesId, seriesDate }: Occurrence): Promise<void> {
   await lockSeries(transaction, seriesId);
-  await db
+  await transaction.db
     .delete(groupSessions)
-    .where(
-      and(
-        eq(groupSessions.seriesId, seriesId),
-        gt(groupSessions.seriesDate, seriesDate),
-        gt(groupSessions.startsAt, clock.now()),
-      ),
-    );
-  await db.delete(sessionSeries).where(eq(sessionSeries.id, seriesId));
+    .where(isAtOrAfter(transaction, { seriesId, seriesDate: addLocalDays(seriesDate, 1) }));
+  await transaction.db.delete(sessionSeries).where(eq(sessionSeries.id, seriesId));
 }
 
 export const extendSessionSeriesJob = defineJob({

@@ -8,7 +8,7 @@ import { deleteMedia } from '../media/deletion.js';
 import { attachMedia } from '../media/files.js';
 import type { User } from '../members.js';
 import { notifyAttendees, type SessionRow } from './notices.js';
-import { createSeries, endSeriesAfter, type SessionDetails, updateSeriesFrom } from './series.js';
+import { createSeries, endSeriesAfter, moveSeriesFrom, type SessionDetails, updateSeriesFrom } from './series.js';
 
 /** `following` also covers every later session of the series. */
 type Scope = 'single' | 'following';
@@ -74,24 +74,25 @@ export function updateWeeklySession(
   context: Context,
   editor: User,
   sessionId: string,
-  { scope, ...details }: SessionDetails & { scope: Scope },
+  { scope, startsAt, ...details }: SessionDetails & { scope: Scope },
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const session = await lockEditableSession(transaction, sessionId);
-    const isMoved = session.startsAt.getTime() !== details.startsAt.getTime();
-    if (isMoved) assertInFuture(transaction, details.startsAt);
+    const isMoved = session.startsAt.getTime() !== startsAt.getTime();
+    if (isMoved) assertInFuture(transaction, startsAt);
     const occurrence = findOccurrence(session, scope);
     if (occurrence) await updateSeriesFrom(transaction, occurrence, details);
+    if (occurrence && isMoved) await moveSeriesFrom(transaction, occurrence, startsAt);
     await transaction.db
       .update(groupSessions)
-      .set({ ...details, remindedAt: isMoved ? null : session.remindedAt })
+      .set({ ...details, startsAt, remindedAt: isMoved ? null : session.remindedAt })
       .where(eq(groupSessions.id, sessionId));
 
     if (!isMoved && session.durationMin === details.durationMin && session.joinUrl === details.joinUrl)
       return;
     await notifyAttendees(
       transaction,
-      { ...session, ...details },
+      { ...session, startsAt },
       {
         authorId: editor.id,
         title: `${details.title} has ${isMoved ? 'moved' : 'changed'}`,

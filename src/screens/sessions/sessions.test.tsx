@@ -1,0 +1,112 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { subMinutes } from 'date-fns';
+
+import { createStaff } from '../../../test/factories/accounts';
+import { COACH, createGroupSession, MEMBER } from '../../../test/factories/messages';
+import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { CohortEditorScreen } from './CohortEditorScreen';
+import { GroupSessionScreen } from './GroupSessionScreen';
+import { SessionEditorScreen } from './SessionEditorScreen';
+import { SessionsSegment } from './SessionsSegment';
+
+const asLead = { account: createStaff({ role: 'lead' }) };
+
+function renderSession(overrides, options = {}) {
+  const session = createGroupSession(overrides);
+  mockApi('get', '/group-sessions/:sessionId', session);
+  return renderWithProviders(<GroupSessionScreen route={{ params: { sessionId: session.id } }} />, options);
+}
+
+describe('the list', () => {
+  test('offers Join for a session in progress', async () => {
+    const session = createGroupSession({ startsAt: subMinutes(new Date(), 5).toISOString() });
+    mockApi('get', '/group-sessions', { items: [session], nextCursor: null });
+
+    await renderWithProviders(<SessionsSegment />);
+
+    expect(await screen.findByText('Live now')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
+  });
+
+  test('when empty, offers a member no scheduling', async () => {
+    mockApi('get', '/group-sessions', { items: [], nextCursor: null });
+
+    await renderWithProviders(<SessionsSegment />);
+
+    expect(await screen.findByText('Nothing scheduled yet')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Schedule/ })).toBeNull();
+  });
+});
+
+describe('a session', () => {
+  test('that is cancelled says so and has no Join', async () => {
+    await renderSession({ isCancelled: true, joinUrl: null });
+
+    expect(await screen.findByText('This session is cancelled.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+  });
+
+  test('of a cohort shows its coach who is in it, without Edit', async () => {
+    const cohort = { id: 'cohort-1', capacity: 8, seatedCount: 1, members: [MEMBER] };
+
+    await renderSession({ kind: 'onboarding', cohort }, { account: createStaff() });
+
+    expect(await screen.findByText('Maya Thompson')).toBeOnTheScreen();
+    expect(screen.queryByText('Edit cohort')).toBeNull();
+  });
+
+  test('in a series is cancelled with the later ones, after a confirmation', async () => {
+    const requests = mockApi('post', '/group-sessions/:sessionId/cancellation');
+    const { user } = await renderSession({ isRepeating: true }, asLead);
+
+    await user.press(await screen.findByText('Cancel session'));
+    await user.press(await screen.findByText('This and all later ones'));
+    await user.press(await screen.findByRole('button', { name: 'Cancel and notify' }));
+
+    await waitFor(() => expect(requests).toMatchObject([{ body: { scope: 'following' } }]));
+  });
+});
+
+describe('the session editor', () => {
+  async function submitLink(joinUrl: string) {
+    const { user } = await renderWithProviders(<SessionEditorScreen route={{ params: undefined }} />, asLead);
+    fireEvent.changeText(screen.getByLabelText('Meeting link'), joinUrl);
+    await user.press(screen.getByRole('button', { name: 'Schedule and notify members' }));
+  }
+
+  test('adds https:// to a link typed without it', async () => {
+    const requests = mockApi('post', '/group-sessions', createGroupSession());
+
+    await submitLink(' meet.example.com/abc ');
+
+    await waitFor(() => expect(requests).toMatchObject([{ body: { joinUrl: 'https://meet.example.com/abc' } }]));
+  });
+
+  test('explains why an http link is refused', async () => {
+    await submitLink('http://meet.example.com/abc');
+
+    expect(await screen.findByText('Use a secure link that starts with https://')).toBeOnTheScreen();
+  });
+
+  test("shows the server's refusal and keeps what was typed", async () => {
+    mockApi('post', '/group-sessions', createProblemResponse(409, 'session_in_past'));
+
+    await submitLink('https://meet.example.com/abc');
+
+    expect(await screen.findByText(/That time has already passed/)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('https://meet.example.com/abc')).toBeOnTheScreen();
+  });
+});
+
+test('the cohort editor opens a cohort of 8 for the chosen coach', async () => {
+  mockApi('get', '/cohorts/options', { coaches: [COACH], waitlistCount: 2 });
+  const requests = mockApi('post', '/cohorts', createGroupSession());
+  const { user } = await renderWithProviders(<CohortEditorScreen route={{ params: undefined }} />, asLead);
+
+  await user.press(await screen.findByRole('radio', { name: 'Dana Reyes' }));
+  fireEvent.changeText(screen.getByLabelText('Meeting link'), 'https://meet.example.com/welcome');
+  await user.press(screen.getByRole('button', { name: 'Open cohort' }));
+
+  await waitFor(() => expect(requests).toMatchObject([{ body: { coachId: COACH.id, capacity: 8 } }]));
+});
