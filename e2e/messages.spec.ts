@@ -4,7 +4,7 @@ import path from 'node:path';
 import { io } from 'socket.io-client';
 
 import { API_URL, ROOT_DIRECTORY } from './support/environment';
-import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
+import { callApi, createAccount, expect, restartApp, setOffline, test } from './support/fixtures';
 
 async function createPair() {
   const coach = await createAccount({ role: 'coach', displayName: 'Dana Reyes' });
@@ -32,7 +32,7 @@ test('a member and her coach chat live through a disconnect and a restart', asyn
   await sendMessage(memberPage, 'First offline');
   await sendMessage(memberPage, 'Second offline');
   await sendMessage(coachPage, 'Sent while you were away');
-  await memberPage.reload();
+  await restartApp(memberPage);
   await expect(memberPage.getByText('Second offline')).toBeVisible();
   await expect(memberPage.getByText("Will send when you're back online")).toBeVisible();
 
@@ -40,14 +40,23 @@ test('a member and her coach chat live through a disconnect and a restart', asyn
   await expect(memberPage.getByText('Sent while you were away')).toBeVisible();
   await expect(coachPage.getByText('Second offline').last()).toBeVisible();
   const { items } = await callApi(member, 'GET', `/members/${member.id}/messages`);
-  expect(items.map(({ body }) => body)).toEqual(['Second offline', 'First offline', 'Sent while you were away', 'Hi Dana!']);
+  expect(items.map(({ body }) => body)).toEqual([
+    'Second offline',
+    'First offline',
+    'Sent while you were away',
+    'Hi Dana!',
+  ]);
 });
 
 test('a long thread opens at its newest message and pages back to its first', async ({ openApp }) => {
   const { coach, member } = await createPair();
   const socket = io(API_URL, { transports: ['websocket'], auth: { accessToken: coach.tokens.accessToken } });
   for (let number = 1; number <= 70; number++) {
-    await socket.emitWithAck('message:send', { id: randomUUID(), memberId: member.id, body: `Tip ${number}.` });
+    await socket.emitWithAck('message:send', {
+      id: randomUUID(),
+      memberId: member.id,
+      body: `Tip ${number}.`,
+    });
   }
   socket.close();
 
@@ -95,8 +104,12 @@ test('the lead schedules a session that a member adds to her calendar and joins'
   await memberPage.getByRole('button', { name: 'Add to calendar' }).click();
   expect((await download).suggestedFilename()).toBe('sorrel-session.ics');
 
-  await memberPage.context().route('https://meet.example.com/**', (route) => route.fulfill({ body: 'Meeting' }));
-  const meetingRequest = memberPage.context().waitForEvent('request', (request) => request.url().includes('meet.example.com'));
+  await memberPage
+    .context()
+    .route('https://meet.example.com/**', (route) => route.fulfill({ body: 'Meeting' }));
+  const meetingRequest = memberPage
+    .context()
+    .waitForEvent('request', (request) => request.url().includes('meet.example.com'));
   await memberPage.getByRole('button', { name: 'Join' }).click();
   expect((await meetingRequest).url()).toBe('https://meet.example.com/protein');
 });

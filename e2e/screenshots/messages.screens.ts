@@ -16,7 +16,9 @@ test("a member's thread", async ({ openDemo, capture }) => {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, 'Choose from library');
   await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
-  await page.getByRole('textbox', { name: 'Message' }).fill('Found this on the menu. It comes with rice, greens and a lemon dressing. Would it work?');
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Found this on the menu. It comes with rice, greens and a lemon dressing. Would it work?');
   await capture(page, 'composer');
   await clickButton(page, 'Send');
   await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
@@ -44,7 +46,10 @@ test('the inbox', async ({ openDemo, capture }) => {
   await capture(leadPage, 'inbox-lead');
   await clickButton(leadPage, /^Priya Nair/);
   await capture(leadPage, 'thread-staff');
-  await capture(await openDemo(await createAccount({ role: 'coach', displayName: 'Lucia Ferrari' }), '/messages'), 'inbox-empty');
+  await capture(
+    await openDemo(await createAccount({ role: 'coach', displayName: 'Lucia Ferrari' }), '/messages'),
+    'inbox-empty',
+  );
 });
 
 test("a member's sessions", async ({ openDemo, capture }) => {

@@ -8,14 +8,19 @@ import { cacheMessage, cacheNewestPage } from './messageCache';
 const { queryKey } = listMessagesInfiniteOptions({ path: { memberId: MEMBER_ID } });
 const createNumberedMessage = (number: number) =>
   createMessage({ id: String(number), sentAt: `2027-01-11T12:00:0${number}.000Z` });
-const createPage = (numbers: number[], nextCursor: string | null = null) => ({ items: numbers.map(createNumberedMessage), nextCursor });
+const createPage = (numbers: number[], nextCursor: string | null = null) => ({
+  items: numbers.map(createNumberedMessage),
+  nextCursor,
+});
 
 let queryClient: QueryClient;
 beforeEach(() => void (queryClient = new QueryClient()));
 afterEach(() => queryClient.clear());
 
-const setPages = (...pages) => queryClient.setQueryData(queryKey, { pages, pageParams: pages.map(() => ({})) });
-const listCachedIds = () => queryClient.getQueryData(queryKey).pages.flatMap(({ items }) => items.map(({ id }) => id));
+const setPages = (...pages) =>
+  queryClient.setQueryData(queryKey, { pages, pageParams: pages.map(() => ({})) });
+const listCachedIds = () =>
+  queryClient.getQueryData(queryKey).pages.flatMap(({ items }) => items.map(({ id }) => id));
 
 test('orders messages that arrive out of order or twice', () => {
   setPages(createPage([1]));
@@ -26,7 +31,11 @@ test('orders messages that arrive out of order or twice', () => {
 });
 
 test('keeps a live message that an earlier request does not include', async () => {
-  const request = queryClient.fetchInfiniteQuery({ queryKey, queryFn: async () => createPage([1]), initialPageParam: {} });
+  const request = queryClient.fetchInfiniteQuery({
+    queryKey,
+    queryFn: async () => createPage([1]),
+    initialPageParam: {},
+  });
 
   cacheMessage(queryClient, createNumberedMessage(2));
   await request;

@@ -101,7 +101,7 @@ async function seedThread(
       continue;
     }
     const sender = author === 'member' ? member : staff[author];
-    const { sentAt } = await storeMessage(rewindClock(ageMinutes), sender, member, {
+    const { message } = await storeMessage(rewindClock(ageMinutes), sender, member, {
       id: randomUUID(),
       memberId: member.id,
       body,
@@ -110,7 +110,7 @@ async function seedThread(
     if (thread.isUnread && isInLastRun) continue;
     await recordRead(rewindClock(ageMinutes - 15), member, {
       isReadByMember: author !== 'member',
-      lastSentAt: sentAt,
+      lastSentAt: message.sentAt,
     });
   }
 }

@@ -117,7 +117,10 @@ describe('editing', () => {
 
     await updateSession(session, { joinUrl: 'https://meet.example.com/new', scope: 'following' });
 
-    expect((await listSessions(lead))[1]).toMatchObject({ startsAt: '2027-01-21T22:00:00.000Z', joinUrl: 'https://meet.example.com/new' });
+    expect((await listSessions(lead))[1]).toMatchObject({
+      startsAt: '2027-01-21T22:00:00.000Z',
+      joinUrl: 'https://meet.example.com/new',
+    });
   });
 
   test('a move sends each member one notification, in her time zone', async () => {

@@ -15,7 +15,9 @@ function LiveThread() {
   return <CoachThread />;
 }
 
-const acceptMessage = ({ id, body }) => ({ result: createMessage({ id, body, isFromMember: true, readAt: null }) });
+const acceptMessage = ({ id, body }) => ({
+  result: createMessage({ id, body, isFromMember: true, readAt: null }),
+});
 
 function mockSocket(replyToSend: (payload) => object = acceptMessage) {
   fakeSocket.emitWithAck.mockImplementation(async (eventName, payload) =>
@@ -24,8 +26,17 @@ function mockSocket(replyToSend: (payload) => object = acceptMessage) {
 }
 
 function renderThread(messages, options = {}) {
-  mockApi('get', '/members/:memberId/thread', { member: MEMBER, memberStatus: 'active', hasCoach: true, contact: COACH });
-  mockApi('get', '/members/:memberId/messages', Array.isArray(messages) ? { items: messages, nextCursor: null } : messages);
+  mockApi('get', '/members/:memberId/thread', {
+    member: MEMBER,
+    memberStatus: 'active',
+    hasCoach: true,
+    contact: COACH,
+  });
+  mockApi(
+    'get',
+    '/members/:memberId/messages',
+    Array.isArray(messages) ? { items: messages, nextCursor: null } : messages,
+  );
   mockSocket();
   return renderWithProviders(<LiveThread />, options);
 }
@@ -82,7 +93,12 @@ test('a message that arrives in the open thread is marked read', async () => {
   await emitServerEvent('message:new', { message, counts: COUNTS });
 
   expect(await screen.findByText('And enjoy it.')).toBeOnTheScreen();
-  await waitFor(() => expect(fakeSocket.emitWithAck).toHaveBeenCalledWith('message:read', { memberId: MEMBER_ID, messageId: message.id }));
+  await waitFor(() =>
+    expect(fakeSocket.emitWithAck).toHaveBeenCalledWith('message:read', {
+      memberId: MEMBER_ID,
+      messageId: message.id,
+    }),
+  );
 });
 
 test('her draft survives a restart', async () => {

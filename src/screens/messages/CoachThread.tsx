@@ -34,7 +34,14 @@ export function CoachThread() {
         }
         footer={
           <View style={styles.notice}>
-            <Banner icon="lock-closed" message="Messaging needs a subscription." action={{ label: 'Renew', onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }) }} />
+            <Banner
+              icon="lock-closed"
+              message="Messaging needs a subscription."
+              action={{
+                label: 'Renew',
+                onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }),
+              }}
+            />
           </View>
         }
       />

@@ -7,7 +7,10 @@ import { mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { Inbox } from './Inbox';
 
-const waitingThread = createInboxThread('Priya Nair', { waitingSince: subHours(new Date(), 19).toISOString(), unreadCount: 2 });
+const waitingThread = createInboxThread('Priya Nair', {
+  waitingSince: subHours(new Date(), 19).toISOString(),
+  unreadCount: 2,
+});
 
 function renderInbox() {
   const threads = { waiting: [waitingThread], answered: [createInboxThread('Ana Lima')] };

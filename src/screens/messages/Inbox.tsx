@@ -1,4 +1,4 @@
-import { useLinkTo } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +24,7 @@ function createSection(title: string, threads: InboxThread[]) {
 }
 
 export function Inbox() {
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const isCoach = useAccount().role === 'coach';
   const [scope, setScope] = useState<InboxScope>(isCoach ? 'mine' : 'all');
   const { query, waitingThreads, answeredThreads } = useInbox(scope);
@@ -58,7 +58,10 @@ export function Inbox() {
           icon="chatbubbles"
           title="No messages yet"
           message="When a member writes, she appears here. Whoever has waited longest comes first."
-          action={{ label: 'Open the roster', onPress: () => linkTo('/roster') }}
+          action={{
+            label: 'Open the roster',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Roster' }),
+          }}
         />
       }
     />

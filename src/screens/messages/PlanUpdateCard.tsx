@@ -26,7 +26,7 @@ export function PlanUpdateCard({
   const linkTo = useLinkTo();
   const { member } = useAccount();
   const { title, icon, tone, memberPath } = PLAN_UPDATES[kind];
-  const path = member ? memberPath : `/members/${memberId}`;
+  const path = member ? memberPath : `/members/${memberId}?tab=plan`;
   return (
     <Card style={[styles.card, !member && styles.staffSide]}>
       <ListRow

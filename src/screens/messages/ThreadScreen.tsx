@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
 import { getProblemCode } from '../../api/apiProblem';
@@ -14,7 +14,6 @@ import { ThreadView } from './ThreadView';
 export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const { memberId } = route.params;
   const navigation = useNavigation();
-  const linkTo = useLinkTo();
   const { id: staffId } = useAccount();
   const { data: thread, error } = useThread(memberId);
   const memberName = thread?.member.displayName;
@@ -28,11 +27,11 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
         <IconButton
           icon="person-outline"
           label="Open her profile"
-          onPress={() => linkTo(`/members/${memberId}`)}
+          onPress={() => navigation.navigate('MemberDetail', { memberId }, { pop: true })}
         />
       ),
     });
-  }, [navigation, linkTo, memberId, memberName]);
+  }, [navigation, memberId, memberName]);
 
   if (getProblemCode(error) === 'not_found') {
     return (

@@ -9,7 +9,8 @@ const createMessageAt = (localTime: string, overrides = {}) =>
 const createItems = (oldestFirstMessages, unsentMessages = []) =>
   createThreadItems([...oldestFirstMessages].reverse(), unsentMessages, MEMBER_VIEW);
 const listMessageItems = (messages) => createItems(messages).filter((item) => item.type === 'message');
-const listCaptions = (messages) => listMessageItems(messages).map(({ caption }) => caption?.replace(/\s/g, ' '));
+const listCaptions = (messages) =>
+  listMessageItems(messages).map(({ caption }) => caption?.replace(/\s/g, ' '));
 
 test("starts a day at the phone's midnight", () => {
   const items = createItems([createMessageAt('10T23:59'), createMessageAt('11T00:01')]);
@@ -33,7 +34,10 @@ test('marks the last of her messages that was read, and the last that was sent',
 });
 
 test('names a sender who is not her coach', () => {
-  const messages = [createMessageAt('11T09:00'), createMessageAt('11T09:01', { sender: { id: 'lead', displayName: 'Rosa Marquez' } })];
+  const messages = [
+    createMessageAt('11T09:00'),
+    createMessageAt('11T09:01', { sender: { id: 'lead', displayName: 'Rosa Marquez' } }),
+  ];
 
   expect(listMessageItems(messages).map(({ senderName }) => senderName)).toEqual([null, 'Rosa Marquez']);
 });

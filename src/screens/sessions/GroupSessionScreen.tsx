@@ -1,4 +1,4 @@
-import { useLinkTo, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { addMinutes } from 'date-fns';
 
 import { getProblemCode } from '../../api/apiProblem';
@@ -122,7 +122,7 @@ function CohortMembers({
 }: {
   cohort: NonNullable<GroupSessionDetail['cohort']>;
 }) {
-  const linkTo = useLinkTo();
+  const navigation = useNavigation();
   const otherCount = seatedCount - members.length;
   return (
     <>
@@ -133,7 +133,7 @@ function CohortMembers({
             key={id}
             leading={<Avatar name={displayName} />}
             title={displayName}
-            onPress={() => linkTo(`/members/${id}`)}
+            onPress={() => navigation.navigate('MemberDetail', { memberId: id })}
           />
         ))}
         {otherCount > 0 && (

@@ -80,7 +80,9 @@ describe('the session editor', () => {
 
     await submitLink(' meet.example.com/abc ');
 
-    await waitFor(() => expect(requests).toMatchObject([{ body: { joinUrl: 'https://meet.example.com/abc' } }]));
+    await waitFor(() =>
+      expect(requests).toMatchObject([{ body: { joinUrl: 'https://meet.example.com/abc' } }]),
+    );
   });
 
   test('explains why an http link is refused', async () => {

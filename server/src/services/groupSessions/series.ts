@@ -80,7 +80,11 @@ export async function updateSeriesFrom(
 }
 
 /** Moves `occurrence` to `startsAt`, and each later session to the same weekday and wall-clock time. */
-export async function moveSeriesFrom(transaction: Context, occurrence: Occurrence, startsAt: Date): Promise<void> {
+export async function moveSeriesFrom(
+  transaction: Context,
+  occurrence: Occurrence,
+  startsAt: Date,
+): Promise<void> {
   const { db } = transaction;
   const { timezone, nextDate } = await lockSeries(transaction, occurrence.seriesId);
   const localTime = toLocalTime(startsAt, timezone);
@@ -101,7 +105,10 @@ export async function moveSeriesFrom(transaction: Context, occurrence: Occurrenc
 }
 
 /** Deletes the template and the future sessions after `occurrence`. */
-export async function endSeriesAfter(transaction: Context, { seriesId, seriesDate }: Occurrence): Promise<void> {
+export async function endSeriesAfter(
+  transaction: Context,
+  { seriesId, seriesDate }: Occurrence,
+): Promise<void> {
   await lockSeries(transaction, seriesId);
   await transaction.db
     .delete(groupSessions)

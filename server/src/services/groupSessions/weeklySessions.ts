@@ -8,7 +8,13 @@ import { deleteMedia } from '../media/deletion.js';
 import { attachMedia } from '../media/files.js';
 import type { User } from '../members.js';
 import { notifyAttendees, type SessionRow } from './notices.js';
-import { createSeries, endSeriesAfter, moveSeriesFrom, type SessionDetails, updateSeriesFrom } from './series.js';
+import {
+  createSeries,
+  endSeriesAfter,
+  moveSeriesFrom,
+  type SessionDetails,
+  updateSeriesFrom,
+} from './series.js';
 
 /** `following` also covers every later session of the series. */
 type Scope = 'single' | 'following';

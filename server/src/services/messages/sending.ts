@@ -11,10 +11,22 @@ import { defineJob, enqueueJob } from '../jobQueue.js';
 import { attachMedia } from '../media/files.js';
 import { getMember, type Member, type User } from '../members.js';
 import { recordRead } from './receipts.js';
-import { findMessage, getUnreadCounts, listAudienceIds, type Message, presentMessage } from './threads.js';
+import {
+  findMessage,
+  getUnreadCounts,
+  listAudienceIds,
+  type Message,
+  presentMessage,
+  unreadCountColumns,
+} from './threads.js';
 import { scheduleUnreadNotification } from './unreadNotifications.js';
 
 const SEND_RATE_LIMIT: RateLimit = { name: 'sendMessage', maxAttempts: 120, windowSeconds: 60 };
+
+interface MessageWithCounts {
+  message: Message;
+  counts: Awaited<ReturnType<typeof getUnreadCounts>>;
+}
 
 /** Creates or locks her thread until the transaction ends, and returns the next message's `sentAt`. */
 async function lockThread({ db, clock }: Context, memberId: string): Promise<Date> {
@@ -29,12 +41,8 @@ async function lockThread({ db, clock }: Context, memberId: string): Promise<Dat
   return max([now, addMilliseconds(lastMessageAt, 1)]);
 }
 
-async function emitMessage(context: Context, member: Member, message: Message): Promise<void> {
-  const [audienceIds, counts] = await Promise.all([
-    listAudienceIds(context, member),
-    getUnreadCounts(context, member.id),
-  ]);
-  context.socketHub.emit(audienceIds, messageCreatedEvent, { message, counts });
+async function emitMessage(context: Context, member: Member, event: MessageWithCounts): Promise<void> {
+  context.socketHub.emit(await listAudienceIds(context, member), messageCreatedEvent, event);
 }
 
 /** A member's message starts or continues her wait; a staff message ends it. */
@@ -53,7 +61,7 @@ export async function storeMessage(
   sender: User,
   member: Member,
   { id, body, imageId }: NewMessage,
-): Promise<Message> {
+): Promise<MessageWithCounts> {
   const sentAt = await lockThread(transaction, member.id);
   const isFromMember = sender.id === member.id;
   const image = imageId
@@ -66,15 +74,20 @@ export async function storeMessage(
     .returning();
   if (!row) {
     const stored = await findMessage(transaction, id);
-    if (stored?.memberId === member.id && stored.sender?.id === sender.id) return stored;
+    if (stored?.memberId === member.id && stored.sender?.id === sender.id) {
+      return { message: stored, counts: await getUnreadCounts(transaction, member.id) };
+    }
     throw new Problem('message_id_conflict', `message id ${id} belongs to another sender or thread`);
   }
-  await transaction.db
-    .update(threads)
-    .set({ lastMessageAt: sentAt, ...getThreadChanges(isFromMember, sentAt) })
-    .where(eq(threads.memberId, member.id));
+  const counts = getFirstRow(
+    await transaction.db
+      .update(threads)
+      .set({ lastMessageAt: sentAt, ...getThreadChanges(isFromMember, sentAt) })
+      .where(eq(threads.memberId, member.id))
+      .returning(unreadCountColumns),
+  );
   await scheduleUnreadNotification(transaction, { messageId: id, memberId: member.id, isFromMember });
-  return presentMessage(transaction, { ...row, sender, image });
+  return { message: presentMessage(transaction, { ...row, sender, image }), counts };
 }
 
 /** Idempotent on `newMessage.id`. A repeat is emitted again, since the first attempt may have failed before that. */
@@ -88,13 +101,14 @@ export async function sendMessage(
     throw new Problem('member_not_subscribed', `member ${member.id} has status pending_payment`);
   }
   await context.rateLimiter.consume(SEND_RATE_LIMIT, sender.id);
-  const message = await runInTransaction(context, (transaction) =>
+  const { message, counts } = await runInTransaction(context, (transaction) =>
     storeMessage(transaction, sender, member, newMessage),
   );
-  await emitMessage(context, member, message);
+  await emitMessage(context, member, { message, counts });
   // Whoever replies has read what came before, also a lead who covers for the coach.
-  if (!message.isFromMember)
+  if (!message.isFromMember && counts.staffUnreadCount > 0) {
     await recordRead(context, member, { isReadByMember: false, lastSentAt: message.sentAt });
+  }
   return message;
 }
 
@@ -102,7 +116,9 @@ export const emitPlanUpdateJob = defineJob({
   name: 'emitPlanUpdate',
   async run(context, { messageId }: { messageId: string }) {
     const message = await findMessage(context, messageId);
-    if (message) await emitMessage(context, await getMember(context, message.memberId), message);
+    if (!message) return;
+    const counts = await getUnreadCounts(context, message.memberId);
+    await emitMessage(context, await getMember(context, message.memberId), { message, counts });
   },
 });
 
