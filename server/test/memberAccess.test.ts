@@ -1,0 +1,142 @@
+import { expect, test } from 'vitest';
+import { routes } from '../src/routes/index.js';
+import { callOperation, createSampleRequest } from './support/operations.js';
+import { startTestServer } from './support/testServer.js';
+
+const { anonymousApi, createMember, createStaff } = await startTestServer();
+
+/** Who gets through to an active member's data. An empty list means the admin alone. */
+const ACCESS_TABLE = [
+  {
+    expectedCallers: ['member', 'her coach', 'lead'],
+    operationIds: [
+      'getCheckIn',
+      'getGroceryList',
+      'getHabitSettings',
+      'getIntake',
+      'getPlannedRecipe',
+      'getProgressSummary',
+      'getSchedule',
+      'getThread',
+      'getWeightTrend',
+      'listCheckIns',
+      'listDaySummaries',
+      'listExerciseSummaries',
+      'listHabitEntries',
+      'listMacroTargets',
+      'listMessages',
+      'listSubmissions',
+      'listWorkoutDays',
+      'listWorkoutHistory',
+      'saveMacroTarget',
+    ],
+  },
+  {
+    expectedCallers: ['her coach', 'lead'],
+    operationIds: [
+      'applyTemplateToMember',
+      'confirmPlan',
+      'copyMealPlanDays',
+      'createStaffNote',
+      'deleteStaffNote',
+      'discardMealPlanDraft',
+      'draftNextWeekMeals',
+      'generateMealPlan',
+      'getMealPlanWeek',
+      'getMemberOverview',
+      'getTargetSuggestion',
+      'getWeeklyAdjustment',
+      'listMealOptions',
+      'listStaffNotes',
+      'publishMealPlan',
+      'removeDraftMeal',
+      'replyToCheckIn',
+      'saveDraftMeal',
+      'saveProgramDays',
+    ],
+  },
+  {
+    expectedCallers: ['member'],
+    operationIds: [
+      'generateGroceryList',
+      'getCheckInForm',
+      'getSubscription',
+      'getTodaySummary',
+      'listRecentFoods',
+      'listSubscriptionEvents',
+      'listSwapOptions',
+      'listUpcomingRecipes',
+      'moveScheduledItem',
+      'pauseDays',
+      'resumeDays',
+      'saveEatenMeal',
+      'saveFoodLog',
+      'saveGroceryCheck',
+      'saveHabitEntry',
+      'saveHealthReadings',
+      'saveIntake',
+      'saveManualGroceryItem',
+      'saveWorkoutLog',
+      'submitCheckIn',
+      'swapMeal',
+      'uncheckGroceries',
+      'updateHabitSettings',
+      'verifyPurchase',
+    ],
+  },
+  { expectedCallers: ['lead'], operationIds: ['liftForumSuspension', 'suspendForumPosting'] },
+  {
+    expectedCallers: [],
+    operationIds: [
+      'assignCoach',
+      'endComplimentaryAccess',
+      'getMembership',
+      'grantComplimentaryAccess',
+      'moveToCohort',
+    ],
+  },
+];
+
+const coach = await createStaff('coach');
+const member = await createMember({ coachId: coach.id });
+const apiByCaller = {
+  member: member.api,
+  'another member': (await createMember({ coachId: coach.id })).api,
+  'her coach': coach.api,
+  'another coach': (await createStaff('coach')).api,
+  lead: (await createStaff('lead')).api,
+  nobody: anonymousApi,
+};
+
+const isRefused = ({ status, body }) =>
+  status === 401 ||
+  /^(role|status)_forbidden$/.test(body.code) ||
+  body.detail === `member ${member.id} does not exist`;
+
+test('the table lists every member-scoped operation', () => {
+  const memberRoutes = routes.filter(({ path }) => path.includes('{memberId}'));
+
+  expect(ACCESS_TABLE.flatMap(({ operationIds }) => operationIds).sort()).toEqual(
+    memberRoutes.map(({ operationId }) => operationId).sort(),
+  );
+});
+
+test.each(
+  ACCESS_TABLE.flatMap(({ operationIds, expectedCallers }) =>
+    operationIds.map((id) => [id, expectedCallers]),
+  ),
+)('%s admits only %j', async (operationId, expectedCallers) => {
+  const route = routes.find((candidate) => candidate.operationId === operationId);
+  const admittedCallers = [];
+
+  for (const [caller, api] of Object.entries(apiByCaller)) {
+    if (!isRefused(await callOperation(api, route, createSampleRequest(route, member.id))))
+      admittedCallers.push(caller);
+  }
+
+  expect(admittedCallers).toEqual(expectedCallers);
+});
+
+test("another member's id answers 404", async () => {
+  expect((await apiByCaller['another member'].get(`/members/${member.id}/intake`)).status).toBe(404);
+});
