@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+
+import { ROOT_DIRECTORY } from './support/environment';
+import { callApi, createAccount, expect, setOffline, test, type Account } from './support/fixtures';
+
+const VIDEO_PATH = path.join(ROOT_DIRECTORY, 'server/dev/media/library/lowerBody.mp4');
+const COVER_PATH = path.join(ROOT_DIRECTORY, 'assets/icon.png');
+
+async function uploadFile(page: Page, noun: 'video' | 'cover', filePath: string): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: `Upload ${noun}` }).click();
+  await (await fileChooser).setFiles(filePath);
+  await expect(page.getByRole('button', { name: `Replace ${noun}` })).toBeVisible();
+}
+
+async function createWorkout(lead: Account, title: string): Promise<string> {
+  const { id } = await callApi(lead, 'PUT', `/content-items/${randomUUID()}`, {
+    type: 'workout',
+    workoutStyle: 'strength',
+    title,
+    description: '',
+    durationMin: 20,
+    equipment: [],
+    exercises: [{ name: 'Goblet squat', sets: 2, reps: 10, measure: 'reps', isWeighted: true, restSeconds: 60, cue: '' }],
+    breathPattern: null,
+    videoId: null,
+    coverId: null,
+  });
+  return id;
+}
+
+async function scheduleToday(lead: Account, member: Account, contentId: string): Promise<void> {
+  const { today } = await callApi(lead, 'GET', `/members/${member.id}/overview`);
+  await callApi(lead, 'PATCH', `/members/${member.id}/schedule`, { days: [{ date: today, contentIds: [contentId] }] });
+}
+
+test('a lead uploads and schedules a workout, and the member plays and completes it', async ({ openApp }) => {
+  const lead = await createAccount({ role: 'lead' });
+  const member = await createAccount({ intake: { injuries: 'Sore left knee' } });
+
+  const leadPage = await openApp(lead, '/content');
+  await leadPage.getByRole('button', { name: 'Add to the Library' }).click();
+  await leadPage.getByLabel('Title').fill('Monday legs');
+  await uploadFile(leadPage, 'video', VIDEO_PATH);
+  await uploadFile(leadPage, 'cover', COVER_PATH);
+  await leadPage.getByRole('button', { name: 'Add exercise' }).click();
+  await leadPage.getByLabel('Name').fill('Goblet squat');
+  await leadPage.getByRole('button', { name: 'Add to workout' }).click();
+  await leadPage.getByRole('button', { name: 'Publish' }).click();
+  await expect(leadPage.getByText('Published to the Library')).toBeVisible();
+
+  await leadPage.goto(`/members/${member.id}/program`);
+  await expect(leadPage.getByText('Sore left knee')).toBeVisible();
+  await leadPage.getByRole('button', { name: 'Add, Today' }).click();
+  await leadPage.getByRole('button', { name: /Monday legs/ }).click();
+  await leadPage.getByRole('button', { name: 'Save and notify Maya' }).click();
+  await expect(leadPage.getByText("Maya's workouts are updated")).toBeVisible();
+
+  const page = await openApp(member);
+  await page.getByRole('button', { name: 'Start Monday legs' }).click();
+  await page.getByRole('button', { name: 'Play' }).click();
+  await expect(page.getByText(/0:0[1-9] \/ 0:24/)).toBeVisible();
+  await page.getByLabel('Goblet squat set 1 load').fill('12,5');
+  await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
+  await page.getByRole('button', { name: 'Complete' }).click();
+  await page.getByRole('radio', { name: '7 out of 10' }).click();
+  await page.getByRole('button', { name: 'Save workout' }).click();
+  await page.getByRole('button', { name: 'Back to Today' }).click();
+
+  await expect(page.getByRole('checkbox', { name: 'Monday legs done' })).toBeChecked();
+  await expect
+    .poll(async () => (await callApi(lead, 'GET', `/members/${member.id}/workout-logs`)).items)
+    .toMatchObject([{ title: 'Monday legs', rpe: 7, exercises: [{ sets: [{ loadKg: 12.5, reps: 10 }] }] }]);
+});
+
+test('a workout completed offline survives a restart and reaches her history', async ({ openApp }) => {
+  const lead = await createAccount({ role: 'lead' });
+  const member = await createAccount();
+  await scheduleToday(lead, member, await createWorkout(lead, 'Hotel workout'));
+  const page = await openApp(member);
+  await page.getByRole('button', { name: 'Start Hotel workout' }).click();
+  await page.getByLabel('Goblet squat set 1 load').fill('10');
+  await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
+  await page.reload();
+  await expect(page.getByRole('checkbox', { name: 'Goblet squat set 1 done' })).toBeChecked();
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Complete' }).click();
+  await page.getByRole('button', { name: 'Save workout' }).click();
+  await page.getByRole('button', { name: 'Back to Today' }).click();
+  await expect(page.getByText('1 log will sync later.').last()).toBeVisible();
+  await setOffline(page, false);
+  await page.getByRole('tab', { name: 'Progress' }).click();
+
+  await expect(page.getByRole('button', { name: /^1\s*workout streak/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Hotel workout, Today' })).toBeVisible();
+});
+
+test('a coach applies a template and sees what the member moves and pauses', async ({ openApp }) => {
+  const lead = await createAccount({ role: 'lead' });
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id });
+  await createWorkout(lead, 'Starter circuit');
+
+  const leadPage = await openApp(lead, '/program-editor');
+  await leadPage.getByLabel('Name').fill('First steps');
+  await leadPage.getByRole('button', { name: 'Add, Week 1 · Day 1' }).click();
+  await leadPage.getByRole('button', { name: /Starter circuit/ }).click();
+  await leadPage.getByRole('button', { name: 'Copy as week 2' }).click();
+  await leadPage.getByRole('button', { name: 'Save program' }).click();
+  await expect(leadPage.getByText('Program saved')).toBeVisible();
+
+  const coachPage = await openApp(coach, `/members/${member.id}/program`);
+  await coachPage.getByRole('button', { name: 'Apply a program' }).click();
+  await coachPage.getByRole('button', { name: /First steps.*2 weeks/ }).click();
+  await coachPage.getByRole('button', { name: 'Apply and notify' }).click();
+  await expect(coachPage.getByText('Applied to Maya')).toBeVisible();
+
+  const page = await openApp(member, '/week');
+  await page.getByRole('button', { name: 'Move Starter circuit, Today' }).click();
+  await page.getByRole('button', { name: /^Tomorrow/ }).click();
+  await expect(page.getByText('Moved to tomorrow')).toBeVisible();
+  await page.getByRole('button', { name: 'Pause some days' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Pause / }).click();
+
+  await expect(coachPage.getByText('Paused · unwell')).toBeVisible();
+  await expect(coachPage.getByText(/Moved from/)).toBeVisible();
+});
