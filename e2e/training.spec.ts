@@ -23,7 +23,17 @@ async function createWorkout(lead: Account, title: string): Promise<string> {
     description: '',
     durationMin: 20,
     equipment: [],
-    exercises: [{ name: 'Goblet squat', sets: 2, reps: 10, measure: 'reps', isWeighted: true, restSeconds: 60, cue: '' }],
+    exercises: [
+      {
+        name: 'Goblet squat',
+        sets: 2,
+        reps: 10,
+        measure: 'reps',
+        isWeighted: true,
+        restSeconds: 60,
+        cue: '',
+      },
+    ],
     breathPattern: null,
     videoId: null,
     coverId: null,
@@ -33,7 +43,9 @@ async function createWorkout(lead: Account, title: string): Promise<string> {
 
 async function scheduleToday(lead: Account, member: Account, contentId: string): Promise<void> {
   const { today } = await callApi(lead, 'GET', `/members/${member.id}/overview`);
-  await callApi(lead, 'PATCH', `/members/${member.id}/schedule`, { days: [{ date: today, contentIds: [contentId] }] });
+  await callApi(lead, 'PATCH', `/members/${member.id}/schedule`, {
+    days: [{ date: today, contentIds: [contentId] }],
+  });
 }
 
 test('a lead uploads and schedules a workout, and the member plays and completes it', async ({ openApp }) => {
@@ -123,7 +135,10 @@ test('a coach applies a template and sees what the member moves and pauses', asy
   await page.getByRole('button', { name: /^Tomorrow/ }).click();
   await expect(page.getByText('Moved to tomorrow')).toBeVisible();
   await page.getByRole('button', { name: 'Pause some days' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Pause / }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Pause / })
+    .click();
 
   await expect(coachPage.getByText('Paused · unwell')).toBeVisible();
   await expect(coachPage.getByText(/Moved from/)).toBeVisible();

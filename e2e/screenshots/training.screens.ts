@@ -5,12 +5,19 @@ import { callApi, createAccount, expect, setOffline, signInAccount, test } from 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
 
 async function findContentId(search: string): Promise<string> {
-  const { items } = await callApi(await signInAccount('rosa@example.com'), 'GET', `/content-items?search=${search}`);
+  const { items } = await callApi(
+    await signInAccount('rosa@example.com'),
+    'GET',
+    `/content-items?search=${search}`,
+  );
   return items[0].id;
 }
 
 async function scrollTo(page: Page, text: string): Promise<void> {
-  await page.getByText(text).last().evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await page
+    .getByText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
 }
 
 test('library', async ({ openDemo, capture }) => {
@@ -72,12 +79,18 @@ test('her week', async ({ openDemo, capture }) => {
   await capture(page, 'week');
   await clickButton(page, /^Move Pilates core/);
   await capture(page, 'week-move');
-  await page.getByRole('dialog').getByRole('button', { name: /Rest day/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Rest day/ })
+    .click();
   await expect(page.getByText(/Moved from/)).toBeVisible();
   await clickButton(page, 'Pause some days');
   await clickButton(page, 'Increase days');
   await capture(page, 'week-pause');
-  await page.getByRole('dialog').getByRole('button', { name: /^Pause / }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Pause / })
+    .click();
   await expect(page.getByText('Paused · unwell').first()).toBeVisible();
   await capture(page, 'week-paused');
 });
@@ -97,7 +110,10 @@ test('progress', async ({ openDemo, capture }) => {
   await clickButton(page, 'Back');
   await page.getByRole('button', { name: 'See all', exact: true }).last().click();
   await capture(page, 'history');
-  await page.getByRole('button', { name: /strength.*record/ }).last().click();
+  await page
+    .getByRole('button', { name: /strength.*record/ })
+    .last()
+    .click();
   await capture(page, 'history-entry');
 });
 
@@ -140,7 +156,7 @@ test('program templates', async ({ openDemo, capture }) => {
   await capture(page, 'template-members');
   await page.getByRole('tab', { name: 'A cohort' }).click();
   await capture(page, 'template-cohorts');
-  await clickButton(page, /cohort.*\d members/);
+  await clickButton(page, /cohort.*Nora/);
   await capture(page, 'template-apply');
   await clickButton(page, 'Close');
   await clickButton(page, 'Edit Strong and steady');

@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { daysInWeek } from 'date-fns/constants';
 
 import {
   getScheduleOptions,
@@ -11,9 +12,7 @@ import { invalidateOperations } from '../api/queryKeys';
 import { addDaysToDate } from '../utils/dates';
 import { useQueryWithPendingLogs } from './useLogs';
 
-export const DAYS_PER_WEEK = 7;
-
-export function useSchedule(memberId: string, from: string, dayCount = DAYS_PER_WEEK) {
+export function useSchedule(memberId: string, from: string, dayCount = daysInWeek) {
   return useQueryWithPendingLogs(
     getScheduleOptions({ path: { memberId }, query: { from, to: addDaysToDate(from, dayCount - 1) } }),
   );

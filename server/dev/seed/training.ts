@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import { min, subHours } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import {
   programDayItems,
   programDays,
@@ -9,7 +10,7 @@ import {
   workoutLogs,
 } from '../../src/db/schema/training.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
-import { DAYS_PER_WEEK, type LoggedExercise } from '../../src/domain/training.js';
+import { type LoggedExercise } from '../../src/domain/training.js';
 import { getSampleUrl, insertMedia } from '../factories/media.js';
 import { insertContentItem } from '../factories/training.js';
 import type { DevContext } from '../fakeAdapters.js';
@@ -22,6 +23,9 @@ import { LIBRARY, type LibraryKey, TEMPLATES } from './training/library.js';
 type ContentIds = Record<LibraryKey, string>;
 
 const PLANNED_DAYS_AHEAD = 13;
+/** Members this diligent have missed no workout in the last `STREAK_DAY_COUNT` days. */
+const STREAK_DILIGENCE = 0.9;
+const STREAK_DAY_COUNT = 16;
 /** Every demo member was away on these days of her program. */
 const PAUSED_DAY_INDEXES = [22, 23];
 
@@ -43,7 +47,7 @@ async function seedLibrary(context: DevContext): Promise<ContentIds> {
 }
 
 function listDayItems(week: LibraryKey[][], dayIndex: number): LibraryKey[] {
-  return week[dayIndex % DAYS_PER_WEEK] ?? [];
+  return week[dayIndex % daysInWeek] ?? [];
 }
 
 async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds): Promise<void> {
@@ -52,7 +56,7 @@ async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds):
     await db
       .insert(programTemplates)
       .values({ ...template, id: templateId, createdAt: subHours(clock.now(), index + 1) });
-    const dayIndexes = [...Array(template.weekCount * DAYS_PER_WEEK).keys()];
+    const dayIndexes = [...Array(template.weekCount * daysInWeek).keys()];
     await db.insert(programTemplateItems).values(
       dayIndexes.flatMap((dayIndex) =>
         listDayItems(week, dayIndex).map((key, position) => ({
@@ -66,9 +70,9 @@ async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds):
   }
 }
 
-/** She adds load, or repetitions to a bodyweight exercise, every second week. */
+/** She adds load every second week. */
 function createLoggedExercise(exercise: DemoExercise, dayIndex: number): LoggedExercise {
-  const stepCount = Math.floor((dayIndex + (exercise.name.length % 2) * DAYS_PER_WEEK) / (2 * DAYS_PER_WEEK));
+  const stepCount = Math.floor((dayIndex + (exercise.name.length % 2) * daysInWeek) / (2 * daysInWeek));
   const loadStepKg = exercise.startLoadKg >= 10 ? 2 : 1;
   const loggedSet = exercise.isWeighted
     ? { loadKg: exercise.startLoadKg + stepCount * loadStepKg, reps: exercise.reps }
@@ -125,10 +129,13 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
     .values(items.map(({ date, contentId, position }) => ({ memberId, date, contentId, position })));
 
   const loggedDates = listLoggedDates(context, member);
+  const streakStartDate = addLocalDays(today, -STREAK_DAY_COUNT);
   const completedItems = items.filter(({ date, key, isPaused }) => {
     if (isPaused || !loggedDates.includes(date)) return false;
     // Today's workout stays open.
     if (date === today) return LIBRARY[key].type !== 'workout';
+    if (member.diligence >= STREAK_DILIGENCE && LIBRARY[key].type === 'workout' && date >= streakStartDate)
+      return true;
     return drawNumber(member.email, 'training', countDaysBetween(from, date), key) < member.diligence;
   });
   await db.insert(workoutLogs).values(

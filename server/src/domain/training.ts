@@ -9,7 +9,6 @@ export const EQUIPMENT = [
 ] as const;
 export const EXERCISE_MEASURES = ['reps', 'seconds'] as const;
 export const PAUSE_REASONS = ['ill', 'away', 'other'] as const;
-export const DAYS_PER_WEEK = 7;
 export const MAX_ITEMS_PER_DAY = 6;
 export const MAX_TEMPLATE_WEEK_COUNT = 16;
 

@@ -1,5 +1,6 @@
+import { daysInWeek } from 'date-fns/constants';
 import { z } from 'zod';
-import { DAYS_PER_WEEK, MAX_TEMPLATE_WEEK_COUNT } from '../domain/training.js';
+import { MAX_TEMPLATE_WEEK_COUNT } from '../domain/training.js';
 import { createTextSchema, idSchema, localDateSchema } from './common.js';
 import { contentItemSchema } from './content.js';
 import { dayContentIdsSchema } from './training.js';
@@ -20,9 +21,9 @@ export const programTemplateInputSchema = z
     description: createTextSchema(0, 300),
     days: z
       .array(dayContentIdsSchema)
-      .min(DAYS_PER_WEEK)
-      .max(MAX_TEMPLATE_WEEK_COUNT * DAYS_PER_WEEK)
-      .refine((days) => days.length % DAYS_PER_WEEK === 0, 'length must be a multiple of 7'),
+      .min(daysInWeek)
+      .max(MAX_TEMPLATE_WEEK_COUNT * daysInWeek)
+      .refine((days) => days.length % daysInWeek === 0, 'length must be a multiple of 7'),
   })
   .meta({ id: 'ProgramTemplateInput' });
 

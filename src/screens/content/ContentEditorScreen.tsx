@@ -10,6 +10,7 @@ import {
   Banner,
   Button,
   ErrorBanner,
+  FieldMessage,
   FormChipsField,
   FormNumberField,
   FormTextField,
@@ -65,7 +66,7 @@ function ContentForm({ item }: { item?: ContentItem }) {
   const save = useSaveContentItem();
 
   function attachVideo({ id, durationSeconds }: Media) {
-    setValue('videoId', id, { shouldDirty: true });
+    setValue('videoId', id, { shouldDirty: true, shouldValidate: true });
     if (durationSeconds && !getValues('durationMin'))
       setValue('durationMin', String(Math.ceil(durationSeconds / 60)), { shouldValidate: true });
   }
@@ -88,6 +89,7 @@ function ContentForm({ item }: { item?: ContentItem }) {
       footer={
         <>
           <ErrorBanner error={save.error} />
+          <FieldMessage error={formState.errors.videoId?.message} />
           <Button
             label={isUploading ? 'Waiting for the upload' : item ? 'Save changes' : 'Publish'}
             disabled={isUploading}

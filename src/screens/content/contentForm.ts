@@ -39,7 +39,15 @@ export const contentFormSchema = zContentItemInput
       exercises: type === 'workout' ? fields.exercises : [],
       breathPattern: type === 'breathwork' && hasPacer ? fields.breathPattern : null,
     };
-  });
+  })
+  .refine(
+    ({ videoId, exercises, breathPattern }) =>
+      videoId !== null || exercises.length > 0 || breathPattern !== null,
+    {
+      path: ['videoId'],
+      message: 'Members need something to follow. Upload a video, or add exercises or a pacer.',
+    },
+  );
 
 export type ContentFormValues = z.input<typeof contentFormSchema>;
 

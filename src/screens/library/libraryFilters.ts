@@ -8,7 +8,10 @@ export const DURATION_FILTERS = {
   long: { label: 'Over 30 min', query: { minDurationMin: 31 } },
 } as const;
 
-export const CATEGORY_FILTER_OPTIONS = [{ value: null, label: 'All' }, ...CATEGORY_OPTIONS];
+export const CATEGORY_FILTER_OPTIONS = [
+  { value: null, label: 'All' },
+  ...CATEGORY_OPTIONS.map((option) => ({ ...option, icon: CONTENT_CATEGORIES[option.value].icon })),
+];
 
 export interface LibraryFilters {
   search: string;

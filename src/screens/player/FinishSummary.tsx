@@ -63,7 +63,11 @@ export function FinishSummary({ item, session }: { item: ContentItem; session: F
         {isWorkout && (
           <FadeIn index={1}>
             <Row align="stretch">
-              <StatTile value={duration} label="time" tone="primary" />
+              <StatTile
+                value={duration}
+                label={durationSeconds === null ? 'workout' : 'time'}
+                tone="primary"
+              />
               {setCount > 0 ? (
                 <StatTile value={setCount} label={setCount === 1 ? 'set' : 'sets'} tone="blue" />
               ) : (

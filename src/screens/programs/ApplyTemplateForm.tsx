@@ -1,10 +1,10 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../api/generated';
 import { AppText, Button, DateField, ErrorBanner, showToast } from '../../components';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useApplyTemplate, type TemplateTarget } from '../../hooks/useProgramTemplates';
-import { DAYS_PER_WEEK } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 
@@ -22,7 +22,7 @@ export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplate
   const today = useLocalToday();
   const [startDate, setStartDate] = useState(today);
   const apply = useApplyTemplate(target);
-  const lastDayIndex = template.weekCount * DAYS_PER_WEEK - 1;
+  const lastDayIndex = template.weekCount * daysInWeek - 1;
   const dateRange = formatDateRange(
     startDate < today ? today : startDate,
     addDaysToDate(startDate, lastDayIndex),

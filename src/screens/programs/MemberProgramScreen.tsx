@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
 import { useLayoutEffect, useState } from 'react';
 
 import type { MemberOverview } from '../../api/generated';
@@ -13,7 +14,7 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useMemberOverview } from '../../hooks/useRoster';
-import { DAYS_PER_WEEK, useSaveProgramDays, useSchedule } from '../../hooks/useSchedule';
+import { useSaveProgramDays, useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange, formatShortDate, formatWeekday } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { PeriodPager } from '../training/PeriodPager';
@@ -40,7 +41,7 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
   const [weekOffset, setWeekOffset] = useState(0);
   const [editedItemsByDate, setEditedItemsByDate] = useState<Record<string, DayItem[]>>({});
   const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
-  const from = addDaysToDate(today, weekOffset * DAYS_PER_WEEK);
+  const from = addDaysToDate(today, weekOffset * daysInWeek);
   const schedule = useSchedule(memberId, from);
   const save = useSaveProgramDays();
   const editedDays = Object.entries(editedItemsByDate).map(([date, items]) => ({
@@ -74,7 +75,7 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
       onRefresh={schedule.refetch}
       header={
         <PeriodPager
-          title={formatDateRange(from, addDaysToDate(from, DAYS_PER_WEEK - 1))}
+          title={formatDateRange(from, addDaysToDate(from, daysInWeek - 1))}
           periodName="week"
           onStep={(step) => setWeekOffset(weekOffset + step)}
         />

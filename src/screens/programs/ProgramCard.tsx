@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +15,7 @@ import {
   Stack,
   TextDisc,
 } from '../../components';
-import { DAYS_PER_WEEK, useSchedule } from '../../hooks/useSchedule';
+import { useSchedule } from '../../hooks/useSchedule';
 import { spacing } from '../../theme';
 import { addDaysToDate, formatDateRange, formatWeekday } from '../../utils/dates';
 import { CardFallback } from '../submissions/CardFallback';
@@ -39,7 +40,7 @@ export function ProgramCard({ memberId, firstName, today }: ProgramCardProps) {
     <Card>
       <CardHeader
         title="Workouts"
-        subtitle={formatDateRange(today, addDaysToDate(today, DAYS_PER_WEEK - 1))}
+        subtitle={formatDateRange(today, addDaysToDate(today, daysInWeek - 1))}
         action={{ label: 'Edit days', onPress: () => navigation.navigate('MemberProgram', { memberId }) }}
       />
       {!days ? (

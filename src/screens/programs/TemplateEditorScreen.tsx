@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
 import { randomUUID } from 'expo-crypto';
 import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -22,7 +23,6 @@ import {
   useEditableTemplate,
   useSaveProgramTemplate,
 } from '../../hooks/useProgramTemplates';
-import { DAYS_PER_WEEK } from '../../hooks/useSchedule';
 import type { DayItem } from './EditableDay';
 import { TemplateWeeksField } from './TemplateWeeksField';
 
@@ -37,7 +37,7 @@ type TemplateFormValues = z.infer<typeof templateFormSchema>;
 const NEW_TEMPLATE: TemplateFormValues = {
   title: '',
   description: '',
-  days: Array.from({ length: DAYS_PER_WEEK }, () => []),
+  days: Array.from({ length: daysInWeek }, () => []),
 };
 
 export function TemplateEditorScreen({ route }: StaticScreenProps<{ templateId?: string } | undefined>) {

@@ -17,7 +17,7 @@ import { useGroupSessions } from '../../hooks/useGroupSessions';
 import type { TemplateTarget } from '../../hooks/useProgramTemplates';
 import { useMemberOverview, useRoster } from '../../hooks/useRoster';
 import { formatShortDate } from '../../utils/dates';
-import { formatCount } from '../../utils/numbers';
+import { getFirstName } from '../../utils/names';
 import { ApplyTemplateForm, describeTemplate } from './ApplyTemplateForm';
 import { HealthNotice } from './HealthNotice';
 import { PagedRows } from './PagedRows';
@@ -89,11 +89,13 @@ function MemberHealthNotice({ memberId }: { memberId: string }) {
 function MemberChoices({ onPick }: PickTarget) {
   const roster = useRoster();
   const [search, setSearch] = useState('');
-  const matches = (roster.data ?? []).filter(
-    ({ displayName, status }) =>
-      (status === 'active' || status === 'onboarding') &&
-      displayName.toLowerCase().includes(search.trim().toLowerCase()),
-  );
+  const matches = (roster.data ?? [])
+    .filter(
+      ({ displayName, status }) =>
+        (status === 'active' || status === 'onboarding') &&
+        displayName.toLowerCase().includes(search.trim().toLowerCase()),
+    )
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
   const hiddenCount = matches.length - MAX_VISIBLE_MEMBER_COUNT;
   return (
     <>
@@ -138,14 +140,17 @@ function CohortChoices({
         emptyText="No cohorts."
         renderItem={({ cohort, host, startsAt }) => {
           if (!cohort) return null;
-          const name = `${host ? `${host.displayName}'s` : 'The'} ${formatShortDate(startsAt)} cohort`;
+          const name = `${host ? `${getFirstName(host.displayName)}'s` : 'The'} ${formatShortDate(startsAt)} cohort`;
           return (
             <ListRow
               key={cohort.id}
               icon="people"
               iconTone="amber"
               title={name}
-              subtitle={cohort.seatedCount > 0 ? formatCount(cohort.seatedCount, 'member') : 'No members yet'}
+              subtitle={
+                cohort.members.map(({ displayName }) => getFirstName(displayName)).join(', ') ||
+                'No members yet'
+              }
               onPress={
                 cohort.seatedCount > 0 ? () => onPick({ kind: 'cohort', id: cohort.id, name }) : undefined
               }

@@ -1,7 +1,7 @@
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import { Button, ChipGroup, requestConfirmation, Row, SectionHeader } from '../../components';
-import { DAYS_PER_WEEK } from '../../hooks/useSchedule';
 import { EditableDay, type DayItem } from './EditableDay';
 
 const MAX_WEEK_COUNT = 16;
@@ -14,9 +14,9 @@ interface TemplateWeeksFieldProps {
 
 export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksFieldProps) {
   const [weekIndex, setWeekIndex] = useState(0);
-  const weekCount = days.length / DAYS_PER_WEEK;
-  const firstDayIndex = weekIndex * DAYS_PER_WEEK;
-  const weekDays = days.slice(firstDayIndex, firstDayIndex + DAYS_PER_WEEK);
+  const weekCount = days.length / daysInWeek;
+  const firstDayIndex = weekIndex * daysInWeek;
+  const weekDays = days.slice(firstDayIndex, firstDayIndex + daysInWeek);
 
   function appendWeek(newDays: DayItem[][]) {
     onChange([...days, ...newDays]);
@@ -33,7 +33,7 @@ export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksField
         isDestructive: true,
       }));
     if (!isConfirmed) return;
-    onChange([...days.slice(0, firstDayIndex), ...days.slice(firstDayIndex + DAYS_PER_WEEK)]);
+    onChange([...days.slice(0, firstDayIndex), ...days.slice(firstDayIndex + daysInWeek)]);
     setWeekIndex(Math.min(weekIndex, weekCount - 2));
   }
 

@@ -42,7 +42,7 @@ export function ProgressScreen() {
         icon="water"
         iconTone="blue"
         title="Habits"
-        subtitle="Water, sleep, steps, weight and mood"
+        subtitle="Water, sleep, steps and more"
         onPress={() => navigation.navigate('Habits')}
       />
     </RowGroup>
@@ -62,6 +62,20 @@ export function ProgressScreen() {
           <FadeIn index={2}>
             <PhotosCard memberId={memberId} />
             <WorkoutHistoryCard memberId={memberId} />
+            <RowGroup>
+              <ListRow
+                icon="flame"
+                iconTone="amber"
+                title="Streak calendar"
+                onPress={() => navigation.navigate('Streak', { memberId })}
+              />
+              <ListRow
+                icon="trophy"
+                iconTone="amber"
+                title="Personal records"
+                onPress={() => navigation.navigate('Records', { memberId })}
+              />
+            </RowGroup>
             <FormChecksCard memberId={memberId} />
           </FadeIn>
         </>

@@ -7,6 +7,7 @@ import {
   parseISO,
   startOfMonth,
 } from 'date-fns';
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -14,7 +15,6 @@ import type { WorkoutDayStatus } from '../../api/generated';
 import { AppText, Card, Row, Stack } from '../../components';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useWorkoutDays } from '../../hooks/useProgress';
-import { DAYS_PER_WEEK } from '../../hooks/useSchedule';
 import { applyOpacity, colors, radii, spacing, type Tone } from '../../theme';
 import { formatLongDate, formatWeekday, listDates, toLocalDate } from '../../utils/dates';
 import { CardFallback } from '../submissions/CardFallback';
@@ -40,7 +40,7 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
   const month = addMonths(startOfMonth(parseISO(today)), monthOffset);
   const query = useWorkoutDays(memberId, { from: toLocalDate(month), to: toLocalDate(endOfMonth(month)) });
   const weeks = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: 1 }).map(
-    (monday) => listDates(toLocalDate(monday), DAYS_PER_WEEK),
+    (monday) => listDates(toLocalDate(monday), daysInWeek),
   );
 
   function renderDay(date: string) {

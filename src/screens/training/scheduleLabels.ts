@@ -6,7 +6,7 @@ import { describeContent } from './contentLabels';
 export const PAUSE_REASON_OPTIONS: Option<PauseReason>[] = [
   { value: 'ill', label: 'Unwell', icon: 'thermometer-outline' },
   { value: 'away', label: 'Away', icon: 'airplane-outline' },
-  { value: 'other', label: 'Something else' },
+  { value: 'other', label: 'Other' },
 ];
 
 export function describePause({ pauseReason }: Pick<ScheduleDay, 'pauseReason'>): string {

@@ -1,21 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import type { ScheduleDay } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  ListRow,
-  QueryView,
-  Screen,
-  showToast,
-  SkeletonCards,
-} from '../../components';
+import { Button, Chip, EmptyState, ListRow, QueryView, Screen, SkeletonCards } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
-import { DAYS_PER_WEEK, useResumeDays, useSchedule } from '../../hooks/useSchedule';
+import { useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange, formatRelativeDay } from '../../utils/dates';
 import { getContentAppearance } from '../training/contentLabels';
 import { DayCard } from '../training/DayCard';
@@ -23,17 +14,20 @@ import { PeriodPager } from '../training/PeriodPager';
 import { describePause, describeScheduledItem } from '../training/scheduleLabels';
 import { MoveSheet, type MoveSource } from './MoveSheet';
 import { PauseSheet } from './PauseSheet';
+import { ResumeSheet } from './ResumeSheet';
 
 /** The server lets her change days from one week back to 90 days ahead. */
 const WEEK_OFFSET_RANGE = { min: -1, max: 11 };
 
 export function WeekScreen() {
+  const navigation = useNavigation();
   const { id: memberId } = useAccount();
   const today = useLocalToday();
   const [weekOffset, setWeekOffset] = useState(0);
   const [moveSource, setMoveSource] = useState<MoveSource | null>(null);
+  const [resumeDate, setResumeDate] = useState<string | null>(null);
   const [isPauseSheetVisible, setIsPauseSheetVisible] = useState(false);
-  const from = addDaysToDate(today, weekOffset * DAYS_PER_WEEK);
+  const from = addDaysToDate(today, weekOffset * daysInWeek);
   const schedule = useSchedule(memberId, from);
 
   return (
@@ -41,7 +35,7 @@ export function WeekScreen() {
       onRefresh={schedule.refetch}
       header={
         <PeriodPager
-          title={formatDateRange(from, addDaysToDate(from, DAYS_PER_WEEK - 1))}
+          title={formatDateRange(from, addDaysToDate(from, daysInWeek - 1))}
           periodName="week"
           hasPrevious={weekOffset > WEEK_OFFSET_RANGE.min}
           hasNext={weekOffset < WEEK_OFFSET_RANGE.max}
@@ -60,34 +54,43 @@ export function WeekScreen() {
       <QueryView query={schedule} skeleton={<SkeletonCards heights={[164, 104, 48, 164]} />}>
         {(days) =>
           days.some(({ isPlanned, isPaused }) => isPlanned || isPaused) ? (
-            days.map((day) => <WeekDay key={day.date} day={day} onMove={setMoveSource} />)
+            days.map((day) => (
+              <WeekDay
+                key={day.date}
+                day={day}
+                onMove={setMoveSource}
+                onResume={() => setResumeDate(day.date)}
+              />
+            ))
           ) : (
             <EmptyState
               icon="sparkles"
               title={weekOffset < 0 ? 'Nothing was planned that week.' : 'Your coach is building your plan.'}
               message="The Library is open whenever you feel like moving."
+              action={{
+                label: 'Browse the Library',
+                onPress: () => navigation.navigate('Tabs', { screen: 'Library' }, { pop: true }),
+              }}
             />
           )
         }
       </QueryView>
       <MoveSheet source={moveSource} onClose={() => setMoveSource(null)} />
+      <ResumeSheet date={resumeDate} onClose={() => setResumeDate(null)} />
       <PauseSheet isVisible={isPauseSheetVisible} onClose={() => setIsPauseSheetVisible(false)} />
     </Screen>
   );
 }
 
-function WeekDay({ day, onMove }: { day: ScheduleDay; onMove: (source: MoveSource) => void }) {
-  const navigation = useNavigation();
-  const { id: memberId } = useAccount();
-  const resume = useResumeDays();
-  const { date, items, isPaused, isPlanned } = day;
+interface WeekDayProps {
+  day: ScheduleDay;
+  onMove: (source: MoveSource) => void;
+  onResume: () => void;
+}
 
-  function resumeDay() {
-    resume.mutate(
-      { path: { memberId }, query: { from: date, to: date } },
-      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
-    );
-  }
+function WeekDay({ day, onMove, onResume }: WeekDayProps) {
+  const navigation = useNavigation();
+  const { date, items, isPaused, isPlanned } = day;
 
   return (
     <DayCard
@@ -95,7 +98,7 @@ function WeekDay({ day, onMove }: { day: ScheduleDay; onMove: (source: MoveSourc
       isToday={date === useLocalToday()}
       emptyLabel={items.length > 0 ? undefined : isPlanned ? 'Rest day' : 'Not planned yet'}
       pauseLabel={isPaused ? describePause(day) : undefined}
-      action={isPaused ? { label: 'Resume', isLoading: resume.isPending, onPress: resumeDay } : undefined}
+      action={isPaused ? { label: 'Resume', onPress: onResume } : undefined}
     >
       {items.map((item) => (
         <ListRow

@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
@@ -5,7 +6,6 @@ import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { contentItems, programTemplateItems, programTemplates } from '../../db/schema/training.js';
 import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
-import { DAYS_PER_WEEK } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
 import type { programTemplateInputSchema } from '../../schemas/programTemplates.js';
 import { listMembers, type Member } from '../members.js';
@@ -37,7 +37,7 @@ export async function getProgramTemplate({ db }: Context, templateId: string) {
     .innerJoin(contentItems, eq(contentItems.id, programTemplateItems.contentId))
     .where(eq(programTemplateItems.templateId, templateId))
     .orderBy(asc(programTemplateItems.position));
-  const days = Array.from({ length: template.weekCount * DAYS_PER_WEEK }, (_, dayIndex) =>
+  const days = Array.from({ length: template.weekCount * daysInWeek }, (_, dayIndex) =>
     rows.filter((row) => row.dayIndex === dayIndex).map(({ item }) => item),
   );
   return { ...template, days };
@@ -48,7 +48,7 @@ export function saveProgramTemplate(
   templateId: string,
   { days, ...input }: z.output<typeof programTemplateInputSchema>,
 ): Promise<void> {
-  const fields = { ...input, weekCount: days.length / DAYS_PER_WEEK };
+  const fields = { ...input, weekCount: days.length / daysInWeek };
   const items = days.flatMap((contentIds, dayIndex) =>
     contentIds.map((contentId, position) => ({ templateId, dayIndex, contentId, position })),
   );

@@ -24,10 +24,9 @@ export const MAX_DAYS_AHEAD = 90;
 
 /** Every date of `range`, planned or not. */
 export async function getSchedule(context: Context, memberId: string, range: DateRange) {
-  const [days, logs] = await Promise.all([
-    listProgramDays(context, memberId, range),
-    listWorkoutLogs(context, memberId, range),
-  ]);
+  // Sequential, because callers pass a transaction, whose one connection runs one query at a time.
+  const days = await listProgramDays(context, memberId, range);
+  const logs = await listWorkoutLogs(context, memberId, range);
   return listDates(range).map((date) => {
     const day = days.find((other) => other.date === date);
     if (!day) return { date, isPlanned: false, isPaused: false, pauseReason: null, items: [] };

@@ -1,0 +1,16 @@
+import { getBreathPhase, getSessionSeconds } from './breathPhases';
+
+const PATTERN = { inhaleSeconds: 4, holdInSeconds: 7, exhaleSeconds: 8, holdOutSeconds: 0 };
+
+test.each([
+  [0, 'Breathe in', 4],
+  [4, 'Hold', 7],
+  [18, 'Breathe out', 1],
+  [19, 'Breathe in', 4],
+])('second %i of a 4-7-8 pattern is "%s" with %i seconds left', (elapsedSeconds, label, remainingSeconds) => {
+  expect(getBreathPhase(PATTERN, elapsedSeconds)).toMatchObject({ label, remainingSeconds });
+});
+
+test('a session ends on a whole breath', () => {
+  expect(getSessionSeconds(PATTERN, 1)).toBe(76);
+});

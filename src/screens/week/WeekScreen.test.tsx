@@ -1,0 +1,44 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createContentItem, createSchedule } from '../../../test/factories/training';
+import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { addDaysToDate, formatDateRange, toLocalDate } from '../../utils/dates';
+import { WeekScreen } from './WeekScreen';
+
+const today = toLocalDate();
+const tomorrow = addDaysToDate(today, 1);
+
+function renderWeek(daysByDate) {
+  mockApi('get', '/members/:memberId/schedule', ({ query }) => createSchedule(query, daysByDate));
+  return renderWithProviders(<WeekScreen />);
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('a week without a plan says that it is being built', async () => {
+  await renderWeek({});
+
+  expect(await screen.findByText('Your coach is building your plan.')).toBeOnTheScreen();
+});
+
+test('a refused move is explained in the sheet', async () => {
+  mockApi('post', '/members/:memberId/schedule/moves', createProblemResponse(409, 'day_full'));
+  await renderWeek({ [today]: { items: [createContentItem()] } });
+
+  await pressButton('Move Lower body strength, Today');
+  await pressButton(/^Tomorrow/);
+
+  expect(await screen.findByText('That day is full. Choose another day.')).toBeOnTheScreen();
+});
+
+test('resuming covers the rest of that pause and no later one', async () => {
+  const requests = mockApi('delete', '/members/:memberId/schedule/pauses');
+  const pausedDay = { isPaused: true };
+  await renderWeek({ [today]: pausedDay, [tomorrow]: pausedDay, [addDaysToDate(today, 4)]: pausedDay });
+
+  await pressButton('Resume, Today');
+  await pressButton(`Resume ${formatDateRange(today, tomorrow)}`);
+
+  await waitFor(() => expect(requests[0].query).toEqual({ from: today, to: tomorrow }));
+});

@@ -1,0 +1,50 @@
+import type { ContentItem, Exercise, ScheduleDay } from '../../src/api/generated';
+import { listDates } from '../../src/utils/dates';
+
+export function createExercise(overrides: Partial<Exercise> = {}): Exercise {
+  return {
+    name: 'Goblet squat',
+    sets: 2,
+    reps: 10,
+    measure: 'reps',
+    isWeighted: true,
+    restSeconds: 60,
+    cue: '',
+    ...overrides,
+  };
+}
+
+export function createContentItem(overrides: Partial<ContentItem> = {}): ContentItem {
+  return {
+    id: '00000000-0000-4000-8000-0000000000c1',
+    type: 'workout',
+    workoutStyle: 'strength',
+    title: 'Lower body strength',
+    description: '',
+    durationMin: 35,
+    equipment: [],
+    exercises: [createExercise()],
+    breathPattern: null,
+    videoId: null,
+    coverId: null,
+    isArchived: false,
+    ...overrides,
+  };
+}
+
+/** The response of `getSchedule` for `range`: unplanned days, except those in `daysByDate`. */
+export function createSchedule(
+  range: Record<string, string>,
+  daysByDate: Record<string, object> = {},
+): ScheduleDay[] {
+  return listDates(range.from, 31)
+    .filter((date) => date <= range.to)
+    .map((date) => ({
+      date,
+      isPlanned: date in daysByDate,
+      isPaused: false,
+      pauseReason: null,
+      items: [],
+      ...daysByDate[date],
+    }));
+}
