@@ -1,7 +1,15 @@
 import { MEAL_SLOTS, type MealSlot } from './enums.js';
 import { isRecipeAllowed, type DietaryRestrictions } from './exclusions.js';
+import { calculateKcal, type Macros } from './macros.js';
 import { TOLERANCES, type NutrientTotals } from './mealPlanTolerance.js';
-import { findClosestPortion, listPortions, type PlannableRecipe, type Portion } from './portions.js';
+import {
+  findClosestPortion,
+  listPortions,
+  type PlannableRecipe,
+  type Portion,
+  sumMacros,
+} from './portions.js';
+import { normalizeIngredientName } from './recipeIngredients.js';
 
 export interface MealPlanRequest {
   /** One target for each day to plan. */
@@ -10,6 +18,13 @@ export interface MealPlanRequest {
   restrictions: DietaryRestrictions;
   /** Recipes of the previous plan or draft, which the new one avoids where the targets allow. */
   recentRecipeIds?: ReadonlySet<string>;
+  /** The meals already eaten on each day. Their slots are not planned, and the rest fits around them. */
+  dailyEatenMeals?: readonly (readonly EatenMeal[])[];
+}
+
+interface EatenMeal extends Macros {
+  slot: MealSlot;
+  recipeId: string;
 }
 
 export interface PlannedMeal extends Portion {
@@ -43,8 +58,8 @@ const KCAL_WEIGHT = 2;
 const REPEAT_PENALTY = 0.3;
 const CONSECUTIVE_DAY_PENALTY = 0.3;
 const RECENT_RECIPE_PENALTY = 0.15;
-
-const EMPTY_DAY: PartialDay = { meals: [], penalty: 0, kcal: 0, proteinG: 0, carbsG: 0, fatG: 0 };
+/** For each ingredient that the week does not use yet, which keeps the grocery list short. */
+const NEW_INGREDIENT_PENALTY = 0.08;
 
 /** Quadratic within the tolerance and linear beyond it, so an unreachable macro cannot outweigh calories. */
 function calculateMacroCost(difference: number, allowedDifference: number): number {
@@ -85,10 +100,16 @@ function listSlotPortions(recipe: PlannableRecipe, slotKcal: number): Portion[] 
 }
 
 /** Beam search: fills one slot at a time and keeps the BEAM_WIDTH partial days of lowest cost. */
-function planDay(target: NutrientTotals, penalties: Map<PlannableRecipe, number>): PlannedMeal[] {
-  let beam = [EMPTY_DAY];
-  let plannedShare = 0;
+function planDay(
+  target: NutrientTotals,
+  eatenMeals: readonly EatenMeal[],
+  penalties: Map<PlannableRecipe, number>,
+): PlannedMeal[] {
+  const eatenMacros = sumMacros(eatenMeals);
+  let beam: PartialDay[] = [{ ...eatenMacros, kcal: calculateKcal(eatenMacros), meals: [], penalty: 0 }];
+  let plannedShare = eatenMeals.reduce((share, { slot }) => share + SLOT_KCAL_SHARES[slot], 0);
   for (const slot of MEAL_SLOTS) {
+    if (eatenMeals.some((meal) => meal.slot === slot)) continue;
     const candidates = [...penalties]
       .filter(([recipe]) => recipe.slots.includes(slot))
       .flatMap(([recipe, penalty]) =>
@@ -117,31 +138,48 @@ function planDay(target: NutrientTotals, penalties: Map<PlannableRecipe, number>
   return beam[0]?.meals ?? [];
 }
 
+function listIngredientNames({ ingredients }: PlannableRecipe): string[] {
+  return ingredients.map(({ name }) => normalizeIngredientName(name));
+}
+
 /**
  * Plans one day for each of `dailyTargets`. The same request always gives the same plan.
  * A slot stays empty when no allowed recipe for it has uses left.
  */
 export function generateMealPlan(request: MealPlanRequest): PlannedMeal[][] {
+  const { dailyTargets, dailyEatenMeals = [], recentRecipeIds } = request;
   const allowedRecipes = request.recipes
     .filter((recipe) => isRecipeAllowed(recipe, request.restrictions))
     .sort((left, right) => left.title.localeCompare(right.title) || left.id.localeCompare(right.id));
 
   const days: PlannedMeal[][] = [];
-  for (const target of request.dailyTargets) {
-    const plannedMeals = days.flat();
+  for (const [dayIndex, target] of dailyTargets.entries()) {
+    const eatenMeals = dailyEatenMeals[dayIndex] ?? [];
+    const plannedRecipes = days.flat().map(({ recipe }) => recipe);
+    const usedIds = [
+      ...plannedRecipes.map(({ id }) => id),
+      ...dailyEatenMeals.flat().map(({ recipeId }) => recipeId),
+    ];
+    const usedIngredientNames = new Set(plannedRecipes.flatMap(listIngredientNames));
+
     const penalties = new Map<PlannableRecipe, number>();
     for (const recipe of allowedRecipes) {
-      const useCount = plannedMeals.filter((meal) => meal.recipe === recipe).length;
-      if (useCount >= MAX_USES_PER_WEEK) continue;
+      const useCount = usedIds.filter((id) => id === recipe.id).length;
+      if (useCount >= MAX_USES_PER_WEEK || eatenMeals.some(({ recipeId }) => recipeId === recipe.id))
+        continue;
+      const newIngredientCount = listIngredientNames(recipe).filter(
+        (name) => !usedIngredientNames.has(name),
+      ).length;
       const isOnPreviousDay = days.at(-1)?.some((meal) => meal.recipe === recipe);
       penalties.set(
         recipe,
         useCount * REPEAT_PENALTY +
+          newIngredientCount * NEW_INGREDIENT_PENALTY +
           (isOnPreviousDay ? CONSECUTIVE_DAY_PENALTY : 0) +
-          (request.recentRecipeIds?.has(recipe.id) ? RECENT_RECIPE_PENALTY : 0),
+          (recentRecipeIds?.has(recipe.id) ? RECENT_RECIPE_PENALTY : 0),
       );
     }
-    days.push(planDay(target, penalties));
+    days.push(planDay(target, eatenMeals, penalties));
   }
   return days;
 }

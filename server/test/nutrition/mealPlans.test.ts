@@ -25,6 +25,15 @@ describe('generateMealPlan', () => {
     );
   });
 
+  test('fits the rest of today around a meal that she has eaten', async () => {
+    const plan = await createCoachedMember(server);
+    await plan.markEaten(await plan.createRecipe(), { proteinG: 35, carbsG: 75, fatG: 22 });
+
+    const { body } = await generateWeek(plan);
+
+    expect(body.days[0]).toMatchObject({ misses: [], meals: [{}, { isEaten: true }, {}, {}] });
+  });
+
   test('hides the draft from the member', async () => {
     const plan = await createCoachedMember(server);
 

@@ -11,9 +11,7 @@ const MACRO_LABELS = { proteinG: 'Protein', carbsG: 'Carbs', fatG: 'Fat' };
 
 /** The form schemas of the three fields. A blank field means 0 g. */
 export function createMacroSchemas(maxGrams: number) {
-  const schema = createOptionalNumberSchema({ min: 0, max: maxGrams, unit: 'g' }).transform(
-    (grams) => grams ?? 0,
-  );
+  const schema = createOptionalNumberSchema({ min: 0, max: maxGrams }).transform((grams) => grams ?? 0);
   return { proteinG: schema, carbsG: schema, fatG: schema };
 }
 

@@ -58,7 +58,7 @@ describe('Log food', () => {
     await user.press(screen.getByRole('button', { name: 'Add to log' }));
 
     expect(await screen.findByText('Enter what you ate.')).toBeOnTheScreen();
-    expect(screen.getByText('Enter 0 to 1,000 g.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter 0 to 1,000.')).toBeOnTheScreen();
     expect(requests).toEqual([]);
   });
 
@@ -113,7 +113,7 @@ describe('food log', () => {
   test('scales the macros when the amount is edited', async () => {
     const user = await renderLog([createFoodLog()]);
     await user.press(await screen.findByText('Toast'));
-    typeText('Amount (optional)', '90');
+    fireEvent.changeText(await screen.findByLabelText('Amount (optional)'), '90');
 
     await user.press(screen.getByRole('button', { name: 'Save' }));
 
@@ -123,7 +123,7 @@ describe('food log', () => {
   test('restores a deleted food on Undo', async () => {
     const user = await renderLog([createFoodLog()]);
     await user.press(await screen.findByText('Toast'));
-    await user.press(screen.getByRole('button', { name: 'Remove from log' }));
+    await user.press(await screen.findByRole('button', { name: 'Remove from log' }));
 
     await user.press(await screen.findByRole('button', { name: 'Undo' }));
 

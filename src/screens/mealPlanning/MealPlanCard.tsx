@@ -63,6 +63,9 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
   const isEditable = week.from >= week.today;
   const isEmpty = !hasDraft(week) && week.days.every(({ meals }) => meals.length === 0);
   const missedDayCount = week.days.filter(({ misses }) => misses.length > 0).length;
+  const conflictDate = week.days.find(
+    ({ date, meals }) => date >= week.today && meals.some(({ isFlagged }) => isFlagged),
+  )?.date;
   const openDay = (date: string) =>
     navigation.navigate('MealPlanDay', { memberId, firstName, from: week.from, date });
 
@@ -105,6 +108,13 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
           icon="eye-off"
           title="Draft."
           message={`${firstName} sees it once you publish.`}
+        />
+      )}
+      {conflictDate && (
+        <Banner
+          tone="error"
+          message="A meal has something she avoids."
+          action={{ label: 'Fix', onPress: () => openDay(conflictDate) }}
         />
       )}
       {isEditable && missedDayCount > 0 && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Card, ListRow, MacroChips, Row, Tick } from '../../components';
 import { useLocalToday } from '../../hooks/useLocalToday';
@@ -56,7 +56,11 @@ export function MealCard({ meal, onSwap }: { meal: DayMeal; onSwap: () => void }
           />
         )}
       </Row>
-      {meal.isFlagged && <FlaggedMealBanner />}
+      {meal.isFlagged && (
+        <View style={styles.warning}>
+          <FlaggedMealBanner />
+        </View>
+      )}
     </Card>
   );
 }
@@ -64,5 +68,6 @@ export function MealCard({ meal, onSwap }: { meal: DayMeal; onSwap: () => void }
 const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 4, paddingBottom: 4 },
   footer: { marginLeft: TEXT_INDENT, marginBottom: spacing.md },
+  warning: { marginBottom: spacing.md },
   swap: { marginVertical: -spacing.md },
 });

@@ -15,7 +15,7 @@ interface MealOptionRowProps {
 }
 
 export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRowProps) {
-  const prepTime = option.prepMinutes ? ` · ${option.prepMinutes} min` : '';
+  const prepTime = option.prepMinutes ? `${option.prepMinutes} min · ` : '';
   return (
     <Touchable disabled={savingRecipeId !== undefined} onPress={onPress} style={styles.row}>
       <Row>
@@ -23,11 +23,11 @@ export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRow
           <Stack gap={1}>
             <AppText variant="bodyStrong">{option.title}</AppText>
             <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {formatIngredientName(option.ingredientNames.join(', '))}
+              {prepTime + formatIngredientName(option.ingredientNames.join(', '))}
             </AppText>
           </Stack>
           <Row justify="space-between" gap="xs" wrap>
-            <AppText variant="caption">{formatPortion(option) + prepTime}</AppText>
+            <AppText variant="caption">{formatPortion(option)}</AppText>
             <MacroChips {...option} />
           </Row>
         </Stack>

@@ -26,7 +26,10 @@ export function RecipeInstructions({ recipe, servings }: { recipe: Recipe; servi
       </Card>
       {recipe.steps.length > 0 && (
         <Card>
-          <CardHeader title="Method" />
+          <CardHeader
+            title="Method"
+            subtitle={servings === 1 ? undefined : 'Written for one serving, so scale any water too'}
+          />
           {recipe.steps.map((step, index) => (
             <Row key={index} align="flex-start" gap="md">
               <TextDisc text={String(index + 1)} tone="primary" size={28} />

@@ -3,11 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { CatalogIngredient, IngredientUnit, RecipeIngredient } from '../../api/generated';
-import { zAisle, zIngredientUnit } from '../../api/generated/zod.gen';
+import { zAisle, zIngredientUnit, zRecipeInput } from '../../api/generated/zod.gen';
 import { Button, FormChipsField, FormNumberField, FormTextField, type Option } from '../../components';
 import { createNumberSchema, formatNumberInput } from '../../utils/numbers';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
 import { getOptionLabel } from '../intake/intakeOptions';
+import { CONTAINS_OPTIONS } from './recipeForm';
 
 /** An ingredient of the recipe, or a search result that has no quantity yet. */
 export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> &
@@ -29,6 +30,7 @@ const ingredientSchema = z.object({
   quantity: createNumberSchema({ min: 0.01, max: 5000 }),
   unit: zIngredientUnit,
   aisle: zAisle,
+  exclusionTags: zRecipeInput.shape.exclusionTags,
 });
 
 export function IngredientForm({
@@ -36,12 +38,19 @@ export function IngredientForm({
   onSubmit,
 }: {
   choice: IngredientChoice;
-  onSubmit: (ingredient: RecipeIngredient) => void;
+  onSubmit: (ingredient: RecipeIngredient, exclusionTags: CatalogIngredient['exclusionTags']) => void;
 }) {
   const { name, aisle, macrosPerUnit } = choice;
+  const isUntagged = choice.quantity === undefined && choice.exclusionTags === undefined;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(ingredientSchema),
-    defaultValues: { name, aisle, unit: choice.unit, quantity: formatNumberInput(choice.quantity, 2) },
+    defaultValues: {
+      name,
+      aisle,
+      unit: choice.unit,
+      quantity: formatNumberInput(choice.quantity, 2),
+      exclusionTags: choice.exclusionTags ?? [],
+    },
   });
   const unit = useWatch({ control, name: 'unit' });
 
@@ -57,7 +66,21 @@ export function IngredientForm({
       {/* `macrosPerUnit` holds for one unit only. */}
       {!macrosPerUnit && <FormChipsField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />}
       <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
-      <Button label="Done" onPress={handleSubmit((fields) => onSubmit({ ...fields, macrosPerUnit }))} />
+      {isUntagged && (
+        <FormChipsField
+          control={control}
+          name="exclusionTags"
+          label="Does it contain any of these?"
+          options={CONTAINS_OPTIONS}
+          isMultiple
+        />
+      )}
+      <Button
+        label="Done"
+        onPress={handleSubmit(({ exclusionTags, ...fields }) =>
+          onSubmit({ ...fields, macrosPerUnit }, exclusionTags),
+        )}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { RecipeIngredient } from '../../api/generated';
+import type { Recipe, RecipeIngredient } from '../../api/generated';
 import {
   Button,
   Card,
@@ -38,11 +38,9 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
     setIsOpen(true);
   }
 
-  function saveIngredient(ingredient: RecipeIngredient) {
+  function saveIngredient(ingredient: RecipeIngredient, exclusionTags: Recipe['exclusionTags']) {
     field.onChange([...ingredients.slice(0, editedIndex), ingredient, ...ingredients.slice(editedIndex + 1)]);
-    form.setValue('exclusionTags', [
-      ...new Set([...form.getValues('exclusionTags'), ...(choice?.exclusionTags ?? [])]),
-    ]);
+    form.setValue('exclusionTags', [...new Set([...form.getValues('exclusionTags'), ...exclusionTags])]);
     setIsOpen(false);
   }
 

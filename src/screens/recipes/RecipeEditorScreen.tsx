@@ -24,15 +24,10 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useRecipe, useSaveRecipe, useSetRecipeArchived } from '../../hooks/useRecipes';
-import { EXCLUSION_OPTIONS } from '../intake/intakeOptions';
 import { SLOT_OPTIONS } from '../meals/mealLabels';
 import { IngredientsCard } from './IngredientsCard';
-import { createRecipeFormValues, recipeFormSchema } from './recipeForm';
+import { CONTAINS_OPTIONS, createRecipeFormValues, recipeFormSchema } from './recipeForm';
 import { RecipeMacrosCard, StepsCard } from './RecipeSections';
-
-const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) =>
-  option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option,
-);
 
 export function RecipeEditorScreen({ route }: StaticScreenProps<{ recipeId?: string } | undefined>) {
   const recipeId = route.params?.recipeId;
@@ -130,10 +125,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       <RecipeMacrosCard form={form} />
       <StepsCard form={form} />
       <Card>
-        <CardHeader
-          title="Contains"
-          subtitle="Members who avoid any of these never get this recipe. Check it for every ingredient that you typed or took from USDA."
-        />
+        <CardHeader title="Contains" subtitle="Members who avoid any of these never get this recipe." />
         <FormChipsField
           control={control}
           name="exclusionTags"

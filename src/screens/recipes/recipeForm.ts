@@ -6,10 +6,15 @@ import { zRecipeInput } from '../../api/generated/zod.gen';
 import { calculateKcal, scaleMacros, sumMacros, type Macros } from '../../utils/macros';
 import { createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
 import { createMacroSchemas, formatMacroTexts, parseMacroTexts } from '../foodLog/MacroFields';
+import { EXCLUSION_OPTIONS } from '../intake/intakeOptions';
 
 const MAX_SERVING_MACRO_GRAMS = 250;
 export const MAX_INGREDIENT_COUNT = 40;
 export const MAX_STEP_COUNT = 20;
+
+export const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) =>
+  option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option,
+);
 
 const MACRO_SCHEMAS = createMacroSchemas(MAX_SERVING_MACRO_GRAMS);
 

@@ -16,7 +16,7 @@ type Scope = { memberId: string } | { recipeId: string };
 /** Replacements rotate through this many of the closest options, so that a week stays varied. */
 const ROTATED_OPTION_COUNT = 4;
 
-async function listUpcomingEntries({ db, clock }: Context, scope: Scope) {
+async function lockUpcomingEntries({ db, clock }: Context, scope: Scope) {
   const now = clock.now();
   const rows = await db
     .select({ entry: mealPlanEntries, recipe: recipes, intake: intakes, timezone: users.timezone })
@@ -35,7 +35,8 @@ async function listUpcomingEntries({ db, clock }: Context, scope: Scope) {
         isNull(foodLogs.id),
       ),
     )
-    .orderBy(asc(mealPlanEntries.memberId), asc(mealPlanEntries.date), asc(mealPlanEntries.slot));
+    .orderBy(asc(mealPlanEntries.memberId), asc(mealPlanEntries.date), asc(mealPlanEntries.slot))
+    .for('update', { of: mealPlanEntries });
   return rows.filter(({ entry, timezone }) => entry.date >= toLocalDate(now, timezone));
 }
 
@@ -44,7 +45,7 @@ async function listUpcomingEntries({ db, clock }: Context, scope: Scope) {
  * replaced by a valid swap, or flagged when there is none, and the member is notified once.
  */
 export async function resolveMealConflicts(transaction: Context, scope: Scope): Promise<void> {
-  const rows = await listUpcomingEntries(transaction, scope);
+  const rows = await lockUpcomingEntries(transaction, scope);
   const clearedRows = rows.filter(
     ({ entry, recipe, intake }) => entry.isFlagged && isRecipeAllowed(recipe, intake),
   );

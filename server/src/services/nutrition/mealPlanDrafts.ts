@@ -74,6 +74,7 @@ export function draftMealPlanWeek(
 
     const week = generateMealPlan({
       dailyTargets,
+      dailyEatenMeals: days.map(({ meals }) => meals.filter(({ isEaten }) => isEaten)),
       restrictions,
       recipes: await listActiveRecipes(transaction),
       recentRecipeIds: new Set(recentDays.flatMap(({ meals }) => meals.map(({ recipeId }) => recipeId))),
