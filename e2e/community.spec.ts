@@ -1,0 +1,67 @@
+import { randomUUID } from 'node:crypto';
+
+import { callApi, createAccount, expect, test, type Account } from './support/fixtures';
+
+async function createTopic(lead: Account, name: string): Promise<string> {
+  const topicId = randomUUID();
+  await callApi(lead, 'PUT', `/forum/topics/${topicId}`, { name, description: '', isStaffOnly: false, isArchived: false });
+  return topicId;
+}
+
+test('check 12: a post reported by 3 members is hidden from everyone except the lead', { tag: '@acceptance' }, async ({ openApp }) => {
+  const body = 'Just skip dinner all week.';
+  const lead = await createAccount({ role: 'lead' });
+  const author = await createAccount({ displayName: 'Jade Okafor' });
+  const topicId = await createTopic(lead, 'Food');
+  const post = await callApi(author, 'PUT', `/forum/posts/${randomUUID()}`, { topicId, parentId: null, body });
+  for (const reporter of [await createAccount(), await createAccount()]) {
+    await callApi(reporter, 'PUT', `/forum/posts/${post.id}/report`, { reason: 'spam', details: '' });
+  }
+
+  const page = await openApp(await createAccount(), '/community');
+  await expect(page.getByText(body)).toBeVisible();
+  await page.getByRole('button', { name: "Options for Jade Okafor's post" }).click();
+  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('radio', { name: 'Harmful advice' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByText(body)).toBeHidden();
+  for (const viewer of [author, await createAccount(), await createAccount({ role: 'coach' })]) {
+    expect((await callApi(viewer, 'GET', `/forum/posts?topicId=${topicId}`)).items).toEqual([]);
+  }
+  const leadPage = await openApp(lead, '/manage/moderation');
+  await expect(leadPage.getByText(body)).toBeVisible();
+  await expect(leadPage.getByText('Hidden by reports')).toBeVisible();
+  await expect(leadPage.getByText('Harmful advice')).toBeVisible();
+
+  await leadPage.getByRole('button', { name: 'Dismiss' }).click();
+  await expect(leadPage.getByText('Nothing to review')).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(body)).toBeVisible();
+});
+
+test('a lead opens a topic, a member posts in it, and a coach likes and replies', async ({ openApp }) => {
+  const leadPage = await openApp(await createAccount({ role: 'lead' }), '/moderation/topics');
+  await leadPage.getByRole('button', { name: 'New topic' }).click();
+  await leadPage.getByLabel('Name').fill('Wins');
+  await leadPage.getByRole('button', { name: 'Save topic' }).click();
+  await expect(leadPage.getByRole('dialog')).toBeHidden();
+
+  const page = await openApp(await createAccount(), '/community');
+  await page.getByRole('radio', { name: 'Wins' }).click();
+  await page.getByRole('button', { name: 'Write the first post' }).click();
+  await page.getByLabel('Your post').fill('First full push-up today.');
+  await page.getByRole('button', { name: 'Post', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'First full push-up today.' })).toBeVisible();
+
+  const coachPage = await openApp(await createAccount({ role: 'coach' }), '/community');
+  await coachPage.getByRole('button', { name: 'First full push-up today.' }).click();
+  await coachPage.getByRole('button', { name: 'Like, 0 likes' }).click();
+  await coachPage.getByLabel('Your reply').fill('So proud of you.');
+  await coachPage.getByRole('button', { name: 'Send reply' }).click();
+
+  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await page.getByRole('button', { name: /Dana Reyes replied to your post/ }).click();
+  await expect(page.getByText('So proud of you.')).toBeVisible();
+  await expect(page.getByRole('button', { name: '1 like' })).toBeVisible();
+});

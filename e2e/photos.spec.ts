@@ -1,0 +1,29 @@
+import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
+import { IMAGE_PATH, pickFile } from './support/media';
+
+test('a private set added offline uploads later, and reaches the coach only when shared', async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const page = await openApp(await createAccount({ coachId: coach.id }), '/photos/new');
+  const listQueue = async () => (await callApi(coach, 'GET', '/review-queue')).items;
+  for (const pose of ['front', 'side']) {
+    await page.getByRole('button', { name: `Add ${pose} photo` }).click();
+    await pickFile(page, 'Choose from library', IMAGE_PATH);
+    await expect(page.getByRole('button', { name: `Change ${pose} photo` })).toBeVisible();
+  }
+  await page.getByRole('switch', { name: 'Keep to myself' }).click();
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Save for myself' }).click();
+  await expect(page.getByText("Will upload when you're back online")).toBeVisible();
+  await setOffline(page, false);
+  await page.getByRole('button', { name: /Only you/ }).click();
+  expect(await listQueue()).toEqual([]);
+
+  await page.getByRole('button', { name: 'Side photo' }).click();
+  await page.getByRole('button', { name: 'Delete photo', exact: true }).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByRole('button', { name: 'Side photo' })).toBeHidden();
+  await page.getByRole('switch', { name: 'Keep to myself' }).click();
+
+  await expect.poll(listQueue).toMatchObject([{ files: [{ pose: 'front' }] }]);
+});
