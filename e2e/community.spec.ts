@@ -4,41 +4,54 @@ import { callApi, createAccount, expect, test, type Account } from './support/fi
 
 async function createTopic(lead: Account, name: string): Promise<string> {
   const topicId = randomUUID();
-  await callApi(lead, 'PUT', `/forum/topics/${topicId}`, { name, description: '', isStaffOnly: false, isArchived: false });
+  await callApi(lead, 'PUT', `/forum/topics/${topicId}`, {
+    name,
+    description: '',
+    isStaffOnly: false,
+    isArchived: false,
+  });
   return topicId;
 }
 
-test('check 12: a post reported by 3 members is hidden from everyone except the lead', { tag: '@acceptance' }, async ({ openApp }) => {
-  const body = 'Just skip dinner all week.';
-  const lead = await createAccount({ role: 'lead' });
-  const author = await createAccount({ displayName: 'Jade Okafor' });
-  const topicId = await createTopic(lead, 'Food');
-  const post = await callApi(author, 'PUT', `/forum/posts/${randomUUID()}`, { topicId, parentId: null, body });
-  for (const reporter of [await createAccount(), await createAccount()]) {
-    await callApi(reporter, 'PUT', `/forum/posts/${post.id}/report`, { reason: 'spam', details: '' });
-  }
+test(
+  'check 12: a post reported by 3 members is hidden from everyone except the lead',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const body = 'Just skip dinner all week.';
+    const lead = await createAccount({ role: 'lead' });
+    const author = await createAccount({ displayName: 'Jade Okafor' });
+    const topicId = await createTopic(lead, 'Food');
+    const post = await callApi(author, 'PUT', `/forum/posts/${randomUUID()}`, {
+      topicId,
+      parentId: null,
+      body,
+    });
+    for (const reporter of [await createAccount(), await createAccount()]) {
+      await callApi(reporter, 'PUT', `/forum/posts/${post.id}/report`, { reason: 'spam', details: '' });
+    }
 
-  const page = await openApp(await createAccount(), '/community');
-  await expect(page.getByText(body)).toBeVisible();
-  await page.getByRole('button', { name: "Options for Jade Okafor's post" }).click();
-  await page.getByRole('button', { name: 'Report' }).click();
-  await page.getByRole('radio', { name: 'Harmful advice' }).click();
-  await page.getByRole('button', { name: 'Send report' }).click();
+    const page = await openApp(await createAccount(), '/community');
+    await expect(page.getByText(body)).toBeVisible();
+    await page.getByRole('button', { name: "Options for Jade Okafor's post" }).click();
+    await page.getByRole('button', { name: 'Report' }).click();
+    await page.getByRole('radio', { name: 'Harmful advice' }).click();
+    await page.getByRole('button', { name: 'Send report' }).click();
 
-  await expect(page.getByText(body)).toBeHidden();
-  for (const viewer of [author, await createAccount(), await createAccount({ role: 'coach' })]) {
-    expect((await callApi(viewer, 'GET', `/forum/posts?topicId=${topicId}`)).items).toEqual([]);
-  }
-  const leadPage = await openApp(lead, '/manage/moderation');
-  await expect(leadPage.getByText(body)).toBeVisible();
-  await expect(leadPage.getByText('Hidden by reports')).toBeVisible();
-  await expect(leadPage.getByText('Harmful advice')).toBeVisible();
+    await expect(page.getByText(body)).toBeHidden();
+    for (const viewer of [author, await createAccount(), await createAccount({ role: 'coach' })]) {
+      expect((await callApi(viewer, 'GET', `/forum/posts?topicId=${topicId}`)).items).toEqual([]);
+    }
+    const leadPage = await openApp(lead, '/manage/moderation');
+    await expect(leadPage.getByText(body)).toBeVisible();
+    await expect(leadPage.getByText('Hidden by reports')).toBeVisible();
+    await expect(leadPage.getByText('Harmful advice')).toBeVisible();
 
-  await leadPage.getByRole('button', { name: 'Dismiss' }).click();
-  await expect(leadPage.getByText('Nothing to review')).toBeVisible();
-  await page.reload();
-  await expect(page.getByText(body)).toBeVisible();
-});
+    await leadPage.getByRole('button', { name: 'Dismiss' }).click();
+    await expect(leadPage.getByText('Nothing to review')).toBeVisible();
+    await page.reload();
+    await expect(page.getByText(body)).toBeVisible();
+  },
+);
 
 test('a lead opens a topic, a member posts in it, and a coach likes and replies', async ({ openApp }) => {
   const leadPage = await openApp(await createAccount({ role: 'lead' }), '/moderation/topics');

@@ -1,7 +1,9 @@
 import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
 import { IMAGE_PATH, pickFile } from './support/media';
 
-test('a private set added offline uploads later, and reaches the coach only when shared', async ({ openApp }) => {
+test('a private set added offline uploads later, and reaches the coach only when shared', async ({
+  openApp,
+}) => {
   const coach = await createAccount({ role: 'coach' });
   const page = await openApp(await createAccount({ coachId: coach.id }), '/photos/new');
   const listQueue = async () => (await callApi(coach, 'GET', '/review-queue')).items;

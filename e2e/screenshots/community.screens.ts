@@ -26,7 +26,9 @@ test('community', async ({ openDemo, capture }) => {
 
 test('a suspended member', async ({ openDemo, capture }) => {
   const member = await createAccount({ displayName: 'Robin Hale' });
-  await callApi(await signInAccount('rosa@example.com'), 'PUT', `/members/${member.id}/forum-suspension`, { dayCount: 7 });
+  await callApi(await signInAccount('rosa@example.com'), 'PUT', `/members/${member.id}/forum-suspension`, {
+    dayCount: 7,
+  });
   const page = await openDemo(member, '/community');
   await expect(page.getByText('Your posting is paused')).toBeVisible();
   await capture(page, 'suspended');

@@ -26,7 +26,9 @@ test('sending a form check', async ({ openDemo, capture }) => {
 });
 
 test('denied access', async ({ openDemo, capture }) => {
-  const page = await openDemo('maya', '/form-checks/new', { storage: { [PREVIEW_STORAGE_KEYS.isMediaAccessDenied]: 'true' } });
+  const page = await openDemo('maya', '/form-checks/new', {
+    storage: { [PREVIEW_STORAGE_KEYS.isMediaAccessDenied]: 'true' },
+  });
   await page.getByRole('button', { name: 'Record a video' }).click();
   await capture(page, 'camera-denied');
 });
@@ -44,8 +46,7 @@ test('form check feedback', async ({ openDemo, capture }) => {
 
 test('photos', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/progress');
-  await page.getByRole('button', { name: 'Timeline' }).scrollIntoViewIfNeeded();
-  await page.getByText('Romanian deadlift').last().scrollIntoViewIfNeeded();
+  await page.getByRole('button', { name: 'New check' }).scrollIntoViewIfNeeded();
   await capture(page, 'progress-cards');
   await page.getByRole('button', { name: 'Timeline' }).click();
   await capture(page, 'timeline');

@@ -3,6 +3,7 @@ import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
 import { useMessageEvents } from '../hooks/useInbox';
 import { useDeviceTokenRegistration } from '../hooks/useReminders';
 import { usePurchaseRecovery } from '../hooks/usePurchases';
+import { useUploadFailureToast } from '../hooks/useUploadFailureToast';
 import { useIntakeResult } from '../screens/intake/useIntakeResult';
 import { MemberEffects } from './MemberEffects';
 
@@ -14,5 +15,6 @@ export function AccountEffects() {
   useIntakeResult();
   usePurchaseRecovery();
   useDeviceTokenRegistration();
+  useUploadFailureToast();
   return useIsEnrolledMember() ? <MemberEffects /> : null;
 }

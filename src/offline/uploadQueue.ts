@@ -29,6 +29,16 @@ async function deleteCopies({ files }: SubmissionUpload): Promise<void> {
   await Promise.all(files.map(({ id }) => getFileUploader().deleteCopy(id)));
 }
 
+/**
+ * A transfer without a response has three causes: the phone is offline (rethrown, so the queue waits), only
+ * the response was lost (resolved), or the transfer broke (a failure, so that 100 MB is not resent forever).
+ */
+async function resolveTransferError(cause: unknown, mediaId: string, signal: AbortSignal): Promise<void> {
+  if (!isOfflineError(cause)) throw cause;
+  const attempt = await findUpload(mediaId, signal);
+  if (attempt?.status !== 'ready') throw new Error(`transfer of media ${mediaId} was interrupted`, { cause });
+}
+
 async function sendFiles(
   { submissionId, files }: SubmissionUpload,
   abortController: AbortController,
@@ -44,12 +54,9 @@ async function sendFiles(
     if (earlierAttempt?.status === 'ready') continue;
     onProgress(0);
     const uri = await getFileUploader().getCopyUri(fields.id);
-    await sendUpload(uri, fields, earlierAttempt, { signal, onProgress }).catch((cause: unknown) => {
-      // The queue retries offline errors indefinitely, which must not apply to a transfer of up to 100 MB.
-      throw isOfflineError(cause)
-        ? new Error(`transfer of media ${fields.id} was interrupted`, { cause })
-        : cause;
-    });
+    await sendUpload(uri, fields, earlierAttempt, { signal, onProgress }).catch((error: unknown) =>
+      resolveTransferError(error, fields.id, signal),
+    );
   }
 }
 

@@ -4,7 +4,7 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
   UIImagePickerControllerQualityType,
-  UIImagePickerPreferredAssetRepresentationMode,
+  UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
@@ -43,11 +43,12 @@ export function createMediaPicker(): MediaPicker {
       const options: ImagePickerOptions = {
         mediaTypes: request.type === 'image' ? 'images' : 'videos',
         quality: 0.85,
-        // Converts HEIC, which the server cannot decode, to JPEG.
-        preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+        // Converts HEIC, which the server cannot decode, to JPEG. A video keeps its smaller HEVC encoding.
+        preferredAssetRepresentationMode:
+          request.type === 'image' ? RepresentationMode.Compatible : RepresentationMode.Current,
         videoMaxDuration: request.maxDurationSeconds,
         // A minute at the default quality can exceed the size limit of a form check.
-        videoQuality: UIImagePickerControllerQualityType.Medium,
+        videoQuality: UIImagePickerControllerQualityType.VGA640x480,
       };
       const launchPicker = request.source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const asset = (await launchPicker(options)).assets?.[0];

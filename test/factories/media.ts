@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Media } from '../../src/api/generated';
+import type { Media, MediaSubmission } from '../../src/api/generated';
+import { MEMBER_ID } from './accounts';
 
 export function createMedia(overrides: Partial<Media> = {}): Media {
   const id = overrides.id ?? randomUUID();
@@ -15,6 +16,26 @@ export function createMedia(overrides: Partial<Media> = {}): Media {
     url: `/media/${id}/content?signature=1`,
     thumbnailUrl: null,
     expiresAt: '2100-01-01T00:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createSubmission(overrides: Partial<MediaSubmission> = {}): MediaSubmission {
+  return {
+    id: randomUUID(),
+    member: { id: MEMBER_ID, displayName: 'Maya Thompson' },
+    kind: 'form_check',
+    status: 'pending',
+    date: '2027-01-11',
+    note: '',
+    contentId: null,
+    workoutTitle: null,
+    exerciseName: 'Goblet squat',
+    isPrivate: false,
+    createdAt: '2027-01-11T12:00:00.000Z',
+    submittedAt: '2027-01-11T12:00:00.000Z',
+    files: [createMedia()],
+    feedback: [],
     ...overrides,
   };
 }

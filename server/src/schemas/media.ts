@@ -75,6 +75,7 @@ export const submissionSchema = z
     date: z.iso.date(),
     note: z.string(),
     contentId: z.uuid().nullable(),
+    workoutTitle: z.string().nullable(),
     exerciseName: z.string().nullable(),
     isPrivate: z.boolean(),
     createdAt: timestampSchema,

@@ -46,7 +46,8 @@ export function VideoFrame({
   useImperativeHandle(ref, () => ({ play, pause, seekTo, positionSeconds }));
 
   const problem = renderProblem?.(!isPlaying || isWaiting);
-  const hasPoster = positionSeconds === initialSeconds && (!isPlaying || isWaiting);
+  const isAtStart = positionSeconds === initialSeconds;
+  const hasPoster = isAtStart && (!isPlaying || isWaiting);
 
   return (
     <View style={[styles.frame, { aspectRatio }]}>
@@ -75,7 +76,7 @@ export function VideoFrame({
             style={styles.overlay}
           >
             {isWaiting && <ActivityIndicator aria-label="Loading video" color={colors.text} />}
-            {!isPlaying && (
+            {isAtStart && !isPlaying && (
               <View style={styles.playDisc}>
                 <Icon name="play" size={24} />
               </View>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEventListener } from 'expo';
-import { useVideoPlayer, type VideoPlayer } from 'expo-video';
-import { useEffect, useRef, useState } from 'react';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 
@@ -20,6 +20,13 @@ function updatePlayer(
   Object.assign(player, settings);
 }
 
+/** Reports the current status too: a local file can be ready before the subscription exists. */
+function subscribeToStatus(player: VideoPlayer, listener: (status: VideoPlayerStatus) => void): () => void {
+  const subscription = player.addListener('statusChange', ({ status }) => listener(status));
+  listener(player.status);
+  return () => subscription.remove();
+}
+
 /** Plays `uri`. A new `uri` continues from the same position, at the same speed, playing if it was. */
 export function usePlayback(
   uri: string | null,
@@ -33,6 +40,7 @@ export function usePlayback(
   const [isBuffering, setIsBuffering] = useState(false);
   const [positionSeconds, setPositionSeconds] = useState(startSeconds);
   const [speed, setSpeed] = useState(1);
+  const isFocused = useIsFocused();
   const hasEndedRef = useRef(false);
   const isLoaded = loaded?.player === player;
 
@@ -42,7 +50,7 @@ export function usePlayback(
     onPositionChange?.(seconds);
   }
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const handleStatus = useEffectEvent((status: VideoPlayerStatus) => {
     setIsBuffering(status === 'loading');
     if (status === 'error') {
       setLoaded(null);
@@ -53,22 +61,25 @@ export function usePlayback(
       currentTime: positionSeconds < player.duration ? positionSeconds : 0,
       playbackRate: speed,
     });
-    if (isPlaying) player.play();
+    const shouldPlay = isPlaying && isFocused;
+    if (shouldPlay) player.play();
     else player.pause();
+    setIsPlaying(shouldPlay);
     setLoaded({ player, durationSeconds: player.duration });
   });
+  useEffect(() => subscribeToStatus(player, (status) => handleStatus(status)), [player]);
   useEventListener(player, 'playingChange', (event) => {
     // A player also stops while it buffers or after it fails; playback must resume after both.
     if (isLoaded && (event.isPlaying || player.status === 'readyToPlay')) setIsPlaying(event.isPlaying);
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => isLoaded && updatePosition(currentTime));
   useEventListener(player, 'playToEnd', () => {
+    if (!isLoaded) return;
     hasEndedRef.current = true;
     setIsPlaying(false);
     onEnd?.();
   });
 
-  const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) player.pause();
   }, [isFocused, player]);

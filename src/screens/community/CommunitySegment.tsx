@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { ForumPost, ForumTopic } from '../../api/generated';
+import type { ForumPost } from '../../api/generated';
 import {
   AppText,
   Card,
@@ -60,7 +60,13 @@ export function CommunitySegment() {
             <>
               {suspension && <SuspensionBanner suspension={suspension} />}
               <Row>
-                <PostPrompt topic={topic} onPress={canPost ? openEditor : undefined} />
+                {canPost ? (
+                  <PostPrompt onPress={openEditor} />
+                ) : (
+                  <AppText variant="heading" numberOfLines={1} style={styles.promptText}>
+                    {topic?.isStaffOnly ? 'From the coaching team' : 'Latest posts'}
+                  </AppText>
+                )}
                 <IconButton
                   icon="shield-checkmark-outline"
                   label="Community guidelines"
@@ -108,18 +114,12 @@ export function CommunitySegment() {
   );
 }
 
-function PostPrompt({ topic, onPress }: { topic?: ForumTopic; onPress?: () => void }) {
-  const closedText = topic?.isStaffOnly ? 'From the coaching team' : 'Read along';
+function PostPrompt({ onPress }: { onPress: () => void }) {
   return (
-    <Touchable
-      aria-label={onPress ? 'Write a post' : closedText}
-      disabled={!onPress}
-      onPress={onPress}
-      style={styles.prompt}
-    >
-      <Icon name={onPress ? 'create-outline' : 'book-outline'} tone={onPress ? 'primary' : 'muted'} />
+    <Touchable aria-label="Write a post" onPress={onPress} style={styles.prompt}>
+      <Icon name="create-outline" tone="primary" />
       <AppText tone="muted" numberOfLines={1} style={styles.promptText}>
-        {onPress ? 'Share a win or ask away' : closedText}
+        Share a win or ask away
       </AppText>
     </Touchable>
   );

@@ -23,7 +23,7 @@ const GUIDELINES = [
   {
     icon: 'medkit',
     iconTone: 'blue',
-    title: 'Share, don’t prescribe',
+    title: "Share, don't prescribe",
     subtitle: 'Say what worked for you. No crash diets, pills or medical advice.',
   },
   {

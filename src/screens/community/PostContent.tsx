@@ -50,12 +50,13 @@ export function PostContent({ post, menu, onOpen }: PostContentProps) {
         <PostHeader post={post} onOpenMenu={menu.hasActions(post) ? () => menu.open(post) : undefined} />
       )}
       {onOpen ? <Touchable onPress={onOpen}>{text}</Touchable> : text}
-      <Row gap="xs" wrap style={styles.footer}>
+      <Row gap="md" wrap style={styles.footer}>
         {body !== null && (
           <Counter
             icon={isLiked ? 'heart' : 'heart-outline'}
             tone={isLiked ? 'error' : 'muted'}
             count={likeCount}
+            prompt="Like"
             label={
               canLike
                 ? `${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`
@@ -69,6 +70,7 @@ export function PostContent({ post, menu, onOpen }: PostContentProps) {
             icon="chatbubble-outline"
             tone="muted"
             count={replyCount}
+            prompt="Reply"
             label={formatCount(replyCount, 'reply', 'replies')}
             onPress={onOpen}
           />
@@ -86,19 +88,19 @@ interface CounterProps {
   icon: IconName;
   tone: Tone;
   count: number;
+  /** Shown instead of a `count` of 0 when the counter can be pressed. */
+  prompt: string;
   label: string;
   onPress?: () => void;
 }
 
-function Counter({ icon, tone, count, label, onPress }: CounterProps) {
+function Counter({ icon, tone, count, prompt, label, onPress }: CounterProps) {
   return (
     <Touchable aria-label={label} disabled={!onPress} onPress={onPress} style={styles.counter}>
       <Icon name={icon} size={19} tone={tone} />
-      {count > 0 && (
-        <AppText variant="label" tone={tone}>
-          {formatNumber(count)}
-        </AppText>
-      )}
+      <AppText variant="label" tone={tone}>
+        {count === 0 && onPress ? prompt : formatNumber(count)}
+      </AppText>
     </Touchable>
   );
 }
@@ -106,7 +108,7 @@ function Counter({ icon, tone, count, label, onPress }: CounterProps) {
 const styles = StyleSheet.create({
   footer: { marginTop: -spacing.xs, marginBottom: -spacing.md },
   counter: {
-    minWidth: 52,
+    minWidth: layout.touchTarget,
     minHeight: layout.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

@@ -80,7 +80,7 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
         multiline
       />
       <AppText variant="caption" tone="muted">
-        Every member and coach can read this. Be kind, and keep other people’s stories private.
+        Every member and coach can read this. Be kind, and keep personal details private.
       </AppText>
     </Screen>
   );

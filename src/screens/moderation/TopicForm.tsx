@@ -36,6 +36,7 @@ export function TopicForm({ topic, isNew, onDirtyChange, onDone }: TopicFormProp
         control={control}
         name="description"
         label="Description (optional)"
+        multiline
         maxLength={description.maxLength ?? undefined}
       />
       <RowGroup variant="plain">

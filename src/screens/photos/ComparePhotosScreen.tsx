@@ -14,7 +14,7 @@ import {
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useSubmissions } from '../../hooks/useSubmissions';
-import { formatRelativeDay } from '../../utils/dates';
+import { formatDateWithYear } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { PoseComparison } from './PoseComparison';
 
@@ -54,7 +54,7 @@ function Comparison({ photoSets }: { photoSets: MediaSubmission[] }) {
       <EmptyState icon="git-compare" title="Nothing to compare yet" message="It takes two sets of photos." />
     );
   }
-  const options = photoSets.map(({ id, date }) => ({ value: id, label: formatRelativeDay(date) }));
+  const options = photoSets.map(({ id, date }) => ({ value: id, label: formatDateWithYear(date) }));
 
   return (
     <>

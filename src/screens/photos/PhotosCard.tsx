@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Button, Card, CardHeader, Row, Touchable } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useSubmissions } from '../../hooks/useSubmissions';
+import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { CardFallback } from '../submissions/CardFallback';
 import { StatusChip } from '../submissions/StatusChip';
@@ -78,4 +79,4 @@ export function PhotosCard({ memberId }: { memberId: string }) {
   );
 }
 
-const styles = StyleSheet.create({ preview: { gap: 12 }, button: { flex: 1 } });
+const styles = StyleSheet.create({ preview: { gap: spacing.md }, button: { flex: 1 } });

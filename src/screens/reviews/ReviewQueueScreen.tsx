@@ -5,8 +5,6 @@ import type { MediaSubmission } from '../../api/generated';
 import { Avatar, Chip, EmptyState, ListRow, ListScreen, SectionHeader } from '../../components';
 import { usePendingReviewCount, useReviewQueue } from '../../hooks/useSubmissions';
 import { formatRelativeTime } from '../../utils/dates';
-import { formatCount } from '../../utils/numbers';
-import { formatTimer } from '../../utils/units';
 import { getSubmissionTitle } from '../submissions/submissionText';
 
 const OVERDUE_HOURS = 24;
@@ -32,7 +30,7 @@ export function ReviewQueueScreen() {
         <EmptyState
           icon="checkmark-done"
           title="All caught up"
-          message="New form checks and photos will show up here."
+          message="New form checks and photos land here."
         />
       }
     />
@@ -41,21 +39,20 @@ export function ReviewQueueScreen() {
 
 function ReviewRow({ submission }: { submission: MediaSubmission }) {
   const navigation = useNavigation();
-  const { id, member, kind, files, submittedAt } = submission;
+  const { id, member, kind, submittedAt } = submission;
   const isOverdue = differenceInHours(new Date(), submittedAt) >= OVERDUE_HOURS;
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={`${getSubmissionTitle(submission)} · ${formatRelativeTime(submittedAt)}`}
-      subtitleTone={isOverdue ? 'amber' : 'muted'}
+      subtitle={getSubmissionTitle(submission)}
       subtitleLines={2}
       trailing={
-        kind === 'form_check' ? (
-          <Chip icon="videocam" tone="blue" label={formatTimer(files[0]?.durationSeconds ?? 0)} />
-        ) : (
-          <Chip tone="violet" label={formatCount(files.length, 'photo')} />
-        )
+        <Chip
+          icon={kind === 'form_check' ? 'videocam' : 'images'}
+          tone={isOverdue ? 'amber' : 'muted'}
+          label={formatRelativeTime(submittedAt)}
+        />
       }
       onPress={() => navigation.navigate('Review', { submissionId: id })}
     />

@@ -2,7 +2,15 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import type { GetSubmissionResponse } from '../../api/generated';
-import { Avatar, Button, ErrorBanner, Screen, showToast, useDiscardGuard } from '../../components';
+import {
+  Avatar,
+  Button,
+  ErrorBanner,
+  IconButton,
+  Screen,
+  showToast,
+  useDiscardGuard,
+} from '../../components';
 import type { VideoHandle } from '../../components/media/VideoFrame';
 import { usePendingReviewCount, useReviewQueue, useReviewSubmission } from '../../hooks/useSubmissions';
 import { FormCheckVideo } from '../formChecks/FormCheckVideo';
@@ -10,6 +18,7 @@ import { PoseComparison } from '../photos/PoseComparison';
 import { FeedbackCard } from '../submissions/FeedbackCard';
 import { SubmissionLoader } from '../submissions/SubmissionLoader';
 import { SubmissionSummary } from '../submissions/SubmissionSummary';
+import { getSubmissionTitle } from '../submissions/submissionText';
 import { CommentField } from './CommentField';
 import { useCommentDrafts } from './useCommentDrafts';
 
@@ -43,11 +52,17 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
   const review = useReviewSubmission();
   const { allowLeaving } = useDiscardGuard(comments.length > 0);
   const { titleSuffix, nextId } = useQueuePosition(submission.id);
-  const { member, exerciseName } = submission;
+  const { member } = submission;
   const isFormCheck = submission.kind === 'form_check';
 
   const title = (isFormCheck ? 'Form check' : 'Photos') + titleSuffix;
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useLayoutEffect(() => {
+    const openMember = () => navigation.navigate('MemberDetail', { memberId: member.id });
+    const headerRight = () => (
+      <IconButton icon="person-outline" label="Open her profile" onPress={openMember} />
+    );
+    navigation.setOptions({ title, headerRight });
+  }, [member.id, navigation, title]);
 
   const video = {
     positionSeconds,
@@ -95,7 +110,8 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
       )}
       <SubmissionSummary
         submission={submission}
-        title={exerciseName ? `${member.displayName} · ${exerciseName}` : member.displayName}
+        title={member.displayName}
+        detail={getSubmissionTitle(submission)}
         leading={<Avatar name={member.displayName} />}
       />
       {submission.feedback.map((feedback) => (

@@ -14,7 +14,6 @@ import {
 } from '../../components';
 import type { VideoHandle } from '../../components/media/VideoFrame';
 import { useDeletePhoto, useDeleteSubmission, useSetPhotoSetPrivacy } from '../../hooks/useSubmissions';
-import { formatDateWithYear } from '../../utils/dates';
 import { FormCheckVideo } from '../formChecks/FormCheckVideo';
 import { PhotoSetViewer } from '../photos/PhotoSetViewer';
 import { FeedbackCard } from './FeedbackCard';
@@ -78,10 +77,7 @@ function SubmissionDetail({
       header={isFormCheck && files.length > 0 && <FormCheckVideo ref={videoRef} submission={submission} />}
     >
       {!isFormCheck && <PhotoSetViewer photoSet={submission} onDeletePhoto={deletePhoto} />}
-      <SubmissionSummary
-        submission={submission}
-        title={isFormCheck ? getSubmissionTitle(submission) : formatDateWithYear(submission.date)}
-      />
+      <SubmissionSummary submission={submission} title={getSubmissionTitle(submission)} />
       {status === 'failed' && (
         <Banner tone="error" message="This upload didn't finish. Delete it and send it again." />
       )}

@@ -8,10 +8,13 @@ import { StatusChip } from './StatusChip';
 interface SubmissionSummaryProps {
   submission: MediaSubmission;
   title: string;
+  /** Precedes the time in the second line. */
+  detail?: string | null;
   leading?: ReactNode;
 }
 
-export function SubmissionSummary({ submission, title, leading }: SubmissionSummaryProps) {
+export function SubmissionSummary({ submission, title, detail, leading }: SubmissionSummaryProps) {
+  const verb = submission.isPrivate ? 'Added' : 'Sent';
   return (
     <Card>
       <Row gap="md">
@@ -19,7 +22,7 @@ export function SubmissionSummary({ submission, title, leading }: SubmissionSumm
         <Stack flex gap={1}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" tone="muted">
-            {`${submission.isPrivate ? 'Added' : 'Sent'} ${formatRelativeTime(submission.submittedAt)}`}
+            {`${detail ? `${detail} ·` : verb} ${formatRelativeTime(submission.submittedAt)}`}
           </AppText>
         </Stack>
         <StatusChip submission={submission} />

@@ -5,6 +5,7 @@ import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
+import { contentItems } from '../../db/schema/training.js';
 import type { SubmissionKind } from '../../domain/media.js';
 import { Problem } from '../../problems/index.js';
 import type { Account, User } from '../members.js';
@@ -16,10 +17,16 @@ const personColumns = { id: users.id, displayName: users.displayName };
 
 export function selectSubmissionRows({ db }: Context) {
   return db
-    .select({ submission: mediaSubmissions, member: personColumns, coachId: memberProfiles.coachId })
+    .select({
+      submission: mediaSubmissions,
+      member: personColumns,
+      coachId: memberProfiles.coachId,
+      workoutTitle: contentItems.title,
+    })
     .from(mediaSubmissions)
     .innerJoin(users, eq(users.id, mediaSubmissions.memberId))
-    .innerJoin(memberProfiles, eq(memberProfiles.userId, mediaSubmissions.memberId));
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, mediaSubmissions.memberId))
+    .leftJoin(contentItems, eq(contentItems.id, mediaSubmissions.contentId));
 }
 
 type SelectedRow = Awaited<ReturnType<typeof selectSubmissionRows>>[number];
@@ -38,9 +45,10 @@ export async function loadSubmissionDetails(context: Context, rows: SelectedRow[
     .leftJoin(users, eq(users.id, feedback.coachId))
     .where(inArray(feedback.submissionId, ids))
     .orderBy(asc(feedback.createdAt), asc(feedback.atSeconds));
-  return rows.map(({ submission, member }) => ({
+  return rows.map(({ submission, member, workoutTitle }) => ({
     ...submission,
     member,
+    workoutTitle,
     files: files
       .filter((file) => file.submissionId === submission.id)
       .map((file) => signMedia(context, file)),

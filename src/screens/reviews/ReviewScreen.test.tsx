@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createStaff } from '../../../test/factories/accounts';
+import { createSubmission } from '../../../test/factories/media';
+import { createNetworkError, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { ReviewScreen } from './ReviewScreen';
+
+const FEEDBACK_PATH = '/submissions/:submissionId/feedback';
+const [submission, nextSubmission] = [createSubmission(), createSubmission()];
+
+async function renderScreen() {
+  mockApi('get', '/submissions/:submissionId', { submission, previousSet: null });
+  mockApi('get', '/review-queue', { items: [submission, nextSubmission], nextCursor: null, totalCount: 2 });
+  const { user, onNavigate } = await renderWithProviders(
+    <ReviewScreen route={{ params: { submissionId: submission.id } }} />,
+    {
+      account: createStaff(),
+    },
+  );
+  const sendButton = await screen.findByRole('button', { name: 'Send and open next' });
+  return { user, onNavigate, sendButton };
+}
+
+test('sends every comment in one request, then opens the next submission', async () => {
+  const requests = mockApi('post', FEEDBACK_PATH);
+  const { user, onNavigate, sendButton } = await renderScreen();
+  await user.paste(screen.getByLabelText('Your feedback'), 'Good depth.');
+  await user.press(screen.getByRole('button', { name: 'Add another comment' }));
+  await user.paste(screen.getByLabelText('Comment 2'), 'Knees out.');
+
+  await user.press(sendButton);
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Review', { submissionId: nextSubmission.id }));
+  expect(requests).toMatchObject([{ body: { comments: [{ text: 'Good depth.' }, { text: 'Knees out.' }] } }]);
+});
+
+test('asks for a comment instead of sending none', async () => {
+  const requests = mockApi('post', FEEDBACK_PATH);
+  const { user, sendButton } = await renderScreen();
+
+  await user.press(sendButton);
+
+  expect(screen.getByText('Write a comment first.')).toBeOnTheScreen();
+  expect(requests).toEqual([]);
+});
+
+test('keeps the comment when sending fails', async () => {
+  mockApi('post', FEEDBACK_PATH, createNetworkError());
+  const { user, sendButton } = await renderScreen();
+  await user.paste(screen.getByLabelText('Your feedback'), 'Good depth.');
+
+  await user.press(sendButton);
+
+  await waitFor(() => expect(screen.getAllByText("You're offline.")).not.toEqual([]));
+  expect(screen.getByDisplayValue('Good depth.')).toBeOnTheScreen();
+});
