@@ -51,6 +51,7 @@ test('an empty database becomes a program with an active member and a full Today
     await expectSetupProgress(adminPage, 2);
     await pressButton(adminPage, 'Add content');
     await fillField(adminPage, 'Title', 'First steps');
+    await fillField(adminPage, 'Length', '20');
     await pressButton(adminPage, 'Add exercise');
     await fillField(adminPage, 'Name', 'Goblet squat');
     await pressButton(adminPage, 'Add to workout');

@@ -9,6 +9,7 @@ import type { CurrentUser } from '../src/api/generated';
 import { restoreSession } from '../src/api/session';
 import { configureUploads } from '../src/api/uploads';
 import { AppProviders } from '../src/AppProviders';
+import { hideToast } from '../src/components';
 import { useServerConnection } from '../src/hooks/useServerConnection';
 import { AppDesignSystem } from '../src/screens/startup/AppDesignSystem';
 import type { Services } from '../src/services/services';
@@ -41,6 +42,7 @@ export async function renderWithProviders(element: ReactElement, options: Render
   const navigationRef = createNavigationContainerRef();
   const onNavigate = jest.fn();
 
+  hideToast();
   if (account) mockApi('get', '/me', account);
   configureApiClient(services.apiUrl);
   configureUploads(services.fileUploader);

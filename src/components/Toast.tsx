@@ -27,13 +27,18 @@ export function showToast(message: string, { isError, onUndo }: ToastOptions = {
   useToastStore.setState(({ id }) => ({ id: id + 1, message, isError, onUndo, isVisible: true }));
 }
 
-function hideToast(): void {
+export function hideToast(): void {
   useToastStore.setState({ isVisible: false });
+}
+
+/** A change of role or status replaces the host. A message outlives that, but an Undo would act on the old state. */
+function hideUndoableToast(): void {
+  if (useToastStore.getState().onUndo) hideToast();
 }
 
 export function ToastHost() {
   const { id, message, isError, onUndo, isVisible } = useToastStore();
-  useEffect(() => hideToast, []);
+  useEffect(() => hideUndoableToast, []);
   if (!isVisible) return null;
 
   return (
