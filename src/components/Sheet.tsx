@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -90,6 +90,7 @@ export function Sheet({
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
     >
+<FrozenWhileClosing isVisible={isVisible}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <Stack
           role="dialog"
@@ -119,9 +120,18 @@ export function Sheet({
           <IsInSheetContext value>{children}</IsInSheetContext>
         </Stack>
       </BottomSheetScrollView>
+</FrozenWhileClosing>
     </BottomSheetModal>
   );
 }
+
+/** Keeps the last content while the sheet slides out, when the caller may have cleared the data behind it. */
+const FrozenWhileClosing = memo(
+  function FrozenWhileClosing({ children }: Pick<SheetProps, 'isVisible' | 'children'>) {
+    return children;
+  },
+  (_previous, next) => !next.isVisible,
+);
 
 function Backdrop(props: BottomSheetBackdropProps & { pressBehavior?: 'none' }) {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.65} />;
