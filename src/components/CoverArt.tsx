@@ -9,7 +9,8 @@ import { Icon, type IconName } from './Icon';
 
 const COVERS = {
   workout: { gradient: gradients.coverGreen, icon: 'barbell' },
-  breathwork: { gradient: gradients.coverBlue, icon: 'leaf' },
+  pilates: { gradient: gradients.coverTeal, icon: 'body' },
+  breathwork: { gradient: gradients.coverIndigo, icon: 'leaf' },
   meditation: { gradient: gradients.coverViolet, icon: 'moon' },
   meal: { gradient: gradients.coverAmber, icon: 'restaurant' },
   neutral: { gradient: gradients.coverSlate, icon: 'body' },

@@ -66,7 +66,7 @@ export function ScreenFrame({ children, header, isHeaderless, hasGlow }: ScreenF
           style={StyleSheet.absoluteFill}
         />
       )}
-      {hasGlow && <Glow />}
+      {hasGlow && <Glow isBelowHeader={!isHeaderless} />}
       {header ? <View style={styles.header}>{header}</View> : null}
       <IsInScreenContext value>{children}</IsInScreenContext>
     </View>
@@ -97,7 +97,7 @@ export function Screen({ children, footer, onRefresh, scrollKey, ...frameProps }
         showsVerticalScrollIndicator={false}
         refreshControl={refreshControl}
         style={styles.fill}
-        contentContainerStyle={[styles.content, { paddingBottom: (footer ? 0 : bottomInset) + spacing.md }]}
+        contentContainerStyle={[styles.content, { paddingBottom: (footer ? 0 : bottomInset) + spacing.lg }]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -114,7 +114,11 @@ interface ScreenFooterProps {
 export function ScreenFooter({ children, onHeightChange }: ScreenFooterProps) {
   const bottomInset = useBottomInset();
   return (
-    <KeyboardStickyView offset={{ opened: bottomInset }} style={{ paddingBottom: bottomInset }}>
+    <KeyboardStickyView
+      offset={{ opened: bottomInset }}
+      style={[styles.footerGround, { paddingBottom: bottomInset }]}
+    >
+      <LinearGradient colors={gradients.bottomFade} style={styles.footerFade} />
       <View style={styles.footer} onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}>
         {children}
       </View>
@@ -122,12 +126,18 @@ export function ScreenFooter({ children, onHeightChange }: ScreenFooterProps) {
   );
 }
 
-function Glow() {
+/** Below the opaque header, the glow fades out before its top edge so that no seam shows. */
+function Glow({ isBelowHeader }: { isBelowHeader: boolean }) {
   const gradientId = useId();
   return (
     <Svg width="100%" height={420} style={styles.glow}>
       <Defs>
-        <RadialGradient id={gradientId} cx="50%" cy="28%" r="70%">
+        <RadialGradient
+          id={gradientId}
+          cx="50%"
+          cy={isBelowHeader ? '50%' : '28%'}
+          r={isBelowHeader ? '50%' : '70%'}
+        >
           <Stop offset={0} stopColor={colors.primary} stopOpacity={0.22} />
           <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
         </RadialGradient>
@@ -142,5 +152,14 @@ const styles = StyleSheet.create({
   glow: { position: 'absolute', top: 0, pointerEvents: 'none' },
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
+  footerGround: { backgroundColor: gradients.bottomFade[1] },
+  footerFade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    left: 0,
+    right: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

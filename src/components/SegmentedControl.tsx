@@ -5,6 +5,9 @@ import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
 import { Touchable } from './Touchable';
 
+/** With more options than this, each segment's width follows its label. */
+const MAX_EQUAL_WIDTH_COUNT = 3;
+
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string; badgeCount?: number }[];
   value: Value;
@@ -27,7 +30,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isSelected}
             hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length > MAX_EQUAL_WIDTH_COUNT && styles.proportional,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="label"
@@ -57,7 +64,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -65,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderRadius: 9,
   },
+  proportional: { flexBasis: 'auto' },
   selected: { backgroundColor: colors.surfaceRaised },
   label: { flexShrink: 1 },
 });

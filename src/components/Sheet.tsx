@@ -13,6 +13,7 @@ import { AppText } from './AppText';
 import { confirmDiscard } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
+import { hideToast } from './Toast';
 
 /** True inside a sheet, where a text input must report its focus to the sheet. */
 export const IsInSheetContext = createContext(false);
@@ -47,6 +48,7 @@ export function Sheet({
     const modal = modalRef.current;
     isPresented.current = true;
     Keyboard.dismiss();
+    hideToast();
     modal?.present();
     return () => {
       // Dismissing a modal that is already dismissed makes it ignore the next present().
@@ -90,37 +92,37 @@ export function Sheet({
       handleIndicatorStyle={styles.handle}
       onDismiss={handleDismiss}
     >
-<FrozenWhileClosing isVisible={isVisible}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Stack
-          role="dialog"
-          aria-modal
-          style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-        >
-          <Row align="flex-start">
-            <Stack flex gap={2}>
-              <AppText variant="title" role="heading">
-                {title}
-              </AppText>
-              {subtitle ? (
-                <AppText variant="caption" tone="muted">
-                  {subtitle}
+      <FrozenWhileClosing isVisible={isVisible}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Stack
+            role="dialog"
+            aria-modal
+            style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+          >
+            <Row align="flex-start">
+              <Stack flex gap={2}>
+                <AppText variant="title" role="heading">
+                  {title}
                 </AppText>
-              ) : null}
-            </Stack>
-            <IconButton
-              icon="close"
-              label="Close"
-              variant="tinted"
-              tone="muted"
-              size={30}
-              onPress={requestClose}
-            />
-          </Row>
-          <IsInSheetContext value>{children}</IsInSheetContext>
-        </Stack>
-      </BottomSheetScrollView>
-</FrozenWhileClosing>
+                {subtitle ? (
+                  <AppText variant="caption" tone="muted">
+                    {subtitle}
+                  </AppText>
+                ) : null}
+              </Stack>
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="tinted"
+                tone="muted"
+                size={30}
+                onPress={requestClose}
+              />
+            </Row>
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </Stack>
+        </BottomSheetScrollView>
+      </FrozenWhileClosing>
     </BottomSheetModal>
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 
@@ -38,6 +39,7 @@ function hideUndoableToast(): void {
 
 export function ToastHost() {
   const { id, message, isError, onUndo, isVisible } = useToastStore();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   useEffect(() => hideUndoableToast, []);
   if (!isVisible) return null;
 
@@ -48,7 +50,7 @@ export function ToastHost() {
       onDismiss={hideToast}
       duration={onUndo || isError ? LONG_DURATION_MS : DURATION_MS}
       action={onUndo && { label: 'Undo', onPress: onUndo, labelStyle: typography.label }}
-      wrapperStyle={styles.wrapper}
+      wrapperStyle={{ bottom: keyboardHeight + layout.tabBarHeight + spacing.md }}
       style={[styles.toast, !onUndo && styles.passThrough]}
     >
       <Row>
@@ -62,7 +64,6 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: layout.tabBarHeight + spacing.md },
   toast: {
     marginHorizontal: spacing.gutter,
     borderRadius: radii.card,

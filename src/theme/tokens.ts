@@ -38,9 +38,11 @@ export const macroTones = { protein: 'blue', carbs: 'amber', fat: 'violet' } as 
 
 export const gradients = {
   background: [colors.background, '#0F1419', '#020617'],
+  bottomFade: ['#02061700', '#020617'],
   button: ['#14DB8F', '#00A86B'],
   coverGreen: ['#0B6B4B', '#0F4F45', '#12304A'],
-  coverBlue: ['#1D5C96', '#19436F', '#152A4A'],
+  coverTeal: ['#0E6F7C', '#11506B', '#152A4A'],
+  coverIndigo: ['#3F51A8', '#2E3B85', '#18224D'],
   coverViolet: ['#5B45A8', '#3D3580', '#1B2450'],
   coverAmber: ['#8F5A1C', '#63401F', '#2B2433'],
   coverSlate: ['#26334D', '#1C2639', '#141B27'],

@@ -72,7 +72,7 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
           message="Meet your coach in a small group, shape your plan together and ask anything."
         />
       )}
-      <CoverArt type="workout" icon="people" height={156}>
+      <CoverArt type="meditation" icon="people" height={156}>
         <AppText variant="overline">{`${formatTime(cohort.sessionAt)} · ${formatDuration(cohort.durationMin)}`}</AppText>
         <AppText variant="title">{formatLongDate(cohort.sessionAt)}</AppText>
       </CoverArt>

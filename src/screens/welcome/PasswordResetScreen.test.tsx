@@ -15,7 +15,7 @@ async function renderCodeStep() {
   return user;
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.spyOn(Date, 'now').mockRestore());
 
 test('keeps only the digits of a pasted code', async () => {
   const user = await renderCodeStep();
