@@ -7,15 +7,14 @@ import {
   CardHeader,
   DailyBarChart,
   DayStrip,
-  IconButton,
   QueryView,
-  Row,
   SkeletonCards,
 } from '../../components';
 import { useMemberDays } from '../../hooks/useRoster';
-import { addDaysToDate, formatDateRange, listDates } from '../../utils/dates';
+import { addDaysToDate, listDates } from '../../utils/dates';
 import { calculateKcal, sumMacros } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
+import { WeekPager } from '../meals/WeekPager';
 import { FoodDay } from './FoodDay';
 
 const DAY_COUNT = 7;
@@ -57,28 +56,8 @@ export function FoodWeekCard({ memberId, today }: { memberId: string; today: str
 
   return (
     <Card>
-      <CardHeader
-        title={`Food · ${formatDateRange(from, to)}`}
-        trailing={
-          <Row gap="md">
-            <IconButton
-              icon="chevron-back"
-              label="Previous week"
-              variant="tinted"
-              size={32}
-              onPress={() => shiftWeek(-DAY_COUNT)}
-            />
-            <IconButton
-              icon="chevron-forward"
-              label="Next week"
-              variant="tinted"
-              size={32}
-              disabled={to >= today}
-              onPress={() => shiftWeek(DAY_COUNT)}
-            />
-          </Row>
-        }
-      />
+      <CardHeader title="Food" />
+      <WeekPager from={from} onShift={shiftWeek} isLastWeek={to >= today} />
       <QueryView query={query} skeleton={<SkeletonCards heights={[160, 56, 120]} />}>
         {(days) => {
           const selectedDay = days.find(({ date }) => date === selectedDate);
