@@ -7,7 +7,7 @@ import { RATING_SCALES } from './ratingScales';
 function getRatingTone(rating: number, isHighGood: boolean): Tone {
   const score = isHighGood ? rating : 6 - rating;
   if (score >= 4) return 'primary';
-  return score === 3 ? 'amber' : 'error';
+  return score === 3 ? 'blue' : 'amber';
 }
 
 function TextAnswer({ label, text }: { label: string; text: string }) {

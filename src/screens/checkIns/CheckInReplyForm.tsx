@@ -113,6 +113,7 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
       />
       <TextField
         label="Your reply"
+ hint={checkIn.question ? `She asked: ${checkIn.question}` : undefined}
         multiline
         value={reply}
         onChangeText={setReply}

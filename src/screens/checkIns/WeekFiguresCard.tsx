@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import type { WeekFigures } from '../../api/generated';
 import { AppText, Card, CardHeader, Row, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { spacing } from '../../theme';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { formatDuration, formatWeightChange } from '../../utils/units';
@@ -41,7 +40,7 @@ export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) 
   return (
     <Card>
       <CardHeader title={title} subtitle={range + sessions} />
-      <Row gap={0} align="flex-start" wrap style={styles.grid}>
+      <Row align="flex-start" wrap>
         {cells.map(({ label, value, format }) => (
           <Stack key={label} accessible gap={0} style={styles.cell}>
             <AppText
@@ -62,7 +61,4 @@ export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) 
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { rowGap: spacing.md },
-  cell: { width: '33.3%' },
-});
+const styles = StyleSheet.create({ cell: { flexGrow: 1, flexBasis: '30%' } });

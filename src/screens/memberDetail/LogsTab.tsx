@@ -1,13 +1,13 @@
 import type { MemberOverview } from '../../api/generated';
 import { Screen } from '../../components';
 import { WorkoutHistoryCard } from '../progress/WorkoutHistoryCard';
-import { FoodWeekCard } from './FoodWeekCard';
+import { FoodWeek } from './FoodWeek';
 import { HabitsCard } from './HabitsCard';
 
 export function LogsTab({ member, onRefresh }: { member: MemberOverview; onRefresh: () => unknown }) {
   return (
     <Screen onRefresh={onRefresh}>
-      <FoodWeekCard memberId={member.id} today={member.today} />
+      <FoodWeek memberId={member.id} today={member.today} />
       <HabitsCard memberId={member.id} today={member.today} />
       <WorkoutHistoryCard memberId={member.id} />
     </Screen>

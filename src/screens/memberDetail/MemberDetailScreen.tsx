@@ -2,8 +2,10 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 
+import { getProblemCode } from '../../api/apiProblem';
 import type { MemberOverview } from '../../api/generated';
 import {
+  EmptyState,
   IconButton,
   QueryFallback,
   Screen,
@@ -48,7 +50,8 @@ export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: stri
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const query = useMemberOverview(route.params.memberId);
-  const member = query.data;
+  const isGone = getProblemCode(query.error) === 'not_found';
+  const member = isGone ? undefined : query.data;
   // Owned here so that unsaved targets survive a change of tab.
   const targetForm = useTargetForm(member?.target ?? null);
   useDiscardGuard(targetForm.formState.isDirty);
@@ -63,7 +66,7 @@ export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: stri
   if (!member) {
     return (
       <Screen>
-        <QueryFallback query={query} skeleton={<SkeletonCards heights={[44, 72, 150, 240]} />} />
+{isGone ? <EmptyState icon="person-remove" tone="muted" title="She isn't on your roster" message="She has a new coach, or has deleted her account." /> : <QueryFallback query={query} skeleton={<SkeletonCards heights={[44, 72, 150, 240]} />} />}
       </Screen>
     );
   }

@@ -55,7 +55,7 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
           </AppText>
         ))}
         {detail ? (
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
+          <AppText variant="caption" tone="muted" numberOfLines={2}>
             {detail}
           </AppText>
         ) : null}

@@ -26,7 +26,7 @@ function describeSavedTarget({ id, displayName, target }: MemberOverview): strin
 export function TargetsCard({ member, form }: { member: MemberOverview; form: TargetForm }) {
   const { data, error, isFetching, refetch } = useTargetSuggestion(member.id);
   const kcalText = useWatch({ control: form.control, name: 'kcal' });
-  const appliedSuggestion = data && kcalText === String(data.target.kcal) ? data : undefined;
+  const appliedSuggestion = data && kcalText === formatNumber(data.target.kcal) ? data : undefined;
 
   async function applySuggestion() {
     const result = await refetch();

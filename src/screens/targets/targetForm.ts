@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { TargetValues } from '../../api/generated';
 import { zMacroTargetInput } from '../../api/generated/zod.gen';
 import { calculateKcal } from '../../utils/macros';
-import { createNumberSchema, formatNumber, formatNumberInput } from '../../utils/numbers';
+import { createNumberSchema, formatNumber } from '../../utils/numbers';
 
 const MACRO_TOLERANCE = 0.05;
 
@@ -34,12 +34,8 @@ export const targetSchema = fieldsSchema.pipe(
 );
 
 export function toTargetTexts(target: TargetValues | null): TargetTexts {
-  return {
-    kcal: formatNumberInput(target?.kcal),
-    proteinG: formatNumberInput(target?.proteinG),
-    carbsG: formatNumberInput(target?.carbsG),
-    fatG: formatNumberInput(target?.fatG),
-  };
+  const formatField = (field: TargetField) => (target ? formatNumber(target[field]) : '');
+  return { kcal: formatField('kcal'), proteinG: formatField('proteinG'), carbsG: formatField('carbsG'), fatG: formatField('fatG') };
 }
 
 /** The change that keeps kcal and macros equal after an edit: carbs follow kcal, and kcal follows a macro. */
@@ -49,12 +45,12 @@ export function findBalancingChange(
 ): [TargetField, string] | null {
   if (editedField !== 'kcal') {
     const macros = fieldsSchema.omit({ kcal: true }).safeParse(texts).data;
-    return macros ? ['kcal', String(calculateKcal(macros))] : null;
+    return macros ? ['kcal', formatNumber(calculateKcal(macros))] : null;
   }
   const values = fieldsSchema.omit({ carbsG: true }).safeParse(texts).data;
   if (!values) return null;
   const carbsKcal = values.kcal - calculateKcal({ ...values, carbsG: 0 });
-  return ['carbsG', String(Math.max(0, Math.round(carbsKcal / 4)))];
+  return ['carbsG', formatNumber(Math.max(0, carbsKcal / 4))];
 }
 
 /** A form for `TargetFields` that resets whenever the values of `target` change. */

@@ -7,7 +7,6 @@ import { programDayItems, programDays, workoutLogs } from '../../db/schema/train
 import {
   type Adherence,
   ADHERENCE_DAY_COUNT,
-  type AdherenceHistory,
   calculateAdherence,
 } from '../../domain/adherence.js';
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
@@ -56,13 +55,9 @@ const adherenceQuery = definePreparedQuery('adherence', (db) =>
   db.select(adherenceColumns).from(memberBatch.table),
 );
 
-async function getAdherenceHistory({ db }: Context, datedMember: DatedMember): Promise<AdherenceHistory> {
+/** Her adherence over the 7 days that end `endOffset` days before her today. */
+export async function getAdherence({ db, clock }: Context, member: Member, endOffset = 0): Promise<Adherence> {
+  const datedMember = { member, today: toLocalDate(clock.now(), member.timezone) };
   const offsets = getFirstRow(await adherenceQuery(db).execute(toBatchParameters([datedMember])));
-  return { ...offsets, activationOffset: getActivationOffset(datedMember) };
-}
-
-/** Her adherence over the 7 days ending today. */
-export async function getAdherence(context: Context, member: Member): Promise<Adherence> {
-  const today = toLocalDate(context.clock.now(), member.timezone);
-  return calculateAdherence(await getAdherenceHistory(context, { member, today }));
+  return calculateAdherence({ ...offsets, activationOffset: getActivationOffset(datedMember) }, endOffset);
 }

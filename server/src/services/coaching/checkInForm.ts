@@ -5,7 +5,7 @@ import {
   getWeekBefore,
   type WeekFigures,
 } from '../../domain/checkIns.js';
-import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { countDaysBetween, type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { isLikelyFullyLogged } from '../../domain/weeklyAdjustment.js';
 import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
@@ -27,13 +27,11 @@ export async function getWeekFigures(
   fullyLoggedDates: LocalDate[],
 ): Promise<WeekFigures> {
   const week = getWeekBefore(today);
-  const [adherence, dailyIntake, steps, sleep, weighIns] = await Promise.all([
-    getAdherence(context, member),
-    listDailyIntake(context, member.id, week),
-    listShownHabitValues(context, member.id, 'steps', week),
-    listShownHabitValues(context, member.id, 'sleep_min', week),
-    listWeighIns(context, member.id, getFitRange(today)),
-  ]);
+  const adherence = await getAdherence(context, member, countDaysBetween(week.to, today));
+  const dailyIntake = await listDailyIntake(context, member.id, week);
+  const steps = await listShownHabitValues(context, member.id, 'steps', week);
+  const sleep = await listShownHabitValues(context, member.id, 'sleep_min', week);
+  const weighIns = await listWeighIns(context, member.id, getFitRange(today));
   const fullyLoggedDays = dailyIntake.filter(({ date }) => fullyLoggedDates.includes(date));
   return {
     adherencePercent: adherence.percent,
@@ -54,10 +52,8 @@ export async function getCheckInPeriod(context: Context, member: Member) {
   const periodStart = findPeriodStart(member, latestCheckIn?.date);
   if (!periodStart)
     throw new Problem('check_in_not_due', `member status is ${member.status}, expected active`);
-  const [dailyIntake, targets] = await Promise.all([
-    listDailyIntake(context, member.id, getConfirmableRange(periodStart, today)),
-    listMacroTargets(context, member.id),
-  ]);
+  const dailyIntake = await listDailyIntake(context, member.id, getConfirmableRange(periodStart, today));
+  const targets = await listMacroTargets(context, member.id);
   const dueDate = getCheckInDueDate(periodStart);
   const foodDays = dailyIntake.map(({ date, kcal }) => ({
     date,

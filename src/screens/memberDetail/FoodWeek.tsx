@@ -24,7 +24,9 @@ function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
     date,
     value: foodLogs.length > 0 ? calculateKcal(sumMacros(foodLogs)) : null,
   }));
-  if (points.every(({ value }) => value === null)) return null;
+  if (points.every(({ value }) => value === null)) {
+ return <AppText tone="muted" align="center">No food logged this week.</AppText>;
+}
 
   const finishedValues = points.flatMap(({ date, value }) => (date < today ? (value ?? []) : []));
   const meanKcal = finishedValues.reduce((sum, value) => sum + value, 0) / finishedValues.length;
@@ -43,7 +45,7 @@ function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
 }
 
 /** A week of her intake against her target, and the foods of one day. */
-export function FoodWeekCard({ memberId, today }: { memberId: string; today: string }) {
+export function FoodWeek({ memberId, today }: { memberId: string; today: string }) {
   const [to, setTo] = useState(today);
   const [selectedDate, setSelectedDate] = useState(today);
   const from = addDaysToDate(to, 1 - DAY_COUNT);
@@ -54,22 +56,18 @@ export function FoodWeekCard({ memberId, today }: { memberId: string; today: str
     setSelectedDate(addDaysToDate(selectedDate, dayCount));
   }
 
+  const selectedDay = query.data?.find(({ date }) => date === selectedDate);
   return (
-    <Card>
-      <CardHeader title="Food" />
-      <WeekPager from={from} onShift={shiftWeek} isLastWeek={to >= today} />
-      <QueryView query={query} skeleton={<SkeletonCards heights={[160, 56, 120]} />}>
-        {(days) => {
-          const selectedDay = days.find(({ date }) => date === selectedDate);
-          return (
-            <>
-              <WeekChart days={days} today={today} />
-              <DayStrip dates={listDates(from, DAY_COUNT)} value={selectedDate} onChange={setSelectedDate} />
-              {selectedDay && <FoodDay day={selectedDay} />}
-            </>
-          );
-        }}
-      </QueryView>
-    </Card>
+    <>
+      <Card>
+        <CardHeader title="Calories against target" />
+        <WeekPager from={from} onShift={shiftWeek} isLastWeek={to >= today} />
+        <QueryView query={query} skeleton={<SkeletonCards heights={[160]} />}>
+          {(days) => <WeekChart days={days} today={today} />}
+        </QueryView>
+      </Card>
+      <DayStrip dates={listDates(from, DAY_COUNT)} value={selectedDate} onChange={setSelectedDate} />
+      {selectedDay && <Card><FoodDay day={selectedDay} /></Card>}
+    </>
   );
 }

@@ -1,0 +1,101 @@
+import type { Locator } from '@playwright/test';
+
+import { callApi, callControl, createAccount, expect, test } from './support/fixtures';
+
+const MAX_COACH_TAP_COUNT = 6;
+
+test('a check-in leads to an adjustment, new meals and a reply', async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id, activeDayCount: 14 });
+  await callControl('POST', `/members/${member.id}/check-in-history`);
+  const memberPage = await openApp(member);
+  const coachPage = await openApp(coach);
+  await expect(coachPage.getByRole('button', { name: /^Maya Thompson/ })).toBeVisible();
+
+  await test.step('she checks in', async () => {
+    await memberPage.getByRole('button', { name: /Your weekly check-in/ }).click();
+    for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/]) await memberPage.getByRole('radio', { name }).click();
+    await expect(memberPage.getByRole('checkbox', { name: /700 kcal/ })).not.toBeChecked();
+    await memberPage.getByRole('textbox', { name: /^A question/ }).fill('Can I move my snack?');
+    await memberPage.getByRole('button', { name: 'Send to my coach' }).click();
+    await expect(memberPage.getByText('Check-in sent')).toBeVisible();
+  });
+
+  await test.step('her coach accepts the adjustment, drafts meals and replies', async () => {
+    let tapCount = 0;
+    const tapControl = (control: Locator) => {
+      tapCount++;
+      return control.click();
+    };
+    await tapControl(coachPage.getByRole('button', { name: /^Maya Thompson.*Check-in to answer/ }));
+    await tapControl(coachPage.getByRole('button', { name: /See her week/ }));
+    await expect(coachPage.getByText(/she burns about 1,980\. A 15% deficit gives 1,683 kcal/)).toBeVisible();
+    await tapControl(coachPage.getByRole('button', { name: 'Draft meals' }));
+    await expect(coachPage.getByRole('heading', { name: /^Meals · / })).toBeVisible();
+    await tapControl(coachPage.getByRole('textbox', { name: 'Your reply' }));
+    await coachPage.keyboard.type('Yes, move it.');
+    await tapControl(coachPage.getByRole('button', { name: 'Send to Maya' }));
+    await expect(coachPage.getByText('Sent to Maya')).toBeVisible();
+    await expect(coachPage.getByRole('button', { name: /See her week/ })).toBeHidden();
+    expect(tapCount).toBeLessThanOrEqual(MAX_COACH_TAP_COUNT);
+  });
+
+  await test.step('she sees the reply and what changed', async () => {
+    await expect(memberPage.getByText('Yes, move it.')).toBeVisible();
+    await expect(memberPage.getByText('New target: 1,683 kcal')).toBeVisible();
+    await expect(memberPage.getByRole('button', { name: /New meals/ })).toBeVisible();
+  });
+});
+
+test('Suggest gives BMR 1,420, 1,659 kcal and 140 g protein', { tag: '@acceptance' }, async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const intake = { ageYears: 30, heightCm: 165, startWeightKg: 70, activityLevel: 1.375, goal: 'lose' } as const;
+  await createAccount({ coachId: coach.id, status: 'onboarding', intake });
+  const page = await openApp(coach);
+  await page.getByRole('button', { name: /^Maya Thompson/ }).click();
+
+  await page.getByRole('button', { name: 'Suggest' }).click();
+
+  await expect(page.getByText('BMR 1,420 × 1.375, less 15%')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Calories' })).toHaveValue('1,659');
+  await expect(page.getByRole('textbox', { name: 'Protein' })).toHaveValue('140');
+});
+
+test("edited targets and a confirmed plan reach the member's open app", async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id, status: 'onboarding' });
+  await callControl('POST', `/members/${member.id}/finish-welcome-session`);
+  const memberPage = await openApp(member);
+  await expect(memberPage.getByText('Getting started')).toBeVisible();
+  const coachPage = await openApp(coach, `/members/${member.id}?tab=plan`);
+
+  await coachPage.getByRole('button', { name: 'Suggest' }).click();
+  await expect(coachPage.getByRole('textbox', { name: 'Calories' })).toHaveValue('1,659');
+  await coachPage.getByRole('textbox', { name: 'Calories' }).fill('1700');
+  await coachPage.getByRole('button', { name: 'Save targets' }).click();
+  await coachPage.getByRole('button', { name: 'Confirm plan' }).click();
+  await coachPage.getByRole('button', { name: 'Confirm anyway' }).click();
+
+  await expect(memberPage.getByText('Getting started')).toBeHidden();
+  await expect(memberPage.getByRole('progressbar', { name: 'Calories: 0 of 1,700 kcal' })).toBeVisible();
+});
+
+test('a reassignment moves the member and her notes to the new coach', async ({ openApp }) => {
+  const admin = await createAccount({ role: 'admin' });
+  const formerCoach = await createAccount({ role: 'coach' });
+  const newCoach = await createAccount({ role: 'coach', displayName: 'Noor Haddad' });
+  const member = await createAccount({ coachId: formerCoach.id });
+  await callApi(formerCoach, 'POST', `/members/${member.id}/staff-notes`, { body: 'Works night shifts.' });
+  const formerCoachPage = await openApp(formerCoach);
+  await expect(formerCoachPage.getByRole('button', { name: /^Maya Thompson/ })).toBeVisible();
+  const adminPage = await openApp(admin, `/members/${member.id}/membership`);
+
+  await adminPage.getByRole('button', { name: /Coach\s*Dana Reyes/ }).click();
+  await adminPage.getByRole('radio', { name: /Noor Haddad/ }).click();
+  await adminPage.getByRole('button', { name: 'Assign coach' }).click();
+
+  await expect(formerCoachPage.getByText('No members yet')).toBeVisible();
+  const newCoachPage = await openApp(newCoach);
+  await newCoachPage.getByRole('button', { name: /^Maya Thompson/ }).click();
+  await expect(newCoachPage.getByText('Works night shifts.')).toBeVisible();
+});
