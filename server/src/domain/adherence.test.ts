@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { calculateAdherence } from './adherence.js';
 
+const ACTIVATION_OFFSET = 30;
+
 const createHistory = (overrides) => ({
-  activationOffset: 30,
   scheduledItemOffsets: [],
   completedItemOffsets: [],
   waterGoalOffsets: [],
@@ -17,7 +18,7 @@ test('today counts only what is already done', () => {
     waterGoalOffsets: [0, 1, 2, 3, 4, 5],
   });
 
-  expect(calculateAdherence(history)).toEqual({
+  expect(calculateAdherence(history, ACTIVATION_OFFSET)).toEqual({
     percent: 82,
     completedItemCount: 8,
     dueItemCount: 10,
@@ -28,13 +29,12 @@ test('today counts only what is already done', () => {
 
 test('days before activation do not count', () => {
   const history = createHistory({
-    activationOffset: 1,
     scheduledItemOffsets: [1, 2, 3],
     completedItemOffsets: [1],
     waterGoalOffsets: [1],
   });
 
-  expect(calculateAdherence(history).percent).toBe(100);
+  expect(calculateAdherence(history, 1).percent).toBe(100);
 });
 
 test('paused days do not count', () => {
@@ -44,23 +44,23 @@ test('paused days do not count', () => {
     pausedOffsets: [2, 3, 4, 5, 6],
   });
 
-  expect(calculateAdherence(history).percent).toBe(50);
+  expect(calculateAdherence(history, ACTIVATION_OFFSET).percent).toBe(50);
 });
 
 test('has no percent while nothing is scheduled', () => {
-  expect(calculateAdherence(createHistory({ waterGoalOffsets: [1, 2] })).percent).toBeNull();
+  expect(calculateAdherence(createHistory({ waterGoalOffsets: [1, 2] }), ACTIVATION_OFFSET).percent).toBeNull();
 });
 
 test('has no percent on the activation day before anything is done', () => {
   expect(
-    calculateAdherence(createHistory({ activationOffset: 0, scheduledItemOffsets: [0] })).percent,
+    calculateAdherence(createHistory({ scheduledItemOffsets: [0] }), 0).percent,
   ).toBeNull();
 });
 
 test('an earlier week counts all 7 of its days', () => {
   const history = createHistory({ scheduledItemOffsets: [6, 7, 13, 14], completedItemOffsets: [6, 13] });
 
-  expect(calculateAdherence(history, 7)).toMatchObject({
+  expect(calculateAdherence(history, ACTIVATION_OFFSET, 7)).toMatchObject({
     completedItemCount: 1,
     dueItemCount: 2,
     dueDayCount: 7,

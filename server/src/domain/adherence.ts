@@ -2,8 +2,6 @@ export const ADHERENCE_DAY_COUNT = 7;
 
 /** What a member had scheduled and did. Each array holds day offsets: 0 is her today, 1 is yesterday. */
 export interface AdherenceHistory {
-  /** Days before this offset do not count. */
-  activationOffset: number;
   /** One entry per scheduled item. */
   scheduledItemOffsets: number[];
   /** One entry per scheduled item that she completed on its day. */
@@ -21,11 +19,14 @@ export interface Adherence {
   dueDayCount: number;
 }
 
-/** Adherence over the 7 days that end at `endOffset`. Today counts only what is already done. */
-export function calculateAdherence(history: AdherenceHistory, endOffset = 0): Adherence {
+/**
+ * Adherence over the 7 days that end at `endOffset`. Days before `activationOffset` do not count,
+ * and today counts only what is already done.
+ */
+export function calculateAdherence(history: AdherenceHistory, activationOffset: number, endOffset = 0): Adherence {
   const countedOffsets: number[] = [];
   for (let offset = endOffset; offset < endOffset + ADHERENCE_DAY_COUNT; offset++) {
-    if (offset <= history.activationOffset && !history.pausedOffsets.includes(offset)) {
+    if (offset <= activationOffset && !history.pausedOffsets.includes(offset)) {
       countedOffsets.push(offset);
     }
   }

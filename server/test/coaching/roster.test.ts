@@ -221,6 +221,14 @@ describe('needs', () => {
     expect(await findNeed(coach, 'adherence_drop')).toEqual({ reason: 'adherence_drop', pointCount: 25 });
   });
 
+  test('a pause after the last planned day does not extend the plan', async () => {
+    const { coach, member, path } = await createCoachedMember(server);
+    await scheduleWorkout(member, 1);
+    await insertProgramDay(context, { memberId: member.id, date: '2027-01-20', isPlanned: false, isPaused: true });
+
+    expect((await coach.api.get(`${path}/overview`)).body.hasUpcomingProgram).toBe(false);
+  });
+
   test('a payment in grace is reported', async () => {
     const { coach } = await createCoachedMember(server);
     clock.advance({ days: 302 });

@@ -59,5 +59,5 @@ const adherenceQuery = definePreparedQuery('adherence', (db) =>
 export async function getAdherence({ db, clock }: Context, member: Member, endOffset = 0): Promise<Adherence> {
   const datedMember = { member, today: toLocalDate(clock.now(), member.timezone) };
   const offsets = getFirstRow(await adherenceQuery(db).execute(toBatchParameters([datedMember])));
-  return calculateAdherence({ ...offsets, activationOffset: getActivationOffset(datedMember) }, endOffset);
+  return calculateAdherence(offsets, getActivationOffset(datedMember), endOffset);
 }

@@ -19,19 +19,25 @@ const nameCollator = new Intl.Collator('en');
 function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   const { member, today } = datedMember;
   const activationOffset = getActivationOffset(datedMember);
-  const history = { ...activity, activationOffset };
-  const adherence = calculateAdherence(history);
+  const adherence = calculateAdherence(activity, activationOffset);
   const weeklyRateKg = toWeeklyRateKg(activity);
   const hasIntake = member.intakeSubmittedAt !== null;
+  // Spreading `activity` here measurably slows the roster, so its fields are listed.
   const needs = listMemberNeeds({
-    ...activity,
+    messageWaitingSince: activity.messageWaitingSince,
+    checkInWaitingSince: activity.checkInWaitingSince,
+    waitingCheckInId: activity.waitingCheckInId,
+    reviewWaitingSince: activity.reviewWaitingSince,
+    pendingReviewCount: activity.pendingReviewCount,
+    mealDaysLeft: activity.mealDaysLeft,
+    programDaysLeft: activity.programDaysLeft,
     status: member.status,
     isInGrace: member.entitlement?.state === 'grace',
     isAwaitingConfirmation: member.cohortId !== null && member.planConfirmedAt === null,
     isPausedToday: activity.pausedOffsets.includes(0),
     inactiveDayCount: Math.min(activity.latestLog?.daysAgo ?? Infinity, activationOffset),
     adherencePercent: adherence.percent,
-    previousAdherencePercent: calculateAdherence(history, ADHERENCE_DAY_COUNT).percent,
+    previousAdherencePercent: calculateAdherence(activity, activationOffset, ADHERENCE_DAY_COUNT).percent,
     weeklyRatePercent:
       weeklyRateKg !== null && activity.meanWeightKg ? (100 * weeklyRateKg) / activity.meanWeightKg : null,
   });

@@ -82,7 +82,7 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
       >`(select max(date) from ${mealPlanEntries} where member_id = ${memberId}) - ${today}`,
       programDaysLeft: sql<
         number | null
-      >`(select max(date) from ${programDays} where member_id = ${memberId}) - ${today}`,
+      >`(select max(date) from ${programDays} where member_id = ${memberId} and is_planned) - ${today}`,
       weighInCount: sql<number>`weight_fit.weigh_in_count`,
       spanDays: sql<number>`weight_fit.span_days`,
       slopeKgPerDay: sql<number | null>`weight_fit.slope_kg_per_day`,
