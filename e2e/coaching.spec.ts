@@ -14,7 +14,8 @@ test('a check-in leads to an adjustment, new meals and a reply', async ({ openAp
 
   await test.step('she checks in', async () => {
     await memberPage.getByRole('button', { name: /Your weekly check-in/ }).click();
-    for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/]) await memberPage.getByRole('radio', { name }).click();
+    for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/])
+      await memberPage.getByRole('radio', { name }).click();
     await expect(memberPage.getByRole('checkbox', { name: /700 kcal/ })).not.toBeChecked();
     await memberPage.getByRole('textbox', { name: /^A question/ }).fill('Can I move my snack?');
     await memberPage.getByRole('button', { name: 'Send to my coach' }).click();

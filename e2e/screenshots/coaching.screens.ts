@@ -2,7 +2,8 @@ import type { Locator } from '@playwright/test';
 
 import { createAccount, expect, signInAccount, test } from './fixtures';
 
-const scrollToTop = (locator: Locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+const scrollToTop = (locator: Locator) =>
+  locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
 test('roster', async ({ openDemo, capture }) => {
   const page = await openDemo('dana');

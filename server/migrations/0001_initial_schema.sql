@@ -701,5 +701,6 @@ CREATE UNIQUE INDEX "food_logs_member_id_date_planned_slot_index" ON "food_logs"
 CREATE INDEX "meal_plan_entries_recipe_id_date_index" ON "meal_plan_entries" USING btree ("recipe_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "recipes_title_index" ON "recipes" USING btree (lower("title"));--> statement-breakpoint
 CREATE INDEX "content_items_is_archived_created_at_id_index" ON "content_items" USING btree ("is_archived","created_at","id");--> statement-breakpoint
+CREATE INDEX "program_days_paused_index" ON "program_days" USING btree ("member_id","date") WHERE "program_days"."is_paused";--> statement-breakpoint
 CREATE INDEX "workout_logs_member_id_date_index" ON "workout_logs" USING btree ("member_id","date");--> statement-breakpoint
 CREATE INDEX "workout_logs_member_id_completed_at_id_index" ON "workout_logs" USING btree ("member_id","completed_at","id");

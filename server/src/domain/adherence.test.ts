@@ -48,13 +48,13 @@ test('paused days do not count', () => {
 });
 
 test('has no percent while nothing is scheduled', () => {
-  expect(calculateAdherence(createHistory({ waterGoalOffsets: [1, 2] }), ACTIVATION_OFFSET).percent).toBeNull();
+  expect(
+    calculateAdherence(createHistory({ waterGoalOffsets: [1, 2] }), ACTIVATION_OFFSET).percent,
+  ).toBeNull();
 });
 
 test('has no percent on the activation day before anything is done', () => {
-  expect(
-    calculateAdherence(createHistory({ scheduledItemOffsets: [0] }), 0).percent,
-  ).toBeNull();
+  expect(calculateAdherence(createHistory({ scheduledItemOffsets: [0] }), 0).percent).toBeNull();
 });
 
 test('an earlier week counts all 7 of its days', () => {

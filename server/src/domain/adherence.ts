@@ -23,7 +23,11 @@ export interface Adherence {
  * Adherence over the 7 days that end at `endOffset`. Days before `activationOffset` do not count,
  * and today counts only what is already done.
  */
-export function calculateAdherence(history: AdherenceHistory, activationOffset: number, endOffset = 0): Adherence {
+export function calculateAdherence(
+  history: AdherenceHistory,
+  activationOffset: number,
+  endOffset = 0,
+): Adherence {
   const countedOffsets: number[] = [];
   for (let offset = endOffset; offset < endOffset + ADHERENCE_DAY_COUNT; offset++) {
     if (offset <= activationOffset && !history.pausedOffsets.includes(offset)) {

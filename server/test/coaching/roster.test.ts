@@ -21,16 +21,14 @@ const findNeed = async (coach, reason) =>
   (await getRosterRow(coach)).needs.find((need) => need.reason === reason);
 
 const insertWater = (member, daysAgo, value, source = 'manual') =>
-  db
-    .insert(habitEntries)
-    .values({
-      memberId: member.id,
-      date: getPastDate(daysAgo),
-      habitKey: 'water_ml',
-      source,
-      value,
-      updatedAt: START_TIME,
-    });
+  db.insert(habitEntries).values({
+    memberId: member.id,
+    date: getPastDate(daysAgo),
+    habitKey: 'water_ml',
+    source,
+    value,
+    updatedAt: START_TIME,
+  });
 const scheduleWorkout = (member, daysAgo, fields = {}) =>
   insertProgramDay(context, {
     memberId: member.id,
@@ -224,7 +222,12 @@ describe('needs', () => {
   test('a pause after the last planned day does not extend the plan', async () => {
     const { coach, member, path } = await createCoachedMember(server);
     await scheduleWorkout(member, 1);
-    await insertProgramDay(context, { memberId: member.id, date: '2027-01-20', isPlanned: false, isPaused: true });
+    await insertProgramDay(context, {
+      memberId: member.id,
+      date: '2027-01-20',
+      isPlanned: false,
+      isPaused: true,
+    });
 
     expect((await coach.api.get(`${path}/overview`)).body.hasUpcomingProgram).toBe(false);
   });

@@ -113,7 +113,7 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
       />
       <TextField
         label="Your reply"
- hint={checkIn.question ? `She asked: ${checkIn.question}` : undefined}
+        hint={checkIn.question ? `She asked: ${checkIn.question}` : undefined}
         multiline
         value={reply}
         onChangeText={setReply}

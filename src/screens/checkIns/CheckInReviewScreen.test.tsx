@@ -1,7 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff, MEMBER_ID } from '../../../test/factories/accounts';
-import { createCheckIn, createMemberOverview, createRosterMember, TARGET } from '../../../test/factories/coaching';
+import {
+  createCheckIn,
+  createMemberOverview,
+  createRosterMember,
+  TARGET,
+} from '../../../test/factories/coaching';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { CheckInReviewScreen } from './CheckInReviewScreen';
@@ -19,10 +24,16 @@ async function renderReview({ adjustment = ADJUSTMENT, roster = [], replyRespons
   mockApi('get', '/members/:memberId/overview', createMemberOverview());
   mockApi('get', '/members/:memberId/check-ins/:checkInId', createCheckIn());
   mockApi('get', '/members/:memberId/weekly-adjustment', adjustment);
-  mockApi('post', '/members/:memberId/weekly-adjustment/meal-draft', { from: '2027-01-12', to: '2027-01-18', days: [] });
+  mockApi('post', '/members/:memberId/weekly-adjustment/meal-draft', {
+    from: '2027-01-12',
+    to: '2027-01-18',
+    days: [],
+  });
   const requests = mockApi('post', '/members/:memberId/check-ins/:checkInId/reply', replyResponse);
   const route = { params: { memberId: MEMBER_ID, checkInId: 'check-in-1' } };
-  const { user, onNavigate } = await renderWithProviders(<CheckInReviewScreen route={route} />, { account: createStaff() });
+  const { user, onNavigate } = await renderWithProviders(<CheckInReviewScreen route={route} />, {
+    account: createStaff(),
+  });
   await screen.findByText('Adjustment');
 
   async function sendReply() {
@@ -62,12 +73,16 @@ test('without enough data it says what is missing', async () => {
 
 test('sending opens the next waiting check-in', async () => {
   const needs = [{ reason: 'check_in_waiting', since: '2027-01-11T08:00:00Z', checkInId: 'check-in-2' }];
-  const { onNavigate, sendReply } = await renderReview({ roster: [createRosterMember({ id: 'priya', needs })] });
+  const { onNavigate, sendReply } = await renderReview({
+    roster: [createRosterMember({ id: 'priya', needs })],
+  });
   await screen.findByText('Send and open next');
 
   await sendReply();
 
-  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('CheckInReview', { memberId: 'priya', checkInId: 'check-in-2' }));
+  await waitFor(() =>
+    expect(onNavigate).toHaveBeenCalledWith('CheckInReview', { memberId: 'priya', checkInId: 'check-in-2' }),
+  );
 });
 
 test('a failed send keeps the reply', async () => {

@@ -24,7 +24,8 @@ async function renderCheckIn(overrides = {}) {
 
 test('sends her ratings and the days that she left ticked', async () => {
   const { user, requests } = await renderCheckIn();
-  for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/]) await user.press(await screen.findByLabelText(name));
+  for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/])
+    await user.press(await screen.findByLabelText(name));
   await user.press(screen.getByLabelText(/January 9/));
 
   await user.press(screen.getByRole('button', { name: 'Send to my coach' }));

@@ -25,8 +25,12 @@ function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
     value: foodLogs.length > 0 ? calculateKcal(sumMacros(foodLogs)) : null,
   }));
   if (points.every(({ value }) => value === null)) {
- return <AppText tone="muted" align="center">No food logged this week.</AppText>;
-}
+    return (
+      <AppText tone="muted" align="center">
+        No food logged this week.
+      </AppText>
+    );
+  }
 
   const finishedValues = points.flatMap(({ date, value }) => (date < today ? (value ?? []) : []));
   const meanKcal = finishedValues.reduce((sum, value) => sum + value, 0) / finishedValues.length;
@@ -67,7 +71,11 @@ export function FoodWeek({ memberId, today }: { memberId: string; today: string 
         </QueryView>
       </Card>
       <DayStrip dates={listDates(from, DAY_COUNT)} value={selectedDate} onChange={setSelectedDate} />
-      {selectedDay && <Card><FoodDay day={selectedDay} /></Card>}
+      {selectedDay && (
+        <Card>
+          <FoodDay day={selectedDay} />
+        </Card>
+      )}
     </>
   );
 }

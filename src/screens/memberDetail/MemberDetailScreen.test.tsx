@@ -17,7 +17,10 @@ function RoutedScreen() {
 
 function renderMember(tab, overrides = {}) {
   mockApi('get', OVERVIEW_PATH, createMemberOverview(overrides));
-  return renderWithProviders(<RoutedScreen />, { account: createStaff(), params: { memberId: MEMBER_ID, tab } });
+  return renderWithProviders(<RoutedScreen />, {
+    account: createStaff(),
+    params: { memberId: MEMBER_ID, tab },
+  });
 }
 
 test('Suggest says why it proposes no deficit', async () => {

@@ -66,7 +66,16 @@ export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: stri
   if (!member) {
     return (
       <Screen>
-{isGone ? <EmptyState icon="person-remove" tone="muted" title="She isn't on your roster" message="She has a new coach, or has deleted her account." /> : <QueryFallback query={query} skeleton={<SkeletonCards heights={[44, 72, 150, 240]} />} />}
+        {isGone ? (
+          <EmptyState
+            icon="person-remove"
+            tone="muted"
+            title="She isn't on your roster"
+            message="She has a new coach, or has deleted her account."
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={<SkeletonCards heights={[44, 72, 150, 240]} />} />
+        )}
       </Screen>
     );
   }

@@ -28,7 +28,9 @@ function renderRoster(response = [PRIYA, ZOE]) {
 test("a row states each of the member's needs, or her latest log", async () => {
   await renderRoster();
 
-  expect(await screen.findByLabelText('Priya Nair, Check-in to answer, No logs for 4 days, 82% adherence')).toBeOnTheScreen();
+  expect(
+    await screen.findByLabelText('Priya Nair, Check-in to answer, No logs for 4 days, 82% adherence'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Zoë Park, Logged today · Water 500 ml, 82% adherence')).toBeOnTheScreen();
 });
 

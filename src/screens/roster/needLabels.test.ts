@@ -3,7 +3,10 @@ import { subHours } from 'date-fns';
 import { describeNeed } from './needLabels';
 
 test.each([
-  [{ reason: 'unanswered_message', since: subHours(new Date(), 19).toISOString() }, 'Waiting 19 h for a reply'],
+  [
+    { reason: 'unanswered_message', since: subHours(new Date(), 19).toISOString() },
+    'Waiting 19 h for a reply',
+  ],
   [{ reason: 'review_waiting', reviewCount: 2 }, '2 reviews waiting'],
   [{ reason: 'plan_ending', plan: 'meals', daysLeft: 1 }, 'Meal plan ends tomorrow'],
   [{ reason: 'plan_ending', plan: 'both', daysLeft: 3 }, 'Plan ends in 3 days'],

@@ -8,7 +8,9 @@ import { TargetsSheet } from './TargetsSheet';
 
 async function renderSheet(response = TARGET) {
   const requests = mockApi('put', '/members/:memberId/macro-target', response);
-  const { user } = await renderWithProviders(<TargetsSheet memberId={MEMBER_ID} target={TARGET} isVisible onClose={jest.fn()} />);
+  const { user } = await renderWithProviders(
+    <TargetsSheet memberId={MEMBER_ID} target={TARGET} isVisible onClose={jest.fn()} />,
+  );
   async function saveField(label, text) {
     await user.paste(await screen.findByLabelText(label), text);
     await user.press(screen.getByRole('button', { name: 'Save targets' }));

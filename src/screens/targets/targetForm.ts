@@ -35,7 +35,12 @@ export const targetSchema = fieldsSchema.pipe(
 
 export function toTargetTexts(target: TargetValues | null): TargetTexts {
   const formatField = (field: TargetField) => (target ? formatNumber(target[field]) : '');
-  return { kcal: formatField('kcal'), proteinG: formatField('proteinG'), carbsG: formatField('carbsG'), fatG: formatField('fatG') };
+  return {
+    kcal: formatField('kcal'),
+    proteinG: formatField('proteinG'),
+    carbsG: formatField('carbsG'),
+    fatG: formatField('fatG'),
+  };
 }
 
 /** The change that keeps kcal and macros equal after an edit: carbs follow kcal, and kcal follows a macro. */

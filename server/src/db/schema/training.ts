@@ -68,7 +68,12 @@ export const programDays = pgTable(
     isPaused: boolean().notNull().default(false),
     pauseReason: pauseReasonEnum(),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.date] }), index('program_days_paused_index').on(table.memberId, table.date).where(sql`${table.isPaused}`)],
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.date] }),
+    index('program_days_paused_index')
+      .on(table.memberId, table.date)
+      .where(sql`${table.isPaused}`),
+  ],
 );
 
 export const programDayItems = pgTable(

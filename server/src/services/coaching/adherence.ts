@@ -4,11 +4,7 @@ import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { habitGoals } from '../../db/schema/habits.js';
 import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
-import {
-  type Adherence,
-  ADHERENCE_DAY_COUNT,
-  calculateAdherence,
-} from '../../domain/adherence.js';
+import { type Adherence, ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
 import { HABIT_TYPES } from '../../domain/habits.js';
 import type { Member } from '../members.js';
@@ -56,7 +52,11 @@ const adherenceQuery = definePreparedQuery('adherence', (db) =>
 );
 
 /** Her adherence over the 7 days that end `endOffset` days before her today. */
-export async function getAdherence({ db, clock }: Context, member: Member, endOffset = 0): Promise<Adherence> {
+export async function getAdherence(
+  { db, clock }: Context,
+  member: Member,
+  endOffset = 0,
+): Promise<Adherence> {
   const datedMember = { member, today: toLocalDate(clock.now(), member.timezone) };
   const offsets = getFirstRow(await adherenceQuery(db).execute(toBatchParameters([datedMember])));
   return calculateAdherence(offsets, getActivationOffset(datedMember), endOffset);
