@@ -1,0 +1,145 @@
+import type { Page } from '@playwright/test';
+
+import { FAKE_HEALTH_STORAGE_KEY } from '../dev/fakeHealthSource';
+import { FAKE_NOTIFIER_STORAGE_KEY, type FakeNotifierState } from '../dev/fakeNotifier';
+import { addDaysToDate, toLocalDate } from '../src/utils/dates';
+import { API_URL } from './support/environment';
+import { callApi, createAccount, expect, restartApp, setOffline, test, type Account, type OpenApp } from './support/fixtures';
+
+const OFFLINE_OPERATIONS = ['getTodaySummary', 'listDaySummaries', 'listHabitEntries', 'getHabitSettings', 'getGroceryList'];
+
+const getTomorrow = () => addDaysToDate(toLocalDate(), 1);
+const setClock = (page: Page, date: string, time: string) => page.clock.setSystemTime(new Date(`${date}T${time}`));
+
+function updateSettings(member: Account, changes: object) {
+  return callApi(member, 'PATCH', `/members/${member.id}/habit-settings`, changes);
+}
+
+/** The local dates of the reminders that the phone has sent or will send. */
+async function listReminderDates(page: Page): Promise<string[]> {
+  const json = await page.evaluate((key) => localStorage.getItem(key), FAKE_NOTIFIER_STORAGE_KEY);
+  const { scheduled = [], sent = [] }: Partial<FakeNotifierState> = JSON.parse(json ?? '{}');
+  return [...sent, ...scheduled].map(({ fireAt }) => toLocalDate(fireAt)).sort();
+}
+
+function waitForOfflineCache(page: Page, { id }: Account) {
+  return page.waitForFunction(
+    ({ key, operationIds }) => operationIds.every((operationId) => localStorage.getItem(key)?.includes(operationId)),
+    { key: `queries:${id}`, operationIds: OFFLINE_OPERATIONS },
+  );
+}
+
+async function logWater(page: Page, volumeMl: number) {
+  await page.getByRole('button', { name: 'Edit water' }).click();
+  await page.getByLabel('Water for the day').fill(String(volumeMl));
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function openWithWaterReminder(openApp: OpenApp, path: string) {
+  const member = await createAccount();
+  await updateSettings(member, { reminder: { habitKey: 'water_ml', time: '18:00', isEnabled: true } });
+  const page = await openApp(member, path, {
+    storage: { [FAKE_NOTIFIER_STORAGE_KEY]: JSON.stringify({ permission: 'granted' }) },
+    prepare: (newPage) => setClock(newPage, toLocalDate(), '12:00'),
+  });
+  await expect.poll(() => listReminderDates(page)).toContain(toLocalDate());
+  return page;
+}
+
+test('with 2,100 of 2,000 ml logged, the 18:00 reminder is not sent', { tag: '@acceptance' }, async ({ openApp }) => {
+  const page = await openWithWaterReminder(openApp, '/habits');
+
+  await logWater(page, 2100);
+  await expect.poll(() => listReminderDates(page)).not.toContain(toLocalDate());
+  await setClock(page, toLocalDate(), '18:01');
+  await restartApp(page);
+
+  await expect(page.getByText('2,100 ml · goal met')).toBeVisible();
+  expect((await listReminderDates(page))[0]).toBe(getTomorrow());
+});
+
+test("correcting the log to 1,900 ml brings today's reminder back", async ({ openApp }) => {
+  const page = await openWithWaterReminder(openApp, '/habits');
+  await logWater(page, 2100);
+  await expect.poll(() => listReminderDates(page)).not.toContain(toLocalDate());
+
+  await logWater(page, 1900);
+
+  await expect.poll(() => listReminderDates(page)).toContain(toLocalDate());
+});
+
+test('tapping a reminder opens its habit', async ({ openApp }) => {
+  const page = await openWithWaterReminder(openApp, '/');
+
+  await page.getByRole('button', { name: 'Open dev menu' }).click();
+  await page.getByRole('button', { name: 'Tap the next reminder' }).click();
+
+  await expect(page.getByRole('button', { name: 'Edit water' })).toBeVisible();
+});
+
+test('signing out cancels the reminders', async ({ openApp }) => {
+  const page = await openWithWaterReminder(openApp, '/');
+
+  await page.getByRole('button', { name: 'Open menu' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect.poll(() => listReminderDates(page)).toEqual([]);
+});
+
+test('8,000 steps in the health store show on the tile with source Health', { tag: '@acceptance' }, async ({ openApp }) => {
+  const member = await createAccount();
+  await updateSettings(member, { isHealthSyncEnabled: true });
+  const readings = [{ date: toLocalDate(), habitKey: 'steps', source: 'health', value: 8000 }];
+
+  const page = await openApp(member, '/habits', { storage: { [FAKE_HEALTH_STORAGE_KEY]: JSON.stringify({ readings }) } });
+
+  await expect(page.getByRole('button', { name: 'Steps 8,000 · goal met Health' })).toBeVisible();
+});
+
+test('an offline restart keeps its logs and sends them later', async ({ openApp }) => {
+  const member = await createAccount();
+  const page = await openApp(member, '/habits');
+  await waitForOfflineCache(page, member);
+  await setOffline(page, true);
+  await page.getByRole('button', { name: '+250 ml' }).click();
+  await page.getByRole('button', { name: '+500 ml' }).click();
+
+  await restartApp(page);
+  await expect(page.getByText('750 of 2,000 ml')).toBeVisible();
+  await expect(page.getByRole('button', { name: /2 logs will sync later/ })).toBeVisible();
+  await setOffline(page, false);
+
+  const entriesPath = `/members/${member.id}/habit-entries?from=${toLocalDate()}&to=${toLocalDate()}`;
+  await expect.poll(() => callApi(member, 'GET', entriesPath)).toMatchObject([{ habitKey: 'water_ml', value: 750 }]);
+});
+
+test('the next day starts from the cache while the server hangs', async ({ openApp }) => {
+  const member = await createAccount();
+  const page = await openApp(member);
+  await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+  await waitForOfflineCache(page, member);
+
+  await page.route(`${API_URL}/**`, () => {});
+  await setClock(page, getTomorrow(), '08:00');
+  await restartApp(page);
+
+  await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
+  await page.getByRole('button', { name: 'All habits' }).click();
+  await expect(page.getByRole('img', { name: /^Water, last 7 days. Average 250 ml/ })).toBeVisible();
+});
+
+test('Today rolls over at midnight in airplane mode', async ({ openApp }) => {
+  const member = await createAccount();
+  const page = await openApp(member, '/', {
+    prepare: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T23:50`) }),
+  });
+  await waitForOfflineCache(page, member);
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+  await expect(page.getByRole('button', { name: 'Water, 250 ml' })).toBeVisible();
+
+  await page.clock.fastForward('11:00');
+
+  await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
+});
