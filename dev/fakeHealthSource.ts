@@ -9,10 +9,10 @@ interface FakeHealthState {
   readings: HealthReading[];
 }
 
-export function createFakeHealthSource(storage = createMemoryStorage()) {
+export function createFakeHealthSource(storage = createMemoryStorage(), readings: HealthReading[] = []) {
   const { getState, setState } = createStoredState<FakeHealthState>(storage, FAKE_HEALTH_STORAGE_KEY, {
     access: 'granted',
-    readings: [],
+    readings,
   });
   const healthSource: HealthSource = {
     name: 'Apple Health',

@@ -4,12 +4,28 @@ import { FAKE_HEALTH_STORAGE_KEY } from '../dev/fakeHealthSource';
 import { FAKE_NOTIFIER_STORAGE_KEY, type FakeNotifierState } from '../dev/fakeNotifier';
 import { addDaysToDate, toLocalDate } from '../src/utils/dates';
 import { API_URL } from './support/environment';
-import { callApi, createAccount, expect, restartApp, setOffline, test, type Account, type OpenApp } from './support/fixtures';
+import {
+  callApi,
+  createAccount,
+  expect,
+  restartApp,
+  setOffline,
+  test,
+  type Account,
+  type OpenApp,
+} from './support/fixtures';
 
-const OFFLINE_OPERATIONS = ['getTodaySummary', 'listDaySummaries', 'listHabitEntries', 'getHabitSettings', 'getGroceryList'];
+const OFFLINE_OPERATIONS = [
+  'getTodaySummary',
+  'listDaySummaries',
+  'listHabitEntries',
+  'getHabitSettings',
+  'getGroceryList',
+];
 
 const getTomorrow = () => addDaysToDate(toLocalDate(), 1);
-const setClock = (page: Page, date: string, time: string) => page.clock.setSystemTime(new Date(`${date}T${time}`));
+const setClock = (page: Page, date: string, time: string) =>
+  page.clock.setSystemTime(new Date(`${date}T${time}`));
 
 function updateSettings(member: Account, changes: object) {
   return callApi(member, 'PATCH', `/members/${member.id}/habit-settings`, changes);
@@ -24,7 +40,8 @@ async function listReminderDates(page: Page): Promise<string[]> {
 
 function waitForOfflineCache(page: Page, { id }: Account) {
   return page.waitForFunction(
-    ({ key, operationIds }) => operationIds.every((operationId) => localStorage.getItem(key)?.includes(operationId)),
+    ({ key, operationIds }) =>
+      operationIds.every((operationId) => localStorage.getItem(key)?.includes(operationId)),
     { key: `queries:${id}`, operationIds: OFFLINE_OPERATIONS },
   );
 }
@@ -47,17 +64,21 @@ async function openWithWaterReminder(openApp: OpenApp, path: string) {
   return page;
 }
 
-test('with 2,100 of 2,000 ml logged, the 18:00 reminder is not sent', { tag: '@acceptance' }, async ({ openApp }) => {
-  const page = await openWithWaterReminder(openApp, '/habits');
+test(
+  'with 2,100 of 2,000 ml logged, the 18:00 reminder is not sent',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const page = await openWithWaterReminder(openApp, '/habits');
 
-  await logWater(page, 2100);
-  await expect.poll(() => listReminderDates(page)).not.toContain(toLocalDate());
-  await setClock(page, toLocalDate(), '18:01');
-  await restartApp(page);
+    await logWater(page, 2100);
+    await expect.poll(() => listReminderDates(page)).not.toContain(toLocalDate());
+    await setClock(page, toLocalDate(), '18:01');
+    await restartApp(page);
 
-  await expect(page.getByText('2,100 ml · goal met')).toBeVisible();
-  expect((await listReminderDates(page))[0]).toBe(getTomorrow());
-});
+    await expect(page.getByText('2,100 ml · goal met', { exact: true })).toBeVisible();
+    expect((await listReminderDates(page))[0]).toBe(getTomorrow());
+  },
+);
 
 test("correcting the log to 1,900 ml brings today's reminder back", async ({ openApp }) => {
   const page = await openWithWaterReminder(openApp, '/habits');
@@ -87,15 +108,21 @@ test('signing out cancels the reminders', async ({ openApp }) => {
   await expect.poll(() => listReminderDates(page)).toEqual([]);
 });
 
-test('8,000 steps in the health store show on the tile with source Health', { tag: '@acceptance' }, async ({ openApp }) => {
-  const member = await createAccount();
-  await updateSettings(member, { isHealthSyncEnabled: true });
-  const readings = [{ date: toLocalDate(), habitKey: 'steps', source: 'health', value: 8000 }];
+test(
+  '8,000 steps in the health store show on the tile with source Health',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const member = await createAccount();
+    await updateSettings(member, { isHealthSyncEnabled: true });
+    const readings = [{ date: toLocalDate(), habitKey: 'steps', source: 'health', value: 8000 }];
 
-  const page = await openApp(member, '/habits', { storage: { [FAKE_HEALTH_STORAGE_KEY]: JSON.stringify({ readings }) } });
+    const page = await openApp(member, '/habits', {
+      storage: { [FAKE_HEALTH_STORAGE_KEY]: JSON.stringify({ readings }) },
+    });
 
-  await expect(page.getByRole('button', { name: 'Steps 8,000 · goal met Health' })).toBeVisible();
-});
+    await expect(page.getByRole('button', { name: 'Steps 8,000 · goal met Health' })).toBeVisible();
+  },
+);
 
 test('an offline restart keeps its logs and sends them later', async ({ openApp }) => {
   const member = await createAccount();
@@ -111,7 +138,9 @@ test('an offline restart keeps its logs and sends them later', async ({ openApp 
   await setOffline(page, false);
 
   const entriesPath = `/members/${member.id}/habit-entries?from=${toLocalDate()}&to=${toLocalDate()}`;
-  await expect.poll(() => callApi(member, 'GET', entriesPath)).toMatchObject([{ habitKey: 'water_ml', value: 750 }]);
+  await expect
+    .poll(() => callApi(member, 'GET', entriesPath))
+    .toMatchObject([{ habitKey: 'water_ml', value: 750 }]);
 });
 
 test('the next day starts from the cache while the server hangs', async ({ openApp }) => {

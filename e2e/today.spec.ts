@@ -10,41 +10,51 @@ async function createCoachedMember() {
   return { coach, member };
 }
 
-test('logging P 20, C 30, F 10 shows 290 kcal and updates the rings', { tag: '@acceptance' }, async ({ openApp }) => {
-  const { member } = await createCoachedMember();
-  const page = await openApp(member);
+test(
+  'logging P 20, C 30, F 10 shows 290 kcal and updates the rings',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const { member } = await createCoachedMember();
+    const page = await openApp(member);
 
-  await page.getByRole('button', { name: 'Log food' }).click();
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('button', { name: 'Enter macros yourself' }).click();
-  await sheet.getByLabel('Food', { exact: true }).fill('Chicken wrap');
-  await sheet.getByLabel('Protein', { exact: true }).fill('20');
-  await sheet.getByLabel('Carbs', { exact: true }).fill('30');
-  await sheet.getByLabel('Fat', { exact: true }).fill('10');
-  await expect(sheet.getByText('290 kcal')).toBeVisible();
-  await sheet.getByRole('button', { name: 'Add to log' }).click();
+    await page.getByRole('button', { name: 'Log food' }).click();
+    const sheet = page.getByRole('dialog');
+    await sheet.getByRole('button', { name: 'Enter macros yourself' }).click();
+    await sheet.getByLabel('Food', { exact: true }).fill('Chicken wrap');
+    await sheet.getByLabel('Protein', { exact: true }).fill('20');
+    await sheet.getByLabel('Carbs', { exact: true }).fill('30');
+    await sheet.getByLabel('Fat', { exact: true }).fill('10');
+    await expect(sheet.getByText('290 kcal')).toBeVisible();
+    await sheet.getByRole('button', { name: 'Add to log' }).click();
 
-  await expect(page.getByRole('progressbar', { name: 'Calories: 290 of 1,659 kcal' })).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: 'Protein: 20 of 140 g' })).toBeVisible();
-});
+    await expect(page.getByRole('progressbar', { name: 'Calories: 290 of 1,659 kcal' })).toBeVisible();
+    await expect(page.getByRole('progressbar', { name: 'Protein: 20 of 140 g' })).toBeVisible();
+  },
+);
 
-test('a habit logged in airplane mode reaches the roster after reconnecting', { tag: '@acceptance' }, async ({ openApp }) => {
-  const { coach, member } = await createCoachedMember();
-  const page = await openApp(member);
-  await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
+test(
+  'a habit logged in airplane mode reaches the roster after reconnecting',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const { coach, member } = await createCoachedMember();
+    const page = await openApp(member);
+    await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
 
-  await setOffline(page, true);
-  await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
-  await expect(page.getByRole('button', { name: 'Water, 250 ml' })).toBeVisible();
-  await expect(page.getByText("You're offline. 1 log will sync later.")).toBeVisible();
+    await setOffline(page, true);
+    await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+    await expect(page.getByRole('button', { name: 'Water, 250 ml' })).toBeVisible();
+    await expect(page.getByText("You're offline. 1 log will sync later.")).toBeVisible();
 
-  const acknowledgement = page.waitForResponse((response) => response.request().method() === 'PUT' && response.ok());
-  await setOffline(page, false);
-  await acknowledgement;
+    const acknowledgement = page.waitForResponse(
+      (response) => response.request().method() === 'PUT' && response.ok(),
+    );
+    await setOffline(page, false);
+    await acknowledgement;
 
-  const coachPage = await openApp(coach, '/roster');
-  await expect(coachPage.getByRole('button', { name: /^Maya Thompson.*Water 250 ml/ })).toBeVisible();
-});
+    const coachPage = await openApp(coach, '/roster');
+    await expect(coachPage.getByRole('button', { name: /^Maya Thompson.*Water 250 ml/ })).toBeVisible();
+  },
+);
 
 test('a first start paints Today with at most three requests', async ({ openApp }) => {
   const { member } = await createCoachedMember();

@@ -10,7 +10,7 @@ import { CohortsSection } from './CohortsSection';
 import { CloseMenuContext } from './DevSection';
 import { HealthSection, RemindersSection } from './HabitsSection';
 
-const SECTIONS = [CohortsSection, BillingSection, HealthSection, RemindersSection, AccountsSection];
+const SECTIONS = [AccountsSection, CohortsSection, BillingSection, HealthSection, RemindersSection];
 
 const isHandleHidden =
   Platform.OS === 'web' && localStorage.getItem(PREVIEW_STORAGE_KEYS.isDevMenuHidden) !== null;

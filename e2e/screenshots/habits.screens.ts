@@ -58,7 +58,7 @@ for (const [access, expectedText] of [
 ] as const) {
   test(`health access ${access}`, async ({ openDemo, capture }) => {
     const page = await openDemo('maya', '/health-data', {
-      storage: { [FAKE_HEALTH_STORAGE_KEY]: JSON.stringify({ access }) },
+      storage: { [FAKE_HEALTH_STORAGE_KEY]: JSON.stringify({ access, readings: [] }) },
     });
     await expect(page.getByText(expectedText)).toBeVisible();
     await capture(page, `health-${access}`);

@@ -1,7 +1,7 @@
 import { isAxiosError, isCancel } from 'axios';
 
 import type { Credentials } from '../services/tokenStorage';
-import { useConnectivityStore } from '../stores/connectivity';
+import { reportRequestResult } from '../stores/connectivity';
 import { isOfflineError, toApiProblem } from './apiProblem';
 import { client } from './generated/client.gen';
 import { getCredentials, refreshAccessToken } from './session';
@@ -33,11 +33,11 @@ client.instance.interceptors.request.use((config) => {
 
 client.instance.interceptors.response.use(
   (response) => {
-    useConnectivityStore.setState({ isServerReachable: true });
+    reportRequestResult(true);
     return response;
   },
   (error: unknown) => {
-    if (!isCancel(error)) useConnectivityStore.setState({ isServerReachable: !isOfflineError(error) });
+    if (!isCancel(error)) reportRequestResult(!isOfflineError(error));
     return retryAfterRefresh(error);
   },
 );
