@@ -91,6 +91,8 @@ test('an empty database becomes a program with an active member and a full Today
     await pressButton(coachPage, 'Add, Today');
     await pressButton(coachPage, /First steps/);
     await pressButton(coachPage, 'Save and notify Maya');
+    await expect(coachPage.getByText("Maya's workouts are updated")).toBeVisible();
+    await pressButton(coachPage, 'Back');
     await pressButton(coachPage, 'Confirm plan');
     await expect(coachPage.getByRole('button', { name: 'Confirm plan' })).toBeHidden();
   });

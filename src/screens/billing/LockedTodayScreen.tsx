@@ -1,20 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { EmptyState, Screen } from '../../components';
+import { Card, EmptyState, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
 
 export function LockedTodayScreen() {
   const navigation = useNavigation();
+  const memberId = useAccount().id;
   return (
     <Screen>
-      <EmptyState
-        icon="lock-closed"
-        title="Today is locked"
-        message="Your history is in the other tabs. Subscribe to get your plan and your coach back."
-        action={{
-          label: 'See plans',
-          onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }),
-        }}
-      />
+      <Card>
+        <EmptyState
+          icon="lock-closed"
+          title="Today is locked"
+          message="Subscribe to get your plan and your coach back."
+          action={{
+            label: 'See plans',
+            onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }),
+          }}
+        />
+      </Card>
+      <SectionHeader title="Still yours" />
+      <RowGroup>
+        <ListRow
+          icon="barbell"
+          title="Workouts"
+          onPress={() => navigation.navigate('WorkoutHistory', { memberId })}
+        />
+        <ListRow
+          icon="water"
+          iconTone="blue"
+          title="Habits"
+          onPress={() => navigation.navigate('Habits', {})}
+        />
+        <ListRow
+          icon="clipboard"
+          iconTone="violet"
+          title="Check-ins"
+          onPress={() => navigation.navigate('CheckIns')}
+        />
+        <ListRow
+          icon="download"
+          iconTone="amber"
+          title="Export my data"
+          onPress={() => navigation.navigate('ExportData')}
+        />
+      </RowGroup>
     </Screen>
   );
 }

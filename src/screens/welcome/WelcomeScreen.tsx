@@ -9,6 +9,7 @@ import {
   Card,
   createDiscStyle,
   FadeIn,
+  Row,
   Screen,
   SegmentedControl,
   Stack,
@@ -49,14 +50,11 @@ export function WelcomeScreen() {
           <SegmentedControl options={MODES} value={mode} onChange={setMode} />
           <Form email={email} onEmailChange={setEmail} />
         </Card>
-        <Button
-          variant="text"
-          tone="muted"
-          label="Invited? Join the team"
-          onPress={() => navigation.navigate('JoinTeam')}
-        />
       </FadeIn>
-      <LegalLinks />
+      <Row justify="center" gap="lg" wrap>
+        <Button variant="text" label="Join the team" onPress={() => navigation.navigate('JoinTeam')} />
+        <LegalLinks />
+      </Row>
     </Screen>
   );
 }
