@@ -1,3 +1,5 @@
+import { rm } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 
 const getDatabaseName = (databaseUrl: string) => decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
@@ -24,7 +26,15 @@ async function queryMaintenanceDatabase(databaseUrl: string, text: string, value
   }
 }
 
+/** One directory per database: the cleanup job deletes files that its database does not know. */
+export function getMediaDirectory(databaseUrl: string): string {
+  const databaseName = databaseUrl.replace(/^.*\/|\?.*$/g, '');
+  return fileURLToPath(new URL(`../storage/media-${databaseName.replace(/\W/g, '_')}`, import.meta.url));
+}
+
+/** Drops the database and deletes its media. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await rm(getMediaDirectory(databaseUrl), { recursive: true, force: true });
   await queryMaintenanceDatabase(
     databaseUrl,
     `drop database if exists ${quoteDatabaseName(databaseUrl)} with (force)`,

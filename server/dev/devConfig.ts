@@ -1,5 +1,5 @@
-import { fileURLToPath } from 'node:url';
 import { type Config, parseConfig } from '../src/config.js';
+import { getMediaDirectory } from './databases.js';
 
 const DEV_DEFAULTS = {
   DATABASE_URL: 'postgres://postgres:postgres@localhost:5432/sorrel_dev',
@@ -9,8 +9,5 @@ const DEV_DEFAULTS = {
 
 export function parseDevConfig(overrides: NodeJS.ProcessEnv = {}): Config {
   const environment = { ...DEV_DEFAULTS, ...process.env, ...overrides };
-  // One directory per database: the cleanup job deletes files that its database does not know.
-  const databaseName = environment.DATABASE_URL.replace(/^.*\/|\?.*$/g, '');
-  const mediaDirectory = fileURLToPath(new URL(`../storage/${databaseName}`, import.meta.url));
-  return parseConfig({ ...environment, MEDIA_DIRECTORY: mediaDirectory });
+  return parseConfig({ ...environment, MEDIA_DIRECTORY: getMediaDirectory(environment.DATABASE_URL) });
 }

@@ -14,6 +14,7 @@ const SCRIM_COLORS = [applyOpacity(colors.background, 0), applyOpacity(colors.ba
 
 interface VideoControlsProps {
   playback: Playback;
+  hasPlayButton: boolean;
   durationSeconds: number;
   speeds: readonly number[];
   markerSeconds: readonly number[];
@@ -22,6 +23,7 @@ interface VideoControlsProps {
 
 export function VideoControls({
   playback,
+  hasPlayButton,
   durationSeconds,
   speeds,
   markerSeconds,
@@ -33,13 +35,19 @@ export function VideoControls({
   return (
     <LinearGradient colors={SCRIM_COLORS} style={styles.controls}>
       <Row gap={0} style={styles.buttons}>
-        <IconButton
-          icon={isPlaying ? 'pause' : 'play'}
-          label={isPlaying ? 'Pause' : 'Play'}
-          variant="plain"
-          onPress={isPlaying ? playback.pause : playback.play}
-        />
-        <AppText variant="label" maxFontSizeMultiplier={1.2} style={styles.time}>
+        {hasPlayButton && (
+          <IconButton
+            icon={isPlaying ? 'pause' : 'play'}
+            label={isPlaying ? 'Pause' : 'Play'}
+            variant="plain"
+            onPress={isPlaying ? playback.pause : playback.play}
+          />
+        )}
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.time, !hasPlayButton && styles.leadingTime]}
+        >
           {`${formatTimer(positionSeconds)} / ${formatTimer(durationSeconds)}`}
         </AppText>
         {speeds.length > 1 && (
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
   controls: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.lg },
   buttons: { marginHorizontal: -spacing.md, marginBottom: -spacing.xs },
   time: { flex: 1, fontVariant: ['tabular-nums'] },
+  leadingTime: { marginLeft: spacing.md },
   speed: {
     minWidth: layout.touchTarget,
     minHeight: layout.touchTarget,

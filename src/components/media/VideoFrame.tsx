@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { Pressable, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { colors, radii, spacing } from '../../theme';
+import { applyOpacity, colors, radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { usePlayback, type Playback, type PlaybackOptions } from './usePlayback';
 import { VideoControls } from './VideoControls';
@@ -47,7 +47,8 @@ export function VideoFrame({
 
   const problem = renderProblem?.(!isPlaying || isWaiting);
   const isAtStart = positionSeconds === initialSeconds;
-  const hasPoster = isAtStart && (!isPlaying || isWaiting);
+  const isUnstarted = isAtStart && !isPlaying;
+  const hasPoster = isUnstarted || (isAtStart && isWaiting);
 
   return (
     <View style={[styles.frame, { aspectRatio }]}>
@@ -70,13 +71,16 @@ export function VideoFrame({
       ) : (
         <>
           <Pressable
-            accessible={false}
-            tabIndex={-1}
+            role="button"
+            aria-label="Play"
+            // Once playback has begun, the bar's button serves screen readers.
+            aria-hidden={!isUnstarted}
+            tabIndex={isUnstarted ? 0 : -1}
             onPress={isPlaying ? pause : play}
             style={styles.overlay}
           >
-            {isWaiting && <ActivityIndicator aria-label="Loading video" color={colors.text} />}
-            {isAtStart && !isPlaying && (
+            {isWaiting && <ActivityIndicator color={colors.text} />}
+            {isUnstarted && (
               <View style={styles.playDisc}>
                 <Icon name="play" size={24} />
               </View>
@@ -84,6 +88,7 @@ export function VideoFrame({
           </Pressable>
           <VideoControls
             playback={playback}
+            hasPlayButton={!isUnstarted}
             durationSeconds={playback.durationSeconds ?? durationSeconds ?? 0}
             speeds={speeds}
             markerSeconds={markerSeconds}
@@ -105,7 +110,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingBottom: spacing.xxl,
   },
-  problem: { padding: spacing.lg, paddingBottom: spacing.lg, backgroundColor: colors.backdrop },
+  problem: {
+    padding: spacing.lg,
+    paddingBottom: spacing.lg,
+    backgroundColor: applyOpacity(colors.field, 0.94),
+  },
   playDisc: {
     width: 56,
     height: 56,

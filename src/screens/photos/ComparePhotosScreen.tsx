@@ -54,7 +54,7 @@ function Comparison({ photoSets }: { photoSets: MediaSubmission[] }) {
       <EmptyState icon="git-compare" title="Nothing to compare yet" message="It takes two sets of photos." />
     );
   }
-  const options = photoSets.map(({ id, date }) => ({ value: id, label: formatDateWithYear(date) }));
+  const options = photoSets.map(({ id, date }) => ({ value: id, label: formatDateWithYear(date) })).reverse();
 
   return (
     <>
@@ -63,13 +63,7 @@ function Comparison({ photoSets }: { photoSets: MediaSubmission[] }) {
         {describeInterval(before.date, after.date)}
       </AppText>
       <LabeledField label="Before">
-        <ChipGroup
-          isScrollable
-          label="Before"
-          options={[...options].reverse()}
-          value={before.id}
-          onChange={setBeforeId}
-        />
+        <ChipGroup isScrollable label="Before" options={options} value={before.id} onChange={setBeforeId} />
       </LabeledField>
       <LabeledField label="After">
         <ChipGroup isScrollable label="After" options={options} value={after.id} onChange={setAfterId} />

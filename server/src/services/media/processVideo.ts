@@ -15,6 +15,8 @@ import { Problem } from '../../problems/index.js';
 
 /** H.264 and HEVC, which both iOS and Android play. */
 const SUPPORTED_CODECS = ['avc', 'hevc'];
+/** The defaults of 8 and 16 MB add up across concurrent uploads. */
+const IO_BUFFER_BYTES = 1024 * 1024;
 
 async function measureVideo(input: Input) {
   const track = await input.getPrimaryVideoTrack();
@@ -29,7 +31,10 @@ async function measureVideo(input: Input) {
 
 /** Copies the primary tracks without re-encoding, leaving out all tags and metadata tracks. */
 async function remuxWithoutTags(input: Input, outputPath: string): Promise<void> {
-  const output = new Output({ format: new Mp4OutputFormat(), target: new FilePathTarget(outputPath) });
+  const output = new Output({
+    format: new Mp4OutputFormat(),
+    target: new FilePathTarget(outputPath, { chunkSize: IO_BUFFER_BYTES }),
+  });
   const conversion = await Conversion.init({
     input,
     output,
@@ -47,7 +52,10 @@ async function readVideo<Result>(
   sourcePath: string,
   read: (input: Input) => Promise<Result>,
 ): Promise<Result> {
-  const input = new Input({ source: new FilePathSource(sourcePath), formats: [MP4, QTFF] });
+  const input = new Input({
+    source: new FilePathSource(sourcePath, { maxCacheSize: IO_BUFFER_BYTES }),
+    formats: [MP4, QTFF],
+  });
   try {
     return await read(input);
   } catch (error) {
@@ -59,17 +67,20 @@ async function readVideo<Result>(
 }
 
 /** Enforces the length limit, then writes a copy without location tags. */
-export function processMemberVideo(sourcePath: string, outputPath: string) {
-  return readVideo(sourcePath, async (input) => {
-    const measurements = await measureVideo(input);
-    if (measurements.durationSeconds > MAX_VIDEO_SECONDS + VIDEO_TOLERANCE_SECONDS) {
+export async function processMemberVideo(sourcePath: string, outputPath: string) {
+  await readVideo(sourcePath, async (input) => {
+    const { durationSeconds } = await measureVideo(input);
+    if (durationSeconds > MAX_VIDEO_SECONDS + VIDEO_TOLERANCE_SECONDS) {
       throw new Problem(
         'video_too_long',
-        `durationSeconds ${measurements.durationSeconds} exceeds MAX_VIDEO_SECONDS ${MAX_VIDEO_SECONDS}`,
+        `durationSeconds ${durationSeconds} exceeds MAX_VIDEO_SECONDS ${MAX_VIDEO_SECONDS}`,
       );
     }
     await remuxWithoutTags(input, outputPath);
-    return measurements;
+  });
+  // mediabunny ignores a short write, so a disk that fills during the last one shows only on reading back.
+  return readVideo(outputPath, measureVideo).catch(() => {
+    throw new Problem('media_storage_unavailable', 'MEDIA_DIRECTORY did not store the whole video');
   });
 }
 
