@@ -9,12 +9,14 @@ test('roster', async ({ openDemo, capture }) => {
   const page = await openDemo('dana');
   await expect(page.getByRole('heading', { name: 'Needs you' })).toBeVisible();
   await capture(page, 'roster');
+  await scrollToTop(page.getByRole('heading', { name: 'Needs you' }));
+  await capture(page, 'roster-rows');
   await page.getByRole('searchbox').fill('zz');
   await expect(page.getByText('Nobody matches')).toBeVisible();
   await capture(page, 'roster-no-match');
 
   const leadPage = await openDemo('rosa');
-  await leadPage.getByRole('radio', { name: /^At risk/ }).click();
+  await leadPage.getByRole('radio', { name: /^Check-ins/ }).click();
   await capture(leadPage, 'roster-lead');
 
   const newCoachPage = await openDemo(await createAccount({ role: 'coach' }));
@@ -51,6 +53,17 @@ test('member detail', async ({ openDemo, capture }) => {
   await page.getByRole('button', { name: 'Add note' }).click();
   await page.getByRole('textbox', { name: 'Note' }).fill('Travelling for work next week.');
   await capture(page, 'staff-note-sheet');
+});
+
+test('member with needs', async ({ openDemo, capture }) => {
+  const priya = await signInAccount('priya@example.com');
+  const page = await openDemo('dana', `/members/${priya.id}`);
+  await expect(page.getByText('Check-in to answer').last()).toBeVisible();
+  await capture(page, 'member-needs');
+
+  const otherCoachPage = await openDemo('imani', `/members/${priya.id}`);
+  await expect(otherCoachPage.getByText("She isn't on your roster")).toBeVisible();
+  await capture(otherCoachPage, 'member-unavailable');
 });
 
 test('first plan', async ({ openDemo, capture }) => {

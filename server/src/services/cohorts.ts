@@ -80,6 +80,7 @@ async function takeSeat(
     { type: 'cohort_changed', subjectId: member.id, actorId, previousCoachId: member.coachId, coachId },
   ]);
   await announceAccountChange(transaction, member.id);
+  if (member.planConfirmedAt) await announceAccountChange(transaction, member.id, cohort.sessionAt);
   if (member.coachId && member.coachId !== coachId) await announceAccountChange(transaction, member.coachId);
   await notifyUsers(transaction, coachId ? [coachId] : [], {
     category: 'member',

@@ -52,7 +52,7 @@ export const coachingRoutes = {
     title: 'Check-ins',
     path: 'check-ins',
     audiences: ['member', 'lapsed'],
-    menuItem: { icon: 'clipboard-outline', order: 15 },
+    menuItem: { icon: 'clipboard', order: 15 },
   }),
   CheckInDetail: defineScreen({
     component: CheckInDetailScreen,

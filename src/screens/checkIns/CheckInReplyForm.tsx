@@ -6,6 +6,7 @@ import type { CheckIn, RosterMember, TargetValues, WeeklyAdjustment } from '../.
 import { zCheckInReplyInput } from '../../api/generated/zod.gen';
 import { Banner, Button, ErrorBanner, Screen, showToast, TextField, useDiscardGuard } from '../../components';
 import { useDraftNextWeekMeals, useReplyToCheckIn } from '../../hooks/useCheckIns';
+import { useDiscardMealPlanDraft } from '../../hooks/useMealPlanning';
 import { useRoster } from '../../hooks/useRoster';
 import { findNeed } from '../roster/rosterItems';
 import { targetSchema, useTargetForm } from '../targets/targetForm';
@@ -41,6 +42,7 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
   const navigation = useNavigation();
   const nextCheckIn = findNextCheckIn(useRoster().data ?? [], memberId);
   const draftMeals = useDraftNextWeekMeals();
+  const discardDraft = useDiscardMealPlanDraft();
   const replyToCheckIn = useReplyToCheckIn();
   const { currentTarget, proposal } = adjustment;
   // Fixed at mount, so that a refetched proposal does not replace the coach's edits.
@@ -64,7 +66,14 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
     draftMeals.mutate({ path: { memberId }, body: { target: newTarget } });
   }
 
+  /** If the request fails, the draft stays unpublished on her Plan tab. */
+  function discardMealDraft() {
+    if (draftMeals.data) discardDraft.mutate({ path: { memberId }, query: { from: draftMeals.data.from } });
+    draftMeals.reset();
+  }
+
   function leaveScreen() {
+    if (!mealWeek) discardMealDraft();
     showToast(`Sent to ${firstName}`);
     allowLeaving();
     if (nextCheckIn) navigation.dispatch(StackActions.replace('CheckInReview', nextCheckIn));
@@ -106,10 +115,10 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
       <MealDraftCard
         week={mealWeek}
         isOutdated={draftMeals.isSuccess && !isDraftCurrent}
-        isDrafting={draftMeals.isPending}
+        isBusy={draftMeals.isPending || discardDraft.isPending}
         error={draftMeals.error}
         onDraft={requestMealDraft}
-        onLeaveOut={draftMeals.reset}
+        onDiscard={discardMealDraft}
       />
       <TextField
         label="Your reply"

@@ -49,5 +49,5 @@ test('asks for the missing ratings instead of sending', async () => {
 test('says when the next check-in opens', async () => {
   await renderCheckIn({ isDue: false, dueDate: '2027-01-18' });
 
-  expect(await screen.findByText('Your next check-in opens on Monday, January 18.')).toBeOnTheScreen();
+  expect(await screen.findByText('Your next check-in opens on Jan 18.')).toBeOnTheScreen();
 });

@@ -21,7 +21,7 @@ import {
 import { useAccount } from '../../hooks/useAccount';
 import { useCheckInForm, useSubmitCheckIn } from '../../hooks/useCheckIns';
 import { spacing } from '../../theme';
-import { formatLongDate } from '../../utils/dates';
+import { formatShortDate } from '../../utils/dates';
 import { FoodDaysField } from './FoodDaysField';
 import { RatingField } from './RatingField';
 import { RATING_SCALES } from './ratingScales';
@@ -140,7 +140,7 @@ export function CheckInScreen() {
         <EmptyState
           icon="checkmark-done"
           title="You're up to date"
-          message={`Your next check-in opens on ${formatLongDate(query.data.dueDate)}.`}
+          message={`Your next check-in opens on ${formatShortDate(query.data.dueDate)}.`}
           action={{ label: 'See past check-ins', onPress: () => navigation.navigate('CheckIns') }}
         />
       ) : (

@@ -10,10 +10,10 @@ interface MealDraftCardProps {
   week: MealPlanWeek | undefined;
   /** A draft exists, but it was made for other targets. */
   isOutdated: boolean;
-  isDrafting: boolean;
+  isBusy: boolean;
   error: unknown;
   onDraft: () => void;
-  onLeaveOut: () => void;
+  onDiscard: () => void;
 }
 
 function DraftDayRow({ day: { date, totals, meals, misses } }: { day: MealPlanDay }) {
@@ -29,20 +29,13 @@ function DraftDayRow({ day: { date, totals, meals, misses } }: { day: MealPlanDa
   );
 }
 
-export function MealDraftCard({
-  week,
-  isOutdated,
-  isDrafting,
-  error,
-  onDraft,
-  onLeaveOut,
-}: MealDraftCardProps) {
+export function MealDraftCard({ week, isOutdated, isBusy, error, onDraft, onDiscard }: MealDraftCardProps) {
   if (!week) {
     return (
       <Card>
         <CardHeader
           title="Next week's meals"
-          subtitle="Fitted to her targets and exclusions, and sent with your reply."
+          subtitle="Fitted to her targets and sent with your reply. Replaces any draft of those days."
         />
         {isOutdated && <Banner message="The targets changed, so the last draft won't be sent." />}
         <ErrorBanner error={error} />
@@ -50,7 +43,7 @@ export function MealDraftCard({
           label="Draft meals"
           icon="sparkles"
           variant="secondary"
-          isLoading={isDrafting}
+          isLoading={isBusy}
           onPress={onDraft}
         />
       </Card>
@@ -67,7 +60,7 @@ export function MealDraftCard({
           <DraftDayRow key={day.date} day={day} />
         ))}
       </RowGroup>
-      <Button label="Reply without these meals" variant="text" tone="muted" onPress={onLeaveOut} />
+      <Button label="Reply without these meals" variant="text" tone="muted" onPress={onDiscard} />
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type NavigationProp, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useLayoutEffect } from 'react';
 
@@ -46,8 +46,10 @@ function useMemberHeader(member: MemberOverview | undefined): void {
   }, [navigation, member]);
 }
 
-export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: string; tab?: MemberTab }>) {
-  const navigation = useNavigation();
+type MemberDetailParams = { memberId: string; tab?: MemberTab };
+
+export function MemberDetailScreen({ route }: StaticScreenProps<MemberDetailParams>) {
+  const navigation = useNavigation<NavigationProp<{ MemberDetail: MemberDetailParams }, 'MemberDetail'>>();
   const queryClient = useQueryClient();
   const query = useMemberOverview(route.params.memberId);
   const isGone = getProblemCode(query.error) === 'not_found';
@@ -60,7 +62,7 @@ export function MemberDetailScreen({ route }: StaticScreenProps<{ memberId: stri
   useRefetchAfterMutations(query.refetch);
 
   const tab = MEMBER_TABS.find(({ value }) => value === route.params.tab)?.value ?? 'overview';
-  const selectTab = (nextTab: MemberTab) => navigation.setParams({ tab: nextTab } as never);
+  const selectTab = (nextTab: MemberTab) => navigation.setParams({ tab: nextTab });
   const refreshCards = () => queryClient.refetchQueries({ type: 'active' });
 
   if (!member) {

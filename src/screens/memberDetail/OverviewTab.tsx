@@ -38,8 +38,8 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
         </Row>
       )}
       {member.activatedAt && <WeightTrendCard memberId={memberId} />}
-      <StaffNotesCard memberId={memberId} />
       {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
+      <StaffNotesCard memberId={memberId} />
       <IntakeCard member={member} />
       <MembershipLink memberId={memberId} />
     </Screen>

@@ -27,13 +27,14 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
   const { displayName, coach, needs, latestLog, adherencePercent, unreadMessageCount } = member;
   const fallback = member.status === 'onboarding' ? describeOnboarding(member) : null;
   const activity = latestLog ? describeLatestLog(latestLog, account.units) : fallback;
-  const coachLabel = coach && coach.id !== account.id ? `With ${getFirstName(coach.displayName)}` : null;
-  const detail = [coachLabel, activity].filter(Boolean).join(' · ');
+  const coachLabel = coach && coach.id !== account.id ? `with ${getFirstName(coach.displayName)}` : null;
+  const [topNeed, ...otherNeeds] = needs;
   const accessibilityLabel = [
     displayName,
     ...needs.map(describeNeed),
     unreadMessageCount > 0 && formatCount(unreadMessageCount, 'unread message'),
-    detail,
+    coachLabel,
+    activity,
     adherencePercent !== null && `${adherencePercent}% adherence`,
   ]
     .filter(Boolean)
@@ -48,17 +49,21 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
       <Stack flex gap={1}>
         <AppText variant="bodyStrong" numberOfLines={1}>
           {displayName}
+          {coachLabel && <AppText variant="small" tone="muted">{`  ${coachLabel}`}</AppText>}
         </AppText>
-        {needs.map((need) => (
-          <AppText key={need.reason} variant="caption" tone={NEED_STYLES[need.reason].tone}>
-            {describeNeed(need)}
+        {topNeed && (
+          <AppText variant="caption" tone={NEED_STYLES[topNeed.reason].tone}>
+            {describeNeed(topNeed)}
+            {otherNeeds.length > 0 && (
+              <AppText variant="caption" tone="muted">{` +${otherNeeds.length}\u00a0more`}</AppText>
+            )}
           </AppText>
-        ))}
-        {detail ? (
-          <AppText variant="caption" tone="muted" numberOfLines={2}>
-            {detail}
+        )}
+        {activity && (
+          <AppText variant="small" tone="muted" numberOfLines={1}>
+            {activity}
           </AppText>
-        ) : null}
+        )}
       </Stack>
       <ProgressRing
         key={member.id}
