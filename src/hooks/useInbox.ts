@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
 
 import {
   getInboxUnreadCountOptions,
@@ -13,6 +14,8 @@ import { usePagedQuery } from './usePagedQuery';
 import { useSocketEvent } from './useSocketEvent';
 
 export type InboxScope = 'mine' | 'all';
+
+const REFETCH_DELAY_MS = 500;
 
 const MEMBER_OPERATIONS: OperationId[] = ['getTodaySummary'];
 const STAFF_OPERATIONS: OperationId[] = [
@@ -51,18 +54,33 @@ export function useUnreadMessageCount(): number {
   return (isStaff ? inboxQuery.data?.unreadCount : summaryQuery.data) ?? 0;
 }
 
+/** Returns a function that refetches `operationIds` once per burst: a lead receives every thread's events. */
+function useBatchedRefetch(operationIds: OperationId[]): () => void {
+  const queryClient = useQueryClient();
+  const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(timerRef.current), []);
+
+  return () => {
+    timerRef.current ??= setTimeout(() => {
+      timerRef.current = undefined;
+      void invalidateOperations(queryClient, operationIds);
+    }, REFETCH_DELAY_MS);
+  };
+}
+
 /** Applies live messages and receipts to the cached threads and counts, whatever screen is open. */
 export function useMessageEvents(): void {
   const queryClient = useQueryClient();
   const countOperations = useAccount().role === 'member' ? MEMBER_OPERATIONS : STAFF_OPERATIONS;
+  const refetchCounts = useBatchedRefetch([...countOperations, ...NOTIFICATION_OPERATIONS]);
 
   useSocketEvent('connect', () => void messageQueue.flush());
   useSocketEvent('message:new', ({ message }) => {
     cacheMessage(queryClient, message);
-    void invalidateOperations(queryClient, countOperations);
+    refetchCounts();
   });
   useSocketEvent('message:read', (receipt) => {
     cacheReceipt(queryClient, receipt);
-    void invalidateOperations(queryClient, [...countOperations, ...NOTIFICATION_OPERATIONS]);
+    refetchCounts();
   });
 }

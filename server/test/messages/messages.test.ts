@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subMinutes } from 'date-fns';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { insertMedia } from '../../dev/factories/media.js';
@@ -8,7 +9,8 @@ import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { connectUser } from './support.js';
 
-const { url, context, createMember, createStaff, listSentNotifications, runJobs } = await startTestServer();
+const { url, context, clock, createMember, createStaff, listSentNotifications, runJobs } =
+  await startTestServer();
 
 async function createThread() {
   const coach = await createStaff('coach');
@@ -192,10 +194,11 @@ describe('the unread message notification', () => {
   const runNotificationJob = (message) => notifyUnreadMessageJob.run(context, { messageId: message.id });
 
   test('names the sender and omits the text', async () => {
+    // The job queue compares a job's due time with the database's real time.
+    clock.setTime(subMinutes(new Date(), 1));
     const { member, coachApp } = await createThread();
-    const { result: message } = await coachApp.sendMessage(member.id, 'You weigh 68 kg');
 
-    await runNotificationJob(message);
+    await coachApp.sendMessage(member.id, 'You weigh 68 kg');
 
     expect((await listSentNotifications(member.id))[0]).toMatchObject({
       title: 'New message from Dana Reyes',

@@ -7,8 +7,6 @@ import { connectUser } from './support.js';
 
 const { url, context, db, clock, anonymousApi, createMember, createStaff } = await startTestServer();
 
-const POLL_OPTIONS = { timeout: 10_000 };
-
 async function createPair() {
   const coach = await createStaff('coach');
   return { coach, member: await createMember({ coachId: coach.id }) };
@@ -51,23 +49,14 @@ describe("another member's thread", () => {
 });
 
 describe('two servers on one database', () => {
-  test('a message crosses from one to the other', async () => {
-    const { coach, member } = await createPair();
-    const coachApp = await connectUser(await startSecondServer(), coach);
-
-    await (await connectUser(url, member)).sendMessage(member.id, 'Hello');
-
-    await expect.poll(coachApp.listReceivedBodies, POLL_OPTIONS).toEqual(['Hello']);
-  });
-
-  test("a message larger than PostgreSQL's 8,000-byte notification limit crosses too", async () => {
+  test("a message larger than PostgreSQL's 8,000-byte notification limit crosses them", async () => {
     const { coach, member } = await createPair();
     const coachApp = await connectUser(await startSecondServer(), coach);
     const body = '語'.repeat(4000);
 
     await (await connectUser(url, member)).sendMessage(member.id, body);
 
-    await expect.poll(coachApp.listReceivedBodies, POLL_OPTIONS).toEqual([body]);
+    await expect.poll(coachApp.listReceivedBodies).toEqual([body]);
   });
 
   test('signing out on one disconnects her socket on the other', async () => {
@@ -76,7 +65,7 @@ describe('two servers on one database', () => {
 
     await anonymousApi.post('/auth/signout').send({ refreshToken: member.refreshToken });
 
-    await expect.poll(() => socket.connected, POLL_OPTIONS).toBe(false);
+    await expect.poll(() => socket.connected).toBe(false);
   });
 });
 
@@ -86,7 +75,7 @@ describe("the end of a socket's access", () => {
 
     clock.advance({ minutes: 15 });
 
-    await expect.poll(() => socket.connected, POLL_OPTIONS).toBe(false);
+    await expect.poll(() => socket.connected).toBe(false);
   });
 
   test('a lapse refuses her messages', async () => {

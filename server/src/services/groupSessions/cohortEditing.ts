@@ -85,7 +85,10 @@ export function updateCohort(
       .where(eq(groupSessions.id, session.id));
     const coachedMembers = cohort.seatedMembers.filter((member) => member.coachId === cohort.coach?.id);
     await assignCoach(transaction, editor, coachedMembers, coachId);
-    if (coachId !== cohort.coach?.id) await notifyHost(transaction, editor, coachId, session.id);
+    // `assignCoach` tells a new coach only if it gives her members.
+    if (coachId !== cohort.coach?.id && coachedMembers.length === 0) {
+      await notifyHost(transaction, editor, coachId, session.id);
+    }
 
     if (isMoved || details.joinUrl !== session.joinUrl || details.durationMin !== session.durationMin) {
       await notifyAttendees(
