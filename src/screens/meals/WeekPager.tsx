@@ -1,40 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { daysInWeek } from 'date-fns/constants';
 
-import { AppText, IconButton, Row } from '../../components';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { PeriodPager } from '../training/PeriodPager';
 
 interface WeekPagerProps {
   from: string;
   onShift: (dayCount: number) => void;
+  isFirstWeek?: boolean;
   isLastWeek?: boolean;
 }
 
 /** Names the seven days from `from`, between buttons that move them by a week. */
-export function WeekPager({ from, onShift, isLastWeek }: WeekPagerProps) {
+export function WeekPager({ from, onShift, isFirstWeek, isLastWeek }: WeekPagerProps) {
   return (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        label="Previous week"
-        variant="plain"
-        tone="muted"
-        size={28}
-        onPress={() => onShift(-7)}
-      />
-      <AppText variant="label" align="center" aria-live="polite" style={styles.label}>
-        {formatDateRange(from, addDaysToDate(from, 6))}
-      </AppText>
-      <IconButton
-        icon="chevron-forward"
-        label="Next week"
-        variant="plain"
-        tone="muted"
-        size={28}
-        disabled={isLastWeek}
-        onPress={() => onShift(7)}
-      />
-    </Row>
+    <PeriodPager
+      title={formatDateRange(from, addDaysToDate(from, daysInWeek - 1))}
+      periodName="week"
+      hasPrevious={!isFirstWeek}
+      hasNext={!isLastWeek}
+      onStep={(step) => onShift(step * daysInWeek)}
+    />
   );
 }
-
-const styles = StyleSheet.create({ label: { flex: 1 } });

@@ -1,5 +1,6 @@
 import type { MemberOverview } from '../../api/generated';
 import { Screen } from '../../components';
+import { TrainingLinks } from '../progress/TrainingLinks';
 import { WorkoutHistoryCard } from '../progress/WorkoutHistoryCard';
 import { FoodWeek } from './FoodWeek';
 import { HabitsCard } from './HabitsCard';
@@ -10,6 +11,7 @@ export function LogsTab({ member, onRefresh }: { member: MemberOverview; onRefre
       <FoodWeek memberId={member.id} today={member.today} />
       <HabitsCard memberId={member.id} today={member.today} />
       <WorkoutHistoryCard memberId={member.id} />
+      <TrainingLinks memberId={member.id} />
     </Screen>
   );
 }

@@ -53,17 +53,18 @@ interface ExerciseCardProps {
   units: UnitSystem;
   /** A `setIndex` past the last set adds one. */
   onChangeSet: (setIndex: number, changes: SetDraft) => void;
+  onRemoveLastSet: () => void;
   onStartHold: (seconds: number) => void;
-  onRequestFormCheck: () => void;
 }
 
 export function ExerciseCard({
   exerciseRows: { exercise, rows },
   units,
   onChangeSet,
+  onRemoveLastSet,
   onStartHold,
-  onRequestFormCheck,
 }: ExerciseCardProps) {
+  const hasUnusedExtraSet = rows.length > exercise.sets && !rows.at(-1)?.isDone;
   const holdSeconds = exercise.measure === 'seconds' && rows.find(({ isDone }) => !isDone)?.value?.reps;
   return (
     <Card>
@@ -107,12 +108,9 @@ export function ExerciseCard({
           disabled={rows.length >= MAX_SET_COUNT}
           onPress={() => onChangeSet(rows.length, {})}
         />
-        <Button
-          label="Request form check"
-          icon="videocam-outline"
-          variant="text"
-          onPress={onRequestFormCheck}
-        />
+        {hasUnusedExtraSet && (
+          <Button label="Remove set" icon="remove" variant="text" tone="muted" onPress={onRemoveLastSet} />
+        )}
       </Row>
     </Card>
   );

@@ -91,6 +91,15 @@ test('finishing an exercise opens the next one', async () => {
   expect(screen.getByRole('checkbox', { name: 'Row set 1 done' })).not.toBeChecked();
 });
 
+test('an added set can be removed again', async () => {
+  await renderPlayer();
+  await pressButton('Add set');
+
+  await pressButton('Remove set');
+
+  expect(screen.getAllByRole('checkbox')).toHaveLength(2);
+});
+
 test('an unreadable load holds back Complete', async () => {
   await renderPlayer();
 

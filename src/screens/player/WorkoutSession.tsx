@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, Screen, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useExerciseSummaries } from '../../hooks/useWorkoutLogs';
 import type { SetDraft } from '../../stores/workoutDrafts';
+import { spacing } from '../../theme';
 import { ContentDetails, ContentVideo } from './ContentVideo';
 import { CountdownBar, createCountdown, type Countdown } from './CountdownBar';
 import { EffortSheet, type EffortAnswers } from './EffortSheet';
@@ -50,6 +51,11 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
     setCountdown(needsRest ? createCountdown('Rest', exercise.restSeconds) : null);
   }
 
+  function removeLastSet({ key }: ExerciseRows) {
+    const sets = draft.setsByExercise[key]?.slice(0, -1) ?? [];
+    updateDraft({ setsByExercise: { ...draft.setsByExercise, [key]: sets } });
+  }
+
   function requestEffort() {
     const invalidExercise = exercises.find(({ rows }) => rows.some(({ error }) => error));
     if (!invalidExercise) return setIsEffortSheetVisible(true);
@@ -62,8 +68,8 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
     onComplete({ rpe, exercises: loggedExercises, records: findRecords(loggedExercises, summaries) });
   }
 
-  const openFormCheck = (exerciseName?: string) =>
-    navigation.navigate('FormCheck', { contentId: item.id, exerciseName });
+  const openFormCheck = () =>
+    navigation.navigate('FormCheck', { contentId: item.id, exerciseName: expandedExercise?.exercise.name });
   const video = <ContentVideo item={item} startSeconds={draft.positionSeconds} updateDraft={updateDraft} />;
   // The longer side, so that rotating into full screen does not remount the video.
   const isVideoPinned = item.videoId !== null && Math.max(width, height) >= MIN_HEIGHT_FOR_PINNED_VIDEO;
@@ -75,6 +81,13 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
         <>
           {countdown && <CountdownBar countdown={countdown} onChange={setCountdown} />}
           <Button label="Complete" onPress={requestEffort} />
+          <Button
+            label="Request form check"
+            icon="videocam-outline"
+            variant="text"
+            style={styles.formCheckButton}
+            onPress={openFormCheck}
+          />
         </>
       }
     >
@@ -88,8 +101,8 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
             exerciseRows={exerciseRows}
             units={draft.units}
             onChangeSet={(setIndex, changes) => changeSet(exerciseRows, setIndex, changes)}
+            onRemoveLastSet={() => removeLastSet(exerciseRows)}
             onStartHold={(seconds) => setCountdown(createCountdown('Hold', seconds))}
-            onRequestFormCheck={() => openFormCheck(exerciseRows.exercise.name)}
           />
         ) : (
           <CollapsedExercise
@@ -99,9 +112,6 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
             onExpand={() => setSelectedKey(exerciseRows.key)}
           />
         ),
-      )}
-      {exercises.length === 0 && (
-        <Button label="Request form check" variant="secondary" onPress={() => openFormCheck()} />
       )}
       <EffortSheet
         isVisible={isEffortSheetVisible}
@@ -113,3 +123,5 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ formCheckButton: { marginVertical: -spacing.sm } });

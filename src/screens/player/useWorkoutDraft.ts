@@ -8,6 +8,10 @@ const MAX_DRAFT_AGE_MS = 24 * 60 * 60_000;
 /** A longer gap between two actions is a break, and adds only this much to the duration. */
 const MAX_IDLE_MS = 5 * 60_000;
 
+function hasProgress({ positionSeconds, setsByExercise }: WorkoutDraft): boolean {
+  return positionSeconds > 0 || Object.keys(setsByExercise).length > 0;
+}
+
 export type UpdateDraft = (changes?: Partial<WorkoutDraft>) => WorkoutDraft;
 
 /** The signed-in member's unfinished session of `contentId`. Each update also counts as active time. */
@@ -18,7 +22,7 @@ export function useWorkoutDraft(contentId: string) {
   const isCurrent = (draft?: WorkoutDraft): draft is WorkoutDraft =>
     draft !== undefined && openedAtMs - draft.lastActiveAtMs < MAX_DRAFT_AGE_MS;
   const storedDraft = useWorkoutDraftStore(({ drafts }) => drafts[key]);
-  const [wasResumed, setWasResumed] = useState(isCurrent(storedDraft));
+  const [wasResumed, setWasResumed] = useState(isCurrent(storedDraft) && hasProgress(storedDraft));
   const emptyDraft = { units, positionSeconds: 0, activeMs: 0, lastActiveAtMs: 0, setsByExercise: {} };
 
   function storeDraft(draft: WorkoutDraft | undefined): void {

@@ -1,6 +1,6 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { daysInWeek } from 'date-fns/constants';
 import { useLayoutEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { MemberOverview } from '../../api/generated';
 import {
@@ -8,6 +8,7 @@ import {
   ErrorBanner,
   QueryFallback,
   QueryView,
+  Row,
   Screen,
   showToast,
   SkeletonCards,
@@ -15,9 +16,9 @@ import {
 } from '../../components';
 import { useMemberOverview } from '../../hooks/useRoster';
 import { useSaveProgramDays, useSchedule } from '../../hooks/useSchedule';
-import { addDaysToDate, formatDateRange, formatShortDate, formatWeekday } from '../../utils/dates';
+import { addDaysToDate, formatShortDate, formatWeekday } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
-import { PeriodPager } from '../training/PeriodPager';
+import { WeekPager } from '../meals/WeekPager';
 import { describePause } from '../training/scheduleLabels';
 import { EditableDay, type DayItem } from './EditableDay';
 import { HealthNotice } from './HealthNotice';
@@ -38,10 +39,10 @@ export function MemberProgramScreen({ route }: StaticScreenProps<{ memberId: str
 function ProgramEditor({ member: { id: memberId, displayName, today, intake } }: { member: MemberOverview }) {
   const navigation = useNavigation();
   const firstName = getFirstName(displayName);
-  const [weekOffset, setWeekOffset] = useState(0);
+  const [dayOffset, setDayOffset] = useState(0);
   const [editedItemsByDate, setEditedItemsByDate] = useState<Record<string, DayItem[]>>({});
   const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
-  const from = addDaysToDate(today, weekOffset * daysInWeek);
+  const from = addDaysToDate(today, dayOffset);
   const schedule = useSchedule(memberId, from);
   const save = useSaveProgramDays();
   const editedDays = Object.entries(editedItemsByDate).map(([date, items]) => ({
@@ -73,18 +74,25 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
   return (
     <Screen
       onRefresh={schedule.refetch}
-      header={
-        <PeriodPager
-          title={formatDateRange(from, addDaysToDate(from, daysInWeek - 1))}
-          periodName="week"
-          onStep={(step) => setWeekOffset(weekOffset + step)}
-        />
-      }
+      header={<WeekPager from={from} onShift={(dayCount) => setDayOffset(dayOffset + dayCount)} />}
       footer={
         editedDays.length > 0 ? (
           <>
             <ErrorBanner error={save.error} />
-            <Button label={`Save and notify ${firstName}`} isLoading={save.isPending} onPress={saveDays} />
+            <Row>
+              <Button
+                label="Undo"
+                variant="secondary"
+                disabled={save.isPending}
+                onPress={() => setEditedItemsByDate({})}
+              />
+              <Button
+                label={`Save and notify ${firstName}`}
+                isLoading={save.isPending}
+                onPress={saveDays}
+                style={styles.saveButton}
+              />
+            </Row>
           </>
         ) : (
           <Button
@@ -122,3 +130,5 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ saveButton: { flex: 1 } });

@@ -20,6 +20,7 @@ import { useProgressSummary } from '../../hooks/useProgress';
 import { FormChecksCard } from '../formChecks/FormChecksCard';
 import { HabitEntrySheet } from '../habits/HabitEntrySheet';
 import { PhotosCard } from '../photos/PhotosCard';
+import { TrainingLinks } from './TrainingLinks';
 import { WeightTrendCard } from './WeightTrendCard';
 import { WorkoutHistoryCard } from './WorkoutHistoryCard';
 
@@ -62,20 +63,7 @@ export function ProgressScreen() {
           <FadeIn index={2}>
             <PhotosCard memberId={memberId} />
             <WorkoutHistoryCard memberId={memberId} />
-            <RowGroup>
-              <ListRow
-                icon="flame"
-                iconTone="amber"
-                title="Streak calendar"
-                onPress={() => navigation.navigate('Streak', { memberId })}
-              />
-              <ListRow
-                icon="trophy"
-                iconTone="amber"
-                title="Personal records"
-                onPress={() => navigation.navigate('Records', { memberId })}
-              />
-            </RowGroup>
+            <TrainingLinks memberId={memberId} />
             <FormChecksCard memberId={memberId} />
           </FadeIn>
         </>

@@ -106,7 +106,7 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingTop: spacing.xs, paddingHorizontal: spacing.sm },
+  card: { paddingHorizontal: spacing.sm },
   weekdays: { marginBottom: spacing.sm },
   cell: { flex: 1, alignItems: 'center' },
   day: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

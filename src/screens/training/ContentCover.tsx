@@ -3,7 +3,6 @@ import type { ComponentProps } from 'react';
 import type { ContentItem, Media } from '../../api/generated';
 import { CoverArt } from '../../components';
 import { useSignedMedia, type MediaReference } from '../../hooks/useSignedMedia';
-import { getContentAppearance } from './contentLabels';
 
 type CoverArtProps = ComponentProps<typeof CoverArt>;
 
@@ -15,7 +14,10 @@ const THUMBNAIL_MAX_HEIGHT = 88;
 
 /** The uploaded cover of `item` over its generated art. */
 export function ContentCover({ item, ...frameProps }: ContentCoverProps) {
-  const artProps = { ...frameProps, type: item.type, icon: getContentAppearance(item).icon };
+  const artProps: CoverArtProps = {
+    ...frameProps,
+    type: item.workoutStyle === 'pilates' ? item.workoutStyle : item.type,
+  };
   const cover = item.cover ?? item.coverId;
   return cover ? <UploadedCover cover={cover} {...artProps} /> : <CoverArt {...artProps} />;
 }

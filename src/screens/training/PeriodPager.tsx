@@ -24,16 +24,20 @@ export function PeriodPager({
         icon="chevron-back"
         label={`Previous ${periodName}`}
         variant="plain"
+        tone="muted"
+        size={28}
         disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
-      <AppText variant="bodyStrong" align="center" role="heading" aria-live="polite" style={styles.title}>
+      <AppText variant="label" align="center" aria-live="polite" style={styles.title}>
         {title}
       </AppText>
       <IconButton
         icon="chevron-forward"
         label={`Next ${periodName}`}
         variant="plain"
+        tone="muted"
+        size={28}
         disabled={!hasNext}
         onPress={() => onStep(1)}
       />

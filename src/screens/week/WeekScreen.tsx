@@ -7,53 +7,57 @@ import { Button, Chip, EmptyState, ListRow, QueryView, Screen, SkeletonCards } f
 import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useSchedule } from '../../hooks/useSchedule';
-import { addDaysToDate, formatDateRange, formatRelativeDay } from '../../utils/dates';
+import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
+import { WeekPager } from '../meals/WeekPager';
 import { getContentAppearance } from '../training/contentLabels';
 import { DayCard } from '../training/DayCard';
-import { PeriodPager } from '../training/PeriodPager';
 import { describePause, describeScheduledItem } from '../training/scheduleLabels';
 import { MoveSheet, type MoveSource } from './MoveSheet';
 import { PauseSheet } from './PauseSheet';
 import { ResumeSheet } from './ResumeSheet';
 
 /** The server lets her change days from one week back to 90 days ahead. */
-const WEEK_OFFSET_RANGE = { min: -1, max: 11 };
+const MIN_DAY_OFFSET = -daysInWeek;
+const MAX_DAY_OFFSET = 11 * daysInWeek;
 
 export function WeekScreen() {
   const navigation = useNavigation();
   const { id: memberId } = useAccount();
   const today = useLocalToday();
-  const [weekOffset, setWeekOffset] = useState(0);
+  const [dayOffset, setDayOffset] = useState(0);
   const [moveSource, setMoveSource] = useState<MoveSource | null>(null);
   const [resumeDate, setResumeDate] = useState<string | null>(null);
   const [isPauseSheetVisible, setIsPauseSheetVisible] = useState(false);
-  const from = addDaysToDate(today, weekOffset * daysInWeek);
+  const from = addDaysToDate(today, dayOffset);
   const schedule = useSchedule(memberId, from);
+  const hasPlan = schedule.data?.some(({ isPlanned, isPaused }) => isPlanned || isPaused);
 
   return (
     <Screen
       onRefresh={schedule.refetch}
       header={
-        <PeriodPager
-          title={formatDateRange(from, addDaysToDate(from, daysInWeek - 1))}
-          periodName="week"
-          hasPrevious={weekOffset > WEEK_OFFSET_RANGE.min}
-          hasNext={weekOffset < WEEK_OFFSET_RANGE.max}
-          onStep={(step) => setWeekOffset(weekOffset + step)}
+        <WeekPager
+          from={from}
+          isFirstWeek={dayOffset <= MIN_DAY_OFFSET}
+          isLastWeek={dayOffset >= MAX_DAY_OFFSET}
+          onShift={(dayCount) => setDayOffset(dayOffset + dayCount)}
         />
       }
       footer={
-        <Button
-          label="Pause some days"
-          icon="pause"
-          variant="secondary"
-          onPress={() => setIsPauseSheetVisible(true)}
-        />
+        // A later week can be paused before it is planned.
+        (hasPlan || dayOffset > 0) && (
+          <Button
+            label="Pause some days"
+            icon="pause"
+            variant="secondary"
+            onPress={() => setIsPauseSheetVisible(true)}
+          />
+        )
       }
     >
       <QueryView query={schedule} skeleton={<SkeletonCards heights={[164, 104, 48, 164]} />}>
         {(days) =>
-          days.some(({ isPlanned, isPaused }) => isPlanned || isPaused) ? (
+          hasPlan ? (
             days.map((day) => (
               <WeekDay
                 key={day.date}
@@ -65,7 +69,7 @@ export function WeekScreen() {
           ) : (
             <EmptyState
               icon="sparkles"
-              title={weekOffset < 0 ? 'Nothing was planned that week.' : 'Your coach is building your plan.'}
+              title={dayOffset < 0 ? 'Nothing was planned that week.' : 'Your coach is building your plan.'}
               message="The Library is open whenever you feel like moving."
               action={{
                 label: 'Browse the Library',
