@@ -41,7 +41,7 @@ export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
   );
 }
 
-export interface ScreenFrameProps {
+interface ScreenFrameProps {
   children: ReactNode;
   /** Fixed above the content, such as a `SegmentedControl`. */
   header?: ReactNode;

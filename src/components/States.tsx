@@ -1,4 +1,3 @@
-import { openSettings } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
 import { fonts, spacing, type Tone } from '../theme';
@@ -65,10 +64,6 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       action={{ label: 'Retry', onPress: onRetry }}
     />
   );
-}
-
-export function PermissionDeniedState(props: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>) {
-  return <EmptyState {...props} tone="amber" action={{ label: 'Open settings', onPress: openSettings }} />;
 }
 
 /** Explains a failed save inside a form. Renders nothing without an `error`. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export interface NumberRules {
+interface NumberRules {
   min: number;
   max: number;
   isInteger?: boolean;

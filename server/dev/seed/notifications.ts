@@ -29,11 +29,12 @@ export const seedNotifications: DemoSeed = async (
       `${nora.displayName} joined your welcome session`,
       'Read her intake and start her plan.',
       `/members/${nora.id}`,
+      nora.id,
     ],
   ] as const;
 
   await db.insert(notifications).values(
-    entries.map(([user, ageMinutes, category, title, body, path]) => {
+    entries.map(([user, ageMinutes, category, title, body, path, namedUserId]) => {
       const createdAt = subMinutes(clock.now(), ageMinutes);
       return {
         userId: user.id,
@@ -41,6 +42,7 @@ export const seedNotifications: DemoSeed = async (
         title,
         body,
         path,
+        namedUserId,
         createdAt,
         readAt: ageMinutes > MINUTES_PER_DAY ? createdAt : null,
       };

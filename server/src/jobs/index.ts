@@ -1,4 +1,3 @@
-import { purgeAccountJob } from '../services/account/accountDeletion.js';
 import { deleteExpiredInvitationsJob, sendInvitationJob } from '../services/admin/invitations.js';
 import {
   reconcileAllSubscriptionsJob,
@@ -30,7 +29,6 @@ export const jobs: Job[] = [
   emitPlanUpdateJob,
   extendSessionSeriesJob,
   notifyUnreadMessageJob,
-  purgeAccountJob,
   remindCheckInsJob,
   remindOfSessionsJob,
   reconcileAllSubscriptionsJob,

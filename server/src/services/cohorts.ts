@@ -85,6 +85,7 @@ async function takeSeat(
   await notifyUsers(transaction, coachId ? [coachId] : [], {
     category: 'member',
     title: `${member.displayName} joined your welcome session`,
+    namedUserId: member.id,
     body: 'Read her intake and start her plan.',
     path: `/members/${member.id}`,
   });

@@ -22,6 +22,7 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
   await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
     category: 'member',
     title: `${member.displayName} updated her intake`,
+    namedUserId: member.id,
     body: 'Check whether her plan still fits.',
     path: `/members/${member.id}`,
   });

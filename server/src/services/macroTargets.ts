@@ -75,6 +75,7 @@ export function saveMacroTarget(
       await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
         category: 'member',
         title: `${member.displayName} changed her targets`,
+        namedUserId: member.id,
         body: 'Check whether her meal plan still fits.',
         path: `/members/${member.id}?tab=plan`,
       });

@@ -7,8 +7,12 @@ import { accountChangedEvent } from '../schemas/accounts.js';
 import { listDeviceTokens } from './deviceTokens.js';
 import { defineJob, enqueueJob } from './jobQueue.js';
 
-/** `title` and `body` can appear on a lock screen: no health value, no message text. */
-export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'path'>;
+/**
+ * `title` and `body` can appear on a lock screen: no health value, no message text.
+ * When they name a member, set `namedUserId`.
+ */
+export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'path'> &
+  Partial<Pick<Notification, 'namedUserId'>>;
 
 export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',

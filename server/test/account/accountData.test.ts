@@ -159,8 +159,8 @@ describe('exportAccountData', () => {
 });
 
 describe('deleteAccount', () => {
-  test('leaves her id, email and name in no table', async () => {
-    const member = await signInDemoMember('priya');
+  test.each(['priya', 'sana', 'nora'])('leaves the id, email and name of %s in no table', async (name) => {
+    const member = await signInDemoMember(name);
 
     await deleteAccount(member);
 
@@ -196,17 +196,15 @@ describe('deleteAccount', () => {
         })
         .returning();
       const now = context.clock.now();
-      await db
-        .insert(forumPosts)
-        .values({
-          id: crypto.randomUUID(),
-          topicId: topic.id,
-          authorId: member.id,
-          body: 'My first push-up!',
-          state: 'visible',
-          createdAt: now,
-          publishedAt: now,
-        });
+      await db.insert(forumPosts).values({
+        id: crypto.randomUUID(),
+        topicId: topic.id,
+        authorId: member.id,
+        body: 'My first push-up!',
+        state: 'visible',
+        createdAt: now,
+        publishedAt: now,
+      });
 
       await deleteAccount(member, shouldErasePosts);
 

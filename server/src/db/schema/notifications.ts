@@ -1,8 +1,8 @@
 import { isNull } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NOTIFICATION_CATEGORIES } from '../../domain/enums.js';
 import { idColumn, timestampColumn } from '../columns.js';
-import { ownerIdColumn } from './accounts.js';
+import { ownerIdColumn, users } from './accounts.js';
 
 export const notificationCategoryEnum = pgEnum('notification_category', NOTIFICATION_CATEGORIES);
 
@@ -16,11 +16,14 @@ export const notifications = pgTable(
     body: text().notNull(),
     /** The app's deep link to the notification's subject, such as `/messages`. */
     path: text().notNull(),
+    /** The user whom `title` or `body` names. The notification is deleted with her account. */
+    namedUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     createdAt: timestampColumn().notNull(),
     readAt: timestampColumn(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),
+    index().on(table.namedUserId),
     index('notifications_unread_index').on(table.userId).where(isNull(table.readAt)),
   ],
 );

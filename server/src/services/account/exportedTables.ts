@@ -64,7 +64,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(users.id, { omittedColumns: [users.passwordHash] }),
   exportByOwner(memberProfiles.userId),
   exportByOwner(intakes.memberId),
-  exportByOwner(notifications.userId),
+  exportByOwner(notifications.userId, { omittedColumns: [notifications.namedUserId] }),
   exportByOwner(auditEvents.subjectId),
 
   exportByOwner(subscriptions.userId, { omittedColumns: [subscriptions.purchaseToken] }),

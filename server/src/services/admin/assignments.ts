@@ -11,7 +11,12 @@ import { lockStaff } from './staff.js';
 function describeNewMembers([firstMember, ...otherMembers]: Member[]): NotificationContent {
   const content = { category: 'member', body: 'Catch up on the plan and say hello.' } as const;
   return firstMember && otherMembers.length === 0
-    ? { ...content, title: `You now coach ${firstMember.displayName}`, path: `/members/${firstMember.id}` }
+    ? {
+        ...content,
+        title: `You now coach ${firstMember.displayName}`,
+        namedUserId: firstMember.id,
+        path: `/members/${firstMember.id}`,
+      }
     : { ...content, title: `You have ${otherMembers.length + 1} new members`, path: '/roster' };
 }
 

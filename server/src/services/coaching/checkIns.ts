@@ -67,6 +67,7 @@ export async function submitCheckIn(
     await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
       category: 'check_in',
       title: `${member.displayName} checked in`,
+      namedUserId: member.id,
       body: 'See her week and reply.',
       path: `/members/${memberId}/check-ins/${checkIn.id}`,
     });

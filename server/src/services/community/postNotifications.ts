@@ -21,6 +21,7 @@ export async function notifyOfReply(context: Context, reply: Post): Promise<void
     category: 'community',
     title: 'New reply',
     body: `${reply.author.displayName} replied to your post.`,
+    namedUserId: reply.author.id,
     path: `/community/posts/${reply.parentId}`,
   });
 }

@@ -40,6 +40,7 @@ export async function enqueueReview(context: Context, submission: SubmissionRow)
     category: 'review',
     title: submission.kind === 'form_check' ? 'New form check' : 'New progress photos',
     body: `${displayName} would like your feedback.`,
+    namedUserId: submission.memberId,
     path: getSubmissionPath(submission.id),
   });
 }

@@ -39,6 +39,7 @@ export const notifyUnreadMessageJob = defineJob({
       await notifyUsers(transaction, recipients.userIds, {
         category: 'message',
         title: `New message from ${message.sender.displayName}`,
+        namedUserId: message.sender.id,
         body: 'Tap to read it.',
         path: recipients.path,
       });

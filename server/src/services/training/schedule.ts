@@ -119,6 +119,7 @@ export async function pauseDays(
     await notifyUsers(transaction, [member.coachId], {
       category: 'member',
       title: `${member.displayName} paused her program`,
+      namedUserId: member.id,
       body: dateLabels.join(' to '),
       path: `/members/${member.id}/program`,
     });
