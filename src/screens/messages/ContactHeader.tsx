@@ -3,7 +3,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { Thread } from '../../api/generated';
 import { useSocketStore } from '../../api/socket';
-import { AppText, Avatar, Icon, Row, Stack } from '../../components';
+import { AppText, Avatar, Row, Stack } from '../../components';
 import { useIsOffline } from '../../stores/connectivity';
 import { colors, spacing } from '../../theme';
 
@@ -15,27 +15,24 @@ export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'ha
   if (isKeyboardVisible) return null;
 
   const name = thread.contact?.displayName ?? 'Sorrel team';
-  const role = thread.hasCoach ? 'Your macro coach' : 'Program lead';
+  const role = thread.hasCoach ? 'Your coach' : 'Program lead';
   return (
-    <Stack gap="xs" style={styles.header}>
-      <Row gap="md">
-        <Avatar name={name} size={44} />
-        <Stack flex gap={1}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+    <Row gap="md" style={styles.header}>
+      <Avatar name={name} />
+      <Stack flex gap={1}>
+        <Row gap="xs" align="baseline">
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {name}
           </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={1}>
-            {`${role} · ${isConnecting ? 'connecting…' : 'replies every day'}`}
+          <AppText variant="caption" tone="muted">
+            {isConnecting ? 'Connecting…' : role}
           </AppText>
-        </Stack>
-      </Row>
-      <Row gap={5}>
-        <Icon name="information-circle-outline" size={14} tone="muted" />
-        <AppText variant="small" tone="muted" maxFontSizeMultiplier={1.2} style={styles.notice}>
-          Not for emergencies. Call emergency services instead.
+        </Row>
+        <AppText variant="caption" tone="muted">
+          Replies every day · not for emergencies
         </AppText>
-      </Row>
-    </Stack>
+      </Stack>
+    </Row>
   );
 }
 
@@ -46,5 +43,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  notice: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -74,7 +74,7 @@ export function InboxRow({
           <CountBadge count={unreadCount} />
         </Row>
         {coach?.id !== staffId && (
-          <AppText variant="small" tone="violet" numberOfLines={1}>
+          <AppText variant="small" tone="muted" numberOfLines={1}>
             {coach ? `Coach: ${coach.displayName}` : 'No coach yet'}
           </AppText>
         )}

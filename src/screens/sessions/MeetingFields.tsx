@@ -1,6 +1,6 @@
 import { useFormContext } from 'react-hook-form';
 
-import { FormDateField, FormNumberField, FormTextField, FormTimeField, Row, Stack } from '../../components';
+import { FormDateField, FormNumberField, FormTextField, FormTimeField } from '../../components';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import type { MeetingValues } from './meetingForm';
 
@@ -11,14 +11,8 @@ export function MeetingFields() {
   return (
     <>
       <FormDateField control={control} name="date" label="Date" minimumDate={today} />
-      <Row gap="md" align="flex-start">
-        <Stack flex>
-          <FormTimeField control={control} name="time" label="Start time" />
-        </Stack>
-        <Stack flex>
-          <FormNumberField control={control} name="durationMin" label="Length" suffix="min" isInteger />
-        </Stack>
-      </Row>
+      <FormTimeField control={control} name="time" label="Start time" />
+      <FormNumberField control={control} name="durationMin" label="Length" suffix="min" isInteger />
       <FormTextField
         control={control}
         name="joinUrl"

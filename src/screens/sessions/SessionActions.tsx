@@ -5,12 +5,13 @@ import type { GroupSessionDetail } from '../../api/generated';
 import { Button, Row, showToast } from '../../components';
 import { useServices } from '../../services/services';
 import { createCalendarFile } from '../../utils/calendarFile';
-import { useSessionPhase } from './sessionTiming';
+import { useSessionCountdown, useSessionPhase } from './sessionTiming';
 
 /** Join and Add to calendar. Renders nothing for a session that is cancelled or has ended. */
 export function SessionActions({ session }: { session: GroupSessionDetail }) {
   const { fileSharer } = useServices();
   const phase = useSessionPhase(session);
+  const isImminent = useSessionCountdown(session) !== null;
   const { joinUrl } = session;
   if (!joinUrl || phase === 'ended') return null;
 
@@ -27,7 +28,13 @@ export function SessionActions({ session }: { session: GroupSessionDetail }) {
 
   return (
     <Row gap="sm" style={styles.actions}>
-      <Button label="Join" icon="videocam" onPress={joinSession} style={styles.action} />
+      <Button
+        label="Join"
+        variant={isImminent ? 'primary' : 'secondary'}
+        icon="videocam"
+        onPress={joinSession}
+        style={styles.action}
+      />
       {phase === 'upcoming' && (
         <Button
           label="Add to calendar"

@@ -1,14 +1,15 @@
 import type { GroupSessionDetail } from '../../api/generated';
 import { AppText, CoverArt, Stack } from '../../components';
-import { useSessionHeadline } from './sessionTiming';
+import { useSessionCountdown } from './sessionTiming';
 
-export function SessionCover({ session }: { session: GroupSessionDetail }) {
-  const headline = useSessionHeadline(session);
+/** A countdown replaces `caption` in the hour before the session and while it runs. */
+export function SessionCover({ session, caption }: { session: GroupSessionDetail; caption?: string }) {
+  const headline = useSessionCountdown(session) ?? caption;
   const activeType = session.kind === 'weekly' ? 'workout' : 'meditation';
   return (
     <CoverArt type={session.isCancelled ? 'neutral' : activeType} icon="people" height={150}>
       <Stack gap={2}>
-        <AppText variant="overline">{headline}</AppText>
+        {headline ? <AppText variant="overline">{headline}</AppText> : null}
         <AppText variant="title" numberOfLines={3}>
           {session.title}
         </AppText>

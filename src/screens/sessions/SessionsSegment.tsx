@@ -15,6 +15,7 @@ import {
 } from '../../components';
 import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSessions } from '../../hooks/useGroupSessions';
+import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { SessionActions } from './SessionActions';
 import { SessionCover } from './SessionCover';
 import { SessionRow } from './SessionRow';
@@ -144,7 +145,10 @@ function NextSession({
   return (
     <>
       <Touchable onPress={() => navigation.navigate('GroupSession', { sessionId: session.id })}>
-        <SessionCover session={session} />
+        <SessionCover
+          session={session}
+          caption={`${formatRelativeDay(session.startsAt)} · ${formatTime(session.startsAt)}`}
+        />
       </Touchable>
       <SessionActions session={session} />
       {hasLaterSessions && <SectionHeader title="Later" />}

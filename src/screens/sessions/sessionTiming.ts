@@ -2,7 +2,8 @@ import { addMinutes, differenceInMinutes } from 'date-fns';
 
 import type { GroupSessionDetail } from '../../api/generated';
 import { useClockValue } from '../../hooks/useLocalToday';
-import { formatRelativeDay, formatTime } from '../../utils/dates';
+
+const COUNTDOWN_MINUTES = 60;
 
 type SessionTiming = Pick<GroupSessionDetail, 'startsAt' | 'durationMin' | 'isCancelled'>;
 
@@ -14,13 +15,12 @@ export function useSessionPhase({ startsAt, durationMin, isCancelled }: SessionT
   });
 }
 
-/** `Live now`, `Starts in 25 min` within the last hour, or `Tomorrow · 6:00 PM`. */
-export function useSessionHeadline(session: SessionTiming): string {
+/** `Live now`, or `Starts in 25 min` within the last hour; otherwise null. */
+export function useSessionCountdown(session: SessionTiming): string | null {
   const phase = useSessionPhase(session);
-  return useClockValue((now) => {
-    if (phase === 'live') return 'Live now';
-    const minutesAhead = differenceInMinutes(session.startsAt, now, { roundingMethod: 'ceil' });
-    if (phase === 'upcoming' && minutesAhead <= 60) return `Starts in ${minutesAhead} min`;
-    return `${formatRelativeDay(session.startsAt, now)} · ${formatTime(session.startsAt)}`;
-  });
+  const minutesAhead = useClockValue((now) =>
+    Math.min(COUNTDOWN_MINUTES + 1, differenceInMinutes(session.startsAt, now, { roundingMethod: 'ceil' })),
+  );
+  if (phase === 'live') return 'Live now';
+  return phase === 'upcoming' && minutesAhead <= COUNTDOWN_MINUTES ? `Starts in ${minutesAhead} min` : null;
 }
