@@ -55,7 +55,7 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
           <AppText variant="caption" tone={NEED_STYLES[topNeed.reason].tone}>
             {describeNeed(topNeed)}
             {otherNeeds.length > 0 && (
-              <AppText variant="caption" tone="muted">{` +${otherNeeds.length}\u00a0more`}</AppText>
+              <AppText variant="caption" tone="muted">{`\u00a0+${otherNeeds.length}`}</AppText>
             )}
           </AppText>
         )}
