@@ -51,7 +51,7 @@ export interface Entitlement {
 /** What the server keeps of a snapshot. The window's dates are null until the first payment. */
 export type Subscription = ReturnType<typeof toSubscription>;
 
-export function createWindowWithoutGrace(endsAt: Date): AccessWindow {
+function createWindowWithoutGrace(endsAt: Date): AccessWindow {
   return { activeUntil: endsAt, accessEndsAt: endsAt };
 }
 

@@ -12,7 +12,7 @@ export function LockedTodayScreen() {
         <EmptyState
           icon="lock-closed"
           title="Today is locked"
-          message="Subscribe to get your plan and your coach back."
+          message="Subscribe to get your daily plan, your meals and your coach back."
           action={{
             label: 'See plans',
             onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }),
