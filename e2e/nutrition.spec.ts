@@ -111,6 +111,24 @@ test('recipes and the grocery list work after an offline restart, and sync later
     .toMatchObject([{ isChecked: true }]);
 });
 
+test('a coach writes a recipe whose macros add up from its ingredients', async ({ openApp }) => {
+  const title = `Omelette ${randomUUID()}`;
+  const page = await openApp(await createAccount({ role: 'coach' }), '/content/recipes');
+  await page.getByRole('button', { name: 'New recipe' }).click();
+  await page.getByLabel('Title').fill(title);
+  await page.getByRole('checkbox', { name: 'Breakfast' }).click();
+  await page.getByRole('button', { name: 'Add ingredient' }).click();
+  await page.getByRole('searchbox', { name: 'Search ingredients' }).fill('eggs');
+  await page.getByRole('button', { name: 'Eggs Dairy and eggs' }).click();
+  await page.getByLabel('Amount for one serving').fill('2');
+  await page.getByRole('button', { name: 'Done' }).click();
+
+  await page.getByRole('button', { name: 'Save recipe' }).click();
+
+  await page.getByRole('searchbox', { name: 'Search recipes' }).fill(title);
+  await expect(page.getByRole('button', { name: title })).toContainText('139 kcal');
+});
+
 test('a searched food becomes a recent food that Today logs in two taps', async ({ openApp }) => {
   const { member } = await createCoachedMember();
   const page = await openApp(member);

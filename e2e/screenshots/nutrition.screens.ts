@@ -44,7 +44,7 @@ test('food log', async ({ openDemo, capture }) => {
   await clickButton(page, /Lunch ·/);
   await capture(page, 'edit-eaten-meal');
   await clickButton(page, 'Close');
-  await clickButton(page, 'Targets');
+  await clickButton(page, 'Your targets');
   await expect(page.getByText('Every day')).toBeVisible();
   await capture(page, 'targets');
   await clickButton(page, 'Set my own targets');
@@ -159,5 +159,6 @@ test('recipes', async ({ openDemo, capture }) => {
   await expect(page.getByText('Nuts, almonds', { exact: true })).toBeVisible();
   await capture(page, 'ingredient-search');
   await clickButton(page, /as typed/);
+  await expect(page.getByText('Does it contain any of these?')).toBeVisible();
   await capture(page, 'ingredient-form');
 });

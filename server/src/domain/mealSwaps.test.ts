@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { calculateSwapRange, findSwapOptions } from './mealSwaps.js';
+import { calculateSwapRange, findSwapOptions, rankMealOptions } from './mealSwaps.js';
 
 const NO_RESTRICTIONS = { exclusions: [], dislikedIngredients: [] };
 const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
@@ -55,5 +55,19 @@ describe('findSwapOptions', () => {
     ];
     const options = findSwapOptions(meal, recipes, NO_RESTRICTIONS);
     expect(options.map((option) => option.recipe.id)).toEqual(['near', 'far']);
+  });
+});
+
+describe('rankMealOptions', () => {
+  const otherMeals = ['breakfast', 'dinner', 'snack'].map((slot) => ({ slot, ...MACROS_500_KCAL }));
+  const lowProteinRecipe = createRecipe('low protein', { proteinG: 0, carbsG: 100, fatG: 0 });
+
+  test('fills the remaining calories when the remaining protein is out of reach', () => {
+    const target = { proteinG: 245, carbsG: 120, fatG: 60 };
+    expect(rankMealOptions({ slot: 'lunch', target, otherMeals }, [lowProteinRecipe], NO_RESTRICTIONS)).toMatchObject([{ kcal: 500 }]);
+  });
+
+  test('offers one serving when there is no target', () => {
+    expect(rankMealOptions({ slot: 'lunch', target: null, otherMeals }, [lowProteinRecipe], NO_RESTRICTIONS)).toMatchObject([{ servings: 1 }]);
   });
 });

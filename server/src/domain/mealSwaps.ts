@@ -1,8 +1,8 @@
 import type { MealSlot } from './enums.js';
 import { isRecipeAllowed, type DietaryRestrictions } from './exclusions.js';
-import type { Macros } from './macros.js';
+import { calculateKcal, type Macros } from './macros.js';
 import { SLOT_KCAL_SHARES } from './mealPlanGenerator.js';
-import { listPortions, type PlannableRecipe, type Portion, scaleMacros, sumMacros } from './portions.js';
+import { findClosestPortion, listPortions, type PlannableRecipe, type Portion, scaleMacros, sumMacros } from './portions.js';
 
 const SWAP_TOLERANCE_PERCENT = 10;
 
@@ -60,7 +60,7 @@ export function findSwapOptions<Recipe extends PlannableRecipe>(
 
 /**
  * Ranks a coach's choices for `slot` by how well they supply its share of what `otherMeals` leave of
- * `target`. Without a target, every choice is one serving.
+ * `target`. Each is in the portion closest in calories, or one serving when there is no target.
  */
 export function rankMealOptions<Recipe extends PlannableRecipe>(
   {
@@ -74,8 +74,7 @@ export function rankMealOptions<Recipe extends PlannableRecipe>(
   const negatedPlannedMacros = scaleMacros(sumMacros(otherMeals), -1);
   const openShare = otherMeals.reduce((share, meal) => share - SLOT_KCAL_SHARES[meal.slot], 1);
   const remainingMacros = sumMacros(target ? [target, negatedPlannedMacros] : []);
-  return listClosestPortions(
-    { slot, macros: scaleMacros(remainingMacros, SLOT_KCAL_SHARES[slot] / openShare), recipes, restrictions },
-    ({ servings }) => target !== null || servings === 1,
-  );
+  const macros = scaleMacros(remainingMacros, SLOT_KCAL_SHARES[slot] / openShare);
+  const chooseServings = (recipe: Recipe) => (target ? findClosestPortion(listPortions(recipe), calculateKcal(macros)).servings : 1);
+  return listClosestPortions({ slot, macros, recipes, restrictions }, ({ recipe, servings }) => servings === chooseServings(recipe));
 }

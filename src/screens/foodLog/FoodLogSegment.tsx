@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { Button, Card, CardHeader, EmptyState, QueryView, Screen, SkeletonCards } from '../../components';
+import { Button, Card, CardHeader, ListRow, QueryView, RowGroup, Screen, SkeletonCards } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useDaySummary } from '../../hooks/useDays';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
@@ -20,7 +20,7 @@ export function FoodLogSegment() {
   return (
     <Screen onRefresh={query.refetch}>
       <DayPicker date={date} anchorDate={addDaysToDate(today, -6)} maxDate={today} onChange={selectDate} />
-      <QueryView query={query} skeleton={<SkeletonCards heights={[174, 50, 200]} />}>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[174, 200]} />}>
         {(day) => <DayLog day={day} isEditable={isEditable} />}
       </QueryView>
     </Screen>
@@ -30,31 +30,27 @@ export function FoodLogSegment() {
 function DayLog({ day, isEditable }: { day: DaySummary; isEditable: boolean }) {
   const navigation = useNavigation();
   const [isLogging, setIsLogging] = useState(false);
+  const logAction = { label: 'Log food', icon: 'add', onPress: () => setIsLogging(true) } as const;
   return (
     <>
       <Card>
-        <CardHeader
-          title={formatRelativeDay(day.date)}
-          action={{ label: 'Targets', icon: 'flag-outline', onPress: () => navigation.navigate('Targets') }}
-        />
+        <CardHeader title={formatRelativeDay(day.date)} action={isEditable ? logAction : undefined} />
         <MacroRings foodLogs={day.foodLogs} target={day.target} />
       </Card>
-      {isEditable && <Button label="Log food" icon="add" onPress={() => setIsLogging(true)} />}
       {day.foodLogs.length > 0 ? (
         <FoodLogRows logs={day.foodLogs} isEditable={isEditable} />
       ) : (
-        <EmptyState
-          icon="nutrition"
-          tone="muted"
-          title="Nothing logged"
-          message={
-            isEditable
-              ? 'Tick a planned meal or log a food, and it shows up here.'
-              : 'Choose an earlier day to see what you ate.'
-          }
-        />
+        <RowGroup>
+          <ListRow
+            icon="nutrition"
+            iconTone="muted"
+            title="Nothing logged"
+            subtitle={isEditable ? 'Tick a planned meal or log a food, and it shows up here.' : 'Choose an earlier day to see what you ate.'}
+          />
+        </RowGroup>
       )}
       {isEditable && <CopyPreviousDayButton day={day} />}
+      <Button label="Your targets" icon="flag-outline" variant="secondary" size="small" onPress={() => navigation.navigate('Targets')} />
       <LogFoodSheet date={day.date} isVisible={isLogging} onClose={() => setIsLogging(false)} />
     </>
   );

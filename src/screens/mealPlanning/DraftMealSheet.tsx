@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { MealPlanDay, MealPlanMeal } from '../../api/generated';
-import { Button, ErrorBanner, LabeledField, Sheet } from '../../components';
+import { AppText, Button, Card, ErrorBanner, Sheet } from '../../components';
 import { useRemoveDraftMeal, useSaveDraftMeal } from '../../hooks/useMealPlanning';
 import { scaleMacros, sumMacros } from '../../utils/macros';
 import { KcalSummary } from '../foodLog/KcalSummary';
@@ -43,9 +43,10 @@ function DraftMealForm({ memberId, day, meal, onClose, onChangeRecipe }: DraftMe
     <>
       <ServingsField value={servings} onChange={setServings} />
       <KcalSummary macros={macros} />
-      <LabeledField label="Her day with this portion">
-        <TargetComparison macros={sumMacros([...otherMeals, macros])} target={day.target} />
-      </LabeledField>
+      <Card>
+<AppText variant="label" tone="muted">Her day with this portion</AppText>
+<TargetComparison macros={sumMacros([...otherMeals, macros])} target={day.target} />
+</Card>
       <ErrorBanner error={save.error ?? remove.error} />
       <Button
         label="Save portion"

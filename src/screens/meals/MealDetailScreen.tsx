@@ -8,8 +8,8 @@ import {
   Button,
   Card,
   Chip,
+  CoverArt,
   EmptyState,
-  IconDisc,
   QueryView,
   Row,
   Screen,
@@ -33,7 +33,7 @@ export function MealDetailScreen({ route }: StaticScreenProps<{ date: string; sl
   if (meal) return <MealDetail meal={meal} />;
   return (
     <Screen>
-      <QueryView query={query} skeleton={<SkeletonCards heights={[150, 260, 180]} />}>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[140, 96, 260]} />}>
         {() => <EmptyState icon="restaurant" tone="muted" title="This meal is no longer in your plan" />}
       </QueryView>
     </Screen>
@@ -44,7 +44,7 @@ function MealDetail({ meal }: { meal: DayMeal }) {
   const today = useLocalToday();
   const recipeQuery = usePlannedRecipe(meal.recipeId);
   const [isSwapping, setIsSwapping] = useState(false);
-  const { label, icon, tone } = SLOT_STYLES[meal.slot];
+  const { label, icon } = SLOT_STYLES[meal.slot];
   const prepMinutes = recipeQuery.data?.prepMinutes;
 
   const footer = (
@@ -71,22 +71,19 @@ function MealDetail({ meal }: { meal: DayMeal }) {
 
   return (
     <Screen footer={footer} onRefresh={recipeQuery.refetch}>
+      <CoverArt type="meal" icon={icon} height={140}>
+        <Stack gap={2} style={styles.title}>
+          <AppText variant="overline">{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
+          <AppText variant="title" role="heading">{meal.title}</AppText>
+        </Stack>
+      </CoverArt>
       <Card>
-        <Row gap="lg">
-          <IconDisc name={icon} tone={tone} size={56} />
-          <Stack flex gap={2}>
-            <AppText variant="overline" tone={tone}>{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
-            <AppText variant="title" role="heading">
-              {meal.title}
-            </AppText>
-          </Stack>
-        </Row>
+        <KcalSummary macros={meal} />
         <Row gap="xs" wrap>
           {meal.isEaten && <Chip label="Eaten" icon="checkmark" tone="primary" />}
           <Chip label={formatServings(meal.servings)} icon="restaurant-outline" />
           {prepMinutes ? <Chip label={`${prepMinutes} min`} icon="time-outline" /> : null}
         </Row>
-        <KcalSummary macros={meal} />
       </Card>
       {meal.isFlagged && <FlaggedMealBanner />}
       <QueryView query={recipeQuery} skeleton={<SkeletonRows />}>
@@ -97,4 +94,4 @@ function MealDetail({ meal }: { meal: DayMeal }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ title: { marginRight: 64 }, action: { flexGrow: 1, flexShrink: 1 } });

@@ -5,6 +5,8 @@ import type { Tone } from '../../theme';
 import { formatKcal, type Macros } from '../../utils/macros';
 import { formatCount } from '../../utils/numbers';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const SLOT_STYLES: Record<MealSlot, { label: string; icon: IconName; tone: Tone }> = {
   breakfast: { label: 'Breakfast', icon: 'sunny', tone: 'amber' },
   lunch: { label: 'Lunch', icon: 'restaurant', tone: 'primary' },
@@ -20,7 +22,7 @@ export function formatServings(servings: number): string {
 
 /** `1.25 servings · 520 kcal`. */
 export function formatPortion(portion: Macros & { servings: number }): string {
-  return `${formatServings(portion.servings)} · ${formatKcal(portion)}`;
+  return `${formatServings(portion.servings)} · ${formatKcal(portion).replace(' ', NO_BREAK_SPACE)}`;
 }
 
 /** `Lunch · 1.25 servings · 520 kcal`. */

@@ -79,12 +79,11 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
           onPress={() => openSheet(ingredients.length)}
         />
       )}
-      <Sheet title="Ingredient" isVisible={isOpen} onClose={() => setIsOpen(false)}>
-        {choice ? (
-          <IngredientForm choice={choice} onSubmit={saveIngredient} />
-        ) : (
-          <IngredientSearch onSelect={setChoice} />
-        )}
+      <Sheet title="Add an ingredient" isVisible={isOpen && !choice} onClose={() => setIsOpen(false)}>
+        <IngredientSearch onSelect={setChoice} />
+      </Sheet>
+      <Sheet title="Ingredient" isVisible={isOpen && choice !== undefined} onClose={() => setIsOpen(false)}>
+        {choice && <IngredientForm choice={choice} onSubmit={saveIngredient} />}
       </Sheet>
     </Card>
   );

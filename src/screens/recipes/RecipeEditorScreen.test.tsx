@@ -40,7 +40,7 @@ test('takes macros and tags from an ingredient of the table', async () => {
   await user.press(screen.getByRole('button', { name: 'Add ingredient' }));
   fireEvent.changeText(await screen.findByLabelText('Search ingredients'), 'egg');
   await user.press(await screen.findByText('Dairy and eggs'));
-  fireEvent.changeText(screen.getByLabelText('Amount for one serving'), '2');
+  fireEvent.changeText(await screen.findByLabelText('Amount for one serving'), '2');
 
   await user.press(screen.getByRole('button', { name: 'Done' }));
 
