@@ -64,10 +64,14 @@ describe('rankMealOptions', () => {
 
   test('fills the remaining calories when the remaining protein is out of reach', () => {
     const target = { proteinG: 245, carbsG: 120, fatG: 60 };
-    expect(rankMealOptions({ slot: 'lunch', target, otherMeals }, [lowProteinRecipe], NO_RESTRICTIONS)).toMatchObject([{ kcal: 500 }]);
+    expect(
+      rankMealOptions({ slot: 'lunch', target, otherMeals }, [lowProteinRecipe], NO_RESTRICTIONS),
+    ).toMatchObject([{ kcal: 500 }]);
   });
 
   test('offers one serving when there is no target', () => {
-    expect(rankMealOptions({ slot: 'lunch', target: null, otherMeals }, [lowProteinRecipe], NO_RESTRICTIONS)).toMatchObject([{ servings: 1 }]);
+    expect(
+      rankMealOptions({ slot: 'lunch', target: null, otherMeals }, [lowProteinRecipe], NO_RESTRICTIONS),
+    ).toMatchObject([{ servings: 1 }]);
   });
 });

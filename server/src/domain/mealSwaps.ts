@@ -2,7 +2,14 @@ import type { MealSlot } from './enums.js';
 import { isRecipeAllowed, type DietaryRestrictions } from './exclusions.js';
 import { calculateKcal, type Macros } from './macros.js';
 import { SLOT_KCAL_SHARES } from './mealPlanGenerator.js';
-import { findClosestPortion, listPortions, type PlannableRecipe, type Portion, scaleMacros, sumMacros } from './portions.js';
+import {
+  findClosestPortion,
+  listPortions,
+  type PlannableRecipe,
+  type Portion,
+  scaleMacros,
+  sumMacros,
+} from './portions.js';
 
 const SWAP_TOLERANCE_PERCENT = 10;
 
@@ -75,6 +82,10 @@ export function rankMealOptions<Recipe extends PlannableRecipe>(
   const openShare = otherMeals.reduce((share, meal) => share - SLOT_KCAL_SHARES[meal.slot], 1);
   const remainingMacros = sumMacros(target ? [target, negatedPlannedMacros] : []);
   const macros = scaleMacros(remainingMacros, SLOT_KCAL_SHARES[slot] / openShare);
-  const chooseServings = (recipe: Recipe) => (target ? findClosestPortion(listPortions(recipe), calculateKcal(macros)).servings : 1);
-  return listClosestPortions({ slot, macros, recipes, restrictions }, ({ recipe, servings }) => servings === chooseServings(recipe));
+  const chooseServings = (recipe: Recipe) =>
+    target ? findClosestPortion(listPortions(recipe), calculateKcal(macros)).servings : 1;
+  return listClosestPortions(
+    { slot, macros, recipes, restrictions },
+    ({ recipe, servings }) => servings === chooseServings(recipe),
+  );
 }

@@ -14,10 +14,10 @@ export const AISLES = [
   'frozen',
   'other',
 ] as const;
-export type Aisle = (typeof AISLES)[number];
+type Aisle = (typeof AISLES)[number];
 
 export const INGREDIENT_UNITS = ['g', 'ml', 'piece', 'slice', 'clove', 'tsp', 'tbsp', 'cup'] as const;
-export type IngredientUnit = (typeof INGREDIENT_UNITS)[number];
+type IngredientUnit = (typeof INGREDIENT_UNITS)[number];
 
 export interface RecipeIngredient {
   name: string;

@@ -3,7 +3,7 @@ import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { TODAY } from '../support/fakeClock.js';
 
 export const TOMORROW = '2027-01-12';
-export const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
+const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
 
 export function createIngredient(name, quantity = 100, unit = 'g') {
   return { name, quantity, unit, aisle: 'other', macrosPerUnit: null };

@@ -2,7 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { Button, Card, CardHeader, ListRow, QueryView, RowGroup, Screen, SkeletonCards } from '../../components';
+import {
+  Button,
+  Card,
+  CardHeader,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  SkeletonCards,
+} from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useDaySummary } from '../../hooks/useDays';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
@@ -45,12 +54,22 @@ function DayLog({ day, isEditable }: { day: DaySummary; isEditable: boolean }) {
             icon="nutrition"
             iconTone="muted"
             title="Nothing logged"
-            subtitle={isEditable ? 'Tick a planned meal or log a food, and it shows up here.' : 'Choose an earlier day to see what you ate.'}
+            subtitle={
+              isEditable
+                ? 'Tick a planned meal or log a food, and it shows up here.'
+                : 'Choose an earlier day to see what you ate.'
+            }
           />
         </RowGroup>
       )}
       {isEditable && <CopyPreviousDayButton day={day} />}
-      <Button label="Your targets" icon="flag-outline" variant="secondary" size="small" onPress={() => navigation.navigate('Targets')} />
+      <Button
+        label="Your targets"
+        icon="flag-outline"
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('Targets')}
+      />
       <LogFoodSheet date={day.date} isVisible={isLogging} onClose={() => setIsLogging(false)} />
     </>
   );

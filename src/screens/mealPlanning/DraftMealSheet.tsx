@@ -44,9 +44,11 @@ function DraftMealForm({ memberId, day, meal, onClose, onChangeRecipe }: DraftMe
       <ServingsField value={servings} onChange={setServings} />
       <KcalSummary macros={macros} />
       <Card>
-<AppText variant="label" tone="muted">Her day with this portion</AppText>
-<TargetComparison macros={sumMacros([...otherMeals, macros])} target={day.target} />
-</Card>
+        <AppText variant="label" tone="muted">
+          Her day with this portion
+        </AppText>
+        <TargetComparison macros={sumMacros([...otherMeals, macros])} target={day.target} />
+      </Card>
       <ErrorBanner error={save.error ?? remove.error} />
       <Button
         label="Save portion"

@@ -74,7 +74,9 @@ function MealDetail({ meal }: { meal: DayMeal }) {
       <CoverArt type="meal" icon={icon} height={140}>
         <Stack gap={2} style={styles.title}>
           <AppText variant="overline">{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
-          <AppText variant="title" role="heading">{meal.title}</AppText>
+          <AppText variant="title" role="heading">
+            {meal.title}
+          </AppText>
         </Stack>
       </CoverArt>
       <Card>
