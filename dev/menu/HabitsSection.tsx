@@ -29,7 +29,7 @@ export function HealthSection() {
       ]}
     >
       <AppText variant="caption" tone="muted">
-        Read at the next foreground, or with Sync now in Settings.
+        Read at the next foreground, or with Sync now under Health data.
       </AppText>
     </DevSection>
   );

@@ -31,4 +31,5 @@ export const useWorkoutDraftStore = create(
 
 export function clearWorkoutDrafts(): void {
   useWorkoutDraftStore.setState({ drafts: {} });
+  useWorkoutDraftStore.persist.clearStorage();
 }

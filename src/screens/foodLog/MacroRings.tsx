@@ -34,7 +34,7 @@ export function MacroRings({ foodLogs, target }: MacroRingsProps) {
   return (
     <Row gap="xs">
       <ProgressRing
-        size={104}
+        size={100}
         strokeWidth={9}
         progress={target ? eatenKcal / target.kcal : 0}
         label={`Calories: ${formatNumber(eatenKcal)}${target ? ` of ${formatNumber(target.kcal)}` : ''} kcal`}
@@ -51,7 +51,7 @@ export function MacroRings({ foodLogs, target }: MacroRingsProps) {
         return (
           <Stack key={key} flex gap={4} align="center">
             <ProgressRing
-              size={52}
+              size={50}
               strokeWidth={5}
               tone={tone}
               progress={target ? eaten[key] / target[key] : 0}

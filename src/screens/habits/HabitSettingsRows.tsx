@@ -24,27 +24,26 @@ export function HabitSettingsRows() {
   const navigation = useNavigation();
   const { data: settings } = useHabitSettings();
   const { permission } = useNotificationPermission();
+  const remindersRow = (
+    <ListRow
+      title="Reminders"
+      subtitle={describeReminders(settings?.reminders ?? [], permission)}
+      icon="alarm"
+      iconTone="amber"
+      onPress={() => navigation.navigate('Reminders')}
+    />
+  );
+  if (!settings) return <RowGroup>{remindersRow}</RowGroup>;
+
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          title="Reminders"
-          subtitle={describeReminders(settings?.reminders ?? [], permission)}
-          icon="alarm"
-          iconTone="amber"
-          onPress={() => navigation.navigate('Reminders')}
-        />
-      </RowGroup>
-      {settings && (
-        <HealthSyncSwitch healthSync={settings.healthSync}>
-          <ListRow
-            title="What Sorrel reads"
-            icon="shield-checkmark"
-            iconTone="blue"
-            onPress={() => navigation.navigate('HealthData')}
-          />
-        </HealthSyncSwitch>
-      )}
-    </>
+    <HealthSyncSwitch healthSync={settings.healthSync}>
+      <ListRow
+        title="What Sorrel reads"
+        icon="shield-checkmark"
+        iconTone="blue"
+        onPress={() => navigation.navigate('HealthData')}
+      />
+      {remindersRow}
+    </HealthSyncSwitch>
   );
 }

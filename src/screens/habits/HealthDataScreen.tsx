@@ -24,9 +24,9 @@ export function HealthDataScreen() {
       <QueryView query={settings} skeleton={<SkeletonRows rowCount={1} />}>
         {({ healthSync }) => (
           <HealthSyncSwitch healthSync={healthSync}>
-            {healthSync.isEnabled && (
+            {healthSync.isEnabled && outcome !== 'unavailable' && (
               <ListRow
-                title="Sync now"
+                title={outcome === 'denied' ? 'Ask for access again' : 'Sync now'}
                 icon="sync"
                 trailing={null}
                 onPress={() => syncHealth({ shouldConnect: outcome === 'denied' })}

@@ -7,8 +7,9 @@ import { useLastHealthSync, useSyncHealth, type HealthSyncOutcome } from '../../
 import { useServices } from '../../services/services';
 import { formatRelativeTime } from '../../utils/dates';
 
-function describeSync({ isEnabled, lastSyncedAt }: HealthSync): string {
+function describeSync({ isEnabled, lastSyncedAt }: HealthSync, outcome?: HealthSyncOutcome): string {
   if (!isEnabled) return 'Steps and sleep fill in by themselves';
+  if (outcome === 'denied' || outcome === 'unavailable') return 'Not syncing';
   return lastSyncedAt ? `Last synced ${formatRelativeTime(lastSyncedAt)}` : 'Not synced yet';
 }
 
@@ -29,7 +30,7 @@ export function HealthSyncSwitch({ healthSync, children }: { healthSync: HealthS
       <RowGroup>
         <SwitchRow
           title={healthSource.name}
-          subtitle={isSyncing ? 'Syncing…' : describeSync(healthSync)}
+          subtitle={isSyncing ? 'Syncing…' : describeSync(healthSync, outcome)}
           icon="heart"
           iconTone="error"
           value={healthSync.isEnabled}

@@ -13,6 +13,7 @@ import {
   Tick,
   Touchable,
 } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
 import { isItemCompleted, setItemCompleted } from '../../hooks/useWorkoutLogs';
 import { describeContent, getContentAppearance } from '../training/contentLabels';
 import { UpNextCard } from './UpNextCard';
@@ -45,7 +46,7 @@ export const ProgramSection = memo(function ProgramSection({
         <UpNextCard
           key={nextItem.id}
           item={nextItem}
-          tick={renderTick(nextItem)}
+          onComplete={() => setItemCompleted(day, nextItem.id, true)}
           onPress={() => openPlayer(nextItem)}
         />
       ) : (
@@ -72,6 +73,7 @@ export const ProgramSection = memo(function ProgramSection({
 
 function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
   const navigation = useNavigation();
+  const hasCoach = Boolean(useAccount().member?.coach);
   return (
     <Card>
       <EmptyState
@@ -85,7 +87,7 @@ function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
         action={
           isOnboarding
             ? {
-                label: 'Say hello to your coach',
+                label: hasCoach ? 'Say hello to your coach' : 'Say hello',
                 onPress: () =>
                   navigation.navigate('Tabs', { screen: 'Connect', params: { section: 'messages' } }),
               }

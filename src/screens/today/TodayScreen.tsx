@@ -52,7 +52,6 @@ function TodayCards({
           isOnboarding={onboarding !== null}
         />
         {onboarding && <GettingStartedCard onboarding={onboarding} />}
-        {checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}
       </FadeIn>
       {(!onboarding || day.target) && (
         <FadeIn index={1}>
@@ -64,6 +63,7 @@ function TodayCards({
         <HabitTiles date={date} entries={day.habitEntries} goals={habitGoals} />
       </FadeIn>
       <FadeIn index={3}>
+        {checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}
         <ConnectCard nextSession={nextSession} unreadMessageCount={unreadMessageCount} />
       </FadeIn>
     </>

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { StyleSheet, View } from 'react-native';
 
 import type { ContentItem } from '../../api/generated';
 import { AppText, Icon, Row, Stack, Touchable } from '../../components';
-import { colors, spacing } from '../../theme';
+import { applyOpacity, colors, layout, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/units';
 import { ContentCover } from '../training/ContentCover';
 
@@ -11,13 +11,18 @@ const PLAY_DIAMETER = 48;
 
 export function UpNextCard({
   item,
-  tick,
+  onComplete,
   onPress,
 }: {
   item: ContentItem;
-  tick: ReactNode;
+  onComplete: () => void;
   onPress: () => void;
 }) {
+  function markDone() {
+    void impactAsync(ImpactFeedbackStyle.Light);
+    onComplete();
+  }
+
   return (
     <View>
       <Touchable aria-label={`Start ${item.title}`} onPress={onPress}>
@@ -35,7 +40,20 @@ export function UpNextCard({
           </Row>
         </ContentCover>
       </Touchable>
-      <View style={styles.tick}>{tick}</View>
+      <Touchable
+        role="checkbox"
+        aria-label={`${item.title} done`}
+        aria-checked={false}
+        onPress={markDone}
+        style={styles.doneTarget}
+      >
+        <Row gap={4} style={styles.donePill}>
+          <Icon name="checkmark" size={15} />
+          <AppText variant="smallStrong" maxFontSizeMultiplier={1.3}>
+            Mark done
+          </AppText>
+        </Row>
+      </Touchable>
     </View>
   );
 }
@@ -51,5 +69,17 @@ const styles = StyleSheet.create({
     borderRadius: PLAY_DIAMETER / 2,
     backgroundColor: colors.text,
   },
-  tick: { position: 'absolute', top: spacing.lg, left: spacing.lg },
+  doneTarget: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.lg,
+    minHeight: layout.touchTarget,
+    justifyContent: 'center',
+  },
+  donePill: {
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: applyOpacity(colors.background, 0.4),
+  },
 });
