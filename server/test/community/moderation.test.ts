@@ -169,6 +169,16 @@ describe('a held term', async () => {
     expect(await canSeePost(reader, post)).toBe(false);
   });
 
+  test('stops hiding the replies of a post once its author deletes it', async () => {
+    const { author, post } = await createPost();
+    await saveReply(reader, post);
+    await editPost(author, post, 'Buy detox tea.');
+
+    await author.api.delete(`/forum/posts/${post.id}`).expect(204);
+
+    expect(await listReplies(reader, post)).toHaveLength(1);
+  });
+
   test("delays a reply's notification until the lead approves it", async () => {
     const { author, post } = await createPost();
     const { body: reply } = await saveReply(reader, post, 'Skip the detox tea.');
