@@ -10,7 +10,12 @@ import { Touchable } from '../Touchable';
 import { SeekBar } from './SeekBar';
 import type { Playback } from './usePlayback';
 
-const SCRIM_COLORS = [applyOpacity(colors.background, 0), applyOpacity(colors.background, 0.8)] as const;
+const SCRIM_COLORS = [
+  applyOpacity(colors.background, 0),
+  applyOpacity(colors.background, 0.62),
+  applyOpacity(colors.background, 0.8),
+] as const;
+const SCRIM_LOCATIONS = [0, 0.35, 1] as const;
 
 interface VideoControlsProps {
   playback: Playback;
@@ -33,7 +38,7 @@ export function VideoControls({
   const nextSpeed = speeds[(speeds.indexOf(speed) + 1) % speeds.length] ?? 1;
 
   return (
-    <LinearGradient colors={SCRIM_COLORS} style={styles.controls}>
+    <LinearGradient colors={SCRIM_COLORS} locations={SCRIM_LOCATIONS} style={styles.controls}>
       <Row gap={0} style={styles.buttons}>
         {hasPlayButton && (
           <IconButton
@@ -74,7 +79,14 @@ export function VideoControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: spacing.lg },
+  controls: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
   buttons: { marginHorizontal: -spacing.md, marginBottom: -spacing.xs },
   time: { flex: 1, fontVariant: ['tabular-nums'] },
   leadingTime: { marginLeft: spacing.md },

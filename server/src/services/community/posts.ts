@@ -86,7 +86,10 @@ export function savePost(context: Context, author: User, postId: string, input: 
 
 async function erasePosts({ db }: Context, condition: SQL): Promise<void> {
   // A hold applies to the text, so it ends with the text and the replies show again.
-  await db.update(forumPosts).set({ state: 'visible' }).where(and(condition, eq(forumPosts.state, 'held')));
+  await db
+    .update(forumPosts)
+    .set({ state: 'visible' })
+    .where(and(condition, eq(forumPosts.state, 'held')));
   await db
     .update(forumPosts)
     .set({ body: null, authorId: null, editedAt: null, pinnedAt: null, flaggedAt: null })
