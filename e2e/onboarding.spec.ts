@@ -24,7 +24,7 @@ test('Suggest calculates targets from the submitted intake', { tag: '@acceptance
   await pressButton(staffPage, 'Suggest');
 
   await expect(staffPage.getByText('BMR 1,420')).toBeVisible();
-  await expect(staffPage.getByRole('textbox', { name: 'Calories' })).toHaveValue('1659');
+  await expect(staffPage.getByRole('textbox', { name: 'Calories' })).toHaveValue('1,659');
   await expect(staffPage.getByRole('textbox', { name: 'Protein' })).toHaveValue('140');
 });
 

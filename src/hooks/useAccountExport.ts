@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { getCurrentUser, type ExportAccountDataData } from '../api/generated';
 import { getCredentials } from '../api/session';
 import { useServices } from '../services/services';
-import { toLocalDate } from '../utils/dates';
 
 const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';
 
@@ -17,7 +16,7 @@ export function useExportAccountData() {
       await fileSharer.shareDownload({
         url: apiUrl + EXPORT_PATH,
         headers: { Authorization: `Bearer ${getCredentials()?.accessToken}` },
-        fileName: `sorrel-data-${toLocalDate()}.zip`,
+        fileName: 'sorrel-data.zip',
         mimeType: 'application/zip',
       });
     },
