@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Screen, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
@@ -26,6 +27,7 @@ const MIN_HEIGHT_FOR_PINNED_VIDEO = 800;
 export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, onComplete }: SessionProps) {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const summaries = useExerciseSummaries(useAccount().id).data ?? [];
   const exercises = buildExerciseRows(item.exercises, draft, summaries);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -80,14 +82,19 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
       footer={
         <>
           {countdown && <CountdownBar countdown={countdown} onChange={setCountdown} />}
-          <Button label="Complete" onPress={requestEffort} />
-          <Button
-            label="Request form check"
-            icon="videocam-outline"
-            variant="text"
-            style={styles.formCheckButton}
-            onPress={openFormCheck}
-          />
+          {/* The footer stays above the keyboard, where these buttons would cover the set being edited. */}
+          {!isKeyboardVisible && (
+            <>
+              <Button label="Complete" onPress={requestEffort} />
+              <Button
+                label="Request form check"
+                icon="videocam-outline"
+                variant="text"
+                style={styles.formCheckButton}
+                onPress={openFormCheck}
+              />
+            </>
+          )}
         </>
       }
     >
