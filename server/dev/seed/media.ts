@@ -58,7 +58,7 @@ const SUBMISSIONS: DemoSubmission[] = [
     figure: { ...MAYA, widthScale: 1 },
     comments: [['Your posture has changed so much.']],
   },
-  { member: 'ana', hoursAgo: 29, ...DEADLIFT, note: 'Went up to 20 kg. Does my back still look okay?' },
+  { member: 'priya', hoursAgo: 29, ...DEADLIFT, note: 'Went up to 20 kg. Does my back still look okay?' },
   { member: 'alexandria', hoursAgo: 20, ...SQUAT, note: 'My heels want to lift.' },
   {
     member: 'sana',
