@@ -36,6 +36,10 @@ describe('volume', () => {
     );
   });
 
+  it.each(['2,000', '2.000'])('reads %s as 2000 ml', (text) => {
+    expect(createQuantitySchema('volume', 'metric', { min: 0, max: 10_000 }).parse(text)).toBe(2000);
+  });
+
   it('formats milliliters with grouping', () => {
     expect(formatVolume(1250, 'metric')).toBe('1,250 ml');
   });

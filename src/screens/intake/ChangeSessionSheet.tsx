@@ -58,7 +58,7 @@ function ChangeSessionForm({
             <ChoiceCard
               key={id}
               title={formatDateTime(sessionAt)}
-              description={`With ${coach?.displayName} · ${formatCount(capacity - seatedCount, 'seat')} left`}
+              description={`With ${coach?.displayName ?? 'a macro coach'} · ${formatCount(capacity - seatedCount, 'seat')} left`}
               isSelected={id === cohortId}
               onPress={() => setSelectedId(id)}
             />
