@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import type { Billing, Offer, StorePurchase } from '../src/services/billing';
 import { useSessionStore } from '../src/stores/session';
 import { controlApi } from './controlApi';
+import { PREVIEW_STORAGE_KEYS } from './preview/storageKeys';
 
 export const PURCHASE_OUTCOMES = ['success', 'cancelled', 'failed', 'expired', 'pending'] as const;
 
@@ -38,10 +39,18 @@ async function loadReceipt(): Promise<StorePurchase | null> {
   return JSON.parse((await AsyncStorage.getItem(`fakeBilling:${getStorePath()}`)) ?? 'null');
 }
 
+/** A flow test stores `loading`, `failed` or `empty` before the app starts, to reach that state of Subscribe. */
+async function getOffers(): Promise<Offer[]> {
+  const outcome = await AsyncStorage.getItem(PREVIEW_STORAGE_KEYS.offersOutcome);
+  if (outcome === 'loading') return new Promise(() => undefined);
+  if (outcome === 'failed') throw new Error('the fake store did not return its offers');
+  return outcome === 'empty' ? [] : OFFERS;
+}
+
 /** Buys from the fake store in `server/dev/fakeBillingGateway.ts`. */
 export function createFakeBilling(): Billing {
   return {
-    getOffers: async () => OFFERS,
+    getOffers,
     async purchase(productId, accountId) {
       const outcome = useFakeBillingStore.getState().nextOutcome;
       useFakeBillingStore.setState({ nextOutcome: 'success' });

@@ -4,4 +4,5 @@ export const PREVIEW_STORAGE_KEYS = {
   credentials: 'preview:credentials',
   isDevMenuHidden: 'preview:isDevMenuHidden',
   isMediaAccessDenied: 'preview:isMediaAccessDenied',
+  offersOutcome: 'preview:offersOutcome',
 };

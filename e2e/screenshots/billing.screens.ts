@@ -1,5 +1,6 @@
 import type { Route } from '@playwright/test';
 
+import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
 import { callControl, createAccount, expect, setOffline, test } from './fixtures';
 
 const SUBSCRIBE_BUTTON = { name: 'Subscribe for $599 a year' };
@@ -30,6 +31,18 @@ test('Subscribe', async ({ openDemo, capture }) => {
   await expect(page.getByText('Waiting for approval')).toBeVisible();
   await capture(page, 'subscribe-pending');
 });
+
+for (const [outcome, expectedText] of Object.entries({
+  loading: 'Restore purchase',
+  failed: "We couldn't load the plans",
+  empty: "Subscriptions aren't available yet",
+})) {
+  test(`Subscribe, offers ${outcome}`, async ({ openDemo, capture }) => {
+    const page = await openDemo('paige', '/', { storage: { [PREVIEW_STORAGE_KEYS.offersOutcome]: outcome } });
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await capture(page, `subscribe-offers-${outcome}`);
+  });
+}
 
 test('a lapsed member', async ({ openDemo, capture }) => {
   const page = await openDemo('lena');
