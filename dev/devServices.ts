@@ -5,6 +5,7 @@ import type { Services } from '../src/services/services';
 import { DEV_API_URL } from './controlApi';
 import { createFakeBilling } from './fakeBilling';
 import { fakeHealthSource, fakeNotifier } from './habitFakes';
+import { createPreviewCalendar } from './preview/previewCalendar';
 import { PreviewDateTimePicker } from './preview/PreviewDateTimePicker';
 import { createPreviewFileSharer } from './preview/previewFileSharer';
 import { createPreviewFileUploader, createPreviewMediaPicker } from './preview/previewMedia';
@@ -19,6 +20,7 @@ const DEV_LINKS = {
 /** Stand-ins for native parts that a browser lacks. */
 function createPreviewServices(): Partial<Services> {
   return {
+    calendar: createPreviewCalendar(),
     DateTimePicker: PreviewDateTimePicker,
     fileSharer: createPreviewFileSharer(),
     fileUploader: createPreviewFileUploader(),

@@ -100,9 +100,12 @@ test('the lead schedules a session that a member adds to her calendar and joins'
 
   const memberPage = await openApp(member, '/notifications');
   await memberPage.getByText('New session: Protein, simply').click();
-  const download = memberPage.waitForEvent('download');
+  const eventText = memberPage.waitForEvent('dialog').then(async (dialog) => {
+    await dialog.accept();
+    return dialog.message();
+  });
   await memberPage.getByRole('button', { name: 'Add to calendar' }).click();
-  expect((await download).suggestedFilename()).toBe('sorrel-session.ics');
+  expect(await eventText).toContain('Protein, simply');
 
   await memberPage
     .context()

@@ -15,6 +15,7 @@ const EXPECTED_ENTITLEMENTS = [
 ];
 
 const EXPECTED_USAGE_KEYS = [
+  'NSCalendarsUsageDescription',
   'NSCameraUsageDescription',
   'NSHealthShareUsageDescription',
   'NSHealthUpdateUsageDescription',

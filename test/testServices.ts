@@ -23,7 +23,8 @@ export function createTestServices(accountId: string | undefined): Services {
   return {
     apiUrl: API_URL,
     billing: unavailableBilling,
-    fileSharer: { shareDownload: jest.fn(), shareText: jest.fn().mockResolvedValue(undefined) },
+    calendar: { openEventEditor: jest.fn().mockResolvedValue('opened') },
+    fileSharer: { shareDownload: jest.fn() },
     links: {
       termsUrl: 'https://sorrel.test/terms',
       privacyUrl: 'https://sorrel.test/privacy',

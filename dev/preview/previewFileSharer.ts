@@ -15,7 +15,5 @@ export function createPreviewFileSharer(): FileSharer {
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
       saveBlob(await response.blob(), fileName);
     },
-    shareText: async ({ text, fileName, mimeType }) =>
-      saveBlob(new Blob([text], { type: mimeType }), fileName),
   };
 }

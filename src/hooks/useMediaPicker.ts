@@ -1,10 +1,9 @@
-import { openSettings } from 'expo-linking';
-
 import type { Media } from '../api/generated';
-import { requestConfirmation, showToast } from '../components';
+import { showToast } from '../components';
 import type { PickedFile, PickSource } from '../services/mediaPicker';
 import { useServices } from '../services/services';
 import { findLimitViolation, MEDIA_LIMITS } from '../utils/mediaLimits';
+import { explainDeniedPermission } from './explainDeniedPermission';
 
 const DENIAL_TEXTS: Record<PickSource, { title: string; message: string }> = {
   camera: {
@@ -18,11 +17,6 @@ const DENIAL_TEXTS: Record<PickSource, { title: string; message: string }> = {
       "Sorrel sends only what you choose from your library. You can allow it in your phone's settings.",
   },
 };
-
-async function explainDenial(source: PickSource): Promise<void> {
-  const buttons = { confirmLabel: 'Open settings', cancelLabel: 'Not now' };
-  if (await requestConfirmation({ ...DENIAL_TEXTS[source], ...buttons })) await openSettings();
-}
 
 const showRejectionToast = (message: string) => showToast(message, { isError: true });
 
@@ -42,7 +36,7 @@ export function useMediaPicker(
     const result = await mediaPicker.pick({ type, source, maxDurationSeconds }).catch(() => null);
     if (!result)
       onRejected(`We couldn't open ${source === 'camera' ? 'the camera' : 'that file'}. Please try again.`);
-    if (result?.status === 'denied') void explainDenial(source);
+    if (result?.status === 'denied') void explainDeniedPermission(DENIAL_TEXTS[source]);
     if (result?.status !== 'picked') return null;
 
     const violation = findLimitViolation(result.file, limits);

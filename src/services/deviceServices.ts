@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { unavailableBilling } from './billing';
+import { createDeviceCalendar } from './calendar';
 import { createDeviceFileSharer } from './fileSharer';
 import { createFileUploader } from './fileUploader';
 import { createAppleHealthSource } from './health/appleHealthSource';
@@ -14,6 +15,7 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
   return {
     apiUrl,
     billing: unavailableBilling,
+    calendar: createDeviceCalendar(),
     fileSharer: createDeviceFileSharer(),
     links,
     fileUploader: createFileUploader(),

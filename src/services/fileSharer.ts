@@ -11,8 +11,6 @@ interface Download {
 export interface FileSharer {
   /** Streams `url` to the cache directory, then opens the share sheet for the file. */
   shareDownload(download: Download): Promise<void>;
-  /** Writes `text` to the cache directory, then opens the share sheet for the file. */
-  shareText(file: { text: string; fileName: string; mimeType: string }): Promise<void>;
 }
 
 export function createDeviceFileSharer(): FileSharer {
@@ -22,12 +20,6 @@ export function createDeviceFileSharer(): FileSharer {
         headers,
         idempotent: true,
       });
-      await shareAsync(file.uri, { mimeType });
-    },
-    async shareText({ text, fileName, mimeType }) {
-      const file = new File(Paths.cache, fileName);
-      file.create({ overwrite: true });
-      file.write(text);
       await shareAsync(file.uri, { mimeType });
     },
   };

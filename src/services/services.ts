@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
 import type { Billing } from './billing';
+import type { Calendar } from './calendar';
 import type { FileSharer } from './fileSharer';
 import type { FileUploader } from './fileUploader';
 import type { HealthSource } from './health/healthSource';
@@ -13,6 +14,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface Services {
   apiUrl: string;
   billing: Billing;
+  calendar: Calendar;
   /** Replaces the native date and time picker. */
   DateTimePicker?: ComponentType<DateTimePickerProps>;
   fileSharer: FileSharer;

@@ -1,15 +1,21 @@
+import { addMinutes } from 'date-fns';
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
 import type { GroupSessionDetail } from '../../api/generated';
 import { Button, Row, showToast } from '../../components';
+import { explainDeniedPermission } from '../../hooks/explainDeniedPermission';
 import { useServices } from '../../services/services';
-import { createCalendarFile } from '../../utils/calendarFile';
 import { useSessionCountdown, useSessionPhase } from './sessionTiming';
+
+const CALENDAR_DENIAL_TEXT = {
+  title: 'Calendar access is off',
+  message: "Sorrel only adds the sessions that you choose. You can allow it in your phone's settings.",
+};
 
 /** Join and Add to calendar. Renders nothing for a session that is cancelled or has ended. */
 export function SessionActions({ session }: { session: GroupSessionDetail }) {
-  const { fileSharer } = useServices();
+  const { calendar } = useServices();
   const phase = useSessionPhase(session);
   const isImminent = useSessionCountdown(session) !== null;
   const { joinUrl } = session;
@@ -17,14 +23,21 @@ export function SessionActions({ session }: { session: GroupSessionDetail }) {
 
   const joinSession = () =>
     openURL(joinUrl).catch(() => showToast("We couldn't open the meeting link.", { isError: true }));
-  const addToCalendar = () =>
-    fileSharer
-      .shareText({
-        text: createCalendarFile({ ...session, joinUrl }),
-        fileName: 'sorrel-session.ics',
-        mimeType: 'text/calendar',
-      })
-      .catch(() => showToast("We couldn't create the calendar event.", { isError: true }));
+
+  const addToCalendar = async () => {
+    try {
+      const result = await calendar.openEventEditor({
+        title: session.title,
+        notes: session.description,
+        location: joinUrl,
+        startDate: new Date(session.startsAt),
+        endDate: addMinutes(session.startsAt, session.durationMin),
+      });
+      if (result === 'denied') await explainDeniedPermission(CALENDAR_DENIAL_TEXT);
+    } catch {
+      showToast("We couldn't open your calendar.", { isError: true });
+    }
+  };
 
   return (
     <Row gap="sm" style={styles.actions}>

@@ -47,6 +47,15 @@ describe('a session', () => {
     expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
   });
 
+  test('explains a denied calendar permission', async () => {
+    const calendar = { openEventEditor: async () => 'denied' };
+    const { user } = await renderSession({}, { services: { calendar } });
+
+    await user.press(await screen.findByRole('button', { name: 'Add to calendar' }));
+
+    expect(await screen.findByText('Calendar access is off')).toBeOnTheScreen();
+  });
+
   test('of a cohort shows its coach who is in it, without Edit', async () => {
     const cohort = { id: 'cohort-1', capacity: 8, seatedCount: 1, members: [MEMBER] };
 
