@@ -29,10 +29,20 @@ export interface Infrastructure {
 
 export type Context = Infrastructure & Adapters;
 
-/** Runs `operation` with a context whose `db` is one transaction. Nested calls use a savepoint. */
-export function runInTransaction<Result>(
+/**
+ * Runs `operation` with a context whose `db` is one transaction. Nested calls use a savepoint.
+ * Its `socketHub` calls run after the commit, so that no client reacts to uncommitted state.
+ */
+export async function runInTransaction<Result>(
   context: Context,
   operation: (transaction: Context) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction((db) => operation({ ...context, db }));
+  const deferredCalls: (() => void)[] = [];
+  const socketHub: SocketHub = {
+    emit: (...args) => deferredCalls.push(() => context.socketHub.emit(...args)),
+    disconnectSessions: (...args) => deferredCalls.push(() => context.socketHub.disconnectSessions(...args)),
+  };
+  const result = await context.db.transaction((db) => operation({ ...context, db, socketHub }));
+  for (const runCall of deferredCalls) runCall();
+  return result;
 }

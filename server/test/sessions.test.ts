@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { insertMember } from '../dev/factories/accounts.js';
+import { runInTransaction } from '../src/context.js';
 import { sessions, sessionTokens } from '../src/db/schema/accounts.js';
 import { deleteExpiredCredentialsJob } from '../src/services/cleanup.js';
-import { createSession } from '../src/services/sessions.js';
+import { createSession, revokeUserSessions } from '../src/services/sessions.js';
 import { connectSocket, startTestServer } from './support/testServer.js';
 
 const { anonymousApi, clock, context, createClient, db, url } = await startTestServer();
@@ -115,6 +116,20 @@ describe('sockets', () => {
     await signOut(tokens);
 
     expect((await disconnection)[0]).toBe('io server disconnect');
+  });
+
+  test('are disconnected only after the revocation commits, so that they cannot reconnect', async () => {
+    const { id } = await insertMember(context);
+    await createSession(context, id);
+    const disconnectSessions = vi.fn();
+    const socketHub = { ...context.socketHub, disconnectSessions };
+
+    await runInTransaction({ ...context, socketHub }, async (transaction) => {
+      await revokeUserSessions(transaction, id);
+      expect(disconnectSessions).not.toHaveBeenCalled();
+    });
+
+    expect(disconnectSessions).toHaveBeenCalledOnce();
   });
 
   test('are disconnected when the token expires', async () => {

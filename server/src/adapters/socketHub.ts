@@ -7,7 +7,7 @@ export interface ServerEvent<Schema extends z.ZodType = z.ZodType> {
   payload: Schema;
 }
 
-/** Reaches open sockets in every server process. Call it after the transaction commits. */
+/** Reaches open sockets in every server process. */
 export interface SocketHub {
   emit<Schema extends z.ZodType>(
     userIds: string[],
