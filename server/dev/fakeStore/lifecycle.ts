@@ -15,10 +15,14 @@ function startPeriod(productId: ProductId, startsAt: Date) {
     periodId: randomUUID(),
     expiresAt: addMonths(startsAt, MONTHS_BY_PRODUCT[productId]),
     isAutoRenewing: true,
+    autoRenewOffAt: null,
     renewalFailedAt: null,
     graceEndsAt: null,
   } as const;
 }
+
+const stopRenewing: Transition = ({ isAutoRenewing }, now) =>
+  isAutoRenewing ? { isAutoRenewing: false, autoRenewOffAt: now } : {};
 
 /** What can happen to a purchase at the store. Actions that would need a wait move its dates to `now`. */
 const TRANSITIONS = {
@@ -33,16 +37,16 @@ const TRANSITIONS = {
     graceEndsAt: addDays(now, STORE_GRACE_DAYS),
   }),
   endGrace: ({ expiresAt }, now) => ({ expiresAt: min([expiresAt, now]), graceEndsAt: now }),
-  cancel: () => ({ isAutoRenewing: false, upcomingProductId: null }),
+  cancel: (purchase, now) => ({ ...stopRenewing(purchase, now), upcomingProductId: null }),
   resume: () => ({ isAutoRenewing: true, upcomingProductId: null }),
   /** An upgrade to the yearly plan starts now; a downgrade starts at renewal. */
   switchPlan: ({ productId }, now) =>
     productId === 'sorrel.monthly'
       ? startPeriod('sorrel.yearly', now)
       : { upcomingProductId: 'sorrel.monthly', isAutoRenewing: true },
-  refund: ({ refunds, periodId }, now) => ({
-    refunds: [...refunds, { periodId, refundedAt: now }],
-    isAutoRenewing: false,
+  refund: (purchase, now) => ({
+    ...stopRenewing(purchase, now),
+    refunds: [...purchase.refunds, { periodId: purchase.periodId, refundedAt: now }],
   }),
   refundOlderPeriod: ({ refunds }, now) => ({
     refunds: [...refunds, { periodId: randomUUID(), refundedAt: now }],

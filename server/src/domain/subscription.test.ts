@@ -16,6 +16,7 @@ const createSnapshot = (overrides = {}) => ({
   periodId: 'march',
   expiresAt: march(10),
   isAutoRenewing: true,
+  autoRenewOffAt: null,
   renewalFailedAt: null,
   graceEndsAt: null,
   refunds: [],
@@ -44,6 +45,17 @@ describe('the state of a subscription that expires on March 10', () => {
     const accessWindow = calculateAccessWindow(createSnapshot(overrides));
 
     expect(deriveEntitlement([accessWindow], march(day)).state).toBe(expectedState);
+  });
+});
+
+describe('access that has grace from March 10 to 17', () => {
+  test.each([
+    [10, 'auto-renew is turned off before grace', { isAutoRenewing: false, autoRenewOffAt: march(5) }],
+    [13, 'auto-renew is turned off during grace', { isAutoRenewing: false, autoRenewOffAt: march(13) }],
+    [17, 'auto-renew is turned off after grace', { isAutoRenewing: false, autoRenewOffAt: march(20) }],
+    [13, 'the period is refunded during grace', { refunds: [{ ...currentRefund, refundedAt: march(13) }] }],
+  ])('ends on March %i when %s', (expectedDay, _, overrides) => {
+    expect(calculateAccessWindow(createSnapshot(overrides)).accessEndsAt).toEqual(march(expectedDay));
   });
 });
 

@@ -1,4 +1,4 @@
-import { max, min } from 'date-fns';
+import { clamp, max, min } from 'date-fns';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { SubscriptionState } from './enums.js';
 
@@ -28,6 +28,8 @@ export interface StoreSnapshot {
   periodId: string;
   expiresAt: Date;
   isAutoRenewing: boolean;
+  /** When auto-renew was last turned off, if the store reports it. */
+  autoRenewOffAt: Date | null;
   renewalFailedAt: Date | null;
   /** The store's own deadline for a failed renewal. */
   graceEndsAt: Date | null;
@@ -62,20 +64,22 @@ function findRevokedAt({ refunds, periodId }: StoreSnapshot): Date | null {
 
 /** The subscription state machine. The first rule that matches applies. */
 export function calculateAccessWindow(snapshot: StoreSnapshot): AccessWindow | null {
-  const { paymentState, expiresAt, isAutoRenewing, renewalFailedAt, graceEndsAt } = snapshot;
+  const { paymentState, expiresAt, isAutoRenewing, autoRenewOffAt, renewalFailedAt, graceEndsAt } = snapshot;
   const revokedAt = findRevokedAt(snapshot);
+  const graceDeadline = max([expiresAt, graceEndsAt ?? expiresAt.getTime() + DEFAULT_GRACE_MS]);
+  // Turning auto-renew off during grace ends access then; the days of grace before it still count.
+  const accessEndsAt = isAutoRenewing
+    ? graceDeadline
+    : clamp(autoRenewOffAt ?? expiresAt, { start: expiresAt, end: graceDeadline });
 
   // Pending or declined: no access.
   if (paymentState !== 'paid') return null;
   // Current period refunded or revoked: expired at once.
-  if (revokedAt) return createWindowWithoutGrace(min([revokedAt, expiresAt]));
+  if (revokedAt) return createWindowWithoutGrace(min([revokedAt, accessEndsAt]));
   // Auto-renew off: active until the period ends, then expired.
-  if (!isAutoRenewing) return createWindowWithoutGrace(expiresAt);
+  if (!isAutoRenewing) return createWindowWithoutGrace(accessEndsAt);
   // Auto-renew on: grace from a failed or unconfirmed renewal, until the store's deadline or for 7 days.
-  return {
-    activeUntil: min([expiresAt, renewalFailedAt ?? expiresAt]),
-    accessEndsAt: max([expiresAt, graceEndsAt ?? expiresAt.getTime() + DEFAULT_GRACE_MS]),
-  };
+  return { activeUntil: min([expiresAt, renewalFailedAt ?? expiresAt]), accessEndsAt };
 }
 
 export function toSubscription(snapshot: StoreSnapshot) {
