@@ -10,6 +10,7 @@ import { findCurrentTarget, getBodyProfile, storeMacroTarget } from '../macroTar
 import type { Member, User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
+import { lockRestrictions } from '../nutrition/mealEntries.js';
 import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { getCheckIn } from './checkIns.js';
@@ -80,12 +81,15 @@ export function replyToCheckIn(
     if (!claimedRow)
       throw new Problem('check_in_already_replied', `check-in ${checkInId} already has a reply`);
 
+    // Publishing locks her intake before her thread, and a target change locks her thread.
+    if (mealPlanFrom) await lockRestrictions(transaction, member.id);
     const targetChange = target && (await changeTarget(transaction, staff, member, target));
     const mealPlanRange = mealPlanFrom ? await publishMeals(transaction, staff, member, mealPlanFrom) : null;
     await db.update(checkIns).set({ targetChange, mealPlanRange }).where(isCheckIn);
     await notifyUsers(transaction, [member.id], {
       category: 'check_in',
       title: `${staff.displayName} replied to your check-in`,
+      namedUserId: staff.id,
       body:
         targetChange || mealPlanRange
           ? 'Read her reply and see what changed in your plan.'
