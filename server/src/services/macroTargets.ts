@@ -84,6 +84,7 @@ export function saveMacroTarget(
         category: 'plan',
         title: 'Your daily targets were updated',
         body: `${actor.displayName} set new targets, starting today.`,
+        namedUserId: actor.id,
         path: '/targets',
       });
     }

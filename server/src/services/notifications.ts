@@ -7,9 +7,12 @@ import { accountChangedEvent } from '../schemas/accounts.js';
 import { listDeviceTokens } from './deviceTokens.js';
 import { defineJob, enqueueJob } from './jobQueue.js';
 
+/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
+
 /**
  * `title` and `body` can appear on a lock screen: no health value, no message text.
- * When they name a member, set `namedUserId`.
+ * When they name a user, set `namedUserId`.
  */
 export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'path'> &
   Partial<Pick<Notification, 'namedUserId'>>;
@@ -37,13 +40,15 @@ export async function notifyUsers(
   userIds: string[],
   content: NotificationContent,
 ): Promise<void> {
-  if (userIds.length === 0) return;
   const createdAt = context.clock.now();
-  const rows = await context.db
-    .insert(notifications)
-    .values(userIds.map((userId) => ({ ...content, userId, createdAt })))
-    .returning({ id: notifications.id });
-  await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
+  for (let offset = 0; offset < userIds.length; offset += INSERT_BATCH_SIZE) {
+    const batchUserIds = userIds.slice(offset, offset + INSERT_BATCH_SIZE);
+    const rows = await context.db
+      .insert(notifications)
+      .values(batchUserIds.map((userId) => ({ ...content, userId, createdAt })))
+      .returning({ id: notifications.id });
+    await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
+  }
 }
 
 export const emitAccountChangeJob = defineJob({

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_INTAKE, DEV_PASSWORD, insertCohort } from '../../dev/factories/accounts.js';
+import { DEFAULT_TARGET } from '../../dev/factories/coaching.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { anonymousApi, clock, context, createMember, createStaff, deleteAllAccounts, runJobs, signInUser } =
@@ -72,6 +73,15 @@ describe('deleteAccount', () => {
     await runJobs();
 
     expect((await coach.api.get('/me/notifications')).body.items).toEqual([]);
+  });
+
+  test("removes members' notifications that name a deleted staff user", async () => {
+    const [lead, member] = [await createStaff('lead'), await createMember()];
+    await lead.api.put(`/members/${member.id}/macro-target`).send(DEFAULT_TARGET).expect(200);
+
+    await deleteAccount(lead);
+
+    expect((await member.api.get('/me/notifications')).body.items).toEqual([]);
   });
 
   test('gives her cohort seat to the waitlist', async () => {

@@ -71,6 +71,13 @@ describe('redeemInvitation', () => {
       async () =>
         void (await (await createStaff('admin')).api.put(`/team/${admin.id}/role`).send({ role: 'coach' })),
     ],
+    [
+      'was sent by an admin who has since deleted her account',
+      async () => {
+        await createStaff('admin');
+        await admin.api.post('/me/deletion').send({ password: DEV_PASSWORD, shouldErasePosts: false });
+      },
+    ],
   ])('refuses a code that %s', async (_, arrange) => {
     const code = await inviteStaff();
     const fields = await arrange();

@@ -80,6 +80,33 @@ describe('changeRole', () => {
     expect((await admin.api.get('/cohorts/open')).body).toEqual([]);
   });
 
+  test("deletes a removed coach's notifications about members", async () => {
+    const member = await createMember();
+    await assignCoach(member, coach);
+    await assignCoach(member, newCoach);
+
+    await changeRole(coach, 'member');
+
+    expect((await coach.api.get('/me/notifications')).body.items).toEqual([]);
+  });
+
+  test('stops telling a removed lead of the sessions that she scheduled', async () => {
+    const lead = await createStaff('lead');
+    const { body: session } = await lead.api.post('/group-sessions').send({
+      title: 'Group coaching',
+      description: '',
+      startsAt: addDays(START_TIME, 3),
+      durationMin: 60,
+      joinUrl: 'https://meet.example.com/group',
+      isRepeating: false,
+    });
+    await changeRole(lead, 'member');
+
+    await admin.api.post(`/group-sessions/${session.id}/cancellation`).send({ scope: 'single' }).expect(204);
+
+    expect(await listSentNotifications(lead.id)).toEqual([]);
+  });
+
   test('never promotes a member', async () => {
     expect((await changeRole(await createMember(), 'coach')).body.code).toBe('not_found');
   });

@@ -12,6 +12,7 @@ import {
   sendPhoto,
   startMediaServer,
   upload,
+  VIDEO,
 } from './fixtures.js';
 
 const {
@@ -71,6 +72,16 @@ describe('deleting', () => {
     }
 
     expect((await getSubmission(member, submissionId)).files).toHaveLength(1);
+  });
+
+  test('a content video is refused to its uploader once she is no longer a lead', async () => {
+    const [lead, admin] = [await createStaff('lead'), await createStaff('admin')];
+    const { body: video } = await upload(lead, { kind: 'content_video' }, VIDEO);
+    await admin.api.put(`/team/${lead.id}/role`).send({ role: 'coach' });
+
+    const { body } = await lead.api.delete(`/media/${video.id}`);
+
+    expect(body.code).toBe('role_forbidden');
   });
 
   test("a user's media removes her submissions' files and the images in her thread", async () => {

@@ -16,7 +16,8 @@ export const staffInvitations = pgTable('staff_invitations', {
   role: roleEnum().$type<StaffRole>().notNull(),
   /** Null until the job that emails the code has run. */
   codeHash: text(),
-  invitedBy: authorIdColumn(),
+  /** An invitation is void once its sender's account is deleted. */
+  invitedBy: ownerIdColumn(),
   expiresAt: timestampColumn().notNull(),
 });
 

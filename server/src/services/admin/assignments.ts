@@ -54,6 +54,7 @@ export function assignCoach(
     await notifyUsers(transaction, subscriberIds, {
       category: 'member',
       title: `${coach.displayName} is now your coach`,
+      namedUserId: coachId,
       body: 'Your plan and your messages carry over.',
       path: '/today',
     });

@@ -149,9 +149,10 @@ export async function redeemInvitation(
     if (deletedRows.length === 0) throw createCodeProblem();
     const subjectId = await saveStaffUser(transaction, { ...profile, role, passwordHash });
     await recordAuditEvents(transaction, [{ type: 'staff_joined', subjectId, actorId: invitedBy, role }]);
-    await notifyUsers(transaction, invitedBy ? [invitedBy] : [], {
+    await notifyUsers(transaction, [invitedBy], {
       category: 'member',
       title: `${profile.displayName} joined the team`,
+      namedUserId: subjectId,
       body: `She accepted your invitation as ${ROLE_NAMES[role]}.`,
       path: `/team/${subjectId}`,
     });

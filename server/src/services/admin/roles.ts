@@ -4,6 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
+import { notifications } from '../../db/schema/notifications.js';
 import type { Role } from '../../domain/enums.js';
 import { assertHasNoMembers, assertNotLastAdmin } from '../account/staffGuards.js';
 import type { User } from '../members.js';
@@ -24,6 +25,8 @@ async function convertToMember(transaction: Context, userId: string): Promise<vo
     .set({ coachId: null })
     .where(and(eq(onboardingCohorts.coachId, userId), inArray(onboardingCohorts.id, upcomingCohortIds)));
   await assertHasNoMembers(transaction, userId);
+  // Her notifications name members whom she may no longer access.
+  await db.delete(notifications).where(eq(notifications.userId, userId));
   await db.insert(memberProfiles).values({ userId }).onConflictDoNothing();
 }
 

@@ -11,9 +11,6 @@ import { notifyUsers } from '../notifications.js';
 
 export type SessionRow = typeof groupSessions.$inferSelect;
 
-/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
-const NOTIFICATION_BATCH_SIZE = 1000;
-
 /** The members who may join `session`, and its host. */
 async function listAttendees(context: Context, { cohortId, hostId }: SessionRow): Promise<User[]> {
   const members = await listMembers(context, cohortId ? eq(memberProfiles.cohortId, cohortId) : undefined);
@@ -23,7 +20,8 @@ async function listAttendees(context: Context, { cohortId, hostId }: SessionRow)
   const staffId = cohort?.coachId ?? hostId;
   const host = staffId ? await findAccount(context, staffId) : undefined;
   const subscribers = members.filter(({ entitlement }) => hasAccess(entitlement));
-  return host ? [...subscribers, host] : subscribers;
+  // A host who has left the team attends only as a subscriber.
+  return host && !host.member ? [...subscribers, host] : subscribers;
 }
 
 interface Notice {
@@ -44,14 +42,12 @@ export async function notifyAttendees(
   const recipients = (await listAttendees(transaction, session)).filter(({ id }) => id !== notice.authorId);
   for (const timezone of new Set(recipients.map((user) => user.timezone))) {
     const userIds = recipients.filter((user) => user.timezone === timezone).map(({ id }) => id);
-    while (userIds.length > 0) {
-      await notifyUsers(transaction, userIds.splice(0, NOTIFICATION_BATCH_SIZE), {
-        category: 'session',
-        title: notice.title,
-        body: notice.formatBody(formatSessionTime(session.startsAt, timezone)),
-        path: notice.path ?? `/sessions/${session.id}`,
-      });
-    }
+    await notifyUsers(transaction, userIds, {
+      category: 'session',
+      title: notice.title,
+      body: notice.formatBody(formatSessionTime(session.startsAt, timezone)),
+      path: notice.path ?? `/sessions/${session.id}`,
+    });
   }
 }
 

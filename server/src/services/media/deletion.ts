@@ -2,6 +2,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { Problem } from '../../problems/index.js';
+import { ACCESS, assertAccess } from '../access.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import type { Account } from '../members.js';
 import { getAccessibleMedia } from './files.js';
@@ -40,9 +41,13 @@ export function deleteSubmission(context: Context, memberId: string, submissionI
   });
 }
 
-/** Deletes a file that `actor` uploaded. A submission is deleted with its last file. */
+/**
+ * Deletes a file that `actor` uploaded; program media only while she is a lead or admin.
+ * A submission is deleted with its last file.
+ */
 export async function deleteOwnMedia(context: Context, actor: Account, mediaId: string): Promise<void> {
-  const { uploadedBy, submissionId } = await getAccessibleMedia(context, actor, mediaId);
+  const { uploadedBy, memberId, submissionId } = await getAccessibleMedia(context, actor, mediaId);
+  if (memberId === null) assertAccess(actor, ACCESS.lead);
   if (uploadedBy !== actor.id)
     throw new Problem('role_forbidden', `only its uploader may delete media ${mediaId}`);
   await runInTransaction(context, async (transaction) => {

@@ -69,6 +69,7 @@ export function reviewSubmission(
       category: 'review',
       title: kind === 'form_check' ? 'Your form check was reviewed' : 'Your photos were reviewed',
       body: `${coach.displayName} left you feedback.`,
+      namedUserId: coach.id,
       path: getSubmissionPath(submissionId),
     });
   });
