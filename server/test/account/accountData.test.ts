@@ -10,9 +10,10 @@ import { users } from '../../src/db/schema/accounts.js';
 import { forumPosts, forumTopics } from '../../src/db/schema/community.js';
 import { mediaFiles } from '../../src/db/schema/media.js';
 import { EXPORTED_TABLES } from '../../src/services/account/exportedTables.js';
+import { PHOTO, upload } from '../media/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, createMember, db, runJobs, signInUser } = await startTestServer();
+const { context, createMember, createStaff, db, runJobs, signInUser } = await startTestServer();
 await seedDemoOnce(context);
 
 /** Every table that the export leaves out, by reason. */
@@ -120,6 +121,17 @@ describe('exportAccountData', () => {
     const { entries } = await downloadExport(member);
 
     expect(readFileSync(filePath).equals(entries[`media/form_check/${mediaId}.mp4`])).toBe(true);
+  });
+
+  test('omits an image that staff uploaded to her thread but did not send', async () => {
+    const [lead, member] = [await createStaff('lead'), await createMember()];
+    const { body: image } = await upload(lead, { kind: 'message_image', memberId: member.id }, PHOTO).expect(
+      200,
+    );
+
+    const { entries, allText } = await downloadExport(member);
+
+    expect([...Object.keys(entries), allText].join()).not.toContain(image.id);
   });
 
   test('aborts the download when a stored file is unreadable', async () => {

@@ -9,7 +9,7 @@ import type { RateLimit } from '../../adapters/rateLimiter.js';
 import type { Context } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { getFileName } from '../../domain/media.js';
-import { EXPORTED_TABLES, type ExportedTable } from './exportedTables.js';
+import { EXPORTED_TABLES, type ExportedTable, isExportedMedia } from './exportedTables.js';
 
 const EXPORT_LIMIT: RateLimit = { name: 'accountExport', maxAttempts: 10, windowSeconds: 3600 };
 
@@ -38,7 +38,7 @@ async function listMediaEntries({ db, mediaStorage }: Context, userId: string) {
   const files = await db
     .select()
     .from(mediaFiles)
-    .where(and(eq(mediaFiles.memberId, userId), eq(mediaFiles.status, 'ready')));
+    .where(and(isExportedMedia(userId), eq(mediaFiles.status, 'ready')));
   return files.map(({ id, kind, storageKey }) => {
     const filePath = mediaStorage.getPath(storageKey, getFileName(kind, 'full'));
     return { filePath, entryName: `media/${kind}/${id}${path.extname(filePath)}` };

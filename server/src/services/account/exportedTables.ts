@@ -59,6 +59,11 @@ const selectSubmissionIds = (userId: string) =>
     .from(mediaSubmissions)
     .where(eq(mediaSubmissions.memberId, userId));
 
+/** Leaves out an image that was uploaded to her thread but never sent. */
+export function isExportedMedia(userId: string): SQL | undefined {
+  return and(eq(mediaFiles.memberId, userId), eq(mediaFiles.isAttached, true));
+}
+
 /** test/account/accountData.test.ts fails when a table is neither listed here nor exempted there. */
 export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(users.id, { omittedColumns: [users.passwordHash] }),
@@ -97,7 +102,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   }),
 
   exportByOwner(mediaSubmissions.memberId),
-  exportByOwner(mediaFiles.memberId, { omittedColumns: [mediaFiles.storageKey] }),
+  { table: mediaFiles, createCondition: isExportedMedia, omittedColumns: [mediaFiles.storageKey] },
   {
     table: feedback,
     createCondition: (userId) => inArray(feedback.submissionId, selectSubmissionIds(userId)),
