@@ -8,7 +8,7 @@ import { startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';
 
 const server = await startTestServer();
-const { clock, context, createMember, createStaff, deleteAllAccounts } = server;
+const { clock, context, createMember, createStaff, deleteAllAccounts, runJobs } = server;
 const { subscribe, advanceSubscription } = createBillingHelpers(server);
 
 beforeEach(deleteAllAccounts);
@@ -34,6 +34,15 @@ async function renewMembership(member) {
   await subscribe(member);
   return getMember(context, member.id);
 }
+
+test('a lapse gives her seat to the waitlist', async () => {
+  const waitlistedMember = await createMember({ status: 'onboarding', cohortId: null });
+  const { cohortId } = await createLapsedNewcomer();
+
+  await runJobs();
+
+  expect((await getMember(context, waitlistedMember.id)).cohortId).toBe(cohortId);
+});
 
 test('she returns to onboarding, and to her seat if it is still free', async () => {
   const member = await createLapsedNewcomer();

@@ -26,6 +26,15 @@ describe('getTargetSuggestion', () => {
 
     expect(body).toMatchObject({ weightKg: 70, target: DEFAULT_TARGET });
   });
+
+  test('ignores a weigh-in that is dated in the future', async () => {
+    const { coach, member, path } = await createCoachedMember(server, { intake: { startWeightKg: 80 } });
+    await insertDailyWeighIns(context, member.id, '2028-01-11', -0.5);
+
+    const { body } = await coach.api.get(`${path}/target-suggestion`);
+
+    expect(body.weightKg).toBe(80);
+  });
 });
 
 describe('saveMacroTarget', () => {
@@ -121,6 +130,15 @@ describe('confirmPlan', () => {
     await coach.api.put(`${path}/plan-confirmation`);
 
     expect(await listNotificationTitles(server, member)).toEqual(['Your plan is ready']);
+  });
+
+  test('is refused after a lapse, which would let her skip her welcome session', async () => {
+    const { coach, path } = await createPlannedMember();
+    clock.advance({ years: 1 });
+
+    const { body } = await coach.api.put(`${path}/plan-confirmation`);
+
+    expect(body.code).toBe('status_forbidden');
   });
 
   test('is refused while she has no target', async () => {

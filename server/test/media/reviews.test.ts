@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { getSubmission, listQueueIds, sendFormCheck, sendPhoto, startMediaServer } from './fixtures.js';
 
-const { clock, createCoachedMember, createStaff, listSentNotifications } = await startMediaServer();
+const { clock, createCoachedMember, createMember, createStaff, listSentNotifications } =
+  await startMediaServer();
 
 const createComment = (text, atSeconds = null) => ({ id: randomUUID(), text, atSeconds });
 const review = (staff, submissionId, comments) =>
@@ -21,6 +22,14 @@ test('the queue is paged oldest first, with its total', async () => {
 
   expect(firstPage).toMatchObject({ items: [{ id: oldest.submissionId }], totalCount: 2 });
   expect(secondPage).toMatchObject({ items: [{ id: newest.submissionId }], nextCursor: null });
+});
+
+test("a waitlisted member's form check notifies the lead", async () => {
+  const lead = await createStaff('lead');
+
+  await sendFormCheck(await createMember({ status: 'onboarding', cohortId: null }));
+
+  expect(await listSentNotifications(lead.id)).toMatchObject([{ title: 'New form check' }]);
 });
 
 describe('a review', () => {

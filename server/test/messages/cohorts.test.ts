@@ -155,3 +155,12 @@ test('cancelling it moves its members to the next cohort', async () => {
     coachId: nextCoach.id,
   });
 });
+
+test('cancelling it leaves a waitlisted member with her coach', async () => {
+  const session = await createSession();
+  const member = await createSeatedMember(session);
+
+  await lead.api.delete(`/cohorts/${session.cohort.id}`).expect(204);
+
+  expect(await getMember(context, member.id)).toMatchObject({ cohortId: null, coachId: coach.id });
+});

@@ -3,7 +3,8 @@ import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { announcedStates } from '../../db/schema/billing.js';
 import { hasAccess } from '../../domain/subscription.js';
-import { reseatReturningMember } from '../cohorts.js';
+import { reseatReturningMember, seatWaitlistJob } from '../cohorts.js';
+import { enqueueJob } from '../jobQueue.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
 import { recordSubscriptionEvents } from './history.js';
@@ -50,6 +51,8 @@ async function announceState(transaction: Context, { id: userId, entitlement }: 
   if (state === 'expired') {
     await recordSubscriptionEvents(transaction, [{ userId, type: 'access_ended', endsAt: accessEndsAt }]);
     await notifyUsers(transaction, [userId], ACCESS_ENDED_NOTIFICATION);
+    // A new intake would otherwise take her cohort seat ahead of the waitlist.
+    await enqueueJob(transaction, seatWaitlistJob, undefined);
   }
   return true;
 }

@@ -110,7 +110,10 @@ export function updateCohort(
   });
 }
 
-/** Its members join the waitlist, in the order of their intake, and take any free seats at once. */
+/**
+ * Its members join the waitlist, in the order of their intake, and take any free seats at once.
+ * Each keeps her coach until she is seated.
+ */
 export function deleteCohort(context: Context, editor: User, cohortId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     await lockFutureCohort(transaction, cohortId);
@@ -123,7 +126,7 @@ export function deleteCohort(context: Context, editor: User, cohortId: string): 
     });
     await transaction.db
       .update(memberProfiles)
-      .set({ cohortId: null, coachId: null })
+      .set({ cohortId: null })
       .where(eq(memberProfiles.cohortId, cohortId));
     await transaction.db.delete(onboardingCohorts).where(eq(onboardingCohorts.id, cohortId));
     await seatWaitlist(transaction);

@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { deriveUploadStatus } from '../../domain/media.js';
 import { getMember } from '../members.js';
+import { listResponderIds } from '../messages/threads.js';
 import { notifyUsers } from '../notifications.js';
 
 export type SubmissionRow = typeof mediaSubmissions.$inferSelect;
@@ -29,17 +30,17 @@ export async function lockSubmission(
   return submission;
 }
 
-/** Moves a submission to the end of the review queue and notifies the member's coach. */
+/** Moves a submission to the end of the review queue and notifies the staff who answer the member. */
 export async function enqueueReview(context: Context, submission: SubmissionRow): Promise<void> {
   await context.db
     .update(mediaSubmissions)
     .set({ submittedAt: context.clock.now() })
     .where(eq(mediaSubmissions.id, submission.id));
-  const { coachId, displayName } = await getMember(context, submission.memberId);
-  await notifyUsers(context, coachId ? [coachId] : [], {
+  const member = await getMember(context, submission.memberId);
+  await notifyUsers(context, await listResponderIds(context, member), {
     category: 'review',
     title: submission.kind === 'form_check' ? 'New form check' : 'New progress photos',
-    body: `${displayName} would like your feedback.`,
+    body: `${member.displayName} would like your feedback.`,
     namedUserId: submission.memberId,
     path: getSubmissionPath(submission.id),
   });
