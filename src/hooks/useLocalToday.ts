@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import { toLocalDate } from '../utils/dates';
-
-const MINUTE_MS = 60_000;
 
 /** Ticks on each minute boundary, which covers midnight and a change of time zone or clock. */
 function subscribeToClock(onTick: () => void): () => void {
@@ -14,7 +13,7 @@ function subscribeToClock(onTick: () => void): () => void {
         onTick();
         scheduleTick();
       },
-      MINUTE_MS - (Date.now() % MINUTE_MS),
+      millisecondsInMinute - (Date.now() % millisecondsInMinute),
     );
   }
   scheduleTick();

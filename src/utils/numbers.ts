@@ -75,6 +75,16 @@ export function createNumberSchema(rules: NumberRules) {
   return z.string().transform((text, context) => parseFieldText(text, rules, context));
 }
 
+/** The limits that the API declares for a number, read from its generated schema. */
+export function getNumberRange({ minValue, maxValue }: z.ZodNumber) {
+  return { min: minValue ?? 0, max: maxValue ?? Infinity };
+}
+
+/** A form schema for a whole number within the limits of the generated `schema`. */
+export function createIntegerSchema(schema: z.ZodNumber, unit?: string) {
+  return createNumberSchema({ ...getNumberRange(schema), isInteger: true, unit });
+}
+
 /** Like `createNumberSchema`, but blank text yields `null`. */
 export function createOptionalNumberSchema(rules: NumberRules) {
   return z

@@ -1,17 +1,14 @@
 import { useState } from 'react';
 
 import type { StaffInvitation } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
 import { ActionSheet, ListRow, showToast } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useInviteStaff, useRevokeInvitation } from '../../hooks/useTeam';
 import { formatShortDate } from '../../utils/dates';
 import { ROLE_LABELS } from './roles';
 
 function reportResult(request: Promise<unknown>, successMessage: string): void {
-  request.then(
-    () => showToast(successMessage),
-    (error: unknown) => showToast(getErrorMessage(error), { isError: true }),
-  );
+  request.then(() => showToast(successMessage), showErrorToast);
 }
 
 export function InvitationRow({

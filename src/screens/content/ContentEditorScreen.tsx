@@ -5,7 +5,6 @@ import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { ContentItem, ContentItemInput, Media } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
 import {
   Banner,
   Button,
@@ -24,6 +23,7 @@ import {
 } from '../../components';
 import { UploadField } from '../../components/media/UploadField';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useEditableItem, useSaveContentItem, useSetContentItemArchived } from '../../hooks/useContentItems';
 import { CATEGORY_OPTIONS, CONTENT_CATEGORIES, EQUIPMENT_OPTIONS } from '../training/contentLabels';
 import { contentFormSchema, toContentFormValues } from './contentForm';
@@ -173,7 +173,7 @@ function ArchiveButton({ item: { id, title, isArchived } }: { item: ContentItem 
       { path: { contentId: id }, body: { isArchived: !isArchived } },
       {
         onSuccess: () => showToast(isArchived ? 'Back in the Library' : 'Archived'),
-        onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+        onError: showErrorToast,
       },
     );
   }

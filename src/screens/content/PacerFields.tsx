@@ -3,6 +3,7 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import type { ContentItemInput } from '../../api/generated';
 import { zBreathPatternInput } from '../../api/generated/zod.gen';
 import { FormSwitchRow, ListRow, RowGroup, Stepper } from '../../components';
+import { getNumberRange } from '../../utils/numbers';
 import type { ContentFormValues } from './contentForm';
 
 const PHASE_FIELDS = [
@@ -32,8 +33,7 @@ export function PacerFields({ control }: { control: Control<ContentFormValues, u
               <Stepper
                 label={label.toLowerCase()}
                 value={pattern[name]}
-                min={zBreathPatternInput.shape[name].minValue ?? 0}
-                max={zBreathPatternInput.shape[name].maxValue ?? Infinity}
+                {...getNumberRange(zBreathPatternInput.shape[name])}
                 formatValue={(seconds) => `${seconds} s`}
                 onChange={(seconds) => onChange({ ...pattern, [name]: seconds })}
               />

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { BreathPattern, ContentItem, ContentItemInput, Exercise } from '../../api/generated';
 import { zContentItemInput, zExerciseInput } from '../../api/generated/zod.gen';
-import { createNumberSchema } from '../../utils/numbers';
+import { createIntegerSchema } from '../../utils/numbers';
 import { CONTENT_CATEGORIES, getContentCategory, type ContentCategory } from '../training/contentLabels';
 
 export const MAX_EXERCISE_COUNT = 30;
@@ -14,18 +14,13 @@ const DEFAULT_BREATH_PATTERN: BreathPattern = {
   holdOutSeconds: 4,
 };
 
-/** Reads a whole number within the limits of a generated schema. */
-function createIntegerField({ minValue, maxValue }: z.ZodNumber, unit?: string) {
-  return createNumberSchema({ min: minValue ?? 0, max: maxValue ?? Infinity, isInteger: true, unit });
-}
-
 /** The form keeps the fields of every type, so that changing the type and back loses nothing. */
 export const contentFormSchema = zContentItemInput
   .pick({ description: true, equipment: true, exercises: true, videoId: true, coverId: true })
   .extend({
     category: z.custom<ContentCategory>(),
     title: z.string().trim().min(1, 'Give it a title.'),
-    durationMin: createIntegerField(zContentItemInput.shape.durationMin, 'minutes'),
+    durationMin: createIntegerSchema(zContentItemInput.shape.durationMin, 'minutes'),
     hasPacer: z.boolean(),
     breathPattern: zContentItemInput.shape.breathPattern.unwrap(),
   })
@@ -68,9 +63,9 @@ export function toContentFormValues(item?: ContentItem): ContentFormValues {
 
 export const exerciseFormSchema = zExerciseInput.extend({
   name: z.string().trim().min(1, 'Name the exercise.'),
-  sets: createIntegerField(zExerciseInput.shape.sets),
-  reps: createIntegerField(zExerciseInput.shape.reps),
-  restSeconds: createIntegerField(zExerciseInput.shape.restSeconds),
+  sets: createIntegerSchema(zExerciseInput.shape.sets),
+  reps: createIntegerSchema(zExerciseInput.shape.reps),
+  restSeconds: createIntegerSchema(zExerciseInput.shape.restSeconds),
 });
 
 const NEW_EXERCISE: Exercise = {

@@ -1,7 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../api/problemMessages';
 import type { Reminder } from '../../api/generated';
 import {
   AppText,
@@ -13,10 +12,10 @@ import {
   RowGroup,
   Screen,
   Sheet,
-  showToast,
   SwitchRow,
   TimeField,
 } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/useHabits';
 import { useNotificationPermission } from '../../hooks/useReminders';
 import { formatTimeOfDay } from '../../utils/dates';
@@ -75,10 +74,7 @@ function ReminderCard({ reminder, hasPermission, requestPermission }: ReminderCa
 
   async function setEnabled(shouldEnable: boolean) {
     if (shouldEnable && !(await requestPermission())) return;
-    updateSettings(
-      { reminder: { habitKey, time, isEnabled: shouldEnable } },
-      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
-    );
+    updateSettings({ reminder: { habitKey, time, isEnabled: shouldEnable } }, { onError: showErrorToast });
   }
 
   return (

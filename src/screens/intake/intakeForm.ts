@@ -4,7 +4,12 @@ import { z } from 'zod';
 
 import type { Intake, IntakeInput, UnitSystem } from '../../api/generated';
 import { zIntakeInput } from '../../api/generated/zod.gen';
-import { createNumberSchema, createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  formatNumberInput,
+  getNumberRange,
+} from '../../utils/numbers';
 import {
   convertFromFeetAndInches,
   convertFromMetric,
@@ -16,10 +21,6 @@ const fields = zIntakeInput.shape;
 
 export const MAX_INJURIES_LENGTH = fields.injuries.maxLength ?? undefined;
 
-function getRange(schema: z.ZodNumber) {
-  return { min: schema.minValue ?? 0, max: schema.maxValue ?? Infinity };
-}
-
 function createChoiceSchema<Value>(schema: z.ZodType<Value>) {
   return z.custom<Value>((value) => schema.safeParse(value).success, 'Choose the closest one.');
 }
@@ -28,7 +29,7 @@ const heightTextSchema = z.object({ centimeters: z.string(), feet: z.string(), i
 
 const HEIGHT_SCHEMAS = {
   metric: heightTextSchema
-    .extend({ centimeters: createQuantitySchema('height', 'metric', getRange(fields.heightCm)) })
+    .extend({ centimeters: createQuantitySchema('height', 'metric', getNumberRange(fields.heightCm)) })
     .transform(({ centimeters }) => centimeters),
   imperial: heightTextSchema
     .extend({
@@ -59,9 +60,9 @@ function createIntakeSchema(units: UnitSystem) {
   return z
     .object({
       goal: createChoiceSchema(fields.goal),
-      ageYears: createNumberSchema({ ...getRange(fields.ageYears), isInteger: true }),
+      ageYears: createNumberSchema({ ...getNumberRange(fields.ageYears), isInteger: true }),
       height: HEIGHT_SCHEMAS[units],
-      weight: createQuantitySchema('weight', units, getRange(fields.startWeightKg)),
+      weight: createQuantitySchema('weight', units, getNumberRange(fields.startWeightKg)),
       activityLevel: createChoiceSchema(fields.activityLevel),
       experienceLevel: createChoiceSchema(fields.experienceLevel),
       injuries: fields.injuries,

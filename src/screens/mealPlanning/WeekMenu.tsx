@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { MealPlanWeek } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
-import { ActionSheet, IconButton, requestConfirmation, showToast, type MenuAction } from '../../components';
+import { ActionSheet, IconButton, requestConfirmation, type MenuAction } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useCopyMealPlanDays, useDiscardMealPlanDraft } from '../../hooks/useMealPlanning';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { hasDraft } from './PublishButton';
@@ -11,10 +11,6 @@ interface WeekMenuProps {
   memberId: string;
   week: MealPlanWeek;
   onShowWeek: (from: string) => void;
-}
-
-function showError(error: unknown) {
-  showToast(getErrorMessage(error), { isError: true });
 }
 
 /** Renders nothing when no action applies to `week`. */
@@ -30,7 +26,7 @@ export function WeekMenu({ memberId, week, onShowWeek }: WeekMenuProps) {
   function copyWeek() {
     copyDays.mutate(
       { path, body: { source: { from, to }, startDates: [nextFrom] } },
-      { onSuccess: () => onShowWeek(nextFrom), onError: showError },
+      { onSuccess: () => onShowWeek(nextFrom), onError: showErrorToast },
     );
   }
 
@@ -41,7 +37,7 @@ export function WeekMenu({ memberId, week, onShowWeek }: WeekMenuProps) {
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) discardDraft.mutate({ path, query: { from } }, { onError: showError });
+    if (isConfirmed) discardDraft.mutate({ path, query: { from } }, { onError: showErrorToast });
   }
 
   const actions: MenuAction[] = [];

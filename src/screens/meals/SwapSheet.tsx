@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { MealOption, PlannedMeal } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
 import {
   AppText,
   Button,
@@ -12,6 +11,7 @@ import {
   Sheet,
   showToast,
 } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useAccount } from '../../hooks/useAccount';
 import { useSwapMeal, useSwapOptions } from '../../hooks/useMeals';
 import { formatNumber } from '../../utils/numbers';
@@ -49,9 +49,7 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
   }
 
   function undoSwap() {
-    swap
-      .mutateAsync(createRequest(meal))
-      .catch((error) => showToast(getErrorMessage(error), { isError: true }));
+    swap.mutateAsync(createRequest(meal)).catch(showErrorToast);
   }
 
   function swapTo(option: MealOption) {

@@ -1,20 +1,12 @@
 import type { StaffNote } from '../../api/generated';
-import {
-  AppText,
-  IconButton,
-  requestConfirmation,
-  Row,
-  showToast,
-  Stack,
-  useDesignSystem,
-} from '../../components';
+import { AppText, IconButton, requestConfirmation, Row, Stack } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useDeleteStaffNote } from '../../hooks/useStaffNotes';
 import { formatRelativeTime } from '../../utils/dates';
 
 export function StaffNoteItem({ memberId, note }: { memberId: string; note: StaffNote }) {
   const account = useAccount();
-  const { getErrorMessage } = useDesignSystem();
   const deleteNote = useDeleteStaffNote();
   const canDelete = useIsLeadOrAdmin() || note.author?.id === account.id;
 
@@ -26,10 +18,7 @@ export function StaffNoteItem({ memberId, note }: { memberId: string; note: Staf
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    deleteNote.mutate(
-      { path: { memberId, noteId: note.id } },
-      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
-    );
+    deleteNote.mutate({ path: { memberId, noteId: note.id } }, { onError: showErrorToast });
   }
 
   return (

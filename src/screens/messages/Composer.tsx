@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { zNewMessage } from '../../api/generated/zod.gen';
 import {
   ActionSheet,
   ComposerInput,
@@ -18,7 +19,7 @@ import type { PickSource } from '../../services/mediaPicker';
 import { radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/numbers';
 
-const MAX_BODY_LENGTH = 4000;
+const MAX_BODY_LENGTH = zNewMessage.shape.body.maxLength ?? Infinity;
 
 export function Composer({ memberId, placeholder }: { memberId: string; placeholder: string }) {
   const [text, setText] = useDraft(memberId);

@@ -1,7 +1,7 @@
 import type { Message } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
-import { requestConfirmation, showToast } from '../../components';
+import { requestConfirmation } from '../../components';
 import { ImageViewer } from '../../components/media/ImageViewer';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useAccount } from '../../hooks/useAccount';
 import { useDeleteMessagePhoto } from '../../hooks/useMessages';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
@@ -24,9 +24,7 @@ export function PhotoViewer({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deletePhoto({ path: { mediaId } }).catch((error) =>
-      showToast(getErrorMessage(error), { isError: true }),
-    );
+    await deletePhoto({ path: { mediaId } }).catch(showErrorToast);
   }
 
   return (

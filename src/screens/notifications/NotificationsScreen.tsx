@@ -1,8 +1,8 @@
 import { useLinkTo } from '@react-navigation/native';
 
 import type { Notification } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
 import { EmptyState, ListScreen, SectionHeader, showToast, SkeletonCards } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import {
   useMarkNotificationsRead,
   useNotifications,
@@ -18,10 +18,7 @@ export function NotificationsScreen() {
   const notifications = query.data;
 
   function markAllRead() {
-    markRead.mutate(
-      { body: {} },
-      { onError: (error) => showToast(getErrorMessage(error), { isError: true }) },
-    );
+    markRead.mutate({ body: {} }, { onError: showErrorToast });
   }
 
   function openNotification({ id, path, readAt }: Notification) {

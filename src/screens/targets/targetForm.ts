@@ -5,23 +5,18 @@ import { z } from 'zod';
 import type { TargetValues } from '../../api/generated';
 import { zMacroTargetInput } from '../../api/generated/zod.gen';
 import { calculateKcal } from '../../utils/macros';
-import { createNumberSchema, formatNumber } from '../../utils/numbers';
+import { createIntegerSchema, formatNumber } from '../../utils/numbers';
 
 const MACRO_TOLERANCE = 0.05;
 
 export type TargetField = keyof TargetValues;
 export type TargetTexts = Record<TargetField, string>;
 
-function createFieldSchema(field: TargetField, unit: string) {
-  const { minValue, maxValue } = zMacroTargetInput.shape[field];
-  return createNumberSchema({ min: minValue ?? 0, max: maxValue ?? Infinity, isInteger: true, unit });
-}
-
 const fieldsSchema = z.object({
-  kcal: createFieldSchema('kcal', 'kcal'),
-  proteinG: createFieldSchema('proteinG', 'g'),
-  carbsG: createFieldSchema('carbsG', 'g'),
-  fatG: createFieldSchema('fatG', 'g'),
+  kcal: createIntegerSchema(zMacroTargetInput.shape.kcal, 'kcal'),
+  proteinG: createIntegerSchema(zMacroTargetInput.shape.proteinG, 'g'),
+  carbsG: createIntegerSchema(zMacroTargetInput.shape.carbsG, 'g'),
+  fatG: createIntegerSchema(zMacroTargetInput.shape.fatG, 'g'),
 });
 
 export const targetSchema = fieldsSchema.pipe(

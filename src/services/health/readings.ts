@@ -1,9 +1,9 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { HealthReading } from '../../api/generated';
 import { toLocalDate } from '../../utils/dates';
 
 /** A longer wake separates two sleep periods, such as an afternoon nap and the following night. */
 const MAX_WAKE_MS = 2 * 60 * 60_000;
-const MINUTE_MS = 60_000;
 
 export interface SleepInterval {
   startMs: number;
@@ -42,7 +42,7 @@ export function toSleepReadings(periods: SleepPeriod[]): HealthReading[] {
       date,
       habitKey: 'sleep_min',
       source: isWearable ? 'wearable' : (earlier?.source ?? 'health'),
-      value: (earlier?.value ?? 0) + Math.round(asleepMs / MINUTE_MS),
+      value: (earlier?.value ?? 0) + Math.round(asleepMs / millisecondsInMinute),
     });
   }
   return [...readingsByDate.values()];
