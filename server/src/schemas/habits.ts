@@ -33,9 +33,12 @@ export const habitEntrySchema = z
     habitKey: habitKeySchema,
     source: z.enum(HABIT_SOURCES).meta({ id: 'HabitSource' }),
     value: z.number().nullable(),
-    updatedAt: timestampSchema,
   })
   .meta({ id: 'HabitEntry' });
+
+export const savedHabitEntrySchema = z
+  .object({ ...habitEntrySchema.shape, updatedAt: timestampSchema })
+  .meta({ id: 'SavedHabitEntry' });
 
 export const habitGoalsSchema = z
   .object({ water_ml: z.number(), sleep_min: z.number(), steps: z.number() })

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createDateRangeSchema } from '../../schemas/common.js';
-import { habitEntryInputSchema, habitEntrySchema } from '../../schemas/habits.js';
+import { habitEntryInputSchema, habitEntrySchema, savedHabitEntrySchema } from '../../schemas/habits.js';
 import { ACCESS } from '../../services/access.js';
 import { listHabitEntries, saveManualHabitEntry } from '../../services/habits.js';
 import { defineRoute } from '../defineRoute.js';
@@ -23,7 +23,7 @@ export const habitEntryRoutes = [
     path: '/members/{memberId}/habit-entries',
     access: ACCESS.queuedLog,
     body: habitEntryInputSchema,
-    response: habitEntrySchema,
+    response: savedHabitEntrySchema,
     handle: ({ context, member, body }) => saveManualHabitEntry(context, member, body),
   }),
 ];
