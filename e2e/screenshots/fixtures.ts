@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
-import { ROOT_DIRECTORY } from '../support/environment';
+import { runWithDevServer, SERVER_START_TIMEOUT_MS } from '../support/devServer';
+import { ROOT_DIRECTORY, SERVER_PORT } from '../support/environment';
 import { test as base, expect, signInAccount, type Account, type OpenApp } from '../support/fixtures';
 
 export * from '../support/api';
@@ -41,7 +42,12 @@ async function waitForStableFrame(page: Page, maxAttemptCount = 8): Promise<void
   }
 }
 
-export const test = base.extend<ScreenshotFixtures>({
+export const test = base.extend<ScreenshotFixtures, { demoServer: void }>({
+  demoServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    ({}, use) => runWithDevServer(SERVER_PORT, ['--scratch', 'screenshots'], use),
+    { scope: 'worker', auto: true, timeout: SERVER_START_TIMEOUT_MS },
+  ],
   openDemo: ({ openApp }, use) =>
     use(async (account, deepLink, options) =>
       openApp(

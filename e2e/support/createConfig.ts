@@ -1,5 +1,6 @@
 import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 
+import { SERVER_DIRECTORY, SERVER_START_TIMEOUT_MS } from './devServer';
 import {
   CHROMIUM_PATH,
   PREVIEW_PORT,
@@ -9,8 +10,18 @@ import {
   TIMEZONE,
 } from './environment';
 
-/** Runs the dev server with `serverArguments` and serves a static export of the preview. */
-export function createConfig(serverArguments: string, overrides: PlaywrightTestConfig) {
+function createServerConfig(serverArguments: string) {
+  return {
+    command: `node --import tsx dev/main.ts ${serverArguments}`,
+    cwd: SERVER_DIRECTORY,
+    env: { PORT: SERVER_PORT },
+    port: Number(SERVER_PORT),
+    timeout: SERVER_START_TIMEOUT_MS,
+  };
+}
+
+/** Serves a static export of the preview, and runs the dev server unless `serverArguments` is null. */
+export function createConfig(serverArguments: string | null, overrides: PlaywrightTestConfig) {
   return defineConfig(
     {
       // Tests share one database, and with it the cohort seats.
@@ -38,13 +49,7 @@ export function createConfig(serverArguments: string, overrides: PlaywrightTestC
           port: Number(PREVIEW_PORT),
           timeout: 600_000,
         },
-        {
-          command: `node --import tsx dev/main.ts ${serverArguments}`,
-          cwd: `${ROOT_DIRECTORY}/server`,
-          env: { PORT: SERVER_PORT },
-          port: Number(SERVER_PORT),
-          timeout: 300_000,
-        },
+        ...(serverArguments === null ? [] : [createServerConfig(serverArguments)]),
       ],
     },
     overrides,

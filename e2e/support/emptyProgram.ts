@@ -1,14 +1,13 @@
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFileSync } from 'node:child_process';
 
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
-import { ROOT_DIRECTORY, SERVER_PORT } from './environment';
+import { runWithDevServer, SERVER_DIRECTORY } from './devServer';
+import { SERVER_PORT } from './environment';
 import { expect, test as base } from './fixtures';
 
 const PORT = String(Number(SERVER_PORT) + 2);
 const API_URL = `http://localhost:${PORT}`;
 const DATABASE_SUFFIX = 'e2e_setup';
-const SERVER_DIRECTORY = `${ROOT_DIRECTORY}/server`;
 
 function runServerScript(scriptArguments: string[], environment: Record<string, string> = {}): string {
   return execFileSync(process.execPath, ['--import', 'tsx', ...scriptArguments], {
@@ -41,23 +40,6 @@ const emptyProgram = {
 /** Adds a second dev server with an empty database, since other flows leave accounts in the shared one. */
 export const test = base.extend<{ emptyProgram: typeof emptyProgram }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  emptyProgram: async ({}, use) => {
-    const server = spawn(
-      process.execPath,
-      ['--import', 'tsx', 'dev/main.ts', '--scratch', DATABASE_SUFFIX, '--no-seed'],
-      {
-        cwd: SERVER_DIRECTORY,
-        env: { ...process.env, PORT },
-        stdio: ['ignore', 'ignore', 'inherit'],
-      },
-    );
-    const exit = once(server, 'exit');
-    try {
-      await expect(() => fetch(`${API_URL}/health`)).toPass({ timeout: 60_000, intervals: [250] });
-      await use(emptyProgram);
-    } finally {
-      server.kill();
-      await exit;
-    }
-  },
+  emptyProgram: ({}, use) =>
+    runWithDevServer(PORT, ['--scratch', DATABASE_SUFFIX, '--no-seed'], () => use(emptyProgram)),
 });

@@ -13,10 +13,11 @@ interface DayStripProps {
   onChange: (date: string) => void;
   /** Dates that show a dot. */
   markedDates?: readonly string[];
+  /** The date that is outlined. Default: the phone's. */
+  today?: string;
 }
 
-export function DayStrip({ dates, value, onChange, markedDates = [] }: DayStripProps) {
-  const today = toLocalDate();
+export function DayStrip({ dates, value, onChange, markedDates = [], today = toLocalDate() }: DayStripProps) {
   return (
     <View role="tablist" style={styles.strip}>
       {dates.map((date) => {

@@ -9,6 +9,7 @@ import {
   listRosterMembersOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
+import { showToast } from '../components';
 import { getHabitHistoryOptions } from './useHabits';
 
 /** Members' logs raise no event for staff, so an open roster polls. */
@@ -37,7 +38,10 @@ export function useConfirmPlan() {
   const queryClient = useQueryClient();
   return useMutation({
     ...confirmPlanMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['getMemberOverview', 'listRosterMembers']),
+    onSuccess() {
+      showToast('Plan confirmed. She has been notified.');
+      return invalidateOperations(queryClient, ['getMemberOverview', 'listRosterMembers']);
+    },
   });
 }
 

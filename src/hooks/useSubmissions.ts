@@ -17,6 +17,9 @@ import { uploadQueue } from '../offline/uploadQueue';
 import { showErrorToast } from './showErrorToast';
 import { usePagedQuery } from './usePagedQuery';
 
+/** A lead gets no event for other coaches' submissions, so the count polls. */
+const COUNT_REFETCH_INTERVAL_MS = 60_000;
+
 /** A member's submissions, newest first. One that this phone is still sending is in `uploads` instead. */
 export function useSubmissions(memberId: string, kind: MediaSubmission['kind']) {
   const query = usePagedQuery(listSubmissionsInfiniteOptions({ path: { memberId }, query: { kind } }));
@@ -63,7 +66,12 @@ export function useReviewQueue() {
 }
 
 export function usePendingReviewCount(): number {
-  return useQuery(listReviewQueueOptions({ query: { limit: 1 } })).data?.totalCount ?? 0;
+  return (
+    useQuery({
+      ...listReviewQueueOptions({ query: { limit: 1 } }),
+      refetchInterval: COUNT_REFETCH_INTERVAL_MS,
+    }).data?.totalCount ?? 0
+  );
 }
 
 export function useReviewSubmission() {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Membership, TeamMember } from '../../api/generated';
@@ -9,6 +10,7 @@ import { CoachSheet } from './CoachSheet';
 
 export function MemberAssignment({ membership }: { membership: Membership }) {
   const { id: memberId, coach, cohortId, status, welcomeSessionAt, intakeSubmittedAt } = membership;
+  const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'coach' | 'cohort'>();
   const assignCoach = useAssignCoach();
 
@@ -45,6 +47,12 @@ export function MemberAssignment({ membership }: { membership: Membership }) {
             onPress={() => setOpenSheet('cohort')}
           />
         )}
+        <ListRow
+          icon="clipboard"
+          iconTone="blue"
+          title="Plan and logs"
+          onPress={() => navigation.navigate('MemberDetail', { memberId }, { pop: true })}
+        />
       </RowGroup>
       <CoachSheet
         isVisible={openSheet === 'coach'}

@@ -9,7 +9,7 @@ import { CoachSheet } from './CoachSheet';
 import { countLoad, ROLE_LABELS } from './roles';
 import { RoleSheet } from './RoleSheet';
 
-export function TeamMemberActions({ staff }: { staff: TeamMember }) {
+export function TeamMemberActions({ staff, isLastAdmin }: { staff: TeamMember; isLastAdmin: boolean }) {
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'role' | 'transfer'>();
   const changeRole = useChangeRole();
@@ -51,10 +51,14 @@ export function TeamMemberActions({ staff }: { staff: TeamMember }) {
           icon="shield-checkmark"
           iconTone="violet"
           title="Role"
-          subtitle={ROLE_LABELS[staff.role]}
-          onPress={() => setOpenSheet('role')}
+          subtitle={
+            isLastAdmin
+              ? 'The only admin. Make someone else an admin before changing this.'
+              : ROLE_LABELS[staff.role]
+          }
+          onPress={isLastAdmin ? undefined : () => setOpenSheet('role')}
         />
-        {memberCount > 0 ? (
+        {memberCount > 0 && (
           <ListRow
             icon="swap-horizontal"
             iconTone="blue"
@@ -62,7 +66,8 @@ export function TeamMemberActions({ staff }: { staff: TeamMember }) {
             subtitle="Before she can leave the team"
             onPress={() => setOpenSheet('transfer')}
           />
-        ) : (
+        )}
+        {memberCount === 0 && !isLastAdmin && (
           <ListRow
             icon="person-remove"
             iconTone="error"

@@ -25,6 +25,8 @@ export function TeamMemberScreen({ route }: StaticScreenProps<{ staffId: string 
   const membersQuery = useMemberships({ coachId: staffId });
   const staff = teamQuery.data?.staff.find(({ id }) => id === staffId);
 
+  const adminCount = teamQuery.data?.staff.filter(({ role }) => role === 'admin').length;
+
   if (!staff) {
     return (
       <Screen>
@@ -57,7 +59,7 @@ export function TeamMemberScreen({ route }: StaticScreenProps<{ staffId: string 
             <StatTile value={staff.onboardingCount} label="onboarding" tone="blue" />
             <StatTile value={staff.lapsedCount} label="lapsed" tone="muted" />
           </Row>
-          <TeamMemberActions staff={staff} />
+          <TeamMemberActions staff={staff} isLastAdmin={staff.role === 'admin' && adminCount === 1} />
           {membersQuery.data?.length !== 0 && <SectionHeader title="Her members" />}
         </>
       }

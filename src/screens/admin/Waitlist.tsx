@@ -1,18 +1,21 @@
 import type { Membership } from '../../api/generated';
-import { Banner, Button, ErrorBanner, RowGroup, SectionHeader } from '../../components';
+import { Banner, Button, ErrorBanner, ListRow, RowGroup, SectionHeader } from '../../components';
 import { useSeatWaitlist } from '../../hooks/useProgramOverview';
 import { formatShortDate } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { MembershipRow } from './MembershipRow';
 
+const MAX_VISIBLE_MEMBER_COUNT = 5;
+
 export function Waitlist({ waitlist, freeSeatCount }: { waitlist: Membership[]; freeSeatCount: number }) {
   const seatWaitlist = useSeatWaitlist();
+  const hiddenCount = waitlist.length - MAX_VISIBLE_MEMBER_COUNT;
 
   return (
     <>
       <SectionHeader title="Waitlist" />
       <RowGroup>
-        {waitlist.map((membership) => (
+        {waitlist.slice(0, MAX_VISIBLE_MEMBER_COUNT).map((membership) => (
           <MembershipRow
             key={membership.id}
             membership={membership}
@@ -23,6 +26,14 @@ export function Waitlist({ waitlist, freeSeatCount }: { waitlist: Membership[]; 
             }
           />
         ))}
+        {hiddenCount > 0 && (
+          <ListRow
+            icon="people"
+            iconTone="muted"
+            title={`${hiddenCount} more waiting`}
+            subtitle="Find anyone under Members"
+          />
+        )}
       </RowGroup>
       <ErrorBanner error={seatWaitlist.error} />
       {freeSeatCount > 0 ? (

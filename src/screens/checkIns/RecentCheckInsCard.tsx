@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Card, CardHeader, QueryView, RowGroup, SkeletonCards } from '../../components';
+import { Card, CardHeader, RowGroup } from '../../components';
 import { useCheckIns } from '../../hooks/useCheckIns';
+import { CardFallback } from '../submissions/CardFallback';
 import { CheckInRow } from './CheckInRow';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -11,7 +12,7 @@ export function RecentCheckInsCard({ memberId }: { memberId: string }) {
   const query = useCheckIns(memberId);
   const hasMore = (query.data?.length ?? 0) > PREVIEW_ROW_COUNT;
   return (
-    <Card style={{ gap: 0 }}>
+    <Card style={query.data && { gap: 0 }}>
       <CardHeader
         title="Check-ins"
         subtitle={query.data?.length === 0 ? 'None yet. She is asked for one every 7 days.' : undefined}
@@ -21,15 +22,15 @@ export function RecentCheckInsCard({ memberId }: { memberId: string }) {
             : undefined
         }
       />
-      <QueryView query={query} skeleton={<SkeletonCards heights={[120]} />}>
-        {(checkIns) => (
-          <RowGroup variant="plain">
-            {checkIns.slice(0, PREVIEW_ROW_COUNT).map((checkIn) => (
-              <CheckInRow key={checkIn.id} memberId={memberId} checkIn={checkIn} />
-            ))}
-          </RowGroup>
-        )}
-      </QueryView>
+      {query.data ? (
+        <RowGroup variant="plain">
+          {query.data.slice(0, PREVIEW_ROW_COUNT).map((checkIn) => (
+            <CheckInRow key={checkIn.id} memberId={memberId} checkIn={checkIn} />
+          ))}
+        </RowGroup>
+      ) : (
+        <CardFallback query={query} skeletonHeight={120} />
+      )}
     </Card>
   );
 }

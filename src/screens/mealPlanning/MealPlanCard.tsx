@@ -11,10 +11,8 @@ import {
   Chip,
   ErrorBanner,
   ListRow,
-  QueryView,
   requestConfirmation,
   RowGroup,
-  SkeletonCards,
   TextDisc,
 } from '../../components';
 import { useGenerateMealPlan, useMealPlanWeek } from '../../hooks/useMealPlanning';
@@ -22,7 +20,9 @@ import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates'
 import { formatKcal } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { WeekPager } from '../meals/WeekPager';
+import { CardFallback } from '../submissions/CardFallback';
 import { describeMisses, getDayStatus } from './dayStatus';
+import { ExtendPlanButton } from './ExtendPlanButton';
 import { hasDraft, PublishButton } from './PublishButton';
 import { WeekMenu } from './WeekMenu';
 
@@ -49,14 +49,27 @@ export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
       {shownFrom && (
         <WeekPager from={shownFrom} onShift={(dayCount) => setFrom(addDaysToDate(shownFrom, dayCount))} />
       )}
-      <QueryView query={query} skeleton={<SkeletonCards heights={[52, 52, 52]} />}>
-        {(data) => <WeekOverview key={data.from} memberId={memberId} firstName={firstName} week={data} />}
-      </QueryView>
+      {week ? (
+        <WeekOverview
+          key={week.from}
+          memberId={memberId}
+          firstName={firstName}
+          week={week}
+          onShowWeek={setFrom}
+        />
+      ) : (
+        <CardFallback query={query} skeletonHeight={180} />
+      )}
     </Card>
   );
 }
 
-function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week: MealPlanWeek }) {
+interface WeekOverviewProps extends MealPlanCardProps {
+  week: MealPlanWeek;
+  onShowWeek: (from: string) => void;
+}
+
+function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewProps) {
   const navigation = useNavigation();
   const generate = useGenerateMealPlan();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -86,6 +99,13 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
         No meals were planned for these days.
       </AppText>
     );
+  if (isEmpty && week.days.some(({ target }) => !target)) {
+    return (
+      <AppText tone="muted" align="center">
+        Save her daily targets first. Her meals are drafted to fit them.
+      </AppText>
+    );
+  }
   if (isEmpty) {
     return (
       <>
@@ -130,6 +150,7 @@ function WeekOverview({ memberId, firstName, week }: MealPlanCardProps & { week:
       </RowGroup>
       <ErrorBanner error={generate.error} />
       <PublishButton memberId={memberId} firstName={firstName} week={week} />
+      <ExtendPlanButton memberId={memberId} week={week} onShowWeek={onShowWeek} />
       {isEditable && (
         <Button
           label="Draft again"

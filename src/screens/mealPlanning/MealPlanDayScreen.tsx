@@ -1,4 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import type { MealPlanDay, MealPlanMeal, MealPlanWeek, MealSlot } from '../../api/generated';
@@ -38,7 +39,13 @@ export function MealPlanDayScreen({ route }: StaticScreenProps<Params>) {
   return (
     <Screen
       header={
-        <DayStrip dates={listDates(from, 7)} value={date} markedDates={draftDates} onChange={setDate} />
+        <DayStrip
+          dates={listDates(from, 7)}
+          value={date}
+          today={week?.today}
+          markedDates={draftDates}
+          onChange={setDate}
+        />
       }
       footer={
         week && hasDraft(week) && <PublishButton memberId={memberId} firstName={firstName} week={week} />
@@ -104,7 +111,10 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
   return (
     <>
       <Card>
-        <CardHeader title={formatRelativeDay(day.date)} trailing={status && <Chip {...status} />} />
+        <CardHeader
+          title={formatRelativeDay(day.date, parseISO(week.today))}
+          trailing={status && <Chip {...status} />}
+        />
         <TargetComparison macros={day.totals} target={day.target} />
         {day.misses.length > 0 && (
           <AppText variant="caption" tone="amber">

@@ -1,20 +1,13 @@
 import { useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import {
-  AppText,
-  Card,
-  CardHeader,
-  DailyBarChart,
-  DayStrip,
-  QueryView,
-  SkeletonCards,
-} from '../../components';
+import { AppText, Card, CardHeader, DailyBarChart, DayStrip } from '../../components';
 import { useMemberDays } from '../../hooks/useRoster';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { calculateKcal, sumMacros } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { WeekPager } from '../meals/WeekPager';
+import { CardFallback } from '../submissions/CardFallback';
 import { FoodDay } from './FoodDay';
 
 const DAY_COUNT = 7;
@@ -66,11 +59,18 @@ export function FoodWeek({ memberId, today }: { memberId: string; today: string 
       <Card>
         <CardHeader title="Calories against target" />
         <WeekPager from={from} onShift={shiftWeek} isLastWeek={to >= today} />
-        <QueryView query={query} skeleton={<SkeletonCards heights={[160]} />}>
-          {(days) => <WeekChart days={days} today={today} />}
-        </QueryView>
+        {query.data ? (
+          <WeekChart days={query.data} today={today} />
+        ) : (
+          <CardFallback query={query} skeletonHeight={160} />
+        )}
       </Card>
-      <DayStrip dates={listDates(from, DAY_COUNT)} value={selectedDate} onChange={setSelectedDate} />
+      <DayStrip
+        dates={listDates(from, DAY_COUNT)}
+        today={today}
+        value={selectedDate}
+        onChange={setSelectedDate}
+      />
       {selectedDay && (
         <Card>
           <FoodDay day={selectedDay} />

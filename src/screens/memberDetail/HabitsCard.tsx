@@ -1,20 +1,19 @@
 import { useState } from 'react';
 
 import type { HabitKey } from '../../api/generated';
-import { Card, CardHeader, QueryView, SegmentedControl, SkeletonCards } from '../../components';
+import { Card, CardHeader, SegmentedControl } from '../../components';
 import { HABIT_HISTORY_DAYS } from '../../hooks/useHabits';
 import { useMemberHabits } from '../../hooks/useRoster';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
 import { HabitChart } from '../habits/HabitChart';
+import { CardFallback } from '../submissions/CardFallback';
 
 /** Weight has its own card, with the trend. */
 const HABIT_OPTIONS = HABIT_KEYS.filter((key) => key !== 'weight_kg').map((value) => ({
   value,
   label: HABIT_NAMES[value],
 }));
-
-const skeleton = <SkeletonCards heights={[160]} />;
 
 export function HabitsCard({ memberId, today }: { memberId: string; today: string }) {
   const [habitKey, setHabitKey] = useState<HabitKey>('water_ml');
@@ -24,13 +23,16 @@ export function HabitsCard({ memberId, today }: { memberId: string; today: strin
     <Card>
       <CardHeader title={`Habits · ${HABIT_HISTORY_DAYS} days`} />
       <SegmentedControl options={HABIT_OPTIONS} value={habitKey} onChange={setHabitKey} />
-      <QueryView query={settingsQuery} skeleton={skeleton}>
-        {({ goals }) => (
-          <QueryView query={entriesQuery} skeleton={skeleton}>
-            {(entries) => <HabitChart habitKey={habitKey} dates={dates} entries={entries} goals={goals} />}
-          </QueryView>
-        )}
-      </QueryView>
+      {entriesQuery.data && settingsQuery.data ? (
+        <HabitChart
+          habitKey={habitKey}
+          dates={dates}
+          entries={entriesQuery.data}
+          goals={settingsQuery.data.goals}
+        />
+      ) : (
+        <CardFallback query={entriesQuery.data ? settingsQuery : entriesQuery} skeletonHeight={160} />
+      )}
     </Card>
   );
 }

@@ -40,8 +40,8 @@ export function MissingIntakeState() {
   );
 }
 
-export function IntakeCard({ member: { intake, email } }: { member: MemberOverview }) {
-  const { units } = useAccount();
+export function IntakeCard({ member: { intake, email, coach } }: { member: MemberOverview }) {
+  const { id: staffId, units } = useAccount();
   if (!intake) {
     return (
       <Card>
@@ -49,7 +49,10 @@ export function IntakeCard({ member: { intake, email } }: { member: MemberOvervi
       </Card>
     );
   }
-  const answers = [...listAnswers(intake, units), ['Email', email]].filter(([, answer]) => answer);
+  const otherCoachName = coach?.id === staffId ? undefined : coach?.displayName;
+  const answers = [...listAnswers(intake, units), ['Email', email], ['Coach', otherCoachName]].filter(
+    ([, answer]) => answer,
+  );
   return (
     <Card style={styles.card}>
       <CardHeader title="Intake" subtitle={`Sent ${formatDateWithYear(intake.submittedAt)}`} />

@@ -59,6 +59,13 @@ test('confirming a plan without meals asks first', async () => {
   expect(requests).toEqual([]);
 });
 
+test("a lapsed member's plan cannot be edited", async () => {
+  await renderMember('plan', { status: 'lapsed' });
+
+  expect(await screen.findByText('Her plan is on hold')).toBeOnTheScreen();
+  expect(screen.queryByText('Daily targets')).toBeNull();
+});
+
 test('a note is saved from the overview', async () => {
   mockApi('get', '/members/:memberId/staff-notes', { items: [], nextCursor: null });
   const requests = mockApi('post', '/members/:memberId/staff-notes', {});

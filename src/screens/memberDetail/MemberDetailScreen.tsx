@@ -48,10 +48,15 @@ function useMemberHeader(member: MemberOverview | undefined): void {
 
 type MemberDetailParams = { memberId: string; tab?: MemberTab };
 
-export function MemberDetailScreen({ route }: StaticScreenProps<MemberDetailParams>) {
+/** Keyed by member, since a link can replace `memberId` while the screen holds unsaved targets. */
+export function MemberDetailScreen({ route: { params } }: StaticScreenProps<MemberDetailParams>) {
+  return <MemberDetail key={params.memberId} {...params} />;
+}
+
+function MemberDetail({ memberId, tab: requestedTab }: MemberDetailParams) {
   const navigation = useNavigation<NavigationProp<{ MemberDetail: MemberDetailParams }, 'MemberDetail'>>();
   const queryClient = useQueryClient();
-  const query = useMemberOverview(route.params.memberId);
+  const query = useMemberOverview(memberId);
   const isGone = getProblemCode(query.error) === 'not_found';
   const member = isGone ? undefined : query.data;
   // Owned here so that unsaved targets survive a change of tab.
@@ -61,7 +66,7 @@ export function MemberDetailScreen({ route }: StaticScreenProps<MemberDetailPara
   useRefetchOnFocus(query.refetch);
   useRefetchAfterMutations(query.refetch);
 
-  const tab = MEMBER_TABS.find(({ value }) => value === route.params.tab)?.value ?? 'overview';
+  const tab = MEMBER_TABS.find(({ value }) => value === requestedTab)?.value ?? 'overview';
   const selectTab = (nextTab: MemberTab) => navigation.setParams({ tab: nextTab });
   const refreshCards = () => queryClient.refetchQueries({ type: 'active' });
 

@@ -7,6 +7,7 @@ import { WeightTrendCard } from '../progress/WeightTrendCard';
 import { IntakeCard } from './IntakeCard';
 import type { MemberTab } from './memberTabs';
 import { NeedsCard } from './NeedsCard';
+import { describeStart } from './PlanConfirmation';
 import { StaffNotesCard } from './StaffNotesCard';
 
 interface OverviewTabProps {
@@ -21,6 +22,9 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
     <Screen onRefresh={onRefresh}>
       {member.status === 'lapsed' && (
         <Banner title="Her subscription has ended." message="She can only read her history." />
+      )}
+      {member.status === 'onboarding' && member.intake && (
+        <Banner tone="blue" icon="calendar" message={describeStart(member)} />
       )}
       <NeedsCard member={member} onSelectTab={onSelectTab} />
       {member.status === 'active' && (

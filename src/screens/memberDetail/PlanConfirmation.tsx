@@ -14,7 +14,7 @@ function listPlanParts({ target, hasUpcomingMeals, hasUpcomingProgram }: MemberO
   ];
 }
 
-function describeStart({ welcomeSessionAt }: MemberOverview): string {
+export function describeStart({ welcomeSessionAt }: MemberOverview): string {
   if (!welcomeSessionAt) return "She's on the waitlist, and starts after her welcome session.";
   if (isPast(welcomeSessionAt)) return 'Her welcome session has passed, so she starts once you confirm.';
   return `She starts after her welcome session on ${formatDateTime(welcomeSessionAt)}.`;

@@ -1,7 +1,7 @@
 import { useFormState } from 'react-hook-form';
 
 import type { MemberOverview } from '../../api/generated';
-import { Button, ErrorBanner, Row, Screen, showToast } from '../../components';
+import { Button, Card, EmptyState, ErrorBanner, Row, Screen, showToast } from '../../components';
 import { useSaveMacroTarget } from '../../hooks/useMacroTargets';
 import { getFirstName } from '../../utils/names';
 import { MealPlanCard } from '../mealPlanning/MealPlanCard';
@@ -60,6 +60,22 @@ export function PlanTab({ member, targetForm, onRefresh }: PlanTabProps) {
     return (
       <Screen onRefresh={onRefresh}>
         <MissingIntakeState />
+      </Screen>
+    );
+  }
+
+  if (member.status === 'lapsed') {
+    return (
+      <Screen onRefresh={onRefresh}>
+        <Card>
+          <EmptyState
+            icon="pause"
+            tone="muted"
+            title="Her plan is on hold"
+            message="Her subscription has ended. You can plan for her again once she renews."
+          />
+        </Card>
+        <TargetHistoryCard memberId={memberId} />
       </Screen>
     );
   }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, Card, CardHeader, QueryView, SkeletonCards } from '../../components';
+import { Button, Card, CardHeader } from '../../components';
 import { useStaffNotes } from '../../hooks/useStaffNotes';
+import { CardFallback } from '../submissions/CardFallback';
 import { AddNoteSheet } from './AddNoteSheet';
 import { StaffNoteItem } from './StaffNoteItem';
 
@@ -11,6 +12,7 @@ const PREVIEW_NOTE_COUNT = 2;
 export function StaffNotesCard({ memberId }: { memberId: string }) {
   const navigation = useNavigation();
   const query = useStaffNotes(memberId);
+  const notes = query.data ?? [];
   const [isAdding, setIsAdding] = useState(false);
   return (
     <Card>
@@ -19,22 +21,18 @@ export function StaffNotesCard({ memberId }: { memberId: string }) {
         subtitle="Private. She never sees these."
         action={{ label: 'Add note', icon: 'add', onPress: () => setIsAdding(true) }}
       />
-      <QueryView query={query} skeleton={<SkeletonCards heights={[44]} />}>
-        {(notes) => (
-          <>
-            {notes.slice(0, PREVIEW_NOTE_COUNT).map((note) => (
-              <StaffNoteItem key={note.id} memberId={memberId} note={note} />
-            ))}
-            {notes.length > PREVIEW_NOTE_COUNT && (
-              <Button
-                variant="text"
-                label="All notes"
-                onPress={() => navigation.navigate('StaffNotes', { memberId })}
-              />
-            )}
-          </>
-        )}
-      </QueryView>
+      {!query.data && <CardFallback query={query} skeletonHeight={44} />}
+      {notes.slice(0, PREVIEW_NOTE_COUNT).map((note) => (
+        <StaffNoteItem key={note.id} memberId={memberId} note={note} />
+      ))}
+      {notes.length > PREVIEW_NOTE_COUNT && (
+        <Button
+          variant="text"
+          label="All notes"
+          onPress={() => navigation.navigate('StaffNotes', { memberId })}
+        />
+      )}
+
       <AddNoteSheet memberId={memberId} isVisible={isAdding} onClose={() => setIsAdding(false)} />
     </Card>
   );

@@ -12,6 +12,7 @@ import {
   SkeletonCards,
 } from '../../components';
 import { useModerationQueue } from '../../hooks/useModeration';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../theme';
 import { usePostMenu } from '../community/usePostMenu';
 import { FlaggedPostCard } from './FlaggedPostCard';
@@ -27,6 +28,7 @@ const TOOLS = [
 export function ModerationSegment() {
   const navigation = useNavigation();
   const query = useModerationQueue();
+  useRefetchOnFocus(query.refetch);
   const menu = usePostMenu();
   const { decide, getPendingDecision } = usePostDecision();
 

@@ -2,11 +2,21 @@ import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../api/generated';
-import { AppText, Button, DateField, ErrorBanner, showToast } from '../../components';
-import { useLocalToday } from '../../hooks/useLocalToday';
+import {
+  AppText,
+  Button,
+  DateField,
+  ErrorBanner,
+  QueryView,
+  showToast,
+  SkeletonCards,
+} from '../../components';
+
 import { useApplyTemplate, type TemplateTarget } from '../../hooks/useProgramTemplates';
+import { useMemberOverview } from '../../hooks/useRoster';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
+import { HealthNotice } from './HealthNotice';
 
 export function describeTemplate({ weekCount, workoutCount }: ProgramTemplateSummary): string {
   return `${formatCount(weekCount, 'week')} · ${formatCount(workoutCount, 'workout')}`;
@@ -15,11 +25,12 @@ export function describeTemplate({ weekCount, workoutCount }: ProgramTemplateSum
 interface ApplyTemplateFormProps {
   template: ProgramTemplateSummary;
   target: TemplateTarget;
+  /** The default for day 1: the member's local date, or the phone's for a cohort. */
+  today: string;
   onApplied: () => void;
 }
 
-export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplateFormProps) {
-  const today = useLocalToday();
+export function ApplyTemplateForm({ template, target, today, onApplied }: ApplyTemplateFormProps) {
   const [startDate, setStartDate] = useState(today);
   const apply = useApplyTemplate(target);
   const lastDayIndex = template.weekCount * daysInWeek - 1;
@@ -56,5 +67,21 @@ export function ApplyTemplateForm({ template, target, onApplied }: ApplyTemplate
       <ErrorBanner error={apply.error} />
       <Button label="Apply and notify" isLoading={apply.isPending} onPress={applyTemplate} />
     </>
+  );
+}
+
+export function MemberTemplateForm(formProps: Omit<ApplyTemplateFormProps, 'today'>) {
+  return (
+    <QueryView
+      query={useMemberOverview(formProps.target.id)}
+      skeleton={<SkeletonCards heights={[58, 110]} />}
+    >
+      {({ intake, today }) => (
+        <>
+          <HealthNotice intake={intake} />
+          <ApplyTemplateForm {...formProps} today={today} />
+        </>
+      )}
+    </QueryView>
   );
 }

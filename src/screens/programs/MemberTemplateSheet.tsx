@@ -4,7 +4,7 @@ import type { ProgramTemplateSummary } from '../../api/generated';
 import { Button, ListRow, Sheet, type SheetProps } from '../../components';
 import { useProgramTemplates, type TemplateTarget } from '../../hooks/useProgramTemplates';
 import { useMemberOverview } from '../../hooks/useRoster';
-import { ApplyTemplateForm, describeTemplate } from './ApplyTemplateForm';
+import { describeTemplate, MemberTemplateForm } from './ApplyTemplateForm';
 import { HealthNotice } from './HealthNotice';
 import { PagedRows } from './PagedRows';
 
@@ -24,34 +24,37 @@ export function MemberTemplateSheet({ member, ...sheetProps }: MemberTemplateShe
 function TemplateSteps({ target, onApplied }: { target: TemplateTarget; onApplied: () => void }) {
   const templates = useProgramTemplates();
   const [template, setTemplate] = useState<ProgramTemplateSummary | null>(null);
+  const intake = useMemberOverview(target.id).data?.intake;
+
+  if (template) {
+    return (
+      <>
+        <ListRow
+          icon="calendar"
+          title={template.title}
+          subtitle={describeTemplate(template)}
+          control={<Button label="Change" variant="text" onPress={() => setTemplate(null)} />}
+        />
+        <MemberTemplateForm template={template} target={target} onApplied={onApplied} />
+      </>
+    );
+  }
   return (
     <>
-      <HealthNotice intake={useMemberOverview(target.id).data?.intake} />
-      {template ? (
-        <>
+      <HealthNotice intake={intake} />
+      <PagedRows
+        query={templates}
+        emptyText="There are no programs yet. A program lead can build one under Content."
+        renderItem={(choice) => (
           <ListRow
+            key={choice.id}
             icon="calendar"
-            title={template.title}
-            subtitle={describeTemplate(template)}
-            control={<Button label="Change" variant="text" onPress={() => setTemplate(null)} />}
+            title={choice.title}
+            subtitle={`${describeTemplate(choice)}\n${choice.description}`.trim()}
+            onPress={() => setTemplate(choice)}
           />
-          <ApplyTemplateForm template={template} target={target} onApplied={onApplied} />
-        </>
-      ) : (
-        <PagedRows
-          query={templates}
-          emptyText="There are no programs yet. A program lead can build one under Content."
-          renderItem={(choice) => (
-            <ListRow
-              key={choice.id}
-              icon="calendar"
-              title={choice.title}
-              subtitle={`${describeTemplate(choice)}\n${choice.description}`.trim()}
-              onPress={() => setTemplate(choice)}
-            />
-          )}
-        />
-      )}
+        )}
+      />
     </>
   );
 }

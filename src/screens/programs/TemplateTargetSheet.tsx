@@ -14,12 +14,13 @@ import {
   Sheet,
 } from '../../components';
 import { useGroupSessions } from '../../hooks/useGroupSessions';
+import { useLocalToday } from '../../hooks/useLocalToday';
 import type { TemplateTarget } from '../../hooks/useProgramTemplates';
-import { useMemberOverview, useRoster } from '../../hooks/useRoster';
+import { useRoster } from '../../hooks/useRoster';
 import { formatShortDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
-import { ApplyTemplateForm, describeTemplate } from './ApplyTemplateForm';
-import { HealthNotice } from './HealthNotice';
+import { ApplyTemplateForm, describeTemplate, MemberTemplateForm } from './ApplyTemplateForm';
+
 import { PagedRows } from './PagedRows';
 
 const MAX_VISIBLE_MEMBER_COUNT = 8;
@@ -51,6 +52,7 @@ export function TemplateTargetSheet({
 }
 
 function TargetSteps({ template, onApplied }: { template: ProgramTemplateSummary; onApplied: () => void }) {
+  const today = useLocalToday();
   const [kind, setKind] = useState<TemplateTarget['kind']>('member');
   const [target, setTarget] = useState<TemplateTarget | null>(null);
 
@@ -62,8 +64,11 @@ function TargetSteps({ template, onApplied }: { template: ProgramTemplateSummary
           title={target.name}
           control={<Button label="Change" variant="text" onPress={() => setTarget(null)} />}
         />
-        {kind === 'member' && <MemberHealthNotice memberId={target.id} />}
-        <ApplyTemplateForm template={template} target={target} onApplied={onApplied} />
+        {kind === 'member' ? (
+          <MemberTemplateForm template={template} target={target} onApplied={onApplied} />
+        ) : (
+          <ApplyTemplateForm template={template} target={target} today={today} onApplied={onApplied} />
+        )}
       </>
     );
   }
@@ -80,10 +85,6 @@ function TargetSteps({ template, onApplied }: { template: ProgramTemplateSummary
       )}
     </>
   );
-}
-
-function MemberHealthNotice({ memberId }: { memberId: string }) {
-  return <HealthNotice intake={useMemberOverview(memberId).data?.intake} />;
 }
 
 function MemberChoices({ onPick }: PickTarget) {

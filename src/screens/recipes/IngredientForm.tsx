@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -36,13 +37,15 @@ const ingredientSchema = z.object({
 export function IngredientForm({
   choice,
   onSubmit,
+  onDirtyChange,
 }: {
   choice: IngredientChoice;
   onSubmit: (ingredient: RecipeIngredient, exclusionTags: CatalogIngredient['exclusionTags']) => void;
+  onDirtyChange: (isDirty: boolean) => void;
 }) {
   const { name, aisle, macrosPerUnit } = choice;
   const isUntagged = choice.quantity === undefined && choice.exclusionTags === undefined;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(ingredientSchema),
     defaultValues: {
       name,
@@ -53,6 +56,7 @@ export function IngredientForm({
     },
   });
   const unit = useWatch({ control, name: 'unit' });
+  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   return (
     <>

@@ -28,6 +28,7 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
   const { field, fieldState } = useController({ control: form.control, name: 'ingredients' });
   const ingredients = field.value;
   const [isOpen, setIsOpen] = useState(false);
+  const [isDirty, setIsDirty] = useState(false);
   const [editedIndex, setEditedIndex] = useState(0);
   const [choice, setChoice] = useState<IngredientChoice>();
 
@@ -82,8 +83,13 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
       <Sheet title="Add an ingredient" isVisible={isOpen && !choice} onClose={() => setIsOpen(false)}>
         <IngredientSearch onSelect={setChoice} />
       </Sheet>
-      <Sheet title="Ingredient" isVisible={isOpen && choice !== undefined} onClose={() => setIsOpen(false)}>
-        {choice && <IngredientForm choice={choice} onSubmit={saveIngredient} />}
+      <Sheet
+        title="Ingredient"
+        isVisible={isOpen && choice !== undefined}
+        hasUnsavedChanges={isDirty}
+        onClose={() => setIsOpen(false)}
+      >
+        {choice && <IngredientForm choice={choice} onSubmit={saveIngredient} onDirtyChange={setIsDirty} />}
       </Sheet>
     </Card>
   );

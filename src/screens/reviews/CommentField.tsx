@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { BareInput, Button, FieldMessage, fieldStyles, IconButton, Row, Stack } from '../../components';
+import { BareInput, Button, fieldStyles, IconButton, Row } from '../../components';
 import { spacing } from '../../theme';
 import { formatTimer } from '../../utils/units';
 import { MomentChip } from '../submissions/MomentChip';
@@ -11,52 +11,49 @@ const MAX_COMMENT_LENGTH = 2000;
 interface CommentFieldProps {
   draft: CommentDraft;
   label: string;
-  error?: string;
+  isInvalid: boolean;
   onChange: (draft: CommentDraft) => void;
   /** Present for a video, where a comment can refer to a position. */
   video?: { positionSeconds: number; pauseAndGetPosition: () => number; seekTo: (seconds: number) => void };
 }
 
-export function CommentField({ draft, label, error, onChange, video }: CommentFieldProps) {
+export function CommentField({ draft, label, isInvalid, onChange, video }: CommentFieldProps) {
   return (
-    <Stack gap="xs">
-      <View style={[fieldStyles.frame, styles.frame, error ? fieldStyles.invalid : null]}>
-        {video && (
-          <Row gap="lg" style={styles.moment}>
-            {draft.atSeconds === null ? (
-              <Button
-                variant="text"
-                icon="pin"
-                label={`Point to ${formatTimer(video.positionSeconds)}`}
-                onPress={() => onChange({ ...draft, atSeconds: video.pauseAndGetPosition() })}
+    <View style={[fieldStyles.frame, styles.frame, isInvalid && fieldStyles.invalid]}>
+      {video && (
+        <Row gap="lg" style={styles.moment}>
+          {draft.atSeconds === null ? (
+            <Button
+              variant="text"
+              icon="pin"
+              label={`Point to ${formatTimer(video.positionSeconds)}`}
+              onPress={() => onChange({ ...draft, atSeconds: video.pauseAndGetPosition() })}
+            />
+          ) : (
+            <>
+              <MomentChip atSeconds={draft.atSeconds} onSeek={video.seekTo} />
+              <IconButton
+                icon="close"
+                label="Remove the time"
+                variant="plain"
+                tone="muted"
+                size={20}
+                onPress={() => onChange({ ...draft, atSeconds: null })}
               />
-            ) : (
-              <>
-                <MomentChip atSeconds={draft.atSeconds} onSeek={video.seekTo} />
-                <IconButton
-                  icon="close"
-                  label="Remove the time"
-                  variant="plain"
-                  tone="muted"
-                  size={20}
-                  onPress={() => onChange({ ...draft, atSeconds: null })}
-                />
-              </>
-            )}
-          </Row>
-        )}
-        <BareInput
-          multiline
-          aria-label={label}
-          placeholder={label}
-          maxLength={MAX_COMMENT_LENGTH}
-          value={draft.text}
-          onChangeText={(text) => onChange({ ...draft, text })}
-          style={[styles.input, !video && styles.inputWithoutMoment]}
-        />
-      </View>
-      <FieldMessage error={error} />
-    </Stack>
+            </>
+          )}
+        </Row>
+      )}
+      <BareInput
+        multiline
+        aria-label={label}
+        placeholder={label}
+        maxLength={MAX_COMMENT_LENGTH}
+        value={draft.text}
+        onChangeText={(text) => onChange({ ...draft, text })}
+        style={[styles.input, !video && styles.inputWithoutMoment]}
+      />
+    </View>
   );
 }
 

@@ -3,6 +3,7 @@ import { differenceInHours } from 'date-fns';
 
 import type { MediaSubmission } from '../../api/generated';
 import { Avatar, Chip, EmptyState, ListRow, ListScreen, SectionHeader } from '../../components';
+import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { usePendingReviewCount, useReviewQueue } from '../../hooks/useSubmissions';
 import { formatRelativeTime } from '../../utils/dates';
 import { getSubmissionTitle } from '../submissions/submissionText';
@@ -11,6 +12,8 @@ const OVERDUE_HOURS = 24;
 
 export function ReviewQueueScreen() {
   const query = useReviewQueue();
+  // Only a member's own coach is notified of a submission, so a lead's queue gets no event.
+  useRefetchOnFocus(query.refetch);
   const pendingCount = usePendingReviewCount();
   const loadedCount = query.data?.length ?? 0;
 

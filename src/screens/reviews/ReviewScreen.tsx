@@ -4,6 +4,7 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import type { GetSubmissionResponse } from '../../api/generated';
 import {
   Avatar,
+  Banner,
   Button,
   ErrorBanner,
   IconButton,
@@ -90,6 +91,9 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
     <Screen
       footer={
         <>
+          {hasTriedToSend && comments.length === 0 && (
+            <Banner tone="error" message="Write a comment first." />
+          )}
           <ErrorBanner error={review.error} />
           <Button
             label={nextId ? 'Send and open next' : 'Send feedback'}
@@ -122,9 +126,7 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
           key={draft.id}
           draft={draft}
           label={index === 0 ? 'Your feedback' : `Comment ${index + 1}`}
-          error={
-            index === 0 && hasTriedToSend && comments.length === 0 ? 'Write a comment first.' : undefined
-          }
+          isInvalid={hasTriedToSend && comments.length === 0}
           onChange={updateDraft}
           video={isFormCheck ? video : undefined}
         />

@@ -52,6 +52,8 @@ export function RosterScreen() {
     if (filter === 'checkIns' && checkInNeed) {
       return navigation.navigate('CheckInReview', { memberId, checkInId: checkInNeed.checkInId });
     }
+    if (filter === 'messages') return navigation.navigate('Thread', { memberId });
+    if (filter === 'reviews') return navigation.navigate('MemberDetail', { memberId, tab: 'photos' });
     const needsPlan = filter === 'plans' || findNeed(member, 'plan_to_confirm');
     navigation.navigate('MemberDetail', { memberId, tab: needsPlan ? 'plan' : 'overview' });
   }
@@ -97,6 +99,7 @@ export function RosterScreen() {
               <StatTile
                 value={summary.reviewCount}
                 label="to review"
+                onPress={() => navigation.navigate('Tabs', { screen: 'Reviews' })}
                 tone={summary.reviewCount > 0 ? 'amber' : 'muted'}
               />
               <StatTile

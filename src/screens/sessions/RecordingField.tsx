@@ -1,11 +1,15 @@
+import { useState } from 'react';
+
 import type { GroupSessionDetail } from '../../api/generated';
 import { getErrorMessage } from '../../api/problemMessages';
-import { Banner, Button, requestConfirmation, showToast } from '../../components';
+import { Banner, Button, requestConfirmation, showToast, useDiscardGuard } from '../../components';
 import { UploadField } from '../../components/media/UploadField';
 import { useSaveRecording } from '../../hooks/useGroupSessions';
 
 export function RecordingField({ session }: { session: GroupSessionDetail }) {
   const { mutate, variables, error } = useSaveRecording();
+  const [isUploading, setIsUploading] = useState(false);
+  useDiscardGuard(isUploading);
 
   function saveRecording(mediaId: string | null): void {
     mutate(
@@ -31,6 +35,7 @@ export function RecordingField({ session }: { session: GroupSessionDetail }) {
         label="Recording"
         value={session.recording}
         onChange={({ id }) => saveRecording(id)}
+        onUploadingChange={setIsUploading}
       />
       {error && (
         <Banner
