@@ -2,9 +2,11 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import packageJson from '../package.json' with { type: 'json' };
 import { parseDevConfig } from './devConfig.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const RELEASE_NODE_ARGUMENTS = packageJson.scripts.start.split(' ').slice(1);
 
 export interface ListeningProcess {
   url: string;
@@ -51,7 +53,7 @@ export function startReleaseProcess(
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ListeningProcess> {
   const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET } = parseDevConfig({ DATABASE_URL: databaseUrl });
-  return startListeningProcess(['dist/main.js'], {
+  return startListeningProcess(RELEASE_NODE_ARGUMENTS, {
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,
