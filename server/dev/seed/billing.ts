@@ -6,11 +6,11 @@ import { grantComplimentaryAccess } from '../../src/services/billing/complimenta
 import { applySnapshot } from '../../src/services/billing/snapshots.js';
 import type { DevContext } from '../fakeAdapters.js';
 import type { StoreAction } from '../fakeStore/lifecycle.js';
+import { createPastContext } from './history.js';
 import type { DemoSeed } from './index.js';
 
 function rewindClock(context: DevContext, dayCount: number): DevContext {
-  const pastTime = subDays(context.clock.now(), dayCount);
-  return { ...context, clock: { now: () => pastTime } };
+  return createPastContext(context, subDays(context.clock.now(), dayCount));
 }
 
 async function advanceSubscription(context: DevContext, memberId: string, action: StoreAction) {

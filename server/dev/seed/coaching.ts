@@ -4,7 +4,7 @@ import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { suggestTarget } from '../../src/domain/macroTargets.js';
 import { getBodyProfile } from '../../src/services/macroTargets.js';
-import { getMemberToday } from './history.js';
+import { getMemberToday } from '../../src/services/members.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS } from './people.js';
 
@@ -42,16 +42,14 @@ const seedStaffNotes: DemoSeed = async ({ db, clock }, { members, staff }) => {
     [members.jade, staff.dana, 9, 'Works night shifts every third week, and logging drops then.'],
     [members.tess, staff.dana, 1, 'Baby is five months old. Her midwife has cleared her for strength work.'],
   ] as const;
-  await db
-    .insert(staffNotes)
-    .values(
-      notes.map(([member, author, daysAgo, body]) => ({
-        memberId: member.id,
-        authorId: author.id,
-        createdAt: subDays(clock.now(), daysAgo),
-        body,
-      })),
-    );
+  await db.insert(staffNotes).values(
+    notes.map(([member, author, daysAgo, body]) => ({
+      memberId: member.id,
+      authorId: author.id,
+      createdAt: subDays(clock.now(), daysAgo),
+      body,
+    })),
+  );
 };
 
 export const seedCoaching: DemoSeed = async (context, people) => {

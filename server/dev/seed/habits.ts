@@ -2,7 +2,8 @@ import { habitEntries, healthConnections, reminders } from '../../src/db/schema/
 import { countDaysBetween, type LocalDate } from '../../src/domain/dates.js';
 import type { HabitKey } from '../../src/domain/enums.js';
 import { getIntake } from '../../src/services/intakes.js';
-import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
+import { getMemberToday } from '../../src/services/members.js';
+import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 
@@ -10,21 +11,25 @@ type DemoEntry = [habitKey: HabitKey, value: number, source: 'manual' | 'health'
 
 const WEIGHT_CHANGE_KG_PER_DAY = { lose: -0.05, maintain: 0, recomp: -0.01, gain: 0.025 };
 
-const roundTo = (value: number, step: number) => Number((Math.round(value / step) * step).toFixed(1));
+const roundToStep = (value: number, step: number) => Number((Math.round(value / step) * step).toFixed(1));
 
 function createPastEntries(member: DemoMember, date: LocalDate, trendWeightKg: number): DemoEntry[] {
-  const draw = (key: string) => drawNumber(member.email, date, key);
-  const meetsWaterGoal = draw('waterGoal') < member.diligence;
+  const drawFraction = (key: string) => drawNumber(member.email, date, key);
+  const meetsWaterGoal = drawFraction('waterGoal') < member.diligence;
   const entries: DemoEntry[] = [
-    ['water_ml', roundTo((meetsWaterGoal ? 2000 : 1000) + draw('water') * 700, 250), 'manual'],
-    ['steps', Math.round(3500 + member.diligence * 2500 + draw('steps') * 5500), 'health'],
-    ['sleep_min', Math.round(385 + draw('sleep') * 135), 'wearable'],
+    ['water_ml', roundToStep((meetsWaterGoal ? 2000 : 1000) + drawFraction('water') * 700, 250), 'manual'],
+    ['steps', Math.round(3500 + member.diligence * 2500 + drawFraction('steps') * 5500), 'health'],
+    ['sleep_min', Math.round(385 + drawFraction('sleep') * 135), 'wearable'],
   ];
-  if (draw('hasWeight') < member.diligence * 0.85) {
-    entries.push(['weight_kg', roundTo(trendWeightKg + (draw('weight') - 0.5) * 0.8, 0.1), 'manual']);
+  if (drawFraction('hasWeight') < member.diligence * 0.85) {
+    entries.push([
+      'weight_kg',
+      roundToStep(trendWeightKg + (drawFraction('weight') - 0.5) * 0.8, 0.1),
+      'manual',
+    ]);
   }
-  if (draw('hasMood') < member.diligence * 0.8)
-    entries.push(['mood_1_5', Math.round(2.3 + draw('mood') * 2.7), 'manual']);
+  if (drawFraction('hasMood') < member.diligence * 0.8)
+    entries.push(['mood_1_5', Math.round(2.3 + drawFraction('mood') * 2.7), 'manual']);
   return entries;
 }
 
@@ -33,7 +38,7 @@ function createTodayEntries(trendWeightKg: number): DemoEntry[] {
     ['water_ml', 1250, 'manual'],
     ['steps', 6240, 'health'],
     ['sleep_min', 440, 'wearable'],
-    ['weight_kg', roundTo(trendWeightKg, 0.1), 'manual'],
+    ['weight_kg', roundToStep(trendWeightKg, 0.1), 'manual'],
   ];
 }
 

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { addLocalDays, listDates, type LocalDate, toLocalDate } from '../../src/domain/dates.js';
+import { addLocalDays, listDates, type LocalDate } from '../../src/domain/dates.js';
+import { getMemberToday } from '../../src/services/members.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 
@@ -8,16 +9,12 @@ export function drawNumber(...keys: (string | number)[]): number {
   return hash('sha256', keys.join(':'), 'buffer').readUInt32BE() / 2 ** 32;
 }
 
-export function getMemberToday({ clock }: DevContext, member: DemoMember): LocalDate {
-  return toLocalDate(clock.now(), member.timezone);
-}
-
-/** The dates on which she has logs, oldest first. Includes today unless she has gone silent. */
+/** The dates on which she has logs, oldest first. Ends `daysSinceLastLog` days before her today. */
 export function listLoggedDates(context: DevContext, member: DemoMember): LocalDate[] {
   const today = getMemberToday(context, member);
   return listDates({
     from: addLocalDays(today, -DEMO_HISTORY_DAYS),
-    to: addLocalDays(today, -member.silentDayCount),
+    to: addLocalDays(today, -member.daysSinceLastLog),
   });
 }
 

@@ -1,3 +1,4 @@
+import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
@@ -6,11 +7,9 @@ import { recordRead } from '../../src/services/messages/receipts.js';
 import { postPlanUpdate, storeMessage } from '../../src/services/messages/sending.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { seedGroupSessions } from './groupSessions.js';
+import { createPastContext } from './history.js';
 import type { DemoSeed } from './index.js';
 import type { DemoPeople } from './people.js';
-
-const HOUR = 60;
-const DAY = 24 * HOUR;
 
 /** `plan` posts a meal plan card from her coach. */
 type DemoMessage = [ageMinutes: number, author: 'member' | 'coach' | 'lead' | 'plan', body?: string];
@@ -25,12 +24,20 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
   maya: {
     isUnread: true,
     messages: [
-      [41 * DAY, 'coach', 'Welcome to Sorrel, Maya! Your first week is ready. Ask me anything, any time.'],
-      [41 * DAY - 30, 'member', "Thank you! A bit nervous, but I'm in."],
-      [20 * DAY, 'member', 'My knee grumbled on the lunges today. Should I skip them?'],
-      [20 * DAY - 50, 'coach', 'Swap them for glute bridges this week, and stop anything that feels sharp.'],
-      [8 * DAY, 'lead', "Rosa here. Five weeks without missing a workout! I'm so proud of you."],
-      [8 * DAY - 20, 'member', 'That made my day, thank you'],
+      [
+        41 * minutesInDay,
+        'coach',
+        'Welcome to Sorrel, Maya! Your first week is ready. Ask me anything, any time.',
+      ],
+      [41 * minutesInDay - 30, 'member', "Thank you! A bit nervous, but I'm in."],
+      [20 * minutesInDay, 'member', 'My knee grumbled on the lunges today. Should I skip them?'],
+      [
+        20 * minutesInDay - 50,
+        'coach',
+        'Swap them for glute bridges this week, and stop anything that feels sharp.',
+      ],
+      [8 * minutesInDay, 'lead', "Rosa here. Five weeks without missing a workout! I'm so proud of you."],
+      [8 * minutesInDay - 20, 'member', 'That made my day, thank you'],
       [190, 'coach', 'Morning! Your trend is right on pace, so we keep the same macros this week.'],
       [189, 'plan'],
       [95, 'member', 'Thank you! Eating out on Friday, any tips?'],
@@ -40,44 +47,52 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
   priya: {
     isUnread: true,
     messages: [
-      [6 * DAY, 'coach', 'How did the lentil bowls go down?'],
-      [6 * DAY - 90, 'member', 'Loved them. Even my kids ate them.'],
-      [6 * DAY - 120, 'coach', "That's the best review. They stay in the plan."],
-      [19 * HOUR + 3, 'member', "I'm struggling to reach my protein without meat."],
-      [19 * HOUR, 'member', 'Is a shake every day okay?'],
+      [6 * minutesInDay, 'coach', 'How did the lentil bowls go down?'],
+      [6 * minutesInDay - 90, 'member', 'Loved them. Even my kids ate them.'],
+      [6 * minutesInDay - 120, 'coach', "That's the best review. They stay in the plan."],
+      [19 * minutesInHour + 3, 'member', "I'm struggling to reach my protein without meat."],
+      [19 * minutesInHour, 'member', 'Is a shake every day okay?'],
     ],
   },
   jade: {
     isUnread: true,
     messages: [
-      [5 * DAY, 'member', 'Work is wild this week, I might go quiet.'],
-      [5 * DAY - 45, 'coach', 'Thanks for telling me. Water and one walk a day is plenty.'],
-      [DAY + 2 * HOUR, 'coach', 'Thinking of you. Want a lighter week?'],
+      [5 * minutesInDay, 'member', 'Work is wild this week, I might go quiet.'],
+      [5 * minutesInDay - 45, 'coach', 'Thanks for telling me. Water and one walk a day is plenty.'],
+      [minutesInDay + 2 * minutesInHour, 'coach', 'Thinking of you. Want a lighter week?'],
     ],
   },
   ana: {
     messages: [
-      [2 * DAY, 'member', 'New deadlift record this morning!'],
-      [2 * DAY - 25, 'coach', "Yes, Ana! Let's add 2.5 kg next week."],
+      [2 * minutesInDay, 'member', 'New deadlift record this morning!'],
+      [2 * minutesInDay - 25, 'coach', "Yes, Ana! Let's add 2.5 kg next week."],
     ],
   },
-  sana: { messages: [[3 * HOUR, 'member', "I'm travelling next week with only a hotel gym. Can we adapt?"]] },
+  sana: {
+    messages: [
+      [3 * minutesInHour, 'member', "I'm travelling next week with only a hotel gym. Can we adapt?"],
+    ],
+  },
   nora: {
     messages: [
-      [DAY, 'member', 'Hi Dana! Should I bring anything to the welcome session?'],
-      [DAY - 35, 'coach', 'Just your questions. See you there!'],
+      [minutesInDay, 'member', 'Hi Dana! Should I bring anything to the welcome session?'],
+      [minutesInDay - 35, 'coach', 'Just your questions. See you there!'],
     ],
   },
   alexandria: {
     isUnread: true,
     messages: [
-      [7 * HOUR, 'member', "I've been sleeping badly and I'm hungry every evening. Could that be connected?"],
+      [
+        7 * minutesInHour,
+        'member',
+        "I've been sleeping badly and I'm hungry every evening. Could that be connected?",
+      ],
     ],
   },
   lena: {
     messages: [
-      [9 * DAY, 'member', "I'm taking a break for a while. Thank you for everything."],
-      [9 * DAY - HOUR, 'coach', "You did so well, Lena. I'll be here when you're ready."],
+      [9 * minutesInDay, 'member', "I'm taking a break for a while. Thank you for everything."],
+      [9 * minutesInDay - minutesInHour, 'coach', "You did so well, Lena. I'll be here when you're ready."],
     ],
   },
 };
@@ -89,10 +104,7 @@ async function seedThread(
   thread: DemoThread,
 ) {
   const now = context.clock.now();
-  const rewindClock = (ageMinutes: number) => ({
-    ...context,
-    clock: { now: () => subMinutes(now, ageMinutes) },
-  });
+  const rewindClock = (ageMinutes: number) => createPastContext(context, subMinutes(now, ageMinutes));
   for (const [index, [ageMinutes, author, body = '']] of thread.messages.entries()) {
     if (author === 'plan') {
       const from = toLocalDate(now, member.timezone);

@@ -1,8 +1,7 @@
 import { subMinutes } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
 import { notifications } from '../../src/db/schema/notifications.js';
 import type { DemoSeed } from './index.js';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Maya's and Dana's inboxes. Notifications older than a day are read. */
 export const seedNotifications: DemoSeed = async (
@@ -14,17 +13,17 @@ export const seedNotifications: DemoSeed = async (
     [maya, 190, 'plan', 'Your meals for the week are ready', 'Your grocery list is a tap away.', '/meals'],
     [
       maya,
-      1.2 * MINUTES_PER_DAY,
+      1.2 * minutesInDay,
       'session',
       'Group coaching this week',
       'Bring your questions for Rosa.',
       '/sessions',
     ],
-    [maya, 4 * MINUTES_PER_DAY, 'plan', 'Dana updated your targets', 'See them on Today.', '/today'],
+    [maya, 4 * minutesInDay, 'plan', 'Dana updated your targets', 'See them on Today.', '/today'],
     [dana, 40, 'review', 'Maya sent a form check', 'It is waiting in Reviews.', '/reviews'],
     [
       dana,
-      2 * MINUTES_PER_DAY,
+      2 * minutesInDay,
       'member',
       `${nora.displayName} joined your welcome session`,
       'Read her intake and start her plan.',
@@ -44,7 +43,7 @@ export const seedNotifications: DemoSeed = async (
         path,
         namedUserId,
         createdAt,
-        readAt: ageMinutes > MINUTES_PER_DAY ? createdAt : null,
+        readAt: ageMinutes > minutesInDay ? createdAt : null,
       };
     }),
   );

@@ -5,6 +5,7 @@ import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../..
 import { generateMealPlan, type PlannedMeal } from '../../src/domain/mealPlanGenerator.js';
 import { getIntake } from '../../src/services/intakes.js';
 import { findTargetForDate, listMacroTargets } from '../../src/services/macroTargets.js';
+import { getMemberToday } from '../../src/services/members.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
 import {
   listActiveRecipes,
@@ -12,7 +13,7 @@ import {
   type Recipe,
 } from '../../src/services/nutrition/recipeLibrary.js';
 import type { DevContext } from '../fakeAdapters.js';
-import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
+import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 
@@ -70,22 +71,20 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
     if (date === today) return slot === 'breakfast' || slot === 'lunch';
     return drawNumber(member.email, date, slot) < Math.sqrt(member.diligence);
   });
-  await context.db
-    .insert(foodLogs)
-    .values([
-      ...eatenMeals.map((meal) => ({
-        ...meal,
-        ...createLogFields(meal.date),
-        name: meal.recipe.title,
-        plannedSlot: meal.slot,
+  await context.db.insert(foodLogs).values([
+    ...eatenMeals.map((meal) => ({
+      ...meal,
+      ...createLogFields(meal.date),
+      name: meal.recipe.title,
+      plannedSlot: meal.slot,
+    })),
+    ...loggedDates.flatMap((date) =>
+      EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({
+        ...food,
+        ...createLogFields(date),
       })),
-      ...loggedDates.flatMap((date) =>
-        EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({
-          ...food,
-          ...createLogFields(date),
-        })),
-      ),
-    ]);
+    ),
+  ]);
 }
 
 export const seedNutrition: DemoSeed = async (context, { members, membersWithHistory }) => {

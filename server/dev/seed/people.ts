@@ -12,7 +12,7 @@ interface DemoMemberProfile {
   /** The share of her plan that she follows, from 0 to 1. */
   diligence: number;
   /** The number of days, ending today, on which she has logged nothing. */
-  silentDayCount?: number;
+  daysSinceLastLog?: number;
   intake?: Partial<IntakeAnswers>;
 }
 
@@ -36,7 +36,7 @@ const MEMBER_PROFILES = {
     status: 'active',
     coach: 'dana',
     diligence: 0.6,
-    silentDayCount: 4,
+    daysSinceLastLog: 4,
     intake: { ageYears: 41, heightCm: 171, startWeightKg: 82, exclusions: ['dairy'] },
   },
   ana: {
@@ -65,7 +65,7 @@ const MEMBER_PROFILES = {
     status: 'active',
     coach: 'dana',
     diligence: 0.85,
-    silentDayCount: 1,
+    daysSinceLastLog: 1,
     intake: { ageYears: 52, heightCm: 166, startWeightKg: 74, exclusions: ['gluten'] },
   },
   chloe: {
@@ -96,7 +96,13 @@ const MEMBER_PROFILES = {
     diligence: 0,
     intake: { ageYears: 33, startWeightKg: 72, isPregnantOrBreastfeeding: true },
   },
-  lena: { displayName: 'Lena Fischer', status: 'lapsed', coach: 'imani', diligence: 0.7, silentDayCount: 5 },
+  lena: {
+    displayName: 'Lena Fischer',
+    status: 'lapsed',
+    coach: 'imani',
+    diligence: 0.7,
+    daysSinceLastLog: 5,
+  },
   paige: { displayName: 'Paige Turner', status: 'pending_payment', coach: 'dana', diligence: 0 },
 } satisfies Record<string, DemoMemberProfile>;
 
@@ -117,7 +123,7 @@ export const DEMO_HISTORY_DAYS = 42;
 
 export interface DemoMember extends Member {
   diligence: number;
-  silentDayCount: number;
+  daysSinceLastLog: number;
 }
 
 export interface DemoPeople {
@@ -157,7 +163,7 @@ export async function seedPeople(context: DevContext): Promise<DemoPeople> {
 
   const members: Record<string, DemoMember> = {};
   for (const [key, profile] of Object.entries<DemoMemberProfile>(MEMBER_PROFILES)) {
-    const { displayName, status, coach, intake, diligence, silentDayCount = 0 } = profile;
+    const { displayName, status, coach, intake, diligence, daysSinceLastLog = 0 } = profile;
     const member = await insertMember(context, {
       ...createIdentity(key, displayName),
       status,
@@ -166,7 +172,7 @@ export async function seedPeople(context: DevContext): Promise<DemoPeople> {
       cohortId: cohortIds[coach][status === 'onboarding' ? 'next' : 'past'],
       activeDayCount: DEMO_HISTORY_DAYS,
     });
-    members[key] = { ...member, diligence, silentDayCount };
+    members[key] = { ...member, diligence, daysSinceLastLog };
   }
   return {
     staff,

@@ -11,10 +11,11 @@ import {
 } from '../../src/db/schema/training.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { type LoggedExercise } from '../../src/domain/training.js';
+import { getMemberToday } from '../../src/services/members.js';
 import { getSampleUrl, insertMedia } from '../factories/media.js';
 import { insertContentItem } from '../factories/training.js';
 import type { DevContext } from '../fakeAdapters.js';
-import { drawNumber, getMemberToday, listLoggedDates } from './history.js';
+import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 import type { DemoExercise } from './training/exercises.js';

@@ -8,8 +8,8 @@ import { loadFoodsOnce } from './loadFoods.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /**
- * Applies pending migrations and loads the USDA foods. An advisory lock makes processes that start
- * together take turns.
+ * Applies pending migrations and loads the USDA foods. An advisory lock serializes processes that
+ * start together.
  */
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   const client = await pool.connect();

@@ -7,14 +7,14 @@ import {
 } from './subscription.js';
 import { listSubscriptionEvents } from './subscriptionEvents.js';
 
-const march = (day) => new Date(Date.UTC(2027, 2, day));
+const createMarchDate = (day) => new Date(Date.UTC(2027, 2, day));
 
 const createSnapshot = (overrides = {}) => ({
   paymentState: 'paid',
   productId: 'sorrel.monthly',
   upcomingProductId: null,
-  periodId: 'march',
-  expiresAt: march(10),
+  periodId: 'createMarchDate',
+  expiresAt: createMarchDate(10),
   isAutoRenewing: true,
   autoRenewOffAt: null,
   renewalFailedAt: null,
@@ -23,8 +23,8 @@ const createSnapshot = (overrides = {}) => ({
   ...overrides,
 });
 
-const currentRefund = { periodId: 'march', refundedAt: march(5) };
-const olderRefund = { periodId: 'february', refundedAt: march(6) };
+const currentRefund = { periodId: 'createMarchDate', refundedAt: createMarchDate(5) };
+const olderRefund = { periodId: 'february', refundedAt: createMarchDate(6) };
 
 describe('the state of a subscription that expires on March 10', () => {
   test.each([
@@ -34,28 +34,46 @@ describe('the state of a subscription that expires on March 10', () => {
     ['expired', '7 days after that', 17, {}],
     ['active', 'with auto-renew off, before it expires', 9, { isAutoRenewing: false }],
     ['expired', 'with auto-renew off, when it expires', 10, { isAutoRenewing: false }],
-    ['grace', 'after an early renewal attempt fails', 9, { renewalFailedAt: march(9) }],
-    ['grace', "before the store's later deadline", 25, { graceEndsAt: march(26) }],
-    ['expired', "at the store's earlier deadline", 13, { graceEndsAt: march(13) }],
-    ['active', "in the paid period, whatever the store's deadline", 9, { graceEndsAt: march(8) }],
+    ['grace', 'after an early renewal attempt fails', 9, { renewalFailedAt: createMarchDate(9) }],
+    ['grace', "before the store's later deadline", 25, { graceEndsAt: createMarchDate(26) }],
+    ['expired', "at the store's earlier deadline", 13, { graceEndsAt: createMarchDate(13) }],
+    ['active', "in the paid period, whatever the store's deadline", 9, { graceEndsAt: createMarchDate(8) }],
     ['expired', 'when the current period is refunded', 5, { refunds: [currentRefund] }],
     ['active', 'when an older period is refunded', 7, { refunds: [olderRefund] }],
     ['expired', 'when both periods are refunded', 7, { refunds: [currentRefund, olderRefund] }],
   ])('is %s %s', (expectedState, _, day, overrides) => {
     const accessWindow = calculateAccessWindow(createSnapshot(overrides));
 
-    expect(deriveEntitlement([accessWindow], march(day)).state).toBe(expectedState);
+    expect(deriveEntitlement([accessWindow], createMarchDate(day)).state).toBe(expectedState);
   });
 });
 
 describe('access that has grace from March 10 to 17', () => {
   test.each([
-    [10, 'auto-renew is turned off before grace', { isAutoRenewing: false, autoRenewOffAt: march(5) }],
-    [13, 'auto-renew is turned off during grace', { isAutoRenewing: false, autoRenewOffAt: march(13) }],
-    [17, 'auto-renew is turned off after grace', { isAutoRenewing: false, autoRenewOffAt: march(20) }],
-    [13, 'the period is refunded during grace', { refunds: [{ ...currentRefund, refundedAt: march(13) }] }],
+    [
+      10,
+      'auto-renew is turned off before grace',
+      { isAutoRenewing: false, autoRenewOffAt: createMarchDate(5) },
+    ],
+    [
+      13,
+      'auto-renew is turned off during grace',
+      { isAutoRenewing: false, autoRenewOffAt: createMarchDate(13) },
+    ],
+    [
+      17,
+      'auto-renew is turned off after grace',
+      { isAutoRenewing: false, autoRenewOffAt: createMarchDate(20) },
+    ],
+    [
+      13,
+      'the period is refunded during grace',
+      { refunds: [{ ...currentRefund, refundedAt: createMarchDate(13) }] },
+    ],
   ])('ends on March %i when %s', (expectedDay, _, overrides) => {
-    expect(calculateAccessWindow(createSnapshot(overrides)).accessEndsAt).toEqual(march(expectedDay));
+    expect(calculateAccessWindow(createSnapshot(overrides)).accessEndsAt).toEqual(
+      createMarchDate(expectedDay),
+    );
   });
 });
 
@@ -71,17 +89,17 @@ describe('complimentary access beside a subscription in grace from March 10 to 1
     ['expired', 20, 20],
   ])('is %s on March %i when it ends on March %i', (expectedState, day, endDay) => {
     const windows = listAccessWindows({
-      storeActiveUntil: march(10),
-      storeAccessEndsAt: march(17),
-      complimentaryEndsAt: march(endDay),
+      storeActiveUntil: createMarchDate(10),
+      storeAccessEndsAt: createMarchDate(17),
+      complimentaryEndsAt: createMarchDate(endDay),
     });
 
-    expect(deriveEntitlement(windows, march(day)).state).toBe(expectedState);
+    expect(deriveEntitlement(windows, createMarchDate(day)).state).toBe(expectedState);
   });
 });
 
 describe('listSubscriptionEvents', () => {
-  const failedRenewal = { renewalFailedAt: march(10) };
+  const failedRenewal = { renewalFailedAt: createMarchDate(10) };
 
   test.each([
     [['purchased'], undefined, {}],

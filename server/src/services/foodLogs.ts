@@ -10,10 +10,10 @@ import {
   takeInsertedValues,
 } from '../db/queries.js';
 import { foodLogs } from '../db/schema/nutrition.js';
-import { addLocalDays, type DateRange, toLocalDate } from '../domain/dates.js';
+import { addLocalDays, type DateRange } from '../domain/dates.js';
 import type { MealSlot } from '../domain/enums.js';
 import { acceptLog } from './logs.js';
-import type { Member } from './members.js';
+import { getMemberToday, type Member } from './members.js';
 import { getRecipe } from './nutrition/recipeLibrary.js';
 
 export type FoodLog = typeof foodLogs.$inferSelect;
@@ -93,8 +93,9 @@ export async function saveEatenMeal(
 }
 
 /** The latest portion of each food that she logged herself, most recent first. */
-export function listRecentFoods({ db, clock }: Context, member: Member) {
-  const earliestDate = addLocalDays(toLocalDate(clock.now(), member.timezone), -RECENT_FOOD_DAYS);
+export function listRecentFoods(context: Context, member: Member) {
+  const { db } = context;
+  const earliestDate = addLocalDays(getMemberToday(context, member), -RECENT_FOOD_DAYS);
   const lowercaseName = sql`lower(${foodLogs.name})`;
   const latestLogs = db
     .selectDistinctOn([lowercaseName])

@@ -2,11 +2,11 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../context.js';
 import { definePreparedQuery, getFirstRow } from '../db/queries.js';
 import { macroTargets } from '../db/schema/macroTargets.js';
-import { type LocalDate, toLocalDate } from '../domain/dates.js';
+import type { LocalDate } from '../domain/dates.js';
 import type { BodyProfile, TargetValues } from '../domain/macroTargets.js';
 import { listWeighIns } from './coaching/weighIns.js';
 import { getIntake } from './intakes.js';
-import type { Member, User } from './members.js';
+import { getMemberToday, type Member, type User } from './members.js';
 import { postPlanUpdate } from './messages/sending.js';
 import { notifyUsers } from './notifications.js';
 
@@ -30,7 +30,7 @@ export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: Local
 }
 
 export async function findCurrentTarget(context: Context, member: Member): Promise<MacroTarget | null> {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   return findTargetForDate(await listMacroTargets(context, member.id), today);
 }
 
@@ -41,8 +41,8 @@ export async function storeMacroTarget(
   values: TargetValues,
   setBy: string,
 ): Promise<MacroTarget> {
-  const { db, clock } = transaction;
-  const effectiveFrom = toLocalDate(clock.now(), member.timezone);
+  const { db } = transaction;
+  const effectiveFrom = getMemberToday(transaction, member);
   // After she travels west, a target set on her former "today" would otherwise override this one tomorrow.
   await db
     .delete(macroTargets)

@@ -2,10 +2,10 @@ import { and, asc, eq, gte, inArray, lte, or } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { definePreparedQuery, isInMemberRange } from '../db/queries.js';
 import { foodLogs, mealPlanEntries, recipes } from '../db/schema/nutrition.js';
-import { type DateRange, type LocalDate, toLocalDate } from '../domain/dates.js';
+import type { DateRange, LocalDate } from '../domain/dates.js';
 import { scaleMacros } from '../domain/portions.js';
 import { Problem } from '../problems/index.js';
-import type { Member } from './members.js';
+import { findLapseDate, getMemberToday, type Member } from './members.js';
 
 const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
   db
@@ -36,10 +36,7 @@ export async function listPlannedMeals({ db }: Context, memberId: string, range:
 
 /** Matches the recipes of her published and eaten meals from `from` on, up to the day of a lapse. */
 function isRecipeOfMember({ db }: Context, member: Member, from?: LocalDate) {
-  const lapseDate =
-    member.entitlement?.state === 'expired'
-      ? toLocalDate(member.entitlement.accessEndsAt, member.timezone)
-      : undefined;
+  const lapseDate = findLapseDate(member);
   const selectRecipeIds = (table: typeof mealPlanEntries | typeof foodLogs) =>
     db
       .select({ recipeId: table.recipeId })
@@ -59,7 +56,7 @@ function isRecipeOfMember({ db }: Context, member: Member, from?: LocalDate) {
 
 /** The recipes of her meals from today on, which the app caches for offline use. */
 export function listUpcomingRecipes(context: Context, member: Member) {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   return context.db
     .select()
     .from(recipes)

@@ -6,6 +6,7 @@ import { users } from '../db/schema/accounts.js';
 import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles } from '../db/schema/members.js';
+import { toLocalDate, type LocalDate } from '../domain/dates.js';
 import type { MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { deriveActivatedAt, deriveMemberStatus } from '../domain/memberStatus.js';
 import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/subscription.js';
@@ -113,4 +114,17 @@ export async function listMembers({ db, clock }: Context, condition?: SQL): Prom
   const rows = await selectAccountRows(db).where(and(eq(users.role, 'member'), condition));
   const now = clock.now();
   return rows.map((row) => toMember(row, now));
+}
+
+/** The current date in the member's time zone. */
+export function getMemberToday(
+  { clock }: Pick<Context, 'clock'>,
+  { timezone }: Pick<User, 'timezone'>,
+): LocalDate {
+  return toLocalDate(clock.now(), timezone);
+}
+
+/** The local date on which her access ended; null unless she has lapsed. */
+export function findLapseDate({ entitlement, timezone }: Member): LocalDate | null {
+  return entitlement?.state === 'expired' ? toLocalDate(entitlement.accessEndsAt, timezone) : null;
 }

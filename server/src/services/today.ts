@@ -1,6 +1,6 @@
 import type { Context } from '../context.js';
 import { getFirstRow } from '../db/queries.js';
-import { type DateRange, listDates, type LocalDate, toLocalDate } from '../domain/dates.js';
+import { type DateRange, listDates, type LocalDate } from '../domain/dates.js';
 import { findCheckInPrompt } from './coaching/checkInSchedule.js';
 import { getOnboarding } from './cohorts.js';
 import { listFoodLogs } from './foodLogs.js';
@@ -8,7 +8,7 @@ import { findNextSession } from './groupSessions/nextSession.js';
 import { getHabitGoals, listHabitEntries } from './habits.js';
 import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { listPlannedMeals } from './mealPlans.js';
-import type { Member } from './members.js';
+import { findLapseDate, type Member } from './members.js';
 import { getUnreadCounts } from './messages/threads.js';
 import { countUnreadNotifications } from './notifications.js';
 import { listProgramDays } from './programDays.js';
@@ -25,10 +25,7 @@ export async function listDaySummaries(context: Context, member: Member, range: 
     listHabitEntries(context, memberId, range),
   ]);
   // Days after a lapse are not history, so their plan stays locked.
-  const lastPlannedDate =
-    member.entitlement?.state === 'expired'
-      ? toLocalDate(member.entitlement.accessEndsAt, member.timezone)
-      : range.to;
+  const lastPlannedDate = findLapseDate(member) ?? range.to;
   return listDates(range).map((date) => {
     const isOnDate = (row: { date: LocalDate }) => row.date === date;
     const isPlanVisible = date <= lastPlannedDate;

@@ -10,7 +10,7 @@ import { users } from '../../src/db/schema/accounts.js';
 import { forumPosts, forumTopics } from '../../src/db/schema/community.js';
 import { mediaFiles } from '../../src/db/schema/media.js';
 import { EXPORTED_TABLES } from '../../src/services/account/exportedTables.js';
-import { PHOTO, upload } from '../media/fixtures.js';
+import { PHOTO, uploadFile } from '../media/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, createMember, createStaff, db, runJobs, signInUser } = await startTestServer();
@@ -125,9 +125,11 @@ describe('exportAccountData', () => {
 
   test('omits an image that staff uploaded to her thread but did not send', async () => {
     const [lead, member] = [await createStaff('lead'), await createMember()];
-    const { body: image } = await upload(lead, { kind: 'message_image', memberId: member.id }, PHOTO).expect(
-      200,
-    );
+    const { body: image } = await uploadFile(
+      lead,
+      { kind: 'message_image', memberId: member.id },
+      PHOTO,
+    ).expect(200);
 
     const { entries, allText } = await downloadExport(member);
 

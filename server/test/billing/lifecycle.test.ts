@@ -11,7 +11,7 @@ import { connectSocket, startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';
 
 const server = await startTestServer();
-const { clock, context, createMember, db, listSentNotifications, runJobs, url } = server;
+const { clock, context, createMember, db, listNotificationTitles, runJobs, url } = server;
 const { store, subscribe, advanceSubscription, getMembership, getSubscription, listEventTypes } =
   createBillingHelpers(server);
 
@@ -21,9 +21,6 @@ async function createMonthlyMember() {
   await subscribe(member);
   return member;
 }
-
-const listNotificationTitles = async (member) =>
-  (await listSentNotifications(member.id)).map(({ title }) => title);
 
 function disconnectStore() {
   store.setReachable(false);

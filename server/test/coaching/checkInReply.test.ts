@@ -8,10 +8,8 @@ import { lockRestrictions } from '../../src/services/nutrition/mealEntries.js';
 import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, listNotificationTitles } from './support.js';
 
-const server = await startTestServer();
-const { context } = server;
+const { context, createCoachedMember, listNotificationTitles } = await startTestServer();
 await loadStarterRecipes(context);
 
 const FULL_DAYS = { from: '2026-12-28', to: '2027-01-08' };
@@ -19,7 +17,7 @@ const NEW_TARGET = { kcal: 1683, proteinG: 140, carbsG: 176, fatG: 47 };
 
 /** She ate 1,650 kcal on 12 days, half-logged 2 more, and lost 0.3 kg a week. */
 async function createCheckedInMember(confirmedDates = listDates(FULL_DAYS)) {
-  const people = await createCoachedMember(server);
+  const people = await createCoachedMember();
   const { coach, member, path } = people;
   await insertMacroTarget(context, member.id);
   await insertDailyFoodLogs(context, member.id, FULL_DAYS, 1650);
@@ -93,7 +91,7 @@ describe('replyToCheckIn', () => {
       mealPlanRange: { from: '2027-01-12', to: '2027-01-18' },
     });
     expect(await getDay('2027-01-18')).toMatchObject({ target: NEW_TARGET, meals: { length: 4 } });
-    expect(await listNotificationTitles(server, member)).toEqual(['Dana Reyes replied to your check-in']);
+    expect(await listNotificationTitles(member)).toEqual(['Dana Reyes replied to your check-in']);
   });
 
   test('puts the reply on her Today', async () => {
@@ -141,7 +139,7 @@ describe('replyToCheckIn', () => {
 
   test("refuses a check-in addressed through another member's path", async () => {
     const { checkIn } = await createCheckedInMember();
-    const { coach, path } = await createCoachedMember(server);
+    const { coach, path } = await createCoachedMember();
 
     const response = await coach.api
       .post(`${path}/check-ins/${checkIn.id}/reply`)

@@ -3,10 +3,8 @@ import { insertCheckIn, insertDailyFoodLogs, insertMacroTarget } from '../../dev
 import { remindCheckInsJob } from '../../src/services/coaching/checkInSchedule.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, listNotificationTitles } from './support.js';
 
-const server = await startTestServer();
-const { context, clock } = server;
+const { context, clock, createCoachedMember, listNotificationTitles } = await startTestServer();
 
 const ANSWERS = { energy: 4, hunger: 2, stress: 3, win: 'Slept well', question: '', confirmedDates: [] };
 
@@ -20,18 +18,18 @@ describe('schedule', () => {
     [6, null],
     [7, { state: 'due' }],
   ])('%i days after activation, the prompt on Today is %j', async (activeDayCount, expectedPrompt) => {
-    expect(await getPrompt(await createCoachedMember(server, { activeDayCount }))).toEqual(expectedPrompt);
+    expect(await getPrompt(await createCoachedMember({ activeDayCount }))).toEqual(expectedPrompt);
   });
 
   test('a check-in within 7 days of the last one is refused', async () => {
-    const people = await createCoachedMember(server);
+    const people = await createCoachedMember();
     await insertCheckIn(context, { memberId: people.member.id, date: '2027-01-05' });
 
     expect((await submitCheckIn(people)).body.code).toBe('check_in_not_due');
   });
 
   test('an onboarding member cannot check in', async () => {
-    const people = await createCoachedMember(server, { status: 'onboarding' });
+    const people = await createCoachedMember({ status: 'onboarding' });
 
     expect((await submitCheckIn(people)).body.code).toBe('check_in_not_due');
   });
@@ -39,7 +37,7 @@ describe('schedule', () => {
 
 describe('getCheckInForm', () => {
   test('offers the logged days since her last check-in, preselecting those from 80% of target', async () => {
-    const { member, path } = await createCoachedMember(server);
+    const { member, path } = await createCoachedMember();
     await insertMacroTarget(context, member.id);
     await insertCheckIn(context, { memberId: member.id, date: '2027-01-04' });
     await insertDailyFoodLogs(context, member.id, { from: '2027-01-03', to: '2027-01-04' }, 1400);
@@ -56,7 +54,7 @@ describe('getCheckInForm', () => {
 
 describe('submitCheckIn', () => {
   test('stores her mean intake over the confirmed days only', async () => {
-    const people = await createCoachedMember(server);
+    const people = await createCoachedMember();
     await insertDailyFoodLogs(context, people.member.id, { from: '2027-01-09', to: '2027-01-09' }, 1600);
     await insertDailyFoodLogs(context, people.member.id, { from: '2027-01-10', to: '2027-01-10' }, 400);
 
@@ -66,13 +64,13 @@ describe('submitCheckIn', () => {
   });
 
   test('concurrent repeats store one check-in and notify her coach once', async () => {
-    const people = await createCoachedMember(server);
+    const people = await createCoachedMember();
 
     const responses = await Promise.all([submitCheckIn(people), submitCheckIn(people)]);
 
     expect(responses.map(({ status }) => status)).toEqual([200, 200]);
     expect((await people.coach.api.get(`${people.path}/check-ins`)).body.items).toHaveLength(1);
-    expect(await listNotificationTitles(server, people.coach)).toEqual(['Maya Thompson checked in']);
+    expect(await listNotificationTitles(people.coach)).toEqual(['Maya Thompson checked in']);
   });
 });
 
@@ -80,24 +78,24 @@ describe('remindCheckInsJob', () => {
   const REMINDER_TITLE = 'Time for your weekly check-in';
 
   test('reminds a member once per due date', async () => {
-    const { member } = await createCoachedMember(server);
+    const { member } = await createCoachedMember();
 
     await remindCheckInsJob.run(context);
     clock.advance({ days: 1 });
     await remindCheckInsJob.run(context);
 
-    expect(await listNotificationTitles(server, member)).toEqual([REMINDER_TITLE]);
+    expect(await listNotificationTitles(member)).toEqual([REMINDER_TITLE]);
   });
 
   test('reminds her again a week after she checked in', async () => {
-    const people = await createCoachedMember(server);
+    const people = await createCoachedMember();
     await remindCheckInsJob.run(context);
     await submitCheckIn(people);
     clock.advance({ days: 7 });
 
     await remindCheckInsJob.run(context);
 
-    expect(await listNotificationTitles(server, people.member)).toEqual([REMINDER_TITLE, REMINDER_TITLE]);
+    expect(await listNotificationTitles(people.member)).toEqual([REMINDER_TITLE, REMINDER_TITLE]);
   });
 
   test.each([
@@ -105,10 +103,10 @@ describe('remindCheckInsJob', () => {
     ['before her check-in is due', { activeDayCount: 6 }],
     ['after a lapse', { status: 'lapsed' }],
   ])('sends nothing %s', async (_description, memberOptions) => {
-    const { member } = await createCoachedMember(server, memberOptions);
+    const { member } = await createCoachedMember(memberOptions);
 
     await remindCheckInsJob.run(context);
 
-    expect(await listNotificationTitles(server, member)).toEqual([]);
+    expect(await listNotificationTitles(member)).toEqual([]);
   });
 });

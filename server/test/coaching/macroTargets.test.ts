@@ -2,16 +2,14 @@ import { describe, expect, test } from 'vitest';
 import { DEFAULT_TARGET, insertDailyWeighIns, insertMacroTarget } from '../../dev/factories/coaching.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, listNotificationTitles } from './support.js';
 
-const server = await startTestServer();
-const { context, clock } = server;
+const { context, clock, createCoachedMember, listNotificationTitles } = await startTestServer();
 
 const NEW_TARGET = { kcal: 1800, proteinG: 140, carbsG: 197, fatG: 50 };
 
 describe('getTargetSuggestion', () => {
   test('uses her intake weight while she has no weigh-in', async () => {
-    const { coach, path } = await createCoachedMember(server);
+    const { coach, path } = await createCoachedMember();
 
     const { body } = await coach.api.get(`${path}/target-suggestion`);
 
@@ -19,7 +17,7 @@ describe('getTargetSuggestion', () => {
   });
 
   test('uses her latest weigh-in', async () => {
-    const { coach, member, path } = await createCoachedMember(server, { intake: { startWeightKg: 80 } });
+    const { coach, member, path } = await createCoachedMember({ intake: { startWeightKg: 80 } });
     await insertDailyWeighIns(context, member.id, TODAY, -0.5);
 
     const { body } = await coach.api.get(`${path}/target-suggestion`);
@@ -28,7 +26,7 @@ describe('getTargetSuggestion', () => {
   });
 
   test('ignores a weigh-in that is dated in the future', async () => {
-    const { coach, member, path } = await createCoachedMember(server, { intake: { startWeightKg: 80 } });
+    const { coach, member, path } = await createCoachedMember({ intake: { startWeightKg: 80 } });
     await insertDailyWeighIns(context, member.id, '2028-01-11', -0.5);
 
     const { body } = await coach.api.get(`${path}/target-suggestion`);
@@ -39,7 +37,7 @@ describe('getTargetSuggestion', () => {
 
 describe('saveMacroTarget', () => {
   test('leaves the target of earlier days unchanged', async () => {
-    const { coach, member, path } = await createCoachedMember(server);
+    const { coach, member, path } = await createCoachedMember();
     await insertMacroTarget(context, member.id);
 
     await coach.api.put(`${path}/macro-target`).send(NEW_TARGET);
@@ -49,7 +47,7 @@ describe('saveMacroTarget', () => {
   });
 
   test("starts on the member's local date", async () => {
-    const { coach, path } = await createCoachedMember(server, { timezone: 'Pacific/Auckland' });
+    const { coach, path } = await createCoachedMember({ timezone: 'Pacific/Auckland' });
 
     const { body } = await coach.api.put(`${path}/macro-target`).send(NEW_TARGET);
 
@@ -57,7 +55,7 @@ describe('saveMacroTarget', () => {
   });
 
   test('replaces a target set earlier the same day', async () => {
-    const { coach, member, path } = await createCoachedMember(server);
+    const { coach, member, path } = await createCoachedMember();
     await coach.api.put(`${path}/macro-target`).send(DEFAULT_TARGET);
 
     await member.api.put(`${path}/macro-target`).send(NEW_TARGET);
@@ -67,28 +65,28 @@ describe('saveMacroTarget', () => {
   });
 
   test("a coach's target notifies only the member", async () => {
-    const { coach, member, path } = await createCoachedMember(server);
+    const { coach, member, path } = await createCoachedMember();
 
     await coach.api.put(`${path}/macro-target`).send(NEW_TARGET);
 
-    expect(await listNotificationTitles(server, member)).toEqual(['Your daily targets were updated']);
-    expect(await listNotificationTitles(server, coach)).toEqual([]);
+    expect(await listNotificationTitles(member)).toEqual(['Your daily targets were updated']);
+    expect(await listNotificationTitles(coach)).toEqual([]);
   });
 
   test("a member's own target notifies only her coach", async () => {
-    const { coach, member, path } = await createCoachedMember(server);
+    const { coach, member, path } = await createCoachedMember();
 
     await member.api.put(`${path}/macro-target`).send(NEW_TARGET);
 
-    expect(await listNotificationTitles(server, coach)).toEqual(['Maya Thompson changed her targets']);
-    expect(await listNotificationTitles(server, member)).toEqual([]);
+    expect(await listNotificationTitles(coach)).toEqual(['Maya Thompson changed her targets']);
+    expect(await listNotificationTitles(member)).toEqual([]);
   });
 
   test.each([
     ['under 1,200 kcal', { kcal: 1199, proteinG: 96, carbsG: 129, fatG: 33 }],
     ['more than 5% from its macros', { ...DEFAULT_TARGET, kcal: 1800 }],
   ])('refuses a target %s', async (_description, target) => {
-    const { coach, path } = await createCoachedMember(server);
+    const { coach, path } = await createCoachedMember();
 
     const { body } = await coach.api.put(`${path}/macro-target`).send(target);
 
@@ -98,7 +96,7 @@ describe('saveMacroTarget', () => {
 
 describe('confirmPlan', () => {
   async function createPlannedMember() {
-    const people = await createCoachedMember(server, { status: 'onboarding' });
+    const people = await createCoachedMember({ status: 'onboarding' });
     await insertMacroTarget(context, people.member.id);
     return people;
   }
@@ -129,7 +127,7 @@ describe('confirmPlan', () => {
     await coach.api.put(`${path}/plan-confirmation`);
     await coach.api.put(`${path}/plan-confirmation`);
 
-    expect(await listNotificationTitles(server, member)).toEqual(['Your plan is ready']);
+    expect(await listNotificationTitles(member)).toEqual(['Your plan is ready']);
   });
 
   test('is refused after a lapse, which would let her skip her welcome session', async () => {
@@ -142,7 +140,7 @@ describe('confirmPlan', () => {
   });
 
   test('is refused while she has no target', async () => {
-    const { coach, path } = await createCoachedMember(server, { status: 'onboarding' });
+    const { coach, path } = await createCoachedMember({ status: 'onboarding' });
 
     const { body } = await coach.api.put(`${path}/plan-confirmation`);
 

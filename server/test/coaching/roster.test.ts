@@ -8,10 +8,9 @@ import { addLocalDays } from '../../src/domain/dates.js';
 import { sendMessage } from '../../src/services/messages/sending.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember } from './support.js';
 
-const server = await startTestServer();
-const { context, db, clock, createMember, createStaff } = server;
+const { context, db, clock, createMember, createStaff, createCoachedMember, signInUser } =
+  await startTestServer();
 const workout = await insertContentItem(context);
 
 const getPastDate = (daysAgo) => addLocalDays(TODAY, -daysAgo);
@@ -60,14 +59,14 @@ const insertSubmission = (member, fields) =>
 
 describe('members listed', () => {
   test('a coach gets only her own', async () => {
-    const { coach, member } = await createCoachedMember(server);
-    await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
+    await createCoachedMember();
 
     expect(await listRoster(coach)).toMatchObject([{ id: member.id }]);
   });
 
   test("the lead gets every coach's, but nobody who has never paid", async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     const unpaidMember = await createMember({ status: 'pending_payment' });
 
     const roster = await listRoster(await createStaff('lead'));
@@ -77,7 +76,7 @@ describe('members listed', () => {
   });
 
   test('the member who waits for a reply comes first', async () => {
-    const { coach } = await createCoachedMember(server, { displayName: 'Ana Lima' });
+    const { coach } = await createCoachedMember({ displayName: 'Ana Lima' });
     const zoe = await createMember({ coachId: coach.id, displayName: 'Zoe Park' });
     await sendMessage(context, zoe, zoe, { id: randomUUID(), body: 'Hello' });
 
@@ -88,7 +87,7 @@ describe('members listed', () => {
   });
 
   test('the number of queries does not depend on the number of members', async () => {
-    const { coach } = await createCoachedMember(server);
+    const { coach } = await createCoachedMember();
     const querySpy = vi.spyOn(db.$client, 'query');
     await listRoster(coach);
     const expectedQueryCount = querySpy.mock.calls.length;
@@ -106,7 +105,7 @@ describe('adherence', () => {
   const getAdherence = async ({ coach, path }) => (await coach.api.get(`${path}/overview`)).body.adherence;
 
   test('counts a scheduled item once, and neither an unscheduled nor a deleted log', async () => {
-    const people = await createCoachedMember(server);
+    const people = await createCoachedMember();
     const { member } = people;
     await Promise.all([scheduleWorkout(member, 1), scheduleWorkout(member, 2)]);
     await Promise.all([
@@ -120,7 +119,7 @@ describe('adherence', () => {
   });
 
   test('compares the manual water value, or else the synced one, with her own goal', async () => {
-    const people = await createCoachedMember(server);
+    const people = await createCoachedMember();
     const { member } = people;
     await db.insert(habitGoals).values({ memberId: member.id, habitKey: 'water_ml', dailyGoal: 1500 });
     await Promise.all([insertWater(member, 1, 500), insertWater(member, 1, 2500, 'health')]);
@@ -130,14 +129,14 @@ describe('adherence', () => {
   });
 
   test('leaves out paused days and days before activation', async () => {
-    const people = await createCoachedMember(server, { activeDayCount: 3 });
+    const people = await createCoachedMember({ activeDayCount: 3 });
     await scheduleWorkout(people.member, 1, { isPaused: true });
 
     expect(await getAdherence(people)).toMatchObject({ dueItemCount: 0, dueDayCount: 2 });
   });
 
   test("ends on the member's local date", async () => {
-    const people = await createCoachedMember(server, { timezone: 'Pacific/Auckland' });
+    const people = await createCoachedMember({ timezone: 'Pacific/Auckland' });
     await scheduleWorkout(people.member, 0);
 
     expect((await getAdherence(people)).dueItemCount).toBe(1);
@@ -146,7 +145,7 @@ describe('adherence', () => {
 
 describe('latest log', () => {
   test('is the newest of her food, workout and manual habit logs', async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     await insertDailyFoodLogs(context, member.id, { from: getPastDate(3), to: getPastDate(2) }, 1500);
     await logWorkout(member, 1);
     await insertWater(member, 1, 750);
@@ -160,7 +159,7 @@ describe('latest log', () => {
   });
 
   test('is never a synced value', async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     await logWorkout(member, 4);
     await insertWater(member, 0, 750, 'health');
 
@@ -170,7 +169,7 @@ describe('latest log', () => {
 
 describe('needs', () => {
   test('an unanswered check-in waits', async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     await insertCheckIn(context, {
       memberId: member.id,
       date: getPastDate(7),
@@ -187,7 +186,7 @@ describe('needs', () => {
   });
 
   test('private and reviewed submissions do not wait for a review', async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     for (const fields of [{}, { isPrivate: true }, { status: 'reviewed' }])
       await insertSubmission(member, fields);
 
@@ -195,20 +194,20 @@ describe('needs', () => {
   });
 
   test('an onboarding member needs only her plan confirmed', async () => {
-    const { coach } = await createCoachedMember(server, { status: 'onboarding' });
+    const { coach } = await createCoachedMember({ status: 'onboarding' });
 
     expect((await getRosterRow(coach)).needs).toEqual([{ reason: 'plan_to_confirm' }]);
   });
 
   test('a loss of over 1% a week is reported as a share of her mean weight', async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     await insertDailyWeighIns(context, member.id, TODAY, -1.4);
 
     expect((await findNeed(coach, 'fast_weight_loss')).percentPerWeek).toBeCloseTo(140 / 72);
   });
 
   test('adherence is compared with the week before', async () => {
-    const { coach, member } = await createCoachedMember(server);
+    const { coach, member } = await createCoachedMember();
     await Promise.all([
       scheduleWorkout(member, 1),
       scheduleWorkout(member, 8),
@@ -220,7 +219,7 @@ describe('needs', () => {
   });
 
   test('a pause after the last planned day does not extend the plan', async () => {
-    const { coach, member, path } = await createCoachedMember(server);
+    const { coach, member, path } = await createCoachedMember();
     await scheduleWorkout(member, 1);
     await insertProgramDay(context, {
       memberId: member.id,
@@ -233,9 +232,9 @@ describe('needs', () => {
   });
 
   test('a payment in grace is reported', async () => {
-    const { coach } = await createCoachedMember(server);
+    const { coach } = await createCoachedMember();
     clock.advance({ days: 302 });
-    const signedInCoach = await server.signInUser(coach);
+    const signedInCoach = await signInUser(coach);
 
     expect(await findNeed(signedInCoach, 'payment_grace')).toEqual({ reason: 'payment_grace' });
   });

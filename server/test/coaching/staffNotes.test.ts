@@ -2,13 +2,12 @@ import { expect, test } from 'vitest';
 import { EXPORTED_TABLES } from '../../src/services/account/exportedTables.js';
 import { staffNotes } from '../../src/db/schema/coaching.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, listNotificationTitles } from './support.js';
 
-const server = await startTestServer();
-const { clock, createMember, createStaff } = server;
+const { clock, createMember, createStaff, createCoachedMember, listNotificationTitles } =
+  await startTestServer();
 
 async function createNotedMember() {
-  const { coach, member, path } = await createCoachedMember(server);
+  const { coach, member, path } = await createCoachedMember();
   const notesPath = `${path}/staff-notes`;
   const { body: note } = await coach.api.post(notesPath).send({ body: 'Works night shifts.' });
   return { coach, member, note, notesPath };
@@ -44,7 +43,7 @@ test("another coach cannot read a member's notes", async () => {
 test('a note does not notify the member', async () => {
   const { member } = await createNotedMember();
 
-  expect(await listNotificationTitles(server, member)).toEqual([]);
+  expect(await listNotificationTitles(member)).toEqual([]);
 });
 
 test('notes are not part of the account export', () => {

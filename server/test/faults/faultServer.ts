@@ -32,6 +32,12 @@ export async function startFaultServer() {
 export const createClient = ({ url }, { accessToken }) =>
   supertest.agent(url).auth(accessToken, { type: 'bearer' });
 
+/** `member`, with her requests addressed to `releaseProcess`. */
+export const connectMember = (releaseProcess, member) => ({
+  ...member,
+  api: createClient(releaseProcess, member),
+});
+
 export function saveFoodLog(releaseProcess, member) {
   return createClient(releaseProcess, member).put(`/members/${member.id}/food-logs/${randomUUID()}`).send({
     date: TODAY,

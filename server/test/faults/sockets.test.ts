@@ -2,15 +2,10 @@ import { expect, test } from 'vitest';
 import { connectUser } from '../messages/support.js';
 import { startFaultServer } from './faultServer.js';
 
-const { createMember, createStaff, startProcess, url } = await startFaultServer();
-
-async function createPair() {
-  const coach = await createStaff('coach');
-  return { coach, member: await createMember({ coachId: coach.id }) };
-}
+const { createCoachedMember, startProcess, url } = await startFaultServer();
 
 test('a message crosses two server processes', async () => {
-  const { coach, member } = await createPair();
+  const { coach, member } = await createCoachedMember();
   const coachApp = await connectUser((await startProcess()).url, coach);
 
   await (await connectUser(url, member)).sendMessage(member.id, 'Hello');
@@ -19,7 +14,7 @@ test('a message crosses two server processes', async () => {
 });
 
 test('a message that is repeated after its process is killed is stored once', async () => {
-  const { member } = await createPair();
+  const { member } = await createCoachedMember();
   const killedProcess = await startProcess();
   const { result: message } = await (
     await connectUser(killedProcess.url, member)

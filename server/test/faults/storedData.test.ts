@@ -12,12 +12,11 @@ import {
   startPartialUpload,
   VIDEO,
 } from '../media/fixtures.js';
-import { createClient, listFoodLogIds, saveFoodLog, startFaultServer } from './faultServer.js';
+import { connectMember, createClient, listFoodLogIds, saveFoodLog, startFaultServer } from './faultServer.js';
 
 const { context, createEmptyDatabase, createMember, databaseUrl, startProcess } = await startFaultServer();
 
 const runProgram = promisify(execFile);
-const connectMember = (releaseProcess, member) => ({ ...member, api: createClient(releaseProcess, member) });
 
 async function downloadMedia(releaseProcess, member, mediaId): Promise<Buffer> {
   const { body: media } = await createClient(releaseProcess, member).get(`/media/${mediaId}`).expect(200);

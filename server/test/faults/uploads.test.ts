@@ -6,14 +6,12 @@ import {
   getSubmission,
   sendFormCheck,
   startPartialUpload,
-  upload,
+  uploadFile,
   VIDEO,
 } from '../media/fixtures.js';
-import { createClient, startFaultServer } from './faultServer.js';
+import { connectMember, createClient, startFaultServer } from './faultServer.js';
 
 const { createMember, databaseUrl, startProcess } = await startFaultServer();
-
-const connectMember = (releaseProcess, member) => ({ ...member, api: createClient(releaseProcess, member) });
 
 test('a process killed during an upload loses no acknowledged file, and the upload can be retried', async () => {
   const member = await createMember();
@@ -35,7 +33,7 @@ test('a media directory that cannot be written gives an error that names the set
   const pathBelowFile = `${fileURLToPath(import.meta.url)}/media`;
   const releaseProcess = await startProcess(databaseUrl, { MEDIA_DIRECTORY: pathBelowFile });
 
-  const { body } = await upload(
+  const { body } = await uploadFile(
     connectMember(releaseProcess, await createMember()),
     createFormCheckFields(),
     VIDEO,

@@ -11,7 +11,7 @@ import {
   sendFormCheck,
   sendPhoto,
   startMediaServer,
-  upload,
+  uploadFile,
   VIDEO,
 } from './fixtures.js';
 
@@ -76,7 +76,7 @@ describe('deleting', () => {
 
   test('a content video is refused to its uploader once she is no longer a lead', async () => {
     const [lead, admin] = [await createStaff('lead'), await createStaff('admin')];
-    const { body: video } = await upload(lead, { kind: 'content_video' }, VIDEO);
+    const { body: video } = await uploadFile(lead, { kind: 'content_video' }, VIDEO);
     await admin.api.put(`/team/${lead.id}/role`).send({ role: 'coach' });
 
     const { body } = await lead.api.delete(`/media/${video.id}`);
@@ -87,7 +87,11 @@ describe('deleting', () => {
   test("a user's media removes her submissions' files and the images in her thread", async () => {
     const { member, coach } = await createCoachedMember();
     const { media } = await sendPhoto(member);
-    const { body: threadImage } = await upload(coach, { kind: 'message_image', memberId: member.id }, PHOTO);
+    const { body: threadImage } = await uploadFile(
+      coach,
+      { kind: 'message_image', memberId: member.id },
+      PHOTO,
+    );
     const storageKeys = [await getStorageKey(media.id), await getStorageKey(threadImage.id)];
 
     await deleteUserMedia(context, member.id);
@@ -150,7 +154,7 @@ describe('the cleanup job', () => {
   });
 
   test('deletes an upload that nothing has used for a week', async () => {
-    const { body: cover } = await upload(await createStaff('lead'), { kind: 'content_cover' }, PHOTO);
+    const { body: cover } = await uploadFile(await createStaff('lead'), { kind: 'content_cover' }, PHOTO);
 
     await runCleanupAfter({ days: 8 });
 

@@ -11,7 +11,7 @@ import {
   readSample,
   sendFormCheck,
   startMediaServer,
-  upload,
+  uploadFile,
   VIDEO,
 } from './fixtures.js';
 
@@ -20,12 +20,12 @@ const member = await createMember();
 const lead = await createStaff('lead');
 
 const MEGABYTE = 1024 * 1024;
-const padTo = (file, byteCount) => Buffer.concat([file], byteCount);
-const download = async (url) => (await anonymousApi.get(url).responseType('blob').expect(200)).body;
+const padToSize = (file, byteCount) => Buffer.concat([file], byteCount);
+const downloadFile = async (url) => (await anonymousApi.get(url).responseType('blob').expect(200)).body;
 
 describe('a form check', () => {
   test('of 60 seconds is accepted', async () => {
-    const { body } = await upload(member, createFormCheckFields(), readSample('60-seconds.mp4'));
+    const { body } = await uploadFile(member, createFormCheckFields(), readSample('60-seconds.mp4'));
 
     expect(body).toMatchObject({ status: 'ready', durationSeconds: expect.closeTo(60, 0) });
   });
@@ -37,7 +37,7 @@ describe('a form check', () => {
       video.writeUInt32BE(video.readUInt32BE(timescaleOffset) * 30, timescaleOffset + 4);
     }
 
-    const { body } = await upload(member, createFormCheckFields({ durationSeconds: 30 }), video);
+    const { body } = await uploadFile(member, createFormCheckFields({ durationSeconds: 30 }), video);
 
     expect(body).toMatchObject({
       code: 'video_too_long',
@@ -49,13 +49,13 @@ describe('a form check', () => {
     const { media } = await sendFormCheck(member);
 
     expect(VIDEO.includes('+48.8584')).toBe(true);
-    expect((await download(media.url)).includes('+48.8584')).toBe(false);
+    expect((await downloadFile(media.url)).includes('+48.8584')).toBe(false);
   });
 
   test('keeps its rotation and its sound', async () => {
     const { media } = await sendFormCheck(member);
 
-    const stored = new Input({ source: new BufferSource(await download(media.url)), formats: [MP4] });
+    const stored = new Input({ source: new BufferSource(await downloadFile(media.url)), formats: [MP4] });
     expect(await (await stored.getPrimaryVideoTrack()).getRotation()).toBe(270);
     expect(await stored.getAudioTracks()).toHaveLength(1);
   });
@@ -69,7 +69,7 @@ describe('a form check', () => {
   ])('that is %s is refused and leaves no file', async (_name, file) => {
     const fields = createFormCheckFields();
 
-    const { body } = await upload(member, fields, file, 'squat.mp4');
+    const { body } = await uploadFile(member, fields, file, 'squat.mp4');
 
     expect(body.code).toBe('media_unsupported');
     expect(isStored(await getStorageKey(fields.id))).toBe(false);
@@ -84,18 +84,22 @@ describe('a photo', () => {
       .jpeg()
       .toBuffer();
 
-    const { body } = await upload(member, createPhotoFields(), photo);
+    const { body } = await uploadFile(member, createPhotoFields(), photo);
 
     for (const url of [body.url, body.thumbnailUrl]) {
-      const { width, height, exif } = await sharp(await download(url)).metadata();
+      const { width, height, exif } = await sharp(await downloadFile(url)).metadata();
       expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
     }
   });
 
   test('gets a thumbnail of at most 640 pixels', async () => {
-    const { body } = await upload(member, createPhotoFields(), await createImage(1280, 960).png().toBuffer());
+    const { body } = await uploadFile(
+      member,
+      createPhotoFields(),
+      await createImage(1280, 960).png().toBuffer(),
+    );
 
-    expect(await sharp(await download(body.thumbnailUrl)).metadata()).toMatchObject({
+    expect(await sharp(await downloadFile(body.thumbnailUrl)).metadata()).toMatchObject({
       width: 640,
       height: 480,
     });
@@ -106,7 +110,7 @@ describe('a photo', () => {
     ['an empty file', Buffer.alloc(0)],
     ['an SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>')],
   ])('that is %s is refused', async (_name, file) => {
-    const { body } = await upload(member, createPhotoFields(), file, 'front.jpg');
+    const { body } = await uploadFile(member, createPhotoFields(), file, 'front.jpg');
 
     expect(body.code).toBe('media_unsupported');
   });
@@ -114,7 +118,7 @@ describe('a photo', () => {
 
 describe('the size limit', () => {
   test('admits a photo of exactly 10 MB', async () => {
-    const { body } = await upload(member, createPhotoFields(), padTo(PHOTO, 10 * MEGABYTE));
+    const { body } = await uploadFile(member, createPhotoFields(), padToSize(PHOTO, 10 * MEGABYTE));
 
     expect(body.status).toBe('ready');
   });
@@ -125,7 +129,7 @@ describe('the size limit', () => {
     ['content_cover', lead, { kind: 'content_cover' }, 10],
     ['form_check', member, createFormCheckFields(), 100],
   ])('refuses a %s that is one byte over', async (_kind, user, fields, maxMegabytes) => {
-    const { body } = await upload(user, fields, Buffer.alloc(maxMegabytes * MEGABYTE + 1));
+    const { body } = await uploadFile(user, fields, Buffer.alloc(maxMegabytes * MEGABYTE + 1));
 
     expect(body).toMatchObject({ status: 413, code: 'media_too_large' });
   });
@@ -140,7 +144,7 @@ describe('the size limit', () => {
 });
 
 test("a lead's content video has no length limit", async () => {
-  const { body } = await upload(lead, { kind: 'content_video' }, readSample('90-seconds.mp4'));
+  const { body } = await uploadFile(lead, { kind: 'content_video' }, readSample('90-seconds.mp4'));
 
   expect(body).toMatchObject({ status: 'ready', durationSeconds: 90 });
 });

@@ -16,7 +16,7 @@ export const createImage = (width = 40, height = 20) =>
   sharp({ create: { width, height, channels: 3, background: 'green' } });
 export const PHOTO = await createImage().jpeg().toBuffer();
 
-export const upload = (user, fields, file, fileName = 'upload') =>
+export const uploadFile = (user, fields, file, fileName = 'upload') =>
   user.api
     .post('/media')
     .field({ id: randomUUID(), ...fields })
@@ -40,7 +40,7 @@ export const createPhotoFields = (overrides = {}) =>
   });
 
 async function sendSubmission(member, fields, file) {
-  const { body } = await upload(member, fields, file).expect(200);
+  const { body } = await uploadFile(member, fields, file).expect(200);
   return { submissionId: fields.submissionId, media: body };
 }
 
@@ -55,13 +55,9 @@ export const listQueueIds = async (staff) =>
 
 export async function startMediaServer() {
   const server = await startTestServer();
-  const { context, db, createMember, createStaff } = server;
+  const { context, db } = server;
   return {
     ...server,
-    async createCoachedMember() {
-      const coach = await createStaff('coach');
-      return { coach, member: await createMember({ coachId: coach.id }) };
-    },
     getStorageKey: async (mediaId) =>
       (await db.select().from(mediaFiles).where(eq(mediaFiles.id, mediaId)))[0]?.storageKey,
     isStored: (storageKey) => existsSync(context.mediaStorage.getPath(storageKey, '')),

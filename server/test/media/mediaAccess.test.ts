@@ -9,7 +9,7 @@ import {
   sendFormCheck,
   sendPhoto,
   startMediaServer,
-  upload,
+  uploadFile,
   VIDEO,
 } from './fixtures.js';
 
@@ -153,17 +153,17 @@ describe('uploading', () => {
     const { member, coach } = await createCoachedMember();
 
     for (const user of [member, coach])
-      expect((await upload(user, { kind: 'content_video' }, VIDEO)).body.code).toBe('role_forbidden');
+      expect((await uploadFile(user, { kind: 'content_video' }, VIDEO)).body.code).toBe('role_forbidden');
   });
 
   test('a form check is refused for staff', async () => {
-    expect((await upload(lead, createFormCheckFields(), VIDEO)).body.code).toBe('role_forbidden');
+    expect((await uploadFile(lead, createFormCheckFields(), VIDEO)).body.code).toBe('role_forbidden');
   });
 
   test("an image to another coach's thread is refused", async () => {
     const { member } = await createCoachedMember();
 
-    const { body } = await upload(
+    const { body } = await uploadFile(
       await createStaff('coach'),
       { kind: 'message_image', memberId: member.id },
       PHOTO,
@@ -175,7 +175,7 @@ describe('uploading', () => {
 
 describe('a content video', () => {
   test('does not exist for a member until content uses it', async () => {
-    const { body: media } = await upload(lead, { kind: 'content_video' }, VIDEO);
+    const { body: media } = await uploadFile(lead, { kind: 'content_video' }, VIDEO);
 
     expect((await (await createMember()).api.get(`/media/${media.id}`)).status).toBe(404);
   });

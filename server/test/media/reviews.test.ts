@@ -6,7 +6,7 @@ const { clock, createCoachedMember, createMember, createStaff, listSentNotificat
   await startMediaServer();
 
 const createComment = (text, atSeconds = null) => ({ id: randomUUID(), text, atSeconds });
-const review = (staff, submissionId, comments) =>
+const postFeedback = (staff, submissionId, comments) =>
   staff.api.post(`/submissions/${submissionId}/feedback`).send({ comments });
 
 test('the queue is paged oldest first, with its total', async () => {
@@ -37,7 +37,7 @@ describe('a review', () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId } = await sendFormCheck(member);
 
-    await review(coach, submissionId, [
+    await postFeedback(coach, submissionId, [
       createComment('Knees out.', 1.5),
       createComment('Good brace.', 0.5),
     ]).expect(204);
@@ -57,8 +57,8 @@ describe('a review', () => {
     const { submissionId } = await sendFormCheck(member);
     const comments = [createComment('Knees out.'), createComment('Good brace.')];
 
-    await review(coach, submissionId, comments).expect(204);
-    await review(coach, submissionId, comments).expect(204);
+    await postFeedback(coach, submissionId, comments).expect(204);
+    await postFeedback(coach, submissionId, comments).expect(204);
 
     expect(await listSentNotifications(member.id)).toMatchObject([
       {
@@ -76,7 +76,7 @@ describe('a review', () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId } = await sendSubmission(member);
 
-    const { body } = await review(coach, submissionId, [createComment('Here.', 30)]);
+    const { body } = await postFeedback(coach, submissionId, [createComment('Here.', 30)]);
 
     expect(body.code).toBe('invalid_request');
   });
@@ -84,7 +84,7 @@ describe('a review', () => {
   test('by another coach is refused', async () => {
     const { submissionId } = await sendFormCheck((await createCoachedMember()).member);
 
-    const { body } = await review(await createStaff('coach'), submissionId, [createComment('Hello.')]);
+    const { body } = await postFeedback(await createStaff('coach'), submissionId, [createComment('Hello.')]);
 
     expect(body.code).toBe('not_found');
   });
@@ -93,7 +93,7 @@ describe('a review', () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId } = await sendPhoto(member, { photoCount: 2 });
 
-    const { body } = await review(coach, submissionId, [createComment('Hello.')]);
+    const { body } = await postFeedback(coach, submissionId, [createComment('Hello.')]);
 
     expect(body.code).toBe('not_found');
   });

@@ -11,7 +11,7 @@ import {
   sendPhoto,
   startMediaServer,
   startPartialUpload,
-  upload,
+  uploadFile,
   VIDEO,
 } from './fixtures.js';
 
@@ -61,7 +61,7 @@ test('a stalled attempt that ends after its retry does not undo the retry', asyn
   const stalledRequest = startPartialUpload(url, member, fields);
   await expect.poll(async () => isStored((await getStorageKey(fields.id)) ?? randomUUID())).toBe(true);
   const stalledKey = await getStorageKey(fields.id);
-  await upload(member, fields, VIDEO).expect(200);
+  await uploadFile(member, fields, VIDEO).expect(200);
 
   stalledRequest.destroy();
 
@@ -73,8 +73,8 @@ test('the same upload twice is one submission and one notification', async () =>
   const { member, coach } = await createCoachedMember();
   const fields = createFormCheckFields();
 
-  await upload(member, fields, VIDEO).expect(200);
-  await upload(member, fields, VIDEO).expect(200);
+  await uploadFile(member, fields, VIDEO).expect(200);
+  await uploadFile(member, fields, VIDEO).expect(200);
 
   expect(await listQueueIds(coach)).toEqual([fields.submissionId]);
   expect(await listSentNotifications(coach.id)).toHaveLength(1);
@@ -120,7 +120,7 @@ describe('a photo set', () => {
     const member = await createMember();
     const { submissionId } = await sendPhoto(member, { photoCount });
 
-    const { body } = await upload(member, createPhotoFields({ submissionId, photoCount, pose }), PHOTO);
+    const { body } = await uploadFile(member, createPhotoFields({ submissionId, photoCount, pose }), PHOTO);
 
     expect(body.code).toBe('media_conflict');
   });
@@ -128,7 +128,7 @@ describe('a photo set', () => {
   test("refuses another member's photo", async () => {
     const { submissionId } = await sendPhoto(await createMember(), { photoCount: 2 });
 
-    const { body } = await upload(
+    const { body } = await uploadFile(
       await createMember(),
       createPhotoFields({ submissionId, pose: 'side' }),
       PHOTO,
@@ -184,7 +184,7 @@ describe('a media directory', () => {
     onTestFinished(() => void vi.restoreAllMocks());
     const member = await createMember();
     const fields = createFormCheckFields();
-    const { body } = await upload(member, fields, Buffer.alloc(1024 * 1024));
+    const { body } = await uploadFile(member, fields, Buffer.alloc(1024 * 1024));
     return { problem: body, submissionStatus: await getStatus(member, fields.submissionId) };
   }
 

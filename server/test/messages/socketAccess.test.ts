@@ -5,12 +5,8 @@ import { createSession } from '../../src/services/sessions.js';
 import { startServerOn, startTestServer } from '../support/testServer.js';
 import { connectUser } from './support.js';
 
-const { url, context, db, clock, anonymousApi, createMember, createStaff } = await startTestServer();
-
-async function createPair() {
-  const coach = await createStaff('coach');
-  return { coach, member: await createMember({ coachId: coach.id }) };
-}
+const { url, context, db, clock, anonymousApi, createCoachedMember, createMember, createStaff } =
+  await startTestServer();
 
 async function startSecondServer() {
   const server = await startServerOn(context.config.DATABASE_URL, clock);
@@ -23,7 +19,7 @@ describe("another member's thread", () => {
     ['member', () => createMember()],
     ['coach', () => createStaff('coach')],
   ])('refuses every event of an unrelated %s', async (_role, createOutsider) => {
-    const { member } = await createPair();
+    const { member } = await createCoachedMember();
     const { result: message } = await (await connectUser(url, member)).sendMessage(member.id, 'Hello');
     const outsiderApp = await connectUser(url, await createOutsider());
 
@@ -37,7 +33,7 @@ describe("another member's thread", () => {
   });
 
   test('sends nothing to a member whose join was refused', async () => {
-    const { member } = await createPair();
+    const { member } = await createCoachedMember();
     const outsiderApp = await connectUser(url, await createMember());
     await outsiderApp.joinThread(member.id);
 
@@ -50,7 +46,7 @@ describe("another member's thread", () => {
 
 describe('two servers on one database', () => {
   test("a message larger than PostgreSQL's 8,000-byte notification limit crosses them", async () => {
-    const { coach, member } = await createPair();
+    const { coach, member } = await createCoachedMember();
     const coachApp = await connectUser(await startSecondServer(), coach);
     const body = '語'.repeat(4000);
 
@@ -79,7 +75,7 @@ describe("the end of a socket's access", () => {
   });
 
   test('a lapse refuses her messages', async () => {
-    const { member } = await createPair();
+    const { member } = await createCoachedMember();
     const memberApp = await connectUser(url, member);
     clock.advance({ years: 1 });
 
@@ -89,7 +85,7 @@ describe("the end of a socket's access", () => {
   });
 
   test('a lapse stops live delivery and leaves her history readable', async () => {
-    const { coach, member } = await createPair();
+    const { coach, member } = await createCoachedMember();
     const memberApp = await connectUser(url, member);
     await memberApp.joinThread(member.id);
     clock.advance({ years: 1 });
@@ -104,7 +100,7 @@ describe("the end of a socket's access", () => {
   });
 
   async function reassignJoinedThread() {
-    const { coach, member } = await createPair();
+    const { coach, member } = await createCoachedMember();
     const newCoach = await createStaff('coach');
     const [formerCoachApp, newCoachApp] = [await connectUser(url, coach), await connectUser(url, newCoach)];
     await formerCoachApp.joinThread(member.id);

@@ -23,10 +23,8 @@ export function createRecipeInput(overrides = {}) {
 }
 
 /** A coach, one of her members with a 1,659 kcal target, and shortcuts for arranging a plan. */
-export async function createCoachedMember({ createMember, createStaff, db }, memberOptions = {}) {
-  const coach = await createStaff('coach');
-  const member = await createMember({ coachId: coach.id, ...memberOptions });
-  const path = `/members/${member.id}`;
+export async function createMemberWithTarget({ createCoachedMember, db }, memberOptions = {}) {
+  const { coach, member, path } = await createCoachedMember(memberOptions);
   const target = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
   await db.insert(macroTargets).values({ ...target, memberId: member.id, effectiveFrom: '2027-01-01' });
 

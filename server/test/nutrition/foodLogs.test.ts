@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, createRecipeInput } from './fixtures.js';
+import { createMemberWithTarget, createRecipeInput } from './fixtures.js';
 
 const server = await startTestServer();
 
@@ -22,7 +22,7 @@ function saveFoodLog({ member, path }, { id = randomUUID(), ...overrides } = {})
 
 describe('saveFoodLog', () => {
   test('stores one row when the same request arrives twice', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const id = randomUUID();
 
     await saveFoodLog(plan, { id });
@@ -32,7 +32,7 @@ describe('saveFoodLog', () => {
   });
 
   test('stores two rows when the same food is logged twice', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
 
     await saveFoodLog(plan);
     await saveFoodLog(plan);
@@ -41,7 +41,7 @@ describe('saveFoodLog', () => {
   });
 
   test('keeps a deletion when an older edit arrives after it', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const id = randomUUID();
     await saveFoodLog(plan, { id, isDeleted: true, updatedAt: `${TODAY}T10:00:00Z` });
 
@@ -51,7 +51,7 @@ describe('saveFoodLog', () => {
   });
 
   test('leaves the snapshot of an eaten meal unchanged', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const { body: snapshot } = await plan.markEaten(await plan.createRecipe());
 
     const { body } = await saveFoodLog(plan, { id: snapshot.id, updatedAt: `${TODAY}T11:30:00Z` });
@@ -62,7 +62,7 @@ describe('saveFoodLog', () => {
 
 describe('saveEatenMeal', () => {
   test('writes one snapshot however often the meal is marked', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
 
     await plan.markEaten(recipe);
@@ -74,7 +74,7 @@ describe('saveEatenMeal', () => {
   });
 
   test('removes the snapshot when the meal is unmarked', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.markEaten(recipe);
 
@@ -84,7 +84,7 @@ describe('saveEatenMeal', () => {
   });
 
   test('ignores an unmark that is older than the mark', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.markEaten(recipe);
 
@@ -94,7 +94,7 @@ describe('saveEatenMeal', () => {
   });
 
   test('keeps the snapshot when the recipe is edited later', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.publishMeal(recipe);
     await plan.markEaten(recipe);
@@ -108,7 +108,7 @@ describe('saveEatenMeal', () => {
   });
 
   test('refuses an unknown recipe', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
 
     const { body } = await plan.markEaten({ id: randomUUID(), title: 'Unknown' });
 
@@ -118,7 +118,7 @@ describe('saveEatenMeal', () => {
 
 describe('listRecentFoods', () => {
   test('lists the latest portion of each food once, most recent first', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await saveFoodLog(plan, { name: 'Toast', grams: 30, updatedAt: `${TODAY}T07:00:00Z` });
     await saveFoodLog(plan, { name: 'Latte', updatedAt: `${TODAY}T08:00:00Z` });
     await saveFoodLog(plan, { name: 'toast', grams: 90 });
@@ -129,7 +129,7 @@ describe('listRecentFoods', () => {
   });
 
   test('omits deleted logs and planned meals', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await saveFoodLog(plan, { isDeleted: true });
     await plan.markEaten(await plan.createRecipe());
 

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, createIngredient, TOMORROW } from './fixtures.js';
+import { createMemberWithTarget, createIngredient, TOMORROW } from './fixtures.js';
 
 const server = await startTestServer();
 
 /** Two eggs at lunch on each of three days, and a list generated from them. */
 async function createEggList() {
-  const plan = await createCoachedMember(server);
+  const plan = await createMemberWithTarget(server);
   const recipe = await plan.createRecipe({ ingredients: [createIngredient('eggs', 2, 'piece')] });
   for (const date of [TODAY, TOMORROW, '2027-01-13']) await plan.draftMeal(recipe, { date });
   await plan.publishWeek();

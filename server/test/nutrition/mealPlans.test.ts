@@ -3,7 +3,7 @@ import { mealPlanEntries } from '../../src/db/schema/nutrition.js';
 import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, createRecipeInput, TOMORROW } from './fixtures.js';
+import { createMemberWithTarget, createRecipeInput, TOMORROW } from './fixtures.js';
 
 const server = await startTestServer();
 await loadStarterRecipes(server.context);
@@ -18,7 +18,7 @@ const listRecipeIds = (week) => week.days.flatMap((day) => day.meals.map((meal) 
 
 describe('generateMealPlan', () => {
   test('drafts seven days of four meals on target', async () => {
-    const { body } = await generateWeek(await createCoachedMember(server));
+    const { body } = await generateWeek(await createMemberWithTarget(server));
 
     expect(body.days.map(({ meals, misses, hasDraft }) => [meals.length, misses, hasDraft])).toEqual(
       Array(7).fill([4, [], true]),
@@ -26,7 +26,7 @@ describe('generateMealPlan', () => {
   });
 
   test('fits the rest of today around a meal that she has eaten', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await plan.markEaten(await plan.createRecipe(), { proteinG: 35, carbsG: 75, fatG: 22 });
 
     const { body } = await generateWeek(plan);
@@ -35,7 +35,7 @@ describe('generateMealPlan', () => {
   });
 
   test('hides the draft from the member', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
 
     await generateWeek(plan);
 
@@ -43,7 +43,7 @@ describe('generateMealPlan', () => {
   });
 
   test('gives a different week when drafting again', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const { body: firstWeek } = await generateWeek(plan);
 
     const { body: secondWeek } = await generateWeek(plan);
@@ -52,7 +52,7 @@ describe('generateMealPlan', () => {
   });
 
   test('reports the protein that a vegan week without soy misses', async () => {
-    const plan = await createCoachedMember(server, { intake: { exclusions: ['animal_products', 'soy'] } });
+    const plan = await createMemberWithTarget(server, { intake: { exclusions: ['animal_products', 'soy'] } });
 
     const { body } = await generateWeek(plan);
 
@@ -69,7 +69,7 @@ describe('generateMealPlan', () => {
   });
 
   test("refuses a day that is over in the member's time zone", async () => {
-    const plan = await createCoachedMember(server, { timezone: 'Pacific/Auckland' });
+    const plan = await createMemberWithTarget(server, { timezone: 'Pacific/Auckland' });
 
     expect((await generateWeek(plan)).body.code).toBe('meal_date_past');
   });
@@ -77,7 +77,7 @@ describe('generateMealPlan', () => {
 
 describe('editing the draft', () => {
   test('refuses a recipe that she excludes', async () => {
-    const plan = await createCoachedMember(server, { intake: { exclusions: ['meat'] } });
+    const plan = await createMemberWithTarget(server, { intake: { exclusions: ['meat'] } });
 
     const { body } = await plan.draftMeal(await plan.createRecipe({ exclusionTags: ['pork'] }));
 
@@ -85,14 +85,14 @@ describe('editing the draft', () => {
   });
 
   test('refuses to change an eaten meal', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await plan.markEaten(await plan.createRecipe());
 
     expect((await plan.draftMeal(await plan.createRecipe())).body.code).toBe('meal_already_eaten');
   });
 
   test('offers first a meal that keeps the day on target', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await generateWeek(plan);
     const { body: options } = await plan.coach.api.get(`${plan.path}/meal-plan/draft/${TODAY}/lunch/options`);
 
@@ -102,7 +102,7 @@ describe('editing the draft', () => {
   });
 
   test('copies a day onto other days, emptying their other slots', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.draftMeal(recipe, { servings: 1.5 });
     await plan.publishMeal(recipe, { date: TOMORROW, slot: 'dinner' });
@@ -113,7 +113,7 @@ describe('editing the draft', () => {
   });
 
   test('copies a week onto the next', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const { body: week } = await generateWeek(plan);
 
     await copyDays(plan, { from: week.from, to: week.to }, ['2027-01-18']);
@@ -122,7 +122,7 @@ describe('editing the draft', () => {
   });
 
   test('discarding restores the published plan', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.publishMeal(recipe);
     await generateWeek(plan);
@@ -135,7 +135,7 @@ describe('editing the draft', () => {
 
 describe('publishMealPlan', () => {
   test('shows the member the drafted meals', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const { body: week } = await generateWeek(plan);
 
     await plan.publishWeek();
@@ -144,7 +144,7 @@ describe('publishMealPlan', () => {
   });
 
   test('sends one notification, also when published twice', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await generateWeek(plan);
 
     await Promise.all([plan.publishWeek(), plan.publishWeek()]);
@@ -155,7 +155,7 @@ describe('publishMealPlan', () => {
   });
 
   test('removes a meal that the draft removed', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     await plan.publishMeal(await plan.createRecipe());
     await plan.coach.api.delete(`${plan.path}/meal-plan/draft/${TODAY}/lunch`);
 
@@ -165,7 +165,7 @@ describe('publishMealPlan', () => {
   });
 
   test('keeps a meal that she ate after it was drafted over', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.publishMeal(recipe);
     await generateWeek(plan);
@@ -177,7 +177,7 @@ describe('publishMealPlan', () => {
   });
 
   test('refuses a draft whose recipe has since gained an excluded tag', async () => {
-    const plan = await createCoachedMember(server, { intake: { exclusions: ['dairy'] } });
+    const plan = await createMemberWithTarget(server, { intake: { exclusions: ['dairy'] } });
     const recipe = await plan.createRecipe();
     await plan.draftMeal(recipe);
     await plan.coach.api.put(`/recipes/${recipe.id}`).send(createRecipeInput({ exclusionTags: ['dairy'] }));
@@ -188,7 +188,7 @@ describe('publishMealPlan', () => {
 
 describe("a member's recipes", () => {
   test('include published meals and no drafted ones', async () => {
-    const plan = await createCoachedMember(server);
+    const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.publishMeal(recipe);
     await generateWeek(plan);
@@ -200,7 +200,7 @@ describe("a member's recipes", () => {
     ['include a meal from before her lapse', '2026-12-01', 200],
     ['exclude a meal after her lapse', TOMORROW, 404],
   ])('%s', async (_description, date, expectedStatus) => {
-    const plan = await createCoachedMember(server, { status: 'lapsed' });
+    const plan = await createMemberWithTarget(server, { status: 'lapsed' });
     const { id: recipeId } = await plan.createRecipe();
     await server.db
       .insert(mealPlanEntries)

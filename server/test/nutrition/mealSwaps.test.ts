@@ -3,14 +3,14 @@ import { DEFAULT_INTAKE } from '../../dev/factories/accounts.js';
 import { recipes } from '../../src/db/schema/nutrition.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createCoachedMember, createIngredient, createRecipeInput, TOMORROW } from './fixtures.js';
+import { createMemberWithTarget, createIngredient, createRecipeInput, TOMORROW } from './fixtures.js';
 
 const server = await startTestServer();
 beforeEach(() => server.db.update(recipes).set({ isArchived: true }));
 
 /** A 500 kcal lunch with dairy, published for today. */
 async function createPlannedLunch(memberOptions = {}) {
-  const plan = await createCoachedMember(server, memberOptions);
+  const plan = await createMemberWithTarget(server, memberOptions);
   const lunch = await plan.createRecipe({ exclusionTags: ['dairy'] });
   await plan.publishMeal(lunch);
   const mealPath = `${plan.path}/meals/${TODAY}/lunch`;

@@ -73,6 +73,16 @@ export async function startTestServer() {
   /** Runs every queued job that is due. Scheduled jobs are tested by calling their `run`. */
   const runJobs = () => runOnce({ ...createWorkerOptions(context, pool), concurrency: 1 });
 
+  const createMember = async (options?: MemberOptions) => signInUser(await insertMember(context, options));
+  const createStaff = async (role: StaffRole, options?: UserOptions) =>
+    signInUser(await insertStaff(context, role, options));
+
+  /** What the notifier has sent to the user, after running the queued jobs. */
+  async function listSentNotifications(userId: string) {
+    await runJobs();
+    return context.notifier.sentNotifications.filter((notification) => notification.userId === userId);
+  }
+
   return {
     url,
     context,
@@ -82,13 +92,17 @@ export async function startTestServer() {
     createClient,
     signInUser,
     anonymousApi: supertest(url),
-    createMember: async (options?: MemberOptions) => signInUser(await insertMember(context, options)),
-    createStaff: async (role: StaffRole, options?: UserOptions) =>
-      signInUser(await insertStaff(context, role, options)),
-    /** What the notifier has sent to the user, after running the queued jobs. */
-    async listSentNotifications(userId: string) {
-      await runJobs();
-      return context.notifier.sentNotifications.filter((notification) => notification.userId === userId);
+    createMember,
+    createStaff,
+    listSentNotifications,
+    /** A coach, one member of hers, and the path of the member's resources. */
+    async createCoachedMember(memberOptions?: MemberOptions) {
+      const coach = await createStaff('coach');
+      const member = await createMember({ coachId: coach.id, ...memberOptions });
+      return { coach, member, path: `/members/${member.id}` };
+    },
+    async listNotificationTitles(user: { id: string }) {
+      return (await listSentNotifications(user.id)).map(({ title }) => title);
     },
     /** For tests of program-wide state. Empties `users` and every table that references it. */
     async deleteAllAccounts() {

@@ -4,7 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 
-/** Locks every admin until `transaction` ends, so that two admins cannot step down at the same time. */
+/** Locks every admin until `transaction` ends, so that two admins cannot lose the role at the same time. */
 export async function assertNotLastAdmin(transaction: Context, userId: string): Promise<void> {
   const admins = await transaction.db
     .select({ id: users.id })

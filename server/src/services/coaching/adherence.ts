@@ -7,7 +7,7 @@ import { programDayItems, programDays, workoutLogs } from '../../db/schema/train
 import { type Adherence, ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
 import { HABIT_TYPES } from '../../domain/habits.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 import { selectShownHabitValues } from './habitValues.js';
 import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
 
@@ -52,12 +52,8 @@ const adherenceQuery = definePreparedQuery('adherence', (db) =>
 );
 
 /** Her adherence over the 7 days that end `endOffset` days before her today. */
-export async function getAdherence(
-  { db, clock }: Context,
-  member: Member,
-  endOffset = 0,
-): Promise<Adherence> {
-  const datedMember = { member, today: toLocalDate(clock.now(), member.timezone) };
-  const offsets = getFirstRow(await adherenceQuery(db).execute(toBatchParameters([datedMember])));
+export async function getAdherence(context: Context, member: Member, endOffset = 0): Promise<Adherence> {
+  const datedMember = { member, today: getMemberToday(context, member) };
+  const offsets = getFirstRow(await adherenceQuery(context.db).execute(toBatchParameters([datedMember])));
   return calculateAdherence(offsets, getActivationOffset(datedMember), endOffset);
 }

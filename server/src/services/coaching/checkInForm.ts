@@ -5,12 +5,12 @@ import {
   getWeekBefore,
   type WeekFigures,
 } from '../../domain/checkIns.js';
-import { countDaysBetween, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
 import { isLikelyFullyLogged } from '../../domain/weeklyAdjustment.js';
 import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
 import { findTargetForDate, listMacroTargets } from '../macroTargets.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 import { getAdherence } from './adherence.js';
 import { findLatestCheckIn, findPeriodStart } from './checkInSchedule.js';
 import { listDailyIntake } from './dailyIntake.js';
@@ -47,7 +47,7 @@ export async function getWeekFigures(
 
 /** When her next check-in is due, and the days that it asks her to confirm. */
 export async function getCheckInPeriod(context: Context, member: Member) {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   const latestCheckIn = await findLatestCheckIn(context, member.id);
   const periodStart = findPeriodStart(member, latestCheckIn?.date);
   if (!periodStart)

@@ -2,10 +2,10 @@ import { eq, max } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
-import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type LocalDate } from '../../domain/dates.js';
 import type { TargetValues } from '../../domain/macroTargets.js';
 import { findTargetMisses } from '../../domain/mealPlanTolerance.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 import { draftMealPlanWeek } from '../nutrition/mealPlanDrafts.js';
 import { getMealPlanWeek } from '../nutrition/mealPlanWeek.js';
 
@@ -22,7 +22,7 @@ async function findLastPlannedDate({ db }: Context, memberId: string): Promise<L
  * follow her published meals, so that those she has shopped for stay.
  */
 export async function draftNextWeekMeals(context: Context, member: Member, newTarget: TargetValues | null) {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   const lastKeptDate = newTarget ? null : await findLastPlannedDate(context, member.id);
   const from = addLocalDays(lastKeptDate && lastKeptDate > today ? lastKeptDate : today, 1);
   await draftMealPlanWeek(context, member, from, newTarget ?? undefined);

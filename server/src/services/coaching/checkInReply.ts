@@ -1,13 +1,13 @@
 import { and, between, eq, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
-import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import type { LocalDate } from '../../domain/dates.js';
 import type { TargetValues } from '../../domain/macroTargets.js';
 import { estimateExpenditure, proposeTarget } from '../../domain/weeklyAdjustment.js';
 import { getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
 import { findCurrentTarget, getBodyProfile, storeMacroTarget } from '../macroTargets.js';
-import type { Member, User } from '../members.js';
+import { getMemberToday, type Member, type User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
 import { lockRestrictions } from '../nutrition/mealEntries.js';
@@ -19,7 +19,7 @@ import { listWeighIns } from './weighIns.js';
 
 /** Her expenditure over the last 21 days and the target that follows from it, or what is missing. */
 export async function getWeeklyAdjustment(context: Context, member: Member) {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   const range = getFitRange(today);
   const [confirmedRows, dailyIntake, weighIns, currentTarget, profile] = await Promise.all([
     context.db

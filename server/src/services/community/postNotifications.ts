@@ -26,7 +26,7 @@ export async function notifyOfReply(context: Context, reply: Post): Promise<void
   });
 }
 
-/** Tells every lead and admin that a post is out of sight until one of them decides. */
+/** Tells every lead and admin that a post is hidden until one of them decides. */
 export async function notifyModerators(context: Context, cause: 'held' | 'reported'): Promise<void> {
   const moderators = await context.db
     .select({ id: users.id })

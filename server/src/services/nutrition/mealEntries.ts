@@ -3,11 +3,11 @@ import type { Context } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
 import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
-import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import type { LocalDate } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
 import type { DietaryRestrictions } from '../../domain/exclusions.js';
 import { Problem } from '../../problems/index.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 
 export interface MealKey {
   date: LocalDate;
@@ -37,8 +37,8 @@ export async function lockRestrictions({ db }: Context, memberId: string): Promi
   return intake;
 }
 
-export function assertNotPast({ clock }: Context, member: Member, date: LocalDate): void {
-  const today = toLocalDate(clock.now(), member.timezone);
+export function assertNotPast(context: Context, member: Member, date: LocalDate): void {
+  const today = getMemberToday(context, member);
   if (date < today)
     throw new Problem('meal_date_past', `date ${date} is before the member's today, ${today}`);
 }

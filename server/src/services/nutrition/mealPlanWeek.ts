@@ -1,7 +1,7 @@
 import { and, between, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mealPlanDrafts, recipes } from '../../db/schema/nutrition.js';
-import { addLocalDays, type DateRange, listDates, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import { isRecipeAllowed } from '../../domain/exclusions.js';
 import { calculateKcal, type Macros } from '../../domain/macros.js';
@@ -11,7 +11,7 @@ import { type FoodLog, listFoodLogs } from '../foodLogs.js';
 import { getIntake } from '../intakes.js';
 import { findTargetForDate, listMacroTargets } from '../macroTargets.js';
 import { listPlannedMeals } from '../mealPlans.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 import type { MealKey, PortionInput } from './mealEntries.js';
 
 interface StaffMeal extends MealKey, PortionInput, Macros {
@@ -37,7 +37,7 @@ function toEatenMeals({ plannedSlot, recipeId, servings, ...log }: FoodLog): Sta
 
 /** Each slot shows its eaten snapshot, else its draft, else its published meal. Past drafts are ignored. */
 export async function listMealPlanDays(context: Context, member: Member, range: DateRange) {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   const intake = await getIntake(context, member.id);
   const targets = await listMacroTargets(context, member.id);
   const publishedMeals = await listPlannedMeals(context, member.id, range);
@@ -84,7 +84,7 @@ export async function listMealPlanDays(context: Context, member: Member, range: 
 
 /** The seven days from `from`, which defaults to the member's today. */
 export async function getMealPlanWeek(context: Context, member: Member, from?: LocalDate) {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   const range = createWeekRange(from ?? today);
   return { ...range, today, days: await listMealPlanDays(context, member, range) };
 }

@@ -5,10 +5,10 @@ import { type Context, runInTransaction } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { contentItems, programTemplateItems, programTemplates } from '../../db/schema/training.js';
-import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import type { programTemplateInputSchema } from '../../schemas/programTemplates.js';
-import { listMembers, type Member } from '../members.js';
+import { getMemberToday, listMembers, type Member } from '../members.js';
 import { type DayPlan, lockPrograms, publishDays } from './programEditing.js';
 import { getSchedule, MAX_DAYS_AHEAD } from './schedule.js';
 
@@ -82,7 +82,7 @@ async function fitToMember(
   templateDays: DayPlan[],
   startDate: LocalDate,
 ): Promise<DayPlan[]> {
-  const today = toLocalDate(context.clock.now(), member.timezone);
+  const today = getMemberToday(context, member);
   // She can have moved an item to a day outside the template.
   const schedule = await getSchedule(context, member.id, {
     from: addLocalDays(startDate, -MAX_DAYS_AHEAD),

@@ -3,19 +3,15 @@ import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
-import { addLocalDays, type DateRange, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates.js';
 import { summarizeExercises } from '../../domain/personalRecords.js';
 import { calculateStreak, getWorkoutDayStatus } from '../../domain/streak.js';
 import { calculateWeeklyRateKg, calculateWeightTrend } from '../../domain/weightTrend.js';
 import { getAdherence } from '../coaching/adherence.js';
 import { listWeighIns } from '../coaching/weighIns.js';
-import type { Member } from '../members.js';
+import { findLapseDate, getMemberToday, type Member } from '../members.js';
 
 const RECENT_RECORD_DAY_COUNT = 30;
-
-function getMemberToday({ clock }: Context, member: Member): LocalDate {
-  return toLocalDate(clock.now(), member.timezone);
-}
 
 const isInRange = sql`member_id = ${sql.placeholder('memberId')}
   and date between ${sql.placeholder('from')} and ${sql.placeholder('to')}`;
@@ -44,10 +40,7 @@ const workoutDaysQuery = definePreparedQuery('workoutDays', (db) =>
 
 /** Omits days with neither a plan nor a log. A lapsed member's calendar ends with her access. */
 export async function listWorkoutDays(context: Context, member: Member, range: DateRange) {
-  const lapseDate =
-    member.entitlement?.state === 'expired'
-      ? toLocalDate(member.entitlement.accessEndsAt, member.timezone)
-      : null;
+  const lapseDate = findLapseDate(member);
   const to = lapseDate && lapseDate < range.to ? lapseDate : range.to;
   const days = await workoutDaysQuery(context.db).execute({ memberId: member.id, from: range.from, to });
   const today = lapseDate ?? getMemberToday(context, member);

@@ -3,16 +3,10 @@ import { and, between, eq, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
-import {
-  countDaysBetween,
-  type DateRange,
-  listDates,
-  type LocalDate,
-  toLocalDate,
-} from '../../domain/dates.js';
+import { countDaysBetween, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { MAX_ITEMS_PER_DAY, type PauseReason } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { listProgramDays } from '../programDays.js';
 import { listWorkoutLogs } from '../workoutLogs.js';
@@ -42,8 +36,8 @@ async function getScheduleDay(context: Context, memberId: string, date: LocalDat
   return getFirstRow(await getSchedule(context, memberId, { from: date, to: date }));
 }
 
-function assertDateInWindow({ clock }: Context, member: Member, date: LocalDate, maxDaysBack: number): void {
-  const dayOffset = countDaysBetween(toLocalDate(clock.now(), member.timezone), date);
+function assertDateInWindow(context: Context, member: Member, date: LocalDate, maxDaysBack: number): void {
+  const dayOffset = countDaysBetween(getMemberToday(context, member), date);
   if (dayOffset < -maxDaysBack || dayOffset > MAX_DAYS_AHEAD) {
     throw new Problem(
       'schedule_date_out_of_range',
