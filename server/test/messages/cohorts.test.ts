@@ -122,6 +122,16 @@ test('a new coach takes over its members', async () => {
   expect((await getMember(context, member.id)).coachId).toBe(newCoach.id);
 });
 
+test('a new coach also takes over a lapsed member, who can return to her seat', async () => {
+  const session = await createSession();
+  const member = await createMember({ status: 'lapsed', cohortId: session.cohort.id, coachId: coach.id });
+  const newCoach = await createStaff('coach');
+
+  await updateCohort(session, { coachId: newCoach.id });
+
+  expect((await getMember(context, member.id)).coachId).toBe(newCoach.id);
+});
+
 test('a move is announced to its members', async () => {
   const session = await createSession();
   const member = await createSeatedMember(session);

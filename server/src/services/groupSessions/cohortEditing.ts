@@ -17,7 +17,7 @@ import {
   type NewCohort,
   seatWaitlist,
 } from '../cohorts.js';
-import type { User } from '../members.js';
+import { listMembers, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications.js';
 import { notifyAttendees } from './notices.js';
 import { assertInFuture } from './weeklySessions.js';
@@ -83,7 +83,9 @@ export function updateCohort(
       .update(groupSessions)
       .set({ ...details, startsAt: sessionAt, remindedAt: isMoved ? null : session.remindedAt })
       .where(eq(groupSessions.id, session.id));
-    const coachedMembers = cohort.seatedMembers.filter((member) => member.coachId === cohort.coach?.id);
+    // Lapsed members are included, since they can return to their seats.
+    const members = await listMembers(transaction, eq(memberProfiles.cohortId, cohortId));
+    const coachedMembers = members.filter((member) => member.coachId === cohort.coach?.id);
     await assignCoach(transaction, editor, coachedMembers, coachId);
     // `assignCoach` tells a new coach only if it gives her members.
     if (coachId !== cohort.coach?.id && coachedMembers.length === 0) {
