@@ -1,20 +1,21 @@
-import { describe, expect, test } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { DEV_PASSWORD } from '../dev/factories/accounts.js';
 import { users } from '../src/db/schema/accounts.js';
+import { rateLimits } from '../src/db/schema/infrastructure.js';
+import { waitForBlockedQuery } from './support/locks.js';
 import { startTestServer } from './support/testServer.js';
 
 const { anonymousApi, createMember, db } = await startTestServer();
 
 const signUp = (fields) =>
-  anonymousApi
-    .post('/auth/signup')
-    .send({
-      password: 'a long password',
-      displayName: 'Maya',
-      timezone: 'Asia/Kolkata',
-      units: 'metric',
-      ...fields,
-    });
+  anonymousApi.post('/auth/signup').send({
+    password: 'a long password',
+    displayName: 'Maya',
+    timezone: 'Asia/Kolkata',
+    units: 'metric',
+    ...fields,
+  });
 const signIn = (email, password) => anonymousApi.post('/auth/signin').send({ email, password });
 
 describe('signUp', () => {
@@ -89,4 +90,33 @@ describe('signIn', () => {
 
     expect(body).toMatchObject({ status: 429, code: 'rate_limited' });
   });
+});
+
+test.each([
+  ['a sign-in', ({ email }) => signIn(email, DEV_PASSWORD)],
+  [
+    'a password change',
+    ({ api }) =>
+      api.put('/me/password').send({ currentPassword: DEV_PASSWORD, newPassword: 'another password' }),
+  ],
+])('%s is refused when the password is replaced during its verification', async (_, sendRequest) => {
+  const member = await createMember();
+  let problemCode;
+
+  await db.transaction(async (transaction) => {
+    await transaction.update(users).set({ passwordHash: 'replaced' }).where(eq(users.id, member.id));
+    problemCode = sendRequest(member).then(({ body }) => body.code);
+    await waitForBlockedQuery(db);
+  });
+
+  expect(await problemCode).toBe('invalid_credentials');
+});
+
+test('sign-up is refused after 30 attempts from one IP address', async () => {
+  onTestFinished(() => db.delete(rateLimits));
+  await Promise.all(Array.from({ length: 30 }, () => signUp({ email: 'invalid' })));
+
+  const { body } = await signUp({ email: 'late@example.com' });
+
+  expect(body.code).toBe('rate_limited');
 });

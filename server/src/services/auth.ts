@@ -1,9 +1,16 @@
+import { eq } from 'drizzle-orm';
 import type { RateLimit } from '../adapters/rateLimiter.js';
-import type { Context } from '../context.js';
+import { type Context, runInTransaction } from '../context.js';
+import { users } from '../db/schema/accounts.js';
 import { Problem } from '../problems/index.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession } from './sessions.js';
 import { createUser, findCredentials, getCurrentUser, type NewUser } from './users.js';
+
+interface Credentials {
+  userId: string;
+  passwordHash: string;
+}
 
 export const PASSWORD_ATTEMPT_LIMIT: RateLimit = {
   name: 'passwordAttempt',
@@ -27,17 +34,36 @@ export async function signUp(
   return startSession(context, userId);
 }
 
-/** Checks a password under the per-account attempt limit, and returns the user's id. */
-export async function verifyCredentials(context: Context, email: string, password: string): Promise<string> {
+const createCredentialsProblem = () => new Problem('invalid_credentials', 'email or password is incorrect');
+
+/** Checks a password under the per-account attempt limit. */
+export async function verifyCredentials(
+  context: Context,
+  email: string,
+  password: string,
+): Promise<Credentials> {
   await context.rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, email);
   const credentials = await findCredentials(context, email);
   const isPasswordCorrect = await verifyPassword(credentials?.passwordHash, password);
-  if (!credentials || !isPasswordCorrect)
-    throw new Problem('invalid_credentials', 'email or password is incorrect');
+  if (!credentials || !isPasswordCorrect) throw createCredentialsProblem();
   await context.rateLimiter.reset(PASSWORD_ATTEMPT_LIMIT, email);
-  return credentials.userId;
+  return credentials;
+}
+
+/** Refuses credentials that were replaced during their verification, and locks them until `transaction` ends. */
+export async function lockCredentials(transaction: Context, credentials: Credentials): Promise<void> {
+  const [user] = await transaction.db
+    .select({ passwordHash: users.passwordHash })
+    .from(users)
+    .where(eq(users.id, credentials.userId))
+    .for('no key update');
+  if (user?.passwordHash !== credentials.passwordHash) throw createCredentialsProblem();
 }
 
 export async function signIn(context: Context, email: string, password: string) {
-  return startSession(context, await verifyCredentials(context, email, password));
+  const credentials = await verifyCredentials(context, email, password);
+  return runInTransaction(context, async (transaction) => {
+    await lockCredentials(transaction, credentials);
+    return startSession(transaction, credentials.userId);
+  });
 }

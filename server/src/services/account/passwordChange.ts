@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { passwordResetCodes, users } from '../../db/schema/accounts.js';
-import { verifyCredentials } from '../auth.js';
+import { lockCredentials, verifyCredentials } from '../auth.js';
 import { hashPassword } from '../passwords.js';
 import { type Actor, getActorSession, revokeUserSessions } from '../sessions.js';
 
@@ -11,10 +11,11 @@ export async function changePassword(
   actor: Actor,
   { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
 ): Promise<void> {
-  await verifyCredentials(context, actor.email, currentPassword);
+  const credentials = await verifyCredentials(context, actor.email, currentPassword);
   const { sessionId } = await getActorSession(context, actor);
   const passwordHash = await hashPassword(newPassword);
   await runInTransaction(context, async (transaction) => {
+    await lockCredentials(transaction, credentials);
     await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, actor.id));
     await transaction.db.delete(passwordResetCodes).where(eq(passwordResetCodes.userId, actor.id));
     await revokeUserSessions(transaction, actor.id, sessionId);
