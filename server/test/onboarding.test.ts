@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DEFAULT_INTAKE, insertCohort } from '../dev/factories/accounts.js';
-import { createCohort } from '../src/services/cohorts.js';
+import { createCohort } from '../src/services/onboarding/cohorts.js';
 import { START_TIME, TODAY } from './support/fakeClock.js';
 import { startTestServer } from './support/testServer.js';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { passwordResetCodes } from '../src/db/schema/accounts.js';
-import { deleteExpiredCredentialsJob } from '../src/services/cleanup.js';
+import { deleteExpiredCredentialsJob } from '../src/services/auth/cleanup.js';
 import { startTestServer } from './support/testServer.js';
 
 const { anonymousApi, clock, context, createMember, db, runJobs } = await startTestServer();

@@ -3,8 +3,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { insertMember } from '../dev/factories/accounts.js';
 import { runInTransaction } from '../src/context.js';
 import { sessions, sessionTokens } from '../src/db/schema/accounts.js';
-import { deleteExpiredCredentialsJob } from '../src/services/cleanup.js';
-import { createSession, revokeUserSessions } from '../src/services/sessions.js';
+import { deleteExpiredCredentialsJob } from '../src/services/auth/cleanup.js';
+import { createSession, revokeUserSessions } from '../src/services/auth/sessions.js';
 import { connectSocket, startTestServer } from './support/testServer.js';
 
 const { anonymousApi, clock, context, createClient, db, url } = await startTestServer();

@@ -17,11 +17,11 @@ import {
 } from '../../src/schemas/accounts.js';
 import { idSchema, timestampInputSchema } from '../../src/schemas/common.js';
 import { intakeInputSchema } from '../../src/schemas/onboarding.js';
-import { startSession } from '../../src/services/auth.js';
-import { createCohort } from '../../src/services/cohorts.js';
+import { findCredentials } from '../../src/services/account/users.js';
+import { startSession } from '../../src/services/auth/credentials.js';
 import { getMember, listMembers } from '../../src/services/members.js';
 import { announceAccountChange } from '../../src/services/notifications.js';
-import { findCredentials } from '../../src/services/users.js';
+import { createCohort } from '../../src/services/onboarding/cohorts.js';
 import { DEV_PASSWORD, insertMember, insertStaff } from '../factories/accounts.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { DEMO_LOGINS } from '../seed/people.js';

@@ -4,10 +4,10 @@ import { eq } from 'drizzle-orm';
 import { groupSessions } from '../../src/db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../../src/db/schema/members.js';
 import type { MemberStatus, Role, StaffRole } from '../../src/domain/enums.js';
-import type { IntakeAnswers } from '../../src/services/intakes.js';
+import { createUser } from '../../src/services/account/users.js';
+import { hashPassword } from '../../src/services/auth/passwords.js';
 import { getMember, type Member, type User } from '../../src/services/members.js';
-import { hashPassword } from '../../src/services/passwords.js';
-import { createUser } from '../../src/services/users.js';
+import type { IntakeAnswers } from '../../src/services/onboarding/intakes.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { insertSubscription } from './subscriptions.js';
 

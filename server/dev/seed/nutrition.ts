@@ -3,8 +3,7 @@ import { subDays, subHours } from 'date-fns';
 import { foodLogs, mealPlanEntries } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { generateMealPlan, type PlannedMeal } from '../../src/domain/mealPlanGenerator.js';
-import { getIntake } from '../../src/services/intakes.js';
-import { findTargetForDate, listMacroTargets } from '../../src/services/macroTargets.js';
+import { findTargetForDate, listMacroTargets } from '../../src/services/coaching/macroTargets.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
 import {
@@ -12,6 +11,7 @@ import {
   loadStarterRecipes,
   type Recipe,
 } from '../../src/services/nutrition/recipeLibrary.js';
+import { getIntake } from '../../src/services/onboarding/intakes.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';

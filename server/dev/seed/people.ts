@@ -1,7 +1,7 @@
 import { addDays, set, subDays } from 'date-fns';
 import type { MemberStatus } from '../../src/domain/enums.js';
-import type { IntakeAnswers } from '../../src/services/intakes.js';
 import type { Member, User } from '../../src/services/members.js';
+import type { IntakeAnswers } from '../../src/services/onboarding/intakes.js';
 import { insertCohort, insertMember, insertStaff } from '../factories/accounts.js';
 import type { DevContext } from '../fakeAdapters.js';
 

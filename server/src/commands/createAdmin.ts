@@ -9,8 +9,8 @@ import { createLogger } from '../logger.js';
 import { parseInput } from '../problems/parseInput.js';
 import { runCommand } from '../runCommand.js';
 import { displayNameSchema, emailSchema } from '../schemas/accounts.js';
-import { hashPassword } from '../services/passwords.js';
-import { createUser } from '../services/users.js';
+import { createUser } from '../services/account/users.js';
+import { hashPassword } from '../services/auth/passwords.js';
 
 const argumentsSchema = z.object({ email: emailSchema, name: displayNameSchema });
 

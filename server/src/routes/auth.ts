@@ -11,9 +11,9 @@ import {
   unitSystemSchema,
 } from '../schemas/accounts.js';
 import { createTextSchema } from '../schemas/common.js';
-import { signIn, signUp } from '../services/auth.js';
-import { requestPasswordReset, resetPassword } from '../services/passwordReset.js';
-import { refreshSession, signOut } from '../services/sessions.js';
+import { signIn, signUp } from '../services/auth/credentials.js';
+import { requestPasswordReset, resetPassword } from '../services/auth/passwordReset.js';
+import { refreshSession, signOut } from '../services/auth/sessions.js';
 import { defineRoute } from './defineRoute.js';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUp', maxAttempts: 30, windowSeconds: 3600 };

@@ -6,7 +6,7 @@ import {
   unitSystemSchema,
 } from '../schemas/accounts.js';
 import { ACCESS } from '../services/access.js';
-import { getCurrentUser, updateCurrentUser } from '../services/users.js';
+import { getCurrentUser, updateCurrentUser } from '../services/account/users.js';
 import { defineRoute } from './defineRoute.js';
 
 export const currentUserRoutes = [

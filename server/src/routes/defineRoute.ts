@@ -6,8 +6,8 @@ import type { Context } from '../context.js';
 import { parseInput } from '../problems/parseInput.js';
 import { idSchema } from '../schemas/common.js';
 import { type AccessRule, assertAccess, getAccessibleMember } from '../services/access.js';
+import { type Actor, authenticateToken } from '../services/auth/sessions.js';
 import type { Member } from '../services/members.js';
-import { type Actor, authenticateToken } from '../services/sessions.js';
 
 type Access = AccessRule | 'public';
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;

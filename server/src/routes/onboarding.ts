@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { idSchema } from '../schemas/common.js';
 import { cohortSchema, intakeInputSchema, intakeSchema, onboardingSchema } from '../schemas/onboarding.js';
 import { ACCESS } from '../services/access.js';
-import { getOnboarding, listOpenCohorts, moveMemberToCohort } from '../services/cohorts.js';
-import { getIntake, saveIntake } from '../services/intakes.js';
+import { getOnboarding, listOpenCohorts, moveMemberToCohort } from '../services/onboarding/cohorts.js';
+import { getIntake, saveIntake } from '../services/onboarding/intakes.js';
 import { defineRoute } from './defineRoute.js';
 
 export const onboardingRoutes = [

@@ -4,7 +4,7 @@ import type { Context } from '../context.js';
 import { definePreparedQuery, getFirstRow } from '../db/queries.js';
 import { notifications } from '../db/schema/notifications.js';
 import { accountChangedEvent } from '../schemas/accounts.js';
-import { listDeviceTokens } from './deviceTokens.js';
+import { listDeviceTokens } from './habits/deviceTokens.js';
 import { defineJob, enqueueJob } from './jobQueue.js';
 
 /** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */

@@ -2,17 +2,17 @@ import type { Context } from '../context.js';
 import { getFirstRow } from '../db/queries.js';
 import { type DateRange, listDates, type LocalDate } from '../domain/dates.js';
 import { findCheckInPrompt } from './coaching/checkInSchedule.js';
-import { getOnboarding } from './cohorts.js';
-import { listFoodLogs } from './foodLogs.js';
+import { findTargetForDate, listMacroTargets } from './coaching/macroTargets.js';
 import { findNextSession } from './groupSessions/nextSession.js';
-import { getHabitGoals, listHabitEntries } from './habits.js';
-import { findTargetForDate, listMacroTargets } from './macroTargets.js';
-import { listPlannedMeals } from './mealPlans.js';
+import { getHabitGoals, listHabitEntries } from './habits/habitEntries.js';
 import { findLapseDate, type Member } from './members.js';
 import { getUnreadCounts } from './messages/threads.js';
 import { countUnreadNotifications } from './notifications.js';
-import { listProgramDays } from './programDays.js';
-import { listWorkoutLogs } from './workoutLogs.js';
+import { listFoodLogs } from './nutrition/foodLogs.js';
+import { listPlannedMeals } from './nutrition/plannedMeals.js';
+import { getOnboarding } from './onboarding/cohorts.js';
+import { listProgramDays } from './training/programDays.js';
+import { listWorkoutLogs } from './training/workoutLogs.js';
 
 export async function listDaySummaries(context: Context, member: Member, range: DateRange) {
   const memberId = member.id;

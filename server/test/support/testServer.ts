@@ -18,7 +18,7 @@ import type { StaffRole } from '../../src/domain/enums.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { createSorrelServer } from '../../src/server.js';
-import { createSession } from '../../src/services/sessions.js';
+import { createSession } from '../../src/services/auth/sessions.js';
 import { getTestDatabaseUrl, TEMPLATE_DATABASE_URL } from './databaseUrls.js';
 import { createFakeClock, START_TIME } from './fakeClock.js';
 

@@ -6,7 +6,7 @@ import {
   targetSuggestionSchema,
 } from '../../schemas/macroTargets.js';
 import { ACCESS } from '../../services/access.js';
-import { getBodyProfile, listMacroTargets, saveMacroTarget } from '../../services/macroTargets.js';
+import { getBodyProfile, listMacroTargets, saveMacroTarget } from '../../services/coaching/macroTargets.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const macroTargetRoutes = [

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { saveDeviceToken } from '../../services/deviceTokens.js';
+import { saveDeviceToken } from '../../services/habits/deviceTokens.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const deviceTokenRoutes = [

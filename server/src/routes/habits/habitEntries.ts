@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createDateRangeSchema } from '../../schemas/common.js';
 import { habitEntryInputSchema, habitEntrySchema, savedHabitEntrySchema } from '../../schemas/habits.js';
 import { ACCESS } from '../../services/access.js';
-import { listHabitEntries, saveManualHabitEntry } from '../../services/habits.js';
+import { listHabitEntries, saveManualHabitEntry } from '../../services/habits/habitEntries.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const habitEntryRoutes = [

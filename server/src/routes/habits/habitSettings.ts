@@ -5,8 +5,8 @@ import {
   healthSyncSchema,
 } from '../../schemas/habits.js';
 import { ACCESS } from '../../services/access.js';
-import { getHabitSettings, updateHabitSettings } from '../../services/habitSettings.js';
-import { saveHealthReadings } from '../../services/healthSync.js';
+import { getHabitSettings, updateHabitSettings } from '../../services/habits/habitSettings.js';
+import { saveHealthReadings } from '../../services/habits/healthSync.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const habitSettingsRoutes = [

@@ -8,7 +8,7 @@ import {
   recentFoodSchema,
 } from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
-import { listRecentFoods, saveEatenMeal, saveFoodLog } from '../../services/foodLogs.js';
+import { listRecentFoods, saveEatenMeal, saveFoodLog } from '../../services/nutrition/foodLogs.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const foodLogRoutes = [

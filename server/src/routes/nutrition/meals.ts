@@ -8,8 +8,8 @@ import {
 } from '../../schemas/nutrition.js';
 import { recipeSchema } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
-import { getPlannedRecipe, listUpcomingRecipes } from '../../services/mealPlans.js';
 import { listSwapOptions, swapMeal } from '../../services/nutrition/mealSwaps.js';
+import { getPlannedRecipe, listUpcomingRecipes } from '../../services/nutrition/plannedMeals.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const mealRoutes = [

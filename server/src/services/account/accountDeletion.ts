@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
-import { verifyCredentials } from '../auth.js';
-import { seatWaitlistJob } from '../cohorts.js';
+import { verifyCredentials } from '../auth/credentials.js';
+import { revokeUserSessions } from '../auth/sessions.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
 import type { User } from '../members.js';
-import { revokeUserSessions } from '../sessions.js';
+import { seatWaitlistJob } from '../onboarding/cohorts.js';
 import { assertHasNoMembers, assertNotLastAdmin } from './staffGuards.js';
 
 /**

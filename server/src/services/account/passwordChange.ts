@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { passwordResetCodes, users } from '../../db/schema/accounts.js';
-import { lockCredentials, verifyCredentials } from '../auth.js';
-import { hashPassword } from '../passwords.js';
-import { type Actor, getActorSession, revokeUserSessions } from '../sessions.js';
+import { lockCredentials, verifyCredentials } from '../auth/credentials.js';
+import { hashPassword } from '../auth/passwords.js';
+import { type Actor, getActorSession, revokeUserSessions } from '../auth/sessions.js';
 
 /** Revokes every session but the caller's, and any pending reset code. */
 export async function changePassword(

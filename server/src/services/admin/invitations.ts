@@ -15,13 +15,13 @@ import {
 } from '../../domain/invitationCode.js';
 import { hasAccess } from '../../domain/subscription.js';
 import { Problem } from '../../problems/index.js';
-import { startSession } from '../auth.js';
+import { createUser, findCredentials, type NewUser } from '../account/users.js';
+import { startSession } from '../auth/credentials.js';
+import { hashPassword, verifyPassword } from '../auth/passwords.js';
+import { revokeUserSessions } from '../auth/sessions.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { findAccount, type User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
-import { hashPassword, verifyPassword } from '../passwords.js';
-import { revokeUserSessions } from '../sessions.js';
-import { createUser, findCredentials, type NewUser } from '../users.js';
 import { recordAuditEvents } from './auditLog.js';
 
 const INVITATION_LIFETIME_DAYS = 7;

@@ -5,7 +5,7 @@ import { groupSessions } from '../../db/schema/groupSessions.js';
 import { onboardingCohorts } from '../../db/schema/members.js';
 import { recipes } from '../../db/schema/nutrition.js';
 import { contentItems } from '../../db/schema/training.js';
-import { listCohorts, listWaitlistedMembers } from '../cohorts.js';
+import { listCohorts, listWaitlistedMembers } from '../onboarding/cohorts.js';
 import { toMemberships } from './memberDirectory.js';
 
 /** An admin who leads a cohort herself has a coach too. */

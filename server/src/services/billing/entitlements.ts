@@ -3,10 +3,10 @@ import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { announcedStates } from '../../db/schema/billing.js';
 import { hasAccess } from '../../domain/subscription.js';
-import { reseatReturningMember, seatWaitlistJob } from '../cohorts.js';
 import { enqueueJob } from '../jobQueue.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
+import { reseatReturningMember, seatWaitlistJob } from '../onboarding/cohorts.js';
 import { recordSubscriptionEvents } from './history.js';
 
 const GRACE_NOTIFICATION: NotificationContent = {

@@ -3,8 +3,8 @@ import type { RateLimit } from '../../adapters/rateLimiter.js';
 import type { Context } from '../../context.js';
 import { type StoreSnapshot, type Subscription, toSubscription } from '../../domain/subscription.js';
 import { Problem } from '../../problems/index.js';
+import { getCurrentUser } from '../account/users.js';
 import { findAccount, type Member } from '../members.js';
-import { getCurrentUser } from '../users.js';
 import { applySnapshot, createOwnershipProblem, findBuyerId, findSubscription } from './snapshots.js';
 
 export const VERIFICATION_RESULTS = ['entitled', 'pending', 'ended'] as const;

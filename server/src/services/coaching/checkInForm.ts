@@ -9,12 +9,12 @@ import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
 import { isLikelyFullyLogged } from '../../domain/weeklyAdjustment.js';
 import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
-import { findTargetForDate, listMacroTargets } from '../macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getAdherence } from './adherence.js';
 import { findLatestCheckIn, findPeriodStart } from './checkInSchedule.js';
 import { listDailyIntake } from './dailyIntake.js';
 import { listShownHabitValues } from './habitValues.js';
+import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { listWeighIns } from './weighIns.js';
 
 const findMean = (values: number[]) => (values.length > 0 ? calculateMean(values) : null);

@@ -6,7 +6,6 @@ import type { TargetValues } from '../../domain/macroTargets.js';
 import { estimateExpenditure, proposeTarget } from '../../domain/weeklyAdjustment.js';
 import { getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
-import { findCurrentTarget, getBodyProfile, storeMacroTarget } from '../macroTargets.js';
 import { getMemberToday, type Member, type User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
@@ -15,6 +14,7 @@ import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { getCheckIn } from './checkIns.js';
 import { listDailyIntake } from './dailyIntake.js';
+import { findCurrentTarget, getBodyProfile, storeMacroTarget } from './macroTargets.js';
 import { listWeighIns } from './weighIns.js';
 
 /** Her expenditure over the last 21 days and the target that follows from it, or what is missing. */

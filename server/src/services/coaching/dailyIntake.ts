@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { calculateKcal } from '../../domain/macros.js';
-import { listFoodLogs } from '../foodLogs.js';
+import { listFoodLogs } from '../nutrition/foodLogs.js';
 
 export interface DailyIntake {
   date: LocalDate;

@@ -2,9 +2,9 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { listMacroTargets } from '../macroTargets.js';
 import type { Member, User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications.js';
+import { listMacroTargets } from './macroTargets.js';
 
 /** She becomes active once her welcome session has also passed. Repeating the call changes nothing. */
 export async function confirmPlan(context: Context, staff: User, member: Member): Promise<void> {

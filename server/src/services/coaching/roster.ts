@@ -7,10 +7,10 @@ import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.
 import { compareNeeds, listMemberNeeds } from '../../domain/memberNeeds.js';
 import { toWeeklyRateKg } from '../../domain/weightTrend.js';
 import { isLeadOrAdmin } from '../access.js';
-import { getIntake } from '../intakes.js';
-import { findCurrentTarget, getBodyProfile } from '../macroTargets.js';
 import { type Member, selectAccountRows, toMember, type User } from '../members.js';
+import { getIntake } from '../onboarding/intakes.js';
 import { getActivationOffset } from './adherence.js';
+import { findCurrentTarget, getBodyProfile } from './macroTargets.js';
 import { attachLocalDates, type DatedMember } from './memberBatch.js';
 import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
 

@@ -8,6 +8,8 @@ import { STAFF_ROLES } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { assignCoach } from '../admin/assignments.js';
 import { lockStaff } from '../admin/staff.js';
+import { listMembers, type User } from '../members.js';
+import { announceAccountChange, notifyUsers } from '../notifications.js';
 import {
   type Cohort,
   createCohort,
@@ -16,9 +18,7 @@ import {
   lockOpenCohorts,
   type NewCohort,
   seatWaitlist,
-} from '../cohorts.js';
-import { listMembers, type User } from '../members.js';
-import { announceAccountChange, notifyUsers } from '../notifications.js';
+} from '../onboarding/cohorts.js';
 import { notifyAttendees } from './notices.js';
 import { assertInFuture } from './weeklySessions.js';
 

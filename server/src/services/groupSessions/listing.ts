@@ -9,9 +9,9 @@ import { onboardingCohorts } from '../../db/schema/members.js';
 import type { SESSION_KINDS } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { canAccessMember, isLeadOrAdmin } from '../access.js';
-import { listCohorts } from '../cohorts.js';
 import { signMedia } from '../media/signedUrls.js';
 import type { Account } from '../members.js';
+import { listCohorts } from '../onboarding/cohorts.js';
 import { sessionEndsAt } from './nextSession.js';
 
 /** Weekly sessions are open to all. An onboarding session is for its cohort, its coach, and leads. */

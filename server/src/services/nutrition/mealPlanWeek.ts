@@ -7,12 +7,12 @@ import { isRecipeAllowed } from '../../domain/exclusions.js';
 import { calculateKcal, type Macros } from '../../domain/macros.js';
 import { findTargetMisses } from '../../domain/mealPlanTolerance.js';
 import { scaleMacros, sumMacros } from '../../domain/portions.js';
-import { type FoodLog, listFoodLogs } from '../foodLogs.js';
-import { getIntake } from '../intakes.js';
-import { findTargetForDate, listMacroTargets } from '../macroTargets.js';
-import { listPlannedMeals } from '../mealPlans.js';
+import { findTargetForDate, listMacroTargets } from '../coaching/macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
+import { getIntake } from '../onboarding/intakes.js';
+import { type FoodLog, listFoodLogs } from './foodLogs.js';
 import type { MealKey, PortionInput } from './mealEntries.js';
+import { listPlannedMeals } from './plannedMeals.js';
 
 interface StaffMeal extends MealKey, PortionInput, Macros {
   title: string;

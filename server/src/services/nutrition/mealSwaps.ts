@@ -6,9 +6,8 @@ import { isRecipeAllowed } from '../../domain/exclusions.js';
 import { calculateSwapRange, findSwapOptions } from '../../domain/mealSwaps.js';
 import { createPortion, scaleMacros } from '../../domain/portions.js';
 import { Problem } from '../../problems/index.js';
-import { getIntake } from '../intakes.js';
-import { listPlannedMeals } from '../mealPlans.js';
 import type { Member } from '../members.js';
+import { getIntake } from '../onboarding/intakes.js';
 import {
   assertNotPast,
   isEatenSnapshotOfEntry,
@@ -17,6 +16,7 @@ import {
   type PortionInput,
   upsertMealEntries,
 } from './mealEntries.js';
+import { listPlannedMeals } from './plannedMeals.js';
 import { getRecipe, listActiveRecipes, toMealOption } from './recipeLibrary.js';
 
 async function getSwappableEntry(context: Context, member: Member, { date, slot }: MealKey) {

@@ -8,9 +8,9 @@ import { MAX_ITEMS_PER_DAY, type PauseReason } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
 import { getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
-import { listProgramDays } from '../programDays.js';
-import { listWorkoutLogs } from '../workoutLogs.js';
+import { listProgramDays } from './programDays.js';
 import { lockPrograms, markDaysPlanned } from './programEditing.js';
+import { listWorkoutLogs } from './workoutLogs.js';
 
 /** A member changes her own schedule from this many days back to this many days ahead. */
 const MAX_DAYS_BACK = 7;

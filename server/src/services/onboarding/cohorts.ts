@@ -1,13 +1,13 @@
 import { and, asc, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../context.js';
-import { users } from '../db/schema/accounts.js';
-import { groupSessions } from '../db/schema/groupSessions.js';
-import { intakes, memberProfiles, onboardingCohorts } from '../db/schema/members.js';
-import { Problem } from '../problems/index.js';
-import { recordAuditEvents } from './admin/auditLog.js';
-import { defineJob } from './jobQueue.js';
-import { getMember, listMembers, type Member } from './members.js';
-import { announceAccountChange, notifyUsers } from './notifications.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { groupSessions } from '../../db/schema/groupSessions.js';
+import { intakes, memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
+import { Problem } from '../../problems/index.js';
+import { recordAuditEvents } from '../admin/auditLog.js';
+import { defineJob } from '../jobQueue.js';
+import { getMember, listMembers, type Member } from '../members.js';
+import { announceAccountChange, notifyUsers } from '../notifications.js';
 
 export type Cohort = Awaited<ReturnType<typeof listCohorts>>[number];
 

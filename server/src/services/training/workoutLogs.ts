@@ -1,10 +1,10 @@
 import { and, eq, not } from 'drizzle-orm';
-import type { Context } from '../context.js';
-import { definePreparedQuery, getFirstRow, isInMemberRange, isNewerWrite } from '../db/queries.js';
-import { workoutLogs } from '../db/schema/training.js';
-import type { DateRange } from '../domain/dates.js';
-import { acceptLog } from './logs.js';
-import type { Member } from './members.js';
+import type { Context } from '../../context.js';
+import { definePreparedQuery, getFirstRow, isInMemberRange, isNewerWrite } from '../../db/queries.js';
+import { workoutLogs } from '../../db/schema/training.js';
+import type { DateRange } from '../../domain/dates.js';
+import { acceptLog } from '../logs.js';
+import type { Member } from '../members.js';
 
 type WorkoutLog = typeof workoutLogs.$inferSelect;
 

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import type { RateLimit } from '../adapters/rateLimiter.js';
-import { type Context, runInTransaction } from '../context.js';
-import { users } from '../db/schema/accounts.js';
-import { Problem } from '../problems/index.js';
+import type { RateLimit } from '../../adapters/rateLimiter.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { Problem } from '../../problems/index.js';
+import { createUser, findCredentials, getCurrentUser, type NewUser } from '../account/users.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { createSession } from './sessions.js';
-import { createUser, findCredentials, getCurrentUser, type NewUser } from './users.js';
 
 interface Credentials {
   userId: string;

@@ -1,11 +1,11 @@
 import { and, asc, eq, gte, inArray, lte, or } from 'drizzle-orm';
-import type { Context } from '../context.js';
-import { definePreparedQuery, isInMemberRange } from '../db/queries.js';
-import { foodLogs, mealPlanEntries, recipes } from '../db/schema/nutrition.js';
-import type { DateRange, LocalDate } from '../domain/dates.js';
-import { scaleMacros } from '../domain/portions.js';
-import { Problem } from '../problems/index.js';
-import { findLapseDate, getMemberToday, type Member } from './members.js';
+import type { Context } from '../../context.js';
+import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
+import { foodLogs, mealPlanEntries, recipes } from '../../db/schema/nutrition.js';
+import type { DateRange, LocalDate } from '../../domain/dates.js';
+import { scaleMacros } from '../../domain/portions.js';
+import { Problem } from '../../problems/index.js';
+import { findLapseDate, getMemberToday, type Member } from '../members.js';
 
 const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
   db

@@ -1,15 +1,15 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { RateLimit } from '../adapters/rateLimiter.js';
-import { type Context, runInTransaction } from '../context.js';
-import { passwordResetCodes, users } from '../db/schema/accounts.js';
-import { Problem } from '../problems/index.js';
-import { PASSWORD_ATTEMPT_LIMIT, startSession } from './auth.js';
-import { defineJob, enqueueJob } from './jobQueue.js';
+import type { RateLimit } from '../../adapters/rateLimiter.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { passwordResetCodes, users } from '../../db/schema/accounts.js';
+import { Problem } from '../../problems/index.js';
+import { findCredentials } from '../account/users.js';
+import { defineJob, enqueueJob } from '../jobQueue.js';
+import { PASSWORD_ATTEMPT_LIMIT, startSession } from './credentials.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { revokeUserSessions } from './sessions.js';
-import { findCredentials } from './users.js';
 
 const CODE_LIFETIME_MINUTES = 15;
 const MAX_CODE_ATTEMPTS = 5;

@@ -1,10 +1,10 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../context.js';
-import { habitGoals, healthConnections, reminders } from '../db/schema/habits.js';
-import { HABIT_KEYS, type HabitKey } from '../domain/enums.js';
-import { DEFAULT_REMINDER_TIMES } from '../domain/habits.js';
-import { takeInsertedValues } from '../db/queries.js';
-import { getHabitGoals } from './habits.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { takeInsertedValues } from '../../db/queries.js';
+import { habitGoals, healthConnections, reminders } from '../../db/schema/habits.js';
+import { HABIT_KEYS, type HabitKey } from '../../domain/enums.js';
+import { DEFAULT_REMINDER_TIMES } from '../../domain/habits.js';
+import { getHabitGoals } from './habitEntries.js';
 
 type Reminder = Omit<typeof reminders.$inferSelect, 'memberId'>;
 

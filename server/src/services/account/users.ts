@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../context.js';
-import { users } from '../db/schema/accounts.js';
-import { memberProfiles } from '../db/schema/members.js';
-import { Problem } from '../problems/index.js';
-import { findAccount, type User } from './members.js';
+import type { Context } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { Problem } from '../../problems/index.js';
+import { findAccount, type User } from '../members.js';
 
 export interface NewUser extends Omit<User, 'id'> {
   passwordHash: string;

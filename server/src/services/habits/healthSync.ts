@@ -1,10 +1,10 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../context.js';
-import { habitEntries, healthConnections } from '../db/schema/habits.js';
-import type { LocalDate } from '../domain/dates.js';
-import type { HabitKey } from '../domain/enums.js';
-import { isInHabitRange } from '../domain/habits.js';
-import { Problem } from '../problems/index.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { habitEntries, healthConnections } from '../../db/schema/habits.js';
+import type { LocalDate } from '../../domain/dates.js';
+import type { HabitKey } from '../../domain/enums.js';
+import { isInHabitRange } from '../../domain/habits.js';
+import { Problem } from '../../problems/index.js';
 
 interface HealthReading {
   date: LocalDate;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { and, asc, desc, eq, gte, isNull, not, sql } from 'drizzle-orm';
-import type { Context } from '../context.js';
+import type { Context } from '../../context.js';
 import {
   createPlaceholders,
   definePreparedQuery,
@@ -8,13 +8,13 @@ import {
   isInMemberRange,
   isNewerWrite,
   takeInsertedValues,
-} from '../db/queries.js';
-import { foodLogs } from '../db/schema/nutrition.js';
-import { addLocalDays, type DateRange } from '../domain/dates.js';
-import type { MealSlot } from '../domain/enums.js';
-import { acceptLog } from './logs.js';
-import { getMemberToday, type Member } from './members.js';
-import { getRecipe } from './nutrition/recipeLibrary.js';
+} from '../../db/queries.js';
+import { foodLogs } from '../../db/schema/nutrition.js';
+import { addLocalDays, type DateRange } from '../../domain/dates.js';
+import type { MealSlot } from '../../domain/enums.js';
+import { acceptLog } from '../logs.js';
+import { getMemberToday, type Member } from '../members.js';
+import { getRecipe } from './recipeLibrary.js';
 
 export type FoodLog = typeof foodLogs.$inferSelect;
 type FoodLogInput = Omit<FoodLog, 'memberId' | 'plannedSlot' | 'recipeId' | 'servings'>;

@@ -1,8 +1,8 @@
 import { and, asc, eq } from 'drizzle-orm';
-import type { Context } from '../context.js';
-import { definePreparedQuery, isInMemberRange } from '../db/queries.js';
-import { contentItems, programDayItems, programDays } from '../db/schema/training.js';
-import type { DateRange, LocalDate } from '../domain/dates.js';
+import type { Context } from '../../context.js';
+import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
+import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
+import type { DateRange, LocalDate } from '../../domain/dates.js';
 
 type ProgramDay = typeof programDays.$inferSelect & {
   items: (typeof contentItems.$inferSelect & { movedFromDate: LocalDate | null })[];

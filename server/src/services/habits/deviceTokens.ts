@@ -1,9 +1,9 @@
 import { eq, inArray } from 'drizzle-orm';
-import type { DeviceToken } from '../adapters/notifier.js';
-import { type Context, runInTransaction } from '../context.js';
-import { sessions } from '../db/schema/accounts.js';
-import { deviceTokens } from '../db/schema/deviceTokens.js';
-import { type Actor, getActorSession } from './sessions.js';
+import type { DeviceToken } from '../../adapters/notifier.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { sessions } from '../../db/schema/accounts.js';
+import { deviceTokens } from '../../db/schema/deviceTokens.js';
+import { type Actor, getActorSession } from '../auth/sessions.js';
 
 /** Replaces the session's token. A token that another session registered moves to this one. */
 export async function saveDeviceToken(

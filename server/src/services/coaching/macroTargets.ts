@@ -1,14 +1,14 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../context.js';
-import { definePreparedQuery, getFirstRow } from '../db/queries.js';
-import { macroTargets } from '../db/schema/macroTargets.js';
-import type { LocalDate } from '../domain/dates.js';
-import type { BodyProfile, TargetValues } from '../domain/macroTargets.js';
-import { listWeighIns } from './coaching/weighIns.js';
-import { getIntake } from './intakes.js';
-import { getMemberToday, type Member, type User } from './members.js';
-import { postPlanUpdate } from './messages/sending.js';
-import { notifyUsers } from './notifications.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { macroTargets } from '../../db/schema/macroTargets.js';
+import type { LocalDate } from '../../domain/dates.js';
+import type { BodyProfile, TargetValues } from '../../domain/macroTargets.js';
+import { getMemberToday, type Member, type User } from '../members.js';
+import { postPlanUpdate } from '../messages/sending.js';
+import { notifyUsers } from '../notifications.js';
+import { getIntake } from '../onboarding/intakes.js';
+import { listWeighIns } from './weighIns.js';
 
 export type MacroTarget = typeof macroTargets.$inferSelect;
 

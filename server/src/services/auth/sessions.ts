@@ -1,11 +1,11 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { addDays, addMinutes } from 'date-fns';
 import { and, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../context.js';
-import { definePreparedQuery } from '../db/queries.js';
-import { sessions, sessionTokens, users } from '../db/schema/accounts.js';
-import { Problem } from '../problems/index.js';
-import { type Account, selectAccountRows, toAccount } from './members.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { definePreparedQuery } from '../../db/queries.js';
+import { sessions, sessionTokens, users } from '../../db/schema/accounts.js';
+import { Problem } from '../../problems/index.js';
+import { type Account, selectAccountRows, toAccount } from '../members.js';
 
 const ACCESS_TOKEN_MINUTES = 15;
 export const SESSION_IDLE_DAYS = 90;

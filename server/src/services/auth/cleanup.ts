@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns';
 import { lt } from 'drizzle-orm';
-import { passwordResetCodes, sessions, sessionTokens } from '../db/schema/accounts.js';
-import { rateLimits } from '../db/schema/infrastructure.js';
-import { defineJob } from './jobQueue.js';
+import { passwordResetCodes, sessions, sessionTokens } from '../../db/schema/accounts.js';
+import { rateLimits } from '../../db/schema/infrastructure.js';
+import { defineJob } from '../jobQueue.js';
 import { SESSION_IDLE_DAYS } from './sessions.js';
 
 export const deleteExpiredCredentialsJob = defineJob({

@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../context.js';
-import { intakes } from '../db/schema/members.js';
-import { Problem } from '../problems/index.js';
+import { type Context, runInTransaction } from '../../context.js';
+import { intakes } from '../../db/schema/members.js';
+import { Problem } from '../../problems/index.js';
+import { getMember, type Member } from '../members.js';
+import { notifyUsers } from '../notifications.js';
+import { resolveMealConflicts } from '../nutrition/mealConflicts.js';
 import { reserveSeat } from './cohorts.js';
-import { getMember, type Member } from './members.js';
-import { notifyUsers } from './notifications.js';
-import { resolveMealConflicts } from './nutrition/mealConflicts.js';
 
 export type Intake = typeof intakes.$inferSelect;
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;

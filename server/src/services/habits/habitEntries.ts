@@ -1,5 +1,5 @@
 import { and, asc, eq, isNotNull, sql } from 'drizzle-orm';
-import type { Context } from '../context.js';
+import type { Context } from '../../context.js';
 import {
   createPlaceholders,
   definePreparedQuery,
@@ -7,12 +7,12 @@ import {
   isInMemberRange,
   isNewerWrite,
   takeInsertedValues,
-} from '../db/queries.js';
-import { habitEntries, habitGoals } from '../db/schema/habits.js';
-import type { DateRange } from '../domain/dates.js';
-import { HABIT_TYPES } from '../domain/habits.js';
-import { acceptLog } from './logs.js';
-import type { Member } from './members.js';
+} from '../../db/queries.js';
+import { habitEntries, habitGoals } from '../../db/schema/habits.js';
+import type { DateRange } from '../../domain/dates.js';
+import { HABIT_TYPES } from '../../domain/habits.js';
+import { acceptLog } from '../logs.js';
+import type { Member } from '../members.js';
 
 type HabitEntry = typeof habitEntries.$inferSelect;
 
