@@ -55,9 +55,11 @@ export function IntakeScreen() {
   }
 
   const submitIntake = form.handleSubmit((body) => {
-    if (units !== account.units) updateAccount.mutate({ body: { units } });
     scheduleIntakeResult(account.id);
-    saveIntake.mutate({ path: { memberId: account.id }, body });
+    const sendIntake = () => saveIntake.mutate({ path: { memberId: account.id }, body });
+    // In parallel, the account in the units response could arrive last and reopen an empty intake.
+    if (units === account.units) sendIntake();
+    else updateAccount.mutate({ body: { units } }, { onSuccess: sendIntake });
   });
 
   return (
@@ -74,7 +76,7 @@ export function IntakeScreen() {
       }
       footer={
         <>
-          <ErrorBanner error={saveIntake.error} />
+          <ErrorBanner error={updateAccount.error ?? saveIntake.error} />
           <Row>
             {stepIndex > 0 && (
               <Button
@@ -87,7 +89,7 @@ export function IntakeScreen() {
             <Button
               label={isLastStep ? 'Finish' : 'Continue'}
               onPress={isLastStep ? submitIntake : advanceStep}
-              isLoading={saveIntake.isPending}
+              isLoading={updateAccount.isPending || saveIntake.isPending}
               style={styles.next}
             />
           </Row>

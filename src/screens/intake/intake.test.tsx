@@ -37,8 +37,9 @@ async function renderBodyStep(answers, units = 'metric') {
   return user;
 }
 
-async function submitCompleteIntake() {
+async function submitCompleteIntake({ shouldSwitchUnits = false } = {}) {
   const user = await renderBodyStep({ Age: '30', Height: '165', 'Starting weight': '70,5' });
+  if (shouldSwitchUnits) await user.press(screen.getByRole('tab', { name: /^lb/ }));
   await pressButton(user, 'Continue');
   await chooseAndContinue(user, /Lightly active/);
   await chooseAndContinue(user, /Beginner/);
@@ -64,6 +65,16 @@ describe('IntakeScreen', () => {
 
     expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
     expect(screen.getByRole('checkbox', { name: 'Dairy' })).toBeChecked();
+  });
+
+  it('does not submit the answers until her changed units are saved', async () => {
+    mockApi('patch', '/me', createNetworkError());
+    const requests = mockApi('put', INTAKE_PATH, ONBOARDING);
+
+    await submitCompleteIntake({ shouldSwitchUnits: true });
+
+    expect(await screen.findByText(/offline/)).toBeOnTheScreen();
+    expect(requests).toEqual([]);
   });
 
   it('states each violated range in her units', async () => {
