@@ -50,3 +50,14 @@ test('withdraws a post that is hidden while it is open', async () => {
   expect(await screen.findByText("This post isn't available")).toBeOnTheScreen();
   expect(screen.queryByText(post.body)).toBeNull();
 });
+
+test('asks before discarding the details of a report', async () => {
+  const user = await renderScreen();
+  await user.press(screen.getByRole('button', { name: "Options for Ana Lima's post" }));
+  await user.press(await screen.findByText('Report'));
+  await user.paste(await screen.findByLabelText(/Anything to add/), 'She shared my address.');
+
+  await user.press(screen.getAllByRole('button', { name: 'Close' }).at(-1));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -11,12 +12,21 @@ const REASONS = zReportInput.shape.reason.options;
 const REASON_OPTIONS = REASONS.map((reason) => ({ value: reason, label: REPORT_REASON_LABELS[reason] }));
 const reportSchema = zReportInput.extend({ reason: z.enum(REASONS, 'Choose a reason.') });
 
-export function ReportForm({ postId, onDone }: { postId: string; onDone: () => void }) {
+interface ReportFormProps {
+  postId: string;
+  onDirtyChange: (isDirty: boolean) => void;
+  onDone: () => void;
+}
+
+export function ReportForm({ postId, onDirtyChange, onDone }: ReportFormProps) {
   const report = useReportForumPost();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportSchema),
     defaultValues: { details: '' },
   });
+  const hasDetails = formState.dirtyFields.details === true;
+
+  useEffect(() => onDirtyChange(hasDetails), [hasDetails, onDirtyChange]);
 
   function finishReport(): void {
     showToast('Thank you. The program lead will take a look.');

@@ -12,6 +12,7 @@ export function usePostMenu() {
   // `post` outlives `sheet`, so that a closing sheet keeps its content.
   const [post, setPost] = useState<ForumPost | null>(null);
   const [sheet, setSheet] = useState<PostSheet | null>(null);
+  const [isReportDirty, setIsReportDirty] = useState(false);
   const closeSheet = () => setSheet(null);
 
   function openSheet(nextSheet: PostSheet, nextPost: ForumPost): void {
@@ -34,8 +35,9 @@ export function usePostMenu() {
         onClose={closeSheet}
         title="What's the problem?"
         subtitle="Only the program leads see who reported it."
+        hasUnsavedChanges={isReportDirty}
       >
-        <ReportForm postId={post.id} onDone={closeSheet} />
+        <ReportForm postId={post.id} onDirtyChange={setIsReportDirty} onDone={closeSheet} />
       </Sheet>
       <Sheet
         isVisible={sheet === 'suspend'}
