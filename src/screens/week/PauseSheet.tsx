@@ -25,23 +25,28 @@ const MAX_DAYS_BACK = 7;
 const MAX_START_DAYS_AHEAD = 60;
 const MAX_PAUSE_DAYS = 28;
 
-export function PauseSheet(sheetProps: Pick<SheetProps, 'isVisible' | 'onClose'>) {
+interface PauseSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
+  /** The days from today to the week on screen. A pause starts in that week, unless it is in the past. */
+  dayOffset: number;
+}
+
+export function PauseSheet({ dayOffset, ...sheetProps }: PauseSheetProps) {
   return (
     <Sheet
       {...sheetProps}
       title="Pause some days"
       subtitle="Paused days don't count against your streak or adherence. Your coach will see them."
     >
-      <PauseForm onSaved={sheetProps.onClose} />
+      <PauseForm dayOffset={dayOffset} onSaved={sheetProps.onClose} />
     </Sheet>
   );
 }
 
-function PauseForm({ onSaved }: { onSaved: () => void }) {
+function PauseForm({ dayOffset, onSaved }: { dayOffset: number; onSaved: () => void }) {
   const { id: memberId } = useAccount();
   const today = useLocalToday();
   const [reason, setReason] = useState<PauseReason>('ill');
-  const [from, setFrom] = useState(today);
+  const [from, setFrom] = useState(addDaysToDate(today, Math.min(Math.max(dayOffset, 0), MAX_START_DAYS_AHEAD)));
   const [dayCount, setDayCount] = useState(1);
   const pause = usePauseDays();
   const range = { from, to: addDaysToDate(from, dayCount - 1) };

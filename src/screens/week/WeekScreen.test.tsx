@@ -42,3 +42,13 @@ test('resuming covers the rest of that pause and no later one', async () => {
 
   await waitFor(() => expect(requests[0].query).toEqual({ from: today, to: tomorrow }));
 });
+
+test('a pause starts in the week on screen', async () => {
+  const nextWeek = addDaysToDate(today, 7);
+  await renderWeek({});
+
+  await pressButton('Next week');
+  await pressButton('Pause some days');
+
+  expect(await screen.findByText(`Pause ${formatDateRange(nextWeek, nextWeek)}`)).toBeOnTheScreen();
+});
