@@ -11,7 +11,7 @@ import { findCachedDay, getStaleTimestamp, listCachedResponses } from '../offlin
 import { addDaysToDate } from '../utils/dates';
 import { createUpdatedAt } from '../utils/timestamps';
 import { useAccount } from './useAccount';
-import { useLocalToday } from './useLocalToday';
+import { useLastLogDate } from './useLastLogDate';
 import { saveLog, useQueryWithPendingLogs } from './useLogs';
 
 export const HABIT_HISTORY_DAYS = 30;
@@ -31,14 +31,14 @@ export function getHabitHistoryOptions(memberId: string, today: string) {
   });
 }
 
-/** The signed-in member's entries of the last HABIT_HISTORY_DAYS days, with her unsent logs. */
+/** The signed-in member's entries of her last HABIT_HISTORY_DAYS days, with her unsent logs. */
 export function useHabitHistory() {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
-  const today = useLocalToday();
+  const lastDate = useLastLogDate();
   return useQueryWithPendingLogs({
-    ...getHabitHistoryOptions(memberId, today),
-    initialData: () => composeCachedHistory(queryClient, memberId, today),
+    ...getHabitHistoryOptions(memberId, lastDate),
+    initialData: () => composeCachedHistory(queryClient, memberId, lastDate),
     initialDataUpdatedAt: getStaleTimestamp,
   });
 }
@@ -60,7 +60,7 @@ export function useUpdateHabitSettings() {
     async onSuccess(settings, { goals }) {
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, settings);
-      if (goals) void invalidateOperations(queryClient, ['getTodaySummary']);
+      if (goals) void invalidateOperations(queryClient, ['getProgressSummary', 'getTodaySummary']);
     },
   });
 }

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useDaySummary } from '../../hooks/useDays';
+import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
 import { DayPicker } from '../meals/DayPicker';
 import { useSelectedDate } from '../meals/useSelectedDate';
@@ -23,12 +24,13 @@ import { LogFoodSheet } from './LogFoodSheet';
 import { MacroRings } from './MacroRings';
 
 export function FoodLogSegment() {
-  const { today, date, selectDate } = useSelectedDate();
+  const lastDate = useLastLogDate();
+  const { date, selectDate } = useSelectedDate(lastDate);
   const isEditable = useIsEnrolledMember();
   const query = useDaySummary(date);
   return (
     <Screen onRefresh={query.refetch}>
-      <DayPicker date={date} anchorDate={addDaysToDate(today, -6)} maxDate={today} onChange={selectDate} />
+      <DayPicker date={date} anchorDate={addDaysToDate(lastDate, -6)} maxDate={lastDate} onChange={selectDate} />
       <QueryView query={query} skeleton={<SkeletonCards heights={[174, 200]} />}>
         {(day) => <DayLog day={day} isEditable={isEditable} />}
       </QueryView>

@@ -5,7 +5,7 @@ import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
 import { Button, Card, Row, SegmentedControl } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { HABIT_HISTORY_DAYS } from '../../hooks/useHabits';
-import { useLocalToday } from '../../hooks/useLocalToday';
+import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { spacing } from '../../theme';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { findDayEntries, formatHabitValue, HABIT_NAMES, hasDailyGoal } from '../../utils/habits';
@@ -29,10 +29,10 @@ interface HabitDetailCardProps {
 export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetailCardProps) {
   const { units } = useAccount();
   const canEdit = useIsEnrolledMember();
-  const today = useLocalToday();
+  const lastDate = useLastLogDate();
   const [dayCount, setDayCount] = useState(7);
   const [isGoalSheetVisible, setIsGoalSheetVisible] = useState(false);
-  const day = findDayEntries(entries, habitKey, today);
+  const day = findDayEntries(entries, habitKey, lastDate);
   const name = HABIT_NAMES[habitKey].toLowerCase();
   const isWater = habitKey === 'water_ml';
 
@@ -43,14 +43,14 @@ export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetai
       </View>
       <HabitChart
         habitKey={habitKey}
-        dates={listDates(addDaysToDate(today, 1 - dayCount), dayCount)}
+        dates={listDates(addDaysToDate(lastDate, 1 - dayCount), dayCount)}
         entries={entries}
         goals={goals}
       />
       <SegmentedControl options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
       {canEdit && (
         <Row gap={8} wrap>
-          {isWater && <WaterQuickAdd date={today} day={day} />}
+          {isWater && <WaterQuickAdd date={lastDate} day={day} />}
           <Button
             variant="secondary"
             size="small"

@@ -37,6 +37,11 @@ function defineSleepForm(initialValue: number | null, { min, max }: ValueRange):
       amount: createNumberSchema({ min: 0, max: 24 }),
       minutes: createOptionalNumberSchema({ min: 0, max: 59, isInteger: true }),
     })
+    // 7.5 hours typed beside the prefilled 20 minutes would otherwise be saved as 7h 50m.
+    .refine(({ amount, minutes }) => Number.isInteger(amount) || !minutes, {
+      path: ['amount'],
+      message: 'Use whole hours, or clear the minutes.',
+    })
     .transform(({ amount, minutes }) => ({ value: Math.round(amount * 60) + (minutes ?? 0) }))
     .refine(({ value }) => value >= min && value <= max, {
       path: ['amount'],

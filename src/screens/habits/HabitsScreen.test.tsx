@@ -1,8 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createMember } from '../../../test/factories/accounts';
+import { createMember, MEMBER_ID } from '../../../test/factories/accounts';
+import { mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { useProgressSummary } from '../../hooks/useProgress';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { HabitsScreen } from './HabitsScreen';
 
@@ -63,6 +65,16 @@ test('saves hours and minutes of sleep for an earlier day', async () => {
   expect(await waitForSavedEntry()).toMatchObject({ date: addDaysToDate(toLocalDate(), -1), value: 414 });
 });
 
+test('refuses fractional hours beside minutes', async () => {
+  const { pressButton, fillField } = await renderHabits('sleep_min', [createHabitEntry('sleep_min', 440)]);
+
+  await pressButton('Edit sleep');
+  await fillField('Hours', '7.5');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Use whole hours, or clear the minutes.')).toBeOnTheScreen();
+});
+
 test('saves 233 lb again without drift', async () => {
   const { pressButton, waitForSavedEntry } = await renderHabits(
     'weight_kg',
@@ -105,6 +117,21 @@ test('measures the day against her new goal', async () => {
   expect(await screen.findByText('1,500 ml · goal met')).toBeOnTheScreen();
 });
 
+test('refetches her adherence after a goal change', async () => {
+  mockMemberApi();
+  const requests = mockApi('get', '/members/:memberId/progress', {});
+  function HabitsAboveProgress() {
+    useProgressSummary(MEMBER_ID);
+    return <HabitsScreen route={{}} />;
+  }
+  const { user } = await renderWithProviders(<HabitsAboveProgress />);
+
+  await user.press(await screen.findByRole('button', { name: /^Daily goal/ }));
+  await user.press(await screen.findByRole('button', { name: 'Save' }));
+
+  await waitFor(() => expect(requests).toHaveLength(2));
+});
+
 test('averages only the logged days of the selected range', async () => {
   const { user } = await renderHabits('steps', [
     createHabitEntry('steps', 9000),
@@ -122,4 +149,13 @@ test('offers a lapsed member no way to log', async () => {
   await renderHabits('water_ml', [], createMember({ member: { status: 'lapsed' } }));
 
   expect(screen.queryByRole('button', { name: /\+250|Edit|Daily goal/ })).toBeNull();
+});
+
+test("charts the days before a lapsed member's access ended", async () => {
+  const entitlement = { state: 'expired', accessEndsAt: '2025-03-10T12:00:00.000Z' };
+  const entries = [createHabitEntry('steps', 9000, { date: '2025-03-08' })];
+
+  await renderHabits('steps', entries, createMember({ member: { status: 'lapsed', entitlement } }));
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(/Average 9,000/);
 });

@@ -2,10 +2,11 @@ import { useNavigation, type NavigationProp, type StaticScreenProps } from '@rea
 import { useState } from 'react';
 
 import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
-import { QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
+import { Banner, QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useHabitHistory, useHabitSettings } from '../../hooks/useHabits';
-import { useLocalToday } from '../../hooks/useLocalToday';
+import { useLastLogDate } from '../../hooks/useLastLogDate';
+import { formatDateWithYear } from '../../utils/dates';
 import { findDayEntries, HABIT_KEYS } from '../../utils/habits';
 import { HabitDetailCard } from './HabitDetailCard';
 import { HabitEntrySheet } from './HabitEntrySheet';
@@ -49,7 +50,7 @@ interface HabitCardsProps {
 
 /** The selected habit expands in place, between the rows before and after it. */
 function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) {
-  const today = useLocalToday();
+  const lastDate = useLastLogDate();
   const canEdit = useIsEnrolledMember();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedIndex = HABIT_KEYS.indexOf(selectedKey);
@@ -59,7 +60,7 @@ function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) 
     return (
       <RowGroup>
         {habitKeys.map((habitKey) => {
-          const day = findDayEntries(entries, habitKey, today);
+          const day = findDayEntries(entries, habitKey, lastDate);
           function openHabit() {
             onSelect(habitKey);
             setIsSheetVisible(canEdit && day.value === null);
@@ -72,6 +73,7 @@ function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) 
 
   return (
     <>
+      {!canEdit && <Banner tone="muted" icon="time" message={`Your habits up to ${formatDateWithYear(lastDate)}.`} />}
       {renderRows(HABIT_KEYS.slice(0, selectedIndex))}
       <HabitDetailCard
         habitKey={selectedKey}

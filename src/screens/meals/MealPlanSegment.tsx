@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { DaySummary, PlannedMeal } from '../../api/generated';
 import { AppText, EmptyState, QueryView, Screen, SkeletonCards } from '../../components';
 import { useDaySummary } from '../../hooks/useDays';
+import { useLocalToday } from '../../hooks/useLocalToday';
 import { listDayMeals } from '../../hooks/useMeals';
 import { formatKcal, formatMacros, sumMacros } from '../../utils/macros';
 import { DayPicker } from './DayPicker';
@@ -12,7 +13,8 @@ import { SwapSheet } from './SwapSheet';
 import { useSelectedDate } from './useSelectedDate';
 
 export function MealPlanSegment() {
-  const { today, date, selectDate } = useSelectedDate();
+  const today = useLocalToday();
+  const { date, selectDate } = useSelectedDate(today);
   const query = useDaySummary(date);
   return (
     <Screen onRefresh={query.refetch}>

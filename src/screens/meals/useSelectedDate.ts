@@ -1,14 +1,10 @@
 import { useState } from 'react';
 
-import { useLocalToday } from '../../hooks/useLocalToday';
-
-/** A date that follows today, across midnight too, while no other day is selected. */
-export function useSelectedDate() {
-  const today = useLocalToday();
+/** A date that follows `defaultDate`, across midnight too, while no other day is selected. */
+export function useSelectedDate(defaultDate: string) {
   const [otherDate, setOtherDate] = useState<string | null>(null);
   return {
-    today,
-    date: otherDate ?? today,
-    selectDate: (date: string) => setOtherDate(date === today ? null : date),
+    date: otherDate ?? defaultDate,
+    selectDate: (date: string) => setOtherDate(date === defaultDate ? null : date),
   };
 }
