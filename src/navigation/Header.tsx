@@ -33,6 +33,8 @@ function Header({ title, hasWordmark, left, right, hasSyncBanner = true, isTrans
           role={title ? 'heading' : undefined}
           align="center"
           numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
           maxFontSizeMultiplier={1.3}
           style={styles.title}
         >

@@ -30,7 +30,12 @@ export function FoodLogSegment() {
   const query = useDaySummary(date);
   return (
     <Screen onRefresh={query.refetch}>
-      <DayPicker date={date} anchorDate={addDaysToDate(lastDate, -6)} maxDate={lastDate} onChange={selectDate} />
+      <DayPicker
+        date={date}
+        anchorDate={addDaysToDate(lastDate, -6)}
+        maxDate={lastDate}
+        onChange={selectDate}
+      />
       <QueryView query={query} skeleton={<SkeletonCards heights={[174, 200]} />}>
         {(day) => <DayLog day={day} isEditable={isEditable} />}
       </QueryView>

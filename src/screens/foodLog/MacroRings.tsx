@@ -65,7 +65,13 @@ export function MacroRings({ foodLogs, target }: MacroRingsProps) {
               <AppText variant="smallStrong" maxFontSizeMultiplier={RING_FONT_SCALE}>
                 {label}
               </AppText>
-              <AppText variant="small" tone="muted" align="center" maxFontSizeMultiplier={RING_FONT_SCALE}>
+              <AppText
+                variant="small"
+                tone="muted"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={RING_FONT_SCALE}
+              >
                 {targetText}
               </AppText>
             </Stack>

@@ -42,7 +42,9 @@ export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
     <ListRow
       title={HABIT_NAMES[habitKey]}
       subtitle={
-        day.value === null && !canEdit ? 'Not logged that day' : describeValue(habitKey, day.value, goals, units)
+        day.value === null && !canEdit
+          ? 'Not logged that day'
+          : describeValue(habitKey, day.value, goals, units)
       }
       icon={icon}
       iconTone={tone}

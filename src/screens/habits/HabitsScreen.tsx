@@ -73,7 +73,9 @@ function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) 
 
   return (
     <>
-      {!canEdit && <Banner tone="muted" icon="time" message={`Your habits up to ${formatDateWithYear(lastDate)}.`} />}
+      {!canEdit && (
+        <Banner tone="muted" icon="time" message={`Your habits up to ${formatDateWithYear(lastDate)}.`} />
+      )}
       {renderRows(HABIT_KEYS.slice(0, selectedIndex))}
       <HabitDetailCard
         habitKey={selectedKey}

@@ -33,7 +33,7 @@ test('a search without matches offers to clear the filters', async () => {
   mockApi('get', '/content-items', ({ query }) => createPage(query.search ? [] : [createContentItem()]));
   await renderWithProviders(<LibraryScreen />);
 
-  fireEvent.changeText(screen.getByLabelText('Search sessions or moves'), 'zumba');
+  fireEvent.changeText(screen.getByLabelText('Search the Library'), 'zumba');
   fireEvent.press(await screen.findByRole('button', { name: 'Clear filters' }));
 
   expect(await screen.findByText('Lower body strength')).toBeOnTheScreen();

@@ -45,7 +45,7 @@ export function LibraryScreen() {
             <Row>
               <Stack flex>
                 <SearchField
-                  label="Search sessions or moves"
+                  label="Search the Library"
                   maxLength={80}
                   value={filters.search}
                   onChangeText={(search) => updateFilters({ search })}

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: 4, paddingBottom: 4 },
   footer: { marginLeft: TEXT_INDENT, marginBottom: spacing.md },
   warning: { marginBottom: spacing.md },
-  swap: { marginVertical: -spacing.md },
+  swap: { marginLeft: 'auto', marginVertical: -spacing.md },
 });

@@ -24,7 +24,7 @@ export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'ha
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {name}
           </AppText>
-          <AppText variant="caption" tone="muted">
+          <AppText variant="caption" tone="muted" style={styles.role}>
             {isConnecting ? 'Connecting…' : role}
           </AppText>
         </Row>
@@ -44,4 +44,5 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
   },
   name: { flexShrink: 1 },
+  role: { flexShrink: 0 },
 });

@@ -54,7 +54,9 @@ function Comparison({ photoSets }: { photoSets: MediaSubmission[] }) {
       <EmptyState icon="git-compare" title="Nothing to compare yet" message="It takes two sets of photos." />
     );
   }
-  const options = photoSets.map(({ id, date }) => ({ value: id, label: formatDateWithYear(date) })).reverse();
+  // Each list starts with its default set, so that the selected chip is in view.
+  const afterOptions = photoSets.map(({ id, date }) => ({ value: id, label: formatDateWithYear(date) }));
+  const beforeOptions = [...afterOptions].reverse();
 
   return (
     <>
@@ -63,10 +65,16 @@ function Comparison({ photoSets }: { photoSets: MediaSubmission[] }) {
         {describeInterval(before.date, after.date)}
       </AppText>
       <LabeledField label="Before">
-        <ChipGroup isScrollable label="Before" options={options} value={before.id} onChange={setBeforeId} />
+        <ChipGroup
+          isScrollable
+          label="Before"
+          options={beforeOptions}
+          value={before.id}
+          onChange={setBeforeId}
+        />
       </LabeledField>
       <LabeledField label="After">
-        <ChipGroup isScrollable label="After" options={options} value={after.id} onChange={setAfterId} />
+        <ChipGroup isScrollable label="After" options={afterOptions} value={after.id} onChange={setAfterId} />
       </LabeledField>
     </>
   );

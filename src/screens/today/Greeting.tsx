@@ -2,6 +2,7 @@ import { AppText, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useClockValue, useLocalToday } from '../../hooks/useLocalToday';
 import { formatLongDate } from '../../utils/dates';
+import { getFirstName } from '../../utils/names';
 
 function getSalutation(now: Date): string {
   const hour = now.getHours();
@@ -18,8 +19,8 @@ export function Greeting() {
       <AppText variant="caption" tone="muted">
         {formatLongDate(today)}
       </AppText>
-      <AppText variant="display" role="heading" numberOfLines={2}>
-        {member?.status === 'onboarding' ? 'Welcome' : salutation}, {displayName.split(' ')[0]}
+      <AppText variant="display" role="heading" numberOfLines={2} adjustsFontSizeToFit>
+        {member?.status === 'onboarding' ? 'Welcome' : salutation}, {getFirstName(displayName)}
       </AppText>
     </Stack>
   );

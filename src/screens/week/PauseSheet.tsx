@@ -46,7 +46,9 @@ function PauseForm({ dayOffset, onSaved }: { dayOffset: number; onSaved: () => v
   const { id: memberId } = useAccount();
   const today = useLocalToday();
   const [reason, setReason] = useState<PauseReason>('ill');
-  const [from, setFrom] = useState(addDaysToDate(today, Math.min(Math.max(dayOffset, 0), MAX_START_DAYS_AHEAD)));
+  const [from, setFrom] = useState(
+    addDaysToDate(today, Math.min(Math.max(dayOffset, 0), MAX_START_DAYS_AHEAD)),
+  );
   const [dayCount, setDayCount] = useState(1);
   const pause = usePauseDays();
   const range = { from, to: addDaysToDate(from, dayCount - 1) };

@@ -81,7 +81,11 @@ export function WeekScreen() {
       </QueryView>
       <MoveSheet source={moveSource} onClose={() => setMoveSource(null)} />
       <ResumeSheet date={resumeDate} onClose={() => setResumeDate(null)} />
-      <PauseSheet dayOffset={dayOffset} isVisible={isPauseSheetVisible} onClose={() => setIsPauseSheetVisible(false)} />
+      <PauseSheet
+        dayOffset={dayOffset}
+        isVisible={isPauseSheetVisible}
+        onClose={() => setIsPauseSheetVisible(false)}
+      />
     </Screen>
   );
 }
