@@ -1,19 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { callApi, createAccount, expect, restartApp, setOffline, test } from './support/fixtures';
-
-const TARGET = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
-
-async function createCoachedMember() {
-  const coach = await createAccount({ role: 'lead' });
-  const member = await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' });
-  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, TARGET);
-  return { coach, member };
-}
+import {
+  callApi,
+  createAccount,
+  createMemberWithTarget,
+  expect,
+  restartApp,
+  setOffline,
+  test,
+} from './support/fixtures';
 
 /** A member whose plan has a breakfast of two eggs on each of the next three days. */
 async function createMemberWithEggPlan() {
-  const { coach, member } = await createCoachedMember();
+  const { coach, member } = await createMemberWithTarget('lead');
   const recipeId = randomUUID();
   await callApi(coach, 'PUT', `/recipes/${recipeId}`, {
     title: `Boiled eggs ${recipeId}`,
@@ -60,7 +59,7 @@ test('regenerating keeps checked and manual items', { tag: '@acceptance' }, asyn
 });
 
 test('a drafted week is published, swapped, eaten and counted in the rings', async ({ openApp }) => {
-  const { coach, member } = await createCoachedMember();
+  const { coach, member } = await createMemberWithTarget('lead');
   await callApi(coach, 'POST', '/starter-recipes');
   const coachPage = await openApp(coach, `/members/${member.id}?tab=plan`);
   await coachPage.getByRole('button', { name: 'Draft 7 days' }).click();
@@ -130,7 +129,7 @@ test('a coach writes a recipe whose macros add up from its ingredients', async (
 });
 
 test('a searched food becomes a recent food that Today logs in two taps', async ({ openApp }) => {
-  const { member } = await createCoachedMember();
+  const { member } = await createMemberWithTarget('lead');
   const page = await openApp(member);
   await page.getByRole('button', { name: 'Log food' }).click();
   await page.getByRole('searchbox').fill('bananna');

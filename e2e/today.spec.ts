@@ -1,20 +1,11 @@
 import { API_URL } from './support/environment';
-import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
-
-const TARGET = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
-
-async function createCoachedMember() {
-  const coach = await createAccount({ role: 'coach' });
-  const member = await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' });
-  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, TARGET);
-  return { coach, member };
-}
+import { createMemberWithTarget, expect, setOffline, test } from './support/fixtures';
 
 test(
   'logging P 20, C 30, F 10 shows 290 kcal and updates the rings',
   { tag: '@acceptance' },
   async ({ openApp }) => {
-    const { member } = await createCoachedMember();
+    const { member } = await createMemberWithTarget();
     const page = await openApp(member);
 
     await page.getByRole('button', { name: 'Log food' }).click();
@@ -36,7 +27,7 @@ test(
   'a habit logged in airplane mode reaches the roster after reconnecting',
   { tag: '@acceptance' },
   async ({ openApp }) => {
-    const { coach, member } = await createCoachedMember();
+    const { coach, member } = await createMemberWithTarget();
     const page = await openApp(member);
     await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
 
@@ -57,7 +48,7 @@ test(
 );
 
 test('a first start paints Today with at most three requests', async ({ openApp }) => {
-  const { member } = await createCoachedMember();
+  const { member } = await createMemberWithTarget();
   let requestCount = 0;
   // Every request after the third hangs, so Today can paint only from the first three.
   const page = await openApp(member, '/', {

@@ -51,6 +51,15 @@ export async function createAccount(options: AccountOptions = {}): Promise<Accou
   return { ...user, tokens, password };
 }
 
+/** A coach with the given role, and one member of hers with a 1,659 kcal target. */
+export async function createMemberWithTarget(coachRole: Role = 'coach') {
+  const coach = await createAccount({ role: coachRole });
+  const member = await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' });
+  const target = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
+  await callApi(coach, 'PUT', `/members/${member.id}/macro-target`, target);
+  return { coach, member };
+}
+
 /** Starts another session of an existing account. */
 export async function signInAccount(email: string): Promise<Account> {
   const { user, tokens } = await callControl('POST', '/sessions', { email });

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Card, CardHeader, RowGroup } from '../../components';
+import { Card, CardFallback, CardHeader, RowGroup } from '../../components';
 import { useCheckIns } from '../../hooks/useCheckIns';
-import { CardFallback } from '../submissions/CardFallback';
 import { CheckInRow } from './CheckInRow';
 
 const PREVIEW_ROW_COUNT = 3;

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, CardHeader, RowGroup, Stack } from '../../components';
+import { AppText, Button, Card, CardFallback, CardHeader, RowGroup, Stack } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useSubmissions } from '../../hooks/useSubmissions';
 import { spacing } from '../../theme';
-import { CardFallback } from '../submissions/CardFallback';
 import { UploadStatus } from '../submissions/UploadStatus';
 import { FormCheckRow } from './FormCheckRow';
 

@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Card,
+  CardFallback,
   CardHeader,
   Chip,
   ErrorBanner,
@@ -20,7 +21,6 @@ import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates'
 import { formatKcal } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { WeekPager } from '../meals/WeekPager';
-import { CardFallback } from '../submissions/CardFallback';
 import { describeMisses, getDayStatus } from './dayStatus';
 import { ExtendPlanButton } from './ExtendPlanButton';
 import { hasDraft, PublishButton } from './PublishButton';

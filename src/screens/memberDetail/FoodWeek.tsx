@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { AppText, Card, CardHeader, DailyBarChart, DayStrip } from '../../components';
+import { AppText, Card, CardFallback, CardHeader, DailyBarChart, DayStrip } from '../../components';
 import { useMemberDays } from '../../hooks/useRoster';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { calculateKcal, sumMacros } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { WeekPager } from '../meals/WeekPager';
-import { CardFallback } from '../submissions/CardFallback';
 import { FoodDay } from './FoodDay';
 
 const DAY_COUNT = 7;

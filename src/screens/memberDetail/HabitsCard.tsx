@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import type { HabitKey } from '../../api/generated';
-import { Card, CardHeader, SegmentedControl } from '../../components';
+import { Card, CardFallback, CardHeader, SegmentedControl } from '../../components';
 import { HABIT_HISTORY_DAYS } from '../../hooks/useHabits';
 import { useMemberHabits } from '../../hooks/useRoster';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
 import { HabitChart } from '../habits/HabitChart';
-import { CardFallback } from '../submissions/CardFallback';
 
 /** Weight has its own card, with the trend. */
 const HABIT_OPTIONS = HABIT_KEYS.filter((key) => key !== 'weight_kg').map((value) => ({

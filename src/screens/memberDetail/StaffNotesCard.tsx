@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Button, Card, CardHeader } from '../../components';
+import { Button, Card, CardFallback, CardHeader } from '../../components';
 import { useStaffNotes } from '../../hooks/useStaffNotes';
-import { CardFallback } from '../submissions/CardFallback';
 import { AddNoteSheet } from './AddNoteSheet';
 import { StaffNoteItem } from './StaffNoteItem';
 

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Card, CardHeader, Row, Touchable } from '../../components';
+import { AppText, Button, Card, CardFallback, CardHeader, Row, Touchable } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useSubmissions } from '../../hooks/useSubmissions';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
-import { CardFallback } from '../submissions/CardFallback';
 import { StatusChip } from '../submissions/StatusChip';
 import { UploadStatus } from '../submissions/UploadStatus';
 import { useOpenSubmission } from '../submissions/useOpenSubmission';

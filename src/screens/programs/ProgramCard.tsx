@@ -8,6 +8,7 @@ import {
   AppText,
   Button,
   Card,
+  CardFallback,
   CardHeader,
   Chip,
   ListRow,
@@ -18,7 +19,6 @@ import {
 import { useSchedule } from '../../hooks/useSchedule';
 import { spacing } from '../../theme';
 import { addDaysToDate, formatDateRange, formatWeekday } from '../../utils/dates';
-import { CardFallback } from '../submissions/CardFallback';
 import { describePause } from '../training/scheduleLabels';
 import { MemberTemplateSheet } from './MemberTemplateSheet';
 

@@ -6,6 +6,7 @@ import {
   AppText,
   Button,
   Card,
+  CardFallback,
   Chip,
   Row,
   SegmentedControl,
@@ -18,7 +19,6 @@ import { useWeightTrend } from '../../hooks/useProgress';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { convertFromMetric, formatWeight, formatWeightChange, type UnitSystem } from '../../utils/units';
-import { CardFallback } from '../submissions/CardFallback';
 
 /** Each value is a day count, ending at her last weigh-in. */
 const RANGE_OPTIONS = [

@@ -12,13 +12,11 @@ import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { WorkoutDayStatus } from '../../api/generated';
-import { AppText, Card, Row, Stack } from '../../components';
+import { AppText, Card, CardFallback, PeriodPager, Row, Stack } from '../../components';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useWorkoutDays } from '../../hooks/useProgress';
 import { applyOpacity, colors, radii, spacing, type Tone } from '../../theme';
 import { formatLongDate, formatWeekday, listDates, toLocalDate } from '../../utils/dates';
-import { CardFallback } from '../submissions/CardFallback';
-import { PeriodPager } from '../training/PeriodPager';
 
 const STATUS_APPEARANCES: Record<WorkoutDayStatus, { label: string; tone: Tone; style: ViewStyle }> = {
   completed: { label: 'Done', tone: 'onPrimary', style: { backgroundColor: colors.primary } },

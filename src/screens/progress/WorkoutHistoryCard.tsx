@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { WorkoutHistoryEntry } from '../../api/generated';
-import { AppText, Card, CardHeader, RowGroup, Stack } from '../../components';
+import { AppText, Card, CardFallback, CardHeader, RowGroup, Stack } from '../../components';
 import { useWorkoutHistory } from '../../hooks/useProgress';
 import { spacing } from '../../theme';
-import { CardFallback } from '../submissions/CardFallback';
 import { WorkoutHistoryRow, WorkoutLogSheet } from './WorkoutHistoryRow';
 
 const VISIBLE_ROW_COUNT = 3;

@@ -1,8 +1,11 @@
-import { getErrorMessage } from '../../api/problemMessages';
-import { Banner, SkeletonCards, type QueryState } from '../../components';
+import { Banner } from './Banner';
+import { useDesignSystem } from './DesignSystemContext';
+import type { QueryState } from './QueryView';
+import { SkeletonCards } from './Skeleton';
 
 /** What a card shows until its query has data: a skeleton, or the failure with Retry. */
 export function CardFallback({ query, skeletonHeight }: { query: QueryState; skeletonHeight: number }) {
+  const { getErrorMessage } = useDesignSystem();
   if (!query.error || query.fetchStatus !== 'idle') return <SkeletonCards heights={[skeletonHeight]} />;
   return (
     <Banner

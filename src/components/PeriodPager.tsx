@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText, IconButton, Row } from '../../components';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
 
 interface PeriodPagerProps {
   title: string;
