@@ -40,3 +40,4 @@ export * from './Tick';
 export * from './Toast';
 export * from './Touchable';
 export * from './useDiscardGuard';
+export * from './WeekPager';

@@ -37,6 +37,9 @@ export interface Account extends User {
   member: Member | null;
 }
 
+/** The fields of `personSchema`. */
+export const personColumns = { id: users.id, displayName: users.displayName };
+
 /** Selects users with every stored fact that their status derives from. */
 export function selectAccountRows(db: Database) {
   const storeAccess = db

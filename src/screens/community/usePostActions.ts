@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ForumPost } from '../../api/generated';
 import { requestConfirmation, showToast, type MenuAction } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useCacheForumPost, useDeleteForumPost, useSetMemberBlock } from '../../hooks/useForum';
 import { useSetPostPin } from '../../hooks/useModeration';
 import { usePostDecision } from '../moderation/usePostDecision';
@@ -13,6 +13,7 @@ export type PostSheet = 'actions' | 'report' | 'suspend';
 export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) => void) {
   const navigation = useNavigation();
   const account = useAccount();
+  const isModerator = useIsLeadOrAdmin();
   const cachePost = useCacheForumPost();
   const deletion = useDeleteForumPost();
   const block = useSetMemberBlock();
@@ -81,7 +82,6 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
   return function listActions(post: ForumPost): MenuAction[] {
     const { author } = post;
     const isOwn = author?.id === account.id;
-    const isModerator = account.role === 'lead' || account.role === 'admin';
     const canBlock = !isOwn && account.role === 'member' && author?.role === 'member';
     const actions: (MenuAction | false)[] = [
       isOwn && !post.topic.isArchived && { label: 'Edit', icon: 'create', onPress: () => editPost(post) },

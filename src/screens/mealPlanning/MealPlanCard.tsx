@@ -15,12 +15,12 @@ import {
   requestConfirmation,
   RowGroup,
   TextDisc,
+  WeekPager,
 } from '../../components';
 import { useGenerateMealPlan, useMealPlanWeek } from '../../hooks/useMealPlanning';
 import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates';
 import { formatKcal } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
-import { WeekPager } from '../meals/WeekPager';
 import { describeMisses, getDayStatus } from './dayStatus';
 import { ExtendPlanButton } from './ExtendPlanButton';
 import { hasDraft, PublishButton } from './PublishButton';

@@ -1,8 +1,7 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
-import { DayStrip, Stack } from '../../components';
+import { DayStrip, Stack, WeekPager } from '../../components';
 import { addDaysToDate, listDates } from '../../utils/dates';
-import { WeekPager } from './WeekPager';
 
 interface DayPickerProps {
   date: string;

@@ -1,12 +1,19 @@
 import { useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { AppText, Card, CardFallback, CardHeader, DailyBarChart, DayStrip } from '../../components';
+import {
+  AppText,
+  Card,
+  CardFallback,
+  CardHeader,
+  DailyBarChart,
+  DayStrip,
+  WeekPager,
+} from '../../components';
 import { useMemberDays } from '../../hooks/useRoster';
 import { addDaysToDate, listDates } from '../../utils/dates';
 import { calculateKcal, sumMacros } from '../../utils/macros';
 import { formatCount, formatNumber } from '../../utils/numbers';
-import { WeekPager } from '../meals/WeekPager';
 import { FoodDay } from './FoodDay';
 
 const DAY_COUNT = 7;

@@ -13,12 +13,12 @@ import {
   showToast,
   SkeletonCards,
   useDiscardGuard,
+  WeekPager,
 } from '../../components';
 import { useMemberOverview } from '../../hooks/useRoster';
 import { useSaveProgramDays, useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatShortDate, formatWeekday } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
-import { WeekPager } from '../meals/WeekPager';
 import { describePause } from '../training/scheduleLabels';
 import { EditableDay, type DayItem } from './EditableDay';
 import { HealthNotice } from './HealthNotice';

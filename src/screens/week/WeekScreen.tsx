@@ -3,12 +3,20 @@ import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import type { ScheduleDay } from '../../api/generated';
-import { Button, Chip, EmptyState, ListRow, QueryView, Screen, SkeletonCards } from '../../components';
+import {
+  Button,
+  Chip,
+  EmptyState,
+  ListRow,
+  QueryView,
+  Screen,
+  SkeletonCards,
+  WeekPager,
+} from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
-import { WeekPager } from '../meals/WeekPager';
 import { getContentAppearance } from '../training/contentLabels';
 import { DayCard } from '../training/DayCard';
 import { describePause, describeScheduledItem } from '../training/scheduleLabels';

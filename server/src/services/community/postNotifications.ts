@@ -1,7 +1,7 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { users } from '../../db/schema/accounts.js';
 import { forumPosts } from '../../db/schema/community.js';
+import { listLeadAndAdminIds } from '../leads.js';
 import { findAccount } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { type Post, selectVisiblePosts } from './postQueries.js';
@@ -28,18 +28,10 @@ export async function notifyOfReply(context: Context, reply: Post): Promise<void
 
 /** Tells every lead and admin that a post is hidden until one of them decides. */
 export async function notifyModerators(context: Context, cause: 'held' | 'reported'): Promise<void> {
-  const moderators = await context.db
-    .select({ id: users.id })
-    .from(users)
-    .where(inArray(users.role, ['lead', 'admin']));
-  await notifyUsers(
-    context,
-    moderators.map(({ id }) => id),
-    {
-      category: 'community',
-      title: 'A post needs review',
-      body: cause === 'held' ? 'It contains a held term.' : 'It was hidden after several reports.',
-      path: '/manage/moderation',
-    },
-  );
+  await notifyUsers(context, await listLeadAndAdminIds(context), {
+    category: 'community',
+    title: 'A post needs review',
+    body: cause === 'held' ? 'It contains a held term.' : 'It was hidden after several reports.',
+    path: '/manage/moderation',
+  });
 }

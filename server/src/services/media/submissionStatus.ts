@@ -2,8 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { deriveUploadStatus } from '../../domain/media.js';
+import { listResponderIds } from '../leads.js';
 import { getMember } from '../members.js';
-import { listResponderIds } from '../messages/threads.js';
 import { notifyUsers } from '../notifications.js';
 
 export type SubmissionRow = typeof mediaSubmissions.$inferSelect;

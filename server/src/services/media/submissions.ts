@@ -8,12 +8,10 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { contentItems } from '../../db/schema/training.js';
 import type { SubmissionKind } from '../../domain/media.js';
 import { Problem } from '../../problems/index.js';
-import type { Account, User } from '../members.js';
+import { personColumns, type Account, type User } from '../members.js';
 import { canViewMemberMedia } from './files.js';
 import { signMedia } from './signedUrls.js';
 import { enqueueReview, lockSubmission } from './submissionStatus.js';
-
-const personColumns = { id: users.id, displayName: users.displayName };
 
 export function selectSubmissionRows({ db }: Context) {
   return db

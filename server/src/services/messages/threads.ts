@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { definePreparedQuery } from '../../db/queries.js';
@@ -6,14 +6,12 @@ import { users } from '../../db/schema/accounts.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { hasAccess } from '../../domain/subscription.js';
-import { ACCESS } from '../access.js';
+import { listLeadAndAdminIds, listLeadsAndAdmins } from '../leads.js';
 import { signMedia } from '../media/signedUrls.js';
-import type { Member } from '../members.js';
+import { personColumns, type Member } from '../members.js';
 
 type MessageRow = Awaited<ReturnType<typeof selectMessages>>[number];
 export type Message = ReturnType<typeof presentMessage>;
-
-const personColumns = { id: users.id, displayName: users.displayName };
 
 export const unreadCountColumns = {
   memberUnreadCount: threads.memberUnreadCount,
@@ -59,32 +57,18 @@ export async function listMessages(context: Context, memberId: string, { cursor,
   );
 }
 
-const leadsQuery = definePreparedQuery('leadsAndAdmins', (db) =>
-  db
-    .select(personColumns)
-    .from(users)
-    .where(inArray(users.role, ACCESS.lead.staffRoles))
-    // The role enum sorts leads before admins.
-    .orderBy(asc(users.role), asc(users.createdAt)),
-);
-
-/** The staff who answer her: her coach, or every lead and admin while she has none. */
-export async function listResponderIds({ db }: Context, { coachId }: Member): Promise<string[]> {
-  return coachId ? [coachId] : (await leadsQuery(db).execute()).map(({ id }) => id);
-}
-
 /** The users who may follow her thread live at this moment. Rooms are per user, so access is never stale. */
-export async function listAudienceIds({ db }: Context, member: Member): Promise<string[]> {
-  const audienceIds = (await leadsQuery(db).execute()).map(({ id }) => id);
+export async function listAudienceIds(context: Context, member: Member): Promise<string[]> {
+  const audienceIds = await listLeadAndAdminIds(context);
   if (member.coachId) audienceIds.push(member.coachId);
   if (hasAccess(member.entitlement)) audienceIds.push(member.id);
   return audienceIds;
 }
 
-export async function getThread({ db }: Context, member: Member) {
+export async function getThread(context: Context, member: Member) {
   const [contact = null] = member.coachId
-    ? await db.select(personColumns).from(users).where(eq(users.id, member.coachId))
-    : await leadsQuery(db).execute();
+    ? await context.db.select(personColumns).from(users).where(eq(users.id, member.coachId))
+    : await listLeadsAndAdmins(context);
   return { member, memberStatus: member.status, hasCoach: member.coachId !== null, contact };
 }
 

@@ -3,9 +3,10 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
+import { listResponderIds } from '../leads.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
-import { findMessage, listResponderIds } from './threads.js';
+import { findMessage } from './threads.js';
 
 /** Long enough for an open thread to mark the message read, and for a burst to end. */
 const NOTIFICATION_DELAY_SECONDS = 5;

@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import { PeriodPager } from '../../components';
-import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { addDaysToDate, formatDateRange } from '../utils/dates';
+import { PeriodPager } from './PeriodPager';
 
 interface WeekPagerProps {
   from: string;
