@@ -22,6 +22,7 @@ function createPreviewServices(): Partial<Services> {
   return {
     calendar: createPreviewCalendar(),
     DateTimePicker: PreviewDateTimePicker,
+    deleteCachedFiles: async () => undefined,
     fileSharer: createPreviewFileSharer(),
     fileUploader: createPreviewFileUploader(),
     mediaPicker: createPreviewMediaPicker(),

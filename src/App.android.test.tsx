@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { createMember, createStaff } from '../test/factories/accounts';
 import { mockApi } from '../test/mockApi';
@@ -22,6 +22,15 @@ test('opens on Today for an active member', async () => {
   startApp(createMember());
 
   expect(await screen.findByRole('button', { name: 'Log food' })).toBeOnTheScreen();
+});
+
+test('hides the screen from TalkBack while the side menu is open', async () => {
+  startApp(createMember());
+  await screen.findByRole('button', { name: 'Log food' });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Open menu' }));
+
+  expect(screen.queryByRole('button', { name: 'Log food' })).toBeNull();
 });
 
 test('opens on the roster for a coach', async () => {

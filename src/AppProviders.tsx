@@ -1,5 +1,5 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -8,7 +8,7 @@ import { AccountContext } from './hooks/useAccount';
 import { useAccountScope } from './hooks/useAccountScope';
 import { createQueryClient } from './offline/queryClient';
 import { AccountLoadingScreen } from './screens/startup/AccountLoadingScreen';
-import { ServicesContext, type Services } from './services/services';
+import { ServicesContext, useServices, type Services } from './services/services';
 import { useConnectivityStore } from './stores/connectivity';
 import { useSessionStore } from './stores/session';
 import { colors } from './theme';
@@ -38,6 +38,9 @@ export function AppProviders({ services, children }: ChildrenProps & { services:
 
 function SignedOutProviders({ children }: ChildrenProps) {
   const [queryClient] = useState(createQueryClient);
+  const { deleteCachedFiles } = useServices();
+  // Covers every way that a session ends. A failure is retried at the next signed-out start.
+  useEffect(() => void deleteCachedFiles().catch(() => undefined), [deleteCachedFiles]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

@@ -24,6 +24,7 @@ export function createTestServices(accountId: string | undefined): Services {
     apiUrl: API_URL,
     billing: unavailableBilling,
     calendar: { openEventEditor: jest.fn().mockResolvedValue('opened') },
+    deleteCachedFiles: jest.fn().mockResolvedValue(undefined),
     fileSharer: { shareDownload: jest.fn() },
     links: {
       termsUrl: 'https://sorrel.test/terms',

@@ -14,6 +14,8 @@ const { values: options } = parseArgs({
     /** Runs on a new sibling database with this suffix, leaving the dev database alone. */
     scratch: { type: 'string' },
     'no-seed': { type: 'boolean' },
+    /** Creates, migrates and seeds the database, then exits. */
+    prepare: { type: 'boolean' },
     /** Rebuilds the database and exits. */
     reset: { type: 'boolean' },
   },
@@ -30,10 +32,8 @@ await runCommand(async () => {
     createFakeAdapters(infrastructure, systemClock),
   );
   if (!options['no-seed']) await seedDemoOnce(server.context);
-  if (options.reset) {
-    console.log('Rebuilt the dev database.');
-    process.exit(0);
-  }
+  if (options.reset) console.log('Rebuilt the dev database.');
+  if (options.reset || options.prepare) process.exit(0);
 
   await server.startWorker();
   const port = await server.listen(createDevApp(server.context));

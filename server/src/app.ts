@@ -15,6 +15,11 @@ export function createApp(context: Context): Express {
   app.use(createRequestLog(context.logger));
   // Access depends on bearer tokens and signed URLs, never on cookies, so other origins may load media.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  // The HTTP clients of iOS and Android cache responses on disk, where they would outlast a sign-out.
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   app.use(createRouter(context, routes));
   app.use(rejectUnknownRoute);

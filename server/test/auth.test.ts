@@ -18,6 +18,14 @@ const signUp = (fields) =>
   });
 const signIn = (email, password) => anonymousApi.post('/auth/signin').send({ email, password });
 
+test("a member's data is not stored in the phone's HTTP cache", async () => {
+  const { api } = await createMember();
+
+  const { headers } = await api.get('/me').expect(200);
+
+  expect(headers['cache-control']).toBe('no-store');
+});
+
 describe('signUp', () => {
   test('creates a member who has not paid, whatever role the request names', async () => {
     const { body } = await signUp({ email: 'role@example.com', role: 'admin' });

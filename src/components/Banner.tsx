@@ -6,6 +6,7 @@ import { Button } from './Button';
 import type { Action } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 interface BannerProps {
   /** A bold lead-in, on the same line as `message`. */
@@ -23,6 +24,7 @@ export function Banner({
   icon = tone === 'error' ? 'alert-circle' : 'information-circle',
   action,
 }: BannerProps) {
+  useVoiceOverAnnouncement(tone === 'error' ? (title ?? message) : undefined);
   return (
     <Row
       role={tone === 'error' ? 'alert' : undefined}

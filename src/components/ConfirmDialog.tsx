@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useOverlay } from './Overlay';
 import { Stack } from './Stack';
 
 interface ConfirmationOptions {
@@ -45,6 +46,7 @@ function settleConfirmation(isConfirmed: boolean): void {
 export function ConfirmDialogHost() {
   const pending = useConfirmationStore((state) => state.pending);
   useEffect(() => () => settleConfirmation(false), []);
+  useOverlay(pending !== null, () => settleConfirmation(false));
   if (!pending) return null;
 
   return (

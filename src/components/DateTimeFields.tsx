@@ -3,7 +3,13 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '../theme';
-import { formatDateWithYear, formatTimeOfDay, formatWeekday, toLocalDate } from '../utils/dates';
+import {
+  formatDateWithYear,
+  formatTimeOfDay,
+  formatWeekday,
+  parseTimeOfDay,
+  toLocalDate,
+} from '../utils/dates';
 import { AppText } from './AppText';
 import { useDesignSystem, type DateTimePickerProps } from './DesignSystemContext';
 import { Icon } from './Icon';
@@ -85,7 +91,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps) {
     <PickerField
       {...fieldProps}
       mode="time"
-      value={parseISO(`2000-01-01T${value}`)}
+      value={parseTimeOfDay(value)}
       displayValue={formatTimeOfDay(value)}
       onChange={(date) => onChange(format(date, 'HH:mm'))}
     />

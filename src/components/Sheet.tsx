@@ -4,14 +4,15 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { createContext, memo, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { confirmDiscard } from './ConfirmDialog';
 import { IconButton } from './IconButton';
+import { useOverlay } from './Overlay';
 import { Row, Stack } from './Stack';
 import { hideToast } from './Toast';
 
@@ -57,18 +58,11 @@ export function Sheet({
     };
   }, [isVisible]);
 
-  const requestClose = useCallback(async () => {
+  async function requestClose() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
-  }, [hasUnsavedChanges, onClose]);
+  }
 
-  useEffect(() => {
-    if (!isVisible) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      void requestClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isVisible, requestClose]);
+  useOverlay(isVisible, requestClose);
 
   function handleDismiss() {
     if (!isPresented.current) return;

@@ -14,6 +14,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { IsInSheetContext } from './Sheet';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type BareInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
@@ -34,6 +35,7 @@ export function BareInput({ style, ...inputProps }: BareInputProps) {
 
 /** The error of a field, or else its hint. */
 export function FieldMessage({ error, hint }: { error?: string; hint?: string }) {
+  useVoiceOverAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <AppText

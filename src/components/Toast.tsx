@@ -8,6 +8,7 @@ import { colors, layout, radii, spacing, typography } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './Stack';
+import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 6000;
@@ -41,6 +42,7 @@ export function ToastHost() {
   const { id, message, isError, onUndo, isVisible } = useToastStore();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   useEffect(() => hideUndoableToast, []);
+  useVoiceOverAnnouncement(isVisible ? message : undefined);
   if (!isVisible) return null;
 
   return (

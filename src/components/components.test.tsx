@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { AppText, Avatar, Button, ProgressBar, QueryView, Sheet, showToast, Stepper } from '.';
@@ -74,6 +75,16 @@ test('Undo on a toast runs its callback', async () => {
   await user.press(await screen.findByText('Undo'));
 
   expect(onUndo).toHaveBeenCalledTimes(1);
+});
+
+test('a toast is announced to VoiceOver', async () => {
+  const { user } = await renderComponent(<Button label="Save" onPress={() => showToast('Saved')} />);
+
+  await user.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith('Saved', {
+    queue: true,
+  });
 });
 
 test('Stepper clamps the last step to its maximum', async () => {

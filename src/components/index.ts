@@ -23,6 +23,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './ListScreen';
 export * from './NativeDateTimePicker';
+export * from './Overlay';
 export * from './PeriodPager';
 export * from './Progress';
 export * from './QueryView';

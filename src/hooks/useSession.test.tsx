@@ -44,6 +44,16 @@ test('sign-out revokes the session and deletes the tokens and the cache', async 
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
+test('sign-out deletes her cached files', async () => {
+  mockApi('post', '/auth/signout');
+  const { user, services } = await renderSignOutButton();
+  expect(services.deleteCachedFiles).not.toHaveBeenCalled();
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await waitFor(() => expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1));
+});
+
 test('sign-out keeps the session when she heeds the warning about unsent logs', async () => {
   const { user, account } = await renderWithUnsentLog();
 

@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo, useState } from 'react';
 
+import { OverlayBackground } from '../components';
 import { AccountContext } from '../hooks/useAccount';
 import { useCancelReminders } from '../hooks/useReminders';
 import { AppDesignSystem } from '../screens/startup/AppDesignSystem';
@@ -35,25 +36,31 @@ function AudienceNavigator({ audience }: { audience: Audience }) {
   return (
     <NavigationContainer theme={navigationTheme} linking={linking}>
       <AppDesignSystem>
-        <Stack.Navigator
-          initialRouteName={routes.initialRouteName}
-          screenOptions={{ header: (props) => <StackHeader {...props} onOpenMenu={openMenu} /> }}
-        >
-          {routes.tabs.length > 0 && (
-            <Stack.Screen name="Tabs" options={{ headerShown: false }}>
-              {() => <TabNavigator routes={routes} onOpenMenu={openMenu} />}
-            </Stack.Screen>
-          )}
-          {routes.screens.map(({ name, component, title, options, initialParams }) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              initialParams={initialParams}
-              options={{ title, ...options }}
-            />
-          ))}
-        </Stack.Navigator>
+        <OverlayBackground>
+          <Stack.Navigator
+            initialRouteName={routes.initialRouteName}
+            screenOptions={{
+              header: (props) => <StackHeader {...props} onOpenMenu={openMenu} />,
+              // iOS 26 otherwise goes back on any rightward drag, including one on a video's seek bar.
+              fullScreenGestureEnabled: false,
+            }}
+          >
+            {routes.tabs.length > 0 && (
+              <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+                {() => <TabNavigator routes={routes} onOpenMenu={openMenu} />}
+              </Stack.Screen>
+            )}
+            {routes.screens.map(({ name, component, title, options, initialParams }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={component}
+                initialParams={initialParams}
+                options={{ title, ...options }}
+              />
+            ))}
+          </Stack.Navigator>
+        </OverlayBackground>
         {isMenuOpen && <SideMenu screens={routes.screens} onClose={() => setIsMenuOpen(false)} />}
         {isSignedIn && <AccountEffects />}
       </AppDesignSystem>

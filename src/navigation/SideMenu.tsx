@@ -1,10 +1,9 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { BackHandler, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut, SlideInLeft, SlideOutLeft } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, Avatar, IconButton, ListRow, Row, RowGroup, Stack } from '../components';
+import { AppText, Avatar, IconButton, ListRow, Row, RowGroup, Stack, useOverlay } from '../components';
 import { useAccount } from '../hooks/useAccount';
 import { requestSignOut } from '../hooks/useSession';
 import { colors, radii, spacing } from '../theme';
@@ -23,13 +22,7 @@ export function SideMenu({ screens, onClose }: SideMenuProps) {
     .flatMap(({ name, title, menuItem }) => (menuItem ? [{ name, label: title, ...menuItem }] : []))
     .sort((first, second) => first.order - second.order);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useOverlay(true, onClose);
 
   function openScreen(name: string) {
     onClose();

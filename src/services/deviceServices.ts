@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { unavailableBilling } from './billing';
+import { deleteCachedFiles } from './cachedFiles';
 import { createDeviceCalendar } from './calendar';
 import { createDeviceFileSharer } from './fileSharer';
 import { createFileUploader } from './fileUploader';
@@ -16,6 +17,7 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     apiUrl,
     billing: unavailableBilling,
     calendar: createDeviceCalendar(),
+    deleteCachedFiles,
     fileSharer: createDeviceFileSharer(),
     links,
     fileUploader: createFileUploader(),

@@ -1,5 +1,7 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+
+import { SHARED_DIRECTORY_NAME } from './cachedFiles';
 
 interface Download {
   url: string;
@@ -16,7 +18,10 @@ export interface FileSharer {
 export function createDeviceFileSharer(): FileSharer {
   return {
     async shareDownload({ url, headers, fileName, mimeType }) {
-      const file = await File.downloadFileAsync(url, new File(Paths.cache, fileName), {
+      // The file outlasts the share sheet, because on Android the receiving app reads it afterwards.
+      const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+      directory.create({ idempotent: true });
+      const file = await File.downloadFileAsync(url, new File(directory, fileName), {
         headers,
         idempotent: true,
       });

@@ -17,6 +17,7 @@ export interface Services {
   calendar: Calendar;
   /** Replaces the native date and time picker. */
   DateTimePicker?: ComponentType<DateTimePickerProps>;
+  deleteCachedFiles(): Promise<void>;
   fileSharer: FileSharer;
   links: { termsUrl: string; privacyUrl: string; supportEmail: string };
   fileUploader: FileUploader;

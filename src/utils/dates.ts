@@ -63,9 +63,17 @@ export function formatTime(date: DateInput): string {
   return parseDate(date).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 }
 
+/**
+ * An `HH:mm` value on January 1, when no clock changes. The year is the current one, because Hermes
+ * applies a zone's present UTC offset to past dates, while `Intl` and the pickers apply the historical one.
+ */
+export function parseTimeOfDay(timeOfDay: string): Date {
+  return parseISO(`${new Date().getFullYear()}-01-01T${timeOfDay}`);
+}
+
 /** Formats an `HH:mm` value like `formatTime`. */
 export function formatTimeOfDay(timeOfDay: string): string {
-  return formatTime(`2000-01-01T${timeOfDay}`);
+  return formatTime(parseTimeOfDay(timeOfDay));
 }
 
 /** `Thursday, Jan 14 at 6:00 PM`. */

@@ -14,9 +14,13 @@ const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** Digit groups with one repeated separator, then an optional fraction with another: `1,250.5`, `8 000`. */
 const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,\s'])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
+/** By fraction digits. On Hermes, each `toLocaleString` call constructs a native formatter. */
+const numberFormats: Intl.NumberFormat[] = [];
+
 /** Formats with grouping and without trailing zeros: `1,250`, `68.1`. */
 export function formatNumber(value: number, maximumFractionDigits = 0): string {
-  return roundNumber(value, maximumFractionDigits).toLocaleString('en-US', { maximumFractionDigits });
+  numberFormats[maximumFractionDigits] ??= new Intl.NumberFormat('en-US', { maximumFractionDigits });
+  return numberFormats[maximumFractionDigits].format(roundNumber(value, maximumFractionDigits));
 }
 
 /** Formats a change with its sign: `+0.4`, `−0.5`, `0`. */

@@ -36,7 +36,8 @@ export function SeekBar({ positionSeconds, durationSeconds, markerSeconds, onSee
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives the `slider` role no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label="Video position"
       aria-valuemin={0}
       aria-valuemax={Math.round(durationSeconds)}

@@ -1,0 +1,14 @@
+import { Directory, Paths } from 'expo-file-system';
+
+export const SHARED_DIRECTORY_NAME = 'shared';
+
+/** Besides exports: expo-image-picker's copies, and the multipart bodies of interrupted iOS uploads. */
+const PERSONAL_DIRECTORY_NAMES = [SHARED_DIRECTORY_NAME, 'ImagePicker', 'uploads'];
+
+/** Deletes an account's exports, photos and videos from the cache directory. */
+export async function deleteCachedFiles(): Promise<void> {
+  for (const name of PERSONAL_DIRECTORY_NAMES) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
