@@ -110,6 +110,17 @@ describe('editing', () => {
     expect((await listStartTimes()).at(-1)).toBe('03-11T22:00');
   });
 
+  test('concurrent changes from different sessions of a series do not deadlock', async () => {
+    await createSession({ isRepeating: true });
+    const sessions = (await listSessions(lead)).slice(0, 4);
+
+    const responses = await Promise.all(
+      sessions.map((session) => updateSession(session, { startsAt: session.startsAt, scope: 'following' })),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204]);
+  });
+
   test('a new link for the following sessions keeps the time of one that was moved', async () => {
     const session = await createSession({ isRepeating: true });
     const [, secondSession] = await listSessions(lead);

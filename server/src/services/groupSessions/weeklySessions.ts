@@ -2,7 +2,7 @@ import { addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
-import { groupSessions } from '../../db/schema/groupSessions.js';
+import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { Problem } from '../../problems/index.js';
 import { deleteMedia } from '../media/deletion.js';
 import { attachMedia } from '../media/files.js';
@@ -51,7 +51,14 @@ export function createWeeklySession(
   });
 }
 
+/** Locks its series first, since a change to the series goes on to lock its other sessions. */
 async function lockWeeklySession({ db }: Context, sessionId: string): Promise<SessionRow> {
+  await db
+    .select({ id: sessionSeries.id })
+    .from(sessionSeries)
+    .innerJoin(groupSessions, eq(groupSessions.seriesId, sessionSeries.id))
+    .where(eq(groupSessions.id, sessionId))
+    .for('no key update', { of: sessionSeries });
   const [session] = await db
     .select()
     .from(groupSessions)
