@@ -1,4 +1,4 @@
-import { parseISO } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
@@ -19,6 +19,9 @@ const CHART_THEME = {
 };
 const GOAL_DASH_PATTERN = [3, 4];
 const DAYS_PER_WEEK = 7;
+
+/** With more days than this, dots would cover the trend line, and a label needs its year. */
+const MAX_DETAILED_DAY_COUNT = 120;
 
 interface ChartProps<Point> {
   /** In ascending date order. A `null` value is a gap. */
@@ -135,6 +138,7 @@ export function TrendChart({
   formatValue = (value) => formatNumber(value, 1),
 }: TrendChartProps) {
   const color = tones[tone];
+  const isDetailed = points.length <= MAX_DETAILED_DAY_COUNT;
   const hasTrend = points.some((point) => typeof point.trend === 'number');
   const data = points.map(({ date, value, trend = null }) => ({ date: parseISO(date), value, trend }));
   const values = [goal, ...points.flatMap((point) => [point.value, point.trend])].filter(
@@ -160,7 +164,7 @@ export function TrendChart({
                     {
                       yKey: 'value',
                       strokeOpacity: 0,
-                      dot: { radius: 2.2, fill: colors.textMuted, strokeWidth: 0, opacity: 0.7 },
+                      dot: isDetailed && { radius: 2.2, fill: colors.textMuted, strokeWidth: 0, opacity: 0.7 },
                     },
                     { yKey: 'trend', ...lineStyle, dot: false },
                   ]
@@ -178,7 +182,7 @@ export function TrendChart({
             referenceLines={
               goal ? [{ y: goal, color: colors.borderStrong, strokeDasharray: GOAL_DASH_PATTERN }] : []
             }
-            formatXLabel={(date) => formatShortDate(new Date(date))}
+            formatXLabel={(date) => (isDetailed ? formatShortDate(new Date(date)) : format(new Date(date), 'MMM yyyy'))}
             formatYLabel={formatValue}
           />
         )
