@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, MEMBER_ID } from '../../../test/factories/accounts';
-import { mockApi } from '../../../test/mockApi';
+import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { useProgressSummary } from '../../hooks/useProgress';
@@ -158,4 +158,16 @@ test("charts the days before a lapsed member's access ended", async () => {
   await renderHabits('steps', entries, createMember({ member: { status: 'lapsed', entitlement } }));
 
   expect(screen.getByRole('img')).toHaveAccessibleName(/Average 9,000/);
+});
+
+test('loads her entries and goals with one Retry', async () => {
+  for (const resource of ['habit-entries', 'habit-settings'])
+    mockApi('get', `/members/:memberId/${resource}`, () => createProblemResponse(404, 'not_found'));
+  const { user } = await renderWithProviders(<HabitsScreen route={{}} />);
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  mockMemberApi();
+
+  await user.press(retryButton);
+
+  expect(await screen.findByRole('tab', { name: '7 days' })).toBeOnTheScreen();
 });

@@ -20,9 +20,10 @@ export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey 
   const canEdit = useIsEnrolledMember();
   // A deep link can carry any text.
   const selectedKey = HABIT_KEYS.find((habitKey) => habitKey === route.params?.habitKey) ?? 'water_ml';
+  const refetch = () => Promise.all([history.refetch(), settings.refetch()]);
 
   return (
-    <Screen onRefresh={() => Promise.all([history.refetch(), settings.refetch()])}>
+    <Screen onRefresh={refetch}>
       {history.data && settings.data ? (
         <HabitCards
           entries={history.data}
@@ -32,7 +33,7 @@ export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey 
         />
       ) : (
         <QueryFallback
-          query={history.data ? settings : history}
+          query={{ ...(history.data ? settings : history), refetch }}
           skeleton={<SkeletonCards heights={[360, 260]} />}
         />
       )}
