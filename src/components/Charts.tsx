@@ -164,7 +164,12 @@ export function TrendChart({
                     {
                       yKey: 'value',
                       strokeOpacity: 0,
-                      dot: isDetailed && { radius: 2.2, fill: colors.textMuted, strokeWidth: 0, opacity: 0.7 },
+                      dot: isDetailed && {
+                        radius: 2.2,
+                        fill: colors.textMuted,
+                        strokeWidth: 0,
+                        opacity: 0.7,
+                      },
                     },
                     { yKey: 'trend', ...lineStyle, dot: false },
                   ]
@@ -182,7 +187,9 @@ export function TrendChart({
             referenceLines={
               goal ? [{ y: goal, color: colors.borderStrong, strokeDasharray: GOAL_DASH_PATTERN }] : []
             }
-            formatXLabel={(date) => (isDetailed ? formatShortDate(new Date(date)) : format(new Date(date), 'MMM yyyy'))}
+            formatXLabel={(date) =>
+              isDetailed ? formatShortDate(new Date(date)) : format(new Date(date), 'MMM yyyy')
+            }
             formatYLabel={formatValue}
           />
         )
