@@ -4,7 +4,7 @@ import { type DestinationStream, type Logger, pino } from 'pino';
 import type { Config } from './config.js';
 
 /** Keeps an allowlist of fields, because query errors carry parameter and row values in their messages. */
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError) return { query: error.query, cause: serializeError(error.cause) };
   if (error instanceof pg.DatabaseError) {
     return { sqlState: error.code, table: error.table, constraint: error.constraint, routine: error.routine };

@@ -45,6 +45,4 @@ export type Goal = (typeof GOALS)[number];
 export type ActivityLevel = (typeof ACTIVITY_LEVELS)[number];
 export type ExclusionTag = (typeof EXCLUSION_TAGS)[number];
 export type MealSlot = (typeof MEAL_SLOTS)[number];
-export type ContentType = (typeof CONTENT_TYPES)[number];
 export type HabitKey = (typeof HABIT_KEYS)[number];
-export type HabitSource = (typeof HABIT_SOURCES)[number];

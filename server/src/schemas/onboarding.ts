@@ -3,7 +3,7 @@ import { ACTIVITY_LEVELS, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../do
 import { HABIT_TYPES } from '../domain/habits.js';
 import { createTextSchema, personSchema, timestampSchema } from './common.js';
 
-export const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
+const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
 
 const intakeFields = {
   ageYears: z.int().min(18).max(100),

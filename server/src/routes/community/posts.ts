@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   forumPostInputSchema,
@@ -12,8 +13,8 @@ import { deletePost, savePost } from '../../services/community/posts.js';
 import { reportPost, setPostLike } from '../../services/community/reactions.js';
 import { defineRoute } from '../defineRoute.js';
 
-const POST_LIMIT = { name: 'forumPost', maxAttempts: 30, windowSeconds: 600 };
-const REPORT_LIMIT = { name: 'forumReport', maxAttempts: 30, windowSeconds: 3600 };
+const POST_LIMIT: RateLimit = { name: 'forumPost', maxAttempts: 30, windowSeconds: 600 };
+const REPORT_LIMIT: RateLimit = { name: 'forumReport', maxAttempts: 30, windowSeconds: 3600 };
 
 export const postRoutes = [
   defineRoute({

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { MEDIA_VARIANTS } from '../../domain/media.js';
 import { parseInput } from '../../problems/parseInput.js';
 import { idSchema } from '../../schemas/common.js';
@@ -12,7 +13,7 @@ import { defineRoute } from '../defineRoute.js';
 import { receiveMultipartFile } from './receiveMultipartFile.js';
 import { sendMediaFile } from './sendMediaFile.js';
 
-const UPLOAD_LIMIT = { name: 'upload', maxAttempts: 200, windowSeconds: 3600 };
+const UPLOAD_LIMIT: RateLimit = { name: 'upload', maxAttempts: 200, windowSeconds: 3600 };
 
 const mediaParamsSchema = z.object({ mediaId: idSchema });
 const binarySchema = z.string().meta({ format: 'binary' });

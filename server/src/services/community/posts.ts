@@ -1,7 +1,7 @@
-import { and, asc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
-import { forumPosts, forumTopics } from '../../db/schema/community.js';
+import { forumPosts } from '../../db/schema/community.js';
 import { findHeldTerms } from '../../domain/community.js';
 import { Problem } from '../../problems/index.js';
 import type { forumPostInputSchema } from '../../schemas/community.js';
@@ -106,19 +106,4 @@ export function deletePost(context: Context, author: User, postId: string): Prom
 /** Erases the text of all her posts. Call it before deleting her account, which unlinks them from her. */
 export function eraseUserPosts(context: Context, userId: string): Promise<void> {
   return erasePosts(context, eq(forumPosts.authorId, userId));
-}
-
-/** Everything that she has written, for her data export. */
-export function listUserPosts({ db }: Context, userId: string) {
-  return db
-    .select({
-      createdAt: forumPosts.createdAt,
-      topic: forumTopics.name,
-      isReply: isNotNull(forumPosts.parentId).mapWith(Boolean),
-      body: forumPosts.body,
-    })
-    .from(forumPosts)
-    .innerJoin(forumTopics, eq(forumTopics.id, forumPosts.topicId))
-    .where(and(eq(forumPosts.authorId, userId), isNotNull(forumPosts.body)))
-    .orderBy(asc(forumPosts.createdAt));
 }

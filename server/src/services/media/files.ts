@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
@@ -6,7 +6,7 @@ import { getFileName, type MediaKind } from '../../domain/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess, canAccessMember } from '../access.js';
 import type { Account, User } from '../members.js';
-import { type MediaFile, signMedia, type UrlClaims, verifySignature } from './signedUrls.js';
+import { type MediaFile, type UrlClaims, verifySignature } from './signedUrls.js';
 
 const createNotFoundProblem = (mediaId: string) =>
   new Problem('not_found', `media ${mediaId} does not exist`);
@@ -43,14 +43,6 @@ export async function getAccessibleMedia(
   if (memberId === null) assertProgramMediaAccess(viewer, row.file);
   else if (!canViewMemberMedia(viewer, { ...row, memberId })) throw createNotFoundProblem(mediaId);
   return row.file;
-}
-
-/** Signs many files in one query, keyed by id. The caller must have checked access to them. */
-export async function signMediaByIds(context: Context, mediaIds: (string | null)[]) {
-  const ids = mediaIds.filter((id) => id !== null);
-  const files =
-    ids.length > 0 ? await context.db.select().from(mediaFiles).where(inArray(mediaFiles.id, ids)) : [];
-  return new Map(files.map((file) => [file.id, signMedia(context, file)]));
 }
 
 /**
