@@ -1,8 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { getSampleUrl, insertMedia } from '../../dev/factories/media.js';
+import { groupSessions, sessionSeries } from '../../src/db/schema/groupSessions.js';
 import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
 import { TODAY } from '../support/fakeClock.js';
+import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
@@ -110,15 +112,18 @@ describe('editing', () => {
     expect((await listStartTimes()).at(-1)).toBe('03-11T22:00');
   });
 
-  test('concurrent changes from different sessions of a series do not deadlock', async () => {
-    await createSession({ isRepeating: true });
-    const sessions = (await listSessions(lead)).slice(0, 4);
+  test('a change does not deadlock with a concurrent change of its series', async () => {
+    const session = await createSession({ isRepeating: true });
+    let status;
 
-    const responses = await Promise.all(
-      sessions.map((session) => updateSession(session, { startsAt: session.startsAt, scope: 'following' })),
-    );
+    await context.db.transaction(async (transaction) => {
+      await transaction.update(sessionSeries).set({ description: 'Edited' });
+      status = updateSession(session, { scope: 'following' }).then((response) => response.status);
+      await waitForBlockedQuery(context.db);
+      await transaction.update(groupSessions).set({ description: 'Edited' });
+    });
 
-    expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204]);
+    expect(await status).toBe(204);
   });
 
   test('a new link for the following sessions keeps the time of one that was moved', async () => {
