@@ -66,6 +66,12 @@ test('the change history', async ({ openDemo, capture }) => {
   await capture(page, 'change-history');
 });
 
+test('the only admin', async ({ openDemo, capture }) => {
+  const page = await openDemo('avery', `/team/${(await signInAccount('avery@example.com')).id}`);
+  await expect(page.getByText(/The only admin/)).toBeVisible();
+  await capture(page, 'only-admin');
+});
+
 test('joining the team', async ({ openDemo, capture }) => {
   const page = await openDemo(null);
   await page.getByRole('button', { name: 'Join the team' }).waitFor();

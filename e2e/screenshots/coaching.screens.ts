@@ -1,6 +1,7 @@
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
-import { createAccount, expect, signInAccount, test } from './fixtures';
+import { API_URL } from '../support/environment';
+import { createAccount, expect, setOffline, signInAccount, test } from './fixtures';
 
 const scrollToTop = (locator: Locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
@@ -64,6 +65,62 @@ test('member with needs', async ({ openDemo, capture }) => {
   const otherCoachPage = await openDemo('imani', `/members/${priya.id}`);
   await expect(otherCoachPage.getByText("She isn't on your roster")).toBeVisible();
   await capture(otherCoachPage, 'member-unavailable');
+});
+
+test('members who are waitlisted, without an intake or lapsed', async ({ openDemo, capture }) => {
+  const waitlistedMember = await createAccount({
+    displayName: 'Wren Ellis',
+    status: 'onboarding',
+    cohortId: null,
+  });
+  const page = await openDemo('rosa', `/members/${waitlistedMember.id}`);
+  await expect(page.getByText(/on the waitlist/)).toBeVisible();
+  await capture(page, 'member-waitlisted');
+
+  const newMember = await createAccount({ displayName: 'Nina Park', status: 'onboarding', intake: null });
+  await page.goto(`/members/${newMember.id}`);
+  await expect(page.getByText('No intake yet')).toBeVisible();
+  await capture(page, 'member-no-intake');
+
+  await page.goto(`/members/${(await signInAccount('lena@example.com')).id}?tab=plan`);
+  await expect(page.getByText('Her plan is on hold')).toBeVisible();
+  await capture(page, 'member-lapsed');
+});
+
+test('loading, error and offline', async ({ openDemo, capture }) => {
+  const rosterUrl = `${API_URL}/roster`;
+  const page = await openDemo('dana', '/', { prepare: (newPage) => newPage.route(rosterUrl, () => {}) });
+  await expect(page.getByRole('tab', { name: 'Roster' })).toBeVisible();
+  await capture(page, 'roster-loading');
+
+  await page.route(rosterUrl, (route) => route.fulfill({ status: 500 }));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await capture(page, 'roster-error');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await page.getByRole('button', { name: /^Priya Nair/ }).click();
+  await expect(page.getByText('Weight trend')).toBeVisible();
+  await setOffline(page, true);
+  await page.getByRole('tab', { name: 'Logs' }).click();
+  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeVisible();
+  await capture(page, 'member-offline');
+});
+
+test('a meal plan that is ending', async ({ openDemo, capture }) => {
+  const prepare = (page: Page) =>
+    page.route('**/meal-plan*', async (route) => {
+      const response = await route.fetch();
+      const week = await response.json();
+      for (const day of week.days.slice(2)) Object.assign(day, { meals: [], misses: [] });
+      await route.fulfill({ response, json: week });
+    });
+  const maya = await signInAccount('maya@example.com');
+  const page = await openDemo('dana', `/members/${maya.id}?tab=plan`, { prepare });
+  await expect(page.getByRole('button', { name: /^Draft 7 days from/ })).toBeVisible();
+  await scrollToTop(page.getByRole('heading', { name: 'Meal plan' }));
+  await capture(page, 'member-plan-ending');
 });
 
 test('first plan', async ({ openDemo, capture }) => {

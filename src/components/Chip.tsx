@@ -56,7 +56,7 @@ function SelectableChip({ label, icon, isSelected, onPress, role }: SelectableCh
     >
       <View style={[styles.selectable, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={15} tone={tone} />}
-        <AppText variant="label" tone={tone} style={styles.label}>
+        <AppText variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
       </View>

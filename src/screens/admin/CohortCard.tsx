@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { UpcomingCohort } from '../../api/generated';
 import { Avatar, Chip, ListRow, RowGroup } from '../../components';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
+import { getFirstName } from '../../utils/names';
 
 export function CohortCard({ cohort }: { cohort: UpcomingCohort }) {
   const navigation = useNavigation();
@@ -14,7 +15,9 @@ export function CohortCard({ cohort }: { cohort: UpcomingCohort }) {
         onPress={() => navigation.navigate('CohortEditor', { sessionId })}
         title={formatRelativeDay(sessionAt)}
         subtitle={
-          coach ? `${formatTime(sessionAt)} with ${coach.displayName}` : 'Closed until it has a coach'
+          coach
+            ? `${formatTime(sessionAt)} with ${getFirstName(coach.displayName)}`
+            : 'Closed until it has a coach'
         }
         trailing={
           <Chip

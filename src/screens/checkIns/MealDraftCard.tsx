@@ -1,9 +1,7 @@
 import type { MealPlanDay, MealPlanWeek } from '../../api/generated';
 import { Banner, Button, Card, CardHeader, ErrorBanner, ListRow, RowGroup, TextDisc } from '../../components';
 import { formatDateRange, formatWeekday } from '../../utils/dates';
-import { formatKcal } from '../../utils/macros';
-import { formatNumber } from '../../utils/numbers';
-import { describeMisses } from '../mealPlanning/dayStatus';
+import { describeMisses, formatDayTotals } from '../mealPlanning/dayStatus';
 
 interface MealDraftCardProps {
   /** The draft that will be published with the reply. */
@@ -16,12 +14,13 @@ interface MealDraftCardProps {
   onDiscard: () => void;
 }
 
-function DraftDayRow({ day: { date, totals, meals, misses } }: { day: MealPlanDay }) {
+function DraftDayRow({ day }: { day: MealPlanDay }) {
+  const { date, meals, misses } = day;
   const isOnTarget = misses.length === 0;
   return (
     <ListRow
       leading={<TextDisc text={formatWeekday(date)} tone={isOnTarget ? 'primary' : 'amber'} />}
-      title={`${formatKcal(totals)} · P ${formatNumber(totals.proteinG)}`}
+      title={formatDayTotals(day)}
       subtitle={isOnTarget ? meals.map(({ title }) => title).join(', ') : describeMisses(misses)}
       subtitleTone={isOnTarget ? 'muted' : 'amber'}
       subtitleLines={1}

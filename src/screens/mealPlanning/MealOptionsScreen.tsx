@@ -33,11 +33,7 @@ export function MealOptionsScreen({
       keyExtractor={({ recipeId }) => recipeId}
       header={
         <>
-          <SearchField
-            label="Search recipes or ingredients"
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <SearchField label="Recipe or ingredient" value={searchText} onChangeText={setSearchText} />
           <ErrorBanner error={save.error} />
         </>
       }

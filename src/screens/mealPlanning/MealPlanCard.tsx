@@ -19,9 +19,8 @@ import {
 } from '../../components';
 import { useGenerateMealPlan, useMealPlanWeek } from '../../hooks/useMealPlanning';
 import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates';
-import { formatKcal } from '../../utils/macros';
-import { formatCount, formatNumber } from '../../utils/numbers';
-import { describeMisses, getDayStatus } from './dayStatus';
+import { formatCount } from '../../utils/numbers';
+import { describeMisses, formatDayTotals, getDayStatus } from './dayStatus';
 import { ExtendPlanButton } from './ExtendPlanButton';
 import { hasDraft, PublishButton } from './PublishButton';
 import { WeekMenu } from './WeekMenu';
@@ -167,8 +166,7 @@ function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewPro
 
 function DayRow({ day, onPress }: { day: MealPlanDay; onPress: () => void }) {
   const status = getDayStatus(day);
-  const title =
-    day.meals.length > 0 ? `${formatKcal(day.totals)} · P ${formatNumber(day.totals.proteinG)}` : 'No meals';
+  const title = day.meals.length > 0 ? formatDayTotals(day) : 'No meals';
   const subtitle =
     day.misses.length > 0
       ? describeMisses(day.misses)

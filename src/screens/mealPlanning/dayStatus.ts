@@ -1,5 +1,6 @@
 import type { MealPlanDay, TargetMiss } from '../../api/generated';
 import type { Tone } from '../../theme';
+import { formatKcal } from '../../utils/macros';
 import { formatNumber } from '../../utils/numbers';
 
 const NUTRIENT_UNITS: Record<TargetMiss['nutrient'], string> = {
@@ -8,6 +9,11 @@ const NUTRIENT_UNITS: Record<TargetMiss['nutrient'], string> = {
   carbsG: 'g carbs',
   fatG: 'g fat',
 };
+
+/** `1,654 kcal · P 140`. The no-break space keeps `P` with its grams when the line wraps. */
+export function formatDayTotals({ totals }: MealPlanDay): string {
+  return `${formatKcal(totals)} · P\u00a0${formatNumber(totals.proteinG)}`;
+}
 
 /** `24 g protein under, 120 kcal over`. */
 export function describeMisses(misses: TargetMiss[]): string {

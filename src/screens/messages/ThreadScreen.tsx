@@ -74,6 +74,6 @@ function getNotice({ memberStatus, hasCoach, contact }: Thread, staffId: string)
     return "Her subscription has ended. She can read your reply, but can't answer.";
   if (!hasCoach) return 'She has no coach yet, so the program leads answer her.';
   return contact && contact.id !== staffId
-    ? `${contact.displayName} is her coach. You write under your own name.`
+    ? `${getFirstName(contact.displayName)} is her coach. You write under your own name.`
     : null;
 }

@@ -55,14 +55,16 @@ export function EditableDay({ items, onChange, pickerNotice, ...cardProps }: Edi
               )
             }
             control={
-              <IconButton
-                icon="close"
-                label={`Remove ${item.title}, ${cardProps.title}`}
-                variant="tinted"
-                tone="muted"
-                size={30}
-                onPress={() => onChange(dayItems.filter((other) => other !== item))}
-              />
+              !item.isCompleted && (
+                <IconButton
+                  icon="close"
+                  label={`Remove ${item.title}, ${cardProps.title}`}
+                  variant="tinted"
+                  tone="muted"
+                  size={30}
+                  onPress={() => onChange(dayItems.filter((other) => other !== item))}
+                />
+              )
             }
           />
         ))}

@@ -69,3 +69,13 @@ test('shows a taken title beside its field', async () => {
 
   expect(await screen.findByText(/Another recipe already has this title/)).toBeOnTheScreen();
 });
+
+test('asks before closing an ingredient whose amount was edited', async () => {
+  const { user } = await renderEditor(createRecipe({ ingredients: [{ ...EGGS, quantity: 1 }] }));
+  await user.press(screen.getByRole('button', { name: /^Eggs/ }));
+  fireEvent.changeText(await screen.findByLabelText('Amount for one serving'), '2');
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});

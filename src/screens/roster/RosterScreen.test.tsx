@@ -52,6 +52,16 @@ test('under the check-ins filter, a row opens her check-in', async () => {
   expect(onNavigate).toHaveBeenCalledWith('CheckInReview', { memberId: 'priya', checkInId: 'check-in-1' });
 });
 
+test('under the messages filter, a row opens her thread', async () => {
+  const needs = [{ reason: 'unanswered_message', since: '2020-01-01T00:00:00Z' }];
+  const { user, onNavigate } = await renderRoster([{ ...PRIYA, needs }]);
+  await user.press(await screen.findByRole('radio', { name: 'Messages 1' }));
+
+  await user.press(screen.getByText('Priya Nair'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Thread', { memberId: 'priya' });
+});
+
 test('a coach without members is told how they arrive', async () => {
   await renderRoster([]);
 

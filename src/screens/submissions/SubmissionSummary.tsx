@@ -20,7 +20,9 @@ export function SubmissionSummary({ submission, title, detail, leading }: Submis
       <Row gap="md">
         {leading}
         <Stack flex gap={1}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {title}
+          </AppText>
           <AppText variant="caption" tone="muted">
             {`${detail ? `${detail} ·` : verb} ${formatRelativeTime(submission.submittedAt)}`}
           </AppText>
