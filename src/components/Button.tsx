@@ -37,7 +37,7 @@ export function Button({
   accessibilityLabel = label,
   style,
 }: ButtonProps) {
-  // A translucent gradient turns muddy, so a disabled primary button is drawn as a secondary one.
+  // A translucent gradient loses its contrast, so a disabled primary button is drawn as a secondary one.
   const isNeutral = disabled && variant === 'primary';
   const labelTone = isNeutral ? 'default' : tone;
   const isCompact = size === 'small' || variant === 'text';

@@ -99,7 +99,7 @@ function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolea
   );
 }
 
-/** Shows the like at once, and takes it back if the request fails. */
+/** Shows the like at once, and reverts it if the request fails. */
 export function useSetForumPostLike() {
   const queryClient = useQueryClient();
   return useMutation({

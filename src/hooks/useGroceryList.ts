@@ -50,7 +50,7 @@ export function setItemChecked(item: GroceryItem, isChecked: boolean): Promise<b
     : saveLog('groceryCheck', { name: item.name, unit: item.unit, isChecked, updatedAt: createUpdatedAt() });
 }
 
-/** Starts a new shop. Undo checks `checkedItems` again. */
+/** Unchecks every item. Undo checks `checkedItems` again. */
 export async function uncheckAllItems(checkedItems: GroceryItem[]): Promise<void> {
   if (!(await saveLog('groceryReset', { updatedAt: createUpdatedAt() }))) return;
   showToast('Ready for a new shop', {

@@ -14,7 +14,22 @@ const TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 
 const renderSignOutButton = () => renderWithProviders(<Button label="Sign out" onPress={requestSignOut} />);
 const logWater = () => act(() => saveHabitValue('water_ml', '2027-01-11', 500));
-const waitForSignOut = () => waitFor(() => expect(useSessionStore.getState().accountId).toBeNull());
+
+async function waitForSignOut() {
+  await waitFor(() => expect(useSessionStore.getState().accountId).toBeNull());
+  // Sign-out remounts the tree, whose effects are still pending.
+  await act(async () => {});
+}
+
+/** Not awaited in act(), which would end while the account's cache and queues are still being restored. */
+async function signIn(user) {
+  void startSession({ user, tokens: TOKENS });
+  await waitFor(() => {
+    expect(useSessionStore.getState().accountId).toBe(user.id);
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
+  });
+  await act(async () => {});
+}
 
 async function renderWithUnsentLog() {
   mockApi('put', HABIT_ENTRIES_PATH, createNetworkError());
@@ -40,6 +55,7 @@ test('sign-out revokes the session and deletes the tokens and the cache', async 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
 
   await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([{ refreshToken: 'refresh-1' }]));
+  await waitForSignOut();
   expect(await services.tokenStorage.load()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
@@ -51,10 +67,11 @@ test('sign-out deletes her cached files', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
 
+  await waitForSignOut();
   await waitFor(() => expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1));
 });
 
-test('sign-out keeps the session when she heeds the warning about unsent logs', async () => {
+test('sign-out keeps the session when she cancels at the warning about unsent logs', async () => {
   const { user, account } = await renderWithUnsentLog();
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
@@ -77,7 +94,7 @@ test('sign-out deletes unsent logs when she confirms, offline too', async () => 
 test('after a refused refresh, unsent logs are sent when the same account signs in', async () => {
   const requests = await renderAfterRefusedRefresh();
 
-  await act(() => startSession({ user: createMember(), tokens: TOKENS }));
+  await signIn(createMember());
 
   await waitFor(() => expect(requests.map(({ body }) => body.value)).toEqual([500]));
 });
@@ -85,8 +102,7 @@ test('after a refused refresh, unsent logs are sent when the same account signs 
 test('after a refused refresh, another account does not send the unsent logs', async () => {
   const requests = await renderAfterRefusedRefresh();
 
-  await act(() => startSession({ user: createMember({ id: 'other-account' }), tokens: TOKENS }));
-  await screen.findByRole('button', { name: 'Sign out' });
+  await signIn(createMember({ id: 'other-account' }));
   await act(() => saveHabitValue('steps', '2027-01-11', 8000));
 
   await waitFor(() => expect(requests.map(({ body }) => body.habitKey)).toEqual(['steps']));

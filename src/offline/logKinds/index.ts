@@ -3,7 +3,7 @@ import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './gro
 import { habitEntryKind } from './habitEntry';
 import { workoutLogKind } from './workoutLog';
 
-/** The keys are stored in the outbox, so renaming one strands the unsent logs of that kind. */
+/** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
 export const LOG_KINDS = {
   eatenMeal: eatenMealKind,
   foodLog: foodLogKind,

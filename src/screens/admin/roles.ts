@@ -32,7 +32,7 @@ export const ROLE_CHOICES: Choice<StaffRole>[] = [
   },
 ];
 
-/** Lapsed members take none of her time. */
+/** Excludes lapsed members, who need no coaching. */
 export const countLoad = ({ activeCount, onboardingCount }: TeamMember) => activeCount + onboardingCount;
 
 /** `Coach · 8 members`. */

@@ -41,7 +41,7 @@ test('shares the unchecked items as text, by aisle', async () => {
   });
 });
 
-test('unchecks everything for a new shop while offline', async () => {
+test('unchecks every item while offline', async () => {
   const user = await renderGroceries(createGroceryList());
   await user.press(await screen.findByRole('checkbox', { name: 'Eggs, 8' }));
   await screen.findByText('1 of 2 in your basket');
