@@ -114,3 +114,13 @@ test('marks the server unreachable when a request gets no response', async () =>
 
   expect(useConnectivityStore.getState().isServerReachable).toBe(false);
 });
+
+test('stays signed out when she signs out while the rotated tokens are being saved', async () => {
+  const { tokenStorage } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', NEW_TOKENS);
+  jest.spyOn(tokenStorage, 'save').mockImplementation(clearSession);
+
+  await requestProblem();
+
+  expect(useSessionStore.getState().accountId).toBeNull();
+});

@@ -22,7 +22,6 @@ export async function restoreSession(storage: TokenStorage): Promise<void> {
   setCredentials(await storage.load().catch(() => null));
 }
 
-/** Saves before use: the server revokes the previous refresh token once its successor is used. */
 export async function saveSession(nextCredentials: Credentials): Promise<void> {
   await tokenStorage.save(nextCredentials);
   setCredentials(nextCredentials);
@@ -49,7 +48,11 @@ async function rotateTokens(previous: Credentials): Promise<void> {
   try {
     const { data } = await refreshSession({ body: { refreshToken: previous.refreshToken } });
     if (credentials !== previous) return;
-    await saveSession({ ...previous, ...data });
+    const nextCredentials = { ...previous, ...data };
+    // Saved before use: the server revokes the previous refresh token once its successor is used.
+    await tokenStorage.save(nextCredentials);
+    // She may have signed out during the save.
+    if (credentials === previous) setCredentials(nextCredentials);
   } catch (error) {
     if (toApiProblem(error).kind !== 'unauthenticated') throw error;
     if (credentials === previous) await clearSession();
