@@ -17,6 +17,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { isItemCompleted, setItemCompleted } from '../../hooks/useWorkoutLogs';
 import { describeContent, getContentAppearance } from '../training/contentLabels';
 import { UpNextCard } from './UpNextCard';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 type ProgramSectionProps = Pick<DaySummary, 'date' | 'program' | 'workoutLogs'> & { isOnboarding: boolean };
 
@@ -26,6 +27,7 @@ export const ProgramSection = memo(function ProgramSection({
   ...day
 }: ProgramSectionProps) {
   const navigation = useNavigation();
+  const guardTap = useDoubleTapGuard();
   if (!program) return <NoProgramCard isOnboarding={isOnboarding} />;
   if (program.isPaused || program.items.length === 0) return <DayOffCard isPaused={program.isPaused} />;
 
@@ -46,7 +48,7 @@ export const ProgramSection = memo(function ProgramSection({
         <UpNextCard
           key={nextItem.id}
           item={nextItem}
-          onComplete={() => setItemCompleted(day, nextItem.id, true)}
+          onComplete={() => guardTap(() => setItemCompleted(day, nextItem.id, true))}
           onPress={() => openPlayer(nextItem)}
         />
       ) : (
