@@ -1,7 +1,7 @@
 import { AxiosError, type AxiosAdapter } from 'axios';
 
 import type { FileUploader, SendOptions } from '../services/fileUploader';
-import { getProblemCode } from './apiProblem';
+import { getProblemCode, isOfflineError } from './apiProblem';
 import {
   getMedia,
   type Media,
@@ -42,7 +42,7 @@ function createUploadAdapter(uri: string, uploadFields: UploadFields, options: U
 }
 
 /** The server's record of an earlier attempt, or null. The request also renews an expired access token. */
-export async function findUpload(mediaId: string, signal?: AbortSignal): Promise<Media | null> {
+async function findUpload(mediaId: string, signal?: AbortSignal): Promise<Media | null> {
   try {
     return (await getMedia({ path: { mediaId }, signal })).data;
   } catch (error) {
@@ -51,22 +51,15 @@ export async function findUpload(mediaId: string, signal?: AbortSignal): Promise
   }
 }
 
-/** Sends the file unless `earlierAttempt`, the result of `findUpload`, shows that it has arrived. */
-export async function sendUpload(
-  uri: string,
-  fields: UploadFields,
-  earlierAttempt: Media | null,
-  options: UploadOptions,
-): Promise<Media> {
-  if (earlierAttempt?.status === 'ready') return earlierAttempt;
-  const url: UploadUrl = earlierAttempt ? '/media/{mediaId}/retry' : '/media';
-  const { data } = await client.post<{ 200: Media }, unknown, true>({
-    url,
-    path: { mediaId: fields.id },
-    signal: options.signal,
-    adapter: createUploadAdapter(uri, fields, options),
-  });
-  return data;
+/**
+ * A transfer without a response has three causes: the phone is offline (rethrown, so a queue waits), only
+ * the response was lost (resolved), or the transfer broke (a failure, so that a file is not resent forever).
+ */
+async function resolveTransferError(cause: unknown, mediaId: string, signal?: AbortSignal): Promise<Media> {
+  if (!isOfflineError(cause)) throw cause;
+  const attempt = await findUpload(mediaId, signal);
+  if (attempt?.status === 'ready') return attempt;
+  throw new Error(`transfer of media ${mediaId} was interrupted`, { cause });
 }
 
 /** Uploads the file at `uri`. Repeating it with the same `fields.id` stores the file once. */
@@ -75,5 +68,20 @@ export async function uploadFile(
   fields: UploadFields,
   options: UploadOptions = {},
 ): Promise<Media> {
-  return sendUpload(uri, fields, await findUpload(fields.id, options.signal), options);
+  const earlierAttempt = await findUpload(fields.id, options.signal);
+  if (earlierAttempt?.status === 'ready') return earlierAttempt;
+
+  options.onProgress?.(0);
+  const url: UploadUrl = earlierAttempt ? '/media/{mediaId}/retry' : '/media';
+  try {
+    const { data } = await client.post<{ 200: Media }, unknown, true>({
+      url,
+      path: { mediaId: fields.id },
+      signal: options.signal,
+      adapter: createUploadAdapter(uri, fields, options),
+    });
+    return data;
+  } catch (error) {
+    return resolveTransferError(error, fields.id, options.signal);
+  }
 }

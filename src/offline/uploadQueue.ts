@@ -1,9 +1,8 @@
 import { createStore } from 'zustand';
 
-import { isOfflineError } from '../api/apiProblem';
 import type { MediaSubmission, UploadFields } from '../api/generated';
 import { invalidateOperations } from '../api/queryKeys';
-import { findUpload, getFileUploader, sendUpload } from '../api/uploads';
+import { getFileUploader, uploadFile } from '../api/uploads';
 import { createDurableQueue, type QueueContext } from './durableQueue';
 
 export type SubmissionFields = Extract<UploadFields, { kind: MediaSubmission['kind'] }>;
@@ -29,16 +28,6 @@ async function deleteCopies({ files }: SubmissionUpload): Promise<void> {
   await Promise.all(files.map(({ id }) => getFileUploader().deleteCopy(id)));
 }
 
-/**
- * A transfer without a response has three causes: the phone is offline (rethrown, so the queue waits), only
- * the response was lost (resolved), or the transfer broke (a failure, so that 100 MB is not resent forever).
- */
-async function resolveTransferError(cause: unknown, mediaId: string, signal: AbortSignal): Promise<void> {
-  if (!isOfflineError(cause)) throw cause;
-  const attempt = await findUpload(mediaId, signal);
-  if (attempt?.status !== 'ready') throw new Error(`transfer of media ${mediaId} was interrupted`, { cause });
-}
-
 async function sendFiles(
   { submissionId, files }: SubmissionUpload,
   abortController: AbortController,
@@ -50,13 +39,7 @@ async function sendFiles(
         { submissionId, abortController, progress: (index + fraction) / files.length },
         true,
       );
-    const earlierAttempt = await findUpload(fields.id, signal);
-    if (earlierAttempt?.status === 'ready') continue;
-    onProgress(0);
-    const uri = await getFileUploader().getCopyUri(fields.id);
-    await sendUpload(uri, fields, earlierAttempt, { signal, onProgress }).catch((error: unknown) =>
-      resolveTransferError(error, fields.id, signal),
-    );
+    await uploadFile(await getFileUploader().getCopyUri(fields.id), fields, { signal, onProgress });
   }
 }
 
