@@ -19,14 +19,12 @@ export async function insertMedia(
 ): Promise<string> {
   const row = { ...file, id: randomUUID(), storageKey: randomUUID() };
   const measurements = await storeFile(context, row, openSource(source));
-  await context.db
-    .insert(mediaFiles)
-    .values({
-      ...row,
-      ...measurements,
-      status: 'ready',
-      isAttached: true,
-      uploadStartedAt: context.clock.now(),
-    });
+  await context.db.insert(mediaFiles).values({
+    ...row,
+    ...measurements,
+    status: 'ready',
+    isAttached: true,
+    uploadStartedAt: context.clock.now(),
+  });
   return row.id;
 }

@@ -21,12 +21,10 @@ NativeModules.AppleHealthKit = Object.create({
   getWeightSamples: (options, callback) =>
     callback(
       null,
-      store.weighIns
-        .filter(startsInRange(options))
-        .map(({ startDate, weightKg }) => ({
-          startDate,
-          value: options.unit === 'gram' ? weightKg * 1000 : weightKg / 0.45359237,
-        })),
+      store.weighIns.filter(startsInRange(options)).map(({ startDate, weightKg }) => ({
+        startDate,
+        value: options.unit === 'gram' ? weightKg * 1000 : weightKg / 0.45359237,
+      })),
     ),
 });
 
