@@ -1,9 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { users } from '../../db/schema/accounts.js';
 import { announcedStates } from '../../db/schema/billing.js';
 import { hasAccess } from '../../domain/subscription.js';
 import { enqueueJob } from '../jobQueue.js';
+import { lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
 import { reseatReturningMember, seatWaitlistJob } from '../onboarding/cohorts.js';
@@ -22,16 +22,6 @@ const ACCESS_ENDED_NOTIFICATION: NotificationContent = {
   body: 'Your history is saved, and you can come back any time.',
   path: '/subscription',
 };
-
-/** Serializes every change to one member's access until the transaction ends. */
-async function lockMember(transaction: Context, memberId: string): Promise<Member> {
-  await transaction.db
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, memberId))
-    .for('no key update');
-  return getMember(transaction, memberId);
-}
 
 /** Tells her once of each state that she enters. Returns whether the state is new. */
 async function announceState(transaction: Context, { id: userId, entitlement }: Member): Promise<boolean> {

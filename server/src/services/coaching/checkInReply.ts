@@ -6,10 +6,10 @@ import type { TargetValues } from '../../domain/macroTargets.js';
 import { estimateExpenditure, proposeTarget } from '../../domain/weeklyAdjustment.js';
 import { getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
+import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member, type User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
-import { lockRestrictions } from '../nutrition/mealEntries.js';
 import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { getCheckIn } from './checkIns.js';
@@ -71,6 +71,7 @@ export function replyToCheckIn(
 ) {
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
+    await lockMembers(transaction, [member.id]);
     await getCheckIn(transaction, member.id, checkInId);
     const isCheckIn = eq(checkIns.id, checkInId);
     const [claimedRow] = await db
@@ -81,8 +82,6 @@ export function replyToCheckIn(
     if (!claimedRow)
       throw new Problem('check_in_already_replied', `check-in ${checkInId} already has a reply`);
 
-    // Publishing locks her intake before her thread, and a target change locks her thread.
-    if (mealPlanFrom) await lockRestrictions(transaction, member.id);
     const targetChange = target && (await changeTarget(transaction, staff, member, target));
     const mealPlanRange = mealPlanFrom ? await publishMeals(transaction, staff, member, mealPlanFrom) : null;
     await db.update(checkIns).set({ targetChange, mealPlanRange }).where(isCheckIn);

@@ -7,6 +7,7 @@ import type { LocalDate } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
 import type { DietaryRestrictions } from '../../domain/exclusions.js';
 import { Problem } from '../../problems/index.js';
+import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 
 export interface MealKey {
@@ -27,12 +28,10 @@ export const isEatenSnapshotOfEntry = and(
   not(foodLogs.isDeleted),
 );
 
-/**
- * Locks her intake until the transaction ends, which serializes changes to her plan with each other
- * and with a change of exclusions.
- */
-export async function lockRestrictions({ db }: Context, memberId: string): Promise<DietaryRestrictions> {
-  const [intake] = await db.select().from(intakes).where(eq(intakes.memberId, memberId)).for('update');
+/** Locks the member, so that the returned restrictions hold until `transaction` ends. */
+export async function lockRestrictions(transaction: Context, memberId: string): Promise<DietaryRestrictions> {
+  await lockMembers(transaction, [memberId]);
+  const [intake] = await transaction.db.select().from(intakes).where(eq(intakes.memberId, memberId));
   if (!intake) throw new Problem('intake_required', `member ${memberId} has no intake`);
   return intake;
 }

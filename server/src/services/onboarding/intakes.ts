@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
+import { lockMembers } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { resolveMealConflicts } from '../nutrition/mealConflicts.js';
@@ -31,6 +32,7 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
 /** The first submission reserves a cohort seat; a later one notifies her coach. */
 export function saveIntake(context: Context, member: Member, answers: IntakeAnswers): Promise<Member> {
   return runInTransaction(context, async (transaction) => {
+    await lockMembers(transaction, [member.id]);
     const [firstSubmission] = await transaction.db
       .insert(intakes)
       .values({ ...answers, memberId: member.id, submittedAt: context.clock.now() })

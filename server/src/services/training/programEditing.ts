@@ -1,8 +1,8 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { memberProfiles } from '../../db/schema/members.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
 import type { LocalDate } from '../../domain/dates.js';
+import { lockMembers } from '../locks.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
 
@@ -12,16 +12,6 @@ export interface DayPlan {
 }
 
 type DayItem = typeof programDayItems.$inferSelect;
-
-/** Serializes the writes to these members' programs until the transaction ends. */
-export async function lockPrograms({ db }: Context, memberIds: string[]): Promise<void> {
-  await db
-    .select({ userId: memberProfiles.userId })
-    .from(memberProfiles)
-    .where(inArray(memberProfiles.userId, memberIds))
-    .orderBy(memberProfiles.userId)
-    .for('no key update');
-}
 
 /** Creates the missing days. An existing day keeps its pause. */
 export async function markDaysPlanned({ db }: Context, memberId: string, dates: LocalDate[]): Promise<void> {
@@ -64,7 +54,7 @@ async function replaceDays(context: Context, memberId: string, days: DayPlan[]):
   return plannedDayCount < dates.length || describeItems(oldItems) !== describeItems(newItems);
 }
 
-/** Saves one member's days and, if that changed anything, tells her once. Call it after `lockPrograms`. */
+/** Saves one member's days and, if that changed anything, tells her once. Call it after `lockMembers`. */
 export async function publishDays(
   context: Context,
   staffId: string,
@@ -91,7 +81,7 @@ export function saveProgramDays(
   days: DayPlan[],
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await lockPrograms(transaction, [memberId]);
+    await lockMembers(transaction, [memberId]);
     await publishDays(transaction, staffId, memberId, days);
   });
 }

@@ -8,8 +8,9 @@ import { contentItems, programTemplateItems, programTemplates } from '../../db/s
 import { addLocalDays, type LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import type { programTemplateInputSchema } from '../../schemas/programTemplates.js';
+import { lockMembers } from '../locks.js';
 import { getMemberToday, listMembers, type Member } from '../members.js';
-import { type DayPlan, lockPrograms, publishDays } from './programEditing.js';
+import { type DayPlan, publishDays } from './programEditing.js';
 import { getSchedule, MAX_DAYS_AHEAD } from './schedule.js';
 
 export async function listProgramTemplates({ db }: Context, { cursor, limit }: PageRequest) {
@@ -117,7 +118,7 @@ export function applyTemplate(
       date: addLocalDays(startDate, dayIndex),
       contentIds: items.map(({ id }) => id),
     }));
-    await lockPrograms(
+    await lockMembers(
       transaction,
       members.map(({ id }) => id),
     );

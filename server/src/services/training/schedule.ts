@@ -6,10 +6,11 @@ import { programDayItems, programDays } from '../../db/schema/training.js';
 import { countDaysBetween, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { MAX_ITEMS_PER_DAY, type PauseReason } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
+import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { listProgramDays } from './programDays.js';
-import { lockPrograms, markDaysPlanned } from './programEditing.js';
+import { markDaysPlanned } from './programEditing.js';
 import { listWorkoutLogs } from './workoutLogs.js';
 
 /** A member changes her own schedule from this many days back to this many days ahead. */
@@ -60,7 +61,7 @@ export async function moveScheduledItem(
   assertDateInWindow(context, member, fromDate, MAX_DAYS_BACK);
   assertDateInWindow(context, member, toDate, 0);
   await runInTransaction(context, async (transaction) => {
-    await lockPrograms(transaction, [member.id]);
+    await lockMembers(transaction, [member.id]);
     const source = await getScheduleDay(transaction, member.id, fromDate);
     const target = await getScheduleDay(transaction, member.id, toDate);
     const item = source.items.find(({ id }) => id === contentId);
@@ -103,7 +104,7 @@ export async function pauseDays(
   const pause = { isPaused: true, pauseReason };
   const dateLabels = [...new Set([range.from, range.to])].map((date) => format(parseISO(date), 'MMM d'));
   await runInTransaction(context, async (transaction) => {
-    await lockPrograms(transaction, [member.id]);
+    await lockMembers(transaction, [member.id]);
     const wasPaused = (await getSchedule(transaction, member.id, range)).every(({ isPaused }) => isPaused);
     await transaction.db
       .insert(programDays)
@@ -124,7 +125,7 @@ export async function resumeDays(context: Context, member: Member, range: DateRa
   assertDateInWindow(context, member, range.from, MAX_DAYS_BACK);
   const isInRange = and(eq(programDays.memberId, member.id), between(programDays.date, range.from, range.to));
   await runInTransaction(context, async (transaction) => {
-    await lockPrograms(transaction, [member.id]);
+    await lockMembers(transaction, [member.id]);
     await transaction.db.delete(programDays).where(and(isInRange, not(programDays.isPlanned)));
     await transaction.db.update(programDays).set({ isPaused: false, pauseReason: null }).where(isInRange);
   });
