@@ -137,6 +137,26 @@ test.each(
   expect(admittedCallers).toEqual(expectedCallers);
 });
 
+test.each([
+  'applyTemplateToMember',
+  'confirmPlan',
+  'copyMealPlanDays',
+  'draftNextWeekMeals',
+  'generateMealPlan',
+  'publishMealPlan',
+  'removeDraftMeal',
+  'saveDraftMeal',
+  'saveMacroTarget',
+  'saveProgramDays',
+])('%s refuses a coach when the member has lapsed', async (operationId) => {
+  const route = routes.find((candidate) => candidate.operationId === operationId);
+  const lapsedMember = await createMember({ coachId: coach.id, status: 'lapsed' });
+
+  const { body } = await callOperation(coach.api, route, createSampleRequest(route, lapsedMember.id));
+
+  expect(body.code).toBe('member_not_subscribed');
+});
+
 test("another member's id answers 404", async () => {
   expect((await apiByCaller['another member'].get(`/members/${member.id}/intake`)).status).toBe(404);
 });

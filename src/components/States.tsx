@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import { fonts, spacing, type Tone } from '../theme';
+import type { FieldChange } from '../utils/fieldChanges';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import type { Action } from './Card';
 import { useDesignSystem } from './DesignSystemContext';
+import { EditConflictBanner } from './EditConflictBanner';
 import { IconDisc, type IconName } from './Icon';
 import { Stack } from './Stack';
 
@@ -66,10 +68,18 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
+interface ErrorBannerProps {
+  error: unknown;
+  /** From `useEditConflict`. When there are any, they explain `error`. */
+  changes?: FieldChange[];
+}
+
 /** Explains a failed save inside a form. Renders nothing without an `error`. */
-export function ErrorBanner({ error }: { error: unknown }) {
+export function ErrorBanner({ error, changes }: ErrorBannerProps) {
   const { getErrorMessage } = useDesignSystem();
-  return error ? <Banner tone="error" message={getErrorMessage(error)} /> : null;
+  if (!error) return null;
+  if (changes?.length) return <EditConflictBanner changes={changes} />;
+  return <Banner tone="error" message={getErrorMessage(error)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { ListRecipesData } from '../api/generated';
+import { getRecipe, type ListRecipesData } from '../api/generated';
 import {
   getRecipeOptions,
   listCatalogIngredientsOptions,
@@ -19,6 +19,10 @@ export function useRecipes(query: ListRecipesData['query']) {
 /** Not cached between visits, so that the editor never starts from an outdated recipe. */
 export function useRecipe(recipeId: string) {
   return useQuery({ ...getRecipeOptions({ path: { recipeId } }), gcTime: 0 });
+}
+
+export async function fetchRecipe(recipeId: string) {
+  return (await getRecipe({ path: { recipeId }, throwOnError: true })).data;
 }
 
 export function useCatalogIngredients() {

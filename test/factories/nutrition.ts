@@ -21,6 +21,7 @@ export function createPlannedMeal(overrides: Partial<PlannedMeal> = {}): Planned
 export function createRecipe(overrides: Partial<Recipe> = {}): Recipe {
   return {
     id: 'recipe-1',
+    version: 'version-1',
     title: 'Lemon chicken rice bowl',
     slots: ['lunch'],
     prepMinutes: 25,

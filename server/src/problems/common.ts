@@ -4,6 +4,8 @@ export const COMMON_PROBLEMS = {
   role_forbidden: 403,
   status_forbidden: 403,
   not_found: 404,
+  edit_conflict: 409,
+  member_not_subscribed: 409,
   request_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

@@ -1,6 +1,5 @@
 export const MESSAGES_PROBLEMS = {
   message_id_conflict: 409,
-  member_not_subscribed: 409,
   session_in_past: 409,
   session_not_editable: 409,
   session_not_started: 409,

@@ -5,7 +5,7 @@ import type { RateLimit } from '../adapters/rateLimiter.js';
 import type { Context } from '../context.js';
 import { parseInput } from '../problems/parseInput.js';
 import { idSchema } from '../schemas/common.js';
-import { type AccessRule, assertAccess, getAccessibleMember } from '../services/access.js';
+import { type AccessRule, assertAccess, assertSubscribed, getAccessibleMember } from '../services/access.js';
 import { type Actor, authenticateToken } from '../services/auth/sessions.js';
 import type { Member } from '../services/members.js';
 
@@ -55,7 +55,9 @@ async function authorizeRequest(context: Context, request: Request, rule: Access
   assertAccess(actor, rule);
   if (request.params.memberId === undefined) return { actor };
   const { memberId } = parseInput(memberParamsSchema, request.params, 'params');
-  return { actor, member: await getAccessibleMember(context, actor, memberId) };
+  const member = await getAccessibleMember(context, actor, memberId);
+  if (rule.requiresSubscribedMember) assertSubscribed(member);
+  return { actor, member };
 }
 
 /** Declares one operation: its access rule, validation, handler and OpenAPI entry. */

@@ -28,6 +28,12 @@ export const timestampSchema = z.date().meta({ type: 'string', format: 'date-tim
 
 export const personSchema = z.object({ id: z.uuid(), displayName: z.string() }).meta({ id: 'Person' });
 
+export const versionSchema = z.string().meta({ description: 'Opaque. Send it with the next save.' });
+
+export const versionInputSchema = z.string().min(1).max(64).optional().meta({
+  description: 'The version that was edited; omit it to create. A stale one answers 409 edit_conflict.',
+});
+
 /** The fields that every queued log carries. */
 export const logFields = { date: localDateSchema, updatedAt: timestampInputSchema };
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
 import { AISLES, INGREDIENT_UNITS } from '../domain/recipeIngredients.js';
-import { createTextSchema } from './common.js';
+import { createTextSchema, versionInputSchema, versionSchema } from './common.js';
 import { macroFields, macroInputFields, mealSlotSchema } from './nutrition.js';
 
 export const aisleSchema = z.enum(AISLES).meta({ id: 'Aisle' });
@@ -13,6 +13,7 @@ const exclusionTagsSchema = z.array(z.enum(EXCLUSION_TAGS)).max(EXCLUSION_TAGS.l
 
 export const recipeInputSchema = z
   .object({
+    version: versionInputSchema,
     title: recipeTitleSchema,
     slots: z.array(mealSlotSchema).min(1).max(MEAL_SLOTS.length),
     prepMinutes: z.int().min(1).max(600).nullable(),
@@ -42,6 +43,7 @@ const ingredientFields = { name: z.string(), unit: ingredientUnitSchema, aisle: 
 export const recipeSchema = z
   .object({
     id: z.uuid(),
+    version: versionSchema,
     title: z.string(),
     slots: z.array(mealSlotSchema),
     prepMinutes: z.int().nullable(),

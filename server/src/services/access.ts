@@ -2,6 +2,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { memberProfiles } from '../db/schema/members.js';
 import { MEMBER_STATUSES, type MemberStatus, STAFF_ROLES, type StaffRole } from '../domain/enums.js';
+import { hasAccess } from '../domain/subscription.js';
 import { Problem } from '../problems/index.js';
 import { type Account, getMember, type Member, type User } from './members.js';
 
@@ -9,6 +10,8 @@ import { type Account, getMember, type Member, type User } from './members.js';
 export interface AccessRule {
   staffRoles: readonly StaffRole[];
   memberStatuses: readonly MemberStatus[];
+  /** Refuses the call unless the member in the path is subscribed. */
+  requiresSubscribedMember?: boolean;
 }
 
 const SUBSCRIBED = ['onboarding', 'active'] as const;
@@ -24,6 +27,9 @@ export const ACCESS = {
   /** Outbox writes. The service must call `acceptLog`, which refuses logs made after a lapse. */
   queuedLog: { staffRoles: [], memberStatuses: SUBSCRIBED_OR_LAPSED },
   staff: { staffRoles: STAFF_ROLES, memberStatuses: [] },
+  /** Writes to a member's meals and workouts. */
+  planEditor: { staffRoles: STAFF_ROLES, memberStatuses: [], requiresSubscribedMember: true },
+  targetEditor: { staffRoles: STAFF_ROLES, memberStatuses: SUBSCRIBED, requiresSubscribedMember: true },
   lead: { staffRoles: ['lead', 'admin'], memberStatuses: [] },
   admin: { staffRoles: ['admin'], memberStatuses: [] },
 } as const satisfies Record<string, AccessRule>;
@@ -34,6 +40,11 @@ export function assertAccess({ role, member }: Account, rule: AccessRule): void 
   if (member && !rule.memberStatuses.includes(member.status)) {
     throw new Problem('status_forbidden', `member status ${member.status} may not call this operation`);
   }
+}
+
+export function assertSubscribed({ id, status, entitlement }: Member): void {
+  if (!hasAccess(entitlement))
+    throw new Problem('member_not_subscribed', `member ${id} has status ${status}`);
 }
 
 export function isLeadOrAdmin({ role }: Pick<User, 'role'>): boolean {

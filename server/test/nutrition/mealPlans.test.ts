@@ -180,7 +180,9 @@ describe('publishMealPlan', () => {
     const plan = await createMemberWithTarget(server, { intake: { exclusions: ['dairy'] } });
     const recipe = await plan.createRecipe();
     await plan.draftMeal(recipe);
-    await plan.coach.api.put(`/recipes/${recipe.id}`).send(createRecipeInput({ exclusionTags: ['dairy'] }));
+    await plan.coach.api
+      .put(`/recipes/${recipe.id}`)
+      .send(createRecipeInput({ version: recipe.version, exclusionTags: ['dairy'] }));
 
     expect((await plan.publishWeek()).body.code).toBe('meal_plan_conflict');
   });

@@ -137,7 +137,9 @@ test('a recipe edit that adds her allergen replaces the meal', async () => {
 
   await plan.coach.api
     .put(`/recipes/${plan.lunch.id}`)
-    .send(createRecipeInput({ ingredients: [createIngredient('Peanut butter')] }));
+    .send(
+      createRecipeInput({ version: plan.lunch.version, ingredients: [createIngredient('Peanut butter')] }),
+    );
 
   expect((await plan.getDay()).meals).toMatchObject([{ recipeId: replacement.id }]);
 });

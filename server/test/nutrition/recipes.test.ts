@@ -24,7 +24,7 @@ describe('loadStarterRecipes', () => {
 
   test('adds nothing the second time, even after a rename', async () => {
     const { items } = await listRecipes({ search: 'Berry protein cup' });
-    await saveRecipe({ title: 'Renamed cup' }, items[0].id).expect(200);
+    await saveRecipe({ title: 'Renamed cup', version: items[0].version }, items[0].id).expect(200);
 
     expect((await api.post('/starter-recipes')).body.addedCount).toBe(0);
   });
@@ -52,6 +52,22 @@ describe('saveRecipe', () => {
     ['a recipe without a slot', { slots: [] }],
   ])('refuses %s', async (_description, overrides) => {
     expect((await saveRecipe(overrides)).body.code).toBe('invalid_request');
+  });
+
+  test('refuses a stale copy and keeps the newer tag', async () => {
+    const { id, title, version } = (await saveRecipe({})).body;
+    await saveRecipe({ title, version, exclusionTags: ['peanut'] }, id).expect(200);
+
+    const { body } = await saveRecipe({ title, version, prepMinutes: 20 }, id).expect(409);
+
+    expect(body.code).toBe('edit_conflict');
+    expect((await api.get(`/recipes/${id}`)).body.exclusionTags).toEqual(['peanut']);
+  });
+
+  test('accepts a repeated create', async () => {
+    const { body: recipe } = await saveRecipe({});
+
+    expect((await saveRecipe({ title: recipe.title }, recipe.id)).body).toEqual(recipe);
   });
 
   test("refuses another recipe's title in any case", async () => {

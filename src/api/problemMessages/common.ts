@@ -5,6 +5,8 @@ export const commonMessages: ProblemMessages = {
   role_forbidden: "Your account can't do that.",
   status_forbidden: 'That needs an active subscription.',
   not_found: "We couldn't find that. It may have been removed.",
+  edit_conflict: 'This changed in the meantime. Check it, then try again.',
+  member_not_subscribed: 'She has no active subscription, so this has to wait.',
   request_too_large: "That's too large to send.",
   email_taken: 'That email already has an account. Try signing in.',
   invalid_credentials: "That email and password don't match.",

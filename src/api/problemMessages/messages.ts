@@ -1,7 +1,6 @@
 import type { ProblemMessages } from './types';
 
 export const messagesMessages: ProblemMessages = {
-  member_not_subscribed: "She hasn't subscribed yet, so she can't get messages.",
   session_in_past: 'That time has already passed. Pick a later one.',
   session_not_editable: "This session has already started or been cancelled, so it can't change.",
   session_not_started: 'You can add a recording once the session has started.',

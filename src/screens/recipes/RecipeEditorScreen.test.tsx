@@ -79,3 +79,38 @@ test('asks before closing an ingredient whose amount was edited', async () => {
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+describe('after an edit conflict', () => {
+  async function saveStaleTitle() {
+    const latest = createRecipe({ version: 'version-2', exclusionTags: ['peanut'] });
+    const requests = mockApi('put', '/recipes/:recipeId', ({ body }) =>
+      body.version === latest.version ? latest : createProblemResponse(409, 'edit_conflict'),
+    );
+    const { user, saveButton } = await renderEditor(createRecipe({ exclusionTags: [] }));
+    mockApi('get', '/recipes/:recipeId', latest);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Satay bowl');
+    await user.press(saveButton);
+    await screen.findByText('This changed while you were editing');
+    return { user, saveButton, requests };
+  }
+
+  test('lists the changed field', async () => {
+    await saveStaleTitle();
+
+    expect(screen.getByText('Contains: Peanuts')).toBeOnTheScreen();
+  });
+
+  test('saves the typed title together with the newer tag', async () => {
+    const { user, saveButton, requests } = await saveStaleTitle();
+
+    await user.press(saveButton);
+
+    await waitFor(() =>
+      expect(requests[1]?.body).toMatchObject({
+        version: 'version-2',
+        title: 'Satay bowl',
+        exclusionTags: ['peanut'],
+      }),
+    );
+  });
+});

@@ -23,10 +23,16 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../components';
-import { useRecipe, useSaveRecipe, useSetRecipeArchived } from '../../hooks/useRecipes';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { fetchRecipe, useRecipe, useSaveRecipe, useSetRecipeArchived } from '../../hooks/useRecipes';
 import { SLOT_OPTIONS } from '../meals/mealLabels';
 import { IngredientsCard } from './IngredientsCard';
-import { CONTAINS_OPTIONS, createRecipeFormValues, recipeFormSchema } from './recipeForm';
+import {
+  CONTAINS_OPTIONS,
+  createRecipeFormValues,
+  describeRecipeFields,
+  recipeFormSchema,
+} from './recipeForm';
 import { RecipeMacrosCard, StepsCard } from './RecipeSections';
 
 export function RecipeEditorScreen({ route }: StaticScreenProps<{ recipeId?: string } | undefined>) {
@@ -58,6 +64,12 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
   const save = useSaveRecipe();
   const archive = useSetRecipeArchived();
   const path = { recipeId };
+  const conflict = useEditConflict({
+    record: recipe,
+    fetchLatest: () => fetchRecipe(recipeId),
+    describeFields: describeRecipeFields,
+    onRebase: (latest) => rebaseForm(form, createRecipeFormValues(latest)),
+  });
 
   function leaveEditor(message: string) {
     showToast(message);
@@ -65,14 +77,18 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     navigation.goBack();
   }
 
-  function showTitleError(error: unknown) {
+  function handleSaveError(error: unknown) {
+    conflict.handleSaveError(error);
     if (getProblemCode(error) !== 'recipe_title_taken') return;
     form.setError('title', { message: getErrorMessage(error) }, { shouldFocus: true });
   }
 
   const saveRecipe = form.handleSubmit(
-    (body) =>
-      save.mutate({ path, body }, { onSuccess: () => leaveEditor('Recipe saved'), onError: showTitleError }),
+    (values) =>
+      save.mutate(
+        { path, body: { ...values, version: conflict.base?.version } },
+        { onSuccess: () => leaveEditor('Recipe saved'), onError: handleSaveError },
+      ),
     () => showToast('A few things need your attention first.', { isError: true }),
   );
 
@@ -96,7 +112,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     <Screen
       footer={
         <>
-          <ErrorBanner error={saveError ?? archive.error} />
+          <ErrorBanner error={saveError ?? archive.error} changes={conflict.changes} />
           <Button label="Save recipe" isLoading={save.isPending} onPress={saveRecipe} />
         </>
       }

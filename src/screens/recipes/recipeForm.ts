@@ -3,10 +3,13 @@ import { z } from 'zod';
 
 import type { Recipe, RecipeIngredient, RecipeInput } from '../../api/generated';
 import { zRecipeInput } from '../../api/generated/zod.gen';
-import { calculateKcal, scaleMacros, sumMacros, type Macros } from '../../utils/macros';
+import type { FieldTexts } from '../../utils/fieldChanges';
+import { formatRecipeAmount } from '../../utils/ingredientAmounts';
+import { calculateKcal, formatMacros, scaleMacros, sumMacros, type Macros } from '../../utils/macros';
 import { createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
 import { createMacroSchemas, formatMacroTexts, parseMacroTexts } from '../foodLog/MacroFields';
 import { EXCLUSION_OPTIONS } from '../intake/intakeOptions';
+import { SLOT_STYLES } from '../meals/mealLabels';
 
 const MAX_SERVING_MACRO_GRAMS = 250;
 export const MAX_INGREDIENT_COUNT = 40;
@@ -80,6 +83,22 @@ export function createRecipeFormValues(recipe?: Recipe): RecipeFormValues {
     exclusionTags: recipe?.exclusionTags ?? [],
     hasTypedMacros: recipe?.hasTypedMacros ?? false,
     ...formatMacroTexts(recipe),
+  };
+}
+
+export function describeRecipeFields(recipe: Recipe): FieldTexts {
+  return {
+    Contains: CONTAINS_OPTIONS.filter(({ value }) => recipe.exclusionTags.includes(value))
+      .map(({ label }) => label)
+      .join(', '),
+    Title: recipe.title,
+    'Good for': recipe.slots.map((slot) => SLOT_STYLES[slot].label).join(', '),
+    'Time to make': recipe.prepMinutes ? `${recipe.prepMinutes} min` : '',
+    Macros: formatMacros(recipe),
+    Ingredients: recipe.ingredients
+      .map((ingredient) => `${formatRecipeAmount(ingredient, 'metric')} ${ingredient.name}`)
+      .join(', '),
+    Steps: recipe.steps.join(' '),
   };
 }
 

@@ -72,7 +72,7 @@ export const checkInRoutes = [
     summary: 'Draft her next 7 days of meals, for her current target or for one that is not saved yet',
     method: 'post',
     path: '/members/{memberId}/weekly-adjustment/meal-draft',
-    access: ACCESS.staff,
+    access: ACCESS.planEditor,
     body: z.object({ target: macroTargetInputSchema.nullable() }),
     response: mealPlanWeekSchema,
     handle: ({ context, member, body }) => draftNextWeekMeals(context, member, body.target),

@@ -24,7 +24,7 @@ export const macroTargetRoutes = [
     summary: 'Set her target from today on, and notify the member or her coach',
     method: 'put',
     path: '/members/{memberId}/macro-target',
-    access: ACCESS.subscriberOrStaff,
+    access: ACCESS.targetEditor,
     body: macroTargetInputSchema,
     response: macroTargetSchema,
     handle: ({ context, actor, member, body }) => saveMacroTarget(context, actor, member, body),

@@ -29,7 +29,7 @@ export const memberRoutes = [
     summary: 'Confirm her plan; she is active once her welcome session has also passed',
     method: 'put',
     path: '/members/{memberId}/plan-confirmation',
-    access: ACCESS.staff,
+    access: ACCESS.planEditor,
     handle: ({ context, actor, member }) => confirmPlan(context, actor, member),
   }),
 ];

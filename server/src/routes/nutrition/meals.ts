@@ -10,6 +10,7 @@ import { recipeSchema } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
 import { listSwapOptions, swapMeal } from '../../services/nutrition/mealSwaps.js';
 import { getPlannedRecipe, listUpcomingRecipes } from '../../services/nutrition/plannedMeals.js';
+import { presentRecipe } from '../../services/nutrition/recipeLibrary.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const mealRoutes = [
@@ -20,7 +21,7 @@ export const mealRoutes = [
     path: '/members/{memberId}/recipes',
     access: ACCESS.subscriber,
     response: z.array(recipeSchema),
-    handle: ({ context, member }) => listUpcomingRecipes(context, member),
+    handle: async ({ context, member }) => (await listUpcomingRecipes(context, member)).map(presentRecipe),
   }),
   defineRoute({
     operationId: 'getPlannedRecipe',
@@ -30,7 +31,8 @@ export const mealRoutes = [
     access: ACCESS.history,
     params: z.object({ recipeId: idSchema }),
     response: recipeSchema,
-    handle: ({ context, member, params }) => getPlannedRecipe(context, member, params.recipeId),
+    handle: async ({ context, member, params }) =>
+      presentRecipe(await getPlannedRecipe(context, member, params.recipeId)),
   }),
   defineRoute({
     operationId: 'listSwapOptions',

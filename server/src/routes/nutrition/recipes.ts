@@ -13,7 +13,12 @@ import {
   saveRecipe,
   setRecipeArchived,
 } from '../../services/nutrition/recipeEditing.js';
-import { getRecipe, listRecipes, loadStarterRecipes } from '../../services/nutrition/recipeLibrary.js';
+import {
+  getRecipe,
+  listRecipes,
+  loadStarterRecipes,
+  presentRecipe,
+} from '../../services/nutrition/recipeLibrary.js';
 import { defineRoute } from '../defineRoute.js';
 
 const recipeParamsSchema = z.object({ recipeId: idSchema });
@@ -43,7 +48,7 @@ export const recipeRoutes = [
     access: ACCESS.staff,
     params: recipeParamsSchema,
     response: recipeSchema,
-    handle: ({ context, params }) => getRecipe(context, params.recipeId),
+    handle: async ({ context, params }) => presentRecipe(await getRecipe(context, params.recipeId)),
   }),
   defineRoute({
     operationId: 'saveRecipe',
@@ -54,7 +59,8 @@ export const recipeRoutes = [
     params: recipeParamsSchema,
     body: recipeInputSchema,
     response: recipeSchema,
-    handle: ({ context, params, body }) => saveRecipe(context, params.recipeId, body),
+    handle: async ({ context, params, body }) =>
+      presentRecipe(await saveRecipe(context, params.recipeId, body)),
   }),
   defineRoute({
     operationId: 'setRecipeArchived',
@@ -65,7 +71,8 @@ export const recipeRoutes = [
     params: recipeParamsSchema,
     body: z.object({ isArchived: z.boolean() }),
     response: recipeSchema,
-    handle: ({ context, params, body }) => setRecipeArchived(context, params.recipeId, body.isArchived),
+    handle: async ({ context, params, body }) =>
+      presentRecipe(await setRecipeArchived(context, params.recipeId, body.isArchived)),
   }),
   defineRoute({
     operationId: 'loadStarterRecipes',

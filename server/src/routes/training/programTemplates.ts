@@ -65,7 +65,7 @@ export const programTemplateRoutes = [
     summary: "Fill a member's days from a template",
     method: 'post',
     path: '/members/{memberId}/template-applications',
-    access: ACCESS.staff,
+    access: ACCESS.planEditor,
     body: templateApplicationSchema,
     response: templateApplicationResultSchema,
     handle: ({ context, actor, member, body }) =>

@@ -24,7 +24,7 @@ export const scheduleRoutes = [
     summary: 'Replace the items of the given days, and notify the member once',
     method: 'patch',
     path: '/members/{memberId}/schedule',
-    access: ACCESS.staff,
+    access: ACCESS.planEditor,
     body: programDaysInputSchema,
     handle: ({ context, actor, member, body }) => saveProgramDays(context, actor.id, member.id, body.days),
   }),

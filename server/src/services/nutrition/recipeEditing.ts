@@ -11,8 +11,9 @@ import { calculateKcal, type Macros } from '../../domain/macros.js';
 import { calculateRecipeMacros, normalizeIngredientName } from '../../domain/recipeIngredients.js';
 import { Problem } from '../../problems/index.js';
 import type { recipeInputSchema } from '../../schemas/recipes.js';
+import { assertNoEditConflict } from '../versions.js';
 import { resolveMealConflicts } from './mealConflicts.js';
-import { getRecipe, type Recipe } from './recipeLibrary.js';
+import { getRecipe, pickEditableFields, type Recipe } from './recipeLibrary.js';
 
 type RecipeInput = z.output<typeof recipeInputSchema>;
 
@@ -55,7 +56,7 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
   const ingredientTags = input.ingredients.flatMap(
     ({ name }) => ingredientTable.get(normalizeIngredientName(name))?.exclusionTags ?? [],
   );
-  const { typedMacros, ...fields } = input;
+  const { version, typedMacros, ...fields } = input;
   const values = {
     ...fields,
     ...macros,
@@ -66,6 +67,12 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
 
   try {
     return await runInTransaction(context, async (transaction) => {
+      const [stored] = await transaction.db
+        .select()
+        .from(recipes)
+        .where(eq(recipes.id, recipeId))
+        .for('no key update');
+      assertNoEditConflict({ version, stored: stored && pickEditableFields(stored), submitted: values });
       const rows = await transaction.db
         .insert(recipes)
         .values({ ...values, id: recipeId })

@@ -1,11 +1,11 @@
 import { and, arrayContains, asc, eq, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { readStarterRecipes } from '../../db/nutritionData.js';
-import type { Page } from '../../db/pagination.js';
 import { recipes } from '../../db/schema/nutrition.js';
 import type { MealSlot } from '../../domain/enums.js';
 import type { Portion } from '../../domain/portions.js';
 import { Problem } from '../../problems/index.js';
+import { calculateVersion } from '../versions.js';
 
 export type Recipe = typeof recipes.$inferSelect;
 
@@ -16,6 +16,14 @@ interface RecipeFilter {
   /** The title of the last recipe of the previous page. */
   cursor?: string;
   limit: number;
+}
+
+export function pickEditableFields({ id, isArchived, starterTitle, ...editableFields }: Recipe) {
+  return editableFields;
+}
+
+export function presentRecipe(recipe: Recipe) {
+  return { ...recipe, version: calculateVersion(pickEditableFields(recipe)) };
 }
 
 export async function getRecipe({ db }: Context, recipeId: string): Promise<Recipe> {
@@ -30,7 +38,7 @@ export function listActiveRecipes({ db }: Context): Promise<Recipe[]> {
 }
 
 /** A page in title order. `search` matches the title or an ingredient's name. */
-export async function listRecipes({ db }: Context, filter: RecipeFilter): Promise<Page<Recipe>> {
+export async function listRecipes({ db }: Context, filter: RecipeFilter) {
   const lowercaseTitle = sql`lower(${recipes.title})`;
   const searchedText = sql`lower(${recipes.title} || jsonb_path_query_array(${recipes.ingredients}, '$[*].name')::text)`;
   const rows = await db
@@ -46,7 +54,7 @@ export async function listRecipes({ db }: Context, filter: RecipeFilter): Promis
     )
     .orderBy(asc(lowercaseTitle))
     .limit(filter.limit + 1);
-  const items = rows.slice(0, filter.limit);
+  const items = rows.slice(0, filter.limit).map(presentRecipe);
   return { items, nextCursor: rows.length > filter.limit ? (items.at(-1)?.title ?? null) : null };
 }
 
