@@ -5,6 +5,7 @@ export const COMMON_PROBLEMS = {
   status_forbidden: 403,
   not_found: 404,
   edit_conflict: 409,
+  limit_reached: 409,
   member_not_subscribed: 409,
   request_too_large: 413,
   rate_limited: 429,

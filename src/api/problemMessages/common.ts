@@ -6,6 +6,7 @@ export const commonMessages: ProblemMessages = {
   status_forbidden: 'That needs an active subscription.',
   not_found: "We couldn't find that. It may have been removed.",
   edit_conflict: 'This changed in the meantime. Check it, then try again.',
+  limit_reached: 'This day or list is full. Remove something you no longer need, then try again.',
   member_not_subscribed: 'She has no active subscription, so this has to wait.',
   request_too_large: "That's too large to send.",
   email_taken: 'That email already has an account. Try signing in.',
