@@ -31,6 +31,7 @@ export function mockMemberApi({ day, summary, habitEntries = [], settings }: Mem
   let entries = habitEntries;
   const currentSettings: HabitSettings = {
     goals: createTodaySummary().habitGoals,
+    earlierGoals: [],
     healthSync: { isEnabled: false, lastSyncedAt: null },
     reminders: HABIT_KEYS.map((habitKey) => ({ habitKey, time: '18:00', isEnabled: false })),
     ...settings,

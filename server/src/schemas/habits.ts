@@ -57,6 +57,10 @@ export const healthSyncSchema = z
 export const habitSettingsSchema = z
   .object({
     goals: habitGoalsSchema,
+    earlierGoals: z.array(z.object({ lastDate: z.string(), goals: habitGoalsSchema })).meta({
+      description:
+        'Oldest first. A date has the first goals whose `lastDate` is not before it, else `goals`.',
+    }),
     healthSync: healthSyncSchema,
     reminders: z.array(z.object(reminderFields).meta({ id: 'Reminder' })),
   })

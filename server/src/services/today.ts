@@ -1,10 +1,12 @@
 import type { Context } from '../context.js';
 import { getFirstRow } from '../db/queries.js';
 import { type DateRange, listDates, type LocalDate } from '../domain/dates.js';
+import { getGoalsForDate } from '../domain/habitGoals.js';
 import { findCheckInPrompt } from './coaching/checkInSchedule.js';
 import { findTargetForDate, listMacroTargets } from './coaching/macroTargets.js';
 import { findNextSession } from './groupSessions/nextSession.js';
-import { getHabitGoals, listHabitEntries } from './habits/habitEntries.js';
+import { listHabitEntries } from './habits/habitEntries.js';
+import { listGoalChanges } from './habits/habitGoals.js';
 import { findLapseDate, type Member } from './members.js';
 import { getUnreadCounts } from './messages/threads.js';
 import { countUnreadNotifications } from './notifications.js';
@@ -42,10 +44,10 @@ export async function listDaySummaries(context: Context, member: Member, range: 
 }
 
 export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
-  const [days, habitGoals, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
+  const [days, goalChanges, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
     await Promise.all([
       listDaySummaries(context, member, { from: date, to: date }),
-      getHabitGoals(context, member.id),
+      listGoalChanges(context, member.id),
       findNextSession(context, member),
       member.status === 'onboarding' ? getOnboarding(context, member) : null,
       countUnreadNotifications(context, member.id),
@@ -54,7 +56,7 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
     ]);
   return {
     day: getFirstRow(days),
-    habitGoals,
+    habitGoals: getGoalsForDate(goalChanges, date),
     nextSession,
     onboarding,
     checkInPrompt,

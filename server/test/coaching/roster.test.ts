@@ -121,7 +121,9 @@ describe('adherence', () => {
   test('compares the manual water value, or else the synced one, with her own goal', async () => {
     const people = await createCoachedMember();
     const { member } = people;
-    await db.insert(habitGoals).values({ memberId: member.id, habitKey: 'water_ml', dailyGoal: 1500 });
+    await db
+      .insert(habitGoals)
+      .values({ memberId: member.id, habitKey: 'water_ml', dailyGoal: 1500, effectiveFrom: getPastDate(2) });
     await Promise.all([insertWater(member, 1, 500), insertWater(member, 1, 2500, 'health')]);
     await Promise.all([insertWater(member, 2, null), insertWater(member, 2, 1500, 'health')]);
 

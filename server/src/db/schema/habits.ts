@@ -20,10 +20,16 @@ export const habitEntries = pgTable(
   (table) => [primaryKey({ columns: [table.memberId, table.date, table.habitKey, table.source] })],
 );
 
+/** One row per change, so that each date keeps the goal that it had. */
 export const habitGoals = pgTable(
   'habit_goals',
-  { memberId: ownerIdColumn(), habitKey: habitKeyEnum().notNull(), dailyGoal: doublePrecision().notNull() },
-  (table) => [primaryKey({ columns: [table.memberId, table.habitKey] })],
+  {
+    memberId: ownerIdColumn(),
+    habitKey: habitKeyEnum().notNull(),
+    dailyGoal: doublePrecision().notNull(),
+    effectiveFrom: date().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.habitKey, table.effectiveFrom] })],
 );
 
 export const healthConnections = pgTable('health_connections', {

@@ -17,8 +17,11 @@ const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
 const { memberId, today } = memberBatch;
 const firstDate = sql`${today} - ${HISTORY_DAY_COUNT - 1}`.inlineParams();
 const isInHistory = sql`member_id = ${memberId} and date between ${firstDate} and ${today}`;
+/** The goal on `water.date`. */
 const waterGoal = sql`coalesce(
-  (select daily_goal from ${habitGoals} where member_id = ${memberId} and habit_key = 'water_ml'),
+  (select daily_goal from ${habitGoals}
+    where member_id = ${memberId} and habit_key = 'water_ml' and effective_from <= water.date
+    order by effective_from desc limit 1),
   ${HABIT_TYPES.water_ml.defaultDailyGoal}
 )`.inlineParams();
 

@@ -1,4 +1,4 @@
-import { and, asc, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, asc, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import {
   createPlaceholders,
@@ -8,9 +8,8 @@ import {
   isNewerWrite,
   takeInsertedValues,
 } from '../../db/queries.js';
-import { habitEntries, habitGoals } from '../../db/schema/habits.js';
+import { habitEntries } from '../../db/schema/habits.js';
 import type { DateRange } from '../../domain/dates.js';
-import { HABIT_TYPES } from '../../domain/habits.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
 
@@ -62,18 +61,4 @@ const habitEntriesQuery = definePreparedQuery('habitEntries', (db) =>
 /** Manual and synced entries alike; where a day has both, the manual one is shown. */
 export function listHabitEntries({ db }: Context, memberId: string, range: DateRange) {
   return habitEntriesQuery(db).execute({ memberId, ...range });
-}
-
-const habitGoalsQuery = definePreparedQuery('habitGoals', (db) =>
-  db
-    .select()
-    .from(habitGoals)
-    .where(eq(habitGoals.memberId, sql.placeholder('memberId'))),
-);
-
-export async function getHabitGoals({ db }: Context, memberId: string) {
-  const rows = await habitGoalsQuery(db).execute({ memberId });
-  const getGoal = (key: 'water_ml' | 'sleep_min' | 'steps') =>
-    rows.find((row) => row.habitKey === key)?.dailyGoal ?? HABIT_TYPES[key].defaultDailyGoal;
-  return { water_ml: getGoal('water_ml'), sleep_min: getGoal('sleep_min'), steps: getGoal('steps') };
 }

@@ -1,17 +1,17 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { takeInsertedValues } from '../../db/queries.js';
-import { habitGoals, healthConnections, reminders } from '../../db/schema/habits.js';
+import { healthConnections, reminders } from '../../db/schema/habits.js';
 import { HABIT_KEYS, type HabitKey } from '../../domain/enums.js';
+import { getLatestGoals, listEarlierGoals } from '../../domain/habitGoals.js';
 import { DEFAULT_REMINDER_TIMES } from '../../domain/habits.js';
-import { getHabitGoals } from './habitEntries.js';
+import { listGoalChanges, saveHabitGoals } from './habitGoals.js';
 
 type Reminder = Omit<typeof reminders.$inferSelect, 'memberId'>;
 
 export async function getHabitSettings(context: Context, memberId: string) {
   const { db } = context;
-  const [goals, [connection], reminderRows] = await Promise.all([
-    getHabitGoals(context, memberId),
+  const [goalChanges, [connection], reminderRows] = await Promise.all([
+    listGoalChanges(context, memberId),
     db.select().from(healthConnections).where(eq(healthConnections.memberId, memberId)),
     db.select().from(reminders).where(eq(reminders.memberId, memberId)),
   ]);
@@ -22,7 +22,8 @@ export async function getHabitSettings(context: Context, memberId: string) {
       isEnabled: false,
     };
   return {
-    goals,
+    goals: getLatestGoals(goalChanges),
+    earlierGoals: listEarlierGoals(goalChanges),
     healthSync: connection ?? { isEnabled: false, lastSyncedAt: null },
     reminders: HABIT_KEYS.map(getReminder),
   };
@@ -36,21 +37,9 @@ interface HabitSettingsChanges {
 
 export async function updateHabitSettings(context: Context, memberId: string, changes: HabitSettingsChanges) {
   const { goals = {}, isHealthSyncEnabled, reminder } = changes;
-  const goalRows = HABIT_KEYS.flatMap((habitKey) => {
-    const dailyGoal = goals[habitKey];
-    return dailyGoal === undefined ? [] : [{ memberId, habitKey, dailyGoal }];
-  });
-
-  await runInTransaction(context, async ({ db }) => {
-    if (goalRows.length > 0) {
-      await db
-        .insert(habitGoals)
-        .values(goalRows)
-        .onConflictDoUpdate({
-          target: [habitGoals.memberId, habitGoals.habitKey],
-          set: takeInsertedValues(['dailyGoal']),
-        });
-    }
+  await runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await saveHabitGoals(transaction, memberId, goals);
     if (isHealthSyncEnabled !== undefined) {
       // Resetting lastSyncedAt makes the next sync read the full initial range.
       const connection = { isEnabled: isHealthSyncEnabled, lastSyncedAt: null };
