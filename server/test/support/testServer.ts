@@ -45,11 +45,13 @@ export function connectSocket(url: string, accessToken: string) {
   });
 }
 
+const cloneTemplate = (databaseUrl: string) => createDatabaseIfMissing(databaseUrl, TEMPLATE_DATABASE_URL);
+
 /** Starts a server on a new database for the calling test file. Await it once, at the top level. */
-export async function startTestServer() {
+export async function startTestServer(createTestDatabase = cloneTemplate) {
   const databaseUrl = getTestDatabaseUrl(process.env.VITEST_POOL_ID ?? '0');
   await dropDatabase(databaseUrl);
-  await createDatabaseIfMissing(databaseUrl, TEMPLATE_DATABASE_URL);
+  await createTestDatabase(databaseUrl);
   const clock = createFakeClock();
   const { context, pool, url, stop } = await startServerOn(databaseUrl, clock);
   const { db } = context;
