@@ -1,6 +1,6 @@
 import type { HabitEntry, HabitGoals, HabitKey } from '../api/generated';
 import { formatNumber } from './numbers';
-import { formatDuration, formatVolume, formatWeight, type UnitSystem } from './units';
+import { convertFromMetric, formatDuration, formatVolume, formatWeight, type UnitSystem } from './units';
 
 export const HABIT_NAMES: Record<HabitKey, string> = {
   water_ml: 'Water',
@@ -59,4 +59,11 @@ export function formatHabitValue(habitKey: HabitKey, value: number, units: UnitS
     case 'mood_1_5':
       return MOOD_NAMES[Math.round(value) - 1] ?? '';
   }
+}
+
+/** Like `formatHabitValue`, without the volume unit, for labels that stand beside one. */
+export function formatHabitAmount(habitKey: HabitKey, value: number, units: UnitSystem): string {
+  return habitKey === 'water_ml'
+    ? formatNumber(convertFromMetric('volume', value, units))
+    : formatHabitValue(habitKey, value, units);
 }

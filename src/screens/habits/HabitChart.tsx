@@ -3,7 +3,14 @@ import { StyleSheet } from 'react-native';
 import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
 import { AppText, DailyBarChart, Stack, TrendChart } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { findDayEntries, formatHabitValue, HABIT_NAMES, hasDailyGoal, isGoalMet } from '../../utils/habits';
+import {
+  findDayEntries,
+  formatHabitAmount,
+  formatHabitValue,
+  HABIT_NAMES,
+  hasDailyGoal,
+  isGoalMet,
+} from '../../utils/habits';
 import { formatCount } from '../../utils/numbers';
 import { convertFromMetric } from '../../utils/units';
 import { HABIT_APPEARANCE } from './habitAppearance';
@@ -54,8 +61,11 @@ export function HabitChart({ habitKey, dates, entries, goals }: HabitChartProps)
       ) : (
         <DailyBarChart
           {...chartProps}
-          points={points}
-          goal={hasDailyGoal(habitKey) ? goals[habitKey] : undefined}
+          points={points.map((point) => ({
+            ...point,
+            goal: hasDailyGoal(habitKey) ? goals[habitKey] : undefined,
+          }))}
+          formatValue={(value) => formatHabitAmount(habitKey, value, units)}
         />
       )}
       <AppText variant="caption" tone="muted" align="center" aria-hidden>

@@ -19,8 +19,9 @@ import { FoodDay } from './FoodDay';
 const DAY_COUNT = 7;
 
 function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
-  const points = days.map(({ date, foodLogs }) => ({
+  const points = days.map(({ date, foodLogs, target }) => ({
     date,
+    goal: target?.kcal,
     value: foodLogs.length > 0 ? calculateKcal(sumMacros(foodLogs)) : null,
   }));
   if (points.every(({ value }) => value === null)) {
@@ -42,7 +43,7 @@ function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
       <AppText variant="caption" tone="muted">
         {summary}
       </AppText>
-      <DailyBarChart points={points} goal={days.at(-1)?.target?.kcal} summary={summary} height={130} />
+      <DailyBarChart points={points} summary={summary} height={130} />
     </>
   );
 }
