@@ -81,8 +81,12 @@ export function formatDateTime(date: DateInput): string {
   return `${format(parseDate(date), 'EEEE, MMM d')} at ${formatTime(date)}`;
 }
 
-/** `Today`, `Yesterday`, `Tomorrow`, `Mon, Jan 11`, or `Jan 11, 2026` in another year. */
-export function formatRelativeDay(date: DateInput, now = new Date()): string {
+/**
+ * `Today`, `Yesterday`, `Tomorrow`, `Mon, Jan 11`, or `Jan 11, 2026` in another year.
+ * For a member's date on a screen that staff can open, `today` is `useMemberToday()`.
+ */
+export function formatRelativeDay(date: DateInput, today: DateInput = new Date()): string {
+  const now = parseDate(today);
   const parsedDate = parseDate(date);
   const dayName = RELATIVE_DAY_NAMES[differenceInCalendarDays(parsedDate, now)];
   if (dayName) return dayName;

@@ -1,5 +1,6 @@
 import type { MediaSubmission } from '../../api/generated';
 import { CoverArt, ListRow } from '../../components';
+import { useMemberToday } from '../../hooks/useMemberToday';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { StatusChip } from '../submissions/StatusChip';
@@ -9,7 +10,7 @@ import { useOpenSubmission } from '../submissions/useOpenSubmission';
 export function FormCheckRow({ submission }: { submission: MediaSubmission }) {
   const openSubmission = useOpenSubmission();
   const commentCount = submission.feedback.length;
-  const date = formatRelativeDay(submission.date);
+  const date = formatRelativeDay(submission.date, useMemberToday());
   return (
     <ListRow
       leading={<CoverArt type="workout" icon="videocam" height={44} />}

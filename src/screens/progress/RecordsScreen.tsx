@@ -2,12 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { AppText, EmptyState, ListRow, ListScreen } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useMemberToday } from '../../hooks/useMemberToday';
 import { useExerciseSummaries } from '../../hooks/useWorkoutLogs';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatSet } from '../../utils/exerciseSets';
 
 export function RecordsScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const { units } = useAccount();
+  const today = useMemberToday();
   const query = useExerciseSummaries(route.params.memberId);
   const summaries =
     query.data && [...query.data].sort((first, second) => second.bestDate.localeCompare(first.bestDate));
@@ -22,7 +24,7 @@ export function RecordsScreen({ route }: StaticScreenProps<{ memberId: string }>
           icon="trophy"
           iconTone="amber"
           title={name}
-          subtitle={formatRelativeDay(bestDate)}
+          subtitle={formatRelativeDay(bestDate, today)}
           trailing={<AppText variant="label">{formatSet(bestSet, measure, units)}</AppText>}
         />
       )}

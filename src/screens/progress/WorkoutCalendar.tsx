@@ -13,7 +13,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { WorkoutDayStatus } from '../../api/generated';
 import { AppText, Card, CardFallback, PeriodPager, Row, Stack } from '../../components';
-import { useLocalToday } from '../../hooks/useLocalToday';
+import { useMemberToday } from '../../hooks/useMemberToday';
 import { useWorkoutDays } from '../../hooks/useProgress';
 import { applyOpacity, colors, radii, spacing, type Tone } from '../../theme';
 import { formatLongDate, formatWeekday, listDates, toLocalDate } from '../../utils/dates';
@@ -33,7 +33,7 @@ const STATUS_APPEARANCES: Record<WorkoutDayStatus, { label: string; tone: Tone; 
 const LEGEND_STATUSES = ['completed', 'extra', 'scheduled', 'paused', 'missed'] as const;
 
 export function WorkoutCalendar({ memberId }: { memberId: string }) {
-  const today = useLocalToday();
+  const today = useMemberToday();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(startOfMonth(parseISO(today)), monthOffset);
   const query = useWorkoutDays(memberId, { from: toLocalDate(month), to: toLocalDate(endOfMonth(month)) });

@@ -1,6 +1,7 @@
 import type { WorkoutHistoryEntry } from '../../api/generated';
 import { AppText, Button, Chip, ListRow, RowGroup, Sheet } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { useMemberToday } from '../../hooks/useMemberToday';
 import { deleteWorkoutLogs } from '../../hooks/useWorkoutLogs';
 import { formatRelativeDay } from '../../utils/dates';
 import { formatSet, isSameExercise } from '../../utils/exerciseSets';
@@ -8,9 +9,9 @@ import { formatCount } from '../../utils/numbers';
 import { formatDuration } from '../../utils/units';
 import { getContentAppearance } from '../training/contentLabels';
 
-function describeEntry({ date, durationSeconds, rpe }: WorkoutHistoryEntry): string {
+function describeEntry({ date, durationSeconds, rpe }: WorkoutHistoryEntry, today: string): string {
   return [
-    formatRelativeDay(date),
+    formatRelativeDay(date, today),
     durationSeconds && formatDuration(durationSeconds / 60),
     rpe && `Effort ${rpe}`,
   ]
@@ -20,16 +21,17 @@ function describeEntry({ date, durationSeconds, rpe }: WorkoutHistoryEntry): str
 
 export function WorkoutHistoryRow({ entry, onPress }: { entry: WorkoutHistoryEntry; onPress: () => void }) {
   const { icon, tone } = getContentAppearance(entry);
+  const description = describeEntry(entry, useMemberToday());
   const recordCount = entry.records.length;
   return (
     <ListRow
       icon={icon}
       iconTone={tone}
       title={entry.title}
-      subtitle={describeEntry(entry)}
+      subtitle={description}
       accessibilityLabel={[
         entry.title,
-        describeEntry(entry),
+        description,
         ...(recordCount > 0 ? [formatCount(recordCount, 'record')] : []),
       ].join(', ')}
       trailing={recordCount > 0 ? <Chip icon="trophy" tone="amber" label={String(recordCount)} /> : undefined}
@@ -47,6 +49,7 @@ export function WorkoutLogSheet({
   onClose: () => void;
 }) {
   const { units } = useAccount();
+  const today = useMemberToday();
   const canRemove = useIsEnrolledMember();
 
   function removeLog({ title, type, workoutStyle, records, ...log }: WorkoutHistoryEntry) {
@@ -59,7 +62,7 @@ export function WorkoutLogSheet({
       isVisible={entry !== null}
       onClose={onClose}
       title={entry?.title ?? ''}
-      subtitle={entry ? describeEntry(entry) : undefined}
+      subtitle={entry ? describeEntry(entry, today) : undefined}
     >
       <RowGroup variant="plain">
         {entry?.exercises.map((exercise, index) => (
