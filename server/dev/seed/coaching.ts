@@ -3,7 +3,7 @@ import { staffNotes } from '../../src/db/schema/coaching.js';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { suggestTarget } from '../../src/domain/macroTargets.js';
-import { getBodyProfile } from '../../src/services/coaching/macroTargets.js';
+import { getBodyProfile } from '../../src/services/coaching/weighIns.js';
 import { getMemberToday } from '../../src/services/members.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS } from './people.js';

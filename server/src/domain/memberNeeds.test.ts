@@ -38,10 +38,26 @@ describe('listMemberNeeds', () => {
     ],
     [{ inactiveDayCount: 3 }, { reason: 'no_logs', dayCount: 3 }],
     [{ adherencePercent: 60 }, { reason: 'adherence_drop', pointCount: 20 }],
+    [
+      { adherencePercent: 0, previousAdherencePercent: 0 },
+      { reason: 'low_adherence', percent: 0 },
+    ],
+    [
+      { adherencePercent: 49, previousAdherencePercent: 30 },
+      { reason: 'low_adherence', percent: 49 },
+    ],
     [{ weeklyRatePercent: -1.1 }, { reason: 'fast_weight_loss', percentPerWeek: 1.1 }],
     [{ isInGrace: true }, { reason: 'payment_grace' }],
   ])('%j gives %j', (signals, expectedNeed) => {
     expect(listNeeds(signals)).toEqual([expectedNeed]);
+  });
+
+  test.each([
+    [50, 40],
+    [40, 50],
+    [0, null],
+  ])('adherence of %s after %s is not steadily low', (adherencePercent, previousAdherencePercent) => {
+    expect(listNeeds({ adherencePercent, previousAdherencePercent })).toEqual([]);
   });
 
   test('a paused member is not flagged for having no logs', () => {

@@ -3,6 +3,7 @@ import type { MemberStatus } from './enums.js';
 const PLAN_ENDING_DAYS = 3;
 const NO_LOGS_DAYS = 3;
 const ADHERENCE_DROP_POINTS = 20;
+const LOW_ADHERENCE_PERCENT = 50;
 const FAST_LOSS_PERCENT_PER_WEEK = 1;
 
 /** A reason for a member to need her coach. */
@@ -15,6 +16,7 @@ export type MemberNeed =
   | { reason: 'plan_ending'; plan: 'meals' | 'workouts' | 'both'; daysLeft: number | null }
   | { reason: 'no_logs'; dayCount: number | null }
   | { reason: 'adherence_drop'; pointCount: number }
+  | { reason: 'low_adherence'; percent: number }
   | { reason: 'payment_grace' };
 
 /** Most urgent first. */
@@ -27,6 +29,7 @@ const REASON_ORDER: MemberNeed['reason'][] = [
   'plan_ending',
   'no_logs',
   'adherence_drop',
+  'low_adherence',
   'payment_grace',
 ];
 
@@ -61,8 +64,17 @@ function findPlanEnding({ mealDaysLeft, programDaysLeft }: MemberSignals): Membe
     : { reason: 'plan_ending', plan: 'workouts', daysLeft: programDaysLeft };
 }
 
+function findAdherenceNeed(signals: MemberSignals): MemberNeed | undefined {
+  const { adherencePercent: percent, previousAdherencePercent: previousPercent } = signals;
+  if (percent === null || previousPercent === null) return undefined;
+  const pointCount = previousPercent - percent;
+  if (pointCount >= ADHERENCE_DROP_POINTS) return { reason: 'adherence_drop', pointCount };
+  const isSteadilyLow = Math.max(percent, previousPercent) < LOW_ADHERENCE_PERCENT;
+  return isSteadilyLow ? { reason: 'low_adherence', percent } : undefined;
+}
+
 function listActivityNeeds(signals: MemberSignals): MemberNeed[] {
-  const { weeklyRatePercent, inactiveDayCount, adherencePercent, previousAdherencePercent } = signals;
+  const { weeklyRatePercent, inactiveDayCount } = signals;
   const needs: MemberNeed[] = [];
   if (weeklyRatePercent !== null && -weeklyRatePercent > FAST_LOSS_PERCENT_PER_WEEK) {
     needs.push({ reason: 'fast_weight_loss', percentPerWeek: -weeklyRatePercent });
@@ -72,10 +84,8 @@ function listActivityNeeds(signals: MemberSignals): MemberNeed[] {
   if (inactiveDayCount >= NO_LOGS_DAYS && !signals.isPausedToday) {
     needs.push({ reason: 'no_logs', dayCount: Number.isFinite(inactiveDayCount) ? inactiveDayCount : null });
   }
-  if (adherencePercent !== null && previousAdherencePercent !== null) {
-    const pointCount = previousAdherencePercent - adherencePercent;
-    if (pointCount >= ADHERENCE_DROP_POINTS) needs.push({ reason: 'adherence_drop', pointCount });
-  }
+  const adherenceNeed = findAdherenceNeed(signals);
+  if (adherenceNeed) needs.push(adherenceNeed);
   return needs;
 }
 

@@ -8,6 +8,7 @@ import {
   MAX_TARGET_KCAL,
   type TargetValues,
 } from './macroTargets.js';
+import type { WeighIn } from './weightOutliers.js';
 import {
   calculateMean,
   fitWeighIns,
@@ -15,7 +16,6 @@ import {
   MIN_FIT_SPAN_DAYS,
   MIN_FIT_WEIGH_IN_COUNT,
   toWeeklyRateKg,
-  type WeighIn,
 } from './weightTrend.js';
 
 const KCAL_PER_KG = 7700;

@@ -34,7 +34,14 @@ describe('calculateWeeklyRateKg', () => {
     expect(calculateWeeklyRateKg(weighIns, '2027-01-30')).toBeCloseTo(-0.5);
   });
 
+  test('ignores an outlier', () => {
+    const weighIns = createWeighIns({ 10: 70, 17: 69.5, 24: 69, 30: 31.8 });
+
+    expect(calculateWeeklyRateKg(weighIns, '2027-01-30')).toBeCloseTo(-0.5);
+  });
+
   test.each([
+    ['3 weigh-ins of which 1 is an outlier', { 10: 70, 20: 83.6, 30: 69 }],
     ['2 weigh-ins', { 10: 70, 30: 69 }],
     ['a span of 13 days', { 17: 70, 20: 69.5, 30: 69 }],
   ])('is null with %s', (_description, weightsByDay) => {

@@ -1,14 +1,10 @@
 import { addLocalDays, countDaysBetween, type DateRange, type LocalDate } from './dates.js';
+import { removeOutliers, type WeighIn } from './weightOutliers.js';
 
 const SMOOTHING_FACTOR = 0.1;
 export const FIT_DAY_COUNT = 21;
 export const MIN_FIT_WEIGH_IN_COUNT = 3;
 export const MIN_FIT_SPAN_DAYS = 14;
-
-export interface WeighIn {
-  date: LocalDate;
-  weightKg: number;
-}
 
 export interface WeightTrendPoint {
   date: LocalDate;
@@ -19,7 +15,7 @@ export interface WeightTrendPoint {
 
 /**
  * A daily exponential moving average from the first weigh-in to the last, with gaps interpolated.
- * `weighIns` holds one entry per date, oldest first.
+ * `weighIns` holds one entry per date, oldest first, without outliers.
  */
 export function calculateWeightTrend(weighIns: WeighIn[]): WeightTrendPoint[] {
   const [first, ...rest] = weighIns;
@@ -53,19 +49,21 @@ export interface WeightFit {
   spanDays: number;
   /** The least-squares slope; null with fewer than 2 weigh-ins. */
   slopeKgPerDay: number | null;
+  meanKg: number | null;
 }
 
 export function calculateMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** Fits a line to the weigh-ins in `getFitRange(endDate)`. */
+/** Fits a line to the weigh-ins in `getFitRange(endDate)`, less the outliers among them. */
 export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit {
   const { from, to } = getFitRange(endDate);
-  const points = weighIns
-    .filter(({ date }) => date >= from && date <= to)
-    .map(({ date, weightKg }) => ({ day: countDaysBetween(from, date), weightKg }));
-  if (points.length < 2) return { weighInCount: points.length, spanDays: 0, slopeKgPerDay: null };
+  const points = removeOutliers(weighIns.filter(({ date }) => date >= from && date <= to)).map(
+    ({ date, weightKg }) => ({ day: countDaysBetween(from, date), weightKg }),
+  );
+  if (points.length < 2)
+    return { weighInCount: points.length, spanDays: 0, slopeKgPerDay: null, meanKg: null };
   const days = points.map(({ day }) => day);
   const meanDay = calculateMean(days);
   const covariance = calculateMean(points.map(({ day, weightKg }) => (day - meanDay) * weightKg));
@@ -74,6 +72,7 @@ export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit 
     weighInCount: points.length,
     spanDays: Math.max(...days) - Math.min(...days),
     slopeKgPerDay: covariance / variance,
+    meanKg: calculateMean(points.map(({ weightKg }) => weightKg)),
   };
 }
 
@@ -85,4 +84,11 @@ export function toWeeklyRateKg({ weighInCount, spanDays, slopeKgPerDay }: Weight
 
 export function calculateWeeklyRateKg(weighIns: WeighIn[], endDate: LocalDate): number | null {
   return toWeeklyRateKg(fitWeighIns(weighIns, endDate));
+}
+
+/** The weekly rate as a percentage of the mean weight. */
+export function calculateWeeklyRatePercent(weighIns: WeighIn[], endDate: LocalDate): number | null {
+  const fit = fitWeighIns(weighIns, endDate);
+  const weeklyRateKg = toWeeklyRateKg(fit);
+  return weeklyRateKg !== null && fit.meanKg ? (100 * weeklyRateKg) / fit.meanKg : null;
 }

@@ -19,6 +19,9 @@ export const workoutDaySchema = z
 export const weightTrendSchema = z
   .object({
     points: z.array(z.object({ date: z.string(), weightKg: z.number().nullable(), trendKg: z.number() })),
+    outliers: z
+      .array(z.object({ date: z.string(), weightKg: z.number() }))
+      .meta({ description: 'The weigh-ins that `points` leaves out, oldest first.' }),
     weeklyRateKg: z.number().nullable(),
   })
   .meta({ id: 'WeightTrend' });

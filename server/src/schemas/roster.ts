@@ -22,6 +22,7 @@ const memberNeedSchema = z
       dayCount: z.int().nullable().meta({ description: 'Null when she has never logged.' }),
     }),
     z.object({ reason: z.literal('adherence_drop'), pointCount: z.int() }),
+    z.object({ reason: z.literal('low_adherence'), percent: z.int() }),
     z.object({ reason: z.literal('payment_grace') }),
   ])
   .meta({ id: 'MemberNeed' });
@@ -58,7 +59,10 @@ export const memberOverviewSchema = z
     planConfirmedAt: timestampSchema.nullable(),
     activatedAt: timestampSchema.nullable(),
     intake: intakeSchema.nullable(),
-    weightKg: z.number().nullable().meta({ description: 'Her latest weigh-in, or her starting weight.' }),
+    weightKg: z
+      .number()
+      .nullable()
+      .meta({ description: 'The latest weigh-in that is not an outlier, or the starting weight.' }),
     target: macroTargetSchema.nullable(),
     hasUpcomingMeals: z.boolean(),
     hasUpcomingProgram: z.boolean(),

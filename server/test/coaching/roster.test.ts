@@ -220,6 +220,13 @@ describe('needs', () => {
     expect(await findNeed(coach, 'adherence_drop')).toEqual({ reason: 'adherence_drop', pointCount: 25 });
   });
 
+  test('two weeks at 0% adherence are reported', async () => {
+    const { coach, member } = await createCoachedMember();
+    await Promise.all([scheduleWorkout(member, 1), scheduleWorkout(member, 8)]);
+
+    expect(await findNeed(coach, 'low_adherence')).toEqual({ reason: 'low_adherence', percent: 0 });
+  });
+
   test('a pause after the last planned day does not extend the plan', async () => {
     const { coach, member, path } = await createCoachedMember();
     await scheduleWorkout(member, 1);

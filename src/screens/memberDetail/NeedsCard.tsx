@@ -34,6 +34,8 @@ export function NeedsCard({ member: { id: memberId, needs }, onSelectTab }: Need
       case 'fast_weight_loss':
       case 'adherence_drop':
         return { subtitle: 'Look at her logs', onPress: () => onSelectTab('logs') };
+      case 'low_adherence':
+        return { subtitle: 'Ask what would make her plan easier', onPress: openThread };
       case 'no_logs':
         return { subtitle: 'Ask how she is doing', onPress: openThread };
       case 'payment_grace':

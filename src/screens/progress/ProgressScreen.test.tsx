@@ -14,6 +14,7 @@ beforeEach(() => {
   });
   mockApi('get', '/members/:memberId/weight-trend', {
     points: [{ date: '2027-01-11', weightKg: 68, trendKg: 68.1 }],
+    outliers: [],
     weeklyRateKg: -0.5,
   });
 });

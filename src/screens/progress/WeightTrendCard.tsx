@@ -15,10 +15,13 @@ import {
   type Action,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useMemberToday } from '../../hooks/useMemberToday';
 import { useWeightTrend } from '../../hooks/useProgress';
 import { spacing } from '../../theme';
-import { formatShortDate } from '../../utils/dates';
+import { addDaysToDate, formatShortDate } from '../../utils/dates';
 import { convertFromMetric, formatWeight, formatWeightChange, type UnitSystem } from '../../utils/units';
+
+const OUTLIER_NOTE_DAY_COUNT = 21;
 
 /** Each value is a day count, ending at her last weigh-in. */
 const RANGE_OPTIONS = [
@@ -57,11 +60,29 @@ export function WeightTrendCard({ memberId, action }: { memberId: string; action
         {action && <Button variant="text" style={styles.action} {...action} />}
       </Row>
       {trend ? (
-        <TrendHistory points={trend.points} units={units} />
+        <>
+          <TrendHistory points={trend.points} units={units} />
+          <OutlierNote outliers={trend.outliers} units={units} />
+        </>
       ) : (
         <CardFallback query={query} skeletonHeight={250} />
       )}
     </Card>
+  );
+}
+
+/** Names the outliers of the last `OUTLIER_NOTE_DAY_COUNT` days. */
+function OutlierNote({ outliers, units }: Pick<WeightTrend, 'outliers'> & { units: UnitSystem }) {
+  const firstDate = addDaysToDate(useMemberToday(), -OUTLIER_NOTE_DAY_COUNT);
+  const recentOutliers = outliers.filter(({ date }) => date > firstDate);
+  const latest = recentOutliers.at(-1);
+  if (!latest) return null;
+  const weighIn = `${formatWeight(latest.weightKg, units)} on ${formatShortDate(latest.date)}`;
+  const others = recentOutliers.length > 1 ? ` and ${recentOutliers.length - 1} more` : '';
+  return (
+    <AppText variant="caption" tone="muted">
+      {`Left out as unusual: ${weighIn}${others}. A new weight counts once it shows three times in a row.`}
+    </AppText>
   );
 }
 

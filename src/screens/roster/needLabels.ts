@@ -14,6 +14,7 @@ export const NEED_STYLES: Record<MemberNeed['reason'], { icon: IconName; tone: T
   plan_ending: { icon: 'calendar', tone: 'amber' },
   no_logs: { icon: 'moon', tone: 'amber' },
   adherence_drop: { icon: 'pulse', tone: 'amber' },
+  low_adherence: { icon: 'pulse', tone: 'amber' },
   payment_grace: { icon: 'card', tone: 'amber' },
 };
 
@@ -44,6 +45,8 @@ export function describeNeed(need: MemberNeed): string {
       return need.dayCount === null ? 'No logs yet' : `No logs for ${need.dayCount} days`;
     case 'adherence_drop':
       return `Adherence down ${need.pointCount} points`;
+    case 'low_adherence':
+      return 'Low adherence for 2 weeks';
     case 'payment_grace':
       return 'Payment overdue';
   }

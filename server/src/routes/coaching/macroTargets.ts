@@ -6,7 +6,8 @@ import {
   targetSuggestionSchema,
 } from '../../schemas/macroTargets.js';
 import { ACCESS } from '../../services/access.js';
-import { getBodyProfile, listMacroTargets, saveMacroTarget } from '../../services/coaching/macroTargets.js';
+import { listMacroTargets, saveMacroTarget } from '../../services/coaching/macroTargets.js';
+import { getBodyProfile } from '../../services/coaching/weighIns.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const macroTargetRoutes = [

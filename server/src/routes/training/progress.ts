@@ -8,10 +8,10 @@ import {
   workoutHistoryEntrySchema,
 } from '../../schemas/progress.js';
 import { ACCESS } from '../../services/access.js';
+import { getWeightTrend } from '../../services/coaching/weighIns.js';
 import {
   getExerciseHistory,
   getProgressSummary,
-  getWeightTrend,
   listWorkoutDays,
   listWorkoutHistory,
 } from '../../services/training/progress.js';

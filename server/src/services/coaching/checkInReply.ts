@@ -14,8 +14,8 @@ import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { getCheckIn } from './checkIns.js';
 import { listDailyIntake } from './dailyIntake.js';
-import { findCurrentTarget, getBodyProfile, storeMacroTarget } from './macroTargets.js';
-import { listWeighIns } from './weighIns.js';
+import { findCurrentTarget, storeMacroTarget } from './macroTargets.js';
+import { getBodyProfile, listWeighIns } from './weighIns.js';
 
 /** Her expenditure over the last 21 days and the target that follows from it, or what is missing. */
 export async function getWeeklyAdjustment(context: Context, member: Member) {

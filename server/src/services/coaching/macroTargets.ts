@@ -3,12 +3,10 @@ import { type Context, runInTransaction } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import type { LocalDate } from '../../domain/dates.js';
-import type { BodyProfile, TargetValues } from '../../domain/macroTargets.js';
+import type { TargetValues } from '../../domain/macroTargets.js';
 import { getMemberToday, type Member, type User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
-import { getIntake } from '../onboarding/intakes.js';
-import { listWeighIns } from './weighIns.js';
 
 export type MacroTarget = typeof macroTargets.$inferSelect;
 
@@ -90,11 +88,4 @@ export function saveMacroTarget(
     }
     return target;
   });
-}
-
-/** Her intake answers with her latest weigh-in, or her starting weight when she has none. */
-export async function getBodyProfile(context: Context, memberId: string): Promise<BodyProfile> {
-  const intake = await getIntake(context, memberId);
-  const weighIns = await listWeighIns(context, memberId);
-  return { ...intake, weightKg: weighIns.at(-1)?.weightKg ?? intake.startWeightKg };
 }

@@ -9,9 +9,6 @@ import { listMacroTargets } from './macroTargets.js';
 /** She becomes active once her welcome session has also passed. Repeating the call changes nothing. */
 export async function confirmPlan(context: Context, staff: User, member: Member): Promise<void> {
   if (!member.intakeSubmittedAt) throw new Problem('intake_required', `member ${member.id} has no intake`);
-  if (member.status === 'lapsed') {
-    throw new Problem('status_forbidden', 'member status is lapsed, expected onboarding');
-  }
   if ((await listMacroTargets(context, member.id)).length === 0) {
     throw new Problem('target_required', `member ${member.id} has no macro target`);
   }

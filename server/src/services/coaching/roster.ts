@@ -5,14 +5,15 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
 import { compareNeeds, listMemberNeeds } from '../../domain/memberNeeds.js';
-import { toWeeklyRateKg } from '../../domain/weightTrend.js';
+import { calculateWeeklyRatePercent } from '../../domain/weightTrend.js';
 import { isLeadOrAdmin } from '../access.js';
 import { type Member, selectAccountRows, toMember, type User } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';
 import { getActivationOffset } from './adherence.js';
-import { findCurrentTarget, getBodyProfile } from './macroTargets.js';
+import { findCurrentTarget } from './macroTargets.js';
 import { attachLocalDates, type DatedMember } from './memberBatch.js';
 import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
+import { getBodyProfile } from './weighIns.js';
 
 const nameCollator = new Intl.Collator('en');
 
@@ -20,7 +21,6 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   const { member, today } = datedMember;
   const activationOffset = getActivationOffset(datedMember);
   const adherence = calculateAdherence(activity, activationOffset);
-  const weeklyRateKg = toWeeklyRateKg(activity);
   const hasIntake = member.intakeSubmittedAt !== null;
   // Spreading `activity` here measurably slows the roster, so its fields are listed.
   const needs = listMemberNeeds({
@@ -38,8 +38,7 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     inactiveDayCount: Math.min(activity.latestLog?.daysAgo ?? Infinity, activationOffset),
     adherencePercent: adherence.percent,
     previousAdherencePercent: calculateAdherence(activity, activationOffset, ADHERENCE_DAY_COUNT).percent,
-    weeklyRatePercent:
-      weeklyRateKg !== null && activity.meanWeightKg ? (100 * weeklyRateKg) / activity.meanWeightKg : null,
+    weeklyRatePercent: calculateWeeklyRatePercent(activity.recentWeighIns, today),
   });
   return {
     id: member.id,

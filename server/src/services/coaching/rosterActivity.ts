@@ -10,6 +10,7 @@ import { threads } from '../../db/schema/messages.js';
 import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
 import { contentItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import type { HabitKey } from '../../domain/enums.js';
+import type { WeighIn } from '../../domain/weightOutliers.js';
 import { FIT_DAY_COUNT } from '../../domain/weightTrend.js';
 import { isAwaitingReview } from '../media/submissionStatus.js';
 import { adherenceColumns } from './adherence.js';
@@ -47,19 +48,16 @@ const coachName = sql<string | null>`(
   select display_name from ${users} where id = (select coach_id from ${memberProfiles} where user_id = ${memberId})
 )`;
 
-const recentWeighIns = selectShownHabitValues({
+const recentWeightValues = selectShownHabitValues({
   habitKey: sql`'weight_kg'`,
   memberId,
   from: sql`${today} - ${FIT_DAY_COUNT - 1}`.inlineParams(),
   to: today,
 });
 
-/** The SQL form of `fitWeighIns`, which saves transferring every weigh-in. */
-const weightFit = sql`lateral (
-  select count(*)::int weigh_in_count, coalesce(max(date) - min(date), 0) span_days,
-    regr_slope(value, date - ${today}) slope_kg_per_day, avg(value) mean_kg
-  from ${recentWeighIns} weigh_in
-) weight_fit`;
+const recentWeighIns = sql<WeighIn[]>`to_json(array(
+  select json_build_object('date', date, 'weightKg', value) from ${recentWeightValues} weigh_in order by date
+))`;
 
 const pendingReviews = sql`lateral (
   select count(*)::int review_count, min(submitted_at) since from ${mediaSubmissions}
@@ -83,10 +81,7 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
       programDaysLeft: sql<
         number | null
       >`(select max(date) from ${programDays} where member_id = ${memberId} and is_planned) - ${today}`,
-      weighInCount: sql<number>`weight_fit.weigh_in_count`,
-      spanDays: sql<number>`weight_fit.span_days`,
-      slopeKgPerDay: sql<number | null>`weight_fit.slope_kg_per_day`,
-      meanWeightKg: sql<number | null>`weight_fit.mean_kg`,
+      recentWeighIns,
       messageWaitingSince: sql`thread.waiting_since`.mapWith(toDate),
       unreadMessageCount: sql<number>`coalesce(thread.staff_unread_count, 0)`,
       waitingCheckInId: sql<string | null>`waiting_check_in.id`,
@@ -96,7 +91,6 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
     })
     .from(
       sql`${memberBatch.table}
-        cross join ${weightFit}
         cross join ${pendingReviews}
         left join ${threads} thread on thread.member_id = ${memberId}
         left join ${waitingCheckIn} on true`,

@@ -6,9 +6,7 @@ import { contentItems, programDayItems, programDays, workoutLogs } from '../../d
 import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates.js';
 import { summarizeExercises } from '../../domain/personalRecords.js';
 import { calculateStreak, getWorkoutDayStatus } from '../../domain/streak.js';
-import { calculateWeeklyRateKg, calculateWeightTrend } from '../../domain/weightTrend.js';
 import { getAdherence } from '../coaching/adherence.js';
-import { listWeighIns } from '../coaching/weighIns.js';
 import { findLapseDate, getMemberToday, type Member } from '../members.js';
 
 const RECENT_RECORD_DAY_COUNT = 30;
@@ -80,14 +78,6 @@ export async function getProgressSummary(context: Context, member: Member) {
     workoutDayCount: statuses.filter((status) => status === 'completed' || status === 'extra').length,
     adherencePercent: adherence.percent,
     recentRecordCount: records.filter(({ date }) => date >= firstRecentDate).length,
-  };
-}
-
-export async function getWeightTrend(context: Context, member: Member) {
-  const weighIns = await listWeighIns(context, member.id);
-  return {
-    points: calculateWeightTrend(weighIns),
-    weeklyRateKg: calculateWeeklyRateKg(weighIns, getMemberToday(context, member)),
   };
 }
 

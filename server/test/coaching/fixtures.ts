@@ -1,0 +1,12 @@
+import { habitEntries } from '../../src/db/schema/habits.js';
+
+/** Inserts or replaces the manual weigh-in of `date`. */
+export async function saveWeight({ db, clock }, memberId, date, value) {
+  await db
+    .insert(habitEntries)
+    .values({ memberId, date, value, habitKey: 'weight_kg', source: 'manual', updatedAt: clock.now() })
+    .onConflictDoUpdate({
+      target: [habitEntries.memberId, habitEntries.date, habitEntries.habitKey, habitEntries.source],
+      set: { value },
+    });
+}
