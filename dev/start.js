@@ -1,8 +1,8 @@
 const { spawnSync } = require('node:child_process');
 const { concurrently } = require('concurrently');
 
-const serverPort = process.env.PORT ?? '4000';
-const previewPort = process.env.PREVIEW_PORT ?? '8081';
+const serverPort = process.env.PORT || '4000';
+const previewPort = process.env.PREVIEW_PORT || '8081';
 
 // The server's file watcher outlives a failed start, so an unreachable database must fail here.
 const { status } = spawnSync('npm run --silent db:prepare --prefix server', {

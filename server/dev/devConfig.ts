@@ -1,4 +1,4 @@
-import { type Config, parseConfig } from '../src/config.js';
+import { type Config, omitBlankSettings, parseConfig } from '../src/config.js';
 import { getMediaDirectory } from './databases.js';
 
 const DEV_DEFAULTS = {
@@ -8,6 +8,6 @@ const DEV_DEFAULTS = {
 };
 
 export function parseDevConfig(overrides: NodeJS.ProcessEnv = {}): Config {
-  const environment = { ...DEV_DEFAULTS, ...process.env, ...overrides };
+  const environment = { ...DEV_DEFAULTS, ...omitBlankSettings(process.env), ...overrides };
   return parseConfig({ ...environment, MEDIA_DIRECTORY: getMediaDirectory(environment.DATABASE_URL) });
 }

@@ -35,7 +35,7 @@ await runCommand(async () => {
   if (options.reset) console.log('Rebuilt the dev database.');
   if (options.reset || options.prepare) process.exit(0);
 
-  await server.startWorker();
+  server.startWorkers();
   const port = await server.listen(createDevApp(server.context));
   stopOnSignal(server);
   console.log(`Sorrel's dev server is listening on port ${port}.`);

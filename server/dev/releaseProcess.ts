@@ -6,7 +6,7 @@ import packageJson from '../package.json' with { type: 'json' };
 import { parseDevConfig } from './devConfig.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const RELEASE_NODE_ARGUMENTS = packageJson.scripts.start.split(' ').slice(1);
+export const RELEASE_NODE_ARGUMENTS = packageJson.scripts.start.replace('exec node ', '').split(' ');
 
 export interface ListeningProcess {
   url: string;
@@ -47,13 +47,9 @@ export async function startListeningProcess(
   throw new Error(`${nodeArguments.join(' ')} exited before listening`);
 }
 
-/** Starts the built release entry (`npm run build`), for benchmarks and fault tests. */
-export function startReleaseProcess(
-  databaseUrl: string,
-  environment: NodeJS.ProcessEnv = {},
-): Promise<ListeningProcess> {
+export function createReleaseEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
   const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET } = parseDevConfig({ DATABASE_URL: databaseUrl });
-  return startListeningProcess(RELEASE_NODE_ARGUMENTS, {
+  return {
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,
@@ -61,6 +57,16 @@ export function startReleaseProcess(
     MEDIA_SIGNING_SECRET,
     SMTP_URL: 'smtp://127.0.0.1:1025',
     MAIL_FROM: 'hello@example.com',
+  };
+}
+
+/** Starts the built release entry (`npm run build`), for benchmarks and fault tests. */
+export function startReleaseProcess(
+  databaseUrl: string,
+  environment: NodeJS.ProcessEnv = {},
+): Promise<ListeningProcess> {
+  return startListeningProcess(RELEASE_NODE_ARGUMENTS, {
+    ...createReleaseEnvironment(databaseUrl),
     ...environment,
   });
 }

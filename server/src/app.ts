@@ -7,10 +7,11 @@ import { createRouter } from './routes/createRouter.js';
 import { routes } from './routes/index.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
+const LOCAL_PROXY_ADDRESSES = ['127.0.0.1', '::1'];
 
 export function createApp(context: Context): Express {
   const app = express();
-  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT ?? LOCAL_PROXY_ADDRESSES);
   app.set('etag', false);
   app.use(createRequestLog(context.logger));
   // Access depends on bearer tokens and signed URLs, never on cookies, so other origins may load media.

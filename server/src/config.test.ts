@@ -8,3 +8,13 @@ test('a missing DATABASE_URL is named', () => {
 test('an invalid PORT is named', () => {
   expect(() => parseConfig({ DATABASE_URL: 'postgres://localhost/sorrel', PORT: 'eighty' })).toThrow(/PORT/);
 });
+
+test.each(['', ' '])('PORT=%j means the default', (PORT) => {
+  const environment = {
+    DATABASE_URL: 'postgres://localhost/sorrel',
+    MEDIA_DIRECTORY: 'media',
+    MEDIA_SIGNING_SECRET: 'x'.repeat(32),
+  };
+
+  expect(parseConfig({ ...environment, PORT }).PORT).toBe(4000);
+});

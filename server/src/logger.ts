@@ -12,6 +12,12 @@ function serializeError(error: unknown): object {
   return error instanceof Error ? { stack: error.stack } : { type: typeof error };
 }
 
-export function createLogger(level: Config['LOG_LEVEL'], destination?: DestinationStream): Logger {
+// A line that cannot be written, as on a full disk, is dropped. pino's own stream would retry it forever.
+process.stdout.on('error', () => {});
+
+export function createLogger(
+  level: Config['LOG_LEVEL'],
+  destination: DestinationStream = process.stdout,
+): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -18,7 +18,7 @@ await runCommand(async () => {
     mailer,
     notifier: createSocketNotifier(socketHub),
   }));
-  await server.startWorker();
+  server.startWorkers();
   const port = await server.listen(createApp(server.context));
   stopOnSignal(server);
   logger.info({ port }, 'listening');

@@ -8,7 +8,7 @@ const REJECTED_CONNECTION_PATTERN = /^(28...|3D000|ENOTFOUND|EAI_AGAIN)$/;
 
 function describeExpectedFailure(error: NodeJS.ErrnoException): string | undefined {
   if (error instanceof StartupError || error instanceof Problem) return error.message;
-  if (error.code === 'EADDRINUSE') return `Cannot listen on PORT: ${error.message}`;
+  if (error.syscall === 'listen') return `Cannot listen on HOST and PORT: ${error.message}`;
   if (isDatabaseUnavailable(error) || REJECTED_CONNECTION_PATTERN.test(error.code ?? '')) {
     return `Cannot connect to PostgreSQL (${error.message || error.code}). Check that it is running and that DATABASE_URL is correct.`;
   }

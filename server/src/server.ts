@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { run as runWorker } from 'graphile-worker';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createDiskMediaStorage } from './adapters/mediaStorage.js';
@@ -11,7 +10,8 @@ import type { Config } from './config.js';
 import type { Adapters, Context, Infrastructure } from './context.js';
 import { createDatabase, createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
-import { createWorkerOptions } from './jobs/worker.js';
+import { generalJobs, mailJobs } from './jobs/index.js';
+import { superviseWorker } from './jobs/worker.js';
 import { serveSockets } from './realtime/serveSockets.js';
 import { createSocketServer } from './realtime/socketServer.js';
 
@@ -25,7 +25,7 @@ export interface Server<ServerAdapters extends Adapters = Adapters> {
   pool: pg.Pool;
   /** Starts accepting requests and sockets, and returns the port. */
   listen(requestListener: RequestListener): Promise<number>;
-  startWorker(): Promise<void>;
+  startWorkers(): void;
   /** Finishes requests and jobs in progress, then closes every connection. */
   stop(): Promise<void>;
 }
@@ -55,7 +55,7 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
   const stopSocketExpiry = serveSockets(context, io);
   // `io.close` also closes the HTTP server, and requires one.
   const closeSockets = () => (httpServer.listening ? io.close() : io.sockets.adapter.close());
-  let stopWorker: (() => Promise<void>) | undefined;
+  let workerStopFunctions: (() => Promise<void>)[] = [];
 
   return {
     context,
@@ -63,18 +63,17 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
     async listen(requestListener) {
       httpServer.on('request', requestListener);
       io.attach(httpServer);
-      await once(httpServer.listen(config.PORT), 'listening');
+      await once(httpServer.listen(config.PORT, config.HOST), 'listening');
       return (httpServer.address() as AddressInfo).port;
     },
-    async startWorker() {
-      const worker = await runWorker(createWorkerOptions(context, workerPool));
-      stopWorker = () => worker.stop();
+    startWorkers() {
+      workerStopFunctions = [generalJobs, mailJobs].map((jobs) => superviseWorker(context, workerPool, jobs));
     },
     async stop() {
       stopSocketExpiry();
       // A keep-alive connection that was busy when the server closed would otherwise stay open.
       const sweepTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
-      await Promise.all([closeSockets(), stopWorker?.()]);
+      await Promise.all([closeSockets(), ...workerStopFunctions.map((stopWorker) => stopWorker())]);
       clearInterval(sweepTimer);
       await Promise.all([pool.end(), workerPool.end(), socketPool.end()]);
     },

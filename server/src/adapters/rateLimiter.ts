@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { Problem } from '../problems/index.js';
+import { RateLimitProblem } from '../problems/index.js';
 
 export interface RateLimit {
   name: string;
@@ -37,9 +37,9 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
         await createStore(limit).consume(hashSubject(subject));
       } catch (rejection) {
         if (!(rejection instanceof RateLimiterRes)) throw rejection;
-        throw new Problem(
-          'rate_limited',
+        throw new RateLimitProblem(
           `${limit.name} allows ${limit.maxAttempts} attempts in ${limit.windowSeconds} s`,
+          Math.ceil(rejection.msBeforeNext / 1000),
         );
       }
     },

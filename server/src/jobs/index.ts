@@ -16,8 +16,12 @@ import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications.js';
 import { seatWaitlistJob } from '../services/onboarding/cohorts.js';
+import { unlockOrphanedJobsJob } from './workerLease.js';
 
-export const jobs: Job[] = [
+/** These have a worker of their own, so that a slow mail server delays no other job. */
+export const mailJobs: Job[] = [sendInvitationJob, sendResetCodeJob];
+
+export const generalJobs: Job[] = [
   acknowledgePurchaseJob,
   checkAccessJob,
   cleanUpMediaJob,
@@ -34,6 +38,5 @@ export const jobs: Job[] = [
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,
   seatWaitlistJob,
-  sendInvitationJob,
-  sendResetCodeJob,
+  unlockOrphanedJobsJob,
 ];

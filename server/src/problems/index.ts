@@ -46,3 +46,12 @@ export class Problem extends Error {
     super(detail);
   }
 }
+
+export class RateLimitProblem extends Problem {
+  constructor(
+    detail: string,
+    readonly retryAfterSeconds: number,
+  ) {
+    super('rate_limited', detail);
+  }
+}

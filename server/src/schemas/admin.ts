@@ -19,7 +19,13 @@ const teamMemberSchema = z
   .meta({ id: 'TeamMember', description: 'A staff user, with the members whom she coaches.' });
 
 const invitationSchema = z
-  .object({ id: z.uuid(), email: z.string(), role: staffRoleSchema, expiresAt: timestampSchema })
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    role: staffRoleSchema,
+    expiresAt: timestampSchema,
+    isUndelivered: z.boolean().meta({ description: 'The latest attempt to email the code failed.' }),
+  })
   .meta({ id: 'StaffInvitation' });
 
 export const teamSchema = z

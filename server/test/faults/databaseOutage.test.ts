@@ -6,9 +6,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { accountChangedEvent } from '../../src/schemas/accounts.js';
 import { notifyUsers } from '../../src/services/notifications.js';
 import { connectSocket } from '../support/testServer.js';
-import { saveFoodLog, startFaultServer } from './faultServer.js';
+import { countDueJobs, saveFoodLog, saveMacroTarget, startFaultServer } from './faultServer.js';
 
-const { context, createMember, databaseUrl, db, startProcess } = await startFaultServer();
+const { context, createCoachedMember, createMember, databaseUrl, db, startProcess } =
+  await startFaultServer();
 
 const APPLICATION_NAME = 'sorrel_outage';
 const RECOVERY_POLL = { timeout: 30_000, interval: 500 };
@@ -101,4 +102,35 @@ test('the process shuts down cleanly after an outage', async () => {
   await saveFoodLog(releaseProcess, member);
 
   expect(await releaseProcess.stop('SIGTERM')).toBe(0);
+});
+
+test('restarts under write load leave the process serving and no job behind', async () => {
+  const { proxy, member, releaseProcess } = await startProcessBehindProxy();
+  const pairs = await Promise.all(Array.from({ length: 8 }, () => createCoachedMember()));
+  const statuses = [];
+  let isLoaded = true;
+  const loops = pairs.map(async ({ coach, member }) => {
+    for (let index = 0; isLoaded && index < 10_000; index++) {
+      statuses.push((await saveFoodLog(releaseProcess, member)).status);
+      statuses.push((await saveMacroTarget(releaseProcess, coach, member, 1600 + (index % 50))).status);
+    }
+  });
+  async function waitForResponses(expectedStatus) {
+    const startIndex = statuses.length;
+    const countResponses = () =>
+      statuses.slice(startIndex).filter((status) => status === expectedStatus).length;
+    await expect.poll(countResponses, RECOVERY_POLL).toBeGreaterThan(50);
+  }
+
+  for (let restartIndex = 0; restartIndex < 3; restartIndex++) {
+    await waitForResponses(200);
+    await proxy.stopDatabase();
+    await waitForResponses(503);
+    await proxy.startDatabase();
+  }
+  isLoaded = false;
+  await Promise.all(loops);
+
+  expect((await saveFoodLog(releaseProcess, member)).status).toBe(200);
+  await expect.poll(() => countDueJobs(db), RECOVERY_POLL).toBe(0);
 });

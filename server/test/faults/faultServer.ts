@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'drizzle-orm';
 import supertest from 'supertest';
 import { beforeEach, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from '../../dev/databases.js';
@@ -56,4 +57,19 @@ export async function listFoodLogIds(releaseProcess, member) {
     .get(`/members/${member.id}/days`)
     .query({ from: TODAY, to: TODAY });
   return body[0].foodLogs.map(({ id }) => id);
+}
+
+export function saveMacroTarget(releaseProcess, coach, member, kcal) {
+  const carbsG = Math.round((kcal - 974) / 4);
+  return createClient(releaseProcess, coach)
+    .put(`/members/${member.id}/macro-target`)
+    .send({ kcal, proteinG: 140, carbsG, fatG: 46 });
+}
+
+/** Jobs that are waiting, running or to be retried, apart from those scheduled over a minute ahead. */
+export async function countDueJobs(db) {
+  const { rowCount } = await db.execute(
+    sql`select from graphile_worker.jobs where run_at < now() + interval '1 minute'`,
+  );
+  return rowCount;
 }

@@ -5,9 +5,10 @@ import pg from 'pg';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import journal from '../../migrations/meta/_journal.json' with { type: 'json' };
-import { listFoodLogIds, saveFoodLog, startFaultServer } from './faultServer.js';
+import { notifyUsers } from '../../src/services/notifications.js';
+import { countDueJobs, listFoodLogIds, saveFoodLog, startFaultServer } from './faultServer.js';
 
-const { createEmptyDatabase, createMember, db, startProcess } = await startFaultServer();
+const { context, createEmptyDatabase, createMember, db, startProcess } = await startFaultServer();
 
 const runCreateAdmin = (DATABASE_URL) =>
   promisify(execFile)(
@@ -16,9 +17,9 @@ const runCreateAdmin = (DATABASE_URL) =>
     { env: { ...process.env, DATABASE_URL } },
   );
 
-async function countLockWaits() {
+async function countLockWaits(tableName) {
   const { rowCount } = await db.execute(
-    sql`select from pg_locks where not granted and relation = 'food_logs'::regclass`,
+    sql`select from pg_locks where not granted and relation = ${tableName}::regclass`,
   );
   return rowCount;
 }
@@ -41,6 +42,21 @@ test('a process killed during writes loses none that it acknowledged', async () 
   expect(await listFoodLogIds(await startProcess(), member)).toEqual(expect.arrayContaining(acknowledgedIds));
 });
 
+test('a job that a killed process was running is run by the next process', async () => {
+  const member = await createMember();
+  const killedProcess = await startProcess();
+  await db.transaction(async (transaction) => {
+    await transaction.execute(sql`lock table device_tokens`);
+    await notifyUsers(context, [member.id], { category: 'plan', title: 'Queued', body: '', path: '/today' });
+    await expect.poll(() => countLockWaits('device_tokens')).toBe(1);
+    await killedProcess.stop('SIGKILL');
+  });
+
+  await startProcess();
+
+  await expect.poll(() => countDueJobs(db)).toBe(0);
+});
+
 test('SIGTERM lets a request in progress finish', async () => {
   const member = await createMember();
   const releaseProcess = await startProcess();
@@ -53,7 +69,7 @@ test('SIGTERM lets a request in progress finish', async () => {
   const { response, exitCode } = await db.transaction(async (transaction) => {
     await transaction.execute(sql`lock table food_logs`);
     const response = saveFoodLog(releaseProcess, member).then();
-    await expect.poll(countLockWaits).toBe(1);
+    await expect.poll(() => countLockWaits('food_logs')).toBe(1);
     const exitCode = releaseProcess.stop('SIGTERM');
     await expect.poll(isListening).toBe(false);
     return { response, exitCode };

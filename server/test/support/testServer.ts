@@ -15,6 +15,7 @@ import {
 import { createFakeAdapters } from '../../dev/fakeAdapters.js';
 import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
 import type { StaffRole } from '../../src/domain/enums.js';
+import { generalJobs, mailJobs } from '../../src/jobs/index.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { createSorrelServer } from '../../src/server.js';
@@ -73,7 +74,8 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
   }
 
   /** Runs every queued job that is due. Scheduled jobs are tested by calling their `run`. */
-  const runJobs = () => runOnce({ ...createWorkerOptions(context, pool), concurrency: 1 });
+  const runJobs = () =>
+    runOnce({ ...createWorkerOptions(context, pool, [...generalJobs, ...mailJobs]), concurrency: 1 });
 
   const createMember = async (options?: MemberOptions) => signInUser(await insertMember(context, options));
   const createStaff = async (role: StaffRole, options?: UserOptions) =>

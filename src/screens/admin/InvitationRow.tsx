@@ -12,21 +12,25 @@ function reportResult(request: Promise<unknown>, successMessage: string): void {
 }
 
 export function InvitationRow({
-  invitation: { id, email, role, expiresAt },
+  invitation: { id, email, role, expiresAt, isUndelivered },
 }: {
   invitation: StaffInvitation;
 }) {
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const inviteStaff = useInviteStaff();
   const revokeInvitation = useRevokeInvitation();
+  const statusText = isUndelivered
+    ? "The email couldn't be sent. Check the address."
+    : `Code works until ${formatShortDate(expiresAt)}`;
 
   return (
     <>
       <ListRow
-        icon="mail"
-        iconTone="amber"
+        icon={isUndelivered ? 'alert-circle' : 'mail'}
+        iconTone={isUndelivered ? 'error' : 'amber'}
         title={email}
-        subtitle={`${ROLE_LABELS[role]} · Code works until ${formatShortDate(expiresAt)}`}
+        subtitle={`${ROLE_LABELS[role]} · ${statusText}`}
+        subtitleTone={isUndelivered ? 'error' : 'muted'}
         onPress={() => setIsMenuVisible(true)}
       />
       <ActionSheet

@@ -1,4 +1,4 @@
-import { index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import type { StaffRole } from '../../domain/enums.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn, roleEnum } from './accounts.js';
@@ -16,6 +16,8 @@ export const staffInvitations = pgTable('staff_invitations', {
   role: roleEnum().$type<StaffRole>().notNull(),
   /** Null until the job that emails the code has run. */
   codeHash: text(),
+  /** The latest attempt to email the code failed. */
+  isUndelivered: boolean().notNull().default(false),
   /** An invitation is void once its sender's account is deleted. */
   invitedBy: ownerIdColumn(),
   expiresAt: timestampColumn().notNull(),

@@ -58,7 +58,7 @@ export const sendInvitationJob = defineJob({
       .where(eq(staffInvitations.id, invitationId))
       .returning();
     if (!invitation) return;
-    await mailer.send({
+    const email = {
       to: invitation.email,
       subject: "You're invited to the Sorrel team",
       text: [
@@ -66,7 +66,14 @@ export const sendInvitationJob = defineJob({
         `Open the app, choose "Join the team" and enter this email address with the code ${formatInvitationCode(code)}.`,
         `The code works once, for ${INVITATION_LIFETIME_DAYS} days.`,
       ].join('\n\n'),
-    });
+    };
+    let isUndelivered = true;
+    try {
+      await mailer.send(email);
+      isUndelivered = false;
+    } finally {
+      await db.update(staffInvitations).set({ isUndelivered }).where(eq(staffInvitations.id, invitationId));
+    }
   },
 });
 
@@ -87,7 +94,14 @@ export async function inviteStaff(
 ): Promise<void> {
   await findConvertibleUserId(context, email);
   const expiresAt = addDays(context.clock.now(), INVITATION_LIFETIME_DAYS);
-  const invitation = { id: randomUUID(), role, codeHash: null, invitedBy: admin.id, expiresAt };
+  const invitation = {
+    id: randomUUID(),
+    role,
+    codeHash: null,
+    isUndelivered: false,
+    invitedBy: admin.id,
+    expiresAt,
+  };
   await runInTransaction(context, async (transaction) => {
     await transaction.db
       .insert(staffInvitations)

@@ -1,0 +1,34 @@
+import { once } from 'node:events';
+import { sql } from 'drizzle-orm';
+import type pg from 'pg';
+import type { Context } from '../context.js';
+import { defineJob } from '../services/jobQueue.js';
+
+/** graphile-worker itself keeps the jobs of a killed or disconnected worker pool locked for 4 hours. */
+export const unlockOrphanedJobsJob = defineJob({
+  name: 'unlockOrphanedJobs',
+  schedule: '* * * * *',
+  async run({ db }) {
+    await db.execute(sql`select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs
+      where locked_by is not null and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
+    ))`);
+  },
+});
+
+/**
+ * Marks `workerPoolId` as alive with an advisory lock on `client`, and takes over orphaned jobs.
+ * Settles when the connection, and with it the lock, is lost.
+ */
+export async function holdWorkerLease(
+  context: Context,
+  client: pg.PoolClient,
+  workerPoolId: string,
+): Promise<void> {
+  await Promise.all([
+    once(client, 'end'),
+    client
+      .query('select pg_advisory_lock(hashtextextended($1, 0))', [workerPoolId])
+      .then(() => unlockOrphanedJobsJob.run(context)),
+  ]);
+}
