@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -50,29 +50,38 @@ test('an upload that a kill interrupted is retried into the same submission', as
   expect(await getStatus()).toBe('pending');
 });
 
-test('a backup made as docs/deployment.md describes restores logs and media', async () => {
+/** Runs the first shell block after `heading` in docs/deployment.md. */
+async function runDocumentedSteps(heading, environment) {
+  const page = await readFile('../docs/deployment.md', 'utf8');
+  const [, script] = /```sh\n(.*?)```/s.exec(page.slice(page.indexOf(heading)));
+  await runProgram('sh', ['-ec', script], { env: { ...process.env, ...environment } });
+}
+
+test('the documented backup and restore, each run twice, bring back logs and media', async () => {
   const member = await createMember();
   const originalProcess = await startProcess();
   const { body: foodLog } = await saveFoodLog(originalProcess, member);
   const { media } = await sendFormCheck(connectMember(originalProcess, member));
-  const backupDirectory = await mkdtemp(path.join(tmpdir(), 'sorrel-backup-'));
-  onTestFinished(() => rm(backupDirectory, { recursive: true }));
-  const [dumpFile, MEDIA_DIRECTORY] = ['sorrel.dump', 'media'].map((name) =>
-    path.join(backupDirectory, name),
-  );
-  const restoredDatabaseUrl = await createEmptyDatabase();
+  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'sorrel-backup-'));
+  onTestFinished(() => rm(temporaryDirectory, { recursive: true }));
+  const BACKUP_DIRECTORY = path.join(temporaryDirectory, 'backups');
+  const source = {
+    BACKUP_DIRECTORY,
+    DATABASE_URL: databaseUrl,
+    MEDIA_DIRECTORY: context.config.MEDIA_DIRECTORY,
+  };
+  const target = {
+    DATABASE_URL: await createEmptyDatabase(),
+    MEDIA_DIRECTORY: path.join(temporaryDirectory, 'media'),
+  };
 
-  await runProgram('pg_dump', ['--format=custom', '--file', dumpFile, databaseUrl]);
-  await cp(context.config.MEDIA_DIRECTORY, MEDIA_DIRECTORY, { recursive: true });
-  await runProgram('pg_restore', [
-    '--no-owner',
-    '--exit-on-error',
-    '--dbname',
-    restoredDatabaseUrl,
-    dumpFile,
-  ]);
+  await runDocumentedSteps('### Backup', source);
+  await runDocumentedSteps('### Backup', source);
+  const BACKUP = path.join(BACKUP_DIRECTORY, (await readdir(BACKUP_DIRECTORY)).at(-1));
+  await runDocumentedSteps('### Restore', { ...target, BACKUP });
+  await runDocumentedSteps('### Restore', { ...target, BACKUP });
 
-  const restoredProcess = await startProcess(restoredDatabaseUrl, { MEDIA_DIRECTORY });
+  const restoredProcess = await startProcess(target.DATABASE_URL, target);
   expect(await listFoodLogIds(restoredProcess, member)).toEqual([foodLog.id]);
   expect(await downloadMedia(restoredProcess, member, media.id)).toEqual(
     await downloadMedia(originalProcess, member, media.id),
