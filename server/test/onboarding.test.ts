@@ -1,8 +1,9 @@
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { DEFAULT_INTAKE, insertCohort } from '../dev/factories/accounts.js';
+import { insertCohort } from '../dev/factories/accounts.js';
 import { createCohort } from '../src/services/onboarding/cohorts.js';
 import { START_TIME, TODAY } from './support/fakeClock.js';
+import { saveIntake } from './support/intakes.js';
 import { startTestServer } from './support/testServer.js';
 
 const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
@@ -11,8 +12,6 @@ const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNo
 beforeEach(deleteAllAccounts);
 
 const createSubscriber = () => createMember({ status: 'onboarding', intake: null });
-const saveIntake = (member, answers = {}) =>
-  member.api.put(`/members/${member.id}/intake`).send({ ...DEFAULT_INTAKE, ...answers });
 const moveToCohort = (member, cohortId) => member.api.put(`/members/${member.id}/cohort`).send({ cohortId });
 const getCohort = async (member) =>
   (await member.api.get(`/members/${member.id}/today?date=${TODAY}`)).body.onboarding.cohort;

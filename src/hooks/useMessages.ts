@@ -14,7 +14,7 @@ import { useSocketStore } from '../api/socket';
 import { sendSocketRequest } from '../api/socketRequests';
 import { useQueueEntries } from '../offline/durableQueue';
 import { cacheNewestPage } from '../offline/messageCache';
-import { loadDraft, saveDraft } from '../offline/messageDrafts';
+import { loadDraft, saveDraft } from '../offline/drafts';
 import { messageQueue } from '../offline/messageQueue';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';

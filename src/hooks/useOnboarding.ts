@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getIntake } from '../api/generated';
 import {
   getIntakeOptions,
   listOpenCohortsOptions,
@@ -11,10 +12,21 @@ export function useIntake(memberId: string) {
   return useQuery(getIntakeOptions({ path: { memberId } }));
 }
 
+export async function fetchIntake(memberId: string) {
+  return (await getIntake({ path: { memberId }, throwOnError: true })).data;
+}
+
 /** An intake affects the account's audience, its coach and its meals, so every query is invalidated. */
-export function useSaveIntake() {
+export function useSaveIntake(onSaved?: () => void) {
   const queryClient = useQueryClient();
-  return useMutation({ ...saveIntakeMutation(), onSuccess: () => queryClient.invalidateQueries() });
+  return useMutation({
+    ...saveIntakeMutation(),
+    onSuccess() {
+      // The invalidation can unmount the caller, after which the callbacks of `mutate` do not run.
+      onSaved?.();
+      return queryClient.invalidateQueries();
+    },
+  });
 }
 
 export function useOpenCohorts() {

@@ -1,7 +1,7 @@
 import { signOut, type Authentication } from '../api/generated';
 import { clearSession, getCredentials, saveSession } from '../api/session';
 import { requestConfirmation } from '../components';
-import { removeDrafts } from '../offline/messageDrafts';
+import { removeDrafts } from '../offline/drafts';
 import { countUnsentEntries, QUEUES } from '../offline/queues';
 import { clearWorkoutDrafts } from '../stores/workoutDrafts';
 import { formatCount } from '../utils/numbers';

@@ -1,5 +1,6 @@
 import { formatNumberInput } from './numbers';
 import {
+  convertFromFeetAndInches,
   convertFromMetric,
   convertToMetric,
   createQuantitySchema,
@@ -48,6 +49,14 @@ describe('volume', () => {
 describe('formatHeight', () => {
   it('carries 12 rounded inches into the feet', () => {
     expect(formatHeight(182.5, 'imperial')).toBe('6 ft 0 in');
+  });
+
+  it.each([4.5, 4.25, 11.9])('reads back 5 ft %d in as entered', (inches) => {
+    expect(formatHeight(convertFromFeetAndInches(5, inches), 'imperial')).toBe(`5 ft ${inches} in`);
+  });
+
+  it('rounds a height entered in centimeters to half an inch', () => {
+    expect(formatHeight(170, 'imperial')).toBe('5 ft 7 in');
   });
 
   it('rounds centimeters', () => {

@@ -1,4 +1,4 @@
-import { createNumberSchema, formatNumber, formatSignedNumber } from './numbers';
+import { createNumberSchema, formatNumber, formatSignedNumber, roundNumber } from './numbers';
 
 export type UnitSystem = 'metric' | 'imperial';
 
@@ -72,10 +72,18 @@ export function formatVolume(volumeMl: number, units: UnitSystem): string {
   return formatQuantity('volume', volumeMl, units);
 }
 
-/** Rounds to whole inches before dividing, so that `inches` is never 12. */
+/**
+ * A height that was entered in inches keeps its fraction; any other rounds to half an inch.
+ * Rounding precedes the division, so that `inches` is never 12.
+ */
 export function convertToFeetAndInches(heightCm: number): { feet: number; inches: number } {
-  const totalInches = Math.round(convertFromMetric('height', heightCm, 'imperial'));
-  return { feet: Math.floor(totalInches / INCHES_PER_FOOT), inches: totalInches % INCHES_PER_FOOT };
+  const exactInches = roundNumber(convertFromMetric('height', heightCm, 'imperial'), 6);
+  const isEnteredInInches = exactInches === roundNumber(exactInches, 2);
+  const totalInches = isEnteredInInches ? exactInches : Math.round(exactInches * 2) / 2;
+  return {
+    feet: Math.floor(totalInches / INCHES_PER_FOOT),
+    inches: roundNumber(totalInches % INCHES_PER_FOOT, 2),
+  };
 }
 
 export function convertFromFeetAndInches(feet: number, inches: number): number {

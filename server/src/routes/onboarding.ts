@@ -1,9 +1,15 @@
 import { z } from 'zod';
 import { idSchema } from '../schemas/common.js';
-import { cohortSchema, intakeInputSchema, intakeSchema, onboardingSchema } from '../schemas/onboarding.js';
+import {
+  cohortSchema,
+  editableIntakeSchema,
+  intakeInputSchema,
+  onboardingSchema,
+} from '../schemas/onboarding.js';
 import { ACCESS } from '../services/access.js';
 import { getOnboarding, listOpenCohorts, moveMemberToCohort } from '../services/onboarding/cohorts.js';
 import { getIntake, saveIntake } from '../services/onboarding/intakes.js';
+import { presentIntake } from '../services/onboarding/intakeVersions.js';
 import { defineRoute } from './defineRoute.js';
 
 export const onboardingRoutes = [
@@ -13,8 +19,8 @@ export const onboardingRoutes = [
     method: 'get',
     path: '/members/{memberId}/intake',
     access: ACCESS.history,
-    response: intakeSchema,
-    handle: ({ context, member }) => getIntake(context, member.id),
+    response: editableIntakeSchema,
+    handle: async ({ context, member }) => presentIntake(await getIntake(context, member.id)),
   }),
   defineRoute({
     operationId: 'saveIntake',

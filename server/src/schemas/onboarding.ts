@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { ACTIVITY_LEVELS, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../domain/enums.js';
 import { HABIT_TYPES } from '../domain/habits.js';
-import { createTextSchema, personSchema, timestampSchema } from './common.js';
+import {
+  createTextSchema,
+  personSchema,
+  timestampSchema,
+  versionInputSchema,
+  versionSchema,
+} from './common.js';
 
 const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
 
@@ -18,10 +24,15 @@ const intakeFields = {
   isPregnantOrBreastfeeding: z.boolean(),
 };
 
-export const intakeInputSchema = z.object(intakeFields).meta({ id: 'IntakeInput' });
+export const intakeInputSchema = z
+  .object({ ...intakeFields, version: versionInputSchema })
+  .meta({ id: 'IntakeInput' });
 export const intakeSchema = z
   .object({ ...intakeFields, submittedAt: timestampSchema })
   .meta({ id: 'Intake' });
+export const editableIntakeSchema = intakeSchema
+  .extend({ version: versionSchema })
+  .meta({ id: 'EditableIntake' });
 
 export const cohortSchema = z
   .object({

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { DEFAULT_INTAKE } from '../../dev/factories/accounts.js';
 import { recipes } from '../../src/db/schema/nutrition.js';
 import { TODAY } from '../support/fakeClock.js';
+import { saveIntake } from '../support/intakes.js';
 import { startTestServer } from '../support/testServer.js';
 import { createMemberWithTarget, createIngredient, createRecipeInput, TOMORROW } from './fixtures.js';
 
@@ -21,11 +21,7 @@ async function createPlannedLunch(memberOptions = {}) {
       plan.createRecipe({ typedMacros: { proteinG: 0, carbsG: kcal / 4, fatG: 0 } }),
     swapTo: (recipe) => plan.member.api.put(mealPath).send({ recipeId: recipe.id, servings: 1 }),
     listOptions: async () => (await plan.member.api.get(`${mealPath}/swap-options`)).body,
-    updateIntake: (answers) =>
-      plan.member.api
-        .put(`${plan.path}/intake`)
-        .send({ ...DEFAULT_INTAKE, ...answers })
-        .expect(200),
+    updateIntake: (answers) => saveIntake(plan.member, answers),
   };
 }
 

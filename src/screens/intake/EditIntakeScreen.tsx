@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 
-import type { Intake } from '../../api/generated';
+import type { EditableIntake } from '../../api/generated';
 import {
   Button,
   ErrorBanner,
@@ -14,9 +14,10 @@ import {
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useIntake, useSaveIntake } from '../../hooks/useOnboarding';
-import { useIntakeForm } from './intakeForm';
+import { createIntakeValues, useIntakeForm } from './intakeForm';
 import { INTAKE_STEPS } from './intakeSteps';
 import { PrivacyNote } from './PrivacyNote';
+import { useIntakeConflict } from './useIntakeConflict';
 
 export function EditIntakeScreen() {
   const query = useIntake(useAccount().id);
@@ -28,12 +29,13 @@ export function EditIntakeScreen() {
   );
 }
 
-function EditIntakeForm({ intake }: { intake: Intake }) {
+function EditIntakeForm({ intake }: { intake: EditableIntake }) {
   const navigation = useNavigation();
   const { id, units, member } = useAccount();
   const saveIntake = useSaveIntake();
-  const { control, handleSubmit, formState } = useIntakeForm(units, intake);
-  const { isDirty, dirtyFields } = formState;
+  const form = useIntakeForm(createIntakeValues(intake, units));
+  const conflict = useIntakeConflict(form, intake);
+  const { isDirty } = form.formState;
   const { allowLeaving } = useDiscardGuard(isDirty);
 
   function handleSaved() {
@@ -42,22 +44,18 @@ function EditIntakeForm({ intake }: { intake: Intake }) {
     navigation.goBack();
   }
 
-  const submitForm = handleSubmit((answers) => {
-    // The fields show rounded values, which must not replace stored values that she did not edit.
-    const isHeightEdited = Object.values(dirtyFields.height ?? {}).includes(true);
-    const heightCm = isHeightEdited ? answers.heightCm : intake.heightCm;
-    const startWeightKg = dirtyFields.weight ? answers.startWeightKg : intake.startWeightKg;
+  const submitForm = form.handleSubmit((answers) =>
     saveIntake.mutate(
-      { path: { memberId: id }, body: { ...answers, heightCm, startWeightKg } },
-      { onSuccess: handleSaved },
-    );
-  });
+      { path: { memberId: id }, body: { ...answers, version: conflict.base?.version } },
+      { onSuccess: handleSaved, onError: conflict.handleSaveError },
+    ),
+  );
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={saveIntake.error} />
+          <ErrorBanner error={saveIntake.error} changes={conflict.changes} />
           <Button
             label="Save changes"
             onPress={submitForm}
@@ -71,7 +69,7 @@ function EditIntakeForm({ intake }: { intake: Intake }) {
       {INTAKE_STEPS.map(({ name, Fields }) => (
         <Fragment key={name}>
           <SectionHeader title={name} />
-          <Fields control={control} units={units} />
+          <Fields control={form.control} />
         </Fragment>
       ))}
     </Screen>

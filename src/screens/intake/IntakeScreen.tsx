@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { BackHandler, Keyboard, StyleSheet } from 'react-native';
 
-import type { UnitSystem } from '../../api/generated';
 import {
   AppText,
   Button,
@@ -13,22 +13,37 @@ import {
   Screen,
   ScreenIntro,
   SegmentedControl,
+  SkeletonCards,
 } from '../../components';
 import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
 import { useSaveIntake } from '../../hooks/useOnboarding';
-import { convertMeasurements, useIntakeForm } from './intakeForm';
+import { changeFormUnits, createEmptyIntakeValues, useIntakeForm } from './intakeForm';
 import { UNIT_OPTIONS } from './intakeOptions';
 import { INTAKE_STEPS } from './intakeSteps';
 import { PrivacyNote } from './PrivacyNote';
+import { useIntakeConflict } from './useIntakeConflict';
+import { useIntakeDraftSync, useStoredIntakeDraft, type IntakeDraft } from './useIntakeDraft';
 import { scheduleIntakeResult } from './useIntakeResult';
 
 export function IntakeScreen() {
+  const draft = useStoredIntakeDraft();
+  if (draft) return <IntakeWizard draft={draft} />;
+  return (
+    <Screen>
+      <SkeletonCards heights={[70, 70, 70, 70]} />
+    </Screen>
+  );
+}
+
+function IntakeWizard({ draft }: { draft: IntakeDraft }) {
   const account = useAccount();
   const updateAccount = useUpdateAccount();
-  const saveIntake = useSaveIntake();
-  const [units, setUnits] = useState(account.units);
-  const [stepIndex, setStepIndex] = useState(0);
-  const form = useIntakeForm(units);
+  const [stepIndex, setStepIndex] = useState(draft.stepIndex);
+  const form = useIntakeForm(createEmptyIntakeValues(account.units));
+  const units = useWatch({ control: form.control, name: 'units' });
+  const conflict = useIntakeConflict(form, undefined);
+  const { discardDraft } = useIntakeDraftSync(form, draft, stepIndex);
+  const saveIntake = useSaveIntake(discardDraft);
   const step = INTAKE_STEPS[stepIndex] ?? INTAKE_STEPS[0];
   const isLastStep = stepIndex === INTAKE_STEPS.length - 1;
 
@@ -43,20 +58,19 @@ export function IntakeScreen() {
     }, [stepIndex]),
   );
 
-  function changeUnits(nextUnits: UnitSystem) {
-    convertMeasurements(form, units, nextUnits);
-    setUnits(nextUnits);
-  }
-
   async function advanceStep() {
     if (!(await form.trigger(step.fieldNames, { shouldFocus: true }))) return;
     Keyboard.dismiss();
     setStepIndex(stepIndex + 1);
   }
 
-  const submitIntake = form.handleSubmit((body) => {
+  const submitIntake = form.handleSubmit((answers) => {
     scheduleIntakeResult(account.id);
-    const sendIntake = () => saveIntake.mutate({ path: { memberId: account.id }, body });
+    const sendIntake = () =>
+      saveIntake.mutate(
+        { path: { memberId: account.id }, body: { ...answers, version: conflict.base?.version } },
+        { onError: conflict.handleSaveError },
+      );
     // In parallel, the account in the units response could arrive last and reopen an empty intake.
     if (units === account.units) sendIntake();
     else updateAccount.mutate({ body: { units } }, { onSuccess: sendIntake });
@@ -76,7 +90,7 @@ export function IntakeScreen() {
       }
       footer={
         <>
-          <ErrorBanner error={updateAccount.error ?? saveIntake.error} />
+          <ErrorBanner error={updateAccount.error ?? saveIntake.error} changes={conflict.changes} />
           <Row>
             {stepIndex > 0 && (
               <Button
@@ -99,9 +113,13 @@ export function IntakeScreen() {
       <FadeIn>
         <ScreenIntro title={step.question} message={step.explanation} />
         {step.fieldNames.includes('weight') && (
-          <SegmentedControl options={UNIT_OPTIONS} value={units} onChange={changeUnits} />
+          <SegmentedControl
+            options={UNIT_OPTIONS}
+            value={units}
+            onChange={(nextUnits) => changeFormUnits(form, nextUnits)}
+          />
         )}
-        <step.Fields control={form.control} units={units} />
+        <step.Fields control={form.control} />
         <PrivacyNote />
       </FadeIn>
     </Screen>

@@ -2,8 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type DefaultValues } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Intake, IntakeInput, UnitSystem } from '../../api/generated';
-import { zIntakeInput } from '../../api/generated/zod.gen';
+import type { EditableIntake, IntakeInput, UnitSystem } from '../../api/generated';
+import { zIntakeInput, zUnitSystem } from '../../api/generated/zod.gen';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
@@ -34,7 +34,7 @@ const HEIGHT_SCHEMAS = {
   imperial: heightTextSchema
     .extend({
       feet: createNumberSchema({ min: 4, max: 7, isInteger: true, unit: 'ft' }),
-      inches: createOptionalNumberSchema({ min: 0, max: 11.9, unit: 'in' }),
+      inches: createOptionalNumberSchema({ min: 0, max: 11.99, unit: 'in' }),
     })
     .transform(({ feet, inches }) => convertFromFeetAndInches(feet, inches ?? 0))
     .refine((heightCm) => fields.heightCm.safeParse(heightCm).success, {
@@ -43,26 +43,54 @@ const HEIGHT_SCHEMAS = {
     }),
 };
 
+export function splitDislikes(text: string): string[] {
+  const entries = text.split(/[,;\n]/).map((entry) => entry.trim());
+  return [...new Set(entries.filter(Boolean))];
+}
+
 const dislikedIngredientsSchema = z
   .string()
-  .transform((text) =>
-    text
-      .split(/[,;\n]/)
-      .map((name) => name.trim())
-      .filter(Boolean),
-  )
+  .transform(splitDislikes)
   .refine(
-    (names) => fields.dislikedIngredients.safeParse(names).success,
+    (entries) => fields.dislikedIngredients.safeParse(entries).success,
     'List up to 30 short names, with commas between.',
   );
 
-function createIntakeSchema(units: UnitSystem) {
+/** The unrounded values from which the height and weight texts were last formatted. */
+interface ExactMeasurements {
+  heightCm?: number;
+  weightKg?: number;
+}
+
+function formatHeightInput(heightCm: number): z.input<typeof heightTextSchema> {
+  const { feet, inches } = convertToFeetAndInches(heightCm);
+  return { centimeters: formatNumberInput(heightCm), feet: String(feet), inches: String(inches) };
+}
+
+function formatWeightInput(weightKg: number, units: UnitSystem): string {
+  return formatNumberInput(convertFromMetric('weight', weightKg, units));
+}
+
+/** A text that still equals the rounded form of a value in `exact` yields that value. */
+function createMeasurementSchemas(units: UnitSystem, { heightCm, weightKg }: ExactMeasurements) {
+  const heightSchema = HEIGHT_SCHEMAS[units];
+  const weightSchema = createQuantitySchema('weight', units, getNumberRange(fields.startWeightKg));
+  const roundedHeightCm = heightCm && heightSchema.safeParse(formatHeightInput(heightCm)).data;
+  const roundedWeightKg = weightKg && weightSchema.safeParse(formatWeightInput(weightKg, units)).data;
+  return {
+    height: heightSchema.transform((value) => (heightCm && value === roundedHeightCm ? heightCm : value)),
+    weight: weightSchema.transform((value) => (weightKg && value === roundedWeightKg ? weightKg : value)),
+  };
+}
+
+function createIntakeSchema(units: UnitSystem, exactMeasurements: ExactMeasurements) {
   return z
     .object({
+      units: zUnitSystem,
+      exactMeasurements: z.custom<ExactMeasurements>(),
       goal: createChoiceSchema(fields.goal),
       ageYears: createNumberSchema({ ...getNumberRange(fields.ageYears), isInteger: true }),
-      height: HEIGHT_SCHEMAS[units],
-      weight: createQuantitySchema('weight', units, getNumberRange(fields.startWeightKg)),
+      ...createMeasurementSchemas(units, exactMeasurements),
       activityLevel: createChoiceSchema(fields.activityLevel),
       experienceLevel: createChoiceSchema(fields.experienceLevel),
       injuries: fields.injuries,
@@ -70,7 +98,7 @@ function createIntakeSchema(units: UnitSystem) {
       exclusions: fields.exclusions,
       dislikedIngredients: dislikedIngredientsSchema,
     })
-    .transform(({ height, weight, ...answers }): IntakeInput => ({
+    .transform(({ units: _units, exactMeasurements: _exact, height, weight, ...answers }): IntakeInput => ({
       ...answers,
       heightCm: height,
       startWeightKg: weight,
@@ -80,46 +108,51 @@ function createIntakeSchema(units: UnitSystem) {
 export type IntakeValues = z.input<ReturnType<typeof createIntakeSchema>>;
 export type IntakeForm = ReturnType<typeof useIntakeForm>;
 
-const EMPTY_VALUES: DefaultValues<IntakeValues> = {
-  ageYears: '',
-  height: { centimeters: '', feet: '', inches: '' },
-  weight: '',
-  injuries: '',
-  isPregnantOrBreastfeeding: false,
-  exclusions: [],
-  dislikedIngredients: '',
-};
-
-function formatHeightInput(heightCm: number): IntakeValues['height'] {
-  const { feet, inches } = convertToFeetAndInches(heightCm);
-  return { centimeters: formatNumberInput(heightCm, 0), feet: String(feet), inches: String(inches) };
+export function createEmptyIntakeValues(units: UnitSystem): DefaultValues<IntakeValues> {
+  return {
+    units,
+    exactMeasurements: {},
+    ageYears: '',
+    height: { centimeters: '', feet: '', inches: '' },
+    weight: '',
+    injuries: '',
+    isPregnantOrBreastfeeding: false,
+    exclusions: [],
+    dislikedIngredients: '',
+  };
 }
 
-function formatWeightInput(weightKg: number, units: UnitSystem): string {
-  return formatNumberInput(convertFromMetric('weight', weightKg, units));
+export function createIntakeValues(intake: EditableIntake, units: UnitSystem): IntakeValues {
+  const { heightCm, startWeightKg, submittedAt, version, ...answers } = intake;
+  return {
+    ...answers,
+    units,
+    exactMeasurements: { heightCm, weightKg: startWeightKg },
+    ageYears: String(intake.ageYears),
+    height: formatHeightInput(heightCm),
+    weight: formatWeightInput(startWeightKg, units),
+    dislikedIngredients: intake.dislikedIngredients.join(', '),
+  };
 }
 
-export function useIntakeForm(units: UnitSystem, intake?: Intake) {
+export function useIntakeForm(defaultValues: DefaultValues<IntakeValues>) {
   return useForm<IntakeValues, unknown, IntakeInput>({
-    resolver: zodResolver(createIntakeSchema(units)),
-    defaultValues: intake
-      ? {
-          ...intake,
-          ageYears: String(intake.ageYears),
-          height: formatHeightInput(intake.heightCm),
-          weight: formatWeightInput(intake.startWeightKg, units),
-          dislikedIngredients: intake.dislikedIngredients.join(', '),
-        }
-      : EMPTY_VALUES,
+    resolver: (values, context, options) =>
+      zodResolver(createIntakeSchema(values.units, values.exactMeasurements))(values, context, options),
+    defaultValues,
     mode: 'onTouched',
   });
 }
 
-/** Rewrites the typed height and weight from `units` to `nextUnits`. Invalid text stays as typed. */
-export function convertMeasurements(form: IntakeForm, units: UnitSystem, nextUnits: UnitSystem): void {
-  const { height, weight } = createIntakeSchema(units).in.shape;
-  const heightCm = height.safeParse(form.getValues('height')).data;
-  const weightKg = weight.safeParse(form.getValues('weight')).data;
+/** Rewrites the typed height and weight in `nextUnits`. Invalid text stays as typed. */
+export function changeFormUnits(form: IntakeForm, nextUnits: UnitSystem): void {
+  const { units, exactMeasurements, height, weight } = form.getValues();
+  if (nextUnits === units) return;
+  const schemas = createMeasurementSchemas(units, exactMeasurements);
+  const heightCm = schemas.height.safeParse(height).data;
+  const weightKg = schemas.weight.safeParse(weight).data;
+  form.setValue('units', nextUnits);
+  form.setValue('exactMeasurements', { heightCm, weightKg });
   if (heightCm) form.setValue('height', formatHeightInput(heightCm));
   if (weightKg) form.setValue('weight', formatWeightInput(weightKg, nextUnits));
   form.clearErrors(['height', 'weight']);

@@ -1,5 +1,14 @@
-import type { ActivityLevel, ExclusionTag, ExperienceLevel, Goal, UnitSystem } from '../../api/generated';
+import type {
+  ActivityLevel,
+  ExclusionTag,
+  ExperienceLevel,
+  Goal,
+  Intake,
+  UnitSystem,
+} from '../../api/generated';
 import type { Choice, Option } from '../../components';
+import type { FieldTexts } from '../../utils/fieldChanges';
+import { formatHeight, formatWeight } from '../../utils/units';
 
 export const UNIT_OPTIONS: Option<UnitSystem>[] = [
   { value: 'metric', label: 'kg · cm · ml' },
@@ -101,4 +110,19 @@ export const EXCLUSION_OPTIONS: Option<ExclusionTag>[] = [
 
 export function getOptionLabel<Value>(options: readonly Option<Value>[], value: Value): string {
   return options.find((option) => option.value === value)?.label ?? '';
+}
+
+export function describeIntakeFields(intake: Intake, units: UnitSystem): FieldTexts {
+  return {
+    Goal: getOptionLabel(GOAL_OPTIONS, intake.goal),
+    Age: String(intake.ageYears),
+    Height: formatHeight(intake.heightCm, units),
+    'Starting weight': formatWeight(intake.startWeightKg, units),
+    Activity: getOptionLabel(ACTIVITY_OPTIONS, intake.activityLevel),
+    Experience: getOptionLabel(EXPERIENCE_OPTIONS, intake.experienceLevel),
+    'Pregnant or breastfeeding': intake.isPregnantOrBreastfeeding ? 'Yes' : '',
+    Injuries: intake.injuries || 'None',
+    "Doesn't eat": intake.exclusions.map((tag) => getOptionLabel(EXCLUSION_OPTIONS, tag)).join(', '),
+    Dislikes: intake.dislikedIngredients.join(', '),
+  };
 }

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import type { UnitSystem } from '../../api/generated';
 import {
   FormChipsField,
   FormChoiceField,
@@ -17,7 +17,6 @@ import { ACTIVITY_OPTIONS, EXCLUSION_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS }
 
 interface StepFieldsProps {
   control: IntakeForm['control'];
-  units: UnitSystem;
 }
 
 interface IntakeStep {
@@ -29,7 +28,8 @@ interface IntakeStep {
   Fields: ComponentType<StepFieldsProps>;
 }
 
-function BodyFields({ control, units }: StepFieldsProps) {
+function BodyFields({ control }: StepFieldsProps) {
+  const units = useWatch({ control, name: 'units' });
   return (
     <>
       <FormNumberField control={control} name="ageYears" label="Age" suffix="years" isInteger />

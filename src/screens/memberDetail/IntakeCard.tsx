@@ -1,33 +1,17 @@
 import { StyleSheet } from 'react-native';
 
-import type { Intake, MemberOverview, UnitSystem } from '../../api/generated';
+import type { Intake, MemberOverview } from '../../api/generated';
 import { AppText, Card, CardHeader, Chip, EmptyState, Row, RowGroup } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
 import { formatHeight, formatWeight } from '../../utils/units';
 import {
-  ACTIVITY_OPTIONS,
+  describeIntakeFields,
   EXCLUSION_OPTIONS,
-  EXPERIENCE_OPTIONS,
   getOptionLabel,
   GOAL_OPTIONS,
 } from '../intake/intakeOptions';
-
-function listAnswers(intake: Intake, units: UnitSystem): [label: string, answer: string][] {
-  return [
-    ['Goal', getOptionLabel(GOAL_OPTIONS, intake.goal)],
-    ['Age', String(intake.ageYears)],
-    ['Height', formatHeight(intake.heightCm, units)],
-    ['Starting weight', formatWeight(intake.startWeightKg, units)],
-    ['Activity', getOptionLabel(ACTIVITY_OPTIONS, intake.activityLevel)],
-    ['Experience', getOptionLabel(EXPERIENCE_OPTIONS, intake.experienceLevel)],
-    ['Pregnant or breastfeeding', intake.isPregnantOrBreastfeeding ? 'Yes' : ''],
-    ['Injuries', intake.injuries || 'None'],
-    ["Doesn't eat", intake.exclusions.map((tag) => getOptionLabel(EXCLUSION_OPTIONS, tag)).join(', ')],
-    ['Dislikes', intake.dislikedIngredients.join(', ')],
-  ];
-}
 
 export function MissingIntakeState() {
   return (
@@ -50,9 +34,11 @@ export function IntakeCard({ member: { intake, email, coach } }: { member: Membe
     );
   }
   const otherCoachName = coach?.id === staffId ? undefined : coach?.displayName;
-  const answers = [...listAnswers(intake, units), ['Email', email], ['Coach', otherCoachName]].filter(
-    ([, answer]) => answer,
-  );
+  const answers = [
+    ...Object.entries(describeIntakeFields(intake, units)),
+    ['Email', email],
+    ['Coach', otherCoachName],
+  ].filter(([, answer]) => answer);
   return (
     <Card style={styles.card}>
       <CardHeader title="Intake" subtitle={`Sent ${formatDateWithYear(intake.submittedAt)}`} />

@@ -7,6 +7,7 @@ import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { resolveMealConflicts } from '../nutrition/mealConflicts.js';
 import { reserveSeat } from './cohorts.js';
+import { assertCurrentIntakeVersion } from './intakeVersions.js';
 
 export type Intake = typeof intakes.$inferSelect;
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;
@@ -30,9 +31,14 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
 }
 
 /** The first submission reserves a cohort seat; a later one notifies her coach. */
-export function saveIntake(context: Context, member: Member, answers: IntakeAnswers): Promise<Member> {
+export function saveIntake(
+  context: Context,
+  member: Member,
+  { version, ...answers }: IntakeAnswers & { version?: string },
+): Promise<Member> {
   return runInTransaction(context, async (transaction) => {
     await lockMembers(transaction, [member.id]);
+    await assertCurrentIntakeVersion(transaction, member.id, { version, answers });
     const [firstSubmission] = await transaction.db
       .insert(intakes)
       .values({ ...answers, memberId: member.id, submittedAt: context.clock.now() })

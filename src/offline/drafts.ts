@@ -2,12 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const getKeyPrefix = (accountId: string) => `draft:${accountId}:`;
 
-export async function loadDraft(accountId: string, memberId: string): Promise<string> {
-  return (await AsyncStorage.getItem(getKeyPrefix(accountId) + memberId)) ?? '';
+export async function loadDraft(accountId: string, draftKey: string): Promise<string> {
+  return (await AsyncStorage.getItem(getKeyPrefix(accountId) + draftKey)) ?? '';
 }
 
-export function saveDraft(accountId: string, memberId: string, text: string): Promise<void> {
-  const key = getKeyPrefix(accountId) + memberId;
+export function saveDraft(accountId: string, draftKey: string, text: string): Promise<void> {
+  const key = getKeyPrefix(accountId) + draftKey;
   return text ? AsyncStorage.setItem(key, text) : AsyncStorage.removeItem(key);
 }
 

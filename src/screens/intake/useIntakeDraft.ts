@@ -1,0 +1,60 @@
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+import type { UnitSystem } from '../../api/generated';
+import { useAccount } from '../../hooks/useAccount';
+import { loadDraft, saveDraft } from '../../offline/drafts';
+import { changeFormUnits, type IntakeForm, type IntakeValues } from './intakeForm';
+
+const DRAFT_KEY = 'intake';
+
+export interface IntakeDraft {
+  stepIndex: number;
+  /** The account's units when the draft was stored, which reveals a later change in Settings. */
+  accountUnits?: UnitSystem;
+  values?: IntakeValues;
+}
+
+const EMPTY_DRAFT: IntakeDraft = { stepIndex: 0 };
+
+/** A failed write is ignored: the form still holds the answers, and the next keystroke writes again. */
+function writeDraft(accountId: string, text: string): void {
+  saveDraft(accountId, DRAFT_KEY, text).catch(() => undefined);
+}
+
+/** The account's unsent intake, or null while it loads. An unreadable draft counts as empty. */
+export function useStoredIntakeDraft(): IntakeDraft | null {
+  const { id: accountId } = useAccount();
+  const [draft, setDraft] = useState<IntakeDraft | null>(null);
+  useEffect(() => {
+    loadDraft(accountId, DRAFT_KEY)
+      .then((text) => setDraft(text ? JSON.parse(text) : EMPTY_DRAFT))
+      .catch(() => setDraft(EMPTY_DRAFT));
+  }, [accountId]);
+  return draft;
+}
+
+/** Fills `form` from `draft`, stores every later change, and follows a change of the account's units. */
+export function useIntakeDraftSync(form: IntakeForm, draft: IntakeDraft, stepIndex: number) {
+  const { id: accountId, units: accountUnits } = useAccount();
+  const previousAccountUnits = useRef(draft.accountUnits);
+
+  useLayoutEffect(() => {
+    if (draft.values) form.reset(draft.values, { keepDefaultValues: true });
+  }, [form, draft]);
+
+  useEffect(() => {
+    if (accountUnits !== previousAccountUnits.current) changeFormUnits(form, accountUnits);
+    previousAccountUnits.current = accountUnits;
+  }, [form, accountUnits]);
+
+  useEffect(() => {
+    function storeDraft() {
+      const nextDraft: IntakeDraft = { stepIndex, accountUnits, values: form.getValues() };
+      writeDraft(accountId, JSON.stringify(nextDraft));
+    }
+    storeDraft();
+    return form.subscribe({ formState: { values: true }, callback: storeDraft });
+  }, [form, accountId, accountUnits, stepIndex]);
+
+  return { discardDraft: () => writeDraft(accountId, '') };
+}
