@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import { callApi, callControl, createAccount, expect, test } from './support/fixtures';
 
@@ -72,7 +73,10 @@ test('a reassignment moves the member and her notes to the new coach', async ({ 
   const formerCoach = await createAccount({ role: 'coach' });
   const newCoach = await createAccount({ role: 'coach', displayName: 'Noor Haddad' });
   const member = await createAccount({ coachId: formerCoach.id });
-  await callApi(formerCoach, 'POST', `/members/${member.id}/staff-notes`, { body: 'Works night shifts.' });
+  await callApi(formerCoach, 'POST', `/members/${member.id}/staff-notes`, {
+    id: randomUUID(),
+    body: 'Works night shifts.',
+  });
   const formerCoachPage = await openApp(formerCoach);
   await expect(formerCoachPage.getByRole('button', { name: /^Maya Thompson/ })).toBeVisible();
   const adminPage = await openApp(admin, `/members/${member.id}/membership`);

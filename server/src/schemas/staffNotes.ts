@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createTextSchema, personSchema, timestampSchema } from './common.js';
+import { createTextSchema, idSchema, personSchema, timestampSchema } from './common.js';
 
 export const staffNoteInputSchema = z
-  .object({ body: createTextSchema(1, 2000) })
+  .object({ id: idSchema, body: createTextSchema(1, 2000) })
   .meta({ id: 'StaffNoteInput' });
 
 export const staffNoteSchema = z

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { EXPORTED_TABLES } from '../../src/services/account/exportedTables.js';
 import { staffNotes } from '../../src/db/schema/coaching.js';
@@ -9,7 +10,9 @@ const { clock, createMember, createStaff, createCoachedMember, listNotificationT
 async function createNotedMember() {
   const { coach, member, path } = await createCoachedMember();
   const notesPath = `${path}/staff-notes`;
-  const { body: note } = await coach.api.post(notesPath).send({ body: 'Works night shifts.' });
+  const { body: note } = await coach.api
+    .post(notesPath)
+    .send({ id: randomUUID(), body: 'Works night shifts.' });
   return { coach, member, note, notesPath };
 }
 
@@ -17,7 +20,7 @@ test('the lead reads the notes of any member, newest first, with their authors',
   const { notesPath } = await createNotedMember();
   const lead = await createStaff('lead', { displayName: 'Rosa Marquez' });
   clock.advance({ minutes: 1 });
-  await lead.api.post(notesPath).send({ body: 'Prefers mornings.' });
+  await lead.api.post(notesPath).send({ id: randomUUID(), body: 'Prefers mornings.' });
 
   const { body } = await lead.api.get(notesPath);
 
@@ -27,7 +30,7 @@ test('the lead reads the notes of any member, newest first, with their authors',
   ]);
 });
 
-test('the member cannot read the notes about her', async () => {
+test('the member cannot read staff notes', async () => {
   const { member, notesPath } = await createNotedMember();
 
   expect((await member.api.get(notesPath)).status).toBe(403);
@@ -50,7 +53,7 @@ test('notes are not part of the account export', () => {
   expect(EXPORTED_TABLES.map(({ table }) => table)).not.toContain(staffNotes);
 });
 
-test('the author deletes her note', async () => {
+test('the author deletes a note', async () => {
   const { coach, note, notesPath } = await createNotedMember();
 
   await coach.api.delete(`${notesPath}/${note.id}`);
@@ -61,7 +64,7 @@ test('the author deletes her note', async () => {
 test("a coach cannot delete the lead's note", async () => {
   const { coach, notesPath } = await createNotedMember();
   const lead = await createStaff('lead');
-  const { body: note } = await lead.api.post(notesPath).send({ body: 'Refund requested.' });
+  const { body: note } = await lead.api.post(notesPath).send({ id: randomUUID(), body: 'Refund requested.' });
 
   expect((await coach.api.delete(`${notesPath}/${note.id}`)).status).toBe(403);
 });
@@ -71,4 +74,28 @@ test("a note cannot be deleted through another member's path", async () => {
   const otherMember = await createMember({ coachId: coach.id });
 
   expect((await coach.api.delete(`/members/${otherMember.id}/staff-notes/${note.id}`)).status).toBe(404);
+});
+
+test('a repeat with corrected text leaves one note, with that text', async () => {
+  const { coach, note, notesPath } = await createNotedMember();
+
+  await coach.api.post(notesPath).send({ id: note.id, body: 'Works day shifts.' }).expect(200);
+
+  expect((await coach.api.get(notesPath)).body.items).toMatchObject([{ body: 'Works day shifts.' }]);
+});
+
+test("a note's id does not let another author change it", async () => {
+  const { note, notesPath } = await createNotedMember();
+  const lead = await createStaff('lead');
+
+  await lead.api.post(notesPath).send({ id: note.id, body: 'Replaced.' }).expect(404);
+
+  expect((await lead.api.get(notesPath)).body.items).toMatchObject([{ body: 'Works night shifts.' }]);
+});
+
+test('a repeated deletion succeeds', async () => {
+  const { coach, note, notesPath } = await createNotedMember();
+  await coach.api.delete(`${notesPath}/${note.id}`);
+
+  expect((await coach.api.delete(`${notesPath}/${note.id}`)).status).toBe(204);
 });

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { zStaffNoteInput } from '../../api/generated/zod.gen';
@@ -11,11 +12,13 @@ interface AddNoteSheetProps {
 }
 
 export function AddNoteSheet({ memberId, isVisible, onClose }: AddNoteSheetProps) {
+  const [id, setId] = useState(randomUUID);
   const [body, setBody] = useState('');
   const createNote = useCreateStaffNote();
   const hasText = body.trim() !== '';
 
   function closeSheet() {
+    setId(randomUUID());
     setBody('');
     createNote.reset();
     onClose();
@@ -40,7 +43,9 @@ export function AddNoteSheet({ memberId, isVisible, onClose }: AddNoteSheetProps
         label="Save note"
         disabled={!hasText}
         isLoading={createNote.isPending}
-        onPress={() => createNote.mutate({ path: { memberId }, body: { body } }, { onSuccess: closeSheet })}
+        onPress={() =>
+          createNote.mutate({ path: { memberId }, body: { id, body } }, { onSuccess: closeSheet })
+        }
       />
     </Sheet>
   );

@@ -1,7 +1,6 @@
 import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
-import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffNotes } from '../../db/schema/coaching.js';
 import { Problem } from '../../problems/index.js';
@@ -27,21 +26,33 @@ export async function listStaffNotes({ db }: Context, memberId: string, { cursor
   return toPage(rows, limit, ({ createdAt }) => createdAt);
 }
 
-export async function createStaffNote({ db, clock }: Context, author: User, memberId: string, body: string) {
-  const rows = await db
+/** A repeat with the same `id` stores the latest `body`. */
+export async function createStaffNote(
+  { db, clock }: Context,
+  author: User,
+  memberId: string,
+  { id, body }: { id: string; body: string },
+) {
+  const [note] = await db
     .insert(staffNotes)
-    .values({ memberId, body, authorId: author.id, createdAt: clock.now() })
+    .values({ id, memberId, body, authorId: author.id, createdAt: clock.now() })
+    .onConflictDoUpdate({
+      target: staffNotes.id,
+      set: { body },
+      setWhere: and(eq(staffNotes.memberId, memberId), eq(staffNotes.authorId, author.id)),
+    })
     .returning();
-  return { ...getFirstRow(rows), author };
+  if (!note) throw new Problem('not_found', `staff note ${id} has another memberId or authorId`);
+  return { ...note, author };
 }
 
-/** A coach may delete only her own notes; lead and admin may delete any. */
+/** A coach must be the note's author; lead and admin may delete any note. A repeat succeeds. */
 export async function deleteStaffNote({ db }: Context, staff: User, memberId: string, noteId: string) {
-  const isNote = and(eq(staffNotes.id, noteId), eq(staffNotes.memberId, memberId));
-  const [note] = await db.select({ authorId: staffNotes.authorId }).from(staffNotes).where(isNote);
-  if (!note) throw new Problem('not_found', `staff note ${noteId} does not exist`);
+  const [note] = await db.select().from(staffNotes).where(eq(staffNotes.id, noteId));
+  if (!note) return;
+  if (note.memberId !== memberId) throw new Problem('not_found', `staff note ${noteId} has another memberId`);
   if (note.authorId !== staff.id && !isLeadOrAdmin(staff)) {
-    throw new Problem('role_forbidden', `role ${staff.role} may delete only notes that she wrote`);
+    throw new Problem('role_forbidden', `role ${staff.role} must be the author of staff note ${noteId}`);
   }
-  await db.delete(staffNotes).where(isNote);
+  await db.delete(staffNotes).where(eq(staffNotes.id, noteId));
 }
