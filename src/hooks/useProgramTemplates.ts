@@ -1,6 +1,13 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { applyTemplateToCohort, applyTemplateToMember, type TemplateApplication } from '../api/generated';
+import {
+  applyTemplateToCohort,
+  applyTemplateToMember,
+  getProgramTemplate,
+  previewTemplateForCohort,
+  previewTemplateForMember,
+  type TemplateApplication,
+} from '../api/generated';
 import {
   deleteProgramTemplateMutation,
   getProgramTemplateOptions,
@@ -26,6 +33,10 @@ export function useEditableTemplate(templateId: string) {
   return useQuery({ ...getProgramTemplateOptions({ path: { templateId } }), gcTime: 0 });
 }
 
+export async function fetchProgramTemplate(templateId: string) {
+  return (await getProgramTemplate({ path: { templateId }, throwOnError: true })).data;
+}
+
 function useInvalidateTemplates() {
   const queryClient = useQueryClient();
   return () => void invalidateOperations(queryClient, ['listProgramTemplates']);
@@ -37,6 +48,22 @@ export function useSaveProgramTemplate() {
 
 export function useDeleteProgramTemplate() {
   return useMutation({ ...deleteProgramTemplateMutation(), onSuccess: useInvalidateTemplates() });
+}
+
+export type TemplateStart = Pick<TemplateApplication, 'templateId' | 'startDate'>;
+
+/** Never served from the cache, since staff decide from it what to overwrite. */
+export function useTemplatePreview({ kind, id }: TemplateTarget, query: TemplateStart) {
+  return useQuery({
+    queryKey: ['templatePreview', kind, id, query],
+    queryFn: async () => {
+      const { data } = await (kind === 'member'
+        ? previewTemplateForMember({ path: { memberId: id }, query })
+        : previewTemplateForCohort({ path: { cohortId: id }, query }));
+      return data;
+    },
+    gcTime: 0,
+  });
 }
 
 export function useApplyTemplate({ kind, id }: TemplateTarget) {

@@ -1,5 +1,6 @@
-import type { ContentItem, Exercise, ScheduleDay } from '../../src/api/generated';
+import type { ContentItem, Exercise, ScheduleDay, TemplatePreview } from '../../src/api/generated';
 import { listDates } from '../../src/utils/dates';
+import { MEMBER_ID } from './accounts';
 
 export function createExercise(overrides: Partial<Exercise> = {}): Exercise {
   return {
@@ -41,10 +42,21 @@ export function createSchedule(
     .filter((date) => date <= range.to)
     .map((date) => ({
       date,
+      version: 'version-1',
       isPlanned: date in daysByDate,
       isPaused: false,
       pauseReason: null,
       items: [],
       ...daysByDate[date],
     }));
+}
+
+export function createTemplatePreview(overrides: Partial<TemplatePreview> = {}): TemplatePreview {
+  return {
+    member: { id: MEMBER_ID, displayName: 'Maya Thompson' },
+    replacedDayCount: 0,
+    earlierRange: null,
+    editedDays: [],
+    ...overrides,
+  };
 }

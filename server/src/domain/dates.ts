@@ -24,6 +24,14 @@ export function countDaysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 }
 
+/** The shortest range that holds all of `dates`, which must not be empty. */
+export function findDateRange(dates: LocalDate[]): DateRange {
+  return {
+    from: dates.reduce((earliest, date) => (date < earliest ? date : earliest)),
+    to: dates.reduce((latest, date) => (date > latest ? date : latest)),
+  };
+}
+
 export function listDates({ from, to }: DateRange): LocalDate[] {
   return Array.from({ length: countDaysBetween(from, to) + 1 }, (_, index) => addLocalDays(from, index));
 }

@@ -5,5 +5,6 @@ export const TRAINING_PROBLEMS = {
   item_already_scheduled: 409,
   day_paused: 409,
   day_full: 409,
+  day_already_passed: 409,
   template_already_ended: 422,
 } as const;

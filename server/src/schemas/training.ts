@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { MAX_ITEMS_PER_DAY, PAUSE_REASONS } from '../domain/training.js';
-import { idSchema, localDateSchema, logFields, timestampInputSchema, timestampSchema } from './common.js';
+import {
+  idSchema,
+  localDateSchema,
+  logFields,
+  timestampInputSchema,
+  timestampSchema,
+  versionInputSchema,
+  versionSchema,
+} from './common.js';
 import {
   contentItemSchema,
   exerciseMeasureSchema,
@@ -22,6 +30,7 @@ export const programDaySchema = z
 export const scheduleDaySchema = z
   .object({
     date: z.string(),
+    version: versionSchema,
     isPlanned: z.boolean().meta({ description: 'A planned day with no items is a rest day.' }),
     isPaused: z.boolean(),
     pauseReason: pauseReasonSchema.nullable(),
@@ -41,7 +50,9 @@ export const dayContentIdsSchema = z
 export const programDaysInputSchema = z
   .object({
     days: z
-      .array(z.object({ date: localDateSchema, contentIds: dayContentIdsSchema }))
+      .array(
+        z.object({ date: localDateSchema, contentIds: dayContentIdsSchema, version: versionInputSchema }),
+      )
       .min(1)
       .max(92)
       .refine((days) => new Set(days.map(({ date }) => date)).size === days.length, 'must not repeat a date'),

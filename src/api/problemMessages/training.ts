@@ -7,5 +7,6 @@ export const trainingMessages: ProblemMessages = {
   item_already_scheduled: 'That day already has this session. Choose another day.',
   day_paused: 'That day is paused. Resume it first, or choose another day.',
   day_full: 'That day is full. Choose another day.',
+  day_already_passed: 'A day that you changed has ended for her, so it stays as it was.',
   template_already_ended: 'From that date the program would already be over. Choose a later start.',
 };

@@ -2,21 +2,13 @@ import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../api/generated';
-import {
-  AppText,
-  Button,
-  DateField,
-  ErrorBanner,
-  QueryView,
-  showToast,
-  SkeletonCards,
-} from '../../components';
-
-import { useApplyTemplate, type TemplateTarget } from '../../hooks/useProgramTemplates';
+import { AppText, DateField, QueryView, SkeletonCards } from '../../components';
+import { useTemplatePreview, type TemplateTarget } from '../../hooks/useProgramTemplates';
 import { useMemberOverview } from '../../hooks/useRoster';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { HealthNotice } from './HealthNotice';
+import { TemplateConfirmation } from './TemplateConfirmation';
 
 export function describeTemplate({ weekCount, workoutCount }: ProgramTemplateSummary): string {
   return `${formatCount(weekCount, 'week')} · ${formatCount(workoutCount, 'workout')}`;
@@ -32,26 +24,13 @@ interface ApplyTemplateFormProps {
 
 export function ApplyTemplateForm({ template, target, today, onApplied }: ApplyTemplateFormProps) {
   const [startDate, setStartDate] = useState(today);
-  const apply = useApplyTemplate(target);
+  const start = { templateId: template.id, startDate };
+  const preview = useTemplatePreview(target, start);
   const lastDayIndex = template.weekCount * daysInWeek - 1;
   const dateRange = formatDateRange(
     startDate < today ? today : startDate,
     addDaysToDate(startDate, lastDayIndex),
   );
-
-  function applyTemplate() {
-    apply.mutate(
-      { templateId: template.id, startDate },
-      {
-        onSuccess: ({ data }) => {
-          onApplied();
-          showToast(
-            `Applied to ${target.kind === 'member' ? target.name : formatCount(data.memberCount, 'member')}`,
-          );
-        },
-      },
-    );
-  }
 
   return (
     <>
@@ -62,10 +41,19 @@ export function ApplyTemplateForm({ template, target, today, onApplied }: ApplyT
         minimumDate={addDaysToDate(today, -lastDayIndex)}
       />
       <AppText variant="caption" tone="muted">
-        {`${template.title} replaces what is planned for ${target.name} on ${dateRange}. Past days, pauses and finished sessions stay as they are.`}
+        {`${template.title} fills ${dateRange}. Past days, pauses and finished sessions stay as they are.`}
       </AppText>
-      <ErrorBanner error={apply.error} />
-      <Button label="Apply and notify" isLoading={apply.isPending} onPress={applyTemplate} />
+      <QueryView query={preview} skeleton={<SkeletonCards heights={[52]} />}>
+        {(previews) => (
+          <TemplateConfirmation
+            key={startDate}
+            target={target}
+            start={start}
+            previews={previews}
+            onApplied={onApplied}
+          />
+        )}
+      </QueryView>
     </>
   );
 }

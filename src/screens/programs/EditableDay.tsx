@@ -18,12 +18,14 @@ interface EditableDayProps extends Pick<ComponentProps<typeof DayCard>, 'title' 
   /** Null for a day that is not planned, and empty for a rest day. */
   items: DayItem[] | null;
   onChange: (items: DayItem[]) => void;
-  /** Shown above the choices, such as her injuries. */
+  /** Hides the controls. */
+  isReadOnly?: boolean;
+  /** Shown above the choices, such as the member's injuries. */
   pickerNotice?: ReactNode;
 }
 
 /** A day of a template or of a member's program, with controls to add and remove items. */
-export function EditableDay({ items, onChange, pickerNotice, ...cardProps }: EditableDayProps) {
+export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...cardProps }: EditableDayProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const dayItems = items ?? [];
   const addAction = { label: 'Add', icon: 'add', onPress: () => setIsPickerVisible(true) } as const;
@@ -38,7 +40,7 @@ export function EditableDay({ items, onChange, pickerNotice, ...cardProps }: Edi
       <DayCard
         {...cardProps}
         emptyLabel={dayItems.length > 0 ? undefined : items ? 'Rest day' : 'Not planned'}
-        action={dayItems.length < MAX_ITEMS_PER_DAY ? addAction : undefined}
+        action={!isReadOnly && dayItems.length < MAX_ITEMS_PER_DAY ? addAction : undefined}
       >
         {dayItems.map((item) => (
           <ListRow
@@ -55,6 +57,7 @@ export function EditableDay({ items, onChange, pickerNotice, ...cardProps }: Edi
               )
             }
             control={
+              !isReadOnly &&
               !item.isCompleted && (
                 <IconButton
                   icon="close"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { MemberOverview } from '../../api/generated';
 import {
+  Banner,
   Button,
   ErrorBanner,
   QueryFallback,
@@ -16,13 +17,15 @@ import {
   WeekPager,
 } from '../../components';
 import { useMemberOverview } from '../../hooks/useRoster';
-import { useSaveProgramDays, useSchedule } from '../../hooks/useSchedule';
-import { addDaysToDate, formatShortDate, formatWeekday } from '../../utils/dates';
+import { useSchedule } from '../../hooks/useSchedule';
+import { addDaysToDate } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 import { describePause } from '../training/scheduleLabels';
-import { EditableDay, type DayItem } from './EditableDay';
+import { EditableDay } from './EditableDay';
 import { HealthNotice } from './HealthNotice';
 import { MemberTemplateSheet } from './MemberTemplateSheet';
+import { formatDayTitle } from './programEdits';
+import { useProgramEdits } from './useProgramEdits';
 
 const SKELETON = <SkeletonCards heights={[164, 104, 48, 164]} />;
 
@@ -40,35 +43,15 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
   const navigation = useNavigation();
   const firstName = getFirstName(displayName);
   const [dayOffset, setDayOffset] = useState(0);
-  const [editedItemsByDate, setEditedItemsByDate] = useState<Record<string, DayItem[]>>({});
   const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
   const from = addDaysToDate(today, dayOffset);
   const schedule = useSchedule(memberId, from);
-  const save = useSaveProgramDays();
-  const editedDays = Object.entries(editedItemsByDate).map(([date, items]) => ({
-    date,
-    contentIds: items.map(({ id }) => id),
-  }));
-  useDiscardGuard(editedDays.length > 0);
+  const { hasEdits, findEdit, editDay, clearEdits, saveEdits, save, changes } = useProgramEdits(
+    memberId,
+    today,
+  );
+  useDiscardGuard(hasEdits);
   useLayoutEffect(() => navigation.setOptions({ title: `${firstName}'s workouts` }), [navigation, firstName]);
-
-  function saveDays() {
-    const savedItemsByDate = editedItemsByDate;
-    save.mutate(
-      { path: { memberId }, body: { days: editedDays } },
-      {
-        onSuccess: () => {
-          // A day edited during the request stays unsaved.
-          setEditedItemsByDate((current) =>
-            Object.fromEntries(
-              Object.entries(current).filter(([date, items]) => items !== savedItemsByDate[date]),
-            ),
-          );
-          showToast(`${firstName}'s workouts are updated`);
-        },
-      },
-    );
-  }
 
   const healthNotice = <HealthNotice intake={intake} />;
   return (
@@ -76,48 +59,46 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
       onRefresh={schedule.refetch}
       header={<WeekPager from={from} onShift={(dayCount) => setDayOffset(dayOffset + dayCount)} />}
       footer={
-        editedDays.length > 0 ? (
-          <>
-            <ErrorBanner error={save.error} />
+        <>
+          <ErrorBanner error={save.error} changes={changes} />
+          {hasEdits ? (
             <Row>
-              <Button
-                label="Undo"
-                variant="secondary"
-                disabled={save.isPending}
-                onPress={() => setEditedItemsByDate({})}
-              />
+              <Button label="Undo" variant="secondary" disabled={save.isPending} onPress={clearEdits} />
               <Button
                 label={`Save and notify ${firstName}`}
                 isLoading={save.isPending}
-                onPress={saveDays}
+                onPress={() => saveEdits(() => showToast(`${firstName}'s workouts are updated`))}
                 style={styles.saveButton}
               />
             </Row>
-          </>
-        ) : (
-          <Button
-            label="Apply a program"
-            icon="calendar-outline"
-            variant="secondary"
-            onPress={() => setIsTemplateSheetVisible(true)}
-          />
-        )
+          ) : (
+            <Button
+              label="Apply a program"
+              icon="calendar-outline"
+              variant="secondary"
+              onPress={() => setIsTemplateSheetVisible(true)}
+            />
+          )}
+        </>
       }
     >
-      {healthNotice}
+      {dayOffset < 0 ? (
+        <Banner tone="blue" icon="time" message="Past days stay as they were." />
+      ) : (
+        healthNotice
+      )}
       <QueryView query={schedule} skeleton={SKELETON}>
         {(days) =>
           days.map((day) => (
             <EditableDay
               key={day.date}
-              title={
-                day.date === today ? 'Today' : `${formatWeekday(day.date)}, ${formatShortDate(day.date)}`
-              }
+              title={day.date === today ? 'Today' : formatDayTitle(day.date)}
               isToday={day.date === today}
               pauseLabel={day.isPaused ? describePause(day) : undefined}
-              items={editedItemsByDate[day.date] ?? (day.isPlanned ? day.items : null)}
+              items={findEdit(day.date)?.items ?? (day.isPlanned ? day.items : null)}
               pickerNotice={healthNotice}
-              onChange={(items) => setEditedItemsByDate({ ...editedItemsByDate, [day.date]: items })}
+              isReadOnly={day.date < today || save.isPending}
+              onChange={(items) => editDay(day, items, days)}
             />
           ))
         }

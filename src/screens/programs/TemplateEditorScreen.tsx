@@ -1,10 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { daysInWeek } from 'date-fns/constants';
 import { randomUUID } from 'expo-crypto';
 import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { z } from 'zod';
 
 import type { ProgramTemplate } from '../../api/generated';
 import {
@@ -18,27 +16,22 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../components';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import {
+  fetchProgramTemplate,
   useDeleteProgramTemplate,
   useEditableTemplate,
   useSaveProgramTemplate,
 } from '../../hooks/useProgramTemplates';
-import type { DayItem } from './EditableDay';
+import {
+  createTemplateFormValues,
+  describeTemplateFields,
+  listContentIds,
+  mergeTemplateDays,
+  templateFormSchema,
+  type TemplateFormValues,
+} from './templateForm';
 import { TemplateWeeksField } from './TemplateWeeksField';
-
-const templateFormSchema = z.object({
-  title: z.string().trim().min(1, 'Give it a name.'),
-  description: z.string(),
-  days: z.custom<DayItem[][]>(),
-});
-
-type TemplateFormValues = z.infer<typeof templateFormSchema>;
-
-const NEW_TEMPLATE: TemplateFormValues = {
-  title: '',
-  description: '',
-  days: Array.from({ length: daysInWeek }, () => []),
-};
 
 export function TemplateEditorScreen({ route }: StaticScreenProps<{ templateId?: string } | undefined>) {
   const navigation = useNavigation();
@@ -63,13 +56,27 @@ function ExistingTemplateEditor({ templateId }: { templateId: string }) {
 function TemplateForm({ template }: { template?: ProgramTemplate }) {
   const navigation = useNavigation();
   const [templateId] = useState(() => template?.id ?? randomUUID());
-  const { control, handleSubmit, formState } = useForm<TemplateFormValues>({
+  const form = useForm<TemplateFormValues>({
     resolver: zodResolver(templateFormSchema),
-    defaultValues: template ?? NEW_TEMPLATE,
+    defaultValues: createTemplateFormValues(template),
   });
+  const { control, handleSubmit, formState } = form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const save = useSaveProgramTemplate();
   const deletion = useDeleteProgramTemplate();
+  const conflict = useEditConflict({
+    record: template,
+    fetchLatest: () => fetchProgramTemplate(templateId),
+    describeFields: describeTemplateFields,
+    onRebase: rebaseTemplate,
+  });
+
+  function rebaseTemplate(latest: ProgramTemplate): void {
+    const baseDays = createTemplateFormValues(conflict.base).days;
+    const days = mergeTemplateDays(baseDays, form.getValues('days'), latest.days);
+    rebaseForm(form, createTemplateFormValues(latest));
+    form.setValue('days', days, { shouldDirty: true });
+  }
 
   function closeEditor(message: string) {
     showToast(message);
@@ -78,8 +85,11 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
   }
 
   function saveTemplate({ days, ...fields }: TemplateFormValues) {
-    const body = { ...fields, days: days.map((items) => items.map(({ id }) => id)) };
-    save.mutate({ path: { templateId }, body }, { onSuccess: () => closeEditor('Program saved') });
+    const body = { ...fields, days: listContentIds(days), version: conflict.base?.version };
+    save.mutate(
+      { path: { templateId }, body },
+      { onSuccess: () => closeEditor('Program saved'), onError: conflict.handleSaveError },
+    );
   }
 
   async function deleteTemplate() {
@@ -97,7 +107,7 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error ?? deletion.error} />
+          <ErrorBanner error={save.error ?? deletion.error} changes={conflict.changes} />
           <Button label="Save program" isLoading={save.isPending} onPress={handleSubmit(saveTemplate)} />
         </>
       }

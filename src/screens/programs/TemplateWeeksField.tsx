@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button, ChipGroup, requestConfirmation, Row, SectionHeader } from '../../components';
 import { EditableDay, type DayItem } from './EditableDay';
+import { formatTemplateDay } from './templateForm';
 
 const MAX_WEEK_COUNT = 16;
 
@@ -13,8 +14,9 @@ interface TemplateWeeksFieldProps {
 }
 
 export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksFieldProps) {
-  const [weekIndex, setWeekIndex] = useState(0);
+  const [selectedWeekIndex, setWeekIndex] = useState(0);
   const weekCount = days.length / daysInWeek;
+  const weekIndex = Math.min(selectedWeekIndex, weekCount - 1);
   const firstDayIndex = weekIndex * daysInWeek;
   const weekDays = days.slice(firstDayIndex, firstDayIndex + daysInWeek);
 
@@ -34,7 +36,6 @@ export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksField
       }));
     if (!isConfirmed) return;
     onChange([...days.slice(0, firstDayIndex), ...days.slice(firstDayIndex + daysInWeek)]);
-    setWeekIndex(Math.min(weekIndex, weekCount - 2));
   }
 
   const canAddWeek = weekCount < MAX_WEEK_COUNT;
@@ -60,7 +61,7 @@ export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksField
       {weekDays.map((items, index) => (
         <EditableDay
           key={firstDayIndex + index}
-          title={`Week ${weekIndex + 1} · Day ${index + 1}`}
+          title={formatTemplateDay(firstDayIndex + index)}
           items={items}
           onChange={(newItems) =>
             onChange(days.map((other, dayIndex) => (dayIndex === firstDayIndex + index ? newItems : other)))

@@ -1,16 +1,13 @@
 import type { ScheduleDay, ScheduledItem } from '../../api/generated';
 import { Banner, ErrorBanner, ListRow, QueryView, RowGroup, Sheet, showToast, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useLocalToday } from '../../hooks/useLocalToday';
-import { useMoveScheduledItem, useSchedule } from '../../hooks/useSchedule';
-import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
+import { useMoveScheduledItem, useMoveTargets } from '../../hooks/useSchedule';
+import { formatRelativeDay } from '../../utils/dates';
 
 export interface MoveSource {
   item: ScheduledItem;
   date: string;
 }
-
-const DAYS_OFFERED_BEFORE_SOURCE = 3;
 
 export function MoveSheet({ source, onClose }: { source: MoveSource | null; onClose: () => void }) {
   return (
@@ -31,9 +28,7 @@ function describeTargetDay({ items, isPlanned }: ScheduleDay): string {
 
 function TargetDays({ source: { item, date }, onMoved }: { source: MoveSource; onMoved: () => void }) {
   const { id: memberId } = useAccount();
-  const today = useLocalToday();
-  const earliestDate = addDaysToDate(date, -DAYS_OFFERED_BEFORE_SOURCE);
-  const schedule = useSchedule(memberId, earliestDate > today ? earliestDate : today);
+  const targets = useMoveTargets(memberId, { contentId: item.id, fromDate: date });
   const move = useMoveScheduledItem();
 
   function moveTo(toDate: string) {
@@ -49,15 +44,14 @@ function TargetDays({ source: { item, date }, onMoved }: { source: MoveSource; o
     );
   }
 
-  const canReceiveItem = (day: ScheduleDay) => !day.isPaused && !day.items.some(({ id }) => id === item.id);
   return (
     <Stack aria-busy={move.isPending}>
       <ErrorBanner error={move.error} />
-      <QueryView query={schedule}>
+      <QueryView query={targets}>
         {(days) =>
-          days.some(canReceiveItem) ? (
+          days.length > 0 ? (
             <RowGroup variant="plain">
-              {days.filter(canReceiveItem).map((day) => (
+              {days.map((day) => (
                 <ListRow
                   key={day.date}
                   title={formatRelativeDay(day.date)}
@@ -68,7 +62,7 @@ function TargetDays({ source: { item, date }, onMoved }: { source: MoveSource; o
               ))}
             </RowGroup>
           ) : (
-            <Banner message="The days around it are paused or already have this session." />
+            <Banner message="Every day ahead is paused, full or already has this session." />
           )
         }
       </QueryView>

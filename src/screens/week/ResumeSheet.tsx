@@ -1,10 +1,7 @@
 import { Button, ErrorBanner, QueryView, Sheet, showToast, SkeletonCards } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useResumeDays, useSchedule } from '../../hooks/useSchedule';
+import { MAX_RANGE_DAY_COUNT, useResumeDays, useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
-
-/** The longest range that one request can read or resume. */
-const MAX_RANGE_DAY_COUNT = 31;
 
 export function ResumeSheet({ date, onClose }: { date: string | null; onClose: () => void }) {
   return (

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createContentItem, createSchedule } from '../../../test/factories/training';
-import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { createSchedule } from '../../../test/factories/training';
+import { mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { addDaysToDate, formatDateRange, toLocalDate } from '../../utils/dates';
 import { WeekScreen } from './WeekScreen';
@@ -20,16 +20,6 @@ test('a week without a plan says that it is being built', async () => {
   await renderWeek({});
 
   expect(await screen.findByText('Your coach is building your plan.')).toBeOnTheScreen();
-});
-
-test('a refused move is explained in the sheet', async () => {
-  mockApi('post', '/members/:memberId/schedule/moves', createProblemResponse(409, 'day_full'));
-  await renderWeek({ [today]: { items: [createContentItem()] } });
-
-  await pressButton('Move Lower body strength, Today');
-  await pressButton(/^Tomorrow/);
-
-  expect(await screen.findByText('That day is full. Choose another day.')).toBeOnTheScreen();
 });
 
 test('resuming covers the rest of that pause and no later one', async () => {

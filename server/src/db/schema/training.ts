@@ -67,6 +67,10 @@ export const programDays = pgTable(
     isPlanned: boolean().notNull().default(true),
     isPaused: boolean().notNull().default(false),
     pauseReason: pauseReasonEnum(),
+    /** The template that filled the day. Not a foreign key, because the day outlives the template. */
+    templateId: uuid(),
+    /** True when staff set the day's items by hand, until a template replaces them. */
+    isStaffEdited: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.date] }),

@@ -6,19 +6,26 @@ import {
   programTemplateSummarySchema,
   templateApplicationResultSchema,
   templateApplicationSchema,
+  templatePreviewSchema,
+  templateStartSchema,
 } from '../../schemas/programTemplates.js';
 import { ACCESS } from '../../services/access.js';
 import {
-  applyTemplate,
-  applyTemplateToCohort,
   deleteProgramTemplate,
   getProgramTemplate,
   listProgramTemplates,
   saveProgramTemplate,
 } from '../../services/training/programTemplates.js';
+import {
+  applyTemplateToCohort,
+  applyTemplateToMember,
+  previewTemplate,
+  previewTemplateForCohort,
+} from '../../services/training/templateApplications.js';
 import { defineRoute } from '../defineRoute.js';
 
 const templateParamsSchema = z.object({ templateId: idSchema });
+const cohortParamsSchema = z.object({ cohortId: idSchema });
 
 export const programTemplateRoutes = [
   defineRoute({
@@ -61,6 +68,27 @@ export const programTemplateRoutes = [
     handle: ({ context, params }) => deleteProgramTemplate(context, params.templateId),
   }),
   defineRoute({
+    operationId: 'previewTemplateForMember',
+    summary: 'List what applying a template to a member would replace',
+    method: 'get',
+    path: '/members/{memberId}/template-preview',
+    access: ACCESS.planEditor,
+    query: templateStartSchema,
+    response: z.array(templatePreviewSchema),
+    handle: ({ context, member, query }) => previewTemplate(context, [member], query),
+  }),
+  defineRoute({
+    operationId: 'previewTemplateForCohort',
+    summary: 'List what applying a template to a cohort would replace, by member',
+    method: 'get',
+    path: '/cohorts/{cohortId}/template-preview',
+    access: ACCESS.lead,
+    params: cohortParamsSchema,
+    query: templateStartSchema,
+    response: z.array(templatePreviewSchema),
+    handle: ({ context, params, query }) => previewTemplateForCohort(context, params.cohortId, query),
+  }),
+  defineRoute({
     operationId: 'applyTemplateToMember',
     summary: "Fill a member's days from a template",
     method: 'post',
@@ -69,7 +97,7 @@ export const programTemplateRoutes = [
     body: templateApplicationSchema,
     response: templateApplicationResultSchema,
     handle: ({ context, actor, member, body }) =>
-      applyTemplate(context, [member], { ...body, staffId: actor.id }),
+      applyTemplateToMember(context, member.id, { ...body, staffId: actor.id }),
   }),
   defineRoute({
     operationId: 'applyTemplateToCohort',
@@ -77,7 +105,7 @@ export const programTemplateRoutes = [
     method: 'post',
     path: '/cohorts/{cohortId}/template-applications',
     access: ACCESS.lead,
-    params: z.object({ cohortId: idSchema }),
+    params: cohortParamsSchema,
     body: templateApplicationSchema,
     response: templateApplicationResultSchema,
     handle: ({ context, actor, params, body }) =>

@@ -3,10 +3,17 @@ import { createDateRangeSchema, idSchema, localDateSchema } from '../../schemas/
 import { pauseReasonSchema, programDaysInputSchema, scheduleDaySchema } from '../../schemas/training.js';
 import { ACCESS } from '../../services/access.js';
 import { saveProgramDays } from '../../services/training/programEditing.js';
-import { getSchedule, moveScheduledItem, pauseDays, resumeDays } from '../../services/training/schedule.js';
+import {
+  getVersionedSchedule,
+  listMoveTargets,
+  moveScheduledItem,
+  pauseDays,
+  resumeDays,
+} from '../../services/training/schedule.js';
 import { defineRoute } from '../defineRoute.js';
 
 const dateRangeSchema = createDateRangeSchema(31);
+const moveSourceSchema = z.object({ contentId: idSchema, fromDate: localDateSchema });
 
 export const scheduleRoutes = [
   defineRoute({
@@ -17,11 +24,11 @@ export const scheduleRoutes = [
     access: ACCESS.subscriberOrStaff,
     query: dateRangeSchema,
     response: z.array(scheduleDaySchema),
-    handle: ({ context, member, query }) => getSchedule(context, member.id, query),
+    handle: ({ context, member, query }) => getVersionedSchedule(context, member.id, query),
   }),
   defineRoute({
     operationId: 'saveProgramDays',
-    summary: 'Replace the items of the given days, and notify the member once',
+    summary: "Replace the items of days from the member's today on, and notify the member once",
     method: 'patch',
     path: '/members/{memberId}/schedule',
     access: ACCESS.planEditor,
@@ -29,13 +36,23 @@ export const scheduleRoutes = [
     handle: ({ context, actor, member, body }) => saveProgramDays(context, actor.id, member.id, body.days),
   }),
   defineRoute({
+    operationId: 'listMoveTargets',
+    summary: 'List the 7 nearest days that can receive an item',
+    method: 'get',
+    path: '/members/{memberId}/schedule/move-targets',
+    access: ACCESS.subscriber,
+    query: moveSourceSchema,
+    response: z.array(scheduleDaySchema),
+    handle: ({ context, member, query }) => listMoveTargets(context, member, query),
+  }),
+  defineRoute({
     operationId: 'moveScheduledItem',
     summary: 'Move an unfinished item to today or a later day',
     method: 'post',
     path: '/members/{memberId}/schedule/moves',
     access: ACCESS.subscriber,
-    body: z.object({ contentId: idSchema, fromDate: localDateSchema, toDate: localDateSchema }),
-    handle: ({ context, member, body }) => moveScheduledItem(context, member, body),
+    body: moveSourceSchema.extend({ toDate: localDateSchema }),
+    handle: ({ context, member, body }) => moveScheduledItem(context, member.id, body),
   }),
   defineRoute({
     operationId: 'pauseDays',

@@ -1,71 +1,81 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
+import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
+import { takeInsertedValues } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
-import type { LocalDate } from '../../domain/dates.js';
-import { lockMembers } from '../locks.js';
+import { findDateRange, type LocalDate } from '../../domain/dates.js';
+import type { DayPlan, ScheduleDay } from '../../domain/schedule.js';
+import { Problem } from '../../problems/index.js';
+import type { programDaysInputSchema } from '../../schemas/training.js';
+import { assertSubscribed } from '../access.js';
+import { lockMember } from '../locks.js';
+import { getMemberToday } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
+import { assertNoEditConflict, calculateVersion } from '../versions.js';
+import { calculateDayVersion, getSchedule } from './schedule.js';
 
-export interface DayPlan {
-  date: LocalDate;
-  contentIds: string[];
+const UNPLANNED_DAY_VERSION = calculateDayVersion({ isPlanned: false, items: [] });
+
+function isPlannedDay({ templateId, isStaffEdited, items }: DayPlan): boolean {
+  return templateId !== null || isStaffEdited || items.length > 0;
 }
 
-type DayItem = typeof programDayItems.$inferSelect;
-
-/** Creates the missing days. An existing day keeps its pause. */
-export async function markDaysPlanned({ db }: Context, memberId: string, dates: LocalDate[]): Promise<void> {
+/** An existing day keeps its pause. */
+async function writeDays({ db }: Context, memberId: string, days: DayPlan[]): Promise<void> {
+  const dates = days.map(({ date }) => date);
+  const dayRows = days.map((day) => {
+    const { date, templateId, isStaffEdited } = day;
+    return { memberId, date, templateId, isStaffEdited, isPlanned: isPlannedDay(day) };
+  });
+  const itemRows = days.flatMap(({ date, items }) =>
+    items.map(({ id, movedFromDate }, position) => ({
+      memberId,
+      date,
+      contentId: id,
+      position,
+      movedFromDate,
+    })),
+  );
   await db
     .insert(programDays)
-    .values(dates.map((date) => ({ memberId, date })))
-    .onConflictDoUpdate({ target: [programDays.memberId, programDays.date], set: { isPlanned: true } });
-}
-
-function describeItems(items: Pick<DayItem, 'date' | 'position' | 'contentId'>[]): string {
-  return items
-    .map(({ date, position, contentId }) => `${date}:${position}:${contentId}`)
-    .sort()
-    .join();
-}
-
-/**
- * Replaces the items of `days`, and returns whether anything changed. An item that stays on its day
- * keeps its `movedFromDate`.
- */
-async function replaceDays(context: Context, memberId: string, days: DayPlan[]): Promise<boolean> {
-  const { db } = context;
-  const dates = days.map(({ date }) => date);
-  const plannedDayCount = await db.$count(
-    programDays,
-    and(eq(programDays.memberId, memberId), inArray(programDays.date, dates), programDays.isPlanned),
-  );
-  await markDaysPlanned(context, memberId, dates);
-  const oldItems = await db
+    .values(dayRows)
+    .onConflictDoUpdate({
+      target: [programDays.memberId, programDays.date],
+      set: takeInsertedValues(['isPlanned', 'templateId', 'isStaffEdited']),
+    });
+  await db
     .delete(programDayItems)
-    .where(and(eq(programDayItems.memberId, memberId), inArray(programDayItems.date, dates)))
-    .returning();
-  const newItems = days.flatMap(({ date, contentIds }) =>
-    contentIds.map((contentId, position) => {
-      const oldItem = oldItems.find((item) => item.date === date && item.contentId === contentId);
-      return { memberId, date, contentId, position, movedFromDate: oldItem?.movedFromDate };
-    }),
-  );
-  if (newItems.length > 0) await db.insert(programDayItems).values(newItems);
-  return plannedDayCount < dates.length || describeItems(oldItems) !== describeItems(newItems);
+    .where(and(eq(programDayItems.memberId, memberId), inArray(programDayItems.date, dates)));
+  if (itemRows.length > 0) await db.insert(programDayItems).values(itemRows);
+  await db
+    .delete(programDays)
+    .where(and(eq(programDays.memberId, memberId), not(programDays.isPlanned), not(programDays.isPaused)));
 }
 
-/** Saves one member's days and, if that changed anything, tells her once. Call it after `lockMembers`. */
+interface Publication {
+  staffId: string;
+  memberId: string;
+  /** The stored days, read under the member lock. */
+  schedule: ScheduleDay[];
+  days: DayPlan[];
+}
+
+/** Writes `days`, and notifies the member once if their items differ from `schedule`. */
 export async function publishDays(
   context: Context,
-  staffId: string,
-  memberId: string,
-  days: DayPlan[],
+  { staffId, memberId, schedule, days }: Publication,
 ): Promise<void> {
-  if (!(await replaceDays(context, memberId, days))) return;
-  const dates = days.map(({ date }) => date);
-  const from = dates.reduce((earliest, date) => (date < earliest ? date : earliest));
-  const to = dates.reduce((latest, date) => (date > latest ? date : latest));
-  await postPlanUpdate(context, staffId, memberId, { kind: 'program', from, to });
+  if (days.length === 0) return;
+  await writeDays(context, memberId, days);
+  const hasChanges = days.some(
+    (day) =>
+      calculateDayVersion({ ...day, isPlanned: isPlannedDay(day) }) !==
+      calculateDayVersion(getDay(schedule, day.date)),
+  );
+  if (!hasChanges) return;
+  const range = findDateRange(days.map(({ date }) => date));
+  await postPlanUpdate(context, staffId, memberId, { kind: 'program', ...range });
   await notifyUsers(context, [memberId], {
     category: 'plan',
     title: 'Your workouts were updated',
@@ -74,14 +84,67 @@ export async function publishDays(
   });
 }
 
+function getDay(schedule: ScheduleDay[], date: LocalDate): ScheduleDay {
+  const day = schedule.find((other) => other.date === date);
+  if (!day) throw new Error(`schedule does not include date ${date}`);
+  return day;
+}
+
+type DayInput = z.output<typeof programDaysInputSchema>['days'][number];
+
+/** An item that stays on its day keeps its `movedFromDate`. */
+function createDayEdit(stored: ScheduleDay, { contentIds, version = UNPLANNED_DAY_VERSION }: DayInput) {
+  const items = contentIds.map(
+    (id) => stored.items.find((item) => item.id === id) ?? { id, movedFromDate: null },
+  );
+  return {
+    day: { ...stored, isStaffEdited: true, items },
+    removedItems: stored.items.filter(({ id }) => !contentIds.includes(id)),
+    editedVersion: version,
+    storedVersion: calculateDayVersion(stored),
+    submittedVersion: calculateDayVersion({ isPlanned: true, items }),
+  };
+}
+
+type DayEdit = ReturnType<typeof createDayEdit>;
+
+function assertEditable({ day: { date }, removedItems }: DayEdit, today: LocalDate): void {
+  if (date < today)
+    throw new Problem('day_already_passed', `date ${date} is before the member's date ${today}`);
+  const completedItem = removedItems.find(({ isCompleted }) => isCompleted);
+  if (completedItem) throw new Problem('edit_conflict', `item ${completedItem.id} has a log on ${date}`);
+}
+
+/** Removing a moved item edits the day that it was planned for. */
+async function markOriginDaysEdited({ db }: Context, memberId: string, edits: DayEdit[]): Promise<void> {
+  const dates = edits.flatMap(({ removedItems }) => removedItems.flatMap((item) => item.movedFromDate ?? []));
+  if (dates.length === 0) return;
+  await db
+    .update(programDays)
+    .set({ isStaffEdited: true })
+    .where(and(eq(programDays.memberId, memberId), inArray(programDays.date, dates)));
+}
+
 export function saveProgramDays(
   context: Context,
   staffId: string,
   memberId: string,
-  days: DayPlan[],
+  inputs: DayInput[],
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    await lockMembers(transaction, [memberId]);
-    await publishDays(transaction, staffId, memberId, days);
+    const member = await lockMember(transaction, memberId);
+    assertSubscribed(member);
+    const schedule = await getSchedule(transaction, memberId, findDateRange(inputs.map(({ date }) => date)));
+    const edits = inputs.map((input) => createDayEdit(getDay(schedule, input.date), input));
+    // The days are checked as one record, because a move changes two of them.
+    assertNoEditConflict({
+      version: calculateVersion(edits.map(({ editedVersion }) => editedVersion)),
+      stored: edits.map(({ storedVersion }) => storedVersion),
+      submitted: edits.map(({ submittedVersion }) => submittedVersion),
+    });
+    const changes = edits.filter(({ storedVersion, submittedVersion }) => storedVersion !== submittedVersion);
+    for (const edit of changes) assertEditable(edit, getMemberToday(transaction, member));
+    await publishDays(transaction, { staffId, memberId, schedule, days: changes.map(({ day }) => day) });
+    await markOriginDaysEdited(transaction, memberId, changes);
   });
 }

@@ -1,21 +1,32 @@
 import { format, parseISO } from 'date-fns';
-import { and, between, eq, not } from 'drizzle-orm';
+import { and, between, eq, max, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
-import { countDaysBetween, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
-import { MAX_ITEMS_PER_DAY, type PauseReason } from '../../domain/training.js';
+import {
+  addLocalDays,
+  countDaysBetween,
+  type DateRange,
+  listDates,
+  type LocalDate,
+} from '../../domain/dates.js';
+import { findMoveRefusal, MAX_DAYS_AHEAD, MAX_DAYS_BACK, selectMoveTargets } from '../../domain/schedule.js';
+import type { PauseReason } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
-import { lockMembers } from '../locks.js';
+import { lockMember } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
+import { calculateVersion } from '../versions.js';
 import { listProgramDays } from './programDays.js';
-import { markDaysPlanned } from './programEditing.js';
 import { listWorkoutLogs } from './workoutLogs.js';
 
-/** A member changes her own schedule from this many days back to this many days ahead. */
-const MAX_DAYS_BACK = 7;
-export const MAX_DAYS_AHEAD = 90;
+const UNPLANNED_DAY = {
+  isPlanned: false,
+  isPaused: false,
+  pauseReason: null,
+  templateId: null,
+  isStaffEdited: false,
+};
 
 /** Every date of `range`, planned or not. */
 export async function getSchedule(context: Context, memberId: string, range: DateRange) {
@@ -24,13 +35,22 @@ export async function getSchedule(context: Context, memberId: string, range: Dat
   const logs = await listWorkoutLogs(context, memberId, range);
   return listDates(range).map((date) => {
     const day = days.find((other) => other.date === date);
-    if (!day) return { date, isPlanned: false, isPaused: false, pauseReason: null, items: [] };
+    if (!day) return { ...UNPLANNED_DAY, date, items: [] };
     const completedIds = logs.filter((log) => log.date === date).map(({ contentId }) => contentId);
     return {
       ...day,
       items: day.items.map((item) => ({ ...item, isCompleted: completedIds.includes(item.id) })),
     };
   });
+}
+
+export function calculateDayVersion({ isPlanned, items }: { isPlanned: boolean; items: { id: string }[] }) {
+  return calculateVersion({ isPlanned, contentIds: items.map(({ id }) => id) });
+}
+
+export async function getVersionedSchedule(context: Context, memberId: string, range: DateRange) {
+  const days = await getSchedule(context, memberId, range);
+  return days.map((day) => ({ ...day, version: calculateDayVersion(day) }));
 }
 
 async function getScheduleDay(context: Context, memberId: string, date: LocalDate) {
@@ -53,38 +73,61 @@ interface Move {
   toDate: LocalDate;
 }
 
-export async function moveScheduledItem(
+export async function listMoveTargets(
   context: Context,
   member: Member,
+  { contentId, fromDate }: Omit<Move, 'toDate'>,
+) {
+  assertDateInWindow(context, member, fromDate, MAX_DAYS_BACK);
+  const today = getMemberToday(context, member);
+  const range = { from: today, to: addLocalDays(today, MAX_DAYS_AHEAD) };
+  return selectMoveTargets(await getVersionedSchedule(context, member.id, range), contentId, fromDate);
+}
+
+/** Plans the day if it is unplanned, and returns the position after its last item. */
+async function reservePosition({ db }: Context, memberId: string, date: LocalDate): Promise<number> {
+  await db
+    .insert(programDays)
+    .values({ memberId, date })
+    .onConflictDoUpdate({ target: [programDays.memberId, programDays.date], set: { isPlanned: true } });
+  const { lastPosition } = getFirstRow(
+    await db
+      .select({ lastPosition: max(programDayItems.position) })
+      .from(programDayItems)
+      .where(and(eq(programDayItems.memberId, memberId), eq(programDayItems.date, date))),
+  );
+  return (lastPosition ?? -1) + 1;
+}
+
+/** Succeeds without a change when the item is on `toDate` and not on `fromDate`, as after a lost response. */
+export function moveScheduledItem(
+  context: Context,
+  memberId: string,
   { contentId, fromDate, toDate }: Move,
 ): Promise<void> {
-  assertDateInWindow(context, member, fromDate, MAX_DAYS_BACK);
-  assertDateInWindow(context, member, toDate, 0);
-  await runInTransaction(context, async (transaction) => {
-    await lockMembers(transaction, [member.id]);
-    const source = await getScheduleDay(transaction, member.id, fromDate);
-    const target = await getScheduleDay(transaction, member.id, toDate);
+  return runInTransaction(context, async (transaction) => {
+    const member = await lockMember(transaction, memberId);
+    const source = await getScheduleDay(transaction, memberId, fromDate);
+    const target = await getScheduleDay(transaction, memberId, toDate);
     const item = source.items.find(({ id }) => id === contentId);
+    const refusal = findMoveRefusal(target, contentId);
+    if (!item && refusal === 'item_already_scheduled') return;
+
+    assertDateInWindow(transaction, member, fromDate, MAX_DAYS_BACK);
+    assertDateInWindow(transaction, member, toDate, 0);
     if (!item) throw new Problem('item_not_scheduled', `item ${contentId} is not scheduled on ${fromDate}`);
     if (item.isCompleted)
       throw new Problem('item_already_completed', `item ${contentId} has a log on ${fromDate}`);
-    if (target.items.some(({ id }) => id === contentId))
-      throw new Problem('item_already_scheduled', `item ${contentId} is already scheduled on ${toDate}`);
-    if (target.isPaused) throw new Problem('day_paused', `toDate ${toDate} is paused`);
-    if (target.items.length >= MAX_ITEMS_PER_DAY)
-      throw new Problem(
-        'day_full',
-        `toDate ${toDate} already has MAX_ITEMS_PER_DAY ${MAX_ITEMS_PER_DAY} items`,
-      );
+    if (refusal) throw new Problem(refusal, `toDate ${toDate} cannot receive item ${contentId}`);
 
     const plannedDate = item.movedFromDate ?? fromDate;
-    await markDaysPlanned(transaction, member.id, [toDate]);
+    const position = await reservePosition(transaction, memberId, toDate);
     await transaction.db
       .update(programDayItems)
-      .set({ date: toDate, movedFromDate: plannedDate === toDate ? null : plannedDate })
+      .set({ date: toDate, position, movedFromDate: plannedDate === toDate ? null : plannedDate })
       .where(
         and(
-          eq(programDayItems.memberId, member.id),
+          eq(programDayItems.memberId, memberId),
           eq(programDayItems.date, fromDate),
           eq(programDayItems.contentId, contentId),
         ),
@@ -92,7 +135,7 @@ export async function moveScheduledItem(
   });
 }
 
-/** Tells her coach the dates but not the reason, which may be about her health. */
+/** Notifies the coach of `range` but not of `pauseReason`, which is health data. */
 export async function pauseDays(
   context: Context,
   member: Member,
@@ -104,14 +147,14 @@ export async function pauseDays(
   const pause = { isPaused: true, pauseReason };
   const dateLabels = [...new Set([range.from, range.to])].map((date) => format(parseISO(date), 'MMM d'));
   await runInTransaction(context, async (transaction) => {
-    await lockMembers(transaction, [member.id]);
+    const { coachId } = await lockMember(transaction, member.id);
     const wasPaused = (await getSchedule(transaction, member.id, range)).every(({ isPaused }) => isPaused);
     await transaction.db
       .insert(programDays)
       .values(listDates(range).map((date) => ({ ...pause, memberId: member.id, date, isPlanned: false })))
       .onConflictDoUpdate({ target: [programDays.memberId, programDays.date], set: pause });
-    if (wasPaused || !member.coachId) return;
-    await notifyUsers(transaction, [member.coachId], {
+    if (wasPaused || !coachId) return;
+    await notifyUsers(transaction, [coachId], {
       category: 'member',
       title: `${member.displayName} paused her program`,
       namedUserId: member.id,
@@ -125,7 +168,7 @@ export async function resumeDays(context: Context, member: Member, range: DateRa
   assertDateInWindow(context, member, range.from, MAX_DAYS_BACK);
   const isInRange = and(eq(programDays.memberId, member.id), between(programDays.date, range.from, range.to));
   await runInTransaction(context, async (transaction) => {
-    await lockMembers(transaction, [member.id]);
+    await lockMember(transaction, member.id);
     await transaction.db.delete(programDays).where(and(isInRange, not(programDays.isPlanned)));
     await transaction.db.update(programDays).set({ isPaused: false, pauseReason: null }).where(isInRange);
   });
