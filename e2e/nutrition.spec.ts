@@ -28,7 +28,8 @@ async function createMemberWithEggPlan() {
   for (const { date } of days.slice(0, 3)) {
     await callApi(coach, 'PUT', `${planPath}/draft/${date}/breakfast`, { recipeId, servings: 1 });
   }
-  await callApi(coach, 'POST', `${planPath}/publication`, { from });
+  const { draft } = await callApi(coach, 'GET', planPath);
+  await callApi(coach, 'POST', `${planPath}/publication`, { version: draft.version });
   return { member, range: { from, to: days[2].date } };
 }
 

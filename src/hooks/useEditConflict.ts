@@ -12,7 +12,7 @@ interface EditConflictOptions<Stored> {
   fetchLatest: () => Promise<Stored>;
   describeFields: (record: Stored) => FieldTexts;
   /** Applies `latest` to what the user has not edited. A form calls `rebaseForm`. */
-  onRebase: (latest: Stored) => void;
+  onRebase?: (latest: Stored) => void;
 }
 
 /**
@@ -32,7 +32,7 @@ export function useEditConflict<Stored>({
     onSuccess(latest) {
       setChanges(listFieldChanges(base && describeFields(base), describeFields(latest)));
       setBase(latest);
-      onRebase(latest);
+      onRebase?.(latest);
     },
   });
 

@@ -5,12 +5,14 @@ import type { DaySummary, MealSlot, PlannedMeal } from '../api/generated';
 import {
   getGroceryListOptions,
   getPlannedRecipeOptions,
+  listDaySummariesOptions,
   listRecentFoodsOptions,
   listSwapOptionsOptions,
   listUpcomingRecipesOptions,
   swapMealMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
+import { addDaysToDate } from '../utils/dates';
 import { createUpdatedAt } from '../utils/timestamps';
 import { useAccount } from './useAccount';
 import { saveLog } from './useLogs';
@@ -22,16 +24,21 @@ export interface DayMeal extends PlannedMeal {
 }
 
 const PREFETCH_STALE_TIME_MS = 5 * 60_000;
+const NEXT_MEAL_LOOKAHEAD_DAYS = 14;
 
 /** The day's meals in slot order. An eaten meal is its snapshot, whatever the plan says now. */
 export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'foodLogs'>): DayMeal[] {
   return MEAL_SLOTS.flatMap((slot): DayMeal[] => {
+    const plannedMeal = meals.find((meal) => meal.slot === slot);
     const snapshot = foodLogs.find(({ plannedSlot }) => plannedSlot === slot);
     if (snapshot?.recipeId && snapshot.servings) {
       const { name: title, recipeId, servings } = snapshot;
-      return [{ ...snapshot, slot, title, recipeId, servings, isFlagged: false, isEaten: true }];
+      const recipeRevisionId = plannedMeal?.recipeId === recipeId ? plannedMeal.recipeRevisionId : undefined;
+      return [
+        { ...snapshot, slot, title, recipeId, recipeRevisionId, servings, isFlagged: false, isEaten: true },
+      ];
     }
-    return meals.filter((meal) => meal.slot === slot).map((meal) => ({ ...meal, isEaten: false }));
+    return plannedMeal ? [{ ...plannedMeal, isEaten: false }] : [];
   });
 }
 
@@ -56,14 +63,24 @@ export function useUpcomingRecipes() {
   return useQuery(listUpcomingRecipesOptions({ path: { memberId } }));
 }
 
-/** The recipe of one of her meals. Works offline for the meals ahead. */
-export function usePlannedRecipe(recipeId: string) {
+/** The first day after `date` that has meals, within NEXT_MEAL_LOOKAHEAD_DAYS. */
+export function useNextMealDate(date: string) {
+  const { id: memberId } = useAccount();
+  const query = { from: addDaysToDate(date, 1), to: addDaysToDate(date, NEXT_MEAL_LOOKAHEAD_DAYS) };
+  return useQuery({
+    ...listDaySummariesOptions({ path: { memberId }, query }),
+    select: (days) => days.find(({ meals }) => meals.length > 0)?.date,
+  });
+}
+
+/** The recipe as it was when the meal was planned. Works offline for the meals ahead. */
+export function usePlannedRecipe({ recipeId, recipeRevisionId: revisionId }: PlannedMeal) {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
   const { queryKey: upcomingKey } = listUpcomingRecipesOptions({ path: { memberId } });
   return useQuery({
-    ...getPlannedRecipeOptions({ path: { memberId, recipeId } }),
-    initialData: () => queryClient.getQueryData(upcomingKey)?.find(({ id }) => id === recipeId),
+    ...getPlannedRecipeOptions({ path: { memberId, recipeId }, query: { revisionId } }),
+    initialData: () => queryClient.getQueryData(upcomingKey)?.find(({ id }) => id === revisionId),
     initialDataUpdatedAt: () => queryClient.getQueryState(upcomingKey)?.dataUpdatedAt,
   });
 }
@@ -78,13 +95,16 @@ export function useSwapMeal() {
   return useMutation({
     ...swapMealMutation(),
     onSuccess: (_meal, { path }) => {
-      // No screen need be observing her recipes, and the new one must be cached for offline use.
+      // No screen need be observing the recipes, and the new one must be cached for offline use.
       void queryClient.prefetchQuery({
         ...listUpcomingRecipesOptions({ path: { memberId: path.memberId } }),
         staleTime: 0,
       });
       return invalidateOperations(queryClient, ['getTodaySummary', 'listDaySummaries', 'getGroceryList']);
     },
+    // A refusal means that the meal or its options are out of date.
+    onError: () =>
+      void invalidateOperations(queryClient, ['getTodaySummary', 'listDaySummaries', 'listSwapOptions']),
   });
 }
 

@@ -1,3 +1,5 @@
+import { differenceInCalendarDays } from 'date-fns';
+
 import type { FoodLog, GroceryList, MealPlanWeek, PlannedMeal, Recipe } from '../../src/api/generated';
 import { listDates, toLocalDate } from '../../src/utils/dates';
 import { mockApi } from '../mockApi';
@@ -10,6 +12,7 @@ export function createPlannedMeal(overrides: Partial<PlannedMeal> = {}): Planned
     date: toLocalDate(),
     slot: 'lunch',
     recipeId: 'recipe-1',
+    recipeRevisionId: 'revision-1',
     title: 'Lemon chicken rice bowl',
     servings: 1,
     ...LUNCH_MACROS,
@@ -79,22 +82,31 @@ export function createMealPlanWeek(dayOverrides: Partial<MealPlanWeek['days'][nu
   const days = listDates(today, 7).map((date) => ({
     date,
     target: createDaySummary().target,
-    meals: [{ ...createPlannedMeal({ date }), isEaten: false }],
+    meals: [{ ...createPlannedMeal({ date }), isEaten: false, isArchived: false, version: 'meal-version-1' }],
     totals: { kcal: 520, ...LUNCH_MACROS },
     misses: [],
     hasDraft: true,
     ...dayOverrides,
   }));
-  return { from: today, to: days[6].date, today, days };
+  const range = { from: today, to: days[6].date };
+  const changes = days
+    .filter(({ hasDraft }) => hasDraft)
+    .flatMap(({ meals }) =>
+      meals.map((meal) => ({ date: meal.date, slot: meal.slot, meal, replacedSwapTitle: null })),
+    );
+  const draft = changes.length > 0 ? { ...range, version: 'draft-version-1', changes } : null;
+  return { ...range, today, days, draft };
 }
 
-/** Answers each request for one day with the `meals` and `foodLogs` of that date. */
+/** Answers each request for days with the `meals` and `foodLogs` of each date in its range. */
 export function mockDays({ meals = [], foodLogs = [] }: { meals?: PlannedMeal[]; foodLogs?: FoodLog[] }) {
-  return mockApi('get', '/members/:memberId/days', ({ query: { from } }) => [
-    createDaySummary({
-      date: from,
-      meals: meals.filter(({ date }) => date === from),
-      foodLogs: foodLogs.filter(({ date }) => date === from),
-    }),
-  ]);
+  return mockApi('get', '/members/:memberId/days', ({ query: { from, to } }) =>
+    listDates(from, differenceInCalendarDays(to, from) + 1).map((date) =>
+      createDaySummary({
+        date,
+        meals: meals.filter((meal) => meal.date === date),
+        foodLogs: foodLogs.filter((log) => log.date === date),
+      }),
+    ),
+  );
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { subDays, subHours } from 'date-fns';
-import { foodLogs, mealPlanEntries } from '../../src/db/schema/nutrition.js';
+import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { generateMealPlan, type PlannedMeal } from '../../src/domain/mealPlanGenerator.js';
 import { findTargetForDate, listMacroTargets } from '../../src/services/coaching/macroTargets.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
+import { upsertMealEntries } from '../../src/services/nutrition/mealEntries.js';
 import {
   listActiveRecipes,
   loadStarterRecipes,
@@ -31,7 +32,7 @@ async function planHistory(context: DevContext, member: DemoMember, library: Rec
   const today = getMemberToday(context, member);
   const restrictions = await getIntake(context, member.id);
   const targets = await listMacroTargets(context, member.id);
-  const meals: (PlannedMeal & { date: LocalDate })[] = [];
+  const meals: (PlannedMeal<Recipe> & { date: LocalDate })[] = [];
   for (let from = addLocalDays(today, -DEMO_HISTORY_DAYS); from <= today; from = addLocalDays(from, 7)) {
     const dates = listDates({ from, to: addLocalDays(from, 6) });
     const week = generateMealPlan({
@@ -46,16 +47,16 @@ async function planHistory(context: DevContext, member: DemoMember, library: Rec
   }
   return meals.map((meal) => ({
     ...meal,
-    memberId: member.id,
     recipeId: meal.recipe.id,
     plannedKcal: meal.kcal,
+    previousRecipeId: null,
   }));
 }
 
 async function seedMember(context: DevContext, member: DemoMember, library: Recipe[]): Promise<void> {
   const meals = await planHistory(context, member, library);
   if (meals.length === 0) return;
-  await context.db.insert(mealPlanEntries).values(meals);
+  await upsertMealEntries(context, member.id, meals);
 
   const today = getMemberToday(context, member);
   const loggedDates = listLoggedDates(context, member);

@@ -11,10 +11,10 @@ import {
 } from './portions.js';
 import { normalizeIngredientName } from './recipeIngredients.js';
 
-export interface MealPlanRequest {
+export interface MealPlanRequest<Recipe = PlannableRecipe> {
   /** One target for each day to plan. */
   dailyTargets: readonly NutrientTotals[];
-  recipes: readonly PlannableRecipe[];
+  recipes: readonly Recipe[];
   restrictions: DietaryRestrictions;
   /** Recipes of the previous plan or draft, which the new one avoids where the targets allow. */
   recentRecipeIds?: ReadonlySet<string>;
@@ -27,17 +27,17 @@ interface EatenMeal extends Macros {
   recipeId: string;
 }
 
-export interface PlannedMeal extends Portion {
+export interface PlannedMeal<Recipe = PlannableRecipe> extends Portion<Recipe> {
   slot: MealSlot;
 }
 
-interface Candidate {
-  meal: PlannedMeal;
+interface Candidate<Recipe> {
+  meal: PlannedMeal<Recipe>;
   penalty: number;
 }
 
-interface PartialDay extends NutrientTotals {
-  meals: PlannedMeal[];
+interface PartialDay<Recipe> extends NutrientTotals {
+  meals: PlannedMeal<Recipe>[];
   penalty: number;
 }
 
@@ -48,7 +48,7 @@ export const SLOT_KCAL_SHARES: Record<MealSlot, number> = {
   snack: 0.13,
 };
 
-const MAX_USES_PER_WEEK = 3;
+export const MAX_USES_PER_WEEK = 3;
 /** A meal may differ from its slot's share of the day's calories by this fraction. */
 const SLOT_KCAL_TOLERANCE = 0.3;
 const BEAM_WIDTH = 12;
@@ -68,7 +68,12 @@ function calculateMacroCost(difference: number, allowedDifference: number): numb
 }
 
 /** The cost of `day` plus `meal` against the fraction `share` of `target`. */
-function calculateTargetCost(day: PartialDay, meal: PlannedMeal, target: NutrientTotals, share: number) {
+function calculateTargetCost(
+  day: NutrientTotals,
+  meal: NutrientTotals,
+  target: NutrientTotals,
+  share: number,
+) {
   const { kcal, proteinG, carbsG, fatG } = target;
   const kcalDeviation = (day.kcal + meal.kcal - kcal * share) / (kcal * TOLERANCES.kcal);
   return (
@@ -79,7 +84,7 @@ function calculateTargetCost(day: PartialDay, meal: PlannedMeal, target: Nutrien
   );
 }
 
-function addMeal(day: PartialDay, { meal, penalty }: Candidate): PartialDay {
+function addMeal<Recipe>(day: PartialDay<Recipe>, { meal, penalty }: Candidate<Recipe>): PartialDay<Recipe> {
   return {
     meals: [...day.meals, meal],
     penalty: day.penalty + penalty,
@@ -90,7 +95,7 @@ function addMeal(day: PartialDay, { meal, penalty }: Candidate): PartialDay {
   };
 }
 
-function listSlotPortions(recipe: PlannableRecipe, slotKcal: number): Portion[] {
+function listSlotPortions<Recipe extends Macros>(recipe: Recipe, slotKcal: number): Portion<Recipe>[] {
   const portions = listPortions(recipe);
   const closestPortion = findClosestPortion(portions, slotKcal);
   return portions.filter(
@@ -100,13 +105,15 @@ function listSlotPortions(recipe: PlannableRecipe, slotKcal: number): Portion[] 
 }
 
 /** Beam search: fills one slot at a time and keeps the BEAM_WIDTH partial days of lowest cost. */
-function planDay(
+function planDay<Recipe extends PlannableRecipe>(
   target: NutrientTotals,
   eatenMeals: readonly EatenMeal[],
-  penalties: Map<PlannableRecipe, number>,
-): PlannedMeal[] {
+  penalties: Map<Recipe, number>,
+): PlannedMeal<Recipe>[] {
   const eatenMacros = sumMacros(eatenMeals);
-  let beam: PartialDay[] = [{ ...eatenMacros, kcal: calculateKcal(eatenMacros), meals: [], penalty: 0 }];
+  let beam: PartialDay<Recipe>[] = [
+    { ...eatenMacros, kcal: calculateKcal(eatenMacros), meals: [], penalty: 0 },
+  ];
   let plannedShare = eatenMeals.reduce((share, { slot }) => share + SLOT_KCAL_SHARES[slot], 0);
   for (const slot of MEAL_SLOTS) {
     if (eatenMeals.some((meal) => meal.slot === slot)) continue;
@@ -146,13 +153,15 @@ function listIngredientNames({ ingredients }: PlannableRecipe): string[] {
  * Plans one day for each of `dailyTargets`. The same request always gives the same plan.
  * A slot stays empty when no allowed recipe for it has uses left.
  */
-export function generateMealPlan(request: MealPlanRequest): PlannedMeal[][] {
+export function generateMealPlan<Recipe extends PlannableRecipe>(
+  request: MealPlanRequest<Recipe>,
+): PlannedMeal<Recipe>[][] {
   const { dailyTargets, dailyEatenMeals = [], recentRecipeIds } = request;
   const allowedRecipes = request.recipes
     .filter((recipe) => isRecipeAllowed(recipe, request.restrictions))
     .sort((left, right) => left.title.localeCompare(right.title) || left.id.localeCompare(right.id));
 
-  const days: PlannedMeal[][] = [];
+  const days: PlannedMeal<Recipe>[][] = [];
   for (const [dayIndex, target] of dailyTargets.entries()) {
     const eatenMeals = dailyEatenMeals[dayIndex] ?? [];
     const plannedRecipes = days.flat().map(({ recipe }) => recipe);
@@ -162,7 +171,7 @@ export function generateMealPlan(request: MealPlanRequest): PlannedMeal[][] {
     ];
     const usedIngredientNames = new Set(plannedRecipes.flatMap(listIngredientNames));
 
-    const penalties = new Map<PlannableRecipe, number>();
+    const penalties = new Map<Recipe, number>();
     for (const recipe of allowedRecipes) {
       const useCount = usedIds.filter((id) => id === recipe.id).length;
       if (useCount >= MAX_USES_PER_WEEK || eatenMeals.some(({ recipeId }) => recipeId === recipe.id))

@@ -3,6 +3,8 @@ import { isRecipeAllowed, type DietaryRestrictions } from './exclusions.js';
 import { calculateKcal, type Macros } from './macros.js';
 import { SLOT_KCAL_SHARES } from './mealPlanGenerator.js';
 import {
+  ALLOWED_SERVINGS,
+  createPortion,
   findClosestPortion,
   listPortions,
   type PlannableRecipe,
@@ -23,6 +25,21 @@ export interface SwappableMeal extends Macros {
 export function calculateSwapRange(plannedKcal: number): { minKcal: number; maxKcal: number } {
   const allowedDeviation = Math.floor((plannedKcal * SWAP_TOLERANCE_PERCENT) / 100);
   return { minKcal: plannedKcal - allowedDeviation, maxKcal: plannedKcal + allowedDeviation };
+}
+
+export function isInSwapRange(kcal: number, plannedKcal: number): boolean {
+  const { minKcal, maxKcal } = calculateSwapRange(plannedKcal);
+  return kcal >= minKcal && kcal <= maxKcal;
+}
+
+/** Keeps `servings` of `recipe` if they are in the swap range; otherwise takes the portion closest to `plannedKcal`. */
+export function refitPortion<Recipe extends Macros>(
+  recipe: Recipe,
+  { servings, plannedKcal }: { servings: number; plannedKcal: number },
+): Portion<Recipe> {
+  const portion = createPortion(recipe, servings);
+  if (isInSwapRange(portion.kcal, plannedKcal)) return portion;
+  return findClosestPortion(listPortions(recipe, ALLOWED_SERVINGS), plannedKcal);
 }
 
 /** The distance between two sets of macros, with each gram weighted by its calories. */
@@ -58,10 +75,9 @@ export function findSwapOptions<Recipe extends PlannableRecipe>(
   recipes: readonly Recipe[],
   restrictions: DietaryRestrictions,
 ): Portion<Recipe>[] {
-  const { minKcal, maxKcal } = calculateSwapRange(meal.plannedKcal);
   return listClosestPortions(
     { slot: meal.slot, macros: meal, recipes, restrictions },
-    ({ recipe, kcal }) => recipe.id !== meal.recipeId && kcal >= minKcal && kcal <= maxKcal,
+    ({ recipe, kcal }) => recipe.id !== meal.recipeId && isInSwapRange(kcal, meal.plannedKcal),
   );
 }
 

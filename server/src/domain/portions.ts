@@ -16,8 +16,10 @@ export interface Portion<Recipe = PlannableRecipe> extends Macros {
 }
 
 export const SERVING_STEP = 0.25;
-const MIN_SERVINGS = 0.5;
-const MAX_SERVINGS = 3;
+/** The servings that a generated draft or a swap may use. */
+const SUGGESTED_SERVINGS = { min: 0.5, max: 3 };
+/** The servings that a coach or a refit may set. */
+export const ALLOWED_SERVINGS = { min: SERVING_STEP, max: 4 };
 
 function roundToTenth(value: number): number {
   return Math.round(value * 10) / 10;
@@ -47,10 +49,13 @@ export function createPortion<Recipe extends Macros>(recipe: Recipe, servings: n
   return { recipe, servings, ...macros, kcal: Math.round(calculateKcal(macros)) };
 }
 
-/** Lists the portions of `recipe` that a draft or swap may use: quarter servings from 0.5 to 3. */
-export function listPortions<Recipe extends Macros>(recipe: Recipe): Portion<Recipe>[] {
+/** Lists the portions of `recipe` in quarter servings from `min` to `max`. */
+export function listPortions<Recipe extends Macros>(
+  recipe: Recipe,
+  { min, max } = SUGGESTED_SERVINGS,
+): Portion<Recipe>[] {
   const portions: Portion<Recipe>[] = [];
-  for (let servings = MIN_SERVINGS; servings <= MAX_SERVINGS; servings += SERVING_STEP) {
+  for (let servings = min; servings <= max; servings += SERVING_STEP) {
     portions.push(createPortion(recipe, servings));
   }
   return portions;

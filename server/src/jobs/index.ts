@@ -15,6 +15,7 @@ import { deleteStoredFilesJob } from '../services/media/deletion.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications.js';
+import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
 import { seatWaitlistJob } from '../services/onboarding/cohorts.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
@@ -33,6 +34,8 @@ export const generalJobs: Job[] = [
   emitPlanUpdateJob,
   extendSessionSeriesJob,
   notifyUnreadMessageJob,
+  refreshMemberMealsJob,
+  refreshRecipeMealsJob,
   remindCheckInsJob,
   remindOfSessionsJob,
   reconcileAllSubscriptionsJob,

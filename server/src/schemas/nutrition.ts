@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MEAL_SLOTS } from '../domain/enums.js';
-import { SERVING_STEP } from '../domain/portions.js';
+import { ALLOWED_SERVINGS, SERVING_STEP } from '../domain/portions.js';
 import { createTextSchema, idSchema, localDateSchema, logFields, timestampSchema } from './common.js';
 
 export const mealSlotSchema = z.enum(MEAL_SLOTS).meta({ id: 'MealSlot' });
@@ -16,7 +16,7 @@ export const macroInputFields = {
 
 export const portionInputSchema = z.object({
   recipeId: idSchema,
-  servings: z.number().min(SERVING_STEP).max(4).multipleOf(SERVING_STEP),
+  servings: z.number().min(ALLOWED_SERVINGS.min).max(ALLOWED_SERVINGS.max).multipleOf(SERVING_STEP),
 });
 
 const foodFields = { name: createTextSchema(1, 200), ...macroInputFields, isDeleted: z.boolean() };
@@ -64,7 +64,8 @@ export const plannedMealSchema = z
     date: z.string(),
     slot: mealSlotSchema,
     ...portionFields,
-    isFlagged: z.boolean().meta({ description: "The recipe conflicts with the member's exclusions." }),
+    recipeRevisionId: z.string().optional().meta({ description: 'Pass it to getPlannedRecipe.' }),
+    isFlagged: z.boolean().meta({ description: "The recipe conflicts with the member's current intake." }),
   })
   .meta({ id: 'PlannedMeal', description: 'Macros describe the whole portion.' });
 

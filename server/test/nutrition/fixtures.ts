@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { TODAY } from '../support/fakeClock.js';
+import { saveIntake } from '../support/intakes.js';
 
 export const TOMORROW = '2027-01-12';
 const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
@@ -30,9 +32,21 @@ export async function createMemberWithTarget({ createCoachedMember, db }, member
 
   const createRecipe = async (overrides = {}) =>
     (await coach.api.put(`/recipes/${randomUUID()}`).send(createRecipeInput(overrides)).expect(200)).body;
-  const draftMeal = (recipe, { date = TODAY, slot = 'lunch', servings = 1 } = {}) =>
-    coach.api.put(`${path}/meal-plan/draft/${date}/${slot}`).send({ recipeId: recipe.id, servings });
-  const publishWeek = () => coach.api.post(`${path}/meal-plan/publication`).send({ from: TODAY });
+  const editRecipe = async (recipe, overrides) => {
+    const { version, title, slots } = (await coach.api.get(`/recipes/${recipe.id}`)).body;
+    const input = createRecipeInput({ version, title, slots, ...overrides });
+    return (await coach.api.put(`/recipes/${recipe.id}`).send(input).expect(200)).body;
+  };
+  const getWeek = async (from = TODAY) => (await coach.api.get(`${path}/meal-plan`).query({ from })).body;
+  const getDraftVersion = async () => (await getWeek()).draft?.version;
+  const getMealVersion = async (date, slot) =>
+    (await getWeek(date)).days[0].meals.find((meal) => meal.slot === slot)?.version;
+  const draftMeal = async (recipe, { date = TODAY, slot = 'lunch', servings = 1 } = {}) =>
+    coach.api
+      .put(`${path}/meal-plan/draft/${date}/${slot}`)
+      .send({ recipeId: recipe.id, servings, version: await getMealVersion(date, slot) });
+  const publishWeek = async () =>
+    coach.api.post(`${path}/meal-plan/publication`).send({ version: await getDraftVersion() });
   const getDay = async (date = TODAY) =>
     (await member.api.get(`${path}/days`).query({ from: date, to: date })).body[0];
 
@@ -41,13 +55,18 @@ export async function createMemberWithTarget({ createCoachedMember, db }, member
     member,
     path,
     createRecipe,
+    editRecipe,
+    getWeek,
+    getDraftVersion,
+    getMealVersion,
     draftMeal,
     publishWeek,
     getDay,
     async publishMeal(recipe, placement = {}) {
-      await draftMeal(recipe, placement).expect(204);
-      await publishWeek().expect(204);
+      expect((await draftMeal(recipe, placement)).status).toBe(204);
+      expect((await publishWeek()).status).toBe(204);
     },
+    updateIntake: (answers) => saveIntake(member, answers),
     markEaten: (recipe, overrides = {}) =>
       member.api.put(`${path}/eaten-meals/${TODAY}/lunch`).send({
         name: recipe.title,

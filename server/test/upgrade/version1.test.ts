@@ -5,7 +5,9 @@ import { callOperation, createSampleRequest } from '../support/operations.js';
 import { startUpgradedServer } from './upgradedServer.js';
 
 /** Version 1 columns that a migration drops or rewrites, by table. A test beside this one covers each. */
-const MIGRATED_COLUMNS = {};
+const MIGRATED_COLUMNS = {
+  meal_plan_entries: ['is_flagged'],
+};
 
 const version1RowsByTable = new Map();
 

@@ -4,6 +4,7 @@ import { Card, EmptyState, QueryView, Screen, SkeletonCards } from '../../compon
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { useCheckIn } from '../../hooks/useCheckIns';
 import { getFirstName } from '../../utils/names';
+import { createMealsPath } from '../meals/mealsPath';
 import { AnswersCard } from './AnswersCard';
 import { ReplyCard } from './ReplyCard';
 import { WeekFiguresCard } from './WeekFiguresCard';
@@ -20,7 +21,10 @@ export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: st
         {(checkIn) => (
           <>
             {checkIn.repliedAt ? (
-              <ReplyCard checkIn={checkIn} onOpenMeals={isEnrolled ? () => linkTo('/meals') : undefined} />
+              <ReplyCard
+                checkIn={checkIn}
+                onOpenMeals={isEnrolled ? (range) => linkTo(createMealsPath(range)) : undefined}
+              />
             ) : (
               <Card>
                 <EmptyState

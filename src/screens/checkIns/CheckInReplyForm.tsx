@@ -68,7 +68,11 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
 
   /** If the request fails, the draft stays unpublished on her Plan tab. */
   function discardMealDraft() {
-    if (draftMeals.data) discardDraft.mutate({ path: { memberId }, query: { from: draftMeals.data.from } });
+    if (draftMeals.data)
+      discardDraft.mutate({
+        path: { memberId },
+        query: { from: draftMeals.data.from, version: draftMeals.data.draft?.version },
+      });
     draftMeals.reset();
   }
 

@@ -18,7 +18,13 @@ function TargetChangeRow({ previous, next }: NonNullable<CheckIn['targetChange']
 }
 
 /** The coach's reply and what it changed. Renders nothing before there is a reply. */
-export function ReplyCard({ checkIn, onOpenMeals }: { checkIn: CheckIn; onOpenMeals?: () => void }) {
+export function ReplyCard({
+  checkIn,
+  onOpenMeals,
+}: {
+  checkIn: CheckIn;
+  onOpenMeals?: (range: NonNullable<CheckIn['mealPlanRange']>) => void;
+}) {
   const { reply, repliedAt, coach, targetChange, mealPlanRange } = checkIn;
   if (!repliedAt) return null;
   const coachName = coach?.displayName ?? 'Your coach';
@@ -47,7 +53,7 @@ export function ReplyCard({ checkIn, onOpenMeals }: { checkIn: CheckIn; onOpenMe
             icon="restaurant"
             title="New meals"
             subtitle={formatDateRange(mealPlanRange.from, mealPlanRange.to)}
-            onPress={onOpenMeals}
+            onPress={onOpenMeals && (() => onOpenMeals(mealPlanRange))}
           />
         )}
       </RowGroup>

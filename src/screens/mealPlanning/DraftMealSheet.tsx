@@ -8,9 +8,12 @@ import { KcalSummary } from '../foodLog/KcalSummary';
 import { SLOT_STYLES } from '../meals/mealLabels';
 import { ServingsField } from '../meals/ServingsField';
 import { TargetComparison } from './TargetComparison';
+import { useSlotConflict } from './useSlotConflict';
 
 interface DraftMealFormProps {
   memberId: string;
+  /** The first day of the week on screen. */
+  from: string;
   day: MealPlanDay;
   meal: MealPlanMeal;
   onClose: () => void;
@@ -18,19 +21,32 @@ interface DraftMealFormProps {
 }
 
 export function DraftMealSheet({ isVisible, ...formProps }: DraftMealFormProps & { isVisible: boolean }) {
-  const { meal, onClose } = formProps;
+  const { day, meal, onClose } = formProps;
+  const { title } = day.meals.find(({ slot }) => slot === meal.slot) ?? meal;
   return (
-    <Sheet title={meal.title} subtitle={SLOT_STYLES[meal.slot].label} isVisible={isVisible} onClose={onClose}>
+    <Sheet title={title} subtitle={SLOT_STYLES[meal.slot].label} isVisible={isVisible} onClose={onClose}>
       <DraftMealForm {...formProps} />
     </Sheet>
   );
 }
 
-function DraftMealForm({ memberId, day, meal, onClose, onChangeRecipe }: DraftMealFormProps) {
-  const [servings, setServings] = useState(meal.servings);
+function DraftMealForm({
+  memberId,
+  from,
+  day,
+  meal: openedMeal,
+  onClose,
+  onChangeRecipe,
+}: DraftMealFormProps) {
+  const [editedServings, setServings] = useState<number>();
   const save = useSaveDraftMeal();
   const remove = useRemoveDraftMeal();
-  const path = { memberId, date: meal.date, slot: meal.slot };
+  const path = { memberId, date: openedMeal.date, slot: openedMeal.slot };
+  const { baseMeal, changes, handleSaveError } = useSlotConflict(path, from);
+  const meal = baseMeal ?? openedMeal;
+  const version = baseMeal?.version;
+  const servings = editedServings ?? meal.servings;
+  const callbacks = { onSuccess: onClose, onError: handleSaveError };
   const macros = scaleMacros(meal, servings / meal.servings);
   const otherMeals = day.meals.filter(({ slot }) => slot !== meal.slot);
 
@@ -49,14 +65,12 @@ function DraftMealForm({ memberId, day, meal, onClose, onChangeRecipe }: DraftMe
         </AppText>
         <TargetComparison macros={sumMacros([...otherMeals, macros])} target={day.target} />
       </Card>
-      <ErrorBanner error={save.error ?? remove.error} />
+      <ErrorBanner error={save.error ?? remove.error} changes={changes} />
       <Button
         label="Save portion"
-        disabled={servings === meal.servings}
+        disabled={servings === baseMeal?.servings}
         isLoading={save.isPending}
-        onPress={() =>
-          save.mutate({ path, body: { recipeId: meal.recipeId, servings } }, { onSuccess: onClose })
-        }
+        onPress={() => save.mutate({ path, body: { recipeId: meal.recipeId, servings, version } }, callbacks)}
       />
       <Button
         label="Choose another recipe"
@@ -69,7 +83,7 @@ function DraftMealForm({ memberId, day, meal, onClose, onChangeRecipe }: DraftMe
         variant="text"
         tone="error"
         isLoading={remove.isPending}
-        onPress={() => remove.mutate({ path }, { onSuccess: onClose })}
+        onPress={() => remove.mutate({ path, query: { version } }, callbacks)}
       />
     </>
   );

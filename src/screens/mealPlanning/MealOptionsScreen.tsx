@@ -6,15 +6,17 @@ import { AppText, EmptyState, ErrorBanner, ListScreen, SearchField } from '../..
 import { useMealOptions, useSaveDraftMeal } from '../../hooks/useMealPlanning';
 import { formatWeekday } from '../../utils/dates';
 import { MealOptionRow } from '../meals/MealOptionRow';
+import { useSlotConflict } from './useSlotConflict';
 
 export function MealOptionsScreen({
   route,
-}: StaticScreenProps<{ memberId: string; date: string; slot: MealSlot }>) {
+}: StaticScreenProps<{ memberId: string; from: string; date: string; slot: MealSlot }>) {
   const navigation = useNavigation();
-  const { memberId, date, slot } = route.params;
+  const { memberId, from, date, slot } = route.params;
   const path = { memberId, date, slot };
   const query = useMealOptions(path);
   const save = useSaveDraftMeal();
+  const { baseMeal, changes, handleSaveError } = useSlotConflict(path, from);
   const [searchText, setSearchText] = useState('');
   const search = searchText.trim().toLowerCase();
   const options = query.data?.filter(({ title, ingredientNames }) =>
@@ -22,7 +24,10 @@ export function MealOptionsScreen({
   );
 
   function chooseOption({ recipeId, servings }: MealOption) {
-    save.mutate({ path, body: { recipeId, servings } }, { onSuccess: () => navigation.goBack() });
+    save.mutate(
+      { path, body: { recipeId, servings, version: baseMeal?.version } },
+      { onSuccess: () => navigation.goBack(), onError: handleSaveError },
+    );
   }
 
   return (
@@ -34,7 +39,7 @@ export function MealOptionsScreen({
       header={
         <>
           <SearchField label="Recipe or ingredient" value={searchText} onChangeText={setSearchText} />
-          <ErrorBanner error={save.error} />
+          <ErrorBanner error={save.error} changes={changes} />
         </>
       }
       listHeader={

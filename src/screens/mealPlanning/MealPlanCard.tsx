@@ -21,7 +21,9 @@ import { useGenerateMealPlan, useMealPlanWeek } from '../../hooks/useMealPlannin
 import { addDaysToDate, formatLongDate, formatWeekday } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { describeMisses, formatDayTotals, getDayStatus } from './dayStatus';
+import { useDraftVersion } from './draftChanges';
 import { ExtendPlanButton } from './ExtendPlanButton';
+import { PlanBanners } from './PlanBanners';
 import { hasDraft, PublishButton } from './PublishButton';
 import { WeekMenu } from './WeekMenu';
 
@@ -34,10 +36,16 @@ interface MealPlanCardProps {
 
 /** The coach's view of one week of a member's meals: draft, review, edit and publish. */
 export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
+  const navigation = useNavigation();
   const [from, setFrom] = useState<string>();
   const query = useMealPlanWeek(memberId, from);
   const week = query.data;
   const shownFrom = from ?? week?.from;
+
+  function openDay(date: string) {
+    const isInWeek = week && date >= week.from && date <= week.to;
+    navigation.navigate('MealPlanDay', { memberId, firstName, from: isInWeek ? week.from : date, date });
+  }
 
   return (
     <Card>
@@ -49,13 +57,17 @@ export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
         <WeekPager from={shownFrom} onShift={(dayCount) => setFrom(addDaysToDate(shownFrom, dayCount))} />
       )}
       {week ? (
-        <WeekOverview
-          key={week.from}
-          memberId={memberId}
-          firstName={firstName}
-          week={week}
-          onShowWeek={setFrom}
-        />
+        <>
+          <PlanBanners firstName={firstName} week={week} onShowWeek={setFrom} onOpenDay={openDay} />
+          <WeekOverview
+            key={week.from}
+            memberId={memberId}
+            firstName={firstName}
+            week={week}
+            onShowWeek={setFrom}
+            onOpenDay={openDay}
+          />
+        </>
       ) : (
         <CardFallback query={query} skeletonHeight={180} />
       )}
@@ -66,20 +78,16 @@ export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
 interface WeekOverviewProps extends MealPlanCardProps {
   week: MealPlanWeek;
   onShowWeek: (from: string) => void;
+  onOpenDay: (date: string) => void;
 }
 
-function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewProps) {
-  const navigation = useNavigation();
+function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: WeekOverviewProps) {
   const generate = useGenerateMealPlan();
+  const { captureVersion, listChanges } = useDraftVersion(week.draft);
   const [isExpanded, setIsExpanded] = useState(false);
   const isEditable = week.from >= week.today;
   const isEmpty = !hasDraft(week) && week.days.every(({ meals }) => meals.length === 0);
   const missedDayCount = week.days.filter(({ misses }) => misses.length > 0).length;
-  const conflictDate = week.days.find(
-    ({ date, meals }) => date >= week.today && meals.some(({ isFlagged }) => isFlagged),
-  )?.date;
-  const openDay = (date: string) =>
-    navigation.navigate('MealPlanDay', { memberId, firstName, from: week.from, date });
 
   async function draftWeek() {
     const isConfirmed =
@@ -89,7 +97,8 @@ function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewPro
         message: 'Your unpublished changes to these days will be replaced.',
         confirmLabel: 'Draft again',
       }));
-    if (isConfirmed) generate.mutate({ path: { memberId }, body: { from: week.from } });
+    if (isConfirmed)
+      generate.mutate({ path: { memberId }, body: { from: week.from, version: captureVersion() } });
   }
 
   if (isEmpty && !isEditable)
@@ -112,30 +121,15 @@ function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewPro
           tone="muted"
           align="center"
         >{`No meals yet. Draft a week to ${firstName}'s targets and exclusions, then adjust it before she sees it.`}</AppText>
-        <ErrorBanner error={generate.error} />
+        <ErrorBanner error={generate.error} changes={listChanges(generate.error)} />
         <Button label="Draft 7 days" icon="sparkles" isLoading={generate.isPending} onPress={draftWeek} />
-        <Button label="Choose meals yourself" variant="text" onPress={() => openDay(week.from)} />
+        <Button label="Choose meals yourself" variant="text" onPress={() => onOpenDay(week.from)} />
       </>
     );
   }
 
   return (
     <>
-      {hasDraft(week) && (
-        <Banner
-          tone="blue"
-          icon="eye-off"
-          title="Draft."
-          message={`${firstName} sees it once you publish.`}
-        />
-      )}
-      {conflictDate && (
-        <Banner
-          tone="error"
-          message="A meal has something she avoids."
-          action={{ label: 'Fix', onPress: () => openDay(conflictDate) }}
-        />
-      )}
       {isEditable && missedDayCount > 0 && (
         <Banner
           message={`${formatCount(missedDayCount, 'day misses', 'days miss')} her targets. Open a day to adjust it.`}
@@ -143,12 +137,14 @@ function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewPro
       )}
       <RowGroup variant="plain">
         {week.days.slice(0, isExpanded ? undefined : COLLAPSED_DAY_COUNT).map((day) => (
-          <DayRow key={day.date} day={day} onPress={() => openDay(day.date)} />
+          <DayRow key={day.date} day={day} today={week.today} onPress={() => onOpenDay(day.date)} />
         ))}
         {!isExpanded && <Button label="Show all 7 days" variant="text" onPress={() => setIsExpanded(true)} />}
       </RowGroup>
-      <ErrorBanner error={generate.error} />
-      <PublishButton memberId={memberId} firstName={firstName} week={week} />
+      <ErrorBanner error={generate.error} changes={listChanges(generate.error)} />
+      {week.draft && (
+        <PublishButton memberId={memberId} firstName={firstName} week={week} draft={week.draft} />
+      )}
       <ExtendPlanButton memberId={memberId} week={week} onShowWeek={onShowWeek} />
       {isEditable && (
         <Button
@@ -164,8 +160,8 @@ function WeekOverview({ memberId, firstName, week, onShowWeek }: WeekOverviewPro
   );
 }
 
-function DayRow({ day, onPress }: { day: MealPlanDay; onPress: () => void }) {
-  const status = getDayStatus(day);
+function DayRow({ day, today, onPress }: { day: MealPlanDay; today: string; onPress: () => void }) {
+  const status = getDayStatus(day, today);
   const title = day.meals.length > 0 ? formatDayTotals(day) : 'No meals';
   const subtitle =
     day.misses.length > 0

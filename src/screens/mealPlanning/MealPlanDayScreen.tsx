@@ -22,9 +22,9 @@ import { formatRelativeDay, listDates } from '../../utils/dates';
 import { formatMacros } from '../../utils/macros';
 import { formatMealSummary, SLOT_STYLES } from '../meals/mealLabels';
 import { CopyDaySheet } from './CopyDaySheet';
-import { describeMisses, getDayStatus } from './dayStatus';
+import { describeMealProblem, describeMisses, getDayStatus } from './dayStatus';
 import { DraftMealSheet } from './DraftMealSheet';
-import { hasDraft, PublishButton } from './PublishButton';
+import { PublishButton } from './PublishButton';
 import { TargetComparison } from './TargetComparison';
 
 type Params = { memberId: string; firstName: string; from: string; date: string };
@@ -48,7 +48,9 @@ export function MealPlanDayScreen({ route }: StaticScreenProps<Params>) {
         />
       }
       footer={
-        week && hasDraft(week) && <PublishButton memberId={memberId} firstName={firstName} week={week} />
+        week?.draft && (
+          <PublishButton memberId={memberId} firstName={firstName} week={week} draft={week.draft} />
+        )
       }
       onRefresh={query.refetch}
     >
@@ -68,10 +70,10 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
   const [editedMeal, setEditedMeal] = useState<MealPlanMeal | null>(null);
   const [openSheet, setOpenSheet] = useState<'meal' | 'copy' | null>(null);
   const isEditable = day.date >= week.today;
-  const status = getDayStatus(day);
+  const status = getDayStatus(day, week.today);
   const closeSheet = () => setOpenSheet(null);
   const chooseRecipe = (slot: MealSlot) =>
-    navigation.navigate('MealOptions', { memberId, date: day.date, slot });
+    navigation.navigate('MealOptions', { memberId, from: week.from, date: day.date, slot });
 
   function editMeal(meal: MealPlanMeal) {
     setEditedMeal(meal);
@@ -94,12 +96,13 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
         <ListRow key={slot} title={`No ${slot} planned`} titleTone="muted" icon={icon} iconTone="muted" />
       );
     }
+    const problem = describeMealProblem(meal);
     return (
       <ListRow
         key={slot}
         title={meal.title}
-        subtitle={`${formatMealSummary(meal)}\n${meal.isFlagged ? 'Has something she avoids' : formatMacros(meal)}`}
-        subtitleTone={meal.isFlagged ? 'error' : 'muted'}
+        subtitle={`${formatMealSummary(meal)}\n${problem ?? formatMacros(meal)}`}
+        subtitleTone={problem ? 'error' : 'muted'}
         icon={icon}
         iconTone={tone}
         trailing={meal.isEaten ? <Chip label="Eaten" tone="primary" /> : undefined}
@@ -135,6 +138,7 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
       {editedMeal && (
         <DraftMealSheet
           memberId={memberId}
+          from={week.from}
           day={day}
           meal={editedMeal}
           isVisible={openSheet === 'meal'}

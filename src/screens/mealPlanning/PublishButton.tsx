@@ -1,35 +1,66 @@
-import type { MealPlanWeek } from '../../api/generated';
-import { Button, ErrorBanner, showToast } from '../../components';
+import { getProblemCode } from '../../api/apiProblem';
+import type { MealPlanDraft, MealPlanWeek } from '../../api/generated';
+import { Button, ErrorBanner, requestConfirmation, showToast } from '../../components';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { usePublishMealPlan } from '../../hooks/useMealPlanning';
+import { formatShortDate } from '../../utils/dates';
+import { formatDraftRange, useDraftVersion } from './draftChanges';
 
 interface PublishButtonProps {
   memberId: string;
   firstName: string;
   week: MealPlanWeek;
+  draft: MealPlanDraft;
 }
 
 export function hasDraft(week: MealPlanWeek): boolean {
   return week.days.some((day) => day.hasDraft);
 }
 
-/** Renders nothing while the week has no draft. */
-export function PublishButton({ memberId, firstName, week }: PublishButtonProps) {
-  const publish = usePublishMealPlan();
-  if (!hasDraft(week)) return null;
+/** The effects of publishing that the week on screen does not show. */
+function listHiddenEffects(week: MealPlanWeek, draft: MealPlanDraft): string[] {
+  const swapNotes = draft.changes.flatMap(({ date, slot, replacedSwapTitle }) =>
+    replacedSwapTitle
+      ? `It replaces ${replacedSwapTitle}, her swap for ${slot} on ${formatShortDate(date)}.`
+      : [],
+  );
+  const isInsideWeek = draft.from >= week.from && draft.to <= week.to;
+  return isInsideWeek
+    ? swapNotes
+    : ['The whole draft is published, including its days outside this week.', ...swapNotes];
+}
 
-  async function publishWeek() {
-    // The refetched week can unmount this button, which would drop a callback passed to `mutate`.
-    const isPublished = await publish.mutateAsync({ path: { memberId }, body: { from: week.from } }).then(
-      () => true,
-      () => false,
-    );
-    if (isPublished) showToast(`Published. ${firstName} has been notified.`);
+export function PublishButton({ memberId, firstName, week, draft }: PublishButtonProps) {
+  const publish = usePublishMealPlan();
+  const { captureVersion, listChanges } = useDraftVersion(draft);
+
+  async function publishDraft() {
+    const hiddenEffects = listHiddenEffects(week, draft);
+    const isConfirmed =
+      hiddenEffects.length === 0 ||
+      (await requestConfirmation({
+        title: `Publish ${formatDraftRange(draft)}?`,
+        message: hiddenEffects.join(' '),
+        confirmLabel: 'Publish',
+      }));
+    if (!isConfirmed) return;
+    // A refetched week without a draft unmounts this button, with its banner and any `mutate` callback.
+    try {
+      await publish.mutateAsync({ path: { memberId }, body: { version: captureVersion() } });
+      showToast(`Published. ${firstName} has been notified.`);
+    } catch (error) {
+      if (getProblemCode(error) === 'meal_plan_unchanged') showErrorToast(error);
+    }
   }
 
   return (
     <>
-      <ErrorBanner error={publish.error} />
-      <Button label={`Publish and notify ${firstName}`} isLoading={publish.isPending} onPress={publishWeek} />
+      <ErrorBanner error={publish.error} changes={listChanges(publish.error)} />
+      <Button
+        label={`Publish and notify ${firstName}`}
+        isLoading={publish.isPending}
+        onPress={publishDraft}
+      />
     </>
   );
 }

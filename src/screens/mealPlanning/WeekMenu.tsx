@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
-import type { MealPlanWeek } from '../../api/generated';
+import type { MealPlanDraft, MealPlanWeek } from '../../api/generated';
 import { ActionSheet, IconButton, requestConfirmation, type MenuAction } from '../../components';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useCopyMealPlanDays, useDiscardMealPlanDraft } from '../../hooks/useMealPlanning';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
-import { hasDraft } from './PublishButton';
+import { showCopyToast } from './CopyDaySheet';
+import { formatDraftRange } from './draftChanges';
 
 interface WeekMenuProps {
   memberId: string;
@@ -18,26 +19,33 @@ export function WeekMenu({ memberId, week, onShowWeek }: WeekMenuProps) {
   const [isOpen, setIsOpen] = useState(false);
   const copyDays = useCopyMealPlanDays();
   const discardDraft = useDiscardMealPlanDraft();
-  const { from, to, today } = week;
+  const { from, to, today, draft } = week;
   const path = { memberId };
   const nextFrom = addDaysToDate(from, 7) > today ? addDaysToDate(from, 7) : today;
   const nextRange = formatDateRange(nextFrom, addDaysToDate(nextFrom, 6));
 
   function copyWeek() {
     copyDays.mutate(
-      { path, body: { source: { from, to }, startDates: [nextFrom] } },
-      { onSuccess: () => onShowWeek(nextFrom), onError: showErrorToast },
+      { path, body: { source: { from, to }, startDates: [nextFrom], version: draft?.version } },
+      {
+        onSuccess({ omittedTitles }) {
+          onShowWeek(nextFrom);
+          showCopyToast(nextRange, omittedTitles);
+        },
+        onError: showErrorToast,
+      },
     );
   }
 
-  async function discardWeek() {
+  async function confirmDiscard(shownDraft: MealPlanDraft) {
     const isConfirmed = await requestConfirmation({
-      title: 'Discard this draft?',
+      title: `Discard the draft for ${formatDraftRange(shownDraft)}?`,
       message: 'Her published meals stay as they are.',
       confirmLabel: 'Discard',
       isDestructive: true,
     });
-    if (isConfirmed) discardDraft.mutate({ path, query: { from } }, { onError: showErrorToast });
+    if (isConfirmed)
+      discardDraft.mutate({ path, query: { version: shownDraft.version } }, { onError: showErrorToast });
   }
 
   const actions: MenuAction[] = [];
@@ -49,8 +57,13 @@ export function WeekMenu({ memberId, week, onShowWeek }: WeekMenuProps) {
       onPress: copyWeek,
     });
   }
-  if (hasDraft(week))
-    actions.push({ label: 'Discard draft', icon: 'trash', isDestructive: true, onPress: discardWeek });
+  if (draft)
+    actions.push({
+      label: 'Discard draft',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: () => confirmDiscard(draft),
+    });
   if (actions.length === 0) return null;
 
   return (

@@ -1,4 +1,4 @@
-import type { MealPlanDay, TargetMiss } from '../../api/generated';
+import type { MealPlanDay, MealPlanMeal, TargetMiss } from '../../api/generated';
 import type { Tone } from '../../theme';
 import { formatKcal } from '../../utils/macros';
 import { formatNumber } from '../../utils/numbers';
@@ -25,9 +25,18 @@ export function describeMisses(misses: TargetMiss[]): string {
     .join(', ');
 }
 
-/** Null for a day with no meals or no target to compare with. */
-export function getDayStatus({ meals, misses, target }: MealPlanDay): { label: string; tone: Tone } | null {
-  if (meals.some(({ isFlagged }) => isFlagged)) return { label: 'Conflict', tone: 'error' };
+/** Why `meal` must be replaced; null when it need not be. */
+export function describeMealProblem({ isFlagged, isArchived }: MealPlanMeal): string | null {
+  if (isFlagged) return 'Has something she avoids';
+  return isArchived ? 'This recipe has been archived' : null;
+}
+
+/** Null for a day with no meals or no target to compare with. A day before `today` has nothing to fix. */
+export function getDayStatus(
+  { date, meals, misses, target }: MealPlanDay,
+  today: string,
+): { label: string; tone: Tone } | null {
+  if (date >= today && meals.some(describeMealProblem)) return { label: 'Conflict', tone: 'error' };
   if (meals.length === 0 || !target) return null;
   return misses.length > 0 ? { label: 'Off target', tone: 'amber' } : { label: 'On target', tone: 'primary' };
 }

@@ -10,11 +10,13 @@ import { formatMealSummary, SLOT_STYLES } from './mealLabels';
 /** The width of a row's icon disc and the gap after it. */
 const TEXT_INDENT = 40 + spacing.md;
 
-export function FlaggedMealBanner() {
-  return (
+export function FlaggedMealBanner({ isPast }: { isPast: boolean }) {
+  return isPast ? (
+    <Banner message="This has something you now avoid." />
+  ) : (
     <Banner
       tone="error"
-      message="This has something you avoid. Skip it, and ask your coach for another meal."
+      message="This has something you avoid. Swap it, or ask your coach for another meal."
     />
   );
 }
@@ -58,7 +60,7 @@ export function MealCard({ meal, onSwap }: { meal: DayMeal; onSwap: () => void }
       </Row>
       {meal.isFlagged && (
         <View style={styles.warning}>
-          <FlaggedMealBanner />
+          <FlaggedMealBanner isPast={date < today} />
         </View>
       )}
     </Card>

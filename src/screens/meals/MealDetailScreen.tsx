@@ -30,7 +30,7 @@ import { SwapSheet } from './SwapSheet';
 export function MealDetailScreen({ route }: StaticScreenProps<{ date: string; slot: MealSlot }>) {
   const query = useDaySummary(route.params.date);
   const meal = query.data && listDayMeals(query.data).find(({ slot }) => slot === route.params.slot);
-  if (meal) return <MealDetail meal={meal} />;
+  if (meal) return <MealDetail meal={meal} onRefreshDay={query.refetch} />;
   return (
     <Screen>
       <QueryView query={query} skeleton={<SkeletonCards heights={[140, 96, 260]} />}>
@@ -40,9 +40,9 @@ export function MealDetailScreen({ route }: StaticScreenProps<{ date: string; sl
   );
 }
 
-function MealDetail({ meal }: { meal: DayMeal }) {
+function MealDetail({ meal, onRefreshDay }: { meal: DayMeal; onRefreshDay: () => Promise<unknown> }) {
   const today = useLocalToday();
-  const recipeQuery = usePlannedRecipe(meal.recipeId);
+  const recipeQuery = usePlannedRecipe(meal);
   const [isSwapping, setIsSwapping] = useState(false);
   const { label, icon } = SLOT_STYLES[meal.slot];
   const prepMinutes = recipeQuery.data?.prepMinutes;
@@ -53,7 +53,7 @@ function MealDetail({ meal }: { meal: DayMeal }) {
         <Button
           label="Swap"
           icon="swap-horizontal"
-          variant="secondary"
+          variant={meal.isFlagged ? 'primary' : 'secondary'}
           style={styles.action}
           onPress={() => setIsSwapping(true)}
         />
@@ -61,7 +61,7 @@ function MealDetail({ meal }: { meal: DayMeal }) {
       {meal.date <= today && (
         <Button
           label={meal.isEaten ? 'Mark as not eaten' : 'Mark as eaten'}
-          variant={meal.isEaten ? 'secondary' : 'primary'}
+          variant={meal.isEaten || meal.isFlagged ? 'secondary' : 'primary'}
           style={styles.action}
           onPress={() => void setMealEaten(meal, !meal.isEaten)}
         />
@@ -70,7 +70,7 @@ function MealDetail({ meal }: { meal: DayMeal }) {
   );
 
   return (
-    <Screen footer={footer} onRefresh={recipeQuery.refetch}>
+    <Screen footer={footer} onRefresh={() => Promise.all([onRefreshDay(), recipeQuery.refetch()])}>
       <CoverArt type="meal" icon={icon} height={140}>
         <Stack gap={2} style={styles.title}>
           <AppText variant="overline">{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
@@ -79,6 +79,7 @@ function MealDetail({ meal }: { meal: DayMeal }) {
           </AppText>
         </Stack>
       </CoverArt>
+      {meal.isFlagged && <FlaggedMealBanner isPast={meal.date < today} />}
       <Card>
         <KcalSummary macros={meal} />
         <Row gap="xs" wrap>
@@ -87,7 +88,6 @@ function MealDetail({ meal }: { meal: DayMeal }) {
           {prepMinutes ? <Chip label={`${prepMinutes} min`} icon="time-outline" /> : null}
         </Row>
       </Card>
-      {meal.isFlagged && <FlaggedMealBanner />}
       <QueryView query={recipeQuery} skeleton={<SkeletonRows />}>
         {(recipe) => <RecipeInstructions recipe={recipe} servings={meal.servings} />}
       </QueryView>

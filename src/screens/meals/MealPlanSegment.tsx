@@ -8,25 +8,37 @@ import { listDayMeals } from '../../hooks/useMeals';
 import { formatKcal, formatMacros, sumMacros } from '../../utils/macros';
 import { DayPicker } from './DayPicker';
 import { MealCard } from './MealCard';
-import { PlanPendingState } from './PlanPendingState';
+import { NoMealsState } from './NoMealsState';
 import { SwapSheet } from './SwapSheet';
-import { useSelectedDate } from './useSelectedDate';
 
-export function MealPlanSegment() {
+interface MealPlanSegmentProps {
+  /** Undefined follows today, across midnight too. */
+  selectedDate: string | undefined;
+  onSelectDate: (date: string | undefined) => void;
+}
+
+export function MealPlanSegment({ selectedDate, onSelectDate }: MealPlanSegmentProps) {
   const today = useLocalToday();
-  const { date, selectDate } = useSelectedDate(today);
+  const date = selectedDate ?? today;
+  const selectDate = (value: string) => onSelectDate(value === today ? undefined : value);
   const query = useDaySummary(date);
   return (
     <Screen onRefresh={query.refetch}>
       <DayPicker date={date} anchorDate={today} onChange={selectDate} />
       <QueryView query={query} skeleton={<SkeletonCards heights={[112, 112, 112, 112]} />}>
-        {(day) => <DayMeals day={day} isPast={date < today} />}
+        {(day) => <DayMeals day={day} isPast={date < today} onSelectDate={selectDate} />}
       </QueryView>
     </Screen>
   );
 }
 
-function DayMeals({ day, isPast }: { day: DaySummary; isPast: boolean }) {
+interface DayMealsProps {
+  day: DaySummary;
+  isPast: boolean;
+  onSelectDate: (date: string) => void;
+}
+
+function DayMeals({ day, isPast, onSelectDate }: DayMealsProps) {
   const [swappedMeal, setSwappedMeal] = useState<PlannedMeal | null>(null);
   const [isSwapping, setIsSwapping] = useState(false);
   const meals = listDayMeals(day);
@@ -40,7 +52,7 @@ function DayMeals({ day, isPast }: { day: DaySummary; isPast: boolean }) {
         message="Anything you logged that day is in your food log."
       />
     ) : (
-      <PlanPendingState message="Your meals for this day will appear here. You can log what you eat in the meantime." />
+      <NoMealsState date={day.date} onSelectDate={onSelectDate} />
     );
   }
 

@@ -1,4 +1,5 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { isMatch } from 'date-fns';
 
 import { ScreenFrame, SegmentedControl } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
@@ -14,16 +15,23 @@ const SECTIONS = [
 
 type Section = (typeof SECTIONS)[number]['value'];
 
-export function MealsScreen({ route }: StaticScreenProps<{ section?: Section } | undefined>) {
+export function MealsScreen({ route }: StaticScreenProps<{ section?: Section; date?: string } | undefined>) {
   const navigation = useNavigation();
   const isEnrolled = useIsEnrolledMember();
   const section = SECTIONS.find(({ value }) => value === route.params?.section)?.value ?? 'plan';
+  const date = route.params?.date;
   if (!isEnrolled) return <FoodLogSegment />;
 
   const selectSection = (value: Section) => navigation.dispatch(CommonActions.setParams({ section: value }));
+  const selectDate = (value?: string) => navigation.dispatch(CommonActions.setParams({ date: value }));
   return (
     <ScreenFrame header={<SegmentedControl options={SECTIONS} value={section} onChange={selectSection} />}>
-      {section === 'plan' && <MealPlanSegment />}
+      {section === 'plan' && (
+        <MealPlanSegment
+          selectedDate={date && isMatch(date, 'yyyy-MM-dd') ? date : undefined}
+          onSelectDate={selectDate}
+        />
+      )}
       {section === 'log' && <FoodLogSegment />}
       {section === 'groceries' && <GroceriesSegment />}
     </ScreenFrame>

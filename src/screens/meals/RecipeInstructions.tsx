@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 
-import type { Recipe } from '../../api/generated';
+import type { PlannedRecipe } from '../../api/generated';
 import { AppText, Card, CardHeader, Row, RowGroup, TextDisc } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatIngredientName, formatRecipeAmount } from '../../utils/ingredientAmounts';
 
 /** The ingredients scaled to `servings`, then the steps. */
-export function RecipeInstructions({ recipe, servings }: { recipe: Recipe; servings: number }) {
+export function RecipeInstructions({ recipe, servings }: { recipe: PlannedRecipe; servings: number }) {
   const { units } = useAccount();
   return (
     <>

@@ -1,16 +1,7 @@
 import { useState } from 'react';
 
 import type { MealOption, PlannedMeal } from '../../api/generated';
-import {
-  AppText,
-  Button,
-  EmptyState,
-  ErrorBanner,
-  QueryView,
-  RowGroup,
-  Sheet,
-  showToast,
-} from '../../components';
+import { AppText, Button, EmptyState, QueryView, RowGroup, Sheet, showToast } from '../../components';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useAccount } from '../../hooks/useAccount';
 import { useSwapMeal, useSwapOptions } from '../../hooks/useMeals';
@@ -58,6 +49,8 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
         onSwapped();
         showToast(`Swapped for ${option.title}`, { onUndo: meal.isFlagged ? undefined : undoSwap });
       },
+      // A toast is in view however far the options are scrolled.
+      onError: showErrorToast,
     });
   }
 
@@ -75,7 +68,6 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
             <AppText variant="caption" tone="muted">
               {`Each fits your plan at ${formatNumber(minKcal)}–${formatNumber(maxKcal)} kcal. Closest macros first.`}
             </AppText>
-            <ErrorBanner error={swap.error} />
             <RowGroup variant="plain">
               {options.slice(0, visibleCount).map((option) => (
                 <MealOptionRow

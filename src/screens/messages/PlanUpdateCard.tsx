@@ -6,27 +6,28 @@ import { Card, ListRow, type IconName } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing, type Tone } from '../../theme';
 import { formatDateRange, formatShortDate } from '../../utils/dates';
+import { createMealsPath } from '../meals/mealsPath';
 
 export const PLAN_UPDATES: Record<
   PlanUpdate['kind'],
-  { title: string; icon: IconName; tone: Tone; memberPath: string }
+  { title: string; icon: IconName; tone: Tone; createMemberPath: (planUpdate: PlanUpdate) => string }
 > = {
-  targets: { title: 'Targets updated', icon: 'pie-chart', tone: 'blue', memberPath: '/today' },
-  meal_plan: { title: 'Meal plan updated', icon: 'restaurant', tone: 'primary', memberPath: '/meals' },
-  program: { title: 'Workouts updated', icon: 'barbell', tone: 'violet', memberPath: '/today' },
+  targets: { title: 'Targets updated', icon: 'pie-chart', tone: 'blue', createMemberPath: () => '/today' },
+  meal_plan: {
+    title: 'Meal plan updated',
+    icon: 'restaurant',
+    tone: 'primary',
+    createMemberPath: createMealsPath,
+  },
+  program: { title: 'Workouts updated', icon: 'barbell', tone: 'violet', createMemberPath: () => '/today' },
 };
 
-export function PlanUpdateCard({
-  planUpdate: { kind, from, to },
-  memberId,
-}: {
-  planUpdate: PlanUpdate;
-  memberId: string;
-}) {
+export function PlanUpdateCard({ planUpdate, memberId }: { planUpdate: PlanUpdate; memberId: string }) {
   const linkTo = useLinkTo();
   const { member } = useAccount();
-  const { title, icon, tone, memberPath } = PLAN_UPDATES[kind];
-  const path = member ? memberPath : `/members/${memberId}?tab=plan`;
+  const { kind, from, to } = planUpdate;
+  const { title, icon, tone, createMemberPath } = PLAN_UPDATES[kind];
+  const path = member ? createMemberPath(planUpdate) : `/members/${memberId}?tab=plan`;
   return (
     <Card style={[styles.card, !member && styles.staffSide]}>
       <ListRow

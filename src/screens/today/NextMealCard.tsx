@@ -3,16 +3,27 @@ import { memo } from 'react';
 
 import type { DaySummary } from '../../api/generated';
 import { ListRow, RowGroup, showToast, Tick } from '../../components';
-import { listDayMeals, setMealEaten } from '../../hooks/useMeals';
+import { listDayMeals, setMealEaten, type DayMeal } from '../../hooks/useMeals';
 import { formatMealSummary, SLOT_STYLES } from '../meals/mealLabels';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
-/** The first planned meal that she has not eaten. Ticking it brings up the one after. */
-export const NextMealCard = memo(function NextMealCard(day: Pick<DaySummary, 'meals' | 'foodLogs'>) {
+function FlaggedMealRow({ meal: { date, slot, title } }: { meal: DayMeal }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={title}
+      subtitle={`${SLOT_STYLES[slot].label} has something you avoid. Tap to swap it.`}
+      subtitleTone="error"
+      icon="alert-circle"
+      iconTone="error"
+      onPress={() => navigation.navigate('MealDetail', { date, slot })}
+    />
+  );
+}
+
+function NextMealRow({ meal }: { meal: DayMeal }) {
   const navigation = useNavigation();
   const guardTap = useDoubleTapGuard();
-  const meal = listDayMeals(day).find(({ isEaten }) => !isEaten);
-  if (!meal) return null;
   const { label, icon, tone } = SLOT_STYLES[meal.slot];
 
   const markEaten = async () => {
@@ -21,19 +32,28 @@ export const NextMealCard = memo(function NextMealCard(day: Pick<DaySummary, 'me
   };
 
   return (
+    <ListRow
+      key={meal.slot}
+      title={meal.title}
+      subtitle={formatMealSummary(meal)}
+      icon={icon}
+      iconTone={tone}
+      control={<Tick label={`${meal.title} eaten`} isChecked={false} onChange={() => guardTap(markEaten)} />}
+      onPress={() => navigation.navigate('MealDetail', { date: meal.date, slot: meal.slot })}
+    />
+  );
+}
+
+/** The next uneaten meal with a tick, below a warning without a tick for the first flagged meal. */
+export const NextMealCard = memo(function NextMealCard(day: Pick<DaySummary, 'meals' | 'foodLogs'>) {
+  const uneatenMeals = listDayMeals(day).filter(({ isEaten }) => !isEaten);
+  const flaggedMeal = uneatenMeals.find(({ isFlagged }) => isFlagged);
+  const nextMeal = uneatenMeals.find(({ isFlagged }) => !isFlagged);
+  if (uneatenMeals.length === 0) return null;
+  return (
     <RowGroup>
-      <ListRow
-        key={meal.slot}
-        title={meal.title}
-        subtitle={meal.isFlagged ? 'Has something you avoid. Tap to swap it.' : formatMealSummary(meal)}
-        subtitleTone={meal.isFlagged ? 'amber' : 'muted'}
-        icon={icon}
-        iconTone={tone}
-        control={
-          <Tick label={`${meal.title} eaten`} isChecked={false} onChange={() => guardTap(markEaten)} />
-        }
-        onPress={() => navigation.navigate('MealDetail', { date: meal.date, slot: meal.slot })}
-      />
+      {flaggedMeal && <FlaggedMealRow meal={flaggedMeal} />}
+      {nextMeal && <NextMealRow meal={nextMeal} />}
     </RowGroup>
   );
 });

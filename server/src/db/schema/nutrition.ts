@@ -43,6 +43,20 @@ export const recipes = pgTable(
   (table) => [uniqueIndex('recipes_title_index').on(sql`lower(${table.title})`)],
 );
 
+/** An immutable copy of a recipe, as it was when a meal was planned with it. */
+export const recipeRevisions = pgTable('recipe_revisions', {
+  id: text().primaryKey(),
+  recipeId: uuid()
+    .notNull()
+    .references(() => recipes.id),
+  title: text().notNull(),
+  prepMinutes: integer(),
+  ingredients: jsonb().$type<RecipeIngredient[]>().notNull(),
+  steps: text().array().notNull(),
+  exclusionTags: exclusionTagEnum().array().notNull(),
+  ...macroColumns(),
+});
+
 const mealKeyColumns = () => ({
   memberId: ownerIdColumn(),
   date: date().notNull(),
@@ -57,11 +71,14 @@ export const mealPlanEntries = pgTable(
     recipeId: uuid()
       .notNull()
       .references(() => recipes.id),
+    recipeRevisionId: text()
+      .notNull()
+      .references(() => recipeRevisions.id),
     servings: doublePrecision().notNull(),
     /** The calories that the coach published. Every swap is measured against it. */
     plannedKcal: integer().notNull(),
-    /** The recipe conflicts with her exclusions, and no allowed recipe could replace it. */
-    isFlagged: boolean().notNull().default(false),
+    /** The recipe that the member's latest swap replaced, which Undo can restore. */
+    previousRecipeId: uuid().references(() => recipes.id),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.date, table.slot] }),
@@ -72,7 +89,15 @@ export const mealPlanEntries = pgTable(
 /** Unpublished changes, visible to staff only. A row without a recipe removes the slot's meal. */
 export const mealPlanDrafts = pgTable(
   'meal_plan_drafts',
-  { ...mealKeyColumns(), recipeId: uuid().references(() => recipes.id), servings: doublePrecision() },
+  {
+    ...mealKeyColumns(),
+    recipeId: uuid().references(() => recipes.id),
+    servings: doublePrecision(),
+    /** The calories of the drafted portion, which a later recipe edit or swap is refitted to. */
+    plannedKcal: integer(),
+    /** The slot's published recipe when the row was written. */
+    baseRecipeId: uuid().references(() => recipes.id),
+  },
   (table) => [
     primaryKey({ columns: [table.memberId, table.date, table.slot] }),
     check('servings_with_recipe', sql`(${table.recipeId} is null) = (${table.servings} is null)`),

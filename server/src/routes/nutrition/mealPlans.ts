@@ -1,20 +1,22 @@
 import { z } from 'zod';
-import { createDateRangeSchema, localDateSchema } from '../../schemas/common.js';
+import { createDateRangeSchema, localDateSchema, versionInputSchema } from '../../schemas/common.js';
 import { mealPlanWeekSchema } from '../../schemas/mealPlans.js';
 import { mealKeySchema, mealOptionSchema, portionInputSchema } from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
+import { editDraft } from '../../services/nutrition/mealDraftChanges.js';
 import {
   copyMealPlanDays,
-  discardDraftWeek,
+  discardDraft,
   draftMealPlanWeek,
   listMealOptions,
   saveDraftMeal,
 } from '../../services/nutrition/mealPlanDrafts.js';
-import { publishMealPlanWeek } from '../../services/nutrition/mealPlanPublishing.js';
-import { getMealPlanWeek } from '../../services/nutrition/mealPlanWeek.js';
+import { publishMealPlan } from '../../services/nutrition/mealPlanPublishing.js';
+import { createWeekRange, getMealPlanWeek } from '../../services/nutrition/mealPlanWeek.js';
 import { defineRoute } from '../defineRoute.js';
 
 const weekStartSchema = z.object({ from: localDateSchema });
+const versionedSchema = z.object({ version: versionInputSchema });
 
 export const mealPlanRoutes = [
   defineRoute({
@@ -33,21 +35,26 @@ export const mealPlanRoutes = [
     method: 'post',
     path: '/members/{memberId}/meal-plan/draft',
     access: ACCESS.planEditor,
-    body: weekStartSchema,
+    body: versionedSchema.extend(weekStartSchema.shape),
     response: mealPlanWeekSchema,
     async handle({ context, member, body }) {
-      await draftMealPlanWeek(context, member, body.from);
+      await editDraft(context, member, body.version, (transaction) =>
+        draftMealPlanWeek(transaction, member, body.from),
+      );
       return getMealPlanWeek(context, member, body.from);
     },
   }),
   defineRoute({
     operationId: 'discardMealPlanDraft',
-    summary: 'Discard the unpublished changes of seven days',
+    summary: 'Discard the draft, or only its seven days from `from`',
     method: 'delete',
     path: '/members/{memberId}/meal-plan/draft',
     access: ACCESS.staff,
-    query: weekStartSchema,
-    handle: ({ context, member, query }) => discardDraftWeek(context, member.id, query.from),
+    query: versionedSchema.extend(weekStartSchema.partial().shape),
+    handle: ({ context, member, query: { version, from } }) =>
+      editDraft(context, member, version, (transaction) =>
+        discardDraft(transaction, member.id, from ? createWeekRange(from) : undefined),
+      ),
   }),
   defineRoute({
     operationId: 'listMealOptions',
@@ -66,9 +73,9 @@ export const mealPlanRoutes = [
     path: '/members/{memberId}/meal-plan/draft/{date}/{slot}',
     access: ACCESS.planEditor,
     params: mealKeySchema,
-    body: portionInputSchema,
-    handle: ({ context, member, params, body }) =>
-      saveDraftMeal(context, member, { ...params, portion: body }),
+    body: versionedSchema.extend(portionInputSchema.shape),
+    handle: ({ context, member, params, body: { version, ...portion } }) =>
+      saveDraftMeal(context, member, { ...params, version, portion }),
   }),
   defineRoute({
     operationId: 'removeDraftMeal',
@@ -77,7 +84,8 @@ export const mealPlanRoutes = [
     path: '/members/{memberId}/meal-plan/draft/{date}/{slot}',
     access: ACCESS.planEditor,
     params: mealKeySchema,
-    handle: ({ context, member, params }) => saveDraftMeal(context, member, params),
+    query: versionedSchema,
+    handle: ({ context, member, params, query }) => saveDraftMeal(context, member, { ...params, ...query }),
   }),
   defineRoute({
     operationId: 'copyMealPlanDays',
@@ -85,16 +93,27 @@ export const mealPlanRoutes = [
     method: 'post',
     path: '/members/{memberId}/meal-plan/copies',
     access: ACCESS.planEditor,
-    body: z.object({ source: createDateRangeSchema(7), startDates: z.array(localDateSchema).min(1).max(7) }),
-    handle: ({ context, member, body }) => copyMealPlanDays(context, member, body.source, body.startDates),
+    body: versionedSchema.extend({
+      source: createDateRangeSchema(7),
+      startDates: z.array(localDateSchema).min(1).max(7),
+    }),
+    response: z.object({
+      omittedTitles: z
+        .array(z.string())
+        .meta({ description: 'Archived or excluded recipes, which were not copied.' }),
+    }),
+    handle: ({ context, member, body }) =>
+      editDraft(context, member, body.version, (transaction) =>
+        copyMealPlanDays(transaction, member, body.source, body.startDates),
+      ),
   }),
   defineRoute({
     operationId: 'publishMealPlan',
-    summary: 'Publish the draft of seven days and notify her once',
+    summary: 'Publish the whole draft and notify the member once',
     method: 'post',
     path: '/members/{memberId}/meal-plan/publication',
     access: ACCESS.planEditor,
-    body: weekStartSchema,
-    handle: ({ context, actor, member, body }) => publishMealPlanWeek(context, actor.id, member, body.from),
+    body: versionedSchema,
+    handle: ({ context, actor, member, body }) => publishMealPlan(context, actor.id, member, body.version),
   }),
 ];

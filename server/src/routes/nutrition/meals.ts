@@ -1,16 +1,15 @@
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
+import { plannedRecipeSchema } from '../../schemas/mealPlans.js';
 import {
   mealKeySchema,
   plannedMealSchema,
   portionInputSchema,
   swapOptionsSchema,
 } from '../../schemas/nutrition.js';
-import { recipeSchema } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
 import { listSwapOptions, swapMeal } from '../../services/nutrition/mealSwaps.js';
-import { getPlannedRecipe, listUpcomingRecipes } from '../../services/nutrition/plannedMeals.js';
-import { presentRecipe } from '../../services/nutrition/recipeLibrary.js';
+import { getPlannedRecipe, listUpcomingRecipes } from '../../services/nutrition/plannedRecipes.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const mealRoutes = [
@@ -20,8 +19,8 @@ export const mealRoutes = [
     method: 'get',
     path: '/members/{memberId}/recipes',
     access: ACCESS.subscriber,
-    response: z.array(recipeSchema),
-    handle: async ({ context, member }) => (await listUpcomingRecipes(context, member)).map(presentRecipe),
+    response: z.array(plannedRecipeSchema),
+    handle: ({ context, member }) => listUpcomingRecipes(context, member),
   }),
   defineRoute({
     operationId: 'getPlannedRecipe',
@@ -30,9 +29,17 @@ export const mealRoutes = [
     path: '/members/{memberId}/recipes/{recipeId}',
     access: ACCESS.history,
     params: z.object({ recipeId: idSchema }),
-    response: recipeSchema,
-    handle: async ({ context, member, params }) =>
-      presentRecipe(await getPlannedRecipe(context, member, params.recipeId)),
+    query: z.object({
+      revisionId: z
+        .string()
+        .min(1)
+        .max(64)
+        .optional()
+        .meta({ description: 'Defaults to the current recipe.' }),
+    }),
+    response: plannedRecipeSchema,
+    handle: ({ context, member, params, query }) =>
+      getPlannedRecipe(context, member, params.recipeId, query.revisionId),
   }),
   defineRoute({
     operationId: 'listSwapOptions',

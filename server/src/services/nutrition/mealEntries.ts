@@ -1,14 +1,16 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
-import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
+import { foodLogs, type mealPlanDrafts, mealPlanEntries } from '../../db/schema/nutrition.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
 import type { DietaryRestrictions } from '../../domain/exclusions.js';
 import { Problem } from '../../problems/index.js';
 import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
+import type { Recipe } from './recipeLibrary.js';
+import { createRecipeRevision, storeRecipeRevisions } from './recipeRevisions.js';
 
 export interface MealKey {
   date: LocalDate;
@@ -20,13 +22,26 @@ export interface PortionInput {
   servings: number;
 }
 
-/** Joins a plan entry to the snapshot that marks it as eaten. */
-export const isEatenSnapshotOfEntry = and(
-  eq(foodLogs.memberId, mealPlanEntries.memberId),
-  eq(foodLogs.date, mealPlanEntries.date),
-  eq(foodLogs.plannedSlot, mealPlanEntries.slot),
-  not(foodLogs.isDeleted),
-);
+export interface MealEntryInput extends MealKey {
+  recipe: Recipe;
+  servings: number;
+  plannedKcal: number;
+  previousRecipeId: string | null;
+}
+
+export function isSameSlot(left: MealKey, right: MealKey): boolean {
+  return left.date === right.date && left.slot === right.slot;
+}
+
+/** Joins a row of `table` to the snapshot that marks its slot as eaten. */
+export function isEatenSnapshotOf(table: typeof mealPlanEntries | typeof mealPlanDrafts) {
+  return and(
+    eq(foodLogs.memberId, table.memberId),
+    eq(foodLogs.date, table.date),
+    eq(foodLogs.plannedSlot, table.slot),
+    not(foodLogs.isDeleted),
+  );
+}
 
 /** Locks the member, so that the returned restrictions hold until `transaction` ends. */
 export async function lockRestrictions(transaction: Context, memberId: string): Promise<DietaryRestrictions> {
@@ -42,16 +57,43 @@ export function assertNotPast(context: Context, member: Member, date: LocalDate)
     throw new Problem('meal_date_past', `date ${date} is before the member's today, ${today}`);
 }
 
+/** Stores each entry with the revision of its `recipe`, so that later recipe edits leave it unchanged. */
 export async function upsertMealEntries(
-  { db }: Context,
-  entries: (typeof mealPlanEntries.$inferSelect)[],
+  context: Context,
+  memberId: string,
+  entries: MealEntryInput[],
 ): Promise<void> {
   if (entries.length === 0) return;
-  await db
+  await storeRecipeRevisions(
+    context,
+    entries.map(({ recipe }) => recipe),
+  );
+  await context.db
     .insert(mealPlanEntries)
-    .values(entries)
+    .values(
+      entries.map(({ recipe, ...entry }) => ({
+        ...entry,
+        memberId,
+        recipeId: recipe.id,
+        recipeRevisionId: createRecipeRevision(recipe).id,
+      })),
+    )
     .onConflictDoUpdate({
       target: [mealPlanEntries.memberId, mealPlanEntries.date, mealPlanEntries.slot],
-      set: takeInsertedValues(['recipeId', 'servings', 'plannedKcal', 'isFlagged']),
+      set: takeInsertedValues([
+        'recipeId',
+        'recipeRevisionId',
+        'servings',
+        'plannedKcal',
+        'previousRecipeId',
+      ]),
     });
+}
+
+export async function deleteMealEntries({ db }: Context, memberId: string, keys: MealKey[]): Promise<void> {
+  if (keys.length === 0) return;
+  const isListedSlot = or(
+    ...keys.map(({ date, slot }) => and(eq(mealPlanEntries.date, date), eq(mealPlanEntries.slot, slot))),
+  );
+  await db.delete(mealPlanEntries).where(and(eq(mealPlanEntries.memberId, memberId), isListedSlot));
 }

@@ -1,44 +1,62 @@
+import { and, between, eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow, takeInsertedValues } from '../../db/queries.js';
 import { mealPlanDrafts } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import { isRecipeAllowed } from '../../domain/exclusions.js';
+import { calculateKcal } from '../../domain/macros.js';
 import { generateMealPlan } from '../../domain/mealPlanGenerator.js';
 import type { NutrientTotals } from '../../domain/mealPlanTolerance.js';
-import { rankMealOptions } from '../../domain/mealSwaps.js';
+import { rankMealOptions, refitPortion } from '../../domain/mealSwaps.js';
+import { createPortion, type Portion } from '../../domain/portions.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';
-import { assertNotPast, lockRestrictions, type MealKey, type PortionInput } from './mealEntries.js';
-import { createWeekRange, isDraftInRange, listMealPlanDays } from './mealPlanWeek.js';
+import { assertNoEditConflict } from '../versions.js';
+import { calculateMealVersion, pickPortionFields } from './mealDraftChanges.js';
+import {
+  assertNotPast,
+  isSameSlot,
+  lockRestrictions,
+  type MealKey,
+  type PortionInput,
+} from './mealEntries.js';
+import { createWeekRange, listMealPlanDays } from './mealPlanWeek.js';
+import { listPlannedMeals } from './plannedMeals.js';
 import { getRecipe, listActiveRecipes, toMealOption } from './recipeLibrary.js';
 
-interface DraftChange extends MealKey {
+type DraftPortion = Portion<{ id: string }>;
+
+interface DraftInput extends MealKey {
   /** Undefined removes the slot's meal. */
-  portion?: PortionInput;
+  portion?: DraftPortion;
 }
 
-async function upsertDrafts({ db }: Context, memberId: string, changes: DraftChange[]): Promise<void> {
-  await db
+async function upsertDrafts(context: Context, memberId: string, inputs: DraftInput[]): Promise<void> {
+  const dates = inputs.map(({ date }) => date).sort();
+  const range = { from: getFirstRow(dates), to: getFirstRow(dates.slice(-1)) };
+  const publishedMeals = await listPlannedMeals(context, memberId, range);
+  await context.db
     .insert(mealPlanDrafts)
     .values(
-      changes.map(({ date, slot, portion }) => ({
+      inputs.map(({ portion, ...key }) => ({
+        ...key,
         memberId,
-        date,
-        slot,
-        recipeId: portion?.recipeId,
+        recipeId: portion?.recipe.id,
         servings: portion?.servings,
+        plannedKcal: portion?.kcal,
+        baseRecipeId: publishedMeals.find((meal) => isSameSlot(meal, key))?.recipeId,
       })),
     )
     .onConflictDoUpdate({
       target: [mealPlanDrafts.memberId, mealPlanDrafts.date, mealPlanDrafts.slot],
-      set: takeInsertedValues(['recipeId', 'servings']),
+      set: takeInsertedValues(['recipeId', 'servings', 'plannedKcal', 'baseRecipeId']),
     });
 }
 
-/** The changes that make `date` hold `meals` and nothing else. */
-function listDayChanges(date: LocalDate, meals: (PortionInput & Pick<MealKey, 'slot'>)[]): DraftChange[] {
+/** The inputs that make `date` hold `meals` and nothing else. */
+function listDayInputs(date: LocalDate, meals: (DraftPortion & Pick<MealKey, 'slot'>)[]): DraftInput[] {
   return MEAL_SLOTS.map((slot) => ({ date, slot, portion: meals.find((meal) => meal.slot === slot) }));
 }
 
@@ -85,13 +103,8 @@ export function draftMealPlanWeek(
         `no active recipe fits the exclusions of member ${member.id}`,
       );
     }
-    const changes = week.flatMap((meals, index) =>
-      listDayChanges(
-        addLocalDays(from, index),
-        meals.map((meal) => ({ ...meal, recipeId: meal.recipe.id })),
-      ),
-    );
-    await upsertDrafts(transaction, member.id, changes);
+    const inputs = week.flatMap((meals, index) => listDayInputs(addLocalDays(from, index), meals));
+    await upsertDrafts(transaction, member.id, inputs);
   });
 }
 
@@ -106,54 +119,94 @@ export async function listMealOptions(context: Context, member: Member, { date, 
   return rankMealOptions({ slot, target, otherMeals }, library, intake).map(toMealOption);
 }
 
-export function saveDraftMeal(context: Context, member: Member, change: DraftChange): Promise<void> {
-  assertNotPast(context, member, change.date);
+interface DraftMealSave extends MealKey {
+  /** The version of the meal that the coach saw in the slot; undefined for an empty slot. */
+  version?: string;
+  /** Undefined removes the slot's meal. */
+  portion?: PortionInput;
+}
+
+export function saveDraftMeal(
+  context: Context,
+  member: Member,
+  { version, portion, ...key }: DraftMealSave,
+): Promise<void> {
+  assertNotPast(context, member, key.date);
   return runInTransaction(context, async (transaction) => {
     const restrictions = await lockRestrictions(transaction, member.id);
-    const { meals } = await getMealPlanDay(transaction, member, change.date);
-    const currentMeal = meals.find(({ slot }) => slot === change.slot);
+    const { meals } = await getMealPlanDay(transaction, member, key.date);
+    const currentMeal = meals.find(({ slot }) => slot === key.slot);
     if (currentMeal?.isEaten) {
-      throw new Problem('meal_already_eaten', `${change.slot} on ${change.date} is marked as eaten`);
+      throw new Problem('meal_already_eaten', `${key.slot} on ${key.date} is marked as eaten`);
     }
-    const recipe = change.portion && (await getRecipe(transaction, change.portion.recipeId));
-    const isAddingArchived = recipe?.isArchived && recipe.id !== currentMeal?.recipeId;
-    if (recipe && (isAddingArchived || !isRecipeAllowed(recipe, restrictions))) {
+    assertNoEditConflict({
+      version: version ?? calculateMealVersion(undefined),
+      stored: pickPortionFields(currentMeal),
+      submitted: pickPortionFields(portion),
+    });
+    if (!portion) return upsertDrafts(transaction, member.id, [key]);
+
+    const recipe = await getRecipe(transaction, portion.recipeId);
+    const isAddingArchived = recipe.isArchived && recipe.id !== currentMeal?.recipeId;
+    if (isAddingArchived || !isRecipeAllowed(recipe, restrictions)) {
       throw new Problem(
         'recipe_not_allowed',
         `recipe ${recipe.id} is archived or excluded for member ${member.id}`,
       );
     }
-    await upsertDrafts(transaction, member.id, [change]);
+    await upsertDrafts(transaction, member.id, [
+      { ...key, portion: createPortion(recipe, portion.servings) },
+    ]);
   });
 }
 
-/** Copies the days of `source` into the draft, once for each date in `startDates`. */
-export function copyMealPlanDays(
-  context: Context,
+/**
+ * Copies the days of `source` into the draft, once for each date in `startDates`. Each meal keeps its
+ * calories. A slot whose recipe is archived or excluded is left empty.
+ */
+export async function copyMealPlanDays(
+  transaction: Context,
   member: Member,
   source: DateRange,
   startDates: LocalDate[],
-): Promise<void> {
-  for (const date of startDates) assertNotPast(context, member, date);
-  return runInTransaction(context, async (transaction) => {
-    await lockRestrictions(transaction, member.id);
-    const sourceDays = await listMealPlanDays(transaction, member, source);
-    if (sourceDays.every(({ meals }) => meals.length === 0)) {
-      throw new Problem('not_found', `no meal is planned in ${source.from}..${source.to}`);
-    }
-    const mealsByDate = new Map(
-      startDates.flatMap((startDate) =>
-        sourceDays.map(({ meals }, index) => [addLocalDays(startDate, index), meals] as const),
-      ),
-    );
-    await upsertDrafts(
-      transaction,
-      member.id,
-      [...mealsByDate].flatMap(([date, meals]) => listDayChanges(date, meals)),
-    );
-  });
+): Promise<{ omittedTitles: string[] }> {
+  for (const date of startDates) assertNotPast(transaction, member, date);
+  const restrictions = await lockRestrictions(transaction, member.id);
+  const sourceDays = await listMealPlanDays(transaction, member, source);
+  if (sourceDays.every(({ meals }) => meals.length === 0)) {
+    throw new Problem('not_found', `no meal is planned in ${source.from}..${source.to}`);
+  }
+  const library = await listActiveRecipes(transaction);
+  const omittedTitles = new Set<string>();
+  const copiedDays = sourceDays.map(({ meals }) =>
+    meals.flatMap((meal) => {
+      const recipe = library.find(({ id }) => id === meal.recipeId);
+      if (recipe && isRecipeAllowed(recipe, restrictions)) {
+        const plannedKcal = Math.round(calculateKcal(meal));
+        return [{ ...refitPortion(recipe, { servings: meal.servings, plannedKcal }), slot: meal.slot }];
+      }
+      omittedTitles.add(meal.title);
+      return [];
+    }),
+  );
+  const mealsByDate = new Map(
+    startDates.flatMap((startDate) =>
+      copiedDays.map((meals, index) => [addLocalDays(startDate, index), meals] as const),
+    ),
+  );
+  await upsertDrafts(
+    transaction,
+    member.id,
+    [...mealsByDate].flatMap(([date, meals]) => listDayInputs(date, meals)),
+  );
+  return { omittedTitles: [...omittedTitles] };
 }
 
-export async function discardDraftWeek({ db }: Context, memberId: string, from: LocalDate): Promise<void> {
-  await db.delete(mealPlanDrafts).where(isDraftInRange(memberId, createWeekRange(from)));
+/** Deletes the draft rows in `range`, or all of them. */
+export async function discardDraft({ db }: Context, memberId: string, range?: DateRange): Promise<void> {
+  await db
+    .delete(mealPlanDrafts)
+    .where(
+      and(eq(mealPlanDrafts.memberId, memberId), range && between(mealPlanDrafts.date, range.from, range.to)),
+    );
 }

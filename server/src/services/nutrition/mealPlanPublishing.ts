@@ -1,64 +1,78 @@
-import { and, eq, or } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
-import { mealPlanEntries } from '../../db/schema/nutrition.js';
-import type { LocalDate } from '../../domain/dates.js';
-import { calculateKcal } from '../../domain/macros.js';
+import type { Context } from '../../context.js';
+import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
+import { lockMembers } from '../locks.js';
 import type { Member } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
-import { lockRestrictions, upsertMealEntries } from './mealEntries.js';
-import { discardDraftWeek } from './mealPlanDrafts.js';
-import { createWeekRange, listMealPlanDays } from './mealPlanWeek.js';
+import { type DraftChange, editDraft, listDraftChanges, presentDraft } from './mealDraftChanges.js';
+import { deleteMealEntries, upsertMealEntries } from './mealEntries.js';
+import { discardDraft } from './mealPlanDrafts.js';
+import { createWeekRange } from './mealPlanWeek.js';
+import { enqueueMealRefresh } from './mealRefresh.js';
+import { createMealsPath, findPlannedRange } from './plannedMeals.js';
 
-/**
- * Moves the draft of the seven days from `from` into her plan, without notifying her. Eaten meals
- * and past days stay as they are.
- */
-export async function applyDraftWeek(transaction: Context, member: Member, from: LocalDate): Promise<void> {
-  await lockRestrictions(transaction, member.id);
-  const days = await listMealPlanDays(transaction, member, createWeekRange(from));
-  const changes = days.flatMap(({ date, draftSlots }) =>
-    draftSlots.map((draftSlot) => ({ date, ...draftSlot })),
-  );
-  if (changes.length === 0) throw new Problem('meal_plan_unchanged', `the week from ${from} has no draft`);
-  const conflict = changes.find(({ meal }) => meal?.isFlagged);
+/** Writes `changes` to the published plan, and returns the range of their dates. */
+async function applyDraftChanges(
+  transaction: Context,
+  member: Member,
+  changes: DraftChange[],
+): Promise<DateRange> {
+  const draft = presentDraft(changes);
+  if (!draft) throw new Problem('meal_plan_unchanged', `member ${member.id} has no draft to publish`);
+  const meals = changes.flatMap(({ meal }) => meal ?? []);
+  const conflict = meals.find(({ isFlagged, isArchived }) => isFlagged || isArchived);
   if (conflict) {
     throw new Problem(
       'meal_plan_conflict',
-      `${conflict.slot} on ${conflict.date} conflicts with the member's exclusions`,
+      `recipe ${conflict.recipeId} for ${conflict.slot} on ${conflict.date} is archived or excluded`,
     );
   }
 
-  const isChangedSlot = or(
-    ...changes.map(({ date, slot }) => and(eq(mealPlanEntries.date, date), eq(mealPlanEntries.slot, slot))),
+  await deleteMealEntries(
+    transaction,
+    member.id,
+    changes.filter(({ meal }) => !meal),
   );
-  await transaction.db
-    .delete(mealPlanEntries)
-    .where(and(eq(mealPlanEntries.memberId, member.id), isChangedSlot));
   await upsertMealEntries(
     transaction,
-    changes
-      .flatMap(({ meal }) => meal ?? [])
-      .map((meal) => ({ ...meal, memberId: member.id, plannedKcal: Math.round(calculateKcal(meal)) })),
+    member.id,
+    meals.map((meal) => ({ ...meal, plannedKcal: meal.kcal, previousRecipeId: null })),
   );
-  await discardDraftWeek(transaction, member.id, from);
+  await enqueueMealRefresh(transaction, member.id);
+  return { from: draft.from, to: draft.to };
 }
 
-export function publishMealPlanWeek(
+/** Publishes the draft's seven days from `from`, without a notification. The rest stays a draft. */
+export async function applyDraftWeek(transaction: Context, member: Member, from: LocalDate): Promise<void> {
+  await lockMembers(transaction, [member.id]);
+  const range = createWeekRange(from);
+  const changes = await listDraftChanges(transaction, member);
+  await applyDraftChanges(
+    transaction,
+    member,
+    changes.filter(({ date }) => date >= range.from && date <= range.to),
+  );
+  await discardDraft(transaction, member.id, range);
+}
+
+/** Publishes the whole draft, which must still be at `version`, and notifies `member` once. */
+export function publishMealPlan(
   context: Context,
   staffId: string,
   member: Member,
-  from: LocalDate,
+  version: string | undefined,
 ): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    await applyDraftWeek(transaction, member, from);
-    await postPlanUpdate(transaction, staffId, member.id, { kind: 'meal_plan', ...createWeekRange(from) });
+  return editDraft(context, member, version, async (transaction) => {
+    const range = await applyDraftChanges(transaction, member, await listDraftChanges(transaction, member));
+    await discardDraft(transaction, member.id);
+    await postPlanUpdate(transaction, staffId, member.id, { kind: 'meal_plan', ...range });
+    const plannedRange = await findPlannedRange(transaction, member.id, range.from);
     await notifyUsers(transaction, [member.id], {
       category: 'plan',
       title: 'Meal plan updated',
-      body: 'Your coach has new meals ready for you.',
-      path: '/meals',
+      body: plannedRange ? 'Your coach has new meals ready for you.' : 'Your coach changed your meals.',
+      path: plannedRange ? createMealsPath(plannedRange.from) : '/meals',
     });
   });
 }

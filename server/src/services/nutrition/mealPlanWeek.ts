@@ -1,90 +1,89 @@
-import { and, between, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { mealPlanDrafts, recipes } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
-import { isRecipeAllowed } from '../../domain/exclusions.js';
 import { calculateKcal, type Macros } from '../../domain/macros.js';
 import { findTargetMisses } from '../../domain/mealPlanTolerance.js';
-import { scaleMacros, sumMacros } from '../../domain/portions.js';
+import { sumMacros } from '../../domain/portions.js';
 import { findTargetForDate, listMacroTargets } from '../coaching/macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';
 import { type FoodLog, listFoodLogs } from './foodLogs.js';
-import type { MealKey, PortionInput } from './mealEntries.js';
+import {
+  calculateMealVersion,
+  type DraftChange,
+  listDraftChanges,
+  presentDraft,
+} from './mealDraftChanges.js';
+import { isSameSlot, type MealKey, type PortionInput } from './mealEntries.js';
 import { listPlannedMeals } from './plannedMeals.js';
 
-interface StaffMeal extends MealKey, PortionInput, Macros {
+interface Meal extends MealKey, PortionInput, Macros {
   title: string;
   isFlagged: boolean;
+}
+
+interface StaffMeal extends Meal {
+  version: string;
   isEaten: boolean;
+  isArchived: boolean;
 }
 
 export function createWeekRange(from: LocalDate): DateRange {
   return { from, to: addLocalDays(from, 6) };
 }
 
-export function isDraftInRange(memberId: string, range: DateRange) {
-  return and(eq(mealPlanDrafts.memberId, memberId), between(mealPlanDrafts.date, range.from, range.to));
+function toStaffMeal(meal: Meal, { isEaten }: { isEaten: boolean }): StaffMeal {
+  return { ...meal, isEaten, isArchived: false, version: calculateMealVersion(meal) };
 }
 
-function toEatenMeals({ plannedSlot, recipeId, servings, ...log }: FoodLog): StaffMeal[] {
+function toEatenMeals({ plannedSlot, recipeId, servings, ...log }: FoodLog): Meal[] {
   if (!plannedSlot || !recipeId || !servings) return [];
-  return [
-    { ...log, slot: plannedSlot, recipeId, servings, title: log.name, isFlagged: false, isEaten: true },
-  ];
+  return [{ ...log, slot: plannedSlot, recipeId, servings, title: log.name, isFlagged: false }];
 }
 
-/** Each slot shows its eaten snapshot, else its draft, else its published meal. Past drafts are ignored. */
-export async function listMealPlanDays(context: Context, member: Member, range: DateRange) {
-  const today = getMemberToday(context, member);
-  const intake = await getIntake(context, member.id);
+/** Each slot shows its eaten snapshot, else its change in `draftChanges`, else its published meal. */
+async function listDaysWithDraft(
+  context: Context,
+  member: Member,
+  range: DateRange,
+  draftChanges: DraftChange[],
+) {
   const targets = await listMacroTargets(context, member.id);
   const publishedMeals = await listPlannedMeals(context, member.id, range);
   const eatenMeals = (await listFoodLogs(context, member.id, range)).flatMap(toEatenMeals);
-  const draftRows = await context.db
-    .select({ draft: mealPlanDrafts, recipe: recipes })
-    .from(mealPlanDrafts)
-    .leftJoin(recipes, eq(recipes.id, mealPlanDrafts.recipeId))
-    .where(isDraftInRange(member.id, range));
 
-  function resolveSlot(key: MealKey): { meal?: StaffMeal; isDraft: boolean } {
-    const hasKey = ({ date, slot }: MealKey) => date === key.date && slot === key.slot;
+  function findMeal(key: MealKey): StaffMeal | null {
+    const hasKey = (other: MealKey) => isSameSlot(other, key);
     const eatenMeal = eatenMeals.find(hasKey);
-    if (eatenMeal) return { meal: eatenMeal, isDraft: false };
-
-    const draftRow = key.date >= today ? draftRows.find(({ draft }) => hasKey(draft)) : undefined;
-    if (!draftRow) {
-      const publishedMeal = publishedMeals.find(hasKey);
-      return { meal: publishedMeal && { ...publishedMeal, isEaten: false }, isDraft: false };
-    }
-    const {
-      recipe,
-      draft: { servings },
-    } = draftRow;
-    if (!recipe || !servings) return { isDraft: true };
-    const portion = { recipeId: recipe.id, title: recipe.title, servings, ...scaleMacros(recipe, servings) };
-    return {
-      meal: { ...key, ...portion, isFlagged: !isRecipeAllowed(recipe, intake), isEaten: false },
-      isDraft: true,
-    };
+    if (eatenMeal) return toStaffMeal(eatenMeal, { isEaten: true });
+    const draftChange = draftChanges.find(hasKey);
+    if (draftChange) return draftChange.meal;
+    const publishedMeal = publishedMeals.find(hasKey);
+    return publishedMeal ? toStaffMeal(publishedMeal, { isEaten: false }) : null;
   }
 
   return listDates(range).map((date) => {
-    const slots = MEAL_SLOTS.map((slot) => ({ slot, ...resolveSlot({ date, slot }) }));
-    const meals = slots.flatMap(({ meal }) => meal ?? []);
+    const meals = MEAL_SLOTS.flatMap((slot) => findMeal({ date, slot }) ?? []);
     const macros = sumMacros(meals);
     const totals = { ...macros, kcal: Math.round(calculateKcal(macros)) };
     const target = findTargetForDate(targets, date);
-    const draftSlots = slots.filter(({ isDraft }) => isDraft);
     const misses = target && meals.length > 0 ? findTargetMisses(totals, target) : [];
-    return { date, target, meals, totals, misses, draftSlots, hasDraft: draftSlots.length > 0 };
+    const hasDraft = draftChanges.some((change) => change.date === date);
+    return { date, target, meals, totals, misses, hasDraft };
   });
 }
 
-/** The seven days from `from`, which defaults to the member's today. */
+/** The days of `range` as staff see them: the draft over the published plan. */
+export async function listMealPlanDays(context: Context, member: Member, range: DateRange) {
+  return listDaysWithDraft(context, member, range, await listDraftChanges(context, member));
+}
+
+/** The seven days from `from`, which defaults to the member's today. Requires an intake. */
 export async function getMealPlanWeek(context: Context, member: Member, from?: LocalDate) {
+  await getIntake(context, member.id);
   const today = getMemberToday(context, member);
   const range = createWeekRange(from ?? today);
-  return { ...range, today, days: await listMealPlanDays(context, member, range) };
+  const draftChanges = await listDraftChanges(context, member);
+  const days = await listDaysWithDraft(context, member, range, draftChanges);
+  return { ...range, today, days, draft: presentDraft(draftChanges) };
 }

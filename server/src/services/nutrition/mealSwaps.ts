@@ -1,72 +1,87 @@
-import { and, eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { getFirstRow } from '../../db/queries.js';
-import { foodLogs, mealPlanEntries, recipes } from '../../db/schema/nutrition.js';
 import { isRecipeAllowed } from '../../domain/exclusions.js';
-import { calculateSwapRange, findSwapOptions } from '../../domain/mealSwaps.js';
-import { createPortion, scaleMacros } from '../../domain/portions.js';
+import { calculateSwapRange, findSwapOptions, isInSwapRange, refitPortion } from '../../domain/mealSwaps.js';
+import { createPortion } from '../../domain/portions.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';
+import { listFoodLogs } from './foodLogs.js';
 import {
   assertNotPast,
-  isEatenSnapshotOfEntry,
   lockRestrictions,
   type MealKey,
   type PortionInput,
   upsertMealEntries,
 } from './mealEntries.js';
-import { listPlannedMeals } from './plannedMeals.js';
-import { getRecipe, listActiveRecipes, toMealOption } from './recipeLibrary.js';
+import { enqueueMealRefresh } from './mealRefresh.js';
+import { listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
+import { getRecipe, listActiveRecipes, type Recipe, toMealOption } from './recipeLibrary.js';
 
-async function getSwappableEntry(context: Context, member: Member, { date, slot }: MealKey) {
+async function getPlannedMeal(
+  context: Context,
+  memberId: string,
+  { date, slot }: MealKey,
+): Promise<PlannedMeal> {
+  const meals = await listPlannedMeals(context, memberId, { from: date, to: date });
+  const meal = meals.find((other) => other.slot === slot);
+  if (!meal) throw new Problem('not_found', `no ${slot} is planned on ${date}`);
+  return meal;
+}
+
+async function getSwappableMeal(context: Context, member: Member, key: MealKey): Promise<PlannedMeal> {
+  const { date, slot } = key;
   assertNotPast(context, member, date);
-  const [row] = await context.db
-    .select({ entry: mealPlanEntries, recipe: recipes, snapshotId: foodLogs.id })
-    .from(mealPlanEntries)
-    .innerJoin(recipes, eq(recipes.id, mealPlanEntries.recipeId))
-    .leftJoin(foodLogs, isEatenSnapshotOfEntry)
-    .where(
-      and(
-        eq(mealPlanEntries.memberId, member.id),
-        eq(mealPlanEntries.date, date),
-        eq(mealPlanEntries.slot, slot),
-      ),
-    );
-  if (!row) throw new Problem('not_found', `no ${slot} is planned on ${date}`);
-  if (row.snapshotId) throw new Problem('meal_already_eaten', `${slot} on ${date} is marked as eaten`);
-  return row;
+  const meal = await getPlannedMeal(context, member.id, key);
+  const logs = await listFoodLogs(context, member.id, { from: date, to: date });
+  if (logs.some(({ plannedSlot }) => plannedSlot === slot)) {
+    throw new Problem('meal_already_eaten', `${slot} on ${date} is marked as eaten`);
+  }
+  return meal;
 }
 
 export async function listSwapOptions(context: Context, member: Member, key: MealKey) {
-  const [{ entry, recipe }, library, intake] = await Promise.all([
-    getSwappableEntry(context, member, key),
+  const [meal, library, intake] = await Promise.all([
+    getSwappableMeal(context, member, key),
     listActiveRecipes(context),
     getIntake(context, member.id),
   ]);
-  const options = findSwapOptions({ ...entry, ...scaleMacros(recipe, entry.servings) }, library, intake);
-  return { ...calculateSwapRange(entry.plannedKcal), options: options.map(toMealOption) };
+  return {
+    ...calculateSwapRange(meal.plannedKcal),
+    options: findSwapOptions(meal, library, intake).map(toMealOption),
+  };
+}
+
+/** A repeated swap or an Undo always fits: it names a recipe that `meal` has or had, which is refitted. */
+function resolveSwapServings(meal: PlannedMeal, recipe: Recipe, servings: number): number {
+  const { plannedKcal, slot } = meal;
+  if (recipe.id === meal.recipeId || recipe.id === meal.previousRecipeId) {
+    return refitPortion(recipe, { servings, plannedKcal }).servings;
+  }
+  if (recipe.isArchived || !recipe.slots.includes(slot)) {
+    throw new Problem('meal_swap_invalid', `recipe ${recipe.id} is archived or not for slot ${slot}`);
+  }
+  const { kcal } = createPortion(recipe, servings);
+  if (!isInSwapRange(kcal, plannedKcal)) {
+    throw new Problem(
+      'meal_swap_invalid',
+      `kcal ${kcal} is outside the swap range of plannedKcal ${plannedKcal}`,
+    );
+  }
+  return servings;
 }
 
 export function swapMeal(context: Context, member: Member, key: MealKey, portion: PortionInput) {
   return runInTransaction(context, async (transaction) => {
     const restrictions = await lockRestrictions(transaction, member.id);
-    const { entry } = await getSwappableEntry(transaction, member, key);
+    const meal = await getSwappableMeal(transaction, member, key);
     const recipe = await getRecipe(transaction, portion.recipeId);
-    if (recipe.isArchived || !recipe.slots.includes(key.slot) || !isRecipeAllowed(recipe, restrictions)) {
-      throw new Problem(
-        'meal_swap_invalid',
-        `recipe ${recipe.id} is archived, excluded or not for slot ${key.slot}`,
-      );
+    if (!isRecipeAllowed(recipe, restrictions)) {
+      throw new Problem('meal_swap_invalid', `recipe ${recipe.id} is excluded for member ${member.id}`);
     }
-    const { kcal } = createPortion(recipe, portion.servings);
-    const { minKcal, maxKcal } = calculateSwapRange(entry.plannedKcal);
-    if (kcal < minKcal || kcal > maxKcal) {
-      throw new Problem('meal_swap_invalid', `kcal ${kcal} is outside ${minKcal}..${maxKcal}`);
-    }
-
-    await upsertMealEntries(transaction, [{ ...entry, ...portion, isFlagged: false }]);
-    const meals = await listPlannedMeals(transaction, member.id, { from: key.date, to: key.date });
-    return getFirstRow(meals.filter(({ slot }) => slot === key.slot));
+    const servings = resolveSwapServings(meal, recipe, portion.servings);
+    const previousRecipeId = recipe.id === meal.recipeId ? meal.previousRecipeId : meal.recipeId;
+    await upsertMealEntries(transaction, member.id, [{ ...meal, recipe, servings, previousRecipeId }]);
+    await enqueueMealRefresh(transaction, member.id);
+    return getPlannedMeal(transaction, member.id, key);
   });
 }

@@ -1,74 +1,58 @@
-import { and, asc, eq, gte, inArray, lte, or } from 'drizzle-orm';
+import { and, asc, eq, gte, max, min } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
-import { foodLogs, mealPlanEntries, recipes } from '../../db/schema/nutrition.js';
+import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
+import { intakes } from '../../db/schema/members.js';
+import { mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
+import { isRecipeAllowed } from '../../domain/exclusions.js';
 import { scaleMacros } from '../../domain/portions.js';
-import { Problem } from '../../problems/index.js';
-import { findLapseDate, getMemberToday, type Member } from '../members.js';
 
 const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
   db
-    .select({
-      entry: mealPlanEntries,
-      recipe: {
-        title: recipes.title,
-        proteinG: recipes.proteinG,
-        carbsG: recipes.carbsG,
-        fatG: recipes.fatG,
-      },
-    })
+    .select({ entry: mealPlanEntries, revision: recipeRevisions, currentRecipe: recipes, intake: intakes })
     .from(mealPlanEntries)
+    .innerJoin(recipeRevisions, eq(recipeRevisions.id, mealPlanEntries.recipeRevisionId))
     .innerJoin(recipes, eq(recipes.id, mealPlanEntries.recipeId))
+    .innerJoin(intakes, eq(intakes.memberId, mealPlanEntries.memberId))
     .where(isInMemberRange(mealPlanEntries))
     .orderBy(asc(mealPlanEntries.date), asc(mealPlanEntries.slot)),
 );
 
-/** The published meals in `range`, with macros for the whole portion. */
+/**
+ * The published meals in `range`. Title, ingredients (for one serving) and macros (for the whole portion)
+ * come from the meal's recipe revision. `isFlagged` is derived on every read: the current intake rules
+ * out that revision or the current recipe.
+ */
 export async function listPlannedMeals({ db }: Context, memberId: string, range: DateRange) {
   const rows = await plannedMealsQuery(db).execute({ memberId, ...range });
-  return rows.map(({ entry, recipe }) => ({
+  return rows.map(({ entry, revision, currentRecipe, intake }) => ({
     ...entry,
-    title: recipe.title,
-    ...scaleMacros(recipe, entry.servings),
+    ...scaleMacros(revision, entry.servings),
+    title: revision.title,
+    ingredients: revision.ingredients,
+    currentRecipe,
+    isFlagged: !isRecipeAllowed(revision, intake) || !isRecipeAllowed(currentRecipe, intake),
   }));
 }
 
-/** Matches the recipes of her published and eaten meals from `from` on, up to the day of a lapse. */
-function isRecipeOfMember({ db }: Context, member: Member, from?: LocalDate) {
-  const lapseDate = findLapseDate(member);
-  const selectRecipeIds = (table: typeof mealPlanEntries | typeof foodLogs) =>
-    db
-      .select({ recipeId: table.recipeId })
-      .from(table)
-      .where(
-        and(
-          eq(table.memberId, member.id),
-          from ? gte(table.date, from) : undefined,
-          lapseDate ? lte(table.date, lapseDate) : undefined,
-        ),
-      );
-  return or(
-    inArray(recipes.id, selectRecipeIds(mealPlanEntries)),
-    inArray(recipes.id, selectRecipeIds(foodLogs)),
+export type PlannedMeal = Awaited<ReturnType<typeof listPlannedMeals>>[number];
+
+/** The first and last date with a published meal, on or after `earliestDate`. */
+export async function findPlannedRange(
+  { db }: Context,
+  memberId: string,
+  earliestDate: LocalDate,
+): Promise<DateRange | null> {
+  const { from, to } = getFirstRow(
+    await db
+      .select({ from: min(mealPlanEntries.date), to: max(mealPlanEntries.date) })
+      .from(mealPlanEntries)
+      .where(and(eq(mealPlanEntries.memberId, memberId), gte(mealPlanEntries.date, earliestDate))),
   );
+  return from && to ? { from, to } : null;
 }
 
-/** The recipes of her meals from today on, which the app caches for offline use. */
-export function listUpcomingRecipes(context: Context, member: Member) {
-  const today = getMemberToday(context, member);
-  return context.db
-    .select()
-    .from(recipes)
-    .where(isRecipeOfMember(context, member, today));
-}
-
-export async function getPlannedRecipe(context: Context, member: Member, recipeId: string) {
-  const [recipe] = await context.db
-    .select()
-    .from(recipes)
-    .where(and(eq(recipes.id, recipeId), isRecipeOfMember(context, member)));
-  if (!recipe)
-    throw new Problem('not_found', `recipe ${recipeId} is not among the meals of member ${member.id}`);
-  return recipe;
+/** The app's path to the meals of `date`. */
+export function createMealsPath(date: LocalDate): string {
+  return `/meals/plan?date=${date}`;
 }

@@ -11,8 +11,9 @@ import { calculateKcal, type Macros } from '../../domain/macros.js';
 import { calculateRecipeMacros, normalizeIngredientName } from '../../domain/recipeIngredients.js';
 import { Problem } from '../../problems/index.js';
 import type { recipeInputSchema } from '../../schemas/recipes.js';
+import { enqueueJob } from '../jobQueue.js';
 import { assertNoEditConflict } from '../versions.js';
-import { resolveMealConflicts } from './mealConflicts.js';
+import { refreshRecipeMealsJob } from './mealRefresh.js';
 import { getRecipe, pickEditableFields, type Recipe } from './recipeLibrary.js';
 
 type RecipeInput = z.output<typeof recipeInputSchema>;
@@ -78,7 +79,7 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
         .values({ ...values, id: recipeId })
         .onConflictDoUpdate({ target: recipes.id, set: values })
         .returning();
-      await resolveMealConflicts(transaction, { recipeId });
+      if (stored) await enqueueJob(transaction, refreshRecipeMealsJob, { recipeId });
       return getFirstRow(rows);
     });
   } catch (error) {

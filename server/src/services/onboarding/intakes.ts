@@ -5,7 +5,7 @@ import { Problem } from '../../problems/index.js';
 import { lockMembers } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
-import { resolveMealConflicts } from '../nutrition/mealConflicts.js';
+import { refreshMealsAfterIntake } from '../nutrition/mealRefresh.js';
 import { reserveSeat } from './cohorts.js';
 import { assertCurrentIntakeVersion } from './intakeVersions.js';
 
@@ -20,7 +20,7 @@ export async function getIntake({ db }: Context, memberId: string): Promise<Inta
 
 async function updateIntake(transaction: Context, member: Member, answers: IntakeAnswers): Promise<void> {
   await transaction.db.update(intakes).set(answers).where(eq(intakes.memberId, member.id));
-  await resolveMealConflicts(transaction, { memberId: member.id });
+  await refreshMealsAfterIntake(transaction, member);
   await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
     category: 'member',
     title: `${member.displayName} updated her intake`,

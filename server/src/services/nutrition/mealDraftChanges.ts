@@ -1,0 +1,108 @@
+import { and, asc, eq, gte, isNull } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { type Context, runInTransaction } from '../../context.js';
+import { intakes } from '../../db/schema/members.js';
+import { foodLogs, mealPlanDrafts, mealPlanEntries, recipes } from '../../db/schema/nutrition.js';
+import { isRecipeAllowed } from '../../domain/exclusions.js';
+import { refitPortion } from '../../domain/mealSwaps.js';
+import { lockMembers } from '../locks.js';
+import { getMemberToday, type Member } from '../members.js';
+import { assertNoEditConflict, calculateVersion } from '../versions.js';
+import { isEatenSnapshotOf, type PortionInput } from './mealEntries.js';
+
+const publishedRecipes = alias(recipes, 'published_recipes');
+
+/** The editable fields of a slot. `meal` is absent when the slot is empty. */
+export function pickPortionFields(meal: PortionInput | null | undefined): Partial<PortionInput> {
+  return { recipeId: meal?.recipeId, servings: meal?.servings };
+}
+
+export function calculateMealVersion(meal: PortionInput | undefined): string {
+  return calculateVersion(pickPortionFields(meal));
+}
+
+function selectDraftRows(context: Context, member: Member) {
+  const isPublishedSlot = and(
+    eq(mealPlanEntries.memberId, mealPlanDrafts.memberId),
+    eq(mealPlanEntries.date, mealPlanDrafts.date),
+    eq(mealPlanEntries.slot, mealPlanDrafts.slot),
+  );
+  return context.db
+    .select({
+      draft: mealPlanDrafts,
+      draftedRecipe: recipes,
+      publishedRecipe: publishedRecipes,
+      intake: intakes,
+    })
+    .from(mealPlanDrafts)
+    .innerJoin(intakes, eq(intakes.memberId, mealPlanDrafts.memberId))
+    .leftJoin(recipes, eq(recipes.id, mealPlanDrafts.recipeId))
+    .leftJoin(mealPlanEntries, isPublishedSlot)
+    .leftJoin(publishedRecipes, eq(publishedRecipes.id, mealPlanEntries.recipeId))
+    .leftJoin(foodLogs, isEatenSnapshotOf(mealPlanDrafts))
+    .where(
+      and(
+        eq(mealPlanDrafts.memberId, member.id),
+        gte(mealPlanDrafts.date, getMemberToday(context, member)),
+        isNull(foodLogs.id),
+      ),
+    )
+    .orderBy(asc(mealPlanDrafts.date), asc(mealPlanDrafts.slot));
+}
+
+type DraftRow = Awaited<ReturnType<typeof selectDraftRows>>[number];
+
+/** A row that only changes the portion applies its calories to a recipe that was swapped in since. */
+function resolveDraftRow({ draft, draftedRecipe, publishedRecipe, intake }: DraftRow) {
+  const { date, slot, servings, plannedKcal, baseRecipeId } = draft;
+  const swappedRecipe = baseRecipeId && publishedRecipe?.id !== baseRecipeId ? publishedRecipe : null;
+  const recipe = swappedRecipe && draft.recipeId === baseRecipeId ? swappedRecipe : draftedRecipe;
+  const replacedSwapTitle = swappedRecipe && swappedRecipe.id !== recipe?.id ? swappedRecipe.title : null;
+  if (!recipe || servings === null || plannedKcal === null)
+    return { date, slot, replacedSwapTitle, meal: null };
+
+  const portion = { ...refitPortion(recipe, { servings, plannedKcal }), recipeId: recipe.id };
+  const meal = {
+    ...portion,
+    date,
+    slot,
+    title: recipe.title,
+    version: calculateMealVersion(portion),
+    isFlagged: !isRecipeAllowed(recipe, intake),
+    isArchived: recipe.isArchived && recipe.id !== publishedRecipe?.id,
+    isEaten: false,
+  };
+  return { date, slot, replacedSwapTitle, meal };
+}
+
+export type DraftChange = ReturnType<typeof resolveDraftRow>;
+
+/** What publishing would do now, in date order. Rows for past days and eaten meals are left out. */
+export async function listDraftChanges(context: Context, member: Member): Promise<DraftChange[]> {
+  return (await selectDraftRows(context, member)).map(resolveDraftRow);
+}
+
+function pickDraftFields(changes: DraftChange[]) {
+  return changes.map(({ meal, ...change }) => ({ ...change, ...pickPortionFields(meal) }));
+}
+
+/** Null when `changes` is empty. */
+export function presentDraft(changes: DraftChange[]) {
+  const [from, to] = [changes.at(0)?.date, changes.at(-1)?.date];
+  return from && to ? { from, to, changes, version: calculateVersion(pickDraftFields(changes)) } : null;
+}
+
+/** Runs `operation` under the member's lock, unless the draft has changes that `version` does not cover. */
+export function editDraft<Result>(
+  context: Context,
+  member: Member,
+  version: string | undefined,
+  operation: (transaction: Context) => Promise<Result>,
+): Promise<Result> {
+  return runInTransaction(context, async (transaction) => {
+    await lockMembers(transaction, [member.id]);
+    const changes = await listDraftChanges(transaction, member);
+    assertNoEditConflict({ version, stored: pickDraftFields(changes), submitted: [] });
+    return operation(transaction);
+  });
+}

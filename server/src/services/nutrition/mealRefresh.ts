@@ -1,0 +1,170 @@
+import { isDeepStrictEqual } from 'node:util';
+import { and, eq, gte } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { mealPlanEntries } from '../../db/schema/nutrition.js';
+import { addLocalDays, toLocalDate } from '../../domain/dates.js';
+import { type DietaryRestrictions, isRecipeAllowed } from '../../domain/exclusions.js';
+import { findReplacement } from '../../domain/mealReplacements.js';
+import { refitPortion } from '../../domain/mealSwaps.js';
+import { type Portion, scaleMacros } from '../../domain/portions.js';
+import type { RecipeIngredient } from '../../domain/recipeIngredients.js';
+import { defineJob, enqueueJob } from '../jobQueue.js';
+import { lockMembers } from '../locks.js';
+import { findAccount, getMemberToday, type Member } from '../members.js';
+import { notifyUsers } from '../notifications.js';
+import { listFoodLogs } from './foodLogs.js';
+import { lockRestrictions, upsertMealEntries } from './mealEntries.js';
+import { createMealsPath, findPlannedRange, listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
+import { listActiveRecipes, type Recipe } from './recipeLibrary.js';
+import { createRecipeRevision } from './recipeRevisions.js';
+
+/** Most urgent first. One refresh sends the first notice that applies to any meal. */
+const NOTICES = [
+  {
+    outcome: 'flagged',
+    title: 'Check your meals',
+    body: 'An upcoming meal no longer suits you, and nothing could replace it.',
+  },
+  {
+    outcome: 'replaced',
+    title: 'Your meals were updated',
+    body: 'Some upcoming meals no longer suited you. Take a look at what changed.',
+  },
+  {
+    outcome: 'refitted',
+    title: 'A recipe in your plan changed',
+    body: 'Your portions still fit your plan. Take a look before you shop or cook.',
+  },
+] as const;
+
+interface RefreshedMeal {
+  meal: PlannedMeal;
+  portion: Portion<Recipe>;
+  /** Undefined when the member would notice no difference in what to buy or eat. */
+  outcome?: (typeof NOTICES)[number]['outcome'];
+}
+
+function isEntryOutdated({ meal, portion }: RefreshedMeal): boolean {
+  return (
+    portion.servings !== meal.servings || createRecipeRevision(portion.recipe).id !== meal.recipeRevisionId
+  );
+}
+
+function isSameFood(meal: PlannedMeal, portion: Portion<Recipe>): boolean {
+  const listAmounts = (ingredients: RecipeIngredient[], servings: number) =>
+    ingredients.map(({ name, quantity, unit }) => [name, quantity * servings, unit]);
+  return isDeepStrictEqual(
+    [scaleMacros(meal, 1), listAmounts(meal.ingredients, meal.servings)],
+    [scaleMacros(portion, 1), listAmounts(portion.recipe.ingredients, portion.servings)],
+  );
+}
+
+/** For each uneaten meal from today on: its current recipe refitted, or a replacement if that conflicts. */
+async function planRefresh(
+  context: Context,
+  member: Member,
+  restrictions: DietaryRestrictions,
+): Promise<RefreshedMeal[]> {
+  const today = getMemberToday(context, member);
+  const plannedRange = await findPlannedRange(context, member.id, today);
+  if (!plannedRange) return [];
+  // The variety rules also count the six days before today.
+  const range = { from: addLocalDays(today, -6), to: plannedRange.to };
+  const eatenMeals = (await listFoodLogs(context, member.id, range)).flatMap(
+    ({ date, plannedSlot, recipeId }) =>
+      plannedSlot && recipeId ? [{ date, slot: plannedSlot, recipeId }] : [],
+  );
+  const uneatenMeals = (await listPlannedMeals(context, member.id, range)).filter(
+    (meal) => !eatenMeals.some(({ date, slot }) => date === meal.date && slot === meal.slot),
+  );
+  const upcomingMeals = uneatenMeals.filter(({ date }) => date >= today);
+  const library = upcomingMeals.some(({ isFlagged }) => isFlagged) ? await listActiveRecipes(context) : [];
+  const uses = [...eatenMeals, ...uneatenMeals].map(({ date, recipeId }) => ({ date, recipeId }));
+
+  return upcomingMeals.map((meal): RefreshedMeal => {
+    const portion = refitPortion(meal.currentRecipe, meal);
+    if (isRecipeAllowed(meal.currentRecipe, restrictions)) {
+      return { meal, portion, outcome: isSameFood(meal, portion) ? undefined : 'refitted' };
+    }
+    const replacement = findReplacement(meal, uses, library, restrictions);
+    if (!replacement) return { meal, portion, outcome: 'flagged' };
+    uses.push({ date: meal.date, recipeId: replacement.recipe.id });
+    return { meal, portion: replacement, outcome: 'replaced' };
+  });
+}
+
+async function refreshMeals(transaction: Context, member: Member): Promise<RefreshedMeal[]> {
+  const refreshedMeals = await planRefresh(
+    transaction,
+    member,
+    await lockRestrictions(transaction, member.id),
+  );
+  const entries = refreshedMeals
+    .filter(isEntryOutdated)
+    .map(({ meal, portion }) => ({ ...meal, recipe: portion.recipe, servings: portion.servings }));
+  await upsertMealEntries(transaction, member.id, entries);
+  if (entries.length > 0) await enqueueMealRefresh(transaction, member.id);
+  return refreshedMeals;
+}
+
+async function notifyOfRefresh(
+  transaction: Context,
+  member: Member,
+  refreshedMeals: RefreshedMeal[],
+): Promise<void> {
+  if (member.status === 'lapsed') return;
+  for (const { outcome, ...text } of NOTICES) {
+    const date = refreshedMeals.find((refreshed) => refreshed.outcome === outcome)?.meal.date;
+    if (date)
+      return notifyUsers(transaction, [member.id], {
+        ...text,
+        category: 'plan',
+        path: createMealsPath(date),
+      });
+  }
+}
+
+/** Replaces the upcoming meals that the new intake rules out, and notifies `member` once. */
+export async function refreshMealsAfterIntake(transaction: Context, member: Member): Promise<void> {
+  await notifyOfRefresh(transaction, member, await refreshMeals(transaction, member));
+}
+
+/** Moves a member's upcoming meals to the current recipes. A meal that was already flagged sends no notice. */
+export const refreshMemberMealsJob = defineJob({
+  name: 'refreshMemberMeals',
+  run: (context, { memberId }: { memberId: string }) =>
+    runInTransaction(context, async (transaction) => {
+      await lockMembers(transaction, [memberId]);
+      const member = (await findAccount(transaction, memberId))?.member;
+      if (!member) return;
+      const refreshedMeals = await refreshMeals(transaction, member);
+      await notifyOfRefresh(transaction, member, refreshedMeals.filter(isEntryOutdated));
+    }),
+});
+
+/**
+ * Call it after writing plan entries. The job of a concurrent recipe edit cannot see uncommitted
+ * entries, so this one compares them with their recipes after the commit.
+ */
+export function enqueueMealRefresh(context: Context, memberId: string): Promise<void> {
+  return enqueueJob(
+    context,
+    refreshMemberMealsJob,
+    { memberId },
+    { jobKey: `refreshMemberMeals:${memberId}` },
+  );
+}
+
+/** Queues a refresh for each member with an upcoming meal of the edited recipe. */
+export const refreshRecipeMealsJob = defineJob({
+  name: 'refreshRecipeMeals',
+  async run(context, { recipeId }: { recipeId: string }) {
+    // No time zone is more than a day behind UTC.
+    const earliestDate = addLocalDays(toLocalDate(context.clock.now(), 'UTC'), -1);
+    const rows = await context.db
+      .selectDistinct({ memberId: mealPlanEntries.memberId })
+      .from(mealPlanEntries)
+      .where(and(eq(mealPlanEntries.recipeId, recipeId), gte(mealPlanEntries.date, earliestDate)));
+    for (const { memberId } of rows) await enqueueMealRefresh(context, memberId);
+  },
+});

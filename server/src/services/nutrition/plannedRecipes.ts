@@ -1,0 +1,52 @@
+import { and, eq, gte, inArray, lte, or } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { foodLogs, mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
+import { Problem } from '../../problems/index.js';
+import { findLapseDate, getMemberToday, type Member } from '../members.js';
+import { createRecipeRevision, type RecipeRevision } from './recipeRevisions.js';
+
+/** Matches the rows of `member` in `table`, up to the day of a lapse. */
+function isVisibleRow(table: typeof mealPlanEntries | typeof foodLogs, member: Member) {
+  const lapseDate = findLapseDate(member);
+  return and(eq(table.memberId, member.id), lapseDate ? lte(table.date, lapseDate) : undefined);
+}
+
+/** The recipe revisions of the member's meals from today on, which the app caches for offline use. */
+export function listUpcomingRecipes(context: Context, member: Member): Promise<RecipeRevision[]> {
+  const { db } = context;
+  const revisionIds = db
+    .select({ id: mealPlanEntries.recipeRevisionId })
+    .from(mealPlanEntries)
+    .where(
+      and(isVisibleRow(mealPlanEntries, member), gte(mealPlanEntries.date, getMemberToday(context, member))),
+    );
+  return db.select().from(recipeRevisions).where(inArray(recipeRevisions.id, revisionIds));
+}
+
+/** The revision `revisionId` of the recipe of a published or eaten meal; by default the current one. */
+export async function getPlannedRecipe(
+  { db }: Context,
+  member: Member,
+  recipeId: string,
+  revisionId?: string,
+): Promise<RecipeRevision> {
+  const isRecipeIn = (table: typeof mealPlanEntries | typeof foodLogs) =>
+    inArray(
+      recipes.id,
+      db.select({ recipeId: table.recipeId }).from(table).where(isVisibleRow(table, member)),
+    );
+  const [recipe] = await db
+    .select()
+    .from(recipes)
+    .where(and(eq(recipes.id, recipeId), or(isRecipeIn(mealPlanEntries), isRecipeIn(foodLogs))));
+  if (!recipe)
+    throw new Problem('not_found', `recipe ${recipeId} is not among the meals of member ${member.id}`);
+  if (!revisionId) return createRecipeRevision(recipe);
+
+  const [revision] = await db
+    .select()
+    .from(recipeRevisions)
+    .where(and(eq(recipeRevisions.id, revisionId), eq(recipeRevisions.recipeId, recipeId)));
+  if (!revision) throw new Problem('not_found', `recipe ${recipeId} has no revision ${revisionId}`);
+  return revision;
+}
