@@ -1,8 +1,9 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
-import type { ContentItem, ListContentItemsData } from '../api/generated';
+import { getContentItem, type ContentItem, type ListContentItemsData } from '../api/generated';
 import {
   getContentItemOptions,
+  getContentItemQueryKey,
   listContentItemsInfiniteOptions,
   saveContentItemMutation,
   setContentItemArchivedMutation,
@@ -31,12 +32,18 @@ function findCachedItem(queryClient: QueryClient, memberId: string, contentId: s
   );
 }
 
+export async function fetchContentItem(contentId: string) {
+  return (await getContentItem({ path: { contentId }, throwOnError: true })).data;
+}
+
 /** Starts from any cached copy, so that a scheduled item opens at once, and offline. */
 export function usePlayableItem(contentId: string) {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
-  return useQuery({
-    ...getContentItemOptions({ path: { contentId } }),
+  return useQuery<ContentItem>({
+    // Separate from the editor's query, because a cached copy has no `version`.
+    queryKey: [...getContentItemQueryKey({ path: { contentId } }), 'playable'],
+    queryFn: () => fetchContentItem(contentId),
     initialData: () => findCachedItem(queryClient, memberId, contentId),
     initialDataUpdatedAt: 0,
   });

@@ -8,6 +8,8 @@ export interface WeekFigures {
   adherencePercent: number | null;
   completedItemCount: number;
   dueItemCount: number;
+  /** Absent from check-ins stored before it was counted. */
+  trainedDayCount?: number;
   meanKcal: number | null;
   meanProteinG: number | null;
   meanSteps: number | null;

@@ -1,14 +1,21 @@
 import { describe, expect, test } from 'vitest';
-import { summarizeExercises } from './personalRecords.js';
+import { createExerciseHistory, MAX_SUMMARY_COUNT } from './personalRecords.js';
 
 const createLog = (id, sets, name = 'Goblet squat') => ({
   id,
   date: '2027-01-11',
   exercises: [{ name, measure: 'reps', sets }],
 });
+
+function summarizeExercises(logs) {
+  const history = createExerciseHistory();
+  const records = logs.flatMap(history.addLog);
+  return { records, summaries: history.listSummaries() };
+}
+
 const listRecordLogIds = (logs) => summarizeExercises(logs).records.map(({ workoutLogId }) => workoutLogId);
 
-describe('summarizeExercises', () => {
+describe('createExerciseHistory', () => {
   const baseline = createLog('baseline', [{ loadKg: 16, reps: 10 }]);
 
   test('counts the first log of an exercise as no record', () => {
@@ -35,6 +42,19 @@ describe('summarizeExercises', () => {
 
     expect(summaries).toMatchObject([
       { bestSet: { loadKg: 16, reps: 10 }, lastSets: [{ loadKg: 12, reps: 8 }] },
+    ]);
+  });
+
+  test('drops the exercise logged longest ago when MAX_SUMMARY_COUNT is exceeded', () => {
+    const otherLogs = Array.from({ length: MAX_SUMMARY_COUNT }, (_, index) =>
+      createLog(`log ${index}`, [{ loadKg: null, reps: 5 }], `Exercise ${index}`),
+    );
+
+    const { summaries } = summarizeExercises([baseline, otherLogs[0], baseline, ...otherLogs.slice(1)]);
+
+    expect(summaries.map(({ name }) => name)).toEqual([
+      'Goblet squat',
+      ...otherLogs.slice(1).map(({ exercises }) => exercises[0].name),
     ]);
   });
 });

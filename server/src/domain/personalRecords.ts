@@ -4,6 +4,10 @@ import type { ExerciseMeasure, LoggedExercise, LoggedSet } from './training.js';
 /** Loads this close are equal, so that rounding between kilograms and pounds sets no record. */
 const LOAD_TOLERANCE_KG = 0.06;
 
+/** Bounds on a member's summaries, far above real use. The exercise logged longest ago is dropped first. */
+export const MAX_SUMMARY_COUNT = 1000;
+const MAX_LAST_SET_COUNT = 100;
+
 interface ExerciseLog {
   id: string;
   date: LocalDate;
@@ -18,7 +22,7 @@ interface ExerciseSummary {
   bestDate: LocalDate;
 }
 
-interface PersonalRecord {
+export interface PersonalRecord {
   workoutLogId: string;
   date: LocalDate;
   name: string;
@@ -43,25 +47,32 @@ function groupByExercise(exercises: LoggedExercise[]): Map<string, LoggedExercis
   return exercisesByKey;
 }
 
-/** `logs` is oldest first. The first log of an exercise is its baseline, not a record. */
-export function summarizeExercises(logs: ExerciseLog[]) {
+/** Accumulates logs, oldest first, in memory that does not grow with their number. */
+export function createExerciseHistory() {
+  /** In the order of each exercise's latest log. */
   const summariesByKey = new Map<string, ExerciseSummary>();
-  const records: PersonalRecord[] = [];
-  for (const { id, date, exercises } of logs) {
+
+  function storeSummary(key: string, summary: ExerciseSummary): void {
+    summariesByKey.delete(key);
+    summariesByKey.set(key, summary);
+    if (summariesByKey.size <= MAX_SUMMARY_COUNT) return;
+    const [oldestKey = key] = summariesByKey.keys();
+    summariesByKey.delete(oldestKey);
+  }
+
+  /** Returns the records that the log sets. The first log of an exercise is its baseline, not a record. */
+  function addLog({ id, date, exercises }: ExerciseLog): PersonalRecord[] {
+    const records: PersonalRecord[] = [];
     for (const [key, { name, measure, sets }] of groupByExercise(exercises)) {
       const topSet = sets.reduce((best, set) => (isBetterSet(set, best) ? set : best));
       const previous = summariesByKey.get(key);
       const isRecord = previous !== undefined && isBetterSet(topSet, previous.bestSet);
       if (isRecord) records.push({ workoutLogId: id, date, name, measure, set: topSet });
-      const best = previous && !isRecord ? previous : { bestSet: topSet, bestDate: date };
-      summariesByKey.set(key, {
-        name,
-        measure,
-        lastSets: sets,
-        bestSet: best.bestSet,
-        bestDate: best.bestDate,
-      });
+      const { bestSet, bestDate } = previous && !isRecord ? previous : { bestSet: topSet, bestDate: date };
+      storeSummary(key, { name, measure, lastSets: sets.slice(0, MAX_LAST_SET_COUNT), bestSet, bestDate });
     }
+    return records;
   }
-  return { summaries: [...summariesByKey.values()], records };
+
+  return { addLog, listSummaries: () => [...summariesByKey.values()] };
 }

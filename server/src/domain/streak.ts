@@ -32,3 +32,8 @@ export function calculateStreak(statuses: WorkoutDayStatus[]): { current: number
   }
   return { current, best };
 }
+
+/** A day with any workout log counts, whether or not that workout was scheduled. */
+export function countTrainedDays(days: { isTrained: boolean }[]): number {
+  return days.filter(({ isTrained }) => isTrained).length;
+}

@@ -10,8 +10,10 @@ export const EQUIPMENT = [
 export const EXERCISE_MEASURES = ['reps', 'seconds'] as const;
 export const PAUSE_REASONS = ['ill', 'away', 'other'] as const;
 export const MAX_ITEMS_PER_DAY = 6;
+export const MAX_WORKOUT_LOGS_PER_DAY = 30;
 export const MAX_TEMPLATE_WEEK_COUNT = 16;
 
+export type WorkoutStyle = (typeof WORKOUT_STYLES)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type ExerciseMeasure = (typeof EXERCISE_MEASURES)[number];
 export type PauseReason = (typeof PAUSE_REASONS)[number];

@@ -11,6 +11,7 @@ const weekFiguresSchema = z
     adherencePercent: z.int().nullable(),
     completedItemCount: z.int(),
     dueItemCount: z.int(),
+    trainedDayCount: z.int().optional().meta({ description: 'Days with a workout log, scheduled or not.' }),
     meanKcal: z.number().nullable(),
     meanProteinG: z.number().nullable(),
     meanSteps: z.number().nullable(),

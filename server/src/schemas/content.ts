@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { CONTENT_TYPES } from '../domain/enums.js';
 import { EQUIPMENT, EXERCISE_MEASURES, WORKOUT_STYLES } from '../domain/training.js';
-import { createTextSchema, idSchema, pageQuerySchema } from './common.js';
+import { createTextSchema, idSchema, pageQuerySchema, versionInputSchema, versionSchema } from './common.js';
 import { mediaSchema } from './media.js';
 
 export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
@@ -47,6 +47,10 @@ export const contentItemSchema = z
   })
   .meta({ id: 'ContentItem' });
 
+export const versionedContentItemSchema = contentItemSchema
+  .extend({ version: versionSchema })
+  .meta({ id: 'VersionedContentItem' });
+
 export const libraryItemSchema = contentItemSchema
   .extend({ cover: mediaSchema.nullable() })
   .meta({ id: 'LibraryItem' });
@@ -63,6 +67,7 @@ export const contentItemInputSchema = z
     breathPattern: z.object(breathPatternFields).meta({ id: 'BreathPatternInput' }).nullable(),
     videoId: idSchema.nullable(),
     coverId: idSchema.nullable(),
+    version: versionInputSchema,
   })
   .refine((item) => (item.type === 'workout') === (item.workoutStyle !== null), {
     path: ['workoutStyle'],
@@ -79,7 +84,9 @@ export const contentItemInputSchema = z
   .meta({ id: 'ContentItemInput' });
 
 export const contentQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(0, 80).optional().meta({ description: 'Words of the title or exercise names.' }),
+  search: createTextSchema(0, 80)
+    .optional()
+    .meta({ description: 'Words of the title, type, equipment or exercise names.' }),
   type: contentTypeSchema.optional(),
   workoutStyle: workoutStyleSchema.optional(),
   minDurationMin: z.coerce.number().pipe(durationMinSchema).optional(),
@@ -90,6 +97,6 @@ export const contentQuerySchema = pageQuerySchema.extend({
     .transform((text) => (text === 'none' ? [] : text.split(',')))
     .pipe(z.array(z.enum(EQUIPMENT)))
     .optional()
-    .meta({ description: 'Comma-separated equipment, or `none`. Matches items that need nothing else.' }),
+    .meta({ description: 'Comma-separated equipment, or `none`. Matches items that use any of it.' }),
   status: z.enum(['published', 'archived']).default('published'),
 });

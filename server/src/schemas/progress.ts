@@ -6,14 +6,18 @@ import { loggedSetSchema, workoutLogSchema } from './training.js';
 export const progressSummarySchema = z
   .object({
     streak: z.object({ current: z.int(), best: z.int() }),
-    workoutDayCount: z.int(),
+    workoutDayCount: z.int().meta({ description: 'Days with a workout log, scheduled or not.' }),
     adherencePercent: z.number().nullable(),
     recentRecordCount: z.int().meta({ description: 'Personal records set in the last 30 days.' }),
   })
   .meta({ id: 'ProgressSummary' });
 
 export const workoutDaySchema = z
-  .object({ date: z.string(), status: z.enum(WORKOUT_DAY_STATUSES).meta({ id: 'WorkoutDayStatus' }) })
+  .object({
+    date: z.string(),
+    status: z.enum(WORKOUT_DAY_STATUSES).meta({ id: 'WorkoutDayStatus' }),
+    isTrained: z.boolean().meta({ description: 'Whether the day has a workout log, scheduled or not.' }),
+  })
   .meta({ id: 'WorkoutDay' });
 
 export const weightTrendSchema = z

@@ -46,11 +46,15 @@ describe('listContentItems', () => {
     [{}, ['Calm', 'Core', 'Legs']],
     [{ search: '  SQUAT legs ' }, ['Legs']],
     [{ search: 'pilates' }, ['Core']],
+    [{ search: 'dumbbells' }, ['Legs']],
+    [{ search: 'Dumbbell squats' }, ['Legs']],
+    [{ search: 'mats' }, ['Core', 'Legs']],
     [{ search: '%' }, []],
     [{ type: 'breathwork' }, ['Calm']],
     [{ workoutStyle: 'pilates' }, ['Core']],
     [{ minDurationMin: 16, maxDurationMin: 30 }, ['Core']],
-    [{ availableEquipment: 'mat,bench' }, ['Calm', 'Core']],
+    [{ availableEquipment: 'dumbbells' }, ['Legs']],
+    [{ availableEquipment: 'mat,bench' }, ['Core', 'Legs']],
     [{ availableEquipment: 'none' }, ['Calm']],
   ])('filters by %j', async (query, expectedTitles) => {
     expect(await listTitles(query)).toEqual(expectedTitles);
@@ -93,6 +97,43 @@ describe('saveContentItem', () => {
     expect(await listTitles({ search: 'repeated' })).toEqual(['Repeated']);
   });
 
+  test('refuses a stale save and keeps the newer edit', async () => {
+    const { id, version } = (await saveItem({})).body;
+    await saveItem({ version, durationMin: 45 }, id).expect(200);
+
+    const { body } = await saveItem({ version, title: 'Stale' }, id);
+
+    expect(body.code).toBe('edit_conflict');
+    expect((await lead.api.get(`/content-items/${id}`)).body.durationMin).toBe(45);
+  });
+
+  test('keeps the newer video when it refuses a stale save', async () => {
+    const { id, version } = (await saveItem({})).body;
+    const videoId = await insertVideo();
+    await saveItem({ version, videoId }, id);
+
+    await saveItem({ version, title: 'Stale' }, id).expect(409);
+
+    await member.api.get(`/media/${videoId}`).expect(200);
+  });
+
+  test('accepts the retry of an edit', async () => {
+    const { id, version } = (await saveItem({})).body;
+    await saveItem({ version, title: 'Retried' }, id);
+
+    await saveItem({ version, title: 'Retried' }, id).expect(200);
+  });
+
+  test('accepts an edit of an item that was archived meanwhile', async () => {
+    const { id, version } = (await saveItem({})).body;
+    await lead.api.put(`/content-items/${id}/archive`).send({ isArchived: true });
+
+    expect((await saveItem({ version, title: 'Edited' }, id)).body).toMatchObject({
+      title: 'Edited',
+      isArchived: true,
+    });
+  });
+
   test('refuses a coach', async () => {
     await saveItem({}, randomUUID(), await createStaff('coach')).expect(403);
   });
@@ -113,7 +154,7 @@ describe('saveContentItem', () => {
   test('deletes the video that it replaces', async () => {
     const { body: item } = await saveItem({ videoId: await insertVideo() });
 
-    await saveItem({ videoId: await insertVideo() }, item.id).expect(200);
+    await saveItem({ videoId: await insertVideo(), version: item.version }, item.id).expect(200);
 
     await lead.api.get(`/media/${item.videoId}`).expect(404);
   });
@@ -121,7 +162,7 @@ describe('saveContentItem', () => {
   test('keeps the video when only the text changes', async () => {
     const { body: item } = await saveItem({ videoId: await insertVideo() });
 
-    await saveItem({ videoId: item.videoId, title: 'Renamed' }, item.id).expect(200);
+    await saveItem({ videoId: item.videoId, title: 'Renamed', version: item.version }, item.id).expect(200);
 
     await member.api.get(`/media/${item.videoId}`).expect(200);
   });

@@ -81,6 +81,31 @@ test('the calendar gives the status of each day', async () => {
   expect(days.map(({ status }) => status)).toEqual(['completed', 'missed', 'extra', 'scheduled']);
 });
 
+describe('three workouts other than those planned', () => {
+  beforeEach(async () => {
+    const { id: contentId } = await insertContentItem(context, { title: 'Pilates core' });
+    for (const dayOffset of [-3, -2, -1]) {
+      await planDay(dayOffset);
+      await logWorkout(dayOffset, { contentId });
+    }
+    await logWorkout(-4, { contentId: breathwork.id });
+  });
+
+  test('are 3 days trained on Progress', async () => {
+    expect((await getResource('progress')).workoutDayCount).toBe(3);
+  });
+
+  test('are 3 days trained in the check-in', async () => {
+    expect((await getResource('check-in-form')).figures.trainedDayCount).toBe(3);
+  });
+
+  test('are marked as trained in the calendar', async () => {
+    const days = await getResource('workout-days', { from: getDate(-3), to: getDate(-1) });
+
+    expect(days).toMatchObject(Array(3).fill({ status: 'missed', isTrained: true }));
+  });
+});
+
 describe('records', () => {
   test('a saved log prefills the next workout', async () => {
     const timestamp = START_TIME.toISOString();
@@ -107,6 +132,17 @@ describe('records', () => {
     const { items } = await getResource('workout-logs', { limit: 1 });
 
     expect(items).toMatchObject([{ title: workout.title, records: [{ set: { loadKg: 16 } }] }]);
+  });
+
+  test('counts each record once across batches of logs with one completedAt', async () => {
+    const getLogId = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+    await Promise.all(
+      Array.from({ length: 201 }, (_, index) =>
+        logWorkout(-1, { id: getLogId(index), exercises: createSquats(index) }),
+      ),
+    );
+
+    expect((await getResource('progress')).recentRecordCount).toBe(200);
   });
 
   test('a deleted log holds no record', async () => {

@@ -4,7 +4,7 @@ import type { WeekFigures } from '../../api/generated';
 import { AppText, Card, CardHeader, Row, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
-import { formatNumber } from '../../utils/numbers';
+import { formatCount, formatNumber } from '../../utils/numbers';
 import { formatDuration, formatWeightChange } from '../../utils/units';
 
 interface WeekFiguresCardProps {
@@ -12,6 +12,16 @@ interface WeekFiguresCardProps {
   /** The date of the check-in. The figures cover the 7 days before it. */
   date: string;
   figures: WeekFigures;
+}
+
+/** `3 days trained · 0 of 3 planned sessions`. */
+function describeTraining({ trainedDayCount, completedItemCount, dueItemCount }: WeekFigures): string {
+  return [
+    trainedDayCount && `${formatCount(trainedDayCount, 'day')} trained`,
+    dueItemCount && `${completedItemCount} of ${formatCount(dueItemCount, 'planned session')}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) {
@@ -33,13 +43,10 @@ export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) 
     { label: 'sleep a night', value: figures.meanSleepMin, format: formatDuration },
   ];
   const range = formatDateRange(addDaysToDate(date, -7), addDaysToDate(date, -1));
-  const sessions =
-    figures.dueItemCount > 0
-      ? ` · ${figures.completedItemCount} of ${figures.dueItemCount} sessions done`
-      : '';
+  const training = describeTraining(figures);
   return (
     <Card>
-      <CardHeader title={title} subtitle={range + sessions} />
+      <CardHeader title={title} subtitle={training ? `${range}\n${training}` : range} />
       <Row align="flex-start" wrap>
         {cells.map(({ label, value, format }) => (
           <Stack key={label} accessible gap={0} style={styles.cell}>

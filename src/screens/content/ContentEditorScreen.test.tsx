@@ -6,7 +6,7 @@ import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { ContentEditorScreen } from './ContentEditorScreen';
 
-const item = createContentItem({ equipment: ['mat'] });
+const item = { ...createContentItem({ equipment: ['mat'] }), version: 'first' };
 
 async function renderEditor(reply = item) {
   mockApi('get', '/content-items/:contentId', item);
@@ -55,4 +55,35 @@ test('a failed save keeps what was typed', async () => {
 
   expect(await screen.findByText(/Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Leg day');
+});
+
+describe('after a stale save', () => {
+  async function saveStaleTitle() {
+    const requests = await renderEditor(createProblemResponse(409, 'edit_conflict'));
+    mockApi('get', '/content-items/:contentId', { ...item, durationMin: 50, version: 'second' });
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Leg day');
+    saveChanges();
+    await screen.findByText(/Length: 50 min/);
+    return requests;
+  }
+
+  test('the form keeps what was typed and shows what changed', async () => {
+    await saveStaleTitle();
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Leg day');
+    expect(screen.getByLabelText(/^Length/)).toHaveDisplayValue('50');
+  });
+
+  test('the next save holds both edits and the latest version', async () => {
+    const requests = await saveStaleTitle();
+
+    saveChanges();
+
+    await waitFor(() =>
+      expect(requests.map(({ body }) => body)).toMatchObject([
+        { version: 'first' },
+        { title: 'Leg day', durationMin: 50, version: 'second' },
+      ]),
+    );
+  });
 });

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
-import type { ContentItem, ContentItemInput, Media } from '../../api/generated';
+import type { ContentItem, ContentItemInput, Media, VersionedContentItem } from '../../api/generated';
 import {
   Banner,
   Button,
@@ -24,9 +24,15 @@ import {
 import { UploadField } from '../../components/media/UploadField';
 import { VideoPlayer } from '../../components/media/VideoPlayer';
 import { showErrorToast } from '../../hooks/showErrorToast';
-import { useEditableItem, useSaveContentItem, useSetContentItemArchived } from '../../hooks/useContentItems';
+import {
+  fetchContentItem,
+  useEditableItem,
+  useSaveContentItem,
+  useSetContentItemArchived,
+} from '../../hooks/useContentItems';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import { CATEGORY_OPTIONS, CONTENT_CATEGORIES, EQUIPMENT_OPTIONS } from '../training/contentLabels';
-import { contentFormSchema, toContentFormValues } from './contentForm';
+import { contentFormSchema, describeContentFields, toContentFormValues } from './contentForm';
 import { ExercisesField } from './ExercisesField';
 import { PacerFields } from './PacerFields';
 
@@ -50,20 +56,27 @@ function ExistingItemEditor({ contentId }: { contentId: string }) {
   );
 }
 
-function ContentForm({ item }: { item?: ContentItem }) {
+function ContentForm({ item }: { item?: VersionedContentItem }) {
   const navigation = useNavigation();
   const [contentId] = useState(() => item?.id ?? randomUUID());
   const [isVideoUploading, setIsVideoUploading] = useState(false);
   const [isCoverUploading, setIsCoverUploading] = useState(false);
   const isUploading = isVideoUploading || isCoverUploading;
-  const { control, handleSubmit, formState, getValues, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(contentFormSchema),
     defaultValues: toContentFormValues(item),
   });
+  const { control, handleSubmit, formState, getValues, setValue } = form;
   const [category, videoId, coverId] = useWatch({ control, name: ['category', 'videoId', 'coverId'] });
   const { type } = CONTENT_CATEGORIES[category];
   const { allowLeaving } = useDiscardGuard(formState.isDirty || isUploading);
   const save = useSaveContentItem();
+  const conflict = useEditConflict({
+    record: item,
+    fetchLatest: () => fetchContentItem(contentId),
+    describeFields: describeContentFields,
+    onRebase: (latest) => rebaseForm(form, toContentFormValues(latest)),
+  });
 
   function attachVideo({ id, durationSeconds }: Media) {
     setValue('videoId', id, { shouldDirty: true, shouldValidate: true });
@@ -71,10 +84,11 @@ function ContentForm({ item }: { item?: ContentItem }) {
       setValue('durationMin', String(Math.ceil(durationSeconds / 60)), { shouldValidate: true });
   }
 
-  function saveItem(body: ContentItemInput) {
+  function saveItem(fields: ContentItemInput) {
     save.mutate(
-      { path: { contentId }, body },
+      { path: { contentId }, body: { ...fields, version: conflict.base?.version } },
       {
+        onError: conflict.handleSaveError,
         onSuccess: () => {
           showToast(item ? 'Changes saved' : 'Published to the Library');
           allowLeaving();
@@ -88,7 +102,7 @@ function ContentForm({ item }: { item?: ContentItem }) {
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error} />
+          <ErrorBanner error={save.error} changes={conflict.changes} />
           <FieldMessage error={formState.errors.videoId?.message} />
           <Button
             label={isUploading ? 'Waiting for the upload' : item ? 'Save changes' : 'Publish'}

@@ -2,8 +2,17 @@ import { z } from 'zod';
 
 import type { BreathPattern, ContentItem, ContentItemInput, Exercise } from '../../api/generated';
 import { zContentItemInput, zExerciseInput } from '../../api/generated/zod.gen';
+import type { FieldTexts } from '../../utils/fieldChanges';
 import { createIntegerSchema } from '../../utils/numbers';
-import { CONTENT_CATEGORIES, getContentCategory, type ContentCategory } from '../training/contentLabels';
+import { formatDuration } from '../../utils/units';
+import {
+  CONTENT_CATEGORIES,
+  describeEquipment,
+  describePrescription,
+  getContentAppearance,
+  getContentCategory,
+  type ContentCategory,
+} from '../training/contentLabels';
 
 export const MAX_EXERCISE_COUNT = 30;
 
@@ -58,6 +67,37 @@ export function toContentFormValues(item?: ContentItem): ContentFormValues {
     coverId: item?.coverId ?? null,
     hasPacer: !item || item.breathPattern !== null,
     breathPattern: item?.breathPattern ?? DEFAULT_BREATH_PATTERN,
+  };
+}
+
+function describeExercise(exercise: Exercise): string {
+  const { isWeighted, restSeconds, cue } = exercise;
+  return [describePrescription(exercise), isWeighted && 'with a weight', `rest ${restSeconds} s`, cue]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function describePacer({
+  inhaleSeconds,
+  holdInSeconds,
+  exhaleSeconds,
+  holdOutSeconds,
+}: BreathPattern): string {
+  return `In ${inhaleSeconds}, hold ${holdInSeconds}, out ${exhaleSeconds}, hold ${holdOutSeconds}`;
+}
+
+export function describeContentFields(item: ContentItem): FieldTexts {
+  return {
+    Title: item.title,
+    Type: getContentAppearance(item).label,
+    Length: formatDuration(item.durationMin),
+    Description: item.description,
+    Video: item.videoId ? 'Uploaded' : '',
+    Cover: item.coverId ? 'Uploaded' : '',
+    Equipment: describeEquipment(item.equipment),
+    Exercises: item.exercises.map(({ name }) => name).join(', '),
+    ...Object.fromEntries(item.exercises.map((exercise) => [exercise.name, describeExercise(exercise)])),
+    Pacer: item.breathPattern ? describePacer(item.breathPattern) : '',
   };
 }
 

@@ -10,7 +10,7 @@ const DURATION_OPTIONS = [
   })),
 ];
 
-const AVAILABLE_EQUIPMENT_OPTIONS = [{ value: 'none', label: 'No equipment' } as const, ...EQUIPMENT_OPTIONS];
+const EQUIPMENT_FILTER_OPTIONS = [{ value: 'none', label: 'No equipment' } as const, ...EQUIPMENT_OPTIONS];
 
 interface LibraryFilterSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   filters: LibraryFilters;
@@ -32,10 +32,10 @@ export function LibraryFilterSheet({ filters, onChange, ...sheetProps }: Library
           onChange={(duration) => onChange({ duration })}
         />
       </LabeledField>
-      <LabeledField label="What do you have with you?">
+      <LabeledField label="What would you like to use?">
         <MultiChipGroup
           label="Equipment"
-          options={AVAILABLE_EQUIPMENT_OPTIONS}
+          options={EQUIPMENT_FILTER_OPTIONS}
           values={filters.equipment}
           onChange={changeEquipment}
         />

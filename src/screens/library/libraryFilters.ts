@@ -17,7 +17,7 @@ export interface LibraryFilters {
   search: string;
   category: ContentCategory | null;
   duration: keyof typeof DURATION_FILTERS | null;
-  /** What she has at hand. Empty means no filter. */
+  /** An item matches when it uses any of these. Empty means no filter. */
   equipment: (Equipment | 'none')[];
 }
 

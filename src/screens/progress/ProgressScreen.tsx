@@ -113,7 +113,8 @@ function ProgressTiles({ memberId, summary }: { memberId: string; summary: Progr
       >
         <AppText tone="muted">
           This is how much of your plan you followed: the sessions you completed, and the days you met your
-          water goal. Paused days are left out, and today counts only what you have already done.
+          water goal at the time. Paused days and days without a membership are left out, and today counts
+          only what you have already done.
         </AppText>
       </Sheet>
     </Row>

@@ -15,11 +15,16 @@ export function StreakScreen({ route }: StaticScreenProps<{ memberId: string }>)
             <Row align="stretch">
               <StatTile value={streak.current} label="current streak" tone="amber" />
               <StatTile value={streak.best} label="best streak" tone="primary" />
-              <StatTile value={workoutDayCount} label="days trained" tone="blue" />
+              <StatTile
+                value={workoutDayCount}
+                label={workoutDayCount === 1 ? 'day trained' : 'days trained'}
+                tone="blue"
+              />
             </Row>
             <WorkoutCalendar memberId={memberId} />
             <AppText variant="caption" tone="muted" align="center">
-              A streak counts planned workout days done in a row. Rest days and paused days never break it.
+              A streak counts planned workout days done in a row. Rest days, paused days and days without a
+              membership never break it.
             </AppText>
           </>
         )}

@@ -11,7 +11,7 @@ import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { WorkoutDayStatus } from '../../api/generated';
+import type { WorkoutDay, WorkoutDayStatus } from '../../api/generated';
 import { AppText, Card, CardFallback, PeriodPager, Row, Stack } from '../../components';
 import { useMemberToday } from '../../hooks/useMemberToday';
 import { useWorkoutDays } from '../../hooks/useProgress';
@@ -20,7 +20,7 @@ import { formatLongDate, formatWeekday, listDates, toLocalDate } from '../../uti
 
 const STATUS_APPEARANCES: Record<WorkoutDayStatus, { label: string; tone: Tone; style: ViewStyle }> = {
   completed: { label: 'Done', tone: 'onPrimary', style: { backgroundColor: colors.primary } },
-  extra: { label: 'Extra', tone: 'primary', style: { backgroundColor: applyOpacity(colors.primary, 0.2) } },
+  extra: { label: 'Trained', tone: 'primary', style: { backgroundColor: applyOpacity(colors.primary, 0.2) } },
   scheduled: { label: 'Planned', tone: 'default', style: { borderWidth: 1.5, borderColor: colors.primary } },
   paused: { label: 'Paused', tone: 'amber', style: { backgroundColor: applyOpacity(colors.amber, 0.2) } },
   missed: {
@@ -31,6 +31,18 @@ const STATUS_APPEARANCES: Record<WorkoutDayStatus, { label: string; tone: Tone; 
   rest: { label: 'Rest', tone: 'muted', style: {} },
 };
 const LEGEND_STATUSES = ['completed', 'extra', 'scheduled', 'paused', 'missed'] as const;
+
+/** A day with a workout other than the planned one shows as trained, inside the outline of its status. */
+function getDayAppearance({ status, isTrained }: Omit<WorkoutDay, 'date'>) {
+  const appearance = STATUS_APPEARANCES[status];
+  if (!isTrained || status === 'completed' || status === 'extra') return appearance;
+  const { label, tone, style } = STATUS_APPEARANCES.extra;
+  return {
+    label: status === 'paused' ? `${label}, paused` : `${label}, planned workout not done`,
+    tone,
+    style: { ...appearance.style, ...style },
+  };
+}
 
 export function WorkoutCalendar({ memberId }: { memberId: string }) {
   const today = useMemberToday();
@@ -43,14 +55,14 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
 
   function renderDay(date: string) {
     if (!isSameMonth(parseISO(date), month)) return <View key={date} style={styles.cell} />;
-    const status = query.data?.find((day) => day.date === date)?.status;
-    const { label, tone, style } = STATUS_APPEARANCES[status ?? 'rest'];
+    const day = query.data?.find((other) => other.date === date);
+    const { label, tone, style } = day ? getDayAppearance(day) : STATUS_APPEARANCES.rest;
     return (
       <View
         key={date}
         accessible
         role="img"
-        aria-label={`${formatLongDate(date)}${status ? `, ${label}` : ''}`}
+        aria-label={`${formatLongDate(date)}${day ? `, ${label}` : ''}`}
         style={styles.cell}
       >
         <View style={[styles.day, style]}>

@@ -1,4 +1,14 @@
-import { bigint, boolean, index, integer, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
 import { PAYMENT_STATES, PRODUCT_IDS } from '../../domain/subscription.js';
 import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/subscriptionEvents.js';
@@ -37,6 +47,13 @@ export const complimentaryGrants = pgTable('complimentary_grants', {
   endsAt: timestampColumn().notNull(),
   grantedBy: authorIdColumn(),
 });
+
+/** The local dates, both inclusive, that a lapse left partly or wholly without access. They count as paused. */
+export const accessGaps = pgTable(
+  'access_gaps',
+  { memberId: ownerIdColumn(), firstDate: date().notNull(), lastDate: date().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.firstDate] })],
+);
 
 /** The state that a member was last told of, so that each change is announced once. It grants nothing. */
 export const announcedStates = pgTable('announced_states', {

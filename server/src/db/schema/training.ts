@@ -13,6 +13,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { ContentRevision } from '../../domain/contentRevisions.js';
 import { CONTENT_TYPES } from '../../domain/enums.js';
 import {
   type BreathPattern,
@@ -45,6 +46,8 @@ export const contentItems = pgTable(
     breathPattern: jsonb().$type<BreathPattern>(),
     videoId: mediaIdColumn().unique(),
     coverId: mediaIdColumn().unique(),
+    /** Oldest first. Past days and logs keep the type, title and length that the item had. */
+    revisions: jsonb().$type<ContentRevision[]>().notNull().default([]),
     /** An archived item leaves the Library but stays on the days and templates that hold it. */
     isArchived: boolean().notNull().default(false),
     createdAt: timestampColumn().notNull().defaultNow(),

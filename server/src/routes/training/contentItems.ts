@@ -2,14 +2,15 @@ import { z } from 'zod';
 import { createPageSchema, idSchema } from '../../schemas/common.js';
 import {
   contentItemInputSchema,
-  contentItemSchema,
   contentQuerySchema,
   libraryItemSchema,
+  versionedContentItemSchema,
 } from '../../schemas/content.js';
 import { ACCESS, assertAccess } from '../../services/access.js';
 import {
   getContentItem,
   listContentItems,
+  presentContentItem,
   saveContentItem,
   setContentItemArchived,
 } from '../../services/training/contentItems.js';
@@ -38,8 +39,9 @@ export const contentItemRoutes = [
     path: '/content-items/{contentId}',
     access: ACCESS.subscriberOrStaff,
     params: contentParamsSchema,
-    response: contentItemSchema,
-    handle: ({ context, params }) => getContentItem(context, params.contentId),
+    response: versionedContentItemSchema,
+    handle: async ({ context, params }) =>
+      presentContentItem(await getContentItem(context, params.contentId)),
   }),
   defineRoute({
     operationId: 'saveContentItem',
@@ -49,8 +51,9 @@ export const contentItemRoutes = [
     access: ACCESS.lead,
     params: contentParamsSchema,
     body: contentItemInputSchema,
-    response: contentItemSchema,
-    handle: ({ context, params, body }) => saveContentItem(context, params.contentId, body),
+    response: versionedContentItemSchema,
+    handle: async ({ context, params, body }) =>
+      presentContentItem(await saveContentItem(context, params.contentId, body)),
   }),
   defineRoute({
     operationId: 'setContentItemArchived',

@@ -9,12 +9,9 @@ import {
 } from '../../schemas/progress.js';
 import { ACCESS } from '../../services/access.js';
 import { getWeightTrend } from '../../services/coaching/weighIns.js';
-import {
-  getExerciseHistory,
-  getProgressSummary,
-  listWorkoutDays,
-  listWorkoutHistory,
-} from '../../services/training/progress.js';
+import { listWorkoutDays } from '../../services/coaching/workoutDays.js';
+import { scanExerciseLogs } from '../../services/training/exerciseHistory.js';
+import { getProgressSummary, listWorkoutHistory } from '../../services/training/progress.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const progressRoutes = [
@@ -54,7 +51,7 @@ export const progressRoutes = [
     access: ACCESS.history,
     query: pageQuerySchema,
     response: createPageSchema(workoutHistoryEntrySchema),
-    handle: ({ context, member, query }) => listWorkoutHistory(context, member.id, query),
+    handle: ({ context, member, query }) => listWorkoutHistory(context, member, query),
   }),
   defineRoute({
     operationId: 'listExerciseSummaries',
@@ -63,6 +60,6 @@ export const progressRoutes = [
     path: '/members/{memberId}/exercise-summaries',
     access: ACCESS.history,
     response: z.array(exerciseSummarySchema),
-    handle: async ({ context, member }) => (await getExerciseHistory(context, member.id)).summaries,
+    handle: ({ context, member }) => scanExerciseLogs(context, member.id),
   }),
 ];

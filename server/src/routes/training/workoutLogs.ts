@@ -8,7 +8,8 @@ import { defineRoute } from '../defineRoute.js';
 export const workoutLogRoutes = [
   defineRoute({
     operationId: 'saveWorkoutLog',
-    summary: 'Create, edit or delete a workout log; the newer updatedAt wins',
+    summary:
+      'Create, edit or delete a workout log; the newer updatedAt wins, and a full day answers limit_reached',
     method: 'put',
     path: '/members/{memberId}/workout-logs/{workoutLogId}',
     access: ACCESS.queuedLog,

@@ -2,7 +2,12 @@ import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import { type PgColumn, type PgTable, QueryBuilder } from 'drizzle-orm/pg-core';
 import { users } from '../../db/schema/accounts.js';
 import { auditEvents } from '../../db/schema/admin.js';
-import { complimentaryGrants, subscriptionEvents, subscriptions } from '../../db/schema/billing.js';
+import {
+  accessGaps,
+  complimentaryGrants,
+  subscriptionEvents,
+  subscriptions,
+} from '../../db/schema/billing.js';
 import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
 import {
   forumBlocks,
@@ -75,6 +80,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(subscriptions.userId, { omittedColumns: [subscriptions.purchaseToken] }),
   exportByOwner(subscriptionEvents.userId),
   exportByOwner(complimentaryGrants.userId),
+  exportByOwner(accessGaps.memberId),
 
   exportByOwner(habitEntries.memberId),
   exportByOwner(habitGoals.memberId),

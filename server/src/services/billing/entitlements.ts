@@ -7,6 +7,7 @@ import { lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
 import { reseatReturningMember, seatWaitlistJob } from '../onboarding/cohorts.js';
+import { recordOpenGap } from './accessGaps.js';
 import { recordSubscriptionEvents } from './history.js';
 
 const GRACE_NOTIFICATION: NotificationContent = {
@@ -61,6 +62,7 @@ export function changeEntitlement(
     if (!(await write(transaction))) return;
     const after = await getMember(transaction, memberId);
 
+    await recordOpenGap(transaction, before);
     if (before.entitlement?.state === 'expired' && hasAccess(after.entitlement)) {
       await reseatReturningMember(transaction, after, before.entitlement.accessEndsAt);
     }

@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { accessGaps } from '../../db/schema/billing.js';
 import { habitGoals } from '../../db/schema/habits.js';
 import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import { type Adherence, ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
@@ -14,7 +15,7 @@ import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.
 /** This week and the week before it. */
 const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
 
-const { memberId, today } = memberBatch;
+const { memberId, today, gapStartDate } = memberBatch;
 const firstDate = sql`${today} - ${HISTORY_DAY_COUNT - 1}`.inlineParams();
 const isInHistory = sql`member_id = ${memberId} and date between ${firstDate} and ${today}`;
 /** The goal on `water.date`. */
@@ -24,6 +25,18 @@ const waterGoal = sql`coalesce(
     order by effective_from desc limit 1),
   ${HABIT_TYPES.water_ml.defaultDailyGoal}
 )`.inlineParams();
+
+/** Paused dates, and those of stored access gaps and of the open one. A date can repeat. */
+const pausedDates = sql`(
+  select date from ${programDays} where ${isInHistory} and is_paused
+  union all
+  select ${today} - generate_series(greatest(${today} - last_date, 0), ${today} - greatest(first_date, ${firstDate}))
+  from (
+    select first_date, last_date from ${accessGaps} where member_id = ${memberId}
+    union all
+    select ${gapStartDate}, ${today} where ${gapStartDate} is not null
+  ) gap
+) paused_date`;
 
 /** The day offsets of the rows, as JSON because the driver parses that faster than an array. */
 const selectOffsets = (rows: SQL) => sql<number[]>`to_json(array(select ${today} - date from ${rows}))`;
@@ -39,7 +52,7 @@ export const adherenceColumns = {
     sql`${selectShownHabitValues({ habitKey: sql`'water_ml'`, memberId, from: firstDate, to: today })} water
       where value >= ${waterGoal} - 1e-6`,
   ),
-  pausedOffsets: selectOffsets(sql`${programDays} where ${isInHistory} and is_paused`),
+  pausedOffsets: selectOffsets(pausedDates),
 };
 
 /** -1 before activation. An activation older than the history is not converted to her time zone. */

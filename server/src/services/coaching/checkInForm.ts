@@ -6,6 +6,7 @@ import {
   type WeekFigures,
 } from '../../domain/checkIns.js';
 import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
+import { countTrainedDays } from '../../domain/streak.js';
 import { isLikelyFullyLogged } from '../../domain/weeklyAdjustment.js';
 import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/weightTrend.js';
 import { Problem } from '../../problems/index.js';
@@ -16,6 +17,7 @@ import { listDailyIntake } from './dailyIntake.js';
 import { listShownHabitValues } from './habitValues.js';
 import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { listWeighIns } from './weighIns.js';
+import { listWorkoutDays } from './workoutDays.js';
 
 const findMean = (values: number[]) => (values.length > 0 ? calculateMean(values) : null);
 
@@ -37,6 +39,7 @@ export async function getWeekFigures(
     adherencePercent: adherence.percent,
     completedItemCount: adherence.completedItemCount,
     dueItemCount: adherence.dueItemCount,
+    trainedDayCount: countTrainedDays(await listWorkoutDays(context, member, week)),
     meanKcal: findMean(fullyLoggedDays.map(({ kcal }) => kcal)),
     meanProteinG: findMean(fullyLoggedDays.map(({ proteinG }) => proteinG)),
     meanSteps: findMean(steps.map(({ value }) => value)),

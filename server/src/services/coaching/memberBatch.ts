@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { findGapStartDate } from '../../domain/accessGaps.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import type { Member } from '../members.js';
 
@@ -23,16 +24,20 @@ export function attachLocalDates(members: Member[], now: Date): DatedMember[] {
  * Its placeholders come from `toBatchParameters`.
  */
 export const memberBatch = {
-  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[])
-    with ordinality as batch (member_id, today, row_index)`,
+  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[],
+      ${sql.placeholder('gapStartDates')}::date[])
+    with ordinality as batch (member_id, today, gap_start_date, row_index)`,
   rowIndex: sql`batch.row_index`,
   memberId: sql`batch.member_id`,
   today: sql`batch.today`,
+  /** Null unless the member is lapsed. */
+  gapStartDate: sql`batch.gap_start_date`,
 };
 
 export function toBatchParameters(datedMembers: DatedMember[]) {
   return {
     memberIds: datedMembers.map(({ member }) => member.id),
     todays: datedMembers.map(({ today }) => today),
+    gapStartDates: datedMembers.map(({ member }) => findGapStartDate(member.entitlement, member.timezone)),
   };
 }

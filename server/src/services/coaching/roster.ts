@@ -35,7 +35,11 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     isInGrace: member.entitlement?.state === 'grace',
     isAwaitingConfirmation: member.cohortId !== null && member.planConfirmedAt === null,
     isPausedToday: activity.pausedOffsets.includes(0),
-    inactiveDayCount: Math.min(activity.latestLog?.daysAgo ?? Infinity, activationOffset),
+    inactiveDayCount: Math.min(
+      activity.latestLog?.daysAgo ?? Infinity,
+      activationOffset,
+      ...activity.pausedOffsets,
+    ),
     adherencePercent: adherence.percent,
     previousAdherencePercent: calculateAdherence(activity, activationOffset, ADHERENCE_DAY_COUNT).percent,
     weeklyRatePercent: calculateWeeklyRatePercent(activity.recentWeighIns, today),

@@ -1,23 +1,50 @@
-import { and, desc, eq, gte, lte, type SQL, sql } from 'drizzle-orm';
+import { and, arrayOverlaps, desc, eq, gte, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
 import { isBeforeCursor, toPage } from '../../db/pagination.js';
 import { getFirstRow } from '../../db/queries.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { contentItems } from '../../db/schema/training.js';
+import { appendRevision } from '../../domain/contentRevisions.js';
+import type { Equipment } from '../../domain/training.js';
+import { extractStems } from '../../domain/words.js';
 import { Problem } from '../../problems/index.js';
 import type { contentItemInputSchema, contentQuerySchema } from '../../schemas/content.js';
 import { deleteMedia } from '../media/deletion.js';
 import { attachMedia } from '../media/files.js';
 import { signMedia } from '../media/signedUrls.js';
+import { assertNoEditConflict, calculateVersion } from '../versions.js';
 
 type ContentItem = typeof contentItems.$inferSelect;
 
 const searchableText = sql`lower(concat_ws(' ', ${contentItems.title}, ${contentItems.type},
-  ${contentItems.workoutStyle}, jsonb_path_query_array(${contentItems.exercises}, '$[*].name')))`;
+  ${contentItems.workoutStyle}, ${contentItems.equipment},
+  jsonb_path_query_array(${contentItems.exercises}, '$[*].name')))`;
 
+const containsText = (text: string) => sql`strpos(${searchableText}, lower(${text})) > 0`;
+
+/** A word also matches by its stem, so that "bands" finds "band". */
 function containsAllWords(search: string): SQL | undefined {
-  return and(...search.split(/\s+/).map((word) => sql`strpos(${searchableText}, lower(${word})) > 0`));
+  return and(
+    ...search
+      .split(/\s+/)
+      .map((word) => or(containsText(word), and(...extractStems(word).map(containsText)))),
+  );
+}
+
+/** An empty `equipment` matches the items that use none. */
+function usesAnyEquipment(equipment: Equipment[]): SQL {
+  return equipment.length > 0
+    ? arrayOverlaps(contentItems.equipment, equipment)
+    : eq(contentItems.equipment, []);
+}
+
+function pickEditableFields({ id, revisions, isArchived, createdAt, ...editableFields }: ContentItem) {
+  return editableFields;
+}
+
+export function presentContentItem(item: ContentItem) {
+  return { ...item, version: calculateVersion(pickEditableFields(item)) };
 }
 
 /** Newest first. */
@@ -35,8 +62,7 @@ export async function listContentItems(context: Context, query: z.output<typeof 
         workoutStyle && eq(contentItems.workoutStyle, workoutStyle),
         minDurationMin ? gte(contentItems.durationMin, minDurationMin) : undefined,
         maxDurationMin ? lte(contentItems.durationMin, maxDurationMin) : undefined,
-        availableEquipment &&
-          sql`${contentItems.equipment} <@ ${sql.param(availableEquipment, contentItems.equipment)}`,
+        availableEquipment && usesAnyEquipment(availableEquipment),
         isBeforeCursor(contentItems.createdAt, contentItems.id, query.cursor),
       ),
     )
@@ -75,7 +101,7 @@ async function attachUnusedMedia(
 export function saveContentItem(
   context: Context,
   contentId: string,
-  input: z.output<typeof contentItemInputSchema>,
+  { version, ...input }: z.output<typeof contentItemInputSchema>,
 ): Promise<ContentItem> {
   const fields = { ...input, equipment: [...new Set(input.equipment)] };
   return runInTransaction(context, async (transaction) => {
@@ -85,17 +111,19 @@ export function saveContentItem(
       .from(contentItems)
       .where(eq(contentItems.id, contentId))
       .for('no key update');
+    assertNoEditConflict({ version, stored: oldItem && pickEditableFields(oldItem), submitted: fields });
     for (const mediaField of MEDIA_FIELDS) {
       const oldId = oldItem?.[mediaField.field];
       const newId = fields[mediaField.field];
       if (newId && newId !== oldId) await attachUnusedMedia(transaction, newId, mediaField);
       if (oldId && newId !== oldId) await deleteMedia(transaction, oldId);
     }
+    const revisions = oldItem ? appendRevision(oldItem, fields, clock.now()) : [];
     return getFirstRow(
       await db
         .insert(contentItems)
         .values({ ...fields, id: contentId, createdAt: clock.now() })
-        .onConflictDoUpdate({ target: contentItems.id, set: fields })
+        .onConflictDoUpdate({ target: contentItems.id, set: { ...fields, revisions } })
         .returning(),
     );
   });

@@ -1,7 +1,9 @@
 import { and, asc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
 import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
+import { createDetailsLookup } from '../../domain/contentRevisions.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 
 type ProgramDay = typeof programDays.$inferSelect & {
@@ -10,8 +12,14 @@ type ProgramDay = typeof programDays.$inferSelect & {
 
 const programDaysQuery = definePreparedQuery('programDays', (db) =>
   db
-    .select({ day: programDays, item: contentItems, movedFromDate: programDayItems.movedFromDate })
+    .select({
+      day: programDays,
+      item: contentItems,
+      movedFromDate: programDayItems.movedFromDate,
+      timezone: users.timezone,
+    })
     .from(programDays)
+    .innerJoin(users, eq(users.id, programDays.memberId))
     .leftJoin(
       programDayItems,
       and(eq(programDayItems.memberId, programDays.memberId), eq(programDayItems.date, programDays.date)),
@@ -21,6 +29,7 @@ const programDaysQuery = definePreparedQuery('programDays', (db) =>
     .orderBy(asc(programDays.date), asc(programDayItems.position), asc(programDayItems.contentId)),
 );
 
+/** The items of a past day have the type, title and length that they had on that day. */
 export async function listProgramDays(
   { db }: Context,
   memberId: string,
@@ -29,7 +38,10 @@ export async function listProgramDays(
   const daysByDate = new Map<LocalDate, ProgramDay>();
   for (const row of await programDaysQuery(db).execute({ memberId, ...range })) {
     const day = daysByDate.get(row.day.date) ?? { ...row.day, items: [] };
-    if (row.item) day.items.push({ ...row.item, movedFromDate: row.movedFromDate });
+    if (row.item) {
+      const details = createDetailsLookup(row.item, row.timezone)(day.date);
+      day.items.push({ ...row.item, ...details, movedFromDate: row.movedFromDate });
+    }
     daysByDate.set(day.date, day);
   }
   return [...daysByDate.values()];

@@ -1,113 +1,64 @@
-import { and, asc, desc, eq, not, sql } from 'drizzle-orm';
+import { and, desc, eq, not } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
-import { definePreparedQuery } from '../../db/queries.js';
-import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
-import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates.js';
-import { summarizeExercises } from '../../domain/personalRecords.js';
-import { calculateStreak, getWorkoutDayStatus } from '../../domain/streak.js';
+import { contentItems, workoutLogs } from '../../db/schema/training.js';
+import { createDetailsLookup } from '../../domain/contentRevisions.js';
+import { addLocalDays, type LocalDate } from '../../domain/dates.js';
+import type { PersonalRecord } from '../../domain/personalRecords.js';
+import { calculateStreak, countTrainedDays } from '../../domain/streak.js';
 import { getAdherence } from '../coaching/adherence.js';
-import { findLapseDate, getMemberToday, type Member } from '../members.js';
+import { listWorkoutDays } from '../coaching/workoutDays.js';
+import { getMemberToday, type Member } from '../members.js';
+import { scanExerciseLogs } from './exerciseHistory.js';
 
 const RECENT_RECORD_DAY_COUNT = 30;
 
-const isInRange = sql`member_id = ${sql.placeholder('memberId')}
-  and date between ${sql.placeholder('from')} and ${sql.placeholder('to')}`;
-const isWorkout = sql`content_id in (select id from ${contentItems} where type = 'workout')`;
-
-const workoutDaysQuery = definePreparedQuery('workoutDays', (db) =>
-  db
-    .select({
-      date: sql<LocalDate>`date::text`,
-      isPaused: sql<boolean>`coalesce(bool_or(is_paused), false)`,
-      scheduledCount: sql`count(is_scheduled)`.mapWith(Number),
-      completedCount: sql`count(*) filter (where is_scheduled and is_logged)`.mapWith(Number),
-      hasLog: sql<boolean>`count(is_logged) > 0`,
-    })
-    .from(
-      sql`(select date, content_id, true as is_scheduled from ${programDayItems} where ${isInRange} and ${isWorkout}) scheduled
-        full join (
-          select distinct date, content_id, true as is_logged from ${workoutLogs}
-          where ${isInRange} and ${isWorkout} and not is_deleted
-        ) logged using (date, content_id)
-        full join (select date, is_paused from ${programDays} where ${isInRange}) program_day using (date)`,
-    )
-    .groupBy(sql`1`)
-    .orderBy(sql`1`),
-);
-
-/** Omits days with neither a plan nor a log. A lapsed member's calendar ends with her access. */
-export async function listWorkoutDays(context: Context, member: Member, range: DateRange) {
-  const lapseDate = findLapseDate(member);
-  const to = lapseDate && lapseDate < range.to ? lapseDate : range.to;
-  const days = await workoutDaysQuery(context.db).execute({ memberId: member.id, from: range.from, to });
-  const today = lapseDate ?? getMemberToday(context, member);
-  return days.map((day) => ({ date: day.date, status: getWorkoutDayStatus(day, today) }));
-}
-
-const exerciseLogsQuery = definePreparedQuery('exerciseLogs', (db) =>
-  db
-    .select({ id: workoutLogs.id, date: workoutLogs.date, exercises: workoutLogs.exercises })
-    .from(workoutLogs)
-    .where(
-      and(
-        eq(workoutLogs.memberId, sql.placeholder('memberId')),
-        not(workoutLogs.isDeleted),
-        sql`${workoutLogs.exercises} <> '[]'`,
-      ),
-    )
-    .orderBy(asc(workoutLogs.completedAt), asc(workoutLogs.id)),
-);
-
-/** Derived from all her logs on each read, so that an edit or a deletion corrects the records. */
-export async function getExerciseHistory({ db }: Context, memberId: string) {
-  return summarizeExercises(await exerciseLogsQuery(db).execute({ memberId }));
+async function countRecordsSince(context: Context, memberId: string, firstDate: LocalDate): Promise<number> {
+  let recordCount = 0;
+  await scanExerciseLogs(context, memberId, ({ date }) => {
+    if (date >= firstDate) recordCount += 1;
+  });
+  return recordCount;
 }
 
 export async function getProgressSummary(context: Context, member: Member) {
   const today = getMemberToday(context, member);
-  const [workoutDays, adherence, { records }] = await Promise.all([
+  const [workoutDays, adherence, recentRecordCount] = await Promise.all([
     listWorkoutDays(context, member, { from: '-infinity', to: today }),
     getAdherence(context, member),
-    getExerciseHistory(context, member.id),
+    countRecordsSince(context, member.id, addLocalDays(today, 1 - RECENT_RECORD_DAY_COUNT)),
   ]);
-  const firstRecentDate = addLocalDays(today, 1 - RECENT_RECORD_DAY_COUNT);
-  const statuses = workoutDays.map(({ status }) => status);
   return {
-    streak: calculateStreak(statuses),
-    workoutDayCount: statuses.filter((status) => status === 'completed' || status === 'extra').length,
+    streak: calculateStreak(workoutDays.map(({ status }) => status)),
+    workoutDayCount: countTrainedDays(workoutDays),
     adherencePercent: adherence.percent,
-    recentRecordCount: records.filter(({ date }) => date >= firstRecentDate).length,
+    recentRecordCount,
   };
 }
 
-/** Newest first. */
-export async function listWorkoutHistory(context: Context, memberId: string, { cursor, limit }: PageRequest) {
-  const [rows, { records }] = await Promise.all([
-    context.db
-      .select({
-        log: workoutLogs,
-        title: contentItems.title,
-        type: contentItems.type,
-        workoutStyle: contentItems.workoutStyle,
-      })
-      .from(workoutLogs)
-      .innerJoin(contentItems, eq(contentItems.id, workoutLogs.contentId))
-      .where(
-        and(
-          eq(workoutLogs.memberId, memberId),
-          not(workoutLogs.isDeleted),
-          isBeforeCursor(workoutLogs.completedAt, workoutLogs.id, cursor),
-        ),
-      )
-      .orderBy(desc(workoutLogs.completedAt), desc(workoutLogs.id))
-      .limit(limit + 1),
-    getExerciseHistory(context, memberId),
-  ]);
-  const entries = rows.map(({ log, ...content }) => ({
+/** Newest first. Each entry has the type and title that its item had when it was completed. */
+export async function listWorkoutHistory(context: Context, member: Member, { cursor, limit }: PageRequest) {
+  const rows = await context.db
+    .select({ log: workoutLogs, item: contentItems })
+    .from(workoutLogs)
+    .innerJoin(contentItems, eq(contentItems.id, workoutLogs.contentId))
+    .where(
+      and(
+        eq(workoutLogs.memberId, member.id),
+        not(workoutLogs.isDeleted),
+        isBeforeCursor(workoutLogs.completedAt, workoutLogs.id, cursor),
+      ),
+    )
+    .orderBy(desc(workoutLogs.completedAt), desc(workoutLogs.id))
+    .limit(limit + 1);
+  const recordsByLogId = new Map<string, PersonalRecord[]>(rows.map(({ log }) => [log.id, []]));
+  await scanExerciseLogs(context, member.id, (record) =>
+    recordsByLogId.get(record.workoutLogId)?.push(record),
+  );
+  const entries = rows.map(({ log, item }) => ({
     ...log,
-    ...content,
-    records: records.filter(({ workoutLogId }) => workoutLogId === log.id),
+    ...createDetailsLookup(item, member.timezone)(log.date, log.completedAt),
+    records: recordsByLogId.get(log.id) ?? [],
   }));
   return toPage(entries, limit, ({ completedAt }) => completedAt);
 }

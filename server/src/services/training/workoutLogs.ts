@@ -1,44 +1,71 @@
-import { and, eq, not } from 'drizzle-orm';
-import type { Context } from '../../context.js';
-import { definePreparedQuery, getFirstRow, isInMemberRange, isNewerWrite } from '../../db/queries.js';
+import { and, eq, getTableColumns, lte, not, sql } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
 import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
+import { MAX_WORKOUT_LOGS_PER_DAY } from '../../domain/training.js';
+import { assertBelowLimit } from '../limits.js';
+import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
 
 type WorkoutLog = typeof workoutLogs.$inferSelect;
 
+function assertDayHasCapacity(transaction: Context, { memberId, date }: WorkoutLog): Promise<void> {
+  return assertBelowLimit(transaction, {
+    table: workoutLogs,
+    condition: and(
+      eq(workoutLogs.memberId, memberId),
+      eq(workoutLogs.date, date),
+      not(workoutLogs.isDeleted),
+    ),
+    maxRowCount: MAX_WORKOUT_LOGS_PER_DAY,
+    description: `workout logs on ${date}`,
+  });
+}
+
 /** Returns the stored row, which is the existing one when that is newer than `log`. */
-export async function saveWorkoutLog(
+export function saveWorkoutLog(
   context: Context,
   member: Member,
   log: Omit<WorkoutLog, 'memberId'>,
 ): Promise<WorkoutLog> {
-  const { db } = context;
   const row = acceptLog(context, member, log);
-  await db
-    .insert(workoutLogs)
-    .values(row)
-    .onConflictDoUpdate({
-      target: [workoutLogs.memberId, workoutLogs.id],
-      set: row,
-      setWhere: isNewerWrite(workoutLogs),
-    });
-  return getFirstRow(
-    await db
+  return runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await lockMembers(transaction, [member.id]);
+    const [stored] = await db
       .select()
       .from(workoutLogs)
-      .where(and(eq(workoutLogs.memberId, member.id), eq(workoutLogs.id, log.id))),
-  );
+      .where(and(eq(workoutLogs.memberId, member.id), eq(workoutLogs.id, log.id)));
+    if (stored && stored.updatedAt > row.updatedAt) return stored;
+
+    const isCountedOnDate = stored?.date === row.date && !stored.isDeleted;
+    if (!row.isDeleted && !isCountedOnDate) await assertDayHasCapacity(transaction, row);
+    return getFirstRow(
+      await db
+        .insert(workoutLogs)
+        .values(row)
+        .onConflictDoUpdate({ target: [workoutLogs.memberId, workoutLogs.id], set: row })
+        .returning(),
+    );
+  });
 }
 
-const workoutLogsQuery = definePreparedQuery('workoutLogs', (db) =>
-  db
-    .select()
+const workoutLogsQuery = definePreparedQuery('workoutLogs', (db) => {
+  const { date, completedAt, id } = workoutLogs;
+  const rankedLogs = db
+    .select({
+      ...getTableColumns(workoutLogs),
+      rank: sql`row_number() over (partition by ${date} order by ${completedAt} desc, ${id})`.as('rank'),
+    })
     .from(workoutLogs)
-    .where(and(isInMemberRange(workoutLogs), not(workoutLogs.isDeleted))),
-);
+    .where(and(isInMemberRange(workoutLogs), not(workoutLogs.isDeleted)))
+    .as('ranked_logs');
+  return db.select().from(rankedLogs).where(lte(rankedLogs.rank, MAX_WORKOUT_LOGS_PER_DAY));
+});
 
+/** At most the newest `MAX_WORKOUT_LOGS_PER_DAY` of each date, since stored data can exceed that limit. */
 export function listWorkoutLogs({ db }: Context, memberId: string, range: DateRange): Promise<WorkoutLog[]> {
   return workoutLogsQuery(db).execute({ memberId, ...range });
 }
