@@ -63,6 +63,19 @@ test('an older write does not undo a deletion', async () => {
   expect(await listLogNames(member)).toEqual([]);
 });
 
+test('a log dated 2199 is refused', async () => {
+  const { body } = await saveLog(await createMember(), { date: '2199-01-11' });
+
+  expect(body.code).toBe('log_date_in_future');
+});
+
+test.each([
+  ['a log dated tomorrow', { date: '2027-01-12' }],
+  ['the deletion of a log dated 2199', { date: '2199-01-11', isDeleted: true }],
+])('%s is accepted', async (_description, fields) => {
+  expect((await saveLog(await createMember(), fields)).status).toBe(200);
+});
+
 test('a future updatedAt is clamped to server time', async () => {
   const { body } = await saveLog(await createMember(), { updatedAt: '2030-01-01T00:00:00Z' });
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import type { FoodLog, RecentFood } from '../api/generated';
+import type { FoodLog } from '../api/generated';
 import { listRecentFoodsOptions, searchFoodsOptions } from '../api/generated/@tanstack/react-query.gen';
 import { showToast } from '../components';
 import { formatKcal, sumMacros } from '../utils/macros';
@@ -10,6 +10,8 @@ import { createUpdatedAt } from '../utils/timestamps';
 import { useAccount } from './useAccount';
 import { useDebouncedValue } from './useDebouncedValue';
 import { saveLog, useQueryWithPendingLogs } from './useLogs';
+
+export type FoodPortion = Pick<FoodLog, 'name' | 'grams' | 'proteinG' | 'carbsG' | 'fatG'>;
 
 /** Queues a new or changed row of the food log. Resolves to false if the phone could not store it. */
 export function writeFoodLog({
@@ -34,7 +36,7 @@ async function writeFoodLogs(logs: Omit<FoodLog, 'updatedAt'>[]): Promise<boolea
 }
 
 /** Logs each of `foods` on `date`, and offers one Undo for all. */
-export async function addFoods(date: string, foods: RecentFood[]): Promise<boolean> {
+export async function addFoods(date: string, foods: FoodPortion[]): Promise<boolean> {
   const logs = foods.map(({ name, grams, proteinG, carbsG, fatG }) => ({
     id: randomUUID(),
     date,
@@ -62,9 +64,14 @@ export async function deleteFoodLog(log: FoodLog): Promise<void> {
   }
 }
 
+/** The latest log of each food, most recent first. */
 export function useRecentFoods() {
   const { id: memberId } = useAccount();
-  return useQueryWithPendingLogs(listRecentFoodsOptions({ path: { memberId } }));
+  const { data: logs = [], isLoading } = useQueryWithPendingLogs(
+    listRecentFoodsOptions({ path: { memberId } }),
+  );
+  const names = logs.map(({ name }) => name.toLowerCase());
+  return { foods: logs.filter(({ name }, index) => names.indexOf(name.toLowerCase()) === index), isLoading };
 }
 
 /** Searches the USDA foods as `text` is typed, and keeps the previous results until new ones arrive. */

@@ -7,6 +7,7 @@ export const COMMON_PROBLEMS = {
   edit_conflict: 409,
   limit_reached: 409,
   member_not_subscribed: 409,
+  log_date_in_future: 422,
   request_too_large: 413,
   rate_limited: 429,
   internal_error: 500,

@@ -1,4 +1,5 @@
 export const NUTRITION_PROBLEMS = {
+  macros_exceed_weight: 422,
   meal_already_eaten: 409,
   meal_date_past: 409,
   meal_plan_conflict: 409,

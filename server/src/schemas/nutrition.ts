@@ -29,15 +29,13 @@ export const eatenMealInputSchema = portionInputSchema
   .extend({ ...foodFields, updatedAt: logFields.updatedAt })
   .meta({ id: 'EatenMealInput', description: 'A snapshot of the meal. `isDeleted` unmarks it.' });
 
-export const recentFoodSchema = z
-  .object({ name: z.string(), grams: z.number().nullable(), ...macroFields })
-  .meta({ id: 'RecentFood' });
-
 export const foodLogSchema = z
   .object({
     id: z.uuid(),
     date: z.string(),
-    ...recentFoodSchema.shape,
+    name: z.string(),
+    grams: z.number().nullable(),
+    ...macroFields,
     plannedSlot: mealSlotSchema.nullable(),
     recipeId: z.uuid().nullable(),
     servings: z.number().nullable(),

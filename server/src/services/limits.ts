@@ -12,7 +12,7 @@ interface RowLimit {
   description: string;
 }
 
-/** Refuses one more row once `maxRowCount` rows match. The caller holds the member's lock. */
+/** Refuses one more row once `maxRowCount` rows match. Without the member's lock, concurrent saves can exceed it slightly. */
 export async function assertBelowLimit(
   { db }: Context,
   { table, condition, maxRowCount, description }: RowLimit,

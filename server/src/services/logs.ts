@@ -1,23 +1,46 @@
 import type { Context } from '../context.js';
-import { type LocalDate, toLocalDate } from '../domain/dates.js';
+import { addLocalDays, type LocalDate, toLocalDate } from '../domain/dates.js';
 import { Problem } from '../problems/index.js';
-import type { Member } from './members.js';
+import { getMemberToday, type Member } from './members.js';
 
 interface QueuedLog {
   date?: LocalDate;
+  isDeleted?: boolean;
+  value?: number | null;
   updatedAt: Date;
+}
+
+/** One day, since the phone can reach a new time zone before the account does. */
+const DEFAULT_MAX_DAYS_AHEAD = 1;
+
+export function getLatestLogDate(
+  context: Context,
+  member: Member,
+  maxDaysAhead = DEFAULT_MAX_DAYS_AHEAD,
+): LocalDate {
+  return addLocalDays(getMemberToday(context, member), maxDaysAhead);
 }
 
 /**
  * Applies the rules common to all outbox writes and returns the row to store: a future `updatedAt`
- * is clamped to server time, and a lapsed member may send only what she logged before the lapse.
+ * is clamped to server time, `date` is at most `maxDaysAhead` after the member's today unless the log is
+ * a removal, and a lapsed member may send only logs made before the lapse.
  */
 export function acceptLog<Log extends QueuedLog>(
-  { clock }: Context,
+  context: Context,
   member: Member,
   log: Log,
+  maxDaysAhead?: number,
 ): Log & { memberId: string } {
-  const now = clock.now();
+  const latestDate = getLatestLogDate(context, member, maxDaysAhead);
+  const isRemoval = log.isDeleted || log.value === null;
+  if (log.date && log.date > latestDate && !isRemoval) {
+    throw new Problem(
+      'log_date_in_future',
+      `date ${log.date} is after the latest allowed date ${latestDate}`,
+    );
+  }
+  const now = context.clock.now();
   const updatedAt = log.updatedAt > now ? now : log.updatedAt;
   if (member.entitlement?.state === 'expired') {
     const { accessEndsAt } = member.entitlement;

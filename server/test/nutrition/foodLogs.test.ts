@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createMemberWithTarget, createRecipeInput } from './fixtures.js';
@@ -38,6 +39,33 @@ describe('saveFoodLog', () => {
     await saveFoodLog(plan);
 
     expect((await plan.getDay()).foodLogs).toHaveLength(2);
+  });
+
+  test('refuses 500 g of macros in a 50 g food', async () => {
+    const plan = await createMemberWithTarget(server);
+
+    const { body } = await saveFoodLog(plan, { grams: 50, proteinG: 200, carbsG: 200, fatG: 100 });
+
+    expect(body.code).toBe('macros_exceed_weight');
+  });
+
+  test('accepts 14 g of fat in 13.5 g of oil, as labels round it', async () => {
+    const plan = await createMemberWithTarget(server);
+
+    const { status } = await saveFoodLog(plan, { grams: 13.5, proteinG: 0, carbsG: 0, fatG: 14 });
+
+    expect(status).toBe(200);
+  });
+
+  test('refuses the 501st log of a day', async () => {
+    const plan = await createMemberWithTarget(server);
+    const { body: log } = await saveFoodLog(plan);
+    const row = { ...log, memberId: plan.member.id, updatedAt: new Date(log.updatedAt) };
+    await server.db
+      .insert(foodLogs)
+      .values(Array.from({ length: 499 }, () => ({ ...row, id: randomUUID() })));
+
+    expect((await saveFoodLog(plan)).body.code).toBe('limit_reached');
   });
 
   test('keeps a deletion when an older edit arrives after it', async () => {

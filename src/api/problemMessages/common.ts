@@ -8,6 +8,7 @@ export const commonMessages: ProblemMessages = {
   edit_conflict: 'This changed in the meantime. Check it, then try again.',
   limit_reached: 'This day or list is full. Remove something you no longer need, then try again.',
   member_not_subscribed: 'She has no active subscription, so this has to wait.',
+  log_date_in_future: "That day hasn't come yet. Check the date on your phone.",
   request_too_large: "That's too large to send.",
   email_taken: 'That email already has an account. Try signing in.',
   invalid_credentials: "That email and password don't match.",

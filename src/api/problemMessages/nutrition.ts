@@ -1,6 +1,7 @@
 import type { ProblemMessages } from './types';
 
 export const nutritionMessages: ProblemMessages = {
+  macros_exceed_weight: 'The protein, carbs and fat weigh more than the food itself.',
   meal_already_eaten: 'That meal is already marked as eaten, so it stays as it is.',
   meal_date_past: 'That day has passed, so its meals can no longer change.',
   meal_plan_conflict:

@@ -16,23 +16,24 @@ function describeFood({ name, date, isDeleted }: QueuedFoodLog | QueuedEatenMeal
   return `${isDeleted ? 'Removed ' : ''}${name}, ${formatShortDate(date)}`;
 }
 
+function toFoodLog(log: QueuedFoodLog): FoodLog {
+  return { ...log, plannedSlot: null, recipeId: null, servings: null };
+}
+
 export const foodLogKind: LogKind<QueuedFoodLog> = {
   getRowKey: ({ id }) => id,
   describe: describeFood,
   send: async ({ id, ...body }, memberId) =>
     (await saveFoodLog({ path: { memberId, foodLogId: id }, body })).data,
   apply: {
-    ...applyToDay((day, log) => {
-      const row: FoodLog = { ...log, plannedSlot: null, recipeId: null, servings: null };
-      return {
-        ...day,
-        foodLogs: replaceRow(day.foodLogs, ({ id }) => id === log.id, log.isDeleted ? null : row),
-      };
-    }),
-    listRecentFoods: (foods, log) =>
-      log.isDeleted
-        ? foods
-        : [log, ...foods.filter(({ name }) => name.toLowerCase() !== log.name.toLowerCase())],
+    ...applyToDay((day, log) => ({
+      ...day,
+      foodLogs: replaceRow(day.foodLogs, ({ id }) => id === log.id, log.isDeleted ? null : toFoodLog(log)),
+    })),
+    listRecentFoods(logs, log) {
+      const otherLogs = logs.filter(({ id }) => id !== log.id);
+      return log.isDeleted ? otherLogs : [toFoodLog(log), ...otherLogs];
+    },
   },
 };
 

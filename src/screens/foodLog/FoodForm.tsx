@@ -1,50 +1,38 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { get, useForm, useWatch } from 'react-hook-form';
 
-import type { RecentFood } from '../../api/generated';
-import { Button, FormNumberField, FormTextField, Stack } from '../../components';
+import { Banner, Button, FormNumberField, FormTextField, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import type { FoodPortion } from '../../hooks/useFoodLogs';
 import { scaleMacros } from '../../utils/macros';
-import { createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
-import { convertFromMetric, convertToMetric, getUnitLabel, type UnitSystem } from '../../utils/units';
-import { MAX_FOOD_GRAMS, MAX_MACRO_GRAMS } from './foodLimits';
+import { formatNumberInput } from '../../utils/numbers';
+import { convertFromMetric, convertToMetric, getUnitLabel } from '../../utils/units';
+import { createAmountSchema, createFoodSchema, MACRO_SCHEMAS } from './foodSchema';
 import { KcalSummary } from './KcalSummary';
-import { createMacroSchemas, formatMacroTexts, MacroFields, parseMacroTexts } from './MacroFields';
-
-const MACRO_SCHEMAS = createMacroSchemas(MAX_MACRO_GRAMS);
-
-function createFoodSchema(units: UnitSystem) {
-  const max = Math.floor(convertFromMetric('foodMass', MAX_FOOD_GRAMS, units));
-  return z.object({
-    name: z.string().trim().min(1, 'Enter what you ate.'),
-    amount: createOptionalNumberSchema({ min: 0.1, max, unit: getUnitLabel('foodMass', units) }),
-    ...MACRO_SCHEMAS,
-  });
-}
+import { formatMacroTexts, MacroFields, parseMacroTexts } from './MacroFields';
 
 interface FoodFormProps {
   /** The food to start from. Changing its amount scales its macros, until she types one of them. */
-  food?: RecentFood;
+  food?: FoodPortion;
   initialName?: string;
   submitLabel: string;
-  onSubmit: (food: RecentFood) => Promise<unknown>;
+  onSubmit: (food: FoodPortion) => Promise<unknown>;
   onDirtyChange: (isDirty: boolean) => void;
 }
 
 export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirtyChange }: FoodFormProps) {
   const { units } = useAccount();
-  const schema = createFoodSchema(units);
   const initialAmount = formatNumberInput(
     food?.grams ? convertFromMetric('foodMass', food.grams, units) : null,
   );
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(schema),
+  const { control, handleSubmit, setValue, trigger, formState } = useForm({
+    resolver: zodResolver(createFoodSchema(units)),
     defaultValues: { name: food?.name ?? initialName, amount: initialAmount, ...formatMacroTexts(food) },
   });
   const [proteinG, carbsG, fatG] = useWatch({ control, name: ['proteinG', 'carbsG', 'fatG'] });
   const [hasTypedMacros, setHasTypedMacros] = useState(false);
+  const blankMessage: string | undefined = get(formState.errors, 'macros.message');
   const scalableGrams = hasTypedMacros ? null : food?.grams;
 
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
@@ -57,10 +45,16 @@ export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirt
   }
 
   function scaleToAmount(text: string) {
-    const amount = schema.shape.amount.safeParse(text).data;
+    const amount = createAmountSchema(units).safeParse(text).data;
     if (!food || !scalableGrams || !amount) return;
     const texts = formatMacroTexts(scaleMacros(food, convertToGrams(amount) / scalableGrams));
     for (const key of ['proteinG', 'carbsG', 'fatG'] as const) setValue(key, texts[key]);
+  }
+
+  /** Revalidates every field, since two of the rules span several. */
+  function handleMacroChange() {
+    setHasTypedMacros(true);
+    if (formState.isSubmitted) void trigger();
   }
 
   const submitForm = handleSubmit(({ amount, ...fields }) =>
@@ -82,7 +76,8 @@ export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirt
         }
         onChangeText={scaleToAmount}
       />
-      <MacroFields control={control} onChangeText={() => setHasTypedMacros(true)} />
+      <MacroFields control={control} onChangeText={handleMacroChange} />
+      {blankMessage && <Banner tone="error" message={blankMessage} />}
       <KcalSummary macros={parseMacroTexts({ proteinG, carbsG, fatG }, MACRO_SCHEMAS)} />
       <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
     </Stack>

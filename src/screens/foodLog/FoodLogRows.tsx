@@ -3,18 +3,14 @@ import { useState } from 'react';
 import type { FoodLog } from '../../api/generated';
 import { AppText, ListRow, RowGroup, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { MEAL_SLOTS } from '../../hooks/useMeals';
 import { calculateKcal, formatMacros } from '../../utils/macros';
 import { formatNumber } from '../../utils/numbers';
 import { formatQuantity, type UnitSystem } from '../../utils/units';
 import { SLOT_STYLES } from '../meals/mealLabels';
 import { EditFoodLogSheet } from './EditFoodLogSheet';
+import { sortFoodLogs } from './sortFoodLogs';
 
 const UNPLANNED_STYLE = { icon: 'cafe', tone: 'blue' } as const;
-
-function getSortIndex({ plannedSlot }: FoodLog): number {
-  return plannedSlot ? MEAL_SLOTS.indexOf(plannedSlot) : MEAL_SLOTS.length;
-}
 
 function describeLog(log: FoodLog, units: UnitSystem): string {
   const slotLabel = log.plannedSlot && SLOT_STYLES[log.plannedSlot].label;
@@ -22,7 +18,6 @@ function describeLog(log: FoodLog, units: UnitSystem): string {
   return [slotLabel, amount, formatMacros(log)].filter(Boolean).join(' · ');
 }
 
-/** A day's logs: eaten meals in slot order, then the other foods. */
 export function FoodLogRows({ logs, isEditable }: { logs: FoodLog[]; isEditable: boolean }) {
   const { units } = useAccount();
   const [editedLog, setEditedLog] = useState<FoodLog | null>(null);
@@ -36,29 +31,27 @@ export function FoodLogRows({ logs, isEditable }: { logs: FoodLog[]; isEditable:
   return (
     <>
       <RowGroup>
-        {[...logs]
-          .sort((left, right) => getSortIndex(left) - getSortIndex(right))
-          .map((log) => {
-            const { icon, tone } = log.plannedSlot ? SLOT_STYLES[log.plannedSlot] : UNPLANNED_STYLE;
-            return (
-              <ListRow
-                key={log.plannedSlot ?? log.id}
-                title={log.name}
-                subtitle={describeLog(log, units)}
-                icon={icon}
-                iconTone={tone}
-                onPress={isEditable ? () => startEditing(log) : undefined}
-                trailing={
-                  <Stack gap={0} align="flex-end">
-                    <AppText variant="bodyStrong">{formatNumber(calculateKcal(log))}</AppText>
-                    <AppText variant="small" tone="muted">
-                      kcal
-                    </AppText>
-                  </Stack>
-                }
-              />
-            );
-          })}
+        {sortFoodLogs(logs).map((log) => {
+          const { icon, tone } = log.plannedSlot ? SLOT_STYLES[log.plannedSlot] : UNPLANNED_STYLE;
+          return (
+            <ListRow
+              key={log.plannedSlot ?? log.id}
+              title={log.name}
+              subtitle={describeLog(log, units)}
+              icon={icon}
+              iconTone={tone}
+              onPress={isEditable ? () => startEditing(log) : undefined}
+              trailing={
+                <Stack gap={0} align="flex-end">
+                  <AppText variant="bodyStrong">{formatNumber(calculateKcal(log))}</AppText>
+                  <AppText variant="small" tone="muted">
+                    kcal
+                  </AppText>
+                </Stack>
+              }
+            />
+          );
+        })}
       </RowGroup>
       {editedLog && (
         <EditFoodLogSheet log={editedLog} isVisible={isEditing} onClose={() => setIsEditing(false)} />

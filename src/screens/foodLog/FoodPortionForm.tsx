@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import type { Food, RecentFood } from '../../api/generated';
+import type { Food } from '../../api/generated';
 import { AppText, Button, ChipGroup, Stack, TextField } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import type { FoodPortion } from '../../hooks/useFoodLogs';
 import { scaleMacros } from '../../utils/macros';
 import { formatNumberInput, parseNumberInput } from '../../utils/numbers';
 import { convertToMetric, formatQuantity, type UnitSystem } from '../../utils/units';
@@ -39,7 +40,7 @@ export function FoodPortionForm({
   onSubmit,
 }: {
   food: Food;
-  onSubmit: (food: RecentFood) => Promise<unknown>;
+  onSubmit: (food: FoodPortion) => Promise<unknown>;
 }) {
   const { units } = useAccount();
   const portion = createPortionMeasure(food, units);

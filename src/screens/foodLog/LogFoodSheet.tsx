@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Food, RecentFood } from '../../api/generated';
+import type { Food } from '../../api/generated';
 import { Button, confirmDiscard, SearchField, Sheet, Stack } from '../../components';
-import { addFoods } from '../../hooks/useFoodLogs';
+import { addFoods, type FoodPortion } from '../../hooks/useFoodLogs';
 import { formatRelativeDay } from '../../utils/dates';
 import { FoodForm } from './FoodForm';
 import { FoodPortionForm } from './FoodPortionForm';
@@ -16,7 +16,7 @@ interface LogFoodSheetProps {
   onClose: () => void;
 }
 
-type Step = { name: 'find' } | { name: 'portion'; food: Food } | { name: 'manual'; food?: RecentFood };
+type Step = { name: 'find' } | { name: 'portion'; food: Food } | { name: 'manual'; food?: FoodPortion };
 
 export function LogFoodSheet({ date, isVisible, onClose }: LogFoodSheetProps) {
   const [isDirty, setIsDirty] = useState(false);
@@ -52,7 +52,7 @@ function LogFoodSteps({ date, isDirty, onDirtyChange, onLogged }: LogFoodStepsPr
   // The sheet stays tappable while it slides away, so a double tap would log the food twice.
   const isLogged = useRef(false);
 
-  async function logFood(food: RecentFood) {
+  async function logFood(food: FoodPortion) {
     if (isLogged.current) return;
     isLogged.current = true;
     if (await addFoods(date, [food])) onLogged();

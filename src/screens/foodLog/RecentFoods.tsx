@@ -1,17 +1,16 @@
-import type { RecentFood } from '../../api/generated';
 import { AppText, IconButton, ListRow, RowGroup, SectionHeader, SkeletonRows, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useRecentFoods } from '../../hooks/useFoodLogs';
+import { useRecentFoods, type FoodPortion } from '../../hooks/useFoodLogs';
 import { formatFoodSummary } from './foodLabels';
 
 interface RecentFoodsProps {
-  onAdd: (food: RecentFood) => void;
-  onAdjust: (food: RecentFood) => void;
+  onAdd: (food: FoodPortion) => void;
+  onAdjust: (food: FoodPortion) => void;
 }
 
 export function RecentFoods({ onAdd, onAdjust }: RecentFoodsProps) {
   const { units } = useAccount();
-  const { data: foods = [], isLoading } = useRecentFoods();
+  const { foods, isLoading } = useRecentFoods();
 
   if (isLoading) return <SkeletonRows rowCount={3} />;
   if (foods.length === 0)

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFoodLog, mockDays } from '../../../test/factories/nutrition';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { writeFoodLog } from '../../hooks/useFoodLogs';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { FoodLogSegment } from './FoodLogSegment';
 import { LogFoodSheet } from './LogFoodSheet';
@@ -60,6 +61,44 @@ describe('Log food', () => {
     expect(await screen.findByText('Enter what you ate.')).toBeOnTheScreen();
     expect(screen.getByText('Enter 0 to 1,000.')).toBeOnTheScreen();
     expect(requests).toEqual([]);
+  });
+
+  test.each([
+    ['blank macros', {}, 'Enter the protein, carbs or fat. If it has none, type 0.'],
+    [
+      '500 g of macros in 50 g',
+      { 'Amount (optional)': '50', Protein: '200', Carbs: '300' },
+      'The macros add up to 500 g, more than the food weighs.',
+    ],
+  ])('refuses %s', async (_description, textsByLabel, expectedMessage) => {
+    const user = await renderSheet();
+    await user.press(screen.getByRole('button', { name: 'Enter macros yourself' }));
+    for (const [label, text] of Object.entries({ Food: 'Bar', ...textsByLabel })) typeText(label, text);
+
+    await user.press(screen.getByRole('button', { name: 'Add to log' }));
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(requests).toEqual([]);
+  });
+
+  test('logs a food whose macros are typed as 0', async () => {
+    const user = await renderSheet();
+    await user.press(screen.getByRole('button', { name: 'Enter macros yourself' }));
+    typeText('Food', 'Black coffee');
+    typeText('Fat', '0');
+
+    await user.press(screen.getByRole('button', { name: 'Add to log' }));
+
+    await expectSavedLogs([{ name: 'Black coffee', proteinG: 0, carbsG: 0, fatG: 0 }]);
+  });
+
+  test('drops a food from Recent when its log is deleted offline', async () => {
+    mockApi('put', '/members/:memberId/food-logs/:id', createNetworkError());
+    await renderSheet([createFoodLog()]);
+
+    await act(() => writeFoodLog(createFoodLog({ isDeleted: true })));
+
+    expect(await screen.findByText(/Foods you log/)).toBeOnTheScreen();
   });
 
   test('logs a recent food once on a double tap', async () => {

@@ -2,6 +2,7 @@ import type { DaySummary } from '../../api/generated';
 import { AppText, ListRow, RowGroup } from '../../components';
 import { formatKcal, formatMacros } from '../../utils/macros';
 import { MacroRings } from '../foodLog/MacroRings';
+import { sortFoodLogs } from '../foodLog/sortFoodLogs';
 
 export function FoodDay({ day: { foodLogs, target } }: { day: DaySummary }) {
   if (foodLogs.length === 0) {
@@ -16,7 +17,7 @@ export function FoodDay({ day: { foodLogs, target } }: { day: DaySummary }) {
     <>
       <MacroRings foodLogs={foodLogs} target={target} />
       <RowGroup variant="plain">
-        {foodLogs.map((log) => (
+        {sortFoodLogs(foodLogs).map((log) => (
           <ListRow
             key={log.id}
             title={log.name}

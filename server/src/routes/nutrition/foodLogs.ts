@@ -5,7 +5,6 @@ import {
   foodLogInputSchema,
   foodLogSchema,
   mealKeySchema,
-  recentFoodSchema,
 } from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { listRecentFoods, saveEatenMeal, saveFoodLog } from '../../services/nutrition/foodLogs.js';
@@ -41,7 +40,7 @@ export const foodLogRoutes = [
     method: 'get',
     path: '/members/{memberId}/recent-foods',
     access: ACCESS.subscriber,
-    response: z.array(recentFoodSchema),
+    response: z.array(foodLogSchema),
     handle: ({ context, member }) => listRecentFoods(context, member),
   }),
 ];

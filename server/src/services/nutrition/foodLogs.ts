@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, asc, desc, eq, gte, isNull, not, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, isNull, ne, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import {
   createPlaceholders,
@@ -12,6 +12,9 @@ import {
 import { foodLogs } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
+import { doMacrosFitWeight } from '../../domain/macros.js';
+import { Problem } from '../../problems/index.js';
+import { assertBelowLimit } from '../limits.js';
 import { acceptLog } from '../logs.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getRecipe } from './recipeLibrary.js';
@@ -24,6 +27,7 @@ type EatenMealInput = Omit<FoodLogInput, 'id' | 'grams'> & {
   servings: number;
 };
 
+const MAX_FOOD_LOGS_PER_DAY = 500;
 const RECENT_FOOD_DAYS = 60;
 const RECENT_FOOD_LIMIT = 20;
 
@@ -51,10 +55,29 @@ const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) =>
     .returning(),
 );
 
+async function assertStorable(context: Context, memberId: string, log: FoodLogInput): Promise<void> {
+  if (log.grams !== null && !doMacrosFitWeight(log, log.grams)) {
+    throw new Problem('macros_exceed_weight', 'proteinG + carbsG + fatG exceeds grams');
+  }
+  await assertBelowLimit(context, {
+    table: foodLogs,
+    condition: and(
+      eq(foodLogs.memberId, memberId),
+      eq(foodLogs.date, log.date),
+      ne(foodLogs.id, log.id),
+      not(foodLogs.isDeleted),
+    ),
+    maxRowCount: MAX_FOOD_LOGS_PER_DAY,
+    description: `food logs on ${log.date}`,
+  });
+}
+
 /** Returns the stored row, which is the existing one when that is newer than `log`. */
 export async function saveFoodLog(context: Context, member: Member, log: FoodLogInput): Promise<FoodLog> {
   const { db } = context;
-  const [savedLog] = await upsertFoodLogQuery(db).execute(acceptLog(context, member, log));
+  const row = acceptLog(context, member, log);
+  if (!log.isDeleted) await assertStorable(context, member.id, log);
+  const [savedLog] = await upsertFoodLogQuery(db).execute(row);
   return (
     savedLog ??
     getFirstRow(

@@ -3,6 +3,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
 import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
+import { MAX_DAYS_AHEAD } from '../../domain/schedule.js';
 import { MAX_WORKOUT_LOGS_PER_DAY } from '../../domain/training.js';
 import { assertBelowLimit } from '../limits.js';
 import { lockMembers } from '../locks.js';
@@ -30,7 +31,7 @@ export function saveWorkoutLog(
   member: Member,
   log: Omit<WorkoutLog, 'memberId'>,
 ): Promise<WorkoutLog> {
-  const row = acceptLog(context, member, log);
+  const row = acceptLog(context, member, log, MAX_DAYS_AHEAD);
   return runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     await lockMembers(transaction, [member.id]);
