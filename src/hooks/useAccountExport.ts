@@ -1,24 +1,29 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getCurrentUser, type ExportAccountDataData } from '../api/generated';
+import { getExportAvailability, type ExportAccountDataData } from '../api/generated';
 import { getCredentials } from '../api/session';
 import { useServices } from '../services/services';
 
 const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';
 
-/** The archive can hold many videos, so it is downloaded to disk natively instead of through the API client. */
+/**
+ * The archive can hold many videos, so it is downloaded to disk natively instead of through the API client.
+ * Resolves to the export's availability; nothing was downloaded if its `waitSeconds` is above 0.
+ */
 export function useExportAccountData() {
   const { apiUrl, fileSharer } = useServices();
   return useMutation({
     async mutationFn() {
-      // This request refreshes an expired access token, and fails with the offline error when offline.
-      await getCurrentUser();
+      // A native download exposes no problem code. This request also refreshes an expired access token.
+      const { data: availability } = await getExportAvailability();
+      if (availability.waitSeconds > 0) return availability;
       await fileSharer.shareDownload({
         url: apiUrl + EXPORT_PATH,
         headers: { Authorization: `Bearer ${getCredentials()?.accessToken}` },
         fileName: 'sorrel-data.zip',
         mimeType: 'application/zip',
       });
+      return availability;
     },
   });
 }

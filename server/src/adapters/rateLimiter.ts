@@ -12,6 +12,8 @@ export interface RateLimit {
 export interface RateLimiter {
   /** Counts one attempt by `subject`, and throws `rate_limited` beyond the limit. */
   consume(limit: RateLimit, subject: string): Promise<void>;
+  /** The seconds until `subject` may make another attempt, or 0. It counts no attempt. */
+  getWaitSeconds(limit: RateLimit, subject: string): Promise<number>;
   reset(limit: RateLimit, subject: string): Promise<void>;
 }
 
@@ -42,6 +44,10 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
           Math.ceil(rejection.msBeforeNext / 1000),
         );
       }
+    },
+    async getWaitSeconds(limit, subject) {
+      const usage = await createStore(limit).get(hashSubject(subject));
+      return usage?.remainingPoints === 0 ? Math.ceil(usage.msBeforeNext / 1000) : 0;
     },
     async reset(limit, subject) {
       await createStore(limit).delete(hashSubject(subject));

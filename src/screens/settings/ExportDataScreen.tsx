@@ -1,13 +1,20 @@
-import { Button, ErrorBanner, ListRow, RowGroup, Screen, ScreenIntro } from '../../components';
+import { Banner, Button, ErrorBanner, ListRow, RowGroup, Screen, ScreenIntro } from '../../components';
 import { useExportAccountData } from '../../hooks/useAccountExport';
+import { formatCount } from '../../utils/numbers';
 
 export function ExportDataScreen() {
-  const { mutate: exportData, isPending, error } = useExportAccountData();
+  const { mutate: exportData, data: availability, isPending, error } = useExportAccountData();
   return (
     <Screen
       footer={
         <>
           <ErrorBanner error={error} />
+          {availability && availability.waitSeconds > 0 && (
+            <Banner
+              icon="time"
+              message={`You can export ${availability.maxExportsPerHour} times an hour. Try again in ${formatCount(Math.ceil(availability.waitSeconds / 60), 'minute')}.`}
+            />
+          )}
           <Button
             label={isPending ? 'Preparing your file' : 'Export my data'}
             icon="download"

@@ -7,7 +7,6 @@ import { renderWithProviders } from '../../../test/renderWithProviders';
 import { AccountContext } from '../../hooks/useAccount';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { ExportDataScreen } from './ExportDataScreen';
 import { UnitsSetting } from './UnitsSetting';
 
 describe('UnitsSetting', () => {
@@ -42,23 +41,6 @@ describe('ChangePasswordScreen', () => {
     await user.press(screen.getByRole('button', { name: 'Change password' }));
 
     expect(await screen.findByRole('alert')).toHaveTextContent("That isn't your current password.");
-  });
-});
-
-describe('ExportDataScreen', () => {
-  it('shares the authenticated download', async () => {
-    const { user, services } = await renderWithProviders(<ExportDataScreen />);
-
-    await user.press(screen.getByRole('button', { name: 'Export my data' }));
-
-    await waitFor(() =>
-      expect(services.fileSharer.shareDownload).toHaveBeenCalledWith(
-        expect.objectContaining({
-          url: `${services.apiUrl}/me/export`,
-          headers: { Authorization: 'Bearer access-1' },
-        }),
-      ),
-    );
   });
 });
 

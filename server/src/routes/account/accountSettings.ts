@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { currentPasswordSchema, newPasswordSchema } from '../../schemas/accounts.js';
 import { ACCESS } from '../../services/access.js';
 import { deleteAccount } from '../../services/account/accountDeletion.js';
-import { createExportArchive } from '../../services/account/accountExport.js';
+import { createExportArchive, getExportAvailability } from '../../services/account/accountExport.js';
 import { changePassword } from '../../services/account/passwordChange.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -35,6 +35,15 @@ export const accountSettingsRoutes = [
       const archive = await createExportArchive(context, actor.id);
       await pipeline(archive, response.attachment('sorrel-data.zip'));
     },
+  }),
+  defineRoute({
+    operationId: 'getExportAvailability',
+    summary: 'Get the hourly limit of exportAccountData, and the seconds until it admits the caller',
+    method: 'get',
+    path: '/me/export/availability',
+    access: ACCESS.anyMember,
+    response: z.object({ maxExportsPerHour: z.int(), waitSeconds: z.int() }),
+    handle: ({ context, actor }) => getExportAvailability(context, actor.id),
   }),
   defineRoute({
     operationId: 'deleteAccount',
