@@ -26,7 +26,7 @@ async function queryMaintenanceDatabase(databaseUrl: string, text: string, value
   }
 }
 
-/** One directory per database: the cleanup job deletes files that its database does not know. */
+/** One directory per database, so that `dropDatabase` can delete its media. */
 export function getMediaDirectory(databaseUrl: string): string {
   const databaseName = databaseUrl.replace(/^.*\/|\?.*$/g, '');
   return fileURLToPath(new URL(`../storage/media-${databaseName.replace(/\W/g, '_')}`, import.meta.url));

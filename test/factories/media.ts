@@ -35,7 +35,18 @@ export function createSubmission(overrides: Partial<MediaSubmission> = {}): Medi
     createdAt: '2027-01-11T12:00:00.000Z',
     submittedAt: '2027-01-11T12:00:00.000Z',
     files: [createMedia()],
+    refusedPhotos: [],
     feedback: [],
     ...overrides,
   };
+}
+
+/** A set with a front photo, whose side photo the server refused. */
+export function createSetWithRefusedPhoto(): MediaSubmission {
+  return createSubmission({
+    kind: 'progress_photo',
+    exerciseName: null,
+    files: [createMedia({ kind: 'progress_photo', pose: 'front', durationSeconds: null })],
+    refusedPhotos: [{ id: randomUUID(), pose: 'side', refusalCode: 'media_unsupported' }],
+  });
 }

@@ -117,7 +117,7 @@ async function seedSubmission(
     atSeconds,
   }));
   const reviewContext = createPastContext(context, subHours(context.clock.now(), submission.hoursAgo - 18));
-  await reviewSubmission(reviewContext, { ...staff.dana, member: null }, fields.submissionId, comments);
+  await reviewSubmission(reviewContext, { ...staff.dana, member: null }, fields.submissionId, { comments });
 }
 
 export const seedMedia: DemoSeed = async (context, people) => {

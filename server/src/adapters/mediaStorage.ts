@@ -9,7 +9,8 @@ export interface MediaStorage {
   /** Makes the entry's files survive a power loss. */
   flushEntry(key: string): Promise<void>;
   deleteEntry(key: string): Promise<void>;
-  listKeysModifiedBefore(time: Date): Promise<string[]>;
+  /** The total size of the entry's files in bytes. */
+  measureEntry(key: string): Promise<number>;
 }
 
 const UNWRITABLE_ERROR_CODES = ['ENOSPC', 'EDQUOT', 'EROFS', 'EACCES', 'EPERM', 'ENOTDIR'] as const;
@@ -29,6 +30,8 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
   const rootDirectory = path.resolve(mediaDirectory);
   const getDirectory = (key: string) => path.join(rootDirectory, key);
   const getPath = (key: string, fileName: string) => path.join(rootDirectory, key, fileName);
+  const listFilePaths = async (key: string) =>
+    (await readdir(getDirectory(key))).map((fileName) => getPath(key, fileName));
 
   return {
     getPath,
@@ -36,20 +39,13 @@ export function createDiskMediaStorage(mediaDirectory: string): MediaStorage {
       await mkdir(getDirectory(key), { recursive: true, mode: 0o700 });
     },
     async flushEntry(key) {
-      const filePaths = (await readdir(getDirectory(key))).map((fileName) => getPath(key, fileName));
-      await Promise.all([...filePaths, getDirectory(key), rootDirectory].map(syncPath));
+      await Promise.all([...(await listFilePaths(key)), getDirectory(key), rootDirectory].map(syncPath));
     },
     deleteEntry: (key) => rm(getDirectory(key), { recursive: true, force: true }),
-    async listKeysModifiedBefore(time) {
-      await mkdir(rootDirectory, { recursive: true, mode: 0o700 });
-      const oldKeys = [];
-      for (const name of await readdir(rootDirectory)) {
-        if (!z.uuid().safeParse(name).success) continue;
-        // An entry can be deleted between readdir and stat.
-        const stats = await stat(getDirectory(name)).catch(() => undefined);
-        if (stats && stats.mtime < time) oldKeys.push(name);
-      }
-      return oldKeys;
+    async measureEntry(key) {
+      let sizeBytes = 0;
+      for (const filePath of await listFilePaths(key)) sizeBytes += (await stat(filePath)).size;
+      return sizeBytes;
     },
   };
 }

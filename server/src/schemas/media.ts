@@ -3,13 +3,24 @@ import {
   MAX_VIDEO_SECONDS,
   MEDIA_KINDS,
   MEDIA_STATUSES,
+  PHOTO_REFUSAL_CODES,
   POSES,
   PROGRAM_MEDIA_KINDS,
   SUBMISSION_KINDS,
   SUBMISSION_STATUSES,
   VIDEO_TOLERANCE_SECONDS,
 } from '../domain/media.js';
-import { createTextSchema, idSchema, localDateSchema, personSchema, timestampSchema } from './common.js';
+import {
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  pageQuerySchema,
+  personSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from './common.js';
+
+const MAX_COMMENT_COUNT = 20;
 
 export const mediaSchema = z
   .object({
@@ -29,7 +40,10 @@ export const mediaSchema = z
 const submissionFields = {
   id: idSchema,
   submissionId: idSchema,
-  date: localDateSchema,
+  date: localDateSchema.meta({ description: 'The day on which it was taken.' }),
+  createdAt: timestampInputSchema
+    .optional()
+    .meta({ description: 'When it was added on the device. Orders submissions of one date.' }),
   note: createTextSchema(0, 1000).default(''),
 };
 
@@ -66,6 +80,13 @@ const feedbackSchema = z
   })
   .meta({ id: 'Feedback' });
 
+const refusedPhotoSchema = z
+  .object({ id: z.uuid(), pose: z.enum(POSES), refusalCode: z.enum(PHOTO_REFUSAL_CODES) })
+  .meta({
+    id: 'RefusedPhoto',
+    description: 'Replace it with retryMediaUpload, or drop it with deleteMedia.',
+  });
+
 export const submissionSchema = z
   .object({
     id: z.uuid(),
@@ -81,9 +102,22 @@ export const submissionSchema = z
     createdAt: timestampSchema,
     submittedAt: timestampSchema,
     files: z.array(mediaSchema).meta({ description: 'The files that are ready, photos in pose order.' }),
+    refusedPhotos: z.array(refusedPhotoSchema),
     feedback: z.array(feedbackSchema),
   })
   .meta({ id: 'MediaSubmission' });
+
+export const submissionListQuerySchema = pageQuerySchema.extend({
+  kind: z.enum(SUBMISSION_KINDS),
+  cursor: z
+    .string()
+    .transform((cursor) => cursor.split('_'))
+    .pipe(z.tuple([localDateSchema, timestampInputSchema, idSchema]))
+    .transform(([date, createdAt, id]) => ({ date, createdAt, id }))
+    .optional(),
+});
+
+export type SubmissionListQuery = z.output<typeof submissionListQuerySchema>;
 
 export const reviewInputSchema = z
   .object({
@@ -100,6 +134,13 @@ export const reviewInputSchema = z
         }),
       )
       .min(1)
-      .max(20),
+      .max(MAX_COMMENT_COUNT),
+    removedCommentIds: z
+      .array(idSchema)
+      .max(MAX_COMMENT_COUNT)
+      .optional()
+      .meta({ description: 'Comments that an earlier attempt may have stored, and the caller has removed.' }),
   })
   .meta({ id: 'ReviewInput' });
+
+export type ReviewInput = z.output<typeof reviewInputSchema>;

@@ -92,6 +92,19 @@ describe('a photo', () => {
     }
   });
 
+  test.each([
+    ['48 MP', 8064, 6048],
+    ['50 MP', 8160, 6144],
+  ])('of %s is accepted', async (_name, width, height) => {
+    const { body } = await uploadFile(
+      member,
+      createPhotoFields(),
+      await createImage(width, height).jpeg().toBuffer(),
+    );
+
+    expect(body).toMatchObject({ status: 'ready', width: 2400 });
+  });
+
   test('gets a thumbnail of at most 640 pixels', async () => {
     const { body } = await uploadFile(
       member,

@@ -82,3 +82,7 @@ export function startPartialUpload(serverUrl, member, fields) {
   partialRequest.write(VIDEO.subarray(0, VIDEO.length / 2));
   return partialRequest;
 }
+
+/** Makes `mediaId` count as `sizeBytes` toward its member's storage limit. */
+export const setStoredSize = (db, mediaId, sizeBytes) =>
+  db.update(mediaFiles).set({ sizeBytes }).where(eq(mediaFiles.id, mediaId));

@@ -6,8 +6,8 @@ const { clock, createCoachedMember, createMember, createStaff, listSentNotificat
   await startMediaServer();
 
 const createComment = (text, atSeconds = null) => ({ id: randomUUID(), text, atSeconds });
-const postFeedback = (staff, submissionId, comments) =>
-  staff.api.post(`/submissions/${submissionId}/feedback`).send({ comments });
+const postFeedback = (staff, submissionId, comments, removedCommentIds?) =>
+  staff.api.post(`/submissions/${submissionId}/feedback`).send({ comments, removedCommentIds });
 
 test('the queue is paged oldest first, with its total', async () => {
   const { member, coach } = await createCoachedMember();
@@ -67,6 +67,52 @@ describe('a review', () => {
         path: `/submissions/${submissionId}`,
       },
     ]);
+  });
+
+  test('corrected before its retry keeps the corrected text and position', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+    const comment = createComment('Knees in.');
+    await postFeedback(coach, submissionId, [comment]);
+
+    await postFeedback(coach, submissionId, [{ ...comment, text: 'Knees out.', atSeconds: 1 }]).expect(204);
+
+    expect((await getSubmission(member, submissionId)).feedback).toMatchObject([
+      { text: 'Knees out.', atSeconds: 1 },
+    ]);
+  });
+
+  test('loses a comment that was removed before its retry', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+    const [keptComment, removedComment] = [createComment('Good brace.'), createComment('Knees in.')];
+    await postFeedback(coach, submissionId, [keptComment, removedComment]);
+
+    await postFeedback(coach, submissionId, [keptComment], [removedComment.id]).expect(204);
+
+    expect((await getSubmission(member, submissionId)).feedback).toMatchObject([{ text: 'Good brace.' }]);
+  });
+
+  test('extended before its retry notifies the member once', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+    const comment = createComment('Good brace.');
+    await postFeedback(coach, submissionId, [comment]);
+
+    await postFeedback(coach, submissionId, [comment, createComment('Knees out.')]).expect(204);
+
+    expect(await listSentNotifications(member.id)).toHaveLength(1);
+  });
+
+  test("cannot replace another author's comment", async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+    const comment = createComment('Good brace.');
+    await postFeedback(coach, submissionId, [comment]);
+
+    await postFeedback(await createStaff('lead'), submissionId, [{ ...comment, text: 'No.' }]).expect(400);
+
+    expect((await getSubmission(member, submissionId)).feedback).toMatchObject([{ text: 'Good brace.' }]);
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   check,
   date,
@@ -15,6 +16,7 @@ import {
 import {
   MEDIA_KINDS,
   MEDIA_STATUSES,
+  PHOTO_REFUSAL_CODES,
   POSES,
   SUBMISSION_KINDS,
   SUBMISSION_STATUSES,
@@ -36,20 +38,22 @@ export const mediaSubmissions = pgTable(
     memberId: ownerIdColumn(),
     kind: submissionKindEnum().notNull(),
     status: submissionStatusEnum().notNull(),
-    /** The number of files that must be ready before the status becomes `pending`. */
+    /** The number of files that must be ready or refused before the status becomes `pending`. */
     fileCount: integer().notNull(),
+    /** The day on which it was taken. Lists sort by it, then by `createdAt`. */
     date: date().notNull(),
     note: text().notNull(),
     /** The workout that a form check came from. Not a foreign key: content items reference media. */
     contentId: uuid(),
     exerciseName: text(),
     isPrivate: boolean().notNull(),
+    /** When the member added it in the app, which can be long before it arrives. */
     createdAt: timestampColumn().notNull(),
     /** When it last entered the review queue; the queue's sort key. */
     submittedAt: timestampColumn().notNull(),
   },
   (table) => [
-    index().on(table.memberId, table.kind, table.createdAt, table.id),
+    index().on(table.memberId, table.kind, table.date, table.createdAt, table.id),
     index('media_submissions_queue_index')
       .on(table.submittedAt, table.id)
       .where(sql`${table.status} = 'pending' and not ${table.isPrivate}`),
@@ -74,6 +78,10 @@ export const mediaFiles = pgTable(
     isAttached: boolean().notNull(),
     /** New for each upload attempt, so that a superseded attempt cannot overwrite a later one. */
     storageKey: uuid().notNull().unique(),
+    /** Why a progress photo was refused. It stays set until a replacement is ready. */
+    refusalCode: text({ enum: PHOTO_REFUSAL_CODES }),
+    /** The stored size, or while uploading the most that the kind allows. Null until it is measured. */
+    sizeBytes: bigint({ mode: 'number' }),
     width: integer(),
     height: integer(),
     durationSeconds: doublePrecision(),

@@ -1,13 +1,13 @@
 import { z } from 'zod';
-import { SUBMISSION_KINDS } from '../../domain/media.js';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
-import { reviewInputSchema, submissionSchema } from '../../schemas/media.js';
+import { createPageSchema, idSchema, localDateSchema, pageQuerySchema } from '../../schemas/common.js';
+import { reviewInputSchema, submissionListQuerySchema, submissionSchema } from '../../schemas/media.js';
 import { ACCESS } from '../../services/access.js';
 import { deleteSubmission } from '../../services/media/deletion.js';
 import { listReviewQueue, reviewSubmission } from '../../services/media/reviews.js';
 import {
   getSubmissionWithPrevious,
   listSubmissions,
+  setPhotoSetDate,
   setPhotoSetPrivacy,
 } from '../../services/media/submissions.js';
 import { defineRoute } from '../defineRoute.js';
@@ -17,11 +17,11 @@ const submissionParamsSchema = z.object({ submissionId: idSchema });
 export const submissionRoutes = [
   defineRoute({
     operationId: 'listSubmissions',
-    summary: "List a member's form checks or photo sets, newest first",
+    summary: "List a member's form checks or photo sets, newest first by the date taken",
     method: 'get',
     path: '/members/{memberId}/submissions',
     access: ACCESS.history,
-    query: pageQuerySchema.extend({ kind: z.enum(SUBMISSION_KINDS) }),
+    query: submissionListQuerySchema,
     response: createPageSchema(submissionSchema),
     handle: ({ context, actor, member, query }) =>
       listSubmissions(context, actor, { ...query, memberId: member.id }),
@@ -46,6 +46,17 @@ export const submissionRoutes = [
     body: z.object({ isPrivate: z.boolean() }),
     handle: ({ context, actor, params, body }) =>
       setPhotoSetPrivacy(context, actor, params.submissionId, body.isPrivate),
+  }),
+  defineRoute({
+    operationId: 'setPhotoSetDate',
+    summary: "Correct the day on which the caller's photo set was taken",
+    method: 'put',
+    path: '/submissions/{submissionId}/date',
+    access: ACCESS.anyMember,
+    params: submissionParamsSchema,
+    body: z.object({ date: localDateSchema }),
+    handle: ({ context, actor, params, body }) =>
+      setPhotoSetDate(context, actor, params.submissionId, body.date),
   }),
   defineRoute({
     operationId: 'deleteSubmission',
@@ -74,7 +85,6 @@ export const submissionRoutes = [
     access: ACCESS.staff,
     params: submissionParamsSchema,
     body: reviewInputSchema,
-    handle: ({ context, actor, params, body }) =>
-      reviewSubmission(context, actor, params.submissionId, body.comments),
+    handle: ({ context, actor, params, body }) => reviewSubmission(context, actor, params.submissionId, body),
   }),
 ];

@@ -4,9 +4,10 @@ import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess } from '../access.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
+import { lockMembers } from '../locks.js';
 import type { Account } from '../members.js';
 import { getAccessibleMedia } from './files.js';
-import { lockSubmission } from './submissionStatus.js';
+import { isUploaded, lockSubmission, type SubmissionRow, updateUploadStatus } from './submissionStatus.js';
 
 export const deleteStoredFilesJob = defineJob({
   name: 'deleteStoredFiles',
@@ -27,9 +28,16 @@ export function deleteMedia(context: Context, mediaId: string): Promise<void> {
   return deleteMediaWhere(context, eq(mediaFiles.id, mediaId));
 }
 
-/** Deletes a member's form checks, photos and thread images. Call it before deleting her account. */
-export function deleteUserMedia(context: Context, userId: string): Promise<void> {
-  return deleteMediaWhere(context, eq(mediaFiles.memberId, userId));
+/** Deletes a member's form checks, photos and thread images. Call it in the transaction that deletes the account. */
+export async function deleteUserMedia(transaction: Context, userId: string): Promise<void> {
+  // The member's lock holds off new uploads, whose rows would cascade and leave their files behind.
+  await lockMembers(transaction, [userId]);
+  await transaction.db
+    .select({ id: mediaSubmissions.id })
+    .from(mediaSubmissions)
+    .where(eq(mediaSubmissions.memberId, userId))
+    .for('update');
+  await deleteMediaWhere(transaction, eq(mediaFiles.memberId, userId));
 }
 
 export function deleteSubmission(context: Context, memberId: string, submissionId: string): Promise<void> {
@@ -41,23 +49,30 @@ export function deleteSubmission(context: Context, memberId: string, submissionI
   });
 }
 
-/**
- * Deletes a file that `actor` uploaded; program media only while she is a lead or admin.
- * A submission is deleted with its last file.
- */
+/** Deletes one file of a locked submission, and the submission once it has nothing to show or to wait for. */
+async function deleteSubmissionFile(transaction: Context, submission: SubmissionRow, mediaId: string) {
+  const { db } = transaction;
+  const files = await db.select().from(mediaFiles).where(eq(mediaFiles.submissionId, submission.id));
+  const otherFiles = files.filter(({ id }) => id !== mediaId);
+  if (otherFiles.length === files.length) return;
+  if (!otherFiles.some(({ status }) => status === 'ready' || !isUploaded(submission))) {
+    return deleteSubmission(transaction, submission.memberId, submission.id);
+  }
+  await deleteMedia(transaction, mediaId);
+  const fileCount = submission.fileCount - 1;
+  await db.update(mediaSubmissions).set({ fileCount }).where(eq(mediaSubmissions.id, submission.id));
+  await updateUploadStatus(transaction, { ...submission, fileCount });
+}
+
+/** Deletes a file that `actor` uploaded; program media only while `actor` is a lead or admin. */
 export async function deleteOwnMedia(context: Context, actor: Account, mediaId: string): Promise<void> {
   const { uploadedBy, memberId, submissionId } = await getAccessibleMedia(context, actor, mediaId);
   if (memberId === null) assertAccess(actor, ACCESS.lead);
   if (uploadedBy !== actor.id)
     throw new Problem('role_forbidden', `only its uploader may delete media ${mediaId}`);
   await runInTransaction(context, async (transaction) => {
-    if (submissionId) await lockSubmission(transaction, submissionId);
-    await deleteMedia(transaction, mediaId);
-    if (
-      submissionId &&
-      (await transaction.db.$count(mediaFiles, eq(mediaFiles.submissionId, submissionId))) === 0
-    ) {
-      await deleteSubmission(transaction, actor.id, submissionId);
-    }
+    const submission = submissionId && (await lockSubmission(transaction, submissionId));
+    if (submission) await deleteSubmissionFile(transaction, submission, mediaId);
+    else await deleteMedia(transaction, mediaId);
   });
 }

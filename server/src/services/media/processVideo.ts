@@ -4,6 +4,8 @@ import {
   FilePathSource,
   FilePathTarget,
   Input,
+  Logging,
+  LogLevel,
   MP4,
   Mp4OutputFormat,
   Output,
@@ -11,16 +13,26 @@ import {
 } from 'mediabunny';
 import { getUnwritableCode } from '../../adapters/mediaStorage.js';
 import { MAX_VIDEO_SECONDS, VIDEO_TOLERANCE_SECONDS } from '../../domain/media.js';
+import { findTrimEndSeconds, sumEditSeconds } from '../../domain/videoEdits.js';
 import { Problem } from '../../problems/index.js';
+import { readEditList } from './readEditList.js';
 
 /** H.264 and HEVC, which both iOS and Android play. */
 const SUPPORTED_CODECS = ['avc', 'hevc'];
 /** The defaults of 8 and 16 MB add up across concurrent uploads. */
 const IO_BUFFER_BYTES = 1024 * 1024;
 
-async function measureVideo(input: Input) {
+// mediabunny's warnings describe a client's file, and would bypass the JSON log.
+Logging.level = LogLevel.Errors;
+
+async function getVideoTrack(input: Input) {
   const track = await input.getPrimaryVideoTrack();
   if (!track) throw new Error('it has no video track');
+  return track;
+}
+
+async function measureVideo(input: Input) {
+  const track = await getVideoTrack(input);
   const codec = await track.getCodec();
   if (!codec || !SUPPORTED_CODECS.includes(codec)) throw new Error(`codec is ${codec}`);
   // Computed from the sample tables; the duration in the header can be wrong.
@@ -29,8 +41,16 @@ async function measureVideo(input: Input) {
   return { width: await track.getDisplayWidth(), height: await track.getDisplayHeight(), durationSeconds };
 }
 
-/** Copies the primary tracks without re-encoding, leaving out all tags and metadata tracks. */
-async function remuxWithoutTags(input: Input, outputPath: string): Promise<void> {
+async function readVideoEdits(input: Input, filePath: string) {
+  const track = await getVideoTrack(input);
+  return readEditList(filePath, { id: track.id, timescale: await track.getTimeResolution() });
+}
+
+/**
+ * Copies the primary tracks up to `endSeconds` without re-encoding, leaving out all tags and metadata tracks.
+ * Of the frames before an edit list's start, it keeps those from the last key frame on, which decoding needs.
+ */
+async function remuxWithoutTags(input: Input, outputPath: string, endSeconds: number): Promise<void> {
   const output = new Output({
     format: new Mp4OutputFormat(),
     target: new FilePathTarget(outputPath, { chunkSize: IO_BUFFER_BYTES }),
@@ -40,6 +60,7 @@ async function remuxWithoutTags(input: Input, outputPath: string): Promise<void>
     output,
     tracks: 'primary',
     tags: {},
+    trim: { end: endSeconds },
     showWarnings: false,
   });
   if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {
@@ -66,17 +87,23 @@ async function readVideo<Result>(
   }
 }
 
-/** Enforces the length limit, then writes a copy without location tags. */
+/** Enforces the length limit on the part that plays, then writes a copy of that part without location tags. */
 export async function processMemberVideo(sourcePath: string, outputPath: string) {
   await readVideo(sourcePath, async (input) => {
-    const { durationSeconds } = await measureVideo(input);
+    const { durationSeconds: untrimmedSeconds } = await measureVideo(input);
+    const edits = await readVideoEdits(input, sourcePath);
+    const endSeconds = edits.length > 0 ? findTrimEndSeconds(edits) : Infinity;
+    if (endSeconds === null) {
+      throw new Problem('video_has_cuts', 'the edit list must select one continuous range of the video');
+    }
+    const durationSeconds = Math.min(untrimmedSeconds, endSeconds);
     if (durationSeconds > MAX_VIDEO_SECONDS + VIDEO_TOLERANCE_SECONDS) {
       throw new Problem(
         'video_too_long',
         `durationSeconds ${durationSeconds} exceeds MAX_VIDEO_SECONDS ${MAX_VIDEO_SECONDS}`,
       );
     }
-    await remuxWithoutTags(input, outputPath);
+    await remuxWithoutTags(input, outputPath, endSeconds);
   });
   // mediabunny ignores a short write, so a disk that fills during the last one shows only on reading back.
   return readVideo(outputPath, measureVideo).catch(() => {
@@ -84,9 +111,13 @@ export async function processMemberVideo(sourcePath: string, outputPath: string)
   });
 }
 
-/** Measures a content video or session recording, and keeps its bytes as they are. */
+/** Measures what plays of a content video or session recording, and keeps its bytes as they are. */
 export async function processProgramVideo(sourcePath: string, outputPath: string) {
-  const measurements = await readVideo(sourcePath, measureVideo);
+  const measurements = await readVideo(sourcePath, async (input) => {
+    const untrimmed = await measureVideo(input);
+    const edits = await readVideoEdits(input, sourcePath);
+    return edits.length > 0 ? { ...untrimmed, durationSeconds: sumEditSeconds(edits) } : untrimmed;
+  });
   await rename(sourcePath, outputPath);
   return measurements;
 }

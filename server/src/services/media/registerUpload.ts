@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { min } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
-import type { MediaKind, SubmissionKind } from '../../domain/media.js';
+import { toLocalDate } from '../../domain/dates.js';
+import { isFutureDate, type MediaKind, type SubmissionKind } from '../../domain/media.js';
 import { Problem } from '../../problems/index.js';
 import type { UploadFields } from '../../schemas/media.js';
 import { ACCESS, type AccessRule, getAccessibleMember } from '../access.js';
@@ -22,9 +24,11 @@ export const UPLOAD_ACCESS: Record<MediaKind, AccessRule> = {
 };
 
 /** Creates the submission with its first file, and checks that it has room for this one. */
-async function reserveSubmissionSlot(context: Context, memberId: string, fields: SubmissionFields) {
-  const { submissionId, kind, date, note } = fields;
+async function reserveSubmissionSlot(context: Context, member: Account, fields: SubmissionFields) {
+  const { submissionId, kind, note } = fields;
+  const memberId = member.id;
   const now = context.clock.now();
+  const today = toLocalDate(now, member.timezone);
   const details =
     fields.kind === 'form_check'
       ? { fileCount: 1, isPrivate: false, contentId: fields.contentId, exerciseName: fields.exerciseName }
@@ -35,10 +39,11 @@ async function reserveSubmissionSlot(context: Context, memberId: string, fields:
       id: submissionId,
       memberId,
       kind,
-      date,
+      // A queued upload cannot be corrected, so a device clock that runs ahead is overruled, not refused.
+      date: isFutureDate(fields.date, today) ? today : fields.date,
       note,
       status: 'uploading',
-      createdAt: now,
+      createdAt: min([fields.createdAt ?? now, now]),
       submittedAt: now,
       ...details,
     })
@@ -60,42 +65,40 @@ async function reserveSubmissionSlot(context: Context, memberId: string, fields:
 }
 
 async function resolveOwner(context: Context, uploader: Account, fields: UploadFields) {
-  if ('submissionId' in fields) return reserveSubmissionSlot(context, uploader.id, fields);
+  if ('submissionId' in fields) return reserveSubmissionSlot(context, uploader, fields);
   const member = 'memberId' in fields ? await getAccessibleMember(context, uploader, fields.memberId) : null;
   return { memberId: member?.id ?? null, submissionId: null, pose: null };
 }
 
 /** Creates the row of an upload, or returns the row that an earlier request with the same `id` created. */
-export function registerUpload(
-  context: Context,
+export async function registerUpload(
+  transaction: Context,
   uploader: Account,
   fields: UploadFields,
 ): Promise<MediaFile> {
-  return runInTransaction(context, async (transaction) => {
-    const { id, kind } = fields;
-    const owner = await resolveOwner(transaction, uploader, fields);
-    await transaction.db
-      .insert(mediaFiles)
-      .values({
-        id,
-        kind,
-        ...owner,
-        status: 'uploading',
-        uploadedBy: uploader.id,
-        isAttached: owner.submissionId !== null,
-        storageKey: randomUUID(),
-        uploadStartedAt: context.clock.now(),
-      })
-      .onConflictDoNothing();
+  const { id, kind } = fields;
+  const owner = await resolveOwner(transaction, uploader, fields);
+  await transaction.db
+    .insert(mediaFiles)
+    .values({
+      id,
+      kind,
+      ...owner,
+      status: 'uploading',
+      uploadedBy: uploader.id,
+      isAttached: owner.submissionId !== null,
+      storageKey: randomUUID(),
+      uploadStartedAt: transaction.clock.now(),
+    })
+    .onConflictDoNothing();
 
-    const [file] = await transaction.db.select().from(mediaFiles).where(eq(mediaFiles.id, id));
-    if (!file) throw new Problem('media_conflict', `the set already has a photo with pose ${owner.pose}`);
-    const isSameUpload =
-      file.uploadedBy === uploader.id &&
-      file.kind === kind &&
-      file.memberId === owner.memberId &&
-      file.submissionId === owner.submissionId;
-    if (!isSameUpload) throw new Problem('media_conflict', `id ${id} is already in use`);
-    return file;
-  });
+  const [file] = await transaction.db.select().from(mediaFiles).where(eq(mediaFiles.id, id));
+  if (!file) throw new Problem('media_conflict', `the set already has a photo with pose ${owner.pose}`);
+  const isSameUpload =
+    file.uploadedBy === uploader.id &&
+    file.kind === kind &&
+    file.memberId === owner.memberId &&
+    file.submissionId === owner.submissionId;
+  if (!isSameUpload) throw new Problem('media_conflict', `id ${id} is already in use`);
+  return file;
 }

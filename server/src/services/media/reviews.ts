@@ -1,21 +1,16 @@
-import { and, asc, count, eq } from 'drizzle-orm';
+import { and, asc, count, eq, inArray } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { isAfterCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { getFirstRow } from '../../db/queries.js';
 import { feedback, mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
+import type { ReviewInput } from '../../schemas/media.js';
 import { isVisibleToStaff } from '../access.js';
 import type { Account, User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { getAccessibleSubmission, loadSubmissionDetails, selectSubmissionRows } from './submissions.js';
 import { getSubmissionPath, isAwaitingReview, lockSubmission } from './submissionStatus.js';
-
-interface Comment {
-  id: string;
-  text: string;
-  atSeconds: number | null;
-}
 
 /** Oldest first. */
 export async function listReviewQueue(context: Context, staff: User, { cursor, limit }: PageRequest) {
@@ -33,18 +28,46 @@ export async function listReviewQueue(context: Context, staff: User, { cursor, l
   return { ...toPage(submissions, limit, (submission) => submission.submittedAt), ...getFirstRow(totals) };
 }
 
-/** Stores the comments, sets `reviewed` and notifies the member once. Repeating a request changes nothing. */
+/** Replaces whatever an earlier attempt stored under the same ids. Returns whether there was one. */
+async function saveComments(
+  { db, clock }: Context,
+  author: { submissionId: string; coachId: string },
+  { comments, removedCommentIds = [] }: ReviewInput,
+): Promise<{ isRepeat: boolean }> {
+  const earlierRows = await db
+    .delete(feedback)
+    .where(
+      and(
+        eq(feedback.submissionId, author.submissionId),
+        eq(feedback.coachId, author.coachId),
+        inArray(feedback.id, [...comments.map(({ id }) => id), ...removedCommentIds]),
+      ),
+    )
+    .returning();
+  const createdAt = earlierRows[0]?.createdAt ?? clock.now();
+  const insertedRows = await db
+    .insert(feedback)
+    .values(comments.map((comment) => ({ ...comment, ...author, createdAt })))
+    .onConflictDoNothing()
+    .returning({ id: feedback.id });
+  if (insertedRows.length < comments.length) {
+    throw new Problem('invalid_request', 'comments has an id that another comment uses');
+  }
+  return { isRepeat: earlierRows.length > 0 };
+}
+
+/** Stores the comments, sets `reviewed` and notifies the member. A retry corrects the comments silently. */
 export function reviewSubmission(
   context: Context,
   coach: Account,
   submissionId: string,
-  comments: Comment[],
+  review: ReviewInput,
 ) {
   return runInTransaction(context, async (transaction) => {
     await lockSubmission(transaction, submissionId);
     const { memberId, kind, files } = await getAccessibleSubmission(transaction, coach, submissionId);
     const durationSeconds = files[0]?.durationSeconds ?? null;
-    for (const { atSeconds } of comments) {
+    for (const { atSeconds } of review.comments) {
       if (atSeconds !== null && (durationSeconds === null || atSeconds > Math.ceil(durationSeconds))) {
         throw new Problem(
           'invalid_request',
@@ -53,13 +76,8 @@ export function reviewSubmission(
       }
     }
 
-    const createdAt = context.clock.now();
-    const insertedRows = await transaction.db
-      .insert(feedback)
-      .values(comments.map((comment) => ({ ...comment, submissionId, coachId: coach.id, createdAt })))
-      .onConflictDoNothing()
-      .returning({ id: feedback.id });
-    if (insertedRows.length === 0) return;
+    const { isRepeat } = await saveComments(transaction, { submissionId, coachId: coach.id }, review);
+    if (isRepeat) return;
 
     await transaction.db
       .update(mediaSubmissions)

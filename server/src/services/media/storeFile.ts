@@ -41,7 +41,7 @@ export async function storeFile(
     );
     await rm(sourcePath, { force: true });
     await mediaStorage.flushEntry(storageKey);
-    return measurements;
+    return { ...measurements, sizeBytes: await mediaStorage.measureEntry(storageKey) };
   } catch (error) {
     await mediaStorage
       .deleteEntry(storageKey)

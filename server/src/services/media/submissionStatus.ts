@@ -50,10 +50,7 @@ export async function enqueueReview(context: Context, submission: SubmissionRow)
 export async function updateUploadStatus(context: Context, submission: SubmissionRow): Promise<void> {
   if (isUploaded(submission)) return;
   const files = await context.db.select().from(mediaFiles).where(eq(mediaFiles.submissionId, submission.id));
-  const status = deriveUploadStatus(
-    files.map((file) => file.status),
-    submission.fileCount,
-  );
+  const status = deriveUploadStatus(files, submission.fileCount);
   await context.db.update(mediaSubmissions).set({ status }).where(eq(mediaSubmissions.id, submission.id));
   if (status === 'pending' && !submission.isPrivate) await enqueueReview(context, submission);
 }

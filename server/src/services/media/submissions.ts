@@ -1,13 +1,15 @@
-import { and, asc, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { toPage } from '../../db/pagination.js';
 import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { contentItems } from '../../db/schema/training.js';
-import type { SubmissionKind } from '../../domain/media.js';
+import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { isFutureDate } from '../../domain/media.js';
 import { Problem } from '../../problems/index.js';
+import type { SubmissionListQuery } from '../../schemas/media.js';
 import { personColumns, type Account, type User } from '../members.js';
 import { canViewMemberMedia } from './files.js';
 import { signMedia } from './signedUrls.js';
@@ -35,7 +37,7 @@ export async function loadSubmissionDetails(context: Context, rows: SelectedRow[
   const files = await context.db
     .select()
     .from(mediaFiles)
-    .where(and(inArray(mediaFiles.submissionId, ids), eq(mediaFiles.status, 'ready')))
+    .where(inArray(mediaFiles.submissionId, ids))
     .orderBy(asc(mediaFiles.pose));
   const comments = await context.db
     .select({ comment: feedback, coach: personColumns })
@@ -48,8 +50,11 @@ export async function loadSubmissionDetails(context: Context, rows: SelectedRow[
     member,
     workoutTitle,
     files: files
-      .filter((file) => file.submissionId === submission.id)
+      .filter((file) => file.submissionId === submission.id && file.status === 'ready')
       .map((file) => signMedia(context, file)),
+    refusedPhotos: files.flatMap(({ id, submissionId, pose, refusalCode }) =>
+      submissionId === submission.id && pose && refusalCode ? { id, pose, refusalCode } : [],
+    ),
     feedback: comments
       .filter(({ comment }) => comment.submissionId === submission.id)
       .map(({ comment, coach }) => ({ ...comment, coach })),
@@ -65,11 +70,17 @@ function isVisibleTo(viewer: User): SQL | undefined {
   );
 }
 
-/** Newest first. The caller must have checked that `viewer` may access the member. */
+function isTakenBefore(cursor: SubmissionListQuery['cursor']): SQL | undefined {
+  if (!cursor) return undefined;
+  const { date, createdAt, id } = mediaSubmissions;
+  return sql`(${date}, ${createdAt}, ${id}) < (${cursor.date}, ${cursor.createdAt.toISOString()}, ${cursor.id})`;
+}
+
+/** Newest first, by the date taken. The caller must have checked that `viewer` may access the member. */
 export async function listSubmissions(
   context: Context,
   viewer: User,
-  { memberId, kind, cursor, limit }: PageRequest & { memberId: string; kind: SubmissionKind },
+  { memberId, kind, cursor, limit }: SubmissionListQuery & { memberId: string },
 ) {
   const rows = await selectSubmissionRows(context)
     .where(
@@ -77,12 +88,17 @@ export async function listSubmissions(
         eq(mediaSubmissions.memberId, memberId),
         eq(mediaSubmissions.kind, kind),
         isVisibleTo(viewer),
-        isBeforeCursor(mediaSubmissions.createdAt, mediaSubmissions.id, cursor),
+        isTakenBefore(cursor),
       ),
     )
-    .orderBy(desc(mediaSubmissions.createdAt), desc(mediaSubmissions.id))
+    .orderBy(desc(mediaSubmissions.date), desc(mediaSubmissions.createdAt), desc(mediaSubmissions.id))
     .limit(limit + 1);
-  return toPage(await loadSubmissionDetails(context, rows), limit, (submission) => submission.createdAt);
+  const { items, nextCursor } = toPage(
+    await loadSubmissionDetails(context, rows),
+    limit,
+    ({ createdAt }) => createdAt,
+  );
+  return { items, nextCursor: nextCursor && `${items.at(-1)?.date}_${nextCursor}` };
 }
 
 /** A submission that `viewer` may not see gets the same answer as one that does not exist. */
@@ -99,11 +115,28 @@ export async function getAccessibleSubmission(context: Context, viewer: Account,
 /** The submission, and for a photo set the one before it that `viewer` may see. */
 export async function getSubmissionWithPrevious(context: Context, viewer: Account, submissionId: string) {
   const submission = await getAccessibleSubmission(context, viewer, submissionId);
-  const { id, memberId, kind, createdAt } = submission;
+  const { memberId, kind } = submission;
   if (kind === 'form_check') return { submission, previousSet: null };
-  const cursor = { timestamp: createdAt, id };
-  const { items } = await listSubmissions(context, viewer, { memberId, kind, cursor, limit: 1 });
+  const { items } = await listSubmissions(context, viewer, { memberId, kind, cursor: submission, limit: 1 });
   return { submission, previousSet: items[0] ?? null };
+}
+
+async function lockOwnPhotoSet(transaction: Context, actor: Account, submissionId: string) {
+  const submission = await lockSubmission(transaction, submissionId);
+  if (submission?.memberId !== actor.id || submission.kind !== 'progress_photo') {
+    throw new Problem('not_found', `photo set ${submissionId} does not exist`);
+  }
+  return submission;
+}
+
+export function setPhotoSetDate(context: Context, actor: Account, submissionId: string, date: LocalDate) {
+  return runInTransaction(context, async (transaction) => {
+    await lockOwnPhotoSet(transaction, actor, submissionId);
+    const today = toLocalDate(context.clock.now(), actor.timezone);
+    if (isFutureDate(date, today))
+      throw new Problem('invalid_request', `date ${date} is after today, ${today}`);
+    await transaction.db.update(mediaSubmissions).set({ date }).where(eq(mediaSubmissions.id, submissionId));
+  });
 }
 
 /** Sharing an unreviewed set puts it in the review queue. */
@@ -114,10 +147,7 @@ export function setPhotoSetPrivacy(
   isPrivate: boolean,
 ) {
   return runInTransaction(context, async (transaction) => {
-    const submission = await lockSubmission(transaction, submissionId);
-    if (submission?.memberId !== actor.id || submission.kind !== 'progress_photo') {
-      throw new Problem('not_found', `photo set ${submissionId} does not exist`);
-    }
+    const submission = await lockOwnPhotoSet(transaction, actor, submissionId);
     if (!isPrivate && actor.member?.status === 'lapsed') {
       throw new Problem('status_forbidden', 'member status lapsed may not share a photo set');
     }
