@@ -1,5 +1,5 @@
 import { callApi, createAccount, expect, setOffline, test } from './support/fixtures';
-import { IMAGE_PATH, pickFile } from './support/media';
+import { IMAGE_PATH, pickFile, UNSUPPORTED_IMAGE } from './support/media';
 
 test('a private set added offline uploads later, and reaches the coach only when shared', async ({
   openApp,
@@ -28,4 +28,36 @@ test('a private set added offline uploads later, and reaches the coach only when
   await page.getByRole('switch', { name: 'Keep to myself' }).click();
 
   await expect.poll(listQueue).toMatchObject([{ files: [{ pose: 'front' }] }]);
+});
+
+test('an older set reaches the coach without its unsupported photo, then is completed and redated', async ({
+  openApp,
+}) => {
+  const coach = await createAccount({ role: 'coach' });
+  const page = await openApp(await createAccount({ coachId: coach.id }), '/photos/new');
+  const listQueue = async () => (await callApi(coach, 'GET', '/review-queue')).items;
+  for (const [pose, file] of [
+    ['front', UNSUPPORTED_IMAGE],
+    ['side', IMAGE_PATH],
+  ] as const) {
+    await page.getByRole('button', { name: `Add ${pose} photo` }).click();
+    await pickFile(page, 'Choose from library', file);
+    await expect(page.getByRole('button', { name: `Change ${pose} photo` })).toBeVisible();
+  }
+  await page.getByRole('button', { name: /^Taken on/ }).click();
+  await page.getByLabel('Taken on picker').fill('2024-06-15');
+  await page.getByRole('button', { name: 'Send to my coach' }).click();
+  await page.getByText("Your front photo wasn't added").click();
+  expect(await listQueue()).toMatchObject([{ date: '2024-06-15', files: [{ pose: 'side' }] }]);
+
+  await page.getByRole('button', { name: 'Replace front photo' }).click();
+  await pickFile(page, 'Choose from library', IMAGE_PATH);
+  await expect(page.getByText('2 progress photos')).toBeVisible();
+  await page.getByRole('button', { name: /^Taken on/ }).click();
+  await page.getByLabel('Taken on picker').fill('2024-07-01');
+  await page.getByRole('button', { name: 'Save date' }).click();
+
+  await expect
+    .poll(listQueue)
+    .toMatchObject([{ date: '2024-07-01', files: [{ pose: 'front' }, { pose: 'side' }] }]);
 });

@@ -9,7 +9,14 @@ export function createFakeMediaPicker(file: Partial<PickedFile> = {}): MediaPick
   return {
     pick: async () => ({
       status: 'picked',
-      file: { uri: 'file:///cache/picked', sizeBytes: 1000, durationSeconds: null, ...file },
+      file: {
+        uri: 'file:///cache/picked',
+        sizeBytes: 1000,
+        durationSeconds: null,
+        pixelCount: null,
+        takenDate: null,
+        ...file,
+      },
     }),
   };
 }

@@ -1,5 +1,5 @@
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
-import { getSamplePath, IMAGE_PATH, pickFile } from '../support/media';
+import { getSamplePath, IMAGE_PATH, pickFile, UNSUPPORTED_IMAGE } from '../support/media';
 import { createAccount, expect, setOffline, test } from './fixtures';
 
 test('sending a form check', async ({ openDemo, capture }) => {
@@ -62,6 +62,44 @@ test('photos', async ({ openDemo, capture }) => {
   await capture(page, 'add-photos-menu');
   await pickFile(page, 'Choose from library', IMAGE_PATH);
   await capture(page, 'add-photos');
+});
+
+test('a refused photo', async ({ openDemo, capture }) => {
+  const page = await openDemo(await createAccount(), '/photos/new');
+  for (const pose of ['front', 'side', 'back']) {
+    await page.getByRole('button', { name: `Add ${pose} photo` }).click();
+    await pickFile(page, 'Choose from library', pose === 'side' ? UNSUPPORTED_IMAGE : IMAGE_PATH);
+    await expect(page.getByRole('button', { name: `Change ${pose} photo` })).toBeVisible();
+  }
+  await capture(page, 'add-photos-date');
+  await page.getByRole('button', { name: 'Send to my coach' }).click();
+  await expect(page.getByText("Your side photo wasn't added")).toBeVisible();
+  await capture(page, 'timeline-refused-photo');
+  await page.getByText("Your side photo wasn't added").click();
+  await expect(page.getByRole('button', { name: 'Replace side photo' })).toBeVisible();
+  await capture(page, 'photo-set-refused-photo');
+  await page.getByRole('button', { name: 'Replace side photo' }).click();
+  await pickFile(page, 'Choose from library', UNSUPPORTED_IMAGE);
+  await expect(page.getByText('Not replaced.')).toBeVisible();
+  await capture(page, 'photo-set-refused-replacement');
+  await page.getByRole('button', { name: 'Leave out side photo' }).click();
+  await expect(page.getByText("Side photo wasn't added", { exact: true })).toBeHidden();
+  await page.getByRole('button', { name: /^Taken on/ }).click();
+  await page.getByLabel('Taken on picker').fill('2024-06-15');
+  await page.getByRole('button', { name: 'Save date' }).scrollIntoViewIfNeeded();
+  await capture(page, 'photo-set-date');
+});
+
+test('the export limit', async ({ openDemo, capture }) => {
+  const page = await openDemo(await createAccount(), '/settings/export');
+  for (let exportCount = 0; exportCount < 10; exportCount++) {
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: 'Export my data' }).click();
+    await download;
+  }
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await expect(page.getByText('You can export 10 times an hour.')).toBeVisible();
+  await capture(page, 'export-limit');
 });
 
 test('reviews', async ({ openDemo, capture }) => {

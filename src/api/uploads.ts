@@ -5,6 +5,7 @@ import { getProblemCode, isOfflineError } from './apiProblem';
 import {
   getMedia,
   type Media,
+  type RefusedPhoto,
   type RetryMediaUploadData,
   type UploadFields,
   type UploadMediaData,
@@ -13,6 +14,17 @@ import { client } from './generated/client.gen';
 
 type UploadOptions = Pick<SendOptions, 'signal' | 'onProgress'>;
 type UploadUrl = (UploadMediaData | RetryMediaUploadData)['url'];
+
+const FILE_REFUSAL_CODES: RefusedPhoto['refusalCode'][] = [
+  'media_unsupported',
+  'media_too_large',
+  'image_too_many_pixels',
+];
+
+/** Whether the server refused the file's format or size, so that only another file can succeed. */
+export function isFileRefusal(error: unknown): boolean {
+  return FILE_REFUSAL_CODES.some((code) => code === getProblemCode(error));
+}
 
 let fileUploader: FileUploader | null = null;
 

@@ -22,19 +22,29 @@ export function enqueueFormCheck(
 ) {
   const submission = { submissionId: randomUUID(), kind: 'form_check' } as const;
   return enqueueSubmission({ ...submission, title: details.exerciseName ?? 'Form check' }, [
-    { uri, fields: { ...submission, ...details, id: randomUUID(), date: toLocalDate() } },
+    {
+      uri,
+      fields: {
+        ...submission,
+        ...details,
+        id: randomUUID(),
+        date: toLocalDate(),
+        createdAt: new Date().toISOString(),
+      },
+    },
   ]);
 }
 
 export function enqueuePhotoSet(
   photos: { pose: Pose; uri: string }[],
-  { note, isPrivate }: { note: string; isPrivate: boolean },
+  { date, note, isPrivate }: { date: string; note: string; isPrivate: boolean },
 ) {
   const submission = { submissionId: randomUUID(), kind: 'progress_photo' } as const;
   const sharedFields = {
     ...submission,
     note,
-    date: toLocalDate(),
+    date,
+    createdAt: new Date().toISOString(),
     photoCount: `${photos.length as 1 | 2 | 3}`,
     isPrivate: `${isPrivate}`,
   } as const;

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import type { MediaSubmission } from '../api/generated';
+import type { MediaSubmission, RefusedPhoto } from '../api/generated';
 import {
   deleteMediaMutation,
   deleteSubmissionMutation,
@@ -9,6 +9,7 @@ import {
   listReviewQueueOptions,
   listSubmissionsInfiniteOptions,
   reviewSubmissionMutation,
+  setPhotoSetDateMutation,
   setPhotoSetPrivacyMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
@@ -16,6 +17,7 @@ import { useQueueEntries } from '../offline/durableQueue';
 import { uploadQueue } from '../offline/uploadQueue';
 import { showErrorToast } from './showErrorToast';
 import { usePagedQuery } from './usePagedQuery';
+import { useUpload } from './useUpload';
 
 /** A lead gets no event for other coaches' submissions, so the count polls. */
 const COUNT_REFETCH_INTERVAL_MS = 60_000;
@@ -47,6 +49,34 @@ export function useDeletePhoto() {
   const queryClient = useQueryClient();
   return useMutation({
     ...deleteMediaMutation(),
+    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+    onError: showErrorToast,
+  });
+}
+
+/** Uploads another file in place of a refused photo of `photoSet`. */
+export function useReplacePhoto(photoSet: MediaSubmission, { id, pose }: RefusedPhoto) {
+  const queryClient = useQueryClient();
+  const { start, ...upload } = useUpload(() =>
+    invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+  );
+  // The retry operation reads only `id`. The other fields apply if the photo was deleted meanwhile.
+  const fields = {
+    kind: 'progress_photo',
+    id,
+    pose,
+    submissionId: photoSet.id,
+    date: photoSet.date,
+    photoCount: '1',
+    isPrivate: `${photoSet.isPrivate}`,
+  } as const;
+  return { ...upload, start: (uri: string) => start({ uri, fields }) };
+}
+
+export function useSetPhotoSetDate() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...setPhotoSetDateMutation(),
     onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
     onError: showErrorToast,
   });

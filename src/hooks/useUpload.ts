@@ -6,7 +6,7 @@ import type { Media, UploadFields } from '../api/generated';
 import { uploadFile } from '../api/uploads';
 
 /** An upload that lasts only as long as its screen. Members' submissions use the durable queue instead. */
-export function useUpload(onUploaded: (media: Media) => void) {
+export function useUpload(onUploaded: (media: Media) => unknown) {
   const abortControllerRef = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState(0);
   const { mutate, variables, isPending, error } = useMutation({

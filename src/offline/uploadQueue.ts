@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import type { MediaSubmission, UploadFields } from '../api/generated';
 import { invalidateOperations } from '../api/queryKeys';
-import { getFileUploader, uploadFile } from '../api/uploads';
+import { getFileUploader, isFileRefusal, uploadFile } from '../api/uploads';
 import { createDurableQueue, type QueueContext } from './durableQueue';
 
 export type SubmissionFields = Extract<UploadFields, { kind: MediaSubmission['kind'] }>;
@@ -39,7 +39,11 @@ async function sendFiles(
         { submissionId, abortController, progress: (index + fraction) / files.length },
         true,
       );
-    await uploadFile(await getFileUploader().getCopyUri(fields.id), fields, { signal, onProgress });
+    const uri = await getFileUploader().getCopyUri(fields.id);
+    await uploadFile(uri, fields, { signal, onProgress }).catch((error) => {
+      // The server completes the set without a refused photo, and lists it in `refusedPhotos`.
+      if (fields.kind !== 'progress_photo' || !isFileRefusal(error)) throw error;
+    });
   }
 }
 
@@ -49,7 +53,7 @@ async function deliverUpload(upload: SubmissionUpload, { queryClient, signal }: 
   signal.addEventListener('abort', abortUpload);
   try {
     await sendFiles(upload, abortController);
-    await invalidateOperations(queryClient, ['listSubmissions']);
+    await invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']);
     await deleteCopies(upload);
   } finally {
     signal.removeEventListener('abort', abortUpload);

@@ -18,7 +18,19 @@ test('converts the duration from milliseconds to seconds', async () => {
 
   expect(await pick({ type: 'video', source: 'library' })).toEqual({
     status: 'picked',
-    file: { uri: 'file:///a.mov', durationSeconds: 90, sizeBytes: 5 },
+    file: { uri: 'file:///a.mov', durationSeconds: 90, sizeBytes: 5, pixelCount: null, takenDate: null },
+  });
+});
+
+test.each([
+  ['2026:06:15 23:30:00', '2026-06-15'],
+  ['0000:00:00 00:00:00', null],
+  [undefined, null],
+])('reads DateTimeOriginal %j as takenDate %j', async (DateTimeOriginal, expectedDate) => {
+  launchLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.jpg', exif: { DateTimeOriginal } }] });
+
+  expect(await pick({ type: 'image', source: 'library' })).toMatchObject({
+    file: { takenDate: expectedDate },
   });
 });
 

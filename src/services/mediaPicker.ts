@@ -1,3 +1,4 @@
+import { isValid, parse } from 'date-fns';
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -7,6 +8,8 @@ import {
   UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
   type ImagePickerOptions,
 } from 'expo-image-picker';
+
+import { toLocalDate } from '../utils/dates';
 
 export type PickSource = 'camera' | 'library';
 
@@ -22,6 +25,9 @@ export interface PickedFile {
   uri: string;
   sizeBytes: number | null;
   durationSeconds: number | null;
+  pixelCount: number | null;
+  /** The local date in a photo's EXIF data. */
+  takenDate: string | null;
 }
 
 export type PickResult = { status: 'picked'; file: PickedFile } | { status: 'cancelled' | 'denied' };
@@ -36,6 +42,12 @@ async function requestAccess({ type, source }: PickRequest): Promise<boolean> {
   return type === 'image' || (await requestMediaLibraryPermissionsAsync()).granted;
 }
 
+/** `dateTimeOriginal` is the camera's local time, such as `2026:06:15 08:30:00`. */
+function parseExifDate(dateTimeOriginal: unknown): string | null {
+  const date = parse(String(dateTimeOriginal).slice(0, 10), 'yyyy:MM:dd', new Date());
+  return isValid(date) ? toLocalDate(date) : null;
+}
+
 export function createMediaPicker(): MediaPicker {
   return {
     async pick(request) {
@@ -43,6 +55,7 @@ export function createMediaPicker(): MediaPicker {
       const options: ImagePickerOptions = {
         mediaTypes: request.type === 'image' ? 'images' : 'videos',
         quality: 0.85,
+        exif: request.type === 'image',
         // Converts HEIC, which the server cannot decode, to JPEG. A video keeps its smaller HEVC encoding.
         preferredAssetRepresentationMode:
           request.type === 'image' ? RepresentationMode.Compatible : RepresentationMode.Current,
@@ -53,10 +66,15 @@ export function createMediaPicker(): MediaPicker {
       const launchPicker = request.source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const asset = (await launchPicker(options)).assets?.[0];
       if (!asset) return { status: 'cancelled' };
-      const durationSeconds = asset.duration ? asset.duration / 1000 : null;
       return {
         status: 'picked',
-        file: { uri: asset.uri, sizeBytes: asset.fileSize ?? null, durationSeconds },
+        file: {
+          uri: asset.uri,
+          sizeBytes: asset.fileSize ?? null,
+          durationSeconds: asset.duration ? asset.duration / 1000 : null,
+          pixelCount: asset.width * asset.height || null,
+          takenDate: parseExifDate(asset.exif?.DateTimeOriginal),
+        },
       };
     },
   };

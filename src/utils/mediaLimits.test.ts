@@ -20,6 +20,12 @@ test.each([
     { durationSeconds: null, sizeBytes: 10 * MEGABYTE + 1 },
     'That photo is 10.1 MB. Photos can be up to 10 MB.',
   ],
+  ['progress_photo', { pixelCount: 8160 * 6144 }, null],
+  [
+    'progress_photo',
+    { pixelCount: 16_000 * 16_000 },
+    'That photo is 256 megapixels. Photos can be up to 65 megapixels.',
+  ],
   [
     'content_video',
     { durationSeconds: 3600, sizeBytes: 2560 * MEGABYTE },

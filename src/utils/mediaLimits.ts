@@ -10,9 +10,15 @@ interface MediaLimits {
   name: string;
   maxBytes: number;
   maxDurationSeconds?: number;
+  maxMegapixels?: number;
 }
 
-const PHOTO_LIMITS: MediaLimits = { type: 'image', name: 'Photos', maxBytes: 10 * MEGABYTE };
+const PHOTO_LIMITS: MediaLimits = {
+  type: 'image',
+  name: 'Photos',
+  maxBytes: 10 * MEGABYTE,
+  maxMegapixels: 65,
+};
 const PROGRAM_VIDEO_LIMITS: MediaLimits = { type: 'video', name: 'Videos', maxBytes: 2048 * MEGABYTE };
 const FORM_CHECK_LIMITS: MediaLimits = {
   type: 'video',
@@ -38,10 +44,14 @@ function formatFileSize(sizeBytes: number): string {
   return `${formatNumber(Math.ceil(value * 10) / 10, 1)} ${unit}`;
 }
 
-/** The message for a file that exceeds `limits`, or null. An unknown size or duration passes. */
+/** The message for a file that exceeds `limits`, or null. An unknown measurement passes. */
 export function findLimitViolation(
-  { sizeBytes, durationSeconds }: { sizeBytes: number | null; durationSeconds: number | null },
-  { type, name, maxBytes, maxDurationSeconds = Infinity }: MediaLimits,
+  {
+    sizeBytes,
+    durationSeconds,
+    pixelCount,
+  }: Record<'sizeBytes' | 'durationSeconds' | 'pixelCount', number | null>,
+  { type, name, maxBytes, maxDurationSeconds = Infinity, maxMegapixels = Infinity }: MediaLimits,
 ): string | null {
   if (durationSeconds !== null && durationSeconds > maxDurationSeconds + DURATION_TOLERANCE_SECONDS) {
     const duration = formatTimer(Math.round(durationSeconds));
@@ -50,6 +60,10 @@ export function findLimitViolation(
   if (sizeBytes !== null && sizeBytes > maxBytes) {
     const noun = type === 'image' ? 'photo' : 'video';
     return `That ${noun} is ${formatFileSize(sizeBytes)}. ${name} can be up to ${formatFileSize(maxBytes)}.`;
+  }
+  const megapixels = Math.ceil((pixelCount ?? 0) / 1_000_000);
+  if (megapixels > maxMegapixels) {
+    return `That photo is ${megapixels} megapixels. ${name} can be up to ${maxMegapixels} megapixels.`;
   }
   return null;
 }

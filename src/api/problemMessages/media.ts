@@ -2,7 +2,12 @@ import type { ProblemMessages } from './types';
 
 export const mediaMessages: ProblemMessages = {
   media_too_large: 'That file is too large. Try a smaller one.',
-  media_unsupported: "We can't open that file. Try a JPEG or PNG photo, or an MP4 or MOV video.",
+  // `getUploadProblemMessage` has the text for a video.
+  media_unsupported: "We can't open that photo. Try a JPEG or PNG.",
+  image_too_many_pixels: 'That photo is too large. Photos can be up to 65 megapixels.',
+  media_limit_reached:
+    'Your space for photos and videos is full. Delete an older form check or photo set, then try again.',
+  video_has_cuts: 'That video has a part cut out of the middle. Save it as a new video, then send that one.',
   video_too_long: 'That video is too long. Form checks can be up to 60 seconds.',
   media_conflict: "That upload didn't finish. Please try again.",
   media_not_ready: "That file hasn't finished uploading. Please add it again.",

@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { toApiProblem } from '../../api/apiProblem';
 import type { Media } from '../../api/generated';
-import { getErrorMessage } from '../../api/problemMessages';
+import { getUploadProblemMessage } from '../../api/problemMessages/uploads';
+import { isFileRefusal } from '../../api/uploads';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import type { MediaReference } from '../../hooks/useSignedMedia';
 import { useUpload } from '../../hooks/useUpload';
@@ -64,7 +66,11 @@ export function UploadField({ kind, label, value, onChange, onUploadingChange }:
       {isUploading && <ProgressBar label={`${label} upload`} progress={progress} />}
       {rejection && <Banner tone="error" message={rejection} />}
       {error && !rejection && (
-        <Banner tone="error" message={getErrorMessage(error)} action={{ label: 'Retry', onPress: retry }} />
+        <Banner
+          tone="error"
+          message={getUploadProblemMessage(kind, toApiProblem(error))}
+          action={isFileRefusal(error) ? undefined : { label: 'Retry', onPress: retry }}
+        />
       )}
     </Card>
   );

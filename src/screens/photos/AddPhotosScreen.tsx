@@ -9,6 +9,7 @@ import {
   AppText,
   Banner,
   Button,
+  DateField,
   FormSwitchRow,
   FormTextField,
   Row,
@@ -17,37 +18,45 @@ import {
   useDiscardGuard,
   type MenuAction,
 } from '../../components';
+import { useLocalToday } from '../../hooks/useLocalToday';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { enqueuePhotoSet, type Pose } from '../../hooks/useSubmissionUpload';
-import type { PickSource } from '../../services/mediaPicker';
+import type { PickedFile, PickSource } from '../../services/mediaPicker';
 import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH, POSE_LABELS, POSES } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
+import { EARLIEST_PHOTO_DATE, findPhotoDateError, findTakenDate } from './photoDates';
 import { PhotoTile } from './PhotoTile';
 
 export function AddPhotosScreen() {
   const navigation = useNavigation();
-  const [uriByPose, setUriByPose] = useState<Partial<Record<Pose, string>>>({});
+  const today = useLocalToday();
+  const [fileByPose, setFileByPose] = useState<Partial<Record<Pose, PickedFile>>>({});
+  const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [menu, setMenu] = useState<{ pose: Pose; isVisible: boolean }>({ pose: 'front', isVisible: false });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const pickFile = useMediaPicker('progress_photo', setErrorMessage);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '', isPrivate: false } });
   const isPrivate = useWatch({ control, name: 'isPrivate' });
-  const photos = POSES.flatMap((pose) => (uriByPose[pose] ? { pose, uri: uriByPose[pose] } : []));
+  const photos = POSES.flatMap((pose) => (fileByPose[pose] ? { pose, ...fileByPose[pose] } : []));
+  const date = chosenDate ?? findTakenDate(photos, today) ?? today;
+  const dateError = findPhotoDateError(date, today);
   const { isDirty, isSubmitting } = formState;
   const { allowLeaving } = useDiscardGuard(photos.length > 0 || isDirty);
 
-  const setMenuPhoto = (uri: string | undefined) => setUriByPose((uris) => ({ ...uris, [menu.pose]: uri }));
+  const setMenuPhoto = (file: PickedFile | undefined) =>
+    setFileByPose((files) => ({ ...files, [menu.pose]: file }));
 
   async function pickPhoto(source: PickSource): Promise<void> {
     setErrorMessage(null);
     const file = await pickFile(source);
-    if (file) setMenuPhoto(file.uri);
+    if (file) setMenuPhoto(file);
   }
 
   const savePhotos = handleSubmit(async (details) => {
     if (photos.length === 0) return setErrorMessage('Add at least one photo first.');
+    if (dateError) return;
     try {
-      await enqueuePhotoSet(photos, details);
+      await enqueuePhotoSet(photos, { ...details, date });
     } catch {
       return setErrorMessage(COPY_FAILED_MESSAGE);
     }
@@ -59,7 +68,7 @@ export function AddPhotosScreen() {
     { label: 'Take a photo', icon: 'camera', onPress: () => pickPhoto('camera') },
     { label: 'Choose from library', icon: 'images', onPress: () => pickPhoto('library') },
   ];
-  if (uriByPose[menu.pose])
+  if (fileByPose[menu.pose])
     actions.push({
       label: 'Remove',
       icon: 'trash',
@@ -87,15 +96,23 @@ export function AddPhotosScreen() {
             key={pose}
             caption={POSE_LABELS[pose]}
             placeholderIcon="add-circle"
-            accessibilityLabel={`${uriByPose[pose] ? 'Change' : 'Add'} ${pose} photo`}
+            accessibilityLabel={`${fileByPose[pose] ? 'Change' : 'Add'} ${pose} photo`}
             onPress={() => setMenu({ pose, isVisible: true })}
           >
-            {uriByPose[pose] && (
-              <Image source={uriByPose[pose]} cachePolicy="none" style={StyleSheet.absoluteFill} />
+            {fileByPose[pose] && (
+              <Image source={fileByPose[pose].uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
             )}
           </PhotoTile>
         ))}
       </Row>
+      <DateField
+        label="Taken on"
+        value={date}
+        minimumDate={EARLIEST_PHOTO_DATE}
+        maximumDate={today}
+        onChange={setChosenDate}
+        error={dateError}
+      />
       <RowGroup>
         <FormSwitchRow
           control={control}

@@ -55,3 +55,25 @@ test('keeps the comment when sending fails', async () => {
   await waitFor(() => expect(screen.getAllByText("You're offline.")).not.toEqual([]));
   expect(screen.getByDisplayValue('Good depth.')).toBeOnTheScreen();
 });
+
+test('retries with the corrected text under the same id, and names the comment that was cleared', async () => {
+  const requests = mockApi('post', FEEDBACK_PATH, createNetworkError());
+  const { user, sendButton } = await renderScreen();
+  await user.paste(screen.getByLabelText('Your feedback'), 'Knees in.');
+  await user.press(screen.getByRole('button', { name: 'Add another comment' }));
+  await user.paste(screen.getByLabelText('Comment 2'), 'Go deeper.');
+  await user.press(sendButton);
+  await screen.findAllByText("You're offline.");
+  await user.paste(screen.getByLabelText('Your feedback'), 'Knees out.');
+  await user.clear(screen.getByLabelText('Comment 2'));
+
+  await user.press(sendButton);
+
+  const [firstComment, secondComment] = requests[0].body.comments;
+  await waitFor(() =>
+    expect(requests[1]?.body).toEqual({
+      comments: [{ ...firstComment, text: 'Knees out.' }],
+      removedCommentIds: [secondComment.id],
+    }),
+  );
+});

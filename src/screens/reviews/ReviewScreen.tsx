@@ -49,12 +49,14 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
   const videoRef = useRef<VideoHandle>(null);
   const [positionSeconds, setPositionSeconds] = useState(0);
   const [hasTriedToSend, setHasTriedToSend] = useState(false);
-  const { drafts, comments, addDraft, updateDraft } = useCommentDrafts();
+  const { drafts, comments, removedCommentIds, addDraft, updateDraft } = useCommentDrafts();
   const review = useReviewSubmission();
   const { allowLeaving } = useDiscardGuard(comments.length > 0);
   const { titleSuffix, nextId } = useQueuePosition(submission.id);
   const { member } = submission;
   const isFormCheck = submission.kind === 'form_check';
+  // After a lost response, a refetch returns the drafts as stored comments.
+  const earlierFeedback = submission.feedback.filter(({ id }) => !drafts.some((draft) => draft.id === id));
 
   const title = (isFormCheck ? 'Form check' : 'Photos') + titleSuffix;
   useLayoutEffect(() => {
@@ -84,7 +86,10 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
   function sendReview(): void {
     setHasTriedToSend(true);
     if (comments.length === 0) return;
-    review.mutate({ path: { submissionId: submission.id }, body: { comments } }, { onSuccess: finishReview });
+    review.mutate(
+      { path: { submissionId: submission.id }, body: { comments, removedCommentIds } },
+      { onSuccess: finishReview },
+    );
   }
 
   return (
@@ -118,7 +123,7 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
         detail={getSubmissionTitle(submission)}
         leading={<Avatar name={member.displayName} />}
       />
-      {submission.feedback.map((feedback) => (
+      {earlierFeedback.map((feedback) => (
         <FeedbackCard key={feedback.id} feedback={feedback} onSeek={video.seekTo} />
       ))}
       {drafts.map((draft, index) => (

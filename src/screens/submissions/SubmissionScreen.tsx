@@ -15,7 +15,9 @@ import {
 import type { VideoHandle } from '../../components/media/VideoFrame';
 import { useDeletePhoto, useDeleteSubmission, useSetPhotoSetPrivacy } from '../../hooks/useSubmissions';
 import { FormCheckVideo } from '../formChecks/FormCheckVideo';
+import { PhotoSetDateField } from '../photos/PhotoSetDateField';
 import { PhotoSetViewer } from '../photos/PhotoSetViewer';
+import { RefusedPhotoCard } from '../photos/RefusedPhotoCard';
 import { FeedbackCard } from './FeedbackCard';
 import { SubmissionLoader } from './SubmissionLoader';
 import { SubmissionSummary } from './SubmissionSummary';
@@ -50,7 +52,7 @@ function SubmissionDetail({
   const videoRef = useRef<VideoHandle>(null);
   const submissionDeletion = useDeleteSubmission();
   const photoDeletion = useDeletePhoto();
-  const { id: submissionId, kind, status, files, feedback, isPrivate } = submission;
+  const { id: submissionId, kind, status, files, refusedPhotos, feedback, isPrivate } = submission;
   const isFormCheck = kind === 'form_check';
   useLayoutEffect(
     () => navigation.setOptions({ title: isFormCheck ? 'Form check' : 'Progress photos' }),
@@ -71,14 +73,29 @@ function SubmissionDetail({
     if (await confirmDeletion('this photo')) photoDeletion.mutate({ path: { mediaId } });
   }
 
+  function leaveOutPhoto(mediaId: string): void {
+    if (files.length + refusedPhotos.length === 1) void deleteSubmission();
+    else photoDeletion.mutate({ path: { mediaId } });
+  }
+
   return (
     <Screen
       onRefresh={onRefresh}
       header={isFormCheck && files.length > 0 && <FormCheckVideo ref={videoRef} submission={submission} />}
     >
-      {!isFormCheck && <PhotoSetViewer photoSet={submission} onDeletePhoto={deletePhoto} />}
+      {refusedPhotos.map((photo) => (
+        <RefusedPhotoCard
+          key={photo.id}
+          photoSet={submission}
+          photo={photo}
+          onLeaveOut={() => leaveOutPhoto(photo.id)}
+        />
+      ))}
+      {!isFormCheck && files.length > 0 && (
+        <PhotoSetViewer photoSet={submission} onDeletePhoto={deletePhoto} />
+      )}
       <SubmissionSummary submission={submission} title={getSubmissionTitle(submission)} />
-      {status === 'failed' && (
+      {status === 'failed' && refusedPhotos.length === 0 && (
         <Banner tone="error" message="This upload didn't finish. Delete it and send it again." />
       )}
       {status === 'pending' && !isPrivate && (
@@ -92,6 +109,7 @@ function SubmissionDetail({
           onSeek={(seconds) => videoRef.current?.seekTo(seconds)}
         />
       ))}
+      {!isFormCheck && <PhotoSetDateField photoSet={submission} />}
       {!isFormCheck && <PrivacySwitch photoSet={submission} />}
       <Button
         variant="text"

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getProblemMessage } from '../../api/problemMessages';
+import { getUploadProblemMessage } from '../../api/problemMessages/uploads';
 import { AppText, Button, IconDisc, ProgressBar, requestConfirmation, Row, Stack } from '../../components';
 import { useSubmissionUpload, type UploadEntry } from '../../hooks/useSubmissionUpload';
 import { useIsOffline } from '../../stores/connectivity';
@@ -54,7 +54,9 @@ export function UploadStatus({ entry }: { entry: UploadEntry }) {
       {problem ? (
         <>
           <AppText variant="caption" tone="muted">
-            {problem.kind === 'unexpected' ? INTERRUPTED_MESSAGE : getProblemMessage(problem)}
+            {problem.kind === 'unexpected'
+              ? INTERRUPTED_MESSAGE
+              : getUploadProblemMessage(payload.kind, problem)}
           </AppText>
           <Row>
             <Button
