@@ -1,7 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
-import { createAccount, expect, setOffline, signInAccount, test } from './fixtures';
+import {
+  callApi,
+  callControl,
+  createAccount,
+  createMemberWithTarget,
+  expect,
+  setOffline,
+  signInAccount,
+  test,
+} from './fixtures';
 
 const scrollToTop = (locator: Locator) =>
   locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
@@ -172,4 +181,92 @@ test("the member's check-in", async ({ openDemo, capture }) => {
   await repliedPage.getByText('Your coach replied').click();
   await expect(repliedPage.getByText('New meals')).toBeVisible();
   await capture(repliedPage, 'check-in-reply');
+});
+
+test('a reported pregnancy', async ({ openDemo, capture }) => {
+  const { coach, member } = await createMemberWithTarget();
+  const intakePath = `/members/${member.id}/intake`;
+  const intake = await callApi(member, 'GET', intakePath);
+  await callApi(member, 'PUT', intakePath, { ...intake, isPregnantOrBreastfeeding: true });
+
+  const memberPage = await openDemo(member, '/targets');
+  await expect(memberPage.getByText('Raised to maintenance.', { exact: true })).toBeVisible();
+  await capture(memberPage, 'pregnancy-targets');
+  await memberPage.getByRole('button', { name: 'Set my own targets' }).click();
+  await memberPage.getByRole('textbox', { name: 'Calories' }).fill('1600');
+  await memberPage.getByRole('button', { name: 'Save targets' }).click();
+  await expect(memberPage.getByText(/can't go under maintenance/)).toBeVisible();
+  await capture(memberPage, 'pregnancy-deficit-refused');
+
+  const page = await openDemo(coach);
+  await expect(page.getByText('Pregnant or breastfeeding')).toBeVisible();
+  await capture(page, 'pregnancy-roster');
+  await page.goto(`/members/${member.id}?tab=plan`);
+  await expect(page.getByRole('button', { name: 'Mark as reviewed' })).toBeVisible();
+  await capture(page, 'pregnancy-plan');
+  await page.getByRole('textbox', { name: 'Calories' }).fill('1700');
+  await page.getByRole('button', { name: 'Save targets' }).click();
+  await expect(page.getByText('Set a calorie deficit?')).toBeVisible();
+  await capture(page, 'pregnancy-deficit-confirmation');
+  await page.getByRole('button', { name: 'Set the deficit' }).click();
+  await expect(page.getByRole('button', { name: 'Mark as reviewed' })).toBeHidden();
+});
+
+test('a target that changes during an edit', async ({ openDemo, capture }) => {
+  const { coach, member } = await createMemberWithTarget();
+  const targetPath = `/members/${member.id}/macro-target`;
+  const page = await openDemo(coach, `/members/${member.id}?tab=plan`);
+  await page.getByRole('textbox', { name: 'Calories' }).fill('1700');
+  const { target } = await callApi(member, 'GET', targetPath);
+  await callApi(member, 'PUT', targetPath, { ...target, kcal: 1800, carbsG: 206 });
+  await page.getByRole('button', { name: 'Save targets' }).click();
+  await expect(page.getByText('This changed while you were editing')).toBeVisible();
+  await capture(page, 'target-conflict');
+  await page.getByRole('button', { name: 'Save targets' }).click();
+  await expect(page.getByText(/^Targets saved/)).toBeVisible();
+});
+
+test('unusual weigh-ins and a second check-in', async ({ openDemo, capture }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id, activeDayCount: 14 });
+  const path = `/members/${member.id}`;
+  await callControl('POST', `${path}/check-in-history`);
+  const { date, foodDays } = await callApi(member, 'GET', `${path}/check-in-form`);
+  const saveWeight = (weighInDate: string, value: number) =>
+    callApi(member, 'PUT', `${path}/habit-entries`, {
+      date: weighInDate,
+      habitKey: 'weight_kg',
+      value,
+      updatedAt: new Date(),
+    });
+  await saveWeight(date, 83.6);
+  const page = await openDemo(coach, path);
+  await page.getByText(/^Left out as unusual/).scrollIntoViewIfNeeded();
+  await capture(page, 'weight-outlier');
+
+  const memberPage = await openDemo(member, '/check-in');
+  for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/]) {
+    await memberPage.getByRole('radio', { name }).click();
+  }
+  const dates: string[] = foodDays.map((day: { date: string }) => day.date);
+  const answers = { id: crypto.randomUUID(), energy: 3, hunger: 3, stress: 3, win: '', question: '' };
+  await callApi(member, 'POST', `${path}/check-ins`, { ...answers, confirmedDates: dates.slice(0, -1) });
+  await memberPage.getByRole('button', { name: 'Send to my coach' }).click();
+  await expect(memberPage.getByRole('button', { name: 'Send these instead' })).toBeVisible();
+  await capture(memberPage, 'check-in-other-device');
+  await memberPage.getByRole('button', { name: 'Send these instead' }).click();
+  await expect(memberPage.getByText('Check-in sent')).toBeVisible();
+
+  for (const weighInDate of dates.slice(-2)) await saveWeight(weighInDate, 83.6);
+  await page.goto(`${path}/check-ins/${answers.id}`);
+  await page.getByRole('textbox', { name: 'Your reply' }).fill('Did you get a new scale?');
+  await scrollToTop(page.getByRole('heading', { name: 'Adjustment' }));
+  await expect(page.getByText(/there is no proposal/)).toBeVisible();
+  await capture(page, 'check-in-implausible');
+
+  const reply = { id: crypto.randomUUID(), reply: 'Well done!', target: null, mealPlanFrom: null };
+  await callApi(coach, 'POST', `${path}/check-ins/${answers.id}/reply`, reply);
+  await page.getByRole('button', { name: /^Send to/ }).click();
+  await scrollToTop(page.getByText(/yours wasn't sent/));
+  await capture(page, 'check-in-replied-elsewhere');
 });

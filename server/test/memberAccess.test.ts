@@ -11,6 +11,7 @@ const ACCESS_TABLE = [
     expectedCallers: ['member', 'her coach', 'lead'],
     operationIds: [
       'getCheckIn',
+      'getCurrentMacroTarget',
       'getGroceryList',
       'getHabitSettings',
       'getIntake',
@@ -48,6 +49,7 @@ const ACCESS_TABLE = [
       'getWeeklyAdjustment',
       'listMealOptions',
       'listStaffNotes',
+      'markPregnancyReviewed',
       'previewTemplateForMember',
       'publishMealPlan',
       'removeDraftMeal',

@@ -1,5 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { toApiProblem } from '../api/apiProblem';
 import {
   draftNextWeekMealsMutation,
   getCheckInFormOptions,
@@ -10,7 +11,7 @@ import {
   replyToCheckInMutation,
   submitCheckInMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
+import { invalidateOperations, type OperationId } from '../api/queryKeys';
 import { TARGET_OPERATIONS } from './useMacroTargets';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -32,6 +33,11 @@ export function useWeeklyAdjustment(memberId: string) {
   return useQuery({ ...getWeeklyAdjustmentOptions({ path: { memberId } }), gcTime: 0 });
 }
 
+/** A refusal can mean that another device or user got there first, which `operationId` then shows. */
+async function refetchIfRefused(queryClient: QueryClient, error: unknown, operationId: OperationId) {
+  if (toApiProblem(error).kind === 'refused') await invalidateOperations(queryClient, [operationId]);
+}
+
 export function useSubmitCheckIn() {
   const queryClient = useQueryClient();
   return useMutation({
@@ -40,6 +46,7 @@ export function useSubmitCheckIn() {
       queryClient.setQueryData(getCheckInQueryKey({ path: { ...path, checkInId: checkIn.id } }), checkIn);
       void invalidateOperations(queryClient, ['getTodaySummary', 'listCheckIns']);
     },
+    onError: (error) => refetchIfRefused(queryClient, error, 'getCheckInForm'),
   });
 }
 
@@ -62,5 +69,6 @@ export function useReplyToCheckIn() {
         'listCheckIns',
         'listRosterMembers',
       ]),
+    onError: (error) => refetchIfRefused(queryClient, error, 'getCheckIn'),
   });
 }

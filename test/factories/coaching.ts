@@ -1,8 +1,26 @@
-import type { CheckIn, MemberOverview, RosterMember, WeekFigures } from '../../src/api/generated';
+import type {
+  CheckIn,
+  MacroTarget,
+  MemberOverview,
+  RosterMember,
+  WeekFigures,
+} from '../../src/api/generated';
 import { toLocalDate } from '../../src/utils/dates';
 import { COACH_ID, MEMBER_ID } from './accounts';
 
 export const TARGET = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
+
+export function createMacroTarget(overrides: Partial<MacroTarget> = {}): MacroTarget {
+  return {
+    ...TARGET,
+    id: 'target-1',
+    effectiveFrom: '2020-01-01',
+    setBy: COACH_ID,
+    isRaisedForPregnancy: false,
+    version: 'version-1',
+    ...overrides,
+  };
+}
 
 export const WEEK_FIGURES: WeekFigures = {
   adherencePercent: 82,
@@ -53,7 +71,7 @@ export function createMemberOverview(overrides: Partial<MemberOverview> = {}): M
       submittedAt: '2020-01-01T09:00:00Z',
     },
     weightKg: 70,
-    target: { ...TARGET, id: 'target-1', effectiveFrom: '2020-01-01', setBy: COACH_ID },
+    target: createMacroTarget(),
     hasUpcomingMeals: true,
     hasUpcomingProgram: true,
     adherence: { completedItemCount: 8, dueItemCount: 10, waterGoalDayCount: 6, dueDayCount: 7 },

@@ -1,20 +1,12 @@
 import type { DaySummary, TodaySummary } from '../../src/api/generated';
 import { toLocalDate } from '../../src/utils/dates';
-import { COACH_ID } from './accounts';
+import { createMacroTarget } from './coaching';
 
 export function createDaySummary(overrides: Partial<DaySummary> = {}): DaySummary {
   return {
     date: toLocalDate(),
     program: null,
-    target: {
-      id: 'target-1',
-      kcal: 1659,
-      proteinG: 140,
-      carbsG: 171,
-      fatG: 46,
-      effectiveFrom: '2020-01-01',
-      setBy: COACH_ID,
-    },
+    target: createMacroTarget(),
     meals: [],
     workoutLogs: [],
     foodLogs: [],

@@ -1,8 +1,11 @@
 import type { ActivityLevel, Goal } from './enums.js';
 import { calculateKcal, type Macros } from './macros.js';
+import { NUTRIENTS } from './mealPlanTolerance.js';
 
 export const MIN_TARGET_KCAL = 1200;
 export const MAX_TARGET_KCAL = 10_000;
+export const MIN_TARGET_PROTEIN_G = 40;
+export const MIN_TARGET_FAT_G = 20;
 const MACRO_TOLERANCE = 0.05;
 const PROTEIN_G_PER_KG = 2;
 const FAT_KCAL_SHARE = 0.25;
@@ -34,16 +37,24 @@ export interface BodyProfile {
   isPregnantOrBreastfeeding: boolean;
 }
 
+export function toTargetValues({ kcal, proteinG, carbsG, fatG }: TargetValues): TargetValues {
+  return { kcal, proteinG, carbsG, fatG };
+}
+
+export function areTargetsEqual(first: TargetValues, second: TargetValues): boolean {
+  return NUTRIENTS.every((nutrient) => first[nutrient] === second[nutrient]);
+}
+
 export function doMacrosMatchKcal(target: TargetValues): boolean {
   return Math.abs(calculateKcal(target) - target.kcal) <= target.kcal * MACRO_TOLERANCE;
 }
 
 /** Mifflin-St Jeor, female. */
-function calculateBmr({ weightKg, heightCm, ageYears }: BodyProfile): number {
+export function calculateBmr({ weightKg, heightCm, ageYears }: BodyProfile): number {
   return 10 * weightKg + 6.25 * heightCm - 5 * ageYears - 161;
 }
 
-/** Why she must not be given a calorie deficit; empty when she may. */
+/** The reasons that rule out a calorie deficit for `profile`. */
 export function listDeficitContraindications(profile: BodyProfile): TargetCaution[] {
   const bmi = profile.weightKg / (profile.heightCm / 100) ** 2;
   const cautions: TargetCaution[] = [];
@@ -58,21 +69,25 @@ export function getGoalFactor(profile: BodyProfile): number {
   return listDeficitContraindications(profile).length > 0 ? Math.max(goalFactor, 1) : goalFactor;
 }
 
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(Math.max(value, min), max);
+}
+
 export function floorKcal(kcal: number): number {
   return Math.floor(kcal + FLOOR_EPSILON);
 }
 
 /**
- * Applies the kcal minimum and splits the result into whole grams. Carbs take the remainder;
+ * Applies the minimums and splits the result into whole grams. Carbs take the remainder;
  * `proteinG` is reduced if it would make that remainder negative.
  */
-export function buildTarget(
+function buildTarget(
   profile: BodyProfile,
   request: { kcal: number; proteinG: number; fatKcalShare: number },
 ): { target: TargetValues; cautions: TargetCaution[] } {
   const kcal = Math.max(request.kcal, MIN_TARGET_KCAL);
-  const fatKcal = kcal * request.fatKcalShare;
-  const proteinKcal = Math.min(4 * request.proteinG, kcal - fatKcal);
+  const fatKcal = clamp(kcal * request.fatKcalShare, 9 * MIN_TARGET_FAT_G, kcal - 4 * MIN_TARGET_PROTEIN_G);
+  const proteinKcal = clamp(4 * request.proteinG, 4 * MIN_TARGET_PROTEIN_G, kcal - fatKcal);
   const cautions = listDeficitContraindications(profile);
   if (request.kcal < MIN_TARGET_KCAL) cautions.push('raised_to_minimum');
   if (proteinKcal > kcal * HIGH_PROTEIN_KCAL_SHARE) cautions.push('high_protein');
@@ -85,6 +100,27 @@ export function buildTarget(
     },
     cautions,
   };
+}
+
+/** Moves `current` to `kcal`, keeping its protein and its fat share. */
+export function rescaleTarget(profile: BodyProfile, current: TargetValues, kcal: number) {
+  return buildTarget(profile, {
+    kcal: Math.min(kcal, MAX_TARGET_KCAL),
+    proteinG: current.proteinG,
+    fatKcalShare: (9 * current.fatG) / current.kcal,
+  });
+}
+
+/** Maintenance, as BMR × activity level, while `profile` is pregnant or breastfeeding; otherwise null. */
+export function findPregnancyMinimumKcal(profile: BodyProfile): number | null {
+  return profile.isPregnantOrBreastfeeding ? floorKcal(calculateBmr(profile) * profile.activityLevel) : null;
+}
+
+/** Null unless `current` is below `findPregnancyMinimumKcal(profile)`. */
+export function raiseToMaintenance(profile: BodyProfile, current: TargetValues): TargetValues | null {
+  const minimumKcal = findPregnancyMinimumKcal(profile);
+  if (minimumKcal === null || current.kcal >= minimumKcal) return null;
+  return rescaleTarget(profile, current, minimumKcal).target;
 }
 
 export function suggestTarget(profile: BodyProfile) {

@@ -7,6 +7,7 @@ const listNeeds = (overrides) =>
     isInGrace: false,
     isAwaitingConfirmation: false,
     isPausedToday: false,
+    pregnancyWaitingSince: null,
     messageWaitingSince: null,
     checkInWaitingSince: null,
     waitingCheckInId: null,

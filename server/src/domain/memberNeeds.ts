@@ -8,6 +8,7 @@ const FAST_LOSS_PERCENT_PER_WEEK = 1;
 
 /** A reason for a member to need her coach. */
 export type MemberNeed =
+  | { reason: 'pregnancy_review'; since: Date }
   | { reason: 'unanswered_message'; since: Date }
   | { reason: 'check_in_waiting'; since: Date; checkInId: string }
   | { reason: 'review_waiting'; since: Date; reviewCount: number }
@@ -21,6 +22,7 @@ export type MemberNeed =
 
 /** Most urgent first. */
 const REASON_ORDER: MemberNeed['reason'][] = [
+  'pregnancy_review',
   'unanswered_message',
   'check_in_waiting',
   'review_waiting',
@@ -38,6 +40,7 @@ export interface MemberSignals {
   isInGrace: boolean;
   isAwaitingConfirmation: boolean;
   isPausedToday: boolean;
+  pregnancyWaitingSince: Date | null;
   messageWaitingSince: Date | null;
   checkInWaitingSince: Date | null;
   waitingCheckInId: string | null;
@@ -94,6 +97,9 @@ export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
   if (signals.status === 'lapsed') return [];
   const { messageWaitingSince, checkInWaitingSince, waitingCheckInId, reviewWaitingSince } = signals;
   const needs: MemberNeed[] = [];
+  if (signals.pregnancyWaitingSince) {
+    needs.push({ reason: 'pregnancy_review', since: signals.pregnancyWaitingSince });
+  }
   if (messageWaitingSince) needs.push({ reason: 'unanswered_message', since: messageWaitingSince });
   if (checkInWaitingSince && waitingCheckInId) {
     needs.push({ reason: 'check_in_waiting', since: checkInWaitingSince, checkInId: waitingCheckInId });

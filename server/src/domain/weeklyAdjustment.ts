@@ -1,11 +1,13 @@
 import type { LocalDate } from './dates.js';
 import {
   type BodyProfile,
-  buildTarget,
+  calculateBmr,
+  clamp,
+  findPregnancyMinimumKcal,
   floorKcal,
   getGoalFactor,
   listDeficitContraindications,
-  MAX_TARGET_KCAL,
+  rescaleTarget,
   type TargetValues,
 } from './macroTargets.js';
 import type { WeighIn } from './weightOutliers.js';
@@ -21,7 +23,14 @@ import {
 const KCAL_PER_KG = 7700;
 const MIN_CONFIRMED_DAY_COUNT = 12;
 const MAX_STEP_KCAL = 150;
+export const STEP_DAY_COUNT = 7;
+/** The plausible expenditure, as multiples of BMR. */
+const PLAUSIBLE_BMR_RATIO = { min: 0.8, max: 2.4 };
 const PRESELECTION_TARGET_SHARE = 0.8;
+
+export const IMPLAUSIBILITIES = ['too_low', 'too_high'] as const;
+export const PROPOSAL_LIMITS = ['step', 'recent_step', 'minimum', 'no_deficit'] as const;
+type ProposalLimit = (typeof PROPOSAL_LIMITS)[number];
 
 /** Whether the check-in preselects a day as fully logged. */
 export function isLikelyFullyLogged(kcal: number, targetKcal: number | null): boolean {
@@ -70,24 +79,48 @@ export function estimateExpenditure(
   return { estimate, missing: null };
 }
 
+/** Null when `expenditureKcal` is plausible for `profile`. */
+export function findImplausibility(
+  profile: BodyProfile,
+  expenditureKcal: number,
+): (typeof IMPLAUSIBILITIES)[number] | null {
+  const bmrRatio = expenditureKcal / calculateBmr(profile);
+  if (bmrRatio < PLAUSIBLE_BMR_RATIO.min) return 'too_low';
+  return bmrRatio > PLAUSIBLE_BMR_RATIO.max ? 'too_high' : null;
+}
+
+/** What `recentStepsKcal` leave of `MAX_STEP_KCAL` in `direction`, which is 1, 0 or -1. */
+function getRemainingStepKcal(recentStepsKcal: number[], direction: number): number {
+  const usedKcal = recentStepsKcal.reduce((sum, stepKcal) => sum + Math.max(0, direction * stepKcal), 0);
+  return Math.max(0, MAX_STEP_KCAL - usedKcal);
+}
+
 /**
- * Moves `current` toward the goal's share of `expenditureKcal` by at most 150 kcal, keeping its protein
- * and its fat share. The safety rules are applied last, so ending a contraindicated deficit can exceed the step.
+ * Moves `current` toward the goal's share of `expenditureKcal`, by at most `MAX_STEP_KCAL` together with
+ * `recentStepsKcal`. The safety rules are applied last, so ending a contraindicated deficit can exceed
+ * the step. `limit` names the rule that made `target.kcal` differ from `goalKcal`.
  */
-export function proposeTarget(profile: BodyProfile, current: TargetValues, expenditureKcal: number) {
+export function proposeTarget(
+  profile: BodyProfile,
+  current: TargetValues,
+  expenditureKcal: number,
+  recentStepsKcal: number[],
+) {
   const goalFactor = getGoalFactor(profile);
   const goalKcal = floorKcal(expenditureKcal * goalFactor);
-  const steppedKcal = Math.min(
-    Math.max(goalKcal, current.kcal - MAX_STEP_KCAL),
-    current.kcal + MAX_STEP_KCAL,
-  );
+  const stepKcal = getRemainingStepKcal(recentStepsKcal, Math.sign(goalKcal - current.kcal));
+  const steppedKcal = clamp(goalKcal, current.kcal - stepKcal, current.kcal + stepKcal);
   const safeKcal =
-    listDeficitContraindications(profile).length > 0 ? Math.max(steppedKcal, expenditureKcal) : steppedKcal;
-  const { target, cautions } = buildTarget(profile, {
-    kcal: Math.min(safeKcal, MAX_TARGET_KCAL),
-    proteinG: current.proteinG,
-    fatKcalShare: Math.min(1, (9 * current.fatG) / current.kcal),
-  });
-  const isStepLimited = goalKcal !== target.kcal && Math.abs(target.kcal - current.kcal) === MAX_STEP_KCAL;
-  return { target, cautions, goalFactor, isStepLimited };
+    listDeficitContraindications(profile).length > 0
+      ? Math.max(steppedKcal, expenditureKcal, findPregnancyMinimumKcal(profile) ?? 0)
+      : steppedKcal;
+  const { target, cautions } = rescaleTarget(profile, current, safeKcal);
+
+  function findLimit(): ProposalLimit | null {
+    if (target.kcal === goalKcal) return null;
+    if (target.kcal > safeKcal) return 'minimum';
+    if (safeKcal > steppedKcal) return 'no_deficit';
+    return stepKcal < MAX_STEP_KCAL ? 'recent_step' : 'step';
+  }
+  return { target, cautions, goalFactor, goalKcal, limit: findLimit() };
 }

@@ -7,6 +7,7 @@ import {
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
+import { syncPregnancyReportsJob } from '../services/coaching/pregnancy.js';
 import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
@@ -42,4 +43,5 @@ export const generalJobs: Job[] = [
   reconcileUnpaidSubscriptionsJob,
   seatWaitlistJob,
   unlockOrphanedJobsJob,
+  syncPregnancyReportsJob,
 ];

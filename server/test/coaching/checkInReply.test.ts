@@ -1,6 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { subDays } from 'date-fns';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
-import { insertDailyFoodLogs, insertDailyWeighIns, insertMacroTarget } from '../../dev/factories/coaching.js';
+import {
+  insertCheckIn,
+  insertDailyFoodLogs,
+  insertDailyWeighIns,
+  insertMacroTarget,
+} from '../../dev/factories/coaching.js';
 import { runInTransaction } from '../../src/context.js';
+import { checkIns } from '../../src/db/schema/coaching.js';
 import { listDates } from '../../src/domain/dates.js';
 import { postPlanUpdate } from '../../src/services/messages/sending.js';
 import { lockRestrictions } from '../../src/services/nutrition/mealEntries.js';
@@ -8,34 +17,42 @@ import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.j
 import { TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
+import { getTarget, saveTarget, saveWeight } from './fixtures.js';
 
-const { context, createCoachedMember, listNotificationTitles } = await startTestServer();
+const { context, clock, createCoachedMember, listNotificationTitles } = await startTestServer();
 await loadStarterRecipes(context);
 
 const FULL_DAYS = { from: '2026-12-28', to: '2027-01-08' };
 const NEW_TARGET = { kcal: 1683, proteinG: 140, carbsG: 176, fatG: 47 };
 
-/** She ate 1,650 kcal on 12 days, half-logged 2 more, and lost 0.3 kg a week. */
-async function createCheckedInMember(confirmedDates = listDates(FULL_DAYS)) {
+/** A member with 12 days at 1,650 kcal, 2 half-logged days and daily weigh-ins. */
+async function createCheckedInMember(confirmedDates = listDates(FULL_DAYS), weeklyRateKg = -0.3) {
   const people = await createCoachedMember();
   const { coach, member, path } = people;
   await insertMacroTarget(context, member.id);
   await insertDailyFoodLogs(context, member.id, FULL_DAYS, 1650);
   await insertDailyFoodLogs(context, member.id, { from: '2027-01-09', to: '2027-01-10' }, 700);
-  await insertDailyWeighIns(context, member.id, TODAY, -0.3);
+  await insertDailyWeighIns(context, member.id, TODAY, weeklyRateKg);
   const { body: checkIn } = await member.api
     .post(`${path}/check-ins`)
-    .send({ energy: 4, hunger: 2, stress: 3, win: '', question: '', confirmedDates });
+    .send({ id: randomUUID(), energy: 4, hunger: 2, stress: 3, win: '', question: '', confirmedDates });
+  const { version } = await getTarget(coach, path);
   const checkInPath = `${path}/check-ins/${checkIn.id}`;
   return {
     ...people,
     checkIn,
     checkInPath,
     draftMeals: (target) => coach.api.post(`${path}/weekly-adjustment/meal-draft`).send({ target }),
-    sendReply: (fields = {}) =>
-      coach.api
-        .post(`${checkInPath}/reply`)
-        .send({ reply: 'Great week!', target: null, mealPlanFrom: null, ...fields }),
+    /** `target` is sent as an edit of the target that the member had when checking in. */
+    sendReply: ({ target = null, ...fields } = {}) =>
+      coach.api.post(`${checkInPath}/reply`).send({
+        id: randomUUID(),
+        reply: 'Great week!',
+        target: target && { ...target, version },
+        mealPlanFrom: null,
+        ...fields,
+      }),
+    getAdjustment: async () => (await coach.api.get(`${path}/weekly-adjustment`)).body,
     getDay: async (date) => (await member.api.get(`${path}/days`).query({ from: date, to: date })).body[0],
   };
 }
@@ -55,6 +72,56 @@ describe('getWeeklyAdjustment', () => {
     const { body } = await coach.api.get(`${path}/weekly-adjustment`);
 
     expect(body).toMatchObject({ proposal: null, missing: { confirmedDayCount: 1 } });
+  });
+
+  test.each([31.75, 83.6])('ignores a weigh-in of %d kg', async (typoKg) => {
+    const { member, getAdjustment } = await createCheckedInMember();
+    await saveWeight(context, member.id, TODAY, typoKg);
+
+    expect(await getAdjustment()).toMatchObject({
+      estimate: { expenditureKcal: 1980 },
+      proposal: { target: NEW_TARGET },
+    });
+  });
+
+  test.each([
+    [60, 'too_high'],
+    [80, 'too_low'],
+  ])('proposes nothing when 3 weigh-ins of %i kg make the estimate %s', async (weightKg, implausibility) => {
+    const { member, getAdjustment } = await createCheckedInMember();
+    for (const date of ['2027-01-09', '2027-01-10', TODAY])
+      await saveWeight(context, member.id, date, weightKg);
+
+    expect(await getAdjustment()).toMatchObject({ implausibility, proposal: null });
+  });
+
+  describe('with a goal over 300 kcal below the target', () => {
+    async function createSteppedMember() {
+      const people = await createCheckedInMember(listDates(FULL_DAYS), 0.075);
+      await people.sendReply({ target: (await people.getAdjustment()).proposal.target });
+      return people;
+    }
+
+    test('a second waiting check-in proposes no second step', async () => {
+      const { member, getAdjustment } = await createSteppedMember();
+      await insertCheckIn(context, { memberId: member.id, date: '2027-01-04' });
+
+      expect((await getAdjustment()).proposal).toMatchObject({
+        target: { kcal: 1509 },
+        limit: 'recent_step',
+      });
+    });
+
+    test.each([
+      [6, 1509],
+      [7, 1359],
+    ])('the proposal %i days after a step is %i kcal', async (dayCount, expectedKcal) => {
+      const { checkIn, getAdjustment } = await createSteppedMember();
+      const repliedAt = subDays(clock.now(), dayCount);
+      await context.db.update(checkIns).set({ repliedAt }).where(eq(checkIns.id, checkIn.id));
+
+      expect((await getAdjustment()).proposal.target.kcal).toBe(expectedKcal);
+    });
   });
 });
 
@@ -100,7 +167,7 @@ describe('replyToCheckIn', () => {
     await sendReply();
 
     const { body } = await member.api.get(`${path}/today`).query({ date: TODAY });
-    expect(body.checkInPrompt).toEqual({ state: 'replied', checkInId: checkIn.id });
+    expect(body.checkInPrompt).toEqual({ isDue: false, repliedCheckInId: checkIn.id });
   });
 
   test('changes nothing when the meals cannot be published', async () => {
@@ -118,6 +185,49 @@ describe('replyToCheckIn', () => {
     const responses = await Promise.all([sendReply(), sendReply()]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
+  });
+
+  test('a repeat succeeds without a second notification', async () => {
+    const { member, draftMeals, sendReply } = await createCheckedInMember();
+    const fields = {
+      id: randomUUID(),
+      target: NEW_TARGET,
+      mealPlanFrom: (await draftMeals(NEW_TARGET)).body.from,
+    };
+    const firstResponse = await sendReply(fields);
+
+    const { body } = await sendReply(fields);
+
+    expect(body).toEqual(firstResponse.body);
+    expect(await listNotificationTitles(member)).toHaveLength(1);
+  });
+
+  test('a repeat with corrected text replaces the text and keeps the target change', async () => {
+    const { sendReply } = await createCheckedInMember();
+    const fields = { id: randomUUID(), target: NEW_TARGET };
+    await sendReply(fields);
+
+    const { body } = await sendReply({ ...fields, reply: 'Corrected' });
+
+    expect(body).toMatchObject({ reply: 'Corrected', targetChange: { previous: { kcal: 1659 } } });
+  });
+
+  test('refuses a target that was edited before the member set another', async () => {
+    const { member, path, sendReply } = await createCheckedInMember();
+    await saveTarget(member, path, { ...NEW_TARGET, kcal: 1750 });
+
+    expect((await sendReply({ target: NEW_TARGET })).body.code).toBe('edit_conflict');
+  });
+
+  test('refuses a target for a lapsed member', async () => {
+    const { coach, member, path } = await createCoachedMember({ status: 'lapsed' });
+    const checkInId = await insertCheckIn(context, { memberId: member.id, date: '2027-01-04' });
+
+    const { body } = await coach.api
+      .post(`${path}/check-ins/${checkInId}/reply`)
+      .send({ id: randomUUID(), reply: 'Hello', target: NEW_TARGET, mealPlanFrom: null });
+
+    expect(body.code).toBe('member_not_subscribed');
   });
 
   test('does not deadlock with a concurrent publication of her meals', async () => {
@@ -141,7 +251,7 @@ describe('replyToCheckIn', () => {
 
     const response = await coach.api
       .post(`${path}/check-ins/${checkIn.id}/reply`)
-      .send({ reply: 'Hello', target: null, mealPlanFrom: null });
+      .send({ id: randomUUID(), reply: 'Hello', target: null, mealPlanFrom: null });
 
     expect(response.status).toBe(404);
   });

@@ -10,3 +10,13 @@ export async function saveWeight({ db, clock }, memberId, date, value) {
       set: { value },
     });
 }
+
+export async function getTarget(user, memberPath) {
+  return (await user.api.get(`${memberPath}/macro-target`)).body.target;
+}
+
+/** Saves `fields` as an edit of the current target. */
+export async function saveTarget(user, memberPath, fields) {
+  const version = (await getTarget(user, memberPath))?.version;
+  return user.api.put(`${memberPath}/macro-target`).send({ version, ...fields });
+}

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DEFAULT_TARGET, insertDailyWeighIns, insertMacroTarget } from '../../dev/factories/coaching.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
+import { getTarget, saveTarget } from './fixtures.js';
 
 const { context, clock, createCoachedMember, listNotificationTitles } = await startTestServer();
 
@@ -40,7 +41,7 @@ describe('saveMacroTarget', () => {
     const { coach, member, path } = await createCoachedMember();
     await insertMacroTarget(context, member.id);
 
-    await coach.api.put(`${path}/macro-target`).send(NEW_TARGET);
+    await saveTarget(coach, path, NEW_TARGET);
 
     const { body: days } = await member.api.get(`${path}/days`).query({ from: '2027-01-10', to: TODAY });
     expect(days.map(({ target }) => target.kcal)).toEqual([1659, 1800]);
@@ -58,7 +59,7 @@ describe('saveMacroTarget', () => {
     const { coach, member, path } = await createCoachedMember();
     await coach.api.put(`${path}/macro-target`).send(DEFAULT_TARGET);
 
-    await member.api.put(`${path}/macro-target`).send(NEW_TARGET);
+    await saveTarget(member, path, NEW_TARGET);
 
     const { body } = await coach.api.get(`${path}/macro-targets`);
     expect(body).toMatchObject([{ ...NEW_TARGET, setBy: member.id }]);
@@ -80,6 +81,35 @@ describe('saveMacroTarget', () => {
 
     expect(await listNotificationTitles(coach)).toEqual(['Maya Thompson changed her targets']);
     expect(await listNotificationTitles(member)).toEqual([]);
+  });
+
+  test("refuses a coach's save that is based on the target before the member's", async () => {
+    const { coach, member, path } = await createCoachedMember();
+    await insertMacroTarget(context, member.id);
+    const { version } = await getTarget(coach, path);
+    await saveTarget(member, path, NEW_TARGET);
+
+    const { body } = await saveTarget(coach, path, { ...DEFAULT_TARGET, kcal: 1700, version });
+
+    expect(body.code).toBe('edit_conflict');
+    expect(await getTarget(coach, path)).toMatchObject(NEW_TARGET);
+  });
+
+  test('a repeated save succeeds and notifies once', async () => {
+    const { coach, member, path } = await createCoachedMember();
+    await coach.api.put(`${path}/macro-target`).send(NEW_TARGET);
+
+    await coach.api.put(`${path}/macro-target`).send(NEW_TARGET).expect(200);
+
+    expect(await listNotificationTitles(member)).toHaveLength(1);
+  });
+
+  test('names the protein and the fat of a target with 0 g of each', async () => {
+    const { member, path } = await createCoachedMember();
+
+    const { body } = await saveTarget(member, path, { kcal: 1600, proteinG: 0, carbsG: 400, fatG: 0 });
+
+    expect(body.errors.map((error) => error.path)).toEqual(['proteinG', 'fatG']);
   });
 
   test.each([

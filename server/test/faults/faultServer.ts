@@ -59,11 +59,16 @@ export async function listFoodLogIds(releaseProcess, member) {
   return body[0].foodLogs.map(({ id }) => id);
 }
 
-export function saveMacroTarget(releaseProcess, coach, member, kcal) {
+/** Edits the current target. Returns the response of the read instead when that fails. */
+export async function saveMacroTarget(releaseProcess, coach, member, kcal) {
+  const client = createClient(releaseProcess, coach);
+  const path = `/members/${member.id}/macro-target`;
+  const current = await client.get(path);
+  if (!current.ok) return current;
   const carbsG = Math.round((kcal - 974) / 4);
-  return createClient(releaseProcess, coach)
-    .put(`/members/${member.id}/macro-target`)
-    .send({ kcal, proteinG: 140, carbsG, fatG: 46 });
+  return client
+    .put(path)
+    .send({ kcal, proteinG: 140, carbsG, fatG: 46, version: current.body.target?.version });
 }
 
 /** Jobs that are waiting, running or to be retried, apart from those scheduled over a minute ahead. */

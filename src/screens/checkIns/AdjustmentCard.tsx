@@ -19,6 +19,8 @@ interface AdjustmentCardProps {
 export function AdjustmentCard({ adjustment, form, decision, onDecide }: AdjustmentCardProps) {
   const { units } = useAccount();
   const { currentTarget, proposal } = adjustment;
+  // The explanation already names the minimum.
+  const cautions = proposal?.cautions.filter((caution) => caution !== 'raised_to_minimum') ?? [];
   const options = [
     { value: 'adjust', label: 'New targets' },
     { value: 'keep', label: currentTarget ? `Keep ${formatNumber(currentTarget.kcal)}` : 'Not now' },
@@ -27,7 +29,7 @@ export function AdjustmentCard({ adjustment, form, decision, onDecide }: Adjustm
     <Card>
       <CardHeader title="Adjustment" />
       <AppText>{describeAdjustment(adjustment, units)}</AppText>
-      <TargetCautions cautions={proposal?.cautions ?? []} />
+      <TargetCautions cautions={cautions} />
       <SegmentedControl options={options} value={decision} onChange={onDecide} />
       {decision === 'adjust' && <TargetFields form={form} />}
     </Card>

@@ -1,18 +1,27 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import type { CheckIn, RosterMember, TargetValues, WeeklyAdjustment } from '../../api/generated';
+import type {
+  CheckIn,
+  MacroTargetInput,
+  RosterMember,
+  TargetValues,
+  WeeklyAdjustment,
+} from '../../api/generated';
 import { zCheckInReplyInput } from '../../api/generated/zod.gen';
 import { Banner, Button, ErrorBanner, Screen, showToast, TextField, useDiscardGuard } from '../../components';
 import { useDraftNextWeekMeals, useReplyToCheckIn } from '../../hooks/useCheckIns';
 import { useDiscardMealPlanDraft } from '../../hooks/useMealPlanning';
 import { useRoster } from '../../hooks/useRoster';
 import { findNeed } from '../roster/rosterItems';
-import { targetSchema, useTargetForm } from '../targets/targetForm';
+import { areTargetsEqual, targetSchema } from '../targets/targetForm';
+import { useTargetEditor } from '../targets/useTargetEditor';
 import { AdjustmentCard, type TargetDecision } from './AdjustmentCard';
 import { AnswersCard } from './AnswersCard';
 import { MealDraftCard } from './MealDraftCard';
+import { RepliedCheckIn } from './RepliedCheckIn';
 import { WeekFiguresCard } from './WeekFiguresCard';
 
 interface CheckInReplyFormProps {
@@ -20,12 +29,6 @@ interface CheckInReplyFormProps {
   firstName: string;
   checkIn: CheckIn;
   adjustment: WeeklyAdjustment;
-}
-
-function areTargetsEqual(first: TargetValues | null, second: TargetValues | null): boolean {
-  return (['kcal', 'proteinG', 'carbsG', 'fatG'] as const).every(
-    (field) => first?.[field] === second?.[field],
-  );
 }
 
 /** The next waiting check-in among the members of the same coach. */
@@ -45,24 +48,34 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
   const discardDraft = useDiscardMealPlanDraft();
   const replyToCheckIn = useReplyToCheckIn();
   const { currentTarget, proposal } = adjustment;
-  // Fixed at mount, so that a refetched proposal does not replace the coach's edits.
-  const [initialTarget] = useState(proposal?.target ?? currentTarget);
-  const targetForm = useTargetForm(initialTarget);
-  const [decision, setDecision] = useState<TargetDecision>(proposal ? 'adjust' : 'keep');
+  const proposedTarget = proposal?.target ?? currentTarget;
+  const {
+    form: targetForm,
+    isDirty,
+    changes,
+    submitTarget,
+  } = useTargetEditor(memberId, currentTarget, proposedTarget);
+  const [replyId] = useState(randomUUID);
+  const [chosenDecision, setChosenDecision] = useState<TargetDecision>();
+  const [draftedTarget, setDraftedTarget] = useState<TargetValues | null>(null);
   const [reply, setReply] = useState('');
   const [hasTriedSending, setHasTriedSending] = useState(false);
-  const { allowLeaving } = useDiscardGuard(reply.trim() !== '' || targetForm.formState.isDirty);
+  const unsentReply = reply.trim() === checkIn.reply ? '' : reply.trim();
+  const { allowLeaving } = useDiscardGuard(unsentReply !== '' || (isDirty && !checkIn.repliedAt));
 
+  const isChangeProposed = !areTargetsEqual(proposedTarget, currentTarget);
+  const decision = chosenDecision ?? (isDirty || isChangeProposed ? 'adjust' : 'keep');
   const typedTarget = targetSchema.safeParse(useWatch({ control: targetForm.control })).data ?? null;
   const newTarget =
     decision === 'adjust' && !areTargetsEqual(typedTarget, currentTarget) ? typedTarget : null;
-  const isDraftCurrent = areTargetsEqual(draftMeals.variables?.body.target ?? null, newTarget);
+  const isDraftCurrent = areTargetsEqual(draftedTarget, newTarget ?? currentTarget);
   const mealWeek = isDraftCurrent ? draftMeals.data : undefined;
   const isTargetInvalid = decision === 'adjust' && !typedTarget;
   const isReplyMissing = reply.trim() === '';
 
   function requestMealDraft() {
     if (isTargetInvalid) return void targetForm.trigger(undefined, { shouldFocus: true });
+    setDraftedTarget(newTarget ?? currentTarget);
     draftMeals.mutate({ path: { memberId }, body: { target: newTarget } });
   }
 
@@ -84,17 +97,25 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
     else navigation.goBack();
   }
 
+  function postReply(target: MacroTargetInput | null) {
+    return replyToCheckIn.mutateAsync(
+      {
+        path: { memberId, checkInId: checkIn.id },
+        body: { id: replyId, reply, target, mealPlanFrom: mealWeek?.from ?? null },
+      },
+      { onSuccess: leaveScreen },
+    );
+  }
+
   function sendReply() {
     setHasTriedSending(true);
     if (isTargetInvalid) return void targetForm.trigger(undefined, { shouldFocus: true });
     if (isReplyMissing) return;
-    replyToCheckIn.mutate(
-      {
-        path: { memberId, checkInId: checkIn.id },
-        body: { reply, target: newTarget, mealPlanFrom: mealWeek?.from ?? null },
-      },
-      { onSuccess: leaveScreen },
-    );
+    void submitTarget(newTarget, postReply);
+  }
+
+  if (checkIn.repliedAt) {
+    return <RepliedCheckIn firstName={firstName} checkIn={checkIn} unsentReply={unsentReply} />;
   }
 
   const replyError = hasTriedSending && isReplyMissing ? `Write ${firstName} a few words first.` : undefined;
@@ -103,7 +124,7 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
       footer={
         <>
           {replyError && <Banner tone="error" message={replyError} />}
-          <ErrorBanner error={replyToCheckIn.error} />
+          <ErrorBanner error={replyToCheckIn.error} changes={changes} />
           <Button
             label={nextCheckIn ? 'Send and open next' : `Send to ${firstName}`}
             isLoading={replyToCheckIn.isPending}
@@ -115,7 +136,12 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
     >
       <AnswersCard title={`${firstName}'s answers`} checkIn={checkIn} />
       <WeekFiguresCard title="Her week" date={checkIn.date} figures={checkIn.figures} />
-      <AdjustmentCard adjustment={adjustment} form={targetForm} decision={decision} onDecide={setDecision} />
+      <AdjustmentCard
+        adjustment={adjustment}
+        form={targetForm}
+        decision={decision}
+        onDecide={setChosenDecision}
+      />
       <MealDraftCard
         week={mealWeek}
         isOutdated={draftMeals.isSuccess && !isDraftCurrent}

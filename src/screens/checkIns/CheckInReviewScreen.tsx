@@ -5,10 +5,7 @@ import { IconButton, QueryFallback, Screen, SkeletonCards } from '../../componen
 import { useCheckIn, useWeeklyAdjustment } from '../../hooks/useCheckIns';
 import { useMemberOverview } from '../../hooks/useRoster';
 import { getFirstName } from '../../utils/names';
-import { AnswersCard } from './AnswersCard';
 import { CheckInReplyForm } from './CheckInReplyForm';
-import { ReplyCard } from './ReplyCard';
-import { WeekFiguresCard } from './WeekFiguresCard';
 
 export function CheckInReviewScreen({ route }: StaticScreenProps<{ memberId: string; checkInId: string }>) {
   const { memberId, checkInId } = route.params;
@@ -49,23 +46,13 @@ export function CheckInReviewScreen({ route }: StaticScreenProps<{ memberId: str
     );
   }
 
-  const firstName = getFirstName(displayName);
-  if (!checkIn.repliedAt) {
-    return (
-      <CheckInReplyForm
-        key={checkInId}
-        memberId={memberId}
-        firstName={firstName}
-        checkIn={checkIn}
-        adjustment={adjustment}
-      />
-    );
-  }
   return (
-    <Screen>
-      <AnswersCard title={`${firstName}'s answers`} checkIn={checkIn} />
-      <WeekFiguresCard title="Her week" date={checkIn.date} figures={checkIn.figures} />
-      <ReplyCard checkIn={checkIn} />
-    </Screen>
+    <CheckInReplyForm
+      key={checkInId}
+      memberId={memberId}
+      firstName={getFirstName(displayName)}
+      checkIn={checkIn}
+      adjustment={adjustment}
+    />
   );
 }

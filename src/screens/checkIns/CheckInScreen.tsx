@@ -1,8 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Controller, useForm } from 'react-hook-form';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
+import { toApiProblem } from '../../api/apiProblem';
 import type { CheckInForm } from '../../api/generated';
 import { zCheckInInput } from '../../api/generated/zod.gen';
 import {
@@ -23,25 +26,39 @@ import { useCheckInForm, useSubmitCheckIn } from '../../hooks/useCheckIns';
 import { spacing } from '../../theme';
 import { formatShortDate } from '../../utils/dates';
 import { FoodDaysField } from './FoodDaysField';
+import { calculateFoodMeans } from './foodMeans';
 import { RatingField } from './RatingField';
 import { RATING_SCALES } from './ratingScales';
 import { WeekFiguresCard } from './WeekFiguresCard';
 
 const ratingSchema = z.number('Choose one.');
-const answersSchema = zCheckInInput.extend({
+const answersSchema = zCheckInInput.omit({ id: true }).extend({
   energy: ratingSchema,
   hunger: ratingSchema,
   stress: ratingSchema,
 });
 const MAX_TEXT_LENGTH = zCheckInInput.shape.win.maxLength ?? undefined;
 
-function CheckInQuestions({
-  memberId,
-  form: { date, figures, foodDays },
-}: {
+/** Null while sending would replace no answers other than those of `ownCheckInId`. */
+function describeConflict(storedCheckIn: CheckInForm['latestCheckIn'], ownCheckInId: string): string | null {
+  if (storedCheckIn?.repliedAt) {
+    return "Your coach has already replied to this week's check-in. Send her anything new in a message.";
+  }
+  if (!storedCheckIn || storedCheckIn.id === ownCheckInId) return null;
+  return "You already checked in from another device. These answers haven't been sent.";
+}
+
+interface CheckInQuestionsProps {
   memberId: string;
+  /** The latest form that was due. */
   form: CheckInForm;
-}) {
+  /** The check-in that has been stored since then, from this device or another. */
+  storedCheckIn: CheckInForm['latestCheckIn'];
+}
+
+function CheckInQuestions({ memberId, form, storedCheckIn }: CheckInQuestionsProps) {
+  const { date, figures, foodDays } = form;
+  const [newCheckInId] = useState(randomUUID);
   const navigation = useNavigation();
   const submitCheckIn = useSubmitCheckIn();
   const { control, formState, handleSubmit } = useForm({
@@ -54,9 +71,9 @@ function CheckInQuestions({
   });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  const submitForm = handleSubmit((body) =>
+  const submitForm = handleSubmit((answers) =>
     submitCheckIn.mutate(
-      { path: { memberId }, body },
+      { path: { memberId }, body: { ...answers, id: storedCheckIn?.id ?? newCheckInId } },
       {
         onSuccess: ({ id }) => {
           allowLeaving();
@@ -66,18 +83,33 @@ function CheckInQuestions({
     ),
   );
 
+  const foodMeans = calculateFoodMeans(form, useWatch({ control, name: 'confirmedDates' }));
+  const conflictMessage = describeConflict(storedCheckIn, newCheckInId);
+  const isErrorExplained = conflictMessage !== null && toApiProblem(submitCheckIn.error).kind === 'refused';
   const isRatingMissing = RATING_SCALES.some(({ name }) => formState.errors[name]);
   return (
     <Screen
       footer={
         <>
           {isRatingMissing && <Banner tone="error" message="Rate your energy, hunger and stress first." />}
-          <ErrorBanner error={submitCheckIn.error} />
-          <Button label="Send to my coach" isLoading={submitCheckIn.isPending} onPress={submitForm} />
+          {conflictMessage && <Banner message={conflictMessage} />}
+          <ErrorBanner error={isErrorExplained ? null : submitCheckIn.error} />
+          {storedCheckIn?.repliedAt ? (
+            <Button
+              label="Read her reply"
+              onPress={() => navigation.navigate('CheckInDetail', { checkInId: storedCheckIn.id })}
+            />
+          ) : (
+            <Button
+              label={conflictMessage ? 'Send these instead' : 'Send to my coach'}
+              isLoading={submitCheckIn.isPending}
+              onPress={submitForm}
+            />
+          )}
         </>
       }
     >
-      <WeekFiguresCard title="Your week" date={date} figures={figures} />
+      <WeekFiguresCard title="Your week" date={date} figures={{ ...figures, ...foodMeans }} />
       <Card style={{ gap: spacing.lg }}>
         <CardHeader title="How did it feel?" />
         {RATING_SCALES.map((scale) => (
@@ -133,7 +165,13 @@ export function CheckInScreen() {
   const navigation = useNavigation();
   const { id: memberId } = useAccount();
   const query = useCheckInForm(memberId);
-  if (query.data?.isDue) return <CheckInQuestions memberId={memberId} form={query.data} />;
+  // Remembered so that a check-in from another device does not unmount the typed answers.
+  const [dueForm, setDueForm] = useState<CheckInForm>();
+  if (query.data?.isDue && query.data !== dueForm) setDueForm(query.data);
+  if (dueForm) {
+    const storedCheckIn = query.data?.isDue === false ? query.data.latestCheckIn : null;
+    return <CheckInQuestions memberId={memberId} form={dueForm} storedCheckIn={storedCheckIn} />;
+  }
   return (
     <Screen>
       {query.data ? (

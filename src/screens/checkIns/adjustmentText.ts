@@ -22,26 +22,46 @@ function describeMissingData({
 
 function describeProposal({
   goalFactor,
-  isStepLimited,
+  goalKcal,
+  limit,
   target,
 }: NonNullable<WeeklyAdjustment['proposal']>): string {
   const percent = Math.round(Math.abs(goalFactor - 1) * 100);
   const aim = percent === 0 ? 'Maintenance' : `A ${percent}% ${goalFactor < 1 ? 'deficit' : 'surplus'}`;
-  const kcal = `${formatNumber(target.kcal)} kcal`;
-  return isStepLimited
-    ? `${aim} is more than 150 kcal away, so this week's step is ${kcal}.`
-    : `${aim} gives ${kcal}.`;
+  const goal = `${aim} gives ${formatNumber(goalKcal)} kcal`;
+  const kcal = formatNumber(target.kcal);
+  switch (limit) {
+    case null:
+      return `${goal}.`;
+    case 'step':
+      return `${goal}. That is more than 150 away, so this week's step is ${kcal}.`;
+    case 'recent_step':
+      return `${goal}. Check-ins move her target by at most 150 in 7 days, and one already has, so the proposal is ${kcal}.`;
+    case 'minimum':
+      return `${goal}. That is under the minimum, so the proposal is ${kcal}.`;
+    case 'no_deficit':
+      return `${goal}. She shouldn't be in a deficit, so the proposal is ${kcal}.`;
+  }
 }
 
-/** Explains the estimate and the proposal, or what the estimate still needs. */
+const IMPLAUSIBILITY_TEXTS = {
+  too_low:
+    'That would mean she burns far less than is likely, so there is no proposal. Some food may be unlogged, or the gain may be water.',
+  too_high:
+    'That would mean she burns far more than is likely, so there is no proposal. Check her weigh-ins and food logs for a mistake.',
+};
+
+/** Explains the estimate and the proposal, or why there is none. */
 export function describeAdjustment(
-  { estimate, missing, proposal }: WeeklyAdjustment,
+  { estimate, missing, implausibility, proposal }: WeeklyAdjustment,
   units: UnitSystem,
 ): string {
   if (!estimate) return missing ? describeMissingData(missing) : '';
   const { meanIntakeKcal, confirmedDayCount, weeklyRateKg, expenditureKcal } = estimate;
-  const explanation =
+  const facts =
     `She ate ${formatNumber(meanIntakeKcal)} kcal a day over ${confirmedDayCount} fully logged days and ` +
-    `${describeWeightChange(weeklyRateKg, units)}, so she burns about ${formatNumber(expenditureKcal)}.`;
+    describeWeightChange(weeklyRateKg, units);
+  if (implausibility) return `${facts}. ${IMPLAUSIBILITY_TEXTS[implausibility]}`;
+  const explanation = `${facts}, so she burns about ${formatNumber(expenditureKcal)}.`;
   return proposal ? `${explanation} ${describeProposal(proposal)}` : explanation;
 }

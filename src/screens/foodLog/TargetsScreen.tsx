@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { MacroTarget } from '../../api/generated';
 import {
   AppText,
+  Banner,
   Button,
   Card,
   CardHeader,
@@ -14,7 +15,7 @@ import {
   StatTile,
 } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
-import { useMacroTargets } from '../../hooks/useMacroTargets';
+import { useCurrentMacroTarget, useMacroTargets } from '../../hooks/useMacroTargets';
 import { macroTones } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
@@ -24,15 +25,19 @@ import { TargetsSheet } from '../targets/TargetsSheet';
 export function TargetsScreen() {
   const { id: memberId } = useAccount();
   const isEditable = useIsEnrolledMember();
-  const query = useMacroTargets(memberId);
+  const query = useCurrentMacroTarget(memberId);
+  const historyQuery = useMacroTargets(memberId);
   const [isEditing, setIsEditing] = useState(false);
-  const target = query.data?.[0] ?? null;
+  const target = query.data?.target ?? null;
   const editButton = (
     <Button label="Set my own targets" variant="secondary" onPress={() => setIsEditing(true)} />
   );
 
   return (
-    <Screen onRefresh={query.refetch} footer={isEditable && query.data && editButton}>
+    <Screen
+      onRefresh={() => Promise.all([query.refetch(), historyQuery.refetch()])}
+      footer={isEditable && query.data && editButton}
+    >
       <QueryView query={query} skeleton={<SkeletonCards heights={[120, 76, 200]} />}>
         {() =>
           target ? (
@@ -46,6 +51,7 @@ export function TargetsScreen() {
       <TargetsSheet
         memberId={memberId}
         target={target}
+        pregnancyMinimumKcal={query.data?.pregnancyMinimumKcal ?? null}
         isVisible={isEditing}
         onClose={() => setIsEditing(false)}
       />
@@ -54,13 +60,19 @@ export function TargetsScreen() {
 }
 
 function CurrentTarget({ target, isOwn }: { target: MacroTarget; isOwn: boolean }) {
+  const origin = target.isRaisedForPregnancy ? 'Raised' : `Set by ${isOwn ? 'you' : 'your coach'}`;
   return (
     <>
-      <Card>
-        <CardHeader
-          title="Every day"
-          subtitle={`Set by ${isOwn ? 'you' : 'your coach'} on ${formatDateWithYear(target.effectiveFrom)}`}
+      {target.isRaisedForPregnancy && (
+        <Banner
+          tone="violet"
+          icon="heart"
+          title="Raised to maintenance."
+          message="You told us you're pregnant or breastfeeding, and this isn't the time for a calorie deficit. Your upcoming portions grew to match, and your coach has been told."
         />
+      )}
+      <Card>
+        <CardHeader title="Every day" subtitle={`${origin} on ${formatDateWithYear(target.effectiveFrom)}`} />
         <AppText variant="display" tone="primary">{`${formatNumber(target.kcal)} kcal`}</AppText>
       </Card>
       <Row align="stretch">

@@ -2,13 +2,14 @@ import { useRoute } from '@react-navigation/native';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff, MEMBER_ID } from '../../../test/factories/accounts';
-import { createMemberOverview, TARGET } from '../../../test/factories/coaching';
+import { createMacroTarget, createMemberOverview, TARGET } from '../../../test/factories/coaching';
 import { emitServerEvent } from '../../../test/fakeSocket';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { MemberDetailScreen } from './MemberDetailScreen';
 
 const OVERVIEW_PATH = '/members/:memberId/overview';
+const TARGET_PATH = '/members/:memberId/macro-target';
 const ONBOARDING = { status: 'onboarding', planConfirmedAt: null, activatedAt: null };
 
 function RoutedScreen() {
@@ -47,6 +48,59 @@ test('unsaved targets survive a change of tab', async () => {
 
   expect(screen.getByLabelText('Protein')).toHaveDisplayValue('150');
   expect(screen.getByRole('button', { name: 'Save targets' })).toBeOnTheScreen();
+});
+
+describe("when the member's own target arrives during an edit", () => {
+  async function editDuringChange() {
+    const { user } = await renderMember('plan');
+    await user.paste(await screen.findByLabelText('Calories'), '1700');
+    const target = createMacroTarget({ kcal: 1800, carbsG: 206, setBy: MEMBER_ID, version: 'version-2' });
+    mockApi('get', OVERVIEW_PATH, createMemberOverview({ target }));
+    mockApi('get', TARGET_PATH, { target, pregnancyMinimumKcal: null });
+    await emitServerEvent('account:changed', { userId: createStaff().id });
+    await screen.findByText('Not saved yet. She has 1,800 kcal now.');
+    return user;
+  }
+
+  test('the edit stays', async () => {
+    await editDuringChange();
+
+    expect(screen.getByLabelText('Calories')).toHaveDisplayValue('1700');
+  });
+
+  test('Undo shows the new target', async () => {
+    const user = await editDuringChange();
+
+    await user.press(screen.getByRole('button', { name: 'Undo' }));
+
+    await waitFor(() => expect(screen.getByLabelText('Calories')).toHaveDisplayValue('1,800'));
+  });
+
+  test('the first save shows the change, and the second is based on it', async () => {
+    const user = await editDuringChange();
+    const requests = mockApi('put', TARGET_PATH, createProblemResponse(409, 'edit_conflict'));
+    await user.press(screen.getByRole('button', { name: 'Save targets' }));
+    await screen.findByText(/Daily targets: 1,800 kcal/);
+
+    await user.press(screen.getByRole('button', { name: 'Save targets' }));
+
+    await waitFor(() => expect(requests.map(({ body }) => body.version)).toEqual(['version-1', 'version-2']));
+  });
+});
+
+test('a deficit in pregnancy is saved after a confirmation that names maintenance', async () => {
+  mockApi('get', TARGET_PATH, { target: createMacroTarget(), pregnancyMinimumKcal: 1952 });
+  mockApi('put', TARGET_PATH, ({ body }) =>
+    body.isDeficitConfirmed ? createMacroTarget() : createProblemResponse(409, 'deficit_not_confirmed'),
+  );
+  const { user } = await renderMember('plan');
+  await user.paste(await screen.findByLabelText('Calories'), '1700');
+  await user.press(screen.getByRole('button', { name: 'Save targets' }));
+  await screen.findByText(/1,700 kcal is under her maintenance of 1,952/);
+
+  await user.press(screen.getByRole('button', { name: 'Set the deficit' }));
+
+  expect(await screen.findByText(/^Targets saved/)).toBeOnTheScreen();
 });
 
 test('confirming a plan without meals asks first', async () => {

@@ -19,7 +19,7 @@ import { useMemberOverview, useRefetchAfterMutations } from '../../hooks/useRost
 import { getFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
 import { MemberMediaTab } from '../photos/MemberMediaTab';
-import { useTargetForm } from '../targets/targetForm';
+import { useTargetEditor } from '../targets/useTargetEditor';
 import { LogsTab } from './LogsTab';
 import { MEMBER_TABS, type MemberTab } from './memberTabs';
 import { OverviewTab } from './OverviewTab';
@@ -60,8 +60,8 @@ function MemberDetail({ memberId, tab: requestedTab }: MemberDetailParams) {
   const isGone = getProblemCode(query.error) === 'not_found';
   const member = isGone ? undefined : query.data;
   // Owned here so that unsaved targets survive a change of tab.
-  const targetForm = useTargetForm(member?.target ?? null);
-  useDiscardGuard(targetForm.formState.isDirty);
+  const targetEditor = useTargetEditor(memberId, member?.target ?? null);
+  useDiscardGuard(targetEditor.isDirty);
   useMemberHeader(member);
   useRefetchOnFocus(query.refetch);
   useRefetchAfterMutations(query.refetch);
@@ -93,7 +93,7 @@ function MemberDetail({ memberId, tab: requestedTab }: MemberDetailParams) {
   return (
     <ScreenFrame header={<SegmentedControl options={tabOptions} value={tab} onChange={selectTab} />}>
       {tab === 'overview' && <OverviewTab member={member} onSelectTab={selectTab} onRefresh={refreshCards} />}
-      {tab === 'plan' && <PlanTab member={member} targetForm={targetForm} onRefresh={refreshCards} />}
+      {tab === 'plan' && <PlanTab member={member} targetEditor={targetEditor} onRefresh={refreshCards} />}
       {tab === 'logs' && <LogsTab member={member} onRefresh={refreshCards} />}
       {tab === 'photos' && (
         <MemberMediaTab memberId={member.id} firstName={getFirstName(member.displayName)} />

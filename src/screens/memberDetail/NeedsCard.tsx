@@ -19,6 +19,8 @@ export function NeedsCard({ member: { id: memberId, needs }, onSelectTab }: Need
 
   function getAction(need: MemberNeed): { subtitle: string; onPress: () => void } {
     switch (need.reason) {
+      case 'pregnancy_review':
+        return { subtitle: 'Review her plan', onPress: () => onSelectTab('plan') };
       case 'unanswered_message':
         return { subtitle: 'Open your chat', onPress: openThread };
       case 'check_in_waiting':

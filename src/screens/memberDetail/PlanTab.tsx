@@ -1,46 +1,44 @@
-import { useFormState } from 'react-hook-form';
-
 import type { MemberOverview } from '../../api/generated';
 import { Button, Card, EmptyState, ErrorBanner, Row, Screen, showToast } from '../../components';
 import { useSaveMacroTarget } from '../../hooks/useMacroTargets';
 import { getFirstName } from '../../utils/names';
 import { MealPlanCard } from '../mealPlanning/MealPlanCard';
 import { ProgramCard } from '../programs/ProgramCard';
-import { type TargetForm, toTargetTexts } from '../targets/targetForm';
+import { toTargetTexts } from '../targets/targetForm';
 import { TargetHistoryCard } from '../targets/TargetHistoryCard';
 import { TargetsCard } from '../targets/TargetsCard';
+import type { TargetEditor } from '../targets/useTargetEditor';
 import { IntakeChips, MissingIntakeState } from './IntakeCard';
 import { ConfirmPlanButton, PlanStatusCard } from './PlanConfirmation';
+import { PregnancyReviewCard } from './PregnancyReviewCard';
 
 interface PlanTabProps {
   member: MemberOverview;
-  targetForm: TargetForm;
+  targetEditor: TargetEditor;
   onRefresh: () => unknown;
 }
 
-function SaveTargetsFooter({ member, targetForm }: Omit<PlanTabProps, 'onRefresh'>) {
+function SaveTargetsFooter({ member, targetEditor }: Omit<PlanTabProps, 'onRefresh'>) {
+  const { form, changes, submitTarget } = targetEditor;
   const saveTarget = useSaveMacroTarget();
-  const firstName = getFirstName(member.displayName);
+  const path = { memberId: member.id };
 
-  const submitForm = targetForm.handleSubmit(async (body) => {
-    // The refetched target unmounts this footer, which would drop a callback passed to `mutate`.
-    const savedTarget = await saveTarget
-      .mutateAsync({ path: { memberId: member.id }, body })
-      .catch(() => null);
-    if (!savedTarget) return;
-    targetForm.reset(toTargetTexts(savedTarget));
-    showToast(`Targets saved. ${firstName} has been notified.`);
+  const submitForm = form.handleSubmit(async (values) => {
+    const isSaved = await submitTarget(values, (body) => saveTarget.mutateAsync({ path, body }));
+    if (!isSaved) return;
+    form.reset(toTargetTexts(values));
+    showToast(`Targets saved. ${getFirstName(member.displayName)} has been notified.`);
   });
 
   return (
     <>
-      <ErrorBanner error={saveTarget.error} />
+      <ErrorBanner error={saveTarget.error} changes={changes} />
       <Row>
         <Button
           label="Undo"
           variant="secondary"
           disabled={saveTarget.isPending}
-          onPress={() => targetForm.reset()}
+          onPress={() => form.reset()}
         />
         <Button
           label="Save targets"
@@ -53,8 +51,7 @@ function SaveTargetsFooter({ member, targetForm }: Omit<PlanTabProps, 'onRefresh
   );
 }
 
-export function PlanTab({ member, targetForm, onRefresh }: PlanTabProps) {
-  const { isDirty } = useFormState({ control: targetForm.control });
+export function PlanTab({ member, targetEditor, onRefresh }: PlanTabProps) {
   const { id: memberId, intake } = member;
   if (!intake) {
     return (
@@ -82,16 +79,17 @@ export function PlanTab({ member, targetForm, onRefresh }: PlanTabProps) {
 
   const isOnboarding = member.status === 'onboarding';
   const canConfirm = isOnboarding && !member.planConfirmedAt && member.target !== null;
-  const footer = isDirty ? (
-    <SaveTargetsFooter member={member} targetForm={targetForm} />
+  const footer = targetEditor.isDirty ? (
+    <SaveTargetsFooter member={member} targetEditor={targetEditor} />
   ) : (
     canConfirm && <ConfirmPlanButton member={member} />
   );
   return (
     <Screen onRefresh={onRefresh} footer={footer}>
       <IntakeChips intake={intake} weightKg={member.weightKg} />
+      <PregnancyReviewCard member={member} />
       {isOnboarding && <PlanStatusCard member={member} />}
-      <TargetsCard member={member} form={targetForm} />
+      <TargetsCard member={member} form={targetEditor.form} />
       <MealPlanCard memberId={memberId} firstName={getFirstName(member.displayName)} />
       <ProgramCard memberId={memberId} firstName={getFirstName(member.displayName)} today={member.today} />
       <TargetHistoryCard memberId={memberId} />

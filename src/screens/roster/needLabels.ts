@@ -6,6 +6,7 @@ import { formatHabitValue, HABIT_NAMES } from '../../utils/habits';
 import { formatCount, formatNumber } from '../../utils/numbers';
 
 export const NEED_STYLES: Record<MemberNeed['reason'], { icon: IconName; tone: Tone }> = {
+  pregnancy_review: { icon: 'heart', tone: 'error' },
   unanswered_message: { icon: 'chatbubble', tone: 'error' },
   check_in_waiting: { icon: 'clipboard', tone: 'blue' },
   review_waiting: { icon: 'videocam', tone: 'amber' },
@@ -29,6 +30,8 @@ function describePlanEnding({ plan, daysLeft }: Extract<MemberNeed, { reason: 'p
 
 export function describeNeed(need: MemberNeed): string {
   switch (need.reason) {
+    case 'pregnancy_review':
+      return 'Pregnant or breastfeeding';
     case 'unanswered_message':
       return `Waiting ${formatElapsedTime(need.since)} for a reply`;
     case 'check_in_waiting':

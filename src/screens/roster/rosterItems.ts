@@ -22,7 +22,10 @@ const FILTERS = {
   messages: { label: 'Messages', matches: (member) => hasAnyNeed(member, ['unanswered_message']) },
   checkIns: { label: 'Check-ins', matches: (member) => hasAnyNeed(member, ['check_in_waiting']) },
   reviews: { label: 'Reviews', matches: (member) => hasAnyNeed(member, ['review_waiting']) },
-  plans: { label: 'Plans', matches: (member) => hasAnyNeed(member, ['plan_to_confirm', 'plan_ending']) },
+  plans: {
+    label: 'Plans',
+    matches: (member) => hasAnyNeed(member, ['pregnancy_review', 'plan_to_confirm', 'plan_ending']),
+  },
   atRisk: {
     label: 'At risk',
     matches: (member) =>

@@ -21,10 +21,11 @@ function TargetRow({
 }) {
   const date = formatDateWithYear(target.effectiveFrom);
   const ownNote = useAccount().role === 'member' ? ' · Set by you' : ' · Set by her';
+  const raiseNote = target.isRaisedForPregnancy ? ' · Raised to maintenance' : '';
   return (
     <ListRow
       title={`${formatNumber(target.kcal)} kcal`}
-      subtitle={`${formatMacros(target)}\n${date}${isOwn ? ownNote : ''}`}
+      subtitle={`${formatMacros(target)}\n${date}${isOwn ? ownNote : raiseNote}`}
       trailing={
         previous &&
         previous.kcal !== target.kcal && (

@@ -1,4 +1,4 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import type { MemberOverview, TargetSuggestion } from '../../api/generated';
 import { Card, CardHeader, ErrorBanner } from '../../components';
@@ -14,9 +14,11 @@ function describeSuggestion({ bmrKcal, activityLevel, goalFactor }: TargetSugges
   return `BMR ${formatNumber(bmrKcal)} × ${activityLevel}, ${describeGoalFactor(goalFactor)}`;
 }
 
-function describeSavedTarget({ id, displayName, target }: MemberOverview): string {
+function describeSavedTarget({ id, displayName, target }: MemberOverview, isEdited: boolean): string {
   if (!target) return 'Start from a suggestion, or type your own.';
+  if (isEdited) return `Not saved yet. She has ${formatNumber(target.kcal)} kcal now.`;
   const since = formatShortDate(target.effectiveFrom);
+  if (target.isRaisedForPregnancy) return `Raised to maintenance on ${since}`;
   return target.setBy === id
     ? `${getFirstName(displayName)} set these herself on ${since}`
     : `Since ${since}`;
@@ -25,6 +27,7 @@ function describeSavedTarget({ id, displayName, target }: MemberOverview): strin
 /** The coach's editor. The screen that owns `form` saves it. */
 export function TargetsCard({ member, form }: { member: MemberOverview; form: TargetForm }) {
   const { data, error, isFetching, refetch } = useTargetSuggestion(member.id);
+  const { isDirty } = useFormState({ control: form.control });
   const kcalText = useWatch({ control: form.control, name: 'kcal' });
   const appliedSuggestion = data && kcalText === formatNumber(data.target.kcal) ? data : undefined;
 
@@ -41,7 +44,9 @@ export function TargetsCard({ member, form }: { member: MemberOverview; form: Ta
     <Card>
       <CardHeader
         title="Daily targets"
-        subtitle={appliedSuggestion ? describeSuggestion(appliedSuggestion) : describeSavedTarget(member)}
+        subtitle={
+          appliedSuggestion ? describeSuggestion(appliedSuggestion) : describeSavedTarget(member, isDirty)
+        }
         action={{ label: 'Suggest', icon: 'sparkles', isLoading: isFetching, onPress: applySuggestion }}
       />
       <TargetFields form={form} />

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { MEMBER_ID } from '../../../test/factories/accounts';
-import { TARGET } from '../../../test/factories/coaching';
+import { createMacroTarget, TARGET } from '../../../test/factories/coaching';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { TargetsSheet } from './TargetsSheet';
@@ -9,7 +9,13 @@ import { TargetsSheet } from './TargetsSheet';
 async function renderSheet(response = TARGET) {
   const requests = mockApi('put', '/members/:memberId/macro-target', response);
   const { user } = await renderWithProviders(
-    <TargetsSheet memberId={MEMBER_ID} target={TARGET} isVisible onClose={jest.fn()} />,
+    <TargetsSheet
+      memberId={MEMBER_ID}
+      target={createMacroTarget()}
+      pregnancyMinimumKcal={null}
+      isVisible
+      onClose={jest.fn()}
+    />,
   );
   async function saveField(label, text) {
     await user.paste(await screen.findByLabelText(label), text);
@@ -26,7 +32,9 @@ test.each([
 
   await saveField(label, text);
 
-  await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([expectedTarget]));
+  await waitFor(() =>
+    expect(requests.map(({ body }) => body)).toEqual([{ ...expectedTarget, version: 'version-1' }]),
+  );
 });
 
 test('calories under 1,200 are refused beside the fields', async () => {
@@ -36,6 +44,17 @@ test('calories under 1,200 are refused beside the fields', async () => {
 
   expect(await screen.findByText('Calories: Enter 1,200 to 10,000 kcal.')).toBeOnTheScreen();
   expect(requests).toEqual([]);
+});
+
+test.each([
+  ['Protein', 'Protein: Enter 40 to 600 g.'],
+  ['Fat', 'Fat: Enter 20 to 600 g.'],
+])('0 g of %s is refused with the range', async (label, expectedMessage) => {
+  const { saveField } = await renderSheet();
+
+  await saveField(label, '0');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
 test('a failed save keeps what was typed', async () => {

@@ -1,21 +1,28 @@
-import type { TargetValues } from '../../api/generated';
+import type { MacroTarget } from '../../api/generated';
 import { AppText, Button, ErrorBanner, Sheet, showToast } from '../../components';
 import { useSaveMacroTarget } from '../../hooks/useMacroTargets';
+import { formatNumber } from '../../utils/numbers';
 import { TargetFields } from './TargetFields';
-import { useTargetForm } from './targetForm';
+import { useTargetEditor } from './useTargetEditor';
 
 interface TargetsSheetProps {
   memberId: string;
-  target: TargetValues | null;
+  target: MacroTarget | null;
+  pregnancyMinimumKcal: number | null;
   isVisible: boolean;
   onClose: () => void;
 }
 
-/** Lets a member set her own targets. */
-export function TargetsSheet({ memberId, target, isVisible, onClose }: TargetsSheetProps) {
-  const form = useTargetForm(target);
+/** The member's own target editor. */
+export function TargetsSheet({
+  memberId,
+  target,
+  pregnancyMinimumKcal,
+  isVisible,
+  onClose,
+}: TargetsSheetProps) {
+  const { form, isDirty, changes, submitTarget } = useTargetEditor(memberId, target);
   const saveTarget = useSaveMacroTarget();
-  const { isDirty } = form.formState;
 
   function closeSheet() {
     form.reset();
@@ -23,17 +30,14 @@ export function TargetsSheet({ memberId, target, isVisible, onClose }: TargetsSh
     onClose();
   }
 
-  const submitForm = form.handleSubmit((body) =>
-    saveTarget.mutate(
-      { path: { memberId }, body },
-      {
-        onSuccess: () => {
-          showToast('Targets saved');
-          closeSheet();
-        },
-      },
-    ),
-  );
+  const submitForm = form.handleSubmit(async (values) => {
+    const isSaved = await submitTarget(values, (body) =>
+      saveTarget.mutateAsync({ path: { memberId }, body }),
+    );
+    if (!isSaved) return;
+    showToast('Targets saved');
+    closeSheet();
+  });
 
   return (
     <Sheet
@@ -46,8 +50,10 @@ export function TargetsSheet({ memberId, target, isVisible, onClose }: TargetsSh
       <TargetFields form={form} />
       <AppText variant="caption" tone="muted">
         Change the calories and your carbs follow. Change a macro and the calories follow.
+        {pregnancyMinimumKcal !== null &&
+          ` While you're pregnant or breastfeeding, your minimum is ${formatNumber(pregnancyMinimumKcal)} kcal.`}
       </AppText>
-      <ErrorBanner error={saveTarget.error} />
+      <ErrorBanner error={saveTarget.error} changes={changes} />
       <Button
         label="Save targets"
         onPress={submitForm}

@@ -1,5 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { TargetValues } from '../../api/generated';
@@ -53,9 +52,10 @@ export function findBalancingChange(
   return ['carbsG', formatNumber(Math.max(0, carbsKcal / 4))];
 }
 
-/** A form for `TargetFields` that resets whenever the values of `target` change. */
-export function useTargetForm(target: TargetValues | null) {
-  return useForm({ resolver: zodResolver(targetSchema), values: toTargetTexts(target) });
+export function areTargetsEqual(first: TargetValues | null, second: TargetValues | null): boolean {
+  return (['kcal', 'proteinG', 'carbsG', 'fatG'] as const).every(
+    (field) => first?.[field] === second?.[field],
+  );
 }
 
-export type TargetForm = ReturnType<typeof useTargetForm>;
+export type TargetForm = UseFormReturn<TargetTexts, unknown, TargetValues>;

@@ -1,5 +1,16 @@
 import { isNull, sql } from 'drizzle-orm';
-import { check, date, index, integer, jsonb, pgTable, primaryKey, text, unique } from 'drizzle-orm/pg-core';
+import {
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import type { WeekFigures } from '../../domain/checkIns.js';
 import type { TargetValues } from '../../domain/macroTargets.js';
 import { idColumn, timestampColumn } from '../columns.js';
@@ -21,6 +32,8 @@ export const checkIns = pgTable(
     /** This column and those below are null until staff reply. */
     repliedAt: timestampColumn(),
     repliedBy: authorIdColumn(),
+    /** The client's id for the reply. */
+    replyId: uuid(),
     reply: text(),
     targetChange: jsonb().$type<{ previous: TargetValues | null; next: TargetValues }>(),
     mealPlanRange: jsonb().$type<{ from: string; to: string }>(),
@@ -48,6 +61,14 @@ export const confirmedFoodDays = pgTable(
 export const checkInReminders = pgTable('check_in_reminders', {
   memberId: ownerIdColumn().primaryKey(),
   dueDate: date().notNull(),
+});
+
+/** Exists while the member's intake reports pregnancy or breastfeeding. */
+export const pregnancyReports = pgTable('pregnancy_reports', {
+  memberId: ownerIdColumn().primaryKey(),
+  reportedAt: timestampColumn().notNull(),
+  /** Null until staff have reviewed the member's plan. */
+  reviewedAt: timestampColumn(),
 });
 
 /** Visible to staff only, in exports too. */

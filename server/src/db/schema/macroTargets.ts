@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, date, integer, pgTable, unique } from 'drizzle-orm/pg-core';
+import { boolean, check, date, integer, pgTable, unique } from 'drizzle-orm/pg-core';
 import { idColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn } from './accounts.js';
 
@@ -14,6 +14,7 @@ export const macroTargets = pgTable(
     fatG: integer().notNull(),
     effectiveFrom: date().notNull(),
     setBy: authorIdColumn(),
+    isRaisedForPregnancy: boolean().notNull().default(false),
   },
   (table) => [
     unique().on(table.memberId, table.effectiveFrom),

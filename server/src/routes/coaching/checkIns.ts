@@ -12,8 +12,10 @@ import { mealPlanWeekSchema } from '../../schemas/mealPlans.js';
 import { ACCESS } from '../../services/access.js';
 import { getCheckInForm } from '../../services/coaching/checkInForm.js';
 import { draftNextWeekMeals } from '../../services/coaching/checkInMeals.js';
-import { getWeeklyAdjustment, replyToCheckIn } from '../../services/coaching/checkInReply.js';
-import { getCheckIn, listCheckIns, submitCheckIn } from '../../services/coaching/checkIns.js';
+import { replyToCheckIn } from '../../services/coaching/checkInReply.js';
+import { getCheckIn, listCheckIns } from '../../services/coaching/checkIns.js';
+import { submitCheckIn } from '../../services/coaching/checkInSubmission.js';
+import { getWeeklyAdjustment } from '../../services/coaching/weeklyAdjustment.js';
 import { defineRoute } from '../defineRoute.js';
 
 const checkInParamsSchema = z.object({ checkInId: idSchema });
@@ -30,13 +32,13 @@ export const checkInRoutes = [
   }),
   defineRoute({
     operationId: 'submitCheckIn',
-    summary: 'Submit the check-in that is due; a repeat on the same day returns the stored one',
+    summary: 'Submit the check-in that is due, or replace the answers of one that has no reply',
     method: 'post',
     path: '/members/{memberId}/check-ins',
     access: ACCESS.subscriber,
     body: checkInInputSchema,
     response: checkInSchema,
-    handle: ({ context, member, body }) => submitCheckIn(context, member, body),
+    handle: ({ context, member, body }) => submitCheckIn(context, member.id, body),
   }),
   defineRoute({
     operationId: 'listCheckIns',

@@ -1,12 +1,18 @@
 import { z } from 'zod';
 import { suggestTarget } from '../../domain/macroTargets.js';
 import {
+  currentMacroTargetSchema,
   macroTargetInputSchema,
   macroTargetSchema,
   targetSuggestionSchema,
 } from '../../schemas/macroTargets.js';
 import { ACCESS } from '../../services/access.js';
-import { listMacroTargets, saveMacroTarget } from '../../services/coaching/macroTargets.js';
+import { listMacroTargets } from '../../services/coaching/macroTargets.js';
+import {
+  getCurrentMacroTarget,
+  markPregnancyReviewed,
+  saveMacroTarget,
+} from '../../services/coaching/targetEditing.js';
 import { getBodyProfile } from '../../services/coaching/weighIns.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -21,6 +27,15 @@ export const macroTargetRoutes = [
     handle: ({ context, member }) => listMacroTargets(context, member.id),
   }),
   defineRoute({
+    operationId: 'getCurrentMacroTarget',
+    summary: "Get the target of the member's local date, and the kcal minimum that applies in pregnancy",
+    method: 'get',
+    path: '/members/{memberId}/macro-target',
+    access: ACCESS.history,
+    response: currentMacroTargetSchema,
+    handle: ({ context, member }) => getCurrentMacroTarget(context, member),
+  }),
+  defineRoute({
     operationId: 'saveMacroTarget',
     summary: 'Set her target from today on, and notify the member or her coach',
     method: 'put',
@@ -28,7 +43,15 @@ export const macroTargetRoutes = [
     access: ACCESS.targetEditor,
     body: macroTargetInputSchema,
     response: macroTargetSchema,
-    handle: ({ context, actor, member, body }) => saveMacroTarget(context, actor, member, body),
+    handle: ({ context, actor, member, body }) => saveMacroTarget(context, actor, member.id, body),
+  }),
+  defineRoute({
+    operationId: 'markPregnancyReviewed',
+    summary: "Record that staff have reviewed the member's plan for a reported pregnancy",
+    method: 'put',
+    path: '/members/{memberId}/pregnancy-review',
+    access: ACCESS.staff,
+    handle: ({ context, member }) => markPregnancyReviewed(context, member.id),
   }),
   defineRoute({
     operationId: 'getTargetSuggestion',

@@ -8,7 +8,7 @@ import {
   subscriptionEvents,
   subscriptions,
 } from '../../db/schema/billing.js';
-import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
+import { checkIns, confirmedFoodDays, pregnancyReports } from '../../db/schema/coaching.js';
 import {
   forumBlocks,
   forumLikes,
@@ -89,6 +89,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
 
   exportByOwner(checkIns.memberId),
   exportByOwner(confirmedFoodDays.memberId),
+  exportByOwner(pregnancyReports.memberId),
   exportByOwner(macroTargets.memberId),
   exportByOwner(foodLogs.memberId, { isDeletedColumn: foodLogs.isDeleted }),
   exportByOwner(mealPlanEntries.memberId, {

@@ -1,4 +1,6 @@
+import { desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { checkIns } from '../../db/schema/coaching.js';
 import {
   getCheckInDueDate,
   getConfirmableRange,
@@ -12,7 +14,7 @@ import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/
 import { Problem } from '../../problems/index.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getAdherence } from './adherence.js';
-import { findLatestCheckIn, findPeriodStart } from './checkInSchedule.js';
+import { findPeriodStart } from './checkInSchedule.js';
 import { listDailyIntake } from './dailyIntake.js';
 import { listShownHabitValues } from './habitValues.js';
 import { findTargetForDate, listMacroTargets } from './macroTargets.js';
@@ -21,7 +23,21 @@ import { listWorkoutDays } from './workoutDays.js';
 
 const findMean = (values: number[]) => (values.length > 0 ? calculateMean(values) : null);
 
-/** Food means cover `fullyLoggedDates` only, so that a half-logged day does not lower them. */
+/** Covers the `fullyLoggedDates` in the week before `date`, so that a half-logged day does not count. */
+export async function getFoodMeans(
+  context: Context,
+  memberId: string,
+  date: LocalDate,
+  fullyLoggedDates: LocalDate[],
+) {
+  const dailyIntake = await listDailyIntake(context, memberId, getWeekBefore(date));
+  const days = dailyIntake.filter((day) => fullyLoggedDates.includes(day.date));
+  return {
+    meanKcal: findMean(days.map(({ kcal }) => kcal)),
+    meanProteinG: findMean(days.map(({ proteinG }) => proteinG)),
+  };
+}
+
 export async function getWeekFigures(
   context: Context,
   member: Member,
@@ -30,48 +46,50 @@ export async function getWeekFigures(
 ): Promise<WeekFigures> {
   const week = getWeekBefore(today);
   const adherence = await getAdherence(context, member, countDaysBetween(week.to, today));
-  const dailyIntake = await listDailyIntake(context, member.id, week);
   const steps = await listShownHabitValues(context, member.id, 'steps', week);
   const sleep = await listShownHabitValues(context, member.id, 'sleep_min', week);
   const weighIns = await listWeighIns(context, member.id, getFitRange(today));
-  const fullyLoggedDays = dailyIntake.filter(({ date }) => fullyLoggedDates.includes(date));
   return {
     adherencePercent: adherence.percent,
     completedItemCount: adherence.completedItemCount,
     dueItemCount: adherence.dueItemCount,
     trainedDayCount: countTrainedDays(await listWorkoutDays(context, member, week)),
-    meanKcal: findMean(fullyLoggedDays.map(({ kcal }) => kcal)),
-    meanProteinG: findMean(fullyLoggedDays.map(({ proteinG }) => proteinG)),
+    ...(await getFoodMeans(context, member.id, today, fullyLoggedDates)),
     meanSteps: findMean(steps.map(({ value }) => value)),
     meanSleepMin: findMean(sleep.map(({ value }) => value)),
     weeklyRateKg: calculateWeeklyRateKg(weighIns, today),
   };
 }
 
-/** When her next check-in is due, and the days that it asks her to confirm. */
+export function getPeriodStart(member: Member, previousCheckInDate: LocalDate | null): LocalDate {
+  const periodStart = findPeriodStart(member, previousCheckInDate);
+  if (periodStart) return periodStart;
+  throw new Problem('check_in_not_due', `member status is ${member.status}, expected active`);
+}
+
+/** When the next check-in is due, and the days that it can confirm. */
 export async function getCheckInPeriod(context: Context, member: Member) {
   const today = getMemberToday(context, member);
-  const latestCheckIn = await findLatestCheckIn(context, member.id);
-  const periodStart = findPeriodStart(member, latestCheckIn?.date);
-  if (!periodStart)
-    throw new Problem('check_in_not_due', `member status is ${member.status}, expected active`);
-  const dailyIntake = await listDailyIntake(context, member.id, getConfirmableRange(periodStart, today));
-  const targets = await listMacroTargets(context, member.id);
+  const [latestCheckIn = null] = await context.db
+    .select({ id: checkIns.id, date: checkIns.date, repliedAt: checkIns.repliedAt })
+    .from(checkIns)
+    .where(eq(checkIns.memberId, member.id))
+    .orderBy(desc(checkIns.date))
+    .limit(1);
+  const periodStart = getPeriodStart(member, latestCheckIn?.date ?? null);
   const dueDate = getCheckInDueDate(periodStart);
-  const foodDays = dailyIntake.map(({ date, kcal }) => ({
-    date,
-    kcal,
-    isPreselected: isLikelyFullyLogged(kcal, findTargetForDate(targets, date)?.kcal ?? null),
-  }));
-  return { today, latestCheckIn, dueDate, isDue: dueDate <= today, foodDays };
+  const confirmableRange = getConfirmableRange(periodStart, today);
+  return { today, latestCheckIn, dueDate, isDue: dueDate <= today, confirmableRange };
 }
 
 export async function getCheckInForm(context: Context, member: Member) {
-  const period = await getCheckInPeriod(context, member);
-  const preselectedDates = period.foodDays.filter((day) => day.isPreselected).map((day) => day.date);
-  return {
-    ...period,
-    date: period.today,
-    figures: await getWeekFigures(context, member, period.today, preselectedDates),
-  };
+  const { today, confirmableRange, ...period } = await getCheckInPeriod(context, member);
+  const targets = await listMacroTargets(context, member.id);
+  const foodDays = (await listDailyIntake(context, member.id, confirmableRange)).map((day) => ({
+    ...day,
+    isPreselected: isLikelyFullyLogged(day.kcal, findTargetForDate(targets, day.date)?.kcal ?? null),
+  }));
+  const preselectedDates = foodDays.filter((day) => day.isPreselected).map((day) => day.date);
+  const figures = await getWeekFigures(context, member, today, preselectedDates);
+  return { ...period, date: today, foodDays, figures };
 }

@@ -1,6 +1,6 @@
 import { tz } from '@date-fns/tz';
 import { getHours, subHours } from 'date-fns';
-import { desc, eq, isNotNull, max, sql } from 'drizzle-orm';
+import { eq, isNotNull, max, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { definePreparedQuery, takeInsertedValues } from '../../db/queries.js';
 import { checkInReminders, checkIns } from '../../db/schema/coaching.js';
@@ -15,19 +15,19 @@ import { attachLocalDates } from './memberBatch.js';
 const REPLY_PROMPT_HOURS = 48;
 const REMINDER_HOURS = { first: 9, last: 19 };
 
-const latestCheckInQuery = definePreparedQuery('latestCheckIn', (db) =>
+/** The check-in with the newest reply, or one without a reply, with the date of the newest check-in. */
+const latestReplyQuery = definePreparedQuery('latestCheckInReply', (db) =>
   db
-    .select({ id: checkIns.id, date: checkIns.date, repliedAt: checkIns.repliedAt })
+    .select({
+      id: checkIns.id,
+      repliedAt: checkIns.repliedAt,
+      latestCheckInDate: sql<LocalDate>`max(${checkIns.date}) over ()`,
+    })
     .from(checkIns)
     .where(eq(checkIns.memberId, sql.placeholder('memberId')))
-    .orderBy(desc(checkIns.date))
+    .orderBy(sql`${checkIns.repliedAt} desc nulls last`)
     .limit(1),
 );
-
-export async function findLatestCheckIn({ db }: Context, memberId: string) {
-  const [checkIn] = await latestCheckInQuery(db).execute({ memberId });
-  return checkIn;
-}
 
 /** The date from which her next check-in is counted; null unless she is active. */
 export function findPeriodStart(member: Member, latestCheckInDate?: LocalDate | null): LocalDate | null {
@@ -35,15 +35,13 @@ export function findPeriodStart(member: Member, latestCheckInDate?: LocalDate | 
   return latestCheckInDate ?? toLocalDate(member.activatedAt, member.timezone);
 }
 
-/** What Today shows about check-ins: one that is due, else a recent reply, else nothing. */
-export async function findCheckInPrompt(context: Context, member: Member, today: LocalDate) {
-  const latest = await findLatestCheckIn(context, member.id);
-  const periodStart = findPeriodStart(member, latest?.date);
-  if (periodStart && getCheckInDueDate(periodStart) <= today) return { state: 'due' as const };
-  if (latest?.repliedAt && latest.repliedAt > subHours(context.clock.now(), REPLY_PROMPT_HOURS)) {
-    return { state: 'replied' as const, checkInId: latest.id };
-  }
-  return null;
+/** Whether a check-in is due, and which one has a recent reply; null when neither applies. */
+export async function findCheckInPrompt({ db, clock }: Context, member: Member, today: LocalDate) {
+  const [row] = await latestReplyQuery(db).execute({ memberId: member.id });
+  const periodStart = findPeriodStart(member, row?.latestCheckInDate);
+  const isDue = periodStart !== null && getCheckInDueDate(periodStart) <= today;
+  const isReplyRecent = row?.repliedAt && row.repliedAt > subHours(clock.now(), REPLY_PROMPT_HOURS);
+  return isDue || isReplyRecent ? { isDue, repliedCheckInId: isReplyRecent ? row.id : null } : null;
 }
 
 function isReminderHour(now: Date, timezone: string): boolean {

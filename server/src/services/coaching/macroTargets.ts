@@ -1,14 +1,18 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import type { LocalDate } from '../../domain/dates.js';
-import type { TargetValues } from '../../domain/macroTargets.js';
-import { getMemberToday, type Member, type User } from '../members.js';
-import { postPlanUpdate } from '../messages/sending.js';
-import { notifyUsers } from '../notifications.js';
+import { toTargetValues } from '../../domain/macroTargets.js';
+import { getMemberToday, type Member } from '../members.js';
+import { calculateVersion } from '../versions.js';
 
-export type MacroTarget = typeof macroTargets.$inferSelect;
+type MacroTargetRow = typeof macroTargets.$inferSelect;
+export type MacroTarget = MacroTargetRow & { version: string };
+
+function toMacroTarget(row: MacroTargetRow): MacroTarget {
+  return { ...row, version: calculateVersion(toTargetValues(row)) };
+}
 
 const macroTargetsQuery = definePreparedQuery('macroTargets', (db) =>
   db
@@ -19,8 +23,8 @@ const macroTargetsQuery = definePreparedQuery('macroTargets', (db) =>
 );
 
 /** Newest first. */
-export function listMacroTargets({ db }: Context, memberId: string): Promise<MacroTarget[]> {
-  return macroTargetsQuery(db).execute({ memberId });
+export async function listMacroTargets({ db }: Context, memberId: string): Promise<MacroTarget[]> {
+  return (await macroTargetsQuery(db).execute({ memberId })).map(toMacroTarget);
 }
 
 export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: LocalDate): MacroTarget | null {
@@ -32,60 +36,22 @@ export async function findCurrentTarget(context: Context, member: Member): Promi
   return findTargetForDate(await listMacroTargets(context, member.id), today);
 }
 
-/** Stores a target that applies from her today on, replacing one set earlier today. Sends no notification. */
+/** Stores a target that applies from the member's today on, replacing one set earlier today. */
 export async function storeMacroTarget(
   transaction: Context,
   member: Member,
-  values: TargetValues,
-  setBy: string,
+  fields: Omit<MacroTargetRow, 'id' | 'memberId' | 'effectiveFrom'>,
 ): Promise<MacroTarget> {
   const { db } = transaction;
   const effectiveFrom = getMemberToday(transaction, member);
-  // After she travels west, a target set on her former "today" would otherwise override this one tomorrow.
+  // After a move to an earlier time zone, a target dated tomorrow would otherwise override this one.
   await db
     .delete(macroTargets)
     .where(and(eq(macroTargets.memberId, member.id), gt(macroTargets.effectiveFrom, effectiveFrom)));
-  if (setBy !== member.id) {
-    await postPlanUpdate(transaction, setBy, member.id, { kind: 'targets', from: effectiveFrom, to: null });
-  }
-  return getFirstRow(
-    await db
-      .insert(macroTargets)
-      .values({ ...values, memberId: member.id, effectiveFrom, setBy })
-      .onConflictDoUpdate({
-        target: [macroTargets.memberId, macroTargets.effectiveFrom],
-        set: { ...values, setBy },
-      })
-      .returning(),
-  );
-}
-
-/** A target set by staff notifies the member; one that she sets notifies her coach. */
-export function saveMacroTarget(
-  context: Context,
-  actor: User,
-  member: Member,
-  values: TargetValues,
-): Promise<MacroTarget> {
-  return runInTransaction(context, async (transaction) => {
-    const target = await storeMacroTarget(transaction, member, values, actor.id);
-    if (actor.id === member.id) {
-      await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
-        category: 'member',
-        title: `${member.displayName} changed her targets`,
-        namedUserId: member.id,
-        body: 'Check whether her meal plan still fits.',
-        path: `/members/${member.id}?tab=plan`,
-      });
-    } else {
-      await notifyUsers(transaction, [member.id], {
-        category: 'plan',
-        title: 'Your daily targets were updated',
-        body: `${actor.displayName} set new targets, starting today.`,
-        namedUserId: actor.id,
-        path: '/targets',
-      });
-    }
-    return target;
-  });
+  const rows = await db
+    .insert(macroTargets)
+    .values({ ...fields, memberId: member.id, effectiveFrom })
+    .onConflictDoUpdate({ target: [macroTargets.memberId, macroTargets.effectiveFrom], set: fields })
+    .returning();
+  return toMacroTarget(getFirstRow(rows));
 }

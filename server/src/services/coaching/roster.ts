@@ -24,6 +24,7 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   const hasIntake = member.intakeSubmittedAt !== null;
   // Spreading `activity` here measurably slows the roster, so its fields are listed.
   const needs = listMemberNeeds({
+    pregnancyWaitingSince: activity.pregnancyWaitingSince,
     messageWaitingSince: activity.messageWaitingSince,
     checkInWaitingSince: activity.checkInWaitingSince,
     waitingCheckInId: activity.waitingCheckInId,

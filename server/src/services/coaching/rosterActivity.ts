@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
-import { checkIns } from '../../db/schema/coaching.js';
+import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
 import { habitEntries } from '../../db/schema/habits.js';
 import { mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
@@ -82,6 +82,9 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
         number | null
       >`(select max(date) from ${programDays} where member_id = ${memberId} and is_planned) - ${today}`,
       recentWeighIns,
+      pregnancyWaitingSince: sql`(
+        select reported_at from ${pregnancyReports} where member_id = ${memberId} and reviewed_at is null
+      )`.mapWith(toDate),
       messageWaitingSince: sql`thread.waiting_since`.mapWith(toDate),
       unreadMessageCount: sql<number>`coalesce(thread.staff_unread_count, 0)`,
       waitingCheckInId: sql<string | null>`waiting_check_in.id`,

@@ -1,10 +1,12 @@
+import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { intakes } from '../../db/schema/members.js';
 import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
 import type { BodyProfile } from '../../domain/macroTargets.js';
 import { removeOutliers, type WeighIn } from '../../domain/weightOutliers.js';
 import { calculateWeeklyRateKg, calculateWeightTrend } from '../../domain/weightTrend.js';
+import { Problem } from '../../problems/index.js';
 import { getMemberToday, type Member } from '../members.js';
-import { getIntake, type Intake } from '../onboarding/intakes.js';
 import { listShownHabitValues } from './habitValues.js';
 
 /** Leaves out dates that no time zone has reached, which come from a phone with an incorrect clock. */
@@ -22,24 +24,35 @@ export async function listWeighIns(
   return rows.map(({ date, value }) => ({ date, weightKg: value }));
 }
 
-function toStartingWeight({ submittedAt, startWeightKg }: Intake): WeighIn {
-  return { date: toLocalDate(submittedAt, 'UTC'), weightKg: startWeightKg };
+/** `keptWeighIns` omits the outliers, judged from the intake's weight on. */
+async function loadWeightHistory(context: Context, memberId: string) {
+  const [intake] = await context.db.select().from(intakes).where(eq(intakes.memberId, memberId));
+  const weighIns = await listWeighIns(context, memberId);
+  const startingWeight = intake && {
+    date: toLocalDate(intake.submittedAt, 'UTC'),
+    weightKg: intake.startWeightKg,
+  };
+  return { intake, weighIns, keptWeighIns: removeOutliers(weighIns, startingWeight) };
 }
 
 /** The intake answers with the latest weigh-in that is not an outlier, or else the starting weight. */
+export async function findBodyProfile(context: Context, memberId: string): Promise<BodyProfile | null> {
+  const { intake, keptWeighIns } = await loadWeightHistory(context, memberId);
+  return intake ? { ...intake, weightKg: keptWeighIns.at(-1)?.weightKg ?? intake.startWeightKg } : null;
+}
+
 export async function getBodyProfile(context: Context, memberId: string): Promise<BodyProfile> {
-  const intake = await getIntake(context, memberId);
-  const weighIns = removeOutliers(await listWeighIns(context, memberId), toStartingWeight(intake));
-  return { ...intake, weightKg: weighIns.at(-1)?.weightKg ?? intake.startWeightKg };
+  const profile = await findBodyProfile(context, memberId);
+  if (!profile) throw new Problem('intake_required', `member ${memberId} has no intake`);
+  return profile;
 }
 
 export async function getWeightTrend(context: Context, member: Member) {
-  const intake = member.intakeSubmittedAt && (await getIntake(context, member.id));
-  const weighIns = await listWeighIns(context, member.id);
-  const keptWeighIns = new Set(removeOutliers(weighIns, intake ? toStartingWeight(intake) : undefined));
+  const { weighIns, keptWeighIns } = await loadWeightHistory(context, member.id);
+  const keptDates = new Set(keptWeighIns.map(({ date }) => date));
   return {
-    points: calculateWeightTrend([...keptWeighIns]),
-    outliers: weighIns.filter((weighIn) => !keptWeighIns.has(weighIn)),
+    points: calculateWeightTrend(keptWeighIns),
+    outliers: weighIns.filter(({ date }) => !keptDates.has(date)),
     weeklyRateKg: calculateWeeklyRateKg(weighIns, getMemberToday(context, member)),
   };
 }

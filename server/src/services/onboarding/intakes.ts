@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
+import { syncPregnancyReport } from '../coaching/pregnancy.js';
 import { lockMembers } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
@@ -21,6 +22,8 @@ export async function getIntake({ db }: Context, memberId: string): Promise<Inta
 async function updateIntake(transaction: Context, member: Member, answers: IntakeAnswers): Promise<void> {
   await transaction.db.update(intakes).set(answers).where(eq(intakes.memberId, member.id));
   await refreshMealsAfterIntake(transaction, member);
+  const isCoachNotified = await syncPregnancyReport(transaction, member);
+  if (isCoachNotified) return;
   await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
     category: 'member',
     title: `${member.displayName} updated her intake`,
@@ -44,8 +47,12 @@ export function saveIntake(
       .values({ ...answers, memberId: member.id, submittedAt: context.clock.now() })
       .onConflictDoNothing()
       .returning({ memberId: intakes.memberId });
-    if (firstSubmission) await reserveSeat(transaction, member);
-    else await updateIntake(transaction, member, answers);
+    if (firstSubmission) {
+      await syncPregnancyReport(transaction, member);
+      await reserveSeat(transaction, member);
+    } else {
+      await updateIntake(transaction, member, answers);
+    }
     return getMember(transaction, member.id);
   });
 }

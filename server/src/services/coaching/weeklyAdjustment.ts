@@ -1,0 +1,60 @@
+import { and, between, eq, gte } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
+import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
+import {
+  estimateExpenditure,
+  findImplausibility,
+  proposeTarget,
+  STEP_DAY_COUNT,
+} from '../../domain/weeklyAdjustment.js';
+import { getFitRange } from '../../domain/weightTrend.js';
+import { getMemberToday, type Member } from '../members.js';
+import { listDailyIntake } from './dailyIntake.js';
+import { findCurrentTarget } from './macroTargets.js';
+import { getBodyProfile, listWeighIns } from './weighIns.js';
+
+async function listConfirmedDays(context: Context, memberId: string, range: DateRange) {
+  const rows = await context.db
+    .select({ date: confirmedFoodDays.date })
+    .from(confirmedFoodDays)
+    .where(
+      and(eq(confirmedFoodDays.memberId, memberId), between(confirmedFoodDays.date, range.from, range.to)),
+    );
+  const dailyIntake = await listDailyIntake(context, memberId, range);
+  return dailyIntake.filter((day) => rows.some(({ date }) => date === day.date));
+}
+
+/** The kcal change of each check-in reply in the `STEP_DAY_COUNT` local days that end today. */
+async function listRecentStepsKcal(context: Context, member: Member): Promise<number[]> {
+  const firstDate = addLocalDays(getMemberToday(context, member), 1 - STEP_DAY_COUNT);
+  // In every time zone, `firstDate` begins after UTC midnight of the day before.
+  const earliestTime = new Date(addLocalDays(firstDate, -1));
+  const replies = await context.db
+    .select({ repliedAt: checkIns.repliedAt, change: checkIns.targetChange })
+    .from(checkIns)
+    .where(and(eq(checkIns.memberId, member.id), gte(checkIns.repliedAt, earliestTime)));
+  return replies
+    .filter(({ repliedAt }) => repliedAt && toLocalDate(repliedAt, member.timezone) >= firstDate)
+    .flatMap(({ change }) => (change?.previous ? [change.next.kcal - change.previous.kcal] : []));
+}
+
+/** The expenditure over the last 21 days and the target that follows from it, or why there is none. */
+export async function getWeeklyAdjustment(context: Context, member: Member) {
+  const today = getMemberToday(context, member);
+  const range = getFitRange(today);
+  const [confirmedDays, weighIns, currentTarget, profile, recentStepsKcal] = await Promise.all([
+    listConfirmedDays(context, member.id, range),
+    listWeighIns(context, member.id, range),
+    findCurrentTarget(context, member),
+    getBodyProfile(context, member.id),
+    listRecentStepsKcal(context, member),
+  ]);
+  const { estimate, missing } = estimateExpenditure(confirmedDays, weighIns, today);
+  const implausibility = estimate && findImplausibility(profile, estimate.expenditureKcal);
+  const proposal =
+    estimate && currentTarget && !implausibility
+      ? proposeTarget(profile, currentTarget, estimate.expenditureKcal, recentStepsKcal)
+      : null;
+  return { currentTarget, estimate, missing, implausibility, proposal };
+}
