@@ -69,6 +69,40 @@ test('log food', async ({ openDemo, capture }) => {
   await capture(page, 'log-manual');
 });
 
+test('an impossible food', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/meals/log');
+  await clickButton(page, 'Log food');
+  await clickButton(page, 'Enter macros yourself');
+  await page.getByLabel('Food', { exact: true }).fill('Protein bar');
+  await clickButton(page, 'Add to log');
+  await capture(page, 'food-without-macros');
+  await page.getByLabel('Amount (optional)').fill('5');
+  await page.getByLabel('Protein', { exact: true }).fill('500');
+  await expect(page.getByText(/^The macros add up/)).toBeVisible();
+  await capture(page, 'food-macros-too-heavy');
+});
+
+test('groceries that changed after shopping', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/meals/groceries', {
+    prepare: (page) =>
+      page.route('**/grocery-list', async (route) => {
+        const response = await route.fetch();
+        const list = await response.json();
+        const generatedItems = list.generatedItems.map((item, index) => ({
+          ...item,
+          isChecked: true,
+          missingQuantity: index % 2 ? 0 : item.quantity / 2,
+        }));
+        await route.fulfill({
+          response,
+          json: { ...list, generatedItems, manualItems: [], flaggedMealCount: 1 },
+        });
+      }),
+  });
+  await expect(page.getByText(/^We left off/)).toBeVisible();
+  await capture(page, 'groceries-changed');
+});
+
 test('groceries', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/meals/groceries');
   await page.getByRole('checkbox').nth(1).click();

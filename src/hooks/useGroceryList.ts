@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import type { GeneratedGroceryItem, ManualGroceryItem } from '../api/generated';
+import type { GeneratedGroceryItem, GroceryList, ManualGroceryItem } from '../api/generated';
 import {
   generateGroceryListMutation,
   getGroceryListOptions,
@@ -44,16 +44,28 @@ export async function deleteManualItem(item: ManualGroceryItem): Promise<void> {
     showToast('Removed from your list', { onUndo: () => void writeManualItem(item) });
 }
 
-export function setItemChecked(item: GroceryItem, isChecked: boolean): Promise<boolean> {
-  return isManualItem(item)
-    ? writeManualItem({ ...item, isChecked })
-    : saveLog('groceryCheck', { name: item.name, unit: item.unit, isChecked, updatedAt: createUpdatedAt() });
+/** `range` is that of the list on screen. */
+export function setItemChecked(
+  item: GroceryItem,
+  range: GroceryList['range'],
+  isChecked: boolean,
+): Promise<boolean> {
+  if (isManualItem(item)) return writeManualItem({ ...item, isChecked });
+  const { name, unit, quantity } = item;
+  const purchase = range ? { quantity, range } : undefined;
+  return saveLog('groceryCheck', { name, unit, isChecked, purchase, updatedAt: createUpdatedAt() });
 }
 
-/** Unchecks every item. Undo checks `checkedItems` again. */
-export async function uncheckAllItems(checkedItems: GroceryItem[]): Promise<void> {
+/** Unchecks every item. Undo checks `checkedItems` again, each for the quantity that it covered. */
+export async function uncheckAllItems(
+  checkedItems: GroceryItem[],
+  range: GroceryList['range'],
+): Promise<void> {
   if (!(await saveLog('groceryReset', { updatedAt: createUpdatedAt() }))) return;
+  const coveredItems = checkedItems.map((item) =>
+    isManualItem(item) ? item : { ...item, quantity: item.quantity - item.missingQuantity },
+  );
   showToast('Ready for a new shop', {
-    onUndo: () => checkedItems.forEach((item) => void setItemChecked(item, true)),
+    onUndo: () => coveredItems.forEach((item) => void setItemChecked(item, range, true)),
   });
 }

@@ -68,9 +68,17 @@ export function createGroceryList(overrides: Partial<GroceryList> = {}): Grocery
   return {
     range: { from: toLocalDate(), to: toLocalDate() },
     isOutdated: false,
+    flaggedMealCount: 0,
     generatedItems: [
-      { name: 'eggs', quantity: 7.5, unit: 'piece', aisle: 'dairy_eggs', isChecked: false },
-      { name: 'spinach', quantity: 145, unit: 'g', aisle: 'produce', isChecked: false },
+      {
+        name: 'eggs',
+        quantity: 7.5,
+        unit: 'piece',
+        aisle: 'dairy_eggs',
+        isChecked: false,
+        missingQuantity: 0,
+      },
+      { name: 'spinach', quantity: 145, unit: 'g', aisle: 'produce', isChecked: false, missingQuantity: 0 },
     ],
     manualItems: [],
     ...overrides,

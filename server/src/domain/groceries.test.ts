@@ -21,6 +21,17 @@ describe('sumGroceries', () => {
     ]);
   });
 
+  test.each([
+    ['kohlrabi bulb', 'kohlrabi bulbs'],
+    ['tomato', 'tomatoes'],
+    ['bay leaf', 'bay leaves'],
+    ['red chili', 'Red chilies'],
+  ])('sums "%s" and "%s" in one row', (singular, plural) => {
+    expect(sumGroceries([createMeal(singular, 1), createMeal(plural, 2)])).toMatchObject([
+      { name: plural, quantity: 3 },
+    ]);
+  });
+
   test('keeps different units apart', () => {
     expect(sumGroceries([createMeal('eggs', 2), createMeal('eggs', 100, 1, 'g')])).toMatchObject([
       { quantity: 2, unit: 'piece' },

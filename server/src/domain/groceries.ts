@@ -1,16 +1,30 @@
-import { normalizeIngredientName, type RecipeIngredient } from './recipeIngredients.js';
+import type { DateRange, LocalDate } from './dates.js';
+import type { RecipeIngredient } from './recipeIngredients.js';
+import { extractStems } from './words.js';
 
-export type GroceryAmount = Omit<RecipeIngredient, 'macrosPerUnit'>;
+export const MAX_GROCERY_DAYS = 7;
+
+export type GroceryAmount = Pick<RecipeIngredient, 'name' | 'quantity' | 'unit' | 'aisle'>;
 
 export interface GrocerySource {
+  date: LocalDate;
   servings: number;
   ingredients: readonly GroceryAmount[];
 }
 
-/** Identifies a grocery item across regenerations of the list. */
-export function createGroceryKey({ name, unit }: Pick<GroceryAmount, 'name' | 'unit'>): string {
-  return `${normalizeIngredientName(name)}|${unit}`;
+/** What a check stands for: `quantity` was bought for the meals in `range`. */
+export interface Purchase {
+  quantity: number;
+  range: DateRange;
 }
+
+/** Identifies a grocery item across regenerations of the list, ignoring case, accents and plurals. */
+export function createGroceryKey({ name, unit }: Pick<GroceryAmount, 'name' | 'unit'>): string {
+  return `${extractStems(name.replace(/(lea|loa|hal)ves\b/gi, '$1f')).join(' ')}|${unit}`;
+}
+
+/** Removes floating-point error, which would turn 3.0000000001 eggs into 4 on the list. */
+const roundQuantity = (quantity: number) => Math.round(quantity * 10_000) / 10_000;
 
 /** Multiplies each meal's ingredients by its servings and sums them by name and unit. */
 export function sumGroceries(meals: readonly GrocerySource[]): GroceryAmount[] {
@@ -18,15 +32,16 @@ export function sumGroceries(meals: readonly GrocerySource[]): GroceryAmount[] {
   for (const { servings, ingredients } of meals) {
     for (const { name, quantity, unit, aisle } of ingredients) {
       const key = createGroceryKey({ name, unit });
-      const amount = amountsByKey.get(key) ?? { name: name.trim(), quantity: 0, unit, aisle };
+      const amount = amountsByKey.get(key) ?? { name: '', quantity: 0, unit, aisle };
+      // The longer spelling is the plural, which suits a sum.
+      if (name.trim().length > amount.name.length) amount.name = name.trim();
       amount.quantity += quantity * servings;
       amountsByKey.set(key, amount);
     }
   }
-  // Rounding removes floating-point error, which would turn 3.0000000001 eggs into 4 on the list.
   return [...amountsByKey.values()].map((amount) => ({
     ...amount,
-    quantity: Math.round(amount.quantity * 10_000) / 10_000,
+    quantity: roundQuantity(amount.quantity),
   }));
 }
 
@@ -36,4 +51,29 @@ export function areGroceriesEqual(left: readonly GroceryAmount[], right: readonl
     left.length === right.length &&
     right.every((amount) => leftQuantities.get(createGroceryKey(amount)) === amount.quantity)
   );
+}
+
+/**
+ * A purchase checks `amount` only on a list whose days overlap its own. `missingQuantity` is what the
+ * list needs beyond the purchase, after the `meals` before `listRange` have used their part of it.
+ */
+export function applyPurchase(
+  amount: GroceryAmount,
+  listRange: DateRange,
+  purchase: Purchase | undefined,
+  meals: readonly GrocerySource[],
+): { isChecked: boolean; missingQuantity: number } {
+  if (!purchase || purchase.range.to < listRange.from || purchase.range.from > listRange.to) {
+    return { isChecked: false, missingQuantity: 0 };
+  }
+  const earlierMeals = meals.filter(({ date }) => date >= purchase.range.from && date < listRange.from);
+  const used = sumGroceries(earlierMeals).find(
+    (other) => createGroceryKey(other) === createGroceryKey(amount),
+  );
+  const boughtQuantity = amount.unit === 'piece' ? Math.ceil(purchase.quantity) : purchase.quantity;
+  const remainingQuantity = Math.max(0, boughtQuantity - (used?.quantity ?? 0));
+  return {
+    isChecked: true,
+    missingQuantity: Math.max(0, roundQuantity(amount.quantity - remainingQuantity)),
+  };
 }

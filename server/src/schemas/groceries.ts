@@ -9,6 +9,7 @@ const generatedGroceryItemSchema = z
     unit: ingredientUnitSchema,
     aisle: aisleSchema,
     isChecked: z.boolean(),
+    missingQuantity: z.number().meta({ description: 'The part of quantity that the check does not cover.' }),
   })
   .meta({ id: 'GeneratedGroceryItem' });
 
@@ -23,6 +24,9 @@ export const groceryListSchema = z
       .nullable()
       .meta({ description: 'Null until generated.' }),
     isOutdated: z.boolean().meta({ description: 'The meals in the range have changed since generation.' }),
+    flaggedMealCount: z
+      .int()
+      .meta({ description: 'Upcoming meals in the range that are left off because they are flagged.' }),
     generatedItems: z.array(generatedGroceryItemSchema),
     manualItems: z.array(manualGroceryItemSchema),
   })

@@ -20,6 +20,7 @@ async function createEggList() {
   await generateList();
   return {
     ...plan,
+    recipe,
     generateList,
     getList: async () => (await api.get(listPath)).body,
     checkEggs: (overrides = {}) =>
@@ -72,6 +73,36 @@ describe('generateGroceryList', () => {
     expect(body.generatedItems).toMatchObject([{ isChecked: false }]);
   });
 
+  test('starts a wholly new range unchecked', async () => {
+    const { recipe, publishMeal, checkEggs, generateList } = await createEggList();
+    await publishMeal(recipe, { date: '2027-01-14' });
+    await checkEggs();
+
+    const { body } = await generateList({ from: '2027-01-14', to: '2027-01-16' });
+
+    expect(body.generatedItems).toMatchObject([{ name: 'eggs', isChecked: false }]);
+  });
+
+  test('gives the growth of a checked item', async () => {
+    const { recipe, publishMeal, checkEggs, generateList } = await createEggList();
+    await checkEggs();
+    await publishMeal(recipe, { servings: 2 });
+
+    const { body } = await generateList();
+
+    expect(body.generatedItems).toMatchObject([{ quantity: 8, isChecked: true, missingQuantity: 2 }]);
+  });
+
+  test('deducts what earlier days used from a check', async () => {
+    const { recipe, publishMeal, checkEggs, generateList } = await createEggList();
+    await checkEggs();
+    await publishMeal(recipe, { date: '2027-01-14' });
+
+    const { body } = await generateList({ from: TOMORROW, to: '2027-01-14' });
+
+    expect(body.generatedItems).toMatchObject([{ quantity: 6, isChecked: true, missingQuantity: 2 }]);
+  });
+
   test('refuses more than 7 days', async () => {
     const { generateList } = await createEggList();
 
@@ -95,7 +126,41 @@ describe('getGroceryList', () => {
   });
 });
 
+describe('a flagged meal without a swap', () => {
+  async function createShrimpList() {
+    const list = await createEggList();
+    const ingredients = [createIngredient('peeled shrimp')];
+    await list.publishMeal(await list.createRecipe({ slots: ['snack'], ingredients }), { slot: 'snack' });
+    await list.generateList();
+    await list.updateIntake({ exclusions: ['shellfish'] });
+    return list;
+  }
+
+  test('is left off a new list', async () => {
+    const { generateList } = await createShrimpList();
+
+    expect((await generateList()).body).toMatchObject({
+      generatedItems: [{ name: 'eggs' }],
+      flaggedMealCount: 1,
+    });
+  });
+
+  test('leaves a list that was generated before the exclusion', async () => {
+    const { getList } = await createShrimpList();
+
+    expect((await getList()).generatedItems).toMatchObject([{ name: 'eggs' }]);
+  });
+});
+
 describe('queued grocery writes', () => {
+  test('a check made on an earlier range does not check the new list', async () => {
+    const { checkEggs, getList } = await createEggList();
+
+    await checkEggs({ purchase: { quantity: 6, range: { from: '2027-01-04', to: '2027-01-10' } } });
+
+    expect((await getList()).generatedItems).toMatchObject([{ isChecked: false }]);
+  });
+
   test('an older uncheck loses to a newer check', async () => {
     const { checkEggs, getList } = await createEggList();
     await checkEggs();

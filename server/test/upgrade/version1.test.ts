@@ -6,6 +6,7 @@ import { startUpgradedServer } from './upgradedServer.js';
 
 /** Version 1 columns that a migration drops or rewrites, by table. A test beside this one covers each. */
 const MIGRATED_COLUMNS = {
+  grocery_checks: ['key'],
   meal_plan_entries: ['is_flagged'],
 };
 

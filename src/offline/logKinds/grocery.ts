@@ -18,7 +18,9 @@ export const groceryCheckKind: LogKind<SaveGroceryCheckData['body']> = {
     getGroceryList: (list, { name, unit, isChecked }) => ({
       ...list,
       generatedItems: list.generatedItems.map((item) =>
-        item.name.toLowerCase() === name.toLowerCase() && item.unit === unit ? { ...item, isChecked } : item,
+        item.name.toLowerCase() === name.toLowerCase() && item.unit === unit
+          ? { ...item, isChecked, missingQuantity: 0 }
+          : item,
       ),
     }),
   },
@@ -50,7 +52,7 @@ export const groceryResetKind: LogKind<{ updatedAt: string }> = {
   apply: {
     getGroceryList: (list) => ({
       ...list,
-      generatedItems: list.generatedItems.map((item) => ({ ...item, isChecked: false })),
+      generatedItems: list.generatedItems.map((item) => ({ ...item, isChecked: false, missingQuantity: 0 })),
       manualItems: list.manualItems.map((item) => ({ ...item, isChecked: false })),
     }),
   },

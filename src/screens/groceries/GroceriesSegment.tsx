@@ -14,6 +14,7 @@ import {
 import { isManualItem, useGroceryList, type GroceryItem } from '../../hooks/useGroceryList';
 import { useUpcomingRecipes } from '../../hooks/useMeals';
 import { spacing } from '../../theme';
+import { formatCount } from '../../utils/numbers';
 import { PlanPendingState } from '../meals/PlanPendingState';
 import { AddItemField } from './AddItemField';
 import { GroceryRangeForm } from './GroceryRangeForm';
@@ -23,7 +24,14 @@ import { GrocerySummary } from './GrocerySummary';
 
 type ListEntry =
   | { type: 'heading'; key: string; title: string }
-  | { type: 'item'; key: string; item: GroceryItem; isFirst: boolean; isLast: boolean };
+  | {
+      type: 'item';
+      key: string;
+      item: GroceryItem;
+      range: GroceryList['range'];
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
 function listEntries(list: GroceryList): ListEntry[] {
   return groupGroceries(list).flatMap(({ title, items }): ListEntry[] => [
@@ -32,6 +40,7 @@ function listEntries(list: GroceryList): ListEntry[] {
       type: 'item' as const,
       key: isManualItem(item) ? item.id : `${item.name}|${item.unit}`,
       item,
+      range: list.range,
       isFirst: index === 0,
       isLast: index === items.length - 1,
     })),
@@ -45,7 +54,7 @@ function renderEntry(entry: ListEntry, index: number) {
     </View>
   ) : (
     <RowGroupItem isFirst={entry.isFirst} isLast={entry.isLast}>
-      <GroceryRow item={entry.item} />
+      <GroceryRow item={entry.item} range={entry.range} />
     </RowGroupItem>
   );
 }
@@ -68,7 +77,15 @@ export function GroceriesSegment() {
             {list.range && list.generatedItems.length > 0 ? (
               <GrocerySummary list={list} range={list.range} />
             ) : (
-              <NewListCard hasEmptyRange={list.range !== null && !list.isOutdated} />
+              <NewListCard
+                hasEmptyRange={list.range !== null && !list.isOutdated && list.flaggedMealCount === 0}
+              />
+            )}
+            {list.flaggedMealCount > 0 && (
+              <Banner
+                icon="shield-checkmark"
+                message={`We left off ${formatCount(list.flaggedMealCount, 'meal')} with something you avoid.`}
+              />
             )}
             <AddItemField />
           </>

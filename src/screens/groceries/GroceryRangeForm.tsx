@@ -1,3 +1,4 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import { AppText, Button, ErrorBanner, LabeledField, SegmentedControl, Stack } from '../../components';
@@ -13,17 +14,30 @@ const START_OPTIONS = [
 const DAY_COUNT_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: String(value) }));
 
 interface GroceryRangeFormProps {
-  initialDayCount?: number;
+  /** The range of the list being regenerated. */
+  listRange?: { from: string; to: string };
   submitLabel: string;
   onGenerated?: () => void;
 }
 
-export function GroceryRangeForm({ initialDayCount = 7, submitLabel, onGenerated }: GroceryRangeFormProps) {
+/** Starts from the days that `listRange` has left, or from as many new days once it has passed. */
+function getInitialChoice(listRange: GroceryRangeFormProps['listRange'], today: string) {
+  if (!listRange) return { startOffset: 0, dayCount: 7 };
+  const { from, to } = listRange;
+  const firstDate = from <= today && today <= to ? today : from;
+  return {
+    startOffset: from > today ? 1 : 0,
+    dayCount: differenceInCalendarDays(parseISO(to), parseISO(firstDate)) + 1,
+  };
+}
+
+export function GroceryRangeForm({ listRange, submitLabel, onGenerated }: GroceryRangeFormProps) {
   const { id: memberId } = useAccount();
   const today = useLocalToday();
   const generate = useGenerateGroceryList();
-  const [startOffset, setStartOffset] = useState(0);
-  const [dayCount, setDayCount] = useState(initialDayCount);
+  const initialChoice = getInitialChoice(listRange, today);
+  const [startOffset, setStartOffset] = useState(initialChoice.startOffset);
+  const [dayCount, setDayCount] = useState(initialChoice.dayCount);
   const from = addDaysToDate(today, startOffset);
   const to = addDaysToDate(from, dayCount - 1);
 

@@ -1,21 +1,24 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { StyleSheet } from 'react-native';
 
-import { AppText, IconButton, Row, TickMark, Touchable } from '../../components';
+import type { GroceryList } from '../../api/generated';
+import { AppText, IconButton, Row, Stack, TickMark, Touchable } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { deleteManualItem, isManualItem, setItemChecked, type GroceryItem } from '../../hooks/useGroceryList';
 import { spacing } from '../../theme';
 import { formatGroceryAmount, formatIngredientName } from '../../utils/ingredientAmounts';
-import { describeGroceryItem } from './grocerySections';
+import { describeGroceryItem, formatMissingAmount, isBought } from './grocerySections';
 
 /** The whole row is the checkbox, so that it is easy to hit with one hand in a store. */
-export function GroceryRow({ item }: { item: GroceryItem }) {
+export function GroceryRow({ item, range }: { item: GroceryItem; range: GroceryList['range'] }) {
   const { units } = useAccount();
-  const tone = item.isChecked ? 'muted' : 'default';
+  const missingAmount = formatMissingAmount(item, units);
+  const isItemBought = isBought(item, units);
+  const tone = isItemBought ? 'muted' : 'default';
 
   function toggleItem() {
     void impactAsync(ImpactFeedbackStyle.Light);
-    void setItemChecked(item, !item.isChecked);
+    void setItemChecked(item, range, !isItemBought);
   }
 
   return (
@@ -28,9 +31,12 @@ export function GroceryRow({ item }: { item: GroceryItem }) {
         style={styles.row}
       >
         <TickMark isChecked={item.isChecked} />
-        <AppText tone={tone} style={[styles.name, item.isChecked && styles.checkedName]}>
-          {formatIngredientName(item.name)}
-        </AppText>
+        <Stack gap={0} style={styles.name}>
+          <AppText tone={tone} style={isItemBought && styles.checkedName}>
+            {formatIngredientName(item.name)}
+          </AppText>
+          {missingAmount && <AppText variant="caption" tone="amber">{`Get ${missingAmount}`}</AppText>}
+        </Stack>
         {!isManualItem(item) && (
           <AppText variant="label" tone={tone}>
             {formatGroceryAmount(item, units)}

@@ -1,4 +1,3 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { Share, StyleSheet } from 'react-native';
 
@@ -10,7 +9,7 @@ import { useLocalToday } from '../../hooks/useLocalToday';
 import { spacing } from '../../theme';
 import { formatDateRange } from '../../utils/dates';
 import { GroceryRangeForm } from './GroceryRangeForm';
-import { formatGroceryText } from './grocerySections';
+import { formatGroceryText, isBought } from './grocerySections';
 
 interface GrocerySummaryProps {
   list: GroceryList;
@@ -24,10 +23,11 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
   const [isRegenerating, setIsRegenerating] = useState(false);
   const items = [...list.generatedItems, ...list.manualItems];
   const checkedItems = items.filter(({ isChecked }) => isChecked);
-  const isComplete = checkedItems.length === items.length;
+  const boughtCount = items.filter((item) => isBought(item, units)).length;
+  const isComplete = boughtCount === items.length;
   const progressText = isComplete
     ? 'You have everything'
-    : `${checkedItems.length} of ${items.length} in your basket`;
+    : `${boughtCount} of ${items.length} in your basket`;
   const updateAction = { label: 'Update', onPress: () => setIsRegenerating(true) };
 
   function shareList() {
@@ -44,14 +44,14 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
           subtitle={progressText}
           action={{ label: 'Regenerate', icon: 'refresh', onPress: updateAction.onPress }}
         />
-        <ProgressBar progress={checkedItems.length / items.length} label={progressText} />
+        <ProgressBar progress={boughtCount / items.length} label={progressText} />
         <Row justify="space-between" style={styles.actions}>
           <Button
             label="Uncheck all"
             icon="ellipse-outline"
             variant="text"
             disabled={checkedItems.length === 0}
-            onPress={() => void uncheckAllItems(checkedItems)}
+            onPress={() => void uncheckAllItems(checkedItems, range)}
           />
           <Button
             label="Share"
@@ -71,12 +71,12 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
       )}
       <Sheet
         title="Regenerate your list"
-        subtitle="Your own items and your ticks stay."
+        subtitle="Your own items stay, and so do your ticks for these days."
         isVisible={isRegenerating}
         onClose={() => setIsRegenerating(false)}
       >
         <GroceryRangeForm
-          initialDayCount={differenceInCalendarDays(parseISO(range.to), parseISO(range.from)) + 1}
+          listRange={range}
           submitLabel="Update list"
           onGenerated={() => setIsRegenerating(false)}
         />

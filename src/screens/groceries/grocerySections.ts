@@ -40,17 +40,34 @@ export function groupGroceries({ generatedItems, manualItems }: GroceryList): Gr
     }));
 }
 
-/** `Eggs, 6`, or the name alone for a manual item. */
+/** `2 more`, for a checked item whose amount has outgrown what a shopper would have bought. */
+export function formatMissingAmount(item: GroceryItem, units: UnitSystem): string | null {
+  if (isManualItem(item)) return null;
+  const coveredAmount = formatGroceryAmount(
+    { ...item, quantity: item.quantity - item.missingQuantity },
+    units,
+  );
+  if (coveredAmount === formatGroceryAmount(item, units)) return null;
+  return `${formatGroceryAmount({ ...item, quantity: item.missingQuantity }, units)} more`;
+}
+
+export function isBought(item: GroceryItem, units: UnitSystem): boolean {
+  return item.isChecked && formatMissingAmount(item, units) === null;
+}
+
+/** `Eggs, 6`, `Eggs, 2 more`, or the name alone for a manual item. */
 export function describeGroceryItem(item: GroceryItem, units: UnitSystem): string {
   const name = formatIngredientName(item.name);
-  return isManualItem(item) ? name : `${name}, ${formatGroceryAmount(item, units)}`;
+  return isManualItem(item)
+    ? name
+    : `${name}, ${formatMissingAmount(item, units) ?? formatGroceryAmount(item, units)}`;
 }
 
 /** The items still to buy, as plain text for the share sheet. */
 export function formatGroceryText(list: GroceryList, units: UnitSystem): string {
   const paragraphs = groupGroceries(list).flatMap(({ title, items }) => {
     const lines = items
-      .filter(({ isChecked }) => !isChecked)
+      .filter((item) => !isBought(item, units))
       .map((item) => `• ${describeGroceryItem(item, units)}`);
     return lines.length > 0 ? [[title, ...lines].join('\n')] : [];
   });

@@ -15,7 +15,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { MEAL_SLOTS } from '../../domain/enums.js';
-import type { GroceryAmount } from '../../domain/groceries.js';
+import type { GroceryAmount, Purchase } from '../../domain/groceries.js';
 import type { RecipeIngredient } from '../../domain/recipeIngredients.js';
 import { idColumn, macroColumns, timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
@@ -139,11 +139,14 @@ export const groceryChecks = pgTable(
   'grocery_checks',
   {
     memberId: ownerIdColumn(),
-    key: text().notNull(),
+    name: text().notNull(),
+    unit: text().$type<GroceryAmount['unit']>().notNull(),
     isChecked: boolean().notNull(),
+    /** The item's quantity and the list's range when the check was made. */
+    purchase: jsonb().$type<Purchase>().notNull(),
     updatedAt: timestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.key] })],
+  (table) => [primaryKey({ columns: [table.memberId, table.name, table.unit] })],
 );
 
 export const manualGroceryItems = pgTable(

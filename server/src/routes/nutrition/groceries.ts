@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_GROCERY_DAYS } from '../../domain/groceries.js';
 import { createDateRangeSchema, createTextSchema, idSchema, logFields } from '../../schemas/common.js';
 import { groceryListSchema } from '../../schemas/groceries.js';
 import { ingredientNameSchema, ingredientUnitSchema } from '../../schemas/recipes.js';
@@ -13,6 +14,7 @@ import {
 import { defineRoute } from '../defineRoute.js';
 
 const { updatedAt } = logFields;
+const rangeSchema = createDateRangeSchema(MAX_GROCERY_DAYS);
 
 export const groceryRoutes = [
   defineRoute({
@@ -22,7 +24,7 @@ export const groceryRoutes = [
     path: '/members/{memberId}/grocery-list',
     access: ACCESS.history,
     response: groceryListSchema,
-    handle: ({ context, member }) => getGroceryList(context, member.id),
+    handle: ({ context, member }) => getGroceryList(context, member),
   }),
   defineRoute({
     operationId: 'generateGroceryList',
@@ -30,11 +32,11 @@ export const groceryRoutes = [
     method: 'put',
     path: '/members/{memberId}/grocery-list',
     access: ACCESS.subscriber,
-    body: createDateRangeSchema(7),
+    body: rangeSchema,
     response: groceryListSchema,
     async handle({ context, member, body }) {
       await generateGroceryList(context, member.id, body);
-      return getGroceryList(context, member.id);
+      return getGroceryList(context, member);
     },
   }),
   defineRoute({
@@ -47,6 +49,12 @@ export const groceryRoutes = [
       name: ingredientNameSchema,
       unit: ingredientUnitSchema,
       isChecked: z.boolean(),
+      purchase: z
+        .object({ quantity: z.number().min(0).max(100_000_000), range: rangeSchema })
+        .optional()
+        .meta({
+          description: 'The quantity and range on screen at the check. Defaults to those of the stored list.',
+        }),
       updatedAt,
     }),
     handle: ({ context, member, body }) => saveGroceryCheck(context, member, body),

@@ -1,60 +1,81 @@
-import { and, asc, between, eq, lte, not, notInArray } from 'drizzle-orm';
+import { and, asc, eq, lte, ne, not, or } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { isNewerWrite, takeInsertedValues } from '../../db/queries.js';
+import { groceryChecks, groceryLists, manualGroceryItems } from '../../db/schema/nutrition.js';
+import { addLocalDays, type DateRange } from '../../domain/dates.js';
 import {
-  groceryChecks,
-  groceryLists,
-  manualGroceryItems,
-  mealPlanEntries,
-  recipes,
-} from '../../db/schema/nutrition.js';
-import type { DateRange } from '../../domain/dates.js';
-import {
+  applyPurchase,
   areGroceriesEqual,
   createGroceryKey,
   type GroceryAmount,
+  MAX_GROCERY_DAYS,
+  type Purchase,
   sumGroceries,
 } from '../../domain/groceries.js';
+import { assertBelowLimit } from '../limits.js';
 import { acceptLog } from '../logs.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
+import { listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
 
-type GroceryCheck = Pick<GroceryAmount, 'name' | 'unit'> & { isChecked: boolean; updatedAt: Date };
+type GroceryCheck = Pick<GroceryAmount, 'name' | 'unit'> & {
+  isChecked: boolean;
+  purchase?: Purchase;
+  updatedAt: Date;
+};
 type ManualGroceryItem = Omit<typeof manualGroceryItems.$inferSelect, 'memberId'>;
 
-async function sumPlannedGroceries({ db }: Context, memberId: string, range: DateRange) {
-  const meals = await db
-    .select({ servings: mealPlanEntries.servings, ingredients: recipes.ingredients })
-    .from(mealPlanEntries)
-    .innerJoin(recipes, eq(recipes.id, mealPlanEntries.recipeId))
-    .where(and(eq(mealPlanEntries.memberId, memberId), between(mealPlanEntries.date, range.from, range.to)))
-    .orderBy(asc(mealPlanEntries.date), asc(mealPlanEntries.slot));
-  return sumGroceries(meals);
+const MAX_MANUAL_ITEMS = 500;
+
+const sumAllowedGroceries = (meals: PlannedMeal[]) =>
+  sumGroceries(meals.filter(({ isFlagged }) => !isFlagged));
+
+async function findList({ db }: Context, memberId: string) {
+  const [list] = await db.select().from(groceryLists).where(eq(groceryLists.memberId, memberId));
+  return list && { amounts: list.amounts, range: { from: list.rangeStart, to: list.rangeEnd } };
 }
 
-export async function getGroceryList(context: Context, memberId: string) {
-  const { db } = context;
-  const [[list], checks, manualItems] = await Promise.all([
-    db.select().from(groceryLists).where(eq(groceryLists.memberId, memberId)),
-    db
-      .select()
-      .from(groceryChecks)
-      .where(and(eq(groceryChecks.memberId, memberId), eq(groceryChecks.isChecked, true))),
-    db
+function listChecks({ db }: Context, memberId: string) {
+  return db
+    .select()
+    .from(groceryChecks)
+    .where(eq(groceryChecks.memberId, memberId))
+    .orderBy(asc(groceryChecks.updatedAt));
+}
+
+/** An item that no allowed meal needs any more is left off at once, without a regeneration. */
+export async function getGroceryList(context: Context, member: Member) {
+  const [list, checks, manualItems] = await Promise.all([
+    findList(context, member.id),
+    listChecks(context, member.id),
+    context.db
       .select()
       .from(manualGroceryItems)
-      .where(and(eq(manualGroceryItems.memberId, memberId), not(manualGroceryItems.isDeleted)))
+      .where(and(eq(manualGroceryItems.memberId, member.id), not(manualGroceryItems.isDeleted)))
       .orderBy(asc(manualGroceryItems.name)),
   ]);
-  if (!list) return { range: null, isOutdated: false, generatedItems: [], manualItems };
+  if (!list) return { range: null, isOutdated: false, flaggedMealCount: 0, generatedItems: [], manualItems };
 
-  const range = { from: list.rangeStart, to: list.rangeEnd };
-  const checkedKeys = new Set(checks.map(({ key }) => key));
+  const { range } = list;
+  const meals = await listPlannedMeals(context, member.id, {
+    ...range,
+    from: addLocalDays(range.from, -MAX_GROCERY_DAYS),
+  });
+  const listedMeals = meals.filter(({ date }) => date >= range.from);
+  const neededAmounts = sumAllowedGroceries(listedMeals);
+  const neededKeys = new Set(neededAmounts.map(createGroceryKey));
+  const amounts = list.amounts.filter((amount) => neededKeys.has(createGroceryKey(amount)));
+  // Of two spellings of one item, the later check wins.
+  const purchasesByKey = new Map(
+    checks.map((check) => [createGroceryKey(check), check.isChecked ? check.purchase : undefined]),
+  );
+  const today = getMemberToday(context, member);
   return {
     range,
-    isOutdated: !areGroceriesEqual(list.amounts, await sumPlannedGroceries(context, memberId, range)),
-    generatedItems: list.amounts.map((amount) => ({
+    isOutdated: !areGroceriesEqual(amounts, neededAmounts),
+    flaggedMealCount: listedMeals.filter(({ date, isFlagged }) => isFlagged && date >= today).length,
+    generatedItems: amounts.map((amount) => ({
       ...amount,
-      isChecked: checkedKeys.has(createGroceryKey(amount)),
+      ...applyPurchase(amount, range, purchasesByKey.get(createGroceryKey(amount)), meals),
     })),
     manualItems,
   };
@@ -63,30 +84,40 @@ export async function getGroceryList(context: Context, memberId: string) {
 /** Replaces the generated items. Manual items and the checks of items that remain are kept. */
 export function generateGroceryList(context: Context, memberId: string, range: DateRange): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const amounts = await sumPlannedGroceries(transaction, memberId, range);
+    const amounts = sumAllowedGroceries(await listPlannedMeals(transaction, memberId, range));
     const list = { rangeStart: range.from, rangeEnd: range.to, amounts };
     await transaction.db
       .insert(groceryLists)
       .values({ ...list, memberId })
       .onConflictDoUpdate({ target: groceryLists.memberId, set: list });
+
+    const keys = new Set(amounts.map(createGroceryKey));
+    const unlistedChecks = (await listChecks(transaction, memberId))
+      .filter((check) => !keys.has(createGroceryKey(check)))
+      .map(({ name, unit }) => and(eq(groceryChecks.name, name), eq(groceryChecks.unit, unit)));
+    if (unlistedChecks.length === 0) return;
     await transaction.db
       .delete(groceryChecks)
-      .where(
-        and(
-          eq(groceryChecks.memberId, memberId),
-          notInArray(groceryChecks.key, amounts.map(createGroceryKey)),
-        ),
-      );
+      .where(and(eq(groceryChecks.memberId, memberId), or(...unlistedChecks)));
   });
 }
 
+/** A check of an item that has left the list changes nothing. `purchase` defaults to the listed amount. */
 export async function saveGroceryCheck(context: Context, member: Member, check: GroceryCheck): Promise<void> {
+  const log = acceptLog(context, member, check);
+  const list = await findList(context, member.id);
+  const amount = list?.amounts.find((other) => createGroceryKey(other) === createGroceryKey(check));
+  if (!list || !amount) return;
   await context.db
     .insert(groceryChecks)
-    .values({ ...acceptLog(context, member, check), key: createGroceryKey(check) })
+    .values({
+      ...log,
+      name: amount.name,
+      purchase: log.purchase ?? { quantity: amount.quantity, range: list.range },
+    })
     .onConflictDoUpdate({
-      target: [groceryChecks.memberId, groceryChecks.key],
-      set: takeInsertedValues(['isChecked', 'updatedAt']),
+      target: [groceryChecks.memberId, groceryChecks.name, groceryChecks.unit],
+      set: takeInsertedValues(['isChecked', 'purchase', 'updatedAt']),
       setWhere: isNewerWrite(groceryChecks),
     });
 }
@@ -96,6 +127,18 @@ export async function saveManualGroceryItem(
   member: Member,
   item: ManualGroceryItem,
 ): Promise<void> {
+  if (!item.isDeleted) {
+    await assertBelowLimit(context, {
+      table: manualGroceryItems,
+      condition: and(
+        eq(manualGroceryItems.memberId, member.id),
+        ne(manualGroceryItems.id, item.id),
+        not(manualGroceryItems.isDeleted),
+      ),
+      maxRowCount: MAX_MANUAL_ITEMS,
+      description: 'manual grocery items',
+    });
+  }
   await context.db
     .insert(manualGroceryItems)
     .values(acceptLog(context, member, item))
