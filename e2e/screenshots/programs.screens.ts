@@ -40,14 +40,19 @@ test('a corrected Day 1 for a cohort', async ({ openDemo, capture }) => {
     days: [{ date: startDate, version, contentIds: [contentId] }],
   });
 
-  const page = await openDemo(lead, '/content/programs');
-  await page.getByRole('button', { name: 'Apply Foundations' }).click();
-  await page.getByRole('tab', { name: 'A cohort' }).click();
-  await page.getByRole('button', { name: /cohort.*Nora/ }).click();
-  await expect(page.getByText("Keep Nora's edited day")).toBeVisible();
-  await capture(page, 'apply-preview');
+  async function openPreview() {
+    const page = await openDemo(lead, '/content/programs');
+    await page.getByRole('button', { name: 'Apply Foundations' }).click();
+    await page.getByRole('tab', { name: 'A cohort' }).click();
+    await page.getByRole('button', { name: /cohort.*Nora/ }).click();
+    await expect(page.getByText("Keep Nora's edited day")).toBeVisible();
+    return page;
+  }
+
+  await capture(await openPreview(), 'apply-preview');
+  const page = await openPreview();
+  await page.getByRole('button', { name: 'Apply and notify' }).hover();
   await page.getByRole('switch').click();
-  await page.getByRole('button', { name: 'Apply and notify' }).scrollIntoViewIfNeeded();
   await capture(page, 'apply-overwrite');
   await page.getByRole('button', { name: 'Apply and notify' }).click();
   await expect(page.getByText(/^Applied to \d members?$/)).toBeVisible();

@@ -80,7 +80,7 @@ export function TemplateConfirmation({ target, start, previews, onApplied }: Tem
       {replacedText ? <AppText variant="caption">{`Replaces ${replacedText}.`}</AppText> : null}
       {earlierText ? (
         <>
-          <AppText variant="label">This program is already planned from another Day 1.</AppText>
+          <AppText variant="label">Already planned from another Day 1</AppText>
           <SegmentedControl options={INTENT_OPTIONS} value={intent} onChange={setIntent} />
           <AppText variant="caption" tone={isRepeat ? 'muted' : 'amber'}>
             {`${isRepeat ? 'Keeps' : 'Clears'} ${earlierText}.`}
