@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { calculateSwapRange, findSwapOptions, rankMealOptions } from './mealSwaps.js';
+import { calculateSwapRange, findSwapOptions, rankMealOptions, refitPortion } from './mealSwaps.js';
 
 const NO_RESTRICTIONS = { exclusions: [], dislikedIngredients: [] };
 const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
@@ -20,6 +20,18 @@ function createRecipe(id, overrides = {}) {
 describe('calculateSwapRange', () => {
   test('spans 10% on either side of the planned calories', () => {
     expect(calculateSwapRange(500)).toEqual({ minKcal: 450, maxKcal: 550 });
+  });
+});
+
+describe('refitPortion', () => {
+  test.each([
+    ['keeps servings that are still within 10%', 420, 1.25],
+    ['takes the quarter serving closest to plannedKcal', 648, 0.75],
+    ['stops at a quarter serving', 4000, 0.25],
+    ['stops at four servings', 40, 4],
+  ])('%s', (_description, recipeKcal, expectedServings) => {
+    const recipe = { proteinG: 0, carbsG: recipeKcal / 4, fatG: 0 };
+    expect(refitPortion(recipe, { servings: 1.25, plannedKcal: 485 }).servings).toBe(expectedServings);
   });
 });
 

@@ -2,9 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff, MEMBER_ID } from '../../../test/factories/accounts';
 import { createMealPlanWeek } from '../../../test/factories/nutrition';
-import { mockApi } from '../../../test/mockApi';
+import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { MealPlanCard } from './MealPlanCard';
+import { MealPlanDayScreen } from './MealPlanDayScreen';
 
 const PLAN_PATH = '/members/:memberId/meal-plan';
 
@@ -51,4 +53,61 @@ test('a plan that is ending continues from its first empty day', async () => {
   await user.press(await screen.findByRole('button', { name: /^Draft 7 days from/ }));
 
   await waitFor(() => expect(requests).toMatchObject([{ body: { from: week.days[2].date } }]));
+});
+
+test('asks before publishing a draft that extends beyond the week on screen', async () => {
+  const week = createMealPlanWeek();
+  week.draft.to = addDaysToDate(week.to, 5);
+  const user = await renderCard(week);
+
+  await user.press(await screen.findByRole('button', { name: 'Publish and notify Maya' }));
+
+  expect(await screen.findByText(`Publish ${formatDateRange(week.from, week.draft.to)}?`)).toBeOnTheScreen();
+});
+
+test('asks before publishing over a later swap', async () => {
+  const week = createMealPlanWeek();
+  week.draft.changes[0].replacedSwapTitle = 'Turkey taco bowl';
+  const user = await renderCard(week);
+
+  await user.press(await screen.findByRole('button', { name: 'Publish and notify Maya' }));
+
+  expect(await screen.findByText(/It replaces Turkey taco bowl/)).toBeOnTheScreen();
+});
+
+function createWeekWithChangedLunch() {
+  const week = createMealPlanWeek();
+  Object.assign(week.days[0].meals[0], { title: 'Turkey taco bowl', recipeId: 'recipe-2', version: 'meal-version-2' });
+  week.draft.version = 'draft-version-2';
+  return week;
+}
+
+test('shows what changed when a publication is stale', async () => {
+  const user = await renderCard(createMealPlanWeek());
+  const publishButton = await screen.findByRole('button', { name: 'Publish and notify Maya' });
+  mockApi('post', `${PLAN_PATH}/publication`, createProblemResponse(409, 'edit_conflict'));
+  mockApi('get', PLAN_PATH, createWeekWithChangedLunch());
+
+  await user.press(publishButton);
+
+  expect(await screen.findByText(/lunch: Turkey taco bowl, 1 serving/)).toBeOnTheScreen();
+});
+
+test('keeps an edited portion after a stale save, and applies it to the latest recipe', async () => {
+  const week = createMealPlanWeek();
+  mockApi('get', PLAN_PATH, week);
+  const params = { memberId: MEMBER_ID, firstName: 'Maya', from: week.from, date: week.from };
+  const { user } = await renderWithProviders(<MealPlanDayScreen route={{ params }} />, { account: createStaff() });
+  await user.press(await screen.findByText('Lemon chicken rice bowl'));
+  await user.press(await screen.findByRole('button', { name: /^Increase/ }));
+  const requests = mockApi('put', `${PLAN_PATH}/draft/:date/:slot`, ({ body }) =>
+    body.version === 'meal-version-2' ? undefined : createProblemResponse(409, 'edit_conflict'),
+  );
+  mockApi('get', PLAN_PATH, createWeekWithChangedLunch());
+  await user.press(screen.getByRole('button', { name: 'Save portion' }));
+  await screen.findByText('Lunch: Turkey taco bowl, 1 serving');
+
+  await user.press(screen.getByRole('button', { name: 'Save portion' }));
+
+  await waitFor(() => expect(requests[1].body).toEqual({ recipeId: 'recipe-2', servings: 1.25, version: 'meal-version-2' }));
 });
