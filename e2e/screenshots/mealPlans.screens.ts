@@ -76,7 +76,7 @@ test('stale draft edits', async ({ openDemo, capture }) => {
   await clickButton(page, /^Increase/);
   await changePortion(lunch);
   await clickButton(page, 'Save portion');
-  await scrollToText(page, 'This changed while you were editing', 'center');
+  await scrollToText(page, 'This changed while you were editing', 'nearest');
   await capture(page, 'portion-conflict');
   await clickButton(page, 'Save portion');
   await expect(page.getByRole('dialog')).toBeHidden();

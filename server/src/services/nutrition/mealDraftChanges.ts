@@ -1,4 +1,4 @@
-import { and, asc, eq, gte, isNull } from 'drizzle-orm';
+import { and, asc, eq, gte, isNull, not } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
@@ -8,7 +8,7 @@ import { refitPortion } from '../../domain/mealSwaps.js';
 import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
-import { isEatenSnapshotOf, type PortionInput } from './mealEntries.js';
+import type { PortionInput } from './mealEntries.js';
 
 const publishedRecipes = alias(recipes, 'published_recipes');
 
@@ -27,6 +27,12 @@ function selectDraftRows(context: Context, member: Member) {
     eq(mealPlanEntries.date, mealPlanDrafts.date),
     eq(mealPlanEntries.slot, mealPlanDrafts.slot),
   );
+  const isEatenSnapshot = and(
+    eq(foodLogs.memberId, mealPlanDrafts.memberId),
+    eq(foodLogs.date, mealPlanDrafts.date),
+    eq(foodLogs.plannedSlot, mealPlanDrafts.slot),
+    not(foodLogs.isDeleted),
+  );
   return context.db
     .select({
       draft: mealPlanDrafts,
@@ -39,7 +45,7 @@ function selectDraftRows(context: Context, member: Member) {
     .leftJoin(recipes, eq(recipes.id, mealPlanDrafts.recipeId))
     .leftJoin(mealPlanEntries, isPublishedSlot)
     .leftJoin(publishedRecipes, eq(publishedRecipes.id, mealPlanEntries.recipeId))
-    .leftJoin(foodLogs, isEatenSnapshotOf(mealPlanDrafts))
+    .leftJoin(foodLogs, isEatenSnapshot)
     .where(
       and(
         eq(mealPlanDrafts.memberId, member.id),

@@ -1,8 +1,8 @@
-import { and, eq, not, or } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
-import { foodLogs, type mealPlanDrafts, mealPlanEntries } from '../../db/schema/nutrition.js';
+import { mealPlanEntries } from '../../db/schema/nutrition.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
 import type { DietaryRestrictions } from '../../domain/exclusions.js';
@@ -31,16 +31,6 @@ export interface MealEntryInput extends MealKey {
 
 export function isSameSlot(left: MealKey, right: MealKey): boolean {
   return left.date === right.date && left.slot === right.slot;
-}
-
-/** Joins a row of `table` to the snapshot that marks its slot as eaten. */
-export function isEatenSnapshotOf(table: typeof mealPlanEntries | typeof mealPlanDrafts) {
-  return and(
-    eq(foodLogs.memberId, table.memberId),
-    eq(foodLogs.date, table.date),
-    eq(foodLogs.plannedSlot, table.slot),
-    not(foodLogs.isDeleted),
-  );
 }
 
 /** Locks the member, so that the returned restrictions hold until `transaction` ends. */

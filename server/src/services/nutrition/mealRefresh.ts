@@ -13,7 +13,7 @@ import { lockMembers } from '../locks.js';
 import { findAccount, getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { listFoodLogs } from './foodLogs.js';
-import { lockRestrictions, upsertMealEntries } from './mealEntries.js';
+import { isSameSlot, lockRestrictions, upsertMealEntries } from './mealEntries.js';
 import { createMealsPath, findPlannedRange, listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
 import { listActiveRecipes, type Recipe } from './recipeLibrary.js';
 import { createRecipeRevision } from './recipeRevisions.js';
@@ -75,7 +75,7 @@ async function planRefresh(
       plannedSlot && recipeId ? [{ date, slot: plannedSlot, recipeId }] : [],
   );
   const uneatenMeals = (await listPlannedMeals(context, member.id, range)).filter(
-    (meal) => !eatenMeals.some(({ date, slot }) => date === meal.date && slot === meal.slot),
+    (meal) => !eatenMeals.some((eatenMeal) => isSameSlot(eatenMeal, meal)),
   );
   const upcomingMeals = uneatenMeals.filter(({ date }) => date >= today);
   const library = upcomingMeals.some(({ isFlagged }) => isFlagged) ? await listActiveRecipes(context) : [];
