@@ -4,7 +4,10 @@ import { callApi, createMemberWithTarget, expect, test } from './fixtures';
 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 const scrollToText = (page: Page, text: string | RegExp, block: ScrollLogicalPosition) =>
-  page.getByText(text, { exact: true }).last().evaluate((element, position) => element.scrollIntoView({ block: position }), block);
+  page
+    .getByText(text, { exact: true })
+    .last()
+    .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
 
 /** A member with a draft of seven days that starts `dayOffset` days from today. */
 async function createDraft(dayOffset: number) {
@@ -12,7 +15,8 @@ async function createDraft(dayOffset: number) {
   const planPath = `/members/${member.id}/meal-plan`;
   const { days } = await callApi(coach, 'GET', planPath);
   const week = await callApi(coach, 'POST', `${planPath}/draft`, { from: days[dayOffset].date });
-  const publishDraft = () => callApi(coach, 'POST', `${planPath}/publication`, { version: week.draft.version });
+  const publishDraft = () =>
+    callApi(coach, 'POST', `${planPath}/publication`, { version: week.draft.version });
   return { coach, member, planPath, week, publishDraft };
 }
 
@@ -36,9 +40,15 @@ test('a flagged meal on Today and in its detail', async ({ openDemo, capture }) 
 
 test('a refused swap', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/meals');
-  await page.route('**/meals/*/dinner', (route) => route.fulfill({ status: 409, json: { status: 409, code: 'meal_swap_invalid', title: '', detail: '' } }));
+  await page.route('**/meals/*/dinner', (route) =>
+    route.fulfill({ status: 409, json: { status: 409, code: 'meal_swap_invalid', title: '', detail: '' } }),
+  );
   await clickButton(page, 'Swap dinner');
-  await page.getByRole('dialog').getByText(/ min · /).last().click();
+  await page
+    .getByRole('dialog')
+    .getByText(/ min · /)
+    .last()
+    .click();
   await expect(page.getByText(/no longer fits this meal/)).toBeInViewport();
   await capture(page, 'swap-refused');
 });
@@ -71,7 +81,10 @@ test('stale draft edits', async ({ openDemo, capture }) => {
   const changePortion = ({ date, slot, recipeId, version }: typeof lunch) =>
     callApi(coach, 'PUT', `${planPath}/draft/${date}/${slot}`, { recipeId, servings: 3.5, version });
   const page = await openDemo(coach, `/members/${member.id}?tab=plan`);
-  await page.getByRole('button', { name: /kcal · P/ }).first().click();
+  await page
+    .getByRole('button', { name: /kcal · P/ })
+    .first()
+    .click();
   await clickButton(page, /Lunch ·/);
   await clickButton(page, /^Increase/);
   await changePortion(lunch);

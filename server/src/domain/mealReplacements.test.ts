@@ -6,7 +6,15 @@ const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
 const meal = { date: '2027-01-14', slot: 'lunch', recipeId: 'current', plannedKcal: 500, ...MACROS_500_KCAL };
 
 function findReplacementId(recipeIds, stewDates) {
-  const recipes = recipeIds.map((id) => ({ id, title: id, slots: ['lunch'], exclusionTags: [], ingredients: [], steps: [], ...MACROS_500_KCAL }));
+  const recipes = recipeIds.map((id) => ({
+    id,
+    title: id,
+    slots: ['lunch'],
+    exclusionTags: [],
+    ingredients: [],
+    steps: [],
+    ...MACROS_500_KCAL,
+  }));
   const uses = stewDates.map((date) => ({ date, recipeId: 'stew' }));
   return findReplacement(meal, uses, recipes, NO_RESTRICTIONS)?.recipe.id;
 }

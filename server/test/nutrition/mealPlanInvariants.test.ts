@@ -79,7 +79,9 @@ async function createPublishedPlan() {
 async function listConflictingIds({ member, path }) {
   const { exclusions } = (await member.api.get(`${path}/intake`)).body;
   const rows = await server.db.select().from(recipes);
-  return rows.filter(({ exclusionTags }) => exclusionTags.some((tag) => exclusions.includes(tag))).map(({ id }) => id);
+  return rows
+    .filter(({ exclusionTags }) => exclusionTags.some((tag) => exclusions.includes(tag)))
+    .map(({ id }) => id);
 }
 
 /** Every uneaten meal or option that a read shows without a flag. */
@@ -142,7 +144,8 @@ test('no read shows an unflagged conflict, and no past day changes', { timeout: 
       }
 
       await server.runJobs();
-      for (const [date, figures] of figuresByPastDate) expect(await getDayFigures(plan, date)).toEqual(figures);
+      for (const [date, figures] of figuresByPastDate)
+        expect(await getDayFigures(plan, date)).toEqual(figures);
       pastDayCount += figuresByPastDate.size;
     }),
     // Concurrent steps do not replay in one order, so shrinking would be unreliable.

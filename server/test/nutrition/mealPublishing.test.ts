@@ -17,7 +17,11 @@ async function createPlannedLunch() {
     lunch,
     other,
     archive: ({ id }) => plan.coach.api.patch(`/recipes/${id}`).send({ isArchived: true }).expect(200),
-    swapTo: ({ id }) => plan.member.api.put(`${plan.path}/meals/${TODAY}/lunch`).send({ recipeId: id, servings: 1 }).expect(200),
+    swapTo: ({ id }) =>
+      plan.member.api
+        .put(`${plan.path}/meals/${TODAY}/lunch`)
+        .send({ recipeId: id, servings: 1 })
+        .expect(200),
     post: (action, body) => plan.coach.api.post(`${plan.path}/meal-plan/${action}`).send(body),
     putLunch: (body) => plan.coach.api.put(`${plan.path}/meal-plan/draft/${TODAY}/lunch`).send(body),
   };
@@ -53,7 +57,9 @@ describe('a draft for January 20 to 26', () => {
 
     await plan.publishWeek();
 
-    expect(await server.listSentNotifications(plan.member.id)).toMatchObject([{ path: '/meals/plan?date=2027-01-20' }]);
+    expect(await server.listSentNotifications(plan.member.id)).toMatchObject([
+      { path: '/meals/plan?date=2027-01-20' },
+    ]);
   });
 
   test('is discarded whole', async () => {
@@ -85,7 +91,10 @@ describe('an archived recipe', () => {
     await plan.publishMeal(plan.other, { slot: 'dinner' });
     await plan.archive(plan.lunch);
 
-    const { body } = await plan.post('copies', { source: { from: TODAY, to: TODAY }, startDates: [TOMORROW] });
+    const { body } = await plan.post('copies', {
+      source: { from: TODAY, to: TODAY },
+      startDates: [TOMORROW],
+    });
 
     expect(body.omittedTitles).toEqual([plan.lunch.title]);
     expect((await plan.getWeek()).days[1].meals).toMatchObject([{ recipeId: plan.other.id }]);

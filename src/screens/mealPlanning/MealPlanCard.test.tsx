@@ -77,7 +77,11 @@ test('asks before publishing over a later swap', async () => {
 
 function createWeekWithChangedLunch() {
   const week = createMealPlanWeek();
-  Object.assign(week.days[0].meals[0], { title: 'Turkey taco bowl', recipeId: 'recipe-2', version: 'meal-version-2' });
+  Object.assign(week.days[0].meals[0], {
+    title: 'Turkey taco bowl',
+    recipeId: 'recipe-2',
+    version: 'meal-version-2',
+  });
   week.draft.version = 'draft-version-2';
   return week;
 }
@@ -97,7 +101,9 @@ test('keeps an edited portion after a stale save, and applies it to the latest r
   const week = createMealPlanWeek();
   mockApi('get', PLAN_PATH, week);
   const params = { memberId: MEMBER_ID, firstName: 'Maya', from: week.from, date: week.from };
-  const { user } = await renderWithProviders(<MealPlanDayScreen route={{ params }} />, { account: createStaff() });
+  const { user } = await renderWithProviders(<MealPlanDayScreen route={{ params }} />, {
+    account: createStaff(),
+  });
   await user.press(await screen.findByText('Lemon chicken rice bowl'));
   await user.press(await screen.findByRole('button', { name: /^Increase/ }));
   const requests = mockApi('put', `${PLAN_PATH}/draft/:date/:slot`, ({ body }) =>
@@ -109,5 +115,7 @@ test('keeps an edited portion after a stale save, and applies it to the latest r
 
   await user.press(screen.getByRole('button', { name: 'Save portion' }));
 
-  await waitFor(() => expect(requests[1].body).toEqual({ recipeId: 'recipe-2', servings: 1.25, version: 'meal-version-2' }));
+  await waitFor(() =>
+    expect(requests[1].body).toEqual({ recipeId: 'recipe-2', servings: 1.25, version: 'meal-version-2' }),
+  );
 });

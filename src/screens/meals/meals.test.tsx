@@ -122,9 +122,17 @@ describe('swap', () => {
   });
 
   test('reports a refusal, and reloads the options', async () => {
-    const option = { ...createPlannedMeal({ title: 'Turkey taco bowl' }), prepMinutes: 20, ingredientNames: [] };
+    const option = {
+      ...createPlannedMeal({ title: 'Turkey taco bowl' }),
+      prepMinutes: 20,
+      ingredientNames: [],
+    };
     mockDays({ meals: [createPlannedMeal()] });
-    const optionRequests = mockApi('get', `${MEAL_PATH}/swap-options`, { minKcal: 468, maxKcal: 572, options: [option] });
+    const optionRequests = mockApi('get', `${MEAL_PATH}/swap-options`, {
+      minKcal: 468,
+      maxKcal: 572,
+      options: [option],
+    });
     mockApi('put', MEAL_PATH, createProblemResponse(409, 'meal_swap_invalid'));
     const { user } = await renderMeals();
     await user.press(await screen.findByRole('button', { name: 'Swap lunch' }));
@@ -168,7 +176,10 @@ test('meal detail loads the recipe revision that an eaten meal was planned with'
 });
 
 test('Today offers a tick for the next allowed meal, and none for a flagged one', async () => {
-  const meals = [createPlannedMeal({ slot: 'breakfast', title: 'Omelette', isFlagged: true }), createPlannedMeal()];
+  const meals = [
+    createPlannedMeal({ slot: 'breakfast', title: 'Omelette', isFlagged: true }),
+    createPlannedMeal(),
+  ];
 
   await renderWithProviders(<NextMealCard meals={meals} foodLogs={[]} />);
 
