@@ -18,10 +18,18 @@ async function createMemberWithEggPlan() {
     title: `Boiled eggs ${recipeId}`,
     slots: ['breakfast'],
     prepMinutes: 10,
-    ingredients: [{ name: 'eggs', quantity: 2, unit: 'piece', aisle: 'dairy_eggs', macrosPerUnit: null }],
+    ingredients: [
+      {
+        name: 'eggs',
+        quantity: 2,
+        unit: 'piece',
+        aisle: 'dairy_eggs',
+        macrosPerUnit: { proteinG: 6.5, carbsG: 0.5, fatG: 5 },
+        exclusionTags: ['egg'],
+      },
+    ],
     steps: ['Boil for 8 minutes.'],
     exclusionTags: [],
-    typedMacros: { proteinG: 13, carbsG: 1, fatG: 10 },
   });
   const planPath = `/members/${member.id}/meal-plan`;
   const { from, days } = await callApi(coach, 'GET', planPath);

@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { countAlcoholAsCarbs } from '../domain/alcohol.js';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
-import { expandExclusionTags } from '../domain/exclusions.js';
+import { expandExclusionTags } from '../domain/exclusionTags.js';
 import {
   AISLES,
   calculateRecipeMacros,
@@ -124,12 +124,13 @@ export async function readStarterRecipes() {
       ...recipe,
       ...calculateRecipeMacros(entries),
       exclusionTags: expandExclusionTags(entries.flatMap((entry) => entry.exclusionTags)),
-      ingredients: entries.map(({ name, quantity, unit, aisle, macrosPerUnit }) => ({
+      ingredients: entries.map(({ name, quantity, unit, aisle, macrosPerUnit, exclusionTags }) => ({
         name,
         quantity,
         unit,
         aisle,
         macrosPerUnit,
+        exclusionTags,
       })),
     };
   });

@@ -1,54 +1,81 @@
-import { EXCLUSION_TAGS, type ExclusionTag } from './enums.js';
-import { extractStems } from './words.js';
+import { type DislikedFood, matchesDislikedFood, parseDislike } from './dislikes.js';
+import type { ExclusionTag } from './enums.js';
+import { listTagFamilies, suggestExclusionTags } from './exclusionTags.js';
+import { listFoodTerms, tokenizeFoodText } from './foodVocabulary/index.js';
+import { memoize } from './memoize.js';
+import { listPregnancyRisks, type RecipeText } from './pregnancyFoods.js';
 
 export interface DietaryRestrictions {
   exclusions: readonly ExclusionTag[];
   dislikedIngredients: readonly string[];
+  isPregnantOrBreastfeeding: boolean;
 }
 
-export interface TaggedRecipe {
+interface TaggedIngredient {
+  name: string;
+  exclusionTags?: readonly ExclusionTag[];
+}
+
+export interface TaggedRecipe extends RecipeText {
   exclusionTags: readonly ExclusionTag[];
-  ingredients: readonly { name: string }[];
+  ingredients: readonly TaggedIngredient[];
+  /** The author's own judgment, for a risk that the recipe's words do not show. */
+  isUnsafeInPregnancy?: boolean;
 }
 
-const IMPLIED_TAGS: Partial<Record<ExclusionTag, ExclusionTag[]>> = {
-  pork: ['meat', 'animal_products'],
-  meat: ['animal_products'],
-  fish: ['animal_products'],
-  shellfish: ['animal_products'],
-  dairy: ['animal_products'],
-  egg: ['animal_products'],
-};
+const suggestTagsOnce = memoize((name) => suggestExclusionTags(name));
 
-/** From this length a stem also matches the end of a compound: "berries" matches "blueberries". */
-const MIN_SUFFIX_LENGTH = 5;
+/** A title names a dish, such as a curry. Its words imply no family: "cheesecake oats" need not contain egg. */
+const listTitleTerms = memoize(
+  (title) => new Set(tokenizeFoodText(title).map(({ stem, foodName }) => foodName ?? stem)),
+);
 
-/** Returns `tags` with every tag that they imply, without duplicates. */
-export function expandExclusionTags(tags: readonly ExclusionTag[]): ExclusionTag[] {
-  const expandedTags = new Set(tags.flatMap((tag) => [tag, ...(IMPLIED_TAGS[tag] ?? [])]));
-  return EXCLUSION_TAGS.filter((tag) => expandedTags.has(tag));
+/** An ingredient that no author has tagged counts as having the tags that its name suggests. */
+function getIngredientTags({ name, exclusionTags }: TaggedIngredient): readonly ExclusionTag[] {
+  return exclusionTags ?? suggestTagsOnce(name);
 }
 
-function matchesDislike(name: string, dislike: string): boolean {
-  const nameStems = extractStems(name);
-  const dislikeStems = extractStems(dislike);
-  // A dislike of olives does not extend to olive oil.
-  if (nameStems.includes('oil') && !dislikeStems.includes('oil')) return false;
+function hasTagFamily(tags: readonly ExclusionTag[], term: string): boolean {
+  return tags.some((tag) => listTagFamilies(tag).includes(term));
+}
+
+function isIngredientDisliked(ingredient: TaggedIngredient, food: DislikedFood): boolean {
+  const terms = listFoodTerms(ingredient.name);
+  return matchesDislikedFood(
+    (term) => terms.has(term) || hasTagFamily(getIngredientTags(ingredient), term),
+    food,
+  );
+}
+
+export function listDislikedIngredientNames(recipe: TaggedRecipe, food: DislikedFood): string[] {
+  return recipe.ingredients
+    .filter((ingredient) => isIngredientDisliked(ingredient, food))
+    .map(({ name }) => name);
+}
+
+export function isRecipeDisliked(recipe: TaggedRecipe, food: DislikedFood): boolean {
+  if (recipe.ingredients.some((ingredient) => isIngredientDisliked(ingredient, food))) return true;
+  const ingredientTags = recipe.ingredients.flatMap(getIngredientTags);
+  const additionalTags = recipe.exclusionTags.filter((tag) => !ingredientTags.includes(tag));
   return (
-    dislikeStems.length > 0 &&
-    dislikeStems.every((stem) =>
-      nameStems.some((nameStem) =>
-        stem.length >= MIN_SUFFIX_LENGTH ? nameStem.endsWith(stem) : nameStem === stem,
-      ),
-    )
+    matchesDislikedFood((term) => hasTagFamily(additionalTags, term), food) ||
+    matchesDislikedFood((term) => listTitleTerms(recipe.title).has(term), food)
   );
 }
 
-/** Whether `recipe` is free of every excluded tag and disliked ingredient in `restrictions`. */
-export function isRecipeAllowed(recipe: TaggedRecipe, restrictions: DietaryRestrictions): boolean {
-  if (recipe.exclusionTags.some((tag) => restrictions.exclusions.includes(tag))) return false;
-  const names = [...recipe.ingredients.map((ingredient) => ingredient.name), ...recipe.exclusionTags];
-  return !restrictions.dislikedIngredients.some((dislike) =>
-    names.some((name) => matchesDislike(name, dislike)),
+function hasTag(recipe: TaggedRecipe, tag: ExclusionTag): boolean {
+  return (
+    recipe.exclusionTags.includes(tag) ||
+    recipe.ingredients.some((ingredient) => getIngredientTags(ingredient).includes(tag))
   );
+}
+
+/** Whether `recipe` is free of every excluded tag, disliked food and, in pregnancy, unsafe food. */
+export function isRecipeAllowed(recipe: TaggedRecipe, restrictions: DietaryRestrictions): boolean {
+  if (restrictions.exclusions.some((tag) => hasTag(recipe, tag))) return false;
+  const isUnsafe = () => recipe.isUnsafeInPregnancy || listPregnancyRisks(recipe).length > 0;
+  if (restrictions.isPregnantOrBreastfeeding && isUnsafe()) return false;
+  return !restrictions.dislikedIngredients
+    .flatMap(parseDislike)
+    .some((food) => isRecipeDisliked(recipe, food));
 }

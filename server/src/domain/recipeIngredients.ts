@@ -1,3 +1,4 @@
+import type { ExclusionTag } from './enums.js';
 import type { Macros } from './macros.js';
 import { sumMacros } from './portions.js';
 
@@ -19,14 +20,19 @@ type Aisle = (typeof AISLES)[number];
 export const INGREDIENT_UNITS = ['g', 'ml', 'piece', 'slice', 'clove', 'tsp', 'tbsp', 'cup'] as const;
 type IngredientUnit = (typeof INGREDIENT_UNITS)[number];
 
+/** Keeps the largest portion, 4 servings, within the macro limits of a food log. */
+export const MAX_SERVING_MACRO_GRAMS = 250;
+
 export interface RecipeIngredient {
   name: string;
   /** For one serving. */
   quantity: number;
   unit: IngredientUnit;
   aisle: Aisle;
-  /** Null for an ingredient that the author typed without choosing a food. */
+  /** Null for an ingredient that adds no macros, such as salt. */
   macrosPerUnit: Macros | null;
+  /** Missing on an ingredient that was saved before tags were required. */
+  exclusionTags?: ExclusionTag[];
 }
 
 /** The form of `name` under which two spellings count as one ingredient. */
@@ -35,13 +41,17 @@ export function normalizeIngredientName(name: string): string {
 }
 
 export function calculateRecipeMacros(
-  ingredients: readonly { quantity: number; macrosPerUnit: Macros }[],
+  ingredients: readonly Pick<RecipeIngredient, 'quantity' | 'macrosPerUnit'>[],
 ): Macros {
   return sumMacros(
-    ingredients.map(({ quantity, macrosPerUnit }) => ({
-      proteinG: macrosPerUnit.proteinG * quantity,
-      carbsG: macrosPerUnit.carbsG * quantity,
-      fatG: macrosPerUnit.fatG * quantity,
-    })),
+    ingredients.flatMap(({ quantity, macrosPerUnit }) =>
+      macrosPerUnit
+        ? {
+            proteinG: macrosPerUnit.proteinG * quantity,
+            carbsG: macrosPerUnit.carbsG * quantity,
+            fatG: macrosPerUnit.fatG * quantity,
+          }
+        : [],
+    ),
   );
 }

@@ -1,18 +1,18 @@
 const MIN_CORRECTABLE_LENGTH = 3;
 
-/** Whether one insertion, deletion, substitution or transposition turns `left` into `right`. */
-function isOneEditApart(left: string, right: string): boolean {
-  let index = 0;
-  while (index < left.length && left[index] === right[index]) index += 1;
-  const isTransposition =
-    left[index] === right[index + 1] &&
-    left[index + 1] === right[index] &&
-    left.slice(index + 2) === right.slice(index + 2);
+/** Whether at most `editCount` insertions, deletions, substitutions or transpositions turn `left` into `right`. */
+export function isWithinEdits(left: string, right: string, editCount: number): boolean {
+  if (left === right) return true;
+  if (editCount === 0) return false;
+  if (left[0] === right[0]) return isWithinEdits(left.slice(1), right.slice(1), editCount);
+  const isRestWithinEdits = (leftOffset: number, rightOffset: number) =>
+    isWithinEdits(left.slice(leftOffset), right.slice(rightOffset), editCount - 1);
+  const isTransposition = left[0] === right[1] && left[1] === right[0];
   return (
-    isTransposition ||
-    left.slice(index + 1) === right.slice(index + 1) ||
-    left.slice(index + 1) === right.slice(index) ||
-    left.slice(index) === right.slice(index + 1)
+    (isTransposition && isRestWithinEdits(2, 2)) ||
+    isRestWithinEdits(1, 1) ||
+    isRestWithinEdits(1, 0) ||
+    isRestWithinEdits(0, 1)
   );
 }
 
@@ -35,7 +35,7 @@ export function chooseCorrection(
 ): string | undefined {
   if (typedStem.length < MIN_CORRECTABLE_LENGTH) return undefined;
   const [mostFrequent] = candidates
-    .filter((candidate) => isOneEditApart(typedStem, candidate.stem))
+    .filter((candidate) => isWithinEdits(typedStem, candidate.stem, 1))
     .sort((left, right) => right.foodCount - left.foodCount);
   const [mostSimilar] = candidates
     .filter((candidate) => candidate.similarity >= MIN_SIMILARITY)

@@ -11,6 +11,8 @@ import {
 
 const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
 
+export const dislikesSchema = z.array(createTextSchema(1, 60)).max(30);
+
 const intakeFields = {
   ageYears: z.int().min(18).max(100),
   heightCm: z.number().min(120).max(230),
@@ -20,7 +22,7 @@ const intakeFields = {
   experienceLevel: z.enum(EXPERIENCE_LEVELS).meta({ id: 'ExperienceLevel' }),
   injuries: createTextSchema(0, 1000),
   exclusions: z.array(exclusionTagSchema).max(EXCLUSION_TAGS.length),
-  dislikedIngredients: z.array(createTextSchema(1, 60)).max(30),
+  dislikedIngredients: dislikesSchema,
   isPregnantOrBreastfeeding: z.boolean(),
 };
 

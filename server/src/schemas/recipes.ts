@@ -1,15 +1,21 @@
 import { z } from 'zod';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
-import { AISLES, INGREDIENT_UNITS } from '../domain/recipeIngredients.js';
+import { AISLES, INGREDIENT_UNITS, MAX_SERVING_MACRO_GRAMS } from '../domain/recipeIngredients.js';
 import { createTextSchema, versionInputSchema, versionSchema } from './common.js';
-import { macroFields, macroInputFields, mealSlotSchema } from './nutrition.js';
+import { macroFields, mealSlotSchema } from './nutrition.js';
 
 export const aisleSchema = z.enum(AISLES).meta({ id: 'Aisle' });
 export const ingredientUnitSchema = z.enum(INGREDIENT_UNITS).meta({ id: 'IngredientUnit' });
 export const ingredientNameSchema = createTextSchema(1, 200);
 export const recipeTitleSchema = createTextSchema(1, 80);
 
-const exclusionTagsSchema = z.array(z.enum(EXCLUSION_TAGS)).max(EXCLUSION_TAGS.length);
+export const exclusionTagsSchema = z.array(z.enum(EXCLUSION_TAGS)).max(EXCLUSION_TAGS.length);
+
+const MIN_QUANTITY = 0.01;
+const gramsPerUnitSchema = z
+  .number()
+  .min(0)
+  .max(MAX_SERVING_MACRO_GRAMS / MIN_QUANTITY);
 
 export const recipeInputSchema = z
   .object({
@@ -21,20 +27,23 @@ export const recipeInputSchema = z
       .array(
         z.object({
           name: ingredientNameSchema,
-          quantity: z.number().min(0.01).max(5000),
+          quantity: z.number().min(MIN_QUANTITY).max(5000),
           unit: ingredientUnitSchema,
           aisle: aisleSchema,
-          macrosPerUnit: z.object(macroInputFields).nullable(),
+          macrosPerUnit: z
+            .object({ proteinG: gramsPerUnitSchema, carbsG: gramsPerUnitSchema, fatG: gramsPerUnitSchema })
+            .nullable()
+            .meta({ description: 'Null counts as no macros.' }),
+          exclusionTags: exclusionTagsSchema.meta({
+            description: 'An empty list states that the ingredient contains none of the tags.',
+          }),
         }),
       )
       .min(1)
       .max(40),
     steps: z.array(createTextSchema(1, 600)).max(20),
-    exclusionTags: exclusionTagsSchema,
-    typedMacros: z
-      .object(macroInputFields)
-      .nullable()
-      .meta({ description: "Null computes the macros from each ingredient's macrosPerUnit." }),
+    exclusionTags: exclusionTagsSchema.meta({ description: "Tags in addition to the ingredients' own." }),
+    isUnsafeInPregnancy: z.boolean().default(false),
   })
   .meta({ id: 'RecipeInput' });
 
@@ -53,13 +62,19 @@ export const recipeSchema = z
           ...ingredientFields,
           quantity: z.number(),
           macrosPerUnit: z.object(macroFields).nullable(),
+          exclusionTags: exclusionTagsSchema
+            .optional()
+            .meta({ description: 'Missing until an author has answered for the ingredient.' }),
         })
         .meta({ id: 'RecipeIngredient' }),
     ),
     steps: z.array(z.string()),
     exclusionTags: exclusionTagsSchema,
     ...macroFields,
-    hasTypedMacros: z.boolean(),
+    isUnsafeInPregnancy: z.boolean(),
+    pregnancyRisks: z
+      .array(z.string())
+      .meta({ description: 'The ingredients and words for which the recipe is left out in pregnancy.' }),
     isArchived: z.boolean(),
   })
   .meta({ id: 'Recipe', description: 'Macros and quantities describe one serving.' });
@@ -67,3 +82,19 @@ export const recipeSchema = z
 export const catalogIngredientSchema = z
   .object({ ...ingredientFields, macrosPerUnit: z.object(macroFields), exclusionTags: exclusionTagsSchema })
   .meta({ id: 'CatalogIngredient' });
+
+export const dislikeMatchSchema = z
+  .object({
+    entry: z.string(),
+    foods: z
+      .array(
+        z.object({
+          name: z.string(),
+          isRecognized: z.boolean(),
+          ingredientNames: z.array(z.string()),
+          recipeCount: z.int(),
+        }),
+      )
+      .meta({ description: 'Each food that the entry names, with what it rules out in the active recipes.' }),
+  })
+  .meta({ id: 'DislikeMatch' });

@@ -8,18 +8,25 @@ export const TOMORROW = '2027-01-12';
 const MACROS_500_KCAL = { proteinG: 40, carbsG: 40, fatG: 20 };
 
 export function createIngredient(name, quantity = 100, unit = 'g') {
-  return { name, quantity, unit, aisle: 'other', macrosPerUnit: null };
+  return { name, quantity, unit, aisle: 'other', macrosPerUnit: null, exclusionTags: [] };
 }
 
-export function createRecipeInput(overrides = {}) {
+/** `typedMacros` become the first ingredient's own values. With null, `ingredients` stay as given. */
+export function createRecipeInput({
+  typedMacros = MACROS_500_KCAL,
+  ingredients = [createIngredient('millet')],
+  ...overrides
+} = {}) {
+  const [first, ...others] = ingredients;
+  const divideMacros = () =>
+    Object.fromEntries(Object.entries(typedMacros).map(([macro, grams]) => [macro, grams / first.quantity]));
   return {
     title: `Recipe ${randomUUID()}`,
     slots: ['lunch'],
     prepMinutes: 10,
-    ingredients: [createIngredient('millet')],
+    ingredients: typedMacros ? [{ ...first, macrosPerUnit: divideMacros() }, ...others] : ingredients,
     steps: ['Cook it.'],
     exclusionTags: [],
-    typedMacros: MACROS_500_KCAL,
     ...overrides,
   };
 }

@@ -9,6 +9,8 @@ const { body: firstLoad } = await api.post('/starter-recipes');
 
 const saveRecipe = (overrides, id = randomUUID()) =>
   api.put(`/recipes/${id}`).send(createRecipeInput(overrides));
+const getCatalogIngredient = async (name) =>
+  (await api.get('/ingredients')).body.find((ingredient) => ingredient.name === name);
 const listRecipes = async (query) => (await api.get('/recipes').query(query)).body;
 
 describe('loadStarterRecipes', () => {
@@ -31,12 +33,47 @@ describe('loadStarterRecipes', () => {
 });
 
 describe('saveRecipe', () => {
-  test('computes macros from the ingredients when none are typed', async () => {
-    const eggs = (await api.get('/ingredients')).body.find(({ name }) => name === 'eggs');
+  test('computes macros from the ingredients', async () => {
+    const eggs = await getCatalogIngredient('eggs');
 
     const { body } = await saveRecipe({ typedMacros: null, ingredients: [{ ...eggs, quantity: 2 }] });
 
-    expect(body).toMatchObject({ proteinG: 12.6, carbsG: 0.7, fatG: 9.5, hasTypedMacros: false });
+    expect(body).toMatchObject({ proteinG: 12.6, carbsG: 0.7, fatG: 9.5 });
+  });
+
+  test('follows the ingredients when one has no nutrition data', async () => {
+    const chicken = await getCatalogIngredient('chicken breast');
+    const createIngredients = (quantity) => [{ ...chicken, quantity }, createIngredient('salt', 1, 'tsp')];
+    const { body: recipe } = await saveRecipe({ typedMacros: null, ingredients: createIngredients(150) });
+
+    const { body } = await saveRecipe(
+      { version: recipe.version, typedMacros: null, ingredients: createIngredients(50) },
+      recipe.id,
+    );
+
+    expect([recipe.proteinG, body.proteinG]).toEqual([33.8, 11.3]);
+  });
+
+  test('takes the tags that the author gave an ingredient', async () => {
+    const ingredients = [{ ...createIngredient('Butter, salted'), exclusionTags: ['dairy'] }];
+
+    expect((await saveRecipe({ ingredients })).body.exclusionTags).toEqual(['dairy', 'animal_products']);
+  });
+
+  test('drops the tags of a removed ingredient', async () => {
+    const { body: recipe } = await saveRecipe({
+      ingredients: [createIngredient('millet'), createIngredient('feta cheese')],
+    });
+
+    const { body } = await saveRecipe({ version: recipe.version }, recipe.id);
+
+    expect(body.exclusionTags).toEqual([]);
+  });
+
+  test('names what leaves the recipe out in pregnancy', async () => {
+    const { body } = await saveRecipe({ ingredients: [createIngredient('Cheese, brie')] });
+
+    expect(body.pregnancyRisks).toEqual(['Cheese, brie']);
   });
 
   test('adds the tags of known ingredients to the typed ones', async () => {
@@ -46,7 +83,10 @@ describe('saveRecipe', () => {
   });
 
   test.each([
-    ['computed macros with an unknown ingredient', { typedMacros: null }],
+    [
+      'an ingredient without an answer on its tags',
+      { ingredients: [{ ...createIngredient('Butter, salted'), exclusionTags: undefined }] },
+    ],
     ['a serving without calories', { typedMacros: { proteinG: 0, carbsG: 0, fatG: 0 } }],
     ['a serving with 900 g of carbs', { typedMacros: { proteinG: 0, carbsG: 900, fatG: 0 } }],
     ['a recipe without a slot', { slots: [] }],
@@ -72,6 +112,18 @@ describe('saveRecipe', () => {
 
   test("refuses another recipe's title in any case", async () => {
     expect((await saveRecipe({ title: 'SEITAN FAJITAS' })).body.code).toBe('recipe_title_taken');
+  });
+});
+
+describe('suggestIngredientTags', () => {
+  test.each([
+    [{ name: 'Butter, salted', ndbNumber: '01001' }, ['dairy', 'animal_products']],
+    [{ name: 'Nuts, pecans', ndbNumber: '12142' }, ['tree_nut']],
+    [{ name: 'spread', ndbNumber: '01001' }, ['dairy', 'animal_products']],
+    [{ name: 'Seitan' }, ['gluten', 'soy']],
+    [{ name: 'salt' }, []],
+  ])('answers %o with %j', async (query, expectedTags) => {
+    expect((await api.get('/ingredient-tags').query(query)).body).toEqual(expectedTags);
   });
 });
 

@@ -7,6 +7,7 @@ export const foods = pgTable(
   {
     ndbNumber: text().primaryKey(),
     description: text().notNull(),
+    foodGroup: text().notNull(),
     ...macroColumns(),
     hasAlcohol: boolean().notNull(),
     portionDescription: text(),

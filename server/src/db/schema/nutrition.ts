@@ -33,9 +33,10 @@ export const recipes = pgTable(
     prepMinutes: integer(),
     ingredients: jsonb().$type<RecipeIngredient[]>().notNull(),
     steps: text().array().notNull(),
+    /** The tags of the ingredients, and any that the author added for the whole recipe. */
     exclusionTags: exclusionTagEnum().array().notNull(),
     ...macroColumns(),
-    hasTypedMacros: boolean().notNull().default(false),
+    isUnsafeInPregnancy: boolean().notNull().default(false),
     isArchived: boolean().notNull().default(false),
     /** The title in the starter library, so that loading it again skips a renamed recipe. */
     starterTitle: text().unique(),

@@ -1,17 +1,23 @@
 import { z } from 'zod';
 import { createPageSchema, createTextSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import { mealSlotSchema } from '../../schemas/nutrition.js';
+import { dislikesSchema } from '../../schemas/onboarding.js';
 import {
   catalogIngredientSchema,
+  dislikeMatchSchema,
+  exclusionTagsSchema,
+  ingredientNameSchema,
   recipeInputSchema,
   recipeSchema,
   recipeTitleSchema,
 } from '../../schemas/recipes.js';
 import { ACCESS } from '../../services/access.js';
+import { matchDislikes } from '../../services/nutrition/dislikeMatches.js';
 import {
   listCatalogIngredients,
   saveRecipe,
   setRecipeArchived,
+  suggestIngredientTags,
 } from '../../services/nutrition/recipeEditing.js';
 import {
   getRecipe,
@@ -91,5 +97,25 @@ export const recipeRoutes = [
     access: ACCESS.staff,
     response: z.array(catalogIngredientSchema),
     handle: () => listCatalogIngredients(),
+  }),
+  defineRoute({
+    operationId: 'suggestIngredientTags',
+    summary: "Suggest an ingredient's exclusion tags from its name and USDA food group",
+    method: 'get',
+    path: '/ingredient-tags',
+    access: ACCESS.staff,
+    query: z.object({ name: ingredientNameSchema, ndbNumber: createTextSchema(1, 5).optional() }),
+    response: exclusionTagsSchema,
+    handle: ({ context, query }) => suggestIngredientTags(context, query),
+  }),
+  defineRoute({
+    operationId: 'matchDislikes',
+    summary: 'List what each dislike rules out in the recipe library; stores nothing',
+    method: 'post',
+    path: '/dislike-matches',
+    access: ACCESS.history,
+    body: z.object({ entries: dislikesSchema }),
+    response: z.array(dislikeMatchSchema),
+    handle: ({ context, body }) => matchDislikes(context, body.entries),
   }),
 ];

@@ -4,11 +4,16 @@ import { type Context, runInTransaction } from '../../context.js';
 import { isUniqueViolation } from '../../db/errors.js';
 import { getIngredientTable } from '../../db/nutritionData.js';
 import { getFirstRow } from '../../db/queries.js';
+import { foods } from '../../db/schema/foods.js';
 import { recipes } from '../../db/schema/nutrition.js';
-import { MEAL_SLOTS } from '../../domain/enums.js';
-import { expandExclusionTags } from '../../domain/exclusions.js';
+import { type ExclusionTag, MEAL_SLOTS } from '../../domain/enums.js';
+import { expandExclusionTags, suggestExclusionTags } from '../../domain/exclusionTags.js';
 import { calculateKcal, type Macros } from '../../domain/macros.js';
-import { calculateRecipeMacros, normalizeIngredientName } from '../../domain/recipeIngredients.js';
+import {
+  calculateRecipeMacros,
+  MAX_SERVING_MACRO_GRAMS,
+  normalizeIngredientName,
+} from '../../domain/recipeIngredients.js';
 import { Problem } from '../../problems/index.js';
 import type { recipeInputSchema } from '../../schemas/recipes.js';
 import { enqueueJob } from '../jobQueue.js';
@@ -17,23 +22,6 @@ import { refreshRecipeMealsJob } from './mealRefresh.js';
 import { getRecipe, pickEditableFields, type Recipe } from './recipeLibrary.js';
 
 type RecipeInput = z.output<typeof recipeInputSchema>;
-
-/** Keeps the largest portion, 4 servings, within the macro limits of a food log. */
-const MAX_SERVING_MACRO_GRAMS = 250;
-
-function computeMacros({ ingredients }: RecipeInput): Macros {
-  return calculateRecipeMacros(
-    ingredients.map(({ name, quantity, macrosPerUnit }) => {
-      if (!macrosPerUnit) {
-        throw new Problem(
-          'invalid_request',
-          `ingredient "${name}" needs macrosPerUnit when typedMacros is null`,
-        );
-      }
-      return { quantity, macrosPerUnit };
-    }),
-  );
-}
 
 function assertPlausibleMacros(macros: Macros): void {
   const largestGrams = Math.max(macros.proteinG, macros.carbsG, macros.fatG);
@@ -49,21 +37,38 @@ export async function listCatalogIngredients() {
   return [...(await getIngredientTable()).values()];
 }
 
-/** Creates or replaces a recipe. Ingredients from the ingredient table add their own exclusion tags. */
+/** The tags that the editor preselects for `name`. `ndbNumber` adds the tags of that USDA food. */
+export async function suggestIngredientTags(
+  { db }: Context,
+  { name, ndbNumber }: { name: string; ndbNumber?: string },
+): Promise<ExclusionTag[]> {
+  const catalogIngredient = (await getIngredientTable()).get(normalizeIngredientName(name));
+  const [food] = ndbNumber ? await db.select().from(foods).where(eq(foods.ndbNumber, ndbNumber)) : [];
+  return expandExclusionTags([
+    ...(catalogIngredient?.exclusionTags ?? suggestExclusionTags(name, food?.foodGroup)),
+    ...(food ? suggestExclusionTags(food.description, food.foodGroup) : []),
+  ]);
+}
+
+/** Creates or replaces a recipe. An ingredient from the ingredient table keeps at least the table's tags. */
 export async function saveRecipe(context: Context, recipeId: string, input: RecipeInput): Promise<Recipe> {
-  const macros = input.typedMacros ?? computeMacros(input);
+  const macros = calculateRecipeMacros(input.ingredients);
   assertPlausibleMacros(macros);
   const ingredientTable = await getIngredientTable();
-  const ingredientTags = input.ingredients.flatMap(
-    ({ name }) => ingredientTable.get(normalizeIngredientName(name))?.exclusionTags ?? [],
-  );
-  const { version, typedMacros, ...fields } = input;
+  const ingredients = input.ingredients.map((ingredient) => {
+    const catalogTags = ingredientTable.get(normalizeIngredientName(ingredient.name))?.exclusionTags ?? [];
+    return {
+      ...ingredient,
+      exclusionTags: expandExclusionTags([...ingredient.exclusionTags, ...catalogTags]),
+    };
+  });
+  const { version, ...fields } = input;
   const values = {
     ...fields,
     ...macros,
+    ingredients,
     slots: MEAL_SLOTS.filter((slot) => input.slots.includes(slot)),
-    exclusionTags: expandExclusionTags([...input.exclusionTags, ...ingredientTags]),
-    hasTypedMacros: typedMacros !== null,
+    exclusionTags: expandExclusionTags([input, ...ingredients].flatMap(({ exclusionTags }) => exclusionTags)),
   };
 
   try {

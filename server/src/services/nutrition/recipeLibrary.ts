@@ -4,6 +4,7 @@ import { readStarterRecipes } from '../../db/nutritionData.js';
 import { recipes } from '../../db/schema/nutrition.js';
 import type { MealSlot } from '../../domain/enums.js';
 import type { Portion } from '../../domain/portions.js';
+import { listPregnancyRisks } from '../../domain/pregnancyFoods.js';
 import { Problem } from '../../problems/index.js';
 import { calculateVersion } from '../versions.js';
 
@@ -23,7 +24,11 @@ export function pickEditableFields({ id, isArchived, starterTitle, ...editableFi
 }
 
 export function presentRecipe(recipe: Recipe) {
-  return { ...recipe, version: calculateVersion(pickEditableFields(recipe)) };
+  return {
+    ...recipe,
+    pregnancyRisks: listPregnancyRisks(recipe),
+    version: calculateVersion(pickEditableFields(recipe)),
+  };
 }
 
 export async function getRecipe({ db }: Context, recipeId: string): Promise<Recipe> {
