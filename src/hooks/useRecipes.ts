@@ -1,6 +1,11 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getRecipe, type ListRecipesData } from '../api/generated';
+import {
+  getRecipe,
+  matchDislikes,
+  type ListRecipesData,
+  type SuggestIngredientTagsData,
+} from '../api/generated';
 import {
   getRecipeOptions,
   listCatalogIngredientsOptions,
@@ -8,6 +13,7 @@ import {
   loadStarterRecipesMutation,
   saveRecipeMutation,
   setRecipeArchivedMutation,
+  suggestIngredientTagsOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
@@ -27,6 +33,24 @@ export async function fetchRecipe(recipeId: string) {
 
 export function useCatalogIngredients() {
   return useQuery({ ...listCatalogIngredientsOptions(), staleTime: Infinity });
+}
+
+export function useIngredientTagSuggestion(query: SuggestIngredientTagsData['query'], isEnabled: boolean) {
+  return useQuery({
+    ...suggestIngredientTagsOptions({ query }),
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** The operation is a POST, which keeps `entries` out of URLs and logs, so it has no generated query. */
+export function useDislikeMatches(entries: string[]) {
+  return useQuery({
+    queryKey: [{ _id: 'matchDislikes', body: { entries } }],
+    queryFn: async ({ signal }) =>
+      (await matchDislikes({ body: { entries }, signal, throwOnError: true })).data,
+    placeholderData: keepPreviousData,
+  });
 }
 
 function useRecipeInvalidation() {

@@ -1,4 +1,4 @@
-import { formatGroceryAmount, formatRecipeAmount } from './ingredientAmounts';
+import { formatGroceryAmount, formatPortionAmount, formatRecipeAmount } from './ingredientAmounts';
 
 describe('formatGroceryAmount', () => {
   test.each([
@@ -17,6 +17,19 @@ describe('formatGroceryAmount', () => {
     [250, 'ml', 'imperial', '9 fl oz'],
   ])('shows %d %s in %s units as "%s"', (quantity, unit, units, expectedText) => {
     expect(formatGroceryAmount({ quantity, unit }, units)).toBe(expectedText);
+  });
+});
+
+describe('formatPortionAmount', () => {
+  test.each([
+    [2, 'piece', 'eggs', 1.25, '2'],
+    [1, 'piece', 'Egg, whole, hard-boiled', 2.75, '3'],
+    [1, 'piece', 'eggs', 0.5, '1'],
+    [0.5, 'piece', 'eggplant', 1.5, '¾'],
+    [1, 'slice', 'bread', 2.25, '2 slices'],
+    [90, 'ml', 'egg whites', 1.25, '113 ml'],
+  ])('shows %d %s of %s for %d servings as "%s"', (quantity, unit, name, servings, expectedText) => {
+    expect(formatPortionAmount({ name, quantity, unit }, servings, 'metric')).toBe(expectedText);
   });
 });
 

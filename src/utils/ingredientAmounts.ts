@@ -47,6 +47,24 @@ export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem
   return formatKitchenMeasure({ quantity, unit });
 }
 
+const EGG_PATTERN = /\b(eggs?|yolks?)\b/i;
+
+/** An ingredient's amount for `servings`. Eggs round to whole ones, and slices and cloves to halves. */
+export function formatPortionAmount(
+  { name, quantity, unit }: Amount & { name: string },
+  servings: number,
+  units: UnitSystem,
+): string {
+  const scaledQuantity = quantity * servings;
+  const isEgg = unit === 'piece' && EGG_PATTERN.test(name);
+  if (!isEgg && unit !== 'slice' && unit !== 'clove')
+    return formatRecipeAmount({ quantity: scaledQuantity, unit }, units);
+  const step = isEgg ? 1 : 0.5;
+  // A tie rounds down, since the grocery list buys for the unrounded amount.
+  const stepCount = Math.max(1, Math.ceil(roundNumber(scaledQuantity / step - 0.5, 3)));
+  return formatKitchenMeasure({ quantity: stepCount * step, unit });
+}
+
 function formatMetricPurchase(quantity: number, unit: string, thousandUnit: string): string {
   const step = quantity <= 50 ? 5 : quantity <= 250 ? 10 : quantity <= 1000 ? 50 : 100;
   const roundedQuantity = roundUp(quantity, step);

@@ -208,6 +208,28 @@ describe('EditIntakeScreen', () => {
     expect(requests[0].body).toEqual({ ...INTAKE, goal: 'maintain' });
   });
 
+  it('says what each dislike rules out, or that it matched nothing', async () => {
+    mockApi('get', INTAKE_PATH, { ...INTAKE, dislikedIngredients: ['prawns and xyzzy'] });
+    const foods = [
+      { name: 'prawns', isRecognized: true, ingredientNames: ['peeled shrimp'], recipeCount: 3 },
+      { name: 'xyzzy', isRecognized: false, ingredientNames: [], recipeCount: 0 },
+    ];
+    mockApi('post', '/dislike-matches', [{ entry: 'prawns and xyzzy', foods }]);
+
+    await renderWithProviders(<EditIntakeScreen />);
+
+    expect(await screen.findByText('Leaves out 3 recipes with peeled shrimp.')).toBeOnTheScreen();
+    expect(screen.getByText(/^Matches nothing/)).toBeOnTheScreen();
+  });
+
+  it('lists the foods that a pregnancy leaves out', async () => {
+    mockApi('get', INTAKE_PATH, { ...INTAKE, isPregnantOrBreastfeeding: true });
+
+    await renderWithProviders(<EditIntakeScreen />);
+
+    expect(await screen.findByText(/Smoked, raw and high-mercury fish/)).toBeOnTheScreen();
+  });
+
   it('merges the exclusions and dislikes that another device added', async () => {
     const intake = { ...INTAKE, submittedAt: '2027-01-01T12:00:00Z', version: 'version-1' };
     mockApi('get', INTAKE_PATH, intake);

@@ -48,7 +48,7 @@ export function splitDislikes(text: string): string[] {
   return [...new Set(entries.filter(Boolean))];
 }
 
-const dislikedIngredientsSchema = z
+export const dislikedIngredientsSchema = z
   .string()
   .transform(splitDislikes)
   .refine(

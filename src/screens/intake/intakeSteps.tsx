@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
+  Card,
   FormChipsField,
   FormChoiceField,
   FormNumberField,
@@ -11,9 +12,19 @@ import {
   Row,
   RowGroup,
 } from '../../components';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
-import { MAX_INJURIES_LENGTH, type IntakeForm, type IntakeValues } from './intakeForm';
+import { DislikeMatches } from './DislikeMatches';
+import {
+  dislikedIngredientsSchema,
+  MAX_INJURIES_LENGTH,
+  type IntakeForm,
+  type IntakeValues,
+} from './intakeForm';
 import { ACTIVITY_OPTIONS, EXCLUSION_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS } from './intakeOptions';
+import { PregnancyFoodsNote } from './PregnancyFoodsNote';
+
+const TYPING_PAUSE_MS = 500;
 
 interface StepFieldsProps {
   control: IntakeForm['control'];
@@ -67,6 +78,7 @@ function BodyFields({ control }: StepFieldsProps) {
 }
 
 function HealthFields({ control }: StepFieldsProps) {
+  const isPregnant = useWatch({ control, name: 'isPregnantOrBreastfeeding' });
   return (
     <>
       <FormTextField
@@ -85,11 +97,14 @@ function HealthFields({ control }: StepFieldsProps) {
           subtitle="Optional. We won't suggest a calorie deficit."
         />
       </RowGroup>
+      {isPregnant && <PregnancyFoodsNote />}
     </>
   );
 }
 
 function FoodFields({ control }: StepFieldsProps) {
+  const dislikesText = useDebouncedValue(useWatch({ control, name: 'dislikedIngredients' }), TYPING_PAUSE_MS);
+  const dislikes = dislikedIngredientsSchema.safeParse(dislikesText).data ?? [];
   return (
     <>
       <FormChipsField
@@ -103,9 +118,14 @@ function FoodFields({ control }: StepFieldsProps) {
         control={control}
         name="dislikedIngredients"
         label="Ingredients I dislike (optional)"
-        placeholder="Mushrooms, olives"
-        hint="Put commas between them."
+        placeholder="Mushrooms, seafood, spicy food"
+        hint="Single foods or whole groups, with commas between."
       />
+      {dislikes.length > 0 && (
+        <Card>
+          <DislikeMatches entries={dislikes} />
+        </Card>
+      )}
     </>
   );
 }

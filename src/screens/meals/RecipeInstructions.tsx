@@ -4,7 +4,7 @@ import type { PlannedRecipe } from '../../api/generated';
 import { AppText, Card, CardHeader, Row, RowGroup, TextDisc } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
-import { formatIngredientName, formatRecipeAmount } from '../../utils/ingredientAmounts';
+import { formatIngredientName, formatPortionAmount } from '../../utils/ingredientAmounts';
 
 /** The ingredients scaled to `servings`, then the steps. */
 export function RecipeInstructions({ recipe, servings }: { recipe: PlannedRecipe; servings: number }) {
@@ -14,12 +14,10 @@ export function RecipeInstructions({ recipe, servings }: { recipe: PlannedRecipe
       <Card style={styles.ingredients}>
         <CardHeader title="Ingredients" subtitle="For your portion, weighed before cooking" />
         <RowGroup variant="plain">
-          {recipe.ingredients.map(({ name, quantity, unit }, index) => (
+          {recipe.ingredients.map((ingredient, index) => (
             <Row key={index} accessible style={styles.ingredient}>
-              <AppText style={styles.text}>{formatIngredientName(name)}</AppText>
-              <AppText variant="bodyStrong">
-                {formatRecipeAmount({ quantity: quantity * servings, unit }, units)}
-              </AppText>
+              <AppText style={styles.text}>{formatIngredientName(ingredient.name)}</AppText>
+              <AppText variant="bodyStrong">{formatPortionAmount(ingredient, servings, units)}</AppText>
             </Row>
           ))}
         </RowGroup>

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
 import type { Intake, MemberOverview } from '../../api/generated';
-import { AppText, Card, CardHeader, Chip, EmptyState, Row, RowGroup } from '../../components';
+import { AppText, Card, CardHeader, Chip, EmptyState, Row, RowGroup, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
 import { formatHeight, formatWeight } from '../../utils/units';
+import { DislikeMatches } from '../intake/DislikeMatches';
 import {
   describeIntakeFields,
   EXCLUSION_OPTIONS,
@@ -53,6 +54,14 @@ export function IntakeCard({ member: { intake, email, coach } }: { member: Membe
             </AppText>
           </Row>
         ))}
+        {intake.dislikedIngredients.length > 0 && (
+          <Stack style={styles.row}>
+            <AppText variant="caption" tone="muted">
+              What her dislikes leave out
+            </AppText>
+            <DislikeMatches entries={intake.dislikedIngredients} />
+          </Stack>
+        )}
       </RowGroup>
     </Card>
   );

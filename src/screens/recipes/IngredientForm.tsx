@@ -1,19 +1,25 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
-import type { CatalogIngredient, IngredientUnit, RecipeIngredient } from '../../api/generated';
-import { zAisle, zIngredientUnit, zRecipeInput } from '../../api/generated/zod.gen';
-import { Button, FormChipsField, FormNumberField, FormTextField, type Option } from '../../components';
-import { createNumberSchema, formatNumberInput } from '../../utils/numbers';
+import type { IngredientUnit, RecipeIngredient } from '../../api/generated';
+import {
+  Button,
+  FormChipsField,
+  FormNumberField,
+  FormTextField,
+  LabeledField,
+  SwitchRow,
+  type Option,
+} from '../../components';
+import { formatKcal, formatMacros, scaleMacros } from '../../utils/macros';
+import { formatNumberInput } from '../../utils/numbers';
+import { formatMacroTexts, MacroFields } from '../foodLog/MacroFields';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
 import { getOptionLabel } from '../intake/intakeOptions';
-import { CONTAINS_OPTIONS } from './recipeForm';
-
-/** An ingredient of the recipe, or a search result that has no quantity yet. */
-export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> &
-  Partial<Pick<RecipeIngredient, 'quantity'> & Pick<CatalogIngredient, 'exclusionTags'>>;
+import { createIngredientSchema, quantitySchema, type IngredientChoice } from './ingredientSchema';
+import { IngredientTagsField } from './IngredientTagsField';
+import { useIngredientTags } from './useIngredientTags';
 
 const UNIT_OPTIONS: Option<IngredientUnit>[] = [
   { value: 'g', label: 'g' },
@@ -26,37 +32,45 @@ const UNIT_OPTIONS: Option<IngredientUnit>[] = [
   { value: 'cup', label: 'cups' },
 ];
 
-const ingredientSchema = z.object({
-  name: z.string().trim().min(1, 'Name the ingredient.'),
-  quantity: createNumberSchema({ min: 0.01, max: 5000 }),
-  unit: zIngredientUnit,
-  aisle: zAisle,
-  exclusionTags: zRecipeInput.shape.exclusionTags,
-});
-
 export function IngredientForm({
   choice,
   onSubmit,
   onDirtyChange,
 }: {
   choice: IngredientChoice;
-  onSubmit: (ingredient: RecipeIngredient, exclusionTags: CatalogIngredient['exclusionTags']) => void;
+  onSubmit: (ingredient: RecipeIngredient) => void;
   onDirtyChange: (isDirty: boolean) => void;
 }) {
-  const { name, aisle, macrosPerUnit } = choice;
-  const isUntagged = choice.quantity === undefined && choice.exclusionTags === undefined;
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(ingredientSchema),
+  const { macrosPerUnit } = choice;
+  const { control, handleSubmit, formState, getValues, reset } = useForm({
+    resolver: zodResolver(createIngredientSchema(macrosPerUnit)),
     defaultValues: {
-      name,
-      aisle,
+      name: choice.name,
+      aisle: choice.aisle,
       unit: choice.unit,
       quantity: formatNumberInput(choice.quantity, 2),
-      exclusionTags: choice.exclusionTags ?? [],
+      hasOwnMacros: !macrosPerUnit,
+      ...formatMacroTexts(null),
     },
   });
-  const unit = useWatch({ control, name: 'unit' });
-  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
+  const [name, quantity, unit, hasOwnMacros] = useWatch({
+    control,
+    name: ['name', 'quantity', 'unit', 'hasOwnMacros'],
+  });
+  const { tags, setTags, hasSuggestion, isEdited, isChecking } = useIngredientTags(choice, name);
+  const isDirty = formState.isDirty || isEdited;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+  const knownMacros =
+    macrosPerUnit && scaleMacros(macrosPerUnit, quantitySchema.safeParse(quantity).data ?? 0);
+
+  /** Restores `choice.unit`, since `macrosPerUnit` holds for that unit only. */
+  function switchMacroSource(isOwn: boolean) {
+    const macroTexts = formatMacroTexts(isOwn ? knownMacros : null);
+    reset(
+      { ...getValues(), ...macroTexts, hasOwnMacros: isOwn, unit: choice.unit },
+      { keepDefaultValues: true },
+    );
+  }
 
   return (
     <>
@@ -67,23 +81,38 @@ export function IngredientForm({
         label="Amount for one serving"
         suffix={getOptionLabel(UNIT_OPTIONS, unit)}
       />
-      {/* `macrosPerUnit` holds for one unit only. */}
-      {!macrosPerUnit && <FormChipsField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />}
-      <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
-      {isUntagged && (
-        <FormChipsField
-          control={control}
-          name="exclusionTags"
-          label="Does it contain any of these?"
-          options={CONTAINS_OPTIONS}
-          isMultiple
+      {knownMacros && (
+        <SwitchRow
+          title="Use my own macros"
+          subtitle={
+            hasOwnMacros ? undefined : `Now ${formatKcal(knownMacros)} · ${formatMacros(knownMacros)}`
+          }
+          value={hasOwnMacros}
+          onChange={switchMacroSource}
         />
       )}
+      {hasOwnMacros && (
+        <>
+          <FormChipsField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />
+          <LabeledField
+            label="Macros in this amount. Blank counts as none."
+            error={formState.errors.hasOwnMacros?.message}
+          >
+            <MacroFields control={control} />
+          </LabeledField>
+        </>
+      )}
+      <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
+      <IngredientTagsField
+        tags={tags}
+        onChange={setTags}
+        hasSuggestion={hasSuggestion}
+        error={formState.isSubmitted && !tags ? 'Choose what it contains, or None of these.' : undefined}
+      />
       <Button
         label="Done"
-        onPress={handleSubmit(({ exclusionTags, ...fields }) =>
-          onSubmit({ ...fields, macrosPerUnit }, exclusionTags),
-        )}
+        isLoading={isChecking}
+        onPress={handleSubmit((ingredient) => tags && onSubmit({ ...ingredient, exclusionTags: tags }))}
       />
     </>
   );

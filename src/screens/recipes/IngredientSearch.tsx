@@ -9,12 +9,18 @@ import { scaleMacros } from '../../utils/macros';
 import { FoodSearchResults } from '../foodLog/FoodSearchResults';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
 import { getOptionLabel } from '../intake/intakeOptions';
-import type { IngredientChoice } from './IngredientForm';
+import { PER_UNIT_FRACTION_DIGITS, type IngredientChoice } from './ingredientSchema';
 
 const MAX_CATALOG_MATCH_COUNT = 6;
 
 function toChoice(food: Food): IngredientChoice {
-  return { name: food.description, unit: 'g', aisle: 'other', macrosPerUnit: scaleMacros(food, 1 / 100, 5) };
+  return {
+    name: food.description,
+    ndbNumber: food.ndbNumber,
+    unit: 'g',
+    aisle: 'other',
+    macrosPerUnit: scaleMacros(food, 1 / 100, PER_UNIT_FRACTION_DIGITS),
+  };
 }
 
 /** Searches the ingredient table first, then the USDA foods. */

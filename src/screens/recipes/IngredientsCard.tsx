@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { Recipe, RecipeIngredient } from '../../api/generated';
+import type { RecipeIngredient } from '../../api/generated';
 import {
   Button,
   Card,
@@ -14,14 +14,17 @@ import {
 } from '../../components';
 import { formatIngredientName, formatRecipeAmount } from '../../utils/ingredientAmounts';
 import { formatKcal, scaleMacros } from '../../utils/macros';
-import { IngredientForm, type IngredientChoice } from './IngredientForm';
+import { IngredientForm } from './IngredientForm';
+import type { IngredientChoice } from './ingredientSchema';
 import { IngredientSearch } from './IngredientSearch';
 import { MAX_INGREDIENT_COUNT, type RecipeForm } from './recipeForm';
+import { listTagLabels } from './recipeTags';
 
 function describeIngredient(ingredient: RecipeIngredient): string {
-  const { macrosPerUnit, quantity } = ingredient;
-  const nutrition = macrosPerUnit ? formatKcal(scaleMacros(macrosPerUnit, quantity)) : 'no nutrition data';
-  return `${formatRecipeAmount(ingredient, 'metric')} · ${nutrition}`;
+  const { macrosPerUnit, quantity, exclusionTags } = ingredient;
+  const nutrition = macrosPerUnit ? formatKcal(scaleMacros(macrosPerUnit, quantity)) : 'no macros';
+  const contents = exclusionTags ? listTagLabels(exclusionTags).join(', ') : 'Check allergens';
+  return [formatRecipeAmount(ingredient, 'metric'), nutrition, contents].filter(Boolean).join(' · ');
 }
 
 export function IngredientsCard({ form }: { form: RecipeForm }) {
@@ -39,9 +42,8 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
     setIsOpen(true);
   }
 
-  function saveIngredient(ingredient: RecipeIngredient, exclusionTags: Recipe['exclusionTags']) {
+  function saveIngredient(ingredient: RecipeIngredient) {
     field.onChange([...ingredients.slice(0, editedIndex), ingredient, ...ingredients.slice(editedIndex + 1)]);
-    form.setValue('exclusionTags', [...new Set([...form.getValues('exclusionTags'), ...exclusionTags])]);
     setIsOpen(false);
   }
 
@@ -55,6 +57,7 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
               key={index}
               title={formatIngredientName(ingredient.name)}
               subtitle={describeIngredient(ingredient)}
+              subtitleTone={ingredient.exclusionTags ? 'muted' : 'amber'}
               onPress={() => openSheet(index)}
               control={
                 <IconButton

@@ -10,8 +10,6 @@ import { getErrorMessage } from '../../api/problemMessages';
 import {
   Banner,
   Button,
-  Card,
-  CardHeader,
   ErrorBanner,
   FormChipsField,
   FormNumberField,
@@ -27,13 +25,9 @@ import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import { fetchRecipe, useRecipe, useSaveRecipe, useSetRecipeArchived } from '../../hooks/useRecipes';
 import { SLOT_OPTIONS } from '../meals/mealLabels';
 import { IngredientsCard } from './IngredientsCard';
-import {
-  CONTAINS_OPTIONS,
-  createRecipeFormValues,
-  describeRecipeFields,
-  recipeFormSchema,
-} from './recipeForm';
-import { RecipeMacrosCard, StepsCard } from './RecipeSections';
+import { mergeRecipeEdits } from './mergeRecipeEdits';
+import { createRecipeFormValues, describeRecipeFields, recipeFormSchema } from './recipeForm';
+import { ContainsCard, RecipeMacrosCard, StepsCard } from './RecipeSections';
 
 export function RecipeEditorScreen({ route }: StaticScreenProps<{ recipeId?: string } | undefined>) {
   const recipeId = route.params?.recipeId;
@@ -68,7 +62,12 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     record: recipe,
     fetchLatest: () => fetchRecipe(recipeId),
     describeFields: describeRecipeFields,
-    onRebase: (latest) => rebaseForm(form, createRecipeFormValues(latest)),
+    onRebase(latest) {
+      const merged = mergeRecipeEdits({ base: conflict.base, edited: form.getValues(), latest });
+      rebaseForm(form, createRecipeFormValues(latest));
+      form.setValue('ingredients', merged.ingredients, { shouldDirty: true });
+      form.setValue('exclusionTags', merged.exclusionTags, { shouldDirty: true });
+    },
   });
 
   function leaveEditor(message: string) {
@@ -92,6 +91,11 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     () => showToast('A few things need your attention first.', { isError: true }),
   );
 
+  function handleArchived() {
+    if (formState.isDirty) showToast('Recipe archived. Your edits are still here to save.');
+    else leaveEditor('Recipe archived');
+  }
+
   async function archiveRecipe() {
     const isConfirmed = await requestConfirmation({
       title: 'Archive this recipe?',
@@ -99,11 +103,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       confirmLabel: 'Archive',
       isDestructive: true,
     });
-    if (isConfirmed)
-      archive.mutate(
-        { path, body: { isArchived: true } },
-        { onSuccess: () => leaveEditor('Recipe archived') },
-      );
+    if (isConfirmed) archive.mutate({ path, body: { isArchived: true } }, { onSuccess: handleArchived });
   }
 
   const isArchived = (archive.data ?? recipe)?.isArchived;
@@ -140,16 +140,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       <IngredientsCard form={form} />
       <RecipeMacrosCard form={form} />
       <StepsCard form={form} />
-      <Card>
-        <CardHeader title="Contains" subtitle="Members who avoid any of these never get this recipe." />
-        <FormChipsField
-          control={control}
-          name="exclusionTags"
-          label="Allergens and animal foods"
-          options={CONTAINS_OPTIONS}
-          isMultiple
-        />
-      </Card>
+      <ContainsCard form={form} pregnancyRisks={conflict.base?.pregnancyRisks ?? []} />
       {recipe && !isArchived && (
         <Button
           label="Archive recipe"

@@ -1,47 +1,73 @@
-import { useController, useFieldArray, useWatch } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 
 import {
-  AppText,
+  Banner,
   Button,
   Card,
   CardHeader,
-  FieldMessage,
+  Chip,
+  FormChipsField,
+  FormSwitchRow,
   FormTextField,
   IconButton,
-  SwitchRow,
+  LabeledField,
+  Row,
 } from '../../components';
 import { KcalSummary } from '../foodLog/KcalSummary';
-import { MacroFields } from '../foodLog/MacroFields';
-import { computeMacros, getCurrentMacros, MAX_STEP_COUNT, type RecipeForm } from './recipeForm';
+import { computeMacros, MAX_STEP_COUNT, type RecipeForm } from './recipeForm';
+import { CONTAINS_OPTIONS, listIngredientTags, listTagLabels } from './recipeTags';
 
 export function RecipeMacrosCard({ form: { control } }: { form: RecipeForm }) {
-  const { field, fieldState } = useController({ control, name: 'hasTypedMacros' });
-  const [ingredients, proteinG, carbsG, fatG] = useWatch({
-    control,
-    name: ['ingredients', 'proteinG', 'carbsG', 'fatG'],
-  });
-  const isComputable = computeMacros(ingredients) !== null;
-
+  const ingredients = useWatch({ control, name: 'ingredients' });
   return (
     <Card>
-      <CardHeader title="Macros per serving" />
-      <KcalSummary
-        macros={getCurrentMacros({ ingredients, hasTypedMacros: field.value, proteinG, carbsG, fatG })}
-      />
-      {isComputable ? (
-        <SwitchRow
-          title="Type them myself"
-          subtitle="Otherwise they add up from the ingredients."
-          value={field.value}
-          onChange={field.onChange}
-        />
-      ) : (
-        <AppText variant="caption" tone="muted">
-          An ingredient has no nutrition data, so type the macros of the whole serving.
-        </AppText>
+      <CardHeader title="Macros per serving" subtitle="Added up from the ingredients" />
+      <KcalSummary macros={computeMacros(ingredients)} />
+    </Card>
+  );
+}
+
+/** `pregnancyRisks` describes the saved recipe. */
+export function ContainsCard({
+  form: { control },
+  pregnancyRisks,
+}: {
+  form: RecipeForm;
+  pregnancyRisks: string[];
+}) {
+  const [ingredients, additionalTags] = useWatch({ control, name: ['ingredients', 'exclusionTags'] });
+  const ingredientTags = listIngredientTags(ingredients);
+  const additionalOptions = CONTAINS_OPTIONS.filter(
+    ({ value }) => additionalTags.includes(value) || !ingredientTags.includes(value),
+  );
+  return (
+    <Card>
+      <CardHeader title="Contains" subtitle="Members who avoid any of these never get this recipe." />
+      {ingredientTags.length > 0 && (
+        <LabeledField label="From the ingredients">
+          <Row gap="xs" wrap>
+            {listTagLabels(ingredientTags).map((label) => (
+              <Chip key={label} label={label} tone="amber" />
+            ))}
+          </Row>
+        </LabeledField>
       )}
-      {(field.value || !isComputable) && <MacroFields control={control} />}
-      <FieldMessage error={fieldState.error?.message} />
+      <FormChipsField
+        control={control}
+        name="exclusionTags"
+        label="Anything else, such as a garnish"
+        options={additionalOptions}
+        isMultiple
+      />
+      {pregnancyRisks.length > 0 && (
+        <Banner tone="violet" title="Left out in pregnancy:" message={pregnancyRisks.join('; ')} />
+      )}
+      <FormSwitchRow
+        control={control}
+        name="isUnsafeInPregnancy"
+        title="Always leave out in pregnancy"
+        subtitle="Risky ingredients and raw or runny dishes are found when you save. Use this for anything else."
+      />
     </Card>
   );
 }

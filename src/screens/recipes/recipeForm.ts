@@ -7,71 +7,57 @@ import type { FieldTexts } from '../../utils/fieldChanges';
 import { formatRecipeAmount } from '../../utils/ingredientAmounts';
 import { calculateKcal, formatMacros, scaleMacros, sumMacros, type Macros } from '../../utils/macros';
 import { createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
-import { createMacroSchemas, formatMacroTexts, parseMacroTexts } from '../foodLog/MacroFields';
-import { EXCLUSION_OPTIONS } from '../intake/intakeOptions';
 import { SLOT_STYLES } from '../meals/mealLabels';
+import { listAdditionalTags, listTagLabels } from './recipeTags';
 
-const MAX_SERVING_MACRO_GRAMS = 250;
+export const MAX_SERVING_MACRO_GRAMS = 250;
 export const MAX_INGREDIENT_COUNT = 40;
 export const MAX_STEP_COUNT = 20;
 
-export const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) =>
-  option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option,
-);
-
-const MACRO_SCHEMAS = createMacroSchemas(MAX_SERVING_MACRO_GRAMS);
-
-const fieldsSchema = z.object({
-  title: z.string().trim().min(1, 'Give the recipe a title.'),
-  slots: z.array(zRecipeInput.shape.slots.element).min(1, 'Choose at least one meal.'),
-  prepMinutes: createOptionalNumberSchema({ min: 1, max: 600, isInteger: true, unit: 'minutes' }),
-  ingredients: z.array(z.custom<RecipeIngredient>()).min(1, 'Add at least one ingredient.'),
-  steps: z.array(z.object({ text: z.string().trim() })),
-  exclusionTags: zRecipeInput.shape.exclusionTags,
-  hasTypedMacros: z.boolean(),
-  ...MACRO_SCHEMAS,
-});
-
-export type RecipeFormValues = z.input<typeof fieldsSchema>;
-
-/** The macros of one serving, or null when an ingredient has none. */
-export function computeMacros(ingredients: RecipeIngredient[]): Macros | null {
-  const amounts = ingredients.flatMap(({ quantity, macrosPerUnit }) =>
-    macrosPerUnit ? [scaleMacros(macrosPerUnit, quantity)] : [],
-  );
-  return amounts.length === ingredients.length ? sumMacros(amounts) : null;
-}
-
-/** The macros that the form would save as it stands. */
-export function getCurrentMacros(
-  values: Pick<RecipeFormValues, 'ingredients' | 'hasTypedMacros' | keyof Macros>,
-): Macros {
-  return (
-    (!values.hasTypedMacros && computeMacros(values.ingredients)) || parseMacroTexts(values, MACRO_SCHEMAS)
+/** The macros of one serving. An ingredient without nutrition data counts as none. */
+export function computeMacros(ingredients: RecipeIngredient[]): Macros {
+  return sumMacros(
+    ingredients.flatMap(({ quantity, macrosPerUnit }) =>
+      macrosPerUnit ? scaleMacros(macrosPerUnit, quantity) : [],
+    ),
   );
 }
 
-function findMacroProblem(macros: Macros): string | null {
-  if (calculateKcal(macros) < 1) return 'A serving needs some protein, carbs or fat.';
+function findIngredientsProblem(ingredients: RecipeIngredient[]): string | null {
+  if (ingredients.length === 0) return 'Add at least one ingredient.';
+  const unanswered = ingredients.find(({ exclusionTags }) => !exclusionTags);
+  if (unanswered) return `Tap “${unanswered.name}” and say what it contains.`;
+  const macros = computeMacros(ingredients);
+  if (calculateKcal(macros) < 1)
+    return 'A serving needs some protein, carbs or fat. Tap an ingredient to add its macros.';
   if (Math.max(macros.proteinG, macros.carbsG, macros.fatG) > MAX_SERVING_MACRO_GRAMS) {
     return 'That is more than one serving. Enter the amounts for one person.';
   }
   return null;
 }
 
-export const recipeFormSchema = fieldsSchema.transform(
-  ({ hasTypedMacros, proteinG, carbsG, fatG, steps, ...fields }, context): RecipeInput => {
-    const typedMacros = { proteinG, carbsG, fatG };
-    const computedMacros = hasTypedMacros ? null : computeMacros(fields.ingredients);
-    const message = findMacroProblem(computedMacros ?? typedMacros);
-    if (message) context.addIssue({ code: 'custom', path: ['hasTypedMacros'], message });
-    return {
-      ...fields,
-      steps: steps.map(({ text }) => text).filter(Boolean),
-      typedMacros: computedMacros ? null : typedMacros,
-    };
-  },
-);
+const ingredientsSchema = z.array(z.custom<RecipeIngredient>()).transform((ingredients, context) => {
+  const message = findIngredientsProblem(ingredients);
+  if (message) context.addIssue({ code: 'custom', message });
+  return ingredients as RecipeInput['ingredients'];
+});
+
+export const recipeFormSchema = z
+  .object({
+    title: z.string().trim().min(1, 'Give the recipe a title.'),
+    slots: z.array(zRecipeInput.shape.slots.element).min(1, 'Choose at least one meal.'),
+    prepMinutes: createOptionalNumberSchema({ min: 1, max: 600, isInteger: true, unit: 'minutes' }),
+    ingredients: ingredientsSchema,
+    steps: z.array(z.object({ text: z.string().trim() })),
+    exclusionTags: zRecipeInput.shape.exclusionTags,
+    isUnsafeInPregnancy: z.boolean(),
+  })
+  .transform(({ steps, ...fields }): RecipeInput => ({
+    ...fields,
+    steps: steps.map(({ text }) => text).filter(Boolean),
+  }));
+
+type RecipeFormValues = z.input<typeof recipeFormSchema>;
 
 export function createRecipeFormValues(recipe?: Recipe): RecipeFormValues {
   return {
@@ -80,17 +66,15 @@ export function createRecipeFormValues(recipe?: Recipe): RecipeFormValues {
     prepMinutes: formatNumberInput(recipe?.prepMinutes),
     ingredients: recipe?.ingredients ?? [],
     steps: (recipe?.steps ?? ['']).map((text) => ({ text })),
-    exclusionTags: recipe?.exclusionTags ?? [],
-    hasTypedMacros: recipe?.hasTypedMacros ?? false,
-    ...formatMacroTexts(recipe),
+    exclusionTags: recipe ? listAdditionalTags(recipe.exclusionTags, recipe.ingredients) : [],
+    isUnsafeInPregnancy: recipe?.isUnsafeInPregnancy ?? false,
   };
 }
 
 export function describeRecipeFields(recipe: Recipe): FieldTexts {
   return {
-    Contains: CONTAINS_OPTIONS.filter(({ value }) => recipe.exclusionTags.includes(value))
-      .map(({ label }) => label)
-      .join(', '),
+    Contains: listTagLabels(recipe.exclusionTags).join(', '),
+    'Left out in pregnancy': recipe.isUnsafeInPregnancy ? 'Yes' : 'No',
     Title: recipe.title,
     'Good for': recipe.slots.map((slot) => SLOT_STYLES[slot].label).join(', '),
     'Time to make': recipe.prepMinutes ? `${recipe.prepMinutes} min` : '',

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import type { RecipeIngredient } from '../../api/generated';
+import { zAisle, zIngredientUnit } from '../../api/generated/zod.gen';
+import { calculateKcal, scaleMacros, type Macros } from '../../utils/macros';
+import { createNumberSchema, formatNumber } from '../../utils/numbers';
+import { createMacroSchemas } from '../foodLog/MacroFields';
+import { MAX_SERVING_MACRO_GRAMS } from './recipeForm';
+
+/** An ingredient of the recipe, or a search result that has no quantity yet. */
+export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> & { quantity?: number; ndbNumber?: string };
+
+export const PER_UNIT_FRACTION_DIGITS = 6;
+
+export const quantitySchema = createNumberSchema({ min: 0.01, max: 5000 });
+
+/** With `hasOwnMacros`, the three macro fields describe the whole quantity and replace `macrosPerUnit`. */
+export function createIngredientSchema(macrosPerUnit: Macros | null) {
+  return z
+    .object({
+      name: z.string().trim().min(1, 'Name the ingredient.'),
+      quantity: quantitySchema,
+      unit: zIngredientUnit,
+      aisle: zAisle,
+      hasOwnMacros: z.boolean(),
+      ...createMacroSchemas(MAX_SERVING_MACRO_GRAMS),
+    })
+    .transform(({ hasOwnMacros, proteinG, carbsG, fatG, ...fields }, context): RecipeIngredient => {
+      if (!hasOwnMacros) return { ...fields, macrosPerUnit };
+      const macros = { proteinG, carbsG, fatG };
+      const totalGrams = proteinG + carbsG + fatG;
+      if (fields.unit === 'g' && totalGrams > fields.quantity) {
+        const message = `${formatNumber(totalGrams, 1)} g of macros can't fit in ${formatNumber(fields.quantity, 1)} g.`;
+        context.addIssue({ code: 'custom', path: ['hasOwnMacros'], message });
+      }
+      const ownMacrosPerUnit = scaleMacros(macros, 1 / fields.quantity, PER_UNIT_FRACTION_DIGITS);
+      return { ...fields, macrosPerUnit: calculateKcal(macros) > 0 ? ownMacrosPerUnit : null };
+    });
+}
