@@ -44,7 +44,6 @@ export function MacroFields<Values extends FieldValues & MacroTexts, Output>({
           control={control}
           name={name as FieldPath<Values>}
           label={label}
-          placeholder="0"
           suffix="g"
           onChangeText={onChangeText}
           style={styles.field}
