@@ -56,6 +56,6 @@ test('replaces its controls with a message while offline', async () => {
 
   act(() => useConnectivityStore.setState({ hasNetwork: false }));
 
-  expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+  expect(screen.getByText('Video needs a connection')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
 });

@@ -23,9 +23,9 @@ export function VideoPlayer({ media: reference, ...frameProps }: VideoPlayerProp
       return (
         <Stack gap="xs" align="center">
           <Icon name="cloud-offline" size={28} tone="amber" />
-          <AppText variant="bodyStrong">{"You're offline."}</AppText>
+          <AppText variant="bodyStrong">Video needs a connection</AppText>
           <AppText variant="caption" tone="muted" align="center">
-            The video will be back when you are.
+            It will be back when you are.
           </AppText>
         </Stack>
       );
