@@ -104,6 +104,56 @@ test('a workout completed offline survives a restart and reaches her history', a
   await expect(page.getByRole('button', { name: 'Hotel workout, Today' })).toBeVisible();
 });
 
+test('a mistyped load is corrected offline, and the records follow', async ({ openApp }) => {
+  const lead = await createAccount({ role: 'lead' });
+  const member = await createAccount();
+  await scheduleToday(lead, member, await createWorkout(lead, 'Garage workout'));
+  const page = await openApp(member);
+  await page.getByRole('button', { name: 'Start Garage workout' }).click();
+  await page.getByLabel('Goblet squat set 1 load').fill('125');
+  await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
+  await page.getByRole('button', { name: 'Complete' }).click();
+  await page.getByRole('button', { name: 'Save workout' }).click();
+  await page.getByRole('button', { name: 'Back to Today' }).click();
+  await page.getByRole('tab', { name: 'Progress' }).click();
+  await page.getByRole('button', { name: 'Garage workout, Today' }).click();
+
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Edit log' }).click();
+  await page.getByLabel('Goblet squat set 1 load').fill('1,25');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await page.getByRole('button', { name: /new record/ }).click();
+  await expect(page.getByText('1.25 kg × 10')).toBeVisible();
+  await setOffline(page, false);
+
+  await expect
+    .poll(() => callApi(lead, 'GET', `/members/${member.id}/exercise-summaries`))
+    .toMatchObject([{ bestSet: { loadKg: 1.25 } }]);
+});
+
+test('a workout that spans midnight and a restart keeps the streak', async ({ openApp }) => {
+  const lead = await createAccount({ role: 'lead' });
+  const member = await createAccount();
+  await scheduleToday(lead, member, await createWorkout(lead, 'Late workout'));
+  const { today } = await callApi(lead, 'GET', `/members/${member.id}/overview`);
+  const page = await openApp(member, '/', {
+    prepare: (newPage) => newPage.clock.install({ time: new Date(`${today}T23:40`) }),
+  });
+  await page.getByRole('button', { name: 'Start Late workout' }).click();
+  await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
+
+  await page.clock.fastForward('23:00');
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('Counts for yesterday.')).toBeVisible();
+  await page.getByRole('button', { name: 'Complete' }).click();
+  await page.getByRole('button', { name: 'Save workout' }).click();
+
+  await expect
+    .poll(() => callApi(lead, 'GET', `/members/${member.id}/progress`))
+    .toMatchObject({ streak: { current: 1 } });
+});
+
 test('a coach applies a template and sees what the member moves and pauses', async ({ openApp }) => {
   const lead = await createAccount({ role: 'lead' });
   const coach = await createAccount({ role: 'coach' });

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { toLocalDate } from '../../src/utils/dates';
 import { callApi, createAccount, expect, setOffline, signInAccount, test } from './fixtures';
 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
@@ -54,11 +55,39 @@ test('workout player', async ({ openDemo, capture }) => {
   await setOffline(page, false);
   await clickButton(page, 'Complete');
   await page.getByRole('radio', { name: '7 out of 10' }).click();
-  await page.getByRole('switch').click();
+  await page.getByRole('switch').last().click();
   await capture(page, 'player-effort');
   await clickButton(page, 'Save workout');
   await expect(page.getByText('Workout complete')).toBeVisible();
   await capture(page, 'player-summary');
+  await clickButton(page, 'Edit log');
+  await page.getByLabel('Goblet squat set 2 load').fill('600');
+  await capture(page, 'log-editor');
+  await page.getByLabel('Goblet squat set 2 load').fill('1.25');
+  for (const setNumber of [3, 2, 1]) await clickButton(page, `Remove Goblet squat set ${setNumber}`);
+  await capture(page, 'log-editor-no-sets');
+  await scrollTo(page, 'Time (optional)');
+  await capture(page, 'log-editor-effort');
+});
+
+test('a workout across midnight', async ({ openDemo, capture }) => {
+  const page = await openDemo('priya', `/player/${await findContentId('upper+body')}`, {
+    prepare: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T23:40`) }),
+  });
+  await page.getByRole('checkbox').first().click();
+  await page.clock.fastForward('23:00');
+  await expect(page.getByText('Counts for yesterday.')).toBeVisible();
+  await page.getByRole('checkbox').nth(1).click();
+  await page.goto('/');
+  await expect(page.getByText("Your last session isn't saved yet.")).toBeVisible();
+  await capture(page, 'today-unsaved-session');
+  await clickButton(page, 'Continue');
+  await capture(page, 'player-yesterday');
+  await clickButton(page, 'Complete');
+  await page.getByRole('radio', { name: '7 out of 10' }).click();
+  await clickButton(page, 'Save workout');
+  await expect(page.getByText('Workout complete')).toBeVisible();
+  await capture(page, 'player-summary-yesterday');
 });
 
 test('mindfulness player', async ({ openDemo, capture }) => {

@@ -24,10 +24,13 @@ function findCachedItem(queryClient: QueryClient, memberId: string, contentId: s
     ...listCachedResponses(queryClient, 'getTodaySummary', memberId).map(({ data }) => data.day),
     ...listCachedResponses(queryClient, 'listDaySummaries', memberId).flatMap(({ data }) => data),
   ];
+  const scheduledItems = listCachedResponses(queryClient, 'getSchedule', memberId).flatMap(({ data }) =>
+    data.flatMap((day) => day.items),
+  );
   const libraryItems = queryClient
     .getQueriesData<{ pages: { items: ContentItem[] }[] }>({ queryKey: [{ _id: 'listContentItems' }] })
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
-  return [...days.flatMap((day) => day.program?.items ?? []), ...libraryItems].find(
+  return [...days.flatMap((day) => day.program?.items ?? []), ...scheduledItems, ...libraryItems].find(
     ({ id }) => id === contentId,
   );
 }

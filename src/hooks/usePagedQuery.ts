@@ -17,18 +17,18 @@ interface PagedOptions<Data, Key extends QueryKey, PageParam> {
   queryFn?: QueryFunction<Data, Key, PageParam> | SkipToken;
 }
 
-/** Runs a keyset-paginated operation. `data` holds the items of all loaded pages. */
-export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>({
-  queryKey,
-  queryFn,
-}: PagedOptions<Data, Key, PageParam>) {
+/** Runs a keyset-paginated operation. `data` holds the items of all loaded pages, or the result of `selectItems`. */
+export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>(
+  { queryKey, queryFn }: PagedOptions<Data, Key, PageParam>,
+  selectItems: (data: InfiniteData<Data>) => Data['items'] = flattenPages,
+) {
   return useInfiniteQuery<Data, Error, Data['items'], Key, PageParam>({
     queryKey,
     queryFn,
     // A generated queryFn reads an object as request overrides, and a string as the cursor.
     initialPageParam: {} as PageParam,
     getNextPageParam: (page) => page.nextCursor as PageParam,
-    select: flattenPages,
+    select: selectItems,
   });
 }
 

@@ -6,6 +6,8 @@ import {
   listWorkoutDaysOptions,
   listWorkoutHistoryInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
+import { useQueueEntries } from '../offline/durableQueue';
+import { applyPendingLogs, logOutbox } from '../offline/logOutbox';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useProgressSummary(memberId: string) {
@@ -20,6 +22,13 @@ export function useWorkoutDays(memberId: string, range: { from: string; to: stri
   return useQuery(listWorkoutDaysOptions({ path: { memberId }, query: range }));
 }
 
+/** With unsent edits and deletions applied. */
 export function useWorkoutHistory(memberId: string) {
-  return usePagedQuery(listWorkoutHistoryInfiniteOptions({ path: { memberId } }));
+  const entries = useQueueEntries(logOutbox);
+  const options = listWorkoutHistoryInfiniteOptions({ path: { memberId } });
+  return usePagedQuery(options, (data) =>
+    applyPendingLogs(options.queryKey, data, entries)
+      .pages.flatMap(({ items }) => items)
+      .filter(({ isDeleted }) => !isDeleted),
+  );
 }

@@ -4,7 +4,10 @@ import type { DaySummary, WorkoutLog } from '../api/generated';
 import { listExerciseSummariesOptions } from '../api/generated/@tanstack/react-query.gen';
 import { showToast } from '../components';
 import { createUpdatedAt } from '../utils/timestamps';
+import { useAccount } from './useAccount';
+import { useDaySummary } from './useDays';
 import { saveLog, useQueryWithPendingLogs } from './useLogs';
+import { useWorkoutHistory } from './useProgress';
 
 type NewWorkoutLog = Pick<WorkoutLog, 'date' | 'contentId'> & Partial<WorkoutLog>;
 
@@ -22,9 +25,28 @@ export function createWorkoutLog(fields: NewWorkoutLog): Promise<boolean> {
   });
 }
 
+/** Queues `log` with `changes`. Resolves to false if the phone could not store it. */
+export function updateWorkoutLog(log: WorkoutLog, changes: Partial<WorkoutLog>): Promise<boolean> {
+  const { id, date, contentId, completedAt, rpe, durationSeconds, exercises, isDeleted } = {
+    ...log,
+    ...changes,
+  };
+  return saveLog('workoutLog', {
+    id,
+    date,
+    contentId,
+    completedAt,
+    rpe,
+    durationSeconds,
+    exercises,
+    isDeleted,
+    updatedAt: createUpdatedAt(),
+  });
+}
+
 async function setLogsDeleted(logs: WorkoutLog[], isDeleted: boolean): Promise<boolean> {
   for (const log of logs) {
-    if (!(await saveLog('workoutLog', { ...log, isDeleted, updatedAt: createUpdatedAt() }))) return false;
+    if (!(await updateWorkoutLog(log, { isDeleted }))) return false;
   }
   return true;
 }
@@ -49,6 +71,16 @@ export async function setItemCompleted(
 ): Promise<void> {
   if (isCompleted) await createWorkoutLog({ date, contentId });
   else await deleteWorkoutLogs(workoutLogs.filter((log) => log.contentId === contentId));
+}
+
+/** A log of the signed-in member. Works offline when its day or its page of the history is cached. */
+export function useWorkoutLog(workoutLogId: string, date: string) {
+  const dayQuery = useDaySummary(date);
+  const historyEntries = useWorkoutHistory(useAccount().id).data ?? [];
+  const log = [...(dayQuery.data?.workoutLogs ?? []), ...historyEntries].find(
+    ({ id }) => id === workoutLogId,
+  );
+  return { log, dayQuery };
 }
 
 /** The last sets and the best set of each exercise. Works offline for the signed-in member. */

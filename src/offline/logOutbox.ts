@@ -1,4 +1,4 @@
-import type { Query, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 
 import { getOperationKey } from '../api/queryKeys';
 import { createDurableQueue, type QueueContext, type QueueEntry } from './durableQueue';
@@ -23,7 +23,10 @@ function getLogKind(name: LogKindName): LogKind<unknown> {
 function applyLog<Response>(queryKey: QueryKey, response: Response, { kind, log }: QueuedLog): Response {
   const request = getOperationKey(queryKey);
   const apply = getLogKind(kind).apply[request._id] as ApplyLog | undefined;
-  return apply && !request._infinite ? apply(response, log, request) : response;
+  if (!apply) return response;
+  if (!request._infinite) return apply(response, log, request);
+  const { pages } = response as InfiniteData<unknown>;
+  return { ...response, pages: pages.map((page) => apply(page, log, request)) };
 }
 
 /** Retrying a set-aside log that `delivered` has overwritten would put its outdated value back on screen. */

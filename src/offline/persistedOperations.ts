@@ -8,6 +8,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'listHabitEntries',
   'getHabitSettings',
   'listExerciseSummaries',
+  'listWorkoutHistory',
   'getGroceryList',
   'listRecentFoods',
   'listUpcomingRecipes',

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
 import { getOperationKey } from '../api/queryKeys';
@@ -31,11 +31,22 @@ function isPersisted({ queryKey, state }: Query, accountId: string): boolean {
   return PERSISTED_OPERATIONS.includes(operationId) && state.data !== undefined && isOwnData && !isExpired;
 }
 
+/** Of a paginated response, only the first page is stored, which bounds the size of the cache. */
+function getPersistedData({ queryKey, state }: Query): unknown {
+  if (!getOperationKey(queryKey)._infinite) return state.data;
+  const { pages, pageParams } = state.data as InfiniteData<unknown>;
+  return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
+}
+
 export async function savePersistedQueries({ accountId, queryClient }: AccountScope): Promise<void> {
   const queries = queryClient
     .getQueryCache()
     .findAll({ predicate: (query) => isPersisted(query, accountId) })
-    .map(({ queryKey, state }) => ({ queryKey, data: state.data, updatedAt: state.dataUpdatedAt }));
+    .map((query) => ({
+      queryKey: query.queryKey,
+      data: getPersistedData(query),
+      updatedAt: query.state.dataUpdatedAt,
+    }));
   const cache: StoredCache = { appVersion: Constants.expoConfig?.version, queries };
   await AsyncStorage.setItem(getStorageKey(accountId), JSON.stringify(cache));
 }

@@ -1,4 +1,4 @@
-import { formatWeight, type UnitSystem } from './units';
+import { formatLoad, type UnitSystem } from './units';
 
 /** Loads this close are equal, so that rounding between kilograms and pounds sets no record. */
 const LOAD_TOLERANCE_KG = 0.06;
@@ -15,6 +15,17 @@ interface ExerciseIdentity {
 
 export function isSameExercise(exercise: ExerciseIdentity, other: ExerciseIdentity): boolean {
   return exercise.measure === other.measure && exercise.name.toLowerCase() === other.name.toLowerCase();
+}
+
+/** One group for each distinct exercise of a log, with its entries (such as a circuit's rounds) in order. */
+export function groupExerciseEntries(exercises: (ExerciseIdentity & { sets: ExerciseSet[] })[]) {
+  return exercises
+    .filter((exercise) => exercises.find((other) => isSameExercise(other, exercise)) === exercise)
+    .map(({ name, measure }) => ({
+      name,
+      measure,
+      entries: exercises.filter((other) => isSameExercise(other, { name, measure })).map(({ sets }) => sets),
+    }));
 }
 
 /** The server's personal record rule, repeated here because the finish summary works offline. */
@@ -35,6 +46,6 @@ export function formatSet(
   units: UnitSystem,
 ): string {
   const amount = measure === 'seconds' ? `${reps} s` : String(reps);
-  if (loadKg) return `${formatWeight(loadKg, units)} × ${amount}`;
+  if (loadKg) return `${formatLoad(loadKg, units)} × ${amount}`;
   return measure === 'seconds' ? amount : `${amount} ${reps === 1 ? 'rep' : 'reps'}`;
 }

@@ -64,6 +64,17 @@ export function formatWeight(weightKg: number, units: UnitSystem): string {
   return formatQuantity('weight', weightKg, units);
 }
 
+/** A load in `units`: 2 fraction digits for a value entered in them (1.25), 1 for a converted value. */
+export function roundLoad(loadKg: number, units: UnitSystem): number {
+  const load = convertFromMetric('weight', loadKg, units);
+  const isConverted = roundNumber(load, 3) !== roundNumber(load, 6);
+  return roundNumber(load, isConverted ? 1 : 2);
+}
+
+export function formatLoad(loadKg: number, units: UnitSystem): string {
+  return `${formatNumber(roundLoad(loadKg, units), 2)} ${getUnitLabel('weight', units)}`;
+}
+
 export function formatWeightChange(changeKg: number, units: UnitSystem): string {
   return `${formatSignedNumber(convertFromMetric('weight', changeKg, units), 1)} ${getUnitLabel('weight', units)}`;
 }

@@ -1,4 +1,11 @@
-import type { ContentItem, Exercise, ScheduleDay, TemplatePreview } from '../../src/api/generated';
+import type {
+  ContentItem,
+  Exercise,
+  ExerciseSummary,
+  ScheduleDay,
+  TemplatePreview,
+  WorkoutLog,
+} from '../../src/api/generated';
 import { listDates } from '../../src/utils/dates';
 import { MEMBER_ID } from './accounts';
 
@@ -29,6 +36,35 @@ export function createContentItem(overrides: Partial<ContentItem> = {}): Content
     videoId: null,
     coverId: null,
     isArchived: false,
+    ...overrides,
+  };
+}
+
+export function createWorkoutLog(overrides: Partial<WorkoutLog> = {}): WorkoutLog {
+  return {
+    id: '00000000-0000-4000-8000-0000000000d1',
+    date: '2027-01-11',
+    contentId: createContentItem().id,
+    completedAt: '2027-01-11T08:00:00.000Z',
+    rpe: null,
+    durationSeconds: null,
+    exercises: [],
+    isDeleted: false,
+    updatedAt: '2027-01-11T08:00:00.000Z',
+    ...overrides,
+  };
+}
+
+export function createExerciseSummary(overrides: Partial<ExerciseSummary> = {}): ExerciseSummary {
+  return {
+    name: 'Goblet squat',
+    measure: 'reps',
+    lastEntries: [[{ loadKg: 14, reps: 10 }]],
+    lastCompletedAt: '2027-01-04T08:00:00.000Z',
+    bestSet: { loadKg: 14, reps: 10 },
+    bestDate: '2027-01-04',
+    bestLogId: '00000000-0000-4000-8000-0000000000d0',
+    runnerUp: null,
     ...overrides,
   };
 }

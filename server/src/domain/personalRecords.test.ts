@@ -41,7 +41,27 @@ describe('createExerciseHistory', () => {
     const { summaries } = summarizeExercises([baseline, createLog('next', [{ loadKg: 12, reps: 8 }])]);
 
     expect(summaries).toMatchObject([
-      { bestSet: { loadKg: 16, reps: 10 }, lastSets: [{ loadKg: 12, reps: 8 }] },
+      { bestSet: { loadKg: 16, reps: 10 }, lastEntries: [[{ loadKg: 12, reps: 8 }]] },
+    ]);
+  });
+
+  test('keeps the entries of an exercise listed twice separate', () => {
+    const entries = [[{ loadKg: 20, reps: 12 }], [{ loadKg: 60, reps: 5 }]];
+    const exercises = entries.map((sets) => ({ name: 'Squat', measure: 'reps', sets }));
+
+    expect(summarizeExercises([{ ...baseline, exercises }]).summaries).toMatchObject([
+      { lastEntries: entries },
+    ]);
+  });
+
+  test.each([
+    ['an earlier log', [16, 200, 12], 'log 0'],
+    ['a later log', [16, 200, 18], 'log 2'],
+  ])('takes runnerUp from %s', (_description, loadsKg, workoutLogId) => {
+    const logs = loadsKg.map((loadKg, index) => createLog(`log ${index}`, [{ loadKg, reps: 10 }]));
+
+    expect(summarizeExercises(logs).summaries).toMatchObject([
+      { bestLogId: 'log 1', runnerUp: { workoutLogId } },
     ]);
   });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { WORKOUT_DAY_STATUSES } from '../domain/streak.js';
+import { timestampSchema } from './common.js';
 import { contentTypeSchema, exerciseMeasureSchema, workoutStyleSchema } from './content.js';
 import { loggedSetSchema, workoutLogSchema } from './training.js';
 
@@ -34,9 +35,17 @@ export const exerciseSummarySchema = z
   .object({
     name: z.string(),
     measure: exerciseMeasureSchema,
-    lastSets: z.array(loggedSetSchema),
+    lastEntries: z
+      .array(z.array(loggedSetSchema))
+      .meta({ description: 'The sets in the latest log, for each entry that names the exercise.' }),
+    lastCompletedAt: timestampSchema,
     bestSet: loggedSetSchema,
     bestDate: z.string(),
+    bestLogId: z.uuid(),
+    runnerUp: z
+      .object({ workoutLogId: z.uuid(), date: z.string(), set: loggedSetSchema })
+      .nullable()
+      .meta({ description: 'The best set outside `bestLogId`, for an offline edit of that log.' }),
   })
   .meta({ id: 'ExerciseSummary' });
 

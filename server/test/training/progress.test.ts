@@ -54,6 +54,19 @@ describe('streak', () => {
     expect((await getResource('progress')).streak).toEqual({ current: 0, best: 1 });
   });
 
+  test.each([
+    ['the day before', -2],
+    ['the day after', 0],
+  ])('and adherence credit the date of a log completed %s', async (_description, completedDayOffset) => {
+    await planDay(-1);
+    await logWorkout(-1, { completedAt: new Date(`${getDate(completedDayOffset)}T12:00:00Z`) });
+
+    const { streak, adherencePercent } = await getResource('progress');
+
+    expect(streak.current).toBe(1);
+    expect(adherencePercent).toBeGreaterThan(0);
+  });
+
   test('counts a workout logged twice on one day once', async () => {
     await completeDay(0);
     await logWorkout(0);
@@ -122,7 +135,9 @@ describe('records', () => {
       })
       .expect(200);
 
-    expect(await getResource('exercise-summaries')).toMatchObject([{ lastSets: [{ loadKg: 16, reps: 10 }] }]);
+    expect(await getResource('exercise-summaries')).toMatchObject([
+      { lastEntries: [[{ loadKg: 16, reps: 10 }]] },
+    ]);
   });
 
   test('the history marks a record against logs on later pages', async () => {

@@ -2,6 +2,7 @@ import { ContentEditorScreen } from '../../screens/content/ContentEditorScreen';
 import { ContentScreen } from '../../screens/content/ContentScreen';
 import { LibraryScreen } from '../../screens/library/LibraryScreen';
 import { PlayerScreen } from '../../screens/player/PlayerScreen';
+import { WorkoutLogEditorScreen } from '../../screens/player/WorkoutLogEditorScreen';
 import { MemberProgramScreen } from '../../screens/programs/MemberProgramScreen';
 import { TemplateEditorScreen } from '../../screens/programs/TemplateEditorScreen';
 import { ProgressScreen } from '../../screens/progress/ProgressScreen';
@@ -27,6 +28,12 @@ export const trainingRoutes = {
     component: PlayerScreen,
     title: '',
     path: 'player/:contentId',
+    audiences: ['member'],
+  }),
+  WorkoutLogEditor: defineScreen({
+    component: WorkoutLogEditorScreen,
+    title: 'Edit log',
+    path: 'workout-logs/:date/:workoutLogId',
     audiences: ['member'],
   }),
   Week: defineScreen({ component: WeekScreen, title: 'Your week', path: 'week', audiences: ['member'] }),

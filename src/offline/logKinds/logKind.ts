@@ -13,6 +13,7 @@ export interface LogKind<Log> {
    * Pure, idempotent functions that put `log` into a cached response, by operation. They overlay a
    * pending log on screen and write an acknowledged one to the cache. `request` holds the query's
    * `path` and `query` parameters. Return `response` itself when `log` does not belong in it.
+   * For a paginated operation, `response` is one page.
    */
   apply: {
     [Id in OperationId]?: (

@@ -1,19 +1,17 @@
-import { saveWorkoutLog, type ExerciseSummary, type WorkoutLog } from '../../api/generated';
+import { saveWorkoutLog, type WorkoutHistoryEntry, type WorkoutLog } from '../../api/generated';
 import { formatShortDate } from '../../utils/dates';
-import { getBestSet, isBetterSet, isSameExercise } from '../../utils/exerciseSets';
+import { getBestSet, groupExerciseEntries, isBetterSet, isSameExercise } from '../../utils/exerciseSets';
+import { applyToExerciseSummaries } from './exerciseSummaries';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
 
-function applyToExerciseSummaries(summaries: ExerciseSummary[], log: WorkoutLog): ExerciseSummary[] {
-  // Only the server knows what preceded a deleted log.
-  if (log.isDeleted) return summaries;
-  return log.exercises.reduce((result, { name, measure, sets }) => {
-    const isSameRow = (summary: ExerciseSummary) => isSameExercise(summary, { name, measure });
-    const previous = result.find(isSameRow);
-    const topSet = getBestSet(sets);
-    const { bestSet, bestDate } =
-      previous && !isBetterSet(topSet, previous.bestSet) ? previous : { bestSet: topSet, bestDate: log.date };
-    return replaceRow(result, isSameRow, { name, measure, lastSets: sets, bestSet, bestDate });
-  }, summaries);
+/** Drops a record whose set `log` lowered or removed. The refetch restores it if it still is one. */
+function applyToHistoryEntry(entry: WorkoutHistoryEntry, log: WorkoutLog): WorkoutHistoryEntry {
+  const records = groupExerciseEntries(log.exercises).flatMap(({ entries, ...exercise }) => {
+    const record = entry.records.find((other) => isSameExercise(other, exercise));
+    const set = getBestSet(entries.flat());
+    return record && !isBetterSet(record.set, set) ? [{ ...record, set }] : [];
+  });
+  return { ...entry, ...log, records };
 }
 
 export const workoutLogKind: LogKind<WorkoutLog> = {
@@ -37,6 +35,11 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
         ),
       })),
     listExerciseSummaries: applyToExerciseSummaries,
+    // A deleted entry stays in the page with `isDeleted`, so that Undo can restore it.
+    listWorkoutHistory: (page, log) => ({
+      ...page,
+      items: page.items.map((entry) => (entry.id === log.id ? applyToHistoryEntry(entry, log) : entry)),
+    }),
   },
-  invalidates: ['getProgressSummary', 'listWorkoutDays', 'listWorkoutHistory'],
+  invalidates: ['getProgressSummary', 'listExerciseSummaries', 'listWorkoutDays', 'listWorkoutHistory'],
 };

@@ -3,17 +3,12 @@ import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, ProgressRing, Icon, Stack } from '../../components';
+import type { Countdown } from '../../stores/workoutDrafts';
 import { colors, spacing } from '../../theme';
 import { formatTimer } from '../../utils/units';
 import { useElapsedSeconds } from './useElapsedSeconds';
 
 const EXTENSION_SECONDS = 15;
-
-export interface Countdown {
-  label: 'Rest' | 'Hold';
-  startedAtMs: number;
-  durationSeconds: number;
-}
 
 export function createCountdown(label: Countdown['label'], durationSeconds: number): Countdown {
   return { label, durationSeconds, startedAtMs: Date.now() };

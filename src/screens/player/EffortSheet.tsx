@@ -1,31 +1,18 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Button, Row, Sheet, Stack, SwitchRow, Touchable, type SheetProps } from '../../components';
-import { colors, layout, radii } from '../../theme';
+import { Button, RowGroup, Sheet, SwitchRow, type SheetProps } from '../../components';
 import { formatCount } from '../../utils/numbers';
-
-const RATING_ROWS = [
-  [1, 2, 3, 4, 5],
-  [6, 7, 8, 9, 10],
-];
-
-function describeEffort(rpe: number | null): string {
-  if (rpe === null) return '1 is very easy, 10 is everything you had.';
-  if (rpe <= 2) return 'Very easy. You could do this all day.';
-  if (rpe <= 4) return 'Easy. Plenty left in the tank.';
-  if (rpe <= 6) return 'Moderate. Working, but in control.';
-  if (rpe <= 8) return 'Hard. Only a few reps left.';
-  return 'All out. Nothing left to give.';
-}
+import { EffortPicker } from './EffortPicker';
+import type { SetStatus } from './setRows';
 
 export interface EffortAnswers {
   rpe: number | null;
-  includesUnticked: boolean;
+  loggedStatuses: Record<SetStatus, boolean>;
 }
 
 interface EffortFormProps {
-  untickedSetCount: number;
+  typedSetCount: number;
+  openSetCount: number;
   isSaving: boolean;
   onSave: (answers: EffortAnswers) => void;
 }
@@ -47,55 +34,33 @@ export function EffortSheet({
   );
 }
 
-function EffortForm({ untickedSetCount, isSaving, onSave }: EffortFormProps) {
+function EffortForm({ typedSetCount, openSetCount, isSaving, onSave }: EffortFormProps) {
   const [rpe, setRpe] = useState<number | null>(null);
-  const [includesUnticked, setIncludesUnticked] = useState(false);
+  const [loggedStatuses, setLoggedStatuses] = useState({ ticked: true, typed: true, open: false });
   return (
     <>
-      <Stack role="radiogroup" aria-label="Effort" gap={8}>
-        {RATING_ROWS.map((ratings, rowIndex) => (
-          <Row key={rowIndex} gap={8}>
-            {ratings.map((rating) => (
-              <Touchable
-                key={rating}
-                role="radio"
-                aria-label={`${rating} out of 10`}
-                aria-checked={rating === rpe}
-                onPress={() => setRpe(rating === rpe ? null : rating)}
-                style={[styles.rating, rating === rpe && styles.selected]}
-              >
-                <AppText variant="heading" tone={rating === rpe ? 'onPrimary' : 'default'}>
-                  {rating}
-                </AppText>
-              </Touchable>
-            ))}
-          </Row>
-        ))}
-      </Stack>
-      <AppText variant="caption" tone="muted" align="center" aria-live="polite">
-        {describeEffort(rpe)}
-      </AppText>
-      {untickedSetCount > 0 && (
-        <SwitchRow
-          title={`Log ${formatCount(untickedSetCount, 'unticked set')}`}
-          subtitle="With the numbers shown in the list"
-          value={includesUnticked}
-          onChange={setIncludesUnticked}
-        />
+      <EffortPicker rpe={rpe} onChange={setRpe} />
+      {typedSetCount + openSetCount > 0 && (
+        <RowGroup variant="plain">
+          {typedSetCount > 0 && (
+            <SwitchRow
+              title={`Log ${formatCount(typedSetCount, 'set')} you filled in`}
+              subtitle="Typed, but not ticked"
+              value={loggedStatuses.typed}
+              onChange={(typed) => setLoggedStatuses({ ...loggedStatuses, typed })}
+            />
+          )}
+          {openSetCount > 0 && (
+            <SwitchRow
+              title={`Log ${formatCount(openSetCount, typedSetCount > 0 ? 'other set' : 'unticked set')}`}
+              subtitle="With the numbers shown in the list"
+              value={loggedStatuses.open}
+              onChange={(open) => setLoggedStatuses({ ...loggedStatuses, open })}
+            />
+          )}
+        </RowGroup>
       )}
-      <Button label="Save workout" isLoading={isSaving} onPress={() => onSave({ rpe, includesUnticked })} />
+      <Button label="Save workout" isLoading={isSaving} onPress={() => onSave({ rpe, loggedStatuses })} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  rating: {
-    flex: 1,
-    minHeight: layout.touchTarget + 4,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.field,
-    backgroundColor: colors.surfaceRaised,
-  },
-  selected: { backgroundColor: colors.primary },
-});

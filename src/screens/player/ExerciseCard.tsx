@@ -12,13 +12,16 @@ import {
   RowGroup,
   Stack,
   TextDisc,
+  Tick,
 } from '../../components';
 import type { SetDraft } from '../../stores/workoutDrafts';
 import { spacing } from '../../theme';
+import { formatSet } from '../../utils/exerciseSets';
 import type { UnitSystem } from '../../utils/units';
 import { describePrescription } from '../training/contentLabels';
 import { SetColumnHeadings, SetInputRow } from './SetInputRow';
-import { isExerciseDone, MAX_SET_COUNT, type ExerciseRows } from './setRows';
+import { MAX_SET_COUNT } from './setInputs';
+import { isExerciseDone, type ExerciseRows } from './setRows';
 
 interface CollapsedExerciseProps {
   exerciseRows: ExerciseRows;
@@ -28,7 +31,7 @@ interface CollapsedExerciseProps {
 
 export function CollapsedExercise({ exerciseRows, exerciseNumber, onExpand }: CollapsedExerciseProps) {
   const { exercise, rows } = exerciseRows;
-  const doneCount = rows.filter(({ isDone }) => isDone).length;
+  const doneCount = rows.filter(({ status }) => status === 'ticked').length;
   return (
     <RowGroup>
       <ListRow
@@ -64,8 +67,9 @@ export function ExerciseCard({
   onRemoveLastSet,
   onStartHold,
 }: ExerciseCardProps) {
-  const hasUnusedExtraSet = rows.length > exercise.sets && !rows.at(-1)?.isDone;
-  const holdSeconds = exercise.measure === 'seconds' && rows.find(({ isDone }) => !isDone)?.value?.reps;
+  const hasUnusedExtraSet = rows.length > exercise.sets && rows.at(-1)?.status !== 'ticked';
+  const holdSeconds =
+    exercise.measure === 'seconds' && rows.find(({ status }) => status !== 'ticked')?.value?.reps;
   return (
     <Card>
       <CardHeader
@@ -78,17 +82,33 @@ export function ExerciseCard({
         }
       />
       <Stack gap="xs">
-        <SetColumnHeadings exercise={exercise} units={units} />
-        {rows.map((row, index) => (
-          <SetInputRow
-            key={index}
-            exercise={exercise}
-            units={units}
-            row={row}
-            setNumber={index + 1}
-            onChange={(changes) => onChangeSet(index, changes)}
-          />
-        ))}
+        <SetColumnHeadings exercise={exercise} units={units} captionHeading="LAST TIME" />
+        {rows.map((row, index) => {
+          const isDone = row.status === 'ticked';
+          return (
+            <SetInputRow
+              key={index}
+              exercise={exercise}
+              input={row}
+              error={row.error}
+              setNumber={index + 1}
+              caption={row.lastSet ? formatSet(row.lastSet, exercise.measure, units) : '–'}
+              isHighlighted={isDone}
+              // Typing cancels an earlier untick, so that the set is logged.
+              onChange={(changes) => onChangeSet(index, { ...changes, isDone: isDone || undefined })}
+              control={
+                <Tick
+                  label={`${exercise.name} set ${index + 1} done`}
+                  isChecked={isDone}
+                  disabled={!isDone && !row.value}
+                  onChange={() =>
+                    onChangeSet(index, { load: row.load, repsText: row.repsText, isDone: !isDone })
+                  }
+                />
+              }
+            />
+          );
+        })}
       </Stack>
       {holdSeconds ? (
         <Button

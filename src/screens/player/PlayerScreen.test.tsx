@@ -1,13 +1,22 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 
+import { createMember } from '../../../test/factories/accounts';
 import { createDaySummary } from '../../../test/factories/days';
 import { createMedia } from '../../../test/factories/media';
-import { createContentItem, createExercise } from '../../../test/factories/training';
+import {
+  createContentItem,
+  createExercise,
+  createExerciseSummary,
+  createWorkoutLog,
+} from '../../../test/factories/training';
 import { getVideoPlayer } from '../../../test/fakeMedia';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { clearWorkoutDrafts } from '../../stores/workoutDrafts';
+import { shiftDate } from '../../../test/shiftDate';
+import { useConnectivityStore } from '../../stores/connectivity';
+import { clearWorkoutDrafts, useWorkoutDraftStore } from '../../stores/workoutDrafts';
 import { PlayerScreen } from './PlayerScreen';
 
 jest.mock('expo-haptics', () => ({
@@ -18,30 +27,41 @@ jest.mock('expo-haptics', () => ({
 
 const LAST_SET = { loadKg: 14, reps: 10 };
 
-beforeEach(clearWorkoutDrafts);
+beforeEach(() => {
+  clearWorkoutDrafts();
+  setTime('2027-01-11T12:00');
+});
 
-async function renderPlayer(item = createContentItem(), workoutLogs = []) {
+function setTime(localTime) {
+  shiftDate(new Date(localTime));
+}
+
+async function renderPlayer(item = createContentItem(), { workoutLogs = [], date, account } = {}) {
   mockApi('get', '/content-items/:contentId', item);
-  mockApi('get', '/members/:memberId/days', [createDaySummary({ workoutLogs })]);
-  mockApi('get', '/members/:memberId/exercise-summaries', [
-    {
-      name: 'Goblet squat',
-      measure: 'reps',
-      lastSets: [LAST_SET],
-      bestSet: LAST_SET,
-      bestDate: '2027-01-04',
-    },
+  mockApi('get', '/members/:memberId/days', ({ query }) => [
+    createDaySummary({ date: query.from, workoutLogs: workoutLogs.filter((log) => log.date === query.from) }),
   ]);
+  mockApi('get', '/members/:memberId/exercise-summaries', [createExerciseSummary()]);
   const logRequests = mockApi('put', '/members/:memberId/workout-logs/:id', ({ params, body }) => ({
     ...body,
     id: params.id,
   }));
-  const result = await renderWithProviders(<PlayerScreen route={{ params: { contentId: item.id } }} />);
-  await screen.findByText(item.type === 'workout' ? '14 kg × 10' : 'Before you begin');
+  const route = { params: { contentId: item.id, date } };
+  const result = await renderWithProviders(<PlayerScreen route={route} />, { account });
+  await screen.findByText(item.type === 'workout' ? /(kg|lb) × 10/ : 'Before you begin');
   return { ...result, logRequests };
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+async function waitForLog(logRequests) {
+  await waitFor(() => expect(logRequests).toHaveLength(1));
+  return logRequests[0].body;
+}
+
+async function pressButton(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
 const tickSet = (setNumber) =>
   fireEvent.press(screen.getByRole('checkbox', { name: `Goblet squat set ${setNumber} done` }));
 const typeLoad = (text) => fireEvent.changeText(screen.getByLabelText('Goblet squat set 1 load in kg'), text);
@@ -52,7 +72,7 @@ async function completeWorkout() {
   await screen.findByText('Workout complete');
 }
 
-test('logs only the ticked sets', async () => {
+test('omits sets that are neither ticked nor typed', async () => {
   const { logRequests } = await renderPlayer();
 
   tickSet(1);
@@ -122,14 +142,9 @@ test('a form check carries the workout and the exercise', async () => {
 });
 
 test('fills in the log of an earlier tick instead of adding another', async () => {
-  const tickLog = {
-    id: 'tick',
-    contentId: createContentItem().id,
-    rpe: null,
-    durationSeconds: null,
-    exercises: [],
-  };
-  const { logRequests } = await renderPlayer(createContentItem(), [tickLog]);
+  const { logRequests } = await renderPlayer(createContentItem(), {
+    workoutLogs: [createWorkoutLog({ id: 'tick' })],
+  });
   await screen.findByText("You've done this today.");
 
   await completeWorkout();
@@ -137,7 +152,7 @@ test('fills in the log of an earlier tick instead of adding another', async () =
   await waitFor(() => expect(logRequests[0].params.id).toBe('tick'));
 });
 
-test('reopening resumes the video where she left it', async () => {
+test('reopening resumes the video at its last position', async () => {
   const video = createMedia({ kind: 'content_video' });
   mockApi('get', '/media/:mediaId', video);
   const item = createContentItem({ videoId: video.id });
@@ -170,5 +185,197 @@ test('an item that is not cached says so when offline', async () => {
 
   await renderWithProviders(<PlayerScreen route={{ params: { contentId: 'uncached' } }} />);
 
-  expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
+  expect(await screen.findByText('This one needs a connection')).toBeOnTheScreen();
+});
+
+test('leaves the offline notice to the header', async () => {
+  const video = createMedia({ kind: 'content_video' });
+  mockApi('get', '/media/:mediaId', video);
+  await renderPlayer(createContentItem({ videoId: video.id }));
+
+  act(() => useConnectivityStore.setState({ hasNetwork: false }));
+
+  expect(screen.getByText('Video needs a connection')).toBeOnTheScreen();
+  expect(screen.queryByText("You're offline.")).toBeNull();
+});
+
+test('a saved log links to its editor', async () => {
+  const log = createWorkoutLog();
+  const { onNavigate } = await renderPlayer(createContentItem(), { workoutLogs: [log] });
+
+  await pressButton('Edit log');
+
+  expect(onNavigate).toHaveBeenCalledWith('WorkoutLogEditor', { workoutLogId: log.id, date: log.date });
+});
+
+describe('typed sets without a tick', () => {
+  test('are logged by default', async () => {
+    const { logRequests } = await renderPlayer();
+
+    typeLoad('20');
+    await completeWorkout();
+
+    const set = { loadKg: 20, reps: 10 };
+    expect((await waitForLog(logRequests)).exercises[0].sets).toEqual([set, set]);
+  });
+
+  test('are omitted when their switch is off', async () => {
+    const { logRequests } = await renderPlayer();
+    typeLoad('20');
+    await pressButton('Complete');
+
+    fireEvent(await screen.findByLabelText('Log 2 sets you filled in'), 'valueChange', false);
+    await pressButton('Save workout');
+    await screen.findByText('Workout complete');
+
+    expect((await waitForLog(logRequests)).exercises).toEqual([]);
+  });
+});
+
+describe("the log's date", () => {
+  test('is the start date when the workout spans midnight', async () => {
+    setTime('2027-01-11T23:40');
+    const { logRequests } = await renderPlayer();
+    tickSet(1);
+
+    setTime('2027-01-12T00:03');
+    await completeWorkout();
+
+    expect(await waitForLog(logRequests)).toMatchObject({ date: '2027-01-11' });
+    expect(screen.getByText(/It counts for yesterday/)).toBeOnTheScreen();
+  });
+
+  test('is the start date when a meditation spans midnight', async () => {
+    setTime('2027-01-11T23:55');
+    const item = createContentItem({ type: 'meditation', workoutStyle: null, exercises: [] });
+    const { logRequests } = await renderPlayer(item);
+
+    setTime('2027-01-12T00:03');
+    await pressButton('Complete');
+    await screen.findByText('Session complete');
+
+    expect(await waitForLog(logRequests)).toMatchObject({ date: '2027-01-11' });
+  });
+
+  test('is the start date after a restart past midnight', async () => {
+    setTime('2027-01-11T23:40');
+    const { unmount } = await renderPlayer();
+    tickSet(1);
+    unmount();
+
+    setTime('2027-01-12T00:03');
+    const { logRequests } = await renderPlayer();
+    await completeWorkout();
+
+    expect(await waitForLog(logRequests)).toMatchObject({ date: '2027-01-11' });
+  });
+
+  test.each(['2027-01-10', '2027-01-12'])('is %s for the item opened on that date', async (date) => {
+    const { logRequests } = await renderPlayer(createContentItem(), { date });
+
+    await completeWorkout();
+
+    expect(await waitForLog(logRequests)).toMatchObject({ date });
+  });
+
+  test('can be changed to today', async () => {
+    const { logRequests } = await renderPlayer(createContentItem(), { date: '2027-01-12' });
+
+    await pressButton('Use today');
+    await completeWorkout();
+
+    expect(await waitForLog(logRequests)).toMatchObject({ date: '2027-01-11' });
+  });
+});
+
+describe('a reopened workout', () => {
+  async function leaveAfterFirstSet() {
+    const { unmount } = await renderPlayer();
+    typeLoad('20');
+    tickSet(1);
+    unmount();
+  }
+
+  test('continues its rest timer', async () => {
+    await leaveAfterFirstSet();
+
+    setTime('2027-01-11T12:00:30');
+    await renderPlayer();
+
+    expect(screen.getByText(/^0:[1-3]\d$/)).toBeOnTheScreen();
+  });
+
+  test('keeps its ticks when an exercise is inserted before them', async () => {
+    await leaveAfterFirstSet();
+    const item = createContentItem({ exercises: [createExercise({ name: 'Row' }), createExercise()] });
+    mockApi('get', '/content-items/:contentId', item);
+
+    await renderWithProviders(<PlayerScreen route={{ params: { contentId: item.id } }} />);
+
+    expect(await screen.findByText('1 of 2 sets done')).toBeOnTheScreen();
+  });
+
+  test('shows its loads in the units selected meanwhile', async () => {
+    await leaveAfterFirstSet();
+
+    await renderPlayer(createContentItem(), { account: createMember({ units: 'imperial' }) });
+
+    expect(screen.getByLabelText('Goblet squat set 1 load in lb')).toHaveDisplayValue('44.1');
+  });
+
+  test('logs a draft stored by release 0.1.0', async () => {
+    const draft = {
+      units: 'imperial',
+      positionSeconds: 0,
+      activeMs: 600_000,
+      lastActiveAtMs: new Date('2027-01-10T23:50').getTime(),
+      setsByExercise: { '0:Goblet squat': [{ loadText: '35', repsText: '8', isDone: true }, {}] },
+    };
+    const drafts = { [`${createMember().id}:${createContentItem().id}`]: draft };
+    await AsyncStorage.setItem('workoutDrafts', JSON.stringify({ state: { drafts }, version: 0 }));
+    await useWorkoutDraftStore.persist.rehydrate();
+    const { logRequests } = await renderPlayer();
+
+    await completeWorkout();
+
+    expect(await waitForLog(logRequests)).toMatchObject({
+      date: '2027-01-10',
+      exercises: [{ sets: [{ loadKg: expect.closeTo(15.876, 3), reps: 8 }] }],
+    });
+  });
+});
+
+describe('the finish summary', () => {
+  const item = createContentItem({ exercises: [createExercise(), createExercise({ name: 'Row' })] });
+
+  test('shows the logged minutes, exercises and sets', async () => {
+    await renderPlayer(item);
+    tickSet(1);
+
+    setTime('2027-01-11T12:23');
+    await completeWorkout();
+
+    for (const text of ['23 min', 'exercise', 'set']) expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  test('links to the editor of the new log', async () => {
+    const { logRequests, onNavigate } = await renderPlayer(item);
+    await completeWorkout();
+    const { date } = await waitForLog(logRequests);
+
+    await pressButton('Edit log');
+
+    expect(onNavigate).toHaveBeenCalledWith('WorkoutLogEditor', {
+      workoutLogId: logRequests[0].params.id,
+      date,
+    });
+  });
+
+  test('shows no planned figure when nothing was tracked', async () => {
+    await renderPlayer(item);
+
+    await completeWorkout();
+
+    expect(screen.queryByText(/35 min|exercise/)).toBeNull();
+  });
 });

@@ -1,25 +1,29 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect, useState } from 'react';
 
 import type { ContentItem } from '../../api/generated';
-import { Banner, QueryFallback, requestConfirmation, Screen, SkeletonCards } from '../../components';
+import { EmptyState, QueryFallback, requestConfirmation, Screen, SkeletonCards } from '../../components';
 import { usePlayableItem } from '../../hooks/useContentItems';
 import { useDaySummary } from '../../hooks/useDays';
-import { useLocalToday } from '../../hooks/useLocalToday';
 import { createWorkoutLog } from '../../hooks/useWorkoutLogs';
+import { useIsOffline } from '../../stores/connectivity';
 import { FinishSummary, type FinishedSession } from './FinishSummary';
 import { MindfulnessSession } from './MindfulnessSession';
+import { SessionNotices } from './SessionNotices';
 import type { SessionResult } from './sessionProps';
 import { useWorkoutDraft } from './useWorkoutDraft';
 import { WorkoutSession } from './WorkoutSession';
 
-/** Less active time means that she trained without the player, so the log gets no duration. */
+/** Less active time means that the member trained without the player, so the log gets no duration. */
 const MIN_TRACKED_SECONDS = 60;
 
-export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string }>) {
+/** `date` is the day of the schedule on which the item was opened. */
+export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string; date?: string }>) {
   const navigation = useNavigation();
+  const isOffline = useIsOffline();
   const query = usePlayableItem(route.params.contentId);
   const item = query.data;
   const [finishedSession, setFinishedSession] = useState<FinishedSession | null>(null);
@@ -28,29 +32,38 @@ export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string }>
   if (!item) {
     return (
       <Screen>
-        <QueryFallback query={query} skeleton={<SkeletonCards heights={[196, 24, 230, 64]} />} />
+        {isOffline ? (
+          <EmptyState
+            icon="cloud-offline"
+            tone="amber"
+            title="This one needs a connection"
+            message="Your plan for the week ahead opens without one."
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={<SkeletonCards heights={[196, 24, 230, 64]} />} />
+        )}
       </Screen>
     );
   }
   return finishedSession ? (
     <FinishSummary item={item} session={finishedSession} />
   ) : (
-    <ActiveSession item={item} onFinish={setFinishedSession} />
+    <ActiveSession item={item} openedDate={route.params.date} onFinish={setFinishedSession} />
   );
 }
 
-function ActiveSession({
-  item,
-  onFinish,
-}: {
+interface ActiveSessionProps {
   item: ContentItem;
+  openedDate: string | undefined;
   onFinish: (session: FinishedSession) => void;
-}) {
+}
+
+function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const today = useLocalToday();
-  const todayLogs =
-    useDaySummary(today).data?.workoutLogs.filter(({ contentId }) => contentId === item.id) ?? [];
-  const { draft, wasResumed, updateDraft, discardDraft } = useWorkoutDraft(item.id);
+  const { draft, wasResumed, updateDraft, discardDraft } = useWorkoutDraft(item, openedDate);
+  const { date } = draft;
+  const savedLogs =
+    useDaySummary(date).data?.workoutLogs.filter(({ contentId }) => contentId === item.id) ?? [];
   const [restartCount, setRestartCount] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
 
@@ -59,21 +72,16 @@ function ActiveSession({
     const activeSeconds = Math.round(updateDraft().activeMs / 1000);
     const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? null : activeSeconds;
     // A bare tick from Today stands for this same session, so its log is filled in instead of duplicated.
-    const tickLog = todayLogs.find(
+    const tickLog = savedLogs.find(
       (log) => log.durationSeconds === null && log.rpe === null && log.exercises.length === 0,
     );
-    const isSaved = await createWorkoutLog({
-      ...(tickLog && { id: tickLog.id }),
-      ...result,
-      date: today,
-      contentId: item.id,
-      durationSeconds,
-    });
+    const log = { ...result, id: tickLog?.id ?? randomUUID(), date, durationSeconds };
+    const isSaved = await createWorkoutLog({ ...log, contentId: item.id });
     setIsSaving(false);
     if (!isSaved) return;
     void notificationAsync(NotificationFeedbackType.Success);
     discardDraft();
-    onFinish({ ...result, records, durationSeconds });
+    onFinish({ ...log, records });
   }
 
   async function restartSession() {
@@ -89,16 +97,15 @@ function ActiveSession({
   }
 
   const Session = item.type === 'workout' ? WorkoutSession : MindfulnessSession;
-  const notices = wasResumed ? (
-    <Banner
-      tone="blue"
-      icon="play-circle"
-      message="Picking up where you left off."
-      action={{ label: 'Start over', onPress: restartSession }}
+  const notices = (
+    <SessionNotices
+      date={date}
+      savedLog={isSaving ? undefined : savedLogs.at(-1)}
+      isWorkout={item.type === 'workout'}
+      wasResumed={wasResumed}
+      onRestart={restartSession}
+      onChangeDate={(nextDate) => updateDraft({ date: nextDate })}
     />
-  ) : (
-    todayLogs.length > 0 &&
-    !isSaving && <Banner tone="primary" icon="checkmark-circle" message="You've done this today." />
   );
   return (
     <Session

@@ -1,27 +1,29 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, type TextInputProps } from 'react-native';
 
 import type { Exercise } from '../../api/generated';
-import { AppText, BareInput, FieldMessage, Row, Stack, Tick } from '../../components';
-import type { SetDraft } from '../../stores/workoutDrafts';
+import { AppText, BareInput, FieldMessage, Row, Stack } from '../../components';
 import { colors, fonts, layout, radii } from '../../theme';
-import { formatSet } from '../../utils/exerciseSets';
 import { getUnitLabel, type UnitSystem } from '../../utils/units';
-import type { SetRow } from './setRows';
+import type { ParsedSet, SetInput } from './setInputs';
 
-interface SetColumnsProps {
-  exercise: Exercise;
+type SetColumns = Pick<Exercise, 'name' | 'measure' | 'isWeighted'>;
+
+interface SetColumnHeadingsProps {
+  exercise: SetColumns;
   units: UnitSystem;
+  captionHeading?: string;
 }
 
-export function SetColumnHeadings({ exercise, units }: SetColumnsProps) {
+export function SetColumnHeadings({ exercise, units, captionHeading }: SetColumnHeadingsProps) {
   const headingProps = { variant: 'small', tone: 'muted', maxFontSizeMultiplier: 1.2 } as const;
   return (
     <Row aria-hidden gap={8} style={styles.headings}>
       <AppText {...headingProps} style={styles.number}>
         SET
       </AppText>
-      <AppText {...headingProps} style={styles.lastSet}>
-        LAST TIME
+      <AppText {...headingProps} style={styles.caption}>
+        {captionHeading}
       </AppText>
       {exercise.isWeighted && (
         <AppText {...headingProps} style={styles.column}>
@@ -35,7 +37,7 @@ export function SetColumnHeadings({ exercise, units }: SetColumnsProps) {
   );
 }
 
-function SetInput({ isInvalid, ...inputProps }: TextInputProps & { isInvalid: boolean }) {
+function NumberCell({ isInvalid, ...inputProps }: TextInputProps & { isInvalid: boolean }) {
   return (
     <BareInput
       selectTextOnFocus
@@ -48,57 +50,68 @@ function SetInput({ isInvalid, ...inputProps }: TextInputProps & { isInvalid: bo
   );
 }
 
-interface SetInputRowProps extends SetColumnsProps {
-  row: SetRow;
+interface SetInputRowProps {
+  exercise: SetColumns;
+  input: SetInput;
+  error: ParsedSet['error'];
   setNumber: number;
-  onChange: (changes: SetDraft) => void;
+  caption?: string;
+  isHighlighted?: boolean;
+  /** The last column, such as a `Tick`. */
+  control: ReactNode;
+  onChange: (changes: Partial<SetInput>) => void;
 }
 
-export function SetInputRow({ exercise, units, row, setNumber, onChange }: SetInputRowProps) {
+export function SetInputRow({
+  exercise,
+  input,
+  error,
+  setNumber,
+  caption,
+  isHighlighted,
+  control,
+  onChange,
+}: SetInputRowProps) {
   const label = `${exercise.name} set ${setNumber}`;
+  const { units } = input.load;
   return (
     <Stack gap={4}>
       <Row gap={8}>
-        <AppText variant="label" tone={row.isDone ? 'primary' : 'muted'} style={styles.number}>
+        <AppText variant="label" tone={isHighlighted ? 'primary' : 'muted'} style={styles.number}>
           {setNumber}
         </AppText>
-        <AppText variant="caption" tone="muted" style={styles.lastSet}>
-          {row.lastSet ? formatSet(row.lastSet, exercise.measure, units) : '–'}
+        <AppText variant="caption" tone="muted" style={styles.caption}>
+          {caption}
         </AppText>
         {exercise.isWeighted && (
-          <SetInput
+          <NumberCell
             aria-label={`${label} load in ${getUnitLabel('weight', units)}`}
             inputMode="decimal"
-            value={row.loadText}
-            isInvalid={row.error?.field === 'load'}
-            onChangeText={(loadText) => onChange({ loadText })}
+            value={input.load.text}
+            isInvalid={error?.field === 'load'}
+            onChangeText={(text) => onChange({ load: { text, units } })}
           />
         )}
-        <SetInput
+        <NumberCell
           aria-label={`${label} ${exercise.measure}`}
           inputMode="numeric"
-          value={row.repsText}
-          isInvalid={row.error?.field === 'reps'}
+          value={input.repsText}
+          isInvalid={error?.field === 'reps'}
           onChangeText={(repsText) => onChange({ repsText })}
         />
-        <Tick
-          label={`${label} done`}
-          isChecked={row.isDone}
-          disabled={!row.isDone && !row.value}
-          onChange={(isDone) => onChange({ isDone, loadText: row.loadText, repsText: row.repsText })}
-        />
+        {control}
       </Row>
-      <FieldMessage error={row.error?.message} />
+      <FieldMessage error={error?.message} />
     </Stack>
   );
 }
 
-const TICK_COLUMN_WIDTH = 36;
+const CONTROL_COLUMN_WIDTH = 36;
 
 const styles = StyleSheet.create({
-  headings: { paddingRight: TICK_COLUMN_WIDTH },
+  headings: { paddingRight: CONTROL_COLUMN_WIDTH },
   number: { width: 28 },
-  lastSet: { flex: 1 },
+  caption: { flex: 1 },
   column: { width: 58, textAlign: 'center' },
   input: {
     height: layout.touchTarget,

@@ -9,8 +9,9 @@ import { useExerciseSummaries } from '../../hooks/useWorkoutLogs';
 import type { SetDraft } from '../../stores/workoutDrafts';
 import { spacing } from '../../theme';
 import { ContentDetails, ContentVideo } from './ContentVideo';
-import { CountdownBar, createCountdown, type Countdown } from './CountdownBar';
+import { CountdownBar, createCountdown } from './CountdownBar';
 import { EffortSheet, type EffortAnswers } from './EffortSheet';
+import { matchExerciseDrafts } from './exerciseMatching';
 import { CollapsedExercise, ExerciseCard } from './ExerciseCard';
 import type { SessionProps } from './sessionProps';
 import {
@@ -19,6 +20,7 @@ import {
   isExerciseDone,
   toLoggedExercises,
   type ExerciseRows,
+  type SetStatus,
 } from './setRows';
 
 /** On a shorter phone, a pinned video and the keyboard would leave no room for the sets. */
@@ -28,34 +30,43 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const summaries = useExerciseSummaries(useAccount().id).data ?? [];
-  const exercises = buildExerciseRows(item.exercises, draft, summaries);
+  const { id: memberId, units } = useAccount();
+  const summaries = useExerciseSummaries(memberId).data ?? [];
+  const exercises = buildExerciseRows(matchExerciseDrafts(item.exercises, draft.exercises), summaries, units);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
-  const [countdown, setCountdown] = useState<Countdown | null>(null);
   const [isEffortSheetVisible, setIsEffortSheetVisible] = useState(false);
   const expandedExercise =
     exercises.find(({ key }) => key === selectedKey) ??
     exercises.find((exercise) => !isExerciseDone(exercise)) ??
     exercises.at(-1);
-  const untickedSetCount = exercises.flatMap(({ rows }) => rows).filter(({ isDone }) => !isDone).length;
+  const allRows = exercises.flatMap(({ rows }) => rows);
+  const countSets = (status: SetStatus) => allRows.filter((row) => row.status === status).length;
 
-  function changeSet({ key, exercise, rows }: ExerciseRows, setIndex: number, changes: SetDraft) {
-    const sets = Array.from({ length: Math.max(rows.length, setIndex + 1) }, (_, index) => {
-      const set = draft.setsByExercise[key]?.[index] ?? {};
-      return index === setIndex ? { ...set, ...changes } : set;
+  function storeSets(key: string, sets: SetDraft[]) {
+    updateDraft({
+      exercises: exercises.map((other) => ({
+        exercise: other.exercise,
+        sets: other.key === key ? sets : other.sets,
+      })),
     });
-    updateDraft({ setsByExercise: { ...draft.setsByExercise, [key]: sets } });
-    // Without a selection, the first unfinished exercise is the expanded one.
-    setSelectedKey(changes.isDone && sets.every(({ isDone }) => isDone) ? null : key);
-    if (!changes.isDone) return;
-    Keyboard.dismiss();
-    const needsRest = untickedSetCount > 1 && exercise.restSeconds > 0;
-    setCountdown(needsRest ? createCountdown('Rest', exercise.restSeconds) : null);
   }
 
-  function removeLastSet({ key }: ExerciseRows) {
-    const sets = draft.setsByExercise[key]?.slice(0, -1) ?? [];
-    updateDraft({ setsByExercise: { ...draft.setsByExercise, [key]: sets } });
+  function changeSet({ key, exercise, sets, rows }: ExerciseRows, setIndex: number, changes: SetDraft) {
+    storeSets(
+      key,
+      Array.from({ length: Math.max(sets.length, setIndex + 1) }, (_, index) => ({
+        ...sets[index],
+        ...(index === setIndex && changes),
+      })),
+    );
+    const isNewTick = changes.isDone && rows[setIndex]?.status !== 'ticked';
+    const isLastOfExercise = rows.filter(({ status }) => status !== 'ticked').length === 1;
+    // Without a selection, the first unfinished exercise is the expanded one.
+    setSelectedKey(isNewTick && isLastOfExercise ? null : key);
+    if (!isNewTick) return;
+    Keyboard.dismiss();
+    const needsRest = allRows.length - countSets('ticked') > 1 && exercise.restSeconds > 0;
+    updateDraft({ countdown: needsRest ? createCountdown('Rest', exercise.restSeconds) : null });
   }
 
   function requestEffort() {
@@ -65,8 +76,8 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
     showToast(`Check the numbers for ${invalidExercise.exercise.name}.`, { isError: true });
   }
 
-  function saveWorkout({ rpe, includesUnticked }: EffortAnswers) {
-    const loggedExercises = toLoggedExercises(exercises, includesUnticked);
+  function saveWorkout({ rpe, loggedStatuses }: EffortAnswers) {
+    const loggedExercises = toLoggedExercises(exercises, loggedStatuses);
     onComplete({ rpe, exercises: loggedExercises, records: findRecords(loggedExercises, summaries) });
   }
 
@@ -81,7 +92,9 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
       header={isVideoPinned && video}
       footer={
         <>
-          {countdown && <CountdownBar countdown={countdown} onChange={setCountdown} />}
+          {draft.countdown && (
+            <CountdownBar countdown={draft.countdown} onChange={(countdown) => updateDraft({ countdown })} />
+          )}
           {/* The footer stays above the keyboard, where these buttons would cover the set being edited. */}
           {!isKeyboardVisible && (
             <>
@@ -106,10 +119,10 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
           <ExerciseCard
             key={exerciseRows.key}
             exerciseRows={exerciseRows}
-            units={draft.units}
+            units={units}
             onChangeSet={(setIndex, changes) => changeSet(exerciseRows, setIndex, changes)}
-            onRemoveLastSet={() => removeLastSet(exerciseRows)}
-            onStartHold={(seconds) => setCountdown(createCountdown('Hold', seconds))}
+            onRemoveLastSet={() => storeSets(exerciseRows.key, exerciseRows.sets.slice(0, -1))}
+            onStartHold={(seconds) => updateDraft({ countdown: createCountdown('Hold', seconds) })}
           />
         ) : (
           <CollapsedExercise
@@ -123,7 +136,8 @@ export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, on
       <EffortSheet
         isVisible={isEffortSheetVisible}
         onClose={() => setIsEffortSheetVisible(false)}
-        untickedSetCount={untickedSetCount}
+        typedSetCount={countSets('typed')}
+        openSetCount={countSets('open')}
         isSaving={isSaving}
         onSave={saveWorkout}
       />

@@ -1,103 +1,91 @@
-import type { Exercise, ExerciseSummary, LoggedExercise, LoggedSet } from '../../api/generated';
-import type { SetDraft, WorkoutDraft } from '../../stores/workoutDrafts';
-import { getBestSet, isBetterSet, isSameExercise } from '../../utils/exerciseSets';
-import { createNumberSchema, formatNumberInput } from '../../utils/numbers';
-import { convertFromMetric, createQuantitySchema, type UnitSystem } from '../../utils/units';
+import type { ExerciseSummary, LoggedExercise, LoggedSet, PersonalRecord } from '../../api/generated';
+import type { ExerciseDraft, SetDraft } from '../../stores/workoutDrafts';
+import { getBestSet, groupExerciseEntries, isBetterSet, isSameExercise } from '../../utils/exerciseSets';
+import type { UnitSystem } from '../../utils/units';
+import { matchLoggedEntries } from './exerciseMatching';
+import { convertLoadInput, createLoadInput, parseSet, type ParsedSet, type SetInput } from './setInputs';
 
-export const MAX_SET_COUNT = 20;
-const LOAD_RANGE_KG = { min: 0, max: 500 };
-const repsSchema = createNumberSchema({ min: 1, max: 999, isInteger: true });
+/** `typed` is a set with input but without a tick. `open` has neither, or was unticked. */
+export type SetStatus = 'ticked' | 'typed' | 'open';
 
 /** One set as the player shows it. */
-export interface SetRow extends Required<SetDraft> {
+interface SetRow extends SetInput, ParsedSet {
+  status: SetStatus;
   lastSet: LoggedSet | undefined;
-  /** Null while `error` is set. */
-  value: LoggedSet | null;
-  error?: { field: 'load' | 'reps'; message?: string };
 }
 
-export interface ExerciseRows {
-  /** The key of its sets in the draft. */
+export interface ExerciseRows extends ExerciseDraft {
+  /** Unique in the list, and independent of the other exercises' indexes. */
   key: string;
-  exercise: Exercise;
   rows: SetRow[];
 }
 
-function parseSet(loadText: string, repsText: string, units: UnitSystem): Pick<SetRow, 'value' | 'error'> {
-  const load = loadText.trim()
-    ? createQuantitySchema('weight', units, LOAD_RANGE_KG).safeParse(loadText)
-    : null;
-  const reps = repsSchema.safeParse(repsText);
-  if (load?.error) return { value: null, error: { field: 'load', message: load.error.issues[0]?.message } };
-  if (reps.error) return { value: null, error: { field: 'reps', message: reps.error.issues[0]?.message } };
-  return { value: { loadKg: load?.data || null, reps: reps.data } };
+function getSetStatus({ load, repsText, isDone }: SetDraft, carriesTypedLoad: boolean): SetStatus {
+  if (isDone !== undefined) return isDone ? 'ticked' : 'open';
+  return load !== undefined || repsText !== undefined || carriesTypedLoad ? 'typed' : 'open';
 }
 
-function formatLoad(loadKg: number | null | undefined, units: UnitSystem): string {
-  return loadKg
-    ? formatNumberInput(convertFromMetric('weight', loadKg, units), units === 'metric' ? 2 : 1)
-    : '';
-}
-
-/** An untouched set takes a load changed in the set before it, or else last time's values, or else the plan's. */
-function buildSetRows(
-  exercise: Exercise,
-  drafts: SetDraft[],
-  lastSets: LoggedSet[],
-  units: UnitSystem,
-): SetRow[] {
-  let carriedLoadText: string | undefined;
-  return Array.from({ length: Math.max(exercise.sets, drafts.length) }, (_, index) => {
-    const draft = drafts[index] ?? {};
-    const referenceSet = lastSets[index] ?? lastSets.at(-1);
-    const lastLoadText = formatLoad(referenceSet?.loadKg, units);
-    const loadText = exercise.isWeighted ? (draft.loadText ?? carriedLoadText ?? lastLoadText) : '';
-    carriedLoadText = loadText === lastLoadText ? undefined : loadText;
-    const repsText = draft.repsText ?? String(referenceSet?.reps ?? exercise.reps);
-    const isDone = draft.isDone ?? false;
-    return { loadText, repsText, isDone, lastSet: lastSets[index], ...parseSet(loadText, repsText, units) };
+/** An untouched set has the prescribed amount, and a load changed in the set before it or else last time's. */
+function buildSetRows({ exercise, sets }: ExerciseDraft, lastSets: LoggedSet[], units: UnitSystem): SetRow[] {
+  let changedRow: SetRow | undefined;
+  return Array.from({ length: Math.max(exercise.sets, sets.length) }, (_, index) => {
+    const draft = sets[index] ?? {};
+    const lastLoadKg = exercise.isWeighted ? (lastSets[index] ?? lastSets.at(-1))?.loadKg : null;
+    const lastLoad = createLoadInput(lastLoadKg, units);
+    const input = {
+      load: convertLoadInput(draft.load ?? changedRow?.load ?? lastLoad, units),
+      repsText: draft.repsText ?? String(exercise.reps),
+    };
+    const status = getSetStatus(draft, changedRow?.status === 'typed');
+    const row = { ...input, ...parseSet(input), status, lastSet: lastSets[index] };
+    changedRow = input.load.text === lastLoad.text ? undefined : row;
+    return row;
   });
 }
 
 export function buildExerciseRows(
-  exercises: Exercise[],
-  draft: WorkoutDraft,
+  drafts: ExerciseDraft[],
   summaries: ExerciseSummary[],
+  units: UnitSystem,
 ): ExerciseRows[] {
-  return exercises.map((exercise, index) => {
-    const key = `${index}:${exercise.name}`;
-    const lastSets = summaries.find((summary) => isSameExercise(summary, exercise))?.lastSets ?? [];
+  return drafts.map((draft) => {
+    const { exercise } = draft;
+    const entries = drafts.filter((other) => isSameExercise(other.exercise, exercise));
+    const entryIndex = entries.indexOf(draft);
+    const lastEntries = matchLoggedEntries(
+      entries.map((entry) => entry.exercise.reps),
+      summaries.find((summary) => isSameExercise(summary, exercise))?.lastEntries ?? [],
+    );
     return {
-      key,
-      exercise,
-      rows: buildSetRows(exercise, draft.setsByExercise[key] ?? [], lastSets, draft.units),
+      ...draft,
+      key: `${exercise.measure}:${exercise.name}:${entryIndex}`,
+      rows: buildSetRows(draft, lastEntries[entryIndex] ?? [], units),
     };
   });
 }
 
 export function isExerciseDone({ rows }: ExerciseRows): boolean {
-  return rows.every(({ isDone }) => isDone);
+  return rows.every(({ status }) => status === 'ticked');
 }
 
-export function toLoggedExercises(exerciseRows: ExerciseRows[], includesUnticked: boolean): LoggedExercise[] {
+export function toLoggedExercises(
+  exerciseRows: ExerciseRows[],
+  loggedStatuses: Record<SetStatus, boolean>,
+): LoggedExercise[] {
   return exerciseRows
     .map(({ exercise: { name, measure }, rows }) => ({
       name,
       measure,
-      sets: rows.flatMap(({ isDone, value }) => (value && (isDone || includesUnticked) ? [value] : [])),
+      sets: rows.flatMap(({ status, value }) => (value && loggedStatuses[status] ? [value] : [])),
     }))
     .filter(({ sets }) => sets.length > 0);
 }
 
-/** The best set of each exercise that beats her earlier best. */
-export function findRecords(exercises: LoggedExercise[], summaries: ExerciseSummary[]) {
-  return summaries.flatMap((summary) => {
-    const sets = exercises
-      .filter((exercise) => isSameExercise(exercise, summary))
-      .flatMap((exercise) => exercise.sets);
-    const set = sets.length > 0 ? getBestSet(sets) : null;
-    return set && isBetterSet(set, summary.bestSet)
-      ? [{ name: summary.name, measure: summary.measure, set }]
-      : [];
+/** The best set of each exercise, where it beats the `bestSet` of its summary. */
+export function findRecords(exercises: LoggedExercise[], summaries: ExerciseSummary[]): PersonalRecord[] {
+  return groupExerciseEntries(exercises).flatMap(({ entries, ...exercise }) => {
+    const summary = summaries.find((other) => isSameExercise(other, exercise));
+    const set = getBestSet(entries.flat());
+    return summary && isBetterSet(set, summary.bestSet) ? [{ ...exercise, set }] : [];
   });
 }

@@ -2,16 +2,23 @@ import { useEffect, useState } from 'react';
 
 const POLL_INTERVAL_MS = 200;
 
+function countSecondsSince(startedAtMs: number): number {
+  return Math.floor((Date.now() - startedAtMs) / 1000);
+}
+
 /**
  * The whole seconds since `startedAtMs`, or 0 while it is null. It reads the clock instead of
  * counting ticks, so that time spent in the background is included.
  */
 export function useElapsedSeconds(startedAtMs: number | null): number {
-  const [reading, setReading] = useState({ startedAtMs, seconds: 0 });
+  const [reading, setReading] = useState(() => ({
+    startedAtMs,
+    seconds: startedAtMs === null ? 0 : countSecondsSince(startedAtMs),
+  }));
   useEffect(() => {
     if (startedAtMs === null) return;
     const interval = setInterval(() => {
-      const seconds = Math.floor((Date.now() - startedAtMs) / 1000);
+      const seconds = countSecondsSince(startedAtMs);
       setReading((previous) =>
         previous.startedAtMs === startedAtMs && previous.seconds === seconds
           ? previous

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import type { WorkoutHistoryEntry } from '../../api/generated';
 import { AppText, Button, Chip, ListRow, RowGroup, Sheet } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
@@ -40,7 +42,7 @@ export function WorkoutHistoryRow({ entry, onPress }: { entry: WorkoutHistoryEnt
   );
 }
 
-/** The sets of one log. Its member can remove it. */
+/** The sets of one log. Its member can edit or remove it. */
 export function WorkoutLogSheet({
   entry,
   onClose,
@@ -50,9 +52,15 @@ export function WorkoutLogSheet({
 }) {
   const { units } = useAccount();
   const today = useMemberToday();
-  const canRemove = useIsEnrolledMember();
+  const canEdit = useIsEnrolledMember();
+  const navigation = useNavigation();
 
-  function removeLog({ title, type, workoutStyle, records, ...log }: WorkoutHistoryEntry) {
+  function editLog({ id, date }: WorkoutHistoryEntry) {
+    onClose();
+    navigation.navigate('WorkoutLogEditor', { workoutLogId: id, date });
+  }
+
+  function removeLog(log: WorkoutHistoryEntry) {
     onClose();
     void deleteWorkoutLogs([log]);
   }
@@ -81,7 +89,10 @@ export function WorkoutLogSheet({
       {entry?.type === 'workout' && entry.exercises.length === 0 && (
         <AppText tone="muted">No sets were logged.</AppText>
       )}
-      {entry && canRemove && (
+      {entry?.type === 'workout' && canEdit && (
+        <Button label="Edit log" icon="pencil" variant="secondary" onPress={() => editLog(entry)} />
+      )}
+      {entry && canEdit && (
         <Button label="Remove from history" variant="danger" onPress={() => removeLog(entry)} />
       )}
     </Sheet>

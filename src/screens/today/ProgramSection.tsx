@@ -33,7 +33,8 @@ export const ProgramSection = memo(function ProgramSection({
 
   const nextItem = program.items.find(({ id }) => !isItemCompleted(day, id));
   const otherItems = program.items.filter((item) => item !== nextItem);
-  const openPlayer = ({ id }: ContentItem) => navigation.navigate('Player', { contentId: id });
+  const openPlayer = ({ id }: ContentItem) =>
+    navigation.navigate('Player', { contentId: id, date: day.date });
   const renderTick = ({ id, title }: ContentItem) => (
     <Tick
       label={`${title} done`}

@@ -12,6 +12,7 @@ import { HabitTiles } from './HabitTiles';
 import { MacrosCard } from './MacrosCard';
 import { NextMealCard } from './NextMealCard';
 import { ProgramSection } from './ProgramSection';
+import { UnsavedSessionBanner } from './UnsavedSessionBanner';
 
 export function TodayScreen() {
   const queryClient = useQueryClient();
@@ -19,6 +20,7 @@ export function TodayScreen() {
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <Greeting />
       <GraceBanner />
+      <UnsavedSessionBanner />
       <TodayContent />
     </Screen>
   );

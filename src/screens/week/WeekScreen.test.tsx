@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createSchedule } from '../../../test/factories/training';
+import { createContentItem, createSchedule } from '../../../test/factories/training';
 import { mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { addDaysToDate, formatDateRange, toLocalDate } from '../../utils/dates';
@@ -20,6 +20,15 @@ test('a week without a plan says that it is being built', async () => {
   await renderWeek({});
 
   expect(await screen.findByText('Your coach is building your plan.')).toBeOnTheScreen();
+});
+
+test('a row opens the player with its date', async () => {
+  const item = createContentItem();
+  const { onNavigate } = await renderWeek({ [tomorrow]: { items: [item] } });
+
+  await pressButton(/^Lower body strength/);
+
+  expect(onNavigate).toHaveBeenCalledWith('Player', { contentId: item.id, date: tomorrow });
 });
 
 test('resuming covers the rest of that pause and no later one', async () => {

@@ -124,7 +124,7 @@ function WeekDay({ day, onMove, onResume }: WeekDayProps) {
           subtitle={describeScheduledItem(item)}
           icon={getContentAppearance(item).icon}
           iconTone={isPaused ? 'muted' : getContentAppearance(item).tone}
-          onPress={() => navigation.navigate('Player', { contentId: item.id })}
+          onPress={() => navigation.navigate('Player', { contentId: item.id, date })}
           control={
             item.isCompleted ? (
               <Chip label="Done" tone="primary" icon="checkmark" />

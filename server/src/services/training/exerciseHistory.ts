@@ -37,7 +37,7 @@ export async function scanExerciseLogs(
   let cursor: Cursor | undefined;
   do {
     const logs = await listExerciseLogs(context, memberId, cursor);
-    for (const log of logs) history.addLog(log).forEach(onRecord);
+    for (const log of logs) history.addLog({ ...log, completedAt: log.timestamp }).forEach(onRecord);
     cursor = logs[LOG_BATCH_SIZE - 1];
   } while (cursor);
   return history.listSummaries();
