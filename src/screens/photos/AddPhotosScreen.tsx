@@ -9,7 +9,6 @@ import {
   AppText,
   Banner,
   Button,
-  DateField,
   FormSwitchRow,
   FormTextField,
   Row,
@@ -24,8 +23,9 @@ import { enqueuePhotoSet, type Pose } from '../../hooks/useSubmissionUpload';
 import type { PickedFile, PickSource } from '../../services/mediaPicker';
 import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH, POSE_LABELS, POSES } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
-import { EARLIEST_PHOTO_DATE, findPhotoDateError, findTakenDate } from './photoDates';
+import { findPhotoDateError, findTakenDate } from './photoDates';
 import { PhotoTile } from './PhotoTile';
+import { TakenDateField } from './TakenDateField';
 
 export function AddPhotosScreen() {
   const navigation = useNavigation();
@@ -39,7 +39,6 @@ export function AddPhotosScreen() {
   const isPrivate = useWatch({ control, name: 'isPrivate' });
   const photos = POSES.flatMap((pose) => (fileByPose[pose] ? { pose, ...fileByPose[pose] } : []));
   const date = chosenDate ?? findTakenDate(photos, today) ?? today;
-  const dateError = findPhotoDateError(date, today);
   const { isDirty, isSubmitting } = formState;
   const { allowLeaving } = useDiscardGuard(photos.length > 0 || isDirty);
 
@@ -54,7 +53,7 @@ export function AddPhotosScreen() {
 
   const savePhotos = handleSubmit(async (details) => {
     if (photos.length === 0) return setErrorMessage('Add at least one photo first.');
-    if (dateError) return;
+    if (findPhotoDateError(date, today)) return;
     try {
       await enqueuePhotoSet(photos, { ...details, date });
     } catch {
@@ -105,14 +104,7 @@ export function AddPhotosScreen() {
           </PhotoTile>
         ))}
       </Row>
-      <DateField
-        label="Taken on"
-        value={date}
-        minimumDate={EARLIEST_PHOTO_DATE}
-        maximumDate={today}
-        onChange={setChosenDate}
-        error={dateError}
-      />
+      <TakenDateField value={date} onChange={setChosenDate} />
       <RowGroup>
         <FormSwitchRow
           control={control}

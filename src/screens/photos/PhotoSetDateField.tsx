@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import type { MediaSubmission } from '../../api/generated';
-import { Button, DateField, showToast } from '../../components';
+import { Button, showToast, useDiscardGuard } from '../../components';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useSetPhotoSetDate } from '../../hooks/useSubmissions';
-import { EARLIEST_PHOTO_DATE, findPhotoDateError } from './photoDates';
+import { findPhotoDateError } from './photoDates';
+import { TakenDateField } from './TakenDateField';
 
 /** Corrects the date of a stored set. The picker reports every step, so the date is saved by a button. */
 export function PhotoSetDateField({ photoSet }: { photoSet: MediaSubmission }) {
@@ -13,7 +14,7 @@ export function PhotoSetDateField({ photoSet }: { photoSet: MediaSubmission }) {
   const { mutate, isPending } = useSetPhotoSetDate();
   const date = chosenDate ?? photoSet.date;
   const isChanged = date !== photoSet.date;
-  const error = isChanged ? findPhotoDateError(date, today) : undefined;
+  useDiscardGuard(isChanged);
 
   function saveDate(): void {
     const onSuccess = () => {
@@ -25,15 +26,8 @@ export function PhotoSetDateField({ photoSet }: { photoSet: MediaSubmission }) {
 
   return (
     <>
-      <DateField
-        label="Taken on"
-        value={date}
-        minimumDate={EARLIEST_PHOTO_DATE}
-        maximumDate={today}
-        onChange={setChosenDate}
-        error={error}
-      />
-      {isChanged && !error && (
+      <TakenDateField value={date} onChange={setChosenDate} />
+      {isChanged && !findPhotoDateError(date, today) && (
         <Button variant="secondary" label="Save date" isLoading={isPending} onPress={saveDate} />
       )}
     </>

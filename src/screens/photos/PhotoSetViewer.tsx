@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { MediaSubmission } from '../../api/generated';
 import { Row } from '../../components';
 import { ImageViewer } from '../../components/media/ImageViewer';
-import { formatShortDate } from '../../utils/dates';
+import { formatDateWithYear } from '../../utils/dates';
 import { POSE_LABELS, POSES } from '../submissions/submissionText';
 import { findPhoto, PhotoTile } from './PhotoTile';
 
@@ -21,7 +21,7 @@ export function PhotoSetViewer({ photoSet, onDeletePhoto }: PhotoSetViewerProps)
       ? {
           media,
           caption: POSE_LABELS[pose],
-          label: `${POSE_LABELS[pose]} · ${formatShortDate(photoSet.date)}`,
+          label: `${POSE_LABELS[pose]} · ${formatDateWithYear(photoSet.date)}`,
         }
       : [];
   });

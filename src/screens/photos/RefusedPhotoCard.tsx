@@ -52,9 +52,11 @@ export function RefusedPhotoCard({ photoSet, photo, onLeaveOut }: RefusedPhotoCa
         />
         <Stack flex gap={1}>
           <AppText variant="bodyStrong">{isUploading ? title : `${title} wasn't added`}</AppText>
-          <AppText variant="caption" tone="muted">
-            {isUploading ? `Uploading ${Math.round(progress * 100)}%` : mediaMessages[photo.refusalCode]}
-          </AppText>
+          {!errorMessage && (
+            <AppText variant="caption" tone="muted">
+              {isUploading ? `Uploading ${Math.round(progress * 100)}%` : mediaMessages[photo.refusalCode]}
+            </AppText>
+          )}
         </Stack>
       </Row>
       {errorMessage && <Banner tone="error" title="Not replaced." message={errorMessage} />}
