@@ -270,3 +270,29 @@ test('unusual weigh-ins and a second check-in', async ({ openDemo, capture }) =>
   await scrollToTop(page.getByText(/yours wasn't sent/));
   await capture(page, 'check-in-replied-elsewhere');
 });
+
+test('a target that changed this week', async ({ openDemo, capture }) => {
+  const maya = await signInAccount('maya@example.com');
+  const prepare = (page: Page) =>
+    page.route('**/days?*', async (route) => {
+      const response = await route.fetch();
+      const days = await response.json();
+      for (const day of days.slice(4)) day.target.kcal += 400;
+      await route.fulfill({ response, json: days });
+    });
+  const page = await openDemo('dana', `/members/${maya.id}?tab=logs`, { prepare });
+  await expect(page.getByText(/kcal a day on average/)).toBeVisible();
+  await capture(page, 'member-logs-target-change');
+});
+
+test('a late reply while the next check-in is due', async ({ openDemo, capture }) => {
+  const prepare = (page: Page) =>
+    page.route('**/today?*', async (route) => {
+      const response = await route.fetch();
+      const checkInPrompt = { isDue: true, repliedCheckInId: crypto.randomUUID() };
+      await route.fulfill({ response, json: { ...(await response.json()), checkInPrompt } });
+    });
+  const page = await openDemo('maya', '/', { prepare });
+  await scrollToTop(page.getByText('Your coach replied'));
+  await capture(page, 'check-in-prompt-late-reply');
+});

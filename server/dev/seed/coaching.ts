@@ -3,6 +3,7 @@ import { staffNotes } from '../../src/db/schema/coaching.js';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { suggestTarget } from '../../src/domain/macroTargets.js';
+import { syncPregnancyReportsJob } from '../../src/services/coaching/pregnancy.js';
 import { getBodyProfile } from '../../src/services/coaching/weighIns.js';
 import { getMemberToday } from '../../src/services/members.js';
 import type { DemoSeed } from './index.js';
@@ -55,4 +56,5 @@ const seedStaffNotes: DemoSeed = async ({ db, clock }, { members, staff }) => {
 export const seedCoaching: DemoSeed = async (context, people) => {
   await seedTargets(context, people);
   await seedStaffNotes(context, people);
+  await syncPregnancyReportsJob.run(context);
 };

@@ -46,9 +46,9 @@ function describeProposal({
 
 const IMPLAUSIBILITY_TEXTS = {
   too_low:
-    'That would mean she burns far less than is likely, so there is no proposal. Some food may be unlogged, or the gain may be water.',
+    'That would mean she burns far less than is likely, so there is no proposal. Check for unlogged food or a mistaken weigh-in.',
   too_high:
-    'That would mean she burns far more than is likely, so there is no proposal. Check her weigh-ins and food logs for a mistake.',
+    'That would mean she burns far more than is likely, so there is no proposal. Check for a mistaken weigh-in or food log.',
 };
 
 /** Explains the estimate and the proposal, or why there is none. */

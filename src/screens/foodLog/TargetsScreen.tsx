@@ -68,7 +68,7 @@ function CurrentTarget({ target, isOwn }: { target: MacroTarget; isOwn: boolean 
           tone="violet"
           icon="heart"
           title="Raised to maintenance."
-          message="You told us you're pregnant or breastfeeding, and this isn't the time for a calorie deficit. Your upcoming portions grew to match, and your coach has been told."
+          message="You told us you're pregnant or breastfeeding, and this isn't the time for a calorie deficit. Any planned meals grew to match."
         />
       )}
       <Card>

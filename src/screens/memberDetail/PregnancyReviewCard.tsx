@@ -1,25 +1,23 @@
 import type { MemberOverview } from '../../api/generated';
 import { AppText, Button, Card, CardHeader, ErrorBanner } from '../../components';
 import { useMarkPregnancyReviewed } from '../../hooks/useMacroTargets';
-import { formatRelativeTime } from '../../utils/dates';
 import { formatNumber } from '../../utils/numbers';
 import { findNeed } from '../roster/rosterItems';
 
 function describeTarget({ target }: MemberOverview): string {
   if (!target) return 'Start her at maintenance or above.';
   return target.isRaisedForPregnancy
-    ? `A deficit isn't advised, so her target went up to maintenance, ${formatNumber(target.kcal)} kcal, and her upcoming portions with it.`
-    : 'Her target is already at maintenance or above.';
+    ? `A deficit isn't advised, so her target went up to maintenance, ${formatNumber(target.kcal)} kcal. Any published meals grew to match.`
+    : "Her target didn't need raising.";
 }
 
 /** Renders nothing once staff have reviewed the plan. */
 export function PregnancyReviewCard({ member }: { member: MemberOverview }) {
   const markReviewed = useMarkPregnancyReviewed();
-  const need = findNeed(member, 'pregnancy_review');
-  if (!need) return null;
+  if (!findNeed(member, 'pregnancy_review')) return null;
   return (
     <Card>
-      <CardHeader title="Pregnant or breastfeeding" subtitle={`Reported ${formatRelativeTime(need.since)}`} />
+      <CardHeader title="Pregnant or breastfeeding" subtitle="From her intake" />
       <AppText>{describeTarget(member)} Check that her meals and workouts suit her.</AppText>
       <ErrorBanner error={markReviewed.error} />
       <Button

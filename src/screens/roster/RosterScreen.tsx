@@ -54,7 +54,8 @@ export function RosterScreen() {
     }
     if (filter === 'messages') return navigation.navigate('Thread', { memberId });
     if (filter === 'reviews') return navigation.navigate('MemberDetail', { memberId, tab: 'photos' });
-    const needsPlan = filter === 'plans' || findNeed(member, 'plan_to_confirm');
+    const needsPlan =
+      filter === 'plans' || findNeed(member, 'pregnancy_review') || findNeed(member, 'plan_to_confirm');
     navigation.navigate('MemberDetail', { memberId, tab: needsPlan ? 'plan' : 'overview' });
   }
 
