@@ -90,6 +90,25 @@ test('a drafted week is published, swapped, eaten and counted in the rings', asy
   ).toBeVisible();
 });
 
+test('a publication notice opens the new meals on a tab that showed none', async ({ openApp }) => {
+  const { coach, member } = await createMemberWithTarget('lead');
+  await callApi(coach, 'POST', '/starter-recipes');
+  const page = await openApp(member, '/meals');
+  await expect(page.getByText(/^Your meals for this day will appear here/)).toBeVisible();
+  const planPath = `/members/${member.id}/meal-plan`;
+  const { from } = await callApi(coach, 'GET', planPath);
+  const { draft } = await callApi(coach, 'POST', `${planPath}/draft`, { from });
+  await callApi(coach, 'POST', `${planPath}/publication`, { version: draft.version });
+
+  await page
+    .getByRole('button', { name: /^Notifications/ })
+    .last()
+    .click();
+  await page.getByText('Your coach has new meals ready for you.').click();
+
+  await expect(page.getByRole('button', { name: 'Swap lunch' })).toBeVisible();
+});
+
 test('recipes and the grocery list work after an offline restart, and sync later', async ({ openApp }) => {
   const { member, range } = await createMemberWithEggPlan();
   const listPath = `/members/${member.id}/grocery-list`;

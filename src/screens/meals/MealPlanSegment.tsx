@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import type { DaySummary, PlannedMeal } from '../../api/generated';
 import { AppText, EmptyState, QueryView, Screen, SkeletonCards } from '../../components';
@@ -22,8 +23,16 @@ export function MealPlanSegment({ selectedDate, onSelectDate }: MealPlanSegmentP
   const date = selectedDate ?? today;
   const selectDate = (value: string) => onSelectDate(value === today ? undefined : value);
   const query = useDaySummary(date);
+  const { refetch } = query;
+  const isFocused = useIsFocused();
+
+  // The tab stays mounted, so a link to new meals would otherwise show the day as it was cached.
+  useEffect(() => {
+    if (isFocused) void refetch({ cancelRefetch: false });
+  }, [isFocused, selectedDate, refetch]);
+
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen onRefresh={refetch}>
       <DayPicker date={date} anchorDate={today} onChange={selectDate} />
       <QueryView query={query} skeleton={<SkeletonCards heights={[112, 112, 112, 112]} />}>
         {(day) => <DayMeals day={day} isPast={date < today} onSelectDate={selectDate} />}

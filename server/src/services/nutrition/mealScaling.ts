@@ -1,7 +1,8 @@
 import type { Context } from '../../context.js';
 import { listDates } from '../../domain/dates.js';
 import { calculateKcal } from '../../domain/macros.js';
-import { createPortion, sumMacros } from '../../domain/portions.js';
+import { refitPortion } from '../../domain/mealSwaps.js';
+import { sumMacros } from '../../domain/portions.js';
 import { enlargePortions } from '../../domain/portionScaling.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listFoodLogs } from './foodLogs.js';
@@ -31,9 +32,7 @@ export async function enlargeUpcomingMeals(
     const uneatenMeals = dayMeals.filter(
       ({ slot }) => !foodLogs.some((log) => log.date === date && log.plannedSlot === slot),
     );
-    const portions = uneatenMeals.map(({ currentRecipe, servings }) =>
-      createPortion(currentRecipe, servings),
-    );
+    const portions = uneatenMeals.map((meal) => refitPortion(meal.currentRecipe, meal));
     return enlargePortions(portions, factor).flatMap(({ recipe, servings, kcal }, index) => {
       const meal = uneatenMeals[index];
       return meal ? [{ ...meal, recipe, servings, plannedKcal: kcal }] : [];
