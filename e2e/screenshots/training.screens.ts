@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import { toLocalDate } from '../../src/utils/dates';
 import { callApi, createAccount, expect, setOffline, signInAccount, test } from './fixtures';
@@ -36,6 +37,16 @@ test('library', async ({ openDemo, capture }) => {
   await page.getByRole('searchbox').fill('squat');
   await expect(page.getByRole('heading', { name: "You're offline." })).toBeVisible();
   await capture(page, 'library-offline');
+});
+
+test('library by equipment', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/library');
+  await clickButton(page, 'Filters');
+  await page.getByRole('checkbox', { name: 'Dumbbells' }).click();
+  await capture(page, 'library-filters-equipment');
+  await clickButton(page, 'Show results');
+  await expect(page.getByRole('button', { name: /Dumbbells/ })).toHaveCount(5);
+  await capture(page, 'library-dumbbells');
 });
 
 test('workout player', async ({ openDemo, capture }) => {
@@ -146,6 +157,34 @@ test('progress', async ({ openDemo, capture }) => {
   await capture(page, 'history-entry');
 });
 
+/** Merges `fieldsByDaysAgo` into the days that `urlPattern` returns. */
+function overrideDays(page: Page, urlPattern: RegExp, fieldsByDaysAgo: Record<number, object>) {
+  return page.route(urlPattern, async (route) => {
+    const response = await route.fetch();
+    const days = (await response.json()).map((day: { date: string }) => ({
+      ...day,
+      ...fieldsByDaysAgo[differenceInCalendarDays(new Date(), parseISO(day.date))],
+    }));
+    await route.fulfill({ response, json: days });
+  });
+}
+
+test('history after a lapse and other workouts', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/progress');
+  const pausedDay = { status: 'paused', isTrained: false };
+  const trainedDay = { status: 'missed', isTrained: true };
+  await overrideDays(page, /workout-days\?/, { 2: trainedDay, 5: pausedDay, 6: pausedDay, 7: pausedDay });
+  await clickButton(page, /workout streak/);
+  await expect(page.getByLabel(/Trained, planned workout not done/)).toBeVisible();
+  await capture(page, 'streak-after-lapse');
+  const lapsedDay = { isWithoutAccess: true };
+  await overrideDays(page, /schedule\?/, { 5: lapsedDay, 6: lapsedDay, 7: lapsedDay });
+  await page.goto('/week');
+  await clickButton(page, 'Previous week');
+  await expect(page.getByText('Paused · no membership').first()).toBeVisible();
+  await capture(page, 'week-after-lapse');
+});
+
 test('a new member and a lapsed member', async ({ openDemo, capture }) => {
   const page = await openDemo(await createAccount({ status: 'onboarding' }), '/progress');
   await expect(page.getByText(/The trend appears/)).toBeVisible();
@@ -208,4 +247,17 @@ test("a member's program", async ({ openDemo, capture }) => {
   await clickButton(page, /Morning mobility/);
   await expect(page.getByRole('button', { name: 'Save and notify Maya' })).toBeVisible();
   await capture(page, 'program-editor');
+});
+
+test('content edit conflict', async ({ openDemo, capture }) => {
+  const path = `/content-items/${await findContentId('kettlebell+power')}`;
+  const page = await openDemo('rosa', '/content');
+  await clickButton(page, /Kettlebell power/);
+  await page.getByLabel('Title').fill('Kettlebell basics');
+  const admin = await signInAccount('avery@example.com');
+  const item = await callApi(admin, 'GET', path);
+  await callApi(admin, 'PUT', path, { ...item, durationMin: 40, exercises: item.exercises.slice(1) });
+  await clickButton(page, 'Save changes');
+  await expect(page.getByText(/Length: 40 min/)).toBeVisible();
+  await capture(page, 'content-editor-conflict');
 });

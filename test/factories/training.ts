@@ -82,6 +82,7 @@ export function createSchedule(
       isPlanned: date in daysByDate,
       isPaused: false,
       pauseReason: null,
+      isWithoutAccess: false,
       items: [],
       ...daysByDate[date],
     }));

@@ -1,5 +1,5 @@
 import { addMilliseconds } from 'date-fns';
-import { type LocalDate, toLocalDate } from './dates.js';
+import { type DateRange, type LocalDate, toLocalDate } from './dates.js';
 import type { Entitlement } from './subscription.js';
 
 /**
@@ -9,4 +9,9 @@ import type { Entitlement } from './subscription.js';
 export function findGapStartDate(entitlement: Entitlement | null, timezone: string): LocalDate | null {
   if (entitlement?.state !== 'expired') return null;
   return toLocalDate(addMilliseconds(entitlement.accessEndsAt, 1), timezone);
+}
+
+/** `today` is excluded, so that the day of a renewal shows its plan. */
+export function isInPastGap(gaps: DateRange[], date: LocalDate, today: LocalDate): boolean {
+  return date < today && gaps.some(({ from, to }) => from <= date && date <= to);
 }

@@ -39,7 +39,6 @@ export interface MemberSignals {
   status: MemberStatus;
   isInGrace: boolean;
   isAwaitingConfirmation: boolean;
-  isPausedToday: boolean;
   pregnancyWaitingSince: Date | null;
   messageWaitingSince: Date | null;
   checkInWaitingSince: Date | null;
@@ -49,7 +48,7 @@ export interface MemberSignals {
   /** Days from her today to the last planned day: negative once it has passed, null without a plan. */
   mealDaysLeft: number | null;
   programDaysLeft: number | null;
-  /** Days since her latest log or her activation, whichever is later; `Infinity` when neither is known. */
+  /** Days since the latest of: a log, the activation, a paused day. `Infinity` when none is known. */
   inactiveDayCount: number;
   adherencePercent: number | null;
   previousAdherencePercent: number | null;
@@ -84,7 +83,7 @@ function listActivityNeeds(signals: MemberSignals): MemberNeed[] {
   }
   const planEnding = findPlanEnding(signals);
   if (planEnding) needs.push(planEnding);
-  if (inactiveDayCount >= NO_LOGS_DAYS && !signals.isPausedToday) {
+  if (inactiveDayCount >= NO_LOGS_DAYS) {
     needs.push({ reason: 'no_logs', dayCount: Number.isFinite(inactiveDayCount) ? inactiveDayCount : null });
   }
   const adherenceNeed = findAdherenceNeed(signals);

@@ -34,6 +34,9 @@ export const scheduleDaySchema = z
     isPlanned: z.boolean().meta({ description: 'A planned day with no items is a rest day.' }),
     isPaused: z.boolean(),
     pauseReason: pauseReasonSchema.nullable(),
+    isWithoutAccess: z
+      .boolean()
+      .meta({ description: 'A past day of a lapse. It counts as paused and cannot be resumed.' }),
     items: z.array(
       contentItemSchema
         .extend({ movedFromDate: z.string().nullable(), isCompleted: z.boolean() })

@@ -240,6 +240,16 @@ describe('needs', () => {
     expect((await coach.api.get(`${path}/overview`)).body.hasUpcomingProgram).toBe(false);
   });
 
+  test.each([0, 2])(
+    'a member paused until %i days ago is not flagged for having no logs',
+    async (daysAgo) => {
+      const { coach, member } = await createCoachedMember();
+      await scheduleWorkout(member, daysAgo, { isPaused: true });
+
+      expect(await findNeed(coach, 'no_logs')).toBeUndefined();
+    },
+  );
+
   test('a payment in grace is reported', async () => {
     const { coach } = await createCoachedMember();
     clock.advance({ days: 302 });

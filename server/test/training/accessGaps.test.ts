@@ -113,6 +113,15 @@ test('the calendar shows the days without access as paused, and the day of the r
   expect(await listStatuses(member, getRange(-1, 2))).toEqual(['completed', 'paused', 'paused', 'scheduled']);
 });
 
+test('the schedule marks the past days without access', async () => {
+  const { member } = await createMemberWithStreak();
+
+  await lapseForDays(member, 2);
+
+  const days = await getResource(member, 'schedule', getRange(-1, 2));
+  expect(days.map(({ isWithoutAccess }) => isWithoutAccess)).toEqual([false, true, true, false]);
+});
+
 test('a day between two lapses still counts', async () => {
   const { member } = await createMemberWithStreak();
   await lapseForDays(member, 1);

@@ -94,7 +94,7 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
               key={day.date}
               title={day.date === today ? 'Today' : formatDayTitle(day.date)}
               isToday={day.date === today}
-              pauseLabel={day.isPaused ? describePause(day) : undefined}
+              pauseLabel={describePause(day)}
               items={findEdit(day.date)?.items ?? (day.isPlanned ? day.items : null)}
               pickerNotice={healthNotice}
               isReadOnly={day.date < today || save.isPending}

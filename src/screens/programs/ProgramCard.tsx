@@ -73,7 +73,8 @@ export function ProgramCard({ memberId, firstName, today }: ProgramCardProps) {
 }
 
 function DayStatusChip({ day }: { day: ScheduleDay }) {
-  if (day.isPaused) return <Chip label={describePause(day)} tone="amber" />;
+  const pauseLabel = describePause(day);
+  if (pauseLabel) return <Chip label={pauseLabel} tone="amber" />;
   if (day.items.length > 0 && day.items.every(({ isCompleted }) => isCompleted))
     return <Chip label="Done" tone="primary" />;
   return day.items.some(({ movedFromDate }) => movedFromDate) ? <Chip label="Moved" tone="blue" /> : null;

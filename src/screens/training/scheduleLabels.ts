@@ -9,7 +9,9 @@ export const PAUSE_REASON_OPTIONS: Option<PauseReason>[] = [
   { value: 'other', label: 'Other' },
 ];
 
-export function describePause({ pauseReason }: Pick<ScheduleDay, 'pauseReason'>): string {
+/** Undefined for a day that is not paused. */
+export function describePause({ isPaused, pauseReason, isWithoutAccess }: ScheduleDay): string | undefined {
+  if (!isPaused) return isWithoutAccess ? 'Paused · no membership' : undefined;
   if (pauseReason === 'ill') return 'Paused · unwell';
   return pauseReason === 'away' ? 'Paused · away' : 'Paused';
 }

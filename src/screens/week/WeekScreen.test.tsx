@@ -42,6 +42,15 @@ test('resuming covers the rest of that pause and no later one', async () => {
   await waitFor(() => expect(requests[0].query).toEqual({ from: today, to: tomorrow }));
 });
 
+test('a day without access is shown as paused, with no Resume', async () => {
+  await renderWeek({ [addDaysToDate(today, -2)]: { isWithoutAccess: true } });
+
+  await pressButton('Previous week');
+
+  expect(await screen.findByText('Paused · no membership')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Resume/ })).toBeNull();
+});
+
 test('a pause starts in the week on screen', async () => {
   const nextWeek = addDaysToDate(today, 7);
   await renderWeek({});

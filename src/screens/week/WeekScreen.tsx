@@ -113,7 +113,7 @@ function WeekDay({ day, onMove, onResume }: WeekDayProps) {
       title={formatRelativeDay(date)}
       isToday={date === useLocalToday()}
       emptyLabel={items.length > 0 ? undefined : isPlanned ? 'Rest day' : 'Not planned yet'}
-      pauseLabel={isPaused ? describePause(day) : undefined}
+      pauseLabel={describePause(day)}
       action={isPaused ? { label: 'Resume', onPress: onResume } : undefined}
     >
       {items.map((item) => (

@@ -24,7 +24,7 @@ export const scheduleRoutes = [
     access: ACCESS.subscriberOrStaff,
     query: dateRangeSchema,
     response: z.array(scheduleDaySchema),
-    handle: ({ context, member, query }) => getVersionedSchedule(context, member.id, query),
+    handle: ({ context, member, query }) => getVersionedSchedule(context, member, query),
   }),
   defineRoute({
     operationId: 'saveProgramDays',

@@ -17,6 +17,7 @@ const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
 
 const { memberId, today, gapStartDate } = memberBatch;
 const firstDate = sql`${today} - ${HISTORY_DAY_COUNT - 1}`.inlineParams();
+const historyOffsets = sql`generate_series(0, ${HISTORY_DAY_COUNT - 1})`.inlineParams();
 const isInHistory = sql`member_id = ${memberId} and date between ${firstDate} and ${today}`;
 /** The goal on `water.date`. */
 const waterGoal = sql`coalesce(
@@ -30,12 +31,12 @@ const waterGoal = sql`coalesce(
 const pausedDates = sql`(
   select date from ${programDays} where ${isInHistory} and is_paused
   union all
-  select ${today} - generate_series(greatest(${today} - last_date, 0), ${today} - greatest(first_date, ${firstDate}))
-  from (
-    select first_date, last_date from ${accessGaps} where member_id = ${memberId}
+  select ${today} - day_offset from (
+    select first_date, last_date from ${accessGaps} where member_id = ${memberId} and last_date >= ${firstDate}
     union all
     select ${gapStartDate}, ${today} where ${gapStartDate} is not null
   ) gap
+  join ${historyOffsets} day_offset on ${today} - day_offset between first_date and last_date
 ) paused_date`;
 
 /** The day offsets of the rows, as JSON because the driver parses that faster than an array. */

@@ -35,7 +35,6 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     status: member.status,
     isInGrace: member.entitlement?.state === 'grace',
     isAwaitingConfirmation: member.cohortId !== null && member.planConfirmedAt === null,
-    isPausedToday: activity.pausedOffsets.includes(0),
     inactiveDayCount: Math.min(
       activity.latestLog?.daysAgo ?? Infinity,
       activationOffset,

@@ -2,6 +2,7 @@ import { inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
+import { isInPastGap } from '../../domain/accessGaps.js';
 import { createDetailsLookup } from '../../domain/contentRevisions.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { getWorkoutDayStatus, type WorkoutDay } from '../../domain/streak.js';
@@ -78,11 +79,12 @@ export async function listWorkoutDays(context: Context, member: Member, range: D
   const days = await countWorkoutsByDay(context, member, { from: range.from, to });
   const gaps = await listAccessGaps(context, member);
   const today = getMemberToday(context, member);
-  const isInPastGap = (date: LocalDate) =>
-    date < today && gaps.some((gap) => gap.from <= date && date <= gap.to);
   return days.map((day) => ({
     date: day.date,
-    status: getWorkoutDayStatus({ ...day, isPaused: day.isPaused || isInPastGap(day.date) }, today),
+    status: getWorkoutDayStatus(
+      { ...day, isPaused: day.isPaused || isInPastGap(gaps, day.date, today) },
+      today,
+    ),
     isTrained: day.hasLog,
   }));
 }

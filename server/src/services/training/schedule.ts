@@ -3,6 +3,7 @@ import { and, between, eq, max, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
+import { isInPastGap } from '../../domain/accessGaps.js';
 import {
   addLocalDays,
   countDaysBetween,
@@ -13,12 +14,13 @@ import {
 import { findMoveRefusal, MAX_DAYS_AHEAD, MAX_DAYS_BACK, selectMoveTargets } from '../../domain/schedule.js';
 import type { PauseReason } from '../../domain/training.js';
 import { Problem } from '../../problems/index.js';
+import { listAccessGaps } from '../billing/accessGaps.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { calculateVersion } from '../versions.js';
 import { listProgramDays } from './programDays.js';
-import { listWorkoutLogs } from './workoutLogs.js';
+import { listCompletedItems } from './workoutLogs.js';
 
 const UNPLANNED_DAY = {
   isPlanned: false,
@@ -32,11 +34,13 @@ const UNPLANNED_DAY = {
 export async function getSchedule(context: Context, memberId: string, range: DateRange) {
   // Sequential, because callers pass a transaction, whose one connection runs one query at a time.
   const days = await listProgramDays(context, memberId, range);
-  const logs = await listWorkoutLogs(context, memberId, range);
+  const completedItems = await listCompletedItems(context, memberId, range);
   return listDates(range).map((date) => {
     const day = days.find((other) => other.date === date);
     if (!day) return { ...UNPLANNED_DAY, date, items: [] };
-    const completedIds = logs.filter((log) => log.date === date).map(({ contentId }) => contentId);
+    const completedIds = completedItems
+      .filter((item) => item.date === date)
+      .map(({ contentId }) => contentId);
     return {
       ...day,
       items: day.items.map((item) => ({ ...item, isCompleted: completedIds.includes(item.id) })),
@@ -48,9 +52,15 @@ export function calculateDayVersion({ isPlanned, items }: { isPlanned: boolean; 
   return calculateVersion({ isPlanned, contentIds: items.map(({ id }) => id) });
 }
 
-export async function getVersionedSchedule(context: Context, memberId: string, range: DateRange) {
-  const days = await getSchedule(context, memberId, range);
-  return days.map((day) => ({ ...day, version: calculateDayVersion(day) }));
+export async function getVersionedSchedule(context: Context, member: Member, range: DateRange) {
+  const days = await getSchedule(context, member.id, range);
+  const gaps = await listAccessGaps(context, member);
+  const today = getMemberToday(context, member);
+  return days.map((day) => ({
+    ...day,
+    version: calculateDayVersion(day),
+    isWithoutAccess: isInPastGap(gaps, day.date, today),
+  }));
 }
 
 async function getScheduleDay(context: Context, memberId: string, date: LocalDate) {
@@ -81,7 +91,7 @@ export async function listMoveTargets(
   assertDateInWindow(context, member, fromDate, MAX_DAYS_BACK);
   const today = getMemberToday(context, member);
   const range = { from: today, to: addLocalDays(today, MAX_DAYS_AHEAD) };
-  return selectMoveTargets(await getVersionedSchedule(context, member.id, range), contentId, fromDate);
+  return selectMoveTargets(await getVersionedSchedule(context, member, range), contentId, fromDate);
 }
 
 /** Plans the day if it is unplanned, and returns the position after its last item. */

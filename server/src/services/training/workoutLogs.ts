@@ -70,3 +70,15 @@ const workoutLogsQuery = definePreparedQuery('workoutLogs', (db) => {
 export function listWorkoutLogs({ db }: Context, memberId: string, range: DateRange): Promise<WorkoutLog[]> {
   return workoutLogsQuery(db).execute({ memberId, ...range });
 }
+
+const completedItemsQuery = definePreparedQuery('completedItems', (db) =>
+  db
+    .selectDistinct({ date: workoutLogs.date, contentId: workoutLogs.contentId })
+    .from(workoutLogs)
+    .where(and(isInMemberRange(workoutLogs), not(workoutLogs.isDeleted))),
+);
+
+/** The items that have a log on each date, without loading the logs. */
+export function listCompletedItems({ db }: Context, memberId: string, range: DateRange) {
+  return completedItemsQuery(db).execute({ memberId, ...range });
+}
