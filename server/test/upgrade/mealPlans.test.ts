@@ -6,6 +6,7 @@ import { startUpgradedServer } from './upgradedServer.js';
 
 const DATE = '2027-02-01';
 const RECIPE_ID = '00000000-0000-4000-8000-000000000001';
+const INGREDIENT = { name: 'satay sauce', quantity: 100, unit: 'g', aisle: 'other', macrosPerUnit: null };
 
 /** A recipe that was edited from 388 to 648 kcal after its lunch was eaten, with a dinner and a draft. */
 const { context, signInDemoUser } = await startUpgradedServer((client) =>
@@ -13,7 +14,7 @@ const { context, signInDemoUser } = await startUpgradedServer((client) =>
     create temporary view maya as select id from users where email = 'maya@example.com';
     update intakes set exclusions = '{peanut}' where member_id = (table maya);
     insert into recipes (id, title, slots, ingredients, steps, exclusion_tags, protein_g, carbs_g, fat_g, has_typed_macros)
-      values ('${RECIPE_ID}', 'Satay', '{lunch}', '[]', '{}', '{peanut}', 0, 162, 0, true);
+      values ('${RECIPE_ID}', 'Satay', '{lunch}', '${JSON.stringify([INGREDIENT])}', '{}', '{peanut}', 0, 162, 0, true);
     insert into meal_plan_entries (member_id, date, slot, recipe_id, servings, planned_kcal, is_flagged)
       values ((table maya), '${DATE}', 'lunch', '${RECIPE_ID}', 1, 388, false),
         ((table maya), '${DATE}', 'dinner', '${RECIPE_ID}', 1, 648, true);
