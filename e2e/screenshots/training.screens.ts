@@ -90,7 +90,7 @@ test('a workout across midnight', async ({ openDemo, capture }) => {
   await expect(page.getByText('Counts for yesterday.')).toBeVisible();
   await page.getByRole('checkbox').nth(1).click();
   await page.goto('/');
-  await expect(page.getByText("Your last session isn't saved yet.")).toBeVisible();
+  await expect(page.getByText("Your last session isn't saved.")).toBeVisible();
   await capture(page, 'today-unsaved-session');
   await clickButton(page, 'Continue');
   await capture(page, 'player-yesterday');

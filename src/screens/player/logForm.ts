@@ -7,7 +7,7 @@ import { createLoadInput, parseSet, type SetInput } from './setInputs';
 export const minutesSchema = createOptionalNumberSchema({ min: 1, max: 1440, unit: 'min' });
 
 export interface ExerciseInput extends Pick<Exercise, 'name' | 'measure' | 'isWeighted'> {
-  /** The first set that Add set creates. */
+  /** The `reps` of an added set while `sets` is empty. */
   defaultReps: number;
   /** Empty for an exercise that is not logged. */
   sets: SetInput[];
@@ -19,7 +19,7 @@ export interface LogFormValues {
   exercises: ExerciseInput[];
 }
 
-export type LogChanges = Pick<WorkoutLog, 'rpe' | 'durationSeconds' | 'exercises'>;
+type LogChanges = Pick<WorkoutLog, 'rpe' | 'durationSeconds' | 'exercises'>;
 
 function formatMinutesInput({ durationSeconds }: WorkoutLog): string {
   return formatNumberInput(durationSeconds ? Math.max(1, durationSeconds / 60) : null, 0);

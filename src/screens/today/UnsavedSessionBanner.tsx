@@ -14,7 +14,7 @@ export function UnsavedSessionBanner() {
     <Banner
       tone="blue"
       icon="play-circle"
-      message="Your last session isn't saved yet."
+      message="Your last session isn't saved."
       action={{ label: 'Continue', onPress: () => navigation.navigate('Player', { contentId }) }}
     />
   );
