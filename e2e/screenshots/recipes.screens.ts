@@ -6,11 +6,11 @@ import { callApi, createAccount, expect, test } from './fixtures';
 const DISLIKES = ['seafood', 'brocolli and olives', 'okra', 'xyzzy'];
 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
-const scrollToText = (page: Page, text: string, block: ScrollLogicalPosition = 'start') =>
+const scrollToText = (page: Page, text: string) =>
   page
     .getByText(text, { exact: true })
     .last()
-    .evaluate((element, position) => element.scrollIntoView({ block: position }), block);
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 
 async function openRecipe(page: Page, title: string) {
   await page.getByRole('searchbox').fill(title);
@@ -41,7 +41,7 @@ test('recipe editor', async ({ openDemo, capture }) => {
   await page.getByLabel('Amount for one serving').fill('1');
   await capture(page, 'ingredient-typed');
   await clickButton(page, 'Done');
-  await scrollToText(page, 'Choose what it contains, or None of these.', 'center');
+  await expect(page.getByText('Choose what it contains, or None of these.')).toBeVisible();
   await capture(page, 'ingredient-unanswered');
 });
 

@@ -35,11 +35,11 @@ export function IntakeCard({ member: { intake, email, coach } }: { member: Membe
     );
   }
   const otherCoachName = coach?.id === staffId ? undefined : coach?.displayName;
-  const answers = [
-    ...Object.entries(describeIntakeFields(intake, units)),
-    ['Email', email],
-    ['Coach', otherCoachName],
-  ].filter(([, answer]) => answer);
+  const answers = Object.entries({
+    Email: email,
+    Coach: otherCoachName,
+    ...describeIntakeFields(intake, units),
+  }).filter(([, answer]) => answer);
   return (
     <Card style={styles.card}>
       <CardHeader title="Intake" subtitle={`Sent ${formatDateWithYear(intake.submittedAt)}`} />

@@ -13,6 +13,7 @@ export const ANIMAL_FOODS = {
     raw milk`,
   cream: `sour cream=soured cream, creme fraiche, half and half, whipped cream, clotted cream,
     double cream=heavy cream, creamer, creamed`,
+  whey: 'whey protein powder',
   butter: 'buttered, buttercream',
   yogurt: 'skyr, labneh, lassi',
   cheese: `cheddar, parmesan=parmigiano=parm, mozzarella=buffalo mozzarella, feta, ricotta, cottage cheese, cream cheese, mascarpone, quark,
