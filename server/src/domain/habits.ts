@@ -1,3 +1,4 @@
+import type { LocalDate } from './dates.js';
 import type { HabitKey } from './enums.js';
 
 interface HabitType {
@@ -15,6 +16,15 @@ export const HABIT_TYPES = {
   mood_1_5: { minValue: 1, maxValue: 5, defaultDailyGoal: null },
 } as const satisfies Record<HabitKey, HabitType>;
 
+/**
+ * A total this far below the water goal meets it. It covers 0.1 fl oz, the app's display precision, so
+ * two amounts that read the same always meet. The app's `GOAL_TOLERANCES` holds the same value.
+ */
+export const WATER_GOAL_TOLERANCE_ML = 3;
+
+/** Absorbs the unit conversions of a health store. */
+const WEIGH_IN_TOLERANCE_KG = 0.01;
+
 export const DEFAULT_REMINDER_TIMES: Record<HabitKey, string> = {
   water_ml: '15:00',
   sleep_min: '08:30',
@@ -28,4 +38,15 @@ export const SYNCED_HABIT_KEYS = ['water_ml', 'sleep_min', 'steps', 'weight_kg']
 
 export function isInHabitRange(habitKey: HabitKey, value: number): boolean {
   return value >= HABIT_TYPES[habitKey].minValue && value <= HABIT_TYPES[habitKey].maxValue;
+}
+
+export function isSameWeighIn(
+  first: { date: LocalDate; value: number | null },
+  second: { date: LocalDate; value: number },
+): boolean {
+  return (
+    first.date === second.date &&
+    first.value !== null &&
+    Math.abs(first.value - second.value) < WEIGH_IN_TOLERANCE_KG
+  );
 }

@@ -27,14 +27,52 @@ export const habitEntryInputSchema = z
   ])
   .meta({ id: 'HabitEntryInput', description: 'A null value clears the manual value.' });
 
+export const waterAdditionInputSchema = z
+  .object({
+    ...logFields,
+    volumeMl: z.number().positive().max(HABIT_TYPES.water_ml.maxValue),
+    isDeleted: z.boolean(),
+  })
+  .meta({ id: 'WaterAdditionInput' });
+
+export const weighInRemovalSchema = z
+  .object({
+    ...logFields,
+    value: z.number().min(HABIT_TYPES.weight_kg.minValue).max(HABIT_TYPES.weight_kg.maxValue),
+  })
+  .meta({ id: 'WeighInRemoval' });
+
+const waterTallySchema = z
+  .object({
+    enteredMl: z.number().nullable(),
+    syncedMl: z.number(),
+    additions: z.array(z.object({ id: z.string(), volumeMl: z.number(), addedAt: z.string() })),
+  })
+  .meta({
+    id: 'WaterTally',
+    description:
+      'The parts of a manual water value: `additions` on top of `enteredMl`, or else of `syncedMl`.',
+  });
+
 export const habitEntrySchema = z
   .object({
     date: z.string(),
     habitKey: habitKeySchema,
     source: z.enum(HABIT_SOURCES).meta({ id: 'HabitSource' }),
     value: z.number().nullable(),
+    tally: waterTallySchema.nullish(),
   })
   .meta({ id: 'HabitEntry' });
+
+export const weightEntriesSchema = z
+  .object({
+    entries: z.array(habitEntrySchema),
+    startingWeight: z
+      .object({ date: z.string(), value: z.number() })
+      .nullable()
+      .meta({ description: 'From the intake, in kg.' }),
+  })
+  .meta({ id: 'WeightEntries' });
 
 export const savedHabitEntrySchema = z
   .object({ ...habitEntrySchema.shape, updatedAt: timestampSchema })

@@ -1,5 +1,15 @@
-import { boolean, date, doublePrecision, pgEnum, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  date,
+  doublePrecision,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { HABIT_KEYS, HABIT_SOURCES } from '../../domain/enums.js';
+import type { WaterTally } from '../../domain/waterTally.js';
 import { timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
 
@@ -15,9 +25,18 @@ export const habitEntries = pgTable(
     source: habitSourceEnum().notNull(),
     /** Null once cleared. The row stays so that an older write cannot bring the value back. */
     value: doublePrecision(),
+    /** What a manual water `value` consists of. Null means a total entered at `updatedAt`. */
+    tally: jsonb().$type<WaterTally>(),
     updatedAt: timestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.date, table.habitKey, table.source] })],
+);
+
+/** Synced weigh-ins that the member removed. A sync skips them. */
+export const removedWeighIns = pgTable(
+  'removed_weigh_ins',
+  { memberId: ownerIdColumn(), date: date().notNull(), value: doublePrecision().notNull() },
+  (table) => [primaryKey({ columns: [table.memberId, table.date, table.value] })],
 );
 
 /** One row per change, so that each date keeps the goal that it had. */

@@ -1,8 +1,17 @@
 import { z } from 'zod';
-import { createDateRangeSchema } from '../../schemas/common.js';
-import { habitEntryInputSchema, habitEntrySchema, savedHabitEntrySchema } from '../../schemas/habits.js';
+import { createDateRangeSchema, idSchema } from '../../schemas/common.js';
+import {
+  habitEntryInputSchema,
+  habitEntrySchema,
+  savedHabitEntrySchema,
+  waterAdditionInputSchema,
+  weighInRemovalSchema,
+  weightEntriesSchema,
+} from '../../schemas/habits.js';
 import { ACCESS } from '../../services/access.js';
 import { listHabitEntries, saveManualHabitEntry } from '../../services/habits/habitEntries.js';
+import { saveWaterAddition } from '../../services/habits/water.js';
+import { getWeightEntries, removeSyncedWeighIn } from '../../services/habits/weightEntries.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const habitEntryRoutes = [
@@ -25,5 +34,35 @@ export const habitEntryRoutes = [
     body: habitEntryInputSchema,
     response: savedHabitEntrySchema,
     handle: ({ context, member, body }) => saveManualHabitEntry(context, member, body),
+  }),
+  defineRoute({
+    operationId: 'saveWaterAddition',
+    summary: "Add to a day's water, or undo an addition; each id counts once, in any order",
+    method: 'put',
+    path: '/members/{memberId}/water-additions/{additionId}',
+    access: ACCESS.queuedLog,
+    params: z.object({ additionId: idSchema }),
+    body: waterAdditionInputSchema,
+    response: savedHabitEntrySchema,
+    handle: ({ context, member, params, body }) =>
+      saveWaterAddition(context, member, { ...body, id: params.additionId }),
+  }),
+  defineRoute({
+    operationId: 'getWeightEntries',
+    summary: 'Get every manual and synced weight entry, and the starting weight',
+    method: 'get',
+    path: '/members/{memberId}/weight-entries',
+    access: ACCESS.history,
+    response: weightEntriesSchema,
+    handle: ({ context, member }) => getWeightEntries(context, member),
+  }),
+  defineRoute({
+    operationId: 'removeSyncedWeighIn',
+    summary: 'Remove a synced weigh-in; later syncs skip the same date and value',
+    method: 'post',
+    path: '/members/{memberId}/weigh-in-removals',
+    access: ACCESS.queuedLog,
+    body: weighInRemovalSchema,
+    handle: ({ context, member, body }) => removeSyncedWeighIn(context, member, body),
   }),
 ];

@@ -16,7 +16,13 @@ import {
   forumReports,
   forumSuspensions,
 } from '../../db/schema/community.js';
-import { habitEntries, habitGoals, healthConnections, reminders } from '../../db/schema/habits.js';
+import {
+  habitEntries,
+  habitGoals,
+  healthConnections,
+  reminders,
+  removedWeighIns,
+} from '../../db/schema/habits.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
@@ -82,7 +88,8 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(complimentaryGrants.userId),
   exportByOwner(accessGaps.memberId),
 
-  exportByOwner(habitEntries.memberId),
+  exportByOwner(habitEntries.memberId, { omittedColumns: [habitEntries.tally] }),
+  exportByOwner(removedWeighIns.memberId),
   exportByOwner(habitGoals.memberId),
   exportByOwner(healthConnections.memberId),
   exportByOwner(reminders.memberId),

@@ -7,7 +7,7 @@ import { habitGoals } from '../../db/schema/habits.js';
 import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import { type Adherence, ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
-import { HABIT_TYPES } from '../../domain/habits.js';
+import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../../domain/habits.js';
 import { getMemberToday, type Member } from '../members.js';
 import { selectShownHabitValues } from './habitValues.js';
 import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
@@ -51,7 +51,7 @@ export const adherenceColumns = {
   ) completed_item`),
   waterGoalOffsets: selectOffsets(
     sql`${selectShownHabitValues({ habitKey: sql`'water_ml'`, memberId, from: firstDate, to: today })} water
-      where value >= ${waterGoal} - 1e-6`,
+      where value >= ${waterGoal} - ${sql`${WATER_GOAL_TOLERANCE_ML}`.inlineParams()}`,
   ),
   pausedOffsets: selectOffsets(pausedDates),
 };

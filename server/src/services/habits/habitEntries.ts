@@ -12,10 +12,11 @@ import { habitEntries } from '../../db/schema/habits.js';
 import type { DateRange } from '../../domain/dates.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
+import { saveWaterTotal } from './water.js';
 
 type HabitEntry = typeof habitEntries.$inferSelect;
 
-const { date, habitKey, source, value } = habitEntries;
+const { date, habitKey, source, value, tally } = habitEntries;
 
 const upsertHabitEntryQuery = definePreparedQuery('upsertHabitEntry', (db) =>
   db
@@ -33,8 +34,10 @@ const upsertHabitEntryQuery = definePreparedQuery('upsertHabitEntry', (db) =>
 export async function saveManualHabitEntry(
   context: Context,
   member: Member,
-  entry: Omit<HabitEntry, 'memberId' | 'source'>,
+  entry: Omit<HabitEntry, 'memberId' | 'source' | 'tally'>,
 ): Promise<HabitEntry> {
+  if (entry.habitKey === 'water_ml') return saveWaterTotal(context, member, entry);
+
   const { db } = context;
   const [savedEntry] = await upsertHabitEntryQuery(db).execute({
     ...acceptLog(context, member, entry),
@@ -52,7 +55,7 @@ export async function saveManualHabitEntry(
 
 const habitEntriesQuery = definePreparedQuery('habitEntries', (db) =>
   db
-    .select({ date, habitKey, source, value })
+    .select({ date, habitKey, source, value, tally })
     .from(habitEntries)
     .where(and(isInMemberRange(habitEntries), isNotNull(value)))
     .orderBy(asc(date)),

@@ -1,10 +1,11 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { habitEntries, healthConnections } from '../../db/schema/habits.js';
+import { habitEntries, healthConnections, removedWeighIns } from '../../db/schema/habits.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { HabitKey } from '../../domain/enums.js';
-import { isInHabitRange } from '../../domain/habits.js';
+import { isInHabitRange, isSameWeighIn } from '../../domain/habits.js';
 import { Problem } from '../../problems/index.js';
+import { lockMembers } from '../locks.js';
 
 interface HealthReading {
   date: LocalDate;
@@ -15,25 +16,30 @@ interface HealthReading {
 
 /**
  * Stores each reading as the one synced value of its day and habit. Manual values, and days without a
- * reading, stay as they are. An implausible reading is skipped, so that it cannot block the others.
+ * reading, stay as they are. An out-of-range reading is skipped, so that it cannot block the others,
+ * and so is a weigh-in that the member has removed.
  */
 export async function saveHealthReadings(context: Context, memberId: string, readings: HealthReading[]) {
   const now = context.clock.now();
-  const readingsByDay = new Map(
-    readings
-      .filter(({ habitKey, value }) => isInHabitRange(habitKey, value))
-      .map((reading) => [`${reading.date}:${reading.habitKey}`, reading]),
-  );
-  const rows = [...readingsByDay.values()].map((reading) => ({ ...reading, memberId, updatedAt: now }));
-
-  return runInTransaction(context, async ({ db }) => {
-    // The update also locks the row, which serializes concurrent syncs of one member.
+  return runInTransaction(context, async (transaction) => {
+    const { db } = transaction;
+    await lockMembers(transaction, [memberId]);
     const [connection] = await db
       .update(healthConnections)
       .set({ lastSyncedAt: now })
       .where(and(eq(healthConnections.memberId, memberId), eq(healthConnections.isEnabled, true)))
       .returning();
     if (!connection) throw new Problem('health_sync_disabled', `member ${memberId} has health sync disabled`);
+
+    const removals = await db.select().from(removedWeighIns).where(eq(removedWeighIns.memberId, memberId));
+    const isRemoved = (reading: HealthReading) =>
+      reading.habitKey === 'weight_kg' && removals.some((removal) => isSameWeighIn(reading, removal));
+    const readingsByDay = new Map(
+      readings
+        .filter((reading) => isInHabitRange(reading.habitKey, reading.value) && !isRemoved(reading))
+        .map((reading) => [`${reading.date}:${reading.habitKey}`, reading]),
+    );
+    const rows = [...readingsByDay.values()].map((reading) => ({ ...reading, memberId, updatedAt: now }));
     if (rows.length === 0) return connection;
 
     const keys = rows.map(({ date, habitKey }) => sql`(${date}::date, ${habitKey}::habit_key)`);
