@@ -20,6 +20,7 @@ const OFFLINE_OPERATIONS = [
   'listDaySummaries',
   'listHabitEntries',
   'getHabitSettings',
+  'getWeightEntries',
   'getGroceryList',
 ];
 
@@ -46,9 +47,9 @@ function waitForOfflineCache(page: Page, { id }: Account) {
   );
 }
 
-async function logWater(page: Page, volumeMl: number) {
+async function logWater(page: Page, volume: number) {
   await page.getByRole('button', { name: 'Edit water' }).click();
-  await page.getByLabel('Water for the day').fill(String(volumeMl));
+  await page.getByLabel('Water for the day').fill(String(volume));
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -171,4 +172,48 @@ test('Today rolls over at midnight in airplane mode', async ({ openApp }) => {
   await page.clock.fastForward('11:00');
 
   await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
+});
+
+test('Today keeps its habit tiles after weeks offline', async ({ openApp }) => {
+  const member = await createAccount();
+  const page = await openApp(member);
+  await waitForOfflineCache(page, member);
+  await setOffline(page, true);
+
+  for (const dayCount of [9, 30, 31]) {
+    await setClock(page, addDaysToDate(toLocalDate(), dayCount), '08:00');
+    await restartApp(page);
+    await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+
+    await expect(page.getByRole('button', { name: 'Water, 250 ml' })).toBeVisible();
+  }
+});
+
+test('a glass from an offline phone adds to the total from another phone', async ({ openApp }) => {
+  const member = await createAccount({ units: 'imperial' });
+  const offlinePage = await openApp(member, '/habits');
+  await waitForOfflineCache(offlinePage, member);
+  await setOffline(offlinePage, true);
+  const onlinePage = await openApp(member, '/habits');
+  await logWater(onlinePage, 48);
+
+  await offlinePage.getByRole('button', { name: '+8 fl oz' }).click();
+  await setOffline(offlinePage, false);
+
+  await expect(offlinePage.getByText('56 of 67.6 fl oz')).toBeVisible();
+});
+
+test('an implausible weight is questioned offline, against the intake weight', async ({ openApp }) => {
+  const member = await createAccount({ units: 'imperial' });
+  const page = await openApp(member);
+  await waitForOfflineCache(page, member);
+  await setOffline(page, true);
+  await restartApp(page);
+
+  await page.getByRole('button', { name: 'Weight, not logged' }).click();
+  await page.getByRole('textbox', { name: 'Weight' }).fill('70');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await page.getByRole('button', { name: 'Save 154.3 lb' }).click();
+
+  await expect(page.getByRole('button', { name: 'Weight, 154.3 lb' })).toBeVisible();
 });

@@ -1,4 +1,10 @@
-import type { DaySummary, HabitEntry, HabitSettings, TodaySummary } from '../src/api/generated';
+import type {
+  DaySummary,
+  HabitEntry,
+  HabitSettings,
+  TodaySummary,
+  WeightEntries,
+} from '../src/api/generated';
 import { toLocalDate } from '../src/utils/dates';
 import { HABIT_KEYS } from '../src/utils/habits';
 import { createDaySummary, createTodaySummary } from './factories/days';
@@ -24,10 +30,17 @@ interface MemberData {
   summary?: Partial<TodaySummary>;
   habitEntries?: HabitEntry[];
   settings?: Partial<HabitSettings>;
+  startingWeight?: WeightEntries['startingWeight'];
 }
 
 /** Serves Today, habit entries and habit settings from state that the write operations update. */
-export function mockMemberApi({ day, summary, habitEntries = [], settings }: MemberData = {}) {
+export function mockMemberApi({
+  day,
+  summary,
+  habitEntries = [],
+  settings,
+  startingWeight = null,
+}: MemberData = {}) {
   let entries = habitEntries;
   const currentSettings: HabitSettings = {
     goals: createTodaySummary().habitGoals,
@@ -45,7 +58,13 @@ export function mockMemberApi({ day, summary, habitEntries = [], settings }: Mem
     return entry;
   }
 
-  mockApi('get', '/members/:memberId/habit-entries', () => entries);
+  mockApi('get', '/members/:memberId/habit-entries', ({ query }) =>
+    entries.filter(({ date }) => date >= query.from),
+  );
+  mockApi('get', '/members/:memberId/weight-entries', () => ({
+    entries: entries.filter(({ habitKey }) => habitKey === 'weight_kg'),
+    startingWeight,
+  }));
   mockApi('get', '/members/:memberId/habit-settings', () => currentSettings);
   return {
     summaryRequests: mockApi('get', '/members/:memberId/today', ({ query: { date } }) =>

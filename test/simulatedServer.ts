@@ -1,5 +1,6 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
+import { toLocalDate } from '../src/utils/dates';
 import { createDaySummary, createTodaySummary } from './factories/days';
 
 export const FAULTS = [
@@ -21,6 +22,7 @@ const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENC
  */
 export function createSimulatedServer() {
   const rows = new Map<string, any>();
+  const waterAdditions = new Map<string, any>();
   const state = { faults: [] as (typeof FAULTS)[number][], isOnline: true, accessTokenVersion: 1 };
 
   function upsertRow(key: string, row: { updatedAt: string }) {
@@ -28,9 +30,24 @@ export function createSimulatedServer() {
     return rows.get(key);
   }
 
+  function getWaterEntry() {
+    const { value: enteredMl = null, updatedAt: enteredAt = '' } = rows.get('water_ml') ?? {};
+    const additions = [...waterAdditions.values()]
+      .filter(({ isDeleted, updatedAt }) => !isDeleted && updatedAt > enteredAt)
+      .map(({ id, volumeMl, updatedAt }) => ({ id, volumeMl, addedAt: updatedAt }));
+    const value = additions.reduce((sum, { volumeMl }) => (sum ?? 0) + volumeMl, enteredMl);
+    const tally = { enteredMl, syncedMl: 0, additions };
+    return { date: toLocalDate(), habitKey: 'water_ml', source: 'manual', value, tally };
+  }
+
+  function saveWaterAddition(addition: { id: string; volumeMl: number; updatedAt: string }) {
+    if (!waterAdditions.get(addition.id)?.isDeleted) waterAdditions.set(addition.id, addition);
+    return getWaterEntry();
+  }
+
   function getDay() {
     return createDaySummary({
-      habitEntries: [...rows.values()].filter(({ habitKey, value }) => habitKey && value !== null),
+      habitEntries: [getWaterEntry(), rows.get('steps')].filter((entry) => entry && entry.value !== null),
       foodLogs: [...rows.values()].filter(({ id, isDeleted }) => id && !isDeleted),
     });
   }
@@ -42,8 +59,12 @@ export function createSimulatedServer() {
     if (url.includes('/today')) return [200, createTodaySummary({ day: getDay() })];
 
     const body = JSON.parse(data);
-    if (url.endsWith('/habit-entries')) return [200, upsertRow(body.habitKey, { ...body, source: 'manual' })];
+    if (url.endsWith('/habit-entries')) {
+      const entry = upsertRow(body.habitKey, { ...body, source: 'manual' });
+      return [200, body.habitKey === 'water_ml' ? getWaterEntry() : entry];
+    }
     const id = url.split('/').at(-1) ?? '';
+    if (url.includes('/water-additions/')) return [200, saveWaterAddition({ ...body, id })];
     return [200, upsertRow(id, { ...body, id })];
   }
 
@@ -62,5 +83,5 @@ export function createSimulatedServer() {
     return response;
   }
 
-  return { adapter, state, getDay };
+  return { adapter, state, getDay, saveWaterAddition };
 }

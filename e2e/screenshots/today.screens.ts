@@ -45,7 +45,7 @@ test('offline and unsent logs', async ({ openDemo, capture }) => {
   await page.getByRole('button', { name: 'Close menu' }).click();
 
   await page.getByRole('button', { name: /will sync later/ }).click();
-  await page.route('**/habit-entries', (route) =>
+  await page.route('**/water-additions/*', (route) =>
     route.fulfill({ status: 403, json: { code: 'status_forbidden' } }),
   );
   await setOffline(page, false);

@@ -11,6 +11,7 @@ import { Touchable } from './Touchable';
 
 export interface Action {
   label: string;
+  accessibilityLabel?: string;
   onPress: () => void;
   icon?: IconName;
   isLoading?: boolean;

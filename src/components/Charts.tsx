@@ -22,7 +22,7 @@ export const GOAL_DASH_PATTERN = [3, 4];
 const MAX_DETAILED_DAY_COUNT = 120;
 
 interface TrendChartProps {
-  /** In ascending date order. A `null` value is a gap. */
+  /** In ascending date order. A `null` value has no dot. */
   points: { date: string; value: number | null; trend?: number | null }[];
   /** Describes the data for screen readers. */
   summary: string;
@@ -106,6 +106,7 @@ export function TrendChart({
             height={height}
             theme={CHART_THEME}
             curve="monotone"
+            connectNulls={!hasTrend}
             legend={false}
             labelStrategy="skip"
             labelMinGap={36}

@@ -61,7 +61,7 @@ function ChartLabel({ children, tone = 'muted' }: { children: string; tone?: Ton
       variant="small"
       tone={tone}
       align="center"
-      numberOfLines={1}
+      numberOfLines={children.includes(' ') ? 2 : 1}
       adjustsFontSizeToFit
       maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
     >

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 import { colors, layout, radii, spacing, typography } from '../theme';
@@ -16,6 +17,8 @@ const LONG_DURATION_MS = 6000;
 interface ToastOptions {
   isError?: boolean;
   onUndo?: () => void;
+  /** `top` covers only the header's title. Use it for a short message about an action that repeats. */
+  position?: 'top' | 'bottom';
 }
 
 const useToastStore = create<ToastOptions & { id: number; message: string; isVisible: boolean }>(() => ({
@@ -25,8 +28,8 @@ const useToastStore = create<ToastOptions & { id: number; message: string; isVis
 }));
 
 /** Shows the result of an action, replacing the current toast. */
-export function showToast(message: string, { isError, onUndo }: ToastOptions = {}): void {
-  useToastStore.setState(({ id }) => ({ id: id + 1, message, isError, onUndo, isVisible: true }));
+export function showToast(message: string, { isError, onUndo, position }: ToastOptions = {}): void {
+  useToastStore.setState(({ id }) => ({ id: id + 1, message, isError, onUndo, position, isVisible: true }));
 }
 
 export function hideToast(): void {
@@ -39,7 +42,8 @@ function hideUndoableToast(): void {
 }
 
 export function ToastHost() {
-  const { id, message, isError, onUndo, isVisible } = useToastStore();
+  const { id, message, isError, onUndo, position, isVisible } = useToastStore();
+  const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   useEffect(() => hideUndoableToast, []);
   useVoiceOverAnnouncement(isVisible ? message : undefined);
@@ -52,11 +56,17 @@ export function ToastHost() {
       onDismiss={hideToast}
       duration={onUndo || isError ? LONG_DURATION_MS : DURATION_MS}
       action={onUndo && { label: 'Undo', onPress: onUndo, labelStyle: typography.label }}
-      wrapperStyle={{ bottom: keyboardHeight + layout.tabBarHeight + spacing.md }}
-      style={[styles.toast, !onUndo && styles.passThrough]}
+      wrapperStyle={
+        position === 'top'
+          ? { top: insets.top, bottom: 'auto', paddingBottom: 0 }
+          : { bottom: keyboardHeight + layout.tabBarHeight + spacing.md }
+      }
+      style={[styles.toast, position === 'top' && styles.betweenHeaderButtons, !onUndo && styles.passThrough]}
     >
       <Row>
-        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'error' : 'primary'} />
+        {position !== 'top' && (
+          <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone={isError ? 'error' : 'primary'} />
+        )}
         <AppText variant="label" style={styles.message}>
           {message}
         </AppText>
@@ -72,6 +82,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  betweenHeaderButtons: { marginHorizontal: spacing.gutter + layout.touchTarget + 4, marginVertical: 4 },
   passThrough: { pointerEvents: 'none' },
   message: { flex: 1 },
 });

@@ -1,9 +1,11 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 
 import { updateHabitSettings, type HabitKey, type HabitSettingsChanges } from '../api/generated';
 import {
   getHabitSettingsOptions,
   getHabitSettingsQueryKey,
+  getWeightEntriesOptions,
   listHabitEntriesOptions,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
@@ -31,16 +33,23 @@ export function getHabitHistoryOptions(memberId: string, today: string) {
   });
 }
 
-/** The signed-in member's entries of her last HABIT_HISTORY_DAYS days, with her unsent logs. */
-export function useHabitHistory() {
+/** The entries of the last HABIT_HISTORY_DAYS days, with the unsent logs. `isEnabled: false` only reads the cache. */
+export function useHabitHistory({ isEnabled = true } = {}) {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
   const lastDate = useLastLogDate();
   return useQueryWithPendingLogs({
     ...getHabitHistoryOptions(memberId, lastDate),
+    enabled: isEnabled,
     initialData: () => composeCachedHistory(queryClient, memberId, lastDate),
     initialDataUpdatedAt: getStaleTimestamp,
   });
+}
+
+/** All weigh-ins of the signed-in member, with the unsent logs applied. */
+export function useWeightEntries() {
+  const { id: memberId } = useAccount();
+  return useQueryWithPendingLogs(getWeightEntriesOptions({ path: { memberId } }));
 }
 
 export function useHabitSettings() {
@@ -68,4 +77,16 @@ export function useUpdateHabitSettings() {
 /** Sets the manual value of one day. A null `value` clears it. */
 export function saveHabitValue(habitKey: HabitKey, date: string, value: number | null): Promise<boolean> {
   return saveLog('habitEntry', { habitKey, date, value, updatedAt: createUpdatedAt() });
+}
+
+/** Adds `volumeMl` to the water of `date`. Resolves to the function that undoes it, or to null on failure. */
+export async function saveWaterAddition(date: string, volumeMl: number) {
+  const id = randomUUID();
+  const saveAddition = (isDeleted: boolean) =>
+    saveLog('waterAddition', { id, date, volumeMl, isDeleted, updatedAt: createUpdatedAt() });
+  return (await saveAddition(false)) ? () => saveAddition(true) : null;
+}
+
+export function saveWeighInRemoval(date: string, weightKg: number): Promise<boolean> {
+  return saveLog('weighInRemoval', { date, value: weightKg, updatedAt: createUpdatedAt() });
 }

@@ -16,6 +16,9 @@ const MUTATION_KEY = ['syncHealth'];
 
 export type HealthSyncOutcome = 'synced' | 'noData' | 'denied' | 'unavailable';
 
+/** `connect` prompts for access and turns sync on. `resumeConnect` turns it on if access was granted since. */
+type SyncMode = 'sync' | 'connect' | 'resumeConnect';
+
 function getSyncStartDate(lastSyncedAt: HealthSync['lastSyncedAt'], today: string): string {
   const getStartOfLastDays = (dayCount: number) => addDaysToDate(today, 1 - dayCount);
   if (lastSyncedAt === null) return getStartOfLastDays(FIRST_SYNC_DAYS);
@@ -24,7 +27,7 @@ function getSyncStartDate(lastSyncedAt: HealthSync['lastSyncedAt'], today: strin
   return lastSyncDate < getStartOfLastDays(MIN_SYNC_DAYS) ? lastSyncDate : getStartOfLastDays(MIN_SYNC_DAYS);
 }
 
-/** Reads the health store and sends the totals in one request. With `shouldConnect`, asks for access and turns sync on first. */
+/** Reads the health store and sends the totals in one request. */
 export function useSyncHealth() {
   const queryClient = useQueryClient();
   const { healthSource } = useServices();
@@ -35,10 +38,10 @@ export function useSyncHealth() {
   return useMutation({
     mutationKey: MUTATION_KEY,
     scope: { id: 'syncHealth' },
-    async mutationFn({ shouldConnect }: { shouldConnect: boolean }): Promise<HealthSyncOutcome> {
-      const access = await (shouldConnect ? healthSource.requestAccess() : healthSource.getAccess());
+    async mutationFn(mode: SyncMode): Promise<HealthSyncOutcome> {
+      const access = await (mode === 'connect' ? healthSource.requestAccess() : healthSource.getAccess());
       if (access !== 'granted') return access;
-      if (shouldConnect) await updateSettings({ isHealthSyncEnabled: true });
+      if (mode !== 'sync') await updateSettings({ isHealthSyncEnabled: true });
 
       const today = toLocalDate();
       const readings = await healthSource.readDailyTotals(getSyncStartDate(lastSyncedAt, today), today);
@@ -50,6 +53,7 @@ export function useSyncHealth() {
         'getHabitSettings',
         'getProgressSummary',
         'getTodaySummary',
+        'getWeightEntries',
         'getWeightTrend',
         'listDaySummaries',
         'listHabitEntries',
@@ -69,16 +73,34 @@ export function useLastHealthSync() {
   };
 }
 
-/** Syncs when the app opens, returns to the foreground or comes back online. */
+/** Turns sync off and forgets the earlier outcomes, so that none is shown or resumed. */
+export function useDisconnectHealth() {
+  const mutationCache = useQueryClient().getMutationCache();
+  const { mutate: updateSettings, isPending, error } = useUpdateHabitSettings();
+
+  function disconnect() {
+    for (const mutation of mutationCache.findAll({ mutationKey: MUTATION_KEY }))
+      mutationCache.remove(mutation);
+    updateSettings({ isHealthSyncEnabled: false });
+  }
+  return { disconnect, isPending, error };
+}
+
+/**
+ * Syncs when the app opens, returns to the foreground or comes back online. Also resumes a connection
+ * that lacked access, which is granted outside the app.
+ */
 export function useAutomaticHealthSync(): void {
   const { data: settings } = useHabitSettings();
   const isOffline = useIsOffline();
-  const { isSyncing } = useLastHealthSync();
+  const { isSyncing, outcome } = useLastHealthSync();
   const { mutate: syncHealth } = useSyncHealth();
 
   useOnForeground(
     () => {
-      if (settings?.healthSync.isEnabled && !isSyncing) syncHealth({ shouldConnect: false });
+      if (isSyncing) return;
+      if (settings?.healthSync.isEnabled) syncHealth('sync');
+      else if (outcome === 'denied' || outcome === 'unavailable') syncHealth('resumeConnect');
     },
     settings !== undefined && !isOffline,
   );

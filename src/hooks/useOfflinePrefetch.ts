@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-quer
 import { useEffect } from 'react';
 
 import {
+  getWeightEntriesOptions,
   listDaySummariesOptions,
   listExerciseSummariesOptions,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -50,7 +51,7 @@ async function prefetchHabitHistory(
   removeInactiveRanges(queryClient, 'listHabitEntries', (_from, to) => to < today);
 }
 
-/** Caches the week ahead, the habit history and her last sets for offline use, after each response of Today. */
+/** Caches the week ahead, the habit history, the weigh-ins and the last sets for offline use, after each response of Today. */
 export function useOfflinePrefetch(): void {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
@@ -62,6 +63,10 @@ export function useOfflinePrefetch(): void {
     void Promise.allSettled([
       prefetchWeek(queryClient, memberId, today),
       prefetchHabitHistory(queryClient, memberId, today),
+      queryClient.fetchQuery({
+        ...getWeightEntriesOptions({ path: { memberId } }),
+        staleTime: STALE_TIME_MS,
+      }),
       queryClient.fetchQuery({
         ...listExerciseSummariesOptions({ path: { memberId } }),
         staleTime: STALE_TIME_MS,

@@ -8,7 +8,7 @@ import { useServices } from '../services/services';
 import { useIsOffline } from '../stores/connectivity';
 import { planReminders } from '../utils/reminders';
 import { useTodaySummary } from './useDays';
-import { useHabitSettings } from './useHabits';
+import { useHabitHistory, useHabitSettings } from './useHabits';
 import { useLocalToday } from './useLocalToday';
 import { useOnForeground } from './useOnForeground';
 
@@ -55,16 +55,19 @@ export function useReminderSchedule(): void {
   const { permission } = useNotificationPermission();
   const { data: settings } = useHabitSettings();
   const todayEntries = useTodaySummary().data?.day.habitEntries;
+  // Offline beyond the cached week, only the history holds today's logs.
+  const { data: history } = useHabitHistory({ isEnabled: false });
+  const entries = todayEntries ?? history;
   const today = useLocalToday();
 
   function reconcile() {
     if (!settings || permission === null) return;
     const reminders = permission === 'granted' ? settings.reminders : [];
-    reconcileReminders(notifier, planReminders(reminders, settings.goals, todayEntries ?? [], new Date()));
+    reconcileReminders(notifier, planReminders(reminders, settings.goals, entries ?? [], new Date()));
   }
   const reconcileAfterChange = useEffectEvent(reconcile);
 
-  useEffect(() => reconcileAfterChange(), [settings, permission, todayEntries, today]);
+  useEffect(() => reconcileAfterChange(), [settings, permission, entries, today]);
   useOnForeground(reconcile);
 }
 

@@ -5,6 +5,7 @@ import { createMember } from '../../test/factories/accounts';
 import { createNetworkError, createProblemResponse, mockApi } from '../../test/mockApi';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { Button } from '../components';
+import { countUnsentEntries } from '../offline/queues';
 import { useSessionStore } from '../stores/session';
 import { saveHabitValue } from './useHabits';
 import { requestSignOut, startSession } from './useSession';
@@ -78,6 +79,17 @@ test('sign-out keeps the session when she cancels at the warning about unsent lo
   await user.press(await screen.findByRole('button', { name: 'Stay signed in' }));
 
   expect(useSessionStore.getState().accountId).toBe(account.id);
+});
+
+test('the sign-out warning does not promise to sync a set-aside log', async () => {
+  mockApi('put', HABIT_ENTRIES_PATH, createProblemResponse(403, 'status_forbidden'));
+  const { user } = await renderSignOutButton();
+  await logWater();
+  await waitFor(() => expect(countUnsentEntries().setAsideCount).toBe(1));
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  expect(await screen.findByText(/1 entry didn't save and won't sync until you retry\.$/)).toBeOnTheScreen();
 });
 
 test('sign-out deletes unsent logs when she confirms, offline too', async () => {

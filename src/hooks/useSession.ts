@@ -23,15 +23,22 @@ export async function endSession(): Promise<void> {
   signOut({ body: { refreshToken: credentials.refreshToken } }).catch(() => undefined);
 }
 
+/** A set-aside entry is sent again only on Retry. */
+function describeUnsentEntries(pendingCount: number, setAsideCount: number): string {
+  if (setAsideCount === 0) return "Stay signed in and it will sync once you're online.";
+  const retryText = `${formatCount(setAsideCount, 'entry', 'entries')} didn't save and won't sync until you retry.`;
+  return pendingCount === 0 ? retryText : `${retryText} The rest will sync once you're online.`;
+}
+
 /** Signs out, after a warning if anything is still unsent. */
 export async function requestSignOut(): Promise<void> {
-  const unsentCount = countUnsentEntries();
+  const { pendingCount, setAsideCount } = countUnsentEntries();
+  const unsentCount = pendingCount + setAsideCount;
   const isConfirmed =
     unsentCount === 0 ||
     (await requestConfirmation({
       title: `${formatCount(unsentCount, "entry hasn't", "entries haven't")} synced yet`,
-      message:
-        "If you sign out now, what hasn't synced will be lost. Stay signed in and it will sync once you're online.",
+      message: `If you sign out now, what hasn't synced will be lost. ${describeUnsentEntries(pendingCount, setAsideCount)}`,
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
       isDestructive: true,

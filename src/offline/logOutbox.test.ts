@@ -17,6 +17,7 @@ import { applyPendingLogs, enqueueLog, logOutbox } from './logOutbox';
 
 const SEED = 20_270_111;
 const HISTORY_COUNT = 500;
+const GLASS_ML = 250;
 
 const stepArbitrary = fc.oneof(
   {
@@ -27,6 +28,8 @@ const stepArbitrary = fc.oneof(
       value: fc.option(fc.nat(9000)),
     }),
   },
+  { weight: 4, arbitrary: fc.record({ type: fc.constant('addWater') }) },
+  { weight: 2, arbitrary: fc.record({ type: fc.constantFrom('undoWater', 'addWaterOnOtherPhone') }) },
   { weight: 3, arbitrary: fc.record({ type: fc.constant('addFood'), proteinG: fc.nat(3) }) },
   {
     weight: 2,
@@ -81,6 +84,9 @@ async function startSimulation() {
   const todayOptions = getTodaySummaryOptions({ path: { memberId: MEMBER_ID }, query: { date } });
   const expectedValues = new Map<string, number | null>();
   const foodIds: string[] = [];
+  /** The additions since the last water total. */
+  let glasses: { id: string; isFromOtherPhone: boolean }[] = [];
+  let glassCount = 0;
   let scope = openAccountScope(MEMBER_ID);
   let { queryClient } = await scope.ready;
 
@@ -98,12 +104,43 @@ async function startSimulation() {
       updatedAt: createUpdatedAt(),
     });
   }
+
+  function createGlass(isFromOtherPhone: boolean) {
+    const id = `glass-${++glassCount}`;
+    glasses.push({ id, isFromOtherPhone });
+    return createAddition(id, false);
+  }
+  const createAddition = (id: string, isDeleted: boolean) => ({
+    id,
+    date,
+    volumeMl: GLASS_ML,
+    isDeleted,
+    updatedAt: createUpdatedAt(),
+  });
+
+  function listExpectedRows() {
+    const values = new Map(expectedValues);
+    if (glasses.length > 0) values.set('water_ml', (values.get('water_ml') ?? 0) + glasses.length * GLASS_ML);
+    return [...values]
+      .filter(([, value]) => value !== null)
+      .map(([key, value]) => `${key}=${value}`)
+      .sort();
+  }
+  const hasGlassFromOtherPhone = () => glasses.some(({ isFromOtherPhone }) => isFromOtherPhone);
   const listSetAside = () => logOutbox.store.getState().filter(({ problem }) => problem);
 
   const actions = {
     logHabit({ habitKey, value }) {
       expectedValues.set(habitKey, value);
+      if (habitKey === 'water_ml') glasses = [];
       return enqueueLog('habitEntry', { date, habitKey, value, updatedAt: createUpdatedAt() });
+    },
+    addWater: () => enqueueLog('waterAddition', createGlass(false)),
+    addWaterOnOtherPhone: () => server.saveWaterAddition(createGlass(true)),
+    undoWater() {
+      const glass = glasses.findLast(({ isFromOtherPhone }) => !isFromOtherPhone);
+      glasses = glasses.filter((other) => other !== glass);
+      return glass && enqueueLog('waterAddition', createAddition(glass.id, true));
     },
     addFood: ({ proteinG }) =>
       saveFood(`food-${foodIds.push(`food-${foodIds.length + 1}`)}`, proteinG, false),
@@ -130,11 +167,8 @@ async function startSimulation() {
     actions,
     server,
     hasSetAside: () => listSetAside().length > 0,
-    listExpectedRows: () =>
-      [...expectedValues]
-        .filter(([, value]) => value !== null)
-        .map(([key, value]) => `${key}=${value}`)
-        .sort(),
+    hasGlassFromOtherPhone,
+    listExpectedRows,
     listShownRows: () =>
       listRows(
         applyPendingLogs(
@@ -148,6 +182,9 @@ async function startSimulation() {
       Object.assign(server.state, { faults: [], isOnline: true });
       await jest.runAllTimersAsync();
       await actions.retrySetAside();
+      await jest.runAllTimersAsync();
+      if (!hasGlassFromOtherPhone()) return;
+      actions.refetch();
       await jest.runAllTimersAsync();
     },
     stop: () => scope.close(),
@@ -164,7 +201,8 @@ test(`loses and doubles no log in ${HISTORY_COUNT} random histories`, async () =
       for (const step of steps) {
         await simulation.actions[step.type](step);
         // A set-aside log leaves the screen for the list of unsent logs.
-        if (!simulation.hasSetAside())
+        // An addition from the other phone shows only after the next response.
+        if (!simulation.hasSetAside() && !simulation.hasGlassFromOtherPhone())
           expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
       }
 
@@ -179,3 +217,40 @@ test(`loses and doubles no log in ${HISTORY_COUNT} random histories`, async () =
     { seed: SEED, numRuns: HISTORY_COUNT },
   );
 }, 180_000);
+
+test('keeps a set-aside addition when the next one is acknowledged', async () => {
+  const { actions, server, recover, stop } = await startSimulation();
+  await actions.addWater();
+  await actions.addWater();
+  await jest.runAllTimersAsync();
+  actions.injectFaults({ fault: 'status500', count: 5 });
+  await actions.addWater();
+  await actions.addWater();
+  await jest.runAllTimersAsync();
+  expect(listRows(server.getDay())).toEqual(['water_ml=750']);
+
+  await recover();
+
+  expect(listRows(server.getDay())).toEqual(['water_ml=1000']);
+  stop();
+});
+
+test('sends a water total in the queue format of version 1, below later additions', async () => {
+  const { actions, server, recover, stop } = await startSimulation();
+  const log = { habitKey: 'water_ml', date: toLocalDate(), value: 750, updatedAt: createUpdatedAt() };
+  const entry = {
+    id: 1,
+    payload: { kind: 'habitEntry', log },
+    createdAt: log.updatedAt,
+    failureCount: 5,
+    problem: { kind: 'serverError' },
+  };
+  await AsyncStorage.setItem(`queue:logs:${MEMBER_ID}:1`, JSON.stringify(entry));
+  await actions.restart();
+  await actions.addWater();
+
+  await recover();
+
+  expect(listRows(server.getDay())).toEqual(['water_ml=1000']);
+  stop();
+});

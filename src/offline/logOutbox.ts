@@ -29,9 +29,16 @@ function applyLog<Response>(queryKey: QueryKey, response: Response, { kind, log 
   return { ...response, pages: pages.map((page) => apply(page, log, request)) };
 }
 
+function isSupersededBy({ kind, log }: QueuedLog, delivered: QueuedLog): boolean {
+  const { getRowKey, getParentRow } = getLogKind(kind);
+  const deliveredRowKey = getLogKind(delivered.kind).getRowKey(delivered.log);
+  return [{ kind, rowKey: getRowKey(log) }, getParentRow?.(log)].some(
+    (row) => row?.kind === delivered.kind && row.rowKey === deliveredRowKey,
+  );
+}
+
 /** Retrying a set-aside log that `delivered` has overwritten would put its outdated value back on screen. */
 async function discardSupersededLogs(delivered: QueuedLog): Promise<void> {
-  const { getRowKey } = getLogKind(delivered.kind);
   const entries = logOutbox.store.getState();
   const earlierEntries = entries.slice(
     0,
@@ -41,9 +48,7 @@ async function discardSupersededLogs(delivered: QueuedLog): Promise<void> {
     ),
   );
   for (const entry of earlierEntries) {
-    const { kind, log } = entry.payload;
-    if (kind === delivered.kind && getRowKey(log) === getRowKey(delivered.log))
-      await logOutbox.discard(entry);
+    if (isSupersededBy(entry.payload, delivered)) await logOutbox.discard(entry);
   }
 }
 

@@ -7,9 +7,18 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'listDaySummaries',
   'listHabitEntries',
   'getHabitSettings',
+  'getWeightEntries',
   'listExerciseSummaries',
   'listWorkoutHistory',
   'getGroceryList',
   'listRecentFoods',
   'listUpcomingRecipes',
+];
+
+/** Persisted operations that never expire, because logging habits offline depends on them. */
+export const UNEXPIRING_OPERATIONS: OperationId[] = [
+  'getCurrentUser',
+  'listHabitEntries',
+  'getHabitSettings',
+  'getWeightEntries',
 ];

@@ -3,7 +3,7 @@ import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react
 import Constants from 'expo-constants';
 
 import { getOperationKey } from '../api/queryKeys';
-import { PERSISTED_OPERATIONS } from './persistedOperations';
+import { PERSISTED_OPERATIONS, UNEXPIRING_OPERATIONS } from './persistedOperations';
 
 // TanStack's persister throttles writes and swallows their errors, so it cannot tell the outbox that
 // an acknowledged row is on disk. It also drops a query whose last refetch failed.
@@ -27,7 +27,8 @@ const getStorageKey = (accountId: string) => `queries:${accountId}`;
 function isPersisted({ queryKey, state }: Query, accountId: string): boolean {
   const { _id: operationId, path } = getOperationKey(queryKey);
   const isOwnData = (path?.memberId ?? accountId) === accountId;
-  const isExpired = operationId !== 'getCurrentUser' && Date.now() - state.dataUpdatedAt > MAX_AGE_MS;
+  const isExpired =
+    !UNEXPIRING_OPERATIONS.includes(operationId) && Date.now() - state.dataUpdatedAt > MAX_AGE_MS;
   return PERSISTED_OPERATIONS.includes(operationId) && state.data !== undefined && isOwnData && !isExpired;
 }
 

@@ -5,8 +5,10 @@ import { uploadQueue } from './uploadQueue';
 /** Every durable queue. They open at sign-in, flush on reconnection and are emptied at sign-out. */
 export const QUEUES = [logOutbox, messageQueue, uploadQueue];
 
-export function countUnsentEntries(): number {
-  return QUEUES.reduce((count, queue) => count + queue.store.getState().length, 0);
+export function countUnsentEntries() {
+  const problems = QUEUES.flatMap((queue) => queue.store.getState().map(({ problem }) => problem));
+  const pendingCount = problems.filter((problem) => problem === null).length;
+  return { pendingCount, setAsideCount: problems.length - pendingCount };
 }
 
 export function flushQueues(): void {

@@ -1,6 +1,6 @@
-import type { HabitEntry, HabitGoals, HabitKey } from '../api/generated';
+import type { HabitEntry, HabitGoals, HabitKey, HabitSettings } from '../api/generated';
 import { formatNumber } from './numbers';
-import { convertFromMetric, formatDuration, formatVolume, formatWeight, type UnitSystem } from './units';
+import { formatDuration, formatVolume, formatWeight, getUnitLabel, type UnitSystem } from './units';
 
 export const HABIT_NAMES: Record<HabitKey, string> = {
   water_ml: 'Water',
@@ -16,10 +16,13 @@ export const HABIT_KEYS = Object.keys(HABIT_NAMES) as HabitKey[];
 /** The names of the mood values 1 to 5. */
 export const MOOD_NAMES = ['Very low', 'Low', 'Okay', 'Good', 'Great'];
 
-/** Absorbs the floating-point error of unit conversion, so that 4 × 16 fl oz meets 64 fl oz. */
-const GOAL_TOLERANCE = 0.001;
-
 export type GoalHabitKey = keyof HabitGoals;
+
+/**
+ * A value this far below its goal meets it. Each covers the habit's display precision, so a value that
+ * reads the same as its goal always meets it. `water_ml` equals the server's WATER_GOAL_TOLERANCE_ML.
+ */
+export const GOAL_TOLERANCES: Record<GoalHabitKey, number> = { water_ml: 3, steps: 0.5, sleep_min: 0.5 };
 
 export function hasDailyGoal(habitKey: HabitKey): habitKey is GoalHabitKey {
   return habitKey !== 'weight_kg' && habitKey !== 'mood_1_5';
@@ -36,14 +39,25 @@ export function findDayEntries(entries: HabitEntry[], habitKey: HabitKey, date: 
     syncedValue: synced?.value ?? null,
     value: shown?.value ?? null,
     source: shown?.source,
+    tally: manual?.tally,
   };
 }
 
 export type HabitDay = ReturnType<typeof findDayEntries>;
 
+/** The synced value of `day` when a smaller manual value hides it. */
+export function findHiddenSyncedValue(habitKey: GoalHabitKey, { manualValue, syncedValue }: HabitDay) {
+  if (manualValue === null || syncedValue === null) return null;
+  return syncedValue > manualValue + GOAL_TOLERANCES[habitKey] ? syncedValue : null;
+}
+
+export function getGoalsForDate({ goals, earlierGoals }: HabitSettings, date: string): HabitGoals {
+  return earlierGoals.find(({ lastDate }) => lastDate >= date)?.goals ?? goals;
+}
+
 /** For weight and mood, the goal is to log a value. */
 export function isGoalMet(habitKey: HabitKey, value: number | null, goals: HabitGoals): boolean {
-  return value !== null && (!hasDailyGoal(habitKey) || value >= goals[habitKey] - GOAL_TOLERANCE);
+  return value !== null && (!hasDailyGoal(habitKey) || value >= goals[habitKey] - GOAL_TOLERANCES[habitKey]);
 }
 
 export function formatHabitValue(habitKey: HabitKey, value: number, units: UnitSystem): string {
@@ -63,7 +77,5 @@ export function formatHabitValue(habitKey: HabitKey, value: number, units: UnitS
 
 /** Like `formatHabitValue`, without the volume unit, for labels that stand beside one. */
 export function formatHabitAmount(habitKey: HabitKey, value: number, units: UnitSystem): string {
-  return habitKey === 'water_ml'
-    ? formatNumber(convertFromMetric('volume', value, units))
-    : formatHabitValue(habitKey, value, units);
+  return formatHabitValue(habitKey, value, units).replace(` ${getUnitLabel('volume', units)}`, '');
 }

@@ -38,6 +38,10 @@ test('eight glasses of 8 fl oz meet a goal of 64 fl oz', () => {
   expect(listFireTimes('water_ml', [createEntry('water_ml', totalMl)], { goals })[0]).toEqual(TOMORROW_AT_18);
 });
 
+test('a logged night below the sleep goal cancels the sleep reminder', () => {
+  expect(listFireTimes('sleep_min', [createEntry('sleep_min', 420)])[0]).toEqual(TOMORROW_AT_18);
+});
+
 test('any mood value counts as the goal', () => {
   expect(listFireTimes('mood_1_5', [createEntry('mood_1_5', 1)])[0]).toEqual(TOMORROW_AT_18);
 });

@@ -16,6 +16,11 @@ const REMINDER_TEXTS: Record<HabitKey, { title: string; body: string }> = {
   mood_1_5: { title: 'How do you feel today?', body: 'One tap is all it takes.' },
 };
 
+/** The sleep reminder asks for a log, so any value answers it: a short night cannot be made longer. */
+function isReminderNeeded(habitKey: HabitKey, value: number | null, goals: HabitGoals): boolean {
+  return habitKey === 'sleep_min' ? value === null : !isGoalMet(habitKey, value, goals);
+}
+
 /**
  * Lists one-off notifications for the days ahead, without those whose goal is already met. No code runs
  * when a notification fires, so the goal check happens here. An `id` changes whenever its time does.
@@ -25,7 +30,7 @@ export function planReminders(reminders: Reminder[], goals: HabitGoals, entries:
     .filter(({ isEnabled }) => isEnabled)
     .flatMap(({ habitKey, time }) =>
       listDates(toLocalDate(now), SCHEDULED_DAY_COUNT)
-        .filter((date) => !isGoalMet(habitKey, findDayEntries(entries, habitKey, date).value, goals))
+        .filter((date) => isReminderNeeded(habitKey, findDayEntries(entries, habitKey, date).value, goals))
         .map((date) => parseISO(`${date}T${time}`))
         .filter((fireAt) => fireAt > now)
         .map((fireAt) => ({

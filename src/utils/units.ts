@@ -16,7 +16,7 @@ const UNITS = {
   },
   volume: {
     metric: { label: 'ml', metricFactor: 1, fractionDigits: 0 },
-    imperial: { label: 'fl oz', metricFactor: 29.5735295625, fractionDigits: 0 },
+    imperial: { label: 'fl oz', metricFactor: 29.5735295625, fractionDigits: 1 },
   },
   foodMass: {
     metric: { label: 'g', metricFactor: 1, fractionDigits: 0 },

@@ -1,6 +1,7 @@
 import { HabitsScreen } from '../../screens/habits/HabitsScreen';
 import { HealthDataScreen } from '../../screens/habits/HealthDataScreen';
 import { RemindersScreen } from '../../screens/habits/RemindersScreen';
+import { WeighInsScreen } from '../../screens/habits/WeighInsScreen';
 import { defineScreen } from '../defineRoute';
 
 export const habitsRoutes = {
@@ -8,6 +9,12 @@ export const habitsRoutes = {
     component: HabitsScreen,
     title: 'Habits',
     path: 'habits/:habitKey?',
+    audiences: ['member', 'lapsed'],
+  }),
+  WeighIns: defineScreen({
+    component: WeighInsScreen,
+    title: 'Weigh-ins',
+    path: 'weigh-ins',
     audiences: ['member', 'lapsed'],
   }),
   HealthData: defineScreen({

@@ -1,24 +1,130 @@
-import { saveHabitEntry, type HabitEntry, type HabitEntryInput } from '../../api/generated';
+import {
+  removeSyncedWeighIn,
+  saveHabitEntry,
+  saveWaterAddition,
+  type HabitEntry,
+  type HabitEntryInput,
+  type HabitKey,
+  type WaterAdditionInput,
+  type WaterTally,
+  type WeighInRemoval,
+} from '../../api/generated';
 import { formatShortDate } from '../../utils/dates';
-import { HABIT_NAMES } from '../../utils/habits';
+import { findDayEntries, HABIT_NAMES } from '../../utils/habits';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
 
-function applyManualEntry(entries: HabitEntry[], log: HabitEntryInput): HabitEntry[] {
+/** An acknowledged log carries the server's entry, which includes what other phones have logged. */
+type WithStoredEntry<Log> = Log & { storedEntry?: HabitEntry };
+type WaterAddition = WaterAdditionInput & { id: string };
+
+const getEntryKey = (date: string, habitKey: HabitKey) => `${date}:${habitKey}`;
+
+/** Builds the `apply` functions for every operation that returns habit entries. */
+function applyToEntries<Log extends { date: string }>(
+  update: (entries: HabitEntry[], log: Log) => HabitEntry[],
+): LogKind<Log>['apply'] {
+  return {
+    ...applyToDay<Log>((day, log) => ({ ...day, habitEntries: update(day.habitEntries, log) })),
+    listHabitEntries: (entries, log, { query }) =>
+      log.date >= query.from && log.date <= query.to ? update(entries, log) : entries,
+  };
+}
+
+function replaceManualEntry(entries: HabitEntry[], entry: HabitEntry): HabitEntry[] {
   return replaceRow(
     entries,
-    ({ date, habitKey, source }) => date === log.date && habitKey === log.habitKey && source === 'manual',
-    log.value === null ? null : { ...log, source: 'manual' },
+    ({ date, habitKey, source }) => date === entry.date && habitKey === entry.habitKey && source === 'manual',
+    entry.value === null ? null : entry,
   );
 }
 
-export const habitEntryKind: LogKind<HabitEntryInput> = {
-  getRowKey: ({ date, habitKey }) => `${date}:${habitKey}`,
+/** Predicts the server's water entry for a pending log, by the rules of its `domain/waterTally.ts`. */
+function updateTally(entries: HabitEntry[], date: string, update: (tally: WaterTally) => WaterTally) {
+  const { manualValue, syncedValue, tally: currentTally } = findDayEntries(entries, 'water_ml', date);
+  const tally = update(
+    currentTally?.additions.length
+      ? currentTally
+      : { enteredMl: manualValue, syncedMl: syncedValue ?? 0, additions: [] },
+  );
+  const { enteredMl, syncedMl, additions } = tally;
+  const value =
+    additions.length === 0
+      ? enteredMl
+      : additions.reduce((sum, { volumeMl }) => sum + volumeMl, enteredMl ?? syncedMl);
+  return replaceManualEntry(entries, { date, habitKey: 'water_ml', source: 'manual', value, tally });
+}
+
+function applyManualEntry(entries: HabitEntry[], log: WithStoredEntry<HabitEntryInput>): HabitEntry[] {
+  const { date, habitKey, value, updatedAt, storedEntry } = log;
+  if (storedEntry) return replaceManualEntry(entries, storedEntry);
+  if (habitKey !== 'water_ml')
+    return replaceManualEntry(entries, { date, habitKey, value, source: 'manual' });
+  return updateTally(entries, date, (tally) => ({
+    ...tally,
+    enteredMl: value,
+    additions: tally.additions.filter(({ addedAt }) => addedAt > updatedAt),
+  }));
+}
+
+function applyWaterAddition(entries: HabitEntry[], log: WithStoredEntry<WaterAddition>): HabitEntry[] {
+  const { id, date, volumeMl, isDeleted, updatedAt, storedEntry } = log;
+  if (storedEntry) return replaceManualEntry(entries, storedEntry);
+  const addition = isDeleted ? null : { id, volumeMl, addedAt: updatedAt };
+  return updateTally(entries, date, (tally) => ({
+    ...tally,
+    additions: replaceRow(tally.additions, (other) => other.id === id, addition),
+  }));
+}
+
+function applyWeighInRemoval(entries: HabitEntry[], log: WeighInRemoval): HabitEntry[] {
+  return entries.filter(
+    ({ date, habitKey, source, value }) =>
+      !(habitKey === 'weight_kg' && source !== 'manual' && date === log.date && value === log.value),
+  );
+}
+
+export const habitEntryKind: LogKind<WithStoredEntry<HabitEntryInput>> = {
+  getRowKey: ({ date, habitKey }) => getEntryKey(date, habitKey),
   describe: ({ habitKey, date }) => `${HABIT_NAMES[habitKey]} for ${formatShortDate(date)}`,
-  send: async (log, memberId) => (await saveHabitEntry({ path: { memberId }, body: log })).data,
+  async send(log, memberId) {
+    const { data } = await saveHabitEntry({ path: { memberId }, body: log });
+    return { ...log, storedEntry: data };
+  },
   apply: {
-    ...applyToDay((day, log) => ({ ...day, habitEntries: applyManualEntry(day.habitEntries, log) })),
-    listHabitEntries: (entries, log, { query }) =>
-      log.date >= query.from && log.date <= query.to ? applyManualEntry(entries, log) : entries,
+    ...applyToEntries(applyManualEntry),
+    getWeightEntries: (response, log) =>
+      log.habitKey === 'weight_kg'
+        ? { ...response, entries: applyManualEntry(response.entries, log) }
+        : response,
+  },
+  invalidates: ['getProgressSummary', 'getWeightTrend'],
+};
+
+export const waterAdditionKind: LogKind<WithStoredEntry<WaterAddition>> = {
+  getRowKey: ({ id }) => id,
+  getParentRow: ({ date }) => ({ kind: 'habitEntry', rowKey: getEntryKey(date, 'water_ml') }),
+  describe: ({ date, isDeleted }) => `Water ${isDeleted ? 'undone' : 'added'} for ${formatShortDate(date)}`,
+  async send({ id, ...body }, memberId) {
+    const { data } = await saveWaterAddition({ path: { memberId, additionId: id }, body });
+    return { id, ...body, storedEntry: data };
+  },
+  apply: applyToEntries(applyWaterAddition),
+  invalidates: ['getProgressSummary'],
+};
+
+export const weighInRemovalKind: LogKind<WeighInRemoval> = {
+  getRowKey: ({ date, value }) => `${date}:${value}`,
+  describe: ({ date }) => `Weigh-in removed for ${formatShortDate(date)}`,
+  async send(log, memberId) {
+    await removeSyncedWeighIn({ path: { memberId }, body: log });
+    return log;
+  },
+  apply: {
+    ...applyToEntries(applyWeighInRemoval),
+    getWeightEntries: (response, log) => ({
+      ...response,
+      entries: applyWeighInRemoval(response.entries, log),
+    }),
   },
   invalidates: ['getProgressSummary', 'getWeightTrend'],
 };

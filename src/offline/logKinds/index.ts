@@ -1,6 +1,6 @@
 import { eatenMealKind, foodLogKind } from './foodLog';
 import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
-import { habitEntryKind } from './habitEntry';
+import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
 import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
@@ -11,5 +11,7 @@ export const LOG_KINDS = {
   groceryReset: groceryResetKind,
   habitEntry: habitEntryKind,
   manualGroceryItem: manualGroceryItemKind,
+  waterAddition: waterAdditionKind,
+  weighInRemoval: weighInRemovalKind,
   workoutLog: workoutLogKind,
 };

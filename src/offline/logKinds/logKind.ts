@@ -5,6 +5,8 @@ import type { OperationId, OperationRequest, OperationResponse } from '../../api
 export interface LogKind<Log> {
   /** Identifies the row that `log` writes. An acknowledged log supersedes earlier ones with the same key. */
   getRowKey(log: Log): string;
+  /** The row of another kind that `log` is a part of. An acknowledged log of that row supersedes `log` too. */
+  getParentRow?(log: Log): { kind: string; rowKey: string };
   /** Names `log` in the member's words, for the list of unsent logs. */
   describe(log: Log): string;
   /** Makes the idempotent request, and returns the log as the server stored it. */

@@ -1,17 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
+import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
 import { Button, Card, Row, SegmentedControl } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { HABIT_HISTORY_DAYS } from '../../hooks/useHabits';
 import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { spacing } from '../../theme';
 import { addDaysToDate, listDates } from '../../utils/dates';
-import { findDayEntries, formatHabitValue, HABIT_NAMES, hasDailyGoal } from '../../utils/habits';
+import {
+  findDayEntries,
+  formatHabitValue,
+  getGoalsForDate,
+  HABIT_NAMES,
+  hasDailyGoal,
+} from '../../utils/habits';
 import { HabitChart } from './HabitChart';
 import { HabitGoalSheet } from './HabitGoalSheet';
 import { HabitRow } from './HabitRow';
+import { SyncedValueOffer } from './SyncedValueOffer';
 import { WaterQuickAdd } from './WaterQuickAdd';
 
 const RANGE_OPTIONS = [7, HABIT_HISTORY_DAYS].map((dayCount) => ({
@@ -22,17 +30,19 @@ const RANGE_OPTIONS = [7, HABIT_HISTORY_DAYS].map((dayCount) => ({
 interface HabitDetailCardProps {
   habitKey: HabitKey;
   entries: HabitEntry[];
-  goals: HabitGoals;
+  settings: HabitSettings;
   onEdit: () => void;
 }
 
-export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetailCardProps) {
+export function HabitDetailCard({ habitKey, entries, settings, onEdit }: HabitDetailCardProps) {
+  const navigation = useNavigation();
   const { units } = useAccount();
   const canEdit = useIsEnrolledMember();
   const lastDate = useLastLogDate();
   const [dayCount, setDayCount] = useState(7);
   const [isGoalSheetVisible, setIsGoalSheetVisible] = useState(false);
   const day = findDayEntries(entries, habitKey, lastDate);
+  const goals = getGoalsForDate(settings, lastDate);
   const name = HABIT_NAMES[habitKey].toLowerCase();
   const isWater = habitKey === 'water_ml';
 
@@ -41,11 +51,14 @@ export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetai
       <View style={styles.header}>
         <HabitRow habitKey={habitKey} day={day} goals={goals} />
       </View>
+      {canEdit && hasDailyGoal(habitKey) && (
+        <SyncedValueOffer habitKey={habitKey} date={lastDate} day={day} />
+      )}
       <HabitChart
         habitKey={habitKey}
         dates={listDates(addDaysToDate(lastDate, 1 - dayCount), dayCount)}
         entries={entries}
-        goals={goals}
+        settings={settings}
       />
       <SegmentedControl options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
       {canEdit && (
@@ -67,7 +80,7 @@ export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetai
             variant="text"
             icon="flag-outline"
             label={`Daily goal: ${formatHabitValue(habitKey, goals[habitKey], units)}`}
-            style={styles.goalButton}
+            style={styles.textButton}
             onPress={() => setIsGoalSheetVisible(true)}
           />
           <HabitGoalSheet
@@ -78,6 +91,15 @@ export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetai
           />
         </>
       )}
+      {habitKey === 'weight_kg' && (
+        <Button
+          variant="text"
+          icon="list"
+          label="All weigh-ins"
+          style={styles.textButton}
+          onPress={() => navigation.navigate('WeighIns')}
+        />
+      )}
     </Card>
   );
 }
@@ -85,5 +107,5 @@ export function HabitDetailCard({ habitKey, entries, goals, onEdit }: HabitDetai
 const styles = StyleSheet.create({
   header: { marginVertical: -spacing.md },
   button: { flexGrow: 1 },
-  goalButton: { marginVertical: -spacing.sm },
+  textButton: { marginVertical: -spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { HabitKey } from '../../api/generated';
+import type { HabitEntry, HabitKey } from '../../api/generated';
 import {
   AppText,
   Button,
@@ -16,12 +16,14 @@ import { useAccount } from '../../hooks/useAccount';
 import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/useHabits';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
-import { findDayEntries, formatHabitValue, HABIT_NAMES, type HabitDay } from '../../utils/habits';
+import { findDayEntries, formatHabitValue, HABIT_NAMES } from '../../utils/habits';
 import { SOURCE_NAMES } from './habitAppearance';
 import { getValueRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';
 import { MoodPicker } from './MoodPicker';
+import { requestWeighInRemoval } from './requestWeighInRemoval';
 import { WaterQuickAdd } from './WaterQuickAdd';
+import { WeightForm } from './WeightForm';
 
 interface HabitEntrySheetProps {
   habitKey: HabitKey;
@@ -76,9 +78,7 @@ function HabitEntryEditor({ isDirty, ...editorProps }: EditorProps & { isDirty: 
         />
       </Row>
       <QueryView query={history}>
-        {(entries) => (
-          <DayEditor {...editorProps} date={date} day={findDayEntries(entries, editorProps.habitKey, date)} />
-        )}
+        {(entries) => <DayEditor {...editorProps} date={date} entries={entries} />}
       </QueryView>
     </>
   );
@@ -87,12 +87,14 @@ function HabitEntryEditor({ isDirty, ...editorProps }: EditorProps & { isDirty: 
 function DayEditor({
   habitKey,
   date,
-  day,
+  entries,
   onDirtyChange,
   onDone,
-}: EditorProps & { date: string; day: HabitDay }) {
+}: EditorProps & { date: string; entries: HabitEntry[] }) {
   const { units } = useAccount();
   const name = HABIT_NAMES[habitKey];
+  const day = findDayEntries(entries, habitKey, date);
+  const { syncedValue } = day;
 
   async function saveValue(value: number | null) {
     if (!(await saveHabitValue(habitKey, date, value))) return;
@@ -100,6 +102,50 @@ function DayEditor({
     showToast(`${name} ${value === null ? 'cleared' : 'saved'}`, {
       onUndo: () => saveHabitValue(habitKey, date, day.manualValue),
     });
+  }
+
+  async function removeWeighIn(weightKg: number) {
+    if (await requestWeighInRemoval(date, weightKg, units)) onDone();
+  }
+
+  const entryActions = (
+    <>
+      {day.source && day.source !== 'manual' && (
+        <AppText variant="caption" tone="muted" align="center">
+          From {SOURCE_NAMES[day.source]}. A value that you save shows in its place until you clear it.
+        </AppText>
+      )}
+      {day.manualValue !== null && (
+        <Button
+          variant="text"
+          label={
+            syncedValue === null
+              ? 'Clear this entry'
+              : `Clear, and use the synced ${formatHabitValue(habitKey, syncedValue, units)}`
+          }
+          onPress={() => saveValue(null)}
+        />
+      )}
+    </>
+  );
+  // A sync can change the synced value during typing, and must not reset the form.
+  const formKey = `${date}:${day.manualValue}`;
+  const formProps = { initialValue: day.value, onSubmit: saveValue, onDirtyChange };
+
+  if (habitKey === 'weight_kg') {
+    return (
+      <WeightForm key={formKey} {...formProps} date={date} recentEntries={entries}>
+        {entryActions}
+        {syncedValue !== null && (
+          <Button
+            variant="text"
+            tone="error"
+            label={`Remove the synced ${formatHabitValue(habitKey, syncedValue, units)}`}
+            onPress={() => removeWeighIn(syncedValue)}
+          />
+        )}
+      </WeightForm>
+    );
   }
 
   return (
@@ -113,32 +159,14 @@ function DayEditor({
         <MoodPicker value={day.value} onChange={saveValue} />
       ) : (
         <HabitValueForm
-          // A sync can change the synced value while she types, and must not reset the form.
-          key={`${date}:${day.manualValue}`}
+          key={formKey}
+          {...formProps}
           habitKey={habitKey}
-          label={habitKey === 'weight_kg' ? name : `${name} for the day`}
-          initialValue={day.value}
+          label={`${name} for the day`}
           range={getValueRange(habitKey)}
-          onSubmit={saveValue}
-          onDirtyChange={onDirtyChange}
         />
       )}
-      {day.source && day.source !== 'manual' && (
-        <AppText variant="caption" tone="muted" align="center">
-          From {SOURCE_NAMES[day.source]}. A value that you save shows in its place until you clear it.
-        </AppText>
-      )}
-      {day.manualValue !== null && (
-        <Button
-          variant="text"
-          label={
-            day.syncedValue === null
-              ? 'Clear this entry'
-              : `Clear, and use the synced ${formatHabitValue(habitKey, day.syncedValue, units)}`
-          }
-          onPress={() => saveValue(null)}
-        />
-      )}
+      {entryActions}
     </Stack>
   );
 }

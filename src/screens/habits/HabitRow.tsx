@@ -1,8 +1,15 @@
 import type { HabitGoals, HabitKey } from '../../api/generated';
 import { AppText, Chip, ListRow } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
-import { formatHabitValue, HABIT_NAMES, hasDailyGoal, isGoalMet, type HabitDay } from '../../utils/habits';
-import { getUnitLabel, type UnitSystem } from '../../utils/units';
+import {
+  formatHabitAmount,
+  formatHabitValue,
+  HABIT_NAMES,
+  hasDailyGoal,
+  isGoalMet,
+  type HabitDay,
+} from '../../utils/habits';
+import type { UnitSystem } from '../../utils/units';
 import { HABIT_APPEARANCE, SOURCE_NAMES } from './habitAppearance';
 
 function describeValue(
@@ -15,8 +22,7 @@ function describeValue(
   const valueText = formatHabitValue(habitKey, value, units);
   if (!hasDailyGoal(habitKey)) return valueText;
   if (isGoalMet(habitKey, value, goals)) return `${valueText} · goal met`;
-  const amountText = valueText.replace(` ${getUnitLabel('volume', units)}`, '');
-  return `${amountText} of ${formatHabitValue(habitKey, goals[habitKey], units)}`;
+  return `${formatHabitAmount(habitKey, value, units)} of ${formatHabitValue(habitKey, goals[habitKey], units)}`;
 }
 
 interface HabitRowProps {

@@ -34,15 +34,24 @@ function defineSleepForm(initialValue: number | null, { min, max }: ValueRange):
   const totalMinutes = initialValue === null ? null : Math.round(initialValue);
   const schema = z
     .object({
-      amount: createNumberSchema({ min: 0, max: 24 }),
-      minutes: createOptionalNumberSchema({ min: 0, max: 59, isInteger: true }),
+      amount: createOptionalNumberSchema({ min: 0, max: 24 }),
+      minutes: createOptionalNumberSchema({ min: 0, max, isInteger: true }),
+    })
+    .refine(({ amount, minutes }) => amount !== null || minutes !== null, {
+      path: ['amount'],
+      message: 'Enter hours or minutes.',
+    })
+    // 450 minutes typed beside the prefilled 7 hours would otherwise be saved as 14h 30m.
+    .refine(({ amount, minutes }) => !amount || (minutes ?? 0) < 60, {
+      path: ['minutes'],
+      message: 'Use 0 to 59, or clear the hours.',
     })
     // 7.5 hours typed beside the prefilled 20 minutes would otherwise be saved as 7h 50m.
-    .refine(({ amount, minutes }) => Number.isInteger(amount) || !minutes, {
+    .refine(({ amount, minutes }) => Number.isInteger(amount ?? 0) || !minutes, {
       path: ['amount'],
       message: 'Use whole hours, or clear the minutes.',
     })
-    .transform(({ amount, minutes }) => ({ value: Math.round(amount * 60) + (minutes ?? 0) }))
+    .transform(({ amount, minutes }) => ({ value: Math.round((amount ?? 0) * 60) + (minutes ?? 0) }))
     .refine(({ value }) => value >= min && value <= max, {
       path: ['amount'],
       message: `Enter ${formatDuration(min)} to ${formatDuration(max)}.`,
@@ -65,6 +74,7 @@ function defineForm(
   if (habitKey === 'sleep_min') return defineSleepForm(initialValue, range);
 
   const quantity = ({ water_ml: 'volume', weight_kg: 'weight', steps: null } as const)[habitKey];
+  const isInteger = quantity === null || (quantity === 'volume' && units === 'metric');
   const amountSchema = quantity
     ? createQuantitySchema(quantity, units, range)
     : createNumberSchema({ ...range, isInteger: true });
@@ -74,7 +84,7 @@ function defineForm(
     schema: z
       .object({ amount: amountSchema, minutes: z.string() })
       .transform(({ amount: value }) => ({ value })),
-    defaultValues: { amount: formatNumberInput(amount, habitKey === 'weight_kg' ? 1 : 0), minutes: '' },
+    defaultValues: { amount: formatNumberInput(amount, isInteger ? 0 : 1), minutes: '' },
     suffix: quantity ? getUnitLabel(quantity, units) : undefined,
   };
 }

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, MEMBER_ID } from '../../../test/factories/accounts';
-import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { useProgressSummary } from '../../hooks/useProgress';
@@ -9,9 +9,11 @@ import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { HabitsScreen } from './HabitsScreen';
 
 const POUND_KG = 0.45359237;
+const YESTERDAY = addDaysToDate(toLocalDate(), -1);
+const IMPERIAL_MEMBER = createMember({ units: 'imperial' });
 
-async function renderHabits(habitKey, habitEntries = [], account = createMember()) {
-  const { entryRequests, settingsRequests } = mockMemberApi({ habitEntries });
+async function renderHabits(habitKey, habitEntries = [], account = createMember(), data = {}) {
+  const { entryRequests, settingsRequests } = mockMemberApi({ habitEntries, ...data });
   const { user } = await renderWithProviders(<HabitsScreen route={{ params: { habitKey } }} />, { account });
   await screen.findByRole('tab', { name: '7 days' });
   const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
@@ -26,7 +28,7 @@ async function renderHabits(habitKey, habitEntries = [], account = createMember(
     await waitFor(() => expect(entryRequests).toHaveLength(1));
     return entryRequests[0].body;
   }
-  return { user, pressButton, fillField, waitForSavedEntry, settingsRequests };
+  return { user, pressButton, fillField, waitForSavedEntry, entryRequests, settingsRequests };
 }
 
 test('shows the manual value over a synced one, until she clears it', async () => {
@@ -170,4 +172,156 @@ test('loads her entries and goals with one Retry', async () => {
   await user.press(retryButton);
 
   expect(await screen.findByRole('tab', { name: '7 days' })).toBeOnTheScreen();
+});
+
+test('measures each day of the chart against its own goal', async () => {
+  const goals = { water_ml: 3000, sleep_min: 480, steps: 8000 };
+  const earlierGoals = [{ lastDate: YESTERDAY, goals: { ...goals, water_ml: 2000 } }];
+  const entries = [
+    createHabitEntry('water_ml', 2000, { date: YESTERDAY }),
+    createHabitEntry('water_ml', 2000),
+  ];
+
+  await renderHabits('water_ml', entries, createMember(), { settings: { goals, earlierGoals } });
+
+  expect(screen.getByRole('img')).toHaveAccessibleName(/goal met on 1 day$/);
+});
+
+describe('water', () => {
+  function mockOfflineAdditions() {
+    return mockApi('put', '/members/:memberId/water-additions/:additionId', createNetworkError());
+  }
+
+  test('quick-add sends the added volume, not a total', async () => {
+    const { pressButton } = await renderHabits('water_ml', [createHabitEntry('water_ml', 750)]);
+    const requests = mockOfflineAdditions();
+
+    await pressButton('+250 ml');
+
+    await waitFor(() => expect(requests[0]?.body).toMatchObject({ volumeMl: 250, isDeleted: false }));
+  });
+
+  test('Undo removes only the last addition', async () => {
+    const { pressButton } = await renderHabits('water_ml');
+    mockOfflineAdditions();
+    await pressButton('+250 ml');
+    await pressButton('+500 ml');
+    await screen.findByText('Added 500 ml');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('250 of 2,000 ml')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['67.6', '67.6 fl oz · goal met'],
+    ['67.5', '67.5 of 67.6 fl oz'],
+  ])('%s fl oz against 2,000 ml reads "%s"', async (text, expectedText) => {
+    const { pressButton, fillField } = await renderHabits('water_ml', [], IMPERIAL_MEMBER);
+
+    await pressButton('Edit water');
+    await fillField('Water for the day', text);
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('sleep', () => {
+  test.each([45, 450])('saves %d minutes without hours', async (minutes) => {
+    const { pressButton, fillField, waitForSavedEntry } = await renderHabits('sleep_min');
+
+    await pressButton('Log sleep');
+    await fillField('Minutes', String(minutes));
+    await pressButton('Save');
+
+    expect((await waitForSavedEntry()).value).toBe(minutes);
+  });
+
+  test('refuses more than 59 minutes beside hours', async () => {
+    const { pressButton, fillField } = await renderHabits('sleep_min', [createHabitEntry('sleep_min', 440)]);
+
+    await pressButton('Edit sleep');
+    await fillField('Minutes', '450');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Use 0 to 59, or clear the hours.')).toBeOnTheScreen();
+  });
+
+  test('refuses two blank fields', async () => {
+    const { pressButton } = await renderHabits('sleep_min');
+
+    await pressButton('Log sleep');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Enter hours or minutes.')).toBeOnTheScreen();
+  });
+});
+
+describe('an implausible weight', () => {
+  const LAST_WEIGH_IN = createHabitEntry('weight_kg', 154.3 * POUND_KG, { date: YESTERDAY });
+
+  async function submitPounds(text, entries = [LAST_WEIGH_IN], data = {}) {
+    const result = await renderHabits('weight_kg', entries, IMPERIAL_MEMBER, data);
+    await result.pressButton('Log weight');
+    await result.fillField('Weight', text);
+    await result.pressButton('Save');
+    // The sheet replaces its backdrop once the form is dirty, and that update is still pending.
+    await act(async () => {});
+    return result;
+  }
+
+  test('is not saved before the question is answered', async () => {
+    const { entryRequests } = await submitPounds('184.3');
+
+    expect(await screen.findByText('Is 184.3 lb right?')).toBeOnTheScreen();
+    expect(entryRequests).toEqual([]);
+  });
+
+  test('is offered as kilograms when that fits', async () => {
+    const { pressButton, waitForSavedEntry } = await submitPounds('70');
+    await screen.findByText('Did you type kilograms? 70 kg is 154.3 lb.');
+
+    await pressButton('Save 154.3 lb');
+
+    expect((await waitForSavedEntry()).value).toBeCloseTo(70);
+  });
+
+  test('is saved once confirmed', async () => {
+    const { pressButton, waitForSavedEntry } = await submitPounds('184.3');
+
+    await pressButton('Yes, 184.3 lb is right');
+
+    expect((await waitForSavedEntry()).value).toBeCloseTo(184.3 * POUND_KG);
+  });
+
+  test('stays in the field after "Change it"', async () => {
+    const { pressButton } = await submitPounds('184.3');
+
+    await pressButton('Change it');
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('184.3');
+  });
+
+  test.each([
+    ['a weigh-in older than the history', [{ ...LAST_WEIGH_IN, date: '2025-01-01' }], null],
+    ['the intake weight', [], { date: '2025-01-01', value: 70 }],
+  ])('is detected against %s', async (_name, entries, startingWeight) => {
+    await submitPounds('184.3', entries, { startingWeight });
+
+    expect(await screen.findByText('Is 184.3 lb right?')).toBeOnTheScreen();
+  });
+});
+
+test("removes today's synced weigh-in from the entry sheet, offline too", async () => {
+  const { pressButton } = await renderHabits('weight_kg', [
+    createHabitEntry('weight_kg', 95.2, { source: 'health' }),
+  ]);
+  mockApi('post', '/members/:memberId/weigh-in-removals', createNetworkError());
+
+  await pressButton('Edit weight');
+  await pressButton('Remove the synced 95.2 kg');
+  await pressButton('Remove');
+
+  expect(await screen.findByText('No weigh-in today')).toBeOnTheScreen();
 });

@@ -1,13 +1,13 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
+import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
 import { Banner, QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useHabitHistory, useHabitSettings } from '../../hooks/useHabits';
 import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { formatDateWithYear } from '../../utils/dates';
-import { findDayEntries, HABIT_KEYS } from '../../utils/habits';
+import { findDayEntries, getGoalsForDate, HABIT_KEYS } from '../../utils/habits';
 import { HabitDetailCard } from './HabitDetailCard';
 import { HabitEntrySheet } from './HabitEntrySheet';
 import { HabitRow } from './HabitRow';
@@ -27,7 +27,7 @@ export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey 
       {history.data && settings.data ? (
         <HabitCards
           entries={history.data}
-          goals={settings.data.goals}
+          settings={settings.data}
           selectedKey={selectedKey}
           onSelect={(habitKey) => navigation.setParams({ habitKey })}
         />
@@ -44,16 +44,17 @@ export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey 
 
 interface HabitCardsProps {
   entries: HabitEntry[];
-  goals: HabitGoals;
+  settings: HabitSettings;
   selectedKey: HabitKey;
   onSelect: (habitKey: HabitKey) => void;
 }
 
 /** The selected habit expands in place, between the rows before and after it. */
-function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) {
+function HabitCards({ entries, settings, selectedKey, onSelect }: HabitCardsProps) {
   const lastDate = useLastLogDate();
   const canEdit = useIsEnrolledMember();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const goals = getGoalsForDate(settings, lastDate);
   const selectedIndex = HABIT_KEYS.indexOf(selectedKey);
 
   function renderRows(habitKeys: HabitKey[]) {
@@ -81,7 +82,7 @@ function HabitCards({ entries, goals, selectedKey, onSelect }: HabitCardsProps) 
       <HabitDetailCard
         habitKey={selectedKey}
         entries={entries}
-        goals={goals}
+        settings={settings}
         onEdit={() => setIsSheetVisible(true)}
       />
       {renderRows(HABIT_KEYS.slice(selectedIndex + 1))}

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakeHealthSource } from '../../../dev/fakeHealthSource';
 import { mockMemberApi } from '../../../test/mockMemberApi';
@@ -25,7 +26,7 @@ async function renderScreen(storeState, healthSync = { isEnabled: false, lastSyn
   healthSource.setState(storeState);
   const requests = mockMemberApi({ settings: { healthSync } });
   await renderWithProviders(<ScreenWithSync />, { services: { healthSource } });
-  return requests;
+  return { ...requests, healthSource };
 }
 
 async function switchSyncOn() {
@@ -73,4 +74,45 @@ test('says so when it is connected to an empty store', async () => {
   await switchSyncOn();
 
   expect(await screen.findByText('Connected, but no data yet.')).toBeOnTheScreen();
+});
+
+describe('after access is granted outside the app', () => {
+  const listeners = new Set<(state: string) => void>();
+
+  beforeEach(() => {
+    jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    });
+  });
+
+  async function returnWithAccess(healthSource) {
+    healthSource.setState({ access: 'granted' });
+    await act(async () => listeners.forEach((listener) => listener('active')));
+  }
+
+  test('completes the denied connection', async () => {
+    const { healthSource } = await renderScreen({ access: 'denied', readings: READINGS });
+    await switchSyncOn();
+    await screen.findByText('Access is off.');
+
+    await returnWithAccess(healthSource);
+
+    expect(await screen.findByText('Last synced just now')).toBeOnTheScreen();
+    expect(screen.queryByText('Access is off.')).toBeNull();
+  });
+
+  test('leaves sync off if it was switched off', async () => {
+    const { healthSource, settingsRequests } = await renderScreen(
+      { access: 'denied', readings: READINGS },
+      { isEnabled: true, lastSyncedAt: null },
+    );
+    await screen.findByText('Access is off.');
+    fireEvent(screen.getByRole('switch', { name: 'Apple Health' }), 'valueChange', false);
+    await screen.findByText('Steps and sleep fill in by themselves');
+
+    await returnWithAccess(healthSource);
+
+    expect(settingsRequests.map(({ body }) => body)).toEqual([{ isHealthSyncEnabled: false }]);
+  });
 });

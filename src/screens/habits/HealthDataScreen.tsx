@@ -29,7 +29,7 @@ export function HealthDataScreen() {
                 title={outcome === 'denied' ? 'Ask for access again' : 'Sync now'}
                 icon="sync"
                 trailing={null}
-                onPress={() => syncHealth({ shouldConnect: outcome === 'denied' })}
+                onPress={() => syncHealth(outcome === 'denied' ? 'connect' : 'sync')}
               />
             )}
           </HealthSyncSwitch>

@@ -2,8 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { HealthSync } from '../../api/generated';
 import { Banner, ErrorBanner, RowGroup, SwitchRow } from '../../components';
-import { useUpdateHabitSettings } from '../../hooks/useHabits';
-import { useLastHealthSync, useSyncHealth, type HealthSyncOutcome } from '../../hooks/useHealthSync';
+import {
+  useDisconnectHealth,
+  useLastHealthSync,
+  useSyncHealth,
+  type HealthSyncOutcome,
+} from '../../hooks/useHealthSync';
 import { useServices } from '../../services/services';
 import { formatRelativeTime } from '../../utils/dates';
 
@@ -18,11 +22,11 @@ export function HealthSyncSwitch({ healthSync, children }: { healthSync: HealthS
   const { healthSource } = useServices();
   const { mutate: syncHealth } = useSyncHealth();
   const { isSyncing, outcome, error: syncError } = useLastHealthSync();
-  const settingsUpdate = useUpdateHabitSettings();
+  const disconnection = useDisconnectHealth();
 
   function setEnabled(shouldConnect: boolean) {
-    if (shouldConnect) syncHealth({ shouldConnect });
-    else settingsUpdate.mutate({ isHealthSyncEnabled: false });
+    if (shouldConnect) syncHealth('connect');
+    else disconnection.disconnect();
   }
 
   return (
@@ -34,13 +38,13 @@ export function HealthSyncSwitch({ healthSync, children }: { healthSync: HealthS
           icon="heart"
           iconTone="error"
           value={healthSync.isEnabled}
-          disabled={isSyncing || settingsUpdate.isPending}
+          disabled={isSyncing || disconnection.isPending}
           onChange={setEnabled}
         />
         {children}
       </RowGroup>
-      <ErrorBanner error={settingsUpdate.error ?? syncError} />
-      {outcome && (healthSync.isEnabled || outcome !== 'noData') && <OutcomeBanner outcome={outcome} />}
+      <ErrorBanner error={disconnection.error ?? syncError} />
+      {outcome && <OutcomeBanner outcome={outcome} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { saveHabitValue } from '../../hooks/useHabits';
+import { saveWaterAddition } from '../../hooks/useHabits';
 import type { HabitDay } from '../../utils/habits';
 import { convertToMetric, formatVolume, type UnitSystem } from '../../utils/units';
 import { getValueRange } from './habitRanges';
@@ -14,7 +14,7 @@ export function getGlassMl(units: UnitSystem): number {
   return convertToMetric('volume', GLASS_SIZES[units], units);
 }
 
-/** Adds `volumeMl` to the value shown for `date`, whether that is manual or synced. */
+/** Adds `volumeMl` to the water of `date`. The toast is at the top, clear of the total and of the next tap. */
 export async function addWater(
   date: string,
   day: HabitDay,
@@ -27,11 +27,8 @@ export async function addWater(
     return showToast(`You can log up to ${formatVolume(max, units)} a day.`, { isError: true });
 
   void impactAsync(ImpactFeedbackStyle.Light);
-  if (await saveHabitValue('water_ml', date, totalMl)) {
-    showToast(`Added ${formatVolume(volumeMl, units)} of water`, {
-      onUndo: () => saveHabitValue('water_ml', date, day.manualValue),
-    });
-  }
+  const onUndo = await saveWaterAddition(date, volumeMl);
+  if (onUndo) showToast(`Added ${formatVolume(volumeMl, units)}`, { onUndo, position: 'top' });
 }
 
 /** Buttons for one and two glasses, as children of a `Row`. */

@@ -27,7 +27,7 @@ export function HabitsCard({ memberId, today }: { memberId: string; today: strin
           habitKey={habitKey}
           dates={dates}
           entries={entriesQuery.data}
-          goals={settingsQuery.data.goals}
+          settings={settingsQuery.data}
         />
       ) : (
         <CardFallback query={entriesQuery.data ? settingsQuery : entriesQuery} skeletonHeight={160} />

@@ -46,6 +46,13 @@ export function ProgressScreen() {
         subtitle="Water, sleep, steps and more"
         onPress={() => navigation.navigate('Habits')}
       />
+      <ListRow
+        icon="scale"
+        iconTone="amber"
+        title="Weigh-ins"
+        subtitle="Every weight, logged or synced"
+        onPress={() => navigation.navigate('WeighIns')}
+      />
     </RowGroup>
   );
 

@@ -5,9 +5,15 @@ import type { HabitKey } from '../../api/generated';
 import { AppText, Card, Icon, IconButton, ProgressBar, Stack, type IconName } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { fonts, layout, spacing, type Tone } from '../../theme';
-import { formatHabitValue, HABIT_NAMES, type GoalHabitKey, type HabitDay } from '../../utils/habits';
-import { formatNumber } from '../../utils/numbers';
-import { convertFromMetric, formatVolume } from '../../utils/units';
+import {
+  findHiddenSyncedValue,
+  formatHabitAmount,
+  formatHabitValue,
+  HABIT_NAMES,
+  type GoalHabitKey,
+  type HabitDay,
+} from '../../utils/habits';
+import { formatVolume } from '../../utils/units';
 import { HABIT_APPEARANCE, SOURCE_NAMES } from '../habits/habitAppearance';
 import { addWater, getGlassMl } from '../habits/WaterQuickAdd';
 
@@ -26,16 +32,17 @@ export function HabitTile({ habitKey, date, day, goal, onPress }: HabitTileProps
   const isWater = habitKey === 'water_ml';
   const valueText = day.value === null ? 'Add' : formatHabitValue(habitKey, day.value, units);
   const sourceText = day.source && day.source !== 'manual' ? ` · ${SOURCE_NAMES[day.source]}` : '';
+  const hasLargerSyncedValue = findHiddenSyncedValue(habitKey, day) !== null;
   const caption =
     isWater && day.value !== null
-      ? `of ${formatNumber(convertFromMetric('volume', goal, units))}`
+      ? `of ${formatHabitAmount(habitKey, goal, units)}`
       : `${name.toLowerCase()}${sourceText}`;
 
   return (
     <View style={styles.column}>
       <Card
         onPress={onPress}
-        accessibilityLabel={`${name}, ${day.value === null ? 'not logged' : valueText}${sourceText}`}
+        accessibilityLabel={`${name}, ${day.value === null ? 'not logged' : valueText}${sourceText}${hasLargerSyncedValue ? ', more in Health' : ''}`}
         style={styles.tile}
       >
         <Icon name={icon} tone={tone} />
@@ -46,6 +53,11 @@ export function HabitTile({ habitKey, date, day, goal, onPress }: HabitTileProps
           <AppText variant="small" tone="muted">
             {caption}
           </AppText>
+          {hasLargerSyncedValue && (
+            <AppText variant="small" tone={tone}>
+              More in Health
+            </AppText>
+          )}
         </Stack>
         <ProgressBar progress={(day.value ?? 0) / goal} tone={tone} label={`${name} goal`} />
       </Card>

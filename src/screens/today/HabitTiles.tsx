@@ -4,6 +4,7 @@ import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
 import { Row } from '../../components';
 import { findDayEntries } from '../../utils/habits';
 import { HabitEntrySheet } from '../habits/HabitEntrySheet';
+import { SyncedValueOffer } from '../habits/SyncedValueOffer';
 import { AllHabitsTile, CompactHabitTile, HabitTile } from './HabitTile';
 
 const TILE_HABIT_KEYS = ['water_ml', 'steps', 'sleep_min'] as const;
@@ -33,6 +34,14 @@ export const HabitTiles = memo(function HabitTiles({ date, entries, goals }: Hab
           />
         ))}
       </Row>
+      {TILE_HABIT_KEYS.map((habitKey) => (
+        <SyncedValueOffer
+          key={habitKey}
+          habitKey={habitKey}
+          date={date}
+          day={findDayEntries(entries, habitKey, date)}
+        />
+      ))}
       <Row align="stretch" gap={8}>
         {(['weight_kg', 'mood_1_5'] as const).map((habitKey) => (
           <CompactHabitTile

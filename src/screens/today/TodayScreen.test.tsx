@@ -152,6 +152,20 @@ test('quick-add starts from the synced value shown', async () => {
   expect(await screen.findByRole('button', { name: 'Water, 750 ml' })).toBeOnTheScreen();
 });
 
+test('offers a synced value that a smaller manual one hides', async () => {
+  const { user } = await renderToday({
+    habitEntries: [
+      createHabitEntry('water_ml', 250),
+      createHabitEntry('water_ml', 1500, { source: 'health' }),
+    ],
+  });
+  expect(screen.getByRole('button', { name: 'Water, 250 ml, more in Health' })).toBeOnTheScreen();
+
+  await user.press(screen.getByRole('button', { name: 'Use 1,500 ml of water' }));
+
+  expect(await screen.findByRole('button', { name: 'Water, 1,500 ml · Health' })).toBeOnTheScreen();
+});
+
 test("says You're offline when nothing is cached", async () => {
   mockApi('get', '/members/:memberId/today', createNetworkError());
 

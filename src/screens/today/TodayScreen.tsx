@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import type { TodaySummary } from '../../api/generated';
-import { FadeIn, QueryView, Screen, SkeletonCards } from '../../components';
+import { FadeIn, QueryFallback, Screen, SkeletonCards } from '../../components';
 import { useTodaySummary } from '../../hooks/useDays';
 import { GraceBanner } from '../billing/GraceBanner';
 import { CheckInPromptCard } from '../checkIns/CheckInPromptCard';
@@ -12,6 +12,7 @@ import { HabitTiles } from './HabitTiles';
 import { MacrosCard } from './MacrosCard';
 import { NextMealCard } from './NextMealCard';
 import { ProgramSection } from './ProgramSection';
+import { TodayFallback } from './TodayFallback';
 import { UnsavedSessionBanner } from './UnsavedSessionBanner';
 
 export function TodayScreen() {
@@ -27,11 +28,13 @@ export function TodayScreen() {
 }
 
 function TodayContent() {
-  return (
-    <QueryView query={useTodaySummary()} skeleton={<SkeletonCards heights={[132, 64, 168, 108, 64]} />}>
-      {(summary) => <TodayCards {...summary} />}
-    </QueryView>
+  const query = useTodaySummary();
+  if (query.data) return <TodayCards {...query.data} />;
+  const queryFallback = (
+    <QueryFallback query={query} skeleton={<SkeletonCards heights={[132, 64, 168, 108, 64]} />} />
   );
+  // Unlike `error`, the count survives a refetch, so an open habit sheet stays mounted.
+  return query.errorUpdateCount > 0 ? <TodayFallback>{queryFallback}</TodayFallback> : queryFallback;
 }
 
 /** Each card is memoized and receives only its part of the summary, so a log re-renders only the cards that show it. */

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import type { HabitEntry } from '../../api/generated';
+import { Stack } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useWeightEntries } from '../../hooks/useHabits';
+import { findWeightJump, type WeightJump } from '../../utils/weightJump';
+import { getValueRange } from './habitRanges';
+import { HabitValueForm } from './HabitValueForm';
+import { WeightJumpQuestion } from './WeightJumpQuestion';
+
+interface WeightFormProps {
+  date: string;
+  initialValue: number | null;
+  /** Compared with until the full list of weigh-ins has loaded. */
+  recentEntries: HabitEntry[];
+  onSubmit: (weightKg: number) => Promise<unknown>;
+  onDirtyChange: (isDirty: boolean) => void;
+  /** Shown below the form, and hidden with it. */
+  children: ReactNode;
+}
+
+/** Edits the weight of `date`, and asks before saving an implausible one. */
+export function WeightForm({
+  date,
+  initialValue,
+  recentEntries,
+  onSubmit,
+  onDirtyChange,
+  children,
+}: WeightFormProps) {
+  const { units } = useAccount();
+  const { entries = recentEntries, startingWeight } = useWeightEntries().data ?? {};
+  const [jump, setJump] = useState<WeightJump | null>(null);
+
+  async function submitWeight(weightKg: number) {
+    const weighIns = entries.flatMap(({ habitKey, date: entryDate, value }) =>
+      habitKey === 'weight_kg' && value !== null ? { date: entryDate, value } : [],
+    );
+    const foundJump = findWeightJump({ date, value: weightKg }, weighIns.concat(startingWeight ?? []), units);
+    if (!foundJump) return onSubmit(weightKg);
+    Keyboard.dismiss();
+    setJump(foundJump);
+  }
+
+  return (
+    <>
+      {/* Stays mounted behind the question, so that it keeps the typed text. */}
+      <Stack style={jump && styles.hidden}>
+        <HabitValueForm
+          habitKey="weight_kg"
+          label="Weight"
+          initialValue={initialValue}
+          range={getValueRange('weight_kg')}
+          onSubmit={submitWeight}
+          onDirtyChange={onDirtyChange}
+        />
+        {children}
+      </Stack>
+      {jump && <WeightJumpQuestion jump={jump} onSave={onSubmit} onEdit={() => setJump(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -1,0 +1,55 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+
+import { convertFromMetric, convertToMetric, type UnitSystem } from './units';
+
+/** Fractions of body weight. The server's outlier filter uses the same limits. */
+const PLAUSIBLE_CHANGE = { base: 0.03, perDay: 0.002, max: 0.1 };
+
+/** More than one, so that a wrong weigh-in does not make the next correct one look like a jump. */
+const REFERENCE_COUNT = 3;
+
+export interface WeighIn {
+  date: string;
+  /** In kg. */
+  value: number;
+}
+
+export interface WeightJump {
+  weightKg: number;
+  /** The weigh-in closest in time, preferring one that another confirms. */
+  reference: WeighIn;
+  /** The typed number read in the other unit system, when that is plausible. */
+  otherUnitWeightKg: number | null;
+}
+
+/** Returns null when `entry`, typed in `units`, is plausible beside `weighIns`, or when there are none. */
+export function findWeightJump(entry: WeighIn, weighIns: WeighIn[], units: UnitSystem): WeightJump | null {
+  const references = weighIns
+    .map(({ date, value }) => ({
+      date,
+      value,
+      dayCount: Math.abs(differenceInCalendarDays(parseISO(date), parseISO(entry.date))),
+    }))
+    .sort((first, second) => first.dayCount - second.dayCount)
+    .slice(0, REFERENCE_COUNT);
+  const [closest] = references;
+  if (!closest) return null;
+
+  const { base, perDay, max } = PLAUSIBLE_CHANGE;
+  const maxChange = Math.min(base + perDay * closest.dayCount, max);
+  const countMatches = (weightKg: number) =>
+    references.filter(({ value }) => Math.abs(weightKg / value - 1) <= maxChange).length;
+  if (countMatches(entry.value) > 0) return null;
+
+  const typedNumber = convertFromMetric('weight', entry.value, units);
+  const otherUnitWeightKg = convertToMetric(
+    'weight',
+    typedNumber,
+    units === 'metric' ? 'imperial' : 'metric',
+  );
+  return {
+    weightKg: entry.value,
+    reference: references.find(({ value }) => countMatches(value) > 1) ?? closest,
+    otherUnitWeightKg: countMatches(otherUnitWeightKg) > 0 ? otherUnitWeightKg : null,
+  };
+}
