@@ -70,6 +70,19 @@ test('keeps a synced value when a later sync has no data', async () => {
   expect(await member.listValues()).toEqual(['health 500']);
 });
 
+test('skips a reading dated in the future', async () => {
+  const { id, api } = await createMember();
+  const date = '2199-01-01';
+  await api.patch(`/members/${id}/habit-settings`).send({ isHealthSyncEnabled: true });
+
+  await api
+    .post(`/members/${id}/health-readings`)
+    .send({ readings: [{ date, habitKey: 'weight_kg', source: 'health', value: 70 }] })
+    .expect(200);
+
+  expect((await api.get(`/members/${id}/weight-entries`)).body.entries).toEqual([]);
+});
+
 test('skips an out-of-range reading and stores the others', async () => {
   const member = await createSyncingMember();
 

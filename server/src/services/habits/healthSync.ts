@@ -5,7 +5,8 @@ import type { LocalDate } from '../../domain/dates.js';
 import type { HabitKey } from '../../domain/enums.js';
 import { isInHabitRange, isSameWeighIn } from '../../domain/habits.js';
 import { Problem } from '../../problems/index.js';
-import { lockMembers } from '../locks.js';
+import { lockMember } from '../locks.js';
+import { getLatestLogDate } from '../logs.js';
 
 interface HealthReading {
   date: LocalDate;
@@ -16,14 +17,14 @@ interface HealthReading {
 
 /**
  * Stores each reading as the one synced value of its day and habit. Manual values, and days without a
- * reading, stay as they are. An out-of-range reading is skipped, so that it cannot block the others,
- * and so is a weigh-in that the member has removed.
+ * reading, stay as they are. An out-of-range or future reading is skipped, so that it cannot block the
+ * others, and so is a weigh-in that the member has removed.
  */
 export async function saveHealthReadings(context: Context, memberId: string, readings: HealthReading[]) {
   const now = context.clock.now();
   return runInTransaction(context, async (transaction) => {
     const { db } = transaction;
-    await lockMembers(transaction, [memberId]);
+    const latestDate = getLatestLogDate(transaction, await lockMember(transaction, memberId));
     const [connection] = await db
       .update(healthConnections)
       .set({ lastSyncedAt: now })
@@ -36,7 +37,8 @@ export async function saveHealthReadings(context: Context, memberId: string, rea
       reading.habitKey === 'weight_kg' && removals.some((removal) => isSameWeighIn(reading, removal));
     const readingsByDay = new Map(
       readings
-        .filter((reading) => isInHabitRange(reading.habitKey, reading.value) && !isRemoved(reading))
+        .filter(({ date, habitKey, value }) => date <= latestDate && isInHabitRange(habitKey, value))
+        .filter((reading) => !isRemoved(reading))
         .map((reading) => [`${reading.date}:${reading.habitKey}`, reading]),
     );
     const rows = [...readingsByDay.values()].map((reading) => ({ ...reading, memberId, updatedAt: now }));
