@@ -32,14 +32,16 @@ interface Notice {
   path?: string;
   /** The user who made the change, and so is not told. */
   authorId?: string;
+  namedUserId?: string;
 }
 
-export async function notifyAttendees(
+async function sendNotice(
   transaction: Context,
   session: SessionRow,
+  attendees: User[],
   notice: Notice,
 ): Promise<void> {
-  const recipients = (await listAttendees(transaction, session)).filter(({ id }) => id !== notice.authorId);
+  const recipients = attendees.filter(({ id }) => id !== notice.authorId);
   for (const timezone of new Set(recipients.map((user) => user.timezone))) {
     const userIds = recipients.filter((user) => user.timezone === timezone).map(({ id }) => id);
     await notifyUsers(transaction, userIds, {
@@ -47,8 +49,41 @@ export async function notifyAttendees(
       title: notice.title,
       body: notice.formatBody(formatSessionTime(session.startsAt, timezone)),
       path: notice.path ?? `/sessions/${session.id}`,
+      namedUserId: notice.namedUserId,
     });
   }
+}
+
+export async function notifyAttendees(
+  transaction: Context,
+  session: SessionRow,
+  notice: Notice,
+): Promise<void> {
+  await sendNotice(transaction, session, await listAttendees(transaction, session), notice);
+}
+
+/** Tells the host of `session` that it is theirs, and the other attendees who hosts it. */
+export async function notifyOfNewHost(
+  transaction: Context,
+  session: SessionRow,
+  { authorId, isRepeating }: { authorId: string; isRepeating: boolean },
+): Promise<void> {
+  const attendees = await listAttendees(transaction, session);
+  const host = attendees.find(({ id }) => id === session.hostId);
+  if (!host) return;
+  const formatBody = (sessionTime: string) =>
+    isRepeating ? `Every week from ${sessionTime}.` : `${sessionTime}.`;
+  await sendNotice(transaction, session, [host], {
+    authorId,
+    title: `You're hosting ${session.title}`,
+    formatBody,
+  });
+  await sendNotice(
+    transaction,
+    session,
+    attendees.filter((attendee) => attendee !== host),
+    { authorId, title: `${host.displayName} is hosting ${session.title}`, namedUserId: host.id, formatBody },
+  );
 }
 
 /** Setting `remindedAt` claims a session, so that each is announced once whichever process runs. */

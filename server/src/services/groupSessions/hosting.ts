@@ -1,0 +1,78 @@
+import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
+import { sessionEndsAt } from './nextSession.js';
+import { notifyOfNewHost } from './notices.js';
+
+/** The weekly sessions of `hostId` that are not cancelled and have not ended. */
+function isUpcomingAndHostedBy({ clock }: Context, hostId: string) {
+  return and(
+    eq(groupSessions.hostId, hostId),
+    isNull(groupSessions.cancelledAt),
+    gt(sessionEndsAt, clock.now().toISOString()),
+  );
+}
+
+/** Counts what `hostId` still hosts. A series counts once, and so does each upcoming session outside those. */
+export async function countHostedWeeklySessions(context: Context, hostId: string): Promise<number> {
+  const { db } = context;
+  const series = await db
+    .select({ id: sessionSeries.id })
+    .from(sessionSeries)
+    .where(eq(sessionSeries.hostId, hostId));
+  const sessions = await db
+    .select({ id: groupSessions.id, seriesId: groupSessions.seriesId })
+    .from(groupSessions)
+    .where(isUpcomingAndHostedBy(context, hostId));
+  const otherSessions = sessions.filter(({ seriesId }) => !series.some(({ id }) => id === seriesId));
+  return series.length + otherSessions.length;
+}
+
+interface HandOver {
+  formerHostId: string;
+  /** A staff user whose role the caller has locked. */
+  hostId: string;
+  /** The user who made the change, and so is not told. */
+  authorId: string;
+}
+
+/**
+ * Gives the series and upcoming sessions of `formerHostId` to `hostId`. Past sessions keep their host.
+ * Notifies the new host and the attendees once per series, and once per session outside those.
+ */
+export async function handOverWeeklySessions(
+  transaction: Context,
+  { formerHostId, hostId, authorId }: HandOver,
+): Promise<void> {
+  const { db } = transaction;
+  const isHandedOver = isUpcomingAndHostedBy(transaction, formerHostId);
+  // A series is locked before its sessions.
+  await db
+    .select({ id: sessionSeries.id })
+    .from(sessionSeries)
+    .where(
+      or(
+        eq(sessionSeries.hostId, formerHostId),
+        inArray(
+          sessionSeries.id,
+          db.select({ id: groupSessions.seriesId }).from(groupSessions).where(isHandedOver),
+        ),
+      ),
+    )
+    .orderBy(sessionSeries.id)
+    .for('no key update');
+  const series = await db
+    .update(sessionSeries)
+    .set({ hostId })
+    .where(eq(sessionSeries.hostId, formerHostId))
+    .returning({ id: sessionSeries.id });
+  const sessions = await db.update(groupSessions).set({ hostId }).where(isHandedOver).returning();
+
+  sessions.sort((first, second) => first.startsAt.getTime() - second.startsAt.getTime());
+  for (const session of sessions) {
+    const isRepeating = series.some(({ id }) => id === session.seriesId);
+    const isFirstOfSeries = session === sessions.find(({ seriesId }) => seriesId === session.seriesId);
+    if (!isRepeating || isFirstOfSeries)
+      await notifyOfNewHost(transaction, session, { authorId, isRepeating });
+  }
+}
