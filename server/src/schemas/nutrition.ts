@@ -8,7 +8,7 @@ export const mealKeySchema = z.object({ date: localDateSchema, slot: mealSlotSch
 
 const macroGramsSchema = z.number().min(0).max(1000);
 export const macroFields = { proteinG: z.number(), carbsG: z.number(), fatG: z.number() };
-export const macroInputFields = {
+const macroInputFields = {
   proteinG: macroGramsSchema,
   carbsG: macroGramsSchema,
   fatG: macroGramsSchema,
