@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember, MEMBER_ID } from '../../../test/factories/accounts';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
@@ -266,8 +266,6 @@ describe('an implausible weight', () => {
     await result.pressButton('Log weight');
     await result.fillField('Weight', text);
     await result.pressButton('Save');
-    // The sheet replaces its backdrop once the form is dirty, and that update is still pending.
-    await act(async () => {});
     return result;
   }
 
