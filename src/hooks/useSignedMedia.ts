@@ -31,7 +31,8 @@ export function useSignedMedia(reference: MediaReference, variant: 'full' | 'thu
   const path = (variant === 'thumbnail' && media?.thumbnailUrl) || media?.url;
   const uri = path ? apiUrl + path : null;
   const hasFailed = !query.isFetching && (uri ? uri === failedUri : query.isError);
-  const renewUrl = () => void query.refetch();
+  // A renewal can return the URL that failed, which then is loaded again.
+  const renewUrl = () => void query.refetch().then(({ isSuccess }) => isSuccess && setFailedUri(null));
 
   const renewAfterFailure = useEffectEvent(() => hasFailed && renewUrl());
   useEffect(() => {

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { IMPLAUSIBILITIES, PROPOSAL_LIMITS } from '../domain/weeklyAdjustment.js';
 import { FIT_DAY_COUNT } from '../domain/weightTrend.js';
-import { createTextSchema, idSchema, localDateSchema, personSchema, timestampSchema } from './common.js';
+import {
+  createTextSchema,
+  idSchema,
+  localDateSchema,
+  personSchema,
+  timestampSchema,
+  versionInputSchema,
+} from './common.js';
 import {
   macroTargetInputSchema,
   macroTargetSchema,
@@ -120,5 +127,6 @@ export const checkInReplyInputSchema = z
     mealPlanFrom: localDateSchema
       .nullable()
       .meta({ description: 'The first day of a drafted week to publish.' }),
+    mealDraftVersion: versionInputSchema,
   })
   .meta({ id: 'CheckInReplyInput' });

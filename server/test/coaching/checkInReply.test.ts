@@ -25,6 +25,8 @@ await loadStarterRecipes(context);
 const FULL_DAYS = { from: '2026-12-28', to: '2027-01-08' };
 const NEW_TARGET = { kcal: 1683, proteinG: 140, carbsG: 176, fatG: 47 };
 
+const toMealFields = (week) => ({ mealPlanFrom: week.from, mealDraftVersion: week.draft.version });
+
 /** A member with 12 days at 1,650 kcal, 2 half-logged days and daily weigh-ins. */
 async function createCheckedInMember(confirmedDates = listDates(FULL_DAYS), weeklyRateKg = -0.3) {
   const people = await createCoachedMember();
@@ -139,7 +141,7 @@ describe('draftNextWeekMeals', () => {
     ['tomorrow when the target changes', NEW_TARGET, '2027-01-12'],
   ])('starts %s', async (_description, target, expectedFrom) => {
     const { draftMeals, sendReply } = await createCheckedInMember();
-    await sendReply({ mealPlanFrom: (await draftMeals(null)).body.from });
+    await sendReply(toMealFields((await draftMeals(null)).body));
 
     expect((await draftMeals(target)).body.from).toBe(expectedFrom);
   });
@@ -150,7 +152,7 @@ describe('replyToCheckIn', () => {
     const { member, checkInPath, draftMeals, sendReply, getDay } = await createCheckedInMember();
     const { body: week } = await draftMeals(NEW_TARGET);
 
-    await sendReply({ target: NEW_TARGET, mealPlanFrom: week.from });
+    await sendReply({ target: NEW_TARGET, ...toMealFields(week) });
 
     expect((await member.api.get(checkInPath)).body).toMatchObject({
       reply: 'Great week!',
@@ -179,6 +181,14 @@ describe('replyToCheckIn', () => {
     expect((await getDay(TODAY)).target.kcal).toBe(1659);
   });
 
+  test('refuses meals whose draft has changed since it was read', async () => {
+    const { draftMeals, sendReply } = await createCheckedInMember();
+    const { body: week } = await draftMeals(null);
+    await draftMeals(NEW_TARGET);
+
+    expect((await sendReply(toMealFields(week))).body.code).toBe('edit_conflict');
+  });
+
   test('accepts one of two concurrent replies', async () => {
     const { sendReply } = await createCheckedInMember();
 
@@ -192,7 +202,7 @@ describe('replyToCheckIn', () => {
     const fields = {
       id: randomUUID(),
       target: NEW_TARGET,
-      mealPlanFrom: (await draftMeals(NEW_TARGET)).body.from,
+      ...toMealFields((await draftMeals(NEW_TARGET)).body),
     };
     const firstResponse = await sendReply(fields);
 
@@ -232,12 +242,12 @@ describe('replyToCheckIn', () => {
 
   test('does not deadlock with a concurrent publication of her meals', async () => {
     const { coach, member, draftMeals, sendReply } = await createCheckedInMember();
-    await draftMeals(NEW_TARGET);
+    const { body: week } = await draftMeals(NEW_TARGET);
     let reply;
 
     await runInTransaction(context, async (transaction) => {
       await lockRestrictions(transaction, member.id);
-      reply = sendReply({ target: NEW_TARGET, mealPlanFrom: '2027-01-12' }).then(({ status }) => status);
+      reply = sendReply({ target: NEW_TARGET, ...toMealFields(week) }).then(({ status }) => status);
       await waitForBlockedQuery(context.db);
       await postPlanUpdate(transaction, coach.id, member.id, { kind: 'meal_plan', from: TODAY, to: TODAY });
     });

@@ -160,6 +160,14 @@ describe('latest log', () => {
     });
   });
 
+  test('is never a workout that was completed ahead of its day', async () => {
+    const { coach, member } = await createCoachedMember();
+    await logWorkout(member, 4);
+    await logWorkout(member, -20);
+
+    expect(await findNeed(coach, 'no_logs')).toEqual({ reason: 'no_logs', dayCount: 4 });
+  });
+
   test('is never a synced value', async () => {
     const { coach, member } = await createCoachedMember();
     await logWorkout(member, 4);

@@ -12,8 +12,7 @@ import type {
 } from '../../api/generated';
 import { zCheckInReplyInput } from '../../api/generated/zod.gen';
 import { Banner, Button, ErrorBanner, Screen, showToast, TextField, useDiscardGuard } from '../../components';
-import { useDraftNextWeekMeals, useReplyToCheckIn } from '../../hooks/useCheckIns';
-import { useDiscardMealPlanDraft } from '../../hooks/useMealPlanning';
+import { useReplyToCheckIn } from '../../hooks/useCheckIns';
 import { useRoster } from '../../hooks/useRoster';
 import { findNeed } from '../roster/rosterItems';
 import { areTargetsEqual, targetSchema } from '../targets/targetForm';
@@ -22,6 +21,7 @@ import { AdjustmentCard, type TargetDecision } from './AdjustmentCard';
 import { AnswersCard } from './AnswersCard';
 import { MealDraftCard } from './MealDraftCard';
 import { RepliedCheckIn } from './RepliedCheckIn';
+import { useReplyMeals } from './useReplyMeals';
 import { WeekFiguresCard } from './WeekFiguresCard';
 
 interface CheckInReplyFormProps {
@@ -44,8 +44,7 @@ function findNextCheckIn(roster: RosterMember[], memberId: string) {
 export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: CheckInReplyFormProps) {
   const navigation = useNavigation();
   const nextCheckIn = findNextCheckIn(useRoster().data ?? [], memberId);
-  const draftMeals = useDraftNextWeekMeals();
-  const discardDraft = useDiscardMealPlanDraft();
+  const meals = useReplyMeals(memberId);
   const replyToCheckIn = useReplyToCheckIn();
   const { currentTarget, proposal } = adjustment;
   const proposedTarget = proposal?.target ?? currentTarget;
@@ -69,28 +68,18 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
   const newTarget =
     decision === 'adjust' && !areTargetsEqual(typedTarget, currentTarget) ? typedTarget : null;
   const isDraftCurrent = areTargetsEqual(draftedTarget, newTarget ?? currentTarget);
-  const mealWeek = isDraftCurrent ? draftMeals.data : undefined;
+  const mealWeek = isDraftCurrent ? meals.week : undefined;
   const isTargetInvalid = decision === 'adjust' && !typedTarget;
   const isReplyMissing = reply.trim() === '';
 
   function requestMealDraft() {
     if (isTargetInvalid) return void targetForm.trigger(undefined, { shouldFocus: true });
     setDraftedTarget(newTarget ?? currentTarget);
-    draftMeals.mutate({ path: { memberId }, body: { target: newTarget } });
-  }
-
-  /** If the request fails, the draft stays unpublished on her Plan tab. */
-  function discardMealDraft() {
-    if (draftMeals.data)
-      discardDraft.mutate({
-        path: { memberId },
-        query: { from: draftMeals.data.from, version: draftMeals.data.draft?.version },
-      });
-    draftMeals.reset();
+    meals.draftWeek(newTarget);
   }
 
   function leaveScreen() {
-    if (!mealWeek) discardMealDraft();
+    if (!mealWeek) meals.discardWeek();
     showToast(`Sent to ${firstName}`);
     allowLeaving();
     if (nextCheckIn) navigation.dispatch(StackActions.replace('CheckInReview', nextCheckIn));
@@ -101,9 +90,15 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
     return replyToCheckIn.mutateAsync(
       {
         path: { memberId, checkInId: checkIn.id },
-        body: { id: replyId, reply, target, mealPlanFrom: mealWeek?.from ?? null },
+        body: {
+          id: replyId,
+          reply,
+          target,
+          mealPlanFrom: mealWeek?.from ?? null,
+          mealDraftVersion: mealWeek?.draft?.version,
+        },
       },
-      { onSuccess: leaveScreen },
+      { onSuccess: leaveScreen, onError: meals.handleSaveError },
     );
   }
 
@@ -124,11 +119,11 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
       footer={
         <>
           {replyError && <Banner tone="error" message={replyError} />}
-          <ErrorBanner error={replyToCheckIn.error} changes={changes} />
+          <ErrorBanner error={replyToCheckIn.error} changes={[...changes, ...meals.changes]} />
           <Button
             label={nextCheckIn ? 'Send and open next' : `Send to ${firstName}`}
             isLoading={replyToCheckIn.isPending}
-            disabled={draftMeals.isPending}
+            disabled={meals.isBusy}
             onPress={sendReply}
           />
         </>
@@ -144,11 +139,11 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
       />
       <MealDraftCard
         week={mealWeek}
-        isOutdated={draftMeals.isSuccess && !isDraftCurrent}
-        isBusy={draftMeals.isPending || discardDraft.isPending}
-        error={draftMeals.error}
+        isOutdated={meals.week !== undefined && !isDraftCurrent}
+        isBusy={meals.isBusy}
+        error={meals.error}
         onDraft={requestMealDraft}
-        onDiscard={discardMealDraft}
+        onDiscard={meals.discardWeek}
       />
       <TextField
         label="Your reply"

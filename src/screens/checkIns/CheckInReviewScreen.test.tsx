@@ -8,7 +8,8 @@ import {
   createRosterMember,
 } from '../../../test/factories/coaching';
 import { emitServerEvent } from '../../../test/fakeSocket';
-import { createNetworkError, mockApi } from '../../../test/mockApi';
+import { createMealPlanWeek } from '../../../test/factories/nutrition';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { CheckInReviewScreen } from './CheckInReviewScreen';
 
@@ -54,6 +55,32 @@ test('keeping her target sends no new one', async () => {
   await user.press(screen.getByText('Keep 1,659'));
 
   expect(await sendReply()).toMatchObject({ reply: 'Great week!', target: null, mealPlanFrom: null });
+});
+
+test('lists a meal that another coach changed in the draft', async () => {
+  const { user } = await renderReview();
+  const meal = {
+    date: '2027-01-12',
+    slot: 'lunch',
+    title: 'Lentil soup',
+    servings: 1,
+    proteinG: 20,
+    carbsG: 50,
+    fatG: 10,
+  };
+  mockApi(
+    'post',
+    '/members/:memberId/check-ins/:checkInId/reply',
+    createProblemResponse(409, 'edit_conflict'),
+  );
+  mockApi('get', '/members/:memberId/meal-plan', createMealPlanWeek({ meals: [meal] }));
+  await user.press(screen.getByLabelText('Draft meals'));
+  await screen.findByText('Meals · Jan 12–18');
+  await user.paste(screen.getByLabelText('Your reply'), 'Great week!');
+
+  await user.press(screen.getByLabelText(/^Send /));
+
+  expect(await screen.findByText(/^Tue lunch: Lentil soup/)).toBeOnTheScreen();
 });
 
 test('meals drafted before the targets were edited are not published', async () => {

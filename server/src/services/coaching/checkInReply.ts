@@ -20,9 +20,15 @@ async function changeTarget(transaction: Context, staff: User, member: Member, s
   return isChanged ? { previous: previous && toTargetValues(previous), next: toTargetValues(target) } : null;
 }
 
-async function publishMeals(transaction: Context, staff: User, member: Member, from: LocalDate) {
+async function publishMeals(
+  transaction: Context,
+  staff: User,
+  member: Member,
+  from: LocalDate,
+  draftVersion?: string,
+) {
   const range = createWeekRange(from);
-  await applyDraftWeek(transaction, member, from);
+  await applyDraftWeek(transaction, member, from, draftVersion);
   await postPlanUpdate(transaction, staff.id, member.id, { kind: 'meal_plan', ...range });
   return range;
 }
@@ -32,6 +38,7 @@ interface CheckInReply {
   reply: string;
   target: TargetSave | null;
   mealPlanFrom: LocalDate | null;
+  mealDraftVersion?: string;
 }
 
 /**
@@ -43,7 +50,7 @@ export function replyToCheckIn(
   staff: User,
   member: Member,
   checkInId: string,
-  { id: replyId, reply, target, mealPlanFrom }: CheckInReply,
+  { id: replyId, reply, target, mealPlanFrom, mealDraftVersion }: CheckInReply,
 ) {
   if (target || mealPlanFrom) assertSubscribed(member);
   return runInTransaction(context, async (transaction) => {
@@ -64,7 +71,7 @@ export function replyToCheckIn(
       ? { previous: (stored.targetChange ?? newChange).previous, next: newChange.next }
       : stored.targetChange;
     const mealPlanRange = hasNewMeals
-      ? await publishMeals(transaction, staff, member, mealPlanFrom)
+      ? await publishMeals(transaction, staff, member, mealPlanFrom, mealDraftVersion)
       : stored.mealPlanRange;
     await transaction.db
       .update(checkIns)

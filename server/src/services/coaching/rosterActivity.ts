@@ -27,20 +27,21 @@ const toDate = (value: string): Date | null => new Date(value);
 // A log can be dated one day ahead after she travels west, so offsets are clamped to 0.
 const daysAgo = sql`greatest(${today} - date, 0)`;
 const newestFirst = sql`order by date desc, updated_at desc limit 1`;
+const newestUpToTomorrow = sql`and date <= ${today} + 1 ${newestFirst}`;
 
 /** Synced health values are not logs: they arrive without her doing anything. */
 const latestLog = sql<LatestLog | null>`(
   select log from (
     (select date, updated_at, json_build_object('kind', 'food', 'daysAgo', ${daysAgo}, 'name', name) log
-      from ${foodLogs} where member_id = ${memberId} and not is_deleted ${newestFirst})
+      from ${foodLogs} where member_id = ${memberId} and not is_deleted ${newestUpToTomorrow})
     union all
     (select date, updated_at, json_build_object('kind', 'workout', 'daysAgo', ${daysAgo},
         'name', (select title from ${contentItems} where id = content_id))
-      from ${workoutLogs} where member_id = ${memberId} and not is_deleted ${newestFirst})
+      from ${workoutLogs} where member_id = ${memberId} and not is_deleted ${newestUpToTomorrow})
     union all
     (select date, updated_at,
         json_build_object('kind', 'habit', 'daysAgo', ${daysAgo}, 'habitKey', habit_key, 'value', value)
-      from ${habitEntries} where member_id = ${memberId} and source = 'manual' and value is not null ${newestFirst})
+      from ${habitEntries} where member_id = ${memberId} and source = 'manual' and value is not null ${newestUpToTomorrow})
   ) logs ${newestFirst}
 )`;
 

@@ -1,7 +1,6 @@
 import type { Context } from '../../context.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
-import { lockMembers } from '../locks.js';
 import type { Member } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications.js';
@@ -44,16 +43,22 @@ async function applyDraftChanges(
 }
 
 /** Publishes the draft's seven days from `from`, without a notification. The rest stays a draft. */
-export async function applyDraftWeek(transaction: Context, member: Member, from: LocalDate): Promise<void> {
-  await lockMembers(transaction, [member.id]);
+export function applyDraftWeek(
+  context: Context,
+  member: Member,
+  from: LocalDate,
+  version: string | undefined,
+): Promise<void> {
   const range = createWeekRange(from);
-  const changes = await listDraftChanges(transaction, member);
-  await applyDraftChanges(
-    transaction,
-    member,
-    changes.filter(({ date }) => date >= range.from && date <= range.to),
-  );
-  await discardDraft(transaction, member.id, range);
+  return editDraft(context, member, version, async (transaction) => {
+    const changes = await listDraftChanges(transaction, member);
+    await applyDraftChanges(
+      transaction,
+      member,
+      changes.filter(({ date }) => date >= range.from && date <= range.to),
+    );
+    await discardDraft(transaction, member.id, range);
+  });
 }
 
 /** Publishes the whole draft, which must still be at `version`, and notifies `member` once. */
