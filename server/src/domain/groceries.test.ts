@@ -32,6 +32,10 @@ describe('sumGroceries', () => {
     ]);
   });
 
+  test('covers the 2 whole eggs that each of 7 portions of 1.75 shows', () => {
+    expect(sumGroceries(Array(7).fill(createMeal('eggs', 1, 1.75)))[0].quantity).toBe(14);
+  });
+
   test('keeps different units apart', () => {
     expect(sumGroceries([createMeal('eggs', 2), createMeal('eggs', 100, 1, 'g')])).toMatchObject([
       { quantity: 2, unit: 'piece' },

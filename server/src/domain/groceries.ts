@@ -26,16 +26,24 @@ export function createGroceryKey({ name, unit }: Pick<GroceryAmount, 'name' | 'u
 /** Removes floating-point error, which would turn 3.0000000001 eggs into 4 on the list. */
 const roundQuantity = (quantity: number) => Math.round(quantity * 10_000) / 10_000;
 
+/** The recipe screen rounds eggs to whole ones, so the list covers each meal's rounded count. */
+function scaleQuantity({ name, quantity, unit }: GroceryAmount, servings: number): number {
+  const scaledQuantity = roundQuantity(quantity * servings);
+  const isEgg = unit === 'piece' && /\b(eggs?|yolks?)\b/i.test(name);
+  return isEgg ? Math.max(scaledQuantity, 1, Math.ceil(scaledQuantity - 0.5)) : scaledQuantity;
+}
+
 /** Multiplies each meal's ingredients by its servings and sums them by name and unit. */
 export function sumGroceries(meals: readonly GrocerySource[]): GroceryAmount[] {
   const amountsByKey = new Map<string, GroceryAmount>();
   for (const { servings, ingredients } of meals) {
-    for (const { name, quantity, unit, aisle } of ingredients) {
+    for (const ingredient of ingredients) {
+      const { name, unit, aisle } = ingredient;
       const key = createGroceryKey({ name, unit });
       const amount = amountsByKey.get(key) ?? { name: '', quantity: 0, unit, aisle };
       // The longer spelling is the plural, which suits a sum.
       if (name.trim().length > amount.name.length) amount.name = name.trim();
-      amount.quantity += quantity * servings;
+      amount.quantity += scaleQuantity(ingredient, servings);
       amountsByKey.set(key, amount);
     }
   }

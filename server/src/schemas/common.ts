@@ -30,7 +30,7 @@ export const personSchema = z.object({ id: z.uuid(), displayName: z.string() }).
 
 export const versionSchema = z.string().meta({ description: 'Opaque. Send it with the next save.' });
 
-export const versionInputSchema = z.string().min(1).max(64).optional().meta({
+export const versionInputSchema = storableStringSchema.min(1).max(64).optional().meta({
   description: 'The version that was edited; omit it to create. A stale one answers 409 edit_conflict.',
 });
 
