@@ -1,5 +1,6 @@
 import type {
   AccountChangedEvent,
+  DataChangedEvent,
   Message,
   MessageCreated,
   MessagePage,
@@ -14,6 +15,7 @@ import type {
 /** Events that the server emits. Payload types come from the OpenAPI components. */
 export type ServerEvents = {
   'account:changed': (event: AccountChangedEvent) => void;
+  'data:changed': (event: DataChangedEvent) => void;
   'message:new': (event: MessageCreated) => void;
   'message:read': (receipt: MessagesRead) => void;
   'notification:new': (notification: Notification) => void;

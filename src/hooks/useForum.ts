@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   useQuery,
@@ -46,7 +47,9 @@ export function useForum() {
 
 /** The posts of one topic, or of all. */
 export function useForumPosts(topicId: string | undefined) {
-  return usePagedQuery(listForumPostsInfiniteOptions({ query: { topicId } }));
+  // The tab stays mounted once visited, and the `forum` topic reaches every connected app.
+  const subscribed = useIsFocused();
+  return usePagedQuery({ ...listForumPostsInfiniteOptions({ query: { topicId } }), subscribed });
 }
 
 export function useForumPost(postId: string) {

@@ -15,16 +15,19 @@ interface Page {
 interface PagedOptions<Data, Key extends QueryKey, PageParam> {
   queryKey: Key;
   queryFn?: QueryFunction<Data, Key, PageParam> | SkipToken;
+  /** While false, an invalidation marks the query stale without refetching it. */
+  subscribed?: boolean;
 }
 
 /** Runs a keyset-paginated operation. `data` holds the items of all loaded pages, or the result of `selectItems`. */
 export function usePagedQuery<Data extends Page, Key extends QueryKey, PageParam>(
-  { queryKey, queryFn }: PagedOptions<Data, Key, PageParam>,
+  { queryKey, queryFn, subscribed }: PagedOptions<Data, Key, PageParam>,
   selectItems: (data: InfiniteData<Data>) => Data['items'] = flattenPages,
 ) {
   return useInfiniteQuery<Data, Error, Data['items'], Key, PageParam>({
     queryKey,
     queryFn,
+    subscribed,
     // A generated queryFn reads an object as request overrides, and a string as the cursor.
     initialPageParam: {} as PageParam,
     getNextPageParam: (page) => page.nextCursor as PageParam,

@@ -5,6 +5,7 @@ import { openSocket } from '../api/socket';
 import { flushQueues } from '../offline/queues';
 import { useServices } from '../services/services';
 import { useConnectivityStore, useIsOffline } from '../stores/connectivity';
+import { useDataChanges } from './useDataChanges';
 import { useOnForeground } from './useOnForeground';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -17,6 +18,7 @@ export function useServerConnection(): void {
 
   useEffect(() => (hasNetwork ? openSocket(apiUrl) : undefined), [apiUrl, hasNetwork]);
   useOnForeground(flushQueues, !useIsOffline());
+  useDataChanges();
 
   // Only mounted queries refetch. A notification accompanies every change that another user makes.
   const invalidateQueries = () => void queryClient.invalidateQueries();

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, onlineManager, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { toApiProblem } from '../api/apiProblem';
@@ -8,8 +8,20 @@ import { PERSISTED_OPERATIONS } from './persistedOperations';
 
 const STALE_TIME_MS = 15_000;
 
+const WITHDRAWN_STATUSES = [403, 404];
+
+/** TanStack Query keeps `data` after a failed refetch, which would leave deleted or private content on screen. */
+function dropWithdrawnData(error: unknown, query: Query<unknown, unknown>): void {
+  const problem = toApiProblem(error);
+  // A response without `code` comes from a proxy or a captive portal, and says nothing about the record.
+  if (problem.kind === 'refused' && problem.code && WITHDRAWN_STATUSES.includes(problem.status)) {
+    query.setState({ data: undefined });
+  }
+}
+
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
+    queryCache: new QueryCache({ onError: dropWithdrawnData }),
     defaultOptions: {
       // networkMode 'always' makes a request fail when offline instead of pausing, so that a screen
       // without cached data shows "You're offline." instead of a skeleton.

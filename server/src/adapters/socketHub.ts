@@ -10,7 +10,7 @@ export interface ServerEvent<Schema extends z.ZodType = z.ZodType> {
 /** Reaches open sockets in every server process. */
 export interface SocketHub {
   emit<Schema extends z.ZodType>(
-    userIds: string[],
+    userIds: string[] | 'everyone',
     event: ServerEvent<Schema>,
     payload: z.input<Schema>,
   ): void;
@@ -24,7 +24,9 @@ export function createSocketHub(io: Server): SocketHub {
   // Socket.IO reads an empty room list as "every socket", hence the length checks.
   return {
     emit(userIds, event, payload) {
-      if (userIds.length > 0) io.to(userIds.map(getUserRoom)).emit(event.name, event.payload.parse(payload));
+      if (userIds.length === 0) return;
+      const recipients = userIds === 'everyone' ? io : io.to(userIds.map(getUserRoom));
+      recipients.emit(event.name, event.payload.parse(payload));
     },
     disconnectSessions(sessionIds) {
       if (sessionIds.length > 0) io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);

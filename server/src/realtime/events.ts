@@ -1,5 +1,6 @@
 import type { ServerEvent } from '../adapters/socketHub.js';
 import { accountChangedEvent } from '../schemas/accounts.js';
+import { dataChangedEvent } from '../schemas/dataChanges.js';
 import { messageCreatedEvent, messagesReadEvent } from '../schemas/messages.js';
 import { notificationCreatedEvent } from '../schemas/notifications.js';
 import type { ClientEvent } from './defineClientEvent.js';
@@ -7,6 +8,7 @@ import { messageClientEvents } from './messageEvents.js';
 
 export const serverEvents: ServerEvent[] = [
   accountChangedEvent,
+  dataChangedEvent,
   messageCreatedEvent,
   messagesReadEvent,
   notificationCreatedEvent,

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+
+const dataTopicSchema = z
+  .enum(['forum', 'moderation', 'submissions', 'messages', 'logs'])
+  .meta({ id: 'DataTopic' });
+
+export type DataTopic = z.infer<typeof dataTopicSchema>;
+
+/** Carries no content: the app refetches, and each request applies its own access rule. */
+export const dataChangedEvent = {
+  name: 'data:changed',
+  payload: z
+    .object({
+      topic: dataTopicSchema,
+      memberId: z.uuid().optional().meta({ description: "Set when the change is in one member's data" }),
+    })
+    .meta({ id: 'DataChangedEvent' }),
+};

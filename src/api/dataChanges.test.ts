@@ -1,0 +1,76 @@
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+
+import { createChangeScheduler } from './dataChanges';
+import type { OperationId } from './queryKeys';
+
+let queryClient: QueryClient;
+let scheduler: ReturnType<typeof createChangeScheduler>;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  queryClient = new QueryClient({ defaultOptions: { queries: { staleTime: Infinity } } });
+  scheduler = createChangeScheduler(queryClient);
+});
+
+afterEach(() => {
+  queryClient.clear();
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+/** Mounts a query that has data, and returns its `queryFn`. */
+function mountQuery(operationId: OperationId, memberId?: string) {
+  const queryFn = jest.fn().mockResolvedValue('refetched');
+  const queryKey = [{ _id: operationId, path: { memberId } }];
+  new QueryObserver(queryClient, { queryKey, queryFn, initialData: 'cached' }).subscribe(() => undefined);
+  return queryFn;
+}
+
+it('refetches once for a burst of events', async () => {
+  const fetchQueue = mountQuery('listReviewQueue');
+
+  for (const memberId of ['first', 'second', 'third'])
+    scheduler.scheduleRefetch({ topic: 'submissions', memberId });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(fetchQueue).toHaveBeenCalledTimes(1);
+});
+
+it('refetches only the queries of the topic and memberId', async () => {
+  const queryFunctions = [
+    mountQuery('listSubmissions', 'first'),
+    mountQuery('listSubmissions', 'second'),
+    mountQuery('listMessages', 'first'),
+  ];
+
+  scheduler.scheduleRefetch({ topic: 'submissions', memberId: 'first' });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(queryFunctions.map((queryFn) => queryFn.mock.calls.length)).toEqual([1, 0, 0]);
+});
+
+it('delays a forum refetch by a random time of under 5 seconds', async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(0.99);
+  const fetchPosts = mountQuery('listForumPosts');
+
+  scheduler.scheduleRefetch({ topic: 'forum' });
+
+  await jest.advanceTimersByTimeAsync(4_000);
+  expect(fetchPosts).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(fetchPosts).toHaveBeenCalledTimes(1);
+});
+
+it('replaces a first request that started before the change', async () => {
+  const queryFn = jest
+    .fn()
+    .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 800, 'before')))
+    .mockResolvedValue('after');
+  const observer = new QueryObserver(queryClient, { queryKey: [{ _id: 'getSubmission' }], queryFn });
+  observer.subscribe(() => undefined);
+
+  scheduler.scheduleRefetch({ topic: 'submissions', memberId: 'first' });
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(observer.getCurrentResult().data).toBe('after');
+});

@@ -1,0 +1,81 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+
+import type { DataChangedEvent, DataTopic } from './generated';
+import { getOperationKey, type OperationId } from './queryKeys';
+
+/** Events that arrive within this delay share one refetch. */
+const BATCH_DELAY_MS = 300;
+
+interface TopicRule {
+  operationIds: OperationId[];
+  /** For a topic that reaches every app: the longest random extra delay, which spreads their requests. */
+  maxJitterMs?: number;
+}
+
+const TOPIC_RULES: Record<DataTopic, TopicRule> = {
+  forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
+  moderation: { operationIds: ['listModerationQueue'] },
+  submissions: {
+    operationIds: [
+      'listSubmissions',
+      'getSubmission',
+      'listReviewQueue',
+      'getMemberOverview',
+      'listRosterMembers',
+    ],
+  },
+  messages: { operationIds: ['listMessages', 'listInboxThreads'] },
+  logs: {
+    operationIds: [
+      'getTodaySummary',
+      'listDaySummaries',
+      'listHabitEntries',
+      'getMemberOverview',
+      'getProgressSummary',
+      'getWeightTrend',
+      'getSchedule',
+      'listWorkoutDays',
+      'listWorkoutHistory',
+      'listExerciseSummaries',
+    ],
+  },
+};
+
+function isAffected(queryKey: QueryKey, { topic, memberId }: DataChangedEvent): boolean {
+  const { _id: operationId, path } = getOperationKey(queryKey);
+  const isOtherMember = memberId && path?.memberId && path.memberId !== memberId;
+  return TOPIC_RULES[topic].operationIds.includes(operationId) && !isOtherMember;
+}
+
+/** Turns `data:changed` events into invalidations, with at most one pending per topic. */
+export function createChangeScheduler(queryClient: QueryClient) {
+  const batches = new Map<DataTopic, { events: DataChangedEvent[]; timer: ReturnType<typeof setTimeout> }>();
+
+  async function refetchBatch(topic: DataTopic, events: DataChangedEvent[]): Promise<void> {
+    batches.delete(topic);
+    const filters = {
+      predicate: ({ queryKey }: { queryKey: QueryKey }) => events.some((event) => isAffected(queryKey, event)),
+    };
+    // Invalidation alone lets a query's first request finish, whose response can predate the change.
+    await queryClient.cancelQueries({ ...filters, type: 'active' });
+    await queryClient.invalidateQueries(filters);
+  }
+
+  function scheduleRefetch(event: DataChangedEvent): void {
+    const { topic } = event;
+    // A newer server can emit a topic that this release does not know.
+    if (!(topic in TOPIC_RULES)) return;
+    const pendingBatch = batches.get(topic);
+    if (pendingBatch) return void pendingBatch.events.push(event);
+    const events = [event];
+    const delayMs = BATCH_DELAY_MS + Math.random() * (TOPIC_RULES[topic].maxJitterMs ?? 0);
+    batches.set(topic, { events, timer: setTimeout(() => void refetchBatch(topic, events), delayMs) });
+  }
+
+  function cancelRefetches(): void {
+    for (const { timer } of batches.values()) clearTimeout(timer);
+    batches.clear();
+  }
+
+  return { scheduleRefetch, cancelRefetches };
+}

@@ -1,0 +1,13 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { createChangeScheduler } from '../api/dataChanges';
+import { useSocketEvent } from './useSocketEvent';
+
+/** Refetches the mounted queries that a `data:changed` event concerns, and marks the others stale. */
+export function useDataChanges(): void {
+  const queryClient = useQueryClient();
+  const [scheduler] = useState(() => createChangeScheduler(queryClient));
+  useEffect(() => scheduler.cancelRefetches, [scheduler]);
+  useSocketEvent('data:changed', scheduler.scheduleRefetch);
+}
