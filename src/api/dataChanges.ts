@@ -54,7 +54,8 @@ export function createChangeScheduler(queryClient: QueryClient) {
   async function refetchBatch(topic: DataTopic, events: DataChangedEvent[]): Promise<void> {
     batches.delete(topic);
     const filters = {
-      predicate: ({ queryKey }: { queryKey: QueryKey }) => events.some((event) => isAffected(queryKey, event)),
+      predicate: ({ queryKey }: { queryKey: QueryKey }) =>
+        events.some((event) => isAffected(queryKey, event)),
     };
     // Invalidation alone lets a query's first request finish, whose response can predate the change.
     await queryClient.cancelQueries({ ...filters, type: 'active' });
