@@ -12,7 +12,7 @@ const MEETING_URL = 'https://meet.example.com/sorrel';
 const fillField = (page: Page, name: string, value: string) =>
   page.getByRole('textbox', { name }).fill(value);
 const expectSetupProgress = (page: Page, doneCount: number) =>
-  expect(page.getByText(`${doneCount} of 5 done`)).toBeVisible();
+  expect(page.getByText(`${doneCount} of 6 done`)).toBeVisible();
 
 test('an empty database becomes a program with an active member and a full Today', async ({
   openApp,
@@ -68,8 +68,18 @@ test('an empty database becomes a program with an active member and a full Today
     await pressButton(adminPage, 'Schedule the weekly session');
     await fillField(adminPage, 'Meeting link', MEETING_URL);
     await pressButton(adminPage, 'Schedule and notify members');
+    await expectSetupProgress(adminPage, 5);
+  });
+
+  await test.step('the admin adds a community topic', async () => {
+    await pressButton(adminPage, 'Add community topics');
+    await pressButton(adminPage, 'New topic');
+    await fillField(adminPage, 'Name', 'Wins');
+    await pressButton(adminPage, 'Save topic');
+    await expect(adminPage.getByRole('dialog')).toBeHidden();
+    await pressButton(adminPage, /^Back/);
     await expect(adminPage.getByText('Upcoming cohorts')).toBeVisible();
-    await expect(adminPage.getByText(/of 5 done/)).toBeHidden();
+    await expect(adminPage.getByText(/of 6 done/)).toBeHidden();
   });
 
   await test.step('a member subscribes and gets a seat', async () => {

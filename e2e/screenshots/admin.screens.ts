@@ -26,8 +26,8 @@ test('the Manage tab', async ({ openDemo, capture }) => {
   await expect(page.getByText('Chloe Martin')).toBeVisible();
   await capture(page, 'team-member');
 
-  await page.getByRole('button', { name: 'Move all her members' }).click();
-  await capture(page, 'choose-coach');
+  await page.getByRole('button', { name: 'Hand over her work' }).click();
+  await capture(page, 'handover');
 });
 
 test('an empty program with a waitlist', async ({ openDemo, capture }) => {
@@ -37,6 +37,7 @@ test('an empty program with a waitlist', async ({ openDemo, capture }) => {
     hasContent: false,
     hasCohort: false,
     hasWeeklySession: false,
+    hasForumTopic: false,
   };
   const waitlist = [
     { id: '1', displayName: 'Nora Lindqvist', status: 'onboarding', intakeSubmittedAt: new Date() },
@@ -44,7 +45,10 @@ test('an empty program with a waitlist', async ({ openDemo, capture }) => {
   const page = await openDemo('avery', '/manage/program', {
     prepare: (newPage) =>
       newPage.route(`${API_URL}/program`, async (route) =>
-        route.fulfill({ response: await route.fetch(), json: { checklist, waitlist, upcomingCohorts: [] } }),
+        route.fulfill({
+          response: await route.fetch(),
+          json: { checklist, waitlist, upcomingCohorts: [], hostlessSessions: [] },
+        }),
       ),
   });
   await expect(page.getByText('Set up your program')).toBeVisible();

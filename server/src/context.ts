@@ -1,3 +1,4 @@
+import { type SQL, sql } from 'drizzle-orm';
 import type { Logger } from 'pino';
 import type { BillingGateway } from './adapters/billingGateway.js';
 import type { Clock } from './adapters/clock.js';
@@ -29,20 +30,40 @@ export interface Infrastructure {
 
 export type Context = Infrastructure & Adapters;
 
-/**
- * Runs `operation` with a context whose `db` is one transaction. Nested calls use a savepoint.
- * Its `socketHub` calls run after the commit, so that no client reacts to uncommitted state.
- */
-export async function runInTransaction<Result>(
-  context: Context,
-  operation: (transaction: Context) => Promise<Result>,
-): Promise<Result> {
+type Operation<Result> = (transaction: Context) => Promise<Result>;
+
+const TRANSACTION_LOCK_KEY = sql`hashtext('sorrel.transactions')`;
+
+async function runWithLock<Result>(context: Context, lockQuery: SQL, operation: Operation<Result>) {
   const deferredCalls: (() => void)[] = [];
   const socketHub: SocketHub = {
     emit: (...args) => deferredCalls.push(() => context.socketHub.emit(...args)),
     disconnectSessions: (...args) => deferredCalls.push(() => context.socketHub.disconnectSessions(...args)),
   };
-  const result = await context.db.transaction((db) => operation({ ...context, db, socketHub }));
+  const result = await context.db.transaction(async (db) => {
+    await db.execute(lockQuery);
+    return operation({ ...context, db, socketHub });
+  });
   for (const runCall of deferredCalls) runCall();
   return result;
+}
+
+/**
+ * Runs `operation` with a context whose `db` is one transaction. Nested calls use a savepoint.
+ * Its `socketHub` calls run after the commit, so that no client reacts to uncommitted state.
+ * `operation` must not wait for another connection or for the network: it delays exclusive transactions.
+ */
+export function runInTransaction<Result>(context: Context, operation: Operation<Result>): Promise<Result> {
+  return runWithLock(context, sql`select pg_advisory_xact_lock_shared(${TRANSACTION_LOCK_KEY})`, operation);
+}
+
+/**
+ * Like `runInTransaction`, but no other transaction runs meanwhile. For deleting a user, whose cascade
+ * locks rows of every table in an order that no other transaction can follow. Must not be nested.
+ */
+export function runInExclusiveTransaction<Result>(
+  context: Context,
+  operation: Operation<Result>,
+): Promise<Result> {
+  return runWithLock(context, sql`select pg_advisory_xact_lock(${TRANSACTION_LOCK_KEY})`, operation);
 }

@@ -1,7 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertCohort } from '../dev/factories/accounts.js';
-import { createCohort } from '../src/services/onboarding/cohorts.js';
 import { START_TIME, TODAY } from './support/fakeClock.js';
 import { saveIntake } from './support/intakes.js';
 import { startTestServer } from './support/testServer.js';
@@ -101,10 +101,12 @@ test('a new cohort seats the waitlist in order of intake', async () => {
   await saveIntake(earlierMember);
   clock.advance({ minutes: 1 });
   await saveIntake(laterMember);
-  const coach = await createStaff('coach');
+  const lead = await createStaff('lead');
+  const cohortId = randomUUID();
 
-  const cohortId = await createCohort(context, {
-    coachId: coach.id,
+  await lead.api.post('/cohorts').send({
+    id: cohortId,
+    coachId: lead.id,
     capacity: 1,
     sessionAt: addDays(START_TIME, 2),
     durationMin: 45,

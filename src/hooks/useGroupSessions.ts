@@ -1,11 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
-  createCohort,
   createWeeklySession,
-  updateCohort,
   updateWeeklySession,
-  type CohortInput,
   type ListGroupSessionsData,
   type NewWeeklySession,
   type WeeklySessionUpdate,
@@ -13,7 +10,6 @@ import {
 import {
   cancelWeeklySessionMutation,
   deleteCohortMutation,
-  getCohortOptionsOptions,
   getGroupSessionOptions,
   listGroupSessionsInfiniteOptions,
   saveSessionRecordingMutation,
@@ -28,10 +24,6 @@ export function useGroupSession(sessionId: string) {
   return useQuery(getGroupSessionOptions({ path: { sessionId } }));
 }
 
-export function useCohortOptions() {
-  return useQuery({ ...getCohortOptionsOptions(), staleTime: 0 });
-}
-
 /** Sessions decide seats and coaches, which the roster, the inbox and the setup checklist also show. */
 function useRefetchOnSuccess() {
   const queryClient = useQueryClient();
@@ -44,17 +36,6 @@ export function useSaveWeeklySession(sessionId: string | undefined) {
     async mutationFn({ isRepeating, scope, ...details }: NewWeeklySession & WeeklySessionUpdate) {
       if (sessionId) await updateWeeklySession({ path: { sessionId }, body: { ...details, scope } });
       else await createWeeklySession({ body: { ...details, isRepeating } });
-    },
-    ...useRefetchOnSuccess(),
-  });
-}
-
-/** Creates a cohort; with `cohortId`, updates it. */
-export function useSaveCohort(cohortId: string | undefined) {
-  return useMutation({
-    async mutationFn(body: CohortInput) {
-      if (cohortId) await updateCohort({ path: { cohortId }, body });
-      else await createCohort({ body });
     },
     ...useRefetchOnSuccess(),
   });

@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getMembership } from '../api/generated';
 import {
   assignCoachMutation,
   getMembershipOptions,
@@ -15,8 +16,12 @@ export function useMembership(memberId: string) {
   return useQuery(getMembershipOptions({ path: { memberId } }));
 }
 
-/** Her coach appears in most staff lists, so every query is invalidated. */
+export async function fetchMembership(memberId: string) {
+  return (await getMembership({ path: { memberId }, throwOnError: true })).data;
+}
+
+/** A member's coach appears in most staff lists, so every query is invalidated. */
 export function useAssignCoach() {
   const queryClient = useQueryClient();
-  return useMutation({ ...assignCoachMutation(), onSuccess: () => queryClient.invalidateQueries() });
+  return useMutation({ ...assignCoachMutation(), onSettled: () => void queryClient.invalidateQueries() });
 }

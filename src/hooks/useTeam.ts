@@ -1,5 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getTeam } from '../api/generated';
 import {
   changeRoleMutation,
   getTeamOptions,
@@ -11,6 +12,11 @@ import { invalidateOperations } from '../api/queryKeys';
 
 export function useTeam() {
   return useQuery(getTeamOptions());
+}
+
+/** Undefined when the user has left the team. */
+export async function fetchTeamMember(staffId: string) {
+  return (await getTeam({ throwOnError: true })).data.staff.find(({ id }) => id === staffId);
 }
 
 export function useInviteStaff() {
@@ -29,13 +35,13 @@ export function useRevokeInvitation() {
   });
 }
 
-/** An admin can change her own role, which affects every query. */
+/** A change of the caller's own role affects every query, and a refusal means that the team is stale. */
 export function useChangeRole() {
   const queryClient = useQueryClient();
-  return useMutation({ ...changeRoleMutation(), onSuccess: () => void queryClient.invalidateQueries() });
+  return useMutation({ ...changeRoleMutation(), onSettled: () => void queryClient.invalidateQueries() });
 }
 
 export function useTransferMembers() {
   const queryClient = useQueryClient();
-  return useMutation({ ...transferMembersMutation(), onSuccess: () => queryClient.invalidateQueries() });
+  return useMutation({ ...transferMembersMutation(), onSettled: () => void queryClient.invalidateQueries() });
 }

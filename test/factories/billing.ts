@@ -19,6 +19,7 @@ export function mockSubscription(overrides: Partial<SubscriptionOverview> = {}, 
     entitlement: null,
     plan: null,
     isPurchasePending: false,
+    removedFromTeamAt: null,
     complimentary: null,
     ...overrides,
   });

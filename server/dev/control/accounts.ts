@@ -21,8 +21,8 @@ import { findCredentials } from '../../src/services/account/users.js';
 import { startSession } from '../../src/services/auth/credentials.js';
 import { getMember, listMembers } from '../../src/services/members.js';
 import { announceAccountChange } from '../../src/services/notifications.js';
-import { createCohort } from '../../src/services/onboarding/cohorts.js';
-import { DEV_PASSWORD, insertMember, insertStaff } from '../factories/accounts.js';
+import { seatWaitlist } from '../../src/services/onboarding/seating.js';
+import { DEV_PASSWORD, insertCohort, insertMember, insertStaff } from '../factories/accounts.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { DEMO_LOGINS } from '../seed/people.js';
 
@@ -84,13 +84,12 @@ export function createAccountControls(context: DevContext): Router {
 
   router.post('/cohorts', async (request, response) => {
     const { coachId, capacity, sessionAt } = parseInput(newCohortSchema, request.body, 'body');
-    const id = await createCohort(context, {
+    const id = await insertCohort(context, {
       coachId: coachId ?? (await getAnyCoachId(context)),
       capacity,
       sessionAt: sessionAt ?? addDays(context.clock.now(), 3),
-      durationMin: 45,
-      joinUrl: 'https://meet.example.com/welcome',
     });
+    await seatWaitlist(context);
     response.json({ id });
   });
 

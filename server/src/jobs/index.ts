@@ -17,7 +17,7 @@ import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications.js';
 import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
-import { seatWaitlistJob } from '../services/onboarding/cohorts.js';
+import { seatWaitlistJob } from '../services/onboarding/seating.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These have a worker of their own, so that a slow mail server delays no other job. */

@@ -7,9 +7,10 @@ import {
   onboardingSchema,
 } from '../schemas/onboarding.js';
 import { ACCESS } from '../services/access.js';
-import { getOnboarding, listOpenCohorts, moveMemberToCohort } from '../services/onboarding/cohorts.js';
+import { getOnboarding, listOpenCohorts } from '../services/onboarding/cohorts.js';
 import { getIntake, saveIntake } from '../services/onboarding/intakes.js';
 import { presentIntake } from '../services/onboarding/intakeVersions.js';
+import { moveMemberToCohort } from '../services/onboarding/seating.js';
 import { defineRoute } from './defineRoute.js';
 
 export const onboardingRoutes = [
@@ -44,13 +45,14 @@ export const onboardingRoutes = [
   }),
   defineRoute({
     operationId: 'moveToCohort',
-    summary: 'Move an onboarding member to another cohort, whose coach becomes hers',
+    summary:
+      'Move an onboarding member to another cohort, whose host becomes the coach unless `isCoachChosen`',
     method: 'put',
     path: '/members/{memberId}/cohort',
     access: { staffRoles: ['admin'], memberStatuses: ['onboarding'] },
     body: z.object({ cohortId: idSchema }),
     response: onboardingSchema,
     handle: async ({ context, actor, member, body }) =>
-      getOnboarding(context, await moveMemberToCohort(context, actor.id, member, body.cohortId)),
+      getOnboarding(context, await moveMemberToCohort(context, actor.id, member.id, body.cohortId)),
   }),
 ];

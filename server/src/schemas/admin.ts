@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { auditEventTypeEnum } from '../db/schema/admin.js';
 import { STAFF_ROLES } from '../domain/enums.js';
 import { entitlementSchema, memberStatusSchema, roleSchema } from './accounts.js';
-import { personSchema, timestampSchema } from './common.js';
-import { cohortSchema } from './onboarding.js';
+import { idSchema, personSchema, timestampSchema, versionSchema } from './common.js';
+import { cohortSchema, isCoachChosenSchema } from './onboarding.js';
 
 export const staffRoleSchema = z.enum(STAFF_ROLES).meta({ id: 'StaffRole' });
 
@@ -15,8 +15,20 @@ const teamMemberSchema = z
     activeCount: z.int(),
     onboardingCount: z.int(),
     lapsedCount: z.int(),
+    upcomingCohortCount: z.int(),
+    weeklySessionCount: z.int().meta({ description: 'A series counts once.' }),
+    version: versionSchema,
   })
-  .meta({ id: 'TeamMember', description: 'A staff user, with the members whom she coaches.' });
+  .meta({ id: 'TeamMember', description: 'A staff user, with counts of what a hand-over would move.' });
+
+export const handoverSchema = z
+  .object({
+    coachId: idSchema.optional().meta({ description: 'Takes the members and the upcoming cohorts.' }),
+    hostId: idSchema
+      .optional()
+      .meta({ description: 'Takes the weekly series and upcoming weekly sessions.' }),
+  })
+  .meta({ id: 'Handover' });
 
 const invitationSchema = z
   .object({
@@ -39,6 +51,8 @@ export const membershipSchema = z
     status: memberStatusSchema,
     entitlement: entitlementSchema.nullable(),
     coach: personSchema.nullable(),
+    isCoachChosen: isCoachChosenSchema,
+    version: versionSchema,
     cohortId: z.uuid().nullable(),
     welcomeSessionAt: timestampSchema.nullable(),
     intakeSubmittedAt: timestampSchema.nullable(),
@@ -54,6 +68,7 @@ export const programOverviewSchema = z
         hasContent: z.boolean(),
         hasCohort: z.boolean(),
         hasWeeklySession: z.boolean(),
+        hasForumTopic: z.boolean(),
       })
       .meta({ id: 'SetupChecklist' }),
     upcomingCohorts: z.array(
@@ -61,6 +76,13 @@ export const programOverviewSchema = z
         .object({ ...cohortSchema.shape, seatedMembers: z.array(personSchema) })
         .meta({ id: 'UpcomingCohort' }),
     ),
+    hostlessSessions: z
+      .array(
+        z
+          .object({ id: z.uuid(), title: z.string(), startsAt: timestampSchema, isRepeating: z.boolean() })
+          .meta({ id: 'HostlessSession' }),
+      )
+      .meta({ description: 'Upcoming weekly sessions without a host on the team; of a series, the first.' }),
     waitlist: z.array(membershipSchema),
   })
   .meta({ id: 'ProgramOverview' });

@@ -22,6 +22,9 @@ export const subscriptionOverviewSchema = z
     entitlement: entitlementSchema.nullable(),
     plan: planSchema.nullable(),
     isPurchasePending: z.boolean(),
+    removedFromTeamAt: timestampSchema
+      .nullable()
+      .meta({ description: 'Null unless a former staff user has had no access since.' }),
     complimentary: z.object({ endsAt: timestampSchema, grantedBy: personSchema.nullable() }).nullable(),
   })
   .meta({ id: 'SubscriptionOverview' });

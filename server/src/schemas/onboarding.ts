@@ -48,9 +48,14 @@ export const cohortSchema = z
   })
   .meta({ id: 'Cohort' });
 
+export const isCoachChosenSchema = z
+  .boolean()
+  .meta({ description: 'An admin chose the coach, who stays when the cohort changes.' });
+
 export const onboardingSchema = z
   .object({
     cohort: cohortSchema.nullable().meta({ description: 'Null before intake and on the waitlist.' }),
+    isCoachChosen: isCoachChosenSchema,
     isPlanConfirmed: z.boolean(),
   })
   .meta({ id: 'Onboarding' });

@@ -25,6 +25,7 @@ export interface Member extends User {
   status: MemberStatus;
   entitlement: Entitlement | null;
   coachId: string | null;
+  isCoachChosen: boolean;
   cohortId: string | null;
   intakeSubmittedAt: Date | null;
   welcomeSessionAt: Date | null;
@@ -36,6 +37,8 @@ export interface Member extends User {
 export interface Account extends User {
   member: Member | null;
 }
+
+export type Person = Pick<User, 'id' | 'displayName'>;
 
 /** The fields of `personSchema`. */
 export const personColumns = { id: users.id, displayName: users.displayName };
@@ -59,6 +62,7 @@ export function selectAccountRows(db: Database) {
       timezone: users.timezone,
       units: users.units,
       coachId: memberProfiles.coachId,
+      isCoachChosen: memberProfiles.isCoachChosen,
       cohortId: memberProfiles.cohortId,
       planConfirmedAt: memberProfiles.planConfirmedAt,
       intakeSubmittedAt: intakes.submittedAt,
@@ -80,7 +84,8 @@ type AccountRow = Awaited<ReturnType<typeof selectAccountRows>>[number];
 export function toMember(row: AccountRow, now: Date): Member {
   const entitlement = deriveEntitlement(listAccessWindows(row), now);
   const activatedAt = deriveActivatedAt(row, now);
-  return { ...row, entitlement, activatedAt, status: deriveMemberStatus(entitlement, activatedAt) };
+  const status = deriveMemberStatus(entitlement, activatedAt);
+  return { ...row, entitlement, activatedAt, status, isCoachChosen: row.isCoachChosen ?? false };
 }
 
 export function toAccount(row: AccountRow, now: Date): Account {

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { normalizeInvitationCode } from '../../src/domain/invitationCode.js';
 import { startTestServer } from '../support/testServer.js';
+import { createAdminRequests } from './adminRequests.js';
 
 const { anonymousApi, clock, context, createMember, createStaff, deleteAllAccounts, runJobs } =
   await startTestServer();
@@ -68,8 +69,10 @@ describe('redeemInvitation', () => {
     ],
     [
       'was sent by an admin who has since been demoted',
-      async () =>
-        void (await (await createStaff('admin')).api.put(`/team/${admin.id}/role`).send({ role: 'coach' })),
+      async () => {
+        const otherAdmin = await createStaff('admin');
+        await createAdminRequests(() => otherAdmin).changeRole(admin, 'coach');
+      },
     ],
     [
       'was sent by an admin who has since deleted her account',

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
+import { forumTopics } from '../../src/db/schema/community.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -10,6 +12,7 @@ const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNo
 let admin;
 beforeEach(async () => {
   await deleteAllAccounts();
+  await context.db.delete(forumTopics);
   admin = await createStaff('admin');
 });
 
@@ -26,7 +29,16 @@ async function createMembersInOrder(displayNames, options = {}) {
 
 describe('the setup checklist', () => {
   test('has nothing done in an empty program', async () => {
-    expect(Object.values((await getProgram()).checklist)).toEqual([false, false, false, false, false]);
+    expect(Object.values((await getProgram()).checklist)).toEqual(Array(6).fill(false));
+  });
+
+  test('counts a community topic unless it is archived', async () => {
+    const topic = { name: 'Wins', description: '', position: 0, isStaffOnly: false };
+    await context.db.insert(forumTopics).values({ ...topic, id: randomUUID(), isArchived: true });
+    expect((await getProgram()).checklist.hasForumTopic).toBe(false);
+
+    await context.db.insert(forumTopics).values({ ...topic, id: randomUUID(), isArchived: false });
+    expect((await getProgram()).checklist.hasForumTopic).toBe(true);
   });
 
   test('counts an admin who leads a cohort as a coach', async () => {
@@ -64,6 +76,7 @@ describe('cohort seats', () => {
       },
     ]);
     expect(await listSentNotifications(member.id)).toMatchObject([
+      { title: 'Dana Reyes is now your coach' },
       { title: 'Your welcome session has a new time' },
     ]);
   });
@@ -86,11 +99,24 @@ describe('listMemberships', () => {
     [' LIMA ', ['Ana Lima']],
     ['ana.l@', ['Ana Lima']],
     ['%', []],
+    ['nunez', ['Inés Núñez']],
+    ['NÚÑEZ ines', ['Inés Núñez']],
+    ["o'walsh", ['Bea O’Walsh']],
   ])('searching for "%s" finds %j', async (search, expectedNames) => {
     await createMember({ displayName: 'Ana Lima', email: 'ana.l@example.com' });
-    await createMember({ displayName: 'Bea Walsh' });
+    await createMember({ displayName: 'Bea O’Walsh' });
+    await createMember({ displayName: 'Inés Núñez' });
 
     expect(getNames(await listMemberships({ search }))).toEqual(expectedNames);
+  });
+
+  test('pages through search results', async () => {
+    await createMembersInOrder(['Ana Núñez', 'Bea Walsh', 'Chloe Nunez'], { status: 'pending_payment' });
+
+    const firstPage = await listMemberships({ search: 'nunez', limit: 1 });
+    const secondPage = await listMemberships({ search: 'nunez', limit: 1, cursor: firstPage.nextCursor });
+
+    expect([getNames(firstPage), getNames(secondPage)]).toEqual([['Chloe Nunez'], ['Ana Núñez']]);
   });
 
   test('filters by coach', async () => {

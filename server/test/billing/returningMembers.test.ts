@@ -2,13 +2,14 @@ import { addDays } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { getMember } from '../../src/services/members.js';
-import { seatWaitlist } from '../../src/services/onboarding/cohorts.js';
+import { seatWaitlist } from '../../src/services/onboarding/seating.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';
 
 const server = await startTestServer();
-const { clock, context, createMember, createStaff, deleteAllAccounts, runJobs } = server;
+const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
+  server;
 const { subscribe, advanceSubscription } = createBillingHelpers(server);
 
 beforeEach(deleteAllAccounts);
@@ -18,7 +19,7 @@ async function createSingleSeatCohort(daysAhead) {
   return insertCohort(context, { coachId: coach.id, capacity: 1, sessionAt: addDays(START_TIME, daysAhead) });
 }
 
-/** She lapses while she holds the only seat of a session 3 days ahead. */
+/** Returns a member who lapsed while holding the only seat of a session 3 days ahead. */
 async function createLapsedNewcomer() {
   const member = await createMember({ status: 'onboarding', cohortId: await createSingleSeatCohort(3) });
   await advanceSubscription(member, 'refund');
@@ -35,7 +36,7 @@ async function renewMembership(member) {
   return getMember(context, member.id);
 }
 
-test('a lapse gives her seat to the waitlist', async () => {
+test('a lapse gives the seat to the waitlist', async () => {
   const waitlistedMember = await createMember({ status: 'onboarding', cohortId: null });
   const { cohortId } = await createLapsedNewcomer();
 
@@ -44,13 +45,13 @@ test('a lapse gives her seat to the waitlist', async () => {
   expect((await getMember(context, waitlistedMember.id)).cohortId).toBe(cohortId);
 });
 
-test('she returns to onboarding, and to her seat if it is still free', async () => {
+test('a renewed member returns to onboarding, and to the same seat if it is still free', async () => {
   const member = await createLapsedNewcomer();
 
   expect(await renewMembership(member)).toMatchObject({ status: 'onboarding', cohortId: member.cohortId });
 });
 
-test('she moves to the next cohort if her seat was taken', async () => {
+test('a renewed member moves to the next cohort if the seat was taken', async () => {
   const member = await createLapsedNewcomer();
   await fillFreedSeat();
   const nextCohortId = await createSingleSeatCohort(10);
@@ -58,14 +59,14 @@ test('she moves to the next cohort if her seat was taken', async () => {
   expect(await renewMembership(member)).toMatchObject({ cohortId: nextCohortId });
 });
 
-test('she is waitlisted if her seat was taken and no other is free', async () => {
+test('a renewed member is waitlisted if the seat was taken and no other is free', async () => {
   const member = await createLapsedNewcomer();
   await fillFreedSeat();
 
   expect(await renewMembership(member)).toMatchObject({ status: 'onboarding', cohortId: null });
 });
 
-test('she gets a new session if hers took place during the lapse', async () => {
+test('a renewed member gets a new cohort if the session took place during the lapse', async () => {
   const member = await createLapsedNewcomer();
   const nextCohortId = await createSingleSeatCohort(10);
   clock.advance({ days: 5 });
@@ -73,12 +74,42 @@ test('she gets a new session if hers took place during the lapse', async () => {
   expect(await renewMembership(member)).toMatchObject({ cohortId: nextCohortId });
 });
 
-test('she keeps the cohort whose session took place before the lapse', async () => {
+test('a renewed member keeps the cohort whose session took place before the lapse', async () => {
   const member = await createMember({ status: 'onboarding', cohortId: await createSingleSeatCohort(-1) });
   await advanceSubscription(member, 'refund');
   await createSingleSeatCohort(10);
 
   expect(await renewMembership(member)).toMatchObject({ cohortId: member.cohortId });
+});
+
+test.each([
+  {
+    cause: 'a taken seat',
+    loseSeat: fillFreedSeat,
+    expected: {
+      title: "You're on the waitlist",
+      body: "Your seat went to someone else while you were away. We'll book you into the next one.",
+    },
+  },
+  {
+    cause: 'a missed session',
+    async loseSeat() {
+      await createSingleSeatCohort(10);
+      clock.advance({ days: 5 });
+    },
+    expected: {
+      title: 'You have a new welcome session',
+      body: 'Your session took place while you were away. We booked you into the next one.',
+    },
+  },
+])('a returning member is told of $cause', async ({ loseSeat, expected }) => {
+  const member = await createLapsedNewcomer();
+  await loseSeat();
+
+  await renewMembership(member);
+
+  const notifications = await listSentNotifications(member.id);
+  expect(notifications.filter(({ category }) => category === 'session')).toMatchObject([expected]);
 });
 
 test('of two members who return to one seat at once, one gets it', async () => {

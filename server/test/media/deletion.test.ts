@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { cleanUpMediaJob } from '../../src/services/media/cleanup.js';
 import { deleteUserMedia } from '../../src/services/media/deletion.js';
 import { registerUpload } from '../../src/services/media/registerUpload.js';
+import { createAdminRequests } from '../admin/adminRequests.js';
 import {
   createFormCheckFields,
   getSubmission,
@@ -76,7 +77,7 @@ describe('deleting', () => {
   test('a content video is refused to its uploader once she is no longer a lead', async () => {
     const [lead, admin] = [await createStaff('lead'), await createStaff('admin')];
     const { body: video } = await uploadFile(lead, { kind: 'content_video' }, VIDEO);
-    await admin.api.put(`/team/${lead.id}/role`).send({ role: 'coach' });
+    await createAdminRequests(() => admin).changeRole(lead, 'coach');
 
     const { body } = await lead.api.delete(`/media/${video.id}`);
 

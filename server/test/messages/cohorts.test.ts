@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
 import { getMember } from '../../src/services/members.js';
@@ -21,9 +22,11 @@ const createInput = (fields) => ({
   joinUrl: 'https://meet.example.com/welcome',
   ...fields,
 });
-const postCohort = (fields = {}) => lead.api.post('/cohorts').send(createInput(fields));
+const postCohort = (fields = {}) =>
+  lead.api.post('/cohorts').send(createInput({ id: randomUUID(), ...fields }));
 const createSession = async (fields = {}) => (await postCohort(fields).expect(200)).body;
-const updateCohort = ({ cohort }, fields) => lead.api.put(`/cohorts/${cohort.id}`).send(createInput(fields));
+const updateCohort = ({ cohort }, fields) =>
+  lead.api.put(`/cohorts/${cohort.id}`).send(createInput({ version: cohort.version, ...fields }));
 const createWaitlistedMember = () => createMember({ status: 'onboarding', cohortId: null });
 const createSeatedMember = ({ cohort }) =>
   createMember({ status: 'onboarding', cohortId: cohort.id, coachId: coach.id });
@@ -35,6 +38,38 @@ test('a new cohort seats the waitlist', async () => {
   const { cohort } = await createSession();
 
   expect(cohort).toMatchObject({ seatedCount: 1, members: [{ id: member.id }] });
+});
+
+test('a repeated create returns the first cohort', async () => {
+  const id = randomUUID();
+
+  const sessions = await Promise.all([createSession({ id }), createSession({ id })]);
+
+  expect(sessions).toMatchObject([{ cohort: { id } }, { cohort: { id } }]);
+  expect((await lead.api.get('/cohorts/open')).body).toHaveLength(1);
+});
+
+test('a repeated create with other fields is a conflict', async () => {
+  const { cohort } = await createSession();
+
+  expect((await postCohort({ id: cohort.id, capacity: 4 })).body.code).toBe('edit_conflict');
+});
+
+test('a stale update is a conflict', async () => {
+  const session = await createSession();
+  await updateCohort(session, { joinUrl: 'https://meet.example.com/new' }).expect(204);
+
+  expect((await updateCohort(session, { capacity: 4 })).body.code).toBe('edit_conflict');
+});
+
+test('a repeated update succeeds and notifies once', async () => {
+  const session = await createSession();
+  const member = await createSeatedMember(session);
+
+  await updateCohort(session, { durationMin: 60 }).expect(204);
+  await updateCohort(session, { durationMin: 60 }).expect(204);
+
+  expect(await listSentNotifications(member.id)).toHaveLength(1);
 });
 
 test('a cohort holds at most 8', async () => {
@@ -122,7 +157,17 @@ test('a new coach takes over its members', async () => {
   expect((await getMember(context, member.id)).coachId).toBe(newCoach.id);
 });
 
-test('a new coach also takes over a lapsed member, who can return to her seat', async () => {
+test('a replaced coach is notified', async () => {
+  const session = await createSession();
+
+  await updateCohort(session, { coachId: (await createStaff('coach', { displayName: 'Imani' })).id });
+
+  expect((await listSentNotifications(coach.id)).at(-1)?.title).toBe(
+    'Imani took over one of your welcome sessions',
+  );
+});
+
+test('a new coach also takes over a lapsed member, who can return to the seat', async () => {
   const session = await createSession();
   const member = await createMember({ status: 'lapsed', cohortId: session.cohort.id, coachId: coach.id });
   const newCoach = await createStaff('coach');
@@ -166,7 +211,7 @@ test('cancelling it moves its members to the next cohort', async () => {
   });
 });
 
-test('cancelling it leaves a waitlisted member with her coach', async () => {
+test('cancelling it leaves a waitlisted member with the same coach', async () => {
   const session = await createSession();
   const member = await createSeatedMember(session);
 

@@ -1,5 +1,6 @@
 import { useFlaggedPostCount } from '../../hooks/useModeration';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
+import { HandoverScreen } from '../../screens/admin/HandoverScreen';
 import { JoinTeamScreen } from '../../screens/admin/JoinTeamScreen';
 import { ManageScreen } from '../../screens/admin/ManageScreen';
 import { MembershipScreen } from '../../screens/admin/MembershipScreen';
@@ -21,6 +22,12 @@ export const adminRoutes = {
     component: TeamMemberScreen,
     title: 'Team',
     path: 'team/:staffId',
+    audiences: ['admin'],
+  }),
+  Handover: defineScreen({
+    component: HandoverScreen,
+    title: 'Hand over',
+    path: 'team/:staffId/handover',
     audiences: ['admin'],
   }),
   Membership: defineScreen({

@@ -1,31 +1,49 @@
 import { useState } from 'react';
 
-import type { TeamMember } from '../../api/generated';
+import type { Membership, TeamMember } from '../../api/generated';
 import {
   Button,
-  ChoiceCard,
   EmptyState,
   ErrorBanner,
   QueryView,
   Sheet,
+  showToast,
   SkeletonCards,
-  Stack,
   type SheetProps,
 } from '../../components';
+import { useEditConflict } from '../../hooks/useEditConflict';
+import { fetchMembership, useAssignCoach } from '../../hooks/useMemberships';
 import { useTeam } from '../../hooks/useTeam';
-import { describeTeamMember } from './roles';
+import { StaffChoices } from './StaffChoices';
 
-interface CoachFormProps {
-  currentCoachId: string | undefined;
-  mutation: { isPending: boolean; error: unknown };
-  onSubmit: (coach: TeamMember) => void;
+interface CoachFormProps extends Pick<SheetProps, 'onClose'> {
+  membership: Membership;
 }
 
-function CoachForm({ currentCoachId, mutation, onSubmit }: CoachFormProps) {
+function CoachForm({ membership, onClose }: CoachFormProps) {
   const query = useTeam();
+  const assignCoach = useAssignCoach();
+  const { base, changes, handleSaveError } = useEditConflict({
+    record: membership,
+    fetchLatest: () => fetchMembership(membership.id),
+    describeFields: ({ coach }) => ({ Coach: coach?.displayName ?? '' }),
+  });
   const [selectedId, setSelectedId] = useState<string>();
-  const candidates = query.data?.staff.filter(({ id }) => id !== currentCoachId) ?? [];
+  const candidates = query.data?.staff.filter(({ id }) => id !== base?.coach?.id) ?? [];
   const coach = candidates.find(({ id }) => id === selectedId);
+
+  function saveCoach({ id: coachId, displayName }: TeamMember) {
+    assignCoach.mutate(
+      { path: { memberId: membership.id }, body: { coachId, version: base?.version } },
+      {
+        onError: handleSaveError,
+        onSuccess() {
+          showToast(`${displayName} is now her coach`);
+          onClose();
+        },
+      },
+    );
+  }
 
   return (
     <QueryView query={query} skeleton={<SkeletonCards heights={[70, 70]} />}>
@@ -34,23 +52,18 @@ function CoachForm({ currentCoachId, mutation, onSubmit }: CoachFormProps) {
           <EmptyState icon="person-add" title="No one else is on the team" message="Invite a coach first." />
         ) : (
           <>
-            <Stack role="radiogroup" aria-label="Coach" gap="sm">
-              {candidates.map((staff) => (
-                <ChoiceCard
-                  key={staff.id}
-                  title={staff.displayName}
-                  description={describeTeamMember(staff)}
-                  isSelected={staff.id === selectedId}
-                  onPress={() => setSelectedId(staff.id)}
-                />
-              ))}
-            </Stack>
-            <ErrorBanner error={mutation.error} />
+            <StaffChoices
+              label="Coach"
+              candidates={candidates}
+              selectedId={selectedId}
+              onSelect={setSelectedId}
+            />
+            <ErrorBanner error={assignCoach.error} changes={changes} />
             <Button
               label="Assign coach"
               disabled={!coach}
-              isLoading={mutation.isPending}
-              onPress={() => coach && onSubmit(coach)}
+              isLoading={assignCoach.isPending}
+              onPress={() => coach && saveCoach(coach)}
             />
           </>
         )
@@ -59,14 +72,12 @@ function CoachForm({ currentCoachId, mutation, onSubmit }: CoachFormProps) {
   );
 }
 
-type CoachSheetProps = CoachFormProps & Pick<SheetProps, 'isVisible' | 'onClose' | 'title'>;
-
-export function CoachSheet({ isVisible, onClose, title, ...formProps }: CoachSheetProps) {
+export function CoachSheet({ isVisible, ...formProps }: CoachFormProps & Pick<SheetProps, 'isVisible'>) {
   return (
     <Sheet
       isVisible={isVisible}
-      onClose={onClose}
-      title={title}
+      onClose={formProps.onClose}
+      title="Choose her coach"
       subtitle="Messages and waiting reviews move too."
     >
       <CoachForm {...formProps} />

@@ -1,31 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { Membership, TeamMember } from '../../api/generated';
-import { Banner, ListRow, RowGroup, showToast } from '../../components';
-import { useAssignCoach } from '../../hooks/useMemberships';
+import type { Membership } from '../../api/generated';
+import { Banner, ListRow, RowGroup } from '../../components';
 import { formatDateTime } from '../../utils/dates';
 import { ChangeSessionSheet } from '../intake/ChangeSessionSheet';
 import { CoachSheet } from './CoachSheet';
 
 export function MemberAssignment({ membership }: { membership: Membership }) {
-  const { id: memberId, coach, cohortId, status, welcomeSessionAt, intakeSubmittedAt } = membership;
+  const {
+    id: memberId,
+    coach,
+    isCoachChosen,
+    cohortId,
+    status,
+    welcomeSessionAt,
+    intakeSubmittedAt,
+  } = membership;
   const navigation = useNavigation();
   const [openSheet, setOpenSheet] = useState<'coach' | 'cohort'>();
-  const assignCoach = useAssignCoach();
-
-  function closeSheet() {
-    setOpenSheet(undefined);
-    assignCoach.reset();
-  }
-
-  function saveCoach({ id: coachId, displayName }: TeamMember) {
-    const onSuccess = () => {
-      showToast(`${displayName} is now her coach`);
-      closeSheet();
-    };
-    assignCoach.mutate({ path: { memberId }, body: { coachId } }, { onSuccess });
-  }
+  const closeSheet = () => setOpenSheet(undefined);
 
   if (!intakeSubmittedAt)
     return <Banner tone="blue" message="She gets a coach and a cohort when she completes her intake." />;
@@ -54,19 +48,14 @@ export function MemberAssignment({ membership }: { membership: Membership }) {
           onPress={() => navigation.navigate('MemberDetail', { memberId }, { pop: true })}
         />
       </RowGroup>
-      <CoachSheet
-        isVisible={openSheet === 'coach'}
-        onClose={closeSheet}
-        title="Choose her coach"
-        currentCoachId={coach?.id}
-        mutation={assignCoach}
-        onSubmit={saveCoach}
-      />
+      <CoachSheet isVisible={openSheet === 'coach'} onClose={closeSheet} membership={membership} />
       <ChangeSessionSheet
         isVisible={openSheet === 'cohort'}
         onClose={closeSheet}
         memberId={memberId}
         currentCohortId={cohortId}
+        coach={coach}
+        isCoachChosen={isCoachChosen}
       />
     </>
   );

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useProgramOverview } from '../../hooks/useProgramOverview';
 import { CohortCard } from './CohortCard';
+import { HostlessSessions } from './HostlessSessions';
 import { SetupChecklistCard } from './SetupChecklistCard';
 import { Waitlist } from './Waitlist';
 
@@ -54,6 +55,7 @@ export function ProgramSegment() {
       <QueryView query={query} skeleton={<SkeletonCards heights={[70, 180, 80]} />}>
         {(program) => (
           <>
+            <HostlessSessions {...program} />
             {Object.values(program.checklist).includes(false) && (
               <SetupChecklistCard checklist={program.checklist} onChange={() => void query.refetch()} />
             )}

@@ -1,34 +1,52 @@
-import { useForm } from 'react-hook-form';
+import { useNavigation } from '@react-navigation/native';
+import { useForm, useWatch } from 'react-hook-form';
 
 import type { TeamMember } from '../../api/generated';
-import { Button, ErrorBanner, FormChoiceField, Sheet, showToast, type SheetProps } from '../../components';
-import { useChangeRole } from '../../hooks/useTeam';
-import { ROLE_CHOICES } from './roles';
+import {
+  Banner,
+  Button,
+  ErrorBanner,
+  FormChoiceField,
+  Sheet,
+  showToast,
+  type SheetProps,
+} from '../../components';
+import { getHandoverNeeds, ROLE_CHOICES } from './roles';
+import { useRoleChange } from './useRoleChange';
 
 interface RoleFormProps extends Pick<SheetProps, 'onClose'> {
   staff: TeamMember;
 }
 
 function RoleForm({ staff, onClose }: RoleFormProps) {
-  const changeRole = useChangeRole();
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { role: staff.role } });
+  const navigation = useNavigation();
+  const { changeRole, isPending, error, changes } = useRoleChange(staff);
+  const { control } = useForm({ defaultValues: { role: staff.role } });
+  const role = useWatch({ control, name: 'role' });
+  const needsHandover = role !== staff.role && getHandoverNeeds(staff, role).needsHandover;
 
-  function handleChanged() {
-    showToast('Role changed');
-    onClose();
+  function submitRole() {
+    if (needsHandover) {
+      onClose();
+      navigation.navigate('Handover', { staffId: staff.id, role });
+    } else {
+      changeRole({ role }, () => {
+        showToast('Role changed');
+        onClose();
+      });
+    }
   }
 
   return (
     <>
       <FormChoiceField control={control} name="role" label="Role" options={ROLE_CHOICES} />
-      <ErrorBanner error={changeRole.error} />
+      {needsHandover && <Banner tone="blue" message="Her weekly sessions need a new host first." />}
+      <ErrorBanner error={error} changes={changes} />
       <Button
-        label="Change role"
-        disabled={!formState.isDirty}
-        isLoading={changeRole.isPending}
-        onPress={handleSubmit((body) =>
-          changeRole.mutate({ path: { staffId: staff.id }, body }, { onSuccess: handleChanged }),
-        )}
+        label={needsHandover ? 'Choose a host' : 'Change role'}
+        disabled={role === staff.role}
+        isLoading={isPending}
+        onPress={submitRole}
       />
     </>
   );

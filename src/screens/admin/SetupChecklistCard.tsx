@@ -49,6 +49,12 @@ export function SetupChecklistCard({ checklist, onChange }: SetupChecklistCardPr
       hint: 'Group coaching for everyone',
       start: () => navigation.navigate('SessionEditor'),
     },
+    {
+      isDone: checklist.hasForumTopic,
+      title: 'Add community topics',
+      hint: 'Members can post once there is one',
+      start: () => navigation.navigate('ForumTopics'),
+    },
   ];
   const doneCount = steps.filter(({ isDone }) => isDone).length;
 

@@ -3,45 +3,31 @@ import { useState } from 'react';
 
 import type { TeamMember } from '../../api/generated';
 import { ErrorBanner, ListRow, requestConfirmation, RowGroup, showToast } from '../../components';
-import { useChangeRole, useTransferMembers } from '../../hooks/useTeam';
-import { formatCount } from '../../utils/numbers';
-import { CoachSheet } from './CoachSheet';
-import { countLoad, ROLE_LABELS } from './roles';
+import { useChangeRole } from '../../hooks/useTeam';
+import { getHandoverNeeds, REMOVAL_NOTICE, ROLE_LABELS } from './roles';
 import { RoleSheet } from './RoleSheet';
 
 export function TeamMemberActions({ staff, isLastAdmin }: { staff: TeamMember; isLastAdmin: boolean }) {
   const navigation = useNavigation();
-  const [openSheet, setOpenSheet] = useState<'role' | 'transfer'>();
+  const [isChangingRole, setIsChangingRole] = useState(false);
   const changeRole = useChangeRole();
-  const transferMembers = useTransferMembers();
-  const path = { staffId: staff.id };
-  const memberCount = countLoad(staff) + staff.lapsedCount;
-
-  function closeSheet() {
-    setOpenSheet(undefined);
-    transferMembers.reset();
-  }
-
-  function moveMembers(coach: TeamMember) {
-    const onSuccess = () => {
-      showToast(`${formatCount(memberCount, 'member')} moved to ${coach.displayName}`);
-      closeSheet();
-    };
-    transferMembers.mutate({ path, body: { coachId: coach.id } }, { onSuccess });
-  }
+  const { id: staffId, displayName, version } = staff;
+  const { needsHandover } = getHandoverNeeds(staff);
 
   async function removeFromTeam() {
+    if (needsHandover) return navigation.navigate('Handover', { staffId, role: 'member' });
     const isConfirmed = await requestConfirmation({
-      title: `Remove ${staff.displayName}?`,
-      message: 'Her account loses all team access at once. To come back she needs a new invitation.',
+      title: `Remove ${displayName}?`,
+      message: REMOVAL_NOTICE,
       confirmLabel: 'Remove',
       isDestructive: true,
     });
     const onSuccess = () => {
-      showToast(`${staff.displayName} is no longer on the team`);
+      showToast(`${displayName} is no longer on the team`);
       navigation.goBack();
     };
-    if (isConfirmed) changeRole.mutate({ path, body: { role: 'member' } }, { onSuccess });
+    if (isConfirmed)
+      changeRole.mutate({ path: { staffId }, body: { role: 'member', version } }, { onSuccess });
   }
 
   return (
@@ -56,38 +42,30 @@ export function TeamMemberActions({ staff, isLastAdmin }: { staff: TeamMember; i
               ? 'The only admin. Make someone else an admin before changing this.'
               : ROLE_LABELS[staff.role]
           }
-          onPress={isLastAdmin ? undefined : () => setOpenSheet('role')}
+          onPress={isLastAdmin ? undefined : () => setIsChangingRole(true)}
         />
-        {memberCount > 0 && (
+        {needsHandover && (
           <ListRow
             icon="swap-horizontal"
             iconTone="blue"
-            title="Move all her members"
-            subtitle="Before she can leave the team"
-            onPress={() => setOpenSheet('transfer')}
+            title="Hand over her work"
+            subtitle="Members and upcoming sessions"
+            onPress={() => navigation.navigate('Handover', { staffId })}
           />
         )}
-        {memberCount === 0 && !isLastAdmin && (
+        {!isLastAdmin && (
           <ListRow
             icon="person-remove"
             iconTone="error"
             title="Remove from the team"
             titleTone="error"
-            trailing={null}
+            trailing={needsHandover ? undefined : null}
             onPress={removeFromTeam}
           />
         )}
       </RowGroup>
       <ErrorBanner error={changeRole.error} />
-      <RoleSheet isVisible={openSheet === 'role'} onClose={closeSheet} staff={staff} />
-      <CoachSheet
-        isVisible={openSheet === 'transfer'}
-        onClose={closeSheet}
-        title="Move all her members"
-        currentCoachId={staff.id}
-        mutation={transferMembers}
-        onSubmit={moveMembers}
-      />
+      <RoleSheet isVisible={isChangingRole} onClose={() => setIsChangingRole(false)} staff={staff} />
     </>
   );
 }

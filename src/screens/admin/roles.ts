@@ -32,8 +32,19 @@ export const ROLE_CHOICES: Choice<StaffRole>[] = [
   },
 ];
 
+export const REMOVAL_NOTICE =
+  'Her account loses all team access at once. To come back she needs a new invitation.';
+
 /** Excludes lapsed members, who need no coaching. */
 export const countLoad = ({ activeCount, onboardingCount }: TeamMember) => activeCount + onboardingCount;
+
+/** What `staff` must hand over before taking `role`. Without a `role`, everything that can be handed over. */
+export function getHandoverNeeds(staff: TeamMember, role: Role = 'member') {
+  const needsCoach =
+    role === 'member' && countLoad(staff) + staff.lapsedCount + staff.upcomingCohortCount > 0;
+  const needsHost = (role === 'member' || role === 'coach') && staff.weeklySessionCount > 0;
+  return { needsCoach, needsHost, needsHandover: needsCoach || needsHost };
+}
 
 /** `Coach · 8 members`. */
 export function describeTeamMember(staff: TeamMember): string {

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProductId } from '../../api/generated';
-import { AppText, Button, Row, Screen } from '../../components';
+import { AppText, Banner, Button, Row, Screen } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { usePurchaseFlow, type PurchaseFlow } from '../../hooks/usePurchases';
 import { useOffers, useSubscription } from '../../hooks/useSubscription';
 import type { Offer } from '../../services/billing';
 import { useIsOffline } from '../../stores/connectivity';
 import { layout } from '../../theme';
+import { formatShortDate } from '../../utils/dates';
 import { LegalLinks } from '../settings/LegalLinks';
 import { OfferList } from './OfferList';
 import { formatBilledPrice, PRODUCTS } from './products';
@@ -49,6 +50,7 @@ export function SubscribeScreen() {
 
   const offer = offers?.find(({ productId }) => productId === selectedId) ?? offers?.[0];
   const isPurchasePending = subscriptionQuery.data?.isPurchasePending ?? false;
+  const removedFromTeamAt = subscriptionQuery.data?.removedFromTeamAt;
   const areBenefitsFirst = member?.status !== 'lapsed' && height / fontScale >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
 
   function selectOffer(productId: ProductId) {
@@ -79,6 +81,13 @@ export function SubscribeScreen() {
         </>
       }
     >
+      {removedFromTeamAt && (
+        <Banner
+          tone="blue"
+          title="You're no longer on the team."
+          message={`An admin ended your team access on ${formatShortDate(removedFromTeamAt)}. You're welcome to stay as a member.`}
+        />
+      )}
       <Headline />
       {areBenefitsFirst && <Benefits />}
       {isPurchasePending ? (

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
+import type { Person } from '../../api/generated';
 import {
+  Banner,
   Button,
   ChoiceCard,
   EmptyState,
@@ -11,6 +13,7 @@ import {
   SkeletonCards,
   type SheetProps,
 } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
 import { useMoveToCohort, useOpenCohorts } from '../../hooks/useOnboarding';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
@@ -19,6 +22,9 @@ interface ChangeSessionSheetProps extends Pick<SheetProps, 'isVisible' | 'onClos
   memberId: string;
   /** Null on the waitlist. */
   currentCohortId: string | null;
+  coach: Person | null;
+  /** `coach` stays, whoever hosts the session. */
+  isCoachChosen: boolean;
 }
 
 export function ChangeSessionSheet({ isVisible, ...formProps }: ChangeSessionSheetProps) {
@@ -27,7 +33,7 @@ export function ChangeSessionSheet({ isVisible, ...formProps }: ChangeSessionShe
       isVisible={isVisible}
       onClose={formProps.onClose}
       title="Change session"
-      subtitle="The coach who hosts it takes over the coaching."
+      subtitle="Choose another time to meet."
     >
       <ChangeSessionForm {...formProps} />
     </Sheet>
@@ -37,13 +43,18 @@ export function ChangeSessionSheet({ isVisible, ...formProps }: ChangeSessionShe
 function ChangeSessionForm({
   memberId,
   currentCohortId,
+  coach,
+  isCoachChosen,
   onClose,
 }: Omit<ChangeSessionSheetProps, 'isVisible'>) {
   const query = useOpenCohorts();
   const moveToCohort = useMoveToCohort();
   const [selectedId, setSelectedId] = useState<string>();
   const cohorts = query.data?.filter(({ id }) => id !== currentCohortId) ?? [];
-  const cohortId = cohorts.find(({ id }) => id === selectedId)?.id;
+  const selectedCohort = cohorts.find(({ id }) => id === selectedId);
+  const cohortId = selectedCohort?.id;
+  const nextCoach = selectedCohort && (isCoachChosen ? coach : selectedCohort.coach);
+  const possessive = useAccount().id === memberId ? 'your' : 'her';
 
   function handleMoved() {
     showToast('Session changed');
@@ -54,15 +65,28 @@ function ChangeSessionForm({
     <QueryView query={query} skeleton={<SkeletonCards heights={[70, 70]} />}>
       {() => (
         <>
-          {cohorts.map(({ id, sessionAt, coach, capacity, seatedCount }) => (
+          {cohorts.map(({ id, sessionAt, coach: host, capacity, seatedCount }) => (
             <ChoiceCard
               key={id}
               title={formatDateTime(sessionAt)}
-              description={`With ${coach?.displayName ?? 'a macro coach'} · ${formatCount(capacity - seatedCount, 'seat')} left`}
+              description={`With ${host?.displayName ?? 'a macro coach'} · ${formatCount(capacity - seatedCount, 'seat')} left`}
               isSelected={id === cohortId}
               onPress={() => setSelectedId(id)}
             />
           ))}
+          {nextCoach &&
+            (nextCoach.id === coach?.id ? (
+              <Banner
+                tone="blue"
+                icon="heart"
+                message={`${nextCoach.displayName} stays ${possessive} coach.`}
+              />
+            ) : (
+              <Banner
+                icon="swap-horizontal"
+                message={`${nextCoach.displayName} becomes ${possessive} coach.`}
+              />
+            ))}
           <ErrorBanner error={moveToCohort.error} />
           {cohorts.length === 0 ? (
             <EmptyState

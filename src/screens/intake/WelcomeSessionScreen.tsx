@@ -48,15 +48,21 @@ export function WelcomeSessionScreen() {
                 message="Your plan is waiting on Today."
               />
             );
-          return onboarding.cohort ? <BookedSession cohort={onboarding.cohort} /> : <Waitlist />;
+          return onboarding.cohort ? (
+            <BookedSession cohort={onboarding.cohort} isCoachChosen={onboarding.isCoachChosen} />
+          ) : (
+            <Waitlist />
+          );
         }}
       </QueryView>
     </Screen>
   );
 }
 
-function BookedSession({ cohort }: { cohort: Cohort }) {
-  const memberId = useAccount().id;
+function BookedSession({ cohort, isCoachChosen }: { cohort: Cohort; isCoachChosen: boolean }) {
+  const { id: memberId, member } = useAccount();
+  const coach = member?.coach ?? cohort.coach;
+  const otherHost = cohort.coach?.id === coach?.id ? null : cohort.coach;
   const navigation = useNavigation();
   const [isChanging, setIsChanging] = useState(false);
   return (
@@ -69,7 +75,11 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
       ) : (
         <ScreenIntro
           title="Your seat is saved"
-          message="Meet your coach in a small group, shape your plan together and ask anything."
+          message={
+            otherHost
+              ? 'Meet a small group, learn how it all works and ask anything.'
+              : 'Meet your coach in a small group, shape your plan together and ask anything.'
+          }
         />
       )}
       <CoverArt type="meditation" icon="people" height={156}>
@@ -77,10 +87,17 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
         <AppText variant="title">{formatLongDate(cohort.sessionAt)}</AppText>
       </CoverArt>
       <RowGroup>
-        {cohort.coach && (
+        {otherHost && (
           <ListRow
-            leading={<Avatar name={cohort.coach.displayName} />}
-            title={cohort.coach.displayName}
+            leading={<Avatar name={otherHost.displayName} />}
+            title={otherHost.displayName}
+            subtitle="Hosts this session"
+          />
+        )}
+        {coach && (
+          <ListRow
+            leading={<Avatar name={coach.displayName} />}
+            title={coach.displayName}
             subtitle="Your macro coach"
           />
         )}
@@ -104,6 +121,8 @@ function BookedSession({ cohort }: { cohort: Cohort }) {
         memberId={memberId}
         onClose={() => setIsChanging(false)}
         currentCohortId={cohort.id}
+        coach={coach}
+        isCoachChosen={isCoachChosen}
       />
     </FadeIn>
   );

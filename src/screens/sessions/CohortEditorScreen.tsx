@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useLayoutEffect, useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -18,8 +19,11 @@ import {
   Stepper,
   useDiscardGuard,
 } from '../../components';
-import { useCohortOptions, useSaveCohort } from '../../hooks/useGroupSessions';
+import { fetchCohortSession, useCohortOptions, useSaveCohort } from '../../hooks/useCohorts';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
+import { formatDuration } from '../../utils/units';
 import { MeetingFields } from './MeetingFields';
 import { createStartCheck, getMeetingDefaults, meetingFields, toStartsAt } from './meetingForm';
 import { SessionLoader } from './SessionLoader';
@@ -32,6 +36,24 @@ const formSchema = z.object({
   capacity: z.number(),
 });
 
+function getFormValues(session: GroupSessionDetail | undefined) {
+  return {
+    ...getMeetingDefaults(session, 45),
+    coachId: session?.host?.id ?? '',
+    capacity: session?.cohort?.capacity ?? MAX_CAPACITY,
+  };
+}
+
+function describeCohortFields({ host, startsAt, durationMin, joinUrl, cohort }: GroupSessionDetail) {
+  return {
+    Coach: host?.displayName ?? '',
+    Time: formatDateTime(startsAt),
+    Length: formatDuration(durationMin),
+    'Meeting link': joinUrl ?? '',
+    Seats: String(cohort?.capacity ?? ''),
+  };
+}
+
 export function CohortEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const sessionId = route.params?.sessionId;
   if (!sessionId) return <CohortForm />;
@@ -40,18 +62,22 @@ export function CohortEditorScreen({ route }: StaticScreenProps<{ sessionId?: st
 
 function CohortForm({ session }: { session?: GroupSessionDetail }) {
   const navigation = useNavigation();
-  const cohort = session?.cohort;
-  const seatedCount = cohort?.seatedCount ?? 0;
+  // A new cohort and its session both get this id.
+  const [newId] = useState(randomUUID);
   const optionsQuery = useCohortOptions();
-  const { mutate, isPending, error } = useSaveCohort(cohort?.id);
+  const { mutate, isPending, error } = useSaveCohort(session?.cohort?.id ?? newId);
   const form = useForm({
     resolver: zodResolver(formSchema.superRefine(createStartCheck(session))),
-    defaultValues: {
-      ...getMeetingDefaults(session, 45),
-      coachId: session?.host?.id ?? '',
-      capacity: cohort?.capacity ?? MAX_CAPACITY,
-    },
+    defaultValues: getFormValues(session),
   });
+  const { base, changes, handleSaveError } = useEditConflict({
+    record: session,
+    fetchLatest: () => fetchCohortSession(session?.id ?? newId),
+    describeFields: describeCohortFields,
+    onRebase: (latest) => rebaseForm(form, getFormValues(latest)),
+  });
+  const cohort = base?.cohort;
+  const seatedCount = cohort?.seatedCount ?? 0;
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   useLayoutEffect(() => {
@@ -60,8 +86,9 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
 
   const submitForm = form.handleSubmit(({ date, time, ...details }) =>
     mutate(
-      { ...details, sessionAt: toStartsAt({ date, time }) },
+      { ...details, sessionAt: toStartsAt({ date, time }), version: cohort?.version },
       {
+        onError: handleSaveError,
         onSuccess() {
           showToast(cohort ? 'Cohort updated' : 'Cohort opened');
           allowLeaving();
@@ -76,7 +103,7 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
       footer={
         optionsQuery.data && (
           <>
-            <ErrorBanner error={error} />
+            <ErrorBanner error={error} changes={changes} />
             <Button
               label={cohort ? 'Save changes' : 'Open cohort'}
               isLoading={isPending}
@@ -89,6 +116,12 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
       <QueryView query={optionsQuery}>
         {({ coaches, waitlistCount }) => (
           <FormProvider {...form}>
+            {session && !session.host && (
+              <Banner
+                title="This cohort has no coach."
+                message="It takes no new members until you choose one."
+              />
+            )}
             {waitlistCount > 0 && (
               <Banner
                 icon="hourglass"

@@ -2,7 +2,7 @@ import { addDays, format, parseISO } from 'date-fns';
 import { z } from 'zod';
 
 import type { GroupSessionDetail } from '../../api/generated';
-import { zCohortInput } from '../../api/generated/zod.gen';
+import { zNewCohort } from '../../api/generated/zod.gen';
 import { toLocalDate } from '../../utils/dates';
 import { createNumberSchema } from '../../utils/numbers';
 
@@ -15,7 +15,7 @@ const joinUrlSchema = z
   .pipe(
     z
       .string()
-      .max(zCohortInput.shape.joinUrl.maxLength ?? Infinity, 'That link is too long.')
+      .max(zNewCohort.shape.joinUrl.maxLength ?? Infinity, 'That link is too long.')
       .regex(/^https:\/\/[^\s/]+\.[^\s/]+\S*$/i, 'Use a secure link that starts with https://'),
   );
 

@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 
 import { createStaff } from '../../../test/factories/accounts';
-import { COACH, createGroupSession, MEMBER } from '../../../test/factories/messages';
+import { createGroupSession, MEMBER } from '../../../test/factories/messages';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { CohortEditorScreen } from './CohortEditorScreen';
 import { GroupSessionScreen } from './GroupSessionScreen';
 import { SessionEditorScreen } from './SessionEditorScreen';
 import { SessionsSegment } from './SessionsSegment';
@@ -108,16 +107,4 @@ describe('the session editor', () => {
     expect(await screen.findByText(/That time has already passed/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('https://meet.example.com/abc')).toBeOnTheScreen();
   });
-});
-
-test('the cohort editor opens a cohort of 8 for the chosen coach', async () => {
-  mockApi('get', '/cohorts/options', { coaches: [COACH], waitlistCount: 2 });
-  const requests = mockApi('post', '/cohorts', createGroupSession());
-  const { user } = await renderWithProviders(<CohortEditorScreen route={{ params: undefined }} />, asLead);
-
-  await user.press(await screen.findByRole('radio', { name: 'Dana Reyes' }));
-  fireEvent.changeText(screen.getByLabelText('Meeting link'), 'https://meet.example.com/welcome');
-  await user.press(screen.getByRole('button', { name: 'Open cohort' }));
-
-  await waitFor(() => expect(requests).toMatchObject([{ body: { coachId: COACH.id, capacity: 8 } }]));
 });

@@ -30,6 +30,8 @@ export const memberProfiles = pgTable(
   {
     userId: ownerIdColumn().primaryKey(),
     coachId: uuid().references(() => users.id, { onDelete: 'restrict' }),
+    /** An admin chose `coachId`, so it does not follow the host of the member's cohort. */
+    isCoachChosen: boolean().notNull().default(false),
     cohortId: uuid().references(() => onboardingCohorts.id, { onDelete: 'restrict' }),
     planConfirmedAt: timestampColumn(),
   },

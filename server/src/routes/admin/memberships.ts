@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { getFirstRow } from '../../db/queries.js';
 import { membershipSchema } from '../../schemas/admin.js';
-import { createPageSchema, createTextSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  pageQuerySchema,
+  versionInputSchema,
+} from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { reassignMember } from '../../services/admin/assignments.js';
 import { listMemberships, toMemberships } from '../../services/admin/memberDirectory.js';
@@ -36,7 +42,7 @@ export const membershipRoutes = [
     method: 'put',
     path: '/members/{memberId}/coach',
     access: ACCESS.admin,
-    body: z.object({ coachId: idSchema }),
-    handle: ({ context, actor, member, body }) => reassignMember(context, actor, member, body.coachId),
+    body: z.object({ coachId: idSchema, version: versionInputSchema }),
+    handle: ({ context, actor, member, body }) => reassignMember(context, actor, member.id, body),
   }),
 ];

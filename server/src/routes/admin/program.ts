@@ -4,7 +4,7 @@ import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { listAuditEvents } from '../../services/admin/auditLog.js';
 import { getProgramOverview } from '../../services/admin/program.js';
-import { seatWaitlist } from '../../services/onboarding/cohorts.js';
+import { seatWaitlist } from '../../services/onboarding/seating.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const programRoutes = [

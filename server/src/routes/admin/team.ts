@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { roleSchema } from '../../schemas/accounts.js';
-import { teamSchema } from '../../schemas/admin.js';
-import { idSchema } from '../../schemas/common.js';
+import { handoverSchema, teamSchema } from '../../schemas/admin.js';
+import { idSchema, versionInputSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { transferMembers } from '../../services/admin/assignments.js';
+import { handOverResponsibilities } from '../../services/admin/handover.js';
 import { listInvitations } from '../../services/admin/invitations.js';
 import { changeRole } from '../../services/admin/roles.js';
-import { listStaffWithLoad } from '../../services/admin/staff.js';
+import { listStaffWithLoad } from '../../services/admin/team.js';
 import { defineRoute } from '../defineRoute.js';
 
 const staffParamsSchema = z.object({ staffId: idSchema });
@@ -26,23 +26,24 @@ export const teamRoutes = [
   }),
   defineRoute({
     operationId: 'changeRole',
-    summary: "Change a staff user's role; `member` removes her from the team",
+    summary:
+      "Change a staff user's role, after an optional hand-over; `member` removes the user from the team",
     method: 'put',
     path: '/team/{staffId}/role',
     access: ACCESS.admin,
     params: staffParamsSchema,
-    body: z.object({ role: roleSchema }),
-    handle: ({ context, actor, params, body }) => changeRole(context, actor, params.staffId, body.role),
+    body: z.object({ role: roleSchema, version: versionInputSchema, handover: handoverSchema.optional() }),
+    handle: ({ context, actor, params, body }) => changeRole(context, actor, params.staffId, body),
   }),
   defineRoute({
     operationId: 'transferMembers',
-    summary: "Move all of a coach's members to another coach",
+    summary: "Hand over a staff user's members and upcoming cohorts, weekly sessions, or both",
     method: 'post',
     path: '/team/{staffId}/member-transfer',
     access: ACCESS.admin,
     params: staffParamsSchema,
-    body: z.object({ coachId: idSchema }),
+    body: handoverSchema,
     handle: ({ context, actor, params, body }) =>
-      transferMembers(context, actor, params.staffId, body.coachId),
+      handOverResponsibilities(context, actor, params.staffId, body),
   }),
 ];

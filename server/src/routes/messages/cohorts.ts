@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import { idSchema, personSchema } from '../../schemas/common.js';
-import { cohortInputSchema, groupSessionDetailSchema } from '../../schemas/groupSessions.js';
+import {
+  cohortUpdateSchema,
+  groupSessionDetailSchema,
+  newCohortSchema,
+} from '../../schemas/groupSessions.js';
 import { ACCESS } from '../../services/access.js';
 import {
+  createCohort,
   deleteCohort,
   getCohortOptions,
-  scheduleCohort,
   updateCohort,
 } from '../../services/groupSessions/cohortEditing.js';
 import { getGroupSession } from '../../services/groupSessions/listing.js';
@@ -31,10 +35,10 @@ export const cohortRoutes = [
     method: 'post',
     path: '/cohorts',
     access: ACCESS.lead,
-    body: cohortInputSchema,
+    body: newCohortSchema,
     response: groupSessionDetailSchema,
     handle: async ({ context, actor, body }) =>
-      getGroupSession(context, actor, await scheduleCohort(context, actor, body)),
+      getGroupSession(context, actor, await createCohort(context, actor, body)),
   }),
   defineRoute({
     operationId: 'updateCohort',
@@ -43,7 +47,7 @@ export const cohortRoutes = [
     path: '/cohorts/{cohortId}',
     access: ACCESS.lead,
     params: cohortParamsSchema,
-    body: cohortInputSchema,
+    body: cohortUpdateSchema,
     handle: ({ context, actor, params, body }) => updateCohort(context, actor, params.cohortId, body),
   }),
   defineRoute({

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInExclusiveTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { verifyCredentials } from '../auth/credentials.js';
 import { revokeUserSessions } from '../auth/sessions.js';
@@ -7,12 +7,12 @@ import { eraseUserPosts } from '../community/posts.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
 import type { User } from '../members.js';
-import { seatWaitlistJob } from '../onboarding/cohorts.js';
-import { assertHasNoMembers, assertNotLastAdmin } from './staffGuards.js';
+import { seatWaitlistJob } from '../onboarding/seating.js';
+import { assertHandedOver, assertNotLastAdmin } from './staffGuards.js';
 
 /**
- * Deletes the user. Her rows cascade in the same transaction, so that no half-deleted account is ever
- * visible. Jobs then remove her stored files and hand her cohort seat to the waitlist.
+ * Deletes `user`. The user's rows cascade in the same transaction, so that no half-deleted account is ever
+ * visible. Jobs then remove the stored files and give the cohort seat to the waitlist.
  */
 export async function deleteAccount(
   context: Context,
@@ -20,9 +20,9 @@ export async function deleteAccount(
   { password, shouldErasePosts }: { password: string; shouldErasePosts: boolean },
 ): Promise<void> {
   await verifyCredentials(context, user.email, password);
-  await runInTransaction(context, async (transaction) => {
+  await runInExclusiveTransaction(context, async (transaction) => {
     await assertNotLastAdmin(transaction, user.id);
-    await assertHasNoMembers(transaction, user.id);
+    await assertHandedOver(transaction, user.id);
     if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
     await deleteUserMedia(transaction, user.id);
     await enqueueJob(transaction, seatWaitlistJob, undefined);

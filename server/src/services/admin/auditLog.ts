@@ -1,7 +1,8 @@
-import { desc, eq } from 'drizzle-orm';
+import { and, desc, eq, max } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { auditEvents } from '../../db/schema/admin.js';
 
@@ -15,6 +16,15 @@ export async function recordAuditEvents({ db, clock }: Context, events: NewAudit
   if (events.length === 0) return;
   const createdAt = clock.now();
   await db.insert(auditEvents).values(events.map((event) => ({ ...event, createdAt })));
+}
+
+/** When the user was last removed from the team; null if never. */
+export async function findTeamRemovalTime({ db }: Context, userId: string): Promise<Date | null> {
+  const rows = await db
+    .select({ removedAt: max(auditEvents.createdAt) })
+    .from(auditEvents)
+    .where(and(eq(auditEvents.subjectId, userId), eq(auditEvents.role, 'member')));
+  return getFirstRow(rows).removedAt;
 }
 
 /** Newest first. */

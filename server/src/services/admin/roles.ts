@@ -1,49 +1,91 @@
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
-import { groupSessions } from '../../db/schema/groupSessions.js';
-import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
+import { memberProfiles } from '../../db/schema/members.js';
 import { notifications } from '../../db/schema/notifications.js';
 import type { Role } from '../../domain/enums.js';
-import { assertHasNoMembers, assertNotLastAdmin } from '../account/staffGuards.js';
-import type { User } from '../members.js';
-import { announceAccountChange } from '../notifications.js';
+import { Problem } from '../../problems/index.js';
+import { assertHandedOver, assertHostsNoWeeklySessions, assertNotLastAdmin } from '../account/staffGuards.js';
+import { lockAssignments } from '../locks.js';
+import { findAccount, type User } from '../members.js';
+import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
+import { assertNoEditConflict } from '../versions.js';
 import { recordAuditEvents } from './auditLog.js';
+import { type Handover, handOverResponsibilities } from './handover.js';
 import { lockStaff } from './staff.js';
 
-/** Her upcoming cohorts lose their coach, which closes them until they get another. */
-async function convertToMember(transaction: Context, userId: string): Promise<void> {
-  const { db, clock } = transaction;
-  const upcomingCohortIds = db
-    .select({ id: groupSessions.cohortId })
-    .from(groupSessions)
-    .where(gt(groupSessions.startsAt, clock.now()));
-  // This update waits for any seat that is being taken, so the count below includes that member.
-  await db
-    .update(onboardingCohorts)
-    .set({ coachId: null })
-    .where(and(eq(onboardingCohorts.coachId, userId), inArray(onboardingCohorts.id, upcomingCohortIds)));
-  await assertHasNoMembers(transaction, userId);
-  // Her notifications name members whom she may no longer access.
-  await db.delete(notifications).where(eq(notifications.userId, userId));
-  await db.insert(memberProfiles).values({ userId }).onConflictDoNothing();
+interface RoleChange {
+  role: Role;
+  version?: string;
+  handover?: Handover;
 }
 
-/** Changes the role of a staff user. The role `member` removes her from the team. */
-export function changeRole(context: Context, admin: User, staffId: string, role: Role): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    if (role !== 'admin') await assertNotLastAdmin(transaction, staffId);
-    const { role: previousRole } = await lockStaff(transaction, staffId);
-    if (previousRole === role) return;
+const NOTIFICATION_BY_ROLE: Record<Role, Omit<NotificationContent, 'category'>> = {
+  member: {
+    title: "You're no longer on the team",
+    body: 'An admin ended your team access. Your account is still yours.',
+    path: '/settings',
+  },
+  coach: { title: "You're now a coach", body: 'You see your own members.', path: '/roster' },
+  lead: {
+    title: "You're now a program lead",
+    body: 'You look after all members, content and the community.',
+    path: '/roster',
+  },
+  admin: { title: "You're now an admin", body: 'You also manage the team.', path: '/manage/team' },
+};
 
+async function convertToMember(transaction: Context, userId: string): Promise<void> {
+  await assertHandedOver(transaction, userId);
+  // A staff user's notifications name members.
+  await transaction.db.delete(notifications).where(eq(notifications.userId, userId));
+  await transaction.db.insert(memberProfiles).values({ userId }).onConflictDoNothing();
+}
+
+/** A coach keeps members and cohorts, but cannot edit weekly sessions or access other members. */
+async function demoteToCoach(transaction: Context, userId: string): Promise<void> {
+  const { db } = transaction;
+  await assertHostsNoWeeklySessions(transaction, userId);
+  const otherMemberIds = db
+    .select({ id: memberProfiles.userId })
+    .from(memberProfiles)
+    .where(or(isNull(memberProfiles.coachId), ne(memberProfiles.coachId, userId)));
+  await db
+    .delete(notifications)
+    .where(and(eq(notifications.userId, userId), inArray(notifications.namedUserId, otherMemberIds)));
+}
+
+/** Changes the role of a staff user, after `handover`. The role `member` removes the user from the team. */
+export function changeRole(
+  context: Context,
+  admin: User,
+  staffId: string,
+  { role, version, handover }: RoleChange,
+): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await lockAssignments(transaction);
+    if ((await findAccount(transaction, admin.id))?.role !== 'admin') {
+      throw new Problem('role_forbidden', `user ${admin.id} is no longer an admin`);
+    }
+    if ((await findAccount(transaction, staffId))?.role === role) return;
+    const { role: previousRole } = await lockStaff(transaction, staffId);
+    assertNoEditConflict({ version, stored: { role: previousRole }, submitted: { role } });
+    await assertNotLastAdmin(transaction, staffId);
+
+    if (handover) await handOverResponsibilities(transaction, admin, staffId, handover);
     if (role === 'member') await convertToMember(transaction, staffId);
-    // A former admin must not regain the role through an invitation that she sent.
+    if (role === 'coach') await demoteToCoach(transaction, staffId);
+    // A former admin must not regain the role through an earlier invitation.
     await transaction.db.delete(staffInvitations).where(eq(staffInvitations.invitedBy, staffId));
     await transaction.db.update(users).set({ role }).where(eq(users.id, staffId));
     await recordAuditEvents(transaction, [
       { type: 'role_changed', subjectId: staffId, actorId: admin.id, previousRole, role },
     ]);
+    await notifyUsers(transaction, staffId === admin.id ? [] : [staffId], {
+      ...NOTIFICATION_BY_ROLE[role],
+      category: 'member',
+    });
     await announceAccountChange(transaction, staffId);
   });
 }

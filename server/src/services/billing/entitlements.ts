@@ -3,10 +3,10 @@ import { type Context, runInTransaction } from '../../context.js';
 import { announcedStates } from '../../db/schema/billing.js';
 import { hasAccess } from '../../domain/subscription.js';
 import { enqueueJob } from '../jobQueue.js';
-import { lockMember } from '../locks.js';
+import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
-import { reseatReturningMember, seatWaitlistJob } from '../onboarding/cohorts.js';
+import { reseatReturningMember, seatWaitlistJob } from '../onboarding/seating.js';
 import { recordOpenGap } from './accessGaps.js';
 import { recordSubscriptionEvents } from './history.js';
 
@@ -58,6 +58,8 @@ export function changeEntitlement(
   write: (transaction: Context) => Promise<boolean>,
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
+    // A change of access frees or takes a cohort seat.
+    await lockAssignments(transaction);
     const before = await lockMember(transaction, memberId);
     if (!(await write(transaction))) return;
     const after = await getMember(transaction, memberId);

@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { complimentaryGrants, subscriptions } from '../../db/schema/billing.js';
 import { deriveEntitlement } from '../../domain/subscription.js';
+import { findTeamRemovalTime } from '../admin/auditLog.js';
 import { getMember } from '../members.js';
 
 async function findComplimentaryGrant({ db, clock }: Context, memberId: string) {
@@ -30,11 +31,13 @@ export async function getSubscriptionOverview(context: Context, memberId: string
     .from(subscriptions)
     .where(eq(subscriptions.userId, memberId))
     .orderBy(desc(subscriptions.accessEndsAt));
+  const removedAt = await findTeamRemovalTime(context, memberId);
   const latestPaid = rows.find(({ paymentState }) => paymentState === 'paid');
   return {
     entitlement,
     plan: latestPaid ? toPlan(latestPaid, context.clock.now()) : null,
     isPurchasePending: rows.some(({ paymentState }) => paymentState === 'pending'),
     complimentary: await findComplimentaryGrant(context, memberId),
+    removedFromTeamAt: removedAt && (!entitlement || entitlement.accessEndsAt < removedAt) ? removedAt : null,
   };
 }

@@ -8,38 +8,29 @@ import { STAFF_ROLES } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { assignCoach } from '../admin/assignments.js';
 import { lockStaff } from '../admin/staff.js';
-import { listMembers, type User } from '../members.js';
+import { lockAssignments, lockMembers } from '../locks.js';
+import { listMembers, type Member, type Person, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications.js';
 import {
   type Cohort,
-  createCohort,
+  type CohortFields,
+  getEditableFields,
   listCohorts,
   listWaitlistedMembers,
-  lockOpenCohorts,
-  type NewCohort,
-  seatWaitlist,
 } from '../onboarding/cohorts.js';
+import { seatWaitlist } from '../onboarding/seating.js';
+import { assertNoEditConflict } from '../versions.js';
 import { notifyAttendees } from './notices.js';
 import { assertInFuture } from './weeklySessions.js';
+
+type CohortInput = CohortFields & { coachId: string };
 
 async function getCohortSession({ db }: Context, cohortId: string) {
   return getFirstRow(await db.select().from(groupSessions).where(eq(groupSessions.cohortId, cohortId)));
 }
 
-/** Returns the id of the cohort's session. */
-export function scheduleCohort(context: Context, editor: User, input: NewCohort): Promise<string> {
-  assertInFuture(context, input.sessionAt);
-  return runInTransaction(context, async (transaction) => {
-    await lockStaff(transaction, input.coachId);
-    const session = await getCohortSession(transaction, await createCohort(transaction, input));
-    // `createCohort` has already told the members whom it seated.
-    await notifyHost(transaction, editor, input.coachId, session.id);
-    return session.id;
-  });
-}
-
-function notifyHost(transaction: Context, editor: User, coachId: string, sessionId: string): Promise<void> {
-  return notifyUsers(transaction, coachId === editor.id ? [] : [coachId], {
+function notifyHost(transaction: Context, editor: User, hostId: string, sessionId: string): Promise<void> {
+  return notifyUsers(transaction, hostId === editor.id ? [] : [hostId], {
     category: 'session',
     title: "You're hosting a welcome session",
     body: 'See when it is and who is coming.',
@@ -47,74 +38,171 @@ function notifyHost(transaction: Context, editor: User, coachId: string, session
   });
 }
 
-/** A cohort is fixed once its session starts, because its members' activation derives from that time. */
-async function lockFutureCohort(transaction: Context, cohortId: string): Promise<Cohort> {
-  await lockOpenCohorts(transaction);
+/** Creates a cohort and its session, both with `id`, seats the waitlist, and returns the session's id. */
+export function createCohort(
+  context: Context,
+  editor: User,
+  { id, ...submitted }: CohortInput & { id: string },
+): Promise<string> {
+  return runInTransaction(context, async (transaction) => {
+    await lockAssignments(transaction);
+    const [stored] = await listCohorts(transaction, eq(onboardingCohorts.id, id));
+    assertNoEditConflict({ version: undefined, stored: stored && getEditableFields(stored), submitted });
+    if (stored) return stored.sessionId;
+
+    const { coachId, capacity, sessionAt, ...details } = submitted;
+    assertInFuture(transaction, sessionAt);
+    await lockStaff(transaction, coachId);
+    await transaction.db.insert(onboardingCohorts).values({ id, coachId, capacity });
+    const [session] = await transaction.db
+      .insert(groupSessions)
+      .values({
+        ...details,
+        id,
+        cohortId: id,
+        kind: 'onboarding',
+        title: 'Welcome session',
+        startsAt: sessionAt,
+      })
+      .onConflictDoNothing()
+      .returning({ id: groupSessions.id });
+    if (!session) throw new Problem('invalid_request', `id ${id} belongs to another group session`);
+    await notifyHost(transaction, editor, coachId, id);
+    await seatWaitlist(transaction);
+    return id;
+  });
+}
+
+/**
+ * Returns the cohort and its locked members, including lapsed ones, who can return to their seats.
+ * A cohort is fixed once its session starts, because its members' activation derives from that time.
+ */
+async function lockFutureCohort(transaction: Context, cohortId: string) {
+  await lockAssignments(transaction);
+  const isInCohort = eq(memberProfiles.cohortId, cohortId);
+  const memberIds = (await listMembers(transaction, isInCohort)).map(({ id }) => id);
+  await lockMembers(transaction, memberIds);
   const [cohort] = await listCohorts(transaction, eq(onboardingCohorts.id, cohortId));
   if (!cohort) throw new Problem('not_found', `cohort ${cohortId} does not exist`);
   if (cohort.sessionAt <= transaction.clock.now()) {
     throw new Problem('session_not_editable', `the session of cohort ${cohortId} has started`);
   }
-  return cohort;
+  return { cohort, members: await listMembers(transaction, isInCohort) };
 }
 
-/** A new coach takes over the members of the former one. Members whom an admin reassigned keep their coach. */
+function isFollowingHost(member: Member, cohort: Cohort): boolean {
+  return !member.isCoachChosen && member.coachId === cohort.coachId;
+}
+
+/**
+ * Notifies `host`, and the seated members whose coach does not follow the host. The caller holds
+ * `lockAssignments`, and assigns the other members to `host`.
+ */
+export async function setCohortHost(
+  transaction: Context,
+  editor: User,
+  cohort: Cohort,
+  host: Person,
+): Promise<void> {
+  await transaction.db
+    .update(onboardingCohorts)
+    .set({ coachId: host.id })
+    .where(eq(onboardingCohorts.id, cohort.id));
+  await notifyHost(transaction, editor, host.id, cohort.sessionId);
+  const memberIds = cohort.seatedMembers
+    .filter((member) => !isFollowingHost(member, cohort))
+    .map(({ id }) => id);
+  await notifyUsers(transaction, memberIds, {
+    category: 'session',
+    title: `${host.displayName} now hosts your welcome session`,
+    namedUserId: host.id,
+    body: 'Your seat is still saved.',
+    path: `/sessions/${cohort.sessionId}`,
+  });
+}
+
+async function replaceHost(
+  transaction: Context,
+  editor: User,
+  cohort: Cohort,
+  members: Member[],
+  host: Person,
+) {
+  await setCohortHost(transaction, editor, cohort, host);
+  await assignCoach(
+    transaction,
+    editor,
+    members.filter((member) => isFollowingHost(member, cohort)),
+    host,
+  );
+  await notifyUsers(transaction, cohort.coachId && cohort.coachId !== editor.id ? [cohort.coachId] : [], {
+    category: 'session',
+    title: `${host.displayName} took over one of your welcome sessions`,
+    namedUserId: host.id,
+    body: 'See the sessions that you still host.',
+    path: '/sessions',
+  });
+}
+
+async function updateCohortSession(
+  transaction: Context,
+  editor: User,
+  cohort: Cohort,
+  { sessionAt, durationMin, joinUrl }: CohortInput,
+): Promise<void> {
+  const isMoved = sessionAt.getTime() !== cohort.sessionAt.getTime();
+  if (!isMoved && joinUrl === cohort.joinUrl && durationMin === cohort.durationMin) return;
+  const session = getFirstRow(
+    await transaction.db
+      .update(groupSessions)
+      .set({ durationMin, joinUrl, startsAt: sessionAt, remindedAt: isMoved ? null : undefined })
+      .where(eq(groupSessions.id, cohort.sessionId))
+      .returning(),
+  );
+  await notifyAttendees(transaction, session, {
+    authorId: editor.id,
+    title: `Your welcome session has ${isMoved ? 'moved' : 'changed'}`,
+    formatBody: (sessionTime) =>
+      isMoved ? `It's now ${sessionTime}.` : `Check the details for ${sessionTime}.`,
+  });
+  // A member whose plan is confirmed becomes active at the new time.
+  for (const { id, planConfirmedAt } of cohort.seatedMembers) {
+    if (isMoved && planConfirmedAt) await announceAccountChange(transaction, id, sessionAt);
+  }
+}
+
+/** A new host becomes the coach of the former host's members, except those with `isCoachChosen`. */
 export function updateCohort(
   context: Context,
   editor: User,
   cohortId: string,
-  { coachId, capacity, sessionAt, ...details }: NewCohort,
+  { version, ...submitted }: CohortInput & { version?: string },
 ): Promise<void> {
+  const { coachId, capacity, sessionAt } = submitted;
   assertInFuture(context, sessionAt);
   return runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
-    await lockStaff(transaction, coachId);
-    const cohort = await lockFutureCohort(transaction, cohortId);
+    const { cohort, members } = await lockFutureCohort(transaction, cohortId);
+    assertNoEditConflict({ version, stored: getEditableFields(cohort), submitted });
+    const host = await lockStaff(transaction, coachId);
     if (capacity < cohort.seatedCount) {
       throw new Problem(
         'cohort_capacity_too_low',
         `capacity ${capacity} is below seatedCount ${cohort.seatedCount}`,
       );
     }
-    const session = await getCohortSession(transaction, cohortId);
-    const isMoved = sessionAt.getTime() !== session.startsAt.getTime();
-    await db.update(onboardingCohorts).set({ coachId, capacity }).where(eq(onboardingCohorts.id, cohortId));
-    await db
-      .update(groupSessions)
-      .set({ ...details, startsAt: sessionAt, remindedAt: isMoved ? null : session.remindedAt })
-      .where(eq(groupSessions.id, session.id));
-    // Lapsed members are included, since they can return to their seats.
-    const members = await listMembers(transaction, eq(memberProfiles.cohortId, cohortId));
-    const coachedMembers = members.filter((member) => member.coachId === cohort.coach?.id);
-    await assignCoach(transaction, editor, coachedMembers, coachId);
-    // `assignCoach` tells a new coach only if it gives her members.
-    if (coachId !== cohort.coach?.id && coachedMembers.length === 0) {
-      await notifyHost(transaction, editor, coachId, session.id);
-    }
-
-    if (isMoved || details.joinUrl !== session.joinUrl || details.durationMin !== session.durationMin) {
-      await notifyAttendees(
-        transaction,
-        { ...session, startsAt: sessionAt },
-        {
-          authorId: editor.id,
-          title: `Your welcome session has ${isMoved ? 'moved' : 'changed'}`,
-          formatBody: (sessionTime) =>
-            isMoved ? `It's now ${sessionTime}.` : `Check the details for ${sessionTime}.`,
-        },
-      );
-    }
-    // A member whose plan is confirmed becomes active at the new time.
-    for (const { id, planConfirmedAt } of cohort.seatedMembers) {
-      if (isMoved && planConfirmedAt) await announceAccountChange(transaction, id, sessionAt);
-    }
+    await transaction.db
+      .update(onboardingCohorts)
+      .set({ capacity })
+      .where(eq(onboardingCohorts.id, cohortId));
+    if (coachId !== cohort.coachId) await replaceHost(transaction, editor, cohort, members, host);
+    await updateCohortSession(transaction, editor, cohort, submitted);
     await seatWaitlist(transaction);
   });
 }
 
 /**
- * Its members join the waitlist, in the order of their intake, and take any free seats at once.
- * Each keeps her coach until she is seated.
+ * The cohort's members join the waitlist, in the order of their intakes, and take any free seats at once.
+ * `coachId` stays until the member is seated.
  */
 export function deleteCohort(context: Context, editor: User, cohortId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {

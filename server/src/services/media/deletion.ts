@@ -4,7 +4,6 @@ import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess } from '../access.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import { lockMembers } from '../locks.js';
 import type { Account } from '../members.js';
 import { getAccessibleMedia } from './files.js';
 import { isUploaded, lockSubmission, type SubmissionRow, updateUploadStatus } from './submissionStatus.js';
@@ -28,15 +27,8 @@ export function deleteMedia(context: Context, mediaId: string): Promise<void> {
   return deleteMediaWhere(context, eq(mediaFiles.id, mediaId));
 }
 
-/** Deletes a member's form checks, photos and thread images. Call it in the transaction that deletes the account. */
+/** Deletes a member's form checks, photos and thread images. Call it in the exclusive transaction that deletes the account. */
 export async function deleteUserMedia(transaction: Context, userId: string): Promise<void> {
-  // The member's lock holds off new uploads, whose rows would cascade and leave their files behind.
-  await lockMembers(transaction, [userId]);
-  await transaction.db
-    .select({ id: mediaSubmissions.id })
-    .from(mediaSubmissions)
-    .where(eq(mediaSubmissions.memberId, userId))
-    .for('update');
   await deleteMediaWhere(transaction, eq(mediaFiles.memberId, userId));
 }
 

@@ -3,12 +3,12 @@ import { type Context, runInTransaction } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { syncPregnancyReport } from '../coaching/pregnancy.js';
-import { lockMembers } from '../locks.js';
+import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { refreshMealsAfterIntake } from '../nutrition/mealRefresh.js';
-import { reserveSeat } from './cohorts.js';
 import { assertCurrentIntakeVersion } from './intakeVersions.js';
+import { reserveSeat } from './seating.js';
 
 export type Intake = typeof intakes.$inferSelect;
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;
@@ -36,11 +36,12 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
 /** The first submission reserves a cohort seat; a later one notifies her coach. */
 export function saveIntake(
   context: Context,
-  member: Member,
+  { id: memberId, intakeSubmittedAt }: Member,
   { version, ...answers }: IntakeAnswers & { version?: string },
 ): Promise<Member> {
   return runInTransaction(context, async (transaction) => {
-    await lockMembers(transaction, [member.id]);
+    if (!intakeSubmittedAt) await lockAssignments(transaction);
+    const member = await lockMember(transaction, memberId);
     await assertCurrentIntakeVersion(transaction, member.id, { version, answers });
     const [firstSubmission] = await transaction.db
       .insert(intakes)

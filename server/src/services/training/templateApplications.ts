@@ -16,7 +16,7 @@ import {
 import { Problem } from '../../problems/index.js';
 import type { templateApplicationSchema, templateStartSchema } from '../../schemas/programTemplates.js';
 import { assertSubscribed } from '../access.js';
-import { lockMember, lockMembers } from '../locks.js';
+import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import { getMemberToday, listMembers, type Member } from '../members.js';
 import { publishDays } from './programEditing.js';
 import { getProgramTemplate } from './programTemplates.js';
@@ -130,9 +130,10 @@ export async function previewTemplateForCohort(context: Context, cohortId: strin
 
 export function applyTemplateToCohort(context: Context, cohortId: string, input: ApplicationInput) {
   return runInTransaction(context, async (transaction) => {
+    await lockAssignments(transaction);
     const memberIds = (await listCohortMembers(transaction, cohortId)).map(({ id }) => id);
     await lockMembers(transaction, memberIds);
-    // A member can be deleted, lapse or leave the cohort before the locks are held.
+    // A member can lapse while the member locks are awaited.
     return applyTemplate(transaction, await listCohortMembers(transaction, cohortId, memberIds), input);
   });
 }

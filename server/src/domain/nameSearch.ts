@@ -1,0 +1,18 @@
+function normalizeName(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+}
+
+/**
+ * Returns a test of whether a text contains every term of `search`, ignoring case, accents, apostrophes
+ * and word order. The app's Roster applies the same rule to its cached list, in `selectMembers`.
+ */
+export function createNameMatcher(search: string): (text: string) => boolean {
+  const terms = normalizeName(search).split(/\s+/);
+  return (text) => {
+    const normalizedText = normalizeName(text);
+    return terms.every((term) => normalizedText.includes(term));
+  };
+}

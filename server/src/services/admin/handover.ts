@@ -1,0 +1,64 @@
+import { eq } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { Problem } from '../../problems/index.js';
+import { setCohortHost } from '../groupSessions/cohortEditing.js';
+import { handOverWeeklySessions } from '../groupSessions/hosting.js';
+import { listMembers, type Person, type User } from '../members.js';
+import { announceAccountChange, notifyUsers } from '../notifications.js';
+import { listUpcomingCohorts } from '../onboarding/cohorts.js';
+import { assignCoach, markCoachChosen } from './assignments.js';
+import { lockStaff } from './staff.js';
+
+export interface Handover {
+  /** Takes the members, lapsed ones included, and the upcoming cohorts. */
+  coachId?: string;
+  /** Takes the weekly series and the upcoming weekly sessions. */
+  hostId?: string;
+}
+
+function lockSuccessor(transaction: Context, staffId: string, successorId: string): Promise<Person> {
+  if (successorId === staffId)
+    throw new Problem('invalid_request', `staff user ${staffId} cannot be their own successor`);
+  return lockStaff(transaction, successorId);
+}
+
+async function handOverMembers(transaction: Context, admin: User, staffId: string, coachId: string) {
+  const coach = await lockSuccessor(transaction, staffId, coachId);
+  const members = await listMembers(transaction, eq(memberProfiles.coachId, staffId));
+  const cohorts = await listUpcomingCohorts(transaction, staffId);
+  if (members.length === 0 && cohorts.length === 0) return;
+
+  await assignCoach(transaction, admin, members, coach);
+  // A member who moves together with a cohort goes on following its host.
+  await markCoachChosen(
+    transaction,
+    members.filter(({ cohortId }) => !cohorts.some(({ id }) => id === cohortId)),
+  );
+  for (const cohort of cohorts) await setCohortHost(transaction, admin, cohort, coach);
+  await notifyUsers(transaction, staffId === admin.id ? [] : [staffId], {
+    category: 'member',
+    title: `${coach.displayName} took over your ${members.length > 0 ? 'members' : 'welcome sessions'}`,
+    namedUserId: coach.id,
+    body: 'An admin handed them over.',
+    path: '/roster',
+  });
+}
+
+/** Repeating a hand-over changes nothing. */
+export function handOverResponsibilities(
+  context: Context,
+  admin: User,
+  staffId: string,
+  { coachId, hostId }: Handover,
+): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await lockStaff(transaction, staffId);
+    if (coachId) await handOverMembers(transaction, admin, staffId, coachId);
+    if (hostId) {
+      await lockSuccessor(transaction, staffId, hostId);
+      await handOverWeeklySessions(transaction, { formerHostId: staffId, hostId, authorId: admin.id });
+    }
+    await announceAccountChange(transaction, staffId);
+  });
+}
