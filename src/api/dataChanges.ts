@@ -14,7 +14,8 @@ interface TopicRule {
 
 const TOPIC_RULES: Record<DataTopic, TopicRule> = {
   forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
-  moderation: { operationIds: ['listModerationQueue'] },
+  forumSettings: { operationIds: ['getForum', 'listForumPosts'], maxJitterMs: 4_000 },
+  moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
   submissions: {
     operationIds: [
       'listSubmissions',

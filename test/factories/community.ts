@@ -8,6 +8,7 @@ export const WINS_TOPIC: ForumTopic = {
   description: '',
   isStaffOnly: false,
   isArchived: false,
+  version: 'topic-1',
 };
 
 export function createPost(overrides: Partial<ForumPost> = {}): ForumPost {
@@ -25,6 +26,8 @@ export function createPost(overrides: Partial<ForumPost> = {}): ForumPost {
     replyCount: 0,
     isLiked: false,
     isReportedByViewer: false,
+    version: 'text-1',
+    moderationVersion: null,
     ...overrides,
   };
 }

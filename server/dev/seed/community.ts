@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns';
 import type { ReportReason } from '../../src/domain/community.js';
 import { addHeldTerm } from '../../src/services/community/heldTerms.js';
-import { setPostPin } from '../../src/services/community/moderation.js';
+import { setPostPin } from '../../src/services/community/pins.js';
 import { savePost } from '../../src/services/community/posts.js';
 import { reportPost, setPostLike } from '../../src/services/community/reactions.js';
 import { insertTopic } from '../factories/community.js';

@@ -6,11 +6,18 @@ export const POST_STATES = ['visible', 'held', 'reported', 'hidden'] as const;
 export const REPORT_REASONS = ['unkind', 'harmful_advice', 'spam', 'private_information', 'other'] as const;
 export const MODERATION_DECISIONS = ['hide', 'dismiss'] as const;
 
+export type PostState = (typeof POST_STATES)[number];
 export type ReportReason = (typeof REPORT_REASONS)[number];
 export type ModerationDecision = (typeof MODERATION_DECISIONS)[number];
 
 export const REPORT_THRESHOLD = 3;
 export const MAX_PINNED_POSTS_PER_TOPIC = 3;
+
+/** Compares topic names, ignoring case, Unicode composition and repeated whitespace. */
+export function isSameTopicName(name: string, otherName: string): boolean {
+  const normalizeName = (text: string) => text.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  return normalizeName(name) === normalizeName(otherName);
+}
 
 /** Lower-case words separated by single spaces, without accents, punctuation or invisible characters. */
 export function normalizeWords(text: string): string {

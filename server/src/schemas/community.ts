@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { normalizeWords, POST_STATES, REPORT_REASONS } from '../domain/community.js';
+import { MODERATION_DECISIONS, normalizeWords, POST_STATES, REPORT_REASONS } from '../domain/community.js';
 import { ROLES } from '../domain/enums.js';
-import { createTextSchema, idSchema, personSchema, timestampSchema } from './common.js';
+import {
+  createTextSchema,
+  idSchema,
+  personSchema,
+  timestampSchema,
+  versionInputSchema,
+  versionSchema,
+} from './common.js';
 
 export const postParamsSchema = z.object({ postId: idSchema });
 
@@ -12,6 +19,7 @@ export const forumTopicSchema = z
     description: z.string(),
     isStaffOnly: z.boolean(),
     isArchived: z.boolean(),
+    version: versionSchema,
   })
   .meta({ id: 'ForumTopic' });
 
@@ -21,6 +29,7 @@ export const forumTopicInputSchema = z
     description: createTextSchema(0, 140),
     isStaffOnly: z.boolean(),
     isArchived: z.boolean(),
+    version: versionInputSchema,
   })
   .meta({ id: 'ForumTopicInput' });
 
@@ -32,8 +41,11 @@ export const forumPostSchema = z
     author: z
       .object({ ...personSchema.shape, role: z.enum(ROLES) })
       .nullable()
-      .meta({ description: 'Null if the post or her account has been deleted.' }),
-    body: z.string().nullable().meta({ description: 'Null for a deleted post that still has replies.' }),
+      .meta({ description: "Null if the post or the author's account has been deleted." }),
+    body: z
+      .string()
+      .nullable()
+      .meta({ description: 'Null for a deleted post that still has replies or open reports.' }),
     state: z.enum(POST_STATES),
     createdAt: timestampSchema,
     isEdited: z.boolean(),
@@ -42,16 +54,35 @@ export const forumPostSchema = z
     replyCount: z.int(),
     isLiked: z.boolean(),
     isReportedByViewer: z.boolean(),
+    version: versionSchema,
+    moderationVersion: z
+      .string()
+      .nullable()
+      .meta({ description: 'Opaque. Send it with a decision. Null unless the caller is a lead or admin.' }),
   })
   .meta({ id: 'ForumPost' });
 
 export const forumPostInputSchema = z
-  .object({ topicId: idSchema, parentId: idSchema.nullable(), body: createTextSchema(1, 4000) })
+  .object({
+    topicId: idSchema,
+    parentId: idSchema.nullable(),
+    body: createTextSchema(1, 4000),
+    version: versionInputSchema,
+  })
   .meta({ id: 'ForumPostInput' });
 
 export const reportInputSchema = z
   .object({ reason: z.enum(REPORT_REASONS), details: createTextSchema(0, 500) })
   .meta({ id: 'ReportInput' });
+
+export const decisionInputSchema = z
+  .object({
+    decision: z.enum(MODERATION_DECISIONS),
+    version: versionInputSchema
+      .unwrap()
+      .meta({ description: "The post's moderationVersion. A stale one answers 409 edit_conflict." }),
+  })
+  .meta({ id: 'ModerationDecisionInput' });
 
 export const flaggedPostSchema = z
   .object({
@@ -60,7 +91,12 @@ export const flaggedPostSchema = z
     flaggedAt: timestampSchema,
     heldTerms: z.array(z.string()),
     reports: z.array(
-      z.object({ reporter: personSchema, reason: z.enum(REPORT_REASONS), details: z.string() }),
+      z.object({
+        reporter: personSchema,
+        reason: z.enum(REPORT_REASONS),
+        details: z.string(),
+        reportedBody: z.string().meta({ description: "The post's text at the time of the report." }),
+      }),
     ),
   })
   .meta({ id: 'FlaggedPost' });

@@ -7,13 +7,21 @@ export const savePost = (user, fields, postId = randomUUID()) =>
 export const saveReply = (user, post, body = 'Well done.') =>
   savePost(user, { topicId: post.topic.id, parentId: post.id, body });
 export const editPost = (user, post, body) =>
-  savePost(user, { topicId: post.topic.id, parentId: post.parentId, body }, post.id);
+  savePost(user, { topicId: post.topic.id, parentId: post.parentId, body, version: post.version }, post.id);
+export const deletePost = (user, post) => user.api.delete(`/forum/posts/${post.id}`);
+export const pinPost = (lead, post) => lead.api.put(`/forum/posts/${post.id}/pin`).send({ isPinned: true });
 export const reportPost = (user, post) =>
   user.api.put(`/forum/posts/${post.id}/report`).send({ reason: 'spam', details: '' });
 export const likePost = (user, post, isLiked = true) =>
   user.api.put(`/forum/posts/${post.id}/like`).send({ isLiked });
-export const moderatePost = (lead, post, decision) =>
-  lead.api.put(`/forum/posts/${post.id}/decision`).send({ decision }).expect(204);
+/** Sends a decision on `post` as `lead` loaded it. */
+export const sendDecision = (lead, post, decision) =>
+  lead.api.put(`/forum/posts/${post.id}/decision`).send({ decision, version: post.moderationVersion });
+/** Decides on the current state of `post`, and returns the result. */
+export const moderatePost = async (lead, post, decision) =>
+  (await sendDecision(lead, await getPost(lead, post), decision).expect(200)).body;
+export const findInQueue = async (lead, post) =>
+  (await lead.api.get('/forum/moderation-queue?limit=100')).body.items.find(({ id }) => id === post.id);
 
 export const getPost = async (user, post) => (await user.api.get(`/forum/posts/${post.id}`)).body;
 export const canSeePost = async (user, post) => (await getPost(user, post)).id === post.id;
@@ -25,11 +33,17 @@ export const listReplies = async (user, post) =>
 export async function startForumServer() {
   const server = await startTestServer();
   const createTopic = (options?) => insertTopic(server.context, options);
+  const createMembers = (count) => Promise.all(Array.from({ length: count }, () => server.createMember()));
   return {
     ...server,
     createTopic,
     lead: await server.createStaff('lead'),
-    createMembers: (count) => Promise.all(Array.from({ length: count }, () => server.createMember())),
+    /** Reports `post` concurrently from `count` new members, and returns them. */
+    async reportByMembers(post, count) {
+      const reporters = await createMembers(count);
+      await Promise.all(reporters.map((reporter) => reportPost(reporter, post).expect(204)));
+      return reporters;
+    },
     /** A post by a new member in a new topic. */
     async createPost(body?) {
       const author = await server.createMember();

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import {
   canSeePost,
   editPost,
+  findInQueue,
   getPost,
   likePost,
   listReplies,
@@ -11,18 +12,9 @@ import {
   startForumServer,
 } from './fixtures.js';
 
-const { clock, lead, createMember, createMembers, createPost, createStaff, listSentNotifications } =
+const { clock, lead, createMember, createPost, createStaff, listSentNotifications, reportByMembers } =
   await startForumServer();
 const reader = await createMember();
-
-const findInQueue = async (post) =>
-  (await lead.api.get('/forum/moderation-queue?limit=100')).body.items.find(({ id }) => id === post.id);
-
-async function reportByMembers(post, count) {
-  const reporters = await createMembers(count);
-  await Promise.all(reporters.map((reporter) => reportPost(reporter, post).expect(204)));
-  return reporters;
-}
 
 describe('reports', () => {
   test('from one member three times hide nothing', async () => {
@@ -31,7 +23,7 @@ describe('reports', () => {
     await Promise.all([1, 2, 3].map(() => reportPost(reader, post).expect(204)));
 
     expect(await canSeePost(reader, post)).toBe(true);
-    expect((await findInQueue(post)).reports).toHaveLength(1);
+    expect((await findInQueue(lead, post)).reports).toHaveLength(1);
   });
 
   test('from two members queue the post with their reasons and leave it visible', async () => {
@@ -39,7 +31,7 @@ describe('reports', () => {
 
     await reportByMembers(post, 2);
 
-    expect(await findInQueue(post)).toMatchObject({
+    expect(await findInQueue(lead, post)).toMatchObject({
       post: { state: 'visible' },
       reports: [{ reason: 'spam' }, { reason: 'spam' }],
     });
@@ -69,7 +61,7 @@ describe('reports', () => {
     expect(await listSentNotifications(newLead.id)).toMatchObject([{ path: '/manage/moderation' }]);
   });
 
-  test('of her own post are refused', async () => {
+  test("of the caller's own post are refused", async () => {
     const { author, post } = await createPost();
 
     expect((await reportPost(author, post)).body.code).toBe('own_post');
@@ -125,7 +117,7 @@ describe('a decision', () => {
 
     await moderatePost(lead, post, decision);
 
-    expect(await findInQueue(post)).toBeUndefined();
+    expect(await findInQueue(lead, post)).toBeUndefined();
     expect(await canSeePost(reader, post)).toBe(isVisible);
   });
 
@@ -158,7 +150,10 @@ describe('a held term', async () => {
     const { author, post } = await createPost('Try this DETOX-tea!');
 
     expect([await canSeePost(author, post), await canSeePost(reader, post)]).toEqual([true, false]);
-    expect(await findInQueue(post)).toMatchObject({ post: { state: 'held' }, heldTerms: ['detox tea'] });
+    expect(await findInQueue(lead, post)).toMatchObject({
+      post: { state: 'held' },
+      heldTerms: ['detox tea'],
+    });
   });
 
   test('holds a post that gains it in an edit', async () => {
@@ -205,7 +200,7 @@ describe('a suspension', () => {
     return { author, post };
   }
 
-  test('refuses replies and edits, and is shown to her', async () => {
+  test('refuses replies and edits, and is shown to the member', async () => {
     const { author, post } = await createSuspendedAuthor(1);
 
     expect((await saveReply(author, post)).body.code).toBe('posting_suspended');
@@ -219,6 +214,25 @@ describe('a suspension', () => {
     clock.advance({ hours: 24 });
 
     expect((await saveReply(author, post)).status).toBe(200);
+  });
+
+  test('notifies the member once when it is sent twice', async () => {
+    const { author } = await createSuspendedAuthor(7);
+
+    await lead.api.put(`/members/${author.id}/forum-suspension`).send({ dayCount: 7 }).expect(204);
+
+    expect(await listSentNotifications(author.id)).toHaveLength(1);
+  });
+
+  test('notifies the member once when it is lifted twice', async () => {
+    const { author } = await createSuspendedAuthor(null);
+
+    await Promise.all(
+      [1, 2].map(() => lead.api.delete(`/members/${author.id}/forum-suspension`).expect(204)),
+    );
+
+    const notifications = await listSentNotifications(author.id);
+    expect(notifications.filter(({ title }) => title === 'You can post again')).toHaveLength(1);
   });
 
   test('ends when the lead lifts it', async () => {

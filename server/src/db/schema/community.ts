@@ -45,8 +45,9 @@ export const forumPosts = pgTable(
     /** Null while it has been held since its creation. */
     publishedAt: timestampColumn(),
     editedAt: timestampColumn(),
+    /** Kept while the post is `hidden`, without effect, so that restoring the post restores its pin. */
     pinnedAt: timestampColumn(),
-    /** Set while it is in the moderation queue; the queue's sort key. */
+    /** Set from the first hold or report until the decision; the moderation queue's sort key. */
     flaggedAt: timestampColumn(),
   },
   (table) => [
@@ -84,8 +85,16 @@ export const forumReports = pgTable(
     createdAt: timestampColumn().notNull(),
     /** A resolved report is kept, so that its reporter cannot count again. */
     isResolved: boolean().notNull().default(false),
+    /** The post's `body` and `authorId` at the time of the report. Both are cleared when it is resolved. */
+    reportedBody: text(),
+    reportedAuthorId: authorIdColumn(),
   },
-  (table) => [primaryKey({ columns: [table.postId, table.reporterId] }), index().on(table.reporterId)],
+  (table) => [
+    primaryKey({ columns: [table.postId, table.reporterId] }),
+    index().on(table.reporterId),
+    index().on(table.reportedAuthorId),
+    check('reported_body_until_resolved', sql`${table.isResolved} = (${table.reportedBody} is null)`),
+  ],
 );
 
 export const forumBlocks = pgTable(

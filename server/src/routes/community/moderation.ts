@@ -1,15 +1,17 @@
 import { z } from 'zod';
-import { MODERATION_DECISIONS } from '../../domain/community.js';
 import { createPageSchema, createTextSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
+  decisionInputSchema,
   flaggedPostSchema,
+  forumPostSchema,
   heldTermInputSchema,
   postParamsSchema,
   suspensionSchema,
 } from '../../schemas/community.js';
 import { ACCESS } from '../../services/access.js';
 import { addHeldTerm, listHeldTerms, removeHeldTerm } from '../../services/community/heldTerms.js';
-import { listModerationQueue, moderatePost, setPostPin } from '../../services/community/moderation.js';
+import { listModerationQueue, moderatePost } from '../../services/community/moderation.js';
+import { setPostPin } from '../../services/community/pins.js';
 import { liftSuspension, listSuspensions, suspendPosting } from '../../services/community/suspensions.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -31,8 +33,9 @@ export const moderationRoutes = [
     path: '/forum/posts/{postId}/decision',
     access: ACCESS.lead,
     params: postParamsSchema,
-    body: z.object({ decision: z.enum(MODERATION_DECISIONS) }),
-    handle: ({ context, actor, params, body }) => moderatePost(context, actor, params.postId, body.decision),
+    body: decisionInputSchema,
+    response: forumPostSchema,
+    handle: ({ context, actor, params, body }) => moderatePost(context, actor, params.postId, body),
   }),
   defineRoute({
     operationId: 'setForumPostPin',

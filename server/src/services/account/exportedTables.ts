@@ -125,7 +125,9 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(messages.memberId),
   exportByOwner(forumPosts.authorId),
   exportByOwner(forumLikes.userId),
-  exportByOwner(forumReports.reporterId),
+  exportByOwner(forumReports.reporterId, {
+    omittedColumns: [forumReports.reportedBody, forumReports.reportedAuthorId],
+  }),
   exportByOwner(forumBlocks.blockerId),
   exportByOwner(forumSuspensions.memberId),
 ];

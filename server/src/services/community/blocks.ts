@@ -3,6 +3,7 @@ import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { forumBlocks } from '../../db/schema/community.js';
 import { Problem } from '../../problems/index.js';
+import { announceChange } from '../dataChanges.js';
 import { getMember } from '../members.js';
 
 export function listBlockedMembers({ db }: Context, blockerId: string) {
@@ -20,6 +21,7 @@ export async function blockMember(context: Context, blockerId: string, blockedId
     throw new Problem('invalid_request', `userId ${blockedId} is the caller's own`);
   await getMember(context, blockedId);
   await context.db.insert(forumBlocks).values({ blockerId, blockedId }).onConflictDoNothing();
+  announceChange(context, 'forum', [blockerId, blockedId]);
 }
 
 export async function unblockMember({ db }: Context, blockerId: string, blockedId: string): Promise<void> {

@@ -1,57 +1,75 @@
-import { and, asc, eq, inArray, isNotNull, not } from 'drizzle-orm';
+import { and, asc, eq, exists, isNotNull, not, or } from 'drizzle-orm';
+import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
 import { isAfterCursor, type PageRequest, toPage } from '../../db/pagination.js';
-import { users } from '../../db/schema/accounts.js';
-import { forumPosts, forumReports, forumTopics } from '../../db/schema/community.js';
-import {
-  findHeldTerms,
-  MAX_PINNED_POSTS_PER_TOPIC,
-  type ModerationDecision,
-} from '../../domain/community.js';
-import { Problem } from '../../problems/index.js';
+import { getFirstRow } from '../../db/queries.js';
+import { forumPosts, forumReports } from '../../db/schema/community.js';
+import { findHeldTerms, type PostState } from '../../domain/community.js';
+import type { decisionInputSchema } from '../../schemas/community.js';
 import type { User } from '../members.js';
+import { assertNoEditConflict } from '../versions.js';
+import { announcePostChange, announceQueueChange } from './announcements.js';
 import { listHeldTerms } from './heldTerms.js';
-import { notifyOfReply } from './postNotifications.js';
-import { lockPost, selectVisiblePosts } from './postQueries.js';
+import { hasPinCapacity } from './pins.js';
+import { notifyAuthorOfState, notifyOfReply } from './postNotifications.js';
+import {
+  addVersions,
+  getModeratedFields,
+  lockPostAuthor,
+  lockPostRow,
+  type Post,
+  selectPermittedPosts,
+} from './postQueries.js';
+import { listOpenReports, resolveReports } from './reports.js';
 
-function listOpenReports({ db }: Context, postIds: string[]) {
-  return db
-    .select({
-      postId: forumReports.postId,
-      reason: forumReports.reason,
-      details: forumReports.details,
-      reporter: { id: users.id, displayName: users.displayName },
-    })
+/** A deleted post stays in the queue only while it has an open report. */
+function isQueued({ db }: Context) {
+  const openReports = db
+    .select()
     .from(forumReports)
-    .innerJoin(users, eq(users.id, forumReports.reporterId))
-    .where(and(inArray(forumReports.postId, postIds), not(forumReports.isResolved)))
-    .orderBy(asc(forumReports.createdAt));
+    .where(and(eq(forumReports.postId, forumPosts.id), not(forumReports.isResolved)));
+  return and(isNotNull(forumPosts.flaggedAt), or(isNotNull(forumPosts.body), exists(openReports)));
 }
 
-/** The held and reported posts, oldest first. */
+/** The held and reported posts, oldest first. A deleted post takes its `author` from its reports. */
 export async function listModerationQueue(context: Context, moderator: User, { cursor, limit }: PageRequest) {
-  const isFlagged = isNotNull(forumPosts.flaggedAt);
-  const posts = await selectVisiblePosts(
+  const posts = await selectPermittedPosts(
     context,
     moderator,
-    and(isFlagged, isAfterCursor(forumPosts.flaggedAt, forumPosts.id, cursor)),
+    and(isQueued(context), isAfterCursor(forumPosts.flaggedAt, forumPosts.id, cursor)),
   )
     .orderBy(asc(forumPosts.flaggedAt), asc(forumPosts.id))
     .limit(limit + 1);
-  const reports = await listOpenReports(
+  const openReports = await listOpenReports(
     context,
     posts.map(({ id }) => id),
   );
   const terms = await listHeldTerms(context);
-  const flaggedPosts = posts.map((post) => ({
-    id: post.id,
-    post,
-    flaggedAt: post.flaggedAt ?? post.createdAt,
-    heldTerms: post.state === 'held' ? findHeldTerms(post.body ?? '', terms) : [],
-    reports: reports.filter(({ postId }) => postId === post.id),
-  }));
-  const totalCount = await context.db.$count(forumPosts, isFlagged);
+  const flaggedPosts = posts.map((post) => {
+    const reports = openReports.filter(({ postId }) => postId === post.id);
+    return {
+      id: post.id,
+      post: { ...addVersions(post), author: post.author ?? reports[0]?.reportedAuthor ?? null },
+      flaggedAt: post.flaggedAt ?? post.createdAt,
+      heldTerms: post.state === 'held' ? findHeldTerms(post.body ?? '', terms) : [],
+      reports,
+    };
+  });
+  const totalCount = await context.db.$count(forumPosts, isQueued(context));
   return { ...toPage(flaggedPosts, limit, ({ flaggedAt }) => flaggedAt), totalCount };
+}
+
+async function getPostIncludingDeleted(context: Context, moderator: User, postId: string): Promise<Post> {
+  return addVersions(getFirstRow(await selectPermittedPosts(context, moderator, eq(forumPosts.id, postId))));
+}
+
+/** A hidden post regains its pin only if its topic still has capacity for it. */
+async function getPublishedFields(transaction: Context, row: typeof forumPosts.$inferSelect) {
+  const isPinLost = row.state === 'hidden' && !(await hasPinCapacity(transaction, row.topicId));
+  return {
+    publishedAt: row.publishedAt ?? transaction.clock.now(),
+    pinnedAt: isPinLost ? null : row.pinnedAt,
+  };
 }
 
 /** Hides a post or makes it visible. Either decision resolves its reports and takes it out of the queue. */
@@ -59,52 +77,27 @@ export function moderatePost(
   context: Context,
   moderator: User,
   postId: string,
-  decision: ModerationDecision,
-): Promise<void> {
+  { decision, version }: z.output<typeof decisionInputSchema>,
+): Promise<Post> {
   return runInTransaction(context, async (transaction) => {
-    const post = await lockPost(transaction, moderator, postId);
-    const changes =
-      decision === 'hide'
-        ? ({ state: 'hidden', pinnedAt: null } as const)
-        : ({ state: 'visible', publishedAt: post.publishedAt ?? context.clock.now() } as const);
-    await transaction.db
-      .update(forumPosts)
-      .set({ ...changes, flaggedAt: null })
-      .where(eq(forumPosts.id, postId));
-    await transaction.db
-      .update(forumReports)
-      .set({ isResolved: true })
-      .where(eq(forumReports.postId, postId));
-    if (decision === 'dismiss' && post.publishedAt === null) await notifyOfReply(transaction, post);
-  });
-}
+    await lockPostAuthor(transaction, postId);
+    const row = await lockPostRow(transaction, postId);
+    const post = await getPostIncludingDeleted(transaction, moderator, postId);
+    const state: PostState = decision === 'hide' ? 'hidden' : 'visible';
+    const submitted = getModeratedFields({ ...post, state, openReporterIds: [] });
+    assertNoEditConflict({ version, stored: getModeratedFields(post), submitted });
 
-export function setPostPin(
-  context: Context,
-  moderator: User,
-  postId: string,
-  isPinned: boolean,
-): Promise<void> {
-  return runInTransaction(context, async (transaction) => {
-    const { db, clock } = transaction;
-    const post = await lockPost(transaction, moderator, postId);
-    if (post.parentId)
-      throw new Problem('invalid_request', `post ${postId} is a reply, which cannot be pinned`);
-    if (post.isPinned === isPinned) return;
-    await db.select().from(forumTopics).where(eq(forumTopics.id, post.topic.id)).for('no key update');
-    const pinnedCount = await db.$count(
-      forumPosts,
-      and(eq(forumPosts.topicId, post.topic.id), isNotNull(forumPosts.pinnedAt)),
-    );
-    if (isPinned && pinnedCount >= MAX_PINNED_POSTS_PER_TOPIC) {
-      throw new Problem(
-        'pin_limit_reached',
-        `topic ${post.topic.id} already has ${pinnedCount} pinned posts`,
-      );
-    }
-    await db
+    const publishedFields = state === 'visible' ? await getPublishedFields(transaction, row) : {};
+    await transaction.db
       .update(forumPosts)
-      .set({ pinnedAt: isPinned ? clock.now() : null })
+      .set({ ...publishedFields, state, flaggedAt: null })
       .where(eq(forumPosts.id, postId));
+    await resolveReports(transaction, eq(forumReports.postId, postId));
+
+    if (state !== post.state && post.author?.id !== moderator.id)
+      await notifyAuthorOfState(transaction, post, state);
+    if (state === 'visible' && post.publishedAt === null) await notifyOfReply(transaction, post);
+    await (state === post.state ? announceQueueChange(transaction) : announcePostChange(transaction));
+    return getPostIncludingDeleted(transaction, moderator, postId);
   });
 }

@@ -1,20 +1,27 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { forumPosts } from '../../db/schema/community.js';
+import type { PostState } from '../../domain/community.js';
 import { listLeadAndAdminIds } from '../leads.js';
 import { findAccount } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { type Post, selectVisiblePosts } from './postQueries.js';
 
-/** Notifies the author of the post that `reply` answers, if she can open the reply. */
+/** The account of `userId`, unless it is deleted or has lost access to the forum. */
+async function findRecipient(context: Context, userId: string | null | undefined) {
+  const account = userId ? await findAccount(context, userId) : undefined;
+  return account?.member?.status === 'lapsed' ? undefined : account;
+}
+
+/** Notifies the author of the post that `reply` answers, if `reply` is visible to that author. */
 export async function notifyOfReply(context: Context, reply: Post): Promise<void> {
   if (!reply.parentId || !reply.author) return;
   const [parent] = await context.db
     .select({ authorId: forumPosts.authorId })
     .from(forumPosts)
     .where(and(eq(forumPosts.id, reply.parentId), eq(forumPosts.state, 'visible')));
-  const recipient = parent?.authorId && (await findAccount(context, parent.authorId));
-  if (!recipient || recipient.id === reply.author.id || recipient.member?.status === 'lapsed') return;
+  const recipient = await findRecipient(context, parent?.authorId);
+  if (!recipient || recipient.id === reply.author.id) return;
   const [visibleReply] = await selectVisiblePosts(context, recipient, eq(forumPosts.id, reply.id));
   if (!visibleReply) return;
   await notifyUsers(context, [recipient.id], {
@@ -24,6 +31,42 @@ export async function notifyOfReply(context: Context, reply: Post): Promise<void
     namedUserId: reply.author.id,
     path: `/community/posts/${reply.parentId}`,
   });
+}
+
+function describeState({ id, parentId, topic }: Post, state: Exclude<PostState, 'held'>) {
+  const noun = parentId ? 'reply' : 'post';
+  const subject = `Your ${noun} in ${topic.name}`;
+  switch (state) {
+    case 'reported':
+      return {
+        title: `Your ${noun} is being reviewed`,
+        body: `${subject} is hidden until the program lead has had a look.`,
+        path: '/community/guidelines',
+      };
+    case 'hidden':
+      return {
+        title: `Your ${noun} was hidden`,
+        body: `${subject} didn't fit the community guidelines.`,
+        path: '/community/guidelines',
+      };
+    case 'visible':
+      return {
+        title: `Your ${noun} is visible`,
+        body: `${subject} has been approved.`,
+        path: `/community/posts/${parentId ?? id}`,
+      };
+  }
+}
+
+/** Notifies the author that `post` has entered `state`. The text names neither the reporters nor the post's body. */
+export async function notifyAuthorOfState(
+  context: Context,
+  post: Post,
+  state: Exclude<PostState, 'held'>,
+): Promise<void> {
+  const recipient = await findRecipient(context, post.author?.id);
+  if (!recipient) return;
+  await notifyUsers(context, [recipient.id], { category: 'community', ...describeState(post, state) });
 }
 
 /** Tells every lead and admin that a post is hidden until one of them decides. */

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNotNull, isNull, not, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
@@ -6,11 +6,15 @@ import { users } from '../../db/schema/accounts.js';
 import { forumBlocks, forumLikes, forumPosts, forumReports, forumTopics } from '../../db/schema/community.js';
 import { Problem } from '../../problems/index.js';
 import { isLeadOrAdmin } from '../access.js';
+import { lockMembers } from '../locks.js';
 import type { User } from '../members.js';
+import { calculateVersion } from '../versions.js';
 
 type Viewer = Pick<User, 'id' | 'role'>;
 
 const replies = alias(forumPosts, 'replies');
+
+export const hasActivePin = sql<boolean>`(${isNotNull(forumPosts.pinnedAt)} and ${ne(forumPosts.state, 'hidden')})`;
 
 /** Moderation and blocks: a held post shows only to its author, and a block applies in both directions. */
 function isPermitted(posts: typeof forumPosts | typeof replies, viewer: Viewer): SQL {
@@ -29,8 +33,16 @@ function countReplies(viewer: Viewer): SQL<number> {
   );
 }
 
+/** Null unless `viewer` is a moderator, so that no other role can infer a report from a version. */
+function selectOpenReporterIds(viewer: Viewer): SQL<string[] | null> {
+  if (!isLeadOrAdmin(viewer)) return sql`null`;
+  return sql`array(select ${forumReports.reporterId} from ${forumReports}
+    where ${forumReports.postId} = ${forumPosts.id} and not ${forumReports.isResolved}
+    order by ${forumReports.reporterId})`;
+}
+
 /** Every read of a post goes through this query, so that what `viewer` may not see is in no response. */
-export function selectVisiblePosts({ db }: Context, viewer: Viewer, condition: SQL | undefined) {
+export function selectPermittedPosts({ db }: Context, viewer: Viewer, condition: SQL | undefined) {
   return db
     .select({
       id: forumPosts.id,
@@ -43,27 +55,44 @@ export function selectVisiblePosts({ db }: Context, viewer: Viewer, condition: S
       publishedAt: forumPosts.publishedAt,
       flaggedAt: forumPosts.flaggedAt,
       isEdited: sql<boolean>`${forumPosts.editedAt} is not null`,
-      isPinned: sql<boolean>`${forumPosts.pinnedAt} is not null`,
+      isPinned: hasActivePin,
       likeCount: db.$count(forumLikes, eq(forumLikes.postId, forumPosts.id)),
       replyCount: countReplies(viewer),
       isLiked: sql<boolean>`exists (select from ${forumLikes}
         where ${forumLikes.postId} = ${forumPosts.id} and ${forumLikes.userId} = ${viewer.id})`,
       isReportedByViewer: sql<boolean>`exists (select from ${forumReports}
         where ${forumReports.postId} = ${forumPosts.id} and ${forumReports.reporterId} = ${viewer.id})`,
+      openReporterIds: selectOpenReporterIds(viewer),
     })
     .from(forumPosts)
     .innerJoin(forumTopics, eq(forumTopics.id, forumPosts.topicId))
     .leftJoin(users, eq(users.id, forumPosts.authorId))
-    .where(
-      and(
-        condition,
-        isPermitted(forumPosts, viewer),
-        sql`(${forumPosts.body} is not null or ${countReplies(viewer)} > 0)`,
-      ),
-    );
+    .where(and(condition, isPermitted(forumPosts, viewer)));
 }
 
-export type Post = Awaited<ReturnType<typeof selectVisiblePosts>>[number];
+/** Like `selectPermittedPosts`, without the deleted posts that have no replies. */
+export function selectVisiblePosts(context: Context, viewer: Viewer, condition: SQL | undefined) {
+  const hasContent = sql`(${forumPosts.body} is not null or ${countReplies(viewer)} > 0)`;
+  return selectPermittedPosts(context, viewer, and(condition, hasContent));
+}
+
+type PostRow = Awaited<ReturnType<typeof selectPermittedPosts>>[number];
+
+/** The fields that a moderation decision is based on. */
+export function getModeratedFields({ state, body, openReporterIds }: PostRow) {
+  return { state, body, openReporterIds };
+}
+
+/** `version` guards the author's edits, and `moderationVersion` guards decisions. */
+export function addVersions(post: PostRow) {
+  return {
+    ...post,
+    version: calculateVersion({ body: post.body }),
+    moderationVersion: post.openReporterIds && calculateVersion(getModeratedFields(post)),
+  };
+}
+
+export type Post = ReturnType<typeof addVersions>;
 
 export const createPostNotFoundProblem = (postId: string) =>
   new Problem('not_found', `post ${postId} does not exist`);
@@ -73,19 +102,37 @@ export async function getVisiblePost(context: Context, viewer: Viewer, postId: s
   const [post] = await selectVisiblePosts(context, viewer, eq(forumPosts.id, postId));
   if (!post) throw createPostNotFoundProblem(postId);
   if (post.parentId) await getVisiblePost(context, viewer, post.parentId);
-  return post;
+  return addVersions(post);
 }
 
-/** Locks a visible post that is not deleted, until the caller's transaction ends. */
-export async function lockPost(context: Context, viewer: Viewer, postId: string): Promise<Post> {
-  await context.db
-    .select({ id: forumPosts.id })
+/**
+ * Call it before locking a post in a transaction that inserts a reference to the post's author.
+ * Account deletion locks the user and then the posts, and the opposite order would deadlock.
+ */
+export async function lockPostAuthor(transaction: Context, postId: string): Promise<void> {
+  const [post] = await transaction.db
+    .select({ authorId: forumPosts.authorId })
+    .from(forumPosts)
+    .where(eq(forumPosts.id, postId));
+  if (post?.authorId) await lockMembers(transaction, [post.authorId]);
+}
+
+/** Locks the row, whatever its state, until `transaction` ends. */
+export async function lockPostRow(transaction: Context, postId: string) {
+  const [row] = await transaction.db
+    .select()
     .from(forumPosts)
     .where(eq(forumPosts.id, postId))
     .for('no key update');
-  const post = await getVisiblePost(context, viewer, postId);
-  if (post.body === null) throw createPostNotFoundProblem(postId);
-  return post;
+  if (!row) throw createPostNotFoundProblem(postId);
+  return row;
+}
+
+/** Locks a visible post that is not deleted, until `transaction` ends. */
+export async function lockPost(transaction: Context, viewer: Viewer, postId: string): Promise<Post> {
+  const { body } = await lockPostRow(transaction, postId);
+  if (body === null) throw createPostNotFoundProblem(postId);
+  return getVisiblePost(transaction, viewer, postId);
 }
 
 /**
@@ -101,9 +148,7 @@ export async function listPosts(
     isNull(forumPosts.parentId),
     topicId ? eq(forumPosts.topicId, topicId) : not(forumTopics.isArchived),
   );
-  const isListedFirst = topicId
-    ? isNotNull(forumPosts.pinnedAt)
-    : sql`(${isNotNull(forumPosts.pinnedAt)} and ${forumTopics.isStaffOnly})`;
+  const isListedFirst = topicId ? hasActivePin : sql`(${hasActivePin} and ${forumTopics.isStaffOnly})`;
   const pinnedPosts = cursor
     ? []
     : await selectVisiblePosts(context, viewer, and(isInFeed, isListedFirst)).orderBy(
@@ -117,7 +162,7 @@ export async function listPosts(
     .orderBy(desc(forumPosts.createdAt), desc(forumPosts.id))
     .limit(limit + 1);
   const { items, nextCursor } = toPage(posts, limit, (post) => post.createdAt);
-  return { items: [...pinnedPosts, ...items], nextCursor };
+  return { items: [...pinnedPosts, ...items].map(addVersions), nextCursor };
 }
 
 /** Oldest first. */
@@ -135,5 +180,5 @@ export async function listReplies(
   )
     .orderBy(asc(forumPosts.createdAt), asc(forumPosts.id))
     .limit(limit + 1);
-  return toPage(posts, limit, (post) => post.createdAt);
+  return toPage(posts.map(addVersions), limit, (post) => post.createdAt);
 }

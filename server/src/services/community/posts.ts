@@ -1,14 +1,24 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
-import { forumPosts } from '../../db/schema/community.js';
+import { forumPosts, forumReports } from '../../db/schema/community.js';
 import { findHeldTerms } from '../../domain/community.js';
 import { Problem } from '../../problems/index.js';
 import type { forumPostInputSchema } from '../../schemas/community.js';
+import { lockMembers } from '../locks.js';
 import type { User } from '../members.js';
+import { assertNoEditConflict } from '../versions.js';
+import { announcePostChange } from './announcements.js';
 import { listHeldTerms } from './heldTerms.js';
 import { notifyModerators, notifyOfReply } from './postNotifications.js';
-import { createPostNotFoundProblem, getVisiblePost, lockPost, type Post } from './postQueries.js';
+import {
+  createPostNotFoundProblem,
+  getVisiblePost,
+  lockPost,
+  lockPostRow,
+  type Post,
+} from './postQueries.js';
+import { resolveReports } from './reports.js';
 import { findSuspension } from './suspensions.js';
 import { getTopic } from './topics.js';
 
@@ -46,10 +56,16 @@ async function editPost(
   context: Context,
   author: User,
   postId: string,
-  body: string,
+  { topicId, parentId, body, version }: PostInput,
   isHeld: boolean,
 ): Promise<void> {
   const post = await lockOwnPost(context, author, postId);
+  if (post.topic.id !== topicId || post.parentId !== parentId) {
+    throw new Problem('edit_conflict', `post ${postId} is stored under another topicId or parentId`);
+  }
+  // A create that is corrected before its retry has no `version`. It can replace only unedited text.
+  const baseVersion = version ?? (post.isEdited ? undefined : post.version);
+  assertNoEditConflict({ version: baseVersion, stored: { body: post.body }, submitted: { body } });
   if (post.body === body) return;
   const now = context.clock.now();
   const hold =
@@ -59,6 +75,7 @@ async function editPost(
     .set({ body, editedAt: now, ...hold })
     .where(eq(forumPosts.id, postId));
   if (hold) await notifyModerators(context, 'held');
+  await announcePostChange(context);
 }
 
 /** Creates the post or reply, or replaces the text of the author's own. Repeating a request changes nothing. */
@@ -70,12 +87,13 @@ export function savePost(context: Context, author: User, postId: string, input: 
     const status = isHeld
       ? ({ state: 'held', flaggedAt: now } as const)
       : ({ state: 'visible', publishedAt: now } as const);
+    const { topicId, parentId, body } = input;
     const [insertedRow] = await transaction.db
       .insert(forumPosts)
-      .values({ ...input, ...status, id: postId, authorId: author.id, createdAt: now })
+      .values({ ...status, id: postId, topicId, parentId, body, authorId: author.id, createdAt: now })
       .onConflictDoNothing()
       .returning({ id: forumPosts.id });
-    if (!insertedRow) await editPost(transaction, author, postId, input.body, isHeld);
+    if (!insertedRow) await editPost(transaction, author, postId, input, isHeld);
 
     const post = await getVisiblePost(transaction, author, postId);
     if (insertedRow)
@@ -84,7 +102,8 @@ export function savePost(context: Context, author: User, postId: string, input: 
   });
 }
 
-async function erasePosts({ db }: Context, condition: SQL): Promise<void> {
+async function erasePosts(context: Context, condition: SQL): Promise<void> {
+  const { db } = context;
   // A hold applies to the text, so it ends with the text and the replies show again.
   await db
     .update(forumPosts)
@@ -92,18 +111,27 @@ async function erasePosts({ db }: Context, condition: SQL): Promise<void> {
     .where(and(condition, eq(forumPosts.state, 'held')));
   await db
     .update(forumPosts)
-    .set({ body: null, authorId: null, editedAt: null, pinnedAt: null, flaggedAt: null })
+    .set({ body: null, authorId: null, editedAt: null, pinnedAt: null })
     .where(condition);
+  await announcePostChange(context);
 }
 
+/** The post's open reports keep their copy of its text until the decision. */
 export function deletePost(context: Context, author: User, postId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
+    const isDeleted = (await lockPostRow(transaction, postId)).body === null;
+    if (isDeleted) return;
     await lockOwnPost(transaction, author, postId);
     await erasePosts(transaction, eq(forumPosts.id, postId));
   });
 }
 
-/** Erases the text of all her posts. Call it before deleting her account, which unlinks them from her. */
-export function eraseUserPosts(context: Context, userId: string): Promise<void> {
-  return erasePosts(context, eq(forumPosts.authorId, userId));
+/**
+ * Erases the text of the user's posts, including the copies in reports.
+ * Call it before deleting the account, which clears the references to `userId`.
+ */
+export async function eraseUserPosts(transaction: Context, userId: string): Promise<void> {
+  await lockMembers(transaction, [userId]);
+  await erasePosts(transaction, eq(forumPosts.authorId, userId));
+  await resolveReports(transaction, eq(forumReports.reportedAuthorId, userId));
 }

@@ -4,8 +4,9 @@ import { forumLikes, forumPosts, forumReports } from '../../db/schema/community.
 import { REPORT_THRESHOLD, type ReportReason } from '../../domain/community.js';
 import { Problem } from '../../problems/index.js';
 import type { User } from '../members.js';
-import { notifyModerators } from './postNotifications.js';
-import { lockPost, type Post } from './postQueries.js';
+import { announcePostChange, announceQueueChange } from './announcements.js';
+import { notifyAuthorOfState, notifyModerators } from './postNotifications.js';
+import { lockPost, lockPostAuthor, type Post } from './postQueries.js';
 
 async function lockOthersPost(context: Context, user: User, postId: string): Promise<Post> {
   const post = await lockPost(context, user, postId);
@@ -31,12 +32,18 @@ export function reportPost(
   report: { reason: ReportReason; details: string },
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
+    await lockPostAuthor(transaction, postId);
     const post = await lockOthersPost(transaction, reporter, postId);
     if (post.isReportedByViewer) return;
     const { db, clock } = transaction;
-    await db
-      .insert(forumReports)
-      .values({ ...report, postId, reporterId: reporter.id, createdAt: clock.now() });
+    await db.insert(forumReports).values({
+      ...report,
+      postId,
+      reporterId: reporter.id,
+      reportedBody: post.body,
+      reportedAuthorId: post.author?.id,
+      createdAt: clock.now(),
+    });
 
     const openReportCount = await db.$count(
       forumReports,
@@ -47,6 +54,9 @@ export function reportPost(
       .update(forumPosts)
       .set({ flaggedAt: post.flaggedAt ?? clock.now(), state: isOverThreshold ? 'reported' : post.state })
       .where(eq(forumPosts.id, postId));
-    if (isOverThreshold) await notifyModerators(transaction, 'reported');
+    if (!isOverThreshold) return announceQueueChange(transaction);
+    await announcePostChange(transaction);
+    await notifyModerators(transaction, 'reported');
+    await notifyAuthorOfState(transaction, post, 'reported');
   });
 }

@@ -3,6 +3,8 @@ import { and, asc, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { forumSuspensions } from '../../db/schema/community.js';
+import { announceChange } from '../dataChanges.js';
+import { lockMembers } from '../locks.js';
 import type { User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 
@@ -27,7 +29,7 @@ export async function findSuspension(context: Context, userId: string) {
   return suspension ?? null;
 }
 
-/** A null `dayCount` suspends her until the suspension is lifted. */
+/** A null `dayCount` lasts until the suspension is lifted. Replacing a running suspension sends no notification. */
 export function suspendPosting(
   context: Context,
   moderator: User,
@@ -39,10 +41,13 @@ export function suspendPosting(
     suspendedBy: moderator.id,
   };
   return runInTransaction(context, async (transaction) => {
+    await lockMembers(transaction, [memberId]);
+    const previousSuspension = await findSuspension(transaction, memberId);
     await transaction.db
       .insert(forumSuspensions)
       .values({ memberId, ...suspension })
       .onConflictDoUpdate({ target: forumSuspensions.memberId, set: suspension });
+    if (previousSuspension) return announceChange(transaction, 'forumSettings', [memberId]);
     await notifyUsers(transaction, [memberId], {
       category: 'community',
       title: 'About the community',
@@ -52,6 +57,17 @@ export function suspendPosting(
   });
 }
 
-export async function liftSuspension({ db }: Context, memberId: string): Promise<void> {
-  await db.delete(forumSuspensions).where(eq(forumSuspensions.memberId, memberId));
+/** Notifies the member only if a suspension was running. */
+export function liftSuspension(context: Context, memberId: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await lockMembers(transaction, [memberId]);
+    if (!(await findSuspension(transaction, memberId))) return;
+    await transaction.db.delete(forumSuspensions).where(eq(forumSuspensions.memberId, memberId));
+    await notifyUsers(transaction, [memberId], {
+      category: 'community',
+      title: 'You can post again',
+      body: 'The pause on your posting has been lifted. Welcome back.',
+      path: '/community',
+    });
+  });
 }
