@@ -7,7 +7,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 
-import type { ForumPost } from '../api/generated';
+import { getForum, getForumPost, type ForumPost } from '../api/generated';
 import {
   deleteForumPostMutation,
   getForumOptions,
@@ -45,6 +45,13 @@ export function useForum() {
   return useQuery(getForumOptions());
 }
 
+export async function fetchForumTopic(topicId: string) {
+  const { topics } = (await getForum({ throwOnError: true })).data;
+  const topic = topics.find(({ id }) => id === topicId);
+  if (!topic) throw new Error(`topic ${topicId} is missing from getForum`);
+  return topic;
+}
+
 /** The posts of one topic, or of all. */
 export function useForumPosts(topicId: string | undefined) {
   // The tab stays mounted once visited, and the `forum` topic reaches every connected app.
@@ -54,6 +61,10 @@ export function useForumPosts(topicId: string | undefined) {
 
 export function useForumPost(postId: string) {
   return useQuery(getForumPostOptions({ path: { postId } }));
+}
+
+export async function fetchForumPost(postId: string) {
+  return (await getForumPost({ path: { postId }, throwOnError: true })).data;
 }
 
 /** Caches a post from a list, so that its own screen paints without waiting. */

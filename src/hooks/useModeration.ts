@@ -29,15 +29,14 @@ export function useFlaggedPostCount(): number {
 export function useModeratePost() {
   return useMutation({
     ...moderateForumPostMutation(),
-    onSuccess: useInvalidateForum(),
-    onError: showErrorToast,
+    onSettled: useInvalidateForum(),
   });
 }
 
 export function useSetPostPin() {
   return useMutation({
     ...setForumPostPinMutation(),
-    onSuccess: useInvalidateForum(),
+    onSettled: useInvalidateForum(),
     onError: showErrorToast,
   });
 }
@@ -75,7 +74,7 @@ export function useRemoveHeldTerm() {
 }
 
 export function useSaveTopic() {
-  return useMutation({ ...saveForumTopicMutation(), onSuccess: useInvalidateForum() });
+  return useMutation({ ...saveForumTopicMutation(), onSettled: useInvalidateForum() });
 }
 
 export function useOrderTopics() {

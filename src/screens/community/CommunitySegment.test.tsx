@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createStaff, MEMBER_ID } from '../../../test/factories/accounts';
 import { createPost, WINS_TOPIC } from '../../../test/factories/community';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
@@ -39,14 +40,49 @@ test('credits the post of a deleted account to "Deleted member"', async () => {
   expect(await screen.findByText('Deleted member')).toBeOnTheScreen();
 });
 
-test('tells a suspended member why she cannot post', async () => {
+test('tells a suspended member why posting is unavailable', async () => {
   await renderFeed([createPost()], { endsAt: null });
 
   expect(await screen.findByText('Your posting is paused.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Write a post' })).toBeNull();
 });
 
-test('says that she is offline', async () => {
+test('offers a suspended author Delete but not Edit', async () => {
+  const author = { id: MEMBER_ID, displayName: 'Maya Torres', role: 'member' } as const;
+  const { user } = await renderFeed([createPost({ author })], { endsAt: null });
+  await screen.findByText('Your posting is paused.');
+
+  await user.press(await screen.findByRole('button', { name: "Options for Maya Torres's post" }));
+
+  expect(await screen.findByText('Delete')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit')).toBeNull();
+});
+
+describe('without topics', () => {
+  beforeEach(() => {
+    mockApi('get', '/forum', { topics: [], suspension: null });
+    mockApi('get', '/forum/posts', { items: [], nextCursor: null });
+  });
+
+  test('offers a lead the topic list', async () => {
+    const account = createStaff({ role: 'lead' });
+    const { user, onNavigate } = await renderWithProviders(<CommunitySegment />, { account });
+
+    await user.press(await screen.findByRole('button', { name: 'Add a topic' }));
+
+    expect(onNavigate).toHaveBeenCalledWith('ForumTopics', undefined);
+  });
+
+  test('offers a member the coach thread', async () => {
+    const { user, onNavigate } = await renderWithProviders(<CommunitySegment />);
+
+    await user.press(await screen.findByRole('button', { name: 'Message your coach' }));
+
+    expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Connect', params: { section: 'messages' } });
+  });
+});
+
+test('shows the offline state', async () => {
   mockApi('get', '/forum*', createNetworkError());
 
   await renderWithProviders(<CommunitySegment />);

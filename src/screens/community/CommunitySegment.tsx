@@ -18,6 +18,7 @@ import {
 import { useAccount } from '../../hooks/useAccount';
 import { useCacheForumPost, useForum, useForumPosts } from '../../hooks/useForum';
 import { colors, layout, radii, spacing } from '../../theme';
+import { NoTopicsState } from './NoTopicsState';
 import { PostContent } from './PostContent';
 import { SuspensionBanner } from './SuspensionBanner';
 import { canStartPost } from './topics';
@@ -94,11 +95,7 @@ export function CommunitySegment() {
         skeleton={<SkeletonCards heights={[150, 150, 150]} />}
         emptyState={
           forum.data && topics.length === 0 ? (
-            <EmptyState
-              icon="people"
-              title="The community opens soon"
-              message="The program lead is setting up its first topics."
-            />
+            <NoTopicsState />
           ) : (
             <EmptyState
               icon="chatbubbles"

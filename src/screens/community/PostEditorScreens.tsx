@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { QueryFallback, Screen, SkeletonCards, type QueryState } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useForum, useForumPost } from '../../hooks/useForum';
+import { NoTopicsState } from './NoTopicsState';
 import { PostForm } from './PostForm';
 import { canStartPost } from './topics';
 
@@ -11,6 +13,12 @@ export function NewPostScreen({ route }: StaticScreenProps<{ topicId?: string } 
   const forum = useForum();
   if (!forum.data) return <EditorFallback query={forum} />;
   const topics = forum.data.topics.filter((topic) => canStartPost(role, topic));
+  if (topics.length === 0)
+    return (
+      <Screen>
+        <NoTopicsState />
+      </Screen>
+    );
   return (
     <PostForm
       topics={topics}
@@ -20,8 +28,11 @@ export function NewPostScreen({ route }: StaticScreenProps<{ topicId?: string } 
 }
 
 export function EditPostScreen({ route }: StaticScreenProps<{ postId: string }>) {
-  const post = useForumPost(route.params.postId);
-  return post.data ? <PostForm post={post.data} /> : <EditorFallback query={post} />;
+  const query = useForumPost(route.params.postId);
+  // Outlives `query.data`, so that the typed text stays if the post is hidden during the edit.
+  const [post, setPost] = useState(query.data);
+  if (!post && query.data) setPost(query.data);
+  return post ? <PostForm post={post} /> : <EditorFallback query={query} />;
 }
 
 function EditorFallback({ query }: { query: QueryState }) {

@@ -18,6 +18,7 @@ import {
 } from '../../components';
 import { useSaveForumPost } from '../../hooks/useForum';
 import { findLengthError, HELD_MESSAGE } from './postText';
+import { usePostConflict } from './usePostConflict';
 
 const postSchema = z.object({
   topicId: z.string().min(1, 'Choose a topic.'),
@@ -41,6 +42,7 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
     resolver: zodResolver(postSchema),
     defaultValues: { topicId: post?.topic.id ?? topicId ?? '', body: post?.body ?? '' },
   });
+  const { base, changes, handleSaveError } = usePostConflict(postId, post);
   const { allowLeaving } = useDiscardGuard(formState.dirtyFields.body === true);
 
   function finishSave({ state }: ForumPost): void {
@@ -50,8 +52,16 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
   }
   const savePost = handleSubmit((values) =>
     save.mutate(
-      { path: { postId }, body: { ...values, parentId: post?.parentId ?? null } },
-      { onSuccess: finishSave },
+      {
+        path: { postId },
+        body: {
+          body: values.body,
+          topicId: base?.topic.id ?? values.topicId,
+          parentId: base?.parentId ?? null,
+          version: base?.version,
+        },
+      },
+      { onSuccess: finishSave, onError: handleSaveError },
     ),
   );
 
@@ -59,12 +69,12 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error} />
+          <ErrorBanner error={save.error} changes={changes} />
           <Button label={post ? 'Save' : 'Post'} isLoading={save.isPending} onPress={savePost} />
         </>
       }
     >
-      {topics && (
+      {topics && !base && (
         <FormChipsField
           control={control}
           name="topicId"

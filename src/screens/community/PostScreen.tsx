@@ -28,10 +28,9 @@ export function PostScreen({ route: { params } }: StaticScreenProps<{ postId: st
   const post = useForumPost(params.postId);
   const replies = useForumReplies(params.postId);
   const menu = usePostMenu();
-  // A post that has been hidden or deleted since it was cached must not stay on screen.
   const isGone = getProblemCode(post.error) === 'not_found';
 
-  if (isGone || !post.data) {
+  if (!post.data) {
     return (
       <Screen>
         {isGone ? (
@@ -39,6 +38,7 @@ export function PostScreen({ route: { params } }: StaticScreenProps<{ postId: st
             icon="eye-off"
             tone="muted"
             title="This post isn't available"
+            message="It may have been deleted or hidden."
             action={{ label: 'Go back', onPress: navigation.goBack }}
           />
         ) : (

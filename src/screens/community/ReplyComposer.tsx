@@ -14,11 +14,13 @@ import {
 } from '../../components';
 import { useSaveForumPost } from '../../hooks/useForum';
 import { findLengthError, HELD_MESSAGE } from './postText';
+import { usePostConflict } from './usePostConflict';
 
 export function ReplyComposer({ post }: { post: ForumPost }) {
   const [replyId, setReplyId] = useState(randomUUID);
   const [text, setText] = useState('');
   const save = useSaveForumPost();
+  const conflict = usePostConflict(replyId);
   const body = text.trim();
   const lengthError = findLengthError(body);
   useDiscardGuard(body !== '');
@@ -26,19 +28,23 @@ export function ReplyComposer({ post }: { post: ForumPost }) {
   function finishReply({ state }: ForumPost): void {
     setText('');
     setReplyId(randomUUID());
+    conflict.setBase(undefined);
     Keyboard.dismiss();
     showToast(state === 'held' ? HELD_MESSAGE : 'Reply posted');
   }
 
   const sendReply = () =>
     save.mutate(
-      { path: { postId: replyId }, body: { topicId: post.topic.id, parentId: post.id, body } },
-      { onSuccess: finishReply },
+      {
+        path: { postId: replyId },
+        body: { topicId: post.topic.id, parentId: post.id, body, version: conflict.base?.version },
+      },
+      { onSuccess: finishReply, onError: conflict.handleSaveError },
     );
 
   return (
     <>
-      <ErrorBanner error={save.error} />
+      <ErrorBanner error={save.error} changes={conflict.changes} />
       <FieldMessage error={lengthError} />
       <Row align="flex-end">
         <ComposerInput

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ForumPost } from '../../api/generated';
 import { requestConfirmation, showToast, type MenuAction } from '../../components';
 import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
-import { useCacheForumPost, useDeleteForumPost, useSetMemberBlock } from '../../hooks/useForum';
+import { useCacheForumPost, useDeleteForumPost, useForum, useSetMemberBlock } from '../../hooks/useForum';
 import { useSetPostPin } from '../../hooks/useModeration';
 import { usePostDecision } from '../moderation/usePostDecision';
 
@@ -14,11 +14,12 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
   const navigation = useNavigation();
   const account = useAccount();
   const isModerator = useIsLeadOrAdmin();
+  const isSuspended = Boolean(useForum().data?.suspension);
   const cachePost = useCacheForumPost();
   const deletion = useDeleteForumPost();
   const block = useSetMemberBlock();
   const pin = useSetPostPin();
-  const { decide } = usePostDecision();
+  const { submitDecision } = usePostDecision();
 
   function editPost(post: ForumPost): void {
     cachePost(post);
@@ -50,6 +51,12 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
     );
   }
 
+  function listSuspensionActions(post: ForumPost): MenuAction[] {
+    if (!isModerator || post.author?.role !== 'member') return [];
+    const onPress = () => openSheet('suspend', post);
+    return [{ label: 'Suspend posting', icon: 'pause-circle', isDestructive: true, onPress }];
+  }
+
   function listModeratorActions(post: ForumPost): (MenuAction | false)[] {
     const { id: postId, isPinned, state } = post;
     return [
@@ -62,29 +69,26 @@ export function usePostActions(openSheet: (sheet: PostSheet, post: ForumPost) =>
       state !== 'visible' && {
         label: 'Show to everyone',
         icon: 'eye',
-        onPress: () => decide(post, 'dismiss'),
+        onPress: () => submitDecision(post, 'dismiss'),
       },
       state !== 'hidden' && {
         label: 'Hide',
         icon: 'eye-off',
         isDestructive: true,
-        onPress: () => decide(post, 'hide'),
+        onPress: () => submitDecision(post, 'hide'),
       },
-      post.author?.role === 'member' && {
-        label: 'Suspend posting',
-        icon: 'pause-circle',
-        isDestructive: true,
-        onPress: () => openSheet('suspend', post),
-      },
+      ...listSuspensionActions(post),
     ];
   }
 
   return function listActions(post: ForumPost): MenuAction[] {
+    if (post.body === null) return listSuspensionActions(post);
     const { author } = post;
     const isOwn = author?.id === account.id;
+    const canEdit = isOwn && !isSuspended && !post.topic.isArchived;
     const canBlock = !isOwn && account.role === 'member' && author?.role === 'member';
     const actions: (MenuAction | false)[] = [
-      isOwn && !post.topic.isArchived && { label: 'Edit', icon: 'create', onPress: () => editPost(post) },
+      canEdit && { label: 'Edit', icon: 'create', onPress: () => editPost(post) },
       ...(isModerator ? listModeratorActions(post) : []),
       isOwn && { label: 'Delete', icon: 'trash', isDestructive: true, onPress: () => deletePost(post) },
       !isOwn &&

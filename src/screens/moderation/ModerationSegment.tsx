@@ -30,7 +30,7 @@ export function ModerationSegment() {
   const query = useModerationQueue();
   useRefetchOnFocus(query.refetch);
   const menu = usePostMenu();
-  const { decide, getPendingDecision } = usePostDecision();
+  const { submitDecision, getPendingDecision } = usePostDecision();
 
   return (
     <>
@@ -42,8 +42,8 @@ export function ModerationSegment() {
           <FlaggedPostCard
             flaggedPost={flaggedPost}
             pendingDecision={getPendingDecision(flaggedPost.id)}
-            onDecide={(decision) => decide(flaggedPost.post, decision)}
-            onOpenMenu={() => menu.open(flaggedPost.post)}
+            onDecide={(decision) => submitDecision(flaggedPost.post, decision)}
+            onOpenMenu={menu.hasActions(flaggedPost.post) ? () => menu.open(flaggedPost.post) : undefined}
           />
         )}
         listHeader={

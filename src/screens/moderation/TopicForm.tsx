@@ -1,32 +1,57 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { ForumTopic } from '../../api/generated';
 import { zForumTopicInput } from '../../api/generated/zod.gen';
 import { Button, ErrorBanner, FormSwitchRow, FormTextField, RowGroup } from '../../components';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { fetchForumTopic } from '../../hooks/useForum';
 import { useSaveTopic } from '../../hooks/useModeration';
+import type { FieldTexts } from '../../utils/fieldChanges';
 
 const { name, description } = zForumTopicInput.shape;
-const topicSchema = zForumTopicInput.extend({ name: z.string().trim().min(1, 'Give the topic a name.') });
+const topicSchema = zForumTopicInput
+  .omit({ version: true })
+  .extend({ name: z.string().trim().min(1, 'Give the topic a name.') });
+
+const BLANK_TOPIC = { name: '', description: '', isStaffOnly: false, isArchived: false };
+
+function describeTopicFields(topic: ForumTopic): FieldTexts {
+  return {
+    Name: topic.name,
+    Description: topic.description,
+    'Who starts posts': topic.isStaffOnly ? 'only staff' : 'everyone',
+    Archived: topic.isArchived ? 'yes' : 'no',
+  };
+}
 
 interface TopicFormProps {
-  topic: ForumTopic;
-  isNew: boolean;
+  /** Undefined for a new topic. */
+  topic: ForumTopic | undefined;
   onDirtyChange: (isDirty: boolean) => void;
   onDone: () => void;
 }
 
-export function TopicForm({ topic, isNew, onDirtyChange, onDone }: TopicFormProps) {
+export function TopicForm({ topic, onDirtyChange, onDone }: TopicFormProps) {
+  const [topicId] = useState(() => topic?.id ?? randomUUID());
   const save = useSaveTopic();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(topicSchema),
-    defaultValues: topic,
+  const form = useForm({ resolver: zodResolver(topicSchema), defaultValues: topic ?? BLANK_TOPIC });
+  const { control, handleSubmit, formState } = form;
+  const conflict = useEditConflict({
+    record: topic,
+    fetchLatest: () => fetchForumTopic(topicId),
+    describeFields: describeTopicFields,
+    onRebase: (latest) => rebaseForm(form, latest),
   });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
-  const saveTopic = handleSubmit((body) =>
-    save.mutate({ path: { topicId: topic.id }, body }, { onSuccess: onDone }),
+  const saveTopic = handleSubmit((values) =>
+    save.mutate(
+      { path: { topicId }, body: { ...values, version: conflict.base?.version } },
+      { onSuccess: onDone, onError: conflict.handleSaveError },
+    ),
   );
 
   return (
@@ -46,7 +71,7 @@ export function TopicForm({ topic, isNew, onDirtyChange, onDone }: TopicFormProp
           title="Only staff start posts"
           subtitle="Members can still reply."
         />
-        {!isNew && (
+        {topic && (
           <FormSwitchRow
             control={control}
             name="isArchived"
@@ -55,7 +80,7 @@ export function TopicForm({ topic, isNew, onDirtyChange, onDone }: TopicFormProp
           />
         )}
       </RowGroup>
-      <ErrorBanner error={save.error} />
+      <ErrorBanner error={save.error} changes={conflict.changes} />
       <Button label="Save topic" isLoading={save.isPending} onPress={saveTopic} />
     </>
   );

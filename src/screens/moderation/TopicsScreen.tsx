@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { ForumTopic } from '../../api/generated';
@@ -6,14 +5,6 @@ import { Button, EmptyState, IconButton, ListRow, ListScreen, Sheet } from '../.
 import { useForum } from '../../hooks/useForum';
 import { useOrderTopics } from '../../hooks/useModeration';
 import { TopicForm } from './TopicForm';
-
-const createBlankTopic = (): ForumTopic => ({
-  id: randomUUID(),
-  name: '',
-  description: '',
-  isStaffOnly: false,
-  isArchived: false,
-});
 
 function getTopicAppearance({ isArchived, isStaffOnly, description }: ForumTopic) {
   if (isArchived) return { icon: 'archive', iconTone: 'muted', subtitle: 'Archived' } as const;
@@ -25,7 +16,7 @@ function getTopicAppearance({ isArchived, isStaffOnly, description }: ForumTopic
 export function TopicsScreen() {
   const query = useForum();
   const ordering = useOrderTopics();
-  const [editor, setEditor] = useState(() => ({ topic: createBlankTopic(), isNew: true, isVisible: false }));
+  const [editor, setEditor] = useState<{ topic?: ForumTopic; isVisible: boolean }>({ isVisible: false });
   const [isDirty, setIsDirty] = useState(false);
   const topics = query.data?.topics;
   const closeEditor = () => setEditor({ ...editor, isVisible: false });
@@ -48,7 +39,7 @@ export function TopicsScreen() {
             title={topic.name}
             {...getTopicAppearance(topic)}
             subtitleLines={2}
-            onPress={() => setEditor({ topic, isNew: false, isVisible: true })}
+            onPress={() => setEditor({ topic, isVisible: true })}
             control={
               index > 0 && (
                 <IconButton
@@ -68,29 +59,18 @@ export function TopicsScreen() {
           <EmptyState
             icon="albums"
             title="No topics yet"
-            message="Members can post as soon as there's one."
+            message="Members can post as soon as there's one. Wins, Food and Say hello make a good start."
           />
         }
-        footer={
-          <Button
-            icon="add"
-            label="New topic"
-            onPress={() => setEditor({ topic: createBlankTopic(), isNew: true, isVisible: true })}
-          />
-        }
+        footer={<Button icon="add" label="New topic" onPress={() => setEditor({ isVisible: true })} />}
       />
       <Sheet
         isVisible={editor.isVisible}
         onClose={closeEditor}
-        title={editor.isNew ? 'New topic' : 'Edit topic'}
+        title={editor.topic ? 'Edit topic' : 'New topic'}
         hasUnsavedChanges={isDirty}
       >
-        <TopicForm
-          topic={editor.topic}
-          isNew={editor.isNew}
-          onDirtyChange={setIsDirty}
-          onDone={closeEditor}
-        />
+        <TopicForm topic={editor.topic} onDirtyChange={setIsDirty} onDone={closeEditor} />
       </Sheet>
     </>
   );
