@@ -78,3 +78,42 @@ test('a lead opens a topic, a member posts in it, and a coach likes and replies'
   await expect(page.getByText('So proud of you.')).toBeVisible();
   await expect(page.getByRole('button', { name: '1 like' })).toBeVisible();
 });
+
+test("a report reaches the lead's badge, and Hide clears the reporter's open screens", async ({
+  openApp,
+}) => {
+  const body = 'Buy my meal replacement shakes.';
+  const lead = await createAccount({ role: 'lead' });
+  const author = await createAccount({ displayName: 'Tess Marlow' });
+  const topicId = await createTopic(lead, 'Recipes');
+  await callApi(author, 'PUT', `/forum/posts/${randomUUID()}`, { topicId, parentId: null, body });
+  const leadPage = await openApp(lead, '/messages');
+  const manageTab = leadPage.getByRole('tab', { name: /Manage/ });
+  await expect(manageTab).toHaveAccessibleName('Manage');
+  const page = await openApp(await createAccount(), '/community');
+
+  await page.getByRole('button', { name: "Options for Tess Marlow's post" }).click();
+  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByRole('radio', { name: 'Spam or selling' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
+  await expect(manageTab).toHaveAccessibleName('Manage, 1 new');
+
+  await page.getByRole('button', { name: body }).click();
+  await expect(page.getByLabel('Your reply')).toBeVisible();
+  await manageTab.click();
+  await leadPage.getByRole('button', { name: 'Hide' }).click();
+  await expect(page.getByText("This post isn't available")).toBeVisible();
+  await page.getByRole('button', { name: 'Go back' }).click();
+  await expect(page.getByRole('radio', { name: 'Recipes' })).toBeVisible();
+  await expect(page.getByText(body)).toBeHidden();
+
+  await leadPage.getByRole('tab', { name: /Connect/ }).click();
+  await leadPage.getByText('Community', { exact: true }).click();
+  await leadPage.getByRole('button', { name: "Options for Tess Marlow's post" }).click();
+  await leadPage.getByRole('button', { name: 'Show to everyone' }).click();
+  await expect(page.getByText(body)).toBeVisible();
+
+  await leadPage.getByRole('button', { name: "Options for Tess Marlow's post" }).click();
+  await leadPage.getByRole('button', { name: 'Hide' }).click();
+  await expect(page.getByText(body)).toBeHidden();
+});
