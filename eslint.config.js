@@ -54,6 +54,11 @@ module.exports = defineConfig([
           selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
           message: 'src/ targets phones. Pass a browser stand-in from dev/ instead.',
         },
+        {
+          selector:
+            "CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0]",
+          message: 'Pass the caught error to reportError.',
+        },
       ],
     },
   },

@@ -10,6 +10,7 @@ import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import { subscribeToDeviceState } from './offline/queryClient';
 import { ErrorBoundary } from './screens/startup/ErrorBoundary';
+import { configureErrorReporting } from './services/errorReporting';
 import type { Services } from './services/services';
 import { fontAssets } from './theme';
 
@@ -18,6 +19,7 @@ export function App({ services }: { services: Services }) {
 
   useEffect(() => {
     configureApiClient(services.apiUrl);
+    configureErrorReporting(services.reportError);
     configureUploads(services.fileUploader);
     void restoreSession(services.tokenStorage);
     return subscribeToDeviceState();

@@ -8,6 +8,7 @@ import { AccountContext } from './hooks/useAccount';
 import { useAccountScope } from './hooks/useAccountScope';
 import { createQueryClient } from './offline/queryClient';
 import { AccountLoadingScreen } from './screens/startup/AccountLoadingScreen';
+import { reportError } from './services/errorReporting';
 import { ServicesContext, useServices, type Services } from './services/services';
 import { useConnectivityStore } from './stores/connectivity';
 import { useSessionStore } from './stores/session';
@@ -40,7 +41,10 @@ function SignedOutProviders({ children }: ChildrenProps) {
   const [queryClient] = useState(createQueryClient);
   const { deleteCachedFiles } = useServices();
   // Covers every way that a session ends. A failure is retried at the next signed-out start.
-  useEffect(() => void deleteCachedFiles().catch(() => undefined), [deleteCachedFiles]);
+  useEffect(
+    () => void deleteCachedFiles().catch((error) => reportError('deleteCachedFiles', error)),
+    [deleteCachedFiles],
+  );
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

@@ -12,6 +12,7 @@ import { AppProviders } from '../src/AppProviders';
 import { hideToast } from '../src/components';
 import { useServerConnection } from '../src/hooks/useServerConnection';
 import { AppDesignSystem } from '../src/screens/startup/AppDesignSystem';
+import { configureErrorReporting } from '../src/services/errorReporting';
 import type { Services } from '../src/services/services';
 import { createMember } from './factories/accounts';
 import { mockApi } from './mockApi';
@@ -45,6 +46,7 @@ export async function renderWithProviders(element: ReactElement, options: Render
   hideToast();
   if (account) mockApi('get', '/me', account);
   configureApiClient(services.apiUrl);
+  configureErrorReporting(services.reportError);
   configureUploads(services.fileUploader);
   await restoreSession(services.tokenStorage);
 

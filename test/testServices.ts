@@ -35,6 +35,7 @@ export function createTestServices(accountId: string | undefined): Services {
     healthSource: createFakeHealthSource(),
     mediaPicker: createFakeMediaPicker(),
     notifier: createFakeNotifier(),
+    reportError: jest.fn(),
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
   };
 }

@@ -23,6 +23,7 @@ test('only these operations are public', () => {
 
   expect(publicOperationIds.sort()).toEqual([
     'checkHealth',
+    'createErrorReport',
     'getMediaContent',
     'receiveStoreNotification',
     'redeemInvitation',

@@ -1,3 +1,4 @@
+import { reportError } from '../services/errorReporting';
 import type { Credentials, TokenStorage } from '../services/tokenStorage';
 import { useSessionStore } from '../stores/session';
 import { toApiProblem } from './apiProblem';
@@ -19,7 +20,8 @@ export function getCredentials(): Credentials | null {
 /** Loads the session from `storage`, which also receives every later change. Unreadable storage means signed out. */
 export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  setCredentials(await storage.load().catch(() => null));
+  const storedCredentials = await storage.load().catch((error) => reportError('loadCredentials', error));
+  setCredentials(storedCredentials ?? null);
 }
 
 export async function saveSession(nextCredentials: Credentials): Promise<void> {

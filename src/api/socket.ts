@@ -1,13 +1,11 @@
 import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 
+import { calculateBackoffMs } from '../utils/backoff';
 import { getCredentials, refreshAccessToken } from './session';
 import type { ServerEvents } from './socketEvents';
 
 export type AppSocket = Socket<ServerEvents>;
-
-const MIN_RECONNECT_DELAY_MS = 1_000;
-const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** The signed-in account's socket, or null when signed out. */
 export const useSocketStore = create<{ socket: AppSocket | null; isConnected: boolean }>(() => ({
@@ -35,7 +33,7 @@ export function openSocket(apiUrl: string): () => void {
   // disconnect by the server. `socket.active` is false in those two cases.
   function scheduleReconnect(): void {
     if (socket.active || isClosed) return;
-    const delayMs = Math.min(MIN_RECONNECT_DELAY_MS * 2 ** refusalCount++, MAX_RECONNECT_DELAY_MS);
+    const delayMs = calculateBackoffMs(refusalCount++);
     reconnectTimer = setTimeout(() => socket.connect(), delayMs);
   }
 

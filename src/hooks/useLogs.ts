@@ -10,6 +10,7 @@ import {
   type LogKindName,
   type LogOfKind,
 } from '../offline/logOutbox';
+import { reportError } from '../services/errorReporting';
 
 /** `useQuery` with the unsent logs applied, so that a refetch never hides one. */
 export function useQueryWithPendingLogs<Response, QueryError, Key extends QueryKey>(
@@ -27,7 +28,8 @@ export async function saveLog<Name extends LogKindName>(kind: Name, log: LogOfKi
   try {
     await enqueueLog(kind, log);
     return true;
-  } catch {
+  } catch (error) {
+    reportError('enqueueLog', error);
     showToast("We couldn't save that. Free up some space on your phone and try again.", { isError: true });
     return false;
   }

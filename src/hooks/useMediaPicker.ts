@@ -1,5 +1,6 @@
 import type { Media } from '../api/generated';
 import { showToast } from '../components';
+import { reportError } from '../services/errorReporting';
 import type { PickedFile, PickSource } from '../services/mediaPicker';
 import { useServices } from '../services/services';
 import { findLimitViolation, MEDIA_LIMITS } from '../utils/mediaLimits';
@@ -33,7 +34,9 @@ export function useMediaPicker(
 
   return async function pickFile(source: PickSource): Promise<PickedFile | null> {
     const { type, maxDurationSeconds } = limits;
-    const result = await mediaPicker.pick({ type, source, maxDurationSeconds }).catch(() => null);
+    const result = await mediaPicker
+      .pick({ type, source, maxDurationSeconds })
+      .catch((error) => reportError('pickMedia', error));
     if (!result)
       onRejected(`We couldn't open ${source === 'camera' ? 'the camera' : 'that file'}. Please try again.`);
     if (result?.status === 'denied') void explainDeniedPermission(DENIAL_TEXTS[source]);

@@ -16,11 +16,9 @@ import { useQueueEntries } from '../offline/durableQueue';
 import { cacheNewestPage } from '../offline/messageCache';
 import { loadDraft, saveDraft } from '../offline/drafts';
 import { messageQueue } from '../offline/messageQueue';
+import { reportError } from '../services/errorReporting';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
-
-/** For work that the next connection or keystroke repeats. */
-const ignoreError = () => undefined;
 
 export function useThread(memberId: string) {
   return useQuery(getThreadOptions({ path: { memberId } }));
@@ -52,7 +50,7 @@ export function useLiveThread(memberId: string, messages: Message[] | undefined)
     if (!isLive) return;
     sendSocketRequest('thread:join', { memberId }).then(
       (page) => cacheNewestPage(queryClient, memberId, page),
-      ignoreError,
+      (error) => reportError('joinThread', error),
     );
   }, [isLive, memberId, queryClient]);
 
@@ -60,7 +58,9 @@ export function useLiveThread(memberId: string, messages: Message[] | undefined)
     if (!isLive || !newestUnreadId) return;
     const markRead = () => {
       if (AppState.currentState === 'background') return;
-      sendSocketRequest('message:read', { memberId, messageId: newestUnreadId }).catch(ignoreError);
+      sendSocketRequest('message:read', { memberId, messageId: newestUnreadId }).catch((error) =>
+        reportError('markMessagesRead', error),
+      );
     };
     markRead();
     const subscription = AppState.addEventListener('change', markRead);
@@ -76,13 +76,13 @@ export function useDraft(memberId: string) {
   useEffect(() => {
     loadDraft(accountId, memberId).then(
       (storedText) => setText((typedText) => typedText ?? storedText),
-      ignoreError,
+      (error) => reportError('loadMessageDraft', error),
     );
   }, [accountId, memberId]);
 
   function updateText(newText: string): void {
     setText(newText);
-    saveDraft(accountId, memberId, newText).catch(ignoreError);
+    saveDraft(accountId, memberId, newText).catch((error) => reportError('saveMessageDraft', error));
   }
 
   return [text ?? '', updateText] as const;

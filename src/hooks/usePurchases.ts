@@ -7,6 +7,7 @@ import { verifyPurchase, type ProductId, type PurchaseVerification } from '../ap
 import { getCurrentUserQueryKey } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
 import { showToast } from '../components';
+import { reportError } from '../services/errorReporting';
 import { useServices } from '../services/services';
 import { useIsOffline } from '../stores/connectivity';
 import { useAccount } from './useAccount';
@@ -72,6 +73,7 @@ export function usePurchaseFlow(purchasedMessage: string) {
       // The subscription query reports a verified pending purchase, and follows it from here on.
       setState(result === 'ended' ? endedState : { name: 'idle' });
     } catch (error) {
+      reportError('verifyPurchase', error);
       const retry = () => void completePurchase(purchaseToken, successMessage, endedState);
       setState(
         toApiProblem(error).kind === 'refused' ? { name: 'refused', error } : { name: 'unverified', retry },
@@ -91,7 +93,8 @@ export function usePurchaseFlow(purchasedMessage: string) {
       else if (result.purchaseToken)
         await completePurchase(result.purchaseToken, purchasedMessage, failedState);
       else setState({ name: 'pending' });
-    } catch {
+    } catch (error) {
+      reportError('purchase', error);
       setState(failedState);
     }
   }
@@ -103,7 +106,8 @@ export function usePurchaseFlow(purchasedMessage: string) {
       const purchase = await billing.restore();
       if (purchase) await completePurchase(purchase.purchaseToken, 'Your purchase is restored', emptyState);
       else setState(emptyState);
-    } catch {
+    } catch (error) {
+      reportError('restorePurchase', error);
       setState({ name: 'restoreFailed', retry: () => void restorePurchase() });
     }
   }

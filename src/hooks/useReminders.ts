@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
 import { saveDeviceToken } from '../api/generated';
+import { reportError } from '../services/errorReporting';
 import type { NotificationPermission, Notifier, ScheduledReminder } from '../services/notifier';
 import { useServices } from '../services/services';
 import { useIsOffline } from '../stores/connectivity';
@@ -32,7 +33,9 @@ function reconcileReminders(notifier: Notifier, planned: ScheduledReminder[]): v
     }
   }
   // After a failure, the next log or foreground applies the remaining difference.
-  lastReconciliation = lastReconciliation.then(applyDifference).catch(() => undefined);
+  lastReconciliation = lastReconciliation
+    .then(applyDifference)
+    .catch((error) => reportError('scheduleReminders', error));
 }
 
 /** The notification permission, or null until it is read. She can change it while the app is in the background. */
@@ -98,6 +101,6 @@ export function useDeviceTokenRegistration(): void {
     notifier
       .getToken()
       .then((deviceToken) => deviceToken && saveDeviceToken({ body: deviceToken }))
-      .catch(() => undefined);
+      .catch((error) => reportError('registerDeviceToken', error));
   }, [notifier, permission, isOffline]);
 }

@@ -3,6 +3,7 @@ import { clearSession, getCredentials, saveSession } from '../api/session';
 import { requestConfirmation } from '../components';
 import { removeDrafts } from '../offline/drafts';
 import { countUnsentEntries, QUEUES } from '../offline/queues';
+import { reportError } from '../services/errorReporting';
 import { clearWorkoutDrafts } from '../stores/workoutDrafts';
 import { formatCount } from '../utils/numbers';
 
@@ -20,7 +21,9 @@ export async function endSession(): Promise<void> {
   clearWorkoutDrafts();
   await clearSession();
   // If this request fails, the session expires on the server; no copy of its tokens remains.
-  signOut({ body: { refreshToken: credentials.refreshToken } }).catch(() => undefined);
+  signOut({ body: { refreshToken: credentials.refreshToken } }).catch((error) =>
+    reportError('signOut', error),
+  );
 }
 
 /** A set-aside entry is sent again only on Retry. */

@@ -1,14 +1,14 @@
 import { createStore, useStore } from 'zustand';
 
 import { toApiProblem, type ApiProblem } from '../api/apiProblem';
+import { reportError } from '../services/errorReporting';
+import { calculateBackoffMs } from '../utils/backoff';
 import type { AccountScope } from './queryPersistence';
 import { createQueueStorage, type QueueEntry } from './queueStorage';
 
 export type { QueueEntry };
 
 const DEFAULT_MAX_FAILURE_COUNT = 5;
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface QueueContext extends AccountScope {
   /** Aborts when the queue closes. */
@@ -81,13 +81,14 @@ export function createDurableQueue<Payload>({
       if (connection === current) await removeEntry(connection, entry.id);
       return true;
     } catch (error) {
+      reportError('deliverQueueEntry', error);
       const problem = toApiProblem(error);
       if (isTransient(problem)) return false;
       const failureCount = entry.failureCount + 1;
       const isSetAside = problem.kind === 'refused' || failureCount >= maxFailureCount;
       // If this write fails, the stored entry keeps its previous count and is retried after a restart.
       await replaceEntry(connection, { ...entry, failureCount, problem: isSetAside ? problem : null }).catch(
-        () => undefined,
+        (storageError) => reportError('storeQueueEntry', storageError),
       );
       return isSetAside;
     }
@@ -107,7 +108,7 @@ export function createDurableQueue<Payload>({
         connection.retryCount = 0;
         continue;
       }
-      const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** connection.retryCount++, MAX_RETRY_DELAY_MS);
+      const delayMs = calculateBackoffMs(connection.retryCount++);
       if (connection === current) connection.retryTimer = setTimeout(flush, delayMs);
       break;
     }

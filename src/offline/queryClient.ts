@@ -1,8 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, onlineManager, type Query, QueryCache, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  onlineManager,
+  type Query,
+  QueryCache,
+  QueryClient,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { toApiProblem } from '../api/apiProblem';
+import { reportError } from '../services/errorReporting';
 import { selectIsOffline, useConnectivityStore } from '../stores/connectivity';
 import { PERSISTED_OPERATIONS } from './persistedOperations';
 
@@ -21,7 +29,13 @@ function dropWithdrawnData(error: unknown, query: Query<unknown, unknown>): void
 
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
-    queryCache: new QueryCache({ onError: dropWithdrawnData }),
+    queryCache: new QueryCache({
+      onError(error, query) {
+        reportError('query', error);
+        dropWithdrawnData(error, query);
+      },
+    }),
+    mutationCache: new MutationCache({ onError: (error) => reportError('mutation', error) }),
     defaultOptions: {
       // networkMode 'always' makes a request fail when offline instead of pausing, so that a screen
       // without cached data shows "You're offline." instead of a skeleton.

@@ -3,6 +3,7 @@ import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react
 import Constants from 'expo-constants';
 
 import { getOperationKey } from '../api/queryKeys';
+import { reportError } from '../services/errorReporting';
 import { PERSISTED_OPERATIONS, UNEXPIRING_OPERATIONS } from './persistedOperations';
 
 // TanStack's persister throttles writes and swallows their errors, so it cannot tell the outbox that
@@ -56,7 +57,7 @@ export async function savePersistedQueries({ accountId, queryClient }: AccountSc
 export async function restorePersistedQueries({ accountId, queryClient }: AccountScope): Promise<void> {
   const cache: StoredCache | null = await AsyncStorage.getItem(getStorageKey(accountId))
     .then((json) => JSON.parse(json ?? 'null'))
-    .catch(() => null);
+    .catch((error) => reportError('restoreQueryCache', error));
   if (!cache || cache.appVersion !== Constants.expoConfig?.version) return;
 
   for (const { queryKey, data, updatedAt } of cache.queries) {
@@ -73,7 +74,10 @@ export function subscribeToPersistedQueries(scope: AccountScope): () => void {
     if (!isPersisted(event.query, scope.accountId)) return;
     clearTimeout(saveTimer);
     // A failed write loses only server data, and the next change writes all of it again.
-    saveTimer = setTimeout(() => savePersistedQueries(scope).catch(() => undefined), SAVE_DELAY_MS);
+    saveTimer = setTimeout(
+      () => savePersistedQueries(scope).catch((error) => reportError('saveQueryCache', error)),
+      SAVE_DELAY_MS,
+    );
   });
 
   return () => {

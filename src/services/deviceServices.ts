@@ -9,6 +9,7 @@ import { createAppleHealthSource } from './health/appleHealthSource';
 import { createHealthConnectSource } from './health/healthConnectSource';
 import { createMediaPicker } from './mediaPicker';
 import { createDeviceNotifier } from './notifier';
+import { createServerErrorReporter } from './serverErrorReporter';
 import type { Services } from './services';
 import { createSecureTokenStorage } from './tokenStorage';
 
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     healthSource: Platform.OS === 'ios' ? createAppleHealthSource() : createHealthConnectSource(),
     mediaPicker: createMediaPicker(),
     notifier: createDeviceNotifier(),
+    reportError: createServerErrorReporter(apiUrl),
     tokenStorage: createSecureTokenStorage(),
   };
 }

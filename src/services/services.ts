@@ -3,6 +3,7 @@ import { createContext, use, type ComponentType } from 'react';
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
 import type { Billing } from './billing';
 import type { Calendar } from './calendar';
+import type { ErrorReporter } from './errorReporting';
 import type { FileSharer } from './fileSharer';
 import type { FileUploader } from './fileUploader';
 import type { HealthSource } from './health/healthSource';
@@ -24,6 +25,7 @@ export interface Services {
   healthSource: HealthSource;
   mediaPicker: MediaPicker;
   notifier: Notifier;
+  reportError: ErrorReporter;
   tokenStorage: TokenStorage;
 }
 

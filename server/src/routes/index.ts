@@ -5,6 +5,7 @@ import { billingRoutes } from './billing/index.js';
 import { coachingRoutes } from './coaching/index.js';
 import { communityRoutes } from './community/index.js';
 import { currentUserRoutes } from './currentUser.js';
+import { errorReportRoutes } from './errorReports.js';
 import { habitsRoutes } from './habits/index.js';
 import { healthRoutes } from './health.js';
 import { mediaRoutes } from './media/index.js';
@@ -16,6 +17,7 @@ import { trainingRoutes } from './training/index.js';
 
 export const routes = [
   ...healthRoutes,
+  ...errorReportRoutes,
   ...authRoutes,
   ...currentUserRoutes,
   ...onboardingRoutes,

@@ -15,13 +15,15 @@ const unpaidMember = createMember({
 });
 
 let billing;
+let reportError;
 beforeEach(() => {
+  reportError = jest.fn();
   billing = createStubBilling();
   mockSubscription();
 });
 
 const renderSubscribe = (account = unpaidMember) =>
-  renderWithProviders(<SubscribeScreen />, { account, services: { billing } });
+  renderWithProviders(<SubscribeScreen />, { account, services: { billing, reportError } });
 const mockVerification = (result) => mockApi('post', PURCHASES_PATH, { result, user: unpaidMember });
 
 async function pressButton(button) {
@@ -95,6 +97,16 @@ describe('purchase', () => {
 
     await screen.findByRole('button', { name: 'Retry' });
     expect(billing.purchase).toHaveBeenCalledTimes(2);
+  });
+
+  test("reports the store's error", async () => {
+    const error = new Error('declined');
+    billing.purchase.mockRejectedValue(error);
+
+    await pressButton(SUBSCRIBE_BUTTON);
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(reportError).toHaveBeenCalledWith('purchase', error);
   });
 
   test('withdraws Retry when she selects another plan', async () => {

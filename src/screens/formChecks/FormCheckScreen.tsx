@@ -6,6 +6,7 @@ import { Banner, Button, FormTextField, Screen, useDiscardGuard } from '../../co
 import { VideoFrame } from '../../components/media/VideoFrame';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { enqueueFormCheck } from '../../hooks/useSubmissionUpload';
+import { reportError } from '../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../services/mediaPicker';
 import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
@@ -40,7 +41,8 @@ export function FormCheckScreen({ route: { params } }: StaticScreenProps<FormChe
         exerciseName: exerciseName.trim() || undefined,
         contentId: params?.contentId,
       });
-    } catch {
+    } catch (error) {
+      reportError('enqueueFormCheck', error);
       return setErrorMessage(COPY_FAILED_MESSAGE);
     }
     allowLeaving();

@@ -6,6 +6,7 @@ import { Banner, Button, Card, CardHeader, ProgressBar, Row, Sheet, showToast } 
 import { useAccount } from '../../hooks/useAccount';
 import { uncheckAllItems } from '../../hooks/useGroceryList';
 import { useLocalToday } from '../../hooks/useLocalToday';
+import { reportError } from '../../services/errorReporting';
 import { spacing } from '../../theme';
 import { formatDateRange } from '../../utils/dates';
 import { GroceryRangeForm } from './GroceryRangeForm';
@@ -31,9 +32,10 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
   const updateAction = { label: 'Update', onPress: () => setIsRegenerating(true) };
 
   function shareList() {
-    Share.share({ message: formatGroceryText(list, units) }).catch(() =>
-      showToast("We couldn't open sharing. Please try again.", { isError: true }),
-    );
+    Share.share({ message: formatGroceryText(list, units) }).catch((error) => {
+      reportError('shareGroceryList', error);
+      showToast("We couldn't open sharing. Please try again.", { isError: true });
+    });
   }
 
   return (

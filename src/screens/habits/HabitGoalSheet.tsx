@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ErrorBanner, Sheet, showToast } from '../../components';
 import { useUpdateHabitSettings } from '../../hooks/useHabits';
+import { reportError } from '../../services/errorReporting';
 import { HABIT_NAMES, type GoalHabitKey } from '../../utils/habits';
 import { getGoalRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';
@@ -28,7 +29,9 @@ export function HabitGoalSheet({ habitKey, goal, isVisible, onClose }: HabitGoal
       showToast('Goal saved');
     };
     // ErrorBanner shows the rejection.
-    return updateSettings({ goals: { [habitKey]: value } }, { onSuccess }).catch(() => undefined);
+    return updateSettings({ goals: { [habitKey]: value } }, { onSuccess }).catch((error) =>
+      reportError('saveHabitGoal', error),
+    );
   }
 
   return (

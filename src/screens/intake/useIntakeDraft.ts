@@ -3,6 +3,7 @@ import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { UnitSystem } from '../../api/generated';
 import { useAccount } from '../../hooks/useAccount';
 import { loadDraft, saveDraft } from '../../offline/drafts';
+import { reportError } from '../../services/errorReporting';
 import { changeFormUnits, type IntakeForm, type IntakeValues } from './intakeForm';
 
 const DRAFT_KEY = 'intake';
@@ -16,9 +17,9 @@ export interface IntakeDraft {
 
 const EMPTY_DRAFT: IntakeDraft = { stepIndex: 0 };
 
-/** A failed write is ignored: the form still holds the answers, and the next keystroke writes again. */
+/** After a failed write, the form still holds the answers, and the next keystroke writes again. */
 function writeDraft(accountId: string, text: string): void {
-  saveDraft(accountId, DRAFT_KEY, text).catch(() => undefined);
+  saveDraft(accountId, DRAFT_KEY, text).catch((error) => reportError('saveIntakeDraft', error));
 }
 
 /** The account's unsent intake, or null while it loads. An unreadable draft counts as empty. */
@@ -28,7 +29,10 @@ export function useStoredIntakeDraft(): IntakeDraft | null {
   useEffect(() => {
     loadDraft(accountId, DRAFT_KEY)
       .then((text) => setDraft(text ? JSON.parse(text) : EMPTY_DRAFT))
-      .catch(() => setDraft(EMPTY_DRAFT));
+      .catch((error) => {
+        reportError('loadIntakeDraft', error);
+        setDraft(EMPTY_DRAFT);
+      });
   }, [accountId]);
   return draft;
 }

@@ -5,6 +5,7 @@ import { Banner, EmptyState, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useThread } from '../../hooks/useMessages';
 import { enqueueMessage } from '../../offline/messageQueue';
+import { reportError } from '../../services/errorReporting';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { Composer } from './Composer';
@@ -49,9 +50,10 @@ export function CoachThread() {
   }
 
   function sendGreeting(): void {
-    enqueueMessage(memberId, `Hi ${thread.contact ? contactName : 'there'}!`, null).catch(() =>
-      showToast("We couldn't save that message. Please try again.", { isError: true }),
-    );
+    enqueueMessage(memberId, `Hi ${thread.contact ? contactName : 'there'}!`, null).catch((error) => {
+      reportError('enqueueMessage', error);
+      showToast("We couldn't save that message. Please try again.", { isError: true });
+    });
   }
 
   return (

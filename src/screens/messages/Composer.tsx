@@ -15,6 +15,7 @@ import {
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { useDraft } from '../../hooks/useMessages';
 import { enqueueMessage } from '../../offline/messageQueue';
+import { reportError } from '../../services/errorReporting';
 import type { PickSource } from '../../services/mediaPicker';
 import { radii, spacing } from '../../theme';
 import { formatCount } from '../../utils/numbers';
@@ -44,7 +45,8 @@ export function Composer({ memberId, placeholder }: { memberId: string; placehol
     setPhotoUri(null);
     try {
       await enqueueMessage(memberId, body, photoUri);
-    } catch {
+    } catch (error) {
+      reportError('enqueueMessage', error);
       setText(text);
       setPhotoUri(photoUri);
       showToast("We couldn't save that message. Your phone may be out of space.", { isError: true });

@@ -8,6 +8,7 @@ import {
   useNotifications,
   useUnreadNotificationCount,
 } from '../../hooks/useNotifications';
+import { reportError } from '../../services/errorReporting';
 import { NotificationCard } from './NotificationCard';
 
 export function NotificationsScreen() {
@@ -25,7 +26,8 @@ export function NotificationsScreen() {
     if (!readAt) markRead.mutate({ body: { notificationId: id } });
     try {
       linkTo(path);
-    } catch {
+    } catch (error) {
+      reportError('openNotification', error);
       // linkTo throws when the current audience has no screen for `path`, as after a lapse.
       showToast("That isn't open to your account right now.", { isError: true });
     }

@@ -20,6 +20,7 @@ import {
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { enqueuePhotoSet, type Pose } from '../../hooks/useSubmissionUpload';
+import { reportError } from '../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../services/mediaPicker';
 import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH, POSE_LABELS, POSES } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
@@ -56,7 +57,8 @@ export function AddPhotosScreen() {
     if (findPhotoDateError(date, today)) return;
     try {
       await enqueuePhotoSet(photos, { ...details, date });
-    } catch {
+    } catch (error) {
+      reportError('enqueuePhotoSet', error);
       return setErrorMessage(COPY_FAILED_MESSAGE);
     }
     allowLeaving();

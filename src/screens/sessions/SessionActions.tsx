@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { GroupSessionDetail } from '../../api/generated';
 import { Button, Row, showToast } from '../../components';
 import { explainDeniedPermission } from '../../hooks/explainDeniedPermission';
+import { reportError } from '../../services/errorReporting';
 import { useServices } from '../../services/services';
 import { useSessionCountdown, useSessionPhase } from './sessionTiming';
 
@@ -22,7 +23,10 @@ export function SessionActions({ session }: { session: GroupSessionDetail }) {
   if (!joinUrl || phase === 'ended') return null;
 
   const joinSession = () =>
-    openURL(joinUrl).catch(() => showToast("We couldn't open the meeting link.", { isError: true }));
+    openURL(joinUrl).catch((error) => {
+      reportError('openMeetingLink', error);
+      showToast("We couldn't open the meeting link.", { isError: true });
+    });
 
   const addToCalendar = async () => {
     try {
@@ -34,7 +38,8 @@ export function SessionActions({ session }: { session: GroupSessionDetail }) {
         endDate: addMinutes(session.startsAt, session.durationMin),
       });
       if (result === 'denied') await explainDeniedPermission(CALENDAR_DENIAL_TEXT);
-    } catch {
+    } catch (error) {
+      reportError('openCalendar', error);
       showToast("We couldn't open your calendar.", { isError: true });
     }
   };

@@ -15,6 +15,7 @@ import {
   Stack,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { reportError } from '../../services/errorReporting';
 import { useServices } from '../../services/services';
 import { spacing } from '../../theme';
 import { LegalLinks } from './LegalLinks';
@@ -47,9 +48,10 @@ export function HelpScreen() {
   const { member } = useAccount();
 
   function composeEmail() {
-    openURL(`mailto:${supportEmail}`).catch(() =>
-      showToast(`No mail app is set up. Write to ${supportEmail}.`, { isError: true }),
-    );
+    openURL(`mailto:${supportEmail}`).catch((error) => {
+      reportError('openMailApp', error);
+      showToast(`No mail app is set up. Write to ${supportEmail}.`, { isError: true });
+    });
   }
 
   return (

@@ -1,6 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { EmptyState, ScreenFrame } from '../../components';
+import { reportError } from '../../services/errorReporting';
 
 /** Replaces the app after a render error. Restarting remounts it; unsent logs are on disk. */
 export class ErrorBoundary extends Component<{ children: ReactNode }> {
@@ -8,6 +9,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }> {
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch(error: unknown) {
+    reportError('render', error);
   }
 
   override render() {

@@ -14,6 +14,7 @@ import { invalidateOperations } from '../../api/queryKeys';
 import { requestConfirmation } from '../../components';
 import { useEditConflict } from '../../hooks/useEditConflict';
 import { TARGET_OPERATIONS } from '../../hooks/useMacroTargets';
+import { reportError } from '../../services/errorReporting';
 import { formatMacros } from '../../utils/macros';
 import { formatNumber } from '../../utils/numbers';
 import { targetSchema, toTargetTexts } from './targetForm';
@@ -27,7 +28,9 @@ function describeTarget(target: MacroTarget | null) {
 }
 
 async function confirmDeficit(memberId: string, kcal: number): Promise<boolean> {
-  const minimumKcal = (await fetchCurrentTarget(memberId).catch(() => null))?.pregnancyMinimumKcal;
+  const minimumKcal = (
+    await fetchCurrentTarget(memberId).catch((error) => reportError('fetchCurrentTarget', error))
+  )?.pregnancyMinimumKcal;
   const maintenance = minimumKcal ? `her maintenance of ${formatNumber(minimumKcal)}` : 'her maintenance';
   return requestConfirmation({
     title: 'Set a calorie deficit?',

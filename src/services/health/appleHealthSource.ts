@@ -4,6 +4,7 @@ import HealthKit, { type HealthInputOptions, type HealthValue } from 'react-nati
 
 import type { HealthReading } from '../../api/generated';
 import { toLocalDate } from '../../utils/dates';
+import { reportError } from '../errorReporting';
 import type { HealthAccess, HealthSource } from './healthSource';
 import { groupSleepPeriods, keepReadingsWithData, toSleepReadings, toWeightReadings } from './readings';
 
@@ -47,7 +48,7 @@ async function readDailySum(method: 'getStepCount' | 'getWater', day: Date): Pro
   const options = { date: setHours(day, 12).toISOString() };
   // The library recognizes HealthKit's "no data" error by its English text, and reports it in other languages.
   const result = await callHealthKit<HealthValue>((callback) => HealthKit[method](options, callback)).catch(
-    () => null,
+    (error) => reportError('readHealthKitSum', error),
   );
   return result?.value ?? 0;
 }
