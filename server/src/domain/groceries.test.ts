@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { sumGroceries } from './groceries.js';
+import { applyPurchase, sumGroceries } from './groceries.js';
 
 const createMeal = (name, quantity, servings = 1, unit = 'piece') => ({
   servings,
@@ -45,5 +45,18 @@ describe('sumGroceries', () => {
 
   test('leaves no floating-point error in a sum', () => {
     expect(sumGroceries([createMeal('limes', 0.1), createMeal('limes', 0.2)])[0].quantity).toBe(0.3);
+  });
+});
+
+describe('applyPurchase', () => {
+  test('unchecks an item that the days before the list have used up', () => {
+    const amount = { name: 'eggs', quantity: 6, unit: 'piece', aisle: 'dairy_eggs' };
+    const purchase = { quantity: 4, range: { from: '2027-01-11', to: '2027-01-17' } };
+    const meals = [{ ...createMeal('eggs', 4), date: '2027-01-12' }];
+
+    expect(applyPurchase(amount, { from: '2027-01-17', to: '2027-01-23' }, purchase, meals)).toEqual({
+      isChecked: false,
+      missingQuantity: 0,
+    });
   });
 });

@@ -61,25 +61,31 @@ export function areGroceriesEqual(left: readonly GroceryAmount[], right: readonl
   );
 }
 
-/**
- * A purchase checks `amount` only on a list whose days overlap its own. `missingQuantity` is what the
- * list needs beyond the purchase, after the `meals` before `listRange` have used their part of it.
- */
+/** What the `meals` before `listRange` leave of `purchase`; 0 when their ranges share no day. */
+function calculateRemainingQuantity(
+  amount: GroceryAmount,
+  listRange: DateRange,
+  purchase: Purchase,
+  meals: readonly GrocerySource[],
+): number {
+  if (purchase.range.to < listRange.from || purchase.range.from > listRange.to) return 0;
+  const earlierMeals = meals.filter(({ date }) => date >= purchase.range.from && date < listRange.from);
+  const usedAmount = sumGroceries(earlierMeals).find(
+    (other) => createGroceryKey(other) === createGroceryKey(amount),
+  );
+  const boughtQuantity = amount.unit === 'piece' ? Math.ceil(purchase.quantity) : purchase.quantity;
+  return boughtQuantity - (usedAmount?.quantity ?? 0);
+}
+
+/** `purchase` checks `amount` while some of it remains. `missingQuantity` is what the list needs beyond that. */
 export function applyPurchase(
   amount: GroceryAmount,
   listRange: DateRange,
   purchase: Purchase | undefined,
   meals: readonly GrocerySource[],
 ): { isChecked: boolean; missingQuantity: number } {
-  if (!purchase || purchase.range.to < listRange.from || purchase.range.from > listRange.to) {
-    return { isChecked: false, missingQuantity: 0 };
-  }
-  const earlierMeals = meals.filter(({ date }) => date >= purchase.range.from && date < listRange.from);
-  const used = sumGroceries(earlierMeals).find(
-    (other) => createGroceryKey(other) === createGroceryKey(amount),
-  );
-  const boughtQuantity = amount.unit === 'piece' ? Math.ceil(purchase.quantity) : purchase.quantity;
-  const remainingQuantity = Math.max(0, boughtQuantity - (used?.quantity ?? 0));
+  const remainingQuantity = purchase ? calculateRemainingQuantity(amount, listRange, purchase, meals) : 0;
+  if (remainingQuantity <= 0) return { isChecked: false, missingQuantity: 0 };
   return {
     isChecked: true,
     missingQuantity: Math.max(0, roundQuantity(amount.quantity - remainingQuantity)),
