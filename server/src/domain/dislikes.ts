@@ -23,8 +23,28 @@ export interface DislikedFood {
   exceptedFoodNames: string[];
 }
 
-const EXCEPTION_PATTERN =
-  /\b(?:except|apart from|other than)\b|(?<=\b(?:all|any)\b.*)\bbut\b(?! not?\b)|\((?=[^)]*\b(?:is|are) (?:fine|ok))/i;
+type CorrectedToken = Token & { typedStem?: string };
+type ParsedFood = Omit<DislikedFood, 'exceptedFoodNames'>;
+
+/** Matches the text that starts a list of exceptions. */
+const EXCEPTION_PATTERN = new RegExp(
+  [
+    /\b(?:except|apart from|other than|but i (?:do |can )?eat)\b/,
+    /(?<=\b(?:all|any)\b.*)\bbut\b/,
+    /(?:\(|\bbut\b)(?=[^()]*\b(?:fine|ok|okay)\b)/,
+  ]
+    .map(({ source }) => source)
+    .join('|'),
+  'i',
+);
+
+/** Matches a statement of what is accepted, whose exceptions are the dislikes: "I like all fish except tuna". */
+const ACCEPTANCE_PATTERN = /^i (?:like|love|eat)\b(?! no\b)/i;
+
+/** A phrase with one of these is never an exception. */
+const NEGATION_STEMS = new Set(
+  extractStems('allergic allergy arent avoid cannot cant dislike dont hate isnt never no not without'),
+);
 
 /** Words that narrow the food before or after them: "smoked fish", "tomato sauce". */
 const PREFIX_STEMS = new Set(extractStems('canned cured dark dried frozen pickled smoked sweetened'));
@@ -42,10 +62,12 @@ const FILLER_STEMS = new Set(
     thing too type very whole without wont would yuck`),
 );
 
-/** Diets and shorthands, with the foods that each leaves out. They apply in a phrase that names no food. */
+/** Diets and shorthands, with the foods that each leaves out. */
 const FOODS_BY_SHORTHAND = new Map([
   ['celiac', 'gluten'],
   ['coeliac', 'gluten'],
+  ['df', 'dairy'],
+  ['gf', 'gluten'],
   ['green', 'leafy greens'],
   ['halal', 'pork, alcohol'],
   ['kosher', 'pork, shellfish'],
@@ -55,8 +77,8 @@ const FOODS_BY_SHORTHAND = new Map([
   ['vegetarian', 'meat, seafood'],
 ]);
 
-/** In a phrase, a short word is more often ordinary English than a typo: "hard" is not "hare". */
-const MIN_CORRECTABLE_LENGTH = { alone: 3, inPhrase: 5 };
+/** A short word is more often ordinary English than a typo: "cow" is not "cod", nor "hard" "hare". */
+const MIN_CORRECTABLE_LENGTH = { alone: 4, inPhrase: 5 };
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
 const isUnknownWord = ({ stem, foodName }: Token) =>
@@ -73,7 +95,7 @@ function findCorrection({ word, stem }: Token): string | undefined {
 }
 
 /** Corrects first and tokenizes again, so that "penut butter" becomes one food. */
-function tokenizeWithCorrections(text: string): (Token & { typedStem?: string })[] {
+function tokenizeWithCorrections(text: string): CorrectedToken[] {
   const typedStems = new Map<string, string>();
   const typedTokens = tokenizeFoodText(text);
   const minLength = typedTokens.length === 1 ? MIN_CORRECTABLE_LENGTH.alone : MIN_CORRECTABLE_LENGTH.inPhrase;
@@ -89,17 +111,17 @@ function tokenizeWithCorrections(text: string): (Token & { typedStem?: string })
   });
 }
 
-function splitPhrases<Item extends Token>(tokens: Item[]): Item[][] {
-  const phrases: Item[][] = [[]];
-  for (const token of tokens) {
+function splitPhrases(text: string): CorrectedToken[][] {
+  const phrases: CorrectedToken[][] = [[]];
+  for (const token of tokenizeWithCorrections(text)) {
     if (token.stem === SEPARATOR) phrases.push([]);
     else phrases.at(-1)?.push(token);
   }
-  return phrases;
+  return phrases.filter((tokens) => tokens.length > 0);
 }
 
-function parsePhrase(tokens: (Token & { typedStem?: string })[]): Omit<DislikedFood, 'exceptedFoodNames'>[] {
-  const foods = tokens.flatMap(({ word, foodName, typedStem }, index) => {
+function listNamedFoods(tokens: CorrectedToken[]): ParsedFood[] {
+  return tokens.flatMap(({ word, foodName, typedStem }, index) => {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     // In "feta cheese" and "chia seeds", the second word only names the family of the first.
     if (!foodName || (previous?.foodName && listFamilies(previous.foodName).includes(foodName))) return [];
@@ -112,10 +134,20 @@ function parsePhrase(tokens: (Token & { typedStem?: string })[]): Omit<DislikedF
       typedStem,
     };
   });
+}
+
+/** A shorthand directly before a food only describes that food: "vegan cheese", "green olives". */
+function listImpliedFoods(tokens: CorrectedToken[]): ParsedFood[] {
+  return tokens.flatMap(({ stem }, index) => {
+    const impliedText = FOODS_BY_SHORTHAND.get(stem);
+    return impliedText && !tokens[index + 1]?.foodName ? parseDislike(impliedText) : [];
+  });
+}
+
+function parsePhrase(tokens: CorrectedToken[]): ParsedFood[] {
+  const foods = [...listImpliedFoods(tokens), ...listNamedFoods(tokens)];
   const words = tokens.filter(({ stem }) => !FILLER_STEMS.has(stem));
   if (foods.length > 0 || words.length === 0) return foods;
-  const impliedFoods = words.flatMap(({ stem }) => FOODS_BY_SHORTHAND.get(stem) ?? []);
-  if (impliedFoods.length > 0) return parseDislike(impliedFoods.join(','));
   return [
     {
       name: words.map(({ word }) => word).join(' '),
@@ -125,14 +157,38 @@ function parsePhrase(tokens: (Token & { typedStem?: string })[]): Omit<DislikedF
   ];
 }
 
+/** Whether `foodName` is strictly narrower than `food`, as salmon is than fish. */
+function isKindOf(foodName: string, food: ParsedFood): boolean {
+  return !food.terms.includes(foodName) && listFamilies(foodName).some((name) => food.terms.includes(name));
+}
+
+/** The list of exceptions ends at a negated phrase, or at a later phrase that names a food outside `foods`. */
+function countExceptionPhrases(phrases: CorrectedToken[][], foods: ParsedFood[]): number {
+  if (!foods.some(({ isRecognized }) => isRecognized)) return 0;
+  const isOtherFood = ({ foodName }: Token) =>
+    foodName !== undefined && !foods.some((food) => isKindOf(foodName, food));
+  const endIndex = phrases.findIndex(
+    (tokens, index) =>
+      tokens.some(({ stem }) => NEGATION_STEMS.has(stem)) || (index > 0 && tokens.some(isOtherFood)),
+  );
+  return endIndex === -1 ? phrases.length : endIndex;
+}
+
 /** Reads one entry as a member types it: a food, a family, a list, a sentence or a diet. */
 export const parseDislike = memoize((entry: string): DislikedFood[] => {
-  const [avoidedText = '', ...exceptionTexts] = entry.split(EXCEPTION_PATTERN);
-  const exceptedFoodNames = tokenizeWithCorrections(exceptionTexts.join(',')).flatMap(
-    ({ foodName }) => foodName ?? [],
-  );
-  const foods = splitPhrases(tokenizeWithCorrections(avoidedText)).flatMap(parsePhrase);
-  return foods.map((food) => ({ ...food, exceptedFoodNames }));
+  const [firstText = '', ...laterTexts] = entry.split(EXCEPTION_PATTERN);
+  const isAcceptance = laterTexts.length > 0 && ACCEPTANCE_PATTERN.test(firstText);
+  const foods = isAcceptance ? [] : splitPhrases(firstText).flatMap(parsePhrase);
+  const laterPhrases = splitPhrases(laterTexts.join(','));
+  const exceptionCount = countExceptionPhrases(laterPhrases, foods);
+  const exceptedFoodNames = laterPhrases
+    .slice(0, exceptionCount)
+    .flat()
+    .flatMap(({ foodName }) => foodName ?? []);
+  return [...foods, ...laterPhrases.slice(exceptionCount).flatMap(parsePhrase)].map((food) => ({
+    ...food,
+    exceptedFoodNames: exceptedFoodNames.filter((foodName) => isKindOf(foodName, food)),
+  }));
 });
 
 /** `hasTerm` describes one ingredient or title. */

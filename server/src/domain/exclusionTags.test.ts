@@ -37,6 +37,8 @@ describe('suggestExclusionTags', async () => {
     ['Soy sauce made from soy and wheat (shoyu)', ['gluten', 'soy']],
     ['Pasta, gluten-free, corn, dry', []],
     ['Bacon, meatless', ['gluten', 'soy']],
+    ["Candies, REESE'S PIECES Candy", ['peanut']],
+    ['Egg rolls, vegetable, frozen, prepared', ['egg', 'gluten']],
     ['Honey', ['animal_products']],
   ])('tags the USDA food "%s" as %j', (description, expectedTags) => {
     const { foodGroup } = usdaFoods.find((food) => food.description === description);

@@ -7,8 +7,9 @@ export const PLANT_FOODS = {
   almond: 'marzipan, frangipane, amaretti, amaretto, romesco',
   hazelnut: 'nutella',
   // Lupin and peanut allergies overlap.
-  peanut: 'satay, mixed nut, trail mix, lupin=lupini=lupini bean, arachis',
-  'nut butter': 'peanut butter=pb, almond butter, cashew butter',
+  peanut:
+    'satay, mixed nut, trail mix, lupin=lupini=lupini bean, arachis, reese, snickers, butterfinger, baby ruth, goodbar',
+  'nut butter': 'peanut butter=peanutbutter=pb, almond butter, cashew butter',
   seed: `chia=chia seed, flax=flaxseed=flax seed=linseed, hemp=hemp heart=hemp seed, pumpkin seed=pepita,
     sunflower=sunflower seed, poppy seed, sesame=sesame seed`,
   sesame: 'tahini, hummus=houmous=humous, halva=halvah=halavah, zaatar, baba ganoush, gomasio',
@@ -50,10 +51,12 @@ export const PLANT_FOODS = {
 
   'vegetable=veg=veggie': `leafy green=leafy vegetable=salad leaves, cruciferous vegetable=cruciferous=brassica,
     root vegetable=root veg, allium, squash, tomato, bell pepper=pepper=capsicum=sweet pepper=green pepper=red pepper,
-    eggplant=aubergine, mushroom=fungi=fungus=shroom, asparagus, celery, cucumber, fennel, artichoke, okra, green bean, pea,
+    eggplant=egg plant=aubergine, mushroom=fungi=fungus=shroom, asparagus, celery, cucumber, fennel, artichoke, okra, green bean, pea,
     seaweed, bamboo shoot, water chestnut, hearts of palm, raw sprout`,
   'leafy green': `spinach, kale, lettuce, arugula=rocket, chard=silverbeet, collard, watercress, cress, endive=chicory,
     radicchio, cabbage, bok choy=pak choi=pak choy=bok choi`,
+  'green vegetable=green veg=green veggie':
+    'leafy green, broccoli, brussels sprout, asparagus, green bean, pea, zucchini, celery, okra',
   lettuce: 'romaine=cos, iceberg, butter lettuce',
   'cruciferous vegetable': `broccoli=broccolini, cauliflower=cauli, cabbage, brussels sprout=brussel sprout, kale, bok choy,
     kohlrabi, collard, arugula, radish=daikon, turnip`,
@@ -79,9 +82,9 @@ export const PLANT_FOODS = {
     'strawberry, blueberry, raspberry, blackberry, cranberry, gooseberry, currant=blackcurrant, acai, goji',
   citrus: 'orange, lemon, lime, grapefruit, mandarin=tangerine=clementine=satsuma, kumquat',
   'stone fruit': 'peach, nectarine, plum, apricot, cherry=tart cherry',
-  'tropical fruit': `banana, mango, pineapple, papaya, passion fruit=passionfruit, guava, lychee, plantain,
+  'tropical fruit': `banana, mango, pineapple=pine apple, papaya, passion fruit=passionfruit, guava, lychee, plantain,
     dragon fruit, jackfruit=jack fruit, durian`,
-  melon: 'watermelon, cantaloupe, honeydew',
+  melon: 'watermelon=water melon, cantaloupe, honeydew',
   'dried fruit': 'raisin=sultana, date, prune',
   apple: 'applesauce, custard apple',
   avocado: 'guacamole=guac',
