@@ -108,7 +108,7 @@ export function useSwapMeal() {
   });
 }
 
-/** Caches her recipes, grocery list and recent foods for offline use, each time `summaryUpdatedAt` advances. */
+/** Caches the upcoming recipes, grocery list and recent foods for offline use, each time `summaryUpdatedAt` advances. */
 export function usePrefetchNutrition(summaryUpdatedAt: number): void {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();

@@ -31,7 +31,7 @@ export function createRecipeInput({
   };
 }
 
-/** A coach, one of her members with a 1,659 kcal target, and shortcuts for arranging a plan. */
+/** A coach, an assigned member with a 1,659 kcal target, and shortcuts for arranging a plan. */
 export async function createMemberWithTarget({ createCoachedMember, db }, memberOptions = {}) {
   const { coach, member, path } = await createCoachedMember(memberOptions);
   const target = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };

@@ -27,7 +27,7 @@ describe('generateMealPlan', () => {
     );
   });
 
-  test('fits the rest of today around a meal that she has eaten', async () => {
+  test('fits the rest of today around an eaten meal', async () => {
     const plan = await createMemberWithTarget(server);
     await plan.markEaten(await plan.createRecipe(), { proteinG: 35, carbsG: 75, fatG: 22 });
 
@@ -78,7 +78,7 @@ describe('generateMealPlan', () => {
 });
 
 describe('editing the draft', () => {
-  test('refuses a recipe that she excludes', async () => {
+  test('refuses an excluded recipe', async () => {
     const plan = await createMemberWithTarget(server, { intake: { exclusions: ['meat'] } });
 
     const { body } = await plan.draftMeal(await plan.createRecipe({ exclusionTags: ['pork'] }));
@@ -172,7 +172,7 @@ describe('publishMealPlan', () => {
     expect((await plan.getDay()).meals).toEqual([]);
   });
 
-  test('keeps a meal that she ate after it was drafted over', async () => {
+  test('keeps a meal that was eaten after it was drafted over', async () => {
     const plan = await createMemberWithTarget(server);
     const recipe = await plan.createRecipe();
     await plan.publishMeal(recipe);

@@ -13,7 +13,7 @@ import { KcalSummary } from './KcalSummary';
 import { formatMacroTexts, MacroFields, parseMacroTexts } from './MacroFields';
 
 interface FoodFormProps {
-  /** The food to start from. Changing its amount scales its macros, until she types one of them. */
+  /** The food to start from. Changing its amount scales its macros, until one of them is edited. */
   food?: FoodPortion;
   initialName?: string;
   submitLabel: string;

@@ -143,7 +143,7 @@ describe('food log', () => {
     return (await renderWithProviders(<FoodLogSegment />)).user;
   }
 
-  test('says by how much she is over her calories', async () => {
+  test('shows the calories above the target', async () => {
     await renderLog([createFoodLog({ proteinG: 0, carbsG: 444.75, fatG: 0 })]);
 
     expect(await screen.findByRole('progressbar', { name: /^Calories/ })).toHaveTextContent('120kcal over');

@@ -24,7 +24,7 @@ test('says that the coach is building the plan when there are no meals', async (
   expect(await screen.findByText('Your coach is building your plan.')).toBeOnTheScreen();
 });
 
-test('says when her meals have changed since the list was made', async () => {
+test('says when the meals have changed since the list was made', async () => {
   await renderGroceries(createGroceryList({ isOutdated: true }));
 
   expect(await screen.findByText(/Your meals have changed/)).toBeOnTheScreen();

@@ -23,7 +23,7 @@ export interface GrocerySection {
   items: GroceryItem[];
 }
 
-/** Her own items, then each aisle that has any, with the items in name order. */
+/** Manual items, then each aisle that has any, with the items in name order. */
 export function groupGroceries({ generatedItems, manualItems }: GroceryList): GrocerySection[] {
   const sections: GrocerySection[] = [
     { title: 'Added by you', items: manualItems },

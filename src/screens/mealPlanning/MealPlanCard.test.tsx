@@ -19,7 +19,7 @@ async function renderCard(week) {
   ).user;
 }
 
-test('says how a draft misses her targets', async () => {
+test('says how a draft misses the targets', async () => {
   await renderCard(createMealPlanWeek({ misses: [{ nutrient: 'proteinG', difference: -24 }] }));
 
   expect(await screen.findByText(/7 days miss her targets/)).toBeOnTheScreen();

@@ -79,7 +79,7 @@ describe('meal plan', () => {
     expect(screen.queryByRole('button', { name: 'Swap lunch' })).toBeNull();
   });
 
-  test('warns about a meal that conflicts with her exclusions', async () => {
+  test('warns about a meal that conflicts with the exclusions', async () => {
     mockDays({ meals: [createPlannedMeal({ isFlagged: true })] });
 
     await renderMeals();
@@ -87,7 +87,7 @@ describe('meal plan', () => {
     expect(await screen.findByText(/This has something you avoid/)).toBeOnTheScreen();
   });
 
-  test('shows a lapsed member her food log without any action', async () => {
+  test('shows a lapsed member the food log without any action', async () => {
     mockDays({ foodLogs: [createFoodLog()] });
 
     await renderMeals({ account: createMember({ member: { status: 'lapsed' } }) });
@@ -154,7 +154,7 @@ describe('swap', () => {
   });
 });
 
-test('meal detail scales the ingredients to her portion and units', async () => {
+test('meal detail scales the ingredients to the member’s portion and units', async () => {
   mockDays({ meals: [createPlannedMeal({ servings: 1.5 })] });
   mockApi('get', '/members/:memberId/recipes/recipe-1', createRecipe());
 

@@ -114,7 +114,7 @@ export const foodLogs = pgTable(
     name: text().notNull(),
     grams: doublePrecision(),
     ...macroColumns(),
-    /** Set, with `recipeId` and `servings`, on the snapshot of a planned meal that she marked as eaten. */
+    /** Set, with `recipeId` and `servings`, on the snapshot of a planned meal that is marked as eaten. */
     plannedSlot: mealSlotEnum(),
     recipeId: uuid().references(() => recipes.id),
     servings: doublePrecision(),

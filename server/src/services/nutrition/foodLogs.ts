@@ -115,7 +115,7 @@ export async function saveEatenMeal(
   return savedLog ?? getFirstRow(await db.select().from(foodLogs).where(isSameMeal));
 }
 
-/** The latest portion of each food that she logged herself, most recent first. */
+/** The latest portion of each food that `member` logged outside the plan, most recent first. */
 export function listRecentFoods(context: Context, member: Member) {
   const { db } = context;
   const earliestDate = addLocalDays(getMemberToday(context, member), -RECENT_FOOD_DAYS);

@@ -65,8 +65,8 @@ async function getMealPlanDay(context: Context, member: Member, date: LocalDate)
 }
 
 /**
- * Drafts the seven days from `from`, preferring recipes that she has not had lately.
- * `proposedTarget` replaces her saved targets, for a change that is not saved yet.
+ * Drafts the seven days from `from`, preferring recipes absent from the previous week or draft.
+ * `proposedTarget` replaces the saved targets, for a change that is not saved yet.
  */
 export function draftMealPlanWeek(
   context: Context,
@@ -108,7 +108,7 @@ export function draftMealPlanWeek(
   });
 }
 
-/** Every recipe that she can eat in the slot, in the portion that best completes the day's target. */
+/** Every recipe allowed for `member` in `slot`, in the portion that best completes the day's target. */
 export async function listMealOptions(context: Context, member: Member, { date, slot }: MealKey) {
   const [{ target, meals }, library, intake] = await Promise.all([
     getMealPlanDay(context, member, date),

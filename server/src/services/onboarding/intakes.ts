@@ -33,7 +33,7 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
   });
 }
 
-/** The first submission reserves a cohort seat; a later one notifies her coach. */
+/** The first submission reserves a cohort seat; a later one notifies `member.coachId`. */
 export function saveIntake(
   context: Context,
   { id: memberId, intakeSubmittedAt }: Member,
