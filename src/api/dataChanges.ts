@@ -15,6 +15,7 @@ interface TopicRule {
 const TOPIC_RULES: Record<DataTopic, TopicRule> = {
   forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
   forumSettings: { operationIds: ['getForum', 'listForumPosts'], maxJitterMs: 4_000 },
+  groupSessions: { operationIds: ['listGroupSessions', 'getGroupSession'], maxJitterMs: 4_000 },
   moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
   submissions: {
     operationIds: [

@@ -1,14 +1,10 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { createCohort, getGroupSession, updateCohort, type CohortUpdate } from '../api/generated';
+import { createCohort, updateCohort, type CohortUpdate } from '../api/generated';
 import { getCohortOptionsOptions } from '../api/generated/@tanstack/react-query.gen';
 
 export function useCohortOptions() {
   return useQuery({ ...getCohortOptionsOptions(), staleTime: 0 });
-}
-
-export async function fetchCohortSession(sessionId: string) {
-  return (await getGroupSession({ path: { sessionId }, throwOnError: true })).data;
 }
 
 /** Updates the cohort when `version` is given, and otherwise creates it. Seats and coaches affect most queries. */

@@ -1,7 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { getProblemCode } from '../api/apiProblem';
 import {
   createWeeklySession,
+  getGroupSession,
   updateWeeklySession,
   type ListGroupSessionsData,
   type NewWeeklySession,
@@ -20,35 +22,53 @@ export function useGroupSessions(query: ListGroupSessionsData['query']) {
   return usePagedQuery(listGroupSessionsInfiniteOptions({ query }));
 }
 
+export async function fetchGroupSession(sessionId: string) {
+  return (await getGroupSession({ path: { sessionId }, throwOnError: true })).data;
+}
+
 export function useGroupSession(sessionId: string) {
   return useQuery(getGroupSessionOptions({ path: { sessionId } }));
 }
 
-/** Sessions decide seats and coaches, which the roster, the inbox and the setup checklist also show. */
-function useRefetchOnSuccess() {
+/**
+ * Sessions decide seats and coaches, which the roster, the inbox and the setup checklist also show.
+ * A refusal means that the cached session or its list of hosts is stale.
+ */
+function useRefetchOnResponse() {
   const queryClient = useQueryClient();
-  return { onSuccess: () => void queryClient.invalidateQueries() };
+  return {
+    onSettled(_data: unknown, error: unknown) {
+      if (!error || getProblemCode(error)) void queryClient.invalidateQueries();
+    },
+  };
 }
 
-/** Creates a session or series; with `sessionId`, updates it. */
-export function useSaveWeeklySession(sessionId: string | undefined) {
+/** Resolves to what an update changed; to undefined after creating the session, which has no `version` yet. */
+export function useSaveWeeklySession(sessionId: string) {
   return useMutation({
-    async mutationFn({ isRepeating, scope, ...details }: NewWeeklySession & WeeklySessionUpdate) {
-      if (sessionId) await updateWeeklySession({ path: { sessionId }, body: { ...details, scope } });
-      else await createWeeklySession({ body: { ...details, isRepeating } });
+    async mutationFn({
+      isRepeating,
+      scope,
+      version,
+      ...fields
+    }: WeeklySessionUpdate & Pick<NewWeeklySession, 'isRepeating'>) {
+      if (version)
+        return (await updateWeeklySession({ path: { sessionId }, body: { ...fields, scope, version } })).data;
+      await createWeeklySession({ body: { ...fields, id: sessionId, isRepeating } });
+      return undefined;
     },
-    ...useRefetchOnSuccess(),
+    ...useRefetchOnResponse(),
   });
 }
 
 export function useCancelWeeklySession() {
-  return useMutation({ ...cancelWeeklySessionMutation(), ...useRefetchOnSuccess() });
+  return useMutation({ ...cancelWeeklySessionMutation(), ...useRefetchOnResponse() });
 }
 
 export function useDeleteCohort() {
-  return useMutation({ ...deleteCohortMutation(), ...useRefetchOnSuccess() });
+  return useMutation({ ...deleteCohortMutation(), ...useRefetchOnResponse() });
 }
 
 export function useSaveRecording() {
-  return useMutation({ ...saveSessionRecordingMutation(), ...useRefetchOnSuccess() });
+  return useMutation({ ...saveSessionRecordingMutation(), ...useRefetchOnResponse() });
 }

@@ -76,6 +76,11 @@ export function formatTimeOfDay(timeOfDay: string): string {
   return formatTime(parseTimeOfDay(timeOfDay));
 }
 
+/** `America/New_York` becomes `New York`. */
+export function formatTimezoneCity(timezone: string): string {
+  return timezone.replace(/.*\//, '').replaceAll('_', ' ');
+}
+
 /** `Thursday, Jan 14 at 6:00 PM`. */
 export function formatDateTime(date: DateInput): string {
   return `${format(parseDate(date), 'EEEE, MMM d')} at ${formatTime(date)}`;

@@ -38,6 +38,7 @@ export function createInboxThread(displayName: string, overrides: Partial<InboxT
 export function createGroupSession(overrides: Partial<GroupSessionDetail> = {}): GroupSessionDetail {
   return {
     id: randomUUID(),
+    version: 'version-1',
     kind: 'weekly',
     title: 'Group coaching',
     description: '',
@@ -48,6 +49,7 @@ export function createGroupSession(overrides: Partial<GroupSessionDetail> = {}):
     recording: null,
     isCancelled: false,
     isRepeating: false,
+    seriesTimezone: null,
     cohort: null,
     ...overrides,
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { nextWednesday, set, subWeeks } from 'date-fns';
 import { groupSessions } from '../../src/db/schema/groupSessions.js';
 import { createSeries } from '../../src/services/groupSessions/series.js';
@@ -27,7 +28,11 @@ export const seedGroupSessions: DemoSeed = async (context, { staff: { rosa } }) 
     description:
       'Bring a win and a question. We start with a short topic, then open the floor. Cameras are optional.',
   };
-  await createSeries(context, { ...details, title: 'Group coaching', startsAt }, rosa.timezone);
+  await createSeries(
+    context,
+    { ...details, id: randomUUID(), title: 'Group coaching', startsAt },
+    rosa.timezone,
+  );
 
   for (const [index, title] of PAST_TITLES.entries()) {
     const recordingId =

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const dataTopicSchema = z
-  .enum(['forum', 'forumSettings', 'moderation', 'submissions', 'messages', 'logs'])
+  .enum(['forum', 'forumSettings', 'moderation', 'submissions', 'messages', 'logs', 'groupSessions'])
   .meta({ id: 'DataTopic' });
 
 export type DataTopic = z.infer<typeof dataTopicSchema>;

@@ -1,11 +1,16 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { runInTransaction } from '../../src/context.js';
+import { users } from '../../src/db/schema/accounts.js';
 import {
   countHostedWeeklySessions,
   handOverWeeklySessions,
 } from '../../src/services/groupSessions/hosting.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
+import { lockAssignments } from '../../src/services/locks.js';
+import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
+import { listSessions, postCancellation, postSession, putSession } from './weeklySessionSupport.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
   await startTestServer();
@@ -18,22 +23,72 @@ beforeEach(async () => {
   coach = await createStaff('coach', { displayName: 'Dana Reyes', timezone: 'America/Los_Angeles' });
 });
 
-const createSession = (isRepeating) =>
-  lead.api
-    .post('/group-sessions')
-    .send({
-      title: 'Group coaching',
-      description: '',
-      startsAt: '2027-01-13T23:00:00.000Z',
-      durationMin: 60,
-      joinUrl: 'https://meet.example.com/weekly',
-      isRepeating,
-    })
-    .expect(200);
-const listHostIds = async (period) =>
-  (await lead.api.get('/group-sessions').query({ period, kind: 'weekly' })).body.items.map(
-    ({ host }) => host.id,
-  );
+const createSession = async (isRepeating, fields = {}) =>
+  (await postSession(lead, { isRepeating, ...fields }).expect(200)).body;
+const listHostIds = async (period) => (await listSessions(lead, period)).map(({ host }) => host.id);
+const listTitles = async (user) => (await listSentNotifications(user.id)).map(({ title }) => title);
+
+describe('choosing a host', () => {
+  test('a new session notifies a host other than its author', async () => {
+    await createSession(false, { hostId: coach.id });
+
+    expect(await listTitles(coach)).toEqual(["You're hosting Group coaching"]);
+  });
+
+  test('refuses a member', async () => {
+    const session = await createSession(false);
+
+    expect((await putSession(lead, session, { hostId: (await createMember()).id })).status).toBe(404);
+  });
+
+  test('for one session leaves the rest of its series', async () => {
+    await putSession(lead, await createSession(true), { hostId: coach.id });
+
+    expect(await listHostIds('upcoming')).toEqual([coach.id, ...Array(7).fill(lead.id)]);
+  });
+
+  test('for the following sessions covers those created later', async () => {
+    await putSession(lead, await createSession(true), { hostId: coach.id, scope: 'following' });
+    clock.advance({ weeks: 1 });
+    await extendSessionSeriesJob.run(context);
+
+    expect(await listHostIds('upcoming')).toEqual(Array(8).fill(coach.id));
+  });
+
+  test('notifies the new host, the former host and each member once', async () => {
+    const session = await createSession(true);
+    const member = await createMember();
+
+    await putSession(await createStaff('admin'), session, { hostId: coach.id, scope: 'following' });
+
+    expect(await listTitles(coach)).toEqual(["You're hosting Group coaching"]);
+    expect(await listTitles(lead)).toEqual(['Dana Reyes is hosting Group coaching']);
+    expect(await listTitles(member)).toEqual(['Dana Reyes is hosting Group coaching']);
+  });
+
+  test('the host of a later session is notified when the series ends before it', async () => {
+    const session = await createSession(true);
+    await putSession(lead, (await listSessions(lead))[2], { hostId: coach.id });
+
+    await postCancellation(lead, session, 'following');
+
+    expect(await listTitles(coach)).toContain('Group coaching is cancelled');
+  });
+
+  test('waits for a concurrent removal from the team, and then refuses that user', async () => {
+    const session = await createSession(false);
+    let status;
+
+    await runInTransaction(context, async (transaction) => {
+      await lockAssignments(transaction);
+      status = putSession(lead, session, { hostId: coach.id }).then((response) => response.status);
+      await waitForBlockedQuery(context.db);
+      await transaction.db.update(users).set({ role: 'member' }).where(eq(users.id, coach.id));
+    });
+
+    expect(await status).toBe(404);
+  });
+});
 
 describe('handing over', () => {
   const handOver = () =>
@@ -46,6 +101,12 @@ describe('handing over', () => {
     await createSession(false);
 
     expect(await countHostedWeeklySessions(context, lead.id)).toBe(2);
+  });
+
+  test('does not count a series that has ended', async () => {
+    await postCancellation(lead, await createSession(true), 'following');
+
+    expect(await countHostedWeeklySessions(context, lead.id)).toBe(0);
   });
 
   test('covers the sessions that the series creates later, and no past one', async () => {

@@ -1,23 +1,24 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { getSampleUrl, insertMedia } from '../../dev/factories/media.js';
 import { groupSessions, sessionSeries } from '../../src/db/schema/groupSessions.js';
+import { dataChangedEvent } from '../../src/schemas/dataChanges.js';
 import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
 import { TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
+import {
+  DETAILS,
+  listSessions,
+  postCancellation,
+  postSession,
+  putSession,
+  toStartTimes,
+} from './weeklySessionSupport.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
   await startTestServer();
-
-/** Wednesday at 18:00 in New York. */
-const DETAILS = {
-  title: 'Group coaching',
-  description: '',
-  startsAt: '2027-01-13T23:00:00.000Z',
-  durationMin: 60,
-  joinUrl: 'https://meet.example.com/weekly',
-};
 
 let lead;
 beforeEach(async () => {
@@ -25,28 +26,21 @@ beforeEach(async () => {
   lead = await createStaff('lead', { timezone: 'America/New_York' });
 });
 
-const postSession = (fields = {}) =>
-  lead.api.post('/group-sessions').send({ ...DETAILS, isRepeating: false, ...fields });
-const createSession = async (fields = {}) => (await postSession(fields).expect(200)).body;
-const updateSession = ({ id }, fields) =>
-  lead.api.put(`/group-sessions/${id}`).send({ ...DETAILS, scope: 'single', ...fields });
-const cancelSession = ({ id }, scope) => lead.api.post(`/group-sessions/${id}/cancellation`).send({ scope });
-const listSessions = async (user, period = 'upcoming') =>
-  (await user.api.get('/group-sessions').query({ period })).body.items.filter(
-    ({ kind }) => kind === 'weekly',
-  );
-const listStartTimes = async () => (await listSessions(lead)).map(({ startsAt }) => startsAt.slice(5, 16));
+const createSession = async (fields = {}) => (await postSession(lead, fields).expect(200)).body;
+const updateSession = (session, fields) => putSession(lead, session, fields);
+const cancelSession = (session, scope) => postCancellation(lead, session, scope);
+const listStartTimes = async () => toStartTimes(await listSessions(lead));
 
 describe('scheduling', () => {
   test.each(['http://meet.example.com', 'javascript:alert(1)', 'meet.example.com', 'https://'])(
     'refuses the link %s',
     async (joinUrl) => {
-      expect((await postSession({ joinUrl })).body.code).toBe('invalid_request');
+      expect((await postSession(lead, { joinUrl })).body.code).toBe('invalid_request');
     },
   );
 
   test('refuses a time in the past', async () => {
-    expect((await postSession({ startsAt: '2027-01-11T11:00:00Z' })).body.code).toBe('session_in_past');
+    expect((await postSession(lead, { startsAt: '2027-01-11T11:00:00Z' })).body.code).toBe('session_in_past');
   });
 
   test('a series keeps its wall-clock time across daylight saving', async () => {
@@ -55,6 +49,44 @@ describe('scheduling', () => {
     await createSession({ startsAt: '2027-03-10T23:00:00Z', isRepeating: true });
 
     expect((await listStartTimes()).slice(0, 2)).toEqual(['03-10T23:00', '03-17T22:00']);
+  });
+
+  test.each([
+    [false, 1],
+    [true, 8],
+  ])('concurrent repeats with isRepeating %s create and notify once', async (isRepeating, expectedCount) => {
+    const member = await createMember();
+    const fields = { id: randomUUID(), isRepeating };
+
+    await Promise.all([createSession(fields), createSession(fields), createSession(fields)]);
+
+    expect(await listSessions(lead)).toHaveLength(expectedCount);
+    expect(await listSentNotifications(member.id)).toMatchObject([{ title: 'New session: Group coaching' }]);
+  });
+
+  test('a repeat succeeds after the session has started', async () => {
+    const { id } = await createSession();
+    clock.setTime('2027-01-13T23:01:00Z');
+
+    expect((await postSession(lead, { id })).status).toBe(200);
+  });
+
+  test.each([{ title: 'Corrected' }, { isRepeating: true }])(
+    'a repeat with %o is a conflict',
+    async (fields) => {
+      const { id } = await createSession();
+
+      expect((await postSession(lead, { id, ...fields })).body.code).toBe('edit_conflict');
+    },
+  );
+
+  test('a series that starts over eight weeks ahead lists its first eight weeks', async () => {
+    await createSession({ startsAt: '2027-06-02T22:00:00Z', isRepeating: true });
+    await extendSessionSeriesJob.run(context);
+
+    const startTimes = await listStartTimes();
+    expect(startTimes).toHaveLength(8);
+    expect(startTimes.at(-1)).toBe('07-21T22:00');
   });
 
   test('the daily job keeps eight weeks of a series ahead, however often it runs', async () => {
@@ -118,12 +150,14 @@ describe('editing', () => {
 
     await context.db.transaction(async (transaction) => {
       await transaction.update(sessionSeries).set({ description: 'Edited' });
-      status = updateSession(session, { scope: 'following' }).then((response) => response.status);
+      status = updateSession(session, { title: 'New', scope: 'following' }).then(
+        (response) => response.status,
+      );
       await waitForBlockedQuery(context.db);
-      await transaction.update(groupSessions).set({ description: 'Edited' });
+      await transaction.update(groupSessions).set({ remindedAt: null });
     });
 
-    expect(await status).toBe(204);
+    expect(await status).toBe(200);
   });
 
   test('a new link for the following sessions keeps the time of one that was moved', async () => {
@@ -139,7 +173,7 @@ describe('editing', () => {
     });
   });
 
-  test('a move sends each member one notification, in her time zone', async () => {
+  test('a move sends each member one notification, in the member time zone', async () => {
     const session = await createSession({ isRepeating: true });
     const member = await createMember({ timezone: 'Asia/Kolkata' });
 
@@ -154,9 +188,28 @@ describe('editing', () => {
     const session = await createSession();
     const member = await createMember();
 
-    await updateSession(session, { description: 'Bring a question.' }).expect(204);
+    await updateSession(session, { description: 'Bring a question.' }).expect(200);
 
     expect(await listSentNotifications(member.id)).toEqual([]);
+  });
+
+  test('a stale save keeps the change of another lead', async () => {
+    const session = await createSession();
+    await putSession(await createStaff('lead'), session, { joinUrl: 'https://meet.example.com/new' });
+
+    const { body } = await updateSession(session, { title: 'Protein, simply' });
+
+    expect(body.code).toBe('edit_conflict');
+    expect(await listSessions(lead)).toMatchObject([
+      { title: DETAILS.title, joinUrl: 'https://meet.example.com/new' },
+    ]);
+  });
+
+  test('a session that is cancelled cannot change', async () => {
+    const session = await createSession();
+    await cancelSession(session, 'single');
+
+    expect((await updateSession(session, { title: 'New' })).body.code).toBe('session_not_editable');
   });
 
   test('a session that has ended cannot change', async () => {
@@ -176,6 +229,35 @@ describe('cancelling', () => {
 
     expect(await listSessions(member)).toMatchObject([{ isCancelled: true, joinUrl: null }]);
     expect(await listSentNotifications(member.id)).toMatchObject([{ title: 'Group coaching is cancelled' }]);
+  });
+
+  test.each(['single', 'following'])(
+    'a repeat with scope %s succeeds and notifies nobody again',
+    async (scope) => {
+      const session = await createSession({ isRepeating: true });
+      const member = await createMember();
+      await cancelSession(session, scope);
+
+      await cancelSession(session, scope).expect(204);
+
+      expect(await listSentNotifications(member.id)).toHaveLength(1);
+    },
+  );
+
+  test('is refused when the session has moved since it was loaded', async () => {
+    const session = await createSession();
+    await updateSession(session, { startsAt: '2027-01-14T22:00:00Z' });
+
+    expect((await cancelSession(session, 'single')).body.code).toBe('edit_conflict');
+  });
+
+  test('the following sessions ends the series when the session is cancelled already', async () => {
+    const session = await createSession({ isRepeating: true });
+    await cancelSession(session, 'single');
+
+    await cancelSession(session, 'following');
+
+    expect(await listSessions(lead)).toHaveLength(1);
   });
 
   test('makes Today show the next session', async () => {
@@ -248,8 +330,8 @@ describe('the reminder', () => {
 describe('recordings', () => {
   const insertRecording = () =>
     insertMedia(context, { kind: 'session_recording', source: getSampleUrl('60-seconds.mp4') });
-  const saveRecording = ({ id }, mediaId) =>
-    lead.api.put(`/group-sessions/${id}/recording`).send({ mediaId });
+  const saveRecording = ({ id, version }, mediaId) =>
+    lead.api.put(`/group-sessions/${id}/recording`).send({ mediaId, version });
 
   test('a member can play the recording of a past session', async () => {
     const session = await createSession();
@@ -267,10 +349,44 @@ describe('recordings', () => {
     clock.advance({ weeks: 1 });
     const formerId = await insertRecording();
     await saveRecording(session, formerId);
+    const [recordedSession] = await listSessions(lead, 'past');
 
-    await saveRecording(session, await insertRecording());
+    await saveRecording(recordedSession, await insertRecording());
 
     expect((await lead.api.get(`/media/${formerId}`)).status).toBe(404);
+  });
+
+  test('a stale removal keeps a recording that arrived meanwhile', async () => {
+    const session = await createSession();
+    clock.advance({ weeks: 1 });
+    const recordingId = await insertRecording();
+    await saveRecording(session, recordingId);
+
+    const { body } = await saveRecording(session, null);
+
+    expect(body.code).toBe('edit_conflict');
+    expect(await listSessions(lead, 'past')).toMatchObject([{ recording: { id: recordingId } }]);
+  });
+
+  test('a removal makes open apps refetch their sessions', async () => {
+    const session = await createSession();
+    clock.advance({ weeks: 1 });
+    await saveRecording(session, await insertRecording());
+    const [recordedSession] = await listSessions(lead, 'past');
+    const emit = vi.spyOn(context.socketHub, 'emit');
+
+    await saveRecording(recordedSession, null);
+
+    expect(emit).toHaveBeenCalledWith('everyone', dataChangedEvent, { topic: 'groupSessions' });
+  });
+
+  test('a repeated save succeeds', async () => {
+    const session = await createSession();
+    clock.advance({ weeks: 1 });
+    const recordingId = await insertRecording();
+    await saveRecording(session, recordingId);
+
+    expect((await saveRecording(session, recordingId)).status).toBe(204);
   });
 
   test('a future session takes no recording', async () => {

@@ -19,8 +19,9 @@ import {
   Stepper,
   useDiscardGuard,
 } from '../../components';
-import { fetchCohortSession, useCohortOptions, useSaveCohort } from '../../hooks/useCohorts';
+import { useCohortOptions, useSaveCohort } from '../../hooks/useCohorts';
 import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { fetchGroupSession } from '../../hooks/useGroupSessions';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { formatDuration } from '../../utils/units';
@@ -72,7 +73,7 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
   });
   const { base, changes, handleSaveError } = useEditConflict({
     record: session,
-    fetchLatest: () => fetchCohortSession(session?.id ?? newId),
+    fetchLatest: () => fetchGroupSession(session?.id ?? newId),
     describeFields: describeCohortFields,
     onRebase: (latest) => rebaseForm(form, getFormValues(latest)),
   });

@@ -91,7 +91,7 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
           <ListRow
             leading={<Avatar name={host.displayName} />}
             title={host.displayName}
-            subtitle={cohort ? 'Macro coach' : 'Program lead'}
+            subtitle={cohort ? 'Macro coach' : 'Host'}
           />
         )}
         {cohort && isMember && phase === 'upcoming' && <ChangeSessionRow />}

@@ -1,16 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useLayoutEffect, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
 
 import type { GroupSessionDetail } from '../../api/generated';
-import { zNewWeeklySession, zSessionScope } from '../../api/generated/zod.gen';
+import { zNewWeeklySession } from '../../api/generated/zod.gen';
 import {
   AppText,
   Button,
   ErrorBanner,
-  FormChipsField,
   FormSwitchRow,
   FormTextField,
   RowGroup,
@@ -18,26 +17,26 @@ import {
   showToast,
   useDiscardGuard,
 } from '../../components';
-import { useSaveWeeklySession } from '../../hooks/useGroupSessions';
+import { useAccount } from '../../hooks/useAccount';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { fetchGroupSession, useSaveWeeklySession } from '../../hooks/useGroupSessions';
 import { formatTimeOfDay, formatWeekday } from '../../utils/dates';
+import { HostField } from './HostField';
 import { MeetingFields } from './MeetingFields';
-import { createStartCheck, getMeetingDefaults, meetingFields, toStartsAt } from './meetingForm';
+import { createStartCheck } from './meetingForm';
+import { ScopeField } from './ScopeField';
+import {
+  describeSessionFields,
+  describeUpdate,
+  getNewSessionValues,
+  isUnchanged,
+  sessionFormSchema,
+  toSessionInput,
+  toSessionValues,
+} from './sessionForm';
 import { SessionLoader } from './SessionLoader';
 
 const { title: titleRule, description: descriptionRule } = zNewWeeklySession.shape;
-
-const formSchema = z.object({
-  ...meetingFields,
-  title: z.string().trim().min(1, 'Give the session a title.'),
-  description: z.string().trim(),
-  isRepeating: z.boolean(),
-  scope: zSessionScope,
-});
-
-const SCOPE_OPTIONS = [
-  { value: 'single', label: 'Only this session' },
-  { value: 'following', label: 'This and later ones' },
-] as const;
 
 export function SessionEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const sessionId = route.params?.sessionId;
@@ -49,45 +48,47 @@ export function SessionEditorScreen({ route }: StaticScreenProps<{ sessionId?: s
 
 function SessionForm({ session }: { session?: GroupSessionDetail }) {
   const navigation = useNavigation();
-  const { mutate, isPending, error } = useSaveWeeklySession(session?.id);
+  const account = useAccount();
+  const [sessionId] = useState(() => session?.id ?? randomUUID());
+  const { mutate, isPending, error } = useSaveWeeklySession(sessionId);
   const form = useForm({
-    resolver: zodResolver(formSchema.superRefine(createStartCheck(session))),
-    defaultValues: {
-      ...getMeetingDefaults(session, 60),
-      title: session?.title ?? 'Group coaching',
-      description: session?.description ?? '',
-      isRepeating: true,
-      scope: 'single' as const,
-    },
+    resolver: zodResolver(sessionFormSchema.superRefine(createStartCheck(session))),
+    defaultValues: session ? toSessionValues(session, 'single') : getNewSessionValues(account.id),
   });
   const { control } = form;
+  const { base, changes, handleSaveError } = useEditConflict({
+    record: session,
+    fetchLatest: () => fetchGroupSession(sessionId),
+    describeFields: describeSessionFields,
+    onRebase: (latest) => rebaseForm(form, toSessionValues(latest, form.getValues('scope'))),
+  });
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
   useLayoutEffect(() => {
-    if (session) navigation.setOptions({ title: 'Edit session' });
-  }, [navigation, session]);
+    if (base) navigation.setOptions({ title: 'Edit session' });
+  }, [navigation, base]);
 
-  const submitForm = form.handleSubmit(({ date, time, ...details }) =>
-    mutate(
-      { ...details, startsAt: toStartsAt({ date, time }) },
-      {
-        onSuccess() {
-          showToast(session ? 'Session updated' : 'Session scheduled');
-          allowLeaving();
-          navigation.goBack();
-        },
+  const submitForm = form.handleSubmit((values) => {
+    const input = toSessionInput(values, base);
+    if (base && isUnchanged(input, base)) return showToast("You haven't changed anything yet.");
+    mutate(input, {
+      onError: handleSaveError,
+      onSuccess(result) {
+        showToast(result ? describeUpdate(result) : 'Session scheduled');
+        allowLeaving();
+        navigation.goBack();
       },
-    ),
-  );
+    });
+  });
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={error} />
+          <ErrorBanner error={error} changes={changes} />
           <Button
-            label={session ? 'Save changes' : 'Schedule and notify members'}
+            label={base ? 'Save changes' : 'Schedule and notify members'}
             isLoading={isPending}
             onPress={submitForm}
           />
@@ -95,9 +96,7 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
       }
     >
       <FormProvider {...form}>
-        {session?.isRepeating && (
-          <FormChipsField control={control} name="scope" label="Apply changes to" options={SCOPE_OPTIONS} />
-        )}
+        {base?.isRepeating && <ScopeField session={base} />}
         <FormTextField
           control={control}
           name="title"
@@ -105,7 +104,7 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
           maxLength={titleRule.maxLength ?? undefined}
         />
         <MeetingFields />
-        {!session && (
+        {!base && (
           <RowGroup>
             <FormSwitchRow
               control={control}
@@ -115,6 +114,7 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
             />
           </RowGroup>
         )}
+        <HostField />
         <FormTextField
           control={control}
           name="description"
@@ -122,9 +122,9 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
           multiline
           maxLength={descriptionRule.maxLength ?? undefined}
         />
-        {session && (
+        {base && (
           <AppText variant="caption" tone="muted">
-            Members are told if the time, length or link changes.
+            Members are told if the time, length, link or host changes.
           </AppText>
         )}
       </FormProvider>

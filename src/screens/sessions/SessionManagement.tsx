@@ -25,7 +25,7 @@ function confirmCancellation(title: string, message: string): Promise<boolean> {
 
 /** The lead's Edit and Cancel. */
 export function SessionManagement({
-  session: { id: sessionId, cohort, isRepeating },
+  session: { id: sessionId, version, cohort, isRepeating },
 }: {
   session: GroupSessionDetail;
 }) {
@@ -38,7 +38,7 @@ export function SessionManagement({
     const title = scope === 'single' ? 'Cancel this session?' : 'Cancel this and all later sessions?';
     if (!(await confirmCancellation(title, "Every member will be told. This can't be undone."))) return;
     sessionCancellation.mutate(
-      { path: { sessionId }, body: { scope } },
+      { path: { sessionId }, body: { scope, version } },
       { onSuccess: () => showToast('Cancelled. Members have been told.') },
     );
   }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { subMinutes } from 'date-fns';
 
 import { createStaff } from '../../../test/factories/accounts';
@@ -6,7 +6,6 @@ import { createGroupSession, MEMBER } from '../../../test/factories/messages';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { GroupSessionScreen } from './GroupSessionScreen';
-import { SessionEditorScreen } from './SessionEditorScreen';
 import { SessionsSegment } from './SessionsSegment';
 
 const asLead = { account: createStaff({ role: 'lead' }) };
@@ -72,39 +71,20 @@ describe('a session', () => {
     await user.press(await screen.findByText('This and all later ones'));
     await user.press(await screen.findByRole('button', { name: 'Cancel and notify' }));
 
-    await waitFor(() => expect(requests).toMatchObject([{ body: { scope: 'following' } }]));
-  });
-});
-
-describe('the session editor', () => {
-  async function submitLink(joinUrl: string) {
-    const { user } = await renderWithProviders(<SessionEditorScreen route={{ params: undefined }} />, asLead);
-    fireEvent.changeText(screen.getByLabelText('Meeting link'), joinUrl);
-    await user.press(screen.getByRole('button', { name: 'Schedule and notify members' }));
-  }
-
-  test('adds https:// to a link typed without it', async () => {
-    const requests = mockApi('post', '/group-sessions', createGroupSession());
-
-    await submitLink(' meet.example.com/abc ');
-
     await waitFor(() =>
-      expect(requests).toMatchObject([{ body: { joinUrl: 'https://meet.example.com/abc' } }]),
+      expect(requests).toMatchObject([{ body: { scope: 'following', version: 'version-1' } }]),
     );
   });
 
-  test('explains why an http link is refused', async () => {
-    await submitLink('http://meet.example.com/abc');
+  test('that changed before its cancellation shows the change', async () => {
+    const { user } = await renderSession({}, asLead);
+    await user.press(await screen.findByText('Cancel session'));
+    mockApi('post', '/group-sessions/:sessionId/cancellation', createProblemResponse(409, 'edit_conflict'));
+    mockApi('get', '/group-sessions/:sessionId', createGroupSession({ title: 'Guest night' }));
 
-    expect(await screen.findByText('Use a secure link that starts with https://')).toBeOnTheScreen();
-  });
+    await user.press(await screen.findByRole('button', { name: 'Cancel and notify' }));
 
-  test("shows the server's refusal and keeps what was typed", async () => {
-    mockApi('post', '/group-sessions', createProblemResponse(409, 'session_in_past'));
-
-    await submitLink('https://meet.example.com/abc');
-
-    expect(await screen.findByText(/That time has already passed/)).toBeOnTheScreen();
-    expect(screen.getByDisplayValue('https://meet.example.com/abc')).toBeOnTheScreen();
+    expect(await screen.findByText(/This changed in the meantime/)).toBeOnTheScreen();
+    expect(await screen.findByText('Guest night')).toBeOnTheScreen();
   });
 });

@@ -17,6 +17,7 @@ import {
 } from '../../components';
 import { useAccount, useIsEnrolledMember, useUpdateAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
+import { formatTimezoneCity } from '../../utils/dates';
 import { displayNameSchema } from '../welcome/credentialSchemas';
 
 const profileSchema = z.object({ displayName: displayNameSchema });
@@ -90,9 +91,4 @@ export function ProfileScreen() {
       </RowGroup>
     </Screen>
   );
-}
-
-/** `America/New_York` becomes `New York`. */
-function formatTimezoneCity(timezone: string): string {
-  return timezone.replace(/.*\//, '').replaceAll('_', ' ');
 }

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { SESSION_KINDS } from '../../domain/enums.js';
+import type { SessionFieldName } from '../../domain/sessionSeries.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { authorIdColumn } from './accounts.js';
 import { mediaIdColumn } from './media.js';
@@ -24,8 +25,8 @@ export const sessionSeries = pgTable('session_series', {
   /** `HH:mm` in `timezone`. */
   localTime: text().notNull(),
   timezone: text().notNull(),
-  /** The date of the first session that has not been created yet. */
-  nextDate: date().notNull(),
+  /** The date of the first session that has not been created yet; null once the series has ended. */
+  nextDate: date(),
 });
 
 export const groupSessions = pgTable(
@@ -41,6 +42,8 @@ export const groupSessions = pgTable(
     seriesId: uuid().references(() => sessionSeries.id, { onDelete: 'set null' }),
     /** Its date in the series, which stays when this session alone is moved. */
     seriesDate: date(),
+    /** The fields that were edited on this session alone. An edit of its series leaves them. */
+    overriddenFields: text().array().$type<SessionFieldName[]>().notNull().default([]),
     recordingId: mediaIdColumn(),
     cancelledAt: timestampColumn(),
     remindedAt: timestampColumn(),

@@ -1,19 +1,20 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import { createPageSchema, idSchema, pageQuerySchema, versionInputSchema } from '../../schemas/common.js';
 import {
   groupSessionDetailSchema,
   groupSessionSchema,
   newWeeklySessionSchema,
   sessionScopeSchema,
+  sessionUpdateResultSchema,
   weeklySessionUpdateSchema,
 } from '../../schemas/groupSessions.js';
 import { ACCESS } from '../../services/access.js';
 import { getGroupSession, listGroupSessions } from '../../services/groupSessions/listing.js';
+import { updateWeeklySession } from '../../services/groupSessions/sessionUpdates.js';
 import {
   cancelWeeklySession,
   createWeeklySession,
   saveRecording,
-  updateWeeklySession,
 } from '../../services/groupSessions/weeklySessions.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -51,17 +52,20 @@ export const groupSessionRoutes = [
     access: ACCESS.lead,
     body: newWeeklySessionSchema,
     response: groupSessionDetailSchema,
-    handle: async ({ context, actor, body }) =>
-      getGroupSession(context, actor, await createWeeklySession(context, actor, body)),
+    async handle({ context, actor, body }) {
+      await createWeeklySession(context, actor, body);
+      return getGroupSession(context, actor, body.id);
+    },
   }),
   defineRoute({
     operationId: 'updateWeeklySession',
-    summary: 'Change a session, or its series from that session on, and notify attendees',
+    summary: 'Apply the changed fields to a session, or to its series from that session on',
     method: 'put',
     path: '/group-sessions/{sessionId}',
     access: ACCESS.lead,
     params: sessionParamsSchema,
     body: weeklySessionUpdateSchema,
+    response: sessionUpdateResultSchema,
     handle: ({ context, actor, params, body }) => updateWeeklySession(context, actor, params.sessionId, body),
   }),
   defineRoute({
@@ -71,9 +75,8 @@ export const groupSessionRoutes = [
     path: '/group-sessions/{sessionId}/cancellation',
     access: ACCESS.lead,
     params: sessionParamsSchema,
-    body: z.object({ scope: sessionScopeSchema }),
-    handle: ({ context, actor, params, body }) =>
-      cancelWeeklySession(context, actor, params.sessionId, body.scope),
+    body: z.object({ scope: sessionScopeSchema, version: versionInputSchema }),
+    handle: ({ context, actor, params, body }) => cancelWeeklySession(context, actor, params.sessionId, body),
   }),
   defineRoute({
     operationId: 'saveSessionRecording',
@@ -82,8 +85,7 @@ export const groupSessionRoutes = [
     path: '/group-sessions/{sessionId}/recording',
     access: ACCESS.lead,
     params: sessionParamsSchema,
-    body: z.object({ mediaId: idSchema.nullable() }),
-    handle: ({ context, actor, params, body }) =>
-      saveRecording(context, actor, params.sessionId, body.mediaId),
+    body: z.object({ mediaId: idSchema.nullable(), version: versionInputSchema }),
+    handle: ({ context, actor, params, body }) => saveRecording(context, actor, params.sessionId, body),
   }),
 ];

@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, isNull, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { sessionEndsAt } from './nextSession.js';
@@ -13,13 +13,13 @@ function isUpcomingAndHostedBy({ clock }: Context, hostId: string) {
   );
 }
 
-/** Counts what `hostId` still hosts. A series counts once, and so does each upcoming session outside those. */
+/** Counts what `hostId` still hosts. A running series counts once, and so does each upcoming session outside those. */
 export async function countHostedWeeklySessions(context: Context, hostId: string): Promise<number> {
   const { db } = context;
   const series = await db
     .select({ id: sessionSeries.id })
     .from(sessionSeries)
-    .where(eq(sessionSeries.hostId, hostId));
+    .where(and(eq(sessionSeries.hostId, hostId), isNotNull(sessionSeries.nextDate)));
   const sessions = await db
     .select({ id: groupSessions.id, seriesId: groupSessions.seriesId })
     .from(groupSessions)

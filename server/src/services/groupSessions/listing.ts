@@ -3,7 +3,7 @@ import { and, asc, desc, eq, gt, inArray, isNull, lte, or, type SQL } from 'driz
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { users } from '../../db/schema/accounts.js';
-import { groupSessions } from '../../db/schema/groupSessions.js';
+import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { onboardingCohorts } from '../../db/schema/members.js';
 import type { SESSION_KINDS } from '../../domain/enums.js';
@@ -12,7 +12,9 @@ import { canAccessMember, isLeadOrAdmin } from '../access.js';
 import { signMedia } from '../media/signedUrls.js';
 import type { Account } from '../members.js';
 import { listCohorts } from '../onboarding/cohorts.js';
+import { calculateVersion } from '../versions.js';
 import { sessionEndsAt } from './nextSession.js';
+import { pickVersionedFields } from './storedSessions.js';
 
 /** Weekly sessions are open to all. An onboarding session is for its cohort, its coach, and leads. */
 function isVisibleTo(viewer: Account): SQL | undefined {
@@ -30,10 +32,12 @@ function selectSessions({ db }: Context, viewer: Account, condition: SQL | undef
     .select({
       session: groupSessions,
       recording: mediaFiles,
+      seriesTimezone: sessionSeries.timezone,
       host: { id: users.id, displayName: users.displayName },
     })
     .from(groupSessions)
     .leftJoin(users, eq(users.id, groupSessions.hostId))
+    .leftJoin(sessionSeries, eq(sessionSeries.id, groupSessions.seriesId))
     .leftJoin(mediaFiles, eq(mediaFiles.id, groupSessions.recordingId))
     .leftJoin(onboardingCohorts, eq(onboardingCohorts.id, groupSessions.cohortId))
     .where(and(isVisibleTo(viewer), condition));
@@ -47,12 +51,14 @@ async function presentSessions(
   const cohortIds = rows.flatMap(({ session }) => session.cohortId ?? []);
   const cohorts =
     cohortIds.length > 0 ? await listCohorts(context, inArray(onboardingCohorts.id, cohortIds)) : [];
-  return rows.map(({ session, recording, host }) => {
+  return rows.map(({ session, recording, seriesTimezone, host }) => {
     const cohort = cohorts.find(({ id }) => id === session.cohortId);
     const isCancelled = session.cancelledAt !== null;
     const hasEnded = addMinutes(session.startsAt, session.durationMin) <= context.clock.now();
     return {
       ...session,
+      version: calculateVersion(pickVersionedFields(session)),
+      seriesTimezone,
       isCancelled,
       recording: recording && signMedia(context, recording),
       isRepeating: session.seriesId !== null,

@@ -1,27 +1,37 @@
 import { addHours } from 'date-fns';
-import { and, eq, gt, isNull, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, ne } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
+import { getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { formatSessionTime } from '../../domain/groupSessions.js';
 import { hasAccess } from '../../domain/subscription.js';
 import { defineJob } from '../jobQueue.js';
-import { findAccount, listMembers, type User } from '../members.js';
+import { listMembers, type User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 
 export type SessionRow = typeof groupSessions.$inferSelect;
 
-/** The members who may join `session`, and its host. */
-async function listAttendees(context: Context, { cohortId, hostId }: SessionRow): Promise<User[]> {
+type Attendee = Pick<User, 'id' | 'displayName' | 'timezone'>;
+
+/** The members who may join `session`, its host, and the staff among `otherHostIds`. */
+async function listAttendees(
+  context: Context,
+  { cohortId, hostId }: SessionRow,
+  otherHostIds: (string | null)[] = [],
+): Promise<Attendee[]> {
   const members = await listMembers(context, cohortId ? eq(memberProfiles.cohortId, cohortId) : undefined);
   const [cohort] = cohortId
     ? await context.db.select().from(onboardingCohorts).where(eq(onboardingCohorts.id, cohortId))
     : [];
-  const staffId = cohort?.coachId ?? hostId;
-  const host = staffId ? await findAccount(context, staffId) : undefined;
-  const subscribers = members.filter(({ entitlement }) => hasAccess(entitlement));
+  const hostIds = [cohort?.coachId ?? hostId, ...otherHostIds].filter((id) => id !== null);
   // A host who has left the team attends only as a subscriber.
-  return host && !host.member ? [...subscribers, host] : subscribers;
+  const hosts = await context.db
+    .select({ id: users.id, displayName: users.displayName, timezone: users.timezone })
+    .from(users)
+    .where(and(inArray(users.id, hostIds), ne(users.role, 'member')));
+  return [...members.filter(({ entitlement }) => hasAccess(entitlement)), ...hosts];
 }
 
 interface Notice {
@@ -32,13 +42,15 @@ interface Notice {
   path?: string;
   /** The user who made the change, and so is not told. */
   authorId?: string;
+  /** Hosts who are also told: a former one, or those of later sessions that the change covers. */
+  otherHostIds?: (string | null)[];
   namedUserId?: string;
 }
 
 async function sendNotice(
   transaction: Context,
   session: SessionRow,
-  attendees: User[],
+  attendees: Attendee[],
   notice: Notice,
 ): Promise<void> {
   const recipients = attendees.filter(({ id }) => id !== notice.authorId);
@@ -59,18 +71,26 @@ export async function notifyAttendees(
   session: SessionRow,
   notice: Notice,
 ): Promise<void> {
-  await sendNotice(transaction, session, await listAttendees(transaction, session), notice);
+  await sendNotice(
+    transaction,
+    session,
+    await listAttendees(transaction, session, notice.otherHostIds),
+    notice,
+  );
 }
 
-/** Tells the host of `session` that it is theirs, and the other attendees who hosts it. */
-export async function notifyOfNewHost(
+type HostNotice = Pick<Notice, 'authorId' | 'otherHostIds'> & { isRepeating: boolean };
+
+/** Sends the host of `session` a notice of hosting, and the other attendees the title from `describe`. */
+async function notifyHostAndAttendees(
   transaction: Context,
   session: SessionRow,
-  { authorId, isRepeating }: { authorId: string; isRepeating: boolean },
+  { authorId, otherHostIds, isRepeating }: HostNotice,
+  describe: (host: Attendee) => Pick<Notice, 'title' | 'namedUserId'>,
 ): Promise<void> {
-  const attendees = await listAttendees(transaction, session);
-  const host = attendees.find(({ id }) => id === session.hostId);
-  if (!host) return;
+  const attendees = await listAttendees(transaction, session, otherHostIds);
+  const host = getFirstRow(attendees.filter(({ id }) => id === session.hostId));
+  const otherAttendees = attendees.filter((attendee) => attendee !== host);
   const formatBody = (sessionTime: string) =>
     isRepeating ? `Every week from ${sessionTime}.` : `${sessionTime}.`;
   await sendNotice(transaction, session, [host], {
@@ -78,12 +98,28 @@ export async function notifyOfNewHost(
     title: `You're hosting ${session.title}`,
     formatBody,
   });
-  await sendNotice(
-    transaction,
-    session,
-    attendees.filter((attendee) => attendee !== host),
-    { authorId, title: `${host.displayName} is hosting ${session.title}`, namedUserId: host.id, formatBody },
-  );
+  await sendNotice(transaction, session, otherAttendees, { authorId, ...describe(host), formatBody });
+}
+
+export function notifyOfNewSession(
+  transaction: Context,
+  session: SessionRow,
+  notice: HostNotice,
+): Promise<void> {
+  return notifyHostAndAttendees(transaction, session, notice, () => ({
+    title: `New session: ${session.title}`,
+  }));
+}
+
+export function notifyOfNewHost(
+  transaction: Context,
+  session: SessionRow,
+  notice: HostNotice,
+): Promise<void> {
+  return notifyHostAndAttendees(transaction, session, notice, (host) => ({
+    title: `${host.displayName} is hosting ${session.title}`,
+    namedUserId: host.id,
+  }));
 }
 
 /** Setting `remindedAt` claims a session, so that each is announced once whichever process runs. */

@@ -1,119 +1,108 @@
-import { and, eq, gt, gte } from 'drizzle-orm';
+import { and, asc, eq, gt, isNotNull, ne } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
-import { addLocalDays, countDaysBetween, type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { toInstant, toLocalTime } from '../../domain/groupSessions.js';
+import {
+  findFreeWeek,
+  findNextFreeWeek,
+  type Occurrence,
+  type SessionFields,
+} from '../../domain/sessionSeries.js';
 import { defineJob } from '../jobQueue.js';
+import type { SessionRow } from './notices.js';
 
 const HORIZON_DAYS = 8 * 7;
 
-type Series = typeof sessionSeries.$inferSelect;
+export type SeriesRow = typeof sessionSeries.$inferSelect;
 
-export interface SessionDetails {
-  title: string;
-  description: string;
-  startsAt: Date;
-  durationMin: number;
-  joinUrl: string;
+export function toOccurrence(session: SessionRow): Occurrence {
+  const { id, seriesDate } = session;
+  if (!seriesDate) throw new Error(`session ${id} has no seriesDate`);
+  return { ...session, seriesDate };
 }
 
-/** A session's position in its series. */
-interface Occurrence {
-  seriesId: string;
-  seriesDate: LocalDate;
+/** The sessions of the series other than `sessionId`, in order of `startsAt`. */
+export async function listOtherOccurrences({ db }: Context, seriesId: string, sessionId: string) {
+  const sessions = await db
+    .select()
+    .from(groupSessions)
+    .where(and(eq(groupSessions.seriesId, seriesId), ne(groupSessions.id, sessionId)))
+    .orderBy(asc(groupSessions.startsAt));
+  return sessions.map(toOccurrence);
 }
 
-/** Creates the series' sessions up to the horizon, and returns them. The caller holds the series' row lock. */
-async function extendSeries({ db, clock }: Context, series: Series, minimumLastDate: LocalDate = '') {
+/** Creates the sessions of `series` through `lastDate`. The caller holds the series' row lock. */
+async function extendSeries({ db }: Context, series: SeriesRow, lastDate: LocalDate): Promise<void> {
   const { id: seriesId, localTime, timezone, nextDate, ...details } = series;
-  const horizon = addLocalDays(toLocalDate(clock.now(), timezone), HORIZON_DAYS);
-  const sessions: (typeof groupSessions.$inferInsert)[] = [];
-  let seriesDate = nextDate;
-  for (; seriesDate <= horizon || seriesDate <= minimumLastDate; seriesDate = addLocalDays(seriesDate, 7)) {
+  if (!nextDate || nextDate > lastDate) return;
+  // A move to earlier dates can leave cancelled and overridden sessions beyond `nextDate`.
+  const nearbySessions = await db
+    .select()
+    .from(groupSessions)
+    .where(
+      and(eq(groupSessions.seriesId, seriesId), gt(groupSessions.seriesDate, addLocalDays(nextDate, -7))),
+    );
+  const occupiedDates = nearbySessions.map((session) => toOccurrence(session).seriesDate);
+
+  let seriesDate = findFreeWeek(nextDate, occupiedDates);
+  for (; seriesDate <= lastDate; seriesDate = findNextFreeWeek(seriesDate, occupiedDates)) {
     const startsAt = toInstant(seriesDate, localTime, timezone);
-    sessions.push({ ...details, kind: 'weekly', seriesId, seriesDate, startsAt });
+    await db.insert(groupSessions).values({ ...details, kind: 'weekly', seriesId, seriesDate, startsAt });
   }
-  if (sessions.length === 0) return [];
   await db.update(sessionSeries).set({ nextDate: seriesDate }).where(eq(sessionSeries.id, seriesId));
-  return db.insert(groupSessions).values(sessions).returning();
 }
 
-/** Returns the first session. Later ones keep its wall-clock time in `timezone`. */
+/**
+ * Creates a series with its first eight weeks, and returns the first session, which gets `id`.
+ * Later ones keep its wall-clock time in `timezone`.
+ */
 export async function createSeries(
   transaction: Context,
-  { startsAt, ...details }: SessionDetails & { hostId: string },
+  { id, startsAt, ...details }: SessionFields & { id: string },
   timezone: string,
-) {
-  const firstDate = toLocalDate(startsAt, timezone);
+): Promise<SessionRow> {
+  const { db } = transaction;
+  const seriesDate = toLocalDate(startsAt, timezone);
+  const schedule = {
+    timezone,
+    localTime: toLocalTime(startsAt, timezone),
+    nextDate: addLocalDays(seriesDate, 7),
+  };
   const series = getFirstRow(
-    await transaction.db
+    await db
       .insert(sessionSeries)
-      .values({ ...details, timezone, localTime: toLocalTime(startsAt, timezone), nextDate: firstDate })
+      .values({ ...details, ...schedule })
       .returning(),
   );
-  return getFirstRow(await extendSeries(transaction, series, firstDate));
-}
-
-async function lockSeries({ db }: Context, seriesId: string): Promise<Series> {
-  return getFirstRow(
-    await db.select().from(sessionSeries).where(eq(sessionSeries.id, seriesId)).for('no key update'),
-  );
-}
-
-/** The future sessions of the series, from `occurrence` on. */
-function isAtOrAfter({ clock }: Context, { seriesId, seriesDate }: Occurrence) {
-  return and(
-    eq(groupSessions.seriesId, seriesId),
-    gte(groupSessions.seriesDate, seriesDate),
-    gt(groupSessions.startsAt, clock.now()),
-  );
-}
-
-export async function updateSeriesFrom(
-  transaction: Context,
-  occurrence: Occurrence,
-  details: Omit<SessionDetails, 'startsAt'>,
-): Promise<void> {
-  await transaction.db.update(sessionSeries).set(details).where(eq(sessionSeries.id, occurrence.seriesId));
-  await transaction.db.update(groupSessions).set(details).where(isAtOrAfter(transaction, occurrence));
-}
-
-/** Moves `occurrence` to `startsAt`, and each later session to the same weekday and wall-clock time. */
-export async function moveSeriesFrom(
-  transaction: Context,
-  occurrence: Occurrence,
-  startsAt: Date,
-): Promise<void> {
-  const { db } = transaction;
-  const { timezone, nextDate } = await lockSeries(transaction, occurrence.seriesId);
-  const localTime = toLocalTime(startsAt, timezone);
-  const shiftDayCount = countDaysBetween(occurrence.seriesDate, toLocalDate(startsAt, timezone));
-  await db
-    .update(sessionSeries)
-    .set({ localTime, nextDate: addLocalDays(nextDate, shiftDayCount) })
-    .where(eq(sessionSeries.id, occurrence.seriesId));
-
-  // The horizon bounds this loop.
-  for (const session of await db.select().from(groupSessions).where(isAtOrAfter(transaction, occurrence))) {
-    const seriesDate = addLocalDays(session.seriesDate ?? occurrence.seriesDate, shiftDayCount);
+  const session = getFirstRow(
     await db
-      .update(groupSessions)
-      .set({ seriesDate, startsAt: toInstant(seriesDate, localTime, timezone), remindedAt: null })
-      .where(eq(groupSessions.id, session.id));
-  }
+      .insert(groupSessions)
+      .values({ ...details, id, kind: 'weekly', startsAt, seriesId: series.id, seriesDate })
+      .returning(),
+  );
+  await extendSeries(transaction, series, addLocalDays(seriesDate, HORIZON_DAYS - 1));
+  return session;
 }
 
-/** Deletes the template and the future sessions after `occurrence`. */
+/** Stops the series, and deletes and returns its future sessions that start after `session`. */
 export async function endSeriesAfter(
-  transaction: Context,
-  { seriesId, seriesDate }: Occurrence,
-): Promise<void> {
-  await lockSeries(transaction, seriesId);
-  await transaction.db
+  { db, clock }: Context,
+  seriesId: string,
+  session: SessionRow,
+): Promise<SessionRow[]> {
+  await db.update(sessionSeries).set({ nextDate: null }).where(eq(sessionSeries.id, seriesId));
+  return db
     .delete(groupSessions)
-    .where(isAtOrAfter(transaction, { seriesId, seriesDate: addLocalDays(seriesDate, 1) }));
-  await transaction.db.delete(sessionSeries).where(eq(sessionSeries.id, seriesId));
+    .where(
+      and(
+        eq(groupSessions.seriesId, seriesId),
+        gt(groupSessions.startsAt, session.startsAt),
+        gt(groupSessions.startsAt, clock.now()),
+      ),
+    )
+    .returning();
 }
 
 export const extendSessionSeriesJob = defineJob({
@@ -121,11 +110,15 @@ export const extendSessionSeriesJob = defineJob({
   schedule: '17 3 * * *',
   run: (context) =>
     runInTransaction(context, async (transaction) => {
-      const allSeries = await transaction.db
+      const runningSeries = await transaction.db
         .select()
         .from(sessionSeries)
+        .where(isNotNull(sessionSeries.nextDate))
         .orderBy(sessionSeries.id)
         .for('no key update');
-      for (const series of allSeries) await extendSeries(transaction, series);
+      for (const series of runningSeries) {
+        const today = toLocalDate(transaction.clock.now(), series.timezone);
+        await extendSeries(transaction, series, addLocalDays(today, HORIZON_DAYS));
+      }
     }),
 });
