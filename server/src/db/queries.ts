@@ -18,10 +18,10 @@ export function definePreparedQuery<Prepared>(
   };
 }
 
-/** Matches a member's rows in a date range. Placeholders: `memberId`, `from`, `to`. */
+/** Matches a member's rows in a date range. Placeholders: `memberId`, `from` (null for no lower bound), `to`. */
 export function isInMemberRange(table: { memberId: Column; date: Column }): SQL {
   return sql`${table.memberId} = ${sql.placeholder('memberId')}
-    and ${table.date} between ${sql.placeholder('from')} and ${sql.placeholder('to')}`;
+    and ${table.date} between coalesce(${sql.placeholder('from')}::date, '-infinity') and ${sql.placeholder('to')}`;
 }
 
 /** The `setWhere` of an upsert in which the newer `updatedAt` wins. */

@@ -1,10 +1,10 @@
 export const ADHERENCE_DAY_COUNT = 7;
 
-/** What a member had scheduled and did. Each array holds day offsets: 0 is her today, 1 is yesterday. */
+/** What a member had scheduled and did. Each array holds day offsets: 0 is today, 1 is yesterday. */
 export interface AdherenceHistory {
   /** One entry per scheduled item. */
   scheduledItemOffsets: number[];
-  /** One entry per scheduled item that she completed on its day. */
+  /** One entry per scheduled item that was completed on its day. */
   completedItemOffsets: number[];
   waterGoalOffsets: number[];
   pausedOffsets: number[];
@@ -21,16 +21,17 @@ export interface Adherence {
 
 /**
  * Adherence over the 7 days that end at `endOffset`. Days before `activationOffset` do not count,
- * and today counts only what is already done.
+ * and none does while it is null (not activated). Today counts only what is already done.
  */
 export function calculateAdherence(
   history: AdherenceHistory,
-  activationOffset: number,
+  activationOffset: number | null,
   endOffset = 0,
 ): Adherence {
   const countedOffsets: number[] = [];
   for (let offset = endOffset; offset < endOffset + ADHERENCE_DAY_COUNT; offset++) {
-    if (offset <= activationOffset && !history.pausedOffsets.includes(offset)) {
+    const isActivated = activationOffset !== null && offset <= activationOffset;
+    if (isActivated && !history.pausedOffsets.includes(offset)) {
       countedOffsets.push(offset);
     }
   }

@@ -1,6 +1,5 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
-import { millisecondsInDay } from 'date-fns/constants';
+import { tzOffset } from '@date-fns/tz';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 /** A calendar day as `YYYY-MM-DD`, with no time zone. Values sort and compare as strings. */
 export type LocalDate = string;
@@ -11,8 +10,15 @@ export interface DateRange {
   to: LocalDate;
 }
 
+/** A null `from` has no lower bound. */
+export interface OpenDateRange {
+  from: LocalDate | null;
+  to: LocalDate;
+}
+
 export function toLocalDate(instant: Date, timezone: string): LocalDate {
-  return format(instant, 'yyyy-MM-dd', { in: tz(timezone) });
+  const offsetMs = tzOffset(timezone, instant) * millisecondsInMinute;
+  return new Date(instant.getTime() + offsetMs).toISOString().slice(0, 10);
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {

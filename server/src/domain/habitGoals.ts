@@ -3,7 +3,7 @@ import type { HabitKey } from './enums.js';
 import { HABIT_TYPES } from './habits.js';
 
 /** A goal applies from `effectiveFrom` until the next change of the same habit. */
-interface GoalChange {
+export interface GoalChange {
   habitKey: HabitKey;
   dailyGoal: number;
   effectiveFrom: LocalDate;

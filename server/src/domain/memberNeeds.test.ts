@@ -61,7 +61,7 @@ describe('listMemberNeeds', () => {
   });
 
   test('an onboarding member is not flagged for having no plan or logs', () => {
-    expect(listNeeds({ status: 'onboarding', mealDaysLeft: null, inactiveDayCount: Infinity })).toEqual([]);
+    expect(listNeeds({ status: 'onboarding', mealDaysLeft: null, inactiveDayCount: null })).toEqual([]);
   });
 
   test('a lapsed member has no need', () => {

@@ -48,22 +48,27 @@ export interface MemberSignals {
   /** Days from her today to the last planned day: negative once it has passed, null without a plan. */
   mealDaysLeft: number | null;
   programDaysLeft: number | null;
-  /** Days since the latest of: a log, the activation, a paused day. `Infinity` when none is known. */
-  inactiveDayCount: number;
+  /** Days since the latest of: a log, the activation, a paused day. Null when none is known. */
+  inactiveDayCount: number | null;
   adherencePercent: number | null;
   previousAdherencePercent: number | null;
   /** Weekly change as a percentage of her mean weight; negative for a loss. */
   weeklyRatePercent: number | null;
 }
 
-function findPlanEnding({ mealDaysLeft, programDaysLeft }: MemberSignals): MemberNeed | undefined {
-  const meals = mealDaysLeft ?? -Infinity;
-  const workouts = programDaysLeft ?? -Infinity;
-  if (Math.min(meals, workouts) > PLAN_ENDING_DAYS) return undefined;
-  if (meals === workouts) return { reason: 'plan_ending', plan: 'both', daysLeft: mealDaysLeft };
-  return meals < workouts
-    ? { reason: 'plan_ending', plan: 'meals', daysLeft: mealDaysLeft }
-    : { reason: 'plan_ending', plan: 'workouts', daysLeft: programDaysLeft };
+/** A missing plan ends before any other. */
+function getFirstEndingPlan({ mealDaysLeft, programDaysLeft }: MemberSignals) {
+  if (mealDaysLeft === programDaysLeft) return { plan: 'both', daysLeft: mealDaysLeft } as const;
+  return mealDaysLeft === null || (programDaysLeft !== null && mealDaysLeft < programDaysLeft)
+    ? ({ plan: 'meals', daysLeft: mealDaysLeft } as const)
+    : ({ plan: 'workouts', daysLeft: programDaysLeft } as const);
+}
+
+function findPlanEnding(signals: MemberSignals): MemberNeed | undefined {
+  const { plan, daysLeft } = getFirstEndingPlan(signals);
+  return daysLeft === null || daysLeft <= PLAN_ENDING_DAYS
+    ? { reason: 'plan_ending', plan, daysLeft }
+    : undefined;
 }
 
 function findAdherenceNeed(signals: MemberSignals): MemberNeed | undefined {
@@ -83,8 +88,8 @@ function listActivityNeeds(signals: MemberSignals): MemberNeed[] {
   }
   const planEnding = findPlanEnding(signals);
   if (planEnding) needs.push(planEnding);
-  if (inactiveDayCount >= NO_LOGS_DAYS) {
-    needs.push({ reason: 'no_logs', dayCount: Number.isFinite(inactiveDayCount) ? inactiveDayCount : null });
+  if (inactiveDayCount === null || inactiveDayCount >= NO_LOGS_DAYS) {
+    needs.push({ reason: 'no_logs', dayCount: inactiveDayCount });
   }
   const adherenceNeed = findAdherenceNeed(signals);
   if (adherenceNeed) needs.push(adherenceNeed);

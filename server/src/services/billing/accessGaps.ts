@@ -2,21 +2,16 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { accessGaps } from '../../db/schema/billing.js';
-import { findGapStartDate } from '../../domain/accessGaps.js';
+import { findOpenGap } from '../../domain/accessGaps.js';
 import type { DateRange } from '../../domain/dates.js';
 import { getMemberToday, type Member } from '../members.js';
-
-function findOpenGap(context: Context, member: Member): DateRange | null {
-  const from = findGapStartDate(member.entitlement, member.timezone);
-  return from ? { from, to: getMemberToday(context, member) } : null;
-}
 
 /**
  * Stores the gap of a lapsed `member` up to today, and does nothing for any other. The open gap derives
  * from `entitlement.accessEndsAt`, so `member` must be read before the write that replaces that date.
  */
 export async function recordOpenGap(transaction: Context, member: Member): Promise<void> {
-  const gap = findOpenGap(transaction, member);
+  const gap = findOpenGap(member, getMemberToday(transaction, member));
   if (!gap) return;
   await transaction.db
     .insert(accessGaps)
@@ -34,6 +29,6 @@ const accessGapsQuery = definePreparedQuery('accessGaps', (db) =>
 /** The stored gaps and the open one. They can overlap. */
 export async function listAccessGaps(context: Context, member: Member): Promise<DateRange[]> {
   const storedGaps = await accessGapsQuery(context.db).execute({ memberId: member.id });
-  const openGap = findOpenGap(context, member);
+  const openGap = findOpenGap(member, getMemberToday(context, member));
   return openGap ? [...storedGaps, openGap] : storedGaps;
 }

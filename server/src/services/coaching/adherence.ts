@@ -1,76 +1,83 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, not } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { accessGaps } from '../../db/schema/billing.js';
 import { habitGoals } from '../../db/schema/habits.js';
 import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
-import { type Adherence, ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
+import { findOpenGap } from '../../domain/accessGaps.js';
+import { type Adherence, calculateAdherence } from '../../domain/adherence.js';
+import {
+  type AdherenceRecords,
+  buildAdherenceHistory,
+  HISTORY_DAY_COUNT,
+} from '../../domain/adherenceHistory.js';
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
-import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../../domain/habits.js';
 import { getMemberToday, type Member } from '../members.js';
-import { selectShownHabitValues } from './habitValues.js';
-import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
+import { selectRecentHabitEntries } from './habitValues.js';
+import {
+  addDaysToBatchToday,
+  type DatedMember,
+  isInRecentDays,
+  isOfBatchMember,
+  memberBatch,
+  toBatchParameters,
+} from './memberBatch.js';
 
-/** This week and the week before it. */
-const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
-
-const { memberId, today, gapStartDate } = memberBatch;
-const firstDate = sql`${today} - ${HISTORY_DAY_COUNT - 1}`.inlineParams();
-const historyOffsets = sql`generate_series(0, ${HISTORY_DAY_COUNT - 1})`.inlineParams();
-const isInHistory = sql`member_id = ${memberId} and date between ${firstDate} and ${today}`;
-/** The goal on `water.date`. */
-const waterGoal = sql`coalesce(
-  (select daily_goal from ${habitGoals}
-    where member_id = ${memberId} and habit_key = 'water_ml' and effective_from <= water.date
-    order by effective_from desc limit 1),
-  ${HABIT_TYPES.water_ml.defaultDailyGoal}
-)`.inlineParams();
-
-/** Paused dates, and those of stored access gaps and of the open one. A date can repeat. */
-const pausedDates = sql`(
-  select date from ${programDays} where ${isInHistory} and is_paused
-  union all
-  select ${today} - day_offset from (
-    select first_date, last_date from ${accessGaps} where member_id = ${memberId} and last_date >= ${firstDate}
-    union all
-    select ${gapStartDate}, ${today} where ${gapStartDate} is not null
-  ) gap
-  join ${historyOffsets} day_offset on ${today} - day_offset between first_date and last_date
-) paused_date`;
-
-/** The day offsets of the rows, as JSON because the driver parses that faster than an array. */
-const selectOffsets = (rows: SQL) => sql<number[]>`to_json(array(select ${today} - date from ${rows}))`;
-
-export const adherenceColumns = {
-  scheduledItemOffsets: selectOffsets(sql`${programDayItems} where ${isInHistory}`),
-  completedItemOffsets: selectOffsets(sql`(
-    select date, content_id from ${programDayItems} where ${isInHistory}
-    intersect
-    select date, content_id from ${workoutLogs} where ${isInHistory} and not is_deleted
-  ) completed_item`),
-  waterGoalOffsets: selectOffsets(
-    sql`${selectShownHabitValues({ habitKey: sql`'water_ml'`, memberId, from: firstDate, to: today })} water
-      where value >= ${waterGoal} - ${sql`${WATER_GOAL_TOLERANCE_ML}`.inlineParams()}`,
-  ),
-  pausedOffsets: selectOffsets(pausedDates),
+/** The fields of a `memberBatch` query that hold `AdherenceRecords`. */
+export const adherenceFields = {
+  scheduledItems: selectJsonRows({
+    select: { date: programDayItems.date, contentId: programDayItems.contentId },
+    from: programDayItems,
+    where: isInRecentDays(programDayItems, HISTORY_DAY_COUNT),
+  }),
+  loggedItems: selectJsonRows({
+    select: { date: workoutLogs.date, contentId: workoutLogs.contentId },
+    from: workoutLogs,
+    where: and(isInRecentDays(workoutLogs, HISTORY_DAY_COUNT), not(workoutLogs.isDeleted)),
+  }),
+  waterEntries: selectRecentHabitEntries('water_ml', HISTORY_DAY_COUNT),
+  goalChanges: selectJsonRows({
+    select: {
+      habitKey: habitGoals.habitKey,
+      dailyGoal: habitGoals.dailyGoal,
+      effectiveFrom: habitGoals.effectiveFrom,
+    },
+    from: habitGoals,
+    where: and(isOfBatchMember(habitGoals), eq(habitGoals.habitKey, 'water_ml')),
+    orderBy: [habitGoals.effectiveFrom],
+  }),
+  pausedDays: selectJsonRows({
+    select: { date: programDays.date },
+    from: programDays,
+    where: and(isInRecentDays(programDays, HISTORY_DAY_COUNT), programDays.isPaused),
+  }),
+  accessGaps: selectJsonRows({
+    select: { from: accessGaps.firstDate, to: accessGaps.lastDate },
+    from: accessGaps,
+    where: and(isOfBatchMember(accessGaps), gt(accessGaps.lastDate, addDaysToBatchToday(-HISTORY_DAY_COUNT))),
+  }),
 };
 
-/** -1 before activation. An activation older than the history is not converted to her time zone. */
-export function getActivationOffset({ member, today }: DatedMember): number {
-  if (!member.activatedAt) return -1;
-  const approximateOffset = (Date.parse(today) - member.activatedAt.getTime()) / millisecondsInDay;
-  if (approximateOffset > HISTORY_DAY_COUNT + 1) return Infinity;
-  return countDaysBetween(toLocalDate(member.activatedAt, member.timezone), today);
+/** The arguments of `calculateAdherence`. Adds the open gap of a lapsed `member` to the stored ones. */
+export function toAdherenceInput({ member, today }: DatedMember, records: AdherenceRecords) {
+  const { activatedAt, timezone } = member;
+  const openGap = findOpenGap(member, today);
+  const allRecords = openGap ? { ...records, accessGaps: [...records.accessGaps, openGap] } : records;
+  return {
+    history: buildAdherenceHistory(allRecords, today),
+    activationOffset: activatedAt && countDaysBetween(toLocalDate(activatedAt, timezone), today),
+  };
 }
 
 const adherenceQuery = definePreparedQuery('adherence', (db) =>
-  db.select(adherenceColumns).from(memberBatch.table),
+  db.select(adherenceFields).from(memberBatch.table),
 );
 
-/** Her adherence over the 7 days that end `endOffset` days before her today. */
+/** The adherence of `member` over the 7 days that end `endOffset` days before the member's today. */
 export async function getAdherence(context: Context, member: Member, endOffset = 0): Promise<Adherence> {
   const datedMember = { member, today: getMemberToday(context, member) };
-  const offsets = getFirstRow(await adherenceQuery(context.db).execute(toBatchParameters([datedMember])));
-  return calculateAdherence(offsets, getActivationOffset(datedMember), endOffset);
+  const records = getFirstRow(await adherenceQuery(context.db).execute(toBatchParameters([datedMember])));
+  const { history, activationOffset } = toAdherenceInput(datedMember, records);
+  return calculateAdherence(history, activationOffset, endOffset);
 }

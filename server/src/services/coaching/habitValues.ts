@@ -1,42 +1,41 @@
-import { type SQL, type SQLWrapper, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { definePreparedQuery } from '../../db/queries.js';
+import { selectJsonRows } from '../../db/jsonRows.js';
+import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
 import { habitEntries } from '../../db/schema/habits.js';
-import type { DateRange, LocalDate } from '../../domain/dates.js';
+import type { OpenDateRange } from '../../domain/dates.js';
 import type { HabitKey } from '../../domain/enums.js';
+import { type HabitValue, pickShownValues } from '../../domain/habitValues.js';
+import { isInRecentDays } from './memberBatch.js';
 
-/** A subquery of `(date, value)`, one row per day: the manual value, or else the newest synced one. */
-export function selectShownHabitValues(
-  scope: Record<'habitKey' | 'memberId' | 'from' | 'to', SQLWrapper>,
-): SQL {
-  return sql`(
-    select distinct on (date) date, value from ${habitEntries}
-    where member_id = ${scope.memberId} and date between ${scope.from} and ${scope.to}
-      and habit_key = ${scope.habitKey} and value is not null
-    order by date, source = 'manual' desc, updated_at desc
-  )`;
+/** The fields and the order that `pickShownValues` requires. */
+const entryFields = { date: habitEntries.date, source: habitEntries.source, value: habitEntries.value };
+const entryOrder = [habitEntries.date, habitEntries.updatedAt];
+
+/** A field of a `memberBatch` query: the input of `pickShownValues` for the last `dayCount` days. */
+export function selectRecentHabitEntries(habitKey: HabitKey, dayCount: number) {
+  return selectJsonRows({
+    select: entryFields,
+    from: habitEntries,
+    where: and(isInRecentDays(habitEntries, dayCount), eq(habitEntries.habitKey, habitKey)),
+    orderBy: entryOrder,
+  });
 }
 
-const shownHabitValuesQuery = definePreparedQuery('shownHabitValues', (db) =>
+const habitSourceEntriesQuery = definePreparedQuery('habitSourceEntries', (db) =>
   db
-    .select({ date: sql<LocalDate>`date`, value: sql<number>`value` })
-    .from(
-      sql`${selectShownHabitValues({
-        habitKey: sql.placeholder('habitKey'),
-        memberId: sql.placeholder('memberId'),
-        from: sql.placeholder('from'),
-        to: sql.placeholder('to'),
-      })} shown_value`,
-    )
-    .orderBy(sql`date`),
+    .select(entryFields)
+    .from(habitEntries)
+    .where(and(isInMemberRange(habitEntries), eq(habitEntries.habitKey, sql.placeholder('habitKey'))))
+    .orderBy(...entryOrder),
 );
 
 /** One value per day, oldest first. */
-export function listShownHabitValues(
+export async function listShownHabitValues(
   { db }: Context,
   memberId: string,
   habitKey: HabitKey,
-  range: DateRange,
-) {
-  return shownHabitValuesQuery(db).execute({ memberId, habitKey, ...range });
+  range: OpenDateRange,
+): Promise<HabitValue[]> {
+  return pickShownValues(await habitSourceEntriesQuery(db).execute({ memberId, habitKey, ...range }));
 }

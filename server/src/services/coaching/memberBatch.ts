@@ -1,15 +1,14 @@
-import { sql } from 'drizzle-orm';
-import { findGapStartDate } from '../../domain/accessGaps.js';
+import { and, between, type Column, eq, sql } from 'drizzle-orm';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import type { Member } from '../members.js';
 
-/** A member with her local date. */
+/** `today` is the date in the time zone of `member`. */
 export interface DatedMember {
   member: Member;
   today: LocalDate;
 }
 
-/** Formats `now` once per time zone, since formatting costs more than the rest of a roster row. */
+/** Converts `now` once per time zone. */
 export function attachLocalDates(members: Member[], now: Date): DatedMember[] {
   const datesByTimezone = new Map<string, LocalDate>();
   return members.map((member) => {
@@ -20,24 +19,37 @@ export function attachLocalDates(members: Member[], now: Date): DatedMember[] {
 }
 
 /**
- * The `from` and `order by` of a query that returns one row per `DatedMember`, in the same order.
- * Its placeholders come from `toBatchParameters`.
+ * The parameters of `toBatchParameters` as a table, for a query that returns one row per `DatedMember`.
+ * Ordering by `rowIndex` keeps the order of the parameters.
  */
 export const memberBatch = {
-  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[],
-      ${sql.placeholder('gapStartDates')}::date[])
-    with ordinality as batch (member_id, today, gap_start_date, row_index)`,
+  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[])
+    with ordinality as batch (member_id, today, row_index)`,
   rowIndex: sql`batch.row_index`,
   memberId: sql`batch.member_id`,
   today: sql`batch.today`,
-  /** Null unless the member is lapsed. */
-  gapStartDate: sql`batch.gap_start_date`,
 };
 
 export function toBatchParameters(datedMembers: DatedMember[]) {
   return {
     memberIds: datedMembers.map(({ member }) => member.id),
     todays: datedMembers.map(({ today }) => today),
-    gapStartDates: datedMembers.map(({ member }) => findGapStartDate(member.entitlement, member.timezone)),
   };
+}
+
+/** The date `dayCount` days after the batch member's today. */
+export function addDaysToBatchToday(dayCount: number) {
+  return sql`(${memberBatch.today} + ${dayCount})`.inlineParams();
+}
+
+export function isOfBatchMember(table: { memberId: Column }) {
+  return eq(table.memberId, memberBatch.memberId);
+}
+
+/** Matches the batch member's rows in the `dayCount` days that end on that member's today. */
+export function isInRecentDays(table: { memberId: Column; date: Column }, dayCount: number) {
+  return and(
+    isOfBatchMember(table),
+    between(table.date, addDaysToBatchToday(1 - dayCount), memberBatch.today),
+  );
 }

@@ -4,12 +4,15 @@ import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/adherence.js';
+import { countDaysBetween } from '../../domain/dates.js';
+import { pickShownValues } from '../../domain/habitValues.js';
+import { countInactiveDays, findLatestLog } from '../../domain/memberActivity.js';
 import { compareNeeds, listMemberNeeds } from '../../domain/memberNeeds.js';
 import { calculateWeeklyRatePercent } from '../../domain/weightTrend.js';
 import { isLeadOrAdmin } from '../access.js';
 import { type Member, selectAccountRows, toMember, type User } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';
-import { getActivationOffset } from './adherence.js';
+import { toAdherenceInput } from './adherence.js';
 import { findCurrentTarget } from './macroTargets.js';
 import { attachLocalDates, type DatedMember } from './memberBatch.js';
 import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
@@ -19,8 +22,16 @@ const nameCollator = new Intl.Collator('en');
 
 function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   const { member, today } = datedMember;
-  const activationOffset = getActivationOffset(datedMember);
-  const adherence = calculateAdherence(activity, activationOffset);
+  const { history, activationOffset } = toAdherenceInput(datedMember, activity);
+  const adherence = calculateAdherence(history, activationOffset);
+  const { lastMealDate, lastProgramDate, latestFoodLogs, latestWorkoutLogs, latestHabitLogs } = activity;
+  const latestLog = findLatestLog([...latestFoodLogs, ...latestWorkoutLogs, ...latestHabitLogs], today);
+  const mealDaysLeft = lastMealDate === null ? null : countDaysBetween(today, lastMealDate);
+  const programDaysLeft = lastProgramDate === null ? null : countDaysBetween(today, lastProgramDate);
+  const weighIns = pickShownValues(activity.weightEntries).map(({ date, value }) => ({
+    date,
+    weightKg: value,
+  }));
   const hasIntake = member.intakeSubmittedAt !== null;
   // Spreading `activity` here measurably slows the roster, so its fields are listed.
   const needs = listMemberNeeds({
@@ -30,19 +41,19 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     waitingCheckInId: activity.waitingCheckInId,
     reviewWaitingSince: activity.reviewWaitingSince,
     pendingReviewCount: activity.pendingReviewCount,
-    mealDaysLeft: activity.mealDaysLeft,
-    programDaysLeft: activity.programDaysLeft,
+    mealDaysLeft,
+    programDaysLeft,
     status: member.status,
     isInGrace: member.entitlement?.state === 'grace',
     isAwaitingConfirmation: member.cohortId !== null && member.planConfirmedAt === null,
-    inactiveDayCount: Math.min(
-      activity.latestLog?.daysAgo ?? Infinity,
+    inactiveDayCount: countInactiveDays({
+      latestLogOffset: latestLog?.daysAgo ?? null,
       activationOffset,
-      ...activity.pausedOffsets,
-    ),
+      pausedOffsets: history.pausedOffsets,
+    }),
     adherencePercent: adherence.percent,
-    previousAdherencePercent: calculateAdherence(activity, activationOffset, ADHERENCE_DAY_COUNT).percent,
-    weeklyRatePercent: calculateWeeklyRatePercent(activity.recentWeighIns, today),
+    previousAdherencePercent: calculateAdherence(history, activationOffset, ADHERENCE_DAY_COUNT).percent,
+    weeklyRatePercent: calculateWeeklyRatePercent(weighIns, today),
   });
   return {
     id: member.id,
@@ -55,11 +66,11 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     needs,
     adherence,
     adherencePercent: member.status === 'active' ? adherence.percent : null,
-    latestLog: activity.latestLog,
-    unreadMessageCount: activity.unreadMessageCount,
+    latestLog,
+    unreadMessageCount: activity.unreadMessageCount ?? 0,
     pendingReviewCount: activity.pendingReviewCount,
-    hasUpcomingMeals: activity.mealDaysLeft !== null && activity.mealDaysLeft >= 0,
-    hasUpcomingProgram: activity.programDaysLeft !== null && activity.programDaysLeft >= 0,
+    hasUpcomingMeals: mealDaysLeft !== null && mealDaysLeft >= 0,
+    hasUpcomingProgram: programDaysLeft !== null && programDaysLeft >= 0,
   };
 }
 

@@ -1,106 +1,87 @@
-import { sql } from 'drizzle-orm';
+import { and, count, eq, isNull, max, min, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import type { Database } from '../../db/database.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
-import { habitEntries } from '../../db/schema/habits.js';
 import { mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { threads } from '../../db/schema/messages.js';
-import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
-import { contentItems, programDays, workoutLogs } from '../../db/schema/training.js';
-import type { HabitKey } from '../../domain/enums.js';
-import type { WeighIn } from '../../domain/weightOutliers.js';
+import { mealPlanEntries } from '../../db/schema/nutrition.js';
+import { programDays } from '../../db/schema/training.js';
 import { FIT_DAY_COUNT } from '../../domain/weightTrend.js';
 import { isAwaitingReview } from '../media/submissionStatus.js';
-import { adherenceColumns } from './adherence.js';
-import { selectShownHabitValues } from './habitValues.js';
-import { type DatedMember, memberBatch, toBatchParameters } from './memberBatch.js';
+import { adherenceFields } from './adherence.js';
+import { selectRecentHabitEntries } from './habitValues.js';
+import { createLatestLogFields } from './latestLogs.js';
+import { type DatedMember, isOfBatchMember, memberBatch, toBatchParameters } from './memberBatch.js';
 
-type LatestLog = { daysAgo: number } & (
-  { kind: 'food' | 'workout'; name: string } | { kind: 'habit'; habitKey: HabitKey; value: number }
-);
+/** Lateral subqueries, each with at most one row for a member of `memberBatch`. */
+function createSubqueries(db: Database) {
+  return {
+    coach: db
+      .select({ displayName: users.displayName })
+      .from(memberProfiles)
+      .innerJoin(users, eq(users.id, memberProfiles.coachId))
+      .where(eq(memberProfiles.userId, memberBatch.memberId))
+      .limit(1)
+      .as('coach'),
+    mealPlan: db
+      .select({ lastDate: max(mealPlanEntries.date).as('last_meal_date') })
+      .from(mealPlanEntries)
+      .where(isOfBatchMember(mealPlanEntries))
+      .as('meal_plan'),
+    program: db
+      .select({ lastDate: max(programDays.date).as('last_program_date') })
+      .from(programDays)
+      .where(and(isOfBatchMember(programDays), programDays.isPlanned))
+      .as('program'),
+    pendingReviews: db
+      .select({
+        reviewCount: count().as('review_count'),
+        firstSubmittedAt: min(mediaSubmissions.submittedAt).as('first_submitted_at'),
+      })
+      .from(mediaSubmissions)
+      .where(and(isOfBatchMember(mediaSubmissions), isAwaitingReview))
+      .as('pending_reviews'),
+    waitingCheckIn: db
+      .select({ id: checkIns.id, submittedAt: checkIns.submittedAt })
+      .from(checkIns)
+      .where(and(isOfBatchMember(checkIns), isNull(checkIns.repliedAt)))
+      .orderBy(checkIns.submittedAt)
+      .limit(1)
+      .as('waiting_check_in'),
+  };
+}
 
-const { memberId, today } = memberBatch;
-const toDate = (value: string): Date | null => new Date(value);
-
-// A log can be dated one day ahead after she travels west, so offsets are clamped to 0.
-const daysAgo = sql`greatest(${today} - date, 0)`;
-const newestFirst = sql`order by date desc, updated_at desc limit 1`;
-const newestUpToTomorrow = sql`and date <= ${today} + 1 ${newestFirst}`;
-
-/** Synced health values are not logs: they arrive without her doing anything. */
-const latestLog = sql<LatestLog | null>`(
-  select log from (
-    (select date, updated_at, json_build_object('kind', 'food', 'daysAgo', ${daysAgo}, 'name', name) log
-      from ${foodLogs} where member_id = ${memberId} and not is_deleted ${newestUpToTomorrow})
-    union all
-    (select date, updated_at, json_build_object('kind', 'workout', 'daysAgo', ${daysAgo},
-        'name', (select title from ${contentItems} where id = content_id))
-      from ${workoutLogs} where member_id = ${memberId} and not is_deleted ${newestUpToTomorrow})
-    union all
-    (select date, updated_at,
-        json_build_object('kind', 'habit', 'daysAgo', ${daysAgo}, 'habitKey', habit_key, 'value', value)
-      from ${habitEntries} where member_id = ${memberId} and source = 'manual' and value is not null ${newestUpToTomorrow})
-  ) logs ${newestFirst}
-)`;
-
-const coachName = sql<string | null>`(
-  select display_name from ${users} where id = (select coach_id from ${memberProfiles} where user_id = ${memberId})
-)`;
-
-const recentWeightValues = selectShownHabitValues({
-  habitKey: sql`'weight_kg'`,
-  memberId,
-  from: sql`${today} - ${FIT_DAY_COUNT - 1}`.inlineParams(),
-  to: today,
-});
-
-const recentWeighIns = sql<WeighIn[]>`to_json(array(
-  select json_build_object('date', date, 'weightKg', value) from ${recentWeightValues} weigh_in order by date
-))`;
-
-const pendingReviews = sql`lateral (
-  select count(*)::int review_count, min(submitted_at) since from ${mediaSubmissions}
-  where member_id = ${memberId} and ${isAwaitingReview}
-) pending_reviews`;
-
-const waitingCheckIn = sql`lateral (
-  select id, submitted_at from ${checkIns} where member_id = ${memberId} and replied_at is null
-  order by submitted_at limit 1
-) waiting_check_in`;
-
-const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
-  db
+const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) => {
+  const { coach, mealPlan, program, pendingReviews, waitingCheckIn } = createSubqueries(db);
+  return db
     .select({
-      ...adherenceColumns,
-      latestLog,
-      coachName,
-      mealDaysLeft: sql<
-        number | null
-      >`(select max(date) from ${mealPlanEntries} where member_id = ${memberId}) - ${today}`,
-      programDaysLeft: sql<
-        number | null
-      >`(select max(date) from ${programDays} where member_id = ${memberId} and is_planned) - ${today}`,
-      recentWeighIns,
-      pregnancyWaitingSince: sql`(
-        select reported_at from ${pregnancyReports} where member_id = ${memberId} and reviewed_at is null
-      )`.mapWith(toDate),
-      messageWaitingSince: sql`thread.waiting_since`.mapWith(toDate),
-      unreadMessageCount: sql<number>`coalesce(thread.staff_unread_count, 0)`,
-      waitingCheckInId: sql<string | null>`waiting_check_in.id`,
-      checkInWaitingSince: sql`waiting_check_in.submitted_at`.mapWith(toDate),
-      pendingReviewCount: sql<number>`pending_reviews.review_count`,
-      reviewWaitingSince: sql`pending_reviews.since`.mapWith(toDate),
+      ...adherenceFields,
+      ...createLatestLogFields(db),
+      weightEntries: selectRecentHabitEntries('weight_kg', FIT_DAY_COUNT),
+      coachName: coach.displayName,
+      lastMealDate: mealPlan.lastDate,
+      lastProgramDate: program.lastDate,
+      pregnancyWaitingSince: pregnancyReports.reportedAt,
+      messageWaitingSince: threads.waitingSince,
+      unreadMessageCount: threads.staffUnreadCount,
+      waitingCheckInId: waitingCheckIn.id,
+      checkInWaitingSince: waitingCheckIn.submittedAt,
+      pendingReviewCount: pendingReviews.reviewCount,
+      reviewWaitingSince: pendingReviews.firstSubmittedAt,
     })
-    .from(
-      sql`${memberBatch.table}
-        cross join ${pendingReviews}
-        left join ${threads} thread on thread.member_id = ${memberId}
-        left join ${waitingCheckIn} on true`,
-    )
-    .orderBy(memberBatch.rowIndex),
-);
+    .from(memberBatch.table)
+    .crossJoinLateral(mealPlan)
+    .crossJoinLateral(program)
+    .crossJoinLateral(pendingReviews)
+    .leftJoinLateral(coach, sql`true`)
+    .leftJoinLateral(waitingCheckIn, sql`true`)
+    .leftJoin(threads, isOfBatchMember(threads))
+    .leftJoin(pregnancyReports, and(isOfBatchMember(pregnancyReports), isNull(pregnancyReports.reviewedAt)))
+    .orderBy(memberBatch.rowIndex);
+});
 
 export type RosterActivity = Awaited<ReturnType<typeof listRosterActivity>>[number];
 

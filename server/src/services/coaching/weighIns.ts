@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
-import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type OpenDateRange, toLocalDate } from '../../domain/dates.js';
 import type { BodyProfile } from '../../domain/macroTargets.js';
 import { removeOutliers, type WeighIn } from '../../domain/weightOutliers.js';
 import { calculateWeeklyRateKg, calculateWeightTrend } from '../../domain/weightTrend.js';
@@ -10,8 +10,8 @@ import { getMemberToday, type Member } from '../members.js';
 import { listShownHabitValues } from './habitValues.js';
 
 /** Leaves out dates that no time zone has reached, which come from a phone with an incorrect clock. */
-function getElapsedRange({ clock }: Context): DateRange {
-  return { from: '-infinity', to: addLocalDays(toLocalDate(clock.now(), 'UTC'), 1) };
+function getElapsedRange({ clock }: Context): OpenDateRange {
+  return { from: null, to: addLocalDays(toLocalDate(clock.now(), 'UTC'), 1) };
 }
 
 /** One weigh-in per day, oldest first, including outliers. */

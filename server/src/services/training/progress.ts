@@ -24,7 +24,7 @@ async function countRecordsSince(context: Context, memberId: string, firstDate: 
 export async function getProgressSummary(context: Context, member: Member) {
   const today = getMemberToday(context, member);
   const [workoutDays, adherence, recentRecordCount] = await Promise.all([
-    listWorkoutDays(context, member, { from: '-infinity', to: today }),
+    listWorkoutDays(context, member, { from: null, to: today }),
     getAdherence(context, member),
     countRecordsSince(context, member.id, addLocalDays(today, 1 - RECENT_RECORD_DAY_COUNT)),
   ]);

@@ -1,0 +1,57 @@
+import { and, type Column, desc, eq, isNotNull, lte, not, type SQL, sql, type Table } from 'drizzle-orm';
+import type { Database } from '../../db/database.js';
+import { selectJsonRows } from '../../db/jsonRows.js';
+import { habitEntries } from '../../db/schema/habits.js';
+import { foodLogs } from '../../db/schema/nutrition.js';
+import { contentItems, workoutLogs } from '../../db/schema/training.js';
+import { addDaysToBatchToday, isOfBatchMember } from './memberBatch.js';
+
+type LogTable = Table & Record<'memberId' | 'date' | 'updatedAt', Column>;
+
+/** Includes tomorrow, the date that a log can have after a time zone change to the west. */
+function matchNewestRow(table: LogTable, condition: SQL | undefined) {
+  return {
+    from: table,
+    where: and(isOfBatchMember(table), lte(table.date, addDaysToBatchToday(1)), condition),
+    orderBy: [desc(table.date), desc(table.updatedAt)],
+    limit: 1,
+  };
+}
+
+/** Fields of a `memberBatch` query, each with at most one `DatedLog`. Synced habit values are not logs. */
+export function createLatestLogFields(db: Database) {
+  const workoutTitle = db
+    .select({ title: contentItems.title })
+    .from(contentItems)
+    .where(eq(contentItems.id, workoutLogs.contentId));
+  return {
+    latestFoodLogs: selectJsonRows({
+      select: {
+        kind: sql<'food'>`'food'`,
+        date: foodLogs.date,
+        updatedAt: foodLogs.updatedAt,
+        name: foodLogs.name,
+      },
+      ...matchNewestRow(foodLogs, not(foodLogs.isDeleted)),
+    }),
+    latestWorkoutLogs: selectJsonRows({
+      select: {
+        kind: sql<'workout'>`'workout'`,
+        date: workoutLogs.date,
+        updatedAt: workoutLogs.updatedAt,
+        name: sql<string>`${workoutTitle}`,
+      },
+      ...matchNewestRow(workoutLogs, not(workoutLogs.isDeleted)),
+    }),
+    latestHabitLogs: selectJsonRows({
+      select: {
+        kind: sql<'habit'>`'habit'`,
+        date: habitEntries.date,
+        updatedAt: habitEntries.updatedAt,
+        habitKey: habitEntries.habitKey,
+        value: sql<number>`${habitEntries.value}`,
+      },
+      ...matchNewestRow(habitEntries, and(eq(habitEntries.source, 'manual'), isNotNull(habitEntries.value))),
+    }),
+  };
+}
