@@ -111,9 +111,13 @@ export function rescaleTarget(profile: BodyProfile, current: TargetValues, kcal:
   });
 }
 
-/** Maintenance, as BMR × activity level, while `profile` is pregnant or breastfeeding; otherwise null. */
+export function calculateMaintenanceKcal(profile: BodyProfile): number {
+  return floorKcal(calculateBmr(profile) * profile.activityLevel);
+}
+
+/** Maintenance while `profile` is pregnant or breastfeeding; otherwise null. */
 export function findPregnancyMinimumKcal(profile: BodyProfile): number | null {
-  return profile.isPregnantOrBreastfeeding ? floorKcal(calculateBmr(profile) * profile.activityLevel) : null;
+  return profile.isPregnantOrBreastfeeding ? calculateMaintenanceKcal(profile) : null;
 }
 
 /** Null unless `current` is below `findPregnancyMinimumKcal(profile)`. */

@@ -2,6 +2,7 @@ import type { LocalDate } from './dates.js';
 import {
   type BodyProfile,
   calculateBmr,
+  calculateMaintenanceKcal,
   clamp,
   findPregnancyMinimumKcal,
   floorKcal,
@@ -96,6 +97,16 @@ function getRemainingStepKcal(recentStepsKcal: number[], direction: number): num
 }
 
 /**
+ * The lowest proposal for a `profile` that must not be in a deficit; otherwise 0. It overrides the step,
+ * so `expenditureKcal`, which one mistyped log can inflate, counts only up to a step above maintenance.
+ */
+function calculateNoDeficitKcal(profile: BodyProfile, expenditureKcal: number): number {
+  if (listDeficitContraindications(profile).length === 0) return 0;
+  const minKcal = findPregnancyMinimumKcal(profile) ?? 0;
+  return clamp(expenditureKcal, minKcal, calculateMaintenanceKcal(profile) + MAX_STEP_KCAL);
+}
+
+/**
  * Moves `current` toward the goal's share of `expenditureKcal`, by at most `MAX_STEP_KCAL` together with
  * `recentStepsKcal`. The safety rules are applied last, so ending a contraindicated deficit can exceed
  * the step. `limit` names the rule that made `target.kcal` differ from `goalKcal`.
@@ -110,10 +121,7 @@ export function proposeTarget(
   const goalKcal = floorKcal(expenditureKcal * goalFactor);
   const stepKcal = getRemainingStepKcal(recentStepsKcal, Math.sign(goalKcal - current.kcal));
   const steppedKcal = clamp(goalKcal, current.kcal - stepKcal, current.kcal + stepKcal);
-  const safeKcal =
-    listDeficitContraindications(profile).length > 0
-      ? Math.max(steppedKcal, expenditureKcal, findPregnancyMinimumKcal(profile) ?? 0)
-      : steppedKcal;
+  const safeKcal = Math.max(steppedKcal, calculateNoDeficitKcal(profile, expenditureKcal));
   const { target, cautions } = rescaleTarget(profile, current, safeKcal);
 
   function findLimit(): ProposalLimit | null {

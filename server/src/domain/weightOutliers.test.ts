@@ -38,6 +38,22 @@ test('removes a run of 4 outliers once the weight returns', () => {
   expect(listKeptWeights(weighIns)).toEqual([70, 70, 70, 70, 70, 70]);
 });
 
+test.each([
+  ['3 kilogram values typed as pounds', [31.8, 31.8, 31.7]],
+  ['6 readings of another person', [92, 92, 92, 92, 92, 92]],
+  ['12 readings of another person once the weight returns', [...Array(12).fill(92), ...Array(14).fill(70)]],
+])('removes %s', (_description, weights) => {
+  const weighIns = createWeighIns([...Array(14).fill(70), ...weights]);
+
+  expect(new Set(listKeptWeights(weighIns, STARTING_WEIGHT))).toEqual(new Set([70]));
+});
+
+test('keeps a change of 20% over a year after 3 weigh-ins', () => {
+  const earlierWeighIns = ['2026-01-01', '2026-01-02', '2026-01-03'].map((date) => ({ date, weightKg: 70 }));
+
+  expect(listKeptWeights([...earlierWeighIns, ...createWeighIns([84, 84, 84])])).toHaveLength(6);
+});
+
 test('removes an outlier that follows a long gap', () => {
   const weighIns = [{ date: '2026-06-01', weightKg: 70 }, ...createWeighIns([76, 70, 70, 70])];
 
@@ -46,6 +62,8 @@ test('removes an outlier that follows a long gap', () => {
 
 test.each([
   ['a jump that lasts 3 weigh-ins', [70, 70, 70, 64, 64.2, 63.9], 1],
+  ['a loss of 12% that lasts 3 weigh-ins', [70, 70, 70, 61.6, 61.5, 61.4], 1],
+  ['a change of 20% that lasts 7 weigh-ins', [...Array(7).fill(70), ...Array(7).fill(84)], 1],
   ['3 weigh-ins far from the starting weight', [90, 90.2, 89.8], 1],
   ['daily water swings', [70, 71.5, 69.8, 71.2, 70], 1],
   ['a loss of 2 kg a week, weighed weekly', [70, 68, 66, 64], 7],

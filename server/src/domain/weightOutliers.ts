@@ -4,8 +4,12 @@ import { countDaysBetween, type LocalDate } from './dates.js';
 const PLAUSIBLE_CHANGE = { base: 0.03, perDay: 0.002, max: 0.1 };
 /** The cost of a jump, in weigh-ins. 3 in a row at a new level outweigh it, and 2 do not. */
 const JUMP_COST = 2.5;
-/** Bounds the search. Skipping more than `2 * JUMP_COST` weigh-ins costs more than jumping there and back. */
-const MAX_LOOKBACK_COUNT = 8;
+/** A larger change than this share suggests another unit or another person. */
+const POSSIBLE_CHANGE = { base: 0.15, perDay: 0.002 };
+/** The cost of exceeding `POSSIBLE_CHANGE`. 7 weigh-ins in a row at the new level outweigh it. */
+const IMPOSSIBLE_JUMP_COST = 6.5;
+/** Bounds the search. Skipping more weigh-ins than this costs more than jumping there and back. */
+const MAX_LOOKBACK_COUNT = 2 * IMPOSSIBLE_JUMP_COST + 1;
 
 export interface WeighIn {
   date: LocalDate;
@@ -19,15 +23,20 @@ interface Selection {
   previous?: Selection;
 }
 
-function isJump(from: WeighIn, to: WeighIn): boolean {
+function calculateJumpCost(from: WeighIn, to: WeighIn): number {
   const { base, perDay, max } = PLAUSIBLE_CHANGE;
   const change = Math.abs(to.weightKg / from.weightKg - 1);
-  if (change <= base) return false;
-  return change > Math.min(base + perDay * Math.abs(countDaysBetween(from.date, to.date)), max);
+  if (change <= base) return 0;
+  const dayCount = Math.abs(countDaysBetween(from.date, to.date));
+  if (change > POSSIBLE_CHANGE.base + POSSIBLE_CHANGE.perDay * dayCount) return IMPOSSIBLE_JUMP_COST;
+  return change > Math.min(base + perDay * dayCount, max) ? JUMP_COST : 0;
 }
 
 function extendSelection(previous: Selection, weighIn: WeighIn): Selection {
-  const cost = previous.weighIn && isJump(previous.weighIn, weighIn) ? JUMP_COST : 0;
+  const jumpCost = previous.weighIn ? calculateJumpCost(previous.weighIn, weighIn) : 0;
+  // The starting weight is a single entry, which can itself be a typo.
+  const isFromStartingWeight = previous.previous === undefined;
+  const cost = isFromStartingWeight ? Math.min(jumpCost, JUMP_COST) : jumpCost;
   return { score: previous.score + 1 - cost, weighIn, previous };
 }
 
@@ -37,8 +46,8 @@ function findBestSelection(selections: Selection[]): Selection {
 }
 
 /**
- * Returns the subsequence of `weighIns` with the highest score: 1 per weigh-in, less `JUMP_COST` per
- * implausible change. A typo is removed at any index, and a level that persists is kept.
+ * Returns the subsequence of `weighIns` with the highest score: 1 per weigh-in, less the cost of
+ * each jump. A typo is removed at any index, and a level that persists is kept.
  * `weighIns` holds one entry per date, oldest first. `startingWeight` precedes them and is not returned.
  */
 export function removeOutliers(weighIns: WeighIn[], startingWeight?: WeighIn): WeighIn[] {

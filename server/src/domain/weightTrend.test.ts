@@ -40,6 +40,18 @@ describe('calculateWeeklyRateKg', () => {
     expect(calculateWeeklyRateKg(weighIns, '2027-01-30')).toBeCloseTo(-0.5);
   });
 
+  test('ignores a run of 4 outliers at the start of the 21 days', () => {
+    const weightsByDay = Array.from({ length: 21 }, (_, index) => [10 + index, index < 4 ? 75 : 70]);
+
+    expect(calculateWeeklyRateKg(createWeighIns(Object.fromEntries(weightsByDay)), '2027-01-30')).toBeCloseTo(0);
+  });
+
+  test('keeps a steady loss of 2.5 kg a week', () => {
+    const weighIns = createWeighIns({ 10: 70, 17: 67.5, 24: 65 });
+
+    expect(calculateWeeklyRateKg(weighIns, '2027-01-30')).toBeCloseTo(-2.5);
+  });
+
   test.each([
     ['3 weigh-ins of which 1 is an outlier', { 10: 70, 20: 83.6, 30: 69 }],
     ['2 weigh-ins', { 10: 70, 30: 69 }],

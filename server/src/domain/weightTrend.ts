@@ -56,10 +56,18 @@ export function calculateMean(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** Fits a line to the weigh-ins in `getFitRange(endDate)`, less the outliers among them. */
+function findMedianWeighIn(weighIns: WeighIn[]): WeighIn | undefined {
+  return weighIns.toSorted((first, second) => first.weightKg - second.weightKg)[Math.floor(weighIns.length / 2)];
+}
+
+/**
+ * Fits a line to the weigh-ins in `getFitRange(endDate)`, less the outliers among them. Their median
+ * stands in for the earlier weigh-ins, so that a run of outliers at the start of the range is removed too.
+ */
 export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit {
   const { from, to } = getFitRange(endDate);
-  const points = removeOutliers(weighIns.filter(({ date }) => date >= from && date <= to)).map(
+  const weighInsInRange = weighIns.filter(({ date }) => date >= from && date <= to);
+  const points = removeOutliers(weighInsInRange, findMedianWeighIn(weighInsInRange)).map(
     ({ date, weightKg }) => ({ day: countDaysBetween(from, date), weightKg }),
   );
   if (points.length < 2)
