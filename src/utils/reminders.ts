@@ -16,9 +16,13 @@ const REMINDER_TEXTS: Record<HabitKey, { title: string; body: string }> = {
   mood_1_5: { title: 'How do you feel today?', body: 'One tap is all it takes.' },
 };
 
-/** The sleep reminder asks for a log, so any value answers it: a short night cannot be made longer. */
+/** The other reminders ask for a log. That includes sleep, because a short night cannot be made longer. */
+export function isGoalReminder(habitKey: HabitKey): boolean {
+  return habitKey === 'water_ml' || habitKey === 'steps';
+}
+
 function isReminderNeeded(habitKey: HabitKey, value: number | null, goals: HabitGoals): boolean {
-  return habitKey === 'sleep_min' ? value === null : !isGoalMet(habitKey, value, goals);
+  return isGoalReminder(habitKey) ? !isGoalMet(habitKey, value, goals) : value === null;
 }
 
 /**

@@ -34,6 +34,12 @@ test('accepts a correct weight after a wrong weigh-in', () => {
   expect(findJump(70, [createWeighIn(70.2, 2), createWeighIn(95, 1)])).toBeNull();
 });
 
+test('recognizes the other unit again after one weigh-in was saved in it', () => {
+  const weighIns = [createWeighIn(70.4, 3), createWeighIn(70.2, 2), createWeighIn(70 * POUND_KG, 1)];
+
+  expect(findJump(70 * POUND_KG, weighIns, 'imperial').otherUnitWeightKg).toBeCloseTo(70);
+});
+
 test('does not cite a wrong weigh-in as the reference', () => {
   const weighIns = [createWeighIn(70.4, 3), createWeighIn(70.2, 2), createWeighIn(95, 1)];
 

@@ -39,7 +39,6 @@ export function findWeightJump(entry: WeighIn, weighIns: WeighIn[], units: UnitS
   const maxChange = Math.min(base + perDay * closest.dayCount, max);
   const countMatches = (weightKg: number) =>
     references.filter(({ value }) => Math.abs(weightKg / value - 1) <= maxChange).length;
-  if (countMatches(entry.value) > 0) return null;
 
   const typedNumber = convertFromMetric('weight', entry.value, units);
   const otherUnitWeightKg = convertToMetric(
@@ -47,6 +46,9 @@ export function findWeightJump(entry: WeighIn, weighIns: WeighIn[], units: UnitS
     typedNumber,
     units === 'metric' ? 'imperial' : 'metric',
   );
+  // An earlier weigh-in in the wrong unit matches `entry`, but fewer of them than match the other unit.
+  if (countMatches(entry.value) >= Math.max(1, countMatches(otherUnitWeightKg))) return null;
+
   return {
     weightKg: entry.value,
     reference: references.find(({ value }) => countMatches(value) > 1) ?? closest,

@@ -113,11 +113,14 @@ describe('proposeTarget', () => {
   test.each([
     ['pregnant', { isPregnantOrBreastfeeding: true }, 2102],
     ['underweight', { weightKg: 48 }, 1800],
-  ])('stops 150 kcal above maintenance for a high estimate of a %s member', (_state, changes, expectedKcal) => {
-    const current = { kcal: 1500, proteinG: 96, carbsG: 185, fatG: 42 };
+  ])(
+    'stops 150 kcal above maintenance for a high estimate of a %s member',
+    (_state, changes, expectedKcal) => {
+      const current = { kcal: 1500, proteinG: 96, carbsG: 185, fatG: 42 };
 
-    expect(proposeTarget({ ...PROFILE, ...changes }, current, 2700, []).target.kcal).toBe(expectedKcal);
-  });
+      expect(proposeTarget({ ...PROFILE, ...changes }, current, 2700, []).target.kcal).toBe(expectedKcal);
+    },
+  );
 });
 
 test.each([

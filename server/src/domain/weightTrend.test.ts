@@ -43,7 +43,9 @@ describe('calculateWeeklyRateKg', () => {
   test('ignores a run of 4 outliers at the start of the 21 days', () => {
     const weightsByDay = Array.from({ length: 21 }, (_, index) => [10 + index, index < 4 ? 75 : 70]);
 
-    expect(calculateWeeklyRateKg(createWeighIns(Object.fromEntries(weightsByDay)), '2027-01-30')).toBeCloseTo(0);
+    expect(calculateWeeklyRateKg(createWeighIns(Object.fromEntries(weightsByDay)), '2027-01-30')).toBeCloseTo(
+      0,
+    );
   });
 
   test('keeps a steady loss of 2.5 kg a week', () => {

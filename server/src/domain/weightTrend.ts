@@ -57,7 +57,9 @@ export function calculateMean(values: number[]): number {
 }
 
 function findMedianWeighIn(weighIns: WeighIn[]): WeighIn | undefined {
-  return weighIns.toSorted((first, second) => first.weightKg - second.weightKg)[Math.floor(weighIns.length / 2)];
+  return weighIns.toSorted((first, second) => first.weightKg - second.weightKg)[
+    Math.floor(weighIns.length / 2)
+  ];
 }
 
 /**

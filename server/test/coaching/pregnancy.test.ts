@@ -39,6 +39,14 @@ describe('reporting a pregnancy', () => {
     expect((await getTarget(member, path)).kcal).toBe(2100);
   });
 
+  test('raises the target again when a later edit raises maintenance', async () => {
+    const { member, path } = await createPregnantMember();
+
+    await saveIntake(member, { ...PREGNANT, activityLevel: 1.55 });
+
+    expect((await getTarget(member, path)).kcal).toBe(2201);
+  });
+
   test('enlarges the published meals that are not eaten', async () => {
     const { createRecipe, publishMeal, markEaten, updateIntake, getDay } =
       await createMemberWithTarget(server);
@@ -142,7 +150,7 @@ describe('a deficit', () => {
     const { coach, member, path } = await createPregnantMember();
     await saveTarget(coach, path, CONFIRMED_DEFICIT);
 
-    await saveIntake(member, { ...PREGNANT, injuries: 'Sore back' });
+    await saveIntake(member, { ...PREGNANT, activityLevel: 1.55 });
     await syncPregnancyReportsJob.run(context);
 
     expect(await getTarget(member, path)).toMatchObject({ kcal: 1659, isRaisedForPregnancy: false });

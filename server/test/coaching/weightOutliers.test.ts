@@ -49,6 +49,14 @@ describe.each([
   });
 });
 
+test('Suggest ignores 3 weigh-ins in a row that were typed in the wrong unit', async () => {
+  const { coach, member, path } = await createCoachedMember();
+  await insertDailyWeighIns(context, member.id, '2027-01-08', 0);
+  for (const date of ['2027-01-09', '2027-01-10', TODAY]) await saveWeight(context, member.id, date, 31.75);
+
+  expect((await coach.api.get(`${path}/target-suggestion`)).body.target).toEqual(DEFAULT_TARGET);
+});
+
 test('Suggest accepts a jump that persists for 3 weigh-ins', async () => {
   const { coach, member, path } = await createCoachedMember();
   await insertDailyWeighIns(context, member.id, '2027-01-08', 0);

@@ -68,3 +68,11 @@ test('registers the device token when the phone has one', async () => {
 
   await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([token]));
 });
+
+test('describes the sleep reminder as a request for a log', async () => {
+  mockMemberApi({ settings: { reminders: [{ ...WATER_REMINDER, habitKey: 'sleep_min' }] } });
+
+  await renderWithProviders(<RemindersScreen />);
+
+  expect(await screen.findByText("If you haven't logged it")).toBeOnTheScreen();
+});

@@ -19,7 +19,8 @@ import { showErrorToast } from '../../hooks/showErrorToast';
 import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/useHabits';
 import { useNotificationPermission } from '../../hooks/useReminders';
 import { formatTimeOfDay } from '../../utils/dates';
-import { HABIT_KEYS, HABIT_NAMES, hasDailyGoal } from '../../utils/habits';
+import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
+import { isGoalReminder } from '../../utils/reminders';
 import { HABIT_APPEARANCE } from './habitAppearance';
 
 export function RemindersScreen() {
@@ -82,7 +83,7 @@ function ReminderCard({ reminder, hasPermission, requestPermission }: ReminderCa
       <RowGroup>
         <SwitchRow
           title={name}
-          subtitle={hasDailyGoal(habitKey) ? "If you're below your goal" : "If you haven't logged it"}
+          subtitle={isGoalReminder(habitKey) ? "If you're below your goal" : "If you haven't logged it"}
           icon={icon}
           iconTone={tone}
           value={isActive}

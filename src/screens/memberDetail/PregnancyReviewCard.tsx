@@ -8,7 +8,7 @@ function describeTarget({ target }: MemberOverview): string {
   if (!target) return 'Start her at maintenance or above.';
   return target.isRaisedForPregnancy
     ? `A deficit isn't advised, so her target went up to maintenance, ${formatNumber(target.kcal)} kcal. Any published meals grew to match.`
-    : "Her target didn't need raising.";
+    : `Her target is ${formatNumber(target.kcal)} kcal.`;
 }
 
 /** Renders nothing once staff have reviewed the plan. */

@@ -9,6 +9,7 @@ import { listMembers, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { enlargeUpcomingMeals } from '../nutrition/mealScaling.js';
 import { findCurrentTarget, storeMacroTarget } from './macroTargets.js';
+import { loadPregnancyMinimumKcal } from './targetEditing.js';
 import { getBodyProfile } from './weighIns.js';
 
 /** Returns whether the current target was below maintenance. */
@@ -59,6 +60,18 @@ export async function syncPregnancyReport(transaction: Context, member: Member):
     path: `/members/${member.id}?tab=plan`,
   });
   return true;
+}
+
+/** Ends the deficit that an intake edit causes by raising maintenance. A target that staff set is kept. */
+export async function followRaisedMaintenance(
+  transaction: Context,
+  member: Member,
+  previousMinimumKcal: number,
+): Promise<void> {
+  const minimumKcal = await loadPregnancyMinimumKcal(transaction, member.id);
+  if (minimumKcal === null || minimumKcal <= previousMinimumKcal) return;
+  const current = await findCurrentTarget(transaction, member);
+  if (current?.isRaisedForPregnancy || current?.setBy === member.id) await endDeficit(transaction, member);
 }
 
 /** Covers intakes that were stored without a report. A lapsed member is covered after renewing. */

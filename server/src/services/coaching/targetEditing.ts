@@ -21,7 +21,7 @@ export interface TargetSave extends TargetValues {
   isDeficitConfirmed?: boolean;
 }
 
-async function loadPregnancyMinimumKcal(context: Context, memberId: string): Promise<number | null> {
+export async function loadPregnancyMinimumKcal(context: Context, memberId: string): Promise<number | null> {
   const profile = await findBodyProfile(context, memberId);
   return profile && findPregnancyMinimumKcal(profile);
 }

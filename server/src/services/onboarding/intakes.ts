@@ -2,7 +2,8 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { syncPregnancyReport } from '../coaching/pregnancy.js';
+import { followRaisedMaintenance, syncPregnancyReport } from '../coaching/pregnancy.js';
+import { loadPregnancyMinimumKcal } from '../coaching/targetEditing.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
@@ -20,10 +21,12 @@ export async function getIntake({ db }: Context, memberId: string): Promise<Inta
 }
 
 async function updateIntake(transaction: Context, member: Member, answers: IntakeAnswers): Promise<void> {
+  const previousMinimumKcal = await loadPregnancyMinimumKcal(transaction, member.id);
   await transaction.db.update(intakes).set(answers).where(eq(intakes.memberId, member.id));
   await refreshMealsAfterIntake(transaction, member);
   const isCoachNotified = await syncPregnancyReport(transaction, member);
   if (isCoachNotified) return;
+  if (previousMinimumKcal !== null) await followRaisedMaintenance(transaction, member, previousMinimumKcal);
   await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
     category: 'member',
     title: `${member.displayName} updated her intake`,
