@@ -257,7 +257,7 @@ test('unusual weigh-ins and a second check-in', async ({ openDemo, capture }) =>
   await memberPage.getByRole('button', { name: 'Send these instead' }).click();
   await expect(memberPage.getByText('Check-in sent')).toBeVisible();
 
-  for (const weighInDate of dates.slice(-2)) await saveWeight(weighInDate, 83.6);
+  for (const weighInDate of [...dates.slice(-2), date]) await saveWeight(weighInDate, 78);
   await page.goto(`${path}/check-ins/${answers.id}`);
   await page.getByRole('textbox', { name: 'Your reply' }).fill('Did you get a new scale?');
   await scrollToTop(page.getByRole('heading', { name: 'Adjustment' }));
