@@ -8,7 +8,6 @@ export const MODERATION_DECISIONS = ['hide', 'dismiss'] as const;
 
 export type PostState = (typeof POST_STATES)[number];
 export type ReportReason = (typeof REPORT_REASONS)[number];
-export type ModerationDecision = (typeof MODERATION_DECISIONS)[number];
 
 export const REPORT_THRESHOLD = 3;
 export const MAX_PINNED_POSTS_PER_TOPIC = 3;

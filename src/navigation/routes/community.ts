@@ -31,7 +31,7 @@ export const communityRoutes = {
     path: 'community/guidelines',
     audiences: FORUM_AUDIENCES,
   }),
-  // An admin has the same screen as a segment of her own Manage tab.
+  // An admin has the same screen as a segment of the admin's Manage tab.
   Moderation: defineTab({
     component: ModerationSegment,
     title: 'Manage',

@@ -14,7 +14,7 @@ export function NoTopicsState() {
       <EmptyState
         icon="albums"
         title="Open the community"
-        message="Nobody can post until there's a topic to post in."
+        message="Members can post as soon as there's a topic. Wins makes a good first one."
         action={{ label: 'Add a topic', onPress: () => navigation.navigate('ForumTopics') }}
       />
     );
