@@ -25,6 +25,6 @@ export function selectJsonRows<Fields extends Record<string, Column | SQL>>(quer
   const fields = Object.entries(select).map(([key, field]) => sql`${field} as ${sql.identifier(key)}`);
   const rows = sql`select ${sql.join(fields, sql`, `)} from ${from} where ${where}`;
   if (orderBy) rows.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
-  if (limit) rows.append(sql` limit ${limit}`.inlineParams());
+  if (limit) rows.append(sql.raw(` limit ${limit}`));
   return sql<JsonRow<Fields>[]>`to_json(array(select json_row from (${rows}) json_row))`;
 }

@@ -9,15 +9,9 @@ import { memoize } from './memoize.js';
 /** The current week and the week before it. */
 export const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
 
-interface DatedItem {
-  date: LocalDate;
-  contentId: string;
-}
-
 /** One member's rows in the `HISTORY_DAY_COUNT` days that end today. */
 export interface AdherenceRecords {
-  scheduledItems: DatedItem[];
-  loggedItems: DatedItem[];
+  scheduledItems: { date: LocalDate; hasLog: boolean }[];
   /** In the order that `pickShownValues` requires. */
   waterEntries: HabitSourceEntry[];
   /** Oldest first, including those before the history. */
@@ -30,12 +24,6 @@ export interface AdherenceRecords {
 const listHistoryDates = memoize((today) =>
   Array.from({ length: HISTORY_DAY_COUNT }, (_, offset) => addLocalDays(today, -offset)),
 );
-
-function listCompletedItems({ scheduledItems, loggedItems }: AdherenceRecords) {
-  return scheduledItems.filter((item) =>
-    loggedItems.some(({ date, contentId }) => date === item.date && contentId === item.contentId),
-  );
-}
 
 function listWaterGoalDays({ waterEntries, goalChanges }: AdherenceRecords) {
   return pickShownValues(waterEntries).filter(
@@ -53,7 +41,9 @@ export function buildAdherenceHistory(records: AdherenceRecords, today: LocalDat
   const toOffset = (date: LocalDate) => dates.indexOf(date);
   return {
     scheduledItemOffsets: records.scheduledItems.map(({ date }) => toOffset(date)),
-    completedItemOffsets: listCompletedItems(records).map(({ date }) => toOffset(date)),
+    completedItemOffsets: records.scheduledItems
+      .filter(({ hasLog }) => hasLog)
+      .map(({ date }) => toOffset(date)),
     waterGoalOffsets: listWaterGoalDays(records).map(({ date }) => toOffset(date)),
     pausedOffsets: dates.filter((date) => isPausedOn(records, date)).map(toOffset),
   };

@@ -40,6 +40,13 @@ function extendSelection(previous: Selection, weighIn: WeighIn): Selection {
   return { score: previous.score + 1 - cost, weighIn, previous };
 }
 
+function hasJump(weighIns: WeighIn[], startingWeight?: WeighIn): boolean {
+  return weighIns.some((weighIn, index) => {
+    const previous = index === 0 ? startingWeight : weighIns[index - 1];
+    return previous !== undefined && isJump(previous, weighIn);
+  });
+}
+
 /** The first one wins a tie. */
 function findBestSelection(selections: Selection[]): Selection {
   return selections.reduce((best, selection) => (selection.score > best.score ? selection : best));
@@ -51,6 +58,7 @@ function findBestSelection(selections: Selection[]): Selection {
  * `weighIns` holds one entry per date, oldest first. `startingWeight` precedes them and is not returned.
  */
 export function removeOutliers(weighIns: WeighIn[], startingWeight?: WeighIn): WeighIn[] {
+  if (!hasJump(weighIns, startingWeight)) return weighIns;
   const selections: Selection[] = [{ score: 0, weighIn: startingWeight }];
   for (const weighIn of weighIns) {
     const candidates = selections.slice(-MAX_LOOKBACK_COUNT);

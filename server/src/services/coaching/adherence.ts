@@ -1,4 +1,4 @@
-import { and, eq, gt, not } from 'drizzle-orm';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
@@ -24,17 +24,21 @@ import {
   toBatchParameters,
 } from './memberBatch.js';
 
+/** The date range lets PostgreSQL read the logs of a member once, not once per item. */
+const isLogOfItem = and(
+  isInRecentDays(workoutLogs, HISTORY_DAY_COUNT),
+  eq(workoutLogs.date, programDayItems.date),
+  eq(workoutLogs.contentId, programDayItems.contentId),
+  not(workoutLogs.isDeleted),
+);
+const hasLog = sql<boolean>`exists (select from ${workoutLogs} where ${isLogOfItem})`;
+
 /** The fields of a `memberBatch` query that hold `AdherenceRecords`. */
 export const adherenceFields = {
   scheduledItems: selectJsonRows({
-    select: { date: programDayItems.date, contentId: programDayItems.contentId },
+    select: { date: programDayItems.date, hasLog },
     from: programDayItems,
     where: isInRecentDays(programDayItems, HISTORY_DAY_COUNT),
-  }),
-  loggedItems: selectJsonRows({
-    select: { date: workoutLogs.date, contentId: workoutLogs.contentId },
-    from: workoutLogs,
-    where: and(isInRecentDays(workoutLogs, HISTORY_DAY_COUNT), not(workoutLogs.isDeleted)),
   }),
   waterEntries: selectRecentHabitEntries('water_ml', HISTORY_DAY_COUNT),
   goalChanges: selectJsonRows({
