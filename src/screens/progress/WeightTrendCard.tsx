@@ -81,7 +81,7 @@ function OutlierNote({ outliers, units }: Pick<WeightTrend, 'outliers'> & { unit
   const others = recentOutliers.length > 1 ? ` and ${recentOutliers.length - 1} more` : '';
   return (
     <AppText variant="caption" tone="muted">
-      {`Left out as unusual: ${weighIn}${others}. A new weight counts once it shows three times in a row.`}
+      {`Left out as unusual: ${weighIn}${others}. A new weight counts once it shows several times in a row.`}
     </AppText>
   );
 }
