@@ -30,6 +30,7 @@ test('editing a series after another lead did', async ({ openDemo, capture }) =>
   await page.getByRole('button', { name: /^Start time,/ }).click();
   await capture(page, 'series-scope');
   await page.getByRole('radio', { name: 'Dana Reyes' }).click();
+  await page.getByRole('textbox', { name: /^What it's about/ }).focus();
   await capture(page, 'host');
 
   const change = { joinUrl: 'https://meet.example.com/spring', durationMin: 45, scope: 'single' };

@@ -10,6 +10,7 @@ import {
   AppText,
   Button,
   ErrorBanner,
+  FieldMessage,
   FormSwitchRow,
   FormTextField,
   RowGroup,
@@ -87,6 +88,7 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
       footer={
         <>
           <ErrorBanner error={error} changes={changes} />
+          <FieldMessage error={form.formState.errors.hostId?.message} />
           <Button
             label={base ? 'Save changes' : 'Schedule and notify members'}
             isLoading={isPending}
