@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
+import { lockMember } from '../locks.js';
 import { getMemberToday, type Member, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications.js';
 import { createMealsPath, findPlannedRange } from '../nutrition/plannedMeals.js';
@@ -24,6 +25,7 @@ export async function confirmPlan(context: Context, staff: User, member: Member)
     throw new Problem('target_required', `member ${member.id} has no macro target`);
   }
   await runInTransaction(context, async (transaction) => {
+    const { welcomeSessionAt } = await lockMember(transaction, member.id);
     const now = context.clock.now();
     const [confirmedProfile] = await transaction.db
       .update(memberProfiles)
@@ -32,7 +34,6 @@ export async function confirmPlan(context: Context, staff: User, member: Member)
       .returning({ userId: memberProfiles.userId });
     if (!confirmedProfile) return;
 
-    const { welcomeSessionAt } = member;
     const isSessionPast = welcomeSessionAt !== null && welcomeSessionAt <= now;
     await notifyUsers(transaction, [member.id], {
       category: 'plan',

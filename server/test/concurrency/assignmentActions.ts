@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_INTAKE, DEV_PASSWORD } from '../../dev/factories/accounts.js';
+import { createAdminRequests } from '../admin/adminRequests.js';
+import { createBillingHelpers } from '../billing/billingHelpers.js';
+import { getDate } from '../training/scheduleRequests.js';
+import { createMeetingFields, createSeriesInput } from './program.js';
+import { getBody, prepareRequest } from './requests.js';
+
+async function pickSession({ admin, pick }, kind) {
+  const { items } = await getBody(admin, '/group-sessions', { period: 'upcoming', kind, limit: 3 });
+  return pick(items.filter(({ isCancelled }) => !isCancelled));
+}
+
+const createHandover = ({ successor }) => ({ coachId: successor.id, hostId: successor.id });
+
+function prepareDeletion(user, pick) {
+  return prepareRequest(user, 'post', '/me/deletion', {
+    password: DEV_PASSWORD,
+    shouldErasePosts: pick([true, false]),
+  });
+}
+
+/** Cohorts, sessions, billing, roles and deletion. */
+export const ASSIGNMENT_ACTIONS = {
+  async saveIntake({ member, pick }) {
+    const { version } = await getBody(member, `${member.path}/intake`);
+    const answers = {
+      exclusions: pick([[], ['soy']]),
+      isPregnantOrBreastfeeding: pick([false, false, true]),
+    };
+    return prepareRequest(member, 'put', `${member.path}/intake`, { ...DEFAULT_INTAKE, ...answers, version });
+  },
+  createCohort: ({ admin, staff, pick }) =>
+    prepareRequest(admin, 'post', '/cohorts', {
+      ...createMeetingFields(pick([2, 4])),
+      id: randomUUID(),
+      coachId: staff.id,
+      capacity: pick([1, 2]),
+    }),
+  async updateCohort(scene) {
+    const { admin, successor, pick } = scene;
+    const cohort = (await pickSession(scene, 'onboarding'))?.cohort;
+    const fields = { ...createMeetingFields(pick([3, 5])), coachId: successor.id, capacity: pick([1, 2, 3]) };
+    return (
+      cohort && prepareRequest(admin, 'put', `/cohorts/${cohort.id}`, { ...fields, version: cohort.version })
+    );
+  },
+  async deleteCohort(scene) {
+    const cohort = (await pickSession(scene, 'onboarding'))?.cohort;
+    return cohort && prepareRequest(scene.admin, 'delete', `/cohorts/${cohort.id}`);
+  },
+  async moveToCohort({ admin, member, pick }) {
+    const cohort = pick(await getBody(admin, '/cohorts/open'));
+    return (
+      cohort && prepareRequest(pick([admin, member]), 'put', `${member.path}/cohort`, { cohortId: cohort.id })
+    );
+  },
+  seatWaitlist: ({ admin }) => prepareRequest(admin, 'post', '/program/waitlist/seating'),
+  confirmPlan: ({ coach, member }) => prepareRequest(coach, 'put', `${member.path}/plan-confirmation`),
+  async assignCoach({ admin, member, successor }) {
+    const { version } = await getBody(admin, `${member.path}/membership`);
+    return prepareRequest(admin, 'put', `${member.path}/coach`, { coachId: successor.id, version });
+  },
+  transferMembers: (scene) =>
+    prepareRequest(scene.admin, 'post', `/team/${scene.staff.id}/member-transfer`, createHandover(scene)),
+  async changeRole(scene) {
+    const { admin, staff, pick } = scene;
+    const { version } = await createAdminRequests(() => admin).getStaff(staff);
+    const change = {
+      role: pick(['member', 'member', 'coach', 'lead']),
+      handover: pick([undefined, createHandover(scene)]),
+    };
+    return prepareRequest(admin, 'put', `/team/${staff.id}/role`, { ...change, version });
+  },
+  deleteMember: ({ member, pick }) => prepareDeletion(member, pick),
+  deleteOtherMember: ({ otherMember, pick }) => prepareDeletion(otherMember, pick),
+  async deleteStaff(scene) {
+    const { admin, staff, pick } = scene;
+    await admin.api.post(`/team/${staff.id}/member-transfer`).send(createHandover(scene));
+    return prepareDeletion(staff, pick);
+  },
+  createSeries: ({ admin, staff, pick }) =>
+    prepareRequest(admin, 'post', '/group-sessions', createSeriesInput(staff, pick([1, 6]))),
+  async updateSeries(scene) {
+    const { admin, staff, pick } = scene;
+    const session = await pickSession(scene, 'weekly');
+    const changes = { durationMin: pick([30, 60]), hostId: staff.id, scope: pick(['single', 'following']) };
+    return (
+      session && prepareRequest(admin, 'put', `/group-sessions/${session.id}`, { ...session, ...changes })
+    );
+  },
+  async cancelSession(scene) {
+    const session = await pickSession(scene, 'weekly');
+    const scope = scene.pick(['single', 'single', 'following']);
+    return (
+      session &&
+      prepareRequest(scene.admin, 'post', `/group-sessions/${session.id}/cancellation`, {
+        scope,
+        version: session.version,
+      })
+    );
+  },
+  async refundOrResubscribe({ server, member }) {
+    const { advanceSubscription, checkOut, getMembership, verifyToken } = createBillingHelpers(server);
+    if ((await getMembership(member)).entitlement.state === 'active') {
+      return () => advanceSubscription(member, 'refund');
+    }
+    const { purchaseToken } = await checkOut(member);
+    return () => verifyToken(member, purchaseToken);
+  },
+  grantAccess: ({ admin, member }) =>
+    prepareRequest(admin, 'put', `${member.path}/complimentary-access`, { lastDate: getDate(9) }),
+  endAccess: ({ admin, member }) => prepareRequest(admin, 'delete', `${member.path}/complimentary-access`),
+  runJobs:
+    ({ server }) =>
+    async () => {
+      await server.runJobs();
+      return { status: 204 };
+    },
+};

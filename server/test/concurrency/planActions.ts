@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import { DEFAULT_TARGET } from '../../dev/factories/coaching.js';
+import { getTarget } from '../coaching/fixtures.js';
+import { createRecipeInput } from '../nutrition/fixtures.js';
+import { START_TIME, TODAY } from '../support/fakeClock.js';
+import { getDate } from '../training/scheduleRequests.js';
+import { getBody, prepareRequest } from './requests.js';
+
+const LOG_FIELDS = { date: TODAY, updatedAt: START_TIME, isDeleted: false };
+const FOOD_FIELDS = { ...LOG_FIELDS, name: 'Toast', proteinG: 5, carbsG: 20, fatG: 2 };
+
+const getWeek = ({ admin, member }) => getBody(admin, `${member.path}/meal-plan`, { from: TODAY });
+const getSchedule = ({ admin, member }) =>
+  getBody(admin, `${member.path}/schedule`, { from: TODAY, to: getDate(6) });
+
+async function createTargetSave({ admin, member, pick }) {
+  const extraCarbsG = pick([10, 20, 60]);
+  const { kcal, carbsG } = DEFAULT_TARGET;
+  const version = (await getTarget(admin, member.path))?.version;
+  return {
+    ...DEFAULT_TARGET,
+    kcal: kcal + 4 * extraCarbsG,
+    carbsG: carbsG + extraCarbsG,
+    isDeficitConfirmed: true,
+    version,
+  };
+}
+
+const createCheckIn = (id = randomUUID()) => ({
+  id,
+  energy: 3,
+  hunger: 3,
+  stress: 3,
+  win: '',
+  question: '',
+  confirmedDates: [],
+});
+
+/** Targets, meals, recipes, programs, check-ins and logs. */
+export const PLAN_ACTIONS = {
+  async saveTarget(scene) {
+    const { coach, member, pick } = scene;
+    return prepareRequest(
+      pick([coach, member]),
+      'put',
+      `${member.path}/macro-target`,
+      await createTargetSave(scene),
+    );
+  },
+  async draftWeek(scene) {
+    const version = (await getWeek(scene)).draft?.version;
+    return prepareRequest(scene.coach, 'post', `${scene.member.path}/meal-plan/draft`, {
+      from: TODAY,
+      version,
+    });
+  },
+  async publishMeals(scene) {
+    const { admin, coach, member, pick, recipeIds } = scene;
+    const meal = (await getWeek(scene)).days?.[0].meals.find(({ slot }) => slot === 'lunch');
+    await admin.api
+      .put(`${member.path}/meal-plan/draft/${TODAY}/lunch`)
+      .send({ recipeId: pick(recipeIds), servings: pick([1, 1.5]), version: meal?.version });
+    const version = (await getWeek(scene)).draft?.version;
+    return prepareRequest(coach, 'post', `${member.path}/meal-plan/publication`, { version });
+  },
+  async swapMeal({ member, pick }) {
+    const path = `${member.path}/meals/${TODAY}/${pick(['lunch', 'dinner'])}`;
+    const option = (await getBody(member, `${path}/swap-options`)).options?.[0];
+    return option && prepareRequest(member, 'put', path, option);
+  },
+  generateGroceries: ({ member }) =>
+    prepareRequest(member, 'put', `${member.path}/grocery-list`, { from: TODAY, to: getDate(6) }),
+  async saveRecipe({ coach, admin, pick, recipeIds }) {
+    const path = `/recipes/${pick(recipeIds)}`;
+    const { version, title, slots } = await getBody(admin, path);
+    const changes = {
+      exclusionTags: pick([[], ['soy']]),
+      typedMacros: { proteinG: 40, carbsG: pick([30, 60]), fatG: 20 },
+    };
+    return prepareRequest(coach, 'put', path, createRecipeInput({ version, title, slots, ...changes }));
+  },
+  applyTemplateToMember: ({ coach, member, templateId, pick }) =>
+    prepareRequest(coach, 'post', `${member.path}/template-applications`, {
+      templateId,
+      startDate: getDate(pick([0, 1, 2])),
+    }),
+  async applyTemplateToCohort({ admin, member, templateId, pick }) {
+    const { cohortId } = await getBody(admin, `${member.path}/membership`);
+    return (
+      cohortId &&
+      prepareRequest(admin, 'post', `/cohorts/${cohortId}/template-applications`, {
+        templateId,
+        startDate: getDate(pick([0, 1, 2])),
+      })
+    );
+  },
+  async saveTemplate({ admin, templateId, pick }) {
+    const path = `/program-templates/${templateId}`;
+    const { version, days } = await getBody(admin, path);
+    const contentIds = days.map((items) => items.map(({ id }) => id)).reverse();
+    return prepareRequest(admin, 'put', path, {
+      version,
+      title: pick(['Week 1', 'Basics']),
+      description: '',
+      days: contentIds,
+    });
+  },
+  async saveContentItem({ admin, contentId, pick }) {
+    const path = `/content-items/${contentId}`;
+    const changes = { durationMin: pick([20, 30, 40]), videoId: null, coverId: null };
+    return prepareRequest(admin, 'put', path, { ...(await getBody(admin, path)), ...changes });
+  },
+  async saveProgramDay(scene) {
+    const { coach, member, contentId, pick } = scene;
+    const { date, version } = pick(await getSchedule(scene));
+    return prepareRequest(coach, 'patch', `${member.path}/schedule`, {
+      days: [{ date, version, contentIds: pick([[], [contentId]]) }],
+    });
+  },
+  async moveWorkout(scene) {
+    const { member, contentId, pick } = scene;
+    const days = await getSchedule(scene);
+    const fromDate = pick(days.filter(({ items }) => items.length > 0))?.date;
+    const toDate = pick(days.filter(({ items }) => items.length === 0))?.date;
+    return (
+      fromDate &&
+      toDate &&
+      prepareRequest(member, 'post', `${member.path}/schedule/moves`, { contentId, fromDate, toDate })
+    );
+  },
+  async submitCheckIn({ admin, member, pick }) {
+    const [stored] = (await getBody(admin, `${member.path}/check-ins`)).items;
+    const checkIn = { ...createCheckIn(stored?.id), energy: pick([2, 3]) };
+    return prepareRequest(member, 'post', `${member.path}/check-ins`, checkIn);
+  },
+  async replyToCheckIn(scene) {
+    const { admin, coach, member } = scene;
+    await member.api.post(`${member.path}/check-ins`).send(createCheckIn());
+    const [checkIn] = (await getBody(admin, `${member.path}/check-ins`)).items;
+    const reply = {
+      id: member.id,
+      reply: 'Good week.',
+      target: await createTargetSave(scene),
+      mealPlanFrom: null,
+    };
+    return checkIn && prepareRequest(coach, 'post', `${member.path}/check-ins/${checkIn.id}/reply`, reply);
+  },
+  createStaffNote: ({ coach, member }) =>
+    prepareRequest(coach, 'post', `${member.path}/staff-notes`, {
+      id: randomUUID(),
+      body: 'Travels in May.',
+    }),
+  saveFoodLog: ({ member }) =>
+    prepareRequest(member, 'put', `${member.path}/food-logs/${randomUUID()}`, {
+      ...FOOD_FIELDS,
+      grams: null,
+    }),
+  async saveEatenMeal(scene) {
+    const { member, pick } = scene;
+    const meal = (await getWeek(scene)).days?.[0].meals[0];
+    return (
+      meal &&
+      prepareRequest(member, 'put', `${member.path}/eaten-meals/${TODAY}/${meal.slot}`, {
+        ...meal,
+        ...FOOD_FIELDS,
+        isDeleted: pick([true, false]),
+      })
+    );
+  },
+  saveWorkoutLog: ({ member, contentId }) =>
+    prepareRequest(member, 'put', `${member.path}/workout-logs/${randomUUID()}`, {
+      ...LOG_FIELDS,
+      contentId,
+      completedAt: START_TIME,
+      rpe: 5,
+    }),
+  saveWeight: ({ member, pick }) =>
+    prepareRequest(member, 'put', `${member.path}/habit-entries`, {
+      ...LOG_FIELDS,
+      habitKey: 'weight_kg',
+      value: pick([69, 70]),
+    }),
+  saveHabitGoal: ({ member, pick }) =>
+    prepareRequest(member, 'patch', `${member.path}/habit-settings`, {
+      goals: { steps: pick([6000, 9000]) },
+    }),
+};
