@@ -45,3 +45,22 @@ test("granting and ending complimentary access unlocks and locks a member's open
   await page.getByRole('button', { name: 'End access' }).click();
   await expect(memberPage.getByRole('heading', { name: 'Welcome back, Maya' })).toBeVisible();
 });
+
+test("a removal hands over a coach's member and cohort, and both apps say so", async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach', displayName: createUniqueName('Dana') });
+  const successor = await createAccount({ role: 'coach', displayName: createUniqueName('Imani') });
+  const member = await createAccount({ status: 'onboarding', coachId: coach.id });
+  const coachPage = await openApp(coach);
+  const memberPage = await openApp(member, '/welcome-session');
+  await expect(memberPage.getByText(coach.displayName)).toBeVisible();
+
+  const page = await openApp(await createAccount({ role: 'admin' }), `/team/${coach.id}`);
+  await page.getByRole('button', { name: 'Remove from the team' }).click();
+  await expect(page.getByText('1 member and 1 upcoming cohort')).toBeVisible();
+  await page.getByRole('radio', { name: successor.displayName }).click();
+  await page.getByRole('button', { name: 'Hand over and remove' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Team' })).toBeVisible();
+  await expect(memberPage.getByText(successor.displayName, { exact: true })).toBeVisible();
+  await expect(coachPage.getByText("You're no longer on the team.")).toBeVisible();
+});

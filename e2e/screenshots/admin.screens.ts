@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
-import { expect, signInAccount, test } from './fixtures';
+import { callControl, createAccount, expect, signInAccount, test } from './fixtures';
 
 const closeSheet = (page: Page) => page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
 
@@ -28,6 +28,74 @@ test('the Manage tab', async ({ openDemo, capture }) => {
 
   await page.getByRole('button', { name: 'Hand over her work' }).click();
   await capture(page, 'handover');
+});
+
+test('a hand-over', async ({ openDemo, capture }) => {
+  const page = await openDemo('avery', `/team/${(await signInAccount('rosa@example.com')).id}`);
+  await page.getByRole('button', { name: /^Role/ }).click();
+  await page.getByRole('radio', { name: /^Coach/ }).click();
+  await capture(page, 'role-needs-host');
+  await page.getByRole('button', { name: 'Choose a host' }).click();
+  await page.getByRole('radio', { name: /^Avery/ }).click();
+  await capture(page, 'handover-role');
+
+  await page.goto(`/team/${(await signInAccount('dana@example.com')).id}`);
+  await page.getByRole('button', { name: 'Remove from the team' }).click();
+  await page.getByRole('radio', { name: /^Imani/ }).click();
+  await capture(page, 'handover-removal');
+});
+
+test('sessions without a host', async ({ openDemo, capture }) => {
+  const page = await openDemo('avery', '/manage/program', {
+    prepare: (newPage) =>
+      newPage.route(`${API_URL}/program`, async (route) => {
+        const response = await route.fetch();
+        const program = await response.json();
+        const [cohort] = program.upcomingCohorts;
+        const session = { id: '1', title: 'Group coaching', startsAt: cohort.sessionAt, isRepeating: true };
+        const json = {
+          ...program,
+          upcomingCohorts: [{ ...cohort, coach: null }],
+          hostlessSessions: [session],
+        };
+        await route.fulfill({ response, json });
+      }),
+  });
+  await expect(page.getByText('Needs a host')).toBeVisible();
+  await capture(page, 'hostless');
+});
+
+test('a removed coach', async ({ openDemo, capture }) => {
+  const coach = await createAccount({ role: 'coach', displayName: 'Joanna Kowalska' });
+  const coachPage = await openDemo(coach);
+  const page = await openDemo(await createAccount({ role: 'admin' }), `/team/${coach.id}`);
+  await page.getByRole('button', { name: 'Remove from the team' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await expect(coachPage.getByText("You're no longer on the team.")).toBeVisible();
+  await capture(coachPage, 'removed');
+});
+
+test('a chosen coach', async ({ openDemo, capture }) => {
+  const host = await createAccount({ role: 'coach', displayName: 'Leah Okafor' });
+  const admin = await createAccount({ role: 'admin', displayName: 'Marta Silva' });
+  const member = await createAccount({ status: 'onboarding', coachId: host.id });
+  await callControl('POST', '/cohorts', { coachId: host.id });
+  const adminPage = await openDemo(admin, `/members/${member.id}/membership`);
+  await adminPage.getByRole('button', { name: /^Coach/ }).click();
+  await adminPage
+    .getByRole('radio', { name: /^Marta Silva/ })
+    .last()
+    .click();
+  await capture(adminPage, 'choose-coach');
+  await adminPage.getByRole('button', { name: 'Assign coach' }).click();
+  await expect(adminPage.getByText('Marta Silva is now her coach')).toBeVisible();
+
+  const page = await openDemo(member, '/welcome-session');
+  await expect(page.getByText('Hosts this session')).toBeVisible();
+  await capture(page, 'welcome-session-chosen-coach');
+  await page.getByRole('button', { name: /^Change session/ }).click();
+  await page.getByRole('radio').first().click();
+  await capture(page, 'change-session-chosen-coach');
 });
 
 test('an empty program with a waitlist', async ({ openDemo, capture }) => {

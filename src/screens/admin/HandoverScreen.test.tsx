@@ -51,6 +51,7 @@ test('a removal needs both successors', async () => {
   await chooseAvery('New coach');
 
   expect(screen.getByRole('button', { name: 'Hand over and remove' })).toBeDisabled();
+  expect(screen.getByText('Choose a host for her weekly sessions too.')).toBeOnTheScreen();
 });
 
 test('a demotion sends the role and the new host in one request', async () => {

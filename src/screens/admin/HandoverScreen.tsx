@@ -81,13 +81,14 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
   const transfer = useTransferMembers();
   const [coachId, setCoachId] = useState<string>();
   const [hostId, setHostId] = useState<string>();
-  const { needsCoach, needsHost } = getHandoverNeeds(staff, role);
+  const { needsCoach, needsHost, needsHandover } = getHandoverNeeds(staff, role);
   const { title, buttonLabel, toast } = getWording(staff, role);
   const findColleagueId = (staffId: string | undefined) => colleagues.find(({ id }) => id === staffId)?.id;
   const handover = { coachId: findColleagueId(coachId), hostId: findColleagueId(hostId) };
-  const isComplete = role
-    ? (!needsCoach || handover.coachId) && (!needsHost || handover.hostId)
-    : handover.coachId || handover.hostId;
+  const isCoachMissing = needsCoach && !handover.coachId;
+  const isHostMissing = needsHost && !handover.hostId;
+  const hasSuccessor = Boolean(handover.coachId ?? handover.hostId);
+  const isComplete = role ? !isCoachMissing && !isHostMissing : hasSuccessor;
 
   function handleSuccess() {
     showToast(toast);
@@ -103,6 +104,17 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
     else transfer.mutate({ path: { staffId: staff.id }, body: handover }, { onSuccess: handleSuccess });
   }
 
+  if (!role && !needsHandover) {
+    return (
+      <Screen>
+        <EmptyState
+          icon="checkmark-circle"
+          title="Nothing to hand over"
+          message="She has no members or upcoming sessions."
+        />
+      </Screen>
+    );
+  }
   if (colleagues.length === 0) {
     return (
       <Screen>
@@ -115,6 +127,11 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
       footer={
         <>
           <ErrorBanner error={roleChange.error ?? transfer.error} changes={roleChange.changes} />
+          {hasSuccessor && !isComplete && (
+            <AppText variant="caption" tone="muted" align="center">
+              {isCoachMissing ? 'Choose a new coach too.' : 'Choose a host for her weekly sessions too.'}
+            </AppText>
+          )}
           <Button
             label={buttonLabel}
             variant={role === 'member' ? 'danger' : 'primary'}
@@ -125,7 +142,7 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
         </>
       }
     >
-      <ScreenIntro title={title} message="Choose who takes over. We'll tell everyone it affects." />
+      <ScreenIntro title={title} message="Choose who takes over. Everyone affected hears from us." />
       {role === 'member' && <Banner message={REMOVAL_NOTICE} />}
       {needsCoach && (
         <>

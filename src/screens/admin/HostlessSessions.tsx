@@ -21,7 +21,7 @@ export function HostlessSessions({ upcomingCohorts, hostlessSessions }: ProgramO
             icon="alert-circle"
             iconTone="amber"
             title="Welcome session"
-            subtitle={`${formatDateTime(sessionAt)} · ${formatCount(seatedCount, 'member')}`}
+            subtitle={`${formatDateTime(sessionAt)}\n${formatCount(seatedCount, 'member')} seated`}
             onPress={() => navigation.navigate('CohortEditor', { sessionId })}
           />
         ))}
@@ -31,7 +31,7 @@ export function HostlessSessions({ upcomingCohorts, hostlessSessions }: ProgramO
             icon="alert-circle"
             iconTone="amber"
             title={title}
-            subtitle={`${formatDateTime(startsAt)}${isRepeating ? ' · every week' : ''}`}
+            subtitle={`${formatDateTime(startsAt)}${isRepeating ? '\nAnd every week after' : ''}`}
             onPress={() => navigation.navigate('SessionEditor', { sessionId: id })}
           />
         ))}

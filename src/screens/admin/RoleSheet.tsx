@@ -40,7 +40,7 @@ function RoleForm({ staff, onClose }: RoleFormProps) {
   return (
     <>
       <FormChoiceField control={control} name="role" label="Role" options={ROLE_CHOICES} />
-      {needsHandover && <Banner tone="blue" message="Her weekly sessions need a new host first." />}
+      {needsHandover && <Banner tone="blue" message="Her weekly sessions need a new host." />}
       <ErrorBanner error={error} changes={changes} />
       <Button
         label={needsHandover ? 'Choose a host' : 'Change role'}
