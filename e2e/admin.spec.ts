@@ -52,7 +52,7 @@ test("a removal hands over a coach's member and cohort, and both apps say so", a
   const member = await createAccount({ status: 'onboarding', coachId: coach.id });
   const coachPage = await openApp(coach);
   const memberPage = await openApp(member, '/welcome-session');
-  await expect(memberPage.getByText(coach.displayName)).toBeVisible();
+  await expect(memberPage.getByText(coach.displayName).last()).toBeVisible();
 
   const page = await openApp(await createAccount({ role: 'admin' }), `/team/${coach.id}`);
   await page.getByRole('button', { name: 'Remove from the team' }).click();
@@ -61,6 +61,6 @@ test("a removal hands over a coach's member and cohort, and both apps say so", a
   await page.getByRole('button', { name: 'Hand over and remove' }).click();
 
   await expect(page.getByRole('tab', { name: 'Team' })).toBeVisible();
-  await expect(memberPage.getByText(successor.displayName, { exact: true })).toBeVisible();
+  await expect(memberPage.getByText(successor.displayName, { exact: true }).last()).toBeVisible();
   await expect(coachPage.getByText("You're no longer on the team.")).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff } from '../../../test/factories/accounts';
 import { COACH, createGroupSession } from '../../../test/factories/messages';
-import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { CohortEditorScreen } from './CohortEditorScreen';
 
@@ -31,10 +31,10 @@ test('opens a cohort of 8 for the chosen coach', async () => {
   await waitFor(() => expect(requests).toMatchObject([{ body: { coachId: COACH.id, capacity: 8 } }]));
 });
 
-test('retries a failed create with the same id', async () => {
-  const requests = mockApi('post', '/cohorts', () => createProblemResponse(503, 'service_unavailable'));
+test('retries a create whose response was lost with the same id', async () => {
+  const requests = mockApi('post', '/cohorts', createNetworkError);
   const user = await submitNewCohort();
-  await screen.findByRole('alert');
+  await screen.findByText("You're offline.");
 
   await user.press(screen.getByRole('button', { name: 'Open cohort' }));
 
