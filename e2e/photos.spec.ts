@@ -61,3 +61,25 @@ test('an older set reaches the coach without its unsupported photo, then is comp
     .poll(listQueue)
     .toMatchObject([{ date: '2024-07-01', files: [{ pose: 'front' }, { pose: 'side' }] }]);
 });
+
+test("a set that is made private leaves the coach's open viewer and queue", async ({ openApp }) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' });
+  const coachPage = await openApp(coach, '/reviews');
+  const memberPage = await openApp(member, '/photos/new');
+  await memberPage.getByRole('button', { name: 'Add front photo' }).click();
+  await pickFile(memberPage, 'Choose from library', IMAGE_PATH);
+  await expect(memberPage.getByRole('button', { name: 'Change front photo' })).toBeVisible();
+  await memberPage.getByRole('button', { name: 'Send to my coach' }).click();
+  await coachPage.getByRole('button', { name: /^Maya Thompson/ }).click();
+  await coachPage.getByRole('button', { name: /^Front photo, \w+ \d/ }).click();
+  await expect(coachPage.getByRole('button', { name: 'Close' })).toBeVisible();
+
+  await memberPage.getByRole('button', { name: /Waiting/ }).click();
+  await memberPage.getByRole('switch', { name: 'Keep to myself' }).click();
+
+  await expect(coachPage.getByText("This isn't available any more")).toBeVisible();
+  await expect(coachPage.getByRole('button', { name: 'Close' })).toBeHidden();
+  await coachPage.getByRole('button', { name: 'Go back' }).click();
+  await expect(coachPage.getByText('All caught up')).toBeVisible();
+});

@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import { callApi, createAccount, expect, setOffline, test, type Account } from './support/fixtures';
+import {
+  callApi,
+  createAccount,
+  expect,
+  setOffline,
+  signInAccount,
+  test,
+  type Account,
+} from './support/fixtures';
 import { getSamplePath, IMAGE_PATH, pickFile } from './support/media';
 
 async function uploadFile(page: Page, noun: 'video' | 'cover', filePath: string): Promise<void> {
@@ -250,4 +258,36 @@ test('a failed upload survives a restart and is retried', async ({ openApp }) =>
 
   await expect(page.getByRole('button', { name: /Form check.*Waiting/ })).toBeVisible();
   expect((await callApi(coach, 'GET', '/review-queue')).totalCount).toBe(1);
+});
+
+test("a removed log leaves the records on both of the member's phones and the lead's open sheet", async ({
+  openApp,
+}) => {
+  const [lead, member] = [await createAccount({ role: 'lead' }), await createAccount()];
+  const memberPath = `/members/${member.id}`;
+  const now = new Date().toISOString();
+  await callApi(member, 'PUT', `${memberPath}/workout-logs/${randomUUID()}`, {
+    date: (await callApi(lead, 'GET', `${memberPath}/overview`)).today,
+    contentId: await createWorkout(lead, 'Mistyped legs'),
+    completedAt: now,
+    updatedAt: now,
+    rpe: null,
+    exercises: [{ name: 'Goblet squat', measure: 'reps', sets: [{ loadKg: 200, reps: 10 }] }],
+    isDeleted: false,
+  });
+  const leadPage = await openApp(lead, `${memberPath}/workouts`);
+  await leadPage.getByRole('button', { name: /^Mistyped legs/ }).click();
+  const otherPhone = await openApp(await signInAccount(member.email), `${memberPath}/records`);
+  const phone = await openApp(member, '/progress');
+  await phone.getByRole('button', { name: 'Personal records' }).click();
+  for (const page of [leadPage, otherPhone, phone])
+    await expect(page.getByText('Goblet squat')).toBeVisible();
+
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await phone.getByRole('button', { name: /^Mistyped legs/ }).click();
+  await phone.getByRole('button', { name: 'Remove from history' }).click();
+  await phone.getByRole('button', { name: 'Personal records' }).click();
+
+  for (const page of [phone, otherPhone]) await expect(page.getByText('No records yet')).toBeVisible();
+  await expect(leadPage.getByText('Goblet squat')).toBeHidden();
 });

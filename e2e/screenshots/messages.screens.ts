@@ -2,9 +2,14 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../support/environment';
-import { createAccount, expect, setOffline, test } from './fixtures';
+import { callApi, createAccount, expect, setOffline, signInAccount, test } from './fixtures';
 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).first().click();
+
+async function sendMessage(page: Page, text: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await clickButton(page, 'Send');
+}
 
 test("a member's thread", async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/messages');
@@ -23,8 +28,7 @@ test("a member's thread", async ({ openDemo, capture }) => {
   await clickButton(page, 'Send');
   await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
   await setOffline(page, true);
-  await page.getByRole('textbox', { name: 'Message' }).fill('Will do');
-  await clickButton(page, 'Send');
+  await sendMessage(page, 'Will do');
   await capture(page, 'thread-offline');
 });
 
@@ -50,6 +54,47 @@ test('the inbox', async ({ openDemo, capture }) => {
     await openDemo(await createAccount({ role: 'coach', displayName: 'Lucia Ferrari' }), '/messages'),
     'inbox-empty',
   );
+});
+
+test("a lead's message in a waiting thread", async ({ openDemo, capture }) => {
+  const coach = await createAccount({ role: 'coach', displayName: 'Lucia Ferrari' });
+  const member = await createAccount({ coachId: coach.id, displayName: 'Hana Sato' });
+  const memberPage = await openDemo(member, '/messages');
+  await sendMessage(memberPage, 'Is a shake every day okay?');
+  await expect(memberPage.getByText(/^Sent /)).toBeVisible();
+  const leadPage = await openDemo('rosa', `/members/${member.id}/messages`);
+  await expect(leadPage.getByText('Still waiting for Lucia.')).toBeVisible();
+  await sendMessage(leadPage, 'Rosa here. Three weeks in a row, well done!');
+  await expect(leadPage.getByText(/^Sent /)).toBeVisible();
+  await capture(leadPage, 'thread-still-waiting');
+
+  await clickButton(leadPage, 'Mark answered');
+  await capture(leadPage, 'thread-mark-answered');
+  await clickButton(leadPage, 'Yes, answered');
+  await expect(leadPage.getByText(/You write under your own name/)).toBeVisible();
+  await capture(leadPage, 'thread-answered');
+});
+
+test("a former coach's refused message", async ({ openDemo, capture }) => {
+  const [admin, newCoach] = [await createAccount({ role: 'admin' }), await createAccount({ role: 'coach' })];
+  const coach = await signInAccount('dana@example.com');
+  const member = await createAccount({
+    coachId: coach.id,
+    displayName: 'Alexandra Featherstonehaugh-Whitmore',
+  });
+  const page = await openDemo(coach, `/members/${member.id}/messages`);
+  await expect(page.getByText('Say hello to Alexandra')).toBeVisible();
+  await setOffline(page, true);
+  await sendMessage(page, 'Skip the lunges this week, and tell me how the knee feels on Friday.');
+  const { version } = await callApi(admin, 'GET', `/members/${member.id}/membership`);
+  await callApi(admin, 'PUT', `/members/${member.id}/coach`, { coachId: newCoach.id, version });
+  await setOffline(page, false);
+
+  await expect(page.getByText(/^To Alexandra/)).toBeVisible();
+  await capture(page, 'thread-moved');
+  await page.goto('/messages');
+  await expect(page.getByText('Priya Nair')).toBeVisible();
+  await capture(page, 'inbox-not-sent');
 });
 
 test("a member's sessions", async ({ openDemo, capture }) => {

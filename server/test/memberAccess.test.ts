@@ -51,6 +51,7 @@ const ACCESS_TABLE = [
       'listMealOptions',
       'listStaffNotes',
       'markPregnancyReviewed',
+      'markThreadAnswered',
       'previewTemplateForMember',
       'publishMealPlan',
       'removeDraftMeal',

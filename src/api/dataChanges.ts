@@ -12,21 +12,25 @@ interface TopicRule {
   maxJitterMs?: number;
 }
 
+const NOTIFICATION_OPERATIONS: OperationId[] = ['listNotifications', 'getUnreadNotificationCount'];
+const ROSTER_OPERATIONS: OperationId[] = ['listRosterMembers', 'getMemberOverview'];
+
 const TOPIC_RULES: Record<DataTopic, TopicRule> = {
   forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
   forumSettings: { operationIds: ['getForum', 'listForumPosts'], maxJitterMs: 4_000 },
   groupSessions: { operationIds: ['listGroupSessions', 'getGroupSession'], maxJitterMs: 4_000 },
   moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
+  notifications: { operationIds: NOTIFICATION_OPERATIONS },
   submissions: {
     operationIds: [
       'listSubmissions',
       'getSubmission',
       'listReviewQueue',
-      'getMemberOverview',
-      'listRosterMembers',
+      ...ROSTER_OPERATIONS,
+      ...NOTIFICATION_OPERATIONS,
     ],
   },
-  messages: { operationIds: ['listMessages', 'listInboxThreads'] },
+  messages: { operationIds: ['getThread', 'listMessages', 'listInboxThreads', ...ROSTER_OPERATIONS] },
   logs: {
     operationIds: [
       'getTodaySummary',
@@ -34,6 +38,7 @@ const TOPIC_RULES: Record<DataTopic, TopicRule> = {
       'listHabitEntries',
       'getMemberOverview',
       'getProgressSummary',
+      'getWeightEntries',
       'getWeightTrend',
       'getSchedule',
       'listWorkoutDays',

@@ -10,6 +10,7 @@ import { cacheMessage, cacheReceipt } from '../offline/messageCache';
 import { messageQueue } from '../offline/messageQueue';
 import { useAccount, useIsEnrolledMember } from './useAccount';
 import { useTodaySummaryOptions } from './useDays';
+import { useRefusedMessages } from './useMessages';
 import { usePagedQuery } from './usePagedQuery';
 import { useSocketEvent } from './useSocketEvent';
 
@@ -19,6 +20,7 @@ const REFETCH_DELAY_MS = 500;
 
 const MEMBER_OPERATIONS: OperationId[] = ['getTodaySummary'];
 const STAFF_OPERATIONS: OperationId[] = [
+  'getThread',
   'getMemberOverview',
   'listRosterMembers',
   'getInboxUnreadCount',
@@ -42,8 +44,8 @@ export function useInbox(scope: InboxScope) {
   };
 }
 
-/** A member's count arrives with Today's summary, which saves a request at startup. */
-export function useUnreadMessageCount(): number {
+/** Counts unread and refused messages. A member's unread count arrives with Today's summary, which saves a request. */
+export function useMessageBadgeCount(): number {
   const isStaff = useAccount().role !== 'member';
   const summaryQuery = useQuery({
     ...useTodaySummaryOptions(),
@@ -51,7 +53,8 @@ export function useUnreadMessageCount(): number {
     select: (summary) => summary.unreadMessageCount,
   });
   const inboxQuery = useQuery({ ...getInboxUnreadCountOptions(), enabled: isStaff });
-  return (isStaff ? inboxQuery.data?.unreadCount : summaryQuery.data) ?? 0;
+  const unreadCount = (isStaff ? inboxQuery.data?.unreadCount : summaryQuery.data) ?? 0;
+  return unreadCount + useRefusedMessages().length;
 }
 
 /** Returns a function that refetches `operationIds` once per burst: a lead receives every thread's events. */

@@ -8,6 +8,7 @@ import {
   deleteMediaMutation,
   getThreadOptions,
   listMessagesInfiniteOptions,
+  markThreadAnsweredMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../api/queryKeys';
 import { useSocketStore } from '../api/socket';
@@ -17,6 +18,7 @@ import { cacheNewestPage } from '../offline/messageCache';
 import { loadDraft, saveDraft } from '../offline/drafts';
 import { messageQueue } from '../offline/messageQueue';
 import { reportError } from '../services/errorReporting';
+import { showErrorToast } from './showErrorToast';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
 
@@ -35,6 +37,20 @@ export function useUnsentMessages(memberId: string) {
   return useMemo(() => entries.filter(({ payload }) => payload.memberId === memberId), [entries, memberId]);
 }
 
+/** The messages of every thread that the queue has set aside, oldest first. */
+export function useRefusedMessages() {
+  return useQueueEntries(messageQueue).filter(({ problem }) => problem !== null);
+}
+
+export function useMarkThreadAnswered() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...markThreadAnsweredMutation(),
+    onSuccess: () => invalidateOperations(queryClient, ['getThread', 'listInboxThreads']),
+    onError: showErrorToast,
+  });
+}
+
 /** While the thread is on screen and connected: fetches what it missed, and marks incoming messages read. */
 export function useLiveThread(memberId: string, messages: Message[] | undefined): void {
   const queryClient = useQueryClient();
@@ -42,8 +58,9 @@ export function useLiveThread(memberId: string, messages: Message[] | undefined)
   const isConnected = useSocketStore((state) => state.isConnected);
   const isLive = useIsFocused() && isConnected && member?.status !== 'lapsed';
   const isMember = accountId === memberId;
-  const newestUnreadId = messages?.find(
-    ({ isFromMember, readAt }) => isFromMember !== isMember && !readAt,
+  // For staff, `readAt` can come from a teammate, and says nothing about this user's notification.
+  const newestUnreadId = messages?.find(({ isFromMember, readAt }) =>
+    isMember ? !isFromMember && !readAt : isFromMember,
   )?.id;
 
   useEffect(() => {

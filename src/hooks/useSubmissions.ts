@@ -19,9 +19,6 @@ import { showErrorToast } from './showErrorToast';
 import { usePagedQuery } from './usePagedQuery';
 import { useUpload } from './useUpload';
 
-/** A lead gets no event for other coaches' submissions, so the count polls. */
-const COUNT_REFETCH_INTERVAL_MS = 60_000;
-
 /** A member's submissions, newest first. One that this phone is still sending is in `uploads` instead. */
 export function useSubmissions(memberId: string, kind: MediaSubmission['kind']) {
   const query = usePagedQuery(listSubmissionsInfiniteOptions({ path: { memberId }, query: { kind } }));
@@ -96,12 +93,7 @@ export function useReviewQueue() {
 }
 
 export function usePendingReviewCount(): number {
-  return (
-    useQuery({
-      ...listReviewQueueOptions({ query: { limit: 1 } }),
-      refetchInterval: COUNT_REFETCH_INTERVAL_MS,
-    }).data?.totalCount ?? 0
-  );
+  return useQuery(listReviewQueueOptions({ query: { limit: 1 } })).data?.totalCount ?? 0;
 }
 
 export function useReviewSubmission() {

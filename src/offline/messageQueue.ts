@@ -6,11 +6,19 @@ import { getFileUploader, uploadFile } from '../api/uploads';
 import { createDurableQueue, type QueueContext } from './durableQueue';
 import { cacheMessage } from './messageCache';
 
+export interface QueuedMessage extends NewMessage {
+  /** Set by staff, to label a refused message whose thread is no longer accessible. */
+  memberName?: string;
+}
+
 async function deletePhotoCopy({ imageId }: NewMessage): Promise<void> {
   if (imageId) await getFileUploader().deleteCopy(imageId);
 }
 
-async function deliverMessage(message: NewMessage, { queryClient, signal }: QueueContext): Promise<void> {
+async function deliverMessage(
+  { memberName, ...message }: QueuedMessage,
+  { queryClient, signal }: QueueContext,
+): Promise<void> {
   const { imageId, memberId } = message;
   if (imageId) {
     const uri = await getFileUploader().getCopyUri(imageId);
@@ -23,14 +31,17 @@ async function deliverMessage(message: NewMessage, { queryClient, signal }: Queu
 }
 
 /** A message's photo has a local copy under its `imageId` until the message is acknowledged. */
-export const messageQueue = createDurableQueue<NewMessage>({
+export const messageQueue = createDurableQueue<QueuedMessage>({
   name: 'messages',
   deliver: deliverMessage,
   onDiscard: deletePhotoCopy,
 });
 
-export async function enqueueMessage(memberId: string, body: string, photoUri: string | null): Promise<void> {
-  const message: NewMessage = { id: randomUUID(), memberId, body };
+export async function enqueueMessage(
+  fields: Omit<QueuedMessage, 'id' | 'imageId'>,
+  photoUri: string | null,
+): Promise<void> {
+  const message: QueuedMessage = { ...fields, id: randomUUID() };
   try {
     if (photoUri) {
       message.imageId = randomUUID();

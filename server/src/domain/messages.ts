@@ -8,3 +8,8 @@ export interface PlanUpdate {
   from: LocalDate;
   to: LocalDate | null;
 }
+
+/** The member's coach answers the thread. While `coachId` is null, any staff user with access does. */
+export function isResponder(staffId: string, { coachId }: { coachId: string | null }): boolean {
+  return coachId === null || coachId === staffId;
+}

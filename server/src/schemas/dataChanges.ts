@@ -1,7 +1,16 @@
 import { z } from 'zod';
 
 const dataTopicSchema = z
-  .enum(['forum', 'forumSettings', 'moderation', 'submissions', 'messages', 'logs', 'groupSessions'])
+  .enum([
+    'forum',
+    'forumSettings',
+    'moderation',
+    'submissions',
+    'messages',
+    'logs',
+    'groupSessions',
+    'notifications',
+  ])
   .meta({ id: 'DataTopic' });
 
 export type DataTopic = z.infer<typeof dataTopicSchema>;

@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { PLAN_UPDATE_KINDS } from '../domain/messages.js';
 import { memberStatusSchema } from './accounts.js';
-import { createPageSchema, createTextSchema, idSchema, personSchema, timestampSchema } from './common.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  personSchema,
+  timestampInputSchema,
+  timestampSchema,
+} from './common.js';
 import { mediaSchema } from './media.js';
 
 const planUpdateSchema = z
@@ -27,8 +34,20 @@ export const messagePageSchema = createPageSchema(messageSchema).meta({
   description: 'Newest first.',
 });
 
+const seenUntilSchema = timestampInputSchema.meta({
+  description: "The `sentAt` of the newest message on the caller's screen. Later messages keep waiting.",
+});
+
+export const threadAnswerSchema = z.object({ seenUntil: seenUntilSchema }).meta({ id: 'ThreadAnswer' });
+
 export const newMessageSchema = z
-  .object({ id: idSchema, memberId: idSchema, body: createTextSchema(0, 4000), imageId: idSchema.optional() })
+  .object({
+    id: idSchema,
+    memberId: idSchema,
+    body: createTextSchema(0, 4000),
+    imageId: idSchema.optional(),
+    seenUntil: seenUntilSchema.optional(),
+  })
   .refine(({ body, imageId }) => body !== '' || imageId !== undefined, {
     path: ['body'],
     message: 'must not be empty without imageId',
@@ -47,6 +66,7 @@ export const threadSchema = z
     memberStatus: memberStatusSchema,
     hasCoach: z.boolean(),
     contact: personSchema.nullable().meta({ description: 'Her coach; without one, the program lead.' }),
+    waitingSince: timestampSchema.nullable(),
   })
   .meta({ id: 'Thread' });
 
@@ -80,12 +100,14 @@ export const inboxThreadSchema = z
     coach: personSchema.nullable(),
     waitingSince: timestampSchema.nullable(),
     unreadCount: z.int(),
-    lastMessage: z.object({
-      senderId: z.uuid().nullable(),
-      isFromMember: z.boolean(),
-      body: z.string(),
-      planUpdate: planUpdateSchema.nullable(),
-      sentAt: timestampSchema,
-    }),
+    lastMessage: z
+      .object({
+        senderId: z.uuid().nullable(),
+        isFromMember: z.boolean(),
+        body: z.string(),
+        planUpdate: planUpdateSchema.nullable(),
+        sentAt: timestampSchema,
+      })
+      .meta({ description: "Of a waiting thread, the member's last message." }),
   })
   .meta({ id: 'InboxThread' });

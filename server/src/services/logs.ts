@@ -1,6 +1,7 @@
 import type { Context } from '../context.js';
 import { addLocalDays, type LocalDate, toLocalDate } from '../domain/dates.js';
 import { Problem } from '../problems/index.js';
+import { announceMemberChange } from './dataChanges.js';
 import { getMemberToday, type Member } from './members.js';
 
 interface QueuedLog {
@@ -12,6 +13,10 @@ interface QueuedLog {
 
 /** One day, since the phone can reach a new time zone before the account does. */
 const DEFAULT_MAX_DAYS_AHEAD = 1;
+
+function isRemoval({ isDeleted, value }: QueuedLog): boolean {
+  return isDeleted === true || value === null;
+}
 
 export function getLatestLogDate(
   context: Context,
@@ -33,8 +38,7 @@ export function acceptLog<Log extends QueuedLog>(
   maxDaysAhead?: number,
 ): Log & { memberId: string } {
   const latestDate = getLatestLogDate(context, member, maxDaysAhead);
-  const isRemoval = log.isDeleted || log.value === null;
-  if (log.date && log.date > latestDate && !isRemoval) {
+  if (log.date && log.date > latestDate && !isRemoval(log)) {
     throw new Problem(
       'log_date_in_future',
       `date ${log.date} is after the latest allowed date ${latestDate}`,
@@ -53,4 +57,9 @@ export function acceptLog<Log extends QueuedLog>(
     }
   }
   return { ...log, updatedAt, memberId: member.id };
+}
+
+/** Call it after storing `log`. Only a removal is announced, since new logs are the most frequent write. */
+export async function announceLogRemoval(context: Context, member: Member, log: QueuedLog): Promise<void> {
+  if (isRemoval(log)) await announceMemberChange(context, 'logs', member);
 }

@@ -1,7 +1,10 @@
-import { and, count, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, like, ne, notExists, or, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Notification } from '../adapters/notifier.js';
 import type { Context } from '../context.js';
 import { definePreparedQuery, getFirstRow } from '../db/queries.js';
+import { users } from '../db/schema/accounts.js';
+import { memberProfiles } from '../db/schema/members.js';
 import { notifications } from '../db/schema/notifications.js';
 import { accountChangedEvent } from '../schemas/accounts.js';
 import { listDeviceTokens } from './habits/deviceTokens.js';
@@ -17,10 +20,32 @@ const INSERT_BATCH_SIZE = 1000;
 export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'path'> &
   Partial<Pick<Notification, 'namedUserId'>>;
 
+/**
+ * Excludes a coach's notifications that open the data of a member who is not assigned to that coach.
+ * Deriving this on read covers reassignment, a lead's demotion, and a notification that races either.
+ */
+export const isVisibleToRecipient = notExists(
+  new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: users.id })
+    .from(users)
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, notifications.namedUserId))
+    .where(
+      and(
+        eq(users.id, notifications.userId),
+        eq(users.role, 'coach'),
+        or(isNull(memberProfiles.coachId), ne(memberProfiles.coachId, users.id)),
+        or(like(notifications.path, '/members/%'), like(notifications.path, '/submissions/%')),
+      ),
+    ),
+);
+
 export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',
   async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
-    const rows = await db.select().from(notifications).where(inArray(notifications.id, notificationIds));
+    const rows = await db
+      .select()
+      .from(notifications)
+      .where(and(inArray(notifications.id, notificationIds), isVisibleToRecipient));
     const deviceTokens = await listDeviceTokens(
       { db },
       rows.map(({ userId }) => userId),
@@ -51,6 +76,17 @@ export async function notifyUsers(
   }
 }
 
+/** Deletes every user's notifications that name `namedUserId` and open `path`. */
+export async function deleteNotificationsAbout(
+  { db }: Context,
+  namedUserId: string,
+  path: string,
+): Promise<void> {
+  await db
+    .delete(notifications)
+    .where(and(eq(notifications.namedUserId, namedUserId), eq(notifications.path, path)));
+}
+
 export const emitAccountChangeJob = defineJob({
   name: 'emitAccountChange',
   async run({ socketHub }, { userId }: { userId: string }) {
@@ -67,7 +103,13 @@ const unreadCountQuery = definePreparedQuery('unreadNotificationCount', (db) =>
   db
     .select({ unreadCount: count() })
     .from(notifications)
-    .where(and(eq(notifications.userId, sql.placeholder('userId')), isNull(notifications.readAt))),
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        isNull(notifications.readAt),
+        isVisibleToRecipient,
+      ),
+    ),
 );
 
 export async function countUnreadNotifications({ db }: Context, userId: string): Promise<number> {

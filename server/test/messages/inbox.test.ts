@@ -53,14 +53,25 @@ test('a plan update does not answer a thread', async () => {
   expect(await listMemberIds(coach, { state: 'waiting' })).toEqual([member.id]);
 });
 
-test("a lead's reply answers the thread for the coach", async () => {
+test('a plan update does not replace the preview of a waiting thread', async () => {
   const coach = await createStaff('coach');
   const member = await createWaitingMember({ coachId: coach.id });
 
-  await (await connectUser(url, await createStaff('lead'))).sendMessage(member.id, 'Covering for Dana');
+  await postPlanUpdate(context, coach.id, member.id, { kind: 'meal_plan', from: TODAY, to: TODAY });
 
-  expect((await getInbox(coach, { state: 'answered' })).items).toMatchObject([
-    { waitingSince: null, unreadCount: 0 },
+  expect((await getInbox(coach, { state: 'waiting' })).items).toMatchObject([
+    { lastMessage: { body: 'Hello', planUpdate: null } },
+  ]);
+});
+
+test("a lead's message does not replace the preview of a waiting thread", async () => {
+  const coach = await createStaff('coach');
+  const member = await createWaitingMember({ coachId: coach.id });
+
+  await (await connectUser(url, await createStaff('lead'))).sendMessage(member.id, 'Well done');
+
+  expect((await getInbox(coach, { state: 'waiting' })).items).toMatchObject([
+    { lastMessage: { body: 'Hello' } },
   ]);
 });
 

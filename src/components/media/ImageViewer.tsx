@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,31 +13,39 @@ import { ZoomView, type SwipeDirection } from './ZoomView';
 
 interface ImageViewerProps {
   images: readonly { media: MediaReference; label: string }[];
-  initialIndex?: number;
+  initialMediaId: string;
   onClose: () => void;
   /** Shows a delete button. The viewer closes first, because dialogs render below it. */
   onDelete?: (mediaId: string) => void;
 }
 
-/** A full-screen viewer with zoom and paging. Mount it to open it. */
-export function ImageViewer({ images, initialIndex = 0, onClose, onDelete }: ImageViewerProps) {
+/** A full-screen viewer with zoom and paging. Mount it to open it. It closes when its image leaves `images`. */
+export function ImageViewer({ images, initialMediaId, onClose, onDelete }: ImageViewerProps) {
   const insets = useSafeAreaInsets();
-  const [index, setIndex] = useState(initialIndex);
+  const [mediaId, setMediaId] = useState(initialMediaId);
+  const index = images.findIndex(({ media }) => getMediaId(media) === mediaId);
   const image = images[index];
+
+  useEffect(() => {
+    if (index < 0) onClose();
+  }, [index, onClose]);
   if (!image) return null;
 
-  const moveBy = (offset: number) => setIndex((index + offset + images.length) % images.length);
+  function moveBy(offset: number): void {
+    const nextImage = images.at((index + offset) % images.length);
+    if (nextImage) setMediaId(getMediaId(nextImage.media));
+  }
   const handleSwipe = (direction: SwipeDirection) =>
     direction === 'vertical' ? onClose() : moveBy(direction === 'left' ? 1 : -1);
   const deleteImage = () => {
     onClose();
-    onDelete?.(getMediaId(image.media));
+    onDelete?.(mediaId);
   };
 
   return (
     <Modal animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.viewer}>
-        <ZoomView key={index} onSwipe={handleSwipe}>
+        <ZoomView key={mediaId} onSwipe={handleSwipe}>
           <SignedImage
             media={image.media}
             variant="full"

@@ -1,4 +1,4 @@
-import { useUnreadMessageCount } from '../../hooks/useInbox';
+import { useMessageBadgeCount } from '../../hooks/useInbox';
 import { ConnectScreen } from '../../screens/connect/ConnectScreen';
 import { CoachThread } from '../../screens/messages/CoachThread';
 import { ThreadScreen } from '../../screens/messages/ThreadScreen';
@@ -14,7 +14,7 @@ const connectTab = {
   path: ':section(messages|sessions|community)',
   initialParams: { section: 'messages' },
   icon: 'chatbubbles',
-  useBadgeCount: useUnreadMessageCount,
+  useBadgeCount: useMessageBadgeCount,
 } as const;
 
 export const messagesRoutes = {

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationProp, type StaticScreenProps } from '@rea
 
 import { ScreenFrame, SegmentedControl } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useUnreadMessageCount } from '../../hooks/useInbox';
+import { useMessageBadgeCount } from '../../hooks/useInbox';
 import { CommunitySegment } from '../community/CommunitySegment';
 import { CoachThread } from '../messages/CoachThread';
 import { Inbox } from '../messages/Inbox';
@@ -14,7 +14,7 @@ export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
   const { section } = route.params;
   const navigation = useNavigation<NavigationProp<{ Connect: ConnectParams }, 'Connect'>>();
   const isMember = useAccount().role === 'member';
-  const unreadCount = useUnreadMessageCount();
+  const unreadCount = useMessageBadgeCount();
 
   const options = [
     {

@@ -50,7 +50,8 @@ export function CoachThread() {
   }
 
   function sendGreeting(): void {
-    enqueueMessage(memberId, `Hi ${thread.contact ? contactName : 'there'}!`, null).catch((error) => {
+    const body = `Hi ${thread.contact ? contactName : 'there'}!`;
+    enqueueMessage({ memberId, body }, null).catch((error) => {
       reportError('enqueueMessage', error);
       showToast("We couldn't save that message. Please try again.", { isError: true });
     });

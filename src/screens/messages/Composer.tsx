@@ -13,7 +13,7 @@ import {
   Stack,
 } from '../../components';
 import { useMediaPicker } from '../../hooks/useMediaPicker';
-import { useDraft } from '../../hooks/useMessages';
+import { useDraft, useMessages } from '../../hooks/useMessages';
 import { enqueueMessage } from '../../offline/messageQueue';
 import { reportError } from '../../services/errorReporting';
 import type { PickSource } from '../../services/mediaPicker';
@@ -22,7 +22,15 @@ import { formatCount } from '../../utils/numbers';
 
 const MAX_BODY_LENGTH = zNewMessage.shape.body.maxLength ?? Infinity;
 
-export function Composer({ memberId, placeholder }: { memberId: string; placeholder: string }) {
+interface ComposerProps {
+  memberId: string;
+  /** Set for staff. */
+  memberName?: string;
+  placeholder: string;
+}
+
+export function Composer({ memberId, memberName, placeholder }: ComposerProps) {
+  const newestMessage = useMessages(memberId).data?.[0];
   const [text, setText] = useDraft(memberId);
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const [isSourceMenuOpen, setIsSourceMenuOpen] = useState(false);
@@ -43,8 +51,10 @@ export function Composer({ memberId, placeholder }: { memberId: string; placehol
   async function sendMessage(): Promise<void> {
     setText('');
     setPhotoUri(null);
+    // A queued reply must not answer a question that arrives before its delivery.
+    const seenUntil = newestMessage?.sentAt ?? new Date().toISOString();
     try {
-      await enqueueMessage(memberId, body, photoUri);
+      await enqueueMessage({ memberId, memberName, body, seenUntil }, photoUri);
     } catch (error) {
       reportError('enqueueMessage', error);
       setText(text);

@@ -6,8 +6,10 @@ import type { InboxThread } from '../../api/generated';
 import { ChipGroup, EmptyState, ListScreen, RowGroupItem, SectionHeader } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useInbox, type InboxScope } from '../../hooks/useInbox';
+import { useRefusedMessages } from '../../hooks/useMessages';
 import { spacing } from '../../theme';
 import { InboxRow } from './InboxRow';
+import { RefusedMessages } from './RefusedMessages';
 
 const SCOPE_OPTIONS = [
   { value: 'all', label: 'Everyone' },
@@ -28,6 +30,7 @@ export function Inbox() {
   const isCoach = useAccount().role === 'coach';
   const [scope, setScope] = useState<InboxScope>(isCoach ? 'mine' : 'all');
   const { query, waitingThreads, answeredThreads } = useInbox(scope);
+  const refusedMessages = useRefusedMessages();
   const items = waitingThreads &&
     answeredThreads && [
       ...createSection('Waiting for a reply', waitingThreads),
@@ -44,6 +47,7 @@ export function Inbox() {
           <ChipGroup label="Whose members" options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
         )
       }
+      listHeader={refusedMessages.length > 0 && <RefusedMessages entries={refusedMessages} />}
       keyExtractor={({ title, thread }) => `${title}:${thread.member.id}`}
       renderItem={({ thread, title, isFirst, isLast }) => (
         <View style={[styles.item, isLast && styles.sectionEnd]}>

@@ -3,7 +3,6 @@ import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { Message } from '../../api/generated';
 import { AppText, Banner, IconButton } from '../../components';
 import type { useMessages } from '../../hooks/useMessages';
 import { spacing } from '../../theme';
@@ -25,7 +24,8 @@ interface MessageListProps {
 export function MessageList({ items, query }: MessageListProps) {
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
   const [isScrolledUp, setIsScrolledUp] = useState(false);
-  const [photoMessage, setPhotoMessage] = useState<Message | null>(null);
+  const [photoMessageId, setPhotoMessageId] = useState<string | null>(null);
+  const photoMessage = query.data?.find(({ id }) => id === photoMessageId);
   const lastItem = items.at(-1);
   const lastUnsentKey = lastItem?.type === 'unsent' ? lastItem.key : null;
 
@@ -52,7 +52,7 @@ export function MessageList({ items, query }: MessageListProps) {
       );
     }
     const { key, type, ...rowProps } = item;
-    return <MessageRow {...rowProps} onOpenPhoto={setPhotoMessage} />;
+    return <MessageRow {...rowProps} onOpenPhoto={setPhotoMessageId} />;
   }
 
   return (
@@ -91,7 +91,7 @@ export function MessageList({ items, query }: MessageListProps) {
           />
         </View>
       )}
-      {photoMessage && <PhotoViewer message={photoMessage} onClose={() => setPhotoMessage(null)} />}
+      {photoMessage && <PhotoViewer message={photoMessage} onClose={() => setPhotoMessageId(null)} />}
     </View>
   );
 }

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Message } from '../../api/generated';
 import { AppText, Icon, Row, Touchable } from '../../components';
 import { SignedImage } from '../../components/media/SignedImage';
 import { colors, spacing } from '../../theme';
@@ -13,7 +12,7 @@ const MIN_PHOTO_HEIGHT = 120;
 const MAX_PHOTO_HEIGHT = 280;
 
 interface MessageRowProps extends Omit<MessageItem, 'type' | 'key'> {
-  onOpenPhoto: (message: Message) => void;
+  onOpenPhoto: (messageId: string) => void;
 }
 
 export const MessageRow = memo(function MessageRow({
@@ -55,7 +54,7 @@ function Photo({ message, onOpenPhoto }: Pick<MessageRowProps, 'message' | 'onOp
   const naturalHeight = (PHOTO_WIDTH * (image.height ?? 1)) / (image.width ?? 1);
   const height = Math.min(MAX_PHOTO_HEIGHT, Math.max(MIN_PHOTO_HEIGHT, naturalHeight));
   return (
-    <Touchable aria-label="Open photo" onPress={() => onOpenPhoto(message)}>
+    <Touchable aria-label="Open photo" onPress={() => onOpenPhoto(message.id)}>
       <SignedImage media={image} style={{ height }} />
     </Touchable>
   );

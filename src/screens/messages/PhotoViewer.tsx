@@ -31,6 +31,7 @@ export function PhotoViewer({
     image && (
       <ImageViewer
         images={[{ media: image, label: `${formatRelativeDay(sentAt)}, ${formatTime(sentAt)}` }]}
+        initialMediaId={image.id}
         onClose={onClose}
         onDelete={isOwnPhoto ? confirmAndDelete : undefined}
       />

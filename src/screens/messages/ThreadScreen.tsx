@@ -1,26 +1,28 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
-import { getProblemCode } from '../../api/apiProblem';
-import type { Thread } from '../../api/generated';
-import { Banner, EmptyState, IconButton, Screen, ScreenFrame } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
-import { useThread } from '../../hooks/useMessages';
+import { EmptyState, IconButton, Screen } from '../../components';
+import { useIsGone } from '../../hooks/useIsGone';
+import { useRefusedMessages, useThread } from '../../hooks/useMessages';
 import { getFirstName } from '../../utils/names';
 import { Composer } from './Composer';
+import { RefusedMessages, THREAD_MOVED_REASON } from './RefusedMessages';
+import { ThreadNotice } from './ThreadNotice';
 import { ThreadView } from './ThreadView';
 
 /** A member's thread, for staff. */
 export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const { memberId } = route.params;
   const navigation = useNavigation();
-  const { id: staffId } = useAccount();
-  const { data: thread, error } = useThread(memberId);
+  const refusedMessages = useRefusedMessages().filter(({ payload }) => payload.memberId === memberId);
+  const query = useThread(memberId);
+  const thread = query.data;
+  const hasMoved = useIsGone(query);
   const memberName = thread?.member.displayName;
   const firstName = memberName ? getFirstName(memberName) : 'her';
 
   useLayoutEffect(() => {
-    if (!memberName) return;
+    if (!memberName) return navigation.setOptions({ headerRight: undefined });
     navigation.setOptions({
       title: memberName,
       headerRight: () => (
@@ -33,47 +35,39 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
     });
   }, [navigation, memberId, memberName]);
 
-  if (getProblemCode(error) === 'not_found') {
+  if (hasMoved) {
     return (
       <Screen>
         <EmptyState
           icon="lock-closed"
           tone="muted"
           title="This chat has moved"
-          message="She has another coach now, or has left Sorrel."
+          message={
+            refusedMessages.length > 0 ? 'Your message stays here until you delete it.' : THREAD_MOVED_REASON
+          }
         />
+        {refusedMessages.length > 0 && <RefusedMessages entries={refusedMessages} />}
       </Screen>
     );
   }
 
-  const notice = thread && getNotice(thread, staffId);
   return (
-    <ScreenFrame key={memberId} header={notice && <Banner tone="muted" message={notice} />}>
-      <ThreadView
-        memberId={memberId}
-        emptyState={
-          <EmptyState
-            icon="chatbubbles"
-            title={`Say hello to ${firstName}`}
-            message="A first message from you makes it easier for her to ask."
-          />
-        }
-        footer={
-          thread?.memberStatus !== 'pending_payment' && (
-            <Composer memberId={memberId} placeholder={`Message ${firstName}`} />
-          )
-        }
-      />
-    </ScreenFrame>
+    <ThreadView
+      key={memberId}
+      memberId={memberId}
+      header={thread && <ThreadNotice thread={thread} />}
+      emptyState={
+        <EmptyState
+          icon="chatbubbles"
+          title={`Say hello to ${firstName}`}
+          message="A first message from you makes it easier for her to ask."
+        />
+      }
+      footer={
+        thread?.memberStatus !== 'pending_payment' && (
+          <Composer memberId={memberId} memberName={memberName} placeholder={`Message ${firstName}`} />
+        )
+      }
+    />
   );
-}
-
-function getNotice({ memberStatus, hasCoach, contact }: Thread, staffId: string): string | null {
-  if (memberStatus === 'pending_payment') return "She hasn't subscribed yet, so she can't get messages.";
-  if (memberStatus === 'lapsed')
-    return "Her subscription has ended. She can read your reply, but can't answer.";
-  if (!hasCoach) return 'She has no coach yet, so the program leads answer her.';
-  return contact && contact.id !== staffId
-    ? `${getFirstName(contact.displayName)} is her coach. You write under your own name.`
-    : null;
 }

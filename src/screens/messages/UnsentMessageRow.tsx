@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { getProblemMessage } from '../../api/problemMessages';
 import { AppText, Button, Row } from '../../components';
-import { useLocalCopyUri } from '../../hooks/useLocalCopyUri';
 import { messageQueue } from '../../offline/messageQueue';
 import { useIsOffline } from '../../stores/connectivity';
 import { Bubble, PHOTO_WIDTH } from './Bubble';
+import { LocalPhoto } from './LocalPhoto';
 import type { UnsentMessage } from './threadItems';
 
 export function UnsentMessageRow({ entry, isLast }: { entry: UnsentMessage; isLast: boolean }) {
@@ -35,15 +34,10 @@ export function UnsentMessageRow({ entry, isLast }: { entry: UnsentMessage; isLa
       origin="own"
       isUnsent
       body={body}
-      photo={imageId && <LocalPhoto key={imageId} imageId={imageId} />}
+      photo={imageId && <LocalPhoto key={imageId} imageId={imageId} style={styles.photo} />}
       caption={failureCaption ?? pendingCaption}
     />
   );
-}
-
-function LocalPhoto({ imageId }: { imageId: string }) {
-  const uri = useLocalCopyUri(imageId);
-  return <Image source={uri} cachePolicy="none" accessibilityLabel="Unsent photo" style={styles.photo} />;
 }
 
 const styles = StyleSheet.create({

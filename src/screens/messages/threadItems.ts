@@ -1,12 +1,13 @@
 import { differenceInMinutes } from 'date-fns';
 
-import type { Message, NewMessage } from '../../api/generated';
+import type { Message } from '../../api/generated';
 import type { QueueEntry } from '../../offline/durableQueue';
+import type { QueuedMessage } from '../../offline/messageQueue';
 import { formatTime, toLocalDate } from '../../utils/dates';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 
-export type UnsentMessage = QueueEntry<NewMessage>;
+export type UnsentMessage = QueueEntry<QueuedMessage>;
 
 export interface MessageItem {
   type: 'message';

@@ -14,7 +14,7 @@ interface PhotoSetViewerProps {
 
 /** A set's photos, each of which opens full screen. */
 export function PhotoSetViewer({ photoSet, onDeletePhoto }: PhotoSetViewerProps) {
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const [openMediaId, setOpenMediaId] = useState<string | null>(null);
   const photos = POSES.flatMap((pose) => {
     const media = findPhoto(photoSet, pose);
     return media
@@ -28,20 +28,20 @@ export function PhotoSetViewer({ photoSet, onDeletePhoto }: PhotoSetViewerProps)
 
   return (
     <Row gap={8}>
-      {photos.map(({ media, caption }, index) => (
+      {photos.map(({ media, caption }) => (
         <PhotoTile
           key={media.id}
           photo={media}
           caption={caption}
           accessibilityLabel={`${caption} photo`}
-          onPress={() => setOpenIndex(index)}
+          onPress={() => setOpenMediaId(media.id)}
         />
       ))}
-      {openIndex !== null && (
+      {openMediaId && (
         <ImageViewer
           images={photos}
-          initialIndex={openIndex}
-          onClose={() => setOpenIndex(null)}
+          initialMediaId={openMediaId}
+          onClose={() => setOpenMediaId(null)}
           onDelete={onDeletePhoto}
         />
       )}

@@ -40,11 +40,7 @@ export function PoseComparison({
         ))}
       </Row>
       {openMediaId && (
-        <ImageViewer
-          images={images}
-          initialIndex={images.findIndex(({ media }) => media.id === openMediaId)}
-          onClose={() => setOpenMediaId(null)}
-        />
+        <ImageViewer images={images} initialMediaId={openMediaId} onClose={() => setOpenMediaId(null)} />
       )}
     </>
   );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { WorkoutHistoryEntry } from '../../api/generated';
 import { AppText, Card, CardFallback, CardHeader, RowGroup, Stack } from '../../components';
 import { useWorkoutHistory } from '../../hooks/useProgress';
 import { spacing } from '../../theme';
@@ -14,7 +13,8 @@ const VISIBLE_ROW_COUNT = 3;
 export function WorkoutHistoryCard({ memberId }: { memberId: string }) {
   const navigation = useNavigation();
   const query = useWorkoutHistory(memberId);
-  const [openEntry, setOpenEntry] = useState<WorkoutHistoryEntry | null>(null);
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  const openEntry = query.data?.find(({ id }) => id === openEntryId) ?? null;
   const entries = query.data?.slice(0, VISIBLE_ROW_COUNT);
   const seeAllAction = {
     label: 'See all',
@@ -34,12 +34,12 @@ export function WorkoutHistoryCard({ memberId }: { memberId: string }) {
         <Stack style={styles.rows}>
           <RowGroup variant="plain">
             {entries.map((entry) => (
-              <WorkoutHistoryRow key={entry.id} entry={entry} onPress={() => setOpenEntry(entry)} />
+              <WorkoutHistoryRow key={entry.id} entry={entry} onPress={() => setOpenEntryId(entry.id)} />
             ))}
           </RowGroup>
         </Stack>
       )}
-      <WorkoutLogSheet entry={openEntry} onClose={() => setOpenEntry(null)} />
+      <WorkoutLogSheet entry={openEntry} onClose={() => setOpenEntryId(null)} />
     </Card>
   );
 }

@@ -1,14 +1,14 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { WorkoutHistoryEntry } from '../../api/generated';
 import { EmptyState, ListScreen } from '../../components';
 import { useWorkoutHistory } from '../../hooks/useProgress';
 import { WorkoutHistoryRow, WorkoutLogSheet } from './WorkoutHistoryRow';
 
 export function WorkoutHistoryScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const query = useWorkoutHistory(route.params.memberId);
-  const [openEntry, setOpenEntry] = useState<WorkoutHistoryEntry | null>(null);
+  const [openEntryId, setOpenEntryId] = useState<string | null>(null);
+  const openEntry = query.data?.find(({ id }) => id === openEntryId) ?? null;
   return (
     <>
       <ListScreen
@@ -16,7 +16,7 @@ export function WorkoutHistoryScreen({ route }: StaticScreenProps<{ memberId: st
         items={query.data}
         variant="rows"
         keyExtractor={({ id }) => id}
-        renderItem={(entry) => <WorkoutHistoryRow entry={entry} onPress={() => setOpenEntry(entry)} />}
+        renderItem={(entry) => <WorkoutHistoryRow entry={entry} onPress={() => setOpenEntryId(entry.id)} />}
         emptyState={
           <EmptyState
             icon="barbell"
@@ -25,7 +25,7 @@ export function WorkoutHistoryScreen({ route }: StaticScreenProps<{ memberId: st
           />
         }
       />
-      <WorkoutLogSheet entry={openEntry} onClose={() => setOpenEntry(null)} />
+      <WorkoutLogSheet entry={openEntry} onClose={() => setOpenEntryId(null)} />
     </>
   );
 }

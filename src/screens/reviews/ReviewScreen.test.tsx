@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff } from '../../../test/factories/accounts';
-import { createSubmission } from '../../../test/factories/media';
+import { createMedia, createSubmission } from '../../../test/factories/media';
+import { emitServerEvent } from '../../../test/fakeSocket';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { ReviewScreen } from './ReviewScreen';
@@ -76,4 +77,30 @@ test('retries with the corrected text under the same id, and names the comment t
       removedCommentIds: [secondComment.id],
     }),
   );
+});
+
+test('closes the open photo of the earlier set when that set is made private', async () => {
+  const [previousSet, photoSet] = ['2026-12-01', '2027-01-11'].map((date) =>
+    createSubmission({
+      kind: 'progress_photo',
+      date,
+      files: [createMedia({ kind: 'progress_photo', pose: 'front' })],
+    }),
+  );
+  mockApi('get', '/submissions/:submissionId', { submission: photoSet, previousSet });
+  mockApi('get', '/review-queue', { items: [photoSet], nextCursor: null, totalCount: 1 });
+  const { user } = await renderWithProviders(
+    <ReviewScreen route={{ params: { submissionId: photoSet.id } }} />,
+    {
+      account: createStaff(),
+    },
+  );
+  await user.press(await screen.findByRole('button', { name: /^Front photo, Dec 1/ }));
+  await screen.findByRole('button', { name: 'Close' });
+
+  mockApi('get', '/submissions/:submissionId', { submission: photoSet, previousSet: null });
+  await emitServerEvent('data:changed', { topic: 'submissions', memberId: photoSet.member.id });
+
+  expect(await screen.findByText('No earlier set')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Close' })).not.toBeOnTheScreen();
 });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { getProblemCode } from '../../api/apiProblem';
 import type { GetSubmissionResponse } from '../../api/generated';
 import { EmptyState, QueryFallback, Screen, SkeletonCards } from '../../components';
+import { useIsGone } from '../../hooks/useIsGone';
 import { useSubmission } from '../../hooks/useSubmissions';
 
 interface SubmissionLoaderProps {
@@ -15,8 +15,8 @@ interface SubmissionLoaderProps {
 export function SubmissionLoader({ submissionId, children }: SubmissionLoaderProps) {
   const navigation = useNavigation();
   const query = useSubmission(submissionId);
-  const isGone = getProblemCode(query.error) === 'not_found';
-  if (query.data && !isGone) return children(query.data, query.refetch);
+  const isGone = useIsGone(query);
+  if (query.data) return children(query.data, query.refetch);
   return (
     <Screen>
       {isGone ? (

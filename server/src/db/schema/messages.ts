@@ -16,6 +16,8 @@ export const threads = pgTable(
     lastMessageAt: timestampColumn().notNull(),
     /** When she sent her earliest message that staff have not answered. */
     waitingSince: timestampColumn(),
+    /** The `sentAt` up to which the last staff sender has read, when that user is not the responder. */
+    lastSenderReadUntil: timestampColumn(),
     memberUnreadCount: integer().notNull().default(0),
     staffUnreadCount: integer().notNull().default(0),
   },

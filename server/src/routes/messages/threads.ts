@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
-import { inboxThreadSchema, messagePageSchema, threadSchema } from '../../schemas/messages.js';
+import {
+  inboxThreadSchema,
+  messagePageSchema,
+  threadAnswerSchema,
+  threadSchema,
+} from '../../schemas/messages.js';
 import { ACCESS } from '../../services/access.js';
+import { markThreadAnswered } from '../../services/messages/answers.js';
 import { countInboxUnread, listInboxThreads } from '../../services/messages/inbox.js';
 import { getThread, listMessages } from '../../services/messages/threads.js';
 import { defineRoute } from '../defineRoute.js';
@@ -15,6 +21,15 @@ export const threadRoutes = [
     access: ACCESS.history,
     response: threadSchema,
     handle: ({ context, member }) => getThread(context, member),
+  }),
+  defineRoute({
+    operationId: 'markThreadAnswered',
+    summary: "Mark a member's messages as read and answered, without sending one",
+    method: 'post',
+    path: '/members/{memberId}/thread/answer',
+    access: ACCESS.staff,
+    body: threadAnswerSchema,
+    handle: ({ context, member, body }) => markThreadAnswered(context, member, body.seenUntil),
   }),
   defineRoute({
     operationId: 'listMessages',

@@ -2,6 +2,7 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { notifications } from '../../db/schema/notifications.js';
+import { isVisibleToRecipient } from '../notifications.js';
 
 export async function listNotifications({ db }: Context, userId: string, { cursor, limit }: PageRequest) {
   const rows = await db
@@ -10,6 +11,7 @@ export async function listNotifications({ db }: Context, userId: string, { curso
     .where(
       and(
         eq(notifications.userId, userId),
+        isVisibleToRecipient,
         isBeforeCursor(notifications.createdAt, notifications.id, cursor),
       ),
     )

@@ -10,7 +10,7 @@ import {
 } from '../../db/queries.js';
 import { habitEntries } from '../../db/schema/habits.js';
 import type { DateRange } from '../../domain/dates.js';
-import { acceptLog } from '../logs.js';
+import { acceptLog, announceLogRemoval } from '../logs.js';
 import type { Member } from '../members.js';
 import { saveWaterTotal } from './water.js';
 
@@ -43,6 +43,7 @@ export async function saveManualHabitEntry(
     ...acceptLog(context, member, entry),
     source: 'manual',
   });
+  await announceLogRemoval(context, member, entry);
   if (savedEntry) return savedEntry;
   const isSameEntry = and(
     eq(habitEntries.memberId, member.id),

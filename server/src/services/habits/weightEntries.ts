@@ -5,7 +5,7 @@ import { intakes } from '../../db/schema/members.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { isSameWeighIn } from '../../domain/habits.js';
 import { lockMembers } from '../locks.js';
-import { acceptLog } from '../logs.js';
+import { acceptLog, announceLogRemoval } from '../logs.js';
 import type { Member } from '../members.js';
 
 const isWeightEntryOf = (memberId: string) =>
@@ -36,7 +36,8 @@ export async function removeSyncedWeighIn(
   member: Member,
   removal: { date: LocalDate; value: number; updatedAt: Date },
 ): Promise<void> {
-  const { memberId, date, value } = acceptLog(context, member, { ...removal, isDeleted: true });
+  const log = acceptLog(context, member, { ...removal, isDeleted: true });
+  const { memberId, date, value } = log;
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     await lockMembers(transaction, [memberId]);
@@ -50,4 +51,5 @@ export async function removeSyncedWeighIn(
     const [synced] = await db.select().from(habitEntries).where(isSyncedOnDate);
     if (synced && isSameWeighIn(synced, removal)) await db.delete(habitEntries).where(isSyncedOnDate);
   });
+  await announceLogRemoval(context, member, log);
 }

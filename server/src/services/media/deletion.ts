@@ -3,10 +3,18 @@ import { type Context, runInTransaction } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess } from '../access.js';
+import { announceMemberChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import type { Account } from '../members.js';
+import { type Account, getMember } from '../members.js';
 import { getAccessibleMedia } from './files.js';
-import { isUploaded, lockSubmission, type SubmissionRow, updateUploadStatus } from './submissionStatus.js';
+import {
+  announceSubmissionChange,
+  isUploaded,
+  lockSubmission,
+  type SubmissionRow,
+  updateUploadStatus,
+  withdrawSubmission,
+} from './submissionStatus.js';
 
 export const deleteStoredFilesJob = defineJob({
   name: 'deleteStoredFiles',
@@ -38,6 +46,7 @@ export function deleteSubmission(context: Context, memberId: string, submissionI
     if (submission?.memberId !== memberId) return;
     await deleteMediaWhere(transaction, eq(mediaFiles.submissionId, submissionId));
     await transaction.db.delete(mediaSubmissions).where(eq(mediaSubmissions.id, submissionId));
+    await withdrawSubmission(transaction, submission);
   });
 }
 
@@ -54,11 +63,12 @@ async function deleteSubmissionFile(transaction: Context, submission: Submission
   const fileCount = submission.fileCount - 1;
   await db.update(mediaSubmissions).set({ fileCount }).where(eq(mediaSubmissions.id, submission.id));
   await updateUploadStatus(transaction, { ...submission, fileCount });
+  await announceSubmissionChange(transaction, submission);
 }
 
 /** Deletes a file that `actor` uploaded; program media only while `actor` is a lead or admin. */
 export async function deleteOwnMedia(context: Context, actor: Account, mediaId: string): Promise<void> {
-  const { uploadedBy, memberId, submissionId } = await getAccessibleMedia(context, actor, mediaId);
+  const { kind, uploadedBy, memberId, submissionId } = await getAccessibleMedia(context, actor, mediaId);
   if (memberId === null) assertAccess(actor, ACCESS.lead);
   if (uploadedBy !== actor.id)
     throw new Problem('role_forbidden', `only its uploader may delete media ${mediaId}`);
@@ -66,5 +76,8 @@ export async function deleteOwnMedia(context: Context, actor: Account, mediaId: 
     const submission = submissionId && (await lockSubmission(transaction, submissionId));
     if (submission) await deleteSubmissionFile(transaction, submission, mediaId);
     else await deleteMedia(transaction, mediaId);
+    if (kind === 'message_image' && memberId) {
+      await announceMemberChange(transaction, 'messages', await getMember(transaction, memberId));
+    }
   });
 }

@@ -10,7 +10,12 @@ import { isVisibleToStaff } from '../access.js';
 import type { Account, User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { getAccessibleSubmission, loadSubmissionDetails, selectSubmissionRows } from './submissions.js';
-import { getSubmissionPath, isAwaitingReview, lockSubmission } from './submissionStatus.js';
+import {
+  announceSubmissionChange,
+  getSubmissionPath,
+  isAwaitingReview,
+  lockSubmission,
+} from './submissionStatus.js';
 
 /** Oldest first. */
 export async function listReviewQueue(context: Context, staff: User, { cursor, limit }: PageRequest) {
@@ -77,6 +82,7 @@ export function reviewSubmission(
     }
 
     const { isRepeat } = await saveComments(transaction, { submissionId, coachId: coach.id }, review);
+    await announceSubmissionChange(transaction, { memberId, isPrivate: false });
     if (isRepeat) return;
 
     await transaction.db

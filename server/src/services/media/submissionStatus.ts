@@ -2,9 +2,10 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { deriveUploadStatus } from '../../domain/media.js';
+import { announceChange, announceMemberChange } from '../dataChanges.js';
 import { listResponderIds } from '../leads.js';
 import { getMember } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { deleteNotificationsAbout, notifyUsers } from '../notifications.js';
 
 export type SubmissionRow = typeof mediaSubmissions.$inferSelect;
 
@@ -30,6 +31,21 @@ export async function lockSubmission(
   return submission;
 }
 
+/** Staff get no event for a submission that was already private. */
+export async function announceSubmissionChange(
+  context: Context,
+  { memberId, isPrivate }: Pick<SubmissionRow, 'memberId' | 'isPrivate'>,
+): Promise<void> {
+  if (isPrivate) announceChange(context, 'submissions', [memberId]);
+  else await announceMemberChange(context, 'submissions', await getMember(context, memberId));
+}
+
+/** Removes a submission that is deleted or made private from staff's notifications and open screens. */
+export async function withdrawSubmission(context: Context, submission: SubmissionRow): Promise<void> {
+  await deleteNotificationsAbout(context, submission.memberId, getSubmissionPath(submission.id));
+  await announceSubmissionChange(context, submission);
+}
+
 /** Moves a submission to the end of the review queue and notifies the staff who answer the member. */
 export async function enqueueReview(context: Context, submission: SubmissionRow): Promise<void> {
   await context.db
@@ -44,6 +60,7 @@ export async function enqueueReview(context: Context, submission: SubmissionRow)
     namedUserId: submission.memberId,
     path: getSubmissionPath(submission.id),
   });
+  await announceMemberChange(context, 'submissions', member);
 }
 
 /** Derives the status of a locked submission from its files. An uploaded submission keeps its status. */

@@ -13,7 +13,12 @@ import type { SubmissionListQuery } from '../../schemas/media.js';
 import { personColumns, type Account, type User } from '../members.js';
 import { canViewMemberMedia } from './files.js';
 import { signMedia } from './signedUrls.js';
-import { enqueueReview, lockSubmission } from './submissionStatus.js';
+import {
+  announceSubmissionChange,
+  enqueueReview,
+  lockSubmission,
+  withdrawSubmission,
+} from './submissionStatus.js';
 
 export function selectSubmissionRows({ db }: Context) {
   return db
@@ -131,11 +136,12 @@ async function lockOwnPhotoSet(transaction: Context, actor: Account, submissionI
 
 export function setPhotoSetDate(context: Context, actor: Account, submissionId: string, date: LocalDate) {
   return runInTransaction(context, async (transaction) => {
-    await lockOwnPhotoSet(transaction, actor, submissionId);
+    const submission = await lockOwnPhotoSet(transaction, actor, submissionId);
     const today = toLocalDate(context.clock.now(), actor.timezone);
     if (isFutureDate(date, today))
       throw new Problem('invalid_request', `date ${date} is after today, ${today}`);
     await transaction.db.update(mediaSubmissions).set({ date }).where(eq(mediaSubmissions.id, submissionId));
+    await announceSubmissionChange(transaction, submission);
   });
 }
 
@@ -151,11 +157,13 @@ export function setPhotoSetPrivacy(
     if (!isPrivate && actor.member?.status === 'lapsed') {
       throw new Problem('status_forbidden', 'member status lapsed may not share a photo set');
     }
+    if (submission.isPrivate === isPrivate) return;
     await transaction.db
       .update(mediaSubmissions)
       .set({ isPrivate })
       .where(eq(mediaSubmissions.id, submissionId));
-    if (submission.isPrivate && !isPrivate && submission.status === 'pending')
-      await enqueueReview(transaction, submission);
+    if (isPrivate) await withdrawSubmission(transaction, submission);
+    else if (submission.status === 'pending') await enqueueReview(transaction, submission);
+    else await announceSubmissionChange(transaction, { ...submission, isPrivate });
   });
 }

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, isNotNull, isNull, or, type SQL, sum } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, isNull, max, or, type SQL, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
@@ -15,6 +15,7 @@ interface InboxRequest extends PageRequest {
 }
 
 const coaches = alias(users, 'coaches');
+const memberMessages = alias(messages, 'member_messages');
 
 /** Her assigned members; for a lead or admin, also the members who have no coach. */
 function isAnsweredBy(staff: User): SQL | undefined {
@@ -24,14 +25,22 @@ function isAnsweredBy(staff: User): SQL | undefined {
   );
 }
 
-/** Waiting threads come longest wait first, answered ones newest first. */
+/**
+ * Waiting threads come longest wait first, each with the member's last message. Answered ones come
+ * newest first, each with its last message.
+ */
 export async function listInboxThreads(
   { db }: Context,
   staff: User,
   { state, scope, cursor, limit }: InboxRequest,
 ) {
-  const { condition, order } = {
+  const lastMemberSentAt = db
+    .select({ sentAt: max(memberMessages.sentAt) })
+    .from(memberMessages)
+    .where(and(eq(memberMessages.memberId, threads.memberId), eq(memberMessages.isFromMember, true)));
+  const { isPreview, condition, order } = {
     waiting: {
+      isPreview: eq(messages.sentAt, lastMemberSentAt),
       condition: and(
         isNotNull(threads.waitingSince),
         isAfterCursor(threads.waitingSince, threads.memberId, cursor),
@@ -39,6 +48,7 @@ export async function listInboxThreads(
       order: [asc(threads.waitingSince), asc(threads.memberId)],
     },
     answered: {
+      isPreview: eq(messages.sentAt, threads.lastMessageAt),
       condition: and(
         isNull(threads.waitingSince),
         isBeforeCursor(threads.lastMessageAt, threads.memberId, cursor),
@@ -58,10 +68,7 @@ export async function listInboxThreads(
     .from(threads)
     .innerJoin(memberProfiles, eq(memberProfiles.userId, threads.memberId))
     .innerJoin(users, eq(users.id, threads.memberId))
-    .innerJoin(
-      messages,
-      and(eq(messages.memberId, threads.memberId), eq(messages.sentAt, threads.lastMessageAt)),
-    )
+    .innerJoin(messages, and(eq(messages.memberId, threads.memberId), isPreview))
     .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
     .where(
       and(

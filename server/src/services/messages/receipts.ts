@@ -2,11 +2,19 @@ import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { messages, threads } from '../../db/schema/messages.js';
+import { isResponder } from '../../domain/messages.js';
 import { Problem } from '../../problems/index.js';
 import { messagesReadEvent } from '../../schemas/messages.js';
 import type { Member, User } from '../members.js';
-import { findMessage, getUnreadCounts, listAudienceIds, unreadCountColumns } from './threads.js';
-import { clearUnreadNotifications } from './unreadNotifications.js';
+import {
+  findLastStaffSender,
+  findMessage,
+  getUnreadCounts,
+  listAudienceIds,
+  type Message,
+  unreadCountColumns,
+} from './threads.js';
+import { clearStaffNotification, clearUnreadNotifications } from './unreadNotifications.js';
 
 interface ReadPosition {
   isReadByMember: boolean;
@@ -16,8 +24,8 @@ interface ReadPosition {
 /** Returns the thread's new counts, or null if no message was unread. */
 async function storeRead(transaction: Context, member: Member, position: ReadPosition, readAt: Date) {
   const { db } = transaction;
-  const isHerThread = eq(threads.memberId, member.id);
-  await db.select({ memberId: threads.memberId }).from(threads).where(isHerThread).for('no key update');
+  const isMemberThread = eq(threads.memberId, member.id);
+  await db.select({ memberId: threads.memberId }).from(threads).where(isMemberThread).for('no key update');
   const readRows = await db
     .update(messages)
     .set({ readAt })
@@ -37,7 +45,7 @@ async function storeRead(transaction: Context, member: Member, position: ReadPos
     await db
       .update(threads)
       .set({ [countName]: sql`${threads[countName]} - ${readRows.length}` })
-      .where(isHerThread)
+      .where(isMemberThread)
       .returning(unreadCountColumns),
   );
   if (counts[countName] === 0) await clearUnreadNotifications(transaction, member, position.isReadByMember);
@@ -55,14 +63,27 @@ export async function recordRead(context: Context, member: Member, position: Rea
   context.socketHub.emit(await listAudienceIds(context, member), messagesReadEvent, receipt);
 }
 
-/** A lead who only looks at another coach's thread leaves it unread for that coach. */
+/** Prevents or clears the notification of `reader` alone. The messages stay unread for the coach. */
+async function recordLeadRead(context: Context, reader: User, message: Message): Promise<void> {
+  if ((await findLastStaffSender(context, message))?.id === reader.id) {
+    await context.db
+      .update(threads)
+      .set({
+        lastSenderReadUntil: sql`greatest(${threads.lastSenderReadUntil}, ${message.sentAt.toISOString()})`,
+      })
+      .where(eq(threads.memberId, message.memberId));
+  }
+  await clearStaffNotification(context, reader.id, message.memberId);
+}
+
 export async function markMessagesRead(context: Context, reader: User, member: Member, messageId: string) {
   const message = await findMessage(context, messageId);
   if (message?.memberId !== member.id) throw new Problem('not_found', `message ${messageId} does not exist`);
   const isReadByMember = reader.id === member.id;
-  const isResponder = member.coachId === null || member.coachId === reader.id;
-  if (isReadByMember || isResponder) {
+  if (isReadByMember || isResponder(reader.id, member)) {
     await recordRead(context, member, { isReadByMember, lastSentAt: message.sentAt });
+  } else {
+    await recordLeadRead(context, reader, message);
   }
   return getUnreadCounts(context, member.id);
 }

@@ -4,13 +4,13 @@ import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { messages, threads } from '../../db/schema/messages.js';
-import type { PlanUpdate } from '../../domain/messages.js';
+import { isResponder, type PlanUpdate } from '../../domain/messages.js';
 import { Problem } from '../../problems/index.js';
 import { messageCreatedEvent, type NewMessage } from '../../schemas/messages.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { attachMedia } from '../media/files.js';
 import { getMember, type Member, type User } from '../members.js';
-import { recordRead } from './receipts.js';
+import { recordAnswer } from './answers.js';
 import {
   findMessage,
   getUnreadCounts,
@@ -28,41 +28,41 @@ interface MessageWithCounts {
   counts: Awaited<ReturnType<typeof getUnreadCounts>>;
 }
 
-/** Creates or locks her thread until the transaction ends, and returns the next message's `sentAt`. */
-async function lockThread({ db, clock }: Context, memberId: string): Promise<Date> {
+/** Creates or locks the thread until the transaction ends. `sentAt` is for its next message. */
+async function lockThread({ db, clock }: Context, memberId: string) {
   const now = clock.now();
-  const { lastMessageAt } = getFirstRow(
+  const { lastMessageAt, waitingSince } = getFirstRow(
     await db
       .insert(threads)
       .values({ memberId, lastMessageAt: subMilliseconds(now, 1) })
       .onConflictDoUpdate({ target: threads.memberId, set: { memberId } })
-      .returning({ lastMessageAt: threads.lastMessageAt }),
+      .returning(),
   );
-  return max([now, addMilliseconds(lastMessageAt, 1)]);
+  return { sentAt: max([now, addMilliseconds(lastMessageAt, 1)]), isWaiting: waitingSince !== null };
 }
 
 async function emitMessage(context: Context, member: Member, event: MessageWithCounts): Promise<void> {
   context.socketHub.emit(await listAudienceIds(context, member), messageCreatedEvent, event);
 }
 
-/** A member's message starts or continues her wait; a staff message ends it. */
+/** A member's message starts or continues the wait. */
 function getThreadChanges(isFromMember: boolean, sentAt: Date) {
   return isFromMember
     ? {
         staffUnreadCount: sql`${threads.staffUnreadCount} + 1`,
         waitingSince: sql`coalesce(${threads.waitingSince}, ${sentAt.toISOString()})`,
       }
-    : { memberUnreadCount: sql`${threads.memberUnreadCount} + 1`, waitingSince: null };
+    : { memberUnreadCount: sql`${threads.memberUnreadCount} + 1` };
 }
 
-/** Stores the message without emitting it. */
+/** Stores the message without emitting it. Only a responder's message answers the thread. */
 export async function storeMessage(
   transaction: Context,
   sender: User,
   member: Member,
-  { id, body, imageId }: NewMessage,
+  { id, body, imageId, seenUntil }: NewMessage,
 ): Promise<MessageWithCounts> {
-  const sentAt = await lockThread(transaction, member.id);
+  const { sentAt, isWaiting } = await lockThread(transaction, member.id);
   const isFromMember = sender.id === member.id;
   const image = imageId
     ? await attachMedia(transaction, imageId, { kind: 'message_image', memberId: member.id })
@@ -78,6 +78,9 @@ export async function storeMessage(
       return { message: stored, counts: await getUnreadCounts(transaction, member.id) };
     }
     throw new Problem('message_id_conflict', `message id ${id} belongs to another sender or thread`);
+  }
+  if (isWaiting && !isFromMember && isResponder(sender.id, member)) {
+    await recordAnswer(transaction, member, seenUntil ?? sentAt);
   }
   const counts = getFirstRow(
     await transaction.db
@@ -105,10 +108,6 @@ export async function sendMessage(
     storeMessage(transaction, sender, member, newMessage),
   );
   await emitMessage(context, member, { message, counts });
-  // Whoever replies has read what came before, also a lead who covers for the coach.
-  if (!message.isFromMember && counts.staffUnreadCount > 0) {
-    await recordRead(context, member, { isReadByMember: false, lastSentAt: message.sentAt });
-  }
   return message;
 }
 
@@ -133,7 +132,7 @@ export async function postPlanUpdate(
   planUpdate: PlanUpdate,
 ): Promise<void> {
   const id = crypto.randomUUID();
-  const sentAt = await lockThread(transaction, memberId);
+  const { sentAt } = await lockThread(transaction, memberId);
   await transaction.db.insert(messages).values({
     id,
     memberId,

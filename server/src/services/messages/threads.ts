@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { definePreparedQuery } from '../../db/queries.js';
@@ -65,11 +65,36 @@ export async function listAudienceIds(context: Context, member: Member): Promise
   return audienceIds;
 }
 
+export async function findThreadRow({ db }: Context, memberId: string) {
+  const [row] = await db.select().from(threads).where(eq(threads.memberId, memberId));
+  return row;
+}
+
+/** The staff user whom `message` answers: the sender of the last staff message before it, plan updates aside. */
+export async function findLastStaffSender({ db }: Context, { memberId, sentAt }: Message) {
+  const [row] = await db
+    .select({ sender: { id: users.id, role: users.role } })
+    .from(messages)
+    .leftJoin(users, eq(users.id, messages.senderId))
+    .where(
+      and(
+        eq(messages.memberId, memberId),
+        eq(messages.isFromMember, false),
+        isNull(messages.planUpdate),
+        lt(messages.sentAt, sentAt),
+      ),
+    )
+    .orderBy(desc(messages.sentAt))
+    .limit(1);
+  return row?.sender ?? undefined;
+}
+
 export async function getThread(context: Context, member: Member) {
   const [contact = null] = member.coachId
     ? await context.db.select(personColumns).from(users).where(eq(users.id, member.coachId))
     : await listLeadsAndAdmins(context);
-  return { member, memberStatus: member.status, hasCoach: member.coachId !== null, contact };
+  const waitingSince = (await findThreadRow(context, member.id))?.waitingSince ?? null;
+  return { member, memberStatus: member.status, hasCoach: member.coachId !== null, contact, waitingSince };
 }
 
 const unreadCountsQuery = definePreparedQuery('threadUnreadCounts', (db) =>

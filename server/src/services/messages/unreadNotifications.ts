@@ -2,20 +2,25 @@ import { addSeconds } from 'date-fns';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
+import { isResponder } from '../../domain/messages.js';
+import { canAccessMember } from '../access.js';
+import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { listResponderIds } from '../leads.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
-import { findMessage } from './threads.js';
+import { findLastStaffSender, findMessage, findThreadRow, type Message } from './threads.js';
 
 /** Long enough for an open thread to mark the message read, and for a burst to end. */
 const NOTIFICATION_DELAY_SECONDS = 5;
 
-/** The users on one side of her thread, and the deep link that opens it for them. */
+const getStaffThreadPath = (memberId: string) => `/members/${memberId}/messages`;
+
+/** The users on one side of the thread, and the deep link that opens it for them. */
 async function getRecipients(context: Context, member: Member, isMemberSide: boolean) {
   return isMemberSide
     ? { userIds: [member.id], path: '/messages' }
-    : { userIds: await listResponderIds(context, member), path: `/members/${member.id}/messages` };
+    : { userIds: await listResponderIds(context, member), path: getStaffThreadPath(member.id) };
 }
 
 function isUnreadMessageNotification({ userIds, path }: { userIds: string[]; path: string }) {
@@ -27,15 +32,32 @@ function isUnreadMessageNotification({ userIds, path }: { userIds: string[]; pat
   );
 }
 
+/** The lead or admin whom a member's `message` answers, unless that user has read it. */
+async function findLeadToNotify(context: Context, member: Member, message: Message) {
+  const sender = await findLastStaffSender(context, message);
+  if (!sender || isResponder(sender.id, member) || !canAccessMember(sender, member)) return undefined;
+  const readUntil = (await findThreadRow(context, member.id))?.lastSenderReadUntil;
+  return readUntil && readUntil >= message.sentAt ? undefined : sender;
+}
+
+/** The recipients of `message` who have not read it. */
+async function getUnreadRecipients(context: Context, message: Message) {
+  const member = await getMember(context, message.memberId);
+  const { userIds, path } = await getRecipients(context, member, !message.isFromMember);
+  const unreadUserIds = message.readAt ? [] : userIds;
+  const lead = message.isFromMember && (await findLeadToNotify(context, member, message));
+  return { userIds: lead ? [...unreadUserIds, lead.id] : unreadUserIds, path };
+}
+
 /** Replaces the thread's unread notification, so that the list holds one per thread. */
 export const notifyUnreadMessageJob = defineJob({
   name: 'notifyUnreadMessage',
   run: (context, { messageId }: { messageId: string }) =>
     runInTransaction(context, async (transaction) => {
       const message = await findMessage(transaction, messageId);
-      if (!message?.sender || message.readAt) return;
-      const member = await getMember(transaction, message.memberId);
-      const recipients = await getRecipients(transaction, member, !message.isFromMember);
+      if (!message?.sender) return;
+      const recipients = await getUnreadRecipients(transaction, message);
+      if (recipients.userIds.length === 0) return;
       await transaction.db.delete(notifications).where(isUnreadMessageNotification(recipients));
       await notifyUsers(transaction, recipients.userIds, {
         category: 'message',
@@ -71,4 +93,17 @@ export async function clearUnreadNotifications(
     .update(notifications)
     .set({ readAt: context.clock.now() })
     .where(isUnreadMessageNotification(await getRecipients(context, member, isMemberSide)));
+}
+
+export async function clearStaffNotification(
+  context: Context,
+  staffId: string,
+  memberId: string,
+): Promise<void> {
+  const clearedRows = await context.db
+    .update(notifications)
+    .set({ readAt: context.clock.now() })
+    .where(isUnreadMessageNotification({ userIds: [staffId], path: getStaffThreadPath(memberId) }))
+    .returning({ id: notifications.id });
+  if (clearedRows.length > 0) announceChange(context, 'notifications', [staffId]);
 }

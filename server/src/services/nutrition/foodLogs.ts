@@ -15,7 +15,7 @@ import type { MealSlot } from '../../domain/enums.js';
 import { doMacrosFitWeight } from '../../domain/macros.js';
 import { Problem } from '../../problems/index.js';
 import { assertBelowLimit } from '../limits.js';
-import { acceptLog } from '../logs.js';
+import { acceptLog, announceLogRemoval } from '../logs.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getRecipe } from './recipeLibrary.js';
 
@@ -78,6 +78,7 @@ export async function saveFoodLog(context: Context, member: Member, log: FoodLog
   const row = acceptLog(context, member, log);
   if (!log.isDeleted) await assertStorable(context, member.id, log);
   const [savedLog] = await upsertFoodLogQuery(db).execute(row);
+  await announceLogRemoval(context, member, log);
   return (
     savedLog ??
     getFirstRow(
@@ -107,6 +108,7 @@ export async function saveEatenMeal(
       setWhere: isNewerWrite(foodLogs),
     })
     .returning();
+  await announceLogRemoval(context, member, log);
   const isSameMeal = and(
     eq(foodLogs.memberId, member.id),
     eq(foodLogs.date, log.date),

@@ -5,6 +5,7 @@ import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
 import { MAX_DAYS_AHEAD } from '../../domain/schedule.js';
 import { MAX_WORKOUT_LOGS_PER_DAY } from '../../domain/training.js';
+import { announceMemberChange } from '../dataChanges.js';
 import { assertBelowLimit } from '../limits.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
@@ -43,6 +44,8 @@ export function saveWorkoutLog(
 
     const isCountedOnDate = stored?.date === row.date && !stored.isDeleted;
     if (!row.isDeleted && !isCountedOnDate) await assertDayHasCapacity(transaction, row);
+    // A removal, its undo and an edit can each change the member's records.
+    if (stored) await announceMemberChange(transaction, 'logs', member);
     return getFirstRow(
       await db
         .insert(workoutLogs)

@@ -1,0 +1,1 @@
+ALTER TABLE "threads" ADD COLUMN "last_sender_read_until" timestamp (3) with time zone;

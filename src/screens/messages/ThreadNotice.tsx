@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Thread } from '../../api/generated';
+import { Banner, requestConfirmation, showToast } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
+import { useMarkThreadAnswered, useMessages } from '../../hooks/useMessages';
+import { spacing } from '../../theme';
+import { getFirstName } from '../../utils/names';
+
+function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: string | null): string | null {
+  if (memberStatus === 'pending_payment') return "She hasn't subscribed yet, so she can't get messages.";
+  if (memberStatus === 'lapsed')
+    return "Her subscription has ended. She can read your reply, but can't answer.";
+  if (!hasCoach) return 'She has no coach yet, so the program leads answer her.';
+  return otherCoachName && `${otherCoachName} is her coach. You write under your own name.`;
+}
+
+/** Tells staff who answers the thread, and lets them end a wait that a lead's message leaves open. */
+export function ThreadNotice({ thread }: { thread: Thread }) {
+  const { member, memberStatus, hasCoach, contact, waitingSince } = thread;
+  const { id: staffId } = useAccount();
+  const markAnswered = useMarkThreadAnswered();
+  const lastMessage = useMessages(member.id).data?.find(({ planUpdate }) => !planUpdate);
+  const otherCoachName =
+    hasCoach && contact && contact.id !== staffId ? getFirstName(contact.displayName) : null;
+  const isLastFromTeammate = lastMessage?.isFromMember === false && lastMessage.sender?.id !== staffId;
+  const canMarkAnswered =
+    waitingSince !== null && lastMessage && (otherCoachName !== null || isLastFromTeammate);
+  const statusNotice =
+    canMarkAnswered && memberStatus !== 'lapsed' ? null : getStatusNotice(thread, otherCoachName);
+
+  async function confirmAndMarkAnswered(seenUntil: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Mark as answered?',
+      message: `${getFirstName(member.displayName)} will leave ${otherCoachName ? `${otherCoachName}'s` : 'your'} waiting list until she writes again.`,
+      confirmLabel: 'Yes, answered',
+    });
+    if (!isConfirmed) return;
+    markAnswered.mutate(
+      { path: { memberId: member.id }, body: { seenUntil } },
+      { onSuccess: () => showToast('Marked as answered') },
+    );
+  }
+
+  if (!statusNotice && !canMarkAnswered) return null;
+  return (
+    <View style={styles.notices}>
+      {statusNotice && <Banner tone="muted" message={statusNotice} />}
+      {canMarkAnswered && (
+        <Banner
+          icon="time"
+          message={`Still waiting for ${otherCoachName ?? 'you'}.`}
+          action={{ label: 'Mark answered', onPress: () => void confirmAndMarkAnswered(lastMessage.sentAt) }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+});
