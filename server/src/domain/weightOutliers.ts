@@ -43,7 +43,7 @@ function extendSelection(previous: Selection, weighIn: WeighIn): Selection {
 function hasJump(weighIns: WeighIn[], startingWeight?: WeighIn): boolean {
   return weighIns.some((weighIn, index) => {
     const previous = index === 0 ? startingWeight : weighIns[index - 1];
-    return previous !== undefined && isJump(previous, weighIn);
+    return previous !== undefined && calculateJumpCost(previous, weighIn) > 0;
   });
 }
 
