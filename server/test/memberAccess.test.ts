@@ -96,6 +96,7 @@ const ACCESS_TABLE = [
     expectedCallers: ['admin'],
     operationIds: [
       'assignCoach',
+      'confirmMemberEmail',
       'endComplimentaryAccess',
       'getMembership',
       'grantComplimentaryAccess',

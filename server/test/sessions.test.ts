@@ -75,6 +75,20 @@ describe('refreshSession', () => {
     expect((await refreshTokens(secondSuccessor)).status).toBe(401);
   });
 
+  test.each(['password_changed', 'account_deleted'])(
+    'answers both usable tokens of a revoked session with the reason %s',
+    async (reason) => {
+      const { id } = await insertMember(context);
+      const first = await createSession(context, id);
+      const { body: second } = await refreshTokens(first);
+
+      await revokeUserSessions(context, id, reason);
+
+      const responses = await Promise.all([first, second].map(refreshTokens));
+      expect(responses.map(({ body }) => body.code)).toEqual([reason, reason]);
+    },
+  );
+
   test('refuses a session that was idle for 90 days', async () => {
     const tokens = await signInNewMember();
 
@@ -125,7 +139,7 @@ describe('sockets', () => {
     const socketHub = { ...context.socketHub, disconnectSessions };
 
     await runInTransaction({ ...context, socketHub }, async (transaction) => {
-      await revokeUserSessions(transaction, id);
+      await revokeUserSessions(transaction, id, 'password_changed');
       expect(disconnectSessions).not.toHaveBeenCalled();
     });
 

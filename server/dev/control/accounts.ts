@@ -10,6 +10,7 @@ import { parseInput } from '../../src/problems/parseInput.js';
 import {
   authenticationSchema,
   emailSchema,
+  emailStatusSchema,
   memberStatusSchema,
   roleSchema,
   timezoneSchema,
@@ -17,7 +18,7 @@ import {
 } from '../../src/schemas/accounts.js';
 import { idSchema, timestampInputSchema } from '../../src/schemas/common.js';
 import { intakeInputSchema } from '../../src/schemas/onboarding.js';
-import { findCredentials } from '../../src/services/account/users.js';
+import { findAddressHolder } from '../../src/services/account/users.js';
 import { startSession } from '../../src/services/auth/credentials.js';
 import { getMember, listMembers } from '../../src/services/members.js';
 import { announceAccountChange } from '../../src/services/notifications.js';
@@ -30,6 +31,7 @@ const newAccountSchema = z
   .object({
     role: roleSchema,
     email: emailSchema,
+    emailStatus: emailStatusSchema,
     displayName: z.string(),
     timezone: timezoneSchema,
     units: unitSystemSchema,
@@ -67,9 +69,9 @@ export function createAccountControls(context: DevContext): Router {
 
   router.post('/sessions', async (request, response) => {
     const { email } = parseInput(z.object({ email: emailSchema }), request.body, 'body');
-    const credentials = await findCredentials(context, email);
-    if (!credentials) throw new Problem('not_found', `no account has the email ${email}`);
-    response.json(authenticationSchema.parse(await startSession(context, credentials.userId)));
+    const holder = await findAddressHolder(context, email);
+    if (!holder) throw new Problem('not_found', `no account has the email ${email}`);
+    response.json(authenticationSchema.parse(await startSession(context, holder.id)));
   });
 
   router.post('/accounts', async (request, response) => {
@@ -103,10 +105,6 @@ export function createAccountControls(context: DevContext): Router {
     for (const { id } of await listMembers(context, eq(memberProfiles.cohortId, cohortId)))
       await announceAccountChange(context, id);
     response.status(204).end();
-  });
-
-  router.get('/emails', (request, response) => {
-    response.json(context.mailer.sentEmails.filter(({ to }) => to === request.query.to));
   });
 
   router.get('/notifications', (request, response) => {

@@ -3,6 +3,7 @@ import type { DevContext } from '../fakeAdapters.js';
 import { createAccountControls } from './accounts.js';
 import { createBillingControls } from './billing.js';
 import { createCoachingControls } from './coaching.js';
+import { createMailControls } from './mail.js';
 
 /** Unauthenticated routes for the dev menu and flow tests. Only the dev entry mounts them. */
 export function createControlRouter(context: DevContext): Router {
@@ -10,5 +11,6 @@ export function createControlRouter(context: DevContext): Router {
     createAccountControls(context),
     createBillingControls(context),
     createCoachingControls(context),
+    createMailControls(context),
   );
 }

@@ -3,8 +3,8 @@ import { addDays, subDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import { groupSessions } from '../../src/db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../../src/db/schema/members.js';
-import type { MemberStatus, Role, StaffRole } from '../../src/domain/enums.js';
-import { createUser } from '../../src/services/account/users.js';
+import type { EmailStatus, MemberStatus, Role, StaffRole } from '../../src/domain/enums.js';
+import { createUser, type UserProfile } from '../../src/services/account/users.js';
 import { hashPassword } from '../../src/services/auth/passwords.js';
 import { getMember, type Member, type User } from '../../src/services/members.js';
 import type { IntakeAnswers } from '../../src/services/onboarding/intakes.js';
@@ -27,7 +27,10 @@ export const DEFAULT_INTAKE: IntakeAnswers = {
   isPregnantOrBreastfeeding: false,
 };
 
-export type UserOptions = Partial<Omit<User, 'id' | 'role'>>;
+export interface UserOptions extends Partial<UserProfile> {
+  /** Default: `confirmed`. */
+  emailStatus?: EmailStatus;
+}
 
 export interface MemberOptions extends UserOptions {
   /** Default: `active`. */
@@ -50,6 +53,7 @@ async function insertUser(
   const profile = {
     role,
     email: options.email ?? `${role}-${randomUUID()}@example.com`,
+    emailStatus: options.emailStatus ?? 'confirmed',
     displayName: options.displayName ?? displayName,
     timezone: options.timezone ?? 'UTC',
     units: options.units ?? 'metric',

@@ -14,7 +14,8 @@ export interface RateLimiter {
   consume(limit: RateLimit, subject: string): Promise<void>;
   /** The seconds until `subject` may make another attempt, or 0. It counts no attempt. */
   getWaitSeconds(limit: RateLimit, subject: string): Promise<number>;
-  reset(limit: RateLimit, subject: string): Promise<void>;
+  /** Takes back one counted attempt. */
+  refund(limit: RateLimit, subject: string): Promise<void>;
 }
 
 /** Subjects are email and IP addresses, which the table must not hold. */
@@ -49,8 +50,8 @@ export function createRateLimiter(pool: pg.Pool): RateLimiter {
       const usage = await createStore(limit).get(hashSubject(subject));
       return usage?.remainingPoints === 0 ? Math.ceil(usage.msBeforeNext / 1000) : 0;
     },
-    async reset(limit, subject) {
-      await createStore(limit).delete(hashSubject(subject));
+    async refund(limit, subject) {
+      await createStore(limit).reward(hashSubject(subject));
     },
   };
 }

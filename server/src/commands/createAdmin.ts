@@ -34,6 +34,8 @@ await runCommand(async () => {
     {
       email,
       displayName: name,
+      // The operator vouches for the address.
+      emailStatus: 'confirmed',
       role: 'admin',
       timezone: 'UTC',
       units: 'metric',

@@ -46,3 +46,7 @@ export type ActivityLevel = (typeof ACTIVITY_LEVELS)[number];
 export type ExclusionTag = (typeof EXCLUSION_TAGS)[number];
 export type MealSlot = (typeof MEAL_SLOTS)[number];
 export type HabitKey = (typeof HABIT_KEYS)[number];
+
+/** `released`: the address's proven owner has taken it for another account. */
+export const EMAIL_STATUSES = ['unconfirmed', 'confirmed', 'released'] as const;
+export type EmailStatus = (typeof EMAIL_STATUSES)[number];

@@ -1,3 +1,4 @@
+import { sendConfirmationCodeJob, sendEmailChangeNoticeJob } from '../services/account/emailConfirmation.js';
 import { deleteExpiredInvitationsJob, sendInvitationJob } from '../services/admin/invitations.js';
 import { deleteExpiredCredentialsJob } from '../services/auth/cleanup.js';
 import { sendResetCodeJob } from '../services/auth/passwordReset.js';
@@ -21,7 +22,12 @@ import { seatWaitlistJob } from '../services/onboarding/seating.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These have a worker of their own, so that a slow mail server delays no other job. */
-export const mailJobs: Job[] = [sendInvitationJob, sendResetCodeJob];
+export const mailJobs: Job[] = [
+  sendConfirmationCodeJob,
+  sendEmailChangeNoticeJob,
+  sendInvitationJob,
+  sendResetCodeJob,
+];
 
 export const generalJobs: Job[] = [
   acknowledgePurchaseJob,

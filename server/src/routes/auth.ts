@@ -1,8 +1,11 @@
+import type { Request } from 'express';
 import { z } from 'zod';
 import type { RateLimit } from '../adapters/rateLimiter.js';
 import {
   authenticationSchema,
+  codeSchema,
   currentPasswordSchema,
+  deviceKeySchema,
   displayNameSchema,
   emailSchema,
   newPasswordSchema,
@@ -11,9 +14,11 @@ import {
   unitSystemSchema,
 } from '../schemas/accounts.js';
 import { createTextSchema } from '../schemas/common.js';
-import { signIn, signUp } from '../services/auth/credentials.js';
+import { signIn } from '../services/auth/credentials.js';
+import type { Client } from '../services/auth/knownDevices.js';
 import { requestPasswordReset, resetPassword } from '../services/auth/passwordReset.js';
 import { refreshSession, signOut } from '../services/auth/sessions.js';
+import { signUp } from '../services/auth/signUp.js';
 import { defineRoute } from './defineRoute.js';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUp', maxAttempts: 30, windowSeconds: 3600 };
@@ -22,10 +27,15 @@ const PASSWORD_RESET_LIMIT: RateLimit = { name: 'passwordReset', maxAttempts: 60
 
 const refreshTokenSchema = z.object({ refreshToken: createTextSchema(1, 200) });
 
+const toClient = (request: Request, deviceKey?: string): Client => ({
+  ipAddress: request.ip ?? '',
+  deviceKey,
+});
+
 export const authRoutes = [
   defineRoute({
     operationId: 'signUp',
-    summary: 'Create a member account and sign in',
+    summary: 'Create a member account, email a confirmation code and sign in',
     method: 'post',
     path: '/auth/signup',
     access: 'public',
@@ -36,9 +46,16 @@ export const authRoutes = [
       displayName: displayNameSchema,
       timezone: timezoneSchema,
       units: unitSystemSchema,
+      resetCode: codeSchema
+        .optional()
+        .meta({
+          description: 'Claims an address that an unconfirmed account holds. See requestPasswordReset.',
+        }),
+      deviceKey: deviceKeySchema,
     }),
     response: authenticationSchema,
-    handle: ({ context, body }) => signUp(context, body),
+    handle: ({ context, request, body: { deviceKey, ...body } }) =>
+      signUp(context, body, toClient(request, deviceKey)),
   }),
   defineRoute({
     operationId: 'signIn',
@@ -47,9 +64,10 @@ export const authRoutes = [
     path: '/auth/signin',
     access: 'public',
     rateLimit: SIGN_IN_LIMIT,
-    body: z.object({ email: emailSchema, password: currentPasswordSchema }),
+    body: z.object({ email: emailSchema, password: currentPasswordSchema, deviceKey: deviceKeySchema }),
     response: authenticationSchema,
-    handle: ({ context, body }) => signIn(context, body.email, body.password),
+    handle: ({ context, request, body }) =>
+      signIn(context, body.email, body.password, toClient(request, body.deviceKey)),
   }),
   defineRoute({
     operationId: 'refreshSession',
@@ -57,9 +75,9 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/refresh',
     access: 'public',
-    body: refreshTokenSchema,
+    body: refreshTokenSchema.extend({ deviceKey: deviceKeySchema }),
     response: tokenPairSchema,
-    handle: ({ context, body }) => refreshSession(context, body.refreshToken),
+    handle: ({ context, body }) => refreshSession(context, body.refreshToken, body.deviceKey),
   }),
   defineRoute({
     operationId: 'signOut',
@@ -89,13 +107,11 @@ export const authRoutes = [
     rateLimit: PASSWORD_RESET_LIMIT,
     body: z.object({
       email: emailSchema,
-      code: z
-        .string()
-        .trim()
-        .regex(/^\d{6}$/),
+      code: codeSchema,
       password: newPasswordSchema,
+      deviceKey: deviceKeySchema,
     }),
     response: authenticationSchema,
-    handle: ({ context, body }) => resetPassword(context, body),
+    handle: ({ context, request, body }) => resetPassword(context, body, toClient(request, body.deviceKey)),
   }),
 ];

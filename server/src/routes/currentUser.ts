@@ -21,12 +21,17 @@ export const currentUserRoutes = [
   }),
   defineRoute({
     operationId: 'updateCurrentUser',
-    summary: 'Change her name, time zone or units',
+    summary: 'Change the name, time zone or units, or record that the email prompt was shown',
     method: 'patch',
     path: '/me',
     access: ACCESS.signedIn,
     body: z
-      .object({ displayName: displayNameSchema, timezone: timezoneSchema, units: unitSystemSchema })
+      .object({
+        displayName: displayNameSchema,
+        timezone: timezoneSchema,
+        units: unitSystemSchema,
+        isEmailPromptDue: z.literal(false),
+      })
       .partial(),
     response: currentUserSchema,
     handle: ({ context, actor, body }) => updateCurrentUser(context, actor, body),

@@ -1,11 +1,31 @@
 import { z } from 'zod';
-import { MEMBER_STATUSES, ROLES, SUBSCRIPTION_STATES, UNIT_SYSTEMS } from '../domain/enums.js';
+import { isReservedName, isVisibleName, normalizeDisplayName } from '../domain/displayNames.js';
+import {
+  EMAIL_STATUSES,
+  MEMBER_STATUSES,
+  ROLES,
+  SUBSCRIPTION_STATES,
+  UNIT_SYSTEMS,
+} from '../domain/enums.js';
+import { normalizeCode } from '../domain/longCodes.js';
 import { createTextSchema, personSchema, storableStringSchema, timestampSchema } from './common.js';
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const newPasswordSchema = storableStringSchema.min(10).max(200);
 export const currentPasswordSchema = storableStringSchema.min(1).max(200);
-export const displayNameSchema = createTextSchema(1, 60);
+export const displayNameSchema = storableStringSchema
+  .overwrite(normalizeDisplayName)
+  .min(1)
+  .max(60)
+  .refine(isVisibleName, 'must contain a visible letter, digit or symbol')
+  .refine((name) => !isReservedName(name), 'must not resemble "Deleted member"');
+export const codeSchema = createTextSchema(1, 40)
+  .overwrite(normalizeCode)
+  .meta({ description: 'An emailed code. Case, spaces and hyphens are ignored.' });
+export const deviceKeySchema = createTextSchema(32, 200).optional().meta({
+  description: 'A random secret of the app installation. Wrong guesses by other clients cannot lock it out.',
+});
+export const emailStatusSchema = z.enum(EMAIL_STATUSES).meta({ id: 'EmailStatus' });
 export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 export const memberStatusSchema = z.enum(MEMBER_STATUSES).meta({ id: 'MemberStatus' });
 export const unitSystemSchema = z.enum(UNIT_SYSTEMS).meta({ id: 'UnitSystem' });
@@ -29,6 +49,8 @@ export const currentUserSchema = z
   .object({
     id: z.uuid(),
     email: z.string(),
+    emailStatus: emailStatusSchema,
+    isEmailPromptDue: z.boolean(),
     displayName: z.string(),
     role: roleSchema,
     timezone: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { auditEventTypeEnum } from '../db/schema/admin.js';
 import { STAFF_ROLES } from '../domain/enums.js';
-import { entitlementSchema, memberStatusSchema, roleSchema } from './accounts.js';
+import { emailStatusSchema, entitlementSchema, memberStatusSchema, roleSchema } from './accounts.js';
 import { idSchema, personSchema, timestampSchema, versionSchema } from './common.js';
 import { cohortSchema, isCoachChosenSchema } from './onboarding.js';
 
@@ -48,6 +48,7 @@ export const membershipSchema = z
   .object({
     ...personSchema.shape,
     email: z.string(),
+    emailStatus: emailStatusSchema,
     status: memberStatusSchema,
     entitlement: entitlementSchema.nullable(),
     coach: personSchema.nullable(),

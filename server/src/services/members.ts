@@ -7,7 +7,7 @@ import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles } from '../db/schema/members.js';
 import { toLocalDate, type LocalDate } from '../domain/dates.js';
-import type { MemberStatus, Role, UnitSystem } from '../domain/enums.js';
+import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { deriveActivatedAt, deriveMemberStatus } from '../domain/memberStatus.js';
 import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/subscription.js';
 import { Problem } from '../problems/index.js';
@@ -22,6 +22,7 @@ export interface User {
 }
 
 export interface Member extends User {
+  emailStatus: EmailStatus;
   status: MemberStatus;
   entitlement: Entitlement | null;
   coachId: string | null;
@@ -35,6 +36,8 @@ export interface Member extends User {
 
 /** A user with her membership, which is null for staff. */
 export interface Account extends User {
+  emailStatus: EmailStatus;
+  isEmailPromptDue: boolean;
   member: Member | null;
 }
 
@@ -57,6 +60,8 @@ export function selectAccountRows(db: Database) {
     .select({
       id: users.id,
       email: users.email,
+      emailStatus: users.emailStatus,
+      isEmailPromptDue: users.isEmailPromptDue,
       role: users.role,
       displayName: users.displayName,
       timezone: users.timezone,
@@ -89,10 +94,12 @@ export function toMember(row: AccountRow, now: Date): Member {
 }
 
 export function toAccount(row: AccountRow, now: Date): Account {
-  const { id, email, role, displayName, timezone, units } = row;
+  const { id, email, emailStatus, isEmailPromptDue, role, displayName, timezone, units } = row;
   return {
     id,
     email,
+    emailStatus,
+    isEmailPromptDue,
     role,
     displayName,
     timezone,

@@ -17,7 +17,15 @@ await seedDemoOnce(context);
 
 /** Every table that the export leaves out, by reason. */
 const UNEXPORTED_TABLES = {
-  credentials: ['device_tokens', 'password_reset_codes', 'session_tokens', 'sessions', 'staff_invitations'],
+  credentials: [
+    'device_tokens',
+    'email_codes',
+    'known_devices',
+    'revoked_tokens',
+    'session_tokens',
+    'sessions',
+    'staff_invitations',
+  ],
   staffOnly: ['meal_plan_drafts', 'staff_notes'],
   derived: ['announced_states', 'check_in_reminders', 'threads'],
   infrastructure: ['rate_limits', 'socket_io_attachments'],

@@ -35,6 +35,16 @@ describe('changePassword', () => {
     expect((await otherDevice.api.get('/me')).status).toBe(401);
   });
 
+  test('tells another device why its session ended', async () => {
+    const member = await createMember();
+    const { refreshToken } = await signInUser(member);
+
+    await changePassword(member);
+
+    const { body } = await anonymousApi.post('/auth/refresh').send({ refreshToken });
+    expect(body.code).toBe('password_changed');
+  });
+
   test('refuses an incorrect current password', async () => {
     const { body } = await changePassword(await createMember(), 'incorrect');
 
@@ -54,6 +64,15 @@ describe('deleteAccount', () => {
       expect((await signIn(member.email, DEV_PASSWORD)).body.code).toBe('invalid_credentials');
     },
   );
+
+  test('tells a device that missed the response that the account is deleted', async () => {
+    const member = await createMember();
+
+    await deleteAccount(member);
+
+    const { body } = await anonymousApi.post('/auth/refresh').send({ refreshToken: member.refreshToken });
+    expect(body.code).toBe('account_deleted');
+  });
 
   test('keeps the account when the password is incorrect', async () => {
     const member = await createMember();

@@ -1,15 +1,32 @@
-import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { ROLES, UNIT_SYSTEMS } from '../../domain/enums.js';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { EMAIL_STATUSES, ROLES, UNIT_SYSTEMS } from '../../domain/enums.js';
 import { idColumn, timestampColumn } from '../columns.js';
 
 export const roleEnum = pgEnum('role', ROLES);
 export const unitSystemEnum = pgEnum('unit_system', UNIT_SYSTEMS);
+export const emailStatusEnum = pgEnum('email_status', EMAIL_STATUSES);
+export const emailCodePurposeEnum = pgEnum('email_code_purpose', ['confirmation', 'password_reset']);
+export const revocationReasonEnum = pgEnum('revocation_reason', ['password_changed', 'account_deleted']);
 
 export const users = pgTable(
   'users',
   {
     id: idColumn(),
-    email: text().notNull().unique(),
+    email: text().notNull(),
+    emailStatus: emailStatusEnum().notNull().default('unconfirmed'),
+    /** The app has yet to ask the user to confirm or replace `email`. */
+    isEmailPromptDue: boolean().notNull().default(false),
     passwordHash: text().notNull(),
     role: roleEnum().notNull(),
     displayName: text().notNull(),
@@ -17,7 +34,14 @@ export const users = pgTable(
     units: unitSystemEnum().notNull(),
     createdAt: timestampColumn().notNull(),
   },
-  (table) => [index().on(table.role), index().on(table.createdAt, table.id)],
+  (table) => [
+    uniqueIndex('users_email_holder_index')
+      .on(table.email)
+      .where(sql`${table.emailStatus} <> 'released'`),
+    index().on(table.email),
+    index().on(table.role),
+    index().on(table.createdAt, table.id),
+  ],
 );
 
 /** The user whose data the row is. The row is deleted with her account. */
@@ -57,9 +81,32 @@ export const sessionTokens = pgTable(
   (table) => [index().on(table.sessionId)],
 );
 
-export const passwordResetCodes = pgTable('password_reset_codes', {
-  userId: ownerIdColumn().primaryKey(),
-  codeHash: text().notNull(),
-  attemptCount: integer().notNull(),
+/** Tells a device why its auth session ended. It names no user, so it can outlive the account. */
+export const revokedTokens = pgTable('revoked_tokens', {
+  refreshTokenHash: text().primaryKey(),
+  reason: revocationReasonEnum().notNull(),
   expiresAt: timestampColumn().notNull(),
 });
+
+/** App installations that have been signed in to the account with its current password. */
+export const knownDevices = pgTable(
+  'known_devices',
+  { userId: ownerIdColumn(), keyHash: text().notNull(), lastSeenAt: timestampColumn().notNull() },
+  (table) => [primaryKey({ columns: [table.userId, table.keyHash] })],
+);
+
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    /** The codes derive from it. */
+    id: idColumn(),
+    userId: ownerIdColumn(),
+    purpose: emailCodePurposeEnum().notNull(),
+    /** The recipient: for a change of address, the new one. */
+    email: text().notNull(),
+    isSent: boolean().notNull().default(false),
+    isUsed: boolean().notNull().default(false),
+    expiresAt: timestampColumn().notNull(),
+  },
+  (table) => [unique('email_codes_user_id_purpose_unique').on(table.userId, table.purpose)],
+);

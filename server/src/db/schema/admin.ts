@@ -8,6 +8,7 @@ export const auditEventTypeEnum = pgEnum('audit_event_type', [
   'role_changed',
   'coach_changed',
   'cohort_changed',
+  'email_confirmed',
 ]);
 
 export const staffInvitations = pgTable('staff_invitations', {

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
-import { currentPasswordSchema, newPasswordSchema } from '../../schemas/accounts.js';
+import { currentPasswordSchema, deviceKeySchema, newPasswordSchema } from '../../schemas/accounts.js';
 import { ACCESS } from '../../services/access.js';
 import { deleteAccount } from '../../services/account/accountDeletion.js';
 import { createExportArchive, getExportAvailability } from '../../services/account/accountExport.js';
@@ -14,7 +14,11 @@ export const accountSettingsRoutes = [
     method: 'put',
     path: '/me/password',
     access: ACCESS.signedIn,
-    body: z.object({ currentPassword: currentPasswordSchema, newPassword: newPasswordSchema }),
+    body: z.object({
+      currentPassword: currentPasswordSchema,
+      newPassword: newPasswordSchema,
+      deviceKey: deviceKeySchema,
+    }),
     handle: ({ context, actor, body }) => changePassword(context, actor, body),
   }),
   defineRoute({

@@ -2,6 +2,8 @@ import { z } from 'zod';
 import type { RateLimit } from '../../adapters/rateLimiter.js';
 import {
   authenticationSchema,
+  codeSchema,
+  deviceKeySchema,
   displayNameSchema,
   emailSchema,
   newPasswordSchema,
@@ -9,7 +11,7 @@ import {
   unitSystemSchema,
 } from '../../schemas/accounts.js';
 import { staffRoleSchema } from '../../schemas/admin.js';
-import { createTextSchema, idSchema } from '../../schemas/common.js';
+import { idSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { inviteStaff, redeemInvitation, revokeInvitation } from '../../services/admin/invitations.js';
 import { defineRoute } from '../defineRoute.js';
@@ -44,11 +46,16 @@ export const invitationRoutes = [
     rateLimit: REDEMPTION_LIMIT,
     body: z.object({
       email: emailSchema,
-      code: createTextSchema(1, 40),
+      code: codeSchema,
       password: newPasswordSchema,
       displayName: displayNameSchema,
       timezone: timezoneSchema,
       units: unitSystemSchema,
+      canHideHistory: z
+        .boolean()
+        .default(false)
+        .meta({ description: 'Accepts the warning invitee_has_history.' }),
+      deviceKey: deviceKeySchema,
     }),
     response: authenticationSchema,
     handle: ({ context, body }) => redeemInvitation(context, body),

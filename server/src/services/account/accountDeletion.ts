@@ -1,12 +1,11 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInExclusiveTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
-import { verifyCredentials } from '../auth/credentials.js';
-import { revokeUserSessions } from '../auth/sessions.js';
+import { verifyActorPassword } from '../auth/credentials.js';
+import { type Actor, revokeUserSessions } from '../auth/sessions.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
-import type { User } from '../members.js';
 import { seatWaitlistJob } from '../onboarding/seating.js';
 import { assertHandedOver, assertNotLastAdmin } from './staffGuards.js';
 
@@ -16,17 +15,17 @@ import { assertHandedOver, assertNotLastAdmin } from './staffGuards.js';
  */
 export async function deleteAccount(
   context: Context,
-  user: User,
+  user: Actor,
   { password, shouldErasePosts }: { password: string; shouldErasePosts: boolean },
 ): Promise<void> {
-  await verifyCredentials(context, user.email, password);
+  await verifyActorPassword(context, user, password);
   await runInExclusiveTransaction(context, async (transaction) => {
     await assertNotLastAdmin(transaction, user.id);
     await assertHandedOver(transaction, user.id);
     if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
     await deleteUserMedia(transaction, user.id);
     await enqueueJob(transaction, seatWaitlistJob, undefined);
-    await revokeUserSessions(transaction, user.id);
+    await revokeUserSessions(transaction, user.id, 'account_deleted');
     await transaction.db.delete(users).where(eq(users.id, user.id));
   });
 }

@@ -1,23 +1,27 @@
-import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
-import { passwordResetCodes, users } from '../../db/schema/accounts.js';
-import { lockCredentials, verifyCredentials } from '../auth/credentials.js';
+import { lockCredentials, replacePassword, verifyActorPassword } from '../auth/credentials.js';
+import { rememberDevice } from '../auth/knownDevices.js';
 import { hashPassword } from '../auth/passwords.js';
-import { type Actor, getActorSession, revokeUserSessions } from '../auth/sessions.js';
+import { type Actor, getActorSession } from '../auth/sessions.js';
 
-/** Revokes every session but the caller's, and any pending reset code. */
+interface PasswordChange {
+  currentPassword: string;
+  newPassword: string;
+  deviceKey?: string;
+}
+
+/** Only the caller's auth session and device stay. */
 export async function changePassword(
   context: Context,
   actor: Actor,
-  { currentPassword, newPassword }: { currentPassword: string; newPassword: string },
+  { currentPassword, newPassword, deviceKey }: PasswordChange,
 ): Promise<void> {
-  const credentials = await verifyCredentials(context, actor.email, currentPassword);
+  const credentials = await verifyActorPassword(context, actor, currentPassword);
   const { sessionId } = await getActorSession(context, actor);
   const passwordHash = await hashPassword(newPassword);
   await runInTransaction(context, async (transaction) => {
     await lockCredentials(transaction, credentials);
-    await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, actor.id));
-    await transaction.db.delete(passwordResetCodes).where(eq(passwordResetCodes.userId, actor.id));
-    await revokeUserSessions(transaction, actor.id, sessionId);
+    await replacePassword(transaction, { userId: actor.id, passwordHash }, sessionId);
+    await rememberDevice(transaction, actor.id, deviceKey);
   });
 }

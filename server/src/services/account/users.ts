@@ -1,12 +1,24 @@
-import { eq } from 'drizzle-orm';
+import { eq, ne, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
+import type { EmailStatus } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
-import { findAccount, type User } from '../members.js';
+import { type Account, findAccount, type User } from '../members.js';
+
+export type UserProfile = Omit<User, 'id' | 'role'>;
 
 export interface NewUser extends Omit<User, 'id'> {
   passwordHash: string;
+  emailStatus: EmailStatus;
+}
+
+export const createEmailTakenProblem = () =>
+  new Problem('email_taken', 'an account with this email already exists');
+
+/** Matches the one account that receives mail at `email`. */
+export function isAddressHolder(email: string): SQL {
+  return sql`(${eq(users.email, email)} and ${ne(users.emailStatus, 'released')})`;
 }
 
 /** Returns the new user's id. */
@@ -15,20 +27,20 @@ export function createUser({ db, clock }: Pick<Context, 'db' | 'clock'>, newUser
     const [user] = await transaction
       .insert(users)
       .values({ ...newUser, createdAt: clock.now() })
-      .onConflictDoNothing({ target: users.email })
+      .onConflictDoNothing()
       .returning({ id: users.id });
-    if (!user) throw new Problem('email_taken', 'an account with this email already exists');
+    if (!user) throw createEmailTakenProblem();
     if (newUser.role === 'member') await transaction.insert(memberProfiles).values({ userId: user.id });
     return user.id;
   });
 }
 
-export async function findCredentials({ db }: Context, email: string) {
-  const [credentials] = await db
-    .select({ userId: users.id, passwordHash: users.passwordHash })
+export async function findAddressHolder({ db }: Context, email: string) {
+  const [holder] = await db
+    .select({ id: users.id, emailStatus: users.emailStatus })
     .from(users)
-    .where(eq(users.email, email));
-  return credentials;
+    .where(isAddressHolder(email));
+  return holder;
 }
 
 export async function getCurrentUser(context: Context, userId: string) {
@@ -45,7 +57,7 @@ export async function getCurrentUser(context: Context, userId: string) {
 export async function updateCurrentUser(
   context: Context,
   user: User,
-  changes: Partial<Pick<User, 'displayName' | 'timezone' | 'units'>>,
+  changes: Partial<Pick<Account, 'displayName' | 'timezone' | 'units' | 'isEmailPromptDue'>>,
 ) {
   if (Object.keys(changes).length > 0)
     await context.db.update(users).set(changes).where(eq(users.id, user.id));

@@ -1,46 +1,40 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { and, asc, eq, gt, lt } from 'drizzle-orm';
-import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import type { StaffRole } from '../../domain/enums.js';
-import {
-  CODE_ALPHABET,
-  CODE_LENGTH,
-  formatInvitationCode,
-  normalizeInvitationCode,
-} from '../../domain/invitationCode.js';
+import { encodeLongCode, formatLongCode, LONG_CODE_LENGTH } from '../../domain/longCodes.js';
 import { hasAccess } from '../../domain/subscription.js';
 import { Problem } from '../../problems/index.js';
-import { createUser, findCredentials, type NewUser } from '../account/users.js';
-import { startSession } from '../auth/credentials.js';
+import { hasMemberHistory, releaseAddress } from '../account/addressOwnership.js';
+import { createUser, findAddressHolder, type NewUser, type UserProfile } from '../account/users.js';
+import { replacePassword, startSession } from '../auth/credentials.js';
 import { hashPassword, verifyPassword } from '../auth/passwords.js';
-import { revokeUserSessions } from '../auth/sessions.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import { findAccount, type User } from '../members.js';
+import { lockMembers } from '../locks.js';
+import { findAccount, type Member, type User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { recordAuditEvents } from './auditLog.js';
 
 const INVITATION_LIFETIME_DAYS = 7;
-const CODE_ATTEMPT_LIMIT: RateLimit = { name: 'invitationCodeAttempt', maxAttempts: 10, windowSeconds: 900 };
 const ROLE_NAMES: Record<StaffRole, string> = { coach: 'a coach', lead: 'a program lead', admin: 'an admin' };
 
 const createCodeProblem = () =>
   new Problem('invalid_invitation_code', 'code is incorrect, expired or already used');
 
-/** Returns the id of the unsubscribed member account that the address has, if any. */
-async function findConvertibleUserId(context: Context, email: string): Promise<string | undefined> {
-  const credentials = await findCredentials(context, email);
-  const account = credentials && (await findAccount(context, credentials.userId));
+/** Returns the unsubscribed member who holds `email`, if any. */
+async function findConvertibleMember(context: Context, email: string): Promise<Member | undefined> {
+  const holder = await findAddressHolder(context, email);
+  const account = holder && (await findAccount(context, holder.id));
   if (!account) return undefined;
   if (!account.member) throw new Problem('already_staff', `user ${account.id} has the role ${account.role}`);
   if (hasAccess(account.member.entitlement)) {
     throw new Problem('invitee_is_subscribed', `user ${account.id} has a running subscription`);
   }
-  return account.id;
+  return account.member;
 }
 
 /** The code is generated here so that it is never stored in a job's payload. */
@@ -48,10 +42,7 @@ export const sendInvitationJob = defineJob({
   name: 'sendInvitation',
   maxAttempts: 10,
   async run({ db, mailer }, { invitationId, inviterName }: { invitationId: string; inviterName: string }) {
-    const code = Array.from(
-      { length: CODE_LENGTH },
-      () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
-    ).join('');
+    const code = encodeLongCode(randomBytes(LONG_CODE_LENGTH));
     const [invitation] = await db
       .update(staffInvitations)
       .set({ codeHash: await hashPassword(code) })
@@ -63,7 +54,7 @@ export const sendInvitationJob = defineJob({
       subject: "You're invited to the Sorrel team",
       text: [
         `${inviterName} has invited you to join Sorrel as ${ROLE_NAMES[invitation.role]}.`,
-        `Open the app, choose "Join the team" and enter this email address with the code ${formatInvitationCode(code)}.`,
+        `Open the app, choose "Join the team" and enter this email address with the code ${formatLongCode(code)}.`,
         `The code works once, for ${INVITATION_LIFETIME_DAYS} days.`,
       ].join('\n\n'),
     };
@@ -92,7 +83,7 @@ export async function inviteStaff(
   email: string,
   role: StaffRole,
 ): Promise<void> {
-  await findConvertibleUserId(context, email);
+  await findConvertibleMember(context, email);
   const expiresAt = addDays(context.clock.now(), INVITATION_LIFETIME_DAYS);
   const invitation = {
     id: randomUUID(),
@@ -126,42 +117,64 @@ export async function revokeInvitation({ db }: Context, invitationId: string): P
   await db.delete(staffInvitations).where(eq(staffInvitations.id, invitationId));
 }
 
-/** Whoever registered the address before loses it: the password is replaced and every session revoked. */
-async function saveStaffUser(transaction: Context, staff: NewUser): Promise<string> {
-  const userId = await findConvertibleUserId(transaction, staff.email);
-  if (!userId) return createUser(transaction, staff);
-  await transaction.db.update(users).set(staff).where(eq(users.id, userId));
-  await transaction.db.delete(memberProfiles).where(eq(memberProfiles.userId, userId));
-  await revokeUserSessions(transaction, userId);
-  return userId;
+/**
+ * Converts the member account that holds the address; whoever registered it loses its password and sessions.
+ * An unconfirmed account with history may be a stranger's, so it stays separate and only loses the address.
+ */
+async function saveStaffUser(transaction: Context, staff: NewUser, canHideHistory: boolean): Promise<string> {
+  const member = await findConvertibleMember(transaction, staff.email);
+  if (!member) return createUser(transaction, staff);
+  if (await hasMemberHistory(transaction, member.id)) {
+    if (!canHideHistory) {
+      throw new Problem('invitee_has_history', `member ${member.id} has history and canHideHistory is false`);
+    }
+    if (member.emailStatus !== 'confirmed') {
+      await releaseAddress(transaction, member.id, staff.email);
+      return createUser(transaction, staff);
+    }
+  }
+  const { passwordHash, ...profile } = staff;
+  await transaction.db
+    .update(users)
+    .set({ ...profile, isEmailPromptDue: false })
+    .where(eq(users.id, member.id));
+  await transaction.db.delete(memberProfiles).where(eq(memberProfiles.userId, member.id));
+  await replacePassword(transaction, { userId: member.id, passwordHash });
+  return member.id;
+}
+
+interface Redemption extends UserProfile {
+  code: string;
+  password: string;
+  canHideHistory: boolean;
+  deviceKey?: string;
 }
 
 export async function redeemInvitation(
   context: Context,
-  { code, password, ...profile }: Omit<NewUser, 'role' | 'passwordHash'> & { code: string; password: string },
+  { code, password, canHideHistory, deviceKey, ...profile }: Redemption,
 ) {
-  await context.rateLimiter.consume(CODE_ATTEMPT_LIMIT, profile.email);
   const [invitation] = await context.db
     .select()
     .from(staffInvitations)
     .where(
       and(eq(staffInvitations.email, profile.email), gt(staffInvitations.expiresAt, context.clock.now())),
     );
-  const isCodeCorrect = await verifyPassword(
-    invitation?.codeHash ?? undefined,
-    normalizeInvitationCode(code),
-  );
+  const isCodeCorrect = await verifyPassword(invitation?.codeHash ?? undefined, code);
   if (!invitation || !isCodeCorrect) throw createCodeProblem();
 
   const { id, role, invitedBy } = invitation;
   const passwordHash = await hashPassword(password);
   const userId = await runInTransaction(context, async (transaction) => {
+    const holder = await findAddressHolder(transaction, profile.email);
+    if (holder) await lockMembers(transaction, [holder.id]);
     const deletedRows = await transaction.db
       .delete(staffInvitations)
       .where(eq(staffInvitations.id, id))
       .returning();
     if (deletedRows.length === 0) throw createCodeProblem();
-    const subjectId = await saveStaffUser(transaction, { ...profile, role, passwordHash });
+    const staff: NewUser = { ...profile, role, passwordHash, emailStatus: 'confirmed' };
+    const subjectId = await saveStaffUser(transaction, staff, canHideHistory);
     await recordAuditEvents(transaction, [{ type: 'staff_joined', subjectId, actorId: invitedBy, role }]);
     await notifyUsers(transaction, [invitedBy], {
       category: 'member',
@@ -172,5 +185,5 @@ export async function redeemInvitation(
     });
     return subjectId;
   });
-  return startSession(context, userId);
+  return startSession(context, userId, deviceKey);
 }

@@ -1,9 +1,17 @@
 import { subDays } from 'date-fns';
 import { lt } from 'drizzle-orm';
-import { passwordResetCodes, sessions, sessionTokens } from '../../db/schema/accounts.js';
+import {
+  emailCodes,
+  knownDevices,
+  revokedTokens,
+  sessions,
+  sessionTokens,
+} from '../../db/schema/accounts.js';
 import { rateLimits } from '../../db/schema/infrastructure.js';
 import { defineJob } from '../jobQueue.js';
 import { SESSION_IDLE_DAYS } from './sessions.js';
+
+const KNOWN_DEVICE_DAYS = 365;
 
 export const deleteExpiredCredentialsJob = defineJob({
   name: 'deleteExpiredCredentials',
@@ -13,7 +21,10 @@ export const deleteExpiredCredentialsJob = defineJob({
     await db.delete(sessions).where(lt(sessions.expiresAt, now));
     // Superseded tokens are kept this long so that their reuse is detected.
     await db.delete(sessionTokens).where(lt(sessionTokens.accessExpiresAt, subDays(now, SESSION_IDLE_DAYS)));
-    await db.delete(passwordResetCodes).where(lt(passwordResetCodes.expiresAt, now));
+    await db.delete(revokedTokens).where(lt(revokedTokens.expiresAt, now));
+    await db.delete(knownDevices).where(lt(knownDevices.lastSeenAt, subDays(now, KNOWN_DEVICE_DAYS)));
+    // An expired code is kept for a day, so that its refusal can name the cause.
+    await db.delete(emailCodes).where(lt(emailCodes.expiresAt, subDays(now, 1)));
     await db.delete(rateLimits).where(lt(rateLimits.expire, now.getTime()));
   },
 });

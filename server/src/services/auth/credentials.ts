@@ -1,53 +1,68 @@
-import { eq } from 'drizzle-orm';
-import type { RateLimit } from '../../adapters/rateLimiter.js';
+import { desc, eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
-import { createUser, findCredentials, getCurrentUser, type NewUser } from '../account/users.js';
-import { hashPassword, verifyPassword } from './passwords.js';
-import { createSession } from './sessions.js';
+import { getCurrentUser, isAddressHolder } from '../account/users.js';
+import { voidEmailCodes } from './emailCodes.js';
+import { type GuessPolicy, type GuessSource, limitGuess } from './guessLimits.js';
+import { type Client, forgetDevices, identifyClient, rememberDevice } from './knownDevices.js';
+import { verifyPassword } from './passwords.js';
+import { type Actor, createSession, getActorSession, revokeUserSessions } from './sessions.js';
 
 interface Credentials {
   userId: string;
   passwordHash: string;
 }
 
-export const PASSWORD_ATTEMPT_LIMIT: RateLimit = {
-  name: 'passwordAttempt',
-  maxAttempts: 10,
-  windowSeconds: 900,
+const PASSWORD_POLICY: GuessPolicy = {
+  perSource: { name: 'passwordGuessBySource', maxAttempts: 10, windowSeconds: 900 },
+  allSources: { name: 'passwordGuess', maxAttempts: 60, windowSeconds: 3600 },
 };
 
-export async function startSession(context: Context, userId: string) {
-  return { tokens: await createSession(context, userId), user: await getCurrentUser(context, userId) };
-}
+/** The address's holder, and the accounts that it was released from. Bounds the hashing per sign-in. */
+const MAX_ACCOUNTS_PER_ADDRESS = 4;
 
-export async function signUp(
-  context: Context,
-  { password, ...profile }: Omit<NewUser, 'role' | 'passwordHash'> & { password: string },
-) {
-  const userId = await createUser(context, {
-    ...profile,
-    role: 'member',
-    passwordHash: await hashPassword(password),
-  });
-  return startSession(context, userId);
-}
+const credentialColumns = { userId: users.id, passwordHash: users.passwordHash };
 
 const createCredentialsProblem = () => new Problem('invalid_credentials', 'email or password is incorrect');
 
-/** Checks a password under the per-account attempt limit. */
-export async function verifyCredentials(
+export async function startSession(context: Context, userId: string, deviceKey?: string) {
+  await rememberDevice(context, userId, deviceKey);
+  return { tokens: await createSession(context, userId), user: await getCurrentUser(context, userId) };
+}
+
+async function findMatchingCredentials(candidates: Credentials[], password: string) {
+  if (candidates.length === 0) await verifyPassword(undefined, password);
+  for (const credentials of candidates) {
+    if (await verifyPassword(credentials.passwordHash, password)) return credentials;
+  }
+  return undefined;
+}
+
+async function verifyCredentials(
   context: Context,
-  email: string,
+  { login, password, candidates }: { login: string; password: string; candidates: Credentials[] },
+  source: GuessSource,
+): Promise<Credentials> {
+  // With the hash in `secretId`, a new password starts with no wrong guesses.
+  const secretId = `${login} ${candidates[0]?.passwordHash ?? ''}`;
+  const credentials = await limitGuess(context, { policy: PASSWORD_POLICY, secretId, source }, () =>
+    findMatchingCredentials(candidates, password),
+  );
+  if (!credentials) throw createCredentialsProblem();
+  return credentials;
+}
+
+/** Counts wrong passwords per auth session, so that no other client can block `actor`. */
+export async function verifyActorPassword(
+  context: Context,
+  actor: Actor,
   password: string,
 ): Promise<Credentials> {
-  await context.rateLimiter.consume(PASSWORD_ATTEMPT_LIMIT, email);
-  const credentials = await findCredentials(context, email);
-  const isPasswordCorrect = await verifyPassword(credentials?.passwordHash, password);
-  if (!credentials || !isPasswordCorrect) throw createCredentialsProblem();
-  await context.rateLimiter.reset(PASSWORD_ATTEMPT_LIMIT, email);
-  return credentials;
+  const { sessionId } = await getActorSession(context, actor);
+  const candidates = await context.db.select(credentialColumns).from(users).where(eq(users.id, actor.id));
+  const source = { id: sessionId, isTrusted: true };
+  return verifyCredentials(context, { login: actor.id, password, candidates }, source);
 }
 
 /** Refuses credentials that were replaced during their verification, and locks them until `transaction` ends. */
@@ -60,10 +75,29 @@ export async function lockCredentials(transaction: Context, credentials: Credent
   if (user?.passwordHash !== credentials.passwordHash) throw createCredentialsProblem();
 }
 
-export async function signIn(context: Context, email: string, password: string) {
-  const credentials = await verifyCredentials(context, email, password);
+/** Stores `passwordHash` and withdraws all that the previous password granted, except `keptSessionId`. */
+export async function replacePassword(
+  transaction: Context,
+  { userId, passwordHash }: Credentials,
+  keptSessionId?: string,
+): Promise<void> {
+  await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
+  await voidEmailCodes(transaction, userId);
+  await revokeUserSessions(transaction, userId, 'password_changed', keptSessionId);
+  await forgetDevices(transaction, userId);
+}
+
+export async function signIn(context: Context, email: string, password: string, client: Client) {
+  const candidates = await context.db
+    .select(credentialColumns)
+    .from(users)
+    .where(eq(users.email, email))
+    .orderBy(desc(isAddressHolder(email)), users.createdAt)
+    .limit(MAX_ACCOUNTS_PER_ADDRESS);
+  const source = await identifyClient(context, email, client);
+  const credentials = await verifyCredentials(context, { login: email, password, candidates }, source);
   return runInTransaction(context, async (transaction) => {
     await lockCredentials(transaction, credentials);
-    return startSession(transaction, credentials.userId);
+    return startSession(transaction, credentials.userId, client.deviceKey);
   });
 }

@@ -1,84 +1,71 @@
-import { randomInt } from 'node:crypto';
-import { addMinutes } from 'date-fns';
-import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { type Context, runInTransaction } from '../../context.js';
-import { passwordResetCodes, users } from '../../db/schema/accounts.js';
-import { Problem } from '../../problems/index.js';
-import { findCredentials } from '../account/users.js';
+import { Problem, RateLimitProblem } from '../../problems/index.js';
+import { hasMemberHistory, setEmail } from '../account/addressOwnership.js';
+import { findAddressHolder } from '../account/users.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import { PASSWORD_ATTEMPT_LIMIT, startSession } from './credentials.js';
-import { hashPassword, verifyPassword } from './passwords.js';
-import { revokeUserSessions } from './sessions.js';
+import { lockMembers } from '../locks.js';
+import { replacePassword, startSession } from './credentials.js';
+import { issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
+import { type Client, identifyClient } from './knownDevices.js';
+import { hashPassword } from './passwords.js';
 
-const CODE_LIFETIME_MINUTES = 15;
-const MAX_CODE_ATTEMPTS = 5;
-const CODE_REQUEST_LIMIT: RateLimit = { name: 'resetCodeRequest', maxAttempts: 5, windowSeconds: 3600 };
+const RESET_EMAIL_LIMIT: RateLimit = { name: 'resetEmail', maxAttempts: 5, windowSeconds: 3600 };
 
 export const sendResetCodeJob = defineJob({
   name: 'sendResetCode',
   maxAttempts: 5,
-  async run(context, { email }: { email: string }) {
-    const credentials = await findCredentials(context, email);
-    if (!credentials) return;
-    const code = String(randomInt(1_000_000)).padStart(6, '0');
-    const storedCode = {
-      codeHash: await hashPassword(code),
-      attemptCount: 0,
-      expiresAt: addMinutes(context.clock.now(), CODE_LIFETIME_MINUTES),
-    };
-    await context.db
-      .insert(passwordResetCodes)
-      .values({ userId: credentials.userId, ...storedCode })
-      .onConflictDoUpdate({ target: passwordResetCodes.userId, set: storedCode });
-    await context.mailer.send({
-      to: email,
-      subject: 'Your Sorrel reset code',
-      text: `Your code is ${code}. It works for ${CODE_LIFETIME_MINUTES} minutes.\n\nIf you didn't ask for it, you can ignore this email.`,
-    });
+  async run(context, { email, canResend }: { email: string; canResend?: boolean }) {
+    const holder = await findAddressHolder(context, email);
+    if (!holder) return;
+    const emailCode = await issueEmailCode(context, { userId: holder.id, purpose: 'password_reset' }, email);
+    if (canResend || !emailCode.isSent) await sendEmailCode(context, emailCode);
   },
 });
 
-/** The job looks the account up, so that the response and its timing are the same for unknown addresses. */
+/**
+ * Never refuses: beyond RESET_EMAIL_LIMIT, a code that is already in the mailbox is extended but not sent
+ * again. The job looks the account up, so that the response and its timing are the same for unknown addresses.
+ */
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
-  await context.rateLimiter.consume(CODE_REQUEST_LIMIT, email);
-  await enqueueJob(context, sendResetCodeJob, { email });
+  const canResend = await context.rateLimiter.consume(RESET_EMAIL_LIMIT, email).then(
+    () => true,
+    (error: unknown) => {
+      if (error instanceof RateLimitProblem) return false;
+      throw error;
+    },
+  );
+  await enqueueJob(context, sendResetCodeJob, { email, canResend });
 }
 
-/** Counts the attempt before the code is compared, so that parallel guesses cannot exceed the limit. */
-async function countCodeAttempt({ db, clock }: Context, email: string) {
-  const [storedCode] = await db
-    .update(passwordResetCodes)
-    .set({ attemptCount: sql`${passwordResetCodes.attemptCount} + 1` })
-    .from(users)
-    .where(
-      and(
-        eq(users.id, passwordResetCodes.userId),
-        eq(users.email, email),
-        lt(passwordResetCodes.attemptCount, MAX_CODE_ATTEMPTS),
-        gt(passwordResetCodes.expiresAt, clock.now()),
-      ),
-    )
-    .returning({ userId: passwordResetCodes.userId, codeHash: passwordResetCodes.codeHash });
-  return storedCode;
+export async function verifyResetCode(context: Context, email: string, code: string, client: Client) {
+  const holder = await findAddressHolder(context, email);
+  const source = await identifyClient(context, email, client);
+  const attempt = { userId: holder?.id, purpose: 'password_reset' as const, email, code };
+  return { emailCode: await verifyEmailCode(context, attempt, source), isKnownDevice: source.isTrusted };
 }
 
+/**
+ * An unconfirmed address may be a typo, so its code alone opens only an account without history. From a
+ * known device the code suffices: the sender has had both the account and the mailbox.
+ */
 export async function resetPassword(
   context: Context,
   { email, code, password }: { email: string; code: string; password: string },
+  client: Client,
 ) {
-  const storedCode = await countCodeAttempt(context, email);
-  const isCodeCorrect = await verifyPassword(storedCode?.codeHash, code);
-  if (!storedCode || !isCodeCorrect)
-    throw new Problem('invalid_reset_code', 'code is incorrect, expired or out of attempts');
-
-  const { userId } = storedCode;
+  const { emailCode, isKnownDevice } = await verifyResetCode(context, email, code, client);
+  const { userId } = emailCode;
   const passwordHash = await hashPassword(password);
-  await runInTransaction(context, async (transaction) => {
-    await transaction.db.delete(passwordResetCodes).where(eq(passwordResetCodes.userId, userId));
-    await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
-    await revokeUserSessions(transaction, userId);
+  return runInTransaction(context, async (transaction) => {
+    await lockMembers(transaction, [userId]);
+    await markCodeUsed(transaction, emailCode);
+    const isConfirmed = (await findAddressHolder(transaction, email))?.emailStatus === 'confirmed';
+    if (!isConfirmed && !isKnownDevice && (await hasMemberHistory(transaction, userId))) {
+      throw new Problem('email_unconfirmed', `user ${userId} has history and an unconfirmed email`);
+    }
+    await setEmail(transaction, userId, email, 'confirmed');
+    await replacePassword(transaction, { userId, passwordHash });
+    return startSession(transaction, userId, client.deviceKey);
   });
-  await context.rateLimiter.reset(PASSWORD_ATTEMPT_LIMIT, email);
-  return startSession(context, userId);
 }

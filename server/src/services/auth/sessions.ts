@@ -1,11 +1,12 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { addDays, addMinutes } from 'date-fns';
-import { and, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, or, type SQL, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
-import { sessions, sessionTokens, users } from '../../db/schema/accounts.js';
+import { revokedTokens, sessions, sessionTokens, users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
 import { type Account, selectAccountRows, toAccount } from '../members.js';
+import { rememberDevice } from './knownDevices.js';
 
 const ACCESS_TOKEN_MINUTES = 15;
 export const SESSION_IDLE_DAYS = 90;
@@ -89,11 +90,36 @@ async function revokeSessions({ db, socketHub }: Context, condition: SQL | undef
   socketHub.disconnectSessions(revoked.map(({ id }) => id));
 }
 
-export function revokeUserSessions(context: Context, userId: string, keptSessionId?: string): Promise<void> {
-  return revokeSessions(
-    context,
-    and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined),
+/** Records `reason` under each refresh token that a device may hold; `refreshSession` answers with it. */
+export async function revokeUserSessions(
+  context: Context,
+  userId: string,
+  reason: (typeof revokedTokens.$inferSelect)['reason'],
+  keptSessionId?: string,
+): Promise<void> {
+  const isRevoked = and(
+    eq(sessions.userId, userId),
+    keptSessionId ? ne(sessions.id, keptSessionId) : undefined,
   );
+  const isCurrentToken = or(
+    eq(sessionTokens.id, sessions.lastUsedTokenId),
+    sql`${sessionTokens.parentTokenId} is not distinct from ${sessions.lastUsedTokenId}`,
+  );
+  await context.db
+    .insert(revokedTokens)
+    .select(
+      context.db
+        .select({
+          refreshTokenHash: sessionTokens.refreshTokenHash,
+          reason: sql`${reason}`.as('reason'),
+          expiresAt: sessions.expiresAt,
+        })
+        .from(sessionTokens)
+        .innerJoin(sessions, eq(sessions.id, sessionTokens.sessionId))
+        .where(and(isRevoked, isCurrentToken)),
+    )
+    .onConflictDoNothing();
+  await revokeSessions(context, isRevoked);
 }
 
 async function lockSessionByRefreshToken({ db }: Context, refreshToken: string) {
@@ -111,11 +137,25 @@ export async function signOut(context: Context, refreshToken: string): Promise<v
   if (row) await revokeSessions(context, eq(sessions.id, row.session.id));
 }
 
+async function explainRefusedToken({ db }: Context, refreshToken: string): Promise<Problem> {
+  const [revokedToken] = await db
+    .select({ reason: revokedTokens.reason })
+    .from(revokedTokens)
+    .where(eq(revokedTokens.refreshTokenHash, hashToken(refreshToken)));
+  return revokedToken
+    ? new Problem(revokedToken.reason, 'refreshToken was revoked')
+    : new Problem('invalid_refresh_token', 'refreshToken is unknown, expired or superseded');
+}
+
 /**
  * Exchanges a refresh token for a new pair. A token stays valid until its successor is used, so a
  * lost response can be retried. Any older token indicates theft and revokes the session.
  */
-export async function refreshSession(context: Context, refreshToken: string): Promise<TokenPair> {
+export async function refreshSession(
+  context: Context,
+  refreshToken: string,
+  deviceKey?: string,
+): Promise<TokenPair> {
   const tokens = await runInTransaction(context, async (transaction) => {
     const row = await lockSessionByRefreshToken(transaction, refreshToken);
     if (!row) return null;
@@ -130,9 +170,10 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
       .update(sessions)
       .set({ lastUsedTokenId: token.id, expiresAt: addDays(now, SESSION_IDLE_DAYS) })
       .where(eq(sessions.id, session.id));
+    await rememberDevice(transaction, session.userId, deviceKey);
     return issueTokenPair(transaction, session.id, token.id);
   });
   // Thrown outside the transaction so that the revocation commits.
-  if (!tokens) throw new Problem('invalid_refresh_token', 'refreshToken is unknown, expired or superseded');
+  if (!tokens) throw await explainRefusedToken(context, refreshToken);
   return tokens;
 }

@@ -42,6 +42,9 @@ export function saveIntake(
   { id: memberId, intakeSubmittedAt }: Member,
   { version, ...answers }: IntakeAnswers & { version?: string },
 ): Promise<Member> {
+  if (!member.intakeSubmittedAt && member.emailStatus !== 'confirmed') {
+    throw new Problem('email_unconfirmed', `member ${member.id} has emailStatus ${member.emailStatus}`);
+  }
   return runInTransaction(context, async (transaction) => {
     if (!intakeSubmittedAt) await lockAssignments(transaction);
     const member = await lockMember(transaction, memberId);
