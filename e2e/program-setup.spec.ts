@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { runDevMenuAction } from './support/devMenu';
 import { test } from './support/emptyProgram';
 import { expect } from './support/fixtures';
-import { pressButton, signUp, submitIntake } from './support/joining';
+import { confirmEmail, pressButton, signUp, submitIntake } from './support/joining';
 
 const ADMIN_EMAIL = 'avery@example.com';
 const COACH_EMAIL = 'dana@example.com';
@@ -86,6 +86,7 @@ test('an empty database becomes a program with an active member and a full Today
     await signUp(memberPage, 'maya@example.com');
     await pressButton(memberPage, /^Subscribe for/);
     await submitIntake(memberPage);
+    await confirmEmail(memberPage, await emptyProgram.readConfirmationCode('maya@example.com'));
     await expect(memberPage.getByText('Your seat is saved')).toBeVisible();
     await pressButton(memberPage, /^Back/);
   });

@@ -8,10 +8,13 @@ import { API_URL } from './mockApi';
 
 export function createMemoryTokenStorage(initialCredentials: Credentials | null = null): TokenStorage {
   let credentials = initialCredentials;
+  let deviceKey: string | null = null;
   return {
     load: async () => credentials,
     save: async (nextCredentials) => void (credentials = nextCredentials),
     clear: async () => void (credentials = null),
+    loadDeviceKey: async () => deviceKey,
+    saveDeviceKey: async (nextDeviceKey) => void (deviceKey = nextDeviceKey),
   };
 }
 

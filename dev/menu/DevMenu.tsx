@@ -8,9 +8,17 @@ import { AccountsSection } from './AccountsSection';
 import { BillingSection } from './BillingSection';
 import { CohortsSection } from './CohortsSection';
 import { CloseMenuContext } from './DevSection';
+import { EmailsSection } from './EmailsSection';
 import { HealthSection, RemindersSection } from './HabitsSection';
 
-const SECTIONS = [AccountsSection, CohortsSection, BillingSection, HealthSection, RemindersSection];
+const SECTIONS = [
+  AccountsSection,
+  CohortsSection,
+  BillingSection,
+  HealthSection,
+  RemindersSection,
+  EmailsSection,
+];
 
 const isHandleHidden =
   Platform.OS === 'web' && localStorage.getItem(PREVIEW_STORAGE_KEYS.isDevMenuHidden) !== null;

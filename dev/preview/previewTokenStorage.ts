@@ -7,5 +7,7 @@ export function createPreviewTokenStorage(): TokenStorage {
     load: async () => JSON.parse(localStorage.getItem(key) ?? 'null'),
     save: async (credentials) => localStorage.setItem(key, JSON.stringify(credentials)),
     clear: async () => localStorage.removeItem(key),
+    loadDeviceKey: async () => localStorage.getItem(PREVIEW_STORAGE_KEYS.deviceKey),
+    saveDeviceKey: async (deviceKey) => localStorage.setItem(PREVIEW_STORAGE_KEYS.deviceKey, deviceKey),
   };
 }

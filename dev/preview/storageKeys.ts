@@ -2,7 +2,9 @@
 export const PREVIEW_STORAGE_KEYS = {
   apiUrl: 'preview:apiUrl',
   credentials: 'preview:credentials',
+  deviceKey: 'preview:deviceKey',
   isDevMenuHidden: 'preview:isDevMenuHidden',
+  isEmailBannerHidden: 'preview:isEmailBannerHidden',
   isMediaAccessDenied: 'preview:isMediaAccessDenied',
   offersOutcome: 'preview:offersOutcome',
 };

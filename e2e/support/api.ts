@@ -30,7 +30,9 @@ export function callControl(method: Method, path: string, body?: unknown) {
   return callApi(null, method, `/dev${path}`, body);
 }
 
-interface AccountOptions extends Partial<Pick<CurrentUser, 'displayName' | 'email' | 'timezone' | 'units'>> {
+interface AccountOptions extends Partial<
+  Pick<CurrentUser, 'displayName' | 'email' | 'emailStatus' | 'timezone' | 'units'>
+> {
   /** Default: `member`. */
   role?: Role;
   /** Default: `active`. */

@@ -4,6 +4,7 @@ import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
 import { runWithDevServer, SERVER_DIRECTORY } from './devServer';
 import { SERVER_PORT } from './environment';
 import { expect, test as base } from './fixtures';
+import { readEmailedCode } from './joining';
 
 const PORT = String(Number(SERVER_PORT) + 2);
 const API_URL = `http://localhost:${PORT}`;
@@ -29,6 +30,8 @@ const emptyProgram = {
     });
     return output.replace(/^.*Password: /s, '');
   },
+
+  readConfirmationCode: (email: string) => readEmailedCode(email, API_URL),
 
   async readInvitationCode(email: string): Promise<string> {
     const listEmails = async () => (await fetch(`${API_URL}/dev/emails?to=${email}`)).json();

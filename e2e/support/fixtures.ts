@@ -31,6 +31,8 @@ export type OpenApp = (account: Account | null, path?: string, options?: OpenOpt
 function createStorageState(account: Account | null, storage: Record<string, string> = {}) {
   const values = {
     [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL,
+    // Tests share a server, so the banner would show the emails of other tests.
+    [PREVIEW_STORAGE_KEYS.isEmailBannerHidden]: 'true',
     [PREVIEW_STORAGE_KEYS.credentials]: JSON.stringify(
       account && { accountId: account.id, ...account.tokens },
     ),

@@ -1,5 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
+import { API_URL } from './environment';
+
 export const pressButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).click();
 
 async function chooseAndContinue(page: Page, name: string) {
@@ -28,4 +30,17 @@ export async function submitIntake(page: Page) {
   await expect(page.getByLabel('Injuries or pain')).toBeVisible();
   await pressButton(page, 'Continue');
   await pressButton(page, 'Finish');
+}
+
+/** Waits for an email to `address`, and returns the six-digit code of the newest. */
+export async function readEmailedCode(address: string, apiUrl = API_URL): Promise<string> {
+  const listEmails = async () => (await fetch(`${apiUrl}/dev/emails?to=${address}`)).json();
+  await expect.poll(listEmails).not.toHaveLength(0);
+  return (await listEmails()).at(-1).text.match(/\d{6}/)[0];
+}
+
+/** Completes the step that follows `submitIntake` for an unconfirmed address. */
+export async function confirmEmail(page: Page, code: string) {
+  await page.getByLabel('Six-digit code').fill(code);
+  await pressButton(page, 'Confirm and finish');
 }

@@ -8,7 +8,7 @@ import type { DevContext } from './fakeAdapters.js';
 /** The release app, plus CORS for the browser preview and the control routes under `/dev`. */
 export function createDevApp(context: DevContext): Express {
   return express()
-    .use(cors({ maxAge: 7200 }))
+    .use(cors({ maxAge: 7200, exposedHeaders: ['Retry-After'] }))
     .use('/dev', express.json(), createControlRouter(context), createProblemHandler(context.logger))
     .use(createApp(context));
 }

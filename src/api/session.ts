@@ -1,25 +1,45 @@
+import { randomUUID } from 'expo-crypto';
+
 import { reportError } from '../services/errorReporting';
 import type { Credentials, TokenStorage } from '../services/tokenStorage';
-import { useSessionStore } from '../stores/session';
-import { toApiProblem } from './apiProblem';
+import { useSessionStore, type SessionEndReason } from '../stores/session';
+import { getProblemCode, toApiProblem } from './apiProblem';
 import { refreshSession } from './generated';
 
 let tokenStorage: TokenStorage;
 let credentials: Credentials | null = null;
+let deviceKey: string | undefined;
 let pendingRefresh: Promise<void> | null = null;
 
-function setCredentials(nextCredentials: Credentials | null): void {
+function setCredentials(
+  nextCredentials: Credentials | null,
+  endReason: SessionEndReason | null = null,
+): void {
   credentials = nextCredentials;
-  useSessionStore.setState({ isRestored: true, accountId: credentials?.accountId ?? null });
+  useSessionStore.setState({ isRestored: true, accountId: credentials?.accountId ?? null, endReason });
 }
 
 export function getCredentials(): Credentials | null {
   return credentials;
 }
 
+/** A random secret of this installation. Undefined if the storage is unreadable. */
+export function getDeviceKey(): string | undefined {
+  return deviceKey;
+}
+
+async function loadOrCreateDeviceKey(storage: TokenStorage): Promise<string> {
+  const storedKey = await storage.loadDeviceKey();
+  if (storedKey) return storedKey;
+  const newKey = randomUUID();
+  await storage.saveDeviceKey(newKey);
+  return newKey;
+}
+
 /** Loads the session from `storage`, which also receives every later change. Unreadable storage means signed out. */
 export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
+  deviceKey = await loadOrCreateDeviceKey(storage).catch((error) => reportError('loadDeviceKey', error));
   const storedCredentials = await storage.load().catch((error) => reportError('loadCredentials', error));
   setCredentials(storedCredentials ?? null);
 }
@@ -29,8 +49,8 @@ export async function saveSession(nextCredentials: Credentials): Promise<void> {
   setCredentials(nextCredentials);
 }
 
-export async function clearSession(): Promise<void> {
-  setCredentials(null);
+export async function clearSession(endReason?: SessionEndReason): Promise<void> {
+  setCredentials(null, endReason);
   await tokenStorage.clear();
 }
 
@@ -46,9 +66,14 @@ export async function refreshAccessToken(rejectedAccessToken: string): Promise<v
   await pendingRefresh;
 }
 
+function toEndReason(refreshError: unknown): SessionEndReason {
+  const code = getProblemCode(refreshError);
+  return code === 'password_changed' || code === 'account_deleted' ? code : 'expired';
+}
+
 async function rotateTokens(previous: Credentials): Promise<void> {
   try {
-    const { data } = await refreshSession({ body: { refreshToken: previous.refreshToken } });
+    const { data } = await refreshSession({ body: { refreshToken: previous.refreshToken, deviceKey } });
     if (credentials !== previous) return;
     const nextCredentials = { ...previous, ...data };
     // Saved before use: the server revokes the previous refresh token once its successor is used.
@@ -57,6 +82,6 @@ async function rotateTokens(previous: Credentials): Promise<void> {
     if (credentials === previous) setCredentials(nextCredentials);
   } catch (error) {
     if (toApiProblem(error).kind !== 'unauthenticated') throw error;
-    if (credentials === previous) await clearSession();
+    if (credentials === previous) await clearSession(toEndReason(error));
   }
 }

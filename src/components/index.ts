@@ -36,6 +36,7 @@ export * from './Skeleton';
 export * from './Stack';
 export * from './States';
 export * from './StatTile';
+export * from './StepButtons';
 export * from './Stepper';
 export * from './TextField';
 export * from './Tick';

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 
 import {
   changePasswordMutation,
@@ -9,18 +9,31 @@ import {
   signInMutation,
   signUpMutation,
 } from '../api/generated/@tanstack/react-query.gen';
+import { getDeviceKey } from '../api/session';
 import { endSession, startSession } from './useSession';
 
+/** Adds `deviceKey` to the body, by which the server recognizes this phone at a later sign-in or reset. */
+function addDeviceKey<Data, Failure, Variables extends { body: { deviceKey?: string } }>({
+  mutationFn,
+}: UseMutationOptions<Data, Failure, Variables>): UseMutationOptions<Data, Failure, Variables> {
+  return {
+    mutationFn:
+      mutationFn &&
+      ((variables, context) =>
+        mutationFn({ ...variables, body: { ...variables.body, deviceKey: getDeviceKey() } }, context)),
+  };
+}
+
 export function useSignIn() {
-  return useMutation({ ...signInMutation(), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(signInMutation()), onSuccess: startSession });
 }
 
 export function useSignUp() {
-  return useMutation({ ...signUpMutation(), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(signUpMutation()), onSuccess: startSession });
 }
 
 export function useRedeemInvitation() {
-  return useMutation({ ...redeemInvitationMutation(), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(redeemInvitationMutation()), onSuccess: startSession });
 }
 
 export function useRequestPasswordReset() {
@@ -28,13 +41,13 @@ export function useRequestPasswordReset() {
 }
 
 export function useResetPassword() {
-  return useMutation({ ...resetPasswordMutation(), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(resetPasswordMutation()), onSuccess: startSession });
 }
 
 export function useChangePassword() {
-  return useMutation(changePasswordMutation());
+  return useMutation(addDeviceKey(changePasswordMutation()));
 }
 
 export function useDeleteAccount() {
-  return useMutation({ ...deleteAccountMutation(), onSuccess: endSession });
+  return useMutation({ ...deleteAccountMutation(), onSuccess: () => endSession('account_deleted') });
 }

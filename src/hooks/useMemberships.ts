@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { getMembership } from '../api/generated';
 import {
   assignCoachMutation,
+  confirmMemberEmailMutation,
   getMembershipOptions,
   listMembershipsInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
@@ -24,4 +25,10 @@ export async function fetchMembership(memberId: string) {
 export function useAssignCoach() {
   const queryClient = useQueryClient();
   return useMutation({ ...assignCoachMutation(), onSettled: () => void queryClient.invalidateQueries() });
+}
+
+/** A refusal means that the address has changed, so the queries are invalidated then too. */
+export function useConfirmMemberEmail() {
+  const queryClient = useQueryClient();
+  return useMutation({ ...confirmMemberEmailMutation(), onSettled: () => queryClient.invalidateQueries() });
 }

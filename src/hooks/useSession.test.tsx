@@ -39,9 +39,9 @@ async function renderWithUnsentLog() {
   return result;
 }
 
-async function renderAfterRefusedRefresh() {
+async function renderAfterRefusedRefresh(problemCode = 'invalid_refresh_token') {
   mockApi('put', HABIT_ENTRIES_PATH, createProblemResponse(401, 'unauthenticated'));
-  mockApi('post', '/auth/refresh', createProblemResponse(401, 'invalid_refresh_token'));
+  mockApi('post', '/auth/refresh', createProblemResponse(401, problemCode));
   await renderSignOutButton();
   await logWater();
   await waitForSignOut();
@@ -118,4 +118,10 @@ test('after a refused refresh, another account does not send the unsent logs', a
   await act(() => saveHabitValue('steps', '2027-01-11', 8000));
 
   await waitFor(() => expect(requests.map(({ body }) => body.habitKey)).toEqual(['steps']));
+});
+
+test('a refresh refused with account_deleted deletes the unsent logs', async () => {
+  await renderAfterRefusedRefresh('account_deleted');
+
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
 });

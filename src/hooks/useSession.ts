@@ -4,6 +4,7 @@ import { requestConfirmation } from '../components';
 import { removeDrafts } from '../offline/drafts';
 import { countUnsentEntries, QUEUES } from '../offline/queues';
 import { reportError } from '../services/errorReporting';
+import type { SessionEndReason } from '../stores/session';
 import { clearWorkoutDrafts } from '../stores/workoutDrafts';
 import { formatCount } from '../utils/numbers';
 
@@ -12,14 +13,19 @@ export function startSession({ user, tokens }: Authentication): Promise<void> {
   return saveSession({ accountId: user.id, ...tokens });
 }
 
+/** Deletes the unsent entries and drafts of `accountId`, whose queues must be open. */
+export async function discardUnsentData(accountId: string): Promise<void> {
+  await Promise.all(QUEUES.map((queue) => queue.discardAll()));
+  await removeDrafts(accountId);
+  clearWorkoutDrafts();
+}
+
 /** Deletes the account's tokens, cache and unsent entries from the phone. Succeeds offline too. */
-export async function endSession(): Promise<void> {
+export async function endSession(reason?: SessionEndReason): Promise<void> {
   const credentials = getCredentials();
   if (!credentials) return;
-  await Promise.all(QUEUES.map((queue) => queue.discardAll()));
-  await removeDrafts(credentials.accountId);
-  clearWorkoutDrafts();
-  await clearSession();
+  await discardUnsentData(credentials.accountId);
+  await clearSession(reason);
   // If this request fails, the session expires on the server; no copy of its tokens remains.
   signOut({ body: { refreshToken: credentials.refreshToken } }).catch((error) =>
     reportError('signOut', error),

@@ -4,6 +4,7 @@ import { useMessageEvents } from '../hooks/useInbox';
 import { useDeviceTokenRegistration } from '../hooks/useReminders';
 import { usePurchaseRecovery } from '../hooks/usePurchases';
 import { useUploadFailureToast } from '../hooks/useUploadFailureToast';
+import { useEmailPrompt } from '../screens/email/useEmailPrompt';
 import { useIntakeResult } from '../screens/intake/useIntakeResult';
 import { MemberEffects } from './MemberEffects';
 
@@ -13,6 +14,7 @@ export function AccountEffects() {
   useMessageEvents();
   useTimezoneSync();
   useIntakeResult();
+  useEmailPrompt();
   usePurchaseRecovery();
   useDeviceTokenRegistration();
   useUploadFailureToast();

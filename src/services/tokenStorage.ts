@@ -11,10 +11,15 @@ export interface TokenStorage {
   load(): Promise<Credentials | null>;
   save(credentials: Credentials): Promise<void>;
   clear(): Promise<void>;
+  /** The device key outlives `clear`. */
+  loadDeviceKey(): Promise<string | null>;
+  saveDeviceKey(deviceKey: string): Promise<void>;
 }
 
 const CREDENTIALS_KEY = 'credentials';
+const DEVICE_KEY = 'deviceKey';
 const INSTALLATION_KEY = 'installation';
+const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export function createSecureTokenStorage(): TokenStorage {
   return {
@@ -25,11 +30,11 @@ export function createSecureTokenStorage(): TokenStorage {
       return JSON.parse((await SecureStore.getItemAsync(CREDENTIALS_KEY)) ?? 'null');
     },
     async save(credentials) {
-      await SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials), {
-        keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      });
+      await SecureStore.setItemAsync(CREDENTIALS_KEY, JSON.stringify(credentials), STORE_OPTIONS);
       await AsyncStorage.setItem(INSTALLATION_KEY, 'true');
     },
     clear: () => SecureStore.deleteItemAsync(CREDENTIALS_KEY),
+    loadDeviceKey: () => SecureStore.getItemAsync(DEVICE_KEY),
+    saveDeviceKey: (deviceKey) => SecureStore.setItemAsync(DEVICE_KEY, deviceKey, STORE_OPTIONS),
   };
 }

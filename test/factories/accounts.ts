@@ -9,6 +9,8 @@ export function createMember({ member, ...overrides }: MemberOverrides = {}): Cu
   return {
     id: MEMBER_ID,
     email: 'maya@example.com',
+    emailStatus: 'confirmed',
+    isEmailPromptDue: false,
     displayName: 'Maya Thompson',
     role: 'member',
     timezone: 'America/New_York',

@@ -4,6 +4,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { notifications } from '../../src/db/schema/notifications.js';
 import { toLocalDate } from '../../src/domain/dates.js';
 import { POSES } from '../../src/domain/media.js';
+import { getCurrentUser } from '../../src/services/account/users.js';
 import { reviewSubmission } from '../../src/services/media/reviews.js';
 import { uploadMedia } from '../../src/services/media/uploads.js';
 import { getSampleUrl, openSource } from '../factories/media.js';
@@ -80,7 +81,7 @@ async function seedSubmission(
   submission: DemoSubmission,
 ) {
   const member = members[submission.member];
-  const account = { ...member, member };
+  const account = await getCurrentUser(context, member.id);
   const sentAt = subHours(context.clock.now(), submission.hoursAgo);
   const pastContext = createPastContext(context, sentAt);
   const fields = {
@@ -117,7 +118,8 @@ async function seedSubmission(
     atSeconds,
   }));
   const reviewContext = createPastContext(context, subHours(context.clock.now(), submission.hoursAgo - 18));
-  await reviewSubmission(reviewContext, { ...staff.dana, member: null }, fields.submissionId, { comments });
+  const coach = await getCurrentUser(context, staff.dana.id);
+  await reviewSubmission(reviewContext, coach, fields.submissionId, { comments });
 }
 
 export const seedMedia: DemoSeed = async (context, people) => {

@@ -46,11 +46,9 @@ export const authRoutes = [
       displayName: displayNameSchema,
       timezone: timezoneSchema,
       units: unitSystemSchema,
-      resetCode: codeSchema
-        .optional()
-        .meta({
-          description: 'Claims an address that an unconfirmed account holds. See requestPasswordReset.',
-        }),
+      resetCode: codeSchema.optional().meta({
+        description: 'Claims an address that an unconfirmed account holds. See requestPasswordReset.',
+      }),
       deviceKey: deviceKeySchema,
     }),
     response: authenticationSchema,

@@ -15,7 +15,7 @@ export const newPasswordSchema = storableStringSchema.min(10).max(200);
 export const currentPasswordSchema = storableStringSchema.min(1).max(200);
 export const displayNameSchema = storableStringSchema
   .overwrite(normalizeDisplayName)
-  .min(1)
+  .min(1, { abort: true })
   .max(60)
   .refine(isVisibleName, 'must contain a visible letter, digit or symbol')
   .refine((name) => !isReservedName(name), 'must not resemble "Deleted member"');

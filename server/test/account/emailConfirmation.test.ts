@@ -18,16 +18,14 @@ const createNewMember = () =>
 const createUnconfirmedMember = () => createMember({ emailStatus: 'unconfirmed' });
 
 const signUp = (email, fields = {}) =>
-  anonymousApi
-    .post('/auth/signup')
-    .send({
-      email,
-      password: OWNER_PASSWORD,
-      displayName: 'May',
-      timezone: 'UTC',
-      units: 'metric',
-      ...fields,
-    });
+  anonymousApi.post('/auth/signup').send({
+    email,
+    password: OWNER_PASSWORD,
+    displayName: 'May',
+    timezone: 'UTC',
+    units: 'metric',
+    ...fields,
+  });
 const signIn = (email, fields = {}) =>
   anonymousApi.post('/auth/signin').send({ email, password: DEV_PASSWORD, ...fields });
 const requestCode = ({ api }, email, fields = {}) => api.post('/me/email/code').send({ email, ...fields });

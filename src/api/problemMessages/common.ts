@@ -10,9 +10,6 @@ export const commonMessages: ProblemMessages = {
   member_not_subscribed: 'She has no active subscription, so this has to wait.',
   log_date_in_future: "That day hasn't come yet. Check the date on your phone.",
   request_too_large: "That's too large to send.",
-  email_taken: 'That email already has an account. Try signing in.',
-  invalid_credentials: "That email and password don't match.",
-  invalid_reset_code: "That code isn't right, or it has expired.",
   cohort_unavailable: 'That session has just filled up. Please pick another.',
   intake_required: 'Tell us about you first.',
 };

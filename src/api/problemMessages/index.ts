@@ -1,3 +1,4 @@
+import { formatCount } from '../../utils/numbers';
 import { toApiProblem, type ApiProblem } from '../apiProblem';
 import { accountMessages } from './account';
 import { adminMessages } from './admin';
@@ -32,7 +33,16 @@ const MESSAGES_BY_KIND: Record<ApiProblem['kind'], string> = {
   unexpected: 'Something went wrong. Please try again.',
 };
 
+function formatWait(waitSeconds: number): string {
+  const minuteCount = Math.ceil(waitSeconds / 60);
+  return minuteCount > 90
+    ? formatCount(Math.ceil(minuteCount / 60), 'hour')
+    : formatCount(minuteCount, 'minute');
+}
+
 export function getProblemMessage(problem: ApiProblem): string {
+  if (problem.kind === 'rateLimited' && problem.retryAfterSeconds)
+    return `Too many tries. Try again in ${formatWait(problem.retryAfterSeconds)}.`;
   const code = 'code' in problem ? problem.code : undefined;
   return (code && MESSAGES_BY_CODE[code]) ?? MESSAGES_BY_KIND[problem.kind];
 }

@@ -1,3 +1,4 @@
+import { EmailScreen } from '../../screens/email/EmailScreen';
 import { EditIntakeScreen } from '../../screens/intake/EditIntakeScreen';
 import { IntakeScreen } from '../../screens/intake/IntakeScreen';
 import { WelcomeSessionScreen } from '../../screens/intake/WelcomeSessionScreen';
@@ -73,6 +74,12 @@ export const accountRoutes = {
     path: 'help',
     audiences: SIGNED_IN_AUDIENCES,
     menuItem: { icon: 'help-buoy', order: 40 },
+  }),
+  Email: defineScreen({
+    component: EmailScreen,
+    title: 'Email',
+    path: 'settings/email',
+    audiences: SIGNED_IN_AUDIENCES,
   }),
   ChangePassword: defineScreen({
     component: ChangePasswordScreen,

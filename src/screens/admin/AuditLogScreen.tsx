@@ -28,6 +28,8 @@ function describeChange(event: AuditEvent): { change: string; icon: IconName; ic
             icon: 'shield-checkmark',
             iconTone: 'violet',
           };
+    case 'email_confirmed':
+      return { change: 'Email confirmed without a code', icon: 'mail', iconTone: 'blue' };
     case 'coach_changed':
       return { change: `Moved${origin} to ${coachName}`, icon: 'swap-horizontal', iconTone: 'blue' };
     case 'cohort_changed':

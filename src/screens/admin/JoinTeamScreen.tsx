@@ -2,8 +2,18 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, ErrorBanner, FormPasswordField, FormTextField, Screen, ScreenIntro } from '../../components';
+import { getProblemCode } from '../../api/apiProblem';
+import {
+  Button,
+  ErrorBanner,
+  FormPasswordField,
+  FormTextField,
+  requestConfirmation,
+  Screen,
+  ScreenIntro,
+} from '../../components';
 import { useRedeemInvitation } from '../../hooks/useAuthentication';
+import { LONG_CODE_INPUT_PROPS } from '../welcome/CodeField';
 import {
   displayNameSchema,
   EMAIL_INPUT_PROPS,
@@ -12,8 +22,7 @@ import {
   newPasswordSchema,
 } from '../welcome/credentialSchemas';
 import { getDeviceSettings } from '../welcome/deviceSettings';
-
-const MAX_CODE_LENGTH = 40;
+import { isRefusedName, REFUSED_NAME_ERROR } from '../welcome/refusedName';
 
 const redemptionSchema = z.object({
   email: emailSchema,
@@ -22,21 +31,45 @@ const redemptionSchema = z.object({
   password: newPasswordSchema,
 });
 
+const hasMemberHistory = (error: unknown) => getProblemCode(error) === 'invitee_has_history';
+
+function confirmHiddenHistory(): Promise<boolean> {
+  return requestConfirmation({
+    title: 'This email has a member account',
+    message:
+      "A team account can't show or export a member's logs, photos and messages. To keep a copy, sign in first and choose Export my data in Settings. Your code will still work.",
+    confirmLabel: 'Join the team anyway',
+    cancelLabel: 'Not yet',
+    isDestructive: true,
+  });
+}
+
 export function JoinTeamScreen() {
   const redeemInvitation = useRedeemInvitation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(redemptionSchema),
     defaultValues: { email: '', code: '', displayName: '', password: '' },
   });
-  const submitForm = handleSubmit((values) =>
-    redeemInvitation.mutate({ body: { ...values, ...getDeviceSettings() } }),
-  );
+
+  function sendRedemption(values: z.output<typeof redemptionSchema>, canHideHistory: boolean) {
+    async function handleError(error: unknown) {
+      if (isRefusedName(error)) setError('displayName', REFUSED_NAME_ERROR);
+      if (hasMemberHistory(error) && (await confirmHiddenHistory())) sendRedemption(values, true);
+    }
+    redeemInvitation.mutate(
+      { body: { ...values, canHideHistory, ...getDeviceSettings() } },
+      { onError: handleError },
+    );
+  }
+
+  const submitForm = handleSubmit((values) => sendRedemption(values, false));
+  const isErrorExplained = isRefusedName(redeemInvitation.error) || hasMemberHistory(redeemInvitation.error);
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={redeemInvitation.error} />
+          {!isErrorExplained && <ErrorBanner error={redeemInvitation.error} />}
           <Button label="Create team account" isLoading={redeemInvitation.isPending} onPress={submitForm} />
         </>
       }
@@ -53,14 +86,10 @@ export function JoinTeamScreen() {
         onSubmitEditing={() => setFocus('code')}
       />
       <FormTextField
+        {...LONG_CODE_INPUT_PROPS}
         control={control}
         name="code"
         label="Invitation code"
-        placeholder="XXXXX-XXXXX"
-        maxLength={MAX_CODE_LENGTH}
-        autoCapitalize="characters"
-        autoComplete="one-time-code"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => setFocus('displayName')}
       />

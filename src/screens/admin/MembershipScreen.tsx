@@ -8,6 +8,7 @@ import { ComplimentaryAccess } from './ComplimentaryAccess';
 import { MemberAssignment } from './MemberAssignment';
 import { MembershipChip } from './MembershipRow';
 import { PersonHeader } from './PersonHeader';
+import { UnconfirmedEmail } from './UnconfirmedEmail';
 
 export function MembershipScreen({ route }: StaticScreenProps<{ memberId: string }>) {
   const { memberId } = route.params;
@@ -22,6 +23,7 @@ export function MembershipScreen({ route }: StaticScreenProps<{ memberId: string
             {(membership) => (
               <>
                 <PersonHeader person={membership} chip={<MembershipChip membership={membership} />} />
+                <UnconfirmedEmail membership={membership} />
                 <MemberAssignment membership={membership} />
               </>
             )}

@@ -1,22 +1,23 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { BackHandler, Keyboard } from 'react-native';
 
 import {
   AppText,
-  Button,
   ErrorBanner,
   FadeIn,
   ProgressBar,
-  Row,
   Screen,
   ScreenIntro,
   SegmentedControl,
   SkeletonCards,
+  StepButtons,
 } from '../../components';
 import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
+import { useRequestConfirmationCode } from '../../hooks/useEmailAddress';
 import { useSaveIntake } from '../../hooks/useOnboarding';
+import { EmailConfirmation } from '../email/EmailConfirmation';
 import { changeFormUnits, createEmptyIntakeValues, useIntakeForm } from './intakeForm';
 import { UNIT_OPTIONS } from './intakeOptions';
 import { INTAKE_STEPS } from './intakeSteps';
@@ -44,18 +45,26 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
   const conflict = useIntakeConflict(form, undefined);
   const { discardDraft } = useIntakeDraftSync(form, draft, stepIndex);
   const saveIntake = useSaveIntake(discardDraft);
+  const requestCode = useRequestConfirmationCode();
+  const [hasOpenedConfirmation, setHasOpenedConfirmation] = useState(false);
+  const isConfirmingEmail = hasOpenedConfirmation && account.emailStatus !== 'confirmed';
   const step = INTAKE_STEPS[stepIndex] ?? INTAKE_STEPS[0];
   const isLastStep = stepIndex === INTAKE_STEPS.length - 1;
+
+  const goBack = useCallback(() => {
+    if (isConfirmingEmail) setHasOpenedConfirmation(false);
+    else setStepIndex(stepIndex - 1);
+  }, [isConfirmingEmail, stepIndex]);
 
   useFocusEffect(
     useCallback(() => {
       if (stepIndex === 0) return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1);
+        goBack();
         return true;
       });
       return () => subscription.remove();
-    }, [stepIndex]),
+    }, [stepIndex, goBack]),
   );
 
   async function advanceStep() {
@@ -76,6 +85,30 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
     else updateAccount.mutate({ body: { units } }, { onSuccess: sendIntake });
   });
 
+  async function finishIntake() {
+    if (account.emailStatus === 'confirmed') return submitIntake();
+    if (!(await form.trigger(step.fieldNames, { shouldFocus: true }))) return;
+    if (account.emailStatus === 'released') return setHasOpenedConfirmation(true);
+    // The server sends a code only if the one from the sign-up is no longer valid.
+    requestCode.mutate(
+      { body: { email: account.email } },
+      {
+        onSuccess: ({ emailStatus }) =>
+          emailStatus === 'confirmed' ? submitIntake() : setHasOpenedConfirmation(true),
+      },
+    );
+  }
+
+  if (isConfirmingEmail) {
+    return (
+      <EmailConfirmation
+        recipient={account.emailStatus === 'released' ? undefined : account.email}
+        submitLabel="Confirm and finish"
+        onConfirmed={submitIntake}
+        onBack={goBack}
+      />
+    );
+  }
   return (
     <Screen
       scrollKey={stepIndex}
@@ -90,23 +123,16 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
       }
       footer={
         <>
-          <ErrorBanner error={updateAccount.error ?? saveIntake.error} changes={conflict.changes} />
-          <Row>
-            {stepIndex > 0 && (
-              <Button
-                label="Back"
-                variant="secondary"
-                onPress={() => setStepIndex(stepIndex - 1)}
-                style={styles.back}
-              />
-            )}
-            <Button
-              label={isLastStep ? 'Finish' : 'Continue'}
-              onPress={isLastStep ? submitIntake : advanceStep}
-              isLoading={updateAccount.isPending || saveIntake.isPending}
-              style={styles.next}
-            />
-          </Row>
+          <ErrorBanner
+            error={requestCode.error ?? updateAccount.error ?? saveIntake.error}
+            changes={conflict.changes}
+          />
+          <StepButtons
+            label={isLastStep ? 'Finish' : 'Continue'}
+            onPress={isLastStep ? finishIntake : advanceStep}
+            isLoading={requestCode.isPending || updateAccount.isPending || saveIntake.isPending}
+            onBack={stepIndex > 0 ? goBack : undefined}
+          />
         </>
       }
     >
@@ -125,5 +151,3 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ back: { flex: 1 }, next: { flex: 2 } });

@@ -41,8 +41,13 @@ async function restartApp(account = createNewMember()) {
 
 const listDraftKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('draft:'));
 
-async function renderBodyStep(answers, units = 'metric', element = <IntakeScreen />) {
-  const { user } = await renderWithProviders(element, { account: createNewMember({ units }) });
+async function renderBodyStep(
+  answers,
+  units = 'metric',
+  element = <IntakeScreen />,
+  account = createNewMember({ units }),
+) {
+  const { user } = await renderWithProviders(element, { account });
   await chooseAndContinue(user, /Lose weight/);
   for (const [label, text] of Object.entries(answers))
     await user.paste(await screen.findByLabelText(label), text);
@@ -64,6 +69,41 @@ async function finishFromBodyStep(user) {
   await user.paste(screen.getByLabelText(/Ingredients I dislike/), ' Olives,, blue cheese, ');
   await pressButton(user, 'Finish');
 }
+
+describe('IntakeScreen with an unconfirmed address', () => {
+  async function finishAnswers() {
+    const account = createNewMember({ emailStatus: 'unconfirmed' });
+    mockApi('post', '/me/email/code', account);
+    const requests = mockApi('put', INTAKE_PATH, ONBOARDING);
+    const user = await renderBodyStep(
+      { Age: '30', Height: '165', 'Starting weight': '70,5' },
+      'metric',
+      <IntakeScreen />,
+      account,
+    );
+    await finishFromBodyStep(user);
+    await screen.findByText('Confirm your email');
+    return { user, requests };
+  }
+
+  it('submits the answers once, after the code is accepted', async () => {
+    mockApi('put', '/me/email', createNewMember());
+    const { user, requests } = await finishAnswers();
+
+    await user.paste(screen.getByLabelText('Six-digit code'), '482113');
+    await pressButton(user, 'Confirm and finish');
+
+    await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([INTAKE]));
+  });
+
+  it('returns to the kept answers with Back', async () => {
+    const { user } = await finishAnswers();
+
+    await pressButton(user, 'Back');
+
+    expect(screen.getByRole('checkbox', { name: 'Dairy' })).toBeChecked();
+  });
+});
 
 describe('IntakeScreen', () => {
   it('submits the parsed answers of every step', async () => {
@@ -187,7 +227,7 @@ describe('the intake draft', () => {
     await renderBodyStep({ Age: '30' });
     screen.unmount();
 
-    await act(endSession);
+    await act(() => endSession());
 
     expect(await listDraftKeys()).toEqual([]);
   });

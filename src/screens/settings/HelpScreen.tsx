@@ -1,24 +1,12 @@
 import Constants from 'expo-constants';
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  AppText,
-  Banner,
-  Icon,
-  ListRow,
-  RowGroup,
-  Screen,
-  SectionHeader,
-  showToast,
-  Stack,
-} from '../../components';
+import { AppText, Banner, Icon, ListRow, RowGroup, Screen, SectionHeader, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { reportError } from '../../services/errorReporting';
-import { useServices } from '../../services/services';
 import { spacing } from '../../theme';
 import { LegalLinks } from './LegalLinks';
+import { SupportRow } from './SupportRow';
 
 const MEMBER_QUESTIONS = [
   {
@@ -44,20 +32,12 @@ const MEMBER_QUESTIONS = [
 ];
 
 export function HelpScreen() {
-  const { supportEmail } = useServices().links;
   const { member } = useAccount();
-
-  function composeEmail() {
-    openURL(`mailto:${supportEmail}`).catch((error) => {
-      reportError('openMailApp', error);
-      showToast(`No mail app is set up. Write to ${supportEmail}.`, { isError: true });
-    });
-  }
 
   return (
     <Screen>
       <RowGroup>
-        <ListRow icon="mail" title="Email support" subtitle={supportEmail} onPress={composeEmail} />
+        <SupportRow />
       </RowGroup>
       {member && (
         <>

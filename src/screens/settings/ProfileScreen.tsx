@@ -18,16 +18,18 @@ import {
 import { useAccount, useIsEnrolledMember, useUpdateAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatTimezoneCity } from '../../utils/dates';
+import { EmailRow } from '../email/EmailRow';
 import { displayNameSchema } from '../welcome/credentialSchemas';
+import { isRefusedName, REFUSED_NAME_ERROR } from '../welcome/refusedName';
 
 const profileSchema = z.object({ displayName: displayNameSchema });
 
 export function ProfileScreen() {
   const navigation = useNavigation();
-  const { displayName, email, timezone, member } = useAccount();
+  const { displayName, timezone, member } = useAccount();
   const isEnrolledMember = useIsEnrolledMember();
   const updateAccount = useUpdateAccount();
-  const { control, handleSubmit, reset, formState } = useForm({
+  const { control, handleSubmit, reset, setError, formState } = useForm({
     resolver: zodResolver(profileSchema),
     defaultValues: { displayName },
   });
@@ -37,10 +39,11 @@ export function ProfileScreen() {
     updateAccount.mutate(
       { body },
       {
-        onSuccess() {
-          reset(body);
+        onSuccess(account) {
+          reset({ displayName: account.displayName });
           showToast('Name saved');
         },
+        onError: (error) => isRefusedName(error) && setError('displayName', REFUSED_NAME_ERROR),
       },
     ),
   );
@@ -64,9 +67,9 @@ export function ProfileScreen() {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <ErrorBanner error={updateAccount.error} />
+      {!isRefusedName(updateAccount.error) && <ErrorBanner error={updateAccount.error} />}
       <RowGroup>
-        <ListRow icon="mail" iconTone="blue" title="Email" subtitle={email} />
+        <EmailRow />
         <ListRow
           icon="globe"
           iconTone="violet"

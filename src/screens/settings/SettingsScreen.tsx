@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { requestSignOut } from '../../hooks/useSession';
+import { EmailRow } from '../email/EmailRow';
 import { HabitSettingsRows } from '../habits/HabitSettingsRows';
 import { UnitsSetting } from './UnitsSetting';
 
@@ -40,6 +41,7 @@ export function SettingsScreen() {
         {member && (
           <ListRow icon="card" title="Subscription" onPress={() => navigation.navigate('Subscription')} />
         )}
+        <EmailRow />
         <ListRow
           icon="key"
           iconTone="amber"

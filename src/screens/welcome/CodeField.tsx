@@ -1,9 +1,26 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
+import { z } from 'zod';
 
-import { AppText, BareInput, FieldMessage, fieldStyles, Row, Stack } from '../../components';
+import { AppText, BareInput, FieldMessage, fieldStyles, Row, Stack, TextField } from '../../components';
 
-export const CODE_LENGTH = 6;
+const CODE_LENGTH = 6;
+const LONG_CODE_LENGTH = 10;
+const MAX_TYPED_CODE_LENGTH = 40;
+
+export const LONG_CODE_INPUT_PROPS = {
+  placeholder: 'XXXXX-XXXXX',
+  maxLength: MAX_TYPED_CODE_LENGTH,
+  autoCapitalize: 'characters',
+  autoComplete: 'one-time-code',
+  autoCorrect: false,
+} as const;
+
+export function createCodeSchema(isLong: boolean) {
+  return isLong
+    ? z.string().trim().min(LONG_CODE_LENGTH, 'Enter all ten characters.')
+    : z.string().length(CODE_LENGTH, 'Enter all six digits.');
+}
 
 interface CodeFieldProps {
   value: string;
@@ -12,8 +29,14 @@ interface CodeFieldProps {
   ref?: Ref<TextInput>;
 }
 
+/** `isLong` asks for the email's long code, which the server requires after too many wrong six-digit ones. */
+export function CodeField({ isLong, onChange, ...fieldProps }: CodeFieldProps & { isLong: boolean }) {
+  if (!isLong) return <DigitBoxes {...fieldProps} onChange={onChange} />;
+  return <TextField {...LONG_CODE_INPUT_PROPS} {...fieldProps} label="Long code" onChangeText={onChange} />;
+}
+
 /** Six digit boxes under one transparent input, so that paste and one-time-code autofill work. */
-export function CodeField({ value, onChange, error, ref }: CodeFieldProps) {
+function DigitBoxes({ value, onChange, error, ref }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
 

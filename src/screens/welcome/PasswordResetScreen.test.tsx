@@ -25,15 +25,54 @@ test('keeps only the digits of a pasted code', async () => {
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('482113');
 });
 
-test('explains a refused code', async () => {
-  mockApi('post', '/auth/password-reset/confirm', createProblemResponse(400, 'invalid_reset_code'));
+async function submitRefusedReset(problemCode) {
+  mockApi('post', '/auth/password-reset/confirm', createProblemResponse(400, problemCode));
   const user = await renderCodeStep();
   await user.paste(screen.getByLabelText('Six-digit code'), '482113');
   await user.paste(screen.getByLabelText('New password'), 'a long password');
+  await user.press(screen.getByRole('button', { name: 'Save and sign in' }));
+  return user;
+}
+
+test.each([
+  ['invalid_reset_code', /isn't right/],
+  ['code_used', /already been used/],
+  ['code_expired', /has expired/],
+  ['long_code_required', /Too many wrong codes/],
+])('explains %s', async (problemCode, expectedMessage) => {
+  await submitRefusedReset(problemCode);
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('sends the long code after long_code_required, with the password that was typed', async () => {
+  const user = await submitRefusedReset('long_code_required');
+  await user.paste(await screen.findByLabelText('Long code'), 'ABCDE-12345');
+  const requests = mockApi(
+    'post',
+    '/auth/password-reset/confirm',
+    createProblemResponse(400, 'code_expired'),
+  );
 
   await user.press(screen.getByRole('button', { name: 'Save and sign in' }));
 
-  expect(await screen.findByText("That code isn't right, or it has expired.")).toBeOnTheScreen();
+  await screen.findByText(/has expired/);
+  expect(requests[0].body).toMatchObject({ code: 'ABCDE-12345', password: 'a long password' });
+});
+
+test('signs up with the reset code after email_unconfirmed', async () => {
+  const requests = mockApi('post', '/auth/signup', createProblemResponse(400, 'code_expired'));
+  const user = await submitRefusedReset('email_unconfirmed');
+  await user.paste(await screen.findByLabelText('Name'), 'May');
+
+  await user.press(screen.getByRole('button', { name: 'Create my own account' }));
+
+  await screen.findByText(/has expired/);
+  expect(requests[0].body).toMatchObject({
+    email: 'maya@example.com',
+    resetCode: '482113',
+    displayName: 'May',
+  });
 });
 
 test('enables Resend after 60 seconds of clock time', async () => {

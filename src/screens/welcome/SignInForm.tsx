@@ -3,7 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, ErrorBanner, FormPasswordField, FormTextField, Stack } from '../../components';
+import { toApiProblem } from '../../api/apiProblem';
+import { getErrorMessage } from '../../api/problemMessages';
+import { Banner, Button, ErrorBanner, FormPasswordField, FormTextField, Stack } from '../../components';
 import { useSignIn } from '../../hooks/useAuthentication';
 import { spacing } from '../../theme';
 import { currentPasswordSchema, EMAIL_INPUT_PROPS, emailSchema } from './credentialSchemas';
@@ -42,7 +44,14 @@ export function SignInForm({ email, onEmailChange }: CredentialsFormProps) {
         returnKeyType="go"
         onSubmitEditing={signIn.isPending ? undefined : () => submitForm()}
       />
-      <ErrorBanner error={signIn.error} />
+      {toApiProblem(signIn.error).kind === 'rateLimited' ? (
+        <Banner
+          tone="error"
+          message={`${getErrorMessage(signIn.error)} Or reset your password to get in now.`}
+        />
+      ) : (
+        <ErrorBanner error={signIn.error} />
+      )}
       <Stack gap={0}>
         <Button label="Sign in" onPress={submitForm} isLoading={signIn.isPending} />
         <Button

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getProblemCode } from '../../api/apiProblem';
 import { Button, ErrorBanner, FormPasswordField, FormTextField } from '../../components';
 import { useSignUp } from '../../hooks/useAuthentication';
 import {
@@ -12,6 +14,7 @@ import {
   newPasswordSchema,
 } from './credentialSchemas';
 import { getDeviceSettings } from './deviceSettings';
+import { isRefusedName, REFUSED_NAME_ERROR } from './refusedName';
 import type { CredentialsFormProps } from './SignInForm';
 
 const signUpSchema = z.object({
@@ -21,12 +24,18 @@ const signUpSchema = z.object({
 });
 
 export function SignUpForm({ email, onEmailChange }: CredentialsFormProps) {
+  const navigation = useNavigation();
   const signUp = useSignUp();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(signUpSchema),
     defaultValues: { displayName: '', email, password: '' },
   });
-  const submitForm = handleSubmit((values) => signUp.mutate({ body: { ...values, ...getDeviceSettings() } }));
+  const submitForm = handleSubmit((values) =>
+    signUp.mutate(
+      { body: { ...values, ...getDeviceSettings() } },
+      { onError: (error) => isRefusedName(error) && setError('displayName', REFUSED_NAME_ERROR) },
+    ),
+  );
 
   return (
     <>
@@ -56,7 +65,14 @@ export function SignUpForm({ email, onEmailChange }: CredentialsFormProps) {
         returnKeyType="go"
         onSubmitEditing={signUp.isPending ? undefined : () => submitForm()}
       />
-      <ErrorBanner error={signUp.error} />
+      {!isRefusedName(signUp.error) && <ErrorBanner error={signUp.error} />}
+      {getProblemCode(signUp.error) === 'email_taken' && (
+        <Button
+          label="It's my email: send me a code"
+          variant="secondary"
+          onPress={() => navigation.navigate('PasswordReset', { email })}
+        />
+      )}
       <Button label="Create account" onPress={submitForm} isLoading={signUp.isPending} />
     </>
   );

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { radii, spacing } from '../../theme';
 import { LegalLinks } from '../settings/LegalLinks';
+import { SessionEndNotice } from './SessionEndNotice';
 import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
 
@@ -46,6 +47,7 @@ export function WelcomeScreen() {
         </Stack>
       </FadeIn>
       <FadeIn index={1} style={styles.form}>
+        <SessionEndNotice />
         <Card style={styles.card}>
           <SegmentedControl options={MODES} value={mode} onChange={setMode} />
           <Form email={email} onEmailChange={setEmail} />
@@ -69,6 +71,6 @@ const styles = StyleSheet.create({
   },
   logo: { width: 46, height: 46 },
   wordmark: { fontSize: 48, lineHeight: 60 },
-  form: { flexGrow: 1 },
+  form: { flexGrow: 1, gap: spacing.md },
   card: { gap: 14, padding: spacing.xl, borderRadius: radii.panel },
 });
