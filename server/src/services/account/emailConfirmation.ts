@@ -12,7 +12,7 @@ import {
 } from '../auth/emailCodes.js';
 import type { Actor } from '../auth/sessions.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import { lockMember, lockMembers } from '../locks.js';
+import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import type { Account, User } from '../members.js';
 import { releaseAddress, setEmail } from './addressOwnership.js';
 import { createEmailTakenProblem, findAddressHolder, getCurrentUser } from './users.js';
@@ -108,6 +108,7 @@ export async function confirmEmail(context: Context, actor: Actor, email: string
   const holderId = (await findAddressHolder(context, email))?.id ?? actor.id;
 
   return runInTransaction(context, async (transaction) => {
+    if (holderId !== actor.id) await lockAssignments(transaction);
     await lockMembers(transaction, [actor.id, holderId]);
     await markCodeUsed(transaction, emailCode);
     if (holderId !== actor.id) await releaseAddress(transaction, holderId, email);

@@ -14,7 +14,7 @@ import { createUser, findAddressHolder, type NewUser, type UserProfile } from '.
 import { replacePassword, startSession } from '../auth/credentials.js';
 import { hashPassword, verifyPassword } from '../auth/passwords.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import { lockMembers } from '../locks.js';
+import { lockAssignments, lockMembers } from '../locks.js';
 import { findAccount, type Member, type User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { recordAuditEvents } from './auditLog.js';
@@ -166,6 +166,7 @@ export async function redeemInvitation(
   const { id, role, invitedBy } = invitation;
   const passwordHash = await hashPassword(password);
   const userId = await runInTransaction(context, async (transaction) => {
+    await lockAssignments(transaction);
     const holder = await findAddressHolder(transaction, profile.email);
     if (holder) await lockMembers(transaction, [holder.id]);
     const deletedRows = await transaction.db
