@@ -36,18 +36,18 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
   });
 }
 
-/** The first submission reserves a cohort seat; a later one notifies `member.coachId`. */
+/** The first submission needs a confirmed email and reserves a seat; a later one notifies `member.coachId`. */
 export function saveIntake(
   context: Context,
   { id: memberId, intakeSubmittedAt }: Member,
   { version, ...answers }: IntakeAnswers & { version?: string },
 ): Promise<Member> {
-  if (!member.intakeSubmittedAt && member.emailStatus !== 'confirmed') {
-    throw new Problem('email_unconfirmed', `member ${member.id} has emailStatus ${member.emailStatus}`);
-  }
   return runInTransaction(context, async (transaction) => {
     if (!intakeSubmittedAt) await lockAssignments(transaction);
     const member = await lockMember(transaction, memberId);
+    if (!member.intakeSubmittedAt && member.emailStatus !== 'confirmed') {
+      throw new Problem('email_unconfirmed', `member ${member.id} has emailStatus ${member.emailStatus}`);
+    }
     await assertCurrentIntakeVersion(transaction, member.id, { version, answers });
     const [firstSubmission] = await transaction.db
       .insert(intakes)
