@@ -39,7 +39,7 @@ async function loadOrCreateDeviceKey(storage: TokenStorage): Promise<string> {
 /** Loads the session from `storage`, which also receives every later change. Unreadable storage means signed out. */
 export async function restoreSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
-  deviceKey = await loadOrCreateDeviceKey(storage).catch((error) => reportError('loadDeviceKey', error));
+  deviceKey = await loadOrCreateDeviceKey(storage).catch((error) => void reportError('loadDeviceKey', error));
   const storedCredentials = await storage.load().catch((error) => reportError('loadCredentials', error));
   setCredentials(storedCredentials ?? null);
 }
