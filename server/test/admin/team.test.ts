@@ -94,7 +94,7 @@ describe('changeRole', () => {
     expect(await listSentNotifications(coach.id)).toMatchObject([{ title: "You're now a program lead" }]);
   });
 
-  test("deletes a demoted lead's notifications about other coaches' members", async () => {
+  test("hides a demoted lead's notifications about other coaches' members", async () => {
     const lead = await createStaff('lead');
     const members = [await createMember({ coachId: lead.id }), await createMember({ coachId: coach.id })];
     for (const { id } of members) {
@@ -102,7 +102,7 @@ describe('changeRole', () => {
         category: 'member',
         title: id,
         body: '',
-        path: '/',
+        path: `/members/${id}`,
         namedUserId: id,
       });
     }

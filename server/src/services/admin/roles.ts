@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
@@ -43,19 +43,6 @@ async function convertToMember(transaction: Context, userId: string): Promise<vo
   await transaction.db.insert(memberProfiles).values({ userId }).onConflictDoNothing();
 }
 
-/** A coach keeps members and cohorts, but cannot edit weekly sessions or access other members. */
-async function demoteToCoach(transaction: Context, userId: string): Promise<void> {
-  const { db } = transaction;
-  await assertHostsNoWeeklySessions(transaction, userId);
-  const otherMemberIds = db
-    .select({ id: memberProfiles.userId })
-    .from(memberProfiles)
-    .where(or(isNull(memberProfiles.coachId), ne(memberProfiles.coachId, userId)));
-  await db
-    .delete(notifications)
-    .where(and(eq(notifications.userId, userId), inArray(notifications.namedUserId, otherMemberIds)));
-}
-
 /** Changes the role of a staff user, after `handover`. The role `member` removes the user from the team. */
 export function changeRole(
   context: Context,
@@ -75,7 +62,8 @@ export function changeRole(
 
     if (handover) await handOverResponsibilities(transaction, admin, staffId, handover);
     if (role === 'member') await convertToMember(transaction, staffId);
-    if (role === 'coach') await demoteToCoach(transaction, staffId);
+    // A coach keeps members and cohorts, but can no longer edit weekly sessions.
+    if (role === 'coach') await assertHostsNoWeeklySessions(transaction, staffId);
     // A former admin must not regain the role through an earlier invitation.
     await transaction.db.delete(staffInvitations).where(eq(staffInvitations.invitedBy, staffId));
     await transaction.db.update(users).set({ role }).where(eq(users.id, staffId));
