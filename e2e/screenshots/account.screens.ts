@@ -155,12 +155,13 @@ test('ended sessions', async ({ openDemo, capture }) => {
 test('ended attempts at signing in and up', async ({ openDemo, capture }) => {
   const { email } = await createAccount({ email: 'tess.walker@example.com' });
   const credentials = { email, password: 'a wrong password' };
-  for (let count = 0; count < 10; count++)
-    await callApi(null, 'POST', '/auth/signin', credentials).catch(() => {});
   const page = await openDemo(null);
   await page.getByLabel('Email').fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(credentials.password);
-  await pressButton(page, 'Sign in');
+  // Wrong passwords count per IP address, so the page must send them.
+  for (let count = 0; count <= 10; count++) {
+    await Promise.all([page.waitForResponse('**/auth/signin'), pressButton(page, 'Sign in')]);
+  }
   await expect(page.getByText(/Try again in 15 minutes/)).toBeVisible();
   await capture(page, 'ended-rate-limit');
   await page.getByRole('tab', { name: 'Create account' }).click();
