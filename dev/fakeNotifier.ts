@@ -1,4 +1,5 @@
 import type { DeviceToken } from '../src/api/generated';
+import type { Target } from '../src/utils/targets';
 import type { NotificationPermission, Notifier, ScheduledReminder } from '../src/services/notifier';
 import { createMemoryStorage, createStoredState } from './fakeStorage';
 
@@ -25,7 +26,7 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
     sent: [],
   });
   const { setState } = state;
-  const handlers = new Set<(path: string) => void>();
+  const handlers = new Set<(target: Target) => void>();
 
   function getState(): FakeNotifierState {
     const { scheduled, sent } = state.getState();
@@ -64,6 +65,6 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
     ...notifier,
     getState,
     setState,
-    tapNotification: (path: string) => handlers.forEach((handler) => handler(path)),
+    tapNotification: (target: Target) => handlers.forEach((handler) => handler(target)),
   };
 }

@@ -48,7 +48,7 @@ export function RemindersSection() {
         { label: 'Allow notifications', run: () => setState({ permission: 'granted' }) },
         { label: 'Refuse notifications', run: () => setState({ permission: 'denied' }) },
         ...(nextReminder
-          ? [{ label: 'Tap the next reminder', run: () => tapNotification(nextReminder.path) }]
+          ? [{ label: 'Tap the next reminder', run: () => tapNotification(nextReminder.target) }]
           : []),
       ]}
     >

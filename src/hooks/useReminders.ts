@@ -1,4 +1,3 @@
-import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { create } from 'zustand';
 
@@ -12,6 +11,7 @@ import { useTodaySummary } from './useDays';
 import { useHabitHistory, useHabitSettings } from './useHabits';
 import { useLocalToday } from './useLocalToday';
 import { useOnForeground } from './useOnForeground';
+import { useOpenTarget } from './useOpenTarget';
 
 const usePermissionStore = create<{ permission: NotificationPermission | null }>(() => ({
   permission: null,
@@ -82,11 +82,11 @@ export function useCancelReminders(isEnabled: boolean): void {
   }, [notifier, isEnabled]);
 }
 
-/** Opens the deep link of a tapped notification. */
+/** Opens the target of a tapped notification. */
 export function useNotificationTaps(): void {
   const { notifier } = useServices();
-  const openPath = useEffectEvent(useLinkTo());
-  useEffect(() => notifier.onReceive((path) => openPath(path)), [notifier]);
+  const openTarget = useEffectEvent(useOpenTarget());
+  useEffect(() => notifier.onReceive((target) => openTarget(target)), [notifier]);
 }
 
 /** Registers the push token, if the phone has one. The server deletes it with the session. */

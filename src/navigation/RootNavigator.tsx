@@ -5,6 +5,7 @@ import { use, useMemo, useState } from 'react';
 
 import { OverlayBackground } from '../components';
 import { AccountContext } from '../hooks/useAccount';
+import { HasRouteContext } from '../hooks/useOpenTarget';
 import { useCancelReminders } from '../hooks/useReminders';
 import { AppDesignSystem } from '../screens/startup/AppDesignSystem';
 import { navigationTheme } from '../theme';
@@ -34,37 +35,39 @@ function AudienceNavigator({ audience }: { audience: Audience }) {
   const openMenu = isSignedIn ? () => setIsMenuOpen(true) : undefined;
 
   return (
-    <NavigationContainer theme={navigationTheme} linking={linking}>
-      <AppDesignSystem>
-        <OverlayBackground>
-          <Stack.Navigator
-            initialRouteName={routes.initialRouteName}
-            screenOptions={{
-              header: (props) => <StackHeader {...props} onOpenMenu={openMenu} />,
-              // iOS 26 otherwise goes back on any rightward drag, including one on a video's seek bar.
-              fullScreenGestureEnabled: false,
-            }}
-          >
-            {routes.tabs.length > 0 && (
-              <Stack.Screen name="Tabs" options={{ headerShown: false }}>
-                {() => <TabNavigator routes={routes} onOpenMenu={openMenu} />}
-              </Stack.Screen>
-            )}
-            {routes.screens.map(({ name, component, title, options, initialParams }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={component}
-                initialParams={initialParams}
-                options={{ title, ...options }}
-              />
-            ))}
-          </Stack.Navigator>
-        </OverlayBackground>
-        {isMenuOpen && <SideMenu screens={routes.screens} onClose={() => setIsMenuOpen(false)} />}
-        {isSignedIn && <AccountEffects />}
-      </AppDesignSystem>
-    </NavigationContainer>
+    <HasRouteContext value={routes.hasRoute}>
+      <NavigationContainer theme={navigationTheme} linking={linking}>
+        <AppDesignSystem>
+          <OverlayBackground>
+            <Stack.Navigator
+              initialRouteName={routes.initialRouteName}
+              screenOptions={{
+                header: (props) => <StackHeader {...props} onOpenMenu={openMenu} />,
+                // iOS 26 otherwise goes back on any rightward drag, including one on a video's seek bar.
+                fullScreenGestureEnabled: false,
+              }}
+            >
+              {routes.tabs.length > 0 && (
+                <Stack.Screen name="Tabs" options={{ headerShown: false }}>
+                  {() => <TabNavigator routes={routes} onOpenMenu={openMenu} />}
+                </Stack.Screen>
+              )}
+              {routes.screens.map(({ name, component, title, options, initialParams }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={component}
+                  initialParams={initialParams}
+                  options={{ title, ...options }}
+                />
+              ))}
+            </Stack.Navigator>
+          </OverlayBackground>
+          {isMenuOpen && <SideMenu screens={routes.screens} onClose={() => setIsMenuOpen(false)} />}
+          {isSignedIn && <AccountEffects />}
+        </AppDesignSystem>
+      </NavigationContainer>
+    </HasRouteContext>
   );
 }
 

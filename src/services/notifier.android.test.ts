@@ -19,7 +19,9 @@ jest.mock('expo-notifications', () => ({
 const library = jest.mocked(Notifications);
 const notifier = createDeviceNotifier();
 
-const createResponse = (path) => ({ notification: { request: { content: { data: { path } } } } });
+const STEPS_TARGET = { kind: 'habit', habitKey: 'steps' };
+
+const createResponse = (data) => ({ notification: { request: { content: { data } } } });
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -44,11 +46,11 @@ test('creates the channel before it prompts', async () => {
 test('schedules a one-off notification under the id of the reminder', async () => {
   const fireAt = new Date(2027, 0, 11, 18);
 
-  await notifier.schedule({ id: 'steps:1', fireAt, title: 'Title', body: 'Body', path: '/habits/steps' });
+  await notifier.schedule({ id: 'steps:1', fireAt, title: 'Title', body: 'Body', target: STEPS_TARGET });
 
   expect(library.scheduleNotificationAsync.mock.lastCall[0]).toMatchObject({
     identifier: 'steps:1',
-    content: { data: { path: '/habits/steps' } },
+    content: { data: { target: STEPS_TARGET } },
     trigger: { type: 'date', date: fireAt, channelId: 'reminders' },
   });
 });
@@ -66,12 +68,12 @@ test('returns no token when the request throws', async () => {
 });
 
 test('reports the tap that launched the app, and clears it', () => {
-  library.getLastNotificationResponse.mockReturnValueOnce(createResponse('/habits/steps'));
+  library.getLastNotificationResponse.mockReturnValueOnce(createResponse({ target: STEPS_TARGET }));
   const handler = jest.fn();
 
   notifier.onReceive(handler);
 
-  expect(handler.mock.calls).toEqual([['/habits/steps']]);
+  expect(handler.mock.calls).toEqual([[STEPS_TARGET]]);
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
@@ -79,7 +81,16 @@ test('reports a tap while the app runs', () => {
   const handler = jest.fn();
   notifier.onReceive(handler);
 
-  library.addNotificationResponseReceivedListener.mock.lastCall[0](createResponse('/habits/mood_1_5'));
+  library.addNotificationResponseReceivedListener.mock.lastCall[0](createResponse({ target: STEPS_TARGET }));
 
-  expect(handler.mock.calls).toEqual([['/habits/mood_1_5']]);
+  expect(handler.mock.calls).toEqual([[STEPS_TARGET]]);
+});
+
+test('reports the habit of a reminder that version 1 scheduled', () => {
+  library.getLastNotificationResponse.mockReturnValueOnce(createResponse({ path: '/habits/mood_1_5' }));
+  const handler = jest.fn();
+
+  notifier.onReceive(handler);
+
+  expect(handler.mock.calls).toEqual([[{ kind: 'habit', habitKey: 'mood_1_5' }]]);
 });

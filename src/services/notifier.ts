@@ -1,7 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { DeviceToken } from '../api/generated';
+import type { DeviceToken, HabitKey } from '../api/generated';
+import type { Target } from '../utils/targets';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -10,8 +11,7 @@ export interface ScheduledReminder {
   fireAt: Date;
   title: string;
   body: string;
-  /** The deep link that a tap opens. */
-  path: string;
+  target: Target;
 }
 
 export interface Notifier {
@@ -24,7 +24,7 @@ export interface Notifier {
   cancel(reminderId: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   /** Calls `handler` for each tapped notification, including one that launched the app. Returns the unsubscribe function. */
-  onReceive(handler: (path: string) => void): () => void;
+  onReceive(handler: (target: Target) => void): () => void;
 }
 
 const CHANNEL_ID = 'reminders';
@@ -46,6 +46,11 @@ function toPermission({
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
+/** A reminder that version 1 scheduled has `path`, in the form `/habits/<habitKey>`, instead of `target`. */
+function readTarget({ target, path }: { target?: Target; path?: string }): Target | undefined {
+  return path ? { kind: 'habit', habitKey: path.replace('/habits/', '') as HabitKey } : target;
+}
+
 /** Local notifications through expo-notifications. */
 export function createDeviceNotifier(): Notifier {
   return {
@@ -60,11 +65,11 @@ export function createDeviceNotifier(): Notifier {
         ({ type, data }) => ({ token: data, platform: type === 'ios' ? 'ios' : 'android' }),
         () => null,
       ),
-    async schedule({ id, fireAt, title, body, path }) {
+    async schedule({ id, fireAt, title, body, target }) {
       await createChannel();
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        content: { title, body, sound: true, data: { path } },
+        content: { title, body, sound: true, data: { target } },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date: fireAt,
@@ -86,10 +91,10 @@ export function createDeviceNotifier(): Notifier {
         }),
       });
       function handleResponse(response: Notifications.NotificationResponse | null) {
-        const path = response?.notification.request.content.data?.path;
-        if (typeof path !== 'string') return;
+        const target = readTarget(response?.notification.request.content.data ?? {});
+        if (!target) return;
         Notifications.clearLastNotificationResponse();
-        handler(path);
+        handler(target);
       }
       handleResponse(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

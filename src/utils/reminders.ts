@@ -40,7 +40,7 @@ export function planReminders(reminders: Reminder[], goals: HabitGoals, entries:
         .map((fireAt) => ({
           id: `${habitKey}:${fireAt.getTime()}`,
           fireAt,
-          path: `/habits/${habitKey}`,
+          target: { kind: 'habit', habitKey } as const,
           ...REMINDER_TEXTS[habitKey],
         })),
     );

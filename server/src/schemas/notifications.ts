@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { NOTIFICATION_CATEGORIES } from '../domain/enums.js';
 import { timestampSchema } from './common.js';
+import { notificationTargetSchema } from './notificationTargets.js';
 
 export const notificationSchema = z
   .object({
@@ -8,7 +9,7 @@ export const notificationSchema = z
     category: z.enum(NOTIFICATION_CATEGORIES).meta({ id: 'NotificationCategory' }),
     title: z.string(),
     body: z.string(),
-    path: z.string(),
+    target: notificationTargetSchema,
     createdAt: timestampSchema,
     readAt: timestampSchema.nullable(),
   })

@@ -46,6 +46,7 @@ export interface AudienceRoutes {
   tabs: Named<TabRoute>[];
   screens: Named<StackRoute>[];
   initialRouteName: string;
+  hasRoute: (name: string) => boolean;
 }
 
 export function getAudienceRoutes(audience: Audience): AudienceRoutes {
@@ -57,5 +58,6 @@ export function getAudienceRoutes(audience: Audience): AudienceRoutes {
     .filter((route) => route.kind === 'tab')
     .sort((first, second) => first.order - second.order);
   const initialRouteName = screens.find(({ initialFor }) => initialFor?.includes(audience))?.name ?? 'Tabs';
-  return { tabs, screens, initialRouteName };
+  const hasRoute = (name: string) => routes.some((route) => route.name === name);
+  return { tabs, screens, initialRouteName, hasRoute };
 }

@@ -1,16 +1,17 @@
-import { type StaticScreenProps, useLinkTo } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 
 import { Card, EmptyState, QueryView, Screen, SkeletonCards } from '../../components';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { useCheckIn } from '../../hooks/useCheckIns';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { getFirstName } from '../../utils/names';
-import { createMealsPath } from '../meals/mealsPath';
+import { createMealsTarget } from '../meals/mealsTarget';
 import { AnswersCard } from './AnswersCard';
 import { ReplyCard } from './ReplyCard';
 import { WeekFiguresCard } from './WeekFiguresCard';
 
 export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: string }>) {
-  const linkTo = useLinkTo();
+  const openTarget = useOpenTarget();
   const { id: memberId, member } = useAccount();
   const isEnrolled = useIsEnrolledMember();
   const query = useCheckIn(memberId, route.params.checkInId);
@@ -23,7 +24,7 @@ export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: st
             {checkIn.repliedAt ? (
               <ReplyCard
                 checkIn={checkIn}
-                onOpenMeals={isEnrolled ? (range) => linkTo(createMealsPath(range)) : undefined}
+                onOpenMeals={isEnrolled ? (range) => openTarget(createMealsTarget(range)) : undefined}
               />
             ) : (
               <Card>

@@ -24,28 +24,28 @@ async function renderScreen(notifierState, reminder = WATER_REMINDER) {
   return {
     ...requests,
     waterSwitch,
-    listPaths: () => [...new Set(notifier.getState().scheduled.map(({ path }) => path))],
+    listHabitKeys: () => [...new Set(notifier.getState().scheduled.map(({ target }) => target.habitKey))],
   };
 }
 
 test('switching a reminder on asks for permission and schedules it', async () => {
-  const { waterSwitch, listPaths } = await renderScreen(
+  const { waterSwitch, listHabitKeys } = await renderScreen(
     { permission: 'undetermined' },
     { ...WATER_REMINDER, isEnabled: false },
   );
 
   fireEvent(waterSwitch, 'valueChange', true);
 
-  await waitFor(() => expect(listPaths()).toEqual(['/habits/water_ml']));
+  await waitFor(() => expect(listHabitKeys()).toEqual(['water_ml']));
 });
 
 test('switching a reminder off cancels it', async () => {
-  const { waterSwitch, listPaths } = await renderScreen({ permission: 'granted' });
-  await waitFor(() => expect(listPaths()).toHaveLength(1));
+  const { waterSwitch, listHabitKeys } = await renderScreen({ permission: 'granted' });
+  await waitFor(() => expect(listHabitKeys()).toHaveLength(1));
 
   fireEvent(waterSwitch, 'valueChange', false);
 
-  await waitFor(() => expect(listPaths()).toEqual([]));
+  await waitFor(() => expect(listHabitKeys()).toEqual([]));
 });
 
 test('says that reminders are off when she refuses the prompt', async () => {

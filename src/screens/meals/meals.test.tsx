@@ -7,7 +7,7 @@ import { renderWithProviders } from '../../../test/renderWithProviders';
 import { addDaysToDate, formatLongDate, toLocalDate } from '../../utils/dates';
 import { NextMealCard } from '../today/NextMealCard';
 import { MealDetailScreen } from './MealDetailScreen';
-import { createMealsPath } from './mealsPath';
+import { createMealsTarget } from './mealsTarget';
 import { MealsScreen } from './MealsScreen';
 
 const MEAL_PATH = '/members/:memberId/meals/:date/:slot';
@@ -194,7 +194,8 @@ test.each([
 ])('the link to a published week opens %s', (_description, fromOffset, expectedOffset) => {
   const getDate = (dayOffset) => addDaysToDate(toLocalDate(), dayOffset);
 
-  expect(createMealsPath({ from: getDate(fromOffset), to: getDate(fromOffset + 6) })).toBe(
-    `/meals/plan?date=${getDate(expectedOffset)}`,
-  );
+  expect(createMealsTarget({ from: getDate(fromOffset), to: getDate(fromOffset + 6) })).toEqual({
+    kind: 'meals',
+    date: getDate(expectedOffset),
+  });
 });

@@ -1,33 +1,44 @@
-import { useLinkTo } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import type { PlanUpdate } from '../../api/generated';
 import { Card, ListRow, type IconName } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { spacing, type Tone } from '../../theme';
 import { formatDateRange, formatShortDate } from '../../utils/dates';
-import { createMealsPath } from '../meals/mealsPath';
+import type { Target } from '../../utils/targets';
+import { createMealsTarget } from '../meals/mealsTarget';
 
 export const PLAN_UPDATES: Record<
   PlanUpdate['kind'],
-  { title: string; icon: IconName; tone: Tone; createMemberPath: (planUpdate: PlanUpdate) => string }
+  { title: string; icon: IconName; tone: Tone; createMemberTarget: (planUpdate: PlanUpdate) => Target }
 > = {
-  targets: { title: 'Targets updated', icon: 'pie-chart', tone: 'blue', createMemberPath: () => '/today' },
+  targets: {
+    title: 'Targets updated',
+    icon: 'pie-chart',
+    tone: 'blue',
+    createMemberTarget: () => ({ kind: 'today' }),
+  },
   meal_plan: {
     title: 'Meal plan updated',
     icon: 'restaurant',
     tone: 'primary',
-    createMemberPath: createMealsPath,
+    createMemberTarget: createMealsTarget,
   },
-  program: { title: 'Workouts updated', icon: 'barbell', tone: 'violet', createMemberPath: () => '/today' },
+  program: {
+    title: 'Workouts updated',
+    icon: 'barbell',
+    tone: 'violet',
+    createMemberTarget: () => ({ kind: 'today' }),
+  },
 };
 
 export function PlanUpdateCard({ planUpdate, memberId }: { planUpdate: PlanUpdate; memberId: string }) {
-  const linkTo = useLinkTo();
+  const openTarget = useOpenTarget();
   const { member } = useAccount();
   const { kind, from, to } = planUpdate;
-  const { title, icon, tone, createMemberPath } = PLAN_UPDATES[kind];
-  const path = member ? createMemberPath(planUpdate) : `/members/${memberId}?tab=plan`;
+  const { title, icon, tone, createMemberTarget } = PLAN_UPDATES[kind];
+  const target: Target = member ? createMemberTarget(planUpdate) : { kind: 'member_plan', memberId };
   return (
     <Card style={[styles.card, !member && styles.staffSide]}>
       <ListRow
@@ -35,7 +46,7 @@ export function PlanUpdateCard({ planUpdate, memberId }: { planUpdate: PlanUpdat
         subtitle={to ? formatDateRange(from, to) : `From ${formatShortDate(from)}`}
         icon={icon}
         iconTone={tone}
-        onPress={member?.status === 'lapsed' ? undefined : () => linkTo(path)}
+        onPress={member?.status === 'lapsed' ? undefined : () => openTarget(target)}
       />
     </Card>
   );

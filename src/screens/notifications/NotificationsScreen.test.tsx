@@ -4,6 +4,7 @@ import { createStaff } from '../../../test/factories/accounts';
 import { emitServerEvent } from '../../../test/fakeSocket';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { HasRouteContext } from '../../hooks/useOpenTarget';
 import { NotificationBell } from './NotificationBell';
 import { NotificationsScreen } from './NotificationsScreen';
 
@@ -12,7 +13,7 @@ const NOTIFICATION = {
   category: 'review',
   title: 'New form check',
   body: 'Maya sent a video.',
-  path: '/reviews',
+  target: { kind: 'reviews' },
   createdAt: '2027-01-01T12:00:00Z',
   readAt: null,
 };
@@ -38,7 +39,25 @@ test('opens the subject of a notification and marks it as read', async () => {
 
   await screen.findByText('All caught up');
   expect(readRequests[0].body).toEqual({ notificationId: NOTIFICATION.id });
-  expect(onNavigate.mock.calls[0][0]).toBe('reviews');
+  expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Reviews' });
+});
+
+test.each([
+  ['that the audience has no route for', { kind: 'today' }],
+  ['of an unknown kind', { kind: 'added_by_newer_server' }],
+])('shows a message for a target %s', async (_description, target) => {
+  mockInbox([{ ...NOTIFICATION, target }]);
+  const { user, onNavigate } = await renderAsCoach(
+    <HasRouteContext value={(name) => name !== 'Today'}>
+      <NotificationsScreen />
+    </HasRouteContext>,
+  );
+
+  await user.press(await screen.findByRole('button', { name: /^Unread. New form check/ }));
+
+  await screen.findByText('All caught up');
+  expect(screen.getByText("That isn't open to your account right now.")).toBeOnTheScreen();
+  expect(onNavigate).not.toHaveBeenCalled();
 });
 
 test('marks all notifications as read', async () => {

@@ -1,18 +1,16 @@
-import { useLinkTo } from '@react-navigation/native';
-
 import type { Notification } from '../../api/generated';
-import { EmptyState, ListScreen, SectionHeader, showToast, SkeletonCards } from '../../components';
+import { EmptyState, ListScreen, SectionHeader, SkeletonCards } from '../../components';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import {
   useMarkNotificationsRead,
   useNotifications,
   useUnreadNotificationCount,
 } from '../../hooks/useNotifications';
-import { reportError } from '../../services/errorReporting';
+import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { NotificationCard } from './NotificationCard';
 
 export function NotificationsScreen() {
-  const linkTo = useLinkTo();
+  const openTarget = useOpenTarget();
   const query = useNotifications();
   const unreadCount = useUnreadNotificationCount();
   const markRead = useMarkNotificationsRead();
@@ -22,15 +20,9 @@ export function NotificationsScreen() {
     markRead.mutate({ body: {} }, { onError: showErrorToast });
   }
 
-  function openNotification({ id, path, readAt }: Notification) {
+  function openNotification({ id, target, readAt }: Notification) {
     if (!readAt) markRead.mutate({ body: { notificationId: id } });
-    try {
-      linkTo(path);
-    } catch (error) {
-      reportError('openNotification', error);
-      // linkTo throws when the current audience has no screen for `path`, as after a lapse.
-      showToast("That isn't open to your account right now.", { isError: true });
-    }
+    openTarget(target);
   }
 
   return (

@@ -1,6 +1,7 @@
 import { isNull } from 'drizzle-orm';
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NOTIFICATION_CATEGORIES } from '../../domain/enums.js';
+import type { NotificationTarget } from '../../schemas/notificationTargets.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { ownerIdColumn, users } from './accounts.js';
 
@@ -14,8 +15,7 @@ export const notifications = pgTable(
     category: notificationCategoryEnum().notNull(),
     title: text().notNull(),
     body: text().notNull(),
-    /** The app's deep link to the notification's subject, such as `/messages`. */
-    path: text().notNull(),
+    target: jsonb().$type<NotificationTarget>().notNull(),
     /** The user whom `title` or `body` names. The notification is deleted with her account. */
     namedUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     createdAt: timestampColumn().notNull(),
