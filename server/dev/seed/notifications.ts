@@ -9,38 +9,45 @@ export const seedNotifications: DemoSeed = async (
   { members: { maya, nora }, staff: { dana } },
 ) => {
   const entries = [
-    [maya, 25, 'review', 'Dana reviewed your form check', 'See what she noticed.', '/form-checks'],
-    [maya, 190, 'plan', 'Your meals for the week are ready', 'Your grocery list is a tap away.', '/meals'],
+    [maya, 25, 'review', 'Dana reviewed your form check', 'See what she noticed.', { kind: 'form_checks' }],
+    [
+      maya,
+      190,
+      'plan',
+      'Your meals for the week are ready',
+      'Your grocery list is a tap away.',
+      { kind: 'meals' },
+    ],
     [
       maya,
       1.2 * minutesInDay,
       'session',
       'Group coaching this week',
       'Bring your questions for Rosa.',
-      '/sessions',
+      { kind: 'group_sessions' },
     ],
-    [maya, 4 * minutesInDay, 'plan', 'Dana updated your targets', 'See them on Today.', '/today'],
-    [dana, 40, 'review', 'Maya sent a form check', 'It is waiting in Reviews.', '/reviews'],
+    [maya, 4 * minutesInDay, 'plan', 'Dana updated your targets', 'See them on Today.', { kind: 'today' }],
+    [dana, 40, 'review', 'Maya sent a form check', 'It is waiting in Reviews.', { kind: 'reviews' }],
     [
       dana,
       2 * minutesInDay,
       'member',
       `${nora.displayName} joined your welcome session`,
       'Read her intake and start her plan.',
-      `/members/${nora.id}`,
+      { kind: 'member', memberId: nora.id },
       nora.id,
     ],
   ] as const;
 
   await db.insert(notifications).values(
-    entries.map(([user, ageMinutes, category, title, body, path, namedUserId]) => {
+    entries.map(([user, ageMinutes, category, title, body, target, namedUserId]) => {
       const createdAt = subMinutes(clock.now(), ageMinutes);
       return {
         userId: user.id,
         category,
         title,
         body,
-        path,
+        target,
         namedUserId,
         createdAt,
         readAt: ageMinutes > minutesInDay ? createdAt : null,

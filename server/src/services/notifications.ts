@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNull, like, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Notification } from '../adapters/notifier.js';
 import type { Context } from '../context.js';
@@ -7,6 +7,7 @@ import { users } from '../db/schema/accounts.js';
 import { memberProfiles } from '../db/schema/members.js';
 import { notifications } from '../db/schema/notifications.js';
 import { accountChangedEvent } from '../schemas/accounts.js';
+import type { NotificationTarget } from '../schemas/notificationTargets.js';
 import { listDeviceTokens } from './habits/deviceTokens.js';
 import { defineJob, enqueueJob } from './jobQueue.js';
 
@@ -17,8 +18,10 @@ const INSERT_BATCH_SIZE = 1000;
  * `title` and `body` can appear on a lock screen: no health value, no message text.
  * When they name a user, set `namedUserId`.
  */
-export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'path'> &
+export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'target'> &
   Partial<Pick<Notification, 'namedUserId'>>;
+
+const hasTargetField = (field: string) => sql`${notifications.target} ? ${field}`;
 
 /**
  * Excludes a coach's notifications that open the data of a member who is not assigned to that coach.
@@ -34,7 +37,7 @@ export const isVisibleToRecipient = notExists(
         eq(users.id, notifications.userId),
         eq(users.role, 'coach'),
         or(isNull(memberProfiles.coachId), ne(memberProfiles.coachId, users.id)),
-        or(like(notifications.path, '/members/%'), like(notifications.path, '/submissions/%')),
+        or(hasTargetField('memberId'), hasTargetField('submissionId')),
       ),
     ),
 );
@@ -76,15 +79,15 @@ export async function notifyUsers(
   }
 }
 
-/** Deletes every user's notifications that name `namedUserId` and open `path`. */
+/** Deletes every user's notifications that name `namedUserId` and open `target`. */
 export async function deleteNotificationsAbout(
   { db }: Context,
   namedUserId: string,
-  path: string,
+  target: NotificationTarget,
 ): Promise<void> {
   await db
     .delete(notifications)
-    .where(and(eq(notifications.namedUserId, namedUserId), eq(notifications.path, path)));
+    .where(and(eq(notifications.namedUserId, namedUserId), eq(notifications.target, target)));
 }
 
 export const emitAccountChangeJob = defineJob({

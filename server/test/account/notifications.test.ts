@@ -13,7 +13,7 @@ async function createNotifiedMember(titles) {
       category: 'plan',
       title,
       body: 'Take a look.',
-      path: '/today',
+      target: { kind: 'today' },
     });
   }
   return member;

@@ -102,7 +102,7 @@ describe('changeRole', () => {
         category: 'member',
         title: id,
         body: '',
-        path: `/members/${id}`,
+        target: { kind: 'member', memberId: id },
         namedUserId: id,
       });
     }

@@ -83,7 +83,7 @@ describe('the author', () => {
       {
         title: 'Your post was hidden',
         body: expect.stringContaining(post.topic.name),
-        path: '/community/guidelines',
+        target: { kind: 'community_guidelines' },
       },
     ]);
   });

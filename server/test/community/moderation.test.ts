@@ -58,7 +58,7 @@ describe('reports', () => {
 
     await reportByMembers(post, 3);
 
-    expect(await listSentNotifications(newLead.id)).toMatchObject([{ path: '/manage/moderation' }]);
+    expect(await listSentNotifications(newLead.id)).toMatchObject([{ target: { kind: 'moderation' } }]);
   });
 
   test("of the caller's own post are refused", async () => {

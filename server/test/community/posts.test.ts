@@ -181,7 +181,7 @@ describe('a reply', () => {
     await saveReply(lead, post);
 
     expect(await listSentNotifications(author.id)).toMatchObject([
-      { body: 'Dana Reyes replied to your post.', path: `/community/posts/${post.id}` },
+      { body: 'Dana Reyes replied to your post.', target: { kind: 'post', postId: post.id } },
     ]);
   });
 

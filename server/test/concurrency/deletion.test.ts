@@ -51,7 +51,7 @@ test("a transaction that holds a row of the deletion's cascade can still referen
       category: 'community',
       title: 'A reply',
       body: '',
-      path: '/',
+      target: { kind: 'community' },
     });
     return { pendingDeletion };
   });

@@ -72,7 +72,7 @@ test('jobs run again once the database is back', async () => {
     category: 'plan',
     title: 'After the outage',
     body: '',
-    path: '/today',
+    target: { kind: 'today' },
   });
 
   expect(await notification).toMatchObject([{ title: 'After the outage' }]);

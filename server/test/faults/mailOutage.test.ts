@@ -58,7 +58,12 @@ test('other jobs run while every mail job waits for a server that hangs', async 
   await Promise.all(['first', 'second', 'third'].map((name) => inviteCoach(`${name}@example.com`)));
   await expect.poll(() => connections.length).toBe(3);
 
-  await notifyUsers(context, [member.id], { category: 'plan', title: 'Not mail', body: '', path: '/today' });
+  await notifyUsers(context, [member.id], {
+    category: 'plan',
+    title: 'Not mail',
+    body: '',
+    target: { kind: 'today' },
+  });
 
   await notification;
   expect(connections.map(({ destroyed }) => destroyed)).toEqual([false, false, false]);

@@ -47,7 +47,12 @@ test('a job that a killed process was running is run by the next process', async
   const killedProcess = await startProcess();
   await db.transaction(async (transaction) => {
     await transaction.execute(sql`lock table device_tokens`);
-    await notifyUsers(context, [member.id], { category: 'plan', title: 'Queued', body: '', path: '/today' });
+    await notifyUsers(context, [member.id], {
+      category: 'plan',
+      title: 'Queued',
+      body: '',
+      target: { kind: 'today' },
+    });
     await expect.poll(() => countLockWaits('device_tokens')).toBe(1);
     await killedProcess.stop('SIGKILL');
   });

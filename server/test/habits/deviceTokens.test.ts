@@ -11,7 +11,12 @@ async function createMemberWithToken(token: string) {
 }
 
 async function listNotifiedTokens(userId: string) {
-  await notifyUsers(context, [userId], { category: 'plan', title: 'Title', body: 'Body', path: '/today' });
+  await notifyUsers(context, [userId], {
+    category: 'plan',
+    title: 'Title',
+    body: 'Body',
+    target: { kind: 'today' },
+  });
   const notifications = await listSentNotifications(userId);
   return notifications
     .flatMap(({ id }) => context.notifier.deviceTokensByNotificationId.get(id) ?? [])

@@ -160,7 +160,7 @@ describe('a set with an unsupported side photo', () => {
     await replacePhoto(member, mediaIds.side, UNSUPPORTED_IMAGE).expect(415);
 
     expect(await listSentNotifications(member.id)).toMatchObject([
-      { title: "We couldn't add your side photo", path: `/submissions/${submissionId}` },
+      { title: "We couldn't add your side photo", target: { kind: 'submission', submissionId } },
     ]);
   });
 

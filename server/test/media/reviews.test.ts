@@ -64,7 +64,7 @@ describe('a review', () => {
       {
         title: 'Your form check was reviewed',
         body: 'Dana Reyes left you feedback.',
-        path: `/submissions/${submissionId}`,
+        target: { kind: 'submission', submissionId },
       },
     ]);
   });

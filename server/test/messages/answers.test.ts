@@ -122,7 +122,7 @@ describe("a member's answer to a lead", () => {
 
     await runNotificationJob(answer);
 
-    const expectedNotifications = [{ path: `/members/${member.id}/messages`, readAt: null }];
+    const expectedNotifications = [{ target: { kind: 'member_thread', memberId: member.id }, readAt: null }];
     expect(await listNotifications(lead)).toMatchObject(expectedNotifications);
     expect(await listNotifications(coach)).toMatchObject(expectedNotifications);
   });

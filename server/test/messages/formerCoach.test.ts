@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { users } from '../../src/db/schema/accounts.js';
@@ -16,13 +17,13 @@ async function reassignMember(member) {
   await db.update(memberProfiles).set({ coachId }).where(eq(memberProfiles.userId, member.id));
 }
 
-function notifyAboutMember(staff, member, path = `/members/${member.id}`) {
+function notifyAboutMember(staff, member, target = { kind: 'member', memberId: member.id }) {
   const content = { category: 'member', title: 'About a member', body: '', namedUserId: member.id } as const;
-  return notifyUsers(context, [staff.id], { ...content, path });
+  return notifyUsers(context, [staff.id], { ...content, target });
 }
 
-const listPaths = async (user) =>
-  (await user.api.get('/me/notifications')).body.items.map(({ path }) => path);
+const listTargets = async (user) =>
+  (await user.api.get('/me/notifications')).body.items.map(({ target }) => target);
 
 test('a former coach keeps only the notifications about members who are still assigned', async () => {
   const { coach, member } = await createCoachedMember();
@@ -33,7 +34,7 @@ test('a former coach keeps only the notifications about members who are still as
 
   await reassignMember(member);
 
-  expect(await listPaths(coach)).toEqual([`/members/${otherMember.id}`]);
+  expect(await listTargets(coach)).toEqual([{ kind: 'member', memberId: otherMember.id }]);
 });
 
 test("a former coach's unread count leaves out the member", async () => {
@@ -56,11 +57,12 @@ test('a notification that is stored after the reassignment is not delivered', as
 
 test("a former coach keeps the notification of the member's forum reply", async () => {
   const { coach, member } = await createCoachedMember();
-  await notifyAboutMember(coach, member, '/community/posts/1');
+  const postTarget = { kind: 'post', postId: randomUUID() };
+  await notifyAboutMember(coach, member, postTarget);
 
   await reassignMember(member);
 
-  expect(await listPaths(coach)).toEqual(['/community/posts/1']);
+  expect(await listTargets(coach)).toEqual([postTarget]);
 });
 
 test("a lead who is demoted to coach loses the notifications about other coaches' members", async () => {
@@ -69,7 +71,7 @@ test("a lead who is demoted to coach loses the notifications about other coaches
 
   await db.update(users).set({ role: 'coach' }).where(eq(users.id, lead.id));
 
-  expect(await listPaths(lead)).toEqual([]);
+  expect(await listTargets(lead)).toEqual([]);
 });
 
 test("a former coach who wrote last is not notified of the member's answer", async () => {

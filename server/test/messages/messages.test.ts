@@ -203,7 +203,7 @@ describe('the unread message notification', () => {
     expect((await listSentNotifications(member.id))[0]).toMatchObject({
       title: 'New message from Dana Reyes',
       body: 'Tap to read it.',
-      path: '/messages',
+      target: { kind: 'messages' },
     });
   });
 
@@ -223,7 +223,9 @@ describe('the unread message notification', () => {
     for (const body of ['1', '2'])
       await runNotificationJob((await memberApp.sendMessage(member.id, body)).result);
 
-    expect(await listNotifications(coach)).toMatchObject([{ path: `/members/${member.id}/messages` }]);
+    expect(await listNotifications(coach)).toMatchObject([
+      { target: { kind: 'member_thread', memberId: member.id } },
+    ]);
   });
 
   test('is marked read with the thread', async () => {

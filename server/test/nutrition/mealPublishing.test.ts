@@ -58,7 +58,7 @@ describe('a draft for January 20 to 26', () => {
     await plan.publishWeek();
 
     expect(await server.listSentNotifications(plan.member.id)).toMatchObject([
-      { path: '/meals/plan?date=2027-01-20' },
+      { target: { kind: 'meals', date: '2027-01-20' } },
     ]);
   });
 
@@ -72,16 +72,16 @@ describe('a draft for January 20 to 26', () => {
 });
 
 test.each([
-  ['the first planned day', TOMORROW, `/meals/plan?date=${TOMORROW}`],
-  ['the targets while nothing else is planned', undefined, '/targets'],
-])('"Your plan is ready" links to %s', async (_description, date, expectedPath) => {
+  ['the first planned day', TOMORROW, { kind: 'meals', date: TOMORROW }],
+  ['the targets while nothing else is planned', undefined, { kind: 'macro_targets' }],
+])('"Your plan is ready" links to %s', async (_description, date, expectedTarget) => {
   const plan = await createMemberWithTarget(server, { status: 'onboarding' });
   if (date) await plan.publishMeal(await plan.createRecipe(), { date });
 
   await plan.coach.api.put(`${plan.path}/plan-confirmation`);
 
   expect(await server.listSentNotifications(plan.member.id)).toContainEqual(
-    expect.objectContaining({ title: 'Your plan is ready', path: expectedPath }),
+    expect.objectContaining({ title: 'Your plan is ready', target: expectedTarget }),
   );
 });
 

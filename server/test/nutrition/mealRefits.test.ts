@@ -98,7 +98,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
     await plan.raiseTo648Kcal();
 
     expect((await server.listSentNotifications(plan.member.id)).slice(1)).toMatchObject([
-      { title: 'A recipe in your plan changed', path: `/meals/plan?date=${TODAY}` },
+      { title: 'A recipe in your plan changed', target: { kind: 'meals', date: TODAY } },
     ]);
   });
 

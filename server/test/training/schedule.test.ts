@@ -48,7 +48,7 @@ describe('saveProgramDays', () => {
     await schedule.saveDays(days);
     await schedule.saveDays(days);
 
-    expect(await listSentNotifications(member.id)).toMatchObject([{ path: '/week' }]);
+    expect(await listSentNotifications(member.id)).toMatchObject([{ target: { kind: 'training_week' } }]);
   });
 
   test('changes nothing when an item does not exist', async () => {

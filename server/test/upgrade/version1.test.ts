@@ -8,6 +8,7 @@ import { startUpgradedServer } from './upgradedServer.js';
 const MIGRATED_COLUMNS = {
   grocery_checks: ['key'],
   meal_plan_entries: ['is_flagged'],
+  notifications: ['path'],
   recipes: ['has_typed_macros', 'ingredients'],
 };
 

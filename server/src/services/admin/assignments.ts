@@ -17,9 +17,9 @@ function describeNewMembers([firstMember, ...otherMembers]: Member[]): Notificat
         ...content,
         title: `You now coach ${firstMember.displayName}`,
         namedUserId: firstMember.id,
-        path: `/members/${firstMember.id}`,
+        target: { kind: 'member', memberId: firstMember.id },
       }
-    : { ...content, title: `You have ${otherMembers.length + 1} new members`, path: '/roster' };
+    : { ...content, title: `You have ${otherMembers.length + 1} new members`, target: { kind: 'roster' } };
 }
 
 /**
@@ -47,7 +47,7 @@ export function notifyOfNewCoach(transaction: Context, members: Member[], coach:
     title: `${coach.displayName} is now your coach`,
     namedUserId: coach.id,
     body: 'Your plan and your messages carry over.',
-    path: '/today',
+    target: { kind: 'today' },
   });
 }
 

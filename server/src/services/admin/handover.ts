@@ -41,7 +41,7 @@ async function handOverMembers(transaction: Context, admin: User, staffId: strin
     title: `${coach.displayName} took over your ${members.length > 0 ? 'members' : 'welcome sessions'}`,
     namedUserId: coach.id,
     body: 'An admin handed them over.',
-    path: '/roster',
+    target: { kind: 'roster' },
   });
 }
 

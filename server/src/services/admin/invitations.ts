@@ -182,7 +182,7 @@ export async function redeemInvitation(
       title: `${profile.displayName} joined the team`,
       namedUserId: subjectId,
       body: `She accepted your invitation as ${ROLE_NAMES[role]}.`,
-      path: `/team/${subjectId}`,
+      target: { kind: 'team_member', staffId: subjectId },
     });
     return subjectId;
   });

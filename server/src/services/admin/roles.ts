@@ -25,15 +25,15 @@ const NOTIFICATION_BY_ROLE: Record<Role, Omit<NotificationContent, 'category'>> 
   member: {
     title: "You're no longer on the team",
     body: 'An admin ended your team access. Your account is still yours.',
-    path: '/settings',
+    target: { kind: 'settings' },
   },
-  coach: { title: "You're now a coach", body: 'You see your own members.', path: '/roster' },
+  coach: { title: "You're now a coach", body: 'You see your own members.', target: { kind: 'roster' } },
   lead: {
     title: "You're now a program lead",
     body: 'You look after all members, content and the community.',
-    path: '/roster',
+    target: { kind: 'roster' },
   },
-  admin: { title: "You're now an admin", body: 'You also manage the team.', path: '/manage/team' },
+  admin: { title: "You're now an admin", body: 'You also manage the team.', target: { kind: 'team' } },
 };
 
 async function convertToMember(transaction: Context, userId: string): Promise<void> {

@@ -37,7 +37,7 @@ export async function grantComplimentaryAccess(
       category: 'billing',
       title: 'You have complimentary access',
       body: 'Your coaching is on us for a while. See the details.',
-      path: '/subscription',
+      target: { kind: 'subscription' },
     });
     await scheduleAccessChecks(transaction, userId, [endsAt]);
     return true;

@@ -14,14 +14,14 @@ const GRACE_NOTIFICATION: NotificationContent = {
   category: 'billing',
   title: "We haven't received your payment",
   body: 'You still have full access. Update your payment method to keep it.',
-  path: '/subscription',
+  target: { kind: 'subscription' },
 };
 
 const ACCESS_ENDED_NOTIFICATION: NotificationContent = {
   category: 'billing',
   title: 'Your membership has ended',
   body: 'Your history is saved, and you can come back any time.',
-  path: '/subscription',
+  target: { kind: 'subscription' },
 };
 
 /** Tells her once of each state that she enters. Returns whether the state is new. */

@@ -92,7 +92,7 @@ export function replyToCheckIn(
         targetChange || mealPlanRange
           ? 'Read her reply and see what changed in your plan.'
           : 'Read her reply.',
-      path: `/check-ins/${checkInId}`,
+      target: { kind: 'check_in', checkInId },
     });
     return getCheckIn(transaction, member.id, checkInId);
   });

@@ -90,7 +90,7 @@ export const remindCheckInsJob = defineJob({
           category: 'check_in',
           title: 'Time for your weekly check-in',
           body: 'It takes under a minute, and your numbers are already filled in.',
-          path: '/check-in',
+          target: { kind: 'check_in_form' },
         },
       );
     });

@@ -43,7 +43,7 @@ function notifyCoach(transaction: Context, member: Member, checkInId: string, ti
     title,
     namedUserId: member.id,
     body: 'See her week and reply.',
-    path: `/members/${member.id}/check-ins/${checkInId}`,
+    target: { kind: 'member_check_in', memberId: member.id, checkInId },
   });
 }
 

@@ -2,20 +2,21 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
+import type { NotificationTarget } from '../../schemas/notificationTargets.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications.js';
-import { createMealsPath, findPlannedRange } from '../nutrition/plannedMeals.js';
+import { findPlannedRange } from '../nutrition/plannedMeals.js';
 import { listProgramDays } from '../training/programDays.js';
 import { listMacroTargets } from './macroTargets.js';
 
-/** A screen that has content: the first upcoming meals, else today's program, else the targets. */
-async function getPlanPath(context: Context, member: Member): Promise<string> {
+/** A target that has content: the first upcoming meals, else today's program, else the macro targets. */
+async function getPlanTarget(context: Context, member: Member): Promise<NotificationTarget> {
   const today = getMemberToday(context, member);
   const mealRange = await findPlannedRange(context, member.id, today);
-  if (mealRange) return createMealsPath(mealRange.from);
+  if (mealRange) return { kind: 'meals', date: mealRange.from };
   const programDays = await listProgramDays(context, member.id, { from: today, to: today });
-  return programDays.length > 0 ? '/today' : '/targets';
+  return { kind: programDays.length > 0 ? 'today' : 'macro_targets' };
 }
 
 /** She becomes active once her welcome session has also passed. Repeating the call changes nothing. */
@@ -42,7 +43,7 @@ export async function confirmPlan(context: Context, staff: User, member: Member)
         ? `${staff.displayName} confirmed it. You start today.`
         : `${staff.displayName} confirmed it. You start after your welcome session.`,
       namedUserId: staff.id,
-      path: await getPlanPath(transaction, member),
+      target: await getPlanTarget(transaction, member),
     });
     await announceAccountChange(transaction, member.id);
     if (welcomeSessionAt && !isSessionPast) {

@@ -23,7 +23,7 @@ async function endDeficit(transaction: Context, member: Member): Promise<boolean
     category: 'plan',
     title: 'Your daily targets went up',
     body: 'This follows from your intake answers. Tap to see why.',
-    path: '/targets',
+    target: { kind: 'macro_targets' },
   });
   return true;
 }
@@ -57,7 +57,7 @@ export async function syncPregnancyReport(transaction: Context, member: Member):
     body: isRaised
       ? 'Her targets went up because of an intake answer. Tap to see why.'
       : 'An intake answer affects her plan. Tap to see why.',
-    path: `/members/${member.id}?tab=plan`,
+    target: { kind: 'member_plan', memberId: member.id },
   });
   return true;
 }

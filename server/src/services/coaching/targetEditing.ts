@@ -80,7 +80,7 @@ function notifyOfTarget(transaction: Context, actor: User, member: Member): Prom
       title: `${member.displayName} changed her targets`,
       namedUserId: member.id,
       body: 'Check whether her meal plan still fits.',
-      path: `/members/${member.id}?tab=plan`,
+      target: { kind: 'member_plan', memberId: member.id },
     });
   }
   return notifyUsers(transaction, [member.id], {
@@ -88,7 +88,7 @@ function notifyOfTarget(transaction: Context, actor: User, member: Member): Prom
     title: 'Your daily targets were updated',
     body: `${actor.displayName} set new targets, starting today.`,
     namedUserId: actor.id,
-    path: '/targets',
+    target: { kind: 'macro_targets' },
   });
 }
 

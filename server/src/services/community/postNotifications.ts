@@ -4,7 +4,7 @@ import { forumPosts } from '../../db/schema/community.js';
 import type { PostState } from '../../domain/community.js';
 import { listLeadAndAdminIds } from '../leads.js';
 import { findAccount } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { type NotificationContent, notifyUsers } from '../notifications.js';
 import { type Post, selectVisiblePosts } from './postQueries.js';
 
 /** The account of `userId`, unless it is deleted or has lost access to the forum. */
@@ -29,11 +29,14 @@ export async function notifyOfReply(context: Context, reply: Post): Promise<void
     title: 'New reply',
     body: `${reply.author.displayName} replied to your post.`,
     namedUserId: reply.author.id,
-    path: `/community/posts/${reply.parentId}`,
+    target: { kind: 'post', postId: reply.parentId },
   });
 }
 
-function describeState({ id, parentId, topic }: Post, state: Exclude<PostState, 'held'>) {
+function describeState(
+  { id, parentId, topic }: Post,
+  state: Exclude<PostState, 'held'>,
+): Omit<NotificationContent, 'category'> {
   const noun = parentId ? 'reply' : 'post';
   const subject = `Your ${noun} in ${topic.name}`;
   switch (state) {
@@ -41,19 +44,19 @@ function describeState({ id, parentId, topic }: Post, state: Exclude<PostState, 
       return {
         title: `Your ${noun} is being reviewed`,
         body: `${subject} is hidden until the program lead has had a look.`,
-        path: '/community/guidelines',
+        target: { kind: 'community_guidelines' },
       };
     case 'hidden':
       return {
         title: `Your ${noun} was hidden`,
         body: `${subject} didn't fit the community guidelines.`,
-        path: '/community/guidelines',
+        target: { kind: 'community_guidelines' },
       };
     case 'visible':
       return {
         title: `Your ${noun} is visible`,
         body: `${subject} has been approved.`,
-        path: `/community/posts/${parentId ?? id}`,
+        target: { kind: 'post', postId: parentId ?? id },
       };
   }
 }
@@ -75,6 +78,6 @@ export async function notifyModerators(context: Context, cause: 'held' | 'report
     category: 'community',
     title: 'A post needs review',
     body: cause === 'held' ? 'It contains a held term.' : 'It was hidden after several reports.',
-    path: '/manage/moderation',
+    target: { kind: 'moderation' },
   });
 }

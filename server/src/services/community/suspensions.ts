@@ -52,7 +52,7 @@ export function suspendPosting(
       category: 'community',
       title: 'About the community',
       body: 'Your posting is paused. Your plan and coaching carry on as usual.',
-      path: '/community/guidelines',
+      target: { kind: 'community_guidelines' },
     });
   });
 }
@@ -67,7 +67,7 @@ export function liftSuspension(context: Context, memberId: string): Promise<void
       category: 'community',
       title: 'You can post again',
       body: 'The pause on your posting has been lifted. Welcome back.',
-      path: '/community',
+      target: { kind: 'community' },
     });
   });
 }

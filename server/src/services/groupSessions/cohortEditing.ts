@@ -34,7 +34,7 @@ function notifyHost(transaction: Context, editor: User, hostId: string, sessionI
     category: 'session',
     title: "You're hosting a welcome session",
     body: 'See when it is and who is coming.',
-    path: `/sessions/${sessionId}`,
+    target: { kind: 'group_session', sessionId },
   });
 }
 
@@ -117,7 +117,7 @@ export async function setCohortHost(
     title: `${host.displayName} now hosts your welcome session`,
     namedUserId: host.id,
     body: 'Your seat is still saved.',
-    path: `/sessions/${cohort.sessionId}`,
+    target: { kind: 'group_session', sessionId: cohort.sessionId },
   });
 }
 
@@ -140,7 +140,7 @@ async function replaceHost(
     title: `${host.displayName} took over one of your welcome sessions`,
     namedUserId: host.id,
     body: 'See the sessions that you still host.',
-    path: '/sessions',
+    target: { kind: 'group_sessions' },
   });
 }
 
@@ -212,7 +212,7 @@ export function deleteCohort(context: Context, editor: User, cohortId: string): 
       title: 'Your welcome session is cancelled',
       formatBody: (sessionTime) =>
         `It won't meet on ${sessionTime}. Everyone moves to the next one with a seat.`,
-      path: '/sessions',
+      target: { kind: 'group_sessions' },
     });
     await transaction.db
       .update(memberProfiles)

@@ -7,6 +7,7 @@ import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { formatSessionTime } from '../../domain/groupSessions.js';
 import { hasAccess } from '../../domain/subscription.js';
+import type { NotificationTarget } from '../../schemas/notificationTargets.js';
 import { defineJob } from '../jobQueue.js';
 import { listMembers, type User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
@@ -38,8 +39,8 @@ interface Notice {
   title: string;
   /** `sessionTime` is the session's start in the recipient's time zone. */
   formatBody(sessionTime: string): string;
-  /** Default: the session's screen. */
-  path?: string;
+  /** Default: the session. */
+  target?: NotificationTarget;
   /** The user who made the change, and so is not told. */
   authorId?: string;
   /** Hosts who are also told: a former one, or those of later sessions that the change covers. */
@@ -60,7 +61,7 @@ async function sendNotice(
       category: 'session',
       title: notice.title,
       body: notice.formatBody(formatSessionTime(session.startsAt, timezone)),
-      path: notice.path ?? `/sessions/${session.id}`,
+      target: notice.target ?? { kind: 'group_session', sessionId: session.id },
       namedUserId: notice.namedUserId,
     });
   }

@@ -10,12 +10,7 @@ import { isVisibleToStaff } from '../access.js';
 import type { Account, User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { getAccessibleSubmission, loadSubmissionDetails, selectSubmissionRows } from './submissions.js';
-import {
-  announceSubmissionChange,
-  getSubmissionPath,
-  isAwaitingReview,
-  lockSubmission,
-} from './submissionStatus.js';
+import { announceSubmissionChange, isAwaitingReview, lockSubmission } from './submissionStatus.js';
 
 /** Oldest first. */
 export async function listReviewQueue(context: Context, staff: User, { cursor, limit }: PageRequest) {
@@ -94,7 +89,7 @@ export function reviewSubmission(
       title: kind === 'form_check' ? 'Your form check was reviewed' : 'Your photos were reviewed',
       body: `${coach.displayName} left you feedback.`,
       namedUserId: coach.id,
-      path: getSubmissionPath(submissionId),
+      target: { kind: 'submission', submissionId },
     });
   });
 }

@@ -12,8 +12,6 @@ export type SubmissionRow = typeof mediaSubmissions.$inferSelect;
 /** Matches the submissions in the review queue. The literals let PostgreSQL use the queue's partial index. */
 export const isAwaitingReview = sql`(${mediaSubmissions.status} = 'pending' and not ${mediaSubmissions.isPrivate})`;
 
-export const getSubmissionPath = (submissionId: string) => `/submissions/${submissionId}`;
-
 export function isUploaded({ status }: Pick<SubmissionRow, 'status'>): boolean {
   return status === 'pending' || status === 'reviewed';
 }
@@ -42,7 +40,10 @@ export async function announceSubmissionChange(
 
 /** Removes a submission that is deleted or made private from staff's notifications and open screens. */
 export async function withdrawSubmission(context: Context, submission: SubmissionRow): Promise<void> {
-  await deleteNotificationsAbout(context, submission.memberId, getSubmissionPath(submission.id));
+  await deleteNotificationsAbout(context, submission.memberId, {
+    kind: 'submission',
+    submissionId: submission.id,
+  });
   await announceSubmissionChange(context, submission);
 }
 
@@ -58,7 +59,7 @@ export async function enqueueReview(context: Context, submission: SubmissionRow)
     title: submission.kind === 'form_check' ? 'New form check' : 'New progress photos',
     body: `${member.displayName} would like your feedback.`,
     namedUserId: submission.memberId,
-    path: getSubmissionPath(submission.id),
+    target: { kind: 'submission', submissionId: submission.id },
   });
   await announceMemberChange(context, 'submissions', member);
 }

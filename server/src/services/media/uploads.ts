@@ -17,7 +17,7 @@ import { registerUpload, UPLOAD_ACCESS } from './registerUpload.js';
 import type { MediaFile } from './signedUrls.js';
 import { assertStorageAvailable } from './storageLimit.js';
 import { storeFile } from './storeFile.js';
-import { getSubmissionPath, lockSubmission, updateUploadStatus } from './submissionStatus.js';
+import { lockSubmission, updateUploadStatus } from './submissionStatus.js';
 
 const createConflictProblem = ({ id }: MediaFile) =>
   new Problem('media_conflict', `upload ${id} was deleted or superseded`);
@@ -62,7 +62,7 @@ async function notifyOfRefusedPhoto(context: Context, { memberId, submissionId, 
     category: 'review',
     title: `We couldn't add your ${pose} photo`,
     body: 'You can replace it, or leave it out.',
-    path: getSubmissionPath(submissionId),
+    target: { kind: 'submission', submissionId },
   });
 }
 

@@ -3,6 +3,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { isResponder } from '../../domain/messages.js';
+import type { NotificationTarget } from '../../schemas/notificationTargets.js';
 import { canAccessMember } from '../access.js';
 import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
@@ -14,21 +15,27 @@ import { findLastStaffSender, findMessage, findThreadRow, type Message } from '.
 /** Long enough for an open thread to mark the message read, and for a burst to end. */
 const NOTIFICATION_DELAY_SECONDS = 5;
 
-const getStaffThreadPath = (memberId: string) => `/members/${memberId}/messages`;
-
-/** The users on one side of the thread, and the deep link that opens it for them. */
-async function getRecipients(context: Context, member: Member, isMemberSide: boolean) {
-  return isMemberSide
-    ? { userIds: [member.id], path: '/messages' }
-    : { userIds: await listResponderIds(context, member), path: getStaffThreadPath(member.id) };
+interface Recipients {
+  userIds: string[];
+  target: NotificationTarget;
 }
 
-function isUnreadMessageNotification({ userIds, path }: { userIds: string[]; path: string }) {
+/** The users on one side of the thread, and the target that opens it for them. */
+async function getRecipients(context: Context, member: Member, isMemberSide: boolean): Promise<Recipients> {
+  return isMemberSide
+    ? { userIds: [member.id], target: { kind: 'messages' } }
+    : {
+        userIds: await listResponderIds(context, member),
+        target: { kind: 'member_thread', memberId: member.id },
+      };
+}
+
+function isUnreadMessageNotification({ userIds, target }: Recipients) {
   return and(
     inArray(notifications.userId, userIds),
     isNull(notifications.readAt),
     eq(notifications.category, 'message'),
-    eq(notifications.path, path),
+    eq(notifications.target, target),
   );
 }
 
@@ -43,10 +50,10 @@ async function findLeadToNotify(context: Context, member: Member, message: Messa
 /** The recipients of `message` who have not read it. */
 async function getUnreadRecipients(context: Context, message: Message) {
   const member = await getMember(context, message.memberId);
-  const { userIds, path } = await getRecipients(context, member, !message.isFromMember);
+  const { userIds, target } = await getRecipients(context, member, !message.isFromMember);
   const unreadUserIds = message.readAt ? [] : userIds;
   const lead = message.isFromMember && (await findLeadToNotify(context, member, message));
-  return { userIds: lead ? [...unreadUserIds, lead.id] : unreadUserIds, path };
+  return { userIds: lead ? [...unreadUserIds, lead.id] : unreadUserIds, target };
 }
 
 /** Replaces the thread's unread notification, so that the list holds one per thread. */
@@ -64,7 +71,7 @@ export const notifyUnreadMessageJob = defineJob({
         title: `New message from ${message.sender.displayName}`,
         namedUserId: message.sender.id,
         body: 'Tap to read it.',
-        path: recipients.path,
+        target: recipients.target,
       });
     }),
 });
@@ -103,7 +110,7 @@ export async function clearStaffNotification(
   const clearedRows = await context.db
     .update(notifications)
     .set({ readAt: context.clock.now() })
-    .where(isUnreadMessageNotification({ userIds: [staffId], path: getStaffThreadPath(memberId) }))
+    .where(isUnreadMessageNotification({ userIds: [staffId], target: { kind: 'member_thread', memberId } }))
     .returning({ id: notifications.id });
   if (clearedRows.length > 0) announceChange(context, 'notifications', [staffId]);
 }

@@ -9,7 +9,7 @@ import { deleteMealEntries, upsertMealEntries } from './mealEntries.js';
 import { discardDraft } from './mealPlanDrafts.js';
 import { createWeekRange } from './mealPlanWeek.js';
 import { enqueueMealRefresh } from './mealRefresh.js';
-import { createMealsPath, findPlannedRange } from './plannedMeals.js';
+import { findPlannedRange } from './plannedMeals.js';
 
 /** Writes `changes` to the published plan, and returns the range of their dates. */
 async function applyDraftChanges(
@@ -77,7 +77,7 @@ export function publishMealPlan(
       category: 'plan',
       title: 'Meal plan updated',
       body: plannedRange ? 'Your coach has new meals ready for you.' : 'Your coach changed your meals.',
-      path: plannedRange ? createMealsPath(plannedRange.from) : '/meals',
+      target: { kind: 'meals', date: plannedRange?.from },
     });
   });
 }

@@ -14,7 +14,7 @@ import { findAccount, getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications.js';
 import { listFoodLogs } from './foodLogs.js';
 import { isSameSlot, lockRestrictions, upsertMealEntries } from './mealEntries.js';
-import { createMealsPath, findPlannedRange, listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
+import { findPlannedRange, listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
 import { listActiveRecipes, type Recipe } from './recipeLibrary.js';
 import { createRecipeRevision } from './recipeRevisions.js';
 
@@ -119,7 +119,7 @@ async function notifyOfRefresh(
       return notifyUsers(transaction, [member.id], {
         ...text,
         category: 'plan',
-        path: createMealsPath(date),
+        target: { kind: 'meals', date },
       });
   }
 }

@@ -51,8 +51,3 @@ export async function findPlannedRange(
   );
   return from && to ? { from, to } : null;
 }
-
-/** The app's path to the meals of `date`. */
-export function createMealsPath(date: LocalDate): string {
-  return `/meals/plan?date=${date}`;
-}

@@ -32,7 +32,7 @@ async function updateIntake(transaction: Context, member: Member, answers: Intak
     title: `${member.displayName} updated her intake`,
     namedUserId: member.id,
     body: 'Check whether her plan still fits.',
-    path: `/members/${member.id}`,
+    target: { kind: 'member', memberId: member.id },
   });
 }
 

@@ -43,13 +43,13 @@ async function takeSeat(
           title: `${member.displayName} joined your welcome session`,
           namedUserId: member.id,
           body: 'Read her intake and start her plan.',
-          path: `/members/${member.id}`,
+          target: { kind: 'member', memberId: member.id },
         }
       : {
           category: 'session',
           title: 'A member joined your welcome session',
           body: 'She keeps her own coach, who looks after her plan.',
-          path: `/sessions/${cohort.sessionId}`,
+          target: { kind: 'group_session', sessionId: cohort.sessionId },
         },
   );
 }
@@ -72,7 +72,7 @@ function notifyOfBooking(transaction: Context, memberIds: string[]): Promise<voi
     category: 'session',
     title: 'Your welcome session is booked',
     body: 'A seat opened up. See when it is.',
-    path: '/today',
+    target: { kind: 'today' },
   });
 }
 
@@ -132,7 +132,7 @@ export async function reseatReturningMember(
   const outcome = seatedIds.includes(member.id)
     ? { title: 'You have a new welcome session', body: `${reason} We booked you into the next one.` }
     : { title: "You're on the waitlist", body: `${reason} We'll book you into the next one.` };
-  await notifyUsers(transaction, [member.id], { ...outcome, category: 'session', path: '/today' });
+  await notifyUsers(transaction, [member.id], { ...outcome, category: 'session', target: { kind: 'today' } });
 }
 
 export function moveMemberToCohort(
@@ -156,7 +156,7 @@ export function moveMemberToCohort(
       category: 'session',
       title: 'Your welcome session has a new time',
       body: 'See when it is.',
-      path: '/today',
+      target: { kind: 'today' },
     });
     await seatWaitlist(transaction);
     return getMember(transaction, memberId);

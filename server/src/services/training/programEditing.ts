@@ -80,7 +80,7 @@ export async function publishDays(
     category: 'plan',
     title: 'Your workouts were updated',
     body: "See what's coming up in your week.",
-    path: '/week',
+    target: { kind: 'training_week' },
   });
 }
 

@@ -169,7 +169,7 @@ export async function pauseDays(
       title: `${member.displayName} paused her program`,
       namedUserId: member.id,
       body: dateLabels.join(' to '),
-      path: `/members/${member.id}/program`,
+      target: { kind: 'member_program', memberId: member.id },
     });
   });
 }
