@@ -3,6 +3,7 @@ import { problemDetailsSchema } from './problems/problemDetails.js';
 import { clientEvents, serverEvents } from './realtime/events.js';
 import type { Route } from './routes/defineRoute.js';
 import { routes } from './routes/index.js';
+import { limitsSchema } from './schemas/limits.js';
 
 function describeOperation(route: Route): ZodOpenApiOperationObject {
   const successResponse = route.response
@@ -44,7 +45,9 @@ export function createOpenApiDocument() {
     paths,
     components: {
       securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
-      schemas: Object.fromEntries(socketSchemas.map((schema) => [schema.meta()?.id, schema])),
+      schemas: Object.fromEntries(
+        [limitsSchema, ...socketSchemas].map((schema) => [schema.meta()?.id, schema]),
+      ),
       responses: {
         Problem: {
           description: 'Refusal or failure',

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 
 import { colors, fonts, layout, radii, spacing } from '../theme';
+import { LIMITS } from '../utils/limits';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -131,7 +132,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxLength={100}
+        maxLength={LIMITS.MAX_SEARCH_LENGTH}
         style={styles.searchInput}
         {...inputProps}
       />

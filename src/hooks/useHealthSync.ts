@@ -5,13 +5,13 @@ import { invalidateOperations } from '../api/queryKeys';
 import { useServices } from '../services/services';
 import { useIsOffline } from '../stores/connectivity';
 import { addDaysToDate, toLocalDate } from '../utils/dates';
+import { LIMITS } from '../utils/limits';
 import { useAccount } from './useAccount';
 import { useHabitSettings, useUpdateHabitSettings } from './useHabits';
 import { useOnForeground } from './useOnForeground';
 
 const FIRST_SYNC_DAYS = 30;
 const MIN_SYNC_DAYS = 7;
-const MAX_SYNC_DAYS = 90;
 const MUTATION_KEY = ['syncHealth'];
 
 export type HealthSyncOutcome = 'synced' | 'noData' | 'denied' | 'unavailable';
@@ -23,7 +23,8 @@ function getSyncStartDate(lastSyncedAt: HealthSync['lastSyncedAt'], today: strin
   const getStartOfLastDays = (dayCount: number) => addDaysToDate(today, 1 - dayCount);
   if (lastSyncedAt === null) return getStartOfLastDays(FIRST_SYNC_DAYS);
   const lastSyncDate = toLocalDate(lastSyncedAt);
-  if (lastSyncDate < getStartOfLastDays(MAX_SYNC_DAYS)) return getStartOfLastDays(MAX_SYNC_DAYS);
+  if (lastSyncDate < getStartOfLastDays(LIMITS.MAX_SYNC_DAYS))
+    return getStartOfLastDays(LIMITS.MAX_SYNC_DAYS);
   return lastSyncDate < getStartOfLastDays(MIN_SYNC_DAYS) ? lastSyncDate : getStartOfLastDays(MIN_SYNC_DAYS);
 }
 

@@ -13,10 +13,8 @@ import {
 } from '../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations, type OperationId } from '../api/queryKeys';
 import { addDaysToDate } from '../utils/dates';
+import { LIMITS } from '../utils/limits';
 import { useQueryWithPendingLogs } from './useLogs';
-
-/** The longest range that one request can read or resume. */
-export const MAX_RANGE_DAY_COUNT = 31;
 
 export function useSchedule(memberId: string, from: string, dayCount = daysInWeek) {
   return useQueryWithPendingLogs(
@@ -29,7 +27,7 @@ export async function fetchScheduleDays(memberId: string, dates: string[]): Prom
   const days: ScheduleDay[] = [];
   for (const from of [...dates].sort()) {
     if (days.some(({ date }) => date === from)) continue;
-    const query = { from, to: addDaysToDate(from, MAX_RANGE_DAY_COUNT - 1) };
+    const query = { from, to: addDaysToDate(from, LIMITS.MAX_SCHEDULE_RANGE_DAYS - 1) };
     days.push(...(await getSchedule({ path: { memberId }, query, throwOnError: true })).data);
   }
   return days.filter(({ date }) => dates.includes(date));

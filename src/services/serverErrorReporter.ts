@@ -3,11 +3,11 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 import type { ErrorReport } from '../api/generated';
+import { LIMITS } from '../utils/limits';
 import type { ErrorReporter } from './errorReporting';
 
 const SOURCE_INTERVAL_MS = 10 * 60 * 1000;
 const REQUEST_TIMEOUT_MS = 12_000;
-const MAX_FRAME_COUNT = 20;
 /** Captures a frame's function name and its position in the bundle, and not the bundle's path. */
 const FRAME_PATTERN = /^\s+at ([\w.$<>]{1,80}) \(.*?:(\d+:\d+)\)$/gm;
 
@@ -21,7 +21,7 @@ function createReport(source: string, error: unknown): ErrorReport {
     name: toIdentifier(name),
     code: toIdentifier(code),
     frames: [...(stack ?? '').matchAll(FRAME_PATTERN)]
-      .slice(0, MAX_FRAME_COUNT)
+      .slice(0, LIMITS.MAX_ERROR_FRAME_COUNT)
       .map(([, functionName, position]) => `${functionName}:${position}`),
     platform: Platform.OS,
     appVersion: Constants.expoConfig?.version,

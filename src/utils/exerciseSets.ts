@@ -1,7 +1,5 @@
+import { LIMITS } from './limits';
 import { formatLoad, type UnitSystem } from './units';
-
-/** Loads this close are equal, so that rounding between kilograms and pounds sets no record. */
-const LOAD_TOLERANCE_KG = 0.06;
 
 interface ExerciseSet {
   loadKg: number | null;
@@ -28,10 +26,10 @@ export function groupExerciseEntries(exercises: (ExerciseIdentity & { sets: Exer
     }));
 }
 
-/** The server's personal record rule, repeated here because the finish summary works offline. */
+/** The heavier load wins; at equal loads, more repetitions or seconds. */
 export function isBetterSet(set: ExerciseSet, other: ExerciseSet): boolean {
   const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
-  return Math.abs(loadDifferenceKg) > LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;
+  return Math.abs(loadDifferenceKg) > LIMITS.LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;
 }
 
 /** `sets` must not be empty. */

@@ -1,4 +1,5 @@
 import type { HabitEntry, HabitGoals, HabitKey, HabitSettings } from '../api/generated';
+import { LIMITS } from './limits';
 import { formatNumber } from './numbers';
 import { formatDuration, formatVolume, formatWeight, getUnitLabel, type UnitSystem } from './units';
 
@@ -20,9 +21,13 @@ export type GoalHabitKey = keyof HabitGoals;
 
 /**
  * A value this far below its goal meets it. Each covers the habit's display precision, so a value that
- * reads the same as its goal always meets it. `water_ml` equals the server's WATER_GOAL_TOLERANCE_ML.
+ * reads the same as its goal always meets it.
  */
-export const GOAL_TOLERANCES: Record<GoalHabitKey, number> = { water_ml: 3, steps: 0.5, sleep_min: 0.5 };
+export const GOAL_TOLERANCES: Record<GoalHabitKey, number> = {
+  water_ml: LIMITS.WATER_GOAL_TOLERANCE_ML,
+  steps: 0.5,
+  sleep_min: 0.5,
+};
 
 export function hasDailyGoal(habitKey: HabitKey): habitKey is GoalHabitKey {
   return habitKey !== 'weight_kg' && habitKey !== 'mood_1_5';

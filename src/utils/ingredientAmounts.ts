@@ -60,7 +60,7 @@ export function formatPortionAmount(
   if (!isEgg && unit !== 'slice' && unit !== 'clove')
     return formatRecipeAmount({ quantity: scaledQuantity, unit }, units);
   const step = isEgg ? 1 : 0.5;
-  // A tie rounds down. The server's `sumGroceries` covers the eggs that this rounds up.
+  // A tie rounds down.
   const stepCount = Math.max(1, Math.ceil(roundNumber(scaledQuantity / step - 0.5, 3)));
   return formatKitchenMeasure({ quantity: stepCount * step, unit });
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from './limits';
 import { formatNumber, roundNumber } from './numbers';
 
 export interface Macros {
@@ -8,6 +9,17 @@ export interface Macros {
 
 export function calculateKcal({ proteinG, carbsG, fatG }: Macros): number {
   return 4 * proteinG + 4 * carbsG + 9 * fatG;
+}
+
+export function doMacrosFitWeight({ proteinG, carbsG, fatG }: Macros, grams: number): boolean {
+  return (
+    proteinG + carbsG + fatG <=
+    grams * LIMITS.MACRO_WEIGHT_TOLERANCE_FACTOR + LIMITS.MACRO_WEIGHT_TOLERANCE_GRAMS
+  );
+}
+
+export function doMacrosMatchKcal(target: Macros & { kcal: number }): boolean {
+  return Math.abs(calculateKcal(target) - target.kcal) <= target.kcal * LIMITS.MACRO_KCAL_TOLERANCE;
 }
 
 /** `520 kcal`. */

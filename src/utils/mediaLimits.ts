@@ -1,8 +1,9 @@
+import { LIMITS } from './limits';
 import { formatNumber } from './numbers';
 import { formatTimer } from './units';
 
 const MEGABYTE = 1024 * 1024;
-const DURATION_TOLERANCE_SECONDS = 0.5;
+const MEGAPIXEL = 1_000_000;
 
 interface MediaLimits {
   type: 'image' | 'video';
@@ -16,18 +17,21 @@ interface MediaLimits {
 const PHOTO_LIMITS: MediaLimits = {
   type: 'image',
   name: 'Photos',
-  maxBytes: 10 * MEGABYTE,
-  maxMegapixels: 65,
+  maxBytes: LIMITS.MAX_IMAGE_BYTES,
+  maxMegapixels: LIMITS.MAX_IMAGE_PIXELS / MEGAPIXEL,
 };
-const PROGRAM_VIDEO_LIMITS: MediaLimits = { type: 'video', name: 'Videos', maxBytes: 2048 * MEGABYTE };
+const PROGRAM_VIDEO_LIMITS: MediaLimits = {
+  type: 'video',
+  name: 'Videos',
+  maxBytes: LIMITS.MAX_PROGRAM_VIDEO_BYTES,
+};
 const FORM_CHECK_LIMITS: MediaLimits = {
   type: 'video',
   name: 'Form checks',
-  maxBytes: 100 * MEGABYTE,
-  maxDurationSeconds: 60,
+  maxBytes: LIMITS.MAX_FORM_CHECK_BYTES,
+  maxDurationSeconds: LIMITS.MAX_VIDEO_SECONDS,
 };
 
-/** The server enforces the same limits from the bytes. */
 export const MEDIA_LIMITS = {
   form_check: FORM_CHECK_LIMITS,
   progress_photo: PHOTO_LIMITS,
@@ -53,7 +57,7 @@ export function findLimitViolation(
   }: Record<'sizeBytes' | 'durationSeconds' | 'pixelCount', number | null>,
   { type, name, maxBytes, maxDurationSeconds = Infinity, maxMegapixels = Infinity }: MediaLimits,
 ): string | null {
-  if (durationSeconds !== null && durationSeconds > maxDurationSeconds + DURATION_TOLERANCE_SECONDS) {
+  if (durationSeconds !== null && durationSeconds > maxDurationSeconds + LIMITS.VIDEO_TOLERANCE_SECONDS) {
     const duration = formatTimer(Math.round(durationSeconds));
     return `That video is ${duration} long. ${name} can be up to ${maxDurationSeconds} seconds.`;
   }
@@ -61,7 +65,7 @@ export function findLimitViolation(
     const noun = type === 'image' ? 'photo' : 'video';
     return `That ${noun} is ${formatFileSize(sizeBytes)}. ${name} can be up to ${formatFileSize(maxBytes)}.`;
   }
-  const megapixels = Math.ceil((pixelCount ?? 0) / 1_000_000);
+  const megapixels = Math.ceil((pixelCount ?? 0) / MEGAPIXEL);
   if (megapixels > maxMegapixels) {
     return `That photo is ${megapixels} megapixels. ${name} can be up to ${maxMegapixels} megapixels.`;
   }

@@ -1,9 +1,7 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 
+import { LIMITS } from './limits';
 import { convertFromMetric, convertToMetric, type UnitSystem } from './units';
-
-/** Fractions of body weight. The server's outlier filter uses the same limits. */
-const PLAUSIBLE_CHANGE = { base: 0.03, perDay: 0.002, max: 0.1 };
 
 /** More than one, so that a wrong weigh-in does not make the next correct one look like a jump. */
 const REFERENCE_COUNT = 3;
@@ -35,8 +33,10 @@ export function findWeightJump(entry: WeighIn, weighIns: WeighIn[], units: UnitS
   const [closest] = references;
   if (!closest) return null;
 
-  const { base, perDay, max } = PLAUSIBLE_CHANGE;
-  const maxChange = Math.min(base + perDay * closest.dayCount, max);
+  const maxChange = Math.min(
+    LIMITS.PLAUSIBLE_WEIGHT_CHANGE_BASE + LIMITS.PLAUSIBLE_WEIGHT_CHANGE_PER_DAY * closest.dayCount,
+    LIMITS.PLAUSIBLE_WEIGHT_CHANGE_MAX,
+  );
   const countMatches = (weightKg: number) =>
     references.filter(({ value }) => Math.abs(weightKg / value - 1) <= maxChange).length;
 

@@ -1,7 +1,7 @@
 import { addLocalDays, type DateRange, type LocalDate } from './dates.js';
 import { getFitRange } from './weightTrend.js';
 
-const CHECK_IN_INTERVAL_DAYS = 7;
+export const CHECK_IN_INTERVAL_DAYS = 7;
 
 /** The figures of the week before a check-in, stored with it. A mean is null without data. */
 export interface WeekFigures {

@@ -26,7 +26,7 @@ export function createGroceryKey({ name, unit }: Pick<GroceryAmount, 'name' | 'u
 /** Removes floating-point error, which would turn 3.0000000001 eggs into 4 on the list. */
 const roundQuantity = (quantity: number) => Math.round(quantity * 10_000) / 10_000;
 
-/** The recipe screen rounds eggs to whole ones, so the list covers each meal's rounded count. */
+/** A portion uses whole eggs, so the list covers each meal's rounded count. */
 function scaleQuantity({ name, quantity, unit }: GroceryAmount, servings: number): number {
   const scaledQuantity = roundQuantity(quantity * servings);
   const isEgg = unit === 'piece' && /\b(eggs?|yolks?)\b/i.test(name);

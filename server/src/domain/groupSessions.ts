@@ -3,6 +3,7 @@ import { format, parse } from 'date-fns';
 import type { LocalDate } from './dates.js';
 
 export const MAX_SESSION_MINUTES = 240;
+export const MAX_COHORT_CAPACITY = 8;
 
 /** A wall-clock time as `HH:mm`. */
 export function toLocalTime(instant: Date, timezone: string): string {

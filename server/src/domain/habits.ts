@@ -18,7 +18,7 @@ export const HABIT_TYPES = {
 
 /**
  * A total this far below the water goal meets it. It covers 0.1 fl oz, the app's display precision, so
- * two amounts that read the same always meet. The app's `GOAL_TOLERANCES` holds the same value.
+ * two amounts that read the same always meet.
  */
 export const WATER_GOAL_TOLERANCE_ML = 3;
 

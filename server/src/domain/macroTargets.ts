@@ -6,11 +6,11 @@ export const MIN_TARGET_KCAL = 1200;
 export const MAX_TARGET_KCAL = 10_000;
 export const MIN_TARGET_PROTEIN_G = 40;
 export const MIN_TARGET_FAT_G = 20;
-const MACRO_TOLERANCE = 0.05;
+export const MACRO_KCAL_TOLERANCE = 0.05;
 const PROTEIN_G_PER_KG = 2;
 const FAT_KCAL_SHARE = 0.25;
-const HIGH_PROTEIN_KCAL_SHARE = 0.4;
-const UNDERWEIGHT_BMI = 18.5;
+export const HIGH_PROTEIN_KCAL_SHARE = 0.4;
+export const UNDERWEIGHT_BMI = 18.5;
 /** Absorbs floating-point error, so that 1,980 × 0.85 floors to 1,683. */
 const FLOOR_EPSILON = 1e-6;
 
@@ -46,7 +46,7 @@ export function areTargetsEqual(first: TargetValues, second: TargetValues): bool
 }
 
 export function doMacrosMatchKcal(target: TargetValues): boolean {
-  return Math.abs(calculateKcal(target) - target.kcal) <= target.kcal * MACRO_TOLERANCE;
+  return Math.abs(calculateKcal(target) - target.kcal) <= target.kcal * MACRO_KCAL_TOLERANCE;
 }
 
 /** Mifflin-St Jeor, female. */

@@ -29,13 +29,17 @@ export const MAX_IMAGE_PIXELS = 65_000_000;
 export const MAX_MEMBER_MEDIA_BYTES = 20 * 1024 * MEGABYTE;
 export const MAX_MEMBER_FILE_COUNT = 10_000;
 
+export const MAX_IMAGE_BYTES = 10 * MEGABYTE;
+export const MAX_FORM_CHECK_BYTES = 100 * MEGABYTE;
+export const MAX_PROGRAM_VIDEO_BYTES = 2048 * MEGABYTE;
+
 export const MEDIA_RULES: Record<MediaKind, { type: 'image' | 'video'; maxBytes: number }> = {
-  form_check: { type: 'video', maxBytes: 100 * MEGABYTE },
-  progress_photo: { type: 'image', maxBytes: 10 * MEGABYTE },
-  message_image: { type: 'image', maxBytes: 10 * MEGABYTE },
-  content_video: { type: 'video', maxBytes: 2048 * MEGABYTE },
-  content_cover: { type: 'image', maxBytes: 10 * MEGABYTE },
-  session_recording: { type: 'video', maxBytes: 2048 * MEGABYTE },
+  form_check: { type: 'video', maxBytes: MAX_FORM_CHECK_BYTES },
+  progress_photo: { type: 'image', maxBytes: MAX_IMAGE_BYTES },
+  message_image: { type: 'image', maxBytes: MAX_IMAGE_BYTES },
+  content_video: { type: 'video', maxBytes: MAX_PROGRAM_VIDEO_BYTES },
+  content_cover: { type: 'image', maxBytes: MAX_IMAGE_BYTES },
+  session_recording: { type: 'video', maxBytes: MAX_PROGRAM_VIDEO_BYTES },
 };
 
 /** The name of a variant's file within its storage entry. Videos have one variant. */

@@ -7,7 +7,7 @@ function normalizeName(text: string): string {
 
 /**
  * Returns a test of whether a text contains every term of `search`, ignoring case, accents, apostrophes
- * and word order. The app's Roster applies the same rule to its cached list, in `selectMembers`.
+ * and word order.
  */
 export function createNameMatcher(search: string): (text: string) => boolean {
   const terms = normalizeName(search).split(/\s+/);

@@ -2,7 +2,7 @@ import type { LocalDate } from './dates.js';
 import type { ExerciseMeasure, LoggedExercise, LoggedSet } from './training.js';
 
 /** Loads this close are equal, so that rounding between kilograms and pounds sets no record. */
-const LOAD_TOLERANCE_KG = 0.06;
+export const LOAD_TOLERANCE_KG = 0.06;
 
 /** Bounds on a member's summaries, far above real use. The exercise logged longest ago is dropped first. */
 export const MAX_SUMMARY_COUNT = 1000;

@@ -4,6 +4,8 @@ import { MAX_ITEMS_PER_DAY } from './training.js';
 /** A member changes the schedule from this many days back to this many days ahead. */
 export const MAX_DAYS_BACK = 7;
 export const MAX_DAYS_AHEAD = 90;
+/** The longest range that one request can read, pause or resume. */
+export const MAX_SCHEDULE_RANGE_DAYS = 31;
 
 const MOVE_TARGET_COUNT = 7;
 

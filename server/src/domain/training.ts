@@ -9,6 +9,7 @@ export const EQUIPMENT = [
 ] as const;
 export const EXERCISE_MEASURES = ['reps', 'seconds'] as const;
 export const PAUSE_REASONS = ['ill', 'away', 'other'] as const;
+export const MAX_SET_COUNT = 20;
 export const MAX_ITEMS_PER_DAY = 6;
 export const MAX_WORKOUT_LOGS_PER_DAY = 30;
 export const MAX_TEMPLATE_WEEK_COUNT = 16;

@@ -23,7 +23,7 @@ import {
 
 const KCAL_PER_KG = 7700;
 const MIN_CONFIRMED_DAY_COUNT = 12;
-const MAX_STEP_KCAL = 150;
+export const MAX_STEP_KCAL = 150;
 export const STEP_DAY_COUNT = 7;
 /** The plausible expenditure, as multiples of BMR. */
 const PLAUSIBLE_BMR_RATIO = { min: 0.8, max: 2.4 };

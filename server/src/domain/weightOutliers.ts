@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from './dates.js';
 
 /** The plausible change between two weigh-ins, as a share of the earlier weight. */
-const PLAUSIBLE_CHANGE = { base: 0.03, perDay: 0.002, max: 0.1 };
+export const PLAUSIBLE_CHANGE = { base: 0.03, perDay: 0.002, max: 0.1 };
 /** The cost of a jump, in weigh-ins. 3 in a row at a new level outweigh it, and 2 do not. */
 const JUMP_COST = 2.5;
 /** A larger change than this share suggests another unit or another person. */

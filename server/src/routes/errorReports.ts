@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { RateLimit } from '../adapters/rateLimiter.js';
+import { MAX_ERROR_FRAME_COUNT } from '../schemas/common.js';
 import { defineRoute } from './defineRoute.js';
 
 const ERROR_REPORT_LIMIT: RateLimit = { name: 'errorReport', maxAttempts: 60, windowSeconds: 3600 };
@@ -12,7 +13,7 @@ const errorReportSchema = z
     source: identifierSchema,
     name: identifierSchema.optional(),
     code: identifierSchema.optional(),
-    frames: z.array(identifierSchema).max(20),
+    frames: z.array(identifierSchema).max(MAX_ERROR_FRAME_COUNT),
     platform: identifierSchema,
     appVersion: identifierSchema.optional(),
   })

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { countDaysBetween } from '../domain/dates.js';
 
+export const MAX_SEARCH_LENGTH = 100;
+export const MAX_ERROR_FRAME_COUNT = 20;
+
 export const idSchema = z.uuid().toLowerCase();
 
 /** PostgreSQL stores neither NUL nor, in JSON, a lone surrogate. */

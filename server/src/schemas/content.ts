@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { CONTENT_TYPES } from '../domain/enums.js';
 import { EQUIPMENT, EXERCISE_MEASURES, WORKOUT_STYLES } from '../domain/training.js';
-import { createTextSchema, idSchema, pageQuerySchema, versionInputSchema, versionSchema } from './common.js';
+import {
+  createTextSchema,
+  idSchema,
+  MAX_SEARCH_LENGTH,
+  pageQuerySchema,
+  versionInputSchema,
+  versionSchema,
+} from './common.js';
 import { mediaSchema } from './media.js';
 
 export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
@@ -84,7 +91,7 @@ export const contentItemInputSchema = z
   .meta({ id: 'ContentItemInput' });
 
 export const contentQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(0, 80)
+  search: createTextSchema(0, MAX_SEARCH_LENGTH)
     .optional()
     .meta({ description: 'Words of the title, type, equipment or exercise names.' }),
   type: contentTypeSchema.optional(),

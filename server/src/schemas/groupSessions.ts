@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SESSION_KINDS } from '../domain/enums.js';
-import { MAX_SESSION_MINUTES } from '../domain/groupSessions.js';
+import { MAX_COHORT_CAPACITY, MAX_SESSION_MINUTES } from '../domain/groupSessions.js';
 import {
   createTextSchema,
   idSchema,
@@ -99,7 +99,7 @@ export const sessionUpdateResultSchema = z
 
 const cohortInputSchema = z.object({
   coachId: idSchema,
-  capacity: z.int().min(1).max(8),
+  capacity: z.int().min(1).max(MAX_COHORT_CAPACITY),
   sessionAt: timestampInputSchema,
   ...meetingFields,
 });

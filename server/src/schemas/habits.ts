@@ -3,7 +3,7 @@ import { HABIT_KEYS, HABIT_SOURCES, type HabitKey } from '../domain/enums.js';
 import { HABIT_TYPES, SYNCED_HABIT_KEYS } from '../domain/habits.js';
 import { localDateSchema, logFields, timestampSchema } from './common.js';
 
-const MAX_SYNC_DAYS = 92;
+export const MAX_SYNC_DAYS = 90;
 
 const habitKeySchema = z.enum(HABIT_KEYS).meta({ id: 'HabitKey' });
 

@@ -20,7 +20,9 @@ import {
   timestampSchema,
 } from './common.js';
 
-const MAX_COMMENT_COUNT = 20;
+export const MAX_COMMENT_COUNT = 20;
+export const MAX_SUBMISSION_NOTE_LENGTH = 1000;
+export const MAX_FORM_CHECK_NAME_LENGTH = 120;
 
 export const mediaSchema = z
   .object({
@@ -44,7 +46,7 @@ const submissionFields = {
   createdAt: timestampInputSchema
     .optional()
     .meta({ description: 'When it was added on the device. Orders submissions of one date.' }),
-  note: createTextSchema(0, 1000).default(''),
+  note: createTextSchema(0, MAX_SUBMISSION_NOTE_LENGTH).default(''),
 };
 
 /** The text parts of an upload. They must precede the `file` part. */
@@ -54,7 +56,7 @@ export const uploadFieldsSchema = z
       kind: z.literal('form_check'),
       ...submissionFields,
       contentId: idSchema.optional(),
-      exerciseName: createTextSchema(1, 120).optional(),
+      exerciseName: createTextSchema(1, MAX_FORM_CHECK_NAME_LENGTH).optional(),
     }),
     z.object({
       kind: z.literal('progress_photo'),

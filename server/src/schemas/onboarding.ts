@@ -11,7 +11,8 @@ import {
 
 const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
 
-export const dislikesSchema = z.array(createTextSchema(1, 60)).max(30);
+export const MAX_DISLIKE_COUNT = 30;
+export const dislikesSchema = z.array(createTextSchema(1, 60)).max(MAX_DISLIKE_COUNT);
 
 const intakeFields = {
   ageYears: z.int().min(18).max(100),

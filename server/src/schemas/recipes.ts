@@ -11,6 +11,8 @@ export const recipeTitleSchema = createTextSchema(1, 80);
 
 export const exclusionTagsSchema = z.array(z.enum(EXCLUSION_TAGS)).max(EXCLUSION_TAGS.length);
 
+export const MAX_INGREDIENT_COUNT = 40;
+export const MAX_RECIPE_STEP_COUNT = 20;
 const MIN_QUANTITY = 0.01;
 const gramsPerUnitSchema = z
   .number()
@@ -40,8 +42,8 @@ export const recipeInputSchema = z
         }),
       )
       .min(1)
-      .max(40),
-    steps: z.array(createTextSchema(1, 600)).max(20),
+      .max(MAX_INGREDIENT_COUNT),
+    steps: z.array(createTextSchema(1, 600)).max(MAX_RECIPE_STEP_COUNT),
     exclusionTags: exclusionTagsSchema.meta({ description: "Tags in addition to the ingredients' own." }),
     isUnsafeInPregnancy: z.boolean().default(false),
   })

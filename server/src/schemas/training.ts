@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MAX_ITEMS_PER_DAY, PAUSE_REASONS } from '../domain/training.js';
+import { MAX_ITEMS_PER_DAY, MAX_SET_COUNT, PAUSE_REASONS } from '../domain/training.js';
 import {
   idSchema,
   localDateSchema,
@@ -77,7 +77,7 @@ export const workoutLogInputSchema = z
         z.object({
           name: exerciseNameSchema,
           measure: exerciseMeasureSchema,
-          sets: z.array(z.object(loggedSetFields)).min(1).max(20),
+          sets: z.array(z.object(loggedSetFields)).min(1).max(MAX_SET_COUNT),
         }),
       )
       .max(MAX_EXERCISE_COUNT)

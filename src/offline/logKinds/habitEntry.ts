@@ -11,6 +11,7 @@ import {
 } from '../../api/generated';
 import { formatShortDate } from '../../utils/dates';
 import { findDayEntries, HABIT_NAMES } from '../../utils/habits';
+import { LIMITS } from '../../utils/limits';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
 
 /** An acknowledged log carries the server's entry, which includes what other phones have logged. */
@@ -38,7 +39,7 @@ function replaceManualEntry(entries: HabitEntry[], entry: HabitEntry): HabitEntr
   );
 }
 
-/** Predicts the server's water entry for a pending log, by the rules of its `domain/waterTally.ts`. */
+/** Predicts the water entry that a pending log results in. */
 function updateTally(entries: HabitEntry[], date: string, update: (tally: WaterTally) => WaterTally) {
   const { manualValue, syncedValue, tally: currentTally } = findDayEntries(entries, 'water_ml', date);
   const tally = update(
@@ -50,7 +51,10 @@ function updateTally(entries: HabitEntry[], date: string, update: (tally: WaterT
   const value =
     additions.length === 0
       ? enteredMl
-      : additions.reduce((sum, { volumeMl }) => sum + volumeMl, enteredMl ?? syncedMl);
+      : Math.min(
+          additions.reduce((sum, { volumeMl }) => sum + volumeMl, enteredMl ?? syncedMl),
+          LIMITS.MAX_WATER_ML,
+        );
   return replaceManualEntry(entries, { date, habitKey: 'water_ml', source: 'manual', value, tally });
 }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { Card, CardFallback, CardHeader, RowGroup } from '../../components';
 import { useCheckIns } from '../../hooks/useCheckIns';
+import { LIMITS } from '../../utils/limits';
 import { CheckInRow } from './CheckInRow';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -14,7 +15,11 @@ export function RecentCheckInsCard({ memberId }: { memberId: string }) {
     <Card style={query.data && { gap: 0 }}>
       <CardHeader
         title="Check-ins"
-        subtitle={query.data?.length === 0 ? 'None yet. She is asked for one every 7 days.' : undefined}
+        subtitle={
+          query.data?.length === 0
+            ? `None yet. She is asked for one every ${LIMITS.CHECK_IN_INTERVAL_DAYS} days.`
+            : undefined
+        }
         action={
           hasMore
             ? { label: 'See all', onPress: () => navigation.navigate('MemberCheckIns', { memberId }) }

@@ -1,4 +1,5 @@
 import type { UnitSystem, WeeklyAdjustment } from '../../api/generated';
+import { LIMITS } from '../../utils/limits';
 import { formatCount, formatNumber, roundNumber } from '../../utils/numbers';
 import { convertFromMetric, formatWeight } from '../../utils/units';
 
@@ -15,7 +16,7 @@ function describeMissingData({
   const requirements = [
     confirmedDayCount > 0 && formatCount(confirmedDayCount, 'more fully logged day'),
     weighInCount > 0 && formatCount(weighInCount, 'more weigh-in'),
-    spanDays > 0 && 'weigh-ins at least 14 days apart',
+    spanDays > 0 && `weigh-ins at least ${LIMITS.MIN_FIT_SPAN_DAYS} days apart`,
   ].filter(Boolean);
   return `An estimate of what she burns needs ${requirements.join(', and ')}.`;
 }
@@ -34,9 +35,9 @@ function describeProposal({
     case null:
       return `${goal}.`;
     case 'step':
-      return `${goal}. That is more than 150 away, so this week's step is ${kcal}.`;
+      return `${goal}. That is more than ${LIMITS.MAX_STEP_KCAL} away, so this week's step is ${kcal}.`;
     case 'recent_step':
-      return `${goal}. Check-ins move her target by at most 150 in 7 days, and one already has, so the proposal is ${kcal}.`;
+      return `${goal}. Check-ins move her target by at most ${LIMITS.MAX_STEP_KCAL} in ${LIMITS.STEP_DAY_COUNT} days, and one already has, so the proposal is ${kcal}.`;
     case 'minimum':
       return `${goal}. That is under the minimum, so the proposal is ${kcal}.`;
     case 'no_deficit':

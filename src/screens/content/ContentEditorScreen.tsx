@@ -5,6 +5,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import type { ContentItem, ContentItemInput, Media, VersionedContentItem } from '../../api/generated';
+import { zContentItemInput } from '../../api/generated/zod.gen';
 import {
   Banner,
   Button,
@@ -114,14 +115,19 @@ function ContentForm({ item }: { item?: VersionedContentItem }) {
       }
     >
       {item?.isArchived && <Banner icon="archive" message="Archived. It isn't in the Library." />}
-      <FormTextField control={control} name="title" label="Title" maxLength={80} />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        maxLength={zContentItemInput.shape.title.maxLength ?? undefined}
+      />
       <FormChipsField control={control} name="category" label="Type" options={CATEGORY_OPTIONS} />
       <FormNumberField control={control} name="durationMin" label="Length" suffix="min" isInteger />
       <FormTextField
         control={control}
         name="description"
         label="Description (optional)"
-        maxLength={600}
+        maxLength={zContentItemInput.shape.description.maxLength ?? undefined}
         multiline
       />
       <SectionHeader title="Video and cover" />

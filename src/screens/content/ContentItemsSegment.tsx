@@ -40,7 +40,6 @@ export function ContentItemsSegment() {
             <Stack flex>
               <SearchField
                 label="Search the Library"
-                maxLength={80}
                 value={filters.search}
                 onChangeText={(search) => updateFilters({ search })}
               />

@@ -4,6 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '../../api/generated';
+import { zExerciseInput } from '../../api/generated/zod.gen';
 import {
   Button,
   FormChipsField,
@@ -65,7 +66,7 @@ function ExerciseForm({
         control={control}
         name="name"
         label="Name"
-        maxLength={60}
+        maxLength={zExerciseInput.shape.name.maxLength ?? undefined}
         hint="Members' history follows the name, across workouts."
       />
       <FormChipsField control={control} name="measure" label="Counted in" options={MEASURE_OPTIONS} />
@@ -87,7 +88,12 @@ function ExerciseForm({
           style={styles.number}
         />
       </Row>
-      <FormTextField control={control} name="cue" label="Coaching cue (optional)" maxLength={200} />
+      <FormTextField
+        control={control}
+        name="cue"
+        label="Coaching cue (optional)"
+        maxLength={zExerciseInput.shape.cue.maxLength ?? undefined}
+      />
       <FormSwitchRow
         control={control}
         name="isWeighted"

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { Exercise } from '../../api/generated';
 import { AppText, Card, IconButton, ListRow, RowGroup, SectionHeader, TextDisc } from '../../components';
+import { LIMITS } from '../../utils/limits';
 import { describePrescription } from '../training/contentLabels';
-import { MAX_EXERCISE_COUNT } from './contentForm';
 import { ExerciseSheet } from './ExerciseSheet';
 
 interface ExercisesFieldProps {
@@ -38,7 +38,7 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
     <>
       <SectionHeader
         title="Exercises"
-        action={exercises.length < MAX_EXERCISE_COUNT ? addAction : undefined}
+        action={exercises.length < LIMITS.MAX_EXERCISE_COUNT ? addAction : undefined}
       />
       {exercises.length === 0 ? (
         <Card>

@@ -14,8 +14,6 @@ import {
   type ContentCategory,
 } from '../training/contentLabels';
 
-export const MAX_EXERCISE_COUNT = 30;
-
 const DEFAULT_BREATH_PATTERN: BreathPattern = {
   inhaleSeconds: 4,
   holdInSeconds: 4,

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { get, useForm, useWatch } from 'react-hook-form';
 
+import { zFoodLogInput } from '../../api/generated/zod.gen';
 import { Banner, Button, FormNumberField, FormTextField, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import type { FoodPortion } from '../../hooks/useFoodLogs';
@@ -63,7 +64,13 @@ export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirt
 
   return (
     <Stack>
-      <FormTextField control={control} name="name" label="Food" maxLength={200} autoCapitalize="sentences" />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Food"
+        maxLength={zFoodLogInput.shape.name.maxLength ?? undefined}
+        autoCapitalize="sentences"
+      />
       <FormNumberField
         control={control}
         name="amount"

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { doMacrosFitWeight } from '../../utils/macros';
 import { createOptionalNumberSchema, formatNumber } from '../../utils/numbers';
 import { convertFromMetric, convertToMetric, getUnitLabel, type UnitSystem } from '../../utils/units';
 import { MAX_FOOD_GRAMS, MAX_MACRO_GRAMS } from './foodLimits';
@@ -12,7 +13,7 @@ export function createAmountSchema(units: UnitSystem) {
   return createOptionalNumberSchema({ min: 0.1, max, unit: getUnitLabel('foodMass', units) });
 }
 
-/** The manual food form. It repeats the server's `doMacrosFitWeight`, since a log is saved offline. */
+/** The manual food form. */
 export function createFoodSchema(units: UnitSystem) {
   const fieldsSchema = z.object({
     name: z.string().trim().min(1, 'Enter what you ate.'),
@@ -27,12 +28,12 @@ export function createFoodSchema(units: UnitSystem) {
     })
     .pipe(fieldsSchema)
     .superRefine(({ amount, proteinG, carbsG, fatG }, context) => {
-      const macroGrams = proteinG + carbsG + fatG;
-      if (amount === null || macroGrams <= convertToMetric('foodMass', amount, units) * 1.05 + 1) return;
+      if (amount === null) return;
+      if (doMacrosFitWeight({ proteinG, carbsG, fatG }, convertToMetric('foodMass', amount, units))) return;
       context.addIssue({
         code: 'custom',
         path: ['amount'],
-        message: `The macros add up to ${formatNumber(macroGrams)} g, more than the food weighs.`,
+        message: `The macros add up to ${formatNumber(proteinG + carbsG + fatG)} g, more than the food weighs.`,
       });
     });
 }

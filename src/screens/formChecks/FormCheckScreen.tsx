@@ -8,12 +8,11 @@ import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { enqueueFormCheck } from '../../hooks/useSubmissionUpload';
 import { reportError } from '../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../services/mediaPicker';
-import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH } from '../submissions/submissionText';
+import { LIMITS } from '../../utils/limits';
+import { COPY_FAILED_MESSAGE } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
 import { FilmingTips } from './FilmingTips';
 import { FORM_CHECK_ASPECT_RATIO } from './FormCheckVideo';
-
-const MAX_EXERCISE_NAME_LENGTH = 120;
 
 type FormCheckParams = { contentId?: string; exerciseName?: string } | undefined;
 
@@ -78,7 +77,7 @@ export function FormCheckScreen({ route: { params } }: StaticScreenProps<FormChe
             control={control}
             name="exerciseName"
             label="Exercise (optional)"
-            maxLength={MAX_EXERCISE_NAME_LENGTH}
+            maxLength={LIMITS.MAX_FORM_CHECK_NAME_LENGTH}
           />
           <FormTextField
             control={control}
@@ -86,7 +85,7 @@ export function FormCheckScreen({ route: { params } }: StaticScreenProps<FormChe
             label="Note for your coach (optional)"
             placeholder="What would you like her to look at?"
             multiline
-            maxLength={MAX_NOTE_LENGTH}
+            maxLength={LIMITS.MAX_SUBMISSION_NOTE_LENGTH}
           />
           <Button variant="text" icon="refresh" label="Use another video" onPress={() => setVideo(null)} />
         </>

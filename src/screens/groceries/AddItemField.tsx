@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { zSaveManualGroceryItemBody } from '../../api/generated/zod.gen';
 import { IconButton, TextField } from '../../components';
 import { addManualItem } from '../../hooks/useGroceryList';
 
@@ -19,7 +20,7 @@ export function AddItemField() {
       placeholder="Tea, paper towels…"
       value={text}
       onChangeText={setText}
-      maxLength={100}
+      maxLength={zSaveManualGroceryItemBody.shape.name.maxLength ?? undefined}
       returnKeyType="done"
       submitBehavior="submit"
       onSubmitEditing={addItem}

@@ -6,12 +6,16 @@ import { useAccount } from '../../hooks/useAccount';
 import { useGenerateGroceryList } from '../../hooks/useGroceryList';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { LIMITS } from '../../utils/limits';
 
 const START_OPTIONS = [
   { value: 0, label: 'Today' },
   { value: 1, label: 'Tomorrow' },
 ];
-const DAY_COUNT_OPTIONS = [1, 2, 3, 4, 5, 6, 7].map((value) => ({ value, label: String(value) }));
+const DAY_COUNT_OPTIONS = Array.from({ length: LIMITS.MAX_GROCERY_DAYS }, (_, index) => ({
+  value: index + 1,
+  label: String(index + 1),
+}));
 
 interface GroceryRangeFormProps {
   /** The range of the list being regenerated. */
@@ -22,7 +26,7 @@ interface GroceryRangeFormProps {
 
 /** Starts from the days that `listRange` has left, or from as many new days once it has passed. */
 function getInitialChoice(listRange: GroceryRangeFormProps['listRange'], today: string) {
-  if (!listRange) return { startOffset: 0, dayCount: 7 };
+  if (!listRange) return { startOffset: 0, dayCount: LIMITS.MAX_GROCERY_DAYS };
   const { from, to } = listRange;
   const firstDate = from <= today && today <= to ? today : from;
   return {

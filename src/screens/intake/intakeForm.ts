@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import type { EditableIntake, IntakeInput, UnitSystem } from '../../api/generated';
 import { zIntakeInput, zUnitSystem } from '../../api/generated/zod.gen';
+import { LIMITS } from '../../utils/limits';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
@@ -53,7 +54,7 @@ export const dislikedIngredientsSchema = z
   .transform(splitDislikes)
   .refine(
     (entries) => fields.dislikedIngredients.safeParse(entries).success,
-    'List up to 30 short names, with commas between.',
+    `List up to ${LIMITS.MAX_DISLIKE_COUNT} short names, with commas between.`,
   );
 
 /** The unrounded values from which the height and weight texts were last formatted. */

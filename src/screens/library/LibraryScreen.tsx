@@ -46,7 +46,6 @@ export function LibraryScreen() {
               <Stack flex>
                 <SearchField
                   label="Search the Library"
-                  maxLength={80}
                   value={filters.search}
                   onChangeText={(search) => updateFilters({ search })}
                 />

@@ -22,7 +22,8 @@ import { useMediaPicker } from '../../hooks/useMediaPicker';
 import { enqueuePhotoSet, type Pose } from '../../hooks/useSubmissionUpload';
 import { reportError } from '../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../services/mediaPicker';
-import { COPY_FAILED_MESSAGE, MAX_NOTE_LENGTH, POSE_LABELS, POSES } from '../submissions/submissionText';
+import { LIMITS } from '../../utils/limits';
+import { COPY_FAILED_MESSAGE, POSE_LABELS, POSES } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
 import { findPhotoDateError, findTakenDate } from './photoDates';
 import { PhotoTile } from './PhotoTile';
@@ -123,7 +124,7 @@ export function AddPhotosScreen() {
         name="note"
         label="Note (optional)"
         multiline
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={LIMITS.MAX_SUBMISSION_NOTE_LENGTH}
       />
       <ActionSheet
         isVisible={menu.isVisible}

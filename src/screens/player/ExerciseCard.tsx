@@ -17,10 +17,10 @@ import {
 import type { SetDraft } from '../../stores/workoutDrafts';
 import { spacing } from '../../theme';
 import { formatSet } from '../../utils/exerciseSets';
+import { LIMITS } from '../../utils/limits';
 import type { UnitSystem } from '../../utils/units';
 import { describePrescription } from '../training/contentLabels';
 import { SetColumnHeadings, SetInputRow } from './SetInputRow';
-import { MAX_SET_COUNT } from './setInputs';
 import { isExerciseDone, type ExerciseRows } from './setRows';
 
 interface CollapsedExerciseProps {
@@ -125,7 +125,7 @@ export function ExerciseCard({
           icon="add"
           variant="text"
           tone="muted"
-          disabled={rows.length >= MAX_SET_COUNT}
+          disabled={rows.length >= LIMITS.MAX_SET_COUNT}
           onPress={() => onChangeSet(rows.length, {})}
         />
         {hasUnusedExtraSet && (

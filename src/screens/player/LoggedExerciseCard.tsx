@@ -2,10 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, CardHeader, IconButton, ListRow, RowGroup, Stack } from '../../components';
 import { spacing } from '../../theme';
+import { LIMITS } from '../../utils/limits';
 import type { UnitSystem } from '../../utils/units';
 import type { ExerciseInput } from './logForm';
 import { SetColumnHeadings, SetInputRow } from './SetInputRow';
-import { createLoadInput, MAX_SET_COUNT, parseSet, type SetInput } from './setInputs';
+import { createLoadInput, parseSet, type SetInput } from './setInputs';
 
 interface LoggedExerciseCardProps {
   exercise: ExerciseInput;
@@ -22,7 +23,7 @@ export function LoggedExerciseCard({ exercise, units, onChangeSets }: LoggedExer
     accessibilityLabel: `Add set to ${name}`,
     icon: 'add',
     variant: 'text',
-    disabled: sets.length >= MAX_SET_COUNT,
+    disabled: sets.length >= LIMITS.MAX_SET_COUNT,
     onPress: () => onChangeSets([...sets, nextSet]),
   } as const;
 

@@ -1,10 +1,19 @@
 import type { Exercise, WorkoutLog } from '../../api/generated';
+import { zWorkoutLogInput } from '../../api/generated/zod.gen';
 import { isSameExercise } from '../../utils/exerciseSets';
-import { createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
+import { createOptionalNumberSchema, formatNumberInput, getNumberRange } from '../../utils/numbers';
 import type { UnitSystem } from '../../utils/units';
 import { createLoadInput, parseSet, type SetInput } from './setInputs';
 
-export const minutesSchema = createOptionalNumberSchema({ min: 1, max: 1440, unit: 'min' });
+const MAX_DURATION_SECONDS = getNumberRange(
+  zWorkoutLogInput.shape.durationSeconds.unwrap().unwrap().unwrap(),
+).max;
+
+export const minutesSchema = createOptionalNumberSchema({
+  min: 1,
+  max: MAX_DURATION_SECONDS / 60,
+  unit: 'min',
+});
 
 export interface ExerciseInput extends Pick<Exercise, 'name' | 'measure' | 'isWeighted'> {
   /** The `reps` of an added set while `sets` is empty. */

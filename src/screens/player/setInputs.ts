@@ -4,7 +4,6 @@ import type { LoadInput } from '../../stores/workoutDrafts';
 import { createIntegerSchema, getNumberRange } from '../../utils/numbers';
 import { createQuantitySchema, roundLoad, type UnitSystem } from '../../utils/units';
 
-export const MAX_SET_COUNT = 20;
 const LOAD_RANGE_KG = getNumberRange(zLoggedSet.shape.loadKg.unwrap());
 const repsSchema = createIntegerSchema(zLoggedSet.shape.reps);
 

@@ -2,6 +2,7 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import type { ContentItem, ScheduledItem } from '../../api/generated';
 import { Chip, ChipGroup, IconButton, ListRow, SearchField, Sheet } from '../../components';
+import { LIMITS } from '../../utils/limits';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
 import { useLibrarySearch } from '../library/useLibrarySearch';
 import { ContentCover } from '../training/ContentCover';
@@ -9,8 +10,6 @@ import { describeContent, getContentAppearance } from '../training/contentLabels
 import { DayCard } from '../training/DayCard';
 import { describeScheduledItem } from '../training/scheduleLabels';
 import { PagedRows } from './PagedRows';
-
-const MAX_ITEMS_PER_DAY = 6;
 
 export type DayItem = ContentItem & Partial<ScheduledItem>;
 
@@ -40,7 +39,7 @@ export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...card
       <DayCard
         {...cardProps}
         emptyLabel={dayItems.length > 0 ? undefined : items ? 'Rest day' : 'Not planned'}
-        action={!isReadOnly && dayItems.length < MAX_ITEMS_PER_DAY ? addAction : undefined}
+        action={!isReadOnly && dayItems.length < LIMITS.MAX_ITEMS_PER_DAY ? addAction : undefined}
       >
         {dayItems.map((item) => (
           <ListRow
@@ -101,7 +100,6 @@ function ContentChoices({ excludedItems, onPick, onPickRest }: ContentChoicesPro
     <>
       <SearchField
         label="Search sessions or moves"
-        maxLength={80}
         value={filters.search}
         onChangeText={(search) => updateFilters({ search })}
       />

@@ -5,6 +5,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import type { ProgramTemplate } from '../../api/generated';
+import { zProgramTemplateInput } from '../../api/generated/zod.gen';
 import {
   Button,
   ErrorBanner,
@@ -112,12 +113,17 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
         </>
       }
     >
-      <FormTextField control={control} name="title" label="Name" maxLength={80} />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Name"
+        maxLength={zProgramTemplateInput.shape.title.maxLength ?? undefined}
+      />
       <FormTextField
         control={control}
         name="description"
         label="Who it suits (optional)"
-        maxLength={300}
+        maxLength={zProgramTemplateInput.shape.description.maxLength ?? undefined}
         multiline
       />
       <Controller

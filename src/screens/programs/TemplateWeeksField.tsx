@@ -2,10 +2,9 @@ import { daysInWeek } from 'date-fns/constants';
 import { useState } from 'react';
 
 import { Button, ChipGroup, requestConfirmation, Row, SectionHeader } from '../../components';
+import { LIMITS } from '../../utils/limits';
 import { EditableDay, type DayItem } from './EditableDay';
 import { formatTemplateDay } from './templateForm';
-
-const MAX_WEEK_COUNT = 16;
 
 interface TemplateWeeksFieldProps {
   /** The items of each day; a whole number of weeks. */
@@ -38,7 +37,7 @@ export function TemplateWeeksField({ value: days, onChange }: TemplateWeeksField
     onChange([...days.slice(0, firstDayIndex), ...days.slice(firstDayIndex + daysInWeek)]);
   }
 
-  const canAddWeek = weekCount < MAX_WEEK_COUNT;
+  const canAddWeek = weekCount < LIMITS.MAX_TEMPLATE_WEEK_COUNT;
   return (
     <>
       <SectionHeader

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import type { IngredientUnit, RecipeIngredient } from '../../api/generated';
+import { zRecipeInput } from '../../api/generated/zod.gen';
 import {
   Button,
   FormChipsField,
@@ -74,7 +75,12 @@ export function IngredientForm({
 
   return (
     <>
-      <FormTextField control={control} name="name" label="Name on the grocery list" maxLength={200} />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name on the grocery list"
+        maxLength={zRecipeInput.shape.ingredients.element.shape.name.maxLength ?? undefined}
+      />
       <FormNumberField
         control={control}
         name="quantity"

@@ -13,11 +13,12 @@ import {
   Sheet,
 } from '../../components';
 import { formatIngredientName, formatRecipeAmount } from '../../utils/ingredientAmounts';
+import { LIMITS } from '../../utils/limits';
 import { formatKcal, scaleMacros } from '../../utils/macros';
 import { IngredientForm } from './IngredientForm';
 import type { IngredientChoice } from './ingredientSchema';
 import { IngredientSearch } from './IngredientSearch';
-import { MAX_INGREDIENT_COUNT, type RecipeForm } from './recipeForm';
+import { type RecipeForm } from './recipeForm';
 import { listTagLabels } from './recipeTags';
 
 function describeIngredient(ingredient: RecipeIngredient): string {
@@ -74,7 +75,7 @@ export function IngredientsCard({ form }: { form: RecipeForm }) {
         </RowGroup>
       )}
       <FieldMessage error={fieldState.error?.message} />
-      {ingredients.length < MAX_INGREDIENT_COUNT && (
+      {ingredients.length < LIMITS.MAX_INGREDIENT_COUNT && (
         <Button
           label="Add ingredient"
           icon="add"

@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 
 import { getProblemCode } from '../../api/apiProblem';
 import type { Recipe } from '../../api/generated';
+import { zRecipeInput } from '../../api/generated/zod.gen';
 import { getErrorMessage } from '../../api/problemMessages';
 import {
   Banner,
@@ -128,7 +129,13 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
           }}
         />
       )}
-      <FormTextField control={control} name="title" label="Title" maxLength={80} autoCapitalize="sentences" />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        maxLength={zRecipeInput.shape.title.maxLength ?? undefined}
+        autoCapitalize="sentences"
+      />
       <FormChipsField control={control} name="slots" label="Good for" options={SLOT_OPTIONS} isMultiple />
       <FormNumberField
         control={control}

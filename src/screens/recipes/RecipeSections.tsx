@@ -1,5 +1,6 @@
 import { useFieldArray, useWatch } from 'react-hook-form';
 
+import { zRecipeInput } from '../../api/generated/zod.gen';
 import {
   Banner,
   Button,
@@ -13,8 +14,9 @@ import {
   LabeledField,
   Row,
 } from '../../components';
+import { LIMITS } from '../../utils/limits';
 import { KcalSummary } from '../foodLog/KcalSummary';
-import { computeMacros, MAX_STEP_COUNT, type RecipeForm } from './recipeForm';
+import { computeMacros, type RecipeForm } from './recipeForm';
 import { CONTAINS_OPTIONS, listIngredientTags, listTagLabels } from './recipeTags';
 
 export function RecipeMacrosCard({ form: { control } }: { form: RecipeForm }) {
@@ -84,7 +86,7 @@ export function StepsCard({ form: { control } }: { form: RecipeForm }) {
           name={`steps.${index}.text`}
           label={`Step ${index + 1}`}
           multiline
-          maxLength={600}
+          maxLength={zRecipeInput.shape.steps.element.maxLength ?? undefined}
           trailing={
             <IconButton
               icon="close"
@@ -96,7 +98,7 @@ export function StepsCard({ form: { control } }: { form: RecipeForm }) {
           }
         />
       ))}
-      {fields.length < MAX_STEP_COUNT && (
+      {fields.length < LIMITS.MAX_RECIPE_STEP_COUNT && (
         <Button
           label="Add step"
           icon="add"

@@ -1,18 +1,20 @@
 import { z } from 'zod';
 
 import type { RecipeIngredient } from '../../api/generated';
-import { zAisle, zIngredientUnit } from '../../api/generated/zod.gen';
+import { zAisle, zIngredientUnit, zRecipeInput } from '../../api/generated/zod.gen';
+import { LIMITS } from '../../utils/limits';
 import { calculateKcal, scaleMacros, type Macros } from '../../utils/macros';
-import { createNumberSchema, formatNumber } from '../../utils/numbers';
+import { createNumberSchema, formatNumber, getNumberRange } from '../../utils/numbers';
 import { createMacroSchemas } from '../foodLog/MacroFields';
-import { MAX_SERVING_MACRO_GRAMS } from './recipeForm';
 
 /** An ingredient of the recipe, or a search result that has no quantity yet. */
 export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> & { quantity?: number; ndbNumber?: string };
 
 export const PER_UNIT_FRACTION_DIGITS = 6;
 
-export const quantitySchema = createNumberSchema({ min: 0.01, max: 5000 });
+export const quantitySchema = createNumberSchema(
+  getNumberRange(zRecipeInput.shape.ingredients.element.shape.quantity),
+);
 
 /** With `hasOwnMacros`, the three macro fields describe the whole quantity and replace `macrosPerUnit`. */
 export function createIngredientSchema(macrosPerUnit: Macros | null) {
@@ -23,7 +25,7 @@ export function createIngredientSchema(macrosPerUnit: Macros | null) {
       unit: zIngredientUnit,
       aisle: zAisle,
       hasOwnMacros: z.boolean(),
-      ...createMacroSchemas(MAX_SERVING_MACRO_GRAMS),
+      ...createMacroSchemas(LIMITS.MAX_SERVING_MACRO_GRAMS),
     })
     .transform(({ hasOwnMacros, proteinG, carbsG, fatG, ...fields }, context): RecipeIngredient => {
       if (!hasOwnMacros) return { ...fields, macrosPerUnit };

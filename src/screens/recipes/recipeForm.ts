@@ -5,14 +5,11 @@ import type { Recipe, RecipeIngredient, RecipeInput } from '../../api/generated'
 import { zRecipeInput } from '../../api/generated/zod.gen';
 import type { FieldTexts } from '../../utils/fieldChanges';
 import { formatRecipeAmount } from '../../utils/ingredientAmounts';
+import { LIMITS } from '../../utils/limits';
 import { calculateKcal, formatMacros, scaleMacros, sumMacros, type Macros } from '../../utils/macros';
-import { createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
+import { createOptionalNumberSchema, formatNumberInput, getNumberRange } from '../../utils/numbers';
 import { SLOT_STYLES } from '../meals/mealLabels';
 import { listAdditionalTags, listTagLabels } from './recipeTags';
-
-export const MAX_SERVING_MACRO_GRAMS = 250;
-export const MAX_INGREDIENT_COUNT = 40;
-export const MAX_STEP_COUNT = 20;
 
 /** The macros of one serving. An ingredient without nutrition data counts as none. */
 export function computeMacros(ingredients: RecipeIngredient[]): Macros {
@@ -30,7 +27,7 @@ function findIngredientsProblem(ingredients: RecipeIngredient[]): string | null 
   const macros = computeMacros(ingredients);
   if (calculateKcal(macros) < 1)
     return 'A serving needs some protein, carbs or fat. Tap an ingredient to add its macros.';
-  if (Math.max(macros.proteinG, macros.carbsG, macros.fatG) > MAX_SERVING_MACRO_GRAMS) {
+  if (Math.max(macros.proteinG, macros.carbsG, macros.fatG) > LIMITS.MAX_SERVING_MACRO_GRAMS) {
     return 'That is more than one serving. Enter the amounts for one person.';
   }
   return null;
@@ -46,7 +43,11 @@ export const recipeFormSchema = z
   .object({
     title: z.string().trim().min(1, 'Give the recipe a title.'),
     slots: z.array(zRecipeInput.shape.slots.element).min(1, 'Choose at least one meal.'),
-    prepMinutes: createOptionalNumberSchema({ min: 1, max: 600, isInteger: true, unit: 'minutes' }),
+    prepMinutes: createOptionalNumberSchema({
+      ...getNumberRange(zRecipeInput.shape.prepMinutes.unwrap()),
+      isInteger: true,
+      unit: 'minutes',
+    }),
     ingredients: ingredientsSchema,
     steps: z.array(z.object({ text: z.string().trim() })),
     exclusionTags: zRecipeInput.shape.exclusionTags,

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
+import { zReviewInput } from '../../api/generated/zod.gen';
 import { BareInput, Button, fieldStyles, IconButton, Row } from '../../components';
 import { spacing } from '../../theme';
 import { formatTimer } from '../../utils/units';
 import { MomentChip } from '../submissions/MomentChip';
 import type { CommentDraft } from './useCommentDrafts';
 
-const MAX_COMMENT_LENGTH = 2000;
+const MAX_COMMENT_LENGTH = zReviewInput.shape.comments.element.shape.text.maxLength ?? undefined;
 
 interface CommentFieldProps {
   draft: CommentDraft;

@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import type { VideoHandle } from '../../components/media/VideoFrame';
 import { usePendingReviewCount, useReviewQueue, useReviewSubmission } from '../../hooks/useSubmissions';
+import { LIMITS } from '../../utils/limits';
 import { FormCheckVideo } from '../formChecks/FormCheckVideo';
 import { PoseComparison } from '../photos/PoseComparison';
 import { FeedbackCard } from '../submissions/FeedbackCard';
@@ -22,8 +23,6 @@ import { SubmissionSummary } from '../submissions/SubmissionSummary';
 import { getSubmissionTitle } from '../submissions/submissionText';
 import { CommentField } from './CommentField';
 import { useCommentDrafts } from './useCommentDrafts';
-
-const MAX_COMMENT_COUNT = 20;
 
 export function ReviewScreen({ route }: StaticScreenProps<{ submissionId: string }>) {
   const { submissionId } = route.params;
@@ -136,7 +135,7 @@ function Review({ submission, previousSet }: GetSubmissionResponse) {
           video={isFormCheck ? video : undefined}
         />
       ))}
-      {isFormCheck && comments.length === drafts.length && drafts.length < MAX_COMMENT_COUNT && (
+      {isFormCheck && comments.length === drafts.length && drafts.length < LIMITS.MAX_COMMENT_COUNT && (
         <Button variant="text" icon="add" label="Add another comment" onPress={addDraft} />
       )}
     </Screen>

@@ -23,13 +23,12 @@ import { useCohortOptions, useSaveCohort } from '../../hooks/useCohorts';
 import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import { fetchGroupSession } from '../../hooks/useGroupSessions';
 import { formatDateTime } from '../../utils/dates';
+import { LIMITS } from '../../utils/limits';
 import { formatCount } from '../../utils/numbers';
 import { formatDuration } from '../../utils/units';
 import { MeetingFields } from './MeetingFields';
 import { createStartCheck, getMeetingDefaults, meetingFields, toStartsAt } from './meetingForm';
 import { SessionLoader } from './SessionLoader';
-
-const MAX_CAPACITY = 8;
 
 const formSchema = z.object({
   ...meetingFields,
@@ -41,7 +40,7 @@ function getFormValues(session: GroupSessionDetail | undefined) {
   return {
     ...getMeetingDefaults(session, 45),
     coachId: session?.host?.id ?? '',
-    capacity: session?.cohort?.capacity ?? MAX_CAPACITY,
+    capacity: session?.cohort?.capacity ?? LIMITS.MAX_COHORT_CAPACITY,
   };
 }
 
@@ -140,7 +139,7 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
             <RowGroup>
               <ListRow
                 title="Seats"
-                subtitle={seatedCount > 0 ? `${seatedCount} taken` : `Up to ${MAX_CAPACITY}`}
+                subtitle={seatedCount > 0 ? `${seatedCount} taken` : `Up to ${LIMITS.MAX_COHORT_CAPACITY}`}
                 control={
                   <Controller
                     control={form.control}
@@ -151,7 +150,7 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
                         value={field.value}
                         onChange={field.onChange}
                         min={Math.max(1, seatedCount)}
-                        max={MAX_CAPACITY}
+                        max={LIMITS.MAX_COHORT_CAPACITY}
                       />
                     )}
                   />

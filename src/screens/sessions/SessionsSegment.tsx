@@ -16,6 +16,7 @@ import {
 import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSessions } from '../../hooks/useGroupSessions';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
+import { LIMITS } from '../../utils/limits';
 import { SessionActions } from './SessionActions';
 import { SessionCover } from './SessionCover';
 import { SessionRow } from './SessionRow';
@@ -124,7 +125,7 @@ export function SessionsSegment() {
           },
           {
             label: 'Welcome cohort',
-            description: 'Up to 8 new members meet their coach',
+            description: `Up to ${LIMITS.MAX_COHORT_CAPACITY} new members meet their coach`,
             icon: 'sparkles',
             onPress: () => navigation.navigate('CohortEditor', {}),
           },

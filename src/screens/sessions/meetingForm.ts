@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { GroupSessionDetail } from '../../api/generated';
 import { zNewCohort } from '../../api/generated/zod.gen';
 import { toLocalDate } from '../../utils/dates';
-import { createNumberSchema } from '../../utils/numbers';
+import { createIntegerSchema } from '../../utils/numbers';
 
 /** Accepts a link as it is pasted or typed: `meet.example.com/abc` gets its `https://`. */
 const joinUrlSchema = z
@@ -23,7 +23,7 @@ const joinUrlSchema = z
 export const meetingFields = {
   date: z.string(),
   time: z.string(),
-  durationMin: createNumberSchema({ min: 10, max: 240, isInteger: true }),
+  durationMin: createIntegerSchema(zNewCohort.shape.durationMin),
   joinUrl: joinUrlSchema,
 };
 

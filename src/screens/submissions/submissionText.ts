@@ -5,7 +5,6 @@ import { formatCount } from '../../utils/numbers';
 export const POSES: readonly Pose[] = ['front', 'side', 'back'];
 export const POSE_LABELS: Record<Pose, string> = { front: 'Front', side: 'Side', back: 'Back' };
 
-export const MAX_NOTE_LENGTH = 1000;
 export const COPY_FAILED_MESSAGE =
   "We couldn't prepare your upload. Check that your phone has free space, then try again.";
 

@@ -1,11 +1,13 @@
 import type { TargetCaution } from '../../api/generated';
 import { Banner } from '../../components';
+import { LIMITS } from '../../utils/limits';
+import { formatNumber } from '../../utils/numbers';
 
 const CAUTION_MESSAGES: Record<TargetCaution, string> = {
   pregnant_or_breastfeeding: "No deficit, because she's pregnant or breastfeeding.",
-  underweight: 'No deficit, because her BMI is under 18.5.',
-  raised_to_minimum: 'Raised to the minimum of 1,200 kcal.',
-  high_protein: 'Protein is over 40% of her calories. Consider lowering it.',
+  underweight: `No deficit, because her BMI is under ${LIMITS.UNDERWEIGHT_BMI}.`,
+  raised_to_minimum: `Raised to the minimum of ${formatNumber(LIMITS.MIN_TARGET_KCAL)} kcal.`,
+  high_protein: `Protein is over ${formatNumber(LIMITS.HIGH_PROTEIN_KCAL_SHARE * 100)}% of her calories. Consider lowering it.`,
 };
 
 export function TargetCautions({ cautions }: { cautions: TargetCaution[] }) {

@@ -3,10 +3,9 @@ import { z } from 'zod';
 
 import type { TargetValues } from '../../api/generated';
 import { zMacroTargetInput } from '../../api/generated/zod.gen';
-import { calculateKcal } from '../../utils/macros';
+import { LIMITS } from '../../utils/limits';
+import { calculateKcal, doMacrosMatchKcal, formatKcal } from '../../utils/macros';
 import { createIntegerSchema, formatNumber } from '../../utils/numbers';
-
-const MACRO_TOLERANCE = 0.05;
 
 export type TargetField = keyof TargetValues;
 export type TargetTexts = Record<TargetField, string>;
@@ -20,9 +19,9 @@ const fieldsSchema = z.object({
 
 export const targetSchema = fieldsSchema.pipe(
   z.custom<TargetValues>().superRefine((target, context) => {
-    const macroKcal = calculateKcal(target);
-    if (Math.abs(macroKcal - target.kcal) <= target.kcal * MACRO_TOLERANCE) return;
-    const message = `These macros add up to ${formatNumber(macroKcal)} kcal. Keep the two within 5%.`;
+    if (doMacrosMatchKcal(target)) return;
+    const tolerancePercent = formatNumber(LIMITS.MACRO_KCAL_TOLERANCE * 100);
+    const message = `These macros add up to ${formatKcal(target)}. Keep the two within ${tolerancePercent}%.`;
     context.addIssue({ code: 'custom', path: ['kcal'], message });
   }),
 );

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import type { PauseReason } from '../../api/generated';
@@ -18,11 +19,10 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { usePauseDays } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { LIMITS } from '../../utils/limits';
 import { formatCount } from '../../utils/numbers';
 import { PAUSE_REASON_OPTIONS } from '../training/scheduleLabels';
 
-const MAX_DAYS_BACK = 7;
-const MAX_START_DAYS_AHEAD = 60;
 const MAX_PAUSE_DAYS = 28;
 
 interface PauseSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
@@ -46,10 +46,14 @@ function PauseForm({ dayOffset, onSaved }: { dayOffset: number; onSaved: () => v
   const { id: memberId } = useAccount();
   const today = useLocalToday();
   const [reason, setReason] = useState<PauseReason>('ill');
-  const [from, setFrom] = useState(
-    addDaysToDate(today, Math.min(Math.max(dayOffset, 0), MAX_START_DAYS_AHEAD)),
+  const [from, setFrom] = useState(addDaysToDate(today, Math.max(dayOffset, 0)));
+  const [selectedDayCount, setSelectedDayCount] = useState(1);
+  const lastDate = addDaysToDate(today, LIMITS.MAX_DAYS_AHEAD);
+  const maxDayCount = Math.min(
+    MAX_PAUSE_DAYS,
+    differenceInCalendarDays(parseISO(lastDate), parseISO(from)) + 1,
   );
-  const [dayCount, setDayCount] = useState(1);
+  const dayCount = Math.min(selectedDayCount, maxDayCount);
   const pause = usePauseDays();
   const range = { from, to: addDaysToDate(from, dayCount - 1) };
   const rangeLabel = formatDateRange(range.from, range.to);
@@ -73,8 +77,8 @@ function PauseForm({ dayOffset, onSaved }: { dayOffset: number; onSaved: () => v
         label="From"
         value={from}
         onChange={setFrom}
-        minimumDate={addDaysToDate(today, -MAX_DAYS_BACK)}
-        maximumDate={addDaysToDate(today, MAX_START_DAYS_AHEAD)}
+        minimumDate={addDaysToDate(today, -LIMITS.MAX_DAYS_BACK)}
+        maximumDate={lastDate}
       />
       <Row>
         <Stack flex>
@@ -83,9 +87,9 @@ function PauseForm({ dayOffset, onSaved }: { dayOffset: number; onSaved: () => v
         <Stepper
           label="days"
           value={dayCount}
-          onChange={setDayCount}
+          onChange={setSelectedDayCount}
           min={1}
-          max={MAX_PAUSE_DAYS}
+          max={maxDayCount}
           formatValue={(count) => formatCount(count, 'day')}
         />
       </Row>

@@ -1,7 +1,8 @@
 import { Button, ErrorBanner, QueryView, Sheet, showToast, SkeletonCards } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { MAX_RANGE_DAY_COUNT, useResumeDays, useSchedule } from '../../hooks/useSchedule';
+import { useResumeDays, useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
+import { LIMITS } from '../../utils/limits';
 
 export function ResumeSheet({ date, onClose }: { date: string | null; onClose: () => void }) {
   return (
@@ -18,7 +19,7 @@ export function ResumeSheet({ date, onClose }: { date: string | null; onClose: (
 
 function ResumeChoices({ from, onResumed }: { from: string; onResumed: () => void }) {
   const { id: memberId } = useAccount();
-  const schedule = useSchedule(memberId, from, MAX_RANGE_DAY_COUNT);
+  const schedule = useSchedule(memberId, from, LIMITS.MAX_SCHEDULE_RANGE_DAYS);
   const resume = useResumeDays();
 
   function renderChoice(to: string, variant: 'primary' | 'secondary') {

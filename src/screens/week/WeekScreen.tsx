@@ -17,16 +17,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useSchedule } from '../../hooks/useSchedule';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
+import { LIMITS } from '../../utils/limits';
 import { getContentAppearance } from '../training/contentLabels';
 import { DayCard } from '../training/DayCard';
 import { describePause, describeScheduledItem } from '../training/scheduleLabels';
 import { MoveSheet, type MoveSource } from './MoveSheet';
 import { PauseSheet } from './PauseSheet';
 import { ResumeSheet } from './ResumeSheet';
-
-/** The server lets her change days from one week back to 90 days ahead. */
-const MIN_DAY_OFFSET = -daysInWeek;
-const MAX_DAY_OFFSET = 11 * daysInWeek;
 
 export function WeekScreen() {
   const navigation = useNavigation();
@@ -46,8 +43,8 @@ export function WeekScreen() {
       header={
         <WeekPager
           from={from}
-          isFirstWeek={dayOffset <= MIN_DAY_OFFSET}
-          isLastWeek={dayOffset >= MAX_DAY_OFFSET}
+          isFirstWeek={dayOffset - daysInWeek < -LIMITS.MAX_DAYS_BACK}
+          isLastWeek={dayOffset + daysInWeek >= LIMITS.MAX_DAYS_AHEAD}
           onShift={(dayCount) => setDayOffset(dayOffset + dayCount)}
         />
       }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema } from '../../schemas/common.js';
+import { createTextSchema, MAX_SEARCH_LENGTH } from '../../schemas/common.js';
 import { foodSchema } from '../../schemas/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { searchFoods } from '../../services/nutrition/foodSearch.js';
@@ -12,7 +12,7 @@ export const foodRoutes = [
     method: 'get',
     path: '/foods',
     access: ACCESS.subscriberOrStaff,
-    query: z.object({ search: createTextSchema(1, 100) }),
+    query: z.object({ search: createTextSchema(1, MAX_SEARCH_LENGTH) }),
     response: z.array(foodSchema),
     handle: ({ context, query }) => searchFoods(context, query.search),
   }),

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createPageSchema, createTextSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  MAX_SEARCH_LENGTH,
+  pageQuerySchema,
+} from '../../schemas/common.js';
 import { mealSlotSchema } from '../../schemas/nutrition.js';
 import { dislikesSchema } from '../../schemas/onboarding.js';
 import {
@@ -38,7 +44,7 @@ export const recipeRoutes = [
     access: ACCESS.staff,
     query: pageQuerySchema.extend({
       cursor: recipeTitleSchema.optional(),
-      search: createTextSchema(0, 100).optional(),
+      search: createTextSchema(0, MAX_SEARCH_LENGTH).optional(),
       slot: mealSlotSchema.optional(),
       status: z.enum(['active', 'archived']).default('active'),
     }),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_SCHEDULE_RANGE_DAYS } from '../../domain/schedule.js';
 import { createDateRangeSchema, idSchema, localDateSchema } from '../../schemas/common.js';
 import { pauseReasonSchema, programDaysInputSchema, scheduleDaySchema } from '../../schemas/training.js';
 import { ACCESS } from '../../services/access.js';
@@ -12,7 +13,7 @@ import {
 } from '../../services/training/schedule.js';
 import { defineRoute } from '../defineRoute.js';
 
-const dateRangeSchema = createDateRangeSchema(31);
+const dateRangeSchema = createDateRangeSchema(MAX_SCHEDULE_RANGE_DAYS);
 const moveSourceSchema = z.object({ contentId: idSchema, fromDate: localDateSchema });
 
 export const scheduleRoutes = [

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { CHECK_IN_INTERVAL_DAYS } from '../domain/checkIns.js';
+import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community.js';
+import { MAX_GROCERY_DAYS } from '../domain/groceries.js';
+import { MAX_COHORT_CAPACITY } from '../domain/groupSessions.js';
+import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../domain/habits.js';
+import { MACRO_WEIGHT_TOLERANCE } from '../domain/macros.js';
+import {
+  HIGH_PROTEIN_KCAL_SHARE,
+  MACRO_KCAL_TOLERANCE,
+  MIN_TARGET_KCAL,
+  UNDERWEIGHT_BMI,
+} from '../domain/macroTargets.js';
+import {
+  MAX_FORM_CHECK_BYTES,
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_PIXELS,
+  MAX_PROGRAM_VIDEO_BYTES,
+  MAX_VIDEO_SECONDS,
+  VIDEO_TOLERANCE_SECONDS,
+} from '../domain/media.js';
+import { LOAD_TOLERANCE_KG } from '../domain/personalRecords.js';
+import { ALLOWED_SERVINGS, SERVING_STEP } from '../domain/portions.js';
+import { MAX_SERVING_MACRO_GRAMS } from '../domain/recipeIngredients.js';
+import { MAX_DAYS_AHEAD, MAX_DAYS_BACK, MAX_SCHEDULE_RANGE_DAYS } from '../domain/schedule.js';
+import { MAX_ITEMS_PER_DAY, MAX_SET_COUNT, MAX_TEMPLATE_WEEK_COUNT } from '../domain/training.js';
+import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/weeklyAdjustment.js';
+import { PLAUSIBLE_CHANGE } from '../domain/weightOutliers.js';
+import { MIN_FIT_SPAN_DAYS } from '../domain/weightTrend.js';
+import { MAX_ERROR_FRAME_COUNT, MAX_SEARCH_LENGTH } from './common.js';
+import { MAX_EXERCISE_COUNT } from './content.js';
+import { MAX_SYNC_DAYS } from './habits.js';
+import { MAX_COMMENT_COUNT, MAX_FORM_CHECK_NAME_LENGTH, MAX_SUBMISSION_NOTE_LENGTH } from './media.js';
+import { MAX_DISLIKE_COUNT } from './onboarding.js';
+import { MAX_INGREDIENT_COUNT, MAX_RECIPE_STEP_COUNT } from './recipes.js';
+
+/** The constants that a client needs and cannot read from the schema of one request field. */
+const PUBLISHED_LIMITS = {
+  // Coaching
+  CHECK_IN_INTERVAL_DAYS,
+  HIGH_PROTEIN_KCAL_SHARE,
+  MACRO_KCAL_TOLERANCE,
+  MAX_STEP_KCAL,
+  MIN_FIT_SPAN_DAYS,
+  MIN_TARGET_KCAL,
+  STEP_DAY_COUNT,
+  UNDERWEIGHT_BMI,
+
+  // Habits
+  MAX_SYNC_DAYS,
+  MAX_WATER_ML: HABIT_TYPES.water_ml.maxValue,
+  PLAUSIBLE_WEIGHT_CHANGE_BASE: PLAUSIBLE_CHANGE.base,
+  PLAUSIBLE_WEIGHT_CHANGE_MAX: PLAUSIBLE_CHANGE.max,
+  PLAUSIBLE_WEIGHT_CHANGE_PER_DAY: PLAUSIBLE_CHANGE.perDay,
+  WATER_GOAL_TOLERANCE_ML,
+
+  // Media
+  MAX_COMMENT_COUNT,
+  MAX_FORM_CHECK_BYTES,
+  MAX_FORM_CHECK_NAME_LENGTH,
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_PIXELS,
+  MAX_PROGRAM_VIDEO_BYTES,
+  MAX_SUBMISSION_NOTE_LENGTH,
+  MAX_VIDEO_SECONDS,
+  VIDEO_TOLERANCE_SECONDS,
+
+  // Nutrition
+  MACRO_WEIGHT_TOLERANCE_FACTOR: MACRO_WEIGHT_TOLERANCE.factor,
+  MACRO_WEIGHT_TOLERANCE_GRAMS: MACRO_WEIGHT_TOLERANCE.grams,
+  MAX_DISLIKE_COUNT,
+  MAX_GROCERY_DAYS,
+  MAX_INGREDIENT_COUNT,
+  MAX_RECIPE_STEP_COUNT,
+  MAX_SERVING_MACRO_GRAMS,
+  MAX_SERVINGS: ALLOWED_SERVINGS.max,
+  MIN_SERVINGS: ALLOWED_SERVINGS.min,
+  SERVING_STEP,
+
+  // Training
+  LOAD_TOLERANCE_KG,
+  MAX_DAYS_AHEAD,
+  MAX_DAYS_BACK,
+  MAX_EXERCISE_COUNT,
+  MAX_ITEMS_PER_DAY,
+  MAX_SCHEDULE_RANGE_DAYS,
+  MAX_SET_COUNT,
+  MAX_TEMPLATE_WEEK_COUNT,
+
+  // Other areas
+  MAX_COHORT_CAPACITY,
+  MAX_ERROR_FRAME_COUNT,
+  MAX_PINNED_POSTS_PER_TOPIC,
+  MAX_SEARCH_LENGTH,
+};
+
+export const limitsSchema = z
+  .object(
+    Object.fromEntries(
+      Object.entries(PUBLISHED_LIMITS).map(([name, value]) => [name, z.number().default(value)]),
+    ),
+  )
+  .meta({
+    id: 'Limits',
+    description: 'Constants for clients to read at build time. The `default` of each property is its value.',
+  });
