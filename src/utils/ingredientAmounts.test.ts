@@ -21,15 +21,10 @@ describe('formatGroceryAmount', () => {
 });
 
 describe('formatPortionAmount', () => {
-  test.each([
-    [2, 'piece', 'eggs', 1.25, '2'],
-    [1, 'piece', 'Egg, whole, hard-boiled', 2.75, '3'],
-    [1, 'piece', 'eggs', 0.5, '1'],
-    [0.5, 'piece', 'eggplant', 1.5, '¾'],
-    [1, 'slice', 'bread', 2.25, '2 slices'],
-    [90, 'ml', 'egg whites', 1.25, '113 ml'],
-  ])('shows %d %s of %s for %d servings as "%s"', (quantity, unit, name, servings, expectedText) => {
-    expect(formatPortionAmount({ name, quantity, unit }, servings, 'metric')).toBe(expectedText);
+  test('rounds slices to halves, and a tie down', () => {
+    expect(formatPortionAmount({ name: 'bread', quantity: 1, unit: 'slice' }, 2.25, 'metric')).toBe(
+      '2 slices',
+    );
   });
 });
 

@@ -2,7 +2,7 @@ import { isInGap } from './accessGaps.js';
 import { ADHERENCE_DAY_COUNT, type AdherenceHistory } from './adherence.js';
 import { addLocalDays, type DateRange, type LocalDate } from './dates.js';
 import { getGoalsForDate, type GoalChange } from './habitGoals.js';
-import { WATER_GOAL_TOLERANCE_ML } from './habits.js';
+import { isWaterGoalMet } from './habits.js';
 import { type HabitSourceEntry, pickShownValues } from './habitValues.js';
 import { memoize } from './memoize.js';
 
@@ -26,8 +26,8 @@ const listHistoryDates = memoize((today) =>
 );
 
 function listWaterGoalDays({ waterEntries, goalChanges }: AdherenceRecords) {
-  return pickShownValues(waterEntries).filter(
-    ({ date, value }) => value >= getGoalsForDate(goalChanges, date).water_ml - WATER_GOAL_TOLERANCE_ML,
+  return pickShownValues(waterEntries).filter(({ date, value }) =>
+    isWaterGoalMet(value, getGoalsForDate(goalChanges, date).water_ml),
   );
 }
 

@@ -40,6 +40,10 @@ export function isInHabitRange(habitKey: HabitKey, value: number): boolean {
   return value >= HABIT_TYPES[habitKey].minValue && value <= HABIT_TYPES[habitKey].maxValue;
 }
 
+export function isWaterGoalMet(totalMl: number, goalMl: number): boolean {
+  return totalMl >= goalMl - WATER_GOAL_TOLERANCE_ML;
+}
+
 export function isSameWeighIn(
   first: { date: LocalDate; value: number | null },
   second: { date: LocalDate; value: number },

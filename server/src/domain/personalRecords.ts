@@ -45,7 +45,7 @@ export interface PersonalRecord extends LogBest {
 }
 
 /** The heavier load wins; at equal loads, more repetitions or seconds. */
-function isBetterSet(set: LoggedSet, other: LoggedSet): boolean {
+export function isBetterSet(set: LoggedSet, other: LoggedSet): boolean {
   const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
   return Math.abs(loadDifferenceKg) > LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;
 }

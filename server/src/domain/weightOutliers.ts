@@ -40,7 +40,7 @@ function extendSelection(previous: Selection, weighIn: WeighIn): Selection {
   return { score: previous.score + 1 - cost, weighIn, previous };
 }
 
-function hasJump(weighIns: WeighIn[], startingWeight?: WeighIn): boolean {
+export function hasJump(weighIns: WeighIn[], startingWeight?: WeighIn): boolean {
   return weighIns.some((weighIn, index) => {
     const previous = index === 0 ? startingWeight : weighIns[index - 1];
     return previous !== undefined && calculateJumpCost(previous, weighIn) > 0;

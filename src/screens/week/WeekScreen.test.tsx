@@ -60,3 +60,14 @@ test('a pause starts in the week on screen', async () => {
 
   expect(await screen.findByText(`Pause ${formatDateRange(nextWeek, nextWeek)}`)).toBeOnTheScreen();
 });
+
+test('a pause can end 90 days ahead and no later', async () => {
+  await renderWeek({});
+  for (let weekIndex = 0; weekIndex < 12; weekIndex++) await pressButton('Next week');
+  await pressButton('Pause some days');
+
+  for (let pressIndex = 0; pressIndex < 7; pressIndex++) await pressButton('Increase days');
+
+  const expectedRange = formatDateRange(addDaysToDate(today, 84), addDaysToDate(today, 90));
+  expect(screen.getByText(`Pause ${expectedRange}`)).toBeOnTheScreen();
+});

@@ -1,0 +1,91 @@
+import { expect, test } from 'vitest';
+import calorieSumCases from '../../rule-cases/calorieSum.json' with { type: 'json' };
+import macrosFitWeightCases from '../../rule-cases/macrosFitWeight.json' with { type: 'json' };
+import macrosMatchKcalCases from '../../rule-cases/macrosMatchKcal.json' with { type: 'json' };
+import nameSearchCases from '../../rule-cases/nameSearch.json' with { type: 'json' };
+import personalRecordCases from '../../rule-cases/personalRecord.json' with { type: 'json' };
+import shownHabitValueCases from '../../rule-cases/shownHabitValue.json' with { type: 'json' };
+import waterGoalCases from '../../rule-cases/waterGoal.json' with { type: 'json' };
+import waterTallyCases from '../../rule-cases/waterTally.json' with { type: 'json' };
+import weightJumpCases from '../../rule-cases/weightJump.json' with { type: 'json' };
+import wholeEggsCases from '../../rule-cases/wholeEggs.json' with { type: 'json' };
+import { sumGroceries } from '../src/domain/groceries.js';
+import { isWaterGoalMet } from '../src/domain/habits.js';
+import { pickShownValues } from '../src/domain/habitValues.js';
+import { calculateKcal, doMacrosFitWeight } from '../src/domain/macros.js';
+import { doMacrosMatchKcal } from '../src/domain/macroTargets.js';
+import { createNameMatcher } from '../src/domain/nameSearch.js';
+import { isBetterSet } from '../src/domain/personalRecords.js';
+import { sumMacros } from '../src/domain/portions.js';
+import {
+  calculateTotalMl,
+  createTally,
+  enterTotal,
+  excludeAdditions,
+  includeAddition,
+} from '../src/domain/waterTally.js';
+import { hasJump } from '../src/domain/weightOutliers.js';
+
+const date = '2027-01-11';
+
+function applyWaterWrite(tally, { type, id, time, volumeMl }, syncedMl) {
+  const timestamp = `${date}T${time}:00.000Z`;
+  if (type === 'total') return enterTotal(tally, volumeMl, timestamp);
+  if (type === 'undo') return excludeAdditions(tally, [id]);
+  return includeAddition(tally, { id, volumeMl, addedAt: timestamp }, syncedMl);
+}
+
+test.each(calorieSumCases)('calorie sum: $title', ({ items, expectedKcal }) => {
+  expect(calculateKcal(sumMacros(items))).toBe(expectedKcal);
+});
+
+test.each(macrosFitWeightCases)('macros fit the weight: $title', ({ macros, grams, isFit }) => {
+  expect(doMacrosFitWeight(macros, grams)).toBe(isFit);
+});
+
+test.each(macrosMatchKcalCases)('macros match kcal: $title', ({ target, isMatch }) => {
+  expect(doMacrosMatchKcal(target)).toBe(isMatch);
+});
+
+test.each(nameSearchCases)('name search: $title', ({ displayName, search, isMatch }) => {
+  expect(createNameMatcher(search)(displayName)).toBe(isMatch);
+});
+
+test.each(personalRecordCases)('personal record: $title', ({ bestSet, set, isRecord }) => {
+  expect(isBetterSet(set, bestSet)).toBe(isRecord);
+});
+
+test.each(shownHabitValueCases)(
+  'shown habit value: $title',
+  ({ syncedValue, manualValue, expectedValue }) => {
+    const entries = [
+      { date, source: 'manual', value: manualValue },
+      { date, source: 'health', value: syncedValue },
+    ];
+
+    expect(pickShownValues(entries)).toMatchObject([{ value: expectedValue }]);
+  },
+);
+
+test.each(waterGoalCases)('water goal: $title', ({ totalMl, goalMl, isMet }) => {
+  expect(isWaterGoalMet(totalMl, goalMl)).toBe(isMet);
+});
+
+test.each(waterTallyCases)('water tally: $title', ({ syncedMl, writes, expectedMl }) => {
+  const tally = writes.reduce(
+    (previous, write) => applyWaterWrite(previous, write, syncedMl),
+    createTally(null, null),
+  );
+
+  expect(calculateTotalMl(tally)).toBe(expectedMl);
+});
+
+test.each(weightJumpCases)('weight jump: $title', ({ previous, next, isJump }) => {
+  expect(hasJump([previous, next])).toBe(isJump);
+});
+
+test.each(wholeEggsCases)('whole eggs: $title', ({ ingredient, servings, expectedGroceryQuantity }) => {
+  expect(sumGroceries([{ servings, ingredients: [ingredient] }])).toMatchObject([
+    { quantity: expectedGroceryQuantity },
+  ]);
+});

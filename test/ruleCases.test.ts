@@ -1,0 +1,85 @@
+import calorieSumCases from '../rule-cases/calorieSum.json';
+import macrosFitWeightCases from '../rule-cases/macrosFitWeight.json';
+import macrosMatchKcalCases from '../rule-cases/macrosMatchKcal.json';
+import nameSearchCases from '../rule-cases/nameSearch.json';
+import personalRecordCases from '../rule-cases/personalRecord.json';
+import shownHabitValueCases from '../rule-cases/shownHabitValue.json';
+import waterGoalCases from '../rule-cases/waterGoal.json';
+import waterTallyCases from '../rule-cases/waterTally.json';
+import weightJumpCases from '../rule-cases/weightJump.json';
+import wholeEggsCases from '../rule-cases/wholeEggs.json';
+import { habitEntryKind, waterAdditionKind } from '../src/offline/logKinds/habitEntry';
+import { selectMembers } from '../src/screens/roster/rosterItems';
+import { isBetterSet } from '../src/utils/exerciseSets';
+import { findDayEntries, isGoalMet } from '../src/utils/habits';
+import { formatPortionAmount } from '../src/utils/ingredientAmounts';
+import { calculateKcal, doMacrosFitWeight, doMacrosMatchKcal, sumMacros } from '../src/utils/macros';
+import { findWeightJump } from '../src/utils/weightJump';
+
+const date = '2027-01-11';
+
+const applyLog = (kind, entries, log) =>
+  kind.apply.listHabitEntries(entries, { date, ...log }, { query: { from: date, to: date } });
+
+function applyWaterWrite(entries, { type, id, time, volumeMl }) {
+  const updatedAt = `${date}T${time}:00.000Z`;
+  return type === 'total'
+    ? applyLog(habitEntryKind, entries, { habitKey: 'water_ml', value: volumeMl, updatedAt })
+    : applyLog(waterAdditionKind, entries, { id, volumeMl, isDeleted: type === 'undo', updatedAt });
+}
+
+test.each(calorieSumCases)('calorie sum: $title', ({ items, expectedKcal }) => {
+  expect(calculateKcal(sumMacros(items))).toBe(expectedKcal);
+});
+
+test.each(macrosFitWeightCases)('macros fit the weight: $title', ({ macros, grams, isFit }) => {
+  expect(doMacrosFitWeight(macros, grams)).toBe(isFit);
+});
+
+test.each(macrosMatchKcalCases)('macros match kcal: $title', ({ target, isMatch }) => {
+  expect(doMacrosMatchKcal(target)).toBe(isMatch);
+});
+
+test.each(nameSearchCases)('name search: $title', ({ displayName, search, isMatch }) => {
+  expect(selectMembers([{ displayName }], 'all', search, 'staff-id')).toHaveLength(isMatch ? 1 : 0);
+});
+
+test.each(personalRecordCases)('personal record: $title', ({ bestSet, set, isRecord }) => {
+  expect(isBetterSet(set, bestSet)).toBe(isRecord);
+});
+
+test.each(shownHabitValueCases)(
+  'shown habit value: $title',
+  ({ syncedValue, manualValue, expectedValue }) => {
+    const syncedEntry = { date, habitKey: 'steps', source: 'health', value: syncedValue };
+
+    const entries = applyLog(habitEntryKind, [syncedEntry], { habitKey: 'steps', value: manualValue });
+
+    expect(findDayEntries(entries, 'steps', date).value).toBe(expectedValue);
+  },
+);
+
+test.each(waterGoalCases)('water goal: $title', ({ totalMl, goalMl, isMet }) => {
+  expect(isGoalMet('water_ml', totalMl, { water_ml: goalMl })).toBe(isMet);
+});
+
+test.each(waterTallyCases)('water tally: $title', ({ syncedMl, writes, expectedMl }) => {
+  const syncedEntry = { date, habitKey: 'water_ml', source: 'health', value: syncedMl };
+
+  const entries = writes.reduce(applyWaterWrite, [syncedEntry]);
+
+  expect(findDayEntries(entries, 'water_ml', date).manualValue).toBe(expectedMl);
+});
+
+test.each(weightJumpCases)('weight jump: $title', ({ previous, next, isJump }) => {
+  const [reference, entry] = [previous, next].map((weighIn) => ({
+    date: weighIn.date,
+    value: weighIn.weightKg,
+  }));
+
+  expect(findWeightJump(entry, [reference], 'metric') !== null).toBe(isJump);
+});
+
+test.each(wholeEggsCases)('whole eggs: $title', ({ ingredient, servings, expectedRecipeText }) => {
+  expect(formatPortionAmount(ingredient, servings, 'metric')).toBe(expectedRecipeText);
+});
