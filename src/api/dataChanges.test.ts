@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 
 import { createChangeScheduler } from './dataChanges';
-import type { OperationId } from './queryKeys';
+import { createQueryKey, type OperationId } from './queryKeys';
 
 let queryClient: QueryClient;
 let scheduler: ReturnType<typeof createChangeScheduler>;
@@ -21,7 +21,7 @@ afterEach(() => {
 /** Mounts a query that has data, and returns its `queryFn`. */
 function mountQuery(operationId: OperationId, memberId?: string) {
   const queryFn = jest.fn().mockResolvedValue('refetched');
-  const queryKey = [{ _id: operationId, path: { memberId } }];
+  const queryKey = createQueryKey(operationId, { path: { memberId } });
   new QueryObserver(queryClient, { queryKey, queryFn, initialData: 'cached' }).subscribe(() => undefined);
   return queryFn;
 }
@@ -66,7 +66,7 @@ it('replaces a first request that started before the change', async () => {
     .fn()
     .mockReturnValueOnce(new Promise((resolve) => setTimeout(resolve, 800, 'before')))
     .mockResolvedValue('after');
-  const observer = new QueryObserver(queryClient, { queryKey: [{ _id: 'getSubmission' }], queryFn });
+  const observer = new QueryObserver(queryClient, { queryKey: createQueryKey('getSubmission'), queryFn });
   observer.subscribe(() => undefined);
 
   scheduler.scheduleRefetch({ topic: 'submissions', memberId: 'first' });

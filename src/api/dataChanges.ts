@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { DataChangedEvent, DataTopic } from './generated';
-import { getOperationKey, type OperationId } from './queryKeys';
+import { parseQueryKey, type OperationId } from './queryKeys';
 
 /** Events that arrive within this delay share one refetch. */
 const BATCH_DELAY_MS = 300;
@@ -49,8 +49,9 @@ const TOPIC_RULES: Record<DataTopic, TopicRule> = {
 };
 
 function isAffected(queryKey: QueryKey, { topic, memberId }: DataChangedEvent): boolean {
-  const { _id: operationId, path } = getOperationKey(queryKey);
-  const isOtherMember = memberId && path?.memberId && path.memberId !== memberId;
+  const { operationId, request } = parseQueryKey(queryKey);
+  const keyMemberId = request.path?.memberId;
+  const isOtherMember = memberId && keyMemberId && keyMemberId !== memberId;
   return TOPIC_RULES[topic].operationIds.includes(operationId) && !isOtherMember;
 }
 

@@ -37,6 +37,7 @@ export function useUpdateAccount() {
   const queryClient = useQueryClient();
   return useMutation({
     ...updateCurrentUserMutation(),
+    meta: { skipsInvalidation: true },
     onSuccess: (account) => queryClient.setQueryData(getCurrentUserQueryKey(), account),
   });
 }

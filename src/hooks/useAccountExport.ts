@@ -13,6 +13,7 @@ const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';
 export function useExportAccountData() {
   const { apiUrl, fileSharer } = useServices();
   return useMutation({
+    meta: { skipsInvalidation: true },
     async mutationFn() {
       // A native download exposes no problem code. This request also refreshes an expired access token.
       const { data: availability } = await getExportAvailability();

@@ -49,5 +49,9 @@ export function useChangePassword() {
 }
 
 export function useDeleteAccount() {
-  return useMutation({ ...deleteAccountMutation(), onSuccess: () => endSession('account_deleted') });
+  return useMutation({
+    ...deleteAccountMutation(),
+    meta: { skipsInvalidation: true },
+    onSuccess: () => endSession('account_deleted'),
+  });
 }

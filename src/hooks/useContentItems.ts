@@ -8,7 +8,7 @@ import {
   saveContentItemMutation,
   setContentItemArchivedMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
+import { createQueryKey } from '../api/queryKeys';
 import { listCachedResponses } from '../offline/cachedDays';
 import { useAccount } from './useAccount';
 import { usePagedQuery } from './usePagedQuery';
@@ -28,7 +28,7 @@ function findCachedItem(queryClient: QueryClient, memberId: string, contentId: s
     data.flatMap((day) => day.items),
   );
   const libraryItems = queryClient
-    .getQueriesData<{ pages: { items: ContentItem[] }[] }>({ queryKey: [{ _id: 'listContentItems' }] })
+    .getQueriesData<{ pages: { items: ContentItem[] }[] }>({ queryKey: createQueryKey('listContentItems') })
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
   return [...days.flatMap((day) => day.program?.items ?? []), ...scheduledItems, ...libraryItems].find(
     ({ id }) => id === contentId,
@@ -57,24 +57,10 @@ export function useEditableItem(contentId: string) {
   return useQuery({ ...getContentItemOptions({ path: { contentId } }), gcTime: 0 });
 }
 
-function invalidateContent(queryClient: QueryClient): void {
-  void invalidateOperations(queryClient, [
-    'listContentItems',
-    'getContentItem',
-    'getSchedule',
-    'getProgramTemplate',
-  ]);
-}
-
 export function useSaveContentItem() {
-  const queryClient = useQueryClient();
-  return useMutation({ ...saveContentItemMutation(), onSuccess: () => invalidateContent(queryClient) });
+  return useMutation(saveContentItemMutation());
 }
 
 export function useSetContentItemArchived() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...setContentItemArchivedMutation(),
-    onSuccess: () => invalidateContent(queryClient),
-  });
+  return useMutation(setContentItemArchivedMutation());
 }

@@ -29,6 +29,7 @@ export function useEditConflict<Stored>({
   const [changes, setChanges] = useState<FieldChange[]>([]);
   const rebase = useMutation({
     mutationFn: fetchLatest,
+    meta: { skipsInvalidation: true },
     onSuccess(latest) {
       setChanges(listFieldChanges(base && describeFields(base), describeFields(latest)));
       setBase(latest);

@@ -10,6 +10,7 @@ export function useRequestConfirmationCode() {
   const queryClient = useQueryClient();
   return useMutation({
     ...requestConfirmationCodeMutation(),
+    meta: { skipsInvalidation: true },
     onSuccess: (account) => queryClient.setQueryData(getCurrentUserQueryKey(), account),
   });
 }
@@ -19,6 +20,7 @@ export function useConfirmEmail(onConfirmed: () => void) {
   const queryClient = useQueryClient();
   return useMutation({
     ...confirmEmailMutation(),
+    meta: { skipsInvalidation: true },
     onSuccess(account) {
       queryClient.setQueryData(getCurrentUserQueryKey(), account);
       onConfirmed();

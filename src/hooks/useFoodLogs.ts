@@ -81,6 +81,6 @@ export function useFoodSearch(text: string) {
     ...searchFoodsOptions({ query: { search } }),
     enabled: search !== '',
     placeholderData: keepPreviousData,
-    staleTime: Infinity,
+    staleTime: 'static',
   });
 }

@@ -21,25 +21,9 @@ import {
   setForumPostLikeMutation,
   setMemberBlockMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { getOperationKey, invalidateOperations } from '../api/queryKeys';
+import { createOperationFilters } from '../api/queryKeys';
 import { showErrorToast } from './showErrorToast';
 import { usePagedQuery } from './usePagedQuery';
-
-const POST_LISTS = ['listForumPosts', 'listForumReplies'] as const;
-
-export function useInvalidateForum() {
-  const queryClient = useQueryClient();
-  return () =>
-    invalidateOperations(queryClient, [
-      ...POST_LISTS,
-      'getForum',
-      'getForumPost',
-      'listBlockedMembers',
-      'listForumSuspensions',
-      'listHeldTerms',
-      'listModerationQueue',
-    ]);
-}
 
 export function useForum() {
   return useQuery(getForumOptions());
@@ -79,19 +63,15 @@ export function useForumReplies(postId: string) {
 }
 
 export function useSaveForumPost() {
-  return useMutation({ ...saveForumPostMutation(), onSuccess: useInvalidateForum() });
+  return useMutation({ ...saveForumPostMutation(), meta: { awaitedOperations: ['listForumReplies'] } });
 }
 
 export function useDeleteForumPost() {
-  return useMutation({
-    ...deleteForumPostMutation(),
-    onSuccess: useInvalidateForum(),
-    onError: showErrorToast,
-  });
+  return useMutation({ ...deleteForumPostMutation(), onError: showErrorToast });
 }
 
 export function useReportForumPost() {
-  return useMutation({ ...reportForumPostMutation(), onSuccess: useInvalidateForum() });
+  return useMutation(reportForumPostMutation());
 }
 
 function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolean): void {
@@ -104,10 +84,7 @@ function setCachedLike(queryClient: QueryClient, postId: string, isLiked: boolea
     (post) => post && updatePost(post),
   );
   queryClient.setQueriesData<InfiniteData<{ items: ForumPost[] }>>(
-    {
-      predicate: ({ queryKey }) =>
-        POST_LISTS.some((operationId) => operationId === getOperationKey(queryKey)._id),
-    },
+    createOperationFilters(['listForumPosts', 'listForumReplies']),
     (data) =>
       data && { ...data, pages: data.pages.map((page) => ({ ...page, items: page.items.map(updatePost) })) },
   );
@@ -118,6 +95,7 @@ export function useSetForumPostLike() {
   const queryClient = useQueryClient();
   return useMutation({
     ...setForumPostLikeMutation(),
+    meta: { skipsInvalidation: true },
     // Runs the requests in order, so that two quick taps end in the state shown.
     scope: { id: 'forumLikes' },
     onMutate: ({ path, body }) => setCachedLike(queryClient, path.postId, body.isLiked),
@@ -139,7 +117,7 @@ export function useBlockedMembers() {
 export function useSetMemberBlock() {
   return useMutation({
     ...setMemberBlockMutation(),
-    onSuccess: useInvalidateForum(),
+    meta: { awaitedOperations: ['listBlockedMembers'] },
     onError: showErrorToast,
   });
 }

@@ -27,6 +27,7 @@ export function useGenerateGroceryList() {
   const queryClient = useQueryClient();
   return useMutation({
     ...generateGroceryListMutation(),
+    meta: { skipsInvalidation: true },
     onSuccess: (list, { path }) => queryClient.setQueryData(getGroceryListQueryKey({ path }), list),
   });
 }

@@ -1,6 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getProblemCode } from '../api/apiProblem';
 import {
   createWeeklySession,
   getGroupSession,
@@ -30,19 +29,6 @@ export function useGroupSession(sessionId: string) {
   return useQuery(getGroupSessionOptions({ path: { sessionId } }));
 }
 
-/**
- * Sessions decide seats and coaches, which the roster, the inbox and the setup checklist also show.
- * A refusal means that the cached session or its list of hosts is stale.
- */
-function useRefetchOnResponse() {
-  const queryClient = useQueryClient();
-  return {
-    onSettled(_data: unknown, error: unknown) {
-      if (!error || getProblemCode(error)) void queryClient.invalidateQueries();
-    },
-  };
-}
-
 /** Resolves to what an update changed; to undefined after creating the session, which has no `version` yet. */
 export function useSaveWeeklySession(sessionId: string) {
   return useMutation({
@@ -57,18 +43,17 @@ export function useSaveWeeklySession(sessionId: string) {
       await createWeeklySession({ body: { ...fields, id: sessionId, isRepeating } });
       return undefined;
     },
-    ...useRefetchOnResponse(),
   });
 }
 
 export function useCancelWeeklySession() {
-  return useMutation({ ...cancelWeeklySessionMutation(), ...useRefetchOnResponse() });
+  return useMutation(cancelWeeklySessionMutation());
 }
 
 export function useDeleteCohort() {
-  return useMutation({ ...deleteCohortMutation(), ...useRefetchOnResponse() });
+  return useMutation(deleteCohortMutation());
 }
 
 export function useSaveRecording() {
-  return useMutation({ ...saveSessionRecordingMutation(), ...useRefetchOnResponse() });
+  return useMutation(saveSessionRecordingMutation());
 }

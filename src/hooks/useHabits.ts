@@ -62,6 +62,7 @@ export function useUpdateHabitSettings() {
   const { id: memberId } = useAccount();
   const queryKey = getHabitSettingsQueryKey({ path: { memberId } });
   return useMutation({
+    meta: { skipsInvalidation: true },
     // Mutations of one scope run in order, so the last response is the current state.
     scope: { id: 'habitSettings' },
     mutationFn: async (changes: HabitSettingsChanges) =>

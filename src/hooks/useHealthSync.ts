@@ -39,6 +39,7 @@ export function useSyncHealth() {
   return useMutation({
     mutationKey: MUTATION_KEY,
     scope: { id: 'syncHealth' },
+    meta: { skipsInvalidation: true },
     async mutationFn(mode: SyncMode): Promise<HealthSyncOutcome> {
       const access = await (mode === 'connect' ? healthSource.requestAccess() : healthSource.getAccess());
       if (access !== 'granted') return access;

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   getCurrentMacroTargetOptions,
@@ -7,18 +7,6 @@ import {
   markPregnancyReviewedMutation,
   saveMacroTargetMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations, type OperationId } from '../api/queryKeys';
-
-/** The operations whose responses contain a member's target. */
-export const TARGET_OPERATIONS: OperationId[] = [
-  'getCurrentMacroTarget',
-  'getMealPlanWeek',
-  'getMemberOverview',
-  'getTodaySummary',
-  'getWeeklyAdjustment',
-  'listDaySummaries',
-  'listMacroTargets',
-];
 
 export function useMacroTargets(memberId: string) {
   return useQuery(listMacroTargetsOptions({ path: { memberId } }));
@@ -34,17 +22,15 @@ export function useTargetSuggestion(memberId: string) {
 }
 
 export function useSaveMacroTarget() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...saveMacroTargetMutation(),
-    onSuccess: () => invalidateOperations(queryClient, TARGET_OPERATIONS),
+    meta: { awaitedOperations: ['getMemberOverview', 'getCurrentMacroTarget'] },
   });
 }
 
 export function useMarkPregnancyReviewed() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...markPregnancyReviewedMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['getMemberOverview', 'listRosterMembers']),
+    meta: { awaitedOperations: ['getMemberOverview'] },
   });
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, type MutationMeta } from '@tanstack/react-query';
 
 import type { MealSlot } from '../api/generated';
 import {
@@ -11,7 +11,6 @@ import {
   removeDraftMealMutation,
   saveDraftMealMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations, type OperationId } from '../api/queryKeys';
 
 /** Without `from`, the week starts on the member's today. */
 export function useMealPlanWeek(memberId: string, from?: string) {
@@ -22,32 +21,29 @@ export function useMealOptions(path: { memberId: string; date: string; slot: Mea
   return useQuery({ ...listMealOptionsOptions({ path }), gcTime: 0 });
 }
 
-/** Refetches after a refusal too, since it usually means that the week on screen is out of date. */
-function useWeekInvalidation(...otherOperationIds: OperationId[]) {
-  const queryClient = useQueryClient();
-  return { onSettled: () => invalidateOperations(queryClient, ['getMealPlanWeek', ...otherOperationIds]) };
-}
+/** The next edit sends the week's versions, so each mutation waits for them. */
+const WEEK_META: MutationMeta = { awaitedOperations: ['getMealPlanWeek'] };
 
 export function useGenerateMealPlan() {
-  return useMutation({ ...generateMealPlanMutation(), ...useWeekInvalidation() });
+  return useMutation({ ...generateMealPlanMutation(), meta: WEEK_META });
 }
 
 export function useSaveDraftMeal() {
-  return useMutation({ ...saveDraftMealMutation(), ...useWeekInvalidation() });
+  return useMutation({ ...saveDraftMealMutation(), meta: WEEK_META });
 }
 
 export function useRemoveDraftMeal() {
-  return useMutation({ ...removeDraftMealMutation(), ...useWeekInvalidation() });
+  return useMutation({ ...removeDraftMealMutation(), meta: WEEK_META });
 }
 
 export function useCopyMealPlanDays() {
-  return useMutation({ ...copyMealPlanDaysMutation(), ...useWeekInvalidation() });
+  return useMutation({ ...copyMealPlanDaysMutation(), meta: WEEK_META });
 }
 
 export function useDiscardMealPlanDraft() {
-  return useMutation({ ...discardMealPlanDraftMutation(), ...useWeekInvalidation() });
+  return useMutation({ ...discardMealPlanDraftMutation(), meta: WEEK_META });
 }
 
 export function usePublishMealPlan() {
-  return useMutation({ ...publishMealPlanMutation(), ...useWeekInvalidation('listDaySummaries') });
+  return useMutation({ ...publishMealPlanMutation(), meta: WEEK_META });
 }

@@ -11,7 +11,6 @@ import {
   listUpcomingRecipesOptions,
   swapMealMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
 import { addDaysToDate } from '../utils/dates';
 import { createUpdatedAt } from '../utils/timestamps';
 import { useAccount } from './useAccount';
@@ -94,17 +93,13 @@ export function useSwapMeal() {
   const queryClient = useQueryClient();
   return useMutation({
     ...swapMealMutation(),
-    onSuccess: (_meal, { path }) => {
-      // No screen need be observing the recipes, and the new one must be cached for offline use.
+    meta: { awaitedOperations: ['getTodaySummary', 'listDaySummaries'] },
+    // No screen need be observing the recipes, and the new one must be cached for offline use.
+    onSuccess: (_meal, { path }) =>
       void queryClient.prefetchQuery({
         ...listUpcomingRecipesOptions({ path: { memberId: path.memberId } }),
         staleTime: 0,
-      });
-      return invalidateOperations(queryClient, ['getTodaySummary', 'listDaySummaries', 'getGroceryList']);
-    },
-    // A refusal means that the meal or its options are out of date.
-    onError: () =>
-      void invalidateOperations(queryClient, ['getTodaySummary', 'listDaySummaries', 'listSwapOptions']),
+      }),
   });
 }
 

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { getMembership } from '../api/generated';
 import {
@@ -21,14 +21,10 @@ export async function fetchMembership(memberId: string) {
   return (await getMembership({ path: { memberId }, throwOnError: true })).data;
 }
 
-/** A member's coach appears in most staff lists, so every query is invalidated. */
 export function useAssignCoach() {
-  const queryClient = useQueryClient();
-  return useMutation({ ...assignCoachMutation(), onSettled: () => void queryClient.invalidateQueries() });
+  return useMutation(assignCoachMutation());
 }
 
-/** A refusal means that the address has changed, so the queries are invalidated then too. */
 export function useConfirmMemberEmail() {
-  const queryClient = useQueryClient();
-  return useMutation({ ...confirmMemberEmailMutation(), onSettled: () => queryClient.invalidateQueries() });
+  return useMutation({ ...confirmMemberEmailMutation(), meta: { awaitedOperations: ['getMembership'] } });
 }

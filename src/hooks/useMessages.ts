@@ -10,7 +10,6 @@ import {
   listMessagesInfiniteOptions,
   markThreadAnsweredMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
 import { useSocketStore } from '../api/socket';
 import { sendSocketRequest } from '../api/socketRequests';
 import { useQueueEntries } from '../offline/durableQueue';
@@ -43,10 +42,9 @@ export function useRefusedMessages() {
 }
 
 export function useMarkThreadAnswered() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...markThreadAnsweredMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['getThread', 'listInboxThreads']),
+    meta: { awaitedOperations: ['getThread'] },
     onError: showErrorToast,
   });
 }
@@ -106,9 +104,8 @@ export function useDraft(memberId: string) {
 }
 
 export function useDeleteMessagePhoto() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...deleteMediaMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listMessages']),
+    meta: { awaitedOperations: ['listMessages'] },
   });
 }

@@ -15,7 +15,6 @@ import {
   suspendForumPostingMutation,
 } from '../api/generated/@tanstack/react-query.gen';
 import { showErrorToast } from './showErrorToast';
-import { useInvalidateForum } from './useForum';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useModerationQueue() {
@@ -29,16 +28,12 @@ export function useFlaggedPostCount(): number {
 export function useModeratePost() {
   return useMutation({
     ...moderateForumPostMutation(),
-    onSettled: useInvalidateForum(),
+    meta: { awaitedOperations: ['listModerationQueue'] },
   });
 }
 
 export function useSetPostPin() {
-  return useMutation({
-    ...setForumPostPinMutation(),
-    onSettled: useInvalidateForum(),
-    onError: showErrorToast,
-  });
+  return useMutation({ ...setForumPostPinMutation(), onError: showErrorToast });
 }
 
 export function useSuspensions() {
@@ -46,13 +41,13 @@ export function useSuspensions() {
 }
 
 export function useSuspendPosting() {
-  return useMutation({ ...suspendForumPostingMutation(), onSuccess: useInvalidateForum() });
+  return useMutation(suspendForumPostingMutation());
 }
 
 export function useLiftSuspension() {
   return useMutation({
     ...liftForumSuspensionMutation(),
-    onSuccess: useInvalidateForum(),
+    meta: { awaitedOperations: ['listForumSuspensions'] },
     onError: showErrorToast,
   });
 }
@@ -62,25 +57,25 @@ export function useHeldTerms() {
 }
 
 export function useAddHeldTerm() {
-  return useMutation({ ...addHeldTermMutation(), onSuccess: useInvalidateForum() });
+  return useMutation(addHeldTermMutation());
 }
 
 export function useRemoveHeldTerm() {
   return useMutation({
     ...removeHeldTermMutation(),
-    onSuccess: useInvalidateForum(),
+    meta: { awaitedOperations: ['listHeldTerms'] },
     onError: showErrorToast,
   });
 }
 
 export function useSaveTopic() {
-  return useMutation({ ...saveForumTopicMutation(), onSettled: useInvalidateForum() });
+  return useMutation({ ...saveForumTopicMutation(), meta: { awaitedOperations: ['getForum'] } });
 }
 
 export function useOrderTopics() {
   return useMutation({
     ...orderForumTopicsMutation(),
-    onSuccess: useInvalidateForum(),
+    meta: { awaitedOperations: ['getForum'] },
     onError: showErrorToast,
   });
 }

@@ -30,6 +30,7 @@ export function useMarkNotificationsRead() {
   const queryClient = useQueryClient();
   return useMutation({
     ...markNotificationsReadMutation(),
+    meta: { skipsInvalidation: true },
     onMutate({ body: { notificationId } }) {
       const readAt = new Date().toISOString();
       queryClient.setQueryData(

@@ -6,7 +6,7 @@ import {
   listDaySummariesOptions,
   listExerciseSummariesOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import type { OperationId, OperationRequest } from '../api/queryKeys';
+import { createQueryKey, parseQueryKey, type OperationId, type OperationRequest } from '../api/queryKeys';
 import { addDaysToDate } from '../utils/dates';
 import { useAccount } from './useAccount';
 import { useTodaySummaryOptions } from './useDays';
@@ -23,10 +23,10 @@ function removeInactiveRanges(
   isSuperseded: (from: string, to: string) => boolean,
 ): void {
   queryClient.removeQueries({
-    queryKey: [{ _id: operationId }],
+    queryKey: createQueryKey(operationId),
     type: 'inactive',
     predicate: ({ queryKey }) => {
-      const { from, to } = (queryKey[0] as OperationRequest<'listDaySummaries'>).query;
+      const { from, to } = (parseQueryKey(queryKey).request as OperationRequest<'listDaySummaries'>).query;
       return isSuperseded(from, to);
     },
   });

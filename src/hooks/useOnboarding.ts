@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { getIntake } from '../api/generated';
 import {
@@ -16,16 +16,12 @@ export async function fetchIntake(memberId: string) {
   return (await getIntake({ path: { memberId }, throwOnError: true })).data;
 }
 
-/** An intake affects the account's audience, its coach and its meals, so every query is invalidated. */
+/** The refetched account can unmount the caller, after which the callbacks of `mutate` do not run; `onSaved` does. */
 export function useSaveIntake(onSaved?: () => void) {
-  const queryClient = useQueryClient();
   return useMutation({
     ...saveIntakeMutation(),
-    onSuccess() {
-      // The invalidation can unmount the caller, after which the callbacks of `mutate` do not run.
-      onSaved?.();
-      return queryClient.invalidateQueries();
-    },
+    meta: { awaitedOperations: ['getCurrentUser', 'getIntake'] },
+    onSuccess: () => onSaved?.(),
   });
 }
 
@@ -34,6 +30,8 @@ export function useOpenCohorts() {
 }
 
 export function useMoveToCohort() {
-  const queryClient = useQueryClient();
-  return useMutation({ ...moveToCohortMutation(), onSettled: () => queryClient.invalidateQueries() });
+  return useMutation({
+    ...moveToCohortMutation(),
+    meta: { awaitedOperations: ['getTodaySummary', 'getMembership'] },
+  });
 }

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   getProgramOverviewOptions,
@@ -11,22 +9,15 @@ import { showToast } from '../components';
 import { formatCount } from '../utils/numbers';
 import { usePagedQuery } from './usePagedQuery';
 
-/** Refetches on focus, since the checklist's steps are completed on the screens of other resources. */
 export function useProgramOverview() {
-  const query = useQuery(getProgramOverviewOptions());
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  return query;
+  return useQuery(getProgramOverviewOptions());
 }
 
 export function useSeatWaitlist() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...seatWaitlistMutation(),
-    onSuccess({ seatedCount }) {
-      showToast(`${formatCount(seatedCount, 'member')} seated`);
-      return queryClient.invalidateQueries();
-    },
+    meta: { awaitedOperations: ['getProgramOverview'] },
+    onSuccess: ({ seatedCount }) => showToast(`${formatCount(seatedCount, 'member')} seated`),
   });
 }
 

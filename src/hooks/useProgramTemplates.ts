@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   applyTemplateToCohort,
@@ -14,9 +14,7 @@ import {
   listProgramTemplatesInfiniteOptions,
   saveProgramTemplateMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
-import { useInvalidateSchedule } from './useSchedule';
 
 export interface TemplateTarget {
   kind: 'member' | 'cohort';
@@ -28,26 +26,21 @@ export function useProgramTemplates() {
   return usePagedQuery(listProgramTemplatesInfiniteOptions());
 }
 
-/** Never served from the cache, since a form keeps the values that it starts with. */
+/** Fetched once per visit, since a form keeps the values that it starts with. */
 export function useEditableTemplate(templateId: string) {
-  return useQuery({ ...getProgramTemplateOptions({ path: { templateId } }), gcTime: 0 });
+  return useQuery({ ...getProgramTemplateOptions({ path: { templateId } }), gcTime: 0, staleTime: 'static' });
 }
 
 export async function fetchProgramTemplate(templateId: string) {
   return (await getProgramTemplate({ path: { templateId }, throwOnError: true })).data;
 }
 
-function useInvalidateTemplates() {
-  const queryClient = useQueryClient();
-  return () => void invalidateOperations(queryClient, ['listProgramTemplates']);
-}
-
 export function useSaveProgramTemplate() {
-  return useMutation({ ...saveProgramTemplateMutation(), onSuccess: useInvalidateTemplates() });
+  return useMutation(saveProgramTemplateMutation());
 }
 
 export function useDeleteProgramTemplate() {
-  return useMutation({ ...deleteProgramTemplateMutation(), onSuccess: useInvalidateTemplates() });
+  return useMutation(deleteProgramTemplateMutation());
 }
 
 export type TemplateStart = Pick<TemplateApplication, 'templateId' | 'startDate'>;
@@ -72,6 +65,6 @@ export function useApplyTemplate({ kind, id }: TemplateTarget) {
       kind === 'member'
         ? applyTemplateToMember({ path: { memberId: id }, body })
         : applyTemplateToCohort({ path: { cohortId: id }, body }),
-    onSuccess: useInvalidateSchedule(),
+    meta: { awaitedOperations: ['getSchedule'] },
   });
 }

@@ -46,6 +46,7 @@ export function usePurchaseRecovery(): void {
 
   // A failure is not shown: the next foreground tries again, and Restore reports the cause.
   const { mutate: recoverPurchase } = useMutation({
+    meta: { skipsInvalidation: true },
     async mutationFn() {
       const purchase = await billing.getEntitlement();
       if (!purchase) return;

@@ -1,4 +1,4 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   getRecipe,
@@ -15,7 +15,7 @@ import {
   setRecipeArchivedMutation,
   suggestIngredientTagsOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
+import { createQueryKey } from '../api/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useRecipes(query: ListRecipesData['query']) {
@@ -32,7 +32,7 @@ export async function fetchRecipe(recipeId: string) {
 }
 
 export function useCatalogIngredients() {
-  return useQuery({ ...listCatalogIngredientsOptions(), staleTime: Infinity });
+  return useQuery({ ...listCatalogIngredientsOptions(), staleTime: 'static' });
 }
 
 export function useIngredientTagSuggestion(query: SuggestIngredientTagsData['query'], isEnabled: boolean) {
@@ -46,26 +46,21 @@ export function useIngredientTagSuggestion(query: SuggestIngredientTagsData['que
 /** The operation is a POST, which keeps `entries` out of URLs and logs, so it has no generated query. */
 export function useDislikeMatches(entries: string[]) {
   return useQuery({
-    queryKey: [{ _id: 'matchDislikes', body: { entries } }],
+    queryKey: createQueryKey('matchDislikes', { body: { entries } }),
     queryFn: async ({ signal }) =>
       (await matchDislikes({ body: { entries }, signal, throwOnError: true })).data,
     placeholderData: keepPreviousData,
   });
 }
 
-function useRecipeInvalidation() {
-  const queryClient = useQueryClient();
-  return { onSuccess: () => invalidateOperations(queryClient, ['listRecipes', 'getMealPlanWeek']) };
-}
-
 export function useSaveRecipe() {
-  return useMutation({ ...saveRecipeMutation(), ...useRecipeInvalidation() });
+  return useMutation(saveRecipeMutation());
 }
 
 export function useSetRecipeArchived() {
-  return useMutation({ ...setRecipeArchivedMutation(), ...useRecipeInvalidation() });
+  return useMutation(setRecipeArchivedMutation());
 }
 
 export function useLoadStarterRecipes() {
-  return useMutation({ ...loadStarterRecipesMutation(), ...useRecipeInvalidation() });
+  return useMutation({ ...loadStarterRecipesMutation(), meta: { awaitedOperations: ['listRecipes'] } });
 }

@@ -1,5 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   confirmPlanMutation,
@@ -8,7 +7,6 @@ import {
   listDaySummariesOptions,
   listRosterMembersOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
 import { showToast } from '../components';
 import { getHabitHistoryOptions } from './useHabits';
 
@@ -35,24 +33,9 @@ export function useMemberHabits(memberId: string, today: string) {
 }
 
 export function useConfirmPlan() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...confirmPlanMutation(),
-    onSuccess() {
-      showToast('Plan confirmed. She has been notified.');
-      return invalidateOperations(queryClient, ['getMemberOverview', 'listRosterMembers']);
-    },
+    meta: { awaitedOperations: ['getMemberOverview'] },
+    onSuccess: () => showToast('Plan confirmed. She has been notified.'),
   });
-}
-
-/** Calls `refetch` after every successful mutation, since most staff actions change a member's needs. */
-export function useRefetchAfterMutations(refetch: () => unknown): void {
-  const queryClient = useQueryClient();
-  useEffect(
-    () =>
-      queryClient.getMutationCache().subscribe((event) => {
-        if (event.type === 'updated' && event.action.type === 'success') refetch();
-      }),
-    [queryClient, refetch],
-  );
 }

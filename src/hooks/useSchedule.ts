@@ -1,7 +1,6 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, type MutationMeta } from '@tanstack/react-query';
 import { daysInWeek } from 'date-fns/constants';
 
-import { getProblemCode } from '../api/apiProblem';
 import { getSchedule, type ScheduleDay } from '../api/generated';
 import {
   getScheduleOptions,
@@ -11,7 +10,6 @@ import {
   resumeDaysMutation,
   saveProgramDaysMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations, type OperationId } from '../api/queryKeys';
 import { addDaysToDate } from '../utils/dates';
 import { LIMITS } from '../utils/limits';
 import { useQueryWithPendingLogs } from './useLogs';
@@ -38,47 +36,21 @@ export function useMoveTargets(memberId: string, query: { contentId: string; fro
   return useQuery({ ...listMoveTargetsOptions({ path: { memberId }, query }), gcTime: 0 });
 }
 
-/** Returns a function that refetches everything derived from a member's program days. */
-export function useInvalidateSchedule() {
-  const queryClient = useQueryClient();
-  return () =>
-    invalidateOperations(queryClient, [
-      'getSchedule',
-      'getTodaySummary',
-      'listDaySummaries',
-      'getProgressSummary',
-      'listWorkoutDays',
-    ]);
-}
-
-/** A refusal means that the days on screen are outdated, so it refetches them. */
-function useRefetchOnRefusal(operationId: OperationId) {
-  const queryClient = useQueryClient();
-  return (error: unknown) => {
-    if (getProblemCode(error)) void invalidateOperations(queryClient, ['getSchedule', operationId]);
-  };
-}
+/** The next edit starts from the days on screen, so each mutation waits for them. */
+const SCHEDULE_META: MutationMeta = { awaitedOperations: ['getSchedule'] };
 
 export function useMoveScheduledItem() {
-  return useMutation({
-    ...moveScheduledItemMutation(),
-    onSuccess: useInvalidateSchedule(),
-    onError: useRefetchOnRefusal('listMoveTargets'),
-  });
+  return useMutation({ ...moveScheduledItemMutation(), meta: SCHEDULE_META });
 }
 
 export function usePauseDays() {
-  return useMutation({ ...pauseDaysMutation(), onSuccess: useInvalidateSchedule() });
+  return useMutation({ ...pauseDaysMutation(), meta: SCHEDULE_META });
 }
 
 export function useResumeDays() {
-  return useMutation({ ...resumeDaysMutation(), onSuccess: useInvalidateSchedule() });
+  return useMutation({ ...resumeDaysMutation(), meta: SCHEDULE_META });
 }
 
 export function useSaveProgramDays() {
-  return useMutation({
-    ...saveProgramDaysMutation(),
-    onSuccess: useInvalidateSchedule(),
-    onError: useRefetchOnRefusal('getMemberOverview'),
-  });
+  return useMutation({ ...saveProgramDaysMutation(), meta: SCHEDULE_META });
 }

@@ -1,11 +1,10 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import {
   createStaffNoteMutation,
   deleteStaffNoteMutation,
   listStaffNotesInfiniteOptions,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useStaffNotes(memberId: string) {
@@ -13,17 +12,9 @@ export function useStaffNotes(memberId: string) {
 }
 
 export function useCreateStaffNote() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...createStaffNoteMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listStaffNotes']),
-  });
+  return useMutation({ ...createStaffNoteMutation(), meta: { awaitedOperations: ['listStaffNotes'] } });
 }
 
 export function useDeleteStaffNote() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...deleteStaffNoteMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listStaffNotes']),
-  });
+  return useMutation({ ...deleteStaffNoteMutation(), meta: { awaitedOperations: ['listStaffNotes'] } });
 }

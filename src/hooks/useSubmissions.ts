@@ -34,19 +34,17 @@ export function useSubmission(submissionId: string) {
 }
 
 export function useDeleteSubmission() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...deleteSubmissionMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions']),
+    meta: { awaitedOperations: ['listSubmissions'] },
     onError: showErrorToast,
   });
 }
 
 export function useDeletePhoto() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...deleteMediaMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+    meta: { awaitedOperations: ['getSubmission'] },
     onError: showErrorToast,
   });
 }
@@ -71,19 +69,17 @@ export function useReplacePhoto(photoSet: MediaSubmission, { id, pose }: Refused
 }
 
 export function useSetPhotoSetDate() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...setPhotoSetDateMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+    meta: { awaitedOperations: ['getSubmission'] },
     onError: showErrorToast,
   });
 }
 
 export function useSetPhotoSetPrivacy() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...setPhotoSetPrivacyMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['listSubmissions', 'getSubmission']),
+    meta: { awaitedOperations: ['getSubmission'] },
     onError: showErrorToast,
   });
 }
@@ -97,10 +93,5 @@ export function usePendingReviewCount(): number {
 }
 
 export function useReviewSubmission() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...reviewSubmissionMutation(),
-    // The roster and the member's detail also count pending reviews.
-    onSuccess: () => void queryClient.invalidateQueries(),
-  });
+  return useMutation(reviewSubmissionMutation());
 }

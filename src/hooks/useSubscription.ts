@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   endComplimentaryAccessMutation,
@@ -22,19 +22,16 @@ export function useSubscriptionEvents(memberId: string) {
   return usePagedQuery(listSubscriptionEventsInfiniteOptions({ path: { memberId } }));
 }
 
-/** Her status appears in most staff lists, so both mutations invalidate every query. */
 export function useGrantComplimentaryAccess() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...grantComplimentaryAccessMutation(),
-    onSuccess: () => queryClient.invalidateQueries(),
+    meta: { awaitedOperations: ['getSubscription'] },
   });
 }
 
 export function useEndComplimentaryAccess() {
-  const queryClient = useQueryClient();
   return useMutation({
     ...endComplimentaryAccessMutation(),
-    onSuccess: () => queryClient.invalidateQueries(),
+    meta: { awaitedOperations: ['getSubscription'] },
   });
 }

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { getTeam } from '../api/generated';
 import {
@@ -8,7 +8,6 @@ import {
   revokeInvitationMutation,
   transferMembersMutation,
 } from '../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../api/queryKeys';
 
 export function useTeam() {
   return useQuery(getTeamOptions());
@@ -20,28 +19,17 @@ export async function fetchTeamMember(staffId: string) {
 }
 
 export function useInviteStaff() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...inviteStaffMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['getTeam']),
-  });
+  return useMutation(inviteStaffMutation());
 }
 
 export function useRevokeInvitation() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    ...revokeInvitationMutation(),
-    onSuccess: () => invalidateOperations(queryClient, ['getTeam']),
-  });
+  return useMutation({ ...revokeInvitationMutation(), meta: { awaitedOperations: ['getTeam'] } });
 }
 
-/** A change of the caller's own role affects every query, and a refusal means that the team is stale. */
 export function useChangeRole() {
-  const queryClient = useQueryClient();
-  return useMutation({ ...changeRoleMutation(), onSettled: () => void queryClient.invalidateQueries() });
+  return useMutation(changeRoleMutation());
 }
 
 export function useTransferMembers() {
-  const queryClient = useQueryClient();
-  return useMutation({ ...transferMembersMutation(), onSettled: () => void queryClient.invalidateQueries() });
+  return useMutation(transferMembersMutation());
 }

@@ -10,6 +10,7 @@ export function useUpload(onUploaded: (media: Media) => unknown) {
   const abortControllerRef = useRef<AbortController | null>(null);
   const [progress, setProgress] = useState(0);
   const { mutate, variables, isPending, error } = useMutation({
+    meta: { skipsInvalidation: true },
     mutationFn: ({ uri, fields }: { uri: string; fields: UploadFields }) => {
       abortControllerRef.current = new AbortController();
       setProgress(0);

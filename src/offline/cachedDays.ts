@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { DaySummary, TodaySummary } from '../api/generated';
-import { getOperationKey, type OperationId, type OperationResponse } from '../api/queryKeys';
+import { createQueryKey, parseQueryKey, type OperationId, type OperationResponse } from '../api/queryKeys';
 
 interface Cached<Data> {
   data: Data;
@@ -23,8 +23,8 @@ export function listCachedResponses<Id extends OperationId>(
 ): Cached<OperationResponse<Id>>[] {
   return queryClient
     .getQueryCache()
-    .findAll({ queryKey: [{ _id: operationId, path: { memberId } }] })
-    .filter(({ queryKey, state }) => state.data !== undefined && !getOperationKey(queryKey)._infinite)
+    .findAll({ queryKey: createQueryKey(operationId, { path: { memberId } }) })
+    .filter(({ queryKey, state }) => state.data !== undefined && !parseQueryKey(queryKey).isInfinite)
     .map(({ state }) => ({ data: state.data as OperationResponse<Id>, updatedAt: state.dataUpdatedAt }))
     .sort((first, second) => second.updatedAt - first.updatedAt);
 }

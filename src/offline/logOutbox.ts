@@ -1,6 +1,6 @@
 import type { InfiniteData, Query, QueryKey } from '@tanstack/react-query';
 
-import { getOperationKey } from '../api/queryKeys';
+import { isKeyOfOperations, parseQueryKey } from '../api/queryKeys';
 import { createDurableQueue, type QueueContext, type QueueEntry } from './durableQueue';
 import { LOG_KINDS } from './logKinds';
 import type { LogKind } from './logKinds/logKind';
@@ -21,10 +21,10 @@ function getLogKind(name: LogKindName): LogKind<unknown> {
 }
 
 function applyLog<Response>(queryKey: QueryKey, response: Response, { kind, log }: QueuedLog): Response {
-  const request = getOperationKey(queryKey);
-  const apply = getLogKind(kind).apply[request._id] as ApplyLog | undefined;
+  const { operationId, isInfinite, request } = parseQueryKey(queryKey);
+  const apply = getLogKind(kind).apply[operationId] as ApplyLog | undefined;
   if (!apply) return response;
-  if (!request._infinite) return apply(response, log, request);
+  if (!isInfinite) return apply(response, log, request);
   const { pages } = response as InfiniteData<unknown>;
   return { ...response, pages: pages.map((page) => apply(page, log, request)) };
 }
@@ -59,7 +59,7 @@ async function deliverLog(queuedLog: QueuedLog, context: QueueContext): Promise<
   const acknowledged = { kind, log: await send(log, accountId) };
 
   const operationIds = [...Object.keys(apply), ...invalidates];
-  const predicate = ({ queryKey }: Query) => operationIds.includes(getOperationKey(queryKey)._id);
+  const predicate = ({ queryKey }: Query) => isKeyOfOperations(queryKey, operationIds);
 
   // A response in flight may predate the write, and would overwrite the acknowledged row.
   const inFlightQueries = queryClient.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' });
@@ -74,7 +74,7 @@ async function deliverLog(queuedLog: QueuedLog, context: QueueContext): Promise<
   // An unmounted query that `apply` has updated stays fresh, so a tick does not refetch the prefetched week.
   void queryClient.invalidateQueries({
     predicate: (query) =>
-      predicate(query) && (query.isActive() || invalidates.includes(getOperationKey(query.queryKey)._id)),
+      predicate(query) && (query.isActive() || isKeyOfOperations(query.queryKey, invalidates)),
     refetchType: 'none',
   });
   void Promise.allSettled(inFlightQueries.map((query) => query.fetch()));

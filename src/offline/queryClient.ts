@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {
   focusManager,
   MutationCache,
+  type MutationMeta,
   onlineManager,
   type Query,
   QueryCache,
@@ -10,9 +11,21 @@ import {
 import { AppState } from 'react-native';
 
 import { toApiProblem } from '../api/apiProblem';
+import { createQueryKey, invalidateOperations, isKeyOfOperations, type OperationId } from '../api/queryKeys';
 import { reportError } from '../services/errorReporting';
 import { selectIsOffline, useConnectivityStore } from '../stores/connectivity';
 import { PERSISTED_OPERATIONS } from './persistedOperations';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** For a mutation that is frequent, runs in the background, or updates the cache itself. */
+      skipsInvalidation?: true;
+      /** After a success, the mutation stays pending until the mounted queries of these operations have refetched. */
+      awaitedOperations?: OperationId[];
+    };
+  }
+}
 
 const STALE_TIME_MS = 15_000;
 
@@ -27,15 +40,42 @@ function dropWithdrawnData(error: unknown, query: Query<unknown, unknown>): void
   }
 }
 
+/**
+ * Invalidates every query after a success, and after a refusal, which suggests that the cache is stale.
+ * Only mounted queries refetch, and none with `staleTime: 'static'`.
+ */
+async function invalidateAfterMutation(
+  queryClient: QueryClient,
+  error: unknown,
+  meta: MutationMeta = {},
+): Promise<void> {
+  if (meta.skipsInvalidation) return;
+  if (error) {
+    if (toApiProblem(error).kind === 'refused') void queryClient.invalidateQueries();
+    return;
+  }
+  const { awaitedOperations = [] } = meta;
+  await invalidateOperations(queryClient, awaitedOperations);
+  // Started last and not awaited, so that a screen that closes on success unmounts before its own query answers 404.
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => !isKeyOfOperations(queryKey, awaitedOperations),
+  });
+}
+
 export function createQueryClient(): QueryClient {
-  const queryClient = new QueryClient({
+  const queryClient: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error, query) {
         reportError('query', error);
         dropWithdrawnData(error, query);
       },
     }),
-    mutationCache: new MutationCache({ onError: (error) => reportError('mutation', error) }),
+    mutationCache: new MutationCache({
+      onError: (error) => reportError('mutation', error),
+      // Runs after the `onSuccess` or `onError` of `useMutation`, and is awaited before the callbacks of `mutate`.
+      onSettled: (_data, error, _variables, _context, { meta }) =>
+        invalidateAfterMutation(queryClient, error, meta),
+    }),
     defaultOptions: {
       // networkMode 'always' makes a request fail when offline instead of pausing, so that a screen
       // without cached data shows "You're offline." instead of a skeleton.
@@ -49,7 +89,7 @@ export function createQueryClient(): QueryClient {
     },
   });
   for (const operationId of PERSISTED_OPERATIONS) {
-    queryClient.setQueryDefaults([{ _id: operationId }], { gcTime: Infinity });
+    queryClient.setQueryDefaults(createQueryKey(operationId), { gcTime: Infinity });
   }
   return queryClient;
 }

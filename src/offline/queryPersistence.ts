@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { InfiniteData, Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 
-import { getOperationKey } from '../api/queryKeys';
+import { parseQueryKey } from '../api/queryKeys';
 import { reportError } from '../services/errorReporting';
 import { PERSISTED_OPERATIONS, UNEXPIRING_OPERATIONS } from './persistedOperations';
 
@@ -26,7 +26,10 @@ export interface AccountScope {
 const getStorageKey = (accountId: string) => `queries:${accountId}`;
 
 function isPersisted({ queryKey, state }: Query, accountId: string): boolean {
-  const { _id: operationId, path } = getOperationKey(queryKey);
+  const {
+    operationId,
+    request: { path },
+  } = parseQueryKey(queryKey);
   const isOwnData = (path?.memberId ?? accountId) === accountId;
   const isExpired =
     !UNEXPIRING_OPERATIONS.includes(operationId) && Date.now() - state.dataUpdatedAt > MAX_AGE_MS;
@@ -35,7 +38,7 @@ function isPersisted({ queryKey, state }: Query, accountId: string): boolean {
 
 /** Of a paginated response, only the first page is stored, which bounds the size of the cache. */
 function getPersistedData({ queryKey, state }: Query): unknown {
-  if (!getOperationKey(queryKey)._infinite) return state.data;
+  if (!parseQueryKey(queryKey).isInfinite) return state.data;
   const { pages, pageParams } = state.data as InfiniteData<unknown>;
   return { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
 }

@@ -57,7 +57,7 @@ export function ProgramSegment() {
           <>
             <HostlessSessions {...program} />
             {Object.values(program.checklist).includes(false) && (
-              <SetupChecklistCard checklist={program.checklist} onChange={() => void query.refetch()} />
+              <SetupChecklistCard checklist={program.checklist} />
             )}
             {(program.checklist.hasCohort || program.waitlist.length > 0) && <Seats {...program} />}
             <RowGroup>

@@ -9,10 +9,9 @@ import { InviteSheet } from './InviteSheet';
 
 interface SetupChecklistCardProps {
   checklist: SetupChecklist;
-  onChange: () => void;
 }
 
-export function SetupChecklistCard({ checklist, onChange }: SetupChecklistCardProps) {
+export function SetupChecklistCard({ checklist }: SetupChecklistCardProps) {
   const navigation = useNavigation();
   const loadRecipes = useLoadStarterRecipes();
   const [isInviting, setIsInviting] = useState(false);
@@ -29,7 +28,7 @@ export function SetupChecklistCard({ checklist, onChange }: SetupChecklistCardPr
       isRunning: loadRecipes.isPending,
       title: 'Load the starter recipes',
       hint: 'Coaches build meal plans from them',
-      start: () => loadRecipes.mutate({}, { onSuccess: onChange }),
+      start: () => loadRecipes.mutate({}),
     },
     {
       isDone: checklist.hasContent,

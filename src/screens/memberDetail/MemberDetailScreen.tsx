@@ -15,7 +15,7 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
-import { useMemberOverview, useRefetchAfterMutations } from '../../hooks/useRoster';
+import { useMemberOverview } from '../../hooks/useRoster';
 import { getFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
 import { MemberMediaTab } from '../photos/MemberMediaTab';
@@ -64,7 +64,6 @@ function MemberDetail({ memberId, tab: requestedTab }: MemberDetailParams) {
   useDiscardGuard(targetEditor.isDirty);
   useMemberHeader(member);
   useRefetchOnFocus(query.refetch);
-  useRefetchAfterMutations(query.refetch);
 
   const tab = MEMBER_TABS.find(({ value }) => value === requestedTab)?.value ?? 'overview';
   const selectTab = (nextTab: MemberTab) => navigation.setParams({ tab: nextTab });

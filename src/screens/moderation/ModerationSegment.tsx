@@ -12,7 +12,6 @@ import {
   SkeletonCards,
 } from '../../components';
 import { useModerationQueue } from '../../hooks/useModeration';
-import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { spacing } from '../../theme';
 import { usePostMenu } from '../community/usePostMenu';
 import { FlaggedPostCard } from './FlaggedPostCard';
@@ -28,7 +27,6 @@ const TOOLS = [
 export function ModerationSegment() {
   const navigation = useNavigation();
   const query = useModerationQueue();
-  useRefetchOnFocus(query.refetch);
   const menu = usePostMenu();
   const { submitDecision, getPendingDecision } = usePostDecision();
 

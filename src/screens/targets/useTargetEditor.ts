@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -10,10 +9,8 @@ import {
   type MacroTargetInput,
   type TargetValues,
 } from '../../api/generated';
-import { invalidateOperations } from '../../api/queryKeys';
 import { requestConfirmation } from '../../components';
 import { useEditConflict } from '../../hooks/useEditConflict';
-import { TARGET_OPERATIONS } from '../../hooks/useMacroTargets';
 import { reportError } from '../../services/errorReporting';
 import { formatMacros } from '../../utils/macros';
 import { formatNumber } from '../../utils/numbers';
@@ -50,14 +47,12 @@ export function useTargetEditor(
   target: MacroTarget | null,
   initialValues: TargetValues | null = target,
 ) {
-  const queryClient = useQueryClient();
   const form = useForm({ resolver: zodResolver(targetSchema), defaultValues: toTargetTexts(initialValues) });
   const { isDirty } = form.formState;
   const { base, setBase, changes, handleSaveError } = useEditConflict({
     record: target,
     fetchLatest: async () => (await fetchCurrentTarget(memberId)).target,
     describeFields: describeTarget,
-    onRebase: () => void invalidateOperations(queryClient, TARGET_OPERATIONS),
   });
 
   useEffect(() => {
