@@ -33,15 +33,17 @@ export type Context = Infrastructure & Adapters;
 type Operation<Result> = (transaction: Context) => Promise<Result>;
 
 const TRANSACTION_LOCK_KEY = sql`hashtext('sorrel.transactions')`;
+/** New transactions queue behind a waiting exclusive one and fill the pool, so this is below the pool's timeout. */
+const EXCLUSIVE_LOCK_TIMEOUT = '4s';
 
-async function runWithLock<Result>(context: Context, lockQuery: SQL, operation: Operation<Result>) {
+async function runWithLock<Result>(context: Context, lockQueries: SQL[], operation: Operation<Result>) {
   const deferredCalls: (() => void)[] = [];
   const socketHub: SocketHub = {
     emit: (...args) => deferredCalls.push(() => context.socketHub.emit(...args)),
     disconnectSessions: (...args) => deferredCalls.push(() => context.socketHub.disconnectSessions(...args)),
   };
   const result = await context.db.transaction(async (db) => {
-    await db.execute(lockQuery);
+    for (const query of lockQueries) await db.execute(query);
     return operation({ ...context, db, socketHub });
   });
   for (const runCall of deferredCalls) runCall();
@@ -54,16 +56,21 @@ async function runWithLock<Result>(context: Context, lockQuery: SQL, operation: 
  * `operation` must not wait for another connection or for the network: it delays exclusive transactions.
  */
 export function runInTransaction<Result>(context: Context, operation: Operation<Result>): Promise<Result> {
-  return runWithLock(context, sql`select pg_advisory_xact_lock_shared(${TRANSACTION_LOCK_KEY})`, operation);
+  return runWithLock(context, [sql`select pg_advisory_xact_lock_shared(${TRANSACTION_LOCK_KEY})`], operation);
 }
 
 /**
  * Like `runInTransaction`, but no other transaction runs meanwhile. For deleting a user, whose cascade
  * locks rows of every table in an order that no other transaction can follow. Must not be nested.
+ * Fails with `service_unavailable` when a lock is not free within EXCLUSIVE_LOCK_TIMEOUT.
  */
 export function runInExclusiveTransaction<Result>(
   context: Context,
   operation: Operation<Result>,
 ): Promise<Result> {
-  return runWithLock(context, sql`select pg_advisory_xact_lock(${TRANSACTION_LOCK_KEY})`, operation);
+  const lockQueries = [
+    sql`select set_config('lock_timeout', ${EXCLUSIVE_LOCK_TIMEOUT}, true)`,
+    sql`select pg_advisory_xact_lock(${TRANSACTION_LOCK_KEY})`,
+  ];
+  return runWithLock(context, lockQueries, operation);
 }

@@ -3,8 +3,8 @@ import { DrizzleQueryError } from 'drizzle-orm';
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 
-/** Socket errors, SQLSTATE classes 08 (connection) and 57P (shutdown, start-up), and too many connections. */
-const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300)$/;
+/** Socket errors, SQLSTATE classes 08 (connection) and 57P (shutdown, start-up), too many connections, and a lock timeout. */
+const UNAVAILABLE_CODE_PATTERN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|57P0.|53300|55P03)$/;
 /** pg reports these conditions without a code. */
 const UNAVAILABLE_MESSAGE_PATTERN =
   /Connection terminated|timeout exceeded when trying to connect|not queryable/;

@@ -58,3 +58,16 @@ test("a transaction that holds a row of the deletion's cascade can still referen
 
   expect((await pendingDeletion).status).toBe(204);
 });
+
+test('deleteAccount times out behind a stalled transaction, and the writes queued behind it succeed', async () => {
+  const program = await createProgram(server);
+  const [member] = program.members;
+
+  const responses = await runInTransaction(server.context, async () => {
+    const pendingDeletion = prepareDeletion(member)();
+    await waitForBlockedQuery(server.db);
+    return Promise.all([pendingDeletion, WRITES.createWeeklySession(program)()]);
+  });
+
+  expect(responses.map(({ status }) => status)).toEqual([503, 200]);
+}, 20_000);
