@@ -11,7 +11,7 @@ const CATEGORY_ICONS: Record<NotificationCategory, { name: IconName; tone: Tone 
   review: { name: 'videocam', tone: 'blue' },
   check_in: { name: 'clipboard', tone: 'primary' },
   session: { name: 'people', tone: 'amber' },
-  community: { name: 'heart', tone: 'error' },
+  community: { name: 'chatbubbles', tone: 'primary' },
   billing: { name: 'card', tone: 'amber' },
   member: { name: 'person', tone: 'blue' },
 };
