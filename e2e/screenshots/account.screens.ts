@@ -118,6 +118,7 @@ test('email: a reset by the owner of a mistyped address', async ({ openDemo, cap
 test("email: an invitation to a former member's address", async ({ openDemo, capture }) => {
   const { email } = await createAccount({ email: 'noor.haddad@example.com', status: 'lapsed' });
   await callApi(await signInAccount('avery@example.com'), 'POST', '/team/invitations', {
+    id: crypto.randomUUID(),
     email,
     role: 'coach',
   });

@@ -10,8 +10,8 @@ const { anonymousApi, clock, context, createMember, db, runJobs } = server;
 const NEW_PASSWORD = 'a brand new password';
 
 const requestReset = (email) => anonymousApi.post('/auth/password-reset/request').send({ email });
-const confirmReset = (email, code) =>
-  anonymousApi.post('/auth/password-reset/confirm').send({ email, code, password: NEW_PASSWORD });
+const confirmReset = (email, code, password = NEW_PASSWORD) =>
+  anonymousApi.post('/auth/password-reset/confirm').send({ email, code, password });
 
 async function createMemberWithCode() {
   const member = await createMember();
@@ -39,7 +39,14 @@ test('a code works once', async () => {
   const { email, code } = await createMemberWithCode();
   await confirmReset(email, code);
 
-  expect((await confirmReset(email, code)).body.code).toBe('code_used');
+  expect((await confirmReset(email, code, 'another new password')).body.code).toBe('code_used');
+});
+
+test('a reset that is repeated after a lost response signs in', async () => {
+  const { id, email, code } = await createMemberWithCode();
+  await confirmReset(email, code);
+
+  expect((await confirmReset(email, code)).body.user.id).toBe(id);
 });
 
 test('a code expires after 15 minutes', async () => {
@@ -62,7 +69,10 @@ test('a wrong code and an unknown address get the same answer', async () => {
 test('of two simultaneous uses of a code, one succeeds', async () => {
   const { email, code } = await createMemberWithCode();
 
-  const responses = await Promise.all([confirmReset(email, code), confirmReset(email, code)]);
+  const responses = await Promise.all([
+    confirmReset(email, code),
+    confirmReset(email, code, 'another new password'),
+  ]);
 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
 });

@@ -1,4 +1,3 @@
-import type { Request } from 'express';
 import { z } from 'zod';
 import type { RateLimit } from '../adapters/rateLimiter.js';
 import {
@@ -15,22 +14,17 @@ import {
 } from '../schemas/accounts.js';
 import { createTextSchema } from '../schemas/common.js';
 import { signIn } from '../services/auth/credentials.js';
-import type { Client } from '../services/auth/knownDevices.js';
 import { requestPasswordReset, resetPassword } from '../services/auth/passwordReset.js';
 import { refreshSession, signOut } from '../services/auth/sessions.js';
 import { signUp } from '../services/auth/signUp.js';
 import { defineRoute } from './defineRoute.js';
+import { toClient } from './toClient.js';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'signUp', maxAttempts: 30, windowSeconds: 3600 };
 const SIGN_IN_LIMIT: RateLimit = { name: 'signIn', maxAttempts: 300, windowSeconds: 900 };
 const PASSWORD_RESET_LIMIT: RateLimit = { name: 'passwordReset', maxAttempts: 60, windowSeconds: 3600 };
 
 const refreshTokenSchema = z.object({ refreshToken: createTextSchema(1, 200) });
-
-const toClient = (request: Request, deviceKey?: string): Client => ({
-  ipAddress: request.ip ?? '',
-  deviceKey,
-});
 
 export const authRoutes = [
   defineRoute({

@@ -310,6 +310,17 @@ describe('the owner of a mistyped address', () => {
     expect(body.user).toMatchObject({ id: holder.id, emailStatus: 'released', isEmailPromptDue: true });
   });
 
+  test("gets no further guesses at the former holder's password by replacing the own one", async () => {
+    const { holder } = await claimAddress();
+    const guessPassword = () =>
+      server.anonymousApi.post('/auth/signin').send({ email: holder.email, password: 'a wrong password' });
+    await Promise.all(Array.from({ length: 10 }, guessPassword));
+
+    await resetPassword(holder.email, await requestResetCode(holder.email)).expect(200);
+
+    expect((await guessPassword()).status).toBe(429);
+  });
+
   test("resets only the new account's password from then on", async () => {
     const { owner } = await claimAddress();
 

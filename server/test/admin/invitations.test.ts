@@ -14,7 +14,8 @@ beforeEach(async () => {
   admin = await createStaff('admin');
 });
 
-const postInvitation = (role = 'coach') => admin.api.post('/team/invitations').send({ email: EMAIL, role });
+const postInvitation = (role = 'coach', fields = {}) =>
+  admin.api.post('/team/invitations').send({ id: crypto.randomUUID(), email: EMAIL, role, ...fields });
 
 /** Returns the emailed code. */
 async function inviteStaff(role = 'coach') {
@@ -47,10 +48,20 @@ describe('redeemInvitation', () => {
     expect(body.user).toMatchObject({ email: EMAIL, role: 'lead', member: null });
   });
 
+  test('signs in when repeated after a lost response', async () => {
+    const code = await inviteStaff();
+    const { body } = await redeemCode(code);
+
+    expect((await redeemCode(code)).body.user.id).toBe(body.user.id);
+  });
+
   test('accepts one of two simultaneous redemptions', async () => {
     const code = await inviteStaff();
 
-    const responses = await Promise.all([redeemCode(code), redeemCode(code)]);
+    const responses = await Promise.all([
+      redeemCode(code),
+      redeemCode(code, { password: 'another password' }),
+    ]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
   });
@@ -149,6 +160,24 @@ describe("an invitation to a former member's address", () => {
 });
 
 describe('inviteStaff', () => {
+  test('keeps the emailed code valid when repeated after a lost response', async () => {
+    const code = await inviteStaff();
+    const [{ id }] = (await admin.api.get('/team')).body.invitations;
+
+    await postInvitation('coach', { id }).expect(204);
+
+    expect((await redeemCode(code)).status).toBe(200);
+  });
+
+  test('withdraws the first invitation when a repeat corrects the address', async () => {
+    const id = crypto.randomUUID();
+    await postInvitation('admin', { id, email: 'imnai@example.com' });
+
+    await postInvitation('admin', { id });
+
+    expect((await admin.api.get('/team')).body.invitations).toMatchObject([{ email: EMAIL }]);
+  });
+
   test('refuses the address of a staff user', async () => {
     await createStaff('coach', { email: EMAIL });
 

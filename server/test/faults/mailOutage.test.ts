@@ -18,7 +18,8 @@ async function startProcessWithMailServer(mailServer) {
   const adminApi = createClient(releaseProcess, await createStaff('admin'));
   return {
     releaseProcess,
-    inviteCoach: (email) => adminApi.post('/team/invitations').send({ email, role: 'coach' }).expect(204),
+    inviteCoach: (email) =>
+      adminApi.post('/team/invitations').send({ id: crypto.randomUUID(), email, role: 'coach' }).expect(204),
     findInvitation: async (email) =>
       (await adminApi.get('/team')).body.invitations.find((invitation) => invitation.email === email),
   };

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import type { StaffInvitation } from '../../api/generated';
@@ -44,7 +45,10 @@ export function InvitationRow({
             description: 'The previous one stops working',
             icon: 'paper-plane',
             onPress: () =>
-              reportResult(inviteStaff.mutateAsync({ body: { email, role } }), 'A new code is on its way'),
+              reportResult(
+                inviteStaff.mutateAsync({ body: { id: randomUUID(), email, role } }),
+                'A new code is on its way',
+              ),
           },
           {
             label: 'Withdraw invitation',

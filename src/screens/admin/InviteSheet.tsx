@@ -1,4 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -20,6 +22,7 @@ const invitationSchema = z.object({ email: emailSchema, role: zStaffRole });
 
 export function InviteSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible' | 'onClose'>) {
   const inviteStaff = useInviteStaff();
+  const [id, setId] = useState(randomUUID);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(invitationSchema),
     defaultValues: { email: '', role: 'coach' as const },
@@ -29,11 +32,12 @@ export function InviteSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
     onClose();
     reset();
     inviteStaff.reset();
+    setId(randomUUID());
   }
 
   const submitForm = handleSubmit((body) =>
     inviteStaff.mutate(
-      { body },
+      { body: { ...body, id } },
       {
         onSuccess() {
           showToast(`Invitation sent to ${body.email}`);

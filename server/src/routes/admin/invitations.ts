@@ -15,6 +15,7 @@ import { idSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { inviteStaff, redeemInvitation, revokeInvitation } from '../../services/admin/invitations.js';
 import { defineRoute } from '../defineRoute.js';
+import { toClient } from '../toClient.js';
 
 const REDEMPTION_LIMIT: RateLimit = { name: 'invitationRedemption', maxAttempts: 60, windowSeconds: 3600 };
 
@@ -25,8 +26,8 @@ export const invitationRoutes = [
     method: 'post',
     path: '/team/invitations',
     access: ACCESS.admin,
-    body: z.object({ email: emailSchema, role: staffRoleSchema }),
-    handle: ({ context, actor, body }) => inviteStaff(context, actor, body.email, body.role),
+    body: z.object({ id: idSchema, email: emailSchema, role: staffRoleSchema }),
+    handle: ({ context, actor, body }) => inviteStaff(context, actor, body),
   }),
   defineRoute({
     operationId: 'revokeInvitation',
@@ -58,6 +59,7 @@ export const invitationRoutes = [
       deviceKey: deviceKeySchema,
     }),
     response: authenticationSchema,
-    handle: ({ context, body }) => redeemInvitation(context, body),
+    handle: ({ context, request, body: { deviceKey, ...body } }) =>
+      redeemInvitation(context, body, toClient(request, deviceKey)),
   }),
 ];

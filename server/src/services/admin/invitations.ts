@@ -1,6 +1,6 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns';
-import { and, asc, eq, gt, lt } from 'drizzle-orm';
+import { and, asc, eq, gt, lt, ne } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
@@ -11,7 +11,8 @@ import { hasAccess } from '../../domain/subscription.js';
 import { Problem } from '../../problems/index.js';
 import { hasMemberHistory, releaseAddress } from '../account/addressOwnership.js';
 import { createUser, findAddressHolder, type NewUser, type UserProfile } from '../account/users.js';
-import { replacePassword, startSession } from '../auth/credentials.js';
+import { replacePassword, signInAfterRefusal, startSession } from '../auth/credentials.js';
+import type { Client } from '../auth/knownDevices.js';
 import { hashPassword, verifyPassword } from '../auth/passwords.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockAssignments, lockMembers } from '../locks.js';
@@ -76,17 +77,19 @@ export const deleteExpiredInvitationsJob = defineJob({
   },
 });
 
-/** Inviting an address again replaces its invitation, which voids the earlier code. */
+/**
+ * A new `id` replaces the invitation of `email`, which voids the earlier code. A repeat of `id` changes
+ * nothing, unless it corrects `email` or `role`.
+ */
 export async function inviteStaff(
   context: Context,
   admin: User,
-  email: string,
-  role: StaffRole,
+  { id, email, role }: { id: string; email: string; role: StaffRole },
 ): Promise<void> {
   await findConvertibleMember(context, email);
   const expiresAt = addDays(context.clock.now(), INVITATION_LIFETIME_DAYS);
   const invitation = {
-    id: randomUUID(),
+    id,
     role,
     codeHash: null,
     isUndelivered: false,
@@ -94,14 +97,16 @@ export async function inviteStaff(
     expiresAt,
   };
   await runInTransaction(context, async (transaction) => {
+    await lockAssignments(transaction);
+    const [stored] = await transaction.db.select().from(staffInvitations).where(eq(staffInvitations.id, id));
+    if (stored?.email === email && stored.role === role) return;
+    if (stored) await revokeInvitation(transaction, id);
     await transaction.db
       .insert(staffInvitations)
       .values({ email, ...invitation })
       .onConflictDoUpdate({ target: staffInvitations.email, set: invitation });
-    await enqueueJob(transaction, sendInvitationJob, {
-      invitationId: invitation.id,
-      inviterName: admin.displayName,
-    });
+    const payload = { invitationId: id, inviterName: admin.displayName };
+    await enqueueJob(transaction, sendInvitationJob, payload, { jobKey: `sendInvitation:${id}` });
   });
 }
 
@@ -147,12 +152,17 @@ interface Redemption extends UserProfile {
   code: string;
   password: string;
   canHideHistory: boolean;
-  deviceKey?: string;
 }
 
+async function isStaffAddress(context: Context, email: string): Promise<boolean> {
+  return (await context.db.$count(users, and(eq(users.email, email), ne(users.role, 'member')))) > 0;
+}
+
+/** A repeat after a lost response signs in to the staff account that the first attempt created. */
 export async function redeemInvitation(
   context: Context,
-  { code, password, canHideHistory, deviceKey, ...profile }: Redemption,
+  { code, password, canHideHistory, ...profile }: Redemption,
+  client: Client,
 ) {
   const [invitation] = await context.db
     .select()
@@ -161,6 +171,9 @@ export async function redeemInvitation(
       and(eq(staffInvitations.email, profile.email), gt(staffInvitations.expiresAt, context.clock.now())),
     );
   const isCodeCorrect = await verifyPassword(invitation?.codeHash ?? undefined, code);
+  if (!invitation && (await isStaffAddress(context, profile.email))) {
+    return signInAfterRefusal(context, createCodeProblem(), { email: profile.email, password }, client);
+  }
   if (!invitation || !isCodeCorrect) throw createCodeProblem();
 
   const { id, role, invitedBy } = invitation;
@@ -186,5 +199,5 @@ export async function redeemInvitation(
     });
     return subjectId;
   });
-  return startSession(context, userId, deviceKey);
+  return startSession(context, userId, client.deviceKey);
 }

@@ -44,8 +44,9 @@ async function verifyCredentials(
   { login, password, candidates }: { login: string; password: string; candidates: Credentials[] },
   source: GuessSource,
 ): Promise<Credentials> {
-  // With the hash in `secretId`, a new password starts with no wrong guesses.
-  const secretId = `${login} ${candidates[0]?.passwordHash ?? ''}`;
+  // With the hash in `secretId`, a new password starts with no wrong guesses. Accounts that share `login`
+  // omit it, since one account's password change would clear the guesses against the others.
+  const secretId = candidates.length === 1 ? `${login} ${candidates[0]?.passwordHash}` : login;
   const credentials = await limitGuess(context, { policy: PASSWORD_POLICY, secretId, source }, () =>
     findMatchingCredentials(candidates, password),
   );
@@ -99,5 +100,17 @@ export async function signIn(context: Context, email: string, password: string, 
   return runInTransaction(context, async (transaction) => {
     await lockCredentials(transaction, credentials);
     return startSession(transaction, credentials.userId, client.deviceKey);
+  });
+}
+
+/** Lets a request that sets `password` succeed when it is repeated after a lost response. Otherwise throws `refusal`. */
+export function signInAfterRefusal(
+  context: Context,
+  refusal: Problem,
+  { email, password }: { email: string; password: string },
+  client: Client,
+) {
+  return signIn(context, email, password, client).catch((signInError: unknown) => {
+    throw signInError instanceof Problem ? refusal : signInError;
   });
 }

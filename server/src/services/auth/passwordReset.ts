@@ -5,7 +5,7 @@ import { hasMemberHistory, setEmail } from '../account/addressOwnership.js';
 import { findAddressHolder } from '../account/users.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
-import { replacePassword, startSession } from './credentials.js';
+import { replacePassword, signInAfterRefusal, startSession } from './credentials.js';
 import { issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
 import { type Client, identifyClient } from './knownDevices.js';
 import { hashPassword } from './passwords.js';
@@ -45,15 +45,17 @@ export async function verifyResetCode(context: Context, email: string, code: str
   return { emailCode: await verifyEmailCode(context, attempt, source), isKnownDevice: source.isTrusted };
 }
 
+interface PasswordReset {
+  email: string;
+  code: string;
+  password: string;
+}
+
 /**
  * An unconfirmed address may be a typo, so its code alone opens only an account without history. From a
  * known device the code suffices: the sender has had both the account and the mailbox.
  */
-export async function resetPassword(
-  context: Context,
-  { email, code, password }: { email: string; code: string; password: string },
-  client: Client,
-) {
+async function applyResetCode(context: Context, { email, code, password }: PasswordReset, client: Client) {
   const { emailCode, isKnownDevice } = await verifyResetCode(context, email, code, client);
   const { userId } = emailCode;
   const passwordHash = await hashPassword(password);
@@ -68,4 +70,14 @@ export async function resetPassword(
     await replacePassword(transaction, { userId, passwordHash });
     return startSession(transaction, userId, client.deviceKey);
   });
+}
+
+/** A used code with the current password signs in, so that a retry after a lost response succeeds. */
+export async function resetPassword(context: Context, reset: PasswordReset, client: Client) {
+  try {
+    return await applyResetCode(context, reset, client);
+  } catch (error) {
+    if (!(error instanceof Problem) || error.code !== 'code_used') throw error;
+    return signInAfterRefusal(context, error, reset, client);
+  }
 }

@@ -4,7 +4,7 @@ import { releaseAddress } from '../account/addressOwnership.js';
 import { queueConfirmationCode } from '../account/emailConfirmation.js';
 import { createUser, type UserProfile } from '../account/users.js';
 import { lockMembers } from '../locks.js';
-import { signIn, startSession } from './credentials.js';
+import { signInAfterRefusal, startSession } from './credentials.js';
 import { markCodeUsed } from './emailCodes.js';
 import type { Client } from './knownDevices.js';
 import { verifyResetCode } from './passwordReset.js';
@@ -42,8 +42,6 @@ export async function signUp(context: Context, request: SignUpRequest, client: C
     return await createMemberAccount(context, request, client);
   } catch (signUpError) {
     if (!(signUpError instanceof Problem)) throw signUpError;
-    return signIn(context, request.email, request.password, client).catch((signInError: unknown) => {
-      throw signInError instanceof Problem ? signUpError : signInError;
-    });
+    return signInAfterRefusal(context, signUpError, request, client);
   }
 }

@@ -1,0 +1,7 @@
+import type { Request } from 'express';
+import type { Client } from '../services/auth/knownDevices.js';
+
+export const toClient = (request: Request, deviceKey?: string): Client => ({
+  ipAddress: request.ip ?? '',
+  deviceKey,
+});
