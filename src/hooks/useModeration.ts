@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { listForumSuspensions } from '../api/generated';
 import {
   addHeldTermMutation,
   liftForumSuspensionMutation,
@@ -38,6 +39,11 @@ export function useSetPostPin() {
 
 export function useSuspensions() {
   return useQuery(listForumSuspensionsOptions());
+}
+
+export async function fetchSuspension(memberId: string) {
+  const { data } = await listForumSuspensions({ throwOnError: true });
+  return data.find(({ member }) => member.id === memberId);
 }
 
 export function useSuspendPosting() {

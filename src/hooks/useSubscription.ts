@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { getSubscription } from '../api/generated';
 import {
   endComplimentaryAccessMutation,
   getSubscriptionOptions,
@@ -16,6 +17,10 @@ export function useOffers() {
 
 export function useSubscription(memberId: string) {
   return useQuery(getSubscriptionOptions({ path: { memberId } }));
+}
+
+export async function fetchSubscription(memberId: string) {
+  return (await getSubscription({ path: { memberId }, throwOnError: true })).data;
 }
 
 export function useSubscriptionEvents(memberId: string) {

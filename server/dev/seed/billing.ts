@@ -39,7 +39,7 @@ const seedTeamHistory: DemoSeed = async (context, { staff: { avery, rosa, dana, 
   ] as const;
   for (const [daysAgo, event] of eventsByDaysAgo)
     await recordAuditEvents(rewindClock(context, daysAgo), [event]);
-  await inviteStaff(context, avery, 'sofia@example.com', 'coach');
+  await inviteStaff(context, avery, { id: crypto.randomUUID(), email: 'sofia@example.com', role: 'coach' });
 };
 
 export const seedBilling: DemoSeed = async (context, people) => {
@@ -49,7 +49,7 @@ export const seedBilling: DemoSeed = async (context, people) => {
   await advanceSubscription(rewindClock(context, 9), sana.id, 'switchPlan');
 
   const today = toLocalDate(context.clock.now(), tess.timezone);
-  await grantComplimentaryAccess(context, people.staff.avery, tess, addLocalDays(today, 90));
+  await grantComplimentaryAccess(context, people.staff.avery, tess, { lastDate: addLocalDays(today, 90) });
   await advanceSubscription(context, tess.id, 'refund');
 
   await seedTeamHistory(context, people);

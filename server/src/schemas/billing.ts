@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { PRODUCT_IDS } from '../domain/subscription.js';
 import { SUBSCRIPTION_EVENT_TYPES } from '../domain/subscriptionEvents.js';
 import { entitlementSchema } from './accounts.js';
-import { personSchema, timestampSchema } from './common.js';
+import { personSchema, timestampSchema, versionSchema } from './common.js';
 
 const productIdSchema = z.enum(PRODUCT_IDS).meta({ id: 'ProductId' });
 
@@ -25,7 +25,9 @@ export const subscriptionOverviewSchema = z
     removedFromTeamAt: timestampSchema
       .nullable()
       .meta({ description: 'Null unless a former staff user has had no access since.' }),
-    complimentary: z.object({ endsAt: timestampSchema, grantedBy: personSchema.nullable() }).nullable(),
+    complimentary: z
+      .object({ endsAt: timestampSchema, grantedBy: personSchema.nullable(), version: versionSchema })
+      .nullable(),
   })
   .meta({ id: 'SubscriptionOverview' });
 

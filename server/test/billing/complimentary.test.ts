@@ -7,8 +7,8 @@ const { clock, createMember, createStaff } = server;
 const { getMembership, getSubscription, listEventTypes } = createBillingHelpers(server);
 const admin = await createStaff('admin', { displayName: 'Avery Collins' });
 
-const grantAccess = (member, lastDate = '2027-01-31') =>
-  admin.api.put(`/members/${member.id}/complimentary-access`).send({ lastDate });
+const grantAccess = (member, lastDate = '2027-01-31', version = undefined) =>
+  admin.api.put(`/members/${member.id}/complimentary-access`).send({ lastDate, version });
 const endAccess = (member) => admin.api.delete(`/members/${member.id}/complimentary-access`);
 
 test('gives access without a store, and records who granted it', async () => {
@@ -33,6 +33,26 @@ test.each([
   clock.setTime(time);
 
   expect(await getMembership(member)).toMatchObject({ status });
+});
+
+test('a repeated grant records one event', async () => {
+  const member = await createMember({ status: 'pending_payment' });
+  await grantAccess(member);
+
+  await grantAccess(member).expect(204);
+
+  expect(await listEventTypes(member)).toEqual(['complimentary_granted']);
+});
+
+test('a stale grant does not shorten a later one', async () => {
+  const member = await createMember();
+  await grantAccess(member, '2027-01-31');
+  const { version } = (await getSubscription(member)).complimentary;
+  await grantAccess(member, '2027-06-30', version).expect(204);
+
+  const { body } = await grantAccess(member, '2027-02-15', version);
+
+  expect(body.code).toBe('edit_conflict');
 });
 
 test('refuses a date in the past', async () => {

@@ -208,6 +208,18 @@ describe('a suspension', () => {
     expect((await author.api.get('/forum')).body.suspension.endsAt).toBe('2027-01-12T12:00:00.000Z');
   });
 
+  test('is shortened by another moderator only with its version', async () => {
+    const { author } = await createSuspendedAuthor(null);
+    const { api } = await createStaff('lead');
+    const shortenSuspension = (version) =>
+      api.put(`/members/${author.id}/forum-suspension`).send({ dayCount: 1, version });
+    const { body: suspensions } = await api.get('/forum/suspensions');
+    const { version } = suspensions.find(({ member }) => member.id === author.id);
+
+    expect((await shortenSuspension(undefined)).body.code).toBe('edit_conflict');
+    expect((await shortenSuspension(version)).status).toBe(204);
+  });
+
   test('ends by itself', async () => {
     const { author, post } = await createSuspendedAuthor(1);
 

@@ -11,8 +11,13 @@ import {
   Sheet,
   showToast,
 } from '../../components';
-import { useEndComplimentaryAccess, useGrantComplimentaryAccess } from '../../hooks/useSubscription';
-import { addDaysToDate, toLocalDate } from '../../utils/dates';
+import { useEditConflict } from '../../hooks/useEditConflict';
+import {
+  fetchSubscription,
+  useEndComplimentaryAccess,
+  useGrantComplimentaryAccess,
+} from '../../hooks/useSubscription';
+import { addDaysToDate, formatShortDate, toLocalDate } from '../../utils/dates';
 
 const DEFAULT_DAY_COUNT = 30;
 
@@ -27,6 +32,13 @@ function GrantForm({
   onGranted,
 }: ComplimentaryAccessProps & { onGranted: () => void }) {
   const grantAccess = useGrantComplimentaryAccess();
+  const { base, changes, handleSaveError } = useEditConflict({
+    record: subscription,
+    fetchLatest: () => fetchSubscription(memberId),
+    describeFields: ({ complimentary }) => ({
+      'Last day': complimentary ? formatShortDate(complimentary.endsAt) : '',
+    }),
+  });
   const today = toLocalDate();
   const [lastDate, setLastDate] = useState(
     subscription.complimentary
@@ -36,12 +48,15 @@ function GrantForm({
   return (
     <>
       <DateField label="Last day" value={lastDate} onChange={setLastDate} minimumDate={today} />
-      <ErrorBanner error={grantAccess.error} />
+      <ErrorBanner error={grantAccess.error} changes={changes} />
       <Button
         label="Grant access"
         isLoading={grantAccess.isPending}
         onPress={() =>
-          grantAccess.mutate({ path: { memberId }, body: { lastDate } }, { onSuccess: onGranted })
+          grantAccess.mutate(
+            { path: { memberId }, body: { lastDate, version: base?.complimentary?.version } },
+            { onSuccess: onGranted, onError: handleSaveError },
+          )
         }
       />
     </>

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { subscriptionEventSchema, subscriptionOverviewSchema } from '../../schemas/billing.js';
-import { createPageSchema, localDateSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  createPageSchema,
+  localDateSchema,
+  pageQuerySchema,
+  versionInputSchema,
+} from '../../schemas/common.js';
 import { ACCESS, type AccessRule } from '../../services/access.js';
 import { endComplimentaryAccess, grantComplimentaryAccess } from '../../services/billing/complimentary.js';
 import { listSubscriptionHistory } from '../../services/billing/history.js';
@@ -35,9 +40,8 @@ export const subscriptionRoutes = [
     method: 'put',
     path: '/members/{memberId}/complimentary-access',
     access: ACCESS.admin,
-    body: z.object({ lastDate: localDateSchema }),
-    handle: ({ context, actor, member, body }) =>
-      grantComplimentaryAccess(context, actor, member, body.lastDate),
+    body: z.object({ lastDate: localDateSchema, version: versionInputSchema }),
+    handle: ({ context, actor, member, body }) => grantComplimentaryAccess(context, actor, member, body),
   }),
   defineRoute({
     operationId: 'endComplimentaryAccess',

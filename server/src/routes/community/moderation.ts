@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createPageSchema, createTextSchema, pageQuerySchema } from '../../schemas/common.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  pageQuerySchema,
+  versionInputSchema,
+  versionSchema,
+} from '../../schemas/common.js';
 import {
   decisionInputSchema,
   flaggedPostSchema,
@@ -53,7 +59,7 @@ export const moderationRoutes = [
     method: 'get',
     path: '/forum/suspensions',
     access: ACCESS.lead,
-    response: z.array(suspensionSchema),
+    response: z.array(suspensionSchema.extend({ version: versionSchema })),
     handle: ({ context }) => listSuspensions(context),
   }),
   defineRoute({
@@ -62,8 +68,8 @@ export const moderationRoutes = [
     method: 'put',
     path: '/members/{memberId}/forum-suspension',
     access: ACCESS.lead,
-    body: z.object({ dayCount: z.int().min(1).max(365).nullable() }),
-    handle: ({ context, actor, member, body }) => suspendPosting(context, actor, member.id, body.dayCount),
+    body: z.object({ dayCount: z.int().min(1).max(365).nullable(), version: versionInputSchema }),
+    handle: ({ context, actor, member, body }) => suspendPosting(context, actor, member.id, body),
   }),
   defineRoute({
     operationId: 'liftForumSuspension',

@@ -7,16 +7,18 @@ import type { LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import type { Member, User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
+import { assertNoEditConflict, calculateVersion } from '../versions.js';
 import { changeEntitlement } from './entitlements.js';
 import { recordSubscriptionEvents } from './history.js';
+import { findComplimentaryGrant } from './overview.js';
 import { scheduleAccessChecks } from './snapshots.js';
 
-/** Grants access through the end of `lastDate` in her time zone, replacing an earlier grant. */
+/** Grants access through the end of `lastDate` in the member's time zone. Replacing a running grant needs its `version`. */
 export async function grantComplimentaryAccess(
   context: Context,
   admin: User,
   { id: userId, timezone }: Member,
-  lastDate: LocalDate,
+  { lastDate, version }: { lastDate: LocalDate; version?: string },
 ): Promise<void> {
   const endsAt = new Date(endOfDay(parseISO(lastDate, { in: tz(timezone) })).getTime());
   if (endsAt <= context.clock.now()) {
@@ -25,6 +27,14 @@ export async function grantComplimentaryAccess(
     ]);
   }
   await changeEntitlement(context, userId, async (transaction) => {
+    const storedEndsAt = (await findComplimentaryGrant(transaction, userId))?.endsAt ?? null;
+    assertNoEditConflict({
+      version: version ?? calculateVersion({ endsAt: null }),
+      stored: { endsAt: storedEndsAt },
+      submitted: { endsAt },
+    });
+    if (storedEndsAt?.getTime() === endsAt.getTime()) return false;
+
     const grant = { endsAt, grantedBy: admin.id };
     await transaction.db
       .insert(complimentaryGrants)

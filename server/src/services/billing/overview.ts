@@ -5,8 +5,9 @@ import { complimentaryGrants, subscriptions } from '../../db/schema/billing.js';
 import { deriveEntitlement } from '../../domain/subscription.js';
 import { findTeamRemovalTime } from '../admin/auditLog.js';
 import { getMember } from '../members.js';
+import { calculateVersion } from '../versions.js';
 
-async function findComplimentaryGrant({ db, clock }: Context, memberId: string) {
+export async function findComplimentaryGrant({ db, clock }: Context, memberId: string) {
   const [grant] = await db
     .select({
       endsAt: complimentaryGrants.endsAt,
@@ -15,7 +16,7 @@ async function findComplimentaryGrant({ db, clock }: Context, memberId: string) 
     .from(complimentaryGrants)
     .leftJoin(users, eq(users.id, complimentaryGrants.grantedBy))
     .where(and(eq(complimentaryGrants.userId, memberId), gt(complimentaryGrants.endsAt, clock.now())));
-  return grant ?? null;
+  return grant ? { ...grant, version: calculateVersion({ endsAt: grant.endsAt }) } : null;
 }
 
 function toPlan(subscription: typeof subscriptions.$inferSelect, now: Date) {

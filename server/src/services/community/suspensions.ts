@@ -7,11 +7,16 @@ import { announceChange } from '../dataChanges.js';
 import { lockMembers } from '../locks.js';
 import type { User } from '../members.js';
 import { notifyUsers } from '../notifications.js';
+import { assertNoEditConflict, calculateVersion } from '../versions.js';
 
 /** The suspensions that have not ended. */
-export function listSuspensions({ db, clock }: Context, condition?: SQL) {
-  return db
-    .select({ member: { id: users.id, displayName: users.displayName }, endsAt: forumSuspensions.endsAt })
+export async function listSuspensions({ db, clock }: Context, condition?: SQL) {
+  const suspensions = await db
+    .select({
+      member: { id: users.id, displayName: users.displayName },
+      endsAt: forumSuspensions.endsAt,
+      suspendedBy: forumSuspensions.suspendedBy,
+    })
     .from(forumSuspensions)
     .innerJoin(users, eq(users.id, forumSuspensions.memberId))
     .where(
@@ -22,6 +27,10 @@ export function listSuspensions({ db, clock }: Context, condition?: SQL) {
       ),
     )
     .orderBy(asc(users.displayName));
+  return suspensions.map((suspension) => ({
+    ...suspension,
+    version: calculateVersion({ endsAt: suspension.endsAt }),
+  }));
 }
 
 export async function findSuspension(context: Context, userId: string) {
@@ -29,12 +38,15 @@ export async function findSuspension(context: Context, userId: string) {
   return suspension ?? null;
 }
 
-/** A null `dayCount` lasts until the suspension is lifted. Replacing a running suspension sends no notification. */
+/**
+ * A null `dayCount` lasts until the suspension is lifted. Replacing a running suspension sends no
+ * notification, and needs its `version` unless `moderator` set it: a retry calculates a later `endsAt`.
+ */
 export function suspendPosting(
   context: Context,
   moderator: User,
   memberId: string,
-  dayCount: number | null,
+  { dayCount, version }: { dayCount: number | null; version?: string },
 ): Promise<void> {
   const suspension = {
     endsAt: dayCount === null ? null : addHours(context.clock.now(), dayCount * 24),
@@ -43,6 +55,13 @@ export function suspendPosting(
   return runInTransaction(context, async (transaction) => {
     await lockMembers(transaction, [memberId]);
     const previousSuspension = await findSuspension(transaction, memberId);
+    if (previousSuspension && previousSuspension.suspendedBy !== moderator.id) {
+      assertNoEditConflict({
+        version,
+        stored: { endsAt: previousSuspension.endsAt },
+        submitted: { endsAt: suspension.endsAt },
+      });
+    }
     await transaction.db
       .insert(forumSuspensions)
       .values({ memberId, ...suspension })

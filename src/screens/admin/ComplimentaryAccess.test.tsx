@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+
+import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { ComplimentaryAccess } from './ComplimentaryAccess';
+
+const GRANT_PATH = '/members/tess/complimentary-access';
+const subscription = {
+  entitlement: null,
+  plan: null,
+  isPurchasePending: false,
+  removedFromTeamAt: null,
+  complimentary: null,
+};
+
+test("shows another admin's grant after a conflict, and retries with its version", async () => {
+  const complimentary = { endsAt: '2030-06-15T12:00:00Z', grantedBy: null, version: 'v2' };
+  mockApi('get', '/members/tess/subscription', { ...subscription, complimentary });
+  mockApi('put', GRANT_PATH, () => createProblemResponse(409, 'edit_conflict'));
+  const { user } = await renderWithProviders(
+    <ComplimentaryAccess memberId="tess" subscription={subscription} />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Grant complimentary access' }));
+  await user.press(screen.getByRole('button', { name: 'Grant access' }));
+  expect(await screen.findByText(/^Last day: .*Jun 15/)).toBeOnTheScreen();
+
+  const requests = mockApi('put', GRANT_PATH);
+  await user.press(screen.getByRole('button', { name: 'Grant access' }));
+
+  await screen.findByText('Complimentary access granted');
+  expect(requests).toMatchObject([{ body: { version: 'v2' } }]);
+});
