@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { insertCohort } from '../dev/factories/accounts.js';
 import { START_TIME, TODAY } from './support/fakeClock.js';
 import { saveIntake } from './support/intakes.js';
+import { createMoveInput } from './support/seats.js';
 import { startTestServer } from './support/testServer.js';
 
 const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
@@ -12,7 +13,8 @@ const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNo
 beforeEach(deleteAllAccounts);
 
 const createSubscriber = () => createMember({ status: 'onboarding', intake: null });
-const moveToCohort = (member, cohortId) => member.api.put(`/members/${member.id}/cohort`).send({ cohortId });
+const moveToCohort = async (member, cohortId) =>
+  member.api.put(`/members/${member.id}/cohort`).send(await createMoveInput(context, member, cohortId));
 const getCohort = async (member) =>
   (await member.api.get(`/members/${member.id}/today?date=${TODAY}`)).body.onboarding.cohort;
 
@@ -125,6 +127,20 @@ describe('moveToCohort', () => {
     const { body } = await moveToCohort(member, cohortId);
 
     expect(body.cohort).toMatchObject({ id: cohortId, coach: { id: coach.id } });
+  });
+
+  test("refuses an admin's stale move after the member's own", async () => {
+    const admin = await createStaff('admin');
+    const member = await createMember({ status: 'onboarding' });
+    const { seatVersion } = (await admin.api.get(`/members/${member.id}/membership`)).body;
+    await moveToCohort(member, (await createCoachWithCohort()).cohortId);
+    const { cohortId } = await createCoachWithCohort();
+
+    const { body } = await admin.api
+      .put(`/members/${member.id}/cohort`)
+      .send({ cohortId, version: seatVersion });
+
+    expect(body.code).toBe('edit_conflict');
   });
 
   test('refuses a full cohort', async () => {

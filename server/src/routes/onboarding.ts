@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../schemas/common.js';
+import { idSchema, versionInputSchema } from '../schemas/common.js';
 import {
   cohortSchema,
   editableIntakeSchema,
@@ -50,9 +50,9 @@ export const onboardingRoutes = [
     method: 'put',
     path: '/members/{memberId}/cohort',
     access: { staffRoles: ['admin'], memberStatuses: ['onboarding'] },
-    body: z.object({ cohortId: idSchema }),
+    body: z.object({ cohortId: idSchema, version: versionInputSchema }),
     response: onboardingSchema,
     handle: async ({ context, actor, member, body }) =>
-      getOnboarding(context, await moveMemberToCohort(context, actor.id, member.id, body.cohortId)),
+      getOnboarding(context, await moveMemberToCohort(context, actor.id, member.id, body)),
   }),
 ];

@@ -55,6 +55,7 @@ export const membershipSchema = z
     isCoachChosen: isCoachChosenSchema,
     version: versionSchema,
     cohortId: z.uuid().nullable(),
+    seatVersion: versionSchema,
     welcomeSessionAt: timestampSchema.nullable(),
     intakeSubmittedAt: timestampSchema.nullable(),
   })

@@ -56,6 +56,7 @@ export const isCoachChosenSchema = z
 export const onboardingSchema = z
   .object({
     cohort: cohortSchema.nullable().meta({ description: 'Null before intake and on the waitlist.' }),
+    seatVersion: versionSchema,
     isCoachChosen: isCoachChosenSchema,
     isPlanConfirmed: z.boolean(),
   })

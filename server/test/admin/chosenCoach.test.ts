@@ -3,6 +3,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { getMember } from '../../src/services/members.js';
 import { START_TIME } from '../support/fakeClock.js';
+import { createMoveInput } from '../support/seats.js';
 import { startTestServer } from '../support/testServer.js';
 import { createAdminRequests } from './adminRequests.js';
 
@@ -20,8 +21,11 @@ beforeEach(async () => {
 const { assignCoach } = createAdminRequests(() => admin);
 const openCohort = (coach = host) =>
   insertCohort(context, { coachId: coach.id, capacity: 8, sessionAt: addDays(START_TIME, 5) });
-const moveToCohort = (actor, member, cohortId) =>
-  actor.api.put(`/members/${member.id}/cohort`).send({ cohortId }).expect(200);
+const moveToCohort = async (actor, member, cohortId) =>
+  actor.api
+    .put(`/members/${member.id}/cohort`)
+    .send(await createMoveInput(context, member, cohortId))
+    .expect(200);
 
 async function createAssignedMember(cohortId: string | null = null) {
   const member = await createMember({ status: 'onboarding', cohortId });

@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { forumTopics } from '../../src/db/schema/community.js';
 import { START_TIME } from '../support/fakeClock.js';
+import { createMoveInput } from '../support/seats.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { clock, context, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
@@ -65,7 +66,9 @@ describe('cohort seats', () => {
     const [coach, newCoach] = [await createStaff('coach'), await createStaff('coach')];
     const member = await createMember({ status: 'onboarding', coachId: coach.id });
 
-    await admin.api.put(`/members/${member.id}/cohort`).send({ cohortId: await openCohort(newCoach, 8) });
+    await admin.api
+      .put(`/members/${member.id}/cohort`)
+      .send(await createMoveInput(context, member, await openCohort(newCoach, 8)));
 
     expect((await admin.api.get('/program/audit-events')).body.items).toMatchObject([
       {

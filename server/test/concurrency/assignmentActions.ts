@@ -51,8 +51,10 @@ export const ASSIGNMENT_ACTIONS = {
   },
   async moveToCohort({ admin, member, pick }) {
     const cohort = pick(await getBody(admin, '/cohorts/open'));
+    const { seatVersion: version } = await getBody(admin, `${member.path}/membership`);
     return (
-      cohort && prepareRequest(pick([admin, member]), 'put', `${member.path}/cohort`, { cohortId: cohort.id })
+      cohort &&
+      prepareRequest(pick([admin, member]), 'put', `${member.path}/cohort`, { cohortId: cohort.id, version })
     );
   },
   seatWaitlist: ({ admin }) => prepareRequest(admin, 'post', '/program/waitlist/seating'),

@@ -13,6 +13,7 @@ export function MemberAssignment({ membership }: { membership: Membership }) {
     coach,
     isCoachChosen,
     cohortId,
+    seatVersion,
     status,
     welcomeSessionAt,
     intakeSubmittedAt,
@@ -53,7 +54,7 @@ export function MemberAssignment({ membership }: { membership: Membership }) {
         isVisible={openSheet === 'cohort'}
         onClose={closeSheet}
         memberId={memberId}
-        currentCohortId={cohortId}
+        seat={{ cohortId, sessionAt: welcomeSessionAt, version: seatVersion }}
         coach={coach}
         isCoachChosen={isCoachChosen}
       />

@@ -26,7 +26,7 @@ test.each([
         isVisible
         onClose={jest.fn()}
         memberId="member-1"
-        currentCohortId="cohort-1"
+        seat={{ cohortId: 'cohort-1', sessionAt: '2030-01-07T18:00:00Z', version: 'v1' }}
         coach={dana}
         isCoachChosen={isCoachChosen}
       />,

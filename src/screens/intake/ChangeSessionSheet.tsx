@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getProblemCode } from '../../api/apiProblem';
 import type { Person } from '../../api/generated';
 import {
   Banner,
@@ -20,8 +21,8 @@ import { formatCount } from '../../utils/numbers';
 
 interface ChangeSessionSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   memberId: string;
-  /** Null on the waitlist. */
-  currentCohortId: string | null;
+  /** The current seat. `cohortId` and `sessionAt` are null on the waitlist. */
+  seat: { cohortId: string | null; sessionAt: string | null; version: string };
   coach: Person | null;
   /** `coach` stays, whoever hosts the session. */
   isCoachChosen: boolean;
@@ -42,7 +43,7 @@ export function ChangeSessionSheet({ isVisible, ...formProps }: ChangeSessionShe
 
 function ChangeSessionForm({
   memberId,
-  currentCohortId,
+  seat,
   coach,
   isCoachChosen,
   onClose,
@@ -50,11 +51,21 @@ function ChangeSessionForm({
   const query = useOpenCohorts();
   const moveToCohort = useMoveToCohort();
   const [selectedId, setSelectedId] = useState<string>();
-  const cohorts = query.data?.filter(({ id }) => id !== currentCohortId) ?? [];
+  const cohorts = query.data?.filter(({ id }) => id !== seat.cohortId) ?? [];
   const selectedCohort = cohorts.find(({ id }) => id === selectedId);
   const cohortId = selectedCohort?.id;
   const nextCoach = selectedCohort && (isCoachChosen ? coach : selectedCohort.coach);
   const possessive = useAccount().id === memberId ? 'your' : 'her';
+  // A refused move refetches `seat` before it reports the error.
+  const changes =
+    getProblemCode(moveToCohort.error) === 'edit_conflict'
+      ? [
+          {
+            label: 'Welcome session',
+            text: seat.sessionAt ? formatDateTime(seat.sessionAt) : 'On the waitlist',
+          },
+        ]
+      : [];
 
   function handleMoved() {
     showToast('Session changed');
@@ -87,7 +98,7 @@ function ChangeSessionForm({
                 message={`${nextCoach.displayName} becomes ${possessive} coach.`}
               />
             ))}
-          <ErrorBanner error={moveToCohort.error} />
+          <ErrorBanner error={moveToCohort.error} changes={changes} />
           {cohorts.length === 0 ? (
             <EmptyState
               icon="calendar"
@@ -101,7 +112,10 @@ function ChangeSessionForm({
               isLoading={moveToCohort.isPending}
               onPress={() =>
                 cohortId &&
-                moveToCohort.mutate({ path: { memberId }, body: { cohortId } }, { onSuccess: handleMoved })
+                moveToCohort.mutate(
+                  { path: { memberId }, body: { cohortId, version: seat.version } },
+                  { onSuccess: handleMoved },
+                )
               }
             />
           )}

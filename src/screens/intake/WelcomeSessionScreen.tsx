@@ -49,7 +49,11 @@ export function WelcomeSessionScreen() {
               />
             );
           return onboarding.cohort ? (
-            <BookedSession cohort={onboarding.cohort} isCoachChosen={onboarding.isCoachChosen} />
+            <BookedSession
+              cohort={onboarding.cohort}
+              seatVersion={onboarding.seatVersion}
+              isCoachChosen={onboarding.isCoachChosen}
+            />
           ) : (
             <Waitlist />
           );
@@ -59,7 +63,13 @@ export function WelcomeSessionScreen() {
   );
 }
 
-function BookedSession({ cohort, isCoachChosen }: { cohort: Cohort; isCoachChosen: boolean }) {
+interface BookedSessionProps {
+  cohort: Cohort;
+  seatVersion: string;
+  isCoachChosen: boolean;
+}
+
+function BookedSession({ cohort, seatVersion, isCoachChosen }: BookedSessionProps) {
   const { id: memberId, member } = useAccount();
   const coach = member?.coach ?? cohort.coach;
   const otherHost = cohort.coach?.id === coach?.id ? null : cohort.coach;
@@ -120,7 +130,7 @@ function BookedSession({ cohort, isCoachChosen }: { cohort: Cohort; isCoachChose
         isVisible={isChanging}
         memberId={memberId}
         onClose={() => setIsChanging(false)}
-        currentCohortId={cohort.id}
+        seat={{ cohortId: cohort.id, sessionAt: cohort.sessionAt, version: seatVersion }}
         coach={coach}
         isCoachChosen={isCoachChosen}
       />

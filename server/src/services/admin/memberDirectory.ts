@@ -5,6 +5,7 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { createNameMatcher } from '../../domain/nameSearch.js';
 import { listMembers, type Member } from '../members.js';
+import { calculateSeatVersion } from '../onboarding/cohorts.js';
 import { calculateVersion } from '../versions.js';
 
 interface DirectoryQuery extends PageRequest {
@@ -22,6 +23,7 @@ export async function toMemberships({ db }: Context, members: Member[]) {
   return members.map((member) => ({
     ...member,
     version: calculateVersion({ coachId: member.coachId }),
+    seatVersion: calculateSeatVersion(member),
     coach: coaches.find(({ id }) => id === member.coachId) ?? null,
   }));
 }

@@ -93,12 +93,17 @@ export async function listWaitlistedMembers(context: Context): Promise<Member[]>
     .sort((a, b) => Number(a.intakeSubmittedAt) - Number(b.intakeSubmittedAt));
 }
 
+export function calculateSeatVersion({ cohortId }: Pick<Member, 'cohortId'>): string {
+  return calculateVersion({ cohortId });
+}
+
 export async function getOnboarding(context: Context, member: Member) {
   const [cohort] = member.cohortId
     ? await listCohorts(context, eq(onboardingCohorts.id, member.cohortId))
     : [];
   return {
     cohort: cohort ?? null,
+    seatVersion: calculateSeatVersion(member),
     isCoachChosen: member.isCoachChosen,
     isPlanConfirmed: member.planConfirmedAt !== null,
   };

@@ -8,6 +8,7 @@ import { defineJob } from '../jobQueue.js';
 import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications.js';
+import { assertNoEditConflict } from '../versions.js';
 import { getOnboarding, listOpenCohorts, listWaitlistedMembers, type OpenCohort } from './cohorts.js';
 
 /** The cohort's host becomes the coach, unless `isCoachChosen`. `actorId` is omitted when the server chose the seat. */
@@ -139,7 +140,7 @@ export function moveMemberToCohort(
   context: Context,
   actorId: string,
   memberId: string,
-  cohortId: string,
+  { cohortId, version }: { cohortId: string; version?: string },
 ): Promise<Member> {
   return runInTransaction(context, async (transaction) => {
     await lockAssignments(transaction);
@@ -149,6 +150,7 @@ export function moveMemberToCohort(
       throw new Problem('status_forbidden', `member status is ${member.status}, expected onboarding`);
     }
     if (member.cohortId === cohortId) return member;
+    assertNoEditConflict({ version, stored: { cohortId: member.cohortId }, submitted: { cohortId } });
     const cohort = (await listOpenCohorts(transaction)).find(({ id }) => id === cohortId);
     if (!cohort) throw new Problem('cohort_unavailable', `cohort ${cohortId} is full, past or unknown`);
     await takeSeat(transaction, member, cohort, actorId);
