@@ -64,8 +64,19 @@ test('a stale save does not reopen an archived topic', async () => {
 
 test('topics take the positions that the lead gives them', async () => {
   const topicIds = [await createTopic(), await createTopic()].reverse();
+  const version = (await lead.api.get('/forum')).body.topicOrderVersion;
 
-  await lead.api.put('/forum/topic-order').send({ topicIds }).expect(204);
+  await lead.api.put('/forum/topic-order').send({ topicIds, version }).expect(204);
 
   expect((await listTopics()).slice(0, 2).map(({ id }) => id)).toEqual(topicIds);
+});
+
+test('an order that is based on an earlier order is refused', async () => {
+  const topicIds = [await createTopic(), await createTopic()];
+  const version = (await lead.api.get('/forum')).body.topicOrderVersion;
+  await lead.api.put('/forum/topic-order').send({ topicIds: topicIds.toReversed(), version }).expect(204);
+
+  const { body } = await lead.api.put('/forum/topic-order').send({ topicIds, version });
+
+  expect(body.code).toBe('edit_conflict');
 });

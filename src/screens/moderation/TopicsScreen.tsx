@@ -24,7 +24,7 @@ export function TopicsScreen() {
   function moveTopicUp(topicId: string, index: number): void {
     const topicIds = (topics ?? []).map(({ id }) => id).filter((id) => id !== topicId);
     topicIds.splice(index - 1, 0, topicId);
-    ordering.mutate({ body: { topicIds } });
+    ordering.mutate({ body: { topicIds, version: query.data?.topicOrderVersion } });
   }
 
   return (

@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { idSchema } from '../../schemas/common.js';
+import { idSchema, versionInputSchema, versionSchema } from '../../schemas/common.js';
 import { forumTopicInputSchema, forumTopicSchema, suspensionSchema } from '../../schemas/community.js';
 import { ACCESS, isLeadOrAdmin } from '../../services/access.js';
 import { findSuspension } from '../../services/community/suspensions.js';
-import { listTopics, orderTopics, saveTopic } from '../../services/community/topics.js';
+import { getTopicOrder, listTopics, orderTopics, saveTopic } from '../../services/community/topics.js';
+import { calculateVersion } from '../../services/versions.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const topicRoutes = [
@@ -13,11 +14,19 @@ export const topicRoutes = [
     method: 'get',
     path: '/forum',
     access: ACCESS.subscriberOrStaff,
-    response: z.object({ topics: z.array(forumTopicSchema), suspension: suspensionSchema.nullable() }),
-    handle: async ({ context, actor }) => ({
-      topics: await listTopics(context, { includeArchived: isLeadOrAdmin(actor) }),
-      suspension: await findSuspension(context, actor.id),
+    response: z.object({
+      topics: z.array(forumTopicSchema),
+      topicOrderVersion: versionSchema,
+      suspension: suspensionSchema.nullable(),
     }),
+    async handle({ context, actor }) {
+      const topics = await listTopics(context, { includeArchived: isLeadOrAdmin(actor) });
+      return {
+        topics,
+        topicOrderVersion: calculateVersion(getTopicOrder(topics)),
+        suspension: await findSuspension(context, actor.id),
+      };
+    },
   }),
   defineRoute({
     operationId: 'saveForumTopic',
@@ -35,7 +44,7 @@ export const topicRoutes = [
     method: 'put',
     path: '/forum/topic-order',
     access: ACCESS.lead,
-    body: z.object({ topicIds: z.array(idSchema).min(1).max(500) }),
-    handle: ({ context, body }) => orderTopics(context, body.topicIds),
+    body: z.object({ topicIds: z.array(idSchema).min(1).max(500), version: versionInputSchema }),
+    handle: ({ context, body }) => orderTopics(context, body.topicIds, body.version),
   }),
 ];

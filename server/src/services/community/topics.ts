@@ -55,13 +55,24 @@ export function saveTopic(context: Context, topicId: string, input: TopicInput):
   });
 }
 
+export function getTopicOrder(topics: { id: string }[]): string[] {
+  return topics.map(({ id }) => id);
+}
+
 /** Topics that `topicIds` omits follow the listed ones. */
-export function orderTopics(context: Context, topicIds: string[]): Promise<void> {
+export function orderTopics(
+  context: Context,
+  topicIds: string[],
+  version: string | undefined,
+): Promise<void> {
   const index = sql`array_position(${sql.param(topicIds)}::uuid[], ${forumTopics.id})`;
   return runInTransaction(context, async (transaction) => {
     await lockTopics(transaction);
+    const stored = getTopicOrder(await listTopics(transaction, { includeArchived: true }));
+    assertNoEditConflict({ version, stored, submitted: topicIds });
     await transaction.db
       .update(forumTopics)
       .set({ position: sql`coalesce(${index}, ${topicIds.length + 1})` });
+    announceChange(transaction, 'forumSettings', 'everyone');
   });
 }
