@@ -13,22 +13,47 @@ async function createTopic(lead: Account, name: string): Promise<string> {
   return topicId;
 }
 
+async function createPost(topicName: string, body: string) {
+  const lead = await createAccount({ role: 'lead' });
+  const author = await createAccount({ displayName: 'Jade Okafor' });
+  const topicId = await createTopic(lead, topicName);
+  const postPath = `/forum/posts/${randomUUID()}`;
+  await callApi(author, 'PUT', postPath, { topicId, parentId: null, body });
+
+  async function reportPost(): Promise<Account> {
+    const reporter = await createAccount();
+    await callApi(reporter, 'PUT', `${postPath}/report`, { reason: 'harmful_advice', details: '' });
+    return reporter;
+  }
+
+  return { lead, author, topicId, reportPost };
+}
+
+test('dismissing the reports that hid a post restores it', async ({ openApp }) => {
+  const body = 'Fasted walks work for me.';
+  const { lead, reportPost } = await createPost('Walking', body);
+  const reporter = await reportPost();
+  await reportPost();
+  await reportPost();
+  const leadPage = await openApp(lead, '/manage/moderation');
+  await expect(leadPage.getByText('Hidden by reports')).toBeVisible();
+  await expect(leadPage.getByText('Harmful advice')).toBeVisible();
+
+  await leadPage.getByRole('button', { name: 'Dismiss' }).click();
+
+  await expect(leadPage.getByText('Nothing to review')).toBeVisible();
+  const page = await openApp(reporter, '/community');
+  await expect(page.getByText(body)).toBeVisible();
+});
+
 test(
   'check 12: a post reported by 3 members is hidden from everyone except the lead',
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const body = 'Just skip dinner all week.';
-    const lead = await createAccount({ role: 'lead' });
-    const author = await createAccount({ displayName: 'Jade Okafor' });
-    const topicId = await createTopic(lead, 'Food');
-    const post = await callApi(author, 'PUT', `/forum/posts/${randomUUID()}`, {
-      topicId,
-      parentId: null,
-      body,
-    });
-    for (const reporter of [await createAccount(), await createAccount()]) {
-      await callApi(reporter, 'PUT', `/forum/posts/${post.id}/report`, { reason: 'spam', details: '' });
-    }
+    const { lead, author, topicId, reportPost } = await createPost('Food', body);
+    await reportPost();
+    await reportPost();
 
     const page = await openApp(await createAccount(), '/community');
     await expect(page.getByText(body)).toBeVisible();
@@ -43,13 +68,6 @@ test(
     }
     const leadPage = await openApp(lead, '/manage/moderation');
     await expect(leadPage.getByText(body)).toBeVisible();
-    await expect(leadPage.getByText('Hidden by reports')).toBeVisible();
-    await expect(leadPage.getByText('Harmful advice')).toBeVisible();
-
-    await leadPage.getByRole('button', { name: 'Dismiss' }).click();
-    await expect(leadPage.getByText('Nothing to review')).toBeVisible();
-    await page.reload();
-    await expect(page.getByText(body)).toBeVisible();
   },
 );
 

@@ -66,7 +66,7 @@ async function openWithWaterReminder(openApp: OpenApp, path: string) {
 }
 
 test(
-  'with 2,100 of 2,000 ml logged, the 18:00 reminder is not sent',
+  'check 6: with 2,100 of 2,000 ml logged, the 18:00 reminder is not sent',
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const page = await openWithWaterReminder(openApp, '/habits');
@@ -110,7 +110,7 @@ test('signing out cancels the reminders', async ({ openApp }) => {
 });
 
 test(
-  '8,000 steps in the health store show on the tile with source Health',
+  'check 7: 8,000 steps in the health store show on the tile with source Health',
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const member = await createAccount();

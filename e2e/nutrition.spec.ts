@@ -41,7 +41,7 @@ async function createMemberWithEggPlan() {
   return { member, range: { from, to: days[2].date } };
 }
 
-test('a 3-day plan with 2 eggs a day lists 6 eggs', { tag: '@acceptance' }, async ({ openApp }) => {
+test('check 4: a 3-day plan with 2 eggs a day lists 6 eggs', { tag: '@acceptance' }, async ({ openApp }) => {
   const { member } = await createMemberWithEggPlan();
   const page = await openApp(member, '/meals/groceries');
 
@@ -51,7 +51,7 @@ test('a 3-day plan with 2 eggs a day lists 6 eggs', { tag: '@acceptance' }, asyn
   await expect(page.getByRole('checkbox', { name: 'Eggs, 6' })).toBeVisible();
 });
 
-test('regenerating keeps checked and manual items', { tag: '@acceptance' }, async ({ openApp }) => {
+test('check 5: regenerating keeps checked and manual items', { tag: '@acceptance' }, async ({ openApp }) => {
   const { member, range } = await createMemberWithEggPlan();
   await callApi(member, 'PUT', `/members/${member.id}/grocery-list`, range);
   const page = await openApp(member, '/meals/groceries');

@@ -4,16 +4,20 @@ import { PREVIEW_STORAGE_KEYS } from '../dev/preview/storageKeys';
 import { callControl, createAccount, expect, signInAccount, test } from './support/fixtures';
 import { confirmEmail, pressButton, readEmailedCode, signUp, submitIntake } from './support/joining';
 
-test('buying the plan on a new account leads to Intake', { tag: '@acceptance' }, async ({ openApp }) => {
-  const email = `${randomUUID()}@example.com`;
-  const page = await openApp(null);
-  await signUp(page, email);
+test(
+  'check 1: buying the plan on a new account leads to Intake',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const email = `${randomUUID()}@example.com`;
+    const page = await openApp(null);
+    await signUp(page, email);
 
-  await pressButton(page, /^Subscribe for/);
+    await pressButton(page, /^Subscribe for/);
 
-  await expect(page.getByRole('heading', { name: "What's your goal?" })).toBeVisible();
-  expect((await signInAccount(email)).member?.status).toBe('onboarding');
-});
+    await expect(page.getByRole('heading', { name: "What's your goal?" })).toBeVisible();
+    expect((await signInAccount(email)).member?.status).toBe('onboarding');
+  },
+);
 
 test('a mistyped address is corrected and confirmed with the code from the dev banner', async ({
   openApp,
@@ -49,19 +53,23 @@ test('an intake waits across a restart until an admin confirms the address', asy
   await expect(memberPage.getByRole('heading', { name: 'Welcome session' })).toBeVisible();
 });
 
-test('Suggest calculates targets from the submitted intake', { tag: '@acceptance' }, async ({ openApp }) => {
-  const member = await createAccount({ status: 'onboarding', intake: null });
-  const memberPage = await openApp(member);
-  await submitIntake(memberPage);
-  await expect(memberPage.getByRole('heading', { name: 'Welcome session' })).toBeVisible();
-  const staffPage = await openApp(await createAccount({ role: 'lead' }), `/members/${member.id}?tab=plan`);
+test(
+  'check 2: Suggest calculates targets from the submitted intake',
+  { tag: '@acceptance' },
+  async ({ openApp }) => {
+    const member = await createAccount({ status: 'onboarding', intake: null });
+    const memberPage = await openApp(member);
+    await submitIntake(memberPage);
+    await expect(memberPage.getByRole('heading', { name: 'Welcome session' })).toBeVisible();
+    const staffPage = await openApp(await createAccount({ role: 'lead' }), `/members/${member.id}?tab=plan`);
 
-  await pressButton(staffPage, 'Suggest');
+    await pressButton(staffPage, 'Suggest');
 
-  await expect(staffPage.getByText('BMR 1,420')).toBeVisible();
-  await expect(staffPage.getByRole('textbox', { name: 'Calories' })).toHaveValue('1,659');
-  await expect(staffPage.getByRole('textbox', { name: 'Protein' })).toHaveValue('140');
-});
+    await expect(staffPage.getByText('BMR 1,420')).toBeVisible();
+    await expect(staffPage.getByRole('textbox', { name: 'Calories' })).toHaveValue('1,659');
+    await expect(staffPage.getByRole('textbox', { name: 'Protein' })).toHaveValue('140');
+  },
+);
 
 test('a waitlisted member sees her session when a cohort opens', async ({ openApp }) => {
   const coach = await createAccount({ role: 'coach', displayName: 'Imani Brooks' });

@@ -8,12 +8,11 @@ const getIntakeHeading = (page: Page) => page.getByRole('heading', { name: 'Abou
 const getLibraryTab = (page: Page) => page.getByRole('tab', { name: 'Library' });
 
 test(
-  'Today is locked and Subscribe is shown when a subscription expires past grace',
+  'check 11: Today is locked and Subscribe is shown when a subscription expires past grace',
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const page = await openApp(await createAccount());
     await runDevMenuAction(page, 'Fail a renewal');
-    await expect(page.getByText('Your payment is due.')).toBeVisible();
 
     await runDevMenuAction(page, 'End grace or period');
 
@@ -23,6 +22,14 @@ test(
     await expect(page.getByText('Today is locked', { exact: true })).toBeVisible();
   },
 );
+
+test('a failed renewal shows the payment banner on Today', async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+
+  await runDevMenuAction(page, 'Fail a renewal');
+
+  await expect(page.getByText('Your payment is due.')).toBeVisible();
+});
 
 test('a failed purchase succeeds on Retry', async ({ openApp }) => {
   const page = await openApp(await createAccount({ status: 'pending_payment' }));

@@ -2,7 +2,7 @@ import { API_URL } from './support/environment';
 import { createMemberWithTarget, expect, setOffline, test } from './support/fixtures';
 
 test(
-  'logging P 20, C 30, F 10 shows 290 kcal and updates the rings',
+  'check 3: logging P 20, C 30, F 10 shows 290 kcal and updates the rings',
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const { member } = await createMemberWithTarget();
@@ -24,7 +24,7 @@ test(
 );
 
 test(
-  'a habit logged in airplane mode reaches the roster after reconnecting',
+  'check 8: a habit logged in airplane mode reaches the roster after reconnecting',
   { tag: '@acceptance' },
   async ({ openApp }) => {
     const { coach, member } = await createMemberWithTarget();
@@ -34,7 +34,6 @@ test(
     await setOffline(page, true);
     await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
     await expect(page.getByRole('button', { name: 'Water, 250 ml' })).toBeVisible();
-    await expect(page.getByText("You're offline. 1 log will sync later.")).toBeVisible();
 
     const acknowledgement = page.waitForResponse(
       (response) => response.request().method() === 'PUT' && response.ok(),
@@ -59,4 +58,15 @@ test('a first start paints Today with at most three requests', async ({ openApp 
   });
 
   await expect(page.getByRole('progressbar', { name: 'Calories: 0 of 1,659 kcal' })).toBeVisible();
+});
+
+test('the offline banner counts a waiting log', async ({ openApp }) => {
+  const { member } = await createMemberWithTarget();
+  const page = await openApp(member);
+  await expect(page.getByRole('button', { name: 'Water, not logged' })).toBeVisible();
+  await setOffline(page, true);
+
+  await page.getByRole('button', { name: 'Add 250 ml of water' }).click();
+
+  await expect(page.getByText("You're offline. 1 log will sync later.")).toBeVisible();
 });
