@@ -10,6 +10,10 @@ import {
 import { normalizeCode } from '../domain/longCodes.js';
 import { createTextSchema, personSchema, storableStringSchema, timestampSchema } from './common.js';
 
+export const SHORT_CODE_LENGTH = 6;
+export const MAX_TYPED_CODE_LENGTH = 40;
+export const RESET_CODE_LIFETIME_MINUTES = 15;
+
 export const emailSchema = z.string().trim().toLowerCase().max(254).check(z.email());
 export const newPasswordSchema = storableStringSchema.min(10).max(200);
 export const currentPasswordSchema = storableStringSchema.min(1).max(200);
@@ -19,7 +23,7 @@ export const displayNameSchema = storableStringSchema
   .max(60)
   .refine(isVisibleName, 'must contain a visible letter, digit or symbol')
   .refine((name) => !isReservedName(name), 'must not resemble "Deleted member"');
-export const codeSchema = createTextSchema(1, 40)
+export const codeSchema = createTextSchema(1, MAX_TYPED_CODE_LENGTH)
   .overwrite(normalizeCode)
   .meta({ description: 'An emailed code. Case, spaces and hyphens are ignored.' });
 export const deviceKeySchema = createTextSchema(32, 200).optional().meta({

@@ -4,6 +4,7 @@ import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community.js';
 import { MAX_GROCERY_DAYS } from '../domain/groceries.js';
 import { MAX_COHORT_CAPACITY } from '../domain/groupSessions.js';
 import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../domain/habits.js';
+import { LONG_CODE_LENGTH } from '../domain/longCodes.js';
 import { MACRO_WEIGHT_TOLERANCE } from '../domain/macros.js';
 import {
   HIGH_PROTEIN_KCAL_SHARE,
@@ -27,6 +28,7 @@ import { MAX_ITEMS_PER_DAY, MAX_SET_COUNT, MAX_TEMPLATE_WEEK_COUNT } from '../do
 import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/weeklyAdjustment.js';
 import { PLAUSIBLE_CHANGE } from '../domain/weightOutliers.js';
 import { MIN_FIT_SPAN_DAYS } from '../domain/weightTrend.js';
+import { MAX_TYPED_CODE_LENGTH, RESET_CODE_LIFETIME_MINUTES, SHORT_CODE_LENGTH } from './accounts.js';
 import { MAX_ERROR_FRAME_COUNT, MAX_SEARCH_LENGTH } from './common.js';
 import { MAX_EXERCISE_COUNT } from './content.js';
 import { MAX_SYNC_DAYS } from './habits.js';
@@ -36,6 +38,12 @@ import { MAX_INGREDIENT_COUNT, MAX_RECIPE_STEP_COUNT } from './recipes.js';
 
 /** The constants that a client needs and cannot read from the schema of one request field. */
 const PUBLISHED_LIMITS = {
+  // Accounts
+  LONG_CODE_LENGTH,
+  MAX_TYPED_CODE_LENGTH,
+  RESET_CODE_LIFETIME_MINUTES,
+  SHORT_CODE_LENGTH,
+
   // Coaching
   CHECK_IN_INTERVAL_DAYS,
   HIGH_PROTEIN_KCAL_SHARE,

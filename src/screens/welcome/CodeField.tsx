@@ -3,14 +3,11 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { z } from 'zod';
 
 import { AppText, BareInput, FieldMessage, fieldStyles, Row, Stack, TextField } from '../../components';
-
-const CODE_LENGTH = 6;
-const LONG_CODE_LENGTH = 10;
-const MAX_TYPED_CODE_LENGTH = 40;
+import { LIMITS } from '../../utils/limits';
 
 export const LONG_CODE_INPUT_PROPS = {
   placeholder: 'XXXXX-XXXXX',
-  maxLength: MAX_TYPED_CODE_LENGTH,
+  maxLength: LIMITS.MAX_TYPED_CODE_LENGTH,
   autoCapitalize: 'characters',
   autoComplete: 'one-time-code',
   autoCorrect: false,
@@ -18,8 +15,8 @@ export const LONG_CODE_INPUT_PROPS = {
 
 export function createCodeSchema(isLong: boolean) {
   return isLong
-    ? z.string().trim().min(LONG_CODE_LENGTH, 'Enter all ten characters.')
-    : z.string().length(CODE_LENGTH, 'Enter all six digits.');
+    ? z.string().trim().min(LIMITS.LONG_CODE_LENGTH, 'Enter all ten characters.')
+    : z.string().length(LIMITS.SHORT_CODE_LENGTH, 'Enter all six digits.');
 }
 
 interface CodeFieldProps {
@@ -38,13 +35,13 @@ export function CodeField({ isLong, onChange, ...fieldProps }: CodeFieldProps & 
 /** Six digit boxes under one transparent input, so that paste and one-time-code autofill work. */
 function DigitBoxes({ value, onChange, error, ref }: CodeFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
+  const activeIndex = isFocused ? Math.min(value.length, LIMITS.SHORT_CODE_LENGTH - 1) : -1;
 
   return (
     <Stack gap="xs">
       <View>
         <Row gap={8} aria-hidden>
-          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+          {Array.from({ length: LIMITS.SHORT_CODE_LENGTH }, (_, index) => (
             <View
               key={index}
               style={[
@@ -62,7 +59,7 @@ function DigitBoxes({ value, onChange, error, ref }: CodeFieldProps) {
           ref={ref}
           aria-label="Six-digit code"
           value={value}
-          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+          onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, LIMITS.SHORT_CODE_LENGTH))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"

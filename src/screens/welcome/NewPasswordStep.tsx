@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { getProblemCode } from '../../api/apiProblem';
 import { Button, ErrorBanner, FormPasswordField, Row, Screen, ScreenIntro } from '../../components';
 import { useRequestPasswordReset, useResetPassword } from '../../hooks/useAuthentication';
+import { LIMITS } from '../../utils/limits';
 import { CodeField, createCodeSchema } from './CodeField';
 import { NEW_PASSWORD_HINT, newPasswordSchema } from './credentialSchemas';
 import { ResendButton } from './ResendButton';
@@ -44,7 +45,7 @@ export function NewPasswordStep({ email, onChangeEmail }: { email: string; onCha
       <ScreenIntro
         icon="mail"
         title="Check your email"
-        message={`If ${email} has an account, a code is on its way. It works for 15 minutes.`}
+        message={`If ${email} has an account, a code is on its way. It works for ${LIMITS.RESET_CODE_LIFETIME_MINUTES} minutes.`}
       />
       <Controller
         control={control}

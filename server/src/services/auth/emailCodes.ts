@@ -6,12 +6,12 @@ import { getFirstRow } from '../../db/queries.js';
 import { emailCodes } from '../../db/schema/accounts.js';
 import { encodeLongCode, formatLongCode, LONG_CODE_LENGTH } from '../../domain/longCodes.js';
 import { Problem, RateLimitProblem } from '../../problems/index.js';
+import { RESET_CODE_LIFETIME_MINUTES, SHORT_CODE_LENGTH } from '../../schemas/accounts.js';
 import { type GuessPolicy, type GuessSource, limitGuess } from './guessLimits.js';
 
 export type EmailCode = typeof emailCodes.$inferSelect;
 type CodeKey = Pick<EmailCode, 'userId' | 'purpose'>;
 
-const SHORT_CODE_LENGTH = 6;
 const DAY_SECONDS = 86_400;
 
 const SHORT_CODE_POLICY: GuessPolicy = {
@@ -27,9 +27,9 @@ const PURPOSES = {
     wrongCodeProblem: 'invalid_confirmation_code',
   },
   password_reset: {
-    lifetimeMinutes: 15,
+    lifetimeMinutes: RESET_CODE_LIFETIME_MINUTES,
     subject: 'Your Sorrel reset code',
-    instruction: 'It works for 15 minutes.',
+    instruction: `It works for ${RESET_CODE_LIFETIME_MINUTES} minutes.`,
     wrongCodeProblem: 'invalid_reset_code',
   },
 } as const;
