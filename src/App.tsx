@@ -9,7 +9,7 @@ import { configureUploads } from './api/uploads';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import { subscribeToDeviceState } from './offline/queryClient';
-import { ErrorBoundary } from './screens/startup/ErrorBoundary';
+import { ErrorBoundary } from './screens/accounts/startup/ErrorBoundary';
 import { configureErrorReporting } from './services/errorReporting';
 import type { Services } from './services/services';
 import { fontAssets } from './theme';

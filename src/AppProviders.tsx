@@ -5,9 +5,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { getCurrentUserOptions } from './api/generated/@tanstack/react-query.gen';
 import { AccountContext } from './hooks/useAccount';
-import { useAccountScope } from './hooks/useAccountScope';
+import { useAccountScope } from './hooks/accounts/useAccountScope';
 import { createQueryClient } from './offline/queryClient';
-import { AccountLoadingScreen } from './screens/startup/AccountLoadingScreen';
+import { AccountLoadingScreen } from './screens/accounts/startup/AccountLoadingScreen';
 import { reportError } from './services/errorReporting';
 import { ServicesContext, useServices, type Services } from './services/services';
 import { useConnectivityStore } from './stores/connectivity';

@@ -11,7 +11,7 @@ import { configureUploads } from '../src/api/uploads';
 import { AppProviders } from '../src/AppProviders';
 import { hideToast } from '../src/components';
 import { useServerConnection } from '../src/hooks/useServerConnection';
-import { AppDesignSystem } from '../src/screens/startup/AppDesignSystem';
+import { AppDesignSystem } from '../src/screens/accounts/startup/AppDesignSystem';
 import { configureErrorReporting } from '../src/services/errorReporting';
 import type { Services } from '../src/services/services';
 import { createMember } from './factories/accounts';

@@ -9,7 +9,7 @@ import waterTallyCases from '../rule-cases/waterTally.json';
 import weightJumpCases from '../rule-cases/weightJump.json';
 import wholeEggsCases from '../rule-cases/wholeEggs.json';
 import { habitEntryKind, waterAdditionKind } from '../src/offline/logKinds/habitEntry';
-import { selectMembers } from '../src/screens/roster/rosterItems';
+import { selectMembers } from '../src/screens/coaching/roster/rosterItems';
 import { isBetterSet } from '../src/utils/exerciseSets';
 import { findDayEntries, isGoalMet } from '../src/utils/habits';
 import { formatPortionAmount } from '../src/utils/ingredientAmounts';

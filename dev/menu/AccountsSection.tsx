@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Authentication } from '../../src/api/generated';
-import { endSession, startSession } from '../../src/hooks/useSession';
+import { endSession, startSession } from '../../src/hooks/accounts/useSession';
 import { controlApi } from '../controlApi';
 import { DevSection } from './DevSection';
 

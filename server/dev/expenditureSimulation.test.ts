@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateMean } from '../src/domain/weightTrend.js';
+import { calculateMean } from '../src/domain/habits/weightTrend.js';
 import { simulateEstimateErrors } from './expenditureSimulation.js';
 
 const errors = simulateEstimateErrors(100);

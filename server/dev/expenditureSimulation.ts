@@ -1,6 +1,6 @@
 import { addLocalDays } from '../src/domain/dates.js';
-import { estimateExpenditure, isLikelyFullyLogged } from '../src/domain/weeklyAdjustment.js';
-import { FIT_DAY_COUNT } from '../src/domain/weightTrend.js';
+import { estimateExpenditure, isLikelyFullyLogged } from '../src/domain/coaching/weeklyAdjustment.js';
+import { FIT_DAY_COUNT } from '../src/domain/habits/weightTrend.js';
 import { drawNumber } from './seed/history.js';
 
 const END_DATE = '2027-01-31';

@@ -3,7 +3,11 @@ import { subYears } from 'date-fns';
 import type { BillingGateway } from '../src/adapters/billingGateway.js';
 import type { Clock } from '../src/adapters/clock.js';
 import type { Database } from '../src/db/database.js';
-import { calculateAccessWindow, type ProductId, type StoreSnapshot } from '../src/domain/subscription.js';
+import {
+  calculateAccessWindow,
+  type ProductId,
+  type StoreSnapshot,
+} from '../src/domain/billing/subscription.js';
 import { Problem } from '../src/problems/index.js';
 import { applyStoreAction, createPurchase, type StoreAction } from './fakeStore/lifecycle.js';
 import { createPurchaseTable, parseSnapshot } from './fakeStore/purchaseTable.js';

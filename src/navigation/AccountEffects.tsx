@@ -1,11 +1,11 @@
 import { useServerConnection } from '../hooks/useServerConnection';
 import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
-import { useMessageEvents } from '../hooks/useInbox';
-import { useDeviceTokenRegistration } from '../hooks/useReminders';
-import { usePurchaseRecovery } from '../hooks/usePurchases';
-import { useUploadFailureToast } from '../hooks/useUploadFailureToast';
-import { useEmailPrompt } from '../screens/email/useEmailPrompt';
-import { useIntakeResult } from '../screens/intake/useIntakeResult';
+import { useMessageEvents } from '../hooks/messages/useInbox';
+import { useDeviceTokenRegistration } from '../hooks/habits/useReminders';
+import { usePurchaseRecovery } from '../hooks/billing/usePurchases';
+import { useUploadFailureToast } from '../hooks/media/useUploadFailureToast';
+import { useEmailPrompt } from '../screens/accounts/email/useEmailPrompt';
+import { useIntakeResult } from '../screens/onboarding/useIntakeResult';
 import { MemberEffects } from './MemberEffects';
 
 /** Background work of a signed-in account, whatever screen is open. Each hook checks the role that it needs. */

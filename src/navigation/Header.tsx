@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, IconButton, Row } from '../components';
 import { NotificationBell } from '../screens/notifications/NotificationBell';
-import { SyncBanner } from '../screens/offline/SyncBanner';
+import { SyncBanner } from '../screens/today/offline/SyncBanner';
 import { colors, layout, spacing } from '../theme';
 
 interface MenuProps {

@@ -15,14 +15,14 @@ import {
   roleSchema,
   timezoneSchema,
   unitSystemSchema,
-} from '../../src/schemas/accounts.js';
+} from '../../src/schemas/accounts/accounts.js';
 import { idSchema, timestampInputSchema } from '../../src/schemas/common.js';
-import { intakeInputSchema } from '../../src/schemas/onboarding.js';
-import { findAddressHolder } from '../../src/services/account/users.js';
-import { startSession } from '../../src/services/auth/credentials.js';
+import { intakeInputSchema } from '../../src/schemas/onboarding/onboarding.js';
+import { findAddressHolder } from '../../src/services/accounts/users.js';
+import { startSession } from '../../src/services/accounts/credentials.js';
 import { getMember, listMembers } from '../../src/services/members.js';
-import { announceAccountChange } from '../../src/services/notifications.js';
-import { seatWaitlist } from '../../src/services/onboarding/seating.js';
+import { announceAccountChange } from '../../src/services/notifications/notifications.js';
+import { seatWaitlist } from '../../src/services/groupSessions/seating.js';
 import { DEV_PASSWORD, insertCohort, insertMember, insertStaff } from '../factories/accounts.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { DEMO_LOGINS } from '../seed/people.js';

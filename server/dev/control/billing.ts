@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { z } from 'zod';
-import { PRODUCT_IDS } from '../../src/domain/subscription.js';
+import { PRODUCT_IDS } from '../../src/domain/billing/subscription.js';
 import { parseInput } from '../../src/problems/parseInput.js';
 import { idSchema } from '../../src/schemas/common.js';
 import { receiveStoreNotification } from '../../src/services/billing/purchases.js';

@@ -4,7 +4,7 @@ import { habitEntries } from '../../src/db/schema/habits.js';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, type DateRange, listDates, type LocalDate } from '../../src/domain/dates.js';
-import type { TargetValues } from '../../src/domain/macroTargets.js';
+import type { TargetValues } from '../../src/domain/nutrition/macroTargets.js';
 import type { DevContext } from '../fakeAdapters.js';
 
 export const DEFAULT_TARGET: TargetValues = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };

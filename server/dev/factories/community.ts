@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { z } from 'zod';
-import type { forumTopicInputSchema } from '../../src/schemas/community.js';
+import type { forumTopicInputSchema } from '../../src/schemas/community/community.js';
 import { saveTopic } from '../../src/services/community/topics.js';
 import type { DevContext } from '../fakeAdapters.js';
 

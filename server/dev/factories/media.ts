@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { Readable } from 'node:stream';
 import { mediaFiles } from '../../src/db/schema/media.js';
-import type { MediaKind } from '../../src/domain/media.js';
+import type { MediaKind } from '../../src/domain/media/media.js';
 import { storeFile } from '../../src/services/media/storeFile.js';
 import type { DevContext } from '../fakeAdapters.js';
 

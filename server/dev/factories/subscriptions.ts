@@ -1,6 +1,6 @@
 import { subDays, subMonths } from 'date-fns';
 import { announcedStates, subscriptionEvents, subscriptions } from '../../src/db/schema/billing.js';
-import { toSubscription } from '../../src/domain/subscription.js';
+import { toSubscription } from '../../src/domain/billing/subscription.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { createPurchase } from '../fakeStore/lifecycle.js';
 

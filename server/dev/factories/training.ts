@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getFirstRow } from '../../src/db/queries.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../src/db/schema/training.js';
 import type { LocalDate } from '../../src/domain/dates.js';
-import type { Exercise } from '../../src/domain/training.js';
+import type { Exercise } from '../../src/domain/training/training.js';
 import type { DevContext } from '../fakeAdapters.js';
 
 export const DEFAULT_EXERCISE: Exercise = {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, addMonths, max, min } from 'date-fns';
-import type { ProductId, StoreSnapshot } from '../../src/domain/subscription.js';
+import type { ProductId, StoreSnapshot } from '../../src/domain/billing/subscription.js';
 
 const MONTHS_BY_PRODUCT: Record<ProductId, number> = { 'sorrel.monthly': 1, 'sorrel.yearly': 12 };
 const STORE_GRACE_DAYS = 16;

@@ -1,7 +1,7 @@
 import { desc, eq, type SQL, sql } from 'drizzle-orm';
 import { integer, pgSchema, text } from 'drizzle-orm/pg-core';
 import type { Database } from '../../src/db/database.js';
-import type { StoreSnapshot } from '../../src/domain/subscription.js';
+import type { StoreSnapshot } from '../../src/domain/billing/subscription.js';
 
 /** In a schema of its own, outside the migrations, so that purchases survive a dev server restart. */
 const purchases = pgSchema('fake_store').table('purchases', {

@@ -1,6 +1,6 @@
 import { subDays } from 'date-fns';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
-import { recordAuditEvents } from '../../src/services/admin/auditLog.js';
+import { recordAuditEvents } from '../../src/services/accounts/auditLog.js';
 import { inviteStaff } from '../../src/services/admin/invitations.js';
 import { grantComplimentaryAccess } from '../../src/services/billing/complimentary.js';
 import { applySnapshot } from '../../src/services/billing/snapshots.js';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subHours } from 'date-fns';
-import type { ReportReason } from '../../src/domain/community.js';
+import type { ReportReason } from '../../src/domain/community/community.js';
 import { addHeldTerm } from '../../src/services/community/heldTerms.js';
 import { setPostPin } from '../../src/services/community/pins.js';
 import { savePost } from '../../src/services/community/posts.js';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { Pose } from '../../src/domain/media.js';
+import type { Pose } from '../../src/domain/media/media.js';
 
 export interface Figure {
   skinColor: string;

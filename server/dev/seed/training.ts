@@ -10,7 +10,7 @@ import {
   workoutLogs,
 } from '../../src/db/schema/training.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
-import { type LoggedExercise } from '../../src/domain/training.js';
+import { type LoggedExercise } from '../../src/domain/training/training.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { getSampleUrl, insertMedia } from '../factories/media.js';
 import { insertContentItem } from '../factories/training.js';

@@ -1,5 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { StoreSnapshot } from '../domain/subscription.js';
+import type { StoreSnapshot } from '../domain/billing/subscription.js';
 import { Problem } from '../problems/index.js';
 
 export interface StoreNotification {

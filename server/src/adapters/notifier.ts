@@ -1,5 +1,5 @@
 import type { notifications } from '../db/schema/notifications.js';
-import { notificationCreatedEvent } from '../schemas/notifications.js';
+import { notificationCreatedEvent } from '../schemas/notifications/notifications.js';
 import type { SocketHub } from './socketHub.js';
 
 export type Notification = typeof notifications.$inferSelect;

@@ -8,9 +8,9 @@ import { migrateDatabase } from '../db/migrate.js';
 import { createLogger } from '../logger.js';
 import { parseInput } from '../problems/parseInput.js';
 import { runCommand } from '../runCommand.js';
-import { displayNameSchema, emailSchema } from '../schemas/accounts.js';
-import { createUser } from '../services/account/users.js';
-import { hashPassword } from '../services/auth/passwords.js';
+import { displayNameSchema, emailSchema } from '../schemas/accounts/accounts.js';
+import { createUser } from '../services/accounts/users.js';
+import { hashPassword } from '../services/accounts/passwords.js';
 
 const argumentsSchema = z.object({ email: emailSchema, name: displayNameSchema });
 

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import { calculateObscurity } from '../domain/foodRanking.js';
+import { calculateObscurity } from '../domain/nutrition/foodRanking.js';
 import { extractStems } from '../domain/words.js';
 import type { Database } from './database.js';
 import { getIngredientTable, readUsdaFoods } from './nutritionData.js';

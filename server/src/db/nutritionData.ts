@@ -1,15 +1,15 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { countAlcoholAsCarbs } from '../domain/alcohol.js';
+import { countAlcoholAsCarbs } from '../domain/nutrition/alcohol.js';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
-import { expandExclusionTags } from '../domain/exclusionTags.js';
+import { expandExclusionTags } from '../domain/nutrition/exclusionTags.js';
 import {
   AISLES,
   calculateRecipeMacros,
   INGREDIENT_UNITS,
   normalizeIngredientName,
-} from '../domain/recipeIngredients.js';
+} from '../domain/nutrition/recipeIngredients.js';
 
 const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
 const RECIPE_FILES = ['recipes/breakfast.json', 'recipes/mains.json', 'recipes/snacks.json'];

@@ -1,14 +1,14 @@
-import { sendConfirmationCodeJob, sendEmailChangeNoticeJob } from '../services/account/emailConfirmation.js';
+import { sendConfirmationCodeJob, sendEmailChangeNoticeJob } from '../services/accounts/emailConfirmation.js';
 import { deleteExpiredInvitationsJob, sendInvitationJob } from '../services/admin/invitations.js';
-import { deleteExpiredCredentialsJob } from '../services/auth/cleanup.js';
-import { sendResetCodeJob } from '../services/auth/passwordReset.js';
+import { deleteExpiredCredentialsJob } from '../services/accounts/cleanup.js';
+import { sendResetCodeJob } from '../services/accounts/passwordReset.js';
 import {
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
-import { syncPregnancyReportsJob } from '../services/coaching/pregnancy.js';
+import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
 import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
@@ -16,9 +16,9 @@ import { cleanUpMediaJob } from '../services/media/cleanup.js';
 import { deleteStoredFilesJob } from '../services/media/deletion.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
-import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications.js';
+import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications/notifications.js';
 import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
-import { seatWaitlistJob } from '../services/onboarding/seating.js';
+import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These have a worker of their own, so that a slow mail server delays no other job. */

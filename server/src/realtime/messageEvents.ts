@@ -6,7 +6,7 @@ import {
   readRequestSchema,
   threadJoinSchema,
   unreadCountsSchema,
-} from '../schemas/messages.js';
+} from '../schemas/messages/messages.js';
 import { ACCESS, getAccessibleMember } from '../services/access.js';
 import { markMessagesRead } from '../services/messages/receipts.js';
 import { sendMessage } from '../services/messages/sending.js';

@@ -1,5 +1,5 @@
 import type { Request } from 'express';
-import type { Client } from '../services/auth/knownDevices.js';
+import type { Client } from '../services/accounts/knownDevices.js';
 
 export const toClient = (request: Request, deviceKey?: string): Client => ({
   ipAddress: request.ip ?? '',

@@ -8,8 +8,8 @@ import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles } from '../db/schema/members.js';
 import { toLocalDate, type LocalDate } from '../domain/dates.js';
 import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
-import { deriveActivatedAt, deriveMemberStatus } from '../domain/memberStatus.js';
-import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/subscription.js';
+import { deriveActivatedAt, deriveMemberStatus } from '../domain/billing/memberStatus.js';
+import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/billing/subscription.js';
 import { Problem } from '../problems/index.js';
 
 export interface User {

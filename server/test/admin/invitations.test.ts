@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
-import { normalizeCode } from '../../src/domain/longCodes.js';
+import { normalizeCode } from '../../src/domain/accounts/longCodes.js';
 import { startTestServer } from '../support/testServer.js';
 import { createAdminRequests } from './adminRequests.js';
 

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { notifyUsers } from '../../src/services/notifications.js';
+import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createAdminRequests } from './adminRequests.js';

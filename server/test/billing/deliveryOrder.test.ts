@@ -2,7 +2,7 @@ import { addHours } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyStoreAction, createPurchase, STORE_ACTIONS } from '../../dev/fakeStore/lifecycle.js';
-import { PRODUCT_IDS, reduceSubscription } from '../../src/domain/subscription.js';
+import { PRODUCT_IDS, reduceSubscription } from '../../src/domain/billing/subscription.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';

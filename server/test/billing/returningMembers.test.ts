@@ -2,7 +2,7 @@ import { addDays } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { getMember } from '../../src/services/members.js';
-import { seatWaitlist } from '../../src/services/onboarding/seating.js';
+import { seatWaitlist } from '../../src/services/groupSessions/seating.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';

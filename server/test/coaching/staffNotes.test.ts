@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { EXPORTED_TABLES } from '../../src/services/account/exportedTables.js';
+import { EXPORTED_TABLES } from '../../src/services/settings/exportedTables.js';
 import { staffNotes } from '../../src/db/schema/coaching.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { users } from '../../src/db/schema/accounts.js';
 import { forumReports } from '../../src/db/schema/community.js';
-import { downloadExport } from '../account/downloadExport.js';
+import { downloadExport } from '../settings/downloadExport.js';
 import {
   canSeePost,
   deletePost,

@@ -3,7 +3,7 @@ import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { runInTransaction } from '../../src/context.js';
 import { forumPosts } from '../../src/db/schema/community.js';
 import { findAccount } from '../../src/services/members.js';
-import { notifyUsers } from '../../src/services/notifications.js';
+import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 import { getDate } from '../training/scheduleRequests.js';

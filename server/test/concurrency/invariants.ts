@@ -3,7 +3,7 @@ import {
   listOpenCohorts,
   listUpcomingCohorts,
   listWaitlistedMembers,
-} from '../../src/services/onboarding/cohorts.js';
+} from '../../src/services/groupSessions/cohorts.js';
 
 /** Each query returns the rows that break its invariant. The clock stands still, so every weekly session is upcoming. */
 const VIOLATION_QUERIES = {

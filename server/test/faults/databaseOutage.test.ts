@@ -3,8 +3,8 @@ import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
-import { accountChangedEvent } from '../../src/schemas/accounts.js';
-import { notifyUsers } from '../../src/services/notifications.js';
+import { accountChangedEvent } from '../../src/schemas/accounts/accounts.js';
+import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { connectSocket } from '../support/testServer.js';
 import { countDueJobs, saveFoodLog, saveMacroTarget, startFaultServer } from './faultServer.js';
 

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { notifyUsers } from '../../src/services/notifications.js';
+import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { connectSocket } from '../support/testServer.js';
 import { createClient, startFaultServer } from './faultServer.js';
 

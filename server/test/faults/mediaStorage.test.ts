@@ -6,8 +6,8 @@ import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { mediaFiles } from '../../src/db/schema/media.js';
-import { MAX_MEMBER_MEDIA_BYTES } from '../../src/domain/media.js';
-import { downloadExport } from '../account/downloadExport.js';
+import { MAX_MEMBER_MEDIA_BYTES } from '../../src/domain/media/media.js';
+import { downloadExport } from '../settings/downloadExport.js';
 import {
   createFormCheckFields,
   sendFormCheck,

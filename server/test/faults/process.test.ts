@@ -5,7 +5,7 @@ import pg from 'pg';
 import supertest from 'supertest';
 import { expect, test } from 'vitest';
 import journal from '../../migrations/meta/_journal.json' with { type: 'json' };
-import { notifyUsers } from '../../src/services/notifications.js';
+import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { countDueJobs, listFoodLogIds, saveFoodLog, startFaultServer } from './faultServer.js';
 
 const { context, createEmptyDatabase, createMember, db, startProcess } = await startFaultServer();

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { insertContentItem } from '../../dev/factories/training.js';
 import { workoutLogs } from '../../src/db/schema/training.js';
-import { MAX_WORKOUT_LOGS_PER_DAY } from '../../src/domain/training.js';
+import { MAX_WORKOUT_LOGS_PER_DAY } from '../../src/domain/training/training.js';
 import { TODAY } from '../support/fakeClock.js';
 import { createClient, startFaultServer } from './faultServer.js';
 

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { mediaFiles } from '../../src/db/schema/media.js';
-import { MAX_MEMBER_FILE_COUNT, MAX_MEMBER_MEDIA_BYTES, MEDIA_RULES } from '../../src/domain/media.js';
+import { MAX_MEMBER_FILE_COUNT, MAX_MEMBER_MEDIA_BYTES, MEDIA_RULES } from '../../src/domain/media/media.js';
 import { cleanUpMediaJob } from '../../src/services/media/cleanup.js';
 import {
   createFormCheckFields,

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { users } from '../../src/db/schema/accounts.js';
 import { memberProfiles } from '../../src/db/schema/members.js';
 import { notifyUnreadMessageJob } from '../../src/services/messages/unreadNotifications.js';
-import { notifyUsers } from '../../src/services/notifications.js';
+import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { sendPhoto } from '../media/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 import { connectUser } from './support.js';

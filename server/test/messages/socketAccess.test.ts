@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { memberProfiles } from '../../src/db/schema/members.js';
-import { createSession } from '../../src/services/auth/sessions.js';
+import { createSession } from '../../src/services/accounts/sessions.js';
 import { startServerOn, startTestServer } from '../support/testServer.js';
 import { connectUser } from './support.js';
 

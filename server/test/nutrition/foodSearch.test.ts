@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { calculateKcal } from '../../src/domain/macros.js';
+import { calculateKcal } from '../../src/domain/nutrition/macros.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { createMember } = await startTestServer();

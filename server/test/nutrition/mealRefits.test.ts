@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { recipes } from '../../src/db/schema/nutrition.js';
-import { calculateKcal } from '../../src/domain/macros.js';
+import { calculateKcal } from '../../src/domain/nutrition/macros.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createIngredient, createMemberWithTarget, TOMORROW } from './fixtures.js';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { insertContentItem, insertWorkoutLog } from '../../dev/factories/training.js';
 import { addLocalDays } from '../../src/domain/dates.js';
-import { MAX_WORKOUT_LOGS_PER_DAY } from '../../src/domain/training.js';
+import { MAX_WORKOUT_LOGS_PER_DAY } from '../../src/domain/training/training.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { syncPregnancyReportsJob } from '../../src/services/coaching/pregnancy.js';
+import { syncPregnancyReportsJob } from '../../src/services/nutrition/pregnancy.js';
 import { startUpgradedServer } from './upgradedServer.js';
 
 const { context, signInDemoUser } = await startUpgradedServer((client) =>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { readStarterRecipes } from '../../src/db/nutritionData.js';
-import { calculateRecipeMacros } from '../../src/domain/recipeIngredients.js';
+import { calculateRecipeMacros } from '../../src/domain/nutrition/recipeIngredients.js';
 import { startUpgradedServer } from './upgradedServer.js';
 
 const TYPED_MACROS = { proteinG: 40, carbsG: 30, fatG: 10 };

@@ -1,7 +1,7 @@
 import { MEDIA_LIMITS } from '../../utils/mediaLimits';
 import type { ApiProblem } from '../apiProblem';
 import type { Media } from '../generated';
-import { getProblemMessage } from './index';
+import { getProblemMessage } from '../problemMessages';
 
 /** Like `getProblemMessage`, with advice that fits the type of the uploaded file. */
 export function getUploadProblemMessage(kind: Media['kind'], problem: ApiProblem): string {

@@ -1,4 +1,4 @@
-import { useFlaggedPostCount } from '../../hooks/useModeration';
+import { useFlaggedPostCount } from '../../hooks/community/useModeration';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
 import { HandoverScreen } from '../../screens/admin/HandoverScreen';
 import { JoinTeamScreen } from '../../screens/admin/JoinTeamScreen';

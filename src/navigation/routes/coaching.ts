@@ -1,10 +1,10 @@
-import { CheckInDetailScreen } from '../../screens/checkIns/CheckInDetailScreen';
-import { CheckInHistoryScreen } from '../../screens/checkIns/CheckInHistoryScreen';
-import { CheckInReviewScreen } from '../../screens/checkIns/CheckInReviewScreen';
-import { CheckInScreen } from '../../screens/checkIns/CheckInScreen';
-import { MemberDetailScreen } from '../../screens/memberDetail/MemberDetailScreen';
-import { StaffNotesScreen } from '../../screens/memberDetail/StaffNotesScreen';
-import { RosterScreen } from '../../screens/roster/RosterScreen';
+import { CheckInDetailScreen } from '../../screens/coaching/checkIns/CheckInDetailScreen';
+import { CheckInHistoryScreen } from '../../screens/coaching/checkIns/CheckInHistoryScreen';
+import { CheckInReviewScreen } from '../../screens/coaching/checkIns/CheckInReviewScreen';
+import { CheckInScreen } from '../../screens/coaching/checkIns/CheckInScreen';
+import { MemberDetailScreen } from '../../screens/coaching/memberDetail/MemberDetailScreen';
+import { StaffNotesScreen } from '../../screens/coaching/memberDetail/StaffNotesScreen';
+import { RosterScreen } from '../../screens/coaching/roster/RosterScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 

@@ -1,11 +1,11 @@
-import { useFlaggedPostCount } from '../../hooks/useModeration';
-import { GuidelinesScreen } from '../../screens/community/GuidelinesScreen';
-import { EditPostScreen, NewPostScreen } from '../../screens/community/PostEditorScreens';
-import { PostScreen } from '../../screens/community/PostScreen';
-import { HeldTermsScreen } from '../../screens/moderation/HeldTermsScreen';
-import { ModerationSegment } from '../../screens/moderation/ModerationSegment';
-import { SuspensionsScreen } from '../../screens/moderation/SuspensionsScreen';
-import { TopicsScreen } from '../../screens/moderation/TopicsScreen';
+import { useFlaggedPostCount } from '../../hooks/community/useModeration';
+import { GuidelinesScreen } from '../../screens/community/forum/GuidelinesScreen';
+import { EditPostScreen, NewPostScreen } from '../../screens/community/forum/PostEditorScreens';
+import { PostScreen } from '../../screens/community/forum/PostScreen';
+import { HeldTermsScreen } from '../../screens/community/moderation/HeldTermsScreen';
+import { ModerationSegment } from '../../screens/community/moderation/ModerationSegment';
+import { SuspensionsScreen } from '../../screens/community/moderation/SuspensionsScreen';
+import { TopicsScreen } from '../../screens/community/moderation/TopicsScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 

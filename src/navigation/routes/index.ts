@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Audience } from '../audiences';
 import type { ParamListOf, StackRoute, TabRoute } from '../defineRoute';
-import { accountRoutes } from './account';
+import { accountRoutes } from './accounts';
 import { adminRoutes } from './admin';
 import { billingRoutes } from './billing';
 import { coachingRoutes } from './coaching';

@@ -1,12 +1,12 @@
-import { usePendingReviewCount } from '../../hooks/useSubmissions';
-import { FormCheckScreen } from '../../screens/formChecks/FormCheckScreen';
-import { FormChecksScreen } from '../../screens/formChecks/FormChecksScreen';
-import { AddPhotosScreen } from '../../screens/photos/AddPhotosScreen';
-import { ComparePhotosScreen } from '../../screens/photos/ComparePhotosScreen';
-import { PhotoTimelineScreen } from '../../screens/photos/PhotoTimelineScreen';
-import { ReviewQueueScreen } from '../../screens/reviews/ReviewQueueScreen';
-import { ReviewScreen } from '../../screens/reviews/ReviewScreen';
-import { SubmissionScreen } from '../../screens/submissions/SubmissionScreen';
+import { usePendingReviewCount } from '../../hooks/media/useSubmissions';
+import { FormCheckScreen } from '../../screens/media/formChecks/FormCheckScreen';
+import { FormChecksScreen } from '../../screens/media/formChecks/FormChecksScreen';
+import { AddPhotosScreen } from '../../screens/media/photos/AddPhotosScreen';
+import { ComparePhotosScreen } from '../../screens/media/photos/ComparePhotosScreen';
+import { PhotoTimelineScreen } from '../../screens/media/photos/PhotoTimelineScreen';
+import { ReviewQueueScreen } from '../../screens/media/reviews/ReviewQueueScreen';
+import { ReviewScreen } from '../../screens/media/reviews/ReviewScreen';
+import { SubmissionScreen } from '../../screens/media/submissions/SubmissionScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 

@@ -1,10 +1,10 @@
-import { useMessageBadgeCount } from '../../hooks/useInbox';
-import { ConnectScreen } from '../../screens/connect/ConnectScreen';
+import { useMessageBadgeCount } from '../../hooks/messages/useInbox';
+import { ConnectScreen } from '../../screens/messages/ConnectScreen';
 import { CoachThread } from '../../screens/messages/CoachThread';
 import { ThreadScreen } from '../../screens/messages/ThreadScreen';
-import { CohortEditorScreen } from '../../screens/sessions/CohortEditorScreen';
-import { GroupSessionScreen } from '../../screens/sessions/GroupSessionScreen';
-import { SessionEditorScreen } from '../../screens/sessions/SessionEditorScreen';
+import { CohortEditorScreen } from '../../screens/groupSessions/CohortEditorScreen';
+import { GroupSessionScreen } from '../../screens/groupSessions/GroupSessionScreen';
+import { SessionEditorScreen } from '../../screens/groupSessions/SessionEditorScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 

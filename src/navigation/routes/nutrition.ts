@@ -1,9 +1,9 @@
-import { TargetsScreen } from '../../screens/foodLog/TargetsScreen';
-import { MealOptionsScreen } from '../../screens/mealPlanning/MealOptionsScreen';
-import { MealPlanDayScreen } from '../../screens/mealPlanning/MealPlanDayScreen';
-import { MealDetailScreen } from '../../screens/meals/MealDetailScreen';
-import { MealsScreen } from '../../screens/meals/MealsScreen';
-import { RecipeEditorScreen } from '../../screens/recipes/RecipeEditorScreen';
+import { TargetsScreen } from '../../screens/nutrition/foodLog/TargetsScreen';
+import { MealOptionsScreen } from '../../screens/nutrition/mealPlanning/MealOptionsScreen';
+import { MealPlanDayScreen } from '../../screens/nutrition/mealPlanning/MealPlanDayScreen';
+import { MealDetailScreen } from '../../screens/nutrition/meals/MealDetailScreen';
+import { MealsScreen } from '../../screens/nutrition/MealsScreen';
+import { RecipeEditorScreen } from '../../screens/nutrition/recipes/RecipeEditorScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 

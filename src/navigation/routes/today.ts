@@ -1,4 +1,4 @@
-import { UnsentLogsScreen } from '../../screens/offline/UnsentLogsScreen';
+import { UnsentLogsScreen } from '../../screens/today/offline/UnsentLogsScreen';
 import { TodayScreen } from '../../screens/today/TodayScreen';
 import { defineScreen, defineTab } from '../defineRoute';
 

@@ -1,15 +1,15 @@
-import { ContentEditorScreen } from '../../screens/content/ContentEditorScreen';
-import { ContentScreen } from '../../screens/content/ContentScreen';
-import { LibraryScreen } from '../../screens/library/LibraryScreen';
-import { PlayerScreen } from '../../screens/player/PlayerScreen';
-import { WorkoutLogEditorScreen } from '../../screens/player/WorkoutLogEditorScreen';
-import { MemberProgramScreen } from '../../screens/programs/MemberProgramScreen';
-import { TemplateEditorScreen } from '../../screens/programs/TemplateEditorScreen';
-import { ProgressScreen } from '../../screens/progress/ProgressScreen';
-import { RecordsScreen } from '../../screens/progress/RecordsScreen';
-import { StreakScreen } from '../../screens/progress/StreakScreen';
-import { WorkoutHistoryScreen } from '../../screens/progress/WorkoutHistoryScreen';
-import { WeekScreen } from '../../screens/week/WeekScreen';
+import { ContentEditorScreen } from '../../screens/training/content/ContentEditorScreen';
+import { ContentScreen } from '../../screens/training/content/ContentScreen';
+import { LibraryScreen } from '../../screens/training/library/LibraryScreen';
+import { PlayerScreen } from '../../screens/training/player/PlayerScreen';
+import { WorkoutLogEditorScreen } from '../../screens/training/player/WorkoutLogEditorScreen';
+import { MemberProgramScreen } from '../../screens/training/programs/MemberProgramScreen';
+import { TemplateEditorScreen } from '../../screens/training/programs/TemplateEditorScreen';
+import { ProgressScreen } from '../../screens/training/progress/ProgressScreen';
+import { RecordsScreen } from '../../screens/training/progress/RecordsScreen';
+import { StreakScreen } from '../../screens/training/progress/StreakScreen';
+import { WorkoutHistoryScreen } from '../../screens/training/progress/WorkoutHistoryScreen';
+import { WeekScreen } from '../../screens/training/week/WeekScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 

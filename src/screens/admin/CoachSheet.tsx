@@ -12,8 +12,8 @@ import {
   type SheetProps,
 } from '../../components';
 import { useEditConflict } from '../../hooks/useEditConflict';
-import { fetchMembership, useAssignCoach } from '../../hooks/useMemberships';
-import { useTeam } from '../../hooks/useTeam';
+import { fetchMembership, useAssignCoach } from '../../hooks/admin/useMemberships';
+import { useTeam } from '../../hooks/admin/useTeam';
 import { StaffChoices } from './StaffChoices';
 
 interface CoachFormProps extends Pick<SheetProps, 'onClose'> {

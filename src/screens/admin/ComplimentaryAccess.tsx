@@ -16,7 +16,7 @@ import {
   fetchSubscription,
   useEndComplimentaryAccess,
   useGrantComplimentaryAccess,
-} from '../../hooks/useSubscription';
+} from '../../hooks/billing/useSubscription';
 import { addDaysToDate, formatShortDate, toLocalDate } from '../../utils/dates';
 
 const DEFAULT_DAY_COUNT = 30;

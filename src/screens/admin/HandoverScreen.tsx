@@ -15,7 +15,7 @@ import {
   showToast,
   SkeletonCards,
 } from '../../components';
-import { useTeam, useTransferMembers } from '../../hooks/useTeam';
+import { useTeam, useTransferMembers } from '../../hooks/admin/useTeam';
 import { getFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
 import { countLoad, getHandoverNeeds, REMOVAL_NOTICE } from './roles';

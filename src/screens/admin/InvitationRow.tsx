@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { StaffInvitation } from '../../api/generated';
 import { ActionSheet, ListRow, showToast } from '../../components';
 import { showErrorToast } from '../../hooks/showErrorToast';
-import { useInviteStaff, useRevokeInvitation } from '../../hooks/useTeam';
+import { useInviteStaff, useRevokeInvitation } from '../../hooks/admin/useTeam';
 import { formatShortDate } from '../../utils/dates';
 import { ROLE_LABELS } from './roles';
 

@@ -14,8 +14,8 @@ import {
   showToast,
   type SheetProps,
 } from '../../components';
-import { useInviteStaff } from '../../hooks/useTeam';
-import { EMAIL_INPUT_PROPS, emailSchema } from '../welcome/credentialSchemas';
+import { useInviteStaff } from '../../hooks/admin/useTeam';
+import { EMAIL_INPUT_PROPS, emailSchema } from '../accounts/shared/credentialSchemas';
 import { ROLE_CHOICES } from './roles';
 
 const invitationSchema = z.object({ email: emailSchema, role: zStaffRole });

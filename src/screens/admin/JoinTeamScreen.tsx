@@ -12,17 +12,17 @@ import {
   Screen,
   ScreenIntro,
 } from '../../components';
-import { useRedeemInvitation } from '../../hooks/useAuthentication';
-import { LONG_CODE_INPUT_PROPS } from '../welcome/CodeField';
+import { useRedeemInvitation } from '../../hooks/accounts/useAuthentication';
+import { LONG_CODE_INPUT_PROPS } from '../accounts/shared/CodeField';
 import {
   displayNameSchema,
   EMAIL_INPUT_PROPS,
   emailSchema,
   NEW_PASSWORD_HINT,
   newPasswordSchema,
-} from '../welcome/credentialSchemas';
-import { getDeviceSettings } from '../welcome/deviceSettings';
-import { isRefusedName, REFUSED_NAME_ERROR } from '../welcome/refusedName';
+} from '../accounts/shared/credentialSchemas';
+import { getDeviceSettings } from '../accounts/shared/deviceSettings';
+import { isRefusedName, REFUSED_NAME_ERROR } from '../accounts/shared/refusedName';
 
 const redemptionSchema = z.object({
   email: emailSchema,

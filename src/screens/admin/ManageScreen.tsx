@@ -1,7 +1,7 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 
 import { ScreenFrame, SegmentedControl } from '../../components';
-import { ModerationSegment } from '../moderation/ModerationSegment';
+import { ModerationSegment } from '../community/moderation/ModerationSegment';
 import { MembersSegment } from './MembersSegment';
 import { ProgramSegment } from './ProgramSegment';
 import { TeamSegment } from './TeamSegment';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { Membership } from '../../api/generated';
 import { Banner, ListRow, RowGroup } from '../../components';
 import { formatDateTime } from '../../utils/dates';
-import { ChangeSessionSheet } from '../intake/ChangeSessionSheet';
+import { ChangeSessionSheet } from '../groupSessions/ChangeSessionSheet';
 import { CoachSheet } from './CoachSheet';
 
 export function MemberAssignment({ membership }: { membership: Membership }) {

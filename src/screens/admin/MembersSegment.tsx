@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { EmptyState, ListScreen, SearchField, SkeletonRows } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useMemberships } from '../../hooks/useMemberships';
+import { useMemberships } from '../../hooks/admin/useMemberships';
 import { MembershipRow } from './MembershipRow';
 
 export function MembersSegment() {

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { QueryView, SectionHeader, SkeletonCards } from '../../components';
-import { useMembership } from '../../hooks/useMemberships';
+import { useMembership } from '../../hooks/admin/useMemberships';
 import { SubscriptionHistory } from '../billing/SubscriptionHistory';
 import { SubscriptionSummary } from '../billing/SubscriptionSummary';
 import { ComplimentaryAccess } from './ComplimentaryAccess';

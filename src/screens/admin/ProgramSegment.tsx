@@ -12,7 +12,7 @@ import {
   SkeletonCards,
   StatTile,
 } from '../../components';
-import { useProgramOverview } from '../../hooks/useProgramOverview';
+import { useProgramOverview } from '../../hooks/admin/useProgramOverview';
 import { CohortCard } from './CohortCard';
 import { HostlessSessions } from './HostlessSessions';
 import { SetupChecklistCard } from './SetupChecklistCard';

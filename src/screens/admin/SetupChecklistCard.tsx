@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { SetupChecklist } from '../../api/generated';
 import { Card, CardHeader, ErrorBanner, ListRow, ProgressBar, RowGroup, TickMark } from '../../components';
-import { useLoadStarterRecipes } from '../../hooks/useRecipes';
+import { useLoadStarterRecipes } from '../../hooks/nutrition/useRecipes';
 import { InviteSheet } from './InviteSheet';
 
 interface SetupChecklistCardProps {

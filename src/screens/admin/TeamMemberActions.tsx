@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { TeamMember } from '../../api/generated';
 import { ErrorBanner, ListRow, requestConfirmation, RowGroup, showToast } from '../../components';
-import { useChangeRole } from '../../hooks/useTeam';
+import { useChangeRole } from '../../hooks/admin/useTeam';
 import { getHandoverNeeds, REMOVAL_NOTICE, ROLE_LABELS } from './roles';
 import { RoleSheet } from './RoleSheet';
 

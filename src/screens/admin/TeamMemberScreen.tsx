@@ -12,8 +12,8 @@ import {
   SkeletonRows,
   StatTile,
 } from '../../components';
-import { useMemberships } from '../../hooks/useMemberships';
-import { useTeam } from '../../hooks/useTeam';
+import { useMemberships } from '../../hooks/admin/useMemberships';
+import { useTeam } from '../../hooks/admin/useTeam';
 import { MembershipRow } from './MembershipRow';
 import { PersonHeader } from './PersonHeader';
 import { ROLE_LABELS } from './roles';

@@ -13,7 +13,7 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../components';
-import { useTeam } from '../../hooks/useTeam';
+import { useTeam } from '../../hooks/admin/useTeam';
 import { InvitationRow } from './InvitationRow';
 import { InviteSheet } from './InviteSheet';
 import { countLoad, describeTeamMember } from './roles';

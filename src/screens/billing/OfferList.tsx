@@ -1,6 +1,6 @@
 import type { ProductId } from '../../api/generated';
 import { AppText, Card, ChoiceCard, EmptyState, SkeletonCards, Stack } from '../../components';
-import { useOffers } from '../../hooks/useSubscription';
+import { useOffers } from '../../hooks/billing/useSubscription';
 import type { Offer } from '../../services/billing';
 import { useIsOffline } from '../../stores/connectivity';
 import { calculateSavingPercent, describeOffer, PRODUCTS } from './products';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { ProductId, SubscriptionPlan } from '../../api/generated';
 import { AppText, Button, Sheet, type SheetProps } from '../../components';
-import { useOffers } from '../../hooks/useSubscription';
-import { LegalLinks } from '../settings/LegalLinks';
+import { useOffers } from '../../hooks/billing/useSubscription';
+import { LegalLinks } from '../accounts/shared/LegalLinks';
 import { OfferList } from './OfferList';
 import { formatBilledPrice, PRODUCTS } from './products';
 

@@ -1,5 +1,5 @@
 import { Banner, ErrorBanner } from '../../components';
-import type { PurchaseState } from '../../hooks/usePurchases';
+import type { PurchaseState } from '../../hooks/billing/usePurchases';
 
 const FAILURE_TEXTS = {
   purchaseFailed: { title: "That didn't go through.", message: 'Check your payment method.' },

@@ -10,7 +10,7 @@ import {
   SkeletonCards,
   SkeletonRows,
 } from '../../components';
-import { useSubscription, useSubscriptionEvents } from '../../hooks/useSubscription';
+import { useSubscription, useSubscriptionEvents } from '../../hooks/billing/useSubscription';
 import { describeSubscriptionEvent } from './subscriptionTexts';
 
 interface SubscriptionHistoryProps {

@@ -13,7 +13,7 @@ import {
   Stack,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/useHabits';
+import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/habits/useHabits';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
 import { findDayEntries, formatHabitValue, HABIT_NAMES } from '../../utils/habits';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { ErrorBanner, Sheet, showToast } from '../../components';
-import { useUpdateHabitSettings } from '../../hooks/useHabits';
+import { useUpdateHabitSettings } from '../../hooks/habits/useHabits';
 import { reportError } from '../../services/errorReporting';
 import { HABIT_NAMES, type GoalHabitKey } from '../../utils/habits';
 import { getGoalRange } from './habitRanges';

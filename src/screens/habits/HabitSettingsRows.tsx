@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { HabitSettings } from '../../api/generated';
 import { ListRow, RowGroup } from '../../components';
-import { useHabitSettings } from '../../hooks/useHabits';
-import { useNotificationPermission } from '../../hooks/useReminders';
+import { useHabitSettings } from '../../hooks/habits/useHabits';
+import { useNotificationPermission } from '../../hooks/habits/useReminders';
 import type { NotificationPermission } from '../../services/notifier';
 import { HABIT_NAMES } from '../../utils/habits';
 import { HealthSyncSwitch } from './HealthSyncSwitch';

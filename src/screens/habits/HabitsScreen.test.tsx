@@ -4,7 +4,7 @@ import { createMember, MEMBER_ID } from '../../../test/factories/accounts';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { useProgressSummary } from '../../hooks/useProgress';
+import { useProgressSummary } from '../../hooks/training/useProgress';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { HabitsScreen } from './HabitsScreen';
 

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { createFakeHealthSource } from '../../../dev/fakeHealthSource';
 import { mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { useAutomaticHealthSync } from '../../hooks/useHealthSync';
+import { useAutomaticHealthSync } from '../../hooks/habits/useHealthSync';
 import { addDaysToDate, listDates, toLocalDate } from '../../utils/dates';
 import { HealthDataScreen } from './HealthDataScreen';
 

@@ -1,6 +1,6 @@
 import { AppText, ListRow, QueryView, RowGroup, Screen, SectionHeader, SkeletonRows } from '../../components';
-import { useHabitSettings } from '../../hooks/useHabits';
-import { useLastHealthSync, useSyncHealth } from '../../hooks/useHealthSync';
+import { useHabitSettings } from '../../hooks/habits/useHabits';
+import { useLastHealthSync, useSyncHealth } from '../../hooks/habits/useHealthSync';
 import { useServices } from '../../services/services';
 import { HABIT_NAMES } from '../../utils/habits';
 import { HABIT_APPEARANCE } from './habitAppearance';

@@ -7,7 +7,7 @@ import {
   useLastHealthSync,
   useSyncHealth,
   type HealthSyncOutcome,
-} from '../../hooks/useHealthSync';
+} from '../../hooks/habits/useHealthSync';
 import { useServices } from '../../services/services';
 import { formatRelativeTime } from '../../utils/dates';
 

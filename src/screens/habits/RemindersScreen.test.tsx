@@ -4,7 +4,7 @@ import { createFakeNotifier } from '../../../dev/fakeNotifier';
 import { mockApi } from '../../../test/mockApi';
 import { mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { useDeviceTokenRegistration, useReminderSchedule } from '../../hooks/useReminders';
+import { useDeviceTokenRegistration, useReminderSchedule } from '../../hooks/habits/useReminders';
 import { RemindersScreen } from './RemindersScreen';
 
 const WATER_REMINDER = { habitKey: 'water_ml', time: '18:00', isEnabled: true };

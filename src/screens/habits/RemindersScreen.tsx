@@ -16,8 +16,8 @@ import {
   TimeField,
 } from '../../components';
 import { showErrorToast } from '../../hooks/showErrorToast';
-import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/useHabits';
-import { useNotificationPermission } from '../../hooks/useReminders';
+import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/habits/useHabits';
+import { useNotificationPermission } from '../../hooks/habits/useReminders';
 import { formatTimeOfDay } from '../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
 import { isGoalReminder } from '../../utils/reminders';

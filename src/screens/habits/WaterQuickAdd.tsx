@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { saveWaterAddition } from '../../hooks/useHabits';
+import { saveWaterAddition } from '../../hooks/habits/useHabits';
 import type { HabitDay } from '../../utils/habits';
 import { convertToMetric, formatVolume, type UnitSystem } from '../../utils/units';
 import { getValueRange } from './habitRanges';

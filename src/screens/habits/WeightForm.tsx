@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import type { HabitEntry } from '../../api/generated';
 import { Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useWeightEntries } from '../../hooks/useHabits';
+import { useWeightEntries } from '../../hooks/habits/useHabits';
 import { findWeightJump, type WeightJump } from '../../utils/weightJump';
 import { getValueRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';

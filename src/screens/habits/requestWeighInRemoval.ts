@@ -1,5 +1,5 @@
 import { requestConfirmation, showToast } from '../../components';
-import { saveWeighInRemoval } from '../../hooks/useHabits';
+import { saveWeighInRemoval } from '../../hooks/habits/useHabits';
 import { formatShortDate } from '../../utils/dates';
 import { formatWeight, type UnitSystem } from '../../utils/units';
 

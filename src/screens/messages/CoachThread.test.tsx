@@ -5,7 +5,7 @@ import { COACH, createMessage, MEMBER } from '../../../test/factories/messages';
 import { emitServerEvent, fakeSocket } from '../../../test/fakeSocket';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { useMessageEvents } from '../../hooks/useInbox';
+import { useMessageEvents } from '../../hooks/messages/useInbox';
 import { CoachThread } from './CoachThread';
 
 const COUNTS = { memberUnreadCount: 0, staffUnreadCount: 0 };

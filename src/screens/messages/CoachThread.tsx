@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useThread } from '../../hooks/useMessages';
+import { useThread } from '../../hooks/messages/useMessages';
 import { enqueueMessage } from '../../offline/messageQueue';
 import { reportError } from '../../services/errorReporting';
 import { spacing } from '../../theme';

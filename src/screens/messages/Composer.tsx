@@ -12,8 +12,8 @@ import {
   showToast,
   Stack,
 } from '../../components';
-import { useMediaPicker } from '../../hooks/useMediaPicker';
-import { useDraft, useMessages } from '../../hooks/useMessages';
+import { useMediaPicker } from '../../hooks/media/useMediaPicker';
+import { useDraft, useMessages } from '../../hooks/messages/useMessages';
 import { enqueueMessage } from '../../offline/messageQueue';
 import { reportError } from '../../services/errorReporting';
 import type { PickSource } from '../../services/mediaPicker';

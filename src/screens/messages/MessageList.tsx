@@ -4,7 +4,7 @@ import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { AppText, Banner, IconButton } from '../../components';
-import type { useMessages } from '../../hooks/useMessages';
+import type { useMessages } from '../../hooks/messages/useMessages';
 import { spacing } from '../../theme';
 import { formatRelativeDay } from '../../utils/dates';
 import { MessageRow } from './MessageRow';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Row, Touchable } from '../../components';
-import { SignedImage } from '../../components/media/SignedImage';
+import { SignedImage } from '../media/shared/SignedImage';
 import { colors, spacing } from '../../theme';
 import { Bubble, PHOTO_WIDTH } from './Bubble';
 import { PlanUpdateCard } from './PlanUpdateCard';

@@ -1,9 +1,9 @@
 import type { Message } from '../../api/generated';
 import { requestConfirmation } from '../../components';
-import { ImageViewer } from '../../components/media/ImageViewer';
+import { ImageViewer } from '../media/shared/ImageViewer';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useAccount } from '../../hooks/useAccount';
-import { useDeleteMessagePhoto } from '../../hooks/useMessages';
+import { useDeleteMessagePhoto } from '../../hooks/messages/useMessages';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 
 export function PhotoViewer({

@@ -7,7 +7,7 @@ import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { spacing, type Tone } from '../../theme';
 import { formatDateRange, formatShortDate } from '../../utils/dates';
 import type { Target } from '../../utils/targets';
-import { createMealsTarget } from '../meals/mealsTarget';
+import { createMealsTarget } from '../../utils/mealsTarget';
 
 export const PLAN_UPDATES: Record<
   PlanUpdate['kind'],

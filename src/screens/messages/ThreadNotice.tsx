@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Thread } from '../../api/generated';
 import { Banner, requestConfirmation, showToast } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useMarkThreadAnswered, useMessages } from '../../hooks/useMessages';
+import { useMarkThreadAnswered, useMessages } from '../../hooks/messages/useMessages';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 

@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 
 import { EmptyState, IconButton, Screen } from '../../components';
 import { useIsGone } from '../../hooks/useIsGone';
-import { useRefusedMessages, useThread } from '../../hooks/useMessages';
+import { useRefusedMessages, useThread } from '../../hooks/messages/useMessages';
 import { getFirstName } from '../../utils/names';
 import { Composer } from './Composer';
 import { RefusedMessages, THREAD_MOVED_REASON } from './RefusedMessages';

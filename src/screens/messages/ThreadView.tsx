@@ -4,7 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { QueryFallback, ScreenFrame, Skeleton, SkeletonGroup, Stack, useBottomInset } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useLiveThread, useMessages, useUnsentMessages } from '../../hooks/useMessages';
+import { useLiveThread, useMessages, useUnsentMessages } from '../../hooks/messages/useMessages';
 import { radii, spacing } from '../../theme';
 import { MessageList } from './MessageList';
 import { createThreadItems } from './threadItems';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { IconButton } from '../../components';
-import { useUnreadNotificationCount } from '../../hooks/useNotifications';
+import { useUnreadNotificationCount } from '../../hooks/notifications/useNotifications';
 
 export function NotificationBell() {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import {
   useMarkNotificationsRead,
   useNotifications,
   useUnreadNotificationCount,
-} from '../../hooks/useNotifications';
+} from '../../hooks/notifications/useNotifications';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { NotificationCard } from './NotificationCard';
 

@@ -4,9 +4,13 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, ErrorBanner, FormPasswordField, Screen, ScreenIntro, showToast } from '../../components';
-import { useChangePassword } from '../../hooks/useAuthentication';
-import { currentPasswordSchema, NEW_PASSWORD_HINT, newPasswordSchema } from '../welcome/credentialSchemas';
-import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from './incorrectPassword';
+import { useChangePassword } from '../../hooks/accounts/useAuthentication';
+import {
+  currentPasswordSchema,
+  NEW_PASSWORD_HINT,
+  newPasswordSchema,
+} from '../accounts/shared/credentialSchemas';
+import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from '../accounts/shared/incorrectPassword';
 
 const passwordChangeSchema = z.object({
   currentPassword: currentPasswordSchema,

@@ -16,9 +16,9 @@ import {
   ScreenIntro,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { useDeleteAccount } from '../../hooks/useAuthentication';
-import { currentPasswordSchema } from '../welcome/credentialSchemas';
-import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from './incorrectPassword';
+import { useDeleteAccount } from '../../hooks/accounts/useAuthentication';
+import { currentPasswordSchema } from '../accounts/shared/credentialSchemas';
+import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from '../accounts/shared/incorrectPassword';
 
 const deletionSchema = z.object({ password: currentPasswordSchema, shouldErasePosts: z.boolean() });
 

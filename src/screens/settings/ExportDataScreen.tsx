@@ -1,5 +1,5 @@
 import { Banner, Button, ErrorBanner, ListRow, RowGroup, Screen, ScreenIntro } from '../../components';
-import { useExportAccountData } from '../../hooks/useAccountExport';
+import { useExportAccountData } from '../../hooks/settings/useAccountExport';
 import { formatCount } from '../../utils/numbers';
 
 export function ExportDataScreen() {

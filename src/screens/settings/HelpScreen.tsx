@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { AppText, Banner, Icon, ListRow, RowGroup, Screen, SectionHeader, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
-import { LegalLinks } from './LegalLinks';
-import { SupportRow } from './SupportRow';
+import { LegalLinks } from '../accounts/shared/LegalLinks';
+import { SupportRow } from '../accounts/shared/SupportRow';
 
 const MEMBER_QUESTIONS = [
   {

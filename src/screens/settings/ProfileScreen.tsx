@@ -18,9 +18,9 @@ import {
 import { useAccount, useIsEnrolledMember, useUpdateAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { formatTimezoneCity } from '../../utils/dates';
-import { EmailRow } from '../email/EmailRow';
-import { displayNameSchema } from '../welcome/credentialSchemas';
-import { isRefusedName, REFUSED_NAME_ERROR } from '../welcome/refusedName';
+import { EmailRow } from '../accounts/email/EmailRow';
+import { displayNameSchema } from '../accounts/shared/credentialSchemas';
+import { isRefusedName, REFUSED_NAME_ERROR } from '../accounts/shared/refusedName';
 
 const profileSchema = z.object({ displayName: displayNameSchema });
 

@@ -1,7 +1,7 @@
 import type { UnitSystem } from '../../api/generated';
 import { Card, ErrorBanner, ListRow, SegmentedControl, Stack } from '../../components';
 import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
-import { UNIT_OPTIONS } from '../intake/intakeOptions';
+import { UNIT_OPTIONS } from '../onboarding/intakeOptions';
 
 export function UnitsSetting() {
   const account = useAccount();

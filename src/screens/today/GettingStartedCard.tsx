@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Onboarding } from '../../api/generated';
 import { Card, CardHeader, Chip, ListRow, RowGroup, TickMark } from '../../components';
-import { useHabitSettings } from '../../hooks/useHabits';
+import { useHabitSettings } from '../../hooks/habits/useHabits';
 import { useClockValue } from '../../hooks/useLocalToday';
 import { formatDateTime } from '../../utils/dates';
 

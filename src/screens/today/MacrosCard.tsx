@@ -2,8 +2,8 @@ import { memo, useState } from 'react';
 
 import type { DaySummary } from '../../api/generated';
 import { Card, CardHeader } from '../../components';
-import { LogFoodSheet } from '../foodLog/LogFoodSheet';
-import { MacroRings } from '../foodLog/MacroRings';
+import { LogFoodSheet } from '../nutrition/foodLog/LogFoodSheet';
+import { MacroRings } from '../nutrition/foodLog/MacroRings';
 
 export const MacrosCard = memo(function MacrosCard({
   date,

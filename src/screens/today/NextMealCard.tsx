@@ -3,8 +3,8 @@ import { memo } from 'react';
 
 import type { DaySummary } from '../../api/generated';
 import { ListRow, RowGroup, showToast, Tick } from '../../components';
-import { listDayMeals, setMealEaten, type DayMeal } from '../../hooks/useMeals';
-import { formatMealSummary, SLOT_STYLES } from '../meals/mealLabels';
+import { listDayMeals, setMealEaten, type DayMeal } from '../../hooks/nutrition/useMeals';
+import { formatMealSummary, SLOT_STYLES } from '../nutrition/shared/mealLabels';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 function FlaggedMealRow({ meal: { date, slot, title } }: { meal: DayMeal }) {

@@ -14,8 +14,8 @@ import {
   Touchable,
 } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
-import { isItemCompleted, setItemCompleted } from '../../hooks/useWorkoutLogs';
-import { describeContent, getContentAppearance } from '../training/contentLabels';
+import { isItemCompleted, setItemCompleted } from '../../hooks/training/useWorkoutLogs';
+import { describeContent, getContentAppearance } from '../training/shared/contentLabels';
 import { UpNextCard } from './UpNextCard';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 

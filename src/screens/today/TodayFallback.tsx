@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card, EmptyState } from '../../components';
-import { useHabitHistory, useHabitSettings } from '../../hooks/useHabits';
+import { useHabitHistory, useHabitSettings } from '../../hooks/habits/useHabits';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useIsOffline } from '../../stores/connectivity';
 import { HabitTiles } from './HabitTiles';

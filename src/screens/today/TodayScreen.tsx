@@ -4,7 +4,7 @@ import type { TodaySummary } from '../../api/generated';
 import { FadeIn, QueryFallback, Screen, SkeletonCards } from '../../components';
 import { useTodaySummary } from '../../hooks/useDays';
 import { GraceBanner } from '../billing/GraceBanner';
-import { CheckInPromptCard } from '../checkIns/CheckInPromptCard';
+import { CheckInPromptCard } from '../coaching/checkIns/CheckInPromptCard';
 import { ConnectCard } from './ConnectCard';
 import { GettingStartedCard } from './GettingStartedCard';
 import { Greeting } from './Greeting';

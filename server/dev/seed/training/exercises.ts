@@ -1,4 +1,4 @@
-import type { Exercise } from '../../../src/domain/training.js';
+import type { Exercise } from '../../../src/domain/training/training.js';
 
 /** `startLoadKg` is the load of a demo member's first session; 0 means bodyweight. */
 export type DemoExercise = Exercise & { startLoadKg: number };

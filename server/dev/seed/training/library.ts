@@ -1,5 +1,5 @@
 import type { contentItems } from '../../../src/db/schema/training.js';
-import type { Equipment } from '../../../src/domain/training.js';
+import type { Equipment } from '../../../src/domain/training/training.js';
 import { type DemoExercise, EXERCISES } from './exercises.js';
 
 type DemoItem = Omit<typeof contentItems.$inferInsert, 'exercises'> & { exercises: DemoExercise[] };

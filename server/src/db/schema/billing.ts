@@ -10,8 +10,8 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
-import { PAYMENT_STATES, PRODUCT_IDS } from '../../domain/subscription.js';
-import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/subscriptionEvents.js';
+import { PAYMENT_STATES, PRODUCT_IDS } from '../../domain/billing/subscription.js';
+import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/billing/subscriptionEvents.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn } from './accounts.js';
 

@@ -11,8 +11,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { WeekFigures } from '../../domain/checkIns.js';
-import type { TargetValues } from '../../domain/macroTargets.js';
+import type { WeekFigures } from '../../domain/coaching/checkIns.js';
+import type { TargetValues } from '../../domain/nutrition/macroTargets.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn } from './accounts.js';
 

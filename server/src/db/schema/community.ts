@@ -11,7 +11,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { POST_STATES, REPORT_REASONS } from '../../domain/community.js';
+import { POST_STATES, REPORT_REASONS } from '../../domain/community/community.js';
 import { timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn } from './accounts.js';
 

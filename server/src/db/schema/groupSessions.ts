@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { SESSION_KINDS } from '../../domain/enums.js';
-import type { SessionFieldName } from '../../domain/sessionSeries.js';
+import type { SessionFieldName } from '../../domain/groupSessions/sessionSeries.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { authorIdColumn } from './accounts.js';
 import { mediaIdColumn } from './media.js';

@@ -9,7 +9,7 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { HABIT_KEYS, HABIT_SOURCES } from '../../domain/enums.js';
-import type { WaterTally } from '../../domain/waterTally.js';
+import type { WaterTally } from '../../domain/habits/waterTally.js';
 import { timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
 

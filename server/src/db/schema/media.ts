@@ -20,7 +20,7 @@ import {
   POSES,
   SUBMISSION_KINDS,
   SUBMISSION_STATUSES,
-} from '../../domain/media.js';
+} from '../../domain/media/media.js';
 import { timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn, users } from './accounts.js';
 

@@ -1,6 +1,6 @@
 import { isNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import type { PlanUpdate } from '../../domain/messages.js';
+import type { PlanUpdate } from '../../domain/messages/messages.js';
 import { timestampColumn } from '../columns.js';
 import { authorIdColumn, ownerIdColumn } from './accounts.js';
 import { mediaIdColumn } from './media.js';

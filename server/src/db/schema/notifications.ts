@@ -1,7 +1,7 @@
 import { isNull } from 'drizzle-orm';
 import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NOTIFICATION_CATEGORIES } from '../../domain/enums.js';
-import type { NotificationTarget } from '../../schemas/notificationTargets.js';
+import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { ownerIdColumn, users } from './accounts.js';
 

@@ -15,8 +15,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { MEAL_SLOTS } from '../../domain/enums.js';
-import type { GroceryAmount, Purchase } from '../../domain/groceries.js';
-import type { RecipeIngredient } from '../../domain/recipeIngredients.js';
+import type { GroceryAmount, Purchase } from '../../domain/nutrition/groceries.js';
+import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
 import { idColumn, macroColumns, timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
 import { exclusionTagEnum } from './members.js';

@@ -13,7 +13,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { ContentRevision } from '../../domain/contentRevisions.js';
+import type { ContentRevision } from '../../domain/training/contentRevisions.js';
 import { CONTENT_TYPES } from '../../domain/enums.js';
 import {
   type BreathPattern,
@@ -22,7 +22,7 @@ import {
   type LoggedExercise,
   PAUSE_REASONS,
   WORKOUT_STYLES,
-} from '../../domain/training.js';
+} from '../../domain/training/training.js';
 import { idColumn, timestampColumn } from '../columns.js';
 import { ownerIdColumn } from './accounts.js';
 import { mediaIdColumn } from './media.js';

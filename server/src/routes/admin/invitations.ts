@@ -9,8 +9,8 @@ import {
   newPasswordSchema,
   timezoneSchema,
   unitSystemSchema,
-} from '../../schemas/accounts.js';
-import { staffRoleSchema } from '../../schemas/admin.js';
+} from '../../schemas/accounts/accounts.js';
+import { staffRoleSchema } from '../../schemas/admin/admin.js';
 import { idSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { inviteStaff, redeemInvitation, revokeInvitation } from '../../services/admin/invitations.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getFirstRow } from '../../db/queries.js';
-import { membershipSchema } from '../../schemas/admin.js';
+import { membershipSchema } from '../../schemas/admin/admin.js';
 import {
   createPageSchema,
   createTextSchema,
@@ -9,7 +9,7 @@ import {
   versionInputSchema,
 } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { reassignMember } from '../../services/admin/assignments.js';
+import { reassignMember } from '../../services/team/assignments.js';
 import { listMemberships, toMemberships } from '../../services/admin/memberDirectory.js';
 import { defineRoute } from '../defineRoute.js';
 

@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { auditEventSchema, programOverviewSchema } from '../../schemas/admin.js';
+import { auditEventSchema, programOverviewSchema } from '../../schemas/admin/admin.js';
 import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { listAuditEvents } from '../../services/admin/auditLog.js';
+import { listAuditEvents } from '../../services/accounts/auditLog.js';
 import { getProgramOverview } from '../../services/admin/program.js';
-import { seatWaitlist } from '../../services/onboarding/seating.js';
+import { seatWaitlist } from '../../services/groupSessions/seating.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const programRoutes = [

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { roleSchema } from '../../schemas/accounts.js';
-import { handoverSchema, teamSchema } from '../../schemas/admin.js';
+import { roleSchema } from '../../schemas/accounts/accounts.js';
+import { handoverSchema, teamSchema } from '../../schemas/admin/admin.js';
 import { idSchema, versionInputSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { handOverResponsibilities } from '../../services/admin/handover.js';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currentUserSchema } from '../../schemas/accounts.js';
+import { currentUserSchema } from '../../schemas/accounts/accounts.js';
 import { createTextSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import {

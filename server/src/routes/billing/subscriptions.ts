@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { subscriptionEventSchema, subscriptionOverviewSchema } from '../../schemas/billing.js';
+import { subscriptionEventSchema, subscriptionOverviewSchema } from '../../schemas/billing/billing.js';
 import {
   createPageSchema,
   localDateSchema,

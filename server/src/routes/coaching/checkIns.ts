@@ -5,10 +5,10 @@ import {
   checkInReplyInputSchema,
   checkInSchema,
   weeklyAdjustmentSchema,
-} from '../../schemas/checkIns.js';
+} from '../../schemas/coaching/checkIns.js';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
-import { macroTargetInputSchema } from '../../schemas/macroTargets.js';
-import { mealPlanWeekSchema } from '../../schemas/mealPlans.js';
+import { macroTargetInputSchema } from '../../schemas/nutrition/macroTargets.js';
+import { mealPlanWeekSchema } from '../../schemas/nutrition/mealPlans.js';
 import { ACCESS } from '../../services/access.js';
 import { getCheckInForm } from '../../services/coaching/checkInForm.js';
 import { draftNextWeekMeals } from '../../services/coaching/checkInMeals.js';

@@ -1,6 +1,6 @@
 import type { Route } from '../defineRoute.js';
 import { checkInRoutes } from './checkIns.js';
-import { macroTargetRoutes } from './macroTargets.js';
+import { macroTargetRoutes } from '../nutrition/macroTargets.js';
 import { memberRoutes } from './members.js';
 import { staffNoteRoutes } from './staffNotes.js';
 

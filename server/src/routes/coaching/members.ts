@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { memberOverviewSchema, rosterMemberSchema } from '../../schemas/roster.js';
+import { memberOverviewSchema, rosterMemberSchema } from '../../schemas/coaching/roster.js';
 import { ACCESS } from '../../services/access.js';
 import { confirmPlan } from '../../services/coaching/planConfirmation.js';
 import { getMemberOverview, listRosterMembers } from '../../services/coaching/roster.js';

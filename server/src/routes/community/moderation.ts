@@ -13,7 +13,7 @@ import {
   heldTermInputSchema,
   postParamsSchema,
   suspensionSchema,
-} from '../../schemas/community.js';
+} from '../../schemas/community/community.js';
 import { ACCESS } from '../../services/access.js';
 import { addHeldTerm, listHeldTerms, removeHeldTerm } from '../../services/community/heldTerms.js';
 import { listModerationQueue, moderatePost } from '../../services/community/moderation.js';

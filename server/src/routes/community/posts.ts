@@ -6,7 +6,7 @@ import {
   forumPostSchema,
   postParamsSchema,
   reportInputSchema,
-} from '../../schemas/community.js';
+} from '../../schemas/community/community.js';
 import { ACCESS } from '../../services/access.js';
 import { getVisiblePost, listPosts, listReplies } from '../../services/community/postQueries.js';
 import { deletePost, savePost } from '../../services/community/posts.js';

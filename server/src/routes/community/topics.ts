@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { idSchema, versionInputSchema, versionSchema } from '../../schemas/common.js';
-import { forumTopicInputSchema, forumTopicSchema, suspensionSchema } from '../../schemas/community.js';
+import {
+  forumTopicInputSchema,
+  forumTopicSchema,
+  suspensionSchema,
+} from '../../schemas/community/community.js';
 import { ACCESS, isLeadOrAdmin } from '../../services/access.js';
 import { findSuspension } from '../../services/community/suspensions.js';
 import { getTopicOrder, listTopics, orderTopics, saveTopic } from '../../services/community/topics.js';

@@ -7,7 +7,7 @@ import {
   waterAdditionInputSchema,
   weighInRemovalSchema,
   weightEntriesSchema,
-} from '../../schemas/habits.js';
+} from '../../schemas/habits/habits.js';
 import { ACCESS } from '../../services/access.js';
 import { listHabitEntries, saveManualHabitEntry } from '../../services/habits/habitEntries.js';
 import { saveWaterAddition } from '../../services/habits/water.js';

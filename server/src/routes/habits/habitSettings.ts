@@ -3,7 +3,7 @@ import {
   habitSettingsSchema,
   healthReadingsSchema,
   healthSyncSchema,
-} from '../../schemas/habits.js';
+} from '../../schemas/habits/habits.js';
 import { ACCESS } from '../../services/access.js';
 import { getHabitSettings, updateHabitSettings } from '../../services/habits/habitSettings.js';
 import { saveHealthReadings } from '../../services/habits/healthSync.js';

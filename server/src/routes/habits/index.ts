@@ -1,4 +1,4 @@
-import { deviceTokenRoutes } from './deviceTokens.js';
+import { deviceTokenRoutes } from '../notifications/deviceTokens.js';
 import { habitEntryRoutes } from './habitEntries.js';
 import { habitSettingsRoutes } from './habitSettings.js';
 

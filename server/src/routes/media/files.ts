@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { RateLimit } from '../../adapters/rateLimiter.js';
-import { MEDIA_VARIANTS } from '../../domain/media.js';
+import { MEDIA_VARIANTS } from '../../domain/media/media.js';
 import { parseInput } from '../../problems/parseInput.js';
 import { idSchema } from '../../schemas/common.js';
-import { mediaSchema, uploadFieldsSchema } from '../../schemas/media.js';
+import { mediaSchema, uploadFieldsSchema } from '../../schemas/media/media.js';
 import { ACCESS } from '../../services/access.js';
 import { deleteOwnMedia } from '../../services/media/deletion.js';
 import { getAccessibleMedia, resolveSignedUrl } from '../../services/media/files.js';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema, localDateSchema, pageQuerySchema } from '../../schemas/common.js';
-import { reviewInputSchema, submissionListQuerySchema, submissionSchema } from '../../schemas/media.js';
+import { reviewInputSchema, submissionListQuerySchema, submissionSchema } from '../../schemas/media/media.js';
 import { ACCESS } from '../../services/access.js';
 import { deleteSubmission } from '../../services/media/deletion.js';
 import { listReviewQueue, reviewSubmission } from '../../services/media/reviews.js';

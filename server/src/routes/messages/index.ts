@@ -1,5 +1,5 @@
-import { cohortRoutes } from './cohorts.js';
-import { groupSessionRoutes } from './groupSessions.js';
+import { cohortRoutes } from '../groupSessions/cohorts.js';
+import { groupSessionRoutes } from '../groupSessions/groupSessions.js';
 import { threadRoutes } from './threads.js';
 
 export const messagesRoutes = [...threadRoutes, ...groupSessionRoutes, ...cohortRoutes];

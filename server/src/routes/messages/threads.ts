@@ -5,7 +5,7 @@ import {
   messagePageSchema,
   threadAnswerSchema,
   threadSchema,
-} from '../../schemas/messages.js';
+} from '../../schemas/messages/messages.js';
 import { ACCESS } from '../../services/access.js';
 import { markThreadAnswered } from '../../services/messages/answers.js';
 import { countInboxUnread, listInboxThreads } from '../../services/messages/inbox.js';

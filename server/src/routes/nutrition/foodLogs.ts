@@ -5,7 +5,7 @@ import {
   foodLogInputSchema,
   foodLogSchema,
   mealKeySchema,
-} from '../../schemas/nutrition.js';
+} from '../../schemas/nutrition/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { listRecentFoods, saveEatenMeal, saveFoodLog } from '../../services/nutrition/foodLogs.js';
 import { defineRoute } from '../defineRoute.js';

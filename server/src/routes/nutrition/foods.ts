@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createTextSchema, MAX_SEARCH_LENGTH } from '../../schemas/common.js';
-import { foodSchema } from '../../schemas/nutrition.js';
+import { foodSchema } from '../../schemas/nutrition/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { searchFoods } from '../../services/nutrition/foodSearch.js';
 import { defineRoute } from '../defineRoute.js';

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { MAX_GROCERY_DAYS } from '../../domain/groceries.js';
+import { MAX_GROCERY_DAYS } from '../../domain/nutrition/groceries.js';
 import { createDateRangeSchema, createTextSchema, idSchema, logFields } from '../../schemas/common.js';
-import { groceryListSchema } from '../../schemas/groceries.js';
-import { ingredientNameSchema, ingredientUnitSchema } from '../../schemas/recipes.js';
+import { groceryListSchema } from '../../schemas/nutrition/groceries.js';
+import { ingredientNameSchema, ingredientUnitSchema } from '../../schemas/nutrition/recipes.js';
 import { ACCESS } from '../../services/access.js';
 import {
   generateGroceryList,

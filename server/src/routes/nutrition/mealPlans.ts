@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createDateRangeSchema, localDateSchema, versionInputSchema } from '../../schemas/common.js';
-import { mealPlanWeekSchema } from '../../schemas/mealPlans.js';
-import { mealKeySchema, mealOptionSchema, portionInputSchema } from '../../schemas/nutrition.js';
+import { mealPlanWeekSchema } from '../../schemas/nutrition/mealPlans.js';
+import { mealKeySchema, mealOptionSchema, portionInputSchema } from '../../schemas/nutrition/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { editDraft } from '../../services/nutrition/mealDraftChanges.js';
 import {

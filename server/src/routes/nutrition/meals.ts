@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
-import { plannedRecipeSchema } from '../../schemas/mealPlans.js';
+import { plannedRecipeSchema } from '../../schemas/nutrition/mealPlans.js';
 import {
   mealKeySchema,
   plannedMealSchema,
   portionInputSchema,
   swapOptionsSchema,
-} from '../../schemas/nutrition.js';
+} from '../../schemas/nutrition/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { listSwapOptions, swapMeal } from '../../services/nutrition/mealSwaps.js';
 import { getPlannedRecipe, listUpcomingRecipes } from '../../services/nutrition/plannedRecipes.js';

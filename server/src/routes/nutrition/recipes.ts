@@ -6,8 +6,8 @@ import {
   MAX_SEARCH_LENGTH,
   pageQuerySchema,
 } from '../../schemas/common.js';
-import { mealSlotSchema } from '../../schemas/nutrition.js';
-import { dislikesSchema } from '../../schemas/onboarding.js';
+import { mealSlotSchema } from '../../schemas/nutrition/nutrition.js';
+import { dislikesSchema } from '../../schemas/onboarding/onboarding.js';
 import {
   catalogIngredientSchema,
   dislikeMatchSchema,
@@ -16,7 +16,7 @@ import {
   recipeInputSchema,
   recipeSchema,
   recipeTitleSchema,
-} from '../../schemas/recipes.js';
+} from '../../schemas/nutrition/recipes.js';
 import { ACCESS } from '../../services/access.js';
 import { matchDislikes } from '../../services/nutrition/dislikeMatches.js';
 import {

@@ -5,7 +5,7 @@ import {
   contentQuerySchema,
   libraryItemSchema,
   versionedContentItemSchema,
-} from '../../schemas/content.js';
+} from '../../schemas/training/content.js';
 import { ACCESS, assertAccess } from '../../services/access.js';
 import {
   getContentItem,

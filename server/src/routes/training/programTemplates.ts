@@ -8,7 +8,7 @@ import {
   templateApplicationSchema,
   templatePreviewSchema,
   templateStartSchema,
-} from '../../schemas/programTemplates.js';
+} from '../../schemas/training/programTemplates.js';
 import { ACCESS } from '../../services/access.js';
 import {
   deleteProgramTemplate,

@@ -6,10 +6,10 @@ import {
   weightTrendSchema,
   workoutDaySchema,
   workoutHistoryEntrySchema,
-} from '../../schemas/progress.js';
+} from '../../schemas/training/progress.js';
 import { ACCESS } from '../../services/access.js';
-import { getWeightTrend } from '../../services/coaching/weighIns.js';
-import { listWorkoutDays } from '../../services/coaching/workoutDays.js';
+import { getWeightTrend } from '../../services/habits/weighIns.js';
+import { listWorkoutDays } from '../../services/training/workoutDays.js';
 import { scanExerciseLogs } from '../../services/training/exerciseHistory.js';
 import { getProgressSummary, listWorkoutHistory } from '../../services/training/progress.js';
 import { defineRoute } from '../defineRoute.js';

@@ -1,7 +1,11 @@
 import { z } from 'zod';
-import { MAX_SCHEDULE_RANGE_DAYS } from '../../domain/schedule.js';
+import { MAX_SCHEDULE_RANGE_DAYS } from '../../domain/training/schedule.js';
 import { createDateRangeSchema, idSchema, localDateSchema } from '../../schemas/common.js';
-import { pauseReasonSchema, programDaysInputSchema, scheduleDaySchema } from '../../schemas/training.js';
+import {
+  pauseReasonSchema,
+  programDaysInputSchema,
+  scheduleDaySchema,
+} from '../../schemas/training/training.js';
 import { ACCESS } from '../../services/access.js';
 import { saveProgramDays } from '../../services/training/programEditing.js';
 import {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../../schemas/common.js';
-import { workoutLogInputSchema, workoutLogSchema } from '../../schemas/training.js';
+import { workoutLogInputSchema, workoutLogSchema } from '../../schemas/training/training.js';
 import { ACCESS } from '../../services/access.js';
 import { saveWorkoutLog } from '../../services/training/workoutLogs.js';
 import { defineRoute } from '../defineRoute.js';

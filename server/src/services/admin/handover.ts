@@ -5,10 +5,10 @@ import { Problem } from '../../problems/index.js';
 import { setCohortHost } from '../groupSessions/cohortEditing.js';
 import { handOverWeeklySessions } from '../groupSessions/hosting.js';
 import { listMembers, type Person, type User } from '../members.js';
-import { announceAccountChange, notifyUsers } from '../notifications.js';
-import { listUpcomingCohorts } from '../onboarding/cohorts.js';
-import { assignCoach, markCoachChosen } from './assignments.js';
-import { lockStaff } from './staff.js';
+import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
+import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
+import { assignCoach, markCoachChosen } from '../team/assignments.js';
+import { lockStaff } from '../team/staff.js';
 
 export interface Handover {
   /** Takes the members, lapsed ones included, and the upcoming cohorts. */

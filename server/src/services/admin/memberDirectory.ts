@@ -5,7 +5,7 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { createNameMatcher } from '../../domain/nameSearch.js';
 import { listMembers, type Member } from '../members.js';
-import { calculateSeatVersion } from '../onboarding/cohorts.js';
+import { calculateSeatVersion } from '../groupSessions/cohorts.js';
 import { calculateVersion } from '../versions.js';
 
 interface DirectoryQuery extends PageRequest {

@@ -6,7 +6,7 @@ import { groupSessions } from '../../db/schema/groupSessions.js';
 import { onboardingCohorts } from '../../db/schema/members.js';
 import { recipes } from '../../db/schema/nutrition.js';
 import { contentItems } from '../../db/schema/training.js';
-import { listUpcomingCohorts, listWaitlistedMembers } from '../onboarding/cohorts.js';
+import { listUpcomingCohorts, listWaitlistedMembers } from '../groupSessions/cohorts.js';
 import { toMemberships } from './memberDirectory.js';
 
 /** An admin who hosts a cohort counts as a coach. */

@@ -6,14 +6,18 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { notifications } from '../../db/schema/notifications.js';
 import type { Role } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
-import { assertHandedOver, assertHostsNoWeeklySessions, assertNotLastAdmin } from '../account/staffGuards.js';
+import { assertHandedOver, assertHostsNoWeeklySessions, assertNotLastAdmin } from './staffGuards.js';
 import { lockAssignments } from '../locks.js';
 import { findAccount, type User } from '../members.js';
-import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
+import {
+  announceAccountChange,
+  type NotificationContent,
+  notifyUsers,
+} from '../notifications/notifications.js';
 import { assertNoEditConflict } from '../versions.js';
-import { recordAuditEvents } from './auditLog.js';
+import { recordAuditEvents } from '../accounts/auditLog.js';
 import { type Handover, handOverResponsibilities } from './handover.js';
-import { lockStaff } from './staff.js';
+import { lockStaff } from '../team/staff.js';
 
 interface RoleChange {
   role: Role;

@@ -4,9 +4,9 @@ import { memberProfiles } from '../../db/schema/members.js';
 import type { MemberStatus } from '../../domain/enums.js';
 import { countHostedWeeklySessions } from '../groupSessions/hosting.js';
 import { listMembers } from '../members.js';
-import { listUpcomingCohorts } from '../onboarding/cohorts.js';
+import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
 import { calculateVersion } from '../versions.js';
-import { listStaff } from './staff.js';
+import { listStaff } from '../team/staff.js';
 
 export async function listStaffWithLoad(context: Context) {
   const members = await listMembers(context, isNotNull(memberProfiles.coachId));

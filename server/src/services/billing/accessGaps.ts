@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { accessGaps } from '../../db/schema/billing.js';
-import { findOpenGap } from '../../domain/accessGaps.js';
+import { findOpenGap } from '../../domain/billing/accessGaps.js';
 import type { DateRange } from '../../domain/dates.js';
 import { getMemberToday, type Member } from '../members.js';
 

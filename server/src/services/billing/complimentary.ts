@@ -6,7 +6,7 @@ import { complimentaryGrants } from '../../db/schema/billing.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import type { Member, User } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 import { changeEntitlement } from './entitlements.js';
 import { recordSubscriptionEvents } from './history.js';

@@ -1,12 +1,16 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { announcedStates } from '../../db/schema/billing.js';
-import { hasAccess } from '../../domain/subscription.js';
+import { hasAccess } from '../../domain/billing/subscription.js';
 import { enqueueJob } from '../jobQueue.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
-import { announceAccountChange, type NotificationContent, notifyUsers } from '../notifications.js';
-import { reseatReturningMember, seatWaitlistJob } from '../onboarding/seating.js';
+import {
+  announceAccountChange,
+  type NotificationContent,
+  notifyUsers,
+} from '../notifications/notifications.js';
+import { reseatReturningMember, seatWaitlistJob } from '../groupSessions/seating.js';
 import { recordOpenGap } from './accessGaps.js';
 import { recordSubscriptionEvents } from './history.js';
 

@@ -2,8 +2,8 @@ import { and, desc, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { complimentaryGrants, subscriptions } from '../../db/schema/billing.js';
-import { deriveEntitlement } from '../../domain/subscription.js';
-import { findTeamRemovalTime } from '../admin/auditLog.js';
+import { deriveEntitlement } from '../../domain/billing/subscription.js';
+import { findTeamRemovalTime } from '../accounts/auditLog.js';
 import { getMember } from '../members.js';
 import { calculateVersion } from '../versions.js';
 

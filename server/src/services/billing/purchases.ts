@@ -1,9 +1,9 @@
 import type { StoreNotification } from '../../adapters/billingGateway.js';
 import type { RateLimit } from '../../adapters/rateLimiter.js';
 import type { Context } from '../../context.js';
-import { type StoreSnapshot, type Subscription, toSubscription } from '../../domain/subscription.js';
+import { type StoreSnapshot, type Subscription, toSubscription } from '../../domain/billing/subscription.js';
 import { Problem } from '../../problems/index.js';
-import { getCurrentUser } from '../account/users.js';
+import { getCurrentUser } from '../accounts/users.js';
 import { findAccount, type Member } from '../members.js';
 import { applySnapshot, createOwnershipProblem, findBuyerId, findSubscription } from './snapshots.js';
 

@@ -6,20 +6,20 @@ import {
   getConfirmableRange,
   getWeekBefore,
   type WeekFigures,
-} from '../../domain/checkIns.js';
+} from '../../domain/coaching/checkIns.js';
 import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
-import { countTrainedDays } from '../../domain/streak.js';
-import { isLikelyFullyLogged } from '../../domain/weeklyAdjustment.js';
-import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/weightTrend.js';
+import { countTrainedDays } from '../../domain/training/streak.js';
+import { isLikelyFullyLogged } from '../../domain/coaching/weeklyAdjustment.js';
+import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/habits/weightTrend.js';
 import { Problem } from '../../problems/index.js';
 import { getMemberToday, type Member } from '../members.js';
-import { getAdherence } from './adherence.js';
+import { getAdherence } from '../training/adherence.js';
 import { findPeriodStart } from './checkInSchedule.js';
-import { listDailyIntake } from './dailyIntake.js';
-import { listShownHabitValues } from './habitValues.js';
-import { findTargetForDate, listMacroTargets } from './macroTargets.js';
-import { listWeighIns } from './weighIns.js';
-import { listWorkoutDays } from './workoutDays.js';
+import { listDailyIntake } from '../nutrition/dailyIntake.js';
+import { listShownHabitValues } from '../habits/habitValues.js';
+import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
+import { listWeighIns } from '../habits/weighIns.js';
+import { listWorkoutDays } from '../training/workoutDays.js';
 
 const findMean = (values: number[]) => (values.length > 0 ? calculateMean(values) : null);
 

@@ -2,17 +2,17 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { checkIns } from '../../db/schema/coaching.js';
 import type { LocalDate } from '../../domain/dates.js';
-import { toTargetValues } from '../../domain/macroTargets.js';
+import { toTargetValues } from '../../domain/nutrition/macroTargets.js';
 import { Problem } from '../../problems/index.js';
 import { assertSubscribed } from '../access.js';
 import { lockMembers } from '../locks.js';
 import type { Member, User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { getCheckIn } from './checkIns.js';
-import { applyTargetSave, type TargetSave } from './targetEditing.js';
+import { applyTargetSave, type TargetSave } from '../nutrition/targetEditing.js';
 
 /** Null when `save` equals the current target. */
 async function changeTarget(transaction: Context, staff: User, member: Member, save: TargetSave) {

@@ -5,12 +5,12 @@ import { type Context, runInTransaction } from '../../context.js';
 import { definePreparedQuery, takeInsertedValues } from '../../db/queries.js';
 import { checkInReminders, checkIns } from '../../db/schema/coaching.js';
 import { memberProfiles } from '../../db/schema/members.js';
-import { getCheckInDueDate } from '../../domain/checkIns.js';
+import { getCheckInDueDate } from '../../domain/coaching/checkIns.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { defineJob } from '../jobQueue.js';
 import { listMembers, type Member } from '../members.js';
-import { notifyUsers } from '../notifications.js';
-import { attachLocalDates } from './memberBatch.js';
+import { notifyUsers } from '../notifications/notifications.js';
+import { attachLocalDates } from '../memberBatch.js';
 
 const REPLY_PROMPT_HOURS = 48;
 const REMINDER_HOURS = { first: 9, last: 19 };

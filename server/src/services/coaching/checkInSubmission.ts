@@ -3,15 +3,15 @@ import { and, between, eq, lt, max } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
-import { getConfirmableRange } from '../../domain/checkIns.js';
+import { getConfirmableRange } from '../../domain/coaching/checkIns.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import { lockMember } from '../locks.js';
 import type { Member } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { getCheckInPeriod, getFoodMeans, getPeriodStart, getWeekFigures } from './checkInForm.js';
 import { getCheckIn } from './checkIns.js';
-import { listDailyIntake } from './dailyIntake.js';
+import { listDailyIntake } from '../nutrition/dailyIntake.js';
 
 type StoredCheckIn = typeof checkIns.$inferSelect;
 type CheckInInput = Pick<StoredCheckIn, 'id' | 'energy' | 'hunger' | 'stress' | 'win' | 'question'> & {

@@ -4,7 +4,7 @@ import { selectJsonRows } from '../../db/jsonRows.js';
 import { habitEntries } from '../../db/schema/habits.js';
 import { foodLogs } from '../../db/schema/nutrition.js';
 import { contentItems, workoutLogs } from '../../db/schema/training.js';
-import { addDaysToBatchToday, isOfBatchMember } from './memberBatch.js';
+import { addDaysToBatchToday, isOfBatchMember } from '../memberBatch.js';
 
 type LogTable = Table & Record<'memberId' | 'date' | 'updatedAt', Column>;
 

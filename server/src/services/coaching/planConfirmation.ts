@@ -2,13 +2,13 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import type { NotificationTarget } from '../../schemas/notificationTargets.js';
+import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member, type User } from '../members.js';
-import { announceAccountChange, notifyUsers } from '../notifications.js';
+import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
 import { findPlannedRange } from '../nutrition/plannedMeals.js';
 import { listProgramDays } from '../training/programDays.js';
-import { listMacroTargets } from './macroTargets.js';
+import { listMacroTargets } from '../nutrition/macroTargets.js';
 
 /** A target that has content: the first upcoming meals, else today's program, else the macro targets. */
 async function getPlanTarget(context: Context, member: Member): Promise<NotificationTarget> {

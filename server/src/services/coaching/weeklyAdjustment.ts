@@ -7,12 +7,12 @@ import {
   findImplausibility,
   proposeTarget,
   STEP_DAY_COUNT,
-} from '../../domain/weeklyAdjustment.js';
-import { getFitRange } from '../../domain/weightTrend.js';
+} from '../../domain/coaching/weeklyAdjustment.js';
+import { getFitRange } from '../../domain/habits/weightTrend.js';
 import { getMemberToday, type Member } from '../members.js';
-import { listDailyIntake } from './dailyIntake.js';
-import { findCurrentTarget } from './macroTargets.js';
-import { getBodyProfile, listWeighIns } from './weighIns.js';
+import { listDailyIntake } from '../nutrition/dailyIntake.js';
+import { findCurrentTarget } from '../nutrition/macroTargets.js';
+import { getBodyProfile, listWeighIns } from '../habits/weighIns.js';
 
 async function listConfirmedDays(context: Context, memberId: string, range: DateRange) {
   const rows = await context.db

@@ -1,7 +1,7 @@
 import { asc, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { forumHeldTerms } from '../../db/schema/community.js';
-import { normalizeWords } from '../../domain/community.js';
+import { normalizeWords } from '../../domain/community/community.js';
 
 export async function listHeldTerms({ db }: Context): Promise<string[]> {
   const rows = await db.select().from(forumHeldTerms).orderBy(asc(forumHeldTerms.term));

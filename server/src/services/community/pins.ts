@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { forumPosts, forumTopics } from '../../db/schema/community.js';
-import { MAX_PINNED_POSTS_PER_TOPIC } from '../../domain/community.js';
+import { MAX_PINNED_POSTS_PER_TOPIC } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
 import type { User } from '../members.js';
 import { hasActivePin, lockPost } from './postQueries.js';

@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { forumPosts } from '../../db/schema/community.js';
-import type { PostState } from '../../domain/community.js';
+import type { PostState } from '../../domain/community/community.js';
 import { listLeadAndAdminIds } from '../leads.js';
 import { findAccount } from '../members.js';
-import { type NotificationContent, notifyUsers } from '../notifications.js';
+import { type NotificationContent, notifyUsers } from '../notifications/notifications.js';
 import { type Post, selectVisiblePosts } from './postQueries.js';
 
 /** The account of `userId`, unless it is deleted or has lost access to the forum. */

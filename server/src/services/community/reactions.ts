@@ -1,7 +1,7 @@
 import { and, eq, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { forumLikes, forumPosts, forumReports } from '../../db/schema/community.js';
-import { REPORT_THRESHOLD, type ReportReason } from '../../domain/community.js';
+import { REPORT_THRESHOLD, type ReportReason } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
 import type { User } from '../members.js';
 import { announcePostChange, announceQueueChange } from './announcements.js';

@@ -6,7 +6,7 @@ import { forumSuspensions } from '../../db/schema/community.js';
 import { announceChange } from '../dataChanges.js';
 import { lockMembers } from '../locks.js';
 import type { User } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 
 /** The suspensions that have not ended. */

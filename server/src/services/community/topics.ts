@@ -2,9 +2,9 @@ import { asc, eq, not, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
 import { forumTopics } from '../../db/schema/community.js';
-import { isSameTopicName } from '../../domain/community.js';
+import { isSameTopicName } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
-import type { forumTopicInputSchema } from '../../schemas/community.js';
+import type { forumTopicInputSchema } from '../../schemas/community/community.js';
 import { announceChange } from '../dataChanges.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 

@@ -6,19 +6,19 @@ import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { STAFF_ROLES } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
-import { assignCoach } from '../admin/assignments.js';
-import { lockStaff } from '../admin/staff.js';
+import { assignCoach } from '../team/assignments.js';
+import { lockStaff } from '../team/staff.js';
 import { lockAssignments, lockMembers } from '../locks.js';
 import { listMembers, type Member, type Person, type User } from '../members.js';
-import { announceAccountChange, notifyUsers } from '../notifications.js';
+import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
 import {
   type Cohort,
   type CohortFields,
   getEditableFields,
   listCohorts,
   listWaitlistedMembers,
-} from '../onboarding/cohorts.js';
-import { seatWaitlist } from '../onboarding/seating.js';
+} from './cohorts.js';
+import { seatWaitlist } from './seating.js';
 import { assertNoEditConflict } from '../versions.js';
 import { notifyAttendees } from './notices.js';
 import { assertInFuture } from './weeklySessions.js';

@@ -11,7 +11,7 @@ import { Problem } from '../../problems/index.js';
 import { canAccessMember, isLeadOrAdmin } from '../access.js';
 import { signMedia } from '../media/signedUrls.js';
 import type { Account } from '../members.js';
-import { listCohorts } from '../onboarding/cohorts.js';
+import { listCohorts } from './cohorts.js';
 import { calculateVersion } from '../versions.js';
 import { sessionEndsAt } from './nextSession.js';
 import { pickVersionedFields } from './storedSessions.js';

@@ -3,7 +3,7 @@ import { and, asc, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
-import { MAX_SESSION_MINUTES } from '../../domain/groupSessions.js';
+import { MAX_SESSION_MINUTES } from '../../domain/groupSessions/groupSessions.js';
 import type { Member } from '../members.js';
 
 export const sessionEndsAt = sql`${groupSessions.startsAt} + make_interval(mins => ${groupSessions.durationMin})`;

@@ -5,12 +5,12 @@ import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
-import { formatSessionTime } from '../../domain/groupSessions.js';
-import { hasAccess } from '../../domain/subscription.js';
-import type { NotificationTarget } from '../../schemas/notificationTargets.js';
+import { formatSessionTime } from '../../domain/groupSessions/groupSessions.js';
+import { hasAccess } from '../../domain/billing/subscription.js';
+import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { defineJob } from '../jobQueue.js';
 import { listMembers, type User } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 
 export type SessionRow = typeof groupSessions.$inferSelect;
 

@@ -3,13 +3,13 @@ import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
-import { toInstant, toLocalTime } from '../../domain/groupSessions.js';
+import { toInstant, toLocalTime } from '../../domain/groupSessions/groupSessions.js';
 import {
   findFreeWeek,
   findNextFreeWeek,
   type Occurrence,
   type SessionFields,
-} from '../../domain/sessionSeries.js';
+} from '../../domain/groupSessions/sessionSeries.js';
 import { defineJob } from '../jobQueue.js';
 import type { SessionRow } from './notices.js';
 

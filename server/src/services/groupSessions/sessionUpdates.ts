@@ -8,9 +8,9 @@ import {
   listOverriddenFields,
   planSeriesEdit,
   type SessionChanges,
-} from '../../domain/sessionSeries.js';
+} from '../../domain/groupSessions/sessionSeries.js';
 import { Problem } from '../../problems/index.js';
-import { lockStaff } from '../admin/staff.js';
+import { lockStaff } from '../team/staff.js';
 import { lockAssignments } from '../locks.js';
 import type { User } from '../members.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';

@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { healthConnections, reminders } from '../../db/schema/habits.js';
 import { HABIT_KEYS, type HabitKey } from '../../domain/enums.js';
-import { getLatestGoals, listEarlierGoals } from '../../domain/habitGoals.js';
-import { DEFAULT_REMINDER_TIMES } from '../../domain/habits.js';
+import { getLatestGoals, listEarlierGoals } from '../../domain/habits/habitGoals.js';
+import { DEFAULT_REMINDER_TIMES } from '../../domain/habits/habits.js';
 import { listGoalChanges, saveHabitGoals } from './habitGoals.js';
 
 type Reminder = Omit<typeof reminders.$inferSelect, 'memberId'>;

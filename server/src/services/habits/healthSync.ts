@@ -3,7 +3,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { habitEntries, healthConnections, removedWeighIns } from '../../db/schema/habits.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { HabitKey } from '../../domain/enums.js';
-import { isInHabitRange, isSameWeighIn } from '../../domain/habits.js';
+import { isInHabitRange, isSameWeighIn } from '../../domain/habits/habits.js';
 import { Problem } from '../../problems/index.js';
 import { lockMember } from '../locks.js';
 import { getLatestLogDate } from '../logs.js';

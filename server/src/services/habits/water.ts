@@ -11,7 +11,7 @@ import {
   excludeAdditions,
   includeAddition,
   type WaterTally,
-} from '../../domain/waterTally.js';
+} from '../../domain/habits/waterTally.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';

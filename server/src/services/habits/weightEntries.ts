@@ -3,7 +3,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { habitEntries, removedWeighIns } from '../../db/schema/habits.js';
 import { intakes } from '../../db/schema/members.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
-import { isSameWeighIn } from '../../domain/habits.js';
+import { isSameWeighIn } from '../../domain/habits/habits.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';
 import type { Member } from '../members.js';

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
-import { getFileName, type MediaKind } from '../../domain/media.js';
+import { getFileName, type MediaKind } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess, canAccessMember } from '../access.js';
 import type { Account, User } from '../members.js';

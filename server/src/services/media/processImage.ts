@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
-import { MAX_IMAGE_PIXELS, type MediaVariant } from '../../domain/media.js';
+import { MAX_IMAGE_PIXELS, type MediaVariant } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];

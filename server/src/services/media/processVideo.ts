@@ -12,8 +12,8 @@ import {
   QTFF,
 } from 'mediabunny';
 import { getUnwritableCode } from '../../adapters/mediaStorage.js';
-import { MAX_VIDEO_SECONDS, VIDEO_TOLERANCE_SECONDS } from '../../domain/media.js';
-import { findTrimEndSeconds, sumEditSeconds } from '../../domain/videoEdits.js';
+import { MAX_VIDEO_SECONDS, VIDEO_TOLERANCE_SECONDS } from '../../domain/media/media.js';
+import { findTrimEndSeconds, sumEditSeconds } from '../../domain/media/videoEdits.js';
 import { Problem } from '../../problems/index.js';
 import { readEditList } from './readEditList.js';
 

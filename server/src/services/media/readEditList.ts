@@ -1,5 +1,5 @@
 import { type FileHandle, open } from 'node:fs/promises';
-import type { VideoEdit } from '../../domain/videoEdits.js';
+import type { VideoEdit } from '../../domain/media/videoEdits.js';
 
 /** The content of an ISO/IEC 14496-12 box, as byte offsets in the file. */
 interface Box {

@@ -5,10 +5,10 @@ import { getFirstRow } from '../../db/queries.js';
 import { feedback, mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import type { ReviewInput } from '../../schemas/media.js';
+import type { ReviewInput } from '../../schemas/media/media.js';
 import { isVisibleToStaff } from '../access.js';
 import type { Account, User } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { getAccessibleSubmission, loadSubmissionDetails, selectSubmissionRows } from './submissions.js';
 import { announceSubmissionChange, isAwaitingReview, lockSubmission } from './submissionStatus.js';
 

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Context } from '../../context.js';
 import type { mediaFiles } from '../../db/schema/media.js';
-import { MEDIA_RULES, type MediaVariant } from '../../domain/media.js';
+import { MEDIA_RULES, type MediaVariant } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 
 export type MediaFile = typeof mediaFiles.$inferSelect;

@@ -2,7 +2,7 @@ import { and, count, eq, ne, sum } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { mediaFiles } from '../../db/schema/media.js';
-import { MAX_MEMBER_FILE_COUNT, MAX_MEMBER_MEDIA_BYTES, MEDIA_RULES } from '../../domain/media.js';
+import { MAX_MEMBER_FILE_COUNT, MAX_MEMBER_MEDIA_BYTES, MEDIA_RULES } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 import type { MediaFile } from './signedUrls.js';
 

@@ -4,7 +4,7 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { getUnwritableCode } from '../../adapters/mediaStorage.js';
 import type { Context } from '../../context.js';
-import { getFileName, MEDIA_RULES, type MediaKind, type MediaVariant } from '../../domain/media.js';
+import { getFileName, MEDIA_RULES, type MediaKind, type MediaVariant } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 import { processImage } from './processImage.js';
 import { processMemberVideo, processProgramVideo } from './processVideo.js';

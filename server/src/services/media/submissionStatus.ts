@@ -1,11 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
-import { deriveUploadStatus } from '../../domain/media.js';
+import { deriveUploadStatus } from '../../domain/media/media.js';
 import { announceChange, announceMemberChange } from '../dataChanges.js';
 import { listResponderIds } from '../leads.js';
 import { getMember } from '../members.js';
-import { deleteNotificationsAbout, notifyUsers } from '../notifications.js';
+import { deleteNotificationsAbout, notifyUsers } from '../notifications/notifications.js';
 
 export type SubmissionRow = typeof mediaSubmissions.$inferSelect;
 

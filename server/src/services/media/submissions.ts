@@ -7,9 +7,9 @@ import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js
 import { memberProfiles } from '../../db/schema/members.js';
 import { contentItems } from '../../db/schema/training.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
-import { isFutureDate } from '../../domain/media.js';
+import { isFutureDate } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
-import type { SubmissionListQuery } from '../../schemas/media.js';
+import type { SubmissionListQuery } from '../../schemas/media/media.js';
 import { personColumns, type Account, type User } from '../members.js';
 import { canViewMemberMedia } from './files.js';
 import { signMedia } from './signedUrls.js';

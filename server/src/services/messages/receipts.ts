@@ -2,9 +2,9 @@ import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { messages, threads } from '../../db/schema/messages.js';
-import { isResponder } from '../../domain/messages.js';
+import { isResponder } from '../../domain/messages/messages.js';
 import { Problem } from '../../problems/index.js';
-import { messagesReadEvent } from '../../schemas/messages.js';
+import { messagesReadEvent } from '../../schemas/messages/messages.js';
 import type { Member, User } from '../members.js';
 import {
   findLastStaffSender,

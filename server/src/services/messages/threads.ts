@@ -5,7 +5,7 @@ import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { messages, threads } from '../../db/schema/messages.js';
-import { hasAccess } from '../../domain/subscription.js';
+import { hasAccess } from '../../domain/billing/subscription.js';
 import { listLeadAndAdminIds, listLeadsAndAdmins } from '../leads.js';
 import { signMedia } from '../media/signedUrls.js';
 import { personColumns, type Member } from '../members.js';

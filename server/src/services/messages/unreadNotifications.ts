@@ -2,14 +2,14 @@ import { addSeconds } from 'date-fns';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
-import { isResponder } from '../../domain/messages.js';
-import type { NotificationTarget } from '../../schemas/notificationTargets.js';
+import { isResponder } from '../../domain/messages/messages.js';
+import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { canAccessMember } from '../access.js';
 import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { listResponderIds } from '../leads.js';
 import { getMember, type Member } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { findLastStaffSender, findMessage, findThreadRow, type Message } from './threads.js';
 
 /** Long enough for an open thread to mark the message read, and for a burst to end. */

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
-import { parseDislike } from '../../domain/dislikes.js';
-import { isRecipeDisliked, listDislikedIngredientNames } from '../../domain/exclusions.js';
+import { parseDislike } from '../../domain/nutrition/dislikes.js';
+import { isRecipeDisliked, listDislikedIngredientNames } from '../../domain/nutrition/exclusions.js';
 import { listActiveRecipes } from './recipeLibrary.js';
 
 /** What each of `entries` rules out among the active recipes, by the rules that planning uses. */

@@ -12,7 +12,7 @@ import {
 import { foodLogs } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
-import { doMacrosFitWeight } from '../../domain/macros.js';
+import { doMacrosFitWeight } from '../../domain/nutrition/macros.js';
 import { Problem } from '../../problems/index.js';
 import { assertBelowLimit } from '../limits.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';

@@ -2,8 +2,8 @@ import { and, arrayOverlaps, asc, desc, eq, getTableColumns, like, sql } from 'd
 import type { Context } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { foods, foodStems } from '../../db/schema/foods.js';
-import { rankFoods, type SearchTerm } from '../../domain/foodRanking.js';
-import { chooseCorrection, STEM_SYNONYMS } from '../../domain/spelling.js';
+import { rankFoods, type SearchTerm } from '../../domain/nutrition/foodRanking.js';
+import { chooseCorrection, STEM_SYNONYMS } from '../../domain/nutrition/spelling.js';
 import { extractStems } from '../../domain/words.js';
 
 const MAX_TERM_COUNT = 6;

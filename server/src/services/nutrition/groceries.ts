@@ -11,7 +11,7 @@ import {
   MAX_GROCERY_DAYS,
   type Purchase,
   sumGroceries,
-} from '../../domain/groceries.js';
+} from '../../domain/nutrition/groceries.js';
 import { assertBelowLimit } from '../limits.js';
 import { acceptLog } from '../logs.js';
 import { getMemberToday, type Member } from '../members.js';

@@ -5,7 +5,7 @@ import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
 import type { LocalDate } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
-import type { DietaryRestrictions } from '../../domain/exclusions.js';
+import type { DietaryRestrictions } from '../../domain/nutrition/exclusions.js';
 import { Problem } from '../../problems/index.js';
 import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';

@@ -3,7 +3,7 @@ import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { type DraftChange, editDraft, listDraftChanges, presentDraft } from './mealDraftChanges.js';
 import { deleteMealEntries, upsertMealEntries } from './mealEntries.js';
 import { discardDraft } from './mealPlanDrafts.js';

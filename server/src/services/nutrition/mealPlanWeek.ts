@@ -1,10 +1,10 @@
 import type { Context } from '../../context.js';
 import { addLocalDays, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
-import { calculateKcal, type Macros } from '../../domain/macros.js';
-import { findTargetMisses } from '../../domain/mealPlanTolerance.js';
-import { sumMacros } from '../../domain/portions.js';
-import { findTargetForDate, listMacroTargets } from '../coaching/macroTargets.js';
+import { calculateKcal, type Macros } from '../../domain/nutrition/macros.js';
+import { findTargetMisses } from '../../domain/nutrition/mealPlanTolerance.js';
+import { sumMacros } from '../../domain/nutrition/portions.js';
+import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';
 import { type FoodLog, listFoodLogs } from './foodLogs.js';

@@ -1,9 +1,9 @@
 import type { Context } from '../../context.js';
 import { listDates } from '../../domain/dates.js';
-import { calculateKcal } from '../../domain/macros.js';
-import { refitPortion } from '../../domain/mealSwaps.js';
-import { sumMacros } from '../../domain/portions.js';
-import { enlargePortions } from '../../domain/portionScaling.js';
+import { calculateKcal } from '../../domain/nutrition/macros.js';
+import { refitPortion } from '../../domain/nutrition/mealSwaps.js';
+import { sumMacros } from '../../domain/nutrition/portions.js';
+import { enlargePortions } from '../../domain/nutrition/portionScaling.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listFoodLogs } from './foodLogs.js';
 import { type MealEntryInput, upsertMealEntries } from './mealEntries.js';

@@ -1,7 +1,12 @@
 import { type Context, runInTransaction } from '../../context.js';
-import { isRecipeAllowed } from '../../domain/exclusions.js';
-import { calculateSwapRange, findSwapOptions, isInSwapRange, refitPortion } from '../../domain/mealSwaps.js';
-import { createPortion } from '../../domain/portions.js';
+import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
+import {
+  calculateSwapRange,
+  findSwapOptions,
+  isInSwapRange,
+  refitPortion,
+} from '../../domain/nutrition/mealSwaps.js';
+import { createPortion } from '../../domain/nutrition/portions.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
 import { getIntake } from '../onboarding/intakes.js';

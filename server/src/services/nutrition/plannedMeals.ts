@@ -4,8 +4,8 @@ import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/quer
 import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
-import { isRecipeAllowed } from '../../domain/exclusions.js';
-import { scaleMacros } from '../../domain/portions.js';
+import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
+import { scaleMacros } from '../../domain/nutrition/portions.js';
 
 const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) =>
   db

@@ -7,15 +7,15 @@ import { getFirstRow } from '../../db/queries.js';
 import { foods } from '../../db/schema/foods.js';
 import { recipes } from '../../db/schema/nutrition.js';
 import { type ExclusionTag, MEAL_SLOTS } from '../../domain/enums.js';
-import { expandExclusionTags, suggestExclusionTags } from '../../domain/exclusionTags.js';
-import { calculateKcal, type Macros } from '../../domain/macros.js';
+import { expandExclusionTags, suggestExclusionTags } from '../../domain/nutrition/exclusionTags.js';
+import { calculateKcal, type Macros } from '../../domain/nutrition/macros.js';
 import {
   calculateRecipeMacros,
   MAX_SERVING_MACRO_GRAMS,
   normalizeIngredientName,
-} from '../../domain/recipeIngredients.js';
+} from '../../domain/nutrition/recipeIngredients.js';
 import { Problem } from '../../problems/index.js';
-import type { recipeInputSchema } from '../../schemas/recipes.js';
+import type { recipeInputSchema } from '../../schemas/nutrition/recipes.js';
 import { enqueueJob } from '../jobQueue.js';
 import { assertNoEditConflict } from '../versions.js';
 import { refreshRecipeMealsJob } from './mealRefresh.js';

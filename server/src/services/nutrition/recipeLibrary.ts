@@ -3,8 +3,8 @@ import type { Context } from '../../context.js';
 import { readStarterRecipes } from '../../db/nutritionData.js';
 import { recipes } from '../../db/schema/nutrition.js';
 import type { MealSlot } from '../../domain/enums.js';
-import type { Portion } from '../../domain/portions.js';
-import { listPregnancyRisks } from '../../domain/pregnancyFoods.js';
+import type { Portion } from '../../domain/nutrition/portions.js';
+import { listPregnancyRisks } from '../../domain/nutrition/pregnancyFoods.js';
 import { Problem } from '../../problems/index.js';
 import { calculateVersion } from '../versions.js';
 

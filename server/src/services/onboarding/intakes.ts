@@ -2,14 +2,14 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { followRaisedMaintenance, syncPregnancyReport } from '../coaching/pregnancy.js';
-import { loadPregnancyMinimumKcal } from '../coaching/targetEditing.js';
+import { followRaisedMaintenance, syncPregnancyReport } from '../nutrition/pregnancy.js';
+import { loadPregnancyMinimumKcal } from '../nutrition/targetEditing.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { refreshMealsAfterIntake } from '../nutrition/mealRefresh.js';
 import { assertCurrentIntakeVersion } from './intakeVersions.js';
-import { reserveSeat } from './seating.js';
+import { reserveSeat } from '../groupSessions/seating.js';
 
 export type Intake = typeof intakes.$inferSelect;
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;

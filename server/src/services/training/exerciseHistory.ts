@@ -2,7 +2,7 @@ import { and, asc, eq, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { type Cursor, isAfterCursor } from '../../db/pagination.js';
 import { workoutLogs } from '../../db/schema/training.js';
-import { createExerciseHistory, type PersonalRecord } from '../../domain/personalRecords.js';
+import { createExerciseHistory, type PersonalRecord } from '../../domain/training/personalRecords.js';
 
 /** The largest valid log is about 25 KB of JSON. */
 const LOG_BATCH_SIZE = 100;

@@ -3,7 +3,7 @@ import type { Context } from '../../context.js';
 import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
-import { createDetailsLookup } from '../../domain/contentRevisions.js';
+import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 
 type ProgramDay = typeof programDays.$inferSelect & {

@@ -4,14 +4,14 @@ import { type Context, runInTransaction } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
 import { findDateRange, type LocalDate } from '../../domain/dates.js';
-import type { DayPlan, ScheduleDay } from '../../domain/schedule.js';
+import type { DayPlan, ScheduleDay } from '../../domain/training/schedule.js';
 import { Problem } from '../../problems/index.js';
-import type { programDaysInputSchema } from '../../schemas/training.js';
+import type { programDaysInputSchema } from '../../schemas/training/training.js';
 import { assertSubscribed } from '../access.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 import { calculateDayVersion, getSchedule } from './schedule.js';
 

@@ -5,7 +5,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { contentItems, programTemplateItems, programTemplates } from '../../db/schema/training.js';
 import { Problem } from '../../problems/index.js';
-import type { programTemplateInputSchema } from '../../schemas/programTemplates.js';
+import type { programTemplateInputSchema } from '../../schemas/training/programTemplates.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 
 export async function listProgramTemplates({ db }: Context, { cursor, limit }: PageRequest) {

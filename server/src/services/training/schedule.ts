@@ -3,7 +3,7 @@ import { and, between, eq, max, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
-import { isInPastGap } from '../../domain/accessGaps.js';
+import { isInPastGap } from '../../domain/billing/accessGaps.js';
 import {
   addLocalDays,
   countDaysBetween,
@@ -11,13 +11,18 @@ import {
   listDates,
   type LocalDate,
 } from '../../domain/dates.js';
-import { findMoveRefusal, MAX_DAYS_AHEAD, MAX_DAYS_BACK, selectMoveTargets } from '../../domain/schedule.js';
-import type { PauseReason } from '../../domain/training.js';
+import {
+  findMoveRefusal,
+  MAX_DAYS_AHEAD,
+  MAX_DAYS_BACK,
+  selectMoveTargets,
+} from '../../domain/training/schedule.js';
+import type { PauseReason } from '../../domain/training/training.js';
 import { Problem } from '../../problems/index.js';
 import { listAccessGaps } from '../billing/accessGaps.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
-import { notifyUsers } from '../notifications.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { calculateVersion } from '../versions.js';
 import { listProgramDays } from './programDays.js';
 import { listCompletedItems } from './workoutLogs.js';

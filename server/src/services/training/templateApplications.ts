@@ -5,16 +5,19 @@ import { getFirstRow } from '../../db/queries.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { programDays } from '../../db/schema/training.js';
 import { addLocalDays, findDateRange } from '../../domain/dates.js';
-import { MAX_DAYS_AHEAD } from '../../domain/schedule.js';
-import { hasAccess } from '../../domain/subscription.js';
+import { MAX_DAYS_AHEAD } from '../../domain/training/schedule.js';
+import { hasAccess } from '../../domain/billing/subscription.js';
 import {
   isOverwritingStaffEdit,
   listDayReplacements,
   planReplacements,
   type TemplateApplication,
-} from '../../domain/templateApplication.js';
+} from '../../domain/training/templateApplication.js';
 import { Problem } from '../../problems/index.js';
-import type { templateApplicationSchema, templateStartSchema } from '../../schemas/programTemplates.js';
+import type {
+  templateApplicationSchema,
+  templateStartSchema,
+} from '../../schemas/training/programTemplates.js';
 import { assertSubscribed } from '../access.js';
 import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import { getMemberToday, listMembers, type Member } from '../members.js';

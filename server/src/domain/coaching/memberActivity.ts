@@ -1,0 +1,42 @@
+import { HISTORY_DAY_COUNT } from '../training/adherenceHistory.js';
+import { countDaysBetween, type LocalDate } from '../dates.js';
+import type { HabitKey } from '../enums.js';
+
+/** The largest `activationOffset` from which inactivity is counted. */
+const RECENT_ACTIVATION_DAYS = HISTORY_DAY_COUNT + 1;
+
+type LogDetails =
+  { kind: 'food' | 'workout'; name: string } | { kind: 'habit'; habitKey: HabitKey; value: number };
+
+/** `updatedAt` is an ISO timestamp. */
+export type DatedLog = LogDetails & { date: LocalDate; updatedAt: string };
+
+function isNewerLog(log: DatedLog, other: DatedLog): boolean {
+  if (log.date !== other.date) return log.date > other.date;
+  return Date.parse(log.updatedAt) > Date.parse(other.updatedAt);
+}
+
+/** `daysAgo` is 0 for a log dated after `today`, which follows a time zone change to the west. */
+export function findLatestLog(logs: DatedLog[], today: LocalDate): (LogDetails & { daysAgo: number }) | null {
+  if (logs.length === 0) return null;
+  const log = logs.reduce((latest, candidate) => (isNewerLog(candidate, latest) ? candidate : latest));
+  const daysAgo = Math.max(countDaysBetween(log.date, today), 0);
+  return log.kind === 'habit'
+    ? { kind: log.kind, daysAgo, habitKey: log.habitKey, value: log.value }
+    : { kind: log.kind, daysAgo, name: log.name };
+}
+
+/** Day offsets: 0 is the member's today, 1 is yesterday. */
+interface ActivityOffsets {
+  latestLogOffset: number | null;
+  activationOffset: number | null;
+  pausedOffsets: number[];
+}
+
+/** Days since the latest of a log, a recent activation and a paused day; null without any of them. */
+export function countInactiveDays({ latestLogOffset, activationOffset, pausedOffsets }: ActivityOffsets) {
+  const offsets = [...pausedOffsets];
+  if (latestLogOffset !== null) offsets.push(latestLogOffset);
+  if (activationOffset !== null && activationOffset <= RECENT_ACTIVATION_DAYS) offsets.push(activationOffset);
+  return offsets.length > 0 ? Math.min(...offsets) : null;
+}

@@ -1,0 +1,15 @@
+import type { LocalDate } from '../dates.js';
+
+export const PLAN_UPDATE_KINDS = ['targets', 'meal_plan', 'program'] as const;
+
+/** A change to her plan, shown as a card in her thread. New targets have no end date. */
+export interface PlanUpdate {
+  kind: (typeof PLAN_UPDATE_KINDS)[number];
+  from: LocalDate;
+  to: LocalDate | null;
+}
+
+/** The member's coach answers the thread. While `coachId` is null, any staff user with access does. */
+export function isResponder(staffId: string, { coachId }: { coachId: string | null }): boolean {
+  return coachId === null || coachId === staffId;
+}

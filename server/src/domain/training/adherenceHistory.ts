@@ -1,0 +1,50 @@
+import { isInGap } from '../billing/accessGaps.js';
+import { ADHERENCE_DAY_COUNT, type AdherenceHistory } from './adherence.js';
+import { addLocalDays, type DateRange, type LocalDate } from '../dates.js';
+import { getGoalsForDate, type GoalChange } from '../habits/habitGoals.js';
+import { isWaterGoalMet } from '../habits/habits.js';
+import { type HabitSourceEntry, pickShownValues } from '../habits/habitValues.js';
+import { memoize } from '../memoize.js';
+
+/** The current week and the week before it. */
+export const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
+
+/** One member's rows in the `HISTORY_DAY_COUNT` days that end today. */
+export interface AdherenceRecords {
+  scheduledItems: { date: LocalDate; hasLog: boolean }[];
+  /** In the order that `pickShownValues` requires. */
+  waterEntries: HabitSourceEntry[];
+  /** Oldest first, including those before the history. */
+  goalChanges: GoalChange[];
+  pausedDays: { date: LocalDate }[];
+  accessGaps: DateRange[];
+}
+
+/** The index of a date is its day offset. */
+const listHistoryDates = memoize((today) =>
+  Array.from({ length: HISTORY_DAY_COUNT }, (_, offset) => addLocalDays(today, -offset)),
+);
+
+function listWaterGoalDays({ waterEntries, goalChanges }: AdherenceRecords) {
+  return pickShownValues(waterEntries).filter(({ date, value }) =>
+    isWaterGoalMet(value, getGoalsForDate(goalChanges, date).water_ml),
+  );
+}
+
+/** A date in an access gap counts as paused. */
+function isPausedOn({ pausedDays, accessGaps }: AdherenceRecords, date: LocalDate): boolean {
+  return pausedDays.some((day) => day.date === date) || isInGap(accessGaps, date);
+}
+
+export function buildAdherenceHistory(records: AdherenceRecords, today: LocalDate): AdherenceHistory {
+  const dates = listHistoryDates(today);
+  const toOffset = (date: LocalDate) => dates.indexOf(date);
+  return {
+    scheduledItemOffsets: records.scheduledItems.map(({ date }) => toOffset(date)),
+    completedItemOffsets: records.scheduledItems
+      .filter(({ hasLog }) => hasLog)
+      .map(({ date }) => toOffset(date)),
+    waterGoalOffsets: listWaterGoalDays(records).map(({ date }) => toOffset(date)),
+    pausedOffsets: dates.filter((date) => isPausedOn(records, date)).map(toOffset),
+  };
+}

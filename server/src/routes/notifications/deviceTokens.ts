@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { createTextSchema } from '../../schemas/common.js';
+import { ACCESS } from '../../services/access.js';
+import { saveDeviceToken } from '../../services/notifications/deviceTokens.js';
+import { defineRoute } from '../defineRoute.js';
+
+export const deviceTokenRoutes = [
+  defineRoute({
+    operationId: 'saveDeviceToken',
+    summary: "Register this phone's push token until the session ends",
+    method: 'put',
+    path: '/me/device-token',
+    access: ACCESS.signedIn,
+    body: z
+      .object({ token: createTextSchema(1, 512), platform: z.enum(['ios', 'android']) })
+      .meta({ id: 'DeviceToken' }),
+    handle: ({ context, actor, body }) => saveDeviceToken(context, actor, body),
+  }),
+];

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { HABIT_KEYS } from '../../domain/enums.js';
+import { memberStatusSchema } from '../accounts/accounts.js';
+import { personSchema, timestampSchema } from '../common.js';
+import { macroTargetSchema } from '../nutrition/macroTargets.js';
+import { intakeSchema } from '../onboarding/onboarding.js';
+
+const memberNeedSchema = z
+  .discriminatedUnion('reason', [
+    z.object({ reason: z.literal('pregnancy_review'), since: timestampSchema }),
+    z.object({ reason: z.literal('unanswered_message'), since: timestampSchema }),
+    z.object({ reason: z.literal('check_in_waiting'), since: timestampSchema, checkInId: z.uuid() }),
+    z.object({ reason: z.literal('review_waiting'), since: timestampSchema, reviewCount: z.int() }),
+    z.object({ reason: z.literal('plan_to_confirm') }),
+    z.object({ reason: z.literal('fast_weight_loss'), percentPerWeek: z.number() }),
+    z.object({
+      reason: z.literal('plan_ending'),
+      plan: z.enum(['meals', 'workouts', 'both']),
+      daysLeft: z.int().nullable().meta({ description: 'Negative once it has ended; null without a plan.' }),
+    }),
+    z.object({
+      reason: z.literal('no_logs'),
+      dayCount: z.int().nullable().meta({ description: 'Null when she has never logged.' }),
+    }),
+    z.object({ reason: z.literal('adherence_drop'), pointCount: z.int() }),
+    z.object({ reason: z.literal('low_adherence'), percent: z.int() }),
+    z.object({ reason: z.literal('payment_grace') }),
+  ])
+  .meta({ id: 'MemberNeed' });
+
+const latestLogSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('food'), daysAgo: z.int(), name: z.string() }),
+    z.object({ kind: z.literal('workout'), daysAgo: z.int(), name: z.string() }),
+    z.object({ kind: z.literal('habit'), daysAgo: z.int(), habitKey: z.enum(HABIT_KEYS), value: z.number() }),
+  ])
+  .meta({ id: 'LatestLog', description: 'Her latest own log. `daysAgo` counts from her local date.' });
+
+const rosterFields = {
+  id: z.uuid(),
+  displayName: z.string(),
+  status: memberStatusSchema,
+  coach: personSchema.nullable(),
+  hasIntake: z.boolean(),
+  adherencePercent: z.int().nullable(),
+  unreadMessageCount: z.int(),
+  pendingReviewCount: z.int(),
+  latestLog: latestLogSchema.nullable(),
+  needs: z.array(memberNeedSchema).meta({ description: 'Most urgent first.' }),
+};
+
+export const rosterMemberSchema = z.object(rosterFields).meta({ id: 'RosterMember' });
+
+export const memberOverviewSchema = z
+  .object({
+    ...rosterFields,
+    email: z.string(),
+    today: z.string().meta({ description: 'Her local date.' }),
+    welcomeSessionAt: timestampSchema.nullable(),
+    planConfirmedAt: timestampSchema.nullable(),
+    activatedAt: timestampSchema.nullable(),
+    intake: intakeSchema.nullable(),
+    weightKg: z
+      .number()
+      .nullable()
+      .meta({ description: 'The latest weigh-in that is not an outlier, or the starting weight.' }),
+    target: macroTargetSchema.nullable(),
+    hasUpcomingMeals: z.boolean(),
+    hasUpcomingProgram: z.boolean(),
+    adherence: z.object({
+      completedItemCount: z.int(),
+      dueItemCount: z.int(),
+      waterGoalDayCount: z.int(),
+      dueDayCount: z.int(),
+    }),
+  })
+  .meta({ id: 'MemberOverview' });

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { MEAL_SLOTS } from '../../domain/enums.js';
+import { ALLOWED_SERVINGS, SERVING_STEP } from '../../domain/nutrition/portions.js';
+import { createTextSchema, idSchema, localDateSchema, logFields, timestampSchema } from '../common.js';
+
+export const mealSlotSchema = z.enum(MEAL_SLOTS).meta({ id: 'MealSlot' });
+export const mealKeySchema = z.object({ date: localDateSchema, slot: mealSlotSchema });
+
+const macroGramsSchema = z.number().min(0).max(1000);
+export const macroFields = { proteinG: z.number(), carbsG: z.number(), fatG: z.number() };
+const macroInputFields = {
+  proteinG: macroGramsSchema,
+  carbsG: macroGramsSchema,
+  fatG: macroGramsSchema,
+};
+
+export const portionInputSchema = z.object({
+  recipeId: idSchema,
+  servings: z.number().min(ALLOWED_SERVINGS.min).max(ALLOWED_SERVINGS.max).multipleOf(SERVING_STEP),
+});
+
+const foodFields = { name: createTextSchema(1, 200), ...macroInputFields, isDeleted: z.boolean() };
+
+export const foodLogInputSchema = z
+  .object({ ...logFields, ...foodFields, grams: z.number().positive().max(5000).nullable() })
+  .meta({ id: 'FoodLogInput' });
+
+export const eatenMealInputSchema = portionInputSchema
+  .extend({ ...foodFields, updatedAt: logFields.updatedAt })
+  .meta({ id: 'EatenMealInput', description: 'A snapshot of the meal. `isDeleted` unmarks it.' });
+
+export const foodLogSchema = z
+  .object({
+    id: z.uuid(),
+    date: z.string(),
+    name: z.string(),
+    grams: z.number().nullable(),
+    ...macroFields,
+    plannedSlot: mealSlotSchema.nullable(),
+    recipeId: z.uuid().nullable(),
+    servings: z.number().nullable(),
+    isDeleted: z.boolean(),
+    updatedAt: timestampSchema,
+  })
+  .meta({ id: 'FoodLog' });
+
+export const foodSchema = z
+  .object({
+    ndbNumber: z.string(),
+    description: z.string(),
+    ...macroFields,
+    hasAlcohol: z.boolean().meta({ description: "The alcohol's calories are included in carbsG." }),
+    portionDescription: z.string().nullable(),
+    portionGrams: z.number().nullable(),
+  })
+  .meta({ id: 'Food', description: 'A USDA food. Macros describe 100 g.' });
+
+const portionFields = { recipeId: z.uuid(), title: z.string(), servings: z.number(), ...macroFields };
+
+export const plannedMealSchema = z
+  .object({
+    date: z.string(),
+    slot: mealSlotSchema,
+    ...portionFields,
+    recipeRevisionId: z.string().optional().meta({ description: 'Pass it to getPlannedRecipe.' }),
+    isFlagged: z.boolean().meta({ description: "The recipe conflicts with the member's current intake." }),
+  })
+  .meta({ id: 'PlannedMeal', description: 'Macros describe the whole portion.' });
+
+export const mealOptionSchema = z
+  .object({ ...portionFields, prepMinutes: z.int().nullable(), ingredientNames: z.array(z.string()) })
+  .meta({ id: 'MealOption', description: 'Macros describe the whole portion.' });
+
+export const swapOptionsSchema = z
+  .object({ minKcal: z.int(), maxKcal: z.int(), options: z.array(mealOptionSchema) })
+  .meta({ id: 'SwapOptions' });

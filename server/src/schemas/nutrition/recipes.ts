@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { EXCLUSION_TAGS, MEAL_SLOTS } from '../../domain/enums.js';
+import {
+  AISLES,
+  INGREDIENT_UNITS,
+  MAX_SERVING_MACRO_GRAMS,
+} from '../../domain/nutrition/recipeIngredients.js';
+import { createTextSchema, versionInputSchema, versionSchema } from '../common.js';
+import { macroFields, mealSlotSchema } from './nutrition.js';
+
+export const aisleSchema = z.enum(AISLES).meta({ id: 'Aisle' });
+export const ingredientUnitSchema = z.enum(INGREDIENT_UNITS).meta({ id: 'IngredientUnit' });
+export const ingredientNameSchema = createTextSchema(1, 200);
+export const recipeTitleSchema = createTextSchema(1, 80);
+
+export const exclusionTagsSchema = z.array(z.enum(EXCLUSION_TAGS)).max(EXCLUSION_TAGS.length);
+
+export const MAX_INGREDIENT_COUNT = 40;
+export const MAX_RECIPE_STEP_COUNT = 20;
+const MIN_QUANTITY = 0.01;
+const gramsPerUnitSchema = z
+  .number()
+  .min(0)
+  .max(MAX_SERVING_MACRO_GRAMS / MIN_QUANTITY);
+
+export const recipeInputSchema = z
+  .object({
+    version: versionInputSchema,
+    title: recipeTitleSchema,
+    slots: z.array(mealSlotSchema).min(1).max(MEAL_SLOTS.length),
+    prepMinutes: z.int().min(1).max(600).nullable(),
+    ingredients: z
+      .array(
+        z.object({
+          name: ingredientNameSchema,
+          quantity: z.number().min(MIN_QUANTITY).max(5000),
+          unit: ingredientUnitSchema,
+          aisle: aisleSchema,
+          macrosPerUnit: z
+            .object({ proteinG: gramsPerUnitSchema, carbsG: gramsPerUnitSchema, fatG: gramsPerUnitSchema })
+            .nullable()
+            .meta({ description: 'Null counts as no macros.' }),
+          exclusionTags: exclusionTagsSchema.meta({
+            description: 'An empty list states that the ingredient contains none of the tags.',
+          }),
+        }),
+      )
+      .min(1)
+      .max(MAX_INGREDIENT_COUNT),
+    steps: z.array(createTextSchema(1, 600)).max(MAX_RECIPE_STEP_COUNT),
+    exclusionTags: exclusionTagsSchema.meta({ description: "Tags in addition to the ingredients' own." }),
+    isUnsafeInPregnancy: z.boolean().default(false),
+  })
+  .meta({ id: 'RecipeInput' });
+
+const ingredientFields = { name: z.string(), unit: ingredientUnitSchema, aisle: aisleSchema };
+
+export const recipeSchema = z
+  .object({
+    id: z.uuid(),
+    version: versionSchema,
+    title: z.string(),
+    slots: z.array(mealSlotSchema),
+    prepMinutes: z.int().nullable(),
+    ingredients: z.array(
+      z
+        .object({
+          ...ingredientFields,
+          quantity: z.number(),
+          macrosPerUnit: z.object(macroFields).nullable(),
+          exclusionTags: exclusionTagsSchema
+            .optional()
+            .meta({ description: 'Missing until an author has answered for the ingredient.' }),
+        })
+        .meta({ id: 'RecipeIngredient' }),
+    ),
+    steps: z.array(z.string()),
+    exclusionTags: exclusionTagsSchema,
+    ...macroFields,
+    isUnsafeInPregnancy: z.boolean(),
+    pregnancyRisks: z
+      .array(z.string())
+      .meta({ description: 'The ingredients and words for which the recipe is left out in pregnancy.' }),
+    isArchived: z.boolean(),
+  })
+  .meta({ id: 'Recipe', description: 'Macros and quantities describe one serving.' });
+
+export const catalogIngredientSchema = z
+  .object({ ...ingredientFields, macrosPerUnit: z.object(macroFields), exclusionTags: exclusionTagsSchema })
+  .meta({ id: 'CatalogIngredient' });
+
+export const dislikeMatchSchema = z
+  .object({
+    entry: z.string(),
+    foods: z
+      .array(
+        z.object({
+          name: z.string(),
+          isRecognized: z.boolean(),
+          ingredientNames: z.array(z.string()),
+          recipeCount: z.int(),
+        }),
+      )
+      .meta({ description: 'Each food that the entry names, with what it rules out in the active recipes.' }),
+  })
+  .meta({ id: 'DislikeMatch' });

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { checkInPromptSchema } from '../coaching/checkIns.js';
+import { groupSessionSchema } from '../groupSessions/groupSessions.js';
+import { habitEntrySchema, habitGoalsSchema } from '../habits/habits.js';
+import { macroTargetSchema } from '../nutrition/macroTargets.js';
+import { foodLogSchema, plannedMealSchema } from '../nutrition/nutrition.js';
+import { onboardingSchema } from '../onboarding/onboarding.js';
+import { programDaySchema, workoutLogSchema } from '../training/training.js';
+
+export const daySummarySchema = z
+  .object({
+    date: z.string(),
+    program: programDaySchema.nullable(),
+    target: macroTargetSchema.nullable(),
+    meals: z.array(plannedMealSchema),
+    workoutLogs: z.array(workoutLogSchema),
+    foodLogs: z.array(foodLogSchema),
+    habitEntries: z.array(habitEntrySchema),
+  })
+  .meta({ id: 'DaySummary', description: "One day's plan and logs." });
+
+export const todaySummarySchema = z
+  .object({
+    day: daySummarySchema,
+    habitGoals: habitGoalsSchema,
+    nextSession: groupSessionSchema.nullable(),
+    onboarding: onboardingSchema.nullable().meta({ description: 'Null once she is active.' }),
+    checkInPrompt: checkInPromptSchema.nullable(),
+    unreadMessageCount: z.int(),
+    unreadNotificationCount: z.int(),
+  })
+  .meta({ id: 'TodaySummary' });

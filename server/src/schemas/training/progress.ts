@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { WORKOUT_DAY_STATUSES } from '../../domain/training/streak.js';
+import { timestampSchema } from '../common.js';
+import { contentTypeSchema, exerciseMeasureSchema, workoutStyleSchema } from './content.js';
+import { loggedSetSchema, workoutLogSchema } from './training.js';
+
+export const progressSummarySchema = z
+  .object({
+    streak: z.object({ current: z.int(), best: z.int() }),
+    workoutDayCount: z.int().meta({ description: 'Days with a workout log, scheduled or not.' }),
+    adherencePercent: z.number().nullable(),
+    recentRecordCount: z.int().meta({ description: 'Personal records set in the last 30 days.' }),
+  })
+  .meta({ id: 'ProgressSummary' });
+
+export const workoutDaySchema = z
+  .object({
+    date: z.string(),
+    status: z.enum(WORKOUT_DAY_STATUSES).meta({ id: 'WorkoutDayStatus' }),
+    isTrained: z.boolean().meta({ description: 'Whether the day has a workout log, scheduled or not.' }),
+  })
+  .meta({ id: 'WorkoutDay' });
+
+export const weightTrendSchema = z
+  .object({
+    points: z.array(z.object({ date: z.string(), weightKg: z.number().nullable(), trendKg: z.number() })),
+    outliers: z
+      .array(z.object({ date: z.string(), weightKg: z.number() }))
+      .meta({ description: 'The weigh-ins that `points` leaves out, oldest first.' }),
+    weeklyRateKg: z.number().nullable(),
+  })
+  .meta({ id: 'WeightTrend' });
+
+export const exerciseSummarySchema = z
+  .object({
+    name: z.string(),
+    measure: exerciseMeasureSchema,
+    lastEntries: z
+      .array(z.array(loggedSetSchema))
+      .meta({ description: 'The sets in the latest log, for each entry that names the exercise.' }),
+    lastCompletedAt: timestampSchema,
+    bestSet: loggedSetSchema,
+    bestDate: z.string(),
+    bestLogId: z.uuid(),
+    runnerUp: z
+      .object({ workoutLogId: z.uuid(), date: z.string(), set: loggedSetSchema })
+      .nullable()
+      .meta({ description: 'The best set outside `bestLogId`, for an offline edit of that log.' }),
+  })
+  .meta({ id: 'ExerciseSummary' });
+
+export const workoutHistoryEntrySchema = workoutLogSchema
+  .extend({
+    title: z.string(),
+    type: contentTypeSchema,
+    workoutStyle: workoutStyleSchema.nullable(),
+    records: z.array(
+      z
+        .object({ name: z.string(), measure: exerciseMeasureSchema, set: loggedSetSchema })
+        .meta({ id: 'PersonalRecord' }),
+    ),
+  })
+  .meta({ id: 'WorkoutHistoryEntry' });

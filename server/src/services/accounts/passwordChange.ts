@@ -1,0 +1,27 @@
+import { type Context, runInTransaction } from '../../context.js';
+import { lockCredentials, replacePassword, verifyActorPassword } from './credentials.js';
+import { rememberDevice } from './knownDevices.js';
+import { hashPassword } from './passwords.js';
+import { type Actor, getActorSession } from './sessions.js';
+
+interface PasswordChange {
+  currentPassword: string;
+  newPassword: string;
+  deviceKey?: string;
+}
+
+/** Only the caller's auth session and device stay. */
+export async function changePassword(
+  context: Context,
+  actor: Actor,
+  { currentPassword, newPassword, deviceKey }: PasswordChange,
+): Promise<void> {
+  const credentials = await verifyActorPassword(context, actor, currentPassword);
+  const { sessionId } = await getActorSession(context, actor);
+  const passwordHash = await hashPassword(newPassword);
+  await runInTransaction(context, async (transaction) => {
+    await lockCredentials(transaction, credentials);
+    await replacePassword(transaction, { userId: actor.id, passwordHash }, sessionId);
+    await rememberDevice(transaction, actor.id, deviceKey);
+  });
+}

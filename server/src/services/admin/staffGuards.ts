@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { Problem } from '../../problems/index.js';
+import { countHostedWeeklySessions } from '../groupSessions/hosting.js';
+import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
+
+// Each guard's result holds only under `lockAssignments`, or in an exclusive transaction.
+
+export async function assertNotLastAdmin({ db }: Context, userId: string): Promise<void> {
+  const admins = await db.select({ id: users.id }).from(users).where(eq(users.role, 'admin'));
+  if (admins.length === 1 && admins[0]?.id === userId) {
+    throw new Problem('last_admin', `user ${userId} is the only admin`);
+  }
+}
+
+export async function assertHostsNoWeeklySessions(transaction: Context, userId: string): Promise<void> {
+  const sessionCount = await countHostedWeeklySessions(transaction, userId);
+  if (sessionCount > 0) {
+    throw new Problem(
+      'staff_hosts_sessions',
+      `user ${userId} hosts ${sessionCount} weekly sessions or series`,
+    );
+  }
+}
+
+/** Refuses a user who still has members, upcoming cohorts or weekly sessions. */
+export async function assertHandedOver(transaction: Context, userId: string): Promise<void> {
+  const memberCount = await transaction.db.$count(memberProfiles, eq(memberProfiles.coachId, userId));
+  if (memberCount > 0) {
+    throw new Problem('coach_has_members', `user ${userId} is the coach of ${memberCount} members`);
+  }
+  const cohorts = await listUpcomingCohorts(transaction, userId);
+  if (cohorts.length > 0) {
+    throw new Problem('staff_hosts_sessions', `user ${userId} hosts ${cohorts.length} upcoming cohorts`);
+  }
+  await assertHostsNoWeeklySessions(transaction, userId);
+}

@@ -1,0 +1,120 @@
+import { and, count, eq, inArray, isNull, ne, notExists, or, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
+import type { Notification } from '../../adapters/notifier.js';
+import type { Context } from '../../context.js';
+import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { notifications } from '../../db/schema/notifications.js';
+import { accountChangedEvent } from '../../schemas/accounts/accounts.js';
+import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
+import { listDeviceTokens } from './deviceTokens.js';
+import { defineJob, enqueueJob } from '../jobQueue.js';
+
+/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
+
+/**
+ * `title` and `body` can appear on a lock screen: no health value, no message text.
+ * When they name a user, set `namedUserId`.
+ */
+export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'target'> &
+  Partial<Pick<Notification, 'namedUserId'>>;
+
+const hasTargetField = (field: string) => sql`${notifications.target} ? ${field}`;
+
+/**
+ * Excludes a coach's notifications that open the data of a member who is not assigned to that coach.
+ * Deriving this on read covers reassignment, a lead's demotion, and a notification that races either.
+ */
+export const isVisibleToRecipient = notExists(
+  new QueryBuilder({ casing: 'snake_case' })
+    .select({ id: users.id })
+    .from(users)
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, notifications.namedUserId))
+    .where(
+      and(
+        eq(users.id, notifications.userId),
+        eq(users.role, 'coach'),
+        or(isNull(memberProfiles.coachId), ne(memberProfiles.coachId, users.id)),
+        or(hasTargetField('memberId'), hasTargetField('submissionId')),
+      ),
+    ),
+);
+
+export const deliverNotificationsJob = defineJob({
+  name: 'deliverNotifications',
+  async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
+    const rows = await db
+      .select()
+      .from(notifications)
+      .where(and(inArray(notifications.id, notificationIds), isVisibleToRecipient));
+    const deviceTokens = await listDeviceTokens(
+      { db },
+      rows.map(({ userId }) => userId),
+    );
+    for (const notification of rows) {
+      await notifier.send(
+        notification,
+        deviceTokens.filter(({ userId }) => userId === notification.userId),
+      );
+    }
+  },
+});
+
+/** Stores a notification per user and queues its delivery. Call it in the transaction of the write. */
+export async function notifyUsers(
+  context: Context,
+  userIds: string[],
+  content: NotificationContent,
+): Promise<void> {
+  const createdAt = context.clock.now();
+  for (let offset = 0; offset < userIds.length; offset += INSERT_BATCH_SIZE) {
+    const batchUserIds = userIds.slice(offset, offset + INSERT_BATCH_SIZE);
+    const rows = await context.db
+      .insert(notifications)
+      .values(batchUserIds.map((userId) => ({ ...content, userId, createdAt })))
+      .returning({ id: notifications.id });
+    await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
+  }
+}
+
+/** Deletes every user's notifications that name `namedUserId` and open `target`. */
+export async function deleteNotificationsAbout(
+  { db }: Context,
+  namedUserId: string,
+  target: NotificationTarget,
+): Promise<void> {
+  await db
+    .delete(notifications)
+    .where(and(eq(notifications.namedUserId, namedUserId), eq(notifications.target, target)));
+}
+
+export const emitAccountChangeJob = defineJob({
+  name: 'emitAccountChange',
+  async run({ socketHub }, { userId }: { userId: string }) {
+    socketHub.emit([userId], accountChangedEvent, { userId });
+  },
+});
+
+/** Makes the user's open apps refetch her account after the transaction commits, or at `runAt`. */
+export function announceAccountChange(context: Context, userId: string, runAt?: Date): Promise<void> {
+  return enqueueJob(context, emitAccountChangeJob, { userId }, { runAt });
+}
+
+const unreadCountQuery = definePreparedQuery('unreadNotificationCount', (db) =>
+  db
+    .select({ unreadCount: count() })
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, sql.placeholder('userId')),
+        isNull(notifications.readAt),
+        isVisibleToRecipient,
+      ),
+    ),
+);
+
+export async function countUnreadNotifications({ db }: Context, userId: string): Promise<number> {
+  return getFirstRow(await unreadCountQuery(db).execute({ userId })).unreadCount;
+}

@@ -1,0 +1,31 @@
+import { eq } from 'drizzle-orm';
+import { type Context, runInExclusiveTransaction } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
+import { verifyActorPassword } from '../accounts/credentials.js';
+import { type Actor, revokeUserSessions } from '../accounts/sessions.js';
+import { eraseUserPosts } from '../community/posts.js';
+import { enqueueJob } from '../jobQueue.js';
+import { deleteUserMedia } from '../media/deletion.js';
+import { seatWaitlistJob } from '../groupSessions/seating.js';
+import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
+
+/**
+ * Deletes `user`. The user's rows cascade in the same transaction, so that no half-deleted account is ever
+ * visible. Jobs then remove the stored files and give the cohort seat to the waitlist.
+ */
+export async function deleteAccount(
+  context: Context,
+  user: Actor,
+  { password, shouldErasePosts }: { password: string; shouldErasePosts: boolean },
+): Promise<void> {
+  await verifyActorPassword(context, user, password);
+  await runInExclusiveTransaction(context, async (transaction) => {
+    await assertNotLastAdmin(transaction, user.id);
+    await assertHandedOver(transaction, user.id);
+    if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
+    await deleteUserMedia(transaction, user.id);
+    await enqueueJob(transaction, seatWaitlistJob, undefined);
+    await revokeUserSessions(transaction, user.id, 'account_deleted');
+    await transaction.db.delete(users).where(eq(users.id, user.id));
+  });
+}

@@ -1,0 +1,66 @@
+import type { Context } from '../../context.js';
+import { getFirstRow } from '../../db/queries.js';
+import { type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
+import { getGoalsForDate } from '../../domain/habits/habitGoals.js';
+import { findCheckInPrompt } from '../coaching/checkInSchedule.js';
+import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
+import { findNextSession } from '../groupSessions/nextSession.js';
+import { listHabitEntries } from '../habits/habitEntries.js';
+import { listGoalChanges } from '../habits/habitGoals.js';
+import { findLapseDate, type Member } from '../members.js';
+import { getUnreadCounts } from '../messages/threads.js';
+import { countUnreadNotifications } from '../notifications/notifications.js';
+import { listFoodLogs } from '../nutrition/foodLogs.js';
+import { listPlannedMeals } from '../nutrition/plannedMeals.js';
+import { getOnboarding } from '../groupSessions/cohorts.js';
+import { listProgramDays } from '../training/programDays.js';
+import { listWorkoutLogs } from '../training/workoutLogs.js';
+
+export async function listDaySummaries(context: Context, member: Member, range: DateRange) {
+  const memberId = member.id;
+  const [programDays, targets, meals, workoutLogs, foodLogs, habitEntries] = await Promise.all([
+    listProgramDays(context, memberId, range),
+    listMacroTargets(context, memberId),
+    listPlannedMeals(context, memberId, range),
+    listWorkoutLogs(context, memberId, range),
+    listFoodLogs(context, memberId, range),
+    listHabitEntries(context, memberId, range),
+  ]);
+  // Days after a lapse are not history, so their plan stays locked.
+  const lastPlannedDate = findLapseDate(member) ?? range.to;
+  return listDates(range).map((date) => {
+    const isOnDate = (row: { date: LocalDate }) => row.date === date;
+    const isPlanVisible = date <= lastPlannedDate;
+    return {
+      date,
+      program: isPlanVisible ? (programDays.find(isOnDate) ?? null) : null,
+      target: findTargetForDate(targets, date),
+      meals: isPlanVisible ? meals.filter(isOnDate) : [],
+      workoutLogs: workoutLogs.filter(isOnDate),
+      foodLogs: foodLogs.filter(isOnDate),
+      habitEntries: habitEntries.filter(isOnDate),
+    };
+  });
+}
+
+export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
+  const [days, goalChanges, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
+    await Promise.all([
+      listDaySummaries(context, member, { from: date, to: date }),
+      listGoalChanges(context, member.id),
+      findNextSession(context, member),
+      member.status === 'onboarding' ? getOnboarding(context, member) : null,
+      countUnreadNotifications(context, member.id),
+      getUnreadCounts(context, member.id),
+      findCheckInPrompt(context, member, date),
+    ]);
+  return {
+    day: getFirstRow(days),
+    habitGoals: getGoalsForDate(goalChanges, date),
+    nextSession,
+    onboarding,
+    checkInPrompt,
+    unreadNotificationCount,
+    unreadMessageCount: unreadCounts.memberUnreadCount,
+  };
+}

@@ -1,0 +1,57 @@
+import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+
+import {
+  changePasswordMutation,
+  deleteAccountMutation,
+  redeemInvitationMutation,
+  requestPasswordResetMutation,
+  resetPasswordMutation,
+  signInMutation,
+  signUpMutation,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { getDeviceKey } from '../../api/session';
+import { endSession, startSession } from './useSession';
+
+/** Adds `deviceKey` to the body, by which the server recognizes this phone at a later sign-in or reset. */
+function addDeviceKey<Data, Failure, Variables extends { body: { deviceKey?: string } }>({
+  mutationFn,
+}: UseMutationOptions<Data, Failure, Variables>): UseMutationOptions<Data, Failure, Variables> {
+  return {
+    mutationFn:
+      mutationFn &&
+      ((variables, context) =>
+        mutationFn({ ...variables, body: { ...variables.body, deviceKey: getDeviceKey() } }, context)),
+  };
+}
+
+export function useSignIn() {
+  return useMutation({ ...addDeviceKey(signInMutation()), onSuccess: startSession });
+}
+
+export function useSignUp() {
+  return useMutation({ ...addDeviceKey(signUpMutation()), onSuccess: startSession });
+}
+
+export function useRedeemInvitation() {
+  return useMutation({ ...addDeviceKey(redeemInvitationMutation()), onSuccess: startSession });
+}
+
+export function useRequestPasswordReset() {
+  return useMutation(requestPasswordResetMutation());
+}
+
+export function useResetPassword() {
+  return useMutation({ ...addDeviceKey(resetPasswordMutation()), onSuccess: startSession });
+}
+
+export function useChangePassword() {
+  return useMutation(addDeviceKey(changePasswordMutation()));
+}
+
+export function useDeleteAccount() {
+  return useMutation({
+    ...deleteAccountMutation(),
+    meta: { skipsInvalidation: true },
+    onSuccess: () => endSession('account_deleted'),
+  });
+}

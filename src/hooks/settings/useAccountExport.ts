@@ -1,0 +1,30 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { getExportAvailability, type ExportAccountDataData } from '../../api/generated';
+import { getCredentials } from '../../api/session';
+import { useServices } from '../../services/services';
+
+const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';
+
+/**
+ * The archive can hold many videos, so it is downloaded to disk natively instead of through the API client.
+ * Resolves to the export's availability; nothing was downloaded if its `waitSeconds` is above 0.
+ */
+export function useExportAccountData() {
+  const { apiUrl, fileSharer } = useServices();
+  return useMutation({
+    meta: { skipsInvalidation: true },
+    async mutationFn() {
+      // A native download exposes no problem code. This request also refreshes an expired access token.
+      const { data: availability } = await getExportAvailability();
+      if (availability.waitSeconds > 0) return availability;
+      await fileSharer.shareDownload({
+        url: apiUrl + EXPORT_PATH,
+        headers: { Authorization: `Bearer ${getCredentials()?.accessToken}` },
+        fileName: 'sorrel-data.zip',
+        mimeType: 'application/zip',
+      });
+      return availability;
+    },
+  });
+}

@@ -1,0 +1,34 @@
+import { useQuery } from '@tanstack/react-query';
+
+import {
+  getProgressSummaryOptions,
+  getWeightTrendOptions,
+  listWorkoutDaysOptions,
+  listWorkoutHistoryInfiniteOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { useQueueEntries } from '../../offline/durableQueue';
+import { applyPendingLogs, logOutbox } from '../../offline/logOutbox';
+import { usePagedQuery } from '../usePagedQuery';
+
+export function useProgressSummary(memberId: string) {
+  return useQuery(getProgressSummaryOptions({ path: { memberId } }));
+}
+
+export function useWeightTrend(memberId: string) {
+  return useQuery(getWeightTrendOptions({ path: { memberId } }));
+}
+
+export function useWorkoutDays(memberId: string, range: { from: string; to: string }) {
+  return useQuery(listWorkoutDaysOptions({ path: { memberId }, query: range }));
+}
+
+/** With unsent edits and deletions applied. */
+export function useWorkoutHistory(memberId: string) {
+  const entries = useQueueEntries(logOutbox);
+  const options = listWorkoutHistoryInfiniteOptions({ path: { memberId } });
+  return usePagedQuery(options, (data) =>
+    applyPendingLogs(options.queryKey, data, entries)
+      .pages.flatMap(({ items }) => items)
+      .filter(({ isDeleted }) => !isDeleted),
+  );
+}

@@ -1,0 +1,30 @@
+import type { ComponentProps } from 'react';
+
+import { Banner } from '../../../components';
+import { useSessionStore, type SessionEndReason } from '../../../stores/session';
+
+const NOTICES: Record<SessionEndReason, ComponentProps<typeof Banner>> = {
+  password_changed: {
+    icon: 'key',
+    title: 'Your password was changed,',
+    message: "so you were signed out here. If that wasn't you, reset it below.",
+  },
+  account_deleted: {
+    icon: 'checkmark-circle',
+    tone: 'primary',
+    title: 'Your account has been deleted.',
+    message: 'Thank you for your time with Sorrel.',
+  },
+  expired: {
+    icon: 'time',
+    tone: 'blue',
+    title: 'Your sign-in has expired.',
+    message: 'Sign in to carry on.',
+  },
+};
+
+/** Says why the auth session ended. Renders nothing after a sign-out. */
+export function SessionEndNotice() {
+  const endReason = useSessionStore((state) => state.endReason);
+  return endReason && <Banner {...NOTICES[endReason]} />;
+}

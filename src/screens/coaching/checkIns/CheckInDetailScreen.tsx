@@ -1,0 +1,45 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+
+import { Card, EmptyState, QueryView, Screen, SkeletonCards } from '../../../components';
+import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
+import { useCheckIn } from '../../../hooks/coaching/useCheckIns';
+import { useOpenTarget } from '../../../hooks/useOpenTarget';
+import { getFirstName } from '../../../utils/names';
+import { createMealsTarget } from '../../../utils/mealsTarget';
+import { AnswersCard } from './AnswersCard';
+import { ReplyCard } from './ReplyCard';
+import { WeekFiguresCard } from './WeekFiguresCard';
+
+export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: string }>) {
+  const openTarget = useOpenTarget();
+  const { id: memberId, member } = useAccount();
+  const isEnrolled = useIsEnrolledMember();
+  const query = useCheckIn(memberId, route.params.checkInId);
+  const coachName = member?.coach ? getFirstName(member.coach.displayName) : 'Your coach';
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[140, 180, 180]} />}>
+        {(checkIn) => (
+          <>
+            {checkIn.repliedAt ? (
+              <ReplyCard
+                checkIn={checkIn}
+                onOpenMeals={isEnrolled ? (range) => openTarget(createMealsTarget(range)) : undefined}
+              />
+            ) : (
+              <Card>
+                <EmptyState
+                  icon="paper-plane"
+                  title="Check-in sent"
+                  message={`${coachName} will look at your week. We'll let you know when she replies.`}
+                />
+              </Card>
+            )}
+            <AnswersCard title="Your answers" checkIn={checkIn} />
+            <WeekFiguresCard title="Your week" date={checkIn.date} figures={checkIn.figures} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

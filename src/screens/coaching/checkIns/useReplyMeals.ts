@@ -1,0 +1,54 @@
+import { getMealPlanWeek, type MealPlanWeek, type TargetValues } from '../../../api/generated';
+import { useDraftNextWeekMeals } from '../../../hooks/coaching/useCheckIns';
+import { useEditConflict } from '../../../hooks/useEditConflict';
+import { useDiscardMealPlanDraft } from '../../../hooks/nutrition/useMealPlanning';
+import { formatWeekday } from '../../../utils/dates';
+import type { FieldTexts } from '../../../utils/fieldChanges';
+import { describeMeal } from '../../nutrition/mealPlanning/draftChanges';
+
+function describeWeek(week: MealPlanWeek | undefined): FieldTexts {
+  const meals = week?.days.flatMap((day) => day.meals) ?? [];
+  return Object.fromEntries(
+    meals.map((meal) => [`${formatWeekday(meal.date)} ${meal.slot}`, describeMeal(meal)]),
+  );
+}
+
+/** The drafted week that a check-in reply publishes. After an edit conflict, `week` is the latest draft. */
+export function useReplyMeals(memberId: string) {
+  const path = { memberId };
+  const draft = useDraftNextWeekMeals();
+  const discard = useDiscardMealPlanDraft();
+  const {
+    base: week,
+    setBase: setWeek,
+    changes,
+    handleSaveError,
+  } = useEditConflict<MealPlanWeek | undefined>({
+    record: undefined,
+    fetchLatest: async () =>
+      draft.data && (await getMealPlanWeek({ path, query: { from: draft.data.from } })).data,
+    describeFields: describeWeek,
+  });
+
+  function draftWeek(target: TargetValues | null) {
+    setWeek(undefined);
+    draft.mutate({ path, body: { target } }, { onSuccess: (draftedWeek) => setWeek(draftedWeek) });
+  }
+
+  /** If the request fails, the draft stays unpublished on the member's Plan tab. */
+  function discardWeek() {
+    if (week) discard.mutate({ path, query: { from: week.from, version: week.draft?.version } });
+    draft.reset();
+    setWeek(undefined);
+  }
+
+  return {
+    week,
+    changes,
+    error: draft.error,
+    isBusy: draft.isPending || discard.isPending,
+    draftWeek,
+    discardWeek,
+    handleSaveError,
+  };
+}

@@ -1,0 +1,51 @@
+import type { MemberOverview } from '../../../api/generated';
+import { Banner, Row, Screen, StatTile } from '../../../components';
+import { MembershipLink } from './MembershipLink';
+import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
+import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
+import { WeightTrendCard } from '../../training/progress/WeightTrendCard';
+import { IntakeCard } from './IntakeCard';
+import type { MemberTab } from './memberTabs';
+import { NeedsCard } from './NeedsCard';
+import { describeStart } from './PlanConfirmation';
+import { StaffNotesCard } from './StaffNotesCard';
+
+interface OverviewTabProps {
+  member: MemberOverview;
+  onSelectTab: (tab: MemberTab) => void;
+  onRefresh: () => unknown;
+}
+
+export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps) {
+  const { id: memberId, adherence, adherencePercent } = member;
+  return (
+    <Screen onRefresh={onRefresh}>
+      {member.status === 'lapsed' && (
+        <Banner title="Her subscription has ended." message="She can only read her history." />
+      )}
+      {member.status === 'onboarding' && member.intake && (
+        <Banner tone="blue" icon="calendar" message={describeStart(member)} />
+      )}
+      <NeedsCard member={member} onSelectTab={onSelectTab} />
+      {member.status === 'active' && (
+        <Row align="stretch">
+          <StatTile
+            value={formatAdherence(adherencePercent)}
+            label="last 7 days"
+            tone={getAdherenceTone(adherencePercent)}
+          />
+          <StatTile
+            value={`${adherence.completedItemCount} of ${adherence.dueItemCount}`}
+            label="sessions done"
+          />
+          <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />
+        </Row>
+      )}
+      {member.activatedAt && <WeightTrendCard memberId={memberId} />}
+      {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
+      <StaffNotesCard memberId={memberId} />
+      <IntakeCard member={member} />
+      <MembershipLink memberId={memberId} />
+    </Screen>
+  );
+}

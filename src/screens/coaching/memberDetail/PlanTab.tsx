@@ -1,0 +1,98 @@
+import type { MemberOverview } from '../../../api/generated';
+import { Button, Card, EmptyState, ErrorBanner, Row, Screen, showToast } from '../../../components';
+import { useSaveMacroTarget } from '../../../hooks/nutrition/useMacroTargets';
+import { getFirstName } from '../../../utils/names';
+import { MealPlanCard } from '../../nutrition/mealPlanning/MealPlanCard';
+import { ProgramCard } from '../../training/programs/ProgramCard';
+import { toTargetTexts } from '../../nutrition/targets/targetForm';
+import { TargetHistoryCard } from '../../nutrition/targets/TargetHistoryCard';
+import { TargetsCard } from '../../nutrition/targets/TargetsCard';
+import type { TargetEditor } from '../../nutrition/targets/useTargetEditor';
+import { IntakeChips, MissingIntakeState } from './IntakeCard';
+import { ConfirmPlanButton, PlanStatusCard } from './PlanConfirmation';
+import { PregnancyReviewCard } from './PregnancyReviewCard';
+
+interface PlanTabProps {
+  member: MemberOverview;
+  targetEditor: TargetEditor;
+  onRefresh: () => unknown;
+}
+
+function SaveTargetsFooter({ member, targetEditor }: Omit<PlanTabProps, 'onRefresh'>) {
+  const { form, changes, submitTarget } = targetEditor;
+  const saveTarget = useSaveMacroTarget();
+  const path = { memberId: member.id };
+
+  const submitForm = form.handleSubmit(async (values) => {
+    const isSaved = await submitTarget(values, (body) => saveTarget.mutateAsync({ path, body }));
+    if (!isSaved) return;
+    form.reset(toTargetTexts(values));
+    showToast(`Targets saved. ${getFirstName(member.displayName)} has been notified.`);
+  });
+
+  return (
+    <>
+      <ErrorBanner error={saveTarget.error} changes={changes} />
+      <Row>
+        <Button
+          label="Undo"
+          variant="secondary"
+          disabled={saveTarget.isPending}
+          onPress={() => form.reset()}
+        />
+        <Button
+          label="Save targets"
+          isLoading={saveTarget.isPending}
+          onPress={submitForm}
+          style={{ flex: 1 }}
+        />
+      </Row>
+    </>
+  );
+}
+
+export function PlanTab({ member, targetEditor, onRefresh }: PlanTabProps) {
+  const { id: memberId, intake } = member;
+  if (!intake) {
+    return (
+      <Screen onRefresh={onRefresh}>
+        <MissingIntakeState />
+      </Screen>
+    );
+  }
+
+  if (member.status === 'lapsed') {
+    return (
+      <Screen onRefresh={onRefresh}>
+        <Card>
+          <EmptyState
+            icon="pause"
+            tone="muted"
+            title="Her plan is on hold"
+            message="Her subscription has ended. You can plan for her again once she renews."
+          />
+        </Card>
+        <TargetHistoryCard memberId={memberId} />
+      </Screen>
+    );
+  }
+
+  const isOnboarding = member.status === 'onboarding';
+  const canConfirm = isOnboarding && !member.planConfirmedAt && member.target !== null;
+  const footer = targetEditor.isDirty ? (
+    <SaveTargetsFooter member={member} targetEditor={targetEditor} />
+  ) : (
+    canConfirm && <ConfirmPlanButton member={member} />
+  );
+  return (
+    <Screen onRefresh={onRefresh} footer={footer}>
+      <IntakeChips intake={intake} weightKg={member.weightKg} />
+      <PregnancyReviewCard member={member} />
+      {isOnboarding && <PlanStatusCard member={member} />}
+      <TargetsCard member={member} form={targetEditor.form} />
+      <MealPlanCard memberId={memberId} firstName={getFirstName(member.displayName)} />
+      <ProgramCard memberId={memberId} firstName={getFirstName(member.displayName)} today={member.today} />
+      <TargetHistoryCard memberId={memberId} />
+    </Screen>
+  );
+}

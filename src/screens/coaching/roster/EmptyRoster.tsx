@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { EmptyState } from '../../../components';
+import { useAccount } from '../../../hooks/useAccount';
+
+/** The first screen of a new program's admin, so it leads her to the setup checklist. */
+export function EmptyRoster() {
+  const navigation = useNavigation();
+  const isAdmin = useAccount().role === 'admin';
+  const openChecklist = () =>
+    navigation.navigate('Tabs', { screen: 'Manage', params: { section: 'program' } });
+  return (
+    <EmptyState
+      icon="people"
+      title="No members yet"
+      message="They appear here when they join a welcome session."
+      action={isAdmin ? { label: 'Set up your program', onPress: openChecklist } : undefined}
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { screen } from '@testing-library/react-native';
+
+import { createStaff } from '../../../../test/factories/accounts';
+import { createRosterMember } from '../../../../test/factories/coaching';
+import { createNetworkError, mockApi } from '../../../../test/mockApi';
+import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { RosterScreen } from './RosterScreen';
+
+const PRIYA = createRosterMember({
+  id: 'priya',
+  displayName: 'Priya Nair',
+  needs: [
+    { reason: 'check_in_waiting', since: '2020-01-01T00:00:00Z', checkInId: 'check-in-1' },
+    { reason: 'no_logs', dayCount: 4 },
+  ],
+});
+const ZOE = createRosterMember({
+  id: 'zoe',
+  displayName: 'Zoë Park',
+  latestLog: { kind: 'habit', daysAgo: 0, habitKey: 'water_ml', value: 500 },
+});
+
+function renderRoster(response = [PRIYA, ZOE]) {
+  mockApi('get', '/roster', response);
+  return renderWithProviders(<RosterScreen />, { account: createStaff() });
+}
+
+test("a row states each of the member's needs, or her latest log", async () => {
+  await renderRoster();
+
+  expect(
+    await screen.findByLabelText('Priya Nair, Check-in to answer, No logs for 4 days, 82% adherence'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Zoë Park, Logged today · Water 500 ml, 82% adherence')).toBeOnTheScreen();
+});
+
+test('a search ignores case, accents and word order', async () => {
+  const { user } = await renderRoster();
+
+  await user.paste(await screen.findByLabelText('Search 2 members'), ' PARK zoe');
+
+  expect(screen.getByText('Zoë Park')).toBeOnTheScreen();
+  expect(screen.queryByText('Priya Nair')).toBeNull();
+});
+
+test('under the check-ins filter, a row opens her check-in', async () => {
+  const { user, onNavigate } = await renderRoster();
+  await user.press(await screen.findByRole('radio', { name: 'Check-ins 1' }));
+
+  await user.press(screen.getByText('Priya Nair'));
+
+  expect(onNavigate).toHaveBeenCalledWith('CheckInReview', { memberId: 'priya', checkInId: 'check-in-1' });
+});
+
+test('under the messages filter, a row opens her thread', async () => {
+  const needs = [{ reason: 'unanswered_message', since: '2020-01-01T00:00:00Z' }];
+  const { user, onNavigate } = await renderRoster([{ ...PRIYA, needs }]);
+  await user.press(await screen.findByRole('radio', { name: 'Messages 1' }));
+
+  await user.press(screen.getByText('Priya Nair'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Thread', { memberId: 'priya' });
+});
+
+test('a coach without members is told how they arrive', async () => {
+  await renderRoster([]);
+
+  expect(await screen.findByText('No members yet')).toBeOnTheScreen();
+});
+
+test('an unreachable server shows the offline state', async () => {
+  await renderRoster(createNetworkError());
+
+  expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
+});

@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { ForumTopic } from '../../../api/generated';
+import { zForumTopicInput } from '../../../api/generated/zod.gen';
+import { Button, ErrorBanner, FormSwitchRow, FormTextField, RowGroup } from '../../../components';
+import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { fetchForumTopic } from '../../../hooks/community/useForum';
+import { useSaveTopic } from '../../../hooks/community/useModeration';
+import type { FieldTexts } from '../../../utils/fieldChanges';
+
+const { name, description } = zForumTopicInput.shape;
+const topicSchema = zForumTopicInput
+  .omit({ version: true })
+  .extend({ name: z.string().trim().min(1, 'Give the topic a name.') });
+
+const BLANK_TOPIC = { name: '', description: '', isStaffOnly: false, isArchived: false };
+
+function describeTopicFields(topic: ForumTopic): FieldTexts {
+  return {
+    Name: topic.name,
+    Description: topic.description,
+    'Who starts posts': topic.isStaffOnly ? 'only staff' : 'everyone',
+    Archived: topic.isArchived ? 'yes' : 'no',
+  };
+}
+
+interface TopicFormProps {
+  /** Undefined for a new topic. */
+  topic: ForumTopic | undefined;
+  onDirtyChange: (isDirty: boolean) => void;
+  onDone: () => void;
+}
+
+export function TopicForm({ topic, onDirtyChange, onDone }: TopicFormProps) {
+  const [topicId] = useState(() => topic?.id ?? randomUUID());
+  const save = useSaveTopic();
+  const form = useForm({ resolver: zodResolver(topicSchema), defaultValues: topic ?? BLANK_TOPIC });
+  const { control, handleSubmit, formState } = form;
+  const conflict = useEditConflict({
+    record: topic,
+    fetchLatest: () => fetchForumTopic(topicId),
+    describeFields: describeTopicFields,
+    onRebase: (latest) => rebaseForm(form, latest),
+  });
+  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
+  const saveTopic = handleSubmit((values) =>
+    save.mutate(
+      { path: { topicId }, body: { ...values, version: conflict.base?.version } },
+      { onSuccess: onDone, onError: conflict.handleSaveError },
+    ),
+  );
+
+  return (
+    <>
+      <FormTextField control={control} name="name" label="Name" maxLength={name.maxLength ?? undefined} />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description (optional)"
+        multiline
+        maxLength={description.maxLength ?? undefined}
+      />
+      <RowGroup variant="plain">
+        <FormSwitchRow
+          control={control}
+          name="isStaffOnly"
+          title="Only staff start posts"
+          subtitle="Members can still reply."
+        />
+        {topic && (
+          <FormSwitchRow
+            control={control}
+            name="isArchived"
+            title="Archived"
+            subtitle="Leaves the community. Its posts are kept."
+          />
+        )}
+      </RowGroup>
+      <ErrorBanner error={save.error} changes={conflict.changes} />
+      <Button label="Save topic" isLoading={save.isPending} onPress={saveTopic} />
+    </>
+  );
+}

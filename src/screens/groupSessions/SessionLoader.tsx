@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+
+import type { GroupSessionDetail } from '../../api/generated';
+import { QueryFallback, Screen } from '../../components';
+import { useGroupSession } from '../../hooks/groupSessions/useGroupSessions';
+
+/** Mounts an editor once the session that it edits has loaded. */
+export function SessionLoader({
+  sessionId,
+  children,
+}: {
+  sessionId: string;
+  children: (session: GroupSessionDetail) => ReactNode;
+}) {
+  const query = useGroupSession(sessionId);
+  if (query.data) return children(query.data);
+  return (
+    <Screen>
+      <QueryFallback query={query} />
+    </Screen>
+  );
+}

@@ -1,8 +1,0 @@
-import { toLocalDate } from '../../utils/dates';
-import type { Target } from '../../utils/targets';
-
-/** The meals of a published range: today's while the range lasts, otherwise its first day's. */
-export function createMealsTarget({ from, to }: { from: string; to?: string | null }): Target {
-  const today = toLocalDate();
-  return { kind: 'meals', date: from <= today && today <= (to ?? today) ? today : from };
-}

@@ -1,0 +1,83 @@
+import type { MacroTarget } from '../../../api/generated';
+import { AppText, ProgressRing, Row, Stack } from '../../../components';
+import { macroTones } from '../../../theme';
+import { calculateKcal, sumMacros, type Macros } from '../../../utils/macros';
+import { formatNumber } from '../../../utils/numbers';
+
+const MACRO_RINGS = [
+  { key: 'proteinG', label: 'Protein', tone: macroTones.protein },
+  { key: 'carbsG', label: 'Carbs', tone: macroTones.carbs },
+  { key: 'fatG', label: 'Fat', tone: macroTones.fat },
+] as const;
+
+const RING_FONT_SCALE = 1.15;
+
+interface MacroRingsProps {
+  foodLogs: readonly Macros[];
+  target: MacroTarget | null;
+}
+
+function describeKcal(eatenKcal: number, target: MacroTarget | null) {
+  if (!target) return { value: eatenKcal, caption: 'kcal eaten' };
+  return {
+    value: Math.abs(target.kcal - eatenKcal),
+    caption: eatenKcal > target.kcal ? 'kcal over' : 'kcal left',
+  };
+}
+
+/** Eaten against target: one ring for calories and one for each macro. */
+export function MacroRings({ foodLogs, target }: MacroRingsProps) {
+  const eaten = sumMacros(foodLogs);
+  const eatenKcal = Math.round(calculateKcal(eaten));
+  const { value, caption } = describeKcal(eatenKcal, target);
+
+  return (
+    <Row gap="xs">
+      <ProgressRing
+        size={100}
+        strokeWidth={9}
+        progress={target ? eatenKcal / target.kcal : 0}
+        label={`Calories: ${formatNumber(eatenKcal)}${target ? ` of ${formatNumber(target.kcal)}` : ''} kcal`}
+      >
+        <AppText variant="title" maxFontSizeMultiplier={RING_FONT_SCALE}>
+          {formatNumber(value)}
+        </AppText>
+        <AppText variant="small" tone="muted" maxFontSizeMultiplier={RING_FONT_SCALE}>
+          {caption}
+        </AppText>
+      </ProgressRing>
+      {MACRO_RINGS.map(({ key, label, tone }) => {
+        const targetText = target ? `of ${formatNumber(target[key])} g` : 'grams';
+        return (
+          <Stack key={key} flex gap={4} align="center">
+            <ProgressRing
+              size={50}
+              strokeWidth={5}
+              tone={tone}
+              progress={target ? eaten[key] / target[key] : 0}
+              label={`${label}: ${formatNumber(eaten[key])} ${targetText}`}
+            >
+              <AppText variant="label" maxFontSizeMultiplier={RING_FONT_SCALE}>
+                {formatNumber(eaten[key])}
+              </AppText>
+            </ProgressRing>
+            <Stack gap={0} align="center" aria-hidden>
+              <AppText variant="smallStrong" maxFontSizeMultiplier={RING_FONT_SCALE}>
+                {label}
+              </AppText>
+              <AppText
+                variant="small"
+                tone="muted"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={RING_FONT_SCALE}
+              >
+                {targetText}
+              </AppText>
+            </Stack>
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+}

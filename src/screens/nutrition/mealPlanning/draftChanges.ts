@@ -1,0 +1,49 @@
+import { useState } from 'react';
+
+import { getProblemCode } from '../../../api/apiProblem';
+import type { MealPlanMeal, MealPlanWeek } from '../../../api/generated';
+import { formatDateRange, formatShortDate } from '../../../utils/dates';
+import { listFieldChanges, type FieldTexts } from '../../../utils/fieldChanges';
+import { formatServings } from '../shared/mealLabels';
+
+type Draft = MealPlanWeek['draft'];
+
+export function formatDraftRange({ from, to }: NonNullable<Draft>): string {
+  return from === to ? formatShortDate(from) : formatDateRange(from, to);
+}
+
+export function describeMeal(meal: MealPlanMeal | null | undefined): string {
+  return meal ? `${meal.title}, ${formatServings(meal.servings)}` : 'no meal';
+}
+
+function describeDraft(draft: Draft): FieldTexts {
+  return Object.fromEntries(
+    (draft?.changes ?? []).map(({ date, slot, meal, replacedSwapTitle }) => [
+      `${formatShortDate(date)} ${slot}`,
+      describeMeal(meal) + (replacedSwapTitle ? `, replacing her swap to ${replacedSwapTitle}` : ''),
+    ]),
+  );
+}
+
+/**
+ * Versions a request on the whole draft. `captureVersion` returns the version to send. After an
+ * `edit_conflict` the week is refetched, and `listChanges` compares its draft with the captured one.
+ */
+export function useDraftVersion(draft: Draft) {
+  const [capturedDraft, setCapturedDraft] = useState(draft);
+
+  function captureVersion() {
+    setCapturedDraft(draft);
+    return draft?.version;
+  }
+
+  function listChanges(error: unknown) {
+    if (getProblemCode(error) !== 'edit_conflict') return [];
+    return listFieldChanges(describeDraft(capturedDraft), describeDraft(draft)).map(({ label, text }) => ({
+      label,
+      text: text || 'no longer in the draft',
+    }));
+  }
+
+  return { captureVersion, listChanges };
+}

@@ -1,0 +1,254 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createStaff } from '../../../../test/factories/accounts';
+import { createRecipe } from '../../../../test/factories/nutrition';
+import { createProblemResponse, mockApi } from '../../../../test/mockApi';
+import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { RecipeEditorScreen } from './RecipeEditorScreen';
+
+const EGGS = {
+  name: 'eggs',
+  unit: 'piece',
+  aisle: 'dairy_eggs',
+  exclusionTags: ['egg'],
+  macrosPerUnit: { proteinG: 6, carbsG: 0, fatG: 5 },
+};
+
+const SALT = {
+  name: 'salt',
+  quantity: 1,
+  unit: 'tsp',
+  aisle: 'spices',
+  macrosPerUnit: null,
+  exclusionTags: [],
+};
+const BUTTER = {
+  ndbNumber: '01001',
+  description: 'Butter, salted',
+  proteinG: 1,
+  carbsG: 0,
+  fatG: 81,
+  hasAlcohol: false,
+  portionDescription: null,
+  portionGrams: null,
+};
+
+async function pressDone(user) {
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Done' })).toBeEnabled());
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+}
+
+async function addIngredient(user, searchText, resultText) {
+  mockApi('get', '/ingredients', []);
+  mockApi('get', '/foods', [BUTTER]);
+  await user.press(screen.getByRole('button', { name: 'Add ingredient' }));
+  fireEvent.changeText(await screen.findByLabelText('Search ingredients'), searchText);
+  await user.press(await screen.findByText(resultText));
+  fireEvent.changeText(await screen.findByLabelText('Amount for one serving'), '10');
+}
+
+async function renderEditor(recipe) {
+  if (recipe) mockApi('get', '/recipes/:recipeId', recipe);
+  const { user } = await renderWithProviders(
+    <RecipeEditorScreen route={{ params: { recipeId: recipe?.id } }} />,
+    { account: createStaff() },
+  );
+  return { user, saveButton: await screen.findByRole('button', { name: 'Save recipe' }) };
+}
+
+test('names each missing part of a new recipe', async () => {
+  const { user, saveButton } = await renderEditor(undefined);
+
+  await user.press(saveButton);
+
+  expect(await screen.findByText('Give the recipe a title.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose at least one meal.')).toBeOnTheScreen();
+  expect(screen.getByText('Add at least one ingredient.')).toBeOnTheScreen();
+});
+
+test('takes macros and tags from an ingredient of the table', async () => {
+  mockApi('get', '/ingredients', [EGGS]);
+  mockApi('get', '/foods', []);
+  const { user } = await renderEditor(undefined);
+  await user.press(screen.getByRole('button', { name: 'Add ingredient' }));
+  fireEvent.changeText(await screen.findByLabelText('Search ingredients'), 'egg');
+  await user.press(await screen.findByText('Dairy and eggs'));
+  fireEvent.changeText(await screen.findByLabelText('Amount for one serving'), '2');
+
+  await user.press(screen.getByRole('button', { name: 'Done' }));
+
+  expect(await screen.findByText('138 kcal')).toBeOnTheScreen();
+  expect(screen.getByText('2 · 138 kcal · Eggs')).toBeOnTheScreen();
+});
+
+describe("an ingredient's tags", () => {
+  test('are preselected for a USDA food', async () => {
+    mockApi('get', '/ingredient-tags', ({ query }) => (query.ndbNumber === '01001' ? ['dairy'] : []));
+    const { user } = await renderEditor(undefined);
+    await addIngredient(user, 'butter', 'Butter, salted');
+
+    await pressDone(user);
+
+    expect(await screen.findByText('10 g · 73 kcal · Dairy')).toBeOnTheScreen();
+  });
+
+  test('need an answer when none is suggested', async () => {
+    mockApi('get', '/ingredient-tags', []);
+    const { user } = await renderEditor(undefined);
+    await addIngredient(user, 'house dressing', /as typed/);
+
+    await pressDone(user);
+
+    expect(await screen.findByText('Choose what it contains, or None of these.')).toBeOnTheScreen();
+  });
+
+  test('gain the suggestion for a new name', async () => {
+    mockApi('get', '/ingredient-tags', ['tree_nut']);
+    const { user } = await renderEditor(createRecipe({ ingredients: [SALT], exclusionTags: [] }));
+    await user.press(screen.getByRole('button', { name: /^Salt/ }));
+    fireEvent.changeText(await screen.findByLabelText('Name on the grocery list'), 'salted pecans');
+
+    await pressDone(user);
+
+    expect(await screen.findByText('1 tsp · no macros · Tree nuts')).toBeOnTheScreen();
+  });
+
+  test('must be answered before an older recipe is saved', async () => {
+    const { user, saveButton } = await renderEditor(
+      createRecipe({ ingredients: [{ ...SALT, exclusionTags: undefined }] }),
+    );
+
+    await user.press(saveButton);
+
+    expect(await screen.findByText('Tap “salt” and say what it contains.')).toBeOnTheScreen();
+  });
+
+  test('leave the recipe with the ingredient', async () => {
+    const feta = { ...SALT, name: 'feta cheese', exclusionTags: ['dairy'] };
+    const recipe = createRecipe({
+      ingredients: [{ ...EGGS, quantity: 1 }, feta],
+      exclusionTags: ['dairy', 'egg', 'sesame'],
+    });
+    const requests = mockApi('put', '/recipes/:recipeId', recipe);
+    const { user, saveButton } = await renderEditor(recipe);
+    await user.press(screen.getByRole('button', { name: 'Remove feta cheese' }));
+
+    await user.press(saveButton);
+
+    await waitFor(() =>
+      expect(requests[0]?.body).toMatchObject({ ingredients: [{ name: 'eggs' }], exclusionTags: ['sesame'] }),
+    );
+  });
+});
+
+describe('the macros', () => {
+  const recipe = createRecipe({ ingredients: [{ ...EGGS, quantity: 3 }, SALT] });
+
+  test('follow an edited amount beside an ingredient without data', async () => {
+    const { user } = await renderEditor(recipe);
+    await user.press(screen.getByRole('button', { name: /^Eggs/ }));
+    fireEvent.changeText(await screen.findByLabelText('Amount for one serving'), '1');
+
+    await pressDone(user);
+
+    expect(await screen.findByText('69 kcal')).toBeOnTheScreen();
+  });
+
+  test("include an ingredient's own values", async () => {
+    const { user } = await renderEditor(recipe);
+    await user.press(screen.getByRole('button', { name: /^Salt/ }));
+    fireEvent.changeText(await screen.findByLabelText('Carbs'), '2,5');
+
+    await pressDone(user);
+
+    expect(await screen.findByText('217 kcal')).toBeOnTheScreen();
+  });
+
+  test("refuse own values above the ingredient's weight", async () => {
+    const { user } = await renderEditor(createRecipe({ ingredients: [{ ...SALT, unit: 'g', quantity: 5 }] }));
+    await user.press(screen.getByRole('button', { name: /^Salt/ }));
+    fireEvent.changeText(await screen.findByLabelText('Carbs'), '50');
+
+    await pressDone(user);
+
+    expect(await screen.findByText("50 g of macros can't fit in 5 g.")).toBeOnTheScreen();
+  });
+});
+
+test('keeps unsaved edits when the recipe is archived', async () => {
+  mockApi('patch', '/recipes/:recipeId', createRecipe({ isArchived: true }));
+  const { user } = await renderEditor(createRecipe());
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Satay bowl');
+  await user.press(screen.getByRole('button', { name: 'Archive recipe' }));
+
+  await user.press(await screen.findByRole('button', { name: 'Archive' }));
+
+  expect(await screen.findByText('Recipe archived. Your edits are still here to save.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Satay bowl');
+});
+
+test('shows a taken title beside its field', async () => {
+  mockApi('put', '/recipes/:recipeId', createProblemResponse(409, 'recipe_title_taken'));
+  const { user, saveButton } = await renderEditor(createRecipe());
+
+  await user.press(saveButton);
+
+  expect(await screen.findByText(/Another recipe already has this title/)).toBeOnTheScreen();
+});
+
+test('asks before closing an ingredient whose amount was edited', async () => {
+  const { user } = await renderEditor(createRecipe({ ingredients: [{ ...EGGS, quantity: 1 }] }));
+  await user.press(screen.getByRole('button', { name: /^Eggs/ }));
+  fireEvent.changeText(await screen.findByLabelText('Amount for one serving'), '2');
+
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('after an edit conflict', () => {
+  async function saveStaleTitle({ tagLabel } = {}) {
+    const latest = createRecipe({
+      version: 'version-2',
+      exclusionTags: ['peanut', 'meat', 'animal_products'],
+    });
+    const requests = mockApi('put', '/recipes/:recipeId', ({ body }) =>
+      body.version === latest.version ? latest : createProblemResponse(409, 'edit_conflict'),
+    );
+    const { user, saveButton } = await renderEditor(createRecipe());
+    mockApi('get', '/recipes/:recipeId', latest);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Satay bowl');
+    if (tagLabel) await user.press(screen.getByRole('checkbox', { name: tagLabel }));
+    await user.press(saveButton);
+    await screen.findByText('This changed while you were editing');
+    return { user, saveButton, requests };
+  }
+
+  test('lists the changed field', async () => {
+    await saveStaleTitle();
+
+    expect(screen.getByText('Contains: Peanuts, Meat')).toBeOnTheScreen();
+  });
+
+  test("keeps the other coach's tag when both changed the tags", async () => {
+    const { user, saveButton, requests } = await saveStaleTitle({ tagLabel: 'Soy' });
+
+    await user.press(saveButton);
+
+    await waitFor(() => expect(requests[1]?.body.exclusionTags).toEqual(['peanut', 'soy']));
+  });
+
+  test('saves the typed title together with the newer tag', async () => {
+    const { user, saveButton, requests } = await saveStaleTitle();
+
+    await user.press(saveButton);
+
+    await waitFor(() =>
+      expect(requests[1]?.body).toMatchObject({
+        version: 'version-2',
+        title: 'Satay bowl',
+        exclusionTags: ['peanut'],
+      }),
+    );
+  });
+});

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+
+import type { MacroTarget } from '../../../api/generated';
+import { Button, Card, CardHeader, Chip, ListRow, RowGroup } from '../../../components';
+import { useAccount } from '../../../hooks/useAccount';
+import { useMacroTargets } from '../../../hooks/nutrition/useMacroTargets';
+import { formatDateWithYear } from '../../../utils/dates';
+import { formatMacros } from '../../../utils/macros';
+import { formatNumber, formatSignedNumber } from '../../../utils/numbers';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+function TargetRow({
+  target,
+  previous,
+  isOwn,
+}: {
+  target: MacroTarget;
+  previous?: MacroTarget;
+  isOwn: boolean;
+}) {
+  const date = formatDateWithYear(target.effectiveFrom);
+  const ownNote = useAccount().role === 'member' ? ' · Set by you' : ' · Set by her';
+  const raiseNote = target.isRaisedForPregnancy ? ' · Raised to maintenance' : '';
+  return (
+    <ListRow
+      title={`${formatNumber(target.kcal)} kcal`}
+      subtitle={`${formatMacros(target)}\n${date}${isOwn ? ownNote : raiseNote}`}
+      trailing={
+        previous &&
+        previous.kcal !== target.kcal && (
+          <Chip label={`${formatSignedNumber(target.kcal - previous.kcal)} kcal`} />
+        )
+      }
+    />
+  );
+}
+
+/** Renders nothing until she has had more than one target. */
+export function TargetHistoryCard({ memberId }: { memberId: string }) {
+  const { data: targets = [] } = useMacroTargets(memberId);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (targets.length < 2) return null;
+
+  const visibleTargets = isExpanded ? targets : targets.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <Card style={{ gap: 0 }}>
+      <CardHeader title="Target history" />
+      <RowGroup variant="plain">
+        {visibleTargets.map((target, index) => (
+          <TargetRow
+            key={target.id}
+            target={target}
+            previous={targets[index + 1]}
+            isOwn={target.setBy === memberId}
+          />
+        ))}
+      </RowGroup>
+      {visibleTargets.length < targets.length && (
+        <Button variant="text" label={`Show all ${targets.length}`} onPress={() => setIsExpanded(true)} />
+      )}
+    </Card>
+  );
+}

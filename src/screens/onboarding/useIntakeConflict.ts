@@ -1,0 +1,34 @@
+import type { EditableIntake } from '../../api/generated';
+import { useAccount } from '../../hooks/useAccount';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { fetchIntake } from '../../hooks/onboarding/useOnboarding';
+import { mergeSets } from '../../utils/mergeSets';
+import { createIntakeValues, splitDislikes, type IntakeForm } from './intakeForm';
+import { describeIntakeFields } from './intakeOptions';
+
+/** Exclusions and dislikes merge item by item, so that an edit on one device keeps the other's additions. */
+export function useIntakeConflict(form: IntakeForm, intake: EditableIntake | undefined) {
+  const { id, units } = useAccount();
+  const conflict = useEditConflict({
+    record: intake,
+    fetchLatest: () => fetchIntake(id),
+    describeFields: (record) => describeIntakeFields(record, units),
+    onRebase(latest) {
+      const edited = form.getValues();
+      const exclusions = mergeSets({
+        base: conflict.base?.exclusions ?? [],
+        edited: edited.exclusions,
+        latest: latest.exclusions,
+      });
+      const dislikes = mergeSets({
+        base: conflict.base?.dislikedIngredients ?? [],
+        edited: splitDislikes(edited.dislikedIngredients),
+        latest: latest.dislikedIngredients,
+      });
+      rebaseForm(form, createIntakeValues(latest, edited.units));
+      form.setValue('exclusions', exclusions, { shouldDirty: true });
+      form.setValue('dislikedIngredients', dislikes.join(', '), { shouldDirty: true });
+    },
+  });
+  return conflict;
+}

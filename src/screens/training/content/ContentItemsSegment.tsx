@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import {
+  Chip,
+  ChipGroup,
+  EmptyState,
+  IconButton,
+  ListScreen,
+  Row,
+  SearchField,
+  Stack,
+} from '../../../components';
+import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
+import { useLibrarySearch } from '../library/useLibrarySearch';
+import { ContentRow } from '../shared/ContentRow';
+
+const FILTER_OPTIONS = [...CATEGORY_FILTER_OPTIONS, { value: 'archived', label: 'Archived' } as const];
+
+export function ContentItemsSegment() {
+  const navigation = useNavigation();
+  const [isArchive, setIsArchive] = useState(false);
+  const { filters, isFiltered, query, updateFilters } = useLibrarySearch(isArchive ? 'archived' : undefined);
+  const addItem = () => navigation.navigate('ContentEditor');
+
+  function selectFilter(value: (typeof FILTER_OPTIONS)[number]['value']) {
+    setIsArchive(value === 'archived');
+    updateFilters({ category: value === 'archived' ? null : value });
+  }
+
+  return (
+    <ListScreen
+      query={query}
+      items={query.data}
+      variant="rows"
+      keyExtractor={({ id }) => id}
+      header={
+        <Stack gap="xs">
+          <Row>
+            <Stack flex>
+              <SearchField
+                label="Search the Library"
+                value={filters.search}
+                onChangeText={(search) => updateFilters({ search })}
+              />
+            </Stack>
+            <IconButton icon="add" variant="filled" label="Add to the Library" onPress={addItem} />
+          </Row>
+          <ChipGroup
+            isScrollable
+            label="Type"
+            options={FILTER_OPTIONS}
+            value={isArchive ? 'archived' : filters.category}
+            onChange={selectFilter}
+          />
+        </Stack>
+      }
+      renderItem={(item) => (
+        <ContentRow
+          item={item}
+          trailing={item.videoId ? undefined : <Chip label="No video" tone="amber" />}
+          onPress={() => navigation.navigate('ContentEditor', { contentId: item.id })}
+        />
+      )}
+      emptyState={
+        isFiltered ? (
+          <EmptyState icon="search" title="Nothing matches" message="Try another word or type." />
+        ) : isArchive ? (
+          <EmptyState
+            icon="archive"
+            title="Nothing is archived"
+            message="Archived sessions leave the Library and wait here."
+          />
+        ) : (
+          <EmptyState
+            icon="barbell"
+            title="Start your Library"
+            message="Upload a workout, breathwork or meditation for members to play."
+            action={{ label: 'Add the first one', onPress: addItem }}
+          />
+        )
+      }
+    />
+  );
+}

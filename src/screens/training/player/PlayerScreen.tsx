@@ -1,0 +1,121 @@
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useLayoutEffect, useState } from 'react';
+
+import type { ContentItem } from '../../../api/generated';
+import { EmptyState, QueryFallback, requestConfirmation, Screen, SkeletonCards } from '../../../components';
+import { usePlayableItem } from '../../../hooks/training/useContentItems';
+import { useDaySummary } from '../../../hooks/useDays';
+import { createWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
+import { useIsOffline } from '../../../stores/connectivity';
+import { FinishSummary, type FinishedSession } from './FinishSummary';
+import { MindfulnessSession } from './MindfulnessSession';
+import { SessionNotices } from './SessionNotices';
+import type { SessionResult } from './sessionProps';
+import { useWorkoutDraft } from './useWorkoutDraft';
+import { WorkoutSession } from './WorkoutSession';
+
+/** Less active time means that the member trained without the player, so the log gets no duration. */
+const MIN_TRACKED_SECONDS = 60;
+
+/** `date` is the day of the schedule on which the item was opened. */
+export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string; date?: string }>) {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const query = usePlayableItem(route.params.contentId);
+  const item = query.data;
+  const [finishedSession, setFinishedSession] = useState<FinishedSession | null>(null);
+  useLayoutEffect(() => navigation.setOptions({ title: item?.title ?? '' }), [navigation, item?.title]);
+
+  if (!item) {
+    return (
+      <Screen>
+        {isOffline ? (
+          <EmptyState
+            icon="cloud-offline"
+            tone="amber"
+            title="This one needs a connection"
+            message="Your plan for the week ahead opens without one."
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={<SkeletonCards heights={[196, 24, 230, 64]} />} />
+        )}
+      </Screen>
+    );
+  }
+  return finishedSession ? (
+    <FinishSummary item={item} session={finishedSession} />
+  ) : (
+    <ActiveSession item={item} openedDate={route.params.date} onFinish={setFinishedSession} />
+  );
+}
+
+interface ActiveSessionProps {
+  item: ContentItem;
+  openedDate: string | undefined;
+  onFinish: (session: FinishedSession) => void;
+}
+
+function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { draft, wasResumed, updateDraft, discardDraft } = useWorkoutDraft(item, openedDate);
+  const { date } = draft;
+  const savedLogs =
+    useDaySummary(date).data?.workoutLogs.filter(({ contentId }) => contentId === item.id) ?? [];
+  const [restartCount, setRestartCount] = useState(0);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function completeSession({ records, ...result }: SessionResult) {
+    setIsSaving(true);
+    const activeSeconds = Math.round(updateDraft().activeMs / 1000);
+    const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? null : activeSeconds;
+    // A bare tick from Today stands for this same session, so its log is filled in instead of duplicated.
+    const tickLog = savedLogs.find(
+      (log) => log.durationSeconds === null && log.rpe === null && log.exercises.length === 0,
+    );
+    const log = { ...result, id: tickLog?.id ?? randomUUID(), date, durationSeconds };
+    const isSaved = await createWorkoutLog({ ...log, contentId: item.id });
+    setIsSaving(false);
+    if (!isSaved) return;
+    void notificationAsync(NotificationFeedbackType.Success);
+    discardDraft();
+    onFinish({ ...log, records });
+  }
+
+  async function restartSession() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Start over?',
+      message: "This clears your place and anything you've ticked in this session.",
+      confirmLabel: 'Start over',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    discardDraft();
+    setRestartCount(restartCount + 1);
+  }
+
+  const Session = item.type === 'workout' ? WorkoutSession : MindfulnessSession;
+  const notices = (
+    <SessionNotices
+      date={date}
+      savedLog={isSaving ? undefined : savedLogs.at(-1)}
+      isWorkout={item.type === 'workout'}
+      wasResumed={wasResumed}
+      onRestart={restartSession}
+      onChangeDate={(nextDate) => updateDraft({ date: nextDate })}
+    />
+  );
+  return (
+    <Session
+      key={restartCount}
+      item={item}
+      draft={draft}
+      updateDraft={updateDraft}
+      notices={notices}
+      isSaving={isSaving}
+      onComplete={completeSession}
+    />
+  );
+}

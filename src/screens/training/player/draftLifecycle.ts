@@ -1,0 +1,84 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import type { ContentItem, Exercise } from '../../../api/generated';
+import { isRecentlyActive, type LegacyWorkoutDraft, type WorkoutDraft } from '../../../stores/workoutDrafts';
+import { toLocalDate } from '../../../utils/dates';
+
+/** What a break adds to `activeMs`. A gap is a break when it exceeds the item's length by this much. */
+const BREAK_MS = 5 * millisecondsInMinute;
+
+/** `openedDate` is the date of the scheduled item that was opened, if any. */
+export function createDraft(openedDate: string | undefined): WorkoutDraft {
+  const nowMs = Date.now();
+  return {
+    date: openedDate ?? toLocalDate(),
+    startedAtMs: nowMs,
+    lastActiveAtMs: nowMs,
+    activeMs: 0,
+    positionSeconds: 0,
+    exercises: [],
+    countdown: null,
+  };
+}
+
+function upgradeLegacyDraft(
+  { units, setsByExercise, ...draft }: LegacyWorkoutDraft,
+  exercises: Exercise[],
+): WorkoutDraft {
+  const setsByIndex = new Map<number, LegacyWorkoutDraft['setsByExercise'][string]>();
+  for (const [key, sets] of Object.entries(setsByExercise)) {
+    const storedIndex = parseInt(key, 10);
+    const hasStoredName = ({ name }: Exercise) => key === `${storedIndex}:${name}`;
+    const isUnmoved = exercises.some((exercise, index) => index === storedIndex && hasStoredName(exercise));
+    setsByIndex.set(isUnmoved ? storedIndex : exercises.findIndex(hasStoredName), sets);
+  }
+  const exerciseDrafts = exercises.map((exercise, index) => ({
+    exercise,
+    sets: (setsByIndex.get(index) ?? []).map(({ loadText, ...set }) => ({
+      ...set,
+      load: loadText === undefined ? undefined : { text: loadText, units },
+    })),
+  }));
+  const startedAtMs = draft.lastActiveAtMs - draft.activeMs;
+  return {
+    ...draft,
+    date: toLocalDate(new Date(startedAtMs)),
+    startedAtMs,
+    exercises: setsByIndex.size > 0 ? exerciseDrafts : [],
+    countdown: null,
+  };
+}
+
+/** `openedDate` replaces the draft's date, unless midnight passed during an interruption. */
+function getResumedDate(draft: WorkoutDraft, openedDate: string | undefined): string {
+  const spansMidnight = toLocalDate(new Date(draft.startedAtMs)) < toLocalDate() && isRecentlyActive(draft);
+  return openedDate === undefined || (spansMidnight && openedDate === toLocalDate())
+    ? draft.date
+    : openedDate;
+}
+
+/** Time outside the player is not active time, and a countdown that ended meanwhile is dropped. */
+export function resumeDraft(
+  storedDraft: WorkoutDraft | LegacyWorkoutDraft,
+  item: ContentItem,
+  openedDate: string | undefined,
+): WorkoutDraft {
+  const draft = 'date' in storedDraft ? storedDraft : upgradeLegacyDraft(storedDraft, item.exercises);
+  const nowMs = Date.now();
+  const { countdown } = draft;
+  const isCounting = countdown !== null && nowMs < countdown.startedAtMs + countdown.durationSeconds * 1000;
+  return {
+    ...draft,
+    date: getResumedDate(draft, openedDate),
+    lastActiveAtMs: nowMs,
+    countdown: isCounting ? countdown : null,
+  };
+}
+
+/** Adds the time since the previous action to `activeMs`. */
+export function recordActivity(draft: WorkoutDraft, { durationMin }: ContentItem): WorkoutDraft {
+  const nowMs = Date.now();
+  const gapMs = Math.max(0, nowMs - draft.lastActiveAtMs);
+  const isBreak = gapMs > durationMin * millisecondsInMinute + BREAK_MS;
+  return { ...draft, activeMs: draft.activeMs + (isBreak ? BREAK_MS : gapMs), lastActiveAtMs: nowMs };
+}

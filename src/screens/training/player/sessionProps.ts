@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import type { ContentItem, PersonalRecord, WorkoutLog } from '../../../api/generated';
+import type { WorkoutDraft } from '../../../stores/workoutDrafts';
+import type { UpdateDraft } from './useWorkoutDraft';
+
+export type SessionResult = Pick<WorkoutLog, 'rpe' | 'exercises'> & { records: PersonalRecord[] };
+
+/** What the player gives the view of each content type. */
+export interface SessionProps {
+  item: ContentItem;
+  draft: WorkoutDraft;
+  updateDraft: UpdateDraft;
+  /** Banners to show above the details. */
+  notices: ReactNode;
+  isSaving: boolean;
+  onComplete: (result: SessionResult) => void;
+}

@@ -1,0 +1,146 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+
+import type { ContentItem, ScheduledItem } from '../../../api/generated';
+import { Chip, ChipGroup, IconButton, ListRow, SearchField, Sheet } from '../../../components';
+import { LIMITS } from '../../../utils/limits';
+import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
+import { useLibrarySearch } from '../library/useLibrarySearch';
+import { ContentCover } from '../shared/ContentCover';
+import { describeContent, getContentAppearance } from '../shared/contentLabels';
+import { DayCard } from '../shared/DayCard';
+import { describeScheduledItem } from '../shared/scheduleLabels';
+import { PagedRows } from './PagedRows';
+
+export type DayItem = ContentItem & Partial<ScheduledItem>;
+
+interface EditableDayProps extends Pick<ComponentProps<typeof DayCard>, 'title' | 'isToday' | 'pauseLabel'> {
+  /** Null for a day that is not planned, and empty for a rest day. */
+  items: DayItem[] | null;
+  onChange: (items: DayItem[]) => void;
+  /** Hides the controls. */
+  isReadOnly?: boolean;
+  /** Shown above the choices, such as the member's injuries. */
+  pickerNotice?: ReactNode;
+}
+
+/** A day of a template or of a member's program, with controls to add and remove items. */
+export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...cardProps }: EditableDayProps) {
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const dayItems = items ?? [];
+  const addAction = { label: 'Add', icon: 'add', onPress: () => setIsPickerVisible(true) } as const;
+
+  function pickItems(newItems: DayItem[]) {
+    setIsPickerVisible(false);
+    onChange(newItems);
+  }
+
+  return (
+    <>
+      <DayCard
+        {...cardProps}
+        emptyLabel={dayItems.length > 0 ? undefined : items ? 'Rest day' : 'Not planned'}
+        action={!isReadOnly && dayItems.length < LIMITS.MAX_ITEMS_PER_DAY ? addAction : undefined}
+      >
+        {dayItems.map((item) => (
+          <ListRow
+            key={item.id}
+            title={item.title}
+            subtitle={describeScheduledItem(item)}
+            icon={getContentAppearance(item).icon}
+            iconTone={getContentAppearance(item).tone}
+            trailing={
+              item.isCompleted ? (
+                <Chip label="Done" tone="primary" />
+              ) : (
+                item.isArchived && <Chip label="Archived" tone="amber" />
+              )
+            }
+            control={
+              !isReadOnly &&
+              !item.isCompleted && (
+                <IconButton
+                  icon="close"
+                  label={`Remove ${item.title}, ${cardProps.title}`}
+                  variant="tinted"
+                  tone="muted"
+                  size={30}
+                  onPress={() => onChange(dayItems.filter((other) => other !== item))}
+                />
+              )
+            }
+          />
+        ))}
+      </DayCard>
+      <Sheet
+        isVisible={isPickerVisible}
+        onClose={() => setIsPickerVisible(false)}
+        title="Add a session"
+        subtitle={cardProps.title}
+      >
+        {pickerNotice}
+        <ContentChoices
+          excludedItems={dayItems}
+          onPick={(item) => pickItems([...dayItems, item])}
+          onPickRest={items ? undefined : () => pickItems([])}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+interface ContentChoicesProps {
+  excludedItems: DayItem[];
+  onPick: (item: ContentItem) => void;
+  onPickRest?: () => void;
+}
+
+function ContentChoices({ excludedItems, onPick, onPickRest }: ContentChoicesProps) {
+  const { filters, isFiltered, query, updateFilters } = useLibrarySearch();
+  return (
+    <>
+      <SearchField
+        label="Search sessions or moves"
+        value={filters.search}
+        onChangeText={(search) => updateFilters({ search })}
+      />
+      <ChipGroup
+        label="Type"
+        options={CATEGORY_FILTER_OPTIONS}
+        value={filters.category}
+        onChange={(category) => updateFilters({ category })}
+      />
+      {onPickRest && !isFiltered && (
+        <ListRow
+          title="Rest day"
+          subtitle="Nothing scheduled, on purpose"
+          icon="cafe"
+          iconTone="muted"
+          trailing={null}
+          onPress={onPickRest}
+        />
+      )}
+      <PagedRows
+        query={query}
+        emptyText={
+          isFiltered
+            ? 'Nothing matches. Try another word or type.'
+            : 'The Library is empty. A program lead can add sessions under Content.'
+        }
+        renderItem={(item) =>
+          !excludedItems.some(({ id }) => id === item.id) && (
+            <ListRow
+              key={item.id}
+              title={item.title}
+              subtitle={[describeContent(item), item.exercises.map(({ name }) => name).join(', ')]
+                .join('\n')
+                .trim()}
+              leading={<ContentCover item={item} height={48} />}
+              trailing={null}
+              onPress={() => onPick(item)}
+            />
+          )
+        }
+      />
+    </>
+  );
+}

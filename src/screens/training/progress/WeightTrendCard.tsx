@@ -1,0 +1,120 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { WeightTrend } from '../../../api/generated';
+import {
+  AppText,
+  Button,
+  Card,
+  CardFallback,
+  Chip,
+  Row,
+  SegmentedControl,
+  Stack,
+  TrendChart,
+  type Action,
+} from '../../../components';
+import { useAccount } from '../../../hooks/useAccount';
+import { useMemberToday } from '../../../hooks/useMemberToday';
+import { useWeightTrend } from '../../../hooks/training/useProgress';
+import { spacing } from '../../../theme';
+import { addDaysToDate, formatShortDate } from '../../../utils/dates';
+import { convertFromMetric, formatWeight, formatWeightChange, type UnitSystem } from '../../../utils/units';
+
+const OUTLIER_NOTE_DAY_COUNT = 21;
+
+/** Each value is a day count, ending at her last weigh-in. */
+const RANGE_OPTIONS = [
+  { value: 30, label: '1M' },
+  { value: 91, label: '3M' },
+  { value: 365, label: '1Y' },
+  { value: Infinity, label: 'All' },
+];
+
+export function WeightTrendCard({ memberId, action }: { memberId: string; action?: Action }) {
+  const { units } = useAccount();
+  const query = useWeightTrend(memberId);
+  const trend = query.data;
+  const latestPoint = trend?.points.at(-1);
+
+  return (
+    <Card>
+      <Row align="flex-start">
+        <Stack flex gap={0}>
+          <AppText
+            variant={latestPoint ? 'caption' : 'heading'}
+            tone={latestPoint ? 'muted' : 'default'}
+            role="heading"
+          >
+            Weight trend
+          </AppText>
+          {latestPoint && (
+            <Row wrap style={styles.figures}>
+              <AppText variant="display">{formatWeight(latestPoint.trendKg, units)}</AppText>
+              {typeof trend?.weeklyRateKg === 'number' && (
+                <Chip label={`${formatWeightChange(trend.weeklyRateKg, units)} a week`} tone="primary" />
+              )}
+            </Row>
+          )}
+        </Stack>
+        {action && <Button variant="text" style={styles.action} {...action} />}
+      </Row>
+      {trend ? (
+        <>
+          <TrendHistory points={trend.points} units={units} />
+          <OutlierNote outliers={trend.outliers} units={units} />
+        </>
+      ) : (
+        <CardFallback query={query} skeletonHeight={250} />
+      )}
+    </Card>
+  );
+}
+
+/** Names the outliers of the last `OUTLIER_NOTE_DAY_COUNT` days. */
+function OutlierNote({ outliers, units }: Pick<WeightTrend, 'outliers'> & { units: UnitSystem }) {
+  const firstDate = addDaysToDate(useMemberToday(), -OUTLIER_NOTE_DAY_COUNT);
+  const recentOutliers = outliers.filter(({ date }) => date > firstDate);
+  const latest = recentOutliers.at(-1);
+  if (!latest) return null;
+  const weighIn = `${formatWeight(latest.weightKg, units)} on ${formatShortDate(latest.date)}`;
+  const others = recentOutliers.length > 1 ? ` and ${recentOutliers.length - 1} more` : '';
+  return (
+    <AppText variant="caption" tone="muted">
+      {`Left out as unusual: ${weighIn}${others}. A new weight counts once it shows several times in a row.`}
+    </AppText>
+  );
+}
+
+function TrendHistory({ points, units }: Pick<WeightTrend, 'points'> & { units: UnitSystem }) {
+  const [dayCount, setDayCount] = useState(30);
+  const visiblePoints = points.slice(-dayCount);
+  const [firstPoint] = visiblePoints;
+  const lastPoint = visiblePoints.at(-1);
+  if (!firstPoint || !lastPoint || firstPoint === lastPoint) {
+    return (
+      <AppText variant="caption" tone="muted">
+        The trend appears after two weigh-ins. It smooths out the daily ups and downs of the scale.
+      </AppText>
+    );
+  }
+
+  const convertWeight = (weightKg: number) => convertFromMetric('weight', weightKg, units);
+  const change = formatWeightChange(lastPoint.trendKg - firstPoint.trendKg, units);
+  return (
+    <>
+      <TrendChart
+        height={150}
+        points={visiblePoints.map(({ date, weightKg, trendKg }) => ({
+          date,
+          value: weightKg === null ? null : convertWeight(weightKg),
+          trend: convertWeight(trendKg),
+        }))}
+        summary={`Weight trend: ${change} from ${formatShortDate(firstPoint.date)} to ${formatShortDate(lastPoint.date)}`}
+      />
+      <SegmentedControl options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { rowGap: 0 }, action: { marginVertical: -spacing.md } });

@@ -1,0 +1,63 @@
+import type { ContentItem, Equipment, Exercise } from '../../../api/generated';
+import type { IconName } from '../../../components';
+import type { Tone } from '../../../theme';
+import { formatDuration } from '../../../utils/units';
+
+/** The kinds that users see: a workout goes by its style. */
+export const CONTENT_CATEGORIES = {
+  strength: {
+    label: 'Strength',
+    icon: 'barbell',
+    tone: 'primary',
+    type: 'workout',
+    workoutStyle: 'strength',
+  },
+  pilates: { label: 'Pilates', icon: 'body', tone: 'primary', type: 'workout', workoutStyle: 'pilates' },
+  breathwork: { label: 'Breathwork', icon: 'leaf', tone: 'violet', type: 'breathwork', workoutStyle: null },
+  meditation: { label: 'Meditation', icon: 'moon', tone: 'violet', type: 'meditation', workoutStyle: null },
+} as const satisfies Record<string, { label: string; icon: IconName; tone: Tone } & CategoryFields>;
+
+export type ContentCategory = keyof typeof CONTENT_CATEGORIES;
+type CategoryFields = Pick<ContentItem, 'type' | 'workoutStyle'>;
+
+export const EQUIPMENT_LABELS: Record<Equipment, string> = {
+  mat: 'Mat',
+  dumbbells: 'Dumbbells',
+  kettlebell: 'Kettlebell',
+  resistance_band: 'Band',
+  bench: 'Bench',
+  pilates_ring: 'Pilates ring',
+};
+
+export function getContentCategory({ type, workoutStyle }: CategoryFields): ContentCategory {
+  return type === 'workout' ? (workoutStyle ?? 'strength') : type;
+}
+
+/** The label, icon and tone of `item`. */
+export function getContentAppearance(item: CategoryFields) {
+  return CONTENT_CATEGORIES[getContentCategory(item)];
+}
+
+/** `Breathwork · 5 min`. */
+export function describeContent(item: CategoryFields & Pick<ContentItem, 'durationMin'>): string {
+  return `${getContentAppearance(item).label} · ${formatDuration(item.durationMin)}`;
+}
+
+export const CATEGORY_OPTIONS = Object.entries(CONTENT_CATEGORIES).map(([value, { label }]) => ({
+  value: value as ContentCategory,
+  label,
+}));
+
+export const EQUIPMENT_OPTIONS = Object.entries(EQUIPMENT_LABELS).map(([value, label]) => ({
+  value: value as Equipment,
+  label,
+}));
+
+export function describeEquipment(equipment: Equipment[]): string {
+  return equipment.map((key) => EQUIPMENT_LABELS[key]).join(', ') || 'No equipment';
+}
+
+/** `3 × 10` or `2 × 30 s`. */
+export function describePrescription({ sets, reps, measure }: Exercise): string {
+  return `${sets} × ${reps}${measure === 'seconds' ? ' s' : ''}`;
+}
