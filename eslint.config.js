@@ -1,6 +1,8 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
+const AREAS = require('./server/areas.json');
+
 /** Layers of src/, highest first. A module imports only from its own layer and the layers below it. */
 const LAYERS = [
   ['navigation'],
@@ -24,6 +26,21 @@ const layerZones = LAYERS.flatMap((layer, index) =>
     })),
 );
 
+/** Within a layer, an area imports only from the areas before it, so that areas form no cycle. */
+const areaZones = ['./src/screens', './src/hooks'].flatMap((layer) =>
+  AREAS.map((area, index) => ({
+    target: [`${layer}/*.ts`, ...AREAS.slice(0, index).map((lowerArea) => `${layer}/${lowerArea}/**`)],
+    from: `${layer}/${area}/**`,
+    message: 'An area imports only from the areas before it in server/areas.json.',
+  })),
+);
+
+const componentZone = {
+  target: './src/components',
+  from: ['./src/hooks', './src/offline', './src/api'],
+  message: 'The design system takes its data as props.',
+};
+
 const NON_RELEASE_PATHS = ['./dev', './server', './test', './e2e'];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**'];
 
@@ -45,7 +62,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, { target: '.', from: NON_RELEASE_PATHS }] },
+        { zones: [...layerZones, ...areaZones, componentZone, { target: '.', from: NON_RELEASE_PATHS }] },
       ],
       'no-restricted-globals': ['error', { name: '__DEV__', message: 'Pass a service from dev/ instead.' }],
       'no-restricted-syntax': [
@@ -61,6 +78,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    // The lint configuration reads the list of areas.
+    files: ['eslint.config.js'],
+    rules: { 'import/no-restricted-paths': 'off' },
   },
   {
     // The Services interface names a stand-in component by its props type.

@@ -1,6 +1,7 @@
 import javascript from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import AREAS from './areas.json' with { type: 'json' };
 
 function forbidImports(directory, forbiddenDirectories) {
   const group = ['dev', 'test', ...forbiddenDirectories].map((name) => `**/${name}/**`);
@@ -15,6 +16,24 @@ function forbidImports(directory, forbiddenDirectories) {
     },
   };
 }
+
+/** Within a layer, an area imports only from the areas before it, and a shared module from none. */
+function forbidLaterAreas(files, laterAreas) {
+  const regex = `^(\\./|(\\.\\./)+)(${laterAreas.join('|')})/`;
+  const message = 'An area imports only from the areas before it in areas.json.';
+  return {
+    files: [files],
+    ignores: ['**/*.test.ts'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns: [{ regex, message }] }] },
+  };
+}
+
+const areaRules = [
+  ...AREAS.slice(0, -1).map((area, index) =>
+    forbidLaterAreas(`src/{routes,services,domain,schemas}/${area}/**/*.ts`, AREAS.slice(index + 1)),
+  ),
+  forbidLaterAreas('src/{services,domain}/*.ts', AREAS),
+];
 
 const ENTRY_LAYERS = ['routes', 'realtime', 'jobs', 'middleware'];
 
@@ -34,6 +53,7 @@ export default defineConfig(
   {
     rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }], eqeqeq: 'error' },
   },
+  areaRules,
   forbidImports('src', []),
   forbidImports('src/services', ENTRY_LAYERS),
   forbidImports('src/adapters', [...ENTRY_LAYERS, 'services']),

@@ -13,6 +13,10 @@ export interface Option<Value> {
   icon?: IconName;
 }
 
+export function getOptionLabel<Value>(options: readonly Option<Value>[], value: Value): string {
+  return options.find((option) => option.value === value)?.label ?? '';
+}
+
 /** A display-only tag. */
 export function Chip({ label, tone = 'muted', icon }: { label: string; tone?: Tone; icon?: IconName }) {
   return (

@@ -12,7 +12,7 @@ import {
   loadStarterRecipes,
   type Recipe,
 } from '../../src/services/nutrition/recipeLibrary.js';
-import { getIntake } from '../../src/services/onboarding/intakes.js';
+import { getIntake } from '../../src/services/intakeAnswers.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';

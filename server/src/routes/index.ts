@@ -1,35 +1,87 @@
-import { accountRoutes } from './accounts/index.js';
-import { adminRoutes } from './admin/index.js';
 import { authRoutes } from './accounts/auth.js';
-import { billingRoutes } from './billing/index.js';
-import { coachingRoutes } from './coaching/index.js';
-import { communityRoutes } from './community/index.js';
 import { currentUserRoutes } from './accounts/currentUser.js';
+import { emailRoutes } from './accounts/email.js';
+import { invitationRoutes } from './admin/invitations.js';
+import { membershipRoutes } from './admin/memberships.js';
+import { programRoutes } from './admin/program.js';
+import { teamRoutes } from './admin/team.js';
+import { purchaseRoutes } from './billing/purchases.js';
+import { subscriptionRoutes } from './billing/subscriptions.js';
+import { checkInRoutes } from './coaching/checkIns.js';
+import { memberRoutes } from './coaching/members.js';
+import { staffNoteRoutes } from './coaching/staffNotes.js';
+import { blockRoutes } from './community/blocks.js';
+import { moderationRoutes } from './community/moderation.js';
+import { postRoutes } from './community/posts.js';
+import { topicRoutes } from './community/topics.js';
 import { errorReportRoutes } from './errorReports.js';
-import { habitsRoutes } from './habits/index.js';
+import { cohortRoutes } from './groupSessions/cohorts.js';
+import { groupSessionRoutes } from './groupSessions/groupSessions.js';
+import { habitEntryRoutes } from './habits/habitEntries.js';
+import { habitSettingsRoutes } from './habits/habitSettings.js';
 import { healthRoutes } from './health.js';
-import { mediaRoutes } from './media/index.js';
-import { messagesRoutes } from './messages/index.js';
-import { nutritionRoutes } from './nutrition/index.js';
+import { fileRoutes } from './media/files.js';
+import { submissionRoutes } from './media/submissions.js';
+import { threadRoutes } from './messages/threads.js';
+import { deviceTokenRoutes } from './notifications/deviceTokens.js';
+import { notificationRoutes } from './notifications/notifications.js';
+import { foodLogRoutes } from './nutrition/foodLogs.js';
+import { foodRoutes } from './nutrition/foods.js';
+import { groceryRoutes } from './nutrition/groceries.js';
+import { macroTargetRoutes } from './nutrition/macroTargets.js';
+import { mealPlanRoutes } from './nutrition/mealPlans.js';
+import { mealRoutes } from './nutrition/meals.js';
+import { recipeRoutes } from './nutrition/recipes.js';
 import { onboardingRoutes } from './onboarding/onboarding.js';
+import { accountSettingsRoutes } from './settings/accountSettings.js';
 import { todayRoutes } from './today/today.js';
-import { trainingRoutes } from './training/index.js';
+import { contentItemRoutes } from './training/contentItems.js';
+import { programTemplateRoutes } from './training/programTemplates.js';
+import { progressRoutes } from './training/progress.js';
+import { scheduleRoutes } from './training/schedule.js';
+import { workoutLogRoutes } from './training/workoutLogs.js';
 
 export const routes = [
-  ...healthRoutes,
-  ...errorReportRoutes,
   ...authRoutes,
   ...currentUserRoutes,
+  ...emailRoutes,
+  ...invitationRoutes,
+  ...membershipRoutes,
+  ...programRoutes,
+  ...teamRoutes,
+  ...purchaseRoutes,
+  ...subscriptionRoutes,
+  ...checkInRoutes,
+  ...memberRoutes,
+  ...staffNoteRoutes,
+  ...blockRoutes,
+  ...moderationRoutes,
+  ...postRoutes,
+  ...topicRoutes,
+  ...errorReportRoutes,
+  ...cohortRoutes,
+  ...groupSessionRoutes,
+  ...habitEntryRoutes,
+  ...habitSettingsRoutes,
+  ...healthRoutes,
+  ...fileRoutes,
+  ...submissionRoutes,
+  ...threadRoutes,
+  ...deviceTokenRoutes,
+  ...notificationRoutes,
+  ...foodLogRoutes,
+  ...foodRoutes,
+  ...groceryRoutes,
+  ...macroTargetRoutes,
+  ...mealPlanRoutes,
+  ...mealRoutes,
+  ...recipeRoutes,
   ...onboardingRoutes,
+  ...accountSettingsRoutes,
   ...todayRoutes,
-  ...accountRoutes,
-  ...adminRoutes,
-  ...billingRoutes,
-  ...coachingRoutes,
-  ...communityRoutes,
-  ...habitsRoutes,
-  ...mediaRoutes,
-  ...messagesRoutes,
-  ...nutritionRoutes,
-  ...trainingRoutes,
+  ...contentItemRoutes,
+  ...programTemplateRoutes,
+  ...progressRoutes,
+  ...scheduleRoutes,
+  ...workoutLogRoutes,
 ];

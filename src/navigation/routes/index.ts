@@ -2,28 +2,36 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 
 import type { Audience } from '../audiences';
 import type { ParamListOf, StackRoute, TabRoute } from '../defineRoute';
-import { accountRoutes } from './accounts';
+import { accountsRoutes } from './accounts';
 import { adminRoutes } from './admin';
 import { billingRoutes } from './billing';
 import { coachingRoutes } from './coaching';
 import { communityRoutes } from './community';
+import { groupSessionsRoutes } from './groupSessions';
 import { habitsRoutes } from './habits';
 import { mediaRoutes } from './media';
 import { messagesRoutes } from './messages';
+import { notificationsRoutes } from './notifications';
 import { nutritionRoutes } from './nutrition';
+import { onboardingRoutes } from './onboarding';
+import { settingsRoutes } from './settings';
 import { todayRoutes } from './today';
 import { trainingRoutes } from './training';
 
 const ROUTES = {
-  ...accountRoutes,
+  ...accountsRoutes,
   ...adminRoutes,
   ...billingRoutes,
   ...coachingRoutes,
   ...communityRoutes,
+  ...groupSessionsRoutes,
   ...habitsRoutes,
   ...mediaRoutes,
   ...messagesRoutes,
+  ...notificationsRoutes,
   ...nutritionRoutes,
+  ...onboardingRoutes,
+  ...settingsRoutes,
   ...todayRoutes,
   ...trainingRoutes,
 };

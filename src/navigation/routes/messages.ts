@@ -2,10 +2,7 @@ import { useMessageBadgeCount } from '../../hooks/messages/useInbox';
 import { ConnectScreen } from '../../screens/messages/ConnectScreen';
 import { CoachThread } from '../../screens/messages/CoachThread';
 import { ThreadScreen } from '../../screens/messages/ThreadScreen';
-import { CohortEditorScreen } from '../../screens/groupSessions/CohortEditorScreen';
-import { GroupSessionScreen } from '../../screens/groupSessions/GroupSessionScreen';
-import { SessionEditorScreen } from '../../screens/groupSessions/SessionEditorScreen';
-import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
+import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
 const connectTab = {
@@ -33,23 +30,5 @@ export const messagesRoutes = {
     title: 'Messages',
     path: 'members/:memberId/messages',
     audiences: STAFF_AUDIENCES,
-  }),
-  GroupSession: defineScreen({
-    component: GroupSessionScreen,
-    title: 'Session',
-    path: 'sessions/:sessionId',
-    audiences: ['member', ...STAFF_AUDIENCES],
-  }),
-  SessionEditor: defineScreen({
-    component: SessionEditorScreen,
-    title: 'New session',
-    path: 'sessions/new',
-    audiences: LEAD_AUDIENCES,
-  }),
-  CohortEditor: defineScreen({
-    component: CohortEditorScreen,
-    title: 'New cohort',
-    path: 'cohorts/new',
-    audiences: LEAD_AUDIENCES,
   }),
 };

@@ -1,14 +1,8 @@
-import type {
-  ActivityLevel,
-  ExclusionTag,
-  ExperienceLevel,
-  Goal,
-  Intake,
-  UnitSystem,
-} from '../../api/generated';
-import type { Choice, Option } from '../../components';
+import type { ActivityLevel, ExperienceLevel, Goal, Intake, UnitSystem } from '../../api/generated';
+import { getOptionLabel, type Choice, type Option } from '../../components';
 import type { FieldTexts } from '../../utils/fieldChanges';
 import { formatHeight, formatWeight } from '../../utils/units';
+import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
 
 export const UNIT_OPTIONS: Option<UnitSystem>[] = [
   { value: 'metric', label: 'kg · cm · ml' },
@@ -92,25 +86,6 @@ export const EXPERIENCE_OPTIONS: Choice<ExperienceLevel>[] = [
     iconTone: 'amber',
   },
 ];
-
-export const EXCLUSION_OPTIONS: Option<ExclusionTag>[] = [
-  { value: 'dairy', label: 'Dairy' },
-  { value: 'egg', label: 'Eggs' },
-  { value: 'gluten', label: 'Gluten' },
-  { value: 'peanut', label: 'Peanuts' },
-  { value: 'tree_nut', label: 'Tree nuts' },
-  { value: 'soy', label: 'Soy' },
-  { value: 'fish', label: 'Fish' },
-  { value: 'shellfish', label: 'Shellfish' },
-  { value: 'sesame', label: 'Sesame' },
-  { value: 'pork', label: 'Pork' },
-  { value: 'meat', label: 'Meat' },
-  { value: 'animal_products', label: 'All animal products' },
-];
-
-export function getOptionLabel<Value>(options: readonly Option<Value>[], value: Value): string {
-  return options.find((option) => option.value === value)?.label ?? '';
-}
 
 export function describeIntakeFields(intake: Intake, units: UnitSystem): FieldTexts {
   return {

@@ -21,7 +21,8 @@ import {
   type IntakeForm,
   type IntakeValues,
 } from './intakeForm';
-import { ACTIVITY_OPTIONS, EXCLUSION_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS } from './intakeOptions';
+import { ACTIVITY_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS } from './intakeOptions';
+import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
 import { PregnancyFoodsNote } from './PregnancyFoodsNote';
 
 const TYPING_PAUSE_MS = 500;

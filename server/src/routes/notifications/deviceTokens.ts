@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
+import { getActorSession } from '../../services/accounts/sessions.js';
 import { saveDeviceToken } from '../../services/notifications/deviceTokens.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -14,6 +15,9 @@ export const deviceTokenRoutes = [
     body: z
       .object({ token: createTextSchema(1, 512), platform: z.enum(['ios', 'android']) })
       .meta({ id: 'DeviceToken' }),
-    handle: ({ context, actor, body }) => saveDeviceToken(context, actor, body),
+    async handle({ context, actor, body }) {
+      const { sessionId } = await getActorSession(context, actor);
+      await saveDeviceToken(context, sessionId, body);
+    },
   }),
 ];

@@ -11,7 +11,7 @@ import { compareNeeds, listMemberNeeds } from '../../domain/coaching/memberNeeds
 import { calculateWeeklyRatePercent } from '../../domain/habits/weightTrend.js';
 import { isLeadOrAdmin } from '../access.js';
 import { type Member, selectAccountRows, toMember, type User } from '../members.js';
-import { getIntake } from '../onboarding/intakes.js';
+import { getIntake } from '../intakeAnswers.js';
 import { toAdherenceInput } from '../training/adherence.js';
 import { findCurrentTarget } from '../nutrition/macroTargets.js';
 import { attachLocalDates, type DatedMember } from '../memberBatch.js';

@@ -3,15 +3,13 @@ import type { DeviceToken } from '../../adapters/notifier.js';
 import { type Context, runInTransaction } from '../../context.js';
 import { sessions } from '../../db/schema/accounts.js';
 import { deviceTokens } from '../../db/schema/deviceTokens.js';
-import { type Actor, getActorSession } from '../accounts/sessions.js';
 
 /** Replaces the session's token. A token that another session registered moves to this one. */
 export async function saveDeviceToken(
   context: Context,
-  actor: Actor,
+  sessionId: string,
   deviceToken: DeviceToken,
 ): Promise<void> {
-  const { sessionId } = await getActorSession(context, actor);
   const row = { ...deviceToken, sessionId };
   await runInTransaction(context, async ({ db }) => {
     await db

@@ -12,7 +12,7 @@ import { rankMealOptions, refitPortion } from '../../domain/nutrition/mealSwaps.
 import { createPortion, type Portion } from '../../domain/nutrition/portions.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
-import { getIntake } from '../onboarding/intakes.js';
+import { getIntake } from '../intakeAnswers.js';
 import { assertNoEditConflict } from '../versions.js';
 import { calculateMealVersion, pickPortionFields } from './mealDraftChanges.js';
 import {

@@ -6,7 +6,7 @@ import { findTargetMisses } from '../../domain/nutrition/mealPlanTolerance.js';
 import { sumMacros } from '../../domain/nutrition/portions.js';
 import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
-import { getIntake } from '../onboarding/intakes.js';
+import { getIntake } from '../intakeAnswers.js';
 import { type FoodLog, listFoodLogs } from './foodLogs.js';
 import {
   calculateMealVersion,

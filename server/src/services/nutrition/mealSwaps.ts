@@ -9,7 +9,7 @@ import {
 import { createPortion } from '../../domain/nutrition/portions.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
-import { getIntake } from '../onboarding/intakes.js';
+import { getIntake } from '../intakeAnswers.js';
 import { listFoodLogs } from './foodLogs.js';
 import {
   assertNotPast,

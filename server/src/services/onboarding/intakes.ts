@@ -4,6 +4,7 @@ import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { followRaisedMaintenance, syncPregnancyReport } from '../nutrition/pregnancy.js';
 import { loadPregnancyMinimumKcal } from '../nutrition/targetEditing.js';
+import { type Intake } from '../intakeAnswers.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
@@ -11,14 +12,7 @@ import { refreshMealsAfterIntake } from '../nutrition/mealRefresh.js';
 import { assertCurrentIntakeVersion } from './intakeVersions.js';
 import { reserveSeat } from '../groupSessions/seating.js';
 
-export type Intake = typeof intakes.$inferSelect;
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;
-
-export async function getIntake({ db }: Context, memberId: string): Promise<Intake> {
-  const [intake] = await db.select().from(intakes).where(eq(intakes.memberId, memberId));
-  if (!intake) throw new Problem('intake_required', `member ${memberId} has no intake`);
-  return intake;
-}
 
 async function updateIntake(transaction: Context, member: Member, answers: IntakeAnswers): Promise<void> {
   const previousMinimumKcal = await loadPregnancyMinimumKcal(transaction, member.id);

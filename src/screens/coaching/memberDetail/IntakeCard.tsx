@@ -1,18 +1,24 @@
 import { StyleSheet } from 'react-native';
 
 import type { Intake, MemberOverview } from '../../../api/generated';
-import { AppText, Card, CardHeader, Chip, EmptyState, Row, RowGroup, Stack } from '../../../components';
+import {
+  AppText,
+  Card,
+  CardHeader,
+  Chip,
+  EmptyState,
+  getOptionLabel,
+  Row,
+  RowGroup,
+  Stack,
+} from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatHeight, formatWeight } from '../../../utils/units';
 import { DislikeMatches } from '../../onboarding/DislikeMatches';
-import {
-  describeIntakeFields,
-  EXCLUSION_OPTIONS,
-  getOptionLabel,
-  GOAL_OPTIONS,
-} from '../../onboarding/intakeOptions';
+import { describeIntakeFields, GOAL_OPTIONS } from '../../onboarding/intakeOptions';
+import { EXCLUSION_OPTIONS } from '../../nutrition/shared/exclusionOptions';
 
 export function MissingIntakeState() {
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { toApiProblem } from '../../../api/apiProblem';
 import type { Media } from '../../../api/generated';
-import { getUploadProblemMessage } from '../../../api/problemMessages/uploads';
+import { getUploadProblemMessage } from '../../../api/problemMessages';
 import { isFileRefusal } from '../../../api/uploads';
 import { useMediaPicker } from '../../../hooks/media/useMediaPicker';
 import type { MediaReference } from '../../../hooks/media/useSignedMedia';

@@ -2,8 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MediaSubmission, RefusedPhoto } from '../../../api/generated';
-import { getErrorMessage } from '../../../api/problemMessages';
-import { mediaMessages } from '../../../api/problemMessages/media';
+import { getErrorMessage, MESSAGES_BY_CODE } from '../../../api/problemMessages';
 import {
   ActionSheet,
   AppText,
@@ -54,7 +53,7 @@ export function RefusedPhotoCard({ photoSet, photo, onLeaveOut }: RefusedPhotoCa
           <AppText variant="bodyStrong">{isUploading ? title : `${title} wasn't added`}</AppText>
           {!errorMessage && (
             <AppText variant="caption" tone="muted">
-              {isUploading ? `Uploading ${Math.round(progress * 100)}%` : mediaMessages[photo.refusalCode]}
+              {isUploading ? `Uploading ${Math.round(progress * 100)}%` : MESSAGES_BY_CODE[photo.refusalCode]}
             </AppText>
           )}
         </Stack>

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { getUploadProblemMessage } from '../../../api/problemMessages/uploads';
+import { getUploadProblemMessage } from '../../../api/problemMessages';
 import { AppText, Button, IconDisc, ProgressBar, requestConfirmation, Row, Stack } from '../../../components';
 import { useSubmissionUpload, type UploadEntry } from '../../../hooks/media/useSubmissionUpload';
 import { useIsOffline } from '../../../stores/connectivity';

@@ -9,6 +9,7 @@ import {
   FormChipsField,
   FormNumberField,
   FormTextField,
+  getOptionLabel,
   LabeledField,
   SwitchRow,
   type Option,
@@ -17,7 +18,6 @@ import { formatKcal, formatMacros, scaleMacros } from '../../../utils/macros';
 import { formatNumberInput } from '../../../utils/numbers';
 import { formatMacroTexts, MacroFields } from '../shared/MacroFields';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
-import { getOptionLabel } from '../../onboarding/intakeOptions';
 import { createIngredientSchema, quantitySchema, type IngredientChoice } from './ingredientSchema';
 import { IngredientTagsField } from './IngredientTagsField';
 import { useIngredientTags } from './useIngredientTags';

@@ -2,13 +2,21 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Food } from '../../../api/generated';
-import { AppText, Button, ListRow, RowGroup, SearchField, SectionHeader, Stack } from '../../../components';
+import {
+  AppText,
+  Button,
+  getOptionLabel,
+  ListRow,
+  RowGroup,
+  SearchField,
+  SectionHeader,
+  Stack,
+} from '../../../components';
 import { useCatalogIngredients } from '../../../hooks/nutrition/useRecipes';
 import { formatIngredientName } from '../../../utils/ingredientAmounts';
 import { scaleMacros } from '../../../utils/macros';
 import { FoodSearchResults } from '../foodLog/FoodSearchResults';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
-import { getOptionLabel } from '../../onboarding/intakeOptions';
 import { PER_UNIT_FRACTION_DIGITS, type IngredientChoice } from './ingredientSchema';
 
 const MAX_CATALOG_MATCH_COUNT = 6;

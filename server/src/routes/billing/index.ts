@@ -1,4 +1,0 @@
-import { purchaseRoutes } from './purchases.js';
-import { subscriptionRoutes } from './subscriptions.js';
-
-export const billingRoutes = [...purchaseRoutes, ...subscriptionRoutes];

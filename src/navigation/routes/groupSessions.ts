@@ -1,0 +1,26 @@
+import { CohortEditorScreen } from '../../screens/groupSessions/CohortEditorScreen';
+import { GroupSessionScreen } from '../../screens/groupSessions/GroupSessionScreen';
+import { SessionEditorScreen } from '../../screens/groupSessions/SessionEditorScreen';
+import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
+import { defineScreen } from '../defineRoute';
+
+export const groupSessionsRoutes = {
+  GroupSession: defineScreen({
+    component: GroupSessionScreen,
+    title: 'Session',
+    path: 'sessions/:sessionId',
+    audiences: ['member', ...STAFF_AUDIENCES],
+  }),
+  SessionEditor: defineScreen({
+    component: SessionEditorScreen,
+    title: 'New session',
+    path: 'sessions/new',
+    audiences: LEAD_AUDIENCES,
+  }),
+  CohortEditor: defineScreen({
+    component: CohortEditorScreen,
+    title: 'New cohort',
+    path: 'cohorts/new',
+    audiences: LEAD_AUDIENCES,
+  }),
+};
