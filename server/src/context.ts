@@ -30,7 +30,10 @@ export interface Infrastructure {
 
 export type Context = Infrastructure & Adapters;
 
-type Operation<Result> = (transaction: Context) => Promise<Result>;
+/** The context inside `runInTransaction`. A function that takes a lock requires it, since a lock ends with its transaction. */
+export type TransactionContext = Context & { isTransaction: true };
+
+type Operation<Result> = (transaction: TransactionContext) => Promise<Result>;
 
 const TRANSACTION_LOCK_KEY = sql`hashtext('sorrel.transactions')`;
 /** New transactions queue behind a waiting exclusive one and fill the pool, so this is below the pool's timeout. */
@@ -44,7 +47,7 @@ async function runWithLock<Result>(context: Context, lockQueries: SQL[], operati
   };
   const result = await context.db.transaction(async (db) => {
     for (const query of lockQueries) await db.execute(query);
-    return operation({ ...context, db, socketHub });
+    return operation({ ...context, db, socketHub, isTransaction: true });
   });
   for (const runCall of deferredCalls) runCall();
   return result;

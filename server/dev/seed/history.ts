@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import type { Context } from '../../src/context.js';
 import { addLocalDays, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { getMemberToday } from '../../src/services/members.js';
 import type { DevContext } from '../fakeAdapters.js';
@@ -19,6 +20,9 @@ export function listLoggedDates(context: DevContext, member: DemoMember): LocalD
 }
 
 /** A context whose clock stands at `time`, for seeding history through the real services. */
-export function createPastContext(context: DevContext, time: Date): DevContext {
+export function createPastContext<SeedContext extends Context>(
+  context: SeedContext,
+  time: Date,
+): SeedContext {
   return { ...context, clock: { now: () => time } };
 }

@@ -1,3 +1,4 @@
+import type { TransactionContext } from '../../src/context.js';
 import { users } from '../../src/db/schema/accounts.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { seedBilling } from './billing.js';
@@ -12,7 +13,7 @@ import { seedNutrition } from './nutrition.js';
 import { seedTraining } from './training.js';
 import { type DemoPeople, seedPeople } from './people.js';
 
-export type DemoSeed = (context: DevContext, people: DemoPeople) => Promise<void>;
+export type DemoSeed = (context: DevContext & TransactionContext, people: DemoPeople) => Promise<void>;
 
 /** In dependency order. */
 const SEEDS = [
@@ -32,7 +33,7 @@ const SEEDS = [
 export async function seedDemoOnce(context: DevContext): Promise<void> {
   if ((await context.db.$count(users)) > 0) return;
   await context.db.transaction(async (db) => {
-    const transaction = { ...context, db };
+    const transaction = { ...context, db, isTransaction: true as const };
     const people = await seedPeople(transaction);
     for (const seedArea of SEEDS) await seedArea(transaction, people);
   });

@@ -1,11 +1,11 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns';
+import type { TransactionContext } from '../../src/context.js';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
 import type { Member, User } from '../../src/services/members.js';
 import { recordRead } from '../../src/services/messages/receipts.js';
 import { postPlanUpdate, storeMessage } from '../../src/services/messages/sending.js';
-import type { DevContext } from '../fakeAdapters.js';
 import { seedGroupSessions } from './groupSessions.js';
 import { createPastContext } from './history.js';
 import type { DemoSeed } from './index.js';
@@ -98,7 +98,7 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
 };
 
 async function seedThread(
-  context: DevContext,
+  context: TransactionContext,
   member: Member,
   staff: Record<'coach' | 'lead', User>,
   thread: DemoThread,

@@ -1,5 +1,5 @@
 import { inArray, sql } from 'drizzle-orm';
-import type { Context } from '../context.js';
+import type { TransactionContext } from '../context.js';
 import { users } from '../db/schema/accounts.js';
 import { getMember, type Member } from './members.js';
 
@@ -7,7 +7,7 @@ import { getMember, type Member } from './members.js';
  * Serializes every change of a seat, cohort, coach, host or role until `transaction` ends. It is an
  * advisory lock because a row lock misses rows that are being inserted. Take it before any row lock.
  */
-export async function lockAssignments(transaction: Context): Promise<void> {
+export async function lockAssignments(transaction: TransactionContext): Promise<void> {
   await transaction.db.execute(sql`select pg_advisory_xact_lock(hashtext('sorrel.assignments'))`);
 }
 
@@ -15,7 +15,7 @@ export async function lockAssignments(transaction: Context): Promise<void> {
  * Serializes the writes to these members' access, coach, intake, targets and plans until `transaction`
  * ends. A transaction that locks more than one member must hold `lockAssignments`.
  */
-export async function lockMembers(transaction: Context, memberIds: string[]): Promise<void> {
+export async function lockMembers(transaction: TransactionContext, memberIds: string[]): Promise<void> {
   await transaction.db
     .select({ id: users.id })
     .from(users)
@@ -25,7 +25,7 @@ export async function lockMembers(transaction: Context, memberIds: string[]): Pr
 }
 
 /** Locks one member, and returns the member as stored once the lock is held. */
-export async function lockMember(transaction: Context, memberId: string): Promise<Member> {
+export async function lockMember(transaction: TransactionContext, memberId: string): Promise<Member> {
   await lockMembers(transaction, [memberId]);
   return getMember(transaction, memberId);
 }

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { isUniqueViolation } from '../../db/errors.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
@@ -18,7 +18,7 @@ export async function hasMemberHistory(context: Context, userId: string): Promis
 
 /** Throws `email_taken` if another account holds `email`. */
 export async function setEmail(
-  transaction: Context,
+  transaction: TransactionContext,
   userId: string,
   email: string,
   emailStatus: EmailStatus,
@@ -38,7 +38,11 @@ export async function setEmail(
  * Frees `email` for the user who proved to own it, unless its holder has confirmed it. The former holder
  * keeps the account, still signs in with `email` and the password, and is prompted for another address.
  */
-export async function releaseAddress(transaction: Context, holderId: string, email: string): Promise<void> {
+export async function releaseAddress(
+  transaction: TransactionContext,
+  holderId: string,
+  email: string,
+): Promise<void> {
   const releasedRows = await transaction.db
     .update(users)
     .set({ emailStatus: 'released', isEmailPromptDue: true })

@@ -1,5 +1,5 @@
 import { desc, eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
 import { getCurrentUser, isAddressHolder } from './users.js';
@@ -67,7 +67,10 @@ export async function verifyActorPassword(
 }
 
 /** Refuses credentials that were replaced during their verification, and locks them until `transaction` ends. */
-export async function lockCredentials(transaction: Context, credentials: Credentials): Promise<void> {
+export async function lockCredentials(
+  transaction: TransactionContext,
+  credentials: Credentials,
+): Promise<void> {
   const [user] = await transaction.db
     .select({ passwordHash: users.passwordHash })
     .from(users)
@@ -78,7 +81,7 @@ export async function lockCredentials(transaction: Context, credentials: Credent
 
 /** Stores `passwordHash` and withdraws all that the previous password granted, except `keptSessionId`. */
 export async function replacePassword(
-  transaction: Context,
+  transaction: TransactionContext,
   { userId, passwordHash }: Credentials,
   keptSessionId?: string,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { addMinutes } from 'date-fns';
 import { and, eq, lte, ne, or } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { emailCodes } from '../../db/schema/accounts.js';
 import { encodeLongCode, formatLongCode, LONG_CODE_LENGTH } from '../../domain/accounts/longCodes.js';
@@ -137,7 +137,7 @@ export async function verifyEmailCode(
 }
 
 /** Of concurrent uses of one code, all but the first are refused. Lock the code's user first. */
-export async function markCodeUsed(transaction: Context, { id }: EmailCode): Promise<void> {
+export async function markCodeUsed(transaction: TransactionContext, { id }: EmailCode): Promise<void> {
   const updatedRows = await transaction.db
     .update(emailCodes)
     .set({ isUsed: true })

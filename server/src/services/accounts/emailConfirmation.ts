@@ -1,5 +1,5 @@
 import type { RateLimit } from '../../adapters/rateLimiter.js';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { Problem } from '../../problems/index.js';
 import { recordAuditEvents } from './auditLog.js';
 import { lockCredentials, verifyActorPassword } from './credentials.js';
@@ -42,7 +42,7 @@ export const sendEmailChangeNoticeJob = defineJob({
 });
 
 export async function queueConfirmationCode(
-  transaction: Context,
+  transaction: TransactionContext,
   userId: string,
   email: string,
 ): Promise<void> {

@@ -1,7 +1,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { addDays, addMinutes } from 'date-fns';
 import { and, eq, gt, ne, or, type SQL, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { revokedTokens, sessions, sessionTokens, users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
@@ -122,7 +122,7 @@ export async function revokeUserSessions(
   await revokeSessions(context, isRevoked);
 }
 
-async function lockSessionByRefreshToken({ db }: Context, refreshToken: string) {
+async function lockSessionByRefreshToken({ db }: TransactionContext, refreshToken: string) {
   const [row] = await db
     .select({ session: sessions, token: sessionTokens })
     .from(sessionTokens)
@@ -132,9 +132,11 @@ async function lockSessionByRefreshToken({ db }: Context, refreshToken: string) 
   return row;
 }
 
-export async function signOut(context: Context, refreshToken: string): Promise<void> {
-  const row = await lockSessionByRefreshToken(context, refreshToken);
-  if (row) await revokeSessions(context, eq(sessions.id, row.session.id));
+export function signOut(context: Context, refreshToken: string): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const row = await lockSessionByRefreshToken(transaction, refreshToken);
+    if (row) await revokeSessions(transaction, eq(sessions.id, row.session.id));
+  });
 }
 
 async function explainRefusedToken({ db }: Context, refreshToken: string): Promise<Problem> {

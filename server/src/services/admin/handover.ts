@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { setCohortHost } from '../groupSessions/cohortEditing.js';
@@ -17,13 +17,22 @@ export interface Handover {
   hostId?: string;
 }
 
-function lockSuccessor(transaction: Context, staffId: string, successorId: string): Promise<Person> {
+function lockSuccessor(
+  transaction: TransactionContext,
+  staffId: string,
+  successorId: string,
+): Promise<Person> {
   if (successorId === staffId)
     throw new Problem('invalid_request', `staff user ${staffId} cannot be their own successor`);
   return lockStaff(transaction, successorId);
 }
 
-async function handOverMembers(transaction: Context, admin: User, staffId: string, coachId: string) {
+async function handOverMembers(
+  transaction: TransactionContext,
+  admin: User,
+  staffId: string,
+  coachId: string,
+) {
   const coach = await lockSuccessor(transaction, staffId, coachId);
   const members = await listMembers(transaction, eq(memberProfiles.coachId, staffId));
   const cohorts = await listUpcomingCohorts(transaction, staffId);

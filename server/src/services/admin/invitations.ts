@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { addDays } from 'date-fns';
 import { and, asc, eq, gt, lt, ne } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
 import { memberProfiles } from '../../db/schema/members.js';
@@ -126,7 +126,11 @@ export async function revokeInvitation({ db }: Context, invitationId: string): P
  * Converts the member account that holds the address; whoever registered it loses its password and sessions.
  * An unconfirmed account with history may be a stranger's, so it stays separate and only loses the address.
  */
-async function saveStaffUser(transaction: Context, staff: NewUser, canHideHistory: boolean): Promise<string> {
+async function saveStaffUser(
+  transaction: TransactionContext,
+  staff: NewUser,
+  canHideHistory: boolean,
+): Promise<string> {
   const member = await findConvertibleMember(transaction, staff.email);
   if (!member) return createUser(transaction, staff);
   if (await hasMemberHistory(transaction, member.id)) {

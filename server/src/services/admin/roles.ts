@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
 import { memberProfiles } from '../../db/schema/members.js';
@@ -40,7 +40,7 @@ const NOTIFICATION_BY_ROLE: Record<Role, Omit<NotificationContent, 'category'>> 
   admin: { title: "You're now an admin", body: 'You also manage the team.', target: { kind: 'team' } },
 };
 
-async function convertToMember(transaction: Context, userId: string): Promise<void> {
+async function convertToMember(transaction: TransactionContext, userId: string): Promise<void> {
   await assertHandedOver(transaction, userId);
   // A staff user's notifications name members.
   await transaction.db.delete(notifications).where(eq(notifications.userId, userId));

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
@@ -15,7 +15,10 @@ export async function assertNotLastAdmin({ db }: Context, userId: string): Promi
   }
 }
 
-export async function assertHostsNoWeeklySessions(transaction: Context, userId: string): Promise<void> {
+export async function assertHostsNoWeeklySessions(
+  transaction: TransactionContext,
+  userId: string,
+): Promise<void> {
   const sessionCount = await countHostedWeeklySessions(transaction, userId);
   if (sessionCount > 0) {
     throw new Problem(
@@ -26,7 +29,7 @@ export async function assertHostsNoWeeklySessions(transaction: Context, userId: 
 }
 
 /** Refuses a user who still has members, upcoming cohorts or weekly sessions. */
-export async function assertHandedOver(transaction: Context, userId: string): Promise<void> {
+export async function assertHandedOver(transaction: TransactionContext, userId: string): Promise<void> {
   const memberCount = await transaction.db.$count(memberProfiles, eq(memberProfiles.coachId, userId));
   if (memberCount > 0) {
     throw new Problem('coach_has_members', `user ${userId} is the coach of ${memberCount} members`);

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { accessGaps } from '../../db/schema/billing.js';
 import { findOpenGap } from '../../domain/billing/accessGaps.js';
@@ -10,7 +10,7 @@ import { getMemberToday, type Member } from '../members.js';
  * Stores the gap of a lapsed `member` up to today, and does nothing for any other. The open gap derives
  * from `entitlement.accessEndsAt`, so `member` must be read before the write that replaces that date.
  */
-export async function recordOpenGap(transaction: Context, member: Member): Promise<void> {
+export async function recordOpenGap(transaction: TransactionContext, member: Member): Promise<void> {
   const gap = findOpenGap(member, getMemberToday(transaction, member));
   if (!gap) return;
   await transaction.db

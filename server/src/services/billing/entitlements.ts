@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { announcedStates } from '../../db/schema/billing.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
 import { enqueueJob } from '../jobQueue.js';
@@ -29,7 +29,10 @@ const ACCESS_ENDED_NOTIFICATION: NotificationContent = {
 };
 
 /** Tells her once of each state that she enters. Returns whether the state is new. */
-async function announceState(transaction: Context, { id: userId, entitlement }: Member): Promise<boolean> {
+async function announceState(
+  transaction: TransactionContext,
+  { id: userId, entitlement }: Member,
+): Promise<boolean> {
   if (!entitlement) return false;
   const { state, accessEndsAt } = entitlement;
   const [announced] = await transaction.db
@@ -59,7 +62,7 @@ async function announceState(transaction: Context, { id: userId, entitlement }: 
 export function changeEntitlement(
   context: Context,
   memberId: string,
-  write: (transaction: Context) => Promise<boolean>,
+  write: (transaction: TransactionContext) => Promise<boolean>,
 ): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     // A change of access frees or takes a cohort seat.

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { checkIns } from '../../db/schema/coaching.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { toTargetValues } from '../../domain/nutrition/macroTargets.js';
@@ -15,13 +15,13 @@ import { getCheckIn } from './checkIns.js';
 import { applyTargetSave, type TargetSave } from '../nutrition/targetEditing.js';
 
 /** Null when `save` equals the current target. */
-async function changeTarget(transaction: Context, staff: User, member: Member, save: TargetSave) {
+async function changeTarget(transaction: TransactionContext, staff: User, member: Member, save: TargetSave) {
   const { previous, target, isChanged } = await applyTargetSave(transaction, staff, member, save);
   return isChanged ? { previous: previous && toTargetValues(previous), next: toTargetValues(target) } : null;
 }
 
 async function publishMeals(
-  transaction: Context,
+  transaction: TransactionContext,
   staff: User,
   member: Member,
   from: LocalDate,

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, between, eq, lt, max } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
 import { getConfirmableRange } from '../../domain/coaching/checkIns.js';
@@ -20,7 +20,7 @@ type CheckInInput = Pick<StoredCheckIn, 'id' | 'energy' | 'hunger' | 'stress' | 
 
 /** Replaces the confirmed days of `range` by those `confirmedDates` that have a food log, and returns them. */
 async function storeConfirmedDates(
-  transaction: Context,
+  transaction: TransactionContext,
   memberId: string,
   range: DateRange,
   confirmedDates: LocalDate[],
@@ -37,7 +37,12 @@ async function storeConfirmedDates(
   return dates;
 }
 
-function notifyCoach(transaction: Context, member: Member, checkInId: string, title: string): Promise<void> {
+function notifyCoach(
+  transaction: TransactionContext,
+  member: Member,
+  checkInId: string,
+  title: string,
+): Promise<void> {
   return notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
     category: 'check_in',
     title,
@@ -47,7 +52,11 @@ function notifyCoach(transaction: Context, member: Member, checkInId: string, ti
   });
 }
 
-async function createCheckIn(transaction: Context, member: Member, input: CheckInInput): Promise<void> {
+async function createCheckIn(
+  transaction: TransactionContext,
+  member: Member,
+  input: CheckInInput,
+): Promise<void> {
   const { confirmedDates, ...answers } = input;
   const { today, dueDate, isDue, confirmableRange } = await getCheckInPeriod(transaction, member);
   if (!isDue) throw new Problem('check_in_not_due', `the next check-in is due on ${dueDate}`);
@@ -63,7 +72,7 @@ async function createCheckIn(transaction: Context, member: Member, input: CheckI
 }
 
 async function updateCheckIn(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   stored: StoredCheckIn,
   input: CheckInInput,

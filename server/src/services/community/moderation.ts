@@ -1,6 +1,6 @@
 import { and, asc, eq, exists, isNotNull, not, or } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { isAfterCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { getFirstRow } from '../../db/queries.js';
 import { forumPosts, forumReports } from '../../db/schema/community.js';
@@ -64,7 +64,7 @@ async function getPostIncludingDeleted(context: Context, moderator: User, postId
 }
 
 /** A hidden post regains its pin only if its topic still has capacity for it. */
-async function getPublishedFields(transaction: Context, row: typeof forumPosts.$inferSelect) {
+async function getPublishedFields(transaction: TransactionContext, row: typeof forumPosts.$inferSelect) {
   const isPinLost = row.state === 'hidden' && !(await hasPinCapacity(transaction, row.topicId));
   return {
     publishedAt: row.publishedAt ?? transaction.clock.now(),

@@ -1,5 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { forumPosts, forumTopics } from '../../db/schema/community.js';
 import { MAX_PINNED_POSTS_PER_TOPIC } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
@@ -7,7 +7,7 @@ import type { User } from '../members.js';
 import { hasActivePin, lockPost } from './postQueries.js';
 
 /** Locks the topic, so that the result holds until `transaction` ends. */
-export async function hasPinCapacity(transaction: Context, topicId: string): Promise<boolean> {
+export async function hasPinCapacity(transaction: TransactionContext, topicId: string): Promise<boolean> {
   const { db } = transaction;
   await db.select().from(forumTopics).where(eq(forumTopics.id, topicId)).for('no key update');
   const pinnedCount = await db.$count(forumPosts, and(eq(forumPosts.topicId, topicId), hasActivePin));

@@ -1,6 +1,6 @@
 import { and, asc, desc, eq, isNotNull, isNull, ne, not, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { users } from '../../db/schema/accounts.js';
 import { forumBlocks, forumLikes, forumPosts, forumReports, forumTopics } from '../../db/schema/community.js';
@@ -109,7 +109,7 @@ export async function getVisiblePost(context: Context, viewer: Viewer, postId: s
  * Call it before locking a post in a transaction that inserts a reference to the post's author.
  * Account deletion locks the user and then the posts, and the opposite order would deadlock.
  */
-export async function lockPostAuthor(transaction: Context, postId: string): Promise<void> {
+export async function lockPostAuthor(transaction: TransactionContext, postId: string): Promise<void> {
   const [post] = await transaction.db
     .select({ authorId: forumPosts.authorId })
     .from(forumPosts)
@@ -118,7 +118,7 @@ export async function lockPostAuthor(transaction: Context, postId: string): Prom
 }
 
 /** Locks the row, whatever its state, until `transaction` ends. */
-export async function lockPostRow(transaction: Context, postId: string) {
+export async function lockPostRow(transaction: TransactionContext, postId: string) {
   const [row] = await transaction.db
     .select()
     .from(forumPosts)
@@ -129,7 +129,11 @@ export async function lockPostRow(transaction: Context, postId: string) {
 }
 
 /** Locks a visible post that is not deleted, until `transaction` ends. */
-export async function lockPost(transaction: Context, viewer: Viewer, postId: string): Promise<Post> {
+export async function lockPost(
+  transaction: TransactionContext,
+  viewer: Viewer,
+  postId: string,
+): Promise<Post> {
   const { body } = await lockPostRow(transaction, postId);
   if (body === null) throw createPostNotFoundProblem(postId);
   return getVisiblePost(transaction, viewer, postId);

@@ -1,6 +1,6 @@
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { forumPosts, forumReports } from '../../db/schema/community.js';
 import { findHeldTerms } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
@@ -46,14 +46,14 @@ async function assertCanPost(
   }
 }
 
-async function lockOwnPost(context: Context, author: User, postId: string): Promise<Post> {
+async function lockOwnPost(context: TransactionContext, author: User, postId: string): Promise<Post> {
   const post = await lockPost(context, author, postId);
   if (post.author?.id !== author.id) throw createPostNotFoundProblem(postId);
   return post;
 }
 
 async function editPost(
-  context: Context,
+  context: TransactionContext,
   author: User,
   postId: string,
   { topicId, parentId, body, version }: PostInput,
@@ -130,7 +130,7 @@ export function deletePost(context: Context, author: User, postId: string): Prom
  * Erases the text of the user's posts, including the copies in reports.
  * Call it before deleting the account, which clears the references to `userId`.
  */
-export async function eraseUserPosts(transaction: Context, userId: string): Promise<void> {
+export async function eraseUserPosts(transaction: TransactionContext, userId: string): Promise<void> {
   await lockMembers(transaction, [userId]);
   await erasePosts(transaction, eq(forumPosts.authorId, userId));
   await resolveReports(transaction, eq(forumReports.reportedAuthorId, userId));

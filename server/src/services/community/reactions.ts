@@ -1,5 +1,5 @@
 import { and, eq, not } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { forumLikes, forumPosts, forumReports } from '../../db/schema/community.js';
 import { REPORT_THRESHOLD, type ReportReason } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
@@ -8,7 +8,7 @@ import { announcePostChange, announceQueueChange } from './announcements.js';
 import { notifyAuthorOfState, notifyModerators } from './postNotifications.js';
 import { lockPost, lockPostAuthor, type Post } from './postQueries.js';
 
-async function lockOthersPost(context: Context, user: User, postId: string): Promise<Post> {
+async function lockOthersPost(context: TransactionContext, user: User, postId: string): Promise<Post> {
   const post = await lockPost(context, user, postId);
   if (post.author?.id === user.id) throw new Problem('own_post', `post ${postId} is the caller's own`);
   return post;

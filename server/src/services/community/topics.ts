@@ -1,6 +1,6 @@
 import { asc, eq, not, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { forumTopics } from '../../db/schema/community.js';
 import { isSameTopicName } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
@@ -30,7 +30,7 @@ export async function getTopic({ db }: Context, topicId: string) {
 }
 
 /** Serializes topic writes, whose names and positions depend on all rows. Reads and posts are not blocked. */
-async function lockTopics(transaction: Context): Promise<void> {
+async function lockTopics(transaction: TransactionContext): Promise<void> {
   await transaction.db.execute(sql`lock table ${forumTopics} in share row exclusive mode`);
 }
 

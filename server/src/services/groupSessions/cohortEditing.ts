@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
@@ -29,7 +29,12 @@ async function getCohortSession({ db }: Context, cohortId: string) {
   return getFirstRow(await db.select().from(groupSessions).where(eq(groupSessions.cohortId, cohortId)));
 }
 
-function notifyHost(transaction: Context, editor: User, hostId: string, sessionId: string): Promise<void> {
+function notifyHost(
+  transaction: TransactionContext,
+  editor: User,
+  hostId: string,
+  sessionId: string,
+): Promise<void> {
   return notifyUsers(transaction, hostId === editor.id ? [] : [hostId], {
     category: 'session',
     title: "You're hosting a welcome session",
@@ -77,7 +82,7 @@ export function createCohort(
  * Returns the cohort and its locked members, including lapsed ones, who can return to their seats.
  * A cohort is fixed once its session starts, because its members' activation derives from that time.
  */
-async function lockFutureCohort(transaction: Context, cohortId: string) {
+async function lockFutureCohort(transaction: TransactionContext, cohortId: string) {
   await lockAssignments(transaction);
   const isInCohort = eq(memberProfiles.cohortId, cohortId);
   const memberIds = (await listMembers(transaction, isInCohort)).map(({ id }) => id);
@@ -99,7 +104,7 @@ function isFollowingHost(member: Member, cohort: Cohort): boolean {
  * `lockAssignments`, and assigns the other members to `host`.
  */
 export async function setCohortHost(
-  transaction: Context,
+  transaction: TransactionContext,
   editor: User,
   cohort: Cohort,
   host: Person,
@@ -122,7 +127,7 @@ export async function setCohortHost(
 }
 
 async function replaceHost(
-  transaction: Context,
+  transaction: TransactionContext,
   editor: User,
   cohort: Cohort,
   members: Member[],
@@ -145,7 +150,7 @@ async function replaceHost(
 }
 
 async function updateCohortSession(
-  transaction: Context,
+  transaction: TransactionContext,
   editor: User,
   cohort: Cohort,
   { sessionAt, durationMin, joinUrl }: CohortInput,

@@ -1,5 +1,5 @@
 import { and, eq, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { sessionEndsAt } from './nextSession.js';
 import { notifyOfNewHost } from './notices.js';
@@ -41,7 +41,7 @@ interface HandOver {
  * Notifies the new host and the attendees once per series, and once per session outside those.
  */
 export async function handOverWeeklySessions(
-  transaction: Context,
+  transaction: TransactionContext,
   { formerHostId, hostId, authorId }: HandOver,
 ): Promise<void> {
   const { db } = transaction;

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns';
 import { and, eq, gt, inArray, isNull, lte, ne } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
@@ -49,7 +49,7 @@ interface Notice {
 }
 
 async function sendNotice(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   attendees: Attendee[],
   notice: Notice,
@@ -68,7 +68,7 @@ async function sendNotice(
 }
 
 export async function notifyAttendees(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   notice: Notice,
 ): Promise<void> {
@@ -84,7 +84,7 @@ type HostNotice = Pick<Notice, 'authorId' | 'otherHostIds'> & { isRepeating: boo
 
 /** Sends the host of `session` a notice of hosting, and the other attendees the title from `describe`. */
 async function notifyHostAndAttendees(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   { authorId, otherHostIds, isRepeating }: HostNotice,
   describe: (host: Attendee) => Pick<Notice, 'title' | 'namedUserId'>,
@@ -103,7 +103,7 @@ async function notifyHostAndAttendees(
 }
 
 export function notifyOfNewSession(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   notice: HostNotice,
 ): Promise<void> {
@@ -113,7 +113,7 @@ export function notifyOfNewSession(
 }
 
 export function notifyOfNewHost(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   notice: HostNotice,
 ): Promise<void> {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { notifyOfNewCoach, setCoach } from '../team/assignments.js';
@@ -13,7 +13,7 @@ import { getOnboarding, listOpenCohorts, listWaitlistedMembers, type OpenCohort 
 
 /** The cohort's host becomes the coach, unless `isCoachChosen`. `actorId` is omitted when the server chose the seat. */
 async function takeSeat(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   cohort: OpenCohort,
   actorId?: string,
@@ -56,7 +56,7 @@ async function takeSeat(
 }
 
 /** Fills free seats from the waitlist, and returns the seated members' ids. Needs `lockAssignments`. */
-async function fillFreeSeats(transaction: Context, actorId?: string): Promise<string[]> {
+async function fillFreeSeats(transaction: TransactionContext, actorId?: string): Promise<string[]> {
   const waitlist = await listWaitlistedMembers(transaction);
   const seatedIds: string[] = [];
   for (const cohort of await listOpenCohorts(transaction)) {
@@ -68,7 +68,7 @@ async function fillFreeSeats(transaction: Context, actorId?: string): Promise<st
   return seatedIds;
 }
 
-function notifyOfBooking(transaction: Context, memberIds: string[]): Promise<void> {
+function notifyOfBooking(transaction: TransactionContext, memberIds: string[]): Promise<void> {
   return notifyUsers(transaction, memberIds, {
     category: 'session',
     title: 'Your welcome session is booked',
@@ -81,7 +81,7 @@ function notifyOfBooking(transaction: Context, memberIds: string[]): Promise<voi
  * Seats `member`, whose first intake `transaction` has stored, behind those who already wait. The
  * intake's response shows the result, so `member` is not notified. Needs `lockAssignments`.
  */
-export async function reserveSeat(transaction: Context, member: Member): Promise<void> {
+export async function reserveSeat(transaction: TransactionContext, member: Member): Promise<void> {
   const seatedIds = await fillFreeSeats(transaction);
   await notifyOfBooking(
     transaction,
@@ -104,7 +104,7 @@ export function seatWaitlist(context: Context, actorId?: string): Promise<number
  * member whose seat has been taken, or whose session passed after `lapsedAt`, is seated anew or waitlisted.
  */
 export async function reseatReturningMember(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   lapsedAt: Date,
 ): Promise<void> {

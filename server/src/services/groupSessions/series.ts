@@ -1,5 +1,5 @@
 import { and, asc, eq, gt, isNotNull, ne } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
@@ -59,7 +59,7 @@ async function extendSeries({ db }: Context, series: SeriesRow, lastDate: LocalD
  * Later ones keep its wall-clock time in `timezone`.
  */
 export async function createSeries(
-  transaction: Context,
+  transaction: TransactionContext,
   { id, startsAt, ...details }: SessionFields & { id: string },
   timezone: string,
 ): Promise<SessionRow> {

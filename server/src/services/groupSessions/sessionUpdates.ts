@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import {
@@ -42,7 +42,7 @@ async function writeSession(
 }
 
 async function applyToSession(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   series: SeriesRow | undefined,
   changes: SessionChanges,
@@ -56,7 +56,7 @@ async function applyToSession(
 }
 
 async function applyToSeries(
-  transaction: Context,
+  transaction: TransactionContext,
   session: SessionRow,
   series: SeriesRow,
   changes: SessionChanges,
@@ -92,7 +92,7 @@ function describeMove({ session, laterEdits }: AppliedEdit, sessionTime: string)
 
 /** Attendees are told of a new time, length, link or host, and not of new wording. */
 async function notifyOfEdit(
-  transaction: Context,
+  transaction: TransactionContext,
   editor: User,
   formerSession: SessionRow,
   { startsAt, durationMin, joinUrl, hostId }: SessionChanges,

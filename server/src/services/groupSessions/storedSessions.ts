@@ -1,6 +1,6 @@
 import { addMinutes } from 'date-fns';
 import { eq, inArray } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { Problem } from '../../problems/index.js';
 import type { SessionRow } from './notices.js';
@@ -24,7 +24,7 @@ export function pickVersionedFields(session: SessionRow) {
 }
 
 /** Locks the series first, since a change to the series goes on to lock its other sessions. */
-export async function lockWeeklySession({ db }: Context, sessionId: string) {
+export async function lockWeeklySession({ db }: TransactionContext, sessionId: string) {
   const isSession = eq(groupSessions.id, sessionId);
   const [series] = await db
     .select()

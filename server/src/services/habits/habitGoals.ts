@@ -1,5 +1,5 @@
 import { and, asc, eq, gte, inArray, sql } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { habitGoals } from '../../db/schema/habits.js';
 import { HABIT_KEYS, type HabitKey } from '../../domain/enums.js';
@@ -21,7 +21,7 @@ export function listGoalChanges({ db }: Context, memberId: string) {
 
 /** Applies `goals` from the member's local date. Earlier dates keep their goals. */
 export async function saveHabitGoals(
-  transaction: Context,
+  transaction: TransactionContext,
   memberId: string,
   goals: Partial<Record<HabitKey, number>>,
 ): Promise<void> {

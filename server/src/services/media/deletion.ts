@@ -1,5 +1,5 @@
 import { eq, type SQL } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess } from '../access.js';
@@ -36,7 +36,7 @@ export function deleteMedia(context: Context, mediaId: string): Promise<void> {
 }
 
 /** Deletes a member's form checks, photos and thread images. Call it in the exclusive transaction that deletes the account. */
-export async function deleteUserMedia(transaction: Context, userId: string): Promise<void> {
+export async function deleteUserMedia(transaction: TransactionContext, userId: string): Promise<void> {
   await deleteMediaWhere(transaction, eq(mediaFiles.memberId, userId));
 }
 
@@ -51,7 +51,11 @@ export function deleteSubmission(context: Context, memberId: string, submissionI
 }
 
 /** Deletes one file of a locked submission, and the submission once it has nothing to show or to wait for. */
-async function deleteSubmissionFile(transaction: Context, submission: SubmissionRow, mediaId: string) {
+async function deleteSubmissionFile(
+  transaction: TransactionContext,
+  submission: SubmissionRow,
+  mediaId: string,
+) {
   const { db } = transaction;
   const files = await db.select().from(mediaFiles).where(eq(mediaFiles.submissionId, submission.id));
   const otherFiles = files.filter(({ id }) => id !== mediaId);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { min } from 'date-fns';
 import { eq } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { TransactionContext } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { toLocalDate } from '../../domain/dates.js';
 import { isFutureDate, type MediaKind, type SubmissionKind } from '../../domain/media/media.js';
@@ -24,7 +24,7 @@ export const UPLOAD_ACCESS: Record<MediaKind, AccessRule> = {
 };
 
 /** Creates the submission with its first file, and checks that it has room for this one. */
-async function reserveSubmissionSlot(context: Context, member: Account, fields: SubmissionFields) {
+async function reserveSubmissionSlot(context: TransactionContext, member: Account, fields: SubmissionFields) {
   const { submissionId, kind, note } = fields;
   const memberId = member.id;
   const now = context.clock.now();
@@ -64,7 +64,7 @@ async function reserveSubmissionSlot(context: Context, member: Account, fields: 
   return { memberId, submissionId, pose: fields.kind === 'progress_photo' ? fields.pose : null };
 }
 
-async function resolveOwner(context: Context, uploader: Account, fields: UploadFields) {
+async function resolveOwner(context: TransactionContext, uploader: Account, fields: UploadFields) {
   if ('submissionId' in fields) return reserveSubmissionSlot(context, uploader, fields);
   const member = 'memberId' in fields ? await getAccessibleMember(context, uploader, fields.memberId) : null;
   return { memberId: member?.id ?? null, submissionId: null, pose: null };
@@ -72,7 +72,7 @@ async function resolveOwner(context: Context, uploader: Account, fields: UploadF
 
 /** Creates the row of an upload, or returns the row that an earlier request with the same `id` created. */
 export async function registerUpload(
-  transaction: Context,
+  transaction: TransactionContext,
   uploader: Account,
   fields: UploadFields,
 ): Promise<MediaFile> {

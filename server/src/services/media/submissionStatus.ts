@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { deriveUploadStatus } from '../../domain/media/media.js';
 import { announceChange, announceMemberChange } from '../dataChanges.js';
@@ -18,7 +18,7 @@ export function isUploaded({ status }: Pick<SubmissionRow, 'status'>): boolean {
 
 /** Serializes changes to a submission and its files. Take it before writing to `mediaFiles`. */
 export async function lockSubmission(
-  { db }: Context,
+  { db }: TransactionContext,
   submissionId: string,
 ): Promise<SubmissionRow | undefined> {
   const [submission] = await db

@@ -1,5 +1,5 @@
 import { and, asc, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { toPage } from '../../db/pagination.js';
 import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
@@ -126,7 +126,7 @@ export async function getSubmissionWithPrevious(context: Context, viewer: Accoun
   return { submission, previousSet: items[0] ?? null };
 }
 
-async function lockOwnPhotoSet(transaction: Context, actor: Account, submissionId: string) {
+async function lockOwnPhotoSet(transaction: TransactionContext, actor: Account, submissionId: string) {
   const submission = await lockSubmission(transaction, submissionId);
   if (submission?.memberId !== actor.id || submission.kind !== 'progress_photo') {
     throw new Problem('not_found', `photo set ${submissionId} does not exist`);

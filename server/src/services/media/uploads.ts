@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import { and, eq, ne } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { MEDIA_RULES, PHOTO_REFUSAL_CODES } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
@@ -27,7 +27,7 @@ const createConflictProblem = ({ id }: MediaFile) =>
  * `ready`, a job deletes whatever it stored, so that a killed process leaves no file without a record.
  * Returns undefined if the upload has been finished, deleted or superseded since `file` was read.
  */
-async function endAttempt(transaction: Context, file: MediaFile, changes: Partial<MediaFile>) {
+async function endAttempt(transaction: TransactionContext, file: MediaFile, changes: Partial<MediaFile>) {
   const submission = file.submissionId && (await lockSubmission(transaction, file.submissionId));
   const [updatedFile] = await transaction.db
     .update(mediaFiles)
@@ -43,7 +43,7 @@ async function endAttempt(transaction: Context, file: MediaFile, changes: Partia
 }
 
 /** Supersedes any earlier attempt, and reserves the most storage that the new one can take. */
-async function startAttempt(transaction: Context, file: MediaFile): Promise<MediaFile> {
+async function startAttempt(transaction: TransactionContext, file: MediaFile): Promise<MediaFile> {
   if (file.status === 'ready') return file;
   await assertStorageAvailable(transaction, file);
   const attempt = await endAttempt(transaction, file, {

@@ -1,12 +1,16 @@
 import { and, eq, gt, lte, min, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { announceMemberChange } from '../dataChanges.js';
 import type { Member } from '../members.js';
 import { recordRead } from './receipts.js';
 
 /** Marks the messages of `member` up to `seenUntil` read and answered. The wait restarts at the next one. */
-export async function recordAnswer(transaction: Context, member: Member, seenUntil: Date): Promise<void> {
+export async function recordAnswer(
+  transaction: TransactionContext,
+  member: Member,
+  seenUntil: Date,
+): Promise<void> {
   const { db } = transaction;
   // This also locks the thread, so the query below sees every message.
   await recordRead(transaction, member, { isReadByMember: false, lastSentAt: seenUntil });

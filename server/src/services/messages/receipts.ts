@@ -1,5 +1,5 @@
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { isResponder } from '../../domain/messages/messages.js';
@@ -22,7 +22,12 @@ interface ReadPosition {
 }
 
 /** Returns the thread's new counts, or null if no message was unread. */
-async function storeRead(transaction: Context, member: Member, position: ReadPosition, readAt: Date) {
+async function storeRead(
+  transaction: TransactionContext,
+  member: Member,
+  position: ReadPosition,
+  readAt: Date,
+) {
   const { db } = transaction;
   const isMemberThread = eq(threads.memberId, member.id);
   await db.select({ memberId: threads.memberId }).from(threads).where(isMemberThread).for('no key update');

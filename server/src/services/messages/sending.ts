@@ -1,7 +1,7 @@
 import { addMilliseconds, max, subMilliseconds } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 import type { RateLimit } from '../../adapters/rateLimiter.js';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { isResponder, type PlanUpdate } from '../../domain/messages/messages.js';
@@ -29,7 +29,7 @@ interface MessageWithCounts {
 }
 
 /** Creates or locks the thread until the transaction ends. `sentAt` is for its next message. */
-async function lockThread({ db, clock }: Context, memberId: string) {
+async function lockThread({ db, clock }: TransactionContext, memberId: string) {
   const now = clock.now();
   const { lastMessageAt, waitingSince } = getFirstRow(
     await db
@@ -57,7 +57,7 @@ function getThreadChanges(isFromMember: boolean, sentAt: Date) {
 
 /** Stores the message without emitting it. Only a responder's message answers the thread. */
 export async function storeMessage(
-  transaction: Context,
+  transaction: TransactionContext,
   sender: User,
   member: Member,
   { id, body, imageId, seenUntil }: NewMessage,
@@ -126,7 +126,7 @@ export const emitPlanUpdateJob = defineJob({
  * not a reply and is never unread: the change sends its own notification.
  */
 export async function postPlanUpdate(
-  transaction: Context,
+  transaction: TransactionContext,
   staffId: string,
   memberId: string,
   planUpdate: PlanUpdate,

@@ -1,6 +1,6 @@
 import { addSeconds } from 'date-fns';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { isResponder } from '../../domain/messages/messages.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
@@ -77,7 +77,7 @@ export const notifyUnreadMessageJob = defineJob({
 });
 
 export function scheduleUnreadNotification(
-  transaction: Context,
+  transaction: TransactionContext,
   { messageId, memberId, isFromMember }: { messageId: string; memberId: string; isFromMember: boolean },
 ): Promise<void> {
   return enqueueJob(

@@ -1,5 +1,5 @@
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import type { LocalDate } from '../../domain/dates.js';
@@ -38,7 +38,7 @@ export async function findCurrentTarget(context: Context, member: Member): Promi
 
 /** Stores a target that applies from the member's today on, replacing one set earlier today. */
 export async function storeMacroTarget(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   fields: Omit<MacroTargetRow, 'id' | 'memberId' | 'effectiveFrom'>,
 ): Promise<MacroTarget> {

@@ -1,6 +1,6 @@
 import { and, asc, eq, gte, isNull, not } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { foodLogs, mealPlanDrafts, mealPlanEntries, recipes } from '../../db/schema/nutrition.js';
 import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
@@ -103,7 +103,7 @@ export function editDraft<Result>(
   context: Context,
   member: Member,
   version: string | undefined,
-  operation: (transaction: Context) => Promise<Result>,
+  operation: (transaction: TransactionContext) => Promise<Result>,
 ): Promise<Result> {
   return runInTransaction(context, async (transaction) => {
     await lockMembers(transaction, [member.id]);

@@ -1,5 +1,5 @@
 import { and, eq, or } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
@@ -34,7 +34,10 @@ export function isSameSlot(left: MealKey, right: MealKey): boolean {
 }
 
 /** Locks the member, so that the returned restrictions hold until `transaction` ends. */
-export async function lockRestrictions(transaction: Context, memberId: string): Promise<DietaryRestrictions> {
+export async function lockRestrictions(
+  transaction: TransactionContext,
+  memberId: string,
+): Promise<DietaryRestrictions> {
   await lockMembers(transaction, [memberId]);
   const [intake] = await transaction.db.select().from(intakes).where(eq(intakes.memberId, memberId));
   if (!intake) throw new Problem('intake_required', `member ${memberId} has no intake`);

@@ -1,5 +1,5 @@
 import { and, between, eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow, takeInsertedValues } from '../../db/queries.js';
 import { mealPlanDrafts } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates.js';
@@ -165,7 +165,7 @@ export function saveDraftMeal(
  * calories. A slot whose recipe is archived or excluded is left empty.
  */
 export async function copyMealPlanDays(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   source: DateRange,
   startDates: LocalDate[],

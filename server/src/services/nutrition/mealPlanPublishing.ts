@@ -1,4 +1,4 @@
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
@@ -13,7 +13,7 @@ import { findPlannedRange } from './plannedMeals.js';
 
 /** Writes `changes` to the published plan, and returns the range of their dates. */
 async function applyDraftChanges(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   changes: DraftChange[],
 ): Promise<DateRange> {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { and, eq, gte } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
 import { addLocalDays, toLocalDate } from '../../domain/dates.js';
 import { type DietaryRestrictions, isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
@@ -93,7 +93,7 @@ async function planRefresh(
   });
 }
 
-async function refreshMeals(transaction: Context, member: Member): Promise<RefreshedMeal[]> {
+async function refreshMeals(transaction: TransactionContext, member: Member): Promise<RefreshedMeal[]> {
   const refreshedMeals = await planRefresh(
     transaction,
     member,
@@ -108,7 +108,7 @@ async function refreshMeals(transaction: Context, member: Member): Promise<Refre
 }
 
 async function notifyOfRefresh(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   refreshedMeals: RefreshedMeal[],
 ): Promise<void> {
@@ -125,7 +125,10 @@ async function notifyOfRefresh(
 }
 
 /** Replaces the upcoming meals that the new intake rules out, and notifies `member` once. */
-export async function refreshMealsAfterIntake(transaction: Context, member: Member): Promise<void> {
+export async function refreshMealsAfterIntake(
+  transaction: TransactionContext,
+  member: Member,
+): Promise<void> {
   await notifyOfRefresh(transaction, member, await refreshMeals(transaction, member));
 }
 

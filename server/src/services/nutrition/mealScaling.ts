@@ -1,4 +1,4 @@
-import type { Context } from '../../context.js';
+import type { TransactionContext } from '../../context.js';
 import { listDates } from '../../domain/dates.js';
 import { calculateKcal } from '../../domain/nutrition/macros.js';
 import { refitPortion } from '../../domain/nutrition/mealSwaps.js';
@@ -15,7 +15,7 @@ import { findPlannedRange, listPlannedMeals } from './plannedMeals.js';
  * `targetKcal`. A day that is planned above `previousKcal` grows only up to `targetKcal`.
  */
 export async function enlargeUpcomingMeals(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   previousKcal: number,
   targetKcal: number,

@@ -1,5 +1,5 @@
 import { and, eq, notExists } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { runInTransaction, type TransactionContext } from '../../context.js';
 import { pregnancyReports } from '../../db/schema/coaching.js';
 import { intakes } from '../../db/schema/members.js';
 import { raiseToMaintenance } from '../../domain/nutrition/macroTargets.js';
@@ -13,7 +13,7 @@ import { loadPregnancyMinimumKcal } from './targetEditing.js';
 import { getBodyProfile } from '../habits/weighIns.js';
 
 /** Returns whether the current target was below maintenance. */
-async function endDeficit(transaction: Context, member: Member): Promise<boolean> {
+async function endDeficit(transaction: TransactionContext, member: Member): Promise<boolean> {
   const current = await findCurrentTarget(transaction, member);
   const raised = current && raiseToMaintenance(await getBodyProfile(transaction, member.id), current);
   if (!current || !raised) return false;
@@ -32,7 +32,7 @@ async function endDeficit(transaction: Context, member: Member): Promise<boolean
  * Makes the member's report match the stored intake, under the member lock. A new report ends any
  * deficit and notifies the coach. Returns whether the report is new.
  */
-export async function syncPregnancyReport(transaction: Context, member: Member): Promise<boolean> {
+export async function syncPregnancyReport(transaction: TransactionContext, member: Member): Promise<boolean> {
   const { db, clock } = transaction;
   const isReported = await db.$count(
     intakes,
@@ -64,7 +64,7 @@ export async function syncPregnancyReport(transaction: Context, member: Member):
 
 /** Ends the deficit that an intake edit causes by raising maintenance. A target that staff set is kept. */
 export async function followRaisedMaintenance(
-  transaction: Context,
+  transaction: TransactionContext,
   member: Member,
   previousMinimumKcal: number,
 ): Promise<void> {

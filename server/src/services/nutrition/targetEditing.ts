@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { pregnancyReports } from '../../db/schema/coaching.js';
 import {
   areTargetsEqual,
@@ -52,7 +52,12 @@ async function assertDeficitAllowed(context: Context, actor: User, member: Membe
  * Checks and stores `save` under the member lock, without a notification.
  * A save that equals the current target stores nothing.
  */
-export async function applyTargetSave(transaction: Context, actor: User, member: Member, save: TargetSave) {
+export async function applyTargetSave(
+  transaction: TransactionContext,
+  actor: User,
+  member: Member,
+  save: TargetSave,
+) {
   const previous = await findCurrentTarget(transaction, member);
   const values = toTargetValues(save);
   if (previous && areTargetsEqual(previous, values)) return { previous, target: previous, isChanged: false };
@@ -73,7 +78,7 @@ export async function applyTargetSave(transaction: Context, actor: User, member:
   return { previous, target, isChanged: true };
 }
 
-function notifyOfTarget(transaction: Context, actor: User, member: Member): Promise<void> {
+function notifyOfTarget(transaction: TransactionContext, actor: User, member: Member): Promise<void> {
   if (actor.id === member.id) {
     return notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
       category: 'member',

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { followRaisedMaintenance, syncPregnancyReport } from '../nutrition/pregnancy.js';
@@ -14,7 +14,11 @@ import { reserveSeat } from '../groupSessions/seating.js';
 
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;
 
-async function updateIntake(transaction: Context, member: Member, answers: IntakeAnswers): Promise<void> {
+async function updateIntake(
+  transaction: TransactionContext,
+  member: Member,
+  answers: IntakeAnswers,
+): Promise<void> {
   const previousMinimumKcal = await loadPregnancyMinimumKcal(transaction, member.id);
   await transaction.db.update(intakes).set(answers).where(eq(intakes.memberId, member.id));
   await refreshMealsAfterIntake(transaction, member);

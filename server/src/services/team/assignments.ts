@@ -1,5 +1,5 @@
 import { inArray } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
 import { Problem } from '../../problems/index.js';
@@ -30,7 +30,11 @@ function describeNewMembers([firstMember, ...otherMembers]: Member[]): Notificat
  * The only write of `coachId`, which threads, pending reviews and staff access all follow.
  * `members` must have been read under `lockAssignments`.
  */
-export async function setCoach(transaction: Context, members: Member[], coach: Person): Promise<void> {
+export async function setCoach(
+  transaction: TransactionContext,
+  members: Member[],
+  coach: Person,
+): Promise<void> {
   const movedMembers = members.filter(({ coachId }) => coachId !== coach.id);
   if (movedMembers.length === 0) return;
   const memberIds = movedMembers.map(({ id }) => id);
@@ -44,7 +48,11 @@ export async function setCoach(transaction: Context, members: Member[], coach: P
   for (const userId of new Set(previousCoachIds)) await announceAccountChange(transaction, userId);
 }
 
-export function notifyOfNewCoach(transaction: Context, members: Member[], coach: Person): Promise<void> {
+export function notifyOfNewCoach(
+  transaction: TransactionContext,
+  members: Member[],
+  coach: Person,
+): Promise<void> {
   const subscriberIds = members.filter(({ entitlement }) => hasAccess(entitlement)).map(({ id }) => id);
   return notifyUsers(transaction, subscriberIds, {
     category: 'member',
@@ -57,7 +65,7 @@ export function notifyOfNewCoach(transaction: Context, members: Member[], coach:
 
 /** `setCoach` as the decision of `actor`: it is recorded, and the members and `coach` are notified. */
 export async function assignCoach(
-  transaction: Context,
+  transaction: TransactionContext,
   actor: User,
   members: Member[],
   coach: Person,

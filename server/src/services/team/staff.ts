@@ -1,5 +1,5 @@
 import { and, asc, eq, ne } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
 import { lockAssignments } from '../locks.js';
@@ -7,7 +7,7 @@ import { lockAssignments } from '../locks.js';
 const staffColumns = { id: users.id, email: users.email, role: users.role, displayName: users.displayName };
 
 /** Takes `lockAssignments`, so that the returned user stays on the team until `transaction` ends. */
-export async function lockStaff(transaction: Context, staffId: string) {
+export async function lockStaff(transaction: TransactionContext, staffId: string) {
   await lockAssignments(transaction);
   const [staff] = await transaction.db
     .select(staffColumns)

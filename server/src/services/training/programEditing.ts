@@ -1,6 +1,6 @@
 import { and, eq, inArray, not } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { programDayItems, programDays } from '../../db/schema/training.js';
 import { findDateRange, type LocalDate } from '../../domain/dates.js';
@@ -63,7 +63,7 @@ interface Publication {
 
 /** Writes `days`, and notifies the member once if their items differ from `schedule`. */
 export async function publishDays(
-  context: Context,
+  context: TransactionContext,
   { staffId, memberId, schedule, days }: Publication,
 ): Promise<void> {
   if (days.length === 0) return;

@@ -1,6 +1,6 @@
 import { and, eq, inArray, max } from 'drizzle-orm';
 import type { z } from 'zod';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { programDays } from '../../db/schema/training.js';
@@ -81,7 +81,7 @@ export async function previewTemplate(context: Context, members: Member[], start
 }
 
 /** Call it with `members` locked. Applying twice equals applying once. */
-async function applyTemplate(transaction: Context, members: Member[], input: ApplicationInput) {
+async function applyTemplate(transaction: TransactionContext, members: Member[], input: ApplicationInput) {
   const { staffId, isRepeat, overwrittenDays } = input;
   let keptDayCount = 0;
   for (const application of await loadApplications(transaction, members, input)) {

@@ -1,5 +1,5 @@
 import { and, eq, getTableColumns, lte, not, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
 import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
@@ -13,7 +13,10 @@ import type { Member } from '../members.js';
 
 type WorkoutLog = typeof workoutLogs.$inferSelect;
 
-function assertDayHasCapacity(transaction: Context, { memberId, date }: WorkoutLog): Promise<void> {
+function assertDayHasCapacity(
+  transaction: TransactionContext,
+  { memberId, date }: WorkoutLog,
+): Promise<void> {
   return assertBelowLimit(transaction, {
     table: workoutLogs,
     condition: and(
