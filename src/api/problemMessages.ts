@@ -1,3 +1,4 @@
+import { LIMITS } from '../utils/limits';
 import { MEDIA_LIMITS } from '../utils/mediaLimits';
 import { formatCount } from '../utils/numbers';
 import { toApiProblem, type ApiProblem } from './apiProblem';
