@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import type { Billing, Offer, StorePurchase } from '../src/services/billing';
-import { useSessionStore } from '../src/stores/session';
+import { useAuthSessionStore } from '../src/stores/authSession';
 import { controlApi } from './controlApi';
 import { PREVIEW_STORAGE_KEYS } from './preview/storageKeys';
 
@@ -27,7 +27,7 @@ export const useFakeBillingStore = create<FakeBillingState>(() => ({
 
 /** Each member has a store account of her own, under her user id. */
 export function getStorePath(): string {
-  return `/store/${useFakeBillingStore.getState().pinnedStoreAccountId ?? useSessionStore.getState().accountId}`;
+  return `/store/${useFakeBillingStore.getState().pinnedStoreAccountId ?? useAuthSessionStore.getState().accountId}`;
 }
 
 /** The phone's copy of the purchase, which a reinstall loses. */

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { runDevMenuAction } from './support/devMenu';
-import { test } from './support/emptyProgram';
+import { test } from './support/emptyOrganization';
 import { expect } from './support/fixtures';
 import { confirmEmail, pressButton, signUp, submitIntake } from './support/joining';
 
@@ -16,16 +16,16 @@ const expectSetupProgress = (page: Page, doneCount: number) =>
 
 test('an empty database becomes a program with an active member and a full Today', async ({
   openApp,
-  emptyProgram,
+  emptyOrganization,
 }) => {
   test.slow();
-  const openWelcome = () => openApp(null, '/', { storage: emptyProgram.storage });
+  const openWelcome = () => openApp(null, '/', { storage: emptyOrganization.storage });
   const adminPage = await openWelcome();
   const coachPage = await openWelcome();
   const memberPage = await openWelcome();
 
   await test.step('the first admin signs in and finds the checklist', async () => {
-    const password = emptyProgram.createAdmin(ADMIN_EMAIL, 'Avery Collins');
+    const password = emptyOrganization.createAdmin(ADMIN_EMAIL, 'Avery Collins');
     await fillField(adminPage, 'Email', ADMIN_EMAIL);
     await fillField(adminPage, 'Password', password);
     await pressButton(adminPage, 'Sign in');
@@ -38,7 +38,7 @@ test('an empty database becomes a program with an active member and a full Today
     await fillField(adminPage, 'Email', COACH_EMAIL);
     await pressButton(adminPage, 'Send invitation');
     await pressButton(coachPage, 'Join the team');
-    await fillField(coachPage, 'Invitation code', await emptyProgram.readInvitationCode(COACH_EMAIL));
+    await fillField(coachPage, 'Invitation code', await emptyOrganization.readInvitationCode(COACH_EMAIL));
     await fillField(coachPage, 'Email', COACH_EMAIL);
     await fillField(coachPage, 'Name', 'Dana Reyes');
     await fillField(coachPage, 'Password', 'a long password');
@@ -86,7 +86,7 @@ test('an empty database becomes a program with an active member and a full Today
     await signUp(memberPage, 'maya@example.com');
     await pressButton(memberPage, /^Subscribe for/);
     await submitIntake(memberPage);
-    await confirmEmail(memberPage, await emptyProgram.readConfirmationCode('maya@example.com'));
+    await confirmEmail(memberPage, await emptyOrganization.readConfirmationCode('maya@example.com'));
     await expect(memberPage.getByText('Your seat is saved')).toBeVisible();
     await pressButton(memberPage, /^Back/);
   });

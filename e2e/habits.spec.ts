@@ -59,7 +59,7 @@ async function openWithWaterReminder(openApp: OpenApp, path: string) {
   await updateSettings(member, { reminder: { habitKey: 'water_ml', time: '18:00', isEnabled: true } });
   const page = await openApp(member, path, {
     storage: { [FAKE_NOTIFIER_STORAGE_KEY]: JSON.stringify({ permission: 'granted' }) },
-    prepare: (newPage) => setClock(newPage, toLocalDate(), '12:00'),
+    preparePage: (newPage) => setClock(newPage, toLocalDate(), '12:00'),
   });
   await expect.poll(() => listReminderDates(page)).toContain(toLocalDate());
   return page;
@@ -162,7 +162,7 @@ test('the next day starts from the cache while the server hangs', async ({ openA
 test('Today rolls over at midnight in airplane mode', async ({ openApp }) => {
   const member = await createAccount();
   const page = await openApp(member, '/', {
-    prepare: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T23:50`) }),
+    preparePage: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T23:50`) }),
   });
   await waitForOfflineCache(page, member);
   await setOffline(page, true);

@@ -51,7 +51,7 @@ test('a first start paints Today with at most three requests', async ({ openApp 
   let requestCount = 0;
   // Every request after the third hangs, so Today can paint only from the first three.
   const page = await openApp(member, '/', {
-    prepare: (newPage) =>
+    preparePage: (newPage) =>
       newPage.route(`${API_URL}/**`, async (route) => {
         if (++requestCount <= 3) await route.continue();
       }),

@@ -146,7 +146,7 @@ test('a workout that spans midnight and a restart keeps the streak', async ({ op
   await scheduleToday(lead, member, await createWorkout(lead, 'Late workout'));
   const { today } = await callApi(lead, 'GET', `/members/${member.id}/overview`);
   const page = await openApp(member, '/', {
-    prepare: (newPage) => newPage.clock.install({ time: new Date(`${today}T23:40`) }),
+    preparePage: (newPage) => newPage.clock.install({ time: new Date(`${today}T23:40`) }),
   });
   await page.getByRole('button', { name: 'Start Late workout' }).click();
   await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();

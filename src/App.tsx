@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { configureApiClient } from './api/apiClient';
-import { restoreSession } from './api/session';
+import { restoreAuthSession } from './api/authSession';
 import { configureUploads } from './api/uploads';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,7 +21,7 @@ export function App({ services }: { services: Services }) {
     configureApiClient(services.apiUrl);
     configureErrorReporting(services.reportError);
     configureUploads(services.fileUploader);
-    void restoreSession(services.tokenStorage);
+    void restoreAuthSession(services.tokenStorage);
     return subscribeToDeviceState();
   }, [services]);
 

@@ -11,7 +11,7 @@ import { AccountLoadingScreen } from './screens/accounts/startup/AccountLoadingS
 import { reportError } from './services/errorReporting';
 import { ServicesContext, useServices, type Services } from './services/services';
 import { useConnectivityStore } from './stores/connectivity';
-import { useSessionStore } from './stores/session';
+import { useAuthSessionStore } from './stores/authSession';
 import { colors } from './theme';
 
 const REACHABILITY_POLL_INTERVAL_MS = 10_000;
@@ -22,7 +22,7 @@ interface ChildrenProps {
 
 /** The services, the query cache and the account. `children` remount when the signed-in account changes. */
 export function AppProviders({ services, children }: ChildrenProps & { services: Services }) {
-  const { isRestored, accountId } = useSessionStore();
+  const { isRestored, accountId } = useAuthSessionStore();
   return (
     <GestureHandlerRootView style={styles.root}>
       <ServicesContext value={services}>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { configureApiClient } from '../src/api/apiClient';
 import type { CurrentUser } from '../src/api/generated';
-import { restoreSession } from '../src/api/session';
+import { restoreAuthSession } from '../src/api/authSession';
 import { configureUploads } from '../src/api/uploads';
 import { AppProviders } from '../src/AppProviders';
 import { hideToast } from '../src/components';
@@ -48,7 +48,7 @@ export async function renderWithProviders(element: ReactElement, options: Render
   configureApiClient(services.apiUrl);
   configureErrorReporting(services.reportError);
   configureUploads(services.fileUploader);
-  await restoreSession(services.tokenStorage);
+  await restoreAuthSession(services.tokenStorage);
 
   const result = render(
     <AppProviders services={services}>

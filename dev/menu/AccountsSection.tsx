@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { Authentication } from '../../src/api/generated';
-import { endSession, startSession } from '../../src/hooks/accounts/useSession';
+import { endAuthSession, startAuthSession } from '../../src/hooks/accounts/useAuthSession';
 import { controlApi } from '../controlApi';
 import { DevSection } from './DevSection';
 
@@ -12,8 +12,8 @@ interface DemoLogin {
 
 async function switchAccount(email: string): Promise<void> {
   const { data } = await controlApi.post<Authentication>('/sessions', { email });
-  await endSession();
-  await startSession(data);
+  await endAuthSession();
+  await startAuthSession(data);
 }
 
 export function AccountsSection() {

@@ -1,4 +1,4 @@
-import { useSessionStore } from '../../src/stores/session';
+import { useAuthSessionStore } from '../../src/stores/authSession';
 import { controlApi } from '../controlApi';
 import { getStorePath, PURCHASE_OUTCOMES, useFakeBillingStore } from '../fakeBilling';
 import { DevSection } from './DevSection';
@@ -16,7 +16,7 @@ const STORE_ACTION_LABELS = {
 };
 
 export function BillingSection() {
-  const accountId = useSessionStore((state) => state.accountId);
+  const accountId = useAuthSessionStore((state) => state.accountId);
   const { nextOutcome, pinnedStoreAccountId } = useFakeBillingStore();
   if (!accountId) return null;
   return (

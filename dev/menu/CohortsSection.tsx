@@ -1,9 +1,9 @@
-import { useSessionStore } from '../../src/stores/session';
+import { useAuthSessionStore } from '../../src/stores/authSession';
 import { controlApi } from '../controlApi';
 import { DevSection } from './DevSection';
 
 export function CohortsSection() {
-  const accountId = useSessionStore((state) => state.accountId);
+  const accountId = useAuthSessionStore((state) => state.accountId);
   if (!accountId) return null;
   return (
     <DevSection

@@ -47,7 +47,7 @@ test('a hand-over', async ({ openDemo, capture }) => {
 
 test('sessions without a host', async ({ openDemo, capture }) => {
   const page = await openDemo('avery', '/manage/program', {
-    prepare: (newPage) =>
+    preparePage: (newPage) =>
       newPage.route(`${API_URL}/program`, async (route) => {
         const response = await route.fetch();
         const program = await response.json();
@@ -111,7 +111,7 @@ test('an empty program with a waitlist', async ({ openDemo, capture }) => {
     { id: '1', displayName: 'Nora Lindqvist', status: 'onboarding', intakeSubmittedAt: new Date() },
   ];
   const page = await openDemo('avery', '/manage/program', {
-    prepare: (newPage) =>
+    preparePage: (newPage) =>
       newPage.route(`${API_URL}/program`, async (route) =>
         route.fulfill({
           response: await route.fetch(),

@@ -98,7 +98,7 @@ test('members who are waitlisted, without an intake or lapsed', async ({ openDem
 
 test('loading, error and offline', async ({ openDemo, capture }) => {
   const rosterUrl = `${API_URL}/roster`;
-  const page = await openDemo('dana', '/', { prepare: (newPage) => newPage.route(rosterUrl, () => {}) });
+  const page = await openDemo('dana', '/', { preparePage: (newPage) => newPage.route(rosterUrl, () => {}) });
   await expect(page.getByRole('tab', { name: 'Roster' })).toBeVisible();
   await capture(page, 'roster-loading');
 
@@ -118,7 +118,7 @@ test('loading, error and offline', async ({ openDemo, capture }) => {
 });
 
 test('a meal plan that is ending', async ({ openDemo, capture }) => {
-  const prepare = (page: Page) =>
+  const preparePage = (page: Page) =>
     page.route('**/meal-plan*', async (route) => {
       const response = await route.fetch();
       const week = await response.json();
@@ -126,7 +126,7 @@ test('a meal plan that is ending', async ({ openDemo, capture }) => {
       await route.fulfill({ response, json: week });
     });
   const maya = await signInAccount('maya@example.com');
-  const page = await openDemo('dana', `/members/${maya.id}?tab=plan`, { prepare });
+  const page = await openDemo('dana', `/members/${maya.id}?tab=plan`, { preparePage });
   await expect(page.getByRole('button', { name: /^Draft 7 days from/ })).toBeVisible();
   await scrollToTop(page.getByRole('heading', { name: 'Meal plan' }));
   await capture(page, 'member-plan-ending');
@@ -273,26 +273,26 @@ test('unusual weigh-ins and a second check-in', async ({ openDemo, capture }) =>
 
 test('a target that changed this week', async ({ openDemo, capture }) => {
   const maya = await signInAccount('maya@example.com');
-  const prepare = (page: Page) =>
+  const preparePage = (page: Page) =>
     page.route('**/days?*', async (route) => {
       const response = await route.fetch();
       const days = await response.json();
       for (const day of days.slice(4)) day.target.kcal += 400;
       await route.fulfill({ response, json: days });
     });
-  const page = await openDemo('dana', `/members/${maya.id}?tab=logs`, { prepare });
+  const page = await openDemo('dana', `/members/${maya.id}?tab=logs`, { preparePage });
   await expect(page.getByText(/kcal a day on average/)).toBeVisible();
   await capture(page, 'member-logs-target-change');
 });
 
 test('a late reply while the next check-in is due', async ({ openDemo, capture }) => {
-  const prepare = (page: Page) =>
+  const preparePage = (page: Page) =>
     page.route('**/today?*', async (route) => {
       const response = await route.fetch();
       const checkInPrompt = { isDue: true, repliedCheckInId: crypto.randomUUID() };
       await route.fulfill({ response, json: { ...(await response.json()), checkInPrompt } });
     });
-  const page = await openDemo('maya', '/', { prepare });
+  const page = await openDemo('maya', '/', { preparePage });
   await scrollToTop(page.getByText('Your coach replied'));
   await capture(page, 'check-in-prompt-late-reply');
 });

@@ -126,7 +126,7 @@ test('a community without topics', async ({ openDemo, capture }) => {
     ['rosa', 'Open the community'],
   ]) {
     const page = await openDemo(account, '/community', {
-      async prepare(page) {
+      async preparePage(page) {
         const headers = { 'access-control-allow-origin': '*' };
         await page.route(/\/forum$/, (route) =>
           route.fulfill({ headers, json: { topics: [], suspension: null } }),

@@ -55,9 +55,9 @@ export const test = base.extend<ScreenshotFixtures, { demoServer: void }>({
         deepLink,
         {
           storage: { [PREVIEW_STORAGE_KEYS.isDevMenuHidden]: 'true', ...options?.storage },
-          prepare: async (page) => {
+          preparePage: async (page) => {
             await emulatePhone(page, PHONES[0]);
-            await options?.prepare?.(page);
+            await options?.preparePage?.(page);
           },
         },
       ),

@@ -23,14 +23,14 @@ async function createDraft(dayOffset: number) {
 test('a flagged meal on Today and in its detail', async ({ openDemo, capture }) => {
   const { member, publishDraft } = await createDraft(0);
   await publishDraft();
-  const prepare = (page: Page) =>
+  const preparePage = (page: Page) =>
     page.route(/\/members\/[^/]+\/(today|days)\?/, async (route) => {
       const response = await route.fetch();
       const json = await response.json();
       (json.day ?? json[0]).meals[0].isFlagged = true;
       await route.fulfill({ response, json });
     });
-  const page = await openDemo(member, '/today', { prepare });
+  const page = await openDemo(member, '/today', { preparePage });
   await scrollToText(page, /has something you avoid/, 'center');
   await capture(page, 'today-flagged');
   await clickButton(page, /has something you avoid/);

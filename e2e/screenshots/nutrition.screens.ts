@@ -22,14 +22,14 @@ test('meal plan, detail and swap', async ({ openDemo, capture }) => {
 });
 
 test('flagged meal', async ({ openDemo, capture }) => {
-  const prepare = (page: Page) =>
+  const preparePage = (page: Page) =>
     page.route('**/members/*/days?*', async (route) => {
       const response = await route.fetch();
       const days = await response.json();
       days[0].meals[0].isFlagged = true;
       await route.fulfill({ response, json: days });
     });
-  const page = await openDemo('jade', '/meals', { prepare });
+  const page = await openDemo('jade', '/meals', { preparePage });
   await expect(page.getByText(/something you avoid/)).toBeVisible();
   await capture(page, 'plan-flagged');
 });
@@ -84,7 +84,7 @@ test('an impossible food', async ({ openDemo, capture }) => {
 
 test('groceries that changed after shopping', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/meals/groceries', {
-    prepare: (page) =>
+    preparePage: (page) =>
       page.route('**/grocery-list', async (route) => {
         const response = await route.fetch();
         const list = await response.json();

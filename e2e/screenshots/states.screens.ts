@@ -26,7 +26,7 @@ for (const path of MEMBER_PATHS) {
   test(`${path}, loading and then failed`, async ({ openDemo, capture }) => {
     const heldRequests: Route[] = [];
     const page = await openDemo('maya', `/${path}`, {
-      prepare: (page) => page.route(isContentRequest, (route) => heldRequests.push(route)),
+      preparePage: (page) => page.route(isContentRequest, (route) => heldRequests.push(route)),
     });
     await expect(page.getByRole('heading').first()).toBeVisible();
     await capture(page, `${path}-loading`);

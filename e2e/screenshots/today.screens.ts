@@ -66,23 +66,23 @@ test('waitlist', async ({ openDemo, capture }) => {
 });
 
 test('rest day', async ({ openDemo, capture }) => {
-  const prepare = editSummary(
+  const preparePage = editSummary(
     ({ day }) => void (day.program = { date: day.date, isPaused: false, items: [] }),
   );
-  const page = await openDemo('priya', '/', { prepare });
+  const page = await openDemo('priya', '/', { preparePage });
   await expect(page.getByText('Rest day')).toBeVisible();
   await capture(page, 'rest-day');
 });
 
 test('loading', async ({ openDemo, capture }) => {
-  const page = await openDemo('maya', '/', { prepare: (page) => page.route(TODAY_URL, () => {}) });
+  const page = await openDemo('maya', '/', { preparePage: (page) => page.route(TODAY_URL, () => {}) });
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
   await capture(page, 'loading');
 });
 
 test('error', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/', {
-    prepare: (page) => page.route(TODAY_URL, (route) => route.fulfill({ status: 500 })),
+    preparePage: (page) => page.route(TODAY_URL, (route) => route.fulfill({ status: 500 })),
   });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture(page, 'error');

@@ -83,7 +83,7 @@ test('workout player', async ({ openDemo, capture }) => {
 
 test('a workout across midnight', async ({ openDemo, capture }) => {
   const page = await openDemo('priya', `/player/${await findContentId('upper+body')}`, {
-    prepare: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T23:40`) }),
+    preparePage: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T23:40`) }),
   });
   await page.getByRole('checkbox').first().click();
   await page.clock.fastForward('23:00');

@@ -22,7 +22,7 @@ interface OpenOptions {
   /** Extra localStorage values, such as the state of a fake. */
   storage?: Record<string, string>;
   /** Runs before the app loads, for example to install a route or a clock. */
-  prepare?: (page: Page) => Promise<unknown>;
+  preparePage?: (page: Page) => Promise<unknown>;
 }
 
 /** Opens the app on a phone of its own, signed in as `account` (null for signed out), at the deep link `path`. */
@@ -47,7 +47,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await use(async (account, path = '/', { storage, prepare } = {}) => {
+    await use(async (account, path = '/', { storage, preparePage } = {}) => {
       const context = await browser.newContext({ storageState: createStorageState(account, storage) });
       contexts.push(context);
       const page = await context.newPage();
@@ -59,7 +59,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
         );
         if (isProblem && !isExpected) consoleProblems.push(message.text());
       });
-      await prepare?.(page);
+      await preparePage?.(page);
       await page.goto(path);
       return page;
     });

@@ -2,12 +2,12 @@ import { MEMBER_ID } from '../../test/factories/accounts';
 import { API_URL, createNetworkError, createProblemResponse, mockApi } from '../../test/mockApi';
 import { createCredentials, createMemoryTokenStorage } from '../../test/testServices';
 import { useConnectivityStore } from '../stores/connectivity';
-import { useSessionStore } from '../stores/session';
+import { useAuthSessionStore } from '../stores/authSession';
 import { configureApiClient } from './apiClient';
 import { toApiProblem } from './apiProblem';
 import { getCurrentUser } from './generated';
 import { client } from './generated/client.gen';
-import { clearSession, restoreSession, saveSession } from './session';
+import { clearAuthSession, restoreAuthSession, saveAuthSession } from './authSession';
 
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 
@@ -15,7 +15,7 @@ const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 async function signInWithExpiredToken() {
   const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
   configureApiClient(API_URL);
-  await restoreSession(tokenStorage);
+  await restoreAuthSession(tokenStorage);
   const requests = mockApi('get', '/me', ({ headers }) =>
     headers.get('Authorization') === `Bearer ${NEW_TOKENS.accessToken}`
       ? { id: MEMBER_ID }
@@ -60,7 +60,7 @@ test('clears the session when the refresh is refused', async () => {
 
   await requestProblem();
 
-  expect(useSessionStore.getState().accountId).toBeNull();
+  expect(useAuthSessionStore.getState().accountId).toBeNull();
   expect(await tokenStorage.load()).toBeNull();
 });
 
@@ -83,12 +83,12 @@ test('keeps the session and reports offline when the refresh times out', async (
   mockApi('post', '/auth/refresh', () => new Promise(() => {}));
 
   expect(await requestProblem()).toEqual({ kind: 'offline' });
-  expect(useSessionStore.getState().accountId).toBe(MEMBER_ID);
+  expect(useAuthSessionStore.getState().accountId).toBe(MEMBER_ID);
 });
 
 test('does not restore a session that was signed out during the refresh', async () => {
   const { tokenStorage } = await signInWithExpiredToken();
-  mockApi('post', '/auth/refresh', () => clearSession().then(() => NEW_TOKENS));
+  mockApi('post', '/auth/refresh', () => clearAuthSession().then(() => NEW_TOKENS));
 
   await requestProblem();
 
@@ -98,7 +98,7 @@ test('does not restore a session that was signed out during the refresh', async 
 test("does not retry a request with another account's token", async () => {
   const { requests } = await signInWithExpiredToken();
   mockApi('post', '/auth/refresh', () =>
-    saveSession({ accountId: 'other-account', ...NEW_TOKENS }).then(() => NEW_TOKENS),
+    saveAuthSession({ accountId: 'other-account', ...NEW_TOKENS }).then(() => NEW_TOKENS),
   );
 
   await requestProblem();
@@ -118,9 +118,9 @@ test('marks the server unreachable when a request gets no response', async () =>
 test('stays signed out when she signs out while the rotated tokens are being saved', async () => {
   const { tokenStorage } = await signInWithExpiredToken();
   mockApi('post', '/auth/refresh', NEW_TOKENS);
-  jest.spyOn(tokenStorage, 'save').mockImplementation(clearSession);
+  jest.spyOn(tokenStorage, 'save').mockImplementation(clearAuthSession);
 
   await requestProblem();
 
-  expect(useSessionStore.getState().accountId).toBeNull();
+  expect(useAuthSessionStore.getState().accountId).toBeNull();
 });

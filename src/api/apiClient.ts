@@ -4,7 +4,7 @@ import type { Credentials } from '../services/tokenStorage';
 import { reportRequestResult } from '../stores/connectivity';
 import { isOfflineError, toApiProblem } from './apiProblem';
 import { client } from './generated/client.gen';
-import { getCredentials, refreshAccessToken } from './session';
+import { getCredentials, refreshAccessToken } from './authSession';
 
 declare module 'axios' {
   interface AxiosRequestConfig {

@@ -3,14 +3,14 @@ import { emitServerEvent, fakeSocket } from '../../test/fakeSocket';
 import { API_URL, mockApi } from '../../test/mockApi';
 import { createCredentials, createMemoryTokenStorage } from '../../test/testServices';
 import { configureApiClient } from './apiClient';
-import { getCredentials, restoreSession } from './session';
+import { getCredentials, restoreAuthSession } from './authSession';
 import { openSocket } from './socket';
 
 let closeSocket;
 
 beforeEach(async () => {
   configureApiClient(API_URL);
-  await restoreSession(createMemoryTokenStorage(createCredentials(MEMBER_ID)));
+  await restoreAuthSession(createMemoryTokenStorage(createCredentials(MEMBER_ID)));
   closeSocket = openSocket(API_URL);
   fakeSocket.active = false;
 });

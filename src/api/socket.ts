@@ -2,7 +2,7 @@ import { io, type Socket } from 'socket.io-client';
 import { create } from 'zustand';
 
 import { calculateBackoffMs } from '../utils/backoff';
-import { getCredentials, refreshAccessToken } from './session';
+import { getCredentials, refreshAccessToken } from './authSession';
 import type { ServerEvents } from './socketEvents';
 
 export type AppSocket = Socket<ServerEvents>;

@@ -39,6 +39,6 @@ export function usePendingLogCount(): number {
   return useStore(logOutbox.store, (entries) => entries.filter(({ problem }) => problem === null).length);
 }
 
-export function useSetAsideLogCount(): number {
+export function useDeadLetteredLogCount(): number {
   return useStore(logOutbox.store, (entries) => entries.filter(({ problem }) => problem !== null).length);
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Avatar, IconButton, ListRow, Row, RowGroup, Stack, useOverlay } from '../components';
 import { useAccount } from '../hooks/useAccount';
-import { requestSignOut } from '../hooks/accounts/useSession';
+import { requestSignOut } from '../hooks/accounts/useAuthSession';
 import { colors, radii, spacing } from '../theme';
 import type { AudienceRoutes } from './routes';
 

@@ -85,12 +85,14 @@ export function createDurableQueue<Payload>({
       const problem = toApiProblem(error);
       if (isTransient(problem)) return false;
       const failureCount = entry.failureCount + 1;
-      const isSetAside = problem.kind === 'refused' || failureCount >= maxFailureCount;
+      const isDeadLettered = problem.kind === 'refused' || failureCount >= maxFailureCount;
       // If this write fails, the stored entry keeps its previous count and is retried after a restart.
-      await replaceEntry(connection, { ...entry, failureCount, problem: isSetAside ? problem : null }).catch(
-        (storageError) => reportError('storeQueueEntry', storageError),
-      );
-      return isSetAside;
+      await replaceEntry(connection, {
+        ...entry,
+        failureCount,
+        problem: isDeadLettered ? problem : null,
+      }).catch((storageError) => reportError('storeQueueEntry', storageError));
+      return isDeadLettered;
     }
   }
 

@@ -9,7 +9,7 @@ import { configureApiClient } from '../api/apiClient';
 import type { DaySummary } from '../api/generated';
 import { getTodaySummaryOptions } from '../api/generated/@tanstack/react-query.gen';
 import { client } from '../api/generated/client.gen';
-import { restoreSession } from '../api/session';
+import { restoreAuthSession } from '../api/authSession';
 import { toLocalDate } from '../utils/dates';
 import { createUpdatedAt } from '../utils/timestamps';
 import { openAccountScope } from './accountScope';
@@ -58,7 +58,7 @@ const stepArbitrary = fc.oneof(
   {
     weight: 5,
     arbitrary: fc.record({
-      type: fc.constantFrom('restart', 'refetch', 'expireToken', 'toggleNetwork', 'retrySetAside'),
+      type: fc.constantFrom('restart', 'refetch', 'expireToken', 'toggleNetwork', 'retryDeadLettered'),
     }),
   },
 );
@@ -78,7 +78,7 @@ async function startSimulation() {
   const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
   configureApiClient(API_URL);
   client.setConfig({ adapter: server.adapter });
-  await restoreSession(tokenStorage);
+  await restoreAuthSession(tokenStorage);
 
   const date = toLocalDate();
   const todayOptions = getTodaySummaryOptions({ path: { memberId: MEMBER_ID }, query: { date } });
@@ -127,7 +127,7 @@ async function startSimulation() {
       .sort();
   }
   const hasGlassFromOtherPhone = () => glasses.some(({ isFromOtherPhone }) => isFromOtherPhone);
-  const listSetAside = () => logOutbox.store.getState().filter(({ problem }) => problem);
+  const listDeadLettered = () => logOutbox.store.getState().filter(({ problem }) => problem);
 
   const actions = {
     logHabit({ habitKey, value }) {
@@ -151,10 +151,10 @@ async function startSimulation() {
     expireToken: () => server.state.accessTokenVersion++,
     toggleNetwork: () => (server.state.isOnline = !server.state.isOnline),
     refetch: () => void queryClient.prefetchQuery({ ...todayOptions, staleTime: 0 }),
-    retrySetAside: () => Promise.all(listSetAside().map(logOutbox.retry)),
+    retryDeadLettered: () => Promise.all(listDeadLettered().map(logOutbox.retry)),
     async restart() {
       scope.close();
-      await restoreSession(tokenStorage);
+      await restoreAuthSession(tokenStorage);
       scope = openAccountScope(MEMBER_ID);
       ({ queryClient } = await scope.ready);
     },
@@ -166,7 +166,7 @@ async function startSimulation() {
   return {
     actions,
     server,
-    hasSetAside: () => listSetAside().length > 0,
+    hasDeadLettered: () => listDeadLettered().length > 0,
     hasGlassFromOtherPhone,
     listExpectedRows,
     listShownRows: () =>
@@ -181,7 +181,7 @@ async function startSimulation() {
     async recover() {
       Object.assign(server.state, { faults: [], isOnline: true });
       await jest.runAllTimersAsync();
-      await actions.retrySetAside();
+      await actions.retryDeadLettered();
       await jest.runAllTimersAsync();
       if (!hasGlassFromOtherPhone()) return;
       actions.refetch();
@@ -202,7 +202,7 @@ test(`loses and doubles no log in ${HISTORY_COUNT} random histories`, async () =
         await simulation.actions[step.type](step);
         // A set-aside log leaves the screen for the list of unsent logs.
         // An addition from the other phone shows only after the next response.
-        if (!simulation.hasSetAside() && !simulation.hasGlassFromOtherPhone())
+        if (!simulation.hasDeadLettered() && !simulation.hasGlassFromOtherPhone())
           expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
       }
 

@@ -8,7 +8,7 @@ export const QUEUES = [logOutbox, messageQueue, uploadQueue];
 export function countUnsentEntries() {
   const problems = QUEUES.flatMap((queue) => queue.store.getState().map(({ problem }) => problem));
   const pendingCount = problems.filter((problem) => problem === null).length;
-  return { pendingCount, setAsideCount: problems.length - pendingCount };
+  return { pendingCount, deadLetteredCount: problems.length - pendingCount };
 }
 
 export function flushQueues(): void {

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 
 import { openAccountScope } from '../../offline/accountScope';
 import { removePersistedQueries, type AccountScope } from '../../offline/queryPersistence';
-import { useSessionStore } from '../../stores/session';
-import { discardUnsentData } from './useSession';
+import { useAuthSessionStore } from '../../stores/authSession';
+import { discardUnsentData } from './useAuthSession';
 
 /** Opens the cache and queues of `accountId`. Returns null until they are restored. */
 export function useAccountScope(accountId: string): AccountScope | null {
@@ -14,7 +14,7 @@ export function useAccountScope(accountId: string): AccountScope | null {
     const { ready, close } = openAccountScope(accountId);
     ready.then(setScope, setError);
     return () => {
-      const session = useSessionStore.getState();
+      const session = useAuthSessionStore.getState();
       // Covers a deletion on another device, and one whose response was lost.
       if (session.endReason === 'account_deleted') void discardUnsentData(accountId);
       close();

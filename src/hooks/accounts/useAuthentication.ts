@@ -9,8 +9,8 @@ import {
   signInMutation,
   signUpMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
-import { getDeviceKey } from '../../api/session';
-import { endSession, startSession } from './useSession';
+import { getDeviceKey } from '../../api/authSession';
+import { endAuthSession, startAuthSession } from './useAuthSession';
 
 /** Adds `deviceKey` to the body, by which the server recognizes this phone at a later sign-in or reset. */
 function addDeviceKey<Data, Failure, Variables extends { body: { deviceKey?: string } }>({
@@ -25,15 +25,15 @@ function addDeviceKey<Data, Failure, Variables extends { body: { deviceKey?: str
 }
 
 export function useSignIn() {
-  return useMutation({ ...addDeviceKey(signInMutation()), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(signInMutation()), onSuccess: startAuthSession });
 }
 
 export function useSignUp() {
-  return useMutation({ ...addDeviceKey(signUpMutation()), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(signUpMutation()), onSuccess: startAuthSession });
 }
 
 export function useRedeemInvitation() {
-  return useMutation({ ...addDeviceKey(redeemInvitationMutation()), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(redeemInvitationMutation()), onSuccess: startAuthSession });
 }
 
 export function useRequestPasswordReset() {
@@ -41,7 +41,7 @@ export function useRequestPasswordReset() {
 }
 
 export function useResetPassword() {
-  return useMutation({ ...addDeviceKey(resetPasswordMutation()), onSuccess: startSession });
+  return useMutation({ ...addDeviceKey(resetPasswordMutation()), onSuccess: startAuthSession });
 }
 
 export function useChangePassword() {
@@ -52,6 +52,6 @@ export function useDeleteAccount() {
   return useMutation({
     ...deleteAccountMutation(),
     meta: { skipsInvalidation: true },
-    onSuccess: () => endSession('account_deleted'),
+    onSuccess: () => endAuthSession('account_deleted'),
   });
 }

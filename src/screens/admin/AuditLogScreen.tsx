@@ -1,6 +1,6 @@
 import type { AuditEvent, Role } from '../../api/generated';
 import { EmptyState, ListRow, ListScreen, SkeletonRows, type IconName } from '../../components';
-import { useAuditEvents } from '../../hooks/admin/useProgramOverview';
+import { useAuditEvents } from '../../hooks/admin/useOrganizationOverview';
 import type { Tone } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
 import { ROLE_LABELS } from './roles';

@@ -12,7 +12,7 @@ import {
   SkeletonCards,
   StatTile,
 } from '../../components';
-import { useProgramOverview } from '../../hooks/admin/useProgramOverview';
+import { useOrganizationOverview } from '../../hooks/admin/useOrganizationOverview';
 import { CohortCard } from './CohortCard';
 import { HostlessSessions } from './HostlessSessions';
 import { SetupChecklistCard } from './SetupChecklistCard';
@@ -49,7 +49,7 @@ function Seats({ upcomingCohorts, waitlist }: ProgramOverview) {
 
 export function ProgramSegment() {
   const navigation = useNavigation();
-  const query = useProgramOverview();
+  const query = useOrganizationOverview();
   return (
     <Screen onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<SkeletonCards heights={[70, 180, 80]} />}>

@@ -1,6 +1,6 @@
 import type { Membership } from '../../api/generated';
 import { Banner, Button, ErrorBanner, ListRow, RowGroup, SectionHeader } from '../../components';
-import { useSeatWaitlist } from '../../hooks/admin/useProgramOverview';
+import { useSeatWaitlist } from '../../hooks/admin/useOrganizationOverview';
 import { formatShortDate } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { MembershipRow } from './MembershipRow';

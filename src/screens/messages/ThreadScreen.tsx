@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect } from 'react';
 
 import { EmptyState, IconButton, Screen } from '../../components';
-import { useIsGone } from '../../hooks/useIsGone';
+import { useIsNotFound } from '../../hooks/useIsNotFound';
 import { useRefusedMessages, useThread } from '../../hooks/messages/useMessages';
 import { getFirstName } from '../../utils/names';
 import { Composer } from './Composer';
@@ -17,7 +17,7 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
   const refusedMessages = useRefusedMessages().filter(({ payload }) => payload.memberId === memberId);
   const query = useThread(memberId);
   const thread = query.data;
-  const hasMoved = useIsGone(query);
+  const hasMoved = useIsNotFound(query);
   const memberName = thread?.member.displayName;
   const firstName = memberName ? getFirstName(memberName) : 'her';
 

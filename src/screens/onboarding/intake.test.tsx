@@ -4,7 +4,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createMember } from '../../../test/factories/accounts';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { endSession } from '../../hooks/accounts/useSession';
+import { endAuthSession } from '../../hooks/accounts/useAuthSession';
 import { UnitsSetting } from '../settings/UnitsSetting';
 import { EditIntakeScreen } from './EditIntakeScreen';
 import { IntakeScreen } from './IntakeScreen';
@@ -227,7 +227,7 @@ describe('the intake draft', () => {
     await renderBodyStep({ Age: '30' });
     screen.unmount();
 
-    await act(() => endSession());
+    await act(() => endAuthSession());
 
     expect(await listDraftKeys()).toEqual([]);
   });

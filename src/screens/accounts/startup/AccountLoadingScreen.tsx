@@ -1,5 +1,5 @@
 import { Button, QueryFallback, Screen, SkeletonCards, type QueryState } from '../../../components';
-import { requestSignOut } from '../../../hooks/accounts/useSession';
+import { requestSignOut } from '../../../hooks/accounts/useAuthSession';
 import { AppDesignSystem } from './AppDesignSystem';
 
 /** Shown while a signed-in account has no cached profile. */

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
 import { Banner } from '../../../components';
-import { useSessionStore, type SessionEndReason } from '../../../stores/session';
+import { useAuthSessionStore, type AuthSessionEndReason } from '../../../stores/authSession';
 
-const NOTICES: Record<SessionEndReason, ComponentProps<typeof Banner>> = {
+const NOTICES: Record<AuthSessionEndReason, ComponentProps<typeof Banner>> = {
   password_changed: {
     icon: 'key',
     title: 'Your password was changed,',
@@ -25,6 +25,6 @@ const NOTICES: Record<SessionEndReason, ComponentProps<typeof Banner>> = {
 
 /** Says why the auth session ended. Renders nothing after a sign-out. */
 export function SessionEndNotice() {
-  const endReason = useSessionStore((state) => state.endReason);
+  const endReason = useAuthSessionStore((state) => state.endReason);
   return endReason && <Banner {...NOTICES[endReason]} />;
 }

@@ -57,8 +57,8 @@ function MemberDetail({ memberId, tab: requestedTab }: MemberDetailParams) {
   const navigation = useNavigation<NavigationProp<{ MemberDetail: MemberDetailParams }, 'MemberDetail'>>();
   const queryClient = useQueryClient();
   const query = useMemberOverview(memberId);
-  const isGone = getProblemCode(query.error) === 'not_found';
-  const member = isGone ? undefined : query.data;
+  const isNotFound = getProblemCode(query.error) === 'not_found';
+  const member = isNotFound ? undefined : query.data;
   // Owned here so that unsaved targets survive a change of tab.
   const targetEditor = useTargetEditor(memberId, member?.target ?? null);
   useDiscardGuard(targetEditor.isDirty);
@@ -72,7 +72,7 @@ function MemberDetail({ memberId, tab: requestedTab }: MemberDetailParams) {
   if (!member) {
     return (
       <Screen>
-        {isGone ? (
+        {isNotFound ? (
           <EmptyState
             icon="person-remove"
             tone="muted"

@@ -28,12 +28,12 @@ export function PostScreen({ route: { params } }: StaticScreenProps<{ postId: st
   const post = useForumPost(params.postId);
   const replies = useForumReplies(params.postId);
   const menu = usePostMenu();
-  const isGone = getProblemCode(post.error) === 'not_found';
+  const isNotFound = getProblemCode(post.error) === 'not_found';
 
   if (!post.data) {
     return (
       <Screen>
-        {isGone ? (
+        {isNotFound ? (
           <EmptyState
             icon="eye-off"
             tone="muted"

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { GetSubmissionResponse } from '../../../api/generated';
 import { EmptyState, QueryFallback, Screen, SkeletonCards } from '../../../components';
-import { useIsGone } from '../../../hooks/useIsGone';
+import { useIsNotFound } from '../../../hooks/useIsNotFound';
 import { useSubmission } from '../../../hooks/media/useSubmissions';
 
 interface SubmissionLoaderProps {
@@ -15,11 +15,11 @@ interface SubmissionLoaderProps {
 export function SubmissionLoader({ submissionId, children }: SubmissionLoaderProps) {
   const navigation = useNavigation();
   const query = useSubmission(submissionId);
-  const isGone = useIsGone(query);
+  const isNotFound = useIsNotFound(query);
   if (query.data) return children(query.data, query.refetch);
   return (
     <Screen>
-      {isGone ? (
+      {isNotFound ? (
         <EmptyState
           icon="eye-off"
           tone="muted"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Touchable } from '../../../components';
-import { usePendingLogCount, useSetAsideLogCount } from '../../../hooks/useLogs';
+import { usePendingLogCount, useDeadLetteredLogCount } from '../../../hooks/useLogs';
 import { useIsOffline } from '../../../stores/connectivity';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
@@ -12,10 +12,10 @@ export function SyncBanner() {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const pendingCount = usePendingLogCount();
-  const setAsideCount = useSetAsideLogCount();
-  if (!isOffline && setAsideCount === 0) return null;
+  const deadLetteredCount = useDeadLetteredLogCount();
+  if (!isOffline && deadLetteredCount === 0) return null;
 
-  const hasUnsentLogs = pendingCount + setAsideCount > 0;
+  const hasUnsentLogs = pendingCount + deadLetteredCount > 0;
   const banner = isOffline ? (
     <Banner
       icon="cloud-offline"
@@ -25,7 +25,7 @@ export function SyncBanner() {
   ) : (
     <Banner
       tone="error"
-      title={`${formatCount(setAsideCount, 'log')} didn't save.`}
+      title={`${formatCount(deadLetteredCount, 'log')} didn't save.`}
       message="Tap to review."
     />
   );

@@ -1,16 +1,16 @@
 import { signOut, type Authentication } from '../../api/generated';
-import { clearSession, getCredentials, saveSession } from '../../api/session';
+import { clearAuthSession, getCredentials, saveAuthSession } from '../../api/authSession';
 import { requestConfirmation } from '../../components';
 import { removeDrafts } from '../../offline/drafts';
 import { countUnsentEntries, QUEUES } from '../../offline/queues';
 import { reportError } from '../../services/errorReporting';
-import type { SessionEndReason } from '../../stores/session';
+import type { AuthSessionEndReason } from '../../stores/authSession';
 import { clearWorkoutDrafts } from '../../stores/workoutDrafts';
 import { formatCount } from '../../utils/numbers';
 
 /** Signs the app in with the response of `signIn`, `signUp` or `resetPassword`. */
-export function startSession({ user, tokens }: Authentication): Promise<void> {
-  return saveSession({ accountId: user.id, ...tokens });
+export function startAuthSession({ user, tokens }: Authentication): Promise<void> {
+  return saveAuthSession({ accountId: user.id, ...tokens });
 }
 
 /** Deletes the unsent entries and drafts of `accountId`, whose queues must be open. */
@@ -21,11 +21,11 @@ export async function discardUnsentData(accountId: string): Promise<void> {
 }
 
 /** Deletes the account's tokens, cache and unsent entries from the phone. Succeeds offline too. */
-export async function endSession(reason?: SessionEndReason): Promise<void> {
+export async function endAuthSession(reason?: AuthSessionEndReason): Promise<void> {
   const credentials = getCredentials();
   if (!credentials) return;
   await discardUnsentData(credentials.accountId);
-  await clearSession(reason);
+  await clearAuthSession(reason);
   // If this request fails, the session expires on the server; no copy of its tokens remains.
   signOut({ body: { refreshToken: credentials.refreshToken } }).catch((error) =>
     reportError('signOut', error),
@@ -33,24 +33,24 @@ export async function endSession(reason?: SessionEndReason): Promise<void> {
 }
 
 /** A set-aside entry is sent again only on Retry. */
-function describeUnsentEntries(pendingCount: number, setAsideCount: number): string {
-  if (setAsideCount === 0) return "Stay signed in and it will sync once you're online.";
-  const retryText = `${formatCount(setAsideCount, 'entry', 'entries')} didn't save and won't sync until you retry.`;
+function describeUnsentEntries(pendingCount: number, deadLetteredCount: number): string {
+  if (deadLetteredCount === 0) return "Stay signed in and it will sync once you're online.";
+  const retryText = `${formatCount(deadLetteredCount, 'entry', 'entries')} didn't save and won't sync until you retry.`;
   return pendingCount === 0 ? retryText : `${retryText} The rest will sync once you're online.`;
 }
 
 /** Signs out, after a warning if anything is still unsent. */
 export async function requestSignOut(): Promise<void> {
-  const { pendingCount, setAsideCount } = countUnsentEntries();
-  const unsentCount = pendingCount + setAsideCount;
+  const { pendingCount, deadLetteredCount } = countUnsentEntries();
+  const unsentCount = pendingCount + deadLetteredCount;
   const isConfirmed =
     unsentCount === 0 ||
     (await requestConfirmation({
       title: `${formatCount(unsentCount, "entry hasn't", "entries haven't")} synced yet`,
-      message: `If you sign out now, what hasn't synced will be lost. ${describeUnsentEntries(pendingCount, setAsideCount)}`,
+      message: `If you sign out now, what hasn't synced will be lost. ${describeUnsentEntries(pendingCount, deadLetteredCount)}`,
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
       isDestructive: true,
     }));
-  if (isConfirmed) await endSession();
+  if (isConfirmed) await endAuthSession();
 }

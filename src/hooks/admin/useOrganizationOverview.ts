@@ -9,7 +9,7 @@ import { showToast } from '../../components';
 import { formatCount } from '../../utils/numbers';
 import { usePagedQuery } from '../usePagedQuery';
 
-export function useProgramOverview() {
+export function useOrganizationOverview() {
   return useQuery(getProgramOverviewOptions());
 }
 

@@ -6,9 +6,9 @@ import { createNetworkError, createProblemResponse, mockApi } from '../../../tes
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { Button } from '../../components';
 import { countUnsentEntries } from '../../offline/queues';
-import { useSessionStore } from '../../stores/session';
+import { useAuthSessionStore } from '../../stores/authSession';
 import { saveHabitValue } from '../habits/useHabits';
-import { requestSignOut, startSession } from './useSession';
+import { requestSignOut, startAuthSession } from './useAuthSession';
 
 const HABIT_ENTRIES_PATH = '/members/:memberId/habit-entries';
 const TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
@@ -17,16 +17,16 @@ const renderSignOutButton = () => renderWithProviders(<Button label="Sign out" o
 const logWater = () => act(() => saveHabitValue('water_ml', '2027-01-11', 500));
 
 async function waitForSignOut() {
-  await waitFor(() => expect(useSessionStore.getState().accountId).toBeNull());
+  await waitFor(() => expect(useAuthSessionStore.getState().accountId).toBeNull());
   // Sign-out remounts the tree, whose effects are still pending.
   await act(async () => {});
 }
 
 /** Not awaited in act(), which would end while the account's cache and queues are still being restored. */
 async function signIn(user) {
-  void startSession({ user, tokens: TOKENS });
+  void startAuthSession({ user, tokens: TOKENS });
   await waitFor(() => {
-    expect(useSessionStore.getState().accountId).toBe(user.id);
+    expect(useAuthSessionStore.getState().accountId).toBe(user.id);
     expect(screen.getByRole('button', { name: 'Sign out' })).toBeOnTheScreen();
   });
   await act(async () => {});
@@ -78,14 +78,14 @@ test('sign-out keeps the session when she cancels at the warning about unsent lo
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
   await user.press(await screen.findByRole('button', { name: 'Stay signed in' }));
 
-  expect(useSessionStore.getState().accountId).toBe(account.id);
+  expect(useAuthSessionStore.getState().accountId).toBe(account.id);
 });
 
 test('the sign-out warning does not promise to sync a set-aside log', async () => {
   mockApi('put', HABIT_ENTRIES_PATH, createProblemResponse(403, 'status_forbidden'));
   const { user } = await renderSignOutButton();
   await logWater();
-  await waitFor(() => expect(countUnsentEntries().setAsideCount).toBe(1));
+  await waitFor(() => expect(countUnsentEntries().deadLetteredCount).toBe(1));
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
 

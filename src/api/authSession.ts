@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { reportError } from '../services/errorReporting';
 import type { Credentials, TokenStorage } from '../services/tokenStorage';
-import { useSessionStore, type SessionEndReason } from '../stores/session';
+import { useAuthSessionStore, type AuthSessionEndReason } from '../stores/authSession';
 import { getProblemCode, toApiProblem } from './apiProblem';
 import { refreshSession } from './generated';
 
@@ -13,10 +13,10 @@ let pendingRefresh: Promise<void> | null = null;
 
 function setCredentials(
   nextCredentials: Credentials | null,
-  endReason: SessionEndReason | null = null,
+  endReason: AuthSessionEndReason | null = null,
 ): void {
   credentials = nextCredentials;
-  useSessionStore.setState({ isRestored: true, accountId: credentials?.accountId ?? null, endReason });
+  useAuthSessionStore.setState({ isRestored: true, accountId: credentials?.accountId ?? null, endReason });
 }
 
 export function getCredentials(): Credentials | null {
@@ -37,19 +37,19 @@ async function loadOrCreateDeviceKey(storage: TokenStorage): Promise<string> {
 }
 
 /** Loads the session from `storage`, which also receives every later change. Unreadable storage means signed out. */
-export async function restoreSession(storage: TokenStorage): Promise<void> {
+export async function restoreAuthSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
   deviceKey = await loadOrCreateDeviceKey(storage).catch((error) => void reportError('loadDeviceKey', error));
   const storedCredentials = await storage.load().catch((error) => reportError('loadCredentials', error));
   setCredentials(storedCredentials ?? null);
 }
 
-export async function saveSession(nextCredentials: Credentials): Promise<void> {
+export async function saveAuthSession(nextCredentials: Credentials): Promise<void> {
   await tokenStorage.save(nextCredentials);
   setCredentials(nextCredentials);
 }
 
-export async function clearSession(endReason?: SessionEndReason): Promise<void> {
+export async function clearAuthSession(endReason?: AuthSessionEndReason): Promise<void> {
   setCredentials(null, endReason);
   await tokenStorage.clear();
 }
@@ -66,7 +66,7 @@ export async function refreshAccessToken(rejectedAccessToken: string): Promise<v
   await pendingRefresh;
 }
 
-function toEndReason(refreshError: unknown): SessionEndReason {
+function toEndReason(refreshError: unknown): AuthSessionEndReason {
   const code = getProblemCode(refreshError);
   return code === 'password_changed' || code === 'account_deleted' ? code : 'expired';
 }
@@ -82,6 +82,6 @@ async function rotateTokens(previous: Credentials): Promise<void> {
     if (credentials === previous) setCredentials(nextCredentials);
   } catch (error) {
     if (toApiProblem(error).kind !== 'unauthenticated') throw error;
-    if (credentials === previous) await clearSession(toEndReason(error));
+    if (credentials === previous) await clearAuthSession(toEndReason(error));
   }
 }

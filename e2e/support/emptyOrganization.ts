@@ -18,7 +18,7 @@ function runServerScript(scriptArguments: string[], environment: Record<string, 
   }).trim();
 }
 
-const emptyProgram = {
+const emptyOrganization = {
   /** The `storage` option of `openApp` that points the app at this server. */
   storage: { [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL },
 
@@ -41,8 +41,8 @@ const emptyProgram = {
 };
 
 /** Adds a second dev server with an empty database, since other flows leave accounts in the shared one. */
-export const test = base.extend<{ emptyProgram: typeof emptyProgram }>({
+export const test = base.extend<{ emptyOrganization: typeof emptyOrganization }>({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-  emptyProgram: ({}, use) =>
-    runWithDevServer(PORT, ['--scratch', DATABASE_SUFFIX, '--no-seed'], () => use(emptyProgram)),
+  emptyOrganization: ({}, use) =>
+    runWithDevServer(PORT, ['--scratch', DATABASE_SUFFIX, '--no-seed'], () => use(emptyOrganization)),
 });

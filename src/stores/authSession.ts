@@ -1,16 +1,16 @@
 import { create } from 'zustand';
 
-export type SessionEndReason = 'password_changed' | 'account_deleted' | 'expired';
+export type AuthSessionEndReason = 'password_changed' | 'account_deleted' | 'expired';
 
-interface SessionState {
+interface AuthSessionState {
   isRestored: boolean;
   /** The signed-in user's id, or null when signed out. */
   accountId: string | null;
   /** Why the last auth session ended. Null while signed in, and after a sign-out. */
-  endReason: SessionEndReason | null;
+  endReason: AuthSessionEndReason | null;
 }
 
-export const useSessionStore = create<SessionState>(() => ({
+export const useAuthSessionStore = create<AuthSessionState>(() => ({
   isRestored: false,
   accountId: null,
   endReason: null,
