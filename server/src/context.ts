@@ -43,7 +43,8 @@ async function runWithLock<Result>(context: Context, lockQueries: SQL[], operati
   const deferredCalls: (() => void)[] = [];
   const socketHub: SocketHub = {
     emit: (...args) => deferredCalls.push(() => context.socketHub.emit(...args)),
-    disconnectSessions: (...args) => deferredCalls.push(() => context.socketHub.disconnectSessions(...args)),
+    disconnectAuthSessions: (...args) =>
+      deferredCalls.push(() => context.socketHub.disconnectAuthSessions(...args)),
   };
   const result = await context.db.transaction(async (db) => {
     for (const query of lockQueries) await db.execute(query);

@@ -19,7 +19,7 @@ import {
 import { idSchema, timestampInputSchema } from '../../src/schemas/common.js';
 import { intakeInputSchema } from '../../src/schemas/onboarding/onboarding.js';
 import { findAddressHolder } from '../../src/services/accounts/users.js';
-import { startSession } from '../../src/services/accounts/credentials.js';
+import { startAuthSession } from '../../src/services/accounts/credentials.js';
 import { getMember, listMembers } from '../../src/services/members.js';
 import { announceAccountChange } from '../../src/services/notifications/notifications.js';
 import { seatWaitlist } from '../../src/services/groupSessions/seating.js';
@@ -71,7 +71,7 @@ export function createAccountControls(context: DevContext): Router {
     const { email } = parseInput(z.object({ email: emailSchema }), request.body, 'body');
     const holder = await findAddressHolder(context, email);
     if (!holder) throw new Problem('not_found', `no account has the email ${email}`);
-    response.json(authenticationSchema.parse(await startSession(context, holder.id)));
+    response.json(authenticationSchema.parse(await startAuthSession(context, holder.id)));
   });
 
   router.post('/accounts', async (request, response) => {
@@ -79,7 +79,7 @@ export function createAccountControls(context: DevContext): Router {
     const user =
       role === 'member' ? await insertMember(context, options) : await insertStaff(context, role, options);
     response.json({
-      ...authenticationSchema.parse(await startSession(context, user.id)),
+      ...authenticationSchema.parse(await startAuthSession(context, user.id)),
       password: DEV_PASSWORD,
     });
   });

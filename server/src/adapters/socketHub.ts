@@ -14,11 +14,11 @@ export interface SocketHub {
     event: ServerEvent<Schema>,
     payload: z.input<Schema>,
   ): void;
-  disconnectSessions(sessionIds: string[]): void;
+  disconnectAuthSessions(sessionIds: string[]): void;
 }
 
 export const getUserRoom = (userId: string) => `user:${userId}`;
-export const getSessionRoom = (sessionId: string) => `session:${sessionId}`;
+export const getAuthSessionRoom = (sessionId: string) => `session:${sessionId}`;
 
 export function createSocketHub(io: Server): SocketHub {
   // Socket.IO reads an empty room list as "every socket", hence the length checks.
@@ -28,8 +28,8 @@ export function createSocketHub(io: Server): SocketHub {
       const recipients = userIds === 'everyone' ? io : io.to(userIds.map(getUserRoom));
       recipients.emit(event.name, event.payload.parse(payload));
     },
-    disconnectSessions(sessionIds) {
-      if (sessionIds.length > 0) io.in(sessionIds.map(getSessionRoom)).disconnectSockets(true);
+    disconnectAuthSessions(sessionIds) {
+      if (sessionIds.length > 0) io.in(sessionIds.map(getAuthSessionRoom)).disconnectSockets(true);
     },
   };
 }

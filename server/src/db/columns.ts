@@ -1,11 +1,11 @@
 import { doublePrecision, timestamp, uuid } from 'drizzle-orm/pg-core';
 
-export const idColumn = () => uuid().primaryKey().defaultRandom();
+export const createIdColumn = () => uuid().primaryKey().defaultRandom();
 
 /** Millisecond precision, so that a value survives a round trip through `Date` and a page cursor. */
-export const timestampColumn = () => timestamp({ withTimezone: true, precision: 3 });
+export const createTimestampColumn = () => timestamp({ withTimezone: true, precision: 3 });
 
-export const macroColumns = () => ({
+export const createMacroColumns = () => ({
   proteinG: doublePrecision().notNull(),
   carbsG: doublePrecision().notNull(),
   fatG: doublePrecision().notNull(),

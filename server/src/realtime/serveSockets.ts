@@ -1,9 +1,9 @@
 import type { Server, Socket } from 'socket.io';
 import { z } from 'zod';
-import { getSessionRoom, getUserRoom } from '../adapters/socketHub.js';
+import { getAuthSessionRoom, getUserRoom } from '../adapters/socketHub.js';
 import type { Context } from '../context.js';
 import { reportProblem } from '../problems/problemDetails.js';
-import { authenticateToken, getActorSession } from '../services/accounts/sessions.js';
+import { authenticateToken, getActorAuthSession } from '../services/accounts/sessions.js';
 import { clientEvents } from './events.js';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
@@ -19,7 +19,7 @@ const accessTokenSchema = z.string().catch('');
 
 async function authenticateSocket(context: Context, socket: Socket): Promise<SocketSession> {
   const actor = await authenticateToken(context, accessTokenSchema.parse(socket.handshake.auth.accessToken));
-  return { userId: actor.id, accessToken: actor.accessToken, ...(await getActorSession(context, actor)) };
+  return { userId: actor.id, accessToken: actor.accessToken, ...(await getActorAuthSession(context, actor)) };
 }
 
 /** Each event is acknowledged with `{ result }` or `{ problem }`. */
@@ -55,7 +55,7 @@ export function serveSockets(context: Context, io: Server): () => void {
 
   io.on('connection', (socket) => {
     const { userId, sessionId, accessToken }: SocketSession = socket.data;
-    void socket.join([getUserRoom(userId), getSessionRoom(sessionId)]);
+    void socket.join([getUserRoom(userId), getAuthSessionRoom(sessionId)]);
     handleClientEvents(context, socket, accessToken);
   });
 

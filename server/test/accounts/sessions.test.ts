@@ -4,12 +4,12 @@ import { insertMember } from '../../dev/factories/accounts.js';
 import { runInTransaction } from '../../src/context.js';
 import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
 import { deleteExpiredCredentialsJob } from '../../src/services/accounts/cleanup.js';
-import { createSession, revokeUserSessions } from '../../src/services/accounts/sessions.js';
+import { createAuthSession, revokeUserAuthSessions } from '../../src/services/accounts/sessions.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
 
 const { anonymousApi, clock, context, createClient, db, url } = await startTestServer();
 
-const signInNewMember = async () => createSession(context, (await insertMember(context)).id);
+const signInNewMember = async () => createAuthSession(context, (await insertMember(context)).id);
 const refreshTokens = ({ refreshToken }) => anonymousApi.post('/auth/refresh').send({ refreshToken });
 const signOut = ({ refreshToken }) => anonymousApi.post('/auth/signout').send({ refreshToken });
 const getProfileStatus = async ({ accessToken }) => (await createClient(accessToken).get('/me')).status;
@@ -79,10 +79,10 @@ describe('refreshSession', () => {
     'answers both usable tokens of a revoked session with the reason %s',
     async (reason) => {
       const { id } = await insertMember(context);
-      const first = await createSession(context, id);
+      const first = await createAuthSession(context, id);
       const { body: second } = await refreshTokens(first);
 
-      await revokeUserSessions(context, id, reason);
+      await revokeUserAuthSessions(context, id, reason);
 
       const responses = await Promise.all([first, second].map(refreshTokens));
       expect(responses.map(({ body }) => body.code)).toEqual([reason, reason]);
@@ -110,7 +110,7 @@ describe('signOut', () => {
 
   test('leaves her other phone signed in', async () => {
     const { id } = await insertMember(context);
-    const [phone, otherPhone] = [await createSession(context, id), await createSession(context, id)];
+    const [phone, otherPhone] = [await createAuthSession(context, id), await createAuthSession(context, id)];
 
     await signOut(phone);
 
@@ -134,16 +134,16 @@ describe('sockets', () => {
 
   test('are disconnected only after the revocation commits, so that they cannot reconnect', async () => {
     const { id } = await insertMember(context);
-    await createSession(context, id);
-    const disconnectSessions = vi.fn();
-    const socketHub = { ...context.socketHub, disconnectSessions };
+    await createAuthSession(context, id);
+    const disconnectAuthSessions = vi.fn();
+    const socketHub = { ...context.socketHub, disconnectAuthSessions };
 
     await runInTransaction({ ...context, socketHub }, async (transaction) => {
-      await revokeUserSessions(transaction, id, 'password_changed');
-      expect(disconnectSessions).not.toHaveBeenCalled();
+      await revokeUserAuthSessions(transaction, id, 'password_changed');
+      expect(disconnectAuthSessions).not.toHaveBeenCalled();
     });
 
-    expect(disconnectSessions).toHaveBeenCalledOnce();
+    expect(disconnectAuthSessions).toHaveBeenCalledOnce();
   });
 
   test('are disconnected when the token expires', async () => {
@@ -160,7 +160,7 @@ test('the cleanup job deletes expired sessions and keeps live ones', async () =>
   await signInNewMember();
   clock.advance({ days: 91 });
   const liveMember = await insertMember(context);
-  await createSession(context, liveMember.id);
+  await createAuthSession(context, liveMember.id);
 
   await deleteExpiredCredentialsJob.run(context);
 

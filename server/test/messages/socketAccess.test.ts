@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { memberProfiles } from '../../src/db/schema/members.js';
-import { createSession } from '../../src/services/accounts/sessions.js';
+import { createAuthSession } from '../../src/services/accounts/sessions.js';
 import { startServerOn, startTestServer } from '../support/testServer.js';
 import { connectUser } from './support.js';
 
@@ -67,7 +67,7 @@ describe('two servers on one database', () => {
 
 describe("the end of a socket's access", () => {
   test('token expiry disconnects it', async () => {
-    const { socket } = await connectUser(url, await createSession(context, (await createMember()).id));
+    const { socket } = await connectUser(url, await createAuthSession(context, (await createMember()).id));
 
     clock.advance({ minutes: 15 });
 

@@ -19,7 +19,7 @@ import { generalJobs, mailJobs } from '../../src/jobs/index.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { createSorrelServer } from '../../src/server.js';
-import { createSession } from '../../src/services/accounts/sessions.js';
+import { createAuthSession } from '../../src/services/accounts/sessions.js';
 import { getTestDatabaseUrl, TEMPLATE_DATABASE_URL } from './databaseUrls.js';
 import { createFakeClock, START_TIME } from './fakeClock.js';
 
@@ -64,7 +64,7 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
 
   /** Her token does not expire, so that tests can move the clock freely. */
   async function signInUser<User extends { id: string }>(user: User) {
-    const { accessToken, refreshToken } = await createSession(context, user.id);
+    const { accessToken, refreshToken } = await createAuthSession(context, user.id);
     const sessionIds = db.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, user.id));
     await db
       .update(sessionTokens)

@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { EMAIL_STATUSES, ROLES, UNIT_SYSTEMS } from '../../domain/enums.js';
-import { idColumn, timestampColumn } from '../columns.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
 
 export const roleEnum = pgEnum('role', ROLES);
 export const unitSystemEnum = pgEnum('unit_system', UNIT_SYSTEMS);
@@ -22,7 +22,7 @@ export const revocationReasonEnum = pgEnum('revocation_reason', ['password_chang
 export const users = pgTable(
   'users',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     email: text().notNull(),
     emailStatus: emailStatusEnum().notNull().default('unconfirmed'),
     /** The app has yet to ask the user to confirm or replace `email`. */
@@ -32,7 +32,7 @@ export const users = pgTable(
     displayName: text().notNull(),
     timezone: text().notNull(),
     units: unitSystemEnum().notNull(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [
     uniqueIndex('users_email_holder_index')
@@ -45,22 +45,22 @@ export const users = pgTable(
 );
 
 /** The user whose data the row is. The row is deleted with her account. */
-export const ownerIdColumn = () =>
+export const createOwnerIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
 /** A user who acted on a row that outlives her account. */
-export const authorIdColumn = () => uuid().references(() => users.id, { onDelete: 'set null' });
+export const createAuthorIdColumn = () => uuid().references(() => users.id, { onDelete: 'set null' });
 
 export const sessions = pgTable(
   'sessions',
   {
-    id: idColumn(),
-    userId: ownerIdColumn(),
+    id: createIdColumn(),
+    userId: createOwnerIdColumn(),
     /** The token pair whose refresh token was used last; null before the first refresh. */
     lastUsedTokenId: uuid(),
-    expiresAt: timestampColumn().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
@@ -68,7 +68,7 @@ export const sessions = pgTable(
 export const sessionTokens = pgTable(
   'session_tokens',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     sessionId: uuid()
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
@@ -76,7 +76,7 @@ export const sessionTokens = pgTable(
     parentTokenId: uuid(),
     accessTokenHash: text().notNull().unique(),
     refreshTokenHash: text().notNull().unique(),
-    accessExpiresAt: timestampColumn().notNull(),
+    accessExpiresAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.sessionId)],
 );
@@ -85,13 +85,13 @@ export const sessionTokens = pgTable(
 export const revokedTokens = pgTable('revoked_tokens', {
   refreshTokenHash: text().primaryKey(),
   reason: revocationReasonEnum().notNull(),
-  expiresAt: timestampColumn().notNull(),
+  expiresAt: createTimestampColumn().notNull(),
 });
 
 /** App installations that have been signed in to the account with its current password. */
 export const knownDevices = pgTable(
   'known_devices',
-  { userId: ownerIdColumn(), keyHash: text().notNull(), lastSeenAt: timestampColumn().notNull() },
+  { userId: createOwnerIdColumn(), keyHash: text().notNull(), lastSeenAt: createTimestampColumn().notNull() },
   (table) => [primaryKey({ columns: [table.userId, table.keyHash] })],
 );
 
@@ -99,14 +99,14 @@ export const emailCodes = pgTable(
   'email_codes',
   {
     /** The codes derive from it. */
-    id: idColumn(),
-    userId: ownerIdColumn(),
+    id: createIdColumn(),
+    userId: createOwnerIdColumn(),
     purpose: emailCodePurposeEnum().notNull(),
     /** The recipient: for a change of address, the new one. */
     email: text().notNull(),
     isSent: boolean().notNull().default(false),
     isUsed: boolean().notNull().default(false),
-    expiresAt: timestampColumn().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
   },
   (table) => [unique('email_codes_user_id_purpose_unique').on(table.userId, table.purpose)],
 );

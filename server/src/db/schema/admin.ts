@@ -1,7 +1,7 @@
 import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import type { StaffRole } from '../../domain/enums.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn, roleEnum } from './accounts.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn, roleEnum } from './accounts.js';
 
 export const auditEventTypeEnum = pgEnum('audit_event_type', [
   'staff_joined',
@@ -12,7 +12,7 @@ export const auditEventTypeEnum = pgEnum('audit_event_type', [
 ]);
 
 export const staffInvitations = pgTable('staff_invitations', {
-  id: idColumn(),
+  id: createIdColumn(),
   email: text().notNull().unique(),
   role: roleEnum().$type<StaffRole>().notNull(),
   /** Null until the job that emails the code has run. */
@@ -20,23 +20,23 @@ export const staffInvitations = pgTable('staff_invitations', {
   /** The latest attempt to email the code failed. */
   isUndelivered: boolean().notNull().default(false),
   /** An invitation is void once its sender's account is deleted. */
-  invitedBy: ownerIdColumn(),
-  expiresAt: timestampColumn().notNull(),
+  invitedBy: createOwnerIdColumn(),
+  expiresAt: createTimestampColumn().notNull(),
 });
 
 /** Role and assignment changes. `actorId` is null for a change that the server made by itself. */
 export const auditEvents = pgTable(
   'audit_events',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     type: auditEventTypeEnum().notNull(),
-    subjectId: ownerIdColumn(),
-    actorId: authorIdColumn(),
+    subjectId: createOwnerIdColumn(),
+    actorId: createAuthorIdColumn(),
     previousRole: roleEnum(),
     role: roleEnum(),
-    previousCoachId: authorIdColumn(),
-    coachId: authorIdColumn(),
-    createdAt: timestampColumn().notNull(),
+    previousCoachId: createAuthorIdColumn(),
+    coachId: createAuthorIdColumn(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.createdAt, table.id), index().on(table.subjectId)],
 );

@@ -12,8 +12,8 @@ import {
 import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
 import { PAYMENT_STATES, PRODUCT_IDS } from '../../domain/billing/subscription.js';
 import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/billing/subscriptionEvents.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn } from './accounts.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
 
 export const productIdEnum = pgEnum('product_id', PRODUCT_IDS);
 export const paymentStateEnum = pgEnum('payment_state', PAYMENT_STATES);
@@ -25,55 +25,55 @@ export const subscriptions = pgTable(
   'subscriptions',
   {
     purchaseId: text().primaryKey(),
-    userId: ownerIdColumn(),
+    userId: createOwnerIdColumn(),
     purchaseToken: text().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),
     paymentState: paymentStateEnum().notNull(),
     productId: productIdEnum().notNull(),
     upcomingProductId: productIdEnum(),
     periodId: text().notNull(),
-    expiresAt: timestampColumn().notNull(),
+    expiresAt: createTimestampColumn().notNull(),
     isAutoRenewing: boolean().notNull(),
-    renewalFailedAt: timestampColumn(),
-    revokedAt: timestampColumn(),
-    activeUntil: timestampColumn(),
-    accessEndsAt: timestampColumn(),
+    renewalFailedAt: createTimestampColumn(),
+    revokedAt: createTimestampColumn(),
+    activeUntil: createTimestampColumn(),
+    accessEndsAt: createTimestampColumn(),
   },
   (table) => [index().on(table.userId)],
 );
 
 export const complimentaryGrants = pgTable('complimentary_grants', {
-  userId: ownerIdColumn().primaryKey(),
-  endsAt: timestampColumn().notNull(),
-  grantedBy: authorIdColumn(),
+  userId: createOwnerIdColumn().primaryKey(),
+  endsAt: createTimestampColumn().notNull(),
+  grantedBy: createAuthorIdColumn(),
 });
 
 /** The local dates, both inclusive, that a lapse left partly or wholly without access. They count as paused. */
 export const accessGaps = pgTable(
   'access_gaps',
-  { memberId: ownerIdColumn(), firstDate: date().notNull(), lastDate: date().notNull() },
+  { memberId: createOwnerIdColumn(), firstDate: date().notNull(), lastDate: date().notNull() },
   (table) => [primaryKey({ columns: [table.memberId, table.firstDate] })],
 );
 
 /** The state that a member was last told of, so that each change is announced once. It grants nothing. */
 export const announcedStates = pgTable('announced_states', {
-  userId: ownerIdColumn().primaryKey(),
+  userId: createOwnerIdColumn().primaryKey(),
   state: subscriptionStateEnum().notNull(),
 });
 
 export const subscriptionEvents = pgTable(
   'subscription_events',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     /** Orders the history, since one change can record several events at the same instant. */
     sequence: integer().notNull().generatedAlwaysAsIdentity(),
-    userId: ownerIdColumn(),
+    userId: createOwnerIdColumn(),
     type: subscriptionEventTypeEnum().notNull(),
     productId: productIdEnum(),
     /** The end of the billing period or complimentary grant that the event concerns. */
-    endsAt: timestampColumn(),
-    actorId: authorIdColumn(),
-    createdAt: timestampColumn().notNull(),
+    endsAt: createTimestampColumn(),
+    actorId: createAuthorIdColumn(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.userId, table.sequence)],
 );

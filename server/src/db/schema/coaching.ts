@@ -13,16 +13,16 @@ import {
 } from 'drizzle-orm/pg-core';
 import type { WeekFigures } from '../../domain/coaching/checkIns.js';
 import type { TargetValues } from '../../domain/nutrition/macroTargets.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn } from './accounts.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
 
 export const checkIns = pgTable(
   'check_ins',
   {
-    id: idColumn(),
-    memberId: ownerIdColumn(),
+    id: createIdColumn(),
+    memberId: createOwnerIdColumn(),
     date: date().notNull(),
-    submittedAt: timestampColumn().notNull(),
+    submittedAt: createTimestampColumn().notNull(),
     energy: integer().notNull(),
     hunger: integer().notNull(),
     stress: integer().notNull(),
@@ -30,8 +30,8 @@ export const checkIns = pgTable(
     question: text().notNull(),
     figures: jsonb().$type<WeekFigures>().notNull(),
     /** This column and those below are null until staff reply. */
-    repliedAt: timestampColumn(),
-    repliedBy: authorIdColumn(),
+    repliedAt: createTimestampColumn(),
+    repliedBy: createAuthorIdColumn(),
     /** The client's id for the reply. */
     replyId: uuid(),
     reply: text(),
@@ -53,33 +53,33 @@ export const checkIns = pgTable(
 /** Days that she confirmed in a check-in as fully logged. */
 export const confirmedFoodDays = pgTable(
   'confirmed_food_days',
-  { memberId: ownerIdColumn(), date: date().notNull() },
+  { memberId: createOwnerIdColumn(), date: date().notNull() },
   (table) => [primaryKey({ columns: [table.memberId, table.date] })],
 );
 
 /** The latest due date of which she has been reminded. */
 export const checkInReminders = pgTable('check_in_reminders', {
-  memberId: ownerIdColumn().primaryKey(),
+  memberId: createOwnerIdColumn().primaryKey(),
   dueDate: date().notNull(),
 });
 
 /** Exists while the member's intake reports pregnancy or breastfeeding. */
 export const pregnancyReports = pgTable('pregnancy_reports', {
-  memberId: ownerIdColumn().primaryKey(),
-  reportedAt: timestampColumn().notNull(),
+  memberId: createOwnerIdColumn().primaryKey(),
+  reportedAt: createTimestampColumn().notNull(),
   /** Null until staff have reviewed the member's plan. */
-  reviewedAt: timestampColumn(),
+  reviewedAt: createTimestampColumn(),
 });
 
 /** Visible to staff only, in exports too. */
 export const staffNotes = pgTable(
   'staff_notes',
   {
-    id: idColumn(),
-    memberId: ownerIdColumn(),
-    authorId: authorIdColumn(),
+    id: createIdColumn(),
+    memberId: createOwnerIdColumn(),
+    authorId: createAuthorIdColumn(),
     body: text().notNull(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.memberId, table.createdAt, table.id)],
 );

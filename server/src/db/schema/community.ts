@@ -12,8 +12,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { POST_STATES, REPORT_REASONS } from '../../domain/community/community.js';
-import { timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn } from './accounts.js';
+import { createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
 
 export const postStateEnum = pgEnum('post_state', POST_STATES);
 export const reportReasonEnum = pgEnum('report_reason', REPORT_REASONS);
@@ -37,18 +37,18 @@ export const forumPosts = pgTable(
       .references(() => forumTopics.id),
     /** Set on a reply. Replies have no replies of their own. */
     parentId: uuid().references((): AnyPgColumn => forumPosts.id),
-    authorId: authorIdColumn(),
+    authorId: createAuthorIdColumn(),
     /** Null once its author has deleted it. The row stays so that its replies do. */
     body: text(),
     state: postStateEnum().notNull(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** Null while it has been held since its creation. */
-    publishedAt: timestampColumn(),
-    editedAt: timestampColumn(),
+    publishedAt: createTimestampColumn(),
+    editedAt: createTimestampColumn(),
     /** Kept while the post is `hidden`, without effect, so that restoring the post restores its pin. */
-    pinnedAt: timestampColumn(),
+    pinnedAt: createTimestampColumn(),
     /** Set from the first hold or report until the decision; the moderation queue's sort key. */
-    flaggedAt: timestampColumn(),
+    flaggedAt: createTimestampColumn(),
   },
   (table) => [
     index('forum_posts_feed_index').on(table.createdAt, table.id).where(isNull(table.parentId)),
@@ -64,30 +64,30 @@ export const forumPosts = pgTable(
   ],
 );
 
-const postIdColumn = () =>
+const createPostIdColumn = () =>
   uuid()
     .notNull()
     .references(() => forumPosts.id, { onDelete: 'cascade' });
 
 export const forumLikes = pgTable(
   'forum_likes',
-  { postId: postIdColumn(), userId: ownerIdColumn() },
+  { postId: createPostIdColumn(), userId: createOwnerIdColumn() },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
 );
 
 export const forumReports = pgTable(
   'forum_reports',
   {
-    postId: postIdColumn(),
-    reporterId: ownerIdColumn(),
+    postId: createPostIdColumn(),
+    reporterId: createOwnerIdColumn(),
     reason: reportReasonEnum().notNull(),
     details: text().notNull(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** A resolved report is kept, so that its reporter cannot count again. */
     isResolved: boolean().notNull().default(false),
     /** The post's `body` and `authorId` at the time of the report. Both are cleared when it is resolved. */
     reportedBody: text(),
-    reportedAuthorId: authorIdColumn(),
+    reportedAuthorId: createAuthorIdColumn(),
   },
   (table) => [
     primaryKey({ columns: [table.postId, table.reporterId] }),
@@ -99,7 +99,7 @@ export const forumReports = pgTable(
 
 export const forumBlocks = pgTable(
   'forum_blocks',
-  { blockerId: ownerIdColumn(), blockedId: ownerIdColumn() },
+  { blockerId: createOwnerIdColumn(), blockedId: createOwnerIdColumn() },
   (table) => [
     primaryKey({ columns: [table.blockerId, table.blockedId] }),
     index().on(table.blockedId),
@@ -108,10 +108,10 @@ export const forumBlocks = pgTable(
 );
 
 export const forumSuspensions = pgTable('forum_suspensions', {
-  memberId: ownerIdColumn().primaryKey(),
+  memberId: createOwnerIdColumn().primaryKey(),
   /** Null lasts until it is lifted. */
-  endsAt: timestampColumn(),
-  suspendedBy: authorIdColumn(),
+  endsAt: createTimestampColumn(),
+  suspendedBy: createAuthorIdColumn(),
 });
 
 export const forumHeldTerms = pgTable('forum_held_terms', { term: text().primaryKey() });

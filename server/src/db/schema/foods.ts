@@ -1,5 +1,5 @@
 import { boolean, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
-import { macroColumns } from '../columns.js';
+import { createMacroColumns } from '../columns.js';
 
 /** The USDA foods. Macros describe 100 g. */
 export const foods = pgTable(
@@ -8,7 +8,7 @@ export const foods = pgTable(
     ndbNumber: text().primaryKey(),
     description: text().notNull(),
     foodGroup: text().notNull(),
-    ...macroColumns(),
+    ...createMacroColumns(),
     hasAlcohol: boolean().notNull(),
     portionDescription: text(),
     portionGrams: doublePrecision(),

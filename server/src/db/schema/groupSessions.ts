@@ -2,26 +2,26 @@ import { sql } from 'drizzle-orm';
 import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { SESSION_KINDS } from '../../domain/enums.js';
 import type { SessionFieldName } from '../../domain/groupSessions/sessionSeries.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { authorIdColumn } from './accounts.js';
-import { mediaIdColumn } from './media.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn } from './accounts.js';
+import { createMediaIdColumn } from './media.js';
 import { onboardingCohorts } from './members.js';
 
 export const sessionKindEnum = pgEnum('session_kind', SESSION_KINDS);
 
-const sessionDetailColumns = () => ({
+const createGroupSessionColumns = () => ({
   title: text().notNull(),
   description: text().notNull().default(''),
   durationMin: integer().notNull(),
   joinUrl: text().notNull(),
   /** Null for an onboarding session, whose host is its cohort's coach. */
-  hostId: authorIdColumn(),
+  hostId: createAuthorIdColumn(),
 });
 
 /** The template from which a weekly series' sessions are created, some weeks ahead. */
 export const sessionSeries = pgTable('session_series', {
-  id: idColumn(),
-  ...sessionDetailColumns(),
+  id: createIdColumn(),
+  ...createGroupSessionColumns(),
   /** `HH:mm` in `timezone`. */
   localTime: text().notNull(),
   timezone: text().notNull(),
@@ -32,10 +32,10 @@ export const sessionSeries = pgTable('session_series', {
 export const groupSessions = pgTable(
   'group_sessions',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     kind: sessionKindEnum().notNull(),
-    ...sessionDetailColumns(),
-    startsAt: timestampColumn().notNull(),
+    ...createGroupSessionColumns(),
+    startsAt: createTimestampColumn().notNull(),
     cohortId: uuid()
       .unique()
       .references(() => onboardingCohorts.id, { onDelete: 'cascade' }),
@@ -44,9 +44,9 @@ export const groupSessions = pgTable(
     seriesDate: date(),
     /** The fields that were edited on this session alone. An edit of its series leaves them. */
     overriddenFields: text().array().$type<SessionFieldName[]>().notNull().default([]),
-    recordingId: mediaIdColumn(),
-    cancelledAt: timestampColumn(),
-    remindedAt: timestampColumn(),
+    recordingId: createMediaIdColumn(),
+    cancelledAt: createTimestampColumn(),
+    remindedAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.startsAt, table.id),

@@ -10,8 +10,8 @@ import {
 } from 'drizzle-orm/pg-core';
 import { HABIT_KEYS, HABIT_SOURCES } from '../../domain/enums.js';
 import type { WaterTally } from '../../domain/habits/waterTally.js';
-import { timestampColumn } from '../columns.js';
-import { ownerIdColumn } from './accounts.js';
+import { createTimestampColumn } from '../columns.js';
+import { createOwnerIdColumn } from './accounts.js';
 
 export const habitKeyEnum = pgEnum('habit_key', HABIT_KEYS);
 export const habitSourceEnum = pgEnum('habit_source', HABIT_SOURCES);
@@ -19,7 +19,7 @@ export const habitSourceEnum = pgEnum('habit_source', HABIT_SOURCES);
 export const habitEntries = pgTable(
   'habit_entries',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     date: date().notNull(),
     habitKey: habitKeyEnum().notNull(),
     source: habitSourceEnum().notNull(),
@@ -27,7 +27,7 @@ export const habitEntries = pgTable(
     value: doublePrecision(),
     /** What a manual water `value` consists of. Null means a total entered at `updatedAt`. */
     tally: jsonb().$type<WaterTally>(),
-    updatedAt: timestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.date, table.habitKey, table.source] })],
 );
@@ -35,7 +35,7 @@ export const habitEntries = pgTable(
 /** Synced weigh-ins that the member removed. A sync skips them. */
 export const removedWeighIns = pgTable(
   'removed_weigh_ins',
-  { memberId: ownerIdColumn(), date: date().notNull(), value: doublePrecision().notNull() },
+  { memberId: createOwnerIdColumn(), date: date().notNull(), value: doublePrecision().notNull() },
   (table) => [primaryKey({ columns: [table.memberId, table.date, table.value] })],
 );
 
@@ -43,7 +43,7 @@ export const removedWeighIns = pgTable(
 export const habitGoals = pgTable(
   'habit_goals',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     habitKey: habitKeyEnum().notNull(),
     dailyGoal: doublePrecision().notNull(),
     effectiveFrom: date().notNull(),
@@ -52,15 +52,15 @@ export const habitGoals = pgTable(
 );
 
 export const healthConnections = pgTable('health_connections', {
-  memberId: ownerIdColumn().primaryKey(),
+  memberId: createOwnerIdColumn().primaryKey(),
   isEnabled: boolean().notNull(),
-  lastSyncedAt: timestampColumn(),
+  lastSyncedAt: createTimestampColumn(),
 });
 
 export const reminders = pgTable(
   'reminders',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     habitKey: habitKeyEnum().notNull(),
     /** `HH:mm` on her phone's clock. */
     time: text().notNull(),

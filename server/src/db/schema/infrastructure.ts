@@ -1,5 +1,5 @@
 import { bigint, bigserial, customType, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
-import { timestampColumn } from '../columns.js';
+import { createTimestampColumn } from '../columns.js';
 
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
@@ -13,6 +13,6 @@ export const rateLimits = pgTable('rate_limits', {
 /** The layout that the Socket.IO adapter expects for payloads too large for NOTIFY. */
 export const socketIoAttachments = pgTable('socket_io_attachments', {
   id: bigserial({ mode: 'number' }).primaryKey(),
-  createdAt: timestampColumn().defaultNow(),
+  createdAt: createTimestampColumn().defaultNow(),
   payload: bytea(),
 });

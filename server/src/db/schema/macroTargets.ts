@@ -1,19 +1,19 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, integer, pgTable, unique } from 'drizzle-orm/pg-core';
-import { idColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn } from './accounts.js';
+import { createIdColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
 
 export const macroTargets = pgTable(
   'macro_targets',
   {
-    id: idColumn(),
-    memberId: ownerIdColumn(),
+    id: createIdColumn(),
+    memberId: createOwnerIdColumn(),
     kcal: integer().notNull(),
     proteinG: integer().notNull(),
     carbsG: integer().notNull(),
     fatG: integer().notNull(),
     effectiveFrom: date().notNull(),
-    setBy: authorIdColumn(),
+    setBy: createAuthorIdColumn(),
     isRaisedForPregnancy: boolean().notNull().default(false),
   },
   (table) => [

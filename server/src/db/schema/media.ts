@@ -21,8 +21,8 @@ import {
   SUBMISSION_KINDS,
   SUBMISSION_STATUSES,
 } from '../../domain/media/media.js';
-import { timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn, users } from './accounts.js';
+import { createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn, users } from './accounts.js';
 
 export const mediaKindEnum = pgEnum('media_kind', MEDIA_KINDS);
 export const mediaStatusEnum = pgEnum('media_status', MEDIA_STATUSES);
@@ -35,7 +35,7 @@ export const mediaSubmissions = pgTable(
   'media_submissions',
   {
     id: uuid().primaryKey(),
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     kind: submissionKindEnum().notNull(),
     status: submissionStatusEnum().notNull(),
     /** The number of files that must be ready or refused before the status becomes `pending`. */
@@ -48,9 +48,9 @@ export const mediaSubmissions = pgTable(
     exerciseName: text(),
     isPrivate: boolean().notNull(),
     /** When the member added it in the app, which can be long before it arrives. */
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
     /** When it last entered the review queue; the queue's sort key. */
-    submittedAt: timestampColumn().notNull(),
+    submittedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     index().on(table.memberId, table.kind, table.date, table.createdAt, table.id),
@@ -61,7 +61,7 @@ export const mediaSubmissions = pgTable(
   ],
 );
 
-const submissionIdColumn = () => uuid().references(() => mediaSubmissions.id, { onDelete: 'cascade' });
+const createSubmissionIdColumn = () => uuid().references(() => mediaSubmissions.id, { onDelete: 'cascade' });
 
 export const mediaFiles = pgTable(
   'media_files',
@@ -71,8 +71,8 @@ export const mediaFiles = pgTable(
     status: mediaStatusEnum().notNull(),
     /** The member whose data the file is; null for program media. */
     memberId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    uploadedBy: authorIdColumn(),
-    submissionId: submissionIdColumn(),
+    uploadedBy: createAuthorIdColumn(),
+    submissionId: createSubmissionIdColumn(),
     pose: poseEnum(),
     /** Whether a submission, message, content item or session uses the file. Others expire. */
     isAttached: boolean().notNull(),
@@ -85,7 +85,7 @@ export const mediaFiles = pgTable(
     width: integer(),
     height: integer(),
     durationSeconds: doublePrecision(),
-    uploadStartedAt: timestampColumn().notNull(),
+    uploadStartedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     unique().on(table.submissionId, table.pose),
@@ -95,18 +95,18 @@ export const mediaFiles = pgTable(
 );
 
 /** A reference to a media file from another table. It becomes null when the file is deleted. */
-export const mediaIdColumn = () => uuid().references(() => mediaFiles.id, { onDelete: 'set null' });
+export const createMediaIdColumn = () => uuid().references(() => mediaFiles.id, { onDelete: 'set null' });
 
 export const feedback = pgTable(
   'feedback',
   {
     id: uuid().primaryKey(),
-    submissionId: submissionIdColumn().notNull(),
-    coachId: authorIdColumn(),
+    submissionId: createSubmissionIdColumn().notNull(),
+    coachId: createAuthorIdColumn(),
     text: text().notNull(),
     /** The position in the video that the comment refers to. */
     atSeconds: doublePrecision(),
-    createdAt: timestampColumn().notNull(),
+    createdAt: createTimestampColumn().notNull(),
   },
   (table) => [index().on(table.submissionId)],
 );

@@ -11,8 +11,8 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { type ActivityLevel, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../../domain/enums.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn, users } from './accounts.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn, users } from './accounts.js';
 
 export const goalEnum = pgEnum('goal', GOALS);
 export const experienceLevelEnum = pgEnum('experience_level', EXPERIENCE_LEVELS);
@@ -21,25 +21,25 @@ export const exclusionTagEnum = pgEnum('exclusion_tag', EXCLUSION_TAGS);
 /** A cohort's session time is stored on its group session. */
 export const onboardingCohorts = pgTable(
   'onboarding_cohorts',
-  { id: idColumn(), coachId: authorIdColumn(), capacity: integer().notNull() },
+  { id: createIdColumn(), coachId: createAuthorIdColumn(), capacity: integer().notNull() },
   (table) => [check('capacity_range', sql`${table.capacity} between 1 and 8`)],
 );
 
 export const memberProfiles = pgTable(
   'member_profiles',
   {
-    userId: ownerIdColumn().primaryKey(),
+    userId: createOwnerIdColumn().primaryKey(),
     coachId: uuid().references(() => users.id, { onDelete: 'restrict' }),
     /** An admin chose `coachId`, so it does not follow the host of the member's cohort. */
     isCoachChosen: boolean().notNull().default(false),
     cohortId: uuid().references(() => onboardingCohorts.id, { onDelete: 'restrict' }),
-    planConfirmedAt: timestampColumn(),
+    planConfirmedAt: createTimestampColumn(),
   },
   (table) => [index().on(table.coachId), index().on(table.cohortId)],
 );
 
 export const intakes = pgTable('intakes', {
-  memberId: ownerIdColumn().primaryKey(),
+  memberId: createOwnerIdColumn().primaryKey(),
   ageYears: integer().notNull(),
   heightCm: doublePrecision().notNull(),
   startWeightKg: doublePrecision().notNull(),
@@ -50,5 +50,5 @@ export const intakes = pgTable('intakes', {
   exclusions: exclusionTagEnum().array().notNull(),
   dislikedIngredients: text().array().notNull(),
   isPregnantOrBreastfeeding: boolean().notNull(),
-  submittedAt: timestampColumn().notNull(),
+  submittedAt: createTimestampColumn().notNull(),
 });

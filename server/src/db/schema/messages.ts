@@ -1,9 +1,9 @@
 import { isNull, sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { PlanUpdate } from '../../domain/messages/messages.js';
-import { timestampColumn } from '../columns.js';
-import { authorIdColumn, ownerIdColumn } from './accounts.js';
-import { mediaIdColumn } from './media.js';
+import { createTimestampColumn } from '../columns.js';
+import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
+import { createMediaIdColumn } from './media.js';
 
 /**
  * One row per member who has a message. Every write to her messages locks this row and keeps its
@@ -12,12 +12,12 @@ import { mediaIdColumn } from './media.js';
 export const threads = pgTable(
   'threads',
   {
-    memberId: ownerIdColumn().primaryKey(),
-    lastMessageAt: timestampColumn().notNull(),
+    memberId: createOwnerIdColumn().primaryKey(),
+    lastMessageAt: createTimestampColumn().notNull(),
     /** When she sent her earliest message that staff have not answered. */
-    waitingSince: timestampColumn(),
+    waitingSince: createTimestampColumn(),
     /** The `sentAt` up to which the last staff sender has read, when that user is not the responder. */
-    lastSenderReadUntil: timestampColumn(),
+    lastSenderReadUntil: createTimestampColumn(),
     memberUnreadCount: integer().notNull().default(0),
     staffUnreadCount: integer().notNull().default(0),
   },
@@ -37,14 +37,14 @@ export const messages = pgTable(
     memberId: uuid()
       .notNull()
       .references(() => threads.memberId, { onDelete: 'cascade' }),
-    senderId: authorIdColumn(),
+    senderId: createAuthorIdColumn(),
     isFromMember: boolean().notNull(),
     body: text().notNull(),
-    imageId: mediaIdColumn(),
+    imageId: createMediaIdColumn(),
     planUpdate: jsonb().$type<PlanUpdate>(),
     /** Strictly increasing within a thread. */
-    sentAt: timestampColumn().notNull(),
-    readAt: timestampColumn(),
+    sentAt: createTimestampColumn().notNull(),
+    readAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.memberId, table.sentAt, table.id),

@@ -2,24 +2,24 @@ import { isNull } from 'drizzle-orm';
 import { index, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { NOTIFICATION_CATEGORIES } from '../../domain/enums.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { ownerIdColumn, users } from './accounts.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createOwnerIdColumn, users } from './accounts.js';
 
 export const notificationCategoryEnum = pgEnum('notification_category', NOTIFICATION_CATEGORIES);
 
 export const notifications = pgTable(
   'notifications',
   {
-    id: idColumn(),
-    userId: ownerIdColumn(),
+    id: createIdColumn(),
+    userId: createOwnerIdColumn(),
     category: notificationCategoryEnum().notNull(),
     title: text().notNull(),
     body: text().notNull(),
     target: jsonb().$type<NotificationTarget>().notNull(),
     /** The user whom `title` or `body` names. The notification is deleted with her account. */
     namedUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: timestampColumn().notNull(),
-    readAt: timestampColumn(),
+    createdAt: createTimestampColumn().notNull(),
+    readAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.userId, table.createdAt, table.id),

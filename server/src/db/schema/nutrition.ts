@@ -17,8 +17,8 @@ import {
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import type { GroceryAmount, Purchase } from '../../domain/nutrition/groceries.js';
 import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
-import { idColumn, macroColumns, timestampColumn } from '../columns.js';
-import { ownerIdColumn } from './accounts.js';
+import { createIdColumn, createMacroColumns, createTimestampColumn } from '../columns.js';
+import { createOwnerIdColumn } from './accounts.js';
 import { exclusionTagEnum } from './members.js';
 
 export const mealSlotEnum = pgEnum('meal_slot', MEAL_SLOTS);
@@ -27,7 +27,7 @@ export const mealSlotEnum = pgEnum('meal_slot', MEAL_SLOTS);
 export const recipes = pgTable(
   'recipes',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     title: text().notNull(),
     slots: mealSlotEnum().array().notNull(),
     prepMinutes: integer(),
@@ -35,7 +35,7 @@ export const recipes = pgTable(
     steps: text().array().notNull(),
     /** The tags of the ingredients, and any that the author added for the whole recipe. */
     exclusionTags: exclusionTagEnum().array().notNull(),
-    ...macroColumns(),
+    ...createMacroColumns(),
     isUnsafeInPregnancy: boolean().notNull().default(false),
     isArchived: boolean().notNull().default(false),
     /** The title in the starter library, so that loading it again skips a renamed recipe. */
@@ -55,11 +55,11 @@ export const recipeRevisions = pgTable('recipe_revisions', {
   ingredients: jsonb().$type<RecipeIngredient[]>().notNull(),
   steps: text().array().notNull(),
   exclusionTags: exclusionTagEnum().array().notNull(),
-  ...macroColumns(),
+  ...createMacroColumns(),
 });
 
-const mealKeyColumns = () => ({
-  memberId: ownerIdColumn(),
+const createMealKeyColumns = () => ({
+  memberId: createOwnerIdColumn(),
   date: date().notNull(),
   slot: mealSlotEnum().notNull(),
 });
@@ -68,7 +68,7 @@ const mealKeyColumns = () => ({
 export const mealPlanEntries = pgTable(
   'meal_plan_entries',
   {
-    ...mealKeyColumns(),
+    ...createMealKeyColumns(),
     recipeId: uuid()
       .notNull()
       .references(() => recipes.id),
@@ -91,7 +91,7 @@ export const mealPlanEntries = pgTable(
 export const mealPlanDrafts = pgTable(
   'meal_plan_drafts',
   {
-    ...mealKeyColumns(),
+    ...createMealKeyColumns(),
     recipeId: uuid().references(() => recipes.id),
     servings: doublePrecision(),
     /** The calories of the drafted portion, which a later recipe edit or swap is refitted to. */
@@ -108,18 +108,18 @@ export const mealPlanDrafts = pgTable(
 export const foodLogs = pgTable(
   'food_logs',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     id: uuid().notNull(),
     date: date().notNull(),
     name: text().notNull(),
     grams: doublePrecision(),
-    ...macroColumns(),
+    ...createMacroColumns(),
     /** Set, with `recipeId` and `servings`, on the snapshot of a planned meal that is marked as eaten. */
     plannedSlot: mealSlotEnum(),
     recipeId: uuid().references(() => recipes.id),
     servings: doublePrecision(),
     isDeleted: boolean().notNull(),
-    updatedAt: timestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
@@ -129,7 +129,7 @@ export const foodLogs = pgTable(
 
 /** The generated part of a member's list. Regenerating replaces the row. */
 export const groceryLists = pgTable('grocery_lists', {
-  memberId: ownerIdColumn().primaryKey(),
+  memberId: createOwnerIdColumn().primaryKey(),
   rangeStart: date().notNull(),
   rangeEnd: date().notNull(),
   amounts: jsonb().$type<GroceryAmount[]>().notNull(),
@@ -139,13 +139,13 @@ export const groceryLists = pgTable('grocery_lists', {
 export const groceryChecks = pgTable(
   'grocery_checks',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     name: text().notNull(),
     unit: text().$type<GroceryAmount['unit']>().notNull(),
     isChecked: boolean().notNull(),
     /** The item's quantity and the list's range when the check was made. */
     purchase: jsonb().$type<Purchase>().notNull(),
-    updatedAt: timestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.name, table.unit] })],
 );
@@ -153,12 +153,12 @@ export const groceryChecks = pgTable(
 export const manualGroceryItems = pgTable(
   'manual_grocery_items',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     id: uuid().notNull(),
     name: text().notNull(),
     isChecked: boolean().notNull(),
     isDeleted: boolean().notNull(),
-    updatedAt: timestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.id] })],
 );

@@ -23,9 +23,9 @@ import {
   PAUSE_REASONS,
   WORKOUT_STYLES,
 } from '../../domain/training/training.js';
-import { idColumn, timestampColumn } from '../columns.js';
-import { ownerIdColumn } from './accounts.js';
-import { mediaIdColumn } from './media.js';
+import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { createOwnerIdColumn } from './accounts.js';
+import { createMediaIdColumn } from './media.js';
 
 export const contentTypeEnum = pgEnum('content_type', CONTENT_TYPES);
 export const workoutStyleEnum = pgEnum('workout_style', WORKOUT_STYLES);
@@ -35,7 +35,7 @@ export const pauseReasonEnum = pgEnum('pause_reason', PAUSE_REASONS);
 export const contentItems = pgTable(
   'content_items',
   {
-    id: idColumn(),
+    id: createIdColumn(),
     type: contentTypeEnum().notNull(),
     workoutStyle: workoutStyleEnum(),
     title: text().notNull(),
@@ -44,18 +44,18 @@ export const contentItems = pgTable(
     equipment: equipmentEnum().array().notNull(),
     exercises: jsonb().$type<Exercise[]>().notNull(),
     breathPattern: jsonb().$type<BreathPattern>(),
-    videoId: mediaIdColumn().unique(),
-    coverId: mediaIdColumn().unique(),
+    videoId: createMediaIdColumn().unique(),
+    coverId: createMediaIdColumn().unique(),
     /** Oldest first. Past days and logs keep the type, title and length that the item had. */
     revisions: jsonb().$type<ContentRevision[]>().notNull().default([]),
     /** An archived item leaves the Library but stays on the days and templates that hold it. */
     isArchived: boolean().notNull().default(false),
-    createdAt: timestampColumn().notNull().defaultNow(),
+    createdAt: createTimestampColumn().notNull().defaultNow(),
   },
   (table) => [index().on(table.isArchived, table.createdAt, table.id)],
 );
 
-const contentIdColumn = () =>
+const createContentIdColumn = () =>
   uuid()
     .notNull()
     .references(() => contentItems.id);
@@ -64,7 +64,7 @@ const contentIdColumn = () =>
 export const programDays = pgTable(
   'program_days',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     date: date().notNull(),
     /** False for a row that exists only to hold a pause. */
     isPlanned: boolean().notNull().default(true),
@@ -88,7 +88,7 @@ export const programDayItems = pgTable(
   {
     memberId: uuid().notNull(),
     date: date().notNull(),
-    contentId: contentIdColumn(),
+    contentId: createContentIdColumn(),
     position: integer().notNull(),
     /** The date that staff planned, when the member has moved the item. */
     movedFromDate: date(),
@@ -104,11 +104,11 @@ export const programDayItems = pgTable(
 );
 
 export const programTemplates = pgTable('program_templates', {
-  id: idColumn(),
+  id: createIdColumn(),
   title: text().notNull(),
   description: text().notNull(),
   weekCount: integer().notNull(),
-  createdAt: timestampColumn().notNull(),
+  createdAt: createTimestampColumn().notNull(),
 });
 
 export const programTemplateItems = pgTable(
@@ -119,7 +119,7 @@ export const programTemplateItems = pgTable(
       .references(() => programTemplates.id, { onDelete: 'cascade' }),
     /** Days after the start date. A day without items is a rest day. */
     dayIndex: integer().notNull(),
-    contentId: contentIdColumn(),
+    contentId: createContentIdColumn(),
     position: integer().notNull(),
   },
   (table) => [
@@ -133,17 +133,17 @@ export const programTemplateItems = pgTable(
 export const workoutLogs = pgTable(
   'workout_logs',
   {
-    memberId: ownerIdColumn(),
+    memberId: createOwnerIdColumn(),
     id: uuid().notNull(),
     date: date().notNull(),
-    contentId: contentIdColumn(),
-    completedAt: timestampColumn().notNull(),
+    contentId: createContentIdColumn(),
+    completedAt: createTimestampColumn().notNull(),
     rpe: integer(),
     /** Null when she ticked the item without opening the player. */
     durationSeconds: integer(),
     exercises: jsonb().$type<LoggedExercise[]>().notNull().default([]),
     isDeleted: boolean().notNull(),
-    updatedAt: timestampColumn().notNull(),
+    updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),

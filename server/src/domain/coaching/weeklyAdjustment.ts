@@ -3,7 +3,7 @@ import {
   type BodyProfile,
   calculateBmr,
   calculateMaintenanceKcal,
-  clamp,
+  clampNumber,
   findPregnancyMinimumKcal,
   floorKcal,
   getGoalFactor,
@@ -103,7 +103,7 @@ function getRemainingStepKcal(recentStepsKcal: number[], direction: number): num
 function calculateNoDeficitKcal(profile: BodyProfile, expenditureKcal: number): number {
   if (listDeficitContraindications(profile).length === 0) return 0;
   const minKcal = findPregnancyMinimumKcal(profile) ?? 0;
-  return clamp(expenditureKcal, minKcal, calculateMaintenanceKcal(profile) + MAX_STEP_KCAL);
+  return clampNumber(expenditureKcal, minKcal, calculateMaintenanceKcal(profile) + MAX_STEP_KCAL);
 }
 
 /**
@@ -120,7 +120,7 @@ export function proposeTarget(
   const goalFactor = getGoalFactor(profile);
   const goalKcal = floorKcal(expenditureKcal * goalFactor);
   const stepKcal = getRemainingStepKcal(recentStepsKcal, Math.sign(goalKcal - current.kcal));
-  const steppedKcal = clamp(goalKcal, current.kcal - stepKcal, current.kcal + stepKcal);
+  const steppedKcal = clampNumber(goalKcal, current.kcal - stepKcal, current.kcal + stepKcal);
   const safeKcal = Math.max(steppedKcal, calculateNoDeficitKcal(profile, expenditureKcal));
   const { target, cautions } = rescaleTarget(profile, current, safeKcal);
 

@@ -16,6 +16,6 @@ export function toInstant(date: LocalDate, localTime: string, timezone: string):
 }
 
 /** `Wednesday, Jan 13 at 6:00 PM`. */
-export function formatSessionTime(instant: Date, timezone: string): string {
+export function formatGroupSessionTime(instant: Date, timezone: string): string {
   return format(instant, "EEEE, MMM d 'at' h:mm a", { in: tz(timezone) });
 }

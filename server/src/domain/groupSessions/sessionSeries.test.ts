@@ -35,7 +35,7 @@ test.each([
 });
 
 describe('planSeriesEdit in New York', () => {
-  function planStarts(startsAt: string) {
+  function planStartTimes(startsAt: string) {
     const { laterEdits } = planSeriesEdit({
       series: { ...DETAILS, localTime: '18:00', timezone: 'America/New_York', nextDate: '2027-03-24' },
       session: createOccurrence('2027-03-03', '2027-03-03T23:00:00Z'),
@@ -50,14 +50,14 @@ describe('planSeriesEdit in New York', () => {
   }
 
   test('keeps a new wall-clock time across daylight saving', () => {
-    expect(planStarts('2027-03-03T22:00:00Z')).toEqual(['03-10T22:00', '03-17T21:00']);
+    expect(planStartTimes('2027-03-03T22:00:00Z')).toEqual(['03-10T22:00', '03-17T21:00']);
   });
 
   test('keeps the dates when a new time crosses midnight in UTC only', () => {
-    expect(planStarts('2027-03-04T01:00:00Z')).toEqual(['03-11T01:00', '03-18T00:00']);
+    expect(planStartTimes('2027-03-04T01:00:00Z')).toEqual(['03-11T01:00', '03-18T00:00']);
   });
 
   test('returns to a wall-clock time after the week in which daylight saving skips it', () => {
-    expect(planStarts('2027-03-07T07:30:00Z')).toEqual(['03-14T07:30', '03-21T06:30']);
+    expect(planStartTimes('2027-03-07T07:30:00Z')).toEqual(['03-14T07:30', '03-21T06:30']);
   });
 });

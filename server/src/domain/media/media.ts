@@ -2,8 +2,8 @@ import { addLocalDays, type LocalDate } from '../dates.js';
 
 export const SUBMISSION_KINDS = ['form_check', 'progress_photo'] as const;
 /** Media that belongs to the program, not to a member. */
-export const PROGRAM_MEDIA_KINDS = ['content_video', 'content_cover', 'session_recording'] as const;
-export const MEDIA_KINDS = [...SUBMISSION_KINDS, 'message_image', ...PROGRAM_MEDIA_KINDS] as const;
+export const ORGANIZATION_MEDIA_KINDS = ['content_video', 'content_cover', 'session_recording'] as const;
+export const MEDIA_KINDS = [...SUBMISSION_KINDS, 'message_image', ...ORGANIZATION_MEDIA_KINDS] as const;
 export const MEDIA_STATUSES = ['uploading', 'ready', 'failed'] as const;
 export const MEDIA_VARIANTS = ['full', 'thumbnail'] as const;
 export const SUBMISSION_STATUSES = ['uploading', 'pending', 'reviewed', 'failed'] as const;

@@ -69,7 +69,7 @@ export function getGoalFactor(profile: BodyProfile): number {
   return listDeficitContraindications(profile).length > 0 ? Math.max(goalFactor, 1) : goalFactor;
 }
 
-export function clamp(value: number, min: number, max: number): number {
+export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
 
@@ -86,8 +86,12 @@ function buildTarget(
   request: { kcal: number; proteinG: number; fatKcalShare: number },
 ): { target: TargetValues; cautions: TargetCaution[] } {
   const kcal = Math.max(request.kcal, MIN_TARGET_KCAL);
-  const fatKcal = clamp(kcal * request.fatKcalShare, 9 * MIN_TARGET_FAT_G, kcal - 4 * MIN_TARGET_PROTEIN_G);
-  const proteinKcal = clamp(4 * request.proteinG, 4 * MIN_TARGET_PROTEIN_G, kcal - fatKcal);
+  const fatKcal = clampNumber(
+    kcal * request.fatKcalShare,
+    9 * MIN_TARGET_FAT_G,
+    kcal - 4 * MIN_TARGET_PROTEIN_G,
+  );
+  const proteinKcal = clampNumber(4 * request.proteinG, 4 * MIN_TARGET_PROTEIN_G, kcal - fatKcal);
   const cautions = listDeficitContraindications(profile);
   if (request.kcal < MIN_TARGET_KCAL) cautions.push('raised_to_minimum');
   if (proteinKcal > kcal * HIGH_PROTEIN_KCAL_SHARE) cautions.push('high_protein');

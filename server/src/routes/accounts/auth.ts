@@ -15,7 +15,7 @@ import {
 import { createTextSchema } from '../../schemas/common.js';
 import { signIn } from '../../services/accounts/credentials.js';
 import { requestPasswordReset, resetPassword } from '../../services/accounts/passwordReset.js';
-import { refreshSession, signOut } from '../../services/accounts/sessions.js';
+import { refreshAuthSession, signOut } from '../../services/accounts/sessions.js';
 import { signUp } from '../../services/accounts/signUp.js';
 import { defineRoute } from '../defineRoute.js';
 import { toClient } from '../toClient.js';
@@ -69,7 +69,7 @@ export const authRoutes = [
     access: 'public',
     body: refreshTokenSchema.extend({ deviceKey: deviceKeySchema }),
     response: tokenPairSchema,
-    handle: ({ context, body }) => refreshSession(context, body.refreshToken, body.deviceKey),
+    handle: ({ context, body }) => refreshAuthSession(context, body.refreshToken, body.deviceKey),
   }),
   defineRoute({
     operationId: 'signOut',

@@ -3,7 +3,7 @@ import { auditEventSchema, programOverviewSchema } from '../../schemas/admin/adm
 import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { listAuditEvents } from '../../services/accounts/auditLog.js';
-import { getProgramOverview } from '../../services/admin/program.js';
+import { getOrganizationOverview } from '../../services/admin/program.js';
 import { seatWaitlist } from '../../services/groupSessions/seating.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -15,7 +15,7 @@ export const programRoutes = [
     path: '/program',
     access: ACCESS.admin,
     response: programOverviewSchema,
-    handle: ({ context }) => getProgramOverview(context),
+    handle: ({ context }) => getOrganizationOverview(context),
   }),
   defineRoute({
     operationId: 'seatWaitlist',

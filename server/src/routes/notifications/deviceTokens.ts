@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { getActorSession } from '../../services/accounts/sessions.js';
+import { getActorAuthSession } from '../../services/accounts/sessions.js';
 import { saveDeviceToken } from '../../services/notifications/deviceTokens.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -16,7 +16,7 @@ export const deviceTokenRoutes = [
       .object({ token: createTextSchema(1, 512), platform: z.enum(['ios', 'android']) })
       .meta({ id: 'DeviceToken' }),
     async handle({ context, actor, body }) {
-      const { sessionId } = await getActorSession(context, actor);
+      const { sessionId } = await getActorAuthSession(context, actor);
       await saveDeviceToken(context, sessionId, body);
     },
   }),

@@ -5,7 +5,7 @@ import {
   MEDIA_STATUSES,
   PHOTO_REFUSAL_CODES,
   POSES,
-  PROGRAM_MEDIA_KINDS,
+  ORGANIZATION_MEDIA_KINDS,
   SUBMISSION_KINDS,
   SUBMISSION_STATUSES,
   VIDEO_TOLERANCE_SECONDS,
@@ -66,7 +66,7 @@ export const uploadFieldsSchema = z
       isPrivate: z.enum(['true', 'false']).transform((text) => text === 'true'),
     }),
     z.object({ kind: z.literal('message_image'), id: idSchema, memberId: idSchema }),
-    z.object({ kind: z.enum(PROGRAM_MEDIA_KINDS), id: idSchema }),
+    z.object({ kind: z.enum(ORGANIZATION_MEDIA_KINDS), id: idSchema }),
   ])
   .meta({ id: 'UploadFields' });
 

@@ -5,9 +5,9 @@ import { Problem } from '../../problems/index.js';
 import { getCurrentUser, isAddressHolder } from './users.js';
 import { voidEmailCodes } from './emailCodes.js';
 import { type GuessPolicy, type GuessSource, limitGuess } from './guessLimits.js';
-import { type Client, forgetDevices, identifyClient, rememberDevice } from './knownDevices.js';
+import { type Client, deleteKnownDevices, identifyClient, saveKnownDevice } from './knownDevices.js';
 import { verifyPassword } from './passwords.js';
-import { type Actor, createSession, getActorSession, revokeUserSessions } from './sessions.js';
+import { type Actor, createAuthSession, getActorAuthSession, revokeUserAuthSessions } from './sessions.js';
 
 interface Credentials {
   userId: string;
@@ -26,9 +26,9 @@ const credentialColumns = { userId: users.id, passwordHash: users.passwordHash }
 
 const createCredentialsProblem = () => new Problem('invalid_credentials', 'email or password is incorrect');
 
-export async function startSession(context: Context, userId: string, deviceKey?: string) {
-  await rememberDevice(context, userId, deviceKey);
-  return { tokens: await createSession(context, userId), user: await getCurrentUser(context, userId) };
+export async function startAuthSession(context: Context, userId: string, deviceKey?: string) {
+  await saveKnownDevice(context, userId, deviceKey);
+  return { tokens: await createAuthSession(context, userId), user: await getCurrentUser(context, userId) };
 }
 
 async function findMatchingCredentials(candidates: Credentials[], password: string) {
@@ -60,7 +60,7 @@ export async function verifyActorPassword(
   actor: Actor,
   password: string,
 ): Promise<Credentials> {
-  const { sessionId } = await getActorSession(context, actor);
+  const { sessionId } = await getActorAuthSession(context, actor);
   const candidates = await context.db.select(credentialColumns).from(users).where(eq(users.id, actor.id));
   const source = { id: sessionId, isTrusted: true };
   return verifyCredentials(context, { login: actor.id, password, candidates }, source);
@@ -87,8 +87,8 @@ export async function replacePassword(
 ): Promise<void> {
   await transaction.db.update(users).set({ passwordHash }).where(eq(users.id, userId));
   await voidEmailCodes(transaction, userId);
-  await revokeUserSessions(transaction, userId, 'password_changed', keptSessionId);
-  await forgetDevices(transaction, userId);
+  await revokeUserAuthSessions(transaction, userId, 'password_changed', keptSessionId);
+  await deleteKnownDevices(transaction, userId);
 }
 
 export async function signIn(context: Context, email: string, password: string, client: Client) {
@@ -102,7 +102,7 @@ export async function signIn(context: Context, email: string, password: string, 
   const credentials = await verifyCredentials(context, { login: email, password, candidates }, source);
   return runInTransaction(context, async (transaction) => {
     await lockCredentials(transaction, credentials);
-    return startSession(transaction, credentials.userId, client.deviceKey);
+    return startAuthSession(transaction, credentials.userId, client.deviceKey);
   });
 }
 

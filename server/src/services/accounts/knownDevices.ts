@@ -13,7 +13,7 @@ export interface Client {
 
 const hashDeviceKey = (deviceKey: string) => hash('sha256', deviceKey, 'base64url');
 
-export async function rememberDevice(
+export async function saveKnownDevice(
   { db, clock }: Context,
   userId: string,
   deviceKey: string | undefined,
@@ -26,7 +26,7 @@ export async function rememberDevice(
     .onConflictDoUpdate({ target: [knownDevices.userId, knownDevices.keyHash], set: { lastSeenAt } });
 }
 
-export async function forgetDevices({ db }: Context, userId: string): Promise<void> {
+export async function deleteKnownDevices({ db }: Context, userId: string): Promise<void> {
   await db.delete(knownDevices).where(eq(knownDevices.userId, userId));
 }
 

@@ -1,8 +1,8 @@
 import { type Context, runInTransaction } from '../../context.js';
 import { lockCredentials, replacePassword, verifyActorPassword } from './credentials.js';
-import { rememberDevice } from './knownDevices.js';
+import { saveKnownDevice } from './knownDevices.js';
 import { hashPassword } from './passwords.js';
-import { type Actor, getActorSession } from './sessions.js';
+import { type Actor, getActorAuthSession } from './sessions.js';
 
 interface PasswordChange {
   currentPassword: string;
@@ -17,11 +17,11 @@ export async function changePassword(
   { currentPassword, newPassword, deviceKey }: PasswordChange,
 ): Promise<void> {
   const credentials = await verifyActorPassword(context, actor, currentPassword);
-  const { sessionId } = await getActorSession(context, actor);
+  const { sessionId } = await getActorAuthSession(context, actor);
   const passwordHash = await hashPassword(newPassword);
   await runInTransaction(context, async (transaction) => {
     await lockCredentials(transaction, credentials);
     await replacePassword(transaction, { userId: actor.id, passwordHash }, sessionId);
-    await rememberDevice(transaction, actor.id, deviceKey);
+    await saveKnownDevice(transaction, actor.id, deviceKey);
   });
 }

@@ -5,7 +5,7 @@ import { hasMemberHistory, setEmail } from './addressOwnership.js';
 import { findAddressHolder } from './users.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
-import { replacePassword, signInAfterRefusal, startSession } from './credentials.js';
+import { replacePassword, signInAfterRefusal, startAuthSession } from './credentials.js';
 import { issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
 import { type Client, identifyClient } from './knownDevices.js';
 import { hashPassword } from './passwords.js';
@@ -68,7 +68,7 @@ async function applyResetCode(context: Context, { email, code, password }: Passw
     }
     await setEmail(transaction, userId, email, 'confirmed');
     await replacePassword(transaction, { userId, passwordHash });
-    return startSession(transaction, userId, client.deviceKey);
+    return startAuthSession(transaction, userId, client.deviceKey);
   });
 }
 

@@ -6,7 +6,7 @@ import { definePreparedQuery } from '../../db/queries.js';
 import { revokedTokens, sessions, sessionTokens, users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
 import { type Account, selectAccountRows, toAccount } from '../members.js';
-import { rememberDevice } from './knownDevices.js';
+import { saveKnownDevice } from './knownDevices.js';
 
 const ACCESS_TOKEN_MINUTES = 15;
 export const SESSION_IDLE_DAYS = 90;
@@ -40,7 +40,7 @@ async function issueTokenPair(
   return tokens;
 }
 
-export async function createSession(context: Context, userId: string): Promise<TokenPair> {
+export async function createAuthSession(context: Context, userId: string): Promise<TokenPair> {
   const id = randomUUID();
   await context.db
     .insert(sessions)
@@ -73,7 +73,7 @@ export async function authenticateToken({ db, clock }: Context, accessToken: str
   return { ...toAccount(row, now), accessToken };
 }
 
-export async function getActorSession(
+export async function getActorAuthSession(
   { db }: Context,
   actor: Actor,
 ): Promise<{ sessionId: string; accessExpiresAt: Date }> {
@@ -85,13 +85,13 @@ export async function getActorSession(
   return session;
 }
 
-async function revokeSessions({ db, socketHub }: Context, condition: SQL | undefined): Promise<void> {
+async function revokeAuthSessions({ db, socketHub }: Context, condition: SQL | undefined): Promise<void> {
   const revoked = await db.delete(sessions).where(condition).returning({ id: sessions.id });
-  socketHub.disconnectSessions(revoked.map(({ id }) => id));
+  socketHub.disconnectAuthSessions(revoked.map(({ id }) => id));
 }
 
-/** Records `reason` under each refresh token that a device may hold; `refreshSession` answers with it. */
-export async function revokeUserSessions(
+/** Records `reason` under each refresh token that a device may hold; `refreshAuthSession` answers with it. */
+export async function revokeUserAuthSessions(
   context: Context,
   userId: string,
   reason: (typeof revokedTokens.$inferSelect)['reason'],
@@ -119,10 +119,10 @@ export async function revokeUserSessions(
         .where(and(isRevoked, isCurrentToken)),
     )
     .onConflictDoNothing();
-  await revokeSessions(context, isRevoked);
+  await revokeAuthSessions(context, isRevoked);
 }
 
-async function lockSessionByRefreshToken({ db }: TransactionContext, refreshToken: string) {
+async function lockAuthSessionByRefreshToken({ db }: TransactionContext, refreshToken: string) {
   const [row] = await db
     .select({ session: sessions, token: sessionTokens })
     .from(sessionTokens)
@@ -134,12 +134,12 @@ async function lockSessionByRefreshToken({ db }: TransactionContext, refreshToke
 
 export function signOut(context: Context, refreshToken: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const row = await lockSessionByRefreshToken(transaction, refreshToken);
-    if (row) await revokeSessions(transaction, eq(sessions.id, row.session.id));
+    const row = await lockAuthSessionByRefreshToken(transaction, refreshToken);
+    if (row) await revokeAuthSessions(transaction, eq(sessions.id, row.session.id));
   });
 }
 
-async function explainRefusedToken({ db }: Context, refreshToken: string): Promise<Problem> {
+async function createRefreshTokenProblem({ db }: Context, refreshToken: string): Promise<Problem> {
   const [revokedToken] = await db
     .select({ reason: revokedTokens.reason })
     .from(revokedTokens)
@@ -153,29 +153,29 @@ async function explainRefusedToken({ db }: Context, refreshToken: string): Promi
  * Exchanges a refresh token for a new pair. A token stays valid until its successor is used, so a
  * lost response can be retried. Any older token indicates theft and revokes the session.
  */
-export async function refreshSession(
+export async function refreshAuthSession(
   context: Context,
   refreshToken: string,
   deviceKey?: string,
 ): Promise<TokenPair> {
   const tokens = await runInTransaction(context, async (transaction) => {
-    const row = await lockSessionByRefreshToken(transaction, refreshToken);
+    const row = await lockAuthSessionByRefreshToken(transaction, refreshToken);
     if (!row) return null;
     const { session, token } = row;
     const now = context.clock.now();
     const isCurrent = session.lastUsedTokenId === token.id || session.lastUsedTokenId === token.parentTokenId;
     if (!isCurrent || session.expiresAt <= now) {
-      await revokeSessions(transaction, eq(sessions.id, session.id));
+      await revokeAuthSessions(transaction, eq(sessions.id, session.id));
       return null;
     }
     await transaction.db
       .update(sessions)
       .set({ lastUsedTokenId: token.id, expiresAt: addDays(now, SESSION_IDLE_DAYS) })
       .where(eq(sessions.id, session.id));
-    await rememberDevice(transaction, session.userId, deviceKey);
+    await saveKnownDevice(transaction, session.userId, deviceKey);
     return issueTokenPair(transaction, session.id, token.id);
   });
   // Thrown outside the transaction so that the revocation commits.
-  if (!tokens) throw await explainRefusedToken(context, refreshToken);
+  if (!tokens) throw await createRefreshTokenProblem(context, refreshToken);
   return tokens;
 }

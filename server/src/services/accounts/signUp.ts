@@ -4,7 +4,7 @@ import { releaseAddress } from './addressOwnership.js';
 import { queueConfirmationCode } from './emailConfirmation.js';
 import { createUser, type UserProfile } from './users.js';
 import { lockMembers } from '../locks.js';
-import { signInAfterRefusal, startSession } from './credentials.js';
+import { signInAfterRefusal, startAuthSession } from './credentials.js';
 import { markCodeUsed } from './emailCodes.js';
 import type { Client } from './knownDevices.js';
 import { verifyResetCode } from './passwordReset.js';
@@ -32,7 +32,7 @@ async function createMemberAccount(
     const emailStatus = proof ? 'confirmed' : 'unconfirmed';
     const userId = await createUser(transaction, { ...profile, role: 'member', passwordHash, emailStatus });
     if (!proof) await queueConfirmationCode(transaction, userId, profile.email);
-    return startSession(transaction, userId, client.deviceKey);
+    return startAuthSession(transaction, userId, client.deviceKey);
   });
 }
 

@@ -11,7 +11,7 @@ import { hasAccess } from '../../domain/billing/subscription.js';
 import { Problem } from '../../problems/index.js';
 import { hasMemberHistory, releaseAddress } from '../accounts/addressOwnership.js';
 import { createUser, findAddressHolder, type NewUser, type UserProfile } from '../accounts/users.js';
-import { replacePassword, signInAfterRefusal, startSession } from '../accounts/credentials.js';
+import { replacePassword, signInAfterRefusal, startAuthSession } from '../accounts/credentials.js';
 import type { Client } from '../accounts/knownDevices.js';
 import { hashPassword, verifyPassword } from '../accounts/passwords.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
@@ -203,5 +203,5 @@ export async function redeemInvitation(
     });
     return subjectId;
   });
-  return startSession(context, userId, client.deviceKey);
+  return startAuthSession(context, userId, client.deviceKey);
 }

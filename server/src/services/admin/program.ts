@@ -31,7 +31,7 @@ async function getSetupChecklist({ db }: Context) {
 }
 
 /** Version 1 let a host leave without a hand-over. Of a series, only the first such session is listed. */
-async function listHostlessSessions({ db, clock }: Context) {
+async function listHostlessGroupSessions({ db, clock }: Context) {
   const { id, title, startsAt, seriesId } = groupSessions;
   const sessions = await db
     .select({ id, title, startsAt, seriesId })
@@ -54,12 +54,12 @@ async function listHostlessSessions({ db, clock }: Context) {
     .map((session) => ({ ...session, isRepeating: session.seriesId !== null }));
 }
 
-export async function getProgramOverview(context: Context) {
+export async function getOrganizationOverview(context: Context) {
   const [checklist, waitlistedMembers, upcomingCohorts, hostlessSessions] = await Promise.all([
     getSetupChecklist(context),
     listWaitlistedMembers(context),
     listUpcomingCohorts(context),
-    listHostlessSessions(context),
+    listHostlessGroupSessions(context),
   ]);
   return {
     checklist,

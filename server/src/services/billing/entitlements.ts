@@ -10,7 +10,7 @@ import {
   type NotificationContent,
   notifyUsers,
 } from '../notifications/notifications.js';
-import { reseatReturningMember, seatWaitlistJob } from '../groupSessions/seating.js';
+import { reassignRenewedMember, seatWaitlistJob } from '../groupSessions/seating.js';
 import { recordOpenGap } from './accessGaps.js';
 import { recordSubscriptionEvents } from './history.js';
 
@@ -73,7 +73,7 @@ export function changeEntitlement(
 
     await recordOpenGap(transaction, before);
     if (before.entitlement?.state === 'expired' && hasAccess(after.entitlement)) {
-      await reseatReturningMember(transaction, after, before.entitlement.accessEndsAt);
+      await reassignRenewedMember(transaction, after, before.entitlement.accessEndsAt);
     }
     await announceState(transaction, after);
     await announceAccountChange(transaction, memberId);

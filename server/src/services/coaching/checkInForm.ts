@@ -15,7 +15,7 @@ import { Problem } from '../../problems/index.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getAdherence } from '../training/adherence.js';
 import { findPeriodStart } from './checkInSchedule.js';
-import { listDailyIntake } from '../nutrition/dailyIntake.js';
+import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 import { listShownHabitValues } from '../habits/habitValues.js';
 import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
 import { listWeighIns } from '../habits/weighIns.js';
@@ -30,8 +30,8 @@ export async function getFoodMeans(
   date: LocalDate,
   fullyLoggedDates: LocalDate[],
 ) {
-  const dailyIntake = await listDailyIntake(context, memberId, getWeekBefore(date));
-  const days = dailyIntake.filter((day) => fullyLoggedDates.includes(day.date));
+  const dailyFoodTotals = await listDailyFoodTotals(context, memberId, getWeekBefore(date));
+  const days = dailyFoodTotals.filter((day) => fullyLoggedDates.includes(day.date));
   return {
     meanKcal: findMean(days.map(({ kcal }) => kcal)),
     meanProteinG: findMean(days.map(({ proteinG }) => proteinG)),
@@ -85,7 +85,7 @@ export async function getCheckInPeriod(context: Context, member: Member) {
 export async function getCheckInForm(context: Context, member: Member) {
   const { today, confirmableRange, ...period } = await getCheckInPeriod(context, member);
   const targets = await listMacroTargets(context, member.id);
-  const foodDays = (await listDailyIntake(context, member.id, confirmableRange)).map((day) => ({
+  const foodDays = (await listDailyFoodTotals(context, member.id, confirmableRange)).map((day) => ({
     ...day,
     isPreselected: isLikelyFullyLogged(day.kcal, findTargetForDate(targets, day.date)?.kcal ?? null),
   }));

@@ -11,7 +11,7 @@ import type { Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { getCheckInPeriod, getFoodMeans, getPeriodStart, getWeekFigures } from './checkInForm.js';
 import { getCheckIn } from './checkIns.js';
-import { listDailyIntake } from '../nutrition/dailyIntake.js';
+import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 
 type StoredCheckIn = typeof checkIns.$inferSelect;
 type CheckInInput = Pick<StoredCheckIn, 'id' | 'energy' | 'hunger' | 'stress' | 'win' | 'question'> & {
@@ -26,7 +26,7 @@ async function storeConfirmedDates(
   confirmedDates: LocalDate[],
 ): Promise<LocalDate[]> {
   const { db } = transaction;
-  const loggedDays = await listDailyIntake(transaction, memberId, range);
+  const loggedDays = await listDailyFoodTotals(transaction, memberId, range);
   const dates = loggedDays.map(({ date }) => date).filter((date) => confirmedDates.includes(date));
   await db
     .delete(confirmedFoodDays)

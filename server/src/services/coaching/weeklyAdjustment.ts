@@ -10,7 +10,7 @@ import {
 } from '../../domain/coaching/weeklyAdjustment.js';
 import { getFitRange } from '../../domain/habits/weightTrend.js';
 import { getMemberToday, type Member } from '../members.js';
-import { listDailyIntake } from '../nutrition/dailyIntake.js';
+import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 import { findCurrentTarget } from '../nutrition/macroTargets.js';
 import { getBodyProfile, listWeighIns } from '../habits/weighIns.js';
 
@@ -21,8 +21,8 @@ async function listConfirmedDays(context: Context, memberId: string, range: Date
     .where(
       and(eq(confirmedFoodDays.memberId, memberId), between(confirmedFoodDays.date, range.from, range.to)),
     );
-  const dailyIntake = await listDailyIntake(context, memberId, range);
-  return dailyIntake.filter((day) => rows.some(({ date }) => date === day.date));
+  const dailyFoodTotals = await listDailyFoodTotals(context, memberId, range);
+  return dailyFoodTotals.filter((day) => rows.some(({ date }) => date === day.date));
 }
 
 /** The kcal change of each check-in reply in the `STEP_DAY_COUNT` local days that end today. */

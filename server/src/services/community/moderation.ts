@@ -23,7 +23,7 @@ import {
 import { listOpenReports, resolveReports } from './reports.js';
 
 /** A deleted post stays in the queue only while it has an open report. */
-function isQueued({ db }: Context) {
+function isInModerationQueue({ db }: Context) {
   const openReports = db
     .select()
     .from(forumReports)
@@ -36,7 +36,7 @@ export async function listModerationQueue(context: Context, moderator: User, { c
   const posts = await selectPermittedPosts(
     context,
     moderator,
-    and(isQueued(context), isAfterCursor(forumPosts.flaggedAt, forumPosts.id, cursor)),
+    and(isInModerationQueue(context), isAfterCursor(forumPosts.flaggedAt, forumPosts.id, cursor)),
   )
     .orderBy(asc(forumPosts.flaggedAt), asc(forumPosts.id))
     .limit(limit + 1);
@@ -55,7 +55,7 @@ export async function listModerationQueue(context: Context, moderator: User, { c
       reports,
     };
   });
-  const totalCount = await context.db.$count(forumPosts, isQueued(context));
+  const totalCount = await context.db.$count(forumPosts, isInModerationQueue(context));
   return { ...toPage(flaggedPosts, limit, ({ flaggedAt }) => flaggedAt), totalCount };
 }
 

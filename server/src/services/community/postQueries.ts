@@ -17,7 +17,7 @@ const replies = alias(forumPosts, 'replies');
 export const hasActivePin = sql<boolean>`(${isNotNull(forumPosts.pinnedAt)} and ${ne(forumPosts.state, 'hidden')})`;
 
 /** Moderation and blocks: a held post shows only to its author, and a block applies in both directions. */
-function isPermitted(posts: typeof forumPosts | typeof replies, viewer: Viewer): SQL {
+function isPostPermitted(posts: typeof forumPosts | typeof replies, viewer: Viewer): SQL {
   if (isLeadOrAdmin(viewer)) return sql`true`;
   return sql`(${posts.state} = 'visible' or (${posts.state} = 'held' and ${posts.authorId} = ${viewer.id}))
     and (${posts.authorId} is null or ${posts.authorId} not in (
@@ -28,7 +28,7 @@ function isPermitted(posts: typeof forumPosts | typeof replies, viewer: Viewer):
 
 function countReplies(viewer: Viewer): SQL<number> {
   return sql`(select count(*) from ${forumPosts} as replies
-    where ${replies.parentId} = ${forumPosts.id} and ${replies.body} is not null and ${isPermitted(replies, viewer)})`.mapWith(
+    where ${replies.parentId} = ${forumPosts.id} and ${replies.body} is not null and ${isPostPermitted(replies, viewer)})`.mapWith(
     Number,
   );
 }
@@ -67,7 +67,7 @@ export function selectPermittedPosts({ db }: Context, viewer: Viewer, condition:
     .from(forumPosts)
     .innerJoin(forumTopics, eq(forumTopics.id, forumPosts.topicId))
     .leftJoin(users, eq(users.id, forumPosts.authorId))
-    .where(and(condition, isPermitted(forumPosts, viewer)));
+    .where(and(condition, isPostPermitted(forumPosts, viewer)));
 }
 
 /** Like `selectPermittedPosts`, without the deleted posts that have no replies. */

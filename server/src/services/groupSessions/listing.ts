@@ -27,7 +27,7 @@ function isVisibleTo(viewer: Account): SQL | undefined {
   );
 }
 
-function selectSessions({ db }: Context, viewer: Account, condition: SQL | undefined) {
+function selectGroupSessions({ db }: Context, viewer: Account, condition: SQL | undefined) {
   return db
     .select({
       session: groupSessions,
@@ -43,10 +43,10 @@ function selectSessions({ db }: Context, viewer: Account, condition: SQL | undef
     .where(and(isVisibleTo(viewer), condition));
 }
 
-async function presentSessions(
+async function presentGroupSessions(
   context: Context,
   viewer: Account,
-  rows: Awaited<ReturnType<typeof selectSessions>>,
+  rows: Awaited<ReturnType<typeof selectGroupSessions>>,
 ) {
   const cohortIds = rows.flatMap(({ session }) => session.cohortId ?? []);
   const cohorts =
@@ -94,15 +94,19 @@ export async function listGroupSessions(
       order: [desc(startsAt), desc(id)],
     },
   }[period];
-  const rows = await selectSessions(context, viewer, and(condition, kind && eq(groupSessions.kind, kind)))
+  const rows = await selectGroupSessions(
+    context,
+    viewer,
+    and(condition, kind && eq(groupSessions.kind, kind)),
+  )
     .orderBy(...order)
     .limit(limit + 1);
-  return toPage(await presentSessions(context, viewer, rows), limit, (session) => session.startsAt);
+  return toPage(await presentGroupSessions(context, viewer, rows), limit, (session) => session.startsAt);
 }
 
 export async function getGroupSession(context: Context, viewer: Account, sessionId: string) {
-  const rows = await selectSessions(context, viewer, eq(groupSessions.id, sessionId));
-  const [session] = await presentSessions(context, viewer, rows);
+  const rows = await selectGroupSessions(context, viewer, eq(groupSessions.id, sessionId));
+  const [session] = await presentGroupSessions(context, viewer, rows);
   if (!session) throw new Problem('not_found', `group session ${sessionId} does not exist`);
   return session;
 }

@@ -33,7 +33,7 @@ const nextSessionQuery = definePreparedQuery('nextSession', (db) =>
 );
 
 /** The earliest session that she may join and that has not ended. */
-export async function findNextSession({ db, clock }: Context, { cohortId }: Member) {
+export async function findNextGroupSession({ db, clock }: Context, { cohortId }: Member) {
   const now = clock.now();
   const [session] = await nextSessionQuery(db).execute({
     cohortId,

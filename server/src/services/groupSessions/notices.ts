@@ -5,7 +5,7 @@ import { getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
-import { formatSessionTime } from '../../domain/groupSessions/groupSessions.js';
+import { formatGroupSessionTime } from '../../domain/groupSessions/groupSessions.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { defineJob } from '../jobQueue.js';
@@ -60,7 +60,7 @@ async function sendNotice(
     await notifyUsers(transaction, userIds, {
       category: 'session',
       title: notice.title,
-      body: notice.formatBody(formatSessionTime(session.startsAt, timezone)),
+      body: notice.formatBody(formatGroupSessionTime(session.startsAt, timezone)),
       target: notice.target ?? { kind: 'group_session', sessionId: session.id },
       namedUserId: notice.namedUserId,
     });
@@ -102,7 +102,7 @@ async function notifyHostAndAttendees(
   await sendNotice(transaction, session, otherAttendees, { authorId, ...describe(host), formatBody });
 }
 
-export function notifyOfNewSession(
+export function notifyOfNewGroupSession(
   transaction: TransactionContext,
   session: SessionRow,
   notice: HostNotice,

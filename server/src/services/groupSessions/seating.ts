@@ -12,7 +12,7 @@ import { assertNoEditConflict } from '../versions.js';
 import { getOnboarding, listOpenCohorts, listWaitlistedMembers, type OpenCohort } from './cohorts.js';
 
 /** The cohort's host becomes the coach, unless `isCoachChosen`. `actorId` is omitted when the server chose the seat. */
-async function takeSeat(
+async function assignSeat(
   transaction: TransactionContext,
   member: Member,
   cohort: OpenCohort,
@@ -61,7 +61,7 @@ async function fillFreeSeats(transaction: TransactionContext, actorId?: string):
   const seatedIds: string[] = [];
   for (const cohort of await listOpenCohorts(transaction)) {
     for (const member of waitlist.splice(0, cohort.capacity - cohort.seatedCount)) {
-      await takeSeat(transaction, member, cohort, actorId);
+      await assignSeat(transaction, member, cohort, actorId);
       seatedIds.push(member.id);
     }
   }
@@ -103,7 +103,7 @@ export function seatWaitlist(context: Context, actorId?: string): Promise<number
  * Call it under `lockAssignments`, in the transaction that restores a lapsed member's access. An onboarding
  * member whose seat has been taken, or whose session passed after `lapsedAt`, is seated anew or waitlisted.
  */
-export async function reseatReturningMember(
+export async function reassignRenewedMember(
   transaction: TransactionContext,
   member: Member,
   lapsedAt: Date,
@@ -153,7 +153,7 @@ export function moveMemberToCohort(
     assertNoEditConflict({ version, stored: { cohortId: member.cohortId }, submitted: { cohortId } });
     const cohort = (await listOpenCohorts(transaction)).find(({ id }) => id === cohortId);
     if (!cohort) throw new Problem('cohort_unavailable', `cohort ${cohortId} is full, past or unknown`);
-    await takeSeat(transaction, member, cohort, actorId);
+    await assignSeat(transaction, member, cohort, actorId);
     await notifyUsers(transaction, actorId === memberId ? [] : [memberId], {
       category: 'session',
       title: 'Your welcome session has a new time',

@@ -27,7 +27,7 @@ interface AppliedEdit {
   keptCount: number;
 }
 
-async function writeSession(
+async function writeGroupSession(
   { db }: Context,
   sessionId: string,
   values: Partial<SessionRow>,
@@ -41,7 +41,7 @@ async function writeSession(
   );
 }
 
-async function applyToSession(
+async function applyToGroupSession(
   transaction: TransactionContext,
   session: SessionRow,
   series: SeriesRow | undefined,
@@ -49,7 +49,7 @@ async function applyToSession(
 ): Promise<AppliedEdit> {
   const overriddenFields = series && listOverriddenFields(series, toOccurrence(session), changes);
   return {
-    session: await writeSession(transaction, session.id, { ...changes, overriddenFields }),
+    session: await writeGroupSession(transaction, session.id, { ...changes, overriddenFields }),
     laterEdits: [],
     keptCount: 0,
   };
@@ -71,13 +71,13 @@ async function applyToSeries(
   await transaction.db.update(sessionSeries).set(plan.series).where(eq(sessionSeries.id, series.id));
   const laterEdits = plan.laterEdits.filter((edit) => hasChanges(edit.changes));
   for (const edit of laterEdits) {
-    await writeSession(transaction, edit.session.id, { ...edit.changes, seriesDate: edit.seriesDate });
+    await writeGroupSession(transaction, edit.session.id, { ...edit.changes, seriesDate: edit.seriesDate });
   }
 
   const { seriesDate } = plan;
   const overriddenFields = listOverriddenFields(plan.series, { ...session, seriesDate }, changes);
   return {
-    session: await writeSession(transaction, session.id, { ...changes, seriesDate, overriddenFields }),
+    session: await writeGroupSession(transaction, session.id, { ...changes, seriesDate, overriddenFields }),
     laterEdits: laterEdits.map((edit) => ({ formerHostId: edit.session.hostId, changes: edit.changes })),
     keptCount: plan.laterEdits.filter(({ hasKeptOverride }) => hasKeptOverride).length,
   };
@@ -156,7 +156,7 @@ export function updateWeeklySession(
     const edit =
       series && scope === 'following'
         ? await applyToSeries(transaction, session, series, changes)
-        : await applyToSession(transaction, session, series, changes);
+        : await applyToGroupSession(transaction, session, series, changes);
     await notifyOfEdit(transaction, editor, session, changes, edit);
     return { updatedCount: 1 + edit.laterEdits.length, keptCount: edit.keptCount };
   });

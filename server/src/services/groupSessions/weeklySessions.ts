@@ -11,7 +11,7 @@ import { deleteMedia } from '../media/deletion.js';
 import { attachMedia } from '../media/files.js';
 import type { User } from '../members.js';
 import { assertNoEditConflict } from '../versions.js';
-import { notifyAttendees, notifyOfNewSession } from './notices.js';
+import { notifyAttendees, notifyOfNewGroupSession } from './notices.js';
 import { createSeries, endSeriesAfter } from './series.js';
 import { assertNotEnded, lockWeeklySession, pickVersionedFields, type Scope } from './storedSessions.js';
 
@@ -57,7 +57,7 @@ export function createWeeklySession(
             .values({ ...fields, id, kind: 'weekly' })
             .returning(),
         );
-    await notifyOfNewSession(transaction, session, { authorId: editor.id, isRepeating });
+    await notifyOfNewGroupSession(transaction, session, { authorId: editor.id, isRepeating });
   });
 }
 

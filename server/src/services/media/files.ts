@@ -20,7 +20,7 @@ export function canViewMemberMedia(
   return canAccessMember(viewer, { id: media.memberId, coachId: media.coachId });
 }
 
-function assertProgramMediaAccess(viewer: Account, file: MediaFile): void {
+function assertOrganizationMediaAccess(viewer: Account, file: MediaFile): void {
   if (viewer.member && !file.isAttached) throw createNotFoundProblem(file.id);
   // Covers also appear in a lapsed member's history.
   assertAccess(viewer, file.kind === 'content_cover' ? ACCESS.history : ACCESS.subscriberOrStaff);
@@ -40,7 +40,7 @@ export async function getAccessibleMedia(
     .where(eq(mediaFiles.id, mediaId));
   if (!row) throw createNotFoundProblem(mediaId);
   const { memberId } = row.file;
-  if (memberId === null) assertProgramMediaAccess(viewer, row.file);
+  if (memberId === null) assertOrganizationMediaAccess(viewer, row.file);
   else if (!canViewMemberMedia(viewer, { ...row, memberId })) throw createNotFoundProblem(mediaId);
   return row.file;
 }

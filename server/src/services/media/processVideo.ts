@@ -112,7 +112,7 @@ export async function processMemberVideo(sourcePath: string, outputPath: string)
 }
 
 /** Measures what plays of a content video or session recording, and keeps its bytes as they are. */
-export async function processProgramVideo(sourcePath: string, outputPath: string) {
+export async function processOrganizationVideo(sourcePath: string, outputPath: string) {
   const measurements = await readVideo(sourcePath, async (input) => {
     const untrimmed = await measureVideo(input);
     const edits = await readVideoEdits(input, sourcePath);

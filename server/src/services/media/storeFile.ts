@@ -7,7 +7,7 @@ import type { Context } from '../../context.js';
 import { getFileName, MEDIA_RULES, type MediaKind, type MediaVariant } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 import { processImage } from './processImage.js';
-import { processMemberVideo, processProgramVideo } from './processVideo.js';
+import { processMemberVideo, processOrganizationVideo } from './processVideo.js';
 
 export async function* limitSize(chunks: AsyncIterable<Buffer>, kind: MediaKind) {
   const { maxBytes } = MEDIA_RULES[kind];
@@ -22,7 +22,7 @@ export async function* limitSize(chunks: AsyncIterable<Buffer>, kind: MediaKind)
 
 function processFile(kind: MediaKind, sourcePath: string, getOutputPath: (variant: MediaVariant) => string) {
   if (MEDIA_RULES[kind].type === 'image') return processImage(sourcePath, getOutputPath);
-  const processVideo = kind === 'form_check' ? processMemberVideo : processProgramVideo;
+  const processVideo = kind === 'form_check' ? processMemberVideo : processOrganizationVideo;
   return processVideo(sourcePath, getOutputPath('full'));
 }
 

@@ -6,7 +6,7 @@ import { findLapseDate, getMemberToday, type Member } from '../members.js';
 import { createRecipeRevision, type RecipeRevision } from './recipeRevisions.js';
 
 /** Matches the rows of `member` in `table`, up to the day of a lapse. */
-function isVisibleRow(table: typeof mealPlanEntries | typeof foodLogs, member: Member) {
+function isRowVisibleToMember(table: typeof mealPlanEntries | typeof foodLogs, member: Member) {
   const lapseDate = findLapseDate(member);
   return and(eq(table.memberId, member.id), lapseDate ? lte(table.date, lapseDate) : undefined);
 }
@@ -18,7 +18,10 @@ export function listUpcomingRecipes(context: Context, member: Member): Promise<R
     .select({ id: mealPlanEntries.recipeRevisionId })
     .from(mealPlanEntries)
     .where(
-      and(isVisibleRow(mealPlanEntries, member), gte(mealPlanEntries.date, getMemberToday(context, member))),
+      and(
+        isRowVisibleToMember(mealPlanEntries, member),
+        gte(mealPlanEntries.date, getMemberToday(context, member)),
+      ),
     );
   return db.select().from(recipeRevisions).where(inArray(recipeRevisions.id, revisionIds));
 }
@@ -33,7 +36,7 @@ export async function getPlannedRecipe(
   const isRecipeIn = (table: typeof mealPlanEntries | typeof foodLogs) =>
     inArray(
       recipes.id,
-      db.select({ recipeId: table.recipeId }).from(table).where(isVisibleRow(table, member)),
+      db.select({ recipeId: table.recipeId }).from(table).where(isRowVisibleToMember(table, member)),
     );
   const [recipe] = await db
     .select()

@@ -63,7 +63,7 @@ export async function syncPregnancyReport(transaction: TransactionContext, membe
 }
 
 /** Ends the deficit that an intake edit causes by raising maintenance. A target that staff set is kept. */
-export async function followRaisedMaintenance(
+export async function raiseTargetAfterIntakeEdit(
   transaction: TransactionContext,
   member: Member,
   previousMinimumKcal: number,

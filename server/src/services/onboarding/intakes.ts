@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { followRaisedMaintenance, syncPregnancyReport } from '../nutrition/pregnancy.js';
+import { raiseTargetAfterIntakeEdit, syncPregnancyReport } from '../nutrition/pregnancy.js';
 import { loadPregnancyMinimumKcal } from '../nutrition/targetEditing.js';
 import { type Intake } from '../intakeAnswers.js';
 import { lockAssignments, lockMember } from '../locks.js';
@@ -24,7 +24,8 @@ async function updateIntake(
   await refreshMealsAfterIntake(transaction, member);
   const isCoachNotified = await syncPregnancyReport(transaction, member);
   if (isCoachNotified) return;
-  if (previousMinimumKcal !== null) await followRaisedMaintenance(transaction, member, previousMinimumKcal);
+  if (previousMinimumKcal !== null)
+    await raiseTargetAfterIntakeEdit(transaction, member, previousMinimumKcal);
   await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
     category: 'member',
     title: `${member.displayName} updated her intake`,

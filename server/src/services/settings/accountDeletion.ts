@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInExclusiveTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { verifyActorPassword } from '../accounts/credentials.js';
-import { type Actor, revokeUserSessions } from '../accounts/sessions.js';
+import { type Actor, revokeUserAuthSessions } from '../accounts/sessions.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
@@ -25,7 +25,7 @@ export async function deleteAccount(
     if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
     await deleteUserMedia(transaction, user.id);
     await enqueueJob(transaction, seatWaitlistJob, undefined);
-    await revokeUserSessions(transaction, user.id, 'account_deleted');
+    await revokeUserAuthSessions(transaction, user.id, 'account_deleted');
     await transaction.db.delete(users).where(eq(users.id, user.id));
   });
 }

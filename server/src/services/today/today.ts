@@ -4,7 +4,7 @@ import { type DateRange, listDates, type LocalDate } from '../../domain/dates.js
 import { getGoalsForDate } from '../../domain/habits/habitGoals.js';
 import { findCheckInPrompt } from '../coaching/checkInSchedule.js';
 import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
-import { findNextSession } from '../groupSessions/nextSession.js';
+import { findNextGroupSession } from '../groupSessions/nextSession.js';
 import { listHabitEntries } from '../habits/habitEntries.js';
 import { listGoalChanges } from '../habits/habitGoals.js';
 import { findLapseDate, type Member } from '../members.js';
@@ -48,7 +48,7 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
     await Promise.all([
       listDaySummaries(context, member, { from: date, to: date }),
       listGoalChanges(context, member.id),
-      findNextSession(context, member),
+      findNextGroupSession(context, member),
       member.status === 'onboarding' ? getOnboarding(context, member) : null,
       countUnreadNotifications(context, member.id),
       getUnreadCounts(context, member.id),
