@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
 import { parseConfig } from './config.js';
 
-test('a missing DATABASE_URL is named', () => {
+test('the error names a missing DATABASE_URL', () => {
   expect(() => parseConfig({})).toThrow(/DATABASE_URL/);
 });
 
-test('an invalid PORT is named', () => {
+test('the error names an invalid PORT', () => {
   expect(() => parseConfig({ DATABASE_URL: 'postgres://localhost/sorrel', PORT: 'eighty' })).toThrow(/PORT/);
 });
 

@@ -10,7 +10,7 @@ import type { SocketHub } from './adapters/socketHub.js';
 import type { Config } from './config.js';
 import type { Database } from './db/database.js';
 
-/** What differs between the release entry, the dev entry and tests. */
+/** The dependencies that differ between the release entry point, the dev entry point and tests. */
 export interface Adapters {
   billingGateway: BillingGateway;
   clock: Clock;
@@ -18,7 +18,7 @@ export interface Adapters {
   notifier: Notifier;
 }
 
-/** What every entry builds the same way. */
+/** The dependencies that every entry point builds identically. */
 export interface Infrastructure {
   config: Config;
   db: Database;

@@ -7,11 +7,14 @@ export interface StoreNotification {
   body: Record<string, unknown>;
 }
 
-/** The server's side of an app store. A method that cannot reach the store throws `store_unavailable`. */
+/** The server-side app store API. A method that cannot reach the store throws `store_unavailable`. */
 export interface BillingGateway {
   /** Returns null for a token that the store did not issue for this app. */
   fetchSnapshot(purchaseToken: string): Promise<StoreSnapshot | null>;
-  /** Throws `invalid_signature` unless the store signed it. Returns null if it concerns no subscription. */
+  /**
+   * Throws `invalid_signature` unless the store signed the notification. Returns null if it concerns no
+   * subscription.
+   */
   verifyNotification(notification: StoreNotification): Promise<StoreSnapshot | null>;
   /** Confirms delivery, without which a store refunds the purchase. Must be idempotent. */
   acknowledgePurchase(purchaseToken: string): Promise<void>;

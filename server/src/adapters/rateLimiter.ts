@@ -14,7 +14,7 @@ export interface RateLimiter {
   consume(limit: RateLimit, subject: string): Promise<void>;
   /** The seconds until `subject` may make another attempt, or 0. It counts no attempt. */
   getWaitSeconds(limit: RateLimit, subject: string): Promise<number>;
-  /** Takes back one counted attempt. */
+  /** Decrements the attempt count of `subject`. */
   refund(limit: RateLimit, subject: string): Promise<void>;
 }
 

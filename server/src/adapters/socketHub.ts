@@ -7,7 +7,7 @@ export interface ServerEvent<Schema extends z.ZodType = z.ZodType> {
   payload: Schema;
 }
 
-/** Reaches open sockets in every server process. */
+/** Emits to and disconnects sockets in every server process. */
 export interface SocketHub {
   emit<Schema extends z.ZodType>(
     userIds: string[] | 'everyone',

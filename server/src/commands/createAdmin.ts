@@ -34,7 +34,7 @@ await runCommand(async () => {
     {
       email,
       displayName: name,
-      // The operator vouches for the address.
+      // The operator's input counts as confirmation of the address.
       emailStatus: 'confirmed',
       role: 'admin',
       timezone: 'UTC',

@@ -47,6 +47,6 @@ export type ExclusionTag = (typeof EXCLUSION_TAGS)[number];
 export type MealSlot = (typeof MEAL_SLOTS)[number];
 export type HabitKey = (typeof HABIT_KEYS)[number];
 
-/** `released`: the address's proven owner has taken it for another account. */
+/** `released`: the address was transferred to another account whose user proved ownership. */
 export const EMAIL_STATUSES = ['unconfirmed', 'confirmed', 'released'] as const;
 export type EmailStatus = (typeof EMAIL_STATUSES)[number];

@@ -1,6 +1,6 @@
 const MAX_ENTRY_COUNT = 5000;
 
-/** Caches the results of the pure function `calculate`. A full cache starts again, which bounds its memory. */
+/** Caches the results of the pure function `calculate`. A full cache is cleared, which bounds its memory. */
 export function memoize<Result extends object>(
   calculate: (text: string) => Result,
 ): (text: string) => Result {

@@ -6,7 +6,7 @@ function normalizeName(text: string): string {
 }
 
 /**
- * Returns a test of whether a text contains every term of `search`, ignoring case, accents, apostrophes
+ * Returns a predicate for whether a text contains every term of `search`, ignoring case, accents, apostrophes
  * and word order.
  */
 export function createNameMatcher(search: string): (text: string) => boolean {

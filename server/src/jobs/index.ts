@@ -21,7 +21,7 @@ import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrit
 import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
-/** These have a worker of their own, so that a slow mail server delays no other job. */
+/** These run in a separate worker, so that a slow mail server delays no other job. */
 export const mailJobs: Job[] = [
   sendConfirmationCodeJob,
   sendEmailChangeNoticeJob,

@@ -17,8 +17,8 @@ export const unlockOrphanedJobsJob = defineJob({
 });
 
 /**
- * Marks `workerPoolId` as alive with an advisory lock on `client`, and takes over orphaned jobs.
- * Settles when the connection, and with it the lock, is lost.
+ * Marks `workerPoolId` as alive with an advisory lock on `client`, and unlocks orphaned jobs. Settles when
+ * the connection, and with it the lock, is lost.
  */
 export async function holdWorkerLease(
   context: Context,

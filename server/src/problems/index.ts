@@ -90,7 +90,7 @@ export interface FieldError {
   message: string;
 }
 
-/** An expected refusal. `detail` is for developers; the app maps `code` to the user's words. */
+/** An expected API error. `detail` is for developers; the app maps `code` to a user-facing message. */
 export class Problem extends Error {
   constructor(
     readonly code: ProblemCode,

@@ -32,7 +32,7 @@ function toProblem(error: unknown): Problem {
   return new Problem('internal_error', 'unexpected error; see the server log');
 }
 
-/** Converts any thrown value into what a client may see, and logs it if the server is at fault. */
+/** Converts any thrown value into a client-safe problem, and logs it if it is a server error. */
 export function reportProblem(error: unknown, logger: Logger): z.infer<typeof problemDetailsSchema> {
   const { code, message, fieldErrors } = toProblem(error);
   const status = STATUS_BY_PROBLEM_CODE[code];

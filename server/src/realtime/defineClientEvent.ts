@@ -16,7 +16,7 @@ export interface ClientEvent extends ClientEventOptions<z.ZodType, z.ZodType> {
   serve(context: Context, accessToken: string, payload: unknown): Promise<unknown>;
 }
 
-/** Declares an event that the app sends. Each one is authenticated anew, like a request. */
+/** Declares an event that the app sends. Each event is authenticated separately, like a request. */
 export function defineClientEvent<Payload extends z.ZodType, Result extends z.ZodType>({
   handle,
   ...options

@@ -16,7 +16,7 @@ import { defineClientEvent } from './defineClientEvent.js';
 const FIRST_PAGE = pageQuerySchema.parse({});
 
 export const messageClientEvents = [
-  // Answers with the newest page, which holds what the app missed while it was disconnected.
+  // Returns the newest page, which includes the messages sent while the app was disconnected.
   defineClientEvent({
     name: 'thread:join',
     access: ACCESS.subscriberOrStaff,

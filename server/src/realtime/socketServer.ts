@@ -17,7 +17,7 @@ function releaseDisconnectedClients(pool: pg.Pool): void {
   );
 }
 
-/** `pool` carries events between processes, and must serve nothing else. */
+/** `pool` transports events between processes, and must not be used for other queries. */
 export function createSocketServer(pool: pg.Pool, logger: Logger): Server {
   releaseDisconnectedClients(pool);
   return new Server({

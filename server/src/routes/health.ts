@@ -4,7 +4,7 @@ import { defineRoute } from './defineRoute.js';
 export const healthRoutes = [
   defineRoute({
     operationId: 'checkHealth',
-    summary: 'Answer 204 when the server can reach its database, else 503',
+    summary: 'Return 204 when the database is reachable, else 503',
     method: 'get',
     path: '/health',
     access: 'public',

@@ -6,7 +6,7 @@ import { hasAccess } from '../domain/billing/subscription.js';
 import { Problem } from '../problems/index.js';
 import { type Account, getMember, type Member, type User } from './members.js';
 
-/** Who may call an operation: staff by role, members by status. Whoever is not listed is refused. */
+/** The authorized roles and member statuses of an operation. Any other is refused. */
 export interface AccessRule {
   staffRoles: readonly StaffRole[];
   memberStatuses: readonly MemberStatus[];
@@ -65,7 +65,7 @@ export function isVisibleToStaff(staff: User): SQL | undefined {
   return isLeadOrAdmin(staff) ? undefined : eq(memberProfiles.coachId, staff.id);
 }
 
-/** A member whom `actor` may not access gets the same answer as one who does not exist. */
+/** Throws the same `not_found` for a member that `actor` may not access as for a nonexistent one. */
 export async function getAccessibleMember(
   context: Context,
   actor: Account,

@@ -23,7 +23,7 @@ export async function listLeadAndAdminIds(context: Context): Promise<string[]> {
   return (await listLeadsAndAdmins(context)).map(({ id }) => id);
 }
 
-/** The staff who answer her: her coach, or every lead and admin while she has none. */
+/** The ids of the member's responders: the coach, or every lead and admin while `coachId` is null. */
 export async function listResponderIds(context: Context, { coachId }: Member): Promise<string[]> {
   return coachId ? [coachId] : listLeadAndAdminIds(context);
 }

@@ -34,7 +34,7 @@ export interface Member extends User {
   activatedAt: Date | null;
 }
 
-/** A user with her membership, which is null for staff. */
+/** A user with the membership, which is null for staff. */
 export interface Account extends User {
   emailStatus: EmailStatus;
   isEmailPromptDue: boolean;
@@ -46,7 +46,7 @@ export type Person = Pick<User, 'id' | 'displayName'>;
 /** The fields of `personSchema`. */
 export const personColumns = { id: users.id, displayName: users.displayName };
 
-/** Selects users with every stored fact that their status derives from. */
+/** Selects users with every column that their status derives from. */
 export function selectAccountRows(db: Database) {
   const storeAccess = db
     .select({
@@ -139,7 +139,7 @@ export function getMemberToday(
   return toLocalDate(clock.now(), timezone);
 }
 
-/** The local date on which her access ended; null unless she has lapsed. */
+/** The local date on which the member's access ended; null unless the member has lapsed. */
 export function findLapseDate({ entitlement, timezone }: Member): LocalDate | null {
   return entitlement?.state === 'expired' ? toLocalDate(entitlement.accessEndsAt, timezone) : null;
 }

@@ -19,8 +19,8 @@ interface Save<Fields> {
 }
 
 /**
- * Refuses a save that would overwrite a change, or undo a deletion, that the client has not seen.
- * A save that equals the stored record passes, so that a retry after a lost response succeeds.
+ * Refuses a save that would overwrite a change, or undo a deletion, made after the client read `version`. A
+ * save that equals the stored record passes, so that a retry after a lost response succeeds.
  */
 export function assertNoEditConflict<Fields extends object>({
   version,

@@ -25,7 +25,7 @@ export const users = pgTable(
     id: createIdColumn(),
     email: text().notNull(),
     emailStatus: emailStatusEnum().notNull().default('unconfirmed'),
-    /** The app has yet to ask the user to confirm or replace `email`. */
+    /** True until the app has prompted the user to confirm or replace `email`. */
     isEmailPromptDue: boolean().notNull().default(false),
     passwordHash: text().notNull(),
     role: roleEnum().notNull(),
@@ -44,13 +44,13 @@ export const users = pgTable(
   ],
 );
 
-/** The user whose data the row is. The row is deleted with her account. */
+/** References the user who owns the row. Deleting the user deletes the row. */
 export const createOwnerIdColumn = () =>
   uuid()
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
-/** A user who acted on a row that outlives her account. */
+/** References the user who acted on the row. Deleting the user sets it to null. */
 export const createAuthorIdColumn = () => uuid().references(() => users.id, { onDelete: 'set null' });
 
 export const sessions = pgTable(
@@ -81,7 +81,7 @@ export const sessionTokens = pgTable(
   (table) => [index().on(table.sessionId)],
 );
 
-/** Tells a device why its auth session ended. It names no user, so it can outlive the account. */
+/** Stores the revocation reason of an auth session. It has no user reference, so it survives account deletion. */
 export const revokedTokens = pgTable('revoked_tokens', {
   refreshTokenHash: text().primaryKey(),
   reason: revocationReasonEnum().notNull(),
@@ -98,7 +98,7 @@ export const knownDevices = pgTable(
 export const emailCodes = pgTable(
   'email_codes',
   {
-    /** The codes derive from it. */
+    /** The input of `deriveCodes`. */
     id: createIdColumn(),
     userId: createOwnerIdColumn(),
     purpose: emailCodePurposeEnum().notNull(),

@@ -24,7 +24,7 @@ export const staffInvitations = pgTable('staff_invitations', {
   expiresAt: createTimestampColumn().notNull(),
 });
 
-/** Role and assignment changes. `actorId` is null for a change that the server made by itself. */
+/** Role and assignment changes. `actorId` is null for an automatic change. */
 export const auditEvents = pgTable(
   'audit_events',
   {

@@ -20,7 +20,7 @@ export const paymentStateEnum = pgEnum('payment_state', PAYMENT_STATES);
 export const subscriptionStateEnum = pgEnum('subscription_state', SUBSCRIPTION_STATES);
 export const subscriptionEventTypeEnum = pgEnum('subscription_event_type', SUBSCRIPTION_EVENT_TYPES);
 
-/** The newest snapshot of each store purchase. A member has several if she leaves and buys again. */
+/** The newest snapshot of each store purchase. A member who resubscribes can have several rows. */
 export const subscriptions = pgTable(
   'subscriptions',
   {
@@ -55,7 +55,10 @@ export const accessGaps = pgTable(
   (table) => [primaryKey({ columns: [table.memberId, table.firstDate] })],
 );
 
-/** The state that a member was last told of, so that each change is announced once. It grants nothing. */
+/**
+ * The last subscription state notified to a member, so that each transition is notified once. It grants no
+ * access.
+ */
 export const announcedStates = pgTable('announced_states', {
   userId: createOwnerIdColumn().primaryKey(),
   state: subscriptionStateEnum().notNull(),

@@ -50,14 +50,14 @@ export const checkIns = pgTable(
   ],
 );
 
-/** Days that she confirmed in a check-in as fully logged. */
+/** Dates that the member confirmed in a check-in as fully logged. */
 export const confirmedFoodDays = pgTable(
   'confirmed_food_days',
   { memberId: createOwnerIdColumn(), date: date().notNull() },
   (table) => [primaryKey({ columns: [table.memberId, table.date] })],
 );
 
-/** The latest due date of which she has been reminded. */
+/** The latest due date for which the member was sent a reminder. */
 export const checkInReminders = pgTable('check_in_reminders', {
   memberId: createOwnerIdColumn().primaryKey(),
   dueDate: date().notNull(),

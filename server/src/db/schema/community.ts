@@ -38,7 +38,7 @@ export const forumPosts = pgTable(
     /** Set on a reply. Replies have no replies of their own. */
     parentId: uuid().references((): AnyPgColumn => forumPosts.id),
     authorId: createAuthorIdColumn(),
-    /** Null once its author has deleted it. The row stays so that its replies do. */
+    /** Null after deletion by the author. The row is kept as the parent of its replies. */
     body: text(),
     state: postStateEnum().notNull(),
     createdAt: createTimestampColumn().notNull(),
@@ -109,7 +109,7 @@ export const forumBlocks = pgTable(
 
 export const forumSuspensions = pgTable('forum_suspensions', {
   memberId: createOwnerIdColumn().primaryKey(),
-  /** Null lasts until it is lifted. */
+  /** Null for an indefinite suspension. */
   endsAt: createTimestampColumn(),
   suspendedBy: createAuthorIdColumn(),
 });

@@ -3,7 +3,7 @@ import { sessions } from './accounts.js';
 
 export const devicePlatformEnum = pgEnum('device_platform', ['ios', 'android']);
 
-/** A token belongs to a session, so that signing out or revoking the session deletes it. */
+/** A token belongs to an auth session, so that sign-out or revocation deletes it. */
 export const deviceTokens = pgTable('device_tokens', {
   token: text().primaryKey(),
   platform: devicePlatformEnum().notNull(),

@@ -14,18 +14,18 @@ const createGroupSessionColumns = () => ({
   description: text().notNull().default(''),
   durationMin: integer().notNull(),
   joinUrl: text().notNull(),
-  /** Null for an onboarding session, whose host is its cohort's coach. */
+  /** Null for an onboarding group session, whose host is its cohort's coach. */
   hostId: createAuthorIdColumn(),
 });
 
-/** The template from which a weekly series' sessions are created, some weeks ahead. */
+/** The template from which the group sessions of a weekly series are created in advance. */
 export const sessionSeries = pgTable('session_series', {
   id: createIdColumn(),
   ...createGroupSessionColumns(),
   /** `HH:mm` in `timezone`. */
   localTime: text().notNull(),
   timezone: text().notNull(),
-  /** The date of the first session that has not been created yet; null once the series has ended. */
+  /** The date of the first group session that has not been created yet; null once the series has ended. */
   nextDate: date(),
 });
 
@@ -40,9 +40,9 @@ export const groupSessions = pgTable(
       .unique()
       .references(() => onboardingCohorts.id, { onDelete: 'cascade' }),
     seriesId: uuid().references(() => sessionSeries.id, { onDelete: 'set null' }),
-    /** Its date in the series, which stays when this session alone is moved. */
+    /** The occurrence date in the series. Rescheduling only this group session does not change it. */
     seriesDate: date(),
-    /** The fields that were edited on this session alone. An edit of its series leaves them. */
+    /** The fields that were edited with scope `single`. A series edit does not overwrite them. */
     overriddenFields: text().array().$type<SessionFieldName[]>().notNull().default([]),
     recordingId: createMediaIdColumn(),
     cancelledAt: createTimestampColumn(),

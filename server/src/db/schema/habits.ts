@@ -23,9 +23,9 @@ export const habitEntries = pgTable(
     date: date().notNull(),
     habitKey: habitKeyEnum().notNull(),
     source: habitSourceEnum().notNull(),
-    /** Null once cleared. The row stays so that an older write cannot bring the value back. */
+    /** Null once cleared. The row is a tombstone, so that an older write cannot restore the value. */
     value: doublePrecision(),
-    /** What a manual water `value` consists of. Null means a total entered at `updatedAt`. */
+    /** The components of a manual water `value`. Null means a total entered at `updatedAt`. */
     tally: jsonb().$type<WaterTally>(),
     updatedAt: createTimestampColumn().notNull(),
   },
@@ -62,7 +62,7 @@ export const reminders = pgTable(
   {
     memberId: createOwnerIdColumn(),
     habitKey: habitKeyEnum().notNull(),
-    /** `HH:mm` on her phone's clock. */
+    /** `HH:mm` in the device's time zone. */
     time: text().notNull(),
     isEnabled: boolean().notNull(),
   },

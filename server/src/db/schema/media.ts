@@ -40,14 +40,14 @@ export const mediaSubmissions = pgTable(
     status: submissionStatusEnum().notNull(),
     /** The number of files that must be ready or refused before the status becomes `pending`. */
     fileCount: integer().notNull(),
-    /** The day on which it was taken. Lists sort by it, then by `createdAt`. */
+    /** The capture date. Lists sort by it, then by `createdAt`. */
     date: date().notNull(),
     note: text().notNull(),
     /** The workout that a form check came from. Not a foreign key: content items reference media. */
     contentId: uuid(),
     exerciseName: text(),
     isPrivate: boolean().notNull(),
-    /** When the member added it in the app, which can be long before it arrives. */
+    /** The creation time on the device, which can be long before the upload. */
     createdAt: createTimestampColumn().notNull(),
     /** When it last entered the review queue; the queue's sort key. */
     submittedAt: createTimestampColumn().notNull(),
@@ -69,18 +69,18 @@ export const mediaFiles = pgTable(
     id: uuid().primaryKey(),
     kind: mediaKindEnum().notNull(),
     status: mediaStatusEnum().notNull(),
-    /** The member whose data the file is; null for program media. */
+    /** The member who owns the file; null for organization media. */
     memberId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     uploadedBy: createAuthorIdColumn(),
     submissionId: createSubmissionIdColumn(),
     pose: poseEnum(),
-    /** Whether a submission, message, content item or session uses the file. Others expire. */
+    /** Whether a submission, message, content item or group session uses the file. Unattached files expire. */
     isAttached: boolean().notNull(),
     /** New for each upload attempt, so that a superseded attempt cannot overwrite a later one. */
     storageKey: uuid().notNull().unique(),
     /** Why a progress photo was refused. It stays set until a replacement is ready. */
     refusalCode: text({ enum: PHOTO_REFUSAL_CODES }),
-    /** The stored size, or while uploading the most that the kind allows. Null until it is measured. */
+    /** The stored size, or during the upload the maximum for the kind. Null until it is measured. */
     sizeBytes: bigint({ mode: 'number' }),
     width: integer(),
     height: integer(),

@@ -18,7 +18,7 @@ export const goalEnum = pgEnum('goal', GOALS);
 export const experienceLevelEnum = pgEnum('experience_level', EXPERIENCE_LEVELS);
 export const exclusionTagEnum = pgEnum('exclusion_tag', EXCLUSION_TAGS);
 
-/** A cohort's session time is stored on its group session. */
+/** A cohort's start time is stored on its group session. */
 export const onboardingCohorts = pgTable(
   'onboarding_cohorts',
   { id: createIdColumn(), coachId: createAuthorIdColumn(), capacity: integer().notNull() },

@@ -6,15 +6,15 @@ import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
 import { createMediaIdColumn } from './media.js';
 
 /**
- * One row per member who has a message. Every write to her messages locks this row and keeps its
- * counts current. Her coach is read from `memberProfiles`.
+ * One row per member who has a message. Every message write locks this row and updates its counts. The
+ * thread's coach is read from `memberProfiles`.
  */
 export const threads = pgTable(
   'threads',
   {
     memberId: createOwnerIdColumn().primaryKey(),
     lastMessageAt: createTimestampColumn().notNull(),
-    /** When she sent her earliest message that staff have not answered. */
+    /** The `sentAt` of the member's earliest unanswered message. */
     waitingSince: createTimestampColumn(),
     /** The `sentAt` up to which the last staff sender has read, when that user is not the responder. */
     lastSenderReadUntil: createTimestampColumn(),

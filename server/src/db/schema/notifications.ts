@@ -16,7 +16,7 @@ export const notifications = pgTable(
     title: text().notNull(),
     body: text().notNull(),
     target: jsonb().$type<NotificationTarget>().notNull(),
-    /** The user whom `title` or `body` names. The notification is deleted with her account. */
+    /** The user named in `title` or `body`. Deleting that user deletes the notification. */
     namedUserId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     createdAt: createTimestampColumn().notNull(),
     readAt: createTimestampColumn(),

@@ -135,7 +135,7 @@ export const groceryLists = pgTable('grocery_lists', {
   amounts: jsonb().$type<GroceryAmount[]>().notNull(),
 });
 
-/** Keyed by name and unit, so that a check outlives the list that it was made on. */
+/** Keyed by name and unit, so that a check persists when the list is regenerated. */
 export const groceryChecks = pgTable(
   'grocery_checks',
   {

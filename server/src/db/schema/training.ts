@@ -48,7 +48,7 @@ export const contentItems = pgTable(
     coverId: createMediaIdColumn().unique(),
     /** Oldest first. Past days and logs keep the type, title and length that the item had. */
     revisions: jsonb().$type<ContentRevision[]>().notNull().default([]),
-    /** An archived item leaves the Library but stays on the days and templates that hold it. */
+    /** An archived item is excluded from the Library but remains in the days and templates that reference it. */
     isArchived: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },
@@ -72,7 +72,7 @@ export const programDays = pgTable(
     pauseReason: pauseReasonEnum(),
     /** The template that filled the day. Not a foreign key, because the day outlives the template. */
     templateId: uuid(),
-    /** True when staff set the day's items by hand, until a template replaces them. */
+    /** True when staff set the day's items manually, until a template replaces them. */
     isStaffEdited: boolean().notNull().default(false),
   },
   (table) => [
@@ -139,7 +139,7 @@ export const workoutLogs = pgTable(
     contentId: createContentIdColumn(),
     completedAt: createTimestampColumn().notNull(),
     rpe: integer(),
-    /** Null when she ticked the item without opening the player. */
+    /** Null when the item was marked complete without the player. */
     durationSeconds: integer(),
     exercises: jsonb().$type<LoggedExercise[]>().notNull().default([]),
     isDeleted: boolean().notNull(),

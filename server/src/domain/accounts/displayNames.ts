@@ -1,4 +1,4 @@
-/** The app's label for the author of a post whose account is gone. */
+/** The app's label for the author of a post whose account is deleted. */
 const RESERVED_NAME = 'Deleted member';
 
 /** Characters that resemble each letter of RESERVED_NAME and that NFKD does not map to it. */

@@ -6,7 +6,7 @@ interface OnboardingDates {
   planConfirmedAt: Date | null;
 }
 
-/** The later of the welcome session and the plan confirmation, once both have happened. */
+/** The later of the onboarding group session and the plan confirmation; null until both have occurred. */
 export function deriveActivatedAt(
   { welcomeSessionAt, planConfirmedAt }: OnboardingDates,
   now: Date,

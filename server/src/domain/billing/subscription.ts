@@ -50,7 +50,7 @@ export interface Entitlement {
   accessEndsAt: Date;
 }
 
-/** What the server keeps of a snapshot. The window's dates are null until the first payment. */
+/** The stored fields of a snapshot. The window's dates are null until the first payment. */
 export type Subscription = ReturnType<typeof toSubscription>;
 
 function createWindowWithoutGrace(endsAt: Date): AccessWindow {
@@ -109,7 +109,7 @@ export function reduceSubscription(
   return stored && stored.revision >= snapshot.revision ? null : toSubscription(snapshot);
 }
 
-/** Combines a member's sources of access. Returns null if she has never had any. */
+/** Combines a member's sources of access. Returns null if the member has never had access. */
 export function deriveEntitlement(windows: AccessWindow[], now: Date): Entitlement | null {
   if (windows.length === 0) return null;
   const accessEndsAt = max(windows.map((window) => window.accessEndsAt));
@@ -122,7 +122,7 @@ export function hasAccess(entitlement: Entitlement | null): boolean {
 }
 
 interface AccessDates {
-  /** The latest dates among her store subscriptions. */
+  /** The latest dates among the member's store subscriptions. */
   storeActiveUntil: Date | null;
   storeAccessEndsAt: Date | null;
   complimentaryEndsAt: Date | null;

@@ -24,7 +24,7 @@ function findPeriodEvent(previous: Subscription | undefined, next: Subscription)
   return previous.periodId === next.periodId ? null : 'renewed';
 }
 
-/** Names what changed between two states of a subscription, for its history. */
+/** The history events for the transition between two states of a subscription. */
 export function listSubscriptionEvents(
   previous: Subscription | undefined,
   next: Subscription,

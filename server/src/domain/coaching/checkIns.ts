@@ -17,7 +17,7 @@ export interface WeekFigures {
   weeklyRateKg: number | null;
 }
 
-/** `periodStart` is the date of her latest check-in, or of her activation before the first one. */
+/** `periodStart` is the date of the latest check-in, or of the activation if there is none. */
 export function getCheckInDueDate(periodStart: LocalDate): LocalDate {
   return addLocalDays(periodStart, CHECK_IN_INTERVAL_DAYS);
 }

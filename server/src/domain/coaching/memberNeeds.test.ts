@@ -22,7 +22,7 @@ const listNeeds = (overrides) =>
   });
 
 describe('listMemberNeeds', () => {
-  test('a member just inside every threshold has no need', () => {
+  test('a member within every threshold has no need', () => {
     expect(listNeeds({})).toEqual([]);
   });
 

@@ -6,7 +6,7 @@ const ADHERENCE_DROP_POINTS = 20;
 const LOW_ADHERENCE_PERCENT = 50;
 const FAST_LOSS_PERCENT_PER_WEEK = 1;
 
-/** A reason for a member to need her coach. */
+/** A reason why a member needs the coach's attention. */
 export type MemberNeed =
   | { reason: 'pregnancy_review'; since: Date }
   | { reason: 'unanswered_message'; since: Date }
@@ -45,18 +45,18 @@ export interface MemberSignals {
   waitingCheckInId: string | null;
   reviewWaitingSince: Date | null;
   pendingReviewCount: number;
-  /** Days from her today to the last planned day: negative once it has passed, null without a plan. */
+  /** Days from the member's local date to the last planned date: negative if that is past, null without a plan. */
   mealDaysLeft: number | null;
   programDaysLeft: number | null;
   /** Days since the latest of: a log, the activation, a paused day. Null when none is known. */
   inactiveDayCount: number | null;
   adherencePercent: number | null;
   previousAdherencePercent: number | null;
-  /** Weekly change as a percentage of her mean weight; negative for a loss. */
+  /** Weekly change as a percentage of the mean weight; negative for a loss. */
   weeklyRatePercent: number | null;
 }
 
-/** A missing plan ends before any other. */
+/** A missing plan sorts first. */
 function getFirstEndingPlan({ mealDaysLeft, programDaysLeft }: MemberSignals) {
   if (mealDaysLeft === programDaysLeft) return { plan: 'both', daysLeft: mealDaysLeft } as const;
   return mealDaysLeft === null || (programDaysLeft !== null && mealDaysLeft < programDaysLeft)
@@ -121,13 +121,14 @@ export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
   return needs;
 }
 
-const getRank = (need?: MemberNeed) => (need ? REASON_ORDER.indexOf(need.reason) : REASON_ORDER.length);
+const getUrgencyRank = (need?: MemberNeed) =>
+  need ? REASON_ORDER.indexOf(need.reason) : REASON_ORDER.length;
 const getWaitStart = (need?: MemberNeed) => (need && 'since' in need ? need.since.getTime() : 0);
 
 /** Orders by the most urgent reason, then the longest wait, then the number of reasons. */
 export function compareNeeds(first: MemberNeed[], second: MemberNeed[]): number {
   return (
-    getRank(first[0]) - getRank(second[0]) ||
+    getUrgencyRank(first[0]) - getUrgencyRank(second[0]) ||
     getWaitStart(first[0]) - getWaitStart(second[0]) ||
     second.length - first.length
   );

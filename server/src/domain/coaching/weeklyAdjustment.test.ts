@@ -24,7 +24,7 @@ const createWeighIns = (offsets) =>
   offsets.map((offset) => ({ date: addLocalDays(TODAY, -offset), weightKg: 70 + (0.3 / 7) * offset }));
 
 describe('estimateExpenditure', () => {
-  test('adds the energy of the weight lost to the mean intake', () => {
+  test('adds the energy of the weight lost to the mean consumed kcal', () => {
     const { estimate } = estimateExpenditure(createDays(12, 1650), createWeighIns([14, 7, 0]), TODAY);
 
     expect(estimate).toMatchObject({ expenditureKcal: 1980, meanIntakeKcal: 1650, confirmedDayCount: 12 });
@@ -52,7 +52,7 @@ describe('estimateExpenditure', () => {
 });
 
 describe('proposeTarget', () => {
-  test("multiplies the expenditure by the goal's factor and keeps her protein", () => {
+  test("scales the target to the goal's share of the expenditure at constant proteinG", () => {
     expect(proposeTarget(PROFILE, TARGET, 1980, [])).toMatchObject({
       target: { kcal: 1683, proteinG: 140, carbsG: 176, fatG: 47 },
       limit: null,

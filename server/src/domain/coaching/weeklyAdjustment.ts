@@ -45,7 +45,7 @@ export interface ExpenditureEstimate {
   confirmedDayCount: number;
 }
 
-/** How much more data an estimate needs; 0 where there is enough. */
+/** The additional data that an estimate requires; 0 for a requirement that is met. */
 export interface MissingData {
   confirmedDayCount: number;
   weighInCount: number;
@@ -90,7 +90,7 @@ export function findImplausibility(
   return bmrRatio > PLAUSIBLE_BMR_RATIO.max ? 'too_high' : null;
 }
 
-/** What `recentStepsKcal` leave of `MAX_STEP_KCAL` in `direction`, which is 1, 0 or -1. */
+/** The part of `MAX_STEP_KCAL` that remains after `recentStepsKcal` in `direction`, which is 1, 0 or -1. */
 function getRemainingStepKcal(recentStepsKcal: number[], direction: number): number {
   const usedKcal = recentStepsKcal.reduce((sum, stepKcal) => sum + Math.max(0, direction * stepKcal), 0);
   return Math.max(0, MAX_STEP_KCAL - usedKcal);
@@ -124,11 +124,11 @@ export function proposeTarget(
   const safeKcal = Math.max(steppedKcal, calculateNoDeficitKcal(profile, expenditureKcal));
   const { target, cautions } = rescaleTarget(profile, current, safeKcal);
 
-  function findLimit(): ProposalLimit | null {
+  function findProposalLimit(): ProposalLimit | null {
     if (target.kcal === goalKcal) return null;
     if (target.kcal > safeKcal) return 'minimum';
     if (safeKcal > steppedKcal) return 'no_deficit';
     return stepKcal < MAX_STEP_KCAL ? 'recent_step' : 'step';
   }
-  return { target, cautions, goalFactor, goalKcal, limit: findLimit() };
+  return { target, cautions, goalFactor, goalKcal, limit: findProposalLimit() };
 }

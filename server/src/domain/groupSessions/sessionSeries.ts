@@ -4,7 +4,7 @@ import { toInstant, toLocalTime } from './groupSessions.js';
 
 const DAYS_PER_WEEK = 7;
 
-/** The editable fields of a weekly session. */
+/** The editable fields of a weekly group session. */
 export interface SessionFields {
   title: string;
   description: string;
@@ -24,7 +24,7 @@ export interface Series extends Omit<SessionFields, 'startsAt'> {
   nextDate: LocalDate | null;
 }
 
-/** A session of a series. */
+/** One group session of a series. */
 export interface Occurrence extends SessionFields {
   id: string;
   seriesDate: LocalDate;
@@ -81,9 +81,9 @@ export function findNextFreeWeek(date: LocalDate, occupiedDates: LocalDate[]): L
 
 interface SeriesEdit {
   series: Series;
-  /** The edited session, before `changes`. */
+  /** The edited group session, before `changes`. */
   session: Occurrence;
-  /** The other sessions of `series`, in order of `startsAt`. */
+  /** The other group sessions of `series`, in order of `startsAt`. */
   otherSessions: Occurrence[];
   changes: SessionChanges;
   now: Date;
@@ -101,7 +101,7 @@ function assignWeeks(firstDate: LocalDate, movedSessions: Occurrence[], fixedSes
   return { dateById, nextDate };
 }
 
-/** Where a new start puts the series. Dates change only when the date of `session` does. */
+/** The series schedule for a new `startsAt`. Dates change only when the date of `session` does. */
 function planSchedule(
   { series, session, otherSessions, changes: { startsAt } }: SeriesEdit,
   laterSessions: Occurrence[],
@@ -122,8 +122,8 @@ function planSchedule(
 }
 
 /**
- * Applies `changes` to the series and to the sessions that start after `session`, except cancelled ones.
- * A later session keeps its `overriddenFields`, and `hasKeptOverride` is true when that withheld a change.
+ * Applies `changes` to the series and to the group sessions that start after `session`, except cancelled
+ * ones. A later one keeps its `overriddenFields`, and `hasKeptOverride` is true when that prevented a change.
  */
 export function planSeriesEdit(edit: SeriesEdit) {
   const { series, session, otherSessions, changes, now } = edit;

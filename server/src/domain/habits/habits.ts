@@ -4,7 +4,7 @@ import type { HabitKey } from '../enums.js';
 interface HabitType {
   minValue: number;
   maxValue: number;
-  /** Null for habits whose goal is to log them at all. */
+  /** Null for habits that have no numeric goal. */
   defaultDailyGoal: number | null;
 }
 
@@ -17,8 +17,8 @@ export const HABIT_TYPES = {
 } as const satisfies Record<HabitKey, HabitType>;
 
 /**
- * A total this far below the water goal meets it. It covers 0.1 fl oz, the app's display precision, so
- * two amounts that read the same always meet.
+ * A total this far below the water goal meets it. It covers 0.1 fl oz, the app's display precision, so a
+ * total that displays as the goal always meets it.
  */
 export const WATER_GOAL_TOLERANCE_ML = 3;
 

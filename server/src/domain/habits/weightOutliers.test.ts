@@ -28,7 +28,7 @@ test.each([
   [[31.8, 70.2], [70.2]],
   [[70.2, 83.6], [70.2]],
   [[70.2, 83.6, 83.6], [70.2]],
-])('judges the few weigh-ins %j by the starting weight', (weights, expectedWeights) => {
+])('compares the short series %j with startingWeight', (weights, expectedWeights) => {
   expect(listKeptWeights(createWeighIns(weights), STARTING_WEIGHT)).toEqual(expectedWeights);
 });
 

@@ -2,13 +2,13 @@ import { countDaysBetween, type LocalDate } from '../dates.js';
 
 /** The plausible change between two weigh-ins, as a share of the earlier weight. */
 export const PLAUSIBLE_CHANGE = { base: 0.03, perDay: 0.002, max: 0.1 };
-/** The cost of a jump, in weigh-ins. 3 in a row at a new level outweigh it, and 2 do not. */
+/** The cost of a jump, in weigh-ins. 3 consecutive weigh-ins at a new level exceed it, and 2 do not. */
 const JUMP_COST = 2.5;
 /** A larger change than this share suggests another unit or another person. */
 const POSSIBLE_CHANGE = { base: 0.15, perDay: 0.002 };
-/** The cost of exceeding `POSSIBLE_CHANGE`. 7 weigh-ins in a row at the new level outweigh it. */
+/** The cost of exceeding `POSSIBLE_CHANGE`. 7 consecutive weigh-ins at the new level exceed it. */
 const IMPOSSIBLE_JUMP_COST = 6.5;
-/** Bounds the search. Skipping more weigh-ins than this costs more than jumping there and back. */
+/** Bounds the search. Skipping more weigh-ins than this costs more than two jumps. */
 const MAX_LOOKBACK_COUNT = 2 * IMPOSSIBLE_JUMP_COST + 1;
 
 export interface WeighIn {
@@ -47,7 +47,7 @@ export function hasJump(weighIns: WeighIn[], startingWeight?: WeighIn): boolean 
   });
 }
 
-/** The first one wins a tie. */
+/** A tie resolves to the first selection. */
 function findBestSelection(selections: Selection[]): Selection {
   return selections.reduce((best, selection) => (selection.score > best.score ? selection : best));
 }

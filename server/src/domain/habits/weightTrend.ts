@@ -63,8 +63,8 @@ function findMedianWeighIn(weighIns: WeighIn[]): WeighIn | undefined {
 }
 
 /**
- * Fits a line to the weigh-ins in `getFitRange(endDate)`, less the outliers among them. Their median
- * stands in for the earlier weigh-ins, so that a run of outliers at the start of the range is removed too.
+ * Fits a line to the weigh-ins in `getFitRange(endDate)`, excluding outliers. Their median is used as the
+ * starting weight, so that consecutive outliers at the start of the range are removed too.
  */
 export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit {
   const { from, to } = getFitRange(endDate);
@@ -86,7 +86,7 @@ export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit 
   };
 }
 
-/** Null when the fit has too few weigh-ins, or too short a span, to tell change from scale noise. */
+/** Null when the fit has too few weigh-ins, or too short a span, to distinguish change from measurement noise. */
 export function toWeeklyRateKg({ weighInCount, spanDays, slopeKgPerDay }: WeightFit): number | null {
   const isReliable = weighInCount >= MIN_FIT_WEIGH_IN_COUNT && spanDays >= MIN_FIT_SPAN_DAYS;
   return isReliable && slopeKgPerDay !== null ? slopeKgPerDay * 7 : null;

@@ -1,14 +1,14 @@
 import { addLocalDays, type LocalDate } from '../dates.js';
 
 export const SUBMISSION_KINDS = ['form_check', 'progress_photo'] as const;
-/** Media that belongs to the program, not to a member. */
+/** Media owned by the organization, not by a member. */
 export const ORGANIZATION_MEDIA_KINDS = ['content_video', 'content_cover', 'session_recording'] as const;
 export const MEDIA_KINDS = [...SUBMISSION_KINDS, 'message_image', ...ORGANIZATION_MEDIA_KINDS] as const;
 export const MEDIA_STATUSES = ['uploading', 'ready', 'failed'] as const;
 export const MEDIA_VARIANTS = ['full', 'thumbnail'] as const;
 export const SUBMISSION_STATUSES = ['uploading', 'pending', 'reviewed', 'failed'] as const;
 export const POSES = ['front', 'side', 'back'] as const;
-/** The problem codes that refuse an image for its bytes, so that sending it again cannot succeed. */
+/** The problem codes that reject an image's content, so that a retry cannot succeed. */
 export const PHOTO_REFUSAL_CODES = ['media_unsupported', 'media_too_large', 'image_too_many_pixels'] as const;
 
 export type SubmissionKind = (typeof SUBMISSION_KINDS)[number];
@@ -25,7 +25,7 @@ export const VIDEO_TOLERANCE_SECONDS = 0.5;
 
 /** Above the 64 MP of a phone camera's full resolution. */
 export const MAX_IMAGE_PIXELS = 65_000_000;
-/** The form checks, photos and message images that one member has uploaded. */
+/** The storage quota for one member's form checks, photos and message images. */
 export const MAX_MEMBER_MEDIA_BYTES = 20 * 1024 * MEGABYTE;
 export const MAX_MEMBER_FILE_COUNT = 10_000;
 

@@ -2,7 +2,7 @@ import type { LocalDate } from '../dates.js';
 
 export const PLAN_UPDATE_KINDS = ['targets', 'meal_plan', 'program'] as const;
 
-/** A change to her plan, shown as a card in her thread. New targets have no end date. */
+/** A plan change, shown as a card in the member's thread. New targets have no end date. */
 export interface PlanUpdate {
   kind: (typeof PLAN_UPDATE_KINDS)[number];
   from: LocalDate;

@@ -77,7 +77,7 @@ const FOODS_BY_SHORTHAND = new Map([
   ['vegetarian', 'meat, seafood'],
 ]);
 
-/** A short word is more often ordinary English than a typo: "cow" is not "cod", nor "hard" "hare". */
+/** A short unknown word is more often valid English than a typo: "cow" must not become "cod". */
 const MIN_CORRECTABLE_LENGTH = { alone: 4, inPhrase: 5 };
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 
@@ -87,11 +87,13 @@ const isUnknownWord = ({ stem, foodName }: Token) =>
 
 /** The closest food word with the same first letter: one edit away, or two for a long word. */
 function findCorrection({ word, stem }: Token): string | undefined {
-  const findWithin = (editCount: number) =>
+  const findStemWithinEdits = (editCount: number) =>
     FOOD_WORD_STEMS.find(
       (candidate) => candidate[0] === stem[0] && isWithinEdits(stem, candidate, editCount),
     );
-  return findWithin(1) ?? (word.length >= MIN_LENGTH_FOR_TWO_EDITS ? findWithin(2) : undefined);
+  return (
+    findStemWithinEdits(1) ?? (word.length >= MIN_LENGTH_FOR_TWO_EDITS ? findStemWithinEdits(2) : undefined)
+  );
 }
 
 /** Corrects first and tokenizes again, so that "penut butter" becomes one food. */
@@ -174,7 +176,7 @@ function countExceptionPhrases(phrases: CorrectedToken[][], foods: ParsedFood[])
   return endIndex === -1 ? phrases.length : endIndex;
 }
 
-/** Reads one entry as a member types it: a food, a family, a list, a sentence or a diet. */
+/** Parses one free-text entry: a food, a family, a list, a sentence or a diet. */
 export const parseDislike = memoize((entry: string): DislikedFood[] => {
   const [firstText = '', ...laterTexts] = entry.split(EXCEPTION_PATTERN);
   const isAcceptance = laterTexts.length > 0 && ACCEPTANCE_PATTERN.test(firstText);

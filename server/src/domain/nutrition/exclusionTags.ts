@@ -56,10 +56,10 @@ export function expandExclusionTags(tags: readonly ExclusionTag[]): ExclusionTag
 function listNameTags(name: string): ExclusionTag[] {
   const terms = listFoodTerms(name);
   const tags = EXCLUSION_TAGS.filter((tag) => terms.has(FAMILY_BY_TAG[tag]));
-  const hasAny = (...names: string[]) => names.some((familyName) => terms.has(familyName));
+  const hasAnyFamily = (...names: string[]) => names.some((familyName) => terms.has(familyName));
   // A family that is named without one of its members can be any of them.
-  if (terms.has('nut') && !hasAny('tree nut', 'peanut', 'coconut')) tags.push('tree_nut', 'peanut');
-  if (terms.has('seafood') && !hasAny('fish', 'shellfish')) tags.push('fish', 'shellfish');
+  if (terms.has('nut') && !hasAnyFamily('tree nut', 'peanut', 'coconut')) tags.push('tree_nut', 'peanut');
+  if (terms.has('seafood') && !hasAnyFamily('fish', 'shellfish')) tags.push('fish', 'shellfish');
   return tags;
 }
 

@@ -17,16 +17,16 @@ function createRecipe(name, overrides = {}) {
 describe('with an excluded tag', () => {
   const restrictions = { ...NO_RESTRICTIONS, exclusions: ['dairy'] };
 
-  test('rejects a recipe that has it', () => {
+  test('rejects a recipe that has the tag', () => {
     expect(isRecipeAllowed(createRecipe('spread', { exclusionTags: ['dairy'] }), restrictions)).toBe(false);
   });
 
-  test('rejects an unanswered ingredient whose name suggests it', () => {
+  test('rejects an untagged ingredient whose name suggests the tag', () => {
     const recipe = createRecipe('', { ingredients: [{ name: 'Butter, salted' }] });
     expect(isRecipeAllowed(recipe, restrictions)).toBe(false);
   });
 
-  test("prefers the author's answer to the name", () => {
+  test("prefers an ingredient's exclusionTags to its name", () => {
     expect(isRecipeAllowed(createRecipe('margarine'), restrictions)).toBe(true);
   });
 });
@@ -106,7 +106,7 @@ describe('with a dislike', () => {
     ['zuchini', 'zucchini'],
     ['tomatos', 'crushed tomatoes'],
     ['sea food', 'canned tuna'],
-  ])('"%s" rules out "%s"', (dislike, name) => {
+  ])('"%s" excludes "%s"', (dislike, name) => {
     expect(isAllowed(dislike, createRecipe(name))).toBe(false);
   });
 
@@ -142,26 +142,26 @@ describe('with a dislike', () => {
     ['green veg', 'potatoes'],
     ['egg plant', 'eggs'],
     ['cow', 'cod fillet'],
-  ])('"%s" leaves "%s"', (dislike, name) => {
+  ])('"%s" allows "%s"', (dislike, name) => {
     expect(isAllowed(dislike, createRecipe(name))).toBe(true);
   });
 
-  test('rules out each ingredient of the ingredient table by its own name', async () => {
+  test('excludes each ingredient of the ingredient table by its own name', async () => {
     const names = [...(await getIngredientTable()).values()].map(({ name }) => name);
 
     expect(names.filter((name) => isAllowed(name, createRecipe(name)))).toEqual([]);
   });
 
-  test("rules out a family by an ingredient's tag", () => {
+  test("excludes a family by an ingredient's tag", () => {
     const recipe = createRecipe('', { ingredients: [{ name: 'house sauce', exclusionTags: ['fish'] }] });
     expect(isAllowed('seafood', recipe)).toBe(false);
   });
 
-  test("rules out a family by the recipe's own tag", () => {
+  test("excludes a family by the recipe's own tag", () => {
     expect(isAllowed('nuts', createRecipe('millet', { exclusionTags: ['peanut'] }))).toBe(false);
   });
 
-  test('rules out a dish by its title', () => {
+  test('excludes a dish by its title', () => {
     expect(isAllowed('soups', createRecipe('red lentils', { title: 'Red lentil soup' }))).toBe(false);
   });
 });

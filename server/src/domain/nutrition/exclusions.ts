@@ -19,7 +19,7 @@ interface TaggedIngredient {
 export interface TaggedRecipe extends RecipeText {
   exclusionTags: readonly ExclusionTag[];
   ingredients: readonly TaggedIngredient[];
-  /** The author's own judgment, for a risk that the recipe's words do not show. */
+  /** Set by the recipe's author, for a risk that `listPregnancyRisks` does not detect. */
   isUnsafeInPregnancy?: boolean;
 }
 
@@ -73,8 +73,8 @@ function hasTag(recipe: TaggedRecipe, tag: ExclusionTag): boolean {
 /** Whether `recipe` is free of every excluded tag, disliked food and, in pregnancy, unsafe food. */
 export function isRecipeAllowed(recipe: TaggedRecipe, restrictions: DietaryRestrictions): boolean {
   if (restrictions.exclusions.some((tag) => hasTag(recipe, tag))) return false;
-  const isUnsafe = () => recipe.isUnsafeInPregnancy || listPregnancyRisks(recipe).length > 0;
-  if (restrictions.isPregnantOrBreastfeeding && isUnsafe()) return false;
+  const hasPregnancyRisk = () => recipe.isUnsafeInPregnancy || listPregnancyRisks(recipe).length > 0;
+  if (restrictions.isPregnantOrBreastfeeding && hasPregnancyRisk()) return false;
   return !restrictions.dislikedIngredients
     .flatMap(parseDislike)
     .some((food) => isRecipeDisliked(recipe, food));

@@ -13,7 +13,7 @@ export interface RankableFood {
   obscurity: number;
 }
 
-/** USDA files these foods under a category: "Fish, salmon" is named by its second segment. */
+/** USDA prefixes these foods with a category: the name of "Fish, salmon" is its second segment. */
 const CATEGORY_SEGMENT =
   /^(alcoholic beverages?|beverages|candies|cereals( ready-to-eat)?|cheese|crustaceans|fish|frozen novelties|game meat|melons|mollusks|nuts|seeds|snacks|spices|squash|fast foods|restaurant)$/i;
 
@@ -43,8 +43,8 @@ function removeParentheses(description: string): string {
 }
 
 /**
- * Estimates how rarely a food is the one meant, whatever the query. Lower is more common.
- * `isStaple` marks a food that the ingredient table uses.
+ * A query-independent ranking cost; lower is more common. `isStaple` marks a food that the ingredient table
+ * uses.
  */
 export function calculateObscurity(food: {
   description: string;

@@ -15,9 +15,15 @@ describe('sumGroceries', () => {
     ]);
   });
 
-  test('multiplies by servings and ignores case and outer spaces', () => {
-    expect(sumGroceries([...threeDaysOfEggs, createMeal('Eggs ', 1, 1.5)])).toMatchObject([
+  test('multiplies a quantity by servings', () => {
+    expect(sumGroceries([...threeDaysOfEggs, createMeal('eggs', 1, 1.5)])).toMatchObject([
       { name: 'eggs', quantity: 7.5 },
+    ]);
+  });
+
+  test('ignores case and outer spaces in a name', () => {
+    expect(sumGroceries([...threeDaysOfEggs, createMeal('Eggs ', 1)])).toMatchObject([
+      { name: 'eggs', quantity: 7 },
     ]);
   });
 
@@ -36,7 +42,7 @@ describe('sumGroceries', () => {
     expect(sumGroceries(Array(7).fill(createMeal('eggs', 1, 1.75)))[0].quantity).toBe(14);
   });
 
-  test('keeps different units apart', () => {
+  test('lists different units in separate rows', () => {
     expect(sumGroceries([createMeal('eggs', 2), createMeal('eggs', 100, 1, 'g')])).toMatchObject([
       { quantity: 2, unit: 'piece' },
       { quantity: 100, unit: 'g' },
@@ -49,7 +55,7 @@ describe('sumGroceries', () => {
 });
 
 describe('applyPurchase', () => {
-  test('unchecks an item that the days before the list have used up', () => {
+  test('unchecks an item whose purchase is consumed before listRange', () => {
     const amount = { name: 'eggs', quantity: 6, unit: 'piece', aisle: 'dairy_eggs' };
     const purchase = { quantity: 4, range: { from: '2027-01-11', to: '2027-01-17' } };
     const meals = [{ ...createMeal('eggs', 4), date: '2027-01-12' }];

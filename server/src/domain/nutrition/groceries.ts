@@ -12,7 +12,7 @@ export interface GrocerySource {
   ingredients: readonly GroceryAmount[];
 }
 
-/** What a check stands for: `quantity` was bought for the meals in `range`. */
+/** The purchase that a check records: `quantity` was bought for the meals in `range`. */
 export interface Purchase {
   quantity: number;
   range: DateRange;
@@ -41,7 +41,7 @@ export function sumGroceries(meals: readonly GrocerySource[]): GroceryAmount[] {
       const { name, unit, aisle } = ingredient;
       const key = createGroceryKey({ name, unit });
       const amount = amountsByKey.get(key) ?? { name: '', quantity: 0, unit, aisle };
-      // The longer spelling is the plural, which suits a sum.
+      // The longer spelling is assumed to be the plural.
       if (name.trim().length > amount.name.length) amount.name = name.trim();
       amount.quantity += scaleQuantity(ingredient, servings);
       amountsByKey.set(key, amount);
@@ -61,7 +61,10 @@ export function areGroceriesEqual(left: readonly GroceryAmount[], right: readonl
   );
 }
 
-/** What the `meals` before `listRange` leave of `purchase`; 0 when their ranges share no day. */
+/**
+ * The quantity of `purchase` that remains after the `meals` before `listRange`; 0 when the ranges do not
+ * overlap.
+ */
 function calculateRemainingQuantity(
   amount: GroceryAmount,
   listRange: DateRange,

@@ -14,7 +14,7 @@ const createProfile = (overrides = {}) => ({
 });
 
 describe('suggestTarget', () => {
-  test('floors the kcal and rounds the grams', () => {
+  test('returns an integer target for the reference profile', () => {
     expect(suggestTarget(createProfile())).toMatchObject({
       bmrKcal: 1420,
       target: { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 },

@@ -18,7 +18,7 @@ export interface MealPlanRequest<Recipe = PlannableRecipe> {
   restrictions: DietaryRestrictions;
   /** Recipes of the previous plan or draft, which the new one avoids where the targets allow. */
   recentRecipeIds?: ReadonlySet<string>;
-  /** The meals already eaten on each day. Their slots are not planned, and the rest fits around them. */
+  /** The meals already eaten on each day. Their slots are skipped, and their macros count toward the target. */
   dailyEatenMeals?: readonly (readonly EatenMeal[])[];
 }
 

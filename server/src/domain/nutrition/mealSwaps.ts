@@ -82,8 +82,8 @@ export function findSwapOptions<Recipe extends PlannableRecipe>(
 }
 
 /**
- * Ranks a coach's choices for `slot` by how well they supply its share of what `otherMeals` leave of
- * `target`. Each is in the portion closest in calories, or one serving when there is no target.
+ * Ranks the recipes for `slot` by how well they supply its share of `target` minus `otherMeals`. Each is in
+ * the portion closest in calories, or one serving when there is no target.
  */
 export function rankMealOptions<Recipe extends PlannableRecipe>(
   {

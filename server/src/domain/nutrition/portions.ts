@@ -2,7 +2,7 @@ import type { MealSlot } from '../enums.js';
 import type { TaggedRecipe } from './exclusions.js';
 import { calculateKcal, type Macros } from './macros.js';
 
-/** A recipe as the planning rules see it. Its macros describe one serving. */
+/** The recipe fields that the planning rules use. Macros describe one serving. */
 export interface PlannableRecipe extends Macros, TaggedRecipe {
   id: string;
   title: string;

@@ -6,7 +6,7 @@ export interface RecipeText {
   steps: readonly string[];
 }
 
-/** What NHS, CDC or FDA guidance rules out in pregnancy. docs/features/nutrition.md lists the sources. */
+/** Foods that NHS, CDC or FDA guidance excludes in pregnancy. docs/features/nutrition.md lists the sources. */
 const AVOIDED_TERMS = [
   ['lox', 'gravlax', 'kipper', 'sushi', 'sashimi', 'ceviche'],
   ['swordfish', 'shark', 'marlin', 'tilefish', 'king mackerel', 'roughy', 'bigeye'],
@@ -39,11 +39,11 @@ const UNDERCOOKED_PATTERN = new RegExp(
     .join('|'),
   'i',
 );
-/** A seared steak stays pink unless the method says otherwise. */
+/** A seared steak counts as undercooked unless the method states otherwise. */
 const SEARED_STEAK_PATTERN = /\bsear\w* [^.]*\b(steak|tuna)/i;
 const COOKED_THROUGH_PATTERN = /cooked through|well[- ]done|no pink|no longer pink/i;
 
-function isAvoided(name: string): boolean {
+function isAvoidedInPregnancy(name: string): boolean {
   const terms = listFoodTerms(name);
   const hasTerm = (term: string) => terms.has(term);
   return AVOIDED_TERMS.some(hasTerm) || AVOIDED_TERM_PAIRS.some((pair) => pair.every(hasTerm));
@@ -51,11 +51,11 @@ function isAvoided(name: string): boolean {
 
 /** The ingredient names, and the words of the title and method, for which `recipe` is left out in pregnancy. */
 export function listPregnancyRisks({ title, ingredients, steps }: RecipeText): string[] {
-  const ingredientNames = ingredients.map(({ name }) => name).filter(isAvoided);
+  const ingredientNames = ingredients.map(({ name }) => name).filter(isAvoidedInPregnancy);
   const method = [title, ...steps].join('. ');
   const undercookedText =
     UNDERCOOKED_PATTERN.exec(method) ??
     (COOKED_THROUGH_PATTERN.test(method) ? null : SEARED_STEAK_PATTERN.exec(method));
   const risks = [...ingredientNames, ...(undercookedText ? [undercookedText[0]] : [])];
-  return risks.length === 0 && isAvoided(title) ? [title] : risks;
+  return risks.length === 0 && isAvoidedInPregnancy(title) ? [title] : risks;
 }

@@ -2,7 +2,7 @@ import type { ExclusionTag } from '../enums.js';
 import type { Macros } from './macros.js';
 import { sumMacros } from './portions.js';
 
-/** In the order of a walk through a store. */
+/** In display order, which follows a typical store layout. */
 export const AISLES = [
   'produce',
   'meat_fish',

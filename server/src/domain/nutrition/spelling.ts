@@ -43,7 +43,7 @@ export function chooseCorrection(
   return (mostFrequent ?? mostSimilar)?.stem;
 }
 
-/** Everyday and British stems that USDA's descriptions spell differently. */
+/** Maps colloquial and British stems to those of USDA's descriptions. */
 export const STEM_SYNONYMS: ReadonlyMap<string, string> = new Map([
   ['aubergine', 'eggplant'],
   ['beetroot', 'beet'],

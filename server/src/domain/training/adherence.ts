@@ -1,6 +1,6 @@
 export const ADHERENCE_DAY_COUNT = 7;
 
-/** What a member had scheduled and did. Each array holds day offsets: 0 is today, 1 is yesterday. */
+/** A member's scheduled and completed activity. Each array holds day offsets: 0 is today, 1 is yesterday. */
 export interface AdherenceHistory {
   /** One entry per scheduled item. */
   scheduledItemOffsets: number[];

@@ -2,7 +2,7 @@ import { type LocalDate, toLocalDate } from '../dates.js';
 import type { CONTENT_TYPES } from '../enums.js';
 import type { WorkoutStyle } from './training.js';
 
-/** The fields of a content item that past days and logs show, or are judged by. */
+/** The fields of a content item that past days and logs display or are evaluated against. */
 interface ContentDetails {
   type: (typeof CONTENT_TYPES)[number];
   workoutStyle: WorkoutStyle | null;

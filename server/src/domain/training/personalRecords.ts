@@ -44,7 +44,7 @@ export interface PersonalRecord extends LogBest {
   measure: ExerciseMeasure;
 }
 
-/** The heavier load wins; at equal loads, more repetitions or seconds. */
+/** Compares by load, then by repetitions or seconds. */
 export function isBetterSet(set: LoggedSet, other: LoggedSet): boolean {
   const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
   return Math.abs(loadDifferenceKg) > LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;

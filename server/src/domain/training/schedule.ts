@@ -1,7 +1,7 @@
 import { countDaysBetween, type LocalDate } from '../dates.js';
 import { MAX_ITEMS_PER_DAY } from './training.js';
 
-/** A member changes the schedule from this many days back to this many days ahead. */
+/** The range of dates, relative to today, that a member can edit. */
 export const MAX_DAYS_BACK = 7;
 export const MAX_DAYS_AHEAD = 90;
 /** The longest range that one request can read, pause or resume. */

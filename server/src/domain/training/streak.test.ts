@@ -31,16 +31,17 @@ describe('getWorkoutDayStatus', () => {
 
 describe('calculateStreak', () => {
   test.each(['rest', 'paused', 'extra', 'scheduled'])(
-    'neither breaks nor grows on a day that is %s',
+    'does not change the count on a day that is %s',
     (status) => {
       expect(calculateStreak(['completed', status, 'completed']).current).toBe(2);
     },
   );
 
-  test('restarts after a missed day and keeps the best', () => {
-    expect(calculateStreak(['completed', 'completed', 'missed', 'completed'])).toEqual({
-      current: 1,
-      best: 2,
-    });
+  test('restarts current after a missed day', () => {
+    expect(calculateStreak(['completed', 'completed', 'missed', 'completed']).current).toBe(1);
+  });
+
+  test('keeps best after a missed day', () => {
+    expect(calculateStreak(['completed', 'completed', 'missed', 'completed']).best).toBe(2);
   });
 });

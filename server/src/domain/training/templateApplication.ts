@@ -17,7 +17,7 @@ export interface TemplateApplication {
 
 export interface DayReplacement {
   day: ScheduleDay;
-  /** The items that staff planned for `day`, wherever the member has moved them. */
+  /** The items that staff planned for `day`, including those that the member moved to other dates. */
   currentItems: TemplateItem[];
   /** Null for a day of an earlier application that this application does not cover. */
   templateItems: TemplateItem[] | null;

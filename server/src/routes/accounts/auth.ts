@@ -73,7 +73,7 @@ export const authRoutes = [
   }),
   defineRoute({
     operationId: 'signOut',
-    summary: 'Revoke the session of a refresh token',
+    summary: 'Revoke the auth session of a refresh token',
     method: 'post',
     path: '/auth/signout',
     access: 'public',
@@ -92,7 +92,7 @@ export const authRoutes = [
   }),
   defineRoute({
     operationId: 'resetPassword',
-    summary: 'Set a new password with a reset code, revoke all sessions and sign in',
+    summary: 'Set a new password with a reset code, revoke all auth sessions and sign in',
     method: 'post',
     path: '/auth/password-reset/confirm',
     access: 'public',

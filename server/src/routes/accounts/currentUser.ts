@@ -12,7 +12,7 @@ import { defineRoute } from '../defineRoute.js';
 export const currentUserRoutes = [
   defineRoute({
     operationId: 'getCurrentUser',
-    summary: 'Get the signed-in user with her role and member status',
+    summary: "Get the caller's account, role and member status",
     method: 'get',
     path: '/me',
     access: ACCESS.signedIn,

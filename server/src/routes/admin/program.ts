@@ -19,7 +19,7 @@ export const programRoutes = [
   }),
   defineRoute({
     operationId: 'seatWaitlist',
-    summary: 'Fill free cohort seats from the waitlist, longest wait first',
+    summary: 'Assign waitlisted members to cohorts with capacity, longest wait first',
     method: 'post',
     path: '/program/waitlist/seating',
     access: ACCESS.admin,

@@ -36,7 +36,7 @@ export const subscriptionRoutes = [
   }),
   defineRoute({
     operationId: 'grantComplimentaryAccess',
-    summary: 'Grant access without a store, through the end of a day in her time zone',
+    summary: "Grant complimentary access through the end of lastDate in the member's time zone",
     method: 'put',
     path: '/members/{memberId}/complimentary-access',
     access: ACCESS.admin,
@@ -45,7 +45,7 @@ export const subscriptionRoutes = [
   }),
   defineRoute({
     operationId: 'endComplimentaryAccess',
-    summary: 'End her complimentary access now',
+    summary: "End a member's complimentary access immediately",
     method: 'delete',
     path: '/members/{memberId}/complimentary-access',
     access: ACCESS.admin,

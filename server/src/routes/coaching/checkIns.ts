@@ -23,7 +23,7 @@ const checkInParamsSchema = z.object({ checkInId: idSchema });
 export const checkInRoutes = [
   defineRoute({
     operationId: 'getCheckInForm',
-    summary: "Get when her next check-in is due, with her week's figures and the days to confirm",
+    summary: "Get the next check-in's due date, weekly figures and confirmable days",
     method: 'get',
     path: '/members/{memberId}/check-in-form',
     access: ACCESS.subscriber,
@@ -62,7 +62,7 @@ export const checkInRoutes = [
   }),
   defineRoute({
     operationId: 'getWeeklyAdjustment',
-    summary: 'Estimate her expenditure over the last 21 days and propose a target',
+    summary: "Estimate a member's expenditure over the last 21 days and propose a target",
     method: 'get',
     path: '/members/{memberId}/weekly-adjustment',
     access: ACCESS.staff,
@@ -71,7 +71,7 @@ export const checkInRoutes = [
   }),
   defineRoute({
     operationId: 'draftNextWeekMeals',
-    summary: 'Draft her next 7 days of meals, for her current target or for one that is not saved yet',
+    summary: "Draft a member's next 7 days of meals, for the current target or an unsaved one",
     method: 'post',
     path: '/members/{memberId}/weekly-adjustment/meal-draft',
     access: ACCESS.planEditor,

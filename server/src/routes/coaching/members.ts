@@ -17,7 +17,7 @@ export const memberRoutes = [
   }),
   defineRoute({
     operationId: 'getMemberOverview',
-    summary: "Get a member's roster row with her intake, target and onboarding dates",
+    summary: "Get a member's roster row, intake, target and onboarding dates",
     method: 'get',
     path: '/members/{memberId}/overview',
     access: ACCESS.staff,
@@ -26,7 +26,7 @@ export const memberRoutes = [
   }),
   defineRoute({
     operationId: 'confirmPlan',
-    summary: 'Confirm her plan; she is active once her welcome session has also passed',
+    summary: "Confirm a member's plan; activation also requires a past onboarding group session",
     method: 'put',
     path: '/members/{memberId}/plan-confirmation',
     access: ACCESS.planEditor,

@@ -73,7 +73,7 @@ export const moderationRoutes = [
   }),
   defineRoute({
     operationId: 'liftForumSuspension',
-    summary: 'Let a suspended member post again',
+    summary: "Lift a member's posting suspension",
     method: 'delete',
     path: '/members/{memberId}/forum-suspension',
     access: ACCESS.lead,

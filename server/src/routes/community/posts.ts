@@ -73,7 +73,7 @@ export const postRoutes = [
   }),
   defineRoute({
     operationId: 'setForumPostLike',
-    summary: 'Like a post, or take the like back',
+    summary: "Add or remove the caller's like on a post",
     method: 'put',
     path: '/forum/posts/{postId}/like',
     access: ACCESS.subscriberOrStaff,
@@ -83,7 +83,7 @@ export const postRoutes = [
   }),
   defineRoute({
     operationId: 'reportForumPost',
-    summary: 'Report a post to the program leads',
+    summary: 'Report a post for moderation',
     method: 'put',
     path: '/forum/posts/{postId}/report',
     access: ACCESS.subscriberOrStaff,

@@ -31,7 +31,7 @@ export const cohortRoutes = [
   }),
   defineRoute({
     operationId: 'createCohort',
-    summary: 'Create an onboarding cohort, seat the waitlist, and return its session',
+    summary: 'Create an onboarding cohort, assign waitlisted members, and return its group session',
     method: 'post',
     path: '/cohorts',
     access: ACCESS.lead,
@@ -42,7 +42,7 @@ export const cohortRoutes = [
   }),
   defineRoute({
     operationId: 'updateCohort',
-    summary: 'Change a cohort whose session has not started, and notify its members',
+    summary: 'Update a cohort whose group session has not started, and notify its members',
     method: 'put',
     path: '/cohorts/{cohortId}',
     access: ACCESS.lead,
@@ -52,7 +52,7 @@ export const cohortRoutes = [
   }),
   defineRoute({
     operationId: 'deleteCohort',
-    summary: 'Cancel a cohort whose session has not started; its members move to the next free seats',
+    summary: 'Cancel a cohort whose group session has not started, and reassign its members',
     method: 'delete',
     path: '/cohorts/{cohortId}',
     access: ACCESS.lead,

@@ -23,7 +23,7 @@ const sessionParamsSchema = z.object({ sessionId: idSchema });
 export const groupSessionRoutes = [
   defineRoute({
     operationId: 'listGroupSessions',
-    summary: 'List the upcoming or past sessions that the caller may attend',
+    summary: 'List the upcoming or past group sessions that the caller may attend',
     method: 'get',
     path: '/group-sessions',
     access: ACCESS.subscriberOrStaff,
@@ -36,7 +36,7 @@ export const groupSessionRoutes = [
   }),
   defineRoute({
     operationId: 'getGroupSession',
-    summary: 'Get a session that the caller may attend',
+    summary: 'Get a group session that the caller may attend',
     method: 'get',
     path: '/group-sessions/{sessionId}',
     access: ACCESS.subscriberOrStaff,
@@ -59,7 +59,7 @@ export const groupSessionRoutes = [
   }),
   defineRoute({
     operationId: 'updateWeeklySession',
-    summary: 'Apply the changed fields to a session, or to its series from that session on',
+    summary: 'Apply the changed fields to a group session, or also to the later ones of its series',
     method: 'put',
     path: '/group-sessions/{sessionId}',
     access: ACCESS.lead,
@@ -70,7 +70,7 @@ export const groupSessionRoutes = [
   }),
   defineRoute({
     operationId: 'cancelWeeklySession',
-    summary: 'Cancel a session, or end its series with it, and notify attendees',
+    summary: 'Cancel a group session, or also the later ones of its series, and notify attendees',
     method: 'post',
     path: '/group-sessions/{sessionId}/cancellation',
     access: ACCESS.lead,
@@ -80,7 +80,7 @@ export const groupSessionRoutes = [
   }),
   defineRoute({
     operationId: 'saveSessionRecording',
-    summary: "Set a weekly session's recording to an uploaded video, or remove it with null",
+    summary: "Set a weekly group session's recording to an uploaded video, or remove it with null",
     method: 'put',
     path: '/group-sessions/{sessionId}/recording',
     access: ACCESS.lead,

@@ -21,7 +21,7 @@ export const habitSettingsRoutes = [
   }),
   defineRoute({
     operationId: 'updateHabitSettings',
-    summary: 'Change her goals, one reminder or the health sync switch',
+    summary: "Update a member's habit goals, one reminder or the health sync setting",
     method: 'patch',
     path: '/members/{memberId}/habit-settings',
     access: ACCESS.subscriber,

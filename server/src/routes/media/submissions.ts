@@ -38,7 +38,7 @@ export const submissionRoutes = [
   }),
   defineRoute({
     operationId: 'setPhotoSetPrivacy',
-    summary: "Make the caller's photo set private, or share it with her coach",
+    summary: "Make the caller's photo set private, or share it with staff",
     method: 'put',
     path: '/submissions/{submissionId}/privacy',
     access: ACCESS.anyMember,
@@ -49,7 +49,7 @@ export const submissionRoutes = [
   }),
   defineRoute({
     operationId: 'setPhotoSetDate',
-    summary: "Correct the day on which the caller's photo set was taken",
+    summary: "Update the capture date of the caller's photo set",
     method: 'put',
     path: '/submissions/{submissionId}/date',
     access: ACCESS.anyMember,

@@ -8,7 +8,7 @@ import { defineRoute } from '../defineRoute.js';
 export const deviceTokenRoutes = [
   defineRoute({
     operationId: 'saveDeviceToken',
-    summary: "Register this phone's push token until the session ends",
+    summary: "Register the device's push token for the current auth session",
     method: 'put',
     path: '/me/device-token',
     access: ACCESS.signedIn,

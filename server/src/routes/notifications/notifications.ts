@@ -11,7 +11,7 @@ const unreadCountSchema = z.object({ unreadCount: z.int() }).meta({ id: 'UnreadN
 export const notificationRoutes = [
   defineRoute({
     operationId: 'listNotifications',
-    summary: 'List her notifications, newest first',
+    summary: "List the caller's notifications, newest first",
     method: 'get',
     path: '/me/notifications',
     access: ACCESS.signedIn,
@@ -21,7 +21,7 @@ export const notificationRoutes = [
   }),
   defineRoute({
     operationId: 'getUnreadNotificationCount',
-    summary: 'Count her unread notifications',
+    summary: "Count the caller's unread notifications",
     method: 'get',
     path: '/me/notifications/unread-count',
     access: ACCESS.signedIn,

@@ -36,7 +36,7 @@ export const foodLogRoutes = [
   }),
   defineRoute({
     operationId: 'listRecentFoods',
-    summary: 'List the foods that she logged most recently',
+    summary: 'List the most recently logged foods',
     method: 'get',
     path: '/members/{memberId}/recent-foods',
     access: ACCESS.subscriber,

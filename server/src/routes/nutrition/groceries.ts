@@ -19,7 +19,7 @@ const rangeSchema = createDateRangeSchema(MAX_GROCERY_DAYS);
 export const groceryRoutes = [
   defineRoute({
     operationId: 'getGroceryList',
-    summary: 'Get her grocery list',
+    summary: "Get the member's grocery list",
     method: 'get',
     path: '/members/{memberId}/grocery-list',
     access: ACCESS.history,

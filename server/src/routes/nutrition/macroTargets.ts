@@ -37,7 +37,7 @@ export const macroTargetRoutes = [
   }),
   defineRoute({
     operationId: 'saveMacroTarget',
-    summary: 'Set her target from today on, and notify the member or her coach',
+    summary: "Set a member's target from today on, and notify the member or the coach",
     method: 'put',
     path: '/members/{memberId}/macro-target',
     access: ACCESS.targetEditor,
@@ -55,7 +55,7 @@ export const macroTargetRoutes = [
   }),
   defineRoute({
     operationId: 'getTargetSuggestion',
-    summary: 'Calculate a starting target from her intake and latest weight',
+    summary: "Calculate a starting target from a member's intake and latest weight",
     method: 'get',
     path: '/members/{memberId}/target-suggestion',
     access: ACCESS.staff,

@@ -21,7 +21,7 @@ const versionedSchema = z.object({ version: versionInputSchema });
 export const mealPlanRoutes = [
   defineRoute({
     operationId: 'getMealPlanWeek',
-    summary: 'Get seven days of her plan and draft against her targets, by default from her today',
+    summary: "Get seven days of plan, draft and targets, by default from the member's local date",
     method: 'get',
     path: '/members/{memberId}/meal-plan',
     access: ACCESS.staff,
@@ -31,7 +31,7 @@ export const mealPlanRoutes = [
   }),
   defineRoute({
     operationId: 'generateMealPlan',
-    summary: 'Draft seven days to her targets and exclusions',
+    summary: "Draft seven days from a member's targets and exclusions",
     method: 'post',
     path: '/members/{memberId}/meal-plan/draft',
     access: ACCESS.planEditor,
@@ -58,7 +58,7 @@ export const mealPlanRoutes = [
   }),
   defineRoute({
     operationId: 'listMealOptions',
-    summary: "List the recipes that she can eat in a slot, best fit for the day's target first",
+    summary: "List the allowed recipes for a slot, best fit for the day's target first",
     method: 'get',
     path: '/members/{memberId}/meal-plan/draft/{date}/{slot}/options',
     access: ACCESS.staff,
@@ -68,7 +68,7 @@ export const mealPlanRoutes = [
   }),
   defineRoute({
     operationId: 'saveDraftMeal',
-    summary: 'Put a meal in the draft',
+    summary: "Set a slot's meal in the draft",
     method: 'put',
     path: '/members/{memberId}/meal-plan/draft/{date}/{slot}',
     access: ACCESS.planEditor,

@@ -15,7 +15,7 @@ import { defineRoute } from '../defineRoute.js';
 export const mealRoutes = [
   defineRoute({
     operationId: 'listUpcomingRecipes',
-    summary: 'List the recipes of her meals from today on',
+    summary: "List the recipes of the member's meals from today on",
     method: 'get',
     path: '/members/{memberId}/recipes',
     access: ACCESS.subscriber,
@@ -24,7 +24,7 @@ export const mealRoutes = [
   }),
   defineRoute({
     operationId: 'getPlannedRecipe',
-    summary: 'Get the recipe of one of her published or eaten meals',
+    summary: 'Get the recipe of a published or eaten meal',
     method: 'get',
     path: '/members/{memberId}/recipes/{recipeId}',
     access: ACCESS.history,

@@ -26,7 +26,7 @@ export const onboardingRoutes = [
   }),
   defineRoute({
     operationId: 'saveIntake',
-    summary: 'Submit or update her intake; the first submission reserves a cohort seat',
+    summary: "Submit or update the member's intake; the first submission reserves a cohort seat",
     method: 'put',
     path: '/members/{memberId}/intake',
     access: ACCESS.subscriber,

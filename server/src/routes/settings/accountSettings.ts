@@ -14,7 +14,7 @@ import { defineRoute } from '../defineRoute.js';
 export const accountSettingsRoutes = [
   defineRoute({
     operationId: 'changePassword',
-    summary: 'Change her password and revoke her other sessions',
+    summary: "Change the caller's password and revoke the other auth sessions",
     method: 'put',
     path: '/me/password',
     access: ACCESS.signedIn,
@@ -27,7 +27,7 @@ export const accountSettingsRoutes = [
   }),
   defineRoute({
     operationId: 'exportAccountData',
-    summary: 'Download her data as a ZIP archive of CSV and media files',
+    summary: "Download the caller's data as a ZIP archive of CSV and media files",
     method: 'get',
     path: '/me/export',
     access: ACCESS.anyMember,
@@ -46,7 +46,7 @@ export const accountSettingsRoutes = [
   }),
   defineRoute({
     operationId: 'getExportAvailability',
-    summary: 'Get the hourly limit of exportAccountData, and the seconds until it admits the caller',
+    summary: 'Get the hourly limit of exportAccountData, and the seconds until the next allowed call',
     method: 'get',
     path: '/me/export/availability',
     access: ACCESS.anyMember,
@@ -55,7 +55,7 @@ export const accountSettingsRoutes = [
   }),
   defineRoute({
     operationId: 'deleteAccount',
-    summary: 'Delete her account and her data',
+    summary: "Delete the caller's account and data",
     method: 'post',
     path: '/me/deletion',
     access: ACCESS.signedIn,

@@ -8,7 +8,7 @@ import { defineRoute } from '../defineRoute.js';
 export const todayRoutes = [
   defineRoute({
     operationId: 'getTodaySummary',
-    summary: "Get everything that Today shows, for the phone's local date",
+    summary: "Get the Today screen's data for the device's local date",
     method: 'get',
     path: '/members/{memberId}/today',
     access: ACCESS.subscriber,

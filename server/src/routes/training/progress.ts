@@ -55,7 +55,7 @@ export const progressRoutes = [
   }),
   defineRoute({
     operationId: 'listExerciseSummaries',
-    summary: 'List the last sets and the best set of each exercise that she has logged',
+    summary: 'List the last sets and the best set of each logged exercise',
     method: 'get',
     path: '/members/{memberId}/exercise-summaries',
     access: ACCESS.history,

@@ -78,7 +78,7 @@ export const authenticationSchema = z
   .object({ tokens: tokenPairSchema, user: currentUserSchema })
   .meta({ id: 'Authentication' });
 
-/** Tells an open app that its role, status, coach or cohort changed, so that it refetches. */
+/** Signals a change of the user's role, status, coach or cohort, so that the app refetches the account. */
 export const accountChangedEvent = {
   name: 'account:changed',
   payload: z.object({ userId: z.uuid() }).meta({ id: 'AccountChangedEvent' }),

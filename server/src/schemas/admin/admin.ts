@@ -28,10 +28,12 @@ const teamMemberSchema = z
 
 export const handoverSchema = z
   .object({
-    coachId: idSchema.optional().meta({ description: 'Takes the members and the upcoming cohorts.' }),
+    coachId: idSchema
+      .optional()
+      .meta({ description: 'The new coach of the members and the upcoming cohorts.' }),
     hostId: idSchema
       .optional()
-      .meta({ description: 'Takes the weekly series and upcoming weekly sessions.' }),
+      .meta({ description: 'The new host of the weekly series and upcoming weekly group sessions.' }),
   })
   .meta({ id: 'Handover' });
 

@@ -15,7 +15,7 @@ const planSchema = z
     isAutoRenewing: z.boolean(),
     isRefunded: z.boolean(),
   })
-  .meta({ id: 'SubscriptionPlan', description: 'Her store subscription that lasts longest.' });
+  .meta({ id: 'SubscriptionPlan', description: 'The store subscription that ends last.' });
 
 export const subscriptionOverviewSchema = z
   .object({

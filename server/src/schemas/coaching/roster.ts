@@ -20,7 +20,7 @@ const memberNeedSchema = z
     }),
     z.object({
       reason: z.literal('no_logs'),
-      dayCount: z.int().nullable().meta({ description: 'Null when she has never logged.' }),
+      dayCount: z.int().nullable().meta({ description: 'Null when the member has no logs.' }),
     }),
     z.object({ reason: z.literal('adherence_drop'), pointCount: z.int() }),
     z.object({ reason: z.literal('low_adherence'), percent: z.int() }),
@@ -34,7 +34,10 @@ const latestLogSchema = z
     z.object({ kind: z.literal('workout'), daysAgo: z.int(), name: z.string() }),
     z.object({ kind: z.literal('habit'), daysAgo: z.int(), habitKey: z.enum(HABIT_KEYS), value: z.number() }),
   ])
-  .meta({ id: 'LatestLog', description: 'Her latest own log. `daysAgo` counts from her local date.' });
+  .meta({
+    id: 'LatestLog',
+    description: "The latest manual log. `daysAgo` counts from the member's local date.",
+  });
 
 const rosterFields = {
   id: z.uuid(),
@@ -55,7 +58,7 @@ export const memberOverviewSchema = z
   .object({
     ...rosterFields,
     email: z.string(),
-    today: z.string().meta({ description: 'Her local date.' }),
+    today: z.string().meta({ description: "The member's local date." }),
     welcomeSessionAt: timestampSchema.nullable(),
     planConfirmedAt: timestampSchema.nullable(),
     activatedAt: timestampSchema.nullable(),

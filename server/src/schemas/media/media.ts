@@ -42,7 +42,7 @@ export const mediaSchema = z
 const submissionFields = {
   id: idSchema,
   submissionId: idSchema,
-  date: localDateSchema.meta({ description: 'The day on which it was taken.' }),
+  date: localDateSchema.meta({ description: 'The capture date.' }),
   createdAt: timestampInputSchema
     .optional()
     .meta({ description: 'When it was added on the device. Orders submissions of one date.' }),

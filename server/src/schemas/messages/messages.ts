@@ -65,7 +65,7 @@ export const threadSchema = z
     member: personSchema,
     memberStatus: memberStatusSchema,
     hasCoach: z.boolean(),
-    contact: personSchema.nullable().meta({ description: 'Her coach; without one, the program lead.' }),
+    contact: personSchema.nullable().meta({ description: "The member's coach; without one, a lead." }),
     waitingSince: timestampSchema.nullable(),
   })
   .meta({ id: 'Thread' });

@@ -61,5 +61,5 @@ export const mealPlanWeekSchema = z
   })
   .meta({
     id: 'MealPlanWeek',
-    description: 'Seven days as staff see them: the draft over the published plan.',
+    description: 'The staff view of seven days: the published plan with the draft applied.',
   });

@@ -70,7 +70,7 @@ export const recipeSchema = z
           macrosPerUnit: z.object(macroFields).nullable(),
           exclusionTags: exclusionTagsSchema
             .optional()
-            .meta({ description: 'Missing until an author has answered for the ingredient.' }),
+            .meta({ description: 'Missing until an author has tagged the ingredient.' }),
         })
         .meta({ id: 'RecipeIngredient' }),
     ),

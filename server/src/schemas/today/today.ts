@@ -24,7 +24,7 @@ export const todaySummarySchema = z
     day: daySummarySchema,
     habitGoals: habitGoalsSchema,
     nextSession: groupSessionSchema.nullable(),
-    onboarding: onboardingSchema.nullable().meta({ description: 'Null once she is active.' }),
+    onboarding: onboardingSchema.nullable().meta({ description: 'Null once the member is active.' }),
     checkInPrompt: checkInPromptSchema.nullable(),
     unreadMessageCount: z.int(),
     unreadNotificationCount: z.int(),

@@ -63,7 +63,10 @@ const editedDaySchema = z
     titles: z.array(z.string()),
     templateTitles: z.array(z.string()).nullable().meta({ description: 'Null for a day in `earlierRange`.' }),
   })
-  .meta({ id: 'EditedDay', description: 'A day that staff set by hand and that differs from the template.' });
+  .meta({
+    id: 'EditedDay',
+    description: 'A day that staff edited manually and that differs from the template.',
+  });
 
 export const templatePreviewSchema = z
   .object({

@@ -35,7 +35,7 @@ export async function setEmail(
 }
 
 /**
- * Frees `email` for the user who proved to own it, unless its holder has confirmed it. The former holder
+ * Releases `email` for the user who proved ownership, unless its holder has confirmed it. The former holder
  * keeps the account, still signs in with `email` and the password, and is prompted for another address.
  */
 export async function releaseAddress(

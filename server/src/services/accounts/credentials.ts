@@ -79,7 +79,7 @@ export async function lockCredentials(
   if (user?.passwordHash !== credentials.passwordHash) throw createCredentialsProblem();
 }
 
-/** Stores `passwordHash` and withdraws all that the previous password granted, except `keptSessionId`. */
+/** Stores `passwordHash` and revokes all access obtained with the previous password, except `keptSessionId`. */
 export async function replacePassword(
   transaction: TransactionContext,
   { userId, passwordHash }: Credentials,

@@ -26,7 +26,7 @@ export const sendConfirmationCodeJob = defineJob({
   },
 });
 
-/** Names neither the user nor the new address, since an unconfirmed `previousEmail` may be a stranger's. */
+/** Names neither the user nor the new address, since an unconfirmed `previousEmail` may belong to a third party. */
 export const sendEmailChangeNoticeJob = defineJob({
   name: 'sendEmailChangeNotice',
   maxAttempts: 10,
@@ -50,7 +50,7 @@ export async function queueConfirmationCode(
   await enqueueJob(transaction, sendConfirmationCodeJob, { userId });
 }
 
-/** A member who has neither confirmed an address nor submitted the intake is still correcting the sign-up. */
+/** True for a member who has neither confirmed an address nor submitted the intake. */
 function isSigningUp({ emailStatus, member }: Account): boolean {
   return emailStatus !== 'confirmed' && member?.intakeSubmittedAt === null;
 }
@@ -86,7 +86,8 @@ export async function requestConfirmationCode(
       await lockCredentials(transaction, credentials);
     } else if (isNewAddress) {
       const { emailStatus } = await lockMember(transaction, actor.id);
-      if (emailStatus === 'confirmed') throw new Problem('edit_conflict', 'email was confirmed meanwhile');
+      if (emailStatus === 'confirmed')
+        throw new Problem('edit_conflict', 'emailStatus became confirmed during the request');
       if (!holder) await setEmail(transaction, actor.id, email, 'unconfirmed');
     }
     await queueConfirmationCode(transaction, actor.id, email);

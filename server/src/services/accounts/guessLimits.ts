@@ -2,8 +2,8 @@ import type { RateLimit } from '../../adapters/rateLimiter.js';
 import type { Context } from '../../context.js';
 
 /**
- * Limits wrong guesses of one secret. `perSource` stops a single guesser without affecting anyone else;
- * `allSources` bounds a distributed attack, and is out of one source's reach.
+ * Limits wrong guesses of one secret. `perSource` blocks one source without affecting others; `allSources`
+ * bounds a distributed attack, and one source cannot exhaust it.
  */
 export interface GuessPolicy {
   perSource: RateLimit;
@@ -12,7 +12,7 @@ export interface GuessPolicy {
 
 export interface GuessSource {
   id: string;
-  /** The source has authenticated before, so `allSources` does not apply and strangers cannot lock it out. */
+  /** The source has authenticated before, so `allSources` does not apply and other sources cannot lock it out. */
   isTrusted: boolean;
 }
 

@@ -5,7 +5,7 @@ import { knownDevices, users } from '../../db/schema/accounts.js';
 import { isAddressHolder } from './users.js';
 import type { GuessSource } from './guessLimits.js';
 
-/** The sender of a request that has no session. */
+/** The sender of a request that has no auth session. */
 export interface Client {
   ipAddress: string;
   deviceKey?: string;

@@ -10,7 +10,7 @@ interface PasswordChange {
   deviceKey?: string;
 }
 
-/** Only the caller's auth session and device stay. */
+/** Revokes every auth session and known device except the caller's. */
 export async function changePassword(
   context: Context,
   actor: Actor,

@@ -24,8 +24,9 @@ export const sendResetCodeJob = defineJob({
 });
 
 /**
- * Never refuses: beyond RESET_EMAIL_LIMIT, a code that is already in the mailbox is extended but not sent
- * again. The job looks the account up, so that the response and its timing are the same for unknown addresses.
+ * Never throws a rate limit problem: beyond RESET_EMAIL_LIMIT, an already sent code is extended but not
+ * resent. The job looks up the account, so that the response and its timing are the same for unknown
+ * addresses.
  */
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   const canResend = await context.rateLimiter.consume(RESET_EMAIL_LIMIT, email).then(
@@ -52,8 +53,8 @@ interface PasswordReset {
 }
 
 /**
- * An unconfirmed address may be a typo, so its code alone opens only an account without history. From a
- * known device the code suffices: the sender has had both the account and the mailbox.
+ * An unconfirmed address may be a typo, so its code alone resets only an account without history. From a
+ * known device the code suffices, since that proves access to both the account and the mailbox.
  */
 async function applyResetCode(context: Context, { email, code, password }: PasswordReset, client: Client) {
   const { emailCode, isKnownDevice } = await verifyResetCode(context, email, code, client);

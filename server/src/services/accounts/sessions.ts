@@ -16,7 +16,7 @@ export interface TokenPair {
   refreshToken: string;
 }
 
-/** The account behind a request or socket event. */
+/** The authenticated account of a request or socket event. */
 export interface Actor extends Account {
   accessToken: string;
 }
@@ -90,7 +90,7 @@ async function revokeAuthSessions({ db, socketHub }: Context, condition: SQL | u
   socketHub.disconnectAuthSessions(revoked.map(({ id }) => id));
 }
 
-/** Records `reason` under each refresh token that a device may hold; `refreshAuthSession` answers with it. */
+/** Records `reason` for each refresh token that a device may hold; `refreshAuthSession` reports it. */
 export async function revokeUserAuthSessions(
   context: Context,
   userId: string,
@@ -150,8 +150,8 @@ async function createRefreshTokenProblem({ db }: Context, refreshToken: string):
 }
 
 /**
- * Exchanges a refresh token for a new pair. A token stays valid until its successor is used, so a
- * lost response can be retried. Any older token indicates theft and revokes the session.
+ * Exchanges a refresh token for a new pair. A token stays valid until its successor is used, so a lost
+ * response can be retried. Any older token indicates theft and revokes the auth session.
  */
 export async function refreshAuthSession(
   context: Context,

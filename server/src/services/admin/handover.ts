@@ -11,9 +11,9 @@ import { assignCoach, markCoachChosen } from '../team/assignments.js';
 import { lockStaff } from '../team/staff.js';
 
 export interface Handover {
-  /** Takes the members, lapsed ones included, and the upcoming cohorts. */
+  /** The new coach of the members, including lapsed ones, and of the upcoming cohorts. */
   coachId?: string;
-  /** Takes the weekly series and the upcoming weekly sessions. */
+  /** The new host of the weekly series and the upcoming weekly group sessions. */
   hostId?: string;
 }
 
@@ -23,7 +23,7 @@ function lockSuccessor(
   successorId: string,
 ): Promise<Person> {
   if (successorId === staffId)
-    throw new Problem('invalid_request', `staff user ${staffId} cannot be their own successor`);
+    throw new Problem('invalid_request', `the successor must differ from staffId ${staffId}`);
   return lockStaff(transaction, successorId);
 }
 
@@ -39,7 +39,7 @@ async function handOverMembers(
   if (members.length === 0 && cohorts.length === 0) return;
 
   await assignCoach(transaction, admin, members, coach);
-  // A member who moves together with a cohort goes on following its host.
+  // A member who is reassigned together with a cohort keeps `isCoachChosen` false.
   await markCoachChosen(
     transaction,
     members.filter(({ cohortId }) => !cohorts.some(({ id }) => id === cohortId)),
@@ -54,7 +54,7 @@ async function handOverMembers(
   });
 }
 
-/** Repeating a hand-over changes nothing. */
+/** Idempotent. */
 export function handOverResponsibilities(
   context: Context,
   admin: User,

@@ -123,8 +123,8 @@ export async function revokeInvitation({ db }: Context, invitationId: string): P
 }
 
 /**
- * Converts the member account that holds the address; whoever registered it loses its password and sessions.
- * An unconfirmed account with history may be a stranger's, so it stays separate and only loses the address.
+ * Converts the member account that holds the address, replacing its password and revoking its auth sessions.
+ * An unconfirmed account with history may belong to a third party, so only its address is released.
  */
 async function saveStaffUser(
   transaction: TransactionContext,

@@ -30,7 +30,7 @@ async function getSetupChecklist({ db }: Context) {
   };
 }
 
-/** Version 1 let a host leave without a hand-over. Of a series, only the first such session is listed. */
+/** Data from version 1 can have a host who left the team. Lists only the first such group session of a series. */
 async function listHostlessGroupSessions({ db, clock }: Context) {
   const { id, title, startsAt, seriesId } = groupSessions;
   const sessions = await db

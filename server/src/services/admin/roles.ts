@@ -42,7 +42,7 @@ const NOTIFICATION_BY_ROLE: Record<Role, Omit<NotificationContent, 'category'>> 
 
 async function convertToMember(transaction: TransactionContext, userId: string): Promise<void> {
   await assertHandedOver(transaction, userId);
-  // A staff user's notifications name members.
+  // A staff user's notifications contain member names.
   await transaction.db.delete(notifications).where(eq(notifications.userId, userId));
   await transaction.db.insert(memberProfiles).values({ userId }).onConflictDoNothing();
 }
@@ -66,7 +66,7 @@ export function changeRole(
 
     if (handover) await handOverResponsibilities(transaction, admin, staffId, handover);
     if (role === 'member') await convertToMember(transaction, staffId);
-    // A coach keeps members and cohorts, but can no longer edit weekly sessions.
+    // A coach keeps members and cohorts, but can no longer edit weekly group sessions.
     if (role === 'coach') await assertHostsNoWeeklySessions(transaction, staffId);
     // A former admin must not regain the role through an earlier invitation.
     await transaction.db.delete(staffInvitations).where(eq(staffInvitations.invitedBy, staffId));

@@ -28,7 +28,7 @@ export async function assertHostsNoWeeklySessions(
   }
 }
 
-/** Refuses a user who still has members, upcoming cohorts or weekly sessions. */
+/** Throws if the user still has members, upcoming cohorts or weekly group sessions. */
 export async function assertHandedOver(transaction: TransactionContext, userId: string): Promise<void> {
   const memberCount = await transaction.db.$count(memberProfiles, eq(memberProfiles.coachId, userId));
   if (memberCount > 0) {

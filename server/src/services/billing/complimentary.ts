@@ -54,7 +54,7 @@ export async function grantComplimentaryAccess(
   });
 }
 
-/** A store subscription that she also has is unaffected. */
+/** Does not affect the member's store subscriptions. */
 export function endComplimentaryAccess(context: Context, admin: User, userId: string): Promise<void> {
   return changeEntitlement(context, userId, async (transaction) => {
     const now = context.clock.now();

@@ -28,7 +28,7 @@ const ACCESS_ENDED_NOTIFICATION: NotificationContent = {
   target: { kind: 'subscription' },
 };
 
-/** Tells her once of each state that she enters. Returns whether the state is new. */
+/** Sends one notification per subscription state transition. Returns whether the state changed. */
 async function announceState(
   transaction: TransactionContext,
   { id: userId, entitlement }: Member,
@@ -49,15 +49,15 @@ async function announceState(
   if (state === 'expired') {
     await recordSubscriptionEvents(transaction, [{ userId, type: 'access_ended', endsAt: accessEndsAt }]);
     await notifyUsers(transaction, [userId], ACCESS_ENDED_NOTIFICATION);
-    // A new intake would otherwise take her cohort seat ahead of the waitlist.
+    // Otherwise a new intake could take the freed cohort seat ahead of the waitlist.
     await enqueueJob(transaction, seatWaitlistJob, undefined);
   }
   return true;
 }
 
 /**
- * Runs `write` under the member's row lock, then handles what follows from her new entitlement: her
- * cohort seat, notifications and open apps. `write` returns whether it changed anything.
+ * Runs `write` under the member lock, then applies the new entitlement to the cohort seat, notifications and
+ * connected clients. `write` returns whether it changed anything.
  */
 export function changeEntitlement(
   context: Context,
@@ -80,7 +80,7 @@ export function changeEntitlement(
   });
 }
 
-/** Announces a state that the member entered by the clock alone. */
+/** Announces a state transition that is caused by elapsed time, without a write. */
 export function announceEntitlement(context: Context, memberId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     const isNewState = await announceState(transaction, await lockMember(transaction, memberId));

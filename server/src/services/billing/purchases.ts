@@ -21,7 +21,7 @@ function getVerificationResult(
 
 async function fetchSnapshot({ billingGateway }: Context, purchaseToken: string): Promise<StoreSnapshot> {
   const snapshot = await billingGateway.fetchSnapshot(purchaseToken);
-  if (!snapshot) throw new Problem('invalid_purchase', 'the store does not know purchaseToken');
+  if (!snapshot) throw new Problem('invalid_purchase', 'purchaseToken is unknown to the store');
   return snapshot;
 }
 
@@ -33,7 +33,7 @@ export async function verifyPurchase(context: Context, member: Member, purchaseT
   const ownerId = stored?.userId ?? (await findBuyerId(context, snapshot)) ?? member.id;
   const result = getVerificationResult(toSubscription(snapshot), context.clock.now());
 
-  // An ended purchase that the server never saw is not stored: it would make a new member `lapsed`.
+  // An unknown purchase that has ended is not stored: it would make a new member `lapsed`.
   const isRelevant = result !== 'ended' || stored?.userId === member.id;
   if (isRelevant) {
     if (ownerId !== member.id) throw createOwnershipProblem(snapshot);

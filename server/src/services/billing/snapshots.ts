@@ -25,7 +25,7 @@ export async function findSubscription({ db }: Context, purchaseId: string) {
   return subscription;
 }
 
-/** The member who bought it in the app, unless her account is gone. */
+/** The id of the member who made the purchase in the app, unless that account is deleted. */
 export async function findBuyerId({ db }: Context, snapshot: StoreSnapshot): Promise<string | undefined> {
   const accountId = idSchema.safeParse(snapshot.accountId).data;
   if (!accountId) return undefined;
@@ -42,7 +42,7 @@ export const acknowledgePurchaseJob = defineJob({
     billingGateway.acknowledgePurchase(purchaseToken),
 });
 
-/** Purchase, restore, store notification and reconciliation all end here. */
+/** The single write path for purchase, restore, store notification and reconciliation. */
 export function applySnapshot(context: Context, userId: string, snapshot: StoreSnapshot): Promise<void> {
   return changeEntitlement(context, userId, async (transaction) => {
     const stored = await findSubscription(transaction, snapshot.purchaseId);
@@ -102,7 +102,7 @@ export async function refreshSubscriptions(context: Context, condition: SQL | un
   }
 }
 
-/** Asks the store first, so that a renewal whose notification was lost is not announced as a failure. */
+/** Fetches the snapshots first, so that a renewal whose notification was lost is not announced as a failure. */
 export const checkAccessJob = defineJob({
   name: 'checkAccess',
   async run(context, { userId }: { userId: string }) {
@@ -112,7 +112,7 @@ export const checkAccessJob = defineJob({
   },
 });
 
-/** Queues a check for each future instant at which her state can change without a write. */
+/** Queues a check for each future instant at which the subscription state can change without a write. */
 export async function scheduleAccessChecks(
   context: Context,
   userId: string,

@@ -67,7 +67,7 @@ export function getPeriodStart(member: Member, previousCheckInDate: LocalDate | 
   throw new Problem('check_in_not_due', `member status is ${member.status}, expected active`);
 }
 
-/** When the next check-in is due, and the days that it can confirm. */
+/** The due date of the next check-in, and the dates that it can confirm. */
 export async function getCheckInPeriod(context: Context, member: Member) {
   const today = getMemberToday(context, member);
   const [latestCheckIn = null] = await context.db

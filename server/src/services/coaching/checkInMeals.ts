@@ -19,7 +19,7 @@ async function findLastPlannedDate({ db }: Context, memberId: string): Promise<L
 
 /**
  * Drafts 7 days of meals. With `newTarget`, which is not saved yet, they start tomorrow. Without it they
- * follow her published meals, so that those she has shopped for stay.
+ * start after the published meals, so that the current grocery list stays valid.
  */
 export async function draftNextWeekMeals(context: Context, member: Member, newTarget: TargetValues | null) {
   const today = getMemberToday(context, member);

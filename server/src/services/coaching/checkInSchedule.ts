@@ -29,7 +29,7 @@ const latestReplyQuery = definePreparedQuery('latestCheckInReply', (db) =>
     .limit(1),
 );
 
-/** The date from which her next check-in is counted; null unless she is active. */
+/** The start date of the current check-in period; null unless the member is active. */
 export function findPeriodStart(member: Member, latestCheckInDate?: LocalDate | null): LocalDate | null {
   if (member.status !== 'active' || !member.activatedAt) return null;
   return latestCheckInDate ?? toLocalDate(member.activatedAt, member.timezone);
@@ -66,7 +66,7 @@ async function listDueReminders(context: Context) {
   });
 }
 
-/** Reminds each member once per due date, during her daytime. */
+/** Sends each member one reminder per due date, during daytime in the member's time zone. */
 export const remindCheckInsJob = defineJob({
   name: 'remindCheckIns',
   schedule: '0 * * * *',

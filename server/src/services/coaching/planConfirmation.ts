@@ -19,7 +19,7 @@ async function getPlanTarget(context: Context, member: Member): Promise<Notifica
   return { kind: programDays.length > 0 ? 'today' : 'macro_targets' };
 }
 
-/** She becomes active once her welcome session has also passed. Repeating the call changes nothing. */
+/** The member becomes active once the onboarding group session has also passed. Idempotent. */
 export async function confirmPlan(context: Context, staff: User, member: Member): Promise<void> {
   if (!member.intakeSubmittedAt) throw new Problem('intake_required', `member ${member.id} has no intake`);
   if ((await listMacroTargets(context, member.id)).length === 0) {

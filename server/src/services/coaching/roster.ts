@@ -89,7 +89,7 @@ const coachedMembersQuery = definePreparedQuery('coachedMembers', (db) =>
   selectAccountRows(db).where(and(isMember, eq(memberProfiles.coachId, sql.placeholder('coachId')))),
 );
 
-/** Everyone whom `staff` may see and who has ever had access, sorted by need. Runs 2 queries. */
+/** The members whom `staff` may access and who have ever had an entitlement, sorted by need. Runs 2 queries. */
 export async function listRosterMembers(context: Context, staff: User) {
   const { db, clock } = context;
   const rows = await (isLeadOrAdmin(staff)

@@ -39,7 +39,7 @@ async function listRecentStepsKcal(context: Context, member: Member): Promise<nu
     .flatMap(({ change }) => (change?.previous ? [change.next.kcal - change.previous.kcal] : []));
 }
 
-/** The expenditure over the last 21 days and the target that follows from it, or why there is none. */
+/** The expenditure estimate for the last 21 days and the proposed target, or the reason that there is none. */
 export async function getWeeklyAdjustment(context: Context, member: Member) {
   const today = getMemberToday(context, member);
   const range = getFitRange(today);

@@ -63,7 +63,7 @@ async function getPostIncludingDeleted(context: Context, moderator: User, postId
   return addVersions(getFirstRow(await selectPermittedPosts(context, moderator, eq(forumPosts.id, postId))));
 }
 
-/** A hidden post regains its pin only if its topic still has capacity for it. */
+/** A hidden post's pin is restored only if its topic has pin capacity. */
 async function getPublishedFields(transaction: TransactionContext, row: typeof forumPosts.$inferSelect) {
   const isPinLost = row.state === 'hidden' && !(await hasPinCapacity(transaction, row.topicId));
   return {

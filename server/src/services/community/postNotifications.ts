@@ -72,7 +72,7 @@ export async function notifyAuthorOfState(
   await notifyUsers(context, [recipient.id], { category: 'community', ...describeState(post, state) });
 }
 
-/** Tells every lead and admin that a post is hidden until one of them decides. */
+/** Notifies every lead and admin that a post is hidden pending a moderation decision. */
 export async function notifyModerators(context: Context, cause: 'held' | 'reported'): Promise<void> {
   await notifyUsers(context, await listLeadAndAdminIds(context), {
     category: 'community',

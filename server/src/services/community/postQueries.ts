@@ -41,7 +41,7 @@ function selectOpenReporterIds(viewer: Viewer): SQL<string[] | null> {
     order by ${forumReports.reporterId})`;
 }
 
-/** Every read of a post goes through this query, so that what `viewer` may not see is in no response. */
+/** Every read of a post uses this query, so that no response contains a post that `viewer` may not access. */
 export function selectPermittedPosts({ db }: Context, viewer: Viewer, condition: SQL | undefined) {
   return db
     .select({
@@ -97,7 +97,10 @@ export type Post = ReturnType<typeof addVersions>;
 export const createPostNotFoundProblem = (postId: string) =>
   new Problem('not_found', `post ${postId} does not exist`);
 
-/** A post that `viewer` may not see, or a reply to one, gets the same answer as one that does not exist. */
+/**
+ * Throws the same `not_found` for a post that `viewer` may not access, or a reply to one, as for a
+ * nonexistent post.
+ */
 export async function getVisiblePost(context: Context, viewer: Viewer, postId: string): Promise<Post> {
   const [post] = await selectVisiblePosts(context, viewer, eq(forumPosts.id, postId));
   if (!post) throw createPostNotFoundProblem(postId);

@@ -104,7 +104,7 @@ export function savePost(context: Context, author: User, postId: string, input: 
 
 async function erasePosts(context: Context, condition: SQL): Promise<void> {
   const { db } = context;
-  // A hold applies to the text, so it ends with the text and the replies show again.
+  // A hold applies to `body`, so erasing `body` ends the hold and makes the replies visible.
   await db
     .update(forumPosts)
     .set({ state: 'visible' })

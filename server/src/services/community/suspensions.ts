@@ -39,8 +39,8 @@ export async function findSuspension(context: Context, userId: string) {
 }
 
 /**
- * A null `dayCount` lasts until the suspension is lifted. Replacing a running suspension sends no
- * notification, and needs its `version` unless `moderator` set it: a retry calculates a later `endsAt`.
+ * A null `dayCount` suspends indefinitely. Replacing an active suspension sends no notification, and requires
+ * its `version` unless `moderator` set it: a retry calculates a later `endsAt`.
  */
 export function suspendPosting(
   context: Context,
@@ -76,7 +76,7 @@ export function suspendPosting(
   });
 }
 
-/** Notifies the member only if a suspension was running. */
+/** Notifies the member only if a suspension was active. */
 export function liftSuspension(context: Context, memberId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     await lockMembers(transaction, [memberId]);

@@ -43,7 +43,7 @@ function notifyHost(
   });
 }
 
-/** Creates a cohort and its session, both with `id`, seats the waitlist, and returns the session's id. */
+/** Creates a cohort and its group session, both with `id`, assigns waitlisted members, and returns `id`. */
 export function createCohort(
   context: Context,
   editor: User,
@@ -79,8 +79,8 @@ export function createCohort(
 }
 
 /**
- * Returns the cohort and its locked members, including lapsed ones, who can return to their seats.
- * A cohort is fixed once its session starts, because its members' activation derives from that time.
+ * Returns the cohort and its locked members, including lapsed ones, who keep `cohortId` for a renewal. A
+ * cohort is immutable once its group session starts, because its members' activation derives from that time.
  */
 async function lockFutureCohort(transaction: TransactionContext, cohortId: string) {
   await lockAssignments(transaction);
@@ -90,7 +90,7 @@ async function lockFutureCohort(transaction: TransactionContext, cohortId: strin
   const [cohort] = await listCohorts(transaction, eq(onboardingCohorts.id, cohortId));
   if (!cohort) throw new Problem('not_found', `cohort ${cohortId} does not exist`);
   if (cohort.sessionAt <= transaction.clock.now()) {
-    throw new Problem('session_not_editable', `the session of cohort ${cohortId} has started`);
+    throw new Problem('session_not_editable', `the group session of cohort ${cohortId} has started`);
   }
   return { cohort, members: await listMembers(transaction, isInCohort) };
 }
@@ -100,7 +100,7 @@ function isFollowingHost(member: Member, cohort: Cohort): boolean {
 }
 
 /**
- * Notifies `host`, and the seated members whose coach does not follow the host. The caller holds
+ * Notifies `host`, and the cohort's members whose `coachId` does not change with the host. The caller holds
  * `lockAssignments`, and assigns the other members to `host`.
  */
 export async function setCohortHost(
@@ -206,8 +206,8 @@ export function updateCohort(
 }
 
 /**
- * The cohort's members join the waitlist, in the order of their intakes, and take any free seats at once.
- * `coachId` stays until the member is seated.
+ * Waitlists the cohort's members in intake order, then assigns them to cohorts with capacity. `coachId` is
+ * unchanged until that assignment.
  */
 export function deleteCohort(context: Context, editor: User, cohortId: string): Promise<void> {
   return runInTransaction(context, async (transaction) => {
@@ -228,7 +228,7 @@ export function deleteCohort(context: Context, editor: User, cohortId: string): 
   });
 }
 
-/** The staff who can host a cohort, and the number of members who wait for one. */
+/** The staff who can host a cohort, and the number of waitlisted members. */
 export async function getCohortOptions(context: Context) {
   const [coaches, waitlist] = await Promise.all([
     context.db

@@ -28,7 +28,7 @@ export function getEditableFields({
   return { coachId, capacity, sessionAt, durationMin, joinUrl };
 }
 
-/** Cohorts by session time. `condition` may use `onboardingCohorts` and `groupSessions`. */
+/** Ordered by start time. `condition` may use `onboardingCohorts` and `groupSessions`. */
 export async function listCohorts(context: Context, condition: SQL | undefined) {
   const cohorts = await context.db
     .select({
@@ -63,7 +63,7 @@ export async function listCohorts(context: Context, condition: SQL | undefined) 
   });
 }
 
-/** The cohorts whose session has not started. `coachId` limits them to one host's. */
+/** The cohorts whose group session has not started. `coachId` filters by host. */
 export function listUpcomingCohorts(context: Context, coachId?: string): Promise<Cohort[]> {
   return listCohorts(
     context,
@@ -82,7 +82,7 @@ export async function listOpenCohorts(context: Context): Promise<OpenCohort[]> {
   );
 }
 
-/** Members who are waiting for a seat, longest wait first. */
+/** Ordered by wait time, longest first. */
 export async function listWaitlistedMembers(context: Context): Promise<Member[]> {
   const members = await listMembers(
     context,

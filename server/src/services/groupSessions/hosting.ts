@@ -4,7 +4,7 @@ import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { sessionEndsAt } from './nextSession.js';
 import { notifyOfNewHost } from './notices.js';
 
-/** The weekly sessions of `hostId` that are not cancelled and have not ended. */
+/** The weekly group sessions of `hostId` that are not cancelled and have not ended. */
 function isUpcomingAndHostedBy({ clock }: Context, hostId: string) {
   return and(
     eq(groupSessions.hostId, hostId),
@@ -13,7 +13,7 @@ function isUpcomingAndHostedBy({ clock }: Context, hostId: string) {
   );
 }
 
-/** Counts what `hostId` still hosts. A running series counts once, and so does each upcoming session outside those. */
+/** Counts each active series of `hostId` once, plus each upcoming group session outside those series. */
 export async function countHostedWeeklySessions(context: Context, hostId: string): Promise<number> {
   const { db } = context;
   const series = await db
@@ -32,13 +32,13 @@ interface HandOver {
   formerHostId: string;
   /** A staff user whose role the caller has locked. */
   hostId: string;
-  /** The user who made the change, and so is not told. */
+  /** The user who made the change, who is not notified. */
   authorId: string;
 }
 
 /**
- * Gives the series and upcoming sessions of `formerHostId` to `hostId`. Past sessions keep their host.
- * Notifies the new host and the attendees once per series, and once per session outside those.
+ * Reassigns the series and upcoming group sessions of `formerHostId` to `hostId`. Past ones keep their host.
+ * Notifies the new host and the attendees once per series, and once per group session outside those.
  */
 export async function handOverWeeklySessions(
   transaction: TransactionContext,
@@ -46,7 +46,7 @@ export async function handOverWeeklySessions(
 ): Promise<void> {
   const { db } = transaction;
   const isHandedOver = isUpcomingAndHostedBy(transaction, formerHostId);
-  // A series is locked before its sessions.
+  // Lock order: a series before its group sessions.
   await db
     .select({ id: sessionSeries.id })
     .from(sessionSeries)

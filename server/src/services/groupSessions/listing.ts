@@ -16,7 +16,7 @@ import { calculateVersion } from '../versions.js';
 import { sessionEndsAt } from './nextSession.js';
 import { pickVersionedFields } from './storedSessions.js';
 
-/** Weekly sessions are open to all. An onboarding session is for its cohort, its coach, and leads. */
+/** A weekly group session is visible to every viewer; an onboarding one to its cohort, its coach and leads. */
 function isVisibleTo(viewer: Account): SQL | undefined {
   if (isLeadOrAdmin(viewer)) return undefined;
   const cohortId = viewer.member?.cohortId;
@@ -76,7 +76,7 @@ interface SessionListRequest extends PageRequest {
   kind?: (typeof SESSION_KINDS)[number];
 }
 
-/** Upcoming sessions, which include one in progress, come earliest first; past ones latest first. */
+/** Upcoming group sessions, including one in progress, are ordered earliest first; past ones latest first. */
 export async function listGroupSessions(
   context: Context,
   viewer: Account,

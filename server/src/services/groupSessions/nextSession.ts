@@ -32,7 +32,7 @@ const nextSessionQuery = definePreparedQuery('nextSession', (db) =>
     .limit(1),
 );
 
-/** The earliest session that she may join and that has not ended. */
+/** The earliest group session that the member may join and that has not ended. */
 export async function findNextGroupSession({ db, clock }: Context, { cohortId }: Member) {
   const now = clock.now();
   const [session] = await nextSessionQuery(db).execute({

@@ -37,13 +37,13 @@ async function listAttendees(
 
 interface Notice {
   title: string;
-  /** `sessionTime` is the session's start in the recipient's time zone. */
+  /** `sessionTime` is the group session's start in the recipient's time zone. */
   formatBody(sessionTime: string): string;
-  /** Default: the session. */
+  /** Defaults to the group session. */
   target?: NotificationTarget;
-  /** The user who made the change, and so is not told. */
+  /** The user who made the change, who is not notified. */
   authorId?: string;
-  /** Hosts who are also told: a former one, or those of later sessions that the change covers. */
+  /** Additional hosts to notify: a former host, or the hosts of later group sessions that the change covers. */
   otherHostIds?: (string | null)[];
   namedUserId?: string;
 }
@@ -123,7 +123,7 @@ export function notifyOfNewHost(
   }));
 }
 
-/** Setting `remindedAt` claims a session, so that each is announced once whichever process runs. */
+/** Setting `remindedAt` claims a group session, so that concurrent processes send one reminder. */
 export const remindOfSessionsJob = defineJob({
   name: 'remindOfSessions',
   schedule: '* * * * *',

@@ -11,7 +11,10 @@ import { announceAccountChange, notifyUsers } from '../notifications/notificatio
 import { assertNoEditConflict } from '../versions.js';
 import { getOnboarding, listOpenCohorts, listWaitlistedMembers, type OpenCohort } from './cohorts.js';
 
-/** The cohort's host becomes the coach, unless `isCoachChosen`. `actorId` is omitted when the server chose the seat. */
+/**
+ * Sets `coachId` to the cohort's host, unless `isCoachChosen`. `actorId` is omitted for an automatic
+ * assignment.
+ */
 async function assignSeat(
   transaction: TransactionContext,
   member: Member,
@@ -55,7 +58,7 @@ async function assignSeat(
   );
 }
 
-/** Fills free seats from the waitlist, and returns the seated members' ids. Needs `lockAssignments`. */
+/** Assigns waitlisted members to cohorts with capacity, and returns their ids. Requires `lockAssignments`. */
 async function fillFreeSeats(transaction: TransactionContext, actorId?: string): Promise<string[]> {
   const waitlist = await listWaitlistedMembers(transaction);
   const seatedIds: string[] = [];
@@ -78,8 +81,8 @@ function notifyOfBooking(transaction: TransactionContext, memberIds: string[]): 
 }
 
 /**
- * Seats `member`, whose first intake `transaction` has stored, behind those who already wait. The
- * intake's response shows the result, so `member` is not notified. Needs `lockAssignments`.
+ * Assigns `member`, whose first intake `transaction` has stored, to a cohort after earlier waitlisted
+ * members. The intake response contains the result, so `member` is not notified. Requires `lockAssignments`.
  */
 export async function reserveSeat(transaction: TransactionContext, member: Member): Promise<void> {
   const seatedIds = await fillFreeSeats(transaction);
@@ -89,7 +92,7 @@ export async function reserveSeat(transaction: TransactionContext, member: Membe
   );
 }
 
-/** Fills free seats from the waitlist, and returns the number of members seated. */
+/** Assigns waitlisted members to cohorts with capacity, and returns their count. */
 export function seatWaitlist(context: Context, actorId?: string): Promise<number> {
   return runInTransaction(context, async (transaction) => {
     await lockAssignments(transaction);
@@ -100,8 +103,8 @@ export function seatWaitlist(context: Context, actorId?: string): Promise<number
 }
 
 /**
- * Call it under `lockAssignments`, in the transaction that restores a lapsed member's access. An onboarding
- * member whose seat has been taken, or whose session passed after `lapsedAt`, is seated anew or waitlisted.
+ * Call it under `lockAssignments`, in the transaction that restores a lapsed member's access. Reassigns or
+ * waitlists an onboarding member whose cohort is full, or whose group session passed after `lapsedAt`.
  */
 export async function reassignRenewedMember(
   transaction: TransactionContext,

@@ -19,11 +19,11 @@ export type SeriesRow = typeof sessionSeries.$inferSelect;
 
 export function toOccurrence(session: SessionRow): Occurrence {
   const { id, seriesDate } = session;
-  if (!seriesDate) throw new Error(`session ${id} has no seriesDate`);
+  if (!seriesDate) throw new Error(`group session ${id} has no seriesDate`);
   return { ...session, seriesDate };
 }
 
-/** The sessions of the series other than `sessionId`, in order of `startsAt`. */
+/** The group sessions of the series other than `sessionId`, in order of `startsAt`. */
 export async function listOtherOccurrences({ db }: Context, seriesId: string, sessionId: string) {
   const sessions = await db
     .select()
@@ -33,11 +33,11 @@ export async function listOtherOccurrences({ db }: Context, seriesId: string, se
   return sessions.map(toOccurrence);
 }
 
-/** Creates the sessions of `series` through `lastDate`. The caller holds the series' row lock. */
+/** Creates the group sessions of `series` through `lastDate`. The caller holds the series' row lock. */
 async function extendSeries({ db }: Context, series: SeriesRow, lastDate: LocalDate): Promise<void> {
   const { id: seriesId, localTime, timezone, nextDate, ...details } = series;
   if (!nextDate || nextDate > lastDate) return;
-  // A move to earlier dates can leave cancelled and overridden sessions beyond `nextDate`.
+  // A move to earlier dates can leave cancelled and overridden group sessions beyond `nextDate`.
   const nearbySessions = await db
     .select()
     .from(groupSessions)
@@ -55,8 +55,8 @@ async function extendSeries({ db }: Context, series: SeriesRow, lastDate: LocalD
 }
 
 /**
- * Creates a series with its first eight weeks, and returns the first session, which gets `id`.
- * Later ones keep its wall-clock time in `timezone`.
+ * Creates a series with its first eight weeks, and returns the first group session, which gets `id`. Later
+ * ones keep its wall-clock time in `timezone`.
  */
 export async function createSeries(
   transaction: TransactionContext,
@@ -86,7 +86,7 @@ export async function createSeries(
   return session;
 }
 
-/** Stops the series, and deletes and returns its future sessions that start after `session`. */
+/** Ends the series, and deletes and returns its future group sessions that start after `session`. */
 export async function endSeriesAfter(
   { db, clock }: Context,
   seriesId: string,

@@ -20,9 +20,9 @@ import { assertNotEnded, lockWeeklySession, pickVersionedFields, type Scope } fr
 import { assertInFuture } from './weeklySessions.js';
 
 interface AppliedEdit {
-  /** The edited session, after the edit. */
+  /** The group session after the edit. */
   session: SessionRow;
-  /** The later sessions that the edit changed, each with the host that it had before. */
+  /** The later group sessions that the edit changed, each with its previous host. */
   laterEdits: { formerHostId: string | null; changes: SessionChanges }[];
   keptCount: number;
 }
@@ -90,7 +90,7 @@ function describeMove({ session, laterEdits }: AppliedEdit, sessionTime: string)
     : `It's now every week from ${sessionTime}.`;
 }
 
-/** Attendees are told of a new time, length, link or host, and not of new wording. */
+/** Notifies attendees of a change of time, duration, link or host, but not of a text change. */
 async function notifyOfEdit(
   transaction: TransactionContext,
   editor: User,
@@ -128,12 +128,15 @@ function assertReachedSeries(session: SessionRow, version: string | undefined): 
   if (session.overriddenFields.length > 0 && version !== calculateVersion(pickVersionedFields(session))) {
     throw new Problem(
       'edit_conflict',
-      `session ${session.id} overrides ${session.overriddenFields.join(', ')}`,
+      `group session ${session.id} overrides ${session.overriddenFields.join(', ')}`,
     );
   }
 }
 
-/** Applies the submitted fields that differ from the stored session, and counts the sessions that changed. */
+/**
+ * Applies the submitted fields that differ from the stored group session, and counts the changed group
+ * sessions.
+ */
 export function updateWeeklySession(
   context: Context,
   editor: User,
@@ -144,7 +147,8 @@ export function updateWeeklySession(
     await lockAssignments(transaction);
     const { session, series } = await lockWeeklySession(transaction, sessionId);
     assertNotEnded(transaction, session);
-    if (session.cancelledAt) throw new Problem('session_not_editable', `session ${sessionId} is cancelled`);
+    if (session.cancelledAt)
+      throw new Problem('session_not_editable', `group session ${sessionId} is cancelled`);
     const stored = pickVersionedFields(session);
     assertNoEditConflict({ version, stored, submitted: { ...stored, ...submitted } });
     if (scope === 'following') assertReachedSeries(session, version);

@@ -5,10 +5,10 @@ import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { Problem } from '../../problems/index.js';
 import type { SessionRow } from './notices.js';
 
-/** `following` also covers every later session of the series. */
+/** `following` also covers every later group session of the series. */
 export type Scope = 'single' | 'following';
 
-/** What a session's `version` covers: everything that an edit, a cancellation or a recording changes. */
+/** The fields that a group session's `version` covers: all that an edit, a cancellation or a recording changes. */
 export function pickVersionedFields(session: SessionRow) {
   const { title, description, startsAt, durationMin, joinUrl, hostId, recordingId, cancelledAt } = session;
   return {
@@ -23,7 +23,7 @@ export function pickVersionedFields(session: SessionRow) {
   };
 }
 
-/** Locks the series first, since a change to the series goes on to lock its other sessions. */
+/** Locks the series first, since a series edit then locks its other group sessions. */
 export async function lockWeeklySession({ db }: TransactionContext, sessionId: string) {
   const isSession = eq(groupSessions.id, sessionId);
   const [series] = await db
@@ -38,14 +38,14 @@ export async function lockWeeklySession({ db }: TransactionContext, sessionId: s
     .for('no key update');
   const [session] = await db.select().from(groupSessions).where(isSession).for('no key update');
   if (session?.kind !== 'weekly') {
-    throw new Problem('not_found', `weekly session ${sessionId} does not exist`);
+    throw new Problem('not_found', `weekly group session ${sessionId} does not exist`);
   }
   return { session, series };
 }
 
-/** A session can change until it ends, so that a broken link can be replaced while it runs. */
+/** A group session is editable until it ends, so that a broken link can be replaced while it is in progress. */
 export function assertNotEnded({ clock }: Context, { id, startsAt, durationMin }: SessionRow): void {
   if (addMinutes(startsAt, durationMin) <= clock.now()) {
-    throw new Problem('session_not_editable', `session ${id} has ended`);
+    throw new Problem('session_not_editable', `group session ${id} has ended`);
   }
 }

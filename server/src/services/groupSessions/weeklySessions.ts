@@ -27,7 +27,7 @@ interface NewWeeklySession extends Omit<SessionFields, 'hostId'> {
   isRepeating: boolean;
 }
 
-/** Creates the session `id`, which is the first of a series when `isRepeating`. A repeat changes nothing. */
+/** Creates the group session `id`, which is the first of a series when `isRepeating`. Idempotent. */
 export function createWeeklySession(
   context: Context,
   editor: User,
@@ -61,7 +61,7 @@ export function createWeeklySession(
   });
 }
 
-/** The session stays listed as cancelled until its time has passed. A repeat notifies nobody. */
+/** The group session stays listed as cancelled until its time has passed. A repeated call sends no notification. */
 export function cancelWeeklySession(
   context: Context,
   editor: User,
@@ -91,7 +91,7 @@ export function cancelWeeklySession(
   });
 }
 
-/** Replaces or removes a recording. Onboarding sessions have none, since members discuss their health there. */
+/** Replaces or removes a recording. Onboarding group sessions have none, since they contain health information. */
 export function saveRecording(
   context: Context,
   editor: User,
@@ -101,7 +101,7 @@ export function saveRecording(
   return runInTransaction(context, async (transaction) => {
     const { session } = await lockWeeklySession(transaction, sessionId);
     if (session.cancelledAt || session.startsAt > transaction.clock.now()) {
-      throw new Problem('session_not_started', `session ${sessionId} is cancelled or has not started`);
+      throw new Problem('session_not_started', `group session ${sessionId} is cancelled or has not started`);
     }
     const stored = pickVersionedFields(session);
     assertNoEditConflict({ version, stored, submitted: { ...stored, recordingId } });

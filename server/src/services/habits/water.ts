@@ -70,7 +70,10 @@ export function saveWaterTotal(context: Context, member: Member, total: WaterLog
   return updateTally(context, log, (tally) => enterTotal(tally, log.value, log.updatedAt.toISOString()));
 }
 
-/** Additions commute and count once per `id`. Deleting one is final, also before it has arrived. */
+/**
+ * Additions are commutative and idempotent on `id`. A deletion is permanent, even if it arrives before the
+ * addition.
+ */
 export function saveWaterAddition(
   context: Context,
   member: Member,

@@ -9,7 +9,7 @@ import { Problem } from '../../problems/index.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listShownHabitValues } from './habitValues.js';
 
-/** Leaves out dates that no time zone has reached, which come from a phone with an incorrect clock. */
+/** Excludes dates that are in the future in every time zone, which an incorrect device clock can produce. */
 function getElapsedRange({ clock }: Context): OpenDateRange {
   return { from: null, to: addLocalDays(toLocalDate(clock.now(), 'UTC'), 1) };
 }
@@ -24,7 +24,7 @@ export async function listWeighIns(
   return rows.map(({ date, value }) => ({ date, weightKg: value }));
 }
 
-/** `keptWeighIns` omits the outliers, judged from the intake's weight on. */
+/** `keptWeighIns` omits the outliers, detected with the intake's weight as the starting weight. */
 async function loadWeightHistory(context: Context, memberId: string) {
   const [intake] = await context.db.select().from(intakes).where(eq(intakes.memberId, memberId));
   const weighIns = await listWeighIns(context, memberId);

@@ -36,8 +36,8 @@ async function measureStoredFiles({ db, mediaStorage, logger }: Context): Promis
 }
 
 /**
- * Removes what a killed process, or a client that never used its upload, leaves behind. It starts from
- * `mediaFiles` rows and never lists the storage, which can hold the files of another database.
+ * Deletes interrupted and unattached uploads. It reads `mediaFiles` rows and never lists the storage, which
+ * can hold the files of another database.
  */
 export const cleanUpMediaJob = defineJob({
   name: 'cleanUpMedia',

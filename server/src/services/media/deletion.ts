@@ -30,7 +30,7 @@ export async function deleteMediaWhere(context: Context, condition: SQL): Promis
   await enqueueJob(context, deleteStoredFilesJob, { storageKeys: files.map((file) => file.storageKey) });
 }
 
-/** Deletes a file that has been replaced or whose subject is gone. It does not check access. */
+/** Deletes a file that was replaced or whose referencing row is deleted. It does not check access. */
 export function deleteMedia(context: Context, mediaId: string): Promise<void> {
   return deleteMediaWhere(context, eq(mediaFiles.id, mediaId));
 }
@@ -50,7 +50,7 @@ export function deleteSubmission(context: Context, memberId: string, submissionI
   });
 }
 
-/** Deletes one file of a locked submission, and the submission once it has nothing to show or to wait for. */
+/** Deletes one file of a locked submission, and the submission if it has no remaining or expected files. */
 async function deleteSubmissionFile(
   transaction: TransactionContext,
   submission: SubmissionRow,
@@ -70,7 +70,7 @@ async function deleteSubmissionFile(
   await announceSubmissionChange(transaction, submission);
 }
 
-/** Deletes a file that `actor` uploaded; program media only while `actor` is a lead or admin. */
+/** Deletes a file that `actor` uploaded; organization media only while `actor` is a lead or admin. */
 export async function deleteOwnMedia(context: Context, actor: Account, mediaId: string): Promise<void> {
   const { kind, uploadedBy, memberId, submissionId } = await getAccessibleMedia(context, actor, mediaId);
   if (memberId === null) assertAccess(actor, ACCESS.lead);

@@ -11,7 +11,7 @@ import { type MediaFile, type UrlClaims, verifySignature } from './signedUrls.js
 const createNotFoundProblem = (mediaId: string) =>
   new Problem('not_found', `media ${mediaId} does not exist`);
 
-/** A member's media is visible to whoever may access her, unless it is in a private photo set. */
+/** A member's media is visible to every user who may access the member, unless it is in a private photo set. */
 export function canViewMemberMedia(
   viewer: User,
   media: { memberId: string; coachId: string | null; isPrivate: boolean | null },
@@ -26,7 +26,7 @@ function assertOrganizationMediaAccess(viewer: Account, file: MediaFile): void {
   assertAccess(viewer, file.kind === 'content_cover' ? ACCESS.history : ACCESS.subscriberOrStaff);
 }
 
-/** A file that `viewer` may not see gets the same answer as one that does not exist. */
+/** Throws the same `not_found` for a file that `viewer` may not access as for a nonexistent one. */
 export async function getAccessibleMedia(
   { db }: Context,
   viewer: Account,

@@ -27,7 +27,7 @@ Logging.level = LogLevel.Errors;
 
 async function getVideoTrack(input: Input) {
   const track = await input.getPrimaryVideoTrack();
-  if (!track) throw new Error('it has no video track');
+  if (!track) throw new Error('the file has no video track');
   return track;
 }
 
@@ -37,7 +37,7 @@ async function measureVideo(input: Input) {
   if (!codec || !SUPPORTED_CODECS.includes(codec)) throw new Error(`codec is ${codec}`);
   // Computed from the sample tables; the duration in the header can be wrong.
   const durationSeconds = await input.computeDuration();
-  if (durationSeconds <= 0) throw new Error('it has no frames');
+  if (durationSeconds <= 0) throw new Error('the video track has no frames');
   return { width: await track.getDisplayWidth(), height: await track.getDisplayHeight(), durationSeconds };
 }
 
@@ -64,7 +64,7 @@ async function remuxWithoutTags(input: Input, outputPath: string, endSeconds: nu
     showWarnings: false,
   });
   if (!conversion.utilizedTracks.some((track) => track.isVideoTrack())) {
-    throw new Error('its video track cannot be copied');
+    throw new Error('the video track cannot be copied');
   }
   await conversion.execute();
 }
@@ -87,7 +87,10 @@ async function readVideo<Result>(
   }
 }
 
-/** Enforces the length limit on the part that plays, then writes a copy of that part without location tags. */
+/**
+ * Enforces the duration limit on the range that the edit list selects, then copies that range without
+ * location tags.
+ */
 export async function processMemberVideo(sourcePath: string, outputPath: string) {
   await readVideo(sourcePath, async (input) => {
     const { durationSeconds: untrimmedSeconds } = await measureVideo(input);
@@ -111,7 +114,7 @@ export async function processMemberVideo(sourcePath: string, outputPath: string)
   });
 }
 
-/** Measures what plays of a content video or session recording, and keeps its bytes as they are. */
+/** Measures the playback duration of a content video or group session recording, without modifying its bytes. */
 export async function processOrganizationVideo(sourcePath: string, outputPath: string) {
   const measurements = await readVideo(sourcePath, async (input) => {
     const untrimmed = await measureVideo(input);

@@ -21,7 +21,7 @@ async function readContent(file: FileHandle, { start, end }: Box): Promise<Buffe
 
 async function* iterateBoxes(file: FileHandle, parent: Box, type: string): AsyncGenerator<Box> {
   for (let offset = parent.start, boxCount = 0; offset + 8 <= parent.end; boxCount++) {
-    if (boxCount >= MAX_SIBLING_BOX_COUNT) throw new Error(`it has over ${boxCount} sibling boxes`);
+    if (boxCount >= MAX_SIBLING_BOX_COUNT) throw new Error(`a box has over ${boxCount} sibling boxes`);
     const header = await readContent(file, { start: offset, end: offset + 16 });
     // A size of 1 is followed by a 64-bit size, and a size of 0 extends to the end of the parent.
     const shortSize = header.readUInt32BE(0);
@@ -41,7 +41,7 @@ async function findBox(file: FileHandle, parent: Box, type: string): Promise<Box
 /** The field after a header box's creation and modification times: the timescale of `mvhd`, the id of `tkhd`. */
 async function readHeaderField(file: FileHandle, parent: Box, type: 'mvhd' | 'tkhd'): Promise<number> {
   const box = await findBox(file, parent, type);
-  if (!box) throw new Error(`it has no ${type} box`);
+  if (!box) throw new Error(`the file has no ${type} box`);
   const content = await readContent(file, box);
   return content.readUInt32BE(content[0] === 1 ? 20 : 12);
 }
@@ -82,7 +82,7 @@ export async function readEditList(
       const listBox = editBox && (await findBox(file, editBox, 'elst'));
       if (!listBox) return [];
       const movieTimescale = await readHeaderField(file, movie, 'mvhd');
-      if (movieTimescale === 0) throw new Error('its mvhd timescale is 0');
+      if (movieTimescale === 0) throw new Error('the mvhd timescale is 0');
       const edits = parseEdits(await readContent(file, listBox), movieTimescale, track.timescale);
       return edits.at(-1)?.durationSeconds === 0 ? [] : edits;
     }

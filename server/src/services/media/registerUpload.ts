@@ -23,7 +23,7 @@ export const UPLOAD_ACCESS: Record<MediaKind, AccessRule> = {
   session_recording: ACCESS.lead,
 };
 
-/** Creates the submission with its first file, and checks that it has room for this one. */
+/** Creates the submission with its first file, and checks that it has capacity for this file. */
 async function reserveSubmissionSlot(context: TransactionContext, member: Account, fields: SubmissionFields) {
   const { submissionId, kind, note } = fields;
   const memberId = member.id;
@@ -39,7 +39,7 @@ async function reserveSubmissionSlot(context: TransactionContext, member: Accoun
       id: submissionId,
       memberId,
       kind,
-      // A queued upload cannot be corrected, so a device clock that runs ahead is overruled, not refused.
+      // A queued upload cannot be edited, so a future date from the device clock is clamped, not refused.
       date: isFutureDate(fields.date, today) ? today : fields.date,
       note,
       status: 'uploading',

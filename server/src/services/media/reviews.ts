@@ -28,7 +28,7 @@ export async function listReviewQueue(context: Context, staff: User, { cursor, l
   return { ...toPage(submissions, limit, (submission) => submission.submittedAt), ...getFirstRow(totals) };
 }
 
-/** Replaces whatever an earlier attempt stored under the same ids. Returns whether there was one. */
+/** Replaces the comments that an earlier attempt stored under the same ids. Returns whether any existed. */
 async function saveComments(
   { db, clock }: Context,
   author: { submissionId: string; coachId: string },
@@ -56,7 +56,10 @@ async function saveComments(
   return { isRepeat: earlierRows.length > 0 };
 }
 
-/** Stores the comments, sets `reviewed` and notifies the member. A retry corrects the comments silently. */
+/**
+ * Stores the comments, sets `reviewed` and notifies the member. A retry replaces the comments without a
+ * notification.
+ */
 export function reviewSubmission(
   context: Context,
   coach: Account,

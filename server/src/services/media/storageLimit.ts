@@ -24,7 +24,7 @@ export async function assertStorageAvailable({ db }: Context, file: MediaFile): 
   if (fileCount >= MAX_MEMBER_FILE_COUNT || sizeBytes + MEDIA_RULES[kind].maxBytes > MAX_MEMBER_MEDIA_BYTES) {
     throw new Problem(
       'media_limit_reached',
-      `${fileCount} files of ${sizeBytes} bytes leave no room for a ${kind} within ` +
+      `${fileCount} files of ${sizeBytes} bytes leave no capacity for a ${kind} within ` +
         `MAX_MEMBER_FILE_COUNT ${MAX_MEMBER_FILE_COUNT} and MAX_MEMBER_MEDIA_BYTES ${MAX_MEMBER_MEDIA_BYTES}`,
     );
   }

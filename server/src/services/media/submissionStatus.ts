@@ -47,7 +47,7 @@ export async function withdrawSubmission(context: Context, submission: Submissio
   await announceSubmissionChange(context, submission);
 }
 
-/** Moves a submission to the end of the review queue and notifies the staff who answer the member. */
+/** Moves a submission to the end of the review queue and notifies the member's responders. */
 export async function enqueueReview(context: Context, submission: SubmissionRow): Promise<void> {
   await context.db
     .update(mediaSubmissions)

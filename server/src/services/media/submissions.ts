@@ -66,7 +66,7 @@ export async function loadSubmissionDetails(context: Context, rows: SelectedRow[
   }));
 }
 
-/** Staff see neither private sets nor unfinished uploads. */
+/** Excludes private photo sets and unfinished uploads for staff. */
 function isVisibleTo(viewer: User): SQL | undefined {
   if (viewer.role === 'member') return undefined;
   return and(
@@ -106,7 +106,7 @@ export async function listSubmissions(
   return { items, nextCursor: nextCursor && `${items.at(-1)?.date}_${nextCursor}` };
 }
 
-/** A submission that `viewer` may not see gets the same answer as one that does not exist. */
+/** Throws the same `not_found` for a submission that `viewer` may not access as for a nonexistent one. */
 export async function getAccessibleSubmission(context: Context, viewer: Account, submissionId: string) {
   const [row] = await selectSubmissionRows(context).where(
     and(eq(mediaSubmissions.id, submissionId), isVisibleTo(viewer)),

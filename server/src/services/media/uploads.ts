@@ -24,8 +24,8 @@ const createConflictProblem = ({ id }: MediaFile) =>
 
 /**
  * Ends the attempt that `file` describes, and updates its submission's status. Unless the attempt ends as
- * `ready`, a job deletes whatever it stored, so that a killed process leaves no file without a record.
- * Returns undefined if the upload has been finished, deleted or superseded since `file` was read.
+ * `ready`, a job deletes its stored files, so that a killed process leaves no orphaned file. Returns
+ * undefined if the upload has been finished, deleted or superseded since `file` was read.
  */
 async function endAttempt(transaction: TransactionContext, file: MediaFile, changes: Partial<MediaFile>) {
   const submission = file.submissionId && (await lockSubmission(transaction, file.submissionId));
@@ -42,7 +42,7 @@ async function endAttempt(transaction: TransactionContext, file: MediaFile, chan
   return updatedFile;
 }
 
-/** Supersedes any earlier attempt, and reserves the most storage that the new one can take. */
+/** Supersedes any earlier attempt, and reserves the maximum size for the new one. */
 async function startAttempt(transaction: TransactionContext, file: MediaFile): Promise<MediaFile> {
   if (file.status === 'ready') return file;
   await assertStorageAvailable(transaction, file);

@@ -5,7 +5,7 @@ import { announceMemberChange } from '../dataChanges.js';
 import type { Member } from '../members.js';
 import { recordRead } from './receipts.js';
 
-/** Marks the messages of `member` up to `seenUntil` read and answered. The wait restarts at the next one. */
+/** Marks the messages of `member` up to `seenUntil` read and answered. `waitingSince` moves to the next message. */
 export async function recordAnswer(
   transaction: TransactionContext,
   member: Member,

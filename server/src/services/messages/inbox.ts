@@ -17,7 +17,7 @@ interface InboxRequest extends PageRequest {
 const coaches = alias(users, 'coaches');
 const memberMessages = alias(messages, 'member_messages');
 
-/** Her assigned members; for a lead or admin, also the members who have no coach. */
+/** Matches the staff user's assigned members; for a lead or admin, also the members who have no coach. */
 function isAnsweredBy(staff: User): SQL | undefined {
   return or(
     eq(memberProfiles.coachId, staff.id),

@@ -45,7 +45,7 @@ async function emitMessage(context: Context, member: Member, event: MessageWithC
   context.socketHub.emit(await listAudienceIds(context, member), messageCreatedEvent, event);
 }
 
-/** A member's message starts or continues the wait. */
+/** A member's message sets `waitingSince` if it is null. */
 function getThreadChanges(isFromMember: boolean, sentAt: Date) {
   return isFromMember
     ? {
@@ -122,8 +122,8 @@ export const emitPlanUpdateJob = defineJob({
 });
 
 /**
- * Adds a plan update card to her thread. Call it in the transaction of the change. The card is
- * not a reply and is never unread: the change sends its own notification.
+ * Adds a plan update card to the member's thread. Call it in the transaction of the change. The card is not a
+ * reply and is never unread: the change sends its own notification.
  */
 export async function postPlanUpdate(
   transaction: TransactionContext,

@@ -57,7 +57,10 @@ export async function listMessages(context: Context, memberId: string, { cursor,
   );
 }
 
-/** The users who may follow her thread live at this moment. Rooms are per user, so access is never stale. */
+/**
+ * The ids of the users who currently may receive the thread's events. Rooms are per user, so access is never
+ * stale.
+ */
 export async function listAudienceIds(context: Context, member: Member): Promise<string[]> {
   const audienceIds = await listLeadAndAdminIds(context);
   if (member.coachId) audienceIds.push(member.coachId);
@@ -70,7 +73,7 @@ export async function findThreadRow({ db }: Context, memberId: string) {
   return row;
 }
 
-/** The staff user whom `message` answers: the sender of the last staff message before it, plan updates aside. */
+/** The sender of the last staff message before `message`, excluding plan updates. */
 export async function findLastStaffSender({ db }: Context, { memberId, sentAt }: Message) {
   const [row] = await db
     .select({ sender: { id: users.id, role: users.role } })

@@ -12,7 +12,10 @@ import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { findLastStaffSender, findMessage, findThreadRow, type Message } from './threads.js';
 
-/** Long enough for an open thread to mark the message read, and for a burst to end. */
+/**
+ * Long enough for an open thread to mark the message read, and for consecutive messages to share one
+ * notification.
+ */
 const NOTIFICATION_DELAY_SECONDS = 5;
 
 interface Recipients {

@@ -4,7 +4,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { sessions } from '../../db/schema/accounts.js';
 import { deviceTokens } from '../../db/schema/deviceTokens.js';
 
-/** Replaces the session's token. A token that another session registered moves to this one. */
+/** Replaces the auth session's token. A token that another auth session registered moves to this one. */
 export async function saveDeviceToken(
   context: Context,
   sessionId: string,

@@ -97,7 +97,7 @@ export const emitAccountChangeJob = defineJob({
   },
 });
 
-/** Makes the user's open apps refetch her account after the transaction commits, or at `runAt`. */
+/** Makes the user's connected clients refetch the account after the transaction commits, or at `runAt`. */
 export function announceAccountChange(context: Context, userId: string, runAt?: Date): Promise<void> {
   return enqueueJob(context, emitAccountChangeJob, { userId }, { runAt });
 }

@@ -29,12 +29,12 @@ const MAX_MANUAL_ITEMS = 500;
 const sumAllowedGroceries = (meals: PlannedMeal[]) =>
   sumGroceries(meals.filter(({ isFlagged }) => !isFlagged));
 
-async function findList({ db }: Context, memberId: string) {
+async function findGroceryList({ db }: Context, memberId: string) {
   const [list] = await db.select().from(groceryLists).where(eq(groceryLists.memberId, memberId));
   return list && { amounts: list.amounts, range: { from: list.rangeStart, to: list.rangeEnd } };
 }
 
-function listChecks({ db }: Context, memberId: string) {
+function listGroceryChecks({ db }: Context, memberId: string) {
   return db
     .select()
     .from(groceryChecks)
@@ -42,11 +42,11 @@ function listChecks({ db }: Context, memberId: string) {
     .orderBy(asc(groceryChecks.updatedAt));
 }
 
-/** An item that no allowed meal needs any more is left off at once, without a regeneration. */
+/** Omits items that no allowed meal requires, without regenerating the list. */
 export async function getGroceryList(context: Context, member: Member) {
   const [list, checks, manualItems] = await Promise.all([
-    findList(context, member.id),
-    listChecks(context, member.id),
+    findGroceryList(context, member.id),
+    listGroceryChecks(context, member.id),
     context.db
       .select()
       .from(manualGroceryItems)
@@ -92,7 +92,7 @@ export function generateGroceryList(context: Context, memberId: string, range: D
       .onConflictDoUpdate({ target: groceryLists.memberId, set: list });
 
     const keys = new Set(amounts.map(createGroceryKey));
-    const unlistedChecks = (await listChecks(transaction, memberId))
+    const unlistedChecks = (await listGroceryChecks(transaction, memberId))
       .filter((check) => !keys.has(createGroceryKey(check)))
       .map(({ name, unit }) => and(eq(groceryChecks.name, name), eq(groceryChecks.unit, unit)));
     if (unlistedChecks.length === 0) return;
@@ -105,7 +105,7 @@ export function generateGroceryList(context: Context, memberId: string, range: D
 /** A check of an item that has left the list changes nothing. `purchase` defaults to the listed amount. */
 export async function saveGroceryCheck(context: Context, member: Member, check: GroceryCheck): Promise<void> {
   const log = acceptLog(context, member, check);
-  const list = await findList(context, member.id);
+  const list = await findGroceryList(context, member.id);
   const amount = list?.amounts.find((other) => createGroceryKey(other) === createGroceryKey(check));
   if (!list || !amount) return;
   await context.db

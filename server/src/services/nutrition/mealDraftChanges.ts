@@ -83,7 +83,7 @@ function resolveDraftRow({ draft, draftedRecipe, publishedRecipe, intake }: Draf
 
 export type DraftChange = ReturnType<typeof resolveDraftRow>;
 
-/** What publishing would do now, in date order. Rows for past days and eaten meals are left out. */
+/** The changes that publishing would apply, in date order. Excludes rows for past days and eaten meals. */
 export async function listDraftChanges(context: Context, member: Member): Promise<DraftChange[]> {
   return (await selectDraftRows(context, member)).map(resolveDraftRow);
 }

@@ -120,7 +120,7 @@ export async function listMealOptions(context: Context, member: Member, { date, 
 }
 
 interface DraftMealSave extends MealKey {
-  /** The version of the meal that the coach saw in the slot; undefined for an empty slot. */
+  /** The `version` of the slot's meal that the client edited; undefined for an empty slot. */
   version?: string;
   /** Undefined removes the slot's meal. */
   portion?: PortionInput;

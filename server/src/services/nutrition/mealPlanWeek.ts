@@ -73,7 +73,7 @@ async function listDaysWithDraft(
   });
 }
 
-/** The days of `range` as staff see them: the draft over the published plan. */
+/** The staff view of the days of `range`: the published plan with the draft applied. */
 export async function listMealPlanDays(context: Context, member: Member, range: DateRange) {
   return listDaysWithDraft(context, member, range, await listDraftChanges(context, member));
 }

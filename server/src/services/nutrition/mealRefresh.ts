@@ -40,7 +40,7 @@ const NOTICES = [
 interface RefreshedMeal {
   meal: PlannedMeal;
   portion: Portion<Recipe>;
-  /** Undefined when the member would notice no difference in what to buy or eat. */
+  /** Undefined when the refresh changes neither the member's groceries nor the meal. */
   outcome?: (typeof NOTICES)[number]['outcome'];
 }
 
@@ -146,8 +146,8 @@ export const refreshMemberMealsJob = defineJob({
 });
 
 /**
- * Call it after writing plan entries. The job of a concurrent recipe edit cannot see uncommitted
- * entries, so this one compares them with their recipes after the commit.
+ * Call it after writing plan entries. The job of a concurrent recipe edit cannot read uncommitted entries, so
+ * this one compares them with their recipes after the commit.
  */
 export function enqueueMealRefresh(context: Context, memberId: string): Promise<void> {
   return enqueueJob(

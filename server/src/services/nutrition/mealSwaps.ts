@@ -56,7 +56,10 @@ export async function listSwapOptions(context: Context, member: Member, key: Mea
   };
 }
 
-/** A repeated swap or an Undo always fits: it names a recipe that `meal` has or had, which is refitted. */
+/**
+ * A repeated swap or an Undo is always valid: it names the current or previous recipe of `meal`, which is
+ * refitted.
+ */
 function resolveSwapServings(meal: PlannedMeal, recipe: Recipe, servings: number): number {
   const { plannedKcal, slot } = meal;
   if (recipe.id === meal.recipeId || recipe.id === meal.previousRecipeId) {

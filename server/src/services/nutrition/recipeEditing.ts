@@ -94,7 +94,7 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
   }
 }
 
-/** An archived recipe stays in the plans that have it, and leaves drafts and swaps. */
+/** An archived recipe remains in published plans, and is excluded from drafts and swaps. */
 export async function setRecipeArchived(
   context: Context,
   recipeId: string,

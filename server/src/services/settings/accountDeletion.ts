@@ -10,8 +10,8 @@ import { seatWaitlistJob } from '../groupSessions/seating.js';
 import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
 
 /**
- * Deletes `user`. The user's rows cascade in the same transaction, so that no half-deleted account is ever
- * visible. Jobs then remove the stored files and give the cohort seat to the waitlist.
+ * Deletes `user`. The user's rows cascade in the same transaction, so that a partial deletion is never
+ * visible. Jobs then delete the stored files and reassign the cohort seat.
  */
 export async function deleteAccount(
   context: Context,

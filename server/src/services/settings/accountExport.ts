@@ -24,7 +24,7 @@ const createTextEntry = (entryName: string, text: string | AsyncIterable<string>
   content: Readable.from(text, { objectMode: false }),
 });
 
-/** Opens each file when its turn comes. Those that cannot be opened are listed in `missing_files.csv`. */
+/** Opens each file lazily. Files that cannot be opened are listed in `missing_files.csv`. */
 async function* generateMediaEntries({ db, logger, mediaStorage }: Context, userId: string) {
   const files = await db
     .select()

@@ -70,12 +70,12 @@ const selectSubmissionIds = (userId: string) =>
     .from(mediaSubmissions)
     .where(eq(mediaSubmissions.memberId, userId));
 
-/** Leaves out an image that was uploaded to her thread but never sent. */
+/** Excludes a message image that was uploaded but never sent. */
 export function isExportedMedia(userId: string): SQL | undefined {
   return and(eq(mediaFiles.memberId, userId), eq(mediaFiles.isAttached, true));
 }
 
-/** test/account/accountData.test.ts fails when a table is neither listed here nor exempted there. */
+/** test/settings/accountData.test.ts fails when a table is neither listed here nor exempted there. */
 export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(users.id, { omittedColumns: [users.passwordHash] }),
   exportByOwner(memberProfiles.userId),

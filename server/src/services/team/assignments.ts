@@ -27,8 +27,8 @@ function describeNewMembers([firstMember, ...otherMembers]: Member[]): Notificat
 }
 
 /**
- * The only write of `coachId`, which threads, pending reviews and staff access all follow.
- * `members` must have been read under `lockAssignments`.
+ * The only write of `coachId`, from which threads, pending reviews and staff access derive. `members` must
+ * have been read under `lockAssignments`.
  */
 export async function setCoach(
   transaction: TransactionContext,
@@ -63,7 +63,7 @@ export function notifyOfNewCoach(
   });
 }
 
-/** `setCoach` as the decision of `actor`: it is recorded, and the members and `coach` are notified. */
+/** Calls `setCoach`, records an audit event for `actor`, and notifies the members and `coach`. */
 export async function assignCoach(
   transaction: TransactionContext,
   actor: User,

@@ -26,7 +26,7 @@ export async function listDaySummaries(context: Context, member: Member, range: 
     listFoodLogs(context, memberId, range),
     listHabitEntries(context, memberId, range),
   ]);
-  // Days after a lapse are not history, so their plan stays locked.
+  // The plan of dates after a lapse is not returned.
   const lastPlannedDate = findLapseDate(member) ?? range.to;
   return listDates(range).map((date) => {
     const isOnDate = (row: { date: LocalDate }) => row.date === date;

@@ -80,7 +80,7 @@ export async function previewTemplate(context: Context, members: Member[], start
   });
 }
 
-/** Call it with `members` locked. Applying twice equals applying once. */
+/** Call it with `members` locked. Idempotent. */
 async function applyTemplate(transaction: TransactionContext, members: Member[], input: ApplicationInput) {
   const { staffId, isRepeat, overwrittenDays } = input;
   let keptDayCount = 0;

@@ -56,8 +56,8 @@ async function loadWorkoutDays(context: Context, member: Member, range: OpenDate
 }
 
 /**
- * Omits dates with neither a plan nor a log, and those after a lapse that still lasts.
- * A past date that was partly or wholly without access counts as paused.
+ * Omits dates with neither a plan nor a log, and those after a current lapse. A past date that was partly or
+ * wholly without access counts as paused.
  */
 export async function listWorkoutDays(context: Context, member: Member, range: OpenDateRange) {
   const lapseDate = findLapseDate(member);
