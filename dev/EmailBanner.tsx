@@ -45,7 +45,7 @@ function useArrivingEmails() {
   return { emails, dismissNewest: () => setEmails((previous) => previous.slice(0, -1)) };
 }
 
-/** Shows the newest email until it is dismissed. It sits above the app, so that it covers no control. */
+/** Shows the newest email until it is dismissed. It is laid out above the app, so that it covers no control. */
 export function EmailBanner() {
   const { emails, dismissNewest } = useArrivingEmails();
   const email = emails.at(-1);

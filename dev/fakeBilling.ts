@@ -25,12 +25,12 @@ export const useFakeBillingStore = create<FakeBillingState>(() => ({
   pinnedStoreAccountId: null,
 }));
 
-/** Each member has a store account of her own, under her user id. */
+/** The store account id defaults to the signed-in `accountId`. */
 export function getStorePath(): string {
   return `/store/${useFakeBillingStore.getState().pinnedStoreAccountId ?? useAuthSessionStore.getState().accountId}`;
 }
 
-/** The phone's copy of the purchase, which a reinstall loses. */
+/** The locally stored purchase, which a reinstall deletes. */
 async function saveReceipt(purchase: StorePurchase | null): Promise<void> {
   await AsyncStorage.setItem(`fakeBilling:${getStorePath()}`, JSON.stringify(purchase));
 }

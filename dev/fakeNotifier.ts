@@ -9,7 +9,7 @@ type RecordedReminder = Omit<ScheduledReminder, 'fireAt'> & { fireAt: string };
 
 export interface FakeNotifierState {
   permission: NotificationPermission;
-  /** The answer to the permission prompt. */
+  /** The result of the permission prompt. */
   promptAnswer: 'granted' | 'denied';
   token: DeviceToken | null;
   scheduled: RecordedReminder[];

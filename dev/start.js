@@ -18,7 +18,7 @@ const { result } = concurrently(
       name: 'expo',
       command: `expo start dev --port ${previewPort} ${process.argv.slice(2).join(' ')}`,
       env: { EXPO_PUBLIC_SERVER_PORT: serverPort },
-      // Only Expo gets the terminal: the server's watcher would consume its keyboard shortcuts.
+      // Only Expo inherits stdin: the server's watcher would consume its keyboard shortcuts.
       raw: true,
     },
   ],

@@ -16,7 +16,7 @@ test('a notification arrives live and opens its subject', async ({ openApp }) =>
   await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
 });
 
-test('a lapsed member exports her data', async ({ openApp }) => {
+test('a lapsed member exports the account data', async ({ openApp }) => {
   const page = await openApp(await createAccount({ status: 'lapsed' }), '/settings/export');
   const pendingDownload = page.waitForEvent('download');
 

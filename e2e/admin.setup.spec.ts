@@ -14,7 +14,7 @@ const fillField = (page: Page, name: string, value: string) =>
 const expectSetupProgress = (page: Page, doneCount: number) =>
   expect(page.getByText(`${doneCount} of 6 done`)).toBeVisible();
 
-test('an empty database becomes a program with an active member and a full Today', async ({
+test('an empty database becomes an organization with an active member and a populated Today', async ({
   openApp,
   emptyOrganization,
 }) => {
@@ -59,7 +59,7 @@ test('an empty database becomes a program with an active member and a full Today
     await expectSetupProgress(adminPage, 3);
   });
 
-  await test.step('the admin opens a cohort and schedules the weekly session', async () => {
+  await test.step('the admin opens a cohort and schedules the weekly group session', async () => {
     await pressButton(adminPage, 'Open a cohort');
     await adminPage.getByRole('radio', { name: 'Dana Reyes' }).click();
     await fillField(adminPage, 'Meeting link', MEETING_URL);
@@ -82,7 +82,7 @@ test('an empty database becomes a program with an active member and a full Today
     await expect(adminPage.getByText(/of 6 done/)).toBeHidden();
   });
 
-  await test.step('a member subscribes and gets a seat', async () => {
+  await test.step('a member subscribes and is assigned to the cohort', async () => {
     await signUp(memberPage, 'maya@example.com');
     await pressButton(memberPage, /^Subscribe for/);
     await submitIntake(memberPage);
@@ -91,7 +91,7 @@ test('an empty database becomes a program with an active member and a full Today
     await pressButton(memberPage, /^Back/);
   });
 
-  await test.step('her coach builds and confirms the plan', async () => {
+  await test.step('the coach builds and confirms the plan', async () => {
     await pressButton(coachPage, /^Maya Thompson/);
     await coachPage.getByRole('tab', { name: 'Plan' }).click();
     await pressButton(coachPage, 'Suggest');
@@ -108,7 +108,7 @@ test('an empty database becomes a program with an active member and a full Today
     await expect(coachPage.getByRole('button', { name: 'Confirm plan' })).toBeHidden();
   });
 
-  await test.step('after her welcome session she is active, with a full Today', async () => {
+  await test.step('the member is active after the welcome session, with a populated Today', async () => {
     await runDevMenuAction(memberPage, 'Move my welcome session into the past');
     await expect(memberPage.getByRole('button', { name: 'Start First steps' })).toBeVisible();
     await expect(memberPage.getByRole('progressbar', { name: 'Calories: 0 of 1,659 kcal' })).toBeVisible();

@@ -46,7 +46,7 @@ test("granting and ending complimentary access unlocks and locks a member's open
   await expect(memberPage.getByRole('heading', { name: 'Welcome back, Maya' })).toBeVisible();
 });
 
-test("a removal hands over a coach's member and cohort, and both apps say so", async ({ openApp }) => {
+test('removing a coach reassigns the member and cohort, and updates both open apps', async ({ openApp }) => {
   const coach = await createAccount({ role: 'coach', displayName: createUniqueName('Dana') });
   const successor = await createAccount({ role: 'coach', displayName: createUniqueName('Imani') });
   const member = await createAccount({ status: 'onboarding', coachId: coach.id });

@@ -41,7 +41,7 @@ test('a failed purchase succeeds on Retry', async ({ openApp }) => {
   await expect(getIntakeHeading(page)).toBeVisible();
 });
 
-test('a pending purchase waits across a restart, and gives access when approved', async ({ openApp }) => {
+test('a pending purchase persists across a restart, and grants access when approved', async ({ openApp }) => {
   const page = await openApp(await createAccount({ status: 'pending_payment' }));
   await runDevMenuAction(page, 'Purchase pending');
   await getSubscribeButton(page).click();
@@ -69,7 +69,7 @@ test('an app that is killed after paying completes the purchase at its next star
   await expect(getIntakeHeading(page)).toBeVisible();
 });
 
-test('a restore on a new install gives access and skips her finished intake', async ({ openApp }) => {
+test('a restore on a new install grants access and skips the submitted intake', async ({ openApp }) => {
   const member = await createAccount({ status: 'lapsed' });
   await callControl('POST', `/store/${member.id}/purchases`, { accountId: member.id });
   const page = await openApp(member);

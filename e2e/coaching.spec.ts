@@ -10,7 +10,7 @@ test('a check-in leads to an adjustment, new meals and a reply', async ({ openAp
   const coachPage = await openApp(coach);
   await expect(coachPage.getByRole('button', { name: /^Maya Thompson/ })).toBeVisible();
 
-  await test.step('she checks in', async () => {
+  await test.step('the member submits a check-in', async () => {
     await memberPage.getByRole('button', { name: /Your weekly check-in/ }).click();
     for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/])
       await memberPage.getByRole('radio', { name }).click();
@@ -20,7 +20,7 @@ test('a check-in leads to an adjustment, new meals and a reply', async ({ openAp
     await expect(memberPage.getByText('Check-in sent')).toBeVisible();
   });
 
-  await test.step('her coach accepts the adjustment, drafts meals and replies', async () => {
+  await test.step('the coach accepts the adjustment, drafts meals and replies', async () => {
     await coachPage.getByRole('button', { name: /^Maya Thompson.*Check-in to answer/ }).click();
     await coachPage.getByRole('button', { name: /See her week/ }).click();
     await expect(coachPage.getByText(/she burns about 1,980\. A 15% deficit gives 1,683 kcal/)).toBeVisible();
@@ -33,7 +33,7 @@ test('a check-in leads to an adjustment, new meals and a reply', async ({ openAp
     await expect(coachPage.getByRole('button', { name: /See her week/ })).toBeHidden();
   });
 
-  await test.step('she sees the reply and what changed', async () => {
+  await test.step('the member sees the reply and the plan changes', async () => {
     await expect(memberPage.getByText('Yes, move it.')).toBeVisible();
     await expect(memberPage.getByText('New target: 1,683 kcal')).toBeVisible();
     await expect(memberPage.getByRole('button', { name: /New meals/ })).toBeVisible();
@@ -59,7 +59,7 @@ test("edited targets and a confirmed plan reach the member's open app", async ({
   await expect(memberPage.getByRole('progressbar', { name: 'Calories: 0 of 1,700 kcal' })).toBeVisible();
 });
 
-test('a reassignment moves the member and her notes to the new coach', async ({ openApp }) => {
+test('a reassignment moves the member and the staff notes to the new coach', async ({ openApp }) => {
   const admin = await createAccount({ role: 'admin' });
   const formerCoach = await createAccount({ role: 'coach' });
   const newCoach = await createAccount({ role: 'coach', displayName: 'Noor Haddad' });

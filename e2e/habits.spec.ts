@@ -81,7 +81,7 @@ test(
   },
 );
 
-test("correcting the log to 1,900 ml brings today's reminder back", async ({ openApp }) => {
+test("correcting the log to 1,900 ml reschedules today's reminder", async ({ openApp }) => {
   const page = await openWithWaterReminder(openApp, '/habits');
   await logWater(page, 2100);
   await expect.poll(() => listReminderDates(page)).not.toContain(toLocalDate());
@@ -189,7 +189,7 @@ test('Today keeps its habit tiles after weeks offline', async ({ openApp }) => {
   }
 });
 
-test('a glass from an offline phone adds to the total from another phone', async ({ openApp }) => {
+test('a water addition from an offline phone adds to the total from another phone', async ({ openApp }) => {
   const member = await createAccount({ units: 'imperial' });
   const offlinePage = await openApp(member, '/habits');
   await waitForOfflineCache(offlinePage, member);
@@ -203,7 +203,7 @@ test('a glass from an offline phone adds to the total from another phone', async
   await expect(offlinePage.getByText('56 of 67.6 fl oz')).toBeVisible();
 });
 
-test('an implausible weight is questioned offline, against the intake weight', async ({ openApp }) => {
+test('a weight far from the intake weight requires confirmation offline', async ({ openApp }) => {
   const member = await createAccount({ units: 'imperial' });
   const page = await openApp(member);
   await waitForOfflineCache(page, member);

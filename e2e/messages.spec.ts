@@ -16,7 +16,7 @@ async function sendMessage(page: Page, text: string) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
-test('a member and her coach chat live through a disconnect and a restart', async ({ openApp }) => {
+test('a member and a coach exchange live messages across a disconnect and a restart', async ({ openApp }) => {
   const { coach, member } = await createPair();
   const coachPage = await openApp(coach, '/messages');
   const memberPage = await openApp(member, '/messages');
@@ -72,7 +72,7 @@ test('a long thread opens at its newest message and pages back to its first', as
   await expect(page.getByText('Tip 70.')).toBeInViewport();
 });
 
-test('a photo from her coach raises the unread count until she opens it', async ({ openApp }) => {
+test('a photo from the coach increments the unread count until the thread is opened', async ({ openApp }) => {
   const { coach, member } = await createPair();
   const memberPage = await openApp(member, '/today');
   const coachPage = await openApp(coach, `/members/${member.id}/messages`);
@@ -90,7 +90,9 @@ test('a photo from her coach raises the unread count until she opens it', async 
   await expect(memberPage.getByRole('img', { name: /^Today, / })).toBeVisible();
 });
 
-test('the lead schedules a session that a member adds to her calendar and joins', async ({ openApp }) => {
+test('the lead schedules a group session that a member adds to the calendar and joins', async ({
+  openApp,
+}) => {
   const [lead, member] = [await createAccount({ role: 'lead' }), await createAccount()];
   const leadPage = await openApp(lead, '/sessions/new');
   await leadPage.getByRole('textbox', { name: 'Title' }).fill('Protein, simply');

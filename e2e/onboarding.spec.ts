@@ -37,7 +37,7 @@ test('a mistyped address is corrected and confirmed with the code from the dev b
   await expect(page.getByRole('heading', { name: 'Welcome session' })).toBeVisible();
 });
 
-test('an intake waits across a restart until an admin confirms the address', async ({ openApp }) => {
+test('an intake stays pending across a restart until an admin confirms the address', async ({ openApp }) => {
   const member = await createAccount({ status: 'onboarding', intake: null, emailStatus: 'unconfirmed' });
   const memberPage = await openApp(member);
   await submitIntake(memberPage);
@@ -71,7 +71,7 @@ test(
   },
 );
 
-test('a waitlisted member sees her session when a cohort opens', async ({ openApp }) => {
+test('a waitlisted member sees the welcome session when a cohort opens', async ({ openApp }) => {
   const coach = await createAccount({ role: 'coach', displayName: 'Imani Brooks' });
   const page = await openApp(
     await createAccount({ status: 'onboarding', cohortId: null }),
@@ -84,7 +84,7 @@ test('a waitlisted member sees her session when a cohort opens', async ({ openAp
   await expect(page.getByText('Your seat is saved')).toBeVisible();
 });
 
-test('an emailed code resets the password and signs her in', async ({ openApp }) => {
+test('an emailed code resets the password and signs the member in', async ({ openApp }) => {
   const { email } = await createAccount();
   const page = await openApp(null, '/password-reset');
   await page.getByRole('textbox', { name: 'Email' }).fill(email);

@@ -90,7 +90,9 @@ test('a lead uploads and schedules a workout, and the member plays and completes
     .toMatchObject([{ title: 'Monday legs', rpe: 7, exercises: [{ sets: [{ loadKg: 12.5, reps: 10 }] }] }]);
 });
 
-test('a workout completed offline survives a restart and reaches her history', async ({ openApp }) => {
+test('a workout completed offline survives a restart and appears in the workout history', async ({
+  openApp,
+}) => {
   const lead = await createAccount({ role: 'lead' });
   const member = await createAccount();
   await scheduleToday(lead, member, await createWorkout(lead, 'Hotel workout'));
@@ -113,7 +115,7 @@ test('a workout completed offline survives a restart and reaches her history', a
   await expect(page.getByRole('button', { name: 'Hotel workout, Today' })).toBeVisible();
 });
 
-test('a mistyped load is corrected offline, and the records follow', async ({ openApp }) => {
+test('a mistyped load is corrected offline, which updates the personal records', async ({ openApp }) => {
   const lead = await createAccount({ role: 'lead' });
   const member = await createAccount();
   await scheduleToday(lead, member, await createWorkout(lead, 'Garage workout'));
@@ -278,7 +280,7 @@ test('a failed upload survives a restart and is retried', async ({ openApp }) =>
   expect((await callApi(coach, 'GET', '/review-queue')).totalCount).toBe(1);
 });
 
-test("a removed log leaves the records on both of the member's phones and the lead's open sheet", async ({
+test("a deleted log is removed from the records on both of the member's phones and the lead's open sheet", async ({
   openApp,
 }) => {
   const [lead, member] = [await createAccount({ role: 'lead' }), await createAccount()];

@@ -1,4 +1,4 @@
-// Generates the native projects in a scratch directory, and fails unless they declare exactly the
+// Generates the native projects in a temporary directory, and fails unless they declare exactly the
 // expected entitlements, usage texts and permissions.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');

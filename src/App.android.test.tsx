@@ -12,7 +12,7 @@ function startApp(account) {
   render(<App services={createTestServices(account?.id)} />);
 }
 
-test('opens on Welcome when nobody is signed in', async () => {
+test('opens on Welcome when signed out', async () => {
   startApp(null);
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();

@@ -40,7 +40,7 @@ export function AppProviders({ services, children }: ChildrenProps & { services:
 function SignedOutProviders({ children }: ChildrenProps) {
   const [queryClient] = useState(createQueryClient);
   const { deleteCachedFiles } = useServices();
-  // Covers every way that a session ends. A failure is retried at the next signed-out start.
+  // Covers every way that an auth session ends. A failure is retried at the next signed-out start.
   useEffect(
     () => void deleteCachedFiles().catch((error) => reportError('deleteCachedFiles', error)),
     [deleteCachedFiles],

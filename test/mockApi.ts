@@ -22,7 +22,7 @@ export interface RecordedRequest {
 }
 
 /**
- * Answers `method path` (an msw pattern such as `/members/:memberId/today`) with `reply`: a JSON value,
+ * Responds to `method path` (an msw pattern such as `/members/:memberId/today`) with `reply`: a JSON value,
  * a `Response`, undefined for 204, or a function of the request that returns one of those.
  * Returns the array to which each request is appended.
  */

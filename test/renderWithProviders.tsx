@@ -34,7 +34,7 @@ function ServerConnection() {
 }
 
 /**
- * Renders `element` as a screen, with the real session, cache and queues. Navigation to any other screen
+ * Renders `element` as a screen, with the real auth session, cache and queues. Navigation to any other screen
  * calls the returned `onNavigate(name, params)`.
  */
 export async function renderWithProviders(element: ReactElement, options: RenderOptions = {}) {

@@ -1,6 +1,6 @@
 /**
- * Makes `Date` run on from `startTime`. Jest's fake `Date` advances in ticks that lag under load, which
- * makes `Pressable` misjudge how long a press lasted.
+ * Makes `Date` advance in real time from `startTime`. Jest's fake `Date` advances in ticks that lag under
+ * load, which makes `Pressable` miscalculate the press duration.
  */
 export function shiftDate(startTime: Date): void {
   const getRealTimeMs = Date.now;

@@ -4,7 +4,7 @@ import type { FileUploader } from '../../src/services/fileUploader';
 import { createMediaPicker, type MediaPicker } from '../../src/services/mediaPicker';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
-/** Opens the browser's file chooser, or reports a denied permission if localStorage says so. */
+/** Opens the browser's file chooser, or reports a denied permission if one is set in localStorage. */
 export function createPreviewMediaPicker(): MediaPicker {
   const picker = createMediaPicker();
   return {

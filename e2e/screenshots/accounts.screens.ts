@@ -135,7 +135,7 @@ test("email: an invitation to a former member's address", async ({ openDemo, cap
   await capture(page, 'email-invitation-warning');
 });
 
-test('ended sessions', async ({ openDemo, capture }) => {
+test('ended auth sessions', async ({ openDemo, capture }) => {
   const member = await createAccount();
   const page = await openDemo(member);
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
@@ -153,7 +153,7 @@ test('ended sessions', async ({ openDemo, capture }) => {
   await capture(otherPage, 'ended-deleted');
 });
 
-test('ended attempts at signing in and up', async ({ openDemo, capture }) => {
+test('refused sign-in and sign-up attempts', async ({ openDemo, capture }) => {
   const { email } = await createAccount({ email: 'tess.walker@example.com' });
   const credentials = { email, password: 'a wrong password' };
   const page = await openDemo(null);

@@ -30,7 +30,7 @@ test('the Manage tab', async ({ openDemo, capture }) => {
   await capture(page, 'handover');
 });
 
-test('a hand-over', async ({ openDemo, capture }) => {
+test('a bulk reassignment', async ({ openDemo, capture }) => {
   const page = await openDemo('avery', `/team/${(await signInAccount('rosa@example.com')).id}`);
   await page.getByRole('button', { name: /^Role/ }).click();
   await page.getByRole('radio', { name: /^Coach/ }).click();
@@ -45,7 +45,7 @@ test('a hand-over', async ({ openDemo, capture }) => {
   await capture(page, 'handover-removal');
 });
 
-test('sessions without a host', async ({ openDemo, capture }) => {
+test('group sessions without a host', async ({ openDemo, capture }) => {
   const page = await openDemo('avery', '/manage/program', {
     preparePage: (newPage) =>
       newPage.route(`${API_URL}/program`, async (route) => {
@@ -98,7 +98,7 @@ test('a chosen coach', async ({ openDemo, capture }) => {
   await capture(page, 'change-session-chosen-coach');
 });
 
-test('an empty program with a waitlist', async ({ openDemo, capture }) => {
+test('an empty organization with a waitlist', async ({ openDemo, capture }) => {
   const checklist = {
     hasCoach: true,
     hasRecipes: true,

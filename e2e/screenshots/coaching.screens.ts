@@ -65,7 +65,7 @@ test('member detail', async ({ openDemo, capture }) => {
   await capture(page, 'staff-note-sheet');
 });
 
-test('member with needs', async ({ openDemo, capture }) => {
+test('member who needs attention', async ({ openDemo, capture }) => {
   const priya = await signInAccount('priya@example.com');
   const page = await openDemo('dana', `/members/${priya.id}`);
   await expect(page.getByText('Check-in to answer').last()).toBeVisible();

@@ -43,7 +43,7 @@ test('editing a series after another lead did', async ({ openDemo, capture }) =>
   await capture(page, 'series-updated');
 });
 
-test('cancelling a session that has changed', async ({ openDemo, capture }) => {
+test('cancelling a group session that has changed', async ({ openDemo, capture }) => {
   const admin = await signInAccount('avery@example.com');
   const session = await createSeries(admin, 'Strength questions');
   const page = await openDemo('rosa', `/sessions/${session.id}`);

@@ -97,7 +97,7 @@ test("a former coach's refused message", async ({ openDemo, capture }) => {
   await capture(page, 'inbox-not-sent');
 });
 
-test("a member's sessions", async ({ openDemo, capture }) => {
+test("a member's group sessions", async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/sessions');
   await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
   await capture(page, 'sessions');
@@ -110,7 +110,7 @@ test("a member's sessions", async ({ openDemo, capture }) => {
   await capture(page, 'recording');
 });
 
-test("the lead's sessions and cohorts", async ({ openDemo, capture }) => {
+test("the lead's group sessions and cohorts", async ({ openDemo, capture }) => {
   const page = await openDemo('rosa', '/sessions');
   await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
   await capture(page, 'sessions-lead');

@@ -113,7 +113,7 @@ test('mindfulness player', async ({ openDemo, capture }) => {
   await capture(page, 'breathwork-summary');
 });
 
-test('her week', async ({ openDemo, capture }) => {
+test("a member's weekly schedule", async ({ openDemo, capture }) => {
   const page = await openDemo('priya', '/week');
   await expect(page.getByText('Pilates core')).toBeVisible();
   await capture(page, 'week');

@@ -38,7 +38,7 @@ interface AccountOptions extends Partial<
   /** Default: `active`. */
   status?: MemberStatus;
   coachId?: string;
-  /** Null waitlists her. */
+  /** Null puts the member on the waitlist. */
   cohortId?: string | null;
   /** Null leaves the intake unsubmitted. */
   intake?: Partial<IntakeInput> | null;
@@ -53,7 +53,7 @@ export async function createAccount(options: AccountOptions = {}): Promise<Accou
   return { ...user, tokens, password };
 }
 
-/** A coach with the given role, and one member of hers with a 1,659 kcal target. */
+/** Creates a staff account with the given role, and an assigned member with a 1,659 kcal target. */
 export async function createMemberWithTarget(coachRole: Role = 'coach') {
   const coach = await createAccount({ role: coachRole });
   const member = await createAccount({ coachId: coach.id, displayName: 'Maya Thompson' });
@@ -62,7 +62,7 @@ export async function createMemberWithTarget(coachRole: Role = 'coach') {
   return { coach, member };
 }
 
-/** Starts another session of an existing account. */
+/** Starts another auth session of an existing account. */
 export async function signInAccount(email: string): Promise<Account> {
   const { user, tokens } = await callControl('POST', '/sessions', { email });
   return { ...user, tokens };

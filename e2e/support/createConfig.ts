@@ -24,7 +24,7 @@ function createServerConfig(serverArguments: string) {
 export function createConfig(serverArguments: string | null, overrides: PlaywrightTestConfig) {
   return defineConfig(
     {
-      // Tests share one database, and with it the cohort seats.
+      // Tests share one database, including the cohorts' capacity.
       workers: 1,
       forbidOnly: Boolean(process.env.CI),
       timeout: 90_000,

@@ -25,7 +25,10 @@ interface OpenOptions {
   preparePage?: (page: Page) => Promise<unknown>;
 }
 
-/** Opens the app on a phone of its own, signed in as `account` (null for signed out), at the deep link `path`. */
+/**
+ * Opens the app in a new browser context, signed in as `account` (null for signed out), at the deep link
+ * `path`.
+ */
 export type OpenApp = (account: Account | null, path?: string, options?: OpenOptions) => Promise<Page>;
 
 function createStorageState(account: Account | null, storage: Record<string, string> = {}) {

@@ -18,7 +18,7 @@ export async function signUp(page: Page, email: string) {
   await pressButton(page, 'Create account');
 }
 
-/** Submits 30 years, 165 cm, 70 kg, lightly active, to lose weight. Her units must be metric. */
+/** Submits 30 years, 165 cm, 70 kg, lightly active, to lose weight. The account's `units` must be metric. */
 export async function submitIntake(page: Page) {
   await chooseAndContinue(page, 'Lose weight');
   await page.getByLabel('Age', { exact: true }).fill('30');

@@ -26,14 +26,22 @@ async function signInWithExpiredToken() {
 
 const requestProblem = () => getCurrentUser().then(() => null, toApiProblem);
 
-test('refreshes once for five requests, and retries each once', async () => {
-  const { requests } = await signInWithExpiredToken();
+test('refreshes once for five concurrent requests', async () => {
+  await signInWithExpiredToken();
   const refreshRequests = mockApi('post', '/auth/refresh', NEW_TOKENS);
+
+  await Promise.all(Array.from({ length: 5 }, requestProblem));
+
+  expect(refreshRequests).toHaveLength(1);
+});
+
+test('retries each of five concurrent requests once', async () => {
+  const { requests } = await signInWithExpiredToken();
+  mockApi('post', '/auth/refresh', NEW_TOKENS);
 
   const problems = await Promise.all(Array.from({ length: 5 }, requestProblem));
 
   expect(problems).toEqual([null, null, null, null, null]);
-  expect(refreshRequests).toHaveLength(1);
   expect(requests).toHaveLength(10);
 });
 
@@ -54,7 +62,7 @@ test('does not refresh again when the retry is rejected too', async () => {
   expect(refreshRequests).toHaveLength(1);
 });
 
-test('clears the session when the refresh is refused', async () => {
+test('clears the auth session when the refresh is refused', async () => {
   const { tokenStorage } = await signInWithExpiredToken();
   mockApi('post', '/auth/refresh', createProblemResponse(401, 'invalid_refresh_token'));
 
@@ -68,7 +76,7 @@ test.each([
   ['loses its connection', createNetworkError()],
   ['gets a 500', createProblemResponse(500, 'internal_error')],
   ['is rate-limited', createProblemResponse(429, 'rate_limited')],
-])('keeps the session when the refresh %s', async (_description, response) => {
+])('keeps the auth session when the refresh %s', async (_description, response) => {
   const { tokenStorage } = await signInWithExpiredToken();
   mockApi('post', '/auth/refresh', response);
 
@@ -77,16 +85,25 @@ test.each([
   expect(await tokenStorage.load()).toEqual(createCredentials(MEMBER_ID));
 });
 
-test('keeps the session and reports offline when the refresh times out', async () => {
+test('reports offline when the refresh times out', async () => {
   await signInWithExpiredToken();
   client.setConfig({ timeout: 1000 });
   mockApi('post', '/auth/refresh', () => new Promise(() => {}));
 
   expect(await requestProblem()).toEqual({ kind: 'offline' });
+});
+
+test('keeps the auth session when the refresh times out', async () => {
+  await signInWithExpiredToken();
+  client.setConfig({ timeout: 1000 });
+  mockApi('post', '/auth/refresh', () => new Promise(() => {}));
+
+  await requestProblem();
+
   expect(useAuthSessionStore.getState().accountId).toBe(MEMBER_ID);
 });
 
-test('does not restore a session that was signed out during the refresh', async () => {
+test('does not restore an auth session that was cleared during the refresh', async () => {
   const { tokenStorage } = await signInWithExpiredToken();
   mockApi('post', '/auth/refresh', () => clearAuthSession().then(() => NEW_TOKENS));
 
@@ -115,7 +132,7 @@ test('marks the server unreachable when a request gets no response', async () =>
   expect(useConnectivityStore.getState().isServerReachable).toBe(false);
 });
 
-test('stays signed out when she signs out while the rotated tokens are being saved', async () => {
+test('stays signed out after a sign-out during the save of the rotated tokens', async () => {
   const { tokenStorage } = await signInWithExpiredToken();
   mockApi('post', '/auth/refresh', NEW_TOKENS);
   jest.spyOn(tokenStorage, 'save').mockImplementation(clearAuthSession);

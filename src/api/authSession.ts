@@ -36,7 +36,10 @@ async function loadOrCreateDeviceKey(storage: TokenStorage): Promise<string> {
   return newKey;
 }
 
-/** Loads the session from `storage`, which also receives every later change. Unreadable storage means signed out. */
+/**
+ * Loads the auth session from `storage`, which also receives every later change. Unreadable storage means
+ * signed out.
+ */
 export async function restoreAuthSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
   deviceKey = await loadOrCreateDeviceKey(storage).catch((error) => void reportError('loadDeviceKey', error));
@@ -56,7 +59,7 @@ export async function clearAuthSession(endReason?: AuthSessionEndReason): Promis
 
 /**
  * Replaces `rejectedAccessToken`, unless it has been replaced already. Concurrent callers share one
- * request. A refusal clears the session; any other failure keeps it and rejects.
+ * request. A refusal clears the auth session; any other failure keeps it and rejects.
  */
 export async function refreshAccessToken(rejectedAccessToken: string): Promise<void> {
   if (credentials?.accessToken !== rejectedAccessToken) return;
@@ -78,7 +81,7 @@ async function rotateTokens(previous: Credentials): Promise<void> {
     const nextCredentials = { ...previous, ...data };
     // Saved before use: the server revokes the previous refresh token once its successor is used.
     await tokenStorage.save(nextCredentials);
-    // She may have signed out during the save.
+    // A sign-out can clear the credentials during the save.
     if (credentials === previous) setCredentials(nextCredentials);
   } catch (error) {
     if (toApiProblem(error).kind !== 'unauthenticated') throw error;

@@ -21,7 +21,7 @@ type PendingConfirmation = ConfirmationOptions & { resolve: (isConfirmed: boolea
 
 const useConfirmationStore = create<{ pending: PendingConfirmation | null }>(() => ({ pending: null }));
 
-/** Opens a dialog. Resolves to `true` when the user confirms, and to `false` when she dismisses it. */
+/** Opens a dialog. Resolves to `true` when the user confirms, and to `false` on dismissal. */
 export function requestConfirmation(options: ConfirmationOptions): Promise<boolean> {
   Keyboard.dismiss();
   settleConfirmation(false);

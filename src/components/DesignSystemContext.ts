@@ -8,7 +8,7 @@ export interface DateTimePickerProps {
   minimumDate?: Date;
   maximumDate?: Date;
   onChange: (value: Date) => void;
-  /** Asks the field to unmount the picker. */
+  /** Signals the field to unmount the picker. */
   onClose: () => void;
 }
 

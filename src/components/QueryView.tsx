@@ -29,7 +29,7 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders `children` whenever `query` has data, which a failed refetch removes only by answering 403 or 404. */
+/** Renders `children` whenever `query` has data, which a failed refetch removes only with status 403 or 404. */
 export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>) {
   return query.data === undefined ? (
     <QueryFallback query={query} skeleton={skeleton} />

@@ -47,7 +47,7 @@ interface ScreenFrameProps {
   header?: ReactNode;
   /** Pads the status bar area, for a route without the navigator's header. */
   isHeaderless?: boolean;
-  /** Adds the green glow of the joining screens. */
+  /** Adds the green glow of the sign-up and onboarding screens. */
   hasGlow?: boolean;
 }
 
@@ -126,7 +126,7 @@ export function ScreenFooter({ children, onHeightChange }: ScreenFooterProps) {
   );
 }
 
-/** Below the opaque header, the glow fades out before its top edge so that no seam shows. */
+/** Below the opaque header, the glow fades out before its top edge so that no hard edge is visible. */
 function Glow({ isBelowHeader }: { isBelowHeader: boolean }) {
   const gradientId = useId();
   return (

@@ -25,7 +25,7 @@ export interface SheetProps {
   onClose: () => void;
   title: string;
   subtitle?: string;
-  /** Disables the dismiss gestures, and makes the close button ask first. */
+  /** Disables the dismiss gestures, and makes the close button request confirmation. */
   hasUnsavedChanges?: boolean;
   /** Mounted on each opening. Contexts of the calling screen, such as its route, do not reach them. */
   children: ReactNode;

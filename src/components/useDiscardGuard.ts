@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { confirmDiscard } from './ConfirmDialog';
 
 /**
- * Asks before the screen is removed while `hasUnsavedChanges` is true.
+ * Requests confirmation before the screen is removed while `hasUnsavedChanges` is true.
  * After a successful save, call `allowLeaving` before navigating.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean) {

@@ -13,14 +13,14 @@ import { useOnForeground } from './useOnForeground';
 /** The response of `getCurrentUser`, or null when signed out. */
 export const AccountContext = createContext<CurrentUser | null>(null);
 
-/** The signed-in user. For a member, `id` is the `memberId` of her operations. */
+/** The signed-in user. For a member, `id` is the `memberId` path parameter. */
 export function useAccount(): CurrentUser {
   const account = use(AccountContext);
   if (!account) throw new Error('useAccount requires a signed-in account');
   return account;
 }
 
-/** True for a member with access who has submitted her intake. */
+/** True for a member with access and a submitted intake. */
 export function useIsEnrolledMember(): boolean {
   const { member } = useAccount();
   return (

@@ -22,7 +22,7 @@ export function useTodaySummary() {
   return useQueryWithPendingLogs(useTodaySummaryOptions());
 }
 
-/** One day of the signed-in member, with her unsent logs. Works offline for any day in the cache. */
+/** One day of the signed-in member, with the unsent logs applied. Works offline for any day in the cache. */
 export function useDaySummary(date: string) {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();

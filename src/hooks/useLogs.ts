@@ -23,7 +23,7 @@ export function useQueryWithPendingLogs<Response, QueryError, Key extends QueryK
   });
 }
 
-/** Queues a log. Resolves to false, after telling the member, if the phone could not store it. */
+/** Queues a log. Resolves to false, after showing an error toast, if the phone could not store it. */
 export async function saveLog<Name extends LogKindName>(kind: Name, log: LogOfKind<Name>): Promise<boolean> {
   try {
     await enqueueLog(kind, log);

@@ -9,7 +9,10 @@ import { useDataChanges } from './useDataChanges';
 import { useOnForeground } from './useOnForeground';
 import { useSocketEvent } from './useSocketEvent';
 
-/** Keeps the socket open, flushes the queues when the server is back, and refetches what it says has changed. */
+/**
+ * Keeps the socket open, flushes the queues on reconnection, and refetches the data that server events mark
+ * as changed.
+ */
 export function useServerConnection(): void {
   const { apiUrl } = useServices();
   const queryClient = useQueryClient();

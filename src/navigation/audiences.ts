@@ -1,6 +1,9 @@
 import type { CurrentUser } from '../api/generated';
 
-/** `unpaid` has never subscribed, `intake` has paid but not submitted her intake, `member` is onboarding or active. */
+/**
+ * `unpaid` has never subscribed, `intake` has paid but not submitted the intake, `member` is onboarding or
+ * active.
+ */
 export const MEMBER_AUDIENCES = ['unpaid', 'intake', 'member', 'lapsed'] as const;
 export const LEAD_AUDIENCES = ['lead', 'admin'] as const;
 export const STAFF_AUDIENCES = ['coach', ...LEAD_AUDIENCES] as const;

@@ -21,20 +21,30 @@ async function openQueue(failures = {}, accountId = 'account-1') {
   });
   await queue.open({ accountId, queryClient: new QueryClient() });
   const listStates = () =>
-    queue.store.getState().map(({ payload, problem }) => `${payload} ${problem ? 'set aside' : 'pending'}`);
+    queue.store
+      .getState()
+      .map(({ payload, problem }) => `${payload} ${problem ? 'dead-lettered' : 'pending'}`);
   return { queue, attempts, listStates };
 }
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-test('delivers entries in order and removes them', async () => {
-  const { queue, attempts, listStates } = await openQueue();
+test('delivers entries in order', async () => {
+  const { queue, attempts } = await openQueue();
 
   await Promise.all(['first', 'second', 'third'].map(queue.enqueue));
   await jest.runAllTimersAsync();
 
   expect(attempts).toEqual(['first', 'second', 'third']);
+});
+
+test('removes delivered entries', async () => {
+  const { queue, listStates } = await openQueue();
+
+  await Promise.all(['first', 'second', 'third'].map(queue.enqueue));
+  await jest.runAllTimersAsync();
+
   expect(listStates()).toEqual([]);
 });
 
@@ -62,24 +72,32 @@ test('doubles the delay between retries', async () => {
   expect(attempts).toHaveLength(4);
 });
 
-test('sets a refused entry aside and delivers the next', async () => {
-  const { queue, attempts, listStates } = await openQueue({ first: createHttpError(400) });
+test('dead-letters a refused entry', async () => {
+  const { queue, listStates } = await openQueue({ first: createHttpError(400) });
+
+  await Promise.all(['first', 'second'].map(queue.enqueue));
+  await jest.runAllTimersAsync();
+
+  expect(listStates()).toEqual(['first dead-lettered']);
+});
+
+test('delivers the next entry after a refusal', async () => {
+  const { queue, attempts } = await openQueue({ first: createHttpError(400) });
 
   await Promise.all(['first', 'second'].map(queue.enqueue));
   await jest.runAllTimersAsync();
 
   expect(attempts).toEqual(['first', 'second']);
-  expect(listStates()).toEqual(['first set aside']);
 });
 
-test('sets an entry aside after five 500 responses', async () => {
+test('dead-letters an entry after five 500 responses', async () => {
   const { queue, attempts, listStates } = await openQueue({ first: createHttpError(500) });
 
   await queue.enqueue('first');
   await jest.runAllTimersAsync();
 
   expect(attempts).toHaveLength(5);
-  expect(listStates()).toEqual(['first set aside']);
+  expect(listStates()).toEqual(['first dead-lettered']);
 });
 
 test('delivers stored entries in order after a restart', async () => {
@@ -105,11 +123,18 @@ test("never delivers one account's entries for another", async () => {
   expect(attempts).toEqual([]);
 });
 
-test('rejects and does not deliver an entry that cannot be stored', async () => {
-  const { queue, attempts, listStates } = await openQueue();
+test('rejects an entry that cannot be stored', async () => {
+  const { queue } = await openQueue();
   jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
 
   await expect(queue.enqueue('first')).rejects.toThrow('disk full');
+});
+
+test('withdraws an entry that cannot be stored', async () => {
+  const { queue, attempts, listStates } = await openQueue();
+  jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('disk full'));
+
+  await Promise.allSettled([queue.enqueue('first')]);
 
   expect([...attempts, ...listStates()]).toEqual([]);
 });

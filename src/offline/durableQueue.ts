@@ -41,7 +41,7 @@ interface Connection<Payload> {
 
 /**
  * A per-account FIFO queue that survives restarts. Network errors, 401 and 429 retry indefinitely with
- * backoff. A refusal, or `maxFailureCount` other failures, sets the entry aside and the queue continues.
+ * backoff. A refusal, or `maxFailureCount` other failures, dead-letters the entry and the queue continues.
  */
 export function createDurableQueue<Payload>({
   name,
@@ -164,7 +164,7 @@ export function createDurableQueue<Payload>({
     }
   }
 
-  /** Returns a set-aside entry to the queue, at its original index. */
+  /** Returns a dead-lettered entry to the queue, at its original index. */
   async function retry(entry: Entry): Promise<void> {
     await replaceEntry(getConnection(), { ...entry, failureCount: 0, problem: null });
     void flush();
@@ -184,7 +184,7 @@ export function createDurableQueue<Payload>({
 
 export type DurableQueue<Payload> = ReturnType<typeof createDurableQueue<Payload>>;
 
-/** The pending and set-aside entries of `queue`, oldest first. */
+/** The pending and dead-lettered entries of `queue`, oldest first. */
 export function useQueueEntries<Payload>(queue: DurableQueue<Payload>): QueueEntry<Payload>[] {
   return useStore(queue.store);
 }

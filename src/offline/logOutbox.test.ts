@@ -43,7 +43,7 @@ const stepArbitrary = fc.oneof(
   {
     weight: 4,
     arbitrary: fc.record({
-      type: fc.constant('wait'),
+      type: fc.constant('advanceTime'),
       durationMs: fc.constantFrom(30, 60, 110, 1200, 60_000),
     }),
   },
@@ -63,7 +63,7 @@ const stepArbitrary = fc.oneof(
   },
 );
 
-/** One sorted line per row, so that a doubled row shows as a repeated line. */
+/** One sorted line per row, so that a duplicated row shows as a repeated line. */
 function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
   return [
     ...habitEntries.map(({ habitKey, value }) => `${habitKey}=${value}`),
@@ -71,7 +71,7 @@ function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
   ].sort();
 }
 
-/** The real session, API client, query cache and outbox, against a simulated server. */
+/** The real auth session, API client, query cache and outbox, against a simulated server. */
 async function startSimulation() {
   await AsyncStorage.clear();
   const server = createSimulatedServer();
@@ -146,7 +146,7 @@ async function startSimulation() {
       saveFood(`food-${foodIds.push(`food-${foodIds.length + 1}`)}`, proteinG, false),
     editFood: ({ index, proteinG, isDeleted }) =>
       foodIds.length > 0 && saveFood(foodIds[index % foodIds.length], proteinG, isDeleted),
-    wait: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
+    advanceTime: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
     injectFaults: ({ fault, count }) => server.state.faults.push(...Array(count).fill(fault)),
     expireToken: () => server.state.accessTokenVersion++,
     toggleNetwork: () => (server.state.isOnline = !server.state.isOnline),
@@ -178,7 +178,7 @@ async function startSimulation() {
         ).day,
       ),
     /** Ends the faults, and runs until the outbox has nothing left to send. */
-    async recover() {
+    async drainOutbox() {
       Object.assign(server.state, { faults: [], isOnline: true });
       await jest.runAllTimersAsync();
       await actions.retryDeadLettered();
@@ -187,39 +187,39 @@ async function startSimulation() {
       actions.refetch();
       await jest.runAllTimersAsync();
     },
-    stop: () => scope.close(),
+    closeScope: () => scope.close(),
   };
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
 
-test(`loses and doubles no log in ${HISTORY_COUNT} random histories`, async () => {
+test(`neither loses nor duplicates a log in ${HISTORY_COUNT} random histories`, async () => {
   await fc.assert(
     fc.asyncProperty(fc.array(stepArbitrary, { minLength: 8, maxLength: 30, size: 'max' }), async (steps) => {
       const simulation = await startSimulation();
       for (const step of steps) {
         await simulation.actions[step.type](step);
-        // A set-aside log leaves the screen for the list of unsent logs.
+        // A dead-lettered log is shown only in the list of unsent logs.
         // An addition from the other phone shows only after the next response.
         if (!simulation.hasDeadLettered() && !simulation.hasGlassFromOtherPhone())
           expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
       }
 
-      await simulation.recover();
+      await simulation.drainOutbox();
 
       expect(logOutbox.store.getState()).toEqual([]);
       expect(listRows(simulation.server.getDay())).toEqual(simulation.listExpectedRows());
       await simulation.actions.restart();
       expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
-      simulation.stop();
+      simulation.closeScope();
     }),
     { seed: SEED, numRuns: HISTORY_COUNT },
   );
 }, 180_000);
 
-test('keeps a set-aside addition when the next one is acknowledged', async () => {
-  const { actions, server, recover, stop } = await startSimulation();
+test('keeps a dead-lettered addition when the next one is acknowledged', async () => {
+  const { actions, server, drainOutbox, closeScope } = await startSimulation();
   await actions.addWater();
   await actions.addWater();
   await jest.runAllTimersAsync();
@@ -229,14 +229,14 @@ test('keeps a set-aside addition when the next one is acknowledged', async () =>
   await jest.runAllTimersAsync();
   expect(listRows(server.getDay())).toEqual(['water_ml=750']);
 
-  await recover();
+  await drainOutbox();
 
   expect(listRows(server.getDay())).toEqual(['water_ml=1000']);
-  stop();
+  closeScope();
 });
 
 test('sends a water total in the queue format of version 1, below later additions', async () => {
-  const { actions, server, recover, stop } = await startSimulation();
+  const { actions, server, drainOutbox, closeScope } = await startSimulation();
   const log = { habitKey: 'water_ml', date: toLocalDate(), value: 750, updatedAt: createUpdatedAt() };
   const entry = {
     id: 1,
@@ -249,8 +249,8 @@ test('sends a water total in the queue format of version 1, below later addition
   await actions.restart();
   await actions.addWater();
 
-  await recover();
+  await drainOutbox();
 
   expect(listRows(server.getDay())).toEqual(['water_ml=1000']);
-  stop();
+  closeScope();
 });

@@ -37,7 +37,9 @@ function isSupersededBy({ kind, log }: QueuedLog, delivered: QueuedLog): boolean
   );
 }
 
-/** Retrying a set-aside log that `delivered` has overwritten would put its outdated value back on screen. */
+/**
+ * Retrying a dead-lettered log that `delivered` has overwritten would put its outdated value back on screen.
+ */
 async function discardSupersededLogs(delivered: QueuedLog): Promise<void> {
   const entries = logOutbox.store.getState();
   const earlierEntries = entries.slice(
@@ -98,7 +100,7 @@ export function enqueueLog<Name extends LogKindName>(kind: Name, log: LogOfKind<
   return logOutbox.enqueue({ kind, log });
 }
 
-/** Overlays the pending `entries` on the cached `response` of `queryKey`. Set-aside entries are skipped. */
+/** Overlays the pending `entries` on the cached `response` of `queryKey`. Dead-lettered entries are skipped. */
 export function applyPendingLogs<Response>(
   queryKey: QueryKey,
   response: Response,

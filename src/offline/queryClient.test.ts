@@ -30,7 +30,7 @@ async function getDataAfterFailedRefetch(status: number, code?: string) {
 it.each([
   [404, 'not_found'],
   [403, 'role_forbidden'],
-])('drops cached data when a refetch answers %i %s', async (status, code) => {
+])('drops cached data when a refetch returns %i %s', async (status, code) => {
   expect(await getDataAfterFailedRefetch(status, code)).toBeUndefined();
 });
 
@@ -38,7 +38,7 @@ it.each([
   [503, 'service_unavailable'],
   [429, 'rate_limited'],
   [404, undefined],
-])('keeps cached data when a refetch answers %i with code %s', async (status, code) => {
+])('keeps cached data when a refetch returns %i with code %s', async (status, code) => {
   expect(await getDataAfterFailedRefetch(status, code)).toBe('cached');
 });
 

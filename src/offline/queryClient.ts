@@ -34,7 +34,7 @@ const WITHDRAWN_STATUSES = [403, 404];
 /** TanStack Query keeps `data` after a failed refetch, which would leave deleted or private content on screen. */
 function dropWithdrawnData(error: unknown, query: Query<unknown, unknown>): void {
   const problem = toApiProblem(error);
-  // A response without `code` comes from a proxy or a captive portal, and says nothing about the record.
+  // A response without `code` comes from a proxy or a captive portal, and does not describe the record.
   if (problem.kind === 'refused' && problem.code && WITHDRAWN_STATUSES.includes(problem.status)) {
     query.setState({ data: undefined });
   }
@@ -56,7 +56,8 @@ async function invalidateAfterMutation(
   }
   const { awaitedOperations = [] } = meta;
   await invalidateOperations(queryClient, awaitedOperations);
-  // Started last and not awaited, so that a screen that closes on success unmounts before its own query answers 404.
+  // Started last and not awaited, so that a screen that closes on success unmounts before its own query
+  // returns 404.
   void queryClient.invalidateQueries({
     predicate: ({ queryKey }) => !isKeyOfOperations(queryKey, awaitedOperations),
   });

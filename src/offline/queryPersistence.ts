@@ -6,7 +6,7 @@ import { parseQueryKey } from '../api/queryKeys';
 import { reportError } from '../services/errorReporting';
 import { PERSISTED_OPERATIONS, UNEXPIRING_OPERATIONS } from './persistedOperations';
 
-// TanStack's persister throttles writes and swallows their errors, so it cannot tell the outbox that
+// TanStack's persister throttles writes and discards their errors, so it cannot confirm to the outbox that
 // an acknowledged row is on disk. It also drops a query whose last refetch failed.
 
 const SAVE_DELAY_MS = 250;

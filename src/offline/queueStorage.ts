@@ -8,7 +8,7 @@ export interface QueueEntry<Payload> {
   payload: Payload;
   createdAt: string;
   failureCount: number;
-  /** Non-null once the entry is set aside. */
+  /** Non-null once the entry is dead-lettered. */
   problem: ApiProblem | null;
 }
 

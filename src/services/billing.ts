@@ -12,7 +12,7 @@ export interface Offer {
 }
 
 export interface StorePurchase {
-  /** Opaque to the app. Only the server can tell whether it grants access. */
+  /** Opaque to the app. Only the server can verify whether it grants access. */
   purchaseToken: string;
 }
 
@@ -22,19 +22,19 @@ export type PurchaseResult =
   | ({ outcome: 'pending' } & Partial<StorePurchase>)
   | { outcome: 'cancelled' };
 
-/** The phone's side of an app store. Each method rejects when the store fails. */
+/** The client interface of an app store. Each method rejects when the store fails. */
 export interface Billing {
   /** Empty when nothing is on sale. */
   getOffers(): Promise<Offer[]>;
   /** Buys the product, or changes a running subscription to it. The store records `accountId` as the buyer. */
   purchase(productId: ProductId, accountId: string): Promise<PurchaseResult>;
-  /** Asks the store for the subscription of the phone's store account. It may prompt for a password. */
+  /** Queries the store for the subscription of the phone's store account. It may prompt for a password. */
   restore(): Promise<StorePurchase | null>;
-  /** The subscription that the phone already knows of. It never prompts. */
+  /** The locally cached subscription. It never prompts. */
   getEntitlement(): Promise<StorePurchase | null>;
 }
 
-/** Where she cancels, or updates her payment method. */
+/** The store page for cancellation and payment methods. */
 export const STORE_MANAGEMENT_URL = Platform.select({
   ios: 'https://apps.apple.com/account/subscriptions',
   default: 'https://play.google.com/store/account/subscriptions',

@@ -34,7 +34,7 @@ test.each([
   });
 });
 
-test('asks for photos in a format that the server decodes', async () => {
+test('requests photos in a format that the server decodes', async () => {
   launchLibrary.mockResolvedValue({ canceled: true, assets: null });
 
   await pick({ type: 'image', source: 'library' });

@@ -38,7 +38,7 @@ export interface MediaPicker {
 
 async function requestAccess({ type, source }: PickRequest): Promise<boolean> {
   if (source === 'camera') return (await requestCameraPermissionsAsync()).granted;
-  // The system's picker hands over a photo without a permission; iOS needs one for an original video.
+  // The system's picker returns a photo without a permission; iOS needs one for an original video.
   return type === 'image' || (await requestMediaLibraryPermissionsAsync()).granted;
 }
 

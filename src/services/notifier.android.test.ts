@@ -67,13 +67,20 @@ test('returns no token when the request throws', async () => {
   expect(await notifier.getToken()).toBeNull();
 });
 
-test('reports the tap that launched the app, and clears it', () => {
+test('reports the tap that launched the app', () => {
   library.getLastNotificationResponse.mockReturnValueOnce(createResponse({ target: STEPS_TARGET }));
   const handler = jest.fn();
 
   notifier.onReceive(handler);
 
   expect(handler.mock.calls).toEqual([[STEPS_TARGET]]);
+});
+
+test('clears the tap that launched the app', () => {
+  library.getLastNotificationResponse.mockReturnValueOnce(createResponse({ target: STEPS_TARGET }));
+
+  notifier.onReceive(jest.fn());
+
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
 });
 

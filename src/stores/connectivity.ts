@@ -20,7 +20,7 @@ export const useConnectivityStore = create<ConnectivityState>(() => ({
 
 /**
  * A recovery refetches every query and flushes the queues. If one endpoint keeps failing while the others
- * answer, that would loop, so a failure soon after a recovery keeps the app offline for FLAPPING_WINDOW_MS.
+ * respond, that would loop, so a failure soon after a recovery keeps the app offline for FLAPPING_WINDOW_MS.
  */
 export function reportRequestResult(hasResponse: boolean): void {
   const { isServerReachable, recoveredAtMs, offlineUntilMs } = useConnectivityStore.getState();

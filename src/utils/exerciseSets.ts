@@ -26,7 +26,7 @@ export function groupExerciseEntries(exercises: (ExerciseIdentity & { sets: Exer
     }));
 }
 
-/** The heavier load wins; at equal loads, more repetitions or seconds. */
+/** Compares by load, then by repetitions or seconds. */
 export function isBetterSet(set: ExerciseSet, other: ExerciseSet): boolean {
   const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
   return Math.abs(loadDifferenceKg) > LIMITS.LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;

@@ -80,7 +80,7 @@ export function formatHabitValue(habitKey: HabitKey, value: number, units: UnitS
   }
 }
 
-/** Like `formatHabitValue`, without the volume unit, for labels that stand beside one. */
+/** Like `formatHabitValue`, without the volume unit, for labels adjacent to one. */
 export function formatHabitAmount(habitKey: HabitKey, value: number, units: UnitSystem): string {
   return formatHabitValue(habitKey, value, units).replace(` ${getUnitLabel('volume', units)}`, '');
 }

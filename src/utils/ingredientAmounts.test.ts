@@ -21,7 +21,7 @@ describe('formatGroceryAmount', () => {
 });
 
 describe('formatPortionAmount', () => {
-  test('rounds slices to halves, and a tie down', () => {
+  test('rounds a tie down to the nearest half slice', () => {
     expect(formatPortionAmount({ name: 'bread', quantity: 1, unit: 'slice' }, 2.25, 'metric')).toBe(
       '2 slices',
     );

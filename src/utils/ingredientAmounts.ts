@@ -9,7 +9,7 @@ interface Amount {
 const QUARTER_GLYPHS = ['', '¼', '½', '¾'];
 const OUNCES_PER_POUND = 16;
 const TEASPOONS_PER_TABLESPOON = 3;
-/** Below half an ounce, imperial cooks weigh in grams too. */
+/** Amounts below half an ounce are shown in grams in imperial units too. */
 const MIN_IMPERIAL_GRAMS = 14;
 
 /** Rounds up to a multiple of `step`, ignoring floating-point error. */
@@ -30,7 +30,7 @@ function formatKitchenMeasure({ quantity, unit }: Amount): string {
   return `${quantityText} ${unit}${isPlural ? 's' : ''}`;
 }
 
-/** An amount as a cook measures it: `170 g`, `6 oz`, `1½ tsp`. */
+/** Formats an amount in recipe units: `170 g`, `6 oz`, `1½ tsp`. */
 export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem): string {
   if (unit === 'g') {
     return formatQuantity(
@@ -80,7 +80,7 @@ function formatImperialMassPurchase(grams: number): string {
     : `${formatQuarters(roundUp(ounces / OUNCES_PER_POUND, 0.25))} lb`;
 }
 
-/** An amount as a shopper buys it, always rounded up: 7.5 eggs are `8`, 1,120 g is `1.2 kg`. */
+/** Formats an amount in purchase units, always rounded up: 7.5 eggs are `8`, 1,120 g is `1.2 kg`. */
 export function formatGroceryAmount({ quantity, unit }: Amount, units: UnitSystem): string {
   if (unit === 'g')
     return units === 'metric'

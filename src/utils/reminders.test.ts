@@ -23,7 +23,7 @@ test.each([
   expect(listFireTimes('water_ml', [createEntry('water_ml', value)])[0]).toEqual(expectedTime);
 });
 
-test('a manual value below the goal outranks a synced one above it', () => {
+test('a manual value below the goal overrides a synced one above it', () => {
   const entries = [createEntry('steps', 9000, 'health'), createEntry('steps', 4000)];
 
   expect(listFireTimes('steps', entries)[0]).toEqual(TODAY_AT_18);

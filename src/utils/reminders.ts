@@ -16,7 +16,7 @@ const REMINDER_TEXTS: Record<HabitKey, { title: string; body: string }> = {
   mood_1_5: { title: 'How do you feel today?', body: 'One tap is all it takes.' },
 };
 
-/** The other reminders ask for a log. That includes sleep, because a short night cannot be made longer. */
+/** Any log satisfies the other reminders. That includes sleep, whose value cannot increase during the day. */
 export function isGoalReminder(habitKey: HabitKey): boolean {
   return habitKey === 'water_ml' || habitKey === 'steps';
 }

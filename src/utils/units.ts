@@ -50,7 +50,7 @@ export function createQuantitySchema(
     min: Math.ceil((metricRange.min / metricFactor) * scale) / scale,
     max: Math.floor((metricRange.max / metricFactor) * scale) / scale,
     unit: label,
-    // Nobody measures a fraction of a milliliter, so `2,000` is unambiguous.
+    // Milliliter values are integers, so `2,000` is unambiguous.
     isInteger: quantity === 'volume' && units === 'metric',
   }).transform((value) => convertToMetric(quantity, value, units));
 }

@@ -6,7 +6,7 @@ import { COACH_ID, MEMBER_ID } from './accounts';
 export const COACH = { id: COACH_ID, displayName: 'Dana Reyes' };
 export const MEMBER = { id: MEMBER_ID, displayName: 'Maya Thompson' };
 
-/** From her coach and already read, unless `overrides` says otherwise. */
+/** Defaults to a read message from the member's coach. */
 export function createMessage(overrides: Partial<Message> = {}): Message {
   const sentAt = overrides.sentAt ?? new Date().toISOString();
   return {

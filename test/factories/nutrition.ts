@@ -108,7 +108,7 @@ export function createMealPlanWeek(dayOverrides: Partial<MealPlanWeek['days'][nu
   return { ...range, today, days, draft };
 }
 
-/** Answers each request for days with the `meals` and `foodLogs` of each date in its range. */
+/** Responds to each request for days with the `meals` and `foodLogs` of each date in its range. */
 export function mockDays({ meals = [], foodLogs = [] }: { meals?: PlannedMeal[]; foodLogs?: FoodLog[] }) {
   return mockApi('get', '/members/:memberId/days', ({ query: { from, to } }) =>
     listDates(from, differenceInCalendarDays(to, from) + 1).map((date) =>

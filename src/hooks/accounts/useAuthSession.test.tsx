@@ -48,20 +48,29 @@ async function renderAfterRefusedRefresh(problemCode = 'invalid_refresh_token') 
   return mockApi('put', HABIT_ENTRIES_PATH, ({ body }) => ({ ...body, source: 'manual' }));
 }
 
-test('sign-out revokes the session and deletes the tokens and the cache', async () => {
+test('sign-out revokes the auth session', async () => {
   const requests = mockApi('post', '/auth/signout');
-  const { user, services } = await renderSignOutButton();
-  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toHaveLength(1));
+  const { user } = await renderSignOutButton();
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
 
   await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([{ refreshToken: 'refresh-1' }]));
   await waitForSignOut();
+});
+
+test('sign-out deletes the stored account data', async () => {
+  mockApi('post', '/auth/signout');
+  const { user, services } = await renderSignOutButton();
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toHaveLength(1));
+
+  await user.press(screen.getByRole('button', { name: 'Sign out' }));
+
+  await waitForSignOut();
   expect(await services.tokenStorage.load()).toBeNull();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
-test('sign-out deletes her cached files', async () => {
+test('sign-out deletes the cached files', async () => {
   mockApi('post', '/auth/signout');
   const { user, services } = await renderSignOutButton();
   expect(services.deleteCachedFiles).not.toHaveBeenCalled();
@@ -72,7 +81,7 @@ test('sign-out deletes her cached files', async () => {
   await waitFor(() => expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1));
 });
 
-test('sign-out keeps the session when she cancels at the warning about unsent logs', async () => {
+test('cancelling the warning about unsent logs keeps the auth session', async () => {
   const { user, account } = await renderWithUnsentLog();
 
   await user.press(screen.getByRole('button', { name: 'Sign out' }));
@@ -81,7 +90,7 @@ test('sign-out keeps the session when she cancels at the warning about unsent lo
   expect(useAuthSessionStore.getState().accountId).toBe(account.id);
 });
 
-test('the sign-out warning does not promise to sync a set-aside log', async () => {
+test('the sign-out warning does not promise to sync a dead-lettered log', async () => {
   mockApi('put', HABIT_ENTRIES_PATH, createProblemResponse(403, 'status_forbidden'));
   const { user } = await renderSignOutButton();
   await logWater();
@@ -92,7 +101,7 @@ test('the sign-out warning does not promise to sync a set-aside log', async () =
   expect(await screen.findByText(/1 entry didn't save and won't sync until you retry\.$/)).toBeOnTheScreen();
 });
 
-test('sign-out deletes unsent logs when she confirms, offline too', async () => {
+test('a confirmed offline sign-out deletes unsent logs', async () => {
   mockApi('post', '/auth/signout', createNetworkError());
   const { user } = await renderWithUnsentLog();
 

@@ -26,13 +26,13 @@ export async function endAuthSession(reason?: AuthSessionEndReason): Promise<voi
   if (!credentials) return;
   await discardUnsentData(credentials.accountId);
   await clearAuthSession(reason);
-  // If this request fails, the session expires on the server; no copy of its tokens remains.
+  // If this request fails, the auth session expires on the server; no copy of its tokens remains.
   signOut({ body: { refreshToken: credentials.refreshToken } }).catch((error) =>
     reportError('signOut', error),
   );
 }
 
-/** A set-aside entry is sent again only on Retry. */
+/** A dead-lettered entry is sent again only on Retry. */
 function describeUnsentEntries(pendingCount: number, deadLetteredCount: number): string {
   if (deadLetteredCount === 0) return "Stay signed in and it will sync once you're online.";
   const retryText = `${formatCount(deadLetteredCount, 'entry', 'entries')} didn't save and won't sync until you retry.`;

@@ -15,15 +15,15 @@ import { useOnForeground } from '../useOnForeground';
 
 export type PurchaseState =
   | { name: 'idle' | 'purchasing' | 'restoring' | 'verifying' | 'pending' | 'nothingToRestore' }
-  /** The store gave no valid purchase. `retry` starts again at the store. */
+  /** The store returned no valid purchase. `retry` repeats the store request. */
   | { name: 'purchaseFailed' | 'restoreFailed'; retry: () => void }
-  /** The store gave a purchase that the server could not check. `retry` checks it again, and never buys twice. */
+  /** The server could not verify the purchase. `retry` repeats only the verification. */
   | { name: 'unverified'; retry: () => void }
   | { name: 'refused'; error: unknown };
 
 const getVerifiedTokenKey = (accountId: string) => `verifiedPurchaseToken:${accountId}`;
 
-/** Returns the function that sends a token to the server and applies the account that comes back. */
+/** Returns the function that verifies `purchaseToken` on the server and caches the returned account. */
 function usePurchaseVerifier() {
   const memberId = useAccount().id;
   const queryClient = useQueryClient();
@@ -37,14 +37,14 @@ function usePurchaseVerifier() {
   };
 }
 
-/** Completes a purchase that the store took while the app was closed, offline or killed. */
+/** Verifies a purchase that the store completed while the app was closed, offline or killed. */
 export function usePurchaseRecovery(): void {
   const { id, member } = useAccount();
   const { billing } = useServices();
   const verifyToken = usePurchaseVerifier();
   const isOffline = useIsOffline();
 
-  // A failure is not shown: the next foreground tries again, and Restore reports the cause.
+  // A failure is not shown: the next foreground event retries, and Restore reports the cause.
   const { mutate: recoverPurchase } = useMutation({
     meta: { skipsInvalidation: true },
     async mutationFn() {
@@ -59,7 +59,7 @@ export function usePurchaseRecovery(): void {
 
 export type PurchaseFlow = ReturnType<typeof usePurchaseFlow>;
 
-/** Takes a purchase or restore from the store through the server's verification. */
+/** Runs a purchase or restore in the store, then verifies it on the server. */
 export function usePurchaseFlow(purchasedMessage: string) {
   const accountId = useAccount().id;
   const { billing } = useServices();
@@ -71,7 +71,7 @@ export function usePurchaseFlow(purchasedMessage: string) {
     try {
       const result = await verifyToken(purchaseToken);
       if (result === 'entitled') showToast(successMessage);
-      // The subscription query reports a verified pending purchase, and follows it from here on.
+      // The subscription query reports a verified pending purchase, and tracks its later states.
       setState(result === 'ended' ? endedState : { name: 'idle' });
     } catch (error) {
       reportError('verifyPurchase', error);
@@ -113,7 +113,7 @@ export function usePurchaseFlow(purchasedMessage: string) {
     }
   }
 
-  /** Call it when she selects another product, which `retry` would not buy. */
+  /** Call it when the selected product changes, since `retry` is bound to the previous `productId`. */
   function clearPurchaseFailure() {
     if (state.name === 'purchaseFailed') setState({ name: 'idle' });
   }

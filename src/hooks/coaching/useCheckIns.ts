@@ -12,7 +12,7 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import { usePagedQuery } from '../usePagedQuery';
 
-/** Not cached between visits: the form's initial values must reflect her current logs. */
+/** Not cached between visits: the form's initial values must reflect the current logs of `memberId`. */
 export function useCheckInForm(memberId: string) {
   return useQuery({ ...getCheckInFormOptions({ path: { memberId } }), gcTime: 0 });
 }

@@ -96,7 +96,7 @@ export function useSetForumPostLike() {
   return useMutation({
     ...setForumPostLikeMutation(),
     meta: { skipsInvalidation: true },
-    // Runs the requests in order, so that two quick taps end in the state shown.
+    // Runs the requests in order, so that the stored state matches the last tap.
     scope: { id: 'forumLikes' },
     onMutate: ({ path, body }) => setCachedLike(queryClient, path.postId, body.isLiked),
     // A refetch that started before the request can have overwritten the optimistic value.

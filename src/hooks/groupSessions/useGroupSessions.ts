@@ -29,7 +29,10 @@ export function useGroupSession(sessionId: string) {
   return useQuery(getGroupSessionOptions({ path: { sessionId } }));
 }
 
-/** Resolves to what an update changed; to undefined after creating the session, which has no `version` yet. */
+/**
+ * Resolves to what an update changed; to undefined after creating the group session, which has no `version`
+ * yet.
+ */
 export function useSaveWeeklySession(sessionId: string) {
   return useMutation({
     async mutationFn({

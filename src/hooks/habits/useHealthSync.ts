@@ -47,7 +47,7 @@ export function useSyncHealth() {
 
       const today = toLocalDate();
       const readings = await healthSource.readDailyTotals(getSyncStartDate(lastSyncedAt, today), today);
-      // An empty store can be a hidden refusal, so lastSyncedAt stays and the next sync covers the same days.
+      // An empty result can mean denied access, so lastSyncedAt stays and the next sync covers the same days.
       if (readings.length === 0) return 'noData';
 
       await saveHealthReadings({ path: { memberId }, body: { readings } });
@@ -75,7 +75,7 @@ export function useLastHealthSync() {
   };
 }
 
-/** Turns sync off and forgets the earlier outcomes, so that none is shown or resumed. */
+/** Turns sync off and clears the earlier outcomes, so that none is shown or resumed. */
 export function useDisconnectHealth() {
   const mutationCache = useQueryClient().getMutationCache();
   const { mutate: updateSettings, isPending, error } = useUpdateHabitSettings();

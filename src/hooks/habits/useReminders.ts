@@ -38,7 +38,7 @@ function reconcileReminders(notifier: Notifier, planned: ScheduledReminder[]): v
     .catch((error) => reportError('scheduleReminders', error));
 }
 
-/** The notification permission, or null until it is read. She can change it while the app is in the background. */
+/** The notification permission, or null until it is read. It can change while the app is in the background. */
 export function useNotificationPermission() {
   const { notifier } = useServices();
   const permission = usePermissionStore((state) => state.permission);
@@ -63,18 +63,18 @@ export function useReminderSchedule(): void {
   const entries = todayEntries ?? history;
   const today = useLocalToday();
 
-  function reconcile() {
+  function updateSchedule() {
     if (!settings || permission === null) return;
     const reminders = permission === 'granted' ? settings.reminders : [];
     reconcileReminders(notifier, planReminders(reminders, settings.goals, entries ?? [], new Date()));
   }
-  const reconcileAfterChange = useEffectEvent(reconcile);
+  const updateScheduleAfterChange = useEffectEvent(updateSchedule);
 
-  useEffect(() => reconcileAfterChange(), [settings, permission, entries, today]);
-  useOnForeground(reconcile);
+  useEffect(() => updateScheduleAfterChange(), [settings, permission, entries, today]);
+  useOnForeground(updateSchedule);
 }
 
-/** Cancels every reminder while `isEnabled`, that is, while nobody with access is signed in. */
+/** Cancels every reminder while `isEnabled`, that is, while no account with access is signed in. */
 export function useCancelReminders(isEnabled: boolean): void {
   const { notifier } = useServices();
   useEffect(() => {
@@ -89,7 +89,7 @@ export function useNotificationTaps(): void {
   useEffect(() => notifier.onReceive((target) => openTarget(target)), [notifier]);
 }
 
-/** Registers the push token, if the phone has one. The server deletes it with the session. */
+/** Registers the push token, if the phone has one. The server deletes it with the auth session. */
 export function useDeviceTokenRegistration(): void {
   const { notifier } = useServices();
   const { permission } = useNotificationPermission();

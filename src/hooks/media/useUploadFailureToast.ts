@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 import { showToast } from '../../components';
 import { uploadQueue } from '../../offline/uploadQueue';
 
-/** Announces a failed upload on whatever screen is open, and again at each start until she resolves it. */
+/**
+ * Announces a failed upload on whatever screen is open, and again at each start until it is retried or
+ * discarded.
+ */
 export function useUploadFailureToast(): void {
   const failedCount = useStore(
     uploadQueue.store,

@@ -36,7 +36,7 @@ export function useUnsentMessages(memberId: string) {
   return useMemo(() => entries.filter(({ payload }) => payload.memberId === memberId), [entries, memberId]);
 }
 
-/** The messages of every thread that the queue has set aside, oldest first. */
+/** The messages of every thread that the queue has dead-lettered, oldest first. */
 export function useRefusedMessages() {
   return useQueueEntries(messageQueue).filter(({ problem }) => problem !== null);
 }
@@ -56,7 +56,7 @@ export function useLiveThread(memberId: string, messages: Message[] | undefined)
   const isConnected = useSocketStore((state) => state.isConnected);
   const isLive = useIsFocused() && isConnected && member?.status !== 'lapsed';
   const isMember = accountId === memberId;
-  // For staff, `readAt` can come from a teammate, and says nothing about this user's notification.
+  // For staff, `readAt` can come from a teammate, and does not imply that this user's notification is read.
   const newestUnreadId = messages?.find(({ isFromMember, readAt }) =>
     isMember ? !isFromMember && !readAt : isFromMember,
   )?.id;
@@ -83,7 +83,7 @@ export function useLiveThread(memberId: string, messages: Message[] | undefined)
   }, [isLive, memberId, newestUnreadId]);
 }
 
-/** The composer's text, which is stored on the phone until it is sent or she signs out. */
+/** The composer's text, which is stored on the phone until it is sent or the account signs out. */
 export function useDraft(memberId: string) {
   const { id: accountId } = useAccount();
   const [text, setText] = useState<string | null>(null);

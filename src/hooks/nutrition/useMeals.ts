@@ -25,7 +25,7 @@ export interface DayMeal extends PlannedMeal {
 const PREFETCH_STALE_TIME_MS = 5 * 60_000;
 const NEXT_MEAL_LOOKAHEAD_DAYS = 14;
 
-/** The day's meals in slot order. An eaten meal is its snapshot, whatever the plan says now. */
+/** The day's meals in slot order. An eaten meal uses its snapshot, regardless of later plan changes. */
 export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'foodLogs'>): DayMeal[] {
   return MEAL_SLOTS.flatMap((slot): DayMeal[] => {
     const plannedMeal = meals.find((meal) => meal.slot === slot);

@@ -4,7 +4,7 @@ import { SIGNED_IN_AUDIENCES } from '../audiences';
 describe.each(['signedOut', ...SIGNED_IN_AUDIENCES])('the %s audience', (audience) => {
   const { tabs, screens, initialRouteName } = getAudienceRoutes(audience);
 
-  test('has a screen to start on', () => {
+  test('has an initial screen', () => {
     expect(initialRouteName !== 'Tabs' || tabs.length > 0).toBe(true);
   });
 

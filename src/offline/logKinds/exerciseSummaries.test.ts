@@ -26,7 +26,7 @@ test('correcting a mistyped load restores the earlier best', () => {
   expect(summary).toMatchObject({ bestSet: SUMMARY.bestSet, bestDate: SUMMARY.bestDate });
 });
 
-test('a corrected load that still beats the earlier best is the best', () => {
+test('a corrected load that still exceeds the earlier best is the best', () => {
   const [summary] = applyLogs([createSquatLog([240]), createSquatLog([24])]);
 
   expect(summary).toMatchObject({ bestSet: { loadKg: 24 }, bestDate: '2027-01-11' });
@@ -46,7 +46,7 @@ test('equalling the best keeps its date', () => {
   expect(applyLogs([createSquatLog([22])])[0].bestDate).toBe(SUMMARY.bestDate);
 });
 
-test("editing an older log leaves last time's sets", () => {
+test('editing an older log keeps the sets of the latest log', () => {
   const [summary] = applyLogs([createSquatLog([8], { completedAt: '2026-12-01T08:00:00.000Z' })]);
 
   expect(summary.lastEntries).toEqual(SUMMARY.lastEntries);

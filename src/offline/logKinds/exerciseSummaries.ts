@@ -38,7 +38,10 @@ function applyToSummary(
   ];
 }
 
-/** Applies a new, edited or deleted `log`. The refetch after its delivery corrects what the cache cannot know. */
+/**
+ * Applies a new, edited or deleted `log`. The refetch after its delivery corrects values that depend on
+ * uncached logs.
+ */
 export function applyToExerciseSummaries(summaries: ExerciseSummary[], log: WorkoutLog): ExerciseSummary[] {
   const groups = groupExerciseEntries(log.isDeleted ? [] : log.exercises);
   const updatedSummaries = summaries.flatMap((summary) =>

@@ -7,7 +7,7 @@ export interface LogKind<Log> {
   getRowKey(log: Log): string;
   /** The row of another kind that `log` is a part of. An acknowledged log of that row supersedes `log` too. */
   getParentRow?(log: Log): { kind: string; rowKey: string };
-  /** Names `log` in the member's words, for the list of unsent logs. */
+  /** Returns the display text of `log`, for the list of unsent logs. */
   describe(log: Log): string;
   /** Makes the idempotent request, and returns the log as the server stored it. */
   send(log: Log, memberId: string): Promise<Log>;

@@ -42,7 +42,7 @@ beforeEach(() =>
   Object.assign(store, { isAvailable: true, steps: {}, waterLiters: {}, sleepSamples: [], weighIns: [] }),
 );
 
-test('asks to read four types and to write none', async () => {
+test('requests read-only access to four types', async () => {
   await healthSource.requestAccess();
 
   expect(NativeModules.AppleHealthKit.initHealthKit.mock.lastCall[0].permissions).toEqual({
@@ -94,7 +94,7 @@ test('reads each day once across a daylight-saving change', async () => {
   expect(readings.map(({ date, value }) => [date, value])).toEqual(Object.entries(store.steps));
 });
 
-test('counts a night across midnight on the day she wakes', async () => {
+test('assigns a sleep period across midnight to its end date', async () => {
   store.sleepSamples = [
     createSleepSample('CORE', '01-10T23:05', '01-10T23:50'),
     createSleepSample('DEEP', '01-10T23:50', '01-11T05:59'),

@@ -36,7 +36,7 @@ async function getAccess(): Promise<HealthAccess> {
     : 'unavailable';
 }
 
-/** Prompts only for the types that she has not been asked about on this phone. */
+/** Prompts only for the types not yet requested on this device. */
 function authorizeReads(): Promise<unknown> {
   const { StepCount, SleepAnalysis, Weight, Water } = HealthKit.Constants.Permissions;
   const permissions = { read: [StepCount, SleepAnalysis, Weight, Water], write: [] };

@@ -48,7 +48,7 @@ test.each([1, 2])('reports SDK status %d as unavailable', async (status) => {
   expect(await healthSource.requestAccess()).toBe('unavailable');
 });
 
-test('reports denied when she grants nothing', async () => {
+test('reports denied when no permission is granted', async () => {
   nativeModule.getGrantedPermissions.mockResolvedValue([]);
 
   expect(await healthSource.requestAccess()).toBe('denied');
@@ -105,7 +105,7 @@ test('follows pageToken to the last weigh-in of the local day', async () => {
   expect(await readDay()).toMatchObject([{ date: '2027-01-11', habitKey: 'weight_kg', value: 68.5 }]);
 });
 
-test('aggregates overlapping sleep sessions once, on the day she wakes', async () => {
+test('aggregates overlapping sleep sessions once, on their end date', async () => {
   mockRecordPages('SleepSession', [
     [
       { startTime: '2027-01-11T04:05:00Z', endTime: '2027-01-11T10:30:00Z', metadata: { device: null } },

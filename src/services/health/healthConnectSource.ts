@@ -89,7 +89,8 @@ const READERS = {
         isWearable: WEARABLE_DEVICE_TYPES.includes(metadata?.device?.type ?? 0),
       }),
     );
-    // Sessions locate each night. Its aggregate, in seconds, also excludes the awake stages.
+    // `SleepSession` records bound each sleep period. Its aggregate, in seconds, also excludes the awake
+    // stages.
     const periods = groupSleepPeriods(intervals).map(async (period) => {
       const timeRangeFilter = createTimeRangeFilter(new Date(period.startMs), new Date(period.endMs));
       const { SLEEP_DURATION_TOTAL } = await aggregateRecord({ recordType: 'SleepSession', timeRangeFilter });
@@ -105,7 +106,7 @@ async function initializeClient(): Promise<boolean> {
   return (await getSdkStatus()) === SdkAvailabilityStatus.SDK_AVAILABLE && initialize();
 }
 
-/** She can grant each record type separately, and reading any other type throws. */
+/** Permission is per record type, and reading an ungranted type throws. */
 async function listGrantedTypes() {
   const permissions = await getGrantedPermissions();
   return RECORD_TYPES.filter((type) =>

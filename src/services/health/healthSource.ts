@@ -4,13 +4,13 @@ export type HealthAccess = 'granted' | 'denied' | 'unavailable';
 
 /** Read-only access to the phone's health store. */
 export interface HealthSource {
-  /** The store's name, as the member knows it. */
+  /** The store's display name. */
   name: string;
-  /** Never prompts. iOS hides a refusal, which then looks like a store without data. */
+  /** Never prompts. iOS reports denied read access as a store without data. */
   getAccess(): Promise<HealthAccess>;
   requestAccess(): Promise<HealthAccess>;
   /** Returns metric daily totals for the local dates `from` to `to`, inclusive. A day without data has no reading. */
   readDailyTotals(from: string, to: string): Promise<HealthReading[]>;
-  /** Opens the place where she can grant access or install the store. */
+  /** Opens the system screen that grants access or installs the store. */
   openSettings(): Promise<void>;
 }

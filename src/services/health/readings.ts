@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { HealthReading } from '../../api/generated';
 import { toLocalDate } from '../../utils/dates';
 
-/** A longer wake separates two sleep periods, such as an afternoon nap and the following night. */
+/** A longer gap separates two sleep periods, such as an afternoon nap and the following night. */
 const MAX_WAKE_MS = 2 * 60 * 60_000;
 
 export interface SleepInterval {
