@@ -23,8 +23,9 @@ export function toApiProblem(error: unknown): ApiProblem {
   const code = data?.code;
   if (code ? code === 'service_unavailable' : GATEWAY_STATUSES.includes(status)) return { kind: 'offline' };
   if (status === 401) return { kind: 'unauthenticated' };
+  // The response that `sendSocketRequest` builds has no `headers`.
   if (status === 429)
-    return { kind: 'rateLimited', retryAfterSeconds: Number(headers['retry-after']) || undefined };
+    return { kind: 'rateLimited', retryAfterSeconds: Number(headers?.['retry-after']) || undefined };
   if (status >= 500) return { kind: 'serverError', status, code };
   return { kind: 'refused', status, code, fieldErrors: data?.errors };
 }
