@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { nextWednesday, set, subWeeks } from 'date-fns';
-import type { TransactionContext } from '../../src/context.js';
 import { groupSessions } from '../../src/db/schema/groupSessions.js';
 import { createSeries } from '../../src/services/groupSessions/series.js';
 import { getSampleUrl, insertMedia } from '../factories/media.js';

@@ -4,6 +4,7 @@ import { showToast } from '../../../components';
 import { showErrorToast } from '../../../hooks/showErrorToast';
 import { fetchForumPost } from '../../../hooks/community/useForum';
 import { useModeratePost } from '../../../hooks/community/useModeration';
+import { reportError } from '../../../services/errorReporting';
 
 export type Decision = ModerationDecisionInput['decision'];
 
@@ -20,8 +21,10 @@ function describeConflict(post: ForumPost, latest: ForumPost | undefined): strin
 
 async function showDecisionError(post: ForumPost, error: unknown): Promise<void> {
   if (getProblemCode(error) !== 'edit_conflict') return showErrorToast(error);
-  const latest = await fetchForumPost(post.id).catch(() => undefined);
-  showToast(describeConflict(post, latest), { isError: true });
+  const latest = await fetchForumPost(post.id).catch((fetchError) =>
+    reportError('fetchForumPost', fetchError),
+  );
+  showToast(describeConflict(post, latest ?? undefined), { isError: true });
 }
 
 /** Hides a post or makes it visible, and reports the result in a toast. */
