@@ -13,7 +13,7 @@ const subscription = {
   complimentary: null,
 };
 
-test("shows another admin's grant after a conflict, and retries with its version", async () => {
+async function submitStaleGrant() {
   const complimentary = { endsAt: '2030-06-15T12:00:00Z', grantedBy: null, version: 'v2' };
   mockApi('get', '/members/tess/subscription', { ...subscription, complimentary });
   mockApi('put', GRANT_PATH, () => createProblemResponse(409, 'edit_conflict'));
@@ -22,8 +22,19 @@ test("shows another admin's grant after a conflict, and retries with its version
   );
   await user.press(screen.getByRole('button', { name: 'Grant complimentary access' }));
   await user.press(screen.getByRole('button', { name: 'Grant access' }));
-  expect(await screen.findByText(/^Last day: .*Jun 15/)).toBeOnTheScreen();
+  return { user };
+}
 
+test("shows another admin's grant after a conflict", async () => {
+  await submitStaleGrant();
+
+  expect(await screen.findByText(/^Last day: .*Jun 15/)).toBeOnTheScreen();
+});
+
+test('the retry after a conflict sends the latest version', async () => {
+  const { user } = await submitStaleGrant();
+
+  await screen.findByText(/^Last day: .*Jun 15/);
   const requests = mockApi('put', GRANT_PATH);
   await user.press(screen.getByRole('button', { name: 'Grant access' }));
 

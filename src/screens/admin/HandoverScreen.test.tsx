@@ -68,7 +68,7 @@ test('a demotion sends the role and the new host in one request', async () => {
   );
 });
 
-test('without a role change, one successor is enough', async () => {
+test('without a role change, only one successor is required', async () => {
   const requests = mockApi('post', '/team/rosa/member-transfer');
   const { user, chooseAvery } = await renderHandover();
   await chooseAvery('New coach');
@@ -79,7 +79,7 @@ test('without a role change, one successor is enough', async () => {
   expect(requests.map(({ body }) => body)).toEqual([{ coachId: 'avery' }]);
 });
 
-test('asks for a host after a refusal for a session that was scheduled meanwhile', async () => {
+test('asks for a host after a refusal caused by a concurrently scheduled group session', async () => {
   mockApi('put', '/team/rosa/role', () => createProblemResponse(409, 'staff_hosts_sessions'));
   const { user, chooseAvery } = await renderHandover('member', { ...rosa, weeklySessionCount: 0 });
   await chooseAvery('New coach');

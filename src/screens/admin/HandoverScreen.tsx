@@ -51,7 +51,7 @@ function describeCoaching(staff: TeamMember): string {
     .join(' and ');
 }
 
-function getWording({ displayName }: TeamMember, role: Role | undefined) {
+function getHandoverLabels({ displayName }: TeamMember, role: Role | undefined) {
   const firstName = getFirstName(displayName);
   if (role === 'member') {
     return {
@@ -82,7 +82,7 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
   const [coachId, setCoachId] = useState<string>();
   const [hostId, setHostId] = useState<string>();
   const { needsCoach, needsHost, needsHandover } = getHandoverNeeds(staff, role);
-  const { title, buttonLabel, toast } = getWording(staff, role);
+  const { title, buttonLabel, toast } = getHandoverLabels(staff, role);
   const findColleagueId = (staffId: string | undefined) => colleagues.find(({ id }) => id === staffId)?.id;
   const handover = { coachId: findColleagueId(coachId), hostId: findColleagueId(hostId) };
   const isCoachMissing = needsCoach && !handover.coachId;

@@ -5,7 +5,7 @@ import { ListRow, RowGroup, SectionHeader } from '../../components';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 
-/** Upcoming cohorts and weekly sessions whose host has left. Renders nothing when there are none. */
+/** Upcoming cohorts and weekly group sessions without a host. Renders nothing when there are none. */
 export function HostlessSessions({ upcomingCohorts, hostlessSessions }: ProgramOverview) {
   const navigation = useNavigation();
   const hostlessCohorts = upcomingCohorts.filter(({ coach }) => coach === null);

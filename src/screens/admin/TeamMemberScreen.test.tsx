@@ -30,22 +30,33 @@ function renderTeamMember(staffId) {
   });
 }
 
-test('explains why the last admin cannot step down', async () => {
+test('explains why the last admin cannot be demoted', async () => {
   await renderTeamMember('avery');
 
   expect(await screen.findByText(/The only admin/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^(Role|Remove from the team)/ })).toBeNull();
 });
 
-test('keeps the chosen role after a conflict, and retries with the latest version', async () => {
+async function submitStaleRoleChange() {
   const { user } = await renderTeamMember('dana');
   await user.press(await screen.findByRole('button', { name: /^Role/ }));
   await user.press(screen.getByRole('radio', { name: /Program lead/ }));
   mockApi('get', '/team', { staff: [avery, { ...dana, role: 'admin', version: 'v2' }], invitations: [] });
   mockApi('put', '/team/dana/role', () => createProblemResponse(409, 'edit_conflict'));
   await user.press(screen.getByRole('button', { name: 'Change role' }));
-  expect(await screen.findByText('Role: Admin')).toBeOnTheScreen();
+  return { user };
+}
 
+test('shows the stored role after a conflict', async () => {
+  await submitStaleRoleChange();
+
+  expect(await screen.findByText('Role: Admin')).toBeOnTheScreen();
+});
+
+test('the retry after a conflict sends the chosen role with the latest version', async () => {
+  const { user } = await submitStaleRoleChange();
+
+  await screen.findByText('Role: Admin');
   const requests = mockApi('put', '/team/dana/role');
   await user.press(screen.getByRole('button', { name: 'Change role' }));
 
@@ -53,7 +64,7 @@ test('keeps the chosen role after a conflict, and retries with the latest versio
   expect(requests).toMatchObject([{ body: { role: 'lead', version: 'v2' } }]);
 });
 
-test('says when a link leads to someone who has left', async () => {
+test('shows the empty state for a removed staff user', async () => {
   await renderTeamMember('imani');
 
   expect(await screen.findByText('She is no longer on the team')).toBeOnTheScreen();

@@ -18,7 +18,7 @@ import { InvitationRow } from './InvitationRow';
 import { InviteSheet } from './InviteSheet';
 import { countLoad, describeTeamMember } from './roles';
 
-/** Highest load first. Each bar shows her share of all coached members. */
+/** Sorts `staff` by descending load. Each bar shows one coach's share of all coached members. */
 function StaffList({ staff }: { staff: TeamMember[] }) {
   const navigation = useNavigation();
   const totalLoad = staff.reduce((sum, person) => sum + countLoad(person), 0);

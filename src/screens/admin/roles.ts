@@ -35,7 +35,7 @@ export const ROLE_CHOICES: Choice<StaffRole>[] = [
 export const REMOVAL_NOTICE =
   'Her account loses all team access at once. To come back she needs a new invitation.';
 
-/** Excludes lapsed members, who need no coaching. */
+/** Excludes lapsed members. */
 export const countLoad = ({ activeCount, onboardingCount }: TeamMember) => activeCount + onboardingCount;
 
 /** What `staff` must hand over before taking `role`. Without a `role`, everything that can be handed over. */

@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { STORE_MANAGEMENT_URL } from '../../services/billing';
 import { formatShortDate } from '../../utils/dates';
 
-/** Renders nothing unless her payment is in grace. */
+/** Renders nothing unless the subscription is in its grace period. */
 export function GraceBanner() {
   const entitlement = useAccount().member?.entitlement;
   if (entitlement?.state !== 'grace') return null;

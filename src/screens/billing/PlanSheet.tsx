@@ -8,7 +8,7 @@ import { OfferList } from './OfferList';
 import { formatBilledPrice, PRODUCTS } from './products';
 
 interface PlanFormProps {
-  /** Her running store subscription, if any. */
+  /** The member's active store subscription, if any. */
   plan: SubscriptionPlan | null;
   onPurchase: (productId: ProductId) => void;
 }

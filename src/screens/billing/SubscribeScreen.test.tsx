@@ -69,7 +69,7 @@ describe('offers', () => {
 });
 
 describe('purchase', () => {
-  test('buys the selected plan for her account and sends its token to the server', async () => {
+  test("sends the token of the selected plan's purchase to the server", async () => {
     const requests = mockVerification('entitled');
     const { user } = await renderSubscribe();
     await user.press(await screen.findByRole('radio', { name: /Monthly/ }));
@@ -81,7 +81,7 @@ describe('purchase', () => {
     expect(requests.map(({ body }) => body)).toEqual([{ purchaseToken: 'token-1' }]);
   });
 
-  test('shows no error when she cancels', async () => {
+  test('shows no error for a cancelled purchase', async () => {
     billing.purchase.mockResolvedValue({ outcome: 'cancelled' });
 
     await pressButton(SUBSCRIBE_BUTTON);
@@ -109,7 +109,7 @@ describe('purchase', () => {
     expect(reportError).toHaveBeenCalledWith('purchase', error);
   });
 
-  test('withdraws Retry when she selects another plan', async () => {
+  test('hides Retry when another plan is selected', async () => {
     billing.purchase.mockRejectedValue(new Error('declined'));
     const user = await pressButton(SUBSCRIBE_BUTTON);
     await screen.findByRole('button', { name: 'Retry' });
@@ -160,7 +160,7 @@ describe('restore', () => {
   });
 });
 
-test('tells a lapsed member when her membership ended', async () => {
+test("shows a lapsed member the membership's end date", async () => {
   const entitlement = { state: 'expired', accessEndsAt: '2027-01-07T12:00:00.000Z' };
 
   await renderSubscribe(createMember({ member: { status: 'lapsed', entitlement } }));

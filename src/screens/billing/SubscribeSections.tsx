@@ -25,7 +25,7 @@ const BENEFITS = [
   },
 ] as const;
 
-/** Welcomes back a member who has had access before. */
+/** Shows a different greeting to a member with previous access. */
 export function Headline() {
   const { displayName, member } = useAccount();
   const entitlement = member?.entitlement;

@@ -27,7 +27,7 @@ test.each([
   expect(screen.getByText(value)).toBeOnTheScreen();
 });
 
-test('names the deadline of a payment in grace', async () => {
+test('shows the end of the grace period', async () => {
   const entitlement = { state: 'grace', accessEndsAt: '2027-11-14T12:00:00Z' };
   mockSubscription({ plan: createPlan(entitlement) });
 
@@ -36,7 +36,7 @@ test('names the deadline of a payment in grace', async () => {
   expect(await screen.findByText(/by Nov 14 to keep your access/)).toBeOnTheScreen();
 });
 
-test('offers the other plan when she changes plan', async () => {
+test('offers the other plan in the plan sheet', async () => {
   const billing = createStubBilling();
   mockSubscription({ plan: createPlan() });
   mockApi('post', '/members/:memberId/purchases', { result: 'entitled', user: createMember() });

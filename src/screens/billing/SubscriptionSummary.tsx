@@ -51,7 +51,7 @@ function PlanCard({ plan }: { plan: SubscriptionPlan }) {
   );
 }
 
-/** A member's sources of access, as she and an admin both see them. */
+/** A member's sources of access, in the member and admin views. */
 export function SubscriptionSummary({ subscription }: { subscription: SubscriptionOverview }) {
   const { plan, complimentary, isPurchasePending } = subscription;
   return (

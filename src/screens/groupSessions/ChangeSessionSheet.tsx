@@ -24,7 +24,7 @@ interface ChangeSessionSheetProps extends Pick<SheetProps, 'isVisible' | 'onClos
   /** The current seat. `cohortId` and `sessionAt` are null on the waitlist. */
   seat: { cohortId: string | null; sessionAt: string | null; version: string };
   coach: Person | null;
-  /** `coach` stays, whoever hosts the session. */
+  /** If true, a move keeps `coach`, regardless of the group session's host. */
   isCoachChosen: boolean;
 }
 

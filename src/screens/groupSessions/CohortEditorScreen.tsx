@@ -62,7 +62,7 @@ export function CohortEditorScreen({ route }: StaticScreenProps<{ sessionId?: st
 
 function CohortForm({ session }: { session?: GroupSessionDetail }) {
   const navigation = useNavigation();
-  // A new cohort and its session both get this id.
+  // A new cohort and its group session share this id.
   const [newId] = useState(randomUUID);
   const optionsQuery = useCohortOptions();
   const { mutate, isPending, error } = useSaveCohort(session?.cohort?.id ?? newId);

@@ -24,7 +24,7 @@ import { RecordingField } from './RecordingField';
 import { SessionActions } from './SessionActions';
 import { SessionCover } from './SessionCover';
 import { SessionManagement } from './SessionManagement';
-import { useSessionPhase } from './sessionTiming';
+import { useGroupSessionPhase } from './sessionTiming';
 
 const PLAYBACK_SPEEDS = [1, 1.25, 1.5, 2];
 
@@ -51,7 +51,7 @@ export function GroupSessionScreen({ route }: StaticScreenProps<{ sessionId: str
 function SessionDetails({ session }: { session: GroupSessionDetail }) {
   const isMember = useAccount().role === 'member';
   const canManage = useIsLeadOrAdmin();
-  const phase = useSessionPhase(session);
+  const phase = useGroupSessionPhase(session);
   const { title, description, startsAt, durationMin, host, recording, cohort, isRepeating } = session;
   const timeRange = `${formatTime(startsAt)} – ${formatTime(addMinutes(startsAt, durationMin))} your time`;
   const canHaveRecording = !cohort && phase === 'ended';

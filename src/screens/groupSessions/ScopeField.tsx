@@ -11,7 +11,7 @@ const SCOPE_OPTIONS = [
   { value: 'following', label: 'This and later ones' },
 ] as const;
 
-/** Chooses how much of a series an edit covers, and says what that does to the later sessions. */
+/** Selects the scope of an edit to a series, and describes its effect on the later group sessions. */
 export function ScopeField({ session }: { session: GroupSessionDetail }) {
   const { timezone } = useAccount();
   const { control } = useFormContext<SessionFormValues>();

@@ -7,22 +7,22 @@ import { Button, Row, showToast } from '../../components';
 import { explainDeniedPermission } from '../../hooks/explainDeniedPermission';
 import { reportError } from '../../services/errorReporting';
 import { useServices } from '../../services/services';
-import { useSessionCountdown, useSessionPhase } from './sessionTiming';
+import { useGroupSessionCountdown, useGroupSessionPhase } from './sessionTiming';
 
 const CALENDAR_DENIAL_TEXT = {
   title: 'Calendar access is off',
   message: "Sorrel only adds the sessions that you choose. You can allow it in your phone's settings.",
 };
 
-/** Join and Add to calendar. Renders nothing for a session that is cancelled or has ended. */
+/** Join and Add to calendar. Renders nothing for a cancelled or ended group session. */
 export function SessionActions({ session }: { session: GroupSessionDetail }) {
   const { calendar } = useServices();
-  const phase = useSessionPhase(session);
-  const isImminent = useSessionCountdown(session) !== null;
+  const phase = useGroupSessionPhase(session);
+  const isImminent = useGroupSessionCountdown(session) !== null;
   const { joinUrl } = session;
   if (!joinUrl || phase === 'ended') return null;
 
-  const joinSession = () =>
+  const joinGroupSession = () =>
     openURL(joinUrl).catch((error) => {
       reportError('openMeetingLink', error);
       showToast("We couldn't open the meeting link.", { isError: true });
@@ -50,7 +50,7 @@ export function SessionActions({ session }: { session: GroupSessionDetail }) {
         label="Join"
         variant={isImminent ? 'primary' : 'secondary'}
         icon="videocam"
-        onPress={joinSession}
+        onPress={joinGroupSession}
         style={styles.action}
       />
       {phase === 'upcoming' && (

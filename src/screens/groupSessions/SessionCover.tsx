@@ -1,10 +1,10 @@
 import type { GroupSessionDetail } from '../../api/generated';
 import { AppText, CoverArt, Stack } from '../../components';
-import { useSessionCountdown } from './sessionTiming';
+import { useGroupSessionCountdown } from './sessionTiming';
 
-/** A countdown replaces `caption` in the hour before the session and while it runs. */
+/** A countdown replaces `caption` in the hour before and during the group session. */
 export function SessionCover({ session, caption }: { session: GroupSessionDetail; caption?: string }) {
-  const headline = useSessionCountdown(session) ?? caption;
+  const headline = useGroupSessionCountdown(session) ?? caption;
   const activeType = session.kind === 'weekly' ? 'workout' : 'meditation';
   return (
     <CoverArt type={session.isCancelled ? 'neutral' : activeType} icon="people" height={150}>

@@ -15,7 +15,7 @@ beforeEach(() => {
 
 const pressSave = (user) => user.press(screen.getByRole('button', { name: 'Save changes' }));
 
-describe('a new session', () => {
+describe('a new group session', () => {
   async function submitLink(joinUrl: string) {
     const { user } = await renderWithProviders(<SessionEditorScreen route={{ params: undefined }} />, asLead);
     fireEvent.changeText(screen.getByLabelText('Meeting link'), joinUrl);
@@ -59,7 +59,7 @@ describe('a new session', () => {
     expect(requests[1].body.id).toBe(requests[0].body.id);
   });
 
-  test('that exists already takes a correction as an edit of its series', async () => {
+  test('sends a correction as a series edit when the id already exists', async () => {
     mockApi('post', '/group-sessions', createProblemResponse(409, 'edit_conflict'));
     mockApi('get', SESSION_PATH, createGroupSession({ isRepeating: true }));
     const requests = mockApi('put', SESSION_PATH, { updatedCount: 8, keptCount: 0 });
@@ -76,7 +76,7 @@ describe('a new session', () => {
   });
 });
 
-describe('an existing session', () => {
+describe('an existing group session', () => {
   const session = createGroupSession({ isRepeating: true, seriesTimezone: 'America/New_York' });
 
   async function renderEditor() {
@@ -101,7 +101,7 @@ describe('an existing session', () => {
     );
   });
 
-  test('reports the later sessions that kept their own edits', async () => {
+  test('reports the later group sessions that kept their own edits', async () => {
     mockApi('put', SESSION_PATH, { updatedCount: 7, keptCount: 1 });
     const user = await renderEditor();
 

@@ -27,13 +27,13 @@ import { MeetingFields } from './MeetingFields';
 import { createStartCheck } from './meetingForm';
 import { ScopeField } from './ScopeField';
 import {
-  describeSessionFields,
+  describeGroupSessionFields,
   describeUpdate,
-  getNewSessionValues,
+  getNewGroupSessionValues,
   isUnchanged,
   sessionFormSchema,
-  toSessionInput,
-  toSessionValues,
+  toGroupSessionInput,
+  toGroupSessionValues,
 } from './sessionForm';
 import { SessionLoader } from './SessionLoader';
 
@@ -54,14 +54,14 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
   const { mutate, isPending, error } = useSaveWeeklySession(sessionId);
   const form = useForm({
     resolver: zodResolver(sessionFormSchema.superRefine(createStartCheck(session))),
-    defaultValues: session ? toSessionValues(session, 'single') : getNewSessionValues(account.id),
+    defaultValues: session ? toGroupSessionValues(session, 'single') : getNewGroupSessionValues(account.id),
   });
   const { control } = form;
   const { base, changes, handleSaveError } = useEditConflict({
     record: session,
     fetchLatest: () => fetchGroupSession(sessionId),
-    describeFields: describeSessionFields,
-    onRebase: (latest) => rebaseForm(form, toSessionValues(latest, form.getValues('scope'))),
+    describeFields: describeGroupSessionFields,
+    onRebase: (latest) => rebaseForm(form, toGroupSessionValues(latest, form.getValues('scope'))),
   });
   const [date, time] = useWatch({ control, name: ['date', 'time'] });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
@@ -71,7 +71,7 @@ function SessionForm({ session }: { session?: GroupSessionDetail }) {
   }, [navigation, base]);
 
   const submitForm = form.handleSubmit((values) => {
-    const input = toSessionInput(values, base);
+    const input = toGroupSessionInput(values, base);
     if (base && isUnchanged(input, base)) return showToast("You haven't changed anything yet.");
     mutate(input, {
       onError: handleSaveError,

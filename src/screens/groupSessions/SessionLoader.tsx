@@ -4,7 +4,7 @@ import type { GroupSessionDetail } from '../../api/generated';
 import { QueryFallback, Screen } from '../../components';
 import { useGroupSession } from '../../hooks/groupSessions/useGroupSessions';
 
-/** Mounts an editor once the session that it edits has loaded. */
+/** Mounts an editor once its group session has loaded. */
 export function SessionLoader({
   sessionId,
   children,

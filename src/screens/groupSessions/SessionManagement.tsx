@@ -23,7 +23,7 @@ function confirmCancellation(title: string, message: string): Promise<boolean> {
   });
 }
 
-/** The lead's Edit and Cancel. */
+/** The Edit and Cancel actions, for leads. */
 export function SessionManagement({
   session: { id: sessionId, version, cohort, isRepeating },
 }: {
@@ -34,7 +34,7 @@ export function SessionManagement({
   const sessionCancellation = useCancelWeeklySession();
   const cohortDeletion = useDeleteCohort();
 
-  async function cancelSession(scope: SessionScope): Promise<void> {
+  async function cancelGroupSession(scope: SessionScope): Promise<void> {
     const title = scope === 'single' ? 'Cancel this session?' : 'Cancel this and all later sessions?';
     if (!(await confirmCancellation(title, "Every member will be told. This can't be undone."))) return;
     sessionCancellation.mutate(
@@ -60,7 +60,7 @@ export function SessionManagement({
   function startCancellation(): void {
     if (cohort) void cancelCohort(cohort.id);
     else if (isRepeating) setIsScopeMenuOpen(true);
-    else void cancelSession('single');
+    else void cancelGroupSession('single');
   }
 
   const noun = cohort ? 'cohort' : 'session';
@@ -93,14 +93,14 @@ export function SessionManagement({
             description: 'The series continues',
             icon: 'calendar',
             isDestructive: true,
-            onPress: () => cancelSession('single'),
+            onPress: () => cancelGroupSession('single'),
           },
           {
             label: 'This and all later ones',
             description: 'The series ends',
             icon: 'repeat',
             isDestructive: true,
-            onPress: () => cancelSession('following'),
+            onPress: () => cancelGroupSession('following'),
           },
         ]}
       />

@@ -6,7 +6,7 @@ import { zNewCohort } from '../../api/generated/zod.gen';
 import { toLocalDate } from '../../utils/dates';
 import { createIntegerSchema } from '../../utils/numbers';
 
-/** Accepts a link as it is pasted or typed: `meet.example.com/abc` gets its `https://`. */
+/** Prepends `https://` to a link without a scheme, such as `meet.example.com/abc`. */
 const joinUrlSchema = z
   .string()
   .trim()
@@ -19,7 +19,7 @@ const joinUrlSchema = z
       .regex(/^https:\/\/[^\s/]+\.[^\s/]+\S*$/i, 'Use a secure link that starts with https://'),
   );
 
-/** The fields that the session and cohort editors share. */
+/** The fields that the group session and cohort editors share. */
 export const meetingFields = {
   date: z.string(),
   time: z.string(),
@@ -34,7 +34,7 @@ export function toStartsAt({ date, time }: Pick<MeetingValues, 'date' | 'time'>)
   return parseISO(`${date}T${time}`).toISOString();
 }
 
-/** A `superRefine` check: a new or moved session must start in the future. */
+/** A `superRefine` check: a new or moved group session must start in the future. */
 export function createStartCheck(session: GroupSessionDetail | undefined) {
   return (values: Pick<MeetingValues, 'date' | 'time'>, context: z.RefinementCtx) => {
     const startsAt = toStartsAt(values);

@@ -20,19 +20,19 @@ export const sessionFormSchema = z.object({
 
 export type SessionFormValues = z.input<typeof sessionFormSchema>;
 
-export function getNewSessionValues(hostId: string): SessionFormValues {
+export function getNewGroupSessionValues(hostId: string): SessionFormValues {
   return {
     ...getMeetingDefaults(undefined, DEFAULT_DURATION_MIN),
     title: 'Group coaching',
     description: '',
     hostId,
     isRepeating: true,
-    // Applies when a series turns out to exist already, after a lost response.
+    // Applies when a retry after a lost response finds that the series exists.
     scope: 'following',
   };
 }
 
-export function toSessionValues(
+export function toGroupSessionValues(
   session: GroupSessionDetail,
   scope: SessionFormValues['scope'],
 ): SessionFormValues {
@@ -56,7 +56,7 @@ export function isStartChanged(
 }
 
 /** An unedited start is sent as stored: a wall-clock time is ambiguous in the hour that daylight saving repeats. */
-export function toSessionInput(
+export function toGroupSessionInput(
   { date, time, ...fields }: z.output<typeof sessionFormSchema>,
   base: GroupSessionDetail | undefined,
 ) {
@@ -64,12 +64,15 @@ export function toSessionInput(
   return { ...fields, startsAt, version: base?.version };
 }
 
-export function isUnchanged(input: ReturnType<typeof toSessionInput>, base: GroupSessionDetail): boolean {
+export function isUnchanged(
+  input: ReturnType<typeof toGroupSessionInput>,
+  base: GroupSessionDetail,
+): boolean {
   const names = ['title', 'description', 'startsAt', 'durationMin', 'joinUrl'] as const;
   return names.every((name) => input[name] === base[name]) && input.hostId === base.host?.id;
 }
 
-export function describeSessionFields(session: GroupSessionDetail) {
+export function describeGroupSessionFields(session: GroupSessionDetail) {
   return {
     Title: session.title,
     Time: formatDateTime(session.startsAt),

@@ -7,7 +7,7 @@ const COUNTDOWN_MINUTES = 60;
 
 type SessionTiming = Pick<GroupSessionDetail, 'startsAt' | 'durationMin' | 'isCancelled'>;
 
-export function useSessionPhase({ startsAt, durationMin, isCancelled }: SessionTiming) {
+export function useGroupSessionPhase({ startsAt, durationMin, isCancelled }: SessionTiming) {
   return useClockValue((now) => {
     if (isCancelled) return 'cancelled';
     if (now < new Date(startsAt)) return 'upcoming';
@@ -16,8 +16,8 @@ export function useSessionPhase({ startsAt, durationMin, isCancelled }: SessionT
 }
 
 /** `Live now`, or `Starts in 25 min` within the last hour; otherwise null. */
-export function useSessionCountdown(session: SessionTiming): string | null {
-  const phase = useSessionPhase(session);
+export function useGroupSessionCountdown(session: SessionTiming): string | null {
+  const phase = useGroupSessionPhase(session);
   const minutesAhead = useClockValue((now) =>
     Math.min(COUNTDOWN_MINUTES + 1, differenceInMinutes(session.startsAt, now, { roundingMethod: 'ceil' })),
   );

@@ -10,14 +10,14 @@ import { SessionsSegment } from './SessionsSegment';
 
 const asLead = { account: createStaff({ role: 'lead' }) };
 
-function renderSession(overrides, options = {}) {
+function renderGroupSession(overrides, options = {}) {
   const session = createGroupSession(overrides);
   mockApi('get', '/group-sessions/:sessionId', session);
   return renderWithProviders(<GroupSessionScreen route={{ params: { sessionId: session.id } }} />, options);
 }
 
 describe('the list', () => {
-  test('offers Join for a session in progress', async () => {
+  test('offers Join for a group session in progress', async () => {
     const session = createGroupSession({ startsAt: subMinutes(new Date(), 5).toISOString() });
     mockApi('get', '/group-sessions', { items: [session], nextCursor: null });
 
@@ -37,9 +37,9 @@ describe('the list', () => {
   });
 });
 
-describe('a session', () => {
-  test('that is cancelled says so and has no Join', async () => {
-    await renderSession({ isCancelled: true, joinUrl: null });
+describe('GroupSessionScreen', () => {
+  test('shows a cancellation notice instead of Join', async () => {
+    await renderGroupSession({ isCancelled: true, joinUrl: null });
 
     expect(await screen.findByText('This session is cancelled.')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
@@ -47,25 +47,25 @@ describe('a session', () => {
 
   test('explains a denied calendar permission', async () => {
     const calendar = { openEventEditor: async () => 'denied' };
-    const { user } = await renderSession({}, { services: { calendar } });
+    const { user } = await renderGroupSession({}, { services: { calendar } });
 
     await user.press(await screen.findByRole('button', { name: 'Add to calendar' }));
 
     expect(await screen.findByText('Calendar access is off')).toBeOnTheScreen();
   });
 
-  test('of a cohort shows its coach who is in it, without Edit', async () => {
+  test("shows a cohort's members to its coach, without Edit", async () => {
     const cohort = { id: 'cohort-1', capacity: 8, seatedCount: 1, members: [MEMBER] };
 
-    await renderSession({ kind: 'onboarding', cohort }, { account: createStaff() });
+    await renderGroupSession({ kind: 'onboarding', cohort }, { account: createStaff() });
 
     expect(await screen.findByText('Maya Thompson')).toBeOnTheScreen();
     expect(screen.queryByText('Edit cohort')).toBeNull();
   });
 
-  test('in a series is cancelled with the later ones, after a confirmation', async () => {
+  test('cancels the later group sessions of a series after a confirmation', async () => {
     const requests = mockApi('post', '/group-sessions/:sessionId/cancellation');
-    const { user } = await renderSession({ isRepeating: true }, asLead);
+    const { user } = await renderGroupSession({ isRepeating: true }, asLead);
 
     await user.press(await screen.findByText('Cancel session'));
     await user.press(await screen.findByText('This and all later ones'));
@@ -76,8 +76,8 @@ describe('a session', () => {
     );
   });
 
-  test('that changed before its cancellation shows the change', async () => {
-    const { user } = await renderSession({}, asLead);
+  test('shows the changed fields when a cancellation is stale', async () => {
+    const { user } = await renderGroupSession({}, asLead);
     await user.press(await screen.findByText('Cancel session'));
     mockApi('post', '/group-sessions/:sessionId/cancellation', createProblemResponse(409, 'edit_conflict'));
     mockApi('get', '/group-sessions/:sessionId', createGroupSession({ title: 'Guest night' }));

@@ -19,7 +19,7 @@ function describeReminders(
     : "A nudge when you're below your goal";
 }
 
-/** The health switch and the way to the reminder times, for Settings and Habits. */
+/** The health switch and the link to the reminder times, for Settings and Habits. */
 export function HabitSettingsRows() {
   const navigation = useNavigation();
   const { data: settings } = useHabitSettings();

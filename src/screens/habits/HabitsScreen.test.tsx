@@ -31,12 +31,20 @@ async function renderHabits(habitKey, habitEntries = [], account = createMember(
   return { user, pressButton, fillField, waitForSavedEntry, entryRequests, settingsRequests };
 }
 
-test('shows the manual value over a synced one, until she clears it', async () => {
+test('shows the manual value over a synced one', async () => {
+  await renderHabits('water_ml', [
+    createHabitEntry('water_ml', 1500),
+    createHabitEntry('water_ml', 500, { source: 'health' }),
+  ]);
+
+  expect(screen.getByText('1,500 of 2,000 ml')).toBeOnTheScreen();
+});
+
+test('clearing the manual value shows the synced one', async () => {
   const { pressButton } = await renderHabits('water_ml', [
     createHabitEntry('water_ml', 1500),
     createHabitEntry('water_ml', 500, { source: 'health' }),
   ]);
-  expect(screen.getByText('1,500 of 2,000 ml')).toBeOnTheScreen();
 
   await pressButton('Edit water');
   await pressButton('Clear, and use the synced 500 ml');
@@ -45,7 +53,7 @@ test('shows the manual value over a synced one, until she clears it', async () =
   expect(screen.getByText('Health')).toBeOnTheScreen();
 });
 
-test('reads 8.000 steps as 8000', async () => {
+test('parses 8.000 steps as 8000', async () => {
   const { pressButton, fillField, waitForSavedEntry } = await renderHabits('steps');
 
   await pressButton('Log steps');
@@ -109,7 +117,7 @@ test('saves a mood with one tap', async () => {
   expect(await waitForSavedEntry()).toMatchObject({ habitKey: 'mood_1_5', value: 4 });
 });
 
-test('measures the day against her new goal', async () => {
+test('measures the day against the updated goal', async () => {
   const { pressButton, fillField } = await renderHabits('water_ml', [createHabitEntry('water_ml', 1500)]);
 
   await pressButton('Daily goal: 2,000 ml');
@@ -119,7 +127,7 @@ test('measures the day against her new goal', async () => {
   expect(await screen.findByText('1,500 ml · goal met')).toBeOnTheScreen();
 });
 
-test('refetches her adherence after a goal change', async () => {
+test('refetches adherence after a goal change', async () => {
   mockMemberApi();
   const requests = mockApi('get', '/members/:memberId/progress', {});
   function HabitsAboveProgress() {
@@ -147,7 +155,7 @@ test('averages only the logged days of the selected range', async () => {
   );
 });
 
-test('offers a lapsed member no way to log', async () => {
+test('hides the logging controls from a lapsed member', async () => {
   await renderHabits('water_ml', [], createMember({ member: { status: 'lapsed' } }));
 
   expect(screen.queryByRole('button', { name: /\+250|Edit|Daily goal/ })).toBeNull();
@@ -162,7 +170,7 @@ test("charts the days before a lapsed member's access ended", async () => {
   expect(screen.getByRole('img')).toHaveAccessibleName(/Average 9,000/);
 });
 
-test('loads her entries and goals with one Retry', async () => {
+test('one Retry refetches both the entries and the goals', async () => {
   for (const resource of ['habit-entries', 'habit-settings'])
     mockApi('get', `/members/:memberId/${resource}`, () => createProblemResponse(404, 'not_found'));
   const { user } = await renderWithProviders(<HabitsScreen route={{}} />);
@@ -276,7 +284,7 @@ describe('an implausible weight', () => {
     expect(entryRequests).toEqual([]);
   });
 
-  test('is offered as kilograms when that fits', async () => {
+  test('is offered as kilograms when that value is plausible', async () => {
     const { pressButton, waitForSavedEntry } = await submitPounds('70');
     await screen.findByText('Did you type kilograms? 70 kg is 154.3 lb.');
 

@@ -59,7 +59,7 @@ test.each([
 test.each([
   ['denied', 'Access is off.'],
   ['unavailable', "Apple Health isn't ready on this phone."],
-])('leaves sync off and says what to do when access is %s', async (access, expectedText) => {
+])('shows a hint instead of enabling sync when access is %s', async (access, expectedText) => {
   const { settingsRequests } = await renderScreen({ access });
 
   await switchSyncOn();
@@ -68,7 +68,7 @@ test.each([
   expect(settingsRequests).toEqual([]);
 });
 
-test('says so when it is connected to an empty store', async () => {
+test('shows a hint when the connected health store is empty', async () => {
   await renderScreen({ readings: [] });
 
   await switchSyncOn();
@@ -86,7 +86,7 @@ describe('after access is granted outside the app', () => {
     });
   });
 
-  async function returnWithAccess(healthSource) {
+  async function resumeAppWithAccess(healthSource) {
     healthSource.setState({ access: 'granted' });
     await act(async () => listeners.forEach((listener) => listener('active')));
   }
@@ -96,7 +96,7 @@ describe('after access is granted outside the app', () => {
     await switchSyncOn();
     await screen.findByText('Access is off.');
 
-    await returnWithAccess(healthSource);
+    await resumeAppWithAccess(healthSource);
 
     expect(await screen.findByText('Last synced just now')).toBeOnTheScreen();
     expect(screen.queryByText('Access is off.')).toBeNull();
@@ -111,7 +111,7 @@ describe('after access is granted outside the app', () => {
     fireEvent(screen.getByRole('switch', { name: 'Apple Health' }), 'valueChange', false);
     await screen.findByText('Steps and sleep fill in by themselves');
 
-    await returnWithAccess(healthSource);
+    await resumeAppWithAccess(healthSource);
 
     expect(settingsRequests.map(({ body }) => body)).toEqual([{ isHealthSyncEnabled: false }]);
   });

@@ -17,7 +17,7 @@ function describeSync({ isEnabled, lastSyncedAt }: HealthSync, outcome?: HealthS
   return lastSyncedAt ? `Last synced ${formatRelativeTime(lastSyncedAt)}` : 'Not synced yet';
 }
 
-/** The switch, followed in its group by the `children` rows, and what to do about a sync that read nothing. */
+/** The switch, followed in its group by the `children` rows, and a hint after a sync that read no data. */
 export function HealthSyncSwitch({ healthSync, children }: { healthSync: HealthSync; children?: ReactNode }) {
   const { healthSource } = useServices();
   const { mutate: syncHealth } = useSyncHealth();

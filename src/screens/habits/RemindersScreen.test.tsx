@@ -28,7 +28,7 @@ async function renderScreen(notifierState, reminder = WATER_REMINDER) {
   };
 }
 
-test('switching a reminder on asks for permission and schedules it', async () => {
+test('switching a reminder on schedules it once the permission is granted', async () => {
   const { waterSwitch, listHabitKeys } = await renderScreen(
     { permission: 'undetermined' },
     { ...WATER_REMINDER, isEnabled: false },
@@ -48,7 +48,7 @@ test('switching a reminder off cancels it', async () => {
   await waitFor(() => expect(listHabitKeys()).toEqual([]));
 });
 
-test('says that reminders are off when she refuses the prompt', async () => {
+test('shows that reminders are off when the permission is denied', async () => {
   const { waterSwitch, settingsRequests } = await renderScreen(
     { promptAnswer: 'denied' },
     { ...WATER_REMINDER, isEnabled: false },

@@ -46,14 +46,20 @@ async function sendMessage(user, text: string) {
   await user.press(screen.getByRole('button', { name: 'Send' }));
 }
 
-test('an empty thread prompts her to say hello and is not for emergencies', async () => {
+test('an empty thread shows the greeting prompt', async () => {
   await renderThread([]);
 
   expect(await screen.findByText('Say hello to Dana')).toBeOnTheScreen();
+});
+
+test('an empty thread shows the emergency notice', async () => {
+  await renderThread([]);
+
+  await screen.findByText('Say hello to Dana');
   expect(screen.getByText(/not for emergencies/)).toBeOnTheScreen();
 });
 
-test('offline, it says so and keeps the composer', async () => {
+test('keeps the composer in the offline state', async () => {
   await renderThread(createNetworkError);
 
   expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
@@ -72,7 +78,7 @@ test('a message stays pending until the socket connects and acknowledges it', as
   expect(screen.getAllByText('Will do')).toHaveLength(1);
 });
 
-test('a refused message keeps its text and can be retried', async () => {
+test('a refused message is sent again on Retry', async () => {
   const { user } = await renderThread([createMessage()]);
   mockSocket(() => ({ problem: { status: 403, code: 'status_forbidden', detail: '' } }));
   await emitServerEvent('connect');
@@ -101,7 +107,7 @@ test('a message that arrives in the open thread is marked read', async () => {
   );
 });
 
-test('her draft survives a restart', async () => {
+test('the draft is restored after a restart', async () => {
   const { unmount } = await renderThread([]);
   fireEvent.changeText(screen.getByLabelText('Message'), 'Half a thought');
   await screen.findByText('Say hello to Dana');
@@ -112,7 +118,7 @@ test('her draft survives a restart', async () => {
   expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
 });
 
-test('an overlong message is kept, explained and not sendable', async () => {
+test('an overlong message disables Send with a length error', async () => {
   await renderThread([]);
 
   fireEvent.changeText(screen.getByLabelText('Message'), 'a'.repeat(4002));
@@ -121,7 +127,7 @@ test('an overlong message is kept, explained and not sendable', async () => {
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
-test('a lapsed member reads her history without a composer', async () => {
+test('is read-only for a lapsed member', async () => {
   await renderThread([createMessage()], { account: createMember({ member: { status: 'lapsed' } }) });
 
   expect(await screen.findByText('Protein first.')).toBeOnTheScreen();

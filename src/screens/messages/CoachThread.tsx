@@ -16,7 +16,7 @@ import { ThreadView } from './ThreadView';
 export function CoachThread() {
   const navigation = useNavigation();
   const { id: memberId, member } = useAccount();
-  // The account names her coach offline too.
+  // The cached account provides the coach's name offline.
   const { data: thread = { contact: member?.coach ?? null, hasCoach: Boolean(member?.coach) } } =
     useThread(memberId);
   const contactName = thread.contact ? getFirstName(thread.contact.displayName) : 'the team';

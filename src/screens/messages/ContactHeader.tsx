@@ -7,7 +7,7 @@ import { AppText, Avatar, Row, Stack } from '../../components';
 import { useIsOffline } from '../../stores/connectivity';
 import { colors, spacing } from '../../theme';
 
-/** Tells a member who answers her, and that the thread is not for emergencies. Hidden while she types. */
+/** Shows a member the thread's contact and the emergency notice. Hidden during typing. */
 export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'hasCoach'> }) {
   const isConnected = useSocketStore((state) => state.isConnected);
   const isConnecting = !useIsOffline() && !isConnected;

@@ -30,7 +30,7 @@ test('lists waiting threads, with their wait, above answered ones', async () => 
   expect(rows[1]).toHaveAccessibleName(/^Ana Lima, just now, You: Protein first/);
 });
 
-test('a row opens her thread', async () => {
+test('a row opens its thread', async () => {
   const { user, onNavigate } = await renderInbox();
 
   await user.press(await screen.findByRole('button', { name: /^Priya Nair/ }));
@@ -41,7 +41,7 @@ test('a row opens her thread', async () => {
 describe('a message that version 1 queued', () => {
   const payload = { id: '00000000-0000-4000-8000-0000000000bb', memberId: MEMBER_ID, body: 'Rest that knee' };
 
-  /** Restores the entry, and sends it to a server that answers `not_found`. */
+  /** Restores the entry, and sends it to a server that responds with `not_found`. */
   async function renderWithRefusedMessage() {
     const entry = { id: 1, payload, createdAt: new Date().toISOString(), failureCount: 0, problem: null };
     await AsyncStorage.setItem(`queue:messages:${COACH_ID}:1`, JSON.stringify(entry));

@@ -10,7 +10,7 @@ import { spacing } from '../../theme';
 import { formatElapsedTime, formatRelativeTime } from '../../utils/dates';
 import { PLAN_UPDATES } from './PlanUpdateCard';
 
-/** Members are promised a reply every day, so a wait is urgent well before 24 hours. */
+/** Lower than the 24-hour reply target, so that a thread is marked urgent before it is overdue. */
 const URGENT_WAIT_HOURS = 12;
 
 function formatPreview(

@@ -16,7 +16,7 @@ export function PhotoViewer({
   const isOwnPhoto = useAccount().id === sender?.id;
   const { mutateAsync: deletePhoto } = useDeleteMessagePhoto();
 
-  async function confirmAndDelete(mediaId: string): Promise<void> {
+  async function confirmPhotoDeletion(mediaId: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this photo?',
       message: 'It will be removed from the chat for everyone.',
@@ -33,7 +33,7 @@ export function PhotoViewer({
         images={[{ media: image, label: `${formatRelativeDay(sentAt)}, ${formatTime(sentAt)}` }]}
         initialMediaId={image.id}
         onClose={onClose}
-        onDelete={isOwnPhoto ? confirmAndDelete : undefined}
+        onDelete={isOwnPhoto ? confirmPhotoDeletion : undefined}
       />
     )
   );

@@ -28,7 +28,7 @@ function RefusedMessageCard({ entry, problem }: { entry: UnsentMessage; problem:
   const { memberName = 'a member', body, imageId } = entry.payload;
   const hasThreadMoved = problem.kind === 'refused' && problem.code === 'not_found';
 
-  async function confirmAndDiscard(): Promise<void> {
+  async function confirmMessageDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this message?',
       message: "It wasn't sent, so it will be gone for good.",
@@ -59,7 +59,7 @@ function RefusedMessageCard({ entry, problem }: { entry: UnsentMessage; problem:
           tone="muted"
           label="Delete"
           accessibilityLabel={`Delete the message to ${memberName}`}
-          onPress={confirmAndDiscard}
+          onPress={confirmMessageDiscard}
         />
         {!hasThreadMoved && (
           <Button

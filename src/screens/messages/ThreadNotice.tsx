@@ -15,7 +15,7 @@ function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: str
   return otherCoachName && `${otherCoachName} is her coach. You write under your own name.`;
 }
 
-/** Tells staff who answers the thread, and lets them end a wait that a lead's message leaves open. */
+/** Shows staff the responsible coach, and can mark as answered a thread that still waits after a lead's message. */
 export function ThreadNotice({ thread }: { thread: Thread }) {
   const { member, memberStatus, hasCoach, contact, waitingSince } = thread;
   const { id: staffId } = useAccount();
@@ -29,7 +29,7 @@ export function ThreadNotice({ thread }: { thread: Thread }) {
   const statusNotice =
     canMarkAnswered && memberStatus !== 'lapsed' ? null : getStatusNotice(thread, otherCoachName);
 
-  async function confirmAndMarkAnswered(seenUntil: string): Promise<void> {
+  async function confirmThreadAnswered(seenUntil: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Mark as answered?',
       message: `${getFirstName(member.displayName)} will leave ${otherCoachName ? `${otherCoachName}'s` : 'your'} waiting list until she writes again.`,
@@ -50,7 +50,7 @@ export function ThreadNotice({ thread }: { thread: Thread }) {
         <Banner
           icon="time"
           message={`Still waiting for ${otherCoachName ?? 'you'}.`}
-          action={{ label: 'Mark answered', onPress: () => void confirmAndMarkAnswered(lastMessage.sentAt) }}
+          action={{ label: 'Mark answered', onPress: () => void confirmThreadAnswered(lastMessage.sentAt) }}
         />
       )}
     </View>

@@ -84,7 +84,7 @@ test('a reply carries the sentAt of the newest message on screen', async () => {
   expect(listSocketPayloads('message:send')).toMatchObject([{ seenUntil: question.sentAt }]);
 });
 
-test('a thread that has moved shows the refused reply instead of the history', async () => {
+test('a reassigned thread shows the refused reply instead of the history', async () => {
   const { user } = await renderWaitingThread([question]);
   await sendRefusedReply(user);
 
@@ -96,7 +96,7 @@ test('a thread that has moved shows the refused reply instead of the history', a
   expect(screen.queryByText(question.body)).not.toBeOnTheScreen();
 });
 
-test('a thread that has moved stays closed while it is refetched', async () => {
+test('a reassigned thread stays inaccessible while it is refetched', async () => {
   await renderWaitingThread([question]);
   mockApi('get', '/members/:memberId/thread', createProblemResponse(404, 'not_found'));
   await emitServerEvent('account:changed');

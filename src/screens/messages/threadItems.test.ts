@@ -24,7 +24,7 @@ test('shows the time once for messages a few minutes apart', () => {
   expect(listCaptions(messages)).toEqual([undefined, '9:02 AM', '9:30 AM']);
 });
 
-test('marks the last of her messages that was read, and the last that was sent', () => {
+test('puts receipts on the last read and last sent outgoing messages', () => {
   const messages = [
     createMessageAt('11T09:00', { isFromMember: true, readAt: new Date('2027-01-11T09:12').toISOString() }),
     createMessageAt('11T09:30', { isFromMember: true, readAt: null }),
@@ -33,7 +33,7 @@ test('marks the last of her messages that was read, and the last that was sent',
   expect(listCaptions(messages)).toEqual(['Read 9:12 AM', 'Sent 9:30 AM']);
 });
 
-test('names a sender who is not her coach', () => {
+test('names a sender other than the assigned coach', () => {
   const messages = [
     createMessageAt('11T09:00'),
     createMessageAt('11T09:01', { sender: { id: 'lead', displayName: 'Rosa Marquez' } }),

@@ -74,7 +74,7 @@ export function createThreadItems(
   const items: ThreadItem[] = [];
   let currentDate = '';
 
-  function startDay(timestamp: string): void {
+  function appendDaySeparator(timestamp: string): void {
     const date = toLocalDate(timestamp);
     if (date <= currentDate) return;
     currentDate = date;
@@ -82,7 +82,7 @@ export function createThreadItems(
   }
 
   for (const [index, message] of messages.entries()) {
-    startDay(message.sentAt);
+    appendDaySeparator(message.sentAt);
     const groupCaption = isSameGroup(message, messages[index + 1]) ? null : formatTime(message.sentAt);
     items.push({
       type: 'message',
@@ -97,7 +97,7 @@ export function createThreadItems(
   // The live event can arrive before the acknowledgement that removes a message from the queue.
   const entries = unsentMessages.filter(({ payload }) => !messages.some(({ id }) => id === payload.id));
   for (const entry of entries) {
-    startDay(entry.createdAt);
+    appendDaySeparator(entry.createdAt);
     items.push({ type: 'unsent', key: entry.payload.id, entry, isLast: entry === entries.at(-1) });
   }
   return items;

@@ -31,14 +31,25 @@ function mockInbox(notifications) {
 
 const renderAsCoach = (element) => renderWithProviders(element, { account: createStaff() });
 
-test('opens the subject of a notification and marks it as read', async () => {
+async function openUnreadNotification() {
   const readRequests = mockInbox([{ ...NOTIFICATION }]);
   const { user, onNavigate } = await renderAsCoach(<NotificationsScreen />);
 
   await user.press(await screen.findByRole('button', { name: /^Unread. New form check/ }));
 
   await screen.findByText('All caught up');
+  return { onNavigate, readRequests };
+}
+
+test('marks a pressed notification as read', async () => {
+  const { readRequests } = await openUnreadNotification();
+
   expect(readRequests[0].body).toEqual({ notificationId: NOTIFICATION.id });
+});
+
+test('opens the subject of a pressed notification', async () => {
+  const { onNavigate } = await openUnreadNotification();
+
   expect(onNavigate).toHaveBeenCalledWith('Tabs', { screen: 'Reviews' });
 });
 
@@ -82,7 +93,7 @@ test.each([
   expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
 });
 
-test('raises the count on the bell when a notification arrives over the socket', async () => {
+test('increments the unread count when a notification arrives over the socket', async () => {
   const notifications = [{ ...NOTIFICATION }];
   mockInbox(notifications);
   await renderAsCoach(<NotificationBell />);

@@ -41,7 +41,7 @@ function MatchRow({ match }: { match: FoodMatch }) {
   );
 }
 
-/** What each food in `entries` rules out in the recipe library. */
+/** The ingredients and recipes that each of `entries` excludes. */
 export function DislikeMatches({ entries }: { entries: string[] }) {
   const { data, isFetching, refetch } = useDislikeMatches(entries);
   if (!data && isFetching) return <SkeletonRows rowCount={1} />;

@@ -26,7 +26,7 @@ const INTAKE = {
 
 const pressButton = (user, name) => user.press(screen.getByRole('button', { name }));
 
-async function chooseAndContinue(user, name) {
+async function submitChoice(user, name) {
   await user.press(await screen.findByRole('radio', { name }));
   await pressButton(user, 'Continue');
 }
@@ -48,7 +48,7 @@ async function renderBodyStep(
   account = createNewMember({ units }),
 ) {
   const { user } = await renderWithProviders(element, { account });
-  await chooseAndContinue(user, /Lose weight/);
+  await submitChoice(user, /Lose weight/);
   for (const [label, text] of Object.entries(answers))
     await user.paste(await screen.findByLabelText(label), text);
   return user;
@@ -62,8 +62,8 @@ async function submitCompleteIntake({ shouldSwitchUnits = false } = {}) {
 
 async function finishFromBodyStep(user) {
   await pressButton(user, 'Continue');
-  await chooseAndContinue(user, /Lightly active/);
-  await chooseAndContinue(user, /Beginner/);
+  await submitChoice(user, /Lightly active/);
+  await submitChoice(user, /Beginner/);
   await pressButton(user, 'Continue');
   await user.press(await screen.findByRole('checkbox', { name: 'Dairy' }));
   await user.paste(screen.getByLabelText(/Ingredients I dislike/), ' Olives,, blue cheese, ');
@@ -248,7 +248,7 @@ describe('EditIntakeScreen', () => {
     expect(requests[0].body).toEqual({ ...INTAKE, goal: 'maintain' });
   });
 
-  it('says what each dislike rules out, or that it matched nothing', async () => {
+  it('shows the matches of each dislike', async () => {
     mockApi('get', INTAKE_PATH, { ...INTAKE, dislikedIngredients: ['prawns and xyzzy'] });
     const foods = [
       { name: 'prawns', isRecognized: true, ingredientNames: ['peeled shrimp'], recipeCount: 3 },
@@ -262,7 +262,7 @@ describe('EditIntakeScreen', () => {
     expect(screen.getByText(/^Matches nothing/)).toBeOnTheScreen();
   });
 
-  it('lists the foods that a pregnancy leaves out', async () => {
+  it('lists the foods excluded during pregnancy', async () => {
     mockApi('get', INTAKE_PATH, { ...INTAKE, isPregnantOrBreastfeeding: true });
 
     await renderWithProviders(<EditIntakeScreen />);

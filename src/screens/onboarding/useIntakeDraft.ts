@@ -10,7 +10,7 @@ const DRAFT_KEY = 'intake';
 
 export interface IntakeDraft {
   stepIndex: number;
-  /** The account's units when the draft was stored, which reveals a later change in Settings. */
+  /** The account's units when the draft was stored, to detect a later change in Settings. */
   accountUnits?: UnitSystem;
   values?: IntakeValues;
 }

@@ -11,7 +11,7 @@ export function scheduleIntakeResult(memberId: string): void {
   useIntakeResultStore.setState({ memberId });
 }
 
-/** Opens the welcome session once, after `scheduleIntakeResult` and as soon as the member is enrolled. */
+/** Opens `WelcomeSessionScreen` once, after `scheduleIntakeResult` and as soon as the member is enrolled. */
 export function useIntakeResult(): void {
   const navigation = useNavigation();
   const { id } = useAccount();

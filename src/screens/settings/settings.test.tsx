@@ -45,7 +45,7 @@ describe('ChangePasswordScreen', () => {
 });
 
 describe('DeleteAccountScreen', () => {
-  // The navigator unmounts the screen when the session ends.
+  // The navigator unmounts the screen when the auth session ends.
   const SignedInScreen = () => use(AccountContext) && <DeleteAccountScreen />;
 
   async function answerConfirmation(answer) {
@@ -62,7 +62,7 @@ describe('DeleteAccountScreen', () => {
     expect(screen.getByText(/keeps billing you until you cancel/)).toBeOnTheScreen();
   });
 
-  it('sends nothing when she keeps her account', async () => {
+  it('sends nothing when the confirmation is declined', async () => {
     const requests = mockApi('post', '/me/deletion');
 
     await answerConfirmation('Keep my account');
@@ -70,7 +70,7 @@ describe('DeleteAccountScreen', () => {
     expect(requests).toEqual([]);
   });
 
-  it('clears the session after the deletion', async () => {
+  it('clears the auth session after the deletion', async () => {
     mockApi('post', '/me/deletion');
 
     const { tokenStorage } = await answerConfirmation('Delete for good');

@@ -14,7 +14,7 @@ type ConnectCardProps = Pick<TodaySummary, 'nextSession' | 'unreadMessageCount'>
 export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessageCount }: ConnectCardProps) {
   const navigation = useNavigation();
   const { member } = useAccount();
-  // A summary that was cached offline can name a session that has ended.
+  // A summary that was cached offline can contain a group session that has ended.
   const hasEnded = useClockValue(
     (now) => nextSession !== null && addMinutes(nextSession.startsAt, nextSession.durationMin) < now,
   );

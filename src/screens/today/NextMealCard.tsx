@@ -26,7 +26,7 @@ function NextMealRow({ meal }: { meal: DayMeal }) {
   const guardTap = useDoubleTapGuard();
   const { label, icon, tone } = SLOT_STYLES[meal.slot];
 
-  const markEaten = async () => {
+  const markMealEaten = async () => {
     if (await setMealEaten(meal, true))
       showToast(`${label} logged`, { onUndo: () => setMealEaten(meal, false) });
   };
@@ -38,7 +38,9 @@ function NextMealRow({ meal }: { meal: DayMeal }) {
       subtitle={formatMealSummary(meal)}
       icon={icon}
       iconTone={tone}
-      control={<Tick label={`${meal.title} eaten`} isChecked={false} onChange={() => guardTap(markEaten)} />}
+      control={
+        <Tick label={`${meal.title} eaten`} isChecked={false} onChange={() => guardTap(markMealEaten)} />
+      }
       onPress={() => navigation.navigate('MealDetail', { date: meal.date, slot: meal.slot })}
     />
   );

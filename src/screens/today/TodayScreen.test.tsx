@@ -62,7 +62,7 @@ test('says that the plan is being built when there is no program day', async () 
   expect(screen.getByText('Your coach is building your plan.')).toBeOnTheScreen();
 });
 
-test('calls a program day without items a rest day', async () => {
+test('labels a program day without items as a rest day', async () => {
   await renderToday({ day: { program: { ...PROGRAM, items: [] } } });
 
   expect(screen.getByText('Rest day')).toBeOnTheScreen();
@@ -77,7 +77,7 @@ test('shows the welcome session with its seats', async () => {
   );
 });
 
-test('says that she is on the waitlist without a cohort', async () => {
+test('shows the waitlist notice to a member without a cohort', async () => {
   await renderOnboarding(null);
 
   expect(screen.getByRole('button', { name: /Welcome session/ })).toHaveTextContent(/Waitlist/);
@@ -89,7 +89,7 @@ test('shows the unread message count', async () => {
   expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
 });
 
-test('hides a cached session that has ended', async () => {
+test('hides a cached group session that has ended', async () => {
   await renderToday({
     summary: {
       nextSession: {
@@ -104,7 +104,7 @@ test('hides a cached session that has ended', async () => {
   expect(screen.queryByText('Group coaching')).toBeNull();
 });
 
-test('ticking the next item brings up the one after, without the network', async () => {
+test('ticking the next item shows the following item, without the network', async () => {
   const { user } = await renderToday({ day: { program: PROGRAM } });
 
   await user.press(screen.getByRole('checkbox', { name: 'Lower body done' }));
@@ -113,12 +113,22 @@ test('ticking the next item brings up the one after, without the network', async
   expect(screen.getByRole('checkbox', { name: 'Lower body done' })).toBeChecked();
 });
 
-test('ticking the next meal fills the rings and brings up the meal after', async () => {
+async function tickNextMeal() {
   const { user } = await renderToday({ day: { meals: [LUNCH, DINNER] } });
 
   await user.press(screen.getByRole('checkbox', { name: 'Rice bowl eaten' }));
+}
+
+test('ticking the next meal updates the calorie ring', async () => {
+  await tickNextMeal();
 
   expect(await screen.findByRole('progressbar', { name: 'Calories: 290 of 1,659 kcal' })).toBeOnTheScreen();
+});
+
+test('ticking the next meal shows the following meal', async () => {
+  await tickNextMeal();
+
+  await screen.findByRole('checkbox', { name: 'Miso salmon eaten' });
   expect(screen.getByText('Miso salmon')).toBeOnTheScreen();
 });
 
@@ -132,14 +142,24 @@ test('quick-add starts from the synced value shown', async () => {
   expect(await screen.findByRole('button', { name: 'Water, 750 ml' })).toBeOnTheScreen();
 });
 
-test('offers a synced value that a smaller manual one hides', async () => {
+test('marks a manual value that hides a larger synced one', async () => {
+  await renderToday({
+    habitEntries: [
+      createHabitEntry('water_ml', 250),
+      createHabitEntry('water_ml', 1500, { source: 'health' }),
+    ],
+  });
+
+  expect(screen.getByRole('button', { name: 'Water, 250 ml, more in Health' })).toBeOnTheScreen();
+});
+
+test('replaces a smaller manual value with the offered synced one', async () => {
   const { user } = await renderToday({
     habitEntries: [
       createHabitEntry('water_ml', 250),
       createHabitEntry('water_ml', 1500, { source: 'health' }),
     ],
   });
-  expect(screen.getByRole('button', { name: 'Water, 250 ml, more in Health' })).toBeOnTheScreen();
 
   await user.press(screen.getByRole('button', { name: 'Use 1,500 ml of water' }));
 

@@ -5,7 +5,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useOverdueDraftContentId } from '../../stores/workoutDrafts';
 
-/** Reopens a draft whose item left Today at midnight. */
+/** Reopens a draft whose item is no longer listed on Today after midnight. */
 export function UnsavedSessionBanner() {
   const navigation = useNavigation();
   const contentId = useOverdueDraftContentId(useAccount().id, useLocalToday());

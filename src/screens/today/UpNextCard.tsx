@@ -18,7 +18,7 @@ export function UpNextCard({
   onComplete: () => void;
   onPress: () => void;
 }) {
-  function markDone() {
+  function markItemDone() {
     void impactAsync(ImpactFeedbackStyle.Light);
     onComplete();
   }
@@ -44,7 +44,7 @@ export function UpNextCard({
         role="checkbox"
         aria-label={`${item.title} done`}
         aria-checked={false}
-        onPress={markDone}
+        onPress={markItemDone}
         style={styles.doneTarget}
       >
         <Row gap={4} style={styles.donePill}>

@@ -68,7 +68,7 @@ describe('EmailScreen', () => {
   });
 });
 
-test('useEmailPrompt opens Email once, and records that on the server', async () => {
+async function renderEmailPrompt() {
   function EmailPrompt() {
     useEmailPrompt();
     return null;
@@ -78,6 +78,17 @@ test('useEmailPrompt opens Email once, and records that on the server', async ()
 
   const { onNavigate } = await renderWithProviders(<EmailPrompt />, { account });
 
+  return { onNavigate, requests };
+}
+
+test('useEmailPrompt opens Email once', async () => {
+  const { onNavigate } = await renderEmailPrompt();
+
   await waitFor(() => expect(onNavigate.mock.calls).toEqual([['Email', undefined]]));
-  expect(requests.map(({ body }) => body)).toEqual([{ isEmailPromptDue: false }]);
+});
+
+test('useEmailPrompt clears isEmailPromptDue on the server', async () => {
+  const { requests } = await renderEmailPrompt();
+
+  await waitFor(() => expect(requests.map(({ body }) => body)).toEqual([{ isEmailPromptDue: false }]));
 });

@@ -5,7 +5,7 @@ import { formatTimer } from '../../../utils/units';
 
 const RESEND_DELAY_MS = 60_000;
 
-/** Counts against the clock, since timers stop while the app is in the background. */
+/** Uses wall-clock time, since timers stop while the app is in the background. */
 function useResendCountdown(isInitiallyRunning: boolean) {
   const [now, setNow] = useState(Date.now);
   const [sentAt, setSentAt] = useState(isInitiallyRunning ? now : 0);

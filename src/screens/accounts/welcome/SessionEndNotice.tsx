@@ -23,7 +23,7 @@ const NOTICES: Record<AuthSessionEndReason, ComponentProps<typeof Banner>> = {
   },
 };
 
-/** Says why the auth session ended. Renders nothing after a sign-out. */
+/** Shows why the auth session ended. Renders nothing after a sign-out. */
 export function SessionEndNotice() {
   const endReason = useAuthSessionStore((state) => state.endReason);
   return endReason && <Banner {...NOTICES[endReason]} />;

@@ -80,7 +80,7 @@ test.each([
   ['password_changed', /Your password was changed/],
   ['account_deleted', /Your account has been deleted/],
   ['invalid_refresh_token', /Your sign-in has expired/],
-])('explains a session that ended with %s', async (problemCode, expectedMessage) => {
+])('explains an auth session that ended with %s', async (problemCode, expectedMessage) => {
   await renderWithProviders(<WelcomeScreen />);
   mockApi('get', '/me', createProblemResponse(401, 'unauthenticated'));
   mockApi('post', '/auth/refresh', createProblemResponse(401, problemCode));
@@ -100,7 +100,7 @@ test('reports a refused name beside its field', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/That name can't be used/);
 });
 
-test('keeps the address when she switches to Create account', async () => {
+test('keeps the address after a switch to Create account', async () => {
   const { user } = await renderWelcome();
   await user.paste(screen.getByLabelText('Email'), 'maya@example.com');
 

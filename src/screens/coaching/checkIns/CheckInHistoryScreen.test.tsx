@@ -7,7 +7,7 @@ import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { addDaysToDate, toLocalDate } from '../../../utils/dates';
 import { CheckInHistoryScreen } from './CheckInHistoryScreen';
 
-test("names a date by the member's day when staff are a day behind", async () => {
+test("formats dates relative to the member's local date when the staff date is earlier", async () => {
   const memberToday = addDaysToDate(toLocalDate(), 1);
   const items = [createCheckIn({ date: memberToday })];
   mockApi('get', '/members/:memberId/overview', createMemberOverview({ today: memberToday }));

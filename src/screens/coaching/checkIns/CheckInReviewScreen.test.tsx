@@ -49,7 +49,7 @@ async function renderReview({ adjustment = ADJUSTMENT, roster = [], replyRespons
   return { user, onNavigate, sendReply };
 }
 
-test('keeping her target sends no new one', async () => {
+test('keeping the current target sends no target', async () => {
   const { user, sendReply } = await renderReview();
 
   await user.press(screen.getByText('Keep 1,659'));
@@ -95,7 +95,7 @@ test('meals drafted before the targets were edited are not published', async () 
   await waitFor(() => expect(screen.getByLabelText('Draft meals')).toBeEnabled());
 });
 
-test('a draft that is left out of the reply is discarded', async () => {
+test('a draft that is omitted from the reply is discarded', async () => {
   const requests = mockApi('delete', '/members/:memberId/meal-plan/draft');
   const { user } = await renderReview();
   await user.press(screen.getByLabelText('Draft meals'));
@@ -106,7 +106,7 @@ test('a draft that is left out of the reply is discarded', async () => {
   await waitFor(() => expect(screen.getByLabelText('Draft meals')).toBeEnabled());
 });
 
-test('without enough data it says what is missing', async () => {
+test('lists the missing data when no estimate is possible', async () => {
   const missing = { confirmedDayCount: 5, weighInCount: 1, spanDays: 0 };
   await renderReview({ adjustment: { ...ADJUSTMENT, estimate: null, proposal: null, missing } });
 
@@ -136,7 +136,7 @@ test('a failed send keeps the reply', async () => {
   expect(screen.getByLabelText('Your reply')).toHaveDisplayValue('Great week!');
 });
 
-test('a proposal that the minimum produced says so', async () => {
+test('explains a proposal that is clamped to the minimum', async () => {
   const target = { kcal: 1200, proteinG: 96, carbsG: 129, fatG: 33 };
   const proposal = { ...ADJUSTMENT.proposal, target, goalKcal: 1105, limit: 'minimum' };
   await renderReview({ adjustment: { ...ADJUSTMENT, proposal } });

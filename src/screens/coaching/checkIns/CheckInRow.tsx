@@ -7,7 +7,7 @@ import { useMemberToday } from '../../../hooks/useMemberToday';
 import { formatRelativeDay } from '../../../utils/dates';
 import { RATING_SCALES } from './ratingScales';
 
-/** Opens the member's or the coach's view of `checkIn`, depending on who is signed in. */
+/** Opens the member's or the coach's view of `checkIn`, depending on the account's role. */
 export function CheckInRow({ memberId, checkIn }: { memberId: string; checkIn: CheckIn }) {
   const navigation = useNavigation();
   const isOwn = useAccount().id === memberId;

@@ -69,7 +69,7 @@ test('says when the next check-in opens', async () => {
   expect(await screen.findByText('Your next check-in opens on Jan 18.')).toBeOnTheScreen();
 });
 
-test('kcal a day follows the ticked days', async () => {
+test('calculates the mean kcal from the checked days', async () => {
   const { user } = await renderCheckIn();
   await screen.findByText('1,550');
 
@@ -101,7 +101,7 @@ describe('after a check-in from another device', () => {
     return user;
   }
 
-  test('the answers stay and can replace the stored ones', async () => {
+  test('the typed answers can replace the stored ones', async () => {
     const user = await sendRefusedCheckIn(null);
     await screen.findByText(/already checked in from another device/);
     const requests = mockApi('post', '/members/:memberId/check-ins', createCheckIn());
@@ -111,7 +111,7 @@ describe('after a check-in from another device', () => {
     await waitFor(() => expect(requests).toMatchObject([{ body: { id: 'other-check-in', energy: 4 } }]));
   });
 
-  test('a replied check-in is offered for reading', async () => {
+  test('links to the reply when the stored check-in has one', async () => {
     await sendRefusedCheckIn('2027-01-11T09:00:00Z');
 
     expect(await screen.findByRole('button', { name: 'Read her reply' })).toBeOnTheScreen();

@@ -165,7 +165,7 @@ export function CheckInScreen() {
   const navigation = useNavigation();
   const { id: memberId } = useAccount();
   const query = useCheckInForm(memberId);
-  // Remembered so that a check-in from another device does not unmount the typed answers.
+  // Kept in state so that a check-in from another device does not unmount the typed answers.
   const [dueForm, setDueForm] = useState<CheckInForm>();
   if (query.data?.isDue && query.data !== dueForm) setDueForm(query.data);
   if (dueForm) {

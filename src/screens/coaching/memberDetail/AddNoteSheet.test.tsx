@@ -6,7 +6,7 @@ import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { AddNoteSheet } from './AddNoteSheet';
 
 /** Submits two notes, and returns the id that each request carried. */
-async function submitTwice(reply) {
+async function submitTwoNotes(reply) {
   const requests = mockApi('post', '/members/:memberId/staff-notes', reply);
   const { user } = await renderWithProviders(
     <AddNoteSheet memberId={MEMBER_ID} isVisible onClose={jest.fn()} />,
@@ -22,13 +22,13 @@ async function submitTwice(reply) {
 }
 
 test('a retry after a lost response reuses the id', async () => {
-  const [firstId, secondId] = await submitTwice(createNetworkError);
+  const [firstId, secondId] = await submitTwoNotes(createNetworkError);
 
   expect(secondId).toBe(firstId);
 });
 
 test('a note after a saved one has a new id', async () => {
-  const [firstId, secondId] = await submitTwice({});
+  const [firstId, secondId] = await submitTwoNotes({});
 
   expect(secondId).not.toBe(firstId);
 });

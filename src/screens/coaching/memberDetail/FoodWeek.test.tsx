@@ -7,7 +7,7 @@ import { mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { FoodWeek } from './FoodWeek';
 
-test('compares each day with the target that it had', async () => {
+test('compares each day with the target in effect on that date', async () => {
   const foodLogs = [{ id: 'log-1', name: 'Rice', proteinG: 0, carbsG: 400, fatG: 0 }];
   mockApi('get', '/members/:memberId/days', [
     createDaySummary({ date: '2027-01-09', foodLogs, target: createMacroTarget({ kcal: 1500 }) }),

@@ -48,7 +48,7 @@ function WeekChart({ days, today }: { days: DaySummary[]; today: string }) {
   );
 }
 
-/** A week of her intake against her target, and the foods of one day. */
+/** One week of consumed kcal against the daily targets, and the food logs of the selected day. */
 export function FoodWeek({ memberId, today }: { memberId: string; today: string }) {
   const [to, setTo] = useState(today);
   const [selectedDate, setSelectedDate] = useState(today);

@@ -73,7 +73,7 @@ export function IntakeCard({ member: { intake, email, coach } }: { member: Membe
   );
 }
 
-/** The answers that shape a plan, at a glance. */
+/** A summary of the intake answers that affect the plan. */
 export function IntakeChips({ intake, weightKg }: { intake: Intake; weightKg: number | null }) {
   const { units } = useAccount();
   const weight = formatWeight(weightKg ?? intake.startWeightKg, units);

@@ -51,7 +51,7 @@ test('unsaved targets survive a change of tab', async () => {
 });
 
 describe("when the member's own target arrives during an edit", () => {
-  async function editDuringChange() {
+  async function editTargetConcurrently() {
     const { user } = await renderMember('plan');
     await user.paste(await screen.findByLabelText('Calories'), '1700');
     const target = createMacroTarget({ kcal: 1800, carbsG: 206, setBy: MEMBER_ID, version: 'version-2' });
@@ -62,22 +62,22 @@ describe("when the member's own target arrives during an edit", () => {
     return user;
   }
 
-  test('the edit stays', async () => {
-    await editDuringChange();
+  test('the edited value is kept', async () => {
+    await editTargetConcurrently();
 
     expect(screen.getByLabelText('Calories')).toHaveDisplayValue('1700');
   });
 
   test('Undo shows the new target', async () => {
-    const user = await editDuringChange();
+    const user = await editTargetConcurrently();
 
     await user.press(screen.getByRole('button', { name: 'Undo' }));
 
     await waitFor(() => expect(screen.getByLabelText('Calories')).toHaveDisplayValue('1,800'));
   });
 
-  test('the first save shows the change, and the second is based on it', async () => {
-    const user = await editDuringChange();
+  test('the save after the conflict sends the latest version', async () => {
+    const user = await editTargetConcurrently();
     const requests = mockApi('put', TARGET_PATH, createProblemResponse(409, 'edit_conflict'));
     await user.press(screen.getByRole('button', { name: 'Save targets' }));
     await screen.findByText(/Daily targets: 1,800 kcal/);
@@ -103,7 +103,7 @@ test('a deficit in pregnancy is saved after a confirmation that names maintenanc
   expect(await screen.findByText(/^Targets saved/)).toBeOnTheScreen();
 });
 
-test('confirming a plan without meals asks first', async () => {
+test('confirming a plan without meals opens a confirmation dialog', async () => {
   const requests = mockApi('put', '/members/:memberId/plan-confirmation');
   const { user } = await renderMember('plan', { ...ONBOARDING, hasUpcomingMeals: false });
 
@@ -134,7 +134,7 @@ test('a note is saved from the overview', async () => {
   );
 });
 
-test('a member who is reassigned while her screen is open disappears from it', async () => {
+test('hides the data of a member who is reassigned while the screen is open', async () => {
   await renderMember('plan');
   await screen.findByText('Daily targets');
   mockApi('get', OVERVIEW_PATH, createProblemResponse(404, 'not_found'));

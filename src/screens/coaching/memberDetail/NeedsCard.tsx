@@ -10,7 +10,7 @@ interface NeedsCardProps {
   onSelectTab: (tab: MemberTab) => void;
 }
 
-/** Each of her needs, linked to where the coach acts on it. */
+/** The member's needs, each linked to the screen that resolves it. */
 export function NeedsCard({ member: { id: memberId, needs }, onSelectTab }: NeedsCardProps) {
   const navigation = useNavigation();
   if (needs.length === 0) return null;

@@ -20,7 +20,7 @@ export function describeStart({ welcomeSessionAt }: MemberOverview): string {
   return `She starts after her welcome session on ${formatDateTime(welcomeSessionAt)}.`;
 }
 
-/** What an onboarding member's plan still lacks, and when she starts. */
+/** The missing parts and the start date of an onboarding member's plan. */
 export function PlanStatusCard({ member }: { member: MemberOverview }) {
   return (
     <Card>

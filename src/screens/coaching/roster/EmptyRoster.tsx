@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState } from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
 
-/** The first screen of a new program's admin, so it leads her to the setup checklist. */
+/** Links an admin to the setup checklist, since this is the first screen in a new organization. */
 export function EmptyRoster() {
   const navigation = useNavigation();
   const isAdmin = useAccount().role === 'admin';

@@ -25,7 +25,7 @@ function renderRoster(response = [PRIYA, ZOE]) {
   return renderWithProviders(<RosterScreen />, { account: createStaff() });
 }
 
-test("a row states each of the member's needs, or her latest log", async () => {
+test("a row shows the member's needs, or else the latest log", async () => {
   await renderRoster();
 
   expect(
@@ -43,7 +43,7 @@ test('a search ignores case, accents and word order', async () => {
   expect(screen.queryByText('Priya Nair')).toBeNull();
 });
 
-test('under the check-ins filter, a row opens her check-in', async () => {
+test('under the check-ins filter, a row opens the pending check-in', async () => {
   const { user, onNavigate } = await renderRoster();
   await user.press(await screen.findByRole('radio', { name: 'Check-ins 1' }));
 
@@ -52,7 +52,7 @@ test('under the check-ins filter, a row opens her check-in', async () => {
   expect(onNavigate).toHaveBeenCalledWith('CheckInReview', { memberId: 'priya', checkInId: 'check-in-1' });
 });
 
-test('under the messages filter, a row opens her thread', async () => {
+test('under the messages filter, a row opens the thread', async () => {
   const needs = [{ reason: 'unanswered_message', since: '2020-01-01T00:00:00Z' }];
   const { user, onNavigate } = await renderRoster([{ ...PRIYA, needs }]);
   await user.press(await screen.findByRole('radio', { name: 'Messages 1' }));
@@ -62,7 +62,7 @@ test('under the messages filter, a row opens her thread', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Thread', { memberId: 'priya' });
 });
 
-test('a coach without members is told how they arrive', async () => {
+test('shows the empty state to a coach without members', async () => {
   await renderRoster([]);
 
   expect(await screen.findByText('No members yet')).toBeOnTheScreen();

@@ -41,7 +41,7 @@ function filterMembers(members: RosterMember[], filter: RosterFilter, staffId: s
   return members.filter((member) => FILTERS[filter].matches(member, staffId));
 }
 
-/** Omits a filter that matches nobody, and "Mine" when it equals "All", unless it is `selectedFilter`. */
+/** Omits a filter that matches no member, and "Mine" when it equals "All", unless it is `selectedFilter`. */
 export function listFilterOptions(members: RosterMember[], selectedFilter: RosterFilter, staffId: string) {
   const totalCount = filterMembers(members, 'all', staffId).length;
   return (Object.keys(FILTERS) as RosterFilter[]).flatMap((value): Option<RosterFilter>[] => {
@@ -105,11 +105,11 @@ export function createRosterItems(members: RosterMember[]): RosterItem[] {
 export function summarizeRoster(members: RosterMember[]) {
   const currentMembers = members.filter(({ status }) => status !== 'lapsed');
   const percents = members.flatMap(({ adherencePercent }) => adherencePercent ?? []);
-  const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
+  const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);
   return {
     memberCount: currentMembers.length,
     needCount: members.filter(({ needs }) => needs.length > 0).length,
-    reviewCount: sum(currentMembers.map(({ pendingReviewCount }) => pendingReviewCount)),
-    meanAdherencePercent: percents.length > 0 ? Math.round(sum(percents) / percents.length) : null,
+    reviewCount: sumValues(currentMembers.map(({ pendingReviewCount }) => pendingReviewCount)),
+    meanAdherencePercent: percents.length > 0 ? Math.round(sumValues(percents) / percents.length) : null,
   };
 }

@@ -12,7 +12,7 @@ function renderFeed(posts, suspension = null) {
   return renderWithProviders(<CommunitySegment />);
 }
 
-test('shows a like before the server answers', async () => {
+test('applies a like optimistically', async () => {
   let sendResponse;
   const response = new Promise((resolve) => (sendResponse = resolve));
   mockApi('put', '/forum/posts/:postId/like', () => response);
@@ -24,7 +24,7 @@ test('shows a like before the server answers', async () => {
   sendResponse();
 });
 
-test('takes a like back when the server refuses it', async () => {
+test('reverts a like when the server refuses it', async () => {
   mockApi('put', '/forum/posts/:postId/like', createProblemResponse(404, 'not_found'));
   const { user } = await renderFeed([createPost()]);
 
@@ -34,7 +34,7 @@ test('takes a like back when the server refuses it', async () => {
   expect(await screen.findByRole('button', { name: 'Like, 2 likes' })).toBeOnTheScreen();
 });
 
-test('credits the post of a deleted account to "Deleted member"', async () => {
+test('attributes the post of a deleted account to "Deleted member"', async () => {
   await renderFeed([createPost({ author: null })]);
 
   expect(await screen.findByText('Deleted member')).toBeOnTheScreen();

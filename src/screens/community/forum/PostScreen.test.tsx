@@ -41,7 +41,7 @@ test('says when a reply is held for review', async () => {
   expect(await screen.findByText(/once the program lead has had a look/)).toBeOnTheScreen();
 });
 
-test('withdraws a post that is hidden while it is open', async () => {
+test('stops showing a post that is hidden while it is open', async () => {
   await renderScreen();
   mockApi('get', POST_PATH, createProblemResponse(404, 'not_found'));
 

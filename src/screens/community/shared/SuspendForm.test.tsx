@@ -6,13 +6,24 @@ import { SuspendForm } from './SuspendForm';
 
 const member = { id: 'maya', displayName: 'Maya' };
 
-test("shows another moderator's suspension after a conflict, and retries with its version", async () => {
+async function submitStaleSuspension() {
   mockApi('get', '/forum/suspensions', [{ member, endsAt: null, version: 'v2' }]);
   mockApi('put', '/members/maya/forum-suspension', () => createProblemResponse(409, 'edit_conflict'));
   const { user } = await renderWithProviders(<SuspendForm member={member} onDone={jest.fn()} />);
   await user.press(screen.getByRole('button', { name: 'Suspend' }));
-  expect(await screen.findByText('Suspended: Until it is lifted')).toBeOnTheScreen();
+  return { user };
+}
 
+test("shows another moderator's suspension after a conflict", async () => {
+  await submitStaleSuspension();
+
+  expect(await screen.findByText('Suspended: Until it is lifted')).toBeOnTheScreen();
+});
+
+test('the retry after a conflict sends the latest version', async () => {
+  const { user } = await submitStaleSuspension();
+
+  await screen.findByText('Suspended: Until it is lifted');
   const requests = mockApi('put', '/members/maya/forum-suspension');
   await user.press(screen.getByRole('button', { name: 'Suspend' }));
 

@@ -13,16 +13,26 @@ const renderScreen = (services) =>
 test.each([
   ['Record a video', 'Camera access is off'],
   ['Choose from library', 'Photo access is off'],
-])('%s without permission explains it and links to the settings', async (buttonName, expectedTitle) => {
-  jest.mocked(openSettings).mockClear();
+])('%s without permission shows an explanation', async (buttonName, expectedTitle) => {
   const { user } = await renderScreen({ mediaPicker: { pick: async () => ({ status: 'denied' }) } });
 
   await user.press(screen.getByRole('button', { name: buttonName }));
-  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
-  await user.press(screen.getByRole('button', { name: 'Open settings' }));
 
-  expect(openSettings).toHaveBeenCalledTimes(1);
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
+
+test.each(['Record a video', 'Choose from library'])(
+  '%s without permission links to the settings',
+  async (buttonName) => {
+    jest.mocked(openSettings).mockClear();
+    const { user } = await renderScreen({ mediaPicker: { pick: async () => ({ status: 'denied' }) } });
+    await user.press(screen.getByRole('button', { name: buttonName }));
+
+    await user.press(await screen.findByRole('button', { name: 'Open settings' }));
+
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('keeps the video and note when the phone cannot store a copy', async () => {
   const fileUploader = { ...createFakeFileUploader(), saveCopy: () => Promise.reject(new Error('ENOSPC')) };

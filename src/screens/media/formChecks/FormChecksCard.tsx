@@ -10,7 +10,7 @@ import { FormCheckRow } from './FormCheckRow';
 
 const VISIBLE_ROW_COUNT = 3;
 
-/** A member's latest form checks, for her or for staff. */
+/** A member's latest form checks, in the member and staff views. */
 export function FormChecksCard({ memberId }: { memberId: string }) {
   const navigation = useNavigation();
   const canSend = useIsEnrolledMember();

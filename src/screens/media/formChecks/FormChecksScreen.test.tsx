@@ -74,7 +74,7 @@ test('cancelling an upload deletes the local copy and the submission', async () 
   expect(copiedIds.size).toBe(0);
 });
 
-test('a lapsed member reads her form checks but cannot send one', async () => {
+test('is read-only for a lapsed member', async () => {
   await renderScreen({
     items: [createSubmission({ status: 'reviewed' })],
     account: createMember({ member: { status: 'lapsed' } }),

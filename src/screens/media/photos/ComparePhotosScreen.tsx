@@ -23,7 +23,7 @@ export function ComparePhotosScreen({ route }: StaticScreenProps<{ memberId: str
   const { query } = useSubmissions(route.params?.memberId ?? account.id, 'progress_photo');
   const { hasNextPage, isFetching, isError, fetchNextPage } = query;
 
-  // The default comparison starts from her first set, which is on the last page.
+  // The default comparison starts from the oldest set, which is on the last page.
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [hasNextPage, isFetching, isError, fetchNextPage]);

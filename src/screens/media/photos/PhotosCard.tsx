@@ -11,7 +11,7 @@ import { UploadStatus } from '../submissions/UploadStatus';
 import { useOpenSubmission } from '../submissions/useOpenSubmission';
 import { PhotoSetPreview } from './PhotoSetPreview';
 
-/** A member's latest photo set, for her or for staff. */
+/** A member's latest photo set, in the member and staff views. */
 export function PhotosCard({ memberId }: { memberId: string }) {
   const navigation = useNavigation();
   const openSubmission = useOpenSubmission();

@@ -23,7 +23,7 @@ async function renderScreen() {
   return { user, onNavigate, sendButton };
 }
 
-test('sends every comment in one request, then opens the next submission', async () => {
+async function submitTwoComments() {
   const requests = mockApi('post', FEEDBACK_PATH);
   const { user, onNavigate, sendButton } = await renderScreen();
   await user.paste(screen.getByLabelText('Your feedback'), 'Good depth.');
@@ -32,8 +32,20 @@ test('sends every comment in one request, then opens the next submission', async
 
   await user.press(sendButton);
 
-  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Review', { submissionId: nextSubmission.id }));
+  return { onNavigate, requests };
+}
+
+test('sends every comment in one request', async () => {
+  const { onNavigate, requests } = await submitTwoComments();
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalled());
   expect(requests).toMatchObject([{ body: { comments: [{ text: 'Good depth.' }, { text: 'Knees out.' }] } }]);
+});
+
+test('opens the next submission after sending', async () => {
+  const { onNavigate } = await submitTwoComments();
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Review', { submissionId: nextSubmission.id }));
 });
 
 test('asks for a comment instead of sending none', async () => {
@@ -57,7 +69,7 @@ test('keeps the comment when sending fails', async () => {
   expect(screen.getByDisplayValue('Good depth.')).toBeOnTheScreen();
 });
 
-test('retries with the corrected text under the same id, and names the comment that was cleared', async () => {
+test('a retry sends edited and cleared comments under their original ids', async () => {
   const requests = mockApi('post', FEEDBACK_PATH, createNetworkError());
   const { user, sendButton } = await renderScreen();
   await user.paste(screen.getByLabelText('Your feedback'), 'Knees in.');

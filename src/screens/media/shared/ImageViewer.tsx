@@ -31,12 +31,12 @@ export function ImageViewer({ images, initialMediaId, onClose, onDelete }: Image
   }, [index, onClose]);
   if (!image) return null;
 
-  function moveBy(offset: number): void {
+  function showImageAtOffset(offset: number): void {
     const nextImage = images.at((index + offset) % images.length);
     if (nextImage) setMediaId(getMediaId(nextImage.media));
   }
   const handleSwipe = (direction: SwipeDirection) =>
-    direction === 'vertical' ? onClose() : moveBy(direction === 'left' ? 1 : -1);
+    direction === 'vertical' ? onClose() : showImageAtOffset(direction === 'left' ? 1 : -1);
   const deleteImage = () => {
     onClose();
     onDelete?.(mediaId);
@@ -68,9 +68,9 @@ export function ImageViewer({ images, initialMediaId, onClose, onDelete }: Image
         </Row>
         {images.length > 1 && (
           <Row justify="center" gap="xl" style={[styles.bar, { marginBottom: insets.bottom + spacing.sm }]}>
-            <IconButton icon="chevron-back" label="Previous photo" onPress={() => moveBy(-1)} />
+            <IconButton icon="chevron-back" label="Previous photo" onPress={() => showImageAtOffset(-1)} />
             <AppText variant="label">{`${index + 1} of ${images.length}`}</AppText>
-            <IconButton icon="chevron-forward" label="Next photo" onPress={() => moveBy(1)} />
+            <IconButton icon="chevron-forward" label="Next photo" onPress={() => showImageAtOffset(1)} />
           </Row>
         )}
       </GestureHandlerRootView>

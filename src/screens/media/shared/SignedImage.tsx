@@ -30,7 +30,7 @@ export function SignedImage({
         <Image
           source={{ uri, cacheKey: `${media.id}:${variant}` }}
           recyclingKey={media.id}
-          // Members' photos stay off the disk, where they would outlast a sign-out.
+          // Members' photos skip the disk cache, which persists after a sign-out.
           cachePolicy={media.kind === 'content_cover' ? 'memory-disk' : 'memory'}
           accessible={label !== undefined}
           accessibilityLabel={label}

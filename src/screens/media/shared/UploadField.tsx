@@ -24,7 +24,7 @@ interface UploadFieldProps {
   label: string;
   value: MediaReference | null;
   onChange: (media: Media) => void;
-  /** Lets the form hold its Save button during an upload. */
+  /** Lets the form disable its Save button during an upload. */
   onUploadingChange?: (isUploading: boolean) => void;
 }
 
@@ -35,7 +35,7 @@ export function UploadField({ kind, label, value, onChange, onUploadingChange }:
   const { isUploading, progress, error, start, retry, cancel } = useUpload(onChange);
   useEffect(() => onUploadingChange?.(isUploading), [isUploading, onUploadingChange]);
 
-  async function pickAndUpload(): Promise<void> {
+  async function uploadPickedFile(): Promise<void> {
     setRejection(null);
     const file = await pickFile('library');
     if (file) start({ uri: file.uri, fields: { kind, id: randomUUID() } });
@@ -59,7 +59,7 @@ export function UploadField({ kind, label, value, onChange, onUploadingChange }:
             variant="text"
             label={buttonLabel}
             accessibilityLabel={`${buttonLabel} ${label.toLowerCase()}`}
-            onPress={isUploading ? cancel : pickAndUpload}
+            onPress={isUploading ? cancel : uploadPickedFile}
           />
         }
       />

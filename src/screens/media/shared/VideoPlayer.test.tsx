@@ -10,7 +10,7 @@ import { VideoPlayer } from './VideoPlayer';
 const media = createMedia();
 const emitStatus = (status) => getVideoPlayer().emit('statusChange', { status });
 
-async function failAndRenew() {
+async function triggerUrlRenewal() {
   const requests = mockApi('get', '/media/:mediaId', { ...media, url: '/renewed' });
   emitStatus('error');
   await waitFor(() => expect(getVideoPlayer().uri).toBe(`${API_URL}/renewed`));
@@ -34,7 +34,7 @@ test('continues at the same position and speed after renewing an expired URL', a
   await user.press(screen.getByRole('button', { name: 'Play' }));
   getVideoPlayer().emit('timeUpdate', { currentTime: 20 });
 
-  await failAndRenew();
+  await triggerUrlRenewal();
   emitStatus('readyToPlay');
 
   expect(getVideoPlayer()).toMatchObject({ currentTime: 20, playbackRate: 0.5 });
@@ -43,7 +43,7 @@ test('continues at the same position and speed after renewing an expired URL', a
 
 test('offers Retry, without renewing again, when a new URL fails too', async () => {
   await renderWithProviders(<VideoPlayer media={media} />);
-  const requests = await failAndRenew();
+  const requests = await triggerUrlRenewal();
 
   emitStatus('error');
 

@@ -11,7 +11,7 @@ interface SubmissionLoaderProps {
   children: (data: GetSubmissionResponse, refetch: () => unknown) => ReactNode;
 }
 
-/** Renders the screen of a submission, and withdraws it once the submission is deleted or made private. */
+/** Renders the screen of a submission, and unmounts it once the submission is deleted or made private. */
 export function SubmissionLoader({ submissionId, children }: SubmissionLoaderProps) {
   const navigation = useNavigation();
   const query = useSubmission(submissionId);

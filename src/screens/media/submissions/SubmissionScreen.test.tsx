@@ -41,7 +41,7 @@ describe('a refused photo', () => {
     expect(await screen.findByText(/Not replaced.*up to 65 megapixels/)).toBeOnTheScreen();
   });
 
-  test('can be left out', async () => {
+  test('can be omitted from the set', async () => {
     const requests = mockApi('delete', '/media/:mediaId');
     const user = await renderScreen();
 

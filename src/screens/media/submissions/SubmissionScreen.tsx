@@ -27,7 +27,7 @@ import { SubmissionLoader } from './SubmissionLoader';
 import { SubmissionSummary } from './SubmissionSummary';
 import { getSubmissionTitle } from './submissionText';
 
-/** A member's own form check or photo set, with her coach's feedback. */
+/** The signed-in member's form check or photo set, with the coach's feedback. */
 export function SubmissionScreen({ route }: StaticScreenProps<{ submissionId: string }>) {
   return (
     <SubmissionLoader submissionId={route.params.submissionId}>
@@ -77,7 +77,7 @@ function SubmissionDetail({
     if (await confirmDeletion('this photo')) photoDeletion.mutate({ path: { mediaId } });
   }
 
-  function leaveOutPhoto(mediaId: string): void {
+  function omitPhoto(mediaId: string): void {
     if (files.length + refusedPhotos.length === 1) void deleteSubmission();
     else photoDeletion.mutate({ path: { mediaId } });
   }
@@ -92,7 +92,7 @@ function SubmissionDetail({
           key={photo.id}
           photoSet={submission}
           photo={photo}
-          onLeaveOut={() => leaveOutPhoto(photo.id)}
+          onLeaveOut={() => omitPhoto(photo.id)}
         />
       ))}
       {!isFormCheck && files.length > 0 && (

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Row } from '../../../components';
 
-/** Says who will see an upload. */
+/** Describes the visibility of an upload. */
 export function VisibilityNote({ isPrivate = false }: { isPrivate?: boolean }) {
   const audience = isPrivate
     ? 'Only you can see this.'

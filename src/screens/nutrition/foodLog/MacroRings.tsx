@@ -25,7 +25,7 @@ function describeKcal(eatenKcal: number, target: MacroTarget | null) {
   };
 }
 
-/** Eaten against target: one ring for calories and one for each macro. */
+/** Consumed amounts against the target: one ring for calories and one for each macro. */
 export function MacroRings({ foodLogs, target }: MacroRingsProps) {
   const eaten = sumMacros(foodLogs);
   const eatenKcal = Math.round(calculateKcal(eaten));

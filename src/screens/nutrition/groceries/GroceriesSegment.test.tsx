@@ -54,7 +54,7 @@ test('unchecks every item while offline', async () => {
 
 test.each([
   ['that starts tomorrow', [1, 7], [1, 7]],
-  ['that is under way', [-2, 4], [0, 4]],
+  ['that includes today', [-2, 4], [0, 4]],
   ['that has passed', [-3, -1], [0, 2]],
 ])('updates a list %s', async (_description, listOffsets, expectedOffsets) => {
   const createRange = ([from, to]) => ({
@@ -72,12 +72,12 @@ test.each([
   await waitFor(() => expect(requests[0]?.body).toEqual(createRange(expectedOffsets)));
 });
 
-describe('a checked item whose amount grew', () => {
+describe('a checked item whose amount increased', () => {
   const renderCheckedItem = (amount) =>
     renderGroceries(createGroceryList({ generatedItems: [{ aisle: 'other', isChecked: true, ...amount }] }));
   const EGGS = { name: 'eggs', unit: 'piece', quantity: 8, missingQuantity: 2 };
 
-  test('says how much more to get', async () => {
+  test('shows the missing amount', async () => {
     await renderCheckedItem(EGGS);
 
     expect(await screen.findByText('Get 2 more')).toBeOnTheScreen();
@@ -91,14 +91,14 @@ describe('a checked item whose amount grew', () => {
     expect(await screen.findByText('You have everything')).toBeOnTheScreen();
   });
 
-  test('needs nothing more within the rounded amount', async () => {
+  test('shows no missing amount within the rounded amount', async () => {
     await renderCheckedItem({ name: 'spinach', unit: 'g', quantity: 148, missingQuantity: 3 });
 
     expect(await screen.findByText('You have everything')).toBeOnTheScreen();
   });
 });
 
-test('says that a flagged meal is left off', async () => {
+test('says that a flagged meal is omitted', async () => {
   await renderGroceries(createGroceryList({ flaggedMealCount: 1 }));
 
   expect(await screen.findByText('We left off 1 meal with something you avoid.')).toBeOnTheScreen();

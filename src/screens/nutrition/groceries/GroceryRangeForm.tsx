@@ -24,7 +24,7 @@ interface GroceryRangeFormProps {
   onGenerated?: () => void;
 }
 
-/** Starts from the days that `listRange` has left, or from as many new days once it has passed. */
+/** Defaults to the remaining days of `listRange`, or to a new range of equal length once it has passed. */
 function getInitialChoice(listRange: GroceryRangeFormProps['listRange'], today: string) {
   if (!listRange) return { startOffset: 0, dayCount: LIMITS.MAX_GROCERY_DAYS };
   const { from, to } = listRange;

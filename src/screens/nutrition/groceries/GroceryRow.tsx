@@ -14,7 +14,7 @@ import { spacing } from '../../../theme';
 import { formatGroceryAmount, formatIngredientName } from '../../../utils/ingredientAmounts';
 import { describeGroceryItem, formatMissingAmount, isBought } from './grocerySections';
 
-/** The whole row is the checkbox, so that it is easy to hit with one hand in a store. */
+/** The whole row is the checkbox, to enlarge the touch target. */
 export function GroceryRow({ item, range }: { item: GroceryItem; range: GroceryList['range'] }) {
   const { units } = useAccount();
   const missingAmount = formatMissingAmount(item, units);

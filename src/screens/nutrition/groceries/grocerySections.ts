@@ -4,7 +4,7 @@ import { isManualItem, type GroceryItem } from '../../../hooks/nutrition/useGroc
 import { formatGroceryAmount, formatIngredientName } from '../../../utils/ingredientAmounts';
 import type { UnitSystem } from '../../../utils/units';
 
-/** In the order of a walk through a store. */
+/** In display order, which follows a typical store layout. */
 export const AISLE_OPTIONS: Option<Aisle>[] = [
   { value: 'produce', label: 'Produce' },
   { value: 'meat_fish', label: 'Meat and fish' },
@@ -40,7 +40,7 @@ export function groupGroceries({ generatedItems, manualItems }: GroceryList): Gr
     }));
 }
 
-/** `2 more`, for a checked item whose amount has outgrown what a shopper would have bought. */
+/** `2 more`, for a checked item whose amount now exceeds the rounded amount that was checked. */
 export function formatMissingAmount(item: GroceryItem, units: UnitSystem): string | null {
   if (isManualItem(item)) return null;
   const coveredAmount = formatGroceryAmount(

@@ -19,7 +19,7 @@ async function renderCard(week) {
   ).user;
 }
 
-test('says how a draft misses the targets', async () => {
+test("shows a draft's deviations from the targets", async () => {
   await renderCard(createMealPlanWeek({ misses: [{ nutrient: 'proteinG', difference: -24 }] }));
 
   expect(await screen.findByText(/7 days miss her targets/)).toBeOnTheScreen();
@@ -97,7 +97,7 @@ test('shows what changed when a publication is stale', async () => {
   expect(await screen.findByText(/lunch: Turkey taco bowl, 1 serving/)).toBeOnTheScreen();
 });
 
-test('keeps an edited portion after a stale save, and applies it to the latest recipe', async () => {
+test('applies an edited portion to the latest recipe after a stale save', async () => {
   const week = createMealPlanWeek();
   mockApi('get', PLAN_PATH, week);
   const params = { memberId: MEMBER_ID, firstName: 'Maya', from: week.from, date: week.from };

@@ -31,7 +31,7 @@ export function describeMealProblem({ isFlagged, isArchived }: MealPlanMeal): st
   return isArchived ? 'This recipe has been archived' : null;
 }
 
-/** Null for a day with no meals or no target to compare with. A day before `today` has nothing to fix. */
+/** Null for a day with no meals or no target to compare with. A day before `today` reports no problems. */
 export function getDayStatus(
   { date, meals, misses, target }: MealPlanDay,
   today: string,

@@ -43,7 +43,7 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
     swap.mutateAsync(createRequest(meal)).catch(showErrorToast);
   }
 
-  function swapTo(option: MealOption) {
+  function swapMeal(option: MealOption) {
     swap.mutate(createRequest(option), {
       onSuccess: () => {
         onSwapped();
@@ -74,7 +74,7 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
                   key={option.recipeId}
                   option={option}
                   savingRecipeId={swap.isPending ? swap.variables.body.recipeId : undefined}
-                  onPress={() => swapTo(option)}
+                  onPress={() => swapMeal(option)}
                 />
               ))}
             </RowGroup>

@@ -126,7 +126,7 @@ describe('swap', () => {
     );
   });
 
-  test('reports a refusal, and reloads the options', async () => {
+  async function submitRefusedSwap() {
     const option = {
       ...createPlannedMeal({ title: 'Turkey taco bowl' }),
       prepMinutes: 20,
@@ -144,7 +144,18 @@ describe('swap', () => {
 
     await user.press(await screen.findByText('Turkey taco bowl'));
 
+    return { optionRequests };
+  }
+
+  test('reports a refusal', async () => {
+    await submitRefusedSwap();
+
     expect(await screen.findByText(/no longer fits this meal/)).toBeOnTheScreen();
+  });
+
+  test('refetches the options after a refusal', async () => {
+    const { optionRequests } = await submitRefusedSwap();
+
     await waitFor(() => expect(optionRequests).toHaveLength(2));
   });
 
@@ -194,7 +205,7 @@ test('Today offers a tick for the next allowed meal, and none for a flagged one'
 
 test.each([
   ['its first day before it starts', 3, 3],
-  ['today while it lasts', -2, 0],
+  ['today while it is current', -2, 0],
   ['its first day after it has ended', -9, -9],
 ])('the link to a published week opens %s', (_description, fromOffset, expectedOffset) => {
   const getDate = (dayOffset) => addDaysToDate(toLocalDate(), dayOffset);

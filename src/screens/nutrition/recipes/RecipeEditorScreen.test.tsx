@@ -123,7 +123,7 @@ describe("an ingredient's tags", () => {
     expect(await screen.findByText('Tap “salt” and say what it contains.')).toBeOnTheScreen();
   });
 
-  test('leave the recipe with the ingredient', async () => {
+  test('are removed from the recipe with the ingredient', async () => {
     const feta = { ...SALT, name: 'feta cheese', exclusionTags: ['dairy'] };
     const recipe = createRecipe({
       ingredients: [{ ...EGGS, quantity: 1 }, feta],

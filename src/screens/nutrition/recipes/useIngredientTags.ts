@@ -5,7 +5,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useIngredientTagSuggestion } from '../../../hooks/nutrition/useRecipes';
 import type { IngredientChoice } from './ingredientSchema';
 
-/** The author's answer, plus any tag that the name has come to suggest since that answer. */
+/** The selected tags, plus any tag suggested by a name change since the selection. */
 export function useIngredientTags(choice: IngredientChoice, typedName: string) {
   const name = useDebouncedValue(typedName.trim());
   const needsSuggestion = name !== '' && (!choice.exclusionTags || name !== choice.name);

@@ -3,7 +3,7 @@ import { useNextMealDate } from '../../../hooks/nutrition/useMeals';
 import { formatLongDate } from '../../../utils/dates';
 import { PlanPendingState } from './PlanPendingState';
 
-/** For today or a later day without meals. Leads to the next planned day, if there is one. */
+/** For today or a later day without meals. Links to the next planned day, if there is one. */
 export function NoMealsState({ date, onSelectDate }: { date: string; onSelectDate: (date: string) => void }) {
   const { data: nextMealDate, isLoading } = useNextMealDate(date);
   if (isLoading) return <SkeletonCards heights={[112]} />;

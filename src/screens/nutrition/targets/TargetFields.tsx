@@ -78,7 +78,7 @@ function TargetInput({
   );
 }
 
-/** Calories and macros side by side. Editing one rebalances another, so that they keep adding up. */
+/** Calories and macros side by side. Editing one rebalances another, so that kcal matches the macros. */
 export function TargetFields({ form }: { form: TargetForm }) {
   const { errors } = useFormState({ control: form.control });
   return (

@@ -36,7 +36,7 @@ function TargetRow({
   );
 }
 
-/** Renders nothing until she has had more than one target. */
+/** Renders nothing unless the history has more than one target. */
 export function TargetHistoryCard({ memberId }: { memberId: string }) {
   const { data: targets = [] } = useMacroTargets(memberId);
   const [isExpanded, setIsExpanded] = useState(false);

@@ -27,7 +27,7 @@ async function renderSheet(response = TARGET) {
 test.each([
   ['Calories', '1.800', { ...TARGET, kcal: 1800, carbsG: 207 }],
   ['Protein', ' 150 ', { ...TARGET, kcal: 1698, proteinG: 150 }],
-])('editing %s to "%s" saves a target that still adds up', async (label, text, expectedTarget) => {
+])('editing %s to "%s" saves a target whose kcal matches its macros', async (label, text, expectedTarget) => {
   const { requests, saveField } = await renderSheet();
 
   await saveField(label, text);

@@ -7,7 +7,7 @@ import { useIsOffline } from '../../../stores/connectivity';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 
-/** Reports the offline state with the count of pending logs, or else the logs that are set aside. */
+/** Reports the offline state with the count of pending logs, or else the dead-lettered logs. */
 export function SyncBanner() {
   const navigation = useNavigation();
   const isOffline = useIsOffline();

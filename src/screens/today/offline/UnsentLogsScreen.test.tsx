@@ -22,13 +22,13 @@ async function renderWithRefusedLog() {
   return user;
 }
 
-test('explains why a log was set aside', async () => {
+test('explains why a log was dead-lettered', async () => {
   await renderWithRefusedLog();
 
   expect(screen.getByText('That needs an active subscription.')).toBeOnTheScreen();
 });
 
-test('sends a set-aside log again on Retry', async () => {
+test('sends a dead-lettered log again on Retry', async () => {
   const user = await renderWithRefusedLog();
   const requests = mockApi('put', HABIT_ENTRIES_PATH, ({ body }) => ({ ...body, source: 'manual' }));
 

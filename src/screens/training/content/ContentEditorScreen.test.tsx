@@ -74,7 +74,7 @@ describe('after a stale save', () => {
     expect(screen.getByLabelText(/^Length/)).toHaveDisplayValue('50');
   });
 
-  test('the next save holds both edits and the latest version', async () => {
+  test('the next save contains both edits and the latest version', async () => {
     const requests = await saveStaleTitle();
 
     saveChanges();

@@ -20,13 +20,13 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
     onPress: () => setEditedIndex(exercises.length),
   } as const;
 
-  function replaceEdited(replacement: Exercise[]) {
+  function replaceEditedExercise(replacement: Exercise[]) {
     if (editedIndex === null) return;
     onChange([...exercises.slice(0, editedIndex), ...replacement, ...exercises.slice(editedIndex + 1)]);
     setEditedIndex(null);
   }
 
-  function moveUp(index: number) {
+  function moveExerciseUp(index: number) {
     onChange([
       ...exercises.slice(0, index - 1),
       ...exercises.slice(index - 1, index + 1).reverse(),
@@ -63,7 +63,7 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
                     variant="tinted"
                     tone="muted"
                     size={32}
-                    onPress={() => moveUp(index)}
+                    onPress={() => moveExerciseUp(index)}
                   />
                 )
               }
@@ -75,8 +75,8 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
         isVisible={editedIndex !== null}
         onClose={() => setEditedIndex(null)}
         exercise={editedIndex === null ? undefined : exercises[editedIndex]}
-        onSave={(exercise) => replaceEdited([exercise])}
-        onRemove={() => replaceEdited([])}
+        onSave={(exercise) => replaceEditedExercise([exercise])}
+        onRemove={() => replaceEditedExercise([])}
       />
     </>
   );

@@ -13,7 +13,7 @@ import type { BreathPattern } from '../../../api/generated';
 import { AppText, Button, Card, ProgressRing, Row } from '../../../components';
 import { applyOpacity, colors, radii } from '../../../theme';
 import { formatTimer } from '../../../utils/units';
-import { getBreathPhase, getSessionSeconds, listBreathPhases } from './breathPhases';
+import { getBreathPhase, getBreathworkSeconds, listBreathPhases } from './breathPhases';
 import { useElapsedSeconds } from './useElapsedSeconds';
 
 const RING_SIZE = 216;
@@ -29,7 +29,7 @@ interface BreathPacerProps {
 /** A disc that follows `pattern`, with a haptic pulse at each phase. It needs no network. */
 export function BreathPacer({ pattern, durationMin, onPhaseStart }: BreathPacerProps) {
   const [run, setRun] = useState({ startedAtMs: null as number | null, offsetSeconds: 0 });
-  const sessionSeconds = getSessionSeconds(pattern, durationMin);
+  const sessionSeconds = getBreathworkSeconds(pattern, durationMin);
   const elapsedSeconds = Math.min(sessionSeconds, run.offsetSeconds + useElapsedSeconds(run.startedAtMs));
   const isFinished = elapsedSeconds === sessionSeconds;
   const isRunning = run.startedAtMs !== null && !isFinished;

@@ -34,7 +34,7 @@ interface Stat {
   tone: Tone;
 }
 
-/** Only what the log holds, in one row or two even rows. */
+/** The statistics that the log contains, in one row or two rows of equal length. */
 function listStatRows({ exercises, rpe, durationSeconds }: FinishedSession, units: UnitSystem): Stat[][] {
   const exerciseCount = groupExerciseEntries(exercises).length;
   const setCount = exercises.flatMap(({ sets }) => sets).length;

@@ -83,7 +83,7 @@ test('omits sets that are neither ticked nor typed', async () => {
   );
 });
 
-test('celebrates a heavier set as a record', async () => {
+test('reports a heavier set as a record', async () => {
   await renderPlayer();
 
   typeLoad('16');
@@ -120,7 +120,7 @@ test('an added set can be removed again', async () => {
   expect(screen.getAllByRole('checkbox')).toHaveLength(2);
 });
 
-test('an unreadable load holds back Complete', async () => {
+test('an invalid load blocks Complete', async () => {
   await renderPlayer();
 
   typeLoad('1x');
@@ -130,7 +130,7 @@ test('an unreadable load holds back Complete', async () => {
   expect(screen.queryByText('How hard was it?')).toBeNull();
 });
 
-test('a form check carries the workout and the exercise', async () => {
+test('a form check link includes the workout and the exercise', async () => {
   const { onNavigate } = await renderPlayer();
 
   await pressButton('Request form check');
@@ -141,7 +141,7 @@ test('a form check carries the workout and the exercise', async () => {
   });
 });
 
-test('fills in the log of an earlier tick instead of adding another', async () => {
+test('updates the log of an earlier tick instead of adding another', async () => {
   const { logRequests } = await renderPlayer(createContentItem(), {
     workoutLogs: [createWorkoutLog({ id: 'tick' })],
   });
@@ -180,7 +180,7 @@ test('the pacer starts with an inhale and a haptic pulse', async () => {
   expect(impactAsync).toHaveBeenCalledTimes(1);
 });
 
-test('an item that is not cached says so when offline', async () => {
+test('shows the offline state for an uncached item', async () => {
   mockApi('get', '/content-items/:contentId', createNetworkError());
 
   await renderWithProviders(<PlayerScreen route={{ params: { contentId: 'uncached' } }} />);
@@ -188,7 +188,7 @@ test('an item that is not cached says so when offline', async () => {
   expect(await screen.findByText('This one needs a connection')).toBeOnTheScreen();
 });
 
-test('leaves the offline notice to the header', async () => {
+test("does not duplicate the header's offline notice", async () => {
   const video = createMedia({ kind: 'content_video' });
   mockApi('get', '/media/:mediaId', video);
   await renderPlayer(createContentItem({ videoId: video.id }));

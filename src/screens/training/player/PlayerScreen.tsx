@@ -17,7 +17,7 @@ import type { SessionResult } from './sessionProps';
 import { useWorkoutDraft } from './useWorkoutDraft';
 import { WorkoutSession } from './WorkoutSession';
 
-/** Less active time means that the member trained without the player, so the log gets no duration. */
+/** With less active time, the workout counts as untracked and its log has no duration. */
 const MIN_TRACKED_SECONDS = 60;
 
 /** `date` is the day of the schedule on which the item was opened. */
@@ -67,11 +67,11 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
   const [restartCount, setRestartCount] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function completeSession({ records, ...result }: SessionResult) {
+  async function completeWorkoutSession({ records, ...result }: SessionResult) {
     setIsSaving(true);
     const activeSeconds = Math.round(updateDraft().activeMs / 1000);
     const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? null : activeSeconds;
-    // A bare tick from Today stands for this same session, so its log is filled in instead of duplicated.
+    // A log without details, created on Today, records the same workout session: update it, do not duplicate it.
     const tickLog = savedLogs.find(
       (log) => log.durationSeconds === null && log.rpe === null && log.exercises.length === 0,
     );
@@ -84,7 +84,7 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
     onFinish({ ...log, records });
   }
 
-  async function restartSession() {
+  async function restartWorkoutSession() {
     const isConfirmed = await requestConfirmation({
       title: 'Start over?',
       message: "This clears your place and anything you've ticked in this session.",
@@ -103,7 +103,7 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
       savedLog={isSaving ? undefined : savedLogs.at(-1)}
       isWorkout={item.type === 'workout'}
       wasResumed={wasResumed}
-      onRestart={restartSession}
+      onRestart={restartWorkoutSession}
       onChangeDate={(nextDate) => updateDraft({ date: nextDate })}
     />
   );
@@ -115,7 +115,7 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
       updateDraft={updateDraft}
       notices={notices}
       isSaving={isSaving}
-      onComplete={completeSession}
+      onComplete={completeWorkoutSession}
     />
   );
 }

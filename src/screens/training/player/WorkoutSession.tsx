@@ -23,7 +23,7 @@ import {
   type SetStatus,
 } from './setRows';
 
-/** On a shorter phone, a pinned video and the keyboard would leave no room for the sets. */
+/** Below this window height, a pinned video and the keyboard would cover the sets. */
 const MIN_HEIGHT_FOR_PINNED_VIDEO = 800;
 
 export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, onComplete }: SessionProps) {

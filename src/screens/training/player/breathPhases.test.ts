@@ -1,4 +1,4 @@
-import { getBreathPhase, getSessionSeconds } from './breathPhases';
+import { getBreathPhase, getBreathworkSeconds } from './breathPhases';
 
 const PATTERN = { inhaleSeconds: 4, holdInSeconds: 7, exhaleSeconds: 8, holdOutSeconds: 0 };
 
@@ -11,6 +11,6 @@ test.each([
   expect(getBreathPhase(PATTERN, elapsedSeconds)).toMatchObject({ label, remainingSeconds });
 });
 
-test('a session ends on a whole breath', () => {
-  expect(getSessionSeconds(PATTERN, 1)).toBe(76);
+test('the duration is a whole number of breaths', () => {
+  expect(getBreathworkSeconds(PATTERN, 1)).toBe(76);
 });

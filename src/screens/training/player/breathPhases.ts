@@ -13,13 +13,13 @@ function getBreathSeconds(pattern: BreathPattern): number {
   return listBreathPhases(pattern).reduce((sum, { seconds }) => sum + seconds, 0);
 }
 
-/** `durationMin` rounded up to whole breaths, so that a session never ends on an inhale. */
-export function getSessionSeconds(pattern: BreathPattern, durationMin: number): number {
+/** `durationMin` rounded up to whole breaths, so that the exercise never ends on an inhale. */
+export function getBreathworkSeconds(pattern: BreathPattern, durationMin: number): number {
   const breathSeconds = getBreathSeconds(pattern);
   return Math.ceil((durationMin * 60) / breathSeconds) * breathSeconds;
 }
 
-/** The phase at `elapsedSeconds`. `startSeconds` identifies it within the session. */
+/** The phase at `elapsedSeconds`. `startSeconds` identifies it within the exercise. */
 export function getBreathPhase(pattern: BreathPattern, elapsedSeconds: number) {
   let startSeconds = elapsedSeconds - (elapsedSeconds % getBreathSeconds(pattern));
   for (const phase of listBreathPhases(pattern)) {

@@ -4,7 +4,7 @@ import type { ContentItem, Exercise } from '../../../api/generated';
 import { isRecentlyActive, type LegacyWorkoutDraft, type WorkoutDraft } from '../../../stores/workoutDrafts';
 import { toLocalDate } from '../../../utils/dates';
 
-/** What a break adds to `activeMs`. A gap is a break when it exceeds the item's length by this much. */
+/** The time that a break adds to `activeMs`. A break is a gap that exceeds the item's duration by this value. */
 const BREAK_MS = 5 * millisecondsInMinute;
 
 /** `openedDate` is the date of the scheduled item that was opened, if any. */

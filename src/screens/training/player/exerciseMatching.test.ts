@@ -47,7 +47,7 @@ describe('matchLoggedEntries', () => {
   const light = [{ loadKg: 20, reps: 12 }];
   const heavy = [{ loadKg: 60, reps: 5 }];
 
-  test('keeps the order of a pyramid whose repetitions fell short', () => {
+  test('keeps the order of a pyramid whose repetitions are below the prescription', () => {
     const entries = [10, 8, 6].map((reps) => [{ loadKg: 400 / reps, reps }]);
 
     expect(matchLoggedEntries([12, 10, 8], entries)).toEqual(entries);

@@ -17,7 +17,7 @@ function hasInput({ load, repsText, isDone }: SetDraft): boolean {
 export function matchExerciseDrafts(exercises: Exercise[], drafts: ExerciseDraft[]): ExerciseDraft[] {
   const unmatchedDrafts = new Set(drafts);
   const setsByIndex = new Map<number, SetDraft[]>();
-  // The prescription goes first, because it distinguishes two entries of one exercise.
+  // The prescription is matched first, because it distinguishes two entries of one exercise.
   for (const isMatch of [isSamePrescription, isSameExercise]) {
     exercises.forEach((exercise, index) => {
       const draft = [...unmatchedDrafts].find((other) => isMatch(exercise, other.exercise));

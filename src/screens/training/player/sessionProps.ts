@@ -6,7 +6,7 @@ import type { UpdateDraft } from './useWorkoutDraft';
 
 export type SessionResult = Pick<WorkoutLog, 'rpe' | 'exercises'> & { records: PersonalRecord[] };
 
-/** What the player gives the view of each content type. */
+/** The props that `PlayerScreen` passes to the view of each content type. */
 export interface SessionProps {
   item: ContentItem;
   draft: WorkoutDraft;

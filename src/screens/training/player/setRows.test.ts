@@ -31,7 +31,7 @@ describe('prefill', () => {
     expect(buildRows({ summaries: [] })[0].value).toEqual({ loadKg: null, reps: 10 });
   });
 
-  test("a prescribed 45 s is not replaced by last time's 20 s", () => {
+  test('a prescribed 45 s is not replaced by the last logged 20 s', () => {
     const plank = { name: 'Plank', measure: 'seconds' };
     const [row] = buildRows({
       exercise: createExercise({ ...plank, reps: 45, isWeighted: false }),
@@ -54,7 +54,7 @@ describe('prefill', () => {
     expect(buildRows({ sets: [{ load: createLoad('20') }] })[1].load.text).toBe('20');
   });
 
-  test("ticking an unchanged set leaves the next at last time's load", () => {
+  test('ticking an unchanged set leaves the next at the last logged load', () => {
     expect(buildRows({ sets: [{ load: createLoad('14'), isDone: true }] })[1].load.text).toBe('16');
   });
 });

@@ -25,7 +25,7 @@ function getSetStatus({ load, repsText, isDone }: SetDraft, carriesTypedLoad: bo
   return load !== undefined || repsText !== undefined || carriesTypedLoad ? 'typed' : 'open';
 }
 
-/** An untouched set has the prescribed amount, and a load changed in the set before it or else last time's. */
+/** An unedited set has the prescribed amount, and the previous set's edited load or else the last logged load. */
 function buildSetRows({ exercise, sets }: ExerciseDraft, lastSets: LoggedSet[], units: UnitSystem): SetRow[] {
   let changedRow: SetRow | undefined;
   return Array.from({ length: Math.max(exercise.sets, sets.length) }, (_, index) => {
@@ -81,7 +81,7 @@ export function toLoggedExercises(
     .filter(({ sets }) => sets.length > 0);
 }
 
-/** The best set of each exercise, where it beats the `bestSet` of its summary. */
+/** The best set of each exercise, where it exceeds the `bestSet` of its summary. */
 export function findRecords(exercises: LoggedExercise[], summaries: ExerciseSummary[]): PersonalRecord[] {
   return groupExerciseEntries(exercises).flatMap(({ entries, ...exercise }) => {
     const summary = summaries.find((other) => isSameExercise(other, exercise));

@@ -16,7 +16,7 @@ interface EditedDaysCardProps {
   onChange: (isKept: boolean) => void;
 }
 
-/** One member's days that staff set by hand, with the choice to keep or overwrite them. */
+/** One member's manually edited days, with the option to keep or overwrite them. */
 export function EditedDaysCard({ firstName, days, isKept, onChange }: EditedDaysCardProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleDays = isExpanded ? days : days.slice(0, COLLAPSED_DAY_COUNT);

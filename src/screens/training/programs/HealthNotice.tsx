@@ -1,7 +1,7 @@
 import type { Intake } from '../../../api/generated';
 import { Banner } from '../../../components';
 
-/** What staff must know before they plan her workouts. */
+/** The member's health restrictions, for staff who edit the program. */
 export function HealthNotice({ intake }: { intake: Intake | null | undefined }) {
   if (!intake) return null;
   return (

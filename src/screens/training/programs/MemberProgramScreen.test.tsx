@@ -55,7 +55,7 @@ describe('after the member moves an item of an edited day', () => {
     expect(screen.getByText('Tue, Jan 12: Legs (moved from Jan 11)')).toBeOnTheScreen();
   });
 
-  test('the next save holds both the edit and the move', async () => {
+  test('the next save contains both the edit and the move', async () => {
     const { requests, saveDays } = await saveStaleEdit();
 
     await saveDays();

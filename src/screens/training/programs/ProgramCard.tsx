@@ -25,11 +25,11 @@ import { MemberTemplateSheet } from './MemberTemplateSheet';
 interface ProgramCardProps {
   memberId: string;
   firstName: string;
-  /** Her local date. */
+  /** The member's local date. */
   today: string;
 }
 
-/** Her next seven days, for staff. */
+/** The staff view of the member's next seven program days. */
 export function ProgramCard({ memberId, firstName, today }: ProgramCardProps) {
   const navigation = useNavigation();
   const schedule = useSchedule(memberId, today);

@@ -57,7 +57,7 @@ test("overwrites a member's edited days when their switch is off", async () => {
   ]);
 });
 
-test('another round sends isRepeat', async () => {
+test('repeating a template sends isRepeat', async () => {
   const { user, submitApplication } = await renderConfirmation();
 
   await user.press(screen.getByRole('tab', { name: 'Another round' }));

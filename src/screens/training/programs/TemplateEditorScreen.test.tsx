@@ -42,7 +42,7 @@ test('an edit conflict names the changed day', async () => {
   expect(screen.getByText('Week 1 · Day 2: Core')).toBeOnTheScreen();
 });
 
-test('the save after an edit conflict holds the changes of both editors', async () => {
+test('the save after an edit conflict contains the changes of both editors', async () => {
   const { requests, saveTemplate } = await saveStaleEdit();
 
   await saveTemplate();

@@ -6,7 +6,7 @@ const completedLegs = { ...legs, isCompleted: true };
 test.each([
   ['drops an item that moved away', [legs], [legs, core], [], [core]],
   ['keeps an item that moved in', [], [core], [legs], [legs, core]],
-  ['repeats a removal', [legs], [], [legs, breath], [breath]],
+  ['reapplies a removal', [legs], [], [legs, breath], [breath]],
   ['lists an item once when both sides added it', [], [legs], [legs], [legs]],
   ['restores a removed item that was completed', [legs], [core], [completedLegs], [completedLegs, core]],
 ])('rebaseDayEdit %s', (_, baseItems, editedItems, latestItems, expectedItems) => {

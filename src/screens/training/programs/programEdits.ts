@@ -9,7 +9,7 @@ export interface DayEdit {
   items: DayItem[];
 }
 
-/** Repeats the additions and removals of `edit` on `latest`. A completed item cannot be removed. */
+/** Reapplies the additions and removals of `edit` on `latest`. A completed item cannot be removed. */
 export function rebaseDayEdit({ base, items }: DayEdit, latest: ScheduleDay): DayEdit {
   const isRemoved = (item: DayItem) => hasItem(base.items, item) && !hasItem(items, item);
   const retainedItems = latest.items.filter((item) => item.isCompleted || !isRemoved(item));

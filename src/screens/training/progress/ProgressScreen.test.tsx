@@ -19,14 +19,14 @@ beforeEach(() => {
   });
 });
 
-test('shows the trend and its rate in her units', async () => {
+test('shows the trend and its rate in the account units', async () => {
   await renderWithProviders(<ProgressScreen />, { account: createMember({ units: 'imperial' }) });
 
   expect(await screen.findByText('150.1 lb')).toBeOnTheScreen();
   expect(screen.getByText('−1.1 lb a week')).toBeOnTheScreen();
 });
 
-test('a lapsed member reads her trend but cannot weigh in', async () => {
+test('the weight trend is read-only for a lapsed member', async () => {
   await renderWithProviders(<ProgressScreen />, { account: createMember({ member: { status: 'lapsed' } }) });
 
   expect(await screen.findByText('68.1 kg')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ListRow, RowGroup } from '../../../components';
 
-/** Opens a member's streak calendar and personal records, for her or for staff. */
+/** Opens a member's streak calendar and personal records, in the member and staff views. */
 export function TrainingLinks({ memberId }: { memberId: string }) {
   const navigation = useNavigation();
   return (

@@ -23,7 +23,7 @@ import { convertFromMetric, formatWeight, formatWeightChange, type UnitSystem } 
 
 const OUTLIER_NOTE_DAY_COUNT = 21;
 
-/** Each value is a day count, ending at her last weigh-in. */
+/** Each value is a day count, ending at the latest weigh-in. */
 const RANGE_OPTIONS = [
   { value: 30, label: '1M' },
   { value: 91, label: '3M' },

@@ -9,7 +9,7 @@ import { WorkoutHistoryRow, WorkoutLogSheet } from './WorkoutHistoryRow';
 
 const VISIBLE_ROW_COUNT = 3;
 
-/** A member's latest completed sessions, for her or for staff. */
+/** A member's latest workout logs, in the member and staff views. */
 export function WorkoutHistoryCard({ memberId }: { memberId: string }) {
   const navigation = useNavigation();
   const query = useWorkoutHistory(memberId);

@@ -41,7 +41,7 @@ test('an entry opens its editor', async () => {
   expect(onNavigate).toHaveBeenCalledWith('WorkoutLogEditor', { workoutLogId: LOG.id, date: LOG.date });
 });
 
-test('an unsent edit shows in its entry and withdraws the lowered record', async () => {
+test('an unsent edit that lowers a record is applied to its entry', async () => {
   await renderHistory();
 
   await act(() => updateWorkoutLog(LOG, { rpe: 7, exercises: createSquats(20) }));

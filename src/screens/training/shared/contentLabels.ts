@@ -3,7 +3,7 @@ import type { IconName } from '../../../components';
 import type { Tone } from '../../../theme';
 import { formatDuration } from '../../../utils/units';
 
-/** The kinds that users see: a workout goes by its style. */
+/** The displayed categories. A workout's category is its `workoutStyle`. */
 export const CONTENT_CATEGORIES = {
   strength: {
     label: 'Strength',

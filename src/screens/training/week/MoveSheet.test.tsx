@@ -22,14 +22,23 @@ test('explains an empty target list', async () => {
   expect(await screen.findByText(/^Every day ahead is paused, full/)).toBeOnTheScreen();
 });
 
-test('explains a refused move and removes its day from the list', async () => {
+async function submitRefusedMove() {
   mockApi('post', '/members/:memberId/schedule/moves', createProblemResponse(409, 'day_full'));
   const { user } = await renderSheet(createSchedule({ from: tomorrow, to: tomorrow }));
   const dayButton = await screen.findByRole('button', { name: /^Tomorrow/ });
   mockApi('get', TARGETS_PATH, []);
 
   await user.press(dayButton);
+}
+
+test('explains a refused move', async () => {
+  await submitRefusedMove();
 
   expect(await screen.findByText('That day is full. Choose another day.')).toBeOnTheScreen();
+});
+
+test('removes the day of a refused move from the list', async () => {
+  await submitRefusedMove();
+
   await waitFor(() => expect(screen.queryByText('Tomorrow')).toBeNull());
 });

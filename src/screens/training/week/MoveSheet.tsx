@@ -40,7 +40,7 @@ function TargetDays({ source: { item, date }, onMoved }: { source: MoveSource; o
   const targets = useMoveTargets(memberId, { contentId: item.id, fromDate: date });
   const move = useMoveScheduledItem();
 
-  function moveTo(toDate: string) {
+  function moveItemToDate(toDate: string) {
     if (move.isPending) return;
     move.mutate(
       { path: { memberId }, body: { contentId: item.id, fromDate: date, toDate } },
@@ -66,7 +66,7 @@ function TargetDays({ source: { item, date }, onMoved }: { source: MoveSource; o
                   title={formatRelativeDay(day.date)}
                   subtitle={describeTargetDay(day)}
                   subtitleLines={1}
-                  onPress={() => moveTo(day.date)}
+                  onPress={() => moveItemToDate(day.date)}
                 />
               ))}
             </RowGroup>
