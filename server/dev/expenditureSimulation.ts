@@ -5,7 +5,7 @@ import { drawNumber } from './seed/history.js';
 
 const END_DATE = '2027-01-31';
 const SCALE_NOISE_KG = 0.5;
-const INTAKE_NOISE_KCAL = 150;
+const CONSUMED_NOISE_KCAL = 150;
 const INCOMPLETE_DAY_SHARE = 0.2;
 
 /** A standard normal variate, by the Box-Muller transform. */
@@ -14,7 +14,7 @@ function drawNormal(...keys: (string | number)[]): number {
   return radius * Math.cos(2 * Math.PI * drawNumber('angle', ...keys));
 }
 
-/** She logs 20% of her days half or not at all, skips the scale on the unlogged ones, and accepts the preselection. */
+/** Days in `INCOMPLETE_DAY_SHARE` are half-logged, or have no log and no weigh-in. Confirms the preselected days. */
 function simulateMember(seed: number) {
   const expenditureKcal = 1600 + 1100 * drawNumber('expenditure', seed);
   const targetKcal = expenditureKcal * (0.8 + 0.3 * drawNumber('target', seed));
@@ -23,14 +23,14 @@ function simulateMember(seed: number) {
   const weighIns = [];
   for (let daysAgo = FIT_DAY_COUNT - 1; daysAgo >= 0; daysAgo--) {
     const date = addLocalDays(END_DATE, -daysAgo);
-    const eatenKcal = targetKcal + INTAKE_NOISE_KCAL * drawNormal('intake', seed, daysAgo);
+    const consumedKcal = targetKcal + CONSUMED_NOISE_KCAL * drawNormal('intake', seed, daysAgo);
     const completeness = drawNumber('completeness', seed, daysAgo);
     const isUnlogged = completeness < INCOMPLETE_DAY_SHARE / 2;
-    const kcal = isUnlogged ? 0 : completeness < INCOMPLETE_DAY_SHARE ? eatenKcal / 2 : eatenKcal;
+    const kcal = isUnlogged ? 0 : completeness < INCOMPLETE_DAY_SHARE ? consumedKcal / 2 : consumedKcal;
     if (!isUnlogged)
       weighIns.push({ date, weightKg: weightKg + SCALE_NOISE_KG * drawNormal('scale', seed, daysAgo) });
     if (daysAgo > 0 && isLikelyFullyLogged(kcal, targetKcal)) confirmedDays.push({ date, kcal });
-    weightKg += (eatenKcal - expenditureKcal) / 7700;
+    weightKg += (consumedKcal - expenditureKcal) / 7700;
   }
   return { expenditureKcal, confirmedDays, weighIns };
 }

@@ -22,7 +22,7 @@ interface Checkout {
   outcome: (typeof CHECKOUT_OUTCOMES)[number];
 }
 
-/** An app store: it keeps purchases by store account, and signs its notifications. */
+/** A fake app store that keeps purchases by store account and signs its notifications. */
 export function createFakeBillingGateway(db: Database, clock: Clock) {
   const table = createPurchaseTable(db);
   const signingKey = randomBytes(32);
@@ -69,7 +69,7 @@ export function createFakeBillingGateway(db: Database, clock: Clock) {
     return table.updatePurchase(applyStoreAction(purchase, action, occurredAt));
   }
 
-  /** A store account holds one running subscription, so buying again changes that one. */
+  /** A store account has at most one active subscription, so a second checkout updates it. */
   async function checkOut({
     storeAccountId,
     accountId,

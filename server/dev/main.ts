@@ -11,7 +11,7 @@ import { seedDemoOnce } from './seed/index.js';
 
 const { values: options } = parseArgs({
   options: {
-    /** Runs on a new sibling database with this suffix, leaving the dev database alone. */
+    /** Runs on a new sibling database with this suffix instead of the dev database. */
     scratch: { type: 'string' },
     'no-seed': { type: 'boolean' },
     /** Creates, migrates and seeds the database, then exits. */

@@ -41,7 +41,7 @@ test('every operationId is unique', () => {
 });
 
 describe.each(protectedRoutes)('$operationId', (route) => {
-  test('refuses every caller whom it does not declare', async () => {
+  test('refuses every undeclared role', async () => {
     const undeclaredCallers = [
       { name: 'anonymous', api: anonymousApi, member: membersByStatus.active },
       ...STAFF_ROLES.filter((role) => !route.access.staffRoles.includes(role)).map((role) => ({

@@ -43,12 +43,12 @@ describe('announceChange', () => {
 });
 
 describe('a shared photo set', () => {
-  const makePrivate = (member, { submissionId }) =>
+  const unsharePhotoSet = (member, { submissionId }) =>
     member.api.put(`/submissions/${submissionId}/privacy`).send({ isPrivate: true }).expect(204);
   const deleteSet = (member, { submissionId }) =>
     member.api.delete(`/submissions/${submissionId}`).expect(204);
   const withdrawals = [
-    ['made private', makePrivate],
+    ['made private', unsharePhotoSet],
     ['deleted', deleteSet],
   ] as const;
 

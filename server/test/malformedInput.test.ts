@@ -26,7 +26,7 @@ function replaceEachField(input, value) {
   );
 }
 
-/** A caller whom the route admits, so that the request reaches validation. */
+/** An authorized caller for the route, so that the request reaches validation. */
 async function createCaller({ access }) {
   const [status] =
     access === 'public' ? [] : access.memberStatuses.filter((candidate) => candidate !== 'lapsed').reverse();

@@ -82,7 +82,7 @@ test('a future updatedAt is clamped to server time', async () => {
   expect(body.updatedAt).toBe(START_TIME.toISOString());
 });
 
-test("reusing another member's log id leaves her log alone", async () => {
+test("reusing another member's log id does not change that log", async () => {
   const [member, otherMember] = [await createMember(), await createMember()];
   const id = randomUUID();
   await saveLog(member, { id });

@@ -16,7 +16,7 @@ const checkoutSchema = z.object({
 
 const actionSchema = z.object({ action: z.enum(STORE_ACTIONS) });
 
-/** The fake store, as `dev/fakeBilling.ts` and the dev menu use it. A member's store account id is her user id. */
+/** Fake store routes for `dev/fakeBilling.ts` and the dev menu. The store account id is the user id. */
 export function createBillingControls(context: DevContext): Router {
   const store = context.billingGateway;
   const router = Router();

@@ -8,7 +8,7 @@ import type { DevContext } from '../fakeAdapters.js';
 export function createCoachingControls(context: DevContext): Router {
   const router = Router();
 
-  /** A 1,659 kcal target, 13 days at 1,650 kcal, a half-logged yesterday, and a loss of 0.3 kg a week. */
+  /** A 1,659 kcal target, 13 days at 1,650 kcal, a half-logged yesterday, and a loss of 0.3 kg per week. */
   router.post('/members/:memberId/check-in-history', async (request, response) => {
     const { id, timezone } = await getMember(context, request.params.memberId);
     const today = toLocalDate(context.clock.now(), timezone);

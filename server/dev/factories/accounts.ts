@@ -36,7 +36,7 @@ export interface MemberOptions extends UserOptions {
   /** Default: `active`. */
   status?: MemberStatus;
   coachId?: string;
-  /** Default: a full cohort of her own, with its session 3 days ahead while she is onboarding. `null` waitlists her. */
+  /** Default: a new full cohort, whose group session is 3 days ahead for `onboarding`. `null` means waitlisted. */
   cohortId?: string | null;
   /** `null` leaves the intake unsubmitted. */
   intake?: Partial<IntakeAnswers> | null;

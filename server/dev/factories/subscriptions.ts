@@ -9,7 +9,7 @@ const ACTIVE_DAY_COUNT = 65;
 const DAYS_SINCE_EXPIRY = 10;
 
 /**
- * Buys a subscription in the fake store, under the user's id as her store account, and stores it as
+ * Creates a purchase in the fake store, with the user id as the store account id, and stores it as
  * already verified and announced, so that it queues no job and sends no notification.
  */
 export async function insertSubscription(

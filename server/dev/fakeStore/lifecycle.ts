@@ -24,7 +24,7 @@ function startPeriod(productId: ProductId, startsAt: Date) {
 const stopRenewing: Transition = ({ isAutoRenewing }, now) =>
   isAutoRenewing ? { isAutoRenewing: false, autoRenewOffAt: now } : {};
 
-/** What can happen to a purchase at the store. Actions that would need a wait move its dates to `now`. */
+/** Purchase state transitions. Time-dependent ones move the purchase's dates to `now`. */
 const TRANSITIONS = {
   approve: ({ productId }, now) => startPeriod(productId, now),
   decline: () => ({ paymentState: 'declined' }),

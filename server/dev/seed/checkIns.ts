@@ -31,7 +31,7 @@ const EXCHANGES = [
   },
 ] as const;
 
-/** Days since her latest check-in. From 7 on, the next one is due. */
+/** Days since the latest check-in. At 7 or more, the next one is due. */
 const LATEST_CHECK_INS = {
   maya: { daysAgo: 7, isAnswered: true },
   priya: { daysAgo: 0, isAnswered: false },

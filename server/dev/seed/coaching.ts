@@ -12,7 +12,7 @@ import { DEMO_HISTORY_DAYS } from './people.js';
 const EASING_IN_DAYS = 14;
 const EASING_IN_CARBS_G = 25;
 
-/** Each member eased in with extra carbs for two weeks, and has had her suggested target since. */
+/** Seeds a higher-carb target for each member's first two weeks, then the suggested target. */
 const seedTargets: DemoSeed = async (context, { membersWithHistory }) => {
   for (const member of membersWithHistory) {
     const { target } = suggestTarget(await getBodyProfile(context, member.id));

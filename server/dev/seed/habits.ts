@@ -15,20 +15,20 @@ const roundToStep = (value: number, step: number) => Number((Math.round(value / 
 
 function createPastEntries(member: DemoMember, date: LocalDate, trendWeightKg: number): DemoEntry[] {
   const drawFraction = (key: string) => drawNumber(member.email, date, key);
-  const meetsWaterGoal = drawFraction('waterGoal') < member.diligence;
+  const meetsWaterGoal = drawFraction('waterGoal') < member.adherenceRatio;
   const entries: DemoEntry[] = [
     ['water_ml', roundToStep((meetsWaterGoal ? 2000 : 1000) + drawFraction('water') * 700, 250), 'manual'],
-    ['steps', Math.round(3500 + member.diligence * 2500 + drawFraction('steps') * 5500), 'health'],
+    ['steps', Math.round(3500 + member.adherenceRatio * 2500 + drawFraction('steps') * 5500), 'health'],
     ['sleep_min', Math.round(385 + drawFraction('sleep') * 135), 'wearable'],
   ];
-  if (drawFraction('hasWeight') < member.diligence * 0.85) {
+  if (drawFraction('hasWeight') < member.adherenceRatio * 0.85) {
     entries.push([
       'weight_kg',
       roundToStep(trendWeightKg + (drawFraction('weight') - 0.5) * 0.8, 0.1),
       'manual',
     ]);
   }
-  if (drawFraction('hasMood') < member.diligence * 0.8)
+  if (drawFraction('hasMood') < member.adherenceRatio * 0.8)
     entries.push(['mood_1_5', Math.round(2.3 + drawFraction('mood') * 2.7), 'manual']);
   return entries;
 }
@@ -51,7 +51,8 @@ export const seedHabits: DemoSeed = async (context, { members, membersWithHistor
     const today = getMemberToday(context, member);
     const rows = listLoggedDates(context, member).flatMap((date) => {
       const elapsedDays = DEMO_HISTORY_DAYS - countDaysBetween(date, today);
-      const trendWeightKg = startWeightKg + WEIGHT_CHANGE_KG_PER_DAY[goal] * member.diligence * elapsedDays;
+      const trendWeightKg =
+        startWeightKg + WEIGHT_CHANGE_KG_PER_DAY[goal] * member.adherenceRatio * elapsedDays;
       const entries =
         date === today ? createTodayEntries(trendWeightKg) : createPastEntries(member, date, trendWeightKg);
       const updatedAt = date === today ? now : new Date(`${date}T12:00:00Z`);

@@ -10,7 +10,7 @@ export function drawNumber(...keys: (string | number)[]): number {
   return hash('sha256', keys.join(':'), 'buffer').readUInt32BE() / 2 ** 32;
 }
 
-/** The dates on which she has logs, oldest first. Ends `daysSinceLastLog` days before her today. */
+/** The dates with logs, oldest first, up to `daysSinceLastLog` days before the member's local date. */
 export function listLoggedDates(context: DevContext, member: DemoMember): LocalDate[] {
   const today = getMemberToday(context, member);
   return listDates({
@@ -19,7 +19,7 @@ export function listLoggedDates(context: DevContext, member: DemoMember): LocalD
   });
 }
 
-/** A context whose clock stands at `time`, for seeding history through the real services. */
+/** A context whose clock is fixed at `time`, for seeding history through the real services. */
 export function createPastContext<SeedContext extends Context>(
   context: SeedContext,
   time: Date,

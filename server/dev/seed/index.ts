@@ -29,7 +29,7 @@ const SEEDS = [
   seedNotifications,
 ];
 
-/** Fills an empty database with a demo program whose dates are relative to today. */
+/** Fills an empty database with a demo organization whose dates are relative to today. */
 export async function seedDemoOnce(context: DevContext): Promise<void> {
   if ((await context.db.$count(users)) > 0) return;
   await context.db.transaction(async (db) => {

@@ -18,7 +18,7 @@ type DemoSubmission = {
   member: keyof DemoPeople['members'];
   hoursAgo: number;
   note?: string;
-  /** Her coach's comments, each with an optional position in the video. */
+  /** Coach comments, each with an optional position in the video. */
   comments?: [text: string, atSeconds?: number][];
 } & ({ exerciseName: string; video: string } | { figure: Figure; isPrivate?: boolean });
 

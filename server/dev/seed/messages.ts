@@ -11,12 +11,12 @@ import { createPastContext } from './history.js';
 import type { DemoSeed } from './index.js';
 import type { DemoPeople } from './people.js';
 
-/** `plan` posts a meal plan card from her coach. */
+/** `plan` posts a meal plan update from the coach. */
 type DemoMessage = [ageMinutes: number, author: 'member' | 'coach' | 'lead' | 'plan', body?: string];
 
 interface DemoThread {
   messages: DemoMessage[];
-  /** Whether the last run of messages from one side is still unread. */
+  /** Whether the last sender's trailing messages are unread. */
   isUnread?: boolean;
 }
 

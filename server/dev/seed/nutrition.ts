@@ -18,7 +18,7 @@ import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 
-/** Free of every exclusion, so that any member can have logged them. */
+/** Have no exclusion tags, so they are valid for every member. */
 const EXTRA_FOODS = [
   { name: 'Banana', grams: 118, proteinG: 1.3, carbsG: 27, fatG: 0.4 },
   { name: 'Coconut latte', grams: 240, proteinG: 1, carbsG: 9, fatG: 4.5 },
@@ -27,8 +27,8 @@ const EXTRA_FOODS = [
   { name: 'Pea protein shake', grams: null, proteinG: 24, carbsG: 3, fatG: 2 },
 ];
 
-/** Plans from her activation to six days ahead, each week different from the one before. */
-async function planHistory(context: DevContext, member: DemoMember, library: Recipe[]) {
+/** Generates a distinct meal plan for each week from activation to six days ahead. */
+async function seedMealPlans(context: DevContext, member: DemoMember, library: Recipe[]) {
   const today = getMemberToday(context, member);
   const restrictions = await getIntake(context, member.id);
   const targets = await listMacroTargets(context, member.id);
@@ -54,7 +54,7 @@ async function planHistory(context: DevContext, member: DemoMember, library: Rec
 }
 
 async function seedMember(context: DevContext, member: DemoMember, library: Recipe[]): Promise<void> {
-  const meals = await planHistory(context, member, library);
+  const meals = await seedMealPlans(context, member, library);
   if (meals.length === 0) return;
   await upsertMealEntries(context, member.id, meals);
 
@@ -70,7 +70,7 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
   const eatenMeals = meals.filter(({ date, slot }) => {
     if (!loggedDates.includes(date)) return false;
     if (date === today) return slot === 'breakfast' || slot === 'lunch';
-    return drawNumber(member.email, date, slot) < Math.sqrt(member.diligence);
+    return drawNumber(member.email, date, slot) < Math.sqrt(member.adherenceRatio);
   });
   await context.db.insert(foodLogs).values([
     ...eatenMeals.map((meal) => ({

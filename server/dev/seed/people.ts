@@ -9,9 +9,9 @@ interface DemoMemberProfile {
   displayName: string;
   status: MemberStatus;
   coach: 'dana' | 'imani';
-  /** The share of her plan that she follows, from 0 to 1. */
-  diligence: number;
-  /** The number of days, ending today, on which she has logged nothing. */
+  /** Adherence to the plan, from 0 to 1. */
+  adherenceRatio: number;
+  /** The number of consecutive days without logs, ending today. */
   daysSinceLastLog?: number;
   intake?: Partial<IntakeAnswers>;
 }
@@ -21,21 +21,21 @@ const MEMBER_PROFILES = {
     displayName: 'Maya Thompson',
     status: 'active',
     coach: 'dana',
-    diligence: 0.9,
+    adherenceRatio: 0.9,
     intake: { experienceLevel: 'intermediate', injuries: 'Left knee aches on deep lunges.' },
   },
   priya: {
     displayName: 'Priya Nair',
     status: 'active',
     coach: 'dana',
-    diligence: 0.75,
+    adherenceRatio: 0.75,
     intake: { ageYears: 34, heightCm: 160, startWeightKg: 64, exclusions: ['meat', 'fish', 'shellfish'] },
   },
   jade: {
     displayName: 'Jade Okafor',
     status: 'active',
     coach: 'dana',
-    diligence: 0.6,
+    adherenceRatio: 0.6,
     daysSinceLastLog: 4,
     intake: { ageYears: 41, heightCm: 171, startWeightKg: 82, exclusions: ['dairy'] },
   },
@@ -43,7 +43,7 @@ const MEMBER_PROFILES = {
     displayName: 'Ana Lima',
     status: 'active',
     coach: 'dana',
-    diligence: 1,
+    adherenceRatio: 1,
     intake: {
       ageYears: 27,
       heightCm: 168,
@@ -57,14 +57,14 @@ const MEMBER_PROFILES = {
     displayName: 'Sana Khan',
     status: 'active',
     coach: 'dana',
-    diligence: 0.93,
+    adherenceRatio: 0.93,
     intake: { ageYears: 38, heightCm: 163, startWeightKg: 66, goal: 'recomp', exclusions: ['pork'] },
   },
   bea: {
     displayName: 'Bea Walsh',
     status: 'active',
     coach: 'dana',
-    diligence: 0.85,
+    adherenceRatio: 0.85,
     daysSinceLastLog: 1,
     intake: { ageYears: 52, heightCm: 166, startWeightKg: 74, exclusions: ['gluten'] },
   },
@@ -72,7 +72,7 @@ const MEMBER_PROFILES = {
     displayName: 'Chloe Martin',
     status: 'active',
     coach: 'imani',
-    diligence: 0.8,
+    adherenceRatio: 0.8,
     intake: {
       ageYears: 29,
       heightCm: 174,
@@ -85,25 +85,25 @@ const MEMBER_PROFILES = {
     displayName: 'Alexandria Montgomery-Featherstonehaugh',
     status: 'active',
     coach: 'imani',
-    diligence: 0.7,
+    adherenceRatio: 0.7,
     intake: { ageYears: 45, heightCm: 169, startWeightKg: 79 },
   },
-  nora: { displayName: 'Nora Lindqvist', status: 'onboarding', coach: 'dana', diligence: 0 },
+  nora: { displayName: 'Nora Lindqvist', status: 'onboarding', coach: 'dana', adherenceRatio: 0 },
   tess: {
     displayName: 'Tess Romero',
     status: 'onboarding',
     coach: 'dana',
-    diligence: 0,
+    adherenceRatio: 0,
     intake: { ageYears: 33, startWeightKg: 72, isPregnantOrBreastfeeding: true },
   },
   lena: {
     displayName: 'Lena Fischer',
     status: 'lapsed',
     coach: 'imani',
-    diligence: 0.7,
+    adherenceRatio: 0.7,
     daysSinceLastLog: 5,
   },
-  paige: { displayName: 'Paige Turner', status: 'pending_payment', coach: 'dana', diligence: 0 },
+  paige: { displayName: 'Paige Turner', status: 'pending_payment', coach: 'dana', adherenceRatio: 0 },
 } satisfies Record<string, DemoMemberProfile>;
 
 export const DEMO_LOGINS = [
@@ -122,7 +122,7 @@ export const DEMO_LOGINS = [
 export const DEMO_HISTORY_DAYS = 42;
 
 export interface DemoMember extends Member {
-  diligence: number;
+  adherenceRatio: number;
   daysSinceLastLog: number;
 }
 
@@ -163,7 +163,7 @@ export async function seedPeople(context: DevContext): Promise<DemoPeople> {
 
   const members: Record<string, DemoMember> = {};
   for (const [key, profile] of Object.entries<DemoMemberProfile>(MEMBER_PROFILES)) {
-    const { displayName, status, coach, intake, diligence, daysSinceLastLog = 0 } = profile;
+    const { displayName, status, coach, intake, adherenceRatio, daysSinceLastLog = 0 } = profile;
     const member = await insertMember(context, {
       ...createIdentity(key, displayName),
       status,
@@ -172,7 +172,7 @@ export async function seedPeople(context: DevContext): Promise<DemoPeople> {
       cohortId: cohortIds[coach][status === 'onboarding' ? 'next' : 'past'],
       activeDayCount: DEMO_HISTORY_DAYS,
     });
-    members[key] = { ...member, diligence, daysSinceLastLog };
+    members[key] = { ...member, adherenceRatio, daysSinceLastLog };
   }
   return {
     staff,

@@ -24,10 +24,10 @@ import { LIBRARY, type LibraryKey, TEMPLATES } from './training/library.js';
 type ContentIds = Record<LibraryKey, string>;
 
 const PLANNED_DAYS_AHEAD = 13;
-/** Members this diligent have missed no workout in the last `STREAK_DAY_COUNT` days. */
-const STREAK_DILIGENCE = 0.9;
+/** At or above this value, a member has no missed workout in the last `STREAK_DAY_COUNT` days. */
+const STREAK_ADHERENCE_RATIO = 0.9;
 const STREAK_DAY_COUNT = 16;
-/** Every demo member was away on these days of her program. */
+/** Program days that are paused for every demo member. */
 const PAUSED_DAY_INDEXES = [22, 23];
 
 async function seedLibrary(context: DevContext): Promise<ContentIds> {
@@ -71,7 +71,7 @@ async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds):
   }
 }
 
-/** She adds load every second week. */
+/** The load increases every second week. */
 function createLoggedExercise(exercise: DemoExercise, dayIndex: number): LoggedExercise {
   const stepCount = Math.floor((dayIndex + (exercise.name.length % 2) * daysInWeek) / (2 * daysInWeek));
   const loadStepKg = exercise.startLoadKg >= 10 ? 2 : 1;
@@ -104,7 +104,7 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
   const memberId = member.id;
   const today = getMemberToday(context, member);
   const from = addLocalDays(today, -DEMO_HISTORY_DAYS);
-  const { week } = member.diligence > 0.7 ? TEMPLATES.strongAndSteady : TEMPLATES.foundations;
+  const { week } = member.adherenceRatio > 0.7 ? TEMPLATES.strongAndSteady : TEMPLATES.foundations;
   const days = listDates({ from, to: addLocalDays(today, PLANNED_DAYS_AHEAD) }).map((date) => {
     const dayIndex = countDaysBetween(from, date);
     return { date, dayIndex, isPaused: PAUSED_DAY_INDEXES.includes(dayIndex) };
@@ -133,11 +133,15 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
   const streakStartDate = addLocalDays(today, -STREAK_DAY_COUNT);
   const completedItems = items.filter(({ date, key, isPaused }) => {
     if (isPaused || !loggedDates.includes(date)) return false;
-    // Today's workout stays open.
+    // Today's workout has no log.
     if (date === today) return LIBRARY[key].type !== 'workout';
-    if (member.diligence >= STREAK_DILIGENCE && LIBRARY[key].type === 'workout' && date >= streakStartDate)
+    if (
+      member.adherenceRatio >= STREAK_ADHERENCE_RATIO &&
+      LIBRARY[key].type === 'workout' &&
+      date >= streakStartDate
+    )
       return true;
-    return drawNumber(member.email, 'training', countDaysBetween(from, date), key) < member.diligence;
+    return drawNumber(member.email, 'training', countDaysBetween(from, date), key) < member.adherenceRatio;
   });
   await db.insert(workoutLogs).values(
     completedItems.map(({ date, dayIndex, key, contentId, position }) => {

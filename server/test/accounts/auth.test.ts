@@ -27,7 +27,7 @@ test("a member's data is not stored in the phone's HTTP cache", async () => {
 });
 
 describe('signUp', () => {
-  test('creates a member who has not paid, whatever role the request names', async () => {
+  test('creates an unpaid member regardless of the requested role', async () => {
     const { body } = await signUp({ email: 'role@example.com', role: 'admin' });
 
     expect(body.user).toMatchObject({
@@ -57,7 +57,7 @@ describe('signUp', () => {
     expect(body).toMatchObject({ status: 400, errors: [{ path: field }] });
   });
 
-  test('answers a repeated request with the same account', async () => {
+  test('returns the same account for a repeated request', async () => {
     const [first, second] = await Promise.all([1, 2].map(() => signUp({ email: 'retry@example.com' })));
 
     expect(second.body.user.id).toBe(first.body.user.id);
@@ -88,11 +88,11 @@ describe('signIn', () => {
     expect(status).toBe(200);
   });
 
-  test('answers a wrong password and an unknown address alike', async () => {
+  test('returns the same response for a wrong password and an unknown address', async () => {
     const member = await createMember();
 
-    const wrongPassword = await signIn(member.email, 'not her password');
-    const unknownAddress = await signIn('nobody@example.com', 'not her password');
+    const wrongPassword = await signIn(member.email, 'incorrect password');
+    const unknownAddress = await signIn('nobody@example.com', 'incorrect password');
 
     expect(wrongPassword.body.code).toBe('invalid_credentials');
     expect(unknownAddress.body).toEqual(wrongPassword.body);

@@ -157,7 +157,7 @@ describe('the first intake', () => {
 });
 
 describe('confirmMemberEmail', () => {
-  test('records one audit event, however often it is sent', async () => {
+  test('records one audit event when repeated', async () => {
     const [admin, member] = [await createStaff('admin'), await createNewMember()];
 
     await Promise.all([confirmAsAdmin(admin, member), confirmAsAdmin(admin, member)]);
@@ -232,7 +232,7 @@ describe('a change of address', () => {
     expect((await confirmEmail(member, email, code)).body.code).toBe('email_taken');
   });
 
-  test('takes the address from an account that has not confirmed it', async () => {
+  test('reassigns the address from an account that has not confirmed it', async () => {
     const holder = await createUnconfirmedMember();
 
     await confirmByCode(await createMember(), holder.email, { password: DEV_PASSWORD });
@@ -254,7 +254,7 @@ describe('a reset for an unconfirmed address', () => {
     expect((await holder.api.get('/me')).status).toBe(200);
   });
 
-  test('opens and confirms an account without history', async () => {
+  test('signs in to and confirms an account without history', async () => {
     const { email } = await createMember({ status: 'pending_payment', emailStatus: 'unconfirmed' });
 
     const { body } = await resetPassword(email, await requestResetCode(email));
@@ -302,7 +302,7 @@ describe('the owner of a mistyped address', () => {
     expect((await signUp(owner.email, { resetCode })).body.user.id).toBe(owner.id);
   });
 
-  test('leaves the former holder able to sign in, and prompted', async () => {
+  test('leaves the previous account able to sign in, with a confirmation prompt', async () => {
     const { holder } = await claimAddress();
 
     const { body } = await signIn(holder.email);
@@ -310,7 +310,7 @@ describe('the owner of a mistyped address', () => {
     expect(body.user).toMatchObject({ id: holder.id, emailStatus: 'released', isEmailPromptDue: true });
   });
 
-  test("gets no further guesses at the former holder's password by replacing the own one", async () => {
+  test("cannot bypass the previous account's password rate limit by changing the new account's password", async () => {
     const { holder } = await claimAddress();
     const guessPassword = () =>
       server.anonymousApi.post('/auth/signin').send({ email: holder.email, password: 'a wrong password' });
@@ -329,7 +329,7 @@ describe('the owner of a mistyped address', () => {
     expect(body.user.id).toBe(owner.id);
   });
 
-  test('keeps the address when an admin confirms it for the former holder', async () => {
+  test('keeps the address when an admin confirms it for the previous account', async () => {
     const { holder } = await claimAddress();
 
     expect((await confirmAsAdmin(await createStaff('admin'), holder)).body.code).toBe('email_taken');

@@ -108,7 +108,7 @@ describe('wrong passwords', () => {
     expect((await api[method](path).set('X-Forwarded-For', STRANGER_IP).send(body)).status).toBe(204);
   });
 
-  test('in an auth session block only that session', async () => {
+  test('in an auth session block only that auth session', async () => {
     const member = await createMember();
     const otherDevice = await signInUser(member);
     const changePassword = ({ api }, currentPassword) =>
@@ -131,7 +131,7 @@ describe('wrong passwords', () => {
   });
 });
 
-test('right passwords do not count toward the limit', async () => {
+test('correct passwords do not count toward the limit', async () => {
   const { email } = await createMember();
 
   for (let count = 0; count < 10; count++) await signIn(MEMBER_IP, email);
@@ -140,7 +140,7 @@ test('right passwords do not count toward the limit', async () => {
 });
 
 describe('reset requests', () => {
-  test('do not void the code that was already sent', async () => {
+  test('do not invalidate the code that was already sent', async () => {
     const { email } = await createMember();
     const { code } = await requestCodes(email);
 
@@ -175,7 +175,7 @@ describe('wrong reset codes', () => {
   test.each([
     [4, undefined],
     [5, 'long_code_required'],
-  ])('%i from one client make its right code answer %s', async (count, expectedCode) => {
+  ])('%i from one client make its correct code return %s', async (count, expectedCode) => {
     const { email } = await createMember();
     const { code, wrongCode } = await requestCodes(email);
 
@@ -210,7 +210,7 @@ describe('wrong reset codes', () => {
       expect((await confirmReset(MEMBER_IP, email, code)).body.code).toBe('long_code_required');
     });
 
-    test('leave the long code valid, as people type it', async () => {
+    test('leave the long code valid, in non-normalized form', async () => {
       const { email, longCode } = await exhaustShortCode();
 
       expect((await confirmReset(STRANGER_IP, email, ` ${longCode.toLowerCase()} `)).status).toBe(200);

@@ -27,7 +27,7 @@ test('the emailed code sets a new password', async () => {
   expect((await anonymousApi.post('/auth/signin').send({ email, password: NEW_PASSWORD })).status).toBe(200);
 });
 
-test('a reset revokes every earlier session', async () => {
+test('a reset revokes every earlier auth session', async () => {
   const { email, code, api } = await createMemberWithCode();
 
   await confirmReset(email, code);
@@ -35,7 +35,7 @@ test('a reset revokes every earlier session', async () => {
   expect((await api.get('/me')).status).toBe(401);
 });
 
-test('a code works once', async () => {
+test('a code is single-use', async () => {
   const { email, code } = await createMemberWithCode();
   await confirmReset(email, code);
 
@@ -57,7 +57,7 @@ test('a code expires after 15 minutes', async () => {
   expect((await confirmReset(email, code)).body.code).toBe('code_expired');
 });
 
-test('a wrong code and an unknown address get the same answer', async () => {
+test('a wrong code and an unknown address get the same response', async () => {
   const { email, wrongCode } = await createMemberWithCode();
 
   const { body } = await confirmReset(email, wrongCode);
@@ -77,7 +77,7 @@ test('of two simultaneous uses of a code, one succeeds', async () => {
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 400]);
 });
 
-test('an unknown address gets the usual answer and no email', async () => {
+test('an unknown address gets the standard response and no email', async () => {
   const { status } = await requestReset('nobody@example.com');
   await runJobs();
 

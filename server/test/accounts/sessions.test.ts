@@ -55,7 +55,7 @@ describe('refreshSession', () => {
     expect((await refreshTokens(retriedTokens)).status).toBe(200);
   });
 
-  test('revokes the session when a token is reused after its successor', async () => {
+  test('revokes the auth session when a token is reused after its successor', async () => {
     const first = await signInNewMember();
     const { body: second } = await refreshTokens(first);
     const { body: third } = await refreshTokens(second);
@@ -76,7 +76,7 @@ describe('refreshSession', () => {
   });
 
   test.each(['password_changed', 'account_deleted'])(
-    'answers both usable tokens of a revoked session with the reason %s',
+    'returns the reason %s for both usable tokens of a revoked auth session',
     async (reason) => {
       const { id } = await insertMember(context);
       const first = await createAuthSession(context, id);
@@ -89,7 +89,7 @@ describe('refreshSession', () => {
     },
   );
 
-  test('refuses a session that was idle for 90 days', async () => {
+  test('refuses an auth session that was idle for 90 days', async () => {
     const tokens = await signInNewMember();
 
     clock.advance({ days: 91 });
@@ -99,7 +99,7 @@ describe('refreshSession', () => {
 });
 
 describe('signOut', () => {
-  test('ends both tokens', async () => {
+  test('revokes both tokens', async () => {
     const tokens = await signInNewMember();
 
     await signOut(tokens);
@@ -108,7 +108,7 @@ describe('signOut', () => {
     expect((await refreshTokens(tokens)).status).toBe(401);
   });
 
-  test('leaves her other phone signed in', async () => {
+  test("keeps the user's other auth session valid", async () => {
     const { id } = await insertMember(context);
     const [phone, otherPhone] = [await createAuthSession(context, id), await createAuthSession(context, id)];
 
@@ -156,7 +156,7 @@ describe('sockets', () => {
   });
 });
 
-test('the cleanup job deletes expired sessions and keeps live ones', async () => {
+test('the cleanup job deletes only expired auth sessions', async () => {
   await signInNewMember();
   clock.advance({ days: 91 });
   const liveMember = await insertMember(context);

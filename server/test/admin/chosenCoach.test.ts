@@ -59,7 +59,7 @@ test("a cohort's new host does not replace a chosen coach who hosted it", async 
   expect((await getMember(context, member.id)).coachId).toBe(chosenCoach.id);
 });
 
-test("the host is not told the name of another coach's member", async () => {
+test("the host's notification omits the name of another coach's member", async () => {
   const member = await createAssignedMember();
 
   await moveToCohort(member, member, await openCohort());
@@ -67,7 +67,7 @@ test("the host is not told the name of another coach's member", async () => {
   expect(await listNotificationTitles(host)).toEqual(['A member joined your welcome session']);
 });
 
-test('a member whose coach follows the host is told of the new coach', async () => {
+test('a member without isCoachChosen is notified of the new coach', async () => {
   const member = await createMember({ status: 'onboarding', cohortId: null, coachId: chosenCoach.id });
   await openCohort();
 

@@ -110,7 +110,7 @@ describe('a hand-over', () => {
     expect(await listNotificationTitles(lead)).toEqual(['Imani took over your members']);
   });
 
-  test("tells another coach's member of the cohort's new host", async () => {
+  test("notifies another coach's member of the cohort's new host", async () => {
     await assignCoach(member, admin);
 
     await transferMembers({ coachId: coach.id });

@@ -35,12 +35,12 @@ const redeemCode = (code, fields = {}) =>
     ...fields,
   });
 
-test('a code is read as people type it', () => {
+test('a code is normalized before verification', () => {
   expect(normalizeCode(' abOil – 2345z ')).toBe('AB0112345Z');
 });
 
 describe('redeemInvitation', () => {
-  test('signs her in with the invited role, whatever role the request names', async () => {
+  test('signs in with the invited role regardless of the requested role', async () => {
     const code = await inviteStaff('lead');
 
     const { body } = await redeemCode(code.toLowerCase(), { role: 'admin' });
@@ -86,7 +86,7 @@ describe('redeemInvitation', () => {
       },
     ],
     [
-      'was sent by an admin who has since deleted her account',
+      'was sent by an admin whose account has since been deleted',
       async () => {
         await createStaff('admin');
         await admin.api.post('/me/deletion').send({ password: DEV_PASSWORD, shouldErasePosts: false });
@@ -109,8 +109,8 @@ describe('redeemInvitation', () => {
   });
 });
 
-describe('someone who registered the invited address', () => {
-  test('stays a member while the code is unused', async () => {
+describe('an existing account with the invited address', () => {
+  test('keeps the member role while the code is unused', async () => {
     const registrant = await createMember({ email: EMAIL, status: 'pending_payment' });
 
     await inviteStaff('admin');
@@ -118,7 +118,7 @@ describe('someone who registered the invited address', () => {
     expect((await registrant.api.get('/me')).body.role).toBe('member');
   });
 
-  test('loses her session and password when the code is redeemed', async () => {
+  test('has its credentials revoked when the code is redeemed', async () => {
     const registrant = await createMember({ email: EMAIL, status: 'pending_payment' });
 
     await redeemCode(await inviteStaff()).expect(200);
@@ -131,7 +131,7 @@ describe('someone who registered the invited address', () => {
 });
 
 describe("an invitation to a former member's address", () => {
-  test('is refused with a warning, and leaves the member account as it is', async () => {
+  test('is refused with invitee_has_history without changing the role', async () => {
     const member = await createMember({ email: EMAIL, status: 'lapsed' });
 
     const { body } = await redeemCode(await inviteStaff());
@@ -150,7 +150,7 @@ describe("an invitation to a former member's address", () => {
     expect(body.user).toMatchObject({ id: member.id, role: 'coach' });
   });
 
-  test('leaves an account that never confirmed the address with its member', async () => {
+  test('does not convert an account that never confirmed the address', async () => {
     const member = await createMember({ email: EMAIL, status: 'lapsed', emailStatus: 'unconfirmed' });
 
     await redeemCode(await inviteStaff(), { canHideHistory: true }).expect(200);
@@ -169,7 +169,7 @@ describe('inviteStaff', () => {
     expect((await redeemCode(code)).status).toBe(200);
   });
 
-  test('withdraws the first invitation when a repeat corrects the address', async () => {
+  test('revokes the first invitation when a repeat corrects the address', async () => {
     const id = crypto.randomUUID();
     await postInvitation('admin', { id, email: 'imnai@example.com' });
 
@@ -184,7 +184,7 @@ describe('inviteStaff', () => {
     expect((await postInvitation()).body.code).toBe('already_staff');
   });
 
-  test('refuses the address of a subscribed member, who would keep paying', async () => {
+  test('refuses the address of a subscribed member', async () => {
     await createMember({ email: EMAIL });
 
     expect((await postInvitation()).body.code).toBe('invitee_is_subscribed');

@@ -29,14 +29,18 @@ async function createMembersInOrder(displayNames, options = {}) {
 }
 
 describe('the setup checklist', () => {
-  test('has nothing done in an empty program', async () => {
+  test('has no completed item in an empty organization', async () => {
     expect(Object.values((await getProgram()).checklist)).toEqual(Array(6).fill(false));
   });
 
-  test('counts a community topic unless it is archived', async () => {
+  test('does not count an archived community topic', async () => {
     const topic = { name: 'Wins', description: '', position: 0, isStaffOnly: false };
     await context.db.insert(forumTopics).values({ ...topic, id: randomUUID(), isArchived: true });
     expect((await getProgram()).checklist.hasForumTopic).toBe(false);
+  });
+
+  test('counts a community topic that is not archived', async () => {
+    const topic = { name: 'Wins', description: '', position: 0, isStaffOnly: false };
 
     await context.db.insert(forumTopics).values({ ...topic, id: randomUUID(), isArchived: false });
     expect((await getProgram()).checklist.hasForumTopic).toBe(true);
@@ -50,7 +54,7 @@ describe('the setup checklist', () => {
 });
 
 describe('cohort seats', () => {
-  test('seating the waitlist takes the longest wait first', async () => {
+  test('assigns waitlisted members in order of wait time', async () => {
     await createMembersInOrder(['Ana', 'Bea'], { status: 'onboarding', cohortId: null });
     await openCohort(admin, 1);
 
@@ -62,7 +66,7 @@ describe('cohort seats', () => {
     });
   });
 
-  test("an admin's move is recorded with both coaches, and the member is told", async () => {
+  test("an admin's move is recorded with both coaches", async () => {
     const [coach, newCoach] = [await createStaff('coach'), await createStaff('coach')];
     const member = await createMember({ status: 'onboarding', coachId: coach.id });
 
@@ -78,6 +82,16 @@ describe('cohort seats', () => {
         coach: { id: newCoach.id },
       },
     ]);
+  });
+
+  test("an admin's move notifies the member", async () => {
+    const [coach, newCoach] = [await createStaff('coach'), await createStaff('coach')];
+    const member = await createMember({ status: 'onboarding', coachId: coach.id });
+
+    await admin.api
+      .put(`/members/${member.id}/cohort`)
+      .send(await createMoveInput(context, member, await openCohort(newCoach, 8)));
+
     expect(await listSentNotifications(member.id)).toMatchObject([
       { title: 'Dana Reyes is now your coach' },
       { title: 'Your welcome session has a new time' },

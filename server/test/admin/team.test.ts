@@ -25,7 +25,7 @@ describe('changeRole', () => {
     expect((await coach.api.get('/team')).status).toBe(200);
   });
 
-  test('is recorded with who made it', async () => {
+  test('is recorded with its actor', async () => {
     await changeRole(coach, 'lead');
 
     expect(await listAuditEvents()).toMatchObject([
@@ -81,7 +81,7 @@ describe('changeRole', () => {
     ]);
   });
 
-  test('tells a removed coach why the app asks for a subscription', async () => {
+  test('gives a removed coach the reason for the paywall', async () => {
     await changeRole(coach, 'member');
 
     const { body } = await coach.api.get(`/members/${coach.id}/subscription`);
@@ -134,7 +134,7 @@ describe('changeRole', () => {
 });
 
 describe('assignCoach', () => {
-  test("moves access to the new coach and ends the former coach's at once", async () => {
+  test('transfers access from the former coach to the new coach immediately', async () => {
     const member = await createMember({ coachId: coach.id });
 
     await assignCoach(member, newCoach);
@@ -197,7 +197,7 @@ describe("a coach's load", () => {
     expect(await getStaff(coach)).toMatchObject({ activeCount: 2, onboardingCount: 1, lapsedCount: 1 });
   });
 
-  test('moves to another coach whole, lapsed members included', async () => {
+  test('is transferred in full, including lapsed members', async () => {
     await admin.api.post(`/team/${coach.id}/member-transfer`).send({ coachId: newCoach.id });
 
     expect(await getStaff(newCoach)).toMatchObject({ activeCount: 2, onboardingCount: 1, lapsedCount: 1 });

@@ -8,7 +8,7 @@ export function createBillingHelpers({ anonymousApi, context }) {
     anonymousApi.post('/billing/notifications').send(store.createNotification(snapshot)).expect(204);
   const verifyToken = (member, purchaseToken: string) =>
     member.api.post(`/members/${member.id}/purchases`).send({ purchaseToken });
-  /** Pays at the store without telling the server. */
+  /** Creates a store purchase without notifying the server. */
   const checkOut = (member, options = {}) =>
     store.checkOut({
       storeAccountId: member.id,
@@ -25,7 +25,7 @@ export function createBillingHelpers({ anonymousApi, context }) {
     deliverNotification,
     subscribe: async (member, options = {}) =>
       verifyToken(member, (await checkOut(member, options)).purchaseToken),
-    /** Changes her purchase at the store, and delivers the notification. */
+    /** Applies a store action to the purchase of `member`, and delivers the store notification. */
     advanceSubscription: async (member, action: StoreAction) =>
       deliverNotification(await store.advancePurchase(member.id, action)),
     getMembership: async (member) => (await member.api.get('/me')).body.member,

@@ -11,7 +11,7 @@ const grantAccess = (member, lastDate = '2027-01-31', version = undefined) =>
   admin.api.put(`/members/${member.id}/complimentary-access`).send({ lastDate, version });
 const endAccess = (member) => admin.api.delete(`/members/${member.id}/complimentary-access`);
 
-test('gives access without a store, and records who granted it', async () => {
+test('creates an active entitlement with grantedBy and no plan', async () => {
   const member = await createMember({ status: 'pending_payment' });
 
   await grantAccess(member);
@@ -61,7 +61,7 @@ test('refuses a date in the past', async () => {
   expect(body).toMatchObject({ status: 400, errors: [{ path: 'lastDate' }] });
 });
 
-test('ending it lapses her at once', async () => {
+test('ending a grant lapses the member immediately', async () => {
   const member = await createMember({ status: 'lapsed' });
   await grantAccess(member);
 
@@ -70,7 +70,7 @@ test('ending it lapses her at once', async () => {
   expect(await getMembership(member)).toMatchObject({ status: 'lapsed' });
 });
 
-test('ending it twice records one event', async () => {
+test('ending a grant twice records one event', async () => {
   const member = await createMember();
   await grantAccess(member);
 
@@ -80,7 +80,7 @@ test('ending it twice records one event', async () => {
   expect(await listEventTypes(member)).toEqual(['complimentary_ended', 'complimentary_granted', 'purchased']);
 });
 
-test('ending it leaves a paid subscription running', async () => {
+test('ending a grant keeps a paid subscription active', async () => {
   const member = await createMember();
   await grantAccess(member);
 

@@ -51,7 +51,7 @@ test('1,000 store histories end in the same state when shuffled and duplicated',
   );
 });
 
-test('histories posted to the endpoint shuffled and all at once end in the same state as in order', async () => {
+test('histories posted shuffled and concurrently end in the same state as in order', async () => {
   const createBuyer = () => server.createMember({ status: 'pending_payment' });
   const assignToBuyer = (snapshot, { id }) => ({ ...snapshot, accountId: id, purchaseId: id });
 

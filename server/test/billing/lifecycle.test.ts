@@ -15,7 +15,7 @@ const { clock, context, createMember, db, listNotificationTitles, runJobs, url }
 const { store, subscribe, advanceSubscription, getMembership, getSubscription, listEventTypes } =
   createBillingHelpers(server);
 
-/** Her period ends at noon on 11 February, and default grace at noon on 18 February. */
+/** The period ends at noon on 11 February, and default grace at noon on 18 February. */
 async function createMonthlyMember() {
   const member = await createMember({ status: 'lapsed' });
   await subscribe(member);
@@ -67,7 +67,7 @@ describe('store events', () => {
     });
   });
 
-  test('she is notified once of a failed payment and once of the lapse', async () => {
+  test('one notification is sent per subscription state transition', async () => {
     const member = await createMember();
 
     for (const action of ['failRenewal', 'failRenewal', 'endGrace', 'endGrace'])
@@ -133,7 +133,7 @@ describe('checkAccessJob', () => {
     ]);
   });
 
-  test('tells an open app that access has ended by the clock', async () => {
+  test('emits a socket event when access expires', async () => {
     const member = await createMonthlyMember();
     await runJobs();
     const accountChange = once(await connectSocket(url, member.accessToken), 'account:changed');
@@ -177,7 +177,7 @@ describe('reconciliation', () => {
     expect(await getMembership(member)).toMatchObject({ status: 'onboarding' });
   });
 
-  test('revokes nobody before grace ends while the store is down', async () => {
+  test('revokes no access before grace ends while the store is unreachable', async () => {
     const member = await createMonthlyMember();
     disconnectStore();
     clock.setTime('2027-02-18T11:00:00Z');
@@ -188,7 +188,7 @@ describe('reconciliation', () => {
     expect(await getMembership(member)).toMatchObject({ status: 'active', entitlement: { state: 'grace' } });
   });
 
-  test('records a lapse by the clock once', async () => {
+  test('records a lapse by expiry once', async () => {
     const member = await createMonthlyMember();
     clock.setTime('2027-02-19');
 

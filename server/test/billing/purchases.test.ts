@@ -24,7 +24,7 @@ const {
 const createUnpaidMember = () => createMember({ status: 'pending_payment' });
 
 describe('verifyPurchase', () => {
-  test('moves a new member to onboarding, with her intake still to do', async () => {
+  test('moves a new member to onboarding, with the intake unsubmitted', async () => {
     const { body } = await subscribe(await createUnpaidMember());
 
     expect(body).toMatchObject({
@@ -48,7 +48,7 @@ describe('verifyPurchase', () => {
     expect(body).toMatchObject({ result: 'ended', user: { member: { status: 'pending_payment' } } });
   });
 
-  test('makes one subscription and one event of simultaneous verifications', async () => {
+  test('stores one subscription and one event for concurrent verifications', async () => {
     const member = await createUnpaidMember();
     const { purchaseToken } = await checkOut(member);
 
@@ -93,20 +93,20 @@ describe('verifyPurchase', () => {
 });
 
 describe('a pending purchase', () => {
-  async function createWaitingMember() {
+  async function createMemberWithPendingPurchase() {
     const member = await createUnpaidMember();
     await subscribe(member, { outcome: 'pending' });
     return member;
   }
 
   test('gives no access and is reported as pending', async () => {
-    const member = await createWaitingMember();
+    const member = await createMemberWithPendingPurchase();
 
     expect(await getSubscription(member)).toMatchObject({ entitlement: null, isPurchasePending: true });
   });
 
   test('is not acknowledged', async () => {
-    const member = await createWaitingMember();
+    const member = await createMemberWithPendingPurchase();
 
     await runJobs();
 
@@ -114,15 +114,15 @@ describe('a pending purchase', () => {
   });
 
   test('gives access when the store approves it', async () => {
-    const member = await createWaitingMember();
+    const member = await createMemberWithPendingPurchase();
 
     await advanceSubscription(member, 'approve');
 
     expect(await getMembership(member)).toMatchObject({ status: 'onboarding' });
   });
 
-  test('stops waiting when the store declines it', async () => {
-    const member = await createWaitingMember();
+  test('is no longer pending when the store declines it', async () => {
+    const member = await createMemberWithPendingPurchase();
 
     await advanceSubscription(member, 'decline');
 
@@ -198,7 +198,7 @@ describe('receiveStoreNotification', () => {
     expect(await getMembership(member)).toMatchObject({ status: 'lapsed' });
   });
 
-  test('keeps a new subscription when her previous one is refunded', async () => {
+  test('keeps a new subscription when the previous one is refunded', async () => {
     const member = await createMember();
     const refundedSnapshot = await store.advancePurchase(member.id, 'refund');
     await subscribe(member);

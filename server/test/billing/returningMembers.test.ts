@@ -19,8 +19,8 @@ async function createSingleSeatCohort(daysAhead) {
   return insertCohort(context, { coachId: coach.id, capacity: 1, sessionAt: addDays(START_TIME, daysAhead) });
 }
 
-/** Returns a member who lapsed while holding the only seat of a session 3 days ahead. */
-async function createLapsedNewcomer() {
+/** Returns a lapsed member assigned to a cohort of capacity 1 whose group session is 3 days ahead. */
+async function createLapsedOnboardingMember() {
   const member = await createMember({ status: 'onboarding', cohortId: await createSingleSeatCohort(3) });
   await advanceSubscription(member, 'refund');
   return member;
@@ -36,9 +36,9 @@ async function renewMembership(member) {
   return getMember(context, member.id);
 }
 
-test('a lapse gives the seat to the waitlist', async () => {
+test('a lapse releases the seat to the waitlist', async () => {
   const waitlistedMember = await createMember({ status: 'onboarding', cohortId: null });
-  const { cohortId } = await createLapsedNewcomer();
+  const { cohortId } = await createLapsedOnboardingMember();
 
   await runJobs();
 
@@ -46,13 +46,13 @@ test('a lapse gives the seat to the waitlist', async () => {
 });
 
 test('a renewed member returns to onboarding, and to the same seat if it is still free', async () => {
-  const member = await createLapsedNewcomer();
+  const member = await createLapsedOnboardingMember();
 
   expect(await renewMembership(member)).toMatchObject({ status: 'onboarding', cohortId: member.cohortId });
 });
 
 test('a renewed member moves to the next cohort if the seat was taken', async () => {
-  const member = await createLapsedNewcomer();
+  const member = await createLapsedOnboardingMember();
   await fillFreedSeat();
   const nextCohortId = await createSingleSeatCohort(10);
 
@@ -60,21 +60,21 @@ test('a renewed member moves to the next cohort if the seat was taken', async ()
 });
 
 test('a renewed member is waitlisted if the seat was taken and no other is free', async () => {
-  const member = await createLapsedNewcomer();
+  const member = await createLapsedOnboardingMember();
   await fillFreedSeat();
 
   expect(await renewMembership(member)).toMatchObject({ status: 'onboarding', cohortId: null });
 });
 
-test('a renewed member gets a new cohort if the session took place during the lapse', async () => {
-  const member = await createLapsedNewcomer();
+test('a renewed member is reassigned if the cohort session passed during the lapse', async () => {
+  const member = await createLapsedOnboardingMember();
   const nextCohortId = await createSingleSeatCohort(10);
   clock.advance({ days: 5 });
 
   expect(await renewMembership(member)).toMatchObject({ cohortId: nextCohortId });
 });
 
-test('a renewed member keeps the cohort whose session took place before the lapse', async () => {
+test('a renewed member keeps the cohort whose group session passed before the lapse', async () => {
   const member = await createMember({ status: 'onboarding', cohortId: await createSingleSeatCohort(-1) });
   await advanceSubscription(member, 'refund');
   await createSingleSeatCohort(10);
@@ -85,7 +85,7 @@ test('a renewed member keeps the cohort whose session took place before the laps
 test.each([
   {
     cause: 'a taken seat',
-    loseSeat: fillFreedSeat,
+    invalidateSeat: fillFreedSeat,
     expected: {
       title: "You're on the waitlist",
       body: "Your seat went to someone else while you were away. We'll book you into the next one.",
@@ -93,7 +93,7 @@ test.each([
   },
   {
     cause: 'a missed session',
-    async loseSeat() {
+    async invalidateSeat() {
       await createSingleSeatCohort(10);
       clock.advance({ days: 5 });
     },
@@ -102,9 +102,9 @@ test.each([
       body: 'Your session took place while you were away. We booked you into the next one.',
     },
   },
-])('a returning member is told of $cause', async ({ loseSeat, expected }) => {
-  const member = await createLapsedNewcomer();
-  await loseSeat();
+])('a renewed member is notified of $cause', async ({ invalidateSeat, expected }) => {
+  const member = await createLapsedOnboardingMember();
+  await invalidateSeat();
 
   await renewMembership(member);
 
@@ -112,8 +112,8 @@ test.each([
   expect(notifications.filter(({ category }) => category === 'session')).toMatchObject([expected]);
 });
 
-test('of two members who return to one seat at once, one gets it', async () => {
-  const first = await createLapsedNewcomer();
+test('one of two concurrently renewed members is assigned the last seat', async () => {
+  const first = await createLapsedOnboardingMember();
   const second = await createMember({ status: 'onboarding', cohortId: first.cohortId });
   await advanceSubscription(second, 'refund');
 

@@ -98,14 +98,14 @@ describe('getWeeklyAdjustment', () => {
   });
 
   describe('with a goal over 300 kcal below the target', () => {
-    async function createSteppedMember() {
+    async function createMemberWithTargetStep() {
       const people = await createCheckedInMember(listDates(FULL_DAYS), 0.075);
       await people.sendReply({ target: (await people.getAdjustment()).proposal.target });
       return people;
     }
 
-    test('a second waiting check-in proposes no second step', async () => {
-      const { member, getAdjustment } = await createSteppedMember();
+    test('a second unanswered check-in proposes no second step', async () => {
+      const { member, getAdjustment } = await createMemberWithTargetStep();
       await insertCheckIn(context, { memberId: member.id, date: '2027-01-04' });
 
       expect((await getAdjustment()).proposal).toMatchObject({
@@ -118,7 +118,7 @@ describe('getWeeklyAdjustment', () => {
       [6, 1509],
       [7, 1359],
     ])('the proposal %i days after a step is %i kcal', async (dayCount, expectedKcal) => {
-      const { checkIn, getAdjustment } = await createSteppedMember();
+      const { checkIn, getAdjustment } = await createMemberWithTargetStep();
       const repliedAt = subDays(clock.now(), dayCount);
       await context.db.update(checkIns).set({ repliedAt }).where(eq(checkIns.id, checkIn.id));
 
@@ -128,7 +128,7 @@ describe('getWeeklyAdjustment', () => {
 });
 
 describe('draftNextWeekMeals', () => {
-  test('leaves her target and meals as they are', async () => {
+  test('does not change the target or the published meals', async () => {
     const { draftMeals, getDay } = await createCheckedInMember();
 
     await draftMeals(NEW_TARGET).expect(200);
@@ -137,7 +137,7 @@ describe('draftNextWeekMeals', () => {
   });
 
   test.each([
-    ['after her published meals when the target stays', null, '2027-01-19'],
+    ['after the published meals when the target is unchanged', null, '2027-01-19'],
     ['tomorrow when the target changes', NEW_TARGET, '2027-01-12'],
   ])('starts %s', async (_description, target, expectedFrom) => {
     const { draftMeals, sendReply } = await createCheckedInMember();
@@ -148,7 +148,7 @@ describe('draftNextWeekMeals', () => {
 });
 
 describe('replyToCheckIn', () => {
-  test('applies the target and the meals, and tells her what changed in one notification', async () => {
+  test('applies the target and the meals', async () => {
     const { member, checkInPath, draftMeals, sendReply, getDay } = await createCheckedInMember();
     const { body: week } = await draftMeals(NEW_TARGET);
 
@@ -160,10 +160,18 @@ describe('replyToCheckIn', () => {
       mealPlanRange: { from: '2027-01-12', to: '2027-01-18' },
     });
     expect(await getDay('2027-01-18')).toMatchObject({ target: NEW_TARGET, meals: { length: 4 } });
+  });
+
+  test('sends one notification for a reply with a target and meals', async () => {
+    const { member, draftMeals, sendReply } = await createCheckedInMember();
+    const { body: week } = await draftMeals(NEW_TARGET);
+
+    await sendReply({ target: NEW_TARGET, ...toMealFields(week) });
+
     expect(await listNotificationTitles(member)).toEqual(['Dana Reyes replied to your check-in']);
   });
 
-  test('puts the reply on her Today', async () => {
+  test("includes the reply in the member's Today", async () => {
     const { member, path, checkIn, sendReply } = await createCheckedInMember();
 
     await sendReply();
@@ -240,7 +248,7 @@ describe('replyToCheckIn', () => {
     expect(body.code).toBe('member_not_subscribed');
   });
 
-  test('does not deadlock with a concurrent publication of her meals', async () => {
+  test('does not deadlock with a concurrent meal plan publication', async () => {
     const { coach, member, draftMeals, sendReply } = await createCheckedInMember();
     const { body: week } = await draftMeals(NEW_TARGET);
     let reply;

@@ -50,7 +50,7 @@ describe('schedule', () => {
 });
 
 describe('getCheckInForm', () => {
-  test('offers the logged days since her last check-in, preselecting those from 80% of target', async () => {
+  test('lists the logged days since the last check-in, preselecting those from 80% of target', async () => {
     const { member, path } = await createCoachedMember();
     await insertMacroTarget(context, member.id);
     await insertCheckIn(context, { memberId: member.id, date: '2027-01-04' });
@@ -67,7 +67,7 @@ describe('getCheckInForm', () => {
 });
 
 describe('submitCheckIn', () => {
-  test('stores her mean intake over the confirmed days only', async () => {
+  test('stores the mean consumed kcal of the confirmed days only', async () => {
     const people = await createCoachedMember();
     await insertDailyFoodLogs(context, people.member.id, { from: '2027-01-09', to: '2027-01-09' }, 1600);
     await insertDailyFoodLogs(context, people.member.id, { from: '2027-01-10', to: '2027-01-10' }, 400);
@@ -77,7 +77,7 @@ describe('submitCheckIn', () => {
     expect(body.figures.meanKcal).toBeCloseTo(1600);
   });
 
-  test('concurrent repeats store one check-in and notify her coach once', async () => {
+  test('concurrent repeats are idempotent', async () => {
     const people = await createCoachedMember();
 
     const id = randomUUID();
@@ -139,7 +139,7 @@ describe('remindCheckInsJob', () => {
     expect(await listNotificationTitles(member)).toEqual([REMINDER_TITLE]);
   });
 
-  test('reminds her again a week after she checked in', async () => {
+  test('sends another reminder a week after a check-in', async () => {
     const people = await createCoachedMember();
     await remindCheckInsJob.run(context);
     await submitCheckIn(people);
@@ -151,8 +151,8 @@ describe('remindCheckInsJob', () => {
   });
 
   test.each([
-    ['at night in her time zone', { timezone: 'America/Los_Angeles' }],
-    ['before her check-in is due', { activeDayCount: 6 }],
+    ["at night in the member's time zone", { timezone: 'America/Los_Angeles' }],
+    ['before the check-in is due', { activeDayCount: 6 }],
     ['after a lapse', { status: 'lapsed' }],
   ])('sends nothing %s', async (_description, memberOptions) => {
     const { member } = await createCoachedMember(memberOptions);

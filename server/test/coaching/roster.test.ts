@@ -60,24 +60,30 @@ const insertSubmission = (member, fields) =>
   });
 
 describe('members listed', () => {
-  test('a coach gets only her own', async () => {
+  test('a coach gets only assigned members', async () => {
     const { coach, member } = await createCoachedMember();
     await createCoachedMember();
 
     expect(await listRoster(coach)).toMatchObject([{ id: member.id }]);
   });
 
-  test("the lead gets every coach's, but nobody who has never paid", async () => {
+  test("the lead gets every coach's members", async () => {
     const { coach, member } = await createCoachedMember();
-    const unpaidMember = await createMember({ status: 'pending_payment' });
 
     const roster = await listRoster(await createStaff('lead'));
 
     expect(roster.find(({ id }) => id === member.id).coach.id).toBe(coach.id);
+  });
+
+  test('an unpaid member is excluded', async () => {
+    const unpaidMember = await createMember({ status: 'pending_payment' });
+
+    const roster = await listRoster(await createStaff('lead'));
+
     expect(roster.map(({ id }) => id)).not.toContain(unpaidMember.id);
   });
 
-  test('the member who waits for a reply comes first', async () => {
+  test('a member with an unanswered message is listed first', async () => {
     const { coach } = await createCoachedMember({ displayName: 'Ana Lima' });
     const zoe = await createMember({ coachId: coach.id, displayName: 'Zoe Park' });
     await sendMessage(context, zoe, zoe, { id: randomUUID(), body: 'Hello' });
@@ -118,7 +124,7 @@ describe('adherence', () => {
     expect(await getAdherence(people)).toMatchObject({ completedItemCount: 1, dueItemCount: 2 });
   });
 
-  test('compares the manual water value, or else the synced one, with her own goal', async () => {
+  test("compares the manual water value, or else the synced one, with the member's goal", async () => {
     const people = await createCoachedMember();
     const { member } = people;
     await db
@@ -130,7 +136,7 @@ describe('adherence', () => {
     expect((await getAdherence(people)).waterGoalDayCount).toBe(1);
   });
 
-  test('leaves out paused days and days before activation', async () => {
+  test('excludes paused days and days before activation', async () => {
     const people = await createCoachedMember({ activeDayCount: 3 });
     await scheduleWorkout(people.member, 1, { isPaused: true });
 
@@ -146,7 +152,7 @@ describe('adherence', () => {
 });
 
 describe('latest log', () => {
-  test('is the newest of her food, workout and manual habit logs', async () => {
+  test('is the newest of the food, workout and manual habit logs', async () => {
     const { coach, member } = await createCoachedMember();
     await insertDailyFoodLogs(context, member.id, { from: getPastDate(3), to: getPastDate(2) }, 1500);
     await logWorkout(member, 1);
@@ -178,7 +184,7 @@ describe('latest log', () => {
 });
 
 describe('needs', () => {
-  test('an unanswered check-in waits', async () => {
+  test('an unanswered check-in is reported', async () => {
     const { coach, member } = await createCoachedMember();
     await insertCheckIn(context, {
       memberId: member.id,
@@ -195,7 +201,7 @@ describe('needs', () => {
     });
   });
 
-  test('private and reviewed submissions do not wait for a review', async () => {
+  test('private and reviewed submissions need no review', async () => {
     const { coach, member } = await createCoachedMember();
     for (const fields of [{}, { isPrivate: true }, { status: 'reviewed' }])
       await insertSubmission(member, fields);
@@ -203,13 +209,13 @@ describe('needs', () => {
     expect((await findNeed(coach, 'review_waiting')).reviewCount).toBe(1);
   });
 
-  test('an onboarding member needs only her plan confirmed', async () => {
+  test('an onboarding member needs only plan confirmation', async () => {
     const { coach } = await createCoachedMember({ status: 'onboarding' });
 
     expect((await getRosterRow(coach)).needs).toEqual([{ reason: 'plan_to_confirm' }]);
   });
 
-  test('a loss of over 1% a week is reported as a share of her mean weight', async () => {
+  test('a loss of over 1% a week is reported as a share of the mean weight', async () => {
     const { coach, member } = await createCoachedMember();
     await insertDailyWeighIns(context, member.id, TODAY, -1.4);
 

@@ -7,7 +7,7 @@ import { startTestServer } from '../support/testServer.js';
 const { clock, createMember, createStaff, createCoachedMember, listNotificationTitles } =
   await startTestServer();
 
-async function createNotedMember() {
+async function createMemberWithNote() {
   const { coach, member, path } = await createCoachedMember();
   const notesPath = `${path}/staff-notes`;
   const { body: note } = await coach.api
@@ -17,7 +17,7 @@ async function createNotedMember() {
 }
 
 test('the lead reads the notes of any member, newest first, with their authors', async () => {
-  const { notesPath } = await createNotedMember();
+  const { notesPath } = await createMemberWithNote();
   const lead = await createStaff('lead', { displayName: 'Rosa Marquez' });
   clock.advance({ minutes: 1 });
   await lead.api.post(notesPath).send({ id: randomUUID(), body: 'Prefers mornings.' });
@@ -31,20 +31,20 @@ test('the lead reads the notes of any member, newest first, with their authors',
 });
 
 test('the member cannot read staff notes', async () => {
-  const { member, notesPath } = await createNotedMember();
+  const { member, notesPath } = await createMemberWithNote();
 
   expect((await member.api.get(notesPath)).status).toBe(403);
 });
 
 test("another coach cannot read a member's notes", async () => {
-  const { notesPath } = await createNotedMember();
+  const { notesPath } = await createMemberWithNote();
   const otherCoach = await createStaff('coach');
 
   expect((await otherCoach.api.get(notesPath)).status).toBe(404);
 });
 
 test('a note does not notify the member', async () => {
-  const { member } = await createNotedMember();
+  const { member } = await createMemberWithNote();
 
   expect(await listNotificationTitles(member)).toEqual([]);
 });
@@ -54,7 +54,7 @@ test('notes are not part of the account export', () => {
 });
 
 test('the author deletes a note', async () => {
-  const { coach, note, notesPath } = await createNotedMember();
+  const { coach, note, notesPath } = await createMemberWithNote();
 
   await coach.api.delete(`${notesPath}/${note.id}`);
 
@@ -62,7 +62,7 @@ test('the author deletes a note', async () => {
 });
 
 test("a coach cannot delete the lead's note", async () => {
-  const { coach, notesPath } = await createNotedMember();
+  const { coach, notesPath } = await createMemberWithNote();
   const lead = await createStaff('lead');
   const { body: note } = await lead.api.post(notesPath).send({ id: randomUUID(), body: 'Refund requested.' });
 
@@ -70,14 +70,14 @@ test("a coach cannot delete the lead's note", async () => {
 });
 
 test("a note cannot be deleted through another member's path", async () => {
-  const { coach, note } = await createNotedMember();
+  const { coach, note } = await createMemberWithNote();
   const otherMember = await createMember({ coachId: coach.id });
 
   expect((await coach.api.delete(`/members/${otherMember.id}/staff-notes/${note.id}`)).status).toBe(404);
 });
 
 test('a repeat with corrected text leaves one note, with that text', async () => {
-  const { coach, note, notesPath } = await createNotedMember();
+  const { coach, note, notesPath } = await createMemberWithNote();
 
   await coach.api.post(notesPath).send({ id: note.id, body: 'Works day shifts.' }).expect(200);
 
@@ -85,7 +85,7 @@ test('a repeat with corrected text leaves one note, with that text', async () =>
 });
 
 test("a note's id does not let another author change it", async () => {
-  const { note, notesPath } = await createNotedMember();
+  const { note, notesPath } = await createMemberWithNote();
   const lead = await createStaff('lead');
 
   await lead.api.post(notesPath).send({ id: note.id, body: 'Replaced.' }).expect(404);
@@ -94,7 +94,7 @@ test("a note's id does not let another author change it", async () => {
 });
 
 test('a repeated deletion succeeds', async () => {
-  const { coach, note, notesPath } = await createNotedMember();
+  const { coach, note, notesPath } = await createMemberWithNote();
   await coach.api.delete(`${notesPath}/${note.id}`);
 
   expect((await coach.api.delete(`${notesPath}/${note.id}`)).status).toBe(204);

@@ -17,7 +17,7 @@ describe.each([
     return people;
   }
 
-  test('the trend and the rate leave it out and name it', async () => {
+  test('the weight trend treats it as an outlier', async () => {
     const { member, path } = await createMemberWithTypo(-0.3);
 
     const { body } = await member.api.get(`${path}/weight-trend`);

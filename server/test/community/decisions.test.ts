@@ -52,7 +52,7 @@ describe('a stale decision', () => {
     expect((await findInQueue(lead, post)).reports).toHaveLength(2);
   });
 
-  test('loses to a concurrent opposite decision', async () => {
+  test('conflicts with a concurrent opposite decision', async () => {
     const { queuedPost } = await createReportedPost();
 
     const responses = await Promise.all([

@@ -88,7 +88,7 @@ describe('a hidden post', () => {
     for (const { text } of responses) expect(text).not.toMatch(/secret words/i);
   });
 
-  test('takes no like, reply or report', async () => {
+  test('accepts no like, reply or report', async () => {
     const { post } = await createPost();
     await moderatePost(lead, post, 'hide');
 
@@ -111,7 +111,7 @@ describe('a decision', () => {
   test.each([
     ['hide', false],
     ['dismiss', true],
-  ])('to %s takes the post out of the queue', async (decision, isVisible) => {
+  ])('to %s removes the post from the queue', async (decision, isVisible) => {
     const { post } = await createPost();
     await reportByMembers(post, 3);
 
@@ -174,10 +174,16 @@ describe('a held term', async () => {
     expect(await listReplies(reader, post)).toHaveLength(1);
   });
 
-  test("delays a reply's notification until the lead approves it", async () => {
+  test('sends no notification for a held reply', async () => {
+    const { author, post } = await createPost();
+
+    await saveReply(reader, post, 'Skip the detox tea.');
+    expect(await listSentNotifications(author.id)).toEqual([]);
+  });
+
+  test("sends a held reply's notification when the lead approves it", async () => {
     const { author, post } = await createPost();
     const { body: reply } = await saveReply(reader, post, 'Skip the detox tea.');
-    expect(await listSentNotifications(author.id)).toEqual([]);
 
     await moderatePost(lead, reply, 'dismiss');
 
@@ -200,11 +206,16 @@ describe('a suspension', () => {
     return { author, post };
   }
 
-  test('refuses replies and edits, and is shown to the member', async () => {
+  test('refuses replies and edits', async () => {
     const { author, post } = await createSuspendedAuthor(1);
 
     expect((await saveReply(author, post)).body.code).toBe('posting_suspended');
     expect((await editPost(author, post, 'Changed.')).body.code).toBe('posting_suspended');
+  });
+
+  test('is returned to the member with endsAt', async () => {
+    const { author } = await createSuspendedAuthor(1);
+
     expect((await author.api.get('/forum')).body.suspension.endsAt).toBe('2027-01-12T12:00:00.000Z');
   });
 
@@ -220,7 +231,7 @@ describe('a suspension', () => {
     expect((await shortenSuspension(version)).status).toBe(204);
   });
 
-  test('ends by itself', async () => {
+  test('expires automatically', async () => {
     const { author, post } = await createSuspendedAuthor(1);
 
     clock.advance({ hours: 24 });

@@ -50,12 +50,18 @@ describe('a topic', () => {
     expect(responses.flatMap(({ body }) => body.code ?? [])).toEqual(['pin_limit_reached']);
   });
 
-  test('for staff only takes replies from members, but no posts', async () => {
+  test('with isStaffOnly refuses posts from members', async () => {
+    const topicId = await createTopic({ isStaffOnly: true });
+    const member = await createMember();
+
+    expect((await savePost(member, { topicId })).body.code).toBe('topic_closed');
+  });
+
+  test('with isStaffOnly accepts replies from members', async () => {
     const topicId = await createTopic({ isStaffOnly: true });
     const [announcement] = await createPosts(topicId, ['News']);
     const member = await createMember();
 
-    expect((await savePost(member, { topicId })).body.code).toBe('topic_closed');
     expect((await saveReply(member, announcement)).status).toBe(200);
   });
 });
@@ -154,7 +160,7 @@ describe('a post', () => {
     expect(await getPost(author, post)).toMatchObject({ body: null, author: null, replyCount: 1 });
   });
 
-  test("outlives its author's account", async () => {
+  test("persists after its author's account is deleted", async () => {
     const { author, post } = await createPost();
 
     await db.delete(users).where(eq(users.id, author.id));
@@ -193,7 +199,7 @@ describe('a reply', () => {
     expect(await listSentNotifications(author.id)).toEqual([]);
   });
 
-  test('takes no replies of its own', async () => {
+  test('accepts no nested replies', async () => {
     const { author, post } = await createPost();
     const { body: reply } = await saveReply(lead, post);
 
@@ -211,7 +217,7 @@ describe('a like', () => {
     expect(await getPost(member, post)).toMatchObject({ likeCount: 1, isLiked: true });
   });
 
-  test('can be taken back', async () => {
+  test('can be removed', async () => {
     const { post } = await createPost();
     await likePost(lead, post);
 

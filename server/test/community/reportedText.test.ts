@@ -55,7 +55,7 @@ test('a deleted post stays in the queue with its reported text and author', asyn
   });
 });
 
-test('a deleted post with an open report is gone for members', async () => {
+test('a deleted post with an open report is hidden from members', async () => {
   const { author, post, reporter } = await createReportedPost();
 
   await deletePost(author, post);
@@ -63,7 +63,7 @@ test('a deleted post with an open report is gone for members', async () => {
   expect(await canSeePost(reporter, post)).toBe(false);
 });
 
-test('a decision takes a deleted post out of the queue', async () => {
+test('a decision removes a deleted post from the queue', async () => {
   const { author, post } = await createReportedPost();
   await deletePost(author, post);
 

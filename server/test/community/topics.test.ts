@@ -12,13 +12,20 @@ const saveTopic = ({ id = randomUUID(), ...fields }) =>
 const listTopics = async () => (await lead.api.get('/forum')).body.topics;
 const getTopic = async (topicId) => (await listTopics()).find(({ id }) => id === topicId);
 
-test("an archived topic leaves the member's forum and takes no replies", async () => {
+test("an archived topic is excluded from the member's forum", async () => {
   const { author, post } = await createPost();
 
   await saveTopic({ ...(await getTopic(post.topic.id)), isArchived: true }).expect(204);
 
   expect((await author.api.get('/forum')).text).not.toContain(post.topic.id);
   expect((await author.api.get('/forum/posts?limit=100')).text).not.toContain(post.id);
+});
+
+test('an archived topic refuses replies', async () => {
+  const { author, post } = await createPost();
+
+  await saveTopic({ ...(await getTopic(post.topic.id)), isArchived: true }).expect(204);
+
   expect((await saveReply(author, post)).body.code).toBe('topic_closed');
 });
 
@@ -62,7 +69,7 @@ test('a stale save does not reopen an archived topic', async () => {
   expect((await getTopic(topic.id)).isArchived).toBe(true);
 });
 
-test('topics take the positions that the lead gives them', async () => {
+test('topics are listed in the saved order', async () => {
   const topicIds = [await createTopic(), await createTopic()].reverse();
   const version = (await lead.api.get('/forum')).body.topicOrderVersion;
 

@@ -6,7 +6,7 @@ import { ASSIGNMENT_ACTIONS } from './assignmentActions.js';
 import { COMMUNICATION_ACTIONS } from './communicationActions.js';
 import { listViolations } from './invariants.js';
 import { PLAN_ACTIONS } from './planActions.js';
-import { createProgram, replaceDepartedUsers } from './program.js';
+import { createOrganization, replaceDepartedUsers } from './organization.js';
 import { sendSimultaneously } from './simultaneousStart.js';
 
 const server = await startTestServer();
@@ -28,14 +28,14 @@ function createPicker(seed) {
 }
 
 /** The users whom both actions of a pair involve. `staff` is often the coach of `member`. */
-async function createScene(program, pick) {
-  const { admin, members, staffUsers } = program;
+async function pickParticipants(organization, pick) {
+  const { admin, members, staffUsers } = organization;
   const member = pick([...members, members[0], members[1]]);
   const { coachId } = await getMember(context, member.id);
   const assignedStaff = staffUsers.find(({ id }) => id === coachId);
   const staff = pick([assignedStaff, undefined]) ?? pick(staffUsers);
   return {
-    ...program,
+    ...organization,
     server,
     pick,
     member,
@@ -58,10 +58,10 @@ function pickPair(name, pick) {
 }
 
 /** Returns the name, status and problem code of each action that had something to act on. */
-async function runPair(scene, names) {
+async function runPair(participants, names) {
   const actions = [];
   for (const name of names) {
-    const send = await ACTIONS[name](scene);
+    const send = await ACTIONS[name](participants);
     if (send) actions.push({ name, send });
   }
   const responses = await sendSimultaneously(
@@ -84,13 +84,13 @@ test(
     const succeededNames = new Set();
 
     for (let roundIndex = 0; roundIndex < ROUND_COUNT; roundIndex += 1) {
-      const program = await createProgram(server);
+      const organization = await createOrganization(server);
       const [shuffledNames] = fc.sample(
         fc.shuffledSubarray(ACTION_NAMES, { minLength: ACTION_NAMES.length }),
         { seed: SEED + roundIndex, numRuns: 1 },
       );
       for (const name of shuffledNames) {
-        const results = await runPair(await createScene(program, pick), pickPair(name, pick));
+        const results = await runPair(await pickParticipants(organization, pick), pickPair(name, pick));
 
         const description = `round ${roundIndex}: ${JSON.stringify(results)}`;
         // A 400 means that the action's input no longer matches the API.
@@ -100,13 +100,13 @@ test(
         ).toEqual([]);
         expect(await listViolations(context), description).toEqual([]);
         for (const result of results) if (result.status < 300) succeededNames.add(result.name);
-        await replaceDepartedUsers(server, program);
+        await replaceDepartedUsers(server, organization);
       }
       await server.runJobs();
       expect(await listViolations(context), `after the jobs of round ${roundIndex}`).toEqual([]);
     }
 
-    // Guards against a program in which the actions are refused before they can collide.
+    // Fails the run if too many actions are refused before they can conflict.
     expect(succeededNames.size).toBeGreaterThan(ACTION_NAMES.length * 0.75);
   },
 );

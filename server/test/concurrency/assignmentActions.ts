@@ -3,10 +3,10 @@ import { DEFAULT_INTAKE, DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { createAdminRequests } from '../admin/adminRequests.js';
 import { createBillingHelpers } from '../billing/billingHelpers.js';
 import { getDate } from '../training/scheduleRequests.js';
-import { createMeetingFields, createSeriesInput } from './program.js';
+import { createMeetingFields, createSeriesInput } from './organization.js';
 import { getBody, prepareRequest } from './requests.js';
 
-async function pickSession({ admin, pick }, kind) {
+async function pickGroupSession({ admin, pick }, kind) {
   const { items } = await getBody(admin, '/group-sessions', { period: 'upcoming', kind, limit: 3 });
   return pick(items.filter(({ isCancelled }) => !isCancelled));
 }
@@ -20,7 +20,7 @@ function prepareDeletion(user, pick) {
   });
 }
 
-/** Cohorts, sessions, billing, roles and deletion. */
+/** Cohorts, group sessions, billing, roles and deletion. */
 export const ASSIGNMENT_ACTIONS = {
   async saveIntake({ member, pick }) {
     const { version } = await getBody(member, `${member.path}/intake`);
@@ -37,17 +37,17 @@ export const ASSIGNMENT_ACTIONS = {
       coachId: staff.id,
       capacity: pick([1, 2]),
     }),
-  async updateCohort(scene) {
-    const { admin, successor, pick } = scene;
-    const cohort = (await pickSession(scene, 'onboarding'))?.cohort;
+  async updateCohort(participants) {
+    const { admin, successor, pick } = participants;
+    const cohort = (await pickGroupSession(participants, 'onboarding'))?.cohort;
     const fields = { ...createMeetingFields(pick([3, 5])), coachId: successor.id, capacity: pick([1, 2, 3]) };
     return (
       cohort && prepareRequest(admin, 'put', `/cohorts/${cohort.id}`, { ...fields, version: cohort.version })
     );
   },
-  async deleteCohort(scene) {
-    const cohort = (await pickSession(scene, 'onboarding'))?.cohort;
-    return cohort && prepareRequest(scene.admin, 'delete', `/cohorts/${cohort.id}`);
+  async deleteCohort(participants) {
+    const cohort = (await pickGroupSession(participants, 'onboarding'))?.cohort;
+    return cohort && prepareRequest(participants.admin, 'delete', `/cohorts/${cohort.id}`);
   },
   async moveToCohort({ admin, member, pick }) {
     const cohort = pick(await getBody(admin, '/cohorts/open'));
@@ -63,40 +63,45 @@ export const ASSIGNMENT_ACTIONS = {
     const { version } = await getBody(admin, `${member.path}/membership`);
     return prepareRequest(admin, 'put', `${member.path}/coach`, { coachId: successor.id, version });
   },
-  transferMembers: (scene) =>
-    prepareRequest(scene.admin, 'post', `/team/${scene.staff.id}/member-transfer`, createHandover(scene)),
-  async changeRole(scene) {
-    const { admin, staff, pick } = scene;
+  transferMembers: (participants) =>
+    prepareRequest(
+      participants.admin,
+      'post',
+      `/team/${participants.staff.id}/member-transfer`,
+      createHandover(participants),
+    ),
+  async changeRole(participants) {
+    const { admin, staff, pick } = participants;
     const { version } = await createAdminRequests(() => admin).getStaff(staff);
     const change = {
       role: pick(['member', 'member', 'coach', 'lead']),
-      handover: pick([undefined, createHandover(scene)]),
+      handover: pick([undefined, createHandover(participants)]),
     };
     return prepareRequest(admin, 'put', `/team/${staff.id}/role`, { ...change, version });
   },
   deleteMember: ({ member, pick }) => prepareDeletion(member, pick),
   deleteOtherMember: ({ otherMember, pick }) => prepareDeletion(otherMember, pick),
-  async deleteStaff(scene) {
-    const { admin, staff, pick } = scene;
-    await admin.api.post(`/team/${staff.id}/member-transfer`).send(createHandover(scene));
+  async deleteStaff(participants) {
+    const { admin, staff, pick } = participants;
+    await admin.api.post(`/team/${staff.id}/member-transfer`).send(createHandover(participants));
     return prepareDeletion(staff, pick);
   },
   createSeries: ({ admin, staff, pick }) =>
     prepareRequest(admin, 'post', '/group-sessions', createSeriesInput(staff, pick([1, 6]))),
-  async updateSeries(scene) {
-    const { admin, staff, pick } = scene;
-    const session = await pickSession(scene, 'weekly');
+  async updateSeries(participants) {
+    const { admin, staff, pick } = participants;
+    const session = await pickGroupSession(participants, 'weekly');
     const changes = { durationMin: pick([30, 60]), hostId: staff.id, scope: pick(['single', 'following']) };
     return (
       session && prepareRequest(admin, 'put', `/group-sessions/${session.id}`, { ...session, ...changes })
     );
   },
-  async cancelSession(scene) {
-    const session = await pickSession(scene, 'weekly');
-    const scope = scene.pick(['single', 'single', 'following']);
+  async cancelGroupSession(participants) {
+    const session = await pickGroupSession(participants, 'weekly');
+    const scope = participants.pick(['single', 'single', 'following']);
     return (
       session &&
-      prepareRequest(scene.admin, 'post', `/group-sessions/${session.id}/cancellation`, {
+      prepareRequest(participants.admin, 'post', `/group-sessions/${session.id}/cancellation`, {
         scope,
         version: session.version,
       })

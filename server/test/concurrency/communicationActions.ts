@@ -29,27 +29,28 @@ async function getMemberPost({ admin, member, topicId }) {
 }
 
 /** Builds an action on the post of `member`. */
-const createPostAction = (preparePostRequest) => async (scene) => {
-  const post = await getMemberPost(scene);
-  return post && preparePostRequest(scene, `/forum/posts/${post.id}`, post);
+const createPostAction = (preparePostRequest) => async (participants) => {
+  const post = await getMemberPost(participants);
+  return post && preparePostRequest(participants, `/forum/posts/${post.id}`, post);
 };
 
 /** Builds an action on the newest photo set of `member`. */
-const createPhotoSetAction = (preparePhotoSetRequest) => async (scene) => {
-  const { member } = scene;
+const createPhotoSetAction = (preparePhotoSetRequest) => async (participants) => {
+  const { member } = participants;
   const [photoSet] =
     (await getBody(member, `${member.path}/submissions`, { kind: 'progress_photo' })).items ?? [];
-  return photoSet && preparePhotoSetRequest(scene, `/submissions/${photoSet.id}`);
+  return photoSet && preparePhotoSetRequest(participants, `/submissions/${photoSet.id}`);
 };
 
 /** Messages, media, the forum and notifications. */
 export const COMMUNICATION_ACTIONS = {
-  sendMemberMessage: (scene) => prepareMessage(scene, scene.member),
-  sendStaffMessage: (scene) => prepareMessage(scene, scene.pick([scene.coach, scene.admin])),
-  async readMessages(scene) {
-    const { server, admin, coach, member, pick } = scene;
+  sendMemberMessage: (participants) => prepareMessage(participants, participants.member),
+  sendStaffMessage: (participants) =>
+    prepareMessage(participants, participants.pick([participants.coach, participants.admin])),
+  async readMessages(participants) {
+    const { server, admin, coach, member, pick } = participants;
     await (
-      await prepareMessage(scene, member)
+      await prepareMessage(participants, member)
     )();
     const [message] = (await getBody(admin, `${member.path}/messages`)).items;
     return (

@@ -7,7 +7,7 @@ import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 import { getDate } from '../training/scheduleRequests.js';
-import { createProgram, createSeriesInput } from './program.js';
+import { createOrganization, createSeriesInput } from './organization.js';
 import { prepareRequest } from './requests.js';
 import { sendSimultaneously } from './simultaneousStart.js';
 
@@ -28,11 +28,11 @@ const WRITES = {
 };
 
 test.each(Object.keys(WRITES))('deleteAccount waits for a running %s', async (operationId) => {
-  const program = await createProgram(server);
-  const [member] = program.members;
+  const organization = await createOrganization(server);
+  const [member] = organization.members;
 
   const responses = await sendSimultaneously(server.context, [
-    WRITES[operationId](program, member),
+    WRITES[operationId](organization, member),
     prepareDeletion(member),
   ]);
 
@@ -41,7 +41,7 @@ test.each(Object.keys(WRITES))('deleteAccount waits for a running %s', async (op
 });
 
 test("a transaction that holds a row of the deletion's cascade can still reference the user", async () => {
-  const [member] = (await createProgram(server)).members;
+  const [member] = (await createOrganization(server)).members;
 
   const { pendingDeletion } = await runInTransaction(server.context, async (transaction) => {
     await transaction.db.select().from(forumPosts).for('no key update');
@@ -60,13 +60,13 @@ test("a transaction that holds a row of the deletion's cascade can still referen
 });
 
 test('deleteAccount times out behind a stalled transaction, and the writes queued behind it succeed', async () => {
-  const program = await createProgram(server);
-  const [member] = program.members;
+  const organization = await createOrganization(server);
+  const [member] = organization.members;
 
   const responses = await runInTransaction(server.context, async () => {
     const pendingDeletion = prepareDeletion(member)();
     await waitForBlockedQuery(server.db);
-    return Promise.all([pendingDeletion, WRITES.createWeeklySession(program)()]);
+    return Promise.all([pendingDeletion, WRITES.createWeeklySession(organization)()]);
   });
 
   expect(responses.map(({ status }) => status)).toEqual([503, 200]);

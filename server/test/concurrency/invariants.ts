@@ -5,7 +5,7 @@ import {
   listWaitlistedMembers,
 } from '../../src/services/groupSessions/cohorts.js';
 
-/** Each query returns the rows that break its invariant. The clock stands still, so every weekly session is upcoming. */
+/** Each query returns the rows that violate its invariant. The clock is fixed, so every weekly session is upcoming. */
 const VIOLATION_QUERIES = {
   'a coach is not staff': sql`select from member_profiles join users on users.id = coach_id where role = 'member'`,
   'a role disagrees with the member profile': sql`select from users left join member_profiles on user_id = users.id
@@ -31,7 +31,7 @@ async function listSeatingViolations(context) {
   const staffIds = (await context.db.execute(sql`select id from users where role <> 'member'`)).rows.map(
     ({ id }) => id,
   );
-  // A lapse or a deletion leaves the seating to a job.
+  // After a lapse or a deletion, a job assigns the waitlist.
   const isSeatingQueued = await hasRows(
     sql`select from graphile_worker.jobs where task_identifier = 'seatWaitlist'`,
   );
@@ -49,7 +49,7 @@ async function listSeatingViolations(context) {
   return Object.keys(isBrokenByName).filter((name) => isBrokenByName[name]);
 }
 
-/** The names of the invariants that the database breaks. */
+/** The names of the violated invariants. */
 export async function listViolations(context) {
   const violations = await listSeatingViolations(context);
   for (const [name, query] of Object.entries(VIOLATION_QUERIES)) {

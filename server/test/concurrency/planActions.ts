@@ -38,29 +38,29 @@ const createCheckIn = (id = randomUUID()) => ({
 
 /** Targets, meals, recipes, programs, check-ins and logs. */
 export const PLAN_ACTIONS = {
-  async saveTarget(scene) {
-    const { coach, member, pick } = scene;
+  async saveTarget(participants) {
+    const { coach, member, pick } = participants;
     return prepareRequest(
       pick([coach, member]),
       'put',
       `${member.path}/macro-target`,
-      await createTargetSave(scene),
+      await createTargetSave(participants),
     );
   },
-  async draftWeek(scene) {
-    const version = (await getWeek(scene)).draft?.version;
-    return prepareRequest(scene.coach, 'post', `${scene.member.path}/meal-plan/draft`, {
+  async draftWeek(participants) {
+    const version = (await getWeek(participants)).draft?.version;
+    return prepareRequest(participants.coach, 'post', `${participants.member.path}/meal-plan/draft`, {
       from: TODAY,
       version,
     });
   },
-  async publishMeals(scene) {
-    const { admin, coach, member, pick, recipeIds } = scene;
-    const meal = (await getWeek(scene)).days?.[0].meals.find(({ slot }) => slot === 'lunch');
+  async publishMeals(participants) {
+    const { admin, coach, member, pick, recipeIds } = participants;
+    const meal = (await getWeek(participants)).days?.[0].meals.find(({ slot }) => slot === 'lunch');
     await admin.api
       .put(`${member.path}/meal-plan/draft/${TODAY}/lunch`)
       .send({ recipeId: pick(recipeIds), servings: pick([1, 1.5]), version: meal?.version });
-    const version = (await getWeek(scene)).draft?.version;
+    const version = (await getWeek(participants)).draft?.version;
     return prepareRequest(coach, 'post', `${member.path}/meal-plan/publication`, { version });
   },
   async swapMeal({ member, pick }) {
@@ -110,16 +110,16 @@ export const PLAN_ACTIONS = {
     const changes = { durationMin: pick([20, 30, 40]), videoId: null, coverId: null };
     return prepareRequest(admin, 'put', path, { ...(await getBody(admin, path)), ...changes });
   },
-  async saveProgramDay(scene) {
-    const { coach, member, contentId, pick } = scene;
-    const { date, version } = pick(await getSchedule(scene));
+  async saveProgramDay(participants) {
+    const { coach, member, contentId, pick } = participants;
+    const { date, version } = pick(await getSchedule(participants));
     return prepareRequest(coach, 'patch', `${member.path}/schedule`, {
       days: [{ date, version, contentIds: pick([[], [contentId]]) }],
     });
   },
-  async moveWorkout(scene) {
-    const { member, contentId, pick } = scene;
-    const days = await getSchedule(scene);
+  async moveWorkout(participants) {
+    const { member, contentId, pick } = participants;
+    const days = await getSchedule(participants);
     const fromDate = pick(days.filter(({ items }) => items.length > 0))?.date;
     const toDate = pick(days.filter(({ items }) => items.length === 0))?.date;
     return (
@@ -133,14 +133,14 @@ export const PLAN_ACTIONS = {
     const checkIn = { ...createCheckIn(stored?.id), energy: pick([2, 3]) };
     return prepareRequest(member, 'post', `${member.path}/check-ins`, checkIn);
   },
-  async replyToCheckIn(scene) {
-    const { admin, coach, member } = scene;
+  async replyToCheckIn(participants) {
+    const { admin, coach, member } = participants;
     await member.api.post(`${member.path}/check-ins`).send(createCheckIn());
     const [checkIn] = (await getBody(admin, `${member.path}/check-ins`)).items;
     const reply = {
       id: member.id,
       reply: 'Good week.',
-      target: await createTargetSave(scene),
+      target: await createTargetSave(participants),
       mealPlanFrom: null,
     };
     return checkIn && prepareRequest(coach, 'post', `${member.path}/check-ins/${checkIn.id}/reply`, reply);
@@ -155,9 +155,9 @@ export const PLAN_ACTIONS = {
       ...FOOD_FIELDS,
       grams: null,
     }),
-  async saveEatenMeal(scene) {
-    const { member, pick } = scene;
-    const meal = (await getWeek(scene)).days?.[0].meals[0];
+  async saveEatenMeal(participants) {
+    const { member, pick } = participants;
+    const meal = (await getWeek(participants)).days?.[0].meals[0];
     return (
       meal &&
       prepareRequest(member, 'put', `${member.path}/eaten-meals/${TODAY}/${meal.slot}`, {

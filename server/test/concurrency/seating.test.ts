@@ -30,7 +30,7 @@ const createCohort = (host) =>
   });
 const submitIntake = (member) => member.api.put(`/members/${member.id}/intake`).send(DEFAULT_INTAKE);
 
-test('two new cohorts seat a waitlisted member once', RACE_OPTIONS, async () => {
+test('two concurrent new cohorts assign a waitlisted member once', RACE_OPTIONS, async () => {
   const member = await createMember({ status: 'onboarding', cohortId: null });
 
   await Promise.all([createCohort(coach), createCohort(admin)]);

@@ -10,7 +10,7 @@ async function countWaitingTransactions({ db }) {
 }
 
 /**
- * Calls each of `senders` in order, holds the requests back at the start of their transactions, and
+ * Calls each of `senders` in order, blocks the requests at the start of their transactions, and
  * releases them together. Each has then made its first reads before any other has written.
  */
 export async function sendSimultaneously(context, senders) {

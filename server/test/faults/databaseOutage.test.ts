@@ -14,7 +14,7 @@ const { context, createCoachedMember, createMember, databaseUrl, db, startProces
 const APPLICATION_NAME = 'sorrel_outage';
 const RECOVERY_POLL = { timeout: 30_000, interval: 500 };
 
-/** A TCP proxy that shows the server what a PostgreSQL restart does, without restarting the shared one. */
+/** A TCP proxy that simulates a PostgreSQL restart without restarting the shared instance. */
 async function startDatabaseProxy() {
   const url = new URL(databaseUrl);
   const target = { host: url.hostname, port: Number(url.port || 5432) };
@@ -52,7 +52,7 @@ test('a request answers 503 while the database is down', async () => {
   });
 });
 
-test('requests succeed once the database is back', async () => {
+test('requests succeed once the database recovers', async () => {
   const { proxy, member, releaseProcess } = await startProcessBehindProxy();
   await saveFoodLog(releaseProcess, member);
 
@@ -62,7 +62,7 @@ test('requests succeed once the database is back', async () => {
   expect((await saveFoodLog(releaseProcess, member)).status).toBe(200);
 });
 
-test('jobs run again once the database is back', async () => {
+test('jobs resume once the database recovers', async () => {
   const { proxy, member, releaseProcess } = await startProcessBehindProxy();
   const notification = once(await connectSocket(releaseProcess.url, member.accessToken), 'notification:new');
 
@@ -78,7 +78,7 @@ test('jobs run again once the database is back', async () => {
   expect(await notification).toMatchObject([{ title: 'After the outage' }]);
 });
 
-test("another process's socket events arrive again once the database is back", async () => {
+test("another process's socket events resume once the database recovers", async () => {
   const { proxy, member, releaseProcess } = await startProcessBehindProxy();
   const receivedEvents = [];
   const socket = await connectSocket(releaseProcess.url, member.accessToken);
@@ -104,7 +104,7 @@ test('the process shuts down cleanly after an outage', async () => {
   expect(await releaseProcess.stop('SIGTERM')).toBe(0);
 });
 
-test('restarts under write load leave the process serving and no job behind', async () => {
+test('restarts under write load leave the process serving and no job pending', async () => {
   const { proxy, member, releaseProcess } = await startProcessBehindProxy();
   const pairs = await Promise.all(Array.from({ length: 8 }, () => createCoachedMember()));
   const statuses = [];

@@ -33,7 +33,7 @@ export async function startFaultServer() {
 export const createClient = ({ url }, { accessToken }) =>
   supertest.agent(url).auth(accessToken, { type: 'bearer' });
 
-/** `member`, with her requests addressed to `releaseProcess`. */
+/** `member`, with `api` bound to `releaseProcess`. */
 export const connectMember = (releaseProcess, member) => ({
   ...member,
   api: createClient(releaseProcess, member),

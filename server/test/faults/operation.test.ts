@@ -95,7 +95,7 @@ describe('the sign-up limit, with default settings', () => {
     expect(await listRefusedSignUps('127.0.0.2', createAddresses('198.51.100'))).toHaveLength(70);
   });
 
-  test('says when to retry', async () => {
+  test('responds with Retry-After', async () => {
     const [refusal] = await listRefusedSignUps('127.0.0.1', Array(31).fill('203.0.113.1'));
 
     expect(Number(refusal.headers['retry-after'])).toBeGreaterThan(3500);

@@ -57,7 +57,7 @@ async function runDocumentedSteps(heading, environment) {
   await runProgram('sh', ['-ec', script], { env: { ...process.env, ...environment } });
 }
 
-test('the documented backup and restore, each run twice, bring back logs and media', async () => {
+test('the documented backup and restore, each run twice, recover logs and media', async () => {
   const member = await createMember();
   const originalProcess = await startProcess();
   const { body: foodLog } = await saveFoodLog(originalProcess, member);

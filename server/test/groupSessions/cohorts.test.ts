@@ -24,18 +24,18 @@ const createInput = (fields) => ({
 });
 const postCohort = (fields = {}) =>
   lead.api.post('/cohorts').send(createInput({ id: randomUUID(), ...fields }));
-const createSession = async (fields = {}) => (await postCohort(fields).expect(200)).body;
+const createGroupSession = async (fields = {}) => (await postCohort(fields).expect(200)).body;
 const updateCohort = ({ cohort }, fields) =>
   lead.api.put(`/cohorts/${cohort.id}`).send(createInput({ version: cohort.version, ...fields }));
 const createWaitlistedMember = () => createMember({ status: 'onboarding', cohortId: null });
 const createSeatedMember = ({ cohort }) =>
   createMember({ status: 'onboarding', cohortId: cohort.id, coachId: coach.id });
-const getSession = (user, { id }) => user.api.get(`/group-sessions/${id}`);
+const getGroupSession = (user, { id }) => user.api.get(`/group-sessions/${id}`);
 
-test('a new cohort seats the waitlist', async () => {
+test('a new cohort is filled from the waitlist', async () => {
   const member = await createWaitlistedMember();
 
-  const { cohort } = await createSession();
+  const { cohort } = await createGroupSession();
 
   expect(cohort).toMatchObject({ seatedCount: 1, members: [{ id: member.id }] });
 });
@@ -43,27 +43,27 @@ test('a new cohort seats the waitlist', async () => {
 test('a repeated create returns the first cohort', async () => {
   const id = randomUUID();
 
-  const sessions = await Promise.all([createSession({ id }), createSession({ id })]);
+  const sessions = await Promise.all([createGroupSession({ id }), createGroupSession({ id })]);
 
   expect(sessions).toMatchObject([{ cohort: { id } }, { cohort: { id } }]);
   expect((await lead.api.get('/cohorts/open')).body).toHaveLength(1);
 });
 
 test('a repeated create with other fields is a conflict', async () => {
-  const { cohort } = await createSession();
+  const { cohort } = await createGroupSession();
 
   expect((await postCohort({ id: cohort.id, capacity: 4 })).body.code).toBe('edit_conflict');
 });
 
 test('a stale update is a conflict', async () => {
-  const session = await createSession();
+  const session = await createGroupSession();
   await updateCohort(session, { joinUrl: 'https://meet.example.com/new' }).expect(204);
 
   expect((await updateCohort(session, { capacity: 4 })).body.code).toBe('edit_conflict');
 });
 
-test('a repeated update succeeds and notifies once', async () => {
-  const session = await createSession();
+test('a repeated update is idempotent', async () => {
+  const session = await createGroupSession();
   const member = await createSeatedMember(session);
 
   await updateCohort(session, { durationMin: 60 }).expect(204);
@@ -72,7 +72,7 @@ test('a repeated update succeeds and notifies once', async () => {
   expect(await listSentNotifications(member.id)).toHaveLength(1);
 });
 
-test('a cohort holds at most 8', async () => {
+test('capacity is at most 8', async () => {
   expect((await postCohort({ capacity: 9 })).body.code).toBe('invalid_request');
 });
 
@@ -80,11 +80,11 @@ test('a member cannot host a cohort', async () => {
   expect((await postCohort({ coachId: (await createMember()).id })).status).toBe(404);
 });
 
-test('its coach sees who is in it, and the link', async () => {
-  const session = await createSession();
+test("the coach reads the cohort's members and joinUrl", async () => {
+  const session = await createGroupSession();
   const member = await createSeatedMember(session);
 
-  const { body } = await getSession(coach, session);
+  const { body } = await getGroupSession(coach, session);
 
   expect(body).toMatchObject({
     joinUrl: 'https://meet.example.com/welcome',
@@ -92,11 +92,11 @@ test('its coach sees who is in it, and the link', async () => {
   });
 });
 
-test("a seated member does not see the others' names", async () => {
-  const session = await createSession();
+test("an assigned member cannot read the other members' names", async () => {
+  const session = await createGroupSession();
   const [member] = [await createSeatedMember(session), await createSeatedMember(session)];
 
-  const { body } = await getSession(member, session);
+  const { body } = await getGroupSession(member, session);
 
   expect(body.cohort).toMatchObject({ seatedCount: 2, members: [{ id: member.id }] });
 });
@@ -105,16 +105,16 @@ test.each([
   ['member', () => createMember()],
   ['waitlisted member', createWaitlistedMember],
   ['coach', () => createStaff('coach')],
-])('its session is hidden from an unrelated %s', async (_role, createOutsider) => {
-  const session = await createSession();
+])('the cohort session is hidden from an unrelated %s', async (_role, createOutsider) => {
+  const session = await createGroupSession();
   const outsider = await createOutsider();
 
-  expect((await getSession(outsider, session)).status).toBe(404);
+  expect((await getGroupSession(outsider, session)).status).toBe(404);
   expect((await outsider.api.get('/group-sessions').query({ period: 'upcoming' })).body.items).toEqual([]);
 });
 
-test('its reminder goes to its members and coach only', async () => {
-  const session = await createSession();
+test("the reminder is sent only to the cohort's members and coach", async () => {
+  const session = await createGroupSession();
   const users = [await createSeatedMember(session), coach, await createMember()];
   clock.setTime('2027-01-14T17:00:00Z');
 
@@ -129,16 +129,16 @@ test('its reminder goes to its members and coach only', async () => {
   expect(reminderCounts).toEqual([1, 1, 0]);
 });
 
-test('its capacity cannot fall below its seated members', async () => {
-  const session = await createSession();
+test('capacity cannot be less than the member count', async () => {
+  const session = await createGroupSession();
   await createSeatedMember(session);
   await createSeatedMember(session);
 
   expect((await updateCohort(session, { capacity: 1 })).body.code).toBe('cohort_capacity_too_low');
 });
 
-test('a larger capacity seats the waitlist', async () => {
-  const session = await createSession({ capacity: 1 });
+test('added capacity is filled from the waitlist', async () => {
+  const session = await createGroupSession({ capacity: 1 });
   await createSeatedMember(session);
   const member = await createWaitlistedMember();
 
@@ -147,8 +147,8 @@ test('a larger capacity seats the waitlist', async () => {
   expect((await getMember(context, member.id)).cohortId).toBe(session.cohort.id);
 });
 
-test('a new coach takes over its members', async () => {
-  const session = await createSession();
+test('a coach change reassigns the members', async () => {
+  const session = await createGroupSession();
   const member = await createSeatedMember(session);
   const newCoach = await createStaff('coach');
 
@@ -158,7 +158,7 @@ test('a new coach takes over its members', async () => {
 });
 
 test('a replaced coach is notified', async () => {
-  const session = await createSession();
+  const session = await createGroupSession();
 
   await updateCohort(session, { coachId: (await createStaff('coach', { displayName: 'Imani' })).id });
 
@@ -167,8 +167,8 @@ test('a replaced coach is notified', async () => {
   );
 });
 
-test('a new coach also takes over a lapsed member, who can return to the seat', async () => {
-  const session = await createSession();
+test('a coach change also reassigns a lapsed member who still has the seat', async () => {
+  const session = await createGroupSession();
   const member = await createMember({ status: 'lapsed', cohortId: session.cohort.id, coachId: coach.id });
   const newCoach = await createStaff('coach');
 
@@ -177,8 +177,8 @@ test('a new coach also takes over a lapsed member, who can return to the seat', 
   expect((await getMember(context, member.id)).coachId).toBe(newCoach.id);
 });
 
-test('a move is announced to its members', async () => {
-  const session = await createSession();
+test('rescheduling notifies the members', async () => {
+  const session = await createGroupSession();
   const member = await createSeatedMember(session);
 
   await updateCohort(session, { sessionAt: '2027-01-15T19:00:00Z' });
@@ -188,8 +188,8 @@ test('a move is announced to its members', async () => {
   ]);
 });
 
-test('it cannot move once its session has started', async () => {
-  const session = await createSession();
+test('a cohort session that has started cannot be rescheduled', async () => {
+  const session = await createGroupSession();
   clock.setTime('2027-01-14T18:01:00Z');
 
   expect((await updateCohort(session, { sessionAt: '2027-01-20T18:00:00Z' })).body.code).toBe(
@@ -197,11 +197,11 @@ test('it cannot move once its session has started', async () => {
   );
 });
 
-test('cancelling it moves its members to the next cohort', async () => {
-  const session = await createSession();
+test('cancellation moves the members to the next cohort', async () => {
+  const session = await createGroupSession();
   const member = await createSeatedMember(session);
   const nextCoach = await createStaff('coach');
-  const nextSession = await createSession({ coachId: nextCoach.id, sessionAt: '2027-01-21T18:00:00Z' });
+  const nextSession = await createGroupSession({ coachId: nextCoach.id, sessionAt: '2027-01-21T18:00:00Z' });
 
   await lead.api.delete(`/cohorts/${session.cohort.id}`).expect(204);
 
@@ -211,8 +211,8 @@ test('cancelling it moves its members to the next cohort', async () => {
   });
 });
 
-test('cancelling it leaves a waitlisted member with the same coach', async () => {
-  const session = await createSession();
+test('cancellation keeps the coach of a member who becomes waitlisted', async () => {
+  const session = await createGroupSession();
   const member = await createSeatedMember(session);
 
   await lead.api.delete(`/cohorts/${session.cohort.id}`).expect(204);

@@ -10,7 +10,12 @@ import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.
 import { lockAssignments } from '../../src/services/locks.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
-import { listSessions, postCancellation, postSession, putSession } from '../messages/weeklySessionSupport.js';
+import {
+  listGroupSessions,
+  postCancellation,
+  postGroupSession,
+  putGroupSession,
+} from '../messages/weeklySessionSupport.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
   await startTestServer();
@@ -23,32 +28,32 @@ beforeEach(async () => {
   coach = await createStaff('coach', { displayName: 'Dana Reyes', timezone: 'America/Los_Angeles' });
 });
 
-const createSession = async (isRepeating, fields = {}) =>
-  (await postSession(lead, { isRepeating, ...fields }).expect(200)).body;
-const listHostIds = async (period) => (await listSessions(lead, period)).map(({ host }) => host.id);
+const createGroupSession = async (isRepeating, fields = {}) =>
+  (await postGroupSession(lead, { isRepeating, ...fields }).expect(200)).body;
+const listHostIds = async (period) => (await listGroupSessions(lead, period)).map(({ host }) => host.id);
 const listTitles = async (user) => (await listSentNotifications(user.id)).map(({ title }) => title);
 
 describe('choosing a host', () => {
-  test('a new session notifies a host other than its author', async () => {
-    await createSession(false, { hostId: coach.id });
+  test('a new group session notifies a host other than its author', async () => {
+    await createGroupSession(false, { hostId: coach.id });
 
     expect(await listTitles(coach)).toEqual(["You're hosting Group coaching"]);
   });
 
   test('refuses a member', async () => {
-    const session = await createSession(false);
+    const session = await createGroupSession(false);
 
-    expect((await putSession(lead, session, { hostId: (await createMember()).id })).status).toBe(404);
+    expect((await putGroupSession(lead, session, { hostId: (await createMember()).id })).status).toBe(404);
   });
 
-  test('for one session leaves the rest of its series', async () => {
-    await putSession(lead, await createSession(true), { hostId: coach.id });
+  test('for one group session leaves the rest of its series', async () => {
+    await putGroupSession(lead, await createGroupSession(true), { hostId: coach.id });
 
     expect(await listHostIds('upcoming')).toEqual([coach.id, ...Array(7).fill(lead.id)]);
   });
 
-  test('for the following sessions covers those created later', async () => {
-    await putSession(lead, await createSession(true), { hostId: coach.id, scope: 'following' });
+  test('for the following group sessions covers those created later', async () => {
+    await putGroupSession(lead, await createGroupSession(true), { hostId: coach.id, scope: 'following' });
     clock.advance({ weeks: 1 });
     await extendSessionSeriesJob.run(context);
 
@@ -56,19 +61,19 @@ describe('choosing a host', () => {
   });
 
   test('notifies the new host, the former host and each member once', async () => {
-    const session = await createSession(true);
+    const session = await createGroupSession(true);
     const member = await createMember();
 
-    await putSession(await createStaff('admin'), session, { hostId: coach.id, scope: 'following' });
+    await putGroupSession(await createStaff('admin'), session, { hostId: coach.id, scope: 'following' });
 
     expect(await listTitles(coach)).toEqual(["You're hosting Group coaching"]);
     expect(await listTitles(lead)).toEqual(['Dana Reyes is hosting Group coaching']);
     expect(await listTitles(member)).toEqual(['Dana Reyes is hosting Group coaching']);
   });
 
-  test('the host of a later session is notified when the series ends before it', async () => {
-    const session = await createSession(true);
-    await putSession(lead, (await listSessions(lead))[2], { hostId: coach.id });
+  test('the host of a later group session is notified when the series ends before it', async () => {
+    const session = await createGroupSession(true);
+    await putGroupSession(lead, (await listGroupSessions(lead))[2], { hostId: coach.id });
 
     await postCancellation(lead, session, 'following');
 
@@ -76,12 +81,12 @@ describe('choosing a host', () => {
   });
 
   test('waits for a concurrent removal from the team, and then refuses that user', async () => {
-    const session = await createSession(false);
+    const session = await createGroupSession(false);
     let status;
 
     await runInTransaction(context, async (transaction) => {
       await lockAssignments(transaction);
-      status = putSession(lead, session, { hostId: coach.id }).then((response) => response.status);
+      status = putGroupSession(lead, session, { hostId: coach.id }).then((response) => response.status);
       await waitForBlockedQuery(context.db);
       await transaction.db.update(users).set({ role: 'member' }).where(eq(users.id, coach.id));
     });
@@ -90,30 +95,30 @@ describe('choosing a host', () => {
   });
 });
 
-describe('handing over', () => {
-  const handOver = () =>
+describe('a hand-over', () => {
+  const transferHosting = () =>
     runInTransaction(context, (transaction) =>
       handOverWeeklySessions(transaction, { formerHostId: lead.id, hostId: coach.id, authorId: lead.id }),
     );
 
   test('counts a series once', async () => {
-    await createSession(true);
-    await createSession(false);
+    await createGroupSession(true);
+    await createGroupSession(false);
 
     expect(await countHostedWeeklySessions(context, lead.id)).toBe(2);
   });
 
   test('does not count a series that has ended', async () => {
-    await postCancellation(lead, await createSession(true), 'following');
+    await postCancellation(lead, await createGroupSession(true), 'following');
 
     expect(await countHostedWeeklySessions(context, lead.id)).toBe(0);
   });
 
-  test('covers the sessions that the series creates later, and no past one', async () => {
-    await createSession(true);
+  test('covers the group sessions that the series creates later, and no past one', async () => {
+    await createGroupSession(true);
     clock.advance({ weeks: 1 });
 
-    await handOver();
+    await transferHosting();
     await extendSessionSeriesJob.run(context);
 
     expect(await listHostIds('upcoming')).toEqual(Array(8).fill(coach.id));
@@ -121,10 +126,10 @@ describe('handing over', () => {
   });
 
   test('notifies the new host and each member once per series', async () => {
-    await createSession(true);
+    await createGroupSession(true);
     const member = await createMember({ timezone: 'America/New_York' });
 
-    await handOver();
+    await transferHosting();
 
     expect(await listSentNotifications(coach.id)).toMatchObject([
       { title: "You're hosting Group coaching", body: 'Every week from Wednesday, Jan 13 at 3:00 PM.' },

@@ -10,10 +10,10 @@ import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 import {
   DETAILS,
-  listSessions,
+  listGroupSessions,
   postCancellation,
-  postSession,
-  putSession,
+  postGroupSession,
+  putGroupSession,
   toStartTimes,
 } from '../messages/weeklySessionSupport.js';
 
@@ -26,27 +26,29 @@ beforeEach(async () => {
   lead = await createStaff('lead', { timezone: 'America/New_York' });
 });
 
-const createSession = async (fields = {}) => (await postSession(lead, fields).expect(200)).body;
-const updateSession = (session, fields) => putSession(lead, session, fields);
-const cancelSession = (session, scope) => postCancellation(lead, session, scope);
-const listStartTimes = async () => toStartTimes(await listSessions(lead));
+const createGroupSession = async (fields = {}) => (await postGroupSession(lead, fields).expect(200)).body;
+const updateGroupSession = (session, fields) => putGroupSession(lead, session, fields);
+const cancelGroupSession = (session, scope) => postCancellation(lead, session, scope);
+const listStartTimes = async () => toStartTimes(await listGroupSessions(lead));
 
 describe('scheduling', () => {
   test.each(['http://meet.example.com', 'javascript:alert(1)', 'meet.example.com', 'https://'])(
     'refuses the link %s',
     async (joinUrl) => {
-      expect((await postSession(lead, { joinUrl })).body.code).toBe('invalid_request');
+      expect((await postGroupSession(lead, { joinUrl })).body.code).toBe('invalid_request');
     },
   );
 
   test('refuses a time in the past', async () => {
-    expect((await postSession(lead, { startsAt: '2027-01-11T11:00:00Z' })).body.code).toBe('session_in_past');
+    expect((await postGroupSession(lead, { startsAt: '2027-01-11T11:00:00Z' })).body.code).toBe(
+      'session_in_past',
+    );
   });
 
   test('a series keeps its wall-clock time across daylight saving', async () => {
     clock.setTime('2027-03-01T12:00:00Z');
 
-    await createSession({ startsAt: '2027-03-10T23:00:00Z', isRepeating: true });
+    await createGroupSession({ startsAt: '2027-03-10T23:00:00Z', isRepeating: true });
 
     expect((await listStartTimes()).slice(0, 2)).toEqual(['03-10T23:00', '03-17T22:00']);
   });
@@ -58,30 +60,30 @@ describe('scheduling', () => {
     const member = await createMember();
     const fields = { id: randomUUID(), isRepeating };
 
-    await Promise.all([createSession(fields), createSession(fields), createSession(fields)]);
+    await Promise.all([createGroupSession(fields), createGroupSession(fields), createGroupSession(fields)]);
 
-    expect(await listSessions(lead)).toHaveLength(expectedCount);
+    expect(await listGroupSessions(lead)).toHaveLength(expectedCount);
     expect(await listSentNotifications(member.id)).toMatchObject([{ title: 'New session: Group coaching' }]);
   });
 
-  test('a repeat succeeds after the session has started', async () => {
-    const { id } = await createSession();
+  test('a repeat succeeds after the group session has started', async () => {
+    const { id } = await createGroupSession();
     clock.setTime('2027-01-13T23:01:00Z');
 
-    expect((await postSession(lead, { id })).status).toBe(200);
+    expect((await postGroupSession(lead, { id })).status).toBe(200);
   });
 
   test.each([{ title: 'Corrected' }, { isRepeating: true }])(
     'a repeat with %o is a conflict',
     async (fields) => {
-      const { id } = await createSession();
+      const { id } = await createGroupSession();
 
-      expect((await postSession(lead, { id, ...fields })).body.code).toBe('edit_conflict');
+      expect((await postGroupSession(lead, { id, ...fields })).body.code).toBe('edit_conflict');
     },
   );
 
   test('a series that starts over eight weeks ahead lists its first eight weeks', async () => {
-    await createSession({ startsAt: '2027-06-02T22:00:00Z', isRepeating: true });
+    await createGroupSession({ startsAt: '2027-06-02T22:00:00Z', isRepeating: true });
     await extendSessionSeriesJob.run(context);
 
     const startTimes = await listStartTimes();
@@ -89,33 +91,33 @@ describe('scheduling', () => {
     expect(startTimes.at(-1)).toBe('07-21T22:00');
   });
 
-  test('the daily job keeps eight weeks of a series ahead, however often it runs', async () => {
-    await createSession({ isRepeating: true });
+  test('the daily job keeps eight weeks of a series ahead when repeated', async () => {
+    await createGroupSession({ isRepeating: true });
     clock.advance({ weeks: 3 });
 
     await Promise.all([extendSessionSeriesJob.run(context), extendSessionSeriesJob.run(context)]);
 
-    expect(await listSessions(lead)).toHaveLength(8);
+    expect(await listGroupSessions(lead)).toHaveLength(8);
   });
 });
 
 describe('listing', () => {
-  test('a session in progress is still upcoming and has its link', async () => {
-    await createSession();
+  test('a group session in progress is still upcoming and has its link', async () => {
+    await createGroupSession();
     clock.setTime('2027-01-13T23:59:00Z');
 
-    expect(await listSessions(await createMember())).toMatchObject([{ joinUrl: DETAILS.joinUrl }]);
+    expect(await listGroupSessions(await createMember())).toMatchObject([{ joinUrl: DETAILS.joinUrl }]);
   });
 
-  test('a session that has ended is past and has no link', async () => {
-    await createSession();
+  test('a group session that has ended is past and has no link', async () => {
+    await createGroupSession();
     clock.setTime('2027-01-14T00:00:00Z');
 
-    expect(await listSessions(await createMember(), 'past')).toMatchObject([{ joinUrl: null }]);
+    expect(await listGroupSessions(await createMember(), 'past')).toMatchObject([{ joinUrl: null }]);
   });
 
   test('a lapsed member gets no link', async () => {
-    const { id } = await createSession();
+    const { id } = await createGroupSession();
     const member = await createMember({ status: 'lapsed' });
 
     expect((await member.api.get(`/group-sessions/${id}`)).body.code).toBe('status_forbidden');
@@ -123,19 +125,19 @@ describe('listing', () => {
 });
 
 describe('editing', () => {
-  test('moving one session leaves the rest of its series', async () => {
-    const session = await createSession({ isRepeating: true });
+  test('moving one group session leaves the rest of its series', async () => {
+    const session = await createGroupSession({ isRepeating: true });
 
-    await updateSession(session, { startsAt: '2027-01-14T22:00:00Z' });
+    await updateGroupSession(session, { startsAt: '2027-01-14T22:00:00Z' });
 
     expect((await listStartTimes()).slice(0, 2)).toEqual(['01-14T22:00', '01-20T23:00']);
   });
 
-  test('moving the following sessions also moves those created later', async () => {
-    await createSession({ isRepeating: true });
-    const [, secondSession] = await listSessions(lead);
+  test('moving the following group sessions also moves those created later', async () => {
+    await createGroupSession({ isRepeating: true });
+    const [, secondSession] = await listGroupSessions(lead);
 
-    await updateSession(secondSession, { startsAt: '2027-01-21T22:00:00Z', scope: 'following' });
+    await updateGroupSession(secondSession, { startsAt: '2027-01-21T22:00:00Z', scope: 'following' });
     const startTimes = await listStartTimes();
     clock.advance({ weeks: 1 });
     await extendSessionSeriesJob.run(context);
@@ -145,12 +147,12 @@ describe('editing', () => {
   });
 
   test('a change does not deadlock with a concurrent change of its series', async () => {
-    const session = await createSession({ isRepeating: true });
+    const session = await createGroupSession({ isRepeating: true });
     let status;
 
     await context.db.transaction(async (transaction) => {
       await transaction.update(sessionSeries).set({ description: 'Edited' });
-      status = updateSession(session, { title: 'New', scope: 'following' }).then(
+      status = updateGroupSession(session, { title: 'New', scope: 'following' }).then(
         (response) => response.status,
       );
       await waitForBlockedQuery(context.db);
@@ -160,124 +162,132 @@ describe('editing', () => {
     expect(await status).toBe(200);
   });
 
-  test('a new link for the following sessions keeps the time of one that was moved', async () => {
-    const session = await createSession({ isRepeating: true });
-    const [, secondSession] = await listSessions(lead);
-    await updateSession(secondSession, { startsAt: '2027-01-21T22:00:00Z' });
+  test('a new link for the following group sessions keeps the time of one that was moved', async () => {
+    const session = await createGroupSession({ isRepeating: true });
+    const [, secondSession] = await listGroupSessions(lead);
+    await updateGroupSession(secondSession, { startsAt: '2027-01-21T22:00:00Z' });
 
-    await updateSession(session, { joinUrl: 'https://meet.example.com/new', scope: 'following' });
+    await updateGroupSession(session, { joinUrl: 'https://meet.example.com/new', scope: 'following' });
 
-    expect((await listSessions(lead))[1]).toMatchObject({
+    expect((await listGroupSessions(lead))[1]).toMatchObject({
       startsAt: '2027-01-21T22:00:00.000Z',
       joinUrl: 'https://meet.example.com/new',
     });
   });
 
   test('a move sends each member one notification, in the member time zone', async () => {
-    const session = await createSession({ isRepeating: true });
+    const session = await createGroupSession({ isRepeating: true });
     const member = await createMember({ timezone: 'Asia/Kolkata' });
 
-    await updateSession(session, { startsAt: '2027-01-14T22:00:00Z', scope: 'following' });
+    await updateGroupSession(session, { startsAt: '2027-01-14T22:00:00Z', scope: 'following' });
 
     expect(await listSentNotifications(member.id)).toMatchObject([
       { title: 'Group coaching has moved', body: "It's now every week from Friday, Jan 15 at 3:30 AM." },
     ]);
   });
 
-  test('new wording notifies nobody', async () => {
-    const session = await createSession();
+  test('a text-only change sends no notification', async () => {
+    const session = await createGroupSession();
     const member = await createMember();
 
-    await updateSession(session, { description: 'Bring a question.' }).expect(200);
+    await updateGroupSession(session, { description: 'Bring a question.' }).expect(200);
 
     expect(await listSentNotifications(member.id)).toEqual([]);
   });
 
   test('a stale save keeps the change of another lead', async () => {
-    const session = await createSession();
-    await putSession(await createStaff('lead'), session, { joinUrl: 'https://meet.example.com/new' });
+    const session = await createGroupSession();
+    await putGroupSession(await createStaff('lead'), session, { joinUrl: 'https://meet.example.com/new' });
 
-    const { body } = await updateSession(session, { title: 'Protein, simply' });
+    const { body } = await updateGroupSession(session, { title: 'Protein, simply' });
 
     expect(body.code).toBe('edit_conflict');
-    expect(await listSessions(lead)).toMatchObject([
+    expect(await listGroupSessions(lead)).toMatchObject([
       { title: DETAILS.title, joinUrl: 'https://meet.example.com/new' },
     ]);
   });
 
-  test('a session that is cancelled cannot change', async () => {
-    const session = await createSession();
-    await cancelSession(session, 'single');
+  test('a group session that is cancelled cannot change', async () => {
+    const session = await createGroupSession();
+    await cancelGroupSession(session, 'single');
 
-    expect((await updateSession(session, { title: 'New' })).body.code).toBe('session_not_editable');
+    expect((await updateGroupSession(session, { title: 'New' })).body.code).toBe('session_not_editable');
   });
 
-  test('a session that has ended cannot change', async () => {
-    const session = await createSession();
+  test('a group session that has ended cannot change', async () => {
+    const session = await createGroupSession();
     clock.advance({ weeks: 1 });
 
-    expect((await updateSession(session, { title: 'New' })).body.code).toBe('session_not_editable');
+    expect((await updateGroupSession(session, { title: 'New' })).body.code).toBe('session_not_editable');
   });
 });
 
 describe('cancelling', () => {
-  test('keeps the session listed without its link, and tells members', async () => {
-    const session = await createSession();
+  test('keeps the group session listed without its link', async () => {
+    const session = await createGroupSession();
     const member = await createMember();
 
-    await cancelSession(session, 'single');
+    await cancelGroupSession(session, 'single');
 
-    expect(await listSessions(member)).toMatchObject([{ isCancelled: true, joinUrl: null }]);
+    expect(await listGroupSessions(member)).toMatchObject([{ isCancelled: true, joinUrl: null }]);
+  });
+
+  test('notifies members', async () => {
+    const session = await createGroupSession();
+    const member = await createMember();
+
+    await cancelGroupSession(session, 'single');
+
     expect(await listSentNotifications(member.id)).toMatchObject([{ title: 'Group coaching is cancelled' }]);
   });
 
   test.each(['single', 'following'])(
     'a repeat with scope %s succeeds and notifies nobody again',
     async (scope) => {
-      const session = await createSession({ isRepeating: true });
+      const session = await createGroupSession({ isRepeating: true });
       const member = await createMember();
-      await cancelSession(session, scope);
+      await cancelGroupSession(session, scope);
 
-      await cancelSession(session, scope).expect(204);
+      await cancelGroupSession(session, scope).expect(204);
 
       expect(await listSentNotifications(member.id)).toHaveLength(1);
     },
   );
 
-  test('is refused when the session has moved since it was loaded', async () => {
-    const session = await createSession();
-    await updateSession(session, { startsAt: '2027-01-14T22:00:00Z' });
+  test('is refused when the group session has moved since it was loaded', async () => {
+    const session = await createGroupSession();
+    await updateGroupSession(session, { startsAt: '2027-01-14T22:00:00Z' });
 
-    expect((await cancelSession(session, 'single')).body.code).toBe('edit_conflict');
+    expect((await cancelGroupSession(session, 'single')).body.code).toBe('edit_conflict');
   });
 
-  test('the following sessions ends the series when the session is cancelled already', async () => {
-    const session = await createSession({ isRepeating: true });
-    await cancelSession(session, 'single');
+  test('the following group sessions ends the series when the session is cancelled already', async () => {
+    const session = await createGroupSession({ isRepeating: true });
+    await cancelGroupSession(session, 'single');
 
-    await cancelSession(session, 'following');
+    await cancelGroupSession(session, 'following');
 
-    expect(await listSessions(lead)).toHaveLength(1);
+    expect(await listGroupSessions(lead)).toHaveLength(1);
   });
 
-  test('makes Today show the next session', async () => {
-    const session = await createSession({ isRepeating: true });
+  test('makes Today show the next group session', async () => {
+    const session = await createGroupSession({ isRepeating: true });
     const member = await createMember();
 
-    await cancelSession(session, 'single');
+    await cancelGroupSession(session, 'single');
 
     const { body } = await member.api.get(`/members/${member.id}/today`).query({ date: TODAY });
     expect(body.nextSession.startsAt).toBe('2027-01-20T23:00:00.000Z');
   });
 
-  test('the following sessions ends the series', async () => {
-    await createSession({ isRepeating: true });
-    const [, secondSession] = await listSessions(lead);
+  test('the following group sessions ends the series', async () => {
+    await createGroupSession({ isRepeating: true });
+    const [, secondSession] = await listGroupSessions(lead);
 
-    await cancelSession(secondSession, 'following');
+    await cancelGroupSession(secondSession, 'following');
     await extendSessionSeriesJob.run(context);
 
-    expect(await listSessions(lead)).toMatchObject([{ isCancelled: false }, { isCancelled: true }]);
+    expect(await listGroupSessions(lead)).toMatchObject([{ isCancelled: false }, { isCancelled: true }]);
   });
 });
 
@@ -291,13 +301,13 @@ describe('the reminder', () => {
   }
 
   test('is not sent earlier than an hour before', async () => {
-    await createSession();
+    await createGroupSession();
 
     expect(await countReminders(await createMember(), ['2027-01-13T21:59:00Z'])).toBe(0);
   });
 
   test('is sent once', async () => {
-    await createSession();
+    await createGroupSession();
 
     expect(await countReminders(await createMember(), ['2027-01-13T22:00:00Z', '2027-01-13T22:01:00Z'])).toBe(
       1,
@@ -305,23 +315,23 @@ describe('the reminder', () => {
   });
 
   test('is sent again for a new time', async () => {
-    const session = await createSession();
+    const session = await createGroupSession();
     const member = await createMember();
     await countReminders(member, ['2027-01-13T22:00:00Z']);
 
-    await updateSession(session, { startsAt: '2027-01-14T23:00:00Z' });
+    await updateGroupSession(session, { startsAt: '2027-01-14T23:00:00Z' });
 
     expect(await countReminders(member, ['2027-01-14T22:00:00Z'])).toBe(2);
   });
 
   test('skips a lapsed member', async () => {
-    await createSession();
+    await createGroupSession();
 
     expect(await countReminders(await createMember({ status: 'lapsed' }), ['2027-01-13T22:00:00Z'])).toBe(0);
   });
 
-  test('skips a cancelled session', async () => {
-    await cancelSession(await createSession(), 'single');
+  test('skips a cancelled group session', async () => {
+    await cancelGroupSession(await createGroupSession(), 'single');
 
     expect(await countReminders(await createMember(), ['2027-01-13T22:00:00Z'])).toBe(0);
   });
@@ -333,23 +343,23 @@ describe('recordings', () => {
   const saveRecording = ({ id, version }, mediaId) =>
     lead.api.put(`/group-sessions/${id}/recording`).send({ mediaId, version });
 
-  test('a member can play the recording of a past session', async () => {
-    const session = await createSession();
+  test('a member can play the recording of a past group session', async () => {
+    const session = await createGroupSession();
     clock.advance({ weeks: 1 });
     const member = await createMember();
 
     await saveRecording(session, await insertRecording());
 
-    const [{ recording }] = await listSessions(member, 'past');
+    const [{ recording }] = await listGroupSessions(member, 'past');
     expect((await member.api.get(recording.url)).type).toBe('video/mp4');
   });
 
   test('replacing a recording deletes the former file', async () => {
-    const session = await createSession();
+    const session = await createGroupSession();
     clock.advance({ weeks: 1 });
     const formerId = await insertRecording();
     await saveRecording(session, formerId);
-    const [recordedSession] = await listSessions(lead, 'past');
+    const [recordedSession] = await listGroupSessions(lead, 'past');
 
     await saveRecording(recordedSession, await insertRecording());
 
@@ -357,7 +367,7 @@ describe('recordings', () => {
   });
 
   test('a stale removal keeps a recording that arrived meanwhile', async () => {
-    const session = await createSession();
+    const session = await createGroupSession();
     clock.advance({ weeks: 1 });
     const recordingId = await insertRecording();
     await saveRecording(session, recordingId);
@@ -365,14 +375,14 @@ describe('recordings', () => {
     const { body } = await saveRecording(session, null);
 
     expect(body.code).toBe('edit_conflict');
-    expect(await listSessions(lead, 'past')).toMatchObject([{ recording: { id: recordingId } }]);
+    expect(await listGroupSessions(lead, 'past')).toMatchObject([{ recording: { id: recordingId } }]);
   });
 
-  test('a removal makes open apps refetch their sessions', async () => {
-    const session = await createSession();
+  test('a removal emits data:changed for group sessions', async () => {
+    const session = await createGroupSession();
     clock.advance({ weeks: 1 });
     await saveRecording(session, await insertRecording());
-    const [recordedSession] = await listSessions(lead, 'past');
+    const [recordedSession] = await listGroupSessions(lead, 'past');
     const emit = vi.spyOn(context.socketHub, 'emit');
 
     await saveRecording(recordedSession, null);
@@ -381,7 +391,7 @@ describe('recordings', () => {
   });
 
   test('a repeated save succeeds', async () => {
-    const session = await createSession();
+    const session = await createGroupSession();
     clock.advance({ weeks: 1 });
     const recordingId = await insertRecording();
     await saveRecording(session, recordingId);
@@ -389,8 +399,8 @@ describe('recordings', () => {
     expect((await saveRecording(session, recordingId)).status).toBe(204);
   });
 
-  test('a future session takes no recording', async () => {
-    expect((await saveRecording(await createSession(), await insertRecording())).body.code).toBe(
+  test('a future group session accepts no recording', async () => {
+    expect((await saveRecording(await createGroupSession(), await insertRecording())).body.code).toBe(
       'session_not_started',
     );
   });

@@ -3,7 +3,7 @@ import { startTestServer } from '../support/testServer.js';
 
 const { createMember } = await startTestServer();
 
-test('starts with default goals, and with sync and every reminder off', async () => {
+test('returns the default settings for a new member', async () => {
   const { id, api } = await createMember();
 
   const { body } = await api.get(`/members/${id}/habit-settings`);
@@ -15,7 +15,7 @@ test('starts with default goals, and with sync and every reminder off', async ()
   });
 });
 
-test('changes one goal without rounding it or touching the others', async () => {
+test('stores one goal unrounded without changing the others', async () => {
   const { id, api } = await createMember();
   await api.patch(`/members/${id}/habit-settings`).send({ goals: { water_ml: 2500, steps: 10_000 } });
 

@@ -67,7 +67,7 @@ test('a removal that arrives late keeps the reading that replaced it', async () 
   expect(await member.listValues()).toEqual([70.1]);
 });
 
-test('a removal wins over a concurrent sync', async () => {
+test('a removal takes precedence over a concurrent sync', async () => {
   const member = await createSyncingMember();
 
   await Promise.all([member.syncWeight(95.2), member.removeWeighIn(95.2), member.syncWeight(95.2)]);

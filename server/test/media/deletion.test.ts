@@ -28,7 +28,7 @@ const {
 } = await startMediaServer();
 
 describe('deleting', () => {
-  test('a submission ends its URLs and removes its file', async () => {
+  test('a submission removes its media', async () => {
     const member = await createMember();
     const { submissionId, media } = await sendFormCheck(member);
     const storageKey = await getStorageKey(media.id);
@@ -62,7 +62,7 @@ describe('deleting', () => {
     expect(await getSubmission(member, submissionId)).toBeUndefined();
   });
 
-  test('has no effect for her coach or another member', async () => {
+  test('has no effect for the coach or another member', async () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId, media } = await sendPhoto(member);
 
@@ -74,7 +74,7 @@ describe('deleting', () => {
     expect((await getSubmission(member, submissionId)).files).toHaveLength(1);
   });
 
-  test('a content video is refused to its uploader once she is no longer a lead', async () => {
+  test('a content video is refused to an uploader who is no longer a lead', async () => {
     const [lead, admin] = [await createStaff('lead'), await createStaff('admin')];
     const { body: video } = await uploadFile(lead, { kind: 'content_video' }, VIDEO);
     await createAdminRequests(() => admin).changeRole(lead, 'coach');
@@ -84,7 +84,7 @@ describe('deleting', () => {
     expect(body.code).toBe('role_forbidden');
   });
 
-  test("a user's media removes her submissions' files and the images in her thread", async () => {
+  test("a user's media removes the files of submissions and thread images", async () => {
     const { member, coach } = await createCoachedMember();
     const { media } = await sendPhoto(member);
     const { body: threadImage } = await uploadFile(

@@ -52,11 +52,17 @@ describe('a form check', () => {
     expect((await downloadFile(media.url)).includes('+48.8584')).toBe(false);
   });
 
-  test('keeps its rotation and its sound', async () => {
+  test('keeps its rotation', async () => {
     const { media } = await sendFormCheck(member);
 
     const stored = new Input({ source: new BufferSource(await downloadFile(media.url)), formats: [MP4] });
     expect(await (await stored.getPrimaryVideoTrack()).getRotation()).toBe(270);
+  });
+
+  test('keeps its audio track', async () => {
+    const { media } = await sendFormCheck(member);
+
+    const stored = new Input({ source: new BufferSource(await downloadFile(media.url)), formats: [MP4] });
     expect(await stored.getAudioTracks()).toHaveLength(1);
   });
 
@@ -77,7 +83,7 @@ describe('a form check', () => {
 });
 
 describe('a photo', () => {
-  test('taken sideways with GPS comes back upright without it', async () => {
+  test('with EXIF rotation and GPS is stored upright without GPS', async () => {
     const photo = await createImage(40, 20)
       .withMetadata({ orientation: 6 })
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 51/1 30/1' } })
@@ -130,7 +136,7 @@ describe('a photo', () => {
 });
 
 describe('the size limit', () => {
-  test('admits a photo of exactly 10 MB', async () => {
+  test('accepts a photo of exactly 10 MB', async () => {
     const { body } = await uploadFile(member, createPhotoFields(), padToSize(PHOTO, 10 * MEGABYTE));
 
     expect(body.status).toBe('ready');

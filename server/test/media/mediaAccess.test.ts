@@ -32,7 +32,7 @@ const getReadStatuses = async (user, { media, submissionId }) => [
 ];
 
 describe("a member's form check", () => {
-  test('is readable by her, her coach and the lead', async () => {
+  test('is readable by the member, the coach and the lead', async () => {
     const { member, coach } = await createCoachedMember();
     const formCheck = await sendFormCheck(member);
 
@@ -40,7 +40,7 @@ describe("a member's form check", () => {
       expect(await getReadStatuses(user, formCheck)).toEqual([200, 200]);
   });
 
-  test('does not exist for another member or another coach', async () => {
+  test('is not found for another member or another coach', async () => {
     const formCheck = await sendFormCheck((await createCoachedMember()).member);
     const { member: otherMember, coach: otherCoach } = await createCoachedMember();
 
@@ -48,7 +48,7 @@ describe("a member's form check", () => {
       expect(await getReadStatuses(user, formCheck)).toEqual([404, 404]);
   });
 
-  test('follows her to a new coach', async () => {
+  test('is readable by the new coach after reassignment', async () => {
     const { member, coach: formerCoach } = await createCoachedMember();
     const newCoach = await createStaff('coach');
     const formCheck = await sendFormCheck(member);
@@ -61,7 +61,7 @@ describe("a member's form check", () => {
 });
 
 describe('a private photo set', () => {
-  test('does not exist for her coach or the lead', async () => {
+  test('is not found for the coach or the lead', async () => {
     const { member, coach } = await createCoachedMember();
 
     const photoSet = await sendPhoto(member, { isPrivate: true });
@@ -88,7 +88,7 @@ describe('a private photo set', () => {
     expect(body.previousSet.id).toBe(submissionIds[0]);
   });
 
-  test('enters the queue when she shares it', async () => {
+  test('enters the queue when it is shared', async () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId } = await sendPhoto(member, { isPrivate: true });
 
@@ -174,7 +174,7 @@ describe('uploading', () => {
 });
 
 describe('a content video', () => {
-  test('does not exist for a member until content uses it', async () => {
+  test('is not found for a member until content uses it', async () => {
     const { body: media } = await uploadFile(lead, { kind: 'content_video' }, VIDEO);
 
     expect((await (await createMember()).api.get(`/media/${media.id}`)).status).toBe(404);

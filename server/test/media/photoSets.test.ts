@@ -153,7 +153,7 @@ describe('a set with an unsupported side photo', () => {
     });
   });
 
-  test('notifies the member once, however often the photo is refused', async () => {
+  test('notifies the member once when the photo is refused repeatedly', async () => {
     const member = await createMember();
     const { submissionId, mediaIds } = await sendSet(member);
 
@@ -164,7 +164,7 @@ describe('a set with an unsupported side photo', () => {
     ]);
   });
 
-  test('takes a replacement', async () => {
+  test('accepts a replacement', async () => {
     const member = await createMember();
     const { submissionId, mediaIds } = await sendSet(member);
 

@@ -33,7 +33,7 @@ test("a waitlisted member's form check notifies the lead", async () => {
 });
 
 describe('a review', () => {
-  test('sets reviewed, leaves the queue and lists its comments in video order', async () => {
+  test('removes the submission from the queue', async () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId } = await sendFormCheck(member);
 
@@ -43,6 +43,17 @@ describe('a review', () => {
     ]).expect(204);
 
     expect(await listQueueIds(coach)).toEqual([]);
+  });
+
+  test('is returned as reviewed, with its comments in video order', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+
+    await postFeedback(coach, submissionId, [
+      createComment('Knees out.', 1.5),
+      createComment('Good brace.', 0.5),
+    ]).expect(204);
+
     expect(await getSubmission(member, submissionId)).toMatchObject({
       status: 'reviewed',
       feedback: [

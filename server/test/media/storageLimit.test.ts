@@ -25,7 +25,7 @@ async function fillStorage(member, freeBytes = 0) {
 }
 
 describe('a member at the storage limit', () => {
-  test('is left no submission by a refused upload', async () => {
+  test('has no submission after a refused upload', async () => {
     const member = await createMember();
     await fillStorage(member);
     const fields = createPhotoFields();

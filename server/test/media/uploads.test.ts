@@ -45,7 +45,7 @@ describe('an aborted upload', () => {
     expect(await listQueueIds(coach)).toEqual([submissionId]);
   });
 
-  test('cannot be retried by her coach', async () => {
+  test('cannot be retried by the coach', async () => {
     const { member, coach } = await createCoachedMember();
     const { id } = await abortUpload(member);
 
@@ -89,10 +89,16 @@ test('a note keeps its accents and emoji', async () => {
 });
 
 describe('a photo set', () => {
-  test('enters the queue once, when its last photo arrives', async () => {
+  test('is not queued before its last photo arrives', async () => {
+    const { member, coach } = await createCoachedMember();
+
+    await sendPhoto(member, { photoCount: 2, pose: 'back' });
+    expect(await listQueueIds(coach)).toEqual([]);
+  });
+
+  test('is queued once when its last photo arrives', async () => {
     const { member, coach } = await createCoachedMember();
     const { submissionId } = await sendPhoto(member, { photoCount: 2, pose: 'back' });
-    expect(await listQueueIds(coach)).toEqual([]);
 
     await sendPhoto(member, { submissionId, photoCount: 2, pose: 'front' });
 

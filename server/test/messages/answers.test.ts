@@ -101,7 +101,7 @@ describe('markThreadAnswered', () => {
     expect(await listWaitingThreads(coach)).toEqual([]);
   });
 
-  test("reaches the coach's open app", async () => {
+  test('emits a socket event to the coach', async () => {
     const { lead, member, coachApp, sendAsMember } = await createThread();
 
     await markAnswered(lead, await sendAsMember('Can I swap rice?'));

@@ -37,7 +37,7 @@ test('a former coach keeps only the notifications about members who are still as
   expect(await listTargets(coach)).toEqual([{ kind: 'member', memberId: otherMember.id }]);
 });
 
-test("a former coach's unread count leaves out the member", async () => {
+test("a former coach's unread count excludes the member", async () => {
   const { coach, member } = await createCoachedMember();
   await notifyAboutMember(coach, member);
 

@@ -35,7 +35,7 @@ test('pages waiting threads by their first unanswered message', async () => {
   expect(await listMemberIds(coach, { state: 'waiting', cursor: firstPage.nextCursor })).toEqual([second.id]);
 });
 
-test('a thread that was read still waits', async () => {
+test('a thread that was read is still waiting', async () => {
   const coach = await createStaff('coach');
   const member = await createWaitingMember({ coachId: coach.id });
 
@@ -75,7 +75,7 @@ test("a lead's message does not replace the preview of a waiting thread", async 
   ]);
 });
 
-test("a coach who asks for all threads gets only her members'", async () => {
+test("scope 'all' lists only assigned members' threads for a coach", async () => {
   const coach = await createStaff('coach');
   await createWaitingMember({ coachId: (await createStaff('coach')).id });
   await createWaitingMember({ status: 'onboarding', cohortId: null });
@@ -84,13 +84,20 @@ test("a coach who asks for all threads gets only her members'", async () => {
   expect(await getUnreadCount(coach)).toBe(0);
 });
 
-test("a lead answers waitlisted members, and can list every coach's threads", async () => {
+test("a lead's inbox has only waitlisted members' threads by default", async () => {
   const lead = await createStaff('lead');
-  const coached = await createWaitingMember({ coachId: (await createStaff('coach')).id });
+  await createWaitingMember({ coachId: (await createStaff('coach')).id });
   const waitlisted = await createWaitingMember({ status: 'onboarding', cohortId: null });
 
   expect(await getUnreadCount(lead)).toBe(1);
   expect(await listMemberIds(lead, { state: 'waiting' })).toEqual([waitlisted.id]);
+});
+
+test("scope 'all' lists every coach's threads for a lead", async () => {
+  const lead = await createStaff('lead');
+  const coached = await createWaitingMember({ coachId: (await createStaff('coach')).id });
+  const waitlisted = await createWaitingMember({ status: 'onboarding', cohortId: null });
+
   expect(await listMemberIds(lead, { state: 'waiting', scope: 'all' })).toEqual([coached.id, waitlisted.id]);
 });
 

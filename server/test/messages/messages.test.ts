@@ -37,7 +37,7 @@ const getUnreadCount = async (member) =>
 const listNotifications = async (user) => (await user.api.get('/me/notifications')).body.items;
 
 describe('message:send', () => {
-  test('reaches her coach with the unread count', async () => {
+  test('is delivered to the coach with the unread count', async () => {
     const { member, memberApp, coachApp } = await createThread();
 
     await memberApp.sendMessage(member.id, ' Hello ');
@@ -95,7 +95,7 @@ describe('message:send', () => {
     expect(problem.code).toBe('media_not_ready');
   });
 
-  test("shows a lead's message under her own name", async () => {
+  test("attributes a lead's message to the lead", async () => {
     const { member } = await createThread();
     const leadApp = await connectUser(url, await createStaff('lead', { displayName: 'Rosa Marquez' }));
 
@@ -125,7 +125,7 @@ describe('history', () => {
     expect([...firstPage.items, ...secondPage.items].map(({ body }) => body)).toEqual(['3', '2', '1']);
   });
 
-  test('thread:join returns what arrived while she was disconnected', async () => {
+  test('thread:join returns the messages sent while the socket was disconnected', async () => {
     const { member, memberApp, coachApp } = await createThread();
     memberApp.socket.disconnect();
     await coachApp.sendMessage(member.id, 'Missed');
@@ -135,7 +135,7 @@ describe('history', () => {
     expect(result.items).toMatchObject([{ body: 'Missed' }]);
   });
 
-  test('a plan update arrives live and is not unread', async () => {
+  test('a plan update is delivered with an unread count of 0', async () => {
     const { coach, member, memberApp } = await createThread();
     const planUpdate = { kind: 'meal_plan', from: TODAY, to: '2027-01-17' } as const;
 
@@ -179,7 +179,7 @@ describe('message:read', () => {
     expect(counts.staffUnreadCount).toBe(1);
   });
 
-  test('leaves the thread unread for the coach when a lead looks at it', async () => {
+  test('leaves the thread unread for the coach when a lead reads it', async () => {
     const { member, memberApp } = await createThread();
     const leadApp = await connectUser(url, await createStaff('lead'));
     const { result: message } = await memberApp.sendMessage(member.id, 'Hello');

@@ -55,7 +55,7 @@ describe('two servers on one database', () => {
     await expect.poll(coachApp.listReceivedBodies).toEqual([body]);
   });
 
-  test('signing out on one disconnects her socket on the other', async () => {
+  test('signing out on one disconnects the socket on the other', async () => {
     const member = await createMember();
     const { socket } = await connectUser(await startSecondServer(), member);
 
@@ -74,7 +74,7 @@ describe("the end of a socket's access", () => {
     await expect.poll(() => socket.connected).toBe(false);
   });
 
-  test('a lapse refuses her messages', async () => {
+  test("a lapse refuses the member's messages", async () => {
     const { member } = await createCoachedMember();
     const memberApp = await connectUser(url, member);
     clock.advance({ years: 1 });
@@ -84,7 +84,7 @@ describe("the end of a socket's access", () => {
     expect(problem.code).toBe('status_forbidden');
   });
 
-  test('a lapse stops live delivery and leaves her history readable', async () => {
+  test('a lapse stops live delivery', async () => {
     const { coach, member } = await createCoachedMember();
     const memberApp = await connectUser(url, member);
     await memberApp.joinThread(member.id);
@@ -94,6 +94,14 @@ describe("the end of a socket's access", () => {
     await memberApp.waitForRoundTrip();
 
     expect(memberApp.createdEvents).toEqual([]);
+  });
+
+  test('the history stays readable after a lapse', async () => {
+    const { coach, member } = await createCoachedMember();
+    clock.advance({ years: 1 });
+
+    await (await connectUser(url, coach)).sendMessage(member.id, 'Take care');
+
     expect((await member.api.get(`/members/${member.id}/messages`)).body.items).toMatchObject([
       { body: 'Take care' },
     ]);

@@ -9,11 +9,11 @@ export const DETAILS = {
   joinUrl: 'https://meet.example.com/weekly',
 };
 
-export const postSession = (user, fields = {}) =>
+export const postGroupSession = (user, fields = {}) =>
   user.api.post('/group-sessions').send({ id: randomUUID(), ...DETAILS, isRepeating: false, ...fields });
 
 /** Sends `session` as an editor loaded it, with `fields` changed. */
-export const putSession = (user, session, fields) =>
+export const putGroupSession = (user, session, fields) =>
   user.api
     .put(`/group-sessions/${session.id}`)
     .send({ ...session, hostId: session.host?.id, scope: 'single', ...fields });
@@ -21,7 +21,7 @@ export const putSession = (user, session, fields) =>
 export const postCancellation = (user, { id, version }, scope) =>
   user.api.post(`/group-sessions/${id}/cancellation`).send({ scope, version });
 
-export const listSessions = async (user, period = 'upcoming') =>
+export const listGroupSessions = async (user, period = 'upcoming') =>
   (await user.api.get('/group-sessions').query({ period, kind: 'weekly' })).body.items;
 
 /** Each start as `MM-DDTHH:mm` in UTC. */

@@ -23,7 +23,7 @@ async function listNotifiedTokens(userId: string) {
     .map(({ token }) => token);
 }
 
-test("passes the session's latest token to the notifier", async () => {
+test("passes the auth session's latest token to the notifier", async () => {
   const member = await createMemberWithToken('first-token');
 
   await member.api.put('/me/device-token').send({ token: 'second-token', platform: 'ios' });
@@ -39,7 +39,7 @@ test('removes the token at sign-out', async () => {
   expect(await listNotifiedTokens(member.id)).toEqual([]);
 });
 
-test('takes a token from the previous account on the same phone', async () => {
+test('reassigns a token from the previous account on the same device', async () => {
   const previousMember = await createMemberWithToken('shared-token');
 
   await createMemberWithToken('shared-token');

@@ -25,7 +25,7 @@ const getUnreadCount = async (member) =>
   (await member.api.get('/me/notifications/unread-count')).body.unreadCount;
 
 describe('listNotifications', () => {
-  test('pages through her own notifications, newest first', async () => {
+  test("pages through the caller's notifications, newest first", async () => {
     await createNotifiedMember(['Other']);
     const member = await createNotifiedMember(['First', 'Second', 'Third']);
 

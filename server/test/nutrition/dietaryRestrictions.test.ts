@@ -17,20 +17,20 @@ describe('matchDislikes', async () => {
     ['prawns', ['peeled shrimp']],
     ['mushrooms and olives', ['mushrooms', 'olives']],
     ['no red meat', ['beef sirloin steak', 'extra-lean ground beef', 'lean ham', 'pork tenderloin']],
-  ])('lists the ingredients that "%s" rules out', async (entry, expectedNames) => {
+  ])('lists the ingredients that "%s" excludes', async (entry, expectedNames) => {
     expect((await matchDislike(entry)).flatMap(({ ingredientNames }) => ingredientNames)).toEqual(
       expectedNames,
     );
   });
 
-  test('reports each food of a list on its own', async () => {
+  test('reports each food of a list separately', async () => {
     expect(await matchDislike('okra/xyzzy')).toEqual([
       { name: 'okra', isRecognized: true, ingredientNames: [], recipeCount: 0 },
       { name: 'xyzzy', isRecognized: false, ingredientNames: [], recipeCount: 0 },
     ]);
   });
 
-  test('gives staff the same answer', async () => {
+  test('returns the same matches to staff', async () => {
     expect(await matchDislike('nuts', lead)).toEqual(await matchDislike('nuts'));
   });
 });

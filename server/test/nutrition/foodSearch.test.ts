@@ -22,7 +22,7 @@ describe('searchFoods', () => {
     ['butter', /^Butter, salted/],
     ['prawns', /^Crustaceans, shrimp/],
     ['coffee', /^Beverages, coffee, brewed/],
-  ])('puts the everyday food in the first three results for "%s"', async (search, expectedDescription) => {
+  ])('ranks the common food in the first three results for "%s"', async (search, expectedDescription) => {
     const foods = await searchFoods(search);
 
     expect(foods.slice(0, 3).map(({ description }) => description)).toContainEqual(

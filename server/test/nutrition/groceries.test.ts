@@ -83,7 +83,7 @@ describe('generateGroceryList', () => {
     expect(body.generatedItems).toMatchObject([{ name: 'eggs', isChecked: false }]);
   });
 
-  test('gives the growth of a checked item', async () => {
+  test('returns the added quantity of a checked item', async () => {
     const { recipe, publishMeal, checkEggs, generateList } = await createEggList();
     await checkEggs();
     await publishMeal(recipe, { servings: 2 });
@@ -161,7 +161,7 @@ describe('queued grocery writes', () => {
     expect((await getList()).generatedItems).toMatchObject([{ isChecked: false }]);
   });
 
-  test('an older uncheck loses to a newer check', async () => {
+  test('an older uncheck does not overwrite a newer check', async () => {
     const { checkEggs, getList } = await createEggList();
     await checkEggs();
 

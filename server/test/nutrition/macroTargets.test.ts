@@ -9,7 +9,7 @@ const { context, clock, createCoachedMember, listNotificationTitles } = await st
 const NEW_TARGET = { kcal: 1800, proteinG: 140, carbsG: 197, fatG: 50 };
 
 describe('getTargetSuggestion', () => {
-  test('uses her intake weight while she has no weigh-in', async () => {
+  test('uses the intake weight when there is no weigh-in', async () => {
     const { coach, path } = await createCoachedMember();
 
     const { body } = await coach.api.get(`${path}/target-suggestion`);
@@ -17,7 +17,7 @@ describe('getTargetSuggestion', () => {
     expect(body).toMatchObject({ bmrKcal: 1420, target: DEFAULT_TARGET });
   });
 
-  test('uses her latest weigh-in', async () => {
+  test('uses the latest weigh-in', async () => {
     const { coach, member, path } = await createCoachedMember({ intake: { startWeightKg: 80 } });
     await insertDailyWeighIns(context, member.id, TODAY, -0.5);
 
@@ -74,7 +74,7 @@ describe('saveMacroTarget', () => {
     expect(await listNotificationTitles(coach)).toEqual([]);
   });
 
-  test("a member's own target notifies only her coach", async () => {
+  test("a member's own target notifies only the coach", async () => {
     const { coach, member, path } = await createCoachedMember();
 
     await member.api.put(`${path}/macro-target`).send(NEW_TARGET);
@@ -95,7 +95,7 @@ describe('saveMacroTarget', () => {
     expect(await getTarget(coach, path)).toMatchObject(NEW_TARGET);
   });
 
-  test('a repeated save succeeds and notifies once', async () => {
+  test('a repeated save is idempotent', async () => {
     const { coach, member, path } = await createCoachedMember();
     await coach.api.put(`${path}/macro-target`).send(NEW_TARGET);
 
@@ -132,7 +132,7 @@ describe('confirmPlan', () => {
   }
   const getStatus = async (member) => (await member.api.get('/me')).body.member.status;
 
-  test('activates her at once after the welcome session', async () => {
+  test('activates the member immediately when the welcome session has passed', async () => {
     const { coach, member, path } = await createPlannedMember();
     clock.advance({ days: 4 });
 
@@ -141,17 +141,24 @@ describe('confirmPlan', () => {
     expect(await getStatus(member)).toBe('active');
   });
 
-  test('activates her only when a later welcome session has passed', async () => {
+  test('keeps the member onboarding before the welcome session', async () => {
     const { coach, member, path } = await createPlannedMember();
 
     await coach.api.put(`${path}/plan-confirmation`);
 
     expect(await getStatus(member)).toBe('onboarding');
+  });
+
+  test('activates the member once a later welcome session has passed', async () => {
+    const { coach, member, path } = await createPlannedMember();
+
+    await coach.api.put(`${path}/plan-confirmation`);
     clock.advance({ days: 3 });
+
     expect(await getStatus(member)).toBe('active');
   });
 
-  test('notifies her once when repeated', async () => {
+  test('notifies the member once when repeated', async () => {
     const { coach, member, path } = await createPlannedMember();
 
     await coach.api.put(`${path}/plan-confirmation`);
@@ -169,7 +176,7 @@ describe('confirmPlan', () => {
     expect(body.code).toBe('member_not_subscribed');
   });
 
-  test('is refused while she has no target', async () => {
+  test('is refused when the member has no target', async () => {
     const { coach, path } = await createCoachedMember({ status: 'onboarding' });
 
     const { body } = await coach.api.put(`${path}/plan-confirmation`);

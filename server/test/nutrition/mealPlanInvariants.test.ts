@@ -30,13 +30,13 @@ const ACTIONS = {
     plan.draftMeal(plan.library[recipeIndex], { date: getDate(dayOffset), slot }),
   draftWeek: async ({ coach, path, getDraftVersion }) =>
     coach.api.post(`${path}/meal-plan/draft`).send({ from: getToday(), version: await getDraftVersion() }),
-  publish: (plan) => plan.publishWeek(),
-  async swap({ member, path }, { dayOffset, slot }) {
+  publishWeek: (plan) => plan.publishWeek(),
+  async swapMeal({ member, path }, { dayOffset, slot }) {
     const mealPath = `${path}/meals/${getDate(dayOffset)}/${slot}`;
     const option = (await member.api.get(`${mealPath}/swap-options`)).body.options?.[0];
     return option && member.api.put(mealPath).send(option);
   },
-  async toggleTick({ member, path, getDay }, { slot }) {
+  async toggleEaten({ member, path, getDay }, { slot }) {
     const { date, meals, foodLogs } = await getDay(getToday());
     const meal = meals.find((other) => other.slot === slot);
     const isDeleted = foodLogs.some(({ plannedSlot }) => plannedSlot === slot);
@@ -101,7 +101,7 @@ async function listUnflaggedMeals({ coach, member, path, getWeek }) {
   ].filter(({ isFlagged, isEaten }) => !isFlagged && !isEaten);
 }
 
-async function getDayFigures({ member, path, getDay, getWeek }, date) {
+async function getDaySnapshot({ member, path, getDay, getWeek }, date) {
   const [{ meals, foodLogs }, week] = await Promise.all([getDay(date), getWeek(date)]);
   const getRecipe = async ({ recipeId, recipeRevisionId: revisionId }) =>
     (await member.api.get(`${path}/recipes/${recipeId}`).query({ revisionId }).expect(200)).body;
@@ -140,12 +140,12 @@ test('no read shows an unflagged conflict, and no past day changes', { timeout: 
         previousIds = conflictingIds;
         const date = getToday();
         server.clock.advance({ hours });
-        if (getToday() > date) figuresByPastDate.set(date, await getDayFigures(plan, date));
+        if (getToday() > date) figuresByPastDate.set(date, await getDaySnapshot(plan, date));
       }
 
       await server.runJobs();
       for (const [date, figures] of figuresByPastDate)
-        expect(await getDayFigures(plan, date)).toEqual(figures);
+        expect(await getDaySnapshot(plan, date)).toEqual(figures);
       pastDayCount += figuresByPastDate.size;
     }),
     // Concurrent steps do not replay in one order, so shrinking would be unreliable.

@@ -207,8 +207,8 @@ describe("a member's recipes", () => {
   });
 
   test.each([
-    ['include a meal from before her lapse', '2026-12-01', 200],
-    ['exclude a meal after her lapse', TOMORROW, 404],
+    ['include a meal from before the lapse', '2026-12-01', 200],
+    ['exclude a meal after the lapse', TOMORROW, 404],
   ])('%s', async (_description, date, expectedStatus) => {
     const plan = await createMemberWithTarget(server, { status: 'lapsed' });
     const recipe = await plan.createRecipe();

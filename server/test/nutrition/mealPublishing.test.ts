@@ -16,13 +16,13 @@ async function createPlannedLunch() {
     ...plan,
     lunch,
     other,
-    archive: ({ id }) => plan.coach.api.patch(`/recipes/${id}`).send({ isArchived: true }).expect(200),
-    swapTo: ({ id }) =>
+    archiveRecipe: ({ id }) => plan.coach.api.patch(`/recipes/${id}`).send({ isArchived: true }).expect(200),
+    swapToRecipe: ({ id }) =>
       plan.member.api
         .put(`${plan.path}/meals/${TODAY}/lunch`)
         .send({ recipeId: id, servings: 1 })
         .expect(200),
-    post: (action, body) => plan.coach.api.post(`${plan.path}/meal-plan/${action}`).send(body),
+    postPlanAction: (action, body) => plan.coach.api.post(`${plan.path}/meal-plan/${action}`).send(body),
     putLunch: (body) => plan.coach.api.put(`${plan.path}/meal-plan/draft/${TODAY}/lunch`).send(body),
   };
 }
@@ -89,9 +89,9 @@ describe('an archived recipe', () => {
   test('is left out of a copy, and named', async () => {
     const plan = await createPlannedLunch();
     await plan.publishMeal(plan.other, { slot: 'dinner' });
-    await plan.archive(plan.lunch);
+    await plan.archiveRecipe(plan.lunch);
 
-    const { body } = await plan.post('copies', {
+    const { body } = await plan.postPlanAction('copies', {
       source: { from: TODAY, to: TODAY },
       startDates: [TOMORROW],
     });
@@ -103,14 +103,14 @@ describe('an archived recipe', () => {
   test('blocks a draft that added it before it was archived', async () => {
     const plan = await createPlannedLunch();
     await plan.draftMeal(plan.other);
-    await plan.archive(plan.other);
+    await plan.archiveRecipe(plan.other);
 
     expect((await plan.publishWeek()).body.code).toBe('meal_plan_conflict');
   });
 
   test('can change its portion where it is already published', async () => {
     const plan = await createPlannedLunch();
-    await plan.archive(plan.lunch);
+    await plan.archiveRecipe(plan.lunch);
 
     await plan.publishMeal(plan.lunch, { servings: 1.5 });
 
@@ -122,7 +122,7 @@ describe('a swap after drafting', () => {
   test('survives the publication of a portion change, at the drafted calories', async () => {
     const plan = await createPlannedLunch();
     await plan.draftMeal(plan.lunch, { servings: 1.5 });
-    await plan.swapTo(plan.other);
+    await plan.swapToRecipe(plan.other);
 
     await plan.publishWeek();
 
@@ -133,16 +133,16 @@ describe('a swap after drafting', () => {
     const plan = await createPlannedLunch();
     await plan.draftMeal(await plan.createRecipe());
     const version = await plan.getDraftVersion();
-    await plan.swapTo(plan.other);
+    await plan.swapToRecipe(plan.other);
 
-    expect((await plan.post('publication', { version })).body.code).toBe('edit_conflict');
+    expect((await plan.postPlanAction('publication', { version })).body.code).toBe('edit_conflict');
   });
 
   test('is named when the draft would replace it with another recipe', async () => {
     const plan = await createPlannedLunch();
     await plan.draftMeal(await plan.createRecipe());
 
-    await plan.swapTo(plan.other);
+    await plan.swapToRecipe(plan.other);
 
     expect((await plan.getWeek()).draft.changes).toMatchObject([{ replacedSwapTitle: plan.other.title }]);
   });
@@ -185,7 +185,7 @@ describe('two editors of one draft', () => {
     const version = await plan.getDraftVersion();
     await plan.draftMeal(plan.lunch, { date: TOMORROW });
 
-    expect((await plan.post(action, { ...body, version })).body.code).toBe('edit_conflict');
+    expect((await plan.postPlanAction(action, { ...body, version })).body.code).toBe('edit_conflict');
   });
 
   test('a stale discard is an edit conflict', async () => {

@@ -26,9 +26,9 @@ async function createPlan(servings = 1.25) {
     lunch,
     getLunch,
     getLunchKcal: async (date) => calculateKcal(await getLunch(date)),
-    swapTo: ({ recipeId, servings }) =>
+    swapToRecipe: ({ recipeId, servings }) =>
       plan.member.api.put(`${plan.path}/meals/${TOMORROW}/lunch`).send({ recipeId, servings }),
-    async raiseTo648Kcal() {
+    async raiseRecipeTo648Kcal() {
       await plan.editRecipe(lunch, createRecipeFields(648));
       await server.runJobs();
     },
@@ -41,7 +41,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
     const expectedMeal = await plan.getLunch(TODAY);
     server.clock.advance({ days: 1 });
 
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
 
     expect(await plan.getLunch(TODAY)).toEqual(expectedMeal);
   });
@@ -49,7 +49,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
   test("leaves the ingredients of a past day's recipe unchanged", async () => {
     const plan = await createPlan();
     server.clock.advance({ days: 1 });
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
     const { recipeId, recipeRevisionId: revisionId } = await plan.getLunch(TODAY);
 
     const { body } = await plan.member.api.get(`${plan.path}/recipes/${recipeId}`).query({ revisionId });
@@ -60,7 +60,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
   test('offers an unticked meal at the calories that it was eaten with', async () => {
     const plan = await createPlan(1);
     await plan.markEaten(plan.lunch, createRecipeFields(388).typedMacros);
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
 
     await plan.markEaten(plan.lunch, { isDeleted: true, updatedAt: `${TODAY}T11:30:00Z` });
 
@@ -78,7 +78,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
   test('refits an upcoming meal to its planned 485 kcal', async () => {
     const plan = await createPlan();
 
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
 
     expect(await plan.getLunch(TOMORROW)).toMatchObject({ servings: 0.75, carbsG: 121.5 });
   });
@@ -87,7 +87,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
     const plan = await createPlan();
     await plan.draftMeal(plan.lunch, { date: '2027-01-13', servings: 1.25 });
 
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
 
     expect((await plan.getWeek()).days[2].meals).toMatchObject([{ servings: 0.75 }]);
   });
@@ -95,7 +95,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
   test('notifies the member once, with a link to the first changed day', async () => {
     const plan = await createPlan();
 
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
 
     expect((await server.listSentNotifications(plan.member.id)).slice(1)).toMatchObject([
       { title: 'A recipe in your plan changed', target: { kind: 'meals', date: TODAY } },
@@ -105,21 +105,24 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
   test.each([1.25, 1])('lets Undo restore the refitted portion of %d planned servings', async (servings) => {
     const plan = await createPlan(servings);
     const other = await plan.createRecipe(createRecipeFields(388));
-    await plan.raiseTo648Kcal();
+    await plan.raiseRecipeTo648Kcal();
     const refittedMeal = await plan.getLunch(TOMORROW);
-    await plan.swapTo({ recipeId: other.id, servings }).expect(200);
+    await plan.swapToRecipe({ recipeId: other.id, servings }).expect(200);
 
-    expect((await plan.swapTo(refittedMeal)).body).toEqual(refittedMeal);
+    expect((await plan.swapToRecipe(refittedMeal)).body).toEqual(refittedMeal);
   });
 
   test('refits an Undo whose recipe was edited after the swap', async () => {
     const plan = await createPlan();
     const other = await plan.createRecipe(createRecipeFields(388));
     const originalMeal = await plan.getLunch(TOMORROW);
-    await plan.swapTo({ recipeId: other.id, servings: 1.25 }).expect(200);
-    await plan.raiseTo648Kcal();
+    await plan.swapToRecipe({ recipeId: other.id, servings: 1.25 }).expect(200);
+    await plan.raiseRecipeTo648Kcal();
 
-    expect((await plan.swapTo(originalMeal)).body).toMatchObject({ recipeId: plan.lunch.id, servings: 0.75 });
+    expect((await plan.swapToRecipe(originalMeal)).body).toMatchObject({
+      recipeId: plan.lunch.id,
+      servings: 0.75,
+    });
   });
 });
 

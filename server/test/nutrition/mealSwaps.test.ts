@@ -18,7 +18,7 @@ async function createPlannedLunch(memberOptions = {}) {
     lunch,
     createRecipeOfKcal: (kcal) =>
       plan.createRecipe({ typedMacros: { proteinG: 0, carbsG: kcal / 4, fatG: 0 } }),
-    swapTo: (recipe) => plan.member.api.put(mealPath).send({ recipeId: recipe.id, servings: 1 }),
+    swapToRecipe: (recipe) => plan.member.api.put(mealPath).send({ recipeId: recipe.id, servings: 1 }),
     listOptions: async () => (await plan.member.api.get(`${mealPath}/swap-options`)).body,
   };
 }
@@ -28,7 +28,7 @@ describe('swapMeal', () => {
     const plan = await createPlannedLunch();
     const recipe = await plan.createRecipeOfKcal(kcal);
 
-    await plan.swapTo(recipe);
+    await plan.swapToRecipe(recipe);
 
     expect((await plan.getDay()).meals).toMatchObject([{ recipeId: recipe.id }]);
   });
@@ -36,13 +36,15 @@ describe('swapMeal', () => {
   test.each([449, 551])('refuses %i kcal in a slot planned at 500', async (kcal) => {
     const plan = await createPlannedLunch();
 
-    expect((await plan.swapTo(await plan.createRecipeOfKcal(kcal))).body.code).toBe('meal_swap_invalid');
+    expect((await plan.swapToRecipe(await plan.createRecipeOfKcal(kcal))).body.code).toBe(
+      'meal_swap_invalid',
+    );
   });
 
   test('keeps the range of the planned calories after a swap', async () => {
     const plan = await createPlannedLunch();
 
-    await plan.swapTo(await plan.createRecipeOfKcal(550));
+    await plan.swapToRecipe(await plan.createRecipeOfKcal(550));
 
     expect(await plan.listOptions()).toMatchObject({
       minKcal: 450,
@@ -57,32 +59,35 @@ describe('swapMeal', () => {
   ])('refuses %s', async (_description, overrides) => {
     const plan = await createPlannedLunch({ intake: { exclusions: ['soy'] } });
 
-    expect((await plan.swapTo(await plan.createRecipe(overrides))).body.code).toBe('meal_swap_invalid');
+    expect((await plan.swapToRecipe(await plan.createRecipe(overrides))).body.code).toBe('meal_swap_invalid');
   });
 
   test('refuses to swap an eaten meal', async () => {
     const plan = await createPlannedLunch();
     await plan.markEaten(plan.lunch);
 
-    expect((await plan.swapTo(await plan.createRecipe())).body.code).toBe('meal_already_eaten');
+    expect((await plan.swapToRecipe(await plan.createRecipe())).body.code).toBe('meal_already_eaten');
   });
 
   test('undoes a swap away from an archived recipe, also after a repeated swap request', async () => {
     const plan = await createPlannedLunch();
     const recipe = await plan.createRecipe();
     await plan.coach.api.patch(`/recipes/${plan.lunch.id}`).send({ isArchived: true });
-    await plan.swapTo(recipe);
-    await plan.swapTo(recipe);
+    await plan.swapToRecipe(recipe);
+    await plan.swapToRecipe(recipe);
 
-    expect((await plan.swapTo(plan.lunch)).body).toMatchObject({ recipeId: plan.lunch.id, servings: 1 });
+    expect((await plan.swapToRecipe(plan.lunch)).body).toMatchObject({
+      recipeId: plan.lunch.id,
+      servings: 1,
+    });
   });
 
   test('refuses to undo a swap once the previous recipe is excluded', async () => {
     const plan = await createPlannedLunch();
-    await plan.swapTo(await plan.createRecipe());
+    await plan.swapToRecipe(await plan.createRecipe());
     await plan.updateIntake({ exclusions: ['dairy'] });
 
-    expect((await plan.swapTo(plan.lunch)).body.code).toBe('meal_swap_invalid');
+    expect((await plan.swapToRecipe(plan.lunch)).body.code).toBe('meal_swap_invalid');
   });
 
   test('offers no archived recipe', async () => {

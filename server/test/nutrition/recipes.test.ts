@@ -70,7 +70,7 @@ describe('saveRecipe', () => {
     expect(body.exclusionTags).toEqual([]);
   });
 
-  test('names what leaves the recipe out in pregnancy', async () => {
+  test('returns the reason for excluding the recipe in pregnancy', async () => {
     const { body } = await saveRecipe({ ingredients: [createIngredient('Cheese, brie')] });
 
     expect(body.pregnancyRisks).toEqual(['Cheese, brie']);

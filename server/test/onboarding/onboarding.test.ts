@@ -29,7 +29,7 @@ async function createCoachWithCohort({ daysAhead = 3, capacity = 8 } = {}) {
 }
 
 describe('the first intake', () => {
-  test('takes a seat in the earliest future cohort, whose coach becomes hers', async () => {
+  test('assigns the member to the earliest future cohort and its coach', async () => {
     await createCoachWithCohort({ daysAhead: -1 });
     await createCoachWithCohort({ daysAhead: 5 });
     const { coach, cohortId } = await createCoachWithCohort({ daysAhead: 2 });
@@ -48,7 +48,7 @@ describe('the first intake', () => {
     });
   });
 
-  test('gives the last seat to one of five members who race for it', async () => {
+  test('assigns the last seat to one of five concurrent members', async () => {
     await createCoachWithCohort({ capacity: 1 });
     const members = await Promise.all(Array.from({ length: 5 }, createSubscriber));
 
@@ -89,7 +89,7 @@ describe('the first intake', () => {
   });
 });
 
-test('a later intake notifies her coach', async () => {
+test('a later intake notifies the coach', async () => {
   const coach = await createStaff('coach');
   const member = await createMember({ coachId: coach.id, displayName: 'Maya' });
 
@@ -98,7 +98,7 @@ test('a later intake notifies her coach', async () => {
   expect(await listSentNotifications(coach.id)).toMatchObject([{ title: 'Maya updated her intake' }]);
 });
 
-test('a new cohort seats the waitlist in order of intake', async () => {
+test('a new cohort is filled from the waitlist in order of intake', async () => {
   const [laterMember, earlierMember] = [await createSubscriber(), await createSubscriber()];
   await saveIntake(earlierMember);
   clock.advance({ minutes: 1 });
@@ -120,7 +120,7 @@ test('a new cohort seats the waitlist in order of intake', async () => {
 });
 
 describe('moveToCohort', () => {
-  test("gives her the other session and that session's coach", async () => {
+  test('assigns the member to the target cohort and its coach', async () => {
     const member = await createMember({ status: 'onboarding' });
     const { coach, cohortId } = await createCoachWithCohort();
 
@@ -151,7 +151,7 @@ describe('moveToCohort', () => {
     expect((await moveToCohort(member, cohortId)).body.code).toBe('cohort_unavailable');
   });
 
-  test('passes her old seat to the waitlist', async () => {
+  test('releases the previous seat to the waitlist', async () => {
     const oldCohort = await createCoachWithCohort({ capacity: 1 });
     const member = await createMember({ status: 'onboarding', cohortId: oldCohort.cohortId });
     const waitlistedMember = await createMember({ status: 'onboarding', cohortId: null });

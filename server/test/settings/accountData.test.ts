@@ -106,13 +106,13 @@ describe('database catalog', () => {
 });
 
 describe('exportAccountData', () => {
-  test('includes her logs, with the titles of their workouts', async () => {
+  test("includes the member's logs, with the titles of their workouts", async () => {
     const { readRows } = await downloadExport(await signInDemoMember('maya'));
 
     expect(readRows('workout_logs')[0]).toMatchObject({ title: expect.stringMatching(/\w/) });
   });
 
-  test('includes her media files', async () => {
+  test("includes the member's media files", async () => {
     const { member, mediaId, filePath } = await createMemberWithVideo();
 
     const { entries } = await downloadExport(member);
@@ -120,7 +120,7 @@ describe('exportAccountData', () => {
     expect(readFileSync(filePath).equals(entries[`media/form_check/${mediaId}.mp4`])).toBe(true);
   });
 
-  test('omits an image that staff uploaded to her thread but did not send', async () => {
+  test('omits an image that staff uploaded to the thread but did not send', async () => {
     const [lead, member] = [await createStaff('lead'), await createMember()];
     const { body: image } = await uploadFile(
       lead,
@@ -155,7 +155,7 @@ describe('exportAccountData', () => {
     expect(allText).not.toMatch(/\$argon2|purchaseToken/);
   });
 
-  test.each(['pending_payment', 'lapsed'])('is open to a member who is %s', async (status) => {
+  test.each(['pending_payment', 'lapsed'])('is available to a member who is %s', async (status) => {
     const member = await createMember({ status });
 
     const { readRows } = await downloadExport(member);
@@ -181,7 +181,7 @@ describe('deleteAccount', () => {
     }
   });
 
-  test('removes her stored media files', async () => {
+  test("removes the member's stored media files", async () => {
     const { member, filePath } = await createMemberWithVideo();
 
     await deleteAccount(member);

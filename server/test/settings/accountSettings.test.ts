@@ -25,7 +25,7 @@ describe('changePassword', () => {
     expect((await signIn(member.email, DEV_PASSWORD)).body.code).toBe('invalid_credentials');
   });
 
-  test('revokes every session but the current one', async () => {
+  test('revokes every auth session but the current one', async () => {
     const member = await createMember();
     const otherDevice = await signInUser(member);
 
@@ -35,7 +35,7 @@ describe('changePassword', () => {
     expect((await otherDevice.api.get('/me')).status).toBe(401);
   });
 
-  test('tells another device why its session ended', async () => {
+  test('returns the revocation reason to another device', async () => {
     const member = await createMember();
     const { refreshToken } = await signInUser(member);
 
@@ -65,7 +65,7 @@ describe('deleteAccount', () => {
     },
   );
 
-  test('tells a device that missed the response that the account is deleted', async () => {
+  test('reports the deletion to a device that missed the response', async () => {
     const member = await createMember();
 
     await deleteAccount(member);
@@ -83,7 +83,7 @@ describe('deleteAccount', () => {
     expect((await member.api.get('/me')).status).toBe(200);
   });
 
-  test("removes her coach's notifications about her", async () => {
+  test("removes the coach's notifications about the member", async () => {
     const coach = await createStaff('coach');
     const member = await createMember({ coachId: coach.id });
     await member.api.put(`/members/${member.id}/intake`).send(DEFAULT_INTAKE).expect(200);
@@ -103,7 +103,7 @@ describe('deleteAccount', () => {
     expect((await member.api.get('/me/notifications')).body.items).toEqual([]);
   });
 
-  test('gives her cohort seat to the waitlist', async () => {
+  test('releases the cohort seat to the waitlist', async () => {
     await deleteAllAccounts();
     const coach = await createStaff('coach');
     const cohortId = await insertCohort(context, {

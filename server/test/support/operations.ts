@@ -43,7 +43,7 @@ function createSampleInput(schema) {
   return createSample(jsonSchema, jsonSchema.$defs);
 }
 
-/** Well-typed input for any route. Its ids, apart from `memberId`, name nothing. */
+/** Well-typed input for any route. Its ids, apart from `memberId`, match no row. */
 export function createSampleRequest(route, memberId) {
   const params = createSampleInput(route.params);
   const { cursor, ...query } = createSampleInput(route.query) ?? {};

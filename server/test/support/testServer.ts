@@ -62,7 +62,7 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
 
   const createClient = (accessToken: string) => supertest.agent(url).auth(accessToken, { type: 'bearer' });
 
-  /** Her token does not expire, so that tests can move the clock freely. */
+  /** The access token does not expire, so that tests can advance the clock. */
   async function signInUser<User extends { id: string }>(user: User) {
     const { accessToken, refreshToken } = await createAuthSession(context, user.id);
     const sessionIds = db.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, user.id));
@@ -81,7 +81,7 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
   const createStaff = async (role: StaffRole, options?: UserOptions) =>
     signInUser(await insertStaff(context, role, options));
 
-  /** What the notifier has sent to the user, after running the queued jobs. */
+  /** Runs the queued jobs, then returns the notifications sent to the user. */
   async function listSentNotifications(userId: string) {
     await runJobs();
     return context.notifier.sentNotifications.filter((notification) => notification.userId === userId);
@@ -99,7 +99,7 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
     createMember,
     createStaff,
     listSentNotifications,
-    /** A coach, one member of hers, and the path of the member's resources. */
+    /** A coach, an assigned member, and the path of the member's resources. */
     async createCoachedMember(memberOptions?: MemberOptions) {
       const coach = await createStaff('coach');
       const member = await createMember({ coachId: coach.id, ...memberOptions });
@@ -108,7 +108,7 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
     async listNotificationTitles(user: { id: string }) {
       return (await listSentNotifications(user.id)).map(({ title }) => title);
     },
-    /** For tests of program-wide state. Empties `users` and every table that references it. */
+    /** For tests of organization-wide state. Empties `users` and every table that references it. */
     async deleteAllAccounts() {
       await db.execute(sql`truncate users, rate_limits cascade`);
     },

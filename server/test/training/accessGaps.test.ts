@@ -197,7 +197,7 @@ describe('Roster', () => {
   });
 });
 
-test('the check-in figures leave out the days without access', async () => {
+test('the check-in figures exclude the days without access', async () => {
   const { member } = await createMemberWithStreak();
 
   await lapseForDays(member, 4);

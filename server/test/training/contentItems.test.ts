@@ -80,7 +80,7 @@ describe('listContentItems', () => {
     await member.api.get('/content-items').query({ status: 'archived' }).expect(403);
   });
 
-  test('is open to a waitlisted member', async () => {
+  test('is available to a waitlisted member', async () => {
     const waitlisted = await createMember({ status: 'onboarding', cohortId: null });
 
     expect(await listTitles({ search: 'calm' }, waitlisted)).toEqual(['Calm']);
@@ -184,7 +184,7 @@ describe('saveContentItem', () => {
   });
 });
 
-test('an archived item leaves the Library but stays on her day', async () => {
+test('an archived item stays on its scheduled day', async () => {
   const item = await insertContentItem(context, { title: 'Seasonal' });
   await insertProgramDay(context, { memberId: member.id, date: TODAY, contentIds: [item.id] });
 
@@ -192,5 +192,12 @@ test('an archived item leaves the Library but stays on her day', async () => {
 
   const { body } = await member.api.get(`/members/${member.id}/today`).query({ date: TODAY });
   expect(body.day.program.items).toMatchObject([{ title: 'Seasonal' }]);
+});
+
+test('an archived item is excluded from the Library', async () => {
+  const item = await insertContentItem(context, { title: 'Seasonal' });
+
+  await lead.api.put(`/content-items/${item.id}/archive`).send({ isArchived: true }).expect(204);
+
   expect(await listTitles({ search: 'seasonal' })).toEqual([]);
 });

@@ -81,7 +81,7 @@ test('a log that arrives after the edit keeps the type of its date', async () =>
   expect((await getResource('progress')).streak.current).toBe(1);
 });
 
-test("a past day keeps the item's details, and today shows the edited ones", async () => {
+test('an edit applies from today, not to a past day', async () => {
   await Promise.all([-1, 0].map(planDay));
 
   await editItem(MEDITATION_DETAILS);

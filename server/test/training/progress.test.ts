@@ -176,7 +176,7 @@ describe('records', () => {
   });
 });
 
-test('a lapsed member reads her weight trend', async () => {
+test('a lapsed member can read the weight trend', async () => {
   member = await createMember({ status: 'lapsed' });
   const weighIn = { memberId: member.id, habitKey: 'weight_kg', source: 'manual', updatedAt: START_TIME };
   await db.insert(habitEntries).values([

@@ -36,7 +36,7 @@ describe('saveProgramDays', () => {
     expect(await schedule.listTitles(0)).toEqual([['Core', 'Legs']]);
   });
 
-  test('tells a rest day from an unplanned day', async () => {
+  test('distinguishes a rest day from an unplanned day', async () => {
     await schedule.saveDays([{ date: TODAY, contentIds: [] }]);
 
     expect(await schedule.getDays(0, 1)).toMatchObject([{ isPlanned: true }, { isPlanned: false }]);

@@ -53,7 +53,7 @@ const previewTemplate = async (templateId, startOffset = 0) =>
 const listAllTitles = async (requests = schedule) => (await requests.listTitles(0, 30)).flat();
 
 describe('applying a template', () => {
-  test('applying twice, even at once, schedules each item once and notifies once', async () => {
+  test('applying twice concurrently is idempotent', async () => {
     const templateId = await createTemplate();
 
     await Promise.all([applyTemplate(templateId).expect(200), applyTemplate(templateId).expect(200)]);
@@ -73,7 +73,7 @@ describe('applying a template', () => {
     expect(await schedule.listTitles(toOffset)).toEqual([['Legs']]);
   });
 
-  test('applying leaves past days alone', async () => {
+  test('applying does not change past days', async () => {
     await insertProgramDay(context, { memberId: member.id, date: getDate(-2), contentIds: [core.id] });
 
     await applyTemplate(await createTemplate(), -2);

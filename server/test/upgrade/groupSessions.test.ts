@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listSessions, putSession } from '../messages/weeklySessionSupport.js';
+import { listGroupSessions, putGroupSession } from '../messages/weeklySessionSupport.js';
 import { startUpgradedServer } from './upgradedServer.js';
 
 const { signInDemoUser } = await startUpgradedServer((client) =>
@@ -12,22 +12,22 @@ const { signInDemoUser } = await startUpgradedServer((client) =>
 );
 const lead = await signInDemoUser('rosa');
 
-test('keeps the title and date that sessions had of their own through an edit of the series', async () => {
-  const [session] = await listSessions(lead);
+test('keeps per-occurrence title and date overrides through an edit of the series', async () => {
+  const [session] = await listGroupSessions(lead);
 
-  await putSession(lead, session, {
+  await putGroupSession(lead, session, {
     title: 'Coaching hour',
     startsAt: '2027-01-13T20:00:00Z',
     scope: 'following',
   });
 
-  expect((await listSessions(lead)).slice(1, 4)).toMatchObject([
+  expect((await listGroupSessions(lead)).slice(1, 4)).toMatchObject([
     { title: 'Coaching hour', startsAt: '2027-01-20T20:00:00.000Z' },
     { title: 'Guest night', startsAt: '2027-01-27T20:00:00.000Z' },
     { title: 'Coaching hour', startsAt: '2027-02-04T19:00:00.000Z' },
   ]);
 });
 
-test('removes a host who left the team from a future session', async () => {
-  expect((await listSessions(lead)).find(({ title }) => title === 'Former host').host).toBeNull();
+test('removes a host who left the team from a future group session', async () => {
+  expect((await listGroupSessions(lead)).find(({ title }) => title === 'Former host').host).toBeNull();
 });

@@ -66,7 +66,7 @@ test.each(CONVERSIONS)('converts the path %s to %j', async (path, expectedTarget
   expect(body.items.find(({ title }) => title === path).target).toEqual(expectedTarget);
 });
 
-test('recognizes every path in the version 1 demo program', async () => {
+test('recognizes every path in the version 1 demo seed', async () => {
   const fallbackRows = await db
     .select()
     .from(notifications)

@@ -6,7 +6,7 @@ import { createDatabaseIfMissing } from '../../dev/databases.js';
 import { users } from '../../src/db/schema/accounts.js';
 import { startTestServer } from '../support/testServer.js';
 
-/** `pg_dump` of the demo program, without the USDA foods, as commit c334b8e wrote it on 2027-01-10. */
+/** `pg_dump` of the demo seed, without the USDA foods, as commit c334b8e wrote it on 2027-01-10. */
 const VERSION_1_DUMP = gunzipSync(readFileSync(new URL('version1.sql.gz', import.meta.url))).toString();
 
 /**

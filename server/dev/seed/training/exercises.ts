@@ -1,6 +1,6 @@
 import type { Exercise } from '../../../src/domain/training/training.js';
 
-/** `startLoadKg` is the load of a demo member's first session; 0 means bodyweight. */
+/** `startLoadKg` is the load of the first workout session; 0 means bodyweight. */
 export type DemoExercise = Exercise & { startLoadKg: number };
 
 function createLift(name: string, reps: number, startLoadKg: number, cue: string): DemoExercise {

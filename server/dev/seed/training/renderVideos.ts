@@ -29,7 +29,7 @@ const GRADIENTS = {
 
 const MINDFULNESS_CAPTIONS = ['Settle in', 'Soften your shoulders', 'Follow your breath', 'Rest here'];
 
-/** A gradient with a ring that swells once per caption, rendered once and looped. */
+/** A gradient with a ring that expands once per caption, rendered once and looped. */
 function createBackgroundFilter([from, to]: (typeof GRADIENTS)[keyof typeof GRADIENTS]): string {
   const radius = `(62+22*sin(2*PI*T/${CAPTION_SECONDS}))`;
   const ring = `60*exp(-pow((hypot(X-W*0.78,Y-H*0.42)-${radius})/3,2))`;

@@ -69,17 +69,17 @@ async function createMemberWithData(server, { admin, templateId, topicId }, opti
 }
 
 /**
- * Replaces the database's program with a small one, in which most actions meet on the same rows.
+ * Replaces the database's organization with a small one, so that most actions contend for the same rows.
  * No action changes the role of `admin`.
  */
-export async function createProgram(server) {
+export async function createOrganization(server) {
   const { context, db, createStaff } = server;
   await server.deleteAllAccounts();
   await db.execute(sql`truncate recipes, forum_topics, graphile_worker._private_jobs cascade`);
   const admin = await createStaff('admin');
   const staffUsers = await Promise.all(STAFF_ROLES.map((role) => createStaff(role)));
   const [coach, lead] = staffUsers;
-  const program = { ...(await createLibrary(server, admin)), admin, staffUsers, members: [] };
+  const organization = { ...(await createLibrary(server, admin)), admin, staffUsers, members: [] };
 
   await admin.api.post('/group-sessions').send(createSeriesInput(lead, 2)).expect(200);
   const cohortId = await insertCohort(context, {
@@ -89,25 +89,26 @@ export async function createProgram(server) {
   });
   for (const variant of MEMBER_VARIANTS) {
     const seat = variant.status === 'onboarding' ? { cohortId } : {};
-    program.members.push(
-      await createMemberWithData(server, program, { coachId: coach.id, ...seat, ...variant }),
+    organization.members.push(
+      await createMemberWithData(server, organization, { coachId: coach.id, ...seat, ...variant }),
     );
   }
-  return program;
+  return organization;
 }
 
-/** Replaces each deleted member, and each staff user who has left the team. */
-export async function replaceDepartedUsers(server, program) {
-  for (const [index, { id }] of program.members.entries()) {
+/** Replaces each deleted member and each removed staff user. */
+export async function replaceDepartedUsers(server, organization) {
+  for (const [index, { id }] of organization.members.entries()) {
     if (await findAccount(server.context, id)) continue;
-    program.members[index] = await createMemberWithData(
+    organization.members[index] = await createMemberWithData(
       server,
-      program,
+      organization,
       index === 0 ? MEMBER_VARIANTS[0] : { status: 'onboarding', intake: null },
     );
   }
-  for (const [index, { id }] of program.staffUsers.entries()) {
+  for (const [index, { id }] of organization.staffUsers.entries()) {
     const account = await findAccount(server.context, id);
-    if (!account || account.member) program.staffUsers[index] = await server.createStaff(STAFF_ROLES[index]);
+    if (!account || account.member)
+      organization.staffUsers[index] = await server.createStaff(STAFF_ROLES[index]);
   }
 }
