@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { Context } from '../context.js';
 import { parseInput } from '../problems/parseInput.js';
 import { type AccessRule, assertAccess } from '../services/access.js';
-import { type Actor, authenticateToken } from '../services/accounts/sessions.js';
+import { type Actor, authenticateToken } from '../services/accounts/authSessions.js';
 
 interface ClientEventOptions<Payload, Result> {
   name: string;

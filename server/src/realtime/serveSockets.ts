@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getAuthSessionRoom, getUserRoom } from '../adapters/socketHub.js';
 import type { Context } from '../context.js';
 import { reportProblem } from '../problems/problemDetails.js';
-import { authenticateToken, getActorAuthSession } from '../services/accounts/sessions.js';
+import { authenticateToken, getActorAuthSession } from '../services/accounts/authSessions.js';
 import { clientEvents } from './events.js';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;

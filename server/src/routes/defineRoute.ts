@@ -6,7 +6,7 @@ import type { Context } from '../context.js';
 import { parseInput } from '../problems/parseInput.js';
 import { idSchema } from '../schemas/common.js';
 import { type AccessRule, assertAccess, assertSubscribed, getAccessibleMember } from '../services/access.js';
-import { type Actor, authenticateToken } from '../services/accounts/sessions.js';
+import { type Actor, authenticateToken } from '../services/accounts/authSessions.js';
 import type { Member } from '../services/members.js';
 
 type Access = AccessRule | 'public';

@@ -3,7 +3,7 @@ import { currentUserRoutes } from './accounts/currentUser.js';
 import { emailRoutes } from './accounts/email.js';
 import { invitationRoutes } from './admin/invitations.js';
 import { membershipRoutes } from './admin/memberships.js';
-import { programRoutes } from './admin/program.js';
+import { organizationRoutes } from './admin/organization.js';
 import { teamRoutes } from './admin/team.js';
 import { purchaseRoutes } from './billing/purchases.js';
 import { subscriptionRoutes } from './billing/subscriptions.js';
@@ -47,7 +47,7 @@ export const routes = [
   ...emailRoutes,
   ...invitationRoutes,
   ...membershipRoutes,
-  ...programRoutes,
+  ...organizationRoutes,
   ...teamRoutes,
   ...purchaseRoutes,
   ...subscriptionRoutes,

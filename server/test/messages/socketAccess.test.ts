@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { memberProfiles } from '../../src/db/schema/members.js';
-import { createAuthSession } from '../../src/services/accounts/sessions.js';
+import { createAuthSession } from '../../src/services/accounts/authSessions.js';
 import { startServerOn, startTestServer } from '../support/testServer.js';
 import { connectUser } from './support.js';
 

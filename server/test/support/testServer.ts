@@ -19,7 +19,7 @@ import { generalJobs, mailJobs } from '../../src/jobs/index.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { createSorrelServer } from '../../src/server.js';
-import { createAuthSession } from '../../src/services/accounts/sessions.js';
+import { createAuthSession } from '../../src/services/accounts/authSessions.js';
 import { getTestDatabaseUrl, TEMPLATE_DATABASE_URL } from './databaseUrls.js';
 import { createFakeClock, START_TIME } from './fakeClock.js';
 

@@ -1,6 +1,6 @@
 import { CohortEditorScreen } from '../../screens/groupSessions/CohortEditorScreen';
 import { GroupSessionScreen } from '../../screens/groupSessions/GroupSessionScreen';
-import { SessionEditorScreen } from '../../screens/groupSessions/SessionEditorScreen';
+import { GroupSessionEditorScreen } from '../../screens/groupSessions/GroupSessionEditorScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
 import { defineScreen } from '../defineRoute';
 
@@ -12,7 +12,7 @@ export const groupSessionsRoutes = {
     audiences: ['member', ...STAFF_AUDIENCES],
   }),
   SessionEditor: defineScreen({
-    component: SessionEditorScreen,
+    component: GroupSessionEditorScreen,
     title: 'New session',
     path: 'sessions/new',
     audiences: LEAD_AUDIENCES,

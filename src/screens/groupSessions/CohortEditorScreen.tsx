@@ -28,7 +28,7 @@ import { formatCount } from '../../utils/numbers';
 import { formatDuration } from '../../utils/units';
 import { MeetingFields } from './MeetingFields';
 import { createStartCheck, getMeetingDefaults, meetingFields, toStartsAt } from './meetingForm';
-import { SessionLoader } from './SessionLoader';
+import { GroupSessionLoader } from './GroupSessionLoader';
 
 const formSchema = z.object({
   ...meetingFields,
@@ -57,7 +57,11 @@ function describeCohortFields({ host, startsAt, durationMin, joinUrl, cohort }: 
 export function CohortEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const sessionId = route.params?.sessionId;
   if (!sessionId) return <CohortForm />;
-  return <SessionLoader sessionId={sessionId}>{(session) => <CohortForm session={session} />}</SessionLoader>;
+  return (
+    <GroupSessionLoader sessionId={sessionId}>
+      {(session) => <CohortForm session={session} />}
+    </GroupSessionLoader>
+  );
 }
 
 function CohortForm({ session }: { session?: GroupSessionDetail }) {

@@ -21,10 +21,10 @@ import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSession } from '../../hooks/groupSessions/useGroupSessions';
 import { formatLongDate, formatTime } from '../../utils/dates';
 import { RecordingField } from './RecordingField';
-import { SessionActions } from './SessionActions';
-import { SessionCover } from './SessionCover';
-import { SessionManagement } from './SessionManagement';
-import { useGroupSessionPhase } from './sessionTiming';
+import { GroupSessionActions } from './GroupSessionActions';
+import { GroupSessionCover } from './GroupSessionCover';
+import { GroupSessionManagement } from './GroupSessionManagement';
+import { useGroupSessionPhase } from './groupSessionTiming';
 
 const PLAYBACK_SPEEDS = [1, 1.25, 1.5, 2];
 
@@ -70,7 +70,7 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
           </AppText>
         </>
       ) : (
-        <SessionCover session={session} />
+        <GroupSessionCover session={session} />
       )}
       {phase === 'cancelled' && (
         <Banner tone="error" icon="close-circle" title="This session is cancelled." />
@@ -78,7 +78,7 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
       {canHaveRecording && !recording && !canManage && (
         <Banner tone="muted" message="There's no recording yet. We'll tell you if one is added." />
       )}
-      <SessionActions session={session} />
+      <GroupSessionActions session={session} />
       {description ? <AppText tone="muted">{description}</AppText> : null}
       <RowGroup>
         <ListRow
@@ -99,7 +99,7 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
       {cohort && !isMember && <CohortMembers cohort={cohort} />}
       {canManage && canHaveRecording && <RecordingField session={session} />}
       {canManage && (phase === 'upcoming' || (phase === 'live' && !cohort)) && (
-        <SessionManagement session={session} />
+        <GroupSessionManagement session={session} />
       )}
     </>
   );

@@ -2,10 +2,10 @@ import { useFormContext } from 'react-hook-form';
 
 import { Banner, FormChipsField, LabeledField, SkeletonCards } from '../../components';
 import { useCohortOptions } from '../../hooks/groupSessions/useCohorts';
-import type { SessionFormValues } from './sessionForm';
+import type { GroupSessionFormValues } from './groupSessionForm';
 
 export function HostField() {
-  const { control } = useFormContext<SessionFormValues>();
+  const { control } = useFormContext<GroupSessionFormValues>();
   const { data, error, refetch } = useCohortOptions();
   if (!data) {
     return (

@@ -4,7 +4,7 @@ import type { GroupSessionDetail } from '../../api/generated';
 import { AppText, FormChipsField, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { formatTimeOfDay, formatTimezoneCity, formatWeekday, toLocalDate } from '../../utils/dates';
-import { isStartChanged, type SessionFormValues } from './sessionForm';
+import { isStartChanged, type GroupSessionFormValues } from './groupSessionForm';
 
 const SCOPE_OPTIONS = [
   { value: 'single', label: 'Only this session' },
@@ -14,7 +14,7 @@ const SCOPE_OPTIONS = [
 /** Selects the scope of an edit to a series, and describes its effect on the later group sessions. */
 export function ScopeField({ session }: { session: GroupSessionDetail }) {
   const { timezone } = useAccount();
-  const { control } = useFormContext<SessionFormValues>();
+  const { control } = useFormContext<GroupSessionFormValues>();
   const [scope, date, time] = useWatch({ control, name: ['scope', 'date', 'time'] });
 
   function describeEffect(): string {

@@ -6,7 +6,7 @@ import { useMessageBadgeCount } from '../../hooks/messages/useInbox';
 import { CommunitySegment } from '../community/forum/CommunitySegment';
 import { CoachThread } from './CoachThread';
 import { Inbox } from './Inbox';
-import { SessionsSegment } from '../groupSessions/SessionsSegment';
+import { GroupSessionsSegment } from '../groupSessions/GroupSessionsSegment';
 
 type ConnectParams = { section: 'messages' | 'sessions' | 'community' };
 
@@ -37,7 +37,7 @@ export function ConnectScreen({ route }: StaticScreenProps<ConnectParams>) {
       }
     >
       {section === 'messages' && (isMember ? <CoachThread /> : <Inbox />)}
-      {section === 'sessions' && <SessionsSegment />}
+      {section === 'sessions' && <GroupSessionsSegment />}
       {section === 'community' && <CommunitySegment />}
     </ScreenFrame>
   );

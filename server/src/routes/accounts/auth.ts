@@ -15,7 +15,7 @@ import {
 import { createTextSchema } from '../../schemas/common.js';
 import { signIn } from '../../services/accounts/credentials.js';
 import { requestPasswordReset, resetPassword } from '../../services/accounts/passwordReset.js';
-import { refreshAuthSession, signOut } from '../../services/accounts/sessions.js';
+import { refreshAuthSession, signOut } from '../../services/accounts/authSessions.js';
 import { signUp } from '../../services/accounts/signUp.js';
 import { defineRoute } from '../defineRoute.js';
 import { toClient } from '../toClient.js';

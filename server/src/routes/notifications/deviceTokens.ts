@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createTextSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { getActorAuthSession } from '../../services/accounts/sessions.js';
+import { getActorAuthSession } from '../../services/accounts/authSessions.js';
 import { saveDeviceToken } from '../../services/notifications/deviceTokens.js';
 import { defineRoute } from '../defineRoute.js';
 

@@ -9,7 +9,7 @@ import {
 } from '../../db/schema/accounts.js';
 import { rateLimits } from '../../db/schema/infrastructure.js';
 import { defineJob } from '../jobQueue.js';
-import { SESSION_IDLE_DAYS } from './sessions.js';
+import { SESSION_IDLE_DAYS } from './authSessions.js';
 
 const KNOWN_DEVICE_DAYS = 365;
 

@@ -7,7 +7,12 @@ import { voidEmailCodes } from './emailCodes.js';
 import { type GuessPolicy, type GuessSource, limitGuess } from './guessLimits.js';
 import { type Client, deleteKnownDevices, identifyClient, saveKnownDevice } from './knownDevices.js';
 import { verifyPassword } from './passwords.js';
-import { type Actor, createAuthSession, getActorAuthSession, revokeUserAuthSessions } from './sessions.js';
+import {
+  type Actor,
+  createAuthSession,
+  getActorAuthSession,
+  revokeUserAuthSessions,
+} from './authSessions.js';
 
 interface Credentials {
   userId: string;

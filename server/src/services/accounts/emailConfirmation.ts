@@ -4,7 +4,7 @@ import { Problem } from '../../problems/index.js';
 import { recordAuditEvents } from './auditLog.js';
 import { lockCredentials, verifyActorPassword } from './credentials.js';
 import { findEmailCode, issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
-import type { Actor } from './sessions.js';
+import type { Actor } from './authSessions.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import type { Account, User } from '../members.js';

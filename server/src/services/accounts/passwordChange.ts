@@ -2,7 +2,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { lockCredentials, replacePassword, verifyActorPassword } from './credentials.js';
 import { saveKnownDevice } from './knownDevices.js';
 import { hashPassword } from './passwords.js';
-import { type Actor, getActorAuthSession } from './sessions.js';
+import { type Actor, getActorAuthSession } from './authSessions.js';
 
 interface PasswordChange {
   currentPassword: string;

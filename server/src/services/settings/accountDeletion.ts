@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInExclusiveTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { verifyActorPassword } from '../accounts/credentials.js';
-import { type Actor, revokeUserAuthSessions } from '../accounts/sessions.js';
+import { type Actor, revokeUserAuthSessions } from '../accounts/authSessions.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';

@@ -16,7 +16,7 @@ import {
 } from '../../../components';
 import { radii, spacing } from '../../../theme';
 import { LegalLinks } from '../shared/LegalLinks';
-import { SessionEndNotice } from './SessionEndNotice';
+import { AuthSessionEndNotice } from './AuthSessionEndNotice';
 import { SignInForm } from './SignInForm';
 import { SignUpForm } from './SignUpForm';
 
@@ -47,7 +47,7 @@ export function WelcomeScreen() {
         </Stack>
       </FadeIn>
       <FadeIn index={1} style={styles.form}>
-        <SessionEndNotice />
+        <AuthSessionEndNotice />
         <Card style={styles.card}>
           <SegmentedControl options={MODES} value={mode} onChange={setMode} />
           <Form email={email} onEmailChange={setEmail} />

@@ -4,7 +4,7 @@ import { ScreenFrame, SegmentedControl } from '../../../components';
 import { useIsLeadOrAdmin } from '../../../hooks/useAccount';
 import { TemplatesSegment } from '../programs/TemplatesSegment';
 import { RecipesSegment } from '../../nutrition/recipes/RecipesSegment';
-import { SessionsSegment } from '../../groupSessions/SessionsSegment';
+import { GroupSessionsSegment } from '../../groupSessions/GroupSessionsSegment';
 import { ContentItemsSegment } from './ContentItemsSegment';
 
 const SECTION_OPTIONS = [
@@ -34,7 +34,7 @@ export function ContentScreen({ route }: StaticScreenProps<ContentParams>) {
       {section === 'library' && <ContentItemsSegment />}
       {section === 'programs' && <TemplatesSegment />}
       {section === 'recipes' && <RecipesSegment />}
-      {section === 'sessions' && <SessionsSegment />}
+      {section === 'sessions' && <GroupSessionsSegment />}
     </ScreenFrame>
   );
 }

@@ -21,12 +21,12 @@ import { spacing, type Tone } from '../../../theme';
 import { formatSet, groupExerciseEntries } from '../../../utils/exerciseSets';
 import { formatNumber } from '../../../utils/numbers';
 import { convertFromMetric, formatDuration, getUnitLabel, type UnitSystem } from '../../../utils/units';
-import { formatDayInSentence } from './SessionNotices';
-import type { SessionResult } from './sessionProps';
+import { formatDayInSentence } from './WorkoutSessionNotices';
+import type { WorkoutSessionResult } from './workoutSessionProps';
 
 const MAX_TILES_PER_ROW = 3;
 
-export type FinishedSession = SessionResult & Pick<WorkoutLog, 'id' | 'date' | 'durationSeconds'>;
+export type FinishedSession = WorkoutSessionResult & Pick<WorkoutLog, 'id' | 'date' | 'durationSeconds'>;
 
 interface Stat {
   value: string | number;

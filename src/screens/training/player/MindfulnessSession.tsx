@@ -4,7 +4,7 @@ import { Button, ListRow, RowGroup, Screen, SectionHeader, SegmentedControl } fr
 import { useIsOffline } from '../../../stores/connectivity';
 import { BreathPacer } from './BreathPacer';
 import { ContentDetails, ContentVideo } from './ContentVideo';
-import type { SessionProps } from './sessionProps';
+import type { WorkoutSessionProps } from './workoutSessionProps';
 
 const GUIDE_OPTIONS = [
   { value: 'video', label: 'Video' },
@@ -34,7 +34,7 @@ export function MindfulnessSession({
   notices,
   isSaving,
   onComplete,
-}: SessionProps) {
+}: WorkoutSessionProps) {
   const isOffline = useIsOffline();
   const [guide, setGuide] = useState<'video' | 'pacer'>(isOffline || !item.videoId ? 'pacer' : 'video');
   const { breathPattern } = item;

@@ -12,8 +12,8 @@ import { createWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
 import { useIsOffline } from '../../../stores/connectivity';
 import { FinishSummary, type FinishedSession } from './FinishSummary';
 import { MindfulnessSession } from './MindfulnessSession';
-import { SessionNotices } from './SessionNotices';
-import type { SessionResult } from './sessionProps';
+import { WorkoutSessionNotices } from './WorkoutSessionNotices';
+import type { WorkoutSessionResult } from './workoutSessionProps';
 import { useWorkoutDraft } from './useWorkoutDraft';
 import { WorkoutSession } from './WorkoutSession';
 
@@ -67,7 +67,7 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
   const [restartCount, setRestartCount] = useState(0);
   const [isSaving, setIsSaving] = useState(false);
 
-  async function completeWorkoutSession({ records, ...result }: SessionResult) {
+  async function completeWorkoutSession({ records, ...result }: WorkoutSessionResult) {
     setIsSaving(true);
     const activeSeconds = Math.round(updateDraft().activeMs / 1000);
     const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? null : activeSeconds;
@@ -98,7 +98,7 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
 
   const Session = item.type === 'workout' ? WorkoutSession : MindfulnessSession;
   const notices = (
-    <SessionNotices
+    <WorkoutSessionNotices
       date={date}
       savedLog={isSaving ? undefined : savedLogs.at(-1)}
       isWorkout={item.type === 'workout'}

@@ -13,7 +13,7 @@ import { CountdownBar, createCountdown } from './CountdownBar';
 import { EffortSheet, type EffortAnswers } from './EffortSheet';
 import { matchExerciseDrafts } from './exerciseMatching';
 import { CollapsedExercise, ExerciseCard } from './ExerciseCard';
-import type { SessionProps } from './sessionProps';
+import type { WorkoutSessionProps } from './workoutSessionProps';
 import {
   buildExerciseRows,
   findRecords,
@@ -26,7 +26,14 @@ import {
 /** Below this window height, a pinned video and the keyboard would cover the sets. */
 const MIN_HEIGHT_FOR_PINNED_VIDEO = 800;
 
-export function WorkoutSession({ item, draft, updateDraft, notices, isSaving, onComplete }: SessionProps) {
+export function WorkoutSession({
+  item,
+  draft,
+  updateDraft,
+  notices,
+  isSaving,
+  onComplete,
+}: WorkoutSessionProps) {
   const navigation = useNavigation();
   const { width, height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);

@@ -17,9 +17,9 @@ import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSessions } from '../../hooks/groupSessions/useGroupSessions';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
-import { SessionActions } from './SessionActions';
-import { SessionCover } from './SessionCover';
-import { SessionRow } from './SessionRow';
+import { GroupSessionActions } from './GroupSessionActions';
+import { GroupSessionCover } from './GroupSessionCover';
+import { GroupSessionRow } from './GroupSessionRow';
 
 const FILTERS = {
   upcoming: {
@@ -53,7 +53,7 @@ const FILTERS = {
 
 type FilterName = keyof typeof FILTERS;
 
-export function SessionsSegment() {
+export function GroupSessionsSegment() {
   const navigation = useNavigation();
   const isMember = useAccount().role === 'member';
   const canSchedule = useIsLeadOrAdmin();
@@ -98,7 +98,7 @@ export function SessionsSegment() {
           nextSession && <NextSession session={nextSession} hasLaterSessions={Boolean(rowSessions?.length)} />
         }
         keyExtractor={({ id }) => id}
-        renderItem={(session) => <SessionRow session={session} />}
+        renderItem={(session) => <GroupSessionRow session={session} />}
         emptyState={
           !nextSession && (
             <EmptyState
@@ -146,12 +146,12 @@ function NextSession({
   return (
     <>
       <Touchable onPress={() => navigation.navigate('GroupSession', { sessionId: session.id })}>
-        <SessionCover
+        <GroupSessionCover
           session={session}
           caption={`${formatRelativeDay(session.startsAt)} · ${formatTime(session.startsAt)}`}
         />
       </Touchable>
-      <SessionActions session={session} />
+      <GroupSessionActions session={session} />
       {hasLaterSessions && <SectionHeader title="Later" />}
     </>
   );

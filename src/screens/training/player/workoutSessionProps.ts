@@ -4,15 +4,15 @@ import type { ContentItem, PersonalRecord, WorkoutLog } from '../../../api/gener
 import type { WorkoutDraft } from '../../../stores/workoutDrafts';
 import type { UpdateDraft } from './useWorkoutDraft';
 
-export type SessionResult = Pick<WorkoutLog, 'rpe' | 'exercises'> & { records: PersonalRecord[] };
+export type WorkoutSessionResult = Pick<WorkoutLog, 'rpe' | 'exercises'> & { records: PersonalRecord[] };
 
 /** The props that `PlayerScreen` passes to the view of each content type. */
-export interface SessionProps {
+export interface WorkoutSessionProps {
   item: ContentItem;
   draft: WorkoutDraft;
   updateDraft: UpdateDraft;
   /** Banners to show above the details. */
   notices: ReactNode;
   isSaving: boolean;
-  onComplete: (result: SessionResult) => void;
+  onComplete: (result: WorkoutSessionResult) => void;
 }

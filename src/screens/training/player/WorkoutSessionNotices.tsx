@@ -11,7 +11,7 @@ export function formatDayInSentence(date: string): string {
   return dayName.includes(',') ? dayName : dayName.toLowerCase();
 }
 
-interface SessionNoticesProps {
+interface WorkoutSessionNoticesProps {
   date: string;
   /** The item's latest log on `date`. */
   savedLog: WorkoutLog | undefined;
@@ -21,14 +21,14 @@ interface SessionNoticesProps {
   onChangeDate: (date: string) => void;
 }
 
-export function SessionNotices({
+export function WorkoutSessionNotices({
   date,
   savedLog,
   isWorkout,
   wasResumed,
   onRestart,
   onChangeDate,
-}: SessionNoticesProps) {
+}: WorkoutSessionNoticesProps) {
   const navigation = useNavigation();
   const today = useLocalToday();
   const dayName = formatDayInSentence(date);

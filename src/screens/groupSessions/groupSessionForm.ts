@@ -18,9 +18,9 @@ export const sessionFormSchema = z.object({
   scope: zSessionScope,
 });
 
-export type SessionFormValues = z.input<typeof sessionFormSchema>;
+export type GroupSessionFormValues = z.input<typeof sessionFormSchema>;
 
-export function getNewGroupSessionValues(hostId: string): SessionFormValues {
+export function getNewGroupSessionValues(hostId: string): GroupSessionFormValues {
   return {
     ...getMeetingDefaults(undefined, DEFAULT_DURATION_MIN),
     title: 'Group coaching',
@@ -34,8 +34,8 @@ export function getNewGroupSessionValues(hostId: string): SessionFormValues {
 
 export function toGroupSessionValues(
   session: GroupSessionDetail,
-  scope: SessionFormValues['scope'],
-): SessionFormValues {
+  scope: GroupSessionFormValues['scope'],
+): GroupSessionFormValues {
   const { title, description, host, isRepeating } = session;
   return {
     ...getMeetingDefaults(session, DEFAULT_DURATION_MIN),
@@ -49,7 +49,7 @@ export function toGroupSessionValues(
 
 export function isStartChanged(
   session: GroupSessionDetail,
-  { date, time }: Pick<SessionFormValues, 'date' | 'time'>,
+  { date, time }: Pick<GroupSessionFormValues, 'date' | 'time'>,
 ): boolean {
   const stored = getMeetingDefaults(session, DEFAULT_DURATION_MIN);
   return date !== stored.date || time !== stored.time;

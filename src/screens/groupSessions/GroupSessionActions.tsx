@@ -7,7 +7,7 @@ import { Button, Row, showToast } from '../../components';
 import { explainDeniedPermission } from '../../hooks/explainDeniedPermission';
 import { reportError } from '../../services/errorReporting';
 import { useServices } from '../../services/services';
-import { useGroupSessionCountdown, useGroupSessionPhase } from './sessionTiming';
+import { useGroupSessionCountdown, useGroupSessionPhase } from './groupSessionTiming';
 
 const CALENDAR_DENIAL_TEXT = {
   title: 'Calendar access is off',
@@ -15,7 +15,7 @@ const CALENDAR_DENIAL_TEXT = {
 };
 
 /** Join and Add to calendar. Renders nothing for a cancelled or ended group session. */
-export function SessionActions({ session }: { session: GroupSessionDetail }) {
+export function GroupSessionActions({ session }: { session: GroupSessionDetail }) {
   const { calendar } = useServices();
   const phase = useGroupSessionPhase(session);
   const isImminent = useGroupSessionCountdown(session) !== null;

@@ -4,7 +4,7 @@ import { insertMember } from '../../dev/factories/accounts.js';
 import { runInTransaction } from '../../src/context.js';
 import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
 import { deleteExpiredCredentialsJob } from '../../src/services/accounts/cleanup.js';
-import { createAuthSession, revokeUserAuthSessions } from '../../src/services/accounts/sessions.js';
+import { createAuthSession, revokeUserAuthSessions } from '../../src/services/accounts/authSessions.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
 
 const { anonymousApi, clock, context, createClient, db, url } = await startTestServer();

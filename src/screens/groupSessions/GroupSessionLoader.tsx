@@ -5,7 +5,7 @@ import { QueryFallback, Screen } from '../../components';
 import { useGroupSession } from '../../hooks/groupSessions/useGroupSessions';
 
 /** Mounts an editor once its group session has loaded. */
-export function SessionLoader({
+export function GroupSessionLoader({
   sessionId,
   children,
 }: {

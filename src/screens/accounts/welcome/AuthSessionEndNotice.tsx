@@ -24,7 +24,7 @@ const NOTICES: Record<AuthSessionEndReason, ComponentProps<typeof Banner>> = {
 };
 
 /** Shows why the auth session ended. Renders nothing after a sign-out. */
-export function SessionEndNotice() {
+export function AuthSessionEndNotice() {
   const endReason = useAuthSessionStore((state) => state.endReason);
   return endReason && <Banner {...NOTICES[endReason]} />;
 }

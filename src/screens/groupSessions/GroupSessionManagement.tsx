@@ -24,7 +24,7 @@ function confirmCancellation(title: string, message: string): Promise<boolean> {
 }
 
 /** The Edit and Cancel actions, for leads. */
-export function SessionManagement({
+export function GroupSessionManagement({
   session: { id: sessionId, version, cohort, isRepeating },
 }: {
   session: GroupSessionDetail;

@@ -3,11 +3,11 @@ import { auditEventSchema, programOverviewSchema } from '../../schemas/admin/adm
 import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { listAuditEvents } from '../../services/accounts/auditLog.js';
-import { getOrganizationOverview } from '../../services/admin/program.js';
+import { getOrganizationOverview } from '../../services/admin/organization.js';
 import { seatWaitlist } from '../../services/groupSessions/seating.js';
 import { defineRoute } from '../defineRoute.js';
 
-export const programRoutes = [
+export const organizationRoutes = [
   defineRoute({
     operationId: 'getProgramOverview',
     summary: 'Get the setup checklist, the upcoming cohorts and the waitlist',

@@ -6,7 +6,7 @@ import { createGroupSession, MEMBER } from '../../../test/factories/messages';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { GroupSessionScreen } from './GroupSessionScreen';
-import { SessionsSegment } from './SessionsSegment';
+import { GroupSessionsSegment } from './GroupSessionsSegment';
 
 const asLead = { account: createStaff({ role: 'lead' }) };
 
@@ -21,7 +21,7 @@ describe('the list', () => {
     const session = createGroupSession({ startsAt: subMinutes(new Date(), 5).toISOString() });
     mockApi('get', '/group-sessions', { items: [session], nextCursor: null });
 
-    await renderWithProviders(<SessionsSegment />);
+    await renderWithProviders(<GroupSessionsSegment />);
 
     expect(await screen.findByText('Live now')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled();
@@ -30,7 +30,7 @@ describe('the list', () => {
   test('when empty, offers a member no scheduling', async () => {
     mockApi('get', '/group-sessions', { items: [], nextCursor: null });
 
-    await renderWithProviders(<SessionsSegment />);
+    await renderWithProviders(<GroupSessionsSegment />);
 
     expect(await screen.findByText('Nothing scheduled yet')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Schedule/ })).toBeNull();

@@ -4,7 +4,7 @@ import { createStaff } from '../../../test/factories/accounts';
 import { COACH, createGroupSession } from '../../../test/factories/messages';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { SessionEditorScreen } from './SessionEditorScreen';
+import { GroupSessionEditorScreen } from './GroupSessionEditorScreen';
 
 const SESSION_PATH = '/group-sessions/:sessionId';
 const asLead = { account: createStaff({ role: 'lead', timezone: 'Europe/London' }) };
@@ -17,7 +17,10 @@ const pressSave = (user) => user.press(screen.getByRole('button', { name: 'Save 
 
 describe('a new group session', () => {
   async function submitLink(joinUrl: string) {
-    const { user } = await renderWithProviders(<SessionEditorScreen route={{ params: undefined }} />, asLead);
+    const { user } = await renderWithProviders(
+      <GroupSessionEditorScreen route={{ params: undefined }} />,
+      asLead,
+    );
     fireEvent.changeText(screen.getByLabelText('Meeting link'), joinUrl);
     await user.press(screen.getByRole('button', { name: 'Schedule and notify members' }));
     return user;
@@ -82,7 +85,7 @@ describe('an existing group session', () => {
   async function renderEditor() {
     mockApi('get', SESSION_PATH, session);
     const { user } = await renderWithProviders(
-      <SessionEditorScreen route={{ params: { sessionId: session.id } }} />,
+      <GroupSessionEditorScreen route={{ params: { sessionId: session.id } }} />,
       asLead,
     );
     await screen.findByRole('radio', { name: COACH.displayName });

@@ -5,9 +5,9 @@ import { useClockValue } from '../../hooks/useLocalToday';
 
 const COUNTDOWN_MINUTES = 60;
 
-type SessionTiming = Pick<GroupSessionDetail, 'startsAt' | 'durationMin' | 'isCancelled'>;
+type GroupSessionTiming = Pick<GroupSessionDetail, 'startsAt' | 'durationMin' | 'isCancelled'>;
 
-export function useGroupSessionPhase({ startsAt, durationMin, isCancelled }: SessionTiming) {
+export function useGroupSessionPhase({ startsAt, durationMin, isCancelled }: GroupSessionTiming) {
   return useClockValue((now) => {
     if (isCancelled) return 'cancelled';
     if (now < new Date(startsAt)) return 'upcoming';
@@ -16,7 +16,7 @@ export function useGroupSessionPhase({ startsAt, durationMin, isCancelled }: Ses
 }
 
 /** `Live now`, or `Starts in 25 min` within the last hour; otherwise null. */
-export function useGroupSessionCountdown(session: SessionTiming): string | null {
+export function useGroupSessionCountdown(session: GroupSessionTiming): string | null {
   const phase = useGroupSessionPhase(session);
   const minutesAhead = useClockValue((now) =>
     Math.min(COUNTDOWN_MINUTES + 1, differenceInMinutes(session.startsAt, now, { roundingMethod: 'ceil' })),

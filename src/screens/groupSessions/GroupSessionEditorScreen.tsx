@@ -34,20 +34,22 @@ import {
   sessionFormSchema,
   toGroupSessionInput,
   toGroupSessionValues,
-} from './sessionForm';
-import { SessionLoader } from './SessionLoader';
+} from './groupSessionForm';
+import { GroupSessionLoader } from './GroupSessionLoader';
 
 const { title: titleRule, description: descriptionRule } = zNewWeeklySession.shape;
 
-export function SessionEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
+export function GroupSessionEditorScreen({ route }: StaticScreenProps<{ sessionId?: string } | undefined>) {
   const sessionId = route.params?.sessionId;
-  if (!sessionId) return <SessionForm />;
+  if (!sessionId) return <GroupSessionForm />;
   return (
-    <SessionLoader sessionId={sessionId}>{(session) => <SessionForm session={session} />}</SessionLoader>
+    <GroupSessionLoader sessionId={sessionId}>
+      {(session) => <GroupSessionForm session={session} />}
+    </GroupSessionLoader>
   );
 }
 
-function SessionForm({ session }: { session?: GroupSessionDetail }) {
+function GroupSessionForm({ session }: { session?: GroupSessionDetail }) {
   const navigation = useNavigation();
   const account = useAccount();
   const [sessionId] = useState(() => session?.id ?? randomUUID());

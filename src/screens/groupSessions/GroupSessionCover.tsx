@@ -1,9 +1,9 @@
 import type { GroupSessionDetail } from '../../api/generated';
 import { AppText, CoverArt, Stack } from '../../components';
-import { useGroupSessionCountdown } from './sessionTiming';
+import { useGroupSessionCountdown } from './groupSessionTiming';
 
 /** A countdown replaces `caption` in the hour before and during the group session. */
-export function SessionCover({ session, caption }: { session: GroupSessionDetail; caption?: string }) {
+export function GroupSessionCover({ session, caption }: { session: GroupSessionDetail; caption?: string }) {
   const headline = useGroupSessionCountdown(session) ?? caption;
   const activeType = session.kind === 'weekly' ? 'workout' : 'meditation';
   return (

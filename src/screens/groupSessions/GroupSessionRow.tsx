@@ -7,7 +7,7 @@ import { AppText, Chip, IconDisc, ListRow } from '../../components';
 import { applyOpacity, radii, tones } from '../../theme';
 import { formatDateTime, formatTime, formatWeekday } from '../../utils/dates';
 
-export function SessionRow({ session }: { session: GroupSessionDetail }) {
+export function GroupSessionRow({ session }: { session: GroupSessionDetail }) {
   const navigation = useNavigation();
   const { id, title, startsAt, host, isCancelled, recording, cohort } = session;
   const seats = cohort && `${cohort.seatedCount} of ${cohort.capacity}`;
