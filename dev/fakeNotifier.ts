@@ -1,6 +1,6 @@
 import type { DeviceToken } from '../src/api/generated';
-import type { Target } from '../src/utils/targets';
 import type { NotificationPermission, Notifier, ScheduledReminder } from '../src/services/notifier';
+import type { Target } from '../src/utils/targets';
 import { createMemoryStorage, createStoredState } from './fakeStorage';
 
 export const FAKE_NOTIFIER_STORAGE_KEY = 'fake:notifier';

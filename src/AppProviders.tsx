@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { getCurrentUserOptions } from './api/generated/@tanstack/react-query.gen';
-import { AccountContext } from './hooks/useAccount';
 import { useAccountScope } from './hooks/accounts/useAccountScope';
+import { AccountContext } from './hooks/useAccount';
 import { createQueryClient } from './offline/queryClient';
 import { AccountLoadingScreen } from './screens/accounts/startup/AccountLoadingScreen';
 import { reportError } from './services/errorReporting';
 import { ServicesContext, useServices, type Services } from './services/services';
-import { useConnectivityStore } from './stores/connectivity';
 import { useAuthSessionStore } from './stores/authSession';
+import { useConnectivityStore } from './stores/connectivity';
 import { colors } from './theme';
 
 const REACHABILITY_POLL_INTERVAL_MS = 10_000;

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { configureApiClient } from '../src/api/apiClient';
-import type { CurrentUser } from '../src/api/generated';
 import { restoreAuthSession } from '../src/api/authSession';
+import type { CurrentUser } from '../src/api/generated';
 import { configureUploads } from '../src/api/uploads';
 import { AppProviders } from '../src/AppProviders';
 import { hideToast } from '../src/components';

@@ -1,6 +1,6 @@
-import { unavailableBilling } from '../src/services/billing';
 import { createFakeHealthSource } from '../dev/fakeHealthSource';
 import { createFakeNotifier } from '../dev/fakeNotifier';
+import { unavailableBilling } from '../src/services/billing';
 import type { Services } from '../src/services/services';
 import type { Credentials, TokenStorage } from '../src/services/tokenStorage';
 import { createFakeFileUploader, createFakeMediaPicker } from './fakeMedia';

@@ -1,5 +1,5 @@
-import { addLocalDays } from '../src/domain/dates.js';
 import { estimateExpenditure, isLikelyFullyLogged } from '../src/domain/coaching/weeklyAdjustment.js';
+import { addLocalDays } from '../src/domain/dates.js';
 import { FIT_DAY_COUNT } from '../src/domain/habits/weightTrend.js';
 import { drawNumber } from './seed/history.js';
 

@@ -9,14 +9,8 @@ import waterGoalCases from '../../rule-cases/waterGoal.json' with { type: 'json'
 import waterTallyCases from '../../rule-cases/waterTally.json' with { type: 'json' };
 import weightJumpCases from '../../rule-cases/weightJump.json' with { type: 'json' };
 import wholeEggsCases from '../../rule-cases/wholeEggs.json' with { type: 'json' };
-import { sumGroceries } from '../src/domain/nutrition/groceries.js';
 import { isWaterGoalMet } from '../src/domain/habits/habits.js';
 import { pickShownValues } from '../src/domain/habits/habitValues.js';
-import { calculateKcal, doMacrosFitWeight } from '../src/domain/nutrition/macros.js';
-import { doMacrosMatchKcal } from '../src/domain/nutrition/macroTargets.js';
-import { createNameMatcher } from '../src/domain/nameSearch.js';
-import { isBetterSet } from '../src/domain/training/personalRecords.js';
-import { sumMacros } from '../src/domain/nutrition/portions.js';
 import {
   calculateTotalMl,
   createTally,
@@ -25,6 +19,12 @@ import {
   includeAddition,
 } from '../src/domain/habits/waterTally.js';
 import { hasJump } from '../src/domain/habits/weightOutliers.js';
+import { createNameMatcher } from '../src/domain/nameSearch.js';
+import { sumGroceries } from '../src/domain/nutrition/groceries.js';
+import { calculateKcal, doMacrosFitWeight } from '../src/domain/nutrition/macros.js';
+import { doMacrosMatchKcal } from '../src/domain/nutrition/macroTargets.js';
+import { sumMacros } from '../src/domain/nutrition/portions.js';
+import { isBetterSet } from '../src/domain/training/personalRecords.js';
 
 const date = '2027-01-11';
 

@@ -1,13 +1,13 @@
 import { MEMBER_ID } from '../../test/factories/accounts';
 import { API_URL, createNetworkError, createProblemResponse, mockApi } from '../../test/mockApi';
 import { createCredentials, createMemoryTokenStorage } from '../../test/testServices';
-import { useConnectivityStore } from '../stores/connectivity';
 import { useAuthSessionStore } from '../stores/authSession';
+import { useConnectivityStore } from '../stores/connectivity';
 import { configureApiClient } from './apiClient';
 import { toApiProblem } from './apiProblem';
+import { clearAuthSession, restoreAuthSession, saveAuthSession } from './authSession';
 import { getCurrentUser } from './generated';
 import { client } from './generated/client.gen';
-import { clearAuthSession, restoreAuthSession, saveAuthSession } from './authSession';
 
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 

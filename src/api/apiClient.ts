@@ -3,8 +3,8 @@ import { isAxiosError, isCancel } from 'axios';
 import type { Credentials } from '../services/tokenStorage';
 import { reportRequestResult } from '../stores/connectivity';
 import { isOfflineError, toApiProblem } from './apiProblem';
-import { client } from './generated/client.gen';
 import { getCredentials, refreshAccessToken } from './authSession';
+import { client } from './generated/client.gen';
 
 declare module 'axios' {
   interface AxiosRequestConfig {

@@ -1,9 +1,9 @@
-import { useServerConnection } from '../hooks/useServerConnection';
-import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
-import { useMessageEvents } from '../hooks/messages/useInbox';
-import { useDeviceTokenRegistration } from '../hooks/habits/useReminders';
 import { usePurchaseRecovery } from '../hooks/billing/usePurchases';
+import { useDeviceTokenRegistration } from '../hooks/habits/useReminders';
 import { useUploadFailureToast } from '../hooks/media/useUploadFailureToast';
+import { useMessageEvents } from '../hooks/messages/useInbox';
+import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
+import { useServerConnection } from '../hooks/useServerConnection';
 import { useEmailPrompt } from '../screens/accounts/email/useEmailPrompt';
 import { useIntakeResult } from '../screens/onboarding/useIntakeResult';
 import { MemberEffects } from './MemberEffects';

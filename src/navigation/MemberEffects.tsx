@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useTodaySummaryOptions } from '../hooks/useDays';
 import { useAutomaticHealthSync } from '../hooks/habits/useHealthSync';
-import { useOfflinePrefetch } from '../hooks/today/useOfflinePrefetch';
 import { useNotificationTaps, useReminderSchedule } from '../hooks/habits/useReminders';
+import { useOfflinePrefetch } from '../hooks/today/useOfflinePrefetch';
+import { useTodaySummaryOptions } from '../hooks/useDays';
 
 /** Background work of an enrolled member. It starts once Today has data, so that it never delays the first paint. */
 export function MemberEffects() {

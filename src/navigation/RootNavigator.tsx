@@ -4,9 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo, useState } from 'react';
 
 import { OverlayBackground } from '../components';
+import { useCancelReminders } from '../hooks/habits/useReminders';
 import { AccountContext } from '../hooks/useAccount';
 import { HasRouteContext } from '../hooks/useOpenTarget';
-import { useCancelReminders } from '../hooks/habits/useReminders';
 import { AppDesignSystem } from '../screens/accounts/startup/AppDesignSystem';
 import { navigationTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';

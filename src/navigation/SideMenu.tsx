@@ -4,8 +4,8 @@ import Animated, { FadeIn, FadeOut, SlideInLeft, SlideOutLeft } from 'react-nati
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, Avatar, IconButton, ListRow, Row, RowGroup, Stack, useOverlay } from '../components';
-import { useAccount } from '../hooks/useAccount';
 import { requestSignOut } from '../hooks/accounts/useAuthSession';
+import { useAccount } from '../hooks/useAccount';
 import { colors, radii, spacing } from '../theme';
 import type { AudienceRoutes } from './routes';
 

@@ -18,11 +18,11 @@ import {
 } from '../../src/schemas/accounts/accounts.js';
 import { idSchema, timestampInputSchema } from '../../src/schemas/common.js';
 import { intakeInputSchema } from '../../src/schemas/onboarding/onboarding.js';
-import { findAddressHolder } from '../../src/services/accounts/users.js';
 import { startAuthSession } from '../../src/services/accounts/credentials.js';
+import { findAddressHolder } from '../../src/services/accounts/users.js';
+import { seatWaitlist } from '../../src/services/groupSessions/seating.js';
 import { getMember, listMembers } from '../../src/services/members.js';
 import { announceAccountChange } from '../../src/services/notifications/notifications.js';
-import { seatWaitlist } from '../../src/services/groupSessions/seating.js';
 import { DEV_PASSWORD, insertCohort, insertMember, insertStaff } from '../factories/accounts.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { DEMO_LOGINS } from '../seed/people.js';

@@ -3,9 +3,9 @@ import { staffNotes } from '../../src/db/schema/coaching.js';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { suggestTarget } from '../../src/domain/nutrition/macroTargets.js';
-import { syncPregnancyReportsJob } from '../../src/services/nutrition/pregnancy.js';
 import { getBodyProfile } from '../../src/services/habits/weighIns.js';
 import { getMemberToday } from '../../src/services/members.js';
+import { syncPregnancyReportsJob } from '../../src/services/nutrition/pregnancy.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS } from './people.js';
 

@@ -1,8 +1,8 @@
 import { habitEntries, healthConnections, reminders } from '../../src/db/schema/habits.js';
 import { countDaysBetween, type LocalDate } from '../../src/domain/dates.js';
 import type { HabitKey } from '../../src/domain/enums.js';
-import { getMemberToday } from '../../src/services/members.js';
 import { getIntake } from '../../src/services/intakeAnswers.js';
+import { getMemberToday } from '../../src/services/members.js';
 import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';

@@ -10,8 +10,8 @@ import { seedMedia } from './media.js';
 import { seedMessages } from './messages.js';
 import { seedNotifications } from './notifications.js';
 import { seedNutrition } from './nutrition.js';
-import { seedTraining } from './training.js';
 import { type DemoPeople, seedPeople } from './people.js';
+import { seedTraining } from './training.js';
 
 export type DemoSeed = (context: DevContext & TransactionContext, people: DemoPeople) => Promise<void>;
 

@@ -3,16 +3,16 @@ import { subDays, subHours } from 'date-fns';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { generateMealPlan, type PlannedMeal } from '../../src/domain/nutrition/mealPlanGenerator.js';
-import { findTargetForDate, listMacroTargets } from '../../src/services/nutrition/macroTargets.js';
+import { getIntake } from '../../src/services/intakeAnswers.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
+import { findTargetForDate, listMacroTargets } from '../../src/services/nutrition/macroTargets.js';
 import { upsertMealEntries } from '../../src/services/nutrition/mealEntries.js';
 import {
   listActiveRecipes,
   loadStarterRecipes,
   type Recipe,
 } from '../../src/services/nutrition/recipeLibrary.js';
-import { getIntake } from '../../src/services/intakeAnswers.js';
 import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';

@@ -9,8 +9,8 @@ import { createLogger } from '../logger.js';
 import { parseInput } from '../problems/parseInput.js';
 import { runCommand } from '../runCommand.js';
 import { displayNameSchema, emailSchema } from '../schemas/accounts/accounts.js';
-import { createUser } from '../services/accounts/users.js';
 import { hashPassword } from '../services/accounts/passwords.js';
+import { createUser } from '../services/accounts/users.js';
 
 const argumentsSchema = z.object({ email: emailSchema, name: displayNameSchema });
 

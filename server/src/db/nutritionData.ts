@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-import { countAlcoholAsCarbs } from '../domain/nutrition/alcohol.js';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
+import { countAlcoholAsCarbs } from '../domain/nutrition/alcohol.js';
 import { expandExclusionTags } from '../domain/nutrition/exclusionTags.js';
 import {
   AISLES,

@@ -1,15 +1,15 @@
-import { sendConfirmationCodeJob, sendEmailChangeNoticeJob } from '../services/accounts/emailConfirmation.js';
-import { deleteExpiredInvitationsJob, sendInvitationJob } from '../services/admin/invitations.js';
 import { deleteExpiredCredentialsJob } from '../services/accounts/cleanup.js';
+import { sendConfirmationCodeJob, sendEmailChangeNoticeJob } from '../services/accounts/emailConfirmation.js';
 import { sendResetCodeJob } from '../services/accounts/passwordReset.js';
+import { deleteExpiredInvitationsJob, sendInvitationJob } from '../services/admin/invitations.js';
 import {
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
-import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
 import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
+import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
 import { cleanUpMediaJob } from '../services/media/cleanup.js';
@@ -18,7 +18,7 @@ import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications/notifications.js';
 import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
-import { seatWaitlistJob } from '../services/groupSessions/seating.js';
+import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These run in a separate worker, so that a slow mail server delays no other job. */

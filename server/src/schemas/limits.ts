@@ -1,17 +1,12 @@
 import { z } from 'zod';
+import { LONG_CODE_LENGTH } from '../domain/accounts/longCodes.js';
 import { CHECK_IN_INTERVAL_DAYS } from '../domain/coaching/checkIns.js';
+import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/coaching/weeklyAdjustment.js';
 import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community/community.js';
-import { MAX_GROCERY_DAYS } from '../domain/nutrition/groceries.js';
 import { MAX_COHORT_CAPACITY } from '../domain/groupSessions/groupSessions.js';
 import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../domain/habits/habits.js';
-import { LONG_CODE_LENGTH } from '../domain/accounts/longCodes.js';
-import { MACRO_WEIGHT_TOLERANCE } from '../domain/nutrition/macros.js';
-import {
-  HIGH_PROTEIN_KCAL_SHARE,
-  MACRO_KCAL_TOLERANCE,
-  MIN_TARGET_KCAL,
-  UNDERWEIGHT_BMI,
-} from '../domain/nutrition/macroTargets.js';
+import { PLAUSIBLE_CHANGE } from '../domain/habits/weightOutliers.js';
+import { MIN_FIT_SPAN_DAYS } from '../domain/habits/weightTrend.js';
 import {
   MAX_FORM_CHECK_BYTES,
   MAX_IMAGE_BYTES,
@@ -20,25 +15,30 @@ import {
   MAX_VIDEO_SECONDS,
   VIDEO_TOLERANCE_SECONDS,
 } from '../domain/media/media.js';
-import { LOAD_TOLERANCE_KG } from '../domain/training/personalRecords.js';
+import { MAX_GROCERY_DAYS } from '../domain/nutrition/groceries.js';
+import { MACRO_WEIGHT_TOLERANCE } from '../domain/nutrition/macros.js';
+import {
+  HIGH_PROTEIN_KCAL_SHARE,
+  MACRO_KCAL_TOLERANCE,
+  MIN_TARGET_KCAL,
+  UNDERWEIGHT_BMI,
+} from '../domain/nutrition/macroTargets.js';
 import { ALLOWED_SERVINGS, SERVING_STEP } from '../domain/nutrition/portions.js';
 import { MAX_SERVING_MACRO_GRAMS } from '../domain/nutrition/recipeIngredients.js';
+import { LOAD_TOLERANCE_KG } from '../domain/training/personalRecords.js';
 import { MAX_DAYS_AHEAD, MAX_DAYS_BACK, MAX_SCHEDULE_RANGE_DAYS } from '../domain/training/schedule.js';
 import { MAX_ITEMS_PER_DAY, MAX_SET_COUNT, MAX_TEMPLATE_WEEK_COUNT } from '../domain/training/training.js';
-import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/coaching/weeklyAdjustment.js';
-import { PLAUSIBLE_CHANGE } from '../domain/habits/weightOutliers.js';
-import { MIN_FIT_SPAN_DAYS } from '../domain/habits/weightTrend.js';
 import {
   MAX_TYPED_CODE_LENGTH,
   RESET_CODE_LIFETIME_MINUTES,
   SHORT_CODE_LENGTH,
 } from './accounts/accounts.js';
 import { MAX_ERROR_FRAME_COUNT, MAX_SEARCH_LENGTH } from './common.js';
-import { MAX_EXERCISE_COUNT } from './training/content.js';
 import { MAX_SYNC_DAYS } from './habits/habits.js';
 import { MAX_COMMENT_COUNT, MAX_FORM_CHECK_NAME_LENGTH, MAX_SUBMISSION_NOTE_LENGTH } from './media/media.js';
-import { MAX_DISLIKE_COUNT } from './onboarding/onboarding.js';
 import { MAX_INGREDIENT_COUNT, MAX_RECIPE_STEP_COUNT } from './nutrition/recipes.js';
+import { MAX_DISLIKE_COUNT } from './onboarding/onboarding.js';
+import { MAX_EXERCISE_COUNT } from './training/content.js';
 
 /** The constants that a client needs and cannot read from the schema of one request field. */
 const PUBLISHED_LIMITS = {

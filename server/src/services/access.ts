@@ -1,8 +1,8 @@
 import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { memberProfiles } from '../db/schema/members.js';
-import { MEMBER_STATUSES, type MemberStatus, STAFF_ROLES, type StaffRole } from '../domain/enums.js';
 import { hasAccess } from '../domain/billing/subscription.js';
+import { MEMBER_STATUSES, type MemberStatus, STAFF_ROLES, type StaffRole } from '../domain/enums.js';
 import { Problem } from '../problems/index.js';
 import { type Account, getMember, type Member, type User } from './members.js';
 

@@ -6,10 +6,10 @@ import { users } from '../db/schema/accounts.js';
 import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles } from '../db/schema/members.js';
-import { toLocalDate, type LocalDate } from '../domain/dates.js';
-import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { deriveActivatedAt, deriveMemberStatus } from '../domain/billing/memberStatus.js';
 import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/billing/subscription.js';
+import { toLocalDate, type LocalDate } from '../domain/dates.js';
+import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { Problem } from '../problems/index.js';
 
 export interface User {

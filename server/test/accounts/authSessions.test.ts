@@ -3,8 +3,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { insertMember } from '../../dev/factories/accounts.js';
 import { runInTransaction } from '../../src/context.js';
 import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
-import { deleteExpiredCredentialsJob } from '../../src/services/accounts/cleanup.js';
 import { createAuthSession, revokeUserAuthSessions } from '../../src/services/accounts/authSessions.js';
+import { deleteExpiredCredentialsJob } from '../../src/services/accounts/cleanup.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
 
 const { anonymousApi, clock, context, createClient, db, url } = await startTestServer();

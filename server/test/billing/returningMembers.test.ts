@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns';
 import { beforeEach, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
-import { getMember } from '../../src/services/members.js';
 import { seatWaitlist } from '../../src/services/groupSessions/seating.js';
+import { getMember } from '../../src/services/members.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';

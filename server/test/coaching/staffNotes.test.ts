@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { EXPORTED_TABLES } from '../../src/services/settings/exportedTables.js';
 import { staffNotes } from '../../src/db/schema/coaching.js';
+import { EXPORTED_TABLES } from '../../src/services/settings/exportedTables.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { clock, createMember, createStaff, createCoachedMember, listNotificationTitles } =

@@ -5,8 +5,8 @@ import { startTestServer } from '../support/testServer.js';
 import { ASSIGNMENT_ACTIONS } from './assignmentActions.js';
 import { COMMUNICATION_ACTIONS } from './communicationActions.js';
 import { listViolations } from './invariants.js';
-import { PLAN_ACTIONS } from './planActions.js';
 import { createOrganization, replaceDepartedUsers } from './organization.js';
+import { PLAN_ACTIONS } from './planActions.js';
 import { sendSimultaneously } from './simultaneousStart.js';
 
 const server = await startTestServer();

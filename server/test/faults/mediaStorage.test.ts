@@ -7,7 +7,6 @@ import { expect, onTestFinished, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { mediaFiles } from '../../src/db/schema/media.js';
 import { MAX_MEMBER_MEDIA_BYTES } from '../../src/domain/media/media.js';
-import { downloadExport } from '../settings/downloadExport.js';
 import {
   createFormCheckFields,
   sendFormCheck,
@@ -17,6 +16,7 @@ import {
   uploadFile,
   VIDEO,
 } from '../media/fixtures.js';
+import { downloadExport } from '../settings/downloadExport.js';
 import { connectMember, startFaultServer } from './faultServer.js';
 
 const { context, createEmptyDatabase, createMember, databaseUrl, db, startProcess } =

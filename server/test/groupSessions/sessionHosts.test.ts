@@ -8,14 +8,14 @@ import {
 } from '../../src/services/groupSessions/hosting.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
 import { lockAssignments } from '../../src/services/locks.js';
-import { waitForBlockedQuery } from '../support/locks.js';
-import { startTestServer } from '../support/testServer.js';
 import {
   listGroupSessions,
   postCancellation,
   postGroupSession,
   putGroupSession,
 } from '../messages/weeklySessionSupport.js';
+import { waitForBlockedQuery } from '../support/locks.js';
+import { startTestServer } from '../support/testServer.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
   await startTestServer();

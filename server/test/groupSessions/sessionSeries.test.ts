@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
-import { startTestServer } from '../support/testServer.js';
 import {
   DETAILS,
   listGroupSessions,
@@ -9,6 +8,7 @@ import {
   putGroupSession,
   toStartTimes,
 } from '../messages/weeklySessionSupport.js';
+import { startTestServer } from '../support/testServer.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
   await startTestServer();

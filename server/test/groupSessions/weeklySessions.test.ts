@@ -5,9 +5,6 @@ import { groupSessions, sessionSeries } from '../../src/db/schema/groupSessions.
 import { dataChangedEvent } from '../../src/schemas/dataChanges.js';
 import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
-import { TODAY } from '../support/fakeClock.js';
-import { waitForBlockedQuery } from '../support/locks.js';
-import { startTestServer } from '../support/testServer.js';
 import {
   DETAILS,
   listGroupSessions,
@@ -16,6 +13,9 @@ import {
   putGroupSession,
   toStartTimes,
 } from '../messages/weeklySessionSupport.js';
+import { TODAY } from '../support/fakeClock.js';
+import { waitForBlockedQuery } from '../support/locks.js';
+import { startTestServer } from '../support/testServer.js';
 
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
   await startTestServer();

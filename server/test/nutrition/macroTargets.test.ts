@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_TARGET, insertDailyWeighIns, insertMacroTarget } from '../../dev/factories/coaching.js';
+import { getTarget, saveTarget } from '../coaching/fixtures.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { getTarget, saveTarget } from '../coaching/fixtures.js';
 
 const { context, clock, createCoachedMember, listNotificationTitles } = await startTestServer();
 

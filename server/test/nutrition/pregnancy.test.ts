@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_TARGET, insertCheckIn, insertMacroTarget } from '../../dev/factories/coaching.js';
 import { syncPregnancyReportsJob } from '../../src/services/nutrition/pregnancy.js';
-import { createMemberWithTarget, TOMORROW } from './fixtures.js';
+import { getTarget, saveTarget } from '../coaching/fixtures.js';
 import { TODAY } from '../support/fakeClock.js';
 import { saveIntake } from '../support/intakes.js';
 import { startTestServer } from '../support/testServer.js';
-import { getTarget, saveTarget } from '../coaching/fixtures.js';
+import { createMemberWithTarget, TOMORROW } from './fixtures.js';
 
 const server = await startTestServer();
 const { context, createCoachedMember, listNotificationTitles } = server;

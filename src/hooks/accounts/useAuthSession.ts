@@ -1,5 +1,5 @@
-import { signOut, type Authentication } from '../../api/generated';
 import { clearAuthSession, getCredentials, saveAuthSession } from '../../api/authSession';
+import { signOut, type Authentication } from '../../api/generated';
 import { requestConfirmation } from '../../components';
 import { removeDrafts } from '../../offline/drafts';
 import { countUnsentEntries, QUEUES } from '../../offline/queues';

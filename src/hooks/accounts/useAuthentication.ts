@@ -1,5 +1,6 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
 
+import { getDeviceKey } from '../../api/authSession';
 import {
   changePasswordMutation,
   deleteAccountMutation,
@@ -9,7 +10,6 @@ import {
   signInMutation,
   signUpMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
-import { getDeviceKey } from '../../api/authSession';
 import { endAuthSession, startAuthSession } from './useAuthSession';
 
 /** Adds `deviceKey` to the body, by which the server recognizes this phone at a later sign-in or reset. */

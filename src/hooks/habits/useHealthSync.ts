@@ -7,8 +7,8 @@ import { useIsOffline } from '../../stores/connectivity';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
 import { useAccount } from '../useAccount';
-import { useHabitSettings, useUpdateHabitSettings } from './useHabits';
 import { useOnForeground } from '../useOnForeground';
+import { useHabitSettings, useUpdateHabitSettings } from './useHabits';
 
 const FIRST_SYNC_DAYS = 30;
 const MIN_SYNC_DAYS = 7;

@@ -8,10 +8,10 @@ import { useServices } from '../../services/services';
 import { useIsOffline } from '../../stores/connectivity';
 import { planReminders } from '../../utils/reminders';
 import { useTodaySummary } from '../useDays';
-import { useHabitHistory, useHabitSettings } from './useHabits';
 import { useLocalToday } from '../useLocalToday';
 import { useOnForeground } from '../useOnForeground';
 import { useOpenTarget } from '../useOpenTarget';
+import { useHabitHistory, useHabitSettings } from './useHabits';
 
 const usePermissionStore = create<{ permission: NotificationPermission | null }>(() => ({
   permission: null,

@@ -10,9 +10,9 @@ import { cacheMessage, cacheReceipt } from '../../offline/messageCache';
 import { messageQueue } from '../../offline/messageQueue';
 import { useAccount, useIsEnrolledMember } from '../useAccount';
 import { useTodaySummaryOptions } from '../useDays';
-import { useRefusedMessages } from './useMessages';
 import { usePagedQuery } from '../usePagedQuery';
 import { useSocketEvent } from '../useSocketEvent';
+import { useRefusedMessages } from './useMessages';
 
 export type InboxScope = 'mine' | 'all';
 

@@ -12,9 +12,9 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import { useSocketStore } from '../../api/socket';
 import { sendSocketRequest } from '../../api/socketRequests';
+import { loadDraft, saveDraft } from '../../offline/drafts';
 import { useQueueEntries } from '../../offline/durableQueue';
 import { cacheNewestPage } from '../../offline/messageCache';
-import { loadDraft, saveDraft } from '../../offline/drafts';
 import { messageQueue } from '../../offline/messageQueue';
 import { reportError } from '../../services/errorReporting';
 import { showErrorToast } from '../showErrorToast';

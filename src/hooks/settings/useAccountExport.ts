@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getExportAvailability, type ExportAccountDataData } from '../../api/generated';
 import { getCredentials } from '../../api/authSession';
+import { getExportAvailability, type ExportAccountDataData } from '../../api/generated';
 import { useServices } from '../../services/services';
 
 const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';

@@ -8,11 +8,11 @@ import {
 } from '../../api/generated/@tanstack/react-query.gen';
 import { createQueryKey, parseQueryKey, type OperationId, type OperationRequest } from '../../api/queryKeys';
 import { addDaysToDate } from '../../utils/dates';
+import { getHabitHistoryOptions } from '../habits/useHabits';
+import { usePrefetchNutrition } from '../nutrition/useMeals';
 import { useAccount } from '../useAccount';
 import { useTodaySummaryOptions } from '../useDays';
-import { getHabitHistoryOptions } from '../habits/useHabits';
 import { useLocalToday } from '../useLocalToday';
-import { usePrefetchNutrition } from '../nutrition/useMeals';
 
 const DAYS_AHEAD = 7;
 const STALE_TIME_MS = 5 * 60_000;

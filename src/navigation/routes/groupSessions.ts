@@ -1,6 +1,6 @@
 import { CohortEditorScreen } from '../../screens/groupSessions/CohortEditorScreen';
-import { GroupSessionScreen } from '../../screens/groupSessions/GroupSessionScreen';
 import { GroupSessionEditorScreen } from '../../screens/groupSessions/GroupSessionEditorScreen';
+import { GroupSessionScreen } from '../../screens/groupSessions/GroupSessionScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
 import { defineScreen } from '../defineRoute';
 

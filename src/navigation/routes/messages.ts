@@ -1,6 +1,6 @@
 import { useMessageBadgeCount } from '../../hooks/messages/useInbox';
-import { ConnectScreen } from '../../screens/messages/ConnectScreen';
 import { CoachThread } from '../../screens/messages/CoachThread';
+import { ConnectScreen } from '../../screens/messages/ConnectScreen';
 import { ThreadScreen } from '../../screens/messages/ThreadScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';

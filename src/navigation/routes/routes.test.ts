@@ -1,5 +1,5 @@
-import { getAudienceRoutes } from '.';
 import { SIGNED_IN_AUDIENCES } from '../audiences';
+import { getAudienceRoutes } from '.';
 
 describe.each(['signedOut', ...SIGNED_IN_AUDIENCES])('the %s audience', (audience) => {
   const { tabs, screens, initialRouteName } = getAudienceRoutes(audience);

@@ -11,9 +11,9 @@ import {
   SkeletonCards,
   type SheetProps,
 } from '../../components';
-import { useEditConflict } from '../../hooks/useEditConflict';
 import { fetchMembership, useAssignCoach } from '../../hooks/admin/useMemberships';
 import { useTeam } from '../../hooks/admin/useTeam';
+import { useEditConflict } from '../../hooks/useEditConflict';
 import { StaffChoices } from './StaffChoices';
 
 interface CoachFormProps extends Pick<SheetProps, 'onClose'> {

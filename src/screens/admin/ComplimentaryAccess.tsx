@@ -11,12 +11,12 @@ import {
   Sheet,
   showToast,
 } from '../../components';
-import { useEditConflict } from '../../hooks/useEditConflict';
 import {
   fetchSubscription,
   useEndComplimentaryAccess,
   useGrantComplimentaryAccess,
 } from '../../hooks/billing/useSubscription';
+import { useEditConflict } from '../../hooks/useEditConflict';
 import { addDaysToDate, formatShortDate, toLocalDate } from '../../utils/dates';
 
 const DEFAULT_DAY_COUNT = 30;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import type { StaffInvitation } from '../../api/generated';
 import { ActionSheet, ListRow, showToast } from '../../components';
-import { showErrorToast } from '../../hooks/showErrorToast';
 import { useInviteStaff, useRevokeInvitation } from '../../hooks/admin/useTeam';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { formatShortDate } from '../../utils/dates';
 import { ROLE_LABELS } from './roles';
 

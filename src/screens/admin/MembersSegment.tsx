@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { EmptyState, ListScreen, SearchField, SkeletonRows } from '../../components';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMemberships } from '../../hooks/admin/useMemberships';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { MembershipRow } from './MembershipRow';
 
 export function MembersSegment() {

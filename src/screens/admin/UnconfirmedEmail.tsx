@@ -1,7 +1,7 @@
 import type { Membership } from '../../api/generated';
 import { Banner, requestConfirmation, showToast } from '../../components';
-import { showErrorToast } from '../../hooks/showErrorToast';
 import { useConfirmMemberEmail } from '../../hooks/admin/useMemberships';
+import { showErrorToast } from '../../hooks/showErrorToast';
 
 /** Renders nothing for a confirmed address. */
 export function UnconfirmedEmail({ membership }: { membership: Membership }) {

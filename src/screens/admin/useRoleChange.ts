@@ -1,6 +1,6 @@
 import type { Handover, Role, TeamMember } from '../../api/generated';
-import { useEditConflict } from '../../hooks/useEditConflict';
 import { fetchTeamMember, useChangeRole } from '../../hooks/admin/useTeam';
+import { useEditConflict } from '../../hooks/useEditConflict';
 import { ROLE_LABELS } from './roles';
 
 /** Changes the role that `staff` had when the caller mounted. A change made since then is a conflict. */

@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ProductId } from '../../api/generated';
 import { AppText, Banner, Button, Row, Screen } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { usePurchaseFlow, type PurchaseFlow } from '../../hooks/billing/usePurchases';
 import { useOffers, useSubscription } from '../../hooks/billing/useSubscription';
+import { useAccount } from '../../hooks/useAccount';
 import type { Offer } from '../../services/billing';
 import { useIsOffline } from '../../stores/connectivity';
 import { layout } from '../../theme';

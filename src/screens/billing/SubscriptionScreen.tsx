@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { ProductId, SubscriptionPlan } from '../../api/generated';
 import { Icon, ListRow, RowGroup } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { usePurchaseFlow } from '../../hooks/billing/usePurchases';
+import { useAccount } from '../../hooks/useAccount';
 import { STORE_MANAGEMENT_URL } from '../../services/billing';
 import { useIsOffline } from '../../stores/connectivity';
 import { GraceBanner } from './GraceBanner';

@@ -14,8 +14,8 @@ import {
   SkeletonCards,
   type SheetProps,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useMoveToCohort, useOpenCohorts } from '../../hooks/onboarding/useOnboarding';
+import { useAccount } from '../../hooks/useAccount';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 

@@ -20,15 +20,15 @@ import {
   useDiscardGuard,
 } from '../../components';
 import { useCohortOptions, useSaveCohort } from '../../hooks/groupSessions/useCohorts';
-import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import { fetchGroupSession } from '../../hooks/groupSessions/useGroupSessions';
+import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import { formatDateTime } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
 import { formatCount } from '../../utils/numbers';
 import { formatDuration } from '../../utils/units';
+import { GroupSessionLoader } from './GroupSessionLoader';
 import { MeetingFields } from './MeetingFields';
 import { createStartCheck, getMeetingDefaults, meetingFields, toStartsAt } from './meetingForm';
-import { GroupSessionLoader } from './GroupSessionLoader';
 
 const formSchema = z.object({
   ...meetingFields,

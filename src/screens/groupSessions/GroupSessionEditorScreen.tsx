@@ -18,14 +18,10 @@ import {
   showToast,
   useDiscardGuard,
 } from '../../components';
+import { fetchGroupSession, useSaveWeeklySession } from '../../hooks/groupSessions/useGroupSessions';
 import { useAccount } from '../../hooks/useAccount';
 import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
-import { fetchGroupSession, useSaveWeeklySession } from '../../hooks/groupSessions/useGroupSessions';
 import { formatTimeOfDay, formatWeekday } from '../../utils/dates';
-import { HostField } from './HostField';
-import { MeetingFields } from './MeetingFields';
-import { createStartCheck } from './meetingForm';
-import { ScopeField } from './ScopeField';
 import {
   describeGroupSessionFields,
   describeUpdate,
@@ -36,6 +32,10 @@ import {
   toGroupSessionValues,
 } from './groupSessionForm';
 import { GroupSessionLoader } from './GroupSessionLoader';
+import { HostField } from './HostField';
+import { MeetingFields } from './MeetingFields';
+import { createStartCheck } from './meetingForm';
+import { ScopeField } from './ScopeField';
 
 const { title: titleRule, description: descriptionRule } = zNewWeeklySession.shape;
 

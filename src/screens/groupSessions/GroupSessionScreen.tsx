@@ -16,15 +16,15 @@ import {
   SectionHeader,
   SkeletonCards,
 } from '../../components';
-import { VideoPlayer } from '../media/shared/VideoPlayer';
-import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSession } from '../../hooks/groupSessions/useGroupSessions';
+import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { formatLongDate, formatTime } from '../../utils/dates';
-import { RecordingField } from './RecordingField';
+import { VideoPlayer } from '../media/shared/VideoPlayer';
 import { GroupSessionActions } from './GroupSessionActions';
 import { GroupSessionCover } from './GroupSessionCover';
 import { GroupSessionManagement } from './GroupSessionManagement';
 import { useGroupSessionPhase } from './groupSessionTiming';
+import { RecordingField } from './RecordingField';
 
 const PLAYBACK_SPEEDS = [1, 1.25, 1.5, 2];
 

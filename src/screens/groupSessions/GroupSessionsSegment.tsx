@@ -13,8 +13,8 @@ import {
   Stack,
   Touchable,
 } from '../../components';
-import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { useGroupSessions } from '../../hooks/groupSessions/useGroupSessions';
+import { useAccount, useIsLeadOrAdmin } from '../../hooks/useAccount';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
 import { GroupSessionActions } from './GroupSessionActions';

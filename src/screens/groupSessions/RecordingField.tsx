@@ -4,8 +4,8 @@ import { getProblemCode } from '../../api/apiProblem';
 import type { GroupSessionDetail } from '../../api/generated';
 import { getErrorMessage } from '../../api/problemMessages';
 import { Banner, Button, requestConfirmation, showToast, useDiscardGuard } from '../../components';
-import { UploadField } from '../media/shared/UploadField';
 import { useSaveRecording } from '../../hooks/groupSessions/useGroupSessions';
+import { UploadField } from '../media/shared/UploadField';
 
 export function RecordingField({ session }: { session: GroupSessionDetail }) {
   const { mutate, variables, error } = useSaveRecording();

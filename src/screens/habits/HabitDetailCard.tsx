@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
 import { Button, Card, Row, SegmentedControl } from '../../components';
-import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { HABIT_HISTORY_DAYS } from '../../hooks/habits/useHabits';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { spacing } from '../../theme';
 import { addDaysToDate, listDates } from '../../utils/dates';

@@ -12,8 +12,8 @@ import {
   showToast,
   Stack,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/habits/useHabits';
+import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
 import { findDayEntries, formatHabitValue, HABIT_NAMES } from '../../utils/habits';

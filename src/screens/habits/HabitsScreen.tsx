@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
 import { Banner, QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
-import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useHabitHistory, useHabitSettings } from '../../hooks/habits/useHabits';
+import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { formatDateWithYear } from '../../utils/dates';
 import { findDayEntries, getGoalsForDate, HABIT_KEYS } from '../../utils/habits';

@@ -15,9 +15,9 @@ import {
   SwitchRow,
   TimeField,
 } from '../../components';
-import { showErrorToast } from '../../hooks/showErrorToast';
 import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/habits/useHabits';
 import { useNotificationPermission } from '../../hooks/habits/useReminders';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { formatTimeOfDay } from '../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
 import { isGoalReminder } from '../../utils/reminders';

@@ -1,6 +1,6 @@
 import { Banner, showToast } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { saveHabitValue } from '../../hooks/habits/useHabits';
+import { useAccount } from '../../hooks/useAccount';
 import {
   findHiddenSyncedValue,
   formatHabitValue,

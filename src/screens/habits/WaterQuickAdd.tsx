@@ -2,8 +2,8 @@ import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { StyleSheet } from 'react-native';
 
 import { Button, showToast } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { saveWaterAddition } from '../../hooks/habits/useHabits';
+import { useAccount } from '../../hooks/useAccount';
 import type { HabitDay } from '../../utils/habits';
 import { convertToMetric, formatVolume, type UnitSystem } from '../../utils/units';
 import { getValueRange } from './habitRanges';

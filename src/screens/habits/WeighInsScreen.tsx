@@ -1,7 +1,7 @@
 import type { HabitEntry } from '../../api/generated';
 import { AppText, Chip, EmptyState, IconButton, ListRow, ListScreen, showToast } from '../../components';
-import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { saveHabitValue, useWeightEntries } from '../../hooks/habits/useHabits';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { formatDateWithYear } from '../../utils/dates';
 import { formatWeight } from '../../utils/units';
 import { SOURCE_NAMES } from './habitAppearance';

@@ -3,8 +3,8 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import type { HabitEntry } from '../../api/generated';
 import { Stack } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useWeightEntries } from '../../hooks/habits/useHabits';
+import { useAccount } from '../../hooks/useAccount';
 import { findWeightJump, type WeightJump } from '../../utils/weightJump';
 import { getValueRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, EmptyState, showToast } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useThread } from '../../hooks/messages/useMessages';
+import { useAccount } from '../../hooks/useAccount';
 import { enqueueMessage } from '../../offline/messageQueue';
 import { reportError } from '../../services/errorReporting';
 import { spacing } from '../../theme';

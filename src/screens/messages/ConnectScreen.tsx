@@ -1,12 +1,12 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 
 import { ScreenFrame, SegmentedControl } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useMessageBadgeCount } from '../../hooks/messages/useInbox';
+import { useAccount } from '../../hooks/useAccount';
 import { CommunitySegment } from '../community/forum/CommunitySegment';
+import { GroupSessionsSegment } from '../groupSessions/GroupSessionsSegment';
 import { CoachThread } from './CoachThread';
 import { Inbox } from './Inbox';
-import { GroupSessionsSegment } from '../groupSessions/GroupSessionsSegment';
 
 type ConnectParams = { section: 'messages' | 'sessions' | 'community' };
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { InboxThread } from '../../api/generated';
 import { ChipGroup, EmptyState, ListScreen, RowGroupItem, SectionHeader } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useInbox, type InboxScope } from '../../hooks/messages/useInbox';
 import { useRefusedMessages } from '../../hooks/messages/useMessages';
+import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { InboxRow } from './InboxRow';
 import { RefusedMessages } from './RefusedMessages';

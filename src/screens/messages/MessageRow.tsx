@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Icon, Row, Touchable } from '../../components';
-import { SignedImage } from '../media/shared/SignedImage';
 import { colors, spacing } from '../../theme';
+import { SignedImage } from '../media/shared/SignedImage';
 import { Bubble, PHOTO_WIDTH } from './Bubble';
 import { PlanUpdateCard } from './PlanUpdateCard';
 import type { MessageItem } from './threadItems';

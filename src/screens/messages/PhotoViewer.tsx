@@ -1,10 +1,10 @@
 import type { Message } from '../../api/generated';
 import { requestConfirmation } from '../../components';
-import { ImageViewer } from '../media/shared/ImageViewer';
+import { useDeleteMessagePhoto } from '../../hooks/messages/useMessages';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useAccount } from '../../hooks/useAccount';
-import { useDeleteMessagePhoto } from '../../hooks/messages/useMessages';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
+import { ImageViewer } from '../media/shared/ImageViewer';
 
 export function PhotoViewer({
   message: { image, sender, sentAt },

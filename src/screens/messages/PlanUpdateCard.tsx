@@ -6,8 +6,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { spacing, type Tone } from '../../theme';
 import { formatDateRange, formatShortDate } from '../../utils/dates';
-import type { Target } from '../../utils/targets';
 import { createMealsTarget } from '../../utils/mealsTarget';
+import type { Target } from '../../utils/targets';
 
 export const PLAN_UPDATES: Record<
   PlanUpdate['kind'],

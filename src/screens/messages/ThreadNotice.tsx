@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Thread } from '../../api/generated';
 import { Banner, requestConfirmation, showToast } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useMarkThreadAnswered, useMessages } from '../../hooks/messages/useMessages';
+import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
 

@@ -2,8 +2,8 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect } from 'react';
 
 import { EmptyState, IconButton, Screen } from '../../components';
-import { useIsNotFound } from '../../hooks/useIsNotFound';
 import { useRefusedMessages, useThread } from '../../hooks/messages/useMessages';
+import { useIsNotFound } from '../../hooks/useIsNotFound';
 import { getFirstName } from '../../utils/names';
 import { Composer } from './Composer';
 import { RefusedMessages, THREAD_MOVED_REASON } from './RefusedMessages';

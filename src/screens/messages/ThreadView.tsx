@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { QueryFallback, ScreenFrame, Skeleton, SkeletonGroup, Stack, useBottomInset } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useLiveThread, useMessages, useUnsentMessages } from '../../hooks/messages/useMessages';
+import { useAccount } from '../../hooks/useAccount';
 import { radii, spacing } from '../../theme';
 import { MessageList } from './MessageList';
 import { createThreadItems } from './threadItems';

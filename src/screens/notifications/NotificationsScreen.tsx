@@ -1,11 +1,11 @@
 import type { Notification } from '../../api/generated';
 import { EmptyState, ListScreen, SectionHeader, SkeletonCards } from '../../components';
-import { showErrorToast } from '../../hooks/showErrorToast';
 import {
   useMarkNotificationsRead,
   useNotifications,
   useUnreadNotificationCount,
 } from '../../hooks/notifications/useNotifications';
+import { showErrorToast } from '../../hooks/showErrorToast';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { NotificationCard } from './NotificationCard';
 

@@ -12,8 +12,8 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useIntake, useSaveIntake } from '../../hooks/onboarding/useOnboarding';
+import { useAccount } from '../../hooks/useAccount';
 import { createIntakeValues, useIntakeForm } from './intakeForm';
 import { INTAKE_STEPS } from './intakeSteps';
 import { PrivacyNote } from './PrivacyNote';

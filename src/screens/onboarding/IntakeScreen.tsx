@@ -14,9 +14,9 @@ import {
   SkeletonCards,
   StepButtons,
 } from '../../components';
-import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
 import { useRequestConfirmationCode } from '../../hooks/accounts/useEmailAddress';
 import { useSaveIntake } from '../../hooks/onboarding/useOnboarding';
+import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
 import { EmailConfirmation } from '../accounts/email/EmailConfirmation';
 import { changeFormUnits, createEmptyIntakeValues, useIntakeForm } from './intakeForm';
 import { UNIT_OPTIONS } from './intakeOptions';

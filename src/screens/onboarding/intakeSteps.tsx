@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
+import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
 import { DislikeMatches } from './DislikeMatches';
 import {
   dislikedIngredientsSchema,
@@ -22,7 +23,6 @@ import {
   type IntakeValues,
 } from './intakeForm';
 import { ACTIVITY_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS } from './intakeOptions';
-import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
 import { PregnancyFoodsNote } from './PregnancyFoodsNote';
 
 const TYPING_PAUSE_MS = 500;

@@ -1,7 +1,7 @@
 import type { EditableIntake } from '../../api/generated';
+import { fetchIntake } from '../../hooks/onboarding/useOnboarding';
 import { useAccount } from '../../hooks/useAccount';
 import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
-import { fetchIntake } from '../../hooks/onboarding/useOnboarding';
 import { mergeSets } from '../../utils/mergeSets';
 import { createIntakeValues, splitDislikes, type IntakeForm } from './intakeForm';
 import { describeIntakeFields } from './intakeOptions';

@@ -15,8 +15,8 @@ import {
   Screen,
   ScreenIntro,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { useDeleteAccount } from '../../hooks/accounts/useAuthentication';
+import { useAccount } from '../../hooks/useAccount';
 import { currentPasswordSchema } from '../accounts/shared/credentialSchemas';
 import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from '../accounts/shared/incorrectPassword';
 

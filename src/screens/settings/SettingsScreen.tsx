@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Avatar, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
-import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { requestSignOut } from '../../hooks/accounts/useAuthSession';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { EmailRow } from '../accounts/email/EmailRow';
 import { HabitSettingsRows } from '../habits/HabitSettingsRows';
 import { UnitsSetting } from './UnitsSetting';

@@ -13,8 +13,8 @@ import {
   Tick,
   Touchable,
 } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
 import { isItemCompleted, setItemCompleted } from '../../hooks/training/useWorkoutLogs';
+import { useAccount } from '../../hooks/useAccount';
 import { describeContent, getContentAppearance } from '../training/shared/contentLabels';
 import { UpNextCard } from './UpNextCard';
 import { useDoubleTapGuard } from './useDoubleTapGuard';

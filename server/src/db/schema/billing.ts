@@ -9,9 +9,9 @@ import {
   primaryKey,
   text,
 } from 'drizzle-orm/pg-core';
-import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
 import { PAYMENT_STATES, PRODUCT_IDS } from '../../domain/billing/subscription.js';
 import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/billing/subscriptionEvents.js';
+import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
 import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
 

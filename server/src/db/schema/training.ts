@@ -13,8 +13,8 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import type { ContentRevision } from '../../domain/training/contentRevisions.js';
 import { CONTENT_TYPES } from '../../domain/enums.js';
+import type { ContentRevision } from '../../domain/training/contentRevisions.js';
 import {
   type BreathPattern,
   EQUIPMENT,

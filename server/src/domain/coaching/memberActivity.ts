@@ -1,6 +1,6 @@
-import { HISTORY_DAY_COUNT } from '../training/adherenceHistory.js';
 import { countDaysBetween, type LocalDate } from '../dates.js';
 import type { HabitKey } from '../enums.js';
+import { HISTORY_DAY_COUNT } from '../training/adherenceHistory.js';
 
 /** The largest `activationOffset` from which inactivity is counted. */
 const RECENT_ACTIVATION_DAYS = HISTORY_DAY_COUNT + 1;

@@ -1,4 +1,13 @@
 import type { LocalDate } from '../dates.js';
+import type { WeighIn } from '../habits/weightOutliers.js';
+import {
+  calculateMean,
+  fitWeighIns,
+  getFitRange,
+  MIN_FIT_SPAN_DAYS,
+  MIN_FIT_WEIGH_IN_COUNT,
+  toWeeklyRateKg,
+} from '../habits/weightTrend.js';
 import {
   type BodyProfile,
   calculateBmr,
@@ -11,15 +20,6 @@ import {
   rescaleTarget,
   type TargetValues,
 } from '../nutrition/macroTargets.js';
-import type { WeighIn } from '../habits/weightOutliers.js';
-import {
-  calculateMean,
-  fitWeighIns,
-  getFitRange,
-  MIN_FIT_SPAN_DAYS,
-  MIN_FIT_WEIGH_IN_COUNT,
-  toWeeklyRateKg,
-} from '../habits/weightTrend.js';
 
 const KCAL_PER_KG = 7700;
 const MIN_CONFIRMED_DAY_COUNT = 12;

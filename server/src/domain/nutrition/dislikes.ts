@@ -1,3 +1,5 @@
+import { memoize } from '../memoize.js';
+import { extractStems } from '../words.js';
 import {
   FOOD_WORD_STEMS,
   listFamilies,
@@ -5,9 +7,7 @@ import {
   type Token,
   tokenizeFoodText,
 } from './foodVocabulary/index.js';
-import { memoize } from '../memoize.js';
 import { isWithinEdits } from './spelling.js';
-import { extractStems } from '../words.js';
 
 /** One food that a dislike entry names. */
 export interface DislikedFood {

@@ -1,8 +1,8 @@
-import { type DislikedFood, matchesDislikedFood, parseDislike } from './dislikes.js';
 import type { ExclusionTag } from '../enums.js';
+import { memoize } from '../memoize.js';
+import { type DislikedFood, matchesDislikedFood, parseDislike } from './dislikes.js';
 import { listTagFamilies, suggestExclusionTags } from './exclusionTags.js';
 import { listFoodTerms, tokenizeFoodText } from './foodVocabulary/index.js';
-import { memoize } from '../memoize.js';
 import { listPregnancyRisks, type RecipeText } from './pregnancyFoods.js';
 
 export interface DietaryRestrictions {

@@ -1,6 +1,6 @@
 import type { DateRange, LocalDate } from '../dates.js';
-import type { RecipeIngredient } from './recipeIngredients.js';
 import { extractStems } from '../words.js';
+import type { RecipeIngredient } from './recipeIngredients.js';
 
 export const MAX_GROCERY_DAYS = 7;
 

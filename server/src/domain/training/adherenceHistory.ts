@@ -1,10 +1,10 @@
 import { isInGap } from '../billing/accessGaps.js';
-import { ADHERENCE_DAY_COUNT, type AdherenceHistory } from './adherence.js';
 import { addLocalDays, type DateRange, type LocalDate } from '../dates.js';
 import { getGoalsForDate, type GoalChange } from '../habits/habitGoals.js';
 import { isWaterGoalMet } from '../habits/habits.js';
 import { type HabitSourceEntry, pickShownValues } from '../habits/habitValues.js';
 import { memoize } from '../memoize.js';
+import { ADHERENCE_DAY_COUNT, type AdherenceHistory } from './adherence.js';
 
 /** The current week and the week before it. */
 export const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;

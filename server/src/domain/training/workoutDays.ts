@@ -1,5 +1,5 @@
-import type { createDetailsLookup } from './contentRevisions.js';
 import type { LocalDate } from '../dates.js';
+import type { createDetailsLookup } from './contentRevisions.js';
 import type { WorkoutDay } from './streak.js';
 
 interface DatedItem {

@@ -13,9 +13,9 @@ import {
   unitSystemSchema,
 } from '../../schemas/accounts/accounts.js';
 import { createTextSchema } from '../../schemas/common.js';
+import { refreshAuthSession, signOut } from '../../services/accounts/authSessions.js';
 import { signIn } from '../../services/accounts/credentials.js';
 import { requestPasswordReset, resetPassword } from '../../services/accounts/passwordReset.js';
-import { refreshAuthSession, signOut } from '../../services/accounts/authSessions.js';
 import { signUp } from '../../services/accounts/signUp.js';
 import { defineRoute } from '../defineRoute.js';
 import { toClient } from '../toClient.js';

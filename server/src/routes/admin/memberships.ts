@@ -9,8 +9,8 @@ import {
   versionInputSchema,
 } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
-import { reassignMember } from '../../services/team/assignments.js';
 import { listMemberships, toMemberships } from '../../services/admin/memberDirectory.js';
+import { reassignMember } from '../../services/team/assignments.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const membershipRoutes = [

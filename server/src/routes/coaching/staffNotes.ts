@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import { staffNoteInputSchema, staffNoteSchema } from '../../schemas/coaching/staffNotes.js';
+import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { createStaffNote, deleteStaffNote, listStaffNotes } from '../../services/coaching/staffNotes.js';
 import { defineRoute } from '../defineRoute.js';

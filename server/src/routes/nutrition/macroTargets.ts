@@ -7,13 +7,13 @@ import {
   targetSuggestionSchema,
 } from '../../schemas/nutrition/macroTargets.js';
 import { ACCESS } from '../../services/access.js';
+import { getBodyProfile } from '../../services/habits/weighIns.js';
 import { listMacroTargets } from '../../services/nutrition/macroTargets.js';
 import {
   getCurrentMacroTarget,
   markPregnancyReviewed,
   saveMacroTarget,
 } from '../../services/nutrition/targetEditing.js';
-import { getBodyProfile } from '../../services/habits/weighIns.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const macroTargetRoutes = [

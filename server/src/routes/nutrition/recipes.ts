@@ -7,7 +7,6 @@ import {
   pageQuerySchema,
 } from '../../schemas/common.js';
 import { mealSlotSchema } from '../../schemas/nutrition/nutrition.js';
-import { dislikesSchema } from '../../schemas/onboarding/onboarding.js';
 import {
   catalogIngredientSchema,
   dislikeMatchSchema,
@@ -17,6 +16,7 @@ import {
   recipeSchema,
   recipeTitleSchema,
 } from '../../schemas/nutrition/recipes.js';
+import { dislikesSchema } from '../../schemas/onboarding/onboarding.js';
 import { ACCESS } from '../../services/access.js';
 import { matchDislikes } from '../../services/nutrition/dislikeMatches.js';
 import {

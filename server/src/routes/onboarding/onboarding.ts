@@ -8,10 +8,10 @@ import {
 } from '../../schemas/onboarding/onboarding.js';
 import { ACCESS } from '../../services/access.js';
 import { getOnboarding, listOpenCohorts } from '../../services/groupSessions/cohorts.js';
-import { saveIntake } from '../../services/onboarding/intakes.js';
-import { getIntake } from '../../services/intakeAnswers.js';
-import { presentIntake } from '../../services/onboarding/intakeVersions.js';
 import { moveMemberToCohort } from '../../services/groupSessions/seating.js';
+import { getIntake } from '../../services/intakeAnswers.js';
+import { saveIntake } from '../../services/onboarding/intakes.js';
+import { presentIntake } from '../../services/onboarding/intakeVersions.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const onboardingRoutes = [

@@ -6,9 +6,9 @@ import {
   newPasswordSchema,
 } from '../../schemas/accounts/accounts.js';
 import { ACCESS } from '../../services/access.js';
+import { changePassword } from '../../services/accounts/passwordChange.js';
 import { deleteAccount } from '../../services/settings/accountDeletion.js';
 import { createExportArchive, getExportAvailability } from '../../services/settings/accountExport.js';
-import { changePassword } from '../../services/accounts/passwordChange.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const accountSettingsRoutes = [

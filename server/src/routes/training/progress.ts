@@ -9,9 +9,9 @@ import {
 } from '../../schemas/training/progress.js';
 import { ACCESS } from '../../services/access.js';
 import { getWeightTrend } from '../../services/habits/weighIns.js';
-import { listWorkoutDays } from '../../services/training/workoutDays.js';
 import { scanExerciseLogs } from '../../services/training/exerciseHistory.js';
 import { getProgressSummary, listWorkoutHistory } from '../../services/training/progress.js';
+import { listWorkoutDays } from '../../services/training/workoutDays.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const progressRoutes = [

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isReservedName, isVisibleName, normalizeDisplayName } from '../../domain/accounts/displayNames.js';
+import { normalizeCode } from '../../domain/accounts/longCodes.js';
 import {
   EMAIL_STATUSES,
   MEMBER_STATUSES,
@@ -7,7 +8,6 @@ import {
   SUBSCRIPTION_STATES,
   UNIT_SYSTEMS,
 } from '../../domain/enums.js';
-import { normalizeCode } from '../../domain/accounts/longCodes.js';
 import { createTextSchema, personSchema, storableStringSchema, timestampSchema } from '../common.js';
 
 export const SHORT_CODE_LENGTH = 6;

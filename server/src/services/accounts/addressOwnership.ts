@@ -4,9 +4,9 @@ import { isUniqueViolation } from '../../db/errors.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
 import type { EmailStatus } from '../../domain/enums.js';
-import { voidEmailCodes } from './emailCodes.js';
 import { findAccount } from '../members.js';
 import { announceAccountChange } from '../notifications/notifications.js';
+import { voidEmailCodes } from './emailCodes.js';
 import { createEmailTakenProblem } from './users.js';
 
 /** True for a member with an intake, complimentary access or a purchase, a pending one included. */

@@ -2,17 +2,17 @@ import { desc, eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
-import { getCurrentUser, isAddressHolder } from './users.js';
-import { voidEmailCodes } from './emailCodes.js';
-import { type GuessPolicy, type GuessSource, limitGuess } from './guessLimits.js';
-import { type Client, deleteKnownDevices, identifyClient, saveKnownDevice } from './knownDevices.js';
-import { verifyPassword } from './passwords.js';
 import {
   type Actor,
   createAuthSession,
   getActorAuthSession,
   revokeUserAuthSessions,
 } from './authSessions.js';
+import { voidEmailCodes } from './emailCodes.js';
+import { type GuessPolicy, type GuessSource, limitGuess } from './guessLimits.js';
+import { type Client, deleteKnownDevices, identifyClient, saveKnownDevice } from './knownDevices.js';
+import { verifyPassword } from './passwords.js';
+import { getCurrentUser, isAddressHolder } from './users.js';
 
 interface Credentials {
   userId: string;

@@ -1,14 +1,14 @@
 import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { Problem } from '../../problems/index.js';
-import { recordAuditEvents } from './auditLog.js';
-import { lockCredentials, verifyActorPassword } from './credentials.js';
-import { findEmailCode, issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
-import type { Actor } from './authSessions.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import type { Account, User } from '../members.js';
 import { releaseAddress, setEmail } from './addressOwnership.js';
+import { recordAuditEvents } from './auditLog.js';
+import type { Actor } from './authSessions.js';
+import { lockCredentials, verifyActorPassword } from './credentials.js';
+import { findEmailCode, issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
 import { createEmailTakenProblem, findAddressHolder, getCurrentUser } from './users.js';
 
 const CONFIRMATION_EMAIL_LIMIT: RateLimit = {

@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { knownDevices, users } from '../../db/schema/accounts.js';
-import { isAddressHolder } from './users.js';
 import type { GuessSource } from './guessLimits.js';
+import { isAddressHolder } from './users.js';
 
 /** The sender of a request that has no auth session. */
 export interface Client {

@@ -1,8 +1,8 @@
 import { type Context, runInTransaction } from '../../context.js';
+import { type Actor, getActorAuthSession } from './authSessions.js';
 import { lockCredentials, replacePassword, verifyActorPassword } from './credentials.js';
 import { saveKnownDevice } from './knownDevices.js';
 import { hashPassword } from './passwords.js';
-import { type Actor, getActorAuthSession } from './authSessions.js';
 
 interface PasswordChange {
   currentPassword: string;

@@ -1,14 +1,14 @@
 import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { type Context, runInTransaction } from '../../context.js';
 import { Problem, RateLimitProblem } from '../../problems/index.js';
-import { hasMemberHistory, setEmail } from './addressOwnership.js';
-import { findAddressHolder } from './users.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
+import { hasMemberHistory, setEmail } from './addressOwnership.js';
 import { replacePassword, signInAfterRefusal, startAuthSession } from './credentials.js';
 import { issueEmailCode, markCodeUsed, sendEmailCode, verifyEmailCode } from './emailCodes.js';
 import { type Client, identifyClient } from './knownDevices.js';
 import { hashPassword } from './passwords.js';
+import { findAddressHolder } from './users.js';
 
 const RESET_EMAIL_LIMIT: RateLimit = { name: 'resetEmail', maxAttempts: 5, windowSeconds: 3600 };
 

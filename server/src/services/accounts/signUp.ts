@@ -1,14 +1,14 @@
 import { type Context, runInTransaction } from '../../context.js';
 import { Problem } from '../../problems/index.js';
-import { releaseAddress } from './addressOwnership.js';
-import { queueConfirmationCode } from './emailConfirmation.js';
-import { createUser, type UserProfile } from './users.js';
 import { lockMembers } from '../locks.js';
+import { releaseAddress } from './addressOwnership.js';
 import { signInAfterRefusal, startAuthSession } from './credentials.js';
 import { markCodeUsed } from './emailCodes.js';
+import { queueConfirmationCode } from './emailConfirmation.js';
 import type { Client } from './knownDevices.js';
 import { verifyResetCode } from './passwordReset.js';
 import { hashPassword } from './passwords.js';
+import { createUser, type UserProfile } from './users.js';
 
 interface SignUpRequest extends UserProfile {
   password: string;

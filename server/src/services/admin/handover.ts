@@ -3,10 +3,10 @@ import { type Context, runInTransaction, type TransactionContext } from '../../c
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { setCohortHost } from '../groupSessions/cohortEditing.js';
+import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
 import { handOverWeeklySessions } from '../groupSessions/hosting.js';
 import { listMembers, type Person, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
-import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
 import { assignCoach, markCoachChosen } from '../team/assignments.js';
 import { lockStaff } from '../team/staff.js';
 

@@ -5,20 +5,20 @@ import { type Context, runInTransaction, type TransactionContext } from '../../c
 import { users } from '../../db/schema/accounts.js';
 import { staffInvitations } from '../../db/schema/admin.js';
 import { memberProfiles } from '../../db/schema/members.js';
-import type { StaffRole } from '../../domain/enums.js';
 import { encodeLongCode, formatLongCode, LONG_CODE_LENGTH } from '../../domain/accounts/longCodes.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
+import type { StaffRole } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { hasMemberHistory, releaseAddress } from '../accounts/addressOwnership.js';
-import { createUser, findAddressHolder, type NewUser, type UserProfile } from '../accounts/users.js';
+import { recordAuditEvents } from '../accounts/auditLog.js';
 import { replacePassword, signInAfterRefusal, startAuthSession } from '../accounts/credentials.js';
 import type { Client } from '../accounts/knownDevices.js';
 import { hashPassword, verifyPassword } from '../accounts/passwords.js';
+import { createUser, findAddressHolder, type NewUser, type UserProfile } from '../accounts/users.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockAssignments, lockMembers } from '../locks.js';
 import { findAccount, type Member, type User } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
-import { recordAuditEvents } from '../accounts/auditLog.js';
 
 const INVITATION_LIFETIME_DAYS = 7;
 const ROLE_NAMES: Record<StaffRole, string> = { coach: 'a coach', lead: 'a program lead', admin: 'an admin' };

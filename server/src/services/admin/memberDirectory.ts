@@ -4,8 +4,8 @@ import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { createNameMatcher } from '../../domain/nameSearch.js';
-import { listMembers, type Member } from '../members.js';
 import { calculateSeatVersion } from '../groupSessions/cohorts.js';
+import { listMembers, type Member } from '../members.js';
 import { calculateVersion } from '../versions.js';
 
 interface DirectoryQuery extends PageRequest {

@@ -6,7 +6,7 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { notifications } from '../../db/schema/notifications.js';
 import type { Role } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
-import { assertHandedOver, assertHostsNoWeeklySessions, assertNotLastAdmin } from './staffGuards.js';
+import { recordAuditEvents } from '../accounts/auditLog.js';
 import { lockAssignments } from '../locks.js';
 import { findAccount, type User } from '../members.js';
 import {
@@ -14,10 +14,10 @@ import {
   type NotificationContent,
   notifyUsers,
 } from '../notifications/notifications.js';
-import { assertNoEditConflict } from '../versions.js';
-import { recordAuditEvents } from '../accounts/auditLog.js';
-import { type Handover, handOverResponsibilities } from './handover.js';
 import { lockStaff } from '../team/staff.js';
+import { assertNoEditConflict } from '../versions.js';
+import { type Handover, handOverResponsibilities } from './handover.js';
+import { assertHandedOver, assertHostsNoWeeklySessions, assertNotLastAdmin } from './staffGuards.js';
 
 interface RoleChange {
   role: Role;

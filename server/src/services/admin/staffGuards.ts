@@ -3,8 +3,8 @@ import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { countHostedWeeklySessions } from '../groupSessions/hosting.js';
 import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
+import { countHostedWeeklySessions } from '../groupSessions/hosting.js';
 
 // Each guard's result holds only under `lockAssignments`, or in an exclusive transaction.
 

@@ -2,11 +2,11 @@ import { isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import type { MemberStatus } from '../../domain/enums.js';
+import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
 import { countHostedWeeklySessions } from '../groupSessions/hosting.js';
 import { listMembers } from '../members.js';
-import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
-import { calculateVersion } from '../versions.js';
 import { listStaff } from '../team/staff.js';
+import { calculateVersion } from '../versions.js';
 
 export async function listStaffWithLoad(context: Context) {
   const members = await listMembers(context, isNotNull(memberProfiles.coachId));

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { announcedStates } from '../../db/schema/billing.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
+import { reassignRenewedMember, seatWaitlistJob } from '../groupSessions/seating.js';
 import { enqueueJob } from '../jobQueue.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
@@ -10,7 +11,6 @@ import {
   type NotificationContent,
   notifyUsers,
 } from '../notifications/notifications.js';
-import { reassignRenewedMember, seatWaitlistJob } from '../groupSessions/seating.js';
 import { recordOpenGap } from './accessGaps.js';
 import { recordSubscriptionEvents } from './history.js';
 

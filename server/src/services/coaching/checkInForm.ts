@@ -7,19 +7,19 @@ import {
   getWeekBefore,
   type WeekFigures,
 } from '../../domain/coaching/checkIns.js';
-import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
-import { countTrainedDays } from '../../domain/training/streak.js';
 import { isLikelyFullyLogged } from '../../domain/coaching/weeklyAdjustment.js';
+import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
 import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/habits/weightTrend.js';
+import { countTrainedDays } from '../../domain/training/streak.js';
 import { Problem } from '../../problems/index.js';
-import { getMemberToday, type Member } from '../members.js';
-import { getAdherence } from '../training/adherence.js';
-import { findPeriodStart } from './checkInSchedule.js';
-import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 import { listShownHabitValues } from '../habits/habitValues.js';
-import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
 import { listWeighIns } from '../habits/weighIns.js';
+import { getMemberToday, type Member } from '../members.js';
+import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
+import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
+import { getAdherence } from '../training/adherence.js';
 import { listWorkoutDays } from '../training/workoutDays.js';
+import { findPeriodStart } from './checkInSchedule.js';
 
 const findMean = (values: number[]) => (values.length > 0 ? calculateMean(values) : null);
 

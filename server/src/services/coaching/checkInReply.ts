@@ -11,8 +11,8 @@ import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
-import { getCheckIn } from './checkIns.js';
 import { applyTargetSave, type TargetSave } from '../nutrition/targetEditing.js';
+import { getCheckIn } from './checkIns.js';
 
 /** Null when `save` equals the current target. */
 async function changeTarget(transaction: TransactionContext, staff: User, member: Member, save: TargetSave) {

@@ -8,9 +8,9 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { getCheckInDueDate } from '../../domain/coaching/checkIns.js';
 import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { defineJob } from '../jobQueue.js';
+import { attachLocalDates } from '../memberBatch.js';
 import { listMembers, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
-import { attachLocalDates } from '../memberBatch.js';
 
 const REPLY_PROMPT_HOURS = 48;
 const REMINDER_HOURS = { first: 9, last: 19 };

@@ -9,9 +9,9 @@ import { Problem } from '../../problems/index.js';
 import { lockMember } from '../locks.js';
 import type { Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
+import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 import { getCheckInPeriod, getFoodMeans, getPeriodStart, getWeekFigures } from './checkInForm.js';
 import { getCheckIn } from './checkIns.js';
-import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 
 type StoredCheckIn = typeof checkIns.$inferSelect;
 type CheckInInput = Pick<StoredCheckIn, 'id' | 'energy' | 'hunger' | 'stress' | 'win' | 'question'> & {

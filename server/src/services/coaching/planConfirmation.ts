@@ -6,9 +6,9 @@ import type { NotificationTarget } from '../../schemas/notifications/notificatio
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
+import { listMacroTargets } from '../nutrition/macroTargets.js';
 import { findPlannedRange } from '../nutrition/plannedMeals.js';
 import { listProgramDays } from '../training/programDays.js';
-import { listMacroTargets } from '../nutrition/macroTargets.js';
 
 /** A target that has content: the first upcoming meals, else today's program, else the macro targets. */
 async function getPlanTarget(context: Context, member: Member): Promise<NotificationTarget> {

@@ -10,11 +10,11 @@ import { threads } from '../../db/schema/messages.js';
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
 import { programDays } from '../../db/schema/training.js';
 import { FIT_DAY_COUNT } from '../../domain/habits/weightTrend.js';
-import { isAwaitingReview } from '../media/submissionStatus.js';
-import { adherenceFields } from '../training/adherence.js';
 import { selectRecentHabitEntries } from '../habits/habitValues.js';
-import { createLatestLogFields } from './latestLogs.js';
+import { isAwaitingReview } from '../media/submissionStatus.js';
 import { type DatedMember, isOfBatchMember, memberBatch, toBatchParameters } from '../memberBatch.js';
+import { adherenceFields } from '../training/adherence.js';
+import { createLatestLogFields } from './latestLogs.js';
 
 /** Lateral subqueries, each with at most one row for a member of `memberBatch`. */
 function createSubqueries(db: Database) {

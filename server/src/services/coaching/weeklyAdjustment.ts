@@ -1,18 +1,18 @@
 import { and, between, eq, gte } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
-import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
 import {
   estimateExpenditure,
   findImplausibility,
   proposeTarget,
   STEP_DAY_COUNT,
 } from '../../domain/coaching/weeklyAdjustment.js';
+import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
 import { getFitRange } from '../../domain/habits/weightTrend.js';
+import { getBodyProfile, listWeighIns } from '../habits/weighIns.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
 import { findCurrentTarget } from '../nutrition/macroTargets.js';
-import { getBodyProfile, listWeighIns } from '../habits/weighIns.js';
 
 async function listConfirmedDays(context: Context, memberId: string, range: DateRange) {
   const rows = await context.db

@@ -6,11 +6,12 @@ import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { STAFF_ROLES } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
-import { assignCoach } from '../team/assignments.js';
-import { lockStaff } from '../team/staff.js';
 import { lockAssignments, lockMembers } from '../locks.js';
 import { listMembers, type Member, type Person, type User } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
+import { assignCoach } from '../team/assignments.js';
+import { lockStaff } from '../team/staff.js';
+import { assertNoEditConflict } from '../versions.js';
 import {
   type Cohort,
   type CohortFields,
@@ -18,9 +19,8 @@ import {
   listCohorts,
   listWaitlistedMembers,
 } from './cohorts.js';
-import { seatWaitlist } from './seating.js';
-import { assertNoEditConflict } from '../versions.js';
 import { notifyAttendees } from './notices.js';
+import { seatWaitlist } from './seating.js';
 import { assertInFuture } from './weeklySessions.js';
 
 type CohortInput = CohortFields & { coachId: string };

@@ -11,8 +11,8 @@ import { Problem } from '../../problems/index.js';
 import { canAccessMember, isLeadOrAdmin } from '../access.js';
 import { signMedia } from '../media/signedUrls.js';
 import type { Account } from '../members.js';
-import { listCohorts } from './cohorts.js';
 import { calculateVersion } from '../versions.js';
+import { listCohorts } from './cohorts.js';
 import { sessionEndsAt } from './nextSession.js';
 import { pickVersionedFields } from './storedSessions.js';
 

@@ -2,12 +2,12 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { notifyOfNewCoach, setCoach } from '../team/assignments.js';
 import { recordAuditEvents } from '../accounts/auditLog.js';
 import { defineJob } from '../jobQueue.js';
 import { lockAssignments, lockMember, lockMembers } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { announceAccountChange, notifyUsers } from '../notifications/notifications.js';
+import { notifyOfNewCoach, setCoach } from '../team/assignments.js';
 import { assertNoEditConflict } from '../versions.js';
 import { getOnboarding, listOpenCohorts, listWaitlistedMembers, type OpenCohort } from './cohorts.js';
 

@@ -10,9 +10,9 @@ import {
   type SessionChanges,
 } from '../../domain/groupSessions/sessionSeries.js';
 import { Problem } from '../../problems/index.js';
-import { lockStaff } from '../team/staff.js';
 import { lockAssignments } from '../locks.js';
 import type { User } from '../members.js';
+import { lockStaff } from '../team/staff.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 import { notifyAttendees, notifyOfNewHost, type SessionRow } from './notices.js';
 import { listOtherOccurrences, type SeriesRow, toOccurrence } from './series.js';

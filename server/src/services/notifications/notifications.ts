@@ -8,8 +8,8 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { notifications } from '../../db/schema/notifications.js';
 import { accountChangedEvent } from '../../schemas/accounts/accounts.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
-import { listDeviceTokens } from './deviceTokens.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
+import { listDeviceTokens } from './deviceTokens.js';
 
 /** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;

@@ -11,8 +11,8 @@ import type { NutrientTotals } from '../../domain/nutrition/mealPlanTolerance.js
 import { rankMealOptions, refitPortion } from '../../domain/nutrition/mealSwaps.js';
 import { createPortion, type Portion } from '../../domain/nutrition/portions.js';
 import { Problem } from '../../problems/index.js';
-import type { Member } from '../members.js';
 import { getIntake } from '../intakeAnswers.js';
+import type { Member } from '../members.js';
 import { assertNoEditConflict } from '../versions.js';
 import { calculateMealVersion, pickPortionFields } from './mealDraftChanges.js';
 import {

@@ -4,10 +4,10 @@ import { MEAL_SLOTS } from '../../domain/enums.js';
 import { calculateKcal, type Macros } from '../../domain/nutrition/macros.js';
 import { findTargetMisses } from '../../domain/nutrition/mealPlanTolerance.js';
 import { sumMacros } from '../../domain/nutrition/portions.js';
-import { findTargetForDate, listMacroTargets } from './macroTargets.js';
-import { getMemberToday, type Member } from '../members.js';
 import { getIntake } from '../intakeAnswers.js';
+import { getMemberToday, type Member } from '../members.js';
 import { type FoodLog, listFoodLogs } from './foodLogs.js';
+import { findTargetForDate, listMacroTargets } from './macroTargets.js';
 import {
   calculateMealVersion,
   type DraftChange,

@@ -8,8 +8,8 @@ import {
 } from '../../domain/nutrition/mealSwaps.js';
 import { createPortion } from '../../domain/nutrition/portions.js';
 import { Problem } from '../../problems/index.js';
-import type { Member } from '../members.js';
 import { getIntake } from '../intakeAnswers.js';
+import type { Member } from '../members.js';
 import { listFoodLogs } from './foodLogs.js';
 import {
   assertNotPast,

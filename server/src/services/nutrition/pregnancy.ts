@@ -3,14 +3,14 @@ import { runInTransaction, type TransactionContext } from '../../context.js';
 import { pregnancyReports } from '../../db/schema/coaching.js';
 import { intakes } from '../../db/schema/members.js';
 import { raiseToMaintenance } from '../../domain/nutrition/macroTargets.js';
+import { getBodyProfile } from '../habits/weighIns.js';
 import { defineJob } from '../jobQueue.js';
 import { lockMember } from '../locks.js';
 import { listMembers, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
-import { enlargeUpcomingMeals } from './mealScaling.js';
 import { findCurrentTarget, storeMacroTarget } from './macroTargets.js';
+import { enlargeUpcomingMeals } from './mealScaling.js';
 import { loadPregnancyMinimumKcal } from './targetEditing.js';
-import { getBodyProfile } from '../habits/weighIns.js';
 
 /** Returns whether the current target was below maintenance. */
 async function endDeficit(transaction: TransactionContext, member: Member): Promise<boolean> {

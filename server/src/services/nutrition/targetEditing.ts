@@ -8,13 +8,13 @@ import {
   toTargetValues,
 } from '../../domain/nutrition/macroTargets.js';
 import { Problem } from '../../problems/index.js';
+import { findBodyProfile } from '../habits/weighIns.js';
 import { lockMember } from '../locks.js';
 import type { Member, User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { assertNoEditConflict } from '../versions.js';
 import { findCurrentTarget, type MacroTarget, storeMacroTarget } from './macroTargets.js';
-import { findBodyProfile } from '../habits/weighIns.js';
 
 export interface TargetSave extends TargetValues {
   version?: string;

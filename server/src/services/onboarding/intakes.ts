@@ -2,15 +2,15 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
-import { raiseTargetAfterIntakeEdit, syncPregnancyReport } from '../nutrition/pregnancy.js';
-import { loadPregnancyMinimumKcal } from '../nutrition/targetEditing.js';
+import { reserveSeat } from '../groupSessions/seating.js';
 import { type Intake } from '../intakeAnswers.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { refreshMealsAfterIntake } from '../nutrition/mealRefresh.js';
+import { raiseTargetAfterIntakeEdit, syncPregnancyReport } from '../nutrition/pregnancy.js';
+import { loadPregnancyMinimumKcal } from '../nutrition/targetEditing.js';
 import { assertCurrentIntakeVersion } from './intakeVersions.js';
-import { reserveSeat } from '../groupSessions/seating.js';
 
 export type IntakeAnswers = Omit<Intake, 'memberId' | 'submittedAt'>;
 

@@ -1,13 +1,13 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInExclusiveTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
-import { verifyActorPassword } from '../accounts/credentials.js';
 import { type Actor, revokeUserAuthSessions } from '../accounts/authSessions.js';
+import { verifyActorPassword } from '../accounts/credentials.js';
+import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
 import { eraseUserPosts } from '../community/posts.js';
+import { seatWaitlistJob } from '../groupSessions/seating.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
-import { seatWaitlistJob } from '../groupSessions/seating.js';
-import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
 
 /**
  * Deletes `user`. The user's rows cascade in the same transaction, so that a partial deletion is never

@@ -3,6 +3,7 @@ import { type Context, runInTransaction, type TransactionContext } from '../../c
 import { memberProfiles } from '../../db/schema/members.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
 import { Problem } from '../../problems/index.js';
+import { recordAuditEvents } from '../accounts/auditLog.js';
 import { lockMember, lockMembers } from '../locks.js';
 import type { Member, Person, User } from '../members.js';
 import {
@@ -11,7 +12,6 @@ import {
   notifyUsers,
 } from '../notifications/notifications.js';
 import { assertNoEditConflict } from '../versions.js';
-import { recordAuditEvents } from '../accounts/auditLog.js';
 import { lockStaff } from './staff.js';
 
 function describeNewMembers([firstMember, ...otherMembers]: Member[]): NotificationContent {

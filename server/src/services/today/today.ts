@@ -3,7 +3,7 @@ import { getFirstRow } from '../../db/queries.js';
 import { type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { getGoalsForDate } from '../../domain/habits/habitGoals.js';
 import { findCheckInPrompt } from '../coaching/checkInSchedule.js';
-import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
+import { getOnboarding } from '../groupSessions/cohorts.js';
 import { findNextGroupSession } from '../groupSessions/nextSession.js';
 import { listHabitEntries } from '../habits/habitEntries.js';
 import { listGoalChanges } from '../habits/habitGoals.js';
@@ -11,8 +11,8 @@ import { findLapseDate, type Member } from '../members.js';
 import { getUnreadCounts } from '../messages/threads.js';
 import { countUnreadNotifications } from '../notifications/notifications.js';
 import { listFoodLogs } from '../nutrition/foodLogs.js';
+import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
 import { listPlannedMeals } from '../nutrition/plannedMeals.js';
-import { getOnboarding } from '../groupSessions/cohorts.js';
 import { listProgramDays } from '../training/programDays.js';
 import { listWorkoutLogs } from '../training/workoutLogs.js';
 

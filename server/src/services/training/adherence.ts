@@ -6,14 +6,13 @@ import { accessGaps } from '../../db/schema/billing.js';
 import { habitGoals } from '../../db/schema/habits.js';
 import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import { findOpenGap } from '../../domain/billing/accessGaps.js';
+import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
 import { type Adherence, calculateAdherence } from '../../domain/training/adherence.js';
 import {
   type AdherenceRecords,
   buildAdherenceHistory,
   HISTORY_DAY_COUNT,
 } from '../../domain/training/adherenceHistory.js';
-import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
-import { getMemberToday, type Member } from '../members.js';
 import { selectRecentHabitEntries } from '../habits/habitValues.js';
 import {
   addDaysToBatchToday,
@@ -23,6 +22,7 @@ import {
   memberBatch,
   toBatchParameters,
 } from '../memberBatch.js';
+import { getMemberToday, type Member } from '../members.js';
 
 /** The date range lets PostgreSQL read the logs of a member once, not once per item. */
 const isLogOfItem = and(

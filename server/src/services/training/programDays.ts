@@ -3,8 +3,8 @@ import type { Context } from '../../context.js';
 import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
-import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
+import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
 
 type ProgramDay = typeof programDays.$inferSelect & {
   items: (typeof contentItems.$inferSelect & { movedFromDate: LocalDate | null })[];

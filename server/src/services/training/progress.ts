@@ -2,14 +2,14 @@ import { and, desc, eq, not } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { contentItems, workoutLogs } from '../../db/schema/training.js';
-import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
 import { addLocalDays, type LocalDate } from '../../domain/dates.js';
+import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
 import type { PersonalRecord } from '../../domain/training/personalRecords.js';
 import { calculateStreak, countTrainedDays } from '../../domain/training/streak.js';
-import { getAdherence } from './adherence.js';
-import { listWorkoutDays } from './workoutDays.js';
 import { getMemberToday, type Member } from '../members.js';
+import { getAdherence } from './adherence.js';
 import { scanExerciseLogs } from './exerciseHistory.js';
+import { listWorkoutDays } from './workoutDays.js';
 
 const RECENT_RECORD_DAY_COUNT = 30;
 

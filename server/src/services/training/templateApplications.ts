@@ -4,9 +4,9 @@ import { type Context, runInTransaction, type TransactionContext } from '../../c
 import { getFirstRow } from '../../db/queries.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { programDays } from '../../db/schema/training.js';
+import { hasAccess } from '../../domain/billing/subscription.js';
 import { addLocalDays, findDateRange } from '../../domain/dates.js';
 import { MAX_DAYS_AHEAD } from '../../domain/training/schedule.js';
-import { hasAccess } from '../../domain/billing/subscription.js';
 import {
   isOverwritingStaffEdit,
   listDayReplacements,

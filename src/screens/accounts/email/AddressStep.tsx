@@ -12,10 +12,10 @@ import {
   ScreenIntro,
   StepButtons,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useRequestConfirmationCode } from '../../../hooks/accounts/useEmailAddress';
-import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from '../shared/incorrectPassword';
+import { useAccount } from '../../../hooks/useAccount';
 import { currentPasswordSchema, EMAIL_INPUT_PROPS, emailSchema } from '../shared/credentialSchemas';
+import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from '../shared/incorrectPassword';
 import type { CodeRequest } from './CodeStep';
 
 const INTROS: Record<EmailStatus, { title: string; describe: (email: string) => string }> = {

@@ -14,11 +14,11 @@ import {
   ScreenIntro,
   StepButtons,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useConfirmEmail, useRequestConfirmationCode } from '../../../hooks/accounts/useEmailAddress';
-import { SupportRow } from '../shared/SupportRow';
+import { useAccount } from '../../../hooks/useAccount';
 import { CodeField, createCodeSchema } from '../shared/CodeField';
 import { ResendButton } from '../shared/ResendButton';
+import { SupportRow } from '../shared/SupportRow';
 
 /** The body with which the code was requested, which Resend repeats. */
 export interface CodeRequest {

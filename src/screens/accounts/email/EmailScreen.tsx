@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button, ErrorBanner, ListRow, RowGroup, Screen, ScreenIntro, showToast } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useRequestConfirmationCode } from '../../../hooks/accounts/useEmailAddress';
+import { useAccount } from '../../../hooks/useAccount';
 import { EmailConfirmation } from './EmailConfirmation';
 
 export function EmailScreen() {

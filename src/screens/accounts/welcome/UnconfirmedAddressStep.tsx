@@ -13,10 +13,10 @@ import {
   SectionHeader,
 } from '../../../components';
 import { useSignUp } from '../../../hooks/accounts/useAuthentication';
-import { SupportRow } from '../shared/SupportRow';
 import { displayNameSchema } from '../shared/credentialSchemas';
 import { getDeviceSettings } from '../shared/deviceSettings';
 import { isRefusedName, REFUSED_NAME_ERROR } from '../shared/refusedName';
+import { SupportRow } from '../shared/SupportRow';
 
 const claimSchema = z.object({ displayName: displayNameSchema });
 

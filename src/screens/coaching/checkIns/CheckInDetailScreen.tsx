@@ -1,11 +1,11 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { Card, EmptyState, QueryView, Screen, SkeletonCards } from '../../../components';
-import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useCheckIn } from '../../../hooks/coaching/useCheckIns';
+import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
-import { getFirstName } from '../../../utils/names';
 import { createMealsTarget } from '../../../utils/mealsTarget';
+import { getFirstName } from '../../../utils/names';
 import { AnswersCard } from './AnswersCard';
 import { ReplyCard } from './ReplyCard';
 import { WeekFiguresCard } from './WeekFiguresCard';

@@ -1,8 +1,8 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { EmptyState, ListScreen } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useCheckIns } from '../../../hooks/coaching/useCheckIns';
+import { useAccount } from '../../../hooks/useAccount';
 import { CheckInRow } from './CheckInRow';
 
 /** Lists the check-ins of `memberId`, or of the signed-in member without it. */

@@ -22,9 +22,9 @@ import {
 } from '../../../components';
 import { useReplyToCheckIn } from '../../../hooks/coaching/useCheckIns';
 import { useRoster } from '../../../hooks/coaching/useRoster';
-import { findNeed } from '../roster/rosterItems';
 import { areTargetsEqual, targetSchema } from '../../nutrition/targets/targetForm';
 import { useTargetEditor } from '../../nutrition/targets/useTargetEditor';
+import { findNeed } from '../roster/rosterItems';
 import { AdjustmentCard, type TargetDecision } from './AdjustmentCard';
 import { AnswersCard } from './AnswersCard';
 import { MealDraftCard } from './MealDraftCard';

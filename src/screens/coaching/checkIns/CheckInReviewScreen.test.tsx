@@ -7,8 +7,8 @@ import {
   createMemberOverview,
   createRosterMember,
 } from '../../../../test/factories/coaching';
-import { emitServerEvent } from '../../../../test/fakeSocket';
 import { createMealPlanWeek } from '../../../../test/factories/nutrition';
+import { emitServerEvent } from '../../../../test/fakeSocket';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { CheckInReviewScreen } from './CheckInReviewScreen';

@@ -21,8 +21,8 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useCheckInForm, useSubmitCheckIn } from '../../../hooks/coaching/useCheckIns';
+import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import { FoodDaysField } from './FoodDaysField';

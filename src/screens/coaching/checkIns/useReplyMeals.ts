@@ -1,7 +1,7 @@
 import { getMealPlanWeek, type MealPlanWeek, type TargetValues } from '../../../api/generated';
 import { useDraftNextWeekMeals } from '../../../hooks/coaching/useCheckIns';
-import { useEditConflict } from '../../../hooks/useEditConflict';
 import { useDiscardMealPlanDraft } from '../../../hooks/nutrition/useMealPlanning';
+import { useEditConflict } from '../../../hooks/useEditConflict';
 import { formatWeekday } from '../../../utils/dates';
 import type { FieldTexts } from '../../../utils/fieldChanges';
 import { describeMeal } from '../../nutrition/mealPlanning/draftChanges';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { HabitKey } from '../../../api/generated';
 import { Card, CardFallback, CardHeader, SegmentedControl } from '../../../components';
-import { HABIT_HISTORY_DAYS } from '../../../hooks/habits/useHabits';
 import { useMemberHabits } from '../../../hooks/coaching/useRoster';
+import { HABIT_HISTORY_DAYS } from '../../../hooks/habits/useHabits';
 import { addDaysToDate, listDates } from '../../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../../utils/habits';
 import { HabitChart } from '../../habits/HabitChart';

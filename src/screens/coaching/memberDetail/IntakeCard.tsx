@@ -16,9 +16,9 @@ import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatHeight, formatWeight } from '../../../utils/units';
+import { EXCLUSION_OPTIONS } from '../../nutrition/shared/exclusionOptions';
 import { DislikeMatches } from '../../onboarding/DislikeMatches';
 import { describeIntakeFields, GOAL_OPTIONS } from '../../onboarding/intakeOptions';
-import { EXCLUSION_OPTIONS } from '../../nutrition/shared/exclusionOptions';
 
 export function MissingIntakeState() {
   return (

@@ -14,8 +14,8 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../../components';
-import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { useMemberOverview } from '../../../hooks/coaching/useRoster';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { getFirstName } from '../../../utils/names';
 import { formatCount } from '../../../utils/numbers';
 import { MemberMediaTab } from '../../media/photos/MemberMediaTab';

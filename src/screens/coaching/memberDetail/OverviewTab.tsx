@@ -1,10 +1,10 @@
 import type { MemberOverview } from '../../../api/generated';
 import { Banner, Row, Screen, StatTile } from '../../../components';
-import { MembershipLink } from './MembershipLink';
-import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
-import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
 import { WeightTrendCard } from '../../training/progress/WeightTrendCard';
+import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
+import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
 import { IntakeCard } from './IntakeCard';
+import { MembershipLink } from './MembershipLink';
 import type { MemberTab } from './memberTabs';
 import { NeedsCard } from './NeedsCard';
 import { describeStart } from './PlanConfirmation';

@@ -3,11 +3,11 @@ import { Button, Card, EmptyState, ErrorBanner, Row, Screen, showToast } from '.
 import { useSaveMacroTarget } from '../../../hooks/nutrition/useMacroTargets';
 import { getFirstName } from '../../../utils/names';
 import { MealPlanCard } from '../../nutrition/mealPlanning/MealPlanCard';
-import { ProgramCard } from '../../training/programs/ProgramCard';
 import { toTargetTexts } from '../../nutrition/targets/targetForm';
 import { TargetHistoryCard } from '../../nutrition/targets/TargetHistoryCard';
 import { TargetsCard } from '../../nutrition/targets/TargetsCard';
 import type { TargetEditor } from '../../nutrition/targets/useTargetEditor';
+import { ProgramCard } from '../../training/programs/ProgramCard';
 import { IntakeChips, MissingIntakeState } from './IntakeCard';
 import { ConfirmPlanButton, PlanStatusCard } from './PlanConfirmation';
 import { PregnancyReviewCard } from './PregnancyReviewCard';

@@ -1,8 +1,8 @@
 import type { StaffNote } from '../../../api/generated';
 import { AppText, IconButton, requestConfirmation, Row, Stack } from '../../../components';
+import { useDeleteStaffNote } from '../../../hooks/coaching/useStaffNotes';
 import { showErrorToast } from '../../../hooks/showErrorToast';
 import { useAccount, useIsLeadOrAdmin } from '../../../hooks/useAccount';
-import { useDeleteStaffNote } from '../../../hooks/coaching/useStaffNotes';
 import { formatRelativeTime } from '../../../utils/dates';
 
 export function StaffNoteItem({ memberId, note }: { memberId: string; note: StaffNote }) {

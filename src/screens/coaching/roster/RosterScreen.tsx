@@ -16,9 +16,9 @@ import {
   Stack,
   StatTile,
 } from '../../../components';
+import { useRoster } from '../../../hooks/coaching/useRoster';
 import { useAccount } from '../../../hooks/useAccount';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
-import { useRoster } from '../../../hooks/coaching/useRoster';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { EmptyRoster } from './EmptyRoster';

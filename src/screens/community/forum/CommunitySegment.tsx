@@ -15,14 +15,14 @@ import {
   SkeletonCards,
   Touchable,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useCacheForumPost, useForum, useForumPosts } from '../../../hooks/community/useForum';
+import { useAccount } from '../../../hooks/useAccount';
 import { colors, layout, radii, spacing } from '../../../theme';
-import { NoTopicsState } from './NoTopicsState';
 import { PostContent } from '../shared/PostContent';
+import { usePostMenu } from '../shared/usePostMenu';
+import { NoTopicsState } from './NoTopicsState';
 import { SuspensionBanner } from './SuspensionBanner';
 import { canStartPost } from './topics';
-import { usePostMenu } from '../shared/usePostMenu';
 
 /** The forum's feed, filtered by topic. */
 export function CommunitySegment() {

@@ -9,8 +9,8 @@ import {
   SectionHeader,
   SkeletonRows,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useBlockedMembers, useForum, useSetMemberBlock } from '../../../hooks/community/useForum';
+import { useAccount } from '../../../hooks/useAccount';
 import { SuspensionBanner } from './SuspensionBanner';
 
 const GUIDELINES = [

@@ -2,8 +2,8 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { QueryFallback, Screen, SkeletonCards, type QueryState } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useForum, useForumPost } from '../../../hooks/community/useForum';
+import { useAccount } from '../../../hooks/useAccount';
 import { NoTopicsState } from './NoTopicsState';
 import { PostForm } from './PostForm';
 import { canStartPost } from './topics';

@@ -18,9 +18,9 @@ import {
 import { useForum, useForumPost, useForumReplies } from '../../../hooks/community/useForum';
 import { spacing } from '../../../theme';
 import { PostContent } from '../shared/PostContent';
+import { usePostMenu } from '../shared/usePostMenu';
 import { ReplyComposer } from './ReplyComposer';
 import { SuspensionBanner } from './SuspensionBanner';
-import { usePostMenu } from '../shared/usePostMenu';
 
 /** A post with its replies. */
 export function PostScreen({ route: { params } }: StaticScreenProps<{ postId: string }>) {

@@ -1,6 +1,6 @@
 import type { ForumPost } from '../../../api/generated';
-import { useEditConflict } from '../../../hooks/useEditConflict';
 import { fetchForumPost } from '../../../hooks/community/useForum';
+import { useEditConflict } from '../../../hooks/useEditConflict';
 
 /** `useEditConflict` for a post or reply. `post` is undefined while it is being created. */
 export function usePostConflict(postId: string, post?: ForumPost) {

@@ -13,9 +13,9 @@ import {
 } from '../../../components';
 import { useModerationQueue } from '../../../hooks/community/useModeration';
 import { spacing } from '../../../theme';
+import { usePostDecision } from '../shared/usePostDecision';
 import { usePostMenu } from '../shared/usePostMenu';
 import { FlaggedPostCard } from './FlaggedPostCard';
-import { usePostDecision } from '../shared/usePostDecision';
 
 const TOOLS = [
   { routeName: 'ForumTopics', label: 'Topics', icon: 'albums', tone: 'primary' },

@@ -7,9 +7,9 @@ import { z } from 'zod';
 import type { ForumTopic } from '../../../api/generated';
 import { zForumTopicInput } from '../../../api/generated/zod.gen';
 import { Button, ErrorBanner, FormSwitchRow, FormTextField, RowGroup } from '../../../components';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import { fetchForumTopic } from '../../../hooks/community/useForum';
 import { useSaveTopic } from '../../../hooks/community/useModeration';
+import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import type { FieldTexts } from '../../../utils/fieldChanges';
 
 const { name, description } = zForumTopicInput.shape;

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import type { ForumPost } from '../../../api/generated';
 import { AppText, Chip, Icon, Row, Stack, Touchable, type IconName } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useSetForumPostLike } from '../../../hooks/community/useForum';
+import { useAccount } from '../../../hooks/useAccount';
 import { layout, spacing, type Tone } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/numbers';
 import { PostHeader } from './PostHeader';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { ForumSuspension, Person } from '../../../api/generated';
 import { AppText, Button, ChipGroup, ErrorBanner, showToast } from '../../../components';
-import { useEditConflict } from '../../../hooks/useEditConflict';
 import { fetchSuspension, useSuspendPosting } from '../../../hooks/community/useModeration';
+import { useEditConflict } from '../../../hooks/useEditConflict';
 import { formatShortDate } from '../../../utils/dates';
 
 const DURATION_OPTIONS = [

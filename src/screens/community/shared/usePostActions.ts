@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { ForumPost } from '../../../api/generated';
 import { requestConfirmation, showToast, type MenuAction } from '../../../components';
-import { useAccount, useIsLeadOrAdmin } from '../../../hooks/useAccount';
 import {
   useCacheForumPost,
   useDeleteForumPost,
@@ -10,6 +9,7 @@ import {
   useSetMemberBlock,
 } from '../../../hooks/community/useForum';
 import { useSetPostPin } from '../../../hooks/community/useModeration';
+import { useAccount, useIsLeadOrAdmin } from '../../../hooks/useAccount';
 import { usePostDecision } from './usePostDecision';
 
 export type PostSheet = 'actions' | 'report' | 'suspend';

@@ -1,9 +1,9 @@
 import { getProblemCode } from '../../../api/apiProblem';
 import type { ForumPost, ModerationDecisionInput } from '../../../api/generated';
 import { showToast } from '../../../components';
-import { showErrorToast } from '../../../hooks/showErrorToast';
 import { fetchForumPost } from '../../../hooks/community/useForum';
 import { useModeratePost } from '../../../hooks/community/useModeration';
+import { showErrorToast } from '../../../hooks/showErrorToast';
 import { reportError } from '../../../services/errorReporting';
 
 export type Decision = ModerationDecisionInput['decision'];

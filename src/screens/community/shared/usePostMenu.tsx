@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import type { ForumPost } from '../../../api/generated';
 import { ActionSheet, Sheet } from '../../../components';
-import { SuspendForm } from './SuspendForm';
 import { getAuthorName } from './postText';
 import { ReportForm } from './ReportForm';
+import { SuspendForm } from './SuspendForm';
 import { usePostActions, type PostSheet } from './usePostActions';
 
 /** One options menu for all the posts of a screen. Render `sheets` once. */

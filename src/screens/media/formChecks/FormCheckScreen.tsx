@@ -9,10 +9,10 @@ import { enqueueFormCheck } from '../../../hooks/media/useSubmissionUpload';
 import { reportError } from '../../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../../services/mediaPicker';
 import { LIMITS } from '../../../utils/limits';
+import { FORM_CHECK_ASPECT_RATIO } from '../submissions/FormCheckVideo';
 import { COPY_FAILED_MESSAGE } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
 import { FilmingTips } from './FilmingTips';
-import { FORM_CHECK_ASPECT_RATIO } from '../submissions/FormCheckVideo';
 
 type FormCheckParams = { contentId?: string; exerciseName?: string } | undefined;
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, CardFallback, CardHeader, RowGroup, Stack } from '../../../components';
-import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useSubmissions } from '../../../hooks/media/useSubmissions';
+import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { UploadStatus } from '../submissions/UploadStatus';
 import { FormCheckRow } from './FormCheckRow';

@@ -1,8 +1,8 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
 import { Button, EmptyState } from '../../../components';
-import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useSubmissions } from '../../../hooks/media/useSubmissions';
+import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { SubmissionList } from '../submissions/SubmissionList';
 import { FormCheckRow } from './FormCheckRow';
 

@@ -17,17 +17,17 @@ import {
   useDiscardGuard,
   type MenuAction,
 } from '../../../components';
-import { useLocalToday } from '../../../hooks/useLocalToday';
 import { useMediaPicker } from '../../../hooks/media/useMediaPicker';
 import { enqueuePhotoSet, type Pose } from '../../../hooks/media/useSubmissionUpload';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { reportError } from '../../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../../services/mediaPicker';
 import { LIMITS } from '../../../utils/limits';
+import { PhotoTile } from '../submissions/PhotoTile';
 import { COPY_FAILED_MESSAGE, POSE_LABELS, POSES } from '../submissions/submissionText';
+import { TakenDateField } from '../submissions/TakenDateField';
 import { VisibilityNote } from '../submissions/VisibilityNote';
 import { findPhotoDateError, findTakenDate } from './photoDates';
-import { PhotoTile } from '../submissions/PhotoTile';
-import { TakenDateField } from '../submissions/TakenDateField';
 
 export function AddPhotosScreen() {
   const navigation = useNavigation();

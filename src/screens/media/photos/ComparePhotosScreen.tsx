@@ -12,8 +12,8 @@ import {
   Screen,
   SkeletonCards,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useSubmissions } from '../../../hooks/media/useSubmissions';
+import { useAccount } from '../../../hooks/useAccount';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
 import { PoseComparison } from './PoseComparison';

@@ -3,8 +3,8 @@ import { AppText, Avatar, Banner, Row, Stack } from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatShortDate } from '../../../utils/dates';
 import { getCoachName } from '../submissions/FeedbackCard';
-import { POSE_LABELS, POSES } from '../submissions/submissionText';
 import { findPhoto, PhotoTile } from '../submissions/PhotoTile';
+import { POSE_LABELS, POSES } from '../submissions/submissionText';
 
 function describeRefusedPhotos(photos: RefusedPhoto[]): string {
   if (photos.length === POSES.length) return "These photos weren't added. Tap to see why.";

@@ -2,8 +2,8 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useLayoutEffect } from 'react';
 
 import { Button, Card, CardHeader, EmptyState, IconButton, SkeletonCards } from '../../../components';
-import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useSubmissions } from '../../../hooks/media/useSubmissions';
+import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { formatDateWithYear } from '../../../utils/dates';
 import { StatusChip } from '../submissions/StatusChip';
 import { SubmissionList } from '../submissions/SubmissionList';

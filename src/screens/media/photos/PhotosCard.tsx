@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, CardFallback, CardHeader, Row, Touchable } from '../../../components';
-import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useSubmissions } from '../../../hooks/media/useSubmissions';
+import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
 import { StatusChip } from '../submissions/StatusChip';

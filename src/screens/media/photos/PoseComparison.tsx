@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { MediaSubmission } from '../../../api/generated';
 import { Row, SegmentedControl } from '../../../components';
-import { ImageViewer } from '../shared/ImageViewer';
 import { formatDateWithYear } from '../../../utils/dates';
-import { POSE_LABELS, POSES } from '../submissions/submissionText';
+import { ImageViewer } from '../shared/ImageViewer';
 import { findPhoto, PhotoTile } from '../submissions/PhotoTile';
+import { POSE_LABELS, POSES } from '../submissions/submissionText';
 
 const POSE_OPTIONS = POSES.map((pose) => ({ value: pose, label: POSE_LABELS[pose] }));
 

@@ -3,8 +3,8 @@ import { differenceInHours } from 'date-fns';
 
 import type { MediaSubmission } from '../../../api/generated';
 import { Avatar, Chip, EmptyState, ListRow, ListScreen, SectionHeader } from '../../../components';
-import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { usePendingReviewCount, useReviewQueue } from '../../../hooks/media/useSubmissions';
+import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { formatRelativeTime } from '../../../utils/dates';
 import { getSubmissionTitle } from '../submissions/submissionText';
 

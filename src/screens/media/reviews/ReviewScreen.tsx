@@ -19,9 +19,9 @@ import {
   useReviewSubmission,
 } from '../../../hooks/media/useSubmissions';
 import { LIMITS } from '../../../utils/limits';
-import { FormCheckVideo } from '../submissions/FormCheckVideo';
 import { PoseComparison } from '../photos/PoseComparison';
 import { FeedbackCard } from '../submissions/FeedbackCard';
+import { FormCheckVideo } from '../submissions/FormCheckVideo';
 import { SubmissionLoader } from '../submissions/SubmissionLoader';
 import { SubmissionSummary } from '../submissions/SubmissionSummary';
 import { getSubmissionTitle } from '../submissions/submissionText';

@@ -3,13 +3,13 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getMediaId, type MediaReference } from '../../../hooks/media/useSignedMedia';
-import { colors, layout, spacing } from '../../../theme';
 import { AppText } from '../../../components/AppText';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Stack';
-import { SignedImage } from './SignedImage';
 import { ZoomView, type SwipeDirection } from '../../../components/media/ZoomView';
+import { Row } from '../../../components/Stack';
+import { getMediaId, type MediaReference } from '../../../hooks/media/useSignedMedia';
+import { colors, layout, spacing } from '../../../theme';
+import { SignedImage } from './SignedImage';
 
 interface ImageViewerProps {
   images: readonly { media: MediaReference; label: string }[];

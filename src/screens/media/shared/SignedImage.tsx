@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { Icon } from '../../../components/Icon';
 import { useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
 import { colors } from '../../../theme';
-import { Icon } from '../../../components/Icon';
 
 interface SignedImageProps {
   media: MediaReference;

@@ -6,16 +6,16 @@ import { toApiProblem } from '../../../api/apiProblem';
 import type { Media } from '../../../api/generated';
 import { getUploadProblemMessage } from '../../../api/problemMessages';
 import { isFileRefusal } from '../../../api/uploads';
-import { useMediaPicker } from '../../../hooks/media/useMediaPicker';
-import type { MediaReference } from '../../../hooks/media/useSignedMedia';
-import { useUpload } from '../../../hooks/media/useUpload';
-import { radii } from '../../../theme';
-import { MEDIA_LIMITS } from '../../../utils/mediaLimits';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/Progress';
+import { useMediaPicker } from '../../../hooks/media/useMediaPicker';
+import type { MediaReference } from '../../../hooks/media/useSignedMedia';
+import { useUpload } from '../../../hooks/media/useUpload';
+import { radii } from '../../../theme';
+import { MEDIA_LIMITS } from '../../../utils/mediaLimits';
 import { SignedImage } from './SignedImage';
 
 interface UploadFieldProps {

@@ -1,10 +1,10 @@
-import { getMediaId, useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
-import { useIsOffline } from '../../../stores/connectivity';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
-import { Stack } from '../../../components/Stack';
 import { VideoFrame, type VideoFrameProps } from '../../../components/media/VideoFrame';
+import { Stack } from '../../../components/Stack';
+import { getMediaId, useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
+import { useIsOffline } from '../../../stores/connectivity';
 
 interface VideoPlayerProps extends Omit<
   VideoFrameProps,

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { MediaSubmission } from '../../../api/generated';
 import { Button, showToast, useDiscardGuard } from '../../../components';
-import { useLocalToday } from '../../../hooks/useLocalToday';
 import { useSetPhotoSetDate } from '../../../hooks/media/useSubmissions';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { findPhotoDateError } from '../photos/photoDates';
 import { TakenDateField } from './TakenDateField';
 

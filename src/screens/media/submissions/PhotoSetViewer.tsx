@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { MediaSubmission } from '../../../api/generated';
 import { Row } from '../../../components';
-import { ImageViewer } from '../shared/ImageViewer';
 import { formatDateWithYear } from '../../../utils/dates';
-import { POSE_LABELS, POSES } from './submissionText';
+import { ImageViewer } from '../shared/ImageViewer';
 import { findPhoto, PhotoTile } from './PhotoTile';
+import { POSE_LABELS, POSES } from './submissionText';
 
 interface PhotoSetViewerProps {
   photoSet: MediaSubmission;

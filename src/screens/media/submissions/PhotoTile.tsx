@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Media, MediaSubmission } from '../../../api/generated';
 import { AppText, Icon, Touchable, type IconName } from '../../../components';
-import { SignedImage } from '../shared/SignedImage';
 import type { Pose } from '../../../hooks/media/useSubmissionUpload';
 import { colors, gradients, radii, spacing } from '../../../theme';
+import { SignedImage } from '../shared/SignedImage';
 
 export function findPhoto(photoSet: MediaSubmission | undefined, pose: Pose): Media | undefined {
   return photoSet?.files.find((file) => file.pose === pose);

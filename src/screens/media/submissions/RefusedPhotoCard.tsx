@@ -14,9 +14,9 @@ import {
   Row,
   Stack,
 } from '../../../components';
-import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useMediaPicker } from '../../../hooks/media/useMediaPicker';
 import { useReplacePhoto } from '../../../hooks/media/useSubmissions';
+import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import type { PickSource } from '../../../services/mediaPicker';
 import { POSE_LABELS } from './submissionText';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import type { GetSubmissionResponse } from '../../../api/generated';
 import { EmptyState, QueryFallback, Screen, SkeletonCards } from '../../../components';
-import { useIsNotFound } from '../../../hooks/useIsNotFound';
 import { useSubmission } from '../../../hooks/media/useSubmissions';
+import { useIsNotFound } from '../../../hooks/useIsNotFound';
 
 interface SubmissionLoaderProps {
   submissionId: string;

@@ -18,11 +18,11 @@ import {
   useDeleteSubmission,
   useSetPhotoSetPrivacy,
 } from '../../../hooks/media/useSubmissions';
+import { FeedbackCard } from './FeedbackCard';
 import { FormCheckVideo } from './FormCheckVideo';
 import { PhotoSetDateField } from './PhotoSetDateField';
 import { PhotoSetViewer } from './PhotoSetViewer';
 import { RefusedPhotoCard } from './RefusedPhotoCard';
-import { FeedbackCard } from './FeedbackCard';
 import { SubmissionLoader } from './SubmissionLoader';
 import { SubmissionSummary } from './SubmissionSummary';
 import { getSubmissionTitle } from './submissionText';

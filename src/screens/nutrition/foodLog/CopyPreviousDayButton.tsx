@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import type { DaySummary } from '../../../api/generated';
 import { Button, ListRow, RowGroup, Sheet, Tick } from '../../../components';
+import { addFoods } from '../../../hooks/nutrition/useFoodLogs';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDaySummary } from '../../../hooks/useDays';
-import { addFoods } from '../../../hooks/nutrition/useFoodLogs';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { addDaysToDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';

@@ -4,9 +4,9 @@ import type { FoodLog } from '../../../api/generated';
 import { Button, Sheet } from '../../../components';
 import { deleteFoodLog, writeFoodLog } from '../../../hooks/nutrition/useFoodLogs';
 import { scaleMacros } from '../../../utils/macros';
+import { KcalSummary } from '../shared/KcalSummary';
 import { ServingsField } from '../shared/ServingsField';
 import { FoodForm } from './FoodForm';
-import { KcalSummary } from '../shared/KcalSummary';
 
 interface EditFoodLogSheetProps {
   log: FoodLog;

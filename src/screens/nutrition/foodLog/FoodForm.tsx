@@ -4,14 +4,14 @@ import { get, useForm, useWatch } from 'react-hook-form';
 
 import { zFoodLogInput } from '../../../api/generated/zod.gen';
 import { Banner, Button, FormNumberField, FormTextField, Stack } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import type { FoodPortion } from '../../../hooks/nutrition/useFoodLogs';
+import { useAccount } from '../../../hooks/useAccount';
 import { scaleMacros } from '../../../utils/macros';
 import { formatNumberInput } from '../../../utils/numbers';
 import { convertFromMetric, convertToMetric, getUnitLabel } from '../../../utils/units';
-import { createAmountSchema, createFoodSchema, MACRO_SCHEMAS } from './foodSchema';
 import { KcalSummary } from '../shared/KcalSummary';
 import { formatMacroTexts, MacroFields, parseMacroTexts } from '../shared/MacroFields';
+import { createAmountSchema, createFoodSchema, MACRO_SCHEMAS } from './foodSchema';
 
 interface FoodFormProps {
   /** The food to start from. Changing its amount scales its macros, until one of them is edited. */

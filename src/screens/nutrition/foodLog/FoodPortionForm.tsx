@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import type { Food } from '../../../api/generated';
 import { AppText, Button, ChipGroup, Stack, TextField } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import type { FoodPortion } from '../../../hooks/nutrition/useFoodLogs';
+import { useAccount } from '../../../hooks/useAccount';
 import { scaleMacros } from '../../../utils/macros';
 import { formatNumberInput, parseNumberInput } from '../../../utils/numbers';
 import { convertToMetric, formatQuantity, type UnitSystem } from '../../../utils/units';
-import { MAX_FOOD_GRAMS, MAX_MACRO_GRAMS } from './foodLimits';
 import { KcalSummary } from '../shared/KcalSummary';
+import { MAX_FOOD_GRAMS, MAX_MACRO_GRAMS } from './foodLimits';
 
 interface Measure {
   label: string;

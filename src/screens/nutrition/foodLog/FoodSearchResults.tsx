@@ -1,5 +1,5 @@
-import type { Food } from '../../../api/generated';
 import { isOfflineError } from '../../../api/apiProblem';
+import type { Food } from '../../../api/generated';
 import { AppText, Banner, ErrorBanner, ListRow, RowGroup, SkeletonRows } from '../../../components';
 import { useFoodSearch } from '../../../hooks/nutrition/useFoodLogs';
 import { formatKcal, formatMacros } from '../../../utils/macros';

@@ -7,8 +7,8 @@ import {
   SkeletonRows,
   Stack,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useRecentFoods, type FoodPortion } from '../../../hooks/nutrition/useFoodLogs';
+import { useAccount } from '../../../hooks/useAccount';
 import { formatFoodSummary } from './foodLabels';
 
 interface RecentFoodsProps {

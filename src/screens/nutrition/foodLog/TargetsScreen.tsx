@@ -14,8 +14,8 @@ import {
   SkeletonCards,
   StatTile,
 } from '../../../components';
-import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useCurrentMacroTarget, useMacroTargets } from '../../../hooks/nutrition/useMacroTargets';
+import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { macroTones } from '../../../theme';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';

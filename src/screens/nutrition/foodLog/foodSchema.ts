@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { doMacrosFitWeight } from '../../../utils/macros';
 import { createOptionalNumberSchema, formatNumber } from '../../../utils/numbers';
 import { convertFromMetric, convertToMetric, getUnitLabel, type UnitSystem } from '../../../utils/units';
-import { MAX_FOOD_GRAMS, MAX_MACRO_GRAMS } from './foodLimits';
 import { createMacroSchemas } from '../shared/MacroFields';
+import { MAX_FOOD_GRAMS, MAX_MACRO_GRAMS } from './foodLimits';
 
 export const MACRO_SCHEMAS = createMacroSchemas(MAX_MACRO_GRAMS);
 

@@ -2,8 +2,8 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import { AppText, Button, ErrorBanner, LabeledField, SegmentedControl, Stack } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useGenerateGroceryList } from '../../../hooks/nutrition/useGroceryList';
+import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import type { GroceryList } from '../../../api/generated';
 import { AppText, IconButton, Row, Stack, TickMark, Touchable } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import {
   deleteManualItem,
   isManualItem,
   setItemChecked,
   type GroceryItem,
 } from '../../../hooks/nutrition/useGroceryList';
+import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatGroceryAmount, formatIngredientName } from '../../../utils/ingredientAmounts';
 import { describeGroceryItem, formatMissingAmount, isBought } from './grocerySections';

@@ -3,8 +3,8 @@ import { Share, StyleSheet } from 'react-native';
 
 import type { GroceryList } from '../../../api/generated';
 import { Banner, Button, Card, CardHeader, ProgressBar, Row, Sheet, showToast } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { uncheckAllItems } from '../../../hooks/nutrition/useGroceryList';
+import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { reportError } from '../../../services/errorReporting';
 import { spacing } from '../../../theme';

@@ -1,7 +1,7 @@
 import type { MealPlanWeek } from '../../../api/generated';
 import { Button } from '../../../components';
-import { showErrorToast } from '../../../hooks/showErrorToast';
 import { useGenerateMealPlan } from '../../../hooks/nutrition/useMealPlanning';
+import { showErrorToast } from '../../../hooks/showErrorToast';
 import { formatShortDate } from '../../../utils/dates';
 
 interface ExtendPlanButtonProps {

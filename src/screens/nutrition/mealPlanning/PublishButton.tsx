@@ -1,8 +1,8 @@
 import { getProblemCode } from '../../../api/apiProblem';
 import type { MealPlanDraft, MealPlanWeek } from '../../../api/generated';
 import { Button, ErrorBanner, requestConfirmation, showToast } from '../../../components';
-import { showErrorToast } from '../../../hooks/showErrorToast';
 import { usePublishMealPlan } from '../../../hooks/nutrition/useMealPlanning';
+import { showErrorToast } from '../../../hooks/showErrorToast';
 import { formatShortDate } from '../../../utils/dates';
 import { formatDraftRange, useDraftVersion } from './draftChanges';
 

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { MealPlanDraft, MealPlanWeek } from '../../../api/generated';
 import { ActionSheet, IconButton, requestConfirmation, type MenuAction } from '../../../components';
-import { showErrorToast } from '../../../hooks/showErrorToast';
 import { useCopyMealPlanDays, useDiscardMealPlanDraft } from '../../../hooks/nutrition/useMealPlanning';
+import { showErrorToast } from '../../../hooks/showErrorToast';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { showCopyToast } from './CopyDaySheet';
 import { formatDraftRange } from './draftChanges';

@@ -1,6 +1,6 @@
 import type { MealPlanWeek, MealSlot } from '../../../api/generated';
-import { useEditConflict } from '../../../hooks/useEditConflict';
 import { useMealPlanWeek } from '../../../hooks/nutrition/useMealPlanning';
+import { useEditConflict } from '../../../hooks/useEditConflict';
 import { SLOT_STYLES } from '../shared/mealLabels';
 import { describeMeal } from './draftChanges';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner, Button, Card, ListRow, MacroChips, Row, Tick } from '../../../components';
-import { useLocalToday } from '../../../hooks/useLocalToday';
 import { setMealEaten, type DayMeal } from '../../../hooks/nutrition/useMeals';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { spacing } from '../../../theme';
 import { formatMealSummary, SLOT_STYLES } from '../shared/mealLabels';
 

@@ -17,18 +17,18 @@ import {
   SkeletonRows,
   Stack,
 } from '../../../components';
-import { useDaySummary } from '../../../hooks/useDays';
-import { useLocalToday } from '../../../hooks/useLocalToday';
 import {
   listDayMeals,
   setMealEaten,
   usePlannedRecipe,
   type DayMeal,
 } from '../../../hooks/nutrition/useMeals';
+import { useDaySummary } from '../../../hooks/useDays';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { formatRelativeDay } from '../../../utils/dates';
 import { KcalSummary } from '../shared/KcalSummary';
-import { FlaggedMealBanner } from './MealCard';
 import { formatServings, SLOT_STYLES } from '../shared/mealLabels';
+import { FlaggedMealBanner } from './MealCard';
 import { RecipeInstructions } from './RecipeInstructions';
 import { SwapSheet } from './SwapSheet';
 

@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 
 import type { DaySummary, PlannedMeal } from '../../../api/generated';
 import { AppText, EmptyState, QueryView, Screen, SkeletonCards } from '../../../components';
+import { listDayMeals } from '../../../hooks/nutrition/useMeals';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLocalToday } from '../../../hooks/useLocalToday';
-import { listDayMeals } from '../../../hooks/nutrition/useMeals';
 import { formatKcal, formatMacros, sumMacros } from '../../../utils/macros';
 import { DayPicker } from '../shared/DayPicker';
-import { MealCard } from './MealCard';
 import { NoMealsState } from '../shared/NoMealsState';
+import { MealCard } from './MealCard';
 import { SwapSheet } from './SwapSheet';
 
 interface MealPlanSegmentProps {

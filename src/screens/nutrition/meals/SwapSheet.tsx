@@ -2,9 +2,9 @@ import { useState } from 'react';
 
 import type { MealOption, PlannedMeal } from '../../../api/generated';
 import { AppText, Button, EmptyState, QueryView, RowGroup, Sheet, showToast } from '../../../components';
+import { useSwapMeal, useSwapOptions } from '../../../hooks/nutrition/useMeals';
 import { showErrorToast } from '../../../hooks/showErrorToast';
 import { useAccount } from '../../../hooks/useAccount';
-import { useSwapMeal, useSwapOptions } from '../../../hooks/nutrition/useMeals';
 import { formatNumber } from '../../../utils/numbers';
 import { MealOptionRow } from '../shared/MealOptionRow';
 

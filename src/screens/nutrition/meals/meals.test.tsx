@@ -10,10 +10,10 @@ import {
 import { createNetworkError, createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { addDaysToDate, formatLongDate, toLocalDate } from '../../../utils/dates';
-import { NextMealCard } from '../../today/NextMealCard';
-import { MealDetailScreen } from './MealDetailScreen';
 import { createMealsTarget } from '../../../utils/mealsTarget';
+import { NextMealCard } from '../../today/NextMealCard';
 import { MealsScreen } from '../MealsScreen';
+import { MealDetailScreen } from './MealDetailScreen';
 
 const MEAL_PATH = '/members/:memberId/meals/:date/:slot';
 

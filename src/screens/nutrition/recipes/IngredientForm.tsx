@@ -16,8 +16,8 @@ import {
 } from '../../../components';
 import { formatKcal, formatMacros, scaleMacros } from '../../../utils/macros';
 import { formatNumberInput } from '../../../utils/numbers';
-import { formatMacroTexts, MacroFields } from '../shared/MacroFields';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
+import { formatMacroTexts, MacroFields } from '../shared/MacroFields';
 import { createIngredientSchema, quantitySchema, type IngredientChoice } from './ingredientSchema';
 import { IngredientTagsField } from './IngredientTagsField';
 import { useIngredientTags } from './useIngredientTags';

@@ -22,13 +22,13 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../../components';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import {
   fetchRecipe,
   useRecipe,
   useSaveRecipe,
   useSetRecipeArchived,
 } from '../../../hooks/nutrition/useRecipes';
+import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import { SLOT_OPTIONS } from '../shared/mealLabels';
 import { IngredientsCard } from './IngredientsCard';
 import { mergeRecipeEdits } from './mergeRecipeEdits';

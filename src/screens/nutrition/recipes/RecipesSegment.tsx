@@ -14,9 +14,9 @@ import {
   Stack,
   type Option,
 } from '../../../components';
+import { useLoadStarterRecipes, useRecipes } from '../../../hooks/nutrition/useRecipes';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useLoadStarterRecipes, useRecipes } from '../../../hooks/nutrition/useRecipes';
 import { formatKcal, formatMacros } from '../../../utils/macros';
 import { SLOT_OPTIONS, SLOT_STYLES } from '../shared/mealLabels';
 

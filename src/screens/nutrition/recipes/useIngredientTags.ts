@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { ExclusionTag } from '../../../api/generated';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useIngredientTagSuggestion } from '../../../hooks/nutrition/useRecipes';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { IngredientChoice } from './ingredientSchema';
 
 /** The selected tags, plus any tag suggested by a name change since the selection. */

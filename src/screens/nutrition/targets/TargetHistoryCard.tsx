@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { MacroTarget } from '../../../api/generated';
 import { Button, Card, CardHeader, Chip, ListRow, RowGroup } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useMacroTargets } from '../../../hooks/nutrition/useMacroTargets';
+import { useAccount } from '../../../hooks/useAccount';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatMacros } from '../../../utils/macros';
 import { formatNumber, formatSignedNumber } from '../../../utils/numbers';

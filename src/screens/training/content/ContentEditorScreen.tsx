@@ -22,8 +22,6 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../../components';
-import { UploadField } from '../../media/shared/UploadField';
-import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { showErrorToast } from '../../../hooks/showErrorToast';
 import {
   fetchContentItem,
@@ -32,6 +30,8 @@ import {
   useSetContentItemArchived,
 } from '../../../hooks/training/useContentItems';
 import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { UploadField } from '../../media/shared/UploadField';
+import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { CATEGORY_OPTIONS, CONTENT_CATEGORIES, EQUIPMENT_OPTIONS } from '../shared/contentLabels';
 import { contentFormSchema, describeContentFields, toContentFormValues } from './contentForm';
 import { ExercisesField } from './ExercisesField';

@@ -2,9 +2,9 @@ import { useNavigation, type NavigationProp, type StaticScreenProps } from '@rea
 
 import { ScreenFrame, SegmentedControl } from '../../../components';
 import { useIsLeadOrAdmin } from '../../../hooks/useAccount';
-import { TemplatesSegment } from '../programs/TemplatesSegment';
-import { RecipesSegment } from '../../nutrition/recipes/RecipesSegment';
 import { GroupSessionsSegment } from '../../groupSessions/GroupSessionsSegment';
+import { RecipesSegment } from '../../nutrition/recipes/RecipesSegment';
+import { TemplatesSegment } from '../programs/TemplatesSegment';
 import { ContentItemsSegment } from './ContentItemsSegment';
 
 const SECTION_OPTIONS = [

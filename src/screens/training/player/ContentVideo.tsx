@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import type { ContentItem } from '../../../api/generated';
 import { AppText, Chip, Row } from '../../../components';
-import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { formatDuration } from '../../../utils/units';
+import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { ContentCover } from '../shared/ContentCover';
 import { EQUIPMENT_LABELS, getContentAppearance } from '../shared/contentLabels';
 import type { UpdateDraft } from './useWorkoutDraft';

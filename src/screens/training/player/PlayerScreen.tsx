@@ -7,15 +7,15 @@ import { useLayoutEffect, useState } from 'react';
 import type { ContentItem } from '../../../api/generated';
 import { EmptyState, QueryFallback, requestConfirmation, Screen, SkeletonCards } from '../../../components';
 import { usePlayableItem } from '../../../hooks/training/useContentItems';
-import { useDaySummary } from '../../../hooks/useDays';
 import { createWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
+import { useDaySummary } from '../../../hooks/useDays';
 import { useIsOffline } from '../../../stores/connectivity';
 import { FinishSummary, type FinishedSession } from './FinishSummary';
 import { MindfulnessSession } from './MindfulnessSession';
-import { WorkoutSessionNotices } from './WorkoutSessionNotices';
-import type { WorkoutSessionResult } from './workoutSessionProps';
 import { useWorkoutDraft } from './useWorkoutDraft';
 import { WorkoutSession } from './WorkoutSession';
+import { WorkoutSessionNotices } from './WorkoutSessionNotices';
+import type { WorkoutSessionResult } from './workoutSessionProps';
 
 /** With less active time, the workout counts as untracked and its log has no duration. */
 const MIN_TRACKED_SECONDS = 60;

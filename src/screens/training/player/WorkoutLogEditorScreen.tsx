@@ -16,9 +16,9 @@ import {
   TextField,
   useDiscardGuard,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { usePlayableItem } from '../../../hooks/training/useContentItems';
 import { updateWorkoutLog, useWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
+import { useAccount } from '../../../hooks/useAccount';
 import { formatRelativeDay } from '../../../utils/dates';
 import { EffortPicker } from './EffortPicker';
 import { createLogFormValues, minutesSchema, toLogChanges, type LogFormValues } from './logForm';

@@ -4,16 +4,15 @@ import { Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Screen, showToast } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useExerciseSummaries } from '../../../hooks/training/useWorkoutLogs';
+import { useAccount } from '../../../hooks/useAccount';
 import type { SetDraft } from '../../../stores/workoutDrafts';
 import { spacing } from '../../../theme';
 import { ContentDetails, ContentVideo } from './ContentVideo';
 import { CountdownBar, createCountdown } from './CountdownBar';
 import { EffortSheet, type EffortAnswers } from './EffortSheet';
-import { matchExerciseDrafts } from './exerciseMatching';
 import { CollapsedExercise, ExerciseCard } from './ExerciseCard';
-import type { WorkoutSessionProps } from './workoutSessionProps';
+import { matchExerciseDrafts } from './exerciseMatching';
 import {
   buildExerciseRows,
   findRecords,
@@ -22,6 +21,7 @@ import {
   type ExerciseRows,
   type SetStatus,
 } from './setRows';
+import type { WorkoutSessionProps } from './workoutSessionProps';
 
 /** Below this window height, a pinned video and the keyboard would cover the sets. */
 const MIN_HEIGHT_FOR_PINNED_VIDEO = 800;

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../../api/generated';
 import { AppText, DateField, QueryView, SkeletonCards } from '../../../components';
-import { useTemplatePreview, type TemplateTarget } from '../../../hooks/training/useProgramTemplates';
 import { useMemberOverview } from '../../../hooks/coaching/useRoster';
+import { useTemplatePreview, type TemplateTarget } from '../../../hooks/training/useProgramTemplates';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
 import { HealthNotice } from './HealthNotice';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../../api/generated';
 import { Button, ListRow, Sheet, type SheetProps } from '../../../components';
-import { useProgramTemplates, type TemplateTarget } from '../../../hooks/training/useProgramTemplates';
 import { useMemberOverview } from '../../../hooks/coaching/useRoster';
+import { useProgramTemplates, type TemplateTarget } from '../../../hooks/training/useProgramTemplates';
 import { describeTemplate, MemberTemplateForm } from './ApplyTemplateForm';
 import { HealthNotice } from './HealthNotice';
 import { PagedRows } from './PagedRows';

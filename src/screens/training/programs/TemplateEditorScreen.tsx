@@ -17,13 +17,13 @@ import {
   SkeletonCards,
   useDiscardGuard,
 } from '../../../components';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import {
   fetchProgramTemplate,
   useDeleteProgramTemplate,
   useEditableTemplate,
   useSaveProgramTemplate,
 } from '../../../hooks/training/useProgramTemplates';
+import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import {
   createTemplateFormValues,
   describeTemplateFields,

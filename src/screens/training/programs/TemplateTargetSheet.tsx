@@ -13,10 +13,10 @@ import {
   SegmentedControl,
   Sheet,
 } from '../../../components';
-import { useGroupSessions } from '../../../hooks/groupSessions/useGroupSessions';
-import { useLocalToday } from '../../../hooks/useLocalToday';
-import type { TemplateTarget } from '../../../hooks/training/useProgramTemplates';
 import { useRoster } from '../../../hooks/coaching/useRoster';
+import { useGroupSessions } from '../../../hooks/groupSessions/useGroupSessions';
+import type { TemplateTarget } from '../../../hooks/training/useProgramTemplates';
+import { useLocalToday } from '../../../hooks/useLocalToday';
 import { formatShortDate } from '../../../utils/dates';
 import { getFirstName } from '../../../utils/names';
 import { ApplyTemplateForm, describeTemplate, MemberTemplateForm } from './ApplyTemplateForm';

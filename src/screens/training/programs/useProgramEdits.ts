@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import type { ScheduleDay } from '../../../api/generated';
-import { useEditConflict } from '../../../hooks/useEditConflict';
 import { fetchScheduleDays, useSaveProgramDays } from '../../../hooks/training/useSchedule';
+import { useEditConflict } from '../../../hooks/useEditConflict';
 import type { DayItem } from './EditableDay';
 import { describeScheduleDays, rebaseDayEdit, type DayEdit } from './programEdits';
 

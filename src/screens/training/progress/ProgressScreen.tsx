@@ -15,10 +15,10 @@ import {
   SkeletonCards,
   StatTile,
 } from '../../../components';
-import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useProgressSummary } from '../../../hooks/training/useProgress';
-import { FormChecksCard } from '../../media/formChecks/FormChecksCard';
+import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { HabitEntrySheet } from '../../habits/HabitEntrySheet';
+import { FormChecksCard } from '../../media/formChecks/FormChecksCard';
 import { PhotosCard } from '../../media/photos/PhotosCard';
 import { TrainingLinks } from './TrainingLinks';
 import { WeightTrendCard } from './WeightTrendCard';

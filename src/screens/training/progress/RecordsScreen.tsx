@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
 import { AppText, EmptyState, ListRow, ListScreen } from '../../../components';
+import { useExerciseSummaries } from '../../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
-import { useExerciseSummaries } from '../../../hooks/training/useWorkoutLogs';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatSet } from '../../../utils/exerciseSets';
 

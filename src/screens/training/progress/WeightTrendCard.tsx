@@ -14,9 +14,9 @@ import {
   TrendChart,
   type Action,
 } from '../../../components';
+import { useWeightTrend } from '../../../hooks/training/useProgress';
 import { useAccount } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
-import { useWeightTrend } from '../../../hooks/training/useProgress';
 import { spacing } from '../../../theme';
 import { addDaysToDate, formatShortDate } from '../../../utils/dates';
 import { convertFromMetric, formatWeight, formatWeightChange, type UnitSystem } from '../../../utils/units';

@@ -13,8 +13,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { WorkoutDay, WorkoutDayStatus } from '../../../api/generated';
 import { AppText, Card, CardFallback, PeriodPager, Row, Stack } from '../../../components';
-import { useMemberToday } from '../../../hooks/useMemberToday';
 import { useWorkoutDays } from '../../../hooks/training/useProgress';
+import { useMemberToday } from '../../../hooks/useMemberToday';
 import { applyOpacity, colors, radii, spacing, type Tone } from '../../../theme';
 import { formatLongDate, formatWeekday, listDates, toLocalDate } from '../../../utils/dates';
 

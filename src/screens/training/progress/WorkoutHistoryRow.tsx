@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { WorkoutHistoryEntry } from '../../../api/generated';
 import { AppText, Button, Chip, ListRow, RowGroup, Sheet } from '../../../components';
+import { deleteWorkoutLogs } from '../../../hooks/training/useWorkoutLogs';
 import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
-import { deleteWorkoutLogs } from '../../../hooks/training/useWorkoutLogs';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatSet, isSameExercise } from '../../../utils/exerciseSets';
 import { formatCount } from '../../../utils/numbers';

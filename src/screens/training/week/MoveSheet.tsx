@@ -9,8 +9,8 @@ import {
   showToast,
   Stack,
 } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useMoveScheduledItem, useMoveTargets } from '../../../hooks/training/useSchedule';
+import { useAccount } from '../../../hooks/useAccount';
 import { formatRelativeDay } from '../../../utils/dates';
 
 export interface MoveSource {

@@ -15,9 +15,9 @@ import {
   Stepper,
   type SheetProps,
 } from '../../../components';
+import { usePauseDays } from '../../../hooks/training/useSchedule';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
-import { usePauseDays } from '../../../hooks/training/useSchedule';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';
 import { formatCount } from '../../../utils/numbers';

@@ -1,6 +1,6 @@
 import { Button, ErrorBanner, QueryView, Sheet, showToast, SkeletonCards } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
 import { useResumeDays, useSchedule } from '../../../hooks/training/useSchedule';
+import { useAccount } from '../../../hooks/useAccount';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';
 

@@ -13,9 +13,9 @@ import {
   SkeletonCards,
   WeekPager,
 } from '../../../components';
+import { useSchedule } from '../../../hooks/training/useSchedule';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
-import { useSchedule } from '../../../hooks/training/useSchedule';
 import { addDaysToDate, formatRelativeDay } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';
 import { getContentAppearance } from '../shared/contentLabels';
