@@ -93,3 +93,44 @@ test('uploading a recording while another lead removes it', async ({ openDemo, c
   await clickButton(page, 'Use mine');
   await expect(page.getByText('Recording published')).toBeVisible();
 });
+
+test("a member's group sessions", async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/sessions');
+  await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
+  await capture(page, 'sessions');
+  await clickButton(page, /^Group coaching, /);
+  await capture(page, 'session');
+  await clickButton(page, 'Back');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await capture(page, 'sessions-past');
+  await clickButton(page, /Recording$/);
+  await capture(page, 'recording');
+});
+
+test("the lead's group sessions and cohorts", async ({ openDemo, capture }) => {
+  const page = await openDemo('rosa', '/sessions');
+  await expect(page.getByRole('button', { name: 'Join' })).toBeVisible();
+  await capture(page, 'sessions-lead');
+  await clickButton(page, /^Group coaching, /);
+  await clickButton(page, 'Cancel session');
+  await capture(page, 'session-cancel');
+  await page.reload();
+  await clickButton(page, 'Edit session');
+  await capture(page, 'session-edit');
+
+  await page.goto('/sessions');
+  await page.getByRole('radio', { name: 'Cohorts' }).click();
+  await clickButton(page, /^Welcome session, .*2 of 8/);
+  await capture(page, 'cohort');
+  await clickButton(page, 'Edit cohort');
+  await capture(page, 'cohort-edit');
+
+  await page.goto('/sessions');
+  await page.getByRole('radio', { name: 'Past' }).click();
+  await clickButton(page, /^Sleep, stress/);
+  await capture(page, 'recording-upload');
+
+  await page.goto('/sessions/new');
+  await clickButton(page, 'Schedule and notify members');
+  await capture(page, 'session-new');
+});
