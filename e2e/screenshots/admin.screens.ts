@@ -68,7 +68,7 @@ test('group sessions without a host', async ({ openDemo, capture }) => {
 test('a removed coach', async ({ openDemo, capture }) => {
   const coach = await createAccount({ role: 'coach', displayName: 'Joanna Kowalska' });
   const coachPage = await openDemo(coach);
-  const page = await openDemo(await createAccount({ role: 'admin' }), `/team/${coach.id}`);
+  const page = await openDemo('avery', `/team/${coach.id}`);
   await page.getByRole('button', { name: 'Remove from the team' }).click();
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(coachPage.getByText("You're no longer on the team.")).toBeVisible();
