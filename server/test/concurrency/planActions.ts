@@ -75,7 +75,7 @@ export const PLAN_ACTIONS = {
     const { version, title, slots } = await getBody(admin, path);
     const changes = {
       exclusionTags: pick([[], ['soy']]),
-      typedMacros: { proteinG: 40, carbsG: pick([30, 60]), fatG: 20 },
+      servingMacros: { proteinG: 40, carbsG: pick([30, 60]), fatG: 20 },
     };
     return prepareRequest(coach, 'put', path, createRecipeInput({ version, title, slots, ...changes }));
   },

@@ -4,8 +4,10 @@ import supertest from 'supertest';
 import { beforeEach, onTestFinished } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from '../../dev/databases.js';
 import { startReleaseProcess } from '../../dev/releaseProcess.js';
-import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
+
+/** A past date, since the release process reads the real time. */
+const LOG_DATE = '2025-01-06';
 
 /** An in-process server that arranges data, on the real time that the release process reads. */
 export async function startFaultServer() {
@@ -41,7 +43,7 @@ export const connectMember = (releaseProcess, member) => ({
 
 export function saveFoodLog(releaseProcess, member) {
   return createClient(releaseProcess, member).put(`/members/${member.id}/food-logs/${randomUUID()}`).send({
-    date: TODAY,
+    date: LOG_DATE,
     name: 'Yoghurt',
     grams: 200,
     proteinG: 20,
@@ -55,7 +57,7 @@ export function saveFoodLog(releaseProcess, member) {
 export async function listFoodLogIds(releaseProcess, member) {
   const { body } = await createClient(releaseProcess, member)
     .get(`/members/${member.id}/days`)
-    .query({ from: TODAY, to: TODAY });
+    .query({ from: LOG_DATE, to: LOG_DATE });
   return body[0].foodLogs.map(({ id }) => id);
 }
 

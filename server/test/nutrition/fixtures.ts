@@ -11,20 +11,22 @@ export function createIngredient(name, quantity = 100, unit = 'g') {
   return { name, quantity, unit, aisle: 'other', macrosPerUnit: null, exclusionTags: [] };
 }
 
-/** `typedMacros` become the first ingredient's own values. With null, `ingredients` stay as given. */
+/** `servingMacros` become the first ingredient's own values. With null, `ingredients` stay as given. */
 export function createRecipeInput({
-  typedMacros = MACROS_500_KCAL,
+  servingMacros = MACROS_500_KCAL,
   ingredients = [createIngredient('millet')],
   ...overrides
 } = {}) {
   const [first, ...others] = ingredients;
   const divideMacros = () =>
-    Object.fromEntries(Object.entries(typedMacros).map(([macro, grams]) => [macro, grams / first.quantity]));
+    Object.fromEntries(
+      Object.entries(servingMacros).map(([macro, grams]) => [macro, grams / first.quantity]),
+    );
   return {
     title: `Recipe ${randomUUID()}`,
     slots: ['lunch'],
     prepMinutes: 10,
-    ingredients: typedMacros ? [{ ...first, macrosPerUnit: divideMacros() }, ...others] : ingredients,
+    ingredients: servingMacros ? [{ ...first, macrosPerUnit: divideMacros() }, ...others] : ingredients,
     steps: ['Cook it.'],
     exclusionTags: [],
     ...overrides,

@@ -129,7 +129,9 @@ describe('saveEatenMeal', () => {
 
     await plan.coach.api
       .put(`/recipes/${recipe.id}`)
-      .send(createRecipeInput({ version: recipe.version, typedMacros: { proteinG: 1, carbsG: 1, fatG: 1 } }))
+      .send(
+        createRecipeInput({ version: recipe.version, servingMacros: { proteinG: 1, carbsG: 1, fatG: 1 } }),
+      )
       .expect(200);
 
     expect((await plan.getDay()).foodLogs).toMatchObject([{ name: recipe.title, proteinG: 40 }]);

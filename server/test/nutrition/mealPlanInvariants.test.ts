@@ -23,7 +23,7 @@ const ACTIONS = {
     await plan.editRecipe(plan.library[recipeIndex], {
       exclusionTags: tags,
       ingredients: [createIngredient('millet', carbsG)],
-      typedMacros: { proteinG: 30, carbsG, fatG: 12 },
+      servingMacros: { proteinG: 30, carbsG, fatG: 12 },
     });
   },
   draftMeal: (plan, { recipeIndex, dayOffset, slot }) =>

@@ -10,7 +10,7 @@ beforeEach(() => server.db.update(recipes).set({ isArchived: true }));
 
 const createRecipeFields = (kcal) => ({
   ingredients: [createIngredient('millet', kcal / 4)],
-  typedMacros: { proteinG: 0, carbsG: kcal / 4, fatG: 0 },
+  servingMacros: { proteinG: 0, carbsG: kcal / 4, fatG: 0 },
 });
 
 /** A 388 kcal recipe, published as lunch for today and tomorrow. */
@@ -59,7 +59,7 @@ describe('editing a published recipe from 388 to 648 kcal', () => {
 
   test('offers an unticked meal at the calories that it was eaten with', async () => {
     const plan = await createPlan(1);
-    await plan.markEaten(plan.lunch, createRecipeFields(388).typedMacros);
+    await plan.markEaten(plan.lunch, createRecipeFields(388).servingMacros);
     await plan.raiseRecipeTo648Kcal();
 
     await plan.markEaten(plan.lunch, { isDeleted: true, updatedAt: `${TODAY}T11:30:00Z` });

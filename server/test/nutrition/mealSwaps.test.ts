@@ -17,7 +17,7 @@ async function createPlannedLunch(memberOptions = {}) {
     ...plan,
     lunch,
     createRecipeOfKcal: (kcal) =>
-      plan.createRecipe({ typedMacros: { proteinG: 0, carbsG: kcal / 4, fatG: 0 } }),
+      plan.createRecipe({ servingMacros: { proteinG: 0, carbsG: kcal / 4, fatG: 0 } }),
     swapToRecipe: (recipe) => plan.member.api.put(mealPath).send({ recipeId: recipe.id, servings: 1 }),
     listOptions: async () => (await plan.member.api.get(`${mealPath}/swap-options`)).body,
   };

@@ -36,7 +36,7 @@ describe('saveRecipe', () => {
   test('computes macros from the ingredients', async () => {
     const eggs = await getCatalogIngredient('eggs');
 
-    const { body } = await saveRecipe({ typedMacros: null, ingredients: [{ ...eggs, quantity: 2 }] });
+    const { body } = await saveRecipe({ servingMacros: null, ingredients: [{ ...eggs, quantity: 2 }] });
 
     expect(body).toMatchObject({ proteinG: 12.6, carbsG: 0.7, fatG: 9.5 });
   });
@@ -44,10 +44,10 @@ describe('saveRecipe', () => {
   test('follows the ingredients when one has no nutrition data', async () => {
     const chicken = await getCatalogIngredient('chicken breast');
     const createIngredients = (quantity) => [{ ...chicken, quantity }, createIngredient('salt', 1, 'tsp')];
-    const { body: recipe } = await saveRecipe({ typedMacros: null, ingredients: createIngredients(150) });
+    const { body: recipe } = await saveRecipe({ servingMacros: null, ingredients: createIngredients(150) });
 
     const { body } = await saveRecipe(
-      { version: recipe.version, typedMacros: null, ingredients: createIngredients(50) },
+      { version: recipe.version, servingMacros: null, ingredients: createIngredients(50) },
       recipe.id,
     );
 
@@ -87,8 +87,8 @@ describe('saveRecipe', () => {
       'an ingredient without an answer on its tags',
       { ingredients: [{ ...createIngredient('Butter, salted'), exclusionTags: undefined }] },
     ],
-    ['a serving without calories', { typedMacros: { proteinG: 0, carbsG: 0, fatG: 0 } }],
-    ['a serving with 900 g of carbs', { typedMacros: { proteinG: 0, carbsG: 900, fatG: 0 } }],
+    ['a serving without calories', { servingMacros: { proteinG: 0, carbsG: 0, fatG: 0 } }],
+    ['a serving with 900 g of carbs', { servingMacros: { proteinG: 0, carbsG: 900, fatG: 0 } }],
     ['a recipe without a slot', { slots: [] }],
   ])('refuses %s', async (_description, overrides) => {
     expect((await saveRecipe(overrides)).body.code).toBe('invalid_request');
