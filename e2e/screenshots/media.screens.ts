@@ -104,9 +104,9 @@ test('the export limit', async ({ openDemo, capture }) => {
 
 test('reviews', async ({ openDemo, capture }) => {
   const page = await openDemo('rosa', '/reviews');
-  await expect(page.getByText('4 waiting')).toBeVisible();
+  await expect(page.getByText(/waiting · oldest first/)).toBeVisible();
   await capture(page, 'queue');
-  await page.getByRole('button', { name: /Maya Thompson/ }).click();
+  await page.getByRole('button', { name: /Maya Thompson Goblet squat/ }).click();
   await page.getByRole('slider').click();
   await page.getByRole('button', { name: 'Speed 1×' }).click();
   await page.getByRole('button', { name: /^Point to/ }).click();
