@@ -77,10 +77,10 @@ test('a removed coach', async ({ openDemo, capture }) => {
 
 test('a chosen coach', async ({ openDemo, capture }) => {
   const host = await createAccount({ role: 'coach', displayName: 'Leah Okafor' });
-  const admin = await createAccount({ role: 'admin', displayName: 'Marta Silva' });
+  await createAccount({ role: 'coach', displayName: 'Marta Silva' });
   const member = await createAccount({ status: 'onboarding', coachId: host.id });
   await callControl('POST', '/cohorts', { coachId: host.id });
-  const adminPage = await openDemo(admin, `/members/${member.id}/membership`);
+  const adminPage = await openDemo('avery', `/members/${member.id}/membership`);
   await adminPage.getByRole('button', { name: /^Coach/ }).click();
   await adminPage
     .getByRole('radio', { name: /^Marta Silva/ })
