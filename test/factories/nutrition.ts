@@ -28,6 +28,8 @@ export function createRecipe(overrides: Partial<Recipe> = {}): Recipe {
     title: 'Lemon chicken rice bowl',
     slots: ['lunch'],
     prepMinutes: 25,
+    yieldServings: 1,
+    keepsDays: 0,
     ingredients: [
       {
         name: 'chicken breast',

@@ -8,6 +8,7 @@ import {
   AISLES,
   calculateRecipeMacros,
   INGREDIENT_UNITS,
+  MAX_KEEPS_DAYS,
   normalizeIngredientName,
 } from '../domain/nutrition/recipeIngredients.js';
 
@@ -42,6 +43,9 @@ const starterRecipeSchema = z.object({
   title: z.string(),
   slots: z.array(z.enum(MEAL_SLOTS)),
   prepMinutes: z.int(),
+  yieldServings: z.int().positive().default(1),
+  keepsDays: z.int().min(0).max(MAX_KEEPS_DAYS),
+  /** Quantities for one serving, whatever `yieldServings` is. */
   ingredients: z.record(z.string(), z.number().positive()),
   steps: z.array(z.string()),
 });

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { readStarterRecipes } from '../../src/db/nutritionData.js';
+import { recipes } from '../../src/db/schema/nutrition.js';
 import { startTestServer } from '../support/testServer.js';
 import { createIngredient, createRecipeInput } from './fixtures.js';
 
-const { createStaff } = await startTestServer();
+const { createStaff, db } = await startTestServer();
 const { api } = await createStaff('lead');
 const { body: firstLoad } = await api.post('/starter-recipes');
 
@@ -14,8 +17,8 @@ const getCatalogIngredient = async (name) =>
 const listRecipes = async (query) => (await api.get('/recipes').query(query)).body;
 
 describe('loadStarterRecipes', () => {
-  test('adds the starter library', () => {
-    expect(firstLoad.addedCount).toBe(90);
+  test('adds the starter library', async () => {
+    expect(firstLoad.addedCount).toBe((await readStarterRecipes()).length);
   });
 
   test('computes tags from the ingredient table', async () => {
@@ -29,6 +32,13 @@ describe('loadStarterRecipes', () => {
     await saveRecipe({ title: 'Renamed cup', version: items[0].version }, items[0].id).expect(200);
 
     expect((await api.post('/starter-recipes')).body.addedCount).toBe(0);
+  });
+
+  test('counts and adds a starter recipe that the library lacks', async () => {
+    await db.delete(recipes).where(eq(recipes.title, 'Seitan fajitas'));
+
+    expect((await api.get('/starter-recipes')).body).toEqual({ missingCount: 1 });
+    expect((await api.post('/starter-recipes')).body).toEqual({ addedCount: 1 });
   });
 });
 
@@ -102,6 +112,14 @@ describe('saveRecipe', () => {
 
     expect(body.code).toBe('edit_conflict');
     expect((await api.get(`/recipes/${id}`)).body.exclusionTags).toEqual(['peanut']);
+  });
+
+  test('keeps yieldServings and keepsDays when the input omits them', async () => {
+    const { id, title, version } = (await saveRecipe({ yieldServings: 4, keepsDays: 3 })).body;
+
+    const { body } = await saveRecipe({ title, version, prepMinutes: 20 }, id);
+
+    expect(body).toMatchObject({ yieldServings: 4, keepsDays: 3 });
   });
 
   test('accepts a repeated create', async () => {

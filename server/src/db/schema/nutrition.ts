@@ -31,6 +31,10 @@ export const recipes = pgTable(
     title: text().notNull(),
     slots: mealSlotEnum().array().notNull(),
     prepMinutes: integer(),
+    /** The servings that the recipe makes as its author wrote it. The editor scales the ingredients by it. */
+    yieldServings: integer().notNull().default(1),
+    /** The days after cooking on which leftovers may be eaten; 0 for a dish that is eaten fresh. */
+    keepsDays: integer().notNull().default(0),
     ingredients: jsonb().$type<RecipeIngredient[]>().notNull(),
     steps: text().array().notNull(),
     /** The tags of the ingredients, and any that the author added for the whole recipe. */

@@ -23,6 +23,9 @@ type IngredientUnit = (typeof INGREDIENT_UNITS)[number];
 /** Keeps the largest portion, 4 servings, within the macro limits of a food log. */
 export const MAX_SERVING_MACRO_GRAMS = 250;
 
+/** The longest time for which cooked food is safe in a refrigerator. */
+export const MAX_KEEPS_DAYS = 4;
+
 export interface RecipeIngredient {
   name: string;
   /** For one serving. */

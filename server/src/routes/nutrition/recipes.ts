@@ -26,6 +26,7 @@ import {
   suggestIngredientTags,
 } from '../../services/nutrition/recipeEditing.js';
 import {
+  countMissingStarterRecipes,
   getRecipe,
   listRecipes,
   loadStarterRecipes,
@@ -85,6 +86,15 @@ export const recipeRoutes = [
     response: recipeSchema,
     handle: async ({ context, params, body }) =>
       presentRecipe(await setRecipeArchived(context, params.recipeId, body.isArchived)),
+  }),
+  defineRoute({
+    operationId: 'countMissingStarterRecipes',
+    summary: 'Count the starter recipes that the library lacks',
+    method: 'get',
+    path: '/starter-recipes',
+    access: ACCESS.lead,
+    response: z.object({ missingCount: z.int() }),
+    handle: ({ context }) => countMissingStarterRecipes(context),
   }),
   defineRoute({
     operationId: 'loadStarterRecipes',

@@ -3,6 +3,7 @@ import { EXCLUSION_TAGS, MEAL_SLOTS } from '../../domain/enums.js';
 import {
   AISLES,
   INGREDIENT_UNITS,
+  MAX_KEEPS_DAYS,
   MAX_SERVING_MACRO_GRAMS,
 } from '../../domain/nutrition/recipeIngredients.js';
 import { createTextSchema, versionInputSchema, versionSchema } from '../common.js';
@@ -29,6 +30,13 @@ export const recipeInputSchema = z
     title: recipeTitleSchema,
     slots: z.array(mealSlotSchema).min(1).max(MEAL_SLOTS.length),
     prepMinutes: z.int().min(1).max(600).nullable(),
+    yieldServings: z.int().min(1).max(24).optional().meta({
+      description:
+        'The servings that the recipe makes as written. Quantities stay per serving. If omitted: unchanged, or 1.',
+    }),
+    keepsDays: z.int().min(0).max(MAX_KEEPS_DAYS).optional().meta({
+      description: 'The days that leftovers keep; 0 is eaten fresh. If omitted: unchanged, or 0.',
+    }),
     ingredients: z
       .array(
         z.object({
@@ -62,6 +70,8 @@ export const recipeSchema = z
     title: z.string(),
     slots: z.array(mealSlotSchema),
     prepMinutes: z.int().nullable(),
+    yieldServings: z.int(),
+    keepsDays: z.int(),
     ingredients: z.array(
       z
         .object({

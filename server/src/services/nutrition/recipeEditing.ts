@@ -78,7 +78,12 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
         .from(recipes)
         .where(eq(recipes.id, recipeId))
         .for('no key update');
-      assertNoEditConflict({ version, stored: stored && pickEditableFields(stored), submitted: values });
+      const storedFields = stored && pickEditableFields(stored);
+      assertNoEditConflict<object>({
+        version,
+        stored: storedFields,
+        submitted: { ...storedFields, ...values },
+      });
       const rows = await transaction.db
         .insert(recipes)
         .values({ ...values, id: recipeId })

@@ -63,6 +63,16 @@ export async function listRecipes({ db }: Context, filter: RecipeFilter) {
   return { items, nextCursor: rows.length > filter.limit ? (items.at(-1)?.title ?? null) : null };
 }
 
+/** The number of recipes that `loadStarterRecipes` would add. */
+export async function countMissingStarterRecipes({ db }: Context): Promise<{ missingCount: number }> {
+  const rows = await db.select({ title: recipes.title, starterTitle: recipes.starterTitle }).from(recipes);
+  const takenTitles = new Set(
+    rows.flatMap((row) => [row.title.toLowerCase(), row.starterTitle?.toLowerCase()]),
+  );
+  const starterRecipes = await readStarterRecipes();
+  return { missingCount: starterRecipes.filter(({ title }) => !takenTitles.has(title.toLowerCase())).length };
+}
+
 /** Adds the starter recipes that are missing. Edited, renamed and archived ones stay as they are. */
 export async function loadStarterRecipes({ db }: Pick<Context, 'db'>): Promise<{ addedCount: number }> {
   const starterRecipes = await readStarterRecipes();
