@@ -41,9 +41,11 @@ async function listReminderDates(page: Page): Promise<string[]> {
 
 function waitForOfflineCache(page: Page, { id }: Account) {
   return page.waitForFunction(
-    ({ key, operationIds }) =>
-      operationIds.every((operationId) => localStorage.getItem(key)?.includes(operationId)),
-    { key: `queries:${id}`, operationIds: OFFLINE_OPERATIONS },
+    ({ keyPrefix, operationIds }) =>
+      operationIds.every((operationId) =>
+        Object.keys(localStorage).some((key) => key.startsWith(keyPrefix) && key.includes(operationId)),
+      ),
+    { keyPrefix: `queries:${id}`, operationIds: OFFLINE_OPERATIONS },
   );
 }
 

@@ -59,7 +59,7 @@ test('an unsent deletion hides its entry', async () => {
 
 test('opens offline after a restart', async () => {
   const { unmount } = await renderHistory();
-  await waitFor(async () => expect(await AsyncStorage.getItem(`queries:${MEMBER_ID}`)).toContain('Legs'));
+  await waitFor(async () => expect(String(await AsyncStorage.getAllKeys())).toContain('listWorkoutHistory'));
   unmount();
   mockApi('get', HISTORY_PATH, createNetworkError());
 
