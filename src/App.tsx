@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { getCalendars } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,6 +14,10 @@ import { ErrorBoundary } from './screens/accounts/startup/ErrorBoundary';
 import { configureErrorReporting } from './services/errorReporting';
 import type { Services } from './services/services';
 import { fontAssets } from './theme';
+import { configureTimeZone } from './utils/timeZone';
+
+// At import, because a background launch does not render `App`.
+configureTimeZone(() => getCalendars()[0].timeZone);
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { colors, fonts, tones, type Tone } from '../theme';
-import { formatShortDate } from '../utils/dates';
+import { formatIsoDate, formatShortDate } from '../utils/dates';
 import { formatNumber } from '../utils/numbers';
 
 const CHART_THEME = {
@@ -116,7 +116,7 @@ export function TrendChart({
               goal ? [{ y: goal, color: colors.borderStrong, strokeDasharray: GOAL_DASH_PATTERN }] : []
             }
             formatXLabel={(date) =>
-              isDetailed ? formatShortDate(new Date(date)) : format(new Date(date), 'MMM yyyy')
+              isDetailed ? formatShortDate(formatIsoDate(new Date(date))) : format(new Date(date), 'MMM yyyy')
             }
             formatYLabel={formatValue}
           />

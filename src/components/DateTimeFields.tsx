@@ -1,4 +1,3 @@
-import { format, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -9,7 +8,9 @@ import {
   formatWeekday,
   parseTimeOfDay,
   toLocalDate,
+  toTimeOfDay,
 } from '../utils/dates';
+import { toInstant } from '../utils/timeZone';
 import { AppText } from './AppText';
 import { useDesignSystem, type DateTimePickerProps } from './DesignSystemContext';
 import { Icon } from './Icon';
@@ -76,10 +77,10 @@ export function DateField({ value, onChange, minimumDate, maximumDate, ...fieldP
     <PickerField
       {...fieldProps}
       mode="date"
-      value={parseISO(value)}
+      value={toInstant(value)}
       displayValue={`${formatWeekday(value)}, ${formatDateWithYear(value)}`}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
+      minimumDate={minimumDate ? toInstant(minimumDate) : undefined}
+      maximumDate={maximumDate ? toInstant(maximumDate) : undefined}
       onChange={(date) => onChange(toLocalDate(date))}
     />
   );
@@ -93,7 +94,7 @@ export function TimeField({ value, onChange, ...fieldProps }: TimeFieldProps) {
       mode="time"
       value={parseTimeOfDay(value)}
       displayValue={formatTimeOfDay(value)}
-      onChange={(date) => onChange(format(date, 'HH:mm'))}
+      onChange={(date) => onChange(toTimeOfDay(date))}
     />
   );
 }

@@ -9,7 +9,7 @@ import {
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
-import { toLocalDate } from '../utils/dates';
+import { formatIsoDate } from '../utils/dates';
 
 export type PickSource = 'camera' | 'library';
 
@@ -45,7 +45,7 @@ async function requestAccess({ type, source }: PickRequest): Promise<boolean> {
 /** `dateTimeOriginal` is the camera's local time, such as `2026:06:15 08:30:00`. */
 function parseExifDate(dateTimeOriginal: unknown): string | null {
   const date = parse(String(dateTimeOriginal).slice(0, 10), 'yyyy:MM:dd', new Date());
-  return isValid(date) ? toLocalDate(date) : null;
+  return isValid(date) ? formatIsoDate(date) : null;
 }
 
 export function createMediaPicker(): MediaPicker {

@@ -1,5 +1,3 @@
-import { TZDate } from '@date-fns/tz';
-
 import {
   formatDateRange,
   formatLongDate,
@@ -12,8 +10,8 @@ import {
 const NOW = new Date(2027, 0, 11, 12);
 
 describe('local dates', () => {
-  it('keeps 00:55 in Kolkata on its local date', () => {
-    expect(toLocalDate(new TZDate('2026-12-17T19:25:00Z', 'Asia/Kolkata'))).toBe('2026-12-18');
+  it('keeps 23:55 in New York on its local date', () => {
+    expect(toLocalDate('2026-12-18T04:55:00Z')).toBe('2026-12-17');
   });
 
   it('formats a local date without shifting it', () => {

@@ -7,22 +7,43 @@ import {
   parseISO,
 } from 'date-fns';
 
-/** A `Date`, an ISO timestamp, or a local date (`YYYY-MM-DD`), which is never shifted by a time zone. */
+import { getChangedTimeZone, toInstant, toLocalDateTime } from './timeZone';
+
+/**
+ * An instant, as a `Date` or an ISO timestamp, or a local date (`YYYY-MM-DD`), which is never shifted by a
+ * time zone. `parseISO(localDate)` and date-fns results derived from it are not instants: see `formatIsoDate`.
+ */
 type DateInput = Date | string;
 
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-function parseDate(date: DateInput): Date {
+function parseInstant(date: DateInput): Date {
   return typeof date === 'string' ? parseISO(date) : date;
 }
 
 /** The calendar date of `date` in the device's time zone, as `YYYY-MM-DD`. */
 export function toLocalDate(date: DateInput = new Date()): string {
-  return format(parseDate(date), 'yyyy-MM-dd');
+  if (typeof date === 'string' && !date.includes('T')) return date;
+  return toLocalDateTime(parseInstant(date)).slice(0, 10);
+}
+
+/** The time of the instant `date` in the device's time zone, as `HH:mm`. */
+export function toTimeOfDay(date: DateInput): string {
+  return toLocalDateTime(parseInstant(date)).slice(11);
+}
+
+/** A `Date` whose calendar fields are the local date of `date`, for date-fns. */
+export function parseDate(date: DateInput): Date {
+  return parseISO(toLocalDate(date));
+}
+
+/** The inverse of `parseDate`: the calendar fields of `calendarDate` as `YYYY-MM-DD`. */
+export function formatIsoDate(calendarDate: Date): string {
+  return format(calendarDate, 'yyyy-MM-dd');
 }
 
 export function addDaysToDate(localDate: string, dayCount: number): string {
-  return toLocalDate(addDays(parseISO(localDate), dayCount));
+  return formatIsoDate(addDays(parseISO(localDate), dayCount));
 }
 
 /** `dayCount` consecutive local dates, beginning with `startDate`. */
@@ -60,7 +81,11 @@ export function formatDateRange(startDate: DateInput, endDate: DateInput): strin
 
 /** `6:00 PM` or `18:00`, following the device's locale. */
 export function formatTime(date: DateInput): string {
-  return parseDate(date).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return parseInstant(date).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: getChangedTimeZone(),
+  });
 }
 
 /**
@@ -68,7 +93,7 @@ export function formatTime(date: DateInput): string {
  * applies a zone's present UTC offset to past dates, while `Intl` and the pickers apply the historical one.
  */
 export function parseTimeOfDay(timeOfDay: string): Date {
-  return parseISO(`${new Date().getFullYear()}-01-01T${timeOfDay}`);
+  return toInstant(`${new Date().getFullYear()}-01-01`, timeOfDay);
 }
 
 /** Formats an `HH:mm` value like `formatTime`. */
@@ -102,21 +127,21 @@ export function formatRelativeDay(date: DateInput, today: DateInput = new Date()
 
 /** The age of a past timestamp: `just now`, `5 min ago`, `3 h ago`, `yesterday`, `4 days ago`, `Jan 4`. */
 export function formatRelativeTime(date: DateInput, now = new Date()): string {
-  const parsedDate = parseDate(date);
-  const elapsedMinutes = differenceInMinutes(now, parsedDate);
+  const elapsedMinutes = differenceInMinutes(now, parseInstant(date));
   if (elapsedMinutes < 1) return 'just now';
   if (elapsedMinutes < 60) return `${elapsedMinutes} min ago`;
   if (elapsedMinutes < 24 * 60) return `${Math.floor(elapsedMinutes / 60)} h ago`;
 
-  const elapsedDays = differenceInCalendarDays(now, parsedDate);
+  const [today, parsedDate] = [parseDate(now), parseDate(date)];
+  const elapsedDays = differenceInCalendarDays(today, parsedDate);
   if (elapsedDays <= 1) return 'yesterday';
   if (elapsedDays < 7) return `${elapsedDays} days ago`;
-  return parsedDate.getFullYear() === now.getFullYear() ? formatShortDate(date) : formatDateWithYear(date);
+  return parsedDate.getFullYear() === today.getFullYear() ? formatShortDate(date) : formatDateWithYear(date);
 }
 
 /** The time since a past timestamp: `1 min`, `19 h`, `3 days`. */
 export function formatElapsedTime(date: DateInput, now = new Date()): string {
-  const elapsedMinutes = Math.max(1, differenceInMinutes(now, parseDate(date)));
+  const elapsedMinutes = Math.max(1, differenceInMinutes(now, parseInstant(date)));
   if (elapsedMinutes < 60) return `${elapsedMinutes} min`;
   const elapsedHours = Math.floor(elapsedMinutes / 60);
   return elapsedHours < 48 ? `${elapsedHours} h` : `${Math.floor(elapsedHours / 24)} days`;

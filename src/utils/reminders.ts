@@ -1,8 +1,7 @@
-import { parseISO } from 'date-fns';
-
 import type { HabitEntry, HabitGoals, HabitKey, Reminder } from '../api/generated';
 import { listDates, toLocalDate } from './dates';
 import { findDayEntries, isGoalMet } from './habits';
+import { toInstant } from './timeZone';
 
 /** iOS keeps 64 pending notifications: 12 days of 5 habits fit. */
 const SCHEDULED_DAY_COUNT = 12;
@@ -35,7 +34,7 @@ export function planReminders(reminders: Reminder[], goals: HabitGoals, entries:
     .flatMap(({ habitKey, time }) =>
       listDates(toLocalDate(now), SCHEDULED_DAY_COUNT)
         .filter((date) => isReminderNeeded(habitKey, findDayEntries(entries, habitKey, date).value, goals))
-        .map((date) => parseISO(`${date}T${time}`))
+        .map((date) => toInstant(date, time))
         .filter((fireAt) => fireAt > now)
         .map((fireAt) => ({
           id: `${habitKey}:${fireAt.getTime()}`,

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { GroupSessionDetail } from '../../api/generated';
 import { AppText, Chip, IconDisc, ListRow } from '../../components';
 import { applyOpacity, radii, tones } from '../../theme';
-import { formatDateTime, formatTime, formatWeekday } from '../../utils/dates';
+import { formatDateTime, formatTime, formatWeekday, parseDate } from '../../utils/dates';
 
 export function GroupSessionRow({ session }: { session: GroupSessionDetail }) {
   const navigation = useNavigation();
@@ -32,10 +32,10 @@ export function GroupSessionRow({ session }: { session: GroupSessionDetail }) {
       leading={
         <View style={[styles.date, { backgroundColor: applyOpacity(tones[tone]) }]}>
           <AppText variant="smallStrong" tone={tone} allowFontScaling={false}>
-            {format(startsAt, 'MMM')}
+            {format(parseDate(startsAt), 'MMM')}
           </AppText>
           <AppText variant="bodyStrong" tone={isCancelled ? 'muted' : 'default'} allowFontScaling={false}>
-            {format(startsAt, 'd')}
+            {format(parseDate(startsAt), 'd')}
           </AppText>
         </View>
       }

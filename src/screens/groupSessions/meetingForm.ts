@@ -1,10 +1,10 @@
-import { addDays, format, parseISO } from 'date-fns';
 import { z } from 'zod';
 
 import type { GroupSessionDetail } from '../../api/generated';
 import { zNewCohort } from '../../api/generated/zod.gen';
-import { toLocalDate } from '../../utils/dates';
+import { addDaysToDate, toLocalDate, toTimeOfDay } from '../../utils/dates';
 import { createIntegerSchema } from '../../utils/numbers';
+import { toInstant } from '../../utils/timeZone';
 
 /** Prepends `https://` to a link without a scheme, such as `meet.example.com/abc`. */
 const joinUrlSchema = z
@@ -31,7 +31,7 @@ export type MeetingValues = z.input<z.ZodObject<typeof meetingFields>>;
 
 /** `date` and `time` are in the phone's time zone. */
 export function toStartsAt({ date, time }: Pick<MeetingValues, 'date' | 'time'>): string {
-  return parseISO(`${date}T${time}`).toISOString();
+  return toInstant(date, time).toISOString();
 }
 
 /** A `superRefine` check: a new or moved group session must start in the future. */
@@ -48,8 +48,8 @@ export function getMeetingDefaults(
   defaultDurationMin: number,
 ): MeetingValues {
   return {
-    date: toLocalDate(session?.startsAt ?? addDays(new Date(), 1)),
-    time: session ? format(session.startsAt, 'HH:mm') : '18:00',
+    date: session ? toLocalDate(session.startsAt) : addDaysToDate(toLocalDate(), 1),
+    time: session ? toTimeOfDay(session.startsAt) : '18:00',
     durationMin: String(session?.durationMin ?? defaultDurationMin),
     joinUrl: session?.joinUrl ?? '',
   };

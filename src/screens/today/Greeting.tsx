@@ -1,11 +1,11 @@
 import { AppText, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useClockValue, useLocalToday } from '../../hooks/useLocalToday';
-import { formatLongDate } from '../../utils/dates';
+import { formatLongDate, toTimeOfDay } from '../../utils/dates';
 import { getFirstName } from '../../utils/names';
 
 function getSalutation(now: Date): string {
-  const hour = now.getHours();
+  const hour = Number(toTimeOfDay(now).slice(0, 2));
   if (hour >= 4 && hour < 12) return 'Good morning';
   return hour >= 12 && hour < 17 ? 'Good afternoon' : 'Good evening';
 }

@@ -1,9 +1,10 @@
-import { addDays, eachDayOfInterval, parseISO, setHours, subDays } from 'date-fns';
+import { eachDayOfInterval, parseISO } from 'date-fns';
 import { Linking } from 'react-native';
 import HealthKit, { type HealthInputOptions, type HealthValue } from 'react-native-health';
 
 import type { HealthReading } from '../../api/generated';
-import { toLocalDate } from '../../utils/dates';
+import { addDaysToDate, formatIsoDate } from '../../utils/dates';
+import { toInstant } from '../../utils/timeZone';
 import { reportError } from '../errorReporting';
 import type { HealthAccess, HealthSource } from './healthSource';
 import { groupSleepPeriods, keepReadingsWithData, toSleepReadings, toWeightReadings } from './readings';
@@ -44,8 +45,8 @@ function authorizeReads(): Promise<unknown> {
 }
 
 /** Both methods run a statistics query, which merges overlapping sources. */
-async function readDailySum(method: 'getStepCount' | 'getWater', day: Date): Promise<number> {
-  const options = { date: setHours(day, 12).toISOString() };
+async function readDailySum(method: 'getStepCount' | 'getWater', date: string): Promise<number> {
+  const options = { date: toInstant(date, '12:00').toISOString() };
   // The library recognizes HealthKit's "no data" error by its English text, and reports it in other languages.
   const result = await callHealthKit<HealthValue>((callback) => HealthKit[method](options, callback)).catch(
     (error) => reportError('readHealthKitSum', error),
@@ -53,12 +54,11 @@ async function readDailySum(method: 'getStepCount' | 'getWater', day: Date): Pro
   return result?.value ?? 0;
 }
 
-async function readDay(day: Date): Promise<HealthReading[]> {
+async function readDay(date: string): Promise<HealthReading[]> {
   const [stepCount, waterLiters] = await Promise.all([
-    readDailySum('getStepCount', day),
-    readDailySum('getWater', day),
+    readDailySum('getStepCount', date),
+    readDailySum('getWater', date),
   ]);
-  const date = toLocalDate(day);
   return [
     { date, habitKey: 'steps', source: 'health', value: Math.round(stepCount) },
     { date, habitKey: 'water_ml', source: 'health', value: waterLiters * ML_PER_LITER },
@@ -103,13 +103,17 @@ export function createAppleHealthSource(): HealthSource {
     },
     async readDailyTotals(from, to) {
       await authorizeReads();
-      const [start, end] = [parseISO(from), parseISO(to)];
       // Sample queries filter by start time, and the night that ends on `from` starts the day before.
-      const range = { startDate: subDays(start, 1).toISOString(), endDate: addDays(end, 1).toISOString() };
+      const range = {
+        startDate: toInstant(addDaysToDate(from, -1)).toISOString(),
+        endDate: toInstant(addDaysToDate(to, 1)).toISOString(),
+      };
       const readings = await Promise.all([
         readSleep(range),
         readWeight(range),
-        ...eachDayOfInterval({ start, end }).map(readDay),
+        ...eachDayOfInterval({ start: parseISO(from), end: parseISO(to) })
+          .map(formatIsoDate)
+          .map(readDay),
       ]);
       return keepReadingsWithData(readings.flat(), from, to);
     },

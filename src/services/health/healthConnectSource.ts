@@ -1,4 +1,3 @@
-import { addDays, parseISO, subDays } from 'date-fns';
 import { Linking } from 'react-native';
 import {
   aggregateGroupByPeriod,
@@ -14,6 +13,8 @@ import {
 } from 'react-native-health-connect';
 
 import type { HealthReading } from '../../api/generated';
+import { addDaysToDate } from '../../utils/dates';
+import { toInstant } from '../../utils/timeZone';
 import type { HealthAccess, HealthSource } from './healthSource';
 import { groupSleepPeriods, keepReadingsWithData, toSleepReadings, toWeightReadings } from './readings';
 
@@ -129,9 +130,11 @@ export function createHealthConnectSource(): HealthSource {
       return getAccess();
     },
     async readDailyTotals(from, to) {
-      const [start, end] = [parseISO(from), addDays(parseISO(to), 1)];
+      const [start, end] = [toInstant(from), toInstant(addDaysToDate(to, 1))];
       const readings = (await listGrantedTypes()).map((type) =>
-        READERS[type](createTimeRangeFilter(type === 'SleepSession' ? subDays(start, 1) : start, end)),
+        READERS[type](
+          createTimeRangeFilter(type === 'SleepSession' ? toInstant(addDaysToDate(from, -1)) : start, end),
+        ),
       );
       return keepReadingsWithData((await Promise.all(readings)).flat(), from, to);
     },

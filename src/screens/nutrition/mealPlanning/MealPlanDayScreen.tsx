@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { parseISO } from 'date-fns';
 import { useState } from 'react';
 
 import type { MealPlanDay, MealPlanMeal, MealPlanWeek, MealSlot } from '../../../api/generated';
@@ -115,7 +114,7 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
     <>
       <Card>
         <CardHeader
-          title={formatRelativeDay(day.date, parseISO(week.today))}
+          title={formatRelativeDay(day.date, week.today)}
           trailing={status && <Chip {...status} />}
         />
         <TargetComparison macros={day.totals} target={day.target} />

@@ -16,7 +16,7 @@ import { AppText, Card, CardFallback, PeriodPager, Row, Stack } from '../../../c
 import { useWorkoutDays } from '../../../hooks/training/useProgress';
 import { useMemberToday } from '../../../hooks/useMemberToday';
 import { applyOpacity, colors, radii, spacing, type Tone } from '../../../theme';
-import { formatLongDate, formatWeekday, listDates, toLocalDate } from '../../../utils/dates';
+import { formatIsoDate, formatLongDate, formatWeekday, listDates } from '../../../utils/dates';
 
 const STATUS_APPEARANCES: Record<WorkoutDayStatus, { label: string; tone: Tone; style: ViewStyle }> = {
   completed: { label: 'Done', tone: 'onPrimary', style: { backgroundColor: colors.primary } },
@@ -48,9 +48,12 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
   const today = useMemberToday();
   const [monthOffset, setMonthOffset] = useState(0);
   const month = addMonths(startOfMonth(parseISO(today)), monthOffset);
-  const query = useWorkoutDays(memberId, { from: toLocalDate(month), to: toLocalDate(endOfMonth(month)) });
+  const query = useWorkoutDays(memberId, {
+    from: formatIsoDate(month),
+    to: formatIsoDate(endOfMonth(month)),
+  });
   const weeks = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: 1 }).map(
-    (monday) => listDates(toLocalDate(monday), daysInWeek),
+    (monday) => listDates(formatIsoDate(monday), daysInWeek),
   );
 
   function renderDay(date: string) {
