@@ -25,6 +25,8 @@ const EXPECTED_USAGE_KEYS = [
 
 /** The app's own manifest. Gradle later merges in those of libraries, such as CAMERA and POST_NOTIFICATIONS. */
 const EXPECTED_ANDROID_PERMISSIONS = [
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'INTERNET',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',

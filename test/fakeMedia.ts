@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import axios from 'axios';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import type { FileUploader } from '../src/services/fileUploader';
 import type { MediaPicker, PickedFile } from '../src/services/mediaPicker';
@@ -68,11 +68,14 @@ let lastVideoPlayer: ReturnType<typeof createFakeVideoPlayer>;
 /** The player that expo-video's mock created last. */
 export const getVideoPlayer = () => lastVideoPlayer;
 
-function registerVideoPlayer(uri: string | null) {
+function registerVideoPlayer(uri: string | null, setUp: (player: unknown) => void) {
   lastVideoPlayer = createFakeVideoPlayer(uri);
+  setUp(lastVideoPlayer);
   return lastVideoPlayer;
 }
 
-export function useFakeVideoPlayer(uri: string | null) {
-  return useMemo(() => registerVideoPlayer(uri), [uri]);
+export function useFakeVideoPlayer(source: { uri: string } | null, setUp: (player: unknown) => void) {
+  const uri = source?.uri ?? null;
+  const [initialSetUp] = useState(() => setUp);
+  return useMemo(() => registerVideoPlayer(uri, initialSetUp), [uri, initialSetUp]);
 }

@@ -5,7 +5,28 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
 
+/** iOS shows lock-screen controls only for a player that does not mix. */
+const AUDIO_SETTINGS = {
+  mixed: {
+    audioMixingMode: 'mixWithOthers',
+    staysActiveInBackground: false,
+    showNowPlayingNotification: false,
+  },
+  background: {
+    audioMixingMode: 'doNotMix',
+    staysActiveInBackground: true,
+    showNowPlayingNotification: true,
+  },
+} satisfies Record<string, Partial<VideoPlayer>>;
+
 export interface PlaybackOptions {
+  /**
+   * `mixed`, the default, plays over other apps' music. `background` interrupts it, and continues while the
+   * phone is locked. Read when the player is created.
+   */
+  audioMode?: keyof typeof AUDIO_SETTINGS;
+  /** Shown on the lock screen in `background` mode. */
+  title?: string;
   startSeconds?: number;
   /** Called on each change while the video plays or seeks, about four times a second. */
   onPositionChange?: (positionSeconds: number) => void;
@@ -30,9 +51,10 @@ function subscribeToStatus(player: VideoPlayer, listener: (status: VideoPlayerSt
 /** Plays `uri`. A new `uri` continues from the same position, at the same speed, playing if it was. */
 export function usePlayback(
   uri: string | null,
-  { startSeconds = 0, onPositionChange, onEnd, onError }: PlaybackOptions,
+  { audioMode = 'mixed', title, startSeconds = 0, onPositionChange, onEnd, onError }: PlaybackOptions,
 ) {
-  const player = useVideoPlayer(uri, (newPlayer) => {
+  const player = useVideoPlayer(uri === null ? null : { uri, metadata: { title } }, (newPlayer) => {
+    Object.assign(newPlayer, AUDIO_SETTINGS[audioMode]);
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
   const [loaded, setLoaded] = useState<{ player: VideoPlayer; durationSeconds: number } | null>(null);

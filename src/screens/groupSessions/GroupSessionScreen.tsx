@@ -62,6 +62,8 @@ function SessionDetails({ session }: { session: GroupSessionDetail }) {
         <>
           <VideoPlayer
             media={recording}
+            audioMode="background"
+            title={title}
             speeds={PLAYBACK_SPEEDS}
             poster={<CoverArt type="workout" icon="people" height={150} style={{ flex: 1 }} />}
           />

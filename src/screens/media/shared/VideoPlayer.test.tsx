@@ -59,3 +59,18 @@ test('replaces its controls with a message while offline', async () => {
   expect(screen.getByText('Video needs a connection')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
 });
+
+test("mixes with other apps' audio by default", async () => {
+  await renderWithProviders(<VideoPlayer media={media} />);
+
+  expect(getVideoPlayer()).toMatchObject({
+    audioMixingMode: 'mixWithOthers',
+    staysActiveInBackground: false,
+  });
+});
+
+test('stays active with lock-screen controls in the background audioMode', async () => {
+  await renderWithProviders(<VideoPlayer media={media} audioMode="background" />);
+
+  expect(getVideoPlayer()).toMatchObject({ staysActiveInBackground: true, showNowPlayingNotification: true });
+});

@@ -31,6 +31,8 @@ export function ContentVideo({ item, startSeconds, updateDraft }: ContentVideoPr
   return (
     <VideoPlayer
       media={item.videoId}
+      audioMode={item.type === 'workout' ? 'mixed' : 'background'}
+      title={item.title}
       startSeconds={startSeconds}
       poster={<ContentCover item={item} height={170} style={styles.poster} />}
       onPositionChange={savePosition}
