@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
+import barcodeCases from '../../rule-cases/barcode.json' with { type: 'json' };
 import calorieSumCases from '../../rule-cases/calorieSum.json' with { type: 'json' };
+import foodAmountCases from '../../rule-cases/foodAmount.json' with { type: 'json' };
 import macrosFitWeightCases from '../../rule-cases/macrosFitWeight.json' with { type: 'json' };
 import macrosMatchKcalCases from '../../rule-cases/macrosMatchKcal.json' with { type: 'json' };
 import nameSearchCases from '../../rule-cases/nameSearch.json' with { type: 'json' };
@@ -20,6 +22,8 @@ import {
 } from '../src/domain/habits/waterTally.js';
 import { hasJump } from '../src/domain/habits/weightOutliers.js';
 import { createNameMatcher } from '../src/domain/nameSearch.js';
+import { parseFoodQuery } from '../src/domain/nutrition/foodSearch/amounts.js';
+import { normalizeBarcode } from '../src/domain/nutrition/foodSearch/barcodes.js';
 import { sumGroceries } from '../src/domain/nutrition/groceries.js';
 import { calculateKcal, doMacrosFitWeight } from '../src/domain/nutrition/macros.js';
 import { doMacrosMatchKcal } from '../src/domain/nutrition/macroTargets.js';
@@ -34,6 +38,14 @@ function applyWaterWrite(tally, { type, id, time, volumeMl }, syncedMl) {
   if (type === 'undo') return excludeAdditions(tally, [id]);
   return includeAddition(tally, { id, volumeMl, addedAt: timestamp }, syncedMl);
 }
+
+test.each(barcodeCases)('barcode: $title', ({ text, expectedBarcode }) => {
+  expect(normalizeBarcode(text)).toBe(expectedBarcode);
+});
+
+test.each(foodAmountCases)('food amount: $query', ({ query, expectedAmount, expectedFoodText }) => {
+  expect(parseFoodQuery(query)).toEqual({ amount: expectedAmount, foodText: expectedFoodText });
+});
 
 test.each(calorieSumCases)('calorie sum: $title', ({ items, expectedKcal }) => {
   expect(calculateKcal(sumMacros(items))).toBe(expectedKcal);

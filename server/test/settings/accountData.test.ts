@@ -33,6 +33,7 @@ const UNEXPORTED_TABLES = {
     'content_items',
     'food_stems',
     'foods',
+    'products',
     'forum_held_terms',
     'forum_topics',
     'group_sessions',
