@@ -40,6 +40,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count, 2)} ${count === 1 ? singular : plural}`;
 }
 
+/** Null for an empty `values`. */
+export function findMean(values: readonly number[]): number | null {
+  return values.length > 0 ? values.reduce((sum, value) => sum + value, 0) / values.length : null;
+}
+
 export function roundNumber(value: number, fractionDigits = 0): number {
   const scale = 10 ** fractionDigits;
   // Adding 0 normalizes -0 to 0.

@@ -31,6 +31,7 @@ import { groceryRoutes } from './nutrition/groceries.js';
 import { macroTargetRoutes } from './nutrition/macroTargets.js';
 import { mealPlanRoutes } from './nutrition/mealPlans.js';
 import { mealRoutes } from './nutrition/meals.js';
+import { ownFoodRoutes } from './nutrition/ownFoods.js';
 import { recipeRoutes } from './nutrition/recipes.js';
 import { onboardingRoutes } from './onboarding/onboarding.js';
 import { accountSettingsRoutes } from './settings/accountSettings.js';
@@ -71,6 +72,7 @@ export const routes = [
   ...notificationRoutes,
   ...foodLogRoutes,
   ...foodRoutes,
+  ...ownFoodRoutes,
   ...groceryRoutes,
   ...macroTargetRoutes,
   ...mealPlanRoutes,

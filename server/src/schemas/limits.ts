@@ -15,6 +15,7 @@ import {
   MAX_VIDEO_SECONDS,
   VIDEO_TOLERANCE_SECONDS,
 } from '../domain/media/media.js';
+import { MAX_FOOD_LOG_DAYS_AHEAD, MAX_OWN_FOOD_ITEMS } from '../domain/nutrition/foodItems.js';
 import { MAX_GROCERY_DAYS } from '../domain/nutrition/groceries.js';
 import { MACRO_WEIGHT_TOLERANCE } from '../domain/nutrition/macros.js';
 import {
@@ -81,8 +82,10 @@ const PUBLISHED_LIMITS = {
   MACRO_WEIGHT_TOLERANCE_FACTOR: MACRO_WEIGHT_TOLERANCE.factor,
   MACRO_WEIGHT_TOLERANCE_GRAMS: MACRO_WEIGHT_TOLERANCE.grams,
   MAX_DISLIKE_COUNT,
+  MAX_FOOD_LOG_DAYS_AHEAD,
   MAX_GROCERY_DAYS,
   MAX_INGREDIENT_COUNT,
+  MAX_OWN_FOOD_ITEMS,
   MAX_RECIPE_STEP_COUNT,
   MAX_SERVING_MACRO_GRAMS,
   MAX_SERVINGS: ALLOWED_SERVINGS.max,

@@ -155,6 +155,17 @@ export const PLAN_ACTIONS = {
       ...FOOD_FIELDS,
       grams: null,
     }),
+  saveOwnFood: ({ member }) =>
+    prepareRequest(member, 'put', `${member.path}/own-foods/${member.id}`, {
+      ...FOOD_FIELDS,
+      kind: 'food',
+      items: [{ ...FOOD_FIELDS, grams: null }],
+      portions: [],
+      cookedGrams: null,
+      servingCount: null,
+      barcode: null,
+      isStarred: false,
+    }),
   async saveEatenMeal(participants) {
     const { member, pick } = participants;
     const meal = (await getWeek(participants)).days?.[0].meals[0];

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
+import { addLocalDays } from '../../src/domain/dates.js';
+import { getFoodMeans } from '../../src/services/coaching/checkInForm.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createMemberWithTarget, createRecipeInput } from './fixtures.js';
@@ -39,6 +41,38 @@ describe('saveFoodLog', () => {
     await saveFoodLog(plan);
 
     expect((await plan.getDay()).foodLogs).toHaveLength(2);
+  });
+
+  test('stores the slot, household amount, fiber and calories without macros', async () => {
+    const plan = await createMemberWithTarget(server);
+    const fields = { slot: 'lunch', quantity: 2, unit: 'slice', fiberG: 4, kcalWithoutMacros: 120 };
+
+    await saveFoodLog(plan, fields);
+
+    expect((await plan.getDay()).foodLogs).toMatchObject([fields]);
+  });
+
+  test('accepts the request body of version 1, with an unknown slot and fiber', async () => {
+    const { body } = await saveFoodLog(await createMemberWithTarget(server));
+
+    expect(body).toMatchObject({ slot: null, fiberG: null, kcalWithoutMacros: 0 });
+  });
+
+  test.each([
+    [8, undefined],
+    [9, 'log_date_in_future'],
+  ])('answers a log %i days ahead with the problem code %s', async (dayCount, expectedCode) => {
+    const plan = await createMemberWithTarget(server);
+
+    const { body } = await saveFoodLog(plan, { date: addLocalDays(TODAY, dayCount) });
+
+    expect(body.code).toBe(expectedCode);
+  });
+
+  test('refuses an unknown recipeId', async () => {
+    const { body } = await saveFoodLog(await createMemberWithTarget(server), { recipeId: randomUUID() });
+
+    expect(body.code).toBe('not_found');
   });
 
   test('refuses 500 g of macros in a 50 g food', async () => {
@@ -85,6 +119,30 @@ describe('saveFoodLog', () => {
     const { body } = await saveFoodLog(plan, { id: snapshot.id, updatedAt: `${TODAY}T11:30:00Z` });
 
     expect(body).toEqual(snapshot);
+  });
+});
+
+describe('figures', () => {
+  test('count a day with a calories-only log toward meanKcal and not meanProteinG', async () => {
+    const plan = await createMemberWithTarget(server);
+    const dates = [addLocalDays(TODAY, -2), addLocalDays(TODAY, -1)];
+    await saveFoodLog(plan, { date: dates[0] });
+    await saveFoodLog(plan, { date: dates[1], proteinG: 0, carbsG: 0, fatG: 0, kcalWithoutMacros: 710 });
+
+    const means = await getFoodMeans(server.context, plan.member.id, TODAY, dates);
+
+    expect(means).toEqual({ meanKcal: 500, meanProteinG: 20 });
+  });
+
+  test("omit food that was logged days ahead from the roster's latest log", async () => {
+    const plan = await createMemberWithTarget(server);
+    const updatedAt = `${addLocalDays(TODAY, -4)}T09:00:00Z`;
+    await saveFoodLog(plan, { name: 'Eaten', date: addLocalDays(TODAY, -4), updatedAt });
+    await saveFoodLog(plan, { name: 'Logged ahead', date: TODAY, updatedAt });
+
+    const { body } = await plan.coach.api.get('/roster');
+
+    expect(body).toMatchObject([{ latestLog: { name: 'Eaten', daysAgo: 4 } }]);
   });
 });
 

@@ -25,7 +25,7 @@ export function writeFoodLog({
   const log = { ...fields, updatedAt: createUpdatedAt() };
   return plannedSlot && recipeId && servings
     ? saveLog('eatenMeal', { ...log, slot: plannedSlot, recipeId, servings })
-    : saveLog('foodLog', { ...log, id, grams });
+    : saveLog('foodLog', { ...log, id, grams, recipeId });
 }
 
 async function writeFoodLogs(logs: Omit<FoodLog, 'updatedAt'>[]): Promise<boolean> {
@@ -45,6 +45,11 @@ export async function addFoods(date: string, foods: FoodPortion[]): Promise<bool
     proteinG,
     carbsG,
     fatG,
+    quantity: null,
+    unit: null,
+    kcalWithoutMacros: 0,
+    fiberG: null,
+    slot: null,
     plannedSlot: null,
     recipeId: null,
     servings: null,

@@ -16,8 +16,18 @@ function describeFood({ name, date, isDeleted }: QueuedFoodLog | QueuedEatenMeal
   return `${isDeleted ? 'Removed ' : ''}${name}, ${formatShortDate(date)}`;
 }
 
+/** The values of the fields that an eaten meal, or a log queued by an earlier release, does not have. */
+const DEFAULT_FIELDS = {
+  slot: null,
+  quantity: null,
+  unit: null,
+  kcalWithoutMacros: 0,
+  fiberG: null,
+  recipeId: null,
+};
+
 function toFoodLog(log: QueuedFoodLog): FoodLog {
-  return { ...log, plannedSlot: null, recipeId: null, servings: null };
+  return { ...DEFAULT_FIELDS, ...log, plannedSlot: null, servings: null };
 }
 
 export const foodLogKind: LogKind<QueuedFoodLog> = {
@@ -52,7 +62,13 @@ export const eatenMealKind: LogKind<QueuedEatenMeal> = {
   },
   apply: applyToDay((day, { slot, ...log }) => {
     // The server identifies a snapshot by date and slot, and assigns its id.
-    const row: FoodLog = { id: `${log.date}-${slot}`, ...log, grams: null, plannedSlot: slot };
+    const row: FoodLog = {
+      ...DEFAULT_FIELDS,
+      id: `${log.date}-${slot}`,
+      ...log,
+      grams: null,
+      plannedSlot: slot,
+    };
     const foodLogs = replaceRow(
       day.foodLogs,
       ({ plannedSlot }) => plannedSlot === slot,

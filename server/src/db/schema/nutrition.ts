@@ -117,7 +117,15 @@ export const foodLogs = pgTable(
     date: date().notNull(),
     name: text().notNull(),
     grams: doublePrecision(),
+    /** The amount in a household unit, such as 2 and `slice`. */
+    quantity: doublePrecision(),
+    unit: text(),
     ...createMacroColumns(),
+    /** Calories whose macros are unknown. They add to the 4/4/9 sum. */
+    kcalWithoutMacros: doublePrecision().notNull().default(0),
+    fiberG: doublePrecision(),
+    /** The slot that the member chose. Null on a snapshot, and on a log from before slots existed. */
+    slot: mealSlotEnum(),
     /** Set, with `recipeId` and `servings`, on the snapshot of a planned meal that is marked as eaten. */
     plannedSlot: mealSlotEnum(),
     recipeId: uuid().references(() => recipes.id),

@@ -42,7 +42,13 @@ export const checkInFormSchema = z
     figures: weekFiguresSchema,
     foodDays: z
       .array(
-        z.object({ date: z.string(), kcal: z.number(), proteinG: z.number(), isPreselected: z.boolean() }),
+        z.object({
+          date: z.string(),
+          kcal: z.number(),
+          proteinG: z.number(),
+          hasUnknownMacros: z.boolean(),
+          isPreselected: z.boolean(),
+        }),
       )
       .meta({ description: 'The confirmable past dates that have food logs, oldest first.' }),
   })

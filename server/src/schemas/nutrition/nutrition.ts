@@ -21,8 +21,42 @@ export const portionInputSchema = z.object({
 
 const foodFields = { name: createTextSchema(1, 200), ...macroInputFields, isDeleted: z.boolean() };
 
+export const foodUnitSchema = createTextSchema(1, 150);
+
+export const foodItemInputSchema = z
+  .object({
+    name: foodFields.name,
+    grams: z.number().positive().max(5000).nullable(),
+    quantity: z.number().positive().max(5000).nullable().default(null),
+    unit: foodUnitSchema.nullable().default(null),
+    ...macroInputFields,
+    kcalWithoutMacros: z.number().min(0).max(10_000).default(0),
+    fiberG: macroGramsSchema.nullable().default(null),
+  })
+  .meta({ id: 'FoodItemInput' });
+
+export const foodItemSchema = z
+  .object({
+    name: z.string(),
+    grams: z.number().nullable(),
+    quantity: z.number().nullable(),
+    unit: z.string().nullable().meta({ description: 'A household unit. Null for an amount by weight.' }),
+    ...macroFields,
+    kcalWithoutMacros: z
+      .number()
+      .meta({ description: 'Calories whose macros are unknown. They add to the 4/4/9 sum.' }),
+    fiberG: z.number().nullable().meta({ description: 'Null when unknown.' }),
+  })
+  .meta({ id: 'FoodItem', description: 'Grams and nutrients describe the whole amount.' });
+
 export const foodLogInputSchema = z
-  .object({ ...logFields, ...foodFields, grams: z.number().positive().max(5000).nullable() })
+  .object({
+    ...logFields,
+    ...foodItemInputSchema.shape,
+    slot: mealSlotSchema.nullable().default(null),
+    recipeId: idSchema.nullable().default(null).meta({ description: 'The program recipe that was logged.' }),
+    isDeleted: z.boolean(),
+  })
   .meta({ id: 'FoodLogInput' });
 
 export const eatenMealInputSchema = portionInputSchema
@@ -33,9 +67,10 @@ export const foodLogSchema = z
   .object({
     id: z.uuid(),
     date: z.string(),
-    name: z.string(),
-    grams: z.number().nullable(),
-    ...macroFields,
+    ...foodItemSchema.shape,
+    slot: mealSlotSchema
+      .nullable()
+      .meta({ description: 'Null when `plannedSlot` is set or none was chosen.' }),
     plannedSlot: mealSlotSchema.nullable(),
     recipeId: z.uuid().nullable(),
     servings: z.number().nullable(),

@@ -23,7 +23,10 @@ import { findPeriodStart } from './checkInSchedule.js';
 
 const findMean = (values: number[]) => (values.length > 0 ? calculateMean(values) : null);
 
-/** Covers the `fullyLoggedDates` in the week before `date`, so that a half-logged day does not count. */
+/**
+ * Covers the `fullyLoggedDates` in the week before `date`, so that a half-logged day does not count.
+ * A day with unknown macros counts toward `meanKcal` only.
+ */
 export async function getFoodMeans(
   context: Context,
   memberId: string,
@@ -34,7 +37,7 @@ export async function getFoodMeans(
   const days = dailyFoodTotals.filter((day) => fullyLoggedDates.includes(day.date));
   return {
     meanKcal: findMean(days.map(({ kcal }) => kcal)),
-    meanProteinG: findMean(days.map(({ proteinG }) => proteinG)),
+    meanProteinG: findMean(days.filter((day) => !day.hasUnknownMacros).map(({ proteinG }) => proteinG)),
   };
 }
 

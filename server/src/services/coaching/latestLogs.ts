@@ -8,6 +8,9 @@ import { addDaysToBatchToday, isOfBatchMember } from '../memberBatch.js';
 
 type LogTable = Table & Record<'memberId' | 'date' | 'updatedAt', Column>;
 
+/** Food that was logged days in advance shows no activity on its date. One day covers every time zone. */
+const isLoggedAhead = sql`(${foodLogs.date} > (${foodLogs.updatedAt} at time zone 'UTC')::date + 1)`;
+
 /** Includes tomorrow, the date that a log can have after a time zone change to the west. */
 function matchNewestRow(table: LogTable, condition: SQL | undefined) {
   return {
@@ -32,7 +35,7 @@ export function createLatestLogFields(db: Database) {
         updatedAt: foodLogs.updatedAt,
         name: foodLogs.name,
       },
-      ...matchNewestRow(foodLogs, not(foodLogs.isDeleted)),
+      ...matchNewestRow(foodLogs, and(not(foodLogs.isDeleted), not(isLoggedAhead))),
     }),
     latestWorkoutLogs: selectJsonRows({
       select: {

@@ -12,7 +12,8 @@ import {
 import { foodLogs } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
-import { doMacrosFitWeight } from '../../domain/nutrition/macros.js';
+import { doesItemFitWeight, MAX_FOOD_LOG_DAYS_AHEAD } from '../../domain/nutrition/foodItems.js';
+import type { Macros } from '../../domain/nutrition/macros.js';
 import { Problem } from '../../problems/index.js';
 import { assertBelowLimit } from '../limits.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';
@@ -20,24 +21,31 @@ import { getMemberToday, type Member } from '../members.js';
 import { getRecipe } from './recipeLibrary.js';
 
 export type FoodLog = typeof foodLogs.$inferSelect;
-type FoodLogInput = Omit<FoodLog, 'memberId' | 'plannedSlot' | 'recipeId' | 'servings'>;
-type EatenMealInput = Omit<FoodLogInput, 'id' | 'grams'> & {
-  slot: MealSlot;
-  recipeId: string;
-  servings: number;
-};
+type FoodLogInput = Omit<FoodLog, 'memberId' | 'plannedSlot' | 'servings'>;
+type EatenMealInput = Pick<FoodLog, 'date' | 'name' | 'isDeleted' | 'updatedAt'> &
+  Macros & {
+    slot: MealSlot;
+    recipeId: string;
+    servings: number;
+  };
 
 const MAX_FOOD_LOGS_PER_DAY = 500;
-const RECENT_FOOD_DAYS = 60;
-const RECENT_FOOD_LIMIT = 20;
+const RECENT_FOOD_DAYS = 90;
+const RECENT_FOOD_LIMIT = 200;
 
 const EDITABLE_COLUMNS = [
   'date',
   'name',
+  'slot',
+  'recipeId',
   'grams',
+  'quantity',
+  'unit',
   'proteinG',
   'carbsG',
   'fatG',
+  'kcalWithoutMacros',
+  'fiberG',
   'isDeleted',
   'updatedAt',
 ] as const;
@@ -56,7 +64,7 @@ const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) =>
 );
 
 async function assertStorable(context: Context, memberId: string, log: FoodLogInput): Promise<void> {
-  if (log.grams !== null && !doMacrosFitWeight(log, log.grams)) {
+  if (!doesItemFitWeight(log)) {
     throw new Problem('macros_exceed_weight', 'proteinG + carbsG + fatG exceeds grams');
   }
   await assertBelowLimit(context, {
@@ -75,7 +83,9 @@ async function assertStorable(context: Context, memberId: string, log: FoodLogIn
 /** Returns the stored row, which is the existing one when that is newer than `log`. */
 export async function saveFoodLog(context: Context, member: Member, log: FoodLogInput): Promise<FoodLog> {
   const { db } = context;
-  const row = acceptLog(context, member, log);
+  // One more day than the app offers, since the phone can reach a new time zone before the account does.
+  const row = acceptLog(context, member, log, MAX_FOOD_LOG_DAYS_AHEAD + 1);
+  if (log.recipeId) await getRecipe(context, log.recipeId);
   if (!log.isDeleted) await assertStorable(context, member.id, log);
   const [savedLog] = await upsertFoodLogQuery(db).execute(row);
   await announceLogRemoval(context, member, log);
@@ -104,7 +114,7 @@ export async function saveEatenMeal(
     .values({ ...log, id: randomUUID(), plannedSlot: slot })
     .onConflictDoUpdate({
       target: [foodLogs.memberId, foodLogs.date, foodLogs.plannedSlot],
-      set: takeInsertedValues([...EDITABLE_COLUMNS, 'recipeId', 'servings']),
+      set: takeInsertedValues([...EDITABLE_COLUMNS, 'servings']),
       setWhere: isNewerWrite(foodLogs),
     })
     .returning();

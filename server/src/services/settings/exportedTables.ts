@@ -36,6 +36,7 @@ import {
   mealPlanEntries,
   recipes,
 } from '../../db/schema/nutrition.js';
+import { ownFoods } from '../../db/schema/ownFoods.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 
 export interface ExportedTable {
@@ -99,6 +100,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(pregnancyReports.memberId),
   exportByOwner(macroTargets.memberId),
   exportByOwner(foodLogs.memberId, { isDeletedColumn: foodLogs.isDeleted }),
+  exportByOwner(ownFoods.memberId, { isDeletedColumn: ownFoods.isDeleted }),
   exportByOwner(mealPlanEntries.memberId, {
     titleSource: { foreignKey: mealPlanEntries.recipeId, table: recipes },
   }),
