@@ -8,6 +8,14 @@ const DEV_DEFAULTS = {
 };
 
 export function parseDevConfig(overrides: NodeJS.ProcessEnv = {}): Config {
-  const environment = { ...DEV_DEFAULTS, ...omitBlankSettings(process.env), ...overrides };
-  return parseConfig({ ...environment, MEDIA_DIRECTORY: getMediaDirectory(environment.DATABASE_URL) });
+  const environment: NodeJS.ProcessEnv & typeof DEV_DEFAULTS = {
+    ...DEV_DEFAULTS,
+    ...omitBlankSettings(process.env),
+    ...overrides,
+  };
+  return parseConfig({
+    PUBLIC_URL: `http://localhost:${environment.PORT ?? 4000}`,
+    ...environment,
+    MEDIA_DIRECTORY: getMediaDirectory(environment.DATABASE_URL),
+  });
 }

@@ -12,7 +12,8 @@ export function createFakeMailer(logger: Logger): FakeMailer {
     sentEmails,
     async send(email) {
       sentEmails.push(email);
-      logger.warn(email, 'email printed instead of sent');
+      const { to, subject, text } = email;
+      logger.warn({ to, subject, text }, 'email printed instead of sent');
     },
   };
 }

@@ -48,13 +48,14 @@ export async function startListeningProcess(
 }
 
 export function createReleaseEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
-  const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET } = parseDevConfig({ DATABASE_URL: databaseUrl });
+  const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET, PUBLIC_URL } = parseDevConfig({ DATABASE_URL: databaseUrl });
   return {
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,
     MEDIA_DIRECTORY,
     MEDIA_SIGNING_SECRET,
+    PUBLIC_URL,
     SMTP_URL: 'smtp://127.0.0.1:1025',
     MAIL_FROM: 'hello@example.com',
   };

@@ -14,6 +14,7 @@ test.each(['', ' '])('PORT=%j means the default', (PORT) => {
     DATABASE_URL: 'postgres://localhost/sorrel',
     MEDIA_DIRECTORY: 'media',
     MEDIA_SIGNING_SECRET: 'x'.repeat(32),
+    PUBLIC_URL: 'https://api.example.com',
   };
 
   expect(parseConfig({ ...environment, PORT }).PORT).toBe(4000);

@@ -9,7 +9,9 @@ const configSchema = databaseConfigSchema.extend({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   /** Where uploaded files are stored. Every process must see the same directory. */
   MEDIA_DIRECTORY: z.string().min(1),
-  /** Signs media URLs and emailed codes. Every process must use the same value. */
+  /** The server's address as phones and browsers reach it. Links in emails start with it. */
+  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+  /** Signs media URLs, emailed codes and unsubscribe links. Every process must use the same value. */
   MEDIA_SIGNING_SECRET: z.string().min(32),
   /** The number of reverse proxies in front of the server. When unset, only one on this machine is trusted. */
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),

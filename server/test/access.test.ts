@@ -25,6 +25,8 @@ test('only these operations are public', () => {
     'checkHealth',
     'createErrorReport',
     'getMediaContent',
+    'getOpenAppPage',
+    'getUnsubscribePage',
     'receiveStoreNotification',
     'redeemInvitation',
     'refreshSession',
@@ -33,6 +35,7 @@ test('only these operations are public', () => {
     'signIn',
     'signOut',
     'signUp',
+    'unsubscribeFromEmails',
   ]);
 });
 

@@ -5,6 +5,10 @@ export interface Email {
   to: string;
   subject: string;
   text: string;
+  html?: string;
+  messageId?: string;
+  /** Accepts the one-click POST of RFC 8058. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {
@@ -19,6 +23,20 @@ export const smtpConfigSchema = z.object({
   MAIL_FROM: z.email(),
 });
 
+/** True for an SMTP reply of the 5xx class to the recipient or the content, which a retry would receive again. */
+export function isPermanentRejection(error: unknown): boolean {
+  return z.object({ command: z.enum(['RCPT TO', 'DATA']), responseCode: z.int().min(500) }).safeParse(error)
+    .success;
+}
+
+/** `prepared` keeps the URL on the header's first line, which some mail providers require. */
+function createUnsubscribeHeaders(unsubscribeUrl: string) {
+  return {
+    'List-Unsubscribe': { prepared: true, value: `<${unsubscribeUrl}>` },
+    'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+  };
+}
+
 export function createSmtpMailer(config: z.infer<typeof smtpConfigSchema>): Mailer {
   const transport = createTransport({
     url: config.SMTP_URL,
@@ -27,8 +45,12 @@ export function createSmtpMailer(config: z.infer<typeof smtpConfigSchema>): Mail
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
-    async send(email) {
-      await transport.sendMail({ ...email, from: { name: 'Sorrel', address: config.MAIL_FROM } });
+    async send({ unsubscribeUrl, ...email }) {
+      await transport.sendMail({
+        ...email,
+        from: { name: 'Sorrel', address: config.MAIL_FROM },
+        headers: unsubscribeUrl ? createUnsubscribeHeaders(unsubscribeUrl) : undefined,
+      });
     },
   };
 }

@@ -2,7 +2,7 @@ import type { notifications } from '../db/schema/notifications.js';
 import { notificationCreatedEvent } from '../schemas/notifications/notifications.js';
 import type { SocketHub } from './socketHub.js';
 
-export type Notification = typeof notifications.$inferSelect;
+export type Notification = typeof notifications.$inferSelect & { isBroadcast: boolean };
 
 export interface DeviceToken {
   token: string;
@@ -10,7 +10,7 @@ export interface DeviceToken {
 }
 
 export interface Notifier {
-  /** `deviceTokens` identify the recipient's signed-in phones, for an adapter that uses a push service. */
+  /** `deviceTokens` identify the recipient's signed-in phones, for a push service. Empty for a muted category. */
   send(notification: Notification, deviceTokens: DeviceToken[]): Promise<void>;
 }
 

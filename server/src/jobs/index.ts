@@ -16,6 +16,10 @@ import { cleanUpMediaJob } from '../services/media/cleanup.js';
 import { deleteStoredFilesJob } from '../services/media/deletion.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
+import {
+  sendNotificationEmailJob,
+  sweepNotificationEmailsJob,
+} from '../services/notifications/notificationEmails.js';
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications/notifications.js';
 import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
 import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
@@ -26,6 +30,7 @@ export const mailJobs: Job[] = [
   sendConfirmationCodeJob,
   sendEmailChangeNoticeJob,
   sendInvitationJob,
+  sendNotificationEmailJob,
   sendResetCodeJob,
 ];
 
@@ -48,6 +53,7 @@ export const generalJobs: Job[] = [
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,
   seatWaitlistJob,
+  sweepNotificationEmailsJob,
   unlockOrphanedJobsJob,
   syncPregnancyReportsJob,
 ];

@@ -24,7 +24,9 @@ import { fileRoutes } from './media/files.js';
 import { submissionRoutes } from './media/submissions.js';
 import { threadRoutes } from './messages/threads.js';
 import { deviceTokenRoutes } from './notifications/deviceTokens.js';
+import { emailPageRoutes } from './notifications/emailPages.js';
 import { notificationRoutes } from './notifications/notifications.js';
+import { notificationSettingsRoutes } from './notifications/notificationSettings.js';
 import { foodLogRoutes } from './nutrition/foodLogs.js';
 import { foodRoutes } from './nutrition/foods.js';
 import { groceryRoutes } from './nutrition/groceries.js';
@@ -69,7 +71,9 @@ export const routes = [
   ...submissionRoutes,
   ...threadRoutes,
   ...deviceTokenRoutes,
+  ...emailPageRoutes,
   ...notificationRoutes,
+  ...notificationSettingsRoutes,
   ...foodLogRoutes,
   ...foodRoutes,
   ...ownFoodRoutes,

@@ -7,12 +7,16 @@ export interface Job<Payload = never> {
   /** A crontab schedule in UTC, for jobs that take no payload. */
   schedule?: string;
   maxAttempts?: number;
+  /** Runs only while its worker has no other job that is due. */
+  isLowPriority?: true;
   run(context: Context, payload: Payload): Promise<void>;
 }
 
 export function defineJob<Payload = void>(job: Job<Payload>): Job<Payload> {
   return job;
 }
+
+const getPriority = ({ isLowPriority }: Pick<Job, 'isLowPriority'>) => (isLowPriority ? 1 : 0);
 
 interface EnqueueOptions {
   runAt?: Date;
@@ -32,6 +36,23 @@ export async function enqueueJob<Payload>(
     ${JSON.stringify(payload ?? {})}::json,
     run_at => ${options.runAt?.toISOString() ?? null},
     job_key => ${options.jobKey ?? null},
-    max_attempts => ${job.maxAttempts ?? null}
+    max_attempts => ${job.maxAttempts ?? null},
+    priority => ${getPriority(job)}
   )`);
+}
+
+/** `enqueueJob` for many payloads in one statement. */
+export async function enqueueJobs<Payload>(
+  { db }: Context,
+  job: Job<Payload>,
+  entries: { payload: Payload; jobKey: string }[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  await db.execute(sql`select count(graphile_worker.add_job(
+    ${job.name},
+    entry -> 'payload',
+    job_key => entry ->> 'jobKey',
+    max_attempts => ${job.maxAttempts ?? null},
+    priority => ${getPriority(job)}
+  )) from json_array_elements(${JSON.stringify(entries)}::json) as entry`);
 }

@@ -107,6 +107,12 @@ export const COMMUNICATION_ACTIONS = {
   pinPost: createPostAction(({ admin, pick }, path) =>
     prepareRequest(admin, 'put', `${path}/pin`, { isPinned: pick([true, false]) }),
   ),
+  saveNotificationSetting: ({ member, pick }) =>
+    prepareRequest(member, 'patch', '/me/notification-settings', {
+      category: 'message',
+      channel: 'email',
+      isEnabled: pick([true, false]),
+    }),
   changeSuspension: ({ admin, member, pick }) =>
     prepareRequest(admin, pick(['put', 'delete', 'delete']), `${member.path}/forum-suspension`, {
       dayCount: 1,

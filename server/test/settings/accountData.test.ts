@@ -27,7 +27,7 @@ const UNEXPORTED_TABLES = {
     'staff_invitations',
   ],
   staffOnly: ['meal_plan_drafts', 'staff_notes'],
-  derived: ['announced_states', 'check_in_reminders', 'threads'],
+  derived: ['activity_email_claims', 'announced_states', 'check_in_reminders', 'threads'],
   infrastructure: ['rate_limits', 'socket_io_attachments'],
   program: [
     'content_items',

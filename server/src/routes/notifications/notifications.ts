@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import { notificationSchema } from '../../schemas/notifications/notifications.js';
+import { notificationTargetSchema } from '../../schemas/notifications/notificationTargets.js';
 import { ACCESS } from '../../services/access.js';
-import { listNotifications, markNotificationsRead } from '../../services/notifications/notificationInbox.js';
+import {
+  listNotifications,
+  listPhoneNotifications,
+  markNotificationsRead,
+} from '../../services/notifications/notificationInbox.js';
 import { countUnreadNotifications } from '../../services/notifications/notifications.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -20,6 +25,15 @@ export const notificationRoutes = [
     handle: ({ context, actor, query }) => listNotifications(context, actor.id, query),
   }),
   defineRoute({
+    operationId: 'listPhoneNotifications',
+    summary: "List the caller's recent unread notifications whose category is on for the phone, newest first",
+    method: 'get',
+    path: '/me/notifications/phone',
+    access: ACCESS.signedIn,
+    response: z.array(notificationSchema),
+    handle: ({ context, actor }) => listPhoneNotifications(context, actor.id),
+  }),
+  defineRoute({
     operationId: 'getUnreadNotificationCount',
     summary: "Count the caller's unread notifications",
     method: 'get',
@@ -32,11 +46,11 @@ export const notificationRoutes = [
   }),
   defineRoute({
     operationId: 'markNotificationsRead',
-    summary: 'Mark one notification as read, or all of them when notificationId is omitted',
+    summary: 'Mark as read one notification, those that open target, or all when both are omitted',
     method: 'post',
     path: '/me/notifications/read',
     access: ACCESS.signedIn,
-    body: z.object({ notificationId: idSchema.optional() }),
-    handle: ({ context, actor, body }) => markNotificationsRead(context, actor.id, body.notificationId),
+    body: z.object({ notificationId: idSchema.optional(), target: notificationTargetSchema.optional() }),
+    handle: ({ context, actor, body }) => markNotificationsRead(context, actor.id, body),
   }),
 ];

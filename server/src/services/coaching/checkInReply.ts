@@ -93,6 +93,7 @@ export function replyToCheckIn(
           ? 'Read her reply and see what changed in your plan.'
           : 'Read her reply.',
       target: { kind: 'check_in', checkInId },
+      email: true,
     });
     return getCheckIn(transaction, member.id, checkInId);
   });

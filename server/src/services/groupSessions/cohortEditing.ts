@@ -167,6 +167,7 @@ async function updateCohortSession(
   await notifyAttendees(transaction, session, {
     authorId: editor.id,
     title: `Your welcome session has ${isMoved ? 'moved' : 'changed'}`,
+    isEmailed: isMoved,
     formatBody: (sessionTime) =>
       isMoved ? `It's now ${sessionTime}.` : `Check the details for ${sessionTime}.`,
   });

@@ -46,6 +46,8 @@ interface Notice {
   /** Additional hosts to notify: a former host, or the hosts of later group sessions that the change covers. */
   otherHostIds?: (string | null)[];
   namedUserId?: string;
+  /** Also emails it, until the group session starts. */
+  isEmailed?: boolean;
 }
 
 async function sendNotice(
@@ -63,6 +65,7 @@ async function sendNotice(
       body: notice.formatBody(formatGroupSessionTime(session.startsAt, timezone)),
       target: notice.target ?? { kind: 'group_session', sessionId: session.id },
       namedUserId: notice.namedUserId,
+      email: notice.isEmailed && { expiresAt: session.startsAt },
     });
   }
 }

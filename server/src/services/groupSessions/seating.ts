@@ -162,6 +162,7 @@ export function moveMemberToCohort(
       title: 'Your welcome session has a new time',
       body: 'See when it is.',
       target: { kind: 'today' },
+      email: { expiresAt: cohort.sessionAt },
     });
     await seatWaitlist(transaction);
     return getMember(transaction, memberId);

@@ -104,6 +104,7 @@ async function notifyOfEdit(
       authorId: editor.id,
       otherHostIds: laterEdits.map(({ formerHostId }) => formerHostId),
       title: `${session.title} has ${startsAt ? 'moved' : 'changed'}`,
+      isEmailed: Boolean(startsAt),
       formatBody: (sessionTime) =>
         startsAt ? describeMove(edit, sessionTime) : `Check the details for ${sessionTime}.`,
     });

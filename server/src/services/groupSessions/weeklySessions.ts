@@ -85,6 +85,7 @@ export function cancelWeeklySession(
       authorId: editor.id,
       otherHostIds: deletedSessions.map(({ hostId }) => hostId),
       title: `${session.title} is cancelled`,
+      isEmailed: true,
       formatBody: (sessionTime) =>
         endsSeries ? `It won't meet on ${sessionTime} or after that.` : `It won't meet on ${sessionTime}.`,
     });

@@ -93,6 +93,7 @@ export function reviewSubmission(
       body: `${coach.displayName} left you feedback.`,
       namedUserId: coach.id,
       target: { kind: 'submission', submissionId },
+      email: true,
     });
   });
 }

@@ -1,4 +1,4 @@
-import { addSeconds } from 'date-fns';
+import { addSeconds, isValid, min } from 'date-fns';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -68,13 +68,20 @@ export const notifyUnreadMessageJob = defineJob({
       if (!message?.sender) return;
       const recipients = await getUnreadRecipients(transaction, message);
       if (recipients.userIds.length === 0) return;
-      await transaction.db.delete(notifications).where(isUnreadMessageNotification(recipients));
+      const replacedRows = await transaction.db
+        .delete(notifications)
+        .where(isUnreadMessageNotification(recipients))
+        .returning();
+      // A further message does not postpone the email that an earlier one is due.
+      const pendingRows = replacedRows.filter(({ emailedAt }) => !emailedAt);
+      const dueAt = min(pendingRows.flatMap(({ emailDueAt }) => emailDueAt ?? []));
       await notifyUsers(transaction, recipients.userIds, {
         category: 'message',
         title: `New message from ${message.sender.displayName}`,
         namedUserId: message.sender.id,
         body: 'Tap to read it.',
         target: recipients.target,
+        email: isValid(dueAt) ? { dueAt } : true,
       });
     }),
 });

@@ -1,8 +1,14 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { subHours } from 'date-fns';
+import { and, desc, eq, gt, isNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { notifications } from '../../db/schema/notifications.js';
+import { DELIVERY_WINDOW_HOURS } from '../../domain/notifications/notificationRules.js';
+import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { isVisibleToRecipient } from './notifications.js';
+import { isChannelEnabled } from './notificationSettings.js';
+
+const MAX_PHONE_NOTIFICATION_COUNT = 50;
 
 export async function listNotifications({ db }: Context, userId: string, { cursor, limit }: PageRequest) {
   const rows = await db
@@ -20,11 +26,29 @@ export async function listNotifications({ db }: Context, userId: string, { curso
   return toPage(rows, limit, ({ createdAt }) => createdAt);
 }
 
-/** Marks `notificationId` as read, or all of the user's notifications when it is omitted. */
+/** The recent unread notifications that a phone may raise, newest first. */
+export function listPhoneNotifications({ db, clock }: Context, userId: string) {
+  return db
+    .select()
+    .from(notifications)
+    .where(
+      and(
+        eq(notifications.userId, userId),
+        isNull(notifications.readAt),
+        gt(notifications.createdAt, subHours(clock.now(), DELIVERY_WINDOW_HOURS)),
+        isChannelEnabled('phone'),
+        isVisibleToRecipient,
+      ),
+    )
+    .orderBy(desc(notifications.createdAt), desc(notifications.id))
+    .limit(MAX_PHONE_NOTIFICATION_COUNT);
+}
+
+/** Marks the user's notifications that match the filter as read. An empty filter matches all. */
 export async function markNotificationsRead(
   { db, clock }: Context,
   userId: string,
-  notificationId?: string,
+  { notificationId, target }: { notificationId?: string; target?: NotificationTarget },
 ): Promise<void> {
   await db
     .update(notifications)
@@ -34,6 +58,7 @@ export async function markNotificationsRead(
         eq(notifications.userId, userId),
         isNull(notifications.readAt),
         notificationId ? eq(notifications.id, notificationId) : undefined,
+        target ? eq(notifications.target, target) : undefined,
       ),
     );
 }

@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, isNull, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Notification } from '../../adapters/notifier.js';
 import type { Context } from '../../context.js';
@@ -6,20 +6,27 @@ import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { notifications } from '../../db/schema/notifications.js';
+import { calculateEmailWindow, type EmailTiming } from '../../domain/notifications/notificationRules.js';
 import { accountChangedEvent } from '../../schemas/accounts/accounts.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { listDeviceTokens } from './deviceTokens.js';
+import { isChannelEnabled } from './notificationSettings.js';
 
 /** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
+/** From this many recipients on, open apps spread their refetches. */
+const MIN_BROADCAST_SIZE = 20;
 
 /**
- * `title` and `body` can appear on a lock screen: no health value, no message text.
+ * `title` and `body` can appear on a lock screen or in an email: no health value, no message text.
  * When they name a user, set `namedUserId`.
  */
 export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'target'> &
-  Partial<Pick<Notification, 'namedUserId'>>;
+  Partial<Pick<Notification, 'namedUserId'>> & {
+    /** Also emails it while it is unread. Its category needs an email switch in `CATEGORY_RULES`. */
+    email?: boolean | EmailTiming;
+  };
 
 const hasTargetField = (field: string) => sql`${notifications.target} ? ${field}`;
 
@@ -46,17 +53,21 @@ export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',
   async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
     const rows = await db
-      .select()
+      .select({
+        ...getTableColumns(notifications),
+        isPhoneEnabled: isChannelEnabled('phone').mapWith(Boolean),
+      })
       .from(notifications)
       .where(and(inArray(notifications.id, notificationIds), isVisibleToRecipient));
     const deviceTokens = await listDeviceTokens(
       { db },
       rows.map(({ userId }) => userId),
     );
-    for (const notification of rows) {
+    const isBroadcast = notificationIds.length >= MIN_BROADCAST_SIZE;
+    for (const { isPhoneEnabled, ...notification } of rows) {
       await notifier.send(
-        notification,
-        deviceTokens.filter(({ userId }) => userId === notification.userId),
+        { ...notification, isBroadcast },
+        deviceTokens.filter(({ userId }) => isPhoneEnabled && userId === notification.userId),
       );
     }
   },
@@ -66,14 +77,17 @@ export const deliverNotificationsJob = defineJob({
 export async function notifyUsers(
   context: Context,
   userIds: string[],
-  content: NotificationContent,
+  { email, ...content }: NotificationContent,
 ): Promise<void> {
   const createdAt = context.clock.now();
+  const emailWindow = email
+    ? calculateEmailWindow(content.category, createdAt, email === true ? {} : email)
+    : {};
   for (let offset = 0; offset < userIds.length; offset += INSERT_BATCH_SIZE) {
     const batchUserIds = userIds.slice(offset, offset + INSERT_BATCH_SIZE);
     const rows = await context.db
       .insert(notifications)
-      .values(batchUserIds.map((userId) => ({ ...content, userId, createdAt })))
+      .values(batchUserIds.map((userId) => ({ ...content, ...emailWindow, userId, createdAt })))
       .returning({ id: notifications.id });
     await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
   }

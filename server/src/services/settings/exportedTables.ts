@@ -27,7 +27,7 @@ import { macroTargets } from '../../db/schema/macroTargets.js';
 import { feedback, mediaFiles, mediaSubmissions } from '../../db/schema/media.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
 import { messages } from '../../db/schema/messages.js';
-import { notifications } from '../../db/schema/notifications.js';
+import { notificationMutes, notifications } from '../../db/schema/notifications.js';
 import {
   foodLogs,
   groceryChecks,
@@ -81,6 +81,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(users.id, { omittedColumns: [users.passwordHash] }),
   exportByOwner(memberProfiles.userId),
   exportByOwner(intakes.memberId),
+  exportByOwner(notificationMutes.userId),
   exportByOwner(notifications.userId, { omittedColumns: [notifications.namedUserId] }),
   exportByOwner(auditEvents.subjectId),
 
