@@ -48,6 +48,15 @@ export const gradients = {
   coverSlate: ['#26334D', '#1C2639', '#141B27'],
 } as const;
 
+/** Bright enough for a figure's dark leggings to stand out. */
+export const figureBackdrops = [
+  ['#1E9168', '#27628C'],
+  ['#C2617F', '#7049A0'],
+  ['#7A63C9', '#3562A5'],
+  ['#CC8538', '#AE4F58'],
+  ['#2B93AB', '#3A5CAA'],
+] as const;
+
 export const spacing = { xs: 6, sm: 10, md: 12, lg: 16, xl: 20, xxl: 28, gutter: 20 } as const;
 
 export const radii = { field: 12, card: 16, cover: 20, panel: 22, button: 26, pill: 999 } as const;
