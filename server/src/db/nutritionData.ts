@@ -13,7 +13,13 @@ import {
 } from '../domain/nutrition/recipeIngredients.js';
 
 const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
-const RECIPE_FILES = ['recipes/breakfast.json', 'recipes/mains.json', 'recipes/snacks.json'];
+const RECIPE_FILES = [
+  'recipes/breakfast.json',
+  'recipes/mains.json',
+  'recipes/snacks.json',
+  'recipes/batchDishes.json',
+  'recipes/soyFreeVegan.json',
+];
 
 const usdaRowSchema = z.object({
   ndb_number: z.string(),
