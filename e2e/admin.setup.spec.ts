@@ -53,7 +53,8 @@ test('an empty database becomes an organization with an active member and a popu
     await fillField(adminPage, 'Title', 'First steps');
     await fillField(adminPage, 'Length', '20');
     await pressButton(adminPage, 'Add exercise');
-    await fillField(adminPage, 'Name', 'Goblet squat');
+    await adminPage.getByLabel('Search by name or equipment').fill('goblet');
+    await adminPage.getByRole('button', { name: /^Goblet squat/ }).click();
     await pressButton(adminPage, 'Add to workout');
     await pressButton(adminPage, 'Publish');
     await expectSetupProgress(adminPage, 3);

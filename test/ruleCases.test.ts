@@ -44,8 +44,8 @@ test.each(nameSearchCases)('name search: $title', ({ displayName, search, isMatc
   expect(selectMembers([{ displayName }], 'all', search, 'staff-id')).toHaveLength(isMatch ? 1 : 0);
 });
 
-test.each(personalRecordCases)('personal record: $title', ({ bestSet, set, isRecord }) => {
-  expect(isBetterSet(set, bestSet)).toBe(isRecord);
+test.each(personalRecordCases)('personal record: $title', ({ bestSet, set, loadType, isRecord }) => {
+  expect(isBetterSet(set, bestSet, loadType)).toBe(isRecord);
 });
 
 test.each(shownHabitValueCases)(

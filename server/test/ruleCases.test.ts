@@ -63,8 +63,8 @@ test.each(nameSearchCases)('name search: $title', ({ displayName, search, isMatc
   expect(createNameMatcher(search)(displayName)).toBe(isMatch);
 });
 
-test.each(personalRecordCases)('personal record: $title', ({ bestSet, set, isRecord }) => {
-  expect(isBetterSet(set, bestSet)).toBe(isRecord);
+test.each(personalRecordCases)('personal record: $title', ({ bestSet, set, loadType, isRecord }) => {
+  expect(isBetterSet(set, bestSet, loadType)).toBe(isRecord);
 });
 
 test.each(shownHabitValueCases)(

@@ -31,6 +31,7 @@ const TOPIC_RULES: Record<DataTopic, TopicRule> = {
     ],
   },
   messages: { operationIds: ['getThread', 'listMessages', 'listInboxThreads', ...ROSTER_OPERATIONS] },
+  exercises: { operationIds: ['getMemberCatalog', ...ROSTER_OPERATIONS] },
   logs: {
     operationIds: [
       'getTodaySummary',
@@ -44,6 +45,7 @@ const TOPIC_RULES: Record<DataTopic, TopicRule> = {
       'listWorkoutDays',
       'listWorkoutHistory',
       'listExerciseSummaries',
+      'listExerciseHistory',
     ],
   },
 };

@@ -15,6 +15,7 @@ export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   cohort_capacity_too_low: 'More members than that already have a seat.',
   cohort_unavailable: 'That session has just filled up. Please pick another.',
   day_already_passed: 'A day that you changed has ended for her, so it stays as it was.',
+  exercise_name_taken: 'The catalog already has an exercise with that name. It may be archived.',
   day_full: 'That day is full. Choose another day.',
   day_paused: 'That day is paused. Resume it first, or choose another day.',
   deficit_not_allowed:

@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Exercise } from '../api/generated';
+import type { MemberExercise } from '../utils/memberExercises';
 import type { UnitSystem } from '../utils/units';
 
 /** An older draft belongs to an earlier workout session, so its ticks must not carry over. */
@@ -29,7 +30,8 @@ export interface SetDraft {
 
 /** Holds a copy of `exercise`, so that `sets` can be matched to an edited exercise list. */
 export interface ExerciseDraft {
-  exercise: Exercise;
+  /** The copy in a draft of an earlier release lacks the member's fields. */
+  exercise: Exercise & Partial<MemberExercise>;
   sets: SetDraft[];
 }
 

@@ -1,4 +1,4 @@
-import { formatSet } from './exerciseSets';
+import { formatSet, matchLoggedEntries } from './exerciseSets';
 import { convertToMetric } from './units';
 
 const convertPounds = (pounds) => convertToMetric('weight', pounds, 'imperial');
@@ -11,4 +11,31 @@ test.each([
   ['30.9 lb × 10', 14, 'imperial'],
 ])('formats %s', (expectedText, loadKg, units) => {
   expect(formatSet({ loadKg, reps: 10 }, 'reps', units)).toBe(expectedText);
+});
+
+describe('matchLoggedEntries', () => {
+  const light = [{ loadKg: 20, reps: 12 }];
+  const heavy = [{ loadKg: 60, reps: 5 }];
+
+  test('keeps the order of a pyramid whose repetitions are below the prescription', () => {
+    const entries = [10, 8, 6].map((reps) => [{ loadKg: 400 / reps, reps }]);
+
+    expect(matchLoggedEntries([12, 10, 8], entries)).toEqual(entries);
+  });
+
+  test('follows the prescriptions when the entries are in the opposite order', () => {
+    expect(matchLoggedEntries([5, 12], [light, heavy])).toEqual([heavy, light]);
+  });
+
+  test('gives a skipped warm-up no sets', () => {
+    expect(matchLoggedEntries([12, 5], [heavy])).toEqual([[], heavy]);
+  });
+
+  test('gives a single prescription the nearest entry', () => {
+    expect(matchLoggedEntries([6], [light, heavy])).toEqual([heavy]);
+  });
+
+  test('repeats a single entry for equal rounds', () => {
+    expect(matchLoggedEntries([10, 10], [light])).toEqual([light, light]);
+  });
 });

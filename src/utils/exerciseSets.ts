@@ -1,17 +1,23 @@
 import { LIMITS } from './limits';
 import { formatLoad, type UnitSystem } from './units';
 
-interface ExerciseSet {
+export type LoadType = 'total' | 'per_hand' | 'none' | 'assisted';
+
+export interface ExerciseSet {
   loadKg: number | null;
   reps: number;
 }
 
 interface ExerciseIdentity {
+  /** Absent from the unsent logs and drafts of releases without the catalog. */
+  exerciseId?: string;
+  loadType?: LoadType;
   name: string;
   measure: 'reps' | 'seconds';
 }
 
 export function isSameExercise(exercise: ExerciseIdentity, other: ExerciseIdentity): boolean {
+  if (exercise.exerciseId && other.exerciseId) return exercise.exerciseId === other.exerciseId;
   return exercise.measure === other.measure && exercise.name.toLowerCase() === other.name.toLowerCase();
 }
 
@@ -19,22 +25,21 @@ export function isSameExercise(exercise: ExerciseIdentity, other: ExerciseIdenti
 export function groupExerciseEntries(exercises: (ExerciseIdentity & { sets: ExerciseSet[] })[]) {
   return exercises
     .filter((exercise) => exercises.find((other) => isSameExercise(other, exercise)) === exercise)
-    .map(({ name, measure }) => ({
-      name,
-      measure,
-      entries: exercises.filter((other) => isSameExercise(other, { name, measure })).map(({ sets }) => sets),
+    .map(({ sets: _sets, ...identity }) => ({
+      ...identity,
+      entries: exercises.filter((other) => isSameExercise(other, identity)).map(({ sets }) => sets),
     }));
 }
 
-/** Compares by load, then by repetitions or seconds. */
-export function isBetterSet(set: ExerciseSet, other: ExerciseSet): boolean {
-  const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
+/** Compares by load, then by repetitions or seconds. With `loadType` assisted, the lighter load is better. */
+export function isBetterSet(set: ExerciseSet, other: ExerciseSet, loadType?: LoadType): boolean {
+  const loadDifferenceKg = ((set.loadKg ?? 0) - (other.loadKg ?? 0)) * (loadType === 'assisted' ? -1 : 1);
   return Math.abs(loadDifferenceKg) > LIMITS.LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;
 }
 
 /** `sets` must not be empty. */
-export function getBestSet(sets: ExerciseSet[]): ExerciseSet {
-  return sets.reduce((best, set) => (isBetterSet(set, best) ? set : best));
+export function getBestSet(sets: ExerciseSet[], loadType?: LoadType): ExerciseSet {
+  return sets.reduce((best, set) => (isBetterSet(set, best, loadType) ? set : best));
 }
 
 /** `14 kg × 10`, `12 reps`, `30 s`, `8 kg × 30 s`. */
@@ -46,4 +51,30 @@ export function formatSet(
   const amount = measure === 'seconds' ? `${reps} s` : String(reps);
   if (loadKg) return `${formatLoad(loadKg, units)} × ${amount}`;
   return measure === 'seconds' ? amount : `${amount} ${reps === 1 ? 'rep' : 'reps'}`;
+}
+
+function getRepsDistance(sets: ExerciseSet[] | undefined, prescribedReps: number): number {
+  return Math.abs((sets?.[0]?.reps ?? 0) - prescribedReps);
+}
+
+/**
+ * Assigns the logged `entries` of one exercise to its entries in a workout, given as `prescribedReps`.
+ * Returns the sets for each element of `prescribedReps`, which are empty when no entry belongs to it.
+ */
+export function matchLoggedEntries(prescribedReps: number[], entries: ExerciseSet[][]): ExerciseSet[][] {
+  const sumDistances = (orderedEntries: ExerciseSet[][]) =>
+    prescribedReps.reduce((sum, reps, index) => sum + getRepsDistance(orderedEntries[index], reps), 0);
+  const isSameLayout =
+    entries.length === prescribedReps.length && sumDistances(entries) <= sumDistances([...entries].reverse());
+  if (isSameLayout) return entries;
+
+  // An entry was skipped, or the log is of another workout: each entry belongs to the nearest prescription.
+  return prescribedReps.map((reps) => {
+    const [nearestEntry = []] = entries
+      .filter((sets) =>
+        prescribedReps.every((otherReps) => getRepsDistance(sets, reps) <= getRepsDistance(sets, otherReps)),
+      )
+      .sort((first, second) => getRepsDistance(first, reps) - getRepsDistance(second, reps));
+    return nearestEntry;
+  });
 }

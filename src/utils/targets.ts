@@ -80,6 +80,7 @@ export function listTargetRoutes(target: Target): TargetRoute[] {
       return [{ kind: 'stack', name: 'MemberDetail', params: { memberId: target.memberId } }];
     case 'member_plan':
       return [{ kind: 'stack', name: 'MemberDetail', params: { memberId: target.memberId, tab: 'plan' } }];
+    case 'member_exercises':
     case 'member_program':
       return [{ kind: 'stack', name: 'MemberProgram', params: { memberId: target.memberId } }];
     case 'member_thread':

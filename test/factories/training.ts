@@ -1,7 +1,11 @@
+import { createHash } from 'node:crypto';
+
 import type {
   ContentItem,
   Exercise,
   ExerciseSummary,
+  MemberCatalog,
+  PersonalizedExercise,
   ScheduleDay,
   TemplatePreview,
   WorkoutLog,
@@ -9,15 +13,79 @@ import type {
 import { listDates } from '../../src/utils/dates';
 import { MEMBER_ID } from './accounts';
 
+/** A stable id for each exercise name. */
+export function createExerciseId(name: string): string {
+  const suffix = createHash('sha256').update(name.toLowerCase()).digest('hex').slice(0, 12);
+  return `00000000-0000-4000-8000-${suffix}`;
+}
+
 export function createExercise(overrides: Partial<Exercise> = {}): Exercise {
   return {
+    exerciseId: createExerciseId(overrides.name ?? 'Goblet squat'),
     name: 'Goblet squat',
+    demonstration: null,
+    loadType: overrides.isWeighted === false ? 'none' : 'total',
     sets: 2,
     reps: 10,
+    maxReps: null,
+    isPerSide: false,
+    isSupersetWithNext: false,
     measure: 'reps',
     isWeighted: true,
     restSeconds: 60,
     cue: '',
+    ...overrides,
+  };
+}
+
+/** Also serves as a `CatalogExercise`. */
+export function createPersonalizedExercise({
+  performed,
+  ...overrides
+}: Partial<Omit<PersonalizedExercise, 'performed'>> & {
+  performed?: Partial<PersonalizedExercise['performed']>;
+} = {}): PersonalizedExercise {
+  const id = createExerciseId(overrides.name ?? 'Goblet squat');
+  return {
+    id,
+    name: 'Goblet squat',
+    demonstration: null,
+    clipId: null,
+    style: 'strength',
+    pattern: 'squat',
+    equipment: ['dumbbells'],
+    joints: ['knee'],
+    suitsPregnancy: true,
+    loadType: 'total',
+    measure: 'reps',
+    isPerSide: false,
+    isArchived: false,
+    cues: [],
+    easierIds: [],
+    harderIds: [],
+    conflicts: [],
+    alternativeIds: [],
+    isScheduled: true,
+    performed: {
+      exerciseId: id,
+      reason: null,
+      loadKg: null,
+      cue: '',
+      openConflicts: overrides.conflicts ?? [],
+      ...performed,
+    },
+    ...overrides,
+  };
+}
+
+export function createMemberCatalog(overrides: Partial<MemberCatalog> = {}): MemberCatalog {
+  return {
+    profile: null,
+    mentionedAreas: [],
+    isPregnant: false,
+    exercises: [createPersonalizedExercise()],
+    adjustments: [],
+    painReports: [],
     ...overrides,
   };
 }
@@ -57,7 +125,9 @@ export function createWorkoutLog(overrides: Partial<WorkoutLog> = {}): WorkoutLo
 
 export function createExerciseSummary(overrides: Partial<ExerciseSummary> = {}): ExerciseSummary {
   return {
+    exerciseId: createExerciseId(overrides.name ?? 'Goblet squat'),
     name: 'Goblet squat',
+    lastRpe: null,
     measure: 'reps',
     lastEntries: [[{ loadKg: 14, reps: 10 }]],
     lastCompletedAt: '2027-01-04T08:00:00.000Z',
@@ -82,6 +152,7 @@ export function createSchedule(
       isPlanned: date in daysByDate,
       isPaused: false,
       pauseReason: null,
+      programWeek: null,
       isWithoutAccess: false,
       items: [],
       ...daysByDate[date],

@@ -1,19 +1,31 @@
 import { randomUUID } from 'node:crypto';
+import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import { getFirstRow } from '../../src/db/queries.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../src/db/schema/training.js';
 import type { LocalDate } from '../../src/domain/dates.js';
-import type { Exercise } from '../../src/domain/training/training.js';
+import { identifyExercise, type SubmittedExercise } from '../../src/domain/training/exercises.js';
+import type { ExercisePrescription } from '../../src/domain/training/training.js';
 import type { DevContext } from '../fakeAdapters.js';
 
-export const DEFAULT_EXERCISE: Exercise = {
-  name: 'Goblet squat',
-  sets: 3,
-  reps: 10,
-  measure: 'reps',
-  isWeighted: true,
-  restSeconds: 60,
-  cue: '',
-};
+/** `key` is a key of data/exercises.json. */
+export function createPrescription(
+  key: string,
+  fields: Partial<ExercisePrescription> = {},
+): ExercisePrescription {
+  const { id, loadType, isPerSide } = getBuiltInExercise(key);
+  return {
+    exerciseId: id,
+    sets: 3,
+    reps: 10,
+    maxReps: null,
+    isWeighted: loadType !== 'none',
+    isPerSide,
+    isSupersetWithNext: false,
+    restSeconds: 60,
+    cue: '',
+    ...fields,
+  };
+}
 
 export async function insertContentItem(
   { db, clock }: DevContext,
@@ -29,7 +41,7 @@ export async function insertContentItem(
         title: 'Lower body strength',
         durationMin: 35,
         equipment: [],
-        exercises: isWorkout ? [DEFAULT_EXERCISE] : [],
+        exercises: isWorkout ? [createPrescription('gobletSquat')] : [],
         createdAt: clock.now(),
         ...fields,
       })
@@ -46,15 +58,26 @@ export async function insertProgramDay(
     await db.insert(programDayItems).values({ memberId: day.memberId, date: day.date, contentId, position });
 }
 
-export async function insertWorkoutLog(
-  { db }: DevContext,
-  log: Partial<typeof workoutLogs.$inferInsert> & { memberId: string; contentId: string; date: LocalDate },
-) {
+type WorkoutLogFields = Partial<Omit<typeof workoutLogs.$inferInsert, 'exercises'>> & {
+  memberId: string;
+  contentId: string;
+  date: LocalDate;
+  exercises?: SubmittedExercise[];
+};
+
+export async function insertWorkoutLog({ db }: DevContext, { exercises = [], ...log }: WorkoutLogFields) {
   const completedAt = new Date(`${log.date}T08:00:00Z`);
   return getFirstRow(
     await db
       .insert(workoutLogs)
-      .values({ id: randomUUID(), completedAt, updatedAt: completedAt, isDeleted: false, ...log })
+      .values({
+        id: randomUUID(),
+        completedAt,
+        updatedAt: completedAt,
+        isDeleted: false,
+        exercises: exercises.map(identifyExercise),
+        ...log,
+      })
       .returning(),
   );
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
 import { min, subHours } from 'date-fns';
 import { daysInWeek } from 'date-fns/constants';
+import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import {
   programDayItems,
   programDays,
@@ -18,8 +19,7 @@ import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
-import type { DemoExercise } from './training/exercises.js';
-import { LIBRARY, type LibraryKey, TEMPLATES } from './training/library.js';
+import { type DemoExercise, LIBRARY, type LibraryKey, TEMPLATES } from './training/library.js';
 
 type ContentIds = Record<LibraryKey, string>;
 
@@ -39,7 +39,7 @@ async function seedLibrary(context: DevContext): Promise<ContentIds> {
         kind: 'content_video',
         source: getSampleUrl(`library/${key}.mp4`),
       }),
-      exercises: item.exercises.map(({ startLoadKg: _startLoadKg, ...exercise }) => exercise),
+      exercises: item.exercises.map(({ key: _key, startLoadKg: _startLoadKg, ...exercise }) => exercise),
       createdAt: subHours(context.clock.now(), index + 1),
     });
     contentIds[key] = id;
@@ -73,17 +73,18 @@ async function seedTemplates({ db, clock }: DevContext, contentIds: ContentIds):
 
 /** The load increases every second week. */
 function createLoggedExercise(exercise: DemoExercise, dayIndex: number): LoggedExercise {
-  const stepCount = Math.floor((dayIndex + (exercise.name.length % 2) * daysInWeek) / (2 * daysInWeek));
+  const { id: exerciseId, name, measure, loadType } = getBuiltInExercise(exercise.key);
+  const stepCount = Math.floor((dayIndex + (name.length % 2) * daysInWeek) / (2 * daysInWeek));
   const loadStepKg = exercise.startLoadKg >= 10 ? 2 : 1;
   const loggedSet = exercise.isWeighted
-    ? { loadKg: exercise.startLoadKg + stepCount * loadStepKg, reps: exercise.reps }
+    ? { loadKg: exercise.startLoadKg + stepCount * loadStepKg, reps: exercise.reps + 2 }
     : { loadKg: null, reps: exercise.reps };
   const sets = Array.from({ length: exercise.sets }, (_, index) =>
     exercise.isWeighted && index === exercise.sets - 1
       ? { ...loggedSet, reps: loggedSet.reps - 2 }
       : loggedSet,
   );
-  return { name: exercise.name, measure: exercise.measure, sets };
+  return { exerciseId, name, measure, loadType, sets };
 }
 
 function getMorningTime(context: DevContext, member: DemoMember, date: LocalDate, position: number): Date {
@@ -104,7 +105,8 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
   const memberId = member.id;
   const today = getMemberToday(context, member);
   const from = addLocalDays(today, -DEMO_HISTORY_DAYS);
-  const { week } = member.adherenceRatio > 0.7 ? TEMPLATES.strongAndSteady : TEMPLATES.foundations;
+  const { week, title, weekCount } =
+    member.adherenceRatio > 0.7 ? TEMPLATES.strongAndSteady : TEMPLATES.foundations;
   const days = listDates({ from, to: addLocalDays(today, PLANNED_DAYS_AHEAD) }).map((date) => {
     const dayIndex = countDaysBetween(from, date);
     return { date, dayIndex, isPaused: PAUSED_DAY_INDEXES.includes(dayIndex) };
@@ -118,9 +120,10 @@ async function seedProgram(context: DevContext, member: DemoMember, contentIds: 
     })),
   );
   await db.insert(programDays).values(
-    days.map(({ date, isPaused }) => ({
+    days.map(({ date, dayIndex, isPaused }) => ({
       memberId,
       date,
+      programWeek: { title, weekCount, weekNumber: (Math.floor(dayIndex / daysInWeek) % weekCount) + 1 },
       isPaused,
       pauseReason: isPaused ? ('away' as const) : null,
     })),

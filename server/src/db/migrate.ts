@@ -3,12 +3,13 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations as runWorkerMigrations } from 'graphile-worker';
 import type pg from 'pg';
 import { createDatabase } from './database.js';
+import { loadExercises } from './loadExercises.js';
 import { loadFoodsOnce } from './loadFoods.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /**
- * Applies pending migrations and loads the USDA foods. An advisory lock serializes processes that
+ * Applies pending migrations and loads the USDA foods and the exercises. An advisory lock serializes processes that
  * start together.
  */
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
@@ -18,6 +19,7 @@ export async function migrateDatabase(pool: pg.Pool): Promise<void> {
     await migrate(createDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     await runWorkerMigrations({ pgPool: pool });
     await loadFoodsOnce(createDatabase(client));
+    await loadExercises(createDatabase(client));
   } finally {
     // Closing the connection releases the lock.
     client.release(true);

@@ -10,6 +10,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   cohort_capacity_too_low: 409,
   cohort_unavailable: 409,
   day_already_passed: 409,
+  exercise_name_taken: 409,
   day_full: 409,
   day_paused: 409,
   deficit_not_allowed: 409,

@@ -39,6 +39,7 @@ import { onboardingRoutes } from './onboarding/onboarding.js';
 import { accountSettingsRoutes } from './settings/accountSettings.js';
 import { todayRoutes } from './today/today.js';
 import { contentItemRoutes } from './training/contentItems.js';
+import { exerciseRoutes } from './training/exercises.js';
 import { programTemplateRoutes } from './training/programTemplates.js';
 import { progressRoutes } from './training/progress.js';
 import { scheduleRoutes } from './training/schedule.js';
@@ -86,6 +87,7 @@ export const routes = [
   ...accountSettingsRoutes,
   ...todayRoutes,
   ...contentItemRoutes,
+  ...exerciseRoutes,
   ...programTemplateRoutes,
   ...progressRoutes,
   ...scheduleRoutes,

@@ -40,6 +40,7 @@ import { MAX_COMMENT_COUNT, MAX_FORM_CHECK_NAME_LENGTH, MAX_SUBMISSION_NOTE_LENG
 import { MAX_INGREDIENT_COUNT, MAX_RECIPE_STEP_COUNT } from './nutrition/recipes.js';
 import { MAX_DISLIKE_COUNT } from './onboarding/onboarding.js';
 import { MAX_EXERCISE_COUNT } from './training/content.js';
+import { MAX_CUE_COUNT, MAX_LINKED_EXERCISE_COUNT, MAX_OWNED_WEIGHT_COUNT } from './training/exercises.js';
 
 /** The constants that a client needs and cannot read from the schema of one request field. */
 const PUBLISHED_LIMITS = {
@@ -94,10 +95,13 @@ const PUBLISHED_LIMITS = {
 
   // Training
   LOAD_TOLERANCE_KG,
+  MAX_CUE_COUNT,
   MAX_DAYS_AHEAD,
   MAX_DAYS_BACK,
   MAX_EXERCISE_COUNT,
   MAX_ITEMS_PER_DAY,
+  MAX_LINKED_EXERCISE_COUNT,
+  MAX_OWNED_WEIGHT_COUNT,
   MAX_SCHEDULE_RANGE_DAYS,
   MAX_SET_COUNT,
   MAX_TEMPLATE_WEEK_COUNT,

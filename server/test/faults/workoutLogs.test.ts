@@ -18,7 +18,7 @@ async function insertLargeLogs(memberId) {
     insert into ${workoutLogs} (member_id, id, date, content_id, completed_at, updated_at, is_deleted, exercises)
     select ${memberId}, gen_random_uuid(), ${TODAY}, ${contentId}, now(), now(), false, (
       select jsonb_agg(jsonb_build_object(
-        'name', rpad(log_index || '-' || exercise_index, 60, 'x'), 'measure', 'reps', 'sets', ${sets}::jsonb
+        'exerciseId', gen_random_uuid(), 'name', rpad(log_index || '-' || exercise_index, 60, 'x'), 'measure', 'reps', 'sets', ${sets}::jsonb
       )) from generate_series(1, 30) as exercise_index
     ) from generate_series(1, ${LOG_COUNT}) as log_index`);
 }

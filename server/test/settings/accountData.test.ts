@@ -31,6 +31,7 @@ const UNEXPORTED_TABLES = {
   infrastructure: ['rate_limits', 'socket_io_attachments'],
   program: [
     'content_items',
+    'exercises',
     'food_stems',
     'foods',
     'products',

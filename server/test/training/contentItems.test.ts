@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { getSampleUrl, insertMedia } from '../../dev/factories/media.js';
-import { DEFAULT_EXERCISE, insertContentItem, insertProgramDay } from '../../dev/factories/training.js';
+import { createPrescription, insertContentItem, insertProgramDay } from '../../dev/factories/training.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -21,7 +21,7 @@ const saveItem = (fields, contentId = randomUUID(), user = lead) =>
     description: '',
     durationMin: 30,
     equipment: [],
-    exercises: [DEFAULT_EXERCISE],
+    exercises: [createPrescription('gobletSquat')],
     breathPattern: null,
     videoId: null,
     coverId: null,

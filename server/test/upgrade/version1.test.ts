@@ -6,10 +6,12 @@ import { startUpgradedServer } from './upgradedServer.js';
 
 /** Version 1 columns that a migration drops or rewrites, by table. A test beside this one covers each. */
 const MIGRATED_COLUMNS = {
+  content_items: ['exercises'],
   grocery_checks: ['key'],
   meal_plan_entries: ['is_flagged'],
   notifications: ['path'],
   recipes: ['has_typed_macros', 'ingredients'],
+  workout_logs: ['exercises'],
 };
 
 const version1RowsByTable = new Map();

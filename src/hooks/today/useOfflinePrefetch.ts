@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type QueryClient } from '@tanstack/react-quer
 import { useEffect } from 'react';
 
 import {
+  getMemberCatalogOptions,
   getWeightEntriesOptions,
   listDaySummariesOptions,
   listExerciseSummariesOptions,
@@ -51,7 +52,7 @@ async function prefetchHabitHistory(
   removeInactiveRanges(queryClient, 'listHabitEntries', (_from, to) => to < today);
 }
 
-/** Caches the week ahead, the habit history, the weigh-ins and the last sets for offline use, after each response of Today. */
+/** Caches the week ahead, the habit history, the weigh-ins and the exercises for offline use, after each response of Today. */
 export function useOfflinePrefetch(): void {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
@@ -69,6 +70,10 @@ export function useOfflinePrefetch(): void {
       }),
       queryClient.fetchQuery({
         ...listExerciseSummariesOptions({ path: { memberId } }),
+        staleTime: STALE_TIME_MS,
+      }),
+      queryClient.fetchQuery({
+        ...getMemberCatalogOptions({ path: { memberId } }),
         staleTime: STALE_TIME_MS,
       }),
     ]);

@@ -1,11 +1,14 @@
-import type { ExerciseSummary, LoggedSet, WorkoutLog } from '../../api/generated';
+import type { ExerciseSummary, LoadType, LoggedSet, WorkoutLog } from '../../api/generated';
 import { getBestSet, groupExerciseEntries, isBetterSet, isSameExercise } from '../../utils/exerciseSets';
 import { replaceRow } from './logKind';
 
 type LogBest = NonNullable<ExerciseSummary['runnerUp']>;
 
-function compareBests(first: LogBest, second: LogBest): number {
-  return Number(isBetterSet(second.set, first.set)) - Number(isBetterSet(first.set, second.set));
+function compareBests(first: LogBest, second: LogBest, loadType?: LoadType): number {
+  return (
+    Number(isBetterSet(second.set, first.set, loadType)) -
+    Number(isBetterSet(first.set, second.set, loadType))
+  );
 }
 
 /** `entries` is undefined when `log` no longer holds the exercise. Returns nothing when no known log does. */
@@ -21,15 +24,17 @@ function applyToSummary(
   const [best, runnerUp = null] = replaceRow(
     knownBests,
     ({ workoutLogId }) => workoutLogId === log.id,
-    entries ? { workoutLogId: log.id, date: log.date, set: getBestSet(entries.flat()) } : null,
-  ).sort(compareBests);
+    entries
+      ? { workoutLogId: log.id, date: log.date, set: getBestSet(entries.flat(), summary.loadType) }
+      : null,
+  ).sort((first, second) => compareBests(first, second, summary.loadType));
   if (!best) return [];
 
   const isLastLog = entries !== undefined && log.completedAt >= summary.lastCompletedAt;
   return [
     {
       ...summary,
-      ...(isLastLog && { lastEntries: entries, lastCompletedAt: log.completedAt }),
+      ...(isLastLog && { lastEntries: entries, lastCompletedAt: log.completedAt, lastRpe: log.rpe }),
       bestLogId: best.workoutLogId,
       bestDate: best.date,
       bestSet: best.set,
@@ -53,9 +58,10 @@ export function applyToExerciseSummaries(summaries: ExerciseSummary[], log: Work
       ...exercise,
       lastEntries: entries,
       lastCompletedAt: log.completedAt,
+      lastRpe: log.rpe,
       bestLogId: log.id,
       bestDate: log.date,
-      bestSet: getBestSet(entries.flat()),
+      bestSet: getBestSet(entries.flat(), exercise.loadType),
       runnerUp: null,
     }));
   return [...updatedSummaries, ...newSummaries];

@@ -1,6 +1,7 @@
 import { eatenMealKind, foodLogKind } from './foodLog';
 import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
 import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
+import { painReportKind } from './painReport';
 import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
@@ -11,6 +12,7 @@ export const LOG_KINDS = {
   groceryReset: groceryResetKind,
   habitEntry: habitEntryKind,
   manualGroceryItem: manualGroceryItemKind,
+  painReport: painReportKind,
   waterAddition: waterAdditionKind,
   weighInRemoval: weighInRemovalKind,
   workoutLog: workoutLogKind,

@@ -8,8 +8,8 @@ import { applyToDay, replaceRow, type LogKind } from './logKind';
 function applyToHistoryEntry(entry: WorkoutHistoryEntry, log: WorkoutLog): WorkoutHistoryEntry {
   const records = groupExerciseEntries(log.exercises).flatMap(({ entries, ...exercise }) => {
     const record = entry.records.find((other) => isSameExercise(other, exercise));
-    const set = getBestSet(entries.flat());
-    return record && !isBetterSet(record.set, set) ? [{ ...record, set }] : [];
+    const set = getBestSet(entries.flat(), record?.loadType);
+    return record && !isBetterSet(record.set, set, record.loadType) ? [{ ...record, set }] : [];
   });
   return { ...entry, ...log, records };
 }
@@ -41,5 +41,11 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
       items: page.items.map((entry) => (entry.id === log.id ? applyToHistoryEntry(entry, log) : entry)),
     }),
   },
-  invalidates: ['getProgressSummary', 'listExerciseSummaries', 'listWorkoutDays', 'listWorkoutHistory'],
+  invalidates: [
+    'getProgressSummary',
+    'listExerciseHistory',
+    'listExerciseSummaries',
+    'listWorkoutDays',
+    'listWorkoutHistory',
+  ],
 };

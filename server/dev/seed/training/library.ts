@@ -1,6 +1,9 @@
 import type { contentItems } from '../../../src/db/schema/training.js';
-import type { Equipment } from '../../../src/domain/training/training.js';
-import { type DemoExercise, EXERCISES } from './exercises.js';
+import type { Equipment, ExercisePrescription } from '../../../src/domain/training/training.js';
+import { createPrescription } from '../../factories/training.js';
+import { EXERCISES } from './exercises.js';
+
+export type DemoExercise = ExercisePrescription & { key: string; startLoadKg: number };
 
 type DemoItem = Omit<typeof contentItems.$inferInsert, 'exercises'> & { exercises: DemoExercise[] };
 
@@ -12,7 +15,7 @@ function createWorkout(
   exerciseKeys: (keyof typeof EXERCISES)[],
   description: string,
 ): DemoItem {
-  const exercises = exerciseKeys.map((key) => EXERCISES[key]);
+  const exercises = exerciseKeys.map((key) => ({ ...createPrescription(key), ...EXERCISES[key], key }));
   return { type: 'workout', workoutStyle, title, durationMin, equipment, exercises, description };
 }
 

@@ -3,6 +3,7 @@
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { getSampleUrl } from '../../factories/media.js';
+import { getBuiltInExercise } from '../../../src/db/exerciseData.js';
 import { LIBRARY } from './library.js';
 
 const FONT_PATH = fileURLToPath(
@@ -50,7 +51,8 @@ function createTextFilter(text: string, options: string): string {
 }
 
 for (const [key, { type, title, exercises }] of Object.entries(LIBRARY)) {
-  const captions = exercises.length > 0 ? exercises.map(({ name }) => name) : MINDFULNESS_CAPTIONS;
+  const captions =
+    exercises.length > 0 ? exercises.map(({ key }) => getBuiltInExercise(key).name) : MINDFULNESS_CAPTIONS;
   const filters = [
     createBackgroundFilter(GRADIENTS[type]),
     createTextFilter(title.toUpperCase(), 'y=112:fontsize=18:fontcolor=white@0.7'),

@@ -18,9 +18,10 @@ import type { ContentRevision } from '../../domain/training/contentRevisions.js'
 import {
   type BreathPattern,
   EQUIPMENT,
-  type Exercise,
+  type ExercisePrescription,
   type LoggedExercise,
   PAUSE_REASONS,
+  type ProgramWeek,
   WORKOUT_STYLES,
 } from '../../domain/training/training.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
@@ -42,7 +43,7 @@ export const contentItems = pgTable(
     description: text().notNull().default(''),
     durationMin: integer().notNull(),
     equipment: equipmentEnum().array().notNull(),
-    exercises: jsonb().$type<Exercise[]>().notNull(),
+    exercises: jsonb().$type<ExercisePrescription[]>().notNull(),
     breathPattern: jsonb().$type<BreathPattern>(),
     videoId: createMediaIdColumn().unique(),
     coverId: createMediaIdColumn().unique(),
@@ -72,6 +73,7 @@ export const programDays = pgTable(
     pauseReason: pauseReasonEnum(),
     /** The template that filled the day. Not a foreign key, because the day outlives the template. */
     templateId: uuid(),
+    programWeek: jsonb().$type<ProgramWeek>(),
     /** True when staff set the day's items manually, until a template replaces them. */
     isStaffEdited: boolean().notNull().default(false),
   },

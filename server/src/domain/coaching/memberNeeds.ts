@@ -9,6 +9,7 @@ const FAST_LOSS_PERCENT_PER_WEEK = 1;
 /** A reason why a member needs the coach's attention. */
 export type MemberNeed =
   | { reason: 'pregnancy_review'; since: Date }
+  | { reason: 'pain_report'; since: Date; exerciseName: string }
   | { reason: 'unanswered_message'; since: Date }
   | { reason: 'check_in_waiting'; since: Date; checkInId: string }
   | { reason: 'review_waiting'; since: Date; reviewCount: number }
@@ -23,6 +24,7 @@ export type MemberNeed =
 /** Most urgent first. */
 const REASON_ORDER: MemberNeed['reason'][] = [
   'pregnancy_review',
+  'pain_report',
   'unanswered_message',
   'check_in_waiting',
   'review_waiting',
@@ -40,6 +42,9 @@ export interface MemberSignals {
   isInGrace: boolean;
   isAwaitingConfirmation: boolean;
   pregnancyWaitingSince: Date | null;
+  /** The oldest unresolved pain report. */
+  painWaitingSince: Date | null;
+  painfulExerciseName: string | null;
   messageWaitingSince: Date | null;
   checkInWaitingSince: Date | null;
   waitingCheckInId: string | null;
@@ -103,6 +108,13 @@ export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
   const needs: MemberNeed[] = [];
   if (signals.pregnancyWaitingSince) {
     needs.push({ reason: 'pregnancy_review', since: signals.pregnancyWaitingSince });
+  }
+  if (signals.painWaitingSince && signals.painfulExerciseName) {
+    needs.push({
+      reason: 'pain_report',
+      since: signals.painWaitingSince,
+      exerciseName: signals.painfulExerciseName,
+    });
   }
   if (messageWaitingSince) needs.push({ reason: 'unanswered_message', since: messageWaitingSince });
   if (checkInWaitingSince && waitingCheckInId) {

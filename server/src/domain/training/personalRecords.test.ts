@@ -1,14 +1,15 @@
 import { describe, expect, test } from 'vitest';
+import { identifyExercise } from './exercises.js';
 import { createExerciseHistory, MAX_SUMMARY_COUNT } from './personalRecords.js';
 
 const createLog = (id, sets, name = 'Goblet squat') => ({
   id,
   date: '2027-01-11',
-  exercises: [{ name, measure: 'reps', sets }],
+  exercises: [identifyExercise({ name, measure: 'reps', sets })],
 });
 
 function summarizeExercises(logs) {
-  const history = createExerciseHistory();
+  const history = createExerciseHistory([]);
   const records = logs.flatMap(history.addLog);
   return { records, summaries: history.listSummaries() };
 }
@@ -38,7 +39,7 @@ describe('createExerciseHistory', () => {
 
   test('keeps the entries of an exercise listed twice separate', () => {
     const entries = [[{ loadKg: 20, reps: 12 }], [{ loadKg: 60, reps: 5 }]];
-    const exercises = entries.map((sets) => ({ name: 'Squat', measure: 'reps', sets }));
+    const exercises = entries.map((sets) => identifyExercise({ name: 'Squat', measure: 'reps', sets }));
 
     expect(summarizeExercises([{ ...baseline, exercises }]).summaries).toMatchObject([
       { lastEntries: entries },

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates.js';
-import type { ExerciseMeasure, LoggedExercise, LoggedSet } from './training.js';
+import type { LoadType, LoggedExercise, LoggedSet } from './training.js';
 
 /** Loads this close are equal, so that rounding between kilograms and pounds sets no record. */
 export const LOAD_TOLERANCE_KG = 0.06;
@@ -12,6 +12,7 @@ interface ExerciseLog {
   id: string;
   date: LocalDate;
   completedAt: Date;
+  rpe: number | null;
   exercises: LoggedExercise[];
 }
 
@@ -22,55 +23,59 @@ interface LogBest {
   set: LoggedSet;
 }
 
-interface ExerciseEntries {
-  name: string;
-  measure: ExerciseMeasure;
+type ExerciseIdentity = Omit<LoggedExercise, 'sets'>;
+
+interface ExerciseEntries extends ExerciseIdentity {
   entries: LoggedSet[][];
 }
 
-interface ExerciseSummary {
-  name: string;
-  measure: ExerciseMeasure;
+interface ExerciseSummary extends ExerciseIdentity {
   lastEntries: LoggedSet[][];
   lastCompletedAt: Date;
+  lastRpe: number | null;
   bestSet: LoggedSet;
   bestDate: LocalDate;
   bestLogId: string;
   runnerUp: LogBest | null;
 }
 
-export interface PersonalRecord extends LogBest {
-  name: string;
-  measure: ExerciseMeasure;
-}
+export type PersonalRecord = LogBest & ExerciseIdentity;
 
-/** Compares by load, then by repetitions or seconds. */
-export function isBetterSet(set: LoggedSet, other: LoggedSet): boolean {
-  const loadDifferenceKg = (set.loadKg ?? 0) - (other.loadKg ?? 0);
+/** Compares by load, then by repetitions or seconds. With `loadType` assisted, the lighter load is better. */
+export function isBetterSet(set: LoggedSet, other: LoggedSet, loadType?: LoadType): boolean {
+  const loadDifferenceKg = ((set.loadKg ?? 0) - (other.loadKg ?? 0)) * (loadType === 'assisted' ? -1 : 1);
   return Math.abs(loadDifferenceKg) > LOAD_TOLERANCE_KG ? loadDifferenceKg > 0 : set.reps > other.reps;
 }
 
 /** Groups the entries that name one exercise, such as the rounds of a circuit. */
 function groupByExercise(exercises: LoggedExercise[]): Map<string, ExerciseEntries> {
   const exercisesByKey = new Map<string, ExerciseEntries>();
-  for (const { name, measure, sets } of exercises) {
-    const key = `${measure}:${name.toLowerCase()}`;
-    exercisesByKey.set(key, { name, measure, entries: [...(exercisesByKey.get(key)?.entries ?? []), sets] });
+  for (const { sets, ...identity } of exercises) {
+    const key = identity.exerciseId;
+    exercisesByKey.set(key, { ...identity, entries: [...(exercisesByKey.get(key)?.entries ?? []), sets] });
   }
   return exercisesByKey;
 }
 
 /** The two best logs once `logBest` is added. Of equal sets, the earlier log ranks first. */
-function rankBests(previous: ExerciseSummary | undefined, logBest: LogBest): [LogBest, LogBest | null] {
+function rankBests(
+  previous: ExerciseSummary | undefined,
+  logBest: LogBest,
+  loadType?: LoadType,
+): [LogBest, LogBest | null] {
   if (!previous) return [logBest, null];
   const { bestLogId, bestDate, bestSet, runnerUp } = previous;
   const best = { workoutLogId: bestLogId, date: bestDate, set: bestSet };
-  if (isBetterSet(logBest.set, bestSet)) return [logBest, best];
-  return [best, runnerUp && !isBetterSet(logBest.set, runnerUp.set) ? runnerUp : logBest];
+  if (isBetterSet(logBest.set, bestSet, loadType)) return [logBest, best];
+  return [best, runnerUp && !isBetterSet(logBest.set, runnerUp.set, loadType) ? runnerUp : logBest];
 }
 
-/** Accumulates logs, oldest first, in memory that does not grow with their number. */
-export function createExerciseHistory() {
+/**
+ * Accumulates logs, oldest first, in memory that does not grow with their number. `catalog` supplies the current
+ * `name` and `loadType`; an exercise that it lacks keeps those of its log.
+ */
+export function createExerciseHistory(catalog: { id: string; name: string; loadType: LoadType }[]) {
+  const catalogById = new Map(catalog.map(({ id, name, loadType }) => [id, { name, loadType }]));
   /** In the order of each exercise's latest log. */
   const summariesByKey = new Map<string, ExerciseSummary>();
 
@@ -83,18 +88,20 @@ export function createExerciseHistory() {
   }
 
   /** Returns the records that the log sets. The first log of an exercise is its baseline, not a record. */
-  function addLog({ id, date, completedAt, exercises }: ExerciseLog): PersonalRecord[] {
+  function addLog({ id, date, completedAt, rpe, exercises }: ExerciseLog): PersonalRecord[] {
     const records: PersonalRecord[] = [];
-    for (const [key, { name, measure, entries }] of groupByExercise(exercises)) {
-      const topSet = entries.flat().reduce((best, set) => (isBetterSet(set, best) ? set : best));
+    for (const [key, { entries, ...loggedIdentity }] of groupByExercise(exercises)) {
+      const identity = { ...loggedIdentity, ...catalogById.get(key) };
+      const { loadType } = identity;
+      const topSet = entries.flat().reduce((best, set) => (isBetterSet(set, best, loadType) ? set : best));
       const previous = summariesByKey.get(key);
-      const [best, runnerUp] = rankBests(previous, { workoutLogId: id, date, set: topSet });
-      if (previous && best.workoutLogId === id) records.push({ ...best, name, measure });
+      const [best, runnerUp] = rankBests(previous, { workoutLogId: id, date, set: topSet }, loadType);
+      if (previous && best.workoutLogId === id) records.push({ ...best, ...identity });
       storeSummary(key, {
-        name,
-        measure,
+        ...identity,
         lastEntries: entries.slice(0, MAX_LAST_ENTRY_COUNT),
         lastCompletedAt: completedAt,
+        lastRpe: rpe,
         bestSet: best.set,
         bestDate: best.date,
         bestLogId: best.workoutLogId,

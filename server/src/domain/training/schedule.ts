@@ -1,5 +1,5 @@
 import { countDaysBetween, type LocalDate } from '../dates.js';
-import { MAX_ITEMS_PER_DAY } from './training.js';
+import { MAX_ITEMS_PER_DAY, type ProgramWeek } from './training.js';
 
 /** The range of dates, relative to today, that a member can edit. */
 export const MAX_DAYS_BACK = 7;
@@ -18,6 +18,7 @@ export interface PlannedItem {
 export interface DayPlan {
   date: LocalDate;
   templateId: string | null;
+  programWeek: ProgramWeek | null;
   isStaffEdited: boolean;
   items: PlannedItem[];
 }

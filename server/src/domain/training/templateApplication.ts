@@ -1,6 +1,7 @@
+import { daysInWeek } from 'date-fns/constants';
 import type { LocalDate } from '../dates.js';
 import type { DayPlan, PlannedItem, ScheduleDay } from './schedule.js';
-import { MAX_ITEMS_PER_DAY } from './training.js';
+import { MAX_ITEMS_PER_DAY, type ProgramWeek } from './training.js';
 
 interface TemplateItem {
   id: string;
@@ -9,6 +10,8 @@ interface TemplateItem {
 
 export interface TemplateApplication {
   templateId: string;
+  title: string;
+  /** Every date of the template, in order. */
   itemsByDate: Map<LocalDate, TemplateItem[]>;
   /** Every date that the template or an earlier application covers, and every date that an item moved to. */
   schedule: ScheduleDay[];
@@ -52,9 +55,10 @@ export function isOverwritingStaffEdit({ day, isDifferent }: DayReplacement): bo
  * it is while that day's replacement lists it, and is removed otherwise. Completed items always stay.
  */
 export function planReplacements(
-  { templateId, schedule, today }: TemplateApplication,
+  application: TemplateApplication,
   replacements: DayReplacement[],
 ): DayPlan[] {
+  const { templateId, schedule, today } = application;
   const replacementByDate = new Map(replacements.map((replacement) => [replacement.day.date, replacement]));
 
   function listRetainedItems({ date, items }: ScheduleDay): PlannedItem[] {
@@ -75,11 +79,22 @@ export function planReplacements(
         {
           date: day.date,
           templateId: replacement.templateItems ? templateId : null,
+          programWeek: findProgramWeek(application, day.date),
           isStaffEdited: false,
           items: mergeItems(replacement, retainedItems),
         },
       ];
     });
+}
+
+function findProgramWeek({ title, itemsByDate }: TemplateApplication, date: LocalDate): ProgramWeek | null {
+  const dayIndex = [...itemsByDate.keys()].indexOf(date);
+  if (dayIndex === -1) return null;
+  return {
+    title,
+    weekNumber: Math.floor(dayIndex / daysInWeek) + 1,
+    weekCount: itemsByDate.size / daysInWeek,
+  };
 }
 
 /** Adds the template's new items to `retainedItems` up to `MAX_ITEMS_PER_DAY`, in the template's order. */

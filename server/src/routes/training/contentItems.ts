@@ -10,7 +10,6 @@ import { ACCESS, assertAccess } from '../../services/access.js';
 import {
   getContentItem,
   listContentItems,
-  presentContentItem,
   saveContentItem,
   setContentItemArchived,
 } from '../../services/training/contentItems.js';
@@ -40,8 +39,7 @@ export const contentItemRoutes = [
     access: ACCESS.subscriberOrStaff,
     params: contentParamsSchema,
     response: versionedContentItemSchema,
-    handle: async ({ context, params }) =>
-      presentContentItem(await getContentItem(context, params.contentId)),
+    handle: ({ context, params }) => getContentItem(context, params.contentId),
   }),
   defineRoute({
     operationId: 'saveContentItem',
@@ -52,8 +50,7 @@ export const contentItemRoutes = [
     params: contentParamsSchema,
     body: contentItemInputSchema,
     response: versionedContentItemSchema,
-    handle: async ({ context, params, body }) =>
-      presentContentItem(await saveContentItem(context, params.contentId, body)),
+    handle: ({ context, params, body }) => saveContentItem(context, params.contentId, body),
   }),
   defineRoute({
     operationId: 'setContentItemArchived',

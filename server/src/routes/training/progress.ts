@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { createDateRangeSchema, createPageSchema, pageQuerySchema } from '../../schemas/common.js';
+import { createDateRangeSchema, createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
+  exerciseHistoryEntrySchema,
   exerciseSummarySchema,
   progressSummarySchema,
   weightTrendSchema,
@@ -9,7 +10,7 @@ import {
 } from '../../schemas/training/progress.js';
 import { ACCESS } from '../../services/access.js';
 import { getWeightTrend } from '../../services/habits/weighIns.js';
-import { scanExerciseLogs } from '../../services/training/exerciseHistory.js';
+import { listExerciseHistory, scanExerciseLogs } from '../../services/training/exerciseHistory.js';
 import { getProgressSummary, listWorkoutHistory } from '../../services/training/progress.js';
 import { listWorkoutDays } from '../../services/training/workoutDays.js';
 import { defineRoute } from '../defineRoute.js';
@@ -61,5 +62,17 @@ export const progressRoutes = [
     access: ACCESS.history,
     response: z.array(exerciseSummarySchema),
     handle: ({ context, member }) => scanExerciseLogs(context, member.id),
+  }),
+  defineRoute({
+    operationId: 'listExerciseHistory',
+    summary: 'List the logged sets of one exercise, newest first',
+    method: 'get',
+    path: '/members/{memberId}/exercises/{exerciseId}/history',
+    access: ACCESS.history,
+    params: z.object({ exerciseId: idSchema }),
+    query: pageQuerySchema,
+    response: createPageSchema(exerciseHistoryEntrySchema),
+    handle: ({ context, member, params, query }) =>
+      listExerciseHistory(context, { memberId: member.id, exerciseId: params.exerciseId }, query),
   }),
 ];

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { identifyExercise } from '../../domain/training/exercises.js';
 import { idSchema } from '../../schemas/common.js';
 import { workoutLogInputSchema, workoutLogSchema } from '../../schemas/training/training.js';
 import { ACCESS } from '../../services/access.js';
@@ -17,6 +18,10 @@ export const workoutLogRoutes = [
     body: workoutLogInputSchema,
     response: workoutLogSchema,
     handle: ({ context, member, params, body }) =>
-      saveWorkoutLog(context, member, { ...body, id: params.workoutLogId }),
+      saveWorkoutLog(context, member, {
+        ...body,
+        exercises: body.exercises.map(identifyExercise),
+        id: params.workoutLogId,
+      }),
   }),
 ];

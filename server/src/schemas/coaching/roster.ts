@@ -8,6 +8,7 @@ import { intakeSchema } from '../onboarding/onboarding.js';
 const memberNeedSchema = z
   .discriminatedUnion('reason', [
     z.object({ reason: z.literal('pregnancy_review'), since: timestampSchema }),
+    z.object({ reason: z.literal('pain_report'), since: timestampSchema, exerciseName: z.string() }),
     z.object({ reason: z.literal('unanswered_message'), since: timestampSchema }),
     z.object({ reason: z.literal('check_in_waiting'), since: timestampSchema, checkInId: z.uuid() }),
     z.object({ reason: z.literal('review_waiting'), since: timestampSchema, reviewCount: z.int() }),

@@ -25,6 +25,7 @@ export const notificationTargetSchema = z
     z.object({ kind: z.literal('member'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_plan'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_program'), memberId: z.uuid() }),
+    z.object({ kind: z.literal('member_exercises'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_thread'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_check_in'), memberId: z.uuid(), checkInId: z.uuid() }),
     z.object({ kind: z.literal('team') }),

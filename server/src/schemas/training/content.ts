@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { CONTENT_TYPES } from '../../domain/enums.js';
-import { EQUIPMENT, EXERCISE_MEASURES, WORKOUT_STYLES } from '../../domain/training/training.js';
+import { EQUIPMENT, EXERCISE_MEASURES, LOAD_TYPES, WORKOUT_STYLES } from '../../domain/training/training.js';
 import {
   createTextSchema,
   idSchema,
@@ -13,22 +13,50 @@ import { mediaSchema } from '../media/media.js';
 
 export const contentTypeSchema = z.enum(CONTENT_TYPES).meta({ id: 'ContentType' });
 export const workoutStyleSchema = z.enum(WORKOUT_STYLES).meta({ id: 'WorkoutStyle' });
-const equipmentSchema = z.enum(EQUIPMENT).meta({ id: 'Equipment' });
+export const equipmentSchema = z.enum(EQUIPMENT).meta({ id: 'Equipment' });
 export const exerciseMeasureSchema = z.enum(EXERCISE_MEASURES).meta({ id: 'ExerciseMeasure' });
+export const loadTypeSchema = z.enum(LOAD_TYPES).meta({ id: 'LoadType' });
+export const demonstrationSchema = z
+  .string()
+  .nullable()
+  .meta({ description: 'The key of the drawn figure.' });
+export const cueSchema = createTextSchema(0, 200);
 
 export const MAX_EXERCISE_COUNT = 30;
 export const exerciseNameSchema = createTextSchema(1, 60);
 const durationMinSchema = z.int().min(1).max(180);
 
-const exerciseFields = {
-  name: exerciseNameSchema,
+const repsSchema = z.int().min(1).max(600);
+
+const prescriptionFields = {
   sets: z.int().min(1).max(10),
-  reps: z.int().min(1).max(600).meta({ description: 'Seconds when `measure` is `seconds`.' }),
-  measure: exerciseMeasureSchema,
+  reps: repsSchema.meta({ description: 'Seconds when `measure` is `seconds`. The bottom of the range.' }),
+  maxReps: repsSchema.nullable().meta({ description: 'The top of the range; null for a fixed amount.' }),
   isWeighted: z.boolean(),
+  isPerSide: z.boolean().meta({ description: 'Each set is done on both sides, with `reps` for each.' }),
+  isSupersetWithNext: z.boolean().meta({ description: 'Sets alternate with those of the next exercise.' }),
   restSeconds: z.int().min(0).max(600),
-  cue: createTextSchema(0, 200),
+  cue: cueSchema,
 };
+
+const exerciseSchema = z
+  .object({
+    exerciseId: z.uuid(),
+    name: z.string(),
+    demonstration: demonstrationSchema,
+    measure: exerciseMeasureSchema,
+    loadType: loadTypeSchema,
+    ...prescriptionFields,
+  })
+  .meta({ id: 'Exercise', description: "One entry of a workout, before a member's replacements." });
+
+const exerciseInputSchema = z
+  .object({ exerciseId: idSchema, ...prescriptionFields })
+  .refine(({ reps, maxReps }) => maxReps === null || maxReps > reps, {
+    path: ['maxReps'],
+    message: 'must exceed reps',
+  })
+  .meta({ id: 'ExerciseInput' });
 
 const breathPatternFields = {
   inhaleSeconds: z.int().min(1).max(20),
@@ -46,7 +74,7 @@ export const contentItemSchema = z
     description: z.string(),
     durationMin: z.int(),
     equipment: z.array(equipmentSchema),
-    exercises: z.array(z.object(exerciseFields).meta({ id: 'Exercise' })),
+    exercises: z.array(exerciseSchema),
     breathPattern: z.object(breathPatternFields).meta({ id: 'BreathPattern' }).nullable(),
     videoId: z.uuid().nullable(),
     coverId: z.uuid().nullable(),
@@ -70,7 +98,7 @@ export const contentItemInputSchema = z
     description: createTextSchema(0, 600),
     durationMin: durationMinSchema,
     equipment: z.array(equipmentSchema).max(EQUIPMENT.length),
-    exercises: z.array(z.object(exerciseFields).meta({ id: 'ExerciseInput' })).max(MAX_EXERCISE_COUNT),
+    exercises: z.array(exerciseInputSchema).max(MAX_EXERCISE_COUNT),
     breathPattern: z.object(breathPatternFields).meta({ id: 'BreathPatternInput' }).nullable(),
     videoId: idSchema.nullable(),
     coverId: idSchema.nullable(),

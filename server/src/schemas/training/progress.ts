@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { WORKOUT_DAY_STATUSES } from '../../domain/training/streak.js';
 import { timestampSchema } from '../common.js';
-import { contentTypeSchema, exerciseMeasureSchema, workoutStyleSchema } from './content.js';
-import { loggedSetSchema, workoutLogSchema } from './training.js';
+import { contentTypeSchema, workoutStyleSchema } from './content.js';
+import { loggedExerciseSchema, loggedSetSchema, workoutLogSchema } from './training.js';
 
 export const progressSummarySchema = z
   .object({
@@ -31,14 +31,21 @@ export const weightTrendSchema = z
   })
   .meta({ id: 'WeightTrend' });
 
+const exerciseIdentityFields = loggedExerciseSchema.pick({
+  exerciseId: true,
+  name: true,
+  measure: true,
+  loadType: true,
+}).shape;
+
 export const exerciseSummarySchema = z
   .object({
-    name: z.string(),
-    measure: exerciseMeasureSchema,
+    ...exerciseIdentityFields,
     lastEntries: z
       .array(z.array(loggedSetSchema))
       .meta({ description: 'The sets in the latest log, for each entry that names the exercise.' }),
     lastCompletedAt: timestampSchema,
+    lastRpe: z.int().nullable(),
     bestSet: loggedSetSchema,
     bestDate: z.string(),
     bestLogId: z.uuid(),
@@ -49,15 +56,17 @@ export const exerciseSummarySchema = z
   })
   .meta({ id: 'ExerciseSummary' });
 
+export const exerciseHistoryEntrySchema = z
+  .object({ id: z.uuid(), date: z.string(), rpe: z.int().nullable(), sets: z.array(loggedSetSchema) })
+  .meta({ id: 'ExerciseHistoryEntry', description: 'The sets of one exercise in the workout log `id`.' });
+
 export const workoutHistoryEntrySchema = workoutLogSchema
   .extend({
     title: z.string(),
     type: contentTypeSchema,
     workoutStyle: workoutStyleSchema.nullable(),
     records: z.array(
-      z
-        .object({ name: z.string(), measure: exerciseMeasureSchema, set: loggedSetSchema })
-        .meta({ id: 'PersonalRecord' }),
+      z.object({ ...exerciseIdentityFields, set: loggedSetSchema }).meta({ id: 'PersonalRecord' }),
     ),
   })
   .meta({ id: 'WorkoutHistoryEntry' });

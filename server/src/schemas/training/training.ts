@@ -13,16 +13,22 @@ import {
   contentItemSchema,
   exerciseMeasureSchema,
   exerciseNameSchema,
+  loadTypeSchema,
   MAX_EXERCISE_COUNT,
 } from './content.js';
 
 export const pauseReasonSchema = z.enum(PAUSE_REASONS).meta({ id: 'PauseReason' });
+
+const programWeekSchema = z
+  .object({ title: z.string(), weekNumber: z.int(), weekCount: z.int() })
+  .meta({ id: 'ProgramWeek', description: 'The position of a day in the template that filled it.' });
 
 export const programDaySchema = z
   .object({
     date: z.string(),
     isPaused: z.boolean(),
     pauseReason: pauseReasonSchema.nullable(),
+    programWeek: programWeekSchema.nullable(),
     items: z.array(contentItemSchema),
   })
   .meta({ id: 'ProgramDay', description: 'A day with no items is a rest day.' });
@@ -34,6 +40,7 @@ export const scheduleDaySchema = z
     isPlanned: z.boolean().meta({ description: 'A planned day with no items is a rest day.' }),
     isPaused: z.boolean(),
     pauseReason: pauseReasonSchema.nullable(),
+    programWeek: programWeekSchema.nullable(),
     isWithoutAccess: z
       .boolean()
       .meta({ description: 'A past day of a lapse. It counts as paused and cannot be resumed.' }),
@@ -75,7 +82,11 @@ export const workoutLogInputSchema = z
     exercises: z
       .array(
         z.object({
+          exerciseId: idSchema
+            .optional()
+            .meta({ description: 'Derived from `name` and `measure` when omitted.' }),
           name: exerciseNameSchema,
+          loadType: loadTypeSchema.optional(),
           measure: exerciseMeasureSchema,
           sets: z.array(z.object(loggedSetFields)).min(1).max(MAX_SET_COUNT),
         }),
@@ -86,6 +97,19 @@ export const workoutLogInputSchema = z
   })
   .meta({ id: 'WorkoutLogInput' });
 
+export const loggedExerciseSchema = z
+  .object({
+    exerciseId: z
+      .uuid()
+      .optional()
+      .meta({ description: 'Absent only from a log that release 0.1.0 queued.' }),
+    name: z.string(),
+    measure: exerciseMeasureSchema,
+    loadType: loadTypeSchema.optional(),
+    sets: z.array(loggedSetSchema),
+  })
+  .meta({ id: 'LoggedExercise' });
+
 export const workoutLogSchema = z
   .object({
     id: z.uuid(),
@@ -94,11 +118,7 @@ export const workoutLogSchema = z
     completedAt: timestampSchema,
     rpe: z.int().nullable(),
     durationSeconds: z.int().nullable(),
-    exercises: z.array(
-      z
-        .object({ name: z.string(), measure: exerciseMeasureSchema, sets: z.array(loggedSetSchema) })
-        .meta({ id: 'LoggedExercise' }),
-    ),
+    exercises: z.array(loggedExerciseSchema),
     isDeleted: z.boolean(),
     updatedAt: timestampSchema,
   })

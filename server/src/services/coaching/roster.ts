@@ -36,6 +36,8 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   // Spreading `activity` here measurably slows the roster, so its fields are listed.
   const needs = listMemberNeeds({
     pregnancyWaitingSince: activity.pregnancyWaitingSince,
+    painWaitingSince: activity.painWaitingSince,
+    painfulExerciseName: activity.painfulExerciseName,
     messageWaitingSince: activity.messageWaitingSince,
     checkInWaitingSince: activity.checkInWaitingSince,
     waitingCheckInId: activity.waitingCheckInId,

@@ -4,6 +4,7 @@ import type { Database } from '../../db/database.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
+import { exercises, painReports } from '../../db/schema/exercises.js';
 import { mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { threads } from '../../db/schema/messages.js';
@@ -14,6 +15,7 @@ import { selectRecentHabitEntries } from '../habits/habitValues.js';
 import { isAwaitingReview } from '../media/submissionStatus.js';
 import { type DatedMember, isOfBatchMember, memberBatch, toBatchParameters } from '../memberBatch.js';
 import { adherenceFields } from '../training/adherence.js';
+import { isOpenPainReport } from '../training/painReports.js';
 import { createLatestLogFields } from './latestLogs.js';
 
 /** Lateral subqueries, each with at most one row for a member of `memberBatch`. */
@@ -44,6 +46,14 @@ function createSubqueries(db: Database) {
       .from(mediaSubmissions)
       .where(and(isOfBatchMember(mediaSubmissions), isAwaitingReview))
       .as('pending_reviews'),
+    openPainReport: db
+      .select({ updatedAt: painReports.updatedAt, exerciseName: exercises.name })
+      .from(painReports)
+      .innerJoin(exercises, eq(exercises.id, painReports.exerciseId))
+      .where(and(isOfBatchMember(painReports), isOpenPainReport))
+      .orderBy(painReports.updatedAt)
+      .limit(1)
+      .as('open_pain_report'),
     waitingCheckIn: db
       .select({ id: checkIns.id, submittedAt: checkIns.submittedAt })
       .from(checkIns)
@@ -55,7 +65,7 @@ function createSubqueries(db: Database) {
 }
 
 const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) => {
-  const { coach, mealPlan, program, pendingReviews, waitingCheckIn } = createSubqueries(db);
+  const { coach, mealPlan, program, pendingReviews, openPainReport, waitingCheckIn } = createSubqueries(db);
   return db
     .select({
       ...adherenceFields,
@@ -65,6 +75,8 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) => {
       lastMealDate: mealPlan.lastDate,
       lastProgramDate: program.lastDate,
       pregnancyWaitingSince: pregnancyReports.reportedAt,
+      painWaitingSince: openPainReport.updatedAt,
+      painfulExerciseName: openPainReport.exerciseName,
       messageWaitingSince: threads.waitingSince,
       unreadMessageCount: threads.staffUnreadCount,
       waitingCheckInId: waitingCheckIn.id,
@@ -77,6 +89,7 @@ const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) => {
     .crossJoinLateral(program)
     .crossJoinLateral(pendingReviews)
     .leftJoinLateral(coach, sql`true`)
+    .leftJoinLateral(openPainReport, sql`true`)
     .leftJoinLateral(waitingCheckIn, sql`true`)
     .leftJoin(threads, isOfBatchMember(threads))
     .leftJoin(pregnancyReports, and(isOfBatchMember(pregnancyReports), isNull(pregnancyReports.reviewedAt)))

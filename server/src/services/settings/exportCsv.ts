@@ -49,7 +49,9 @@ export async function* generateTableCsv({ db }: Context, exportedTable: Exported
   const sortColumns = listSortColumns(table);
   const tableColumns = Object.entries(getTableColumns(table));
   const columns: Record<string, PgColumn> = {
-    ...(titleSource && { title: titleSource.table.title }),
+    ...(titleSource && {
+      title: 'title' in titleSource.table ? titleSource.table.title : titleSource.table.name,
+    }),
     ...Object.fromEntries(tableColumns.filter(([, column]) => !omittedColumns.includes(column))),
   };
   const columnNames = Object.keys(columns);

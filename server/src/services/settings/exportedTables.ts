@@ -16,6 +16,7 @@ import {
   forumReports,
   forumSuspensions,
 } from '../../db/schema/community.js';
+import { exerciseAdjustments, exercises, painReports, trainingProfiles } from '../../db/schema/exercises.js';
 import {
   habitEntries,
   habitGoals,
@@ -45,7 +46,7 @@ export interface ExportedTable {
   createCondition: (userId: string) => SQL | undefined;
   omittedColumns?: PgColumn[];
   /** Adds a `title` column from the row that `foreignKey` references. */
-  titleSource?: { foreignKey: PgColumn; table: typeof recipes | typeof contentItems };
+  titleSource?: { foreignKey: PgColumn; table: typeof recipes | typeof contentItems | typeof exercises };
 }
 
 interface ExportOptions extends Pick<ExportedTable, 'omittedColumns' | 'titleSource'> {
@@ -109,6 +110,14 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(groceryChecks.memberId),
   exportByOwner(manualGroceryItems.memberId, { isDeletedColumn: manualGroceryItems.isDeleted }),
 
+  exportByOwner(trainingProfiles.memberId),
+  exportByOwner(exerciseAdjustments.memberId, {
+    titleSource: { foreignKey: exerciseAdjustments.exerciseId, table: exercises },
+  }),
+  exportByOwner(painReports.memberId, {
+    isDeletedColumn: painReports.isDeleted,
+    titleSource: { foreignKey: painReports.exerciseId, table: exercises },
+  }),
   exportByOwner(programDays.memberId),
   exportByOwner(programDayItems.memberId, {
     titleSource: { foreignKey: programDayItems.contentId, table: contentItems },

@@ -2,7 +2,7 @@ import { and, arrayOverlaps, desc, eq, gte, lte, or, type SQL, sql } from 'drizz
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
 import { isBeforeCursor, toPage } from '../../db/pagination.js';
-import { getFirstRow } from '../../db/queries.js';
+import { exercises } from '../../db/schema/exercises.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { contentItems } from '../../db/schema/training.js';
 import { appendRevision } from '../../domain/training/contentRevisions.js';
@@ -10,16 +10,21 @@ import type { Equipment } from '../../domain/training/training.js';
 import { extractStems } from '../../domain/words.js';
 import { Problem } from '../../problems/index.js';
 import type { contentItemInputSchema, contentQuerySchema } from '../../schemas/training/content.js';
-import { deleteMedia } from '../media/deletion.js';
-import { attachMedia } from '../media/files.js';
 import { signMedia } from '../media/signedUrls.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
+import { replaceContentMedia } from './contentMedia.js';
+import {
+  assertExercisesExist,
+  attachExerciseDetails,
+  exerciseDetailsField,
+  isListedInItem,
+} from './workoutExercises.js';
 
 type ContentItem = typeof contentItems.$inferSelect;
 
 const searchableText = sql`lower(concat_ws(' ', ${contentItems.title}, ${contentItems.type},
   ${contentItems.workoutStyle}, ${contentItems.equipment},
-  jsonb_path_query_array(${contentItems.exercises}, '$[*].name')))`;
+  array(select ${exercises.name} from ${exercises} where ${isListedInItem})))`;
 
 const containsText = (text: string) => sql`strpos(${searchableText}, lower(${text})) > 0`;
 
@@ -43,15 +48,11 @@ function pickEditableFields({ id, revisions, isArchived, createdAt, ...editableF
   return editableFields;
 }
 
-export function presentContentItem(item: ContentItem) {
-  return { ...item, version: calculateVersion(pickEditableFields(item)) };
-}
-
 /** Newest first. */
 export async function listContentItems(context: Context, query: z.output<typeof contentQuerySchema>) {
   const { search, type, workoutStyle, minDurationMin, maxDurationMin, availableEquipment } = query;
   const rows = await context.db
-    .select({ item: contentItems, cover: mediaFiles })
+    .select({ item: contentItems, exerciseDetails: exerciseDetailsField, cover: mediaFiles })
     .from(contentItems)
     .leftJoin(mediaFiles, eq(mediaFiles.id, contentItems.coverId))
     .where(
@@ -68,41 +69,31 @@ export async function listContentItems(context: Context, query: z.output<typeof 
     )
     .orderBy(desc(contentItems.createdAt), desc(contentItems.id))
     .limit(query.limit + 1);
-  const items = rows.map(({ item, cover }) => ({ ...item, cover: cover && signMedia(context, cover) }));
+  const items = rows.map(({ cover, ...row }) => ({
+    ...attachExerciseDetails(row),
+    cover: cover && signMedia(context, cover),
+  }));
   return toPage(items, query.limit, ({ createdAt }) => createdAt);
 }
 
-function assertFound(item: ContentItem | undefined, contentId: string): asserts item {
+function assertFound(item: object | undefined, contentId: string): asserts item {
   if (!item) throw new Problem('not_found', `content item ${contentId} does not exist`);
 }
 
-export async function getContentItem({ db }: Context, contentId: string): Promise<ContentItem> {
-  const [item] = await db.select().from(contentItems).where(eq(contentItems.id, contentId));
-  assertFound(item, contentId);
-  return item;
-}
-
-const MEDIA_FIELDS = [
-  { field: 'videoId', kind: 'content_video' },
-  { field: 'coverId', kind: 'content_cover' },
-] as const;
-
-/** A file belongs to one item, since replacing it deletes it. */
-async function attachUnusedMedia(
-  context: Context,
-  mediaId: string,
-  { field, kind }: (typeof MEDIA_FIELDS)[number],
-) {
-  await attachMedia(context, mediaId, { kind });
-  if ((await context.db.$count(contentItems, eq(contentItems[field], mediaId))) > 0)
-    throw new Problem('media_not_ready', `${field} ${mediaId} belongs to another content item`);
+export async function getContentItem({ db }: Context, contentId: string) {
+  const [row] = await db
+    .select({ item: contentItems, exerciseDetails: exerciseDetailsField })
+    .from(contentItems)
+    .where(eq(contentItems.id, contentId));
+  assertFound(row, contentId);
+  return { ...attachExerciseDetails(row), version: calculateVersion(pickEditableFields(row.item)) };
 }
 
 export function saveContentItem(
   context: Context,
   contentId: string,
   { version, ...input }: z.output<typeof contentItemInputSchema>,
-): Promise<ContentItem> {
+) {
   const fields = { ...input, equipment: [...new Set(input.equipment)] };
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
@@ -112,20 +103,26 @@ export function saveContentItem(
       .where(eq(contentItems.id, contentId))
       .for('no key update');
     assertNoEditConflict({ version, stored: oldItem && pickEditableFields(oldItem), submitted: fields });
-    for (const mediaField of MEDIA_FIELDS) {
-      const oldId = oldItem?.[mediaField.field];
-      const newId = fields[mediaField.field];
-      if (newId && newId !== oldId) await attachUnusedMedia(transaction, newId, mediaField);
-      if (oldId && newId !== oldId) await deleteMedia(transaction, oldId);
-    }
-    const revisions = oldItem ? appendRevision(oldItem, fields, clock.now()) : [];
-    return getFirstRow(
-      await db
-        .insert(contentItems)
-        .values({ ...fields, id: contentId, createdAt: clock.now() })
-        .onConflictDoUpdate({ target: contentItems.id, set: { ...fields, revisions } })
-        .returning(),
+    await assertExercisesExist(
+      transaction,
+      fields.exercises.map(({ exerciseId }) => exerciseId),
     );
+    await replaceContentMedia(transaction, {
+      kind: 'content_video',
+      oldId: oldItem?.videoId,
+      newId: fields.videoId,
+    });
+    await replaceContentMedia(transaction, {
+      kind: 'content_cover',
+      oldId: oldItem?.coverId,
+      newId: fields.coverId,
+    });
+    const revisions = oldItem ? appendRevision(oldItem, fields, clock.now()) : [];
+    await db
+      .insert(contentItems)
+      .values({ ...fields, id: contentId, createdAt: clock.now() })
+      .onConflictDoUpdate({ target: contentItems.id, set: { ...fields, revisions } });
+    return getContentItem(transaction, contentId);
   });
 }
 

@@ -5,9 +5,10 @@ import { users } from '../../db/schema/accounts.js';
 import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
+import { attachExerciseDetails, type DetailedContentItem, exerciseDetailsField } from './workoutExercises.js';
 
 type ProgramDay = typeof programDays.$inferSelect & {
-  items: (typeof contentItems.$inferSelect & { movedFromDate: LocalDate | null })[];
+  items: (DetailedContentItem & { movedFromDate: LocalDate | null })[];
 };
 
 const programDaysQuery = definePreparedQuery('programDays', (db) =>
@@ -15,6 +16,7 @@ const programDaysQuery = definePreparedQuery('programDays', (db) =>
     .select({
       day: programDays,
       item: contentItems,
+      exerciseDetails: exerciseDetailsField,
       movedFromDate: programDayItems.movedFromDate,
       timezone: users.timezone,
     })
@@ -40,7 +42,11 @@ export async function listProgramDays(
     const day = daysByDate.get(row.day.date) ?? { ...row.day, items: [] };
     if (row.item) {
       const details = createDetailsLookup(row.item, row.timezone)(day.date);
-      day.items.push({ ...row.item, ...details, movedFromDate: row.movedFromDate });
+      day.items.push({
+        ...attachExerciseDetails({ ...row, item: row.item }),
+        ...details,
+        movedFromDate: row.movedFromDate,
+      });
     }
     daysByDate.set(day.date, day);
   }

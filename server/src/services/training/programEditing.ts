@@ -25,8 +25,8 @@ function isPlannedDay({ templateId, isStaffEdited, items }: DayPlan): boolean {
 async function writeDays({ db }: Context, memberId: string, days: DayPlan[]): Promise<void> {
   const dates = days.map(({ date }) => date);
   const dayRows = days.map((day) => {
-    const { date, templateId, isStaffEdited } = day;
-    return { memberId, date, templateId, isStaffEdited, isPlanned: isPlannedDay(day) };
+    const { date, templateId, programWeek, isStaffEdited } = day;
+    return { memberId, date, templateId, programWeek, isStaffEdited, isPlanned: isPlannedDay(day) };
   });
   const itemRows = days.flatMap(({ date, items }) =>
     items.map(({ id, movedFromDate }, position) => ({
@@ -42,7 +42,7 @@ async function writeDays({ db }: Context, memberId: string, days: DayPlan[]): Pr
     .values(dayRows)
     .onConflictDoUpdate({
       target: [programDays.memberId, programDays.date],
-      set: takeInsertedValues(['isPlanned', 'templateId', 'isStaffEdited']),
+      set: takeInsertedValues(['isPlanned', 'templateId', 'programWeek', 'isStaffEdited']),
     });
   await db
     .delete(programDayItems)

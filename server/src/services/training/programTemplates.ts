@@ -7,6 +7,7 @@ import { contentItems, programTemplateItems, programTemplates } from '../../db/s
 import { Problem } from '../../problems/index.js';
 import type { programTemplateInputSchema } from '../../schemas/training/programTemplates.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
+import { attachExerciseDetails, exerciseDetailsField } from './workoutExercises.js';
 
 export async function listProgramTemplates({ db }: Context, { cursor, limit }: PageRequest) {
   const rows = await db
@@ -27,7 +28,12 @@ export async function listProgramTemplates({ db }: Context, { cursor, limit }: P
 /** One statement, so that a concurrent save cannot pair a `weekCount` with another version's items. */
 async function findProgramTemplate({ db }: Context, templateId: string) {
   const rows = await db
-    .select({ template: programTemplates, dayIndex: programTemplateItems.dayIndex, item: contentItems })
+    .select({
+      template: programTemplates,
+      dayIndex: programTemplateItems.dayIndex,
+      item: contentItems,
+      exerciseDetails: exerciseDetailsField,
+    })
     .from(programTemplates)
     .leftJoin(programTemplateItems, eq(programTemplateItems.templateId, programTemplates.id))
     .leftJoin(contentItems, eq(contentItems.id, programTemplateItems.contentId))
@@ -36,7 +42,9 @@ async function findProgramTemplate({ db }: Context, templateId: string) {
   const template = rows[0]?.template;
   if (!template) return undefined;
   const days = Array.from({ length: template.weekCount * daysInWeek }, (_, dayIndex) =>
-    rows.filter((row) => row.dayIndex === dayIndex).flatMap(({ item }) => item ?? []),
+    rows
+      .filter((row) => row.dayIndex === dayIndex)
+      .flatMap(({ item, exerciseDetails }) => (item ? attachExerciseDetails({ item, exerciseDetails }) : [])),
   );
   return { ...template, days };
 }

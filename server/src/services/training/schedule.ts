@@ -32,6 +32,7 @@ const UNPLANNED_DAY = {
   isPaused: false,
   pauseReason: null,
   templateId: null,
+  programWeek: null,
   isStaffEdited: false,
 };
 

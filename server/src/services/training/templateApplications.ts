@@ -33,7 +33,7 @@ async function loadApplications(
   members: Member[],
   { templateId, startDate }: TemplateStart,
 ): Promise<(TemplateApplication & { member: Member })[]> {
-  const { days } = await getProgramTemplate(context, templateId);
+  const { title, days } = await getProgramTemplate(context, templateId);
   const itemsByDate = new Map(days.map((items, dayIndex) => [addLocalDays(startDate, dayIndex), items]));
   const endDate = addLocalDays(startDate, days.length - 1);
   const applications = [];
@@ -50,7 +50,7 @@ async function loadApplications(
     // An item of an upcoming day can have been moved to a day that has since passed.
     const range = findDateRange([addLocalDays(today, -MAX_DAYS_AHEAD), endDate, lastDate ?? endDate]);
     const schedule = await getSchedule(context, member.id, range);
-    applications.push({ member, templateId, itemsByDate, today, schedule });
+    applications.push({ member, templateId, title, itemsByDate, today, schedule });
   }
   return applications;
 }

@@ -21,6 +21,11 @@ export function NeedsCard({ member: { id: memberId, needs }, onSelectTab }: Need
     switch (need.reason) {
       case 'pregnancy_review':
         return { subtitle: 'Review her plan', onPress: () => onSelectTab('plan') };
+      case 'pain_report':
+        return {
+          subtitle: 'Swap it or talk it through',
+          onPress: () => navigation.navigate('MemberProgram', { memberId }),
+        };
       case 'unanswered_message':
         return { subtitle: 'Open your chat', onPress: openThread };
       case 'check_in_waiting':

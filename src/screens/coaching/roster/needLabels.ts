@@ -7,6 +7,7 @@ import { formatCount, formatNumber } from '../../../utils/numbers';
 
 export const NEED_STYLES: Record<MemberNeed['reason'], { icon: IconName; tone: Tone }> = {
   pregnancy_review: { icon: 'heart', tone: 'error' },
+  pain_report: { icon: 'bandage', tone: 'error' },
   unanswered_message: { icon: 'chatbubble', tone: 'error' },
   check_in_waiting: { icon: 'clipboard', tone: 'blue' },
   review_waiting: { icon: 'videocam', tone: 'amber' },
@@ -32,6 +33,8 @@ export function describeNeed(need: MemberNeed): string {
   switch (need.reason) {
     case 'pregnancy_review':
       return 'Pregnant or breastfeeding';
+    case 'pain_report':
+      return `${need.exerciseName} hurts`;
     case 'unanswered_message':
       return `Waiting ${formatElapsedTime(need.since)} for a reply`;
     case 'check_in_waiting':

@@ -1,29 +1,29 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import type { Exercise } from '../../../api/generated';
-import { zExerciseInput } from '../../../api/generated/zod.gen';
+import { zExercise } from '../../../api/generated/zod.gen';
 import {
+  AppText,
   Button,
-  FormChipsField,
   FormNumberField,
   FormSwitchRow,
   FormTextField,
+  QueryFallback,
   Row,
+  RowGroup,
   Sheet,
+  SkeletonRows,
   type SheetProps,
 } from '../../../components';
-import { exerciseFormSchema, toExerciseFormValues } from './contentForm';
+import { useExerciseCatalog } from '../../../hooks/training/useExerciseCatalog';
+import { ExercisePicker } from '../shared/ExercisePicker';
+import { createEntry, exerciseFormSchema, toExerciseFormValues } from './exerciseForm';
 
-const MEASURE_OPTIONS = [
-  { value: 'reps', label: 'Reps' },
-  { value: 'seconds', label: 'Time' },
-];
-
-interface ExerciseFormProps {
-  /** Undefined for a new exercise. */
+interface EntryProps {
+  /** Undefined for a new entry, which starts with the picker. */
   exercise: Exercise | undefined;
   onSave: (exercise: Exercise) => void;
   onRemove: () => void;
@@ -32,76 +32,98 @@ interface ExerciseFormProps {
 export function ExerciseSheet({
   isVisible,
   onClose,
-  ...formProps
-}: Pick<SheetProps, 'isVisible' | 'onClose'> & ExerciseFormProps) {
+  ...entryProps
+}: Pick<SheetProps, 'isVisible' | 'onClose'> & EntryProps) {
   const [isDirty, setIsDirty] = useState(false);
+  const [pickedEntry, setPickedEntry] = useState<Exercise>();
+  if (!isVisible && pickedEntry) setPickedEntry(undefined);
+  const entry = entryProps.exercise ?? pickedEntry;
   return (
     <Sheet
       isVisible={isVisible}
       onClose={onClose}
-      title={formProps.exercise ? 'Edit exercise' : 'New exercise'}
-      hasUnsavedChanges={isDirty}
+      title={entry?.name ?? 'Add an exercise'}
+      hasUnsavedChanges={entry !== undefined && isDirty}
     >
-      <ExerciseForm {...formProps} onDirtyChange={setIsDirty} />
+      {entry ? (
+        <EntryForm
+          {...entryProps}
+          entry={entry}
+          onDirtyChange={setIsDirty}
+          onPickAgain={() => setPickedEntry(undefined)}
+        />
+      ) : (
+        <CatalogPicker onSelect={setPickedEntry} />
+      )}
     </Sheet>
   );
 }
 
-function ExerciseForm({
-  exercise,
-  onSave,
-  onRemove,
-  onDirtyChange,
-}: ExerciseFormProps & { onDirtyChange: (isDirty: boolean) => void }) {
+function CatalogPicker({ onSelect }: { onSelect: (entry: Exercise) => void }) {
+  const query = useExerciseCatalog();
+  if (!query.data) return <QueryFallback query={query} skeleton={<SkeletonRows rowCount={6} />} />;
+  return <ExercisePicker exercises={query.data} onSelect={(exercise) => onSelect(createEntry(exercise))} />;
+}
+
+interface EntryFormProps extends EntryProps {
+  entry: Exercise;
+  onDirtyChange: (isDirty: boolean) => void;
+  onPickAgain: () => void;
+}
+
+function EntryForm({ exercise, entry, onSave, onRemove, onDirtyChange, onPickAgain }: EntryFormProps) {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(exerciseFormSchema),
-    defaultValues: toExerciseFormValues(exercise),
+    defaultValues: toExerciseFormValues(entry),
   });
-  const measure = useWatch({ control, name: 'measure' });
+  const numberProps = { control, isInteger: true, style: styles.number };
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        maxLength={zExerciseInput.shape.name.maxLength ?? undefined}
-        hint="Members' history follows the name, across workouts."
-      />
-      <FormChipsField control={control} name="measure" label="Counted in" options={MEASURE_OPTIONS} />
       <Row align="flex-start">
-        <FormNumberField control={control} name="sets" label="Sets" isInteger style={styles.number} />
-        <FormNumberField
-          control={control}
-          name="reps"
-          label={measure === 'reps' ? 'Reps' : 'Seconds'}
-          isInteger
-          style={styles.number}
-        />
-        <FormNumberField
-          control={control}
-          name="restSeconds"
-          label="Rest"
-          suffix="s"
-          isInteger
-          style={styles.number}
-        />
+        <FormNumberField {...numberProps} name="sets" label="Sets" />
+        <FormNumberField {...numberProps} name="restSeconds" label="Rest" suffix="s" />
       </Row>
+      <Row align="flex-start">
+        <FormNumberField {...numberProps} name="reps" label={entry.measure === 'reps' ? 'Reps' : 'Seconds'} />
+        <FormNumberField {...numberProps} name="maxReps" label="Up to (optional)" />
+      </Row>
+      <AppText variant="caption" tone="muted">
+        With a range, a member who reaches the top in every set is offered her next weight.
+      </AppText>
       <FormTextField
         control={control}
         name="cue"
         label="Coaching cue (optional)"
-        maxLength={zExerciseInput.shape.cue.maxLength ?? undefined}
+        maxLength={zExercise.shape.cue.maxLength ?? undefined}
       />
-      <FormSwitchRow
-        control={control}
-        name="isWeighted"
-        title="Uses a weight"
-        subtitle="Members can log the load of each set"
-      />
+      <RowGroup variant="plain">
+        <FormSwitchRow
+          control={control}
+          name="isWeighted"
+          title="Uses a weight"
+          subtitle="Members log the load of each set"
+        />
+        <FormSwitchRow
+          control={control}
+          name="isPerSide"
+          title="Each side"
+          subtitle="One set is left, then right"
+        />
+        <FormSwitchRow
+          control={control}
+          name="isSupersetWithNext"
+          title="Superset with the next"
+          subtitle="Alternate sets, and rest after the pair"
+        />
+      </RowGroup>
       <Button label={exercise ? 'Update exercise' : 'Add to workout'} onPress={handleSubmit(onSave)} />
-      {exercise && <Button label="Remove exercise" variant="text" tone="error" onPress={onRemove} />}
+      {exercise ? (
+        <Button label="Remove exercise" variant="text" tone="error" onPress={onRemove} />
+      ) : (
+        <Button label="Choose another" variant="text" tone="muted" onPress={onPickAgain} />
+      )}
     </>
   );
 }

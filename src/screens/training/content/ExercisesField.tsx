@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import type { Exercise } from '../../../api/generated';
-import { AppText, Card, IconButton, ListRow, RowGroup, SectionHeader, TextDisc } from '../../../components';
+import { AppText, Card, IconButton, ListRow, RowGroup, SectionHeader } from '../../../components';
 import { LIMITS } from '../../../utils/limits';
 import { describePrescription } from '../shared/contentLabels';
+import { ExerciseThumbnail } from '../shared/ExerciseThumbnail';
 import { ExerciseSheet } from './ExerciseSheet';
 
 interface ExercisesFieldProps {
@@ -52,8 +53,8 @@ export function ExercisesField({ value: exercises, onChange }: ExercisesFieldPro
             <ListRow
               key={index}
               title={exercise.name}
-              subtitle={`${describePrescription(exercise)} · ${exercise.restSeconds} s rest`}
-              leading={<TextDisc text={String(index + 1)} size={34} />}
+              subtitle={`${describePrescription(exercise)} · ${exercise.isSupersetWithNext && index < exercises.length - 1 ? 'superset with the next' : `${exercise.restSeconds} s rest`}`}
+              leading={<ExerciseThumbnail demonstration={exercise.demonstration} />}
               onPress={() => setEditedIndex(index)}
               control={
                 index > 0 && (

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { BreathPattern, ContentItem, ContentItemInput, Exercise } from '../../../api/generated';
-import { zContentItemInput, zExerciseInput } from '../../../api/generated/zod.gen';
+import { zContentItemInput } from '../../../api/generated/zod.gen';
 import type { FieldTexts } from '../../../utils/fieldChanges';
 import { createIntegerSchema } from '../../../utils/numbers';
 import { formatDuration } from '../../../utils/units';
@@ -23,9 +23,10 @@ const DEFAULT_BREATH_PATTERN: BreathPattern = {
 
 /** The form keeps the fields of every type, so that changing the type and back loses nothing. */
 export const contentFormSchema = zContentItemInput
-  .pick({ description: true, equipment: true, exercises: true, videoId: true, coverId: true })
+  .pick({ description: true, equipment: true, videoId: true, coverId: true })
   .extend({
     category: z.custom<ContentCategory>(),
+    exercises: z.array(z.custom<Exercise>()),
     title: z.string().trim().min(1, 'Give it a title.'),
     durationMin: createIntegerSchema(zContentItemInput.shape.durationMin, 'minutes'),
     hasPacer: z.boolean(),
@@ -69,8 +70,14 @@ export function toContentFormValues(item?: ContentItem): ContentFormValues {
 }
 
 function describeExercise(exercise: Exercise): string {
-  const { isWeighted, restSeconds, cue } = exercise;
-  return [describePrescription(exercise), isWeighted && 'with a weight', `rest ${restSeconds} s`, cue]
+  const { isWeighted, isSupersetWithNext, restSeconds, cue } = exercise;
+  return [
+    describePrescription(exercise),
+    isWeighted && 'with a weight',
+    isSupersetWithNext && 'superset',
+    `rest ${restSeconds} s`,
+    cue,
+  ]
     .filter(Boolean)
     .join(', ');
 }
@@ -96,31 +103,5 @@ export function describeContentFields(item: ContentItem): FieldTexts {
     Exercises: item.exercises.map(({ name }) => name).join(', '),
     ...Object.fromEntries(item.exercises.map((exercise) => [exercise.name, describeExercise(exercise)])),
     Pacer: item.breathPattern ? describePacer(item.breathPattern) : '',
-  };
-}
-
-export const exerciseFormSchema = zExerciseInput.extend({
-  name: z.string().trim().min(1, 'Name the exercise.'),
-  sets: createIntegerSchema(zExerciseInput.shape.sets),
-  reps: createIntegerSchema(zExerciseInput.shape.reps),
-  restSeconds: createIntegerSchema(zExerciseInput.shape.restSeconds),
-});
-
-const NEW_EXERCISE: Exercise = {
-  name: '',
-  sets: 3,
-  reps: 10,
-  measure: 'reps',
-  isWeighted: true,
-  restSeconds: 60,
-  cue: '',
-};
-
-export function toExerciseFormValues(exercise = NEW_EXERCISE): z.input<typeof exerciseFormSchema> {
-  return {
-    ...exercise,
-    sets: String(exercise.sets),
-    reps: String(exercise.reps),
-    restSeconds: String(exercise.restSeconds),
   };
 }

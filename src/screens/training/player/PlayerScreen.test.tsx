@@ -181,7 +181,7 @@ test('the pacer starts with an inhale and a haptic pulse', async () => {
 });
 
 test('shows the offline state for an uncached item', async () => {
-  mockApi('get', '/content-items/:contentId', createNetworkError());
+  mockApi('get', '/*', createNetworkError());
 
   await renderWithProviders(<PlayerScreen route={{ params: { contentId: 'uncached' } }} />);
 

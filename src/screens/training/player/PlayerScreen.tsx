@@ -7,9 +7,11 @@ import { useLayoutEffect, useState } from 'react';
 import type { ContentItem } from '../../../api/generated';
 import { EmptyState, QueryFallback, requestConfirmation, Screen, SkeletonCards } from '../../../components';
 import { usePlayableItem } from '../../../hooks/training/useContentItems';
+import { useMemberExercises } from '../../../hooks/training/useMemberExercises';
 import { createWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useIsOffline } from '../../../stores/connectivity';
+import type { MemberExercise } from '../../../utils/memberExercises';
 import { FinishSummary, type FinishedSession } from './FinishSummary';
 import { MindfulnessSession } from './MindfulnessSession';
 import { useWorkoutDraft } from './useWorkoutDraft';
@@ -26,9 +28,11 @@ export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string; d
   const isOffline = useIsOffline();
   const query = usePlayableItem(route.params.contentId);
   const item = query.data;
+  const memberExercises = useMemberExercises(item?.exercises);
   const [finishedSession, setFinishedSession] = useState<FinishedSession | null>(null);
   useLayoutEffect(() => navigation.setOptions({ title: item?.title ?? '' }), [navigation, item?.title]);
 
+  const skeleton = <SkeletonCards heights={[196, 24, 230, 64]} />;
   if (!item) {
     return (
       <Screen>
@@ -40,25 +44,32 @@ export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string; d
             message="Your plan for the week ahead opens without one."
           />
         ) : (
-          <QueryFallback query={query} skeleton={<SkeletonCards heights={[196, 24, 230, 64]} />} />
+          <QueryFallback query={query} skeleton={skeleton} />
         )}
       </Screen>
     );
   }
+  if (!memberExercises) return <Screen>{skeleton}</Screen>;
   return finishedSession ? (
     <FinishSummary item={item} session={finishedSession} />
   ) : (
-    <ActiveSession item={item} openedDate={route.params.date} onFinish={setFinishedSession} />
+    <ActiveSession
+      item={item}
+      memberExercises={memberExercises}
+      openedDate={route.params.date}
+      onFinish={setFinishedSession}
+    />
   );
 }
 
 interface ActiveSessionProps {
   item: ContentItem;
+  memberExercises: MemberExercise[];
   openedDate: string | undefined;
   onFinish: (session: FinishedSession) => void;
 }
 
-function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
+function ActiveSession({ item, memberExercises, openedDate, onFinish }: ActiveSessionProps) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { draft, wasResumed, updateDraft, discardDraft } = useWorkoutDraft(item, openedDate);
   const { date } = draft;
@@ -111,6 +122,7 @@ function ActiveSession({ item, openedDate, onFinish }: ActiveSessionProps) {
     <Session
       key={restartCount}
       item={item}
+      memberExercises={memberExercises}
       draft={draft}
       updateDraft={updateDraft}
       notices={notices}

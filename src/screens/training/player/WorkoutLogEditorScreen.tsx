@@ -17,6 +17,7 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import { usePlayableItem } from '../../../hooks/training/useContentItems';
+import { useMemberExercises } from '../../../hooks/training/useMemberExercises';
 import { updateWorkoutLog, useWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatRelativeDay } from '../../../utils/dates';
@@ -44,10 +45,11 @@ function WorkoutLogForm({ log }: { log: WorkoutLog }) {
   const { units } = useAccount();
   // Undefined offline when it is not cached, which only hides the exercises that `log` lacks.
   const item: ContentItem | undefined = usePlayableItem(log.contentId).data;
+  const plannedExercises = useMemberExercises(item?.exercises) ?? [];
   // Fields that are not edited follow `log` and `item` as they load.
   const [edits, setEdits] = useState<Partial<LogFormValues>>({});
   const [isSaving, setIsSaving] = useState(false);
-  const savedValues = createLogFormValues(log, item?.exercises ?? [], units);
+  const savedValues = createLogFormValues(log, plannedExercises, units);
   const values = { ...savedValues, ...edits };
   const hasChanges = JSON.stringify(values) !== JSON.stringify(savedValues);
   const minutesError = minutesSchema.safeParse(values.minutesText).error?.issues[0]?.message;

@@ -28,6 +28,7 @@ const MIN_HEIGHT_FOR_PINNED_VIDEO = 800;
 
 export function WorkoutSession({
   item,
+  memberExercises,
   draft,
   updateDraft,
   notices,
@@ -39,7 +40,11 @@ export function WorkoutSession({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { id: memberId, units } = useAccount();
   const summaries = useExerciseSummaries(memberId).data ?? [];
-  const exercises = buildExerciseRows(matchExerciseDrafts(item.exercises, draft.exercises), summaries, units);
+  const exercises = buildExerciseRows(
+    matchExerciseDrafts(memberExercises, draft.exercises),
+    summaries,
+    units,
+  );
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
   const [isEffortSheetVisible, setIsEffortSheetVisible] = useState(false);
   const expandedExercise =

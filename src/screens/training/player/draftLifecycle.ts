@@ -28,7 +28,8 @@ function upgradeLegacyDraft(
   const setsByIndex = new Map<number, LegacyWorkoutDraft['setsByExercise'][string]>();
   for (const [key, sets] of Object.entries(setsByExercise)) {
     const storedIndex = parseInt(key, 10);
-    const hasStoredName = ({ name }: Exercise) => key === `${storedIndex}:${name}`;
+    const hasStoredName = ({ name }: Exercise) =>
+      key.toLowerCase() === `${storedIndex}:${name.toLowerCase()}`;
     const isUnmoved = exercises.some((exercise, index) => index === storedIndex && hasStoredName(exercise));
     setsByIndex.set(isUnmoved ? storedIndex : exercises.findIndex(hasStoredName), sets);
   }

@@ -1,5 +1,5 @@
 import { createExercise } from '../../../../test/factories/training';
-import { matchExerciseDrafts, matchLoggedEntries } from './exerciseMatching';
+import { matchExerciseDrafts } from './exerciseMatching';
 
 describe('matchExerciseDrafts', () => {
   const squat = createExercise({ name: 'Squat', reps: 5 });
@@ -40,32 +40,5 @@ describe('matchExerciseDrafts', () => {
 
   test('drops a removed exercise without input', () => {
     expect(matchExerciseDrafts([squat], [createEmptyDraft(row), tickedSquat])).toEqual([tickedSquat]);
-  });
-});
-
-describe('matchLoggedEntries', () => {
-  const light = [{ loadKg: 20, reps: 12 }];
-  const heavy = [{ loadKg: 60, reps: 5 }];
-
-  test('keeps the order of a pyramid whose repetitions are below the prescription', () => {
-    const entries = [10, 8, 6].map((reps) => [{ loadKg: 400 / reps, reps }]);
-
-    expect(matchLoggedEntries([12, 10, 8], entries)).toEqual(entries);
-  });
-
-  test('follows the prescriptions when the entries are in the opposite order', () => {
-    expect(matchLoggedEntries([5, 12], [light, heavy])).toEqual([heavy, light]);
-  });
-
-  test('gives a skipped warm-up no sets', () => {
-    expect(matchLoggedEntries([12, 5], [heavy])).toEqual([[], heavy]);
-  });
-
-  test('gives a single prescription the nearest entry', () => {
-    expect(matchLoggedEntries([6], [light, heavy])).toEqual([heavy]);
-  });
-
-  test('repeats a single entry for equal rounds', () => {
-    expect(matchLoggedEntries([10, 10], [light])).toEqual([light, light]);
   });
 });

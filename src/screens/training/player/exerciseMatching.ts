@@ -1,4 +1,4 @@
-import type { Exercise, LoggedSet } from '../../../api/generated';
+import type { Exercise } from '../../../api/generated';
 import type { ExerciseDraft, SetDraft } from '../../../stores/workoutDrafts';
 import { isSameExercise } from '../../../utils/exerciseSets';
 
@@ -30,30 +30,4 @@ export function matchExerciseDrafts(exercises: Exercise[], drafts: ExerciseDraft
     ...exercises.map((exercise, index) => ({ exercise, sets: setsByIndex.get(index) ?? [] })),
     ...[...unmatchedDrafts].filter(({ sets }) => sets.some(hasInput)),
   ];
-}
-
-function getRepsDistance(sets: LoggedSet[] | undefined, prescribedReps: number): number {
-  return Math.abs((sets?.[0]?.reps ?? 0) - prescribedReps);
-}
-
-/**
- * Assigns the logged `entries` of one exercise to its entries in a workout, given as `prescribedReps`.
- * Returns the sets for each element of `prescribedReps`, which are empty when no entry belongs to it.
- */
-export function matchLoggedEntries(prescribedReps: number[], entries: LoggedSet[][]): LoggedSet[][] {
-  const sumDistances = (orderedEntries: LoggedSet[][]) =>
-    prescribedReps.reduce((sum, reps, index) => sum + getRepsDistance(orderedEntries[index], reps), 0);
-  const isSameLayout =
-    entries.length === prescribedReps.length && sumDistances(entries) <= sumDistances([...entries].reverse());
-  if (isSameLayout) return entries;
-
-  // An entry was skipped, or the log is of another workout: each entry belongs to the nearest prescription.
-  return prescribedReps.map((reps) => {
-    const [nearestEntry = []] = entries
-      .filter((sets) =>
-        prescribedReps.every((otherReps) => getRepsDistance(sets, reps) <= getRepsDistance(sets, otherReps)),
-      )
-      .sort((first, second) => getRepsDistance(first, reps) - getRepsDistance(second, reps));
-    return nearestEntry;
-  });
 }

@@ -1,4 +1,4 @@
-import type { Exercise, WorkoutLog } from '../../../api/generated';
+import type { Exercise, LoggedExercise, WorkoutLog } from '../../../api/generated';
 import { zWorkoutLogInput } from '../../../api/generated/zod.gen';
 import { isSameExercise } from '../../../utils/exerciseSets';
 import { createOptionalNumberSchema, formatNumberInput, getNumberRange } from '../../../utils/numbers';
@@ -15,7 +15,7 @@ export const minutesSchema = createOptionalNumberSchema({
   unit: 'min',
 });
 
-export interface ExerciseInput extends Pick<Exercise, 'name' | 'measure' | 'isWeighted'> {
+export interface ExerciseInput extends Omit<LoggedExercise, 'sets'>, Pick<Exercise, 'isWeighted'> {
   /** The `reps` of an added set while `sets` is empty. */
   defaultReps: number;
   /** Empty for an exercise that is not logged. */
@@ -54,9 +54,11 @@ export function createLogFormValues(
   });
   const unloggedInputs = plannedExercises
     .filter((planned) => !log.exercises.some((exercise) => isSameExercise(exercise, planned)))
-    .map(({ name, measure, isWeighted, reps }) => ({
+    .map(({ exerciseId, name, measure, loadType, isWeighted, reps }) => ({
+      exerciseId,
       name,
       measure,
+      loadType,
       isWeighted,
       defaultReps: reps,
       sets: [],
@@ -76,9 +78,11 @@ export function toLogChanges({ rpe, minutesText, exercises }: LogFormValues, log
     rpe,
     durationSeconds: isDurationEdited ? minutes && Math.round(minutes * 60) : log.durationSeconds,
     exercises: exercises
-      .map(({ name, measure, sets }) => ({
+      .map(({ exerciseId, name, measure, loadType, sets }) => ({
+        exerciseId,
         name,
         measure,
+        loadType,
         sets: sets.flatMap((set) => parseSet(set).value ?? []),
       }))
       .filter(({ sets }) => sets.length > 0),

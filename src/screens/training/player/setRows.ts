@@ -1,8 +1,13 @@
 import type { ExerciseSummary, LoggedExercise, LoggedSet, PersonalRecord } from '../../../api/generated';
 import type { ExerciseDraft, SetDraft } from '../../../stores/workoutDrafts';
-import { getBestSet, groupExerciseEntries, isBetterSet, isSameExercise } from '../../../utils/exerciseSets';
+import {
+  getBestSet,
+  groupExerciseEntries,
+  isBetterSet,
+  isSameExercise,
+  matchLoggedEntries,
+} from '../../../utils/exerciseSets';
 import type { UnitSystem } from '../../../utils/units';
-import { matchLoggedEntries } from './exerciseMatching';
 import { convertLoadInput, createLoadInput, parseSet, type ParsedSet, type SetInput } from './setInputs';
 
 /** `typed` is a set with input but without a tick. `open` has neither, or was unticked. */
@@ -25,20 +30,21 @@ function getSetStatus({ load, repsText, isDone }: SetDraft, carriesTypedLoad: bo
   return load !== undefined || repsText !== undefined || carriesTypedLoad ? 'typed' : 'open';
 }
 
-/** An unedited set has the prescribed amount, and the previous set's edited load or else the last logged load. */
+/** An unedited set has the proposed amount, and the previous set's edited load or else the proposed load. */
 function buildSetRows({ exercise, sets }: ExerciseDraft, lastSets: LoggedSet[], units: UnitSystem): SetRow[] {
   let changedRow: SetRow | undefined;
   return Array.from({ length: Math.max(exercise.sets, sets.length) }, (_, index) => {
     const draft = sets[index] ?? {};
-    const lastLoadKg = exercise.isWeighted ? (lastSets[index] ?? lastSets.at(-1))?.loadKg : null;
-    const lastLoad = createLoadInput(lastLoadKg, units);
+    const proposedSet = exercise.proposal?.sets[index] ?? exercise.proposal?.sets.at(-1);
+    const loadKg = (proposedSet ?? lastSets[index] ?? lastSets.at(-1))?.loadKg;
+    const proposedLoad = createLoadInput(exercise.isWeighted ? loadKg : null, units);
     const input = {
-      load: convertLoadInput(draft.load ?? changedRow?.load ?? lastLoad, units),
-      repsText: draft.repsText ?? String(exercise.reps),
+      load: convertLoadInput(draft.load ?? changedRow?.load ?? proposedLoad, units),
+      repsText: draft.repsText ?? String(proposedSet?.reps ?? exercise.reps),
     };
     const status = getSetStatus(draft, changedRow?.status === 'typed');
     const row = { ...input, ...parseSet(input), status, lastSet: lastSets[index] };
-    changedRow = input.load.text === lastLoad.text ? undefined : row;
+    changedRow = input.load.text === proposedLoad.text ? undefined : row;
     return row;
   });
 }
@@ -73,9 +79,11 @@ export function toLoggedExercises(
   loggedStatuses: Record<SetStatus, boolean>,
 ): LoggedExercise[] {
   return exerciseRows
-    .map(({ exercise: { name, measure }, rows }) => ({
+    .map(({ exercise: { exerciseId, name, measure, loadType }, rows }) => ({
+      exerciseId,
       name,
       measure,
+      loadType,
       sets: rows.flatMap(({ status, value }) => (value && loggedStatuses[status] ? [value] : [])),
     }))
     .filter(({ sets }) => sets.length > 0);
@@ -85,7 +93,7 @@ export function toLoggedExercises(
 export function findRecords(exercises: LoggedExercise[], summaries: ExerciseSummary[]): PersonalRecord[] {
   return groupExerciseEntries(exercises).flatMap(({ entries, ...exercise }) => {
     const summary = summaries.find((other) => isSameExercise(other, exercise));
-    const set = getBestSet(entries.flat());
-    return summary && isBetterSet(set, summary.bestSet) ? [{ ...exercise, set }] : [];
+    const set = getBestSet(entries.flat(), exercise.loadType);
+    return summary && isBetterSet(set, summary.bestSet, exercise.loadType) ? [{ ...exercise, set }] : [];
   });
 }

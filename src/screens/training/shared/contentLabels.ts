@@ -27,6 +27,7 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   resistance_band: 'Band',
   bench: 'Bench',
   pilates_ring: 'Pilates ring',
+  pull_up_bar: 'Pull-up bar',
 };
 
 export function getContentCategory({ type, workoutStyle }: CategoryFields): ContentCategory {
@@ -57,7 +58,8 @@ export function describeEquipment(equipment: Equipment[]): string {
   return equipment.map((key) => EQUIPMENT_LABELS[key]).join(', ') || 'No equipment';
 }
 
-/** `3 × 10` or `2 × 30 s`. */
-export function describePrescription({ sets, reps, measure }: Exercise): string {
-  return `${sets} × ${reps}${measure === 'seconds' ? ' s' : ''}`;
+/** `3 × 8–12`, `2 × 30 s` or `3 × 10 each side`. */
+export function describePrescription({ sets, reps, maxReps, measure, isPerSide }: Exercise): string {
+  const amount = maxReps ? `${reps}–${maxReps}` : reps;
+  return `${sets} × ${amount}${measure === 'seconds' ? ' s' : ''}${isPerSide ? ' each side' : ''}`;
 }
