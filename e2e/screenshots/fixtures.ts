@@ -45,7 +45,7 @@ async function waitForStableFrame(page: Page, maxAttemptCount = 8): Promise<void
 export const test = base.extend<ScreenshotFixtures, { demoServer: void }>({
   demoServer: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    ({}, use) => runWithDevServer(SERVER_PORT, ['--scratch', 'screenshots'], use),
+    ({}, use) => runWithDevServer(SERVER_PORT, ['--scratch', 'screenshots', '--await-pictures'], use),
     { scope: 'worker', auto: true, timeout: SERVER_START_TIMEOUT_MS },
   ],
   openDemo: ({ openApp }, use) =>

@@ -1,5 +1,6 @@
 import type { Clock } from '../src/adapters/clock.js';
 import type { Infrastructure } from '../src/context.js';
+import { cachingPictureRenderer } from './cachingPictureRenderer.js';
 import { createFakeBillingGateway } from './fakeBillingGateway.js';
 import { createFakeMailer } from './fakeMailer.js';
 import { createFakeNotifier } from './fakeNotifier.js';
@@ -11,6 +12,7 @@ export function createFakeAdapters({ db, logger, socketHub }: Infrastructure, cl
     clock,
     mailer: createFakeMailer(logger),
     notifier: createFakeNotifier(socketHub),
+    pictureRenderer: cachingPictureRenderer,
   };
 }
 

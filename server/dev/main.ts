@@ -3,6 +3,7 @@ import { systemClock } from '../src/adapters/clock.js';
 import { createLogger } from '../src/logger.js';
 import { runCommand } from '../src/runCommand.js';
 import { createSorrelServer, stopOnSignal } from '../src/server.js';
+import { enqueueAllRecipePictures, renderRecipePictures } from '../src/services/nutrition/recipePictures.js';
 import { createDatabaseIfMissing, dropDatabase, getSiblingDatabaseUrl } from './databases.js';
 import { createDevApp } from './devApp.js';
 import { parseDevConfig } from './devConfig.js';
@@ -14,6 +15,8 @@ const { values: options } = parseArgs({
     /** Runs on a new sibling database with this suffix instead of the dev database. */
     scratch: { type: 'string' },
     'no-seed': { type: 'boolean' },
+    /** Renders the recipe pictures before listening, instead of in the background. */
+    'await-pictures': { type: 'boolean' },
     /** Creates, migrates and seeds the database, then exits. */
     prepare: { type: 'boolean' },
     /** Rebuilds the database and exits. */
@@ -35,6 +38,8 @@ await runCommand(async () => {
   if (options.reset) console.log('Rebuilt the dev database.');
   if (options.reset || options.prepare) process.exit(0);
 
+  if (options['await-pictures']) await renderRecipePictures(server.context);
+  await enqueueAllRecipePictures(server.context);
   server.startWorkers();
   const port = await server.listen(createDevApp(server.context));
   stopOnSignal(server);

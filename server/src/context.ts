@@ -5,6 +5,7 @@ import type { Clock } from './adapters/clock.js';
 import type { Mailer } from './adapters/mailer.js';
 import type { MediaStorage } from './adapters/mediaStorage.js';
 import type { Notifier } from './adapters/notifier.js';
+import type { PictureRenderer } from './adapters/pictureRenderer.js';
 import type { RateLimiter } from './adapters/rateLimiter.js';
 import type { SocketHub } from './adapters/socketHub.js';
 import type { Config } from './config.js';
@@ -16,6 +17,7 @@ export interface Adapters {
   clock: Clock;
   mailer: Mailer;
   notifier: Notifier;
+  pictureRenderer: PictureRenderer;
 }
 
 /** The dependencies that every entry point builds identically. */

@@ -2,11 +2,13 @@ import { unavailableBillingGateway } from './adapters/billingGateway.js';
 import { systemClock } from './adapters/clock.js';
 import { createSmtpMailer, smtpConfigSchema } from './adapters/mailer.js';
 import { createSocketNotifier } from './adapters/notifier.js';
+import { sharpPictureRenderer } from './adapters/pictureRenderer.js';
 import { createApp } from './app.js';
 import { parseConfig, parseEnvironment } from './config.js';
 import { createLogger } from './logger.js';
 import { runCommand } from './runCommand.js';
 import { createSorrelServer, stopOnSignal } from './server.js';
+import { enqueueAllRecipePictures } from './services/nutrition/recipePictures.js';
 
 await runCommand(async () => {
   const config = parseConfig(process.env);
@@ -17,7 +19,9 @@ await runCommand(async () => {
     clock: systemClock,
     mailer,
     notifier: createSocketNotifier(socketHub),
+    pictureRenderer: sharpPictureRenderer,
   }));
+  await enqueueAllRecipePictures(server.context);
   server.startWorkers();
   const port = await server.listen(createApp(server.context));
   stopOnSignal(server);

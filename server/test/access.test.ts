@@ -26,6 +26,7 @@ test('only these operations are public', () => {
     'createErrorReport',
     'getMediaContent',
     'getOpenAppPage',
+    'getRecipePicture',
     'getUnsubscribePage',
     'receiveStoreNotification',
     'redeemInvitation',

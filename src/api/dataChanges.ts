@@ -21,6 +21,7 @@ const TOPIC_RULES: Record<DataTopic, TopicRule> = {
   groupSessions: { operationIds: ['listGroupSessions', 'getGroupSession'], maxJitterMs: 4_000 },
   moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
   notifications: { operationIds: NOTIFICATION_OPERATIONS },
+  recipes: { operationIds: ['listRecipes'] },
   submissions: {
     operationIds: [
       'listSubmissions',

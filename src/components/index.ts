@@ -29,6 +29,7 @@ export * from './Overlay';
 export * from './PeriodPager';
 export * from './Progress';
 export * from './QueryView';
+export * from './RecipePicture';
 export * from './Screen';
 export * from './ScreenIntro';
 export * from './SegmentedControl';

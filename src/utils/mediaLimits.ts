@@ -36,6 +36,7 @@ export const MEDIA_LIMITS = {
   form_check: FORM_CHECK_LIMITS,
   progress_photo: PHOTO_LIMITS,
   message_image: PHOTO_LIMITS,
+  recipe_photo: PHOTO_LIMITS,
   content_cover: PHOTO_LIMITS,
   content_video: PROGRAM_VIDEO_LIMITS,
   session_recording: PROGRAM_VIDEO_LIMITS,

@@ -30,6 +30,7 @@ export function createRecipe(overrides: Partial<Recipe> = {}): Recipe {
     prepMinutes: 25,
     yieldServings: 1,
     keepsDays: 0,
+    photoId: null,
     ingredients: [
       {
         name: 'chicken breast',

@@ -1,4 +1,4 @@
-import { doublePrecision, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { customType, doublePrecision, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const createIdColumn = () => uuid().primaryKey().defaultRandom();
 
@@ -10,3 +10,5 @@ export const createMacroColumns = () => ({
   carbsG: doublePrecision().notNull(),
   fatG: doublePrecision().notNull(),
 });
+
+export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });

@@ -23,6 +23,7 @@ import {
 import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notifications/notifications.js';
 import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
 import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
+import { renderRecipePicturesJob } from '../services/nutrition/recipePictures.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These run in a separate worker, so that a slow mail server delays no other job. */
@@ -50,6 +51,7 @@ export const generalJobs: Job[] = [
   refreshRecipeMealsJob,
   remindCheckInsJob,
   remindOfSessionsJob,
+  renderRecipePicturesJob,
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,
   seatWaitlistJob,

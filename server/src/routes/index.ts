@@ -34,6 +34,7 @@ import { macroTargetRoutes } from './nutrition/macroTargets.js';
 import { mealPlanRoutes } from './nutrition/mealPlans.js';
 import { mealRoutes } from './nutrition/meals.js';
 import { ownFoodRoutes } from './nutrition/ownFoods.js';
+import { recipePictureRoutes } from './nutrition/recipePictures.js';
 import { recipeRoutes } from './nutrition/recipes.js';
 import { onboardingRoutes } from './onboarding/onboarding.js';
 import { accountSettingsRoutes } from './settings/accountSettings.js';
@@ -83,6 +84,7 @@ export const routes = [
   ...mealPlanRoutes,
   ...mealRoutes,
   ...recipeRoutes,
+  ...recipePictureRoutes,
   ...onboardingRoutes,
   ...accountSettingsRoutes,
   ...todayRoutes,

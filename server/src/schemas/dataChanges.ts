@@ -11,6 +11,7 @@ const dataTopicSchema = z
     'exercises',
     'groupSessions',
     'notifications',
+    'recipes',
   ])
   .meta({ id: 'DataTopic' });
 

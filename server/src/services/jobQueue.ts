@@ -26,7 +26,7 @@ interface EnqueueOptions {
 
 /** Inside a transaction, the job is queued only if the transaction commits. */
 export async function enqueueJob<Payload>(
-  { db }: Context,
+  { db }: Pick<Context, 'db'>,
   job: Job<Payload>,
   payload: Payload,
   options: EnqueueOptions = {},

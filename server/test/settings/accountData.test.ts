@@ -41,6 +41,7 @@ const UNEXPORTED_TABLES = {
     'onboarding_cohorts',
     'program_template_items',
     'program_templates',
+    'recipe_pictures',
     'recipe_revisions',
     'recipes',
     'session_series',

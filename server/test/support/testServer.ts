@@ -15,6 +15,7 @@ import {
 import { createFakeAdapters } from '../../dev/fakeAdapters.js';
 import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
 import type { StaffRole } from '../../src/domain/enums.js';
+import { sharpPictureRenderer } from '../../src/adapters/pictureRenderer.js';
 import { generalJobs, mailJobs } from '../../src/jobs/index.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
@@ -26,9 +27,11 @@ import { createFakeClock, START_TIME } from './fakeClock.js';
 /** Starts one more server on an existing database, as a second process would. */
 export async function startServerOn(databaseUrl: string, clock: ReturnType<typeof createFakeClock>) {
   const config = parseDevConfig({ DATABASE_URL: databaseUrl, PORT: '0' });
-  const server = await createSorrelServer(config, createLogger('error'), (infrastructure) =>
-    createFakeAdapters(infrastructure, clock),
-  );
+  const server = await createSorrelServer(config, createLogger('error'), (infrastructure) => ({
+    ...createFakeAdapters(infrastructure, clock),
+    // Stores the SVG unrendered, since many tests load the starter library and then run the jobs.
+    pictureRenderer: { ...sharpPictureRenderer, renderSvg: async (svg: string) => Buffer.from(svg) },
+  }));
   return { ...server, url: `http://127.0.0.1:${await server.listen(createDevApp(server.context))}` };
 }
 

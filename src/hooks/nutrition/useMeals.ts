@@ -33,8 +33,19 @@ export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'fo
     if (snapshot?.recipeId && snapshot.servings) {
       const { name: title, recipeId, servings } = snapshot;
       const recipeRevisionId = plannedMeal?.recipeId === recipeId ? plannedMeal.recipeRevisionId : undefined;
+      const pictureId = plannedMeal?.recipeId === recipeId ? plannedMeal.pictureId : snapshot.pictureId;
       return [
-        { ...snapshot, slot, title, recipeId, recipeRevisionId, servings, isFlagged: false, isEaten: true },
+        {
+          ...snapshot,
+          slot,
+          title,
+          recipeId,
+          pictureId,
+          recipeRevisionId,
+          servings,
+          isFlagged: false,
+          isEaten: true,
+        },
       ];
     }
     return plannedMeal ? [{ ...plannedMeal, isEaten: false }] : [];

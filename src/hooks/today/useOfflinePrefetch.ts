@@ -11,6 +11,7 @@ import { createQueryKey, parseQueryKey, type OperationId, type OperationRequest 
 import { addDaysToDate } from '../../utils/dates';
 import { getHabitHistoryOptions } from '../habits/useHabits';
 import { usePrefetchNutrition } from '../nutrition/useMeals';
+import { useRecipePicturePrefetch } from '../nutrition/useRecipePicturePrefetch';
 import { useAccount } from '../useAccount';
 import { useTodaySummaryOptions } from '../useDays';
 import { useLocalToday } from '../useLocalToday';
@@ -59,6 +60,7 @@ export function useOfflinePrefetch(): void {
   const today = useLocalToday();
   const { dataUpdatedAt } = useQuery(useTodaySummaryOptions());
   usePrefetchNutrition(dataUpdatedAt);
+  useRecipePicturePrefetch();
 
   useEffect(() => {
     void Promise.allSettled([

@@ -1,7 +1,6 @@
-import { bigint, bigserial, customType, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
+import { bigint, bigserial, integer, pgTable, varchar } from 'drizzle-orm/pg-core';
+import { bytea } from '../columns.js';
 import { createTimestampColumn } from '../columns.js';
-
-const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
 
 /** The layout that rate-limiter-flexible expects; it inserts by column position. */
 export const rateLimits = pgTable('rate_limits', {

@@ -17,11 +17,20 @@ import {
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import type { GroceryAmount, Purchase } from '../../domain/nutrition/groceries.js';
 import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
-import { createIdColumn, createMacroColumns, createTimestampColumn } from '../columns.js';
+import { bytea, createIdColumn, createMacroColumns, createTimestampColumn } from '../columns.js';
 import { createOwnerIdColumn } from './accounts.js';
+import { createMediaIdColumn, mediaFiles } from './media.js';
 import { exclusionTagEnum } from './members.js';
 
 export const mealSlotEnum = pgEnum('meal_slot', MEAL_SLOTS);
+
+/** A rendered illustration or photo. `id` is a hash of its source, so equal content shares one row. */
+export const recipePictures = pgTable('recipe_pictures', {
+  id: text().primaryKey(),
+  /** Null for an illustration. */
+  photoId: uuid().references(() => mediaFiles.id, { onDelete: 'cascade' }),
+  image: bytea().notNull(),
+});
 
 /** Macros and ingredient quantities describe one serving. */
 export const recipes = pgTable(
@@ -42,6 +51,9 @@ export const recipes = pgTable(
     ...createMacroColumns(),
     isUnsafeInPregnancy: boolean().notNull().default(false),
     isArchived: boolean().notNull().default(false),
+    photoId: createMediaIdColumn(),
+    /** Set by `renderRecipePicturesJob`, so it lags an edit. */
+    pictureId: text().references(() => recipePictures.id, { onDelete: 'set null' }),
     /** The title in the starter library, so that loading it again skips a renamed recipe. */
     starterTitle: text().unique(),
   },

@@ -2,7 +2,12 @@ import { addLocalDays, type LocalDate } from '../dates.js';
 
 export const SUBMISSION_KINDS = ['form_check', 'progress_photo'] as const;
 /** Media owned by the organization, not by a member. */
-export const ORGANIZATION_MEDIA_KINDS = ['content_video', 'content_cover', 'session_recording'] as const;
+export const ORGANIZATION_MEDIA_KINDS = [
+  'content_video',
+  'content_cover',
+  'session_recording',
+  'recipe_photo',
+] as const;
 export const MEDIA_KINDS = [...SUBMISSION_KINDS, 'message_image', ...ORGANIZATION_MEDIA_KINDS] as const;
 export const MEDIA_STATUSES = ['uploading', 'ready', 'failed'] as const;
 export const MEDIA_VARIANTS = ['full', 'thumbnail'] as const;
@@ -39,6 +44,7 @@ export const MEDIA_RULES: Record<MediaKind, { type: 'image' | 'video'; maxBytes:
   message_image: { type: 'image', maxBytes: MAX_IMAGE_BYTES },
   content_video: { type: 'video', maxBytes: MAX_PROGRAM_VIDEO_BYTES },
   content_cover: { type: 'image', maxBytes: MAX_IMAGE_BYTES },
+  recipe_photo: { type: 'image', maxBytes: MAX_IMAGE_BYTES },
   session_recording: { type: 'video', maxBytes: MAX_PROGRAM_VIDEO_BYTES },
 };
 

@@ -6,7 +6,7 @@ import { macroFields, mealSlotSchema, plannedMealSchema } from './nutrition.js';
 import { recipeSchema } from './recipes.js';
 
 export const plannedRecipeSchema = recipeSchema
-  .pick({ title: true, prepMinutes: true, ingredients: true, steps: true })
+  .pick({ title: true, pictureId: true, prepMinutes: true, ingredients: true, steps: true })
   .extend({ id: z.string().meta({ description: "The recipeRevisionId of the member's meal." }) })
   .meta({ id: 'PlannedRecipe', description: 'A revision of a recipe. Quantities describe one serving.' });
 

@@ -6,6 +6,11 @@ import { createTextSchema, idSchema, localDateSchema, logFields, timestampSchema
 export const mealSlotSchema = z.enum(MEAL_SLOTS).meta({ id: 'MealSlot' });
 export const mealKeySchema = z.object({ date: localDateSchema, slot: mealSlotSchema });
 
+export const pictureIdSchema = z
+  .string()
+  .nullish()
+  .meta({ description: "The recipe's picture, for getRecipePicture. Null until it is rendered." });
+
 const macroGramsSchema = z.number().min(0).max(1000);
 export const macroFields = { proteinG: z.number(), carbsG: z.number(), fatG: z.number() };
 const macroInputFields = {
@@ -73,6 +78,7 @@ export const foodLogSchema = z
       .meta({ description: 'Null when `plannedSlot` is set or none was chosen.' }),
     plannedSlot: mealSlotSchema.nullable(),
     recipeId: z.uuid().nullable(),
+    pictureId: pictureIdSchema,
     servings: z.number().nullable(),
     isDeleted: z.boolean(),
     updatedAt: timestampSchema,
@@ -90,7 +96,13 @@ export const foodSchema = z
   })
   .meta({ id: 'Food', description: 'A USDA food. Macros describe 100 g.' });
 
-const portionFields = { recipeId: z.uuid(), title: z.string(), servings: z.number(), ...macroFields };
+const portionFields = {
+  recipeId: z.uuid(),
+  pictureId: pictureIdSchema,
+  title: z.string(),
+  servings: z.number(),
+  ...macroFields,
+};
 
 export const plannedMealSchema = z
   .object({

@@ -6,8 +6,8 @@ import {
   MAX_KEEPS_DAYS,
   MAX_SERVING_MACRO_GRAMS,
 } from '../../domain/nutrition/recipeIngredients.js';
-import { createTextSchema, versionInputSchema, versionSchema } from '../common.js';
-import { macroFields, mealSlotSchema } from './nutrition.js';
+import { createTextSchema, idSchema, versionInputSchema, versionSchema } from '../common.js';
+import { macroFields, mealSlotSchema, pictureIdSchema } from './nutrition.js';
 
 export const aisleSchema = z.enum(AISLES).meta({ id: 'Aisle' });
 export const ingredientUnitSchema = z.enum(INGREDIENT_UNITS).meta({ id: 'IngredientUnit' });
@@ -58,6 +58,9 @@ export const recipeInputSchema = z
     steps: z.array(createTextSchema(1, 600)).max(MAX_RECIPE_STEP_COUNT),
     exclusionTags: exclusionTagsSchema.meta({ description: "Tags in addition to the ingredients' own." }),
     isUnsafeInPregnancy: z.boolean().default(false),
+    photoId: idSchema
+      .nullish()
+      .meta({ description: 'An uploaded recipe_photo. Null removes it. If omitted: unchanged.' }),
   })
   .meta({ id: 'RecipeInput' });
 
@@ -72,6 +75,8 @@ export const recipeSchema = z
     prepMinutes: z.int().nullable(),
     yieldServings: z.int(),
     keepsDays: z.int(),
+    photoId: z.uuid().nullable(),
+    pictureId: pictureIdSchema,
     ingredients: z.array(
       z
         .object({

@@ -20,6 +20,7 @@ export const UPLOAD_ACCESS: Record<MediaKind, AccessRule> = {
   message_image: ACCESS.subscriberOrStaff,
   content_video: ACCESS.lead,
   content_cover: ACCESS.lead,
+  recipe_photo: ACCESS.staff,
   session_recording: ACCESS.lead,
 };
 

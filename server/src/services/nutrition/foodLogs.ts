@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, asc, desc, eq, gte, isNull, ne, not, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, getTableColumns, gte, isNull, ne, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import {
   createPlaceholders,
@@ -9,7 +9,7 @@ import {
   isNewerWrite,
   takeInsertedValues,
 } from '../../db/queries.js';
-import { foodLogs } from '../../db/schema/nutrition.js';
+import { foodLogs, recipes } from '../../db/schema/nutrition.js';
 import { addLocalDays, type DateRange } from '../../domain/dates.js';
 import type { MealSlot } from '../../domain/enums.js';
 import { doesItemFitWeight, MAX_FOOD_LOG_DAYS_AHEAD } from '../../domain/nutrition/foodItems.js';
@@ -150,8 +150,9 @@ export function listRecentFoods(context: Context, member: Member) {
 
 const foodLogsQuery = definePreparedQuery('foodLogs', (db) =>
   db
-    .select()
+    .select({ ...getTableColumns(foodLogs), pictureId: recipes.pictureId })
     .from(foodLogs)
+    .leftJoin(recipes, eq(recipes.id, foodLogs.recipeId))
     .where(and(isInMemberRange(foodLogs), not(foodLogs.isDeleted)))
     .orderBy(asc(foodLogs.updatedAt)),
 );

@@ -73,6 +73,7 @@ function resolveDraftRow({ draft, draftedRecipe, publishedRecipe, intake }: Draf
     date,
     slot,
     title: recipe.title,
+    pictureId: recipe.pictureId,
     version: calculateMealVersion(portion),
     isFlagged: !isRecipeAllowed(recipe, intake),
     isArchived: recipe.isArchived && recipe.id !== publishedRecipe?.id,

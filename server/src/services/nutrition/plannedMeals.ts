@@ -29,6 +29,7 @@ export async function listPlannedMeals({ db }: Context, memberId: string, range:
     ...entry,
     ...scaleMacros(revision, entry.servings),
     title: revision.title,
+    pictureId: currentRecipe.pictureId,
     ingredients: revision.ingredients,
     currentRecipe,
     isFlagged: !isRecipeAllowed(revision, intake) || !isRecipeAllowed(currentRecipe, intake),

@@ -1,9 +1,11 @@
-import { and, eq, gte, inArray, lte, or } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { foodLogs, mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
 import { Problem } from '../../problems/index.js';
 import { findLapseDate, getMemberToday, type Member } from '../members.js';
 import { createRecipeRevision, type RecipeRevision } from './recipeRevisions.js';
+
+type PlannedRecipe = RecipeRevision & { pictureId: string | null };
 
 /** Matches the rows of `member` in `table`, up to the day of a lapse. */
 function isRowVisibleToMember(table: typeof mealPlanEntries | typeof foodLogs, member: Member) {
@@ -12,7 +14,7 @@ function isRowVisibleToMember(table: typeof mealPlanEntries | typeof foodLogs, m
 }
 
 /** The recipe revisions of the member's meals from today on, which the app caches for offline use. */
-export function listUpcomingRecipes(context: Context, member: Member): Promise<RecipeRevision[]> {
+export function listUpcomingRecipes(context: Context, member: Member): Promise<PlannedRecipe[]> {
   const { db } = context;
   const revisionIds = db
     .select({ id: mealPlanEntries.recipeRevisionId })
@@ -23,7 +25,11 @@ export function listUpcomingRecipes(context: Context, member: Member): Promise<R
         gte(mealPlanEntries.date, getMemberToday(context, member)),
       ),
     );
-  return db.select().from(recipeRevisions).where(inArray(recipeRevisions.id, revisionIds));
+  return db
+    .select({ ...getTableColumns(recipeRevisions), pictureId: recipes.pictureId })
+    .from(recipeRevisions)
+    .innerJoin(recipes, eq(recipes.id, recipeRevisions.recipeId))
+    .where(inArray(recipeRevisions.id, revisionIds));
 }
 
 /** The revision `revisionId` of the recipe of a published or eaten meal; by default the current one. */
@@ -32,7 +38,7 @@ export async function getPlannedRecipe(
   member: Member,
   recipeId: string,
   revisionId?: string,
-): Promise<RecipeRevision> {
+): Promise<PlannedRecipe> {
   const isRecipeIn = (table: typeof mealPlanEntries | typeof foodLogs) =>
     inArray(
       recipes.id,
@@ -44,12 +50,12 @@ export async function getPlannedRecipe(
     .where(and(eq(recipes.id, recipeId), or(isRecipeIn(mealPlanEntries), isRecipeIn(foodLogs))));
   if (!recipe)
     throw new Problem('not_found', `recipe ${recipeId} is not among the meals of member ${member.id}`);
-  if (!revisionId) return createRecipeRevision(recipe);
+  if (!revisionId) return { ...createRecipeRevision(recipe), pictureId: recipe.pictureId };
 
   const [revision] = await db
     .select()
     .from(recipeRevisions)
     .where(and(eq(recipeRevisions.id, revisionId), eq(recipeRevisions.recipeId, recipeId)));
   if (!revision) throw new Problem('not_found', `recipe ${recipeId} has no revision ${revisionId}`);
-  return revision;
+  return { ...revision, pictureId: recipe.pictureId };
 }

@@ -17,9 +17,12 @@ import {
 import { Problem } from '../../problems/index.js';
 import type { recipeInputSchema } from '../../schemas/nutrition/recipes.js';
 import { enqueueJob } from '../jobQueue.js';
+import { deleteMedia } from '../media/deletion.js';
+import { attachMedia } from '../media/files.js';
 import { assertNoEditConflict } from '../versions.js';
 import { refreshRecipeMealsJob } from './mealRefresh.js';
 import { getRecipe, pickEditableFields, type Recipe } from './recipeLibrary.js';
+import { renderRecipePicturesJob } from './recipePictures.js';
 
 type RecipeInput = z.output<typeof recipeInputSchema>;
 
@@ -48,6 +51,21 @@ export async function suggestIngredientTags(
     ...(catalogIngredient?.exclusionTags ?? suggestExclusionTags(name, food?.foodGroup)),
     ...(food ? suggestExclusionTags(food.description, food.foodGroup) : []),
   ]);
+}
+
+/** An undefined `photoId` keeps the stored photo. A file belongs to one recipe, since replacing it deletes it. */
+async function replacePhoto(
+  context: Context,
+  storedPhotoId: string | null,
+  photoId: string | null | undefined,
+) {
+  if (photoId === undefined || photoId === storedPhotoId) return;
+  if (photoId) {
+    await attachMedia(context, photoId, { kind: 'recipe_photo' });
+    if ((await context.db.$count(recipes, eq(recipes.photoId, photoId))) > 0)
+      throw new Problem('media_not_ready', `photoId ${photoId} belongs to another recipe`);
+  }
+  if (storedPhotoId) await deleteMedia(context, storedPhotoId);
 }
 
 /** Creates or replaces a recipe. An ingredient from the ingredient table keeps at least the table's tags. */
@@ -84,12 +102,14 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
         stored: storedFields,
         submitted: { ...storedFields, ...values },
       });
+      await replacePhoto(transaction, stored?.photoId ?? null, input.photoId);
       const rows = await transaction.db
         .insert(recipes)
         .values({ ...values, id: recipeId })
         .onConflictDoUpdate({ target: recipes.id, set: values })
         .returning();
       if (stored) await enqueueJob(transaction, refreshRecipeMealsJob, { recipeId });
+      await enqueueJob(transaction, renderRecipePicturesJob, { recipeId });
       return getFirstRow(rows);
     });
   } catch (error) {

@@ -7,6 +7,7 @@ import type { Portion } from '../../domain/nutrition/portions.js';
 import { listPregnancyRisks } from '../../domain/nutrition/pregnancyFoods.js';
 import { Problem } from '../../problems/index.js';
 import { calculateVersion } from '../versions.js';
+import { enqueueAllRecipePictures } from './recipePictures.js';
 
 export type Recipe = typeof recipes.$inferSelect;
 
@@ -19,7 +20,7 @@ interface RecipeFilter {
   limit: number;
 }
 
-export function pickEditableFields({ id, isArchived, starterTitle, ...editableFields }: Recipe) {
+export function pickEditableFields({ id, isArchived, starterTitle, pictureId, ...editableFields }: Recipe) {
   return editableFields;
 }
 
@@ -81,6 +82,7 @@ export async function loadStarterRecipes({ db }: Pick<Context, 'db'>): Promise<{
     .values(starterRecipes.map((recipe) => ({ ...recipe, starterTitle: recipe.title })))
     .onConflictDoNothing()
     .returning({ id: recipes.id });
+  if (addedRows.length > 0) await enqueueAllRecipePictures({ db });
   return { addedCount: addedRows.length };
 }
 
@@ -89,6 +91,7 @@ export function toMealOption({ recipe, ...portion }: Portion<Recipe>) {
     ...portion,
     recipeId: recipe.id,
     title: recipe.title,
+    pictureId: recipe.pictureId,
     prepMinutes: recipe.prepMinutes,
     ingredientNames: recipe.ingredients.map(({ name }) => name),
   };

@@ -19,7 +19,7 @@ import { MEDIA_LIMITS } from '../../../utils/mediaLimits';
 import { SignedImage } from './SignedImage';
 
 interface UploadFieldProps {
-  kind: 'content_video' | 'content_cover' | 'session_recording';
+  kind: 'content_video' | 'content_cover' | 'session_recording' | 'recipe_photo';
   /** A noun such as "Video". The button's accessibility label is "Upload video" or "Replace video". */
   label: string;
   value: MediaReference | null;

@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useEffect } from 'react';
+
+import { listUpcomingRecipesOptions } from '../../api/generated/@tanstack/react-query.gen';
+import { useServices } from '../../services/services';
+import { getRecipePictureUrl } from '../../utils/recipePictures';
+import { useAccount } from '../useAccount';
+
+/** Downloads the pictures of the upcoming recipes to disk after each response, which also retries failures. */
+export function useRecipePicturePrefetch(): void {
+  const { apiUrl } = useServices();
+  const { id: memberId } = useAccount();
+  const { data: recipes, dataUpdatedAt } = useQuery({
+    ...listUpcomingRecipesOptions({ path: { memberId } }),
+    enabled: false,
+  });
+
+  useEffect(() => {
+    for (const { pictureId } of recipes ?? []) {
+      if (pictureId) void Image.prefetch(getRecipePictureUrl(apiUrl, pictureId), 'disk');
+    }
+  }, [apiUrl, recipes, dataUpdatedAt]);
+}

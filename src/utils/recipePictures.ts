@@ -1,0 +1,3 @@
+export function getRecipePictureUrl(apiUrl: string, pictureId: string): string {
+  return `${apiUrl}/recipe-pictures/${pictureId}`;
+}
