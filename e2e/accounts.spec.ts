@@ -10,7 +10,7 @@ test('a mistyped address is corrected and confirmed with the code from the dev b
   const email = `${randomUUID()}@example.com`;
   const page = await openApp(null, '/', { storage: { [PREVIEW_STORAGE_KEYS.isEmailBannerHidden]: 'false' } });
   await signUp(page, `x${email}`);
-  await pressButton(page, /^Subscribe for/);
+  await pressButton(page, 'Start my free trial');
   await submitIntake(page);
 
   await pressButton(page, 'Use another email');

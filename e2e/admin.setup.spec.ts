@@ -85,7 +85,7 @@ test('an empty database becomes an organization with an active member and a popu
 
   await test.step('a member subscribes and is assigned to the cohort', async () => {
     await signUp(memberPage, 'maya@example.com');
-    await pressButton(memberPage, /^Subscribe for/);
+    await pressButton(memberPage, 'Start my free trial');
     await submitIntake(memberPage);
     await confirmEmail(memberPage, await emptyOrganization.readConfirmationCode('maya@example.com'));
     await expect(memberPage.getByText('Your seat is saved')).toBeVisible();

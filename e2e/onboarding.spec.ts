@@ -11,7 +11,7 @@ test(
     const page = await openApp(null);
     await signUp(page, email);
 
-    await pressButton(page, /^Subscribe for/);
+    await pressButton(page, 'Start my free trial');
 
     await expect(page.getByRole('heading', { name: "What's your goal?" })).toBeVisible();
     expect((await signInAccount(email)).member?.status).toBe('onboarding');

@@ -1,24 +1,36 @@
 import { useAuthSessionStore } from '../../src/stores/authSession';
-import { controlApi } from '../controlApi';
-import { getStorePath, PURCHASE_OUTCOMES, useFakeBillingStore } from '../fakeBilling';
+import { PURCHASE_OUTCOMES, runStoreAction, useFakeBillingStore } from '../fakeBilling';
 import { DevSection } from './DevSection';
 
 const STORE_ACTION_LABELS = {
   renew: 'Renew',
+  reachTrialNotice: 'Skip to the trial notice',
+  raisePrice: 'Raise the price',
   failRenewal: 'Fail a renewal',
   endGrace: 'End grace or period',
+  hold: 'Put on hold',
+  pause: 'Pause the subscription',
   cancel: 'Turn auto-renew off',
-  resume: 'Turn auto-renew on',
+  resume: 'Resume the subscription',
   refund: 'Refund',
   refundOlderPeriod: 'Refund an older period',
   approve: 'Approve pending purchase',
   decline: 'Decline pending purchase',
+  resubscribe: 'Resubscribe in the store',
+};
+
+/** These reach the server only through the phone's transaction listener. */
+const PHONE_ACTION_LABELS = {
+  renew: 'Renew on the phone',
+  approve: 'Approve on the phone',
+  resubscribe: 'Resubscribe on the phone',
 };
 
 export function BillingSection() {
   const accountId = useAuthSessionStore((state) => state.accountId);
-  const { nextOutcome, pinnedStoreAccountId } = useFakeBillingStore();
+  const { nextOutcome, pinnedStoreAccountId, phoneStore } = useFakeBillingStore();
   if (!accountId) return null;
+  const isAppStore = phoneStore === 'app_store';
   return (
     <>
       <DevSection
@@ -33,8 +45,16 @@ export function BillingSection() {
         actions={[
           ...Object.entries(STORE_ACTION_LABELS).map(([action, label]) => ({
             label,
-            run: () => controlApi.post(`${getStorePath()}/actions`, { action }),
+            run: () => runStoreAction(action),
           })),
+          ...Object.entries(PHONE_ACTION_LABELS).map(([action, label]) => ({
+            label,
+            run: () => runStoreAction(action, 'phone'),
+          })),
+          {
+            label: isAppStore ? 'Use Google Play' : 'Use the App Store',
+            run: () => useFakeBillingStore.setState({ phoneStore: isAppStore ? 'play_store' : 'app_store' }),
+          },
           {
             label: pinnedStoreAccountId ? 'Unpin the store account' : 'Pin this store account',
             run: () =>

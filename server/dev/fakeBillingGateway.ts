@@ -6,13 +6,14 @@ import type { Database } from '../src/db/database.js';
 import {
   calculateAccessWindow,
   type ProductId,
+  type Store,
   type StoreSnapshot,
 } from '../src/domain/billing/subscription.js';
 import { Problem } from '../src/problems/index.js';
 import { applyStoreAction, createPurchase, type StoreAction } from './fakeStore/lifecycle.js';
 import { createPurchaseTable, parseSnapshot } from './fakeStore/purchaseTable.js';
 
-export const CHECKOUT_OUTCOMES = ['success', 'pending', 'expired'] as const;
+export const CHECKOUT_OUTCOMES = ['success', 'pending', 'expired', 'sandbox'] as const;
 
 interface Checkout {
   /** The account that the phone is signed in to at the store. */
@@ -20,6 +21,9 @@ interface Checkout {
   accountId: string | null;
   productId: ProductId;
   outcome: (typeof CHECKOUT_OUTCOMES)[number];
+  store?: Store;
+  /** Applies only if the store account is eligible. */
+  usesIntroOffer?: boolean;
 }
 
 /** A fake app store that keeps purchases by store account and signs its notifications. */
@@ -56,7 +60,28 @@ export function createFakeBillingGateway(db: Database, clock: Clock) {
     if (!purchase) return null;
     const accessWindow = calculateAccessWindow(purchase);
     const isRunning = accessWindow !== null && accessWindow.accessEndsAt > clock.now();
-    return isRunning || purchase.paymentState === 'pending' ? purchase : null;
+    return isRunning || purchase.suspension || purchase.paymentState === 'pending' ? purchase : null;
+  }
+
+  /** A store account gets one introductory offer, and only before its first paid purchase. */
+  async function isEligibleForIntroOffer(storeAccountId: string): Promise<boolean> {
+    return (await table.listPurchases(storeAccountId)).every(({ paymentState }) => paymentState !== 'paid');
+  }
+
+  async function getLatestPurchase(storeAccountId: string): Promise<StoreSnapshot> {
+    const purchase = await table.findLatest(storeAccountId);
+    if (!purchase) throw new Problem('not_found', `store account ${storeAccountId} has no purchase`);
+    return purchase;
+  }
+
+  /** Buys in the store's own app, which issues a new purchase without `accountId`, as Google Play does. */
+  async function resubscribe(storeAccountId: string): Promise<StoreSnapshot> {
+    const { purchaseId, productId, store } = await getLatestPurchase(storeAccountId);
+    return table.insertPurchase(storeAccountId, {
+      ...createPurchase(null, productId, clock.now()),
+      store,
+      previousPurchaseId: purchaseId,
+    });
   }
 
   async function advancePurchase(
@@ -64,8 +89,7 @@ export function createFakeBillingGateway(db: Database, clock: Clock) {
     action: StoreAction,
     occurredAt = clock.now(),
   ): Promise<StoreSnapshot> {
-    const purchase = await table.findLatest(storeAccountId);
-    if (!purchase) throw new Problem('not_found', `store account ${storeAccountId} has no purchase`);
+    const purchase = await getLatestPurchase(storeAccountId);
     return table.updatePurchase(applyStoreAction(purchase, action, occurredAt));
   }
 
@@ -75,15 +99,21 @@ export function createFakeBillingGateway(db: Database, clock: Clock) {
     accountId,
     productId,
     outcome,
+    store = 'play_store',
+    usesIntroOffer = false,
   }: Checkout): Promise<StoreSnapshot> {
     const owned = await findOwnedPurchase(storeAccountId);
-    if (owned) {
-      if (owned.paymentState === 'pending' || owned.accountId !== accountId) return owned;
+    if (owned?.store === store) {
+      const isOtherBuyer = owned.accountId !== null && owned.accountId !== accountId;
+      if (owned.paymentState === 'pending' || isOtherBuyer) return owned;
       return advancePurchase(storeAccountId, owned.productId === productId ? 'resume' : 'switchPlan');
     }
     const startsAt = outcome === 'expired' ? subYears(clock.now(), 2) : clock.now();
+    const hasIntroOffer = usesIntroOffer && (await isEligibleForIntroOffer(storeAccountId));
     return table.insertPurchase(storeAccountId, {
-      ...createPurchase(accountId, productId, startsAt),
+      ...createPurchase(accountId, productId, startsAt, hasIntroOffer),
+      store,
+      isSandbox: outcome === 'sandbox',
       paymentState: outcome === 'pending' ? 'pending' : 'paid',
     });
   }
@@ -93,6 +123,8 @@ export function createFakeBillingGateway(db: Database, clock: Clock) {
     checkOut,
     advancePurchase,
     findOwnedPurchase,
+    isEligibleForIntroOffer,
+    resubscribe,
     insertPurchase: table.insertPurchase,
     /** The body that the store posts to the notification endpoint. */
     createNotification(purchase: StoreSnapshot) {

@@ -1,4 +1,4 @@
-import { usePurchaseRecovery } from '../hooks/billing/usePurchases';
+import { usePurchaseRecovery } from '../hooks/billing/usePurchaseVerification';
 import { useDeviceTokenRegistration } from '../hooks/habits/useReminders';
 import { useUploadFailureToast } from '../hooks/media/useUploadFailureToast';
 import { useMessageEvents } from '../hooks/messages/useInbox';

@@ -10,6 +10,15 @@ export function createPlan(overrides: Partial<SubscriptionPlan> = {}): Subscript
     accessEndsAt: '2027-11-14T12:00:00.000Z',
     isAutoRenewing: true,
     isRefunded: false,
+    suspension: null,
+    resumesAt: null,
+    store: 'app_store',
+    isSandbox: false,
+    pricePhase: 'standard',
+    billingPeriod: 'P1Y',
+    currencyCode: 'USD',
+    priceMicros: 599_000_000,
+    renewalPriceMicros: 599_000_000,
     ...overrides,
   };
 }
@@ -18,7 +27,9 @@ export function mockSubscription(overrides: Partial<SubscriptionOverview> = {}, 
   mockApi('get', '/members/:memberId/subscription', {
     entitlement: null,
     plan: null,
+    billedPlans: [],
     isPurchasePending: false,
+    isPurchaseDeclined: false,
     removedFromTeamAt: null,
     complimentary: null,
     ...overrides,
@@ -26,15 +37,24 @@ export function mockSubscription(overrides: Partial<SubscriptionOverview> = {}, 
   mockApi('get', '/members/:memberId/subscription/events', { items: events, nextCursor: null });
 }
 
-/** A store whose purchases succeed with the token `token-1`, and which has nothing to restore. */
+/** An App Store whose purchases succeed with the token `token-1`, and which has nothing to restore. */
 export function createStubBilling() {
   return {
+    store: 'app_store' as const,
     getOffers: jest.fn().mockResolvedValue([
-      { productId: 'sorrel.yearly', localizedPrice: '$599', price: 599, currencyCode: 'USD' },
-      { productId: 'sorrel.monthly', localizedPrice: '$79', price: 79, currencyCode: 'USD' },
+      {
+        productId: 'sorrel.yearly',
+        localizedPrice: '$599',
+        price: 599,
+        currencyCode: 'USD',
+        introPhases: [],
+      },
+      { productId: 'sorrel.monthly', localizedPrice: '$79', price: 79, currencyCode: 'USD', introPhases: [] },
     ]),
     purchase: jest.fn().mockResolvedValue({ outcome: 'purchased', purchaseToken: 'token-1' }),
     restore: jest.fn().mockResolvedValue(null),
     getEntitlement: jest.fn().mockResolvedValue(null),
+    finishPurchase: jest.fn().mockResolvedValue(undefined),
+    onTransaction: jest.fn().mockReturnValue(() => undefined),
   };
 }

@@ -9,7 +9,7 @@ import { createUser, type UserProfile } from '../../src/services/accounts/users.
 import { getMember, type Member, type User } from '../../src/services/members.js';
 import type { IntakeAnswers } from '../../src/services/onboarding/intakes.js';
 import type { DevContext } from '../fakeAdapters.js';
-import { insertSubscription } from './subscriptions.js';
+import { insertSubscription, type SubscriptionOptions } from './subscriptions.js';
 
 export const DEV_PASSWORD = 'sorrel-demo';
 const devPasswordHash = await hashPassword(DEV_PASSWORD);
@@ -42,6 +42,7 @@ export interface MemberOptions extends UserOptions {
   intake?: Partial<IntakeAnswers> | null;
   /** Default: 30. */
   activeDayCount?: number;
+  subscription?: SubscriptionOptions;
 }
 
 async function insertUser(
@@ -89,7 +90,7 @@ export async function insertMember(context: DevContext, options: MemberOptions =
   const { status = 'active', coachId, intake, activeDayCount = 30 } = options;
   const { id } = await insertUser(context, 'member', 'Maya Thompson', options);
   if (status !== 'pending_payment')
-    await insertSubscription(context, id, status === 'lapsed' ? 'expired' : 'active');
+    await insertSubscription(context, id, status === 'lapsed' ? 'expired' : 'active', options.subscription);
   if (status === 'pending_payment' || intake === null) return getMember(context, id);
 
   const now = context.clock.now();

@@ -1,7 +1,10 @@
+import { sub } from 'date-fns';
 import { desc, eq, type SQL, sql } from 'drizzle-orm';
 import { integer, pgSchema, text } from 'drizzle-orm/pg-core';
 import type { Database } from '../../src/db/database.js';
 import type { StoreSnapshot } from '../../src/domain/billing/subscription.js';
+import { CATALOG } from './catalog.js';
+import { createPurchase } from './lifecycle.js';
 
 /** In a schema of its own, outside the migrations, so that purchases survive a dev server restart. */
 const purchases = pgSchema('fake_store').table('purchases', {
@@ -20,8 +23,13 @@ const CREATE_TABLE = sql`
     snapshot_json text not null
   )`;
 
+/** A field that the stored JSON lacks takes the value of a standard purchase. */
 export function parseSnapshot(json: string): StoreSnapshot {
-  return JSON.parse(json, (key, value) => (key.endsWith('At') && value ? new Date(value) : value));
+  const stored: StoreSnapshot = JSON.parse(json, (key, value) =>
+    key.endsWith('At') && value ? new Date(value) : value,
+  );
+  const startsAt = sub(stored.expiresAt, CATALOG[stored.productId].standard.duration);
+  return { ...createPurchase(stored.accountId, stored.productId, startsAt), ...stored };
 }
 
 export function createPurchaseTable(db: Database) {
@@ -42,6 +50,11 @@ export function createPurchaseTable(db: Database) {
   return {
     findByToken: (purchaseToken: string) => findPurchase(eq(purchases.purchaseToken, purchaseToken)),
     findLatest: (storeAccountId: string) => findPurchase(eq(purchases.storeAccountId, storeAccountId)),
+    async listPurchases(storeAccountId: string): Promise<StoreSnapshot[]> {
+      await createTableOnce();
+      const rows = await db.select().from(purchases).where(eq(purchases.storeAccountId, storeAccountId));
+      return rows.map(({ snapshotJson }) => parseSnapshot(snapshotJson));
+    },
     async insertPurchase(storeAccountId: string, purchase: StoreSnapshot): Promise<StoreSnapshot> {
       await createTableOnce();
       const { purchaseToken } = purchase;

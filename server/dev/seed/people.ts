@@ -3,6 +3,7 @@ import type { MemberStatus } from '../../src/domain/enums.js';
 import type { Member, User } from '../../src/services/members.js';
 import type { IntakeAnswers } from '../../src/services/onboarding/intakes.js';
 import { insertCohort, insertMember, insertStaff } from '../factories/accounts.js';
+import type { SubscriptionOptions } from '../factories/subscriptions.js';
 import type { DevContext } from '../fakeAdapters.js';
 
 interface DemoMemberProfile {
@@ -14,6 +15,7 @@ interface DemoMemberProfile {
   /** The number of consecutive days without logs, ending today. */
   daysSinceLastLog?: number;
   intake?: Partial<IntakeAnswers>;
+  subscription?: SubscriptionOptions;
 }
 
 const MEMBER_PROFILES = {
@@ -44,6 +46,7 @@ const MEMBER_PROFILES = {
     status: 'active',
     coach: 'dana',
     adherenceRatio: 1,
+    subscription: { store: 'app_store' },
     intake: {
       ageYears: 27,
       heightCm: 168,
@@ -88,7 +91,13 @@ const MEMBER_PROFILES = {
     adherenceRatio: 0.7,
     intake: { ageYears: 45, heightCm: 169, startWeightKg: 79 },
   },
-  nora: { displayName: 'Nora Lindqvist', status: 'onboarding', coach: 'dana', adherenceRatio: 0 },
+  nora: {
+    displayName: 'Nora Lindqvist',
+    status: 'onboarding',
+    coach: 'dana',
+    adherenceRatio: 0,
+    subscription: { isInTrial: true },
+  },
   tess: {
     displayName: 'Tess Romero',
     status: 'onboarding',
@@ -168,6 +177,7 @@ export async function seedPeople(context: DevContext): Promise<DemoPeople> {
       ...createIdentity(key, displayName),
       status,
       intake,
+      subscription,
       coachId: staff[coach].id,
       cohortId: cohortIds[coach][status === 'onboarding' ? 'next' : 'past'],
       activeDayCount: DEMO_HISTORY_DAYS,

@@ -9,7 +9,10 @@ export interface StoreNotification {
 
 /** The server-side app store API. A method that cannot reach the store throws `store_unavailable`. */
 export interface BillingGateway {
-  /** Returns null for a token that the store did not issue for this app. */
+  /**
+   * Returns null for a token that the store did not issue for this app. A sandbox token must resolve too,
+   * since App Review buys in the sandbox from the production server.
+   */
   fetchSnapshot(purchaseToken: string): Promise<StoreSnapshot | null>;
   /**
    * Throws `invalid_signature` unless the store signed the notification. Returns null if it concerns no

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LONG_CODE_LENGTH } from '../domain/accounts/longCodes.js';
+import { TRIAL_NOTICE_DAYS } from '../domain/billing/trialNotice.js';
 import { CHECK_IN_INTERVAL_DAYS } from '../domain/coaching/checkIns.js';
 import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/coaching/weeklyAdjustment.js';
 import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community/community.js';
@@ -111,6 +112,7 @@ const PUBLISHED_LIMITS = {
   MAX_ERROR_FRAME_COUNT,
   MAX_PINNED_POSTS_PER_TOPIC,
   MAX_SEARCH_LENGTH,
+  TRIAL_NOTICE_DAYS,
 };
 
 export const limitsSchema = z

@@ -1,4 +1,6 @@
+import { asc, eq } from 'drizzle-orm';
 import type { StoreAction } from '../../dev/fakeStore/lifecycle.js';
+import { subscriptionPeriods } from '../../src/db/schema/billing.js';
 
 /** Steps that the billing tests share, bound to one test server. */
 export function createBillingHelpers({ anonymousApi, context }) {
@@ -30,6 +32,12 @@ export function createBillingHelpers({ anonymousApi, context }) {
       deliverNotification(await store.advancePurchase(member.id, action)),
     getMembership: async (member) => (await member.api.get('/me')).body.member,
     getSubscription: async (member) => (await member.api.get(`/members/${member.id}/subscription`)).body,
+    listPeriods: (member) =>
+      context.db
+        .select()
+        .from(subscriptionPeriods)
+        .where(eq(subscriptionPeriods.userId, member.id))
+        .orderBy(asc(subscriptionPeriods.startsAt), asc(subscriptionPeriods.periodId)),
     async listEventTypes(member) {
       const { body } = await member.api.get(`/members/${member.id}/subscription/events`);
       return body.items.map(({ type }) => type);

@@ -91,3 +91,12 @@ test('ending a grant keeps a paid subscription active', async () => {
     complimentary: null,
   });
 });
+
+test("returns the chosen last day after the member's time zone changes", async () => {
+  const member = await createMember({ timezone: 'America/Los_Angeles' });
+  await grantAccess(member, '2027-01-31');
+
+  await member.api.patch('/me').send({ timezone: 'Asia/Tokyo' }).expect(200);
+
+  expect((await getSubscription(member)).complimentary.lastDate).toBe('2027-01-31');
+});

@@ -2,7 +2,7 @@ import { addHours } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyStoreAction, createPurchase, STORE_ACTIONS } from '../../dev/fakeStore/lifecycle.js';
-import { PRODUCT_IDS, reduceSubscription } from '../../src/domain/billing/subscription.js';
+import { PRODUCT_IDS, reduceSubscription, STORES } from '../../src/domain/billing/subscription.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createBillingHelpers } from './billingHelpers.js';
@@ -10,7 +10,7 @@ import { createBillingHelpers } from './billingHelpers.js';
 const SEED = 20_270_111;
 
 const server = await startTestServer();
-const { deliverNotification, getSubscription } = createBillingHelpers(server);
+const { deliverNotification, getSubscription, listPeriods } = createBillingHelpers(server);
 
 const stepArbitrary = fc.record({ action: fc.constantFrom(...STORE_ACTIONS), delayHours: fc.nat(24 * 40) });
 
@@ -19,11 +19,13 @@ const historyArbitrary = fc
   .record({
     productId: fc.constantFrom(...PRODUCT_IDS),
     paymentState: fc.constantFrom('paid', 'pending'),
+    store: fc.constantFrom(...STORES),
+    usesIntroOffer: fc.boolean(),
     steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 12 }),
   })
-  .chain(({ productId, paymentState, steps }) => {
+  .chain(({ productId, paymentState, store, usesIntroOffer, steps }) => {
     let now = START_TIME;
-    const snapshots = [{ ...createPurchase(null, productId, now), paymentState }];
+    const snapshots = [{ ...createPurchase(null, productId, now, usesIntroOffer), paymentState, store }];
     for (const { action, delayHours } of steps) {
       now = addHours(now, delayHours);
       snapshots.push(applyStoreAction(snapshots.at(-1), action, now));
@@ -54,6 +56,8 @@ test('1,000 store histories end in the same state when shuffled and duplicated',
 test('histories posted shuffled and concurrently end in the same state as in order', async () => {
   const createBuyer = () => server.createMember({ status: 'pending_payment' });
   const assignToBuyer = (snapshot, { id }) => ({ ...snapshot, accountId: id, purchaseId: id });
+  const listBuyerPeriods = async (buyer) =>
+    (await listPeriods(buyer)).map((period) => ({ ...period, id: null, userId: null, purchaseId: null }));
 
   await fc.assert(
     fc.asyncProperty(historyArbitrary, async ({ snapshots, deliveries, endedAt }) => {
@@ -66,6 +70,7 @@ test('histories posted shuffled and concurrently end in the same state as in ord
       );
 
       expect(await getSubscription(shuffledBuyer)).toEqual(await getSubscription(orderedBuyer));
+      expect(await listBuyerPeriods(shuffledBuyer)).toEqual(await listBuyerPeriods(orderedBuyer));
     }),
     { seed: SEED, numRuns: 10 },
   );

@@ -128,6 +128,24 @@ describe('a pending purchase', () => {
 
     expect(await getSubscription(member)).toMatchObject({ entitlement: null, isPurchasePending: false });
   });
+
+  test('is notified when the store declines it', async () => {
+    const member = await createMemberWithPendingPurchase();
+
+    await advanceSubscription(member, 'decline');
+
+    expect(await server.listNotificationTitles(member)).toEqual(["Your purchase didn't go through"]);
+  });
+
+  test('is reported as declined until the next purchase', async () => {
+    const member = await createMemberWithPendingPurchase();
+    await advanceSubscription(member, 'decline');
+    expect(await getSubscription(member)).toMatchObject({ isPurchaseDeclined: true });
+
+    await subscribe(member);
+
+    expect(await getSubscription(member)).toMatchObject({ isPurchaseDeclined: false });
+  });
 });
 
 describe('ownership', () => {

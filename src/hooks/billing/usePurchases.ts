@@ -1,112 +1,96 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { toApiProblem } from '../../api/apiProblem';
-import { verifyPurchase, type ProductId, type PurchaseVerification } from '../../api/generated';
-import { getCurrentUserQueryKey } from '../../api/generated/@tanstack/react-query.gen';
-import { invalidateOperations } from '../../api/queryKeys';
+import type { ProductId, SubscriptionPlan } from '../../api/generated';
 import { showToast } from '../../components';
 import { reportError } from '../../services/errorReporting';
 import { useServices } from '../../services/services';
-import { useIsOffline } from '../../stores/connectivity';
 import { useAccount } from '../useAccount';
-import { useOnForeground } from '../useOnForeground';
+import { isPurchaseRefused, usePurchaseVerifier, useUnverifiedPurchase } from './usePurchaseVerification';
 
 export type PurchaseState =
   | { name: 'idle' | 'purchasing' | 'restoring' | 'verifying' | 'pending' | 'nothingToRestore' }
+  /** The purchase is valid, and left the plan as it was. */
+  | { name: 'unchanged' | 'suspended' }
   /** The store returned no valid purchase. `retry` repeats the store request. */
   | { name: 'purchaseFailed' | 'restoreFailed'; retry: () => void }
   /** The server could not verify the purchase. `retry` repeats only the verification. */
   | { name: 'unverified'; retry: () => void }
   | { name: 'refused'; error: unknown };
 
-const getVerifiedTokenKey = (accountId: string) => `verifiedPurchaseToken:${accountId}`;
+/** The toast for a purchase of `productId` that resulted in `plan`, or null if it had no effect. */
+type PurchaseDescriber = (productId: ProductId, plan: SubscriptionPlan | null) => string | null;
 
-/** Returns the function that verifies `purchaseToken` on the server and caches the returned account. */
-function usePurchaseVerifier() {
-  const memberId = useAccount().id;
-  const queryClient = useQueryClient();
-
-  return async (purchaseToken: string): Promise<PurchaseVerification['result']> => {
-    const { data } = await verifyPurchase({ path: { memberId }, body: { purchaseToken } });
-    if (data.result === 'entitled') await AsyncStorage.setItem(getVerifiedTokenKey(memberId), purchaseToken);
-    await invalidateOperations(queryClient, ['getSubscription', 'listSubscriptionEvents']);
-    queryClient.setQueryData(getCurrentUserQueryKey(), data.user);
-    return data.result;
-  };
+interface Completion {
+  describeSuccess: (plan: SubscriptionPlan | null) => string | null;
+  /** The state for a purchase that the store reports as ended. */
+  endedState: PurchaseState;
 }
 
-/** Verifies a purchase that the store completed while the app was closed, offline or killed. */
-export function usePurchaseRecovery(): void {
-  const { id, member } = useAccount();
-  const { billing } = useServices();
-  const verifyToken = usePurchaseVerifier();
-  const isOffline = useIsOffline();
+const RESTORE_COMPLETION: Completion = {
+  describeSuccess: () => 'Your purchase is restored',
+  endedState: { name: 'nothingToRestore' },
+};
 
-  // A failure is not shown: the next foreground event retries, and Restore reports the cause.
-  const { mutate: recoverPurchase } = useMutation({
-    meta: { skipsInvalidation: true },
-    async mutationFn() {
-      const purchase = await billing.getEntitlement();
-      if (!purchase) return;
-      const isVerified = purchase.purchaseToken === (await AsyncStorage.getItem(getVerifiedTokenKey(id)));
-      if (!isVerified || member?.entitlement?.state !== 'active') await verifyToken(purchase.purchaseToken);
-    },
-  });
-  useOnForeground(() => recoverPurchase(), member !== null && !isOffline);
-}
+const RECOVERY_COMPLETION: Completion = {
+  ...RESTORE_COMPLETION,
+  describeSuccess: () => 'Your purchase is confirmed',
+};
 
 export type PurchaseFlow = ReturnType<typeof usePurchaseFlow>;
 
 /** Runs a purchase or restore in the store, then verifies it on the server. */
-export function usePurchaseFlow(purchasedMessage: string) {
+export function usePurchaseFlow(describePurchase: PurchaseDescriber) {
   const accountId = useAccount().id;
   const { billing } = useServices();
   const verifyToken = usePurchaseVerifier();
-  const [state, setState] = useState<PurchaseState>({ name: 'idle' });
+  const { unverifiedToken, isLoading, isRecovering } = useUnverifiedPurchase();
+  const [ownState, setState] = useState<PurchaseState>({ name: 'idle' });
 
-  async function completePurchase(purchaseToken: string, successMessage: string, endedState: PurchaseState) {
+  async function completePurchase(purchaseToken: string, completion: Completion) {
     setState({ name: 'verifying' });
     try {
-      const result = await verifyToken(purchaseToken);
-      if (result === 'entitled') showToast(successMessage);
+      const { result, plan } = await verifyToken(purchaseToken);
+      if (result === 'ended') return setState(completion.endedState);
+      if (result === 'suspended') return setState({ name: 'suspended' });
       // The subscription query reports a verified pending purchase, and tracks its later states.
-      setState(result === 'ended' ? endedState : { name: 'idle' });
+      if (result === 'pending') return setState({ name: 'idle' });
+      const message = completion.describeSuccess(plan);
+      if (message) showToast(message);
+      setState(message ? { name: 'idle' } : { name: 'unchanged' });
     } catch (error) {
       reportError('verifyPurchase', error);
-      const retry = () => void completePurchase(purchaseToken, successMessage, endedState);
-      setState(
-        toApiProblem(error).kind === 'refused' ? { name: 'refused', error } : { name: 'unverified', retry },
-      );
+      const retry = () => void completePurchase(purchaseToken, completion);
+      setState(isPurchaseRefused(error) ? { name: 'refused', error } : { name: 'unverified', retry });
     }
   }
 
   async function purchaseProduct(productId: ProductId) {
-    const failedState: PurchaseState = {
+    const endedState: PurchaseState = {
       name: 'purchaseFailed',
       retry: () => void purchaseProduct(productId),
+    };
+    const completion: Completion = {
+      describeSuccess: (plan) => describePurchase(productId, plan),
+      endedState,
     };
     setState({ name: 'purchasing' });
     try {
       const result = await billing.purchase(productId, accountId);
       if (result.outcome === 'cancelled') setState({ name: 'idle' });
-      else if (result.purchaseToken)
-        await completePurchase(result.purchaseToken, purchasedMessage, failedState);
+      else if (result.purchaseToken) await completePurchase(result.purchaseToken, completion);
       else setState({ name: 'pending' });
     } catch (error) {
       reportError('purchase', error);
-      setState(failedState);
+      setState(endedState);
     }
   }
 
   async function restorePurchase() {
-    const emptyState: PurchaseState = { name: 'nothingToRestore' };
     setState({ name: 'restoring' });
     try {
       const purchase = await billing.restore();
-      if (purchase) await completePurchase(purchase.purchaseToken, 'Your purchase is restored', emptyState);
-      else setState(emptyState);
+      if (purchase) await completePurchase(purchase.purchaseToken, RESTORE_COMPLETION);
+      else setState(RESTORE_COMPLETION.endedState);
     } catch (error) {
       reportError('restorePurchase', error);
       setState({ name: 'restoreFailed', retry: () => void restorePurchase() });
@@ -115,9 +99,16 @@ export function usePurchaseFlow(purchasedMessage: string) {
 
   /** Call it when the selected product changes, since `retry` is bound to the previous `productId`. */
   function clearPurchaseFailure() {
-    if (state.name === 'purchaseFailed') setState({ name: 'idle' });
+    if (ownState.name === 'purchaseFailed') setState({ name: 'idle' });
   }
 
+  function deriveState(): PurchaseState {
+    if (ownState.name !== 'idle' || !unverifiedToken) return ownState;
+    if (isRecovering) return { name: 'verifying' };
+    return { name: 'unverified', retry: () => void completePurchase(unverifiedToken, RECOVERY_COMPLETION) };
+  }
+
+  const state = deriveState();
   const isBusy = state.name === 'purchasing' || state.name === 'restoring' || state.name === 'verifying';
-  return { state, isBusy, purchaseProduct, restorePurchase, clearPurchaseFailure };
+  return { state, isLoading, isBusy, purchaseProduct, restorePurchase, clearPurchaseFailure };
 }

@@ -8,13 +8,14 @@ const GRANT_PATH = '/members/tess/complimentary-access';
 const subscription = {
   entitlement: null,
   plan: null,
+  billedPlans: [],
   isPurchasePending: false,
   removedFromTeamAt: null,
   complimentary: null,
 };
 
 async function submitStaleGrant() {
-  const complimentary = { endsAt: '2030-06-15T12:00:00Z', grantedBy: null, version: 'v2' };
+  const complimentary = { lastDate: '2030-06-15', grantedBy: null, version: 'v2' };
   mockApi('get', '/members/tess/subscription', { ...subscription, complimentary });
   mockApi('put', GRANT_PATH, () => createProblemResponse(409, 'edit_conflict'));
   const { user } = await renderWithProviders(
@@ -40,4 +41,18 @@ test('the retry after a conflict sends the latest version', async () => {
 
   await screen.findByText('Complimentary access granted');
   expect(requests).toMatchObject([{ body: { version: 'v2' } }]);
+});
+
+test("saves an unedited last day unchanged when it ends on the admin's next day", async () => {
+  const complimentary = { endsAt: '2030-06-16T06:59:59.999Z', lastDate: '2030-06-15', version: 'v1' };
+  const requests = mockApi('put', GRANT_PATH);
+  const { user } = await renderWithProviders(
+    <ComplimentaryAccess memberId="tess" subscription={{ ...subscription, complimentary }} />,
+  );
+
+  await user.press(screen.getByRole('button', { name: 'Change the last day' }));
+  await user.press(screen.getByRole('button', { name: 'Grant access' }));
+
+  await screen.findByText('Complimentary access granted');
+  expect(requests).toMatchObject([{ body: { lastDate: '2030-06-15' } }]);
 });

@@ -36,18 +36,18 @@ function GrantForm({
     record: subscription,
     fetchLatest: () => fetchSubscription(memberId),
     describeFields: ({ complimentary }) => ({
-      'Last day': complimentary ? formatShortDate(complimentary.endsAt) : '',
+      'Last day': complimentary ? formatShortDate(complimentary.lastDate) : '',
     }),
   });
   const today = toLocalDate();
   const [lastDate, setLastDate] = useState(
-    subscription.complimentary
-      ? toLocalDate(subscription.complimentary.endsAt)
-      : addDaysToDate(today, DEFAULT_DAY_COUNT),
+    subscription.complimentary?.lastDate ?? addDaysToDate(today, DEFAULT_DAY_COUNT),
   );
+  // The member's date can be behind the admin's.
+  const minimumDate = lastDate < today ? lastDate : today;
   return (
     <>
-      <DateField label="Last day" value={lastDate} onChange={setLastDate} minimumDate={today} />
+      <DateField label="Last day" value={lastDate} onChange={setLastDate} minimumDate={minimumDate} />
       <ErrorBanner error={grantAccess.error} changes={changes} />
       <Button
         label="Grant access"
@@ -66,7 +66,7 @@ function GrantForm({
 export function ComplimentaryAccess({ memberId, subscription }: ComplimentaryAccessProps) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const endAccess = useEndComplimentaryAccess();
-  const { complimentary, plan } = subscription;
+  const { complimentary, plan, billedPlans } = subscription;
   const isPaying = plan !== null && plan.state !== 'expired';
 
   function handleGranted() {
@@ -113,7 +113,7 @@ export function ComplimentaryAccess({ memberId, subscription }: ComplimentaryAcc
         onClose={() => setIsSheetVisible(false)}
         title="Complimentary access"
         subtitle={
-          isPaying
+          billedPlans.length > 0
             ? 'The store keeps billing her paid plan until she cancels it.'
             : 'She gets full access, with nothing to pay.'
         }

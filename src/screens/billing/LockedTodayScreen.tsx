@@ -1,7 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { Card, EmptyState, ListRow, RowGroup, Screen, SectionHeader } from '../../components';
+import { useSubscription } from '../../hooks/billing/useSubscription';
 import { useAccount } from '../../hooks/useAccount';
+import { useStore } from './stores';
+import { describeSuspension } from './suspensionTexts';
+
+function LockNotice() {
+  const navigation = useNavigation();
+  const plan = useSubscription(useAccount().id).data?.plan;
+  const store = useStore(plan?.store);
+  if (plan?.suspension) {
+    const { actionLabel, ...texts } = describeSuspension(plan.suspension, plan, store.name);
+    return <EmptyState {...texts} action={{ label: actionLabel, onPress: store.openManagement }} />;
+  }
+  return (
+    <EmptyState
+      icon="lock-closed"
+      title="Today is locked"
+      message="Subscribe to get your daily plan, your meals and your coach back."
+      action={{
+        label: 'See plans',
+        onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }),
+      }}
+    />
+  );
+}
 
 export function LockedTodayScreen() {
   const navigation = useNavigation();
@@ -9,15 +33,7 @@ export function LockedTodayScreen() {
   return (
     <Screen>
       <Card>
-        <EmptyState
-          icon="lock-closed"
-          title="Today is locked"
-          message="Subscribe to get your daily plan, your meals and your coach back."
-          action={{
-            label: 'See plans',
-            onPress: () => navigation.navigate('Subscribe', undefined, { pop: true }),
-          }}
-        />
+        <LockNotice />
       </Card>
       <SectionHeader title="Still yours" />
       <RowGroup>

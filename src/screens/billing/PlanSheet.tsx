@@ -3,15 +3,19 @@ import { useState } from 'react';
 import type { ProductId, SubscriptionPlan } from '../../api/generated';
 import { AppText, Button, Sheet, type SheetProps } from '../../components';
 import { useOffers } from '../../hooks/billing/useSubscription';
+import type { Offer } from '../../services/billing';
 import { LegalLinks } from '../accounts/shared/LegalLinks';
 import { OfferList } from './OfferList';
-import { formatBilledPrice, PRODUCTS } from './products';
+import { OfferTerms } from './OfferTerms';
+import { describeCheckout, formatBilledPrice } from './products';
 
 interface PlanFormProps {
   /** The member's active store subscription, if any. */
   plan: SubscriptionPlan | null;
   onPurchase: (productId: ProductId) => void;
 }
+
+const describeChange = (offer: Offer) => `Continue at ${formatBilledPrice(offer)}`;
 
 function PlanForm({ plan, onPurchase }: PlanFormProps) {
   const offers = useOffers().data;
@@ -21,6 +25,7 @@ function PlanForm({ plan, onPurchase }: PlanFormProps) {
     selectedId ? productId === selectedId : productId !== renewingId,
   );
   const isCurrent = offer?.productId === renewingId;
+  const describeAction = plan ? describeChange : describeCheckout;
 
   return (
     <>
@@ -28,14 +33,16 @@ function PlanForm({ plan, onPurchase }: PlanFormProps) {
       {offer && (
         <>
           <Button
-            label={isCurrent ? 'This is your plan' : `Continue at ${formatBilledPrice(offer)}`}
+            label={isCurrent ? 'This is your plan' : describeAction(offer)}
             disabled={isCurrent}
             onPress={() => onPurchase(offer.productId)}
           />
-          <AppText variant="small" tone="muted" align="center">
-            Renews every {PRODUCTS[offer.productId].period} until you cancel. The store shows when it starts
-            before you confirm.
-          </AppText>
+          <OfferTerms offer={offer} />
+          {plan && (
+            <AppText variant="small" tone="muted" align="center">
+              The store shows when it starts before you confirm.
+            </AppText>
+          )}
           <LegalLinks />
         </>
       )}

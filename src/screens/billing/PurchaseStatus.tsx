@@ -7,6 +7,16 @@ const FAILURE_TEXTS = {
   unverified: { title: "We couldn't confirm your purchase yet.", message: "You won't be charged twice." },
 };
 
+export function DeclinedBanner() {
+  return (
+    <Banner
+      icon="card"
+      title="Your purchase wasn't approved."
+      message="You weren't charged, and you can try again."
+    />
+  );
+}
+
 /** Reports the progress or result of a purchase or restore. */
 export function PurchaseStatus({ state }: { state: PurchaseState }) {
   switch (state.name) {
@@ -28,6 +38,10 @@ export function PurchaseStatus({ state }: { state: PurchaseState }) {
           message="This phone's store account has no active subscription."
         />
       );
+    case 'unchanged':
+      return <Banner title="Your plan hasn't changed." message="The store kept the one that you have." />;
+    case 'suspended':
+      return <Banner title="We found your subscription." message="It needs restarting in the store." />;
     case 'refused':
       return <ErrorBanner error={state.error} />;
     case 'purchaseFailed':

@@ -1,105 +1,76 @@
-import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-
-import type { ProductId } from '../../api/generated';
-import { AppText, Banner, Button, Row, Screen } from '../../components';
+import type { SubscriptionPlan, Suspension } from '../../api/generated';
+import { Button, Card, EmptyState, QueryFallback, SkeletonCards } from '../../components';
 import { usePurchaseFlow, type PurchaseFlow } from '../../hooks/billing/usePurchases';
-import { useOffers, useSubscription } from '../../hooks/billing/useSubscription';
+import { useSubscription } from '../../hooks/billing/useSubscription';
 import { useAccount } from '../../hooks/useAccount';
-import type { Offer } from '../../services/billing';
-import { useIsOffline } from '../../stores/connectivity';
-import { layout } from '../../theme';
-import { formatShortDate } from '../../utils/dates';
-import { LegalLinks } from '../accounts/shared/LegalLinks';
-import { OfferList } from './OfferList';
-import { formatBilledPrice, PRODUCTS } from './products';
+import { Paywall } from './Paywall';
 import { PurchaseStatus } from './PurchaseStatus';
-import { Benefits, Headline, HistoryLink, PendingPurchaseCard } from './SubscribeSections';
+import { useStore } from './stores';
+import { SubscribeLayout } from './SubscribeLayout';
+import { Heading, HistoryLink } from './SubscribeSections';
+import { PlanCard } from './SubscriptionSummary';
+import { describeNewPlan } from './planTexts';
+import { describeSuspension } from './suspensionTexts';
 
-/** In a shorter window the offers come first, so that both prices show without scrolling. */
-const MIN_HEIGHT_FOR_BENEFITS_FIRST = 780;
-
-function Checkout({ offer, flow }: { offer: Offer; flow: PurchaseFlow }) {
-  const isOffline = useIsOffline();
-  const { name } = flow.state;
-  return (
-    <>
-      <Button
-        label={`Subscribe for ${formatBilledPrice(offer)}`}
-        isLoading={name === 'purchasing' || name === 'verifying'}
-        disabled={isOffline || name === 'restoring' || name === 'unverified'}
-        onPress={() => flow.purchaseProduct(offer.productId)}
-      />
-      <AppText variant="small" tone="muted" align="center">
-        {isOffline
-          ? "You're offline. Connect to subscribe."
-          : `Renews every ${PRODUCTS[offer.productId].period} until you cancel. Cancel any time.`}
-      </AppText>
-    </>
-  );
+interface SuspendedPlanProps {
+  flow: PurchaseFlow;
+  plan: SubscriptionPlan;
+  suspension: Suspension;
 }
 
-export function SubscribeScreen() {
-  const { id, member } = useAccount();
-  const isOffline = useIsOffline();
-  const { height, fontScale } = useWindowDimensions();
-  const offers = useOffers().data;
-  const subscriptionQuery = useSubscription(id);
-  const flow = usePurchaseFlow("You're subscribed");
-  const [selectedId, setSelectedId] = useState<ProductId>();
-
-  const offer = offers?.find(({ productId }) => productId === selectedId) ?? offers?.[0];
-  const isPurchasePending = subscriptionQuery.data?.isPurchasePending ?? false;
-  const removedFromTeamAt = subscriptionQuery.data?.removedFromTeamAt;
-  const areBenefitsFirst = member?.status !== 'lapsed' && height / fontScale >= MIN_HEIGHT_FOR_BENEFITS_FIRST;
-
-  function selectOffer(productId: ProductId) {
-    setSelectedId(productId);
-    flow.clearPurchaseFailure();
-  }
-
+function SuspendedPlan({ flow, plan, suspension }: SuspendedPlanProps) {
+  const { member } = useAccount();
+  const store = useStore(plan.store);
+  const { title, message, actionLabel } = describeSuspension(suspension, plan, store.name);
   return (
-    <Screen
-      hasGlow
-      isHeaderless
-      header={<View style={styles.headerSpacer} />}
-      onRefresh={subscriptionQuery.refetch}
+    <SubscribeLayout
+      flow={flow}
       footer={
         <>
           <PurchaseStatus state={flow.state} />
-          {offer && !isPurchasePending && <Checkout offer={offer} flow={flow} />}
-          <Row justify="center" gap="lg" wrap>
-            <Button
-              variant="text"
-              label="Restore purchase"
-              isLoading={flow.state.name === 'restoring'}
-              disabled={isOffline || flow.isBusy}
-              onPress={flow.restorePurchase}
-            />
-            <LegalLinks />
-          </Row>
+          <Button label={actionLabel} onPress={store.openManagement} />
         </>
       }
     >
-      {removedFromTeamAt && (
-        <Banner
-          tone="blue"
-          title="You're no longer on the team."
-          message={`An admin ended your team access on ${formatShortDate(removedFromTeamAt)}. You're welcome to stay as a member.`}
-        />
-      )}
-      <Headline />
-      {areBenefitsFirst && <Benefits />}
-      {isPurchasePending ? (
-        <PendingPurchaseCard />
-      ) : (
-        <OfferList selectedId={offer?.productId} onSelect={selectOffer} />
-      )}
+      <Heading title={title} message={message} />
+      <PlanCard plan={plan} />
       {member?.hasIntake && <HistoryLink />}
-      {!areBenefitsFirst && <Benefits />}
-    </Screen>
+    </SubscribeLayout>
   );
 }
 
-/** The navigator's header is transparent, so that the glow shows behind it. */
-const styles = StyleSheet.create({ headerSpacer: { height: layout.touchTarget } });
+function UnverifiedPurchase({ flow, onRetry }: { flow: PurchaseFlow; onRetry: () => void }) {
+  return (
+    <SubscribeLayout flow={flow} footer={<Button label="Retry" onPress={onRetry} />}>
+      <Heading title="Almost there" />
+      <Card>
+        <EmptyState
+          icon="shield-checkmark"
+          title="We couldn't confirm your purchase yet"
+          message="The store has it, and you won't be charged twice. We'll try again each time you open Sorrel."
+        />
+      </Card>
+    </SubscribeLayout>
+  );
+}
+
+/** Shows offers only once it is known that the member holds no purchase that a second one would duplicate. */
+export function SubscribeScreen() {
+  const { id, member } = useAccount();
+  const query = useSubscription(id);
+  const flow = usePurchaseFlow((_, plan) => describeNewPlan(plan));
+  const skeleton = <SkeletonCards heights={[96, 72, 72, 170]} />;
+  // A cached response can predate the pause or hold that opened this screen.
+  const subscription = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+  const plan = subscription?.plan;
+
+  if (plan?.suspension) return <SuspendedPlan flow={flow} plan={plan} suspension={plan.suspension} />;
+  if (flow.state.name === 'unverified') return <UnverifiedPurchase flow={flow} onRetry={flow.state.retry} />;
+  if (subscription && !flow.isLoading) return <Paywall flow={flow} subscription={subscription} />;
+  return (
+    <SubscribeLayout flow={flow} footer={<PurchaseStatus state={flow.state} />}>
+      {query.data ? skeleton : <QueryFallback query={query} skeleton={skeleton} />}
+      {query.isError && member?.hasIntake && <HistoryLink />}
+    </SubscribeLayout>
+  );
+}

@@ -25,10 +25,7 @@ const BENEFITS = [
   },
 ] as const;
 
-/** Shows a different greeting to a member with previous access. */
-export function Headline() {
-  const { displayName, member } = useAccount();
-  const entitlement = member?.entitlement;
+export function Heading({ title, message }: { title: string; message?: string }) {
   return (
     <FadeIn>
       <Stack gap="xs">
@@ -36,18 +33,23 @@ export function Headline() {
           Sorrel coaching
         </AppText>
         <AppText variant="display" role="heading">
-          {entitlement
-            ? `Welcome back, ${getFirstName(displayName)}`
-            : 'A plan built for you, and a coach who checks in'}
+          {title}
         </AppText>
-        {entitlement && (
-          <AppText tone="muted">
-            Your membership ended on {formatShortDate(entitlement.accessEndsAt)}. Subscribe to unlock Today
-            again.
-          </AppText>
-        )}
+        {message && <AppText tone="muted">{message}</AppText>}
       </Stack>
     </FadeIn>
+  );
+}
+
+/** Shows a different greeting to a member with previous access. */
+export function Headline() {
+  const { displayName, member } = useAccount();
+  if (!member?.entitlement) return <Heading title="A plan built for you, and a coach who checks in" />;
+  return (
+    <Heading
+      title={`Welcome back, ${getFirstName(displayName)}`}
+      message={`Your membership ended on ${formatShortDate(member.entitlement.accessEndsAt)}. Subscribe to unlock Today again.`}
+    />
   );
 }
 

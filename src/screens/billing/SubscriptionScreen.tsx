@@ -1,25 +1,49 @@
-import { openURL } from 'expo-linking';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 
-import type { ProductId, SubscriptionPlan } from '../../api/generated';
-import { Icon, ListRow, RowGroup } from '../../components';
+import type { ProductId, SubscriptionOverview, SubscriptionPlan } from '../../api/generated';
+import { Banner, Icon, ListRow, RowGroup } from '../../components';
 import { usePurchaseFlow } from '../../hooks/billing/usePurchases';
 import { useAccount } from '../../hooks/useAccount';
-import { STORE_MANAGEMENT_URL } from '../../services/billing';
 import { useIsOffline } from '../../stores/connectivity';
 import { GraceBanner } from './GraceBanner';
 import { PlanSheet } from './PlanSheet';
-import { PurchaseStatus } from './PurchaseStatus';
+import { DeclinedBanner, PurchaseStatus } from './PurchaseStatus';
+import { useStore } from './stores';
 import { SubscriptionHistory } from './SubscriptionHistory';
 import { SubscriptionSummary } from './SubscriptionSummary';
+import { describePlanChange } from './planTexts';
+import { describeSuspension } from './suspensionTexts';
 
-function SubscriptionActions({ plan }: { plan: SubscriptionPlan | null }) {
-  const flow = usePurchaseFlow('Your plan is updated');
-  const isOffline = useIsOffline();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+function ManagementRow({ plan }: { plan: SubscriptionPlan }) {
+  const store = useStore(plan.store);
+  const suspensionTexts = plan.suspension && describeSuspension(plan.suspension, plan, store.name);
+  const subtitle = store.isOtherStore
+    ? `Change or cancel it there, or on ${store.device}`
+    : 'Cancel, or update your payment';
+  return (
+    <ListRow
+      icon={suspensionTexts?.icon ?? 'storefront'}
+      iconTone={suspensionTexts?.tone ?? 'blue'}
+      title={suspensionTexts?.actionLabel ?? `Manage in ${store.name}`}
+      subtitle={suspensionTexts ? 'You can also cancel there' : subtitle}
+      trailing={<Icon name="open-outline" size={18} tone="muted" />}
+      onPress={store.openManagement}
+    />
+  );
+}
+
+function SubscriptionActions({ subscription }: { subscription: SubscriptionOverview }) {
+  const { plan, isPurchasePending } = subscription;
   const runningPlan = plan?.state === 'expired' ? null : plan;
+  const flow = usePurchaseFlow((productId, nextPlan) => describePlanChange(productId, runningPlan, nextPlan));
+  const isOffline = useIsOffline();
+  const { isOtherStore } = useStore(runningPlan?.store);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const isStoreReady = !flow.isBusy && !isOffline;
+  // In each of these cases, a purchase would start a second subscription.
+  const canPurchase =
+    !isOtherStore && !plan?.suspension && !isPurchasePending && flow.state.name !== 'unverified';
 
   function purchaseProduct(productId: ProductId) {
     setIsSheetVisible(false);
@@ -30,22 +54,15 @@ function SubscriptionActions({ plan }: { plan: SubscriptionPlan | null }) {
     <>
       <PurchaseStatus state={flow.state} />
       <RowGroup>
-        <ListRow
-          icon="swap-horizontal"
-          title={runningPlan ? 'Change plan' : 'Choose a plan'}
-          subtitle="Yearly or monthly"
-          onPress={isStoreReady ? () => setIsSheetVisible(true) : undefined}
-        />
-        {plan && (
+        {canPurchase && (
           <ListRow
-            icon="storefront"
-            iconTone="blue"
-            title="Manage in the store"
-            subtitle="Cancel, or update your payment"
-            trailing={<Icon name="open-outline" size={18} tone="muted" />}
-            onPress={() => openURL(STORE_MANAGEMENT_URL)}
+            icon="swap-horizontal"
+            title={runningPlan ? 'Change plan' : 'Choose a plan'}
+            subtitle="Yearly or monthly"
+            onPress={isStoreReady ? () => setIsSheetVisible(true) : undefined}
           />
         )}
+        {plan && <ManagementRow plan={plan} />}
         <ListRow
           icon="refresh"
           iconTone="violet"
@@ -74,8 +91,16 @@ export function SubscriptionScreen() {
       renderHeader={(subscription) => (
         <>
           <GraceBanner />
+          {subscription.isPurchaseDeclined && <DeclinedBanner />}
+          {subscription.billedPlans.length > 1 && (
+            <Banner
+              icon="card"
+              title="You have more than one subscription."
+              message="One is all you need. Cancel the other in its store."
+            />
+          )}
           <SubscriptionSummary subscription={subscription} />
-          <SubscriptionActions plan={subscription.plan} />
+          <SubscriptionActions subscription={subscription} />
         </>
       )}
     />

@@ -4,8 +4,8 @@ import type { SubscriptionOverview, SubscriptionPlan } from '../../api/generated
 import { AppText, Card, Chip, IconDisc, Row, Stack, type IconName } from '../../components';
 import type { Tone } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
+import { describePlan } from './planTexts';
 import { PRODUCTS } from './products';
-import { describePlan } from './subscriptionTexts';
 
 interface SummaryCardProps {
   icon: IconName;
@@ -39,14 +39,13 @@ function DetailRow({ label, value }: { label: string; value: string }) {
   );
 }
 
-function PlanCard({ plan }: { plan: SubscriptionPlan }) {
-  const { status, tone, dateLabel, date } = describePlan(plan);
-  const upcomingProduct =
-    plan.state !== 'expired' && plan.upcomingProductId && PRODUCTS[plan.upcomingProductId];
+export function PlanCard({ plan }: { plan: SubscriptionPlan }) {
+  const { status, tone, details } = describePlan(plan);
   return (
     <SummaryCard icon="leaf" tone={tone} title={`${PRODUCTS[plan.productId].name} plan`} status={status}>
-      <DetailRow label={dateLabel} value={date} />
-      {upcomingProduct && <DetailRow label="Then changes to" value={upcomingProduct.name} />}
+      {details.map((detail) => (
+        <DetailRow key={detail.label} {...detail} />
+      ))}
     </SummaryCard>
   );
 }
@@ -58,7 +57,7 @@ export function SubscriptionSummary({ subscription }: { subscription: Subscripti
     <>
       {complimentary && (
         <SummaryCard icon="gift" tone="violet" title="Complimentary access">
-          <DetailRow label="Access until" value={formatDateWithYear(complimentary.endsAt)} />
+          <DetailRow label="Last day" value={formatDateWithYear(complimentary.lastDate)} />
           {complimentary.grantedBy && (
             <DetailRow label="Granted by" value={complimentary.grantedBy.displayName} />
           )}

@@ -1,31 +1,8 @@
-import type { SubscriptionEvent, SubscriptionEventType, SubscriptionPlan } from '../../api/generated';
+import type { SubscriptionEvent, SubscriptionEventType } from '../../api/generated';
 import type { IconName } from '../../components';
 import type { Tone } from '../../theme';
 import { formatDateWithYear } from '../../utils/dates';
 import { PRODUCTS } from './products';
-
-interface PlanDescription {
-  status: string;
-  tone: Tone;
-  dateLabel: string;
-  date: string;
-}
-
-export function describePlan(plan: SubscriptionPlan): PlanDescription {
-  const date = formatDateWithYear(plan.accessEndsAt);
-  if (plan.state === 'expired') {
-    return { status: plan.isRefunded ? 'Refunded' : 'Ended', tone: 'muted', dateLabel: 'Ended on', date };
-  }
-  if (plan.state === 'grace')
-    return { status: 'Payment due', tone: 'amber', dateLabel: 'Access until', date };
-  if (!plan.isAutoRenewing) return { status: "Won't renew", tone: 'amber', dateLabel: 'Access until', date };
-  return {
-    status: 'Active',
-    tone: 'primary',
-    dateLabel: 'Renews on',
-    date: formatDateWithYear(plan.expiresAt),
-  };
-}
 
 interface EventStyle {
   title: string;
@@ -59,14 +36,21 @@ const EVENT_STYLES: Record<SubscriptionEventType, EventStyle> = {
   },
   complimentary_ended: { title: 'Complimentary access ended', icon: 'gift', iconTone: 'muted' },
   access_ended: { title: 'Access ended', icon: 'lock-closed', iconTone: 'muted' },
+  trial_started: { title: 'Free trial started', icon: 'sparkles', iconTone: 'primary', endLabel: 'until' },
+  trial_converted: { title: 'First payment', icon: 'checkmark', iconTone: 'primary' },
+  paused: { title: 'Paused', icon: 'pause', iconTone: 'blue' },
+  on_hold: { title: 'Put on hold', icon: 'card', iconTone: 'amber' },
+  resumed: { title: 'Resumed', icon: 'play', iconTone: 'primary' },
 };
 
-export function describeSubscriptionEvent({ type, productId, endsAt, actor, createdAt }: SubscriptionEvent) {
+export function describeSubscriptionEvent(event: SubscriptionEvent) {
+  const { type, productId, actor, createdAt } = event;
+  const endDate = event.lastDate ?? event.endsAt;
   const { endLabel, ...style } = EVENT_STYLES[type];
   const details = [
     productId && PRODUCTS[productId].name,
     actor && `By ${actor.displayName}`,
-    endLabel && endsAt && `${endLabel} ${formatDateWithYear(endsAt)}`,
+    endLabel && endDate && `${endLabel} ${formatDateWithYear(endDate)}`,
   ].filter(Boolean);
   return {
     ...style,

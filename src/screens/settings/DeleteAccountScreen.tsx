@@ -4,7 +4,6 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import {
-  Banner,
   Button,
   ErrorBanner,
   FormPasswordField,
@@ -19,6 +18,7 @@ import { useDeleteAccount } from '../../hooks/accounts/useAuthentication';
 import { useAccount } from '../../hooks/useAccount';
 import { currentPasswordSchema } from '../accounts/shared/credentialSchemas';
 import { INCORRECT_PASSWORD_ERROR, isIncorrectPassword } from '../accounts/shared/incorrectPassword';
+import { BillingWarnings } from '../billing/BillingWarnings';
 
 const deletionSchema = z.object({ password: currentPasswordSchema, shouldErasePosts: z.boolean() });
 
@@ -64,13 +64,7 @@ export function DeleteAccountScreen() {
             : 'Your profile will be deleted for good. Plans and content that you made stay.'
         }
       />
-      {member?.entitlement && (
-        <Banner
-          icon="card"
-          title="This doesn't cancel your subscription."
-          message="The app store keeps billing you until you cancel there."
-        />
-      )}
+      {member && <BillingWarnings />}
       <RowGroup>
         {member && (
           <ListRow

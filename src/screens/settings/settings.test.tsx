@@ -1,10 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 import { use } from 'react';
 
 import { createMember } from '../../../test/factories/accounts';
+import { createPlan, mockSubscription } from '../../../test/factories/billing';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { AccountContext } from '../../hooks/useAccount';
+import { useSubscription } from '../../hooks/billing/useSubscription';
+import { AccountContext, useAccount } from '../../hooks/useAccount';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { UnitsSetting } from './UnitsSetting';
@@ -45,6 +48,8 @@ describe('ChangePasswordScreen', () => {
 });
 
 describe('DeleteAccountScreen', () => {
+  beforeEach(() => mockSubscription());
+
   // The navigator unmounts the screen when the auth session ends.
   const SignedInScreen = () => use(AccountContext) && <DeleteAccountScreen />;
 
@@ -56,10 +61,23 @@ describe('DeleteAccountScreen', () => {
     return services;
   }
 
-  it('warns a subscriber that the store keeps billing', async () => {
-    await renderWithProviders(<DeleteAccountScreen />);
+  it('links to the store that keeps billing', async () => {
+    mockSubscription({ billedPlans: [{ store: 'play_store' }] });
+    const { user } = await renderWithProviders(<DeleteAccountScreen />);
 
-    expect(screen.getByText(/keeps billing you until you cancel/)).toBeOnTheScreen();
+    await user.press(await screen.findByRole('button', { name: 'Manage' }));
+
+    expect(openURL).toHaveBeenCalledWith('https://play.google.com/store/account/subscriptions');
+  });
+
+  it('shows no billing warning for a refunded plan', async () => {
+    mockSubscription({ plan: createPlan({ state: 'expired', isRefunded: true }) });
+    const LoadedScreen = () => useSubscription(useAccount().id).data && <DeleteAccountScreen />;
+
+    await renderWithProviders(<LoadedScreen />);
+
+    await screen.findByText('Before you go');
+    expect(screen.queryByText(/cancel your subscription/)).toBeNull();
   });
 
   it('sends nothing when the confirmation is declined', async () => {

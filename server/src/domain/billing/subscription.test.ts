@@ -13,17 +13,19 @@ const createSnapshot = (overrides = {}) => ({
   paymentState: 'paid',
   productId: 'sorrel.monthly',
   upcomingProductId: null,
-  periodId: 'createMarchDate',
+  periodId: 'march',
   expiresAt: createMarchDate(10),
   isAutoRenewing: true,
   autoRenewOffAt: null,
   renewalFailedAt: null,
   graceEndsAt: null,
+  suspension: null,
+  pricePhase: 'standard',
   refunds: [],
   ...overrides,
 });
 
-const currentRefund = { periodId: 'createMarchDate', refundedAt: createMarchDate(5) };
+const currentRefund = { periodId: 'march', refundedAt: createMarchDate(5) };
 const olderRefund = { periodId: 'february', refundedAt: createMarchDate(6) };
 
 describe('the state of a subscription that expires on March 10', () => {
@@ -38,6 +40,9 @@ describe('the state of a subscription that expires on March 10', () => {
     ['grace', "before the store's later deadline", 25, { graceEndsAt: createMarchDate(26) }],
     ['expired', "at the store's earlier deadline", 13, { graceEndsAt: createMarchDate(13) }],
     ['active', "in the paid period, whatever the store's deadline", 9, { graceEndsAt: createMarchDate(8) }],
+    ['active', 'when paused, before it expires', 9, { suspension: 'paused' }],
+    ['expired', 'when paused, once it expires', 10, { suspension: 'paused' }],
+    ['expired', 'when on hold, once it expires', 10, { suspension: 'on_hold' }],
     ['expired', 'when the current period is refunded', 5, { refunds: [currentRefund] }],
     ['active', 'when an older period is refunded', 7, { refunds: [olderRefund] }],
     ['expired', 'when both periods are refunded', 7, { refunds: [currentRefund, olderRefund] }],
@@ -70,6 +75,7 @@ describe('access that has grace from March 10 to 17', () => {
       'the period is refunded during grace',
       { refunds: [{ ...currentRefund, refundedAt: createMarchDate(13) }] },
     ],
+    [13, "a hold follows the store's grace", { suspension: 'on_hold', graceEndsAt: createMarchDate(13) }],
   ])('ends on March %i when %s', (expectedDay, _, overrides) => {
     expect(calculateAccessWindow(createSnapshot(overrides)).accessEndsAt).toEqual(
       createMarchDate(expectedDay),
@@ -113,6 +119,11 @@ describe('listSubscriptionEvents', () => {
     [['plan_changed'], {}, { periodId: 'april', productId: 'sorrel.yearly' }],
     [['plan_change_scheduled'], {}, { upcomingProductId: 'sorrel.yearly' }],
     [['renewal_failed'], {}, failedRenewal],
+    [['trial_started'], undefined, { pricePhase: 'trial' }],
+    [['trial_converted'], { pricePhase: 'trial' }, { periodId: 'april' }],
+    [['paused'], {}, { suspension: 'paused' }],
+    [['on_hold'], { suspension: 'paused' }, { suspension: 'on_hold' }],
+    [['resumed'], { suspension: 'paused' }, { periodId: 'april' }],
     [[], failedRenewal, failedRenewal],
     [['refunded'], {}, { refunds: [currentRefund], isAutoRenewing: false }],
     [[], {}, { refunds: [olderRefund] }],

@@ -6,13 +6,25 @@ const DEFAULT_GRACE_MS = 7 * millisecondsInDay;
 
 export const PRODUCT_IDS = ['sorrel.monthly', 'sorrel.yearly'] as const;
 export const PAYMENT_STATES = ['pending', 'declined', 'paid'] as const;
+export const STORES = ['app_store', 'play_store'] as const;
+/** `on_hold`: the store retries a failed payment, and any grace has ended. */
+export const SUSPENSIONS = ['paused', 'on_hold'] as const;
+export const PRICE_PHASES = ['trial', 'introductory', 'standard'] as const;
 
 export type ProductId = (typeof PRODUCT_IDS)[number];
+export type Store = (typeof STORES)[number];
+export type Suspension = (typeof SUSPENSIONS)[number];
+export type PricePhase = (typeof PRICE_PHASES)[number];
 
 /** The whole state of one store subscription at one moment. */
 export interface StoreSnapshot {
-  /** Constant across renewals and plan changes, and never shared by two buying accounts. */
+  store: Store;
+  /** A test purchase, such as App Review's. It gives access, and is not revenue. */
+  isSandbox: boolean;
+  /** Constant across renewals, and never shared by two buying accounts. */
   purchaseId: string;
+  /** The purchase that this one replaces, where the store issues a new id for a plan change or resubscription. */
+  previousPurchaseId: string | null;
   /** What `BillingGateway.fetchSnapshot` accepts for this purchase. */
   purchaseToken: string;
   /** The user id that the app passed to the store; null for a purchase made outside the app. */
@@ -24,15 +36,28 @@ export interface StoreSnapshot {
   productId: ProductId;
   /** The product that replaces `productId` at the next renewal. */
   upcomingProductId: ProductId | null;
-  /** Identifies the current billing period, which ends at `expiresAt`. */
+  /** Identifies the current billing period, which runs from `periodStartsAt` to `expiresAt`. */
   periodId: string;
+  periodStartsAt: Date;
   expiresAt: Date;
+  /** The nominal length of the current period in ISO 8601, with one unit: `P7D`, `P1M`, `P1Y`. */
+  billingPeriod: string;
+  pricePhase: PricePhase;
+  /** ISO 4217. */
+  currencyCode: string;
+  /** The price of the current period, in millionths of the currency unit. */
+  priceMicros: number;
+  /** The price of the next period, if the store reports it. */
+  renewalPriceMicros: number | null;
   isAutoRenewing: boolean;
   /** When auto-renew was last turned off, if the store reports it. */
   autoRenewOffAt: Date | null;
   renewalFailedAt: Date | null;
   /** The store's own deadline for a failed renewal. */
   graceEndsAt: Date | null;
+  suspension: Suspension | null;
+  /** When a pause ends by itself. */
+  resumesAt: Date | null;
   /** Refunds and revocations of any period. */
   refunds: { periodId: string; refundedAt: Date }[];
   isAcknowledged: boolean;
@@ -66,7 +91,8 @@ function findRevokedAt({ refunds, periodId }: StoreSnapshot): Date | null {
 export function calculateAccessWindow(snapshot: StoreSnapshot): AccessWindow | null {
   const { paymentState, expiresAt, isAutoRenewing, autoRenewOffAt, renewalFailedAt, graceEndsAt } = snapshot;
   const revokedAt = findRevokedAt(snapshot);
-  const graceDeadline = max([expiresAt, graceEndsAt ?? expiresAt.getTime() + DEFAULT_GRACE_MS]);
+  const defaultGraceMs = snapshot.suspension ? 0 : DEFAULT_GRACE_MS;
+  const graceDeadline = max([expiresAt, graceEndsAt ?? expiresAt.getTime() + defaultGraceMs]);
   // Turning auto-renew off during grace ends access then; the days of grace before it still count.
   const accessEndsAt = isAutoRenewing
     ? graceDeadline
@@ -76,23 +102,51 @@ export function calculateAccessWindow(snapshot: StoreSnapshot): AccessWindow | n
   if (paymentState !== 'paid') return null;
   // Current period refunded or revoked: expired at once.
   if (revokedAt) return createWindowWithoutGrace(min([revokedAt, accessEndsAt]));
+  // Paused: active until the period ends, then expired.
+  if (snapshot.suspension === 'paused') return createWindowWithoutGrace(expiresAt);
+  // On hold: expired since the store's own grace ended, or else since the period ended.
+  if (snapshot.suspension === 'on_hold') return createWindowWithoutGrace(accessEndsAt);
   // Auto-renew off: active until the period ends, then expired.
   if (!isAutoRenewing) return createWindowWithoutGrace(accessEndsAt);
   // Auto-renew on: grace from a failed or unconfirmed renewal, until the store's deadline or for 7 days.
   return { activeUntil: min([expiresAt, renewalFailedAt ?? expiresAt]), accessEndsAt };
 }
 
+function pickPeriodFields(snapshot: StoreSnapshot) {
+  return {
+    store: snapshot.store,
+    isSandbox: snapshot.isSandbox,
+    purchaseId: snapshot.purchaseId,
+    revision: snapshot.revision,
+    productId: snapshot.productId,
+    periodId: snapshot.periodId,
+    expiresAt: snapshot.expiresAt,
+    billingPeriod: snapshot.billingPeriod,
+    pricePhase: snapshot.pricePhase,
+    currencyCode: snapshot.currencyCode,
+    priceMicros: snapshot.priceMicros,
+  };
+}
+
+export function toSubscriptionPeriod(snapshot: StoreSnapshot) {
+  return {
+    ...pickPeriodFields(snapshot),
+    startsAt: snapshot.periodStartsAt,
+    refundedAt: findRevokedAt(snapshot),
+  };
+}
+
 export function toSubscription(snapshot: StoreSnapshot) {
   const accessWindow = calculateAccessWindow(snapshot);
   return {
-    purchaseId: snapshot.purchaseId,
+    ...pickPeriodFields(snapshot),
     purchaseToken: snapshot.purchaseToken,
-    revision: snapshot.revision,
     paymentState: snapshot.paymentState,
-    productId: snapshot.productId,
     upcomingProductId: snapshot.upcomingProductId,
-    periodId: snapshot.periodId,
-    expiresAt: snapshot.expiresAt,
+    periodStartsAt: snapshot.periodStartsAt,
+    renewalPriceMicros: snapshot.renewalPriceMicros,
+    suspension: snapshot.suspension,
+    resumesAt: snapshot.resumesAt,
     isAutoRenewing: snapshot.isAutoRenewing,
     renewalFailedAt: snapshot.renewalFailedAt,
     revokedAt: findRevokedAt(snapshot),
@@ -101,12 +155,17 @@ export function toSubscription(snapshot: StoreSnapshot) {
   };
 }
 
-/** Returns null for a duplicate or older snapshot, which makes the order of delivery irrelevant. */
+/**
+ * Returns null for a duplicate or older snapshot, which makes the order of delivery irrelevant. A row
+ * without `store` predates that column, and takes a snapshot of the same revision to fill it in.
+ */
 export function reduceSubscription(
-  stored: Pick<Subscription, 'revision'> | undefined,
+  stored: { revision: number; store: Store | null } | undefined,
   snapshot: StoreSnapshot,
 ): Subscription | null {
-  return stored && stored.revision >= snapshot.revision ? null : toSubscription(snapshot);
+  if (!stored) return toSubscription(snapshot);
+  const minRevision = stored.store ? stored.revision + 1 : stored.revision;
+  return snapshot.revision >= minRevision ? toSubscription(snapshot) : null;
 }
 
 /** Combines a member's sources of access. Returns null if the member has never had access. */

@@ -1,4 +1,4 @@
-import type { Subscription } from './subscription.js';
+import type { PricePhase, Subscription } from './subscription.js';
 
 export const SUBSCRIPTION_EVENT_TYPES = [
   'purchase_pending',
@@ -14,19 +14,38 @@ export const SUBSCRIPTION_EVENT_TYPES = [
   'complimentary_granted',
   'complimentary_ended',
   'access_ended',
+  'trial_started',
+  'trial_converted',
+  'paused',
+  'on_hold',
+  'resumed',
 ] as const;
 
 export type SubscriptionEventType = (typeof SUBSCRIPTION_EVENT_TYPES)[number];
 
-function findPeriodEvent(previous: Subscription | undefined, next: Subscription) {
-  if (previous?.paymentState !== 'paid') return 'purchased';
+type StoredSubscription = Pick<
+  Subscription,
+  | 'paymentState'
+  | 'productId'
+  | 'upcomingProductId'
+  | 'periodId'
+  | 'isAutoRenewing'
+  | 'renewalFailedAt'
+  | 'revokedAt'
+  | 'suspension'
+> & { pricePhase: PricePhase | null };
+
+function findPeriodEvent(previous: StoredSubscription | undefined, next: Subscription) {
+  if (previous?.paymentState !== 'paid') return next.pricePhase === 'trial' ? 'trial_started' : 'purchased';
   if (previous.productId !== next.productId) return 'plan_changed';
-  return previous.periodId === next.periodId ? null : 'renewed';
+  if (previous.periodId === next.periodId) return null;
+  if (previous.pricePhase === 'trial' && next.pricePhase !== 'trial') return 'trial_converted';
+  return previous.suspension ? 'resumed' : 'renewed';
 }
 
 /** The history events for the transition between two states of a subscription. */
 export function listSubscriptionEvents(
-  previous: Subscription | undefined,
+  previous: StoredSubscription | undefined,
   next: Subscription,
 ): SubscriptionEventType[] {
   if (next.paymentState !== 'paid') {
@@ -44,5 +63,6 @@ export function listSubscriptionEvents(
     events.push(next.isAutoRenewing ? 'auto_renew_on' : 'auto_renew_off');
   }
   if (next.renewalFailedAt && !samePeriod?.renewalFailedAt) events.push('renewal_failed');
+  if (next.suspension && next.suspension !== samePeriod?.suspension) events.push(next.suspension);
   return events;
 }

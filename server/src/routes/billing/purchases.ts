@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { currentUserSchema } from '../../schemas/accounts/accounts.js';
+import { planSchema } from '../../schemas/billing/billing.js';
 import { createTextSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import {
@@ -21,7 +22,7 @@ export const purchaseRoutes = [
     access: ACCESS.anyMember,
     body: z.object({ purchaseToken: createTextSchema(1, MAX_PURCHASE_TOKEN_LENGTH) }),
     response: z
-      .object({ result: z.enum(VERIFICATION_RESULTS), user: currentUserSchema })
+      .object({ result: z.enum(VERIFICATION_RESULTS), user: currentUserSchema, plan: planSchema.nullable() })
       .meta({ id: 'PurchaseVerification' }),
     handle: ({ context, member, body }) => verifyPurchase(context, member, body.purchaseToken),
   }),

@@ -27,21 +27,21 @@ export async function grantComplimentaryAccess(
     ]);
   }
   await changeEntitlement(context, userId, async (transaction) => {
-    const storedEndsAt = (await findComplimentaryGrant(transaction, userId))?.endsAt ?? null;
+    const storedLastDate = (await findComplimentaryGrant(transaction, userId))?.lastDate ?? null;
     assertNoEditConflict({
-      version: version ?? calculateVersion({ endsAt: null }),
-      stored: { endsAt: storedEndsAt },
-      submitted: { endsAt },
+      version: version ?? calculateVersion({ lastDate: null }),
+      stored: { lastDate: storedLastDate },
+      submitted: { lastDate },
     });
-    if (storedEndsAt?.getTime() === endsAt.getTime()) return false;
+    if (storedLastDate === lastDate) return false;
 
-    const grant = { endsAt, grantedBy: admin.id };
+    const grant = { endsAt, lastDate, grantedBy: admin.id };
     await transaction.db
       .insert(complimentaryGrants)
       .values({ userId, ...grant })
       .onConflictDoUpdate({ target: complimentaryGrants.userId, set: grant });
     await recordSubscriptionEvents(transaction, [
-      { userId, type: 'complimentary_granted', endsAt, actorId: admin.id },
+      { userId, type: 'complimentary_granted', endsAt, lastDate, actorId: admin.id },
     ]);
     await notifyUsers(transaction, [userId], {
       category: 'billing',

@@ -17,7 +17,7 @@ export async function recordSubscriptionEvents(
 
 /** Newest first. */
 export async function listSubscriptionHistory({ db }: Context, memberId: string, page: PageRequest) {
-  const { id, sequence, type, productId, endsAt, createdAt } = subscriptionEvents;
+  const { id, sequence, type, productId, endsAt, lastDate, createdAt } = subscriptionEvents;
   const isBeforeCursor =
     page.cursor &&
     lt(sequence, db.select({ sequence }).from(subscriptionEvents).where(eq(id, page.cursor.id)));
@@ -27,6 +27,7 @@ export async function listSubscriptionHistory({ db }: Context, memberId: string,
       type,
       productId,
       endsAt,
+      lastDate,
       createdAt,
       actor: { id: users.id, displayName: users.displayName },
     })

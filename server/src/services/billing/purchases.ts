@@ -5,18 +5,20 @@ import { type StoreSnapshot, type Subscription, toSubscription } from '../../dom
 import { Problem } from '../../problems/index.js';
 import { getCurrentUser } from '../accounts/users.js';
 import { findAccount, type Member } from '../members.js';
-import { applySnapshot, createOwnershipProblem, findBuyerId, findSubscription } from './snapshots.js';
+import { listSubscriptions, toPlan } from './overview.js';
+import { applySnapshot, createOwnershipProblem, findNewOwnerId, findSubscription } from './snapshots.js';
 
-export const VERIFICATION_RESULTS = ['entitled', 'pending', 'ended'] as const;
+export const VERIFICATION_RESULTS = ['entitled', 'pending', 'suspended', 'ended'] as const;
 
 const VERIFICATION_LIMIT: RateLimit = { name: 'purchaseVerification', maxAttempts: 60, windowSeconds: 600 };
 
 function getVerificationResult(
-  { paymentState, accessEndsAt }: Subscription,
+  { paymentState, accessEndsAt, suspension }: Subscription,
   now: Date,
 ): (typeof VERIFICATION_RESULTS)[number] {
   if (paymentState === 'pending') return 'pending';
-  return accessEndsAt && accessEndsAt > now ? 'entitled' : 'ended';
+  if (accessEndsAt && accessEndsAt > now) return 'entitled';
+  return suspension ? 'suspended' : 'ended';
 }
 
 async function fetchSnapshot({ billingGateway }: Context, purchaseToken: string): Promise<StoreSnapshot> {
@@ -30,7 +32,7 @@ export async function verifyPurchase(context: Context, member: Member, purchaseT
   await context.rateLimiter.consume(VERIFICATION_LIMIT, member.id);
   const snapshot = await fetchSnapshot(context, purchaseToken);
   const stored = await findSubscription(context, snapshot.purchaseId);
-  const ownerId = stored?.userId ?? (await findBuyerId(context, snapshot)) ?? member.id;
+  const ownerId = stored?.userId ?? (await findNewOwnerId(context, snapshot)) ?? member.id;
   const result = getVerificationResult(toSubscription(snapshot), context.clock.now());
 
   // An unknown purchase that has ended is not stored: it would make a new member `lapsed`.
@@ -39,7 +41,8 @@ export async function verifyPurchase(context: Context, member: Member, purchaseT
     if (ownerId !== member.id) throw createOwnershipProblem(snapshot);
     await applySnapshot(context, member.id, snapshot);
   }
-  return { result, user: await getCurrentUser(context, member.id) };
+  const plan = toPlan(await listSubscriptions(context, member.id), context.clock.now());
+  return { result, plan, user: await getCurrentUser(context, member.id) };
 }
 
 /** A purchase that no member owns yet is skipped; it is stored when an app presents its token. */
@@ -50,7 +53,7 @@ export async function receiveStoreNotification(
   const snapshot = await context.billingGateway.verifyNotification(notification);
   if (!snapshot) return;
   const stored = await findSubscription(context, snapshot.purchaseId);
-  const ownerId = stored?.userId ?? (await findBuyerId(context, snapshot));
+  const ownerId = stored?.userId ?? (await findNewOwnerId(context, snapshot));
   const owner = ownerId ? (await findAccount(context, ownerId))?.member : undefined;
   if (owner) await applySnapshot(context, owner.id, snapshot);
 }

@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, eq, gt, lte, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { announcedStates, subscriptions } from '../../db/schema/billing.js';
 import { defineJob } from '../jobQueue.js';
@@ -10,6 +10,8 @@ import { refreshSubscriptions } from './snapshots.js';
 /** Stores keep retrying a failed payment after grace has ended. */
 const BILLING_RETRY_DAYS = 60;
 
+const isRecentAt = (now: Date) => gt(subscriptions.accessEndsAt, subDays(now, BILLING_RETRY_DAYS));
+
 async function announceMissedStates(context: Context): Promise<void> {
   const rows = await context.db.select().from(announcedStates);
   const announcedStateByUserId = new Map(rows.map(({ userId, state }) => [userId, state]));
@@ -18,25 +20,34 @@ async function announceMissedStates(context: Context): Promise<void> {
   }
 }
 
-/** Recovers from lost notifications about purchases that wait for a payment: pending, or in grace. */
+/**
+ * Recovers from lost notifications about purchases that wait for a payment: pending, in grace or on hold.
+ * Also fills in the rows that have no store or price.
+ */
 export const reconcileUnpaidSubscriptionsJob = defineJob({
   name: 'reconcileUnpaidSubscriptions',
   schedule: '7 * * * *',
   async run(context) {
     const now = context.clock.now();
     const isInGrace = and(lte(subscriptions.activeUntil, now), gt(subscriptions.accessEndsAt, now));
-    await refreshSubscriptions(context, or(eq(subscriptions.paymentState, 'pending'), isInGrace));
+    const isIncomplete = and(isNull(subscriptions.store), isRecentAt(now));
+    await refreshSubscriptions(
+      context,
+      or(
+        eq(subscriptions.paymentState, 'pending'),
+        isInGrace,
+        eq(subscriptions.suspension, 'on_hold'),
+        isIncomplete,
+      ),
+    );
     await announceMissedStates(context);
   },
 });
 
-/** Recovers from lost notifications about refunds, cancellations and late payments. */
+/** Recovers from lost notifications about refunds, cancellations, resumed pauses and late payments. */
 export const reconcileAllSubscriptionsJob = defineJob({
   name: 'reconcileAllSubscriptions',
   schedule: '37 3 * * *',
   run: (context) =>
-    refreshSubscriptions(
-      context,
-      gt(subscriptions.accessEndsAt, subDays(context.clock.now(), BILLING_RETRY_DAYS)),
-    ),
+    refreshSubscriptions(context, or(isRecentAt(context.clock.now()), isNotNull(subscriptions.suspension))),
 });

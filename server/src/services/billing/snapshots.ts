@@ -1,15 +1,21 @@
+import { min } from 'date-fns';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
-import type { Context } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
 import { reduceSubscription, type StoreSnapshot } from '../../domain/billing/subscription.js';
 import { listSubscriptionEvents } from '../../domain/billing/subscriptionEvents.js';
+import { calculateTrialNoticeAt } from '../../domain/billing/trialNotice.js';
 import { Problem } from '../../problems/index.js';
 import { idSchema } from '../../schemas/common.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { findAccount } from '../members.js';
+import { notifyUsers } from '../notifications/notifications.js';
 import { announceEntitlement, changeEntitlement } from './entitlements.js';
 import { recordSubscriptionEvents } from './history.js';
+import { PURCHASE_DECLINED_NOTICE } from './notices.js';
+import type { SubscriptionRow } from './overview.js';
+import { recordPeriod } from './periods.js';
 
 /** Allows for a database clock that runs ahead of the server's. */
 const DEADLINE_DELAY_MS = 1000;
@@ -26,7 +32,7 @@ export async function findSubscription({ db }: Context, purchaseId: string) {
 }
 
 /** The id of the member who made the purchase in the app, unless that account is deleted. */
-export async function findBuyerId({ db }: Context, snapshot: StoreSnapshot): Promise<string | undefined> {
+async function findBuyerId({ db }: Context, snapshot: StoreSnapshot): Promise<string | undefined> {
   const accountId = idSchema.safeParse(snapshot.accountId).data;
   if (!accountId) return undefined;
   const [buyer] = await db
@@ -34,6 +40,37 @@ export async function findBuyerId({ db }: Context, snapshot: StoreSnapshot): Pro
     .from(users)
     .where(and(eq(users.id, accountId), eq(users.role, 'member')));
   return buyer?.id;
+}
+
+async function findPreviousSubscription(context: Context, { previousPurchaseId }: StoreSnapshot) {
+  return previousPurchaseId ? findSubscription(context, previousPurchaseId) : undefined;
+}
+
+/** The owner of a purchase that is not stored yet: its buyer, else the owner of the purchase that it replaces. */
+export async function findNewOwnerId(context: Context, snapshot: StoreSnapshot): Promise<string | undefined> {
+  return (
+    (await findBuyerId(context, snapshot)) ?? (await findPreviousSubscription(context, snapshot))?.userId
+  );
+}
+
+/**
+ * Ends the subscription of `userId` that `snapshot` replaces, so that it neither gives access nor counts as
+ * billed. Returns its former state if it still gave access.
+ */
+async function endPreviousSubscription(
+  transaction: TransactionContext,
+  userId: string,
+  snapshot: StoreSnapshot,
+): Promise<SubscriptionRow | undefined> {
+  const previous = await findPreviousSubscription(transaction, snapshot);
+  if (previous?.userId !== userId || !previous.accessEndsAt) return undefined;
+  const now = transaction.clock.now();
+  const endsAt = min([previous.accessEndsAt, now]);
+  await transaction.db
+    .update(subscriptions)
+    .set({ activeUntil: endsAt, accessEndsAt: endsAt, isAutoRenewing: false, suspension: null })
+    .where(eq(subscriptions.purchaseId, previous.purchaseId));
+  return previous.accessEndsAt > now ? previous : undefined;
 }
 
 export const acknowledgePurchaseJob = defineJob({
@@ -47,6 +84,7 @@ export function applySnapshot(context: Context, userId: string, snapshot: StoreS
   return changeEntitlement(context, userId, async (transaction) => {
     const stored = await findSubscription(transaction, snapshot.purchaseId);
     if (stored && stored.userId !== userId) throw createOwnershipProblem(snapshot);
+    await recordPeriod(transaction, userId, snapshot);
     const subscription = reduceSubscription(stored, snapshot);
     if (!subscription) return false;
 
@@ -62,18 +100,26 @@ export function applySnapshot(context: Context, userId: string, snapshot: StoreS
       .returning({ purchaseId: subscriptions.purchaseId });
     if (writtenRows.length === 0) throw createOwnershipProblem(snapshot);
 
-    const { productId, upcomingProductId, expiresAt, activeUntil, accessEndsAt, purchaseToken } =
+    const isFirstPayment = snapshot.paymentState === 'paid' && stored?.paymentState !== 'paid';
+    const replaced = isFirstPayment
+      ? await endPreviousSubscription(transaction, userId, snapshot)
+      : undefined;
+    const eventTypes = listSubscriptionEvents(replaced ?? stored, subscription);
+    const { productId, upcomingProductId, expiresAt, activeUntil, accessEndsAt, resumesAt, purchaseToken } =
       subscription;
     await recordSubscriptionEvents(
       transaction,
-      listSubscriptionEvents(stored, subscription).map((type) => ({
+      eventTypes.map((type) => ({
         userId,
         type,
         productId: type === 'plan_change_scheduled' ? upcomingProductId : productId,
         endsAt: expiresAt,
       })),
     );
-    await scheduleAccessChecks(transaction, userId, [activeUntil, accessEndsAt]);
+    if (eventTypes.includes('purchase_declined'))
+      await notifyUsers(transaction, [userId], PURCHASE_DECLINED_NOTICE);
+    const trialNoticeAt = calculateTrialNoticeAt(subscription);
+    await scheduleAccessChecks(transaction, userId, [trialNoticeAt, activeUntil, accessEndsAt, resumesAt]);
     if (snapshot.paymentState === 'paid' && !snapshot.isAcknowledged) {
       const jobKey = `acknowledge:${snapshot.purchaseId}`;
       await enqueueJob(transaction, acknowledgePurchaseJob, { purchaseToken }, { jobKey });

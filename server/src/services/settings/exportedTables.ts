@@ -6,6 +6,7 @@ import {
   accessGaps,
   complimentaryGrants,
   subscriptionEvents,
+  subscriptionPeriods,
   subscriptions,
 } from '../../db/schema/billing.js';
 import { checkIns, confirmedFoodDays, pregnancyReports } from '../../db/schema/coaching.js';
@@ -88,6 +89,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
 
   exportByOwner(subscriptions.userId, { omittedColumns: [subscriptions.purchaseToken] }),
   exportByOwner(subscriptionEvents.userId),
+  exportByOwner(subscriptionPeriods.userId),
   exportByOwner(complimentaryGrants.userId),
   exportByOwner(accessGaps.memberId),
 
