@@ -97,11 +97,11 @@ test('a free trial is announced before it ends, and converts to the paid plan', 
   await expect(page.getByText(/^7 days free, then \$599 a year\. Renews until you cancel/)).toBeVisible();
   await getTrialButton(page).click();
   await expect(getIntakeHeading(page)).toBeVisible();
-  await page.goto('/subscription');
-  await expect(page.getByText('Free trial', { exact: true })).toBeVisible();
 
   await runDevMenuAction(page, 'Skip to the trial notice');
-  await expect(page.getByText(/^Your free trial ends on/)).toBeVisible();
+  await page.goto('/notifications');
+  await page.getByText(/^Your free trial ends on/).click();
+  await expect(page.getByText('Free trial', { exact: true })).toBeVisible();
   await runDevMenuAction(page, 'Renew on the phone');
 
   await expect(page.getByText('First payment')).toBeVisible();

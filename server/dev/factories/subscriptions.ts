@@ -46,13 +46,11 @@ export async function insertSubscription(
   await db.insert(subscriptions).values({ ...toSubscription(purchase), userId });
   await db.insert(subscriptionPeriods).values({ ...toSubscriptionPeriod(purchase), userId });
   await db.insert(announcedStates).values({ userId, state });
-  await db
-    .insert(subscriptionEvents)
-    .values({
-      userId,
-      type: isInTrial ? 'trial_started' : 'purchased',
-      productId,
-      endsAt: expiresAt,
-      createdAt: startsAt,
-    });
+  await db.insert(subscriptionEvents).values({
+    userId,
+    type: isInTrial ? 'trial_started' : 'purchased',
+    productId,
+    endsAt: expiresAt,
+    createdAt: startsAt,
+  });
 }

@@ -172,7 +172,15 @@ export async function seedPeople(context: DevContext): Promise<DemoPeople> {
 
   const members: Record<string, DemoMember> = {};
   for (const [key, profile] of Object.entries<DemoMemberProfile>(MEMBER_PROFILES)) {
-    const { displayName, status, coach, intake, adherenceRatio, daysSinceLastLog = 0 } = profile;
+    const {
+      displayName,
+      status,
+      coach,
+      intake,
+      subscription,
+      adherenceRatio,
+      daysSinceLastLog = 0,
+    } = profile;
     const member = await insertMember(context, {
       ...createIdentity(key, displayName),
       status,

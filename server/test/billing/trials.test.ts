@@ -57,7 +57,7 @@ test("the notice names the price, the store and the date in the member's time zo
 
   await checkAccessAt(NOTICE_TIME, member);
 
-  expect((await member.api.get('/notifications')).body.items).toMatchObject([
+  expect((await member.api.get('/me/notifications')).body.items).toMatchObject([
     { title: 'Your free trial ends on Jan 19', body: expect.stringMatching(/\$599 a year.*Google Play/) },
   ]);
 });

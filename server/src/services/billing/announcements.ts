@@ -6,6 +6,7 @@ import { isTrialNoticeDue } from '../../domain/billing/trialNotice.js';
 import { seatWaitlistJob } from '../groupSessions/seating.js';
 import { enqueueJob } from '../jobQueue.js';
 import type { Member } from '../members.js';
+import { cancelPendingEmails } from '../notifications/notificationEmails.js';
 import { type NotificationContent, notifyUsers } from '../notifications/notifications.js';
 import { recordSubscriptionEvents } from './history.js';
 import {
@@ -49,6 +50,8 @@ async function announceState(
     .insert(announcedStates)
     .values({ userId, ...next })
     .onConflictDoUpdate({ target: announcedStates.userId, set: next });
+  // An email that waits for the morning describes the previous state.
+  await cancelPendingEmails(transaction, userId, 'billing');
   const notice = selectNotice(previous, next, plan);
   if (notice) await notifyUsers(transaction, [userId], notice);
   if (state === 'expired' && previous?.state !== 'expired') {
@@ -72,6 +75,7 @@ async function announceTrialEnd(transaction: TransactionContext, member: Member,
 /** Sends the notifications that are due. Call it under the member lock. Returns whether the state changed. */
 export async function sendDueNotices(transaction: TransactionContext, member: Member): Promise<boolean> {
   const rows = await listSubscriptions(transaction, member.id);
+  const isNewState = await announceState(transaction, member, selectPlan(rows, transaction.clock.now()));
   for (const row of rows) await announceTrialEnd(transaction, member, row);
-  return announceState(transaction, member, selectPlan(rows, transaction.clock.now()));
+  return isNewState;
 }

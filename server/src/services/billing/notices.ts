@@ -8,11 +8,17 @@ const MICROS_PER_UNIT = 1_000_000;
 const STORE_NAMES: Record<Store, string> = { app_store: 'the App Store', play_store: 'Google Play' };
 const PERIOD_NAMES: Record<ProductId, string> = { 'sorrel.monthly': 'month', 'sorrel.yearly': 'year' };
 
-function createNotice(title: string, body: string): NotificationContent {
-  return { category: 'billing', title, body, target: { kind: 'subscription' } };
+function createNotice(
+  title: string,
+  body: string,
+  email?: NotificationContent['email'],
+): NotificationContent {
+  return { category: 'billing', title, body, target: { kind: 'subscription' }, email };
 }
 
-export const GRACE_NOTICE = createNotice(
+const createEmailedNotice = (title: string, body: string) => createNotice(title, body, true);
+
+export const GRACE_NOTICE = createEmailedNotice(
   "We haven't received your payment",
   'You still have full access. Update your payment method to keep it.',
 );
@@ -27,7 +33,7 @@ export const SUSPENSION_NOTICES: Record<Suspension, NotificationContent> = {
     'Your membership is paused',
     "You won't be charged during the pause. Your history is saved, and you can resume any time.",
   ),
-  on_hold: createNotice(
+  on_hold: createEmailedNotice(
     'Your membership is on hold',
     "The store couldn't take your payment. Update your payment method to get your plan back.",
   ),
@@ -62,5 +68,6 @@ export function createTrialNotice(
   return createNotice(
     `Your free trial ends on ${format(expiresAt, 'MMM d', { in: tz(timezone) })}`,
     `${terms} If you'd rather not continue, cancel in ${store ? STORE_NAMES[store] : 'the store'} at least a day before.`,
+    { expiresAt },
   );
 }

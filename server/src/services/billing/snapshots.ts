@@ -10,6 +10,7 @@ import { Problem } from '../../problems/index.js';
 import { idSchema } from '../../schemas/common.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { findAccount } from '../members.js';
+import { cancelPendingEmails } from '../notifications/notificationEmails.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { announceEntitlement, changeEntitlement } from './entitlements.js';
 import { recordSubscriptionEvents } from './history.js';
@@ -116,6 +117,9 @@ export function applySnapshot(context: Context, userId: string, snapshot: StoreS
         endsAt: expiresAt,
       })),
     );
+    // Either makes an unsent trial notice or payment reminder untrue.
+    if (eventTypes.includes('auto_renew_off') || eventTypes.includes('trial_converted'))
+      await cancelPendingEmails(transaction, userId, 'billing');
     if (eventTypes.includes('purchase_declined'))
       await notifyUsers(transaction, [userId], PURCHASE_DECLINED_NOTICE);
     const trialNoticeAt = calculateTrialNoticeAt(subscription);
