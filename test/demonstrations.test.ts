@@ -8,13 +8,16 @@ import { measureDistance } from '../src/components/figures/vectors';
 const catalog = JSON.parse(readFileSync('server/data/exercises.json', 'utf8'));
 const PROGRESS_SAMPLES = Array.from({ length: 13 }, (_, index) => index / 12);
 
+const SAMPLED = [...DEMONSTRATIONS].map(([key, demonstration]) => ({
+  key,
+  demonstration,
+  skeletons: PROGRESS_SAMPLES.map((progress) => solveSkeleton(demonstration, progress)),
+}));
+
 function listFailingKeys(isValid) {
-  return [...DEMONSTRATIONS]
-    .filter(([, demonstration]) => {
-      const skeletons = PROGRESS_SAMPLES.map((progress) => solveSkeleton(demonstration, progress));
-      return !isValid(skeletons, demonstration);
-    })
-    .map(([key]) => key);
+  return SAMPLED.filter(({ skeletons, demonstration }) => !isValid(skeletons, demonstration)).map(
+    ({ key }) => key,
+  );
 }
 
 function listJoints({ head, pelvis, arms, legs }) {

@@ -62,7 +62,9 @@ function drawHead({ head }: Skeleton, { skin, hair, hairstyle }: Appearance, cam
   const backHair = traceNodes([[-2, 3, 0], 15.5], [[-3, 1, 0], 14]) + traceNodes(...hairstyle);
   const face =
     traceNodes([[3, 1, 0], 11.5], [[5.5, -8, 0], 7.5]) + traceNodes([[12, 1, 0], 2], [[15, -3, 0], 2]);
-  const fringe = traceNodes([[-4, 2, 11], 4], [[1, 10, 6], 6.5], [[8, 12, -1], 5], [[3, 9, -9], 4.5]);
+  const fringe =
+    traceNodes([[-4, 2, 11], 4], [[1, 10, 6], 6.5], [[8, 12, -1], 5], [[3, 9, -9], 4.5]) +
+    traceNodes([[-4, 4, 4], 8], [[0, 10, 0], 7]);
   return [
     { path: backHair, fill: hair, depth: -0.3 },
     { path: face, fill: skin[0], depth: 0.3 },
