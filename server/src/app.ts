@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Context } from './context.js';
@@ -21,6 +22,7 @@ export function createApp(context: Context): Express {
     response.set('Cache-Control', 'no-store');
     next();
   });
+  app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BYTES }));
   app.use(createRouter(context, routes));
   app.use(rejectUnknownRoute);

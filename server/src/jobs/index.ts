@@ -8,7 +8,7 @@ import {
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
-import { remindOfSessionsJob } from '../services/groupSessions/notices.js';
+import { broadcastSessionNoticeJob, remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
@@ -37,6 +37,7 @@ export const mailJobs: Job[] = [
 
 export const generalJobs: Job[] = [
   acknowledgePurchaseJob,
+  broadcastSessionNoticeJob,
   checkAccessJob,
   cleanUpMediaJob,
   deleteExpiredCredentialsJob,

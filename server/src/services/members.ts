@@ -1,4 +1,5 @@
-import { and, eq, max, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, max, type SQL, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import type { Context } from '../context.js';
 import type { Database } from '../db/database.js';
 import { definePreparedQuery } from '../db/queries.js';
@@ -46,16 +47,32 @@ export type Person = Pick<User, 'id' | 'displayName'>;
 /** The fields of `personSchema`. */
 export const personColumns = { id: users.id, displayName: users.displayName };
 
+const MEMBER_PAGE_SIZE = 500;
+
+const storeAccess = new QueryBuilder({ casing: 'snake_case' })
+  .select({
+    activeUntil: max(subscriptions.activeUntil).as('store_active_until'),
+    accessEndsAt: max(subscriptions.accessEndsAt).as('store_access_ends_at'),
+  })
+  .from(subscriptions)
+  .where(eq(subscriptions.userId, users.id))
+  .as('store_access');
+
+/**
+ * `deriveMemberStatus` for a query on `selectAccountRows`, where counting or filtering in TypeScript would
+ * load every member. `test/billing/memberStatusQuery.test.ts` compares the two.
+ */
+export function selectMemberStatus(now: Date) {
+  const accessEndsAt = sql`greatest(${storeAccess.accessEndsAt}, ${complimentaryGrants.endsAt})`;
+  return sql<MemberStatus>`case
+    when ${accessEndsAt} is null then 'pending_payment'
+    when ${accessEndsAt} <= ${now} then 'lapsed'
+    when ${groupSessions.startsAt} <= ${now} and ${memberProfiles.planConfirmedAt} is not null then 'active'
+    else 'onboarding' end`;
+}
+
 /** Selects users with every column that their status derives from. */
 export function selectAccountRows(db: Database) {
-  const storeAccess = db
-    .select({
-      activeUntil: max(subscriptions.activeUntil).as('store_active_until'),
-      accessEndsAt: max(subscriptions.accessEndsAt).as('store_access_ends_at'),
-    })
-    .from(subscriptions)
-    .where(eq(subscriptions.userId, users.id))
-    .as('store_access');
   return db
     .select({
       id: users.id,
@@ -129,6 +146,37 @@ export async function listMembers({ db, clock }: Context, condition?: SQL): Prom
   const rows = await selectAccountRows(db).where(and(eq(users.role, 'member'), condition));
   const now = clock.now();
   return rows.map((row) => toMember(row, now));
+}
+
+/** `listMembers` in pages, for a job that visits many members without blocking the event loop. */
+export async function* iterateMemberPages({ db, clock }: Context, condition?: SQL): AsyncGenerator<Member[]> {
+  let lastId: string | undefined;
+  do {
+    const rows: AccountRow[] = await selectAccountRows(db)
+      .where(and(eq(users.role, 'member'), condition, lastId ? gt(users.id, lastId) : undefined))
+      .orderBy(users.id)
+      .limit(MEMBER_PAGE_SIZE);
+    const now = clock.now();
+    if (rows.length > 0) yield rows.map((row) => toMember(row, now));
+    lastId = rows[MEMBER_PAGE_SIZE - 1]?.id;
+  } while (lastId);
+}
+
+/** One row per `coachId` and `status` that has members. */
+export function countMembersByCoach({ db, clock }: Context) {
+  return db
+    .select({
+      coachId: memberProfiles.coachId,
+      status: selectMemberStatus(clock.now()).as('status'),
+      memberCount: count(),
+    })
+    .from(users)
+    .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
+    .crossJoinLateral(storeAccess)
+    .leftJoin(complimentaryGrants, eq(complimentaryGrants.userId, users.id))
+    .leftJoin(groupSessions, eq(groupSessions.cohortId, memberProfiles.cohortId))
+    .where(eq(users.role, 'member'))
+    .groupBy(sql`1, 2`);
 }
 
 /** The current date in the member's time zone. */

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { runInTransaction } from '../../src/context.js';
 import { users } from '../../src/db/schema/accounts.js';
 import {
-  countHostedWeeklySessions,
+  countWeeklySessionsByHost,
   handOverWeeklySessions,
 } from '../../src/services/groupSessions/hosting.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
@@ -13,11 +13,11 @@ import {
   postCancellation,
   postGroupSession,
   putGroupSession,
-} from '../messages/weeklySessionSupport.js';
+} from './weeklySessionSupport.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
   await startTestServer();
 
 let lead;
@@ -28,8 +28,11 @@ beforeEach(async () => {
   coach = await createStaff('coach', { displayName: 'Dana Reyes', timezone: 'America/Los_Angeles' });
 });
 
-const createGroupSession = async (isRepeating, fields = {}) =>
-  (await postGroupSession(lead, { isRepeating, ...fields }).expect(200)).body;
+async function createGroupSession(isRepeating, fields = {}) {
+  const response = await postGroupSession(lead, { isRepeating, ...fields }).expect(200);
+  await runJobs();
+  return response.body;
+}
 const listHostIds = async (period) => (await listGroupSessions(lead, period)).map(({ host }) => host.id);
 const listTitles = async (user) => (await listSentNotifications(user.id)).map(({ title }) => title);
 
@@ -105,13 +108,13 @@ describe('a hand-over', () => {
     await createGroupSession(true);
     await createGroupSession(false);
 
-    expect(await countHostedWeeklySessions(context, lead.id)).toBe(2);
+    expect((await countWeeklySessionsByHost(context)).get(lead.id) ?? 0).toBe(2);
   });
 
   test('does not count a series that has ended', async () => {
     await postCancellation(lead, await createGroupSession(true), 'following');
 
-    expect(await countHostedWeeklySessions(context, lead.id)).toBe(0);
+    expect((await countWeeklySessionsByHost(context)).get(lead.id) ?? 0).toBe(0);
   });
 
   test('covers the group sessions that the series creates later, and no past one', async () => {

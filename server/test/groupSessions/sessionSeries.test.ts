@@ -7,10 +7,10 @@ import {
   postGroupSession,
   putGroupSession,
   toStartTimes,
-} from '../messages/weeklySessionSupport.js';
+} from './weeklySessionSupport.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
   await startTestServer();
 
 let lead;
@@ -20,6 +20,7 @@ beforeEach(async () => {
   await deleteAllAccounts();
   lead = await createStaff('lead', { timezone: 'America/New_York' });
   await postGroupSession(lead, { isRepeating: true }).expect(200);
+  await runJobs();
   sessions = await listGroupSessions(lead);
 });
 

@@ -12,12 +12,12 @@ import {
   postGroupSession,
   putGroupSession,
   toStartTimes,
-} from '../messages/weeklySessionSupport.js';
+} from './weeklySessionSupport.js';
 import { TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
   await startTestServer();
 
 let lead;
@@ -26,7 +26,11 @@ beforeEach(async () => {
   lead = await createStaff('lead', { timezone: 'America/New_York' });
 });
 
-const createGroupSession = async (fields = {}) => (await postGroupSession(lead, fields).expect(200)).body;
+async function createGroupSession(fields = {}) {
+  const response = await postGroupSession(lead, fields).expect(200);
+  await runJobs();
+  return response.body;
+}
 const updateGroupSession = (session, fields) => putGroupSession(lead, session, fields);
 const cancelGroupSession = (session, scope) => postCancellation(lead, session, scope);
 const listStartTimes = async () => toStartTimes(await listGroupSessions(lead));

@@ -111,9 +111,10 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
     async listNotificationTitles(user: { id: string }) {
       return (await listSentNotifications(user.id)).map(({ title }) => title);
     },
-    /** For tests of organization-wide state. Empties `users` and every table that references it. */
+    /** For tests of organization-wide state. Empties `users`, every table that references it, and the job queue. */
     async deleteAllAccounts() {
       await db.execute(sql`truncate users, rate_limits cascade`);
+      await db.execute(sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listGroupSessions, putGroupSession } from '../messages/weeklySessionSupport.js';
+import { listGroupSessions, putGroupSession } from '../groupSessions/weeklySessionSupport.js';
 import { startUpgradedServer } from './upgradedServer.js';
 
 const { signInDemoUser } = await startUpgradedServer((client) =>

@@ -4,7 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
 import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
-import { countHostedWeeklySessions } from '../groupSessions/hosting.js';
+import { countWeeklySessionsByHost } from '../groupSessions/hosting.js';
 
 // Each guard's result holds only under `lockAssignments`, or in an exclusive transaction.
 
@@ -19,7 +19,7 @@ export async function assertHostsNoWeeklySessions(
   transaction: TransactionContext,
   userId: string,
 ): Promise<void> {
-  const sessionCount = await countHostedWeeklySessions(transaction, userId);
+  const sessionCount = (await countWeeklySessionsByHost(transaction)).get(userId) ?? 0;
   if (sessionCount > 0) {
     throw new Problem(
       'staff_hosts_sessions',

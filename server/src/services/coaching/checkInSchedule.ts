@@ -1,15 +1,17 @@
 import { tz } from '@date-fns/tz';
 import { getHours, subHours } from 'date-fns';
-import { eq, isNotNull, max, sql } from 'drizzle-orm';
-import { type Context, runInTransaction } from '../../context.js';
+import { and, eq, gt, inArray, lte, max, notExists, sql } from 'drizzle-orm';
+import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { definePreparedQuery, takeInsertedValues } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
 import { checkInReminders, checkIns } from '../../db/schema/coaching.js';
+import { groupSessions } from '../../db/schema/groupSessions.js';
 import { memberProfiles } from '../../db/schema/members.js';
-import { getCheckInDueDate } from '../../domain/coaching/checkIns.js';
-import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { CHECK_IN_INTERVAL_DAYS, getCheckInDueDate } from '../../domain/coaching/checkIns.js';
+import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { defineJob } from '../jobQueue.js';
 import { attachLocalDates } from '../memberBatch.js';
-import { listMembers, type Member } from '../members.js';
+import { iterateMemberPages, type Member, selectMemberStatus } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 
 const REPLY_PROMPT_HOURS = 48;
@@ -49,12 +51,35 @@ function isReminderHour(now: Date, timezone: string): boolean {
   return hour >= REMINDER_HOURS.first && hour <= REMINDER_HOURS.last;
 }
 
-async function listDueReminders(context: Context) {
+/** Matches active members whose check-in may be due in some time zone, and who have no reminder for it. */
+function isReminderCandidate({ db, clock }: Context) {
+  const now = clock.now();
+  const latestDate = db
+    .select({ date: max(checkIns.date) })
+    .from(checkIns)
+    .where(eq(checkIns.memberId, users.id));
+  const periodStart = sql`coalesce(${latestDate},
+    (greatest(${groupSessions.startsAt}, ${memberProfiles.planConfirmedAt}) at time zone 'UTC')::date)`;
+  // A local date differs from the UTC date by at most one day, both at activation and now.
+  const latestPeriodStart = addLocalDays(toLocalDate(now, 'UTC'), 2 - CHECK_IN_INTERVAL_DAYS);
+  const reminder = db
+    .select()
+    .from(checkInReminders)
+    .where(and(eq(checkInReminders.memberId, users.id), gt(checkInReminders.dueDate, periodStart)));
+  return and(eq(selectMemberStatus(now), 'active'), lte(periodStart, latestPeriodStart), notExists(reminder));
+}
+
+async function listDueReminders(context: Context, members: Member[]) {
   const now = context.clock.now();
-  const members = await listMembers(context, isNotNull(memberProfiles.planConfirmedAt));
   const latestDates = await context.db
     .select({ memberId: checkIns.memberId, date: max(checkIns.date) })
     .from(checkIns)
+    .where(
+      inArray(
+        checkIns.memberId,
+        members.map(({ id }) => id),
+      ),
+    )
     .groupBy(checkIns.memberId);
   const latestDateByMemberId = new Map(latestDates.map(({ memberId, date }) => [memberId, date]));
   return attachLocalDates(members, now).flatMap(({ member, today }) => {
@@ -66,33 +91,37 @@ async function listDueReminders(context: Context) {
   });
 }
 
+async function sendDueReminders(transaction: TransactionContext, members: Member[]): Promise<void> {
+  const dueReminders = await listDueReminders(transaction, members);
+  if (dueReminders.length === 0) return;
+  const newReminders = await transaction.db
+    .insert(checkInReminders)
+    .values(dueReminders)
+    .onConflictDoUpdate({
+      target: checkInReminders.memberId,
+      set: takeInsertedValues(['dueDate']),
+      setWhere: sql`${checkInReminders.dueDate} < excluded.due_date`,
+    })
+    .returning();
+  await notifyUsers(
+    transaction,
+    newReminders.map(({ memberId }) => memberId),
+    {
+      category: 'check_in',
+      title: 'Time for your weekly check-in',
+      body: 'It takes under a minute, and your numbers are already filled in.',
+      target: { kind: 'check_in_form' },
+    },
+  );
+}
+
 /** Sends each member one reminder per due date, during daytime in the member's time zone. */
 export const remindCheckInsJob = defineJob({
   name: 'remindCheckIns',
   schedule: '0 * * * *',
   async run(context) {
-    const dueReminders = await listDueReminders(context);
-    if (dueReminders.length === 0) return;
-    await runInTransaction(context, async (transaction) => {
-      const newReminders = await transaction.db
-        .insert(checkInReminders)
-        .values(dueReminders)
-        .onConflictDoUpdate({
-          target: checkInReminders.memberId,
-          set: takeInsertedValues(['dueDate']),
-          setWhere: sql`${checkInReminders.dueDate} < excluded.due_date`,
-        })
-        .returning();
-      await notifyUsers(
-        transaction,
-        newReminders.map(({ memberId }) => memberId),
-        {
-          category: 'check_in',
-          title: 'Time for your weekly check-in',
-          body: 'It takes under a minute, and your numbers are already filled in.',
-          target: { kind: 'check_in_form' },
-        },
-      );
-    });
+    for await (const members of iterateMemberPages(context, isReminderCandidate(context))) {
+      await runInTransaction(context, (transaction) => sendDueReminders(transaction, members));
+    }
   },
 });

@@ -19,7 +19,7 @@ import {
   listCohorts,
   listWaitlistedMembers,
 } from './cohorts.js';
-import { notifyAttendees } from './notices.js';
+import { notifyAttendees, SESSION_TIME } from './notices.js';
 import { seatWaitlist } from './seating.js';
 import { assertInFuture } from './weeklySessions.js';
 
@@ -168,8 +168,7 @@ async function updateCohortSession(
     authorId: editor.id,
     title: `Your welcome session has ${isMoved ? 'moved' : 'changed'}`,
     isEmailed: isMoved,
-    formatBody: (sessionTime) =>
-      isMoved ? `It's now ${sessionTime}.` : `Check the details for ${sessionTime}.`,
+    body: isMoved ? `It's now ${SESSION_TIME}.` : `Check the details for ${SESSION_TIME}.`,
   });
   // A member whose plan is confirmed becomes active at the new time.
   for (const { id, planConfirmedAt } of cohort.seatedMembers) {
@@ -216,8 +215,7 @@ export function deleteCohort(context: Context, editor: User, cohortId: string): 
     await notifyAttendees(transaction, await getCohortSession(transaction, cohortId), {
       authorId: editor.id,
       title: 'Your welcome session is cancelled',
-      formatBody: (sessionTime) =>
-        `It won't meet on ${sessionTime}. Everyone moves to the next one with a seat.`,
+      body: `It won't meet on ${SESSION_TIME}. Everyone moves to the next one with a seat.`,
       target: { kind: 'group_sessions' },
     });
     await transaction.db

@@ -4,28 +4,28 @@ import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { sessionEndsAt } from './nextSession.js';
 import { notifyOfNewHost } from './notices.js';
 
-/** The weekly group sessions of `hostId` that are not cancelled and have not ended. */
-function isUpcomingAndHostedBy({ clock }: Context, hostId: string) {
-  return and(
-    eq(groupSessions.hostId, hostId),
-    isNull(groupSessions.cancelledAt),
-    gt(sessionEndsAt, clock.now().toISOString()),
-  );
+/** Group sessions that are not cancelled and have not ended. */
+function isUpcoming({ clock }: Context) {
+  return and(isNull(groupSessions.cancelledAt), gt(sessionEndsAt, clock.now().toISOString()));
 }
 
-/** Counts each active series of `hostId` once, plus each upcoming group session outside those series. */
-export async function countHostedWeeklySessions(context: Context, hostId: string): Promise<number> {
+/** Counts each active series of a host once, plus each upcoming group session outside that host's series. */
+export async function countWeeklySessionsByHost(context: Context): Promise<Map<string | null, number>> {
   const { db } = context;
   const series = await db
-    .select({ id: sessionSeries.id })
+    .select({ id: sessionSeries.id, hostId: sessionSeries.hostId })
     .from(sessionSeries)
-    .where(and(eq(sessionSeries.hostId, hostId), isNotNull(sessionSeries.nextDate)));
+    .where(isNotNull(sessionSeries.nextDate));
   const sessions = await db
-    .select({ id: groupSessions.id, seriesId: groupSessions.seriesId })
+    .select({ seriesId: groupSessions.seriesId, hostId: groupSessions.hostId })
     .from(groupSessions)
-    .where(isUpcomingAndHostedBy(context, hostId));
-  const otherSessions = sessions.filter(({ seriesId }) => !series.some(({ id }) => id === seriesId));
-  return series.length + otherSessions.length;
+    .where(and(isNotNull(groupSessions.hostId), isUpcoming(context)));
+  const otherSessions = sessions.filter(
+    (session) => !series.some(({ id, hostId }) => id === session.seriesId && hostId === session.hostId),
+  );
+  const counts = new Map<string | null, number>();
+  for (const { hostId } of [...series, ...otherSessions]) counts.set(hostId, (counts.get(hostId) ?? 0) + 1);
+  return counts;
 }
 
 interface HandOver {
@@ -45,7 +45,7 @@ export async function handOverWeeklySessions(
   { formerHostId, hostId, authorId }: HandOver,
 ): Promise<void> {
   const { db } = transaction;
-  const isHandedOver = isUpcomingAndHostedBy(transaction, formerHostId);
+  const isHandedOver = and(eq(groupSessions.hostId, formerHostId), isUpcoming(transaction));
   // Lock order: a series before its group sessions.
   await db
     .select({ id: sessionSeries.id })

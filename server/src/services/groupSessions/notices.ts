@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addHours } from 'date-fns';
 import { and, eq, gt, inArray, isNull, lte, ne } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
@@ -8,37 +9,21 @@ import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
 import { formatGroupSessionTime } from '../../domain/groupSessions/groupSessions.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
-import { defineJob } from '../jobQueue.js';
-import { listMembers, type User } from '../members.js';
-import { notifyUsers } from '../notifications/notifications.js';
+import { defineJob, enqueueJob } from '../jobQueue.js';
+import { findAccount, iterateMemberPages, listMembers, type User } from '../members.js';
+import { type NotificationContent, notifyUsers } from '../notifications/notifications.js';
 
 export type SessionRow = typeof groupSessions.$inferSelect;
 
 type Attendee = Pick<User, 'id' | 'displayName' | 'timezone'>;
 
-/** The members who may join `session`, its host, and the staff among `otherHostIds`. */
-async function listAttendees(
-  context: Context,
-  { cohortId, hostId }: SessionRow,
-  otherHostIds: (string | null)[] = [],
-): Promise<Attendee[]> {
-  const members = await listMembers(context, cohortId ? eq(memberProfiles.cohortId, cohortId) : undefined);
-  const [cohort] = cohortId
-    ? await context.db.select().from(onboardingCohorts).where(eq(onboardingCohorts.id, cohortId))
-    : [];
-  const hostIds = [cohort?.coachId ?? hostId, ...otherHostIds].filter((id) => id !== null);
-  // A host who has left the team attends only as a subscriber.
-  const hosts = await context.db
-    .select({ id: users.id, displayName: users.displayName, timezone: users.timezone })
-    .from(users)
-    .where(and(inArray(users.id, hostIds), ne(users.role, 'member')));
-  return [...members.filter(({ entitlement }) => hasAccess(entitlement)), ...hosts];
-}
+/** In a notice's `body`, stands for the group session's start in the recipient's time zone. */
+export const SESSION_TIME = '{sessionTime}';
 
 interface Notice {
   title: string;
-  /** `sessionTime` is the group session's start in the recipient's time zone. */
-  formatBody(sessionTime: string): string;
+  /** May contain SESSION_TIME, and no user's text. */
+  body: string;
   /** Defaults to the group session. */
   target?: NotificationTarget;
   /** The user who made the change, who is not notified. */
@@ -50,11 +35,28 @@ interface Notice {
   isEmailed?: boolean;
 }
 
+/** The host of `session`, and the staff among `otherHostIds`. */
+async function listHosts(
+  { db }: Context,
+  { cohortId, hostId }: SessionRow,
+  otherHostIds: Notice['otherHostIds'] = [],
+): Promise<Attendee[]> {
+  const [cohort] = cohortId
+    ? await db.select().from(onboardingCohorts).where(eq(onboardingCohorts.id, cohortId))
+    : [];
+  const hostIds = [cohort?.coachId ?? hostId, ...otherHostIds].filter((id) => id !== null);
+  // A host who has left the team attends only as a subscriber.
+  return db
+    .select({ id: users.id, displayName: users.displayName, timezone: users.timezone })
+    .from(users)
+    .where(and(inArray(users.id, hostIds), ne(users.role, 'member')));
+}
+
 async function sendNotice(
   transaction: TransactionContext,
-  session: SessionRow,
+  session: Pick<SessionRow, 'id' | 'startsAt'>,
   attendees: Attendee[],
-  notice: Notice,
+  notice: Notice & Pick<NotificationContent, 'idempotencyKey' | 'createdAt'>,
 ): Promise<void> {
   const recipients = attendees.filter(({ id }) => id !== notice.authorId);
   for (const timezone of new Set(recipients.map((user) => user.timezone))) {
@@ -62,12 +64,60 @@ async function sendNotice(
     await notifyUsers(transaction, userIds, {
       category: 'session',
       title: notice.title,
-      body: notice.formatBody(formatGroupSessionTime(session.startsAt, timezone)),
+      body: notice.body.replace(SESSION_TIME, formatGroupSessionTime(session.startsAt, timezone)),
       target: notice.target ?? { kind: 'group_session', sessionId: session.id },
       namedUserId: notice.namedUserId,
       email: notice.isEmailed && { expiresAt: session.startsAt },
+      idempotencyKey: notice.idempotencyKey,
+      createdAt: notice.createdAt,
     });
   }
+}
+
+interface Broadcast {
+  sessionId: string;
+  startsAt: string;
+  /** Orders the notices of one group session, whose jobs can run in any order. */
+  changedAt: string;
+  notice: Notice & { idempotencyKey: string };
+}
+
+export const broadcastSessionNoticeJob = defineJob({
+  name: 'broadcastSessionNotice',
+  async run(context, { sessionId, startsAt, changedAt, notice }: Broadcast) {
+    if (notice.namedUserId && !(await findAccount(context, notice.namedUserId))) return;
+    const session = { id: sessionId, startsAt: new Date(startsAt) };
+    const datedNotice = { ...notice, createdAt: new Date(changedAt) };
+    for await (const members of iterateMemberPages(context)) {
+      const attendees = members.filter(({ entitlement }) => hasAccess(entitlement));
+      await runInTransaction(context, (transaction) =>
+        sendNotice(transaction, session, attendees, datedNotice),
+      );
+    }
+  },
+});
+
+/** Notifies the members who may join `session`. A weekly one is open to all, so a job notifies them. */
+async function notifyMembers(
+  transaction: TransactionContext,
+  session: SessionRow,
+  notice: Notice,
+): Promise<void> {
+  if (!session.cohortId) {
+    return enqueueJob(transaction, broadcastSessionNoticeJob, {
+      sessionId: session.id,
+      startsAt: session.startsAt.toISOString(),
+      changedAt: transaction.clock.now().toISOString(),
+      notice: { ...notice, idempotencyKey: randomUUID() },
+    });
+  }
+  const members = await listMembers(transaction, eq(memberProfiles.cohortId, session.cohortId));
+  await sendNotice(
+    transaction,
+    session,
+    members.filter(({ entitlement }) => hasAccess(entitlement)),
+    notice,
+  );
 }
 
 export async function notifyAttendees(
@@ -75,12 +125,8 @@ export async function notifyAttendees(
   session: SessionRow,
   notice: Notice,
 ): Promise<void> {
-  await sendNotice(
-    transaction,
-    session,
-    await listAttendees(transaction, session, notice.otherHostIds),
-    notice,
-  );
+  await notifyMembers(transaction, session, notice);
+  await sendNotice(transaction, session, await listHosts(transaction, session, notice.otherHostIds), notice);
 }
 
 type HostNotice = Pick<Notice, 'authorId' | 'otherHostIds'> & { isRepeating: boolean };
@@ -92,17 +138,22 @@ async function notifyHostAndAttendees(
   { authorId, otherHostIds, isRepeating }: HostNotice,
   describe: (host: Attendee) => Pick<Notice, 'title' | 'namedUserId'>,
 ): Promise<void> {
-  const attendees = await listAttendees(transaction, session, otherHostIds);
-  const host = getFirstRow(attendees.filter(({ id }) => id === session.hostId));
-  const otherAttendees = attendees.filter((attendee) => attendee !== host);
-  const formatBody = (sessionTime: string) =>
-    isRepeating ? `Every week from ${sessionTime}.` : `${sessionTime}.`;
+  const hosts = await listHosts(transaction, session, otherHostIds);
+  const host = getFirstRow(hosts.filter(({ id }) => id === session.hostId));
+  const body = isRepeating ? `Every week from ${SESSION_TIME}.` : `${SESSION_TIME}.`;
+  const notice = { authorId, ...describe(host), body };
   await sendNotice(transaction, session, [host], {
     authorId,
     title: `You're hosting ${session.title}`,
-    formatBody,
+    body,
   });
-  await sendNotice(transaction, session, otherAttendees, { authorId, ...describe(host), formatBody });
+  await sendNotice(
+    transaction,
+    session,
+    hosts.filter((otherHost) => otherHost !== host),
+    notice,
+  );
+  await notifyMembers(transaction, session, notice);
 }
 
 export function notifyOfNewGroupSession(
@@ -148,7 +199,7 @@ export const remindOfSessionsJob = defineJob({
       for (const session of dueSessions) {
         await notifyAttendees(transaction, session, {
           title: `${session.title} starts soon`,
-          formatBody: (sessionTime) => `See you ${sessionTime}.`,
+          body: `See you ${SESSION_TIME}.`,
         });
       }
     }),

@@ -14,7 +14,7 @@ import { lockAssignments } from '../locks.js';
 import type { User } from '../members.js';
 import { lockStaff } from '../team/staff.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
-import { notifyAttendees, notifyOfNewHost, type SessionRow } from './notices.js';
+import { notifyAttendees, notifyOfNewHost, SESSION_TIME, type SessionRow } from './notices.js';
 import { listOtherOccurrences, type SeriesRow, toOccurrence } from './series.js';
 import { assertNotEnded, lockWeeklySession, pickVersionedFields, type Scope } from './storedSessions.js';
 import { assertInFuture } from './weeklySessions.js';
@@ -83,11 +83,11 @@ async function applyToSeries(
   };
 }
 
-function describeMove({ session, laterEdits }: AppliedEdit, sessionTime: string): string {
-  if (!laterEdits.some(({ changes }) => changes.startsAt)) return `It's now ${sessionTime}.`;
+function describeMove({ session, laterEdits }: AppliedEdit): string {
+  if (!laterEdits.some(({ changes }) => changes.startsAt)) return `It's now ${SESSION_TIME}.`;
   return session.overriddenFields.includes('startsAt')
-    ? `It's now ${sessionTime}. Later sessions start at that time too.`
-    : `It's now every week from ${sessionTime}.`;
+    ? `It's now ${SESSION_TIME}. Later sessions start at that time too.`
+    : `It's now every week from ${SESSION_TIME}.`;
 }
 
 /** Notifies attendees of a change of time, duration, link or host, but not of a text change. */
@@ -105,8 +105,7 @@ async function notifyOfEdit(
       otherHostIds: laterEdits.map(({ formerHostId }) => formerHostId),
       title: `${session.title} has ${startsAt ? 'moved' : 'changed'}`,
       isEmailed: Boolean(startsAt),
-      formatBody: (sessionTime) =>
-        startsAt ? describeMove(edit, sessionTime) : `Check the details for ${sessionTime}.`,
+      body: startsAt ? describeMove(edit) : `Check the details for ${SESSION_TIME}.`,
     });
   }
   if (hostId) {

@@ -11,7 +11,7 @@ import { attachMedia } from '../media/files.js';
 import type { User } from '../members.js';
 import { lockStaff } from '../team/staff.js';
 import { assertNoEditConflict } from '../versions.js';
-import { notifyAttendees, notifyOfNewGroupSession } from './notices.js';
+import { notifyAttendees, notifyOfNewGroupSession, SESSION_TIME } from './notices.js';
 import { createSeries, endSeriesAfter } from './series.js';
 import { assertNotEnded, lockWeeklySession, pickVersionedFields, type Scope } from './storedSessions.js';
 
@@ -86,8 +86,9 @@ export function cancelWeeklySession(
       otherHostIds: deletedSessions.map(({ hostId }) => hostId),
       title: `${session.title} is cancelled`,
       isEmailed: true,
-      formatBody: (sessionTime) =>
-        endsSeries ? `It won't meet on ${sessionTime} or after that.` : `It won't meet on ${sessionTime}.`,
+      body: endsSeries
+        ? `It won't meet on ${SESSION_TIME} or after that.`
+        : `It won't meet on ${SESSION_TIME}.`,
     });
   });
 }
@@ -115,8 +116,8 @@ export function saveRecording(
     }
     await notifyAttendees(transaction, session, {
       authorId: editor.id,
-      title: 'A new recording is ready',
-      formatBody: () => `Watch ${session.title} whenever suits you.`,
+      title: `The recording of ${session.title} is ready`,
+      body: 'Watch it whenever suits you.',
     });
   });
 }

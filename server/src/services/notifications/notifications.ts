@@ -1,5 +1,6 @@
 import { and, count, eq, getTableColumns, inArray, isNull, ne, notExists, or, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { v5 as createNameBasedUuid } from 'uuid';
 import type { Notification } from '../../adapters/notifier.js';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
@@ -23,9 +24,11 @@ const MIN_BROADCAST_SIZE = 20;
  * When they name a user, set `namedUserId`.
  */
 export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'target'> &
-  Partial<Pick<Notification, 'namedUserId'>> & {
+  Partial<Pick<Notification, 'namedUserId' | 'createdAt'>> & {
     /** Also emails it while it is unread. Its category needs an email switch in `CATEGORY_RULES`. */
     email?: boolean | EmailTiming;
+    /** A user gets one notification per key, so a job that is retried repeats none. */
+    idempotencyKey?: string;
   };
 
 const hasTargetField = (field: string) => sql`${notifications.target} ? ${field}`;
@@ -77,18 +80,29 @@ export const deliverNotificationsJob = defineJob({
 export async function notifyUsers(
   context: Context,
   userIds: string[],
-  { email, ...content }: NotificationContent,
+  { email, idempotencyKey, ...content }: NotificationContent,
 ): Promise<void> {
-  const createdAt = context.clock.now();
+  const { createdAt = context.clock.now() } = content;
   const emailWindow = email
     ? calculateEmailWindow(content.category, createdAt, email === true ? {} : email)
     : {};
+  const deriveId = (userId: string) => idempotencyKey && createNameBasedUuid(idempotencyKey, userId);
   for (let offset = 0; offset < userIds.length; offset += INSERT_BATCH_SIZE) {
     const batchUserIds = userIds.slice(offset, offset + INSERT_BATCH_SIZE);
     const rows = await context.db
       .insert(notifications)
-      .values(batchUserIds.map((userId) => ({ ...content, ...emailWindow, userId, createdAt })))
+      .values(
+        batchUserIds.map((userId) => ({
+          ...content,
+          ...emailWindow,
+          id: deriveId(userId),
+          userId,
+          createdAt,
+        })),
+      )
+      .onConflictDoNothing()
       .returning({ id: notifications.id });
+    if (rows.length === 0) continue;
     await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
   }
 }
