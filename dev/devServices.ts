@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../src/services/deviceServices';
 import type { Services } from '../src/services/services';
+import { fakeBackgroundTask } from './closedApp';
 import { DEV_API_URL } from './controlApi';
 import { createFakeBilling } from './fakeBilling';
 import { fakeHealthSource, fakeNotifier } from './habitFakes';
@@ -34,6 +35,7 @@ export function createDevServices(): Services {
   return {
     ...createDeviceServices(DEV_API_URL, DEV_LINKS),
     billing: createFakeBilling(),
+    ...(fakeBackgroundTask && { backgroundTask: fakeBackgroundTask }),
     ...(fakeHealthSource && { healthSource: fakeHealthSource }),
     ...(fakeNotifier && { notifier: fakeNotifier }),
     ...(Platform.OS === 'web' && createPreviewServices()),

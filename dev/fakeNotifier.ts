@@ -1,6 +1,11 @@
 import type { DeviceToken } from '../src/api/generated';
-import type { NotificationPermission, Notifier, ScheduledReminder } from '../src/services/notifier';
-import type { Target } from '../src/utils/targets';
+import type {
+  NotificationPermission,
+  Notifier,
+  RaisedNotification,
+  ScheduledReminder,
+  TapHandler,
+} from '../src/services/notifier';
 import { createMemoryStorage, createStoredState } from './fakeStorage';
 
 export const FAKE_NOTIFIER_STORAGE_KEY = 'fake:notifier';
@@ -14,6 +19,7 @@ export interface FakeNotifierState {
   token: DeviceToken | null;
   scheduled: RecordedReminder[];
   sent: RecordedReminder[];
+  raised: RaisedNotification[];
 }
 
 /** Records reminders. One whose time has passed moves from `scheduled` to `sent`. */
@@ -24,9 +30,12 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
     token: null,
     scheduled: [],
     sent: [],
+    raised: [],
   });
   const { setState } = state;
-  const handlers = new Set<(target: Target) => void>();
+  const handlers = new Set<TapHandler>();
+  /** A tap that launches the app waits for the first handler. */
+  let launchTap: Parameters<TapHandler> | undefined;
 
   function getState(): FakeNotifierState {
     const { scheduled, sent } = state.getState();
@@ -56,7 +65,11 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
       }),
     cancel: async (reminderId) => setState({ scheduled: listOtherReminders(reminderId) }),
     listScheduledIds: async () => getState().scheduled.map(({ id }) => id),
+    raise: async (notification) => setState({ raised: [...getState().raised, notification] }),
+    dismissAll: async () => setState({ raised: [] }),
     onReceive(handler) {
+      if (launchTap) handler(...launchTap);
+      launchTap = undefined;
       handlers.add(handler);
       return () => void handlers.delete(handler);
     },
@@ -65,6 +78,9 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
     ...notifier,
     getState,
     setState,
-    tapNotification: (target: Target) => handlers.forEach((handler) => handler(target)),
+    tapNotification(...tap: Parameters<TapHandler>) {
+      if (handlers.size === 0) launchTap = tap;
+      handlers.forEach((handler) => handler(...tap));
+    },
   };
 }

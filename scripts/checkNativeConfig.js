@@ -32,6 +32,7 @@ const EXPECTED_ANDROID_PERMISSIONS = [
   'RECORD_AUDIO',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
+  'health.READ_HEALTH_DATA_IN_BACKGROUND',
   'health.READ_HYDRATION',
   'health.READ_SLEEP',
   'health.READ_STEPS',
@@ -73,6 +74,17 @@ function checkProjects(projectDirectory) {
   assert.deepEqual(listNames(releaseTexts), EXPECTED_USAGE_KEYS);
   for (const [, key, text] of releaseTexts)
     assert.match(text, /^Sorrel /, `${key} has the default text "${text}"`);
+
+  assert.equal(
+    findMatches('ios/Sorrel/Info.plist', /<string>processing<\/string>/g).length,
+    1,
+    'background mode',
+  );
+  assert.equal(
+    findMatches('ios/Sorrel/Info.plist', /com\.expo\.modules\.backgroundtask\.processing/g).length,
+    1,
+    'background task identifier count',
+  );
 
   const manifestFile = 'android/app/src/main/AndroidManifest.xml';
   const permissions = findMatches(

@@ -4,15 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { configureApiClient } from './api/apiClient';
-import { restoreAuthSession } from './api/authSession';
-import { configureUploads } from './api/uploads';
 import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import { subscribeToDeviceState } from './offline/queryClient';
 import { ErrorBoundary } from './screens/accounts/startup/ErrorBoundary';
-import { configureErrorReporting } from './services/errorReporting';
 import type { Services } from './services/services';
+import { startServices } from './startServices';
 import { fontAssets } from './theme';
 import { configureTimeZone } from './utils/timeZone';
 
@@ -23,10 +20,7 @@ export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
 
   useEffect(() => {
-    configureApiClient(services.apiUrl);
-    configureErrorReporting(services.reportError);
-    configureUploads(services.fileUploader);
-    void restoreAuthSession(services.tokenStorage);
+    void startServices(services);
     return subscribeToDeviceState();
   }, [services]);
 

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { getCurrentUserOptions } from './api/generated/@tanstack/react-query.gen';
 import { useAccountScope } from './hooks/accounts/useAccountScope';
+import { stopPhoneNotifications } from './hooks/notifications/phoneNotifications';
 import { AccountContext } from './hooks/useAccount';
 import { createQueryClient } from './offline/queryClient';
 import { AccountLoadingScreen } from './screens/accounts/startup/AccountLoadingScreen';
@@ -39,12 +40,12 @@ export function AppProviders({ services, children }: ChildrenProps & { services:
 
 function SignedOutProviders({ children }: ChildrenProps) {
   const [queryClient] = useState(createQueryClient);
-  const { deleteCachedFiles } = useServices();
+  const services = useServices();
   // Covers every way that an auth session ends. A failure is retried at the next signed-out start.
-  useEffect(
-    () => void deleteCachedFiles().catch((error) => reportError('deleteCachedFiles', error)),
-    [deleteCachedFiles],
-  );
+  useEffect(() => {
+    services.deleteCachedFiles().catch((error) => reportError('deleteCachedFiles', error));
+    stopPhoneNotifications(services).catch((error) => reportError('stopPhoneNotifications', error));
+  }, [services]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

@@ -1,3 +1,4 @@
+import { createFakeBackgroundTask } from '../dev/fakeBackgroundTask';
 import { createFakeHealthSource } from '../dev/fakeHealthSource';
 import { createFakeNotifier } from '../dev/fakeNotifier';
 import { unavailableBilling } from '../src/services/billing';
@@ -25,6 +26,7 @@ export function createCredentials(accountId: string): Credentials {
 export function createTestServices(accountId: string | undefined): Services {
   return {
     apiUrl: API_URL,
+    backgroundTask: createFakeBackgroundTask(),
     billing: unavailableBilling,
     calendar: { openEventEditor: jest.fn().mockResolvedValue('opened') },
     deleteCachedFiles: jest.fn().mockResolvedValue(undefined),

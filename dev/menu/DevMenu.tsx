@@ -5,6 +5,7 @@ import { AppText, IconButton, Row } from '../../src/components';
 import { colors, radii, spacing } from '../../src/theme';
 import { PREVIEW_STORAGE_KEYS } from '../preview/storageKeys';
 import { AccountsSection } from './AccountsSection';
+import { BackgroundSection } from './BackgroundSection';
 import { BillingSection } from './BillingSection';
 import { CohortsSection } from './CohortsSection';
 import { CloseMenuContext } from './DevSection';
@@ -17,6 +18,7 @@ const SECTIONS = [
   BillingSection,
   HealthSection,
   RemindersSection,
+  BackgroundSection,
   EmailsSection,
 ];
 

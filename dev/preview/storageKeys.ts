@@ -3,6 +3,7 @@ export const PREVIEW_STORAGE_KEYS = {
   apiUrl: 'preview:apiUrl',
   credentials: 'preview:credentials',
   deviceKey: 'preview:deviceKey',
+  isAppClosed: 'preview:isAppClosed',
   isDevMenuHidden: 'preview:isDevMenuHidden',
   isEmailBannerHidden: 'preview:isEmailBannerHidden',
   isMediaAccessDenied: 'preview:isMediaAccessDenied',

@@ -66,7 +66,7 @@ export const test = base.extend<ScreenshotFixtures, { demoServer: void }>({
   capture: ({}, use, testInfo) =>
     use(async (page, name) => {
       const area = path.basename(testInfo.file, '.screens.ts');
-      await expect(page.locator('#root')).toContainText(/\S/);
+      await expect(page.locator('#root, [role=main]').first()).toContainText(/\S/);
       for (const phone of PHONES) {
         await emulatePhone(page, phone);
         await waitForStableFrame(page);

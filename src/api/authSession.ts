@@ -9,6 +9,7 @@ import { refreshSession } from './generated';
 let tokenStorage: TokenStorage;
 let credentials: Credentials | null = null;
 let deviceKey: string | undefined;
+let restoration: Promise<void> | null = null;
 let pendingRefresh: Promise<void> | null = null;
 
 function setCredentials(
@@ -43,8 +44,18 @@ async function loadOrCreateDeviceKey(storage: TokenStorage): Promise<string> {
 export async function restoreAuthSession(storage: TokenStorage): Promise<void> {
   tokenStorage = storage;
   deviceKey = await loadOrCreateDeviceKey(storage).catch((error) => void reportError('loadDeviceKey', error));
-  const storedCredentials = await storage.load().catch((error) => reportError('loadCredentials', error));
+  const storedCredentials = await storage.load().catch((error) => {
+    reportError('loadCredentials', error);
+    // The keychain is unreadable until the first unlock after a reboot, so the next caller loads again.
+    restoration = null;
+  });
   setCredentials(storedCredentials ?? null);
+}
+
+/** Shares one `restoreAuthSession`: a second load could replace tokens that a refresh has rotated since. */
+export function restoreAuthSessionOnce(storage: TokenStorage): Promise<void> {
+  if (!restoration || storage !== tokenStorage) restoration = restoreAuthSession(storage);
+  return restoration;
 }
 
 export async function saveAuthSession(nextCredentials: Credentials): Promise<void> {

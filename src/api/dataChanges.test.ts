@@ -74,3 +74,17 @@ it('replaces a first request that started before the change', async () => {
 
   expect(observer.getCurrentResult().data).toBe('after');
 });
+
+it("refetches only a broadcast's operations, after a random delay", async () => {
+  jest.spyOn(Math, 'random').mockReturnValue(0.5);
+  const fetchCount = mountQuery('getUnreadNotificationCount');
+  const fetchQueue = mountQuery('listReviewQueue');
+
+  scheduler.scheduleRefetch({ topic: 'broadcast' });
+
+  await jest.advanceTimersByTimeAsync(7_000);
+  expect(fetchCount).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1_000);
+  expect(fetchCount).toHaveBeenCalledTimes(1);
+  expect(fetchQueue).not.toHaveBeenCalled();
+});

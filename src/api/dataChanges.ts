@@ -1,10 +1,14 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { DataChangedEvent, DataTopic } from './generated';
+import type { DataChangedEvent } from './generated';
 import { parseQueryKey, type OperationId } from './queryKeys';
 
 /** Events that arrive within this delay share one refetch. */
 const BATCH_DELAY_MS = 300;
+
+/** A `data:changed` event, or a `notification:new` event that many users receive at once. */
+type ChangeEvent = DataChangedEvent | { topic: 'broadcast'; memberId?: undefined };
+type Topic = ChangeEvent['topic'];
 
 interface TopicRule {
   operationIds: OperationId[];
@@ -15,7 +19,11 @@ interface TopicRule {
 const NOTIFICATION_OPERATIONS: OperationId[] = ['listNotifications', 'getUnreadNotificationCount'];
 const ROSTER_OPERATIONS: OperationId[] = ['listRosterMembers', 'getMemberOverview'];
 
-const TOPIC_RULES: Record<DataTopic, TopicRule> = {
+const TOPIC_RULES: Record<Topic, TopicRule> = {
+  broadcast: {
+    operationIds: [...NOTIFICATION_OPERATIONS, 'getTodaySummary', 'listGroupSessions', 'getGroupSession'],
+    maxJitterMs: 15_000,
+  },
   forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
   forumSettings: { operationIds: ['getForum', 'listForumPosts'], maxJitterMs: 4_000 },
   groupSessions: { operationIds: ['listGroupSessions', 'getGroupSession'], maxJitterMs: 4_000 },
@@ -51,18 +59,18 @@ const TOPIC_RULES: Record<DataTopic, TopicRule> = {
   },
 };
 
-function isAffected(queryKey: QueryKey, { topic, memberId }: DataChangedEvent): boolean {
+function isAffected(queryKey: QueryKey, { topic, memberId }: ChangeEvent): boolean {
   const { operationId, request } = parseQueryKey(queryKey);
   const keyMemberId = request.path?.memberId;
   const isOtherMember = memberId && keyMemberId && keyMemberId !== memberId;
   return TOPIC_RULES[topic].operationIds.includes(operationId) && !isOtherMember;
 }
 
-/** Turns `data:changed` events into invalidations, with at most one pending per topic. */
+/** Turns change events into invalidations, with at most one pending per topic. */
 export function createChangeScheduler(queryClient: QueryClient) {
-  const batches = new Map<DataTopic, { events: DataChangedEvent[]; timer: ReturnType<typeof setTimeout> }>();
+  const batches = new Map<Topic, { events: ChangeEvent[]; timer: ReturnType<typeof setTimeout> }>();
 
-  async function refetchBatch(topic: DataTopic, events: DataChangedEvent[]): Promise<void> {
+  async function refetchBatch(topic: Topic, events: ChangeEvent[]): Promise<void> {
     batches.delete(topic);
     const filters = {
       predicate: ({ queryKey }: { queryKey: QueryKey }) =>
@@ -73,7 +81,7 @@ export function createChangeScheduler(queryClient: QueryClient) {
     await queryClient.invalidateQueries(filters);
   }
 
-  function scheduleRefetch(event: DataChangedEvent): void {
+  function scheduleRefetch(event: ChangeEvent): void {
     const { topic } = event;
     // A newer server can emit a topic that this release does not know.
     if (!(topic in TOPIC_RULES)) return;

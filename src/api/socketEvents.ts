@@ -6,7 +6,7 @@ import type {
   MessagePage,
   MessagesRead,
   NewMessage,
-  Notification,
+  NotificationCreated,
   ReadRequest,
   ThreadJoin,
   ThreadUnreadCounts,
@@ -18,7 +18,7 @@ export type ServerEvents = {
   'data:changed': (event: DataChangedEvent) => void;
   'message:new': (event: MessageCreated) => void;
   'message:read': (receipt: MessagesRead) => void;
-  'notification:new': (notification: Notification) => void;
+  'notification:new': (notification: NotificationCreated) => void;
 };
 
 /** Events that the app emits through `sendSocketRequest`, with the result that acknowledges each. */

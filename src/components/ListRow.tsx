@@ -78,16 +78,18 @@ export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' 
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** The switch's name for screen readers. Default: `title`. */
+  switchLabel?: string;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowProps) {
+export function SwitchRow({ value, onChange, disabled, switchLabel, ...rowProps }: SwitchRowProps) {
   return (
     <ListRow
       {...rowProps}
       control={
         <Switch
           // A native Switch ignores `aria-label`.
-          accessibilityLabel={rowProps.title}
+          accessibilityLabel={switchLabel ?? rowProps.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

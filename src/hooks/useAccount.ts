@@ -21,11 +21,14 @@ export function useAccount(): CurrentUser {
 }
 
 /** True for a member with access and a submitted intake. */
-export function useIsEnrolledMember(): boolean {
-  const { member } = useAccount();
+export function isEnrolledMember({ member }: CurrentUser): boolean {
   return (
     member !== null && member.hasIntake && (member.status === 'onboarding' || member.status === 'active')
   );
+}
+
+export function useIsEnrolledMember(): boolean {
+  return isEnrolledMember(useAccount());
 }
 
 export function useIsLeadOrAdmin(): boolean {
@@ -42,13 +45,19 @@ export function useUpdateAccount() {
   });
 }
 
+/** The phone's time zone, if it differs from the account's. */
+export function findNewTimezone(account: CurrentUser): string | undefined {
+  const timezone = getCalendars()[0].timeZone;
+  return timezone && timezone !== account.timezone ? timezone : undefined;
+}
+
 /** Keeps the account's time zone equal to the phone's. */
 export function useTimezoneSync(): void {
   const account = useAccount();
   const { mutate: updateAccount } = useUpdateAccount();
 
   useOnForeground(() => {
-    const timezone = getCalendars()[0].timeZone;
-    if (timezone && timezone !== account.timezone) updateAccount({ body: { timezone } });
+    const timezone = findNewTimezone(account);
+    if (timezone) updateAccount({ body: { timezone } });
   }, !useIsOffline());
 }

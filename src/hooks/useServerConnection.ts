@@ -23,10 +23,9 @@ export function useServerConnection(): void {
   useOnForeground(flushQueues, !useIsOffline());
   useDataChanges();
 
-  // Only mounted queries refetch. A notification accompanies every change that another user makes.
+  // Only mounted queries refetch.
   const invalidateQueries = () => void queryClient.invalidateQueries();
   useSocketEvent('account:changed', invalidateQueries);
-  useSocketEvent('notification:new', invalidateQueries);
   useSocketEvent('connect', () => {
     useConnectivityStore.setState({ isServerReachable: true });
     // Events are delivered at most once, so any that were emitted while disconnected are lost.

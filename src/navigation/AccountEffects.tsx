@@ -2,6 +2,7 @@ import { usePurchaseRecovery } from '../hooks/billing/usePurchaseVerification';
 import { useDeviceTokenRegistration } from '../hooks/habits/useReminders';
 import { useUploadFailureToast } from '../hooks/media/useUploadFailureToast';
 import { useMessageEvents } from '../hooks/messages/useInbox';
+import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
 import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
 import { useServerConnection } from '../hooks/useServerConnection';
 import { useEmailPrompt } from '../screens/accounts/email/useEmailPrompt';
@@ -17,6 +18,7 @@ export function AccountEffects() {
   useEmailPrompt();
   usePurchaseRecovery();
   useDeviceTokenRegistration();
+  useNotificationDelivery();
   useUploadFailureToast();
   return useIsEnrolledMember() ? <MemberEffects /> : null;
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useAutomaticHealthSync } from '../hooks/habits/useHealthSync';
-import { useNotificationTaps, useReminderSchedule } from '../hooks/habits/useReminders';
+import { useReminderSchedule } from '../hooks/habits/useReminders';
 import { useOfflinePrefetch } from '../hooks/today/useOfflinePrefetch';
 import { useTodaySummaryOptions } from '../hooks/useDays';
 
@@ -15,6 +15,5 @@ function DeferredEffects() {
   useOfflinePrefetch();
   useAutomaticHealthSync();
   useReminderSchedule();
-  useNotificationTaps();
   return null;
 }

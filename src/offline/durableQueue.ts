@@ -35,6 +35,7 @@ interface Connection<Payload> {
   unsavedIds: Set<number>;
   lastId: number;
   isSending: boolean;
+  idleListeners: (() => void)[];
   retryCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
 }
@@ -116,7 +117,14 @@ export function createDurableQueue<Payload>({
     }
 
     connection.isSending = false;
+    for (const listener of connection.idleListeners.splice(0)) listener();
     if (connection === current) onIdle?.(connection.context);
+  }
+
+  /** Like `flush`, but also waits for sending that is already under way. Does not wait for a retry. */
+  function drain(): Promise<void> {
+    const connection = current;
+    return connection?.isSending ? new Promise((resolve) => connection.idleListeners.push(resolve)) : flush();
   }
 
   function close(): void {
@@ -137,6 +145,7 @@ export function createDurableQueue<Payload>({
       unsavedIds: new Set(),
       lastId: 0,
       isSending: false,
+      idleListeners: [],
       retryCount: 0,
     };
     current = connection;
@@ -179,7 +188,7 @@ export function createDurableQueue<Payload>({
     await Promise.all(store.getState().map(discard));
   }
 
-  return { store, open, close, flush, enqueue, retry, discard, discardAll };
+  return { store, open, close, flush, drain, enqueue, retry, discard, discardAll };
 }
 
 export type DurableQueue<Payload> = ReturnType<typeof createDurableQueue<Payload>>;

@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+import { createDeviceBackgroundTask } from './backgroundTask';
 import { unavailableBilling } from './billing';
 import { deleteCachedFiles } from './cachedFiles';
 import { createDeviceCalendar } from './calendar';
@@ -16,6 +17,7 @@ import { createSecureTokenStorage } from './tokenStorage';
 export function createDeviceServices(apiUrl: string, links: Services['links']): Services {
   return {
     apiUrl,
+    backgroundTask: createDeviceBackgroundTask(),
     billing: unavailableBilling,
     calendar: createDeviceCalendar(),
     deleteCachedFiles,

@@ -73,7 +73,7 @@ test('reports the tap that launched the app', () => {
 
   notifier.onReceive(handler);
 
-  expect(handler.mock.calls).toEqual([[STEPS_TARGET]]);
+  expect(handler.mock.calls).toEqual([[STEPS_TARGET, undefined]]);
 });
 
 test('clears the tap that launched the app', () => {
@@ -90,7 +90,7 @@ test('reports a tap while the app runs', () => {
 
   library.addNotificationResponseReceivedListener.mock.lastCall[0](createResponse({ target: STEPS_TARGET }));
 
-  expect(handler.mock.calls).toEqual([[STEPS_TARGET]]);
+  expect(handler.mock.calls).toEqual([[STEPS_TARGET, undefined]]);
 });
 
 test('reports the habit of a reminder that version 1 scheduled', () => {
@@ -99,5 +99,22 @@ test('reports the habit of a reminder that version 1 scheduled', () => {
 
   notifier.onReceive(handler);
 
-  expect(handler.mock.calls).toEqual([[{ kind: 'habit', habitKey: 'mood_1_5' }]]);
+  expect(handler.mock.calls).toEqual([[{ kind: 'habit', habitKey: 'mood_1_5' }, undefined]]);
+});
+
+test('raises a notification at once, on the updates channel', async () => {
+  await notifier.raise({ id: 'id-1', title: 'New message', body: '', target: { kind: 'messages' } });
+
+  expect(library.scheduleNotificationAsync.mock.lastCall[0].trigger).toEqual({ channelId: 'updates' });
+});
+
+test('reports the target and id of a raised notification that is tapped', async () => {
+  await notifier.raise({ id: 'id-1', title: 'New message', body: '', target: { kind: 'messages' } });
+  const { data } = library.scheduleNotificationAsync.mock.lastCall[0].content;
+  library.getLastNotificationResponse.mockReturnValueOnce(createResponse(data));
+  const handler = jest.fn();
+
+  notifier.onReceive(handler);
+
+  expect(handler.mock.calls).toEqual([[{ kind: 'messages' }, 'id-1']]);
 });

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { DeviceToken, HabitKey } from '../api/generated';
+import type { DeviceToken, HabitKey, Notification } from '../api/generated';
 import type { Target } from '../utils/targets';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
@@ -14,6 +14,11 @@ export interface ScheduledReminder {
   target: Target;
 }
 
+export type RaisedNotification = Pick<Notification, 'id' | 'title' | 'body' | 'target'>;
+
+/** A habit reminder has no `notificationId`. */
+export type TapHandler = (target: Target, notificationId?: string) => void;
+
 export interface Notifier {
   /** Never prompts. */
   getPermission(): Promise<NotificationPermission>;
@@ -23,11 +28,16 @@ export interface Notifier {
   schedule(reminder: ScheduledReminder): Promise<void>;
   cancel(reminderId: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  /** Shows a notification of the server at once. */
+  raise(notification: RaisedNotification): Promise<void>;
+  /** Removes every notification that the phone shows. Scheduled reminders stay. */
+  dismissAll(): Promise<void>;
   /** Calls `handler` for each tapped notification, including one that launched the app. Returns the unsubscribe function. */
-  onReceive(handler: (target: Target) => void): () => void;
+  onReceive(handler: TapHandler): () => void;
 }
 
 const CHANNEL_ID = 'reminders';
+const UPDATES_CHANNEL_ID = 'updates';
 
 /** Android 13 shows the permission prompt only after a channel exists. */
 async function createChannel(): Promise<void> {
@@ -80,6 +90,21 @@ export function createDeviceNotifier(): Notifier {
     cancel: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
     listScheduledIds: async () =>
       (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+    async raise({ id, title, body, target }) {
+      const isAndroid = Platform.OS === 'android';
+      if (isAndroid) {
+        await Notifications.setNotificationChannelAsync(UPDATES_CHANNEL_ID, {
+          name: 'Messages and updates',
+          importance: Notifications.AndroidImportance.DEFAULT,
+        });
+      }
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { title, body, sound: true, data: { target, notificationId: id } },
+        trigger: isAndroid ? { channelId: UPDATES_CHANNEL_ID } : null,
+      });
+    },
+    dismissAll: () => Notifications.dismissAllNotificationsAsync(),
     onReceive(handler) {
       // Without a handler, a notification that fires while the app is open is not shown.
       Notifications.setNotificationHandler({
@@ -91,10 +116,11 @@ export function createDeviceNotifier(): Notifier {
         }),
       });
       function handleResponse(response: Notifications.NotificationResponse | null) {
-        const target = readTarget(response?.notification.request.content.data ?? {});
+        const data = response?.notification.request.content.data ?? {};
+        const target = readTarget(data);
         if (!target) return;
         Notifications.clearLastNotificationResponse();
-        handler(target);
+        handler(target, data.notificationId as string | undefined);
       }
       handleResponse(Notifications.getLastNotificationResponse());
       const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

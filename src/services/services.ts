@@ -1,6 +1,7 @@
 import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
+import type { BackgroundTask } from './backgroundTask';
 import type { Billing } from './billing';
 import type { Calendar } from './calendar';
 import type { ErrorReporter } from './errorReporting';
@@ -14,6 +15,7 @@ import type { TokenStorage } from './tokenStorage';
 /** Everything that differs between the release entry, the dev entry and tests. */
 export interface Services {
   apiUrl: string;
+  backgroundTask: BackgroundTask;
   billing: Billing;
   calendar: Calendar;
   /** Replaces the native date and time picker. */

@@ -2,6 +2,7 @@ import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-q
 
 import { saveHealthReadings, type HealthSync } from '../../api/generated';
 import { invalidateOperations } from '../../api/queryKeys';
+import type { HealthSource } from '../../services/health/healthSource';
 import { useServices } from '../../services/services';
 import { useIsOffline } from '../../stores/connectivity';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
@@ -28,7 +29,21 @@ function getSyncStartDate(lastSyncedAt: HealthSync['lastSyncedAt'], today: strin
   return lastSyncDate < getStartOfLastDays(MIN_SYNC_DAYS) ? lastSyncDate : getStartOfLastDays(MIN_SYNC_DAYS);
 }
 
-/** Reads the health store and sends the totals in one request. */
+/** Reads the health store and sends the totals in one request. Resolves to false if it has none. */
+export async function sendHealthReadings(
+  healthSource: HealthSource,
+  memberId: string,
+  lastSyncedAt: HealthSync['lastSyncedAt'],
+): Promise<boolean> {
+  const today = toLocalDate();
+  const readings = await healthSource.readDailyTotals(getSyncStartDate(lastSyncedAt, today), today);
+  // An empty result can mean denied access, so lastSyncedAt stays and the next sync covers the same days.
+  if (readings.length === 0) return false;
+
+  await saveHealthReadings({ path: { memberId }, body: { readings } });
+  return true;
+}
+
 export function useSyncHealth() {
   const queryClient = useQueryClient();
   const { healthSource } = useServices();
@@ -45,12 +60,7 @@ export function useSyncHealth() {
       if (access !== 'granted') return access;
       if (mode !== 'sync') await updateSettings({ isHealthSyncEnabled: true });
 
-      const today = toLocalDate();
-      const readings = await healthSource.readDailyTotals(getSyncStartDate(lastSyncedAt, today), today);
-      // An empty result can mean denied access, so lastSyncedAt stays and the next sync covers the same days.
-      if (readings.length === 0) return 'noData';
-
-      await saveHealthReadings({ path: { memberId }, body: { readings } });
+      if (!(await sendHealthReadings(healthSource, memberId, lastSyncedAt))) return 'noData';
       void invalidateOperations(queryClient, [
         'getHabitSettings',
         'getProgressSummary',

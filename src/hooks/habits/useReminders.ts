@@ -1,26 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
-import { create } from 'zustand';
 
 import { saveDeviceToken } from '../../api/generated';
 import { reportError } from '../../services/errorReporting';
-import type { NotificationPermission, Notifier, ScheduledReminder } from '../../services/notifier';
+import type { Notifier, ScheduledReminder } from '../../services/notifier';
 import { useServices } from '../../services/services';
 import { useIsOffline } from '../../stores/connectivity';
 import { planReminders } from '../../utils/reminders';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { useTodaySummary } from '../useDays';
 import { useLocalToday } from '../useLocalToday';
 import { useOnForeground } from '../useOnForeground';
-import { useOpenTarget } from '../useOpenTarget';
 import { useHabitHistory, useHabitSettings } from './useHabits';
-
-const usePermissionStore = create<{ permission: NotificationPermission | null }>(() => ({
-  permission: null,
-}));
 
 let lastReconciliation = Promise.resolve();
 
 /** Makes the phone's pending notifications equal `planned`. Calls run one at a time, in order. */
-function reconcileReminders(notifier: Notifier, planned: ScheduledReminder[]): void {
+export function reconcileReminders(notifier: Notifier, planned: ScheduledReminder[]): Promise<void> {
   async function applyDifference() {
     const scheduledIds = await notifier.listScheduledIds();
     for (const id of scheduledIds) {
@@ -36,20 +31,7 @@ function reconcileReminders(notifier: Notifier, planned: ScheduledReminder[]): v
   lastReconciliation = lastReconciliation
     .then(applyDifference)
     .catch((error) => reportError('scheduleReminders', error));
-}
-
-/** The notification permission, or null until it is read. It can change while the app is in the background. */
-export function useNotificationPermission() {
-  const { notifier } = useServices();
-  const permission = usePermissionStore((state) => state.permission);
-  useOnForeground(async () => usePermissionStore.setState({ permission: await notifier.getPermission() }));
-
-  async function requestPermission(): Promise<boolean> {
-    const answer = await notifier.requestPermission();
-    usePermissionStore.setState({ permission: answer });
-    return answer === 'granted';
-  }
-  return { permission, requestPermission };
+  return lastReconciliation;
 }
 
 /** Reconciles reminders after each log, sync, foreground and settings change, and at midnight. */
@@ -66,7 +48,7 @@ export function useReminderSchedule(): void {
   function updateSchedule() {
     if (!settings || permission === null) return;
     const reminders = permission === 'granted' ? settings.reminders : [];
-    reconcileReminders(notifier, planReminders(reminders, settings.goals, entries ?? [], new Date()));
+    void reconcileReminders(notifier, planReminders(reminders, settings.goals, entries ?? [], new Date()));
   }
   const updateScheduleAfterChange = useEffectEvent(updateSchedule);
 
@@ -78,15 +60,8 @@ export function useReminderSchedule(): void {
 export function useCancelReminders(isEnabled: boolean): void {
   const { notifier } = useServices();
   useEffect(() => {
-    if (isEnabled) reconcileReminders(notifier, []);
+    if (isEnabled) void reconcileReminders(notifier, []);
   }, [notifier, isEnabled]);
-}
-
-/** Opens the target of a tapped notification. */
-export function useNotificationTaps(): void {
-  const { notifier } = useServices();
-  const openTarget = useEffectEvent(useOpenTarget());
-  useEffect(() => notifier.onReceive((target) => openTarget(target)), [notifier]);
 }
 
 /** Registers the push token, if the phone has one. The server deletes it with the auth session. */

@@ -31,7 +31,8 @@ export function useMarkNotificationsRead() {
   return useMutation({
     ...markNotificationsReadMutation(),
     meta: { skipsInvalidation: true },
-    onMutate({ body: { notificationId } }) {
+    onMutate({ body: { notificationId, target } }) {
+      if (target) return;
       const readAt = new Date().toISOString();
       queryClient.setQueryData(
         listNotificationsInfiniteOptions().queryKey,

@@ -1,3 +1,4 @@
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
 import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import { SIGNED_IN_AUDIENCES } from '../audiences';
 import { defineScreen } from '../defineRoute';
@@ -7,6 +8,12 @@ export const notificationsRoutes = {
     component: NotificationsScreen,
     title: 'Notifications',
     path: 'notifications',
+    audiences: SIGNED_IN_AUDIENCES,
+  }),
+  NotificationSettings: defineScreen({
+    component: NotificationSettingsScreen,
+    title: 'Notifications',
+    path: 'settings/notifications',
     audiences: SIGNED_IN_AUDIENCES,
   }),
 };

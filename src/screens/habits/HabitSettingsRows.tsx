@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { HabitSettings } from '../../api/generated';
 import { ListRow, RowGroup } from '../../components';
 import { useHabitSettings } from '../../hooks/habits/useHabits';
-import { useNotificationPermission } from '../../hooks/habits/useReminders';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import type { NotificationPermission } from '../../services/notifier';
 import { HABIT_NAMES } from '../../utils/habits';
 import { HealthSyncSwitch } from './HealthSyncSwitch';

@@ -16,7 +16,7 @@ import {
   TimeField,
 } from '../../components';
 import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/habits/useHabits';
-import { useNotificationPermission } from '../../hooks/habits/useReminders';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { formatTimeOfDay } from '../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';

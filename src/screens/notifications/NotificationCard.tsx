@@ -1,20 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Notification, NotificationCategory } from '../../api/generated';
-import { AppText, Card, IconDisc, Stack, type IconName } from '../../components';
-import { applyOpacity, colors, spacing, type Tone } from '../../theme';
+import type { Notification } from '../../api/generated';
+import { AppText, Card, IconDisc, Stack } from '../../components';
+import { applyOpacity, colors, spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
-
-const CATEGORY_ICONS: Record<NotificationCategory, { name: IconName; tone: Tone }> = {
-  plan: { name: 'restaurant', tone: 'primary' },
-  message: { name: 'chatbubble', tone: 'violet' },
-  review: { name: 'videocam', tone: 'blue' },
-  check_in: { name: 'clipboard', tone: 'primary' },
-  session: { name: 'people', tone: 'amber' },
-  community: { name: 'chatbubbles', tone: 'primary' },
-  billing: { name: 'card', tone: 'amber' },
-  member: { name: 'person', tone: 'blue' },
-};
+import { CATEGORY_APPEARANCE } from './categories';
 
 export function NotificationCard({
   notification,
@@ -24,6 +14,8 @@ export function NotificationCard({
   onPress: () => void;
 }) {
   const { category, title, body, createdAt, readAt } = notification;
+  // A newer server can send a category that this release does not know.
+  const { icon, tone } = CATEGORY_APPEARANCE[category] ?? CATEGORY_APPEARANCE.member;
   const isUnread = readAt === null;
   const relativeTime = formatRelativeTime(createdAt);
 
@@ -33,7 +25,7 @@ export function NotificationCard({
       accessibilityLabel={`${isUnread ? 'Unread. ' : ''}${title}. ${body} ${relativeTime}`}
       style={[styles.card, isUnread && styles.unreadCard]}
     >
-      <IconDisc {...CATEGORY_ICONS[category]} />
+      <IconDisc name={icon} tone={tone} />
       <Stack flex gap={2}>
         <AppText variant="bodyStrong">{title}</AppText>
         <AppText variant="caption" tone="muted">

@@ -1,5 +1,5 @@
 import type { Notification } from '../../api/generated';
-import { EmptyState, ListScreen, SectionHeader, SkeletonCards } from '../../components';
+import { EmptyState, ListScreen, SectionHeader, SkeletonCards, Stack } from '../../components';
 import {
   useMarkNotificationsRead,
   useNotifications,
@@ -8,6 +8,7 @@ import {
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { NotificationCard } from './NotificationCard';
+import { PermissionBanner } from './PermissionBanner';
 
 export function NotificationsScreen() {
   const openTarget = useOpenTarget();
@@ -35,14 +36,17 @@ export function NotificationsScreen() {
       )}
       listHeader={
         notifications?.length ? (
-          <SectionHeader
-            title={unreadCount > 0 ? `${unreadCount} unread` : 'All caught up'}
-            action={
-              unreadCount > 0
-                ? { label: 'Mark all read', icon: 'checkmark-done', onPress: markAllRead }
-                : undefined
-            }
-          />
+          <Stack>
+            <PermissionBanner />
+            <SectionHeader
+              title={unreadCount > 0 ? `${unreadCount} unread` : 'All caught up'}
+              action={
+                unreadCount > 0
+                  ? { label: 'Mark all read', icon: 'checkmark-done', onPress: markAllRead }
+                  : undefined
+              }
+            />
+          </Stack>
         ) : null
       }
       skeleton={<SkeletonCards heights={[88, 88, 88, 88]} />}

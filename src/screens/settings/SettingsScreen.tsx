@@ -34,6 +34,15 @@ export function SettingsScreen() {
 
       <SectionHeader title="Preferences" />
       <UnitsSetting />
+      <RowGroup>
+        <ListRow
+          icon="notifications"
+          iconTone="violet"
+          title="Notifications"
+          subtitle="On your phone and by email"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      </RowGroup>
       {isEnrolledMember && <HabitSettingsRows />}
 
       <SectionHeader title="Account" />

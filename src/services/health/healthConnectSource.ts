@@ -126,7 +126,10 @@ export function createHealthConnectSource(): HealthSource {
     getAccess,
     async requestAccess() {
       if (!(await initializeClient())) return 'unavailable';
-      await requestPermission(RECORD_TYPES.map((recordType) => ({ accessType: 'read', recordType })));
+      await requestPermission([
+        ...RECORD_TYPES.map((recordType) => ({ accessType: 'read' as const, recordType })),
+        { accessType: 'read', recordType: 'BackgroundAccessPermission' },
+      ]);
       return getAccess();
     },
     async readDailyTotals(from, to) {

@@ -2,6 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 
 import { Card, EmptyState, QueryView, Screen, SkeletonCards } from '../../../components';
 import { useCheckIn } from '../../../hooks/coaching/useCheckIns';
+import { useMarkTargetRead } from '../../../hooks/notifications/useMarkTargetRead';
 import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
 import { createMealsTarget } from '../../../utils/mealsTarget';
@@ -15,6 +16,7 @@ export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: st
   const { id: memberId, member } = useAccount();
   const isEnrolled = useIsEnrolledMember();
   const query = useCheckIn(memberId, route.params.checkInId);
+  useMarkTargetRead({ kind: 'check_in', checkInId: route.params.checkInId }, query.data?.repliedAt ?? null);
   const coachName = member?.coach ? getFirstName(member.coach.displayName) : 'Your coach';
   return (
     <Screen onRefresh={query.refetch}>

@@ -18,6 +18,7 @@ import {
   useDeleteSubmission,
   useSetPhotoSetPrivacy,
 } from '../../../hooks/media/useSubmissions';
+import { useMarkTargetRead } from '../../../hooks/notifications/useMarkTargetRead';
 import { FeedbackCard } from './FeedbackCard';
 import { FormCheckVideo } from './FormCheckVideo';
 import { PhotoSetDateField } from './PhotoSetDateField';
@@ -58,6 +59,7 @@ function SubmissionDetail({
   const photoDeletion = useDeletePhoto();
   const { id: submissionId, kind, status, files, refusedPhotos, feedback, isPrivate } = submission;
   const isFormCheck = kind === 'form_check';
+  useMarkTargetRead({ kind: 'submission', submissionId }, feedback.map(({ id }) => id).join() || null);
   useLayoutEffect(
     () => navigation.setOptions({ title: isFormCheck ? 'Form check' : 'Progress photos' }),
     [isFormCheck, navigation],
