@@ -19,6 +19,8 @@ import { readEditList } from './readEditList.js';
 
 /** H.264 and HEVC, which both iOS and Android play. */
 const SUPPORTED_CODECS = ['avc', 'hevc'];
+/** HEVC and its Dolby Vision variant with in-band parameter sets. A remux writes `hvc1` instead. */
+const APPLE_REFUSED_SAMPLE_ENTRIES = ['hev1', 'dvhe'];
 /** The defaults of 8 and 16 MB add up across concurrent uploads. */
 const IO_BUFFER_BYTES = 1024 * 1024;
 
@@ -87,6 +89,23 @@ async function readVideo<Result>(
   }
 }
 
+/** The end of the range that the edit list selects, in seconds, or Infinity without an edit list. */
+async function readTrimEndSeconds(input: Input, sourcePath: string): Promise<number> {
+  const edits = await readVideoEdits(input, sourcePath);
+  const endSeconds = edits.length > 0 ? findTrimEndSeconds(edits) : Infinity;
+  if (endSeconds === null) {
+    throw new Problem('video_has_cuts', 'the edit list must select one continuous range of the video');
+  }
+  return endSeconds;
+}
+
+/** mediabunny ignores a short write, so a disk that fills during the last one shows only on reading back. */
+function measureRemuxedVideo(outputPath: string) {
+  return readVideo(outputPath, measureVideo).catch(() => {
+    throw new Problem('media_storage_unavailable', 'MEDIA_DIRECTORY did not store the whole video');
+  });
+}
+
 /**
  * Enforces the duration limit on the range that the edit list selects, then copies that range without
  * location tags.
@@ -94,11 +113,7 @@ async function readVideo<Result>(
 export async function processMemberVideo(sourcePath: string, outputPath: string) {
   await readVideo(sourcePath, async (input) => {
     const { durationSeconds: untrimmedSeconds } = await measureVideo(input);
-    const edits = await readVideoEdits(input, sourcePath);
-    const endSeconds = edits.length > 0 ? findTrimEndSeconds(edits) : Infinity;
-    if (endSeconds === null) {
-      throw new Problem('video_has_cuts', 'the edit list must select one continuous range of the video');
-    }
+    const endSeconds = await readTrimEndSeconds(input, sourcePath);
     const durationSeconds = Math.min(untrimmedSeconds, endSeconds);
     if (durationSeconds > MAX_VIDEO_SECONDS + VIDEO_TOLERANCE_SECONDS) {
       throw new Problem(
@@ -108,14 +123,25 @@ export async function processMemberVideo(sourcePath: string, outputPath: string)
     }
     await remuxWithoutTags(input, outputPath, endSeconds);
   });
-  // mediabunny ignores a short write, so a disk that fills during the last one shows only on reading back.
-  return readVideo(outputPath, measureVideo).catch(() => {
-    throw new Problem('media_storage_unavailable', 'MEDIA_DIRECTORY did not store the whole video');
-  });
+  return measureRemuxedVideo(outputPath);
 }
 
-/** Measures the playback duration of a content video or group session recording, without modifying its bytes. */
+async function isPlayableOnApple(input: Input): Promise<boolean> {
+  const sampleEntry = await (await getVideoTrack(input)).getInternalCodecId();
+  return !APPLE_REFUSED_SAMPLE_ENTRIES.includes(String(sampleEntry));
+}
+
+/**
+ * Stores a content video or group session recording and measures its playback duration. Its bytes stay
+ * unmodified if Apple's players accept them.
+ */
 export async function processOrganizationVideo(sourcePath: string, outputPath: string) {
+  if (!(await readVideo(sourcePath, isPlayableOnApple))) {
+    await readVideo(sourcePath, async (input) =>
+      remuxWithoutTags(input, outputPath, await readTrimEndSeconds(input, sourcePath)),
+    );
+    return measureRemuxedVideo(outputPath);
+  }
   const measurements = await readVideo(sourcePath, async (input) => {
     const untrimmed = await measureVideo(input);
     const edits = await readVideoEdits(input, sourcePath);
