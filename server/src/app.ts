@@ -6,6 +6,7 @@ import { createProblemHandler, rejectUnknownRoute } from './middleware/problems.
 import { createRequestLog } from './middleware/requestLog.js';
 import { createRouter } from './routes/createRouter.js';
 import { routes } from './routes/index.js';
+import { FORM_PATHS } from './routes/settings/deletionPages.js';
 
 const MAX_JSON_BYTES = 256 * 1024;
 const LOCAL_PROXY_ADDRESSES = ['127.0.0.1', '::1'];
@@ -24,6 +25,7 @@ export function createApp(context: Context): Express {
   });
   app.use(compression());
   app.use(express.json({ limit: MAX_JSON_BYTES }));
+  app.post([...FORM_PATHS], express.urlencoded());
   app.use(createRouter(context, routes));
   app.use(rejectUnknownRoute);
   app.use(createProblemHandler(context.logger));

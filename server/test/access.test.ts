@@ -24,9 +24,11 @@ test('only these operations are public', () => {
   expect(publicOperationIds.sort()).toEqual([
     'checkHealth',
     'createErrorReport',
+    'getDeletionPage',
     'getMediaContent',
     'getOpenAppPage',
     'getRecipePicture',
+    'getResetCodePage',
     'getUnsubscribePage',
     'receiveStoreNotification',
     'redeemInvitation',
@@ -36,6 +38,9 @@ test('only these operations are public', () => {
     'signIn',
     'signOut',
     'signUp',
+    'submitDeletionForm',
+    'submitNewPasswordForm',
+    'submitResetCodeForm',
     'unsubscribeFromEmails',
   ]);
 });

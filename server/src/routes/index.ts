@@ -38,6 +38,7 @@ import { recipePictureRoutes } from './nutrition/recipePictures.js';
 import { recipeRoutes } from './nutrition/recipes.js';
 import { onboardingRoutes } from './onboarding/onboarding.js';
 import { accountSettingsRoutes } from './settings/accountSettings.js';
+import { deletionPageRoutes } from './settings/deletionPages.js';
 import { todayRoutes } from './today/today.js';
 import { contentItemRoutes } from './training/contentItems.js';
 import { exerciseRoutes } from './training/exercises.js';
@@ -87,6 +88,7 @@ export const routes = [
   ...recipePictureRoutes,
   ...onboardingRoutes,
   ...accountSettingsRoutes,
+  ...deletionPageRoutes,
   ...todayRoutes,
   ...contentItemRoutes,
   ...exerciseRoutes,

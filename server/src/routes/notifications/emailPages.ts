@@ -1,9 +1,9 @@
-import type { Response } from 'express';
 import { z } from 'zod';
-import { type HtmlDocument, renderHtml } from '../../domain/notifications/html.js';
+import type { HtmlDocument } from '../../domain/notifications/html.js';
 import type { MailingList } from '../../domain/notifications/notificationRules.js';
 import { findListMembership, unsubscribeFromList } from '../../services/notifications/unsubscribe.js';
 import { defineRoute } from '../defineRoute.js';
+import { pageOptions, sendPage } from '../pages.js';
 
 const LIST_DESCRIPTIONS: Record<MailingList, string> = {
   activity: 'unread messages, replies and session changes',
@@ -18,21 +18,11 @@ const INVALID_LINK_PAGE: HtmlDocument = {
   ],
 };
 
-const pageOptions = {
-  access: 'public' as const,
-  openApi: {
-    responses: { 200: { description: 'A page', content: { 'text/html': { schema: z.string() } } } },
-  },
-};
 const unsubscribeOptions = {
   ...pageOptions,
   path: '/unsubscribe/{token}' as const,
   params: z.object({ token: z.string() }),
 };
-
-function sendPage(response: Response, page: HtmlDocument, status = 200): void {
-  response.status(status).type('html').send(renderHtml(page));
-}
 
 export const emailPageRoutes = [
   defineRoute({

@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInExclusiveTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
-import { type Actor, revokeUserAuthSessions } from '../accounts/authSessions.js';
-import { verifyActorPassword } from '../accounts/credentials.js';
+import { type Actor, authenticateToken, revokeUserAuthSessions, signOut } from '../accounts/authSessions.js';
+import { signIn, verifyActorPassword } from '../accounts/credentials.js';
+import type { Client } from '../accounts/knownDevices.js';
 import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { seatWaitlistJob } from '../groupSessions/seating.js';
@@ -28,4 +29,18 @@ export async function deleteAccount(
     await revokeUserAuthSessions(transaction, user.id, 'account_deleted');
     await transaction.db.delete(users).where(eq(users.id, user.id));
   });
+}
+
+/** Deletes an account through a temporary auth session, so that the guess limits of sign-in apply. */
+export async function deleteAccountByCredentials(
+  context: Context,
+  { email, ...deletion }: { email: string; password: string; shouldErasePosts: boolean },
+  client: Client,
+): Promise<void> {
+  const { tokens } = await signIn(context, email, deletion.password, client);
+  try {
+    await deleteAccount(context, await authenticateToken(context, tokens.accessToken), deletion);
+  } finally {
+    await signOut(context, tokens.refreshToken);
+  }
 }
