@@ -1,3 +1,4 @@
+import { API_URL } from '../support/environment';
 import { expect, test } from './fixtures';
 
 for (const [name, path, heading] of [
@@ -15,3 +16,19 @@ for (const [name, path, heading] of [
     await capture(page, name);
   });
 }
+
+test('formula sources', async ({ openDemo, capture }) => {
+  const page = await openDemo('alexandria', '/targets');
+  await page.getByText('These give a starting estimate').scrollIntoViewIfNeeded();
+  await capture(page, 'formula-sources');
+});
+
+test('deletion without the app', async ({ page, capture }) => {
+  await page.goto(`${API_URL}/account-deletion`);
+  await capture(page, 'web-deletion');
+  await page.getByRole('link', { name: 'Reset it' }).click();
+  await page.getByLabel('Email').fill('nobody@example.com');
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByRole('heading', { name: 'Check your email' })).toBeVisible();
+  await capture(page, 'web-new-password');
+});

@@ -7,6 +7,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { LegalLinks } from '../accounts/shared/LegalLinks';
 import { SupportRow } from '../accounts/shared/SupportRow';
+import { FormulaSources } from '../nutrition/targets/FormulaSources';
 
 const MEMBER_QUESTIONS = [
   {
@@ -55,6 +56,7 @@ export function HelpScreen() {
           />
         </>
       )}
+      <FormulaSources />
       <Stack flex gap={0} justify="flex-end">
         <LegalLinks />
         <AppText

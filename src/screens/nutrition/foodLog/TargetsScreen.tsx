@@ -19,6 +19,7 @@ import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { macroTones } from '../../../theme';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/numbers';
+import { FormulaSources } from '../targets/FormulaSources';
 import { TargetHistoryCard } from '../targets/TargetHistoryCard';
 import { TargetsSheet } from '../targets/TargetsSheet';
 
@@ -48,6 +49,7 @@ export function TargetsScreen() {
         }
       </QueryView>
       <TargetHistoryCard memberId={memberId} />
+      <FormulaSources />
       <TargetsSheet
         memberId={memberId}
         target={target}
