@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import type { DeviceToken, HabitKey, Notification } from '../api/generated';
 import type { Target } from '../utils/targets';
+import { needsExactAlarmAccess, openExactAlarmSettings, restoreAlarms } from './androidAlarms';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
@@ -32,6 +33,8 @@ export interface Notifier {
   raise(notification: RaisedNotification): Promise<void>;
   /** Removes every notification that the phone shows. Scheduled reminders stay. */
   dismissAll(): Promise<void>;
+  /** Present only on a system that delays reminders without the user's permission. */
+  openExactAlarmSettings?(): Promise<void>;
   /** Calls `handler` for each tapped notification, including one that launched the app. Returns the unsubscribe function. */
   onReceive(handler: TapHandler): () => void;
 }
@@ -88,8 +91,6 @@ export function createDeviceNotifier(): Notifier {
       });
     },
     cancel: (reminderId) => Notifications.cancelScheduledNotificationAsync(reminderId),
-    listScheduledIds: async () =>
-      (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
     async raise({ id, title, body, target }) {
       const isAndroid = Platform.OS === 'android';
       if (isAndroid) {
@@ -105,6 +106,11 @@ export function createDeviceNotifier(): Notifier {
       });
     },
     dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+    async listScheduledIds() {
+      await restoreAlarms();
+      return (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier);
+    },
+    ...(needsExactAlarmAccess() && { openExactAlarmSettings }),
     onReceive(handler) {
       // Without a handler, a notification that fires while the app is open is not shown.
       Notifications.setNotificationHandler({

@@ -76,3 +76,14 @@ test('describes the sleep reminder as a request for a log', async () => {
 
   expect(await screen.findByText("If you haven't logged it")).toBeOnTheScreen();
 });
+
+test('links to the exact alarm settings when the notifier has them', async () => {
+  const notifier = { ...createFakeNotifier(), openExactAlarmSettings: jest.fn().mockResolvedValue() };
+  notifier.setState({ permission: 'granted' });
+  mockMemberApi();
+  const { user } = await renderWithProviders(<RemindersScreen />, { services: { notifier } });
+
+  await user.press(await screen.findByRole('button', { name: /Reminders arriving late/ }));
+
+  expect(notifier.openExactAlarmSettings).toHaveBeenCalled();
+});

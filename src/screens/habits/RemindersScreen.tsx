@@ -18,6 +18,7 @@ import {
 import { useHabitSettings, useUpdateHabitSettings } from '../../hooks/habits/useHabits';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { showErrorToast } from '../../hooks/showErrorToast';
+import { useServices } from '../../services/services';
 import { formatTimeOfDay } from '../../utils/dates';
 import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
 import { isGoalReminder } from '../../utils/reminders';
@@ -55,7 +56,25 @@ export function RemindersScreen() {
           ))
         }
       </QueryView>
+      {permission === 'granted' && <ExactAlarmRow />}
     </Screen>
+  );
+}
+
+/** Stays visible after the grant, which expo-notifications does not report. */
+function ExactAlarmRow() {
+  const { openExactAlarmSettings } = useServices().notifier;
+  if (!openExactAlarmSettings) return null;
+  return (
+    <RowGroup>
+      <ListRow
+        icon="alarm"
+        iconTone="amber"
+        title="Reminders arriving late?"
+        subtitle="Android can hold them for up to an hour. Allow Sorrel under Alarms & reminders."
+        onPress={() => openExactAlarmSettings().catch(openSettings)}
+      />
+    </RowGroup>
   );
 }
 
