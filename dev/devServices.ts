@@ -1,15 +1,22 @@
+import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../src/services/deviceServices';
+import { createMediaShrinker } from '../src/services/mediaShrinker';
 import type { Services } from '../src/services/services';
 import { fakeBackgroundTask } from './closedApp';
 import { DEV_API_URL } from './controlApi';
 import { createFakeBilling } from './fakeBilling';
+import { fakeMediaShrinker } from './fakeMediaShrinker';
 import { fakeHealthSource, fakeNotifier } from './habitFakes';
 import { createPreviewCalendar } from './preview/previewCalendar';
 import { PreviewDateTimePicker } from './preview/PreviewDateTimePicker';
 import { createPreviewFileSharer } from './preview/previewFileSharer';
-import { createPreviewFileUploader, createPreviewMediaPicker } from './preview/previewMedia';
+import {
+  createPreviewFileUploader,
+  createPreviewMediaPicker,
+  createPreviewMediaShrinker,
+} from './preview/previewMedia';
 import { createPreviewTokenStorage } from './preview/previewTokenStorage';
 
 const DEV_LINKS = {
@@ -27,6 +34,7 @@ function createPreviewServices(): Partial<Services> {
     fileSharer: createPreviewFileSharer(),
     fileUploader: createPreviewFileUploader(),
     mediaPicker: createPreviewMediaPicker(),
+    mediaShrinker: createPreviewMediaShrinker(),
     tokenStorage: createPreviewTokenStorage(),
   };
 }
@@ -38,6 +46,10 @@ export function createDevServices(): Services {
     ...(fakeBackgroundTask && { backgroundTask: fakeBackgroundTask }),
     ...(fakeHealthSource && { healthSource: fakeHealthSource }),
     ...(fakeNotifier && { notifier: fakeNotifier }),
+    // Expo Go lacks the native video compressor.
+    ...(isRunningInExpoGo() && {
+      mediaShrinker: { ...createMediaShrinker(), shrinkVideo: fakeMediaShrinker.shrinkVideo },
+    }),
     ...(Platform.OS === 'web' && createPreviewServices()),
   };
 }

@@ -7,6 +7,7 @@ import type { MediaPicker, PickedFile } from '../src/services/mediaPicker';
 
 export function createFakeMediaPicker(file: Partial<PickedFile> = {}): MediaPicker {
   return {
+    recoverVideo: async () => null,
     pick: async () => ({
       status: 'picked',
       file: {

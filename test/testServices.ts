@@ -1,5 +1,6 @@
 import { createFakeBackgroundTask } from '../dev/fakeBackgroundTask';
 import { createFakeHealthSource } from '../dev/fakeHealthSource';
+import { fakeMediaShrinker } from '../dev/fakeMediaShrinker';
 import { createFakeNotifier } from '../dev/fakeNotifier';
 import { unavailableBilling } from '../src/services/billing';
 import type { Services } from '../src/services/services';
@@ -39,6 +40,7 @@ export function createTestServices(accountId: string | undefined): Services {
     fileUploader: createFakeFileUploader(),
     healthSource: createFakeHealthSource(),
     mediaPicker: createFakeMediaPicker(),
+    mediaShrinker: fakeMediaShrinker,
     notifier: createFakeNotifier(),
     reportError: jest.fn(),
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),

@@ -2,12 +2,15 @@ import axios from 'axios';
 
 import type { FileUploader } from '../../src/services/fileUploader';
 import { createMediaPicker, type MediaPicker } from '../../src/services/mediaPicker';
+import type { MediaShrinker } from '../../src/services/mediaShrinker';
+import { fakeMediaShrinker } from '../fakeMediaShrinker';
 import { PREVIEW_STORAGE_KEYS } from './storageKeys';
 
 /** Opens the browser's file chooser, or reports a denied permission if one is set in localStorage. */
 export function createPreviewMediaPicker(): MediaPicker {
   const picker = createMediaPicker();
   return {
+    ...picker,
     async pick(request) {
       if (localStorage.getItem(PREVIEW_STORAGE_KEYS.isMediaAccessDenied)) return { status: 'denied' };
       const result = await picker.pick(request);
@@ -15,6 +18,15 @@ export function createPreviewMediaPicker(): MediaPicker {
       if (result.status === 'picked' && result.file.durationSeconds) result.file.durationSeconds *= 1000;
       return result;
     },
+  };
+}
+
+/** Leaves files unchanged. With `isShrinkingStalled` in localStorage, a video stays at 40% progress. */
+export function createPreviewMediaShrinker(): MediaShrinker {
+  if (!localStorage.getItem(PREVIEW_STORAGE_KEYS.isShrinkingStalled)) return fakeMediaShrinker;
+  return {
+    ...fakeMediaShrinker,
+    shrinkVideo: (_video, _maxBytes, onProgress) => new Promise(() => onProgress(0.4)),
   };
 }
 

@@ -6,6 +6,7 @@ export const PREVIEW_STORAGE_KEYS = {
   isAppClosed: 'preview:isAppClosed',
   isDevMenuHidden: 'preview:isDevMenuHidden',
   isEmailBannerHidden: 'preview:isEmailBannerHidden',
+  isShrinkingStalled: 'preview:isShrinkingStalled',
   isMediaAccessDenied: 'preview:isMediaAccessDenied',
   offersOutcome: 'preview:offersOutcome',
 };

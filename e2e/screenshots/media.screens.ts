@@ -25,6 +25,15 @@ test('sending a form check', async ({ openDemo, capture }) => {
   await capture(page, 'uploading');
 });
 
+test('shrinking a video', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/form-checks/new', {
+    storage: { [PREVIEW_STORAGE_KEYS.isShrinkingStalled]: 'true' },
+  });
+  await pickFile(page, 'Choose from library', getSamplePath('squat.mp4'));
+  await expect(page.getByText('Preparing your video')).toBeVisible();
+  await capture(page, 'form-check-shrinking');
+});
+
 test('denied access', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/form-checks/new', {
     storage: { [PREVIEW_STORAGE_KEYS.isMediaAccessDenied]: 'true' },

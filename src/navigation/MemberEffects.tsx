@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useAutomaticHealthSync } from '../hooks/habits/useHealthSync';
 import { useReminderSchedule } from '../hooks/habits/useReminders';
+import { useRecordingRecovery } from '../hooks/media/useRecordingRecovery';
 import { useOfflinePrefetch } from '../hooks/today/useOfflinePrefetch';
 import { useTodaySummaryOptions } from '../hooks/useDays';
 
@@ -13,6 +14,7 @@ export function MemberEffects() {
 
 function DeferredEffects() {
   useOfflinePrefetch();
+  useRecordingRecovery();
   useAutomaticHealthSync();
   useReminderSchedule();
   return null;

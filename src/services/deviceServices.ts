@@ -9,6 +9,7 @@ import { createFileUploader } from './fileUploader';
 import { createAppleHealthSource } from './health/appleHealthSource';
 import { createHealthConnectSource } from './health/healthConnectSource';
 import { createMediaPicker } from './mediaPicker';
+import { createMediaShrinker } from './mediaShrinker';
 import { createDeviceNotifier } from './notifier';
 import { createServerErrorReporter } from './serverErrorReporter';
 import type { Services } from './services';
@@ -26,6 +27,7 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     fileUploader: createFileUploader(),
     healthSource: Platform.OS === 'ios' ? createAppleHealthSource() : createHealthConnectSource(),
     mediaPicker: createMediaPicker(),
+    mediaShrinker: createMediaShrinker(),
     notifier: createDeviceNotifier(),
     reportError: createServerErrorReporter(apiUrl),
     tokenStorage: createSecureTokenStorage(),

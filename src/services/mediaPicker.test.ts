@@ -4,13 +4,14 @@ import { createMediaPicker } from './mediaPicker';
 
 jest.mock('expo-image-picker', () => ({
   ...jest.requireActual('expo-image-picker'),
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
-  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 
-const { pick } = createMediaPicker();
+const { pick, recoverVideo } = createMediaPicker();
 const launchLibrary = jest.mocked(ImagePicker.launchImageLibraryAsync);
 
 test('converts the duration from milliseconds to seconds', async () => {
@@ -48,3 +49,36 @@ test('does not open the camera without permission', async () => {
   expect(await pick({ type: 'video', source: 'camera' })).toEqual({ status: 'denied' });
   expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled();
 });
+
+test('opens the library without requesting a permission', async () => {
+  launchLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a.mov' }] });
+
+  expect(await pick({ type: 'video', source: 'library' })).toMatchObject({ status: 'picked' });
+  expect(ImagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+});
+
+test('allows the download of a video that is offloaded to iCloud', async () => {
+  launchLibrary.mockResolvedValue({ canceled: true, assets: null });
+
+  await pick({ type: 'video', source: 'library' });
+
+  expect(launchLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({ shouldDownloadFromNetwork: true }),
+  );
+});
+
+test('recovers a pending video', async () => {
+  const assets = [{ type: 'video', uri: 'file:///a.mp4', duration: 45_000 }];
+  jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue({ assets });
+
+  expect(await recoverVideo()).toMatchObject({ uri: 'file:///a.mp4', durationSeconds: 45 });
+});
+
+test.each([null, { code: 'E_FAILED' }, { assets: [{ type: 'image', uri: 'file:///a.jpg' }] }])(
+  'recovers no video from the pending result %j',
+  async (pendingResult) => {
+    jest.mocked(ImagePicker.getPendingResultAsync).mockResolvedValue(pendingResult);
+
+    expect(await recoverVideo()).toBeNull();
+  },
+);

@@ -1,11 +1,12 @@
 import { isValid, parse } from 'date-fns';
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
-  requestMediaLibraryPermissionsAsync,
   UIImagePickerControllerQualityType,
   UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
+  type ImagePickerAsset,
   type ImagePickerOptions,
 } from 'expo-image-picker';
 
@@ -23,6 +24,7 @@ export interface PickRequest {
 export interface PickedFile {
   /** Points into a cache that the system can purge. */
   uri: string;
+  /** Android reports the size of the library's original. `MediaShrinker` measures the file at `uri`. */
   sizeBytes: number | null;
   durationSeconds: number | null;
   pixelCount: number | null;
@@ -34,12 +36,8 @@ export type PickResult = { status: 'picked'; file: PickedFile } | { status: 'can
 
 export interface MediaPicker {
   pick(request: PickRequest): Promise<PickResult>;
-}
-
-async function requestAccess({ type, source }: PickRequest): Promise<boolean> {
-  if (source === 'camera') return (await requestCameraPermissionsAsync()).granted;
-  // The system's picker returns a photo without a permission; iOS needs one for an original video.
-  return type === 'image' || (await requestMediaLibraryPermissionsAsync()).granted;
+  /** Returns, once, a video that arrived after Android destroyed the activity that requested it. */
+  recoverVideo(): Promise<PickedFile | null>;
 }
 
 /** `dateTimeOriginal` is the camera's local time, such as `2026:06:15 08:30:00`. */
@@ -48,34 +46,42 @@ function parseExifDate(dateTimeOriginal: unknown): string | null {
   return isValid(date) ? formatIsoDate(date) : null;
 }
 
+function toPickedFile(asset: ImagePickerAsset): PickedFile {
+  return {
+    uri: asset.uri,
+    sizeBytes: asset.fileSize ?? null,
+    durationSeconds: asset.duration ? asset.duration / 1000 : null,
+    pixelCount: asset.width * asset.height || null,
+    takenDate: parseExifDate(asset.exif?.DateTimeOriginal),
+  };
+}
+
 export function createMediaPicker(): MediaPicker {
   return {
-    async pick(request) {
-      if (!(await requestAccess(request))) return { status: 'denied' };
+    async pick({ type, source, maxDurationSeconds }) {
+      // The system's library picker runs in its own process, and needs no permission.
+      if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
+        return { status: 'denied' };
       const options: ImagePickerOptions = {
-        mediaTypes: request.type === 'image' ? 'images' : 'videos',
-        quality: 0.85,
-        exif: request.type === 'image',
-        // Converts HEIC, which the server cannot decode, to JPEG. A video keeps its smaller HEVC encoding.
+        mediaTypes: type === 'image' ? 'images' : 'videos',
+        exif: type === 'image',
+        // A video keeps its HEVC encoding, which avoids a slow transcode.
         preferredAssetRepresentationMode:
-          request.type === 'image' ? RepresentationMode.Compatible : RepresentationMode.Current,
-        videoMaxDuration: request.maxDurationSeconds,
-        // A minute at the default quality can exceed the size limit of a form check.
+          type === 'image' ? RepresentationMode.Compatible : RepresentationMode.Current,
+        // Without it, a video that iOS has offloaded to iCloud fails to open.
+        shouldDownloadFromNetwork: true,
+        videoMaxDuration: maxDurationSeconds,
+        // iOS only. Android records at the camera app's quality, and `MediaShrinker` re-encodes the result.
         videoQuality: UIImagePickerControllerQualityType.VGA640x480,
       };
-      const launchPicker = request.source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+      const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const asset = (await launchPicker(options)).assets?.[0];
-      if (!asset) return { status: 'cancelled' };
-      return {
-        status: 'picked',
-        file: {
-          uri: asset.uri,
-          sizeBytes: asset.fileSize ?? null,
-          durationSeconds: asset.duration ? asset.duration / 1000 : null,
-          pixelCount: asset.width * asset.height || null,
-          takenDate: parseExifDate(asset.exif?.DateTimeOriginal),
-        },
-      };
+      return asset ? { status: 'picked', file: toPickedFile(asset) } : { status: 'cancelled' };
+    },
+    async recoverVideo() {
+      const result = await getPendingResultAsync();
+      const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+      return asset?.type === 'video' ? toPickedFile(asset) : null;
     },
   };
 }

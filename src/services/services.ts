@@ -9,6 +9,7 @@ import type { FileSharer } from './fileSharer';
 import type { FileUploader } from './fileUploader';
 import type { HealthSource } from './health/healthSource';
 import type { MediaPicker } from './mediaPicker';
+import type { MediaShrinker } from './mediaShrinker';
 import type { Notifier } from './notifier';
 import type { TokenStorage } from './tokenStorage';
 
@@ -26,6 +27,7 @@ export interface Services {
   fileUploader: FileUploader;
   healthSource: HealthSource;
   mediaPicker: MediaPicker;
+  mediaShrinker: MediaShrinker;
   notifier: Notifier;
   reportError: ErrorReporter;
   tokenStorage: TokenStorage;

@@ -34,7 +34,7 @@ export function Composer({ memberId, memberName, placeholder }: ComposerProps) {
   const [text, setText] = useDraft(memberId);
   const [photoUri, setPhotoUri] = useState<string | null>(null);
   const [isSourceMenuOpen, setIsSourceMenuOpen] = useState(false);
-  const pickFile = useMediaPicker('message_image');
+  const { pickFile } = useMediaPicker('message_image');
   const body = text.trim();
   const excessLength = body.length - MAX_BODY_LENGTH;
 

@@ -1,8 +1,17 @@
 import { StackActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Banner, Button, FormTextField, Screen, useDiscardGuard } from '../../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  CardHeader,
+  FormTextField,
+  ProgressBar,
+  Screen,
+  useDiscardGuard,
+} from '../../../components';
 import { VideoFrame } from '../../../components/media/VideoFrame';
 import { useMediaPicker } from '../../../hooks/media/useMediaPicker';
 import { enqueueFormCheck } from '../../../hooks/media/useSubmissionUpload';
@@ -14,18 +23,24 @@ import { COPY_FAILED_MESSAGE } from '../submissions/submissionText';
 import { VisibilityNote } from '../submissions/VisibilityNote';
 import { FilmingTips } from './FilmingTips';
 
-type FormCheckParams = { contentId?: string; exerciseName?: string } | undefined;
+type FormCheckParams = { contentId?: string; exerciseName?: string; recoveredVideo?: PickedFile } | undefined;
 
 export function FormCheckScreen({ route: { params } }: StaticScreenProps<FormCheckParams>) {
   const navigation = useNavigation();
   const [video, setVideo] = useState<PickedFile | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const pickFile = useMediaPicker('form_check', setErrorMessage);
+  const { pickFile, prepareFile, shrinkProgress } = useMediaPicker('form_check', setErrorMessage);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: { exerciseName: params?.exerciseName ?? '', note: '' },
   });
   const { isDirty, isSubmitting } = formState;
-  const { allowLeaving } = useDiscardGuard(video !== null || isDirty);
+  const { allowLeaving } = useDiscardGuard(video !== null || shrinkProgress !== null || isDirty);
+
+  const recoveredVideo = params?.recoveredVideo;
+  const prepareRecoveredVideo = useEffectEvent(prepareFile);
+  useEffect(() => {
+    if (recoveredVideo) void prepareRecoveredVideo(recoveredVideo).then(setVideo);
+  }, [recoveredVideo]);
 
   async function pickVideo(source: PickSource): Promise<void> {
     setErrorMessage(null);
@@ -64,7 +79,7 @@ export function FormCheckScreen({ route: { params } }: StaticScreenProps<FormChe
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={shrinkProgress === null ? footer : <ShrinkProgressCard progress={shrinkProgress} />}>
       {video ? (
         <>
           <VideoFrame
@@ -96,5 +111,14 @@ export function FormCheckScreen({ route: { params } }: StaticScreenProps<FormChe
         </>
       )}
     </Screen>
+  );
+}
+
+function ShrinkProgressCard({ progress }: { progress: number }) {
+  return (
+    <Card>
+      <CardHeader title="Preparing your video" subtitle="Keep Sorrel open while we make it smaller." />
+      <ProgressBar label="Preparing your video" progress={progress} />
+    </Card>
   );
 }

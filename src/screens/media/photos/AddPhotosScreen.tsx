@@ -36,7 +36,7 @@ export function AddPhotosScreen() {
   const [chosenDate, setChosenDate] = useState<string | null>(null);
   const [menu, setMenu] = useState<{ pose: Pose; isVisible: boolean }>({ pose: 'front', isVisible: false });
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const pickFile = useMediaPicker('progress_photo', setErrorMessage);
+  const { pickFile } = useMediaPicker('progress_photo', setErrorMessage);
   const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '', isPrivate: false } });
   const isPrivate = useWatch({ control, name: 'isPrivate' });
   const photos = POSES.flatMap((pose) => (fileByPose[pose] ? { pose, ...fileByPose[pose] } : []));

@@ -31,9 +31,11 @@ interface UploadFieldProps {
 /** A staff form's file: picks it, uploads it with progress, Cancel and Retry, and reports the result. */
 export function UploadField({ kind, label, value, onChange, onUploadingChange }: UploadFieldProps) {
   const [rejection, setRejection] = useState<string | null>(null);
-  const pickFile = useMediaPicker(kind, setRejection);
+  const { pickFile, shrinkProgress } = useMediaPicker(kind, setRejection);
   const { isUploading, progress, error, start, retry, cancel } = useUpload(onChange);
-  useEffect(() => onUploadingChange?.(isUploading), [isUploading, onUploadingChange]);
+  const isShrinking = shrinkProgress !== null;
+  const isBusy = isUploading || isShrinking;
+  useEffect(() => onUploadingChange?.(isBusy), [isBusy, onUploadingChange]);
 
   async function uploadPickedFile(): Promise<void> {
     setRejection(null);
@@ -43,14 +45,24 @@ export function UploadField({ kind, label, value, onChange, onUploadingChange }:
 
   const isImage = MEDIA_LIMITS[kind].type === 'image';
   const thumbnail = isImage && value ? <SignedImage media={value} style={styles.thumbnail} /> : null;
-  const idleSubtitle = value ? 'Uploaded' : isImage ? 'JPEG or PNG, up to 10 MB' : 'MP4 or MOV, up to 2 GB';
+  const idleSubtitle = value
+    ? 'Uploaded'
+    : isImage
+      ? 'Any photo from your library'
+      : 'MP4 or MOV, up to 2 GB';
   const buttonLabel = isUploading ? 'Cancel' : value ? 'Replace' : 'Upload';
 
   return (
     <Card style={styles.card}>
       <ListRow
         title={label}
-        subtitle={isUploading ? `Uploading ${Math.round(progress * 100)}%` : idleSubtitle}
+        subtitle={
+          isUploading
+            ? `Uploading ${Math.round(progress * 100)}%`
+            : isShrinking
+              ? 'Preparing your video'
+              : idleSubtitle
+        }
         subtitleTone={value && !isUploading ? 'primary' : 'muted'}
         icon={thumbnail ? undefined : isImage ? 'image' : 'videocam'}
         leading={thumbnail}
@@ -58,11 +70,13 @@ export function UploadField({ kind, label, value, onChange, onUploadingChange }:
           <Button
             variant="text"
             label={buttonLabel}
+            isLoading={isShrinking}
             accessibilityLabel={`${buttonLabel} ${label.toLowerCase()}`}
             onPress={isUploading ? cancel : uploadPickedFile}
           />
         }
       />
+      {isShrinking && <ProgressBar label="Preparing your video" progress={shrinkProgress} />}
       {isUploading && <ProgressBar label={`${label} upload`} progress={progress} />}
       {rejection && <Banner tone="error" message={rejection} />}
       {error && !rejection && (

@@ -31,7 +31,7 @@ export function RefusedPhotoCard({ photoSet, photo, onLeaveOut }: RefusedPhotoCa
   const canUpload = useIsEnrolledMember();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [rejection, setRejection] = useState<string | null>(null);
-  const pickFile = useMediaPicker('progress_photo', setRejection);
+  const { pickFile } = useMediaPicker('progress_photo', setRejection);
   const { isUploading, progress, error, start } = useReplacePhoto(photoSet, photo);
   const title = `${POSE_LABELS[photo.pose]} photo`;
   const errorMessage = rejection ?? (error && getErrorMessage(error));
