@@ -1,5 +1,5 @@
 // Exports the iOS and Android release bundles and checks what they contain.
-const { execFileSync } = require('node:child_process');
+const { execFileSync, spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
@@ -54,7 +54,19 @@ function listFontFailures() {
     .map((name) => `unexpected font ${name}`);
 }
 
+function listSettingsFailures() {
+  const { status, stderr } = spawnSync('npx', ['expo', 'export', '--platform', 'ios'], {
+    cwd: ROOT_DIRECTORY,
+    env: { ...RELEASE_SETTINGS, ...process.env, EXPO_PUBLIC_API_URL: '' },
+    encoding: 'utf8',
+  });
+  const isRefused = status !== 0 && stderr.includes('EXPO_PUBLIC_API_URL must be');
+  return isRefused ? [] : ['an export without EXPO_PUBLIC_API_URL was not refused'];
+}
+
+// Runs first, because an export empties OUTPUT_DIRECTORY.
+const settingsFailures = listSettingsFailures();
 exportBundles();
-const failures = [...PLATFORMS.flatMap(listBundleFailures), ...listFontFailures()];
+const failures = [...settingsFailures, ...PLATFORMS.flatMap(listBundleFailures), ...listFontFailures()];
 for (const failure of failures) console.error(failure);
 process.exitCode = failures.length > 0 ? 1 : 0;

@@ -1,5 +1,5 @@
 // Generates the native projects in a temporary directory, and fails unless they declare exactly the
-// expected entitlements, usage texts and permissions.
+// expected entitlements, usage texts and permissions, and meet the stores' launch and review requirements.
 const assert = require('node:assert/strict');
 const { execFileSync } = require('node:child_process');
 const fs = require('node:fs');
@@ -7,6 +7,7 @@ const os = require('node:os');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
+const PRIVACY_URL = 'https://example.com/privacy';
 
 const EXPECTED_ENTITLEMENTS = [
   'aps-environment',
@@ -23,13 +24,15 @@ const EXPECTED_USAGE_KEYS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
-/** The app's own manifest. Gradle later merges in those of libraries, such as CAMERA and POST_NOTIFICATIONS. */
+/** The app's own manifest. Gradle later merges in those of libraries, such as POST_NOTIFICATIONS. */
 const EXPECTED_ANDROID_PERMISSIONS = [
+  'CAMERA',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
   'INTERNET',
   'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
   'health.READ_HEALTH_DATA_IN_BACKGROUND',
@@ -40,13 +43,19 @@ const EXPECTED_ANDROID_PERMISSIONS = [
 ];
 
 function generateProjects(projectDirectory) {
-  for (const name of ['app.json', 'package.json', 'assets']) {
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins']) {
     fs.cpSync(path.join(ROOT_DIRECTORY, name), path.join(projectDirectory, name), { recursive: true });
   }
   fs.symlinkSync(path.join(ROOT_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'));
   execFileSync('npx', ['expo', 'prebuild', '--no-install'], {
     cwd: projectDirectory,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_PUBLIC_PRIVACY_URL: PRIVACY_URL,
+    },
     stdio: 'inherit',
   });
 }
@@ -105,10 +114,69 @@ function checkProjects(projectDirectory) {
   ]);
 }
 
+const readFile = (directory, file) => fs.readFileSync(path.join(directory, file), 'utf8');
+
+/** An app that is built with the iOS 27 SDK stops at launch without it. */
+function checkSceneLifecycle(projectDirectory) {
+  assert.match(readFile(projectDirectory, 'ios/Sorrel/Info.plist'), /EXExpoAppSceneDelegate/);
+  assert.match(readFile(projectDirectory, 'ios/Sorrel/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+}
+
+/** The config plugins of expo-video and expo-audio both write these entries. */
+function checkBackgroundPlayback(projectDirectory) {
+  assert.match(
+    readFile(projectDirectory, 'ios/Sorrel/Info.plist'),
+    /UIBackgroundModes<\/key>\s*<array>(\s*<string>.*<\/string>)*?\s*<string>audio</,
+  );
+  assert.match(
+    readFile(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
+    /ExpoVideoPlaybackService/,
+  );
+}
+
+function checkHealthPrivacyLink(projectDirectory) {
+  const mainDirectory = path.join(projectDirectory, 'android/app/src/main');
+  const manifest = readFile(mainDirectory, 'AndroidManifest.xml');
+  assert.match(
+    manifest,
+    /<activity android:name="\.PrivacyPolicyActivity".*>\s*<intent-filter>\s*<action .*ACTION_SHOW_PERMISSIONS_RATIONALE/,
+  );
+  assert.match(
+    manifest,
+    /targetActivity="\.PrivacyPolicyActivity".*>\s*<intent-filter>\s*<action .*VIEW_PERMISSION_USAGE/,
+  );
+  const packageDirectory = require('../app.json').expo.android.package.replaceAll('.', '/');
+  assert.match(
+    readFile(mainDirectory, `java/${packageDirectory}/PrivacyPolicyActivity.kt`),
+    /R\.string\.privacy_policy_url/,
+  );
+  assert.ok(
+    readFile(mainDirectory, 'res/values/strings.xml').includes(`>${PRIVACY_URL}<`),
+    'privacy_policy_url',
+  );
+}
+
+/** Each daily sum must return on an error, before it puts the nil dates in a dictionary. */
+function checkHealthKitErrorGuards() {
+  const sourceDirectory = path.join(ROOT_DIRECTORY, 'node_modules/react-native-health/RCTAppleHealthKit');
+  for (const [category, method] of [
+    ['Dietary', 'getWater'],
+    ['Fitness', 'fitness_getStepCountOnDay'],
+  ]) {
+    const source = readFile(sourceDirectory, `RCTAppleHealthKit+Methods_${category}.m`);
+    const methodSource = source.slice(source.indexOf(`- (void)${method}:`));
+    assert.match(methodSource.split('NSDictionary *response')[0], /error != nil/, `${method} ignores errors`);
+  }
+}
+
 const projectDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'sorrel-prebuild-'));
 try {
   generateProjects(projectDirectory);
   checkProjects(projectDirectory);
+  checkSceneLifecycle(projectDirectory);
+  checkBackgroundPlayback(projectDirectory);
+  checkHealthPrivacyLink(projectDirectory);
+  checkHealthKitErrorGuards();
   console.log('The native projects declare the expected entitlements, usage texts and permissions.');
 } finally {
   fs.rmSync(projectDirectory, { recursive: true });
