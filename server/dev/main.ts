@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { systemClock } from '../src/adapters/clock.js';
+import { getFoodIndex } from '../src/db/foodCatalog.js';
 import { createLogger } from '../src/logger.js';
 import { runCommand } from '../src/runCommand.js';
 import { createSorrelServer, stopOnSignal } from '../src/server.js';
@@ -44,4 +45,5 @@ await runCommand(async () => {
   const port = await server.listen(createDevApp(server.context));
   stopOnSignal(server);
   console.log(`Sorrel's dev server is listening on port ${port}.`);
+  await getFoodIndex();
 });

@@ -5,6 +5,7 @@ import { createSocketNotifier } from './adapters/notifier.js';
 import { sharpPictureRenderer } from './adapters/pictureRenderer.js';
 import { createApp } from './app.js';
 import { parseConfig, parseEnvironment } from './config.js';
+import { getFoodIndex } from './db/foodCatalog.js';
 import { createLogger } from './logger.js';
 import { runCommand } from './runCommand.js';
 import { createSorrelServer, stopOnSignal } from './server.js';
@@ -26,4 +27,6 @@ await runCommand(async () => {
   const port = await server.listen(createApp(server.context));
   stopOnSignal(server);
   logger.info({ port }, 'listening');
+  // Built while requests are already served, so that neither the start nor the first search waits for it.
+  await getFoodIndex();
 });

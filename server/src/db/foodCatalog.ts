@@ -1,14 +1,21 @@
-import { createReadStream } from 'node:fs';
-import { parse } from 'csv-parse';
 import { z } from 'zod';
-import { formatFoodName, parsePortion } from '../domain/nutrition/foodSearch/fnddsText.js';
-import { addFood, createFoodIndex, type FoodIndex } from '../domain/nutrition/foodSearch/foodIndex.js';
+import { addAlcoholToCarbs } from '../domain/nutrition/alcohol.js';
+import { calculateObscurity, removeCategorySegment } from '../domain/nutrition/foodRanking.js';
+import { calculateEverydayObscurity } from '../domain/nutrition/foodSearch/findFoods.js';
+import { formatFoodName, nameItemPortions, parsePortion } from '../domain/nutrition/foodSearch/fnddsText.js';
+import {
+  addFood,
+  addSynonym,
+  createFoodIndex,
+  type FoodIndex,
+} from '../domain/nutrition/foodSearch/foodIndex.js';
 import type { PortionedFood } from '../domain/nutrition/foodSearch/servings.js';
+import { streamCsvRows, streamUsdaFoods } from './nutritionData.js';
 
-const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
-/** Each chunk is parsed in one turn of the event loop. */
-const CHUNK_BYTES = 16 * 1024;
-const ALCOHOL_KCAL_PER_GRAM = 7;
+/** Rows that survey coders combine into dishes. Each repeats a food that is listed by itself. */
+const CODER_FOOD = /as ingredient|for use (with|on)/;
+/** Keeps a reference food behind the everyday foods, unless it matches the query much better. */
+const FALLBACK_COST = 5;
 
 const foodRowSchema = z.object({
   food_code: z.string(),
@@ -28,14 +35,11 @@ const portionRowSchema = z.object({
   grams: z.coerce.number(),
 });
 
-async function* streamRows<Schema extends z.ZodType>(fileName: string, rowSchema: Schema) {
-  const file = createReadStream(new URL(fileName, DATA_DIRECTORY), { highWaterMark: CHUNK_BYTES });
-  for await (const row of file.compose(parse({ columns: true }))) yield rowSchema.parse(row);
-}
+const synonymRowSchema = z.object({ names: z.string(), usda_words: z.string() });
 
 async function readPortionsByFoodCode(): Promise<Map<string, PortionedFood>> {
   const foodsByCode = new Map<string, PortionedFood>();
-  for await (const row of streamRows('fndds-portions.csv', portionRowSchema)) {
+  for await (const row of streamCsvRows('fndds-portions.csv', portionRowSchema)) {
     const food = foodsByCode.get(row.food_code) ?? { portions: [], typicalGrams: null };
     foodsByCode.set(row.food_code, food);
     if (row.description === 'Quantity not specified') food.typicalGrams = row.grams;
@@ -45,27 +49,59 @@ async function readPortionsByFoodCode(): Promise<Map<string, PortionedFood>> {
   return foodsByCode;
 }
 
+async function addEverydayFoods(index: FoodIndex): Promise<void> {
+  const portionsByFoodCode = await readPortionsByFoodCode();
+  for await (const row of streamCsvRows('fndds-foods.csv', foodRowSchema)) {
+    const { food_code: id, description, category } = row;
+    if (CODER_FOOD.test(description)) continue;
+    const otherNames = row.other_names.split('; ');
+    const listedMacros = { proteinG: row.protein_g, carbsG: row.carbs_g, fatG: row.fat_g };
+    const { hasAlcohol, ...macros } = addAlcoholToCarbs(listedMacros, row.alcohol_g);
+    addFood(index, {
+      id,
+      source: 'everyday',
+      name: formatFoodName(description, category),
+      brand: null,
+      description,
+      otherNames,
+      category,
+      obscurity: calculateEverydayObscurity({ description, category, otherNames }),
+      hasAlcohol,
+      per100g: { ...macros, fiberG: row.fiber_g },
+      ...nameItemPortions(portionsByFoodCode.get(id) ?? { portions: [], typicalGrams: null }, description),
+    });
+  }
+}
+
+async function addReferenceFoods(index: FoodIndex): Promise<void> {
+  for await (const food of streamUsdaFoods()) {
+    const { proteinG, carbsG, fatG, fiberG, portionDescription, portionGrams } = food;
+    const portion =
+      portionDescription && portionGrams ? parsePortion(portionDescription, portionGrams) : undefined;
+    const description = removeCategorySegment(food.description);
+    addFood(index, {
+      id: food.ndbNumber,
+      source: 'ingredient',
+      name: formatFoodName(description, ''),
+      brand: null,
+      description,
+      otherNames: description === food.description ? [] : food.description.split(',', 1),
+      category: '',
+      obscurity: FALLBACK_COST + Math.max(calculateObscurity({ ...food, isStaple: false }), 0) / 4,
+      hasAlcohol: food.hasAlcohol,
+      per100g: { proteinG, carbsG, fatG, fiberG },
+      portions: portion ? [portion] : [],
+      typicalGrams: portion ? portionGrams : null,
+    });
+  }
+}
+
 async function buildFoodIndex(): Promise<FoodIndex> {
   const index = createFoodIndex();
-  const portionsByFoodCode = await readPortionsByFoodCode();
-  for await (const row of streamRows('fndds-foods.csv', foodRowSchema)) {
-    addFood(index, {
-      id: row.food_code,
-      source: 'everyday',
-      name: formatFoodName(row.description),
-      brand: null,
-      description: row.description,
-      otherNames: row.other_names.split('; '),
-      category: row.category,
-      hasAlcohol: row.alcohol_g > 0,
-      per100g: {
-        proteinG: row.protein_g,
-        carbsG: row.carbs_g + (row.alcohol_g * ALCOHOL_KCAL_PER_GRAM) / 4,
-        fatG: row.fat_g,
-        fiberG: row.fiber_g,
-      },
-      ...(portionsByFoodCode.get(row.food_code) ?? { portions: [], typicalGrams: null }),
-    });
+  await addEverydayFoods(index);
+  await addReferenceFoods(index);
+  for await (const row of streamCsvRows('food-synonyms.csv', synonymRowSchema)) {
+    for (const name of row.names.split('; ')) addSynonym(index, name, row.usda_words.split('; '));
   }
   return index;
 }

@@ -1,5 +1,6 @@
+import { createReadStream } from 'node:fs';
 import { readFile } from 'node:fs/promises';
-import { parse } from 'csv-parse/sync';
+import { parse } from 'csv-parse';
 import { z } from 'zod';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
 import { countAlcoholAsCarbs } from '../domain/nutrition/alcohol.js';
@@ -13,6 +14,8 @@ import {
 } from '../domain/nutrition/recipeIngredients.js';
 
 const DATA_DIRECTORY = new URL('../../data/', import.meta.url);
+/** Each chunk of a CSV file is parsed in one turn of the event loop. */
+const CHUNK_BYTES = 8 * 1024;
 const RECIPE_FILES = [
   'recipes/breakfast.json',
   'recipes/mains.json',
@@ -29,6 +32,7 @@ const usdaRowSchema = z.object({
   protein_g: z.coerce.number(),
   carbs_g: z.coerce.number(),
   fat_g: z.coerce.number(),
+  fiber_g: z.string().transform((text) => (text === '' ? null : Number(text))),
   portion_description: z.string(),
   portion_grams: z.coerce.number(),
 });
@@ -60,32 +64,45 @@ function readDataFile(fileName: string): Promise<string> {
   return readFile(new URL(fileName, DATA_DIRECTORY), 'utf8');
 }
 
-async function readCsvRows<Schema extends z.ZodType>(fileName: string, rowSchema: Schema) {
-  return z.array(rowSchema).parse(parse(await readDataFile(fileName), { columns: true }));
+export async function* streamCsvRows<Schema extends z.ZodType>(fileName: string, rowSchema: Schema) {
+  const file = createReadStream(new URL(fileName, DATA_DIRECTORY), { highWaterMark: CHUNK_BYTES });
+  for await (const row of file.compose(parse({ columns: true }))) yield rowSchema.parse(row);
 }
 
-/** Reads the USDA foods, with macros per 100 g. */
-export async function readUsdaFoods() {
-  const rows = await readCsvRows('usda-foods.csv', usdaRowSchema);
-  return rows.map((row) => ({
-    ndbNumber: row.ndb_number,
-    description: row.description,
-    foodGroup: row.food_group,
-    portionDescription: row.portion_grams > 0 ? row.portion_description : null,
-    portionGrams: row.portion_grams > 0 ? row.portion_grams : null,
-    ...countAlcoholAsCarbs({
+async function collectRows<Row>(stream: AsyncIterable<Row>): Promise<Row[]> {
+  const rows: Row[] = [];
+  for await (const row of stream) rows.push(row);
+  return rows;
+}
+
+/** Streams the USDA reference foods, with nutrients per 100 g. */
+export async function* streamUsdaFoods() {
+  for await (const row of streamCsvRows('usda-foods.csv', usdaRowSchema)) {
+    yield {
+      ndbNumber: row.ndb_number,
       description: row.description,
-      listedKcal: row.kcal,
-      proteinG: row.protein_g,
-      carbsG: row.carbs_g,
-      fatG: row.fat_g,
-    }),
-  }));
+      foodGroup: row.food_group,
+      portionDescription: row.portion_grams > 0 ? row.portion_description : null,
+      portionGrams: row.portion_grams > 0 ? row.portion_grams : null,
+      fiberG: row.fiber_g,
+      ...countAlcoholAsCarbs({
+        description: row.description,
+        listedKcal: row.kcal,
+        proteinG: row.protein_g,
+        carbsG: row.carbs_g,
+        fatG: row.fat_g,
+      }),
+    };
+  }
+}
+
+export function readUsdaFoods() {
+  return collectRows(streamUsdaFoods());
 }
 
 async function readIngredientTable() {
   const foodsByNumber = new Map((await readUsdaFoods()).map((food) => [food.ndbNumber, food]));
-  const rows = await readCsvRows('ingredients.csv', ingredientRowSchema);
+  const rows = await collectRows(streamCsvRows('ingredients.csv', ingredientRowSchema));
   return new Map(
     rows.map((row) => {
       const food = foodsByNumber.get(row.ndb_number);

@@ -16,3 +16,14 @@ export function countAlcoholAsCarbs(
   const hasAlcohol = ALCOHOLIC_DRINK.test(food.description) && surplusKcal >= MIN_ALCOHOL_KCAL;
   return { proteinG, carbsG: hasAlcohol ? carbsG + surplusKcal / 4 : carbsG, fatG, hasAlcohol };
 }
+
+const KCAL_PER_ALCOHOL_GRAM = 7;
+
+/** The same for a source that lists the alcohol: adds the calories of `alcoholG` to `carbsG`. */
+export function addAlcoholToCarbs(macros: Macros, alcoholG: number): Macros & { hasAlcohol: boolean } {
+  return {
+    ...macros,
+    carbsG: macros.carbsG + (alcoholG * KCAL_PER_ALCOHOL_GRAM) / 4,
+    hasAlcohol: alcoholG > 0,
+  };
+}

@@ -42,6 +42,13 @@ function removeParentheses(description: string): string {
   return description.replace(/\([^)]*\)/g, '');
 }
 
+/** "Fish, salmon, raw" as "salmon, raw". "Cheese, cheddar" is kept, since people say both words. */
+export function removeCategorySegment(description: string): string {
+  const [category = '', ...segments] = description.split(', ');
+  const isRemovable = CATEGORY_SEGMENT.test(category) && !/^(cheese|squash)$/i.test(category);
+  return isRemovable && segments.length > 0 ? segments.join(', ') : description;
+}
+
 /**
  * A query-independent ranking cost; lower is more common. `isStaple` marks a food that the ingredient table
  * uses.

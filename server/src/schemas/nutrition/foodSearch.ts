@@ -48,7 +48,9 @@ export const foodSearchSchema = z
       .string()
       .nullable()
       .meta({ description: 'The food words after spelling correction. Null when none was corrected.' }),
-    results: z.array(foodResultSchema).meta({ description: 'Recipes first, then the best match first.' }),
+    results: z
+      .array(foodResultSchema)
+      .meta({ description: 'In display order: recipes that the query names, foods, then other recipes.' }),
   })
   .meta({ id: 'FoodSearch' });
 

@@ -1,23 +1,52 @@
 import { not } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { getFoodIndex } from '../../db/foodCatalog.js';
+import { definePreparedQuery } from '../../db/queries.js';
 import { recipes } from '../../db/schema/nutrition.js';
-import { parseFoodQuery } from '../../domain/nutrition/foodSearch/amounts.js';
-import { findFoods } from '../../domain/nutrition/foodSearch/foodIndex.js';
+import { findFoods } from '../../domain/nutrition/foodSearch/findFoods.js';
 import { toFoodResult, toRecipeResult } from '../../domain/nutrition/foodSearch/foodResults.js';
+import { matchRecipes } from '../../domain/nutrition/foodSearch/recipeMatches.js';
+import { extractStems } from '../../domain/words.js';
+import { searchProducts } from './products.js';
 
-export async function searchLoggableFoods({ db }: Context, query: string) {
-  const { amount, foodText } = parseFoodQuery(query);
-  const activeRecipes = await db.select().from(recipes).where(not(recipes.isArchived));
-  const matchingRecipes = activeRecipes
-    .filter(({ title }) => title.toLowerCase().includes(foodText))
-    .slice(0, 3);
+const recipeTitlesQuery = definePreparedQuery('activeRecipeTitles', (db) =>
+  db
+    .select({
+      id: recipes.id,
+      title: recipes.title,
+      proteinG: recipes.proteinG,
+      carbsG: recipes.carbsG,
+      fatG: recipes.fatG,
+    })
+    .from(recipes)
+    .where(not(recipes.isArchived)),
+);
+
+/**
+ * Orders the results: recipes that the query names, USDA foods, products, other recipes. Products come before
+ * the USDA foods when even the best of those lacks a word of the query, such as a brand.
+ */
+export async function searchLoggableFoods(context: Context, query: string) {
+  const { amount, foodText, correctedText, readings, matches } = findFoods(await getFoodIndex(), query);
+  const [activeRecipes, typedProducts] = await Promise.all([
+    recipeTitlesQuery(context.db).execute(),
+    searchProducts(context, foodText),
+  ]);
+  const isCorrected = correctedText !== foodText;
+  const products =
+    isCorrected && typedProducts.length === 0 ? await searchProducts(context, correctedText) : typedProducts;
+  const phrases = [extractStems(foodText), ...readings.map(({ terms }) => terms.map(({ stem }) => stem))];
+  const { leading, trailing } = matchRecipes(activeRecipes, phrases);
+
+  const usdaFoods = matches.map(({ food }) => food);
+  const foods = matches[0]?.isComplete ? [...usdaFoods, ...products] : [...products, ...usdaFoods];
   return {
     amount,
-    correctedQuery: null,
+    correctedQuery: isCorrected ? correctedText : null,
     results: [
-      ...matchingRecipes.map((recipe) => toRecipeResult(recipe, amount)),
-      ...findFoods(await getFoodIndex(), foodText).map((food) => toFoodResult(food, amount)),
+      ...leading.map((recipe) => toRecipeResult(recipe, amount)),
+      ...foods.map((food) => toFoodResult(food, amount)),
+      ...trailing.map((recipe) => toRecipeResult(recipe, amount)),
     ],
   };
 }

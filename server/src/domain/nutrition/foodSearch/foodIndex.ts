@@ -1,4 +1,5 @@
-import { extractStems } from '../../words.js';
+import { extractStems, splitWords, stemWord } from '../../words.js';
+import { IMPLIED_KIND, removeUnspecified } from './fnddsText.js';
 import type { WeighedFood } from './foodResults.js';
 
 export interface CatalogFood extends WeighedFood {
@@ -6,30 +7,122 @@ export interface CatalogFood extends WeighedFood {
   description: string;
   otherNames: string[];
   category: string;
+  /** A query-independent ranking cost; lower is more common. */
+  obscurity: number;
+}
+
+/**
+ * In "Banana bread with nuts, toasted, no icing", "bread" is the noun, "banana" a modifier, "nuts" and
+ * "toasted" are details, and "icing" is negated. A note is in parentheses, or a kind that goes unsaid.
+ */
+export type WordRole = 'noun' | 'modifier' | 'detail' | 'note' | 'negated';
+
+export interface NameWord {
+  stem: string;
+  role: WordRole;
+  /** Set on words joined by "or", of which a query needs only one. Equal for the words of one phrase. */
+  choiceId: string | undefined;
+}
+
+export interface IndexedFood {
+  food: CatalogFood;
+  words: NameWord[];
+  otherNames: string[][];
+  /** The other names whose typical form this food is, as in "chicken salad, NFS". */
+  typicalNames: string[][];
+  categoryStems: string[];
+}
+
+export interface VocabularyEntry {
+  /** A spelling of the stem, to show in a correction. */
+  word: string;
+  foods: IndexedFood[];
+  /** How many everyday foods have the stem in their description. */
+  nameCount: number;
+  /** The stem names an everyday food by itself, as "rice" does and "red" does not. */
+  isFoodName: boolean;
 }
 
 export interface FoodIndex {
-  entriesByStem: Map<string, { food: CatalogFood; stems: string[] }[]>;
+  vocabulary: Map<string, VocabularyEntry>;
+  /** From a phrase's stems, joined by spaces, to the stems of each phrase that USDA uses for it. */
+  synonyms: Map<string, string[][]>;
+}
+
+const NEGATION = /\b(?=(?:no|not|without|other than|excluding|except)\b)|\b(?=\w+ not eaten)/;
+const ADDITION = /\b(?=(?:made with|with|on|in|from|for)\b)/;
+const CHOICE = /\bor\b|\//;
+
+function splitOnce(text: string, pattern: RegExp): [before: string, after: string] {
+  const offset = text.search(pattern);
+  return offset === -1 ? [text, ''] : [text.slice(0, offset), text.slice(offset)];
+}
+
+function parseSegment(segment: string, segmentIndex: number): NameWord[] {
+  const toWords = (text: string, role: WordRole): NameWord[] => {
+    const choiceId = CHOICE.test(text) ? `${segmentIndex} ${role}` : undefined;
+    return extractStems(text).map((stem) => ({ stem, role, choiceId }));
+  };
+  const [affirmed, negated] = splitOnce(segment, NEGATION);
+  const [name, addition] = segmentIndex === 0 ? splitOnce(affirmed, ADDITION) : ['', affirmed];
+  const nameWords = toWords(name, 'modifier');
+  const noun = nameWords.at(-1);
+  if (noun) noun.role = 'noun';
+  // Both choices share the noun of "Chicken or turkey salad", but not that of "Cake or cupcake".
+  if (noun && extractStems(name.split(CHOICE).at(-1) ?? '').length > 1) noun.choiceId = undefined;
+  return [...nameWords, ...toWords(addition, 'detail'), ...toWords(negated, 'negated')];
+}
+
+function parseDescription(description: string): NameWord[] {
+  const text = removeUnspecified(description);
+  const impliedKind = IMPLIED_KIND.exec(text)?.[0] ?? '';
+  const notes = extractStems([impliedKind, ...(text.match(/\([^)]*\)/g) ?? [])].join(' '));
+  const segments = text
+    .slice(impliedKind.length)
+    .replace(/\([^)]*\)/g, '')
+    .split(',');
+  const words = [
+    ...segments.flatMap(parseSegment),
+    ...notes.map((stem) => ({ stem, role: 'note' as const, choiceId: undefined })),
+  ];
+  return words.filter((word, index) => words.findIndex(({ stem }) => stem === word.stem) === index);
+}
+
+function registerWord({ vocabulary }: FoodIndex, word: string): VocabularyEntry {
+  const stem = stemWord(word);
+  const entry = vocabulary.get(stem) ?? { word, foods: [], nameCount: 0, isFoodName: false };
+  if (word.length < entry.word.length) entry.word = word;
+  vocabulary.set(stem, entry);
+  return entry;
 }
 
 export function createFoodIndex(): FoodIndex {
-  return { entriesByStem: new Map() };
+  return { vocabulary: new Map(), synonyms: new Map() };
 }
 
-export function addFood({ entriesByStem }: FoodIndex, food: CatalogFood): void {
-  const entry = { food, stems: extractStems(food.name) };
-  for (const stem of new Set(entry.stems)) {
-    const entries = entriesByStem.get(stem) ?? [];
-    entries.push(entry);
-    entriesByStem.set(stem, entries);
+export function addFood(index: FoodIndex, food: CatalogFood): void {
+  const otherNames = food.otherNames.map((name) => splitOnce(removeUnspecified(name), NEGATION)[0]);
+  const indexedFood = {
+    food,
+    words: parseDescription(food.description),
+    otherNames: otherNames.map(extractStems).filter((stems) => stems.length > 0),
+    typicalNames: food.otherNames
+      .filter((name) => name.endsWith(', NFS'))
+      .map((name) => extractStems(removeUnspecified(name))),
+    categoryStems: extractStems(splitOnce(food.category, /,|\bexcludes\b|\bnot\b/)[0]),
+  };
+  const registerText = (text: string) => new Set(splitWords(text).map((word) => registerWord(index, word)));
+  const nameEntries = registerText(removeUnspecified(food.description));
+  for (const entry of new Set([...nameEntries, ...registerText(otherNames.join(' '))])) {
+    entry.foods.push(indexedFood);
+    if (food.source === 'everyday' && nameEntries.has(entry)) entry.nameCount += 1;
   }
+  const [firstWord] = indexedFood.words;
+  const nounEntry = firstWord?.role === 'noun' ? index.vocabulary.get(firstWord.stem) : undefined;
+  if (nounEntry && food.source === 'everyday') nounEntry.isFoodName = true;
 }
 
-export function findFoods({ entriesByStem }: FoodIndex, text: string): CatalogFood[] {
-  const stems = extractStems(text);
-  return (entriesByStem.get(stems[0] ?? '') ?? [])
-    .filter((entry) => stems.every((stem) => entry.stems.includes(stem)))
-    .sort((left, right) => left.stems.length - right.stems.length)
-    .slice(0, 25)
-    .map(({ food }) => food);
+export function addSynonym(index: FoodIndex, name: string, usdaPhrases: string[]): void {
+  for (const word of splitWords(name)) registerWord(index, word);
+  index.synonyms.set(extractStems(name).join(' '), usdaPhrases.map(extractStems));
 }

@@ -29,26 +29,46 @@ const MILLILITERS_BY_VESSEL: Record<string, number> = {
   handful: 60,
 };
 
-const MEASURE = /^(cup|fl oz|oz|lb|tablespoon|teaspoon|tbsp|tsp)\b/;
+const EQUIVALENT_UNITS = [
+  ['slice', 'piece'],
+  ['packet', 'package', 'bag'],
+];
+
+const MEDIUM_SIZE = /\b(medium|regular)\b/;
+const MEASURE = /^(cup|fl oz|oz|lb|tablespoon|teaspoon)\b/;
 const PACKAGING = /\b(package|packet|container|bag|box|pouch|can|bottle|jar|tub|tray)\b/;
 const UNUSUAL_PORTION =
   /\b(mashed|pureed|melted|crushed|dry|raw|school|child|miniature|bite|snack|cocktail|baby|fun|100 calorie|not eaten|with ice|in shell|guideline|microwavable|sharing|king|extra.large)\b/i;
 
 const calculateDistance = (grams: number, expectedGrams: number) => Math.abs(Math.log(grams / expectedGrams));
 
+const isDrink = ({ portions }: PortionedFood) => portions.some(({ unit }) => unit.startsWith('fl oz'));
+
 function findCheapest<Item>(items: Item[], calculateCost: (item: Item) => number): Item | undefined {
   return items.toSorted((left, right) => calculateCost(left) - calculateCost(right))[0];
 }
 
+/** How unlikely a person is to measure in this unit. The first matching pattern applies. */
+const UNIT_COSTS: [pattern: RegExp, cost: number][] = [
+  [UNUSUAL_PORTION, 0.9],
+  [/^fl oz/, 0.6],
+  [/\b(individual|single serving|prepackaged|personal|dipping|pouch|tiny)\b/, 0.55],
+  [/^(large|thick|thin)\b/, 0.35],
+  [MEASURE, 0.2],
+  [PACKAGING, 0.1],
+  [/^small\b/, 0.15],
+];
+/** An item of this weight is rarely counted beyond two. */
+const LARGE_ITEM_GRAMS = 20;
+
 function calculateUnitCost({ unit }: FoodPortion): number {
-  if (UNUSUAL_PORTION.test(unit)) return 0.8;
-  if (unit.startsWith('fl oz')) return 0.6;
-  return MEASURE.test(unit) || PACKAGING.test(unit) ? 0.2 : 0;
+  return UNIT_COSTS.find(([pattern]) => pattern.test(unit))?.[1] ?? 0;
 }
 
-function calculateQuantityCost(quantity: number): number {
+function calculateQuantityCost(quantity: number, { unit, grams }: FoodPortion): number {
   if (quantity === 1) return 0;
-  return quantity <= 3 ? 0.4 : 0.6;
+  if (quantity <= 2) return MEASURE.test(unit) ? 0.25 : 0.6;
+  return quantity <= 12 && grams < LARGE_ITEM_GRAMS ? 0.8 : 1.3;
 }
 
 /** The named portion, in a round quantity, that comes closest to the typical weight. */
@@ -63,7 +83,7 @@ function chooseNaturalServing({ portions, typicalGrams }: PortionedFood): Servin
     servings,
     ({ quantity, portion }) =>
       calculateDistance(quantity * portion.grams, expectedGrams) +
-      calculateQuantityCost(quantity) +
+      calculateQuantityCost(quantity, portion) +
       calculateUnitCost(portion),
   );
   return serving ?? { quantity: expectedGrams, portion: GRAM };
@@ -82,14 +102,15 @@ function estimateDensity({ portions }: PortionedFood): number {
 /** The portion that one counted item stands for: an egg, an almond, a medium pancake. */
 function chooseItemPortion(food: PortionedFood, natural: Serving): FoodPortion {
   const isItem = ({ unit }: FoodPortion) => !MEASURE.test(unit) && !PACKAGING.test(unit);
-  const isDrink = food.portions.some(({ unit }) => unit.startsWith('fl oz'));
-  if (natural.portion !== GRAM && (isItem(natural.portion) || isDrink)) {
-    if (!natural.portion.unit.startsWith('fl oz')) return natural.portion;
-  }
+  if (isDrink(food)) return toPortion(natural);
   const naturalGrams = natural.quantity * natural.portion.grams;
+  const expectedGrams = isItem(natural.portion) ? natural.portion.grams : naturalGrams;
   const item = findCheapest(
     food.portions.filter(isItem),
-    (portion) => calculateDistance(portion.grams, naturalGrams) + calculateUnitCost(portion),
+    (portion) =>
+      calculateDistance(portion.grams, expectedGrams) +
+      calculateUnitCost(portion) -
+      (MEDIUM_SIZE.test(portion.unit) ? 0.5 : 0),
   );
   return item ?? toPortion(natural);
 }
@@ -101,7 +122,7 @@ function toPortion({ quantity, portion }: Serving): FoodPortion {
 
 function choosePortionForUnit(food: PortionedFood, unit: string, natural: Serving): FoodPortion {
   const naturalGrams = natural.quantity * natural.portion.grams;
-  const names = unit === 'slice' || unit === 'piece' ? ['slice', 'piece'] : [unit];
+  const names = EQUIVALENT_UNITS.find((units) => units.includes(unit)) ?? [unit];
   const isNamed = (portion: FoodPortion) =>
     unit in MILLILITERS_BY_MEASURE
       ? portion.unit.startsWith(unit)
@@ -111,7 +132,7 @@ function choosePortionForUnit(food: PortionedFood, unit: string, natural: Servin
     (portion) =>
       calculateUnitCost(portion) +
       (portion.unit.includes(unit) ? 0 : 2) +
-      (/\b(medium|regular)\b/.test(portion.unit) || portion.unit === unit ? 0 : 0.5) +
+      (MEDIUM_SIZE.test(portion.unit) || portion.unit === unit ? 0 : 0.5) +
       calculateDistance(portion.grams, naturalGrams) / 10,
   );
   if (namedPortion) return namedPortion;
@@ -132,8 +153,8 @@ export function resolveServing(food: PortionedFood, amount: Amount | null): Serv
     const portion = { unit: 'ml', grams: estimateDensity(food) };
     return { quantity: unit === 'l' ? quantity * 1000 : quantity, portion };
   }
-  const isFluidOunce = unit === 'oz' && food.portions.some((portion) => portion.unit.startsWith('fl oz'));
-  if (isFluidOunce) return { quantity, portion: choosePortionForUnit(food, 'fl oz', natural) };
+  if (unit === 'oz' && isDrink(food))
+    return { quantity, portion: choosePortionForUnit(food, 'fl oz', natural) };
   const grams = GRAMS_BY_UNIT[unit];
   if (!grams) return { quantity, portion: choosePortionForUnit(food, unit, natural) };
   return unit.endsWith('g')
@@ -147,7 +168,7 @@ const FRACTION_GLYPHS = new Map([
   [0.75, '¾'],
 ]);
 const INVARIABLE_WORD =
-  /^(g|ml|oz|lb|tbsp|tsp|small|medium|large|regular|thin|thick|whole|miniature|size|individual|\w*[^s]s)$/i;
+  /^(g|ml|oz|lb|small|medium|large|regular|thin|thick|whole|miniature|size|individual|\w*[^s]s)$/i;
 
 function pluralizeWord(word: string): string {
   if (INVARIABLE_WORD.test(word)) return word;
@@ -158,5 +179,5 @@ function pluralizeWord(word: string): string {
 /** "2 eggs", "½ cup", "2 pieces, medium pizza". */
 export function formatServing(quantity: number, unit: string): string {
   const quantityText = FRACTION_GLYPHS.get(quantity) ?? String(Number(quantity.toFixed(2)));
-  return `${quantityText} ${quantity > 1 ? unit.replace(/[a-z]+(?=,| \(|$)/i, pluralizeWord) : unit}`;
+  return `${quantityText} ${quantity > 1 ? unit.replace(/^can(?= or )|(?<!,.*|\(.*)\b[a-z]+(?=,| \(|$)/gi, pluralizeWord) : unit}`;
 }
