@@ -10,13 +10,14 @@ test(
 
     await page.getByRole('button', { name: 'Log food' }).click();
     const sheet = page.getByRole('dialog');
-    await sheet.getByRole('button', { name: 'Enter macros yourself' }).click();
+    await page.getByRole('button', { name: 'Enter macros' }).click();
     await sheet.getByLabel('Food', { exact: true }).fill('Chicken wrap');
     await sheet.getByLabel('Protein', { exact: true }).fill('20');
     await sheet.getByLabel('Carbs', { exact: true }).fill('30');
     await sheet.getByLabel('Fat', { exact: true }).fill('10');
     await expect(sheet.getByText('290 kcal')).toBeVisible();
-    await sheet.getByRole('button', { name: 'Add to log' }).click();
+    await sheet.getByRole('button', { name: 'Add', exact: true }).click();
+    await page.getByRole('button', { name: 'Log 1 food' }).click();
 
     await expect(page.getByRole('progressbar', { name: 'Calories: 290 of 1,659 kcal' })).toBeVisible();
     await expect(page.getByRole('progressbar', { name: 'Protein: 20 of 140 g' })).toBeVisible();

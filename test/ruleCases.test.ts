@@ -1,8 +1,10 @@
 import calorieSumCases from '../rule-cases/calorieSum.json';
+import foodAmountCases from '../rule-cases/foodAmount.json';
 import macrosFitWeightCases from '../rule-cases/macrosFitWeight.json';
 import macrosMatchKcalCases from '../rule-cases/macrosMatchKcal.json';
 import nameSearchCases from '../rule-cases/nameSearch.json';
 import personalRecordCases from '../rule-cases/personalRecord.json';
+import servingLabelCases from '../rule-cases/servingLabel.json';
 import shownHabitValueCases from '../rule-cases/shownHabitValue.json';
 import waterGoalCases from '../rule-cases/waterGoal.json';
 import waterTallyCases from '../rule-cases/waterTally.json';
@@ -10,6 +12,8 @@ import weightJumpCases from '../rule-cases/weightJump.json';
 import wholeEggsCases from '../rule-cases/wholeEggs.json';
 import { habitEntryKind, waterAdditionKind } from '../src/offline/logKinds/habitEntry';
 import { selectMembers } from '../src/screens/coaching/roster/rosterItems';
+import { parseFoodQuery } from '../src/screens/nutrition/addFood/foodQuery';
+import { formatServing } from '../src/screens/nutrition/foodLog/foodLabels';
 import { isBetterSet } from '../src/utils/exerciseSets';
 import { findDayEntries, isGoalMet } from '../src/utils/habits';
 import { formatPortionAmount } from '../src/utils/ingredientAmounts';
@@ -38,6 +42,14 @@ test.each(macrosFitWeightCases)('macros fit the weight: $title', ({ macros, gram
 
 test.each(macrosMatchKcalCases)('macros match kcal: $title', ({ target, isMatch }) => {
   expect(doMacrosMatchKcal(target)).toBe(isMatch);
+});
+
+test.each(foodAmountCases)('food amount: $query', ({ query, expectedAmount, expectedFoodText }) => {
+  expect(parseFoodQuery(query)).toEqual({ amount: expectedAmount, foodText: expectedFoodText });
+});
+
+test.each(servingLabelCases)('serving label: $expectedLabel', ({ quantity, unit, expectedLabel }) => {
+  expect(formatServing(quantity, unit)).toBe(expectedLabel);
 });
 
 test.each(nameSearchCases)('name search: $title', ({ displayName, search, isMatch }) => {

@@ -6,6 +6,7 @@ import macrosFitWeightCases from '../../rule-cases/macrosFitWeight.json' with { 
 import macrosMatchKcalCases from '../../rule-cases/macrosMatchKcal.json' with { type: 'json' };
 import nameSearchCases from '../../rule-cases/nameSearch.json' with { type: 'json' };
 import personalRecordCases from '../../rule-cases/personalRecord.json' with { type: 'json' };
+import servingLabelCases from '../../rule-cases/servingLabel.json' with { type: 'json' };
 import shownHabitValueCases from '../../rule-cases/shownHabitValue.json' with { type: 'json' };
 import waterGoalCases from '../../rule-cases/waterGoal.json' with { type: 'json' };
 import waterTallyCases from '../../rule-cases/waterTally.json' with { type: 'json' };
@@ -24,6 +25,7 @@ import { hasJump } from '../src/domain/habits/weightOutliers.js';
 import { createNameMatcher } from '../src/domain/nameSearch.js';
 import { parseFoodQuery } from '../src/domain/nutrition/foodSearch/amounts.js';
 import { normalizeBarcode } from '../src/domain/nutrition/foodSearch/barcodes.js';
+import { formatServing } from '../src/domain/nutrition/foodSearch/servings.js';
 import { sumGroceries } from '../src/domain/nutrition/groceries.js';
 import { calculateKcal, doMacrosFitWeight } from '../src/domain/nutrition/macros.js';
 import { doMacrosMatchKcal } from '../src/domain/nutrition/macroTargets.js';
@@ -45,6 +47,10 @@ test.each(barcodeCases)('barcode: $title', ({ text, expectedBarcode }) => {
 
 test.each(foodAmountCases)('food amount: $query', ({ query, expectedAmount, expectedFoodText }) => {
   expect(parseFoodQuery(query)).toEqual({ amount: expectedAmount, foodText: expectedFoodText });
+});
+
+test.each(servingLabelCases)('serving label: $expectedLabel', ({ quantity, unit, expectedLabel }) => {
+  expect(formatServing(quantity, unit)).toBe(expectedLabel);
 });
 
 test.each(calorieSumCases)('calorie sum: $title', ({ items, expectedKcal }) => {

@@ -23,6 +23,12 @@ export function useQueryWithPendingLogs<Response, QueryError, Key extends QueryK
   });
 }
 
+/** The cached `rows` of `queryKey` with the unsent logs applied, also when the list has never loaded. */
+export function useListWithPendingLogs<Row>(queryKey: QueryKey, rows: Row[] | undefined): Row[] {
+  const entries = useQueueEntries(logOutbox);
+  return applyPendingLogs(queryKey, rows ?? [], entries);
+}
+
 /** Queues a log. Resolves to false, after showing an error toast, if the phone could not store it. */
 export async function saveLog<Name extends LogKindName>(kind: Name, log: LogOfKind<Name>): Promise<boolean> {
   try {

@@ -12,6 +12,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'getMemberCatalog',
   'listWorkoutHistory',
   'getGroceryList',
+  'listOwnFoods',
   'listRecentFoods',
   'listUpcomingRecipes',
 ];

@@ -16,16 +16,8 @@ import {
 import type { DevContext } from '../fakeAdapters.js';
 import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
+import { EXTRA_FOODS, seedOwnFoods } from './ownFoods.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
-
-/** Have no exclusion tags, so they are valid for every member. */
-const EXTRA_FOODS = [
-  { name: 'Banana', grams: 118, proteinG: 1.3, carbsG: 27, fatG: 0.4 },
-  { name: 'Coconut latte', grams: 240, proteinG: 1, carbsG: 9, fatG: 4.5 },
-  { name: 'Dark chocolate', grams: 20, proteinG: 1.6, carbsG: 9.2, fatG: 8.5 },
-  { name: 'Clementines', grams: 148, proteinG: 1.3, carbsG: 17.8, fatG: 0.2 },
-  { name: 'Pea protein shake', grams: null, proteinG: 24, carbsG: 3, fatG: 2 },
-];
 
 /** Generates a distinct meal plan for each week from activation to six days ahead. */
 async function seedMealPlans(context: DevContext, member: DemoMember, library: Recipe[]) {
@@ -82,6 +74,7 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
     ...loggedDates.flatMap((date) =>
       EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({
         ...food,
+        slot: 'snack' as const,
         ...createLogFields(date),
       })),
     ),
@@ -92,6 +85,8 @@ export const seedNutrition: DemoSeed = async (context, { members, membersWithHis
   await loadStarterRecipes(context);
   const library = await listActiveRecipes(context);
   for (const member of membersWithHistory) await seedMember(context, member, library);
+
+  await seedOwnFoods(context, members.maya);
 
   const today = getMemberToday(context, members.maya);
   await generateGroceryList(context, members.maya.id, { from: today, to: addLocalDays(today, 2) });

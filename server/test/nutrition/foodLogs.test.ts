@@ -59,8 +59,8 @@ describe('saveFoodLog', () => {
   });
 
   test.each([
-    [8, undefined],
-    [9, 'log_date_in_future'],
+    [9, undefined],
+    [10, 'log_date_in_future'],
   ])('answers a log %i days ahead with the problem code %s', async (dayCount, expectedCode) => {
     const plan = await createMemberWithTarget(server);
 

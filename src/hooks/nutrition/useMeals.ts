@@ -6,6 +6,7 @@ import {
   getGroceryListOptions,
   getPlannedRecipeOptions,
   listDaySummariesOptions,
+  listOwnFoodsOptions,
   listRecentFoodsOptions,
   listSwapOptionsOptions,
   listUpcomingRecipesOptions,
@@ -53,12 +54,13 @@ export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'fo
 }
 
 export function setMealEaten(meal: PlannedMeal, isEaten: boolean): Promise<boolean> {
-  const { date, slot, title, recipeId, servings, proteinG, carbsG, fatG } = meal;
+  const { date, slot, title, recipeId, pictureId, servings, proteinG, carbsG, fatG } = meal;
   return saveLog('eatenMeal', {
     date,
     slot,
     name: title,
     recipeId,
+    pictureId,
     servings,
     proteinG,
     carbsG,
@@ -114,7 +116,7 @@ export function useSwapMeal() {
   });
 }
 
-/** Caches the upcoming recipes, grocery list and recent foods for offline use, each time `summaryUpdatedAt` advances. */
+/** Caches the upcoming recipes, grocery list, recent and own foods for offline use, each time `summaryUpdatedAt` advances. */
 export function usePrefetchNutrition(summaryUpdatedAt: number): void {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
@@ -126,5 +128,6 @@ export function usePrefetchNutrition(summaryUpdatedAt: number): void {
     void queryClient.prefetchQuery({ ...listUpcomingRecipesOptions(request), staleTime });
     void queryClient.prefetchQuery({ ...getGroceryListOptions(request), staleTime });
     void queryClient.prefetchQuery({ ...listRecentFoodsOptions(request), staleTime });
+    void queryClient.prefetchQuery({ ...listOwnFoodsOptions(request), staleTime });
   }, [queryClient, memberId, summaryUpdatedAt]);
 }

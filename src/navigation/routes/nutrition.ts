@@ -1,8 +1,12 @@
+import { AddFoodScreen } from '../../screens/nutrition/addFood/AddFoodScreen';
+import { FoodWeekScreen } from '../../screens/nutrition/foodLog/FoodWeekScreen';
 import { TargetsScreen } from '../../screens/nutrition/foodLog/TargetsScreen';
 import { MealOptionsScreen } from '../../screens/nutrition/mealPlanning/MealOptionsScreen';
 import { MealPlanDayScreen } from '../../screens/nutrition/mealPlanning/MealPlanDayScreen';
 import { MealDetailScreen } from '../../screens/nutrition/meals/MealDetailScreen';
 import { MealsScreen } from '../../screens/nutrition/MealsScreen';
+import { OwnDishScreen } from '../../screens/nutrition/ownFoods/OwnDishScreen';
+import { OwnFoodScreen } from '../../screens/nutrition/ownFoods/OwnFoodScreen';
 import { RecipeEditorScreen } from '../../screens/nutrition/recipes/RecipeEditorScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
@@ -21,6 +25,15 @@ export const nutritionRoutes = {
     title: 'Meal',
     path: 'meals/:date/:slot',
     audiences: ['member'],
+  }),
+  AddFood: defineScreen({ component: AddFoodScreen, title: 'Add food', audiences: ['member'] }),
+  OwnFood: defineScreen({ component: OwnFoodScreen, title: 'My food', audiences: ['member'] }),
+  OwnDish: defineScreen({ component: OwnDishScreen, title: 'My recipe', audiences: ['member'] }),
+  FoodWeek: defineScreen({
+    component: FoodWeekScreen,
+    title: 'Your week',
+    path: 'food-week',
+    audiences: ['member', 'lapsed'],
   }),
   Targets: defineScreen({
     component: TargetsScreen,

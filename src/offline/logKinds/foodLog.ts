@@ -9,8 +9,10 @@ import {
 import { formatShortDate } from '../../utils/dates';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
 
-type QueuedFoodLog = FoodLogInput & { id: string };
-type QueuedEatenMeal = EatenMealInput & { date: string; slot: MealSlot };
+/** `pictureId` is for display until the next refetch. The server neither reads nor acknowledges it. */
+type Picture = Pick<FoodLog, 'pictureId'>;
+type QueuedFoodLog = FoodLogInput & Picture & { id: string };
+type QueuedEatenMeal = EatenMealInput & Picture & { date: string; slot: MealSlot };
 
 function describeFood({ name, date, isDeleted }: QueuedFoodLog | QueuedEatenMeal): string {
   return `${isDeleted ? 'Removed ' : ''}${name}, ${formatShortDate(date)}`;
@@ -33,8 +35,10 @@ function toFoodLog(log: QueuedFoodLog): FoodLog {
 export const foodLogKind: LogKind<QueuedFoodLog> = {
   getRowKey: ({ id }) => id,
   describe: describeFood,
-  send: async ({ id, ...body }, memberId) =>
-    (await saveFoodLog({ path: { memberId, foodLogId: id }, body })).data,
+  async send({ id, pictureId, ...body }, memberId) {
+    const { data } = await saveFoodLog({ path: { memberId, foodLogId: id }, body });
+    return { ...data, pictureId };
+  },
   apply: {
     ...applyToDay((day, log) => ({
       ...day,
@@ -51,11 +55,12 @@ export const eatenMealKind: LogKind<QueuedEatenMeal> = {
   getRowKey: ({ date, slot }) => `${date}:${slot}`,
   describe: describeFood,
   async send(log, memberId) {
-    const { date, slot, ...body } = log;
+    const { date, slot, pictureId, ...body } = log;
     const { data } = await saveEatenMeal({ path: { memberId, date, slot }, body });
     return {
       ...data,
       slot,
+      pictureId,
       recipeId: data.recipeId ?? log.recipeId,
       servings: data.servings ?? log.servings,
     };

@@ -2,6 +2,7 @@ import { eatenMealKind, foodLogKind } from './foodLog';
 import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
 import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
 import { painReportKind } from './painReport';
+import { ownFoodKind } from './ownFood';
 import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
@@ -13,6 +14,7 @@ export const LOG_KINDS = {
   habitEntry: habitEntryKind,
   manualGroceryItem: manualGroceryItemKind,
   painReport: painReportKind,
+  ownFood: ownFoodKind,
   waterAddition: waterAdditionKind,
   weighInRemoval: weighInRemovalKind,
   workoutLog: workoutLogKind,

@@ -1,8 +1,8 @@
-import { memo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import type { DaySummary } from '../../api/generated';
 import { Card, CardHeader } from '../../components';
-import { LogFoodSheet } from '../nutrition/foodLog/LogFoodSheet';
 import { MacroRings } from '../nutrition/foodLog/MacroRings';
 
 export const MacrosCard = memo(function MacrosCard({
@@ -10,15 +10,14 @@ export const MacrosCard = memo(function MacrosCard({
   foodLogs,
   target,
 }: Pick<DaySummary, 'date' | 'foodLogs' | 'target'>) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const navigation = useNavigation();
   return (
     <Card>
       <CardHeader
         title="Macros"
-        action={{ label: 'Log food', icon: 'add', onPress: () => setIsSheetVisible(true) }}
+        action={{ label: 'Log food', icon: 'add', onPress: () => navigation.navigate('AddFood', { date }) }}
       />
       <MacroRings foodLogs={foodLogs} target={target} />
-      <LogFoodSheet date={date} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </Card>
   );
 });

@@ -1,6 +1,7 @@
 import { calculateKcal, doMacrosFitWeight, type Macros } from './macros.js';
 
-export const MAX_FOOD_LOG_DAYS_AHEAD = 7;
+/** Tomorrow and the week after it. */
+export const MAX_FOOD_LOG_DAYS_AHEAD = 8;
 export const MAX_OWN_FOOD_ITEMS = 30;
 
 /** `favorite` is a starred copy of a food from the search or from the member's history. */
@@ -17,7 +18,7 @@ export interface Nutrients extends Macros {
 export interface FoodItem extends Nutrients {
   name: string;
   grams: number | null;
-  /** The amount in a household unit, such as 2 and `slice`. Both are null for an amount by weight. */
+  /** The amount as it was chosen, such as 2 and `slice`. Both are null for typed macros. */
   quantity: number | null;
   unit: string | null;
 }

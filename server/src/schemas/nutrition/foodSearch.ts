@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { macroFields } from './nutrition.js';
+import { macroFields, pictureIdSchema } from './nutrition.js';
 
 const nutrientFields = {
   ...macroFields,
@@ -32,6 +32,7 @@ const foodResultSchema = z
     hasAlcohol: z.boolean().meta({ description: "The alcohol's calories are included in carbsG." }),
     per100g: z.object(nutrientFields).nullable().meta({ description: 'Null for a recipe.' }),
     portions: z.array(foodPortionSchema),
+    pictureId: pictureIdSchema,
     serving: foodServingSchema,
   })
   .meta({

@@ -45,7 +45,7 @@ export const foodItemSchema = z
     name: z.string(),
     grams: z.number().nullable(),
     quantity: z.number().nullable(),
-    unit: z.string().nullable().meta({ description: 'A household unit. Null for an amount by weight.' }),
+    unit: z.string().nullable().meta({ description: 'The unit of `quantity`, such as "slice" or "g".' }),
     ...macroFields,
     kcalWithoutMacros: z
       .number()

@@ -10,7 +10,9 @@ export const ownFoodInputSchema = z
     kind: ownFoodKindSchema,
     name: createTextSchema(1, 200),
     items: z.array(foodItemInputSchema).min(1).max(MAX_OWN_FOOD_ITEMS),
-    portions: z.array(z.object({ unit: foodUnitSchema, grams: z.number().positive() })).max(30),
+    portions: z
+      .array(z.object({ unit: foodUnitSchema, grams: z.number().positive() }))
+      .max(MAX_OWN_FOOD_ITEMS),
     cookedGrams: z.number().min(1).max(30_000).nullable(),
     servingCount: z.number().min(1).max(100).nullable(),
     barcode: z

@@ -133,8 +133,9 @@ export function listRecentFoods(context: Context, member: Member) {
   const earliestDate = addLocalDays(getMemberToday(context, member), -RECENT_FOOD_DAYS);
   const lowercaseName = sql`lower(${foodLogs.name})`;
   const latestLogs = db
-    .selectDistinctOn([lowercaseName])
+    .selectDistinctOn([lowercaseName], { ...getTableColumns(foodLogs), pictureId: recipes.pictureId })
     .from(foodLogs)
+    .leftJoin(recipes, eq(recipes.id, foodLogs.recipeId))
     .where(
       and(
         eq(foodLogs.memberId, member.id),

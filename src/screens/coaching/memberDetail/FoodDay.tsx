@@ -1,8 +1,9 @@
 import type { DaySummary } from '../../../api/generated';
-import { AppText, ListRow, RowGroup } from '../../../components';
-import { formatKcal, formatMacros } from '../../../utils/macros';
+import { AppText, ListRow, RowGroup, SectionHeader, Stack } from '../../../components';
+import { formatTotalKcal, sumNutrients } from '../../../utils/foodItems';
+import { formatNutrients } from '../../nutrition/foodLog/foodLabels';
 import { MacroRings } from '../../nutrition/foodLog/MacroRings';
-import { sortFoodLogs } from '../../nutrition/foodLog/sortFoodLogs';
+import { groupBySlot } from '../../nutrition/foodLog/slotGroups';
 
 export function FoodDay({ day: { foodLogs, target } }: { day: DaySummary }) {
   if (foodLogs.length === 0) {
@@ -16,16 +17,23 @@ export function FoodDay({ day: { foodLogs, target } }: { day: DaySummary }) {
   return (
     <>
       <MacroRings foodLogs={foodLogs} target={target} />
-      <RowGroup variant="plain">
-        {sortFoodLogs(foodLogs).map((log) => (
-          <ListRow
-            key={log.id}
-            title={log.name}
-            subtitle={`${formatMacros(log)}${log.plannedSlot ? ' · From her plan' : ''}`}
-            trailing={<AppText variant="label">{formatKcal(log)}</AppText>}
-          />
+      {groupBySlot(foodLogs)
+        .filter(({ logs }) => logs.length > 0)
+        .map(({ label, logs }) => (
+          <Stack key={label} gap={0}>
+            <SectionHeader title={`${label} · ${formatTotalKcal(sumNutrients(logs))}`} />
+            <RowGroup variant="plain">
+              {logs.map((log) => (
+                <ListRow
+                  key={log.id}
+                  title={log.name}
+                  subtitle={`${formatNutrients(log)}${log.plannedSlot ? ' · From her plan' : ''}`}
+                  trailing={<AppText variant="label">{formatTotalKcal(log)}</AppText>}
+                />
+              ))}
+            </RowGroup>
+          </Stack>
         ))}
-      </RowGroup>
     </>
   );
 }

@@ -1,66 +1,46 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
-import { get, useForm, useWatch } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm } from 'react-hook-form';
 
-import { zFoodLogInput } from '../../../api/generated/zod.gen';
-import { Banner, Button, FormNumberField, FormTextField, Stack } from '../../../components';
-import type { FoodPortion } from '../../../hooks/nutrition/useFoodLogs';
+import type { FoodItem } from '../../../api/generated';
+import { Button, FormNumberField, FormTextField, Stack } from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
-import { scaleMacros } from '../../../utils/macros';
-import { formatNumberInput } from '../../../utils/numbers';
-import { convertFromMetric, convertToMetric, getUnitLabel } from '../../../utils/units';
-import { KcalSummary } from '../shared/KcalSummary';
-import { formatMacroTexts, MacroFields, parseMacroTexts } from '../shared/MacroFields';
-import { createAmountSchema, createFoodSchema, MACRO_SCHEMAS } from './foodSchema';
+import { isCaloriesOnly } from '../../../utils/foodItems';
+import { getUnitLabel } from '../../../utils/units';
+import { MAX_FOOD_NAME_LENGTH } from './foodLimits';
+import { createFoodSchema, formatNutrientTexts, formatWeightInput } from './foodSchema';
+import { NutrientFields } from './NutrientFields';
 
-interface FoodFormProps {
-  /** The food to start from. Changing its amount scales its macros, until one of them is edited. */
-  food?: FoodPortion;
+export interface FoodFormProps {
+  /** The food to edit. */
+  food?: FoodItem;
   initialName?: string;
   submitLabel: string;
-  onSubmit: (food: FoodPortion) => Promise<unknown>;
+  onSubmit: (food: FoodItem) => unknown;
   onDirtyChange: (isDirty: boolean) => void;
 }
 
+/** Manual entry of a food's macros. Typed macros replace any calories that had none. */
 export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirtyChange }: FoodFormProps) {
   const { units } = useAccount();
-  const initialAmount = formatNumberInput(
-    food?.grams ? convertFromMetric('foodMass', food.grams, units) : null,
-  );
-  const { control, handleSubmit, setValue, trigger, formState } = useForm({
+  const { control, handleSubmit, trigger, formState } = useForm({
     resolver: zodResolver(createFoodSchema(units)),
-    defaultValues: { name: food?.name ?? initialName, amount: initialAmount, ...formatMacroTexts(food) },
+    defaultValues: {
+      name: food?.name ?? initialName,
+      grams: formatWeightInput(food?.grams, units),
+      ...formatNutrientTexts(food && !isCaloriesOnly(food) ? food : undefined),
+    },
   });
-  const [proteinG, carbsG, fatG] = useWatch({ control, name: ['proteinG', 'carbsG', 'fatG'] });
-  const [hasTypedMacros, setHasTypedMacros] = useState(false);
-  const blankMessage: string | undefined = get(formState.errors, 'macros.message');
-  const scalableGrams = hasTypedMacros ? null : food?.grams;
+  const { isDirty, dirtyFields, isSubmitting } = formState;
 
-  useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
-  /** An untouched amount keeps its exact grams, which the rounded ounces would change. */
-  function convertToGrams(amount: number): number {
-    return food?.grams && amount === Number(initialAmount)
-      ? food.grams
-      : convertToMetric('foodMass', amount, units);
-  }
-
-  function scaleToAmount(text: string) {
-    const amount = createAmountSchema(units).safeParse(text).data;
-    if (!food || !scalableGrams || !amount) return;
-    const texts = formatMacroTexts(scaleMacros(food, convertToGrams(amount) / scalableGrams));
-    for (const key of ['proteinG', 'carbsG', 'fatG'] as const) setValue(key, texts[key]);
-  }
-
-  /** Revalidates every field, since two of the rules span several. */
-  function handleMacroChange() {
-    setHasTypedMacros(true);
-    if (formState.isSubmitted) void trigger();
-  }
-
-  const submitForm = handleSubmit(({ amount, ...fields }) =>
-    onSubmit({ ...fields, grams: amount === null ? null : convertToGrams(amount) }),
-  );
+  const submitForm = handleSubmit((fields) => {
+    // An untouched amount keeps its unit and its exact grams, which the rounded ounces would change.
+    const { grams, quantity, unit } =
+      food && !dirtyFields.grams ? food : { grams: fields.grams, quantity: null, unit: null };
+    return onSubmit({ ...fields, grams, quantity, unit, kcalWithoutMacros: 0 });
+  });
 
   return (
     <Stack>
@@ -68,25 +48,18 @@ export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirt
         control={control}
         name="name"
         label="Food"
-        maxLength={zFoodLogInput.shape.name.maxLength ?? undefined}
+        maxLength={MAX_FOOD_NAME_LENGTH}
         autoCapitalize="sentences"
       />
       <FormNumberField
         control={control}
-        name="amount"
+        name="grams"
         label="Amount (optional)"
         suffix={getUnitLabel('foodMass', units)}
-        hint={
-          scalableGrams
-            ? 'Change the amount and the macros follow.'
-            : 'Enter the macros for the whole portion.'
-        }
-        onChangeText={scaleToAmount}
+        hint="Enter the macros for the whole portion."
       />
-      <MacroFields control={control} onChangeText={handleMacroChange} />
-      {blankMessage && <Banner tone="error" message={blankMessage} />}
-      <KcalSummary macros={parseMacroTexts({ proteinG, carbsG, fatG }, MACRO_SCHEMAS)} />
-      <Button label={submitLabel} isLoading={formState.isSubmitting} onPress={submitForm} />
+      <NutrientFields control={control} onRevalidate={trigger} />
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
     </Stack>
   );
 }

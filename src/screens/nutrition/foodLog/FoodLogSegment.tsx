@@ -1,83 +1,80 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import type { DaySummary } from '../../../api/generated';
-import {
-  Button,
-  Card,
-  CardHeader,
-  ListRow,
-  QueryView,
-  RowGroup,
-  Screen,
-  SkeletonCards,
-} from '../../../components';
+import { Card, CardHeader, ListRow, QueryView, RowGroup, Screen, SkeletonCards } from '../../../components';
 import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLastLogDate } from '../../../hooks/useLastLogDate';
-import { addDaysToDate, formatRelativeDay } from '../../../utils/dates';
-import { DayPicker } from '../shared/DayPicker';
+import { formatRelativeDay } from '../../../utils/dates';
 import { useSelectedDate } from '../shared/useSelectedDate';
-import { CopyPreviousDayButton } from './CopyPreviousDayButton';
-import { FoodLogRows } from './FoodLogRows';
-import { LogFoodSheet } from './LogFoodSheet';
+import { LogDayPicker } from './LogDayPicker';
 import { MacroRings } from './MacroRings';
+import { SlotCard } from './SlotCard';
+import { groupBySlot } from './slotGroups';
+import { SlotList } from './SlotList';
 
 export function FoodLogSegment() {
+  const navigation = useNavigation();
   const lastDate = useLastLogDate();
   const { date, selectDate } = useSelectedDate(lastDate);
-  const isEditable = useIsEnrolledMember();
   const query = useDaySummary(date);
   return (
     <Screen onRefresh={query.refetch}>
-      <DayPicker
-        date={date}
-        anchorDate={addDaysToDate(lastDate, -6)}
-        maxDate={lastDate}
-        onChange={selectDate}
-      />
-      <QueryView query={query} skeleton={<SkeletonCards heights={[174, 200]} />}>
-        {(day) => <DayLog day={day} isEditable={isEditable} />}
+      <LogDayPicker date={date} onChange={selectDate} />
+      <QueryView query={query} skeleton={<SkeletonCards heights={[174, 64, 64, 64, 64]} />}>
+        {(day) => <DayLog day={day} isAhead={day.date > lastDate} />}
       </QueryView>
+      <RowGroup>
+        <ListRow
+          icon="stats-chart"
+          title="Your week"
+          subtitle="Average calories and protein"
+          onPress={() => navigation.navigate('FoodWeek')}
+        />
+        <ListRow
+          icon="flag"
+          iconTone="blue"
+          title="Your targets"
+          onPress={() => navigation.navigate('Targets')}
+        />
+      </RowGroup>
     </Screen>
   );
 }
 
-function DayLog({ day, isEditable }: { day: DaySummary; isEditable: boolean }) {
+function DayLog({ day, isAhead }: { day: DaySummary; isAhead: boolean }) {
   const navigation = useNavigation();
-  const [isLogging, setIsLogging] = useState(false);
-  const logAction = { label: 'Log food', icon: 'add', onPress: () => setIsLogging(true) } as const;
+  const isEditable = useIsEnrolledMember();
+  const openAddFood = () => navigation.navigate('AddFood', { date: day.date });
   return (
     <>
       <Card>
-        <CardHeader title={formatRelativeDay(day.date)} action={isEditable ? logAction : undefined} />
+        <CardHeader
+          title={formatRelativeDay(day.date)}
+          subtitle={isAhead ? "You're logging ahead. It counts when the day comes." : undefined}
+          action={isEditable ? { label: 'Log food', icon: 'add', onPress: openAddFood } : undefined}
+        />
         <MacroRings foodLogs={day.foodLogs} target={day.target} />
       </Card>
-      {day.foodLogs.length > 0 ? (
-        <FoodLogRows logs={day.foodLogs} isEditable={isEditable} />
-      ) : (
-        <RowGroup>
-          <ListRow
-            icon="nutrition"
-            iconTone="muted"
-            title="Nothing logged"
-            subtitle={
-              isEditable
-                ? 'Tick a planned meal or log a food, and it shows up here.'
-                : 'Choose an earlier day to see what you ate.'
-            }
-          />
-        </RowGroup>
-      )}
-      {isEditable && <CopyPreviousDayButton day={day} />}
-      <Button
-        label="Your targets"
-        icon="flag-outline"
-        variant="secondary"
-        size="small"
-        onPress={() => navigation.navigate('Targets')}
-      />
-      <LogFoodSheet date={day.date} isVisible={isLogging} onClose={() => setIsLogging(false)} />
+      {isEditable ? <SlotList day={day} /> : <ReadOnlySlots day={day} />}
     </>
   );
+}
+
+function ReadOnlySlots({ day }: { day: DaySummary }) {
+  if (day.foodLogs.length === 0) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon="nutrition"
+          iconTone="muted"
+          title="Nothing logged"
+          subtitle="Choose an earlier day to see what you ate."
+        />
+      </RowGroup>
+    );
+  }
+  return groupBySlot(day.foodLogs)
+    .filter(({ logs }) => logs.length > 0)
+    .map((group) => <SlotCard key={group.label} group={group} />);
 }

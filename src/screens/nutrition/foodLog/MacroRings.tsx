@@ -1,8 +1,9 @@
 import type { MacroTarget } from '../../../api/generated';
 import { AppText, ProgressRing, Row, Stack } from '../../../components';
 import { macroTones } from '../../../theme';
-import { calculateKcal, sumMacros, type Macros } from '../../../utils/macros';
+import { calculateTotalKcal, hasUnknownMacros, sumNutrients, type Nutrients } from '../../../utils/foodItems';
 import { formatNumber } from '../../../utils/numbers';
+import { describeFiber } from './foodLabels';
 
 const MACRO_RINGS = [
   { key: 'proteinG', label: 'Protein', tone: macroTones.protein },
@@ -13,7 +14,7 @@ const MACRO_RINGS = [
 const RING_FONT_SCALE = 1.15;
 
 interface MacroRingsProps {
-  foodLogs: readonly Macros[];
+  foodLogs: readonly Nutrients[];
   target: MacroTarget | null;
 }
 
@@ -25,10 +26,31 @@ function describeKcal(eatenKcal: number, target: MacroTarget | null) {
   };
 }
 
-/** Consumed amounts against the target: one ring for calories and one for each macro. */
+/** Consumed amounts against the target, with the known fiber and a note when macros are incomplete. */
 export function MacroRings({ foodLogs, target }: MacroRingsProps) {
-  const eaten = sumMacros(foodLogs);
-  const eatenKcal = Math.round(calculateKcal(eaten));
+  const eaten = sumNutrients(foodLogs);
+  const fiberText = describeFiber(foodLogs);
+  return (
+    <Stack gap="sm">
+      <Rings eaten={eaten} target={target} />
+      {fiberText !== null && (
+        <AppText variant="small" tone="muted" align="right">
+          {fiberText}
+        </AppText>
+      )}
+      {hasUnknownMacros(eaten) && (
+        <AppText variant="caption" tone="amber">
+          Macros are incomplete: {formatNumber(eaten.kcalWithoutMacros)} kcal came without them.
+        </AppText>
+      )}
+    </Stack>
+  );
+}
+
+/** One ring for calories and one for each macro. */
+function Rings({ eaten, target }: { eaten: Nutrients; target: MacroTarget | null }) {
+  const eatenKcal = Math.round(calculateTotalKcal(eaten));
+  const isLowerBound = hasUnknownMacros(eaten);
   const { value, caption } = describeKcal(eatenKcal, target);
 
   return (
@@ -55,10 +77,11 @@ export function MacroRings({ foodLogs, target }: MacroRingsProps) {
               strokeWidth={5}
               tone={tone}
               progress={target ? eaten[key] / target[key] : 0}
-              label={`${label}: ${formatNumber(eaten[key])} ${targetText}`}
+              label={`${label}: ${isLowerBound ? 'at least ' : ''}${formatNumber(eaten[key])} ${targetText}`}
             >
               <AppText variant="label" maxFontSizeMultiplier={RING_FONT_SCALE}>
                 {formatNumber(eaten[key])}
+                {isLowerBound && '+'}
               </AppText>
             </ProgressRing>
             <Stack gap={0} align="center" aria-hidden>

@@ -15,8 +15,8 @@ import {
 import { useCatalogIngredients } from '../../../hooks/nutrition/useRecipes';
 import { formatIngredientName } from '../../../utils/ingredientAmounts';
 import { scaleMacros } from '../../../utils/macros';
-import { FoodSearchResults } from '../foodLog/FoodSearchResults';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
+import { FoodSearchResults } from './FoodSearchResults';
 import { PER_UNIT_FRACTION_DIGITS, type IngredientChoice } from './ingredientSchema';
 
 const MAX_CATALOG_MATCH_COUNT = 6;

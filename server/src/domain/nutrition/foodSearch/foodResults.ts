@@ -53,12 +53,16 @@ export function toFoodResult(food: WeighedFood, amount: Amount | null) {
 }
 
 /** A recipe has no weight, so only a count of servings applies to it. */
-export function toRecipeResult(recipe: Macros & { id: string; title: string }, amount: Amount | null) {
+export function toRecipeResult(
+  recipe: Macros & { id: string; title: string; pictureId?: string | null },
+  amount: Amount | null,
+) {
   const quantity = amount && [null, 'serving', 'bowl'].includes(amount.unit) ? amount.quantity : 1;
   return {
     id: recipe.id,
     source: 'recipe' as const,
     name: recipe.title,
+    pictureId: recipe.pictureId,
     brand: null,
     hasAlcohol: false,
     per100g: null,
