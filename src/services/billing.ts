@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import type { ProductId, Store } from '../api/generated';
 
-export interface StorePrice {
+interface StorePrice {
   /** As the store formats it, such as `$599`. */
   localizedPrice: string;
   /** The same price in major units of the offer's `currencyCode`. */

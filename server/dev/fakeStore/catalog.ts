@@ -1,7 +1,7 @@
 import type { Duration } from 'date-fns';
 import type { PricePhase, ProductId } from '../../src/domain/billing/subscription.js';
 
-export interface PeriodTerms {
+interface PeriodTerms {
   pricePhase: PricePhase;
   priceMicros: number;
   billingPeriod: string;

@@ -8,7 +8,7 @@ import { useStore } from './stores';
 export function OfferTerms({ offer }: { offer: Offer }) {
   const store = useStore();
   const cancellationText = hasFreeTrial(offer)
-    ? `We'll remind you ${LIMITS.TRIAL_NOTICE_DAYS} days before the trial ends. Cancel at least a day before and you pay nothing.`
+    ? `We'll remind you ${LIMITS.TRIAL_NOTICE_DAYS} days before the trial ends. Cancel at least a day before it does, and you won't be charged.`
     : `Cancel any time in ${store.name}.`;
   return (
     <AppText variant="small" tone="muted" align="center">

@@ -47,7 +47,7 @@ function UnverifiedPurchase({ flow, onRetry }: { flow: PurchaseFlow; onRetry: ()
         <EmptyState
           icon="shield-checkmark"
           title="We couldn't confirm your purchase yet"
-          message="The store has it, and you won't be charged twice. We'll try again each time you open Sorrel."
+          message="The store has it, and you won't be charged twice. We'll keep trying."
         />
       </Card>
     </SubscribeLayout>
@@ -66,7 +66,10 @@ export function SubscribeScreen() {
 
   if (plan?.suspension) return <SuspendedPlan flow={flow} plan={plan} suspension={plan.suspension} />;
   if (flow.state.name === 'unverified') return <UnverifiedPurchase flow={flow} onRetry={flow.state.retry} />;
-  if (subscription && !flow.isLoading) return <Paywall flow={flow} subscription={subscription} />;
+  // With a running plan, the account's refetch is about to replace this screen.
+  const isPlanRunning = plan && plan.state !== 'expired';
+  if (subscription && !isPlanRunning && !flow.isLoading)
+    return <Paywall flow={flow} subscription={subscription} />;
   return (
     <SubscribeLayout flow={flow} footer={<PurchaseStatus state={flow.state} />}>
       {query.data ? skeleton : <QueryFallback query={query} skeleton={skeleton} />}

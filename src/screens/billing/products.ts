@@ -68,7 +68,9 @@ export function describeCheckout(offer: Offer): string {
 
 /** The introductory terms, or else `$49.92 a month` for a longer plan. */
 export function describeOffer(offer: Offer): string {
-  if (offer.introPhases.length > 0) return describePrices(offer);
+  if (offer.introPhases.length > 0) {
+    return [...offer.introPhases.map(describeIntroPhase), offer.localizedPrice].join(', then ');
+  }
   if (PRODUCTS[offer.productId].monthCount === 1) return 'Billed every month';
   return `${formatMoney(calculateMonthlyPrice(offer), offer.currencyCode)} a month`;
 }
