@@ -1,6 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns';
 
-import type { FoodLog, GroceryList, MealPlanWeek, PlannedMeal, Recipe } from '../../src/api/generated';
+import type {
+  CookingPreferences,
+  FoodLog,
+  GroceryList,
+  MealPlanWeek,
+  PlannedMeal,
+  Recipe,
+} from '../../src/api/generated';
 import { listDates, toLocalDate } from '../../src/utils/dates';
 import { mockApi } from '../mockApi';
 import { createDaySummary } from './days';
@@ -8,15 +15,23 @@ import { createDaySummary } from './days';
 const LUNCH_MACROS = { proteinG: 46, carbsG: 57, fatG: 12 };
 
 export function createPlannedMeal(overrides: Partial<PlannedMeal> = {}): PlannedMeal {
+  const { date = toLocalDate(), slot = 'lunch', servings = 1, status = 'planned' } = overrides;
   return {
-    date: toLocalDate(),
-    slot: 'lunch',
+    date,
+    slot,
     recipeId: 'recipe-1',
     recipeRevisionId: 'revision-1',
     title: 'Lemon chicken rice bowl',
-    servings: 1,
+    servings,
     ...LUNCH_MACROS,
     isFlagged: false,
+    status,
+    prepMinutes: 25,
+    keepsDays: 0,
+    batchCandidates: [{ date, slot, servings, dinerCount: 1, status }],
+    rating: null,
+    reducedServings: null,
+    minServings: servings,
     ...overrides,
   };
 }
@@ -85,14 +100,27 @@ export function createGroceryList(overrides: Partial<GroceryList> = {}): Grocery
         quantity: 7.5,
         unit: 'piece',
         aisle: 'dairy_eggs',
+        isStaple: false,
         isChecked: false,
         missingQuantity: 0,
       },
-      { name: 'spinach', quantity: 145, unit: 'g', aisle: 'produce', isChecked: false, missingQuantity: 0 },
+      {
+        name: 'spinach',
+        quantity: 145,
+        unit: 'g',
+        aisle: 'produce',
+        isStaple: false,
+        isChecked: false,
+        missingQuantity: 0,
+      },
     ],
     manualItems: [],
     ...overrides,
   };
+}
+
+export function createCookingPreferences(overrides: Partial<CookingPreferences> = {}): CookingPreferences {
+  return { householdSize: 1, weeknightMinutes: 30, shoppingWeekday: null, variety: 'simple', ...overrides };
 }
 
 export function createMealPlanWeek(dayOverrides: Partial<MealPlanWeek['days'][number]> = {}): MealPlanWeek {
@@ -112,8 +140,16 @@ export function createMealPlanWeek(dayOverrides: Partial<MealPlanWeek['days'][nu
     .flatMap(({ meals }) =>
       meals.map((meal) => ({ date: meal.date, slot: meal.slot, meal, replacedSwapTitle: null })),
     );
-  const draft = changes.length > 0 ? { ...range, version: 'draft-version-1', changes } : null;
-  return { ...range, today, days, draft };
+  const draft =
+    changes.length > 0 ? { ...range, version: 'draft-version-1', groceryImpact: null, changes } : null;
+  return {
+    ...range,
+    today,
+    days,
+    draft,
+    cookingPreferences: createCookingPreferences(),
+    groceryItemCount: 7,
+  };
 }
 
 /** Responds to each request for days with the `meals` and `foodLogs` of each date in its range. */

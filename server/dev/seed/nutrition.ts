@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { subDays, subHours } from 'date-fns';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
-import { generateMealPlan, type PlannedMeal } from '../../src/domain/nutrition/mealPlanGenerator.js';
+import { generateMealPlan } from '../../src/domain/nutrition/mealPlanGenerator.js';
 import { getIntake } from '../../src/services/intakeAnswers.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
@@ -18,23 +18,33 @@ import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { EXTRA_FOODS, seedOwnFoods } from './ownFoods.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
+import { DEFAULT_COOKING_PREFERENCES } from '../../src/domain/nutrition/cookingPreferences.js';
+import type { PlannedMeal } from '../../src/domain/nutrition/planning/dishes.js';
 
 /** Generates a distinct meal plan for each week from activation to six days ahead. */
 async function seedMealPlans(context: DevContext, member: DemoMember, library: Recipe[]) {
   const today = getMemberToday(context, member);
   const restrictions = await getIntake(context, member.id);
   const targets = await listMacroTargets(context, member.id);
-  const meals: (PlannedMeal<Recipe> & { date: LocalDate })[] = [];
+  const meals: (PlannedMeal<Recipe> & { date: LocalDate; batchGroupId: string })[] = [];
   for (let from = addLocalDays(today, -DEMO_HISTORY_DAYS); from <= today; from = addLocalDays(from, 7)) {
     const dates = listDates({ from, to: addLocalDays(from, 6) });
     const week = generateMealPlan({
+      from,
+      preferences: DEFAULT_COOKING_PREFERENCES,
       dailyTargets: dates.flatMap((date) => findTargetForDate(targets, date) ?? targets.slice(-1)),
       recipes: library,
       restrictions,
       recentRecipeIds: new Set(meals.slice(-28).map(({ recipe }) => recipe.id)),
+      adjacentDinnerIds: new Set(
+        meals.slice(-28).flatMap(({ slot, recipe }) => (slot === 'dinner' ? recipe.id : [])),
+      ),
     });
+    const batchGroupId = randomUUID();
     meals.push(
-      ...week.flatMap((day, index) => day.map((meal) => ({ ...meal, date: addLocalDays(from, index) }))),
+      ...week.flatMap((day, index) =>
+        day.map((meal) => ({ ...meal, batchGroupId, date: addLocalDays(from, index) })),
+      ),
     );
   }
   return meals.map((meal) => ({
@@ -42,6 +52,7 @@ async function seedMealPlans(context: DevContext, member: DemoMember, library: R
     recipeId: meal.recipe.id,
     plannedKcal: meal.kcal,
     previousRecipeId: null,
+    dinerCount: 1,
   }));
 }
 

@@ -27,6 +27,7 @@ import { deviceTokenRoutes } from './notifications/deviceTokens.js';
 import { emailPageRoutes } from './notifications/emailPages.js';
 import { notificationRoutes } from './notifications/notifications.js';
 import { notificationSettingsRoutes } from './notifications/notificationSettings.js';
+import { cookingRoutes } from './nutrition/cooking.js';
 import { foodLogRoutes } from './nutrition/foodLogs.js';
 import { foodRoutes } from './nutrition/foods.js';
 import { groceryRoutes } from './nutrition/groceries.js';
@@ -81,6 +82,7 @@ export const routes = [
   ...foodRoutes,
   ...ownFoodRoutes,
   ...groceryRoutes,
+  ...cookingRoutes,
   ...macroTargetRoutes,
   ...mealPlanRoutes,
   ...mealRoutes,

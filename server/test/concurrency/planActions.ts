@@ -63,6 +63,20 @@ export const PLAN_ACTIONS = {
     const version = (await getWeek(participants)).draft?.version;
     return prepareRequest(coach, 'post', `${member.path}/meal-plan/publication`, { version });
   },
+  saveCookingPreferences: ({ member, pick }) =>
+    prepareRequest(member, 'patch', `${member.path}/cooking-preferences`, { householdSize: pick([1, 4]) }),
+  saveMealAdjustment: ({ member, pick, recipeIds }) =>
+    prepareRequest(member, 'put', `${member.path}/meals/${TODAY}/dinner/adjustment`, {
+      ...LOG_FIELDS,
+      status: pick(['planned', 'eating_out', 'skipped']),
+      recipeId: pick(recipeIds),
+      reducedServings: null,
+    }),
+  saveRecipeRating: ({ member, pick, recipeIds }) =>
+    prepareRequest(member, 'put', `${member.path}/recipe-ratings/${pick(recipeIds)}`, {
+      ...LOG_FIELDS,
+      rating: pick(['love', 'not_again', null]),
+    }),
   async swapMeal({ member, pick }) {
     const path = `${member.path}/meals/${TODAY}/${pick(['lunch', 'dinner'])}`;
     const option = (await getBody(member, `${path}/swap-options`)).options?.[0];

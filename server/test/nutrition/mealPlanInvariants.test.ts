@@ -106,7 +106,8 @@ async function getDaySnapshot({ member, path, getDay, getWeek }, date) {
   const getRecipe = async ({ recipeId, recipeRevisionId: revisionId }) =>
     (await member.api.get(`${path}/recipes/${recipeId}`).query({ revisionId }).expect(200)).body;
   return {
-    meals: meals.map(({ isFlagged, ...figures }) => figures),
+    // batchCandidates include later meals, which may still change.
+    meals: meals.map(({ isFlagged, batchCandidates, ...figures }) => figures),
     recipes: await Promise.all(meals.map(getRecipe)),
     foodLogs,
     staffTotals: week.days[0].totals,

@@ -53,8 +53,13 @@ describe('generateMealPlan', () => {
     expect(listRecipeIds(secondWeek)).not.toEqual(listRecipeIds(firstWeek));
   });
 
-  test('reports the protein that a vegan week without soy misses', async () => {
+  test('reports the protein that a week misses when the target is out of reach', async () => {
     const plan = await createMemberWithTarget(server, { intake: { exclusions: ['animal_products', 'soy'] } });
+    const { version } = (await plan.getWeek()).days[0].target;
+    await plan.coach.api
+      .put(`${plan.path}/macro-target`)
+      .send({ kcal: 1659, proteinG: 230, carbsG: 81, fatG: 46, version })
+      .expect(200);
 
     const { body } = await generateWeek(plan);
 
@@ -145,7 +150,9 @@ describe('publishMealPlan', () => {
     await plan.publishWeek();
 
     expect(week.days[0].meals).toMatchObject(
-      (await plan.getDay()).meals.map(({ recipeRevisionId, ...meal }) => meal),
+      (await plan.getDay()).meals.map(
+        ({ recipeRevisionId, rating, reducedServings, minServings, ...meal }) => meal,
+      ),
     );
   });
 

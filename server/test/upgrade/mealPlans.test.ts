@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { findBatch } from '../../src/domain/nutrition/batches.js';
 import { getMember } from '../../src/services/members.js';
 import { listDraftChanges } from '../../src/services/nutrition/mealDraftChanges.js';
 import { listPlannedMeals } from '../../src/services/nutrition/plannedMeals.js';
@@ -42,4 +43,10 @@ test('keeps a draft with its portions and removals', async () => {
     { slot: 'dinner', meal: { servings: 1.25 }, replacedSwapTitle: null },
     { slot: 'snack', meal: null },
   ]);
+});
+
+test('makes no leftovers of an earlier plan, even when its recipe keeps', async () => {
+  const batches = (await listMeals()).map((meal) => findBatch({ ...meal, keepsDays: 3 }));
+
+  expect(batches).toMatchObject([[{ slot: 'lunch', dinerCount: 1 }], [{ slot: 'dinner', dinerCount: 1 }]]);
 });

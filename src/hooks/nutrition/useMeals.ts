@@ -23,6 +23,14 @@ export interface DayMeal extends PlannedMeal {
   isEaten: boolean;
 }
 
+const UNBATCHED_FIELDS = {
+  status: 'planned' as const,
+  prepMinutes: null,
+  keepsDays: 0,
+  batchCandidates: [],
+  rating: null,
+  reducedServings: null,
+};
 const PREFETCH_STALE_TIME_MS = 5 * 60_000;
 const NEXT_MEAL_LOOKAHEAD_DAYS = 14;
 
@@ -38,6 +46,8 @@ export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'fo
       return [
         {
           ...snapshot,
+          ...UNBATCHED_FIELDS,
+          minServings: servings,
           slot,
           title,
           recipeId,

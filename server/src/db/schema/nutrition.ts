@@ -96,10 +96,15 @@ export const mealPlanEntries = pgTable(
     plannedKcal: integer().notNull(),
     /** The recipe that the member's latest swap replaced, which Undo can restore. */
     previousRecipeId: uuid().references(() => recipes.id),
+    /** Meals of one group and revision are cooked in batches, as far as the recipe keeps. Null is cooked alone. */
+    batchGroupId: uuid(),
+    /** The people who eat the meal, including the member. */
+    dinerCount: integer().notNull().default(1),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.date, table.slot] }),
     index().on(table.recipeId, table.date),
+    index().on(table.batchGroupId, table.recipeRevisionId),
   ],
 );
 
@@ -114,6 +119,7 @@ export const mealPlanDrafts = pgTable(
     plannedKcal: integer(),
     /** The slot's published recipe when the row was written. */
     baseRecipeId: uuid().references(() => recipes.id),
+    batchGroupId: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.date, table.slot] }),

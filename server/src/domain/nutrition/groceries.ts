@@ -53,6 +53,22 @@ export function sumGroceries(meals: readonly GrocerySource[]): GroceryAmount[] {
   }));
 }
 
+/** The items of `listedAmounts` that `neededAmounts` still has, each with the smaller of the two quantities. */
+export function limitGroceries(
+  listedAmounts: readonly GroceryAmount[],
+  neededAmounts: readonly GroceryAmount[],
+): GroceryAmount[] {
+  const neededQuantities = new Map(
+    neededAmounts.map((amount) => [createGroceryKey(amount), amount.quantity]),
+  );
+  return listedAmounts.flatMap((amount) => {
+    const neededQuantity = neededQuantities.get(createGroceryKey(amount));
+    return neededQuantity === undefined
+      ? []
+      : [{ ...amount, quantity: Math.min(amount.quantity, neededQuantity) }];
+  });
+}
+
 export function areGroceriesEqual(left: readonly GroceryAmount[], right: readonly GroceryAmount[]): boolean {
   const leftQuantities = new Map(left.map((amount) => [createGroceryKey(amount), amount.quantity]));
   return (

@@ -1,30 +1,60 @@
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { readStarterRecipes } from '../../db/nutritionData.js';
+import { addLocalDays, countDaysBetween } from '../dates.js';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../enums.js';
-import { calculateKcal } from './macros.js';
+import { findBatch, linkBatchCandidates, listCookingSessions } from './batches.js';
+import { DEFAULT_COOKING_PREFERENCES } from './cookingPreferences.js';
+import { sumGroceries } from './groceries.js';
 import { generateMealPlan } from './mealPlanGenerator.js';
 import { findTargetMisses } from './mealPlanTolerance.js';
-import { sumMacros } from './portions.js';
+import { calculateTotals } from './planning/dayPortions.js';
+import { rescalePortions } from './portionScaling.js';
 
 const recipes = (await readStarterRecipes()).map((recipe) => ({ ...recipe, id: recipe.title }));
 const TARGET = { kcal: 1659, proteinG: 140, carbsG: 171, fatG: 46 };
+const MONDAY = '2027-01-11';
 
-function planWeek({ target = TARGET, exclusions = [], dislikedIngredients = [], ...overrides } = {}) {
+function planWeek({
+  target = TARGET,
+  exclusions = [],
+  dislikedIngredients = [],
+  preferences,
+  ...overrides
+} = {}) {
   return generateMealPlan({
+    from: MONDAY,
     dailyTargets: Array(7).fill(target),
     recipes,
     restrictions: { exclusions, dislikedIngredients },
+    preferences: { ...DEFAULT_COOKING_PREFERENCES, ...preferences },
     ...overrides,
   });
 }
 
-function listMissedNutrients(meals, target) {
-  const macros = sumMacros(meals);
-  return findTargetMisses({ ...macros, kcal: calculateKcal(macros) }, target).map((miss) => miss.nutrient);
+/** The meals of `week` as they are once published. */
+function listBatchedMeals(week) {
+  return linkBatchCandidates(
+    week.flatMap((meals, dayIndex) =>
+      meals.map((meal) => ({
+        ...meal.recipe,
+        ...meal,
+        date: addLocalDays(MONDAY, dayIndex),
+        recipeId: meal.recipe.id,
+        batchGroupId: 'week',
+        dinerCount: 1,
+        status: 'planned',
+      })),
+    ),
+  );
 }
 
+const listMissedNutrients = (meals, target) =>
+  findTargetMisses(calculateTotals(meals), target).map((miss) => miss.nutrient);
 const listRecipeIds = (week) => week.flat().map((meal) => meal.recipe.id);
+const listDinnerIds = (week) => listRecipeIds(week.flat().filter(({ slot }) => slot === 'dinner'));
+const listSessions = (week) => listCookingSessions(listBatchedMeals(week));
+const calculateRate = (results) => results.filter(Boolean).length / results.length;
 
 describe('generateMealPlan', () => {
   test('returns the same plan whatever the order of the recipes', () => {
@@ -44,21 +74,62 @@ describe('generateMealPlan', () => {
     expect(ingredients.filter(({ name }) => name.includes('chicken'))).toEqual([]);
   });
 
-  test('gives a gluten-free vegan at least 14 different recipes', () => {
+  test('gives a gluten-free vegan at least 14 recipes in a varied week', () => {
     const week = planWeek({
       target: { kcal: 1900, proteinG: 120, carbsG: 236, fatG: 53 },
       exclusions: ['animal_products', 'gluten'],
+      preferences: { variety: 'varied' },
     });
     expect(new Set(listRecipeIds(week)).size).toBeGreaterThanOrEqual(14);
+  });
+
+  test('meets a protein target of 34% for a vegan who avoids soy and gluten', () => {
+    const week = planWeek({ exclusions: ['animal_products', 'soy', 'gluten'] });
+    expect(week.flatMap((meals) => listMissedNutrients(meals, TARGET))).toEqual([]);
+  });
+
+  test('keeps the cooking from Monday to Friday within weeknightMinutes', () => {
+    const sessions = listSessions(planWeek({ preferences: { weeknightMinutes: 15 } }));
+    const weeknightSessions = sessions.filter(({ date }) => date < '2027-01-16');
+    expect(Math.max(...weeknightSessions.map(({ prepMinutes }) => prepMinutes))).toBe(15);
+  });
+
+  test('omits the recipes rated not_again', () => {
+    const ratedIds = listRecipeIds(planWeek());
+    const week = planWeek({ ratings: new Map(ratedIds.map((id) => [id, 'not_again'])) });
+    expect(listRecipeIds(week).filter((id) => ratedIds.includes(id))).toEqual([]);
+  });
+
+  test('plans a loved recipe that it would otherwise omit', () => {
+    const recipeId = 'Miso salmon with greens';
+    expect(listRecipeIds(planWeek())).not.toContain(recipeId);
+    expect(listRecipeIds(planWeek({ ratings: new Map([[recipeId, 'love']]) }))).toContain(recipeId);
+  });
+
+  test('repeats one dinner of the adjacent week at most, even when all are loved', () => {
+    const dinnerIds = new Set(listDinnerIds(planWeek()));
+    const ratings = new Map([...dinnerIds].map((id) => [id, 'love']));
+    const nextIds = new Set(listDinnerIds(planWeek({ ratings, adjacentDinnerIds: dinnerIds })));
+    expect([...nextIds].filter((id) => dinnerIds.has(id))).toHaveLength(1);
   });
 
   test('leaves a slot empty when no recipe serves it', () => {
     const [firstDay] = planWeek({ recipes: recipes.filter((recipe) => !recipe.slots.includes('snack')) });
     expect(firstDay.map((meal) => meal.slot)).toEqual(['breakfast', 'lunch', 'dinner']);
   });
+
+  test('fills every lunch from a library without dinners', () => {
+    const week = planWeek({ recipes: recipes.filter((recipe) => !recipe.slots.includes('dinner')) });
+    expect(week.flat().filter(({ slot }) => slot === 'lunch')).toHaveLength(7);
+  });
+
+  test('fills every slot from a library in which nothing keeps', () => {
+    const week = planWeek({ recipes: recipes.map((recipe) => ({ ...recipe, keepsDays: 0 })) });
+    expect(week.flat()).toHaveLength(28);
+  });
 });
 
-describe('generateMealPlan over 200 random intakes', () => {
+describe('generateMealPlan over 200 random intakes, for two consecutive weeks', () => {
   const intakeArbitrary = fc.record({
     ageYears: fc.integer({ min: 18, max: 75 }),
     heightCm: fc.integer({ min: 148, max: 188 }),
@@ -68,15 +139,13 @@ describe('generateMealPlan over 200 random intakes', () => {
     exclusions: fc.uniqueArray(fc.constantFrom(...EXCLUSION_TAGS), { maxLength: 3 }),
   });
 
+  function createTarget(kcal, proteinG) {
+    return { kcal, proteinG, carbsG: (kcal * 0.75 - 4 * proteinG) / 4, fatG: (kcal * 0.25) / 9 };
+  }
+
   function calculateTarget({ ageYears, heightCm, weightKg, activityLevel, goalFactor }) {
     const bmr = 10 * weightKg + 6.25 * heightCm - 5 * ageYears - 161;
-    const kcal = Math.max(1200, Math.floor(bmr * activityLevel * goalFactor));
-    return {
-      kcal,
-      proteinG: 2 * weightKg,
-      carbsG: (kcal * 0.75 - 8 * weightKg) / 4,
-      fatG: (kcal * 0.25) / 9,
-    };
+    return createTarget(Math.max(1200, Math.floor(bmr * activityLevel * goalFactor)), 2 * weightKg);
   }
 
   function hasReachableProtein({ target, exclusions }) {
@@ -86,17 +155,27 @@ describe('generateMealPlan over 200 random intakes', () => {
   }
 
   function calculatePassRate(selectedPlans, isPassing) {
-    const results = selectedPlans.flatMap(({ week, target }) =>
-      week.map((meals) => isPassing(listMissedNutrients(meals, target))),
+    return calculateRate(
+      selectedPlans.flatMap(({ week, target }) =>
+        week.map((meals) => isPassing(listMissedNutrients(meals, target))),
+      ),
     );
-    return results.filter(Boolean).length / results.length;
   }
 
   let plans;
   beforeAll(() => {
-    plans = fc.sample(intakeArbitrary, { seed: 4, numRuns: 200, unbiased: true }).map((intake) => {
+    plans = fc.sample(intakeArbitrary, { seed: 4, numRuns: 200, unbiased: true }).flatMap((intake) => {
       const request = { target: calculateTarget(intake), exclusions: intake.exclusions };
-      return { ...request, week: planWeek(request) };
+      const firstWeek = planWeek(request);
+      const secondWeek = planWeek({
+        ...request,
+        recentRecipeIds: new Set(listRecipeIds(firstWeek)),
+        adjacentDinnerIds: new Set(listDinnerIds(firstWeek)),
+      });
+      return [
+        { ...request, week: firstWeek, adjacentWeek: secondWeek },
+        { ...request, week: secondWeek, adjacentWeek: firstWeek },
+      ];
     });
   }, 120_000);
 
@@ -127,4 +206,46 @@ describe('generateMealPlan over 200 random intakes', () => {
     );
     expect(Math.max(...useCounts)).toBeLessThanOrEqual(3);
   });
+
+  test('keeps at least 95% of weeks within 12 recipes, 45 grocery items and 5 sessions over 15 minutes', () => {
+    const results = plans.map(({ week }) => {
+      const sessions = listSessions(week);
+      return (
+        new Set(listRecipeIds(week)).size <= 12 &&
+        sumGroceries(sessions).length <= 45 &&
+        sessions.filter(({ prepMinutes }) => prepMinutes > 15).length <= 5
+      );
+    });
+    expect(calculateRate(results)).toBeGreaterThanOrEqual(0.95);
+  });
+
+  test('plans no leftover beyond the keepsDays of its recipe', () => {
+    const expiredMeals = plans
+      .flatMap(({ week }) => listBatchedMeals(week))
+      .filter((meal) => countDaysBetween(findBatch(meal)[0].date, meal.date) > meal.keepsDays);
+    expect(expiredMeals).toEqual([]);
+  });
+
+  test('shares at most half of the dinners between consecutive weeks', () => {
+    const sharedCounts = plans.map(
+      ({ week, adjacentWeek }) =>
+        listDinnerIds(week).filter((id) => listDinnerIds(adjacentWeek).includes(id)).length,
+    );
+    expect(Math.max(...sharedCounts)).toBeLessThanOrEqual(3);
+  });
+
+  test.each([150, -150])(
+    'keeps 95% of days within the calorie tolerance after a change of %i kcal',
+    (changeKcal) => {
+      const rescaledPlans = plans.map(({ week, target: previous }) => {
+        const next = createTarget(previous.kcal + changeKcal, previous.proteinG);
+        const rescaleDay = (portions) =>
+          rescalePortions({ portions, fixedMeals: [], isStarted: false }, { previous, next });
+        return { target: next, week: week.map(rescaleDay) };
+      });
+      expect(calculatePassRate(rescaledPlans, (misses) => !misses.includes('kcal'))).toBeGreaterThanOrEqual(
+        0.95,
+      );
+    },
+  );
 });

@@ -1,7 +1,7 @@
 import { addLocalDays, type LocalDate } from '../dates.js';
 import type { DietaryRestrictions } from './exclusions.js';
-import { MAX_USES_PER_WEEK } from './mealPlanGenerator.js';
 import { findSwapOptions, type SwappableMeal } from './mealSwaps.js';
+import { MAX_USES_PER_WEEK } from './planning/weekPatterns.js';
 import type { PlannableRecipe, Portion } from './portions.js';
 
 export interface RecipeUse {
@@ -22,10 +22,13 @@ function countWeeklyUses(uses: readonly RecipeUse[], { date, recipeId }: RecipeU
   return Math.max(...useCounts);
 }
 
-/**
- * Finds a swap for `meal` that keeps the variety rules, given the plan's other `uses`: never twice
- * a day, and at most MAX_USES_PER_WEEK times in seven days.
- */
+/** Whether `use` can join `uses`: never twice a day, and at most MAX_USES_PER_WEEK times in seven days. */
+export function keepsRepeatLimits(uses: readonly RecipeUse[], use: RecipeUse): boolean {
+  const isOnSameDay = uses.some(({ date, recipeId }) => date === use.date && recipeId === use.recipeId);
+  return !isOnSameDay && countWeeklyUses(uses, use) < MAX_USES_PER_WEEK;
+}
+
+/** Finds a swap for `meal` that keeps the repeat limits, given the plan's other `uses`. */
 export function findReplacement<Recipe extends PlannableRecipe>(
   meal: SwappableMeal & { date: LocalDate },
   uses: readonly RecipeUse[],
@@ -34,10 +37,9 @@ export function findReplacement<Recipe extends PlannableRecipe>(
 ): Portion<Recipe> | undefined {
   const { date } = meal;
   const [leastUsed] = findSwapOptions(meal, recipes, restrictions)
-    .filter(({ recipe }) => !uses.some((use) => use.date === date && use.recipeId === recipe.id))
-    .map((portion) => ({ portion, useCount: countWeeklyUses(uses, { date, recipeId: portion.recipe.id }) }))
-    .filter(({ useCount }) => useCount < MAX_USES_PER_WEEK)
+    .filter(({ recipe }) => keepsRepeatLimits(uses, { date, recipeId: recipe.id }))
     .slice(0, CANDIDATE_COUNT)
+    .map((portion) => ({ portion, useCount: countWeeklyUses(uses, { date, recipeId: portion.recipe.id }) }))
     .sort((left, right) => left.useCount - right.useCount);
   return leastUsed?.portion;
 }

@@ -1,7 +1,7 @@
 import type { MealSlot } from '../enums.js';
 import { isRecipeAllowed, type DietaryRestrictions } from './exclusions.js';
 import { calculateKcal, type Macros } from './macros.js';
-import { SLOT_KCAL_SHARES } from './mealPlanGenerator.js';
+import { SLOT_KCAL_SHARES } from './planning/dayPortions.js';
 import {
   ALLOWED_SERVINGS,
   createPortion,
@@ -32,14 +32,18 @@ export function isInSwapRange(kcal: number, plannedKcal: number): boolean {
   return kcal >= minKcal && kcal <= maxKcal;
 }
 
+/** The portion of `recipe` whose calories are closest to `plannedKcal`. */
+export function fitPortion<Recipe extends Macros>(recipe: Recipe, plannedKcal: number): Portion<Recipe> {
+  return findClosestPortion(listPortions(recipe, ALLOWED_SERVINGS), plannedKcal);
+}
+
 /** Keeps `servings` of `recipe` if they are in the swap range; otherwise takes the portion closest to `plannedKcal`. */
 export function refitPortion<Recipe extends Macros>(
   recipe: Recipe,
   { servings, plannedKcal }: { servings: number; plannedKcal: number },
 ): Portion<Recipe> {
   const portion = createPortion(recipe, servings);
-  if (isInSwapRange(portion.kcal, plannedKcal)) return portion;
-  return findClosestPortion(listPortions(recipe, ALLOWED_SERVINGS), plannedKcal);
+  return isInSwapRange(portion.kcal, plannedKcal) ? portion : fitPortion(recipe, plannedKcal);
 }
 
 /** The distance between two sets of macros, with each gram weighted by its calories. */

@@ -75,9 +75,15 @@ export const checkInRoutes = [
     method: 'post',
     path: '/members/{memberId}/weekly-adjustment/meal-draft',
     access: ACCESS.planEditor,
-    body: z.object({ target: macroTargetInputSchema.nullable() }),
+    body: z.object({
+      target: macroTargetInputSchema.nullable(),
+      replacesPlannedMeals: z
+        .boolean()
+        .optional()
+        .meta({ description: 'Starts tomorrow instead of after the published meals.' }),
+    }),
     response: mealPlanWeekSchema,
-    handle: ({ context, member, body }) => draftNextWeekMeals(context, member, body.target),
+    handle: ({ context, member, body }) => draftNextWeekMeals(context, member, body),
   }),
   defineRoute({
     operationId: 'replyToCheckIn',

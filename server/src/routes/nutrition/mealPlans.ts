@@ -7,13 +7,13 @@ import { editDraft } from '../../services/nutrition/mealDraftChanges.js';
 import {
   copyMealPlanDays,
   discardDraft,
-  draftMealPlanWeek,
   listMealOptions,
   saveDraftMeal,
 } from '../../services/nutrition/mealPlanDrafts.js';
 import { publishMealPlan } from '../../services/nutrition/mealPlanPublishing.js';
 import { createWeekRange, getMealPlanWeek } from '../../services/nutrition/mealPlanWeek.js';
 import { defineRoute } from '../defineRoute.js';
+import { draftMealPlanWeek } from '../../services/nutrition/mealPlanGeneration.js';
 
 const weekStartSchema = z.object({ from: localDateSchema });
 const versionedSchema = z.object({ version: versionInputSchema });

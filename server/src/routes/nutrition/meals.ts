@@ -12,6 +12,8 @@ import { listSwapOptions, swapMeal } from '../../services/nutrition/mealSwaps.js
 import { getPlannedRecipe, listUpcomingRecipes } from '../../services/nutrition/plannedRecipes.js';
 import { defineRoute } from '../defineRoute.js';
 
+const INCLUDES_LEFTOVERS_META = { description: "Covers the later meals of the meal's batch too." };
+
 export const mealRoutes = [
   defineRoute({
     operationId: 'listUpcomingRecipes',
@@ -48,8 +50,9 @@ export const mealRoutes = [
     path: '/members/{memberId}/meals/{date}/{slot}/swap-options',
     access: ACCESS.subscriber,
     params: mealKeySchema,
+    query: z.object({ includesLeftovers: z.stringbool().optional().meta(INCLUDES_LEFTOVERS_META) }),
     response: swapOptionsSchema,
-    handle: ({ context, member, params }) => listSwapOptions(context, member, params),
+    handle: ({ context, member, params, query }) => listSwapOptions(context, member, { ...params, ...query }),
   }),
   defineRoute({
     operationId: 'swapMeal',
@@ -58,8 +61,11 @@ export const mealRoutes = [
     path: '/members/{memberId}/meals/{date}/{slot}',
     access: ACCESS.subscriber,
     params: mealKeySchema,
-    body: portionInputSchema,
+    body: portionInputSchema.extend({
+      includesLeftovers: z.boolean().optional().meta(INCLUDES_LEFTOVERS_META),
+    }),
     response: plannedMealSchema,
-    handle: ({ context, member, params, body }) => swapMeal(context, member, params, body),
+    handle: ({ context, member, params, body: { includesLeftovers, ...portion } }) =>
+      swapMeal(context, member, { ...params, includesLeftovers }, portion),
   }),
 ];

@@ -8,6 +8,7 @@ const generatedGroceryItemSchema = z
     quantity: z.number().meta({ description: 'Unrounded, in metric units.' }),
     unit: ingredientUnitSchema,
     aisle: aisleSchema,
+    isStaple: z.boolean().meta({ description: 'A pantry item that the member probably has.' }),
     isChecked: z.boolean(),
     missingQuantity: z.number().meta({ description: 'The part of quantity that the check does not cover.' }),
   })
@@ -23,7 +24,7 @@ export const groceryListSchema = z
       .object({ from: z.string(), to: z.string() })
       .nullable()
       .meta({ description: 'Null until generated.' }),
-    isOutdated: z.boolean().meta({ description: 'The meals in the range have changed since generation.' }),
+    isOutdated: z.boolean().meta({ description: 'The meals in the range need more than the list has.' }),
     flaggedMealCount: z
       .int()
       .meta({ description: 'Upcoming meals in the range that are left off because they are flagged.' }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import { ALLOWED_SERVINGS, SERVING_STEP } from '../../domain/nutrition/portions.js';
 import { createTextSchema, idSchema, localDateSchema, logFields, timestampSchema } from '../common.js';
+import { mealStatusSchema, recipeRatingSchema } from './cooking.js';
 
 export const mealSlotSchema = z.enum(MEAL_SLOTS).meta({ id: 'MealSlot' });
 export const mealKeySchema = z.object({ date: localDateSchema, slot: mealSlotSchema });
@@ -104,18 +105,50 @@ const portionFields = {
   ...macroFields,
 };
 
-export const plannedMealSchema = z
+export const scheduledPortionSchema = z.object({
+  date: z.string(),
+  slot: mealSlotSchema,
+  ...portionFields,
+  recipeRevisionId: z.string().optional().meta({ description: 'Pass it to getPlannedRecipe.' }),
+  isFlagged: z.boolean().meta({ description: "The recipe conflicts with the member's current intake." }),
+});
+
+const batchMealSchema = z
   .object({
     date: z.string(),
     slot: mealSlotSchema,
-    ...portionFields,
-    recipeRevisionId: z.string().optional().meta({ description: 'Pass it to getPlannedRecipe.' }),
-    isFlagged: z.boolean().meta({ description: "The recipe conflicts with the member's current intake." }),
+    servings: z.number().meta({ description: "The member's portion. Each other diner counts as 1." }),
+    dinerCount: z.int(),
+    status: mealStatusSchema,
   })
-  .meta({ id: 'PlannedMeal', description: 'Macros describe the whole portion.' });
+  .meta({ id: 'BatchMeal' });
+
+export const cookingFields = {
+  status: mealStatusSchema,
+  prepMinutes: z.int().nullable(),
+  keepsDays: z.int(),
+  batchCandidates: z.array(batchMealSchema).meta({
+    description:
+      'The meals that may share a batch with this one, including itself. The earliest planned one is cooked, and the planned ones within keepsDays of it are its leftovers.',
+  }),
+};
+
+export const plannedMealSchema = scheduledPortionSchema
+  .extend({
+    ...cookingFields,
+    rating: recipeRatingSchema.nullable(),
+    reducedServings: z.number().nullable().meta({ description: 'A smaller portion that the member chose.' }),
+    minServings: z.number().meta({ description: 'The smallest portion that may be offered.' }),
+  })
+  .meta({ id: 'PlannedMeal', description: "Macros describe the member's planned portion." });
 
 export const mealOptionSchema = z
-  .object({ ...portionFields, prepMinutes: z.int().nullable(), ingredientNames: z.array(z.string()) })
+  .object({
+    ...portionFields,
+    prepMinutes: z.int().nullable(),
+    ingredientNames: z.array(z.string()),
+    rating: recipeRatingSchema.nullable(),
+  })
   .meta({ id: 'MealOption', description: 'Macros describe the whole portion.' });
 
 export const swapOptionsSchema = z

@@ -13,6 +13,7 @@ import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { applyTargetSave, type TargetSave } from '../nutrition/targetEditing.js';
 import { getCheckIn } from './checkIns.js';
+import { rescaleMealPlan } from '../nutrition/mealScaling.js';
 
 /** Null when `save` equals the current target. */
 async function changeTarget(transaction: TransactionContext, staff: User, member: Member, save: TargetSave) {
@@ -73,6 +74,10 @@ export function replyToCheckIn(
     const mealPlanRange = hasNewMeals
       ? await publishMeals(transaction, staff, member, mealPlanFrom, mealDraftVersion)
       : stored.mealPlanRange;
+    if (newChange?.previous) {
+      const { previous, next } = newChange;
+      await rescaleMealPlan(transaction, member, { previous, next }, hasNewMeals ? mealPlanRange : null);
+    }
     await transaction.db
       .update(checkIns)
       .set({

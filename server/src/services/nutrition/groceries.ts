@@ -8,6 +8,7 @@ import {
   areGroceriesEqual,
   createGroceryKey,
   type GroceryAmount,
+  limitGroceries,
   MAX_GROCERY_DAYS,
   type Purchase,
   sumGroceries,
@@ -16,6 +17,8 @@ import { assertBelowLimit } from '../limits.js';
 import { acceptLog } from '../logs.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
+import { listCookingSessions } from '../../domain/nutrition/batches.js';
+import { isPantryStaple } from '../../domain/nutrition/pantryStaples.js';
 
 type GroceryCheck = Pick<GroceryAmount, 'name' | 'unit'> & {
   isChecked: boolean;
@@ -27,9 +30,9 @@ type ManualGroceryItem = Omit<typeof manualGroceryItems.$inferSelect, 'memberId'
 const MAX_MANUAL_ITEMS = 500;
 
 const sumAllowedGroceries = (meals: PlannedMeal[]) =>
-  sumGroceries(meals.filter(({ isFlagged }) => !isFlagged));
+  sumGroceries(listCookingSessions(meals.filter(({ isFlagged }) => !isFlagged)));
 
-async function findGroceryList({ db }: Context, memberId: string) {
+export async function findGroceryList({ db }: Context, memberId: string) {
   const [list] = await db.select().from(groceryLists).where(eq(groceryLists.memberId, memberId));
   return list && { amounts: list.amounts, range: { from: list.rangeStart, to: list.rangeEnd } };
 }
@@ -42,7 +45,7 @@ function listGroceryChecks({ db }: Context, memberId: string) {
     .orderBy(asc(groceryChecks.updatedAt));
 }
 
-/** Omits items that no allowed meal requires, without regenerating the list. */
+/** Omits the items and amounts that the meals no longer require, without regenerating the list. */
 export async function getGroceryList(context: Context, member: Member) {
   const [list, checks, manualItems] = await Promise.all([
     findGroceryList(context, member.id),
@@ -62,8 +65,8 @@ export async function getGroceryList(context: Context, member: Member) {
   });
   const listedMeals = meals.filter(({ date }) => date >= range.from);
   const neededAmounts = sumAllowedGroceries(listedMeals);
-  const neededKeys = new Set(neededAmounts.map(createGroceryKey));
-  const amounts = list.amounts.filter((amount) => neededKeys.has(createGroceryKey(amount)));
+  const amounts = limitGroceries(list.amounts, neededAmounts);
+  const sessions = listCookingSessions(meals);
   // Of two spellings of one item, the later check wins.
   const purchasesByKey = new Map(
     checks.map((check) => [createGroceryKey(check), check.isChecked ? check.purchase : undefined]),
@@ -72,10 +75,13 @@ export async function getGroceryList(context: Context, member: Member) {
   return {
     range,
     isOutdated: !areGroceriesEqual(amounts, neededAmounts),
-    flaggedMealCount: listedMeals.filter(({ date, isFlagged }) => isFlagged && date >= today).length,
+    flaggedMealCount: listedMeals.filter(
+      ({ date, status, isFlagged }) => isFlagged && status === 'planned' && date >= today,
+    ).length,
     generatedItems: amounts.map((amount) => ({
       ...amount,
-      ...applyPurchase(amount, range, purchasesByKey.get(createGroceryKey(amount)), meals),
+      ...applyPurchase(amount, range, purchasesByKey.get(createGroceryKey(amount)), sessions),
+      isStaple: isPantryStaple(amount),
     })),
     manualItems,
   };

@@ -9,6 +9,7 @@ import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 import type { PortionInput } from './mealEntries.js';
+import { takeInsertedValues } from '../../db/queries.js';
 
 const publishedRecipes = alias(recipes, 'published_recipes');
 
@@ -60,18 +61,25 @@ type DraftRow = Awaited<ReturnType<typeof selectDraftRows>>[number];
 
 /** A row that only changes the portion applies its calories to a recipe that was swapped in since. */
 function resolveDraftRow({ draft, draftedRecipe, publishedRecipe, intake }: DraftRow) {
-  const { date, slot, servings, plannedKcal, baseRecipeId } = draft;
+  const { date, slot, servings, plannedKcal, baseRecipeId, batchGroupId } = draft;
   const swappedRecipe = baseRecipeId && publishedRecipe?.id !== baseRecipeId ? publishedRecipe : null;
   const recipe = swappedRecipe && draft.recipeId === baseRecipeId ? swappedRecipe : draftedRecipe;
   const replacedSwapTitle = swappedRecipe && swappedRecipe.id !== recipe?.id ? swappedRecipe.title : null;
-  if (!recipe || servings === null || plannedKcal === null)
-    return { date, slot, replacedSwapTitle, meal: null };
+  // A row that follows the swap is based on the swapped recipe from now on.
+  const change = {
+    date,
+    slot,
+    replacedSwapTitle,
+    baseRecipeId: recipe && recipe === swappedRecipe ? recipe.id : baseRecipeId,
+  };
+  if (!recipe || servings === null || plannedKcal === null) return { ...change, meal: null };
 
   const portion = { ...refitPortion(recipe, { servings, plannedKcal }), recipeId: recipe.id };
   const meal = {
     ...portion,
     date,
     slot,
+    batchGroupId,
     title: recipe.title,
     pictureId: recipe.pictureId,
     version: calculateMealVersion(portion),
@@ -79,7 +87,7 @@ function resolveDraftRow({ draft, draftedRecipe, publishedRecipe, intake }: Draf
     isArchived: recipe.isArchived && recipe.id !== publishedRecipe?.id,
     isEaten: false,
   };
-  return { date, slot, replacedSwapTitle, meal };
+  return { ...change, meal };
 }
 
 export type DraftChange = ReturnType<typeof resolveDraftRow>;
@@ -89,8 +97,22 @@ export async function listDraftChanges(context: Context, member: Member): Promis
   return (await selectDraftRows(context, member)).map(resolveDraftRow);
 }
 
+export async function upsertDraftRows(
+  { db }: Context,
+  memberId: string,
+  rows: Omit<typeof mealPlanDrafts.$inferInsert, 'memberId'>[],
+): Promise<void> {
+  await db
+    .insert(mealPlanDrafts)
+    .values(rows.map((row) => ({ ...row, memberId })))
+    .onConflictDoUpdate({
+      target: [mealPlanDrafts.memberId, mealPlanDrafts.date, mealPlanDrafts.slot],
+      set: takeInsertedValues(['recipeId', 'servings', 'plannedKcal', 'baseRecipeId', 'batchGroupId']),
+    });
+}
+
 function pickDraftFields(changes: DraftChange[]) {
-  return changes.map(({ meal, ...change }) => ({ ...change, ...pickPortionFields(meal) }));
+  return changes.map(({ meal, baseRecipeId, ...change }) => ({ ...change, ...pickPortionFields(meal) }));
 }
 
 /** Null when `changes` is empty. */

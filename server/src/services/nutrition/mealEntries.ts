@@ -1,36 +1,31 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, or } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
 import type { LocalDate } from '../../domain/dates.js';
-import type { MealSlot } from '../../domain/enums.js';
+import { isSameSlot, type MealKey } from '../../domain/nutrition/batches.js';
 import type { DietaryRestrictions } from '../../domain/nutrition/exclusions.js';
 import { Problem } from '../../problems/index.js';
 import { lockMembers } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import type { Recipe } from './recipeLibrary.js';
 import { createRecipeRevision, storeRecipeRevisions } from './recipeRevisions.js';
-
-export interface MealKey {
-  date: LocalDate;
-  slot: MealSlot;
-}
+import { type CurrentMeal, listCurrentMeals } from './currentMeals.js';
 
 export interface PortionInput {
   recipeId: string;
   servings: number;
 }
 
-export interface MealEntryInput extends MealKey {
+interface MealEntryInput extends MealKey {
   recipe: Recipe;
   servings: number;
   plannedKcal: number;
   previousRecipeId: string | null;
-}
-
-export function isSameSlot(left: MealKey, right: MealKey): boolean {
-  return left.date === right.date && left.slot === right.slot;
+  batchGroupId: string | null;
+  dinerCount: number;
 }
 
 /** Locks the member, so that the returned restrictions hold until `transaction` ends. */
@@ -79,8 +74,36 @@ export async function upsertMealEntries(
         'servings',
         'plannedKcal',
         'previousRecipeId',
+        'batchGroupId',
+        'dinerCount',
       ]),
     });
+}
+
+/** Whether `entry` would become a leftover of a batch that was cooked without it. An Undo returns to its batch. */
+function joinsCookedBatch(entry: MealEntryInput, currentMeals: CurrentMeal[]): boolean {
+  const groupMeals = currentMeals.filter(
+    ({ batchGroupId }) => batchGroupId && batchGroupId === entry.batchGroupId,
+  );
+  const storedMeal = groupMeals.find((meal) => isSameSlot(meal, entry));
+  if ([storedMeal?.recipeId, storedMeal?.previousRecipeId].includes(entry.recipe.id)) return false;
+  return groupMeals.some(({ recipeId, isUpcoming }) => recipeId === entry.recipe.id && !isUpcoming);
+}
+
+/** Stores `entries` under the member lock. Those that would join a cooked batch start a new group instead. */
+export async function saveUpcomingMeals(
+  transaction: TransactionContext,
+  member: Member,
+  entries: MealEntryInput[],
+): Promise<void> {
+  if (entries.length === 0) return;
+  const currentMeals = await listCurrentMeals(transaction, member);
+  const batchGroupId = randomUUID();
+  await upsertMealEntries(
+    transaction,
+    member.id,
+    entries.map((entry) => (joinsCookedBatch(entry, currentMeals) ? { ...entry, batchGroupId } : entry)),
+  );
 }
 
 export async function deleteMealEntries({ db }: Context, memberId: string, keys: MealKey[]): Promise<void> {

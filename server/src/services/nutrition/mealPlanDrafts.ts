@@ -1,122 +1,95 @@
+import { randomUUID } from 'node:crypto';
 import { and, between, eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
-import { getFirstRow, takeInsertedValues } from '../../db/queries.js';
+import { getFirstRow } from '../../db/queries.js';
 import { mealPlanDrafts } from '../../db/schema/nutrition.js';
-import { addLocalDays, type DateRange, type LocalDate } from '../../domain/dates.js';
+import { addLocalDays, type DateRange, findDateRange, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
 import { calculateKcal } from '../../domain/nutrition/macros.js';
-import { generateMealPlan } from '../../domain/nutrition/mealPlanGenerator.js';
-import type { NutrientTotals } from '../../domain/nutrition/mealPlanTolerance.js';
+import { isSameSlot, type MealKey } from '../../domain/nutrition/batches.js';
 import { rankMealOptions, refitPortion } from '../../domain/nutrition/mealSwaps.js';
 import { createPortion, type Portion } from '../../domain/nutrition/portions.js';
 import { Problem } from '../../problems/index.js';
 import { getIntake } from '../intakeAnswers.js';
-import type { Member } from '../members.js';
+import { getMemberToday, type Member } from '../members.js';
 import { assertNoEditConflict } from '../versions.js';
-import { calculateMealVersion, pickPortionFields } from './mealDraftChanges.js';
-import {
-  assertNotPast,
-  isSameSlot,
-  lockRestrictions,
-  type MealKey,
-  type PortionInput,
-} from './mealEntries.js';
-import { createWeekRange, listMealPlanDays } from './mealPlanWeek.js';
+import { calculateMealVersion, pickPortionFields, upsertDraftRows } from './mealDraftChanges.js';
+import { assertNotPast, lockRestrictions, type PortionInput } from './mealEntries.js';
+import { listMealPlanDays } from './mealPlanWeek.js';
 import { listPlannedMeals } from './plannedMeals.js';
-import { getRecipe, listActiveRecipes, toMealOption } from './recipeLibrary.js';
+import { getRecipe, listActiveRecipes, type Recipe, toMealOption } from './recipeLibrary.js';
+import { loadRatings } from './recipeRatings.js';
 
 type DraftPortion = Portion<{ id: string }>;
 
 interface DraftInput extends MealKey {
   /** Undefined removes the slot's meal. */
   portion?: DraftPortion;
+  batchGroupId?: string | null;
 }
 
-async function upsertDrafts(context: Context, memberId: string, inputs: DraftInput[]): Promise<void> {
-  const dates = inputs.map(({ date }) => date).sort();
-  const range = { from: getFirstRow(dates), to: getFirstRow(dates.slice(-1)) };
-  const publishedMeals = await listPlannedMeals(context, memberId, range);
-  await context.db
-    .insert(mealPlanDrafts)
-    .values(
-      inputs.map(({ portion, ...key }) => ({
-        ...key,
-        memberId,
-        recipeId: portion?.recipe.id,
-        servings: portion?.servings,
-        plannedKcal: portion?.kcal,
-        baseRecipeId: publishedMeals.find((meal) => isSameSlot(meal, key))?.recipeId,
-      })),
-    )
-    .onConflictDoUpdate({
-      target: [mealPlanDrafts.memberId, mealPlanDrafts.date, mealPlanDrafts.slot],
-      set: takeInsertedValues(['recipeId', 'servings', 'plannedKcal', 'baseRecipeId']),
-    });
+export async function upsertDrafts(context: Context, memberId: string, inputs: DraftInput[]): Promise<void> {
+  const publishedMeals = await listPlannedMeals(
+    context,
+    memberId,
+    findDateRange(inputs.map(({ date }) => date)),
+  );
+  const rows = inputs.map(({ portion, ...input }) => ({
+    ...input,
+    recipeId: portion?.recipe.id,
+    servings: portion?.servings,
+    plannedKcal: portion?.kcal,
+    baseRecipeId: publishedMeals.find((meal) => isSameSlot(meal, input))?.recipeId,
+  }));
+  await upsertDraftRows(context, memberId, rows);
 }
 
 /** The inputs that make `date` hold `meals` and nothing else. */
-function listDayInputs(date: LocalDate, meals: (DraftPortion & Pick<MealKey, 'slot'>)[]): DraftInput[] {
-  return MEAL_SLOTS.map((slot) => ({ date, slot, portion: meals.find((meal) => meal.slot === slot) }));
+export function listDayInputs(
+  date: LocalDate,
+  meals: (DraftPortion & Pick<MealKey, 'slot'>)[],
+  batchGroupId: string,
+): DraftInput[] {
+  return MEAL_SLOTS.map((slot) => ({
+    date,
+    slot,
+    batchGroupId,
+    portion: meals.find((meal) => meal.slot === slot),
+  }));
 }
 
 async function getMealPlanDay(context: Context, member: Member, date: LocalDate) {
   return getFirstRow(await listMealPlanDays(context, member, { from: date, to: date }));
 }
 
-/**
- * Drafts the seven days from `from`, preferring recipes absent from the previous week or draft.
- * `proposedTarget` replaces the saved targets, for a change that is not saved yet.
- */
-export function draftMealPlanWeek(
-  context: Context,
-  member: Member,
-  from: LocalDate,
-  proposedTarget?: NutrientTotals,
-): Promise<void> {
-  assertNotPast(context, member, from);
-  return runInTransaction(context, async (transaction) => {
-    const restrictions = await lockRestrictions(transaction, member.id);
-    const allDays = await listMealPlanDays(transaction, member, {
-      ...createWeekRange(from),
-      from: addLocalDays(from, -7),
-    });
-    const days = allDays.filter(({ date }) => date >= from);
-    const dailyTargets = days.map(({ date, target: savedTarget }) => {
-      const target = proposedTarget ?? savedTarget;
-      if (!target)
-        throw new Problem('meal_target_required', `member ${member.id} has no macro target on ${date}`);
-      return target;
-    });
-    const recentDays = days.some(({ hasDraft }) => hasDraft) ? days : allDays;
-
-    const week = generateMealPlan({
-      dailyTargets,
-      dailyEatenMeals: days.map(({ meals }) => meals.filter(({ isEaten }) => isEaten)),
-      restrictions,
-      recipes: await listActiveRecipes(transaction),
-      recentRecipeIds: new Set(recentDays.flatMap(({ meals }) => meals.map(({ recipeId }) => recipeId))),
-    });
-    if (week.flat().length === 0) {
-      throw new Problem(
-        'recipe_library_empty',
-        `no active recipe fits the exclusions of member ${member.id}`,
-      );
-    }
-    const inputs = week.flatMap((meals, index) => listDayInputs(addLocalDays(from, index), meals));
-    await upsertDrafts(transaction, member.id, inputs);
-  });
-}
-
 /** Every recipe allowed for `member` in `slot`, in the portion that best completes the day's target. */
 export async function listMealOptions(context: Context, member: Member, { date, slot }: MealKey) {
-  const [{ target, meals }, library, intake] = await Promise.all([
+  const [{ target, meals }, library, intake, ratings] = await Promise.all([
     getMealPlanDay(context, member, date),
     listActiveRecipes(context),
     getIntake(context, member.id),
+    loadRatings(context, member.id),
   ]);
   const otherMeals = meals.filter((meal) => meal.slot !== slot);
-  return rankMealOptions({ slot, target, otherMeals }, library, intake).map(toMealOption);
+  return rankMealOptions({ slot, target, otherMeals }, library, intake).map((portion) => ({
+    ...toMealOption(portion),
+    rating: ratings.get(portion.recipe.id) ?? null,
+  }));
+}
+
+/** The group of an uncooked meal of `recipe` within its `keepsDays` of `date`, else a new group. */
+async function chooseBatchGroupId(context: Context, member: Member, date: LocalDate, recipe: Recipe) {
+  const today = getMemberToday(context, member);
+  const range = { from: addLocalDays(date, -recipe.keepsDays), to: addLocalDays(date, recipe.keepsDays) };
+  const meals = (await listMealPlanDays(context, member, range))
+    .flatMap((day) => day.meals)
+    .filter(({ recipeId }) => recipeId === recipe.id);
+  const cookedGroupIds = meals
+    .filter((meal) => meal.isEaten || meal.date < today)
+    .map((meal) => meal.batchGroupId);
+  const groupIds = meals.flatMap(({ batchGroupId }) => batchGroupId ?? []);
+  return groupIds.find((groupId) => !cookedGroupIds.includes(groupId)) ?? randomUUID();
 }
 
 interface DraftMealSave extends MealKey {
@@ -154,15 +127,20 @@ export function saveDraftMeal(
         `recipe ${recipe.id} is archived or excluded for member ${member.id}`,
       );
     }
+    const batchGroupId =
+      recipe.id === currentMeal?.recipeId
+        ? currentMeal.batchGroupId
+        : await chooseBatchGroupId(transaction, member, key.date, recipe);
     await upsertDrafts(transaction, member.id, [
-      { ...key, portion: createPortion(recipe, portion.servings) },
+      { ...key, batchGroupId, portion: createPortion(recipe, portion.servings) },
     ]);
   });
 }
 
 /**
  * Copies the days of `source` into the draft, once for each date in `startDates`. Each meal keeps its
- * calories. A slot whose recipe is archived or excluded is left empty.
+ * calories. A slot whose recipe is archived or excluded is left empty. The copies are cooked anew: a copied
+ * week has batches of its own, and the copies of a single day share theirs.
  */
 export async function copyMealPlanDays(
   transaction: TransactionContext,
@@ -189,16 +167,17 @@ export async function copyMealPlanDays(
       return [];
     }),
   );
-  const mealsByDate = new Map(
-    startDates.flatMap((startDate) =>
-      copiedDays.map((meals, index) => [addLocalDays(startDate, index), meals] as const),
-    ),
+  const dayCopiesGroupId = randomUUID();
+  const inputsByDate = new Map(
+    startDates.flatMap((startDate) => {
+      const batchGroupId = copiedDays.length === 1 ? dayCopiesGroupId : randomUUID();
+      return copiedDays.map((meals, index) => {
+        const date = addLocalDays(startDate, index);
+        return [date, listDayInputs(date, meals, batchGroupId)] as const;
+      });
+    }),
   );
-  await upsertDrafts(
-    transaction,
-    member.id,
-    [...mealsByDate].flatMap(([date, meals]) => listDayInputs(date, meals)),
-  );
+  await upsertDrafts(transaction, member.id, [...inputsByDate.values()].flat());
   return { omittedTitles: [...omittedTitles] };
 }
 

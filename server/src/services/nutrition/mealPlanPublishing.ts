@@ -5,11 +5,13 @@ import type { Member } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { type DraftChange, editDraft, listDraftChanges, presentDraft } from './mealDraftChanges.js';
-import { deleteMealEntries, upsertMealEntries } from './mealEntries.js';
+import { deleteMealEntries, saveUpcomingMeals } from './mealEntries.js';
 import { discardDraft } from './mealPlanDrafts.js';
 import { createWeekRange } from './mealPlanWeek.js';
 import { enqueueMealRefresh } from './mealRefresh.js';
 import { findPlannedRange } from './plannedMeals.js';
+import { countDiners } from '../../domain/nutrition/cookingPreferences.js';
+import { getCookingPreferences } from './cookingPreferences.js';
 
 /** Writes `changes` to the published plan, and returns the range of their dates. */
 async function applyDraftChanges(
@@ -33,10 +35,16 @@ async function applyDraftChanges(
     member.id,
     changes.filter(({ meal }) => !meal),
   );
-  await upsertMealEntries(
+  const preferences = await getCookingPreferences(transaction, member.id);
+  await saveUpcomingMeals(
     transaction,
-    member.id,
-    meals.map((meal) => ({ ...meal, plannedKcal: meal.kcal, previousRecipeId: null })),
+    member,
+    meals.map((meal) => ({
+      ...meal,
+      plannedKcal: meal.kcal,
+      previousRecipeId: null,
+      dinerCount: countDiners(meal.slot, preferences),
+    })),
   );
   await enqueueMealRefresh(transaction, member.id);
   return { from: draft.from, to: draft.to };

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import { addLocalDays, type DateRange, listDates, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
-import { calculateKcal, type Macros } from '../../domain/nutrition/macros.js';
+import { calculateKcal } from '../../domain/nutrition/macros.js';
 import { findTargetMisses } from '../../domain/nutrition/mealPlanTolerance.js';
 import { sumMacros } from '../../domain/nutrition/portions.js';
 import { getIntake } from '../intakeAnswers.js';
@@ -14,52 +14,52 @@ import {
   listDraftChanges,
   presentDraft,
 } from './mealDraftChanges.js';
-import { isSameSlot, type MealKey, type PortionInput } from './mealEntries.js';
-import { listPlannedMeals } from './plannedMeals.js';
-
-interface Meal extends MealKey, PortionInput, Macros {
-  title: string;
-  isFlagged: boolean;
-}
-
-interface StaffMeal extends Meal {
-  version: string;
-  isEaten: boolean;
-  isArchived: boolean;
-}
+import { getCookingPreferences } from './cookingPreferences.js';
+import { collectGroceryKeys, findGroceryImpact, listMealsAround, previewDraft } from './draftedMeals.js';
+import { isSameSlot, type MealKey } from '../../domain/nutrition/batches.js';
 
 export function createWeekRange(from: LocalDate): DateRange {
   return { from, to: addLocalDays(from, 6) };
 }
 
-function toStaffMeal(meal: Meal, { isEaten }: { isEaten: boolean }): StaffMeal {
-  return { ...meal, isEaten, isArchived: false, version: calculateMealVersion(meal) };
+type PreviewedMeal = ReturnType<typeof previewDraft>[number];
+
+/** The snapshot `log` as a meal. It keeps the batch of `plannedMeal` if that has the same recipe. */
+function toEatenMeal(key: MealKey, log: FoodLog | undefined, plannedMeal: PreviewedMeal | undefined) {
+  if (!log?.recipeId || !log.servings) return undefined;
+  const { recipeId, servings, proteinG, carbsG, fatG } = log;
+  const unbatchedFields = { batchGroupId: null, keepsDays: 0, batchCandidates: [], prepMinutes: null };
+  return {
+    ...(plannedMeal?.recipeId === recipeId ? plannedMeal : unbatchedFields),
+    ...key,
+    recipeId,
+    servings,
+    proteinG,
+    carbsG,
+    fatG,
+    title: log.name,
+    status: 'planned' as const,
+    isFlagged: false,
+    isArchived: false,
+  };
 }
 
-function toEatenMeals({ plannedSlot, recipeId, servings, ...log }: FoodLog): Meal[] {
-  if (!plannedSlot || !recipeId || !servings) return [];
-  return [{ ...log, slot: plannedSlot, recipeId, servings, title: log.name, isFlagged: false }];
-}
-
-/** Each slot shows its eaten snapshot, else its change in `draftChanges`, else its published meal. */
-async function listDaysWithDraft(
+/** Each slot shows its eaten snapshot, else its meal in `plannedMeals`. */
+async function listDays(
   context: Context,
   member: Member,
   range: DateRange,
-  draftChanges: DraftChange[],
+  { plannedMeals, draftChanges }: { plannedMeals: PreviewedMeal[]; draftChanges: DraftChange[] },
 ) {
   const targets = await listMacroTargets(context, member.id);
-  const publishedMeals = await listPlannedMeals(context, member.id, range);
-  const eatenMeals = (await listFoodLogs(context, member.id, range)).flatMap(toEatenMeals);
+  const foodLogs = await listFoodLogs(context, member.id, range);
 
-  function findMeal(key: MealKey): StaffMeal | null {
-    const hasKey = (other: MealKey) => isSameSlot(other, key);
-    const eatenMeal = eatenMeals.find(hasKey);
-    if (eatenMeal) return toStaffMeal(eatenMeal, { isEaten: true });
-    const draftChange = draftChanges.find(hasKey);
-    if (draftChange) return draftChange.meal;
-    const publishedMeal = publishedMeals.find(hasKey);
-    return publishedMeal ? toStaffMeal(publishedMeal, { isEaten: false }) : null;
+  function findMeal(key: MealKey) {
+    const plannedMeal = plannedMeals.find((meal) => isSameSlot(meal, key));
+    const snapshot = foodLogs.find(({ date, plannedSlot }) => date === key.date && plannedSlot === key.slot);
+    const eatenMeal = toEatenMeal(key, snapshot, plannedMeal);
+    const meal = eatenMeal ?? plannedMeal;
+    return meal && { ...meal, isEaten: eatenMeal !== undefined, version: calculateMealVersion(meal) };
   }
 
   return listDates(range).map((date) => {
@@ -73,9 +73,16 @@ async function listDaysWithDraft(
   });
 }
 
+async function loadPlan(context: Context, member: Member, range: DateRange) {
+  const draftChanges = await listDraftChanges(context, member);
+  const preferences = await getCookingPreferences(context, member.id);
+  const publishedMeals = await listMealsAround(context, member.id, range);
+  return { draftChanges, preferences, plannedMeals: previewDraft(publishedMeals, draftChanges, preferences) };
+}
+
 /** The staff view of the days of `range`: the published plan with the draft applied. */
 export async function listMealPlanDays(context: Context, member: Member, range: DateRange) {
-  return listDaysWithDraft(context, member, range, await listDraftChanges(context, member));
+  return listDays(context, member, range, await loadPlan(context, member, range));
 }
 
 /** The seven days from `from`, which defaults to the member's today. Requires an intake. */
@@ -83,7 +90,18 @@ export async function getMealPlanWeek(context: Context, member: Member, from?: L
   await getIntake(context, member.id);
   const today = getMemberToday(context, member);
   const range = createWeekRange(from ?? today);
-  const draftChanges = await listDraftChanges(context, member);
-  const days = await listDaysWithDraft(context, member, range, draftChanges);
-  return { ...range, today, days, draft: presentDraft(draftChanges) };
+  const plan = await loadPlan(context, member, range);
+  const { draftChanges, preferences, plannedMeals } = plan;
+  const draft = presentDraft(draftChanges);
+  return {
+    ...range,
+    today,
+    days: await listDays(context, member, range, plan),
+    cookingPreferences: preferences,
+    groceryItemCount: collectGroceryKeys(plannedMeals, range).size,
+    draft: draft && {
+      ...draft,
+      groceryImpact: await findGroceryImpact(context, member, draftChanges, preferences),
+    },
+  };
 }

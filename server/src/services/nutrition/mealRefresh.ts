@@ -4,19 +4,20 @@ import { type Context, runInTransaction, type TransactionContext } from '../../c
 import { mealPlanEntries } from '../../db/schema/nutrition.js';
 import { addLocalDays, toLocalDate } from '../../domain/dates.js';
 import { type DietaryRestrictions, isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
-import { findReplacement } from '../../domain/nutrition/mealReplacements.js';
-import { refitPortion } from '../../domain/nutrition/mealSwaps.js';
+import { findReplacement, keepsRepeatLimits } from '../../domain/nutrition/mealReplacements.js';
+import { findSwapOptions, refitPortion } from '../../domain/nutrition/mealSwaps.js';
 import { type Portion, scaleMacros } from '../../domain/nutrition/portions.js';
 import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
-import { findAccount, getMemberToday, type Member } from '../members.js';
+import { findAccount, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
-import { listFoodLogs } from './foodLogs.js';
-import { isSameSlot, lockRestrictions, upsertMealEntries } from './mealEntries.js';
-import { findPlannedRange, listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
+import { listCurrentMeals } from './currentMeals.js';
+import { lockRestrictions, saveUpcomingMeals } from './mealEntries.js';
+import type { PlannedMeal } from './plannedMeals.js';
 import { listActiveRecipes, type Recipe } from './recipeLibrary.js';
 import { createRecipeRevision } from './recipeRevisions.js';
+import { findBatch, isSameSlot } from '../../domain/nutrition/batches.js';
 
 /** Most urgent first. One refresh sends the first notice that applies to any meal. */
 const NOTICES = [
@@ -59,38 +60,55 @@ function isSameFood(meal: PlannedMeal, portion: Portion<Recipe>): boolean {
   );
 }
 
-/** For each uneaten meal from today on: its current recipe refitted, or a replacement if that conflicts. */
+/** A portion for `meal` of the recipe that replaced an earlier meal of its batch, if one fits. */
+function findBatchReplacement(
+  meal: PlannedMeal,
+  earlierMeals: RefreshedMeal[],
+  restrictions: DietaryRestrictions,
+) {
+  const batch = findBatch(meal);
+  const recipe = earlierMeals.find(
+    (other) => other.outcome === 'replaced' && batch.some((batchMeal) => isSameSlot(batchMeal, other.meal)),
+  )?.portion.recipe;
+  return recipe && findSwapOptions(meal, [recipe], restrictions)[0];
+}
+
+/**
+ * For each upcoming meal: its current recipe refitted, or a replacement if that conflicts. Leftovers that are
+ * already cooked stay as they are, unless they conflict.
+ */
 async function planRefresh(
   context: Context,
   member: Member,
   restrictions: DietaryRestrictions,
 ): Promise<RefreshedMeal[]> {
-  const today = getMemberToday(context, member);
-  const plannedRange = await findPlannedRange(context, member.id, today);
-  if (!plannedRange) return [];
-  // The variety rules also count the six days before today.
-  const range = { from: addLocalDays(today, -6), to: plannedRange.to };
-  const eatenMeals = (await listFoodLogs(context, member.id, range)).flatMap(
-    ({ date, plannedSlot, recipeId }) =>
-      plannedSlot && recipeId ? [{ date, slot: plannedSlot, recipeId }] : [],
+  const meals = await listCurrentMeals(context, member);
+  const openMeals = meals.filter(
+    ({ isUpcoming, isCooked, isFlagged }) => isUpcoming && (!isCooked || isFlagged),
   );
-  const uneatenMeals = (await listPlannedMeals(context, member.id, range)).filter(
-    (meal) => !eatenMeals.some((eatenMeal) => isSameSlot(eatenMeal, meal)),
-  );
-  const upcomingMeals = uneatenMeals.filter(({ date }) => date >= today);
-  const library = upcomingMeals.some(({ isFlagged }) => isFlagged) ? await listActiveRecipes(context) : [];
-  const uses = [...eatenMeals, ...uneatenMeals].map(({ date, recipeId }) => ({ date, recipeId }));
+  const library = openMeals.some(({ isFlagged }) => isFlagged) ? await listActiveRecipes(context) : [];
+  const uses = meals.map(({ date, recipeId, eatenRecipeId }) => ({
+    date,
+    recipeId: eatenRecipeId ?? recipeId,
+  }));
 
-  return upcomingMeals.map((meal): RefreshedMeal => {
+  const refreshedMeals: RefreshedMeal[] = [];
+  function refreshMeal(meal: PlannedMeal): RefreshedMeal {
     const portion = refitPortion(meal.currentRecipe, meal);
     if (isRecipeAllowed(meal.currentRecipe, restrictions)) {
       return { meal, portion, outcome: isSameFood(meal, portion) ? undefined : 'refitted' };
     }
-    const replacement = findReplacement(meal, uses, library, restrictions);
+    const batchReplacement = findBatchReplacement(meal, refreshedMeals, restrictions);
+    const replacement =
+      batchReplacement && keepsRepeatLimits(uses, { date: meal.date, recipeId: batchReplacement.recipe.id })
+        ? batchReplacement
+        : findReplacement(meal, uses, library, restrictions);
     if (!replacement) return { meal, portion, outcome: 'flagged' };
     uses.push({ date: meal.date, recipeId: replacement.recipe.id });
     return { meal, portion: replacement, outcome: 'replaced' };
-  });
+  }
+  for (const meal of openMeals) refreshedMeals.push(refreshMeal(meal));
+  return refreshedMeals;
 }
 
 async function refreshMeals(transaction: TransactionContext, member: Member): Promise<RefreshedMeal[]> {
@@ -102,7 +120,7 @@ async function refreshMeals(transaction: TransactionContext, member: Member): Pr
   const entries = refreshedMeals
     .filter(isEntryOutdated)
     .map(({ meal, portion }) => ({ ...meal, recipe: portion.recipe, servings: portion.servings }));
-  await upsertMealEntries(transaction, member.id, entries);
+  await saveUpcomingMeals(transaction, member, entries);
   if (entries.length > 0) await enqueueMealRefresh(transaction, member.id);
   return refreshedMeals;
 }

@@ -9,7 +9,7 @@ import { lockMember } from '../locks.js';
 import { listMembers, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { findCurrentTarget, storeMacroTarget } from './macroTargets.js';
-import { enlargeUpcomingMeals } from './mealScaling.js';
+import { rescaleMealPlan } from './mealScaling.js';
 import { loadPregnancyMinimumKcal } from './targetEditing.js';
 
 /** Returns whether the current target was below maintenance. */
@@ -18,7 +18,7 @@ async function endDeficit(transaction: TransactionContext, member: Member): Prom
   const raised = current && raiseToMaintenance(await getBodyProfile(transaction, member.id), current);
   if (!current || !raised) return false;
   await storeMacroTarget(transaction, member, { ...raised, setBy: null, isRaisedForPregnancy: true });
-  await enlargeUpcomingMeals(transaction, member, current.kcal, raised.kcal);
+  await rescaleMealPlan(transaction, member, { previous: current, next: raised });
   await notifyUsers(transaction, [member.id], {
     category: 'plan',
     title: 'Your daily targets went up',

@@ -15,6 +15,7 @@ import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { assertNoEditConflict } from '../versions.js';
 import { findCurrentTarget, type MacroTarget, storeMacroTarget } from './macroTargets.js';
+import { rescaleMealPlan } from './mealScaling.js';
 
 export interface TargetSave extends TargetValues {
   version?: string;
@@ -49,7 +50,7 @@ async function assertDeficitAllowed(context: Context, actor: User, member: Membe
 }
 
 /**
- * Checks and stores `save` under the member lock, without a notification.
+ * Checks and stores `save` under the member lock, without a notification and without rescaling meals.
  * A save that equals the current target stores nothing.
  */
 export async function applyTargetSave(
@@ -84,7 +85,7 @@ function notifyOfTarget(transaction: TransactionContext, actor: User, member: Me
       category: 'member',
       title: `${member.displayName} changed her targets`,
       namedUserId: member.id,
-      body: 'Check whether her meal plan still fits.',
+      body: 'Her portions follow them. Check that the plan still suits her.',
       target: { kind: 'member_plan', memberId: member.id },
     });
   }
@@ -97,7 +98,7 @@ function notifyOfTarget(transaction: TransactionContext, actor: User, member: Me
   });
 }
 
-/** A change by staff notifies the member, and a change by the member notifies the coach. */
+/** Rescales the meal plan. A change by staff notifies the member, and a change by the member notifies the coach. */
 export function saveMacroTarget(
   context: Context,
   actor: User,
@@ -106,7 +107,8 @@ export function saveMacroTarget(
 ): Promise<MacroTarget> {
   return runInTransaction(context, async (transaction) => {
     const member = await lockMember(transaction, memberId);
-    const { target, isChanged } = await applyTargetSave(transaction, actor, member, save);
+    const { previous, target, isChanged } = await applyTargetSave(transaction, actor, member, save);
+    if (previous) await rescaleMealPlan(transaction, member, { previous, next: target });
     if (isChanged) await notifyOfTarget(transaction, actor, member);
     return target;
   });

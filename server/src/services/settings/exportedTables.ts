@@ -18,6 +18,7 @@ import {
   forumSuspensions,
 } from '../../db/schema/community.js';
 import { exerciseAdjustments, exercises, painReports, trainingProfiles } from '../../db/schema/exercises.js';
+import { cookingPreferences, mealAdjustments, recipeRatings } from '../../db/schema/cooking.js';
 import {
   habitEntries,
   habitGoals,
@@ -108,6 +109,11 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(mealPlanEntries.memberId, {
     titleSource: { foreignKey: mealPlanEntries.recipeId, table: recipes },
   }),
+  exportByOwner(mealAdjustments.memberId),
+  exportByOwner(recipeRatings.memberId, {
+    titleSource: { foreignKey: recipeRatings.recipeId, table: recipes },
+  }),
+  exportByOwner(cookingPreferences.memberId),
   exportByOwner(groceryLists.memberId),
   exportByOwner(groceryChecks.memberId),
   exportByOwner(manualGroceryItems.memberId, { isDeletedColumn: manualGroceryItems.isDeleted }),

@@ -1,4 +1,4 @@
-import type { MealPlanDay, MealPlanMeal, TargetMiss } from '../../../api/generated';
+import type { DraftedMeal, MealPlanDay, TargetMiss } from '../../../api/generated';
 import type { Tone } from '../../../theme';
 import { formatKcal } from '../../../utils/macros';
 import { formatNumber } from '../../../utils/numbers';
@@ -26,7 +26,7 @@ export function describeMisses(misses: TargetMiss[]): string {
 }
 
 /** Why `meal` must be replaced; null when it need not be. */
-export function describeMealProblem({ isFlagged, isArchived }: MealPlanMeal): string | null {
+export function describeMealProblem({ isFlagged, isArchived }: DraftedMeal): string | null {
   if (isFlagged) return 'Has something she avoids';
   return isArchived ? 'This recipe has been archived' : null;
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { getProblemCode } from '../../../api/apiProblem';
-import type { MealPlanMeal, MealPlanWeek } from '../../../api/generated';
+import type { DraftedMeal, MealPlanWeek } from '../../../api/generated';
 import { formatDateRange, formatShortDate } from '../../../utils/dates';
 import { listFieldChanges, type FieldTexts } from '../../../utils/fieldChanges';
 import { formatServings } from '../shared/mealLabels';
@@ -12,7 +12,7 @@ export function formatDraftRange({ from, to }: NonNullable<Draft>): string {
   return from === to ? formatShortDate(from) : formatDateRange(from, to);
 }
 
-export function describeMeal(meal: MealPlanMeal | null | undefined): string {
+export function describeMeal(meal: DraftedMeal | null | undefined): string {
   return meal ? `${meal.title}, ${formatServings(meal.servings)}` : 'no meal';
 }
 

@@ -26,6 +26,6 @@ export function formatPortion(portion: Macros & { servings: number }): string {
 }
 
 /** `Lunch · 1.25 servings · 520 kcal`. */
-export function formatMealSummary(meal: Omit<PlannedMeal, 'isFlagged'>): string {
+export function formatMealSummary(meal: Macros & Pick<PlannedMeal, 'slot' | 'servings'>): string {
   return `${SLOT_STYLES[meal.slot].label} · ${formatPortion(meal)}`;
 }
