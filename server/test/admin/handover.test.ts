@@ -9,7 +9,7 @@ import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { createAdminRequests } from './adminRequests.js';
 
-const { context, db, createMember, createStaff, deleteAllAccounts, listNotificationTitles } =
+const { context, db, createMember, createStaff, deleteAllAccounts, listNotificationTitles, runJobs } =
   await startTestServer();
 
 let admin, lead, coach;
@@ -37,7 +37,9 @@ async function hostSeries() {
     joinUrl: 'https://meet.example.com/group',
     isRepeating: true,
   };
-  return (await lead.api.post('/group-sessions').send(series).expect(200)).body;
+  const response = await lead.api.post('/group-sessions').send(series).expect(200);
+  await runJobs();
+  return response.body;
 }
 
 describe('without a hand-over', () => {
