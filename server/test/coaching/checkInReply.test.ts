@@ -14,12 +14,15 @@ import { listDates } from '../../src/domain/dates.js';
 import { postPlanUpdate } from '../../src/services/messages/sending.js';
 import { lockRestrictions } from '../../src/services/nutrition/mealEntries.js';
 import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
+import { createEmailFixtures } from '../notifications/fixtures.js';
 import { TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 import { getTarget, saveTarget, saveWeight } from './fixtures.js';
 
-const { context, clock, createCoachedMember, listNotificationTitles } = await startTestServer();
+const server = await startTestServer();
+const { context, clock, createCoachedMember, listNotificationTitles } = server;
+const { listEmailsAfter } = createEmailFixtures(server);
 await loadStarterRecipes(context);
 
 const FULL_DAYS = { from: '2026-12-28', to: '2027-01-08' };
@@ -169,6 +172,16 @@ describe('replyToCheckIn', () => {
     await sendReply({ target: NEW_TARGET, ...toMealFields(week) });
 
     expect(await listNotificationTitles(member)).toEqual(['Dana Reyes replied to your check-in']);
+  });
+
+  test('emails a reply that is unread after two hours', async () => {
+    const { member, sendReply } = await createCheckedInMember();
+
+    await sendReply({});
+
+    expect(await listEmailsAfter(120, member)).toMatchObject([
+      { subject: 'Dana Reyes replied to your check-in' },
+    ]);
   });
 
   test("includes the reply in the member's Today", async () => {

@@ -13,12 +13,15 @@ import {
   putGroupSession,
   toStartTimes,
 } from './weeklySessionSupport.js';
+import { createEmailFixtures } from '../notifications/fixtures.js';
 import { TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
+const server = await startTestServer();
 const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
-  await startTestServer();
+  server;
+const { listEmailsAfter } = createEmailFixtures(server);
 
 let lead;
 beforeEach(async () => {
@@ -188,6 +191,16 @@ describe('editing', () => {
     expect(await listSentNotifications(member.id)).toMatchObject([
       { title: 'Group coaching has moved', body: "It's now every week from Friday, Jan 15 at 3:30 AM." },
     ]);
+  });
+
+  test('a move is emailed with the new time', async () => {
+    const session = await createGroupSession();
+    const member = await createMember();
+
+    await updateGroupSession(session, { startsAt: '2027-01-14T22:00:00Z' });
+
+    const [{ text }] = await listEmailsAfter(5, member);
+    expect(text).toContain('Jan 14 at 10:00 PM');
   });
 
   test('a text-only change sends no notification', async () => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { createEmailFixtures } from '../notifications/fixtures.js';
 import { getSubmission, listQueueIds, sendFormCheck, sendPhoto, startMediaServer } from './fixtures.js';
 
-const { clock, createCoachedMember, createMember, createStaff, listSentNotifications } =
-  await startMediaServer();
+const server = await startMediaServer();
+const { clock, createCoachedMember, createMember, createStaff, listSentNotifications } = server;
+const { listEmailsAfter } = createEmailFixtures(server);
 
 const createComment = (text, atSeconds = null) => ({ id: randomUUID(), text, atSeconds });
 const postFeedback = (staff, submissionId, comments, removedCommentIds?) =>
@@ -61,6 +63,15 @@ describe('a review', () => {
         { text: 'Knees out.', atSeconds: 1.5 },
       ],
     });
+  });
+
+  test('is emailed when unread after two hours', async () => {
+    const { member, coach } = await createCoachedMember();
+    const { submissionId } = await sendFormCheck(member);
+
+    await postFeedback(coach, submissionId, [createComment('Knees out.')]).expect(204);
+
+    expect(await listEmailsAfter(120, member)).toMatchObject([{ subject: 'Your form check was reviewed' }]);
   });
 
   test('sent twice notifies the member once, without its text', async () => {

@@ -36,8 +36,9 @@ export function createEmailFixtures(server: Awaited<ReturnType<typeof startTestS
       await notifyUsers(context, [member.id], content);
       return member;
     },
-    /** Advances the clock, runs the sweep, and returns every email that `user` has received. */
+    /** Runs the queued jobs, advances the clock, runs the sweep, and returns every email that `user` has received. */
     async listEmailsAfter(minuteCount: number, user: { email: string }) {
+      await server.runJobs();
       clock.setTime(addMinutes(clock.now(), minuteCount));
       await sweepNotificationEmailsJob.run(context);
       return listEmails(server, user.email);

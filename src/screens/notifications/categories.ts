@@ -25,7 +25,7 @@ export const CATEGORY_APPEARANCE: Record<NotificationCategory, CategoryAppearanc
     icon: 'clipboard',
     tone: 'primary',
     title: 'Check-ins',
-    emailSummary: 'If a reply is unread after 2 hours',
+    emailSummary: 'If unread after 2 hours',
   },
   session: {
     icon: 'people',
