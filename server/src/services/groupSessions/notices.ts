@@ -56,7 +56,7 @@ async function sendNotice(
   transaction: TransactionContext,
   session: Pick<SessionRow, 'id' | 'startsAt'>,
   attendees: Attendee[],
-  notice: Notice & Pick<NotificationContent, 'idempotencyKey' | 'createdAt'>,
+  notice: Notice & Pick<NotificationContent, 'idempotencyKey' | 'createdAt' | 'isBroadcast'>,
 ): Promise<void> {
   const recipients = attendees.filter(({ id }) => id !== notice.authorId);
   for (const timezone of new Set(recipients.map((user) => user.timezone))) {
@@ -70,6 +70,7 @@ async function sendNotice(
       email: notice.isEmailed && { expiresAt: session.startsAt },
       idempotencyKey: notice.idempotencyKey,
       createdAt: notice.createdAt,
+      isBroadcast: notice.isBroadcast,
     });
   }
 }
@@ -87,7 +88,7 @@ export const broadcastSessionNoticeJob = defineJob({
   async run(context, { sessionId, startsAt, changedAt, notice }: Broadcast) {
     if (notice.namedUserId && !(await findAccount(context, notice.namedUserId))) return;
     const session = { id: sessionId, startsAt: new Date(startsAt) };
-    const datedNotice = { ...notice, createdAt: new Date(changedAt) };
+    const datedNotice = { ...notice, createdAt: new Date(changedAt), isBroadcast: true };
     for await (const members of iterateMemberPages(context)) {
       const attendees = members.filter(({ entitlement }) => hasAccess(entitlement));
       await runInTransaction(context, (transaction) =>

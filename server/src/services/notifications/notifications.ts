@@ -16,7 +16,7 @@ import { isChannelEnabled } from './notificationSettings.js';
 
 /** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
-/** From this many recipients on, open apps spread their refetches. */
+/** The default threshold of `isBroadcast`. A caller that notifies in batches sets `isBroadcast` itself. */
 const MIN_BROADCAST_SIZE = 20;
 
 /**
@@ -24,7 +24,7 @@ const MIN_BROADCAST_SIZE = 20;
  * When they name a user, set `namedUserId`.
  */
 export type NotificationContent = Pick<Notification, 'category' | 'title' | 'body' | 'target'> &
-  Partial<Pick<Notification, 'namedUserId' | 'createdAt'>> & {
+  Partial<Pick<Notification, 'namedUserId' | 'createdAt' | 'isBroadcast'>> & {
     /** Also emails it while it is unread. Its category needs an email switch in `CATEGORY_RULES`. */
     email?: boolean | EmailTiming;
     /** A user gets one notification per key, so a job that is retried repeats none. */
@@ -54,7 +54,10 @@ export const isVisibleToRecipient = notExists(
 
 export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',
-  async run({ db, notifier }, { notificationIds }: { notificationIds: string[] }) {
+  async run(
+    { db, notifier },
+    { notificationIds, isBroadcast = false }: { notificationIds: string[]; isBroadcast?: boolean },
+  ) {
     const rows = await db
       .select({
         ...getTableColumns(notifications),
@@ -66,7 +69,6 @@ export const deliverNotificationsJob = defineJob({
       { db },
       rows.map(({ userId }) => userId),
     );
-    const isBroadcast = notificationIds.length >= MIN_BROADCAST_SIZE;
     for (const { isPhoneEnabled, ...notification } of rows) {
       await notifier.send(
         { ...notification, isBroadcast },
@@ -80,7 +82,12 @@ export const deliverNotificationsJob = defineJob({
 export async function notifyUsers(
   context: Context,
   userIds: string[],
-  { email, idempotencyKey, ...content }: NotificationContent,
+  {
+    email,
+    idempotencyKey,
+    isBroadcast = userIds.length >= MIN_BROADCAST_SIZE,
+    ...content
+  }: NotificationContent,
 ): Promise<void> {
   const { createdAt = context.clock.now() } = content;
   const emailWindow = email
@@ -103,7 +110,10 @@ export async function notifyUsers(
       .onConflictDoNothing()
       .returning({ id: notifications.id });
     if (rows.length === 0) continue;
-    await enqueueJob(context, deliverNotificationsJob, { notificationIds: rows.map(({ id }) => id) });
+    await enqueueJob(context, deliverNotificationsJob, {
+      notificationIds: rows.map(({ id }) => id),
+      isBroadcast,
+    });
   }
 }
 
