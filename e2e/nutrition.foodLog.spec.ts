@@ -24,7 +24,7 @@ test('a latte takes two taps after typing', async ({ openApp }) => {
   await clickButton(page, 'Log food');
   await searchFoods(page, 'latte');
 
-  await clickButton(page, /^Add (Coffee, )?latte$/i);
+  await clickButton(page, 'Add Latte');
   await clickButton(page, 'Log 1 food');
 
   await expect(getCaloriesRing(page, '[12]\\d\\d')).toBeVisible();

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -33,6 +33,8 @@ interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, 'getItemType'
   listHeader?: ReactNode;
   /** Fixed below the list. */
   footer?: ReactNode;
+  /** A change of this value scrolls the list to the top. */
+  scrollKey?: string;
 }
 
 /** A virtualized list with pull to refresh, pagination, and the loading, error, offline and empty states. */
@@ -46,11 +48,17 @@ export function ListScreen<Item>({
   header,
   listHeader,
   footer,
+  scrollKey,
   ...listProps
 }: ListScreenProps<Item>) {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
   const lastIndex = (items?.length ?? 0) - 1;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    if (scrollKey !== undefined) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollKey]);
 
   function fetchNextPage() {
     if (query.hasNextPage && query.fetchStatus === 'idle') void query.fetchNextPage?.();
@@ -71,6 +79,7 @@ export function ListScreen<Item>({
     <ScreenFrame header={header}>
       <FlashList
         {...listProps}
+        ref={listRef}
         data={items}
         renderItem={renderListItem}
         refreshControl={refreshControl}

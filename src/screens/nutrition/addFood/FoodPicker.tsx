@@ -15,9 +15,9 @@ import { spacing } from '../../../theme';
 import { ChoiceSheet } from './ChoiceSheet';
 import { FoodChoiceRow } from './FoodChoiceRow';
 import { isWithinLimits, type FoodChoice } from './foodChoices';
-import { ManualEntryButtons } from './ManualEntryButtons';
 import { PICKER_FILTERS, type PickerFilter } from './pickerSections';
 import { PickerStatus } from './PickerStatus';
+import { useManualEntry } from './useManualEntry';
 import { usePickerSections } from './usePickerSections';
 
 type PickerRow =
@@ -50,6 +50,7 @@ export function FoodPicker({
   const searchText = typedText.trim();
   const isSearching = searchText !== '';
   const { sections, search, query } = usePickerSections(filter, searchText);
+  const manualEntry = useManualEntry(searchText, onSelect);
   const findSelected = (key?: string) => selectedChoices.find((choice) => choice.key === key);
 
   const rows = sections.flatMap(({ title, choices }): PickerRow[] => [
@@ -62,7 +63,6 @@ export function FoodPicker({
       isLast: index === choices.length - 1,
     })),
   ]);
-  const manualEntryButtons = <ManualEntryButtons initialName={searchText} onAdd={onSelect} />;
 
   function toggleChoice(choice: FoodChoice) {
     if (findSelected(choice.key)) onDeselect(choice.key);
@@ -89,7 +89,7 @@ export function FoodPicker({
             error={query.error}
             onRetry={query.refetch}
           />
-          {isSearching && manualEntryButtons}
+          {isSearching && manualEntry.buttons}
           {search && search.results.length > 0 && (
             <AppText variant="small" tone="muted" align="center">
               Nutrition data from the U.S. Department of Agriculture.
@@ -122,7 +122,7 @@ export function FoodPicker({
   const controls = (
     <>
       {renderControls?.(filter)}
-      {filter === 'all' && manualEntryButtons}
+      {filter === 'all' && manualEntry.buttons}
     </>
   );
 
@@ -131,6 +131,7 @@ export function FoodPicker({
       <ListScreen<PickerRow>
         variant="plain"
         query={query}
+        scrollKey={`${filter}:${searchText}`}
         items={[...rows, { type: 'end', key: 'end' }]}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
@@ -156,6 +157,7 @@ export function FoodPicker({
         listHeader={isSearching ? correctionNote : controls}
         footer={footer}
       />
+      {manualEntry.sheet}
       <ChoiceSheet
         choice={openChoice}
         submitLabel={findSelected(openChoice?.key) ? 'Update' : 'Add'}

@@ -41,7 +41,7 @@ export function PickerStatus({ filter, isSearching, isLoading, isEmpty, error, o
     return (
       <Banner
         icon="cloud-offline"
-        title="You're offline."
+
         message="Only your own foods show until you're connected."
       />
     );

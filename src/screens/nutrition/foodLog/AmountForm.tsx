@@ -77,7 +77,6 @@ export function AmountForm<Item extends FoodItem>({
       {measures.length > 1 && (
         <ChipGroup
           label="Measure"
-          isScrollable
           options={measures.map((option) => ({ value: option.unit, label: describeMeasure(option) }))}
           value={measure.unit}
           onChange={changeMeasure}

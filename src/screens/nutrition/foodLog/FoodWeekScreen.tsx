@@ -13,9 +13,9 @@ import { useFoodDays } from '../../../hooks/nutrition/useFoodLogs';
 import { useLastLogDate } from '../../../hooks/useLastLogDate';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { addDaysToDate } from '../../../utils/dates';
-import { sumKnownFiber } from '../../../utils/foodItems';
-import { findMean, formatNumber } from '../../../utils/numbers';
+import { formatNumber } from '../../../utils/numbers';
 import { useSelectedDate } from '../shared/useSelectedDate';
+import { summarizeFiber } from './weekAverages';
 import { WeekChart } from './WeekChart';
 
 export function FoodWeekScreen() {
@@ -39,8 +39,7 @@ export function FoodWeekScreen() {
 
 function WeekCards({ days }: { days: DaySummary[] }) {
   const today = useLocalToday();
-  const loggedDays = days.filter(({ foodLogs }) => foodLogs.length > 0);
-  if (loggedDays.length === 0) {
+  if (days.every(({ foodLogs }) => foodLogs.length === 0)) {
     return (
       <EmptyState
         icon="stats-chart"
@@ -50,9 +49,7 @@ function WeekCards({ days }: { days: DaySummary[] }) {
     );
   }
 
-  const logsByPastDay = loggedDays.filter(({ date }) => date < today).map(({ foodLogs }) => foodLogs);
-  const meanFiberG = Math.round(findMean(logsByPastDay.map(sumKnownFiber)) ?? 0);
-  const isFiberComplete = logsByPastDay.flat().every(({ fiberG }) => fiberG !== null);
+  const fiber = summarizeFiber(days, today);
   return (
     <>
       <Card>
@@ -61,12 +58,12 @@ function WeekCards({ days }: { days: DaySummary[] }) {
       <Card>
         <WeekChart nutrient="proteinG" days={days} today={today} />
       </Card>
-      {meanFiberG > 0 && (
+      {fiber && (
         <RowGroup>
           <ListRow
             icon="leaf"
-            title={`${isFiberComplete ? '' : 'At least '}${formatNumber(meanFiberG)} g fiber a day`}
-            subtitle={isFiberComplete ? undefined : "Some of your foods don't list their fiber."}
+            title={`${fiber.isComplete ? '' : 'At least '}${formatNumber(fiber.meanG)} g fiber a day`}
+            subtitle={fiber.isComplete ? undefined : "Some of your foods don't list their fiber."}
           />
         </RowGroup>
       )}

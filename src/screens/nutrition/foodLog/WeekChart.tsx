@@ -1,6 +1,7 @@
 import type { DaySummary } from '../../../api/generated';
 import { AppText, DailyBarChart, Stack } from '../../../components';
 import { macroTones } from '../../../theme';
+import { LIMITS } from '../../../utils/limits';
 import { formatCount, formatNumber } from '../../../utils/numbers';
 import { summarizeWeek, type WeekNutrient } from './weekAverages';
 
@@ -52,7 +53,13 @@ export function WeekChart({ nutrient, days, today }: WeekChartProps) {
           {details}
         </AppText>
       </Stack>
-      <DailyBarChart points={points} summary={`${title}. ${details}`} tone={tone} height={140} />
+      <DailyBarChart
+        points={points}
+        summary={`${title}. ${details}`}
+        tone={tone}
+        goalTolerance={(meanGoal ?? 0) * LIMITS.MACRO_KCAL_TOLERANCE}
+        height={140}
+      />
     </Stack>
   );
 }

@@ -10,6 +10,7 @@ import { formatMacros } from '../../../utils/macros';
 import { formatNumber, roundNumber } from '../../../utils/numbers';
 import { formatQuantity, type UnitSystem } from '../../../utils/units';
 
+const MAX_UNBROKEN_LENGTH = 16;
 const FRACTIONS: Record<number, string> = { 0.25: '¼', 0.5: '½', 0.75: '¾' };
 const UNCOUNTED_UNIT =
   /\b(g|ml|oz|lb|tbsp|tsp|small|medium|large|regular|thin|thick|whole|miniature|size|individual|\w*[^s]s)$/i;
@@ -38,7 +39,7 @@ export function formatAmount({ quantity, unit, grams }: FoodItem, units: UnitSys
 export function joinLabelParts(parts: (string | null | false)[]): string {
   return parts
     .flatMap((part) => part || [])
-    .map((part) => part.replace(/(\d\+?) (g|kcal)\b/g, '$1\u00A0$2'))
+    .map((part) => (part.length <= MAX_UNBROKEN_LENGTH ? part.replace(/ /g, '\u00A0') : part))
     .join(' · ');
 }
 
@@ -48,7 +49,7 @@ export function formatNutrients(nutrients: Nutrients): string {
   const fiberG = Math.round(nutrients.fiberG ?? 0);
   return joinLabelParts([
     `${hasUnknownMacros(nutrients) ? 'At least ' : ''}${formatMacros(nutrients)}`,
-    fiberG > 0 && `Fiber\u00A0${formatNumber(fiberG)}`,
+    fiberG > 0 && `Fiber ${formatNumber(fiberG)}`,
   ]);
 }
 

@@ -24,7 +24,7 @@ export function listMeasures(item: FoodItem, portions: FoodPortion[]): [Measure,
   const { grams, quantity, unit } = item;
   const ownMeasure = quantity && unit ? { unit, factor: 1 / quantity } : { unit: 'serving', factor: 1 };
   if (!grams) return [ownMeasure];
-  const otherMeasures = [...WEIGHT_PORTIONS, ...portions]
+  const otherMeasures = [...portions, ...WEIGHT_PORTIONS]
     .filter((portion, index, all) => all.findIndex((other) => other.unit === portion.unit) === index)
     .filter((portion) => portion.unit !== ownMeasure.unit)
     .map((portion) => ({ unit: portion.unit, factor: portion.grams / grams }));

@@ -1,7 +1,7 @@
 import { createMacroTarget } from '../../../../test/factories/coaching';
 import { createDaySummary } from '../../../../test/factories/days';
 import { createFoodLog } from '../../../../test/factories/nutrition';
-import { summarizeWeek } from './weekAverages';
+import { summarizeFiber, summarizeWeek } from './weekAverages';
 
 const TODAY = '2027-01-11';
 
@@ -37,4 +37,13 @@ test('omits a day with unknown macros from the protein average', () => {
   ];
 
   expect(summarizeWeek(days, 'proteinG', TODAY)).toMatchObject({ meanValue: 20, incompleteDayCount: 1 });
+});
+
+test.each([
+  [[9, 6, null], { meanG: 5, isComplete: false }],
+  [[9, null, null], null],
+])('summarizes the daily fiber %j as %j', (fiberValues, expectedSummary) => {
+  const days = fiberValues.map((fiberG, index) => createDay(`2027-01-0${index + 1}`, { fiberG }));
+
+  expect(summarizeFiber(days, TODAY)).toEqual(expectedSummary);
 });

@@ -1,5 +1,5 @@
 import type { DaySummary } from '../../../api/generated';
-import { calculateTotalKcal, hasUnknownMacros, sumNutrients } from '../../../utils/foodItems';
+import { calculateTotalKcal, hasUnknownMacros, sumKnownFiber, sumNutrients } from '../../../utils/foodItems';
 import { findMean } from '../../../utils/numbers';
 
 export type WeekNutrient = 'kcal' | 'proteinG';
@@ -32,4 +32,14 @@ export function summarizeWeek(days: DaySummary[], nutrient: WeekNutrient, today:
     countedDayCount: countedPoints.length,
     incompleteDayCount: loggedDayCount - countedPoints.length,
   };
+}
+
+/** The mean fiber of the logged days before `today`. Null unless foods that state it make up most of their calories. */
+export function summarizeFiber(days: DaySummary[], today: string) {
+  const pastDays = days.filter(({ date, foodLogs }) => date < today && foodLogs.length > 0);
+  const logs = pastDays.flatMap(({ foodLogs }) => foodLogs);
+  const logsWithFiber = logs.filter(({ fiberG }) => fiberG !== null);
+  if (2 * calculateTotalKcal(sumNutrients(logsWithFiber)) <= calculateTotalKcal(sumNutrients(logs)))
+    return null;
+  return { meanG: sumKnownFiber(logs) / pastDays.length, isComplete: logsWithFiber.length === logs.length };
 }

@@ -13,13 +13,11 @@ const ENTRY_FORMS = [
   { title: 'Calories only', Form: CaloriesForm },
 ];
 
-interface ManualEntryButtonsProps {
-  initialName: string;
-  onAdd: (choice: FoodChoice) => void;
-}
-
-/** Adds a food that the search does not have, from its macros or its calories alone. */
-export function ManualEntryButtons({ initialName, onAdd }: ManualEntryButtonsProps) {
+/**
+ * Adds a food from its macros or its calories alone. Render `sheet` outside any virtualized list,
+ * which can unmount the row that holds `buttons`.
+ */
+export function useManualEntry(initialName: string, onAdd: (choice: FoodChoice) => void) {
   // The key is created on opening, so that a double tap adds one food.
   const [entry, setEntry] = useState<((typeof ENTRY_FORMS)[number] & { key: string }) | null>(null);
   const [isDirty, setIsDirty] = useState(false);
@@ -34,7 +32,7 @@ export function ManualEntryButtons({ initialName, onAdd }: ManualEntryButtonsPro
     closeSheet();
   }
 
-  return (
+  const buttons = (
     <Row>
       {ENTRY_FORMS.map((form) => (
         <Button
@@ -46,23 +44,27 @@ export function ManualEntryButtons({ initialName, onAdd }: ManualEntryButtonsPro
           onPress={() => setEntry({ ...form, key: randomUUID() })}
         />
       ))}
-      <Sheet
-        title={entry?.title ?? ''}
-        isVisible={entry !== null}
-        hasUnsavedChanges={isDirty}
-        onClose={closeSheet}
-      >
-        {entry && (
-          <entry.Form
-            initialName={initialName}
-            submitLabel="Add"
-            onSubmit={(item) => addItem(entry.key, item)}
-            onDirtyChange={setIsDirty}
-          />
-        )}
-      </Sheet>
     </Row>
   );
+  const sheet = (
+    <Sheet
+      title={entry?.title ?? ''}
+      isVisible={entry !== null}
+      hasUnsavedChanges={isDirty}
+      onClose={closeSheet}
+    >
+      {entry && (
+        <entry.Form
+          key={entry.key}
+          initialName={initialName}
+          submitLabel="Add"
+          onSubmit={(item) => addItem(entry.key, item)}
+          onDirtyChange={setIsDirty}
+        />
+      )}
+    </Sheet>
+  );
+  return { buttons, sheet };
 }
 
 const styles = StyleSheet.create({ button: { flex: 1 } });
