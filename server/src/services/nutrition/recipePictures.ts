@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { recipePictures, recipes } from '../../db/schema/nutrition.js';
 import { getFileName } from '../../domain/media/media.js';
+import { illustrateRecipe } from '../../domain/nutrition/dishArt/illustrateRecipe.js';
 import { Problem } from '../../problems/index.js';
 import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
@@ -17,9 +19,17 @@ function calculatePictureId(content: string): string {
 }
 
 /** A photo's id derives from its secret `storageKey`, so that its URL cannot be guessed from `photoId`. */
-function createPictureSource({ mediaStorage, pictureRenderer }: Context, photoStorageKey: string) {
-  const photoPath = mediaStorage.getPath(photoStorageKey, getFileName('recipe_photo', 'full'));
-  return { id: calculatePictureId(photoStorageKey), render: () => pictureRenderer.renderPhoto(photoPath) };
+function createPictureSource(
+  { mediaStorage, pictureRenderer }: Context,
+  recipe: Recipe,
+  photoStorageKey: string | null,
+) {
+  if (photoStorageKey) {
+    const photoPath = mediaStorage.getPath(photoStorageKey, getFileName('recipe_photo', 'full'));
+    return { id: calculatePictureId(photoStorageKey), render: () => pictureRenderer.renderPhoto(photoPath) };
+  }
+  const svg = illustrateRecipe(recipe);
+  return { id: calculatePictureId(svg), render: () => pictureRenderer.renderSvg(svg) };
 }
 
 /** Matches `recipe` only while the fields that determine its picture are unchanged. */
@@ -32,28 +42,46 @@ function isUnchanged({ id, title, ingredients, photoId }: Recipe) {
   );
 }
 
-/** Brings the picture of `recipeId`, or of every recipe, up to date. Renders only content that has no picture yet. */
-export async function renderRecipePictures(context: Context, recipeId?: string): Promise<void> {
+/** Returns whether the picture changed. Renders only content that has no stored picture. */
+async function updatePicture(
+  context: Context,
+  recipe: Recipe,
+  photoStorageKey: string | null,
+): Promise<boolean> {
   const { db } = context;
-  const rows = await db
+  const { id, render } = createPictureSource(context, recipe, photoStorageKey);
+  if (id === recipe.pictureId) return false;
+  if ((await db.$count(recipePictures, eq(recipePictures.id, id))) === 0) {
+    const picture = { id, photoId: recipe.photoId, image: await render() };
+    await db.insert(recipePictures).values(picture).onConflictDoNothing();
+  }
+  await db.update(recipes).set({ pictureId: id }).where(isUnchanged(recipe));
+  return true;
+}
+
+/** Updates the picture of `recipeId`, or of every recipe. One that fails does not hold up the others. */
+export async function renderRecipePictures(context: Context, recipeId?: string): Promise<void> {
+  const rows = await context.db
     .select({ recipe: recipes, photoStorageKey: mediaFiles.storageKey })
     .from(recipes)
     .leftJoin(mediaFiles, eq(mediaFiles.id, recipes.photoId))
-    .where(recipeId ? eq(recipes.id, recipeId) : undefined);
+    .where(recipeId ? eq(recipes.id, recipeId) : undefined)
+    .orderBy(recipes.title);
 
+  const errors: unknown[] = [];
   let hasChanges = false;
   for (const { recipe, photoStorageKey } of rows) {
-    if (!photoStorageKey) continue;
-    const { id, render } = createPictureSource(context, photoStorageKey);
-    if (id === recipe.pictureId) continue;
-    if ((await db.$count(recipePictures, eq(recipePictures.id, id))) === 0) {
-      const picture = { id, photoId: recipe.photoId, image: await render() };
-      await db.insert(recipePictures).values(picture).onConflictDoNothing();
+    try {
+      if (await updatePicture(context, recipe, photoStorageKey)) hasChanges = true;
+    } catch (error) {
+      errors.push(error);
     }
-    await db.update(recipes).set({ pictureId: id }).where(isUnchanged(recipe));
-    hasChanges = true;
+    // An unchanged picture awaits no I/O, so the loop would otherwise hold the event loop.
+    await setImmediate();
   }
   if (hasChanges) announceChange(context, 'recipes', 'everyone');
+  if (errors.length > 0)
+    throw new AggregateError(errors, `${errors.length} recipe pictures failed to render`);
 }
 
 export const renderRecipePicturesJob = defineJob({
