@@ -1,8 +1,21 @@
 import type { Page } from '@playwright/test';
+import path from 'node:path';
 
+import { ROOT_DIRECTORY } from '../support/environment';
 import { signInAccount } from '../support/fixtures';
 import { callApi, createAccount, expect, test } from './fixtures';
 
+const PASTED_LINES = [
+  'Serves 2',
+  '• 200g chicken breast',
+  '• 4 slices bread',
+  '• ½ avocado',
+  '• 80 g cherry tomatoes',
+  '• 1 tbsp butter',
+  '',
+  '• lettuce, to serve',
+  '• a dollop of house relish',
+];
 const DISLIKES = ['seafood', 'brocolli and olives', 'okra', 'xyzzy'];
 
 const clickButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
@@ -43,6 +56,60 @@ test('recipe editor', async ({ openDemo, capture }) => {
   await clickButton(page, 'Done');
   await expect(page.getByText('Choose what it contains, or None of these.')).toBeVisible();
   await capture(page, 'ingredient-unanswered');
+});
+
+test('recipe from a pasted list', async ({ openDemo, capture }) => {
+  const page = await openDemo('dana', '/content/recipes');
+  await clickButton(page, 'New recipe');
+  await page.getByLabel('Title').fill('Chicken club sandwich');
+  await page.getByRole('checkbox', { name: 'Lunch' }).click();
+  await capture(page, 'editor-new');
+  await clickButton(page, 'Paste a list');
+  await page.getByLabel('Ingredient list').fill(PASTED_LINES.join('\n'));
+  await capture(page, 'paste');
+  await clickButton(page, 'Add to recipe');
+  await expect(page.getByText('Tap to choose the food')).toBeVisible();
+  await scrollToText(page, 'Ingredients');
+  await capture(page, 'paste-review');
+  await clickButton(page, 'Save recipe');
+  await scrollToText(page, 'Tap to set the amount');
+  await capture(page, 'paste-unfinished');
+  await clickButton(page, /^Remove a dollop/);
+  await clickButton(page, /^Remove Butter/);
+  await clickButton(page, /^lettuce, to serve/);
+  await page.getByLabel('Amount for 2 servings').fill('40');
+  await capture(page, 'paste-amount');
+  await clickButton(page, 'Done');
+  await scrollToText(page, 'Leftovers');
+  await capture(page, 'editor-leftovers');
+  await clickButton(page, 'Save recipe');
+  await page.getByRole('searchbox').fill('club');
+  await expect(page.getByRole('button', { name: /Chicken club/ }).locator('img')).toBeVisible();
+  await page.getByText('Chicken club sandwich').click();
+  await expect(page.getByText('Macros per serving')).toBeVisible();
+  await capture(page, 'editor-drawn');
+  const fileChooser = page.waitForEvent('filechooser');
+  await clickButton(page, 'Upload photo');
+  await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));
+  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
+  await capture(page, 'editor-photo');
+  await clickButton(page, 'Save recipe');
+  await page.getByRole('searchbox').fill('chicken c');
+  await expect(page.getByText('Coconut chicken curry')).toBeVisible();
+  await capture(page, 'recipes-photo');
+});
+
+test('new starter recipes', async ({ openDemo, capture }) => {
+  const page = await openDemo('avery', '/content/recipes', {
+    preparePage: async (newPage) => {
+      const headers = { 'access-control-allow-origin': '*' };
+      await newPage.route('**/starter-recipes', (route) =>
+        route.fulfill({ headers, json: { missingCount: 26 } }),
+      );
+    },
+  });
+  await expect(page.getByText(/26 starter recipes/)).toBeVisible();
+  await capture(page, 'recipes-new-starters');
 });
 
 test('recipe edit conflict', async ({ openDemo, capture }) => {

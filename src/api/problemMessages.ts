@@ -67,6 +67,7 @@ export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
     'This subscription belongs to a different Sorrel account. Sign out, then sign in with the account that bought it.',
   recipe_library_empty: 'No recipe in the library suits her yet. Add recipes under Content.',
   recipe_not_allowed: 'That recipe is archived or has something she avoids.',
+  too_many_ingredients: `A recipe can have up to ${LIMITS.MAX_INGREDIENT_COUNT} ingredients. Paste only the ingredient lines.`,
   recipe_title_taken: 'Another recipe already has this title. It may be among the archived ones.',
   request_too_large: "That's too large to send.",
   role_forbidden: "Your account can't do that.",

@@ -114,6 +114,9 @@ async function readIngredientTable() {
         ndbNumber: row.ndb_number,
         aisle: row.aisle,
         unit: row.unit,
+        gramsPerUnit: row.grams_per_unit,
+        portionDescription: food.portionDescription,
+        portionGrams: food.portionGrams,
         exclusionTags: expandExclusionTags(row.exclusion_tags),
         macrosPerUnit: {
           proteinG: food.proteinG * factor,

@@ -64,6 +64,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   rate_limited: 429,
   recipe_library_empty: 409,
   recipe_not_allowed: 409,
+  too_many_ingredients: 422,
   recipe_title_taken: 409,
   request_too_large: 413,
   role_forbidden: 403,

@@ -7,10 +7,12 @@ import {
   type SuggestIngredientTagsData,
 } from '../../api/generated';
 import {
+  countMissingStarterRecipesOptions,
   getRecipeOptions,
   listCatalogIngredientsOptions,
   listRecipesInfiniteOptions,
   loadStarterRecipesMutation,
+  readIngredientListMutation,
   saveRecipeMutation,
   setRecipeArchivedMutation,
   suggestIngredientTagsOptions,
@@ -61,6 +63,17 @@ export function useSetRecipeArchived() {
   return useMutation(setRecipeArchivedMutation());
 }
 
+export function useReadIngredientList() {
+  return useMutation({ ...readIngredientListMutation(), meta: { skipsInvalidation: true } });
+}
+
+export function useMissingStarterRecipeCount(): number {
+  return useQuery(countMissingStarterRecipesOptions()).data?.missingCount ?? 0;
+}
+
 export function useLoadStarterRecipes() {
-  return useMutation({ ...loadStarterRecipesMutation(), meta: { awaitedOperations: ['listRecipes'] } });
+  return useMutation({
+    ...loadStarterRecipesMutation(),
+    meta: { awaitedOperations: ['listRecipes', 'countMissingStarterRecipes'] },
+  });
 }

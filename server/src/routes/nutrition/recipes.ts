@@ -11,6 +11,8 @@ import {
   catalogIngredientSchema,
   dislikeMatchSchema,
   exclusionTagsSchema,
+  ingredientListInputSchema,
+  ingredientListSchema,
   ingredientNameSchema,
   recipeInputSchema,
   recipeSchema,
@@ -19,6 +21,7 @@ import {
 import { dislikesSchema } from '../../schemas/onboarding/onboarding.js';
 import { ACCESS } from '../../services/access.js';
 import { matchDislikes } from '../../services/nutrition/dislikeMatches.js';
+import { readIngredientList } from '../../services/nutrition/ingredientLists.js';
 import {
   listCatalogIngredients,
   saveRecipe,
@@ -123,6 +126,16 @@ export const recipeRoutes = [
     query: z.object({ name: ingredientNameSchema, ndbNumber: createTextSchema(1, 5).optional() }),
     response: exclusionTagsSchema,
     handle: ({ context, query }) => suggestIngredientTags(context, query),
+  }),
+  defineRoute({
+    operationId: 'readIngredientList',
+    summary: 'Match each line of a pasted ingredient list to a food and a quantity; stores nothing',
+    method: 'post',
+    path: '/ingredient-lists',
+    access: ACCESS.staff,
+    body: ingredientListInputSchema,
+    response: ingredientListSchema,
+    handle: ({ context, body }) => readIngredientList(context, body.text),
   }),
   defineRoute({
     operationId: 'matchDislikes',

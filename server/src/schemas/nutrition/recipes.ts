@@ -18,6 +18,7 @@ export const exclusionTagsSchema = z.array(z.enum(EXCLUSION_TAGS)).max(EXCLUSION
 
 export const MAX_INGREDIENT_COUNT = 40;
 export const MAX_RECIPE_STEP_COUNT = 20;
+export const MAX_YIELD_SERVINGS = 24;
 const MIN_QUANTITY = 0.01;
 const gramsPerUnitSchema = z
   .number()
@@ -30,7 +31,7 @@ export const recipeInputSchema = z
     title: recipeTitleSchema,
     slots: z.array(mealSlotSchema).min(1).max(MEAL_SLOTS.length),
     prepMinutes: z.int().min(1).max(600).nullable(),
-    yieldServings: z.int().min(1).max(24).optional().meta({
+    yieldServings: z.int().min(1).max(MAX_YIELD_SERVINGS).optional().meta({
       description:
         'The servings that the recipe makes as written. Quantities stay per serving. If omitted: unchanged, or 1.',
     }),
@@ -103,6 +104,38 @@ export const recipeSchema = z
 export const catalogIngredientSchema = z
   .object({ ...ingredientFields, macrosPerUnit: z.object(macroFields), exclusionTags: exclusionTagsSchema })
   .meta({ id: 'CatalogIngredient' });
+
+export const ingredientListInputSchema = z
+  .object({ text: createTextSchema(1, 4000) })
+  .meta({ id: 'IngredientListInput' });
+
+export const ingredientListSchema = z
+  .object({
+    yieldServings: z.int().nullable().meta({ description: 'From a line such as "Serves 4".' }),
+    rows: z.array(
+      z
+        .object({
+          text: z.string().meta({ description: 'The line without its bullet.' }),
+          name: z.string().meta({ description: 'The line without its amount and notes.' }),
+          food: z
+            .object({
+              ...ingredientFields,
+              ndbNumber: z.string(),
+              macrosPerUnit: z.object(macroFields),
+              exclusionTags: exclusionTagsSchema
+                .optional()
+                .meta({ description: 'Missing for a food outside the ingredient table.' }),
+            })
+            .nullable(),
+          quantity: z
+            .number()
+            .nullable()
+            .meta({ description: "In the food's unit. Null when the food or the weight is unknown." }),
+        })
+        .meta({ id: 'IngredientListRow' }),
+    ),
+  })
+  .meta({ id: 'IngredientList' });
 
 export const dislikeMatchSchema = z
   .object({

@@ -18,7 +18,7 @@ import { formatKcal, formatMacros, scaleMacros } from '../../../utils/macros';
 import { formatNumberInput } from '../../../utils/numbers';
 import { AISLE_OPTIONS } from '../groceries/grocerySections';
 import { formatMacroTexts, MacroFields } from '../shared/MacroFields';
-import { createIngredientSchema, quantitySchema, type IngredientChoice } from './ingredientSchema';
+import { createIngredientSchema, createQuantitySchema, type IngredientChoice } from './ingredientSchema';
 import { IngredientTagsField } from './IngredientTagsField';
 import { useIngredientTags } from './useIngredientTags';
 
@@ -35,16 +35,18 @@ const UNIT_OPTIONS: Option<IngredientUnit>[] = [
 
 export function IngredientForm({
   choice,
+  yieldServings,
   onSubmit,
   onDirtyChange,
 }: {
   choice: IngredientChoice;
+  yieldServings: number;
   onSubmit: (ingredient: RecipeIngredient) => void;
   onDirtyChange: (isDirty: boolean) => void;
 }) {
   const { macrosPerUnit } = choice;
   const { control, handleSubmit, formState, getValues, reset } = useForm({
-    resolver: zodResolver(createIngredientSchema(macrosPerUnit)),
+    resolver: zodResolver(createIngredientSchema(macrosPerUnit, yieldServings)),
     defaultValues: {
       name: choice.name,
       aisle: choice.aisle,
@@ -62,7 +64,8 @@ export function IngredientForm({
   const isDirty = formState.isDirty || isEdited;
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const knownMacros =
-    macrosPerUnit && scaleMacros(macrosPerUnit, quantitySchema.safeParse(quantity).data ?? 0);
+    macrosPerUnit &&
+    scaleMacros(macrosPerUnit, createQuantitySchema(yieldServings).safeParse(quantity).data ?? 0);
 
   /** Restores `choice.unit`, since `macrosPerUnit` holds for that unit only. */
   function switchMacroSource(isOwn: boolean) {
@@ -84,7 +87,7 @@ export function IngredientForm({
       <FormNumberField
         control={control}
         name="quantity"
-        label="Amount for one serving"
+        label={`Amount for ${yieldServings === 1 ? 'one serving' : `${yieldServings} servings`}`}
         suffix={getOptionLabel(UNIT_OPTIONS, unit)}
       />
       {knownMacros && (

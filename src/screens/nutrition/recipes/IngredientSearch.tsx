@@ -32,8 +32,14 @@ function toChoice(food: Food): IngredientChoice {
 }
 
 /** Searches the ingredient table first, then the USDA foods. */
-export function IngredientSearch({ onSelect }: { onSelect: (choice: IngredientChoice) => void }) {
-  const [searchText, setSearchText] = useState('');
+export function IngredientSearch({
+  initialText = '',
+  onSelect,
+}: {
+  initialText?: string;
+  onSelect: (choice: IngredientChoice) => void;
+}) {
+  const [searchText, setSearchText] = useState(initialText);
   const { data: catalog = [] } = useCatalogIngredients();
   const name = searchText.trim();
   const matches = catalog

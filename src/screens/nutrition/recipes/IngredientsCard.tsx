@@ -1,99 +1,152 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
-import type { RecipeIngredient } from '../../../api/generated';
+import type { IngredientList, IngredientListRow, RecipeIngredient } from '../../../api/generated';
+import { zRecipeInput } from '../../../api/generated/zod.gen';
 import {
   Button,
   Card,
   CardHeader,
   FieldMessage,
-  IconButton,
   ListRow,
   RowGroup,
   Sheet,
+  Stack,
+  Stepper,
 } from '../../../components';
-import { formatIngredientName, formatRecipeAmount } from '../../../utils/ingredientAmounts';
 import { LIMITS } from '../../../utils/limits';
-import { formatKcal, scaleMacros } from '../../../utils/macros';
+import { getNumberRange } from '../../../utils/numbers';
+import { formatServings } from '../shared/mealLabels';
 import { IngredientForm } from './IngredientForm';
+import { IngredientRow, UnreadLineRow } from './IngredientRows';
 import type { IngredientChoice } from './ingredientSchema';
 import { IngredientSearch } from './IngredientSearch';
-import { type RecipeForm } from './recipeForm';
-import { listTagLabels } from './recipeTags';
+import { PasteIngredientsSheet } from './PasteIngredientsSheet';
+import type { RecipeForm } from './recipeForm';
 
-function describeIngredient(ingredient: RecipeIngredient): string {
-  const { macrosPerUnit, quantity, exclusionTags } = ingredient;
-  const nutrition = macrosPerUnit ? formatKcal(scaleMacros(macrosPerUnit, quantity)) : 'no macros';
-  const contents = exclusionTags ? listTagLabels(exclusionTags).join(', ') : 'Check allergens';
-  return [formatRecipeAmount(ingredient, 'metric'), nutrition, contents].filter(Boolean).join(' · ');
-}
+const YIELD_RANGE = getNumberRange(zRecipeInput.shape.yieldServings.unwrap());
 
-export function IngredientsCard({ form }: { form: RecipeForm }) {
-  const { field, fieldState } = useController({ control: form.control, name: 'ingredients' });
+export function IngredientsCard({ form: { control } }: { form: RecipeForm }) {
+  const { field, fieldState } = useController({ control, name: 'ingredients' });
+  const { field: unreadField, fieldState: unreadState } = useController({ control, name: 'unreadLines' });
+  const { field: yieldField } = useController({ control, name: 'yieldServings' });
   const ingredients = field.value;
-  const [isOpen, setIsOpen] = useState(false);
+  const unreadLines = unreadField.value;
+  const [openSheet, setOpenSheet] = useState<'ingredient' | 'paste' | null>(null);
   const [isDirty, setIsDirty] = useState(false);
-  const [editedIndex, setEditedIndex] = useState(0);
+  /** The index past the last ingredient adds a new one, which replaces `unreadLine` if that is set. */
+  const [target, setTarget] = useState<{ index: number; unreadLine?: IngredientListRow }>({ index: 0 });
   const [choice, setChoice] = useState<IngredientChoice>();
+  const closeSheet = () => setOpenSheet(null);
 
-  /** The index past the last ingredient adds a new one. */
-  function openSheet(index: number) {
-    setEditedIndex(index);
-    setChoice(ingredients[index]);
-    setIsOpen(true);
+  function editIngredient(index: number, unreadLine?: IngredientListRow) {
+    setTarget({ index, unreadLine });
+    setChoice(ingredients[index] ?? unreadLine?.food ?? undefined);
+    setOpenSheet('ingredient');
+  }
+
+  function removeUnreadLine(line: IngredientListRow) {
+    unreadField.onChange(unreadLines.filter((other) => other !== line));
   }
 
   function saveIngredient(ingredient: RecipeIngredient) {
-    field.onChange([...ingredients.slice(0, editedIndex), ingredient, ...ingredients.slice(editedIndex + 1)]);
-    setIsOpen(false);
+    field.onChange([
+      ...ingredients.slice(0, target.index),
+      ingredient,
+      ...ingredients.slice(target.index + 1),
+    ]);
+    if (target.unreadLine) removeUnreadLine(target.unreadLine);
+    closeSheet();
+  }
+
+  function addList({ rows, yieldServings }: IngredientList) {
+    const readIngredients = rows.flatMap(({ food, quantity, text }) =>
+      food && quantity ? { ...food, quantity, pastedText: text } : [],
+    );
+    field.onChange([...ingredients, ...readIngredients]);
+    unreadField.onChange([...unreadLines, ...rows.filter(({ quantity }) => !quantity)]);
+    if (yieldServings && ingredients.length === 0) yieldField.onChange(yieldServings);
+    closeSheet();
   }
 
   return (
     <Card>
-      <CardHeader title="Ingredients" subtitle="For one serving" />
-      {ingredients.length > 0 && (
+      <CardHeader title="Ingredients" subtitle="Amounts for the whole recipe" />
+      <ListRow
+        title="Makes"
+        control={
+          <Stepper
+            label="servings"
+            {...YIELD_RANGE}
+            value={yieldField.value}
+            onChange={yieldField.onChange}
+            formatValue={formatServings}
+          />
+        }
+      />
+      {ingredients.length + unreadLines.length > 0 && (
         <RowGroup variant="plain">
           {ingredients.map((ingredient, index) => (
-            <ListRow
+            <IngredientRow
               key={index}
-              title={formatIngredientName(ingredient.name)}
-              subtitle={describeIngredient(ingredient)}
-              subtitleTone={ingredient.exclusionTags ? 'muted' : 'amber'}
-              onPress={() => openSheet(index)}
-              control={
-                <IconButton
-                  icon="close"
-                  label={`Remove ${ingredient.name}`}
-                  variant="plain"
-                  tone="muted"
-                  size={28}
-                  onPress={() => field.onChange(ingredients.filter((other) => other !== ingredient))}
-                />
-              }
+              ingredient={ingredient}
+              onPress={() => editIngredient(index)}
+              onRemove={() => field.onChange(ingredients.filter((other) => other !== ingredient))}
+            />
+          ))}
+          {unreadLines.map((line, index) => (
+            <UnreadLineRow
+              key={`unread-${index}`}
+              line={line}
+              onPress={() => editIngredient(ingredients.length, line)}
+              onRemove={() => removeUnreadLine(line)}
             />
           ))}
         </RowGroup>
       )}
-      <FieldMessage error={fieldState.error?.message} />
+      <FieldMessage error={unreadState.error?.message ?? fieldState.error?.message} />
       {ingredients.length < LIMITS.MAX_INGREDIENT_COUNT && (
-        <Button
-          label="Add ingredient"
-          icon="add"
-          variant="secondary"
-          size="small"
-          onPress={() => openSheet(ingredients.length)}
-        />
+        <Stack gap="sm">
+          <Button
+            label="Add ingredient"
+            icon="add"
+            variant="secondary"
+            size="small"
+            onPress={() => editIngredient(ingredients.length)}
+          />
+          <Button
+            label="Paste a list"
+            icon="clipboard-outline"
+            variant="secondary"
+            size="small"
+            onPress={() => setOpenSheet('paste')}
+          />
+        </Stack>
       )}
-      <Sheet title="Add an ingredient" isVisible={isOpen && !choice} onClose={() => setIsOpen(false)}>
-        <IngredientSearch onSelect={setChoice} />
+      <PasteIngredientsSheet isVisible={openSheet === 'paste'} onRead={addList} onClose={closeSheet} />
+      <Sheet
+        title="Add an ingredient"
+        subtitle={target.unreadLine?.text}
+        isVisible={openSheet === 'ingredient' && !choice}
+        onClose={closeSheet}
+      >
+        <IngredientSearch initialText={target.unreadLine?.name} onSelect={setChoice} />
       </Sheet>
       <Sheet
         title="Ingredient"
-        isVisible={isOpen && choice !== undefined}
+        subtitle={target.unreadLine?.text ?? ingredients[target.index]?.pastedText}
+        isVisible={openSheet === 'ingredient' && choice !== undefined}
         hasUnsavedChanges={isDirty}
-        onClose={() => setIsOpen(false)}
+        onClose={closeSheet}
       >
-        {choice && <IngredientForm choice={choice} onSubmit={saveIngredient} onDirtyChange={setIsDirty} />}
+        {choice && (
+          <IngredientForm
+            choice={choice}
+            yieldServings={yieldField.value}
+            onSubmit={saveIngredient}
+            onDirtyChange={setIsDirty}
+          />
+        )}
       </Sheet>
     </Card>
   );

@@ -252,3 +252,90 @@ describe('after an edit conflict', () => {
     );
   });
 });
+
+describe('a recipe that makes several servings', () => {
+  const recipe = createRecipe({ yieldServings: 3, ingredients: [{ ...EGGS, quantity: 1.333333 }] });
+
+  async function saveAndReadBody(user, saveButton) {
+    let savedBody;
+    mockApi('put', '/recipes/:recipeId', ({ body }) => {
+      savedBody = body;
+      return recipe;
+    });
+    await user.press(saveButton);
+    await waitFor(() => expect(savedBody).toBeDefined());
+    return savedBody;
+  }
+
+  test('shows the amounts of the whole recipe, and the macros of a serving', async () => {
+    await renderEditor(recipe);
+
+    expect(screen.getByText('4 · 276 kcal · Eggs')).toBeOnTheScreen();
+    expect(screen.getByText('92 kcal')).toBeOnTheScreen();
+  });
+
+  test('saves unchanged quantities as they were', async () => {
+    const { user, saveButton } = await renderEditor(recipe);
+
+    expect((await saveAndReadBody(user, saveButton)).ingredients).toEqual(recipe.ingredients);
+  });
+
+  test('divides the same amounts by a new yield', async () => {
+    const { user, saveButton } = await renderEditor(recipe);
+
+    await user.press(screen.getByRole('button', { name: 'Increase servings' }));
+
+    expect(await saveAndReadBody(user, saveButton)).toMatchObject({
+      yieldServings: 4,
+      ingredients: [{ quantity: 1 }],
+    });
+  });
+
+  test('saves how long leftovers keep', async () => {
+    const { user, saveButton } = await renderEditor(recipe);
+
+    await user.press(screen.getByRole('button', { name: 'Increase days that leftovers keep' }));
+
+    expect((await saveAndReadBody(user, saveButton)).keepsDays).toBe(1);
+  });
+});
+
+describe('a pasted list', () => {
+  async function pasteList(rows) {
+    mockApi('post', '/ingredient-lists', { yieldServings: 2, rows });
+    const editor = await renderEditor(undefined);
+    await editor.user.press(screen.getByRole('button', { name: 'Paste a list' }));
+    fireEvent.changeText(await screen.findByLabelText('Ingredient list'), 'pasted text');
+    await editor.user.press(screen.getByRole('button', { name: 'Add to recipe' }));
+    await screen.findByText('2 servings');
+    return editor;
+  }
+
+  test('fills a row that names its line', async () => {
+    await pasteList([{ text: '2 large eggs', name: 'eggs', food: EGGS, quantity: 2 }]);
+
+    expect(screen.getByText(/2 · 138 kcal · Eggs\s+From “2 large eggs”/)).toBeOnTheScreen();
+  });
+
+  test('keeps an unread line, which blocks the save', async () => {
+    const { user, saveButton } = await pasteList([
+      { text: 'a bit of magic', name: 'magic', food: null, quantity: null },
+    ]);
+
+    await user.press(saveButton);
+
+    expect(await screen.findByText('Finish or remove each marked line.')).toBeOnTheScreen();
+    expect(screen.getByText('a bit of magic')).toBeOnTheScreen();
+  });
+
+  test('turns an unread line into a row once it has an amount', async () => {
+    const { user } = await pasteList([{ text: 'some eggs', name: 'eggs', food: EGGS, quantity: null }]);
+    await user.press(screen.getByText('Tap to set the amount'));
+    fireEvent.changeText(await screen.findByLabelText('Amount for 2 servings'), '2');
+
+    await pressDone(user);
+
+    expect(await screen.findByText('2 · 138 kcal · Eggs')).toBeOnTheScreen();
+    expect(screen.queryByText('Tap to set the amount')).toBeNull();
+  });
+});

@@ -32,8 +32,9 @@ import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
 import { SLOT_OPTIONS } from '../shared/mealLabels';
 import { IngredientsCard } from './IngredientsCard';
 import { mergeRecipeEdits } from './mergeRecipeEdits';
-import { createRecipeFormValues, describeRecipeFields, recipeFormSchema } from './recipeForm';
-import { ContainsCard, RecipeMacrosCard, StepsCard } from './RecipeSections';
+import { createRecipeFormValues, describeRecipeFields, recipeFormSchema, scaleToYield } from './recipeForm';
+import { RecipePictureField } from './RecipePictureField';
+import { ContainsCard, LeftoversCard, RecipeMacrosCard, StepsCard } from './RecipeSections';
 
 export function RecipeEditorScreen({ route }: StaticScreenProps<{ recipeId?: string } | undefined>) {
   const recipeId = route.params?.recipeId;
@@ -60,7 +61,8 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     defaultValues: createRecipeFormValues(recipe),
   });
   const { control, formState } = form;
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const [isUploading, setIsUploading] = useState(false);
+  const { allowLeaving } = useDiscardGuard(formState.isDirty || isUploading);
   const save = useSaveRecipe();
   const archive = useSetRecipeArchived();
   const path = { recipeId };
@@ -69,7 +71,8 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     fetchLatest: () => fetchRecipe(recipeId),
     describeFields: describeRecipeFields,
     onRebase(latest) {
-      const merged = mergeRecipeEdits({ base: conflict.base, edited: form.getValues(), latest });
+      const base = conflict.base && scaleToYield(conflict.base);
+      const merged = mergeRecipeEdits({ base, edited: form.getValues(), latest: scaleToYield(latest) });
       rebaseForm(form, createRecipeFormValues(latest));
       form.setValue('ingredients', merged.ingredients, { shouldDirty: true });
       form.setValue('exclusionTags', merged.exclusionTags, { shouldDirty: true });
@@ -119,7 +122,12 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       footer={
         <>
           <ErrorBanner error={saveError ?? archive.error} changes={conflict.changes} />
-          <Button label="Save recipe" isLoading={save.isPending} onPress={saveRecipe} />
+          <Button
+            label="Save recipe"
+            disabled={isUploading}
+            isLoading={save.isPending}
+            onPress={saveRecipe}
+          />
         </>
       }
     >
@@ -134,6 +142,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
           }}
         />
       )}
+      <RecipePictureField form={form} savedRecipe={conflict.base} onUploadingChange={setIsUploading} />
       <FormTextField
         control={control}
         name="title"
@@ -152,6 +161,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       <IngredientsCard form={form} />
       <RecipeMacrosCard form={form} />
       <StepsCard form={form} />
+      <LeftoversCard form={form} />
       <ContainsCard form={form} pregnancyRisks={conflict.base?.pregnancyRisks ?? []} />
       {recipe && !isArchived && (
         <Button

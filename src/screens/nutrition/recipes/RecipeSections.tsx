@@ -1,4 +1,4 @@
-import { useFieldArray, useWatch } from 'react-hook-form';
+import { useController, useFieldArray, useWatch } from 'react-hook-form';
 
 import { zRecipeInput } from '../../../api/generated/zod.gen';
 import {
@@ -12,19 +12,46 @@ import {
   FormTextField,
   IconButton,
   LabeledField,
+  ListRow,
   Row,
+  Stepper,
 } from '../../../components';
 import { LIMITS } from '../../../utils/limits';
+import { getNumberRange } from '../../../utils/numbers';
 import { KcalSummary } from '../shared/KcalSummary';
-import { computeMacros, type RecipeForm } from './recipeForm';
+import { computeMacros, formatKeepsDays, type RecipeForm } from './recipeForm';
 import { CONTAINS_OPTIONS, listIngredientTags, listTagLabels } from './recipeTags';
 
 export function RecipeMacrosCard({ form: { control } }: { form: RecipeForm }) {
-  const ingredients = useWatch({ control, name: 'ingredients' });
+  const [ingredients, yieldServings] = useWatch({ control, name: ['ingredients', 'yieldServings'] });
   return (
     <Card>
       <CardHeader title="Macros per serving" subtitle="Added up from the ingredients" />
-      <KcalSummary macros={computeMacros(ingredients)} />
+      <KcalSummary macros={computeMacros(ingredients, yieldServings)} />
+    </Card>
+  );
+}
+
+export function LeftoversCard({ form: { control } }: { form: RecipeForm }) {
+  const { field } = useController({ control, name: 'keepsDays' });
+  return (
+    <Card>
+      <CardHeader
+        title="Leftovers"
+        subtitle="Plans cook extra of a dish that keeps. Allow 1 day with rice, and 2 with fish."
+      />
+      <ListRow
+        title="In the fridge"
+        control={
+          <Stepper
+            label="days that leftovers keep"
+            {...getNumberRange(zRecipeInput.shape.keepsDays.unwrap())}
+            value={field.value}
+            onChange={field.onChange}
+            formatValue={formatKeepsDays}
+          />
+        }
+      />
     </Card>
   );
 }

@@ -3,22 +3,29 @@ import { useState } from 'react';
 
 import type { MealSlot, Recipe } from '../../../api/generated';
 import {
+  Banner,
   ChipGroup,
   EmptyState,
   ErrorBanner,
   IconButton,
   ListRow,
   ListScreen,
+  RecipePicture,
   Row,
   SearchField,
   Stack,
   type Option,
 } from '../../../components';
-import { useLoadStarterRecipes, useRecipes } from '../../../hooks/nutrition/useRecipes';
+import {
+  useLoadStarterRecipes,
+  useMissingStarterRecipeCount,
+  useRecipes,
+} from '../../../hooks/nutrition/useRecipes';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { formatKcal, formatMacros } from '../../../utils/macros';
-import { SLOT_OPTIONS, SLOT_STYLES } from '../shared/mealLabels';
+import { formatCount } from '../../../utils/numbers';
+import { SLOT_OPTIONS } from '../shared/mealLabels';
 
 type Filter = MealSlot | 'all' | 'archived';
 
@@ -38,6 +45,9 @@ export function RecipesSegment() {
     status: filter === 'archived' ? 'archived' : 'active',
     slot: filter === 'all' || filter === 'archived' ? undefined : filter,
   });
+  const { role } = useAccount();
+  const isUnfiltered = search === '' && filter === 'all';
+  const canAddStarters = role !== 'coach' && isUnfiltered && Boolean(query.data?.length);
   const openEditor = (recipeId?: string) => navigation.navigate('RecipeEditor', { recipeId });
 
   return (
@@ -55,11 +65,12 @@ export function RecipesSegment() {
             <IconButton icon="add" label="New recipe" variant="filled" onPress={() => openEditor()} />
           </Row>
           <ChipGroup label="Show" isScrollable options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+          {canAddStarters && <StarterRecipesBanner />}
         </Stack>
       }
       renderItem={(recipe) => <RecipeRow recipe={recipe} onPress={() => openEditor(recipe.id)} />}
       emptyState={
-        search === '' && filter === 'all' ? (
+        isUnfiltered ? (
           <EmptyLibrary onCreate={() => openEditor()} />
         ) : (
           <EmptyState
@@ -75,15 +86,30 @@ export function RecipesSegment() {
 }
 
 function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }) {
-  const { icon, tone } = SLOT_STYLES[recipe.slots[0] ?? 'lunch'];
   return (
     <ListRow
       title={recipe.title}
       subtitle={`${formatKcal(recipe)} · ${formatMacros(recipe)}`}
-      icon={icon}
-      iconTone={tone}
+      leading={<RecipePicture pictureId={recipe.pictureId} size={56} />}
       onPress={onPress}
     />
+  );
+}
+
+function StarterRecipesBanner() {
+  const missingCount = useMissingStarterRecipeCount();
+  const load = useLoadStarterRecipes();
+  if (missingCount === 0) return null;
+  return (
+    <>
+      <Banner
+        tone="primary"
+        icon="restaurant"
+        message={`${formatCount(missingCount, 'starter recipe')} to add. Yours stay as they are.`}
+        action={{ label: 'Add', isLoading: load.isPending, onPress: () => load.mutate({}) }}
+      />
+      <ErrorBanner error={load.error} />
+    </>
   );
 }
 

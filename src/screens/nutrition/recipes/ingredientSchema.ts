@@ -12,20 +12,22 @@ export type IngredientChoice = Omit<RecipeIngredient, 'quantity'> & { quantity?:
 
 export const PER_UNIT_FRACTION_DIGITS = 6;
 
-export const quantitySchema = createNumberSchema(
-  getNumberRange(zRecipeInput.shape.ingredients.element.shape.quantity),
-);
+export const SERVING_QUANTITY_RANGE = getNumberRange(zRecipeInput.shape.ingredients.element.shape.quantity);
+
+export function createQuantitySchema(yieldServings: number) {
+  return createNumberSchema({ ...SERVING_QUANTITY_RANGE, max: SERVING_QUANTITY_RANGE.max * yieldServings });
+}
 
 /** With `hasOwnMacros`, the three macro fields describe the whole quantity and replace `macrosPerUnit`. */
-export function createIngredientSchema(macrosPerUnit: Macros | null) {
+export function createIngredientSchema(macrosPerUnit: Macros | null, yieldServings: number) {
   return z
     .object({
       name: z.string().trim().min(1, 'Name the ingredient.'),
-      quantity: quantitySchema,
+      quantity: createQuantitySchema(yieldServings),
       unit: zIngredientUnit,
       aisle: zAisle,
       hasOwnMacros: z.boolean(),
-      ...createMacroSchemas(LIMITS.MAX_SERVING_MACRO_GRAMS),
+      ...createMacroSchemas(LIMITS.MAX_SERVING_MACRO_GRAMS * yieldServings),
     })
     .transform(({ hasOwnMacros, proteinG, carbsG, fatG, ...fields }, context): RecipeIngredient => {
       if (!hasOwnMacros) return { ...fields, macrosPerUnit };

@@ -144,7 +144,7 @@ export const APPEARANCES: Record<string, Appearance | null> = {
     '#2f7a38',
   ),
   'scallion, spring onion, green onion, jalapeno': asGarnish('ring', '#e4f4c4', '#5aa83e'),
-  'onion, shallot': asGarnish('ring', '#fdf3dc', '#f0d9a8'),
+  'onion, shallot': null,
   tomato: asPiece('tomato', '#f4794f', '#d9301f'),
   'pepper, capsicum, chili': asPiece('strip', '#ff8a5c', '#dc3a22'),
   cucumber: asPiece('disc', '#e4f3c6', '#3f8a3b'),

@@ -22,6 +22,7 @@ import { TEXTURES } from './textures.js';
 import { drawBowl, drawPlate, drawSkillet, drawTray, FOOD_RADIUS } from './vessels.js';
 
 const WEDGE_CENTER = toPoint(140, 112);
+const SWIRL_PATH = 'M4 0q22 -8 20 16q-10 34 -46 12q-32 -38 8 -68q60 -24 78 36q8 72 -70 80';
 const BROTH_COLORS: Colors = ['#f3cf7a', '#d9a344'];
 const EGG_COLORS: Colors = ['#fbdf86', '#dc9c3c'];
 
@@ -121,6 +122,8 @@ export function drawSoup(dish: Dish): string {
   if (base?.texture === 'noodles') filling += `<g opacity=".85">${drawBase(dish, 112)}</g>`;
   if (base?.texture === 'lentils')
     filling = TEXTURES.lentils([mixColors(colors[0], base.colors[0], 0.7), colors[1]], FOOD_RADIUS, random);
+  const [, cream] = filterFoods(dish.foods, 'sauce').sort((left, right) => right.grams - left.grams);
+  if (cream) filling += strokePath(SWIRL_PATH, cream.colors[0], 9, 0.8);
   const hasSideGrain = base?.texture === 'rice' || base?.texture === 'granules';
   const sideGrain = hasSideGrain
     ? clipMarkup(
@@ -132,7 +135,7 @@ export function drawSoup(dish: Dish): string {
         ),
       )
     : '';
-  const coverage = base?.texture === 'lentils' ? 0.3 : isThin ? 0.5 : 0.72;
+  const coverage = base?.texture === 'lentils' ? 0.5 : isThin ? 0.5 : 0.72;
   return (
     drawBowl(glaze, filling) +
     drawMixedPieces(dish, FOOD_RADIUS - 8, { coverage }) +

@@ -53,7 +53,7 @@ export function illustrateRecipe(recipe: {
     title,
     foods,
     random,
-    glaze: chooseGlaze(random),
+    glaze: chooseGlaze(foods, random),
   });
   return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="-200 -200 400 400" stroke-linecap="round" stroke-linejoin="round">${VESSEL_DEFINITIONS}${markup}</svg>`;
 }

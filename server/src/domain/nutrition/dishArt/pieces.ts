@@ -98,17 +98,21 @@ export function drawMixture(
       1,
       Math.round(capacity * coverage * limitShare(food, shares[foodIndex] ?? 0, coverage)),
     );
-    return Array.from({ length: count }, (_, index) => ({ food, order: (index + random()) / count }));
+    return Array.from({ length: count }, () => food);
   });
-  pieces.sort((left, right) => left.order - right.order);
   const getLayer = ({ shape }: PieceFood) => (shape === 'crumble' ? 0 : SHAPES[shape].radius < 12 ? 1 : 2);
-  return listDiscPositions(pieces.length, radius - 12 * scale, random(0, 360))
-    .flatMap(({ point }, index) => (pieces[index] ? { point, food: pieces[index].food } : []))
-    .sort((left, right) => getLayer(left.food) - getLayer(right.food))
-    .map(({ point, food }) =>
-      drawPiece(food, point, random, scale * random(0.88, 1.1) * (food.shape === 'leaf' ? 0.8 : 1)),
-    )
-    .join('');
+  return (
+    listDiscPositions(pieces.length, radius - 12 * scale, random(0, 360))
+      .map(({ point }, index) => ({ point, order: (index * Math.SQRT2) % 1 }))
+      // A second irrational step spreads each food evenly over the positions.
+      .sort((left, right) => left.order - right.order)
+      .flatMap(({ point }, index) => (pieces[index] ? { point, food: pieces[index] } : []))
+      .sort((left, right) => getLayer(left.food) - getLayer(right.food))
+      .map(({ point, food }) =>
+        drawPiece(food, point, random, scale * random(0.88, 1.1) * (food.shape === 'leaf' ? 0.8 : 1)),
+      )
+      .join('')
+  );
 }
 
 interface Sector {

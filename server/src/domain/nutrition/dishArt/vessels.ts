@@ -1,3 +1,4 @@
+import type { Food } from './foods.js';
 import {
   createEllipsePath,
   createRectPath,
@@ -14,7 +15,10 @@ import {
 
 /** The radius of the food in a bowl or a skillet, and on a plate. */
 export const FOOD_RADIUS = 154;
-const GLAZE_COLORS = ['#f1ece2', '#7fa9b8', '#e9dcc6', '#9db79a', '#56698a', '#5f9c96'] as const;
+const COLORED_GLAZES = ['#7fa9b8', '#9db79a', '#56698a', '#5f9c96'] as const;
+const PALE_GLAZES = ['#f1ece2', '#e9dcc6', '#f1ece2'];
+/** Red and green are both at least 0xf0. */
+const PALE_FOOD_PATTERN = /^#f.f/;
 
 const IRON_COLOR = '#4a505b';
 const RIM_HIGHLIGHT = 'M-176 -16A177 177 0 0 1 -30 -174';
@@ -23,8 +27,13 @@ export const VESSEL_DEFINITIONS = `<defs><radialGradient id="shadow"><stop offse
 
 const SHADOW = fillCircle([2, 5], 195, 'url(#shadow)');
 
-export function chooseGlaze(random: Random): string {
-  return GLAZE_COLORS[Math.floor(random(0, GLAZE_COLORS.length))] ?? GLAZE_COLORS[0];
+/** A dish with a nearly white food gets a colored vessel. */
+export function chooseGlaze(foods: Food[], random: Random): string {
+  const hasPaleFood = foods.some(
+    ({ colors: [light], role }) => role !== 'garnish' && PALE_FOOD_PATTERN.test(light),
+  );
+  const glazes = hasPaleFood ? COLORED_GLAZES : [...COLORED_GLAZES, ...PALE_GLAZES];
+  return glazes[Math.floor(random(0, glazes.length))] ?? COLORED_GLAZES[0];
 }
 
 /** `filling` covers the bottom, and is shaded at the wall. */

@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { describe, expect, test, vi } from 'vitest';
+import { sharpPictureRenderer } from '../../src/adapters/pictureRenderer.js';
+import { illustrateRecipe } from '../../src/domain/nutrition/dishArt/illustrateRecipe.js';
+import { PHOTO, startMediaServer, uploadFile } from '../media/fixtures.js';
+import { createIngredient, createMemberWithTarget, createRecipeInput } from './fixtures.js';
+
+const server = await startMediaServer();
+const { anonymousApi, context, runJobs } = server;
+const { coach, createRecipe, editRecipe, getDay, publishMeal, markEaten } =
+  await createMemberWithTarget(server);
+
+async function getRenderedPictureId(recipe) {
+  await runJobs();
+  return (await coach.api.get(`/recipes/${recipe.id}`)).body.pictureId;
+}
+
+const uploadPhoto = async () =>
+  (await uploadFile(coach, { kind: 'recipe_photo', id: randomUUID() }, PHOTO).expect(200)).body.id;
+const createRecipeOf = (name) => createRecipe({ ingredients: [createIngredient(name)] });
+
+describe('an illustration', () => {
+  test('is rendered by the job, not by the save', async () => {
+    const recipe = await createRecipeOf('broccoli');
+
+    expect(recipe.pictureId).toBeNull();
+    expect(await getRenderedPictureId(recipe)).toEqual(expect.any(String));
+  });
+
+  test('changes with the ingredients', async () => {
+    const recipe = await createRecipeOf('carrots');
+    const firstId = await getRenderedPictureId(recipe);
+
+    await editRecipe(recipe, { ingredients: [createIngredient('mushrooms')] });
+
+    expect(await getRenderedPictureId(recipe)).not.toBe(firstId);
+  });
+
+  test('is rendered once for equal content', async () => {
+    await runJobs();
+    const renderSvg = vi.spyOn(context.pictureRenderer, 'renderSvg');
+
+    const firstId = await getRenderedPictureId(await createRecipeOf('asparagus'));
+    const secondId = await getRenderedPictureId(await createRecipeOf('asparagus'));
+
+    expect(secondId).toBe(firstId);
+    expect(renderSvg).toHaveBeenCalledOnce();
+  });
+
+  test("leaves the recipe's version unchanged", async () => {
+    const recipe = await createRecipeOf('spinach');
+
+    await runJobs();
+
+    expect((await coach.api.get(`/recipes/${recipe.id}`)).body.version).toBe(recipe.version);
+  });
+
+  test('is named by a planned meal and by its food log', async () => {
+    const recipe = await createRecipeOf('quinoa');
+    const pictureId = await getRenderedPictureId(recipe);
+    await publishMeal(recipe);
+    await markEaten(recipe);
+
+    expect(await getDay()).toMatchObject({ meals: [{ pictureId }], foodLogs: [{ pictureId }] });
+  });
+
+  test('encodes as a square WebP with transparency', async () => {
+    const image = await sharpPictureRenderer.renderSvg(illustrateRecipe(createRecipeInput()));
+
+    expect(await sharp(image).metadata()).toMatchObject({
+      format: 'webp',
+      width: 720,
+      height: 720,
+      hasAlpha: true,
+    });
+  });
+});
+
+describe('a photo', () => {
+  test('is served square, with a permanent cache header', async () => {
+    const pictureId = await getRenderedPictureId(await createRecipe({ photoId: await uploadPhoto() }));
+
+    const { body, headers } = await anonymousApi.get(`/recipe-pictures/${pictureId}`).expect(200);
+
+    expect(await sharp(body).metadata()).toMatchObject({ format: 'webp', width: 720, height: 720 });
+    expect(headers['cache-control']).toContain('immutable');
+  });
+
+  test('is no longer served after its removal, and the illustration returns', async () => {
+    const recipe = await createRecipe();
+    const illustrationId = await getRenderedPictureId(recipe);
+    await editRecipe(recipe, { photoId: await uploadPhoto() });
+    const photoPictureId = await getRenderedPictureId(recipe);
+
+    await editRecipe(recipe, { photoId: null });
+
+    await anonymousApi.get(`/recipe-pictures/${photoPictureId}`).expect(404);
+    expect(await getRenderedPictureId(recipe)).toBe(illustrationId);
+  });
+
+  test('stays when a save omits photoId', async () => {
+    const recipe = await createRecipe({ photoId: await uploadPhoto() });
+
+    expect((await editRecipe(recipe, { prepMinutes: 20 })).photoId).toBe(recipe.photoId);
+  });
+
+  test('cannot belong to two recipes', async () => {
+    const { photoId } = await createRecipe({ photoId: await uploadPhoto() });
+
+    const { body } = await coach.api.put(`/recipes/${randomUUID()}`).send(createRecipeInput({ photoId }));
+
+    expect(body.code).toBe('media_not_ready');
+  });
+});
