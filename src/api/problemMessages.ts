@@ -75,6 +75,11 @@ export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   session_in_past: 'That time has already passed. Pick a later one.',
   session_not_editable: "This session has already started or been cancelled, so it can't change.",
   session_not_started: 'You can add a recording once the session has started.',
+  absence_in_past: 'Those dates have passed. Choose a last day from today on.',
+  absence_overlaps: 'These dates overlap other away dates. Change those instead.',
+  absent_coach_covering:
+    'These dates overlap days of covering for a colleague. That cover needs to change first.',
+  covering_coach_away: 'She is away on some of those days. Choose someone else.',
   staff_hosts_sessions:
     'This account still hosts upcoming sessions. An admin can hand them over under Manage → Team.',
   status_forbidden: 'That needs an active subscription.',

@@ -89,6 +89,8 @@ export function listTargetRoutes(target: Target): TargetRoute[] {
       const { memberId, checkInId } = target;
       return [{ kind: 'stack', name: 'CheckInReview', params: { memberId, checkInId } }];
     }
+    case 'absences':
+      return [{ kind: 'stack', name: 'AwayDates' }];
     case 'team':
       return [{ kind: 'tab', name: 'Manage', params: { section: 'team' } }];
     case 'team_member':

@@ -20,6 +20,7 @@ export function createMember({ member, ...overrides }: MemberOverrides = {}): Cu
       entitlement: { state: 'active', accessEndsAt: '2100-01-01T00:00:00.000Z' },
       hasIntake: true,
       coach: { id: COACH_ID, displayName: 'Dana Reyes' },
+      cover: null,
       ...member,
     },
     ...overrides,

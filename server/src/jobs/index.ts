@@ -24,6 +24,7 @@ import { deliverNotificationsJob, emitAccountChangeJob } from '../services/notif
 import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrition/mealRefresh.js';
 import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
 import { renderRecipePicturesJob } from '../services/nutrition/recipePictures.js';
+import { announceCoverageJob } from '../services/team/absenceNotices.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These run in a separate worker, so that a slow mail server delays no other job. */
@@ -37,6 +38,7 @@ export const mailJobs: Job[] = [
 
 export const generalJobs: Job[] = [
   acknowledgePurchaseJob,
+  announceCoverageJob,
   broadcastSessionNoticeJob,
   checkAccessJob,
   cleanUpMediaJob,

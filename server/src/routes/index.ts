@@ -1,6 +1,7 @@
 import { authRoutes } from './accounts/auth.js';
 import { currentUserRoutes } from './accounts/currentUser.js';
 import { emailRoutes } from './accounts/email.js';
+import { absenceRoutes } from './admin/absences.js';
 import { invitationRoutes } from './admin/invitations.js';
 import { membershipRoutes } from './admin/memberships.js';
 import { organizationRoutes } from './admin/organization.js';
@@ -52,6 +53,7 @@ export const routes = [
   ...authRoutes,
   ...currentUserRoutes,
   ...emailRoutes,
+  ...absenceRoutes,
   ...invitationRoutes,
   ...membershipRoutes,
   ...organizationRoutes,

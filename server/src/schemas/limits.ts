@@ -35,6 +35,7 @@ import {
   RESET_CODE_LIFETIME_MINUTES,
   SHORT_CODE_LENGTH,
 } from './accounts/accounts.js';
+import { MAX_ABSENCE_DAYS } from './admin/absences.js';
 import { MAX_ERROR_FRAME_COUNT, MAX_SEARCH_LENGTH } from './common.js';
 import { MAX_SYNC_DAYS } from './habits/habits.js';
 import { MAX_COMMENT_COUNT, MAX_FORM_CHECK_NAME_LENGTH, MAX_SUBMISSION_NOTE_LENGTH } from './media/media.js';
@@ -108,6 +109,7 @@ const PUBLISHED_LIMITS = {
   MAX_TEMPLATE_WEEK_COUNT,
 
   // Other areas
+  MAX_ABSENCE_DAYS,
   MAX_COHORT_CAPACITY,
   MAX_ERROR_FRAME_COUNT,
   MAX_PINNED_POSTS_PER_TOPIC,

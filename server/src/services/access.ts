@@ -1,9 +1,9 @@
-import { eq, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Context } from '../context.js';
-import { memberProfiles } from '../db/schema/members.js';
 import { hasAccess } from '../domain/billing/subscription.js';
 import { MEMBER_STATUSES, type MemberStatus, STAFF_ROLES, type StaffRole } from '../domain/enums.js';
 import { Problem } from '../problems/index.js';
+import { type CoachIds, isCoachedBy, listCoachIds } from './coverage.js';
 import { type Account, getMember, type Member, type User } from './members.js';
 
 /** The authorized roles and member statuses of an operation. Any other is refused. */
@@ -53,16 +53,18 @@ export function isLeadOrAdmin({ role }: Pick<User, 'role'>): boolean {
 
 export function canAccessMember(
   user: Pick<User, 'id' | 'role'>,
-  member: Pick<Member, 'id' | 'coachId'>,
+  member: Pick<Member, 'id'> & CoachIds,
 ): boolean {
   return (
-    user.id === member.id || isLeadOrAdmin(user) || (user.role === 'coach' && user.id === member.coachId)
+    user.id === member.id ||
+    isLeadOrAdmin(user) ||
+    (user.role === 'coach' && listCoachIds(member).includes(user.id))
   );
 }
 
 /** `canAccessMember` for staff lists, as a condition on a query that joins `memberProfiles`. */
-export function isVisibleToStaff(staff: User): SQL | undefined {
-  return isLeadOrAdmin(staff) ? undefined : eq(memberProfiles.coachId, staff.id);
+export function isVisibleToStaff({ clock }: Context, staff: User): SQL | undefined {
+  return isLeadOrAdmin(staff) ? undefined : isCoachedBy(staff.id, clock.now());
 }
 
 /** Throws the same `not_found` for a member that `actor` may not access as for a nonexistent one. */

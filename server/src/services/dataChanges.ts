@@ -1,5 +1,6 @@
 import type { Context } from '../context.js';
 import { dataChangedEvent, type DataTopic } from '../schemas/dataChanges.js';
+import { type CoachIds, listCoachIds } from './coverage.js';
 import { listLeadAndAdminIds } from './leads.js';
 import type { Member } from './members.js';
 
@@ -12,9 +13,8 @@ export function announceChange(context: Context, topic: DataTopic, userIds: stri
 export async function announceMemberChange(
   context: Context,
   topic: DataTopic,
-  member: Pick<Member, 'id' | 'coachId'>,
+  member: Pick<Member, 'id'> & CoachIds,
 ): Promise<void> {
-  const userIds = [member.id, ...(await listLeadAndAdminIds(context))];
-  if (member.coachId) userIds.push(member.coachId);
+  const userIds = [member.id, ...listCoachIds(member), ...(await listLeadAndAdminIds(context))];
   context.socketHub.emit(userIds, dataChangedEvent, { topic, memberId: member.id });
 }

@@ -3,6 +3,7 @@ import type { Context } from '../context.js';
 import { definePreparedQuery } from '../db/queries.js';
 import { users } from '../db/schema/accounts.js';
 import { ACCESS } from './access.js';
+import { listOnDutyCoachIds } from './coverage.js';
 import { type Member, personColumns } from './members.js';
 
 const leadsQuery = definePreparedQuery('leadsAndAdmins', (db) =>
@@ -23,7 +24,7 @@ export async function listLeadAndAdminIds(context: Context): Promise<string[]> {
   return (await listLeadsAndAdmins(context)).map(({ id }) => id);
 }
 
-/** The ids of the member's responders: the coach, or every lead and admin while `coachId` is null. */
-export async function listResponderIds(context: Context, { coachId }: Member): Promise<string[]> {
-  return coachId ? [coachId] : listLeadAndAdminIds(context);
+/** The ids of the member's responders: the coach on duty, or every lead and admin while `coachId` is null. */
+export async function listResponderIds(context: Context, member: Member): Promise<string[]> {
+  return member.coachId ? listOnDutyCoachIds(member) : listLeadAndAdminIds(context);
 }

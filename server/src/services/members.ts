@@ -12,6 +12,7 @@ import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domai
 import { toLocalDate, type LocalDate } from '../domain/dates.js';
 import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { Problem } from '../problems/index.js';
+import { type CoachIds, type Instant, selectCoveringCoachId } from './coverage.js';
 
 export interface User {
   id: string;
@@ -22,11 +23,10 @@ export interface User {
   units: UnitSystem;
 }
 
-export interface Member extends User {
+export interface Member extends User, CoachIds {
   emailStatus: EmailStatus;
   status: MemberStatus;
   entitlement: Entitlement | null;
-  coachId: string | null;
   isCoachChosen: boolean;
   cohortId: string | null;
   intakeSubmittedAt: Date | null;
@@ -72,7 +72,7 @@ export function selectMemberStatus(now: Date) {
 }
 
 /** Selects users with every column that their status derives from. */
-export function selectAccountRows(db: Database) {
+export function selectAccountRows(db: Database, now: Instant) {
   return db
     .select({
       id: users.id,
@@ -84,6 +84,7 @@ export function selectAccountRows(db: Database) {
       timezone: users.timezone,
       units: users.units,
       coachId: memberProfiles.coachId,
+      coveringCoachId: selectCoveringCoachId(now),
       isCoachChosen: memberProfiles.isCoachChosen,
       cohortId: memberProfiles.cohortId,
       planConfirmedAt: memberProfiles.planConfirmedAt,
@@ -126,12 +127,13 @@ export function toAccount(row: AccountRow, now: Date): Account {
 }
 
 const accountByIdQuery = definePreparedQuery('accountById', (db) =>
-  selectAccountRows(db).where(eq(users.id, sql.placeholder('userId'))),
+  selectAccountRows(db, sql.placeholder('now')).where(eq(users.id, sql.placeholder('userId'))),
 );
 
 export async function findAccount({ db, clock }: Context, userId: string): Promise<Account | undefined> {
-  const [row] = await accountByIdQuery(db).execute({ userId });
-  return row && toAccount(row, clock.now());
+  const now = clock.now();
+  const [row] = await accountByIdQuery(db).execute({ userId, now });
+  return row && toAccount(row, now);
 }
 
 /** Loads a member without an access check. Requests go through `getAccessibleMember`. */
@@ -143,8 +145,8 @@ export async function getMember(context: Context, memberId: string): Promise<Mem
 
 /** `condition` may use the columns of `users`, `memberProfiles` and `intakes`. */
 export async function listMembers({ db, clock }: Context, condition?: SQL): Promise<Member[]> {
-  const rows = await selectAccountRows(db).where(and(eq(users.role, 'member'), condition));
   const now = clock.now();
+  const rows = await selectAccountRows(db, now).where(and(eq(users.role, 'member'), condition));
   return rows.map((row) => toMember(row, now));
 }
 
@@ -152,11 +154,11 @@ export async function listMembers({ db, clock }: Context, condition?: SQL): Prom
 export async function* iterateMemberPages({ db, clock }: Context, condition?: SQL): AsyncGenerator<Member[]> {
   let lastId: string | undefined;
   do {
-    const rows: AccountRow[] = await selectAccountRows(db)
+    const now = clock.now();
+    const rows: AccountRow[] = await selectAccountRows(db, now)
       .where(and(eq(users.role, 'member'), condition, lastId ? gt(users.id, lastId) : undefined))
       .orderBy(users.id)
       .limit(MEMBER_PAGE_SIZE);
-    const now = clock.now();
     if (rows.length > 0) yield rows.map((row) => toMember(row, now));
     lastId = rows[MEMBER_PAGE_SIZE - 1]?.id;
   } while (lastId);

@@ -57,6 +57,14 @@ export const ASSIGNMENT_ACTIONS = {
       prepareRequest(pick([admin, member]), 'put', `${member.path}/cohort`, { cohortId: cohort.id, version })
     );
   },
+  saveAbsence: ({ admin, staff, successor }) =>
+    staff.id !== successor.id &&
+    prepareRequest(admin, 'put', `/absences/${randomUUID()}`, {
+      coachId: staff.id,
+      coveringCoachId: successor.id,
+      firstDate: getDate(0),
+      lastDate: getDate(3),
+    }),
   seatWaitlist: ({ admin }) => prepareRequest(admin, 'post', '/program/waitlist/seating'),
   confirmPlan: ({ coach, member }) => prepareRequest(coach, 'put', `${member.path}/plan-confirmation`),
   async assignCoach({ admin, member, successor }) {

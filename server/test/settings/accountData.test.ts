@@ -26,7 +26,7 @@ const UNEXPORTED_TABLES = {
     'sessions',
     'staff_invitations',
   ],
-  staffOnly: ['meal_plan_drafts', 'staff_notes'],
+  staffOnly: ['absences', 'meal_plan_drafts', 'staff_notes'],
   derived: ['activity_email_claims', 'announced_states', 'check_in_reminders', 'threads'],
   infrastructure: ['rate_limits', 'socket_io_attachments'],
   program: [

@@ -1,5 +1,6 @@
 import { useFlaggedPostCount } from '../../hooks/community/useModeration';
 import { AuditLogScreen } from '../../screens/admin/AuditLogScreen';
+import { AwayDatesScreen } from '../../screens/admin/AwayDatesScreen';
 import { HandoverScreen } from '../../screens/admin/HandoverScreen';
 import { JoinTeamScreen } from '../../screens/admin/JoinTeamScreen';
 import { ManageScreen } from '../../screens/admin/ManageScreen';
@@ -41,6 +42,13 @@ export const adminRoutes = {
     title: 'Change history',
     path: 'change-history',
     audiences: ['admin'],
+  }),
+  AwayDates: defineScreen({
+    component: AwayDatesScreen,
+    title: 'Away dates',
+    path: 'away-dates',
+    audiences: ['coach', 'lead', 'admin'],
+    menuItem: { icon: 'airplane', order: 20 },
   }),
   JoinTeam: defineScreen({
     component: JoinTeamScreen,

@@ -17,8 +17,12 @@ export function CoachThread() {
   const navigation = useNavigation();
   const { id: memberId, member } = useAccount();
   // The cached account provides the coach's name offline.
-  const { data: thread = { contact: member?.coach ?? null, hasCoach: Boolean(member?.coach) } } =
-    useThread(memberId);
+  const {
+    data: thread = {
+      contact: member?.cover?.coach ?? member?.coach ?? null,
+      hasCoach: Boolean(member?.coach),
+    },
+  } = useThread(memberId);
   const contactName = thread.contact ? getFirstName(thread.contact.displayName) : 'the team';
 
   if (member?.status === 'lapsed') {

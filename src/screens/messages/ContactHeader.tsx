@@ -4,13 +4,16 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { Thread } from '../../api/generated';
 import { useSocketStore } from '../../api/socket';
 import { AppText, Avatar, Row, Stack } from '../../components';
+import { useAccount } from '../../hooks/useAccount';
 import { useIsOffline } from '../../stores/connectivity';
 import { colors, spacing } from '../../theme';
+import { describeCover } from '../../utils/cover';
 
 /** Shows a member the thread's contact and the emergency notice. Hidden during typing. */
 export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'hasCoach'> }) {
   const isConnected = useSocketStore((state) => state.isConnected);
   const isConnecting = !useIsOffline() && !isConnected;
+  const coverNote = describeCover(useAccount().member);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   if (isKeyboardVisible) return null;
 
@@ -25,9 +28,14 @@ export function ContactHeader({ thread }: { thread: Pick<Thread, 'contact' | 'ha
             {name}
           </AppText>
           <AppText variant="caption" tone="muted" style={styles.role}>
-            {isConnecting ? 'Connecting…' : role}
+            {isConnecting ? 'Connecting…' : !coverNote && role}
           </AppText>
         </Row>
+        {coverNote && (
+          <AppText variant="caption" tone="amber">
+            {coverNote}
+          </AppText>
+        )}
         <AppText variant="caption" tone="muted">
           Replies every day · not for emergencies
         </AppText>

@@ -12,7 +12,7 @@ function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: str
   if (memberStatus === 'lapsed')
     return "Her subscription has ended. She can read your reply, but can't answer.";
   if (!hasCoach) return 'She has no coach yet, so the program leads answer her.';
-  return otherCoachName && `${otherCoachName} is her coach. You write under your own name.`;
+  return otherCoachName && `${otherCoachName} is coaching her. You write under your own name.`;
 }
 
 /** Shows staff the responsible coach, and can mark as answered a thread that still waits after a lead's message. */

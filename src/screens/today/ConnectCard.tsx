@@ -6,6 +6,7 @@ import type { TodaySummary } from '../../api/generated';
 import { CountBadge, ListRow, RowGroup } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
 import { useClockValue } from '../../hooks/useLocalToday';
+import { describeCover } from '../../utils/cover';
 import { formatDateTime } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 
@@ -31,11 +32,11 @@ export const ConnectCard = memo(function ConnectCard({ nextSession, unreadMessag
         />
       )}
       <ListRow
-        title={member?.coach?.displayName ?? 'Your coaching team'}
+        title={(member?.cover?.coach ?? member?.coach)?.displayName ?? 'Your coaching team'}
         subtitle={
           unreadMessageCount > 0
             ? formatCount(unreadMessageCount, 'unread message')
-            : 'Ask anything, any time'
+            : (describeCover(member) ?? 'Ask anything, any time')
         }
         icon="chatbubbles"
         iconTone="violet"

@@ -9,7 +9,10 @@ export interface PlanUpdate {
   to: LocalDate | null;
 }
 
-/** The member's coach answers the thread. While `coachId` is null, any staff user with access does. */
-export function isResponder(staffId: string, { coachId }: { coachId: string | null }): boolean {
-  return coachId === null || coachId === staffId;
+/** The member's coach and covering coach answer the thread. While `coachId` is null, any staff user with access does. */
+export function isResponder(
+  staffId: string,
+  { coachId, coveringCoachId }: { coachId: string | null; coveringCoachId: string | null },
+): boolean {
+  return coachId === null || coachId === staffId || coveringCoachId === staffId;
 }

@@ -65,6 +65,10 @@ export const currentUserSchema = z
         entitlement: entitlementSchema.nullable(),
         hasIntake: z.boolean(),
         coach: personSchema.nullable(),
+        cover: z
+          .object({ coach: personSchema, lastDate: z.iso.date() })
+          .nullable()
+          .meta({ description: 'Set while `coach` is away.' }),
       })
       .nullable(),
   })

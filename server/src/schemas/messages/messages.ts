@@ -65,7 +65,9 @@ export const threadSchema = z
     member: personSchema,
     memberStatus: memberStatusSchema,
     hasCoach: z.boolean(),
-    contact: personSchema.nullable().meta({ description: "The member's coach; without one, a lead." }),
+    contact: personSchema
+      .nullable()
+      .meta({ description: 'The coach on duty for the member; without a coach, a lead.' }),
     waitingSince: timestampSchema.nullable(),
   })
   .meta({ id: 'Thread' });

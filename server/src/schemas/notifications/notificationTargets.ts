@@ -28,6 +28,7 @@ export const notificationTargetSchema = z
     z.object({ kind: z.literal('member_exercises'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_thread'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_check_in'), memberId: z.uuid(), checkInId: z.uuid() }),
+    z.object({ kind: z.literal('absences') }),
     z.object({ kind: z.literal('team') }),
     z.object({ kind: z.literal('team_member'), staffId: z.uuid() }),
   ])

@@ -49,7 +49,7 @@ export async function createAuthSession(context: Context, userId: string): Promi
 }
 
 const accountByAccessTokenQuery = definePreparedQuery('accountByAccessToken', (db) =>
-  selectAccountRows(db)
+  selectAccountRows(db, sql.placeholder('now'))
     .innerJoin(sessions, eq(sessions.userId, users.id))
     .innerJoin(sessionTokens, eq(sessionTokens.sessionId, sessions.id))
     .where(

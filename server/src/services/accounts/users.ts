@@ -4,6 +4,7 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import type { EmailStatus } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
+import { findCover } from '../coverage.js';
 import { type Account, findAccount, type User } from '../members.js';
 
 export type UserProfile = Omit<User, 'id' | 'role'>;
@@ -50,7 +51,12 @@ export async function getCurrentUser(context: Context, userId: string) {
   const coach = member?.coachId ? await findAccount(context, member.coachId) : undefined;
   return {
     ...account,
-    member: member && { ...member, hasIntake: member.intakeSubmittedAt !== null, coach: coach ?? null },
+    member: member && {
+      ...member,
+      hasIntake: member.intakeSubmittedAt !== null,
+      coach: coach ?? null,
+      cover: await findCover(context, member),
+    },
   };
 }
 

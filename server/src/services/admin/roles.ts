@@ -14,6 +14,7 @@ import {
   type NotificationContent,
   notifyUsers,
 } from '../notifications/notifications.js';
+import { cancelAbsencesOf } from '../team/absences.js';
 import { lockStaff } from '../team/staff.js';
 import { assertNoEditConflict } from '../versions.js';
 import { type Handover, handOverResponsibilities } from './handover.js';
@@ -42,6 +43,7 @@ const NOTIFICATION_BY_ROLE: Record<Role, Omit<NotificationContent, 'category'>> 
 
 async function convertToMember(transaction: TransactionContext, userId: string): Promise<void> {
   await assertHandedOver(transaction, userId);
+  await cancelAbsencesOf(transaction, userId);
   // A staff user's notifications contain member names.
   await transaction.db.delete(notifications).where(eq(notifications.userId, userId));
   await transaction.db.insert(memberProfiles).values({ userId }).onConflictDoNothing();

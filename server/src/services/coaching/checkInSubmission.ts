@@ -6,6 +6,7 @@ import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
 import { getConfirmableRange } from '../../domain/coaching/checkIns.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { Problem } from '../../problems/index.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { lockMember } from '../locks.js';
 import type { Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
@@ -43,7 +44,7 @@ function notifyCoach(
   checkInId: string,
   title: string,
 ): Promise<void> {
-  return notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
+  return notifyUsers(transaction, listOnDutyCoachIds(member), {
     category: 'check_in',
     title,
     namedUserId: member.id,

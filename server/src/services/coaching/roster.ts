@@ -2,7 +2,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
-import { memberProfiles } from '../../db/schema/members.js';
 import { countInactiveDays, findLatestLog } from '../../domain/coaching/memberActivity.js';
 import { compareNeeds, listMemberNeeds } from '../../domain/coaching/memberNeeds.js';
 import { countDaysBetween } from '../../domain/dates.js';
@@ -10,6 +9,7 @@ import { pickShownValues } from '../../domain/habits/habitValues.js';
 import { calculateWeeklyRatePercent } from '../../domain/habits/weightTrend.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/training/adherence.js';
 import { isLeadOrAdmin } from '../access.js';
+import { isCoachedBy } from '../coverage.js';
 import { getBodyProfile } from '../habits/weighIns.js';
 import { getIntake } from '../intakeAnswers.js';
 import { attachLocalDates, type DatedMember } from '../memberBatch.js';
@@ -86,18 +86,23 @@ async function summarizeMembers(context: Context, members: Member[]) {
 }
 
 const isMember = eq(users.role, 'member');
-const allMembersQuery = definePreparedQuery('allMembers', (db) => selectAccountRows(db).where(isMember));
+const nowPlaceholder = sql.placeholder('now');
+const allMembersQuery = definePreparedQuery('allMembers', (db) =>
+  selectAccountRows(db, nowPlaceholder).where(isMember),
+);
 const coachedMembersQuery = definePreparedQuery('coachedMembers', (db) =>
-  selectAccountRows(db).where(and(isMember, eq(memberProfiles.coachId, sql.placeholder('coachId')))),
+  selectAccountRows(db, nowPlaceholder).where(
+    and(isMember, isCoachedBy(sql.placeholder('coachId'), nowPlaceholder)),
+  ),
 );
 
 /** The members whom `staff` may access and who have ever had an entitlement, sorted by need. Runs 2 queries. */
 export async function listRosterMembers(context: Context, staff: User) {
   const { db, clock } = context;
-  const rows = await (isLeadOrAdmin(staff)
-    ? allMembersQuery(db).execute()
-    : coachedMembersQuery(db).execute({ coachId: staff.id }));
   const now = clock.now();
+  const rows = await (isLeadOrAdmin(staff)
+    ? allMembersQuery(db).execute({ now })
+    : coachedMembersQuery(db).execute({ coachId: staff.id, now }));
   const members = rows.map((row) => toMember(row, now)).filter(({ status }) => status !== 'pending_payment');
   return (await summarizeMembers(context, members)).sort(
     (a, b) => compareNeeds(a.needs, b.needs) || nameCollator.compare(a.displayName, b.displayName),

@@ -5,6 +5,7 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { getFileName, type MediaKind } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 import { ACCESS, assertAccess, canAccessMember } from '../access.js';
+import { type CoachIds, selectCoveringCoachId } from '../coverage.js';
 import type { Account, User } from '../members.js';
 import { type MediaFile, type UrlClaims, verifySignature } from './signedUrls.js';
 
@@ -14,10 +15,10 @@ const createNotFoundProblem = (mediaId: string) =>
 /** A member's media is visible to every user who may access the member, unless it is in a private photo set. */
 export function canViewMemberMedia(
   viewer: User,
-  media: { memberId: string; coachId: string | null; isPrivate: boolean | null },
+  media: CoachIds & { memberId: string; isPrivate: boolean | null },
 ): boolean {
   if (media.isPrivate) return viewer.id === media.memberId;
-  return canAccessMember(viewer, { id: media.memberId, coachId: media.coachId });
+  return canAccessMember(viewer, { ...media, id: media.memberId });
 }
 
 function assertOrganizationMediaAccess(viewer: Account, file: MediaFile): void {
@@ -28,12 +29,17 @@ function assertOrganizationMediaAccess(viewer: Account, file: MediaFile): void {
 
 /** Throws the same `not_found` for a file that `viewer` may not access as for a nonexistent one. */
 export async function getAccessibleMedia(
-  { db }: Context,
+  { db, clock }: Context,
   viewer: Account,
   mediaId: string,
 ): Promise<MediaFile> {
   const [row] = await db
-    .select({ file: mediaFiles, coachId: memberProfiles.coachId, isPrivate: mediaSubmissions.isPrivate })
+    .select({
+      file: mediaFiles,
+      coachId: memberProfiles.coachId,
+      coveringCoachId: selectCoveringCoachId(clock.now()),
+      isPrivate: mediaSubmissions.isPrivate,
+    })
     .from(mediaFiles)
     .leftJoin(memberProfiles, eq(memberProfiles.userId, mediaFiles.memberId))
     .leftJoin(mediaSubmissions, eq(mediaSubmissions.id, mediaFiles.submissionId))

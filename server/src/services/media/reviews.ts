@@ -14,7 +14,7 @@ import { announceSubmissionChange, isAwaitingReview, lockSubmission } from './su
 
 /** Oldest first. */
 export async function listReviewQueue(context: Context, staff: User, { cursor, limit }: PageRequest) {
-  const isInQueue = and(isAwaitingReview, isVisibleToStaff(staff));
+  const isInQueue = and(isAwaitingReview, isVisibleToStaff(context, staff));
   const rows = await selectSubmissionRows(context)
     .where(and(isInQueue, isAfterCursor(mediaSubmissions.submittedAt, mediaSubmissions.id, cursor)))
     .orderBy(asc(mediaSubmissions.submittedAt), asc(mediaSubmissions.id))

@@ -10,6 +10,7 @@ import { type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { isFutureDate } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
 import type { SubmissionListQuery } from '../../schemas/media/media.js';
+import { selectCoveringCoachId } from '../coverage.js';
 import { personColumns, type Account, type User } from '../members.js';
 import { canViewMemberMedia } from './files.js';
 import { signMedia } from './signedUrls.js';
@@ -20,12 +21,13 @@ import {
   withdrawSubmission,
 } from './submissionStatus.js';
 
-export function selectSubmissionRows({ db }: Context) {
+export function selectSubmissionRows({ db, clock }: Context) {
   return db
     .select({
       submission: mediaSubmissions,
       member: personColumns,
       coachId: memberProfiles.coachId,
+      coveringCoachId: selectCoveringCoachId(clock.now()),
       workoutTitle: contentItems.title,
     })
     .from(mediaSubmissions)
@@ -111,7 +113,7 @@ export async function getAccessibleSubmission(context: Context, viewer: Account,
   const [row] = await selectSubmissionRows(context).where(
     and(eq(mediaSubmissions.id, submissionId), isVisibleTo(viewer)),
   );
-  if (!row || !canViewMemberMedia(viewer, { ...row.submission, coachId: row.coachId })) {
+  if (!row || !canViewMemberMedia(viewer, { ...row, ...row.submission })) {
     throw new Problem('not_found', `submission ${submissionId} does not exist`);
   }
   return getFirstRow(await loadSubmissionDetails(context, [row]));

@@ -7,6 +7,7 @@ import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
+import { isCoachedBy } from '../coverage.js';
 import type { User } from '../members.js';
 
 interface InboxRequest extends PageRequest {
@@ -17,10 +18,10 @@ interface InboxRequest extends PageRequest {
 const coaches = alias(users, 'coaches');
 const memberMessages = alias(messages, 'member_messages');
 
-/** Matches the staff user's assigned members; for a lead or admin, also the members who have no coach. */
-function isAnsweredBy(staff: User): SQL | undefined {
+/** Matches the staff user's assigned and covered members; for a lead or admin, also the members who have no coach. */
+function isAnsweredBy({ clock }: Context, staff: User): SQL | undefined {
   return or(
-    eq(memberProfiles.coachId, staff.id),
+    isCoachedBy(staff.id, clock.now()),
     isLeadOrAdmin(staff) ? isNull(memberProfiles.coachId) : undefined,
   );
 }
@@ -30,10 +31,11 @@ function isAnsweredBy(staff: User): SQL | undefined {
  * newest first, each with its last message.
  */
 export async function listInboxThreads(
-  { db }: Context,
+  context: Context,
   staff: User,
   { state, scope, cursor, limit }: InboxRequest,
 ) {
+  const { db } = context;
   const lastMemberSentAt = db
     .select({ sentAt: max(memberMessages.sentAt) })
     .from(memberMessages)
@@ -73,7 +75,7 @@ export async function listInboxThreads(
     .where(
       and(
         eq(users.role, 'member'),
-        scope === 'mine' ? isAnsweredBy(staff) : isVisibleToStaff(staff),
+        scope === 'mine' ? isAnsweredBy(context, staff) : isVisibleToStaff(context, staff),
         condition,
       ),
     )
@@ -82,11 +84,11 @@ export async function listInboxThreads(
   return toPage(rows, limit, ({ waitingSince, lastMessage }) => waitingSince ?? lastMessage.sentAt);
 }
 
-export async function countInboxUnread({ db }: Context, staff: User): Promise<number> {
-  const rows = await db
+export async function countInboxUnread(context: Context, staff: User): Promise<number> {
+  const rows = await context.db
     .select({ unreadCount: sum(threads.staffUnreadCount) })
     .from(threads)
     .innerJoin(memberProfiles, eq(memberProfiles.userId, threads.memberId))
-    .where(and(gt(threads.staffUnreadCount, 0), isAnsweredBy(staff)));
+    .where(and(gt(threads.staffUnreadCount, 0), isAnsweredBy(context, staff)));
   return Number(getFirstRow(rows).unreadCount);
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { definePreparedQuery } from '../../db/queries.js';
@@ -6,6 +6,7 @@ import { users } from '../../db/schema/accounts.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
+import { listCoachIds, listOnDutyCoachIds } from '../coverage.js';
 import { listLeadAndAdminIds, listLeadsAndAdmins } from '../leads.js';
 import { signMedia } from '../media/signedUrls.js';
 import { personColumns, type Member } from '../members.js';
@@ -62,8 +63,7 @@ export async function listMessages(context: Context, memberId: string, { cursor,
  * stale.
  */
 export async function listAudienceIds(context: Context, member: Member): Promise<string[]> {
-  const audienceIds = await listLeadAndAdminIds(context);
-  if (member.coachId) audienceIds.push(member.coachId);
+  const audienceIds = [...(await listLeadAndAdminIds(context)), ...listCoachIds(member)];
   if (hasAccess(member.entitlement)) audienceIds.push(member.id);
   return audienceIds;
 }
@@ -94,7 +94,10 @@ export async function findLastStaffSender({ db }: Context, { memberId, sentAt }:
 
 export async function getThread(context: Context, member: Member) {
   const [contact = null] = member.coachId
-    ? await context.db.select(personColumns).from(users).where(eq(users.id, member.coachId))
+    ? await context.db
+        .select(personColumns)
+        .from(users)
+        .where(inArray(users.id, listOnDutyCoachIds(member)))
     : await listLeadsAndAdmins(context);
   const waitingSince = (await findThreadRow(context, member.id))?.waitingSince ?? null;
   return { member, memberStatus: member.status, hasCoach: member.coachId !== null, contact, waitingSince };

@@ -50,7 +50,7 @@ function isDue(context: Context, list: MailingList) {
     lte(notifications.emailDueAt, now),
     inArray(notifications.category, listCategories(list)),
     isChannelEnabled('email'),
-    isVisibleToRecipient,
+    isVisibleToRecipient(now),
     isLatestOfSubject(context),
   );
 }

@@ -10,14 +10,18 @@ import { isChannelEnabled } from './notificationSettings.js';
 
 const MAX_PHONE_NOTIFICATION_COUNT = 50;
 
-export async function listNotifications({ db }: Context, userId: string, { cursor, limit }: PageRequest) {
+export async function listNotifications(
+  { db, clock }: Context,
+  userId: string,
+  { cursor, limit }: PageRequest,
+) {
   const rows = await db
     .select()
     .from(notifications)
     .where(
       and(
         eq(notifications.userId, userId),
-        isVisibleToRecipient,
+        isVisibleToRecipient(clock.now()),
         isBeforeCursor(notifications.createdAt, notifications.id, cursor),
       ),
     )
@@ -37,7 +41,7 @@ export function listPhoneNotifications({ db, clock }: Context, userId: string) {
         isNull(notifications.readAt),
         gt(notifications.createdAt, subHours(clock.now(), DELIVERY_WINDOW_HOURS)),
         isChannelEnabled('phone'),
-        isVisibleToRecipient,
+        isVisibleToRecipient(clock.now()),
       ),
     )
     .orderBy(desc(notifications.createdAt), desc(notifications.id))

@@ -1,4 +1,4 @@
-import { and, count, eq, getTableColumns, inArray, isNull, ne, notExists, or, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, isNull, notExists, or, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { Notification } from '../../adapters/notifier.js';
@@ -10,6 +10,7 @@ import { notifications } from '../../db/schema/notifications.js';
 import { calculateEmailWindow, type EmailTiming } from '../../domain/notifications/notificationRules.js';
 import { accountChangedEvent } from '../../schemas/accounts/accounts.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
+import { type Instant, selectCoveringCoachId } from '../coverage.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { listDeviceTokens } from './deviceTokens.js';
 import { isChannelEnabled } from './notificationSettings.js';
@@ -34,28 +35,30 @@ export type NotificationContent = Pick<Notification, 'category' | 'title' | 'bod
 const hasTargetField = (field: string) => sql`${notifications.target} ? ${field}`;
 
 /**
- * Excludes a coach's notifications that open the data of a member who is not assigned to that coach.
- * Deriving this on read covers reassignment, a lead's demotion, and a notification that races either.
+ * Excludes a coach's notifications that open the data of a member whom that coach may not access.
+ * Deriving this on read covers reassignment, the end of an absence, a lead's demotion, and a notification that races any of them.
  */
-export const isVisibleToRecipient = notExists(
-  new QueryBuilder({ casing: 'snake_case' })
-    .select({ id: users.id })
-    .from(users)
-    .innerJoin(memberProfiles, eq(memberProfiles.userId, notifications.namedUserId))
-    .where(
-      and(
-        eq(users.id, notifications.userId),
-        eq(users.role, 'coach'),
-        or(isNull(memberProfiles.coachId), ne(memberProfiles.coachId, users.id)),
-        or(hasTargetField('memberId'), hasTargetField('submissionId')),
+export const isVisibleToRecipient = (now: Instant) =>
+  notExists(
+    new QueryBuilder({ casing: 'snake_case' })
+      .select({ id: users.id })
+      .from(users)
+      .innerJoin(memberProfiles, eq(memberProfiles.userId, notifications.namedUserId))
+      .where(
+        and(
+          eq(users.id, notifications.userId),
+          eq(users.role, 'coach'),
+          sql`${users.id} is distinct from ${memberProfiles.coachId}`,
+          sql`${users.id} is distinct from ${selectCoveringCoachId(now)}`,
+          or(hasTargetField('memberId'), hasTargetField('submissionId')),
+        ),
       ),
-    ),
-);
+  );
 
 export const deliverNotificationsJob = defineJob({
   name: 'deliverNotifications',
   async run(
-    { db, notifier },
+    { db, clock, notifier },
     { notificationIds, isBroadcast = false }: { notificationIds: string[]; isBroadcast?: boolean },
   ) {
     const rows = await db
@@ -64,7 +67,7 @@ export const deliverNotificationsJob = defineJob({
         isPhoneEnabled: isChannelEnabled('phone').mapWith(Boolean),
       })
       .from(notifications)
-      .where(and(inArray(notifications.id, notificationIds), isVisibleToRecipient));
+      .where(and(inArray(notifications.id, notificationIds), isVisibleToRecipient(clock.now())));
     const deviceTokens = await listDeviceTokens(
       { db },
       rows.map(({ userId }) => userId),
@@ -148,11 +151,11 @@ const unreadCountQuery = definePreparedQuery('unreadNotificationCount', (db) =>
       and(
         eq(notifications.userId, sql.placeholder('userId')),
         isNull(notifications.readAt),
-        isVisibleToRecipient,
+        isVisibleToRecipient(sql.placeholder('now')),
       ),
     ),
 );
 
-export async function countUnreadNotifications({ db }: Context, userId: string): Promise<number> {
-  return getFirstRow(await unreadCountQuery(db).execute({ userId })).unreadCount;
+export async function countUnreadNotifications({ db, clock }: Context, userId: string): Promise<number> {
+  return getFirstRow(await unreadCountQuery(db).execute({ userId, now: clock.now() })).unreadCount;
 }

@@ -3,6 +3,7 @@ import { runInTransaction, type TransactionContext } from '../../context.js';
 import { pregnancyReports } from '../../db/schema/coaching.js';
 import { intakes } from '../../db/schema/members.js';
 import { raiseToMaintenance } from '../../domain/nutrition/macroTargets.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { getBodyProfile } from '../habits/weighIns.js';
 import { defineJob } from '../jobQueue.js';
 import { lockMember } from '../locks.js';
@@ -50,7 +51,7 @@ export async function syncPregnancyReport(transaction: TransactionContext, membe
   if (!newReport) return false;
 
   const isRaised = await endDeficit(transaction, member);
-  await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
+  await notifyUsers(transaction, listOnDutyCoachIds(member), {
     category: 'member',
     title: `${member.displayName}'s plan needs your review`,
     namedUserId: member.id,

@@ -8,6 +8,7 @@ import {
   toTargetValues,
 } from '../../domain/nutrition/macroTargets.js';
 import { Problem } from '../../problems/index.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { findBodyProfile } from '../habits/weighIns.js';
 import { lockMember } from '../locks.js';
 import type { Member, User } from '../members.js';
@@ -81,7 +82,7 @@ export async function applyTargetSave(
 
 function notifyOfTarget(transaction: TransactionContext, actor: User, member: Member): Promise<void> {
   if (actor.id === member.id) {
-    return notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
+    return notifyUsers(transaction, listOnDutyCoachIds(member), {
       category: 'member',
       title: `${member.displayName} changed her targets`,
       namedUserId: member.id,

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
 import { Problem } from '../../problems/index.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { reserveSeat } from '../groupSessions/seating.js';
 import { type Intake } from '../intakeAnswers.js';
 import { lockAssignments, lockMember } from '../locks.js';
@@ -26,7 +27,7 @@ async function updateIntake(
   if (isCoachNotified) return;
   if (previousMinimumKcal !== null)
     await raiseTargetAfterIntakeEdit(transaction, member, previousMinimumKcal);
-  await notifyUsers(transaction, member.coachId ? [member.coachId] : [], {
+  await notifyUsers(transaction, listOnDutyCoachIds(member), {
     category: 'member',
     title: `${member.displayName} updated her intake`,
     namedUserId: member.id,

@@ -9,6 +9,7 @@ import { eraseUserPosts } from '../community/posts.js';
 import { seatWaitlistJob } from '../groupSessions/seating.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
+import { cancelAbsencesOf } from '../team/absences.js';
 
 /**
  * Deletes `user`. The user's rows cascade in the same transaction, so that a partial deletion is never
@@ -23,6 +24,7 @@ export async function deleteAccount(
   await runInExclusiveTransaction(context, async (transaction) => {
     await assertNotLastAdmin(transaction, user.id);
     await assertHandedOver(transaction, user.id);
+    await cancelAbsencesOf(transaction, user.id);
     if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
     await deleteUserMedia(transaction, user.id);
     await enqueueJob(transaction, seatWaitlistJob, undefined);

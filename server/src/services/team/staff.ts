@@ -4,7 +4,13 @@ import { users } from '../../db/schema/accounts.js';
 import { Problem } from '../../problems/index.js';
 import { lockAssignments } from '../locks.js';
 
-const staffColumns = { id: users.id, email: users.email, role: users.role, displayName: users.displayName };
+const staffColumns = {
+  id: users.id,
+  email: users.email,
+  role: users.role,
+  displayName: users.displayName,
+  timezone: users.timezone,
+};
 
 /** Takes `lockAssignments`, so that the returned user stays on the team until `transaction` ends. */
 export async function lockStaff(transaction: TransactionContext, staffId: string) {

@@ -2,6 +2,7 @@ import { and, asc, eq, isNull, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { painReports } from '../../db/schema/exercises.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { announceMemberChange } from '../dataChanges.js';
 import { assertBelowLimit } from '../limits.js';
 import { lockMember } from '../locks.js';
@@ -46,7 +47,7 @@ export function savePainReport(
         description: 'unresolved pain reports',
       });
       // The exercise and the area are health data, so the notification names neither.
-      await notifyUsers(transaction, lockedMember.coachId ? [lockedMember.coachId] : [], {
+      await notifyUsers(transaction, listOnDutyCoachIds(lockedMember), {
         category: 'member',
         title: `${member.displayName} flagged an exercise`,
         namedUserId: member.id,

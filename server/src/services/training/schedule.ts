@@ -20,6 +20,7 @@ import {
 import type { PauseReason } from '../../domain/training/training.js';
 import { Problem } from '../../problems/index.js';
 import { listAccessGaps } from '../billing/accessGaps.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
@@ -163,14 +164,14 @@ export async function pauseDays(
   const pause = { isPaused: true, pauseReason };
   const dateLabels = [...new Set([range.from, range.to])].map((date) => format(parseISO(date), 'MMM d'));
   await runInTransaction(context, async (transaction) => {
-    const { coachId } = await lockMember(transaction, member.id);
+    const lockedMember = await lockMember(transaction, member.id);
     const wasPaused = (await getSchedule(transaction, member.id, range)).every(({ isPaused }) => isPaused);
     await transaction.db
       .insert(programDays)
       .values(listDates(range).map((date) => ({ ...pause, memberId: member.id, date, isPlanned: false })))
       .onConflictDoUpdate({ target: [programDays.memberId, programDays.date], set: pause });
-    if (wasPaused || !coachId) return;
-    await notifyUsers(transaction, [coachId], {
+    if (wasPaused) return;
+    await notifyUsers(transaction, listOnDutyCoachIds(lockedMember), {
       category: 'member',
       title: `${member.displayName} paused her program`,
       namedUserId: member.id,

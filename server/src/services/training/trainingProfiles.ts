@@ -5,6 +5,7 @@ import { trainingProfiles } from '../../db/schema/exercises.js';
 import { JOINTS } from '../../domain/training/exercises.js';
 import { EQUIPMENT } from '../../domain/training/training.js';
 import type { trainingProfileInputSchema } from '../../schemas/training/exercises.js';
+import { listOnDutyCoachIds } from '../coverage.js';
 import { announceMemberChange } from '../dataChanges.js';
 import { lockMember } from '../locks.js';
 import { notifyUsers } from '../notifications/notifications.js';
@@ -49,8 +50,8 @@ export function saveTrainingProfile(
       .onConflictDoUpdate({ target: trainingProfiles.memberId, set: profile });
     await announceMemberChange(transaction, 'exercises', member);
     const hasNewSoreArea = profile.soreAreas.some((joint) => !stored?.soreAreas.includes(joint));
-    if (hasNewSoreArea && member.intakeSubmittedAt && member.coachId) {
-      await notifyUsers(transaction, [member.coachId], {
+    if (hasNewSoreArea && member.intakeSubmittedAt) {
+      await notifyUsers(transaction, listOnDutyCoachIds(member), {
         category: 'member',
         title: `${member.displayName} updated her training setup`,
         namedUserId: memberId,
