@@ -79,9 +79,11 @@ test('a drafted week is published, swapped, eaten and counted in the rings', asy
   const [{ title, proteinG }] = options;
 
   const page = await openApp(member, '/meals');
-  await page.getByRole('button', { name: 'Swap lunch' }).click();
+  await page.getByRole('button', { name: /^Lunch ·/ }).click();
+  await page.getByRole('button', { name: 'Swap', exact: true }).click();
   await page.getByRole('dialog').getByText(title, { exact: true }).click();
   await expect(page.getByText(`Swapped for ${title}`)).toBeVisible();
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Lunch eaten' }).click();
   await page.getByRole('tab', { name: 'Today' }).click();
 
@@ -106,7 +108,7 @@ test('a publication notice opens the new meals on a tab that showed none', async
     .click();
   await page.getByText('Your coach has new meals ready for you.').click();
 
-  await expect(page.getByRole('button', { name: 'Swap lunch' })).toBeVisible();
+  await expect(page.getByRole('checkbox', { name: 'Lunch eaten' })).toBeVisible();
 });
 
 test('recipes and the grocery list work after an offline restart, and sync later', async ({ openApp }) => {
@@ -124,7 +126,7 @@ test('recipes and the grocery list work after an offline restart, and sync later
 
   await page.getByRole('tab', { name: 'Meals' }).click();
   await page
-    .getByRole('button', { name: /^Boiled eggs/ })
+    .getByRole('button', { name: /Boiled eggs/ })
     .last()
     .click();
   await expect(page.getByText('Boil for 8 minutes.')).toBeVisible();

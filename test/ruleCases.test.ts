@@ -2,6 +2,7 @@ import calorieSumCases from '../rule-cases/calorieSum.json';
 import foodAmountCases from '../rule-cases/foodAmount.json';
 import macrosFitWeightCases from '../rule-cases/macrosFitWeight.json';
 import macrosMatchKcalCases from '../rule-cases/macrosMatchKcal.json';
+import mealBatchCases from '../rule-cases/mealBatch.json';
 import nameSearchCases from '../rule-cases/nameSearch.json';
 import personalRecordCases from '../rule-cases/personalRecord.json';
 import servingLabelCases from '../rule-cases/servingLabel.json';
@@ -14,6 +15,7 @@ import { habitEntryKind, waterAdditionKind } from '../src/offline/logKinds/habit
 import { selectMembers } from '../src/screens/coaching/roster/rosterItems';
 import { parseFoodQuery } from '../src/screens/nutrition/addFood/foodQuery';
 import { formatServing } from '../src/screens/nutrition/foodLog/foodLabels';
+import { findBatch, sumBatchServings } from '../src/utils/batches';
 import { isBetterSet } from '../src/utils/exerciseSets';
 import { findDayEntries, isGoalMet } from '../src/utils/habits';
 import { formatPortionAmount } from '../src/utils/ingredientAmounts';
@@ -94,4 +96,11 @@ test.each(weightJumpCases)('weight jump: $title', ({ previous, next, isJump }) =
 
 test.each(wholeEggsCases)('whole eggs: $title', ({ ingredient, servings, expectedRecipeText }) => {
   expect(formatPortionAmount(ingredient, servings, 'metric')).toBe(expectedRecipeText);
+});
+
+test.each(mealBatchCases)('meal batch: $title', ({ keepsDays, batchCandidates, mealIndex, ...expected }) => {
+  const batch = findBatch({ ...batchCandidates[mealIndex], keepsDays, batchCandidates });
+
+  expect(batch).toEqual(expected.expectedIndexes.map((index) => batchCandidates[index]));
+  expect(sumBatchServings(batch)).toBe(expected.expectedServings);
 });

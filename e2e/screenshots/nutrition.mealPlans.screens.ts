@@ -43,7 +43,8 @@ test('a refused swap', async ({ openDemo, capture }) => {
   await page.route('**/meals/*/dinner', (route) =>
     route.fulfill({ status: 409, json: { status: 409, code: 'meal_swap_invalid', title: '', detail: '' } }),
   );
-  await clickButton(page, 'Swap dinner');
+  await clickButton(page, /^Dinner ·/);
+  await clickButton(page, /^Swap$/);
   await page
     .getByRole('dialog')
     .getByText(/ min · /)

@@ -11,7 +11,7 @@ const scrollToText = (page: Page, text: string) =>
 
 test('meal plan, detail and swap', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/meals');
-  await expect(page.getByRole('button', { name: 'Swap dinner' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Dinner ·/ })).toBeVisible();
   await capture(page, 'plan');
   await clickButton(page, /Dinner ·/);
   await expect(page.getByText('Method')).toBeVisible();
@@ -96,7 +96,7 @@ test('before the plan exists, and after a lapse', async ({ openDemo, capture }) 
 test('loading and error', async ({ openDemo, capture }) => {
   const daysUrl = '**/members/*/days?*';
   const page = await openDemo('maya', '/meals');
-  await expect(page.getByRole('button', { name: 'Swap dinner' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Dinner ·/ })).toBeVisible();
   await page.route(daysUrl, () => {});
   await clickButton(page, 'Previous week');
   await capture(page, 'plan-loading');

@@ -22,6 +22,8 @@ test('intake', async ({ openDemo, capture }) => {
   await captureAndContinue('intake-health');
   await page.getByRole('checkbox', { name: 'Dairy' }).click();
   await captureAndContinue('intake-food');
+  await expect(page.getByText('People at dinner')).toBeVisible();
+  await captureAndContinue('intake-cooking');
   await expect(page.getByText('Your seat is saved')).toBeVisible();
   await capture(page, 'welcome-session');
   await page.getByRole('button', { name: 'Change session' }).click();

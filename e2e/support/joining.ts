@@ -29,6 +29,8 @@ export async function submitIntake(page: Page) {
   await chooseAndContinue(page, 'Beginner');
   await expect(page.getByLabel('Injuries or pain')).toBeVisible();
   await pressButton(page, 'Continue');
+  await expect(page.getByText('What stays off your plate?')).toBeVisible();
+  await pressButton(page, 'Continue');
   await pressButton(page, 'Finish');
 }
 

@@ -4,6 +4,7 @@ import calorieSumCases from '../../rule-cases/calorieSum.json' with { type: 'jso
 import foodAmountCases from '../../rule-cases/foodAmount.json' with { type: 'json' };
 import macrosFitWeightCases from '../../rule-cases/macrosFitWeight.json' with { type: 'json' };
 import macrosMatchKcalCases from '../../rule-cases/macrosMatchKcal.json' with { type: 'json' };
+import mealBatchCases from '../../rule-cases/mealBatch.json' with { type: 'json' };
 import nameSearchCases from '../../rule-cases/nameSearch.json' with { type: 'json' };
 import personalRecordCases from '../../rule-cases/personalRecord.json' with { type: 'json' };
 import servingLabelCases from '../../rule-cases/servingLabel.json' with { type: 'json' };
@@ -26,6 +27,7 @@ import { createNameMatcher } from '../src/domain/nameSearch.js';
 import { parseFoodQuery } from '../src/domain/nutrition/foodSearch/amounts.js';
 import { normalizeBarcode } from '../src/domain/nutrition/foodSearch/barcodes.js';
 import { formatServing } from '../src/domain/nutrition/foodSearch/servings.js';
+import { findBatch, sumBatchServings } from '../src/domain/nutrition/batches.js';
 import { sumGroceries } from '../src/domain/nutrition/groceries.js';
 import { calculateKcal, doMacrosFitWeight } from '../src/domain/nutrition/macros.js';
 import { doMacrosMatchKcal } from '../src/domain/nutrition/macroTargets.js';
@@ -106,4 +108,11 @@ test.each(wholeEggsCases)('whole eggs: $title', ({ ingredient, servings, expecte
   expect(sumGroceries([{ servings, ingredients: [ingredient] }])).toMatchObject([
     { quantity: expectedGroceryQuantity },
   ]);
+});
+
+test.each(mealBatchCases)('meal batch: $title', ({ keepsDays, batchCandidates, mealIndex, ...expected }) => {
+  const batch = findBatch({ ...batchCandidates[mealIndex], keepsDays, batchCandidates });
+
+  expect(batch).toEqual(expected.expectedIndexes.map((index) => batchCandidates[index]));
+  expect(sumBatchServings(batch)).toBe(expected.expectedServings);
 });

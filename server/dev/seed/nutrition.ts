@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { subDays, subHours } from 'date-fns';
+import { cookingPreferences } from '../../src/db/schema/cooking.js';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { generateMealPlan } from '../../src/domain/nutrition/mealPlanGenerator.js';
@@ -18,20 +19,22 @@ import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { EXTRA_FOODS, seedOwnFoods } from './ownFoods.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
-import { DEFAULT_COOKING_PREFERENCES } from '../../src/domain/nutrition/cookingPreferences.js';
+import { countDiners, DEFAULT_COOKING_PREFERENCES } from '../../src/domain/nutrition/cookingPreferences.js';
 import type { PlannedMeal } from '../../src/domain/nutrition/planning/dishes.js';
+import { getCookingPreferences } from '../../src/services/nutrition/cookingPreferences.js';
 
 /** Generates a distinct meal plan for each week from activation to six days ahead. */
 async function seedMealPlans(context: DevContext, member: DemoMember, library: Recipe[]) {
   const today = getMemberToday(context, member);
   const restrictions = await getIntake(context, member.id);
+  const preferences = await getCookingPreferences(context, member.id);
   const targets = await listMacroTargets(context, member.id);
   const meals: (PlannedMeal<Recipe> & { date: LocalDate; batchGroupId: string })[] = [];
   for (let from = addLocalDays(today, -DEMO_HISTORY_DAYS); from <= today; from = addLocalDays(from, 7)) {
     const dates = listDates({ from, to: addLocalDays(from, 6) });
     const week = generateMealPlan({
       from,
-      preferences: DEFAULT_COOKING_PREFERENCES,
+      preferences,
       dailyTargets: dates.flatMap((date) => findTargetForDate(targets, date) ?? targets.slice(-1)),
       recipes: library,
       restrictions,
@@ -52,7 +55,7 @@ async function seedMealPlans(context: DevContext, member: DemoMember, library: R
     recipeId: meal.recipe.id,
     plannedKcal: meal.kcal,
     previousRecipeId: null,
-    dinerCount: 1,
+    dinerCount: countDiners(meal.slot, preferences),
   }));
 }
 
@@ -95,6 +98,14 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
 export const seedNutrition: DemoSeed = async (context, { members, membersWithHistory }) => {
   await loadStarterRecipes(context);
   const library = await listActiveRecipes(context);
+  await context.db
+    .insert(cookingPreferences)
+    .values({
+      ...DEFAULT_COOKING_PREFERENCES,
+      memberId: members.maya.id,
+      householdSize: 4,
+      shoppingWeekday: 6,
+    });
   for (const member of membersWithHistory) await seedMember(context, member, library);
 
   await seedOwnFoods(context, members.maya);

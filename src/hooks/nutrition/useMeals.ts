@@ -13,6 +13,7 @@ import {
   swapMealMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { addDaysToDate } from '../../utils/dates';
+import { scaleMacros } from '../../utils/macros';
 import { createUpdatedAt } from '../../utils/timestamps';
 import { useAccount } from '../useAccount';
 import { saveLog } from '../useLogs';
@@ -21,45 +22,41 @@ export const MEAL_SLOTS: readonly MealSlot[] = ['breakfast', 'lunch', 'dinner', 
 
 export interface DayMeal extends PlannedMeal {
   isEaten: boolean;
+  /** `servings` and the macros are those of the smaller portion that the member chose. */
+  isReduced: boolean;
 }
 
-const UNBATCHED_FIELDS = {
-  status: 'planned' as const,
+/** The plan's fields for an eaten meal whose recipe has since left the slot. */
+const UNPLANNED_FIELDS = {
   prepMinutes: null,
   keepsDays: 0,
   batchCandidates: [],
   rating: null,
   reducedServings: null,
+  minServings: 0,
 };
 const PREFETCH_STALE_TIME_MS = 5 * 60_000;
 const NEXT_MEAL_LOOKAHEAD_DAYS = 14;
+
+function toUneatenMeal(meal: PlannedMeal): DayMeal {
+  const servings = Math.min(meal.servings, meal.reducedServings ?? Infinity);
+  const isReduced = servings < meal.servings;
+  return { ...meal, ...scaleMacros(meal, servings / meal.servings, 1), servings, isEaten: false, isReduced };
+}
 
 /** The day's meals in slot order. An eaten meal uses its snapshot, regardless of later plan changes. */
 export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'foodLogs'>): DayMeal[] {
   return MEAL_SLOTS.flatMap((slot): DayMeal[] => {
     const plannedMeal = meals.find((meal) => meal.slot === slot);
     const snapshot = foodLogs.find(({ plannedSlot }) => plannedSlot === slot);
-    if (snapshot?.recipeId && snapshot.servings) {
-      const { name: title, recipeId, servings } = snapshot;
-      const recipeRevisionId = plannedMeal?.recipeId === recipeId ? plannedMeal.recipeRevisionId : undefined;
-      const pictureId = plannedMeal?.recipeId === recipeId ? plannedMeal.pictureId : snapshot.pictureId;
-      return [
-        {
-          ...snapshot,
-          ...UNBATCHED_FIELDS,
-          minServings: servings,
-          slot,
-          title,
-          recipeId,
-          pictureId,
-          recipeRevisionId,
-          servings,
-          isFlagged: false,
-          isEaten: true,
-        },
-      ];
-    }
-    return plannedMeal ? [{ ...plannedMeal, isEaten: false }] : [];
+    if (!snapshot?.recipeId || !snapshot.servings) return plannedMeal ? [toUneatenMeal(plannedMeal)] : [];
+
+    const { date, name: title, recipeId, servings, pictureId, proteinG, carbsG, fatG } = snapshot;
+    const planFields = plannedMeal?.recipeId === recipeId ? plannedMeal : { ...UNPLANNED_FIELDS, pictureId };
+    const eatenFields = { date, slot, title, recipeId, servings, proteinG, carbsG, fatG };
+    return [
+      { ...planFields, ...eatenFields, status: 'planned', isFlagged: false, isEaten: true, isReduced: false },
+    ];
   });
 }
 
@@ -107,9 +104,18 @@ export function usePlannedRecipe({ recipeId, recipeRevisionId: revisionId }: Pla
   });
 }
 
-export function useSwapOptions({ date, slot }: Pick<PlannedMeal, 'date' | 'slot'>) {
+export function useSwapOptions(
+  { date, slot }: Pick<PlannedMeal, 'date' | 'slot'>,
+  includesLeftovers: boolean,
+) {
   const { id: memberId } = useAccount();
-  return useQuery({ ...listSwapOptionsOptions({ path: { memberId, date, slot } }), gcTime: 0 });
+  return useQuery({
+    ...listSwapOptionsOptions({
+      path: { memberId, date, slot },
+      query: { includesLeftovers: String(includesLeftovers) },
+    }),
+    gcTime: 0,
+  });
 }
 
 export function useSwapMeal() {

@@ -1,5 +1,7 @@
 import { AddFoodScreen } from '../../screens/nutrition/addFood/AddFoodScreen';
 import { FoodWeekScreen } from '../../screens/nutrition/foodLog/FoodWeekScreen';
+import { CookingPreferencesScreen } from '../../screens/nutrition/cooking/CookingPreferencesScreen';
+import { CookingWeekScreen } from '../../screens/nutrition/cooking/CookingWeekScreen';
 import { TargetsScreen } from '../../screens/nutrition/foodLog/TargetsScreen';
 import { MealOptionsScreen } from '../../screens/nutrition/mealPlanning/MealOptionsScreen';
 import { MealPlanDayScreen } from '../../screens/nutrition/mealPlanning/MealPlanDayScreen';
@@ -34,6 +36,18 @@ export const nutritionRoutes = {
     title: 'Your week',
     path: 'food-week',
     audiences: ['member', 'lapsed'],
+  }),
+  CookingWeek: defineScreen({
+    component: CookingWeekScreen,
+    title: 'Cooking this week',
+    path: 'cooking',
+    audiences: ['member'],
+  }),
+  CookingPreferences: defineScreen({
+    component: CookingPreferencesScreen,
+    title: 'How you cook',
+    path: 'cooking/preferences',
+    audiences: ['member'],
   }),
   Targets: defineScreen({
     component: TargetsScreen,

@@ -3,6 +3,7 @@ import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './gro
 import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
 import { painReportKind } from './painReport';
 import { ownFoodKind } from './ownFood';
+import { mealAdjustmentKind, recipeRatingKind } from './meals';
 import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
@@ -15,6 +16,8 @@ export const LOG_KINDS = {
   manualGroceryItem: manualGroceryItemKind,
   painReport: painReportKind,
   ownFood: ownFoodKind,
+  mealAdjustment: mealAdjustmentKind,
+  recipeRating: recipeRatingKind,
   waterAddition: waterAdditionKind,
   weighInRemoval: weighInRemovalKind,
   workoutLog: workoutLogKind,

@@ -66,7 +66,7 @@ function EditIntakeForm({ intake }: { intake: EditableIntake }) {
       }
     >
       <PrivacyNote />
-      {INTAKE_STEPS.map(({ name, Fields }) => (
+      {INTAKE_STEPS.filter(({ fieldNames }) => fieldNames.length > 0).map(({ name, Fields }) => (
         <Fragment key={name}>
           <SectionHeader title={name} />
           <Fields control={form.control} />

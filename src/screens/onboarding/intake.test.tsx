@@ -58,6 +58,7 @@ async function submitCompleteIntake({ shouldSwitchUnits = false } = {}) {
   const user = await renderBodyStep({ Age: '30', Height: '165', 'Starting weight': '70,5' });
   if (shouldSwitchUnits) await user.press(screen.getByRole('tab', { name: /^lb/ }));
   await finishFromBodyStep(user);
+  return user;
 }
 
 async function finishFromBodyStep(user) {
@@ -67,6 +68,7 @@ async function finishFromBodyStep(user) {
   await pressButton(user, 'Continue');
   await user.press(await screen.findByRole('checkbox', { name: 'Dairy' }));
   await user.paste(screen.getByLabelText(/Ingredients I dislike/), ' Olives,, blue cheese, ');
+  await pressButton(user, 'Continue');
   await pressButton(user, 'Finish');
 }
 
@@ -100,6 +102,7 @@ describe('IntakeScreen with an unconfirmed address', () => {
     const { user } = await finishAnswers();
 
     await pressButton(user, 'Back');
+    await pressButton(user, 'Back');
 
     expect(screen.getByRole('checkbox', { name: 'Dairy' })).toBeChecked();
   });
@@ -117,9 +120,10 @@ describe('IntakeScreen', () => {
   it('keeps the answers when the submission fails', async () => {
     mockApi('put', INTAKE_PATH, createNetworkError);
 
-    await submitCompleteIntake();
+    const user = await submitCompleteIntake();
 
     expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
+    await pressButton(user, 'Back');
     expect(screen.getByRole('checkbox', { name: 'Dairy' })).toBeChecked();
   });
 

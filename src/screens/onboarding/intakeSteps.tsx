@@ -14,6 +14,7 @@ import {
 } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
+import { CookingPreferencesFields } from '../nutrition/cooking/CookingPreferencesFields';
 import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
 import { DislikeMatches } from './DislikeMatches';
 import {
@@ -36,6 +37,7 @@ interface IntakeStep {
   name: string;
   question: string;
   explanation: string;
+  /** Empty for a step that saves its answers itself, and has a screen of its own in Settings. */
   fieldNames: (keyof IntakeValues)[];
   Fields: ComponentType<StepFieldsProps>;
 }
@@ -189,6 +191,13 @@ export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
     explanation: 'Your meal plan will leave these out.',
     fieldNames: ['exclusions', 'dislikedIngredients'],
     Fields: FoodFields,
+  },
+  {
+    name: 'Cooking',
+    question: 'How do you cook?',
+    explanation: 'Optional. You can change this later in Settings.',
+    fieldNames: [],
+    Fields: CookingPreferencesFields,
   },
 ];
 

@@ -30,6 +30,15 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('EditIntake')}
           />
         )}
+        {isEnrolledMember && (
+          <ListRow
+            icon="people"
+            iconTone="amber"
+            title="How you cook"
+            subtitle="People, time and shopping day"
+            onPress={() => navigation.navigate('CookingPreferences')}
+          />
+        )}
       </RowGroup>
 
       <SectionHeader title="Preferences" />

@@ -2,9 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { ListRow, RowGroup, showToast, Tick } from '../../components';
+import { ListRow, RecipePicture, RowGroup, showToast, Tick } from '../../components';
 import { listDayMeals, setMealEaten, type DayMeal } from '../../hooks/nutrition/useMeals';
-import { formatMealSummary, SLOT_STYLES } from '../nutrition/shared/mealLabels';
+import { formatKcal } from '../../utils/macros';
+import { describeDroppedMeal, isMealOpen } from '../nutrition/meals/mealStatus';
+import { listReservedMeals } from '../nutrition/meals/smallerPortion';
+import { SmallerPortionOffer } from '../nutrition/meals/SmallerPortionOffer';
+import { getBatchLabel } from '../nutrition/shared/batchLabels';
+import { DROPPED_STYLES, formatMealSummary, SLOT_STYLES } from '../nutrition/shared/mealLabels';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 function FlaggedMealRow({ meal: { date, slot, title } }: { meal: DayMeal }) {
@@ -24,7 +29,8 @@ function FlaggedMealRow({ meal: { date, slot, title } }: { meal: DayMeal }) {
 function NextMealRow({ meal }: { meal: DayMeal }) {
   const navigation = useNavigation();
   const guardTap = useDoubleTapGuard();
-  const { label, icon, tone } = SLOT_STYLES[meal.slot];
+  const { label } = SLOT_STYLES[meal.slot];
+  const batchLabel = getBatchLabel(meal);
 
   const markMealEaten = async () => {
     if (await setMealEaten(meal, true))
@@ -35,9 +41,8 @@ function NextMealRow({ meal }: { meal: DayMeal }) {
     <ListRow
       key={meal.slot}
       title={meal.title}
-      subtitle={formatMealSummary(meal)}
-      icon={icon}
-      iconTone={tone}
+      subtitle={batchLabel ? `${label} · ${formatKcal(meal)} · ${batchLabel.label}` : formatMealSummary(meal)}
+      leading={<RecipePicture pictureId={meal.pictureId} size={56} />}
       control={
         <Tick label={`${meal.title} eaten`} isChecked={false} onChange={() => guardTap(markMealEaten)} />
       }
@@ -46,16 +51,37 @@ function NextMealRow({ meal }: { meal: DayMeal }) {
   );
 }
 
-/** The next uneaten meal with a tick, below a warning without a tick for the first flagged meal. */
-export const NextMealCard = memo(function NextMealCard(day: Pick<DaySummary, 'meals' | 'foodLogs'>) {
-  const uneatenMeals = listDayMeals(day).filter(({ isEaten }) => !isEaten);
-  const flaggedMeal = uneatenMeals.find(({ isFlagged }) => isFlagged);
-  const nextMeal = uneatenMeals.find(({ isFlagged }) => !isFlagged);
-  if (uneatenMeals.length === 0) return null;
+function MealOutRow({ meal }: { meal: DayMeal }) {
+  const navigation = useNavigation();
+  const { icon, tone } = DROPPED_STYLES.eating_out;
   return (
-    <RowGroup>
-      {flaggedMeal && <FlaggedMealRow meal={flaggedMeal} />}
-      {nextMeal && <NextMealRow meal={nextMeal} />}
-    </RowGroup>
+    <ListRow
+      title={`${SLOT_STYLES[meal.slot].label} out`}
+      subtitle={describeDroppedMeal(meal)}
+      icon={icon}
+      iconTone={tone}
+      onPress={() => navigation.navigate('MealDetail', { date: meal.date, slot: meal.slot })}
+    />
+  );
+}
+
+/** The next uneaten meal with a tick. The first flagged meal and the first meal out have rows without one. */
+export const NextMealCard = memo(function NextMealCard(
+  day: Pick<DaySummary, 'meals' | 'foodLogs' | 'target'>,
+) {
+  const openMeals = listDayMeals(day).filter(isMealOpen);
+  const flaggedMeal = openMeals.find(({ isFlagged }) => isFlagged);
+  const nextMeal = openMeals.find(({ isFlagged }) => !isFlagged);
+  const [mealOut] = listReservedMeals(day);
+  if (openMeals.length === 0 && !mealOut) return null;
+  return (
+    <>
+      <RowGroup>
+        {flaggedMeal && <FlaggedMealRow meal={flaggedMeal} />}
+        {nextMeal && <NextMealRow meal={nextMeal} />}
+        {mealOut && <MealOutRow meal={mealOut} />}
+      </RowGroup>
+      <SmallerPortionOffer day={day} />
+    </>
   );
 });

@@ -61,7 +61,7 @@ function TodayCards({
       {(!onboarding || day.target) && (
         <FadeIn index={1}>
           <MacrosCard date={date} foodLogs={day.foodLogs} target={day.target} />
-          <NextMealCard meals={day.meals} foodLogs={day.foodLogs} />
+          <NextMealCard meals={day.meals} foodLogs={day.foodLogs} target={day.target} />
         </FadeIn>
       )}
       <FadeIn index={2}>

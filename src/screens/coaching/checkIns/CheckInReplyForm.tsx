@@ -150,6 +150,9 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
         isOutdated={meals.week !== undefined && !isDraftCurrent}
         isBusy={meals.isBusy}
         error={meals.error}
+        isTargetChanged={newTarget !== null}
+        replacesPlannedMeals={meals.replacesPlannedMeals}
+        onChangeReplacing={meals.setReplacesPlannedMeals}
         onDraft={requestMealDraft}
         onDiscard={meals.discardWeek}
       />

@@ -7,10 +7,12 @@ import {
   ErrorBanner,
   ListRow,
   RowGroup,
-  TextDisc,
+  SwitchRow,
 } from '../../../components';
-import { formatDateRange, formatWeekday } from '../../../utils/dates';
+import { formatDateRange } from '../../../utils/dates';
+import { DayPicture } from '../../nutrition/mealPlanning/DayPicture';
 import { describeMisses, formatDayTotals } from '../../nutrition/mealPlanning/dayStatus';
+import { describeGroceryImpact } from '../../nutrition/mealPlanning/draftChanges';
 
 interface MealDraftCardProps {
   /** The draft that will be published with the reply. */
@@ -19,16 +21,19 @@ interface MealDraftCardProps {
   isOutdated: boolean;
   isBusy: boolean;
   error: unknown;
+  isTargetChanged: boolean;
+  replacesPlannedMeals: boolean;
+  onChangeReplacing: (replacesPlannedMeals: boolean) => void;
   onDraft: () => void;
   onDiscard: () => void;
 }
 
 function DraftDayRow({ day }: { day: MealPlanDay }) {
-  const { date, meals, misses } = day;
+  const { meals, misses } = day;
   const isOnTarget = misses.length === 0;
   return (
     <ListRow
-      leading={<TextDisc text={formatWeekday(date)} tone={isOnTarget ? 'primary' : 'amber'} />}
+      leading={<DayPicture day={day} />}
       title={formatDayTotals(day)}
       subtitle={isOnTarget ? meals.map(({ title }) => title).join(', ') : describeMisses(misses)}
       subtitleTone={isOnTarget ? 'muted' : 'amber'}
@@ -37,13 +42,36 @@ function DraftDayRow({ day }: { day: MealPlanDay }) {
   );
 }
 
-export function MealDraftCard({ week, isOutdated, isBusy, error, onDraft, onDiscard }: MealDraftCardProps) {
+export function MealDraftCard({
+  week,
+  isOutdated,
+  isBusy,
+  error,
+  isTargetChanged,
+  replacesPlannedMeals,
+  onChangeReplacing,
+  onDraft,
+  onDiscard,
+}: MealDraftCardProps) {
   if (!week) {
     return (
       <Card>
         <CardHeader
           title="Next week's meals"
           subtitle="Fitted to her targets and sent with your reply. Replaces any draft of those days."
+        />
+        {isTargetChanged && !replacesPlannedMeals && (
+          <Banner
+            tone="primary"
+            icon="resize"
+            message="Her planned meals stay. Their portions follow the new targets."
+          />
+        )}
+        <SwitchRow
+          title="Replace her planned meals"
+          subtitle="Starts tomorrow, even if she has already shopped."
+          value={replacesPlannedMeals}
+          onChange={onChangeReplacing}
         />
         {isOutdated && <Banner message="The targets changed, so the last draft won't be sent." />}
         <ErrorBanner error={error} />
@@ -63,6 +91,9 @@ export function MealDraftCard({ week, isOutdated, isBusy, error, onDraft, onDisc
         title={`Meals · ${formatDateRange(week.from, week.to)}`}
         action={{ label: 'Draft again', onPress: onDraft }}
       />
+      {week.draft?.groceryImpact && (
+        <Banner icon="cart" message={describeGroceryImpact(week.draft.groceryImpact)} />
+      )}
       <RowGroup variant="plain">
         {week.days.map((day) => (
           <DraftDayRow key={day.date} day={day} />

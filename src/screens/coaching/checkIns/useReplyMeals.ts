@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { getMealPlanWeek, type MealPlanWeek, type TargetValues } from '../../../api/generated';
 import { useDraftNextWeekMeals } from '../../../hooks/coaching/useCheckIns';
 import { useDiscardMealPlanDraft } from '../../../hooks/nutrition/useMealPlanning';
@@ -16,6 +18,7 @@ function describeWeek(week: MealPlanWeek | undefined): FieldTexts {
 /** The drafted week that a check-in reply publishes. After an edit conflict, `week` is the latest draft. */
 export function useReplyMeals(memberId: string) {
   const path = { memberId };
+  const [replacesPlannedMeals, setReplacesPlannedMeals] = useState(false);
   const draft = useDraftNextWeekMeals();
   const discard = useDiscardMealPlanDraft();
   const {
@@ -32,7 +35,10 @@ export function useReplyMeals(memberId: string) {
 
   function draftWeek(target: TargetValues | null) {
     setWeek(undefined);
-    draft.mutate({ path, body: { target } }, { onSuccess: (draftedWeek) => setWeek(draftedWeek) });
+    draft.mutate(
+      { path, body: { target, replacesPlannedMeals } },
+      { onSuccess: (draftedWeek) => setWeek(draftedWeek) },
+    );
   }
 
   /** If the request fails, the draft stays unpublished on the member's Plan tab. */
@@ -47,6 +53,8 @@ export function useReplyMeals(memberId: string) {
     changes,
     error: draft.error,
     isBusy: draft.isPending || discard.isPending,
+    replacesPlannedMeals,
+    setReplacesPlannedMeals,
     draftWeek,
     discardWeek,
     handleSaveError,

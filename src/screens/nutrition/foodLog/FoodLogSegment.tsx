@@ -6,6 +6,7 @@ import { useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLastLogDate } from '../../../hooks/useLastLogDate';
 import { formatRelativeDay } from '../../../utils/dates';
+import { ReservedKcalNote } from '../meals/ReservedKcalNote';
 import { useSelectedDate } from '../shared/useSelectedDate';
 import { LogDayPicker } from './LogDayPicker';
 import { MacroRings } from './MacroRings';
@@ -55,6 +56,7 @@ function DayLog({ day, isAhead }: { day: DaySummary; isAhead: boolean }) {
           action={isEditable ? { label: 'Log food', icon: 'add', onPress: openAddFood } : undefined}
         />
         <MacroRings foodLogs={day.foodLogs} target={day.target} />
+        <ReservedKcalNote day={day} />
       </Card>
       {isEditable ? <SlotList day={day} /> : <ReadOnlySlots day={day} />}
     </>

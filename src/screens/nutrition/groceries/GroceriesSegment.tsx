@@ -106,7 +106,7 @@ function NewListCard({ hasEmptyRange }: { hasEmptyRange: boolean }) {
             <>
               <CardHeader title="Make your grocery list" />
               {hasEmptyRange && (
-                <Banner message="No meals are planned on the days you chose. Try more days." />
+                <Banner message="Nothing needs cooking on the days you chose. Try more days." />
               )}
               <GroceryRangeForm submitLabel="Generate list" />
             </>

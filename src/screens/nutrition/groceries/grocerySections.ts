@@ -23,14 +23,15 @@ export interface GrocerySection {
   items: GroceryItem[];
 }
 
-/** Manual items, then each aisle that has any, with the items in name order. */
+/** Manual items, each aisle that has any, then the pantry staples, with the items in name order. */
 export function groupGroceries({ generatedItems, manualItems }: GroceryList): GrocerySection[] {
   const sections: GrocerySection[] = [
     { title: 'Added by you', items: manualItems },
     ...AISLE_OPTIONS.map(({ value, label }) => ({
       title: label,
-      items: generatedItems.filter(({ aisle }) => aisle === value),
+      items: generatedItems.filter(({ aisle, isStaple }) => aisle === value && !isStaple),
     })),
+    { title: 'Check that you have', items: generatedItems.filter(({ isStaple }) => isStaple) },
   ];
   return sections
     .filter(({ items }) => items.length > 0)

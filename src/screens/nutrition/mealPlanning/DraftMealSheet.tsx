@@ -3,7 +3,9 @@ import { useState } from 'react';
 import type { MealPlanDay, MealPlanMeal } from '../../../api/generated';
 import { AppText, Button, Card, ErrorBanner, Sheet } from '../../../components';
 import { useRemoveDraftMeal, useSaveDraftMeal } from '../../../hooks/nutrition/useMealPlanning';
+import { findSourceMeal, listLaterLeftovers } from '../../../utils/batches';
 import { scaleMacros, sumMacros } from '../../../utils/macros';
+import { formatMealName } from '../shared/batchLabels';
 import { KcalSummary } from '../shared/KcalSummary';
 import { SLOT_STYLES } from '../shared/mealLabels';
 import { ServingsField } from '../shared/ServingsField';
@@ -49,6 +51,7 @@ function DraftMealForm({
   const callbacks = { onSuccess: onClose, onError: handleSaveError };
   const macros = scaleMacros(meal, servings / meal.servings);
   const otherMeals = day.meals.filter(({ slot }) => slot !== meal.slot);
+  const [nextMeal] = findSourceMeal(openedMeal) ? [] : listLaterLeftovers(openedMeal);
 
   function changeRecipe() {
     onClose();
@@ -72,6 +75,12 @@ function DraftMealForm({
         isLoading={save.isPending}
         onPress={() => save.mutate({ path, body: { recipeId: meal.recipeId, servings, version } }, callbacks)}
       />
+      {nextMeal && (
+        <AppText
+          variant="caption"
+          tone="muted"
+        >{`If you replace or remove this meal, she cooks its leftovers for ${formatMealName(nextMeal)}.`}</AppText>
+      )}
       <Button
         label="Choose another recipe"
         icon="swap-horizontal"

@@ -14,17 +14,18 @@ import {
   ListRow,
   requestConfirmation,
   RowGroup,
-  TextDisc,
   WeekPager,
 } from '../../../components';
 import { useGenerateMealPlan, useMealPlanWeek } from '../../../hooks/nutrition/useMealPlanning';
-import { addDaysToDate, formatLongDate, formatWeekday } from '../../../utils/dates';
+import { addDaysToDate, formatLongDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/numbers';
+import { DayPicture } from './DayPicture';
 import { describeMisses, formatDayTotals, getDayStatus } from './dayStatus';
 import { useDraftVersion } from './draftChanges';
 import { ExtendPlanButton } from './ExtendPlanButton';
 import { PlanBanners } from './PlanBanners';
 import { hasDraft, PublishButton } from './PublishButton';
+import { WeekEffort } from './WeekEffort';
 import { WeekMenu } from './WeekMenu';
 
 const COLLAPSED_DAY_COUNT = 3;
@@ -135,6 +136,7 @@ function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: Week
           message={`${formatCount(missedDayCount, 'day misses', 'days miss')} her targets. Open a day to adjust it.`}
         />
       )}
+      <WeekEffort week={week} />
       <RowGroup variant="plain">
         {week.days.slice(0, isExpanded ? undefined : COLLAPSED_DAY_COUNT).map((day) => (
           <DayRow key={day.date} day={day} today={week.today} onPress={() => onOpenDay(day.date)} />
@@ -176,7 +178,7 @@ function DayRow({ day, today, onPress }: { day: MealPlanDay; today: string; onPr
       accessibilityLabel={[formatLongDate(day.date), title, subtitle, status?.label]
         .filter(Boolean)
         .join(', ')}
-      leading={<TextDisc text={formatWeekday(day.date)} tone="muted" />}
+      leading={<DayPicture day={day} />}
       trailing={status ? <Chip {...status} /> : undefined}
       onPress={onPress}
     />

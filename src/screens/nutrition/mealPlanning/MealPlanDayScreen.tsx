@@ -11,6 +11,7 @@ import {
   DayStrip,
   ListRow,
   QueryView,
+  RecipePicture,
   RowGroup,
   Screen,
   SkeletonCards,
@@ -19,9 +20,10 @@ import { useMealPlanWeek } from '../../../hooks/nutrition/useMealPlanning';
 import { MEAL_SLOTS } from '../../../hooks/nutrition/useMeals';
 import { formatRelativeDay, listDates } from '../../../utils/dates';
 import { formatMacros } from '../../../utils/macros';
+import { getBatchLabel } from '../shared/batchLabels';
 import { formatMealSummary, SLOT_STYLES } from '../shared/mealLabels';
 import { CopyDaySheet } from './CopyDaySheet';
-import { describeMealProblem, describeMisses, getDayStatus } from './dayStatus';
+import { describeMealProblem, describeMisses, getDayStatus, getMealStatus } from './dayStatus';
 import { DraftMealSheet } from './DraftMealSheet';
 import { PublishButton } from './PublishButton';
 import { TargetComparison } from './TargetComparison';
@@ -80,7 +82,7 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
   }
 
   function renderSlot(slot: MealSlot) {
-    const { icon, tone } = SLOT_STYLES[slot];
+    const { icon } = SLOT_STYLES[slot];
     const meal = day.meals.find((other) => other.slot === slot);
     if (!meal) {
       return isEditable ? (
@@ -96,15 +98,16 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
       );
     }
     const problem = describeMealProblem(meal);
+    const mealStatus = getMealStatus(meal);
+    const lines = [formatMealSummary(meal), problem ?? formatMacros(meal), getBatchLabel(meal)?.label];
     return (
       <ListRow
         key={slot}
         title={meal.title}
-        subtitle={`${formatMealSummary(meal)}\n${problem ?? formatMacros(meal)}`}
+        subtitle={lines.filter(Boolean).join('\n')}
         subtitleTone={problem ? 'error' : 'muted'}
-        icon={icon}
-        iconTone={tone}
-        trailing={meal.isEaten ? <Chip label="Eaten" tone="primary" /> : undefined}
+        leading={<RecipePicture pictureId={meal.pictureId} size={56} />}
+        trailing={mealStatus ? <Chip {...mealStatus} /> : undefined}
         onPress={isEditable && !meal.isEaten ? () => editMeal(meal) : undefined}
       />
     );

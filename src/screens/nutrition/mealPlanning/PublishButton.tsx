@@ -4,7 +4,7 @@ import { Button, ErrorBanner, requestConfirmation, showToast } from '../../../co
 import { usePublishMealPlan } from '../../../hooks/nutrition/useMealPlanning';
 import { showErrorToast } from '../../../hooks/showErrorToast';
 import { formatShortDate } from '../../../utils/dates';
-import { formatDraftRange, useDraftVersion } from './draftChanges';
+import { describeGroceryImpact, formatDraftRange, useDraftVersion } from './draftChanges';
 
 interface PublishButtonProps {
   memberId: string;
@@ -25,9 +25,11 @@ function listHiddenEffects(week: MealPlanWeek, draft: MealPlanDraft): string[] {
       : [],
   );
   const isInsideWeek = draft.from >= week.from && draft.to <= week.to;
-  return isInsideWeek
-    ? swapNotes
-    : ['The whole draft is published, including its days outside this week.', ...swapNotes];
+  return [
+    ...(isInsideWeek ? [] : ['The whole draft is published, including its days outside this week.']),
+    ...(draft.groceryImpact ? [describeGroceryImpact(draft.groceryImpact)] : []),
+    ...swapNotes,
+  ];
 }
 
 export function PublishButton({ memberId, firstName, week, draft }: PublishButtonProps) {
@@ -41,7 +43,7 @@ export function PublishButton({ memberId, firstName, week, draft }: PublishButto
       (await requestConfirmation({
         title: `Publish ${formatDraftRange(draft)}?`,
         message: hiddenEffects.join(' '),
-        confirmLabel: 'Publish',
+        confirmLabel: draft.groceryImpact ? 'Replace and publish' : 'Publish',
       }));
     if (!isConfirmed) return;
     // A refetched week without a draft unmounts this button, with its banner and any `mutate` callback.

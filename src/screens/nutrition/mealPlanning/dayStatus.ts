@@ -1,7 +1,8 @@
-import type { DraftedMeal, MealPlanDay, TargetMiss } from '../../../api/generated';
+import type { DraftedMeal, MealPlanDay, MealPlanMeal, TargetMiss } from '../../../api/generated';
 import type { Tone } from '../../../theme';
 import { formatKcal } from '../../../utils/macros';
 import { formatNumber } from '../../../utils/numbers';
+import { DROPPED_STYLES } from '../shared/mealLabels';
 
 const NUTRIENT_UNITS: Record<TargetMiss['nutrient'], string> = {
   kcal: 'kcal',
@@ -39,4 +40,12 @@ export function getDayStatus(
   if (date >= today && meals.some(describeMealProblem)) return { label: 'Conflict', tone: 'error' };
   if (meals.length === 0 || !target) return null;
   return misses.length > 0 ? { label: 'Off target', tone: 'amber' } : { label: 'On target', tone: 'primary' };
+}
+
+/** What the member has done with `meal`; null while it is planned and uneaten. */
+export function getMealStatus({ isEaten, status }: MealPlanMeal): { label: string; tone: Tone } | null {
+  if (isEaten) return { label: 'Eaten', tone: 'primary' };
+  return status === 'planned'
+    ? null
+    : { label: DROPPED_STYLES[status].label, tone: DROPPED_STYLES[status].tone };
 }

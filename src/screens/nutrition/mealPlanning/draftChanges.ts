@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { getProblemCode } from '../../../api/apiProblem';
-import type { DraftedMeal, MealPlanWeek } from '../../../api/generated';
+import type { DraftedMeal, GroceryImpact, MealPlanWeek } from '../../../api/generated';
 import { formatDateRange, formatShortDate } from '../../../utils/dates';
 import { listFieldChanges, type FieldTexts } from '../../../utils/fieldChanges';
+import { formatCount } from '../../../utils/numbers';
 import { formatServings } from '../shared/mealLabels';
 
 type Draft = MealPlanWeek['draft'];
@@ -14,6 +15,15 @@ export function formatDraftRange({ from, to }: NonNullable<Draft>): string {
 
 export function describeMeal(meal: DraftedMeal | null | undefined): string {
   return meal ? `${meal.title}, ${formatServings(meal.servings)}` : 'no meal';
+}
+
+export function describeGroceryImpact({
+  replacedMealCount,
+  addedItemCount,
+  removedItemCount,
+}: GroceryImpact): string {
+  const meals = formatCount(replacedMealCount, 'meal');
+  return `This replaces ${meals} on her grocery list: ${formatCount(addedItemCount, 'item')} to add, and ${removedItemCount} no longer needed.`;
 }
 
 function describeDraft(draft: Draft): FieldTexts {

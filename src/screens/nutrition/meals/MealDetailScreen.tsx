@@ -1,22 +1,9 @@
-import type { StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import { useLayoutEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MealSlot } from '../../../api/generated';
-import {
-  AppText,
-  Button,
-  Card,
-  Chip,
-  CoverArt,
-  EmptyState,
-  QueryView,
-  Row,
-  Screen,
-  SkeletonCards,
-  SkeletonRows,
-  Stack,
-} from '../../../components';
+import { Button, EmptyState, QueryView, Row, Screen, SkeletonCards, SkeletonRows } from '../../../components';
 import {
   listDayMeals,
   setMealEaten,
@@ -26,19 +13,33 @@ import {
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { formatRelativeDay } from '../../../utils/dates';
-import { KcalSummary } from '../shared/KcalSummary';
-import { formatServings, SLOT_STYLES } from '../shared/mealLabels';
+import { BatchCard } from './BatchCard';
+import { DroppedMeal } from './DroppedMeal';
 import { FlaggedMealBanner } from './MealCard';
+import { LoveButton, MealChoices, RatingButtons } from './MealChoices';
+import { MealHero } from './MealHero';
 import { RecipeInstructions } from './RecipeInstructions';
 import { SwapSheet } from './SwapSheet';
 
 export function MealDetailScreen({ route }: StaticScreenProps<{ date: string; slot: MealSlot }>) {
+  const navigation = useNavigation();
   const query = useDaySummary(route.params.date);
-  const meal = query.data && listDayMeals(query.data).find(({ slot }) => slot === route.params.slot);
+  const day = query.data;
+  const meal = useMemo(
+    () => day && listDayMeals(day).find(({ slot }) => slot === route.params.slot),
+    [day, route.params.slot],
+  );
+
+  useLayoutEffect(() => {
+    const headerRight = () => (meal?.status === 'planned' ? <LoveButton meal={meal} /> : null);
+    navigation.setOptions({ title: formatRelativeDay(route.params.date), headerRight });
+  }, [navigation, meal, route.params.date]);
+
+  if (meal && meal.status !== 'planned') return <DroppedMeal meal={meal} status={meal.status} />;
   if (meal) return <MealDetail meal={meal} onRefreshDay={query.refetch} />;
   return (
     <Screen>
-      <QueryView query={query} skeleton={<SkeletonCards heights={[140, 96, 260]} />}>
+      <QueryView query={query} skeleton={<SkeletonCards heights={[220, 96, 260]} />}>
         {() => <EmptyState icon="restaurant" tone="muted" title="This meal is no longer in your plan" />}
       </QueryView>
     </Screen>
@@ -49,15 +50,12 @@ function MealDetail({ meal, onRefreshDay }: { meal: DayMeal; onRefreshDay: () =>
   const today = useLocalToday();
   const recipeQuery = usePlannedRecipe(meal);
   const [isSwapping, setIsSwapping] = useState(false);
-  const { label, icon } = SLOT_STYLES[meal.slot];
-  const prepMinutes = recipeQuery.data?.prepMinutes;
 
   const footer = (
     <Row>
       {meal.date >= today && !meal.isEaten && (
         <Button
           label="Swap"
-          icon="swap-horizontal"
           variant={meal.isFlagged ? 'primary' : 'secondary'}
           style={styles.action}
           onPress={() => setIsSwapping(true)}
@@ -76,29 +74,17 @@ function MealDetail({ meal, onRefreshDay }: { meal: DayMeal; onRefreshDay: () =>
 
   return (
     <Screen footer={footer} onRefresh={() => Promise.all([onRefreshDay(), recipeQuery.refetch()])}>
-      <CoverArt type="meal" icon={icon} height={140}>
-        <Stack gap={2} style={styles.title}>
-          <AppText variant="overline">{`${label} · ${formatRelativeDay(meal.date)}`}</AppText>
-          <AppText variant="title" role="heading">
-            {meal.title}
-          </AppText>
-        </Stack>
-      </CoverArt>
+      <MealHero meal={meal} />
       {meal.isFlagged && <FlaggedMealBanner isPast={meal.date < today} />}
-      <Card>
-        <KcalSummary macros={meal} />
-        <Row gap="xs" wrap>
-          {meal.isEaten && <Chip label="Eaten" icon="checkmark" tone="primary" />}
-          <Chip label={formatServings(meal.servings)} icon="restaurant-outline" />
-          {prepMinutes ? <Chip label={`${prepMinutes} min`} icon="time-outline" /> : null}
-        </Row>
-      </Card>
+      <BatchCard meal={meal} />
       <QueryView query={recipeQuery} skeleton={<SkeletonRows />}>
-        {(recipe) => <RecipeInstructions recipe={recipe} servings={meal.servings} />}
+        {(recipe) => <RecipeInstructions recipe={recipe} meal={meal} />}
       </QueryView>
+      <RatingButtons meal={meal} />
+      <MealChoices meal={meal} />
       <SwapSheet meal={meal} isVisible={isSwapping} onClose={() => setIsSwapping(false)} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ title: { marginRight: 64 }, action: { flexGrow: 1, flexShrink: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, flexShrink: 1 } });

@@ -1,16 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { DaySummary, PlannedMeal } from '../../../api/generated';
-import { AppText, EmptyState, QueryView, Screen, SkeletonCards } from '../../../components';
+import type { DaySummary } from '../../../api/generated';
+import { AppText, Button, EmptyState, QueryView, Row, Screen, SkeletonCards } from '../../../components';
 import { listDayMeals } from '../../../hooks/nutrition/useMeals';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { formatKcal, formatMacros, sumMacros } from '../../../utils/macros';
 import { DayPicker } from '../shared/DayPicker';
 import { NoMealsState } from '../shared/NoMealsState';
+import { EatingOutButton } from './EatingOutButton';
 import { MealCard } from './MealCard';
-import { SwapSheet } from './SwapSheet';
+import { isMealOpen } from './mealStatus';
+import { SmallerPortionOffer } from './SmallerPortionOffer';
 
 interface MealPlanSegmentProps {
   /** Undefined follows today, across midnight too. */
@@ -34,8 +37,8 @@ export function MealPlanSegment({ selectedDate, onSelectDate }: MealPlanSegmentP
   return (
     <Screen onRefresh={refetch}>
       <DayPicker date={date} anchorDate={today} onChange={selectDate} />
-      <QueryView query={query} skeleton={<SkeletonCards heights={[112, 112, 112, 112]} />}>
-        {(day) => <DayMeals day={day} isPast={date < today} onSelectDate={selectDate} />}
+      <QueryView query={query} skeleton={<SkeletonCards heights={[98, 98, 98, 98]} />}>
+        {(day) => <DayMeals day={day} today={today} onSelectDate={selectDate} />}
       </QueryView>
     </Screen>
   );
@@ -43,17 +46,16 @@ export function MealPlanSegment({ selectedDate, onSelectDate }: MealPlanSegmentP
 
 interface DayMealsProps {
   day: DaySummary;
-  isPast: boolean;
+  today: string;
   onSelectDate: (date: string) => void;
 }
 
-function DayMeals({ day, isPast, onSelectDate }: DayMealsProps) {
-  const [swappedMeal, setSwappedMeal] = useState<PlannedMeal | null>(null);
-  const [isSwapping, setIsSwapping] = useState(false);
+function DayMeals({ day, today, onSelectDate }: DayMealsProps) {
+  const navigation = useNavigation();
   const meals = listDayMeals(day);
 
   if (meals.length === 0) {
-    return isPast ? (
+    return day.date < today ? (
       <EmptyState
         icon="restaurant"
         tone="muted"
@@ -65,23 +67,28 @@ function DayMeals({ day, isPast, onSelectDate }: DayMealsProps) {
     );
   }
 
-  function startSwap(meal: PlannedMeal) {
-    setSwappedMeal(meal);
-    setIsSwapping(true);
-  }
-
-  const total = sumMacros(meals);
+  const total = sumMacros(meals.filter(({ status }) => status !== 'skipped'));
   return (
     <>
+      {day.date === today && <SmallerPortionOffer day={day} />}
       {meals.map((meal) => (
-        <MealCard key={`${meal.date}-${meal.slot}`} meal={meal} onSwap={() => startSwap(meal)} />
+        <MealCard key={`${meal.date}-${meal.slot}`} meal={meal} />
       ))}
+      <Row wrap>
+        <EatingOutButton meals={meals.filter(isMealOpen)} style={styles.action} />
+        <Button
+          label="Cooking this week"
+          variant="secondary"
+          size="small"
+          style={styles.action}
+          onPress={() => navigation.navigate('CookingWeek')}
+        />
+      </Row>
       <AppText variant="caption" tone="muted" align="center">
         {`Day total: ${formatKcal(total)} · ${formatMacros(total)}`}
       </AppText>
-      {swappedMeal && (
-        <SwapSheet meal={swappedMeal} isVisible={isSwapping} onClose={() => setIsSwapping(false)} />
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -1,18 +1,39 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { PlannedRecipe } from '../../../api/generated';
-import { AppText, Card, CardHeader, Row, RowGroup, TextDisc } from '../../../components';
+import { AppText, Card, CardHeader, Row, RowGroup, SegmentedControl, TextDisc } from '../../../components';
+import type { DayMeal } from '../../../hooks/nutrition/useMeals';
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
+import { countPortions, findBatch, findSourceMeal, sumBatchServings } from '../../../utils/batches';
 import { formatIngredientName, formatPortionAmount } from '../../../utils/ingredientAmounts';
+import { formatServings } from '../shared/mealLabels';
 
-/** The ingredients scaled to `servings`, then the steps. */
-export function RecipeInstructions({ recipe, servings }: { recipe: PlannedRecipe; servings: number }) {
+const SCALE_OPTIONS = [
+  { value: 'batch', label: 'Whole batch' },
+  { value: 'plate', label: 'Your plate' },
+] as const;
+
+/** The ingredients scaled to the batch of `meal` or to the member's plate, then the steps. */
+export function RecipeInstructions({ recipe, meal }: { recipe: PlannedRecipe; meal: DayMeal }) {
   const { units } = useAccount();
+  const [chosenScale, setChosenScale] = useState<'batch' | 'plate'>();
+  const batch = findBatch(meal);
+  const isShared = countPortions(batch) > 1;
+  const scale = chosenScale ?? (findSourceMeal(meal) ? 'plate' : 'batch');
+  const servings = isShared && scale === 'batch' ? sumBatchServings(batch) : meal.servings;
+  const plateShare = isShared
+    ? ` Your plate is ${Math.round((100 * meal.servings) / sumBatchServings(batch))}% of the batch.`
+    : '';
   return (
     <>
+      {isShared && <SegmentedControl options={SCALE_OPTIONS} value={scale} onChange={setChosenScale} />}
       <Card style={styles.ingredients}>
-        <CardHeader title="Ingredients" subtitle="For your portion, weighed before cooking" />
+        <CardHeader
+          title="Ingredients"
+          subtitle={`${formatServings(servings)}, weighed before cooking.${plateShare}`}
+        />
         <RowGroup variant="plain">
           {recipe.ingredients.map((ingredient, index) => (
             <Row key={index} accessible style={styles.ingredient}>

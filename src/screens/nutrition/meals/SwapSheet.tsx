@@ -1,14 +1,29 @@
 import { useState } from 'react';
 
 import type { MealOption, PlannedMeal } from '../../../api/generated';
-import { AppText, Button, EmptyState, QueryView, RowGroup, Sheet, showToast } from '../../../components';
+import {
+  AppText,
+  Button,
+  EmptyState,
+  QueryView,
+  RowGroup,
+  SegmentedControl,
+  Sheet,
+  showToast,
+} from '../../../components';
 import { useSwapMeal, useSwapOptions } from '../../../hooks/nutrition/useMeals';
 import { showErrorToast } from '../../../hooks/showErrorToast';
 import { useAccount } from '../../../hooks/useAccount';
+import { findSourceMeal, listLaterLeftovers } from '../../../utils/batches';
 import { formatNumber } from '../../../utils/numbers';
+import { describeMovedCooking, formatMealNames } from '../shared/batchLabels';
 import { MealOptionRow } from '../shared/MealOptionRow';
 
 const PAGE_SIZE = 10;
+const SCOPE_OPTIONS = [
+  { value: 'batch', label: 'Whole batch' },
+  { value: 'meal', label: 'Only this meal' },
+] as const;
 
 interface SwapSheetProps {
   meal: PlannedMeal;
@@ -24,19 +39,51 @@ export function SwapSheet({ meal, isVisible, onClose }: SwapSheetProps) {
       isVisible={isVisible}
       onClose={onClose}
     >
-      <SwapOptions meal={meal} onSwapped={onClose} />
+      <SwapScope meal={meal} onSwapped={onClose} />
     </Sheet>
   );
 }
 
-function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => void }) {
+interface SwapScopeProps {
+  meal: PlannedMeal;
+  onSwapped: () => void;
+}
+
+/** A meal that is cooked as a batch swaps with its leftovers, unless the member chooses otherwise. */
+function SwapScope({ meal, onSwapped }: SwapScopeProps) {
+  const [scope, setScope] = useState<'batch' | 'meal'>('batch');
+  const leftovers = findSourceMeal(meal) ? [] : listLaterLeftovers(meal);
+  const includesLeftovers = leftovers.length > 0 && scope === 'batch';
+  return (
+    <>
+      {leftovers.length > 0 && (
+        <>
+          <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setScope} />
+          <AppText variant="caption">
+            {includesLeftovers ? `Also changes ${formatMealNames(leftovers)}.` : describeMovedCooking(meal)}
+          </AppText>
+        </>
+      )}
+      <SwapOptions meal={meal} includesLeftovers={includesLeftovers} onSwapped={onSwapped} />
+    </>
+  );
+}
+
+function SwapOptions({
+  meal,
+  includesLeftovers,
+  onSwapped,
+}: SwapScopeProps & { includesLeftovers: boolean }) {
   const { id: memberId } = useAccount();
-  const query = useSwapOptions(meal);
+  const query = useSwapOptions(meal, includesLeftovers);
   const swap = useSwapMeal();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
 
   function createRequest({ recipeId, servings }: MealOption | PlannedMeal) {
-    return { path: { memberId, date: meal.date, slot: meal.slot }, body: { recipeId, servings } };
+    return {
+      path: { memberId, date: meal.date, slot: meal.slot },
+      body: { recipeId, servings, includesLeftovers },
+    };
   }
 
   function undoSwap() {
@@ -60,8 +107,12 @@ function SwapOptions({ meal, onSwapped }: { meal: PlannedMeal; onSwapped: () => 
         options.length === 0 ? (
           <EmptyState
             icon="swap-horizontal"
-            title="No swap fits this meal"
-            message="Ask your coach, and she'll find you something else."
+            title={includesLeftovers ? 'No swap fits the whole batch' : 'No swap fits this meal'}
+            message={
+              includesLeftovers
+                ? 'Try swapping only this meal.'
+                : "Ask your coach, and she'll find you something else."
+            }
           />
         ) : (
           <>

@@ -17,6 +17,8 @@ import { MealDetailScreen } from './MealDetailScreen';
 
 const MEAL_PATH = '/members/:memberId/meals/:date/:slot';
 
+const renderLunch = () =>
+  renderWithProviders(<MealDetailScreen route={{ params: { date: toLocalDate(), slot: 'lunch' } }} />);
 const renderMeals = (options = {}) =>
   renderWithProviders(<MealsScreen route={{ params: undefined }} />, options);
 
@@ -81,7 +83,6 @@ describe('meal plan', () => {
     await renderMeals();
 
     expect(await screen.findByText('Old lunch')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Swap lunch' })).toBeNull();
   });
 
   test('warns about a meal that conflicts with the exclusions', async () => {
@@ -112,16 +113,16 @@ describe('swap', () => {
     mockDays({ meals: [createPlannedMeal()] });
     mockApi('get', `${MEAL_PATH}/swap-options`, { minKcal: 468, maxKcal: 572, options: [option] });
     const requests = mockApi('put', MEAL_PATH, option);
-    const { user } = await renderMeals();
-    await user.press(await screen.findByRole('button', { name: 'Swap lunch' }));
+    const { user } = await renderLunch();
+    await user.press(await screen.findByRole('button', { name: 'Swap' }));
     await user.press(await screen.findByText('Turkey taco bowl'));
 
     await user.press(await screen.findByRole('button', { name: 'Undo' }));
 
     await waitFor(() =>
       expect(requests.map(({ body }) => body)).toEqual([
-        { recipeId: 'recipe-2', servings: 1.25 },
-        { recipeId: 'recipe-1', servings: 1 },
+        { recipeId: 'recipe-2', servings: 1.25, includesLeftovers: false },
+        { recipeId: 'recipe-1', servings: 1, includesLeftovers: false },
       ]),
     );
   });
@@ -139,8 +140,8 @@ describe('swap', () => {
       options: [option],
     });
     mockApi('put', MEAL_PATH, createProblemResponse(409, 'meal_swap_invalid'));
-    const { user } = await renderMeals();
-    await user.press(await screen.findByRole('button', { name: 'Swap lunch' }));
+    const { user } = await renderLunch();
+    await user.press(await screen.findByRole('button', { name: 'Swap' }));
 
     await user.press(await screen.findByText('Turkey taco bowl'));
 
@@ -162,12 +163,22 @@ describe('swap', () => {
   test('needs the network', async () => {
     mockDays({ meals: [createPlannedMeal()] });
     mockApi('get', `${MEAL_PATH}/swap-options`, createNetworkError());
-    const { user } = await renderMeals();
+    const { user } = await renderLunch();
 
-    await user.press(await screen.findByRole('button', { name: 'Swap lunch' }));
+    await user.press(await screen.findByRole('button', { name: 'Swap' }));
 
     expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
   });
+});
+
+test('meal detail offers no swap for an eaten meal', async () => {
+  const snapshot = createFoodLog({ plannedSlot: 'lunch', recipeId: 'recipe-1', servings: 1 });
+  mockDays({ meals: [createPlannedMeal()], foodLogs: [snapshot] });
+
+  await renderLunch();
+
+  await screen.findByRole('button', { name: 'Mark as not eaten' });
+  expect(screen.queryByRole('button', { name: 'Swap' })).toBeNull();
 });
 
 test('meal detail scales the ingredients to the member’s portion and units', async () => {
@@ -197,7 +208,7 @@ test('Today offers a tick for the next allowed meal, and none for a flagged one'
     createPlannedMeal(),
   ];
 
-  await renderWithProviders(<NextMealCard meals={meals} foodLogs={[]} />);
+  await renderWithProviders(<NextMealCard meals={meals} foodLogs={[]} target={null} />);
 
   expect(await screen.findByText(/^Breakfast has something you avoid/)).toBeOnTheScreen();
   expect(screen.getByRole('checkbox')).toHaveAccessibleName('Lemon chicken rice bowl eaten');

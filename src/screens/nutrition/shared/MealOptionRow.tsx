@@ -1,10 +1,11 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { MealOption } from '../../../api/generated';
-import { AppText, MacroChips, Row, Stack, Touchable } from '../../../components';
+import { AppText, Icon, MacroChips, RecipePicture, Row, Stack, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatIngredientName } from '../../../utils/ingredientAmounts';
+import { RATING_STYLES } from './cookingLabels';
 import { formatPortion } from './mealLabels';
 
 interface MealOptionRowProps {
@@ -16,9 +17,11 @@ interface MealOptionRowProps {
 
 export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRowProps) {
   const prepTime = option.prepMinutes ? `${option.prepMinutes} min · ` : '';
+  const ratingStyle = option.rating && RATING_STYLES[option.rating];
   return (
     <Touchable disabled={savingRecipeId !== undefined} onPress={onPress} style={styles.row}>
-      <Row>
+      <Row gap="md">
+        <RecipePicture pictureId={option.pictureId} size={60} />
         <Stack flex gap="xs">
           <Stack gap={1}>
             <AppText variant="bodyStrong">{option.title}</AppText>
@@ -31,6 +34,11 @@ export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRow
             <MacroChips {...option} />
           </Row>
         </Stack>
+        {ratingStyle && (
+          <View role="img" aria-label={`Rated ${ratingStyle.label}`}>
+            <Icon name={ratingStyle.icon} tone={ratingStyle.tone} size={18} />
+          </View>
+        )}
         {savingRecipeId === option.recipeId && <ActivityIndicator size={18} aria-label="Saving" />}
       </Row>
     </Touchable>
