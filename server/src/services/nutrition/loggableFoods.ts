@@ -14,6 +14,7 @@ const recipeTitlesQuery = definePreparedQuery('activeRecipeTitles', (db) =>
     .select({
       id: recipes.id,
       title: recipes.title,
+      pictureId: recipes.pictureId,
       proteinG: recipes.proteinG,
       carbsG: recipes.carbsG,
       fatG: recipes.fatG,
