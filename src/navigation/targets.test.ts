@@ -34,6 +34,7 @@ test.each([
   [{ kind: 'roster' }, '/roster'],
   [{ kind: 'member', memberId: ID }, `/members/${ID}`],
   [{ kind: 'member_plan', memberId: ID }, `/members/${ID}?tab=plan`],
+  [{ kind: 'member_exercises', memberId: ID }, `/members/${ID}/exercises`],
   [{ kind: 'member_program', memberId: ID }, `/members/${ID}/program`],
   [{ kind: 'member_thread', memberId: ID }, `/members/${ID}/messages`],
   [{ kind: 'member_check_in', memberId: ID, checkInId: OTHER_ID }, `/members/${ID}/check-ins/${OTHER_ID}`],

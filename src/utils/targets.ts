@@ -81,6 +81,7 @@ export function listTargetRoutes(target: Target): TargetRoute[] {
     case 'member_plan':
       return [{ kind: 'stack', name: 'MemberDetail', params: { memberId: target.memberId, tab: 'plan' } }];
     case 'member_exercises':
+      return [{ kind: 'stack', name: 'MemberExercises', params: { memberId: target.memberId } }];
     case 'member_program':
       return [{ kind: 'stack', name: 'MemberProgram', params: { memberId: target.memberId } }];
     case 'member_thread':

@@ -2,10 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
-import { getMemberCatalog, type Exercise, type PainReport } from '../../api/generated';
+import { getMemberCatalog, resolvePainReport, type Exercise, type PainReport } from '../../api/generated';
 import {
   getMemberCatalogOptions,
-  resolvePainReportMutation,
   saveExerciseAdjustmentMutation,
   saveTrainingProfileMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
@@ -66,6 +65,14 @@ export function useSaveExerciseAdjustment() {
   return useMutation({ ...saveExerciseAdjustmentMutation(), ...AWAITS_CATALOG });
 }
 
-export function useResolvePainReport() {
-  return useMutation({ ...resolvePainReportMutation(), ...AWAITS_CATALOG });
+export function useResolvePainReports(memberId: string) {
+  return useMutation({
+    ...AWAITS_CATALOG,
+    mutationFn: (reportIds: string[]) =>
+      Promise.all(
+        reportIds.map((painReportId) =>
+          resolvePainReport({ path: { memberId, painReportId }, throwOnError: true }),
+        ),
+      ),
+  });
 }

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import {
   getProgressSummaryOptions,
   getWeightTrendOptions,
+  listExerciseHistoryInfiniteOptions,
   listWorkoutDaysOptions,
   listWorkoutHistoryInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
@@ -20,6 +21,12 @@ export function useWeightTrend(memberId: string) {
 
 export function useWorkoutDays(memberId: string, range: { from: string; to: string }) {
   return useQuery(listWorkoutDaysOptions({ path: { memberId }, query: range }));
+}
+
+export function useExerciseHistory(memberId: string, exerciseId: string) {
+  return usePagedQuery(
+    listExerciseHistoryInfiniteOptions({ path: { memberId, exerciseId }, query: { limit: 100 } }),
+  );
 }
 
 /** With unsent edits and deletions applied. */

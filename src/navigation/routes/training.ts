@@ -1,10 +1,15 @@
 import { ContentEditorScreen } from '../../screens/training/content/ContentEditorScreen';
 import { ContentScreen } from '../../screens/training/content/ContentScreen';
+import { ExerciseEditorScreen } from '../../screens/training/exercises/ExerciseEditorScreen';
+import { ExercisesScreen } from '../../screens/training/exercises/ExercisesScreen';
+import { MemberExercisesScreen } from '../../screens/training/exercises/MemberExercisesScreen';
+import { TrainingSetupScreen } from '../../screens/training/exercises/TrainingSetupScreen';
 import { LibraryScreen } from '../../screens/training/library/LibraryScreen';
 import { PlayerScreen } from '../../screens/training/player/PlayerScreen';
 import { WorkoutLogEditorScreen } from '../../screens/training/player/WorkoutLogEditorScreen';
 import { MemberProgramScreen } from '../../screens/training/programs/MemberProgramScreen';
 import { TemplateEditorScreen } from '../../screens/training/programs/TemplateEditorScreen';
+import { ExerciseHistoryScreen } from '../../screens/training/progress/ExerciseHistoryScreen';
 import { ProgressScreen } from '../../screens/training/progress/ProgressScreen';
 import { RecordsScreen } from '../../screens/training/progress/RecordsScreen';
 import { StreakScreen } from '../../screens/training/progress/StreakScreen';
@@ -57,6 +62,12 @@ export const trainingRoutes = {
     path: 'members/:memberId/records',
     audiences: HISTORY_AUDIENCES,
   }),
+  ExerciseHistory: defineScreen({
+    component: ExerciseHistoryScreen,
+    title: '',
+    path: 'members/:memberId/records/:exerciseId',
+    audiences: HISTORY_AUDIENCES,
+  }),
   WorkoutHistory: defineScreen({
     component: WorkoutHistoryScreen,
     title: 'Workout history',
@@ -76,6 +87,30 @@ export const trainingRoutes = {
     title: '',
     path: 'content-editor/:contentId?',
     audiences: LEAD_AUDIENCES,
+  }),
+  Exercises: defineScreen({
+    component: ExercisesScreen,
+    title: 'Exercises',
+    path: 'exercises',
+    audiences: LEAD_AUDIENCES,
+  }),
+  ExerciseEditor: defineScreen({
+    component: ExerciseEditorScreen,
+    title: '',
+    path: 'exercise-editor/:exerciseId?',
+    audiences: LEAD_AUDIENCES,
+  }),
+  MemberExercises: defineScreen({
+    component: MemberExercisesScreen,
+    title: 'Exercises',
+    path: 'members/:memberId/exercises',
+    audiences: STAFF_AUDIENCES,
+  }),
+  TrainingSetup: defineScreen({
+    component: TrainingSetupScreen,
+    title: 'Training setup',
+    path: 'settings/training',
+    audiences: ['member'],
   }),
   TemplateEditor: defineScreen({
     component: TemplateEditorScreen,

@@ -39,6 +39,14 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('CookingPreferences')}
           />
         )}
+        {isEnrolledMember && (
+          <ListRow
+            icon="barbell"
+            title="Training setup"
+            subtitle="Equipment, weights and sore areas"
+            onPress={() => navigation.navigate('TrainingSetup')}
+          />
+        )}
       </RowGroup>
 
       <SectionHeader title="Preferences" />

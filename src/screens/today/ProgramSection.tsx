@@ -16,6 +16,7 @@ import {
 import { isItemCompleted, setItemCompleted } from '../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../hooks/useAccount';
 import { describeContent, getContentAppearance } from '../training/shared/contentLabels';
+import { describeProgramWeek } from '../training/shared/scheduleLabels';
 import { UpNextCard } from './UpNextCard';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
@@ -45,6 +46,11 @@ export const ProgramSection = memo(function ProgramSection({
 
   return (
     <>
+      {program.programWeek && (
+        <AppText variant="overline" tone="muted" numberOfLines={1}>
+          {`${describeProgramWeek(program.programWeek)} · ${program.programWeek.title}`}
+        </AppText>
+      )}
       {nextItem ? (
         <UpNextCard
           key={nextItem.id}

@@ -72,10 +72,14 @@ function rankBests(
 
 /**
  * Accumulates logs, oldest first, in memory that does not grow with their number. `catalog` supplies the current
- * `name` and `loadType`; an exercise that it lacks keeps those of its log.
+ * `name`, `loadType` and `demonstration`; an exercise that it lacks keeps those of its log.
  */
-export function createExerciseHistory(catalog: { id: string; name: string; loadType: LoadType }[]) {
-  const catalogById = new Map(catalog.map(({ id, name, loadType }) => [id, { name, loadType }]));
+export function createExerciseHistory(
+  catalog: { id: string; name: string; loadType: LoadType; demonstration: string | null }[],
+) {
+  const catalogById = new Map(
+    catalog.map(({ id, name, loadType, demonstration }) => [id, { name, loadType, demonstration }]),
+  );
   /** In the order of each exercise's latest log. */
   const summariesByKey = new Map<string, ExerciseSummary>();
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { WORKOUT_DAY_STATUSES } from '../../domain/training/streak.js';
 import { timestampSchema } from '../common.js';
-import { contentTypeSchema, workoutStyleSchema } from './content.js';
+import { contentTypeSchema, demonstrationSchema, workoutStyleSchema } from './content.js';
 import { loggedExerciseSchema, loggedSetSchema, workoutLogSchema } from './training.js';
 
 export const progressSummarySchema = z
@@ -41,6 +41,7 @@ const exerciseIdentityFields = loggedExerciseSchema.pick({
 export const exerciseSummarySchema = z
   .object({
     ...exerciseIdentityFields,
+    demonstration: demonstrationSchema.optional(),
     lastEntries: z
       .array(z.array(loggedSetSchema))
       .meta({ description: 'The sets in the latest log, for each entry that names the exercise.' }),

@@ -24,7 +24,7 @@ export function NeedsCard({ member: { id: memberId, needs }, onSelectTab }: Need
       case 'pain_report':
         return {
           subtitle: 'Swap it or talk it through',
-          onPress: () => navigation.navigate('MemberProgram', { memberId }),
+          onPress: () => navigation.navigate('MemberExercises', { memberId }),
         };
       case 'unanswered_message':
         return { subtitle: 'Open your chat', onPress: openThread };

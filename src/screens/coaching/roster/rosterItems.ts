@@ -29,7 +29,14 @@ const FILTERS = {
   atRisk: {
     label: 'At risk',
     matches: (member) =>
-      hasAnyNeed(member, ['fast_weight_loss', 'no_logs', 'adherence_drop', 'low_adherence', 'payment_grace']),
+      hasAnyNeed(member, [
+        'pain_report',
+        'fast_weight_loss',
+        'no_logs',
+        'adherence_drop',
+        'low_adherence',
+        'payment_grace',
+      ]),
   },
   onboarding: { label: 'Onboarding', matches: ({ status }) => status === 'onboarding' },
   lapsed: { label: 'Lapsed', matches: ({ status }) => status === 'lapsed' },

@@ -6,8 +6,10 @@ import {
   ChipGroup,
   EmptyState,
   IconButton,
+  ListRow,
   ListScreen,
   Row,
+  RowGroup,
   SearchField,
   Stack,
 } from '../../../components';
@@ -54,6 +56,19 @@ export function ContentItemsSegment() {
             onChange={selectFilter}
           />
         </Stack>
+      }
+      listHeader={
+        !isFiltered &&
+        !isArchive && (
+          <RowGroup>
+            <ListRow
+              icon="body"
+              title="Exercise catalog"
+              subtitle="Cues, tags and your own clips"
+              onPress={() => navigation.navigate('Exercises')}
+            />
+          </RowGroup>
+        )
       }
       renderItem={(item) => (
         <ContentRow

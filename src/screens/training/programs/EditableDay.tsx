@@ -1,8 +1,10 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 
-import type { ContentItem, ScheduledItem } from '../../../api/generated';
+import type { ContentItem, MemberCatalog, ScheduledItem } from '../../../api/generated';
 import { Chip, ChipGroup, IconButton, ListRow, SearchField, Sheet } from '../../../components';
 import { LIMITS } from '../../../utils/limits';
+import { findCatalogExercise } from '../../../utils/memberExercises';
+import { formatCount } from '../../../utils/numbers';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
 import { useLibrarySearch } from '../library/useLibrarySearch';
 import { ContentCover } from '../shared/ContentCover';
@@ -21,10 +23,27 @@ interface EditableDayProps extends Pick<ComponentProps<typeof DayCard>, 'title' 
   isReadOnly?: boolean;
   /** Shown above the choices, such as the member's injuries. */
   pickerNotice?: ReactNode;
+  /** The member's catalog, to mark the items whose exercises conflict. */
+  catalog?: MemberCatalog;
+}
+
+/** `2 exercises worth a look`, or an empty string. */
+function describeOpenConflicts({ exercises }: ContentItem, catalog: MemberCatalog | undefined): string {
+  const conflictCount = exercises.filter(
+    ({ exerciseId }) => findCatalogExercise(catalog, exerciseId)?.performed.openConflicts.length,
+  ).length;
+  return conflictCount > 0 ? `${formatCount(conflictCount, 'exercise')} worth a look` : '';
 }
 
 /** A day of a template or of a member's program, with controls to add and remove items. */
-export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...cardProps }: EditableDayProps) {
+export function EditableDay({
+  items,
+  onChange,
+  isReadOnly,
+  pickerNotice,
+  catalog,
+  ...cardProps
+}: EditableDayProps) {
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const dayItems = items ?? [];
   const addAction = { label: 'Add', icon: 'add', onPress: () => setIsPickerVisible(true) } as const;
@@ -45,7 +64,9 @@ export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...card
           <ListRow
             key={item.id}
             title={item.title}
-            subtitle={describeScheduledItem(item)}
+            subtitle={[describeScheduledItem(item), !item.isCompleted && describeOpenConflicts(item, catalog)]
+              .filter(Boolean)
+              .join('\n')}
             icon={getContentAppearance(item).icon}
             iconTone={getContentAppearance(item).tone}
             trailing={
@@ -79,6 +100,7 @@ export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...card
       >
         {pickerNotice}
         <ContentChoices
+          catalog={catalog}
           excludedItems={dayItems}
           onPick={(item) => pickItems([...dayItems, item])}
           onPickRest={items ? undefined : () => pickItems([])}
@@ -88,13 +110,13 @@ export function EditableDay({ items, onChange, isReadOnly, pickerNotice, ...card
   );
 }
 
-interface ContentChoicesProps {
+interface ContentChoicesProps extends Pick<EditableDayProps, 'catalog'> {
   excludedItems: DayItem[];
   onPick: (item: ContentItem) => void;
   onPickRest?: () => void;
 }
 
-function ContentChoices({ excludedItems, onPick, onPickRest }: ContentChoicesProps) {
+function ContentChoices({ catalog, excludedItems, onPick, onPickRest }: ContentChoicesProps) {
   const { filters, isFiltered, query, updateFilters } = useLibrarySearch();
   return (
     <>
@@ -131,9 +153,13 @@ function ContentChoices({ excludedItems, onPick, onPickRest }: ContentChoicesPro
             <ListRow
               key={item.id}
               title={item.title}
-              subtitle={[describeContent(item), item.exercises.map(({ name }) => name).join(', ')]
-                .join('\n')
-                .trim()}
+              subtitle={[
+                describeContent(item),
+                item.exercises.map(({ name }) => name).join(', '),
+                describeOpenConflicts(item, catalog),
+              ]
+                .filter(Boolean)
+                .join('\n')}
               leading={<ContentCover item={item} height={48} />}
               trailing={null}
               onPress={() => onPick(item)}

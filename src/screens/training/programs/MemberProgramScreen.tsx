@@ -10,6 +10,7 @@ import {
   QueryFallback,
   QueryView,
   Row,
+  RowGroup,
   Screen,
   showToast,
   SkeletonCards,
@@ -17,9 +18,11 @@ import {
   WeekPager,
 } from '../../../components';
 import { useMemberOverview } from '../../../hooks/coaching/useRoster';
+import { useMemberCatalog } from '../../../hooks/training/useMemberExercises';
 import { useSchedule } from '../../../hooks/training/useSchedule';
 import { addDaysToDate } from '../../../utils/dates';
 import { getFirstName } from '../../../utils/names';
+import { MemberExercisesRow } from '../exercises/MemberExercisesRow';
 import { describePause } from '../shared/scheduleLabels';
 import { EditableDay } from './EditableDay';
 import { HealthNotice } from './HealthNotice';
@@ -46,6 +49,7 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
   const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
   const from = addDaysToDate(today, dayOffset);
   const schedule = useSchedule(memberId, from);
+  const catalog = useMemberCatalog(memberId).data;
   const { hasEdits, findEdit, editDay, clearEdits, saveEdits, save, changes } = useProgramEdits(
     memberId,
     today,
@@ -85,7 +89,12 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
       {dayOffset < 0 ? (
         <Banner tone="blue" icon="time" message="Past days stay as they were." />
       ) : (
-        healthNotice
+        <>
+          {healthNotice}
+          <RowGroup>
+            <MemberExercisesRow memberId={memberId} />
+          </RowGroup>
+        </>
       )}
       <QueryView query={schedule} skeleton={SKELETON}>
         {(days) =>
@@ -96,6 +105,7 @@ function ProgramEditor({ member: { id: memberId, displayName, today, intake } }:
               isToday={day.date === today}
               pauseLabel={describePause(day)}
               items={findEdit(day.date)?.items ?? (day.isPlanned ? day.items : null)}
+              catalog={day.date < today ? undefined : catalog}
               pickerNotice={healthNotice}
               isReadOnly={day.date < today || save.isPending}
               onChange={(items) => editDay(day, items, days)}

@@ -19,7 +19,8 @@ import {
 import { useSchedule } from '../../../hooks/training/useSchedule';
 import { spacing } from '../../../theme';
 import { addDaysToDate, formatDateRange, formatWeekday } from '../../../utils/dates';
-import { describePause } from '../shared/scheduleLabels';
+import { MemberExercisesRow } from '../exercises/MemberExercisesRow';
+import { describePause, describeProgramWeek } from '../shared/scheduleLabels';
 import { MemberTemplateSheet } from './MemberTemplateSheet';
 
 interface ProgramCardProps {
@@ -35,12 +36,18 @@ export function ProgramCard({ memberId, firstName, today }: ProgramCardProps) {
   const schedule = useSchedule(memberId, today);
   const [isTemplateSheetVisible, setIsTemplateSheetVisible] = useState(false);
   const days = schedule.data;
+  const programWeek = days?.[0]?.programWeek;
 
   return (
     <Card>
       <CardHeader
         title="Workouts"
-        subtitle={formatDateRange(today, addDaysToDate(today, daysInWeek - 1))}
+        subtitle={[
+          formatDateRange(today, addDaysToDate(today, daysInWeek - 1)),
+          programWeek && describeProgramWeek(programWeek),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
         action={{ label: 'Edit days', onPress: () => navigation.navigate('MemberProgram', { memberId }) }}
       />
       {!days ? (
@@ -56,6 +63,7 @@ export function ProgramCard({ memberId, firstName, today }: ProgramCardProps) {
       ) : (
         <AppText variant="caption" tone="muted">{`${firstName} has no workouts planned this week.`}</AppText>
       )}
+      <MemberExercisesRow memberId={memberId} />
       <Button
         label="Apply a program"
         icon="calendar-outline"

@@ -1,16 +1,19 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
-import { AppText, EmptyState, ListRow, ListScreen } from '../../../components';
+import { AppText, EmptyState, Icon, ListRow, ListScreen, Row } from '../../../components';
 import { useExerciseSummaries } from '../../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
-import { formatRelativeDay } from '../../../utils/dates';
 import { formatSet } from '../../../utils/exerciseSets';
+import { describeRecord } from '../shared/exerciseLabels';
+import { ExerciseThumbnail } from '../shared/ExerciseThumbnail';
 
 export function RecordsScreen({ route }: StaticScreenProps<{ memberId: string }>) {
+  const { memberId } = route.params;
+  const navigation = useNavigation();
   const { units } = useAccount();
   const today = useMemberToday();
-  const query = useExerciseSummaries(route.params.memberId);
+  const query = useExerciseSummaries(memberId);
   const summaries =
     query.data && [...query.data].sort((first, second) => second.bestDate.localeCompare(first.bestDate));
   return (
@@ -18,16 +21,26 @@ export function RecordsScreen({ route }: StaticScreenProps<{ memberId: string }>
       query={query}
       items={summaries}
       variant="rows"
-      keyExtractor={({ name, measure }) => `${measure}:${name}`}
-      renderItem={({ name, measure, bestSet, bestDate }) => (
-        <ListRow
-          icon="trophy"
-          iconTone="amber"
-          title={name}
-          subtitle={formatRelativeDay(bestDate, today)}
-          trailing={<AppText variant="label">{formatSet(bestSet, measure, units)}</AppText>}
-        />
-      )}
+      keyExtractor={({ exerciseId, name, measure }) => exerciseId ?? `${measure}:${name}`}
+      renderItem={(summary) => {
+        const { exerciseId, name, measure, bestSet, demonstration } = summary;
+        return (
+          <ListRow
+            leading={<ExerciseThumbnail demonstration={demonstration} />}
+            title={name}
+            subtitle={describeRecord(summary, today)}
+            trailing={
+              <Row gap={4}>
+                <AppText variant="label">{formatSet(bestSet, measure, units)}</AppText>
+                {exerciseId && <Icon name="chevron-forward" size={18} tone="muted" />}
+              </Row>
+            }
+            onPress={
+              exerciseId ? () => navigation.navigate('ExerciseHistory', { memberId, exerciseId }) : undefined
+            }
+          />
+        );
+      }}
       emptyState={
         <EmptyState
           icon="trophy"

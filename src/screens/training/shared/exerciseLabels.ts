@@ -1,4 +1,11 @@
-import type { ExerciseConflict, Joint, LoadType, MovementPattern } from '../../../api/generated';
+import type {
+  ExerciseConflict,
+  ExerciseSummary,
+  Joint,
+  LoadType,
+  MovementPattern,
+} from '../../../api/generated';
+import { formatRelativeDay } from '../../../utils/dates';
 import type { CatalogExercise } from '../../../utils/memberExercises';
 import { describeEquipment, EQUIPMENT_LABELS } from './contentLabels';
 
@@ -46,6 +53,21 @@ export function describeJoints(joints: Joint[]): string {
 /** `Lunge · Dumbbells, Bench`. */
 export function describeCatalogExercise({ pattern, equipment }: CatalogExercise): string {
   return pattern ? `${PATTERN_LABELS[pattern]} · ${describeEquipment(equipment)}` : 'Not tagged yet';
+}
+
+const RECORD_LOAD_NOTES: Partial<Record<LoadType, string>> = {
+  per_hand: 'per hand',
+  assisted: 'least assistance',
+};
+
+/** `Yesterday · per hand`. */
+export function describeRecord(
+  { bestDate, bestSet, loadType = 'total' }: ExerciseSummary,
+  today: string,
+): string {
+  return [formatRelativeDay(bestDate, today), bestSet.loadKg && RECORD_LOAD_NOTES[loadType]]
+    .filter(Boolean)
+    .join(' · ');
 }
 
 const isJoint = (conflict: ExerciseConflict): conflict is Joint => conflict in JOINT_LABELS;

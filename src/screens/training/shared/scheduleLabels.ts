@@ -1,4 +1,4 @@
-import type { PauseReason, ScheduleDay, ScheduledItem } from '../../../api/generated';
+import type { PauseReason, ProgramWeek, ScheduleDay, ScheduledItem } from '../../../api/generated';
 import type { Option } from '../../../components';
 import { formatShortDate, formatWeekday } from '../../../utils/dates';
 import { describeContent } from './contentLabels';
@@ -22,4 +22,8 @@ export function describeScheduledItem(
   const origin = item.movedFromDate;
   const moveLine = origin ? `\nMoved from ${formatWeekday(origin)}, ${formatShortDate(origin)}` : '';
   return describeContent(item) + moveLine;
+}
+
+export function describeProgramWeek({ weekNumber, weekCount }: ProgramWeek): string {
+  return `Week ${weekNumber} of ${weekCount}`;
 }
