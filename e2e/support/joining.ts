@@ -27,6 +27,8 @@ export async function submitIntake(page: Page) {
   await pressButton(page, 'Continue');
   await chooseAndContinue(page, 'Lightly active');
   await chooseAndContinue(page, 'Beginner');
+  await page.getByRole('checkbox', { name: 'Dumbbells' }).click();
+  await pressButton(page, 'Continue');
   await expect(page.getByLabel('Injuries or pain')).toBeVisible();
   await pressButton(page, 'Continue');
   await expect(page.getByText('What stays off your plate?')).toBeVisible();

@@ -20,6 +20,7 @@ import { drawNumber, listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 import { DEMO_HISTORY_DAYS, type DemoMember } from './people.js';
 import { type DemoExercise, LIBRARY, type LibraryKey, TEMPLATES } from './training/library.js';
+import { seedMemberExercises } from './training/memberExercises.js';
 
 type ContentIds = Record<LibraryKey, string>;
 
@@ -171,4 +172,5 @@ export const seedTraining: DemoSeed = async (context, { membersWithHistory }) =>
   const contentIds = await seedLibrary(context);
   await seedTemplates(context, contentIds);
   for (const member of membersWithHistory) await seedProgram(context, member, contentIds);
+  await seedMemberExercises(context, membersWithHistory);
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_TARGET } from '../../dev/factories/coaching.js';
+import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import { getTarget } from '../coaching/fixtures.js';
 import { createRecipeInput } from '../nutrition/fixtures.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
@@ -7,6 +8,7 @@ import { getDate } from '../training/scheduleRequests.js';
 import { getBody, prepareRequest } from './requests.js';
 
 const LOG_FIELDS = { date: TODAY, updatedAt: START_TIME, isDeleted: false };
+const LUNGE_ID = getBuiltInExercise('reverseLunge').id;
 const FOOD_FIELDS = { ...LOG_FIELDS, name: 'Toast', proteinG: 5, carbsG: 20, fatG: 2 };
 
 const getWeek = ({ admin, member }) => getBody(admin, `${member.path}/meal-plan`, { from: TODAY });
@@ -38,6 +40,46 @@ const createCheckIn = (id = randomUUID()) => ({
 
 /** Targets, meals, recipes, programs, check-ins and logs. */
 export const PLAN_ACTIONS = {
+  async adjustExercise({ admin, coach, member, pick }) {
+    const version = (await getBody(admin, `${member.path}/exercises`)).adjustments?.[0]?.version;
+    const substituteId = getBuiltInExercise(pick(['gluteBridge', 'hipThrust'])).id;
+    return prepareRequest(coach, 'put', `${member.path}/exercises/${LUNGE_ID}/adjustment`, {
+      substituteId,
+      loadKg: null,
+      cue: '',
+      acceptedConflicts: [],
+      version,
+    });
+  },
+  async saveTrainingProfile({ admin, member, pick }) {
+    const version = (await getBody(admin, `${member.path}/exercises`)).profile?.version;
+    return prepareRequest(member, 'put', `${member.path}/training-profile`, {
+      equipment: [],
+      dumbbellsKg: [],
+      kettlebellsKg: [],
+      soreAreas: [pick(['knee', 'hip'])],
+      version,
+    });
+  },
+  reportPain: ({ member }) =>
+    prepareRequest(member, 'put', `${member.path}/pain-reports/${member.id}`, {
+      ...LOG_FIELDS,
+      exerciseId: LUNGE_ID,
+      area: 'knee',
+      note: '',
+    }),
+  resolvePainReport: ({ coach, member }) =>
+    prepareRequest(coach, 'put', `${member.path}/pain-reports/${member.id}/resolution`),
+  async renameExercise({ admin, pick }) {
+    const exercise = (await getBody(admin, '/exercises')).find?.(({ id }) => id === LUNGE_ID);
+    return (
+      exercise &&
+      prepareRequest(admin, 'put', `/exercises/${LUNGE_ID}`, {
+        ...exercise,
+        name: pick(['Back lunge', 'Rear lunge']),
+      })
+    );
+  },
   async saveTarget(participants) {
     const { coach, member, pick } = participants;
     return prepareRequest(

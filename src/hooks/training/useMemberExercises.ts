@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 
@@ -8,6 +8,7 @@ import {
   saveExerciseAdjustmentMutation,
   saveTrainingProfileMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
+import { createQueryKey } from '../../api/queryKeys';
 import { showToast } from '../../components';
 import { useIsOffline } from '../../stores/connectivity';
 import { toLocalDate } from '../../utils/dates';
@@ -57,8 +58,14 @@ export async function reportPain(fields: Pick<PainReport, 'exerciseId' | 'area' 
 
 const AWAITS_CATALOG = { meta: { awaitedOperations: ['getMemberCatalog' as const] } };
 
+/** Refetches only the catalog, because an account refetched during the intake's submission would be stale. */
 export function useSaveTrainingProfile() {
-  return useMutation(saveTrainingProfileMutation());
+  const queryClient = useQueryClient();
+  return useMutation({
+    ...saveTrainingProfileMutation(),
+    meta: { skipsInvalidation: true },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: createQueryKey('getMemberCatalog') }),
+  });
 }
 
 export function useSaveExerciseAdjustment() {

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { getProblemCode } from '../../api/apiProblem';
 import {
   AppText,
   ErrorBanner,
@@ -16,8 +17,10 @@ import {
 } from '../../components';
 import { useRequestConfirmationCode } from '../../hooks/accounts/useEmailAddress';
 import { useSaveIntake } from '../../hooks/onboarding/useOnboarding';
+import { useSaveTrainingProfile } from '../../hooks/training/useMemberExercises';
 import { useAccount, useUpdateAccount } from '../../hooks/useAccount';
 import { EmailConfirmation } from '../accounts/email/EmailConfirmation';
+import { EMPTY_TRAINING_SETUP } from '../training/exercises/TrainingSetupFields';
 import { changeFormUnits, createEmptyIntakeValues, useIntakeForm } from './intakeForm';
 import { UNIT_OPTIONS } from './intakeOptions';
 import { INTAKE_STEPS } from './intakeSteps';
@@ -45,6 +48,10 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
   const conflict = useIntakeConflict(form, undefined);
   const { discardDraft } = useIntakeDraftSync(form, draft, stepIndex);
   const saveIntake = useSaveIntake(discardDraft);
+  const saveTrainingProfile = useSaveTrainingProfile();
+  // An edit conflict means that another device has submitted the intake. That device's profile is kept.
+  const profileError =
+    getProblemCode(saveTrainingProfile.error) === 'edit_conflict' ? null : saveTrainingProfile.error;
   const requestCode = useRequestConfirmationCode();
   const [hasOpenedConfirmation, setHasOpenedConfirmation] = useState(false);
   const isConfirmingEmail = hasOpenedConfirmation && account.emailStatus !== 'confirmed';
@@ -80,9 +87,17 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
         { path: { memberId: account.id }, body: { ...answers, version: conflict.base?.version } },
         { onError: conflict.handleSaveError },
       );
+    const sendAnswers = () =>
+      saveTrainingProfile.mutate(
+        { path: { memberId: account.id }, body: form.getValues('trainingSetup') ?? EMPTY_TRAINING_SETUP },
+        {
+          onSuccess: sendIntake,
+          onError: (error) => getProblemCode(error) === 'edit_conflict' && sendIntake(),
+        },
+      );
     // In parallel, the account in the units response could arrive last and reopen an empty intake.
-    if (units === account.units) sendIntake();
-    else updateAccount.mutate({ body: { units } }, { onSuccess: sendIntake });
+    if (units === account.units) sendAnswers();
+    else updateAccount.mutate({ body: { units } }, { onSuccess: sendAnswers });
   });
 
   async function finishIntake() {
@@ -124,13 +139,18 @@ function IntakeWizard({ draft }: { draft: IntakeDraft }) {
       footer={
         <>
           <ErrorBanner
-            error={requestCode.error ?? updateAccount.error ?? saveIntake.error}
+            error={requestCode.error ?? updateAccount.error ?? profileError ?? saveIntake.error}
             changes={conflict.changes}
           />
           <StepButtons
             label={isLastStep ? 'Finish' : 'Continue'}
             onPress={isLastStep ? finishIntake : advanceStep}
-            isLoading={requestCode.isPending || updateAccount.isPending || saveIntake.isPending}
+            isLoading={
+              requestCode.isPending ||
+              updateAccount.isPending ||
+              saveTrainingProfile.isPending ||
+              saveIntake.isPending
+            }
             onBack={stepIndex > 0 ? goBack : undefined}
           />
         </>

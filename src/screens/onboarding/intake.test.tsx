@@ -24,6 +24,11 @@ const INTAKE = {
   dislikedIngredients: ['Olives', 'blue cheese'],
 };
 
+let profileRequests;
+beforeEach(() => {
+  profileRequests = mockApi('put', '/members/:memberId/training-profile', {});
+});
+
 const pressButton = (user, name) => user.press(screen.getByRole('button', { name }));
 
 async function submitChoice(user, name) {
@@ -65,12 +70,23 @@ async function finishFromBodyStep(user) {
   await pressButton(user, 'Continue');
   await submitChoice(user, /Lightly active/);
   await submitChoice(user, /Beginner/);
+  await user.press(await screen.findByRole('checkbox', { name: 'Knee' }));
+  await pressButton(user, 'Continue');
   await pressButton(user, 'Continue');
   await user.press(await screen.findByRole('checkbox', { name: 'Dairy' }));
   await user.paste(screen.getByLabelText(/Ingredients I dislike/), ' Olives,, blue cheese, ');
   await pressButton(user, 'Continue');
   await pressButton(user, 'Finish');
 }
+
+test('the intake saves the training setup through its own operation', async () => {
+  const intakeRequests = mockApi('put', INTAKE_PATH, ONBOARDING);
+
+  await submitCompleteIntake();
+
+  await waitFor(() => expect(intakeRequests).toHaveLength(1));
+  expect(profileRequests).toMatchObject([{ body: { equipment: [], soreAreas: ['knee'] } }]);
+});
 
 describe('IntakeScreen with an unconfirmed address', () => {
   async function finishAnswers() {

@@ -17,6 +17,7 @@ import {
   convertToFeetAndInches,
   createQuantitySchema,
 } from '../../utils/units';
+import type { TrainingSetup } from '../training/exercises/TrainingSetupFields';
 
 const fields = zIntakeInput.shape;
 
@@ -96,14 +97,24 @@ function createIntakeSchema(units: UnitSystem, exactMeasurements: ExactMeasureme
       experienceLevel: createChoiceSchema(fields.experienceLevel),
       injuries: fields.injuries,
       isPregnantOrBreastfeeding: fields.isPregnantOrBreastfeeding,
+      trainingSetup: z.custom<TrainingSetup>().optional(),
       exclusions: fields.exclusions,
       dislikedIngredients: dislikedIngredientsSchema,
     })
-    .transform(({ units: _units, exactMeasurements: _exact, height, weight, ...answers }): IntakeInput => ({
-      ...answers,
-      heightCm: height,
-      startWeightKg: weight,
-    }));
+    .transform(
+      ({
+        units: _units,
+        exactMeasurements: _exact,
+        trainingSetup: _setup,
+        height,
+        weight,
+        ...answers
+      }): IntakeInput => ({
+        ...answers,
+        heightCm: height,
+        startWeightKg: weight,
+      }),
+    );
 }
 
 export type IntakeValues = z.input<ReturnType<typeof createIntakeSchema>>;

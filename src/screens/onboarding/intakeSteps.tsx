@@ -1,5 +1,5 @@
 import type { ComponentType } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -16,6 +16,7 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
 import { CookingPreferencesFields } from '../nutrition/cooking/CookingPreferencesFields';
 import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
+import { EMPTY_TRAINING_SETUP, TrainingSetupFields } from '../training/exercises/TrainingSetupFields';
 import { DislikeMatches } from './DislikeMatches';
 import {
   dislikedIngredientsSchema,
@@ -105,6 +106,18 @@ function HealthFields({ control }: StepFieldsProps) {
   );
 }
 
+function TrainingFields({ control }: StepFieldsProps) {
+  const units = useWatch({ control, name: 'units' });
+  const { field } = useController({ control, name: 'trainingSetup' });
+  return (
+    <TrainingSetupFields
+      units={units}
+      value={field.value ?? EMPTY_TRAINING_SETUP}
+      onChange={field.onChange}
+    />
+  );
+}
+
 function FoodFields({ control }: StepFieldsProps) {
   const dislikesText = useDebouncedValue(useWatch({ control, name: 'dislikedIngredients' }), TYPING_PAUSE_MS);
   const dislikes = dislikedIngredientsSchema.safeParse(dislikesText).data ?? [];
@@ -177,6 +190,13 @@ export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
         options={EXPERIENCE_OPTIONS}
       />
     ),
+  },
+  {
+    name: 'Training setup',
+    question: 'What do you train with?',
+    explanation: 'Having nothing is fine. Your workouts will fit what you have.',
+    fieldNames: [],
+    Fields: TrainingFields,
   },
   {
     name: 'Health',

@@ -8,8 +8,8 @@ const createLog = (id, sets, name = 'Goblet squat') => ({
   exercises: [identifyExercise({ name, measure: 'reps', sets })],
 });
 
-function summarizeExercises(logs) {
-  const history = createExerciseHistory([]);
+function summarizeExercises(logs, catalog = []) {
+  const history = createExerciseHistory(catalog);
   const records = logs.flatMap(history.addLog);
   return { records, summaries: history.listSummaries() };
 }
@@ -27,6 +27,18 @@ describe('createExerciseHistory', () => {
     expect(
       listRecordLogIds([baseline, createLog('next', [{ loadKg: 18, reps: 10 }], 'GOBLET Squat')]),
     ).toEqual(['next']);
+  });
+
+  test('takes the lightest set as the best of an assisted exercise', () => {
+    const catalog = [
+      { id: baseline.exercises[0].exerciseId, name: 'Assisted pull-up', loadType: 'assisted' },
+    ];
+    const next = createLog(
+      'next',
+      [20, 12].map((loadKg) => ({ loadKg, reps: 10 })),
+    );
+
+    expect(summarizeExercises([baseline, next], catalog).records).toMatchObject([{ set: { loadKg: 12 } }]);
   });
 
   test('keeps the best set while the last sets follow the newest log', () => {

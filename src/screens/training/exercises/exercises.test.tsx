@@ -1,0 +1,136 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { MEMBER_ID } from '../../../../test/factories/accounts';
+import { createMemberCatalog, createPersonalizedExercise } from '../../../../test/factories/training';
+import { createProblemResponse, mockApi } from '../../../../test/mockApi';
+import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { ExerciseEditorScreen } from './ExerciseEditorScreen';
+import { MemberExercisesScreen } from './MemberExercisesScreen';
+import { TrainingSetupScreen } from './TrainingSetupScreen';
+
+const CATALOG_PATH = '/members/:memberId/exercises';
+const bridge = createPersonalizedExercise({ name: 'Glute bridge', loadType: 'none', isScheduled: false });
+
+const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+
+async function waitForBody(requests, index = 0) {
+  await waitFor(() => expect(requests).toHaveLength(index + 1));
+  return requests[index].body;
+}
+
+describe('MemberExercisesScreen', () => {
+  async function renderExercises(squatFields, catalogFields = {}) {
+    const squat = createPersonalizedExercise({ alternativeIds: [bridge.id], ...squatFields });
+    mockApi('get', '/members/:memberId/overview', {
+      id: MEMBER_ID,
+      displayName: 'Maya',
+      today: '2027-01-11',
+    });
+    mockApi('get', CATALOG_PATH, createMemberCatalog({ exercises: [squat, bridge], ...catalogFields }));
+    const requests = mockApi('put', `${CATALOG_PATH}/:exerciseId/adjustment`);
+    await renderWithProviders(<MemberExercisesScreen route={{ params: { memberId: MEMBER_ID } }} />);
+    return requests;
+  }
+
+  test('keeping an exercise accepts the conflicts that it shows', async () => {
+    const requests = await renderExercises({ conflicts: ['knee'] });
+
+    await pressControl('button', /Goblet squat.*Loads her knee/);
+    await pressControl('button', 'Save');
+
+    expect(await waitForBody(requests)).toMatchObject({ substituteId: null, acceptedConflicts: ['knee'] });
+  });
+
+  test('a cue for an exercise replaced for pregnancy keeps the replacement', async () => {
+    const performed = { exerciseId: bridge.id, reason: 'pregnancy', openConflicts: [] };
+    const requests = await renderExercises({ conflicts: ['pregnancy'], performed });
+
+    await pressControl('button', /She does Glute bridge instead/);
+    fireEvent.changeText(await screen.findByLabelText(/Your cue/), 'Slowly');
+    await pressControl('button', 'Save');
+
+    expect(await waitForBody(requests)).toMatchObject({ substituteId: bridge.id, acceptedConflicts: [] });
+  });
+
+  test('a substitution resolves the pain report of its exercise', async () => {
+    const report = {
+      id: 'report-1',
+      exerciseId: createPersonalizedExercise().id,
+      date: '2027-01-11',
+      area: 'knee',
+      note: '',
+    };
+    const resolutions = mockApi('put', '/members/:memberId/pain-reports/:reportId/resolution');
+    await renderExercises({ conflicts: ['pain'] }, { painReports: [report] });
+
+    await pressControl('button', 'Adjust Goblet squat');
+    await pressControl('radio', /Glute bridge/);
+    await pressControl('button', 'Save and resolve');
+
+    await screen.findByText('Glute bridge replaces it in every workout');
+    expect(resolutions).toMatchObject([{ params: { reportId: 'report-1' } }]);
+  });
+});
+
+describe('TrainingSetupScreen', () => {
+  const profile = {
+    equipment: ['dumbbells'],
+    dumbbellsKg: [4],
+    kettlebellsKg: [],
+    soreAreas: [],
+    version: 'version-1',
+  };
+
+  async function renderSetup(reply) {
+    mockApi('get', CATALOG_PATH, createMemberCatalog({ profile }));
+    const requests = mockApi('put', '/members/:memberId/training-profile', reply);
+    await renderWithProviders(<TrainingSetupScreen />);
+    return requests;
+  }
+
+  test('adds a typed size with a decimal comma', async () => {
+    const requests = await renderSetup(profile);
+
+    fireEvent.changeText(await screen.findByLabelText(/Another dumbbell size/), '2,5');
+    await pressControl('button', 'Add dumbbell size');
+    await pressControl('button', 'Save changes');
+
+    expect((await waitForBody(requests)).dumbbellsKg).toEqual([2.5, 4]);
+  });
+
+  test("keeps another device's sore area after an edit conflict", async () => {
+    const requests = await renderSetup(createProblemResponse(409, 'edit_conflict'));
+    await pressControl('checkbox', 'Wrist');
+    mockApi(
+      'get',
+      CATALOG_PATH,
+      createMemberCatalog({ profile: { ...profile, soreAreas: ['knee'], version: 'version-2' } }),
+    );
+
+    await pressControl('button', 'Save changes');
+    await screen.findByText(/Sore areas: Knee/);
+    await pressControl('button', 'Save changes');
+
+    expect(await waitForBody(requests, 1)).toMatchObject({
+      soreAreas: ['knee', 'wrist'],
+      version: 'version-2',
+    });
+  });
+});
+
+test('ExerciseEditorScreen saves one cue for each typed line', async () => {
+  mockApi('get', '/exercises', [bridge]);
+  const requests = mockApi('put', '/exercises/:exerciseId', bridge);
+  await renderWithProviders(<ExerciseEditorScreen route={{ params: undefined }} />);
+
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Skater');
+  fireEvent.changeText(screen.getByLabelText(/Cues/), 'Land softly.\r\n\n Chest up. ');
+  await pressControl('radio', 'Lunge');
+  await pressControl('button', 'Add to the catalog');
+
+  expect(await waitForBody(requests)).toMatchObject({
+    name: 'Skater',
+    cues: ['Land softly.', 'Chest up.'],
+    suitsPregnancy: false,
+  });
+});
