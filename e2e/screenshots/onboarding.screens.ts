@@ -19,6 +19,9 @@ test('intake', async ({ openDemo, capture }) => {
   await captureAndContinue('intake-activity');
   await page.getByRole('radio', { name: 'Beginner' }).click();
   await captureAndContinue('intake-experience');
+  await page.getByRole('checkbox', { name: 'Dumbbells' }).click();
+  await page.getByRole('checkbox', { name: '15', exact: true }).click();
+  await captureAndContinue('intake-training');
   await captureAndContinue('intake-health');
   await page.getByRole('checkbox', { name: 'Dairy' }).click();
   await captureAndContinue('intake-food');

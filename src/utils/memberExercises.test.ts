@@ -52,6 +52,20 @@ test('a superset ends where its last entry is left out', () => {
   ]);
 });
 
+test('a replacement for pregnancy does not repeat an exercise of the workout', () => {
+  const birdDog = createPersonalizedExercise({ name: 'Bird dog' });
+  const performed = { exerciseId: wallSit.id, reason: 'pregnancy' };
+  const squat = createPersonalizedExercise({ performed, alternativeIds: [wallSit.id, birdDog.id] });
+
+  const exercises = personalize(
+    [createExercise(), createExercise({ name: 'Wall sit' })],
+    {},
+    { exercises: [squat, wallSit, birdDog] },
+  );
+
+  expect(exercises.map(({ name }) => name)).toEqual(['Bird dog', 'Wall sit']);
+});
+
 test('each alternative has its own proposal', () => {
   const [{ alternatives }] = personalize([createExercise()], { alternativeIds: [wallSit.id] });
 

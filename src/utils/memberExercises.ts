@@ -126,9 +126,32 @@ function listAlternatives(
     .map((alternative) => attachProposal(alternative, [alternative], data));
 }
 
+/** Where a replacement for pregnancy would repeat another exercise of the workout, takes an unused alternative. */
+function resolveWorkout(
+  entries: Exercise[],
+  catalog: MemberCatalog | undefined,
+): (ResolvedExercise | undefined)[] {
+  const workout = entries.map((entry) => resolveExercise(entry, catalog));
+  entries.forEach((entry, index) => {
+    const resolved = workout[index];
+    const isUsed = (exerciseId: string) =>
+      workout.some(
+        (other, otherIndex) =>
+          other?.exerciseId === exerciseId &&
+          entries[otherIndex]?.exerciseId !== entry.exerciseId &&
+          (otherIndex < index || other.replaces?.reason !== 'pregnancy'),
+      );
+    if (resolved?.replaces?.reason !== 'pregnancy' || !isUsed(resolved.exerciseId)) return;
+    const unusedId = findCatalogExercise(catalog, entry.exerciseId)?.alternativeIds.find((id) => !isUsed(id));
+    const alternative = findCatalogExercise(catalog, unusedId ?? null);
+    if (alternative) workout[index] = replaceExercise(entry, alternative, alternative.performed, 'pregnancy');
+  });
+  return workout;
+}
+
 /** Applies the member's replacements, cues and progression to the `entries` of a workout. */
 export function personalizeExercises(entries: Exercise[], data: MemberData): MemberExercise[] {
-  const resolvedEntries = entries.map((entry) => resolveExercise(entry, data.catalog));
+  const resolvedEntries = resolveWorkout(entries, data.catalog);
   const workout = resolvedEntries.flatMap((resolved, index) => {
     if (!resolved) return [];
     // A superset ends early when its last entries are left out.

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { insertMedia } from '../../dev/factories/media.js';
+import { getSampleUrl, insertMedia } from '../../dev/factories/media.js';
 import { createPrescription, insertContentItem, insertWorkoutLog } from '../../dev/factories/training.js';
 import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import { loadExercises } from '../../src/db/loadExercises.js';
@@ -11,6 +11,8 @@ import { startTestServer } from '../support/testServer.js';
 const { context, db, createMember, createStaff } = await startTestServer();
 const lead = await createStaff('lead');
 
+const insertVideo = () =>
+  insertMedia(context, { kind: 'content_video', source: getSampleUrl('library/lowerBody.mp4') });
 const findExercise = async (key) =>
   (await lead.api.get('/exercises')).body.find(({ id }) => id === getBuiltInExercise(key).id);
 
@@ -52,14 +54,14 @@ describe('saving an exercise', () => {
   });
 
   test("refuses a content item's video as a clip", async () => {
-    const videoId = await insertMedia(context, { kind: 'content_video' });
+    const videoId = await insertVideo();
     await insertContentItem(context, { videoId });
 
     expect((await editExercise('pushUp', { clipId: videoId })).body.code).toBe('media_not_ready');
   });
 
   test('a member can play an attached clip', async () => {
-    const clipId = await insertMedia(context, { kind: 'content_video' });
+    const clipId = await insertVideo();
     await editExercise('birdDog', { clipId });
 
     expect((await (await createMember()).api.get(`/media/${clipId}`)).status).toBe(200);

@@ -19,7 +19,7 @@ beforeEach(async () => {
 
 const getCatalog = async () => (await coach.api.get(`/members/${member.id}/exercises`).expect(200)).body;
 const getLunge = async () => (await getCatalog()).exercises.find(({ id }) => id === LUNGE_ID);
-const listNotifications = async ({ api }) => (await api.get('/notifications').expect(200)).body.items;
+const listNotifications = async ({ api }) => (await api.get('/me/notifications').expect(200)).body.items;
 
 test("a knee in the intake's note marks a scheduled lunge", async () => {
   member = await createMember({ coachId: coach.id, intake: { injuries: 'left knee aches on deep lunges' } });

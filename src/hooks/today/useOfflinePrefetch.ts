@@ -60,6 +60,13 @@ export function useOfflinePrefetch(): void {
   const today = useLocalToday();
   const { dataUpdatedAt } = useQuery(useTodaySummaryOptions());
   usePrefetchNutrition(dataUpdatedAt);
+  // Observed, so that a coach's substitution is refetched when it is announced and not when a workout opens.
+  useQuery({
+    ...getMemberCatalogOptions({ path: { memberId } }),
+    staleTime: STALE_TIME_MS,
+    enabled: dataUpdatedAt > 0,
+    notifyOnChangeProps: [],
+  });
   useRecipePicturePrefetch();
 
   useEffect(() => {

@@ -50,19 +50,22 @@ const RELATED_PATTERNS: Partial<Record<string, TaggedExercise['pattern'][]>> = {
   carry: ['core'],
 };
 
-/** The exercises that can replace `exercise`, closest first: easier, same pattern, related pattern. */
+/**
+ * The exercises that can replace `exercise`, closest first: easier, same pattern, related pattern. Within a
+ * pattern, those that are also weighted or also unweighted come first, then those that load the fewest other joints.
+ */
 function listCandidates(exercise: TaggedExercise, catalog: TaggedExercise[]): TaggedExercise[] {
   const { id, pattern, loadType, easierIds, harderIds } = exercise;
   const isLoadedAlike = (other: TaggedExercise) => (other.loadType === 'none') === (loadType === 'none');
-  const countSharedJoints = (other: TaggedExercise) =>
-    other.joints.filter((joint) => exercise.joints.includes(joint)).length;
+  const countAddedJoints = (other: TaggedExercise) =>
+    other.joints.filter((joint) => !exercise.joints.includes(joint)).length;
   const listOfPatterns = (patterns: TaggedExercise['pattern'][]) =>
     catalog
       .filter((other) => patterns.includes(other.pattern) && !harderIds.includes(other.id))
       .sort(
         (first, second) =>
           Number(isLoadedAlike(second)) - Number(isLoadedAlike(first)) ||
-          countSharedJoints(second) - countSharedJoints(first),
+          countAddedJoints(first) - countAddedJoints(second),
       );
   const candidates = [
     ...easierIds.flatMap((easierId) => catalog.find((other) => other.id === easierId) ?? []),
