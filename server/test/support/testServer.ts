@@ -13,6 +13,7 @@ import {
   type UserOptions,
 } from '../../dev/factories/accounts.js';
 import { createFakeAdapters } from '../../dev/fakeAdapters.js';
+import { loadExercises } from '../../src/db/loadExercises.js';
 import { sessions, sessionTokens } from '../../src/db/schema/accounts.js';
 import type { StaffRole } from '../../src/domain/enums.js';
 import { sharpPictureRenderer } from '../../src/adapters/pictureRenderer.js';
@@ -114,6 +115,8 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
     /** For tests of organization-wide state. Empties `users`, every table that references it, and the job queue. */
     async deleteAllAccounts() {
       await db.execute(sql`truncate users, rate_limits cascade`);
+      // The cascade reaches `exercises` through `media_files`.
+      await loadExercises(db);
       await db.execute(sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
     },
   };

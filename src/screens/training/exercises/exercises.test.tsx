@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MEMBER_ID } from '../../../../test/factories/accounts';
 import { createMemberCatalog, createPersonalizedExercise } from '../../../../test/factories/training';
@@ -11,7 +11,10 @@ import { TrainingSetupScreen } from './TrainingSetupScreen';
 const CATALOG_PATH = '/members/:memberId/exercises';
 const bridge = createPersonalizedExercise({ name: 'Glute bridge', loadType: 'none', isScheduled: false });
 
-const pressControl = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 async function waitForBody(requests, index = 0) {
   await waitFor(() => expect(requests).toHaveLength(index + 1));
@@ -35,7 +38,7 @@ describe('MemberExercisesScreen', () => {
   test('keeping an exercise accepts the conflicts that it shows', async () => {
     const requests = await renderExercises({ conflicts: ['knee'] });
 
-    await pressControl('button', /Goblet squat.*Loads her knee/);
+    await pressControl('button', /Loads her knee/);
     await pressControl('button', 'Save');
 
     expect(await waitForBody(requests)).toMatchObject({ substituteId: null, acceptedConflicts: ['knee'] });
