@@ -35,6 +35,7 @@ test('workout entry', async ({ openDemo, capture }) => {
   await page.getByLabel('Search by name or equipment').fill('lunge');
   await capture(page, 'picker');
   await pressButton(page, /^Reverse lunge/);
+  await expect(page.getByRole('button', { name: 'Add to workout' })).toBeInViewport();
   await capture(page, 'entry');
 });
 

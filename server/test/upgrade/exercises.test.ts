@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
 import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { getBuiltInExercise } from '../../src/db/exerciseData.js';
@@ -63,4 +65,25 @@ test('takes sides from a cue that says "Each side"', async () => {
   expect(body.items[0].exercises.filter(({ isPerSide }) => isPerSide)).toMatchObject([
     { name: 'Reverse lunge' },
   ]);
+});
+
+// Version 1 stored no `template_id`, so this runs the migration's last statement on days of a later version.
+test("counts a program's weeks back from its last day", async () => {
+  const directory = new URL('../../migrations/', import.meta.url);
+  const fileName = readdirSync(directory).find((name) => name.endsWith('_exercise_catalog.sql'));
+  const statement = readFileSync(new URL(fileName, directory), 'utf8')
+    .split('--> statement-breakpoint')
+    .at(-1);
+  const templateId = randomUUID();
+  await db.execute(sql`insert into program_templates values (${templateId}, 'Strong', '', 2, now())`);
+  await db.execute(sql`
+    insert into program_days (member_id, date, template_id)
+    select ${maya.id}, '2030-01-01'::date + day_index, ${templateId} from generate_series(6, 13) as day_index`);
+
+  await db.execute(sql.raw(statement));
+
+  const { body: days } = await maya.api
+    .get(`${maya.path}/schedule`)
+    .query({ from: '2030-01-07', to: '2030-01-08' });
+  expect(days.map(({ programWeek }) => programWeek.weekNumber)).toEqual([1, 2]);
 });

@@ -38,7 +38,7 @@ interface IntakeStep {
   name: string;
   question: string;
   explanation: string;
-  /** Empty for a step that saves its answers itself, and has a screen of its own in Settings. */
+  /** Empty for a step whose answers another operation saves, and that has a screen of its own in Settings. */
   fieldNames: (keyof IntakeValues)[];
   Fields: ComponentType<StepFieldsProps>;
 }
@@ -194,7 +194,7 @@ export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
   {
     name: 'Training setup',
     question: 'What do you train with?',
-    explanation: 'Having nothing is fine. Your workouts will fit what you have.',
+    explanation: 'Having nothing is fine. Your coach will work with what you have.',
     fieldNames: [],
     Fields: TrainingFields,
   },

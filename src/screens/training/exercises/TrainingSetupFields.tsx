@@ -91,8 +91,7 @@ function OwnedWeightsField({
         <MultiChipGroup label={label} options={options} values={weightsKg} onChange={changeWeights} />
       </LabeledField>
       <TextField
-        label={`Another ${noun} size`}
-        suffix={unit}
+        label={`Another ${noun} size, in ${unit}`}
         inputMode="decimal"
         maxLength={8}
         value={otherText}

@@ -67,6 +67,7 @@ export function EditableDay({
             subtitle={[describeScheduledItem(item), !item.isCompleted && describeOpenConflicts(item, catalog)]
               .filter(Boolean)
               .join('\n')}
+            subtitleTone={!item.isCompleted && describeOpenConflicts(item, catalog) ? 'amber' : 'muted'}
             icon={getContentAppearance(item).icon}
             iconTone={getContentAppearance(item).tone}
             trailing={

@@ -22,7 +22,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatSet } from '../../../utils/exerciseSets';
-import { describeRecord } from '../shared/exerciseLabels';
+import { describeRecordLoad } from '../shared/exerciseLabels';
 import { createExerciseChart } from './exerciseChart';
 
 export function ExerciseHistoryScreen({
@@ -87,7 +87,9 @@ function BestSetCard({ summary, today }: { summary: ExerciseSummary; today: stri
           </AppText>
           <AppText variant="title">{formatSet(summary.bestSet, summary.measure, units)}</AppText>
           <AppText variant="caption" tone="muted">
-            {describeRecord(summary, today)}
+            {[describeRecordLoad(summary), formatRelativeDay(summary.bestDate, today)]
+              .filter(Boolean)
+              .join(' · ')}
           </AppText>
         </Stack>
       </Row>

@@ -1,11 +1,12 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
 
-import { AppText, EmptyState, Icon, ListRow, ListScreen, Row } from '../../../components';
+import { AppText, EmptyState, Icon, ListRow, ListScreen, Row, Stack } from '../../../components';
 import { useExerciseSummaries } from '../../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
+import { formatRelativeDay } from '../../../utils/dates';
 import { formatSet } from '../../../utils/exerciseSets';
-import { describeRecord } from '../shared/exerciseLabels';
+import { describeRecordLoad } from '../shared/exerciseLabels';
 import { ExerciseThumbnail } from '../shared/ExerciseThumbnail';
 
 export function RecordsScreen({ route }: StaticScreenProps<{ memberId: string }>) {
@@ -23,15 +24,23 @@ export function RecordsScreen({ route }: StaticScreenProps<{ memberId: string }>
       variant="rows"
       keyExtractor={({ exerciseId, name, measure }) => exerciseId ?? `${measure}:${name}`}
       renderItem={(summary) => {
-        const { exerciseId, name, measure, bestSet, demonstration } = summary;
+        const { exerciseId, name, measure, bestSet, bestDate, demonstration } = summary;
+        const loadNote = describeRecordLoad(summary);
         return (
           <ListRow
             leading={<ExerciseThumbnail demonstration={demonstration} />}
             title={name}
-            subtitle={describeRecord(summary, today)}
+            subtitle={formatRelativeDay(bestDate, today)}
             trailing={
               <Row gap={4}>
-                <AppText variant="label">{formatSet(bestSet, measure, units)}</AppText>
+                <Stack gap={0} align="flex-end">
+                  <AppText variant="label">{formatSet(bestSet, measure, units)}</AppText>
+                  {loadNote && (
+                    <AppText variant="small" tone="muted">
+                      {loadNote}
+                    </AppText>
+                  )}
+                </Stack>
                 {exerciseId && <Icon name="chevron-forward" size={18} tone="muted" />}
               </Row>
             }

@@ -5,7 +5,6 @@ import type {
   LoadType,
   MovementPattern,
 } from '../../../api/generated';
-import { formatRelativeDay } from '../../../utils/dates';
 import type { CatalogExercise } from '../../../utils/memberExercises';
 import { describeEquipment, EQUIPMENT_LABELS } from './contentLabels';
 
@@ -57,17 +56,12 @@ export function describeCatalogExercise({ pattern, equipment }: CatalogExercise)
 
 const RECORD_LOAD_NOTES: Partial<Record<LoadType, string>> = {
   per_hand: 'per hand',
-  assisted: 'least assistance',
+  assisted: 'assisted',
 };
 
-/** `Yesterday · per hand`. */
-export function describeRecord(
-  { bestDate, bestSet, loadType = 'total' }: ExerciseSummary,
-  today: string,
-): string {
-  return [formatRelativeDay(bestDate, today), bestSet.loadKg && RECORD_LOAD_NOTES[loadType]]
-    .filter(Boolean)
-    .join(' · ');
+/** What the load of a record means, where that is not its total. */
+export function describeRecordLoad({ bestSet, loadType = 'total' }: ExerciseSummary): string | undefined {
+  return bestSet.loadKg ? RECORD_LOAD_NOTES[loadType] : undefined;
 }
 
 const isJoint = (conflict: ExerciseConflict): conflict is Joint => conflict in JOINT_LABELS;
