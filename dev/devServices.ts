@@ -1,11 +1,13 @@
 import { isRunningInExpoGo } from 'expo';
 import { Platform } from 'react-native';
 
+import type { CameraPermission } from '../src/services/barcodeScanner';
 import { createDeviceServices } from '../src/services/deviceServices';
 import { createMediaShrinker } from '../src/services/mediaShrinker';
 import type { Services } from '../src/services/services';
 import { fakeBackgroundTask } from './closedApp';
 import { DEV_API_URL } from './controlApi';
+import { createFakeBarcodeScanner } from './fakeBarcodeScanner';
 import { createFakeBilling } from './fakeBilling';
 import { fakeMediaShrinker } from './fakeMediaShrinker';
 import { fakeHealthSource, fakeNotifier } from './habitFakes';
@@ -18,6 +20,7 @@ import {
   createPreviewMediaShrinker,
 } from './preview/previewMedia';
 import { createPreviewTokenStorage } from './preview/previewTokenStorage';
+import { PREVIEW_STORAGE_KEYS } from './preview/storageKeys';
 
 const DEV_LINKS = {
   termsUrl: 'https://example.com/terms',
@@ -27,7 +30,11 @@ const DEV_LINKS = {
 
 /** Stand-ins for native parts that a browser lacks. */
 function createPreviewServices(): Partial<Services> {
+  const cameraPermission = localStorage.getItem(
+    PREVIEW_STORAGE_KEYS.cameraPermission,
+  ) as CameraPermission | null;
   return {
+    barcodeScanner: createFakeBarcodeScanner(cameraPermission ?? 'granted'),
     calendar: createPreviewCalendar(),
     DateTimePicker: PreviewDateTimePicker,
     deleteCachedFiles: async () => undefined,

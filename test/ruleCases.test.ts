@@ -1,3 +1,4 @@
+import barcodeCases from '../rule-cases/barcode.json';
 import calorieSumCases from '../rule-cases/calorieSum.json';
 import foodAmountCases from '../rule-cases/foodAmount.json';
 import macrosFitWeightCases from '../rule-cases/macrosFitWeight.json';
@@ -16,6 +17,7 @@ import { selectMembers } from '../src/screens/coaching/roster/rosterItems';
 import { parseFoodQuery } from '../src/screens/nutrition/addFood/foodQuery';
 import { formatServing } from '../src/screens/nutrition/foodLog/foodLabels';
 import { findBatch, sumBatchServings } from '../src/utils/batches';
+import { normalizeBarcode } from '../src/utils/barcodes';
 import { isBetterSet } from '../src/utils/exerciseSets';
 import { findDayEntries, isGoalMet } from '../src/utils/habits';
 import { formatPortionAmount } from '../src/utils/ingredientAmounts';
@@ -33,6 +35,10 @@ function applyWaterWrite(entries, { type, id, time, volumeMl }) {
     ? applyLog(habitEntryKind, entries, { habitKey: 'water_ml', value: volumeMl, updatedAt })
     : applyLog(waterAdditionKind, entries, { id, volumeMl, isDeleted: type === 'undo', updatedAt });
 }
+
+test.each(barcodeCases)('barcode: $title', ({ text, expectedBarcode }) => {
+  expect(normalizeBarcode(text)).toBe(expectedBarcode);
+});
 
 test.each(calorieSumCases)('calorie sum: $title', ({ items, expectedKcal }) => {
   expect(calculateKcal(sumMacros(items))).toBe(expectedKcal);

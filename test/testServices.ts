@@ -1,4 +1,5 @@
 import { createFakeBackgroundTask } from '../dev/fakeBackgroundTask';
+import { createFakeBarcodeScanner } from '../dev/fakeBarcodeScanner';
 import { createFakeHealthSource } from '../dev/fakeHealthSource';
 import { fakeMediaShrinker } from '../dev/fakeMediaShrinker';
 import { createFakeNotifier } from '../dev/fakeNotifier';
@@ -28,6 +29,7 @@ export function createTestServices(accountId: string | undefined): Services {
   return {
     apiUrl: API_URL,
     backgroundTask: createFakeBackgroundTask(),
+    barcodeScanner: createFakeBarcodeScanner(),
     billing: unavailableBilling,
     calendar: { openEventEditor: jest.fn().mockResolvedValue('opened') },
     deleteCachedFiles: jest.fn().mockResolvedValue(undefined),

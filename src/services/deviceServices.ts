@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createDeviceBackgroundTask } from './backgroundTask';
+import { createCameraBarcodeScanner } from './barcodeScanner';
 import { unavailableBilling } from './billing';
 import { deleteCachedFiles } from './cachedFiles';
 import { createDeviceCalendar } from './calendar';
@@ -19,6 +20,7 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
   return {
     apiUrl,
     backgroundTask: createDeviceBackgroundTask(),
+    barcodeScanner: createCameraBarcodeScanner(),
     billing: unavailableBilling,
     calendar: createDeviceCalendar(),
     deleteCachedFiles,

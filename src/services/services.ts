@@ -2,6 +2,7 @@ import { createContext, use, type ComponentType } from 'react';
 
 import type { DateTimePickerProps } from '../components/DesignSystemContext';
 import type { BackgroundTask } from './backgroundTask';
+import type { BarcodeScanner } from './barcodeScanner';
 import type { Billing } from './billing';
 import type { Calendar } from './calendar';
 import type { ErrorReporter } from './errorReporting';
@@ -17,6 +18,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface Services {
   apiUrl: string;
   backgroundTask: BackgroundTask;
+  barcodeScanner: BarcodeScanner;
   billing: Billing;
   calendar: Calendar;
   /** Replaces the native date and time picker. */

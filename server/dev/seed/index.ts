@@ -11,6 +11,7 @@ import { seedMessages } from './messages.js';
 import { seedNotifications } from './notifications.js';
 import { seedNutrition } from './nutrition.js';
 import { type DemoPeople, seedPeople } from './people.js';
+import { seedProducts } from './products.js';
 import { seedTraining } from './training.js';
 
 export type DemoSeed = (context: DevContext & TransactionContext, people: DemoPeople) => Promise<void>;
@@ -20,6 +21,7 @@ const SEEDS = [
   seedBilling,
   seedCoaching,
   seedNutrition,
+  seedProducts,
   seedTraining,
   seedHabits,
   seedMedia,

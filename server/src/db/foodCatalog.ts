@@ -10,12 +10,15 @@ import {
   type FoodIndex,
 } from '../domain/nutrition/foodSearch/foodIndex.js';
 import type { PortionedFood } from '../domain/nutrition/foodSearch/servings.js';
+import { extractStems } from '../domain/words.js';
 import { streamCsvRows, streamUsdaFoods } from './nutritionData.js';
 
 /** Rows that survey coders combine into dishes. Each repeats a food that is listed by itself. */
 const CODER_FOOD = /as ingredient|for use (with|on)/;
 /** Keeps a reference food behind the everyday foods, unless it matches the query much better. */
 const FALLBACK_COST = 5;
+/** The same for a food that FNDDS lacks, such as salt or flour. */
+const UNLISTED_FOOD_COST = 1.5;
 
 const foodRowSchema = z.object({
   food_code: z.string(),
@@ -79,6 +82,8 @@ async function addReferenceFoods(index: FoodIndex): Promise<void> {
     const portion =
       portionDescription && portionGrams ? parsePortion(portionDescription, portionGrams) : undefined;
     const description = removeCategorySegment(food.description);
+    const [noun = '', ...otherStems] = extractStems(description.split(',', 1).join());
+    const isUnlisted = otherStems.length === 0 && !index.vocabulary.get(noun)?.isFoodName;
     addFood(index, {
       id: food.ndbNumber,
       source: 'ingredient',
@@ -87,7 +92,9 @@ async function addReferenceFoods(index: FoodIndex): Promise<void> {
       description,
       otherNames: description === food.description ? [] : food.description.split(',', 1),
       category: '',
-      obscurity: FALLBACK_COST + Math.max(calculateObscurity({ ...food, isStaple: false }), 0) / 4,
+      obscurity:
+        (isUnlisted ? UNLISTED_FOOD_COST : FALLBACK_COST) +
+        Math.max(calculateObscurity({ ...food, isStaple: false }), 0) / 4,
       hasAlcohol: food.hasAlcohol,
       per100g: { proteinG, carbsG, fatG, fiberG },
       portions: portion ? [portion] : [],

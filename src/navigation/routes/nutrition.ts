@@ -10,6 +10,7 @@ import { MealsScreen } from '../../screens/nutrition/MealsScreen';
 import { OwnDishScreen } from '../../screens/nutrition/ownFoods/OwnDishScreen';
 import { OwnFoodScreen } from '../../screens/nutrition/ownFoods/OwnFoodScreen';
 import { RecipeEditorScreen } from '../../screens/nutrition/recipes/RecipeEditorScreen';
+import { ScanBarcodeScreen } from '../../screens/nutrition/scanning/ScanBarcodeScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
@@ -29,6 +30,7 @@ export const nutritionRoutes = {
     audiences: ['member'],
   }),
   AddFood: defineScreen({ component: AddFoodScreen, title: 'Add food', audiences: ['member'] }),
+  ScanBarcode: defineScreen({ component: ScanBarcodeScreen, title: 'Scan a barcode', audiences: ['member'] }),
   OwnFood: defineScreen({ component: OwnFoodScreen, title: 'My food', audiences: ['member'] }),
   OwnDish: defineScreen({ component: OwnDishScreen, title: 'My recipe', audiences: ['member'] }),
   FoodWeek: defineScreen({

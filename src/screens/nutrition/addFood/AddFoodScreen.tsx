@@ -2,7 +2,7 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useEffect, useLayoutEffect, useState } from 'react';
 
 import type { DaySummary, FoodItem, MealSlot, OwnFood } from '../../../api/generated';
-import { Button, SegmentedControl, Sheet, useDiscardGuard } from '../../../components';
+import { Button, IconButton, SegmentedControl, Sheet, useDiscardGuard } from '../../../components';
 import { addFoods } from '../../../hooks/nutrition/useFoodLogs';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLocalToday } from '../../../hooks/useLocalToday';
@@ -38,7 +38,16 @@ export function AddFoodScreen({ route }: StaticScreenProps<{ date: string; slot?
   const closeSheet = () => setSheetName(null);
 
   const title = `Add to ${SLOT_STYLES[slot].label.toLowerCase()}${date === today ? '' : ` · ${formatRelativeDay(date)}`}`;
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useLayoutEffect(() => {
+    const headerRight = () => (
+      <IconButton
+        icon="barcode-outline"
+        label="Scan a barcode"
+        onPress={() => navigation.navigate('ScanBarcode')}
+      />
+    );
+    navigation.setOptions({ title, headerRight });
+  }, [navigation, title]);
   useEffect(() => clearFoodSelection, []);
 
   async function logFoods() {

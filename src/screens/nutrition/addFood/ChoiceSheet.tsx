@@ -28,7 +28,7 @@ export function ChoiceSheet({ choice, submitLabel, onSubmit, onEditOwnFood, onCl
   return (
     <Sheet
       title={choice?.item.name ?? ''}
-      subtitle={isDish ? ownFood.items.map(({ name }) => name).join(' · ') : undefined}
+      subtitle={isDish ? ownFood.items.map(({ name }) => name).join(' · ') : choice?.credit}
       isVisible={choice !== null}
       onClose={onClose}
     >

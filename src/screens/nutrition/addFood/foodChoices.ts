@@ -11,6 +11,8 @@ export interface FoodChoice {
   portions: FoodPortion[];
   ownFood?: OwnFood;
   hasAlcohol?: boolean;
+  /** The attribution that the food's source requires. */
+  credit?: string;
 }
 
 const REFERENCE_GRAMS = 100;
@@ -56,7 +58,8 @@ export function createResultChoice(result: FoodResult): FoodChoice {
     kcalWithoutMacros: 0,
     ...(source === 'recipe' && { recipeId: id, pictureId }),
   };
-  return { key: `${source}:${id}`, item, portions, hasAlcohol };
+  const credit = source === 'product' ? 'From Open Food Facts, under the Open Database License' : undefined;
+  return { key: `${source}:${id}`, item, portions, hasAlcohol, credit };
 }
 
 /** The foods that `choices` log. A saved meal becomes its own foods, so that each can be edited later. */

@@ -77,14 +77,19 @@ function listBrowseSections(ownChoices: FoodChoice[], recentChoices: FoodChoice[
   ];
 }
 
-/** One section per source, in the order of each source's best result. */
+/** One section per source, in the order of each source's best result. Recipes that follow a food stay behind it. */
 function listResultSections({ results }: FoodSearch, filter: PickerFilter): PickerSection[] {
-  return [...new Set(results.map(({ source }) => source))]
-    .filter((source) => filter === 'all' || filter === source)
-    .map((source) => ({
-      title: RESULT_TITLES[source],
-      choices: results.filter((result) => result.source === source).map(createResultChoice),
-    }));
+  const shownResults = results.filter(({ source }) => filter === 'all' || filter === source);
+  const firstFoodIndex = shownResults.findIndex(({ source }) => source !== 'recipe');
+  const titles = shownResults.map(({ source }, index) =>
+    source === 'recipe' && firstFoodIndex !== -1 && index > firstFoodIndex
+      ? 'More recipes'
+      : RESULT_TITLES[source],
+  );
+  return [...new Set(titles)].map((title) => ({
+    title,
+    choices: shownResults.filter((_, index) => titles[index] === title).map(createResultChoice),
+  }));
 }
 
 function listAllSections({

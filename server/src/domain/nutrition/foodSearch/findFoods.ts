@@ -1,20 +1,26 @@
 import { extractStems } from '../../words.js';
-import { type Amount, parseFoodQuery } from './amounts.js';
+import { parseFoodQuery } from './amounts.js';
 import type { CatalogFood, FoodIndex, IndexedFood } from './foodIndex.js';
 import { calculateMatchCost, isOptionalTerm } from './matchCost.js';
 import { correctSpelling, listReadings, type Reading, type Term } from './queryTerms.js';
 
 const MAX_RESULT_COUNT = 20;
 /** A food whose cost exceeds the best one's by more than this is left out. */
-const MAX_COST_SPREAD = 8;
-const MAX_INCOMPLETE_COST_SPREAD = 4;
+const MAX_COST_SPREAD = 10;
+const MAX_INCOMPLETE_COST_SPREAD = 6;
 const UNTRANSLATED_COST = 1;
 /** "A tin of tuna" asks for a food that comes in cans. */
 const CAN_BONUS = 1.5;
-/** The foods of a term are scored only while their total stays below this, rarest term first. */
-const MAX_CANDIDATE_COUNT = 1500;
+/** Lets the best food of each reading precede the variants of another: both meanings of "chips". */
+const RANK_COST = 0.7;
+/** Above this cost, a match for "coffee with milk" is less likely than the two foods by themselves. */
+const MAX_DISH_COST = 3;
+const MAX_PART_COST = 1.5;
+const MAX_CANDIDATE_COUNT = 150;
+/** Exceeds any description's length, so that a candidate with more terms always comes first. */
+const TERM_WEIGHT = 100;
 
-export interface FoodMatch {
+interface FoodMatch {
   food: CatalogFood;
   cost: number;
   /** False when the food lacks a word of the query. */
@@ -42,44 +48,76 @@ export function calculateEverydayObscurity({
   );
 }
 
-function listCandidates({ vocabulary }: FoodIndex, terms: Term[]): Set<IndexedFood> {
-  const requiredTerms = terms.every(isOptionalTerm) ? terms : terms.filter((term) => !isOptionalTerm(term));
-  const foodLists = requiredTerms
-    .map(({ stem, completions }) => [stem, ...completions].flatMap((key) => vocabulary.get(key)?.foods ?? []))
-    .sort((left, right) => left.length - right.length);
-  const candidates = new Set<IndexedFood>();
-  for (const foods of foodLists) {
-    const isOverBudget = candidates.size > 0 && candidates.size + foods.length > MAX_CANDIDATE_COUNT;
-    for (const food of foods)
-      if (!isOverBudget || (food.food.obscurity <= 0 && food.words.length <= 3)) candidates.add(food);
-  }
-  return candidates;
-}
-
-function rankFoods(index: FoodIndex, readings: Reading[], amount: Amount | null): FoodMatch[] {
-  const matches: FoodMatch[] = [];
-  const isRequestedCan = ({ portions }: CatalogFood) =>
-    amount?.unit === 'can' && portions.some(({ unit }) => /\bcan\b/.test(unit));
-  for (const { terms, untranslatedCount } of readings) {
-    for (const candidate of listCandidates(index, terms)) {
-      const { cost, isComplete } = calculateMatchCost(index, candidate, terms);
-      matches.push({
-        food: candidate.food,
-        cost: cost + untranslatedCount * UNTRANSLATED_COST - (isRequestedCan(candidate.food) ? CAN_BONUS : 0),
-        isComplete,
-      });
+/** The foods worth scoring: those with the most of `terms`, then with the shortest description. */
+function listCandidates({ vocabulary }: FoodIndex, terms: Term[]): IndexedFood[] {
+  const hasRequiredTerm = !terms.every(isOptionalTerm);
+  const estimatesByFood = new Map<IndexedFood, number>();
+  for (const term of terms) {
+    const foods = new Set<IndexedFood>();
+    for (const stem of [term.stem, ...term.completions])
+      vocabulary.get(stem)?.foods.forEach((food) => foods.add(food));
+    const isOptional = hasRequiredTerm && isOptionalTerm(term);
+    for (const food of foods) {
+      const estimate = estimatesByFood.get(food) ?? food.food.obscurity + food.words.length;
+      estimatesByFood.set(food, estimate - (isOptional ? 2 : TERM_WEIGHT));
     }
   }
-  matches.sort((left, right) => left.cost - right.cost);
+  // A food with only optional terms stays above this bound.
+  const estimates = Float64Array.from(estimatesByFood.values()).sort();
+  const maxEstimate = Math.min(estimates[MAX_CANDIDATE_COUNT] ?? Infinity, -TERM_WEIGHT / 2);
+  return [...estimatesByFood.keys()].filter((food) => (estimatesByFood.get(food) ?? 0) <= maxEstimate);
+}
 
+const compareCosts = (left: FoodMatch, right: FoodMatch) => left.cost - right.cost;
+
+function rankReading(
+  index: FoodIndex,
+  { terms, untranslatedCount }: Reading,
+  isCanRequested: boolean,
+): FoodMatch[] {
+  const matches = listCandidates(index, terms).map((candidate) => {
+    const { food } = candidate;
+    const { cost, isComplete } = calculateMatchCost(index, candidate, terms);
+    const canBonus = isCanRequested && food.portions.some(({ unit }) => /\bcan\b/.test(unit)) ? CAN_BONUS : 0;
+    return { food, cost: cost + untranslatedCount * UNTRANSLATED_COST - canBonus, isComplete };
+  });
+  return matches
+    .sort(compareCosts)
+    .slice(0, 2 * MAX_RESULT_COUNT)
+    .map((match, rank) => ({ ...match, cost: match.cost + Math.min(rank, 3) * RANK_COST }));
+}
+
+function rankFoods(index: FoodIndex, readings: Reading[], isCanRequested: boolean): FoodMatch[] {
+  const matches = readings
+    .flatMap((reading) => rankReading(index, reading, isCanRequested))
+    .sort(compareCosts);
   const bestCost = matches[0]?.cost ?? 0;
-  const matchesByName = new Map<string, FoodMatch>();
-  for (const match of matches) {
-    if (match.cost > bestCost + MAX_COST_SPREAD || matchesByName.size === MAX_RESULT_COUNT) break;
-    if (!match.isComplete && match.cost > bestCost + MAX_INCOMPLETE_COST_SPREAD) continue;
-    if (!matchesByName.has(match.food.name)) matchesByName.set(match.food.name, match);
-  }
-  return [...matchesByName.values()];
+  return matches.filter(
+    ({ cost, isComplete }) => cost <= bestCost + (isComplete ? MAX_COST_SPREAD : MAX_INCOMPLETE_COST_SPREAD),
+  );
+}
+
+/** When no food is all of "beans on toast" or "avocado toast", the best food for each part comes first. */
+function listPartMatches(index: FoodIndex, text: string, bestMatch: FoodMatch | undefined): FoodMatch[] {
+  const findBest = (part: string) =>
+    rankFoods(index, listReadings(index, part), false)
+      .slice(0, 1)
+      .filter(({ isComplete, cost }) => isComplete && cost <= MAX_PART_COST);
+  const parts = text.split(/ (?:with|on|and|&) /, 2);
+  if (!bestMatch || (bestMatch.isComplete && (parts.length === 1 || bestMatch.cost <= MAX_DISH_COST)))
+    return [];
+  const matches =
+    parts.length > 1 ? parts.flatMap(findBest) : [bestMatch, ...findBest(text.replace(/ \S+$/, ''))];
+  return matches.length === 2 ? matches.map((match) => ({ ...match, isComplete: false })) : [];
+}
+
+/** Names the brand that the query found the food by, since "Sprite" is listed as a fruit-flavored soft drink. */
+function addMatchedBrand(match: FoodMatch, text: string): FoodMatch {
+  const joinStems = (name: string) => extractStems(name).join(' ');
+  const brand = match.food.otherNames.find(
+    (name) => /^[A-Z\d]/.test(name) && joinStems(name) === joinStems(text),
+  );
+  return brand ? { ...match, food: { ...match.food, brand } } : match;
 }
 
 /** Whether `query` starts with a number that belongs to a food's name: "7 up", "three bean salad". */
@@ -98,5 +136,10 @@ export function findFoods(index: FoodIndex, query: string) {
   const { amount, foodText } = isName ? { amount: null, foodText: query.toLowerCase() } : parsedQuery;
   const correctedText = correctSpelling(index, foodText);
   const readings = listReadings(index, correctedText);
-  return { amount, foodText, correctedText, readings, matches: rankFoods(index, readings, amount) };
+  const rankedMatches = rankFoods(index, readings, amount?.unit === 'can');
+  const matches = [...listPartMatches(index, correctedText, rankedMatches[0]), ...rankedMatches]
+    .filter((match, position, all) => all.findIndex(({ food }) => food.name === match.food.name) === position)
+    .slice(0, MAX_RESULT_COUNT)
+    .map((match) => addMatchedBrand(match, correctedText));
+  return { amount, foodText, correctedText, readings, matches };
 }

@@ -38,6 +38,7 @@ const NAME_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^Bread, toasted$/, 'Toast'],
   [/^Nutritional powder mix, protein/, 'Protein powder'],
   [/^Nutritional powder mix, whey based/, 'Whey protein powder'],
+  [/^Nutrition bar or meal replacement bar/, 'Protein or meal replacement bar'],
   [/^Egg, whole,/, 'Egg,'],
   [/^Egg, (white|yolk)( only)?/, 'Egg $1'],
   [/^Tea, hot, (leaf, )?/, 'Tea, '],
@@ -92,6 +93,7 @@ const UNIT_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^(.+?) or \d.*$| with sauce$/, '$1'],
   [/^piece, (.+) pizza$/, 'slice, $1 pizza'],
   [/^item$/, 'serving'],
+  [/^pouch\/regular size/, 'regular size'],
   [/^tbsp\b/, 'tablespoon'],
   [/^tsp\b/, 'teaspoon'],
 ];

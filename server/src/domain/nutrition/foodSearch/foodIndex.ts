@@ -20,8 +20,8 @@ export type WordRole = 'noun' | 'modifier' | 'detail' | 'note' | 'negated';
 export interface NameWord {
   stem: string;
   role: WordRole;
-  /** Set on words joined by "or", of which a query needs only one. Equal for the words of one phrase. */
-  choiceId: string | undefined;
+  /** Set on words joined by "or", of which a query needs only one option. */
+  choice?: { phraseId: string; optionIndex: number };
 }
 
 export interface IndexedFood {
@@ -49,7 +49,7 @@ export interface FoodIndex {
   synonyms: Map<string, string[][]>;
 }
 
-const NEGATION = /\b(?=(?:no|not|without|other than|excluding|except)\b)|\b(?=\w+ not eaten)/;
+const NEGATION = /\b(?=(?:no|not|without|other than|excluding|except|from raw)\b)|\b(?=\w+ not eaten)/;
 const ADDITION = /\b(?=(?:made with|with|on|in|from|for)\b)/;
 const CHOICE = /\bor\b|\//;
 
@@ -60,16 +60,19 @@ function splitOnce(text: string, pattern: RegExp): [before: string, after: strin
 
 function parseSegment(segment: string, segmentIndex: number): NameWord[] {
   const toWords = (text: string, role: WordRole): NameWord[] => {
-    const choiceId = CHOICE.test(text) ? `${segmentIndex} ${role}` : undefined;
-    return extractStems(text).map((stem) => ({ stem, role, choiceId }));
+    const options = text.split(CHOICE);
+    return options.flatMap((option, optionIndex) => {
+      const choice = options.length > 1 ? { phraseId: `${segmentIndex} ${role}`, optionIndex } : undefined;
+      return extractStems(option).map((stem) => ({ stem, role, choice }));
+    });
   };
   const [affirmed, negated] = splitOnce(segment, NEGATION);
   const [name, addition] = segmentIndex === 0 ? splitOnce(affirmed, ADDITION) : ['', affirmed];
   const nameWords = toWords(name, 'modifier');
   const noun = nameWords.at(-1);
   if (noun) noun.role = 'noun';
-  // Both choices share the noun of "Chicken or turkey salad", but not that of "Cake or cupcake".
-  if (noun && extractStems(name.split(CHOICE).at(-1) ?? '').length > 1) noun.choiceId = undefined;
+  // Both options share the noun of "Chicken or turkey salad", but not that of "Cake or cupcake".
+  if (noun && extractStems(name.split(CHOICE).at(-1) ?? '').length > 1) noun.choice = undefined;
   return [...nameWords, ...toWords(addition, 'detail'), ...toWords(negated, 'negated')];
 }
 
@@ -83,7 +86,7 @@ function parseDescription(description: string): NameWord[] {
     .split(',');
   const words = [
     ...segments.flatMap(parseSegment),
-    ...notes.map((stem) => ({ stem, role: 'note' as const, choiceId: undefined })),
+    ...notes.map((stem) => ({ stem, role: 'note' as const, choice: undefined })),
   ];
   return words.filter((word, index) => words.findIndex(({ stem }) => stem === word.stem) === index);
 }

@@ -15,14 +15,18 @@ const DEFAULT_FORM_STEMS = createStemSet(
 );
 /** Words that a query can lose and still name the same food. */
 const OPTIONAL_STEMS = createStemSet(
-  `raw cooked fresh plain regular whole hot cold warm homemade organic natural lean boneless skinless fillet filet
+  `cooked fresh plain regular whole hot cold warm homemade organic natural lean boneless skinless fillet filet
   sliced chopped diced grated shredded steamed boiled grilled baked roasted toasted smashed frozen ripe mixed
   small medium large mini leftover takeaway takeout slice piece bowl cup glass some my on free range extra`,
 );
+/** A cooked food in place of a raw one would misstate the calories, so a query never loses these. */
+const UNCOOKED_STEMS = createStemSet('raw dry uncooked');
+/** Nouns that go unsaid after a distinctive modifier: "Pesto sauce", "Pistachio nuts". */
+const GENERIC_NOUN_STEMS = createStemSet('sauce dressing nuts bowl seeds cheese sandwich');
 const NEGATION_STEMS = createStemSet('no not without');
 /** Leaving these out keeps a food plain, whereas "Pizza, no cheese" is unusual. */
 const PLAIN_NEGATED_STEMS = createStemSet(
-  'no not without added fat skin sauce than excluding honey roasted dressing',
+  'no not without added fat skin sauce than excluding honey roasted dressing from raw',
 );
 
 const ROLE_COSTS = { noun: 3, modifier: 2, detail: 1, note: 0.4, negated: 0.8 };
@@ -32,9 +36,11 @@ const OTHER_CHOICE_FACTOR = 0.15;
 const WRONG_NOUN_COST = 1.5;
 /** Added for a detail that is a food itself: "rice" in "Wine, rice". */
 const SECOND_FOOD_COST = 0.5;
-const MISSING_COSTS = { optional: 1.5, word: 6, noun: 9 };
+const MISSING_COSTS = { optional: 1.5, word: 6, noun: 9, uncooked: 15 };
 const CATEGORY_TERM_COST = 2.5;
 const CATEGORY_BONUS = 1;
+/** The most that an other name costs when it only adds a variety to the noun: "vanilla" on a yogurt. */
+const MAX_VARIETY_COST = 2.2;
 const TYPICAL_NAME_COST = -0.5;
 const COMPLETION_COSTS = { ofWord: 5, ofFragment: 0.3 };
 /** The share of the description's cost that remains when the query is one of the food's other names. */
@@ -54,13 +60,20 @@ function calculateWordCost(index: FoodIndex, { stem, role }: NameWord): number {
 }
 
 function calculateUnmatchedWordsCost(index: FoodIndex, words: NameWord[], matchedWords: NameWord[]): number {
-  const hasMatchedModifier = matchedWords.some(({ role }) => role === 'modifier');
+  const modifier = matchedWords.find(({ role }) => role === 'modifier');
+  const isDistinctive = modifier && !index.vocabulary.get(modifier.stem)?.isFoodName;
   let cost = 0;
   for (const word of words) {
     if (matchedWords.includes(word)) continue;
-    const isOtherChoice =
-      word.choiceId !== undefined && matchedWords.some(({ choiceId }) => choiceId === word.choiceId);
-    const isWrongNoun = word.role === 'noun' && hasMatchedModifier;
+    const isOtherChoice = matchedWords.some(
+      ({ choice }) =>
+        choice && choice.phraseId === word.choice?.phraseId && choice.optionIndex !== word.choice.optionIndex,
+    );
+    const isWrongNoun = word.role === 'noun' && modifier;
+    if (isWrongNoun && isDistinctive && GENERIC_NOUN_STEMS.has(word.stem)) {
+      cost += ROLE_COSTS.detail;
+      continue;
+    }
     const wordCost = calculateWordCost(index, word) + (isWrongNoun ? WRONG_NOUN_COST : 0);
     cost += isOtherChoice ? wordCost * OTHER_CHOICE_FACTOR : wordCost;
   }
@@ -76,6 +89,7 @@ function calculateCompletionCost(index: FoodIndex, term: Term, stem: string): nu
 }
 
 function getMissingCost(term: Term): number {
+  if (UNCOOKED_STEMS.has(term.stem)) return MISSING_COSTS.uncooked;
   if (OPTIONAL_STEMS.has(term.stem)) return MISSING_COSTS.optional;
   return term.isNoun ? MISSING_COSTS.noun : MISSING_COSTS.word;
 }
@@ -86,16 +100,20 @@ function matchOtherName(
   { categoryStems }: IndexedFood,
   terms: Term[],
   otherName: string[],
+  maxTermCost: number,
 ) {
   let cost = 0;
   let matchedCount = 0;
   let isComplete = true;
   for (const term of terms) {
-    const stem = otherName.find((candidate) => isTermStem(term, candidate));
+    const stem = otherName.find((candidate) => isTermStem(term, candidate) && !UNCOOKED_STEMS.has(candidate));
     if (stem) {
       // A word that many foods use is a variation here, not a name: "cheese" on "Fajita, shrimp".
-      const commonness = 0.6 * Math.log(1 + getNameCount(index, stem)) + 0.5 * Math.log(index.vocabulary.get(stem)?.foods.length ?? 1);
-      cost += Math.min(commonness, getMissingCost(term)) + calculateCompletionCost(index, term, stem);
+      const commonness =
+        0.6 * Math.log(1 + getNameCount(index, stem)) +
+        0.5 * Math.log(index.vocabulary.get(stem)?.foods.length ?? 1);
+      cost +=
+        Math.min(commonness, getMissingCost(term), maxTermCost) + calculateCompletionCost(index, term, stem);
       matchedCount += 1;
     } else if (categoryStems.includes(term.stem)) {
       cost += Math.min(CATEGORY_TERM_COST, getMissingCost(term));
@@ -133,14 +151,22 @@ export function calculateMatchCost(index: FoodIndex, indexedFood: IndexedFood, t
     name.length === terms.length && terms.every(({ stem }) => name.includes(stem));
   if (indexedFood.typicalNames.some(isQuery)) return { cost: baseCost + TYPICAL_NAME_COST, isComplete: true };
 
-  const withoutOtherName = matchOtherName(index, indexedFood, remainingTerms, []);
+  const withoutOtherName = matchOtherName(index, indexedFood, remainingTerms, [], 0);
   let best = {
     cost: baseCost + descriptionCost + withoutOtherName.cost,
     isComplete: withoutOtherName.isComplete,
   };
   if (remainingTerms.length === 0) return best;
+  const isNounMatched =
+    matchedWords.some(({ role }) => role === 'noun') && !remainingTerms.some(({ isNoun }) => isNoun);
   for (const otherName of otherNames) {
-    const match = matchOtherName(index, indexedFood, remainingTerms, otherName);
+    const match = matchOtherName(
+      index,
+      indexedFood,
+      remainingTerms,
+      otherName,
+      isNounMatched ? MAX_VARIETY_COST : Infinity,
+    );
     if (!match.isUsed) continue;
     const extraCount = otherName.filter((stem) => !terms.some((term) => isTermStem(term, stem))).length;
     const factor = match.isComplete ? Math.min(OTHER_NAME_FACTOR * (1 + extraCount), 1) : 1;

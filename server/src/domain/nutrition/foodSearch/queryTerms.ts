@@ -5,6 +5,8 @@ import type { FoodIndex } from './foodIndex.js';
 const MAX_WORD_COUNT = 8;
 const MAX_READING_COUNT = 8;
 const MAX_COMPLETION_COUNT = 12;
+/** For a word that is also complete as it stands, such as "pea". */
+const MAX_WORD_COMPLETION_COUNT = 4;
 const MAX_SYNONYM_WORD_COUNT = 4;
 const MIN_COMPOUND_PART_LENGTH = 3;
 
@@ -40,6 +42,8 @@ function findNearestWord({ vocabulary }: FoodIndex, word: string, editCount: num
   for (const [stem, entry] of vocabulary) {
     const hasSameInitial = stem[0] === word[0];
     if (Math.abs(stem.length - typedStem.length) > editCount || (editCount > 1 && !hasSameInitial)) continue;
+    // Replacing the first letter usually gives an unrelated word.
+    if (!hasSameInitial && stem.slice(1) === typedStem.slice(1)) continue;
     if (!isWithinEdits(typedStem, stem, editCount) && !isWithinEdits(word, entry.word, editCount)) continue;
     const score = (entry.nameCount + 1) * (hasSameInitial ? 20 : 1);
     if (!nearest || score > nearest.score) nearest = { word: entry.word, score };
@@ -118,7 +122,10 @@ export function listReadings(index: FoodIndex, text: string): Reading[] {
   const stems = splitWords(text).slice(0, MAX_WORD_COUNT).map(stemWord);
   const lastStem = stems.at(-1);
   if (!lastStem) return [];
-  const completions = listCompletions(index, lastStem);
+  const completions = listCompletions(index, lastStem).slice(
+    0,
+    index.vocabulary.has(lastStem) ? MAX_WORD_COMPLETION_COUNT : undefined,
+  );
   const nounStem = stemWord(splitWords(text.split(/,| (?:with|on|in) /)[0] ?? '').at(-1) ?? lastStem);
   // A half-typed word can be the start of a synonym, which no food contains.
   const completedSynonym = index.vocabulary.has(lastStem)

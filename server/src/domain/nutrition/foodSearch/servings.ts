@@ -38,7 +38,7 @@ const MEDIUM_SIZE = /\b(medium|regular)\b/;
 const MEASURE = /^(cup|fl oz|oz|lb|tablespoon|teaspoon)\b/;
 const PACKAGING = /\b(package|packet|container|bag|box|pouch|can|bottle|jar|tub|tray)\b/;
 const UNUSUAL_PORTION =
-  /\b(mashed|pureed|melted|crushed|dry|raw|school|child|miniature|bite|snack|cocktail|baby|fun|100 calorie|not eaten|with ice|in shell|guideline|microwavable|sharing|king|extra.large)\b/i;
+  /\b(mashed|pureed|melted|crushed|dry|raw|school|child|miniature|bite|snack|cocktail|baby|fun|100 calorie|not eaten|with ice|in shell|McDonald's|microwavable|sharing|king|extra.large)\b/i;
 
 const calculateDistance = (grams: number, expectedGrams: number) => Math.abs(Math.log(grams / expectedGrams));
 
@@ -67,7 +67,7 @@ function calculateUnitCost({ unit }: FoodPortion): number {
 
 function calculateQuantityCost(quantity: number, { unit, grams }: FoodPortion): number {
   if (quantity === 1) return 0;
-  if (quantity <= 2) return MEASURE.test(unit) ? 0.25 : 0.6;
+  if (quantity <= 2) return MEASURE.test(unit) || unit === 'egg' ? 0.25 : 0.6;
   return quantity <= 12 && grams < LARGE_ITEM_GRAMS ? 0.8 : 1.3;
 }
 
