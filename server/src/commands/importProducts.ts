@@ -18,7 +18,7 @@ async function* readLines(path: string): AsyncGenerator<string> {
   let unfinishedLine = '';
   try {
     for await (const chunk of path.endsWith('.gz') ? file.compose(createGunzip()) : file) {
-      const lines = (unfinishedLine + decoder.decode(chunk, { stream: true })).split(/\r?\n/);
+      const lines = (unfinishedLine + decoder.decode(chunk, { stream: true })).split(/\r\n?|\n/);
       unfinishedLine = lines.pop() ?? '';
       if (unfinishedLine.length > MAX_LINE_LENGTH)
         throw new Error(`a line exceeds ${MAX_LINE_LENGTH} characters`);

@@ -27,7 +27,9 @@ const ENERGY_TOLERANCE = { share: 0.25, kcal: 20 };
 const HTML_ENTITIES: Record<string, string> = { '&quot;': '"', '&amp;': '&', '&apos;': "'", '&#39;': "'" };
 
 function parseNumber(text: string): number | null {
-  return text.trim() !== '' && Number.isFinite(Number(text)) ? Number(text) : null;
+  // A spreadsheet may have saved a decimal comma. "1,000" is ambiguous, and stays invalid.
+  const value = Number(text.replace(/,(?!\d{3}$)/, '.'));
+  return text.trim() !== '' && Number.isFinite(value) ? value : null;
 }
 
 function parseInRange(text: string, min: number, max: number): number | null {

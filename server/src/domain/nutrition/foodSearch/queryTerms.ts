@@ -35,15 +35,14 @@ function listCompletions({ vocabulary }: FoodIndex, prefix: string): string[] {
   return entries.slice(0, MAX_COMPLETION_COUNT).map(({ stem }) => stem);
 }
 
-/** The most frequent word within `editCount` edits. Beyond one edit, the first letter must agree. */
+/** The most frequent word within `editCount` edits. Replacing the first letter usually gives an unrelated word, so no edit does. */
 function findNearestWord({ vocabulary }: FoodIndex, word: string, editCount: number): string | undefined {
   const typedStem = stemWord(word);
   let nearest: { word: string; score: number } | undefined;
   for (const [stem, entry] of vocabulary) {
     const hasSameInitial = stem[0] === word[0];
-    if (Math.abs(stem.length - typedStem.length) > editCount || (editCount > 1 && !hasSameInitial)) continue;
-    // Replacing the first letter usually gives an unrelated word.
-    if (!hasSameInitial && stem.slice(1) === typedStem.slice(1)) continue;
+    const isShifted = editCount === 1 && (stem[0] === word[1] || stem[1] === word[0]);
+    if (!(hasSameInitial || isShifted) || Math.abs(stem.length - typedStem.length) > editCount) continue;
     if (!isWithinEdits(typedStem, stem, editCount) && !isWithinEdits(word, entry.word, editCount)) continue;
     const score = (entry.nameCount + 1) * (hasSameInitial ? 20 : 1);
     if (!nearest || score > nearest.score) nearest = { word: entry.word, score };
