@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button, TextField } from '../../../components';
+import { spacing } from '../../../theme';
 import { normalizeBarcode } from '../../../utils/barcodes';
 
 interface BarcodeFieldProps {
@@ -22,7 +23,7 @@ export function BarcodeField({ isLoading, onSubmit }: BarcodeFieldProps) {
   function submitText() {
     const barcode = normalizeBarcode(text);
     if (!barcode)
-      return setError('Check the digits, with the small ones at each end. There are 8, 12 or 13.');
+      return setError('Check the digits, including any at each end of the bars.');
     Keyboard.dismiss();
     onSubmit(barcode);
   }
@@ -43,9 +44,11 @@ export function BarcodeField({ isLoading, onSubmit }: BarcodeFieldProps) {
           variant="text"
           isLoading={isLoading}
           disabled={text === ''}
-          onPress={submitText}
+          style={styles.button} onPress={submitText}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { marginRight: spacing.md } });

@@ -1,9 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { isOfflineError } from '../../../api/apiProblem';
-import { Banner, Button, ErrorBanner, Row, Screen } from '../../../components';
+import { AppText, Button, Card, ErrorBanner, Row, Screen } from '../../../components';
 import { useOwnFoods } from '../../../hooks/nutrition/useOwnFoods';
 import { useProduct } from '../../../hooks/nutrition/useProducts';
 import { normalizeBarcode } from '../../../utils/barcodes';
@@ -68,21 +69,17 @@ export function ScanBarcodeScreen() {
   return (
     <Screen>
       {error && (
-        <>
+        <Card>
           {isOfflineError(error) ? (
-            <Banner
-              icon="cloud-offline"
-              title="You're offline."
-              message="This code isn't one of your foods yet."
-            />
+            <AppText aria-live="polite">This code isn't one of your foods yet, and we can't look it up offline.</AppText>
           ) : (
             <ErrorBanner error={error} />
           )}
-          <Row justify="space-evenly">
-            <Button label="Enter the label" variant="secondary" size="small" onPress={openLabelForm} />
-            <Button label="Retry" variant="secondary" size="small" onPress={() => void retry()} />
+          <Row>
+            <Button label="Enter the label" variant="secondary" size="small" style={styles.button} onPress={openLabelForm} />
+            <Button label="Retry" variant="secondary" size="small" style={styles.button} onPress={() => void retry()} />
           </Row>
-        </>
+        </Card>
       )}
       <ScannerPanel statusText={isLookingUp ? 'Looking it up…' : 'Line up the barcode'} onScan={handleScan} />
       <BarcodeField isLoading={isLookingUp} onSubmit={setBarcode} />
@@ -90,3 +87,5 @@ export function ScanBarcodeScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

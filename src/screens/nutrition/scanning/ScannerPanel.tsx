@@ -94,7 +94,7 @@ export function ScannerPanel({ statusText, onScan }: ScannerPanelProps) {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, minHeight: 290, maxHeight: 560 },
+  panel: { flexGrow: 1, minHeight: 270 },
   viewfinder: {
     alignItems: 'center',
     justifyContent: 'center',
