@@ -22,8 +22,7 @@ export function BarcodeField({ isLoading, onSubmit }: BarcodeFieldProps) {
 
   function submitText() {
     const barcode = normalizeBarcode(text);
-    if (!barcode)
-      return setError('Check the digits, including any at each end of the bars.');
+    if (!barcode) return setError('Check the digits, including any at each end of the bars.');
     Keyboard.dismiss();
     onSubmit(barcode);
   }
@@ -44,7 +43,8 @@ export function BarcodeField({ isLoading, onSubmit }: BarcodeFieldProps) {
           variant="text"
           isLoading={isLoading}
           disabled={text === ''}
-          style={styles.button} onPress={submitText}
+          style={styles.button}
+          onPress={submitText}
         />
       }
     />

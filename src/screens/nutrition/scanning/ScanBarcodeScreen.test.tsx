@@ -41,7 +41,7 @@ describe('lookup', () => {
   test('prefers an own food that has another form of the code', async () => {
     const requests = mockProduct({ product: PRODUCT });
     const { pressButton } = await renderScreen({
-      ownFoods: [createOwnFood({  barcode: '012345678905' })],
+      ownFoods: [createOwnFood({ barcode: '012345678905' })],
     });
 
     fireEvent.changeText(screen.getByLabelText('Or type the digits'), '0 012345 678905');

@@ -71,13 +71,27 @@ export function ScanBarcodeScreen() {
       {error && (
         <Card>
           {isOfflineError(error) ? (
-            <AppText aria-live="polite">This code isn't one of your foods yet, and we can't look it up offline.</AppText>
+            <AppText aria-live="polite">
+              This code isn't one of your foods yet, and we can't look it up offline.
+            </AppText>
           ) : (
             <ErrorBanner error={error} />
           )}
           <Row>
-            <Button label="Enter the label" variant="secondary" size="small" style={styles.button} onPress={openLabelForm} />
-            <Button label="Retry" variant="secondary" size="small" style={styles.button} onPress={() => void retry()} />
+            <Button
+              label="Enter the label"
+              variant="secondary"
+              size="small"
+              style={styles.button}
+              onPress={openLabelForm}
+            />
+            <Button
+              label="Retry"
+              variant="secondary"
+              size="small"
+              style={styles.button}
+              onPress={() => void retry()}
+            />
           </Row>
         </Card>
       )}
