@@ -26,7 +26,7 @@ test('away dates', async ({ openDemo, capture }) => {
   await expect(page.getByText('Away now')).toBeVisible();
   await capture(page, 'list');
 
-  const memberPage = await openDemo(member, '/connect/messages');
+  const memberPage = await openDemo(member, '/messages');
   await expect(memberPage.getByText(/Covering for Dana/)).toBeVisible();
   await capture(memberPage, 'member-thread');
 });

@@ -8,6 +8,7 @@ import {
   DateField,
   EmptyState,
   ErrorBanner,
+  LabeledField,
   requestConfirmation,
   showToast,
 } from '../../components';
@@ -87,12 +88,14 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
   return (
     <>
       {account.role !== 'coach' && !absence && (
-        <ChipGroup
-          label="Who is away"
-          options={toOptions(staff)}
-          value={coachId}
-          onChange={(id) => editFields({ coachId: id })}
-        />
+        <LabeledField label="Who is away">
+          <ChipGroup
+            label="Who is away"
+            options={toOptions(staff)}
+            value={coachId}
+            onChange={(id) => editFields({ coachId: id })}
+          />
+        </LabeledField>
       )}
       <DateField
         label="First day away"
@@ -107,12 +110,14 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
         minimumDate={firstDate < today ? today : firstDate}
         maximumDate={addDaysToDate(firstDate, LIMITS.MAX_ABSENCE_DAYS - 1)}
       />
-      <ChipGroup
-        label="Who covers"
-        options={toOptions(candidates)}
-        value={coveringCoach?.id}
-        onChange={(id) => editFields({ coveringCoachId: id })}
-      />
+      <LabeledField label="Who covers">
+        <ChipGroup
+          label="Who covers"
+          options={toOptions(candidates)}
+          value={coveringCoach?.id}
+          onChange={(id) => editFields({ coveringCoachId: id })}
+        />
+      </LabeledField>
       <ErrorBanner error={deleteAbsence.error ?? saveAbsence.error} changes={changes} />
       <Button
         label="Save away dates"
