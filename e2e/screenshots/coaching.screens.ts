@@ -187,7 +187,7 @@ test('a reported pregnancy', async ({ openDemo, capture }) => {
   const { coach, member } = await createMemberWithTarget();
   const intakePath = `/members/${member.id}/intake`;
   const intake = await callApi(member, 'GET', intakePath);
-  await callApi(member, 'PUT', intakePath, { ...intake, isPregnantOrBreastfeeding: true });
+  await callApi(member, 'PUT', intakePath, { ...intake, lifeStage: 'pregnant' });
 
   const memberPage = await openDemo(member, '/targets');
   await expect(memberPage.getByText('Raised to maintenance.', { exact: true })).toBeVisible();

@@ -128,7 +128,7 @@ test('recipe edit conflict', async ({ openDemo, capture }) => {
 
 test('dislikes and pregnancy', async ({ openDemo, capture }) => {
   const coach = await createAccount({ role: 'coach' });
-  const intake = { dislikedIngredients: DISLIKES, isPregnantOrBreastfeeding: true };
+  const intake = { dislikedIngredients: DISLIKES, lifeStage: 'pregnant' };
   const member = await createAccount({ coachId: coach.id, intake });
   const page = await openDemo(member, '/settings/intake');
   await expect(page.getByText(/^Matches nothing/)).toBeVisible();

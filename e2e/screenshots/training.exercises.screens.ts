@@ -59,7 +59,7 @@ test('pain report and pregnancy', async ({ openDemo, capture }) => {
   await capture(page, 'pain-report');
 
   const lead = await signInAccount('rosa@example.com');
-  const member = await createAccount({ intake: { isPregnantOrBreastfeeding: true } });
+  const member = await createAccount({ intake: { lifeStage: 'pregnant' } });
   await scheduleToday(
     lead,
     member,

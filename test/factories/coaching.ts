@@ -67,7 +67,7 @@ export function createMemberOverview(overrides: Partial<MemberOverview> = {}): M
       injuries: '',
       exclusions: [],
       dislikedIngredients: [],
-      isPregnantOrBreastfeeding: false,
+      lifeStage: null,
       submittedAt: '2020-01-01T09:00:00Z',
     },
     weightKg: 70,

@@ -24,7 +24,7 @@ export const DEFAULT_INTAKE: IntakeAnswers = {
   injuries: '',
   exclusions: [],
   dislikedIngredients: [],
-  isPregnantOrBreastfeeding: false,
+  lifeStage: null,
 };
 
 export interface UserOptions extends Partial<UserProfile> {

@@ -103,7 +103,7 @@ const MEMBER_PROFILES = {
     status: 'onboarding',
     coach: 'dana',
     adherenceRatio: 0,
-    intake: { ageYears: 33, startWeightKg: 72, isPregnantOrBreastfeeding: true },
+    intake: { ageYears: 33, startWeightKg: 72, lifeStage: 'pregnant' },
   },
   lena: {
     displayName: 'Lena Fischer',

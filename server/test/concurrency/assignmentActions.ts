@@ -26,7 +26,7 @@ export const ASSIGNMENT_ACTIONS = {
     const { version } = await getBody(member, `${member.path}/intake`);
     const answers = {
       exclusions: pick([[], ['soy']]),
-      isPregnantOrBreastfeeding: pick([false, false, true]),
+      lifeStage: pick([null, 'breastfeeding', 'pregnant']),
     };
     return prepareRequest(member, 'put', `${member.path}/intake`, { ...DEFAULT_INTAKE, ...answers, version });
   },

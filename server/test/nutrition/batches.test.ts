@@ -278,7 +278,7 @@ describe('a meal adjustment', () => {
   test('is offered no smaller portion in pregnancy', async () => {
     const plan = await createBatchPlan();
 
-    await plan.updateIntake({ isPregnantOrBreastfeeding: true });
+    await plan.updateIntake({ lifeStage: 'pregnant' });
 
     const { servings, minServings } = await plan.getMeal(TODAY);
     expect(minServings).toBe(servings);

@@ -36,7 +36,7 @@ describe('matchDislikes', async () => {
 });
 
 describe('for a pregnant member', () => {
-  const createPlan = () => createMemberWithTarget(server, { intake: { isPregnantOrBreastfeeding: true } });
+  const createPlan = () => createMemberWithTarget(server, { intake: { lifeStage: 'pregnant' } });
 
   test('offers no smoked salmon or deli meat', async () => {
     const { coach, path } = await createPlan();

@@ -10,7 +10,7 @@ import { createMemberWithTarget, TOMORROW } from './fixtures.js';
 const server = await startTestServer();
 const { context, createCoachedMember, listNotificationTitles } = server;
 
-const PREGNANT = { isPregnantOrBreastfeeding: true };
+const PREGNANT = { lifeStage: 'pregnant' };
 const MAINTENANCE_TARGET = { kcal: 1952, proteinG: 140, carbsG: 226, fatG: 54 };
 
 async function createPregnantMember(target = DEFAULT_TARGET) {
@@ -155,6 +155,20 @@ describe('a deficit', () => {
 
     expect(await getTarget(member, path)).toMatchObject({ kcal: 1659, isRaisedForPregnancy: false });
   });
+});
+
+test.each([
+  ['breastfeeding', 'pregnant', true],
+  ['pregnant_or_breastfeeding', 'pregnant', false],
+  ['pregnant', 'breastfeeding', false],
+])('a change from %s to %s needs a new review: %s', async (previousStage, lifeStage, isReviewExpected) => {
+  const people = await createCoachedMember();
+  await saveIntake(people.member, { lifeStage: previousStage });
+  await people.coach.api.put(`${people.path}/pregnancy-review`);
+
+  await saveIntake(people.member, { lifeStage });
+
+  expect((await listNeedReasons(people)).includes('pregnancy_review')).toBe(isReviewExpected);
 });
 
 test('syncPregnancyReportsJob skips a lapsed member', async () => {

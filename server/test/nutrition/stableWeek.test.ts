@@ -108,7 +108,7 @@ test('a target change leaves the portions of a cooked batch', async () => {
 test('a pregnancy report rescales an earlier draft', async () => {
   const plan = await createDraftedPlan();
 
-  await plan.updateIntake({ isPregnantOrBreastfeeding: true });
+  await plan.updateIntake({ lifeStage: 'pregnant' });
 
   const week = await plan.getWeek();
   expect(week.days[0].target.kcal).toBeGreaterThan(1800);

@@ -33,7 +33,7 @@ test("a knee in the intake's note marks a scheduled lunge", async () => {
 });
 
 test('a pregnancy in the intake replaces an unsuited exercise', async () => {
-  member = await createMember({ coachId: coach.id, intake: { isPregnantOrBreastfeeding: true } });
+  member = await createMember({ coachId: coach.id, intake: { lifeStage: 'pregnant' } });
 
   expect((await getCatalog()).exercises.find(({ id }) => id === BRIDGE_ID).performed.reason).toBe(
     'pregnancy',

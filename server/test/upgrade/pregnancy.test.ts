@@ -15,3 +15,9 @@ test('raises the deficit of a member who reported a pregnancy to version 1', asy
   const { body } = await api.get(`${path}/macro-target`);
   expect(body.target).toMatchObject({ kcal: body.pregnancyMinimumKcal, isRaisedForPregnancy: true });
 });
+
+test('keeps a version 1 "yes" as a stage with the rules of pregnancy and breastfeeding', async () => {
+  const { api, path } = await signInDemoUser('maya');
+
+  expect((await api.get(`${path}/intake`)).body.lifeStage).toBe('pregnant_or_breastfeeding');
+});

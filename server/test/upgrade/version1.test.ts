@@ -8,6 +8,7 @@ import { startUpgradedServer } from './upgradedServer.js';
 const MIGRATED_COLUMNS = {
   content_items: ['exercises'],
   grocery_checks: ['key'],
+  intakes: ['is_pregnant_or_breastfeeding'],
   meal_plan_entries: ['is_flagged'],
   notifications: ['path'],
   recipes: ['has_typed_macros', 'ingredients'],

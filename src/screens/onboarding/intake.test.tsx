@@ -19,7 +19,7 @@ const INTAKE = {
   activityLevel: 1.375,
   experienceLevel: 'beginner',
   injuries: '',
-  isPregnantOrBreastfeeding: false,
+  lifeStage: null,
   exclusions: ['dairy'],
   dislikedIngredients: ['Olives', 'blue cheese'],
 };
@@ -283,11 +283,21 @@ describe('EditIntakeScreen', () => {
   });
 
   it('lists the foods excluded during pregnancy', async () => {
-    mockApi('get', INTAKE_PATH, { ...INTAKE, isPregnantOrBreastfeeding: true });
+    mockApi('get', INTAKE_PATH, { ...INTAKE, lifeStage: 'pregnant' });
 
     await renderWithProviders(<EditIntakeScreen />);
 
     expect(await screen.findByText(/Smoked, raw and high-mercury fish/)).toBeOnTheScreen();
+  });
+
+  it('replaces an unspecified "pregnant or breastfeeding" with the chosen stage', async () => {
+    mockApi('get', INTAKE_PATH, { ...INTAKE, lifeStage: 'pregnant_or_breastfeeding' });
+    const { user } = await renderWithProviders(<EditIntakeScreen />);
+    await screen.findByText(/keeps the safeguards for both/);
+
+    await user.press(screen.getByRole('radio', { name: 'Breastfeeding' }));
+
+    expect(screen.queryByText(/Smoked, raw and high-mercury fish/)).not.toBeOnTheScreen();
   });
 
   it('merges the exclusions and dislikes that another device added', async () => {

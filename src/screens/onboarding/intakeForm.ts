@@ -96,8 +96,8 @@ function createIntakeSchema(units: UnitSystem, exactMeasurements: ExactMeasureme
       activityLevel: createChoiceSchema(fields.activityLevel),
       experienceLevel: createChoiceSchema(fields.experienceLevel),
       injuries: fields.injuries,
-      isPregnantOrBreastfeeding: fields.isPregnantOrBreastfeeding,
       trainingSetup: z.custom<TrainingSetup>().optional(),
+      lifeStage: fields.lifeStage,
       exclusions: fields.exclusions,
       dislikedIngredients: dislikedIngredientsSchema,
     })
@@ -128,7 +128,7 @@ export function createEmptyIntakeValues(units: UnitSystem): DefaultValues<Intake
     height: { centimeters: '', feet: '', inches: '' },
     weight: '',
     injuries: '',
-    isPregnantOrBreastfeeding: false,
+    lifeStage: null,
     exclusions: [],
     dislikedIngredients: '',
   };

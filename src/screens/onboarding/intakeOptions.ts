@@ -3,6 +3,7 @@ import { getOptionLabel, type Choice, type Option } from '../../components';
 import type { FieldTexts } from '../../utils/fieldChanges';
 import { formatHeight, formatWeight } from '../../utils/units';
 import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
+import { LIFE_STAGE_OPTIONS } from './lifeStageOptions';
 
 export const UNIT_OPTIONS: Option<UnitSystem>[] = [
   { value: 'metric', label: 'kg · cm · ml' },
@@ -95,7 +96,7 @@ export function describeIntakeFields(intake: Intake, units: UnitSystem): FieldTe
     'Starting weight': formatWeight(intake.startWeightKg, units),
     Activity: getOptionLabel(ACTIVITY_OPTIONS, intake.activityLevel),
     Experience: getOptionLabel(EXPERIENCE_OPTIONS, intake.experienceLevel),
-    'Pregnant or breastfeeding': intake.isPregnantOrBreastfeeding ? 'Yes' : '',
+    'Life stage': getOptionLabel(LIFE_STAGE_OPTIONS, intake.lifeStage),
     Injuries: intake.injuries || 'None',
     "Doesn't eat": intake.exclusions.map((tag) => getOptionLabel(EXCLUSION_OPTIONS, tag)).join(', '),
     Dislikes: intake.dislikedIngredients.join(', '),

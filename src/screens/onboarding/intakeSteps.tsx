@@ -2,16 +2,7 @@ import type { ComponentType } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import {
-  Card,
-  FormChipsField,
-  FormChoiceField,
-  FormNumberField,
-  FormSwitchRow,
-  FormTextField,
-  Row,
-  RowGroup,
-} from '../../components';
+import { Card, FormChipsField, FormChoiceField, FormNumberField, FormTextField, Row } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
 import { CookingPreferencesFields } from '../nutrition/cooking/CookingPreferencesFields';
@@ -25,7 +16,7 @@ import {
   type IntakeValues,
 } from './intakeForm';
 import { ACTIVITY_OPTIONS, EXPERIENCE_OPTIONS, GOAL_OPTIONS } from './intakeOptions';
-import { PregnancyFoodsNote } from './PregnancyFoodsNote';
+import { LifeStageField } from './LifeStageField';
 
 const TYPING_PAUSE_MS = 500;
 
@@ -82,7 +73,6 @@ function BodyFields({ control }: StepFieldsProps) {
 }
 
 function HealthFields({ control }: StepFieldsProps) {
-  const isPregnant = useWatch({ control, name: 'isPregnantOrBreastfeeding' });
   return (
     <>
       <FormTextField
@@ -93,15 +83,7 @@ function HealthFields({ control }: StepFieldsProps) {
         multiline
         maxLength={MAX_INJURIES_LENGTH}
       />
-      <RowGroup>
-        <FormSwitchRow
-          control={control}
-          name="isPregnantOrBreastfeeding"
-          title="Pregnant or breastfeeding"
-          subtitle="Optional. We won't suggest a calorie deficit."
-        />
-      </RowGroup>
-      {isPregnant && <PregnancyFoodsNote />}
+      <LifeStageField control={control} />
     </>
   );
 }
@@ -202,7 +184,7 @@ export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
     name: 'Health',
     question: 'Anything to work around?',
     explanation: 'It helps your coach keep your plan safe.',
-    fieldNames: ['injuries', 'isPregnantOrBreastfeeding'],
+    fieldNames: ['injuries', 'lifeStage'],
     Fields: HealthFields,
   },
   {

@@ -17,6 +17,15 @@ export interface IntakeDraft {
 
 const EMPTY_DRAFT: IntakeDraft = { stepIndex: 0 };
 
+/** A draft that an earlier release stored has `isPregnantOrBreastfeeding` in place of `lifeStage`. */
+function parseDraft(text: string): IntakeDraft {
+  const draft = JSON.parse(text);
+  if (!draft.values) return draft;
+  const { isPregnantOrBreastfeeding, ...values } = draft.values;
+  const lifeStage = isPregnantOrBreastfeeding ? 'pregnant_or_breastfeeding' : null;
+  return { ...draft, values: { lifeStage, ...values } };
+}
+
 /** After a failed write, the form still holds the answers, and the next keystroke writes again. */
 function writeDraft(accountId: string, text: string): void {
   saveDraft(accountId, DRAFT_KEY, text).catch((error) => reportError('saveIntakeDraft', error));
@@ -28,7 +37,7 @@ export function useStoredIntakeDraft(): IntakeDraft | null {
   const [draft, setDraft] = useState<IntakeDraft | null>(null);
   useEffect(() => {
     loadDraft(accountId, DRAFT_KEY)
-      .then((text) => setDraft(text ? JSON.parse(text) : EMPTY_DRAFT))
+      .then((text) => setDraft(text ? parseDraft(text) : EMPTY_DRAFT))
       .catch((error) => {
         reportError('loadIntakeDraft', error);
         setDraft(EMPTY_DRAFT);

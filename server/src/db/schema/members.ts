@@ -11,11 +11,13 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { type ActivityLevel, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../../domain/enums.js';
+import { LIFE_STAGES } from '../../domain/lifeStage.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
 import { createAuthorIdColumn, createOwnerIdColumn, users } from './accounts.js';
 
 export const goalEnum = pgEnum('goal', GOALS);
 export const experienceLevelEnum = pgEnum('experience_level', EXPERIENCE_LEVELS);
+export const lifeStageEnum = pgEnum('life_stage', LIFE_STAGES);
 export const exclusionTagEnum = pgEnum('exclusion_tag', EXCLUSION_TAGS);
 
 /** A cohort's start time is stored on its group session. */
@@ -49,6 +51,6 @@ export const intakes = pgTable('intakes', {
   injuries: text().notNull(),
   exclusions: exclusionTagEnum().array().notNull(),
   dislikedIngredients: text().array().notNull(),
-  isPregnantOrBreastfeeding: boolean().notNull(),
+  lifeStage: lifeStageEnum(),
   submittedAt: createTimestampColumn().notNull(),
 });

@@ -15,7 +15,7 @@ const PROFILE = {
   weightKg: 70,
   goal: 'lose',
   activityLevel: 1.375,
-  isPregnantOrBreastfeeding: false,
+  lifeStage: null,
 };
 
 const createDays = (dayCount, kcal) =>
@@ -86,7 +86,7 @@ describe('proposeTarget', () => {
   });
 
   test('proposes at least maintenance to a pregnant member with a lower estimate', () => {
-    const profile = { ...PROFILE, isPregnantOrBreastfeeding: true };
+    const profile = { ...PROFILE, lifeStage: 'pregnant' };
 
     expect(proposeTarget(profile, TARGET, 1500, [])).toMatchObject({
       target: { kcal: 1952 },
@@ -105,13 +105,13 @@ describe('proposeTarget', () => {
   });
 
   test('ends the deficit of a pregnant member in one step', () => {
-    const profile = { ...PROFILE, isPregnantOrBreastfeeding: true };
+    const profile = { ...PROFILE, lifeStage: 'pregnant' };
 
     expect(proposeTarget(profile, TARGET, 1980, []).target.kcal).toBe(1980);
   });
 
   test.each([
-    ['pregnant', { isPregnantOrBreastfeeding: true }, 2102],
+    ['pregnant', { lifeStage: 'pregnant' }, 2102],
     ['underweight', { weightKg: 48 }, 1800],
   ])(
     'stops 150 kcal above maintenance for a high estimate of a %s member',

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { getIngredientTable } from '../../db/nutritionData.js';
 import { isRecipeAllowed } from './exclusions.js';
 
-const NO_RESTRICTIONS = { exclusions: [], dislikedIngredients: [], isPregnantOrBreastfeeding: false };
+const NO_RESTRICTIONS = { exclusions: [], dislikedIngredients: [], lifeStage: null };
 
 function createRecipe(name, overrides = {}) {
   return {
@@ -167,8 +167,7 @@ describe('with a dislike', () => {
 });
 
 describe('in pregnancy', () => {
-  const isAllowed = (recipe) =>
-    isRecipeAllowed(recipe, { ...NO_RESTRICTIONS, isPregnantOrBreastfeeding: true });
+  const isAllowed = (recipe) => isRecipeAllowed(recipe, { ...NO_RESTRICTIONS, lifeStage: 'pregnant' });
 
   test.each([
     'smoked salmon',

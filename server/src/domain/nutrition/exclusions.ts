@@ -1,4 +1,5 @@
 import type { ExclusionTag } from '../enums.js';
+import { forbidsPregnancyRiskFoods, type LifeStage } from '../lifeStage.js';
 import { memoize } from '../memoize.js';
 import { type DislikedFood, matchesDislikedFood, parseDislike } from './dislikes.js';
 import { listTagFamilies, suggestExclusionTags } from './exclusionTags.js';
@@ -8,7 +9,7 @@ import { listPregnancyRisks, type RecipeText } from './pregnancyFoods.js';
 export interface DietaryRestrictions {
   exclusions: readonly ExclusionTag[];
   dislikedIngredients: readonly string[];
-  isPregnantOrBreastfeeding: boolean;
+  lifeStage: LifeStage | null;
 }
 
 interface TaggedIngredient {
@@ -74,7 +75,7 @@ function hasTag(recipe: TaggedRecipe, tag: ExclusionTag): boolean {
 export function isRecipeAllowed(recipe: TaggedRecipe, restrictions: DietaryRestrictions): boolean {
   if (restrictions.exclusions.some((tag) => hasTag(recipe, tag))) return false;
   const hasPregnancyRisk = () => recipe.isUnsafeInPregnancy || listPregnancyRisks(recipe).length > 0;
-  if (restrictions.isPregnantOrBreastfeeding && hasPregnancyRisk()) return false;
+  if (forbidsPregnancyRiskFoods(restrictions.lifeStage) && hasPregnancyRisk()) return false;
   return !restrictions.dislikedIngredients
     .flatMap(parseDislike)
     .some((food) => isRecipeDisliked(recipe, food));

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { ACTIVITY_LEVELS, GOALS } from '../enums.js';
+import { LIFE_STAGES } from '../lifeStage.js';
 import { doMacrosMatchKcal, suggestTarget } from './macroTargets.js';
 
 const createProfile = (overrides = {}) => ({
@@ -9,7 +10,7 @@ const createProfile = (overrides = {}) => ({
   weightKg: 70,
   goal: 'lose',
   activityLevel: 1.375,
-  isPregnantOrBreastfeeding: false,
+  lifeStage: null,
   ...overrides,
 });
 
@@ -40,7 +41,7 @@ describe('suggestTarget', () => {
   });
 
   test.each([
-    ['pregnant_or_breastfeeding', { isPregnantOrBreastfeeding: true }],
+    ['pregnant_or_breastfeeding', { lifeStage: 'pregnant' }],
     ['underweight', { weightKg: 50 }],
   ])('proposes no deficit and reports %s', (caution, overrides) => {
     expect(suggestTarget(createProfile(overrides))).toMatchObject({ goalFactor: 1, cautions: [caution] });
@@ -63,7 +64,7 @@ describe('suggestTarget', () => {
       weightKg: fc.integer({ min: 30, max: 300 }),
       goal: fc.constantFrom(...GOALS),
       activityLevel: fc.constantFrom(...ACTIVITY_LEVELS),
-      isPregnantOrBreastfeeding: fc.boolean(),
+      lifeStage: fc.constantFrom(null, ...LIFE_STAGES),
     });
 
     fc.assert(
@@ -74,4 +75,11 @@ describe('suggestTarget', () => {
       { seed: 1, numRuns: 2000 },
     );
   });
+});
+
+test.each([
+  ['lose', ['postpartum']],
+  ['maintain', []],
+] as const)('the postpartum suggestion for goal %s has the cautions %j', (goal, expectedCautions) => {
+  expect(suggestTarget(createProfile({ goal, lifeStage: 'postpartum' })).cautions).toEqual(expectedCautions);
 });

@@ -1,4 +1,5 @@
 import type { ActivityLevel, Goal } from '../enums.js';
+import { forbidsDeficit, type LifeStage } from '../lifeStage.js';
 import { calculateKcal, type Macros } from './macros.js';
 import { NUTRIENTS } from './mealPlanTolerance.js';
 
@@ -21,6 +22,7 @@ export const TARGET_CAUTIONS = [
   'underweight',
   'raised_to_minimum',
   'high_protein',
+  'postpartum',
 ] as const;
 export type TargetCaution = (typeof TARGET_CAUTIONS)[number];
 
@@ -34,7 +36,7 @@ export interface BodyProfile {
   weightKg: number;
   goal: Goal;
   activityLevel: ActivityLevel;
-  isPregnantOrBreastfeeding: boolean;
+  lifeStage: LifeStage | null;
 }
 
 export function toTargetValues({ kcal, proteinG, carbsG, fatG }: TargetValues): TargetValues {
@@ -58,7 +60,7 @@ export function calculateBmr({ weightKg, heightCm, ageYears }: BodyProfile): num
 export function listDeficitContraindications(profile: BodyProfile): TargetCaution[] {
   const bmi = profile.weightKg / (profile.heightCm / 100) ** 2;
   const cautions: TargetCaution[] = [];
-  if (profile.isPregnantOrBreastfeeding) cautions.push('pregnant_or_breastfeeding');
+  if (forbidsDeficit(profile.lifeStage)) cautions.push('pregnant_or_breastfeeding');
   if (bmi < UNDERWEIGHT_BMI) cautions.push('underweight');
   return cautions;
 }
@@ -95,6 +97,8 @@ function buildTarget(
   const cautions = listDeficitContraindications(profile);
   if (request.kcal < MIN_TARGET_KCAL) cautions.push('raised_to_minimum');
   if (proteinKcal > kcal * HIGH_PROTEIN_KCAL_SHARE) cautions.push('high_protein');
+  if (profile.lifeStage === 'postpartum' && kcal < calculateMaintenanceKcal(profile))
+    cautions.push('postpartum');
   return {
     target: {
       kcal,
@@ -121,7 +125,7 @@ export function calculateMaintenanceKcal(profile: BodyProfile): number {
 
 /** Maintenance while `profile` is pregnant or breastfeeding; otherwise null. */
 export function findPregnancyMinimumKcal(profile: BodyProfile): number | null {
-  return profile.isPregnantOrBreastfeeding ? calculateMaintenanceKcal(profile) : null;
+  return forbidsDeficit(profile.lifeStage) ? calculateMaintenanceKcal(profile) : null;
 }
 
 /** Null unless `current` is below `findPregnancyMinimumKcal(profile)`. */

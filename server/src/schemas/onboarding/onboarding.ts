@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ACTIVITY_LEVELS, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../../domain/enums.js';
 import { HABIT_TYPES } from '../../domain/habits/habits.js';
+import { LIFE_STAGES } from '../../domain/lifeStage.js';
 import {
   createTextSchema,
   personSchema,
@@ -24,7 +25,7 @@ const intakeFields = {
   injuries: createTextSchema(0, 1000),
   exclusions: z.array(exclusionTagSchema).max(EXCLUSION_TAGS.length),
   dislikedIngredients: dislikesSchema,
-  isPregnantOrBreastfeeding: z.boolean(),
+  lifeStage: z.enum(LIFE_STAGES).meta({ id: 'LifeStage' }).nullable(),
 };
 
 export const intakeInputSchema = z

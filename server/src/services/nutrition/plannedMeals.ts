@@ -5,6 +5,7 @@ import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/quer
 import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
+import { forbidsDeficit } from '../../domain/lifeStage.js';
 import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
 import { createPortion, scaleMacros } from '../../domain/nutrition/portions.js';
 import type { Database } from '../../db/database.js';
@@ -100,7 +101,7 @@ export async function listPlannedMeals({ db }: Context, memberId: string, range:
       batchCandidates: batchCandidates ?? [meal],
       rating,
       reducedServings: adjustment?.recipeId === entry.recipeId ? adjustment.reducedServings : null,
-      minServings: intake.isPregnantOrBreastfeeding
+      minServings: forbidsDeficit(intake.lifeStage)
         ? entry.servings
         : calculateMinServings(entry.slot, createPortion(revision, entry.servings)),
     };

@@ -1,7 +1,8 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, inArray, notExists } from 'drizzle-orm';
 import { runInTransaction, type TransactionContext } from '../../context.js';
 import { pregnancyReports } from '../../db/schema/coaching.js';
 import { intakes } from '../../db/schema/members.js';
+import { NO_DEFICIT_STAGES } from '../../domain/lifeStage.js';
 import { raiseToMaintenance } from '../../domain/nutrition/macroTargets.js';
 import { listOnDutyCoachIds } from '../coverage.js';
 import { getBodyProfile } from '../habits/weighIns.js';
@@ -29,6 +30,10 @@ async function endDeficit(transaction: TransactionContext, member: Member): Prom
   return true;
 }
 
+export async function deletePregnancyReport({ db }: TransactionContext, memberId: string): Promise<void> {
+  await db.delete(pregnancyReports).where(eq(pregnancyReports.memberId, memberId));
+}
+
 /**
  * Makes the member's report match the stored intake, under the member lock. A new report ends any
  * deficit and notifies the coach. Returns whether the report is new.
@@ -37,10 +42,10 @@ export async function syncPregnancyReport(transaction: TransactionContext, membe
   const { db, clock } = transaction;
   const isReported = await db.$count(
     intakes,
-    and(eq(intakes.memberId, member.id), eq(intakes.isPregnantOrBreastfeeding, true)),
+    and(eq(intakes.memberId, member.id), inArray(intakes.lifeStage, NO_DEFICIT_STAGES)),
   );
   if (!isReported) {
-    await db.delete(pregnancyReports).where(eq(pregnancyReports.memberId, member.id));
+    await deletePregnancyReport(transaction, member.id);
     return false;
   }
   const [newReport] = await db
@@ -86,7 +91,7 @@ export const syncPregnancyReportsJob = defineJob({
       .where(eq(pregnancyReports.memberId, intakes.memberId));
     const members = await listMembers(
       context,
-      and(eq(intakes.isPregnantOrBreastfeeding, true), notExists(report)),
+      and(inArray(intakes.lifeStage, NO_DEFICIT_STAGES), notExists(report)),
     );
     for (const { id } of members.filter(({ status }) => status !== 'lapsed')) {
       await runInTransaction(context, async (transaction) =>

@@ -1,15 +1,20 @@
 import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { intakes } from '../../db/schema/members.js';
+import { isPossiblyPregnant } from '../../domain/lifeStage.js';
 import { Problem } from '../../problems/index.js';
 import { listOnDutyCoachIds } from '../coverage.js';
 import { reserveSeat } from '../groupSessions/seating.js';
-import { type Intake } from '../intakeAnswers.js';
+import { getIntake, type Intake } from '../intakeAnswers.js';
 import { lockAssignments, lockMember } from '../locks.js';
 import { getMember, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { refreshMealsAfterIntake } from '../nutrition/mealRefresh.js';
-import { raiseTargetAfterIntakeEdit, syncPregnancyReport } from '../nutrition/pregnancy.js';
+import {
+  deletePregnancyReport,
+  raiseTargetAfterIntakeEdit,
+  syncPregnancyReport,
+} from '../nutrition/pregnancy.js';
 import { loadPregnancyMinimumKcal } from '../nutrition/targetEditing.js';
 import { assertCurrentIntakeVersion } from './intakeVersions.js';
 
@@ -21,6 +26,10 @@ async function updateIntake(
   answers: IntakeAnswers,
 ): Promise<void> {
   const previousMinimumKcal = await loadPregnancyMinimumKcal(transaction, member.id);
+  const previous = await getIntake(transaction, member.id);
+  // A pregnancy that follows breastfeeding is a new report, which staff review again.
+  if (isPossiblyPregnant(answers.lifeStage) && !isPossiblyPregnant(previous.lifeStage))
+    await deletePregnancyReport(transaction, member.id);
   await transaction.db.update(intakes).set(answers).where(eq(intakes.memberId, member.id));
   await refreshMealsAfterIntake(transaction, member);
   const isCoachNotified = await syncPregnancyReport(transaction, member);

@@ -1,6 +1,7 @@
 import { and, eq, gte, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { contentItems, programDayItems } from '../../db/schema/training.js';
+import { requiresPregnancyExercises } from '../../domain/lifeStage.js';
 import { personalizeCatalog } from '../../domain/training/personalization.js';
 import { findMentionedJoints } from '../../domain/training/soreAreas.js';
 import { getIntake } from '../intakeAnswers.js';
@@ -39,7 +40,7 @@ export async function getMemberCatalog(context: Context, member: Member) {
     listScheduledExerciseIds(context, member),
   ]);
   const mentionedAreas = findMentionedJoints(intake?.injuries ?? '');
-  const isPregnant = intake?.isPregnantOrBreastfeeding ?? false;
+  const isPregnant = requiresPregnancyExercises(intake?.lifeStage ?? null);
   const constraints = {
     equipment: profile?.equipment ?? null,
     soreAreas: [

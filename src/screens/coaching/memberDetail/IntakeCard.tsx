@@ -19,6 +19,7 @@ import { formatHeight, formatWeight } from '../../../utils/units';
 import { EXCLUSION_OPTIONS } from '../../nutrition/shared/exclusionOptions';
 import { DislikeMatches } from '../../onboarding/DislikeMatches';
 import { describeIntakeFields, GOAL_OPTIONS } from '../../onboarding/intakeOptions';
+import { LIFE_STAGE_OPTIONS } from '../../onboarding/lifeStageOptions';
 
 export function MissingIntakeState() {
   return (
@@ -81,7 +82,9 @@ export function IntakeChips({ intake, weightKg }: { intake: Intake; weightKg: nu
     <Row gap="xs" wrap>
       <Chip label={getOptionLabel(GOAL_OPTIONS, intake.goal)} tone="primary" />
       <Chip label={`${intake.ageYears} y · ${formatHeight(intake.heightCm, units)} · ${weight}`} />
-      {intake.isPregnantOrBreastfeeding && <Chip label="Pregnant or breastfeeding" tone="violet" />}
+      {intake.lifeStage && (
+        <Chip label={getOptionLabel(LIFE_STAGE_OPTIONS, intake.lifeStage)} tone="violet" />
+      )}
       {intake.exclusions.map((tag) => (
         <Chip
           key={tag}

@@ -4,6 +4,7 @@ import { LIMITS } from '../../../utils/limits';
 import { formatNumber } from '../../../utils/numbers';
 
 const CAUTION_MESSAGES: Record<TargetCaution, string> = {
+  postpartum: "She's postpartum. Start a deficit only after her postnatal check.",
   pregnant_or_breastfeeding: "No deficit, because she's pregnant or breastfeeding.",
   underweight: `No deficit, because her BMI is under ${LIMITS.UNDERWEIGHT_BMI}.`,
   raised_to_minimum: `Raised to the minimum of ${formatNumber(LIMITS.MIN_TARGET_KCAL)} kcal.`,
