@@ -32,7 +32,7 @@ async function seedMealPlans(context: DevContext, member: DemoMember, library: R
   const meals: (PlannedMeal<Recipe> & { date: LocalDate; batchGroupId: string })[] = [];
   for (let from = addLocalDays(today, -DEMO_HISTORY_DAYS); from <= today; from = addLocalDays(from, 7)) {
     const dates = listDates({ from, to: addLocalDays(from, 6) });
-    const week = generateMealPlan({
+    const week = await generateMealPlan({
       from,
       preferences,
       dailyTargets: dates.flatMap((date) => findTargetForDate(targets, date) ?? targets.slice(-1)),
@@ -98,14 +98,12 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
 export const seedNutrition: DemoSeed = async (context, { members, membersWithHistory }) => {
   await loadStarterRecipes(context);
   const library = await listActiveRecipes(context);
-  await context.db
-    .insert(cookingPreferences)
-    .values({
-      ...DEFAULT_COOKING_PREFERENCES,
-      memberId: members.maya.id,
-      householdSize: 4,
-      shoppingWeekday: 6,
-    });
+  await context.db.insert(cookingPreferences).values({
+    ...DEFAULT_COOKING_PREFERENCES,
+    memberId: members.maya.id,
+    householdSize: 4,
+    shoppingWeekday: 6,
+  });
   for (const member of membersWithHistory) await seedMember(context, member, library);
 
   await seedOwnFoods(context, members.maya);

@@ -287,3 +287,29 @@ describe('replyToCheckIn', () => {
     expect(response.status).toBe(404);
   });
 });
+
+describe('a reply with a new target', () => {
+  const HIGHER_TARGET = { kcal: 1809, proteinG: 140, carbsG: 199, fatG: 50 };
+  const listPortions = ({ meals }) => meals.map(({ recipeId, servings }) => ({ recipeId, servings }));
+  const sumServings = ({ meals }) => meals.reduce((total, { servings }) => total + servings, 0);
+
+  test('enlarges the meals that were already published', async () => {
+    const { coach, path, draftMeals, sendReply, getDay } = await createCheckedInMember();
+    const { body: week } = await draftMeals(null);
+    await coach.api.post(`${path}/meal-plan/publication`).send({ version: week.draft.version }).expect(204);
+
+    await sendReply({ target: HIGHER_TARGET }).expect(200);
+
+    expect(sumServings(await getDay(week.from))).toBeGreaterThan(sumServings(week.days[0]));
+  });
+
+  test('publishes the meals that were drafted for it unchanged', async () => {
+    const { draftMeals, sendReply, getDay } = await createCheckedInMember();
+    const { body: week } = await draftMeals(HIGHER_TARGET);
+
+    await sendReply({ target: HIGHER_TARGET, ...toMealFields(week) }).expect(200);
+
+    const days = await Promise.all(week.days.map(({ date }) => getDay(date)));
+    expect(days.map(listPortions)).toEqual(week.days.map(listPortions));
+  });
+});

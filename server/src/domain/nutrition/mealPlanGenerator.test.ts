@@ -57,25 +57,25 @@ const listSessions = (week) => listCookingSessions(listBatchedMeals(week));
 const calculateRate = (results) => results.filter(Boolean).length / results.length;
 
 describe('generateMealPlan', () => {
-  test('returns the same plan whatever the order of the recipes', () => {
-    expect(planWeek({ recipes: [...recipes].reverse() })).toEqual(planWeek());
+  test('returns the same plan whatever the order of the recipes', async () => {
+    expect(await planWeek({ recipes: [...recipes].reverse() })).toEqual(await planWeek());
   });
 
-  test('changes most meals when given the previous plan', () => {
-    const previousIds = listRecipeIds(planWeek());
-    const nextIds = listRecipeIds(planWeek({ recentRecipeIds: new Set(previousIds) }));
+  test('changes most meals when given the previous plan', async () => {
+    const previousIds = listRecipeIds(await planWeek());
+    const nextIds = listRecipeIds(await planWeek({ recentRecipeIds: new Set(previousIds) }));
     expect(nextIds.filter((id, index) => id !== previousIds[index]).length).toBeGreaterThan(14);
   });
 
-  test('omits disliked ingredients', () => {
-    const ingredients = planWeek({ dislikedIngredients: ['Chicken'] })
+  test('omits disliked ingredients', async () => {
+    const ingredients = (await planWeek({ dislikedIngredients: ['Chicken'] }))
       .flat()
       .flatMap((meal) => meal.recipe.ingredients);
     expect(ingredients.filter(({ name }) => name.includes('chicken'))).toEqual([]);
   });
 
-  test('gives a gluten-free vegan at least 14 recipes in a varied week', () => {
-    const week = planWeek({
+  test('gives a gluten-free vegan at least 14 recipes in a varied week', async () => {
+    const week = await planWeek({
       target: { kcal: 1900, proteinG: 120, carbsG: 236, fatG: 53 },
       exclusions: ['animal_products', 'gluten'],
       preferences: { variety: 'varied' },
@@ -83,48 +83,50 @@ describe('generateMealPlan', () => {
     expect(new Set(listRecipeIds(week)).size).toBeGreaterThanOrEqual(14);
   });
 
-  test('meets a protein target of 34% for a vegan who avoids soy and gluten', () => {
-    const week = planWeek({ exclusions: ['animal_products', 'soy', 'gluten'] });
+  test('meets a protein target of 34% for a vegan who avoids soy and gluten', async () => {
+    const week = await planWeek({ exclusions: ['animal_products', 'soy', 'gluten'] });
     expect(week.flatMap((meals) => listMissedNutrients(meals, TARGET))).toEqual([]);
   });
 
-  test('keeps the cooking from Monday to Friday within weeknightMinutes', () => {
-    const sessions = listSessions(planWeek({ preferences: { weeknightMinutes: 15 } }));
+  test('keeps the cooking from Monday to Friday within weeknightMinutes', async () => {
+    const sessions = listSessions(await planWeek({ preferences: { weeknightMinutes: 15 } }));
     const weeknightSessions = sessions.filter(({ date }) => date < '2027-01-16');
     expect(Math.max(...weeknightSessions.map(({ prepMinutes }) => prepMinutes))).toBe(15);
   });
 
-  test('omits the recipes rated not_again', () => {
-    const ratedIds = listRecipeIds(planWeek());
-    const week = planWeek({ ratings: new Map(ratedIds.map((id) => [id, 'not_again'])) });
+  test('omits the recipes rated not_again', async () => {
+    const ratedIds = listRecipeIds(await planWeek());
+    const week = await planWeek({ ratings: new Map(ratedIds.map((id) => [id, 'not_again'])) });
     expect(listRecipeIds(week).filter((id) => ratedIds.includes(id))).toEqual([]);
   });
 
-  test('plans a loved recipe that it would otherwise omit', () => {
+  test('plans a loved recipe that it would otherwise omit', async () => {
     const recipeId = 'Miso salmon with greens';
-    expect(listRecipeIds(planWeek())).not.toContain(recipeId);
-    expect(listRecipeIds(planWeek({ ratings: new Map([[recipeId, 'love']]) }))).toContain(recipeId);
+    expect(listRecipeIds(await planWeek())).not.toContain(recipeId);
+    expect(listRecipeIds(await planWeek({ ratings: new Map([[recipeId, 'love']]) }))).toContain(recipeId);
   });
 
-  test('repeats one dinner of the adjacent week at most, even when all are loved', () => {
-    const dinnerIds = new Set(listDinnerIds(planWeek()));
+  test('repeats one dinner of the adjacent week at most, even when all are loved', async () => {
+    const dinnerIds = new Set(listDinnerIds(await planWeek()));
     const ratings = new Map([...dinnerIds].map((id) => [id, 'love']));
-    const nextIds = new Set(listDinnerIds(planWeek({ ratings, adjacentDinnerIds: dinnerIds })));
+    const nextIds = new Set(listDinnerIds(await planWeek({ ratings, adjacentDinnerIds: dinnerIds })));
     expect([...nextIds].filter((id) => dinnerIds.has(id))).toHaveLength(1);
   });
 
-  test('leaves a slot empty when no recipe serves it', () => {
-    const [firstDay] = planWeek({ recipes: recipes.filter((recipe) => !recipe.slots.includes('snack')) });
+  test('leaves a slot empty when no recipe serves it', async () => {
+    const [firstDay] = await planWeek({
+      recipes: recipes.filter((recipe) => !recipe.slots.includes('snack')),
+    });
     expect(firstDay.map((meal) => meal.slot)).toEqual(['breakfast', 'lunch', 'dinner']);
   });
 
-  test('fills every lunch from a library without dinners', () => {
-    const week = planWeek({ recipes: recipes.filter((recipe) => !recipe.slots.includes('dinner')) });
+  test('fills every lunch from a library without dinners', async () => {
+    const week = await planWeek({ recipes: recipes.filter((recipe) => !recipe.slots.includes('dinner')) });
     expect(week.flat().filter(({ slot }) => slot === 'lunch')).toHaveLength(7);
   });
 
-  test('fills every slot from a library in which nothing keeps', () => {
-    const week = planWeek({ recipes: recipes.map((recipe) => ({ ...recipe, keepsDays: 0 })) });
+  test('fills every slot from a library in which nothing keeps', async () => {
+    const week = await planWeek({ recipes: recipes.map((recipe) => ({ ...recipe, keepsDays: 0 })) });
     expect(week.flat()).toHaveLength(28);
   });
 });
@@ -162,21 +164,21 @@ describe('generateMealPlan over 200 random intakes, for two consecutive weeks', 
     );
   }
 
-  let plans;
-  beforeAll(() => {
-    plans = fc.sample(intakeArbitrary, { seed: 4, numRuns: 200, unbiased: true }).flatMap((intake) => {
+  const plans = [];
+  beforeAll(async () => {
+    for (const intake of fc.sample(intakeArbitrary, { seed: 4, numRuns: 200, unbiased: true })) {
       const request = { target: calculateTarget(intake), exclusions: intake.exclusions };
-      const firstWeek = planWeek(request);
-      const secondWeek = planWeek({
+      const firstWeek = await planWeek(request);
+      const secondWeek = await planWeek({
         ...request,
         recentRecipeIds: new Set(listRecipeIds(firstWeek)),
         adjacentDinnerIds: new Set(listDinnerIds(firstWeek)),
       });
-      return [
+      plans.push(
         { ...request, week: firstWeek, adjacentWeek: secondWeek },
         { ...request, week: secondWeek, adjacentWeek: firstWeek },
-      ];
-    });
+      );
+    }
   }, 120_000);
 
   test('never plans an excluded recipe', () => {

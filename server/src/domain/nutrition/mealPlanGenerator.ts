@@ -1,6 +1,7 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { MEAL_SLOTS } from '../enums.js';
 import { isRecipeAllowed } from './exclusions.js';
-import { type Dish, type PlannedMeal, shortlistDishes } from './planning/dishes.js';
+import { type Dish, type PlannedMeal, shortlistDishes, splitUnservedGroups } from './planning/dishes.js';
 import type { CookableRecipe, MealPlanRequest } from './planning/request.js';
 import { calculateEffortCost, fitDay } from './planning/weekCost.js';
 import { type MealGroup, WEEK_PATTERNS } from './planning/weekPatterns.js';
@@ -38,13 +39,17 @@ function chooseDish<Recipe>(
 }
 
 /** Local search: replaces one group's dish at a time, until a pass changes nothing. */
-function chooseDishes<Recipe>(request: MealPlanRequest, shortlists: Dish<Recipe>[][]): Dish<Recipe>[] {
+async function chooseDishes<Recipe>(
+  request: MealPlanRequest,
+  shortlists: Dish<Recipe>[][],
+): Promise<Dish<Recipe>[]> {
   const choices: (Dish<Recipe> | undefined)[] = [];
   for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
     const previousChoices = [...choices];
     for (const [groupIndex, shortlist] of shortlists.entries()) {
       const otherDishes = choices.filter((_, index) => index !== groupIndex).filter((dish) => !!dish);
       choices[groupIndex] = chooseDish(request, shortlist, otherDishes);
+      await yieldToEventLoop();
     }
     if (choices.every((dish, index) => dish === previousChoices[index])) break;
   }
@@ -54,16 +59,21 @@ function chooseDishes<Recipe>(request: MealPlanRequest, shortlists: Dish<Recipe>
 /**
  * Plans one day for each of `dailyTargets`: one recipe for each group of meals in the week's pattern, then
  * each day's portions. The same request always gives the same plan. A group stays empty when every allowed
- * recipe for it is taken.
+ * recipe for it is taken. It yields to the event loop after each group.
  */
-export function generateMealPlan<Recipe extends CookableRecipe>(
+export async function generateMealPlan<Recipe extends CookableRecipe>(
   request: MealPlanRequest<Recipe>,
-): PlannedMeal<Recipe>[][] {
+): Promise<PlannedMeal<Recipe>[][]> {
   const eatenRecipeIds = new Set(request.dailyEatenMeals?.flat().map(({ recipeId }) => recipeId));
   const recipes = request.recipes
     .filter((recipe) => !eatenRecipeIds.has(recipe.id) && isRecipeAllowed(recipe, request.restrictions))
     .sort((left, right) => left.title.localeCompare(right.title) || left.id.localeCompare(right.id));
-  const dishes = chooseDishes(request, shortlistDishes(request, recipes, listOpenGroups(request)));
+  const shortlists: Dish<Recipe>[][] = [];
+  for (const group of splitUnservedGroups(recipes, listOpenGroups(request))) {
+    shortlists.push(shortlistDishes(request, recipes, group));
+    await yieldToEventLoop();
+  }
+  const dishes = await chooseDishes(request, shortlists);
 
   return request.dailyTargets.map((_, dayIndex) =>
     fitDay(request, dishes, dayIndex).portions.sort(

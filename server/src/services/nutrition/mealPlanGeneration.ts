@@ -45,7 +45,7 @@ export function draftMealPlanWeek(
       .filter((day) => day.date >= addLocalDays(from, -7) && !days.includes(day))
       .flatMap(({ meals }) => meals.filter(({ slot }) => slot === 'dinner'));
 
-    const week = generateMealPlan({
+    const week = await generateMealPlan({
       from,
       dailyTargets,
       dailyEatenMeals: days.map(({ meals }) => meals.filter(({ isEaten }) => isEaten)),

@@ -87,14 +87,15 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
   }
 
   function leaveScreen() {
-    if (!mealWeek) meals.discardWeek();
     showToast(`Sent to ${firstName}`);
     allowLeaving();
     if (nextCheckIn) navigation.dispatch(StackActions.replace('CheckInReview', nextCheckIn));
     else navigation.goBack();
   }
 
-  function postReply(target: MacroTargetInput | null) {
+  async function postReply(target: MacroTargetInput | null) {
+    // A new target rescales the draft and changes its version, so an outdated draft is discarded first.
+    if (!mealWeek) await meals.discardWeek();
     return replyToCheckIn.mutateAsync(
       {
         path: { memberId, checkInId: checkIn.id },

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff, MEMBER_ID } from '../../../../test/factories/accounts';
 import {
@@ -93,6 +93,19 @@ test('meals drafted before the targets were edited are not published', async () 
   expect(screen.getByText("The targets changed, so the last draft won't be sent.")).toBeOnTheScreen();
   expect(await sendReply()).toMatchObject({ target: { kcal: 1750 }, mealPlanFrom: null });
   await waitFor(() => expect(screen.getByLabelText('Draft meals')).toBeEnabled());
+});
+
+test('replacing the planned meals is a choice that shows the grocery items that change', async () => {
+  const { user } = await renderReview();
+  const week = createMealPlanWeek();
+  week.draft.groceryImpact = { replacedMealCount: 23, addedItemCount: 18, removedItemCount: 15 };
+  const requests = mockApi('post', '/members/:memberId/weekly-adjustment/meal-draft', week);
+  await fireEvent(screen.getByLabelText('Replace her planned meals'), 'valueChange', true);
+
+  await user.press(screen.getByLabelText('Draft meals'));
+
+  expect(await screen.findByText(/23 meals on her grocery list: 18 items to add, and 15/)).toBeOnTheScreen();
+  expect(requests).toMatchObject([{ body: { replacesPlannedMeals: true } }]);
 });
 
 test('a draft that is omitted from the reply is discarded', async () => {

@@ -42,10 +42,13 @@ export function useReplyMeals(memberId: string) {
   }
 
   /** If the request fails, the draft stays unpublished on the member's Plan tab. */
-  function discardWeek() {
-    if (week) discard.mutate({ path, query: { from: week.from, version: week.draft?.version } });
+  async function discardWeek() {
     draft.reset();
     setWeek(undefined);
+    if (!week) return;
+    await Promise.allSettled([
+      discard.mutateAsync({ path, query: { from: week.from, version: week.draft?.version } }),
+    ]);
   }
 
   return {

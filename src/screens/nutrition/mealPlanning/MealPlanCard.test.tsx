@@ -44,6 +44,18 @@ test('confirms a publication', async () => {
   expect(await screen.findByText('Published. Maya has been notified.')).toBeOnTheScreen();
 });
 
+test('asks before publishing a draft that replaces meals on the grocery list', async () => {
+  const week = createMealPlanWeek();
+  week.draft.groceryImpact = { replacedMealCount: 1, addedItemCount: 4, removedItemCount: 2 };
+  const user = await renderCard(week);
+
+  await user.press(await screen.findByRole('button', { name: 'Publish and notify Maya' }));
+
+  expect(
+    await screen.findByText(/1 meal on her grocery list: 4 items to add, and 2 no longer/),
+  ).toBeOnTheScreen();
+});
+
 test('a plan that is ending continues from its first empty day', async () => {
   const week = createMealPlanWeek({ hasDraft: false });
   for (const day of week.days.slice(2)) day.meals = [];

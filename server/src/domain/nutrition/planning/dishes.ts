@@ -115,28 +115,30 @@ function calculateShortlistCost(request: MealPlanRequest, recipe: CookableRecipe
   return assessRecipe(request, recipe, group).penalty + MACRO_FIT_WEIGHT * macroCost;
 }
 
-/**
- * The best dishes from `recipes` for each of `groups`. A group that no recipe can serve is split by slot, so
- * that a library without dinners still fills the lunches.
- */
-export function shortlistDishes<Recipe extends CookableRecipe>(
-  request: MealPlanRequest,
-  recipes: readonly Recipe[],
+/** Splits each group that no recipe can serve by slot, so that a library without dinners still fills the lunches. */
+export function splitUnservedGroups(
+  recipes: readonly CookableRecipe[],
   groups: readonly MealGroup[],
-): Dish<Recipe>[][] {
+): MealGroup[] {
   return groups
     .flatMap((group) =>
       recipes.some((recipe) => canServeGroup(recipe, group))
         ? [group]
         : MEAL_SLOTS.map((slot) => group.filter((meal) => meal.slot === slot)),
     )
-    .filter((group) => group.length > 0)
-    .map((group) =>
-      recipes
-        .filter((recipe) => canServeGroup(recipe, group))
-        .map((recipe) => ({ recipe, cost: calculateShortlistCost(request, recipe, group) }))
-        .sort((left, right) => left.cost - right.cost)
-        .slice(0, MAX_DISHES_PER_GROUP)
-        .map(({ recipe }) => createDish(request, recipe, group)),
-    );
+    .filter((group) => group.length > 0);
+}
+
+/** The best dishes from `recipes` for `group`. */
+export function shortlistDishes<Recipe extends CookableRecipe>(
+  request: MealPlanRequest,
+  recipes: readonly Recipe[],
+  group: MealGroup,
+): Dish<Recipe>[] {
+  return recipes
+    .filter((recipe) => canServeGroup(recipe, group))
+    .map((recipe) => ({ recipe, cost: calculateShortlistCost(request, recipe, group) }))
+    .sort((left, right) => left.cost - right.cost)
+    .slice(0, MAX_DISHES_PER_GROUP)
+    .map(({ recipe }) => createDish(request, recipe, group));
 }
