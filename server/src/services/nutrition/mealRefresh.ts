@@ -15,7 +15,8 @@ import { notifyUsers } from '../notifications/notifications.js';
 import { listCurrentMeals } from './currentMeals.js';
 import { lockRestrictions, saveUpcomingMeals } from './mealEntries.js';
 import type { PlannedMeal } from './plannedMeals.js';
-import { listActiveRecipes, type Recipe } from './recipeLibrary.js';
+import type { Recipe } from './recipeLibrary.js';
+import { listAcceptedRecipes } from './recipeRatings.js';
 import { createRecipeRevision } from './recipeRevisions.js';
 import { findBatch, isSameSlot } from '../../domain/nutrition/batches.js';
 
@@ -86,7 +87,7 @@ async function planRefresh(
   const openMeals = meals.filter(
     ({ isUpcoming, isCooked, isFlagged }) => isUpcoming && (!isCooked || isFlagged),
   );
-  const library = openMeals.some(({ isFlagged }) => isFlagged) ? await listActiveRecipes(context) : [];
+  const library = openMeals.some(({ isFlagged }) => isFlagged) ? await listAcceptedRecipes(context, member.id) : [];
   const uses = meals.map(({ date, recipeId, eatenRecipeId }) => ({
     date,
     recipeId: eatenRecipeId ?? recipeId,

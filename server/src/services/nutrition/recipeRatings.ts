@@ -6,7 +6,7 @@ import { recipes } from '../../db/schema/nutrition.js';
 import type { RecipeRating } from '../../domain/nutrition/cookingPreferences.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
-import { getRecipe } from './recipeLibrary.js';
+import { getRecipe, listActiveRecipes, type Recipe } from './recipeLibrary.js';
 
 type RatingLog = Omit<typeof recipeRatings.$inferSelect, 'memberId'>;
 
@@ -25,6 +25,12 @@ export async function loadRatings(context: Context, memberId: string): Promise<M
   return new Map(
     (await listRatedRecipes(context, memberId)).map(({ recipeId, rating }) => [recipeId, rating]),
   );
+}
+
+/** The active recipes, without those that the member rated 'not_again'. */
+export async function listAcceptedRecipes(context: Context, memberId: string): Promise<Recipe[]> {
+  const ratings = await loadRatings(context, memberId);
+  return (await listActiveRecipes(context)).filter(({ id }) => ratings.get(id) !== 'not_again');
 }
 
 /** Returns the stored rating, which is the existing one when that is newer than `log`. */
