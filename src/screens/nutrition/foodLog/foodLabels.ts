@@ -20,7 +20,10 @@ function pluralizeUnit(unit: string): string {
   const [noun = unit] = unit.split(/,| \(/);
   if (UNCOUNTED_UNIT.test(noun) || !/[a-z]$/i.test(noun)) return unit;
   const stem = noun.replace(/([^aeiou])y$/, '$1ie').replace(/([al])f$/, '$1ve');
-  return `${stem}${/(ch|sh|ss|x|[at]to)$/.test(stem) ? 'es' : 's'}${unit.slice(noun.length)}`;
+  return `${stem}${/(ch|sh|ss|x|[at]to)$/.test(stem) ? 'es' : 's'}${unit.slice(noun.length)}`.replace(
+    /^can or /,
+    'cans or ',
+  );
 }
 
 /** `2 eggs`, `½ cup`, `150 g`. */

@@ -59,6 +59,8 @@ const NAME_REWRITES: [pattern: RegExp, replacement: string][] = [
   [new RegExp(`^(${KIND}), ${NOT_A_VARIETY}([^,(]+?)( \\([^)]*\\))?(?=,|$)`), '$2 $1$3'],
   // Drops a kind that the variety already names: "Fruit cake cake".
   [/^([^,]*\b(\w+)\b[^,]*) \2(?=,|$)/i, '$1'],
+  [/skin \/ coating not eaten/, 'no skin or coating'],
+  [/skin \/ coating eaten/, 'with skin'],
   [/\b(skin|peel|coating) not eaten/, 'no $1'],
   [/\b(skin|peel) eaten/, 'with $1'],
 ];

@@ -60,6 +60,8 @@ const UNIT_COSTS: [pattern: RegExp, cost: number][] = [
 ];
 /** An item of this weight is rarely counted beyond two. */
 const LARGE_ITEM_GRAMS = 20;
+/** A portion of more than this many typical weights, such as a bottle of oil, is never the default. */
+const MAX_NATURAL_FACTOR = 3.5;
 
 function calculateUnitCost({ unit }: FoodPortion): number {
   return UNIT_COSTS.find(([pattern]) => pattern.test(unit))?.[1] ?? 0;
@@ -86,7 +88,8 @@ function chooseNaturalServing({ portions, typicalGrams }: PortionedFood): Servin
       calculateQuantityCost(quantity, portion) +
       calculateUnitCost(portion),
   );
-  return serving ?? { quantity: expectedGrams, portion: GRAM };
+  const isUsable = serving && serving.quantity * serving.portion.grams <= expectedGrams * MAX_NATURAL_FACTOR;
+  return isUsable ? serving : { quantity: expectedGrams, portion: GRAM };
 }
 
 /** Grams per milliliter, from a portion that is a volume. Water's when there is none. */
