@@ -8,7 +8,10 @@ import { cookingPreferencesSchema } from './cooking.js';
 
 export const plannedRecipeSchema = recipeSchema
   .pick({ title: true, pictureId: true, prepMinutes: true, ingredients: true, steps: true })
-  .extend({ id: z.string().meta({ description: "The recipeRevisionId of the member's meal." }) })
+  .extend({
+    yieldServings: z.int().optional().meta({ description: 'The servings that `steps` are written for.' }),
+    id: z.string().meta({ description: "The recipeRevisionId of the member's meal." }),
+  })
   .meta({ id: 'PlannedRecipe', description: 'A revision of a recipe. Quantities describe one serving.' });
 
 const draftedMealSchema = scheduledPortionSchema

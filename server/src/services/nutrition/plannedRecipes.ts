@@ -5,7 +5,7 @@ import { Problem } from '../../problems/index.js';
 import { findLapseDate, getMemberToday, type Member } from '../members.js';
 import { createRecipeRevision, type RecipeRevision } from './recipeRevisions.js';
 
-type PlannedRecipe = RecipeRevision & { pictureId: string | null };
+type PlannedRecipe = RecipeRevision & Pick<typeof recipes.$inferSelect, 'pictureId' | 'yieldServings'>;
 
 /** Matches the rows of `member` in `table`, up to the day of a lapse. */
 function isRowVisibleToMember(table: typeof mealPlanEntries | typeof foodLogs, member: Member) {
@@ -26,7 +26,11 @@ export function listUpcomingRecipes(context: Context, member: Member): Promise<P
       ),
     );
   return db
-    .select({ ...getTableColumns(recipeRevisions), pictureId: recipes.pictureId })
+    .select({
+      ...getTableColumns(recipeRevisions),
+      pictureId: recipes.pictureId,
+      yieldServings: recipes.yieldServings,
+    })
     .from(recipeRevisions)
     .innerJoin(recipes, eq(recipes.id, recipeRevisions.recipeId))
     .where(inArray(recipeRevisions.id, revisionIds));
@@ -50,12 +54,13 @@ export async function getPlannedRecipe(
     .where(and(eq(recipes.id, recipeId), or(isRecipeIn(mealPlanEntries), isRecipeIn(foodLogs))));
   if (!recipe)
     throw new Problem('not_found', `recipe ${recipeId} is not among the meals of member ${member.id}`);
-  if (!revisionId) return { ...createRecipeRevision(recipe), pictureId: recipe.pictureId };
+  const { pictureId, yieldServings } = recipe;
+  if (!revisionId) return { ...createRecipeRevision(recipe), pictureId, yieldServings };
 
   const [revision] = await db
     .select()
     .from(recipeRevisions)
     .where(and(eq(recipeRevisions.id, revisionId), eq(recipeRevisions.recipeId, recipeId)));
   if (!revision) throw new Problem('not_found', `recipe ${recipeId} has no revision ${revisionId}`);
-  return { ...revision, pictureId: recipe.pictureId };
+  return { ...revision, pictureId, yieldServings };
 }

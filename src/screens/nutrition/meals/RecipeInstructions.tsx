@@ -15,6 +15,11 @@ const SCALE_OPTIONS = [
   { value: 'plate', label: 'Your plate' },
 ] as const;
 
+function describeMethodScale(servings: number, yieldServings = 1): string | undefined {
+  if (servings === yieldServings) return undefined;
+  return `Written for ${yieldServings === 1 ? 'one serving' : `${yieldServings} servings`}, so scale any water too`;
+}
+
 /** The ingredients scaled to the batch of `meal` or to the member's plate, then the steps. */
 export function RecipeInstructions({ recipe, meal }: { recipe: PlannedRecipe; meal: DayMeal }) {
   const { units } = useAccount();
@@ -45,10 +50,7 @@ export function RecipeInstructions({ recipe, meal }: { recipe: PlannedRecipe; me
       </Card>
       {recipe.steps.length > 0 && (
         <Card>
-          <CardHeader
-            title="Method"
-            subtitle={servings === 1 ? undefined : 'Written for one serving, so scale any water too'}
-          />
+          <CardHeader title="Method" subtitle={describeMethodScale(servings, recipe.yieldServings)} />
           {recipe.steps.map((step, index) => (
             <Row key={index} align="flex-start" gap="md">
               <TextDisc text={String(index + 1)} tone="primary" size={28} />
