@@ -13,7 +13,7 @@ const PASTED_LINES = [
   '• 80 g cherry tomatoes',
   '• 1 tbsp butter',
   '',
-  '• lettuce, to serve',
+  '• spinach, to serve',
   '• a dollop of house relish',
 ];
 const DISLIKES = ['seafood', 'brocolli and olives', 'okra', 'xyzzy'];
@@ -76,7 +76,7 @@ test('recipe from a pasted list', async ({ openDemo, capture }) => {
   await capture(page, 'paste-unfinished');
   await clickButton(page, /^Remove a dollop/);
   await clickButton(page, /^Remove Butter/);
-  await clickButton(page, /^lettuce, to serve/);
+  await clickButton(page, /^spinach, to serve/);
   await page.getByLabel('Amount for 2 servings').fill('40');
   await capture(page, 'paste-amount');
   await clickButton(page, 'Done');

@@ -13,10 +13,12 @@ interface MeasuredFood {
 
 const MILLILITERS_PER_CUP = 236.588;
 
-/** Typical weights, for ingredient table entries whose USDA measure is of another kind. */
+/** Typical weights, for common foods whose USDA measure is of another kind. */
 const GRAMS_PER_CUP: Record<string, number> = {
   arugula: 20,
   basil: 24,
+  'Butter, salted': 227,
+  'Butter, without salt': 227,
   'canned chickpeas': 164,
   'canned kidney beans': 177,
   cashews: 137,
