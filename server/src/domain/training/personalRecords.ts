@@ -25,11 +25,14 @@ interface LogBest {
 
 type ExerciseIdentity = Omit<LoggedExercise, 'sets'>;
 
-interface ExerciseEntries extends ExerciseIdentity {
+interface ExerciseEntries {
+  exercise: ExerciseIdentity;
   entries: LoggedSet[][];
 }
 
-interface ExerciseSummary extends ExerciseIdentity {
+interface ExerciseSummary {
+  /** Nested until the scan ends, because spreading it for each log dominates the scan's time. */
+  exercise: ExerciseIdentity;
   lastEntries: LoggedSet[][];
   lastCompletedAt: Date;
   lastRpe: number | null;
@@ -50,9 +53,12 @@ export function isBetterSet(set: LoggedSet, other: LoggedSet, loadType?: LoadTyp
 /** Groups the entries that name one exercise, such as the rounds of a circuit. */
 function groupByExercise(exercises: LoggedExercise[]): Map<string, ExerciseEntries> {
   const exercisesByKey = new Map<string, ExerciseEntries>();
-  for (const { sets, ...identity } of exercises) {
-    const key = identity.exerciseId;
-    exercisesByKey.set(key, { ...identity, entries: [...(exercisesByKey.get(key)?.entries ?? []), sets] });
+  for (const exercise of exercises) {
+    const key = exercise.exerciseId;
+    exercisesByKey.set(key, {
+      exercise,
+      entries: [...(exercisesByKey.get(key)?.entries ?? []), exercise.sets],
+    });
   }
   return exercisesByKey;
 }
@@ -94,15 +100,23 @@ export function createExerciseHistory(
   /** Returns the records that the log sets. The first log of an exercise is its baseline, not a record. */
   function addLog({ id, date, completedAt, rpe, exercises }: ExerciseLog): PersonalRecord[] {
     const records: PersonalRecord[] = [];
-    for (const [key, { entries, ...loggedIdentity }] of groupByExercise(exercises)) {
-      const identity = { ...loggedIdentity, ...catalogById.get(key) };
-      const { loadType } = identity;
+    for (const [key, { exercise, entries }] of groupByExercise(exercises)) {
+      const { name, loadType } = catalogById.get(key) ?? exercise;
       const topSet = entries.flat().reduce((best, set) => (isBetterSet(set, best, loadType) ? set : best));
       const previous = summariesByKey.get(key);
       const [best, runnerUp] = rankBests(previous, { workoutLogId: id, date, set: topSet }, loadType);
-      if (previous && best.workoutLogId === id) records.push({ ...best, ...identity });
+      if (previous && best.workoutLogId === id)
+        records.push({
+          exerciseId: key,
+          name,
+          measure: exercise.measure,
+          loadType,
+          workoutLogId: id,
+          date,
+          set: topSet,
+        });
       storeSummary(key, {
-        ...identity,
+        exercise,
         lastEntries: entries.slice(0, MAX_LAST_ENTRY_COUNT),
         lastCompletedAt: completedAt,
         lastRpe: rpe,
@@ -115,5 +129,12 @@ export function createExerciseHistory(
     return records;
   }
 
-  return { addLog, listSummaries: () => [...summariesByKey.values()] };
+  const listSummaries = () =>
+    [...summariesByKey].map(([key, { exercise, ...summary }]) => ({
+      ...exercise,
+      ...catalogById.get(key),
+      ...summary,
+    }));
+
+  return { addLog, listSummaries };
 }

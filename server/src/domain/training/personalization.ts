@@ -27,7 +27,7 @@ export interface ExerciseAdjustment {
   acceptedConflicts: ExerciseConflict[];
 }
 
-export function listConflicts(exercise: TaggedExercise, constraints: MemberConstraints): ExerciseConflict[] {
+function listConflicts(exercise: TaggedExercise, constraints: MemberConstraints): ExerciseConflict[] {
   const { equipment, soreAreas, isPregnant, painfulExerciseIds } = constraints;
   const conflicts: ExerciseConflict[] = [];
   if (painfulExerciseIds.includes(exercise.id)) conflicts.push('pain');
