@@ -19,6 +19,7 @@ import {
   createPreviewMediaPicker,
   createPreviewMediaShrinker,
 } from './preview/previewMedia';
+import { createPreviewTimerSounds } from './preview/previewTimerSounds';
 import { createPreviewTokenStorage } from './preview/previewTokenStorage';
 import { PREVIEW_STORAGE_KEYS } from './preview/storageKeys';
 
@@ -42,6 +43,7 @@ function createPreviewServices(): Partial<Services> {
     fileUploader: createPreviewFileUploader(),
     mediaPicker: createPreviewMediaPicker(),
     mediaShrinker: createPreviewMediaShrinker(),
+    timerSounds: createPreviewTimerSounds(),
     tokenStorage: createPreviewTokenStorage(),
   };
 }

@@ -45,6 +45,7 @@ export function createTestServices(accountId: string | undefined): Services {
     mediaShrinker: fakeMediaShrinker,
     notifier: createFakeNotifier(),
     reportError: jest.fn(),
+    timerSounds: { playSound: jest.fn() },
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
   };
 }

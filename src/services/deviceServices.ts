@@ -14,6 +14,7 @@ import { createMediaShrinker } from './mediaShrinker';
 import { createDeviceNotifier } from './notifier';
 import { createServerErrorReporter } from './serverErrorReporter';
 import type { Services } from './services';
+import { createDeviceTimerSounds } from './timerSounds';
 import { createSecureTokenStorage } from './tokenStorage';
 
 export function createDeviceServices(apiUrl: string, links: Services['links']): Services {
@@ -32,6 +33,7 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     mediaShrinker: createMediaShrinker(),
     notifier: createDeviceNotifier(),
     reportError: createServerErrorReporter(apiUrl),
+    timerSounds: createDeviceTimerSounds(),
     tokenStorage: createSecureTokenStorage(),
   };
 }

@@ -12,6 +12,7 @@ import type { HealthSource } from './health/healthSource';
 import type { MediaPicker } from './mediaPicker';
 import type { MediaShrinker } from './mediaShrinker';
 import type { Notifier } from './notifier';
+import type { TimerSounds } from './timerSounds';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything that differs between the release entry, the dev entry and tests. */
@@ -32,6 +33,7 @@ export interface Services {
   mediaShrinker: MediaShrinker;
   notifier: Notifier;
   reportError: ErrorReporter;
+  timerSounds: TimerSounds;
   tokenStorage: TokenStorage;
 }
 

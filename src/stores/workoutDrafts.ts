@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { Exercise } from '../api/generated';
-import type { MemberExercise } from '../utils/memberExercises';
+import type { MemberExercise, PerformedExercise } from '../utils/memberExercises';
 import type { UnitSystem } from '../utils/units';
 
 /** An older draft belongs to an earlier workout session, so its ticks must not carry over. */
@@ -20,12 +20,16 @@ export interface LoadInput {
   exactKg?: number;
 }
 
+export type ExerciseIdentity = Pick<Exercise, 'exerciseId' | 'name' | 'measure' | 'loadType'>;
+
 /** A field is undefined until the set is edited or ticked. */
 export interface SetDraft {
   load?: LoadInput;
   repsText?: string;
-  /** False only after an untick. */
+  /** False after an untick or an adjustment in guided mode, neither of which is logged by default. */
   isDone?: boolean;
+  /** The exercise of a set that was ticked before a swap. */
+  doneAs?: ExerciseIdentity;
 }
 
 /** Holds a copy of `exercise`, so that `sets` can be matched to an edited exercise list. */
@@ -33,12 +37,34 @@ export interface ExerciseDraft {
   /** The copy in a draft of an earlier release lacks the member's fields. */
   exercise: Exercise & Partial<MemberExercise>;
   sets: SetDraft[];
+  /** Replaces `exercise` in this workout session. */
+  swap?: PerformedExercise;
+  /** Ticked sets are still logged. */
+  isSkipped?: boolean;
+}
+
+/** A set that is timed. It is ticked when its countdown ends. */
+export interface Hold {
+  key: string;
+  setIndex: number;
+  seconds: number;
+  isPerSide: boolean;
+}
+
+/** A tick, or with a null `setIndex` a skip, of the exercise with `key`. */
+export interface UndoEntry {
+  key: string;
+  setIndex: number | null;
 }
 
 export interface Countdown {
   label: 'Rest' | 'Hold';
   startedAtMs: number;
   durationSeconds: number;
+  /** The seconds that elapsed before the latest pause. */
+  priorSeconds?: number;
+  isPaused?: boolean;
+  hold?: Hold;
 }
 
 /** An unfinished workout session in the player. */
@@ -52,6 +78,12 @@ export interface WorkoutDraft {
   /** Empty until a set is edited or ticked. */
   exercises: ExerciseDraft[];
   countdown: Countdown | null;
+  /** Undefined until the member switches views. */
+  view?: 'guided' | 'list';
+  /** The exercise that both views show. Undefined selects the first unfinished one. */
+  selectedKey?: string;
+  /** Oldest first. */
+  undoEntries?: UndoEntry[];
 }
 
 /** The stored format of release 0.1.0. The keys of `setsByExercise` are `<index>:<exercise name>`. */

@@ -78,7 +78,7 @@ function resolveExercise(entry: Exercise, catalog: MemberCatalog | undefined): R
   return replacement && replaceExercise(entry, replacement, performed, performed.reason);
 }
 
-function listOwnedWeights({ exerciseId }: Exercise, catalog: MemberCatalog | undefined): number[] {
+export function listOwnedWeights({ exerciseId }: Exercise, catalog: MemberCatalog | undefined): number[] {
   const exercise = findCatalogExercise(catalog, exerciseId);
   if (!catalog?.profile || !exercise || exercise.loadType === 'assisted') return [];
   return exercise.equipment.includes('kettlebell')

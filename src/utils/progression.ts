@@ -53,7 +53,11 @@ export interface ProgressionInput {
 }
 
 /** The nearest load above (`direction` 1) or below (-1) `loadKg`. Undefined when there is none. */
-function findAdjacentLoad(loadKg: number, direction: 1 | -1, { ownedWeightsKg, units }: ProgressionInput) {
+export function findAdjacentLoad(
+  loadKg: number,
+  direction: 1 | -1,
+  { ownedWeightsKg, units }: Pick<ProgressionInput, 'ownedWeightsKg' | 'units'>,
+) {
   if (ownedWeightsKg.length > 0) {
     const candidates = ownedWeightsKg.filter(
       (ownedKg) => (ownedKg - loadKg) * direction > LIMITS.LOAD_TOLERANCE_KG,

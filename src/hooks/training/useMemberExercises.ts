@@ -52,7 +52,7 @@ export async function reportPain(fields: Pick<PainReport, 'exerciseId' | 'area' 
   const saveReport = (isDeleted: boolean) =>
     saveLog('painReport', { ...report, isDeleted, updatedAt: createUpdatedAt() });
   const isSaved = await saveReport(false);
-  if (isSaved) showToast('Flagged for your coach', { onUndo: () => void saveReport(true) });
+  if (isSaved) showToast('Flagged for your coach', { position: 'top', onUndo: () => void saveReport(true) });
   return isSaved;
 }
 

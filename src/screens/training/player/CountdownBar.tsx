@@ -1,65 +1,60 @@
-import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
-import { useEffect, useEffectEvent } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Button, Card, ProgressRing, Icon, Stack } from '../../../components';
 import type { Countdown } from '../../../stores/workoutDrafts';
 import { colors, spacing } from '../../../theme';
 import { formatTimer } from '../../../utils/units';
-import { useElapsedSeconds } from './useElapsedSeconds';
+import { useCountdown } from './useCountdown';
+import { REST_EXTENSION_SECONDS, type WorkoutTimer } from './useWorkoutTimer';
 
-const EXTENSION_SECONDS = 15;
-
-export function createCountdown(label: Countdown['label'], durationSeconds: number): Countdown {
-  return { label, durationSeconds, startedAtMs: Date.now() };
-}
-
-interface CountdownBarProps {
+export interface CountdownProps {
   countdown: Countdown;
-  /** Receives null when the countdown ends or is skipped. */
-  onChange: (countdown: Countdown | null) => void;
+  timer: WorkoutTimer;
 }
 
-export function CountdownBar({ countdown, onChange }: CountdownBarProps) {
-  const { label, startedAtMs, durationSeconds } = countdown;
-  const remainingSeconds = Math.max(0, durationSeconds - useElapsedSeconds(startedAtMs));
-
-  const finishCountdown = useEffectEvent(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(`${label} finished`);
-    onChange(null);
-  });
-  useEffect(() => {
-    if (remainingSeconds === 0) finishCountdown();
-  }, [remainingSeconds]);
+export function CountdownBar({ countdown, timer }: CountdownProps) {
+  const phase = useCountdown(countdown, timer.endCountdown);
+  if (!phase) return null;
+  const { kind, label, remainingSeconds, durationSeconds } = phase;
+  const { hold, isPaused } = countdown;
+  const tone = kind === 'hold' ? 'primary' : 'amber';
 
   return (
     <Card style={styles.bar}>
       <ProgressRing
-        label={`${label} time left`}
+        label={`${countdown.label} time left`}
         progress={remainingSeconds / durationSeconds}
         size={38}
         strokeWidth={4}
-        tone="amber"
+        tone={tone}
       >
-        <Icon name="timer-outline" size={16} tone="amber" />
+        <Icon name="timer-outline" size={16} tone={tone} />
       </ProgressRing>
       <Stack flex gap={0} role="timer">
         <AppText variant="small" tone="muted">
-          {label}
+          {isPaused ? 'Paused' : label}
         </AppText>
         <AppText variant="heading" style={styles.time}>
           {formatTimer(remainingSeconds)}
         </AppText>
       </Stack>
-      <Button
-        label={`+${EXTENSION_SECONDS} s`}
-        accessibilityLabel={`Add ${EXTENSION_SECONDS} seconds`}
-        variant="text"
-        tone="default"
-        onPress={() => onChange({ ...countdown, durationSeconds: durationSeconds + EXTENSION_SECONDS })}
-      />
-      <Button label="Skip" variant="text" onPress={() => onChange(null)} />
+      {hold ? (
+        <Button
+          label={isPaused ? 'Resume' : 'Pause'}
+          variant="text"
+          tone="default"
+          onPress={() => timer.setHoldPaused(!isPaused)}
+        />
+      ) : (
+        <Button
+          label={`+${REST_EXTENSION_SECONDS} s`}
+          accessibilityLabel={`Add ${REST_EXTENSION_SECONDS} seconds`}
+          variant="text"
+          tone="default"
+          onPress={timer.extendRest}
+        />
+      )}
+      <Button label={hold ? 'Stop' : 'Skip rest'} variant="text" onPress={timer.endCountdown} />
     </Card>
   );
 }

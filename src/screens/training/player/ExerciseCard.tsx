@@ -1,139 +1,213 @@
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import {
   AppText,
   Button,
   Card,
-  CardHeader,
   Icon,
   IconDisc,
   ListRow,
   Row,
   RowGroup,
   Stack,
-  TextDisc,
   Tick,
+  Touchable,
 } from '../../../components';
-import type { SetDraft } from '../../../stores/workoutDrafts';
-import { spacing } from '../../../theme';
+import { useAccount } from '../../../hooks/useAccount';
+import { layout, spacing } from '../../../theme';
 import { formatSet } from '../../../utils/exerciseSets';
 import { LIMITS } from '../../../utils/limits';
-import type { UnitSystem } from '../../../utils/units';
 import { describePrescription } from '../shared/contentLabels';
+import { ExerciseThumbnail } from '../shared/ExerciseThumbnail';
+import {
+  createStepCountdown,
+  editSet,
+  removeLastSet,
+  skipExercise,
+  tickSet,
+  untickSet,
+} from './draftChanges';
+import { ExerciseActions } from './ExerciseActions';
+import { ExerciseNotes } from './ExerciseNotes';
+import { describeExerciseProgress } from './playerLabels';
 import { SetColumnHeadings, SetInputRow } from './SetInputRow';
-import { isExerciseDone, type ExerciseRows } from './setRows';
+import { isExerciseDone, type ExerciseRows, type SetRow } from './setRows';
+import type { WorkoutViewProps } from './workoutSessionProps';
+import { listPendingSteps, listSupersetPartners } from './workoutSteps';
 
 interface CollapsedExerciseProps {
   exerciseRows: ExerciseRows;
-  exerciseNumber: number;
   onExpand: () => void;
+  onRestore: () => void;
 }
 
-export function CollapsedExercise({ exerciseRows, exerciseNumber, onExpand }: CollapsedExerciseProps) {
-  const { exercise, rows } = exerciseRows;
-  const doneCount = rows.filter(({ status }) => status === 'ticked').length;
+export function CollapsedExercise({ exerciseRows, onExpand, onRestore }: CollapsedExerciseProps) {
+  const { exercise, entry } = exerciseRows;
+  const rowProps = {
+    title: exercise.name,
+    subtitle: describeExerciseProgress(exerciseRows),
+    leading: <ExerciseThumbnail demonstration={exercise.demonstration} />,
+  };
   return (
     <RowGroup>
-      <ListRow
-        title={exercise.name}
-        subtitle={doneCount > 0 ? `${doneCount} of ${rows.length} sets done` : describePrescription(exercise)}
-        leading={
-          isExerciseDone(exerciseRows) ? (
-            <IconDisc name="checkmark" size={34} />
-          ) : (
-            <TextDisc text={String(exerciseNumber)} size={34} />
-          )
-        }
-        trailing={<Icon name="chevron-down" size={18} tone="muted" />}
-        onPress={onExpand}
-      />
+      {entry.isSkipped ? (
+        <ListRow
+          {...rowProps}
+          titleTone="muted"
+          control={
+            <Button
+              label="Bring back"
+              accessibilityLabel={`Bring back ${exercise.name}`}
+              variant="text"
+              onPress={onRestore}
+            />
+          }
+        />
+      ) : (
+        <ListRow
+          {...rowProps}
+          trailing={
+            isExerciseDone(exerciseRows) ? (
+              <IconDisc name="checkmark" size={28} />
+            ) : (
+              <Icon name="chevron-down" size={18} tone="muted" />
+            )
+          }
+          onPress={onExpand}
+        />
+      )}
     </RowGroup>
   );
 }
 
-interface ExerciseCardProps {
+interface ExerciseCardProps extends Pick<WorkoutViewProps, 'state' | 'updateDraft' | 'onOpenSheet'> {
   exerciseRows: ExerciseRows;
-  units: UnitSystem;
-  /** A `setIndex` past the last set adds one. */
-  onChangeSet: (setIndex: number, changes: SetDraft) => void;
-  onRemoveLastSet: () => void;
-  onStartHold: (seconds: number) => void;
 }
 
-export function ExerciseCard({
-  exerciseRows: { exercise, rows },
-  units,
-  onChangeSet,
-  onRemoveLastSet,
-  onStartHold,
-}: ExerciseCardProps) {
+export function ExerciseCard({ exerciseRows, state, updateDraft, onOpenSheet }: ExerciseCardProps) {
+  const { units } = useAccount();
+  const { key, exercise, rows } = exerciseRows;
+  const pendingSteps = listPendingSteps(state.exercises).filter((step) => step.key === key);
+  const [firstStep] = pendingSteps;
   const hasUnusedExtraSet = rows.length > exercise.sets && rows.at(-1)?.status !== 'ticked';
-  const holdSeconds =
-    exercise.measure === 'seconds' && rows.find(({ status }) => status !== 'ticked')?.value?.reps;
+
+  function toggleSet(setIndex: number) {
+    const step = pendingSteps.find((other) => other.setIndex === setIndex);
+    Keyboard.dismiss();
+    updateDraft(step ? tickSet(state, step) : untickSet(state, exerciseRows, setIndex));
+  }
+
+  function renderSet(row: SetRow, index: number) {
+    const { doneAs, value } = row;
+    const isDone = row.status === 'ticked';
+    const tick = (
+      <Tick
+        label={`${(doneAs ?? exercise).name} set ${index + 1} done`}
+        isChecked={isDone}
+        disabled={!isDone && !value}
+        onChange={() => toggleSet(index)}
+      />
+    );
+    if (doneAs) {
+      return (
+        <Row key={index} gap={8} style={styles.swappedSet}>
+          <AppText variant="label" tone="primary" style={styles.setNumber}>
+            {index + 1}
+          </AppText>
+          <AppText variant="caption" tone="muted" style={styles.fill}>
+            {`${doneAs.name} · ${value ? formatSet(value, doneAs.measure, units) : '–'}`}
+          </AppText>
+          {tick}
+        </Row>
+      );
+    }
+    return (
+      <SetInputRow
+        key={index}
+        exercise={exercise}
+        input={row}
+        error={row.error}
+        setNumber={index + 1}
+        caption={row.lastSet ? formatSet(row.lastSet, exercise.measure, units) : '–'}
+        isHighlighted={isDone}
+        // Typing cancels an earlier untick, so that the set is logged.
+        onChange={(changes) =>
+          updateDraft(editSet(state, exerciseRows, index, { ...changes, isDone: isDone || undefined }))
+        }
+        control={tick}
+      />
+    );
+  }
+
   return (
     <Card>
-      <CardHeader
-        title={exercise.name}
-        subtitle={exercise.cue}
-        trailing={
-          <AppText variant="caption" tone="muted">
-            {describePrescription(exercise)}
-          </AppText>
-        }
-      />
+      <Touchable aria-label={`How to do ${exercise.name}`} onPress={() => onOpenSheet('demonstration', key)}>
+        <Row gap="md">
+          <ExerciseThumbnail demonstration={exercise.demonstration} />
+          <Stack flex gap={1}>
+            <AppText variant="heading">{exercise.name}</AppText>
+            <AppText variant="caption" tone="muted">
+              {describePrescription(exercise)}
+            </AppText>
+          </Stack>
+          <Icon
+            name={exercise.clipId ? 'play-circle-outline' : 'information-circle-outline'}
+            size={24}
+            tone="muted"
+          />
+        </Row>
+      </Touchable>
+      {exercise.cue ? (
+        <AppText variant="caption" tone="muted">
+          {exercise.cue}
+        </AppText>
+      ) : null}
+      <ExerciseNotes exercise={exercise} partners={listSupersetPartners(state.exercises, key)} />
       <Stack gap="xs">
         <SetColumnHeadings exercise={exercise} units={units} captionHeading="LAST TIME" />
-        {rows.map((row, index) => {
-          const isDone = row.status === 'ticked';
-          return (
-            <SetInputRow
-              key={index}
-              exercise={exercise}
-              input={row}
-              error={row.error}
-              setNumber={index + 1}
-              caption={row.lastSet ? formatSet(row.lastSet, exercise.measure, units) : '–'}
-              isHighlighted={isDone}
-              // Typing cancels an earlier untick, so that the set is logged.
-              onChange={(changes) => onChangeSet(index, { ...changes, isDone: isDone || undefined })}
-              control={
-                <Tick
-                  label={`${exercise.name} set ${index + 1} done`}
-                  isChecked={isDone}
-                  disabled={!isDone && !row.value}
-                  onChange={() =>
-                    onChangeSet(index, { load: row.load, repsText: row.repsText, isDone: !isDone })
-                  }
-                />
-              }
-            />
-          );
-        })}
+        {rows.map(renderSet)}
       </Stack>
-      {holdSeconds ? (
+      {exercise.measure === 'seconds' && firstStep?.row.value && !state.draft.countdown?.hold && (
         <Button
-          label={`Start ${holdSeconds} s timer`}
+          label={`Start ${firstStep.row.value.reps} s timer`}
           icon="timer-outline"
           variant="secondary"
           size="small"
-          onPress={() => onStartHold(holdSeconds)}
+          onPress={() => updateDraft({ countdown: createStepCountdown(firstStep) })}
         />
-      ) : null}
-      <Row wrap gap={0} justify="space-between" style={styles.actions}>
+      )}
+      <Row wrap gap={0} justify="space-between" style={styles.setActions}>
         <Button
           label="Add set"
           icon="add"
           variant="text"
           tone="muted"
           disabled={rows.length >= LIMITS.MAX_SET_COUNT}
-          onPress={() => onChangeSet(rows.length, {})}
+          onPress={() => updateDraft(editSet(state, exerciseRows, rows.length, {}))}
         />
         {hasUnusedExtraSet && (
-          <Button label="Remove set" icon="remove" variant="text" tone="muted" onPress={onRemoveLastSet} />
+          <Button
+            label="Remove set"
+            icon="remove"
+            variant="text"
+            tone="muted"
+            onPress={() => updateDraft(removeLastSet(state, exerciseRows))}
+          />
         )}
       </Row>
+      <ExerciseActions
+        exerciseName={exercise.name}
+        isDone={!firstStep}
+        onOpenSheet={(kind) => onOpenSheet(kind, key)}
+        onSkip={() => updateDraft(skipExercise(state, exerciseRows))}
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ actions: { marginTop: -spacing.xs, marginBottom: -spacing.sm } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  swappedSet: { minHeight: layout.touchTarget },
+  setNumber: { width: 28 },
+  setActions: { marginVertical: -spacing.sm },
+});

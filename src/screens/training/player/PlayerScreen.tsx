@@ -30,7 +30,11 @@ export function PlayerScreen({ route }: StaticScreenProps<{ contentId: string; d
   const item = query.data;
   const memberExercises = useMemberExercises(item?.exercises);
   const [finishedSession, setFinishedSession] = useState<FinishedSession | null>(null);
-  useLayoutEffect(() => navigation.setOptions({ title: item?.title ?? '' }), [navigation, item?.title]);
+  // `WorkoutSession` sets the header while it is mounted.
+  const isWorkoutActive = item?.type === 'workout' && memberExercises !== undefined && !finishedSession;
+  useLayoutEffect(() => {
+    if (!isWorkoutActive) navigation.setOptions({ title: item?.title ?? '', headerRight: undefined });
+  }, [navigation, item?.title, isWorkoutActive]);
 
   const skeleton = <SkeletonCards heights={[196, 24, 230, 64]} />;
   if (!item) {

@@ -5,9 +5,10 @@ import type { Exercise } from '../../../api/generated';
 import { AppText, BareInput, FieldMessage, Row, Stack } from '../../../components';
 import { colors, fonts, layout, radii } from '../../../theme';
 import { getUnitLabel, type UnitSystem } from '../../../utils/units';
+import { describeLoadColumn } from './playerLabels';
 import type { ParsedSet, SetInput } from './setInputs';
 
-type SetColumns = Pick<Exercise, 'name' | 'measure' | 'isWeighted'>;
+type SetColumns = Pick<Exercise, 'name' | 'measure' | 'isWeighted'> & Partial<Pick<Exercise, 'loadType'>>;
 
 interface SetColumnHeadingsProps {
   exercise: SetColumns;
@@ -18,7 +19,7 @@ interface SetColumnHeadingsProps {
 export function SetColumnHeadings({ exercise, units, captionHeading }: SetColumnHeadingsProps) {
   const headingProps = { variant: 'small', tone: 'muted', maxFontSizeMultiplier: 1.2 } as const;
   return (
-    <Row aria-hidden gap={8} style={styles.headings}>
+    <Row aria-hidden gap={8} align="flex-end" style={styles.headings}>
       <AppText {...headingProps} style={styles.number}>
         SET
       </AppText>
@@ -27,7 +28,7 @@ export function SetColumnHeadings({ exercise, units, captionHeading }: SetColumn
       </AppText>
       {exercise.isWeighted && (
         <AppText {...headingProps} style={styles.column}>
-          {getUnitLabel('weight', units).toUpperCase()}
+          {describeLoadColumn(exercise.loadType, units)}
         </AppText>
       )}
       <AppText {...headingProps} style={styles.column}>

@@ -3,6 +3,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ContentItem, Exercise } from '../../../api/generated';
 import { isRecentlyActive, type LegacyWorkoutDraft, type WorkoutDraft } from '../../../stores/workoutDrafts';
 import { toLocalDate } from '../../../utils/dates';
+import { getElapsedSeconds } from './countdowns';
 
 /** The time that a break adds to `activeMs`. A break is a gap that exceeds the item's duration by this value. */
 const BREAK_MS = 5 * millisecondsInMinute;
@@ -67,7 +68,7 @@ export function resumeDraft(
   const draft = 'date' in storedDraft ? storedDraft : upgradeLegacyDraft(storedDraft, item.exercises);
   const nowMs = Date.now();
   const { countdown } = draft;
-  const isCounting = countdown !== null && nowMs < countdown.startedAtMs + countdown.durationSeconds * 1000;
+  const isCounting = countdown !== null && getElapsedSeconds(countdown) < countdown.durationSeconds;
   return {
     ...draft,
     date: getResumedDate(draft, openedDate),

@@ -16,18 +16,18 @@ function hasInput({ load, repsText, isDone }: SetDraft): boolean {
  */
 export function matchExerciseDrafts(exercises: Exercise[], drafts: ExerciseDraft[]): ExerciseDraft[] {
   const unmatchedDrafts = new Set(drafts);
-  const setsByIndex = new Map<number, SetDraft[]>();
+  const draftsByIndex = new Map<number, ExerciseDraft>();
   // The prescription is matched first, because it distinguishes two entries of one exercise.
   for (const isMatch of [isSamePrescription, isSameExercise]) {
     exercises.forEach((exercise, index) => {
       const draft = [...unmatchedDrafts].find((other) => isMatch(exercise, other.exercise));
-      if (!draft || setsByIndex.has(index)) return;
+      if (!draft || draftsByIndex.has(index)) return;
       unmatchedDrafts.delete(draft);
-      setsByIndex.set(index, draft.sets);
+      draftsByIndex.set(index, draft);
     });
   }
   return [
-    ...exercises.map((exercise, index) => ({ exercise, sets: setsByIndex.get(index) ?? [] })),
+    ...exercises.map((exercise, index) => ({ sets: [], ...draftsByIndex.get(index), exercise })),
     ...[...unmatchedDrafts].filter(({ sets }) => sets.some(hasInput)),
   ];
 }

@@ -4,8 +4,8 @@ import type { LoadInput } from '../../../stores/workoutDrafts';
 import { createIntegerSchema, getNumberRange } from '../../../utils/numbers';
 import { createQuantitySchema, roundLoad, type UnitSystem } from '../../../utils/units';
 
-const LOAD_RANGE_KG = getNumberRange(zLoggedSet.shape.loadKg.unwrap());
-const repsSchema = createIntegerSchema(zLoggedSet.shape.reps);
+export const LOAD_RANGE_KG = getNumberRange(zLoggedSet.shape.loadKg.unwrap());
+export const repsSchema = createIntegerSchema(zLoggedSet.shape.reps);
 
 /** The fields of one set, in the player and in the log editor. */
 export interface SetInput {
@@ -23,7 +23,7 @@ export function createLoadInput(loadKg: number | null | undefined, units: UnitSy
   return loadKg ? { text: String(roundLoad(loadKg, units)), units, exactKg: loadKg } : { text: '', units };
 }
 
-function parseLoad({ text, units, exactKg }: LoadInput): { loadKg: number | null; message?: string } {
+export function parseLoad({ text, units, exactKg }: LoadInput): { loadKg: number | null; message?: string } {
   if (exactKg !== undefined || text.trim() === '') return { loadKg: exactKg ?? null };
   const { data, error } = createQuantitySchema('weight', units, LOAD_RANGE_KG).safeParse(text);
   return { loadKg: data || null, message: error?.issues[0]?.message };

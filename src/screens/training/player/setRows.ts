@@ -1,5 +1,5 @@
 import type { ExerciseSummary, LoggedExercise, LoggedSet, PersonalRecord } from '../../../api/generated';
-import type { ExerciseDraft, SetDraft } from '../../../stores/workoutDrafts';
+import type { ExerciseDraft, ExerciseIdentity, SetDraft } from '../../../stores/workoutDrafts';
 import {
   getBestSet,
   groupExerciseEntries,
@@ -14,15 +14,33 @@ import { convertLoadInput, createLoadInput, parseSet, type ParsedSet, type SetIn
 export type SetStatus = 'ticked' | 'typed' | 'open';
 
 /** One set as the player shows it. */
-interface SetRow extends SetInput, ParsedSet {
+export interface SetRow extends SetInput, ParsedSet {
   status: SetStatus;
   lastSet: LoggedSet | undefined;
+  /** Set when the row belongs to an exercise that has since been swapped out. */
+  doneAs?: ExerciseIdentity;
 }
 
-export interface ExerciseRows extends ExerciseDraft {
-  /** Unique in the list, and independent of the other exercises' indexes. */
+export interface ExerciseRows {
+  /** Unique in the list, and independent of swaps and of the other exercises' indexes. */
   key: string;
+  entry: ExerciseDraft;
+  /** `entry.swap`, or else `entry.exercise`. */
+  exercise: ExerciseDraft['exercise'];
   rows: SetRow[];
+}
+
+function getPerformedExercise({ swap, exercise }: ExerciseDraft): ExerciseDraft['exercise'] {
+  return swap ?? exercise;
+}
+
+export function getExerciseIdentity({
+  exerciseId,
+  name,
+  measure,
+  loadType,
+}: ExerciseIdentity): ExerciseIdentity {
+  return { exerciseId, name, measure, loadType };
 }
 
 function getSetStatus({ load, repsText, isDone }: SetDraft, carriesTypedLoad: boolean): SetStatus {
@@ -30,21 +48,28 @@ function getSetStatus({ load, repsText, isDone }: SetDraft, carriesTypedLoad: bo
   return load !== undefined || repsText !== undefined || carriesTypedLoad ? 'typed' : 'open';
 }
 
-/** An unedited set has the proposed amount, and the previous set's edited load or else the proposed load. */
-function buildSetRows({ exercise, sets }: ExerciseDraft, lastSets: LoggedSet[], units: UnitSystem): SetRow[] {
+/** An unedited set has the previous set's edited load and ticked repetitions, or else the proposed ones. */
+function buildSetRows(entry: ExerciseDraft, lastSets: LoggedSet[], units: UnitSystem): SetRow[] {
+  const exercise = getPerformedExercise(entry);
   let changedRow: SetRow | undefined;
-  return Array.from({ length: Math.max(exercise.sets, sets.length) }, (_, index) => {
-    const draft = sets[index] ?? {};
+  let changedRepsText: string | undefined;
+  return Array.from({ length: Math.max(exercise.sets, entry.sets.length) }, (_, index) => {
+    const draft = entry.sets[index] ?? {};
     const proposedSet = exercise.proposal?.sets[index] ?? exercise.proposal?.sets.at(-1);
     const loadKg = (proposedSet ?? lastSets[index] ?? lastSets.at(-1))?.loadKg;
     const proposedLoad = createLoadInput(exercise.isWeighted ? loadKg : null, units);
+    const proposedRepsText = String(proposedSet?.reps ?? exercise.reps);
     const input = {
       load: convertLoadInput(draft.load ?? changedRow?.load ?? proposedLoad, units),
-      repsText: draft.repsText ?? String(proposedSet?.reps ?? exercise.reps),
+      repsText: draft.repsText ?? changedRepsText ?? proposedRepsText,
     };
     const status = getSetStatus(draft, changedRow?.status === 'typed');
     const row = { ...input, ...parseSet(input), status, lastSet: lastSets[index] };
+    if (draft.doneAs && !isSameExercise(draft.doneAs, exercise)) return { ...row, doneAs: draft.doneAs };
+
     changedRow = input.load.text === proposedLoad.text ? undefined : row;
+    const carriesReps = status === 'ticked' && exercise.measure === 'reps' && row.value !== null;
+    if (carriesReps) changedRepsText = input.repsText === proposedRepsText ? undefined : input.repsText;
     return row;
   });
 }
@@ -54,39 +79,52 @@ export function buildExerciseRows(
   summaries: ExerciseSummary[],
   units: UnitSystem,
 ): ExerciseRows[] {
-  return drafts.map((draft) => {
-    const { exercise } = draft;
-    const entries = drafts.filter((other) => isSameExercise(other.exercise, exercise));
-    const entryIndex = entries.indexOf(draft);
+  return drafts.map((entry) => {
+    const exercise = getPerformedExercise(entry);
+    const listedEntries = drafts.filter((other) => isSameExercise(other.exercise, entry.exercise));
+    const performedEntries = drafts.filter((other) => isSameExercise(getPerformedExercise(other), exercise));
     const lastEntries = matchLoggedEntries(
-      entries.map((entry) => entry.exercise.reps),
+      performedEntries.map((other) => getPerformedExercise(other).reps),
       summaries.find((summary) => isSameExercise(summary, exercise))?.lastEntries ?? [],
     );
     return {
-      ...draft,
-      key: `${exercise.measure}:${exercise.name}:${entryIndex}`,
-      rows: buildSetRows(draft, lastEntries[entryIndex] ?? [], units),
+      key: `${entry.exercise.measure}:${entry.exercise.name}:${listedEntries.indexOf(entry)}`,
+      entry,
+      exercise,
+      rows: buildSetRows(entry, lastEntries[performedEntries.indexOf(entry)] ?? [], units),
     };
   });
 }
 
-export function isExerciseDone({ rows }: ExerciseRows): boolean {
-  return rows.every(({ status }) => status === 'ticked');
+export function countTickedSets({ rows }: ExerciseRows): number {
+  return rows.filter(({ status }) => status === 'ticked').length;
 }
 
+export function isExerciseDone(exerciseRows: ExerciseRows): boolean {
+  return countTickedSets(exerciseRows) === exerciseRows.rows.length;
+}
+
+/** The rows that can be logged: of a skipped exercise, only the ticked ones. */
+export function listLoggableRows({ entry, rows }: ExerciseRows): SetRow[] {
+  return rows.filter(({ status }) => status === 'ticked' || !entry.isSkipped);
+}
+
+/** An entry that was swapped between its sets is logged as one exercise for each that was performed. */
 export function toLoggedExercises(
-  exerciseRows: ExerciseRows[],
+  exercises: ExerciseRows[],
   loggedStatuses: Record<SetStatus, boolean>,
 ): LoggedExercise[] {
-  return exerciseRows
-    .map(({ exercise: { exerciseId, name, measure, loadType }, rows }) => ({
-      exerciseId,
-      name,
-      measure,
-      loadType,
-      sets: rows.flatMap(({ status, value }) => (value && loggedStatuses[status] ? [value] : [])),
-    }))
-    .filter(({ sets }) => sets.length > 0);
+  return exercises.flatMap((exerciseRows) => {
+    const loggedSets = listLoggableRows(exerciseRows).flatMap(({ status, value, doneAs }) =>
+      value && loggedStatuses[status]
+        ? [{ ...getExerciseIdentity(doneAs ?? exerciseRows.exercise), sets: [value] }]
+        : [],
+    );
+    return groupExerciseEntries(loggedSets).map(({ entries, ...identity }) => ({
+      ...identity,
+      sets: entries.flat(),
+    }));
+  });
 }
 
 /** The best set of each exercise, where it exceeds the `bestSet` of its summary. */

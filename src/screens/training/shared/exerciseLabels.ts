@@ -64,7 +64,7 @@ export function describeRecordLoad({ bestSet, loadType = 'total' }: ExerciseSumm
   return bestSet.loadKg ? RECORD_LOAD_NOTES[loadType] : undefined;
 }
 
-const isJoint = (conflict: ExerciseConflict): conflict is Joint => conflict in JOINT_LABELS;
+export const isJoint = (conflict: ExerciseConflict): conflict is Joint => conflict in JOINT_LABELS;
 
 function describeConflict(conflict: ExerciseConflict): string {
   if (conflict === 'pain') return 'She says it hurts';
