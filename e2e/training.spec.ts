@@ -58,6 +58,7 @@ test('a workout completed offline survives a restart and appears in the workout 
   await scheduleToday(lead, member, await createWorkout(lead, 'Hotel workout'));
   const page = await openApp(member);
   await page.getByRole('button', { name: 'Start Hotel workout' }).click();
+  await page.getByRole('button', { name: 'Show all exercises' }).click();
   await page.getByLabel('Goblet squat set 1 load').fill('10');
   await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
   await page.reload();
@@ -81,6 +82,7 @@ test('a mistyped load is corrected offline, which updates the personal records',
   await scheduleToday(lead, member, await createWorkout(lead, 'Garage workout'));
   const page = await openApp(member);
   await page.getByRole('button', { name: 'Start Garage workout' }).click();
+  await page.getByRole('button', { name: 'Show all exercises' }).click();
   await page.getByLabel('Goblet squat set 1 load').fill('125');
   await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
   await page.getByRole('button', { name: 'Complete' }).click();
@@ -111,6 +113,7 @@ test('a workout that spans midnight and a restart keeps the streak', async ({ op
     preparePage: (newPage) => newPage.clock.install({ time: new Date(`${today}T23:40`) }),
   });
   await page.getByRole('button', { name: 'Start Late workout' }).click();
+  await page.getByRole('button', { name: 'Show all exercises' }).click();
   await page.getByRole('checkbox', { name: 'Goblet squat set 1 done' }).click();
 
   await page.clock.fastForward('23:00');

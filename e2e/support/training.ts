@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ExerciseInput, VersionedExercise } from '../../src/api/generated';
+import type { ExerciseInput, TrainingProfileInput, VersionedExercise } from '../../src/api/generated';
 import { callApi, type Account } from './api';
 
 /** `name` is the name of a catalog exercise. */
@@ -53,4 +53,19 @@ export async function createWorkout(
 export async function scheduleToday(lead: Account, member: Account, ...contentIds: string[]): Promise<void> {
   const { today } = await callApi(lead, 'GET', `/members/${member.id}/overview`);
   await callApi(lead, 'PATCH', `/members/${member.id}/schedule`, { days: [{ date: today, contentIds }] });
+}
+
+export async function saveTrainingProfile(
+  member: Account,
+  fields: Partial<TrainingProfileInput>,
+): Promise<void> {
+  const { profile } = await callApi(member, 'GET', `/members/${member.id}/exercises`);
+  await callApi(member, 'PUT', `/members/${member.id}/training-profile`, {
+    equipment: ['mat', 'dumbbells', 'bench'],
+    dumbbellsKg: [],
+    kettlebellsKg: [],
+    soreAreas: [],
+    ...fields,
+    version: profile?.version,
+  });
 }

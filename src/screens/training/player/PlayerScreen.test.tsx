@@ -49,6 +49,8 @@ async function renderPlayer(item = createContentItem(), { workoutLogs = [], date
   const route = { params: { contentId: item.id, date } };
   const result = await renderWithProviders(<PlayerScreen route={route} />, { account });
   await screen.findByText(item.type === 'workout' ? /(kg|lb) × 10/ : 'Before you begin');
+  const listButton = screen.queryByRole('button', { name: 'Show all exercises' });
+  if (listButton) fireEvent.press(listButton);
   return { ...result, logRequests };
 }
 
@@ -150,6 +152,18 @@ test('updates the log of an earlier tick instead of adding another', async () =>
   await completeWorkout();
 
   await waitFor(() => expect(logRequests[0].params.id).toBe('tick'));
+});
+
+test('a workout with a video opens on the list, one tap from guided mode', async () => {
+  const video = createMedia({ kind: 'content_video' });
+  mockApi('get', '/media/:mediaId', video);
+  const item = createContentItem({ videoId: video.id });
+  mockApi('get', '/content-items/:contentId', item);
+  await renderWithProviders(<PlayerScreen route={{ params: { contentId: item.id } }} />);
+
+  await pressButton('Guided mode');
+
+  expect(screen.getByText('Set 1 of 2')).toBeOnTheScreen();
 });
 
 test('reopening resumes the video at its last position', async () => {

@@ -54,6 +54,16 @@ describe('prefill', () => {
     expect(buildRows({ sets: [{ load: createLoad('20') }] })[1].load.text).toBe('20');
   });
 
+  test('changed repetitions carry from a ticked set to the next', () => {
+    expect(buildRows({ sets: [{ repsText: '12', isDone: true }] })[1].repsText).toBe('12');
+  });
+
+  test('a hold that was cut short does not shorten the next', () => {
+    const exercise = createExercise({ measure: 'seconds', reps: 30 });
+
+    expect(buildRows({ exercise, sets: [{ repsText: '12', isDone: true }] })[1].repsText).toBe('30');
+  });
+
   test('ticking an unchanged set leaves the next at the last logged load', () => {
     expect(buildRows({ sets: [{ load: createLoad('14'), isDone: true }] })[1].load.text).toBe('16');
   });
