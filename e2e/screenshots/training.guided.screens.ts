@@ -1,6 +1,8 @@
+import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 import { randomUUID } from 'node:crypto';
 
+import type { MemberCatalog } from '../../src/api/generated';
 import { toLocalDate } from '../../src/utils/dates';
 import { pressButton } from '../support/joining';
 import { createWorkout, findExercise, saveTrainingProfile } from '../support/training';
@@ -70,6 +72,16 @@ test('guided sets', async ({ openDemo, capture }) => {
   await capture(page, 'recap');
 });
 
+/** A video belongs to one item, so the demo's is attached to the exercise `name` in the response only. */
+function attachClip(page: Page, name: string, clipId: string) {
+  return page.route(/members\/[^/]+\/exercises$/, async (route) => {
+    const response = await route.fetch();
+    const catalog: MemberCatalog = await response.json();
+    const exercises = catalog.exercises.map((other) => (other.name === name ? { ...other, clipId } : other));
+    await route.fulfill({ response, json: { ...catalog, exercises } });
+  });
+}
+
 test('guided hold and staff clip', async ({ openDemo, capture }) => {
   const lead = await signInAccount('rosa@example.com');
   const { items } = await callApi(lead, 'GET', '/content-items?search=lower+body');
@@ -79,7 +91,6 @@ test('guided hold and staff clip', async ({ openDemo, capture }) => {
     ...(await findExercise(lead, 'Shoulder press')),
     version: undefined,
     name,
-    clipId: videoId,
   });
   const contentId = await createWorkout(lead, 'Core and shoulders', [
     { name: 'Side plank', reps: 30 },
@@ -87,7 +98,10 @@ test('guided hold and staff clip', async ({ openDemo, capture }) => {
   ]);
 
   const page = await openDemo(await createAccount(), `/player/${contentId}`, {
-    preparePage: (newPage) => newPage.clock.install({ time: new Date(`${toLocalDate()}T12:00`) }),
+    preparePage: async (newPage) => {
+      await newPage.clock.install();
+      await attachClip(newPage, name, videoId);
+    },
   });
   await pressButton(page, 'Start timer');
   await page.clock.fastForward('00:12');

@@ -91,7 +91,8 @@ export const workoutLogInputSchema = z
           sets: z.array(z.object(loggedSetFields)).min(1).max(MAX_SET_COUNT),
         }),
       )
-      .max(MAX_EXERCISE_COUNT)
+      // An entry that is swapped between its sets is logged as two exercises.
+      .max(2 * MAX_EXERCISE_COUNT)
       .default([]),
     isDeleted: z.boolean(),
   })

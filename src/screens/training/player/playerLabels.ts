@@ -1,5 +1,6 @@
 import type { LoadType, MemberCatalog } from '../../../api/generated';
 import { findCatalogExercise, type PerformedExercise } from '../../../utils/memberExercises';
+import { formatCount } from '../../../utils/numbers';
 import { getUnitLabel, type UnitSystem } from '../../../utils/units';
 import { describePrescription } from '../shared/contentLabels';
 import { isJoint, JOINT_LABELS } from '../shared/exerciseLabels';
@@ -29,10 +30,13 @@ export function describeReplacement(
   return `In place of ${name}, ${cause}.`;
 }
 
-/** `1 of 3 sets done`, `Skipped`, or the prescription before the first tick. */
+/** `1 of 3 sets done`, `Skipped`, or the prescription before the first tick. Names swapped-out exercises. */
 export function describeExerciseProgress(exerciseRows: ExerciseRows): string {
   const { entry, exercise, rows } = exerciseRows;
   const tickedCount = countTickedSets(exerciseRows);
-  if (tickedCount > 0) return `${tickedCount} of ${rows.length} ${rows.length === 1 ? 'set' : 'sets'} done`;
-  return entry.isSkipped ? 'Skipped' : describePrescription(exercise);
+  if (tickedCount === 0) return entry.isSkipped ? 'Skipped' : describePrescription(exercise);
+  const earlierNames = rows.flatMap(({ doneAs }) => doneAs?.name ?? []);
+  const swapNote =
+    earlierNames.length > 0 ? `, ${earlierNames.length} as ${[...new Set(earlierNames)].join(' or ')}` : '';
+  return `${tickedCount} of ${formatCount(rows.length, 'set')} done${swapNote}`;
 }

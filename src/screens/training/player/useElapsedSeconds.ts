@@ -17,13 +17,11 @@ export function useElapsedSeconds(startedAtMs: number | null): number {
   }));
   useEffect(() => {
     if (startedAtMs === null) return;
+    let previousSeconds = 0;
     const interval = setInterval(() => {
       const seconds = countSecondsSince(startedAtMs);
-      setReading((previous) =>
-        previous.startedAtMs === startedAtMs && previous.seconds === seconds
-          ? previous
-          : { startedAtMs, seconds },
-      );
+      if (seconds !== previousSeconds) setReading({ startedAtMs, seconds });
+      previousSeconds = seconds;
     }, POLL_INTERVAL_MS);
     return () => clearInterval(interval);
   }, [startedAtMs]);

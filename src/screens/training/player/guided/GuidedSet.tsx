@@ -15,8 +15,9 @@ import type { WorkoutStep } from '../workoutSteps';
 import { HoldTimer, RestTimer } from './GuidedTimers';
 import { SetAdjusters } from './SetAdjusters';
 
-function describeHistory({ exercise, row }: WorkoutStep, units: UnitSystem): string | undefined {
-  if (row.lastSet) return `Last time: ${formatSet(row.lastSet, exercise.measure, units)}.`;
+function describeHistory({ exercise, row, rows }: WorkoutStep, units: UnitSystem): string | undefined {
+  const lastSet = row.lastSet ?? rows[0]?.lastSet;
+  if (lastSet) return `Last time: ${formatSet(lastSet, exercise.measure, units)}.`;
   if (!exercise.isWeighted || exercise.proposal?.reason !== 'first_time') return undefined;
   return exercise.loadType === 'assisted'
     ? 'First time: start with plenty of help.'
