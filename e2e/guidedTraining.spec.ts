@@ -118,7 +118,7 @@ test('"This hurts", sent offline, reaches the Roster', async ({ openApp }) => {
   await expect(coachPage.getByText('Reverse lunge hurts')).toBeVisible();
 });
 
-test('the demonstration moves unless motion is reduced', async ({ openApp }) => {
+test('the demonstration moves while Reduce Motion is off', async ({ openApp }) => {
   const contentId = await createWorkout(await createAccount({ role: 'lead' }), 'Moving squats');
   const page = await openApp(await createAccount(), `/player/${contentId}`, {
     preparePage: (newPage) => newPage.emulateMedia({ reducedMotion: 'no-preference' }),

@@ -1,5 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 
+import { reportError } from './errorReporting';
+
 const SOURCES = {
   tick: require('../../assets/sounds/tick.wav'),
   start: require('../../assets/sounds/start.wav'),
@@ -26,8 +28,8 @@ export function createDeviceTimerSounds(): TimerSounds {
         }));
         if (player.currentTime > 0) await player.seekTo(0);
         player.play();
-      } catch {
-        // The caller signals each sound with a haptic too.
+      } catch (error) {
+        reportError('playTimerSound', error);
       }
     },
   };
