@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../test/factories/accounts';
+import { createPlannedMeal } from '../../../test/factories/nutrition';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
@@ -25,18 +26,8 @@ const BREATHWORK = {
   durationMin: 5,
 };
 const PROGRAM = { date, isPaused: false, items: [WORKOUT, BREATHWORK] };
-const LUNCH = {
-  date,
-  slot: 'lunch',
-  recipeId: 'recipe-1',
-  title: 'Rice bowl',
-  servings: 1,
-  proteinG: 20,
-  carbsG: 30,
-  fatG: 10,
-  isFlagged: false,
-};
-const DINNER = { ...LUNCH, slot: 'dinner', title: 'Miso salmon' };
+const LUNCH = createPlannedMeal({ date, title: 'Rice bowl', proteinG: 20, carbsG: 30, fatG: 10 });
+const DINNER = createPlannedMeal({ date, slot: 'dinner', title: 'Miso salmon' });
 const COHORT = { id: 'cohort-1', sessionAt: '2099-01-14T23:00:00.000Z', capacity: 8, seatedCount: 6 };
 
 async function renderToday(data, account = createMember()) {

@@ -78,7 +78,8 @@ describe('a batch', () => {
 
     await user.press(await screen.findByText('Chili'));
 
-    await waitFor(() => expect(requests).toMatchObject([{ body: { includesLeftovers } }]));
+    await screen.findByText('Swapped for Chili');
+    expect(requests).toMatchObject([{ body: { includesLeftovers } }]);
   });
 });
 
