@@ -6,7 +6,7 @@ import { callApi, type Account } from './api';
 /** `name` is the name of a catalog exercise. */
 type EntryFields = Partial<ExerciseInput> & { name: string };
 
-async function findExercise(staff: Account, name: string): Promise<VersionedExercise> {
+export async function findExercise(staff: Account, name: string): Promise<VersionedExercise> {
   const catalog: VersionedExercise[] = await callApi(staff, 'GET', '/exercises');
   const exercise = catalog.find((other) => other.name === name);
   if (!exercise) throw new Error(`name "${name}" is not in the catalog`);

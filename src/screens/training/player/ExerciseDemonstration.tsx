@@ -13,15 +13,16 @@ export function ExerciseDemonstration({ exercise }: Pick<ExerciseRows, 'exercise
   const { name, clipId, demonstration } = exercise;
   const isOffline = useIsOffline();
   const [aspectRatio, setAspectRatio] = useState<number>();
+  const hasClip = clipId && !isOffline;
 
   const figure = demonstration ? (
     <ExerciseFigure demonstration={demonstration} isAnimated style={styles.fill} />
   ) : (
     <LinearGradient colors={gradients.coverGreen} style={[styles.fill, styles.centered]}>
-      <Icon name="barbell" size={64} />
+      {!hasClip && <Icon name="barbell" size={64} />}
     </LinearGradient>
   );
-  if (!clipId || isOffline) return figure;
+  if (!hasClip) return figure;
   return (
     <View
       style={styles.fill}

@@ -71,6 +71,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.cover,
     backgroundColor: applyOpacity(colors.background, 0.8),
+    // A playing clip can still be paused.
+    pointerEvents: 'none',
   },
   time: { fontVariant: ['tabular-nums'] },
   holdCard: { gap: 4, paddingTop: spacing.xs, paddingBottom: spacing.md },
