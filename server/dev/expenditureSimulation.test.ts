@@ -1,15 +1,19 @@
-import { expect, test } from 'vitest';
-import { calculateMean } from '../src/domain/habits/weightTrend.js';
+import { describe, expect, test } from 'vitest';
+import { calculateMean } from '../src/domain/habits/lineFit.js';
 import { simulateEstimateErrors } from './expenditureSimulation.js';
 
-const errors = simulateEstimateErrors(100);
+const MEMBER_COUNT = 300;
 
-test('the median error over 100 members is under 150 kcal, counting a missing estimate as a miss', () => {
-  const absoluteErrors = errors.map((error) => Math.abs(error ?? Infinity)).sort((a, b) => a - b);
+describe.each([false, true])('with isLogShared %s', (isLogShared) => {
+  const errors = simulateEstimateErrors({ firstSeed: 0, memberCount: MEMBER_COUNT, isLogShared });
 
-  expect(absoluteErrors[50]).toBeLessThan(150);
-});
+  test('the median error is under 100 kcal, counting a missing estimate as a miss', () => {
+    const absoluteErrors = errors.map((error) => Math.abs(error ?? Infinity)).sort((a, b) => a - b);
 
-test('half-logged days do not bias the estimate', () => {
-  expect(Math.abs(calculateMean(errors.filter((error) => error !== null)))).toBeLessThan(40);
+    expect(absoluteErrors[MEMBER_COUNT / 2]).toBeLessThan(100);
+  });
+
+  test('half-logged days and water do not bias the estimate', () => {
+    expect(Math.abs(calculateMean(errors.filter((error) => error !== null)))).toBeLessThan(40);
+  });
 });

@@ -1,7 +1,7 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { DataChangedEvent } from './generated';
-import { parseQueryKey, type OperationId } from './queryKeys';
+import { isKeyOfOperations, parseQueryKey, type OperationId } from './queryKeys';
 
 /** Events that arrive within this delay share one refetch. */
 const BATCH_DELAY_MS = 300;
@@ -14,15 +14,29 @@ interface TopicRule {
   operationIds: OperationId[];
   /** For a topic that reaches every app: the longest random extra delay, which spreads their requests. */
   maxJitterMs?: number;
+  /** Unmounted queries of these operations are removed, so that withdrawn data does not show before a refetch. */
+  removedOperationIds?: OperationId[];
 }
 
 const NOTIFICATION_OPERATIONS: OperationId[] = ['listNotifications', 'getUnreadNotificationCount'];
 const ROSTER_OPERATIONS: OperationId[] = ['listRosterMembers', 'getMemberOverview'];
 
+/** Operations whose responses hold, or derive from, the cycle log. */
+export const CYCLE_DERIVED_OPERATIONS: OperationId[] = [
+  'getWeightTrend',
+  'getCheckIn',
+  'getCheckInForm',
+  'getWeeklyAdjustment',
+];
+
 const TOPIC_RULES: Record<Topic, TopicRule> = {
   broadcast: {
     operationIds: [...NOTIFICATION_OPERATIONS, 'getTodaySummary', 'listGroupSessions', 'getGroupSession'],
     maxJitterMs: 15_000,
+  },
+  cycle: {
+    operationIds: ['getCycleLog', ...CYCLE_DERIVED_OPERATIONS],
+    removedOperationIds: CYCLE_DERIVED_OPERATIONS,
   },
   forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
   forumSettings: { operationIds: ['getForum', 'listForumPosts'], maxJitterMs: 4_000 },
@@ -76,6 +90,12 @@ export function createChangeScheduler(queryClient: QueryClient) {
       predicate: ({ queryKey }: { queryKey: QueryKey }) =>
         events.some((event) => isAffected(queryKey, event)),
     };
+    const { removedOperationIds = [] } = TOPIC_RULES[topic];
+    queryClient.removeQueries({
+      type: 'inactive',
+      predicate: (query) =>
+        filters.predicate(query) && isKeyOfOperations(query.queryKey, removedOperationIds),
+    });
     // Invalidation alone lets a query's first request finish, whose response can predate the change.
     await queryClient.cancelQueries({ ...filters, type: 'active' });
     await queryClient.invalidateQueries(filters);

@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { differenceInCalendarDays, format, parseISO } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
@@ -18,6 +18,15 @@ const CHART_THEME = {
 };
 export const GOAL_DASH_PATTERN = [3, 4];
 
+/** The library's reference bands are horizontal only, so a vertical band is the area under a line at the top. */
+const SHADE_SERIES = {
+  yKey: 'shade',
+  strokeOpacity: 0,
+  dot: false,
+  area: true,
+  areaFill: { fromColor: colors.error, toColor: colors.error, fromOpacity: 0.18, toOpacity: 0.12 },
+} as const;
+
 /** With more days than this, dots would cover the trend line, and a label needs its year. */
 const MAX_DETAILED_DAY_COUNT = 120;
 
@@ -27,6 +36,8 @@ interface TrendChartProps {
   /** Describes the data for screen readers. */
   summary: string;
   goal?: number;
+  /** Shaded from each date to the next. Requires a point for each day. */
+  shadedDates?: string[];
   tone?: Tone;
   height?: number;
   formatValue?: (value: number) => string;
@@ -60,17 +71,27 @@ export function TrendChart({
   points,
   summary,
   goal,
+  shadedDates = [],
   tone = 'primary',
   height = 170,
   formatValue = (value) => formatNumber(value, 1),
 }: TrendChartProps) {
   const color = tones[tone];
-  const isDetailed = points.length <= MAX_DETAILED_DAY_COUNT;
   const hasTrend = points.some((point) => typeof point.trend === 'number');
-  const data = points.map(({ date, value, trend = null }) => ({ date: parseISO(date), value, trend }));
   const values = [goal, ...points.flatMap((point) => [point.value, point.trend])].filter(
     (value) => typeof value === 'number',
   );
+  const minY = Math.ceil(Math.min(...values) - 1);
+  const maxY = Math.floor(Math.max(...values) + 1);
+  const isShaded = (index: number) => shadedDates.includes(points[index]?.date ?? '');
+  const data = points.map(({ date, value, trend = null }, index) => ({
+    date: parseISO(date),
+    value,
+    trend,
+    shade: isShaded(index) || isShaded(index - 1) ? maxY : null,
+  }));
+  const isDetailed =
+    differenceInCalendarDays(data.at(-1)?.date ?? 0, data[0]?.date ?? 0) < MAX_DETAILED_DAY_COUNT;
   const lineStyle = {
     color,
     strokeWidth: 2.5,
@@ -88,6 +109,7 @@ export function TrendChart({
             series={
               hasTrend
                 ? [
+                    SHADE_SERIES,
                     {
                       yKey: 'value',
                       strokeOpacity: 0,
@@ -111,7 +133,7 @@ export function TrendChart({
             labelStrategy="skip"
             labelMinGap={36}
             showHorizontalGridLines
-            yDomain={[Math.ceil(Math.min(...values) - 1), Math.floor(Math.max(...values) + 1)]}
+            yDomain={[minY, maxY]}
             referenceLines={
               goal ? [{ y: goal, color: colors.borderStrong, strokeDasharray: GOAL_DASH_PATTERN }] : []
             }

@@ -25,6 +25,7 @@ export * from './IconButton';
 export * from './ListRow';
 export * from './ListScreen';
 export * from './NativeDateTimePicker';
+export * from './MonthGrid';
 export * from './Overlay';
 export * from './PeriodPager';
 export * from './Progress';

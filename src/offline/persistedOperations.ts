@@ -8,6 +8,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'listHabitEntries',
   'getHabitSettings',
   'getWeightEntries',
+  'getCycleLog',
   'listExerciseSummaries',
   'getMemberCatalog',
   'listWorkoutHistory',
@@ -23,4 +24,5 @@ export const UNEXPIRING_OPERATIONS: OperationId[] = [
   'listHabitEntries',
   'getHabitSettings',
   'getWeightEntries',
+  'getCycleLog',
 ];

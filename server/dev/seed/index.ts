@@ -5,6 +5,7 @@ import { seedBilling } from './billing.js';
 import { seedCheckIns } from './checkIns.js';
 import { seedCoaching } from './coaching.js';
 import { seedCommunity } from './community.js';
+import { seedCycle } from './cycle.js';
 import { seedHabits } from './habits.js';
 import { seedMedia } from './media.js';
 import { seedMessages } from './messages.js';
@@ -24,6 +25,7 @@ const SEEDS = [
   seedProducts,
   seedTraining,
   seedHabits,
+  seedCycle,
   seedMedia,
   seedMessages,
   seedCommunity,

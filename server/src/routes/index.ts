@@ -15,6 +15,7 @@ import { blockRoutes } from './community/blocks.js';
 import { moderationRoutes } from './community/moderation.js';
 import { postRoutes } from './community/posts.js';
 import { topicRoutes } from './community/topics.js';
+import { cycleLogRoutes } from './cycle/cycleLog.js';
 import { errorReportRoutes } from './errorReports.js';
 import { cohortRoutes } from './groupSessions/cohorts.js';
 import { groupSessionRoutes } from './groupSessions/groupSessions.js';
@@ -72,6 +73,7 @@ export const routes = [
   ...groupSessionRoutes,
   ...habitEntryRoutes,
   ...habitSettingsRoutes,
+  ...cycleLogRoutes,
   ...healthRoutes,
   ...fileRoutes,
   ...submissionRoutes,

@@ -8,6 +8,7 @@ const dataTopicSchema = z
     'submissions',
     'messages',
     'logs',
+    'cycle',
     'exercises',
     'groupSessions',
     'notifications',

@@ -4,10 +4,11 @@ import { TRIAL_NOTICE_DAYS } from '../domain/billing/trialNotice.js';
 import { CHECK_IN_INTERVAL_DAYS } from '../domain/coaching/checkIns.js';
 import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/coaching/weeklyAdjustment.js';
 import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community/community.js';
+import { CYCLE_HISTORY_DAYS } from '../domain/cycle/periods.js';
 import { MAX_COHORT_CAPACITY } from '../domain/groupSessions/groupSessions.js';
 import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../domain/habits/habits.js';
 import { PLAUSIBLE_CHANGE } from '../domain/habits/weightOutliers.js';
-import { MIN_FIT_SPAN_DAYS } from '../domain/habits/weightTrend.js';
+import { DAILY_POINT_COUNT, MIN_FIT_SPAN_DAYS } from '../domain/habits/weightTrend.js';
 import {
   MAX_FORM_CHECK_BYTES,
   MAX_IMAGE_BYTES,
@@ -62,7 +63,11 @@ const PUBLISHED_LIMITS = {
   STEP_DAY_COUNT,
   UNDERWEIGHT_BMI,
 
+  // Cycle
+  CYCLE_HISTORY_DAYS,
+
   // Habits
+  DAILY_POINT_COUNT,
   MAX_SYNC_DAYS,
   MAX_WATER_ML: HABIT_TYPES.water_ml.maxValue,
   PLAUSIBLE_WEIGHT_CHANGE_BASE: PLAUSIBLE_CHANGE.base,

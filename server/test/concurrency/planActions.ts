@@ -247,6 +247,16 @@ export const PLAN_ACTIONS = {
       habitKey: 'weight_kg',
       value: pick([69, 70]),
     }),
+  async saveCycleDay({ member }) {
+    const logId = (await member.api.put('/me/cycle-log')).body.log?.id ?? randomUUID();
+    return prepareRequest(member, 'put', '/me/cycle-log/days', {
+      ...LOG_FIELDS,
+      logId,
+      isPeriod: true,
+      symptoms: [],
+    });
+  },
+  eraseCycleLog: ({ member }) => prepareRequest(member, 'delete', '/me/cycle-log'),
   saveHabitGoal: ({ member, pick }) =>
     prepareRequest(member, 'patch', `${member.path}/habit-settings`, {
       goals: { steps: pick([6000, 9000]) },

@@ -7,6 +7,7 @@ import { adminRoutes } from './admin';
 import { billingRoutes } from './billing';
 import { coachingRoutes } from './coaching';
 import { communityRoutes } from './community';
+import { cycleRoutes } from './cycle';
 import { groupSessionsRoutes } from './groupSessions';
 import { habitsRoutes } from './habits';
 import { mediaRoutes } from './media';
@@ -26,6 +27,7 @@ const ROUTES = {
   ...communityRoutes,
   ...groupSessionsRoutes,
   ...habitsRoutes,
+  ...cycleRoutes,
   ...mediaRoutes,
   ...messagesRoutes,
   ...notificationsRoutes,

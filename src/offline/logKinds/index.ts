@@ -1,3 +1,4 @@
+import { cycleDayKind } from './cycleDay';
 import { eatenMealKind, foodLogKind } from './foodLog';
 import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
 import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
@@ -8,6 +9,7 @@ import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
 export const LOG_KINDS = {
+  cycleDay: cycleDayKind,
   eatenMeal: eatenMealKind,
   foodLog: foodLogKind,
   groceryCheck: groceryCheckKind,

@@ -5,6 +5,7 @@ import { FadeIn, QueryFallback, Screen, SkeletonCards } from '../../components';
 import { useTodaySummary } from '../../hooks/useDays';
 import { GraceBanner } from '../billing/GraceBanner';
 import { CheckInPromptCard } from '../coaching/checkIns/CheckInPromptCard';
+import { CycleTodayRow } from '../cycle/CycleTodayRow';
 import { ConnectCard } from './ConnectCard';
 import { GettingStartedCard } from './GettingStartedCard';
 import { Greeting } from './Greeting';
@@ -66,6 +67,7 @@ function TodayCards({
       )}
       <FadeIn index={2}>
         <HabitTiles date={date} entries={day.habitEntries} goals={habitGoals} />
+        <CycleTodayRow date={date} />
       </FadeIn>
       <FadeIn index={3}>
         {checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}

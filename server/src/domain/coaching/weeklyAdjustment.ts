@@ -1,13 +1,3 @@
-import type { LocalDate } from '../dates.js';
-import type { WeighIn } from '../habits/weightOutliers.js';
-import {
-  calculateMean,
-  fitWeighIns,
-  getFitRange,
-  MIN_FIT_SPAN_DAYS,
-  MIN_FIT_WEIGH_IN_COUNT,
-  toWeeklyRateKg,
-} from '../habits/weightTrend.js';
 import {
   type BodyProfile,
   calculateBmr,
@@ -21,8 +11,6 @@ import {
   type TargetValues,
 } from '../nutrition/macroTargets.js';
 
-const KCAL_PER_KG = 7700;
-const MIN_CONFIRMED_DAY_COUNT = 12;
 export const MAX_STEP_KCAL = 150;
 export const STEP_DAY_COUNT = 7;
 /** The plausible expenditure, as multiples of BMR. */
@@ -36,48 +24,6 @@ type ProposalLimit = (typeof PROPOSAL_LIMITS)[number];
 /** Whether the check-in preselects a day as fully logged. */
 export function isLikelyFullyLogged(kcal: number, targetKcal: number | null): boolean {
   return targetKcal !== null && kcal >= targetKcal * PRESELECTION_TARGET_SHARE;
-}
-
-export interface ExpenditureEstimate {
-  expenditureKcal: number;
-  meanIntakeKcal: number;
-  weeklyRateKg: number;
-  confirmedDayCount: number;
-}
-
-/** The additional data that an estimate requires; 0 for a requirement that is met. */
-export interface MissingData {
-  confirmedDayCount: number;
-  weighInCount: number;
-  spanDays: number;
-}
-
-/** Estimates daily expenditure from the days and weigh-ins in the 21 days that end at `endDate`. */
-export function estimateExpenditure(
-  confirmedDays: { date: LocalDate; kcal: number }[],
-  weighIns: WeighIn[],
-  endDate: LocalDate,
-): { estimate: ExpenditureEstimate; missing: null } | { estimate: null; missing: MissingData } {
-  const { from, to } = getFitRange(endDate);
-  const dailyKcal = confirmedDays.filter(({ date }) => date >= from && date <= to).map(({ kcal }) => kcal);
-  const fit = fitWeighIns(weighIns, endDate);
-  const weeklyRateKg = toWeeklyRateKg(fit);
-  if (weeklyRateKg === null || dailyKcal.length < MIN_CONFIRMED_DAY_COUNT) {
-    const missing = {
-      confirmedDayCount: Math.max(0, MIN_CONFIRMED_DAY_COUNT - dailyKcal.length),
-      weighInCount: Math.max(0, MIN_FIT_WEIGH_IN_COUNT - fit.weighInCount),
-      spanDays: Math.max(0, MIN_FIT_SPAN_DAYS - fit.spanDays),
-    };
-    return { estimate: null, missing };
-  }
-  const meanIntakeKcal = calculateMean(dailyKcal);
-  const estimate = {
-    expenditureKcal: Math.round(meanIntakeKcal - (weeklyRateKg / 7) * KCAL_PER_KG),
-    meanIntakeKcal: Math.round(meanIntakeKcal),
-    weeklyRateKg,
-    confirmedDayCount: dailyKcal.length,
-  };
-  return { estimate, missing: null };
 }
 
 /** Null when `expenditureKcal` is plausible for `profile`. */

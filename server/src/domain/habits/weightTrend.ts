@@ -1,10 +1,14 @@
 import { addLocalDays, countDaysBetween, type DateRange, type LocalDate } from '../dates.js';
+import { calculateMean, fitLine } from './lineFit.js';
 import { removeOutliers, type WeighIn } from './weightOutliers.js';
 
 const SMOOTHING_FACTOR = 0.1;
 export const FIT_DAY_COUNT = 21;
 export const MIN_FIT_WEIGH_IN_COUNT = 3;
 export const MIN_FIT_SPAN_DAYS = 14;
+export const DAILY_POINT_COUNT = 91;
+const WEEKLY_POINT_DAY_COUNT = 365;
+const MAX_OLDER_POINT_COUNT = 60;
 
 export interface WeightTrendPoint {
   date: LocalDate;
@@ -39,9 +43,22 @@ export function calculateWeightTrend(weighIns: WeighIn[]): WeightTrendPoint[] {
   return points;
 }
 
-/** The 21 days, ending at `endDate`, over which weight change and expenditure are estimated. */
-export function getFitRange(endDate: LocalDate): DateRange {
-  return { from: addLocalDays(endDate, 1 - FIT_DAY_COUNT), to: endDate };
+/** Keeps the last `DAILY_POINT_COUNT` daily `points`, one a week up to a year, a bounded number before, and the first. */
+export function thinWeightTrend(points: WeightTrendPoint[]): WeightTrendPoint[] {
+  const olderStepDays = Math.max(
+    7,
+    Math.ceil((points.length - WEEKLY_POINT_DAY_COUNT) / MAX_OLDER_POINT_COUNT),
+  );
+  return points.filter((_, index) => {
+    const ageDays = points.length - 1 - index;
+    const stepDays = ageDays < WEEKLY_POINT_DAY_COUNT ? 7 : olderStepDays;
+    return index === 0 || ageDays < DAILY_POINT_COUNT || ageDays % stepDays === 0;
+  });
+}
+
+/** The days, ending at `endDate`, over which weight change is estimated. */
+export function getFitRange(endDate: LocalDate, dayCount = FIT_DAY_COUNT): DateRange {
+  return { from: addLocalDays(endDate, 1 - dayCount), to: endDate };
 }
 
 export interface WeightFit {
@@ -52,10 +69,6 @@ export interface WeightFit {
   meanKg: number | null;
 }
 
-export function calculateMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
 function findMedianWeighIn(weighIns: WeighIn[]): WeighIn | undefined {
   return weighIns.toSorted((first, second) => first.weightKg - second.weightKg)[
     Math.floor(weighIns.length / 2)
@@ -63,31 +76,33 @@ function findMedianWeighIn(weighIns: WeighIn[]): WeighIn | undefined {
 }
 
 /**
- * Fits a line to the weigh-ins in `getFitRange(endDate)`, excluding outliers. Their median is used as the
- * starting weight, so that consecutive outliers at the start of the range are removed too.
+ * The weigh-ins of `range` without outliers. Their median is used as the starting weight, so that
+ * consecutive outliers at the start of the range are removed too.
  */
-export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit {
-  const { from, to } = getFitRange(endDate);
+export function selectFitWeighIns(weighIns: WeighIn[], { from, to }: DateRange): WeighIn[] {
   const weighInsInRange = weighIns.filter(({ date }) => date >= from && date <= to);
-  const points = removeOutliers(weighInsInRange, findMedianWeighIn(weighInsInRange)).map(
-    ({ date, weightKg }) => ({ day: countDaysBetween(from, date), weightKg }),
-  );
+  return removeOutliers(weighInsInRange, findMedianWeighIn(weighInsInRange));
+}
+
+/** Fits a line to the weigh-ins in `getFitRange(endDate)`, excluding outliers. */
+export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit {
+  const points = selectFitWeighIns(weighIns, getFitRange(endDate)).map(({ date, weightKg }) => ({
+    x: countDaysBetween(endDate, date),
+    y: weightKg,
+  }));
   if (points.length < 2)
     return { weighInCount: points.length, spanDays: 0, slopeKgPerDay: null, meanKg: null };
-  const days = points.map(({ day }) => day);
-  const meanDay = calculateMean(days);
-  const covariance = calculateMean(points.map(({ day, weightKg }) => (day - meanDay) * weightKg));
-  const variance = calculateMean(days.map((day) => (day - meanDay) ** 2));
+  const days = points.map(({ x }) => x);
   return {
     weighInCount: points.length,
     spanDays: Math.max(...days) - Math.min(...days),
-    slopeKgPerDay: covariance / variance,
-    meanKg: calculateMean(points.map(({ weightKg }) => weightKg)),
+    slopeKgPerDay: fitLine(points).slope,
+    meanKg: calculateMean(points.map(({ y }) => y)),
   };
 }
 
 /** Null when the fit has too few weigh-ins, or too short a span, to distinguish change from measurement noise. */
-export function toWeeklyRateKg({ weighInCount, spanDays, slopeKgPerDay }: WeightFit): number | null {
+function toWeeklyRateKg({ weighInCount, spanDays, slopeKgPerDay }: WeightFit): number | null {
   const isReliable = weighInCount >= MIN_FIT_WEIGH_IN_COUNT && spanDays >= MIN_FIT_SPAN_DAYS;
   return isReliable && slopeKgPerDay !== null ? slopeKgPerDay * 7 : null;
 }

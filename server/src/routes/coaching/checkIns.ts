@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  checkInDetailSchema,
   checkInFormSchema,
   checkInInputSchema,
   checkInReplyInputSchema,
@@ -10,6 +11,7 @@ import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/commo
 import { macroTargetInputSchema } from '../../schemas/nutrition/macroTargets.js';
 import { mealPlanWeekSchema } from '../../schemas/nutrition/mealPlans.js';
 import { ACCESS } from '../../services/access.js';
+import { addCheckInCycle } from '../../services/coaching/checkInCycle.js';
 import { getCheckInForm } from '../../services/coaching/checkInForm.js';
 import { draftNextWeekMeals } from '../../services/coaching/checkInMeals.js';
 import { replyToCheckIn } from '../../services/coaching/checkInReply.js';
@@ -28,7 +30,12 @@ export const checkInRoutes = [
     path: '/members/{memberId}/check-in-form',
     access: ACCESS.subscriber,
     response: checkInFormSchema,
-    handle: ({ context, member }) => getCheckInForm(context, member),
+    handle: async ({ context, actor, member }) =>
+      addCheckInCycle(
+        context,
+        { memberId: member.id, viewerId: actor.id },
+        await getCheckInForm(context, member),
+      ),
   }),
   defineRoute({
     operationId: 'submitCheckIn',
@@ -57,17 +64,20 @@ export const checkInRoutes = [
     path: '/members/{memberId}/check-ins/{checkInId}',
     access: ACCESS.history,
     params: checkInParamsSchema,
-    response: checkInSchema,
-    handle: ({ context, member, params }) => getCheckIn(context, member.id, params.checkInId),
+    response: checkInDetailSchema,
+    async handle({ context, actor, member, params }) {
+      const checkIn = await getCheckIn(context, member.id, params.checkInId);
+      return addCheckInCycle(context, { memberId: member.id, viewerId: actor.id }, checkIn);
+    },
   }),
   defineRoute({
     operationId: 'getWeeklyAdjustment',
-    summary: "Estimate a member's expenditure over the last 21 days and propose a target",
+    summary: "Estimate a member's expenditure over the last 3 to 7 weeks and propose a target",
     method: 'get',
     path: '/members/{memberId}/weekly-adjustment',
     access: ACCESS.staff,
     response: weeklyAdjustmentSchema,
-    handle: ({ context, member }) => getWeeklyAdjustment(context, member),
+    handle: ({ context, actor, member }) => getWeeklyAdjustment(context, member, actor.id),
   }),
   defineRoute({
     operationId: 'draftNextWeekMeals',

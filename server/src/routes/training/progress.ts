@@ -9,9 +9,9 @@ import {
   workoutHistoryEntrySchema,
 } from '../../schemas/training/progress.js';
 import { ACCESS } from '../../services/access.js';
-import { getWeightTrend } from '../../services/habits/weighIns.js';
 import { listExerciseHistory, scanExerciseLogs } from '../../services/training/exerciseHistory.js';
 import { getProgressSummary, listWorkoutHistory } from '../../services/training/progress.js';
+import { getWeightChart } from '../../services/training/weightChart.js';
 import { listWorkoutDays } from '../../services/training/workoutDays.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -27,12 +27,12 @@ export const progressRoutes = [
   }),
   defineRoute({
     operationId: 'getWeightTrend',
-    summary: 'Get the daily weight trend from the first weigh-in to the last',
+    summary: 'Get the weight trend from the first weigh-in to the last',
     method: 'get',
     path: '/members/{memberId}/weight-trend',
     access: ACCESS.history,
     response: weightTrendSchema,
-    handle: ({ context, member }) => getWeightTrend(context, member),
+    handle: ({ context, actor, member }) => getWeightChart(context, member, actor.id),
   }),
   defineRoute({
     operationId: 'listWorkoutDays',

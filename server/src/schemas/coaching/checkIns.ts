@@ -9,6 +9,7 @@ import {
   timestampSchema,
   versionInputSchema,
 } from '../common.js';
+import { cycleSummarySchema } from '../cycle/cycle.js';
 import {
   macroTargetInputSchema,
   macroTargetSchema,
@@ -18,6 +19,9 @@ import {
 
 const ratingSchema = z.int().min(1).max(5);
 const dateRangeSchema = z.object({ from: z.string(), to: z.string() });
+const sharedCycleSchema = cycleSummarySchema
+  .nullable()
+  .meta({ description: "The cycle log of the check-in's week. Null unless the member shares it now." });
 
 const weekFiguresSchema = z
   .object({
@@ -40,6 +44,7 @@ export const checkInFormSchema = z
     latestCheckIn: z.object({ id: z.uuid(), repliedAt: timestampSchema.nullable() }).nullable(),
     date: z.string().meta({ description: "The member's local date." }),
     figures: weekFiguresSchema,
+    cycle: sharedCycleSchema,
     foodDays: z
       .array(
         z.object({
@@ -87,6 +92,10 @@ export const checkInSchema = z
   })
   .meta({ id: 'CheckIn' });
 
+export const checkInDetailSchema = checkInSchema
+  .extend({ cycle: sharedCycleSchema })
+  .meta({ id: 'CheckInDetail' });
+
 export const checkInPromptSchema = z
   .object({ isDue: z.boolean(), repliedCheckInId: z.uuid().nullable() })
   .meta({ id: 'CheckInPrompt' });
@@ -100,6 +109,8 @@ export const weeklyAdjustmentSchema = z
         meanIntakeKcal: z.int(),
         weeklyRateKg: z.number(),
         confirmedDayCount: z.int(),
+        dayCount: z.int().meta({ description: 'The length of the range that the estimate rests on.' }),
+        excludesPeriodWater: z.boolean(),
       })
       .nullable(),
     missing: z

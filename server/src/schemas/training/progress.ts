@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { WORKOUT_DAY_STATUSES } from '../../domain/training/streak.js';
 import { timestampSchema } from '../common.js';
+import { cycleSummarySchema } from '../cycle/cycle.js';
 import { contentTypeSchema, demonstrationSchema, workoutStyleSchema } from './content.js';
 import { loggedExerciseSchema, loggedSetSchema, workoutLogSchema } from './training.js';
 
@@ -23,11 +24,16 @@ export const workoutDaySchema = z
 
 export const weightTrendSchema = z
   .object({
-    points: z.array(z.object({ date: z.string(), weightKg: z.number().nullable(), trendKg: z.number() })),
+    points: z
+      .array(z.object({ date: z.string(), weightKg: z.number().nullable(), trendKg: z.number() }))
+      .meta({ description: 'Daily for the last 91 days, and sparser before.' }),
     outliers: z
       .array(z.object({ date: z.string(), weightKg: z.number() }))
-      .meta({ description: 'The weigh-ins that `points` leaves out, oldest first.' }),
+      .meta({ description: 'The latest weigh-ins that the trend leaves out, oldest first.' }),
     weeklyRateKg: z.number().nullable(),
+    cycle: cycleSummarySchema
+      .nullable()
+      .meta({ description: 'Null when the log is off and, for staff, when it is not shared.' }),
   })
   .meta({ id: 'WeightTrend' });
 

@@ -9,7 +9,8 @@ import {
 } from '../../domain/coaching/checkIns.js';
 import { isLikelyFullyLogged } from '../../domain/coaching/weeklyAdjustment.js';
 import { countDaysBetween, type LocalDate } from '../../domain/dates.js';
-import { calculateMean, calculateWeeklyRateKg, getFitRange } from '../../domain/habits/weightTrend.js';
+import { calculateMean } from '../../domain/habits/lineFit.js';
+import { calculateWeeklyRateKg, getFitRange } from '../../domain/habits/weightTrend.js';
 import { countTrainedDays } from '../../domain/training/streak.js';
 import { Problem } from '../../problems/index.js';
 import { listShownHabitValues } from '../habits/habitValues.js';

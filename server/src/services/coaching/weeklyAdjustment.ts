@@ -1,14 +1,10 @@
 import { and, between, eq, gte } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { checkIns, confirmedFoodDays } from '../../db/schema/coaching.js';
-import {
-  estimateExpenditure,
-  findImplausibility,
-  proposeTarget,
-  STEP_DAY_COUNT,
-} from '../../domain/coaching/weeklyAdjustment.js';
+import { estimateExpenditure, getExpenditureRange } from '../../domain/coaching/expenditure.js';
+import { findImplausibility, proposeTarget, STEP_DAY_COUNT } from '../../domain/coaching/weeklyAdjustment.js';
 import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
-import { getFitRange } from '../../domain/habits/weightTrend.js';
+import { findVisibleCycleLog } from '../cycle/visibleCycle.js';
 import { getBodyProfile, listWeighIns } from '../habits/weighIns.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
@@ -39,18 +35,26 @@ async function listRecentStepsKcal(context: Context, member: Member): Promise<nu
     .flatMap(({ change }) => (change?.previous ? [change.next.kcal - change.previous.kcal] : []));
 }
 
-/** The expenditure estimate for the last 21 days and the proposed target, or the reason that there is none. */
-export async function getWeeklyAdjustment(context: Context, member: Member) {
+/** Uses the cycle log only if `viewerId` may see it, so the member and staff can get different estimates. */
+async function estimateMemberExpenditure(context: Context, member: Member, viewerId: string) {
   const today = getMemberToday(context, member);
-  const range = getFitRange(today);
-  const [confirmedDays, weighIns, currentTarget, profile, recentStepsKcal] = await Promise.all([
+  const range = getExpenditureRange(today);
+  const [confirmedDays, weighIns, cycleLog] = await Promise.all([
     listConfirmedDays(context, member.id, range),
     listWeighIns(context, member.id, range),
+    findVisibleCycleLog(context, { memberId: member.id, viewerId }, today),
+  ]);
+  return estimateExpenditure(confirmedDays, weighIns, today, cycleLog?.periods);
+}
+
+/** The expenditure estimate and the proposed target, or the reason that there is none. */
+export async function getWeeklyAdjustment(context: Context, member: Member, viewerId: string) {
+  const [{ estimate, missing }, currentTarget, profile, recentStepsKcal] = await Promise.all([
+    estimateMemberExpenditure(context, member, viewerId),
     findCurrentTarget(context, member),
     getBodyProfile(context, member.id),
     listRecentStepsKcal(context, member),
   ]);
-  const { estimate, missing } = estimateExpenditure(confirmedDays, weighIns, today);
   const implausibility = estimate && findImplausibility(profile, estimate.expenditureKcal);
   const proposal =
     estimate && currentTarget && !implausibility

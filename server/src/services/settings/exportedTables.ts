@@ -17,6 +17,7 @@ import {
   forumReports,
   forumSuspensions,
 } from '../../db/schema/community.js';
+import { cycleDays, cycleLogs } from '../../db/schema/cycle.js';
 import { exerciseAdjustments, exercises, painReports, trainingProfiles } from '../../db/schema/exercises.js';
 import { cookingPreferences, mealAdjustments, recipeRatings } from '../../db/schema/cooking.js';
 import {
@@ -41,6 +42,7 @@ import {
 } from '../../db/schema/nutrition.js';
 import { ownFoods } from '../../db/schema/ownFoods.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
+import { isLoggedCycleDay } from '../cycle/visibleCycle.js';
 
 export interface ExportedTable {
   table: PgTable;
@@ -99,6 +101,9 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(habitGoals.memberId),
   exportByOwner(healthConnections.memberId),
   exportByOwner(reminders.memberId),
+
+  exportByOwner(cycleLogs.memberId),
+  { table: cycleDays, createCondition: (userId) => and(eq(cycleDays.memberId, userId), isLoggedCycleDay) },
 
   exportByOwner(checkIns.memberId),
   exportByOwner(confirmedFoodDays.memberId),

@@ -7,6 +7,7 @@ import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
 import { useOpenTarget } from '../../../hooks/useOpenTarget';
 import { createMealsTarget } from '../../../utils/mealsTarget';
 import { getFirstName } from '../../../utils/names';
+import { CycleWeekCard } from '../../cycle/CycleWeekCard';
 import { AnswersCard } from './AnswersCard';
 import { ReplyCard } from './ReplyCard';
 import { WeekFiguresCard } from './WeekFiguresCard';
@@ -39,6 +40,7 @@ export function CheckInDetailScreen({ route }: StaticScreenProps<{ checkInId: st
             )}
             <AnswersCard title="Your answers" checkIn={checkIn} />
             <WeekFiguresCard title="Your week" date={checkIn.date} figures={checkIn.figures} />
+            <CycleWeekCard cycle={checkIn.cycle} />
           </>
         )}
       </QueryView>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import type {
-  CheckIn,
+  CheckInDetail,
   MacroTargetInput,
   RosterMember,
   TargetValues,
@@ -22,6 +22,7 @@ import {
 } from '../../../components';
 import { useReplyToCheckIn } from '../../../hooks/coaching/useCheckIns';
 import { useRoster } from '../../../hooks/coaching/useRoster';
+import { CycleWeekCard } from '../../cycle/CycleWeekCard';
 import { areTargetsEqual, targetSchema } from '../../nutrition/targets/targetForm';
 import { useTargetEditor } from '../../nutrition/targets/useTargetEditor';
 import { findNeed } from '../roster/rosterItems';
@@ -35,7 +36,7 @@ import { WeekFiguresCard } from './WeekFiguresCard';
 interface CheckInReplyFormProps {
   memberId: string;
   firstName: string;
-  checkIn: CheckIn;
+  checkIn: CheckInDetail;
   adjustment: WeeklyAdjustment;
 }
 
@@ -140,6 +141,7 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
     >
       <AnswersCard title={`${firstName}'s answers`} checkIn={checkIn} />
       <WeekFiguresCard title="Her week" date={checkIn.date} figures={checkIn.figures} />
+      <CycleWeekCard cycle={checkIn.cycle} />
       <AdjustmentCard
         adjustment={adjustment}
         form={targetForm}

@@ -25,6 +25,7 @@ import { useCheckInForm, useSubmitCheckIn } from '../../../hooks/coaching/useChe
 import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatShortDate } from '../../../utils/dates';
+import { CycleWeekCard } from '../../cycle/CycleWeekCard';
 import { FoodDaysField } from './FoodDaysField';
 import { calculateFoodMeans } from './foodMeans';
 import { RatingField } from './RatingField';
@@ -57,7 +58,7 @@ interface CheckInQuestionsProps {
 }
 
 function CheckInQuestions({ memberId, form, storedCheckIn }: CheckInQuestionsProps) {
-  const { date, figures, foodDays } = form;
+  const { date, figures, cycle, foodDays } = form;
   const [newCheckInId] = useState(randomUUID);
   const navigation = useNavigation();
   const submitCheckIn = useSubmitCheckIn();
@@ -110,6 +111,7 @@ function CheckInQuestions({ memberId, form, storedCheckIn }: CheckInQuestionsPro
       }
     >
       <WeekFiguresCard title="Your week" date={date} figures={{ ...figures, ...foodMeans }} />
+      <CycleWeekCard cycle={cycle} />
       <Card style={{ gap: spacing.lg }}>
         <CardHeader title="How did it feel?" />
         {RATING_SCALES.map((scale) => (

@@ -1,12 +1,13 @@
-import type { CheckIn } from '../../../api/generated';
+import type { CheckInDetail } from '../../../api/generated';
 import { AppText, Banner, Card, CardHeader, Screen } from '../../../components';
+import { CycleWeekCard } from '../../cycle/CycleWeekCard';
 import { AnswersCard } from './AnswersCard';
 import { ReplyCard } from './ReplyCard';
 import { WeekFiguresCard } from './WeekFiguresCard';
 
 interface RepliedCheckInProps {
   firstName: string;
-  checkIn: CheckIn;
+  checkIn: CheckInDetail;
   /** Text that was typed while another reply was stored; empty without any. */
   unsentReply: string;
 }
@@ -26,6 +27,7 @@ export function RepliedCheckIn({ firstName, checkIn, unsentReply }: RepliedCheck
       )}
       <AnswersCard title={`${firstName}'s answers`} checkIn={checkIn} />
       <WeekFiguresCard title="Her week" date={checkIn.date} figures={checkIn.figures} />
+      <CycleWeekCard cycle={checkIn.cycle} />
       <ReplyCard checkIn={checkIn} />
     </Screen>
   );

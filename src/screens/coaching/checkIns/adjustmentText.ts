@@ -58,10 +58,11 @@ export function describeAdjustment(
   units: UnitSystem,
 ): string {
   if (!estimate) return missing ? describeMissingData(missing) : '';
-  const { meanIntakeKcal, confirmedDayCount, weeklyRateKg, expenditureKcal } = estimate;
+  const { meanIntakeKcal, confirmedDayCount, weeklyRateKg, expenditureKcal, excludesPeriodWater } = estimate;
   const facts =
     `She ate ${formatNumber(meanIntakeKcal)} kcal a day over ${confirmedDayCount} fully logged days and ` +
-    describeWeightChange(weeklyRateKg, units);
+    describeWeightChange(weeklyRateKg, units) +
+    (excludesPeriodWater ? ', leaving out the water around her period' : '');
   if (implausibility) return `${facts}. ${IMPLAUSIBILITY_TEXTS[implausibility]}`;
   const explanation = `${facts}, so she burns about ${formatNumber(expenditureKcal)}.`;
   return proposal ? `${explanation} ${describeProposal(proposal)}` : explanation;

@@ -53,6 +53,13 @@ export function ProgressScreen() {
         subtitle="Every weight, logged or synced"
         onPress={() => navigation.navigate('WeighIns')}
       />
+      <ListRow
+        icon="flower"
+        iconTone="error"
+        title="Cycle and symptoms"
+        subtitle="Private unless you share it"
+        onPress={() => navigation.navigate('Cycle')}
+      />
     </RowGroup>
   );
 

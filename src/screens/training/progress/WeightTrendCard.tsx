@@ -1,3 +1,4 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,14 +20,17 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useMemberToday } from '../../../hooks/useMemberToday';
 import { spacing } from '../../../theme';
 import { addDaysToDate, formatShortDate } from '../../../utils/dates';
+import { LIMITS } from '../../../utils/limits';
+import { formatCount } from '../../../utils/numbers';
 import { convertFromMetric, formatWeight, formatWeightChange, type UnitSystem } from '../../../utils/units';
+import { describeWeightPattern } from '../../cycle/cycleText';
 
 const OUTLIER_NOTE_DAY_COUNT = 21;
 
 /** Each value is a day count, ending at the latest weigh-in. */
 const RANGE_OPTIONS = [
   { value: 30, label: '1M' },
-  { value: 91, label: '3M' },
+  { value: LIMITS.DAILY_POINT_COUNT, label: '3M' },
   { value: 365, label: '1Y' },
   { value: Infinity, label: 'All' },
 ];
@@ -61,7 +65,8 @@ export function WeightTrendCard({ memberId, action }: { memberId: string; action
       </Row>
       {trend ? (
         <>
-          <TrendHistory points={trend.points} units={units} />
+          <TrendHistory points={trend.points} cycle={trend.cycle} units={units} />
+          <CycleNote cycle={trend.cycle} />
           <OutlierNote outliers={trend.outliers} units={units} />
         </>
       ) : (
@@ -86,11 +91,31 @@ function OutlierNote({ outliers, units }: Pick<WeightTrend, 'outliers'> & { unit
   );
 }
 
-function TrendHistory({ points, units }: Pick<WeightTrend, 'points'> & { units: UnitSystem }) {
+function CycleNote({ cycle }: Pick<WeightTrend, 'cycle'>) {
+  const { role, units } = useAccount();
+  const isOwn = role === 'member';
+  const isPatternPending = isOwn && cycle?.days.some(({ isPeriod }) => isPeriod);
+  if (!cycle?.weightPattern && !isPatternPending) return null;
+  return (
+    <AppText variant="caption" tone="muted">
+      {cycle?.weightPattern
+        ? describeWeightPattern(cycle.weightPattern, { units, isOwn })
+        : "After two periods with regular weigh-ins, you'll see how your weight moves around them."}
+    </AppText>
+  );
+}
+
+function TrendHistory({
+  points,
+  cycle,
+  units,
+}: Pick<WeightTrend, 'points' | 'cycle'> & { units: UnitSystem }) {
   const [dayCount, setDayCount] = useState(30);
-  const visiblePoints = points.slice(-dayCount);
+  const lastPoint = points.at(-1);
+  const visiblePoints = points.filter(
+    ({ date }) => differenceInCalendarDays(parseISO(lastPoint?.date ?? date), parseISO(date)) < dayCount,
+  );
   const [firstPoint] = visiblePoints;
-  const lastPoint = visiblePoints.at(-1);
   if (!firstPoint || !lastPoint || firstPoint === lastPoint) {
     return (
       <AppText variant="caption" tone="muted">
@@ -101,20 +126,36 @@ function TrendHistory({ points, units }: Pick<WeightTrend, 'points'> & { units: 
 
   const convertWeight = (weightKg: number) => convertFromMetric('weight', weightKg, units);
   const change = formatWeightChange(lastPoint.trendKg - firstPoint.trendKg, units);
+  // Points before the last `DAILY_POINT_COUNT` days are too sparse to show single days.
+  const isDaily = visiblePoints.length <= LIMITS.DAILY_POINT_COUNT;
+  const periodDates = (isDaily ? (cycle?.days ?? []) : [])
+    .filter(({ date, isPeriod }) => isPeriod && date >= firstPoint.date && date <= lastPoint.date)
+    .map(({ date }) => date);
+  const periodNote = periodDates.length > 0 ? `, with ${formatCount(periodDates.length, 'period day')}` : '';
   return (
     <>
+      {periodDates.length > 0 && (
+        <Row justify="flex-end" aria-hidden style={styles.legend}>
+          <Chip label="Period days" tone="error" />
+        </Row>
+      )}
       <TrendChart
+        shadedDates={periodDates}
         height={150}
         points={visiblePoints.map(({ date, weightKg, trendKg }) => ({
           date,
           value: weightKg === null ? null : convertWeight(weightKg),
           trend: convertWeight(trendKg),
         }))}
-        summary={`Weight trend: ${change} from ${formatShortDate(firstPoint.date)} to ${formatShortDate(lastPoint.date)}`}
+        summary={`Weight trend: ${change} from ${formatShortDate(firstPoint.date)} to ${formatShortDate(lastPoint.date)}${periodNote}`}
       />
       <SegmentedControl options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ figures: { rowGap: 0 }, action: { marginVertical: -spacing.md } });
+const styles = StyleSheet.create({
+  figures: { rowGap: 0 },
+  legend: { marginBottom: -spacing.md },
+  action: { marginVertical: -spacing.md },
+});

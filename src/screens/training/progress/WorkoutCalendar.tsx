@@ -1,22 +1,13 @@
-import {
-  addMonths,
-  eachWeekOfInterval,
-  endOfMonth,
-  format,
-  isSameMonth,
-  parseISO,
-  startOfMonth,
-} from 'date-fns';
-import { daysInWeek } from 'date-fns/constants';
+import { addMonths, endOfMonth, format, parseISO, startOfMonth } from 'date-fns';
 import { useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { WorkoutDay, WorkoutDayStatus } from '../../../api/generated';
-import { AppText, Card, CardFallback, PeriodPager, Row, Stack } from '../../../components';
+import { AppText, Card, CardFallback, MonthGrid, PeriodPager, Row } from '../../../components';
 import { useWorkoutDays } from '../../../hooks/training/useProgress';
 import { useMemberToday } from '../../../hooks/useMemberToday';
 import { applyOpacity, colors, radii, spacing, type Tone } from '../../../theme';
-import { formatIsoDate, formatLongDate, formatWeekday, listDates } from '../../../utils/dates';
+import { formatIsoDate, formatLongDate } from '../../../utils/dates';
 
 const STATUS_APPEARANCES: Record<WorkoutDayStatus, { label: string; tone: Tone; style: ViewStyle }> = {
   completed: { label: 'Done', tone: 'onPrimary', style: { backgroundColor: colors.primary } },
@@ -52,17 +43,12 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
     from: formatIsoDate(month),
     to: formatIsoDate(endOfMonth(month)),
   });
-  const weeks = eachWeekOfInterval({ start: month, end: endOfMonth(month) }, { weekStartsOn: 1 }).map(
-    (monday) => listDates(formatIsoDate(monday), daysInWeek),
-  );
 
   function renderDay(date: string) {
-    if (!isSameMonth(parseISO(date), month)) return <View key={date} style={styles.cell} />;
     const day = query.data?.find((other) => other.date === date);
     const { label, tone, style } = day ? getDayAppearance(day) : STATUS_APPEARANCES.rest;
     return (
       <View
-        key={date}
         accessible
         role="img"
         aria-label={`${formatLongDate(date)}${day ? `, ${label}` : ''}`}
@@ -87,20 +73,7 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
         onStep={(step) => setMonthOffset(monthOffset + step)}
       />
       {query.data ? (
-        <Stack gap={0}>
-          <Row gap={0} aria-hidden style={styles.weekdays}>
-            {weeks[0]?.map((date) => (
-              <AppText key={date} variant="small" tone="muted" align="center" style={styles.cell}>
-                {formatWeekday(date, 'narrow')}
-              </AppText>
-            ))}
-          </Row>
-          {weeks.map((dates) => (
-            <Row key={dates[0]} gap={0}>
-              {dates.map(renderDay)}
-            </Row>
-          ))}
-        </Stack>
+        <MonthGrid month={month} renderDay={renderDay} />
       ) : (
         <CardFallback query={query} skeletonHeight={232} />
       )}
@@ -120,8 +93,7 @@ export function WorkoutCalendar({ memberId }: { memberId: string }) {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm },
-  weekdays: { marginBottom: spacing.sm },
-  cell: { flex: 1, alignItems: 'center' },
+  cell: { alignItems: 'center' },
   day: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   todayMark: { width: 4, height: 4, marginVertical: 2, borderRadius: radii.pill },
   visibleMark: { backgroundColor: colors.text },
