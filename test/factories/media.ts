@@ -13,6 +13,7 @@ export function createMedia(overrides: Partial<Media> = {}): Media {
     width: 720,
     height: 1280,
     durationSeconds: 42,
+    sizeBytes: 1_000_000,
     url: `/media/${id}/content?signature=1`,
     thumbnailUrl: null,
     expiresAt: '2100-01-01T00:00:00.000Z',

@@ -161,6 +161,7 @@ export const PLAN_ACTIONS = {
       days: contentIds,
     });
   },
+  loadStarterLibrary: ({ admin }) => prepareRequest(admin, 'post', '/starter-library'),
   async saveContentItem({ admin, contentId, pick }) {
     const path = `/content-items/${contentId}`;
     const changes = { durationMin: pick([20, 30, 40]), videoId: null, coverId: null };

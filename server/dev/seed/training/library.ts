@@ -1,4 +1,5 @@
 import type { contentItems } from '../../../src/db/schema/training.js';
+import { BREATHWORK } from '../../../src/db/starterLibrary/breathwork.js';
 import type { Equipment, ExercisePrescription } from '../../../src/domain/training/training.js';
 import { createPrescription } from '../../factories/training.js';
 import { EXERCISES } from './exercises.js';
@@ -17,16 +18,6 @@ function createWorkout(
 ): DemoItem {
   const exercises = exerciseKeys.map((key) => ({ ...createPrescription(key), ...EXERCISES[key], key }));
   return { type: 'workout', workoutStyle, title, durationMin, equipment, exercises, description };
-}
-
-function createBreathwork(
-  title: string,
-  durationMin: number,
-  [inhaleSeconds, holdInSeconds, exhaleSeconds, holdOutSeconds]: [number, number, number, number],
-  description: string,
-): DemoItem {
-  const breathPattern = { inhaleSeconds, holdInSeconds, exhaleSeconds, holdOutSeconds };
-  return { type: 'breathwork', title, durationMin, equipment: [], exercises: [], breathPattern, description };
 }
 
 function createMeditation(title: string, durationMin: number, description: string): DemoItem {
@@ -51,12 +42,7 @@ export const LIBRARY = {
     ['hundred', 'rollUp', 'singleLegStretch', 'sidePlank'],
     'Slow, precise mat work for your deep core.',
   ),
-  boxBreathing: createBreathwork(
-    'Box breathing',
-    5,
-    [4, 4, 4, 4],
-    'Four even sides to steady you on a busy day.',
-  ),
+  boxBreathing: BREATHWORK.box,
   upperBody: createWorkout(
     'strength',
     'Upper body strength',
@@ -82,12 +68,7 @@ export const LIBRARY = {
     ['hundred', 'legCircles', 'sideKick', 'swan', 'spineTwist'],
     'A classical mat sequence from start to finish.',
   ),
-  windDown: createBreathwork(
-    'Wind-down breath',
-    4,
-    [4, 7, 8, 0],
-    'A long, slow breath out to ease you toward sleep.',
-  ),
+  windDown: BREATHWORK.windDown,
   glutes: createWorkout(
     'strength',
     'Glutes and hamstrings',
@@ -125,7 +106,7 @@ export const LIBRARY = {
     ['bodyweightSquat', 'inclinePushUp', 'wallSit', 'plank'],
     'For hotel rooms and crowded days.',
   ),
-  evenBreath: createBreathwork('Even breath', 6, [5, 0, 5, 0], 'Six smooth breaths a minute.'),
+  evenBreath: BREATHWORK.even,
   ringPilates: createWorkout(
     'pilates',
     'Pilates with a ring',

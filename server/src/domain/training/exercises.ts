@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { deriveId } from '../derivedIds.js';
 import type { Equipment, ExerciseMeasure, LoadType, LoggedExercise } from './training.js';
 
 export const MOVEMENT_PATTERNS = [
@@ -37,8 +37,7 @@ export interface TaggedExercise {
  * version 8 UUID. A queued log without ids therefore finds its exercise even after a rename.
  */
 export function deriveExerciseId({ name, measure }: { name: string; measure: ExerciseMeasure }): string {
-  const hex = createHash('sha256').update(`${measure}:${name.toLowerCase()}`).digest('hex');
-  return `${hex.slice(0, 8)}-${hex.slice(8, 12)}-8${hex.slice(13, 16)}-8${hex.slice(17, 20)}-${hex.slice(20, 32)}`;
+  return deriveId(`${measure}:${name.toLowerCase()}`);
 }
 
 export type SubmittedExercise = Omit<LoggedExercise, 'exerciseId'> & { exerciseId?: string };

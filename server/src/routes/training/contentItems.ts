@@ -4,15 +4,18 @@ import {
   contentItemInputSchema,
   contentQuerySchema,
   libraryItemSchema,
+  libraryShelfSchema,
   versionedContentItemSchema,
 } from '../../schemas/training/content.js';
 import { ACCESS, assertAccess } from '../../services/access.js';
 import {
   getContentItem,
   listContentItems,
+  listLibraryShelves,
   saveContentItem,
   setContentItemArchived,
 } from '../../services/training/contentItems.js';
+import { countMissingStarterItems, loadStarterLibrary } from '../../services/training/starterLibrary.js';
 import { defineRoute } from '../defineRoute.js';
 
 const contentParamsSchema = z.object({ contentId: idSchema });
@@ -30,6 +33,33 @@ export const contentItemRoutes = [
       if (query.status === 'archived') assertAccess(actor, ACCESS.lead);
       return listContentItems(context, query);
     },
+  }),
+  defineRoute({
+    operationId: 'listLibraryShelves',
+    summary: 'List the newest items of each shelf of the Library',
+    method: 'get',
+    path: '/library-shelves',
+    access: ACCESS.subscriberOrStaff,
+    response: z.array(libraryShelfSchema),
+    handle: ({ context }) => listLibraryShelves(context),
+  }),
+  defineRoute({
+    operationId: 'countMissingStarterItems',
+    summary: 'Count the starter workouts and breathwork sessions that the Library lacks',
+    method: 'get',
+    path: '/starter-library',
+    access: ACCESS.lead,
+    response: z.object({ missingCount: z.int() }),
+    handle: ({ context }) => countMissingStarterItems(context),
+  }),
+  defineRoute({
+    operationId: 'loadStarterLibrary',
+    summary: 'Add the missing starter workouts, breathwork sessions and programs',
+    method: 'post',
+    path: '/starter-library',
+    access: ACCESS.lead,
+    response: z.object({ addedItemCount: z.int(), addedProgramCount: z.int() }),
+    handle: ({ context }) => loadStarterLibrary(context),
   }),
   defineRoute({
     operationId: 'getContentItem',

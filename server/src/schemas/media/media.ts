@@ -33,6 +33,7 @@ export const mediaSchema = z
     width: z.int().nullable(),
     height: z.int().nullable(),
     durationSeconds: z.number().nullable(),
+    sizeBytes: z.int().nullable().meta({ description: 'The stored size, including any thumbnail.' }),
     url: z.string().meta({ description: "Signed, and relative to the API's address. Serves once `ready`." }),
     thumbnailUrl: z.string().nullable(),
     expiresAt: timestampSchema,

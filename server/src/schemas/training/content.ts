@@ -90,6 +90,13 @@ export const libraryItemSchema = contentItemSchema
   .extend({ cover: mediaSchema.nullable() })
   .meta({ id: 'LibraryItem' });
 
+export const libraryShelfSchema = z
+  .object({
+    key: z.enum(['strength', 'pilates', 'breathwork', 'short', 'meditation']),
+    items: z.array(libraryItemSchema),
+  })
+  .meta({ id: 'LibraryShelf' });
+
 export const contentItemInputSchema = z
   .object({
     type: contentTypeSchema,

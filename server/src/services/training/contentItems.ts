@@ -76,6 +76,31 @@ export async function listContentItems(context: Context, query: z.output<typeof 
   return toPage(items, query.limit, ({ createdAt }) => createdAt);
 }
 
+const SHELF_ITEM_COUNT = 8;
+
+const SHELF_FILTERS = [
+  { key: 'strength', workoutStyle: 'strength' },
+  { key: 'pilates', workoutStyle: 'pilates' },
+  { key: 'short', type: 'workout', maxDurationMin: 15 },
+  { key: 'breathwork', type: 'breathwork' },
+  { key: 'meditation', type: 'meditation' },
+] as const;
+
+/** Omits empty shelves. */
+export async function listLibraryShelves(context: Context) {
+  const shelves = await Promise.all(
+    SHELF_FILTERS.map(async ({ key, ...filter }) => {
+      const { items } = await listContentItems(context, {
+        ...filter,
+        status: 'published',
+        limit: SHELF_ITEM_COUNT,
+      });
+      return { key, items };
+    }),
+  );
+  return shelves.filter(({ items }) => items.length > 0);
+}
+
 function assertFound(item: object | undefined, contentId: string): asserts item {
   if (!item) throw new Problem('not_found', `content item ${contentId} does not exist`);
 }

@@ -60,16 +60,24 @@ export async function getProgramTemplate(context: Context, templateId: string) {
   return { ...template, version: calculateVersion(getEditableFields(template)) };
 }
 
+export function toTemplateRows(
+  templateId: string,
+  { title, description, days }: z.output<typeof programTemplateInputSchema>,
+) {
+  return {
+    fields: { title, description, weekCount: days.length / daysInWeek },
+    items: days.flatMap((contentIds, dayIndex) =>
+      contentIds.map((contentId, position) => ({ templateId, dayIndex, contentId, position })),
+    ),
+  };
+}
+
 export function saveProgramTemplate(
   context: Context,
   templateId: string,
   { version, ...submitted }: z.output<typeof programTemplateInputSchema>,
 ): Promise<void> {
-  const { title, description, days } = submitted;
-  const fields = { title, description, weekCount: days.length / daysInWeek };
-  const items = days.flatMap((contentIds, dayIndex) =>
-    contentIds.map((contentId, position) => ({ templateId, dayIndex, contentId, position })),
-  );
+  const { fields, items } = toTemplateRows(templateId, submitted);
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
     await db.select().from(programTemplates).where(eq(programTemplates.id, templateId)).for('update');
