@@ -22,6 +22,7 @@ import {
 import { createPreviewTimerSounds } from './preview/previewTimerSounds';
 import { createPreviewTokenStorage } from './preview/previewTokenStorage';
 import { PREVIEW_STORAGE_KEYS } from './preview/storageKeys';
+import { createPreviewVideoStorage } from './preview/previewVideoStorage';
 
 const DEV_LINKS = {
   termsUrl: 'https://example.com/terms',
@@ -45,6 +46,7 @@ function createPreviewServices(): Partial<Services> {
     mediaShrinker: createPreviewMediaShrinker(),
     timerSounds: createPreviewTimerSounds(),
     tokenStorage: createPreviewTokenStorage(),
+    videoStorage: createPreviewVideoStorage(),
   };
 }
 

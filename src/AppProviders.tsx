@@ -13,6 +13,7 @@ import { reportError } from './services/errorReporting';
 import { ServicesContext, useServices, type Services } from './services/services';
 import { useAuthSessionStore } from './stores/authSession';
 import { useConnectivityStore } from './stores/connectivity';
+import { deleteDownloads } from './stores/downloads';
 import { colors } from './theme';
 
 const REACHABILITY_POLL_INTERVAL_MS = 10_000;
@@ -44,6 +45,7 @@ function SignedOutProviders({ children }: ChildrenProps) {
   // Covers every way that an auth session ends. A failure is retried at the next signed-out start.
   useEffect(() => {
     services.deleteCachedFiles().catch((error) => reportError('deleteCachedFiles', error));
+    deleteDownloads(services.videoStorage).catch((error) => reportError('deleteDownloads', error));
     stopPhoneNotifications(services).catch((error) => reportError('stopPhoneNotifications', error));
   }, [services]);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;

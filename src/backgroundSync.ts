@@ -15,6 +15,7 @@ import { reportError } from './services/errorReporting';
 import type { Services } from './services/services';
 import { startServices } from './startServices';
 import { useAuthSessionStore } from './stores/authSession';
+import { deleteDownloads } from './stores/downloads';
 import { toLocalDate } from './utils/dates';
 import { planReminders } from './utils/reminders';
 
@@ -100,6 +101,7 @@ export async function runBackgroundSync(services: Services): Promise<void> {
       stopPhoneNotifications(services),
       reconcileReminders(services.notifier, []),
       services.deleteCachedFiles(),
+      deleteDownloads(services.videoStorage),
     ]);
   }
 }

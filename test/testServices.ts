@@ -7,6 +7,7 @@ import { unavailableBilling } from '../src/services/billing';
 import type { Services } from '../src/services/services';
 import type { Credentials, TokenStorage } from '../src/services/tokenStorage';
 import { createFakeFileUploader, createFakeMediaPicker } from './fakeMedia';
+import { createFakeVideoStorage } from './fakeVideoStorage';
 import { API_URL } from './mockApi';
 
 export function createMemoryTokenStorage(initialCredentials: Credentials | null = null): TokenStorage {
@@ -47,5 +48,6 @@ export function createTestServices(accountId: string | undefined): Services {
     reportError: jest.fn(),
     timerSounds: { playSound: jest.fn() },
     tokenStorage: createMemoryTokenStorage(accountId ? createCredentials(accountId) : null),
+    videoStorage: createFakeVideoStorage(),
   };
 }

@@ -45,6 +45,7 @@ test('library by equipment', async ({ openDemo, capture }) => {
   await page.getByRole('checkbox', { name: 'Dumbbells' }).click();
   await capture(page, 'library-filters-equipment');
   await clickButton(page, 'Show results');
+  await expect(page.getByText('Results')).toBeVisible();
   await expect(page.getByRole('button', { name: /Dumbbells/ })).toHaveCount(5);
   await capture(page, 'library-dumbbells');
 });

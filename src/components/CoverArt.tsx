@@ -16,14 +16,18 @@ const COVERS = {
   neutral: { gradient: gradients.coverSlate, icon: 'body' },
 } as const;
 
+/** Gives white text a contrast of 4.5:1 on the left of bright art. */
+const TEXT_SCRIM = [applyOpacity(colors.background, 0.32), applyOpacity(colors.background, 0)] as const;
 const ARC_RADII = [0.38, 0.68, 0.98, 1.28];
-const THUMBNAIL_MAX_HEIGHT = 88;
+export const THUMBNAIL_MAX_HEIGHT = 88;
 
 interface CoverArtProps {
   type: keyof typeof COVERS;
   /** The minimum height. At 88 or less the cover is a square thumbnail with a centered icon. */
   height: number;
   icon?: IconName;
+  /** Fills the cover in place of the arcs and the icon. */
+  art?: ReactNode;
   /** An uploaded cover, drawn over the generated art. */
   imageUrl?: string | null;
   /** Rendered at the bottom of the cover. */
@@ -35,6 +39,7 @@ export function CoverArt({
   type,
   height,
   icon = COVERS[type].icon,
+  art,
   imageUrl,
   children,
   style,
@@ -58,20 +63,31 @@ export function CoverArt({
         style,
       ]}
     >
-      <View style={[styles.art, center]}>
-        <Svg width={canvasSize} height={canvasSize} style={styles.arcs}>
-          {ARC_RADII.map((radius) => (
-            <Circle key={radius} cx="50%" cy="50%" r={radius * height} stroke={colors.border} fill="none" />
-          ))}
-        </Svg>
-        <View style={[styles.icon, { width: iconSize, opacity: isThumbnail ? 0.75 : 0.32 }]}>
-          <Icon name={icon} size={iconSize} />
+      {art ?? (
+        <View style={[styles.art, center]}>
+          <Svg width={canvasSize} height={canvasSize} style={styles.arcs}>
+            {ARC_RADII.map((radius) => (
+              <Circle key={radius} cx="50%" cy="50%" r={radius * height} stroke={colors.border} fill="none" />
+            ))}
+          </Svg>
+          <View style={[styles.icon, { width: iconSize, opacity: isThumbnail ? 0.75 : 0.32 }]}>
+            <Icon name={icon} size={iconSize} />
+          </View>
         </View>
-      </View>
+      )}
+      {art && children ? (
+        <LinearGradient
+          colors={TEXT_SCRIM}
+          locations={[0.3, 0.7]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
       {imageUrl ? <Image source={imageUrl} transition={200} style={StyleSheet.absoluteFill} /> : null}
       {imageUrl && children ? (
         <LinearGradient
-          colors={[applyOpacity(colors.background, 0), applyOpacity(colors.background, 0.9)]}
+          colors={[applyOpacity(colors.background, 0.3), applyOpacity(colors.background, 0.9)]}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

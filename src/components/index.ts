@@ -18,6 +18,7 @@ export * from './DayStrip';
 export * from './DesignSystemContext';
 export * from './DesignSystemProvider';
 export * from './FadeIn';
+export * from './figures/ContentArt';
 export * from './figures/ExerciseFigure';
 export * from './FormFields';
 export * from './Icon';

@@ -3,6 +3,7 @@ import { useDeviceTokenRegistration } from '../hooks/habits/useReminders';
 import { useUploadFailureToast } from '../hooks/media/useUploadFailureToast';
 import { useMessageEvents } from '../hooks/messages/useInbox';
 import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
+import { useDownloadCleanup } from '../hooks/training/useDownloadSync';
 import { useIsEnrolledMember, useTimezoneSync } from '../hooks/useAccount';
 import { useServerConnection } from '../hooks/useServerConnection';
 import { useEmailPrompt } from '../screens/accounts/email/useEmailPrompt';
@@ -20,5 +21,6 @@ export function AccountEffects() {
   useDeviceTokenRegistration();
   useNotificationDelivery();
   useUploadFailureToast();
+  useDownloadCleanup();
   return useIsEnrolledMember() ? <MemberEffects /> : null;
 }

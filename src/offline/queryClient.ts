@@ -99,8 +99,12 @@ export function createQueryClient(): QueryClient {
 export function subscribeToDeviceState(): () => void {
   // API responses decide whether the server is reachable; NetInfo's own probe would contact a third party.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected }) => {
-    useConnectivityStore.setState({ hasNetwork: isConnected !== false, isServerReachable: true });
+  const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected, type, details }) => {
+    useConnectivityStore.setState({
+      hasNetwork: isConnected !== false,
+      isMetered: type === 'cellular' || details?.isConnectionExpensive === true,
+      isServerReachable: true,
+    });
   });
   onlineManager.setEventListener((setOnline) =>
     useConnectivityStore.subscribe((state) => setOnline(!selectIsOffline(state))),

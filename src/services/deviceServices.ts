@@ -16,6 +16,7 @@ import { createServerErrorReporter } from './serverErrorReporter';
 import type { Services } from './services';
 import { createDeviceTimerSounds } from './timerSounds';
 import { createSecureTokenStorage } from './tokenStorage';
+import { createDeviceVideoStorage } from './videoStorage';
 
 export function createDeviceServices(apiUrl: string, links: Services['links']): Services {
   return {
@@ -35,5 +36,6 @@ export function createDeviceServices(apiUrl: string, links: Services['links']): 
     reportError: createServerErrorReporter(apiUrl),
     timerSounds: createDeviceTimerSounds(),
     tokenStorage: createSecureTokenStorage(),
+    videoStorage: createDeviceVideoStorage(),
   };
 }

@@ -14,6 +14,7 @@ import type { MediaShrinker } from './mediaShrinker';
 import type { Notifier } from './notifier';
 import type { TimerSounds } from './timerSounds';
 import type { TokenStorage } from './tokenStorage';
+import type { VideoStorage } from './videoStorage';
 
 /** Everything that differs between the release entry, the dev entry and tests. */
 export interface Services {
@@ -35,6 +36,7 @@ export interface Services {
   reportError: ErrorReporter;
   timerSounds: TimerSounds;
   tokenStorage: TokenStorage;
+  videoStorage: VideoStorage;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -5,6 +5,8 @@ const FLAPPING_WINDOW_MS = 5_000;
 interface ConnectivityState {
   /** The phone has a network interface, according to NetInfo. */
   hasNetwork: boolean;
+  /** The network is cellular or a hotspot. */
+  isMetered: boolean;
   /** The most recent API request received a response. */
   isServerReachable: boolean;
   recoveredAtMs: number;
@@ -13,6 +15,7 @@ interface ConnectivityState {
 
 export const useConnectivityStore = create<ConnectivityState>(() => ({
   hasNetwork: true,
+  isMetered: true,
   isServerReachable: true,
   recoveredAtMs: 0,
   offlineUntilMs: 0,

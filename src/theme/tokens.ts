@@ -57,6 +57,15 @@ export const figureBackdrops = [
   ['#2B93AB', '#3A5CAA'],
 ] as const;
 
+/** The skies, suns and hills of the mindfulness covers. */
+export const calmPalettes = [
+  { sky: ['#34408F', '#8A6FC4'], light: '#F3EBFF', hills: '#2B2C6B' },
+  { sky: ['#6A4A9C', '#E08F86'], light: '#FFE7B8', hills: '#54336F' },
+  { sky: ['#1C5F86', '#55B3A6'], light: '#E6FFF4', hills: '#14506A' },
+  { sky: ['#27498F', '#6CA3D6'], light: '#FFF6DC', hills: '#1F3A74' },
+  { sky: ['#8F4A6E', '#E5A468'], light: '#FFF1CF', hills: '#6B3355' },
+] as const;
+
 export const spacing = { xs: 6, sm: 10, md: 12, lg: 16, xl: 20, xxl: 28, gutter: 20 } as const;
 
 export const radii = { field: 12, card: 16, cover: 20, panel: 22, button: 26, pill: 999 } as const;

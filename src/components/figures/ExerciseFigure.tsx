@@ -17,7 +17,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { figureBackdrops, radii } from '../../theme';
 import { DEMONSTRATIONS } from './demonstrations';
-import { drawFigure, getAppearance, selectByKey } from './drawFigure';
+import { drawFigure, drawStillFigure, getAppearance, selectByKey } from './drawFigure';
 import type { Demonstration } from './types';
 
 const FRAME_COUNT = 48;
@@ -77,7 +77,7 @@ function MovingDrawing({ demonstration, appearanceKey }: DrawingProps) {
 }
 
 const StillDrawing = memo(function StillDrawing({ demonstration, appearanceKey }: DrawingProps) {
-  const { viewBox, layers } = drawFigure(demonstration, getAppearance(appearanceKey), 1);
+  const { viewBox, layers } = drawStillFigure(demonstration, appearanceKey);
   return (
     <Svg width="100%" height="100%" viewBox={viewBox}>
       {layers.map(({ fill, paths }, index) => (

@@ -78,3 +78,14 @@ export function drawFigure(demonstration: Demonstration, appearance: Appearance,
   const height = Math.max(bottom, floorRadius) + 10 - top + MARGIN;
   return { viewBox: [centerX - width / 2, top - MARGIN, width, height].map(Math.round).join(' '), layers };
 }
+
+const stillFigures = new Map<Demonstration, Map<Appearance, Figure>>();
+
+/** The last pose. Cached, because lists draw the same figures as they scroll. */
+export function drawStillFigure(demonstration: Demonstration, appearanceKey: string): Figure {
+  const appearance = getAppearance(appearanceKey);
+  const figures = stillFigures.get(demonstration) ?? new Map<Appearance, Figure>();
+  const figure = figures.get(appearance) ?? drawFigure(demonstration, appearance, 1);
+  stillFigures.set(demonstration, figures.set(appearance, figure));
+  return figure;
+}

@@ -1,15 +1,25 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 
-import { getContentItem, type ContentItem, type ListContentItemsData } from '../../api/generated';
 import {
+  getContentItem,
+  type ContentItem,
+  type LibraryShelf,
+  type ListContentItemsData,
+} from '../../api/generated';
+import {
+  countMissingStarterItemsOptions,
   getContentItemOptions,
   getContentItemQueryKey,
   listContentItemsInfiniteOptions,
+  listLibraryShelvesOptions,
+  listLibraryShelvesQueryKey,
+  loadStarterLibraryMutation,
   saveContentItemMutation,
   setContentItemArchivedMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { createQueryKey } from '../../api/queryKeys';
 import { listCachedResponses } from '../../offline/cachedDays';
+import { listSelectedItems, useDownloadSelection } from '../../stores/downloads';
 import { useAccount } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
 
@@ -17,6 +27,10 @@ export type ContentQuery = NonNullable<ListContentItemsData['query']>;
 
 export function useContentItems(query: ContentQuery) {
   return usePagedQuery(listContentItemsInfiniteOptions({ query }));
+}
+
+export function useLibraryShelves() {
+  return useQuery(listLibraryShelvesOptions());
 }
 
 function findCachedItem(queryClient: QueryClient, memberId: string, contentId: string) {
@@ -30,9 +44,14 @@ function findCachedItem(queryClient: QueryClient, memberId: string, contentId: s
   const libraryItems = queryClient
     .getQueriesData<{ pages: { items: ContentItem[] }[] }>({ queryKey: createQueryKey('listContentItems') })
     .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? []);
-  return [...days.flatMap((day) => day.program?.items ?? []), ...scheduledItems, ...libraryItems].find(
-    ({ id }) => id === contentId,
-  );
+  const shelves = queryClient.getQueryData<LibraryShelf[]>(listLibraryShelvesQueryKey()) ?? [];
+  return [
+    ...days.flatMap((day) => day.program?.items ?? []),
+    ...scheduledItems,
+    ...libraryItems,
+    ...shelves.flatMap(({ items }) => items),
+    ...listSelectedItems(useDownloadSelection.getState()),
+  ].find(({ id }) => id === contentId);
 }
 
 export async function fetchContentItem(contentId: string) {
@@ -63,4 +82,12 @@ export function useSaveContentItem() {
 
 export function useSetContentItemArchived() {
   return useMutation(setContentItemArchivedMutation());
+}
+
+export function useMissingStarterItemCount() {
+  return useQuery({ ...countMissingStarterItemsOptions(), select: ({ missingCount }) => missingCount });
+}
+
+export function useLoadStarterLibrary() {
+  return useMutation({ ...loadStarterLibraryMutation(), meta: { awaitedOperations: ['listContentItems'] } });
 }

@@ -14,10 +14,12 @@ import { addDaysToDate } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
 import { useQueryWithPendingLogs } from '../useLogs';
 
-export function useSchedule(memberId: string, from: string, dayCount = daysInWeek) {
-  return useQueryWithPendingLogs(
-    getScheduleOptions({ path: { memberId }, query: { from, to: addDaysToDate(from, dayCount - 1) } }),
-  );
+export function createScheduleOptions(memberId: string, from: string, dayCount = daysInWeek) {
+  return getScheduleOptions({ path: { memberId }, query: { from, to: addDaysToDate(from, dayCount - 1) } });
+}
+
+export function useSchedule(memberId: string, from: string, dayCount?: number) {
+  return useQueryWithPendingLogs(createScheduleOptions(memberId, from, dayCount));
 }
 
 /** Reads `dates` from the server, bypassing the cache. */

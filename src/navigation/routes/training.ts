@@ -4,6 +4,7 @@ import { ExerciseEditorScreen } from '../../screens/training/exercises/ExerciseE
 import { ExercisesScreen } from '../../screens/training/exercises/ExercisesScreen';
 import { MemberExercisesScreen } from '../../screens/training/exercises/MemberExercisesScreen';
 import { TrainingSetupScreen } from '../../screens/training/exercises/TrainingSetupScreen';
+import { DownloadsScreen } from '../../screens/training/downloads/DownloadsScreen';
 import { LibraryScreen } from '../../screens/training/library/LibraryScreen';
 import { PlayerScreen } from '../../screens/training/player/PlayerScreen';
 import { WorkoutLogEditorScreen } from '../../screens/training/player/WorkoutLogEditorScreen';
@@ -28,6 +29,12 @@ export const trainingRoutes = {
     audiences: ['member'],
     icon: 'barbell',
     order: 3,
+  }),
+  Downloads: defineScreen({
+    component: DownloadsScreen,
+    title: 'Downloads',
+    path: 'downloads',
+    audiences: ['member'],
   }),
   Player: defineScreen({
     component: PlayerScreen,

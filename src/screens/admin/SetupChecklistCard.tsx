@@ -5,6 +5,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { SetupChecklist } from '../../api/generated';
 import { Card, CardHeader, ErrorBanner, ListRow, ProgressBar, RowGroup, TickMark } from '../../components';
 import { useLoadStarterRecipes } from '../../hooks/nutrition/useRecipes';
+import { useLoadStarterLibrary } from '../../hooks/training/useContentItems';
 import { InviteSheet } from './InviteSheet';
 
 interface SetupChecklistCardProps {
@@ -14,6 +15,7 @@ interface SetupChecklistCardProps {
 export function SetupChecklistCard({ checklist }: SetupChecklistCardProps) {
   const navigation = useNavigation();
   const loadRecipes = useLoadStarterRecipes();
+  const loadLibrary = useLoadStarterLibrary();
   const [isInviting, setIsInviting] = useState(false);
 
   const steps = [
@@ -32,9 +34,10 @@ export function SetupChecklistCard({ checklist }: SetupChecklistCardProps) {
     },
     {
       isDone: checklist.hasContent,
-      title: 'Add content',
-      hint: 'A workout, breathwork or meditation',
-      start: () => navigation.navigate('ContentEditor', {}),
+      isRunning: loadLibrary.isPending,
+      title: 'Load the starter library',
+      hint: 'Workouts, breathwork and programs',
+      start: () => loadLibrary.mutate({}),
     },
     {
       isDone: checklist.hasCohort,
@@ -74,7 +77,7 @@ export function SetupChecklistCard({ checklist }: SetupChecklistCardProps) {
           />
         ))}
       </RowGroup>
-      <ErrorBanner error={loadRecipes.error} />
+      <ErrorBanner error={loadRecipes.error ?? loadLibrary.error} />
       <InviteSheet isVisible={isInviting} onClose={() => setIsInviting(false)} />
     </Card>
   );

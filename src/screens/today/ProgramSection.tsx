@@ -15,7 +15,8 @@ import {
 } from '../../components';
 import { isItemCompleted, setItemCompleted } from '../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../hooks/useAccount';
-import { describeContent, getContentAppearance } from '../training/shared/contentLabels';
+import { ContentCover } from '../training/shared/ContentCover';
+import { describeContent } from '../training/shared/contentLabels';
 import { describeProgramWeek } from '../training/shared/scheduleLabels';
 import { UpNextCard } from './UpNextCard';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
@@ -68,8 +69,7 @@ export const ProgramSection = memo(function ProgramSection({
               key={item.id}
               title={item.title}
               subtitle={describeContent(item)}
-              icon={getContentAppearance(item).icon}
-              iconTone={getContentAppearance(item).tone}
+              leading={<ContentCover item={item} height={44} />}
               control={renderTick(item)}
               onPress={() => openPlayer(item)}
             />

@@ -7,7 +7,7 @@ import { applyOpacity, colors, layout, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/units';
 import { ContentCover } from '../training/shared/ContentCover';
 
-const PLAY_DIAMETER = 48;
+const PLAY_DIAMETER = layout.touchTarget;
 
 export function UpNextCard({
   item,
@@ -26,18 +26,16 @@ export function UpNextCard({
   return (
     <View>
       <Touchable aria-label={`Start ${item.title}`} onPress={onPress}>
-        <ContentCover item={item} height={136}>
-          <Row align="flex-end" style={styles.content}>
-            <Stack flex gap={2}>
-              <AppText variant="overline">Up next · {formatDuration(item.durationMin)}</AppText>
-              <AppText variant="title" numberOfLines={2}>
-                {item.title}
-              </AppText>
-            </Stack>
-            <View style={styles.play}>
-              <Icon name="play" size={22} tone="onPrimary" />
-            </View>
-          </Row>
+        <ContentCover item={item} height={156} style={styles.cover}>
+          <Stack gap={2} style={styles.text}>
+            <AppText variant="overline">Up next · {formatDuration(item.durationMin)}</AppText>
+            <AppText variant="title" numberOfLines={3}>
+              {item.title}
+            </AppText>
+          </Stack>
+          <View style={styles.play}>
+            <Icon name="play" size={22} tone="onPrimary" />
+          </View>
         </ContentCover>
       </Touchable>
       <Touchable
@@ -59,7 +57,8 @@ export function UpNextCard({
 }
 
 const styles = StyleSheet.create({
-  content: { marginTop: 40 },
+  cover: { justifyContent: 'space-between', gap: spacing.xs },
+  text: { width: '58%' },
   play: {
     width: PLAY_DIAMETER,
     height: PLAY_DIAMETER,
@@ -71,8 +70,8 @@ const styles = StyleSheet.create({
   },
   doneTarget: {
     position: 'absolute',
-    top: spacing.xs,
-    left: spacing.lg,
+    bottom: spacing.lg,
+    left: spacing.lg + PLAY_DIAMETER + spacing.xs,
     minHeight: layout.touchTarget,
     justifyContent: 'center',
   },

@@ -251,3 +251,11 @@ export const PILATES: Record<string, Demonstration> = {
     isHeld: true,
   },
 };
+
+const SEATED_POSE: Pose = { ...CROSS_LEGGED, arms: plantHand(30, { y: 32, z: 44, flare: 0.6 }) };
+
+/** For the breathwork covers. It is not an exercise of the catalog. */
+export const SEATED_BREATHING: Demonstration = {
+  poses: [SEATED_POSE, SEATED_POSE],
+  camera: { yaw: 90, elevation: 12 },
+};

@@ -5,6 +5,7 @@ import { getVideoPlayer } from '../../../../test/fakeMedia';
 import { API_URL, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { useConnectivityStore } from '../../../stores/connectivity';
+import { useTransferStore } from '../../../stores/downloads';
 import { VideoPlayer } from './VideoPlayer';
 
 const media = createMedia();
@@ -73,4 +74,27 @@ test('stays active with lock-screen controls in the background audioMode', async
   await renderWithProviders(<VideoPlayer media={media} audioMode="background" />);
 
   expect(getVideoPlayer()).toMatchObject({ staysActiveInBackground: true, showNowPlayingNotification: true });
+});
+
+describe('with a download', () => {
+  const STORED_URI = 'file:///video.mp4';
+  beforeEach(() => useTransferStore.setState({ videos: { [media.id]: { uri: STORED_URI, sizeBytes: 1 } } }));
+  afterAll(() => useTransferStore.setState({ videos: null }));
+
+  test('plays the file offline', async () => {
+    await renderWithProviders(<VideoPlayer media={media.id} />);
+
+    act(() => useConnectivityStore.setState({ hasNetwork: false }));
+
+    expect(getVideoPlayer().uri).toBe(STORED_URI);
+    expect(screen.queryByText('Video needs a connection')).toBeNull();
+  });
+
+  test('streams when the file fails to load', async () => {
+    await renderWithProviders(<VideoPlayer media={media} />);
+
+    emitStatus('error');
+
+    expect(getVideoPlayer().uri).toBe(API_URL + media.url);
+  });
 });

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
@@ -5,6 +7,7 @@ import { VideoFrame, type VideoFrameProps } from '../../../components/media/Vide
 import { Stack } from '../../../components/Stack';
 import { getMediaId, useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
 import { useIsOffline } from '../../../stores/connectivity';
+import { useTransferStore } from '../../../stores/downloads';
 
 interface VideoPlayerProps extends Omit<
   VideoFrameProps,
@@ -13,12 +16,16 @@ interface VideoPlayerProps extends Omit<
   media: MediaReference;
 }
 
-/** Plays a video from the server. It renews an expired URL and continues from the same position. */
+/** Plays a video from its download, or else from the server. It renews an expired URL and continues from the same position. */
 export function VideoPlayer({ media: reference, ...frameProps }: VideoPlayerProps) {
   const { media, uri, hasFailed, renewUrl, reportLoadError } = useSignedMedia(reference);
   const isOffline = useIsOffline();
+  const storedUri = useTransferStore(({ videos }) => videos?.[getMediaId(reference)]?.uri);
+  const [failedStoredUri, setFailedStoredUri] = useState<string>();
+  const localUri = storedUri === failedStoredUri ? undefined : storedUri;
 
   function renderProblem(isStalled: boolean) {
+    if (localUri) return null;
     if (isOffline && (isStalled || hasFailed)) {
       return (
         <Stack gap="xs" align="center">
@@ -45,10 +52,10 @@ export function VideoPlayer({ media: reference, ...frameProps }: VideoPlayerProp
     <VideoFrame
       key={getMediaId(reference)}
       {...frameProps}
-      uri={uri}
+      uri={localUri ?? uri}
       durationSeconds={media?.durationSeconds}
       renderProblem={renderProblem}
-      onError={reportLoadError}
+      onError={localUri ? () => setFailedStoredUri(localUri) : reportLoadError}
     />
   );
 }

@@ -13,16 +13,19 @@ import {
   SearchField,
   Stack,
 } from '../../../components';
+import { useContentItems } from '../../../hooks/training/useContentItems';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
-import { useLibrarySearch } from '../library/useLibrarySearch';
+import { useLibraryFilters } from '../library/useLibraryFilters';
 import { ContentRow } from '../shared/ContentRow';
+import { StarterLibraryCard } from './StarterLibraryCard';
 
 const FILTER_OPTIONS = [...CATEGORY_FILTER_OPTIONS, { value: 'archived', label: 'Archived' } as const];
 
 export function ContentItemsSegment() {
   const navigation = useNavigation();
   const [isArchive, setIsArchive] = useState(false);
-  const { filters, isFiltered, query, updateFilters } = useLibrarySearch(isArchive ? 'archived' : undefined);
+  const { filters, isFiltered, contentQuery, updateFilters } = useLibraryFilters();
+  const query = useContentItems({ ...contentQuery, status: isArchive ? 'archived' : undefined });
   const addItem = () => navigation.navigate('ContentEditor');
 
   function selectFilter(value: (typeof FILTER_OPTIONS)[number]['value']) {
@@ -60,20 +63,23 @@ export function ContentItemsSegment() {
       listHeader={
         !isFiltered &&
         !isArchive && (
-          <RowGroup>
-            <ListRow
-              icon="body"
-              title="Exercise catalog"
-              subtitle="Cues, tags and your own clips"
-              onPress={() => navigation.navigate('Exercises')}
-            />
-          </RowGroup>
+          <>
+            <StarterLibraryCard />
+            <RowGroup>
+              <ListRow
+                icon="body"
+                title="Exercise catalog"
+                subtitle="Cues, tags and your own clips"
+                onPress={() => navigation.navigate('Exercises')}
+              />
+            </RowGroup>
+          </>
         )
       }
       renderItem={(item) => (
         <ContentRow
           item={item}
-          trailing={item.videoId ? undefined : <Chip label="No video" tone="amber" />}
+          trailing={item.videoId ? undefined : <Chip label="Guided" />}
           onPress={() => navigation.navigate('ContentEditor', { contentId: item.id })}
         />
       )}

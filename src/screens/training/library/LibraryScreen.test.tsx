@@ -1,11 +1,40 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createDaySummary, createTodaySummary } from '../../../../test/factories/days';
 import { createContentItem } from '../../../../test/factories/training';
 import { mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { LibraryScreen } from './LibraryScreen';
 
 const createPage = (items) => ({ items, nextCursor: null });
+
+beforeEach(() => {
+  mockApi('get', '/library-shelves', [{ key: 'strength', items: [createContentItem()] }]);
+});
+
+test("shows the week of the member's program, and opens the schedule from it", async () => {
+  const program = { items: [], programWeek: { title: 'Strong and steady', weekNumber: 3, weekCount: 8 } };
+  mockApi('get', '/members/:memberId/today', createTodaySummary({ day: createDaySummary({ program }) }));
+  const { onNavigate } = await renderWithProviders(<LibraryScreen />);
+
+  fireEvent.press(await screen.findByText('Week 3 of 8'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Week', undefined);
+});
+
+test('See all lists the items of that shelf', async () => {
+  const requests = mockApi(
+    'get',
+    '/content-items',
+    createPage([createContentItem({ title: 'Older workout' })]),
+  );
+  await renderWithProviders(<LibraryScreen />);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See all, Strength' }));
+
+  await screen.findByText('Older workout');
+  expect(requests.at(-1).query).toEqual({ type: 'workout', workoutStyle: 'strength' });
+});
 
 test('sends the chosen type, duration and equipment', async () => {
   const requests = mockApi('get', '/content-items', ({ query }) =>

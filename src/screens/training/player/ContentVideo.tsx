@@ -5,6 +5,7 @@ import type { ContentItem } from '../../../api/generated';
 import { AppText, Chip, Row } from '../../../components';
 import { formatDuration } from '../../../utils/units';
 import { VideoPlayer } from '../../media/shared/VideoPlayer';
+import { DownloadControl } from '../downloads/DownloadControl';
 import { ContentCover } from '../shared/ContentCover';
 import { EQUIPMENT_LABELS, getContentAppearance } from '../shared/contentLabels';
 import type { UpdateDraft } from './useWorkoutDraft';
@@ -57,6 +58,7 @@ export function ContentDetails({ item }: { item: ContentItem }) {
           {item.description}
         </AppText>
       ) : null}
+      <DownloadControl item={item} />
     </>
   );
 }

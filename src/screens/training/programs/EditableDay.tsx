@@ -2,13 +2,14 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 
 import type { ContentItem, MemberCatalog, ScheduledItem } from '../../../api/generated';
 import { Chip, ChipGroup, IconButton, ListRow, SearchField, Sheet } from '../../../components';
+import { useContentItems } from '../../../hooks/training/useContentItems';
 import { LIMITS } from '../../../utils/limits';
 import { findCatalogExercise } from '../../../utils/memberExercises';
 import { formatCount } from '../../../utils/numbers';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
-import { useLibrarySearch } from '../library/useLibrarySearch';
+import { useLibraryFilters } from '../library/useLibraryFilters';
 import { ContentCover } from '../shared/ContentCover';
-import { describeContent, getContentAppearance } from '../shared/contentLabels';
+import { describeContent } from '../shared/contentLabels';
 import { DayCard } from '../shared/DayCard';
 import { describeScheduledItem } from '../shared/scheduleLabels';
 import { PagedRows } from './PagedRows';
@@ -68,8 +69,7 @@ export function EditableDay({
               .filter(Boolean)
               .join('\n')}
             subtitleTone={!item.isCompleted && describeOpenConflicts(item, catalog) ? 'amber' : 'muted'}
-            icon={getContentAppearance(item).icon}
-            iconTone={getContentAppearance(item).tone}
+            leading={<ContentCover item={item} height={44} />}
             trailing={
               item.isCompleted ? (
                 <Chip label="Done" tone="primary" />
@@ -118,7 +118,8 @@ interface ContentChoicesProps extends Pick<EditableDayProps, 'catalog'> {
 }
 
 function ContentChoices({ catalog, excludedItems, onPick, onPickRest }: ContentChoicesProps) {
-  const { filters, isFiltered, query, updateFilters } = useLibrarySearch();
+  const { filters, isFiltered, contentQuery, updateFilters } = useLibraryFilters();
+  const query = useContentItems(contentQuery);
   return (
     <>
       <SearchField

@@ -1,22 +1,35 @@
 import type { ComponentProps } from 'react';
 
 import type { ContentItem, Media } from '../../../api/generated';
-import { CoverArt } from '../../../components';
+import { CoverArt, MindfulnessArt, THUMBNAIL_MAX_HEIGHT, WorkoutArt } from '../../../components';
+import { selectByKey } from '../../../components/figures/drawFigure';
 import { useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
+import { figureBackdrops } from '../../../theme';
+import { selectCoverDemonstration } from './coverDemonstration';
 
 type CoverArtProps = ComponentProps<typeof CoverArt>;
+type CoverItem = Pick<ContentItem, 'type' | 'workoutStyle' | 'title' | 'exercises' | 'coverId'>;
 
 interface ContentCoverProps extends Pick<CoverArtProps, 'height' | 'children' | 'style'> {
-  item: Pick<ContentItem, 'type' | 'workoutStyle' | 'coverId'> & { cover?: Media | null };
+  item: CoverItem & { cover?: Media | null };
 }
 
-const THUMBNAIL_MAX_HEIGHT = 88;
+/** Undefined for a workout without a drawn exercise. */
+function renderArt(item: CoverItem, isBesideText: boolean) {
+  if (item.type !== 'workout')
+    return <MindfulnessArt type={item.type} variantKey={item.title} isBesideText={isBesideText} />;
+  const demonstration = selectCoverDemonstration(item);
+  if (!demonstration) return undefined;
+  const backdrop = selectByKey(figureBackdrops, item.title);
+  return <WorkoutArt demonstration={demonstration} backdrop={backdrop} isBesideText={isBesideText} />;
+}
 
-/** The uploaded cover of `item` over its generated art. */
+/** The uploaded cover of `item` over its drawn art. `children` must keep to the left half. */
 export function ContentCover({ item, ...frameProps }: ContentCoverProps) {
   const artProps: CoverArtProps = {
     ...frameProps,
     type: item.workoutStyle === 'pilates' ? item.workoutStyle : item.type,
+    art: renderArt(item, Boolean(frameProps.children)),
   };
   const cover = item.cover ?? item.coverId;
   return cover ? <UploadedCover cover={cover} {...artProps} /> : <CoverArt {...artProps} />;

@@ -18,7 +18,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';
-import { getContentAppearance } from '../shared/contentLabels';
+import { ContentCover } from '../shared/ContentCover';
 import { DayCard } from '../shared/DayCard';
 import { describePause, describeScheduledItem } from '../shared/scheduleLabels';
 import { MoveSheet, type MoveSource } from './MoveSheet';
@@ -119,8 +119,7 @@ function WeekDay({ day, onMove, onResume }: WeekDayProps) {
           title={item.title}
           titleTone={isPaused ? 'muted' : 'default'}
           subtitle={describeScheduledItem(item)}
-          icon={getContentAppearance(item).icon}
-          iconTone={isPaused ? 'muted' : getContentAppearance(item).tone}
+          leading={<ContentCover item={item} height={44} style={isPaused && { opacity: 0.45 }} />}
           onPress={() => navigation.navigate('Player', { contentId: item.id, date })}
           control={
             item.isCompleted ? (
