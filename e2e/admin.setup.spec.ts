@@ -116,7 +116,9 @@ test('an empty database becomes an organization whose active member trains from 
     await memberPage.getByRole('tab', { name: 'Library' }).click();
     await pressButton(memberPage, /Week 1 of 6.*Start strong/);
     await pressButton(memberPage, /^Bodyweight basics A/);
+    await expect(memberPage.getByRole('heading', { name: 'Standing march' })).toBeVisible();
     await pressButton(memberPage, 'Show all exercises');
+    await pressButton(memberPage, /^Bodyweight squat/);
     await memberPage.getByRole('checkbox', { name: 'Bodyweight squat set 1 done' }).click();
     await pressButton(memberPage, 'Complete');
     await memberPage.getByRole('radio', { name: '6 out of 10' }).click();
