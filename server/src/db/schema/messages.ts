@@ -42,6 +42,8 @@ export const messages = pgTable(
     body: text().notNull(),
     imageId: createMediaIdColumn(),
     planUpdate: jsonb().$type<PlanUpdate>(),
+    /** Part of a message to several members. It answers no question and marks no message read. */
+    isBroadcast: boolean().notNull().default(false),
     /** Strictly increasing within a thread. */
     sentAt: createTimestampColumn().notNull(),
     readAt: createTimestampColumn(),
