@@ -1,6 +1,6 @@
 import { and, count, eq, gt, max, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
-import type { Context } from '../context.js';
+import { type Context, runInTransaction, type TransactionContext } from '../context.js';
 import type { Database } from '../db/database.js';
 import { definePreparedQuery } from '../db/queries.js';
 import { users } from '../db/schema/accounts.js';
@@ -84,7 +84,7 @@ export function selectAccountRows(db: Database, now: Instant) {
       timezone: users.timezone,
       units: users.units,
       coachId: memberProfiles.coachId,
-      coveringCoachId: selectCoveringCoachId(now),
+      coveringCoachId: selectCoveringCoachId(now).as('covering_coach_id'),
       isCoachChosen: memberProfiles.isCoachChosen,
       cohortId: memberProfiles.cohortId,
       planConfirmedAt: memberProfiles.planConfirmedAt,
@@ -150,17 +150,31 @@ export async function listMembers({ db, clock }: Context, condition?: SQL): Prom
   return rows.map((row) => toMember(row, now));
 }
 
-/** `listMembers` in pages, for a job that visits many members without blocking the event loop. */
-export async function* iterateMemberPages({ db, clock }: Context, condition?: SQL): AsyncGenerator<Member[]> {
+/**
+ * `listMembers` in pages, for a job that visits many members. Each page is read and processed in one
+ * transaction, so none of its members is deleted meanwhile.
+ */
+export async function processMemberPages(
+  context: Context,
+  condition: SQL | undefined,
+  processPage: (transaction: TransactionContext, members: Member[]) => Promise<void>,
+): Promise<void> {
   let lastId: string | undefined;
   do {
-    const now = clock.now();
-    const rows: AccountRow[] = await selectAccountRows(db, now)
-      .where(and(eq(users.role, 'member'), condition, lastId ? gt(users.id, lastId) : undefined))
-      .orderBy(users.id)
-      .limit(MEMBER_PAGE_SIZE);
-    if (rows.length > 0) yield rows.map((row) => toMember(row, now));
-    lastId = rows[MEMBER_PAGE_SIZE - 1]?.id;
+    const isAfterLastPage = lastId ? gt(users.id, lastId) : undefined;
+    lastId = await runInTransaction(context, async (transaction) => {
+      const now = transaction.clock.now();
+      const rows = await selectAccountRows(transaction.db, now)
+        .where(and(eq(users.role, 'member'), condition, isAfterLastPage))
+        .orderBy(users.id)
+        .limit(MEMBER_PAGE_SIZE);
+      if (rows.length > 0)
+        await processPage(
+          transaction,
+          rows.map((row) => toMember(row, now)),
+        );
+      return rows[MEMBER_PAGE_SIZE - 1]?.id;
+    });
   } while (lastId);
 }
 

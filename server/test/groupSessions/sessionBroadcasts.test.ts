@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { users } from '../../src/db/schema/accounts.js';
 import { notifications } from '../../src/db/schema/notifications.js';
 import { broadcastSessionNoticeJob } from '../../src/services/groupSessions/notices.js';
-import { iterateMemberPages } from '../../src/services/members.js';
+import { processMemberPages } from '../../src/services/members.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { clock, context, createMember, db, deleteAllAccounts } = await startTestServer();
@@ -36,7 +36,7 @@ test('a broadcast that names a deleted user stores no notification', async () =>
   expect(await db.$count(notifications)).toBe(0);
 });
 
-test('iterateMemberPages visits each of 1,001 members once', async () => {
+test('processMemberPages visits each of 1,001 members once', async () => {
   const [user] = await db
     .select()
     .from(users)
@@ -50,7 +50,9 @@ test('iterateMemberPages visits each of 1,001 members once', async () => {
   );
 
   const memberIds = [];
-  for await (const members of iterateMemberPages(context)) memberIds.push(...members.map(({ id }) => id));
+  await processMemberPages(context, undefined, async (_, members) => {
+    memberIds.push(...members.map(({ id }) => id));
+  });
 
   expect([memberIds.length, new Set(memberIds).size]).toEqual([1001, 1001]);
 });

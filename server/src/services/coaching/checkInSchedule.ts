@@ -1,7 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { getHours, subHours } from 'date-fns';
 import { and, eq, gt, inArray, lte, max, notExists, sql } from 'drizzle-orm';
-import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
+import type { Context, TransactionContext } from '../../context.js';
 import { definePreparedQuery, takeInsertedValues } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkInReminders, checkIns } from '../../db/schema/coaching.js';
@@ -11,7 +11,7 @@ import { CHECK_IN_INTERVAL_DAYS, getCheckInDueDate } from '../../domain/coaching
 import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { defineJob } from '../jobQueue.js';
 import { attachLocalDates } from '../memberBatch.js';
-import { iterateMemberPages, type Member, selectMemberStatus } from '../members.js';
+import { type Member, processMemberPages, selectMemberStatus } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
 
 const REPLY_PROMPT_HOURS = 48;
@@ -119,9 +119,5 @@ async function sendDueReminders(transaction: TransactionContext, members: Member
 export const remindCheckInsJob = defineJob({
   name: 'remindCheckIns',
   schedule: '0 * * * *',
-  async run(context) {
-    for await (const members of iterateMemberPages(context, isReminderCandidate(context))) {
-      await runInTransaction(context, (transaction) => sendDueReminders(transaction, members));
-    }
-  },
+  run: (context) => processMemberPages(context, isReminderCandidate(context), sendDueReminders),
 });

@@ -10,7 +10,7 @@ import { hasAccess } from '../../domain/billing/subscription.js';
 import { formatGroupSessionTime } from '../../domain/groupSessions/groupSessions.js';
 import type { NotificationTarget } from '../../schemas/notifications/notificationTargets.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
-import { findAccount, iterateMemberPages, listMembers, type User } from '../members.js';
+import { findAccount, listMembers, processMemberPages, type User } from '../members.js';
 import { type NotificationContent, notifyUsers } from '../notifications/notifications.js';
 
 export type SessionRow = typeof groupSessions.$inferSelect;
@@ -86,15 +86,13 @@ interface Broadcast {
 export const broadcastSessionNoticeJob = defineJob({
   name: 'broadcastSessionNotice',
   async run(context, { sessionId, startsAt, changedAt, notice }: Broadcast) {
-    if (notice.namedUserId && !(await findAccount(context, notice.namedUserId))) return;
     const session = { id: sessionId, startsAt: new Date(startsAt) };
     const datedNotice = { ...notice, createdAt: new Date(changedAt), isBroadcast: true };
-    for await (const members of iterateMemberPages(context)) {
+    await processMemberPages(context, undefined, async (transaction, members) => {
+      if (notice.namedUserId && !(await findAccount(transaction, notice.namedUserId))) return;
       const attendees = members.filter(({ entitlement }) => hasAccess(entitlement));
-      await runInTransaction(context, (transaction) =>
-        sendNotice(transaction, session, attendees, datedNotice),
-      );
-    }
+      await sendNotice(transaction, session, attendees, datedNotice);
+    });
   },
 });
 
