@@ -296,3 +296,19 @@ test('a late reply while the next check-in is due', async ({ openDemo, capture }
   await scrollToTop(page.getByText('Your coach replied'));
   await capture(page, 'check-in-prompt-late-reply');
 });
+
+test("a lead's roster by coach", async ({ openDemo, capture }) => {
+  const page = await openDemo('rosa', '/roster');
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await expect(page.getByText('Dana Reyes')).toBeVisible();
+  await capture(page, 'roster-team');
+
+  await page.getByLabel('Search all members').fill('an');
+  await expect(page.getByText(/^Ana Lima/)).toBeVisible();
+  await capture(page, 'roster-team-search');
+
+  await page.getByLabel('Clear search').click();
+  await page.getByText('Dana Reyes').click();
+  await expect(page.getByText("Dana's members")).toBeVisible();
+  await capture(page, 'roster-of-coach');
+});

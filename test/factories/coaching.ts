@@ -41,6 +41,8 @@ export function createRosterMember(overrides: Partial<RosterMember> = {}): Roste
     coach: { id: COACH_ID, displayName: 'Dana Reyes' },
     hasIntake: true,
     adherencePercent: 82,
+    foodDayCount: 5,
+    proteinDayCount: 3,
     unreadMessageCount: 0,
     pendingReviewCount: 0,
     latestLog: null,

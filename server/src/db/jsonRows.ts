@@ -12,6 +12,7 @@ interface JsonRowsQuery<Fields> {
   select: Fields;
   from: Table;
   where: SQL | undefined;
+  groupBy?: Column;
   orderBy?: (Column | SQL)[];
   limit?: number;
 }
@@ -21,9 +22,10 @@ interface JsonRowsQuery<Fields> {
  * several tables for many members, and skips Drizzle's row mapping, which is slow for thousands of rows.
  */
 export function selectJsonRows<Fields extends Record<string, Column | SQL>>(query: JsonRowsQuery<Fields>) {
-  const { select, from, where, orderBy, limit } = query;
+  const { select, from, where, groupBy, orderBy, limit } = query;
   const fields = Object.entries(select).map(([key, field]) => sql`${field} as ${sql.identifier(key)}`);
   const rows = sql`select ${sql.join(fields, sql`, `)} from ${from} where ${where}`;
+  if (groupBy) rows.append(sql` group by ${groupBy}`);
   if (orderBy) rows.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
   if (limit) rows.append(sql.raw(` limit ${limit}`));
   return sql<JsonRow<Fields>[]>`to_json(array(select json_row from (${rows}) json_row))`;

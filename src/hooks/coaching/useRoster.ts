@@ -5,16 +5,37 @@ import {
   getHabitSettingsOptions,
   getMemberOverviewOptions,
   listDaySummariesOptions,
+  listRosterCoachesOptions,
   listRosterMembersOptions,
+  searchRosterMembersInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { showToast } from '../../components';
 import { getHabitHistoryOptions } from '../habits/useHabits';
+import { useDebouncedValue } from '../useDebouncedValue';
+import { usePagedQuery } from '../usePagedQuery';
 
 /** Members' logs raise no event for staff, so an open roster polls. */
 const ROSTER_REFETCH_INTERVAL_MS = 60_000;
 
-export function useRoster() {
-  return useQuery({ ...listRosterMembersOptions(), refetchInterval: ROSTER_REFETCH_INTERVAL_MS });
+/** `coachId` defaults to the signed-in user. */
+export function useRoster(coachId?: string) {
+  return useQuery({
+    ...listRosterMembersOptions({ query: { coachId } }),
+    refetchInterval: ROSTER_REFETCH_INTERVAL_MS,
+  });
+}
+
+export function useRosterSearch(searchText: string, { isEnabled = true } = {}) {
+  const search = useDebouncedValue(searchText.trim());
+  const isSettled = search === searchText.trim();
+  return usePagedQuery({
+    ...searchRosterMembersInfiniteOptions({ query: { search } }),
+    subscribed: isEnabled && isSettled,
+  });
+}
+
+export function useRosterCoaches() {
+  return useQuery({ ...listRosterCoachesOptions(), refetchInterval: ROSTER_REFETCH_INTERVAL_MS });
 }
 
 export function useMemberOverview(memberId: string) {

@@ -22,6 +22,7 @@ const MEMBER_OPERATIONS: OperationId[] = ['getTodaySummary'];
 const STAFF_OPERATIONS: OperationId[] = [
   'getThread',
   'getMemberOverview',
+  'listRosterCoaches',
   'listRosterMembers',
   'getInboxUnreadCount',
   'listInboxThreads',

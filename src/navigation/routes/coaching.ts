@@ -4,6 +4,7 @@ import { CheckInReviewScreen } from '../../screens/coaching/checkIns/CheckInRevi
 import { CheckInScreen } from '../../screens/coaching/checkIns/CheckInScreen';
 import { MemberDetailScreen } from '../../screens/coaching/memberDetail/MemberDetailScreen';
 import { StaffNotesScreen } from '../../screens/coaching/memberDetail/StaffNotesScreen';
+import { CoachRosterScreen } from '../../screens/coaching/roster/CoachRosterScreen';
 import { RosterScreen } from '../../screens/coaching/roster/RosterScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
@@ -16,6 +17,12 @@ export const coachingRoutes = {
     audiences: STAFF_AUDIENCES,
     icon: 'people',
     order: 1,
+  }),
+  CoachRoster: defineScreen({
+    component: CoachRosterScreen,
+    title: 'Roster',
+    path: 'coaches/:coachId/roster',
+    audiences: ['lead', 'admin'],
   }),
   MemberDetail: defineScreen({
     component: MemberDetailScreen,

@@ -81,3 +81,10 @@ test('compareNeeds orders by reason, then by the longest wait', () => {
     [],
   ]);
 });
+
+test('a member without logs ranks above one with only a waiting check-in', () => {
+  const checkInNeeds = listNeeds({ checkInWaitingSince: new Date(1), waitingCheckInId: 'id' });
+  const inactiveNeeds = listNeeds({ inactiveDayCount: 5, mealDaysLeft: 0 });
+
+  expect([checkInNeeds, inactiveNeeds].sort(compareNeeds)).toEqual([inactiveNeeds, checkInNeeds]);
+});

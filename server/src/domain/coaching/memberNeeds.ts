@@ -21,21 +21,24 @@ export type MemberNeed =
   | { reason: 'low_adherence'; percent: number }
   | { reason: 'payment_grace' };
 
-/** Most urgent first. */
+/** Most urgent first: safety, the daily reply, declining engagement, then routine work. */
 const REASON_ORDER: MemberNeed['reason'][] = [
   'pregnancy_review',
   'pain_report',
   'unanswered_message',
-  'check_in_waiting',
-  'review_waiting',
-  'plan_to_confirm',
   'fast_weight_loss',
-  'plan_ending',
   'no_logs',
   'adherence_drop',
   'low_adherence',
+  'check_in_waiting',
+  'review_waiting',
+  'plan_to_confirm',
+  'plan_ending',
   'payment_grace',
 ];
+
+const getUrgencyRank = (need?: MemberNeed) =>
+  need ? REASON_ORDER.indexOf(need.reason) : REASON_ORDER.length;
 
 export interface MemberSignals {
   status: MemberStatus;
@@ -130,11 +133,9 @@ export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
   if (signals.isAwaitingConfirmation) needs.push({ reason: 'plan_to_confirm' });
   if (signals.status === 'active') needs.push(...listActivityNeeds(signals));
   if (signals.isInGrace) needs.push({ reason: 'payment_grace' });
-  return needs;
+  return needs.sort((first, second) => getUrgencyRank(first) - getUrgencyRank(second));
 }
 
-const getUrgencyRank = (need?: MemberNeed) =>
-  need ? REASON_ORDER.indexOf(need.reason) : REASON_ORDER.length;
 const getWaitStart = (need?: MemberNeed) => (need && 'since' in need ? need.since.getTime() : 0);
 
 /** Orders by the most urgent reason, then the longest wait, then the number of reasons. */

@@ -1,19 +1,56 @@
 import { z } from 'zod';
-import { memberOverviewSchema, rosterMemberSchema } from '../../schemas/coaching/roster.js';
+import {
+  memberOverviewSchema,
+  rosterCoachSchema,
+  rosterMemberSchema,
+} from '../../schemas/coaching/roster.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  MAX_SEARCH_LENGTH,
+  pageQuerySchema,
+} from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { confirmPlan } from '../../services/coaching/planConfirmation.js';
-import { getMemberOverview, listRosterMembers } from '../../services/coaching/roster.js';
+import { getMemberOverview, listRosterMembers, searchRosterMembers } from '../../services/coaching/roster.js';
+import { listRosterCoaches } from '../../services/coaching/rosterCoaches.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const memberRoutes = [
   defineRoute({
     operationId: 'listRosterMembers',
-    summary: "List the caller's members, sorted by need; lead and admin get all members",
+    summary: 'List the members whom one coach has or covers, sorted by need',
     method: 'get',
     path: '/roster',
     access: ACCESS.staff,
+    query: z.object({
+      coachId: idSchema.optional().meta({
+        description:
+          'Defaults to the caller. A lead or admin may name anyone, and by default also gets the members without a coach.',
+      }),
+    }),
     response: z.array(rosterMemberSchema),
-    handle: ({ context, actor }) => listRosterMembers(context, actor),
+    handle: ({ context, actor, query }) => listRosterMembers(context, actor, query.coachId),
+  }),
+  defineRoute({
+    operationId: 'searchRosterMembers',
+    summary: 'Search the members whom the caller may access, newest first',
+    method: 'get',
+    path: '/roster/search',
+    access: ACCESS.staff,
+    query: pageQuerySchema.extend({ search: createTextSchema(0, MAX_SEARCH_LENGTH).optional() }),
+    response: createPageSchema(rosterMemberSchema),
+    handle: ({ context, actor, query }) => searchRosterMembers(context, actor, query),
+  }),
+  defineRoute({
+    operationId: 'listRosterCoaches',
+    summary: 'List the staff who have members, with their counts',
+    method: 'get',
+    path: '/roster/coaches',
+    access: ACCESS.lead,
+    response: z.array(rosterCoachSchema),
+    handle: ({ context }) => listRosterCoaches(context),
   }),
   defineRoute({
     operationId: 'getMemberOverview',

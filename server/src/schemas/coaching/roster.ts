@@ -47,6 +47,8 @@ const rosterFields = {
   coach: personSchema.nullable(),
   hasIntake: z.boolean(),
   adherencePercent: z.int().nullable(),
+  foodDayCount: z.int().meta({ description: 'Days with a food log, of the 7 that end today.' }),
+  proteinDayCount: z.int().meta({ description: "Those with at least 90% of that day's protein target." }),
   unreadMessageCount: z.int(),
   pendingReviewCount: z.int(),
   latestLog: latestLogSchema.nullable(),
@@ -54,6 +56,16 @@ const rosterFields = {
 };
 
 export const rosterMemberSchema = z.object(rosterFields).meta({ id: 'RosterMember' });
+
+export const rosterCoachSchema = z
+  .object({
+    id: z.uuid(),
+    displayName: z.string(),
+    memberCount: z.int(),
+    waitingThreadCount: z.int(),
+    coveringCoach: personSchema.nullable(),
+  })
+  .meta({ id: 'RosterCoach' });
 
 export const memberOverviewSchema = z
   .object({

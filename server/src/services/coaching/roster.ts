@@ -1,19 +1,30 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
+import { memberProfiles } from '../../db/schema/members.js';
+import { countFoodDays } from '../../domain/coaching/foodDays.js';
 import { countInactiveDays, findLatestLog } from '../../domain/coaching/memberActivity.js';
 import { compareNeeds, listMemberNeeds } from '../../domain/coaching/memberNeeds.js';
 import { countDaysBetween } from '../../domain/dates.js';
 import { pickShownValues } from '../../domain/habits/habitValues.js';
 import { calculateWeeklyRatePercent } from '../../domain/habits/weightTrend.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/training/adherence.js';
-import { isLeadOrAdmin } from '../access.js';
+import { Problem } from '../../problems/index.js';
+import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
 import { isCoachedBy } from '../coverage.js';
 import { getBodyProfile } from '../habits/weighIns.js';
 import { getIntake } from '../intakeAnswers.js';
 import { attachLocalDates, type DatedMember } from '../memberBatch.js';
-import { type Member, selectAccountRows, toMember, type User } from '../members.js';
+import {
+  listMembers,
+  type Member,
+  selectAccountRows,
+  selectMemberStatus,
+  toMember,
+  type User,
+} from '../members.js';
+import { type MemberSearch, searchMembers } from '../memberSearch.js';
 import { findCurrentTarget } from '../nutrition/macroTargets.js';
 import { toAdherenceInput } from '../training/adherence.js';
 import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
@@ -68,6 +79,7 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     needs,
     adherence,
     adherencePercent: member.status === 'active' ? adherence.percent : null,
+    ...countFoodDays(activity),
     latestLog,
     unreadMessageCount: activity.unreadMessageCount ?? 0,
     pendingReviewCount: activity.pendingReviewCount,
@@ -85,28 +97,44 @@ async function summarizeMembers(context: Context, members: Member[]) {
   });
 }
 
-const isMember = eq(users.role, 'member');
 const nowPlaceholder = sql.placeholder('now');
-const allMembersQuery = definePreparedQuery('allMembers', (db) =>
-  selectAccountRows(db, nowPlaceholder).where(isMember),
-);
-const coachedMembersQuery = definePreparedQuery('coachedMembers', (db) =>
+const rosterMembersQuery = definePreparedQuery('rosterMembers', (db) =>
   selectAccountRows(db, nowPlaceholder).where(
-    and(isMember, isCoachedBy(sql.placeholder('coachId'), nowPlaceholder)),
+    and(eq(users.role, 'member'), isCoachedBy(sql.placeholder('coachId'), nowPlaceholder)),
   ),
 );
 
-/** The members whom `staff` may access and who have ever had an entitlement, sorted by need. Runs 2 queries. */
-export async function listRosterMembers(context: Context, staff: User) {
-  const { db, clock } = context;
-  const now = clock.now();
-  const rows = await (isLeadOrAdmin(staff)
-    ? allMembersQuery(db).execute({ now })
-    : coachedMembersQuery(db).execute({ coachId: staff.id, now }));
+const hasSubscribed = ({ clock }: Context) => ne(selectMemberStatus(clock.now()), 'pending_payment');
+
+/**
+ * The members whom `coachId` coaches or covers, sorted by need. The own roster of a lead or admin also has the
+ * members without a coach. A coach's roster takes 2 queries.
+ */
+export async function listRosterMembers(context: Context, staff: User, coachId = staff.id) {
+  if (coachId !== staff.id && !isLeadOrAdmin(staff)) {
+    throw new Problem('role_forbidden', `role ${staff.role} may not read the roster of user ${coachId}`);
+  }
+  const now = context.clock.now();
+  const rows = await rosterMembersQuery(context.db).execute({ coachId, now });
   const members = rows.map((row) => toMember(row, now)).filter(({ status }) => status !== 'pending_payment');
+  if (coachId === staff.id && isLeadOrAdmin(staff)) {
+    members.push(
+      ...(await listMembers(context, and(isNull(memberProfiles.coachId), hasSubscribed(context)))),
+    );
+  }
   return (await summarizeMembers(context, members)).sort(
     (a, b) => compareNeeds(a.needs, b.needs) || nameCollator.compare(a.displayName, b.displayName),
   );
+}
+
+/** Searches every member whom `staff` may access and who has ever had an entitlement. */
+export async function searchRosterMembers(context: Context, staff: User, search: MemberSearch) {
+  const { items, nextCursor } = await searchMembers(
+    context,
+    search,
+    and(isVisibleToStaff(context, staff), hasSubscribed(context)),
+  );
+  return { items: await summarizeMembers(context, items), nextCursor };
 }
 
 export async function getMemberOverview(context: Context, member: Member) {

@@ -1,19 +1,28 @@
-import { and, count, eq, isNull, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, lte, max, min, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
+import { selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
 import { exercises, painReports } from '../../db/schema/exercises.js';
+import { macroTargets } from '../../db/schema/macroTargets.js';
 import { mediaSubmissions } from '../../db/schema/media.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { threads } from '../../db/schema/messages.js';
-import { mealPlanEntries } from '../../db/schema/nutrition.js';
+import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
 import { programDays } from '../../db/schema/training.js';
+import { FOOD_DAY_COUNT } from '../../domain/coaching/foodDays.js';
 import { FIT_DAY_COUNT } from '../../domain/habits/weightTrend.js';
 import { selectRecentHabitEntries } from '../habits/habitValues.js';
 import { isAwaitingReview } from '../media/submissionStatus.js';
-import { type DatedMember, isOfBatchMember, memberBatch, toBatchParameters } from '../memberBatch.js';
+import {
+  type DatedMember,
+  isInRecentDays,
+  isOfBatchMember,
+  memberBatch,
+  toBatchParameters,
+} from '../memberBatch.js';
 import { adherenceFields } from '../training/adherence.js';
 import { isOpenPainReport } from '../training/painReports.js';
 import { createLatestLogFields } from './latestLogs.js';
@@ -64,11 +73,30 @@ function createSubqueries(db: Database) {
   };
 }
 
+/** The fields of a `memberBatch` query that hold `FoodDayRecords`. */
+const foodDayFields = {
+  foodDays: selectJsonRows({
+    select: { date: foodLogs.date, proteinG: sql<number>`sum(${foodLogs.proteinG})` },
+    from: foodLogs,
+    where: and(isInRecentDays(foodLogs, FOOD_DAY_COUNT), not(foodLogs.isDeleted)),
+    groupBy: foodLogs.date,
+  }),
+  proteinTargets: selectJsonRows({
+    select: { effectiveFrom: macroTargets.effectiveFrom, proteinG: macroTargets.proteinG },
+    from: macroTargets,
+    where: and(isOfBatchMember(macroTargets), lte(macroTargets.effectiveFrom, memberBatch.today)),
+    orderBy: [desc(macroTargets.effectiveFrom)],
+    // A member has at most one target per date.
+    limit: FOOD_DAY_COUNT,
+  }),
+};
+
 const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) => {
   const { coach, mealPlan, program, pendingReviews, openPainReport, waitingCheckIn } = createSubqueries(db);
   return db
     .select({
       ...adherenceFields,
+      ...foodDayFields,
       ...createLatestLogFields(db),
       weightEntries: selectRecentHabitEntries('weight_kg', FIT_DAY_COUNT),
       coachName: coach.displayName,

@@ -21,7 +21,8 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import { useReplyToCheckIn } from '../../../hooks/coaching/useCheckIns';
-import { useRoster } from '../../../hooks/coaching/useRoster';
+import { useMemberOverview, useRoster } from '../../../hooks/coaching/useRoster';
+import { useAccount } from '../../../hooks/useAccount';
 import { CycleWeekCard } from '../../cycle/CycleWeekCard';
 import { areTargetsEqual, targetSchema } from '../../nutrition/targets/targetForm';
 import { useTargetEditor } from '../../nutrition/targets/useTargetEditor';
@@ -52,7 +53,9 @@ function findNextCheckIn(roster: RosterMember[], memberId: string) {
 
 export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: CheckInReplyFormProps) {
   const navigation = useNavigation();
-  const nextCheckIn = findNextCheckIn(useRoster().data ?? [], memberId);
+  const isLead = useAccount().role !== 'coach';
+  const coachId = useMemberOverview(memberId).data?.coach?.id;
+  const nextCheckIn = findNextCheckIn(useRoster(isLead ? coachId : undefined).data ?? [], memberId);
   const meals = useReplyMeals(memberId);
   const replyToCheckIn = useReplyToCheckIn();
   const { currentTarget, proposal } = adjustment;

@@ -1,9 +1,18 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { RosterMember } from '../../../api/generated';
-import { AppText, Avatar, CountBadge, ProgressRing, Stack, Touchable } from '../../../components';
+import {
+  AppText,
+  Avatar,
+  Icon,
+  type IconName,
+  ProgressRing,
+  Row,
+  Stack,
+  Touchable,
+} from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
-import { spacing } from '../../../theme';
+import { spacing, type Tone } from '../../../theme';
 import { getFirstName } from '../../../utils/names';
 import { formatCount } from '../../../utils/numbers';
 import {
@@ -22,12 +31,37 @@ function describeOnboarding({ hasIntake, coach, needs }: RosterMember): string {
     : 'Starts after her welcome session';
 }
 
-export function RosterRow({ member, onPress }: { member: RosterMember; onPress: () => void }) {
+function Flag({ icon, tone, count }: { icon: IconName; tone: Tone; count: number }) {
+  if (count === 0) return null;
+  return (
+    <Row gap={2}>
+      <Icon name={icon} tone={tone} size={14} />
+      <AppText variant="smallStrong" tone={tone}>
+        {count}
+      </AppText>
+    </Row>
+  );
+}
+
+interface RosterRowProps {
+  member: RosterMember;
+  /** The row names the member's coach unless it is this one. Defaults to the signed-in user. */
+  coachId?: string;
+  onPress: () => void;
+}
+
+export function RosterRow({ member, coachId, onPress }: RosterRowProps) {
   const account = useAccount();
-  const { displayName, coach, needs, latestLog, adherencePercent, unreadMessageCount } = member;
+  const { displayName, coach, needs, latestLog, adherencePercent, unreadMessageCount, pendingReviewCount } =
+    member;
+  const food =
+    member.status === 'active'
+      ? `Food ${member.foodDayCount}/7 days · Protein ${member.proteinDayCount}/7`
+      : null;
   const fallback = member.status === 'onboarding' ? describeOnboarding(member) : null;
   const activity = latestLog ? describeLatestLog(latestLog, account.units) : fallback;
-  const coachLabel = coach && coach.id !== account.id ? `with ${getFirstName(coach.displayName)}` : null;
+  const coachLabel =
+    coach && coach.id !== (coachId ?? account.id) ? `with ${getFirstName(coach.displayName)}` : null;
   const [topNeed, ...otherNeeds] = needs;
   const accessibilityLabel = [
     displayName,
@@ -35,6 +69,8 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
     unreadMessageCount > 0 && formatCount(unreadMessageCount, 'unread message'),
     coachLabel,
     activity,
+    food &&
+      `food logged on ${formatCount(member.foodDayCount, 'day')} of 7, protein met on ${member.proteinDayCount}`,
     adherencePercent !== null && `${adherencePercent}% adherence`,
   ]
     .filter(Boolean)
@@ -42,15 +78,17 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
 
   return (
     <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.row}>
-      <View>
-        <Avatar name={displayName} size={42} />
-        <CountBadge count={unreadMessageCount} style={styles.badge} />
-      </View>
+      <Avatar name={displayName} size={42} />
       <Stack flex gap={1}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
-          {displayName}
-          {coachLabel && <AppText variant="small" tone="muted">{`  ${coachLabel}`}</AppText>}
-        </AppText>
+        <Row gap="xs">
+          {' '}
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            {displayName}
+            {coachLabel && <AppText variant="small" tone="muted">{`  ${coachLabel}`}</AppText>}
+          </AppText>
+          <Flag icon="chatbubble" tone="error" count={unreadMessageCount} />
+          <Flag icon="videocam" tone="amber" count={pendingReviewCount} />
+        </Row>
         {topNeed && (
           <AppText variant="caption" tone={NEED_STYLES[topNeed.reason].tone}>
             {describeNeed(topNeed)}
@@ -62,6 +100,11 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
         {activity && (
           <AppText variant="small" tone="muted" numberOfLines={1}>
             {activity}
+          </AppText>
+        )}
+        {food && (
+          <AppText variant="small" tone="muted" numberOfLines={1}>
+            {food}
           </AppText>
         )}
       </Stack>
@@ -87,5 +130,5 @@ export function RosterRow({ member, onPress }: { member: RosterMember; onPress: 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  badge: { position: 'absolute', top: -4, right: -6 },
+  name: { flexShrink: 1 },
 });

@@ -29,9 +29,15 @@ test("a row shows the member's needs, or else the latest log", async () => {
   await renderRoster();
 
   expect(
-    await screen.findByLabelText('Priya Nair, Check-in to answer, No logs for 4 days, 82% adherence'),
+    await screen.findByLabelText(
+      'Priya Nair, Check-in to answer, No logs for 4 days, food logged on 5 days of 7, protein met on 3, 82% adherence',
+    ),
   ).toBeOnTheScreen();
-  expect(screen.getByLabelText('Zoë Park, Logged today · Water 500 ml, 82% adherence')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(
+      'Zoë Park, Logged today · Water 500 ml, food logged on 5 days of 7, protein met on 3, 82% adherence',
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('a search ignores case, accents and word order', async () => {
@@ -72,4 +78,37 @@ test('an unreachable server shows the offline state', async () => {
   await renderRoster(createNetworkError());
 
   expect(await screen.findByText("You're offline.")).toBeOnTheScreen();
+});
+
+test('a row shows the pending review count beside a more urgent need', async () => {
+  await renderRoster([{ ...PRIYA, pendingReviewCount: 4 }]);
+
+  expect(await screen.findByText('4')).toBeOnTheScreen();
+});
+
+describe('for a lead without members', () => {
+  function renderTeamRoster() {
+    mockApi('get', '/roster', []);
+    mockApi('get', '/roster/coaches', [
+      { id: 'imani', displayName: 'Imani Cole', memberCount: 60, waitingThreadCount: 2, coveringCoach: null },
+    ]);
+    mockApi('get', '/roster/search', { items: [ZOE], nextCursor: null });
+    return renderWithProviders(<RosterScreen />, { account: createStaff({ role: 'lead' }) });
+  }
+
+  test("a coach's row opens that coach's roster", async () => {
+    const { user, onNavigate } = await renderTeamRoster();
+
+    await user.press(await screen.findByText('Imani Cole'));
+
+    expect(onNavigate).toHaveBeenCalledWith('CoachRoster', { coachId: 'imani' });
+  });
+
+  test('a search lists the members that the server finds', async () => {
+    const { user } = await renderTeamRoster();
+
+    await user.paste(await screen.findByLabelText('Search all members'), 'zoe');
+
+    expect(await screen.findByText('Zoë Park')).toBeOnTheScreen();
+  });
 });

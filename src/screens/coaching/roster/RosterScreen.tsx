@@ -1,155 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import type { RosterMember } from '../../../api/generated';
-import {
-  ChipGroup,
-  EmptyState,
-  ListScreen,
-  Row,
-  RowGroupItem,
-  SearchField,
-  SectionHeader,
-  SkeletonCards,
-  SkeletonRows,
-  Stack,
-  StatTile,
-} from '../../../components';
-import { useRoster } from '../../../hooks/coaching/useRoster';
+import { SegmentedControl } from '../../../components';
+import { useRoster, useRosterCoaches } from '../../../hooks/coaching/useRoster';
 import { useAccount } from '../../../hooks/useAccount';
-import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
-import { spacing } from '../../../theme';
-import { formatCount } from '../../../utils/numbers';
-import { EmptyRoster } from './EmptyRoster';
-import { formatAdherence, getAdherenceTone } from './needLabels';
-import {
-  createRosterItems,
-  findNeed,
-  listFilterOptions,
-  type RosterFilter,
-  type RosterItem,
-  selectMembers,
-  summarizeRoster,
-} from './rosterItems';
-import { RosterRow } from './RosterRow';
+import { RosterList } from './RosterList';
+import { TeamRoster } from './TeamRoster';
 
-export function RosterScreen() {
-  const navigation = useNavigation();
+const SCOPE_OPTIONS = [
+  { value: 'own', label: 'Mine' },
+  { value: 'team', label: 'Team' },
+] as const;
+
+function LeadRoster() {
   const { id: staffId } = useAccount();
-  const query = useRoster();
-  const [searchText, setSearchText] = useState('');
-  const [filter, setFilter] = useState<RosterFilter>('all');
-  useRefetchOnFocus(query.refetch);
+  const ownMembers = useRoster().data;
+  const coaches = useRosterCoaches().data;
+  const [chosenScope, setChosenScope] = useState<'own' | 'team'>();
+  if (coaches?.every(({ id }) => id === staffId)) return <RosterList />;
 
-  const members = query.data ?? [];
-  const summary = summarizeRoster(members);
-  const filterOptions = listFilterOptions(members, filter, staffId);
-
-  function openMember(member: RosterMember) {
-    const memberId = member.id;
-    const checkInNeed = findNeed(member, 'check_in_waiting');
-    if (filter === 'checkIns' && checkInNeed) {
-      return navigation.navigate('CheckInReview', { memberId, checkInId: checkInNeed.checkInId });
-    }
-    if (filter === 'messages') return navigation.navigate('Thread', { memberId });
-    if (filter === 'reviews') return navigation.navigate('MemberDetail', { memberId, tab: 'photos' });
-    const needsPlan =
-      filter === 'plans' || findNeed(member, 'pregnancy_review') || findNeed(member, 'plan_to_confirm');
-    navigation.navigate('MemberDetail', { memberId, tab: needsPlan ? 'plan' : 'overview' });
-  }
-
-  function renderItem(item: RosterItem, index: number) {
-    if (item.type === 'header') {
-      return (
-        <View style={[styles.sectionHeader, index === 0 && styles.firstSectionHeader]}>
-          <SectionHeader title={item.key} />
-        </View>
-      );
-    }
-    return (
-      <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-        <RosterRow member={item.member} onPress={() => openMember(item.member)} />
-      </RowGroupItem>
-    );
-  }
-
-  function resetSelection() {
-    setSearchText('');
-    setFilter('all');
-  }
-
-  const isNarrowed = filter !== 'all' || searchText !== '';
-  return (
-    <ListScreen
-      query={query}
-      items={query.data && createRosterItems(selectMembers(members, filter, searchText, staffId))}
-      variant="plain"
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      renderItem={renderItem}
-      listHeader={
-        members.length > 0 && (
-          <>
-            <Row align="stretch">
-              <StatTile
-                value={summary.needCount}
-                label={summary.needCount === 1 ? 'needs you' : 'need you'}
-                tone={summary.needCount > 0 ? 'error' : 'muted'}
-              />
-              <StatTile
-                value={summary.reviewCount}
-                label="to review"
-                onPress={() => navigation.navigate('Tabs', { screen: 'Reviews' })}
-                tone={summary.reviewCount > 0 ? 'amber' : 'muted'}
-              />
-              <StatTile
-                value={formatAdherence(summary.meanAdherencePercent)}
-                label="adherence"
-                tone={getAdherenceTone(summary.meanAdherencePercent)}
-              />
-            </Row>
-            <SearchField
-              label={`Search ${formatCount(summary.memberCount, 'member')}`}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
-            {filterOptions.length > 1 && (
-              <ChipGroup
-                label="Filter"
-                options={filterOptions}
-                value={filter}
-                onChange={setFilter}
-                isScrollable
-              />
-            )}
-          </>
-        )
-      }
-      skeleton={
-        <Stack>
-          <SkeletonCards heights={[68, 46]} />
-          <SkeletonRows rowCount={6} />
-        </Stack>
-      }
-      emptyState={
-        isNarrowed ? (
-          <EmptyState
-            icon="search"
-            tone="muted"
-            title="Nobody matches"
-            message="Try another name or filter."
-            action={{ label: 'Show everyone', onPress: resetSelection }}
-          />
-        ) : (
-          <EmptyRoster />
-        )
-      }
-    />
-  );
+  const scope = chosenScope ?? (ownMembers?.length === 0 ? 'team' : 'own');
+  const header = <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setChosenScope} />;
+  return scope === 'own' ? <RosterList header={header} /> : <TeamRoster header={header} />;
 }
 
-const styles = StyleSheet.create({
-  sectionHeader: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
-  firstSectionHeader: { paddingTop: 0, marginTop: -spacing.xs },
-});
+export function RosterScreen() {
+  return useAccount().role === 'coach' ? <RosterList /> : <LeadRoster />;
+}

@@ -7,7 +7,7 @@ export function findNeed<Reason extends MemberNeed['reason']>(member: RosterMemb
 
 interface FilterDefinition {
   label: string;
-  matches: (member: RosterMember, staffId: string) => boolean;
+  matches: (member: RosterMember) => boolean;
 }
 
 const hasAnyNeed = (member: RosterMember, reasons: MemberNeed['reason'][]) =>
@@ -15,10 +15,6 @@ const hasAnyNeed = (member: RosterMember, reasons: MemberNeed['reason'][]) =>
 
 const FILTERS = {
   all: { label: 'All', matches: ({ status }) => status !== 'lapsed' },
-  mine: {
-    label: 'Mine',
-    matches: ({ status, coach }, staffId) => status !== 'lapsed' && coach?.id === staffId,
-  },
   messages: { label: 'Messages', matches: (member) => hasAnyNeed(member, ['unanswered_message']) },
   checkIns: { label: 'Check-ins', matches: (member) => hasAnyNeed(member, ['check_in_waiting']) },
   reviews: { label: 'Reviews', matches: (member) => hasAnyNeed(member, ['review_waiting']) },
@@ -44,19 +40,17 @@ const FILTERS = {
 
 export type RosterFilter = keyof typeof FILTERS;
 
-function filterMembers(members: RosterMember[], filter: RosterFilter, staffId: string): RosterMember[] {
-  return members.filter((member) => FILTERS[filter].matches(member, staffId));
+function filterMembers(members: RosterMember[], filter: RosterFilter): RosterMember[] {
+  return members.filter((member) => FILTERS[filter].matches(member));
 }
 
-/** Omits a filter that matches no member, and "Mine" when it equals "All", unless it is `selectedFilter`. */
-export function listFilterOptions(members: RosterMember[], selectedFilter: RosterFilter, staffId: string) {
-  const totalCount = filterMembers(members, 'all', staffId).length;
+/** Omits a filter that matches no member, unless it is `selectedFilter`. */
+export function listFilterOptions(members: RosterMember[], selectedFilter: RosterFilter) {
   return (Object.keys(FILTERS) as RosterFilter[]).flatMap((value): Option<RosterFilter>[] => {
     const { label } = FILTERS[value];
     if (value === 'all') return [{ value, label }];
-    const memberCount = filterMembers(members, value, staffId).length;
-    const isUseful = memberCount > 0 && !(value === 'mine' && memberCount === totalCount);
-    return isUseful || value === selectedFilter ? [{ value, label: `${label} ${memberCount}` }] : [];
+    const memberCount = filterMembers(members, value).length;
+    return memberCount > 0 || value === selectedFilter ? [{ value, label: `${label} ${memberCount}` }] : [];
   });
 }
 
@@ -68,14 +62,9 @@ function normalizeName(text: string): string {
 }
 
 /** A search ignores case, accents and word order. Under "All" it also finds lapsed members. */
-export function selectMembers(
-  members: RosterMember[],
-  filter: RosterFilter,
-  searchText: string,
-  staffId: string,
-) {
+export function selectMembers(members: RosterMember[], filter: RosterFilter, searchText: string) {
   const terms = normalizeName(searchText).split(/\s+/).filter(Boolean);
-  const candidates = filter === 'all' && terms.length > 0 ? members : filterMembers(members, filter, staffId);
+  const candidates = filter === 'all' && terms.length > 0 ? members : filterMembers(members, filter);
   return candidates.filter(({ displayName }) =>
     terms.every((term) => normalizeName(displayName).includes(term)),
   );

@@ -2,18 +2,15 @@ import { useState } from 'react';
 
 import type { ProgramTemplateSummary } from '../../../api/generated';
 import {
-  AppText,
   Avatar,
   Button,
   ListRow,
-  QueryView,
-  RowGroup,
   SearchField,
   SectionHeader,
   SegmentedControl,
   Sheet,
 } from '../../../components';
-import { useRoster } from '../../../hooks/coaching/useRoster';
+import { useRosterSearch } from '../../../hooks/coaching/useRoster';
 import { useGroupSessions } from '../../../hooks/groupSessions/useGroupSessions';
 import type { TemplateTarget } from '../../../hooks/training/useProgramTemplates';
 import { useLocalToday } from '../../../hooks/useLocalToday';
@@ -23,7 +20,6 @@ import { ApplyTemplateForm, describeTemplate, MemberTemplateForm } from './Apply
 
 import { PagedRows } from './PagedRows';
 
-const MAX_VISIBLE_MEMBER_COUNT = 8;
 const KIND_OPTIONS = [
   { value: 'member', label: 'A member' },
   { value: 'cohort', label: 'A cohort' },
@@ -88,41 +84,26 @@ function TargetSteps({ template, onApplied }: { template: ProgramTemplateSummary
 }
 
 function MemberChoices({ onPick }: PickTarget) {
-  const roster = useRoster();
   const [search, setSearch] = useState('');
-  const matches = (roster.data ?? [])
-    .filter(
-      ({ displayName, status }) =>
-        (status === 'active' || status === 'onboarding') &&
-        displayName.toLowerCase().includes(search.trim().toLowerCase()),
-    )
-    .sort((first, second) => first.displayName.localeCompare(second.displayName));
-  const hiddenCount = matches.length - MAX_VISIBLE_MEMBER_COUNT;
+  const query = useRosterSearch(search);
   return (
     <>
       <SearchField label="Search members" value={search} onChangeText={setSearch} />
-      <QueryView query={roster}>
-        {() => (
-          <>
-            <RowGroup variant="plain">
-              {matches.slice(0, MAX_VISIBLE_MEMBER_COUNT).map(({ id, displayName, coach }) => (
-                <ListRow
-                  key={id}
-                  leading={<Avatar name={displayName} />}
-                  title={displayName}
-                  subtitle={coach ? `With ${coach.displayName}` : 'No coach yet'}
-                  onPress={() => onPick({ kind: 'member', id, name: displayName })}
-                />
-              ))}
-            </RowGroup>
-            {(matches.length === 0 || hiddenCount > 0) && (
-              <AppText variant="caption" tone="muted" align="center">
-                {matches.length === 0 ? 'No member matches.' : `Search to find ${hiddenCount} more.`}
-              </AppText>
-            )}
-          </>
-        )}
-      </QueryView>
+      <PagedRows
+        query={query}
+        emptyText="No member matches."
+        renderItem={({ id, displayName, status, coach }) =>
+          status === 'lapsed' ? null : (
+            <ListRow
+              key={id}
+              leading={<Avatar name={displayName} />}
+              title={displayName}
+              subtitle={coach ? `With ${coach.displayName}` : 'No coach yet'}
+              onPress={() => onPick({ kind: 'member', id, name: displayName })}
+            />
+          )
+        }
+      />
     </>
   );
 }
