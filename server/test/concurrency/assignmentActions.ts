@@ -121,7 +121,7 @@ export const ASSIGNMENT_ACTIONS = {
       return () => advanceSubscription(member, 'refund');
     }
     const { purchaseToken } = await checkOut(member);
-    return () => verifyToken(member, purchaseToken);
+    return async () => verifyToken(member, purchaseToken);
   },
   grantAccess: ({ admin, member }) =>
     prepareRequest(admin, 'put', `${member.path}/complimentary-access`, { lastDate: getDate(9) }),
