@@ -42,6 +42,8 @@ export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   limit_reached: 'This day or list is full. Remove something you no longer need, then try again.',
   log_date_in_future: "That day hasn't come yet. Check the date on your phone.",
   long_code_required: 'Too many wrong codes were tried. Enter the long code from the same email instead.',
+  goal_weight_too_low: "That's below a healthy weight for your height, so Sorrel won't set it as a goal.",
+  loss_goal_not_allowed: "Sorrel doesn't set a goal to lose weight during pregnancy.",
   macros_exceed_weight: 'The protein, carbs and fat weigh more than the food itself.',
   meal_already_eaten: 'That meal is already marked as eaten, so it stays as it is.',
   meal_date_past: 'That day has passed, so its meals can no longer change.',

@@ -31,6 +31,14 @@ export function useIsEnrolledMember(): boolean {
   return isEnrolledMember(useAccount());
 }
 
+/**
+ * True when the signed-in member hides body weight; always false for staff. Whatever shows a body weight, its
+ * change or its direction must check it, in accessibility labels and charts too.
+ */
+export function useIsWeightHidden(): boolean {
+  return useAccount().member?.isWeightHidden ?? false;
+}
+
 export function useIsLeadOrAdmin(): boolean {
   const { role } = useAccount();
   return role === 'lead' || role === 'admin';

@@ -19,6 +19,7 @@ export function createMember({ member, ...overrides }: MemberOverrides = {}): Cu
       status: 'active',
       entitlement: { state: 'active', accessEndsAt: '2100-01-01T00:00:00.000Z' },
       hasIntake: true,
+      isWeightHidden: false,
       coach: { id: COACH_ID, displayName: 'Dana Reyes' },
       cover: null,
       ...member,

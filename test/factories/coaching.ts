@@ -73,6 +73,7 @@ export function createMemberOverview(overrides: Partial<MemberOverview> = {}): M
       submittedAt: '2020-01-01T09:00:00Z',
     },
     weightKg: 70,
+    isWeightHidden: false,
     target: createMacroTarget(),
     hasUpcomingMeals: true,
     hasUpcomingProgram: true,

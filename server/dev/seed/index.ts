@@ -13,6 +13,7 @@ import { seedNotifications } from './notifications.js';
 import { seedNutrition } from './nutrition.js';
 import { type DemoPeople, seedPeople } from './people.js';
 import { seedProducts } from './products.js';
+import { seedProgress } from './progress.js';
 import { seedTraining } from './training.js';
 
 export type DemoSeed = (context: DevContext & TransactionContext, people: DemoPeople) => Promise<void>;
@@ -26,6 +27,7 @@ const SEEDS = [
   seedTraining,
   seedHabits,
   seedCycle,
+  seedProgress,
   seedMedia,
   seedMessages,
   seedCommunity,

@@ -9,6 +9,7 @@ import { teamRoutes } from './admin/team.js';
 import { purchaseRoutes } from './billing/purchases.js';
 import { subscriptionRoutes } from './billing/subscriptions.js';
 import { checkInRoutes } from './coaching/checkIns.js';
+import { ownExpenditureRoutes } from './coaching/ownExpenditure.js';
 import { memberRoutes } from './coaching/members.js';
 import { staffNoteRoutes } from './coaching/staffNotes.js';
 import { blockRoutes } from './community/blocks.js';
@@ -21,6 +22,7 @@ import { cohortRoutes } from './groupSessions/cohorts.js';
 import { groupSessionRoutes } from './groupSessions/groupSessions.js';
 import { habitEntryRoutes } from './habits/habitEntries.js';
 import { habitSettingsRoutes } from './habits/habitSettings.js';
+import { measurementRoutes } from './habits/measurements.js';
 import { healthRoutes } from './health.js';
 import { fileRoutes } from './media/files.js';
 import { submissionRoutes } from './media/submissions.js';
@@ -47,6 +49,7 @@ import { contentItemRoutes } from './training/contentItems.js';
 import { exerciseRoutes } from './training/exercises.js';
 import { programTemplateRoutes } from './training/programTemplates.js';
 import { progressRoutes } from './training/progress.js';
+import { resultRoutes } from './training/results.js';
 import { scheduleRoutes } from './training/schedule.js';
 import { workoutLogRoutes } from './training/workoutLogs.js';
 
@@ -62,6 +65,7 @@ export const routes = [
   ...purchaseRoutes,
   ...subscriptionRoutes,
   ...checkInRoutes,
+  ...ownExpenditureRoutes,
   ...memberRoutes,
   ...staffNoteRoutes,
   ...blockRoutes,
@@ -75,6 +79,7 @@ export const routes = [
   ...habitSettingsRoutes,
   ...cycleLogRoutes,
   ...healthRoutes,
+  ...measurementRoutes,
   ...fileRoutes,
   ...submissionRoutes,
   ...threadRoutes,
@@ -100,6 +105,7 @@ export const routes = [
   ...exerciseRoutes,
   ...programTemplateRoutes,
   ...progressRoutes,
+  ...resultRoutes,
   ...scheduleRoutes,
   ...workoutLogRoutes,
 ];

@@ -28,6 +28,7 @@ export interface Member extends User, CoachIds {
   status: MemberStatus;
   entitlement: Entitlement | null;
   isCoachChosen: boolean;
+  isWeightHidden: boolean;
   cohortId: string | null;
   intakeSubmittedAt: Date | null;
   welcomeSessionAt: Date | null;
@@ -86,6 +87,7 @@ export function selectAccountRows(db: Database, now: Instant) {
       coachId: memberProfiles.coachId,
       coveringCoachId: selectCoveringCoachId(now).as('covering_coach_id'),
       isCoachChosen: memberProfiles.isCoachChosen,
+      isWeightHidden: memberProfiles.isWeightHidden,
       cohortId: memberProfiles.cohortId,
       planConfirmedAt: memberProfiles.planConfirmedAt,
       intakeSubmittedAt: intakes.submittedAt,
@@ -108,7 +110,14 @@ export function toMember(row: AccountRow, now: Date): Member {
   const entitlement = deriveEntitlement(listAccessWindows(row), now);
   const activatedAt = deriveActivatedAt(row, now);
   const status = deriveMemberStatus(entitlement, activatedAt);
-  return { ...row, entitlement, activatedAt, status, isCoachChosen: row.isCoachChosen ?? false };
+  return {
+    ...row,
+    entitlement,
+    activatedAt,
+    status,
+    isCoachChosen: row.isCoachChosen ?? false,
+    isWeightHidden: row.isWeightHidden ?? false,
+  };
 }
 
 export function toAccount(row: AccountRow, now: Date): Account {

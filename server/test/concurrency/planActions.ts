@@ -61,6 +61,11 @@ export const PLAN_ACTIONS = {
       version,
     });
   },
+  saveMeasurement: ({ member }) =>
+    prepareRequest(member, 'put', `${member.path}/measurements`, { ...LOG_FIELDS, site: 'waist', value: 80 }),
+  saveWeightGoal: ({ member, pick }) =>
+    prepareRequest(member, 'put', `${member.path}/weight-goal`, { goalKg: pick([62, 64]) }),
+  deleteWeightGoal: ({ member }) => prepareRequest(member, 'delete', `${member.path}/weight-goal`),
   reportPain: ({ member }) =>
     prepareRequest(member, 'put', `${member.path}/pain-reports/${member.id}`, {
       ...LOG_FIELDS,

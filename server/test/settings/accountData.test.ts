@@ -27,7 +27,14 @@ const UNEXPORTED_TABLES = {
     'staff_invitations',
   ],
   staffOnly: ['absences', 'meal_plan_drafts', 'staff_notes'],
-  derived: ['activity_email_claims', 'announced_states', 'check_in_reminders', 'threads'],
+  derived: [
+    'activity_email_claims',
+    'announced_states',
+    'check_in_reminders',
+    'exercise_checkpoints',
+    'streak_checkpoints',
+    'threads',
+  ],
   infrastructure: ['rate_limits', 'socket_io_attachments'],
   program: [
     'content_items',

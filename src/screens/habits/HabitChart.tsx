@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
 import { AppText, DailyBarChart, Stack, TrendChart } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useIsWeightHidden } from '../../hooks/useAccount';
 import {
   findDayEntries,
   formatHabitAmount,
@@ -36,6 +36,7 @@ interface HabitChartProps {
 
 export function HabitChart({ habitKey, dates, entries, settings }: HabitChartProps) {
   const { units } = useAccount();
+  const isWeightHidden = useIsWeightHidden();
   const points = dates.map((date) => {
     const { value } = findDayEntries(entries, habitKey, date);
     const goals = getGoalsForDate(settings, date);
@@ -44,11 +45,13 @@ export function HabitChart({ habitKey, dates, entries, settings }: HabitChartPro
   });
   const values = points.flatMap(({ value }) => value ?? []);
 
-  if (values.length === 0) {
+  if (values.length === 0 || (habitKey === 'weight_kg' && isWeightHidden)) {
     return (
       <Stack justify="center" style={styles.empty}>
         <AppText variant="caption" tone="muted" align="center">
-          Nothing logged in the last {dates.length} days.
+          {values.length === 0
+            ? `Nothing logged in the last ${dates.length} days.`
+            : `Weighed in on ${values.length} of the last ${dates.length} days. The numbers are hidden.`}
         </AppText>
       </Stack>
     );

@@ -12,11 +12,11 @@ import {
   showToast,
   Stack,
 } from '../../components';
+import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/habits/useHabits';
-import { useAccount } from '../../hooks/useAccount';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
-import { findDayEntries, formatHabitValue, HABIT_NAMES } from '../../utils/habits';
+import { findDayEntries, HABIT_NAMES } from '../../utils/habits';
 import { SOURCE_NAMES } from './habitAppearance';
 import { getValueRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';
@@ -91,7 +91,7 @@ function DayEditor({
   onDirtyChange,
   onDone,
 }: EditorProps & { date: string; entries: HabitEntry[] }) {
-  const { units } = useAccount();
+  const formatValue = useHabitFormat();
   const name = HABIT_NAMES[habitKey];
   const day = findDayEntries(entries, habitKey, date);
   const { syncedValue } = day;
@@ -105,7 +105,7 @@ function DayEditor({
   }
 
   async function removeWeighIn(weightKg: number) {
-    if (await requestWeighInRemoval(date, weightKg, units)) onDone();
+    if (await requestWeighInRemoval(date, weightKg, formatValue)) onDone();
   }
 
   const entryActions = (
@@ -121,7 +121,7 @@ function DayEditor({
           label={
             syncedValue === null
               ? 'Clear this entry'
-              : `Clear, and use the synced ${formatHabitValue(habitKey, syncedValue, units)}`
+              : `Clear, and use the synced ${formatValue(habitKey, syncedValue, 'weigh-in')}`
           }
           onPress={() => saveValue(null)}
         />
@@ -140,7 +140,7 @@ function DayEditor({
           <Button
             variant="text"
             tone="error"
-            label={`Remove the synced ${formatHabitValue(habitKey, syncedValue, units)}`}
+            label={`Remove the synced ${formatValue(habitKey, syncedValue, 'weigh-in')}`}
             onPress={() => removeWeighIn(syncedValue)}
           />
         )}

@@ -1,5 +1,6 @@
 import type { HabitGoals, HabitKey } from '../../api/generated';
 import { AppText, Chip, ListRow } from '../../components';
+import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import {
   formatHabitAmount,
@@ -17,9 +18,10 @@ function describeValue(
   value: number | null,
   goals: HabitGoals,
   units: UnitSystem,
+  formatValue: ReturnType<typeof useHabitFormat>,
 ): string {
   if (value === null) return HABIT_APPEARANCE[habitKey].emptyPrompt;
-  const valueText = formatHabitValue(habitKey, value, units);
+  const valueText = formatValue(habitKey, value);
   if (!hasDailyGoal(habitKey)) return valueText;
   if (isGoalMet(habitKey, value, goals)) return `${valueText} · goal met`;
   return `${formatHabitAmount(habitKey, value, units)} of ${formatHabitValue(habitKey, goals[habitKey], units)}`;
@@ -35,6 +37,7 @@ interface HabitRowProps {
 /** A habit's name, today's value and the source of that value. */
 export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
   const { units } = useAccount();
+  const formatValue = useHabitFormat();
   const canEdit = useIsEnrolledMember();
   const { icon, tone } = HABIT_APPEARANCE[habitKey];
   const addLabel =
@@ -50,7 +53,7 @@ export function HabitRow({ habitKey, day, goals, onPress }: HabitRowProps) {
       subtitle={
         day.value === null && !canEdit
           ? 'Not logged that day'
-          : describeValue(habitKey, day.value, goals, units)
+          : describeValue(habitKey, day.value, goals, units, formatValue)
       }
       icon={icon}
       iconTone={tone}

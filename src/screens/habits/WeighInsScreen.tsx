@@ -1,9 +1,9 @@
 import type { HabitEntry } from '../../api/generated';
 import { AppText, Chip, EmptyState, IconButton, ListRow, ListScreen, showToast } from '../../components';
+import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { saveHabitValue, useWeightEntries } from '../../hooks/habits/useHabits';
-import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
+import { useIsEnrolledMember } from '../../hooks/useAccount';
 import { formatDateWithYear } from '../../utils/dates';
-import { formatWeight } from '../../utils/units';
 import { SOURCE_NAMES } from './habitAppearance';
 import { requestWeighInRemoval } from './requestWeighInRemoval';
 
@@ -40,9 +40,9 @@ export function WeighInsScreen() {
 }
 
 function WeighInRow({ entry: { date, source, value }, canEdit }: { entry: HabitEntry; canEdit: boolean }) {
-  const { units } = useAccount();
+  const formatValue = useHabitFormat();
   const weightKg = value ?? 0;
-  const weightText = formatWeight(weightKg, units);
+  const weightText = formatValue('weight_kg', weightKg, 'Weigh-in');
   const isManual = source === 'manual';
 
   async function clearManualEntry() {
@@ -63,7 +63,7 @@ function WeighInRow({ entry: { date, source, value }, canEdit }: { entry: HabitE
             variant="plain"
             tone="muted"
             size={32}
-            onPress={isManual ? clearManualEntry : () => requestWeighInRemoval(date, weightKg, units)}
+            onPress={isManual ? clearManualEntry : () => requestWeighInRemoval(date, weightKg, formatValue)}
           />
         )
       }

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import type { HabitEntry } from '../../api/generated';
-import { Stack } from '../../components';
+import { AppText, Stack } from '../../components';
 import { useWeightEntries } from '../../hooks/habits/useHabits';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useIsWeightHidden } from '../../hooks/useAccount';
 import { findWeightJump, type WeightJump } from '../../utils/weightJump';
 import { getValueRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';
@@ -31,6 +31,7 @@ export function WeightForm({
   children,
 }: WeightFormProps) {
   const { units } = useAccount();
+  const isWeightHidden = useIsWeightHidden();
   const { entries = recentEntries, startingWeight } = useWeightEntries().data ?? {};
   const [jump, setJump] = useState<WeightJump | null>(null);
 
@@ -48,10 +49,18 @@ export function WeightForm({
     <>
       {/* Stays mounted behind the question, so that it keeps the typed text. */}
       <Stack style={jump && styles.hidden}>
+        {isWeightHidden && (
+          <AppText variant="caption" tone="muted">
+            {initialValue === null
+              ? "Step on backwards and let someone type it, or sync a smart scale. Once saved, you won't see it."
+              : 'This day has a weigh-in. Saving another replaces it.'}
+          </AppText>
+        )}
         <HabitValueForm
+          key={String(isWeightHidden)}
           habitKey="weight_kg"
           label="Weight"
-          initialValue={initialValue}
+          initialValue={isWeightHidden ? null : initialValue}
           range={getValueRange('weight_kg')}
           onSubmit={submitWeight}
           onDirtyChange={onDirtyChange}

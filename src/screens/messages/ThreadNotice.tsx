@@ -6,6 +6,7 @@ import { useMarkThreadAnswered, useMessages } from '../../hooks/messages/useMess
 import { useAccount } from '../../hooks/useAccount';
 import { spacing } from '../../theme';
 import { getFirstName } from '../../utils/names';
+import { HiddenWeightNotice } from './HiddenWeightNotice';
 
 function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: string | null): string | null {
   if (memberStatus === 'pending_payment') return "She hasn't subscribed yet, so she can't get messages.";
@@ -17,7 +18,7 @@ function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: str
 
 /** Shows staff the responsible coach, and can mark as answered a thread that still waits after a lead's message. */
 export function ThreadNotice({ thread }: { thread: Thread }) {
-  const { member, memberStatus, hasCoach, contact, waitingSince } = thread;
+  const { member, memberStatus, hasCoach, isWeightHidden, contact, waitingSince } = thread;
   const { id: staffId } = useAccount();
   const markAnswered = useMarkThreadAnswered();
   const lastMessage = useMessages(member.id).data?.find(({ planUpdate }) => !planUpdate);
@@ -42,9 +43,10 @@ export function ThreadNotice({ thread }: { thread: Thread }) {
     );
   }
 
-  if (!statusNotice && !canMarkAnswered) return null;
+  if (!statusNotice && !canMarkAnswered && !isWeightHidden) return null;
   return (
     <View style={styles.notices}>
+      {isWeightHidden && <HiddenWeightNotice />}
       {statusNotice && <Banner tone="muted" message={statusNotice} />}
       {canMarkAnswered && (
         <Banner

@@ -88,12 +88,12 @@ export const EXPERIENCE_OPTIONS: Choice<ExperienceLevel>[] = [
   },
 ];
 
-export function describeIntakeFields(intake: Intake, units: UnitSystem): FieldTexts {
+export function describeIntakeFields(intake: Intake, units: UnitSystem, isWeightHidden = false): FieldTexts {
   return {
     Goal: getOptionLabel(GOAL_OPTIONS, intake.goal),
     Age: String(intake.ageYears),
     Height: formatHeight(intake.heightCm, units),
-    'Starting weight': formatWeight(intake.startWeightKg, units),
+    'Starting weight': isWeightHidden ? 'Hidden' : formatWeight(intake.startWeightKg, units),
     Activity: getOptionLabel(ACTIVITY_OPTIONS, intake.activityLevel),
     Experience: getOptionLabel(EXPERIENCE_OPTIONS, intake.experienceLevel),
     'Life stage': getOptionLabel(LIFE_STAGE_OPTIONS, intake.lifeStage),

@@ -3,6 +3,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Card, FormChipsField, FormChoiceField, FormNumberField, FormTextField, Row } from '../../components';
+import { useIsWeightHidden } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
 import { CookingPreferencesFields } from '../nutrition/cooking/CookingPreferencesFields';
@@ -36,6 +37,7 @@ interface IntakeStep {
 
 function BodyFields({ control }: StepFieldsProps) {
   const units = useWatch({ control, name: 'units' });
+  const isWeightHidden = useIsWeightHidden();
   return (
     <>
       <FormNumberField control={control} name="ageYears" label="Age" suffix="years" isInteger />
@@ -62,12 +64,14 @@ function BodyFields({ control }: StepFieldsProps) {
           />
         </Row>
       )}
-      <FormNumberField
-        control={control}
-        name="weight"
-        label="Starting weight"
-        suffix={getUnitLabel('weight', units)}
-      />
+      {!isWeightHidden && (
+        <FormNumberField
+          control={control}
+          name="weight"
+          label="Starting weight"
+          suffix={getUnitLabel('weight', units)}
+        />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { requestSignOut } from '../../hooks/accounts/useAuthSession';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { EmailRow } from '../accounts/email/EmailRow';
 import { HabitSettingsRows } from '../habits/HabitSettingsRows';
+import { HideWeightSetting } from './HideWeightSetting';
 import { UnitsSetting } from './UnitsSetting';
 
 export function SettingsScreen() {
@@ -51,6 +52,7 @@ export function SettingsScreen() {
 
       <SectionHeader title="Preferences" />
       <UnitsSetting />
+      {member?.hasIntake && <HideWeightSetting />}
       <RowGroup>
         <ListRow
           icon="notifications"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HabitKey } from '../../api/generated';
 import { AppText, Card, Icon, IconButton, ProgressBar, Stack, type IconName } from '../../components';
+import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { useAccount } from '../../hooks/useAccount';
 import { fonts, layout, spacing, type Tone } from '../../theme';
 import {
@@ -105,10 +106,10 @@ export function CompactHabitTile({
   value: number | null;
   onPress: () => void;
 }) {
-  const { units } = useAccount();
+  const formatValue = useHabitFormat();
   const { icon, tone } = HABIT_APPEARANCE[habitKey];
   const name = HABIT_NAMES[habitKey];
-  const valueText = value === null ? null : formatHabitValue(habitKey, value, units);
+  const valueText = value === null ? null : formatValue(habitKey, value);
   return (
     <CompactTile
       icon={icon}

@@ -36,6 +36,8 @@ export const memberProfiles = pgTable(
     isCoachChosen: boolean().notNull().default(false),
     cohortId: uuid().references(() => onboardingCohorts.id, { onDelete: 'restrict' }),
     planConfirmedAt: createTimestampColumn(),
+    /** The member's own screens show no body weight. Staff still see it. */
+    isWeightHidden: boolean().notNull().default(false),
   },
   (table) => [index().on(table.coachId), index().on(table.cohortId)],
 );

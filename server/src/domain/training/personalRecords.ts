@@ -33,6 +33,11 @@ interface ExerciseEntries {
 interface ExerciseSummary {
   /** Nested until the scan ends, because spreading it for each log dominates the scan's time. */
   exercise: ExerciseIdentity;
+  /** The top set and the date of the first log and of the latest. */
+  firstSet: LoggedSet;
+  firstDate: LocalDate;
+  lastSet: LoggedSet;
+  lastDate: LocalDate;
   lastEntries: LoggedSet[][];
   lastCompletedAt: Date;
   lastRpe: number | null;
@@ -41,6 +46,9 @@ interface ExerciseSummary {
   bestLogId: string;
   runnerUp: LogBest | null;
 }
+
+/** A change of this format, or of how logs accumulate, needs a migration that empties `exercise_checkpoints`. */
+export type StoredExerciseSummary = Omit<ExerciseSummary, 'lastCompletedAt'> & { lastCompletedAt: string };
 
 export type PersonalRecord = LogBest & ExerciseIdentity;
 
@@ -78,16 +86,26 @@ function rankBests(
 
 /**
  * Accumulates logs, oldest first, in memory that does not grow with their number. `catalog` supplies the current
- * `name`, `loadType` and `demonstration`; an exercise that it lacks keeps those of its log.
+ * `name`, `loadType` and `demonstration`; an exercise that it lacks keeps those of its log. `storedSummaries`
+ * continues from an earlier result of `serializeSummaries`.
  */
 export function createExerciseHistory(
   catalog: { id: string; name: string; loadType: LoadType; demonstration: string | null }[],
+  storedSummaries: StoredExerciseSummary[] = [],
 ) {
   const catalogById = new Map(
     catalog.map(({ id, name, loadType, demonstration }) => [id, { name, loadType, demonstration }]),
   );
   /** In the order of each exercise's latest log. */
-  const summariesByKey = new Map<string, ExerciseSummary>();
+  const summariesByKey = new Map<string, ExerciseSummary>(
+    storedSummaries.map((summary) => [
+      summary.exercise.exerciseId,
+      {
+        ...summary,
+        lastCompletedAt: new Date(summary.lastCompletedAt),
+      },
+    ]),
+  );
 
   function storeSummary(key: string, summary: ExerciseSummary): void {
     summariesByKey.delete(key);
@@ -117,6 +135,10 @@ export function createExerciseHistory(
         });
       storeSummary(key, {
         exercise,
+        firstSet: previous?.firstSet ?? topSet,
+        firstDate: previous?.firstDate ?? date,
+        lastSet: topSet,
+        lastDate: date,
         lastEntries: entries.slice(0, MAX_LAST_ENTRY_COUNT),
         lastCompletedAt: completedAt,
         lastRpe: rpe,
@@ -136,5 +158,11 @@ export function createExerciseHistory(
       ...summary,
     }));
 
-  return { addLog, listSummaries };
+  const serializeSummaries = (): StoredExerciseSummary[] =>
+    [...summariesByKey.values()].map((summary) => ({
+      ...summary,
+      lastCompletedAt: summary.lastCompletedAt.toISOString(),
+    }));
+
+  return { addLog, listSummaries, serializeSummaries };
 }

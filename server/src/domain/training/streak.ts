@@ -21,10 +21,12 @@ export function getWorkoutDayStatus(day: WorkoutDay, today: LocalDate): WorkoutD
   return day.date < today ? 'missed' : 'scheduled';
 }
 
-/** Counts consecutive completed days. Only a missed day ends a streak. `statuses` is in date order. */
-export function calculateStreak(statuses: WorkoutDayStatus[]): { current: number; best: number } {
-  let current = 0;
-  let best = 0;
+/** Counts consecutive completed days. Only a missed day ends a streak. `statuses` is in date order, after `earlierStreak`. */
+export function calculateStreak(
+  statuses: WorkoutDayStatus[],
+  earlierStreak = { current: 0, best: 0 },
+): { current: number; best: number } {
+  let { current, best } = earlierStreak;
   for (const status of statuses) {
     if (status === 'completed') current += 1;
     if (status === 'missed') current = 0;

@@ -21,7 +21,8 @@ export const currentUserRoutes = [
   }),
   defineRoute({
     operationId: 'updateCurrentUser',
-    summary: 'Change the name, time zone or units, or record that the email prompt was shown',
+    summary:
+      'Change the name, time zone, units or weight visibility, or record that the email prompt was shown',
     method: 'patch',
     path: '/me',
     access: ACCESS.signedIn,
@@ -30,6 +31,7 @@ export const currentUserRoutes = [
         displayName: displayNameSchema,
         timezone: timezoneSchema,
         units: unitSystemSchema,
+        isWeightHidden: z.boolean().meta({ description: 'Ignored for staff.' }),
         isEmailPromptDue: z.literal(false),
       })
       .partial(),

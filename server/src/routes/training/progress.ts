@@ -9,7 +9,7 @@ import {
   workoutHistoryEntrySchema,
 } from '../../schemas/training/progress.js';
 import { ACCESS } from '../../services/access.js';
-import { listExerciseHistory, scanExerciseLogs } from '../../services/training/exerciseHistory.js';
+import { listExerciseHistory, listExerciseSummaries } from '../../services/training/exerciseHistory.js';
 import { getProgressSummary, listWorkoutHistory } from '../../services/training/progress.js';
 import { getWeightChart } from '../../services/training/weightChart.js';
 import { listWorkoutDays } from '../../services/training/workoutDays.js';
@@ -61,7 +61,7 @@ export const progressRoutes = [
     path: '/members/{memberId}/exercise-summaries',
     access: ACCESS.history,
     response: z.array(exerciseSummarySchema),
-    handle: ({ context, member }) => scanExerciseLogs(context, member.id),
+    handle: ({ context, member }) => listExerciseSummaries(context, member.id),
   }),
   defineRoute({
     operationId: 'listExerciseHistory',

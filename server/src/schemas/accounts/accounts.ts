@@ -64,6 +64,7 @@ export const currentUserSchema = z
         status: memberStatusSchema,
         entitlement: entitlementSchema.nullable(),
         hasIntake: z.boolean(),
+        isWeightHidden: z.boolean(),
         coach: personSchema.nullable(),
         cover: z
           .object({ coach: personSchema, lastDate: z.iso.date() })

@@ -76,6 +76,7 @@ export const memberOverviewSchema = z
     planConfirmedAt: timestampSchema.nullable(),
     activatedAt: timestampSchema.nullable(),
     intake: intakeSchema.nullable(),
+    isWeightHidden: z.boolean(),
     weightKg: z
       .number()
       .nullable()

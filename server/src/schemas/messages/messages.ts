@@ -65,6 +65,7 @@ export const threadSchema = z
     member: personSchema,
     memberStatus: memberStatusSchema,
     hasCoach: z.boolean(),
+    isWeightHidden: z.boolean(),
     contact: personSchema
       .nullable()
       .meta({ description: 'The coach on duty for the member; without a coach, a lead.' }),

@@ -5,7 +5,8 @@ import { memberProfiles } from '../../db/schema/members.js';
 import type { EmailStatus } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { findCover } from '../coverage.js';
-import { type Account, findAccount, type User } from '../members.js';
+import { type Account, findAccount, type Member, type User } from '../members.js';
+import { announceAccountChange } from '../notifications/notifications.js';
 
 export type UserProfile = Omit<User, 'id' | 'role'>;
 
@@ -60,11 +61,19 @@ export async function getCurrentUser(context: Context, userId: string) {
   };
 }
 
+type AccountChanges = Partial<
+  Pick<Account, 'displayName' | 'timezone' | 'units' | 'isEmailPromptDue'> & Pick<Member, 'isWeightHidden'>
+>;
+
 export async function updateCurrentUser(
   context: Context,
   user: User,
-  changes: Partial<Pick<Account, 'displayName' | 'timezone' | 'units' | 'isEmailPromptDue'>>,
+  { isWeightHidden, ...changes }: AccountChanges,
 ) {
+  if (isWeightHidden !== undefined) {
+    await context.db.update(memberProfiles).set({ isWeightHidden }).where(eq(memberProfiles.userId, user.id));
+    await announceAccountChange(context, user.id);
+  }
   if (Object.keys(changes).length > 0)
     await context.db.update(users).set(changes).where(eq(users.id, user.id));
   return getCurrentUser(context, user.id);

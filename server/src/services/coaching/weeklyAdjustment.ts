@@ -36,7 +36,7 @@ async function listRecentStepsKcal(context: Context, member: Member): Promise<nu
 }
 
 /** Uses the cycle log only if `viewerId` may see it, so the member and staff can get different estimates. */
-async function estimateMemberExpenditure(context: Context, member: Member, viewerId: string) {
+export async function estimateMemberExpenditure(context: Context, member: Member, viewerId: string) {
   const today = getMemberToday(context, member);
   const range = getExpenditureRange(today);
   const [confirmedDays, weighIns, cycleLog] = await Promise.all([

@@ -100,7 +100,8 @@ export async function getThread(context: Context, member: Member) {
         .where(inArray(users.id, listOnDutyCoachIds(member)))
     : await listLeadsAndAdmins(context);
   const waitingSince = (await findThreadRow(context, member.id))?.waitingSince ?? null;
-  return { member, memberStatus: member.status, hasCoach: member.coachId !== null, contact, waitingSince };
+  const { status, coachId, isWeightHidden } = member;
+  return { member, memberStatus: status, hasCoach: coachId !== null, isWeightHidden, contact, waitingSince };
 }
 
 const unreadCountsQuery = definePreparedQuery('threadUnreadCounts', (db) =>

@@ -41,6 +41,7 @@ import {
   recipes,
 } from '../../db/schema/nutrition.js';
 import { ownFoods } from '../../db/schema/ownFoods.js';
+import { bodyMeasurements, weightGoals } from '../../db/schema/progress.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import { isLoggedCycleDay } from '../cycle/visibleCycle.js';
 
@@ -98,6 +99,8 @@ export const EXPORTED_TABLES: ExportedTable[] = [
 
   exportByOwner(habitEntries.memberId, { omittedColumns: [habitEntries.tally] }),
   exportByOwner(removedWeighIns.memberId),
+  exportByOwner(bodyMeasurements.memberId),
+  exportByOwner(weightGoals.memberId),
   exportByOwner(habitGoals.memberId),
   exportByOwner(healthConnections.memberId),
   exportByOwner(reminders.memberId),

@@ -4,36 +4,39 @@ import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js
 import { contentItems, workoutLogs } from '../../db/schema/training.js';
 import { addLocalDays, type LocalDate } from '../../domain/dates.js';
 import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
-import type { PersonalRecord } from '../../domain/training/personalRecords.js';
-import { calculateStreak, countTrainedDays } from '../../domain/training/streak.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getAdherence } from './adherence.js';
-import { scanExerciseLogs } from './exerciseHistory.js';
-import { listWorkoutDays } from './workoutDays.js';
+import { scanExerciseLogs } from './exerciseScan.js';
+import { getStreakTotals } from './streak.js';
 
 const RECENT_RECORD_DAY_COUNT = 30;
 
+type CompletedLog = Pick<typeof workoutLogs.$inferSelect, 'completedAt'>;
+
 async function countRecordsSince(context: Context, memberId: string, firstDate: LocalDate): Promise<number> {
-  let recordCount = 0;
-  await scanExerciseLogs(context, memberId, ({ date }) => {
-    if (date >= firstDate) recordCount += 1;
-  });
-  return recordCount;
+  const { records } = await scanExerciseLogs(context, memberId, { firstDate });
+  return records.filter(({ date }) => date >= firstDate).length;
+}
+
+async function listRecords(
+  context: Context,
+  memberId: string,
+  newestLog?: CompletedLog,
+  oldestLog?: CompletedLog,
+) {
+  if (!newestLog || !oldestLog) return [];
+  const range = { firstCompletedAt: oldestLog.completedAt, lastCompletedAt: newestLog.completedAt };
+  return (await scanExerciseLogs(context, memberId, range)).records;
 }
 
 export async function getProgressSummary(context: Context, member: Member) {
   const today = getMemberToday(context, member);
-  const [workoutDays, adherence, recentRecordCount] = await Promise.all([
-    listWorkoutDays(context, member, { from: null, to: today }),
+  const [streakTotals, adherence, recentRecordCount] = await Promise.all([
+    getStreakTotals(context, member),
     getAdherence(context, member),
     countRecordsSince(context, member.id, addLocalDays(today, 1 - RECENT_RECORD_DAY_COUNT)),
   ]);
-  return {
-    streak: calculateStreak(workoutDays.map(({ status }) => status)),
-    workoutDayCount: countTrainedDays(workoutDays),
-    adherencePercent: adherence.percent,
-    recentRecordCount,
-  };
+  return { ...streakTotals, adherencePercent: adherence.percent, recentRecordCount };
 }
 
 /** Newest first. Each entry has the type and title that its item had when it was completed. */
@@ -51,14 +54,11 @@ export async function listWorkoutHistory(context: Context, member: Member, { cur
     )
     .orderBy(desc(workoutLogs.completedAt), desc(workoutLogs.id))
     .limit(limit + 1);
-  const recordsByLogId = new Map<string, PersonalRecord[]>(rows.map(({ log }) => [log.id, []]));
-  await scanExerciseLogs(context, member.id, (record) =>
-    recordsByLogId.get(record.workoutLogId)?.push(record),
-  );
+  const records = await listRecords(context, member.id, rows[0]?.log, rows.at(-1)?.log);
   const entries = rows.map(({ log, item }) => ({
     ...log,
     ...createDetailsLookup(item, member.timezone)(log.date, log.completedAt),
-    records: recordsByLogId.get(log.id) ?? [],
+    records: records.filter(({ workoutLogId }) => workoutLogId === log.id),
   }));
   return toPage(entries, limit, ({ completedAt }) => completedAt);
 }

@@ -10,6 +10,8 @@ import { assertBelowLimit } from '../limits.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
+import { invalidateExerciseCheckpoints } from './exerciseScan.js';
+import { invalidateStreakCheckpoint } from './streak.js';
 
 type WorkoutLog = typeof workoutLogs.$inferSelect;
 
@@ -47,6 +49,10 @@ export function saveWorkoutLog(
 
     const isCountedOnDate = stored?.date === row.date && !stored.isDeleted;
     if (!row.isDeleted && !isCountedOnDate) await assertDayHasCapacity(transaction, row);
+    for (const { date, completedAt } of stored ? [stored, row] : [row]) {
+      await invalidateStreakCheckpoint(transaction, member.id, date);
+      await invalidateExerciseCheckpoints(transaction, member.id, completedAt);
+    }
     // A removal, its undo and an edit can each change the member's records.
     if (stored) await announceMemberChange(transaction, 'logs', member);
     return getFirstRow(

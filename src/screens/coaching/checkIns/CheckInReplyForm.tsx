@@ -24,6 +24,7 @@ import { useReplyToCheckIn } from '../../../hooks/coaching/useCheckIns';
 import { useMemberOverview, useRoster } from '../../../hooks/coaching/useRoster';
 import { useAccount } from '../../../hooks/useAccount';
 import { CycleWeekCard } from '../../cycle/CycleWeekCard';
+import { HiddenWeightNotice } from '../../messages/HiddenWeightNotice';
 import { areTargetsEqual, targetSchema } from '../../nutrition/targets/targetForm';
 import { useTargetEditor } from '../../nutrition/targets/useTargetEditor';
 import { findNeed } from '../roster/rosterItems';
@@ -38,6 +39,7 @@ interface CheckInReplyFormProps {
   memberId: string;
   firstName: string;
   checkIn: CheckInDetail;
+  isWeightHidden: boolean;
   adjustment: WeeklyAdjustment;
 }
 
@@ -51,7 +53,13 @@ function findNextCheckIn(roster: RosterMember[], memberId: string) {
   })[0];
 }
 
-export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: CheckInReplyFormProps) {
+export function CheckInReplyForm({
+  memberId,
+  firstName,
+  isWeightHidden,
+  checkIn,
+  adjustment,
+}: CheckInReplyFormProps) {
   const navigation = useNavigation();
   const isLead = useAccount().role !== 'coach';
   const coachId = useMemberOverview(memberId).data?.coach?.id;
@@ -162,6 +170,7 @@ export function CheckInReplyForm({ memberId, firstName, checkIn, adjustment }: C
         onDraft={requestMealDraft}
         onDiscard={meals.discardWeek}
       />
+      {isWeightHidden && <HiddenWeightNotice />}
       <TextField
         label="Your reply"
         hint={checkIn.question ? `She asked: ${checkIn.question}` : undefined}

@@ -51,6 +51,7 @@ export function CheckInReviewScreen({ route }: StaticScreenProps<{ memberId: str
       key={checkInId}
       memberId={memberId}
       firstName={getFirstName(displayName)}
+      isWeightHidden={memberQuery.data?.isWeightHidden ?? false}
       checkIn={checkIn}
       adjustment={adjustment}
     />

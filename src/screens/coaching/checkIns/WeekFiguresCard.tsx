@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { WeekFigures } from '../../../api/generated';
 import { AppText, Card, CardHeader, Row, Stack } from '../../../components';
-import { useAccount } from '../../../hooks/useAccount';
+import { useAccount, useIsWeightHidden } from '../../../hooks/useAccount';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { formatCount, formatNumber } from '../../../utils/numbers';
 import { formatDuration, formatWeightChange } from '../../../utils/units';
@@ -26,6 +26,7 @@ function describeTraining({ trainedDayCount, completedItemCount, dueItemCount }:
 
 export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) {
   const { units } = useAccount();
+  const isWeightHidden = useIsWeightHidden();
   const cells = [
     { label: 'adherence', value: figures.adherencePercent, format: (percent: number) => `${percent}%` },
     { label: 'kcal a day', value: figures.meanKcal, format: formatNumber },
@@ -38,10 +39,11 @@ export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) 
       label: 'weight a week',
       value: figures.weeklyRateKg,
       format: (kg: number) => formatWeightChange(kg, units),
+      isHidden: isWeightHidden,
     },
     { label: 'steps a day', value: figures.meanSteps, format: formatNumber },
     { label: 'sleep a night', value: figures.meanSleepMin, format: formatDuration },
-  ];
+  ].filter(({ isHidden }) => !isHidden);
   const range = formatDateRange(addDaysToDate(date, -7), addDaysToDate(date, -1));
   const training = describeTraining(figures);
   return (

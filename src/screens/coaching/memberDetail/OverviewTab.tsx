@@ -1,5 +1,6 @@
 import type { MemberOverview } from '../../../api/generated';
 import { Banner, Row, Screen, StatTile } from '../../../components';
+import { HiddenWeightNotice } from '../../messages/HiddenWeightNotice';
 import { WeightTrendCard } from '../../training/progress/WeightTrendCard';
 import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
 import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
@@ -26,6 +27,7 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
       {member.status === 'onboarding' && member.intake && (
         <Banner tone="blue" icon="calendar" message={describeStart(member)} />
       )}
+      {member.isWeightHidden && <HiddenWeightNotice />}
       <NeedsCard member={member} onSelectTab={onSelectTab} />
       {member.status === 'active' && (
         <Row align="stretch">

@@ -16,7 +16,7 @@ import {
   StatTile,
 } from '../../../components';
 import { useProgressSummary } from '../../../hooks/training/useProgress';
-import { useAccount, useIsEnrolledMember } from '../../../hooks/useAccount';
+import { useAccount, useIsEnrolledMember, useIsWeightHidden } from '../../../hooks/useAccount';
 import { HabitEntrySheet } from '../../habits/HabitEntrySheet';
 import { FormChecksCard } from '../../media/formChecks/FormChecksCard';
 import { PhotosCard } from '../../media/photos/PhotosCard';
@@ -29,6 +29,7 @@ export function ProgressScreen() {
   const queryClient = useQueryClient();
   const { id: memberId } = useAccount();
   const canLog = useIsEnrolledMember();
+  const isWeightHidden = useIsWeightHidden();
   const summary = useProgressSummary(memberId);
   const [isWeightSheetVisible, setIsWeightSheetVisible] = useState(false);
   const weighInAction = {
@@ -68,7 +69,9 @@ export function ProgressScreen() {
       {summary.data ? (
         <>
           <FadeIn>
-            <WeightTrendCard memberId={memberId} action={canLog ? weighInAction : undefined} />
+            {!isWeightHidden && (
+              <WeightTrendCard memberId={memberId} action={canLog ? weighInAction : undefined} />
+            )}
           </FadeIn>
           <FadeIn index={1}>
             <ProgressTiles memberId={memberId} summary={summary.data} />
