@@ -62,6 +62,8 @@ const TOPIC_RULES: Record<Topic, TopicRule> = {
       'listHabitEntries',
       'getMemberOverview',
       'getProgressSummary',
+      'getResults',
+      'listMeasurements',
       'getWeightEntries',
       'getWeightTrend',
       'getSchedule',

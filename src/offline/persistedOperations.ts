@@ -9,6 +9,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'getHabitSettings',
   'getWeightEntries',
   'getCycleLog',
+  'listMeasurements',
   'listExerciseSummaries',
   'getMemberCatalog',
   'listWorkoutHistory',

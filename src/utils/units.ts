@@ -14,6 +14,10 @@ const UNITS = {
     metric: { label: 'cm', metricFactor: 1, fractionDigits: 0 },
     imperial: { label: 'in', metricFactor: 2.54, fractionDigits: 0 },
   },
+  circumference: {
+    metric: { label: 'cm', metricFactor: 1, fractionDigits: 1 },
+    imperial: { label: 'in', metricFactor: 2.54, fractionDigits: 1 },
+  },
   volume: {
     metric: { label: 'ml', metricFactor: 1, fractionDigits: 0 },
     imperial: { label: 'fl oz', metricFactor: 29.5735295625, fractionDigits: 1 },

@@ -67,6 +67,8 @@ export function useSyncHealth() {
         'getTodaySummary',
         'getWeightEntries',
         'getWeightTrend',
+        'getResults',
+        'getOwnExpenditure',
         'listDaySummaries',
         'listHabitEntries',
       ]);

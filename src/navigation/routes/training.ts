@@ -11,6 +11,7 @@ import { WorkoutLogEditorScreen } from '../../screens/training/player/WorkoutLog
 import { MemberProgramScreen } from '../../screens/training/programs/MemberProgramScreen';
 import { TemplateEditorScreen } from '../../screens/training/programs/TemplateEditorScreen';
 import { ExerciseHistoryScreen } from '../../screens/training/progress/ExerciseHistoryScreen';
+import { MeasurementsScreen } from '../../screens/training/progress/MeasurementsScreen';
 import { ProgressScreen } from '../../screens/training/progress/ProgressScreen';
 import { RecordsScreen } from '../../screens/training/progress/RecordsScreen';
 import { StreakScreen } from '../../screens/training/progress/StreakScreen';
@@ -56,6 +57,12 @@ export const trainingRoutes = {
     audiences: ['member', 'lapsed'],
     icon: 'trending-up',
     order: 4,
+  }),
+  Measurements: defineScreen({
+    component: MeasurementsScreen,
+    title: 'Measurements',
+    path: 'members/:memberId/measurements',
+    audiences: HISTORY_AUDIENCES,
   }),
   Streak: defineScreen({
     component: StreakScreen,

@@ -101,7 +101,7 @@ export const habitEntryKind: LogKind<WithStoredEntry<HabitEntryInput>> = {
         ? { ...response, entries: applyManualEntry(response.entries, log) }
         : response,
   },
-  invalidates: ['getProgressSummary', 'getWeightTrend'],
+  invalidates: ['getProgressSummary', 'getWeightTrend', 'getResults', 'getOwnExpenditure'],
 };
 
 export const waterAdditionKind: LogKind<WithStoredEntry<WaterAddition>> = {
@@ -130,5 +130,5 @@ export const weighInRemovalKind: LogKind<WeighInRemoval> = {
       entries: applyWeighInRemoval(response.entries, log),
     }),
   },
-  invalidates: ['getProgressSummary', 'getWeightTrend'],
+  invalidates: ['getProgressSummary', 'getWeightTrend', 'getResults', 'getOwnExpenditure'],
 };

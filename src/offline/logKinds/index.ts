@@ -5,6 +5,7 @@ import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEn
 import { painReportKind } from './painReport';
 import { ownFoodKind } from './ownFood';
 import { mealAdjustmentKind, recipeRatingKind } from './meals';
+import { measurementKind } from './measurement';
 import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
@@ -16,6 +17,7 @@ export const LOG_KINDS = {
   groceryReset: groceryResetKind,
   habitEntry: habitEntryKind,
   manualGroceryItem: manualGroceryItemKind,
+  measurement: measurementKind,
   painReport: painReportKind,
   ownFood: ownFoodKind,
   mealAdjustment: mealAdjustmentKind,

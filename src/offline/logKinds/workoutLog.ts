@@ -43,6 +43,7 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
   },
   invalidates: [
     'getProgressSummary',
+    'getResults',
     'listExerciseHistory',
     'listExerciseSummaries',
     'listWorkoutDays',

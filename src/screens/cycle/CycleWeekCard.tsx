@@ -1,6 +1,6 @@
 import type { CycleSummary } from '../../api/generated';
 import { AppText, Card, CardHeader, Chip, Row } from '../../components';
-import { useAccount } from '../../hooks/useAccount';
+import { useAccount, useIsWeightHidden } from '../../hooks/useAccount';
 import { formatShortDate } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { describeWeightPattern, SYMPTOM_LABELS } from './cycleText';
@@ -8,6 +8,7 @@ import { describeWeightPattern, SYMPTOM_LABELS } from './cycleText';
 /** The shared log of a check-in's week. Renders nothing when the log is not shared. */
 export function CycleWeekCard({ cycle }: { cycle: CycleSummary | null }) {
   const { role, units } = useAccount();
+  const isWeightHidden = useIsWeightHidden();
   if (!cycle) return null;
   const isOwn = role === 'member';
   const periodDates = cycle.days.filter(({ isPeriod }) => isPeriod).map(({ date }) => formatShortDate(date));
@@ -34,7 +35,7 @@ export function CycleWeekCard({ cycle }: { cycle: CycleSummary | null }) {
           })}
         </Row>
       )}
-      {cycle.weightPattern && (
+      {cycle.weightPattern && !isWeightHidden && (
         <AppText variant="caption" tone="muted">
           {describeWeightPattern(cycle.weightPattern, { units, isOwn })}
         </AppText>

@@ -24,10 +24,6 @@ export interface GoalContext {
   weeklyRateKg: number | null;
 }
 
-export function calculateMinGoalKg(heightCm: number): number {
-  return UNDERWEIGHT_BMI * (heightCm / 100) ** 2;
-}
-
 /** Progress counts from `startKg` when the member has moved from it toward `goalKg`, and otherwise from `currentKg`. */
 export function chooseBaselineKg(goalKg: number, startKg: number, currentKg: number): number {
   return (startKg - currentKg) * (currentKg - goalKg) > 0 ? startKg : currentKg;
@@ -38,7 +34,7 @@ export function findGoalPauseReason(
   { goalKg, baselineKg }: WeightGoal,
   { currentKg, heightCm, lifeStage }: GoalContext,
 ): (typeof GOAL_PAUSE_REASONS)[number] | null {
-  const minGoalKg = calculateMinGoalKg(heightCm);
+  const minGoalKg = UNDERWEIGHT_BMI * (heightCm / 100) ** 2;
   if (forbidsLossGoal(lifeStage) && goalKg < Math.max(baselineKg, currentKg)) return 'pregnancy';
   if (goalKg < minGoalKg) return 'goal_underweight';
   return goalKg < baselineKg && currentKg < minGoalKg ? 'underweight' : null;

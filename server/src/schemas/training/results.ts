@@ -37,7 +37,6 @@ export const resultsSchema = z
     weightChangeKg: z.number().nullable(),
     strength: strengthChangeSchema.nullable(),
     goal: weightGoalSchema.nullable(),
-    minGoalKg: z.number(),
   })
   .meta({ id: 'Results' });
 

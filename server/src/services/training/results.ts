@@ -2,12 +2,7 @@ import { eq } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { weightGoals } from '../../db/schema/progress.js';
 import { calculateStrengthChange } from '../../domain/training/strength.js';
-import {
-  calculateMinGoalKg,
-  chooseBaselineKg,
-  evaluateGoal,
-  findGoalPauseReason,
-} from '../../domain/training/weightGoal.js';
+import { chooseBaselineKg, evaluateGoal, findGoalPauseReason } from '../../domain/training/weightGoal.js';
 import { Problem } from '../../problems/index.js';
 import { announceMemberChange } from '../dataChanges.js';
 import { getWeightSummary } from '../habits/weightSummary.js';
@@ -37,7 +32,6 @@ export async function getResults(context: Context, member: Member) {
       weightChangeKg: weight.changeKg,
       strength: calculateStrengthChange(summaries, endDate),
       goal: goal ? evaluateGoal(goal, { ...intake, ...weight }, today) : null,
-      minGoalKg: calculateMinGoalKg(intake.heightCm),
     },
   };
 }

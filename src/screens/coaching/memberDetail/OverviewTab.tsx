@@ -1,6 +1,8 @@
 import type { MemberOverview } from '../../../api/generated';
 import { Banner, Row, Screen, StatTile } from '../../../components';
 import { HiddenWeightNotice } from '../../messages/HiddenWeightNotice';
+import { ResultLinks } from '../../training/progress/ResultLinks';
+import { ResultsCard } from '../../training/progress/ResultsCard';
 import { WeightTrendCard } from '../../training/progress/WeightTrendCard';
 import { RecentCheckInsCard } from '../checkIns/RecentCheckInsCard';
 import { formatAdherence, getAdherenceTone } from '../roster/needLabels';
@@ -43,7 +45,13 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
           <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />
         </Row>
       )}
-      {member.activatedAt && <WeightTrendCard memberId={memberId} />}
+      {member.activatedAt && (
+        <>
+          <ResultsCard memberId={memberId} />
+          <WeightTrendCard memberId={memberId} />
+          <ResultLinks memberId={memberId} />
+        </>
+      )}
       {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
       <StaffNotesCard memberId={memberId} />
       <IntakeCard member={member} />

@@ -20,6 +20,8 @@ import { useAccount, useIsEnrolledMember, useIsWeightHidden } from '../../../hoo
 import { HabitEntrySheet } from '../../habits/HabitEntrySheet';
 import { FormChecksCard } from '../../media/formChecks/FormChecksCard';
 import { PhotosCard } from '../../media/photos/PhotosCard';
+import { ResultLinks } from './ResultLinks';
+import { ResultsCard } from './ResultsCard';
 import { TrainingLinks } from './TrainingLinks';
 import { WeightTrendCard } from './WeightTrendCard';
 import { WorkoutHistoryCard } from './WorkoutHistoryCard';
@@ -51,7 +53,7 @@ export function ProgressScreen() {
         icon="scale"
         iconTone="amber"
         title="Weigh-ins"
-        subtitle="Every weight, logged or synced"
+        subtitle={isWeightHidden ? 'The numbers are hidden' : 'Every weight, logged or synced'}
         onPress={() => navigation.navigate('WeighIns')}
       />
       <ListRow
@@ -69,11 +71,13 @@ export function ProgressScreen() {
       {summary.data ? (
         <>
           <FadeIn>
+            <ResultsCard memberId={memberId} workoutDayCount={summary.data.workoutDayCount} />
             {!isWeightHidden && (
               <WeightTrendCard memberId={memberId} action={canLog ? weighInAction : undefined} />
             )}
           </FadeIn>
           <FadeIn index={1}>
+            <ResultLinks memberId={memberId} />
             <ProgressTiles memberId={memberId} summary={summary.data} />
             {habitsLink}
           </FadeIn>
@@ -86,7 +90,8 @@ export function ProgressScreen() {
         </>
       ) : (
         <>
-          <QueryFallback query={summary} skeleton={<SkeletonCards heights={[300, 68]} />} />
+          <QueryFallback query={summary} skeleton={<SkeletonCards heights={[160, 300]} />} />
+          <ResultLinks memberId={memberId} />
           {habitsLink}
         </>
       )}

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import type { OwnExpenditure } from '../../../api/generated';
+import { AppText, ListRow, QueryView, RowGroup, Sheet, Stack } from '../../../components';
+import { useOwnExpenditure } from '../../../hooks/training/useResults';
+import { useAccount, useIsWeightHidden } from '../../../hooks/useAccount';
+import { formatCount, formatNumber, roundNumber } from '../../../utils/numbers';
+import { formatWeightChange } from '../../../utils/units';
+import { describeMissingEstimate } from './resultsText';
+
+/** Rounded to 10, since the estimate is no more precise. */
+const formatExpenditure = (kcal: number) => `${formatNumber(roundNumber(kcal / 10) * 10)} kcal a day`;
+
+export function ExpenditureRow() {
+  const query = useOwnExpenditure();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const estimate = query.data?.estimate;
+  return (
+    <>
+      <ListRow
+        icon="flame"
+        iconTone="amber"
+        title={estimate ? `You burn about ${formatExpenditure(estimate.expenditureKcal)}` : 'What you burn'}
+        subtitle={
+          estimate ? `From your last ${estimate.dayCount} days of logs` : 'Worked out from your own logs'
+        }
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title="What you burn">
+        <QueryView query={query}>{(expenditure) => <ExpenditureDetails {...expenditure} />}</QueryView>
+      </Sheet>
+    </>
+  );
+}
+
+function ExpenditureDetails({ estimate, missing }: OwnExpenditure) {
+  const { units } = useAccount();
+  const isWeightHidden = useIsWeightHidden();
+  if (!estimate) return <AppText tone="muted">{describeMissingEstimate(missing)}</AppText>;
+  const { expenditureKcal, meanIntakeKcal, confirmedDayCount, dayCount, weeklyRateKg } = estimate;
+  return (
+    <Stack>
+      <AppText variant="display">About {formatExpenditure(expenditureKcal)}</AppText>
+      <RowGroup variant="plain">
+        <ListRow
+          icon="restaurant"
+          title={isWeightHidden ? 'What you ate' : `You ate ${formatNumber(meanIntakeKcal)} kcal a day`}
+          subtitle={`Over ${formatCount(confirmedDayCount, 'fully logged day')}`}
+        />
+        <ListRow
+          icon="scale"
+          iconTone="amber"
+          title={
+            isWeightHidden
+              ? 'Your weigh-ins'
+              : `Your weight moved ${formatWeightChange(weeklyRateKg, units)} a week`
+          }
+          subtitle={`Over the last ${dayCount} days${estimate.excludesPeriodWater ? ', leaving out period water' : ''}`}
+        />
+      </RowGroup>
+      <AppText variant="caption" tone="muted">
+        This comes from your own logs, not a formula. It can be 100 to 200 kcal out, and food that you did not
+        log makes it read low.
+      </AppText>
+    </Stack>
+  );
+}
