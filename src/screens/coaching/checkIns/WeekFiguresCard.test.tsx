@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createMember } from '../../../../test/factories/accounts';
 import { WEEK_FIGURES } from '../../../../test/factories/coaching';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { WeekFiguresCard } from './WeekFiguresCard';
@@ -17,4 +18,12 @@ test.each([
   );
 
   expect(screen.getByText(`Jan 4–10 ${expectedText}`)).toBeOnTheScreen();
+});
+
+test('omits the weight change when isWeightHidden is true', async () => {
+  await renderWithProviders(<WeekFiguresCard title="Your week" date="2027-01-11" figures={WEEK_FIGURES} />, {
+    account: createMember({ member: { isWeightHidden: true } }),
+  });
+
+  expect(screen.queryByText('weight a week')).toBeNull();
 });

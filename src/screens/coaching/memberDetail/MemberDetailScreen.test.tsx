@@ -144,3 +144,9 @@ test('hides the data of a member who is reassigned while the screen is open', as
   expect(await screen.findByText("She isn't on your roster")).toBeOnTheScreen();
   expect(screen.queryByText('Daily targets')).toBeNull();
 });
+
+test('Overview tells staff that the member hides weight', async () => {
+  await renderMember('overview', { isWeightHidden: true });
+
+  expect(await screen.findByText(/She hides her weight/)).toBeOnTheScreen();
+});

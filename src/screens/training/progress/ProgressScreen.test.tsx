@@ -1,11 +1,30 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../../test/factories/accounts';
 import { createNetworkError, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { ProgressScreen } from './ProgressScreen';
 
+function mockResults(goal: object | null) {
+  const strength = { changePercent: 22, exerciseCount: 4, topGain: null };
+  const results = { startDate: '2026-11-23', endDate: '2027-01-11', weightChangeKg: -1.9, strength, goal };
+  mockApi('get', '/members/:memberId/results', { results });
+}
+
 beforeEach(() => {
+  mockResults({ status: 'active', goalKg: 65, progress: 0.38, projectedDate: '2027-03-26' });
+  mockApi('get', '/members/:memberId/measurements', []);
+  mockApi('get', '/members/:memberId/expenditure', {
+    estimate: {
+      expenditureKcal: 2083,
+      meanIntakeKcal: 1650,
+      weeklyRateKg: -0.4,
+      confirmedDayCount: 18,
+      dayCount: 21,
+      excludesPeriodWater: false,
+    },
+    missing: null,
+  });
   mockApi('get', '/members/:memberId/progress', {
     streak: { current: 3, best: 5 },
     workoutDayCount: 9,
@@ -41,4 +60,46 @@ test('Habits stays reachable offline', async () => {
   await user.press(screen.getByRole('button', { name: /Habits/ }));
 
   expect(onNavigate).toHaveBeenCalledWith('Habits', undefined);
+});
+
+test('shows the changes since the start and the projection', async () => {
+  await renderWithProviders(<ProgressScreen />);
+
+  expect(await screen.findByLabelText('trend weight: −1.9 kg')).toBeOnTheScreen();
+  expect(screen.getByLabelText('strength: +22%')).toBeOnTheScreen();
+  expect(screen.getByText('Around late March')).toBeOnTheScreen();
+});
+
+test('saves a goal typed with a decimal comma', async () => {
+  mockResults(null);
+  const requests = mockApi('put', '/members/:memberId/weight-goal');
+  const { user } = await renderWithProviders(<ProgressScreen />);
+
+  await user.press(await screen.findByText(/Set a goal weight/));
+  await user.paste(await screen.findByLabelText('Your goal'), '64,5');
+  await user.press(screen.getByRole('button', { name: 'Save goal' }));
+
+  await waitFor(() => expect(screen.queryByLabelText('Your goal')).toBeNull());
+  expect(requests[0]?.body).toEqual({ goalKg: 64.5 });
+});
+
+test('a paused goal gives its reason', async () => {
+  mockResults({ status: 'paused', reason: 'pregnancy' });
+  const { user } = await renderWithProviders(<ProgressScreen />);
+
+  await user.press(await screen.findByText('Goal weight paused'));
+
+  expect(await screen.findByText(/pregnancy is not a time to lose weight/)).toBeOnTheScreen();
+});
+
+test('names no weight, goal or energy balance when isWeightHidden is true', async () => {
+  const account = createMember({ member: { isWeightHidden: true } });
+  const { user } = await renderWithProviders(<ProgressScreen />, { account });
+  await screen.findByLabelText('days trained: 9');
+
+  await user.press(await screen.findByText('You burn about 2,080 kcal a day'));
+  await screen.findByText('Your weigh-ins');
+
+  expect(screen.queryAllByText(/kg|Goal|1,650/)).toEqual([]);
+  expect(screen.queryAllByLabelText(/kg|Goal/)).toEqual([]);
 });
