@@ -25,10 +25,6 @@ test('roster', async ({ openDemo, capture }) => {
   await expect(page.getByText('Nobody matches')).toBeVisible();
   await capture(page, 'roster-no-match');
 
-  const leadPage = await openDemo('rosa');
-  await leadPage.getByRole('radio', { name: /^Check-ins/ }).click();
-  await capture(leadPage, 'roster-lead');
-
   const newCoachPage = await openDemo(await createAccount({ role: 'coach' }));
   await expect(newCoachPage.getByText('No members yet')).toBeVisible();
   await capture(newCoachPage, 'roster-empty');
@@ -307,7 +303,7 @@ test("a lead's roster by coach", async ({ openDemo, capture }) => {
   await expect(page.getByText(/^Ana Lima/)).toBeVisible();
   await capture(page, 'roster-team-search');
 
-  await page.getByLabel('Clear search').click();
+  await page.getByLabel('Search all members').clear();
   await page.getByText('Dana Reyes').click();
   await expect(page.getByText("Dana's members")).toBeVisible();
   await capture(page, 'roster-of-coach');

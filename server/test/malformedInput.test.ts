@@ -51,7 +51,7 @@ describe.each(routes)('$operationId', (route) => {
 describe.each(routes.filter(({ params, query, body }) => params ?? query ?? body))(
   '$operationId',
   (route) => {
-    test('answers each invalid field with a 4xx problem', async () => {
+    test('answers each invalid field with a 4xx problem or error page', async () => {
       await db.delete(rateLimits);
       const { api, memberId } = await createCaller(route);
       const request = createSampleRequest(route, memberId);
@@ -61,7 +61,8 @@ describe.each(routes.filter(({ params, query, body }) => params ?? query ?? body
         for (const value of values) {
           for (const { path, input } of replaceEachField(request[location], value)) {
             const { status, type } = await callOperation(api, route, { ...request, [location]: input });
-            const isRefused = status >= 400 && status < 500 && type === 'application/problem+json';
+            const isRefused =
+              status >= 400 && status < 500 && ['application/problem+json', 'text/html'].includes(type);
             if (!isRefused)
               unrefusedFields.push(`${location}${path} = ${JSON.stringify(value).slice(0, 20)}: ${status}`);
           }

@@ -106,10 +106,10 @@ async function getDaySnapshot({ member, path, getDay, getWeek }, date) {
   const getRecipe = async ({ recipeId, recipeRevisionId: revisionId }) =>
     (await member.api.get(`${path}/recipes/${recipeId}`).query({ revisionId }).expect(200)).body;
   return {
-    // batchCandidates include later meals, which may still change.
-    meals: meals.map(({ isFlagged, batchCandidates, ...figures }) => figures),
-    recipes: await Promise.all(meals.map(getRecipe)),
-    foodLogs,
+    // batchCandidates include later meals, which may still change. pictureId is the recipe's current picture.
+    meals: meals.map(({ isFlagged, batchCandidates, pictureId, ...figures }) => figures),
+    recipes: (await Promise.all(meals.map(getRecipe))).map(({ pictureId, ...recipe }) => recipe),
+    foodLogs: foodLogs.map(({ pictureId, ...log }) => log),
     staffTotals: week.days[0].totals,
   };
 }
