@@ -219,3 +219,41 @@ test('a weight far from the intake weight requires confirmation offline', async 
 
   await expect(page.getByRole('button', { name: 'Weight, 154.3 lb' })).toBeVisible();
 });
+
+test("an assigned habit is logged offline and reaches the member's and the coach's charts", async ({
+  openApp,
+}) => {
+  const coach = await createAccount({ role: 'coach' });
+  const member = await createAccount({ coachId: coach.id });
+  const memberPage = await openApp(member);
+  await waitForOfflineCache(memberPage, member);
+  const coachPage = await openApp(coach, `/members/${member.id}`);
+
+  await coachPage.getByRole('tab', { name: 'Logs' }).click();
+  await coachPage.getByRole('button', { name: 'Assign a habit' }).click();
+  await coachPage.getByRole('button', { name: 'Write your own' }).click();
+  await coachPage.getByLabel('Name', { exact: true }).fill('Fruit');
+  await coachPage.getByRole('radio', { name: 'A count' }).click();
+  await coachPage.getByLabel('Daily goal').fill('2');
+  await coachPage.getByRole('button', { name: 'Save habit' }).click();
+
+  await expect(memberPage.getByRole('button', { name: 'Fruit, not logged' })).toBeVisible();
+  await setOffline(memberPage, true);
+  for (const count of [1, 2]) {
+    await memberPage.getByRole('button', { name: 'Add 1 to Fruit' }).click();
+    await expect(memberPage.getByRole('button', { name: `Fruit, ${count} of 2` })).toBeVisible();
+  }
+  await setOffline(memberPage, false);
+
+  const chartName = /^Fruit, last \d+ days. Goal met on 1 of 1 planned day$/;
+  await memberPage.getByRole('button', { name: 'All habits' }).click();
+  await memberPage.getByRole('button', { name: /Fruit.*goal met/ }).click();
+  await expect(memberPage.getByRole('img', { name: chartName })).toBeVisible();
+
+  const entriesPath = `/members/${member.id}/habit-entries?from=${toLocalDate()}&to=${toLocalDate()}`;
+  await expect.poll(() => callApi(member, 'GET', entriesPath)).toMatchObject([{ value: 2 }]);
+  await coachPage.reload();
+  await coachPage.getByRole('tab', { name: 'Logs' }).click();
+  await coachPage.getByRole('radio', { name: 'Fruit' }).click();
+  await expect(coachPage.getByRole('img', { name: chartName })).toBeVisible();
+});

@@ -50,7 +50,7 @@ async function syncHabits({ healthSource, notifier }: Services, { accountId, que
   const history = await fetchOrReadCache(queryClient, historyOptions);
   const entries = applyPendingLogs(historyOptions.queryKey, history ?? [], logOutbox.store.getState());
   if ((await notifier.getPermission()) !== 'granted' || !isSignedIn(accountId)) return;
-  await reconcileReminders(notifier, planReminders(settings.reminders, settings.goals, entries, new Date()));
+  await reconcileReminders(notifier, planReminders(settings, entries, new Date()));
 }
 
 async function syncAccount(services: Services, scope: AccountScope): Promise<void> {

@@ -45,6 +45,7 @@ export function mockMemberApi({
   const currentSettings: HabitSettings = {
     goals: createTodaySummary().habitGoals,
     earlierGoals: [],
+    customHabits: [],
     healthSync: { isEnabled: false, lastSyncedAt: null },
     reminders: HABIT_KEYS.map((habitKey) => ({ habitKey, time: '18:00', isEnabled: false })),
     ...settings,
@@ -70,6 +71,7 @@ export function mockMemberApi({
     summaryRequests: mockApi('get', '/members/:memberId/today', ({ query: { date } }) =>
       createTodaySummary({
         day: createDaySummary({ date, habitEntries: entries.filter((entry) => entry.date === date), ...day }),
+        customHabits: currentSettings.customHabits.filter(({ isStopped }) => !isStopped),
         ...summary,
       }),
     ),

@@ -80,7 +80,7 @@ test.each(shownHabitValueCases)(
 );
 
 test.each(waterGoalCases)('water goal: $title', ({ totalMl, goalMl, isMet }) => {
-  expect(isGoalMet('water_ml', totalMl, { water_ml: goalMl })).toBe(isMet);
+  expect(isGoalMet('water_ml', totalMl, goalMl)).toBe(isMet);
 });
 
 test.each(waterTallyCases)('water tally: $title', ({ syncedMl, writes, expectedMl }) => {

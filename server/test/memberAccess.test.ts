@@ -36,6 +36,7 @@ const ACCESS_TABLE = [
       'listSubmissions',
       'listWorkoutDays',
       'listWorkoutHistory',
+      'saveCustomHabit',
       'saveMacroTarget',
     ],
   },

@@ -55,6 +55,7 @@ const TOPIC_RULES: Record<Topic, TopicRule> = {
   },
   messages: { operationIds: ['getThread', 'listMessages', 'listInboxThreads', ...ROSTER_OPERATIONS] },
   exercises: { operationIds: ['getMemberCatalog', ...ROSTER_OPERATIONS] },
+  habits: { operationIds: ['getHabitSettings', 'getTodaySummary'] },
   logs: {
     operationIds: [
       'getTodaySummary',

@@ -4,6 +4,8 @@ import { formatCount } from '../utils/numbers';
 import { toApiProblem, type ApiProblem } from './apiProblem';
 import type { Media, ProblemCode } from './generated';
 
+export const HABIT_LIMIT_MESSAGE = `Up to ${LIMITS.MAX_ACTIVE_CUSTOM_HABITS} extra habits can run at once. Stop one first.`;
+
 export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   already_staff: 'Someone on the team already uses this email address.',
   check_in_already_replied: 'This check-in already has a reply.',
@@ -24,6 +26,7 @@ export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   edit_conflict: 'This changed in the meantime. Check it, then try again.',
   email_taken: 'That email already has an account.',
   email_unconfirmed: 'Confirm your email first.',
+  habit_limit_reached: HABIT_LIMIT_MESSAGE,
   image_too_many_pixels: `That photo is too large. Photos can be up to ${LIMITS.MAX_IMAGE_PIXELS / 1_000_000} megapixels.`,
   intake_required: 'Tell us about you first.',
   invalid_confirmation_code: "That code isn't right. Check your latest email.",

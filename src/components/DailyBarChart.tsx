@@ -20,6 +20,8 @@ interface DailyPoint {
   value: number | null;
   /** The goal that applied on `date`. */
   goal?: number | null;
+  /** For a series with days off. A planned day has a track up to its goal, in place of the goal line. */
+  isPlanned?: boolean;
 }
 
 interface DailyBarChartProps {
@@ -38,8 +40,8 @@ function GoalLines({ points, scale, height }: { points: DailyPoint[]; scale: num
   const getX = (index: number) => `${(100 * index) / points.length}%`;
   return (
     <Svg width="100%" height={height} style={StyleSheet.absoluteFill}>
-      {points.map(({ date, goal }, index) =>
-        goal ? (
+      {points.map(({ date, goal, isPlanned }, index) =>
+        goal && isPlanned === undefined ? (
           <Line
             key={date}
             x1={getX(index)}
@@ -92,8 +94,9 @@ export function DailyBarChart({
   const maxValue = Math.max(1, ...points.flatMap(({ value, goal }) => [value ?? 0, goal ?? 0]));
   const scale = (plotHeight - LABEL_HEIGHT) / maxValue;
 
-  function describePoint({ date, value, goal }: DailyPoint): string {
-    const valueText = value === null ? 'nothing logged' : formatValue(value);
+  function describePoint({ date, value, goal, isPlanned }: DailyPoint): string {
+    const emptyText = isPlanned === false ? 'day off' : 'nothing logged';
+    const valueText = value === null ? emptyText : formatValue(value);
     return `${formatShortDate(date)}: ${valueText}${value !== null && goal ? ` of ${formatValue(goal)}` : ''}`;
   }
 
@@ -103,11 +106,12 @@ export function DailyBarChart({
   }
 
   function renderColumn(point: DailyPoint) {
-    const { date, value, goal } = point;
+    const { date, value, goal, isPlanned } = point;
     return (
       <View key={date} style={[styles.column, point === selectedPoint && styles.selectedColumn]}>
+        {isPlanned && <View style={[styles.bar, styles.track, { height: (goal ?? maxValue) * scale }]} />}
         {isLabeled && value !== null && (
-          <View style={styles.valueLabel}>
+          <View style={[styles.valueLabel, isPlanned === undefined && styles.maskingLabel]}>
             <ChartLabel tone="default">{formatValue(value)}</ChartLabel>
           </View>
         )}
@@ -166,9 +170,11 @@ const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   selectedColumn: { borderRadius: 4, backgroundColor: colors.border },
-  // The background masks the goal line where it crosses the label.
-  valueLabel: { maxWidth: '100%', marginBottom: 2, backgroundColor: colors.surface },
+  valueLabel: { maxWidth: '100%', marginBottom: 2 },
+  // Masks the goal line where it crosses the label.
+  maskingLabel: { backgroundColor: colors.surface },
   bar: { width: '62%', borderRadius: 6 },
+  track: { position: 'absolute', backgroundColor: colors.surfaceRaised },
   dimmed: { opacity: 0.42 },
   weekday: { flex: 1 },
 });

@@ -1,7 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import type { DeviceToken, HabitKey, Notification } from '../api/generated';
+import type { DeviceToken, Notification } from '../api/generated';
 import type { Target } from '../utils/targets';
 import { needsExactAlarmAccess, openExactAlarmSettings, restoreAlarms } from './androidAlarms';
 
@@ -61,7 +61,7 @@ function toPermission({
 
 /** A reminder that version 1 scheduled has `path`, in the form `/habits/<habitKey>`, instead of `target`. */
 function readTarget({ target, path }: { target?: Target; path?: string }): Target | undefined {
-  return path ? { kind: 'habit', habitKey: path.replace('/habits/', '') as HabitKey } : target;
+  return path ? { kind: 'habit', habitKey: path.replace('/habits/', '') } : target;
 }
 
 /** Local notifications through expo-notifications. */

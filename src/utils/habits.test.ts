@@ -13,7 +13,7 @@ test.each([
       const value = goal - shortfallTenths / 10;
       fc.pre(formatHabitValue(habitKey, value, units) === formatHabitValue(habitKey, goal, units));
 
-      expect(isGoalMet(habitKey, value, { [habitKey]: goal })).toBe(true);
+      expect(isGoalMet(habitKey, value, goal)).toBe(true);
     }),
     { seed: 1, numRuns: 500 },
   );

@@ -1,7 +1,7 @@
-import type { HabitKey, NotificationTarget } from '../api/generated';
+import type { NotificationTarget } from '../api/generated';
 
 /** The subject of a server notification, or of a local habit reminder. */
-export type Target = NotificationTarget | { kind: 'habit'; habitKey: HabitKey };
+export type Target = NotificationTarget;
 
 type StackParamList = ReactNavigation.RootParamList;
 type TabParamList = {

@@ -18,6 +18,7 @@ export function createDaySummary(overrides: Partial<DaySummary> = {}): DaySummar
 export function createTodaySummary(overrides: Partial<TodaySummary> = {}): TodaySummary {
   return {
     day: createDaySummary(),
+    customHabits: [],
     habitGoals: { water_ml: 2000, sleep_min: 480, steps: 8000 },
     nextSession: null,
     onboarding: null,

@@ -1,6 +1,14 @@
-import { habitEntries, healthConnections, reminders } from '../../src/db/schema/habits.js';
-import { countDaysBetween, type LocalDate } from '../../src/domain/dates.js';
+import { randomUUID } from 'node:crypto';
+import {
+  customHabits,
+  habitEntries,
+  habitGoals,
+  healthConnections,
+  reminders,
+} from '../../src/db/schema/habits.js';
+import { addLocalDays, countDaysBetween, type LocalDate } from '../../src/domain/dates.js';
 import type { HabitKey } from '../../src/domain/enums.js';
+import { ALL_WEEKDAYS } from '../../src/domain/habits/customHabits.js';
 import { getIntake } from '../../src/services/intakeAnswers.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { drawNumber, listLoggedDates } from './history.js';
@@ -42,6 +50,53 @@ function createTodayEntries(trendWeightKg: number): DemoEntry[] {
   ];
 }
 
+const DEMO_CUSTOM_HABITS = [
+  {
+    title: 'Vegetables',
+    kind: 'count',
+    unit: 'servings',
+    isAssigned: true,
+    dailyGoal: 5,
+    weekdays: ALL_WEEKDAYS,
+  },
+  {
+    title: 'Pelvic floor',
+    kind: 'yes_no',
+    unit: '',
+    isAssigned: false,
+    dailyGoal: 1,
+    weekdays: [0, 1, 3, 5],
+  },
+] as const;
+
+async function seedCustomHabits(context: Parameters<DemoSeed>[0], member: DemoMember): Promise<void> {
+  const { db, clock } = context;
+  const memberId = member.id;
+  const now = clock.now();
+  const today = getMemberToday(context, member);
+  const effectiveFrom = addLocalDays(today, -20);
+  for (const { dailyGoal, weekdays: demoWeekdays, ...habit } of DEMO_CUSTOM_HABITS) {
+    const habitKey = randomUUID();
+    const weekdays: number[] = [...demoWeekdays];
+    const entries = listLoggedDates(context, member)
+      .filter(
+        (date) => date >= effectiveFrom && date < today && weekdays.includes(new Date(date).getUTCDay()),
+      )
+      .map((date) => ({
+        date,
+        value: Math.round(dailyGoal * (0.4 + drawNumber(member.email, date, habit.title))),
+      }))
+      .filter(({ value }) => value > 0);
+    await db.insert(customHabits).values({ ...habit, id: habitKey, memberId, createdAt: now });
+    await db.insert(habitGoals).values({ memberId, habitKey, dailyGoal, weekdays, effectiveFrom });
+    await db
+      .insert(habitEntries)
+      .values(
+        entries.map((entry) => ({ ...entry, memberId, habitKey, source: 'manual' as const, updatedAt: now })),
+      );
+  }
+}
+
 export const seedHabits: DemoSeed = async (context, { members, membersWithHistory }) => {
   const { db } = context;
   const now = context.clock.now();
@@ -68,6 +123,7 @@ export const seedHabits: DemoSeed = async (context, { members, membersWithHistor
     await db.insert(habitEntries).values(rows);
   }
 
+  await seedCustomHabits(context, members.maya);
   await db
     .insert(healthConnections)
     .values({ memberId: members.maya.id, isEnabled: true, lastSyncedAt: now });

@@ -19,6 +19,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   email_taken: 409,
   email_unconfirmed: 409,
   goal_weight_too_low: 422,
+  habit_limit_reached: 409,
   health_sync_disabled: 409,
   image_too_many_pixels: 422,
   intake_required: 409,

@@ -20,6 +20,7 @@ import { cycleLogRoutes } from './cycle/cycleLog.js';
 import { errorReportRoutes } from './errorReports.js';
 import { cohortRoutes } from './groupSessions/cohorts.js';
 import { groupSessionRoutes } from './groupSessions/groupSessions.js';
+import { customHabitRoutes } from './habits/customHabits.js';
 import { habitEntryRoutes } from './habits/habitEntries.js';
 import { habitSettingsRoutes } from './habits/habitSettings.js';
 import { measurementRoutes } from './habits/measurements.js';
@@ -75,6 +76,7 @@ export const routes = [
   ...errorReportRoutes,
   ...cohortRoutes,
   ...groupSessionRoutes,
+  ...customHabitRoutes,
   ...habitEntryRoutes,
   ...habitSettingsRoutes,
   ...cycleLogRoutes,

@@ -9,6 +9,7 @@ const dataTopicSchema = z
     'messages',
     'logs',
     'cycle',
+    'habits',
     'exercises',
     'groupSessions',
     'notifications',

@@ -6,6 +6,7 @@ import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/coaching/weeklyAdjustme
 import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community/community.js';
 import { CYCLE_HISTORY_DAYS } from '../domain/cycle/periods.js';
 import { MAX_COHORT_CAPACITY } from '../domain/groupSessions/groupSessions.js';
+import { MAX_ACTIVE_CUSTOM_HABITS } from '../domain/habits/customHabits.js';
 import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../domain/habits/habits.js';
 import { PLAUSIBLE_CHANGE } from '../domain/habits/weightOutliers.js';
 import { DAILY_POINT_COUNT, MIN_FIT_SPAN_DAYS } from '../domain/habits/weightTrend.js';
@@ -68,6 +69,7 @@ const PUBLISHED_LIMITS = {
 
   // Habits
   DAILY_POINT_COUNT,
+  MAX_ACTIVE_CUSTOM_HABITS,
   MAX_SYNC_DAYS,
   MAX_WATER_ML: HABIT_TYPES.water_ml.maxValue,
   PLAUSIBLE_WEIGHT_CHANGE_BASE: PLAUSIBLE_CHANGE.base,

@@ -263,6 +263,15 @@ export const PLAN_ACTIONS = {
     });
   },
   eraseCycleLog: ({ member }) => prepareRequest(member, 'delete', '/me/cycle-log'),
+  assignHabit: ({ admin, member, pick }) =>
+    prepareRequest(admin, 'put', `${member.path}/custom-habits/${randomUUID()}`, {
+      title: 'Vegetables',
+      kind: 'count',
+      unit: 'servings',
+      dailyGoal: pick([3, 5]),
+      weekdays: [1, 3, 5],
+      isStopped: false,
+    }),
   saveHabitGoal: ({ member, pick }) =>
     prepareRequest(member, 'patch', `${member.path}/habit-settings`, {
       goals: { steps: pick([6000, 9000]) },

@@ -33,7 +33,9 @@ test('replaces the reminder of a habit', async () => {
 
   const { body } = await api.patch(`/members/${id}/habit-settings`).send({ reminder });
 
-  expect(body.reminders.filter(({ isEnabled }: typeof reminder) => isEnabled)).toEqual([reminder]);
+  expect(body.reminders.filter(({ isEnabled }: typeof reminder) => isEnabled)).toEqual([
+    { ...reminder, isNameShown: false },
+  ]);
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { updateHabitSettings, type HabitKey, type HabitSettingsChanges } from '../../api/generated';
+import { updateHabitSettings, type HabitSettingsChanges } from '../../api/generated';
 import {
   getHabitSettingsOptions,
   getHabitSettingsQueryKey,
@@ -75,9 +75,14 @@ export function useUpdateHabitSettings() {
   });
 }
 
-/** Sets the manual value of one day. A null `value` clears it. */
-export function saveHabitValue(habitKey: HabitKey, date: string, value: number | null): Promise<boolean> {
-  return saveLog('habitEntry', { habitKey, date, value, updatedAt: createUpdatedAt() });
+/** Sets the manual value of one day. A null `value` clears it. `customName` labels the log of a custom habit while it is unsent. */
+export function saveHabitValue(
+  habitKey: string,
+  date: string,
+  value: number | null,
+  customName?: string,
+): Promise<boolean> {
+  return saveLog('habitEntry', { habitKey, date, value, customName, updatedAt: createUpdatedAt() });
 }
 
 /** Adds `volumeMl` to the water of `date`. Resolves to the function that undoes it, or to null on failure. */

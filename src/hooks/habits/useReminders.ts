@@ -47,8 +47,8 @@ export function useReminderSchedule(): void {
 
   function updateSchedule() {
     if (!settings || permission === null) return;
-    const reminders = permission === 'granted' ? settings.reminders : [];
-    void reconcileReminders(notifier, planReminders(reminders, settings.goals, entries ?? [], new Date()));
+    const planned = permission === 'granted' ? planReminders(settings, entries ?? [], new Date()) : [];
+    void reconcileReminders(notifier, planned);
   }
   const updateScheduleAfterChange = useEffectEvent(updateSchedule);
 

@@ -4,21 +4,21 @@ import {
   saveWaterAddition,
   type HabitEntry,
   type HabitEntryInput,
-  type HabitKey,
   type WaterAdditionInput,
   type WaterTally,
   type WeighInRemoval,
 } from '../../api/generated';
 import { formatShortDate } from '../../utils/dates';
-import { findDayEntries, HABIT_NAMES } from '../../utils/habits';
+import { findDayEntries, HABIT_NAMES, isBuiltInHabitKey } from '../../utils/habits';
 import { LIMITS } from '../../utils/limits';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
 
 /** An acknowledged log carries the server's entry, which includes what other phones have logged. */
 type WithStoredEntry<Log> = Log & { storedEntry?: HabitEntry };
+type HabitLog = HabitEntryInput & { customName?: string };
 type WaterAddition = WaterAdditionInput & { id: string };
 
-const getEntryKey = (date: string, habitKey: HabitKey) => `${date}:${habitKey}`;
+const getEntryKey = (date: string, habitKey: string) => `${date}:${habitKey}`;
 
 /** Builds the `apply` functions for every operation that returns habit entries. */
 function applyToEntries<Log extends { date: string }>(
@@ -87,12 +87,13 @@ function applyWeighInRemoval(entries: HabitEntry[], log: WeighInRemoval): HabitE
   );
 }
 
-export const habitEntryKind: LogKind<WithStoredEntry<HabitEntryInput>> = {
+export const habitEntryKind: LogKind<WithStoredEntry<HabitLog>> = {
   getRowKey: ({ date, habitKey }) => getEntryKey(date, habitKey),
-  describe: ({ habitKey, date }) => `${HABIT_NAMES[habitKey]} for ${formatShortDate(date)}`,
-  async send(log, memberId) {
-    const { data } = await saveHabitEntry({ path: { memberId }, body: log });
-    return { ...log, storedEntry: data };
+  describe: ({ habitKey, customName = 'Habit', date }) =>
+    `${isBuiltInHabitKey(habitKey) ? HABIT_NAMES[habitKey] : customName} for ${formatShortDate(date)}`,
+  async send({ customName, ...body }, memberId) {
+    const { data } = await saveHabitEntry({ path: { memberId }, body });
+    return { ...body, customName, storedEntry: data };
   },
   apply: {
     ...applyToEntries(applyManualEntry),

@@ -1,51 +1,74 @@
 import { StyleSheet } from 'react-native';
 
-import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
+import type { HabitEntry } from '../../api/generated';
 import { AppText, DailyBarChart, Stack, TrendChart } from '../../components';
 import { useAccount, useIsWeightHidden } from '../../hooks/useAccount';
+import { findDailyGoal, isScheduledOn, type Habit } from '../../utils/habitDefinitions';
 import {
   findDayEntries,
   formatHabitAmount,
   formatHabitValue,
-  getGoalsForDate,
   GOAL_TOLERANCES,
-  HABIT_NAMES,
-  hasDailyGoal,
+  hasBuiltInGoal,
   isGoalMet,
+  type HabitKind,
 } from '../../utils/habits';
 import { formatCount } from '../../utils/numbers';
 import { convertFromMetric, type UnitSystem } from '../../utils/units';
-import { HABIT_APPEARANCE } from './habitAppearance';
+import { getHabitAppearance } from './habitAppearance';
 
 const CHART_HEIGHT = 140;
 
 /** `7h 20m` is wider than a bar on a small phone, so sleep reads `7h20`. */
-function formatBarValue(habitKey: HabitKey, value: number, units: UnitSystem): string {
-  if (habitKey !== 'sleep_min') return formatHabitAmount(habitKey, value, units);
+function formatBarValue(kind: HabitKind, value: number, units: UnitSystem): string {
+  if (kind !== 'sleep_min') return formatHabitAmount(kind, value, units);
   const totalMinutes = Math.round(value);
   const minutes = totalMinutes % 60;
   return `${Math.floor(totalMinutes / 60)}h${minutes === 0 ? '' : String(minutes).padStart(2, '0')}`;
 }
 
-interface HabitChartProps {
-  habitKey: HabitKey;
-  dates: string[];
-  entries: HabitEntry[];
-  settings: HabitSettings;
+function listChartPoints(habit: Habit, dates: string[], entries: HabitEntry[]) {
+  return dates.map((date) => {
+    const { value } = findDayEntries(entries, habit.key, date);
+    const goal = findDailyGoal(habit, date);
+    return {
+      date,
+      value,
+      goal: habit.kind === 'yes_no' ? null : goal,
+      isMet: isGoalMet(habit.kind, value, goal),
+      isPlanned: habit.custom && isScheduledOn(habit, date),
+    };
+  });
 }
 
-export function HabitChart({ habitKey, dates, entries, settings }: HabitChartProps) {
+type ChartPoint = ReturnType<typeof listChartPoints>[number];
+
+/** A day off is never a miss, and neither is the last day, which is still open. */
+function describePlannedDays(kind: HabitKind, points: ChartPoint[]): string {
+  const plannedPoints = points.filter((point) => point.isPlanned && (point.isMet || point !== points.at(-1)));
+  const metDayCount = plannedPoints.filter(({ isMet }) => isMet).length;
+  const extraDayCount = points.filter(({ isPlanned, isMet }) => !isPlanned && isMet).length;
+  const verb = kind === 'yes_no' ? 'Done' : 'Goal met';
+  if (plannedPoints.length === 0)
+    return extraDayCount > 0 ? `${verb} on ${formatCount(extraDayCount, 'day')}` : 'Off to a start';
+  const extraText = extraDayCount > 0 ? `, plus ${extraDayCount} extra` : '';
+  return `${verb} on ${metDayCount} of ${formatCount(plannedPoints.length, 'planned day')}${extraText}`;
+}
+
+interface HabitChartProps {
+  habit: Habit;
+  dates: string[];
+  entries: HabitEntry[];
+}
+
+export function HabitChart({ habit, dates, entries }: HabitChartProps) {
+  const { kind } = habit;
   const { units } = useAccount();
   const isWeightHidden = useIsWeightHidden();
-  const points = dates.map((date) => {
-    const { value } = findDayEntries(entries, habitKey, date);
-    const goals = getGoalsForDate(settings, date);
-    const goal = hasDailyGoal(habitKey) ? goals[habitKey] : null;
-    return { date, value, goal, isMet: isGoalMet(habitKey, value, goals) };
-  });
+  const points = listChartPoints(habit, dates, entries);
   const values = points.flatMap(({ value }) => value ?? []);
 
-  if (values.length === 0 || (habitKey === 'weight_kg' && isWeightHidden)) {
+  if (values.length === 0 || (kind === 'weight_kg' && isWeightHidden)) {
     return (
       <Stack justify="center" style={styles.empty}>
         <AppText variant="caption" tone="muted" align="center">
@@ -59,16 +82,18 @@ export function HabitChart({ habitKey, dates, entries, settings }: HabitChartPro
 
   const average = values.reduce((sum, value) => sum + value) / values.length;
   const metDayCount = points.filter(({ isMet }) => isMet).length;
-  const caption = `Average ${formatHabitValue(habitKey, average, units)} · ${hasDailyGoal(habitKey) ? 'goal met' : 'logged'} on ${formatCount(metDayCount, 'day')}`;
+  const caption = habit.custom
+    ? describePlannedDays(kind, points)
+    : `Average ${formatHabitValue(kind, average, units)} · ${hasBuiltInGoal(kind) ? 'goal met' : 'logged'} on ${formatCount(metDayCount, 'day')}`;
   const chartProps = {
-    summary: `${HABIT_NAMES[habitKey]}, last ${dates.length} days. ${caption}`,
-    tone: HABIT_APPEARANCE[habitKey].tone,
+    summary: `${habit.name}, last ${dates.length} days. ${caption}`,
+    tone: getHabitAppearance(habit).tone,
     height: CHART_HEIGHT,
   };
 
   return (
     <Stack gap={2}>
-      {habitKey === 'weight_kg' ? (
+      {kind === 'weight_kg' ? (
         <TrendChart
           {...chartProps}
           points={points.map(({ date, value }) => ({
@@ -80,8 +105,8 @@ export function HabitChart({ habitKey, dates, entries, settings }: HabitChartPro
         <DailyBarChart
           {...chartProps}
           points={points}
-          goalTolerance={hasDailyGoal(habitKey) ? GOAL_TOLERANCES[habitKey] : undefined}
-          formatValue={(value) => formatBarValue(habitKey, value, units)}
+          goalTolerance={GOAL_TOLERANCES[kind]}
+          formatValue={(value) => formatBarValue(kind, value, units)}
         />
       )}
       <AppText variant="caption" tone="muted" align="center" aria-hidden>

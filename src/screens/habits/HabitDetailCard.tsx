@@ -2,25 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
-import { Button, Card, Row, SegmentedControl } from '../../components';
+import type { HabitEntry } from '../../api/generated';
+import { Button, Card, SegmentedControl } from '../../components';
 import { HABIT_HISTORY_DAYS } from '../../hooks/habits/useHabits';
 import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { spacing } from '../../theme';
 import { addDaysToDate, listDates } from '../../utils/dates';
-import {
-  findDayEntries,
-  formatHabitValue,
-  getGoalsForDate,
-  HABIT_NAMES,
-  hasDailyGoal,
-} from '../../utils/habits';
+import { describeSchedule, findDailyGoal, type Habit } from '../../utils/habitDefinitions';
+import { findDayEntries, formatHabitValue, hasBuiltInGoal } from '../../utils/habits';
+import { EditHabitSheet } from './CustomHabitSheet';
 import { HabitChart } from './HabitChart';
 import { HabitGoalSheet } from './HabitGoalSheet';
+import { HabitLogButtons } from './HabitLogButtons';
 import { HabitRow } from './HabitRow';
 import { SyncedValueOffer } from './SyncedValueOffer';
-import { WaterQuickAdd } from './WaterQuickAdd';
 
 const RANGE_OPTIONS = [7, HABIT_HISTORY_DAYS].map((dayCount) => ({
   value: dayCount,
@@ -28,70 +24,37 @@ const RANGE_OPTIONS = [7, HABIT_HISTORY_DAYS].map((dayCount) => ({
 }));
 
 interface HabitDetailCardProps {
-  habitKey: HabitKey;
+  habit: Habit;
   entries: HabitEntry[];
-  settings: HabitSettings;
   onEdit: () => void;
 }
 
-export function HabitDetailCard({ habitKey, entries, settings, onEdit }: HabitDetailCardProps) {
+export function HabitDetailCard({ habit, entries, onEdit }: HabitDetailCardProps) {
   const navigation = useNavigation();
-  const { units } = useAccount();
   const canEdit = useIsEnrolledMember();
   const lastDate = useLastLogDate();
   const [dayCount, setDayCount] = useState(7);
-  const [isGoalSheetVisible, setIsGoalSheetVisible] = useState(false);
-  const day = findDayEntries(entries, habitKey, lastDate);
-  const goals = getGoalsForDate(settings, lastDate);
-  const name = HABIT_NAMES[habitKey].toLowerCase();
-  const isWater = habitKey === 'water_ml';
+  const day = findDayEntries(entries, habit.key, lastDate);
 
   return (
     <Card>
       <View style={styles.header}>
-        <HabitRow habitKey={habitKey} day={day} goals={goals} />
+        <HabitRow habit={habit} date={lastDate} day={day} />
       </View>
-      {canEdit && hasDailyGoal(habitKey) && (
-        <SyncedValueOffer habitKey={habitKey} date={lastDate} day={day} />
+      {canEdit && hasBuiltInGoal(habit.kind) && (
+        <SyncedValueOffer habitKey={habit.kind} date={lastDate} day={day} />
       )}
       <HabitChart
-        habitKey={habitKey}
+        habit={habit}
         dates={listDates(addDaysToDate(lastDate, 1 - dayCount), dayCount)}
         entries={entries}
-        settings={settings}
       />
       <SegmentedControl options={RANGE_OPTIONS} value={dayCount} onChange={setDayCount} />
-      {canEdit && (
-        <Row gap={8} wrap>
-          {isWater && <WaterQuickAdd date={lastDate} day={day} />}
-          <Button
-            variant="secondary"
-            size="small"
-            label={isWater ? 'Edit' : `${day.value === null ? 'Log' : 'Edit'} ${name}`}
-            accessibilityLabel={isWater ? 'Edit water' : undefined}
-            style={styles.button}
-            onPress={onEdit}
-          />
-        </Row>
+      {canEdit && !habit.custom?.isStopped && (
+        <HabitLogButtons habit={habit} date={lastDate} day={day} onEdit={onEdit} />
       )}
-      {canEdit && hasDailyGoal(habitKey) && (
-        <>
-          <Button
-            variant="text"
-            icon="flag-outline"
-            label={`Daily goal: ${formatHabitValue(habitKey, goals[habitKey], units)}`}
-            style={styles.textButton}
-            onPress={() => setIsGoalSheetVisible(true)}
-          />
-          <HabitGoalSheet
-            habitKey={habitKey}
-            goal={goals[habitKey]}
-            isVisible={isGoalSheetVisible}
-            onClose={() => setIsGoalSheetVisible(false)}
-          />
-        </>
-      )}
-      {habitKey === 'weight_kg' && (
+      {canEdit && <GoalButton habit={habit} date={lastDate} />}
+      {habit.kind === 'weight_kg' && (
         <Button
           variant="text"
           icon="list"
@@ -104,8 +67,47 @@ export function HabitDetailCard({ habitKey, entries, settings, onEdit }: HabitDe
   );
 }
 
+/** Opens the editor of the habit's goal. Renders nothing for a habit without one. */
+function GoalButton({ habit, date }: { habit: Habit; date: string }) {
+  const { id: memberId, units } = useAccount();
+  const [isVisible, setIsVisible] = useState(false);
+  const { kind, custom } = habit;
+  const goal = findDailyGoal(habit, date);
+  const buttonProps = {
+    variant: 'text',
+    style: styles.textButton,
+    onPress: () => setIsVisible(true),
+  } as const;
+  const sheetProps = { isVisible, onClose: () => setIsVisible(false) };
+
+  if (custom) {
+    const label = custom.isStopped ? 'Start again' : describeSchedule(custom);
+    return (
+      <>
+        <Button
+          {...buttonProps}
+          icon={custom.isStopped ? 'refresh' : 'options-outline'}
+          label={label}
+          accessibilityLabel={`${label}, change habit`}
+        />
+        <EditHabitSheet {...sheetProps} memberId={memberId} habit={custom} />
+      </>
+    );
+  }
+  if (!hasBuiltInGoal(kind) || goal === null) return null;
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        icon="flag-outline"
+        label={`Daily goal: ${formatHabitValue(kind, goal, units)}`}
+      />
+      <HabitGoalSheet {...sheetProps} habitKey={kind} goal={goal} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   header: { marginVertical: -spacing.md },
-  button: { flexGrow: 1 },
   textButton: { marginVertical: -spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { HabitEntry, HabitKey } from '../../api/generated';
+import type { HabitEntry } from '../../api/generated';
 import {
   AppText,
   Button,
@@ -16,7 +16,8 @@ import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { HABIT_HISTORY_DAYS, saveHabitValue, useHabitHistory } from '../../hooks/habits/useHabits';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../utils/dates';
-import { findDayEntries, HABIT_NAMES } from '../../utils/habits';
+import type { HabitIdentity } from '../../utils/habitDefinitions';
+import { findDayEntries } from '../../utils/habits';
 import { SOURCE_NAMES } from './habitAppearance';
 import { getValueRange } from './habitRanges';
 import { HabitValueForm } from './HabitValueForm';
@@ -26,23 +27,23 @@ import { WaterQuickAdd } from './WaterQuickAdd';
 import { WeightForm } from './WeightForm';
 
 interface HabitEntrySheetProps {
-  habitKey: HabitKey;
+  habit: HabitIdentity;
   isVisible: boolean;
   onClose: () => void;
 }
 
 /** Edits one habit's value for today or an earlier day. */
-export function HabitEntrySheet({ habitKey, isVisible, onClose }: HabitEntrySheetProps) {
+export function HabitEntrySheet({ habit, isVisible, onClose }: HabitEntrySheetProps) {
   const [isDirty, setIsDirty] = useState(false);
   return (
-    <Sheet isVisible={isVisible} onClose={onClose} title={HABIT_NAMES[habitKey]} hasUnsavedChanges={isDirty}>
-      <HabitEntryEditor habitKey={habitKey} isDirty={isDirty} onDirtyChange={setIsDirty} onDone={onClose} />
+    <Sheet isVisible={isVisible} onClose={onClose} title={habit.name} hasUnsavedChanges={isDirty}>
+      <HabitEntryEditor habit={habit} isDirty={isDirty} onDirtyChange={setIsDirty} onDone={onClose} />
     </Sheet>
   );
 }
 
 interface EditorProps {
-  habitKey: HabitKey;
+  habit: HabitIdentity;
   onDirtyChange: (isDirty: boolean) => void;
   onDone: () => void;
 }
@@ -85,22 +86,22 @@ function HabitEntryEditor({ isDirty, ...editorProps }: EditorProps & { isDirty: 
 }
 
 function DayEditor({
-  habitKey,
+  habit,
   date,
   entries,
   onDirtyChange,
   onDone,
 }: EditorProps & { date: string; entries: HabitEntry[] }) {
   const formatValue = useHabitFormat();
-  const name = HABIT_NAMES[habitKey];
-  const day = findDayEntries(entries, habitKey, date);
+  const { key, kind, name } = habit;
+  const day = findDayEntries(entries, key, date);
   const { syncedValue } = day;
 
   async function saveValue(value: number | null) {
-    if (!(await saveHabitValue(habitKey, date, value))) return;
+    if (!(await saveHabitValue(key, date, value, name))) return;
     onDone();
     showToast(`${name} ${value === null ? 'cleared' : 'saved'}`, {
-      onUndo: () => saveHabitValue(habitKey, date, day.manualValue),
+      onUndo: () => saveHabitValue(key, date, day.manualValue, name),
     });
   }
 
@@ -121,7 +122,7 @@ function DayEditor({
           label={
             syncedValue === null
               ? 'Clear this entry'
-              : `Clear, and use the synced ${formatValue(habitKey, syncedValue, 'weigh-in')}`
+              : `Clear, and use the synced ${formatValue(kind, syncedValue, 'weigh-in')}`
           }
           onPress={() => saveValue(null)}
         />
@@ -132,7 +133,7 @@ function DayEditor({
   const formKey = `${date}:${day.manualValue}`;
   const formProps = { initialValue: day.value, onSubmit: saveValue, onDirtyChange };
 
-  if (habitKey === 'weight_kg') {
+  if (kind === 'weight_kg') {
     return (
       <WeightForm key={formKey} {...formProps} date={date} recentEntries={entries}>
         {entryActions}
@@ -140,7 +141,7 @@ function DayEditor({
           <Button
             variant="text"
             tone="error"
-            label={`Remove the synced ${formatValue(habitKey, syncedValue, 'weigh-in')}`}
+            label={`Remove the synced ${formatValue(kind, syncedValue, 'weigh-in')}`}
             onPress={() => removeWeighIn(syncedValue)}
           />
         )}
@@ -148,22 +149,30 @@ function DayEditor({
     );
   }
 
+  if (kind === 'yes_no') {
+    return day.value === 1 ? (
+      <Button variant="secondary" label="Mark as not done" onPress={() => saveValue(null)} />
+    ) : (
+      <Button icon="checkmark" label="Mark as done" onPress={() => saveValue(1)} />
+    );
+  }
+
   return (
     <Stack>
-      {habitKey === 'water_ml' && (
+      {kind === 'water_ml' && (
         <Row>
           <WaterQuickAdd date={date} day={day} />
         </Row>
       )}
-      {habitKey === 'mood_1_5' ? (
+      {kind === 'mood_1_5' ? (
         <MoodPicker value={day.value} onChange={saveValue} />
       ) : (
         <HabitValueForm
           key={formKey}
           {...formProps}
-          habitKey={habitKey}
+          kind={kind}
           label={`${name} for the day`}
-          range={getValueRange(habitKey)}
+          range={getValueRange(kind)}
         />
       )}
       {entryActions}

@@ -44,7 +44,7 @@ export function HabitGoalSheet({ habitKey, goal, isVisible, onClose }: HabitGoal
     >
       <ErrorBanner error={error} />
       <HabitValueForm
-        habitKey={habitKey}
+        kind={habitKey}
         label="Daily goal"
         initialValue={goal}
         range={getGoalRange(habitKey)}

@@ -5,15 +5,20 @@ import { ListRow, RowGroup } from '../../components';
 import { useHabitSettings } from '../../hooks/habits/useHabits';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import type { NotificationPermission } from '../../services/notifier';
-import { HABIT_NAMES } from '../../utils/habits';
+import { listHabits } from '../../utils/habitDefinitions';
 import { HealthSyncSwitch } from './HealthSyncSwitch';
 
 function describeReminders(
-  reminders: HabitSettings['reminders'],
+  settings: HabitSettings | undefined,
   permission: NotificationPermission | null,
 ): string {
   if (permission === 'denied') return "Off. Your phone doesn't allow notifications from Sorrel.";
-  const names = reminders.filter(({ isEnabled }) => isEnabled).map(({ habitKey }) => HABIT_NAMES[habitKey]);
+  const enabledKeys = settings?.reminders
+    .filter(({ isEnabled }) => isEnabled)
+    .map(({ habitKey }) => habitKey);
+  const names = (settings ? listHabits(settings) : [])
+    .filter(({ key }) => enabledKeys?.includes(key))
+    .map(({ name }) => name);
   return permission === 'granted' && names.length > 0
     ? names.join(', ')
     : "A nudge when you're below your goal";
@@ -27,7 +32,7 @@ export function HabitSettingsRows() {
   const remindersRow = (
     <ListRow
       title="Reminders"
-      subtitle={describeReminders(settings?.reminders ?? [], permission)}
+      subtitle={describeReminders(settings, permission)}
       icon="alarm"
       iconTone="amber"
       onPress={() => navigation.navigate('Reminders')}

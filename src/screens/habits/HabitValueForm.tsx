@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { HabitKey } from '../../api/generated';
 import { Button, FormNumberField, Row, Stack } from '../../components';
 import { useAccount } from '../../hooks/useAccount';
+import type { HabitKind } from '../../utils/habits';
 import { createNumberSchema, createOptionalNumberSchema, formatNumberInput } from '../../utils/numbers';
 import {
   convertFromMetric,
@@ -16,7 +16,7 @@ import {
 } from '../../utils/units';
 import type { ValueRange } from './habitRanges';
 
-type NumericHabitKey = Exclude<HabitKey, 'mood_1_5'>;
+type NumericKind = Exclude<HabitKind, 'mood_1_5' | 'yes_no'>;
 
 /** `amount` holds the hours for sleep, the only habit that uses `minutes`. */
 interface FormText {
@@ -66,14 +66,14 @@ function defineSleepForm(initialValue: number | null, { min, max }: ValueRange):
 }
 
 function defineForm(
-  habitKey: NumericHabitKey,
+  kind: NumericKind,
   initialValue: number | null,
   range: ValueRange,
   units: UnitSystem,
 ): FormDefinition {
-  if (habitKey === 'sleep_min') return defineSleepForm(initialValue, range);
+  if (kind === 'sleep_min') return defineSleepForm(initialValue, range);
 
-  const quantity = ({ water_ml: 'volume', weight_kg: 'weight', steps: null } as const)[habitKey];
+  const quantity = ({ water_ml: 'volume', weight_kg: 'weight', steps: null, count: null } as const)[kind];
   const isInteger = quantity === null || (quantity === 'volume' && units === 'metric');
   const amountSchema = quantity
     ? createQuantitySchema(quantity, units, range)
@@ -90,7 +90,7 @@ function defineForm(
 }
 
 interface HabitValueFormProps {
-  habitKey: NumericHabitKey;
+  kind: NumericKind;
   label: string;
   /** Metric, like `range` and the argument of `onSubmit`. Read on mount only. */
   initialValue: number | null;
@@ -101,7 +101,7 @@ interface HabitValueFormProps {
 
 /** Edits a day's value or a daily goal, in the member's units. */
 export function HabitValueForm({
-  habitKey,
+  kind,
   label,
   initialValue,
   range,
@@ -109,7 +109,7 @@ export function HabitValueForm({
   onDirtyChange,
 }: HabitValueFormProps) {
   const { units } = useAccount();
-  const { schema, defaultValues, suffix } = defineForm(habitKey, initialValue, range, units);
+  const { schema, defaultValues, suffix } = defineForm(kind, initialValue, range, units);
   const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(schema), defaultValues });
   const { isDirty, isSubmitting } = formState;
   const submitForm = handleSubmit(({ value }) => onSubmit(value));
@@ -121,7 +121,7 @@ export function HabitValueForm({
 
   return (
     <Stack>
-      {habitKey === 'sleep_min' ? (
+      {kind === 'sleep_min' ? (
         <Row align="flex-start">
           <Stack flex>
             <FormNumberField control={control} name="amount" label="Hours" suffix="h" />
@@ -143,7 +143,7 @@ export function HabitValueForm({
           name="amount"
           label={label}
           suffix={suffix}
-          isInteger={habitKey === 'steps'}
+          isInteger={kind === 'steps' || kind === 'count'}
           onSubmitEditing={submitForm}
         />
       )}

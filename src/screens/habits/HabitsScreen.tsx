@@ -1,25 +1,25 @@
 import { useNavigation, type NavigationProp, type StaticScreenProps } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { HabitEntry, HabitKey, HabitSettings } from '../../api/generated';
-import { Banner, QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
+import type { HabitEntry, HabitSettings } from '../../api/generated';
+import { Banner, Button, QueryFallback, RowGroup, Screen, SkeletonCards } from '../../components';
 import { useHabitHistory, useHabitSettings } from '../../hooks/habits/useHabits';
-import { useIsEnrolledMember } from '../../hooks/useAccount';
+import { useAccount, useIsEnrolledMember } from '../../hooks/useAccount';
 import { useLastLogDate } from '../../hooks/useLastLogDate';
 import { formatDateWithYear } from '../../utils/dates';
-import { findDayEntries, getGoalsForDate, HABIT_KEYS } from '../../utils/habits';
+import { listHabits, type Habit } from '../../utils/habitDefinitions';
+import { findDayEntries } from '../../utils/habits';
+import { AddHabitSheet } from './CustomHabitSheet';
 import { HabitDetailCard } from './HabitDetailCard';
 import { HabitEntrySheet } from './HabitEntrySheet';
 import { HabitRow } from './HabitRow';
 import { HabitSettingsRows } from './HabitSettingsRows';
 
-export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey } | undefined>) {
+export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: string } | undefined>) {
   const navigation = useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Habits'>>();
   const history = useHabitHistory();
   const settings = useHabitSettings();
   const canEdit = useIsEnrolledMember();
-  // A deep link can carry any text.
-  const selectedKey = HABIT_KEYS.find((habitKey) => habitKey === route.params?.habitKey) ?? 'water_ml';
   const refetch = () => Promise.all([history.refetch(), settings.refetch()]);
 
   return (
@@ -28,7 +28,7 @@ export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey 
         <HabitCards
           entries={history.data}
           settings={settings.data}
-          selectedKey={selectedKey}
+          selectedKey={route.params?.habitKey}
           onSelect={(habitKey) => navigation.setParams({ habitKey })}
         />
       ) : (
@@ -45,29 +45,40 @@ export function HabitsScreen({ route }: StaticScreenProps<{ habitKey?: HabitKey 
 interface HabitCardsProps {
   entries: HabitEntry[];
   settings: HabitSettings;
-  selectedKey: HabitKey;
-  onSelect: (habitKey: HabitKey) => void;
+  /** A deep link can carry any text. An unknown key selects the first habit. */
+  selectedKey: string | undefined;
+  onSelect: (habitKey: string) => void;
 }
 
 /** The selected habit expands in place, between the rows before and after it. */
 function HabitCards({ entries, settings, selectedKey, onSelect }: HabitCardsProps) {
+  const { id: memberId } = useAccount();
   const lastDate = useLastLogDate();
   const canEdit = useIsEnrolledMember();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const goals = getGoalsForDate(settings, lastDate);
-  const selectedIndex = HABIT_KEYS.indexOf(selectedKey);
+  const [openSheet, setOpenSheet] = useState<'entry' | 'add' | null>(null);
+  const [areStoppedShown, setAreStoppedShown] = useState(false);
+  const allHabits = listHabits(settings);
+  const habits = allHabits.filter(
+    ({ key, custom }) => areStoppedShown || !custom?.isStopped || key === selectedKey,
+  );
+  const hiddenCount = allHabits.length - habits.length;
+  const selectedHabit = habits.find(({ key }) => key === selectedKey) ?? habits[0];
+  if (!selectedHabit) return null;
+  const selectedIndex = habits.indexOf(selectedHabit);
+  const closeSheet = () => setOpenSheet(null);
 
-  function renderRows(habitKeys: HabitKey[]) {
-    if (habitKeys.length === 0) return null;
+  function renderRows(rowHabits: Habit[]) {
+    if (rowHabits.length === 0) return null;
     return (
       <RowGroup>
-        {habitKeys.map((habitKey) => {
-          const day = findDayEntries(entries, habitKey, lastDate);
+        {rowHabits.map((habit) => {
+          const day = findDayEntries(entries, habit.key, lastDate);
           function openHabit() {
-            onSelect(habitKey);
-            setIsSheetVisible(canEdit && day.value === null);
+            onSelect(habit.key);
+            // A custom habit is logged with one tap on its card.
+            if (canEdit && day.value === null && !habit.custom) setOpenSheet('entry');
           }
-          return <HabitRow key={habitKey} habitKey={habitKey} day={day} goals={goals} onPress={openHabit} />;
+          return <HabitRow key={habit.key} habit={habit} date={lastDate} day={day} onPress={openHabit} />;
         })}
       </RowGroup>
     );
@@ -78,18 +89,26 @@ function HabitCards({ entries, settings, selectedKey, onSelect }: HabitCardsProp
       {!canEdit && (
         <Banner tone="muted" icon="time" message={`Your habits up to ${formatDateWithYear(lastDate)}.`} />
       )}
-      {renderRows(HABIT_KEYS.slice(0, selectedIndex))}
-      <HabitDetailCard
-        habitKey={selectedKey}
-        entries={entries}
-        settings={settings}
-        onEdit={() => setIsSheetVisible(true)}
-      />
-      {renderRows(HABIT_KEYS.slice(selectedIndex + 1))}
-      <HabitEntrySheet
-        habitKey={selectedKey}
-        isVisible={isSheetVisible}
-        onClose={() => setIsSheetVisible(false)}
+      {renderRows(habits.slice(0, selectedIndex))}
+      <HabitDetailCard habit={selectedHabit} entries={entries} onEdit={() => setOpenSheet('entry')} />
+      {renderRows(habits.slice(selectedIndex + 1))}
+      {canEdit && (
+        <Button variant="secondary" icon="add" label="Add a habit" onPress={() => setOpenSheet('add')} />
+      )}
+      {hiddenCount > 0 && (
+        <Button
+          variant="text"
+          label={`Show stopped habits (${hiddenCount})`}
+          onPress={() => setAreStoppedShown(true)}
+        />
+      )}
+      <HabitEntrySheet habit={selectedHabit} isVisible={openSheet === 'entry'} onClose={closeSheet} />
+      <AddHabitSheet
+        memberId={memberId}
+        existingHabits={settings.customHabits}
+        isVisible={openSheet === 'add'}
+        onClose={closeSheet}
+        onSaved={({ id }) => onSelect(id)}
       />
     </>
   );

@@ -20,9 +20,9 @@ import { useNotificationPermission } from '../../hooks/notifications/useNotifica
 import { showErrorToast } from '../../hooks/showErrorToast';
 import { useServices } from '../../services/services';
 import { formatTimeOfDay } from '../../utils/dates';
-import { HABIT_KEYS, HABIT_NAMES } from '../../utils/habits';
-import { isGoalReminder } from '../../utils/reminders';
-import { HABIT_APPEARANCE } from './habitAppearance';
+import { ALL_WEEKDAYS, formatWeekdays, listHabits, type Habit } from '../../utils/habitDefinitions';
+import { isGoalReminder, PRIVATE_REMINDER_TITLE } from '../../utils/reminders';
+import { getHabitAppearance } from './habitAppearance';
 
 export function RemindersScreen() {
   const settings = useHabitSettings();
@@ -43,17 +43,21 @@ export function RemindersScreen() {
         </AppText>
       )}
       <QueryView query={settings}>
-        {({ reminders }) =>
-          HABIT_KEYS.flatMap((habitKey) =>
-            reminders.filter((reminder) => reminder.habitKey === habitKey),
-          ).map((reminder) => (
-            <ReminderCard
-              key={reminder.habitKey}
-              reminder={reminder}
-              hasPermission={permission === 'granted'}
-              requestPermission={requestPermission}
-            />
-          ))
+        {(data) =>
+          listHabits(data).map((habit) => {
+            const reminder = data.reminders.find(({ habitKey }) => habitKey === habit.key);
+            return (
+              reminder && (
+                <ReminderCard
+                  key={habit.key}
+                  habit={habit}
+                  reminder={reminder}
+                  hasPermission={permission === 'granted'}
+                  requestPermission={requestPermission}
+                />
+              )
+            );
+          })
         }
       </QueryView>
       {permission === 'granted' && <ExactAlarmRow />}
@@ -79,22 +83,28 @@ function ExactAlarmRow() {
 }
 
 interface ReminderCardProps {
+  habit: Habit;
   reminder: Reminder;
   hasPermission: boolean;
   requestPermission: () => Promise<boolean>;
 }
 
-function ReminderCard({ reminder, hasPermission, requestPermission }: ReminderCardProps) {
+function ReminderCard({ habit, reminder, hasPermission, requestPermission }: ReminderCardProps) {
   const { mutate: updateSettings, isPending, variables } = useUpdateHabitSettings();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const { habitKey, time, isEnabled } = (isPending && variables.reminder) || reminder;
-  const { icon, tone } = HABIT_APPEARANCE[habitKey];
-  const name = HABIT_NAMES[habitKey];
+  const shownReminder = (isPending && variables.reminder) || reminder;
+  const { time, isEnabled, isNameShown = false } = shownReminder;
+  const { icon, tone } = getHabitAppearance(habit);
+  const { name, custom } = habit;
   const isActive = isEnabled && hasPermission;
+
+  function saveReminder(changes: Partial<Reminder>) {
+    updateSettings({ reminder: { ...shownReminder, ...changes } }, { onError: showErrorToast });
+  }
 
   async function setEnabled(shouldEnable: boolean) {
     if (shouldEnable && !(await requestPermission())) return;
-    updateSettings({ reminder: { habitKey, time, isEnabled: shouldEnable } }, { onError: showErrorToast });
+    saveReminder({ isEnabled: shouldEnable });
   }
 
   return (
@@ -102,7 +112,7 @@ function ReminderCard({ reminder, hasPermission, requestPermission }: ReminderCa
       <RowGroup>
         <SwitchRow
           title={name}
-          subtitle={isGoalReminder(habitKey) ? "If you're below your goal" : "If you haven't logged it"}
+          subtitle={isGoalReminder(habit.kind) ? "If you're below your goal" : "If you haven't logged it"}
           icon={icon}
           iconTone={tone}
           value={isActive}
@@ -110,9 +120,18 @@ function ReminderCard({ reminder, hasPermission, requestPermission }: ReminderCa
         />
         {isActive && (
           <ListRow
-            title={`Every day at ${formatTimeOfDay(time)}`}
+            title={`${formatWeekdays(custom?.weekdays ?? ALL_WEEKDAYS)} at ${formatTimeOfDay(time)}`}
             accessibilityLabel={`${name} reminder time, ${formatTimeOfDay(time)}`}
             onPress={() => setIsSheetVisible(true)}
+          />
+        )}
+        {isActive && custom && (
+          <SwitchRow
+            title="Show its name"
+            subtitle={`Your lock screen shows “${isNameShown ? name : PRIVATE_REMINDER_TITLE}”`}
+            switchLabel={`Show ${name} on the lock screen`}
+            value={isNameShown}
+            onChange={(shouldShow) => saveReminder({ isNameShown: shouldShow })}
           />
         )}
       </RowGroup>

@@ -58,7 +58,7 @@ export function WeightForm({
         )}
         <HabitValueForm
           key={String(isWeightHidden)}
-          habitKey="weight_kg"
+          kind="weight_kg"
           label="Weight"
           initialValue={isWeightHidden ? null : initialValue}
           range={getValueRange('weight_kg')}

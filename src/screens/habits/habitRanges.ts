@@ -1,8 +1,11 @@
 import type { ZodNumber } from 'zod';
 
-import type { HabitKey } from '../../api/generated';
-import { zHabitEntryInput, zHabitGoalChanges } from '../../api/generated/zod.gen';
-import type { GoalHabitKey } from '../../utils/habits';
+import {
+  zBuiltInHabitEntryInput,
+  zCustomHabitEntryInput,
+  zHabitGoalChanges,
+} from '../../api/generated/zod.gen';
+import type { GoalHabitKey, HabitKind } from '../../utils/habits';
 
 export interface ValueRange {
   min: number;
@@ -14,9 +17,10 @@ function toRange(schema: ZodNumber | undefined): ValueRange {
 }
 
 /** The server's limits for a day's value, in metric units. */
-export function getValueRange(habitKey: HabitKey): ValueRange {
+export function getValueRange(kind: Exclude<HabitKind, 'yes_no'>): ValueRange {
+  if (kind === 'count') return toRange(zCustomHabitEntryInput.shape.value.unwrap());
   return toRange(
-    zHabitEntryInput.options.find(({ shape }) => shape.habitKey.value === habitKey)?.shape.value.unwrap(),
+    zBuiltInHabitEntryInput.options.find(({ shape }) => shape.habitKey.value === kind)?.shape.value.unwrap(),
   );
 }
 

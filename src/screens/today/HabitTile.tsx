@@ -1,46 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import type { HabitKey } from '../../api/generated';
-import { AppText, Card, Icon, IconButton, ProgressBar, Stack, type IconName } from '../../components';
+import { AppText, Card, Icon, ProgressBar, Stack, type IconName } from '../../components';
 import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { useAccount } from '../../hooks/useAccount';
 import { fonts, layout, spacing, type Tone } from '../../theme';
+import { findDailyGoal, type Habit } from '../../utils/habitDefinitions';
 import {
   findHiddenSyncedValue,
   formatHabitAmount,
   formatHabitValue,
-  HABIT_NAMES,
-  type GoalHabitKey,
   type HabitDay,
 } from '../../utils/habits';
-import { formatVolume } from '../../utils/units';
-import { HABIT_APPEARANCE, SOURCE_NAMES } from '../habits/habitAppearance';
-import { addWater, getGlassMl } from '../habits/WaterQuickAdd';
+import type { UnitSystem } from '../../utils/units';
+import { getHabitAppearance, SOURCE_NAMES } from '../habits/habitAppearance';
+import { HabitQuickLog } from '../habits/HabitQuickLog';
+
+function getTileTexts({ kind, name }: Habit, value: number | null, goal: number, units: UnitSystem) {
+  if (kind === 'yes_no') return { valueText: value === 1 ? 'Done' : 'To do', caption: name };
+  if (kind === 'count') return { valueText: `${value ?? 0} of ${goal}`, caption: name };
+  if (value === null) return { valueText: 'Add', caption: name.toLowerCase() };
+  return {
+    valueText: formatHabitValue(kind, value, units),
+    caption: kind === 'water_ml' ? `of ${formatHabitAmount(kind, goal, units)}` : name.toLowerCase(),
+  };
+}
 
 interface HabitTileProps {
-  habitKey: GoalHabitKey;
+  habit: Habit;
   date: string;
   day: HabitDay;
-  goal: number;
   onPress: () => void;
 }
 
-export function HabitTile({ habitKey, date, day, goal, onPress }: HabitTileProps) {
+/** A cell of a wrapping row, which holds up to three. */
+export function HabitTile({ habit, date, day, onPress }: HabitTileProps) {
   const { units } = useAccount();
-  const { icon, tone } = HABIT_APPEARANCE[habitKey];
-  const name = HABIT_NAMES[habitKey];
-  const isWater = habitKey === 'water_ml';
-  const valueText = day.value === null ? 'Add' : formatHabitValue(habitKey, day.value, units);
+  const { kind, name } = habit;
+  const { icon, tone } = getHabitAppearance(habit);
+  const goal = findDailyGoal(habit, date) ?? 1;
+  const { valueText, caption } = getTileTexts(habit, day.value, goal, units);
   const sourceText = day.source && day.source !== 'manual' ? ` · ${SOURCE_NAMES[day.source]}` : '';
-  const hasLargerSyncedValue = findHiddenSyncedValue(habitKey, day) !== null;
-  const caption =
-    isWater && day.value !== null
-      ? `of ${formatHabitAmount(habitKey, goal, units)}`
-      : `${name.toLowerCase()}${sourceText}`;
+  const hasLargerSyncedValue = findHiddenSyncedValue(kind, day) !== null;
 
   return (
-    <View style={styles.column}>
+    <View style={styles.cell}>
       <Card
         onPress={onPress}
         accessibilityLabel={`${name}, ${day.value === null ? 'not logged' : valueText}${sourceText}${hasLargerSyncedValue ? ', more in Health' : ''}`}
@@ -51,8 +55,8 @@ export function HabitTile({ habitKey, date, day, goal, onPress }: HabitTileProps
           <AppText variant="heading" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
             {valueText}
           </AppText>
-          <AppText variant="small" tone="muted">
-            {caption}
+          <AppText variant="small" tone="muted" numberOfLines={2}>
+            {kind === 'water_ml' ? caption : `${caption}${sourceText}`}
           </AppText>
           {hasLargerSyncedValue && (
             <AppText variant="small" tone={tone}>
@@ -62,18 +66,9 @@ export function HabitTile({ habitKey, date, day, goal, onPress }: HabitTileProps
         </Stack>
         <ProgressBar progress={(day.value ?? 0) / goal} tone={tone} label={`${name} goal`} />
       </Card>
-      {isWater && (
-        <View style={styles.quickAdd}>
-          <IconButton
-            icon="add"
-            label={`Add ${formatVolume(getGlassMl(units), units)} of water`}
-            variant="tinted"
-            tone={tone}
-            size={28}
-            onPress={() => addWater(date, day, getGlassMl(units), units)}
-          />
-        </View>
-      )}
+      <View style={styles.quickAdd}>
+        <HabitQuickLog habit={habit} date={date} day={day} />
+      </View>
     </View>
   );
 }
@@ -98,18 +93,18 @@ function CompactTile({ icon, tone, text, ...cardProps }: CompactTileProps) {
 }
 
 export function CompactHabitTile({
-  habitKey,
+  habit,
   value,
   onPress,
 }: {
-  habitKey: HabitKey;
+  habit: Habit;
   value: number | null;
   onPress: () => void;
 }) {
   const formatValue = useHabitFormat();
-  const { icon, tone } = HABIT_APPEARANCE[habitKey];
-  const name = HABIT_NAMES[habitKey];
-  const valueText = value === null ? null : formatValue(habitKey, value);
+  const { icon, tone } = getHabitAppearance(habit);
+  const { kind, name } = habit;
+  const valueText = value === null ? null : formatValue(kind, value);
   return (
     <CompactTile
       icon={icon}
@@ -136,6 +131,7 @@ export function AllHabitsTile() {
 
 const styles = StyleSheet.create({
   column: { flex: 1, minWidth: 0 },
+  cell: { flexGrow: 1, flexBasis: '30%', minWidth: 0 },
   tile: { flexGrow: 1, gap: 8, paddingVertical: spacing.md, paddingHorizontal: spacing.sm },
   value: { fontFamily: fonts.bold },
   quickAdd: { position: 'absolute', top: 8, right: 8 },

@@ -1,40 +1,45 @@
 import { memo, useState } from 'react';
 
-import type { HabitEntry, HabitGoals, HabitKey } from '../../api/generated';
+import type { CustomHabit, HabitEntry, HabitGoals } from '../../api/generated';
 import { Row } from '../../components';
-import { findDayEntries } from '../../utils/habits';
+import { getBuiltInIdentity, isScheduledOn, listHabits, type Habit } from '../../utils/habitDefinitions';
+import { findDayEntries, HABIT_KEYS, hasBuiltInGoal } from '../../utils/habits';
 import { HabitEntrySheet } from '../habits/HabitEntrySheet';
 import { SyncedValueOffer } from '../habits/SyncedValueOffer';
 import { AllHabitsTile, CompactHabitTile, HabitTile } from './HabitTile';
 
-const TILE_HABIT_KEYS = ['water_ml', 'steps', 'sleep_min'] as const;
+const isCompact = ({ kind }: Habit) => kind === 'weight_kg' || kind === 'mood_1_5';
 
 interface HabitTilesProps {
   date: string;
   entries: HabitEntry[];
   goals: HabitGoals;
+  customHabits: CustomHabit[];
 }
 
-export const HabitTiles = memo(function HabitTiles({ date, entries, goals }: HabitTilesProps) {
-  // `habitKey` outlives `isVisible`, so that the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState({ habitKey: 'water_ml' as HabitKey, isVisible: false });
-  const openSheet = (habitKey: HabitKey) => setSheet({ habitKey, isVisible: true });
+/** A custom habit has a tile only on its scheduled days. */
+export const HabitTiles = memo(function HabitTiles({ date, entries, goals, customHabits }: HabitTilesProps) {
+  // `habit` outlives `isVisible`, so that the sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState({ habit: getBuiltInIdentity('water_ml'), isVisible: false });
+  const openSheet = (habit: Habit) => setSheet({ habit, isVisible: true });
+  const habits = listHabits({ goals, customHabits }).filter((habit) => isScheduledOn(habit, date));
 
   return (
     <>
-      <Row align="stretch" gap={8}>
-        {TILE_HABIT_KEYS.map((habitKey) => (
-          <HabitTile
-            key={habitKey}
-            habitKey={habitKey}
-            date={date}
-            day={findDayEntries(entries, habitKey, date)}
-            goal={goals[habitKey]}
-            onPress={() => openSheet(habitKey)}
-          />
-        ))}
+      <Row align="stretch" gap={8} wrap>
+        {habits
+          .filter((habit) => !isCompact(habit))
+          .map((habit) => (
+            <HabitTile
+              key={habit.key}
+              habit={habit}
+              date={date}
+              day={findDayEntries(entries, habit.key, date)}
+              onPress={() => openSheet(habit)}
+            />
+          ))}
       </Row>
-      {TILE_HABIT_KEYS.map((habitKey) => (
+      {HABIT_KEYS.filter(hasBuiltInGoal).map((habitKey) => (
         <SyncedValueOffer
           key={habitKey}
           habitKey={habitKey}
@@ -43,12 +48,12 @@ export const HabitTiles = memo(function HabitTiles({ date, entries, goals }: Hab
         />
       ))}
       <Row align="stretch" gap={8}>
-        {(['weight_kg', 'mood_1_5'] as const).map((habitKey) => (
+        {habits.filter(isCompact).map((habit) => (
           <CompactHabitTile
-            key={habitKey}
-            habitKey={habitKey}
-            value={findDayEntries(entries, habitKey, date).value}
-            onPress={() => openSheet(habitKey)}
+            key={habit.key}
+            habit={habit}
+            value={findDayEntries(entries, habit.key, date).value}
+            onPress={() => openSheet(habit)}
           />
         ))}
         <AllHabitsTile />

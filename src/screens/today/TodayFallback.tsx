@@ -16,7 +16,12 @@ export function TodayFallback({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <HabitTiles date={today} entries={entries} goals={settings.goals} />
+      <HabitTiles
+        date={today}
+        entries={entries}
+        goals={settings.goals}
+        customHabits={settings.customHabits}
+      />
       {isOffline ? (
         <Card>
           <EmptyState

@@ -42,6 +42,7 @@ function TodayContent() {
 function TodayCards({
   day,
   habitGoals,
+  customHabits,
   onboarding,
   checkInPrompt,
   nextSession,
@@ -66,7 +67,7 @@ function TodayCards({
         </FadeIn>
       )}
       <FadeIn index={2}>
-        <HabitTiles date={date} entries={day.habitEntries} goals={habitGoals} />
+        <HabitTiles date={date} entries={day.habitEntries} goals={habitGoals} customHabits={customHabits} />
         <CycleTodayRow date={date} />
       </FadeIn>
       <FadeIn index={3}>

@@ -2,26 +2,48 @@ import {
   boolean,
   date,
   doublePrecision,
+  index,
   jsonb,
   pgEnum,
   pgTable,
   primaryKey,
+  smallint,
   text,
 } from 'drizzle-orm/pg-core';
-import { HABIT_KEYS, HABIT_SOURCES } from '../../domain/enums.js';
+import { HABIT_SOURCES } from '../../domain/enums.js';
+import { ALL_WEEKDAYS, CUSTOM_HABIT_KINDS } from '../../domain/habits/customHabits.js';
 import type { WaterTally } from '../../domain/habits/waterTally.js';
 import { createTimestampColumn } from '../columns.js';
 import { createOwnerIdColumn } from './accounts.js';
 
-export const habitKeyEnum = pgEnum('habit_key', HABIT_KEYS);
+export const customHabitKindEnum = pgEnum('custom_habit_kind', CUSTOM_HABIT_KINDS);
 export const habitSourceEnum = pgEnum('habit_source', HABIT_SOURCES);
+
+/** One of `HABIT_KEYS`, or the id of a row of `customHabits`. */
+const createHabitKeyColumn = () => text().notNull();
+
+/** Its goal and weekdays are in `habitGoals`. A row is deleted only with its member, so a late entry always finds it. */
+export const customHabits = pgTable(
+  'custom_habits',
+  {
+    /** A UUID, stored as text like the `habitKey` columns that refer to it. */
+    id: text().primaryKey(),
+    memberId: createOwnerIdColumn(),
+    title: text().notNull(),
+    kind: customHabitKindEnum().notNull(),
+    unit: text().notNull(),
+    isAssigned: boolean().notNull(),
+    createdAt: createTimestampColumn().notNull(),
+  },
+  (table) => [index().on(table.memberId)],
+);
 
 export const habitEntries = pgTable(
   'habit_entries',
   {
     memberId: createOwnerIdColumn(),
     date: date().notNull(),
-    habitKey: habitKeyEnum().notNull(),
+    habitKey: createHabitKeyColumn(),
     source: habitSourceEnum().notNull(),
     /** Null once cleared. The row is a tombstone, so that an older write cannot restore the value. */
     value: doublePrecision(),
@@ -44,8 +66,11 @@ export const habitGoals = pgTable(
   'habit_goals',
   {
     memberId: createOwnerIdColumn(),
-    habitKey: habitKeyEnum().notNull(),
+    habitKey: createHabitKeyColumn(),
     dailyGoal: doublePrecision().notNull(),
+    /** 0 is Sunday. */
+    weekdays: smallint().array().notNull().default(ALL_WEEKDAYS),
+    isStopped: boolean().notNull().default(false),
     effectiveFrom: date().notNull(),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.habitKey, table.effectiveFrom] })],
@@ -61,10 +86,12 @@ export const reminders = pgTable(
   'reminders',
   {
     memberId: createOwnerIdColumn(),
-    habitKey: habitKeyEnum().notNull(),
+    habitKey: createHabitKeyColumn(),
     /** `HH:mm` in the device's time zone. */
     time: text().notNull(),
     isEnabled: boolean().notNull(),
+    /** Whether the notification of a custom habit contains its title. */
+    isNameShown: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.memberId, table.habitKey] })],
 );

@@ -1,15 +1,28 @@
 import { countDaysBetween, type LocalDate } from '../dates.js';
 import type { HabitKey } from '../enums.js';
+import { isBuiltInHabitKey } from '../habits/habits.js';
 import { HISTORY_DAY_COUNT } from '../training/adherenceHistory.js';
 
 /** The largest `activationOffset` from which inactivity is counted. */
 const RECENT_ACTIVATION_DAYS = HISTORY_DAY_COUNT + 1;
 
 type LogDetails =
-  { kind: 'food' | 'workout'; name: string } | { kind: 'habit'; habitKey: HabitKey; value: number };
+  | { kind: 'food' | 'workout' | 'custom_habit'; name: string }
+  | { kind: 'habit'; habitKey: HabitKey; value: number };
+
+/** `name` is the title of a custom habit, and null for a built-in one. */
+interface HabitLog {
+  kind: 'habit';
+  habitKey: string;
+  value: number;
+  name: string | null;
+}
 
 /** `updatedAt` is an ISO timestamp. */
-export type DatedLog = LogDetails & { date: LocalDate; updatedAt: string };
+export type DatedLog = ({ kind: 'food' | 'workout'; name: string } | HabitLog) & {
+  date: LocalDate;
+  updatedAt: string;
+};
 
 function isNewerLog(log: DatedLog, other: DatedLog): boolean {
   if (log.date !== other.date) return log.date > other.date;
@@ -21,9 +34,10 @@ export function findLatestLog(logs: DatedLog[], today: LocalDate): (LogDetails &
   if (logs.length === 0) return null;
   const log = logs.reduce((latest, candidate) => (isNewerLog(candidate, latest) ? candidate : latest));
   const daysAgo = Math.max(countDaysBetween(log.date, today), 0);
-  return log.kind === 'habit'
-    ? { kind: log.kind, daysAgo, habitKey: log.habitKey, value: log.value }
-    : { kind: log.kind, daysAgo, name: log.name };
+  if (log.kind !== 'habit') return { kind: log.kind, daysAgo, name: log.name };
+  return isBuiltInHabitKey(log.habitKey)
+    ? { kind: 'habit', daysAgo, habitKey: log.habitKey, value: log.value }
+    : { kind: 'custom_habit', daysAgo, name: log.name ?? '' };
 }
 
 /** Day offsets: 0 is the member's today, 1 is yesterday. */

@@ -1,10 +1,9 @@
 import { addLocalDays, type LocalDate } from '../dates.js';
-import type { HabitKey } from '../enums.js';
 import { HABIT_TYPES } from './habits.js';
 
 /** A goal applies from `effectiveFrom` until the next change of the same habit. */
 export interface GoalChange {
-  habitKey: HabitKey;
+  habitKey: string;
   dailyGoal: number;
   effectiveFrom: LocalDate;
 }

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../dates.js';
-import type { HabitKey } from '../enums.js';
+import { HABIT_KEYS, type HabitKey } from '../enums.js';
 
 interface HabitType {
   minValue: number;
@@ -35,6 +35,10 @@ export const DEFAULT_REMINDER_TIMES: Record<HabitKey, string> = {
 
 /** The habits that a phone's health store can supply. */
 export const SYNCED_HABIT_KEYS = ['water_ml', 'sleep_min', 'steps', 'weight_kg'] as const;
+
+export function isBuiltInHabitKey(habitKey: string): habitKey is HabitKey {
+  return HABIT_KEYS.some((key) => key === habitKey);
+}
 
 export function isInHabitRange(habitKey: HabitKey, value: number): boolean {
   return value >= HABIT_TYPES[habitKey].minValue && value <= HABIT_TYPES[habitKey].maxValue;

@@ -33,6 +33,7 @@ const latestLogSchema = z
   .discriminatedUnion('kind', [
     z.object({ kind: z.literal('food'), daysAgo: z.int(), name: z.string() }),
     z.object({ kind: z.literal('workout'), daysAgo: z.int(), name: z.string() }),
+    z.object({ kind: z.literal('custom_habit'), daysAgo: z.int(), name: z.string() }),
     z.object({ kind: z.literal('habit'), daysAgo: z.int(), habitKey: z.enum(HABIT_KEYS), value: z.number() }),
   ])
   .meta({

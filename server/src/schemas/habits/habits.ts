@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { HABIT_KEYS, HABIT_SOURCES, type HabitKey } from '../../domain/enums.js';
+import { MAX_CUSTOM_HABIT_VALUES } from '../../domain/habits/customHabits.js';
 import { HABIT_TYPES, SYNCED_HABIT_KEYS } from '../../domain/habits/habits.js';
 import { localDateSchema, logFields, timestampSchema } from '../common.js';
+import { customHabitSchema } from './customHabits.js';
 
 export const MAX_SYNC_DAYS = 90;
 
-const habitKeySchema = z.enum(HABIT_KEYS).meta({ id: 'HabitKey' });
+const builtInHabitKeySchema = z.enum(HABIT_KEYS).meta({ id: 'HabitKey' });
+
+/** `abort` makes a union report the issues of its built-in variant when the key is not an id. */
+const customHabitKeySchema = z.uuid({ abort: true }).toLowerCase();
+
+const habitKeySchema = z
+  .union([builtInHabitKeySchema, customHabitKeySchema])
+  .meta({ description: "A built-in habit's key, or a custom habit's id." });
 
 function createEntryInputSchema<Key extends HabitKey>(habitKey: Key) {
   const { minValue, maxValue } = HABIT_TYPES[habitKey];
@@ -17,7 +26,7 @@ function createEntryInputSchema<Key extends HabitKey>(habitKey: Key) {
 }
 
 /** One variant per habit, so that each range reaches the app's forms through the OpenAPI file. */
-export const habitEntryInputSchema = z
+const builtInEntryInputSchema = z
   .discriminatedUnion('habitKey', [
     createEntryInputSchema('water_ml'),
     createEntryInputSchema('sleep_min'),
@@ -25,6 +34,18 @@ export const habitEntryInputSchema = z
     createEntryInputSchema('weight_kg'),
     createEntryInputSchema('mood_1_5'),
   ])
+  .meta({ id: 'BuiltInHabitEntryInput' });
+
+const customEntryInputSchema = z
+  .object({
+    ...logFields,
+    habitKey: customHabitKeySchema,
+    value: z.int().min(0).max(MAX_CUSTOM_HABIT_VALUES.count).nullable(),
+  })
+  .meta({ id: 'CustomHabitEntryInput', description: 'A `yes_no` habit takes 1 for done.' });
+
+export const habitEntryInputSchema = z
+  .union([builtInEntryInputSchema, customEntryInputSchema])
   .meta({ id: 'HabitEntryInput', description: 'A null value clears the manual value.' });
 
 export const waterAdditionInputSchema = z
@@ -57,7 +78,7 @@ const waterTallySchema = z
 export const habitEntrySchema = z
   .object({
     date: z.string(),
-    habitKey: habitKeySchema,
+    habitKey: z.string(),
     source: z.enum(HABIT_SOURCES).meta({ id: 'HabitSource' }),
     value: z.number().nullable(),
     tally: waterTallySchema.nullish(),
@@ -86,6 +107,10 @@ const reminderFields = {
   habitKey: habitKeySchema,
   time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
   isEnabled: z.boolean(),
+  isNameShown: z
+    .boolean()
+    .optional()
+    .meta({ description: "Puts a custom habit's title in the notification. Initially false." }),
 };
 
 export const healthSyncSchema = z
@@ -99,6 +124,7 @@ export const habitSettingsSchema = z
       description:
         'Oldest first. A date has the first goals whose `lastDate` is not before it, else `goals`.',
     }),
+    customHabits: z.array(customHabitSchema),
     healthSync: healthSyncSchema,
     reminders: z.array(z.object(reminderFields).meta({ id: 'Reminder' })),
   })

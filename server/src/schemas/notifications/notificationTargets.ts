@@ -6,6 +6,7 @@ export const notificationTargetSchema = z
     z.object({ kind: z.literal('settings') }),
     z.object({ kind: z.literal('subscription') }),
     z.object({ kind: z.literal('today') }),
+    z.object({ kind: z.literal('habit'), habitKey: z.string() }),
     z.object({ kind: z.literal('training_week') }),
     z.object({ kind: z.literal('meals'), date: z.iso.date().optional() }),
     z.object({ kind: z.literal('macro_targets') }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { checkInPromptSchema } from '../coaching/checkIns.js';
 import { groupSessionSchema } from '../groupSessions/groupSessions.js';
+import { customHabitSchema } from '../habits/customHabits.js';
 import { habitEntrySchema, habitGoalsSchema } from '../habits/habits.js';
 import { macroTargetSchema } from '../nutrition/macroTargets.js';
 import { foodLogSchema, plannedMealSchema } from '../nutrition/nutrition.js';
@@ -23,6 +24,7 @@ export const todaySummarySchema = z
   .object({
     day: daySummarySchema,
     habitGoals: habitGoalsSchema,
+    customHabits: z.array(customHabitSchema).meta({ description: 'Without the stopped ones.' }),
     nextSession: groupSessionSchema.nullable(),
     onboarding: onboardingSchema.nullable().meta({ description: 'Null once the member is active.' }),
     checkInPrompt: checkInPromptSchema.nullable(),

@@ -1,7 +1,7 @@
 import { and, type Column, desc, eq, isNotNull, lte, not, type SQL, sql, type Table } from 'drizzle-orm';
 import type { Database } from '../../db/database.js';
 import { selectJsonRows } from '../../db/jsonRows.js';
-import { habitEntries } from '../../db/schema/habits.js';
+import { customHabits, habitEntries } from '../../db/schema/habits.js';
 import { foodLogs } from '../../db/schema/nutrition.js';
 import { contentItems, workoutLogs } from '../../db/schema/training.js';
 import { addDaysToBatchToday, isOfBatchMember } from '../memberBatch.js';
@@ -27,6 +27,10 @@ export function createLatestLogFields(db: Database) {
     .select({ title: contentItems.title })
     .from(contentItems)
     .where(eq(contentItems.id, workoutLogs.contentId));
+  const customHabitTitle = db
+    .select({ title: customHabits.title })
+    .from(customHabits)
+    .where(eq(customHabits.id, habitEntries.habitKey));
   return {
     latestFoodLogs: selectJsonRows({
       select: {
@@ -53,6 +57,7 @@ export function createLatestLogFields(db: Database) {
         updatedAt: habitEntries.updatedAt,
         habitKey: habitEntries.habitKey,
         value: sql<number>`${habitEntries.value}`,
+        name: sql<string | null>`${customHabitTitle}`,
       },
       ...matchNewestRow(habitEntries, and(eq(habitEntries.source, 'manual'), isNotNull(habitEntries.value))),
     }),

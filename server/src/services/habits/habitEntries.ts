@@ -10,8 +10,12 @@ import {
 } from '../../db/queries.js';
 import { habitEntries } from '../../db/schema/habits.js';
 import type { DateRange } from '../../domain/dates.js';
+import { MAX_CUSTOM_HABIT_VALUES } from '../../domain/habits/customHabits.js';
+import { isBuiltInHabitKey } from '../../domain/habits/habits.js';
+import { Problem } from '../../problems/index.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';
 import type { Member } from '../members.js';
+import { getCustomHabit } from './customHabits.js';
 import { saveWaterTotal } from './water.js';
 
 type HabitEntry = typeof habitEntries.$inferSelect;
@@ -30,6 +34,22 @@ const upsertHabitEntryQuery = definePreparedQuery('upsertHabitEntry', (db) =>
     .returning(),
 );
 
+/** Ignores the habit's schedule: an entry can wait in the outbox while the habit is edited or stopped. */
+async function assertCustomEntry(
+  context: Context,
+  memberId: string,
+  entry: Pick<HabitEntry, 'habitKey' | 'value'>,
+) {
+  const { kind } = await getCustomHabit(context, memberId, entry.habitKey);
+  const maxValue = MAX_CUSTOM_HABIT_VALUES[kind];
+  if (entry.value !== null && entry.value > maxValue) {
+    throw new Problem(
+      'invalid_request',
+      `value ${entry.value} exceeds the maximum ${maxValue} of kind ${kind}`,
+    );
+  }
+}
+
 /** Returns the stored row, which is the existing one when that is newer than `entry`. */
 export async function saveManualHabitEntry(
   context: Context,
@@ -37,6 +57,7 @@ export async function saveManualHabitEntry(
   entry: Omit<HabitEntry, 'memberId' | 'source' | 'tally'>,
 ): Promise<HabitEntry> {
   if (entry.habitKey === 'water_ml') return saveWaterTotal(context, member, entry);
+  if (!isBuiltInHabitKey(entry.habitKey)) await assertCustomEntry(context, member.id, entry);
 
   const { db } = context;
   const [savedEntry] = await upsertHabitEntryQuery(db).execute({

@@ -44,7 +44,7 @@ export async function saveHealthReadings(context: Context, memberId: string, rea
     const rows = [...readingsByDay.values()].map((reading) => ({ ...reading, memberId, updatedAt: now }));
     if (rows.length === 0) return connection;
 
-    const keys = rows.map(({ date, habitKey }) => sql`(${date}::date, ${habitKey}::habit_key)`);
+    const keys = rows.map(({ date, habitKey }) => sql`(${date}::date, ${habitKey}::text)`);
     await db
       .delete(habitEntries)
       .where(

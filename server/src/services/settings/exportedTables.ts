@@ -21,6 +21,7 @@ import { cycleDays, cycleLogs } from '../../db/schema/cycle.js';
 import { exerciseAdjustments, exercises, painReports, trainingProfiles } from '../../db/schema/exercises.js';
 import { cookingPreferences, mealAdjustments, recipeRatings } from '../../db/schema/cooking.js';
 import {
+  customHabits,
   habitEntries,
   habitGoals,
   healthConnections,
@@ -51,7 +52,10 @@ export interface ExportedTable {
   createCondition: (userId: string) => SQL | undefined;
   omittedColumns?: PgColumn[];
   /** Adds a `title` column from the row that `foreignKey` references. */
-  titleSource?: { foreignKey: PgColumn; table: typeof recipes | typeof contentItems | typeof exercises };
+  titleSource?: {
+    foreignKey: PgColumn;
+    table: typeof recipes | typeof contentItems | typeof exercises | typeof customHabits;
+  };
 }
 
 interface ExportOptions extends Pick<ExportedTable, 'omittedColumns' | 'titleSource'> {
@@ -97,7 +101,11 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   exportByOwner(complimentaryGrants.userId),
   exportByOwner(accessGaps.memberId),
 
-  exportByOwner(habitEntries.memberId, { omittedColumns: [habitEntries.tally] }),
+  exportByOwner(customHabits.memberId),
+  exportByOwner(habitEntries.memberId, {
+    omittedColumns: [habitEntries.tally],
+    titleSource: { foreignKey: habitEntries.habitKey, table: customHabits },
+  }),
   exportByOwner(removedWeighIns.memberId),
   exportByOwner(bodyMeasurements.memberId),
   exportByOwner(weightGoals.memberId),

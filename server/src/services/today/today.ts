@@ -6,7 +6,7 @@ import { findCheckInPrompt } from '../coaching/checkInSchedule.js';
 import { getOnboarding } from '../groupSessions/cohorts.js';
 import { findNextGroupSession } from '../groupSessions/nextSession.js';
 import { listHabitEntries } from '../habits/habitEntries.js';
-import { listGoalChanges } from '../habits/habitGoals.js';
+import { getHabitDefinitions } from '../habits/habitGoals.js';
 import { findLapseDate, type Member } from '../members.js';
 import { getUnreadCounts } from '../messages/threads.js';
 import { countUnreadNotifications } from '../notifications/notifications.js';
@@ -44,10 +44,10 @@ export async function listDaySummaries(context: Context, member: Member, range: 
 }
 
 export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
-  const [days, goalChanges, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
+  const [days, habits, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
     await Promise.all([
       listDaySummaries(context, member, { from: date, to: date }),
-      listGoalChanges(context, member.id),
+      getHabitDefinitions(context, member.id),
       findNextGroupSession(context, member),
       member.status === 'onboarding' ? getOnboarding(context, member) : null,
       countUnreadNotifications(context, member.id),
@@ -56,7 +56,8 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
     ]);
   return {
     day: getFirstRow(days),
-    habitGoals: getGoalsForDate(goalChanges, date),
+    habitGoals: getGoalsForDate(habits.goalChanges, date),
+    customHabits: habits.customHabits.filter(({ isStopped }) => !isStopped),
     nextSession,
     onboarding,
     checkInPrompt,

@@ -9,7 +9,11 @@ export function LogsTab({ member, onRefresh }: { member: MemberOverview; onRefre
   return (
     <Screen onRefresh={onRefresh}>
       <FoodWeek memberId={member.id} today={member.today} />
-      <HabitsCard memberId={member.id} today={member.today} />
+      <HabitsCard
+        memberId={member.id}
+        today={member.today}
+        canEdit={member.status === 'active' || member.status === 'onboarding'}
+      />
       <WorkoutHistoryCard memberId={member.id} />
       <TrainingLinks memberId={member.id} />
     </Screen>

@@ -17,6 +17,7 @@ import {
 } from '../../../components';
 import { useProgressSummary } from '../../../hooks/training/useProgress';
 import { useAccount, useIsEnrolledMember, useIsWeightHidden } from '../../../hooks/useAccount';
+import { getBuiltInIdentity } from '../../../utils/habitDefinitions';
 import { HabitEntrySheet } from '../../habits/HabitEntrySheet';
 import { FormChecksCard } from '../../media/formChecks/FormChecksCard';
 import { PhotosCard } from '../../media/photos/PhotosCard';
@@ -96,7 +97,7 @@ export function ProgressScreen() {
         </>
       )}
       <HabitEntrySheet
-        habitKey="weight_kg"
+        habit={getBuiltInIdentity('weight_kg')}
         isVisible={isWeightSheetVisible}
         onClose={() => setIsWeightSheetVisible(false)}
       />

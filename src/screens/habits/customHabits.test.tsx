@@ -1,0 +1,115 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createCustomHabit, CUSTOM_HABIT_ID } from '../../../test/factories/habits';
+import { createMember } from '../../../test/factories/accounts';
+import { createProblemResponse, mockApi } from '../../../test/mockApi';
+import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
+import { renderWithProviders } from '../../../test/renderWithProviders';
+import { HabitsScreen } from './HabitsScreen';
+
+const SAVE_PATH = '/members/:memberId/custom-habits/:habitId';
+
+const createEntry = (date, value) => createHabitEntry(CUSTOM_HABIT_ID, value, { date });
+
+async function renderHabits(customHabits = [], habitEntries = []) {
+  const { entryRequests } = mockMemberApi({ habitEntries, settings: { customHabits } });
+  const saveRequests = mockApi('put', SAVE_PATH, ({ body }) => createCustomHabit(body));
+  const { user } = await renderWithProviders(
+    <HabitsScreen route={{ params: { habitKey: CUSTOM_HABIT_ID } }} />,
+    {
+      account: createMember(),
+    },
+  );
+  await screen.findByRole('tab', { name: '7 days' });
+  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
+  return { user, pressButton, entryRequests, saveRequests };
+}
+
+async function waitForRequestBody(requests) {
+  await waitFor(() => expect(requests).toHaveLength(1));
+  return requests[0].body;
+}
+
+describe('the chart', () => {
+  test('counts neither a day off nor an open today as a miss', async () => {
+    const habit = createCustomHabit({ kind: 'yes_no', dailyGoal: 1, weekdays: [1, 3, 5] });
+
+    await renderHabits([habit], [createEntry('2027-01-06', 1), createEntry('2027-01-09', 1)]);
+
+    expect(screen.getByRole('img', { name: /Done on 1 of 2 planned days, plus 1 extra$/ })).toBeOnTheScreen();
+  });
+
+  test('compares each day with the schedule of that day', async () => {
+    const schedules = [
+      { effectiveFrom: '2027-01-07', dailyGoal: 2, weekdays: [4, 5], isStopped: false },
+      { effectiveFrom: '2027-01-10', dailyGoal: 5, weekdays: [0], isStopped: false },
+    ];
+    const entries = ['2027-01-07', '2027-01-08', '2027-01-10'].map((date) => createEntry(date, 3));
+
+    await renderHabits([createCustomHabit({ schedules })], entries);
+
+    expect(screen.getByRole('img', { name: /Goal met on 2 of 3 planned days$/ })).toBeOnTheScreen();
+  });
+});
+
+test('+1 saves the incremented count', async () => {
+  const { pressButton, entryRequests } = await renderHabits(
+    [createCustomHabit()],
+    [createEntry('2027-01-11', 2)],
+  );
+
+  await pressButton('Add 1 to Vegetables');
+
+  expect(await screen.findByText('3 of 5 servings')).toBeOnTheScreen();
+  expect(await waitForRequestBody(entryRequests)).toMatchObject({ habitKey: CUSTOM_HABIT_ID, value: 3 });
+});
+
+test('one tap saves a suggestion', async () => {
+  const { pressButton, saveRequests } = await renderHabits();
+
+  await pressButton('Add a habit');
+  await pressButton(/^Add Pelvic floor/);
+
+  expect(await waitForRequestBody(saveRequests)).toMatchObject({ title: 'Pelvic floor', kind: 'yes_no' });
+  await screen.findByText('Pelvic floor added');
+});
+
+test('a counted habit requires a name and a goal', async () => {
+  const { user, pressButton } = await renderHabits();
+
+  await pressButton('Add a habit');
+  await pressButton('Write your own');
+  await user.press(screen.getByRole('radio', { name: 'A count' }));
+  await pressButton('Save habit');
+
+  expect(await screen.findByText('Give the habit a name.')).toBeOnTheScreen();
+  expect(screen.getByText(/^Enter a/)).toBeOnTheScreen();
+});
+
+test('stopping a habit saves isStopped with the edited version', async () => {
+  const { pressButton, saveRequests } = await renderHabits([createCustomHabit()]);
+
+  await pressButton(/change habit$/);
+  await pressButton('Stop this habit');
+  await pressButton('Stop habit');
+
+  expect(await waitForRequestBody(saveRequests)).toMatchObject({
+    isStopped: true,
+    dailyGoal: 5,
+    version: 'v1',
+  });
+  await screen.findByText('Habit stopped');
+});
+
+test('an edit conflict keeps the edited name and takes the latest goal', async () => {
+  const { user, pressButton } = await renderHabits([createCustomHabit()]);
+  await pressButton(/change habit$/);
+  await user.paste(await screen.findByLabelText('Name'), 'Greens');
+  mockMemberApi({ settings: { customHabits: [createCustomHabit({ dailyGoal: 3, version: 'v2' })] } });
+  mockApi('put', SAVE_PATH, () => createProblemResponse(409, 'edit_conflict'));
+
+  await pressButton('Save habit');
+
+  await waitFor(() => expect(screen.getByLabelText('Daily goal')).toHaveDisplayValue('3'));
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Greens');
+});
