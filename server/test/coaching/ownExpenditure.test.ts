@@ -1,5 +1,10 @@
+import { gte } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { insertCheckIn } from '../../dev/factories/coaching.js';
+import { confirmedFoodDays } from '../../src/db/schema/coaching.js';
+import { addLocalDays } from '../../src/domain/dates.js';
 import { insertWaterHistory, logPeriods } from '../cycle/fixtures.js';
+import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, createMember } = await startTestServer();
@@ -23,4 +28,14 @@ test("uses the member's unshared cycle log", async () => {
     expenditureKcal: 1980,
     excludesPeriodWater: true,
   });
+});
+
+test('keeps the estimate of the latest check-in while later days are unconfirmed', async () => {
+  const member = await createMember();
+  const date = addLocalDays(TODAY, -10);
+  await insertWaterHistory(context, member.id);
+  await insertCheckIn(context, { memberId: member.id, date });
+  await context.db.delete(confirmedFoodDays).where(gte(confirmedFoodDays.date, date));
+
+  expect((await getExpenditure(member)).missing).toBeNull();
 });

@@ -29,6 +29,12 @@ test('more repetitions at the same load are a gain', () => {
   expect(calculateStrengthChange([summary], TODAY)?.changePercent).toBe(10);
 });
 
+test('unloaded exercises do not dilute the change of a loaded one', () => {
+  const summaries = [createSummary(null, null), createSummary(null, null), createSummary(10, 12)];
+
+  expect(calculateStrengthChange(summaries, TODAY)?.changePercent).toBe(20);
+});
+
 test('a decline has no topGain', () => {
   expect(calculateStrengthChange([createSummary(10, 9)], TODAY)).toMatchObject({
     changePercent: -10,

@@ -33,23 +33,23 @@ function isComparable(summary: ExerciseEndpoints, today: LocalDate): boolean {
 
 /**
  * The median change from each exercise's first top set to its latest, so that one mistyped load does not
- * move it. `topGain` prefers a loaded exercise. Null when no exercise is comparable.
+ * move it. Unloaded exercises count only without a loaded one, since a class repeats the same count each time.
+ * Null when no exercise is comparable.
  */
 export function calculateStrengthChange<Summary extends ExerciseEndpoints>(
   summaries: Summary[],
   today: LocalDate,
 ) {
-  const changes = summaries
-    .filter((summary) => isComparable(summary, today))
+  const comparable = summaries.filter((summary) => isComparable(summary, today));
+  const loaded = comparable.filter(({ lastSet }) => isLoaded(lastSet));
+  const changes = (loaded.length > 0 ? loaded : comparable)
     .map((summary) => ({ summary, ratio: scoreSet(summary.lastSet) / scoreSet(summary.firstSet) }))
     .sort((first, second) => first.ratio - second.ratio);
   const lowerMedian = changes[Math.floor((changes.length - 1) / 2)];
   const upperMedian = changes[Math.floor(changes.length / 2)];
   if (!lowerMedian || !upperMedian) return null;
-  const gains = changes.filter(({ ratio }) => ratio > 1).map(({ summary }) => summary);
   return {
     changePercent: Math.round(100 * ((lowerMedian.ratio + upperMedian.ratio) / 2 - 1)),
-    exerciseCount: changes.length,
-    topGain: gains.findLast(({ lastSet }) => isLoaded(lastSet)) ?? gains.at(-1) ?? null,
+    topGain: changes.findLast(({ ratio }) => ratio > 1)?.summary ?? null,
   };
 }

@@ -23,7 +23,6 @@ const weightGoalSchema = z
 
 const strengthChangeSchema = z.object({
   changePercent: z.int(),
-  exerciseCount: z.int(),
   topGain: exerciseSummarySchema
     .pick({ exerciseId: true, name: true, measure: true })
     .extend({ firstSet: loggedSetSchema, lastSet: loggedSetSchema })

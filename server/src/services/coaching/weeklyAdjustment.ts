@@ -36,15 +36,19 @@ async function listRecentStepsKcal(context: Context, member: Member): Promise<nu
 }
 
 /** Uses the cycle log only if `viewerId` may see it, so the member and staff can get different estimates. */
-export async function estimateMemberExpenditure(context: Context, member: Member, viewerId: string) {
-  const today = getMemberToday(context, member);
-  const range = getExpenditureRange(today);
+export async function estimateMemberExpenditure(
+  context: Context,
+  member: Member,
+  viewerId: string,
+  endDate = getMemberToday(context, member),
+) {
+  const range = getExpenditureRange(endDate);
   const [confirmedDays, weighIns, cycleLog] = await Promise.all([
     listConfirmedDays(context, member.id, range),
     listWeighIns(context, member.id, range),
-    findVisibleCycleLog(context, { memberId: member.id, viewerId }, today),
+    findVisibleCycleLog(context, { memberId: member.id, viewerId }, endDate),
   ]);
-  return estimateExpenditure(confirmedDays, weighIns, today, cycleLog?.periods);
+  return estimateExpenditure(confirmedDays, weighIns, endDate, cycleLog?.periods);
 }
 
 /** The expenditure estimate and the proposed target, or the reason that there is none. */

@@ -21,9 +21,7 @@ export function ExpenditureRow() {
         icon="flame"
         iconTone="amber"
         title={estimate ? `You burn about ${formatExpenditure(estimate.expenditureKcal)}` : 'What you burn'}
-        subtitle={
-          estimate ? `From your last ${estimate.dayCount} days of logs` : 'Worked out from your own logs'
-        }
+        subtitle={estimate ? `From ${estimate.dayCount} days of your logs` : 'Worked out from your own logs'}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title="What you burn">
@@ -55,7 +53,7 @@ function ExpenditureDetails({ estimate, missing }: OwnExpenditure) {
               ? 'Your weigh-ins'
               : `Your weight moved ${formatWeightChange(weeklyRateKg, units)} a week`
           }
-          subtitle={`Over the last ${dayCount} days${estimate.excludesPeriodWater ? ', leaving out period water' : ''}`}
+          subtitle={`Over ${dayCount} days${estimate.excludesPeriodWater ? ', leaving out period water' : ''}`}
         />
       </RowGroup>
       <AppText variant="caption" tone="muted">

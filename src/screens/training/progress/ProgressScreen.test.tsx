@@ -6,7 +6,7 @@ import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { ProgressScreen } from './ProgressScreen';
 
 function mockResults(goal: object | null) {
-  const strength = { changePercent: 22, exerciseCount: 4, topGain: null };
+  const strength = { changePercent: 22, topGain: null };
   const results = { startDate: '2026-11-23', endDate: '2027-01-11', weightChangeKg: -1.9, strength, goal };
   mockApi('get', '/members/:memberId/results', { results });
 }

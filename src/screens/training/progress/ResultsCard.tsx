@@ -40,7 +40,10 @@ export function ResultsCard({ memberId, workoutDayCount = 0 }: ResultsCardProps)
     SITES.map((key) => summarizeSite(measurements, key)).find((summary) => summary.changeCm !== null) ?? {};
   const figures = [
     isWeightHidden
-      ? { label: workoutDayCount === 1 ? 'day trained' : 'days trained', text: formatNumber(workoutDayCount) }
+      ? {
+          label: workoutDayCount === 1 ? 'day trained' : 'days trained',
+          text: workoutDayCount > 0 ? formatNumber(workoutDayCount) : null,
+        }
       : {
           label: 'trend weight',
           text: weightChangeKg === null ? null : formatWeightChange(weightChangeKg, units),
@@ -70,7 +73,7 @@ export function ResultsCard({ memberId, workoutDayCount = 0 }: ResultsCardProps)
           ))}
         </Row>
       ) : (
-        <AppText>Changes in weight, measurements and strength show here once each is logged twice.</AppText>
+        <AppText>What has changed will show here as the logs add up.</AppText>
       )}
       {!isWeightHidden && <GoalSection results={results} />}
     </LinearGradient>
