@@ -14,7 +14,10 @@ test('results, goal and measurements', async ({ openDemo, capture }) => {
   await clickButton(page, 'Save goal');
   await expect(page.getByText(/below a healthy weight/)).toBeVisible();
   await capture(page, 'results-goal-refused');
-  await closeSheet(page);
+  await page.getByLabel('Your goal').fill('66,5');
+  await clickButton(page, 'Save goal');
+  await expect(page.getByLabel('Your goal')).toBeHidden();
+  await capture(page, 'results-goal-saved');
   await clickButton(page, /You burn about/);
   await capture(page, 'results-expenditure');
   await closeSheet(page);
