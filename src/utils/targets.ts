@@ -76,6 +76,8 @@ export function listTargetRoutes(target: Target): TargetRoute[] {
       ];
     case 'roster':
       return [{ kind: 'tab', name: 'Roster' }];
+    case 'weekly_plans':
+      return [{ kind: 'stack', name: 'WeeklyPlans' }];
     case 'member':
       return [{ kind: 'stack', name: 'MemberDetail', params: { memberId: target.memberId } }];
     case 'member_plan':

@@ -8,6 +8,8 @@ import {
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
+import { draftWeeklyPlanJob, queueWeeklyDraftsJob } from '../services/coaching/weeklyPlanDrafting.js';
+import { announceWeeklyDraftsJob } from '../services/coaching/weeklyPlanNotices.js';
 import { broadcastSessionNoticeJob, remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
@@ -39,6 +41,7 @@ export const mailJobs: Job[] = [
 export const generalJobs: Job[] = [
   acknowledgePurchaseJob,
   announceCoverageJob,
+  announceWeeklyDraftsJob,
   broadcastSessionNoticeJob,
   checkAccessJob,
   cleanUpMediaJob,
@@ -46,10 +49,12 @@ export const generalJobs: Job[] = [
   deleteExpiredInvitationsJob,
   deleteStoredFilesJob,
   deliverNotificationsJob,
+  draftWeeklyPlanJob,
   emitAccountChangeJob,
   emitPlanUpdateJob,
   extendSessionSeriesJob,
   notifyUnreadMessageJob,
+  queueWeeklyDraftsJob,
   refreshMemberMealsJob,
   refreshRecipeMealsJob,
   remindCheckInsJob,

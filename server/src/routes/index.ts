@@ -12,6 +12,7 @@ import { checkInRoutes } from './coaching/checkIns.js';
 import { ownExpenditureRoutes } from './coaching/ownExpenditure.js';
 import { memberRoutes } from './coaching/members.js';
 import { staffNoteRoutes } from './coaching/staffNotes.js';
+import { weeklyPlanRoutes } from './coaching/weeklyPlans.js';
 import { blockRoutes } from './community/blocks.js';
 import { moderationRoutes } from './community/moderation.js';
 import { postRoutes } from './community/posts.js';
@@ -69,6 +70,7 @@ export const routes = [
   ...ownExpenditureRoutes,
   ...memberRoutes,
   ...staffNoteRoutes,
+  ...weeklyPlanRoutes,
   ...blockRoutes,
   ...moderationRoutes,
   ...postRoutes,

@@ -3,6 +3,7 @@ import { LONG_CODE_LENGTH } from '../domain/accounts/longCodes.js';
 import { TRIAL_NOTICE_DAYS } from '../domain/billing/trialNotice.js';
 import { CHECK_IN_INTERVAL_DAYS } from '../domain/coaching/checkIns.js';
 import { MAX_STEP_KCAL, STEP_DAY_COUNT } from '../domain/coaching/weeklyAdjustment.js';
+import { DRAFT_LEAD_DAYS } from '../domain/coaching/weeklyPlans.js';
 import { MAX_PINNED_POSTS_PER_TOPIC } from '../domain/community/community.js';
 import { CYCLE_HISTORY_DAYS } from '../domain/cycle/periods.js';
 import { MAX_COHORT_CAPACITY } from '../domain/groupSessions/groupSessions.js';
@@ -38,6 +39,7 @@ import {
   SHORT_CODE_LENGTH,
 } from './accounts/accounts.js';
 import { MAX_ABSENCE_DAYS } from './admin/absences.js';
+import { MAX_WEEKLY_PLAN_BATCH_SIZE } from './coaching/weeklyPlans.js';
 import { MAX_ERROR_FRAME_COUNT, MAX_SEARCH_LENGTH } from './common.js';
 import { MAX_SYNC_DAYS } from './habits/habits.js';
 import { MAX_COMMENT_COUNT, MAX_FORM_CHECK_NAME_LENGTH, MAX_SUBMISSION_NOTE_LENGTH } from './media/media.js';
@@ -56,9 +58,11 @@ const PUBLISHED_LIMITS = {
 
   // Coaching
   CHECK_IN_INTERVAL_DAYS,
+  DRAFT_LEAD_DAYS,
   HIGH_PROTEIN_KCAL_SHARE,
   MACRO_KCAL_TOLERANCE,
   MAX_STEP_KCAL,
+  MAX_WEEKLY_PLAN_BATCH_SIZE,
   MIN_FIT_SPAN_DAYS,
   MIN_TARGET_KCAL,
   STEP_DAY_COUNT,

@@ -26,14 +26,14 @@ const UNEXPORTED_TABLES = {
     'sessions',
     'staff_invitations',
   ],
-  staffOnly: ['absences', 'meal_plan_drafts', 'staff_notes'],
+  staffOnly: ['absences', 'automatic_drafts', 'meal_plan_drafts', 'staff_notes'],
   derived: [
     'activity_email_claims',
     'announced_states',
     'check_in_reminders',
     'exercise_checkpoints',
     'streak_checkpoints',
-    'threads',
+    'threads', 'weekly_plan_publications',
   ],
   infrastructure: ['rate_limits', 'socket_io_attachments'],
   program: [

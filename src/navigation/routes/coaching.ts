@@ -6,6 +6,8 @@ import { MemberDetailScreen } from '../../screens/coaching/memberDetail/MemberDe
 import { StaffNotesScreen } from '../../screens/coaching/memberDetail/StaffNotesScreen';
 import { CoachRosterScreen } from '../../screens/coaching/roster/CoachRosterScreen';
 import { RosterScreen } from '../../screens/coaching/roster/RosterScreen';
+import { WeeklyPlanScreen } from '../../screens/coaching/weeklyPlans/WeeklyPlanScreen';
+import { WeeklyPlansScreen } from '../../screens/coaching/weeklyPlans/WeeklyPlansScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
@@ -24,6 +26,13 @@ export const coachingRoutes = {
     path: 'coaches/:coachId/roster',
     audiences: ['lead', 'admin'],
   }),
+  WeeklyPlans: defineScreen({
+    component: WeeklyPlansScreen,
+    title: "Next week's plans",
+    path: 'weekly-plans',
+    audiences: STAFF_AUDIENCES,
+  }),
+  WeeklyPlan: defineScreen({ component: WeeklyPlanScreen, title: 'Next week', audiences: STAFF_AUDIENCES }),
   MemberDetail: defineScreen({
     component: MemberDetailScreen,
     title: 'Member',

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   check,
   date,
@@ -110,6 +111,8 @@ export const programTemplates = pgTable('program_templates', {
   title: text().notNull(),
   description: text().notNull(),
   weekCount: integer().notNull(),
+  /** The template that is proposed when this one ends. It can be this one. */
+  successorId: uuid().references((): AnyPgColumn => programTemplates.id, { onDelete: 'set null' }),
   createdAt: createTimestampColumn().notNull(),
 });
 

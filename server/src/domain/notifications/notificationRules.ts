@@ -40,7 +40,7 @@ export const ACTIVITY_EMAIL_INTERVAL_HOURS = 24;
 /** An older notification is neither emailed nor raised on a phone. */
 export const DELIVERY_WINDOW_HOURS = 72;
 const NIGHT_START_HOUR = 21;
-const NIGHT_END_HOUR = 8;
+export const NIGHT_END_HOUR = 8;
 
 export function isNight(instant: Date, timezone: string): boolean {
   const hour = new TZDate(instant, timezone).getHours();

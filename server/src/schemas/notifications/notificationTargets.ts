@@ -23,6 +23,7 @@ export const notificationTargetSchema = z
     z.object({ kind: z.literal('post'), postId: z.uuid() }),
     z.object({ kind: z.literal('moderation') }),
     z.object({ kind: z.literal('roster') }),
+    z.object({ kind: z.literal('weekly_plans') }),
     z.object({ kind: z.literal('member'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_plan'), memberId: z.uuid() }),
     z.object({ kind: z.literal('member_program'), memberId: z.uuid() }),

@@ -19,7 +19,12 @@ export const programTemplateSummarySchema = z
   .meta({ id: 'ProgramTemplateSummary' });
 
 export const programTemplateSchema = z
-  .object({ ...templateFields, version: versionSchema, days: z.array(z.array(contentItemSchema)) })
+  .object({
+    ...templateFields,
+    version: versionSchema,
+    successor: z.object({ id: z.uuid(), title: z.string() }).nullable(),
+    days: z.array(z.array(contentItemSchema)),
+  })
   .meta({ id: 'ProgramTemplate', description: '`days` holds the items of each day from the start date on.' });
 
 export const programTemplateInputSchema = z
@@ -27,6 +32,9 @@ export const programTemplateInputSchema = z
     version: versionInputSchema,
     title: createTextSchema(1, 80),
     description: createTextSchema(0, 300),
+    successorId: idSchema
+      .nullish()
+      .meta({ description: 'The template that follows. Omitted, it stays as stored.' }),
     days: z
       .array(dayContentIdsSchema)
       .min(daysInWeek)

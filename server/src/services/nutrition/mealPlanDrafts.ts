@@ -3,6 +3,7 @@ import { and, between, eq } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { mealPlanDrafts } from '../../db/schema/nutrition.js';
+import { automaticDrafts } from '../../db/schema/weeklyPlans.js';
 import { addLocalDays, type DateRange, findDateRange, type LocalDate } from '../../domain/dates.js';
 import { MEAL_SLOTS } from '../../domain/enums.js';
 import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
@@ -29,6 +30,11 @@ interface DraftInput extends MealKey {
   batchGroupId?: string | null;
 }
 
+/** Keeps `draftWeeklyPlanJob` from replacing the draft. */
+async function markDraftEdited({ db }: Context, memberId: string): Promise<void> {
+  await db.update(automaticDrafts).set({ isEdited: true }).where(eq(automaticDrafts.memberId, memberId));
+}
+
 export async function upsertDrafts(context: Context, memberId: string, inputs: DraftInput[]): Promise<void> {
   const publishedMeals = await listPlannedMeals(
     context,
@@ -43,6 +49,7 @@ export async function upsertDrafts(context: Context, memberId: string, inputs: D
     baseRecipeId: publishedMeals.find((meal) => isSameSlot(meal, input))?.recipeId,
   }));
   await upsertDraftRows(context, memberId, rows);
+  await markDraftEdited(context, memberId);
 }
 
 /** The inputs that make `date` hold `meals` and nothing else. */
@@ -182,8 +189,9 @@ export async function copyMealPlanDays(
 }
 
 /** Deletes the draft rows in `range`, or all of them. */
-export async function discardDraft({ db }: Context, memberId: string, range?: DateRange): Promise<void> {
-  await db
+export async function discardDraft(context: Context, memberId: string, range?: DateRange): Promise<void> {
+  await markDraftEdited(context, memberId);
+  await context.db
     .delete(mealPlanDrafts)
     .where(
       and(eq(mealPlanDrafts.memberId, memberId), range && between(mealPlanDrafts.date, range.from, range.to)),

@@ -59,12 +59,14 @@ interface Publication {
   /** The stored days, read under the member lock. */
   schedule: ScheduleDay[];
   days: DayPlan[];
+  /** For a caller that notifies the member itself. */
+  skipsNotification?: boolean;
 }
 
 /** Writes `days`, and notifies the member once if their items differ from `schedule`. */
 export async function publishDays(
   context: TransactionContext,
-  { staffId, memberId, schedule, days }: Publication,
+  { staffId, memberId, schedule, days, skipsNotification }: Publication,
 ): Promise<void> {
   if (days.length === 0) return;
   await writeDays(context, memberId, days);
@@ -76,6 +78,7 @@ export async function publishDays(
   if (!hasChanges) return;
   const range = findDateRange(days.map(({ date }) => date));
   await postPlanUpdate(context, staffId, memberId, { kind: 'program', ...range });
+  if (skipsNotification) return;
   await notifyUsers(context, [memberId], {
     category: 'plan',
     title: 'Your workouts were updated',

@@ -1,5 +1,6 @@
 import { daysInWeek } from 'date-fns/constants';
 import { asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
 import { isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
@@ -8,6 +9,8 @@ import { Problem } from '../../problems/index.js';
 import type { programTemplateInputSchema } from '../../schemas/training/programTemplates.js';
 import { assertNoEditConflict, calculateVersion } from '../versions.js';
 import { attachExerciseDetails, exerciseDetailsField } from './workoutExercises.js';
+
+const successors = alias(programTemplates, 'successors');
 
 export async function listProgramTemplates({ db }: Context, { cursor, limit }: PageRequest) {
   const rows = await db
@@ -30,6 +33,7 @@ async function findProgramTemplate({ db }: Context, templateId: string) {
   const rows = await db
     .select({
       template: programTemplates,
+      successor: { id: successors.id, title: successors.title },
       dayIndex: programTemplateItems.dayIndex,
       item: contentItems,
       exerciseDetails: exerciseDetailsField,
@@ -37,6 +41,7 @@ async function findProgramTemplate({ db }: Context, templateId: string) {
     .from(programTemplates)
     .leftJoin(programTemplateItems, eq(programTemplateItems.templateId, programTemplates.id))
     .leftJoin(contentItems, eq(contentItems.id, programTemplateItems.contentId))
+    .leftJoin(successors, eq(successors.id, programTemplates.successorId))
     .where(eq(programTemplates.id, templateId))
     .orderBy(asc(programTemplateItems.position));
   const template = rows[0]?.template;
@@ -46,12 +51,17 @@ async function findProgramTemplate({ db }: Context, templateId: string) {
       .filter((row) => row.dayIndex === dayIndex)
       .flatMap(({ item, exerciseDetails }) => (item ? attachExerciseDetails({ item, exerciseDetails }) : [])),
   );
-  return { ...template, days };
+  return { ...template, days, successor: rows[0]?.successor ?? null };
 }
 
-function getEditableFields(template: { title: string; description: string; days: { id: string }[][] }) {
-  const { title, description, days } = template;
-  return { title, description, days: days.map((items) => items.map(({ id }) => id)) };
+function getEditableFields(template: {
+  title: string;
+  description: string;
+  successorId: string | null;
+  days: { id: string }[][];
+}) {
+  const { title, description, successorId, days } = template;
+  return { title, description, successorId, days: days.map((items) => items.map(({ id }) => id)) };
 }
 
 export async function getProgramTemplate(context: Context, templateId: string) {
@@ -80,13 +90,19 @@ export function saveProgramTemplate(
   const { fields, items } = toTemplateRows(templateId, submitted);
   return runInTransaction(context, async (transaction) => {
     const { db, clock } = transaction;
-    await db.select().from(programTemplates).where(eq(programTemplates.id, templateId)).for('update');
+    // `for update` would deadlock the saves of two templates that name each other as `successorId`.
+    await db.select().from(programTemplates).where(eq(programTemplates.id, templateId)).for('no key update');
     const stored = await findProgramTemplate(transaction, templateId);
-    assertNoEditConflict({ version, stored: stored && getEditableFields(stored), submitted });
+    const { successorId = stored?.successorId ?? null } = submitted;
+    assertNoEditConflict({
+      version,
+      stored: stored && getEditableFields(stored),
+      submitted: { ...submitted, successorId },
+    });
     await db
       .insert(programTemplates)
-      .values({ ...fields, id: templateId, createdAt: clock.now() })
-      .onConflictDoUpdate({ target: programTemplates.id, set: fields });
+      .values({ ...fields, successorId, id: templateId, createdAt: clock.now() })
+      .onConflictDoUpdate({ target: programTemplates.id, set: { ...fields, successorId } });
     await db.delete(programTemplateItems).where(eq(programTemplateItems.templateId, templateId));
     if (items.length > 0) await db.insert(programTemplateItems).values(items);
   });

@@ -26,7 +26,10 @@ import { getProgramTemplate } from './programTemplates.js';
 import { calculateDayVersion, getSchedule } from './schedule.js';
 
 type TemplateStart = z.output<typeof templateStartSchema>;
-type ApplicationInput = z.output<typeof templateApplicationSchema> & { staffId: string };
+type ApplicationInput = z.output<typeof templateApplicationSchema> & {
+  staffId: string;
+  skipsNotification?: boolean;
+};
 
 async function loadApplications(
   context: Context,
@@ -81,8 +84,12 @@ export async function previewTemplate(context: Context, members: Member[], start
 }
 
 /** Call it with `members` locked. Idempotent. */
-async function applyTemplate(transaction: TransactionContext, members: Member[], input: ApplicationInput) {
-  const { staffId, isRepeat, overwrittenDays } = input;
+export async function applyTemplate(
+  transaction: TransactionContext,
+  members: Member[],
+  input: ApplicationInput,
+) {
+  const { staffId, isRepeat, overwrittenDays, skipsNotification } = input;
   let keptDayCount = 0;
   for (const application of await loadApplications(transaction, members, input)) {
     const { member, schedule } = application;
@@ -101,7 +108,7 @@ async function applyTemplate(transaction: TransactionContext, members: Member[],
     );
     keptDayCount += candidates.length - replacements.length;
     const days = planReplacements(application, replacements);
-    await publishDays(transaction, { staffId, memberId: member.id, schedule, days });
+    await publishDays(transaction, { staffId, memberId: member.id, schedule, days, skipsNotification });
   }
   return { memberCount: members.length, keptDayCount };
 }

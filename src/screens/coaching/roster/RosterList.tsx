@@ -20,6 +20,7 @@ import { useRoster } from '../../../hooks/coaching/useRoster';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
+import { WeeklyPlansLink } from '../weeklyPlans/WeeklyPlansLink';
 import { EmptyRoster } from './EmptyRoster';
 import { formatAdherence, getAdherenceTone } from './needLabels';
 import {
@@ -115,6 +116,7 @@ export function RosterList({ coachId, header }: RosterListProps) {
                 tone={getAdherenceTone(summary.meanAdherencePercent)}
               />
             </Row>
+            <WeeklyPlansLink coachId={coachId} />
             <SearchField
               label={`Search ${formatCount(summary.memberCount, 'member')}`}
               value={searchText}

@@ -36,9 +36,13 @@ interface MealPlanCardProps {
 }
 
 /** The coach's view of one week of a member's meals: draft, review, edit and publish. */
-export function MealPlanCard({ memberId, firstName }: MealPlanCardProps) {
+export function MealPlanCard({
+  memberId,
+  firstName,
+  initialFrom,
+}: MealPlanCardProps & { initialFrom?: string }) {
   const navigation = useNavigation();
-  const [from, setFrom] = useState<string>();
+  const [from, setFrom] = useState(initialFrom);
   const query = useMealPlanWeek(memberId, from);
   const week = query.data;
   const shownFrom = from ?? week?.from;

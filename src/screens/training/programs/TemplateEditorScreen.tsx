@@ -24,6 +24,7 @@ import {
   useSaveProgramTemplate,
 } from '../../../hooks/training/useProgramTemplates';
 import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { SuccessorField } from './SuccessorField';
 import {
   createTemplateFormValues,
   describeTemplateFields,
@@ -85,8 +86,13 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
     navigation.goBack();
   }
 
-  function saveTemplate({ days, ...fields }: TemplateFormValues) {
-    const body = { ...fields, days: listContentIds(days), version: conflict.base?.version };
+  function saveTemplate({ days, successor, ...fields }: TemplateFormValues) {
+    const body = {
+      ...fields,
+      successorId: successor?.id ?? null,
+      days: listContentIds(days),
+      version: conflict.base?.version,
+    };
     save.mutate(
       { path: { templateId }, body },
       { onSuccess: () => closeEditor('Program saved'), onError: conflict.handleSaveError },
@@ -125,6 +131,13 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
         label="Who it suits (optional)"
         maxLength={zProgramTemplateInput.shape.description.maxLength ?? undefined}
         multiline
+      />
+      <Controller
+        control={control}
+        name="successor"
+        render={({ field }) => (
+          <SuccessorField templateId={templateId} value={field.value} onChange={field.onChange} />
+        )}
       />
       <Controller
         control={control}

@@ -9,6 +9,7 @@ import type { DayItem } from './EditableDay';
 export const templateFormSchema = z.object({
   title: z.string().trim().min(1, 'Give it a name.'),
   description: z.string(),
+  successor: z.custom<ProgramTemplate['successor']>(),
   days: z.custom<DayItem[][]>(),
 });
 
@@ -18,6 +19,7 @@ export function createTemplateFormValues(template?: ProgramTemplate): TemplateFo
   return {
     title: template?.title ?? '',
     description: template?.description ?? '',
+    successor: template?.successor ?? null,
     days: template?.days ?? Array.from({ length: daysInWeek }, () => []),
   };
 }
@@ -26,7 +28,13 @@ export function formatTemplateDay(dayIndex: number): string {
   return `Week ${Math.floor(dayIndex / daysInWeek) + 1} · Day ${(dayIndex % daysInWeek) + 1}`;
 }
 
-export function describeTemplateFields({ title, description, weekCount, days }: ProgramTemplate): FieldTexts {
+export function describeTemplateFields({
+  title,
+  description,
+  successor,
+  weekCount,
+  days,
+}: ProgramTemplate): FieldTexts {
   const dayEntries = days.map((items, dayIndex) => [
     formatTemplateDay(dayIndex),
     items.map((item) => item.title).join(', '),
@@ -34,6 +42,7 @@ export function describeTemplateFields({ title, description, weekCount, days }: 
   return {
     Name: title,
     'Who it suits': description,
+    'Followed by': successor?.title ?? '',
     Weeks: String(weekCount),
     ...Object.fromEntries(dayEntries),
   };
