@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
+import { draftWeeklyPlanJob } from '../../src/services/coaching/weeklyPlanDrafting.js';
 import { getMember } from '../../src/services/members.js';
 import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
 import { insertDailyFoodLogs, insertDailyWeighIns, insertMacroTarget } from '../factories/coaching.js';
@@ -23,6 +24,14 @@ export function createCoachingControls(context: DevContext): Router {
     );
     await insertDailyFoodLogs(context, id, { from: yesterday, to: yesterday }, 700);
     await insertDailyWeighIns(context, id, today, -0.3);
+    response.status(204).end();
+  });
+
+  /** Gives the member a 1,659 kcal target, and runs the nightly draft. */
+  router.post('/members/:memberId/weekly-draft', async (request, response) => {
+    const { memberId } = request.params;
+    await insertMacroTarget(context, memberId);
+    await draftWeeklyPlanJob.run(context, { memberId });
     response.status(204).end();
   });
 

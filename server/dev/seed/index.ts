@@ -15,6 +15,7 @@ import { type DemoPeople, seedPeople } from './people.js';
 import { seedProducts } from './products.js';
 import { seedProgress } from './progress.js';
 import { seedTraining } from './training.js';
+import { seedWeeklyPlans } from './weeklyPlans.js';
 
 export type DemoSeed = (context: DevContext & TransactionContext, people: DemoPeople) => Promise<void>;
 
@@ -32,6 +33,7 @@ const SEEDS = [
   seedMessages,
   seedCommunity,
   seedCheckIns,
+  seedWeeklyPlans,
   seedNotifications,
 ];
 

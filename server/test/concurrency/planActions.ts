@@ -110,6 +110,16 @@ export const PLAN_ACTIONS = {
     const version = (await getWeek(participants)).draft?.version;
     return prepareRequest(coach, 'post', `${member.path}/meal-plan/publication`, { version });
   },
+  draftWeeklyPlan: ({ coach, member }) =>
+    prepareRequest(coach, 'post', '/weekly-plans/drafts', { memberIds: [member.id] }),
+  async publishWeeklyPlan({ admin, coach, member, pick }) {
+    await admin.api.post('/weekly-plans/drafts').send({ memberIds: [member.id] });
+    const { plans } = await getBody(admin, '/weekly-plans', { coachId: coach.id });
+    const version = plans?.find((plan) => plan.member.id === member.id)?.version ?? 'absent';
+    return prepareRequest(pick([admin, coach]), 'post', '/weekly-plans/publications', {
+      plans: [{ memberId: member.id, version }],
+    });
+  },
   saveCookingPreferences: ({ member, pick }) =>
     prepareRequest(member, 'patch', `${member.path}/cooking-preferences`, { householdSize: pick([1, 4]) }),
   saveMealAdjustment: ({ member, pick, recipeIds }) =>

@@ -65,3 +65,25 @@ test('a stale save does not restore a deleted template', async () => {
 
   await saveTemplate(id, { version }).expect(404);
 });
+
+test('a save without successorId keeps the successor', async () => {
+  const successor = await createTemplate({ title: 'Level 2' });
+  const { id, version } = await createTemplate({ successorId: successor.id });
+
+  await saveTemplate(id, { version, title: 'Basics' }).expect(204);
+
+  expect((await getTemplate(id)).successor).toEqual({ id: successor.id, title: 'Level 2' });
+});
+
+test('deleting a successor clears the reference to it', async () => {
+  const successor = await createTemplate();
+  const { id } = await createTemplate({ successorId: successor.id });
+
+  await lead.api.delete(`/program-templates/${successor.id}`).expect(204);
+
+  expect((await getTemplate(id)).successor).toBeNull();
+});
+
+test('an unknown successorId is refused', async () => {
+  await saveTemplate(randomUUID(), { successorId: randomUUID() }).expect(404);
+});

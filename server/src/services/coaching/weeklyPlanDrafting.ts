@@ -23,14 +23,12 @@ import { calculateInputVersions, deriveWeeklyPlan } from './weeklyPlans.js';
 /** In the member's time zone. Two hours, since a clock change or a restart can skip one. */
 const DRAFTING_HOURS = [3, 4];
 
-/** Replaces the member's whole draft with a week from `startDate`. Requires the member lock. */
-export async function writeAutomaticDraft(
+/** Marks the member's draft as an automatic one from `startDate`, made from the current inputs. */
+export async function recordAutomaticDraft(
   transaction: TransactionContext,
   member: Member,
   startDate: LocalDate,
 ) {
-  await discardDraft(transaction, member.id);
-  await draftMealPlanWeek(transaction, member, startDate);
   const inputVersions = calculateInputVersions(
     getFirstRow(await listWeeklyPlanInputs(transaction, [member])),
   );
@@ -54,7 +52,9 @@ async function draftWeekIfNeeded(context: Context, memberId: string, requester?:
       const isDiscarded =
         inputs?.automaticDraft?.isEdited && inputs.automaticDraft.startDate === plan.meals.from;
       if (isDiscarded && !requester) return false;
-      await writeAutomaticDraft(transaction, member, plan.meals.from);
+      await discardDraft(transaction, memberId);
+      await draftMealPlanWeek(transaction, member, plan.meals.from);
+      await recordAutomaticDraft(transaction, member, plan.meals.from);
       return true;
     });
   } catch (error) {

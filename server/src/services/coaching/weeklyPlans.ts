@@ -1,7 +1,9 @@
-import { and, asc, eq, exists } from 'drizzle-orm';
+import { daysInWeek } from 'date-fns/constants';
+import { and, asc, eq, exists, gte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
+import { automaticDrafts } from '../../db/schema/weeklyPlans.js';
 import {
   type DraftInputVersions,
   getNextWeekStart,
@@ -15,12 +17,12 @@ import {
   listOffTargetBlockers,
   type PlanBlocker,
 } from '../../domain/coaching/weeklyPlans.js';
-import { type DateRange, findDateRange } from '../../domain/dates.js';
+import { addLocalDays, type DateRange, findDateRange, toLocalDate } from '../../domain/dates.js';
 import { isPossiblyPregnant } from '../../domain/lifeStage.js';
 import { scaleMacros } from '../../domain/nutrition/portions.js';
 import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
 import { isCoachedBy } from '../coverage.js';
-import { listMembers, personColumns, type User } from '../members.js';
+import { listMembers, personColumns, selectMemberStatus, type User } from '../members.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { calculateVersion } from '../versions.js';
 import { listWeeklyPlanInputs, type WeeklyPlanInputs } from './weeklyPlanInputs.js';
@@ -57,9 +59,10 @@ function listMealBlockers(inputs: WeeklyPlanInputs, week: DateRange, hasDraft: b
 
 /** Null unless the next week is due or already has an automatic draft. */
 function deriveMeals(inputs: WeeklyPlanInputs) {
-  const { member, automaticDraft, draftRows, today } = inputs;
+  const { member, automaticDraft, draftRows, lastMealDate, today } = inputs;
   const hasDraft = draftRows.some(({ date }) => date >= today);
-  const isPending = hasDraft && automaticDraft?.isEdited === false;
+  const isPending =
+    hasDraft && automaticDraft !== null && (!lastMealDate || automaticDraft.startDate > lastMealDate);
   if (!isPending && !(member.status === 'active' && isNextWeekDue(inputs))) return null;
 
   const isCurrent = isPending && automaticDraft.startDate >= today;
@@ -140,6 +143,17 @@ export function deriveWeeklyPlan(inputs: WeeklyPlanInputs) {
 
 export type WeeklyPlan = NonNullable<ReturnType<typeof deriveWeeklyPlan>>;
 
+/** Matches active members, and lapsed members who may still have an automatic draft. */
+function isPlannableMember({ db, clock }: Context) {
+  const status = selectMemberStatus(clock.now());
+  const earliestStartDate = addLocalDays(toLocalDate(clock.now(), 'UTC'), -daysInWeek);
+  const recentDraft = db
+    .select()
+    .from(automaticDrafts)
+    .where(and(eq(automaticDrafts.memberId, users.id), gte(automaticDrafts.startDate, earliestStartDate)));
+  return or(eq(status, 'active'), and(eq(status, 'lapsed'), exists(recentDraft)));
+}
+
 function listCoachesWithMembers({ db }: Context) {
   return db
     .select(personColumns)
@@ -155,11 +169,14 @@ function listCoachesWithMembers({ db }: Context) {
 export async function listWeeklyPlans(context: Context, staff: User, requestedCoachId?: string) {
   const coaches = isLeadOrAdmin(staff) ? await listCoachesWithMembers(context) : [];
   const coachId = requestedCoachId ?? (coaches.find(({ id }) => id === staff.id) ?? coaches[0] ?? staff).id;
-  const coachedMembers = await listMembers(
+  const members = await listMembers(
     context,
-    and(isCoachedBy(coachId, context.clock.now()), isVisibleToStaff(context, staff)),
+    and(
+      isCoachedBy(coachId, context.clock.now()),
+      isVisibleToStaff(context, staff),
+      isPlannableMember(context),
+    ),
   );
-  const members = coachedMembers.filter(({ status }) => status === 'active' || status === 'lapsed');
   const plans = (await listWeeklyPlanInputs(context, members))
     .flatMap((inputs) => deriveWeeklyPlan(inputs) ?? [])
     .sort((first, second) => nameCollator.compare(first.member.displayName, second.member.displayName));

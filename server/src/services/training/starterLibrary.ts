@@ -1,5 +1,5 @@
 import { subSeconds } from 'date-fns';
-import { inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { contentItems, programTemplateItems, programTemplates } from '../../db/schema/training.js';
 import { BREATHWORK } from '../../db/starterLibrary/breathwork.js';
@@ -35,7 +35,7 @@ export function loadStarterLibrary({ db, clock }: Pick<Context, 'db' | 'clock'>)
       addedItems.some(({ id }) => days.flat().includes(id)),
     );
 
-    let addedProgramCount = 0;
+    const addedPrograms = [];
     for (const [index, { id, ...program }] of programs.entries()) {
       const { fields, items } = toTemplateRows(id, program);
       const [addedTemplate] = await transaction
@@ -45,8 +45,13 @@ export function loadStarterLibrary({ db, clock }: Pick<Context, 'db' | 'clock'>)
         .returning();
       if (!addedTemplate) continue;
       await transaction.insert(programTemplateItems).values(items);
-      addedProgramCount += 1;
+      addedPrograms.push({ id, successorId: program.successorId });
     }
-    return { addedItemCount: addedItems.length, addedProgramCount };
+    // Set last, because a successor can be inserted after its predecessor. Staff may have deleted one.
+    for (const { id, successorId } of addedPrograms) {
+      if ((await transaction.$count(programTemplates, eq(programTemplates.id, successorId))) === 0) continue;
+      await transaction.update(programTemplates).set({ successorId }).where(eq(programTemplates.id, id));
+    }
+    return { addedItemCount: addedItems.length, addedProgramCount: addedPrograms.length };
   });
 }

@@ -55,3 +55,22 @@ test('the save after an edit conflict contains the changes of both editors', asy
     }),
   );
 });
+
+test('the chosen successor is saved', async () => {
+  mockApi('get', TEMPLATE_PATH, template);
+  const successor = { id: 'template-2', title: 'Level 2', description: '', weekCount: 4, workoutCount: 12 };
+  mockApi('get', '/program-templates', { items: [successor], nextCursor: null });
+  const requests = mockApi('put', TEMPLATE_PATH);
+  const { user } = await renderWithProviders(
+    <TemplateEditorScreen route={{ params: { templateId: template.id } }} />,
+    {
+      account: createStaff(),
+    },
+  );
+
+  await user.press(await screen.findByText('Followed by'));
+  await user.press(await screen.findByText('Level 2'));
+  await user.press(screen.getByRole('button', { name: 'Save program' }));
+
+  await waitFor(() => expect(requests[0]?.body.successorId).toBe('template-2'));
+});
