@@ -33,7 +33,8 @@ const UNEXPORTED_TABLES = {
     'check_in_reminders',
     'exercise_checkpoints',
     'streak_checkpoints',
-    'threads', 'weekly_plan_publications',
+    'threads',
+    'weekly_plan_publications',
   ],
   infrastructure: ['rate_limits', 'socket_io_attachments'],
   program: [

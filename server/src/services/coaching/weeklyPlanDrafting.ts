@@ -14,7 +14,7 @@ import { canAccessMember } from '../access.js';
 import { defineJob, enqueueJobs } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
 import { attachLocalDates } from '../memberBatch.js';
-import { findAccount, iterateMemberPages, type Member, selectMemberStatus, type User } from '../members.js';
+import { findAccount, type Member, processMemberPages, selectMemberStatus, type User } from '../members.js';
 import { discardDraft } from '../nutrition/mealPlanDrafts.js';
 import { draftMealPlanWeek } from '../nutrition/mealPlanGeneration.js';
 import { listWeeklyPlanInputs, selectLastMealDate } from './weeklyPlanInputs.js';
@@ -103,6 +103,14 @@ async function listDueMemberIds({ db, clock }: Context, members: Member[]): Prom
   });
 }
 
+async function queueDueDrafts(context: Context, members: Member[]): Promise<void> {
+  const entries = (await listDueMemberIds(context, members)).map((memberId) => ({
+    payload: { memberId },
+    jobKey: `draftWeeklyPlan:${memberId}`,
+  }));
+  await enqueueJobs(context, draftWeeklyPlanJob, entries);
+}
+
 /** Queues a draft for each active member whose next week is due, at night in that member's time zone. */
 export const queueWeeklyDraftsJob = defineJob({
   name: 'queueWeeklyDrafts',
@@ -113,12 +121,6 @@ export const queueWeeklyDraftsJob = defineJob({
       .map(({ timezone }) => timezone)
       .filter((timezone) => DRAFTING_HOURS.includes(getHours(now, { in: tz(timezone) })));
     const isCandidate = and(inArray(users.timezone, timezones), eq(selectMemberStatus(now), 'active'));
-    for await (const members of iterateMemberPages(context, isCandidate)) {
-      const entries = (await listDueMemberIds(context, members)).map((memberId) => ({
-        payload: { memberId },
-        jobKey: `draftWeeklyPlan:${memberId}`,
-      }));
-      await enqueueJobs(context, draftWeeklyPlanJob, entries);
-    }
+    await processMemberPages(context, isCandidate, queueDueDrafts);
   },
 });

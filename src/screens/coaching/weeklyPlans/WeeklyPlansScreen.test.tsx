@@ -43,7 +43,8 @@ function mockList(plans: WeeklyPlan[], overrides: Partial<WeeklyPlanList> = {}) 
   });
 }
 
-const renderList = () => renderWithProviders(<WeeklyPlansScreen route={{ params: undefined }} />, { account: createStaff() });
+const renderList = () =>
+  renderWithProviders(<WeeklyPlansScreen route={{ params: undefined }} />, { account: createStaff() });
 
 const replyWithOutcome =
   (outcome: string) =>
