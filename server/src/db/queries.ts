@@ -50,3 +50,8 @@ export function getFirstRow<Row>(rows: Row[]): Row {
   if (row === undefined) throw new Error('expected at least 1 row, received 0');
   return row;
 }
+
+/** The number of rows of a group that match `condition`. */
+export function countWhere(condition: SQL): SQL<number> {
+  return sql`count(*) filter (where ${condition})`.mapWith(Number);
+}

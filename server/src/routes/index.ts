@@ -26,6 +26,7 @@ import { habitEntryRoutes } from './habits/habitEntries.js';
 import { habitSettingsRoutes } from './habits/habitSettings.js';
 import { measurementRoutes } from './habits/measurements.js';
 import { healthRoutes } from './health.js';
+import { insightRoutes } from './insights/insights.js';
 import { fileRoutes } from './media/files.js';
 import { submissionRoutes } from './media/submissions.js';
 import { threadRoutes } from './messages/threads.js';
@@ -62,6 +63,7 @@ export const routes = [
   ...absenceRoutes,
   ...invitationRoutes,
   ...membershipRoutes,
+  ...insightRoutes,
   ...organizationRoutes,
   ...teamRoutes,
   ...purchaseRoutes,

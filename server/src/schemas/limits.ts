@@ -11,6 +11,7 @@ import { MAX_ACTIVE_CUSTOM_HABITS } from '../domain/habits/customHabits.js';
 import { HABIT_TYPES, WATER_GOAL_TOLERANCE_ML } from '../domain/habits/habits.js';
 import { PLAUSIBLE_CHANGE } from '../domain/habits/weightOutliers.js';
 import { DAILY_POINT_COUNT, MIN_FIT_SPAN_DAYS } from '../domain/habits/weightTrend.js';
+import { ACTIVITY_DAY_COUNT, FUNNEL_DAY_COUNT, MIN_RANKED_PLAN_COUNT } from '../domain/insights/insights.js';
 import {
   MAX_FORM_CHECK_BYTES,
   MAX_IMAGE_BYTES,
@@ -121,6 +122,9 @@ const PUBLISHED_LIMITS = {
 
   // Other areas
   MAX_ABSENCE_DAYS,
+  ACTIVITY_DAY_COUNT,
+  FUNNEL_DAY_COUNT,
+  MIN_RANKED_PLAN_COUNT,
   MAX_COHORT_CAPACITY,
   MAX_ERROR_FRAME_COUNT,
   MAX_PINNED_POSTS_PER_TOPIC,

@@ -47,11 +47,16 @@ export const messages = pgTable(
     /** Strictly increasing within a thread. */
     sentAt: createTimestampColumn().notNull(),
     readAt: createTimestampColumn(),
+    /** Set on a reply that answered the thread: the `waitingSince` that it ended. */
+    askedAt: createTimestampColumn(),
   },
   (table) => [
     index().on(table.memberId, table.sentAt, table.id),
     index('messages_unread_index').on(table.memberId).where(isNull(table.readAt)),
     index().on(table.senderId),
+    index()
+      .on(table.askedAt)
+      .where(sql`${table.askedAt} is not null`),
     index()
       .on(table.imageId)
       .where(sql`${table.imageId} is not null`),

@@ -38,7 +38,7 @@ async function lockThread({ db, clock }: TransactionContext, memberId: string) {
       .onConflictDoUpdate({ target: threads.memberId, set: { memberId } })
       .returning(),
   );
-  return { sentAt: max([now, addMilliseconds(lastMessageAt, 1)]), isWaiting: waitingSince !== null };
+  return { sentAt: max([now, addMilliseconds(lastMessageAt, 1)]), waitingSince };
 }
 
 async function emitMessage(context: Context, member: Member, event: MessageWithCounts): Promise<void> {
@@ -62,14 +62,16 @@ export async function storeMessage(
   member: Member,
   { id, body, imageId, seenUntil }: NewMessage,
 ): Promise<MessageWithCounts> {
-  const { sentAt, isWaiting } = await lockThread(transaction, member.id);
+  const { sentAt, waitingSince } = await lockThread(transaction, member.id);
   const isFromMember = sender.id === member.id;
+  const isAnswer = waitingSince !== null && !isFromMember && isResponder(sender.id, member);
+  const askedAt = isAnswer && waitingSince <= (seenUntil ?? sentAt) ? waitingSince : null;
   const image = imageId
     ? await attachMedia(transaction, imageId, { kind: 'message_image', memberId: member.id })
     : null;
   const [row] = await transaction.db
     .insert(messages)
-    .values({ id, body, imageId, sentAt, isFromMember, memberId: member.id, senderId: sender.id })
+    .values({ id, body, imageId, sentAt, askedAt, isFromMember, memberId: member.id, senderId: sender.id })
     .onConflictDoNothing()
     .returning();
   if (!row) {
@@ -79,9 +81,7 @@ export async function storeMessage(
     }
     throw new Problem('message_id_conflict', `message id ${id} belongs to another sender or thread`);
   }
-  if (isWaiting && !isFromMember && isResponder(sender.id, member)) {
-    await recordAnswer(transaction, member, seenUntil ?? sentAt);
-  }
+  if (isAnswer) await recordAnswer(transaction, member, seenUntil ?? sentAt);
   const counts = getFirstRow(
     await transaction.db
       .update(threads)

@@ -8,7 +8,8 @@ import type { RateLimit } from '../../adapters/rateLimiter.js';
 import type { Context } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { getFileName } from '../../domain/media/media.js';
-import { formatCsv, generateTableCsv } from './exportCsv.js';
+import { formatCsv } from '../csv.js';
+import { generateTableCsv } from './exportCsv.js';
 import { EXPORTED_TABLES, isExportedMedia } from './exportedTables.js';
 
 const EXPORT_LIMIT: RateLimit = { name: 'accountExport', maxAttempts: 10, windowSeconds: 3600 };

@@ -1,25 +1,14 @@
-import { stringify } from 'csv-stringify/sync';
 import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 import { getTableConfig, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { calculateKcal, type Macros } from '../../domain/nutrition/macros.js';
+import { formatCsv } from '../csv.js';
 import type { ExportedTable } from './exportedTables.js';
 
 /** Bounds the memory of an export, whatever the number of rows. */
 const BATCH_ROW_COUNT = 200;
 
 type Row = Record<string, unknown>;
-
-export function formatCsv(rows: object[], columns: string[], { hasHeader }: { hasHeader: boolean }): string {
-  return stringify(rows, {
-    columns,
-    header: hasHeader,
-    // Spreadsheets need the byte order mark to read UTF-8.
-    bom: hasHeader,
-    escape_formulas: true,
-    cast: { boolean: String, date: (date) => date.toISOString() },
-  });
-}
 
 /** A unique sort key, by property name: the table's `date` or `createdAt` if it has one, then its primary key. */
 function listSortColumns(table: PgTable): [string, PgColumn][] {
