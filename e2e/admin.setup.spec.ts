@@ -108,7 +108,8 @@ test('an empty database becomes an organization whose active member trains from 
     await expect(memberPage.getByRole('progressbar', { name: 'Calories: 0 of 1,659 kcal' })).toBeVisible();
     await expect(memberPage.getByRole('checkbox', { name: /eaten/ })).toBeVisible();
     await expect(memberPage.getByText('Group coaching')).toBeVisible();
-    await adminPage.getByRole('tab', { name: 'Members' }).click();
+    await adminPage.getByRole('tab', { name: 'People' }).click();
+    await adminPage.getByRole('radio', { name: 'Members' }).click();
     await expect(adminPage.getByRole('button', { name: /Maya Thompson.*Active/ })).toBeVisible();
   });
 

@@ -60,7 +60,7 @@ test('removing a coach reassigns the member and cohort, and updates both open ap
   await page.getByRole('radio', { name: successor.displayName }).click();
   await page.getByRole('button', { name: 'Hand over and remove' }).click();
 
-  await expect(page.getByRole('tab', { name: 'Team' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Team' })).toBeVisible();
   await expect(memberPage.getByText(successor.displayName, { exact: true }).last()).toBeVisible();
   await expect(coachPage.getByText("You're no longer on the team.")).toBeVisible();
 });

@@ -131,6 +131,7 @@ test("a report reaches the lead's badge, and Hide clears the reporter's open scr
   await page.getByRole('button', { name: body }).click();
   await expect(page.getByLabel('Your reply')).toBeVisible();
   await manageTab.click();
+  await leadPage.getByRole('tab', { name: /Reports/ }).click();
   await leadPage.getByRole('button', { name: 'Hide' }).click();
   await expect(page.getByText("This post isn't available")).toBeVisible();
   await page.getByRole('button', { name: 'Go back' }).click();

@@ -10,11 +10,12 @@ test('the Manage tab', async ({ openDemo, capture }) => {
   await expect(page.getByText('Upcoming cohorts')).toBeVisible();
   await capture(page, 'program');
 
-  await page.getByRole('tab', { name: 'Members' }).click();
+  await page.getByRole('tab', { name: 'People' }).click();
+  await page.getByRole('radio', { name: 'Members' }).click();
   await expect(page.getByText('Paige Turner')).toBeVisible();
   await capture(page, 'members');
 
-  await page.getByRole('tab', { name: 'Team' }).click();
+  await page.getByRole('radio', { name: 'Team' }).click();
   await expect(page.getByText('Rosa Marquez')).toBeVisible();
   await capture(page, 'team');
 

@@ -141,8 +141,11 @@ export function formatRelativeTime(date: DateInput, now = new Date()): string {
 
 /** The time since a past timestamp: `1 min`, `19 h`, `3 days`. */
 export function formatElapsedTime(date: DateInput, now = new Date()): string {
-  const elapsedMinutes = Math.max(1, differenceInMinutes(now, parseInstant(date)));
-  if (elapsedMinutes < 60) return `${elapsedMinutes} min`;
+  return formatElapsedMinutes(differenceInMinutes(now, parseInstant(date)));
+}
+
+export function formatElapsedMinutes(elapsedMinutes: number): string {
+  if (elapsedMinutes < 60) return `${Math.max(1, elapsedMinutes)} min`;
   const elapsedHours = Math.floor(elapsedMinutes / 60);
   return elapsedHours < 48 ? `${elapsedHours} h` : `${Math.floor(elapsedHours / 24)} days`;
 }

@@ -70,10 +70,7 @@ export function listTargetRoutes(target: Target): TargetRoute[] {
     case 'post':
       return [{ kind: 'stack', name: 'Post', params: { postId: target.postId } }];
     case 'moderation':
-      return [
-        { kind: 'tab', name: 'Moderation' },
-        { kind: 'tab', name: 'Manage', params: { section: 'moderation' } },
-      ];
+      return [{ kind: 'tab', name: 'Manage', params: { section: 'moderation' } }];
     case 'roster':
       return [{ kind: 'tab', name: 'Roster' }];
     case 'weekly_plans':

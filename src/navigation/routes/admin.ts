@@ -6,15 +6,16 @@ import { JoinTeamScreen } from '../../screens/admin/JoinTeamScreen';
 import { ManageScreen } from '../../screens/admin/ManageScreen';
 import { MembershipScreen } from '../../screens/admin/MembershipScreen';
 import { TeamMemberScreen } from '../../screens/admin/TeamMemberScreen';
+import { LEAD_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
 
 export const adminRoutes = {
   Manage: defineTab({
     component: ManageScreen,
     title: 'Manage',
-    path: 'manage/:section(program|team|members|moderation)',
-    initialParams: { section: 'program' },
-    audiences: ['admin'],
+    path: 'manage/:section(insights|program|team|members|moderation)',
+    initialParams: { section: 'insights' },
+    audiences: LEAD_AUDIENCES,
     icon: 'shield-checkmark',
     order: 5,
     useBadgeCount: useFlaggedPostCount,

@@ -1,13 +1,11 @@
-import { useFlaggedPostCount } from '../../hooks/community/useModeration';
 import { GuidelinesScreen } from '../../screens/community/forum/GuidelinesScreen';
 import { EditPostScreen, NewPostScreen } from '../../screens/community/forum/PostEditorScreens';
 import { PostScreen } from '../../screens/community/forum/PostScreen';
 import { HeldTermsScreen } from '../../screens/community/moderation/HeldTermsScreen';
-import { ModerationSegment } from '../../screens/community/moderation/ModerationSegment';
 import { SuspensionsScreen } from '../../screens/community/moderation/SuspensionsScreen';
 import { TopicsScreen } from '../../screens/community/moderation/TopicsScreen';
 import { LEAD_AUDIENCES, STAFF_AUDIENCES } from '../audiences';
-import { defineScreen, defineTab } from '../defineRoute';
+import { defineScreen } from '../defineRoute';
 
 const FORUM_AUDIENCES = ['member', ...STAFF_AUDIENCES] as const;
 
@@ -30,16 +28,6 @@ export const communityRoutes = {
     title: 'Guidelines',
     path: 'community/guidelines',
     audiences: FORUM_AUDIENCES,
-  }),
-  // An admin has the same screen as a segment of the admin's Manage tab.
-  Moderation: defineTab({
-    component: ModerationSegment,
-    title: 'Manage',
-    path: 'manage/moderation',
-    audiences: ['lead'],
-    icon: 'shield-checkmark',
-    order: 5,
-    useBadgeCount: useFlaggedPostCount,
   }),
   ForumTopics: defineScreen({
     component: TopicsScreen,

@@ -10,6 +10,7 @@ import { communityRoutes } from './community';
 import { cycleRoutes } from './cycle';
 import { groupSessionsRoutes } from './groupSessions';
 import { habitsRoutes } from './habits';
+import { insightsRoutes } from './insights';
 import { mediaRoutes } from './media';
 import { messagesRoutes } from './messages';
 import { notificationsRoutes } from './notifications';
@@ -28,6 +29,7 @@ const ROUTES = {
   ...groupSessionsRoutes,
   ...habitsRoutes,
   ...cycleRoutes,
+  ...insightsRoutes,
   ...mediaRoutes,
   ...messagesRoutes,
   ...notificationsRoutes,

@@ -1,0 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { getCredentials } from '../../api/authSession';
+import {
+  getCurrentUser,
+  type ExportInsightMembersData,
+  type ExportInsightReportData,
+} from '../../api/generated';
+import {
+  getInsightsOptions,
+  listInsightMembersInfiniteOptions,
+} from '../../api/generated/@tanstack/react-query.gen';
+import { client } from '../../api/generated/client.gen';
+import { useServices } from '../../services/services';
+import { usePagedQuery } from '../usePagedQuery';
+
+/** The figures change slowly and are costly to count, so the screens share one response. */
+const STALE_TIME_MS = 5 * 60_000;
+
+export type MemberGroup = ExportInsightMembersData['query'];
+
+export type CsvExport = { fileName: string } & (
+  Pick<ExportInsightReportData, 'url' | 'query'> | Pick<ExportInsightMembersData, 'url' | 'query'>
+);
+
+export function useInsights() {
+  return useQuery({ ...getInsightsOptions(), staleTime: STALE_TIME_MS, subscribed: useIsFocused() });
+}
+
+export function useInsightMembers(query: MemberGroup) {
+  return usePagedQuery({ ...listInsightMembersInfiniteOptions({ query }), subscribed: useIsFocused() });
+}
+
+export function useShareCsv() {
+  const { apiUrl, fileSharer } = useServices();
+  return useMutation({
+    meta: { skipsInvalidation: true },
+    async mutationFn({ url, query, fileName }: CsvExport) {
+      // The native download bypasses the API client, which refreshes an expired access token.
+      await getCurrentUser({ throwOnError: true });
+      await fileSharer.shareDownload({
+        url: client.buildUrl({ baseUrl: apiUrl, url, query }),
+        headers: { Authorization: `Bearer ${getCredentials()?.accessToken}` },
+        fileName: `sorrel-${fileName}.csv`,
+        mimeType: 'text/csv',
+      });
+    },
+  });
+}
