@@ -7,6 +7,7 @@ import { seedCoaching } from './coaching.js';
 import { seedCommunity } from './community.js';
 import { seedCycle } from './cycle.js';
 import { seedHabits } from './habits.js';
+import { seedInsights } from './insights.js';
 import { seedMedia } from './media.js';
 import { seedMessages } from './messages.js';
 import { seedNotifications } from './notifications.js';
@@ -35,6 +36,7 @@ const SEEDS = [
   seedCheckIns,
   seedWeeklyPlans,
   seedNotifications,
+  seedInsights,
 ];
 
 /** Fills an empty database with a demo organization whose dates are relative to today. */
