@@ -58,7 +58,10 @@ test('a tile opens the members behind it', async () => {
 
   await user.press(await screen.findByText('not renewing'));
 
-  expect(onNavigate).toHaveBeenCalledWith('InsightMembers', expect.objectContaining({ query: { group: 'not_renewing' } }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    'InsightMembers',
+    expect.objectContaining({ query: { group: 'not_renewing' } }),
+  );
 });
 
 test('a failed request offers Retry', async () => {
@@ -72,7 +75,9 @@ test.each([
   ['2027-01', 'Not included: 2 paying members with no price on record.'],
   ['2026-11', 'Some payments up to November 2026 have no price on record, so those months show too little.'],
 ])('revenue names periods without a price that last until %s', async (month, expectedText) => {
-  await renderForLead(<RevenueReportScreen />, { revenue: { currencies: [], unpricedMonths: [{ month, memberCount: 2 }] } });
+  await renderForLead(<RevenueReportScreen />, {
+    revenue: { currencies: [], unpricedMonths: [{ month, memberCount: 2 }] },
+  });
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
@@ -82,7 +87,10 @@ test("a coach's row opens the members with a late reply", async () => {
 
   await user.press(await screen.findByText('3 of 5 questions · typically 13 h · 1 still waiting'));
 
-  expect(onNavigate).toHaveBeenCalledWith('InsightMembers', expect.objectContaining({ query: { group: 'late_reply', coachId: 'dana' } }));
+  expect(onNavigate).toHaveBeenCalledWith(
+    'InsightMembers',
+    expect.objectContaining({ query: { group: 'late_reply', coachId: 'dana' } }),
+  );
 });
 
 test('a failed export shows an error', async () => {

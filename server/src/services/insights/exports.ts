@@ -11,7 +11,7 @@ import { getSubscriptionInsights } from './insights.js';
 import { listGroupMembers } from './memberGroups.js';
 import { listCoachReplies } from './replies.js';
 
-const BATCH_ROW_COUNT = 1000;
+const BATCH_ROW_COUNT = 300;
 const MICROS_PER_UNIT = 1_000_000;
 
 const STEP_LABELS: Record<FunnelStep, string> = {

@@ -1,0 +1,33 @@
+import { subMinutes } from 'date-fns';
+import { expect, test } from 'vitest';
+import { sendMessage } from '../../src/services/messages/sending.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { context, clock, createCoachedMember, createStaff } = await startTestServer();
+const lead = await createStaff('lead');
+
+async function askQuestion() {
+  const { coach, member } = await createCoachedMember();
+  const createMessage = () => ({ id: crypto.randomUUID(), memberId: member.id, body: 'Hello' });
+  const { sentAt } = await sendMessage(context, member, member, createMessage());
+  clock.advance({ minutes: 10 });
+  const findReplies = async () => (await lead.api.get('/insights')).body.replies.find((row) => row.coach.id === coach.id);
+  return { coach, member, sentAt, reply: createMessage(), findReplies };
+}
+
+test('a reply that arrives twice counts once', async () => {
+  const { coach, member, reply, findReplies } = await askQuestion();
+
+  await sendMessage(context, coach, member, reply);
+  await sendMessage(context, coach, member, reply);
+
+  expect(await findReplies()).toMatchObject({ questionCount: 1, medianMinutes: 10 });
+});
+
+test('a queued message whose seenUntil precedes the question is no reply', async () => {
+  const { coach, member, sentAt, reply, findReplies } = await askQuestion();
+
+  await sendMessage(context, coach, member, { ...reply, seenUntil: subMinutes(sentAt, 1) });
+
+  expect(await findReplies()).toBeUndefined();
+});
