@@ -20,6 +20,7 @@ test('a shared log', async ({ openDemo, capture }) => {
 test('Today and the check-in', async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
   await page.getByRole('checkbox', { name: 'Period today' }).click();
+  await page.getByText('Period today?').evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await capture(page, 'today');
 
   const member = await signInAccount('maya@example.com');

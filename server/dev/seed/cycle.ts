@@ -1,13 +1,15 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { takeInsertedValues } from '../../src/db/queries.js';
 import { cycleDays, cycleLogs } from '../../src/db/schema/cycle.js';
 import { habitEntries } from '../../src/db/schema/habits.js';
 import { intakes } from '../../src/db/schema/members.js';
 import type { Symptom } from '../../src/domain/cycle/symptoms.js';
 import { addLocalDays } from '../../src/domain/dates.js';
+import { listWeighIns } from '../../src/services/habits/weighIns.js';
 import { getMemberToday } from '../../src/services/members.js';
+import { listLoggedDates } from './history.js';
 import type { DemoSeed } from './index.js';
 
-/** Both periods have weigh-ins on each side, which the weight pattern requires. */
 const PERIOD_START_DAYS_AGO = [34, 8];
 const SYMPTOMS_BY_PERIOD_DAY: Symptom[][] = [
   ['cramps', 'bloating'],
@@ -42,14 +44,20 @@ export const seedCycle: DemoSeed = async (context, { members }) => {
   const waterDates = startDates.flatMap((date) =>
     WATER_DAY_OFFSETS.map((offset) => addLocalDays(date, offset)),
   );
+  const weighIns = await listWeighIns(context, memberId);
+  // The pattern needs weigh-ins on both sides of each period, so a day without one repeats the previous weight.
+  const rows = listLoggedDates(context, members.maya).flatMap((date) => {
+    const weighIn = weighIns.findLast((other) => other.date <= date) ?? weighIns[0];
+    if (!weighIn) return [];
+    const value = Number((weighIn.weightKg + (waterDates.includes(date) ? WATER_KG : 0)).toFixed(1));
+    const updatedAt = new Date(`${date}T00:00:00Z`);
+    return { memberId, date, habitKey: 'weight_kg' as const, source: 'manual' as const, value, updatedAt };
+  });
   await db
-    .update(habitEntries)
-    .set({ value: sql`round((${habitEntries.value} + ${WATER_KG})::numeric, 1)` })
-    .where(
-      and(
-        eq(habitEntries.memberId, memberId),
-        eq(habitEntries.habitKey, 'weight_kg'),
-        inArray(habitEntries.date, waterDates),
-      ),
-    );
+    .insert(habitEntries)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [habitEntries.memberId, habitEntries.date, habitEntries.habitKey, habitEntries.source],
+      set: takeInsertedValues(['value']),
+    });
 };

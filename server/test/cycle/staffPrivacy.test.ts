@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { expect, test } from 'vitest';
 import { STAFF_ROLES } from '../../src/domain/enums.js';
@@ -57,7 +56,7 @@ async function walkClientEvents(connection, memberId) {
   return {
     'message:send': sent,
     'thread:join': await connection.joinThread(memberId),
-    'message:read': await connection.markRead({ id: sent.data?.id ?? randomUUID(), memberId }),
+    'message:read': await connection.markRead(sent.result),
   };
 }
 

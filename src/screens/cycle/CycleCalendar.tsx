@@ -40,7 +40,7 @@ export function CycleCalendar({ log, lastDate, selectedDate, onSelect }: CycleCa
         aria-checked={isSelected}
         disabled={isDisabled}
         onPress={() => onSelect(date)}
-        style={styles.target}
+        style={[styles.target, isDisabled && styles.disabled]}
       >
         <View style={[styles.day, isPeriod && styles.periodDay, isSelected && styles.selectedDay]}>
           <AppText variant="label" tone={isPeriod ? 'error' : 'default'} maxFontSizeMultiplier={1.2}>
@@ -71,6 +71,7 @@ export function CycleCalendar({ log, lastDate, selectedDate, onSelect }: CycleCa
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   target: { minHeight: layout.touchTarget, alignItems: 'center' },
+  disabled: { opacity: layout.disabledOpacity },
   day: {
     width: 36,
     height: 36,

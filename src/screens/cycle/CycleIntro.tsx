@@ -26,7 +26,7 @@ export function CycleIntro() {
       <RowGroup>
         <ListRow
           icon="analytics"
-          title="Water, not fat"
+          title="The scale, in context"
           subtitle="See how your weight moves around your period"
         />
         <ListRow

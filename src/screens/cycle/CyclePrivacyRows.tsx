@@ -6,7 +6,7 @@ function confirmSharing(): Promise<boolean> {
   return requestConfirmation({
     title: 'Share your log?',
     message:
-      "Your coach, anyone covering for her, and the program's leads and admins will see your period days and symptoms, past ones too. Your calories won't be cut for water weight. You can stop at any time.",
+      "Your coach, anyone covering for her, and the program's leads and admins will see your period days and symptoms, past ones too. Your weekly adjustment will allow for water weight. You can stop at any time.",
     confirmLabel: 'Share',
   });
 }

@@ -5,7 +5,7 @@ import { formatNumber } from '../../../utils/numbers';
 import { TargetCautions } from '../../nutrition/targets/TargetCautions';
 import { TargetFields } from '../../nutrition/targets/TargetFields';
 import type { TargetForm } from '../../nutrition/targets/targetForm';
-import { describeAdjustment } from './adjustmentText';
+import { describeAdjustment, describeEstimateRange } from './adjustmentText';
 
 export type TargetDecision = 'adjust' | 'keep';
 
@@ -18,7 +18,7 @@ interface AdjustmentCardProps {
 
 export function AdjustmentCard({ adjustment, form, decision, onDecide }: AdjustmentCardProps) {
   const { units } = useAccount();
-  const { currentTarget, proposal } = adjustment;
+  const { currentTarget, estimate, proposal } = adjustment;
   // The explanation already names the minimum.
   const cautions = proposal?.cautions.filter((caution) => caution !== 'raised_to_minimum') ?? [];
   const options = [
@@ -29,6 +29,11 @@ export function AdjustmentCard({ adjustment, form, decision, onDecide }: Adjustm
     <Card>
       <CardHeader title="Adjustment" />
       <AppText>{describeAdjustment(adjustment, units)}</AppText>
+      {estimate && (
+        <AppText variant="caption" tone="muted">
+          {describeEstimateRange(estimate.dayCount)}
+        </AppText>
+      )}
       <TargetCautions cautions={cautions} />
       <SegmentedControl options={options} value={decision} onChange={onDecide} />
       {decision === 'adjust' && <TargetFields form={form} />}

@@ -16,7 +16,13 @@ import { CheckInReviewScreen } from './CheckInReviewScreen';
 const PROPOSED_TARGET = { kcal: 1683, proteinG: 140, carbsG: 176, fatG: 47 };
 const ADJUSTMENT = {
   currentTarget: createMacroTarget(),
-  estimate: { expenditureKcal: 1980, meanIntakeKcal: 1650, weeklyRateKg: -0.3, confirmedDayCount: 13 },
+  estimate: {
+    expenditureKcal: 1980,
+    meanIntakeKcal: 1650,
+    weeklyRateKg: -0.3,
+    confirmedDayCount: 13,
+    dayCount: 21,
+  },
   missing: null,
   implausibility: null,
   proposal: { target: PROPOSED_TARGET, goalFactor: 0.85, goalKcal: 1683, limit: null, cautions: [] },

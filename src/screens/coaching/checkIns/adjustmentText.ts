@@ -1,7 +1,12 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import type { UnitSystem, WeeklyAdjustment } from '../../../api/generated';
 import { LIMITS } from '../../../utils/limits';
 import { formatCount, formatNumber, roundNumber } from '../../../utils/numbers';
 import { convertFromMetric, formatWeight } from '../../../utils/units';
+
+/** In simulation, the median error is under 100 kcal from this many weeks on. */
+const SETTLED_WEEK_COUNT = 5;
 
 function describeWeightChange(weeklyRateKg: number, units: UnitSystem): string {
   if (roundNumber(convertFromMetric('weight', weeklyRateKg, units), 1) === 0) return 'held her weight';
@@ -66,4 +71,11 @@ export function describeAdjustment(
   if (implausibility) return `${facts}. ${IMPLAUSIBILITY_TEXTS[implausibility]}`;
   const explanation = `${facts}, so she burns about ${formatNumber(expenditureKcal)}.`;
   return proposal ? `${explanation} ${describeProposal(proposal)}` : explanation;
+}
+
+export function describeEstimateRange(dayCount: number): string {
+  const weekCount = dayCount / daysInWeek;
+  return weekCount < SETTLED_WEEK_COUNT
+    ? `From only ${weekCount} weeks of logs, so it is rough: a few days of water can move it a lot.`
+    : `From her last ${weekCount} weeks of logs.`;
 }

@@ -22,3 +22,16 @@ test('names a recent outlier and omits an old one', async () => {
   const expectedText = `Left out as unusual: 31.8 kg on ${formatShortDate(today)}.`;
   expect(await screen.findByText(expectedText, { exact: false })).toBeOnTheScreen();
 });
+
+test('tells the member the weight pattern around a period', async () => {
+  mockApi('get', '/members/:memberId/weight-trend', {
+    points: [],
+    weeklyRateKg: null,
+    outliers: [],
+    cycle: { days: [], weightPattern: { changeKg: 0.62, periodCount: 3 } },
+  });
+
+  await renderWithProviders(<WeightTrendCard memberId={MEMBER_ID} />);
+
+  expect(await screen.findByText(/^Your weight usually runs 0.6 kg higher/)).toBeOnTheScreen();
+});
