@@ -35,7 +35,7 @@ test('a period logged offline survives a restart and syncs', async ({ openApp })
 
   await page.getByRole('checkbox', { name: 'Period day' }).click();
   await page.getByRole('checkbox', { name: 'Cramps' }).click();
-  await expect(page.getByText("You're offline. 2 logs will sync later.")).toBeVisible();
+  await expect(page.getByRole('button', { name: /2 logs will sync later/ })).toBeVisible();
   await restartApp(page);
   await expect(page.getByRole('checkbox', { name: 'Period day' })).toBeChecked();
   await setOffline(page, false);
