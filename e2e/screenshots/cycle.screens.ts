@@ -11,7 +11,8 @@ test('a shared log', async ({ openDemo, capture }) => {
   await capture(page, 'log');
   await setOffline(page, true);
   await page.getByRole('switch', { name: 'Share with my coach' }).click();
-  await page.getByText(/predict fertility/).scrollIntoViewIfNeeded();
+  await page.getByRole('alert').waitFor();
+  await page.getByText(/predict fertility/).evaluate((note) => note.scrollIntoView());
   await capture(page, 'privacy-offline');
   await page.getByRole('button', { name: 'Erase and turn off' }).click();
   await capture(page, 'erase');

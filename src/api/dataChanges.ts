@@ -27,6 +27,7 @@ export const CYCLE_DERIVED_OPERATIONS: OperationId[] = [
   'getCheckIn',
   'getCheckInForm',
   'getWeeklyAdjustment',
+  'getOwnExpenditure',
 ];
 
 const TOPIC_RULES: Record<Topic, TopicRule> = {

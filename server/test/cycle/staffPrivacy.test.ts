@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { STAFF_ROLES } from '../../src/domain/enums.js';
 import { clientEvents } from '../../src/realtime/events.js';
@@ -8,7 +9,7 @@ import { callOperation, createSampleRequest } from '../support/operations.js';
 import { startTestServer } from '../support/testServer.js';
 import { eraseLog, insertWaterHistory, logPeriods, saveDay, saveSharing, submitCheckIn } from './fixtures.js';
 
-const { url, context, createMember, createStaff, deleteAllAccounts, signInUser } = await startTestServer();
+const { url, context, createMember, createStaff, db, signInUser } = await startTestServer();
 
 const WALK_TIMEOUT_MS = 120_000;
 const STAFF_ROUTES = routes.filter(({ access }) => access !== 'public' && access.staffRoles.length > 0);
@@ -17,8 +18,15 @@ const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 /** Values that are random, or hashed from random ids, and so differ between two organizations. */
 const RANDOM_KEY_PATTERN = /version$|token$/i;
 
+/** A walk also writes rows that belong to no account, such as the starter programs. */
+async function truncateAllTables() {
+  const { rows } = await db.execute(sql`select tablename from pg_tables where schemaname = 'public'`);
+  const tables = rows.map(({ tablename }) => sql.identifier(String(tablename)));
+  await db.execute(sql`truncate ${sql.join(tables, sql`, `)}`);
+}
+
 async function createOrganization() {
-  await deleteAllAccounts();
+  await truncateAllTables();
   const staff = [];
   for (const role of STAFF_ROLES)
     staff.push(await createStaff(role, { displayName: role, email: `${role}@example.com` }));

@@ -13,5 +13,5 @@ export const cycleDayKind: LogKind<SavedCycleDay> = {
       return { log: { ...state.log, days: replaceRow(state.log.days, (other) => other.date === date, day) } };
     },
   },
-  invalidates: ['getWeightTrend'],
+  invalidates: ['getWeightTrend', 'getOwnExpenditure'],
 };

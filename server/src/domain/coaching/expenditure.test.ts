@@ -38,7 +38,7 @@ describe('estimateExpenditure', () => {
 });
 
 /** Daily weigh-ins at an expenditure of 1,980 kcal, plus `getExtraKg(daysAgo)`. */
-function createDailyWeighIns(getExtraKg = (_daysAgo) => 0) {
+function createDailyWeighIns(getExtraKg: (daysAgo: number) => number = () => 0) {
   return createWeighIns(Array.from({ length: 70 }, (_, index) => 69 - index)).map((weighIn, index) => ({
     ...weighIn,
     weightKg: weighIn.weightKg + getExtraKg(69 - index),
