@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMinutes } from 'date-fns';
 import {
   customHabits,
   habitEntries,
@@ -75,7 +76,9 @@ async function seedCustomHabits(context: Parameters<DemoSeed>[0], member: DemoMe
   const now = clock.now();
   const today = getMemberToday(context, member);
   const effectiveFrom = addLocalDays(today, -20);
-  for (const { dailyGoal, weekdays: demoWeekdays, ...habit } of DEMO_CUSTOM_HABITS) {
+  for (const [index, { dailyGoal, weekdays: demoWeekdays, ...habit }] of DEMO_CUSTOM_HABITS.entries()) {
+    // Habits are listed by `createdAt`.
+    const createdAt = addMinutes(new Date(effectiveFrom), index);
     const habitKey = randomUUID();
     const weekdays: number[] = [...demoWeekdays];
     const entries = listLoggedDates(context, member)
@@ -87,7 +90,7 @@ async function seedCustomHabits(context: Parameters<DemoSeed>[0], member: DemoMe
         value: Math.round(dailyGoal * (0.4 + drawNumber(member.email, date, habit.title))),
       }))
       .filter(({ value }) => value > 0);
-    await db.insert(customHabits).values({ ...habit, id: habitKey, memberId, createdAt: now });
+    await db.insert(customHabits).values({ ...habit, id: habitKey, memberId, createdAt });
     await db.insert(habitGoals).values({ memberId, habitKey, dailyGoal, weekdays, effectiveFrom });
     await db
       .insert(habitEntries)
