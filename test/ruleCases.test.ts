@@ -1,5 +1,6 @@
 import barcodeCases from '../rule-cases/barcode.json';
 import calorieSumCases from '../rule-cases/calorieSum.json';
+import firstNameCases from '../rule-cases/firstName.json';
 import foodAmountCases from '../rule-cases/foodAmount.json';
 import macrosFitWeightCases from '../rule-cases/macrosFitWeight.json';
 import macrosMatchKcalCases from '../rule-cases/macrosMatchKcal.json';
@@ -22,6 +23,7 @@ import { isBetterSet } from '../src/utils/exerciseSets';
 import { findDayEntries, isGoalMet } from '../src/utils/habits';
 import { formatPortionAmount } from '../src/utils/ingredientAmounts';
 import { calculateKcal, doMacrosFitWeight, doMacrosMatchKcal, sumMacros } from '../src/utils/macros';
+import { fillFirstName } from '../src/utils/names';
 import { findWeightJump } from '../src/utils/weightJump';
 
 const date = '2027-01-11';
@@ -109,4 +111,8 @@ test.each(mealBatchCases)('meal batch: $title', ({ keepsDays, batchCandidates, m
 
   expect(batch).toEqual(expected.expectedIndexes.map((index) => batchCandidates[index]));
   expect(sumBatchServings(batch)).toBe(expected.expectedServings);
+});
+
+test.each(firstNameCases)('first name: $title', ({ template, displayName, expectedText }) => {
+  expect(fillFirstName(template, displayName)).toBe(expectedText);
 });

@@ -20,6 +20,7 @@ const ACCESS_TABLE = [
       'getProgressSummary',
       'getSchedule',
       'getResults',
+      'getSharedRecipe',
       'getThread',
       'getWeightEntries',
       'getWeightTrend',
@@ -72,6 +73,7 @@ const ACCESS_TABLE = [
   {
     expectedCallers: ['member'],
     operationIds: [
+      'dismissAnnouncement',
       'generateGroceryList',
       'getCheckInForm',
       'getTodaySummary',

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import barcodeCases from '../../rule-cases/barcode.json' with { type: 'json' };
 import calorieSumCases from '../../rule-cases/calorieSum.json' with { type: 'json' };
+import firstNameCases from '../../rule-cases/firstName.json' with { type: 'json' };
 import foodAmountCases from '../../rule-cases/foodAmount.json' with { type: 'json' };
 import macrosFitWeightCases from '../../rule-cases/macrosFitWeight.json' with { type: 'json' };
 import macrosMatchKcalCases from '../../rule-cases/macrosMatchKcal.json' with { type: 'json' };
@@ -23,6 +24,7 @@ import {
   includeAddition,
 } from '../src/domain/habits/waterTally.js';
 import { hasJump } from '../src/domain/habits/weightOutliers.js';
+import { fillFirstName } from '../src/domain/messages/firstName.js';
 import { createNameMatcher } from '../src/domain/nameSearch.js';
 import { parseFoodQuery } from '../src/domain/nutrition/foodSearch/amounts.js';
 import { normalizeBarcode } from '../src/domain/nutrition/foodSearch/barcodes.js';
@@ -115,4 +117,8 @@ test.each(mealBatchCases)('meal batch: $title', ({ keepsDays, batchCandidates, m
 
   expect(batch).toEqual(expected.expectedIndexes.map((index) => batchCandidates[index]));
   expect(sumBatchServings(batch)).toBe(expected.expectedServings);
+});
+
+test.each(firstNameCases)('first name: $title', ({ template, displayName, expectedText }) => {
+  expect(fillFirstName(template, displayName)).toBe(expectedText);
 });

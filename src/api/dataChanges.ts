@@ -31,6 +31,7 @@ export const CYCLE_DERIVED_OPERATIONS: OperationId[] = [
 ];
 
 const TOPIC_RULES: Record<Topic, TopicRule> = {
+  announcements: { operationIds: ['getTodaySummary', ...NOTIFICATION_OPERATIONS], maxJitterMs: 15_000 },
   broadcast: {
     operationIds: [...NOTIFICATION_OPERATIONS, 'getTodaySummary', 'listGroupSessions', 'getGroupSession'],
     maxJitterMs: 15_000,

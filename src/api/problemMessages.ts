@@ -9,6 +9,8 @@ export const HABIT_LIMIT_MESSAGE = `Up to ${LIMITS.MAX_ACTIVE_CUSTOM_HABITS} ext
 export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   already_staff: 'Someone on the team already uses this email address.',
   check_in_already_replied: 'This check-in already has a reply.',
+  broadcast_already_sent:
+    'Your first try did go out, before you changed it. Send again only if they should get both.',
   check_in_not_due: "Your next check-in isn't open yet.",
   coach_has_members: 'This account still coaches members. An admin can hand them over under Manage → Team.',
   code_expired: 'That code has expired. Ask for a new one.',

@@ -1,12 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { NewMessage } from '../api/generated';
+import type { MessageAttachment, NewMessage } from '../api/generated';
 import { sendSocketRequest } from '../api/socketRequests';
 import { getFileUploader, uploadFile } from '../api/uploads';
 import { createDurableQueue, type QueueContext } from './durableQueue';
 import { cacheMessage } from './messageCache';
 
-export interface QueuedMessage extends NewMessage {
+export interface QueuedMessage extends Omit<NewMessage, 'recipeId' | 'contentId'> {
+  attachment?: MessageAttachment;
   /** Set by staff, to label a refused message whose thread is no longer accessible. */
   memberName?: string;
 }
@@ -16,7 +17,7 @@ async function deletePhotoCopy({ imageId }: NewMessage): Promise<void> {
 }
 
 async function deliverMessage(
-  { memberName, ...message }: QueuedMessage,
+  { memberName, attachment, ...message }: QueuedMessage,
   { queryClient, signal }: QueueContext,
 ): Promise<void> {
   const { imageId, memberId } = message;
@@ -26,7 +27,10 @@ async function deliverMessage(
   }
   // After a sign-out, the socket can belong to another account.
   if (signal.aborted) return;
-  cacheMessage(queryClient, await sendSocketRequest('message:send', message));
+  const attachmentId = attachment && {
+    [attachment.kind === 'recipe' ? 'recipeId' : 'contentId']: attachment.id,
+  };
+  cacheMessage(queryClient, await sendSocketRequest('message:send', { ...message, ...attachmentId }));
   await deletePhotoCopy(message);
 }
 

@@ -17,6 +17,7 @@ export const PERSISTED_OPERATIONS: OperationId[] = [
   'listOwnFoods',
   'listRecentFoods',
   'listUpcomingRecipes',
+  'listSavedReplies',
 ];
 
 /** Persisted operations that never expire, because logging habits offline depends on them. */

@@ -22,6 +22,7 @@ export function createPost(overrides: Partial<ForumPost> = {}): ForumPost {
     createdAt: '2027-01-11T12:00:00.000Z',
     isEdited: false,
     isPinned: false,
+    isAnnouncement: false,
     likeCount: 2,
     replyCount: 0,
     isLiked: false,

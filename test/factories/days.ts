@@ -24,6 +24,7 @@ export function createTodaySummary(overrides: Partial<TodaySummary> = {}): Today
     onboarding: null,
     checkInPrompt: null,
     unreadMessageCount: 0,
+    announcements: [],
     unreadNotificationCount: 0,
     ...overrides,
   };

@@ -16,6 +16,8 @@ export function createMessage(overrides: Partial<Message> = {}): Message {
     isFromMember: false,
     body: 'Protein first.',
     image: null,
+    attachment: null,
+    isBroadcast: false,
     planUpdate: null,
     sentAt,
     readAt: sentAt,
@@ -30,7 +32,15 @@ export function createInboxThread(displayName: string, overrides: Partial<InboxT
     coach: COACH,
     waitingSince: null,
     unreadCount: 0,
-    lastMessage: { senderId: COACH_ID, isFromMember: false, planUpdate: null, body, sentAt },
+    lastMessage: {
+      senderId: COACH_ID,
+      isFromMember: false,
+      planUpdate: null,
+      recipeId: null,
+      contentId: null,
+      body,
+      sentAt,
+    },
     ...overrides,
   };
 }

@@ -5,7 +5,7 @@ import { addHeldTerm } from '../../src/services/community/heldTerms.js';
 import { setPostPin } from '../../src/services/community/pins.js';
 import { savePost } from '../../src/services/community/posts.js';
 import { reportPost, setPostLike } from '../../src/services/community/reactions.js';
-import { insertTopic } from '../factories/community.js';
+import { insertAnnouncement, insertTopic } from '../factories/community.js';
 import { createPastContext, drawNumber } from './history.js';
 import type { DemoSeed } from './index.js';
 import type { DemoPeople } from './people.js';
@@ -28,11 +28,19 @@ interface DemoPost {
   hoursAgo: number;
   body: string;
   isPinned?: boolean;
+  isAnnouncement?: boolean;
   replies?: [author: PersonKey, body: string][];
   reports?: [reporter: PersonKey, reason: ReportReason, details?: string][];
 }
 
 const POSTS: DemoPost[] = [
+  {
+    topic: 'news',
+    author: 'rosa',
+    hoursAgo: 50,
+    isAnnouncement: true,
+    body: 'New in the Library: short Pilates sessions for the days when ten minutes is all you have. Tell us what you think!',
+  },
   {
     topic: 'news',
     author: 'rosa',
@@ -118,7 +126,16 @@ export const seedCommunity: DemoSeed = async (context, { members, staff, members
   for (const [key, topic] of Object.entries(TOPICS)) topicIds.set(key, await insertTopic(context, topic));
   for (const term of HELD_TERMS) await addHeldTerm(context, term);
 
-  for (const { topic, author, hoursAgo, body, isPinned, replies = [], reports = [] } of POSTS) {
+  for (const {
+    topic,
+    author,
+    hoursAgo,
+    body,
+    isPinned,
+    isAnnouncement,
+    replies = [],
+    reports = [],
+  } of POSTS) {
     const createContext = (hoursLater: number) =>
       createPastContext(context, subHours(context.clock.now(), hoursAgo - hoursLater));
     const topicId = topicIds.get(topic) ?? '';
@@ -127,6 +144,7 @@ export const seedCommunity: DemoSeed = async (context, { members, staff, members
       parentId: null,
       body,
     });
+    if (isAnnouncement) await insertAnnouncement(context, post.id, membersWithHistory);
     if (isPinned) await setPostPin(context, staff.rosa, post.id, true);
     for (const [index, [replyAuthor, replyBody]] of replies.entries()) {
       await savePost(createContext(index + 1), people[replyAuthor], randomUUID(), {

@@ -5,6 +5,7 @@ import type { TransactionContext } from '../../src/context.js';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
 import type { Member, User } from '../../src/services/members.js';
 import { recordRead } from '../../src/services/messages/receipts.js';
+import { saveSavedReply } from '../../src/services/messages/savedReplies.js';
 import { postPlanUpdate, storeMessage } from '../../src/services/messages/sending.js';
 import { seedGroupSessions } from './groupSessions.js';
 import { createPastContext } from './history.js';
@@ -97,6 +98,25 @@ const DEMO_THREADS: Partial<Record<keyof DemoPeople['members'], DemoThread>> = {
   },
 };
 
+const SAVED_REPLIES = [
+  {
+    title: 'Eating out',
+    body: "Enjoy it, {name}! Pick your protein first, add something green, and don't skip meals to save up for it.",
+  },
+  {
+    title: 'Great week',
+    body: "What a week, {name}. You showed up again and again, and it's starting to show.",
+  },
+  {
+    title: 'More protein',
+    body: 'Good question, {name}. A shake a day is fine. Greek yogurt, tofu and lentils are easy wins too.',
+  },
+  {
+    title: 'Quiet lately',
+    body: "Hi {name}, just checking in. How's your week? One small thing today is plenty.",
+  },
+];
+
 async function seedThread(
   context: TransactionContext,
   member: Member,
@@ -138,5 +158,6 @@ export const seedMessages: DemoSeed = async (context, people) => {
       thread,
     );
   }
+  for (const reply of SAVED_REPLIES) await saveSavedReply(context, dana.id, randomUUID(), reply);
   await seedGroupSessions(context, people);
 };

@@ -10,12 +10,15 @@ import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snap
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
 import { draftWeeklyPlanJob, queueWeeklyDraftsJob } from '../services/coaching/weeklyPlanDrafting.js';
 import { announceWeeklyDraftsJob } from '../services/coaching/weeklyPlanNotices.js';
+import { deliverAnnouncementJob } from '../services/community/announcements.js';
 import { broadcastSessionNoticeJob, remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
 import { cleanUpMediaJob } from '../services/media/cleanup.js';
 import { deleteStoredFilesJob } from '../services/media/deletion.js';
+import { deliverBroadcastJob } from '../services/messages/broadcasts.js';
+import { alertOfWaitingThreadsJob } from '../services/messages/replyAlerts.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
 import { notifyUnreadMessageJob } from '../services/messages/unreadNotifications.js';
 import {
@@ -40,6 +43,7 @@ export const mailJobs: Job[] = [
 
 export const generalJobs: Job[] = [
   acknowledgePurchaseJob,
+  alertOfWaitingThreadsJob,
   announceCoverageJob,
   announceWeeklyDraftsJob,
   broadcastSessionNoticeJob,
@@ -48,6 +52,8 @@ export const generalJobs: Job[] = [
   deleteExpiredCredentialsJob,
   deleteExpiredInvitationsJob,
   deleteStoredFilesJob,
+  deliverAnnouncementJob,
+  deliverBroadcastJob,
   deliverNotificationsJob,
   draftWeeklyPlanJob,
   emitAccountChangeJob,

@@ -58,6 +58,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   media_url_expired: 403,
   member_not_subscribed: 409,
   message_id_conflict: 409,
+  broadcast_already_sent: 409,
   not_found: 404,
   own_post: 409,
   password_changed: 401,

@@ -29,6 +29,7 @@ import { healthRoutes } from './health.js';
 import { insightRoutes } from './insights/insights.js';
 import { fileRoutes } from './media/files.js';
 import { submissionRoutes } from './media/submissions.js';
+import { savedReplyRoutes } from './messages/savedReplies.js';
 import { threadRoutes } from './messages/threads.js';
 import { deviceTokenRoutes } from './notifications/deviceTokens.js';
 import { emailPageRoutes } from './notifications/emailPages.js';
@@ -44,6 +45,7 @@ import { mealRoutes } from './nutrition/meals.js';
 import { ownFoodRoutes } from './nutrition/ownFoods.js';
 import { recipePictureRoutes } from './nutrition/recipePictures.js';
 import { recipeRoutes } from './nutrition/recipes.js';
+import { sharedRecipeRoutes } from './nutrition/sharedRecipes.js';
 import { onboardingRoutes } from './onboarding/onboarding.js';
 import { accountSettingsRoutes } from './settings/accountSettings.js';
 import { deletionPageRoutes } from './settings/deletionPages.js';
@@ -89,6 +91,7 @@ export const routes = [
   ...fileRoutes,
   ...submissionRoutes,
   ...threadRoutes,
+  ...savedReplyRoutes,
   ...deviceTokenRoutes,
   ...emailPageRoutes,
   ...notificationRoutes,
@@ -102,6 +105,7 @@ export const routes = [
   ...mealPlanRoutes,
   ...mealRoutes,
   ...recipeRoutes,
+  ...sharedRecipeRoutes,
   ...recipePictureRoutes,
   ...onboardingRoutes,
   ...accountSettingsRoutes,

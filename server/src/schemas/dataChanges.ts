@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 const dataTopicSchema = z
   .enum([
+    'announcements',
     'forum',
     'forumSettings',
     'moderation',

@@ -44,6 +44,8 @@ import { MAX_WEEKLY_PLAN_BATCH_SIZE } from './coaching/weeklyPlans.js';
 import { MAX_ERROR_FRAME_COUNT, MAX_SEARCH_LENGTH } from './common.js';
 import { MAX_SYNC_DAYS } from './habits/habits.js';
 import { MAX_COMMENT_COUNT, MAX_FORM_CHECK_NAME_LENGTH, MAX_SUBMISSION_NOTE_LENGTH } from './media/media.js';
+import { MAX_BROADCAST_RECIPIENT_COUNT } from './messages/broadcasts.js';
+import { MAX_SAVED_REPLY_COUNT } from './messages/savedReplies.js';
 import { MAX_INGREDIENT_COUNT, MAX_RECIPE_STEP_COUNT } from './nutrition/recipes.js';
 import { MAX_DISLIKE_COUNT } from './onboarding/onboarding.js';
 import { MAX_EXERCISE_COUNT } from './training/content.js';
@@ -92,6 +94,10 @@ const PUBLISHED_LIMITS = {
   MAX_SUBMISSION_NOTE_LENGTH,
   MAX_VIDEO_SECONDS,
   VIDEO_TOLERANCE_SECONDS,
+
+  // Messages
+  MAX_BROADCAST_RECIPIENT_COUNT,
+  MAX_SAVED_REPLY_COUNT,
 
   // Nutrition
   MACRO_WEIGHT_TOLERANCE_FACTOR: MACRO_WEIGHT_TOLERANCE.factor,

@@ -47,6 +47,26 @@ export const COMMUNICATION_ACTIONS = {
   sendMemberMessage: (participants) => prepareMessage(participants, participants.member),
   sendStaffMessage: (participants) =>
     prepareMessage(participants, participants.pick([participants.coach, participants.admin])),
+  sendBroadcast: ({ coach, member, otherMember }) =>
+    prepareRequest(coach, 'put', `/broadcasts/${randomUUID()}`, {
+      body: 'Hello {name}',
+      memberIds: [member.id, otherMember.id],
+    }),
+  saveSavedReply: ({ coach }) =>
+    prepareRequest(coach, 'put', `/me/saved-replies/${randomUUID()}`, {
+      title: 'Hello',
+      body: 'Hello {name}',
+    }),
+  publishAnnouncement: ({ admin, topicId }) =>
+    prepareRequest(admin, 'put', `/forum/posts/${randomUUID()}`, {
+      topicId,
+      parentId: null,
+      body: 'A new class starts on Monday.',
+      isAnnouncement: true,
+    }),
+  dismissAnnouncement: createPostAction(({ member }, _path, post) =>
+    prepareRequest(member, 'put', `${member.path}/announcements/${post.id}/dismissal`),
+  ),
   async readMessages(participants) {
     const { server, admin, coach, member, pick } = participants;
     await (

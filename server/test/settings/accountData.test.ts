@@ -26,7 +26,14 @@ const UNEXPORTED_TABLES = {
     'sessions',
     'staff_invitations',
   ],
-  staffOnly: ['absences', 'automatic_drafts', 'meal_plan_drafts', 'staff_notes'],
+  staffOnly: [
+    'absences',
+    'automatic_drafts',
+    'broadcasts',
+    'meal_plan_drafts',
+    'saved_replies',
+    'staff_notes',
+  ],
   derived: [
     'activity_email_claims',
     'announced_states',

@@ -9,6 +9,7 @@ import {
   getThreadOptions,
   listMessagesInfiniteOptions,
   markThreadAnsweredMutation,
+  sendBroadcastMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { useSocketStore } from '../../api/socket';
 import { sendSocketRequest } from '../../api/socketRequests';
@@ -47,6 +48,10 @@ export function useMarkThreadAnswered() {
     meta: { awaitedOperations: ['getThread'] },
     onError: showErrorToast,
   });
+}
+
+export function useSendBroadcast() {
+  return useMutation(sendBroadcastMutation());
 }
 
 /** While the thread is on screen and connected: fetches what it missed, and marks incoming messages read. */

@@ -1,6 +1,8 @@
 import { useMessageBadgeCount } from '../../hooks/messages/useInbox';
+import { BroadcastScreen } from '../../screens/messages/broadcast/BroadcastScreen';
 import { CoachThread } from '../../screens/messages/CoachThread';
 import { ConnectScreen } from '../../screens/messages/ConnectScreen';
+import { SavedRepliesScreen } from '../../screens/messages/savedReplies/SavedRepliesScreen';
 import { ThreadScreen } from '../../screens/messages/ThreadScreen';
 import { STAFF_AUDIENCES } from '../audiences';
 import { defineScreen, defineTab } from '../defineRoute';
@@ -24,6 +26,17 @@ export const messagesRoutes = {
     audiences: ['lapsed'],
     icon: 'chatbubbles',
     order: 5,
+  }),
+  SavedReplies: defineScreen({
+    component: SavedRepliesScreen,
+    title: 'Saved replies',
+    path: 'saved-replies',
+    audiences: STAFF_AUDIENCES,
+  }),
+  Broadcast: defineScreen({
+    component: BroadcastScreen,
+    title: 'Message members',
+    audiences: STAFF_AUDIENCES,
   }),
   Thread: defineScreen({
     component: ThreadScreen,

@@ -6,6 +6,7 @@ import { TargetsScreen } from '../../screens/nutrition/foodLog/TargetsScreen';
 import { MealOptionsScreen } from '../../screens/nutrition/mealPlanning/MealOptionsScreen';
 import { MealPlanDayScreen } from '../../screens/nutrition/mealPlanning/MealPlanDayScreen';
 import { MealDetailScreen } from '../../screens/nutrition/meals/MealDetailScreen';
+import { SharedRecipeScreen } from '../../screens/nutrition/meals/SharedRecipeScreen';
 import { MealsScreen } from '../../screens/nutrition/MealsScreen';
 import { OwnDishScreen } from '../../screens/nutrition/ownFoods/OwnDishScreen';
 import { OwnFoodScreen } from '../../screens/nutrition/ownFoods/OwnFoodScreen';
@@ -28,6 +29,12 @@ export const nutritionRoutes = {
     title: 'Meal',
     path: 'meals/:date/:slot',
     audiences: ['member'],
+  }),
+  SharedRecipe: defineScreen({
+    component: SharedRecipeScreen,
+    title: 'Recipe',
+    path: 'members/:memberId/recipes/:recipeId',
+    audiences: ['member', ...STAFF_AUDIENCES],
   }),
   AddFood: defineScreen({ component: AddFoodScreen, title: 'Add food', audiences: ['member'] }),
   ScanBarcode: defineScreen({ component: ScanBarcodeScreen, title: 'Scan a barcode', audiences: ['member'] }),

@@ -1,3 +1,4 @@
+import { announcementDismissalKind } from './announcement';
 import { cycleDayKind } from './cycleDay';
 import { eatenMealKind, foodLogKind } from './foodLog';
 import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
@@ -10,6 +11,7 @@ import { workoutLogKind } from './workoutLog';
 
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
 export const LOG_KINDS = {
+  announcementDismissal: announcementDismissalKind,
   cycleDay: cycleDayKind,
   eatenMeal: eatenMealKind,
   foodLog: foodLogKind,

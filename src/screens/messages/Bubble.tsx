@@ -15,13 +15,15 @@ interface BubbleProps {
   origin: MessageItem['origin'];
   body: string;
   photo?: ReactNode;
+  /** A card under the text. */
+  attachment?: ReactNode;
   senderName?: string | null;
   /** Rendered under the bubble. Its presence marks the end of a group. */
   caption?: ReactNode;
   isUnsent?: boolean;
 }
 
-export function Bubble({ origin, body, photo, senderName, caption, isUnsent }: BubbleProps) {
+export function Bubble({ origin, body, photo, attachment, senderName, caption, isUnsent }: BubbleProps) {
   const tone = origin === 'own' && !isUnsent ? 'onPrimary' : 'default';
   const side = origin === 'incoming' ? styles.left : styles.right;
   const tail = origin === 'incoming' ? styles.leftTail : styles.rightTail;
@@ -32,30 +34,33 @@ export function Bubble({ origin, body, photo, senderName, caption, isUnsent }: B
           {senderName}
         </AppText>
       ) : null}
-      <View
-        style={[styles.bubble, styles[isUnsent ? 'unsent' : origin], tail, photo ? styles.withPhoto : null]}
-      >
-        {photo}
-        {body ? (
-          <AppText selectable tone={tone} style={styles.body}>
-            {body.split(LINK_PATTERN).map((part, index) =>
-              index % 2 === 0 ? (
-                part
-              ) : (
-                <AppText
-                  key={index}
-                  role="link"
-                  tone={tone}
-                  style={styles.link}
-                  onPress={() => openURL(part)}
-                >
-                  {part}
-                </AppText>
-              ),
-            )}
-          </AppText>
-        ) : null}
-      </View>
+      {body || photo ? (
+        <View
+          style={[styles.bubble, styles[isUnsent ? 'unsent' : origin], tail, photo ? styles.withPhoto : null]}
+        >
+          {photo}
+          {body ? (
+            <AppText selectable tone={tone} style={styles.body}>
+              {body.split(LINK_PATTERN).map((part, index) =>
+                index % 2 === 0 ? (
+                  part
+                ) : (
+                  <AppText
+                    key={index}
+                    role="link"
+                    tone={tone}
+                    style={styles.link}
+                    onPress={() => openURL(part)}
+                  >
+                    {part}
+                  </AppText>
+                ),
+              )}
+            </AppText>
+          ) : null}
+        </View>
+      ) : null}
+      {attachment}
       {caption}
     </View>
   );

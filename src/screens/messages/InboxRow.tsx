@@ -13,12 +13,15 @@ import { PLAN_UPDATES } from './PlanUpdateCard';
 /** Lower than the 24-hour reply target, so that a thread is marked urgent before it is overdue. */
 const URGENT_WAIT_HOURS = 12;
 
-function formatPreview(
-  { body, planUpdate, senderId, isFromMember }: InboxThread['lastMessage'],
-  staffId: string,
-): string {
+function describeAttachment({ recipeId, contentId }: InboxThread['lastMessage']): string {
+  if (recipeId) return 'Recipe';
+  return contentId ? 'Workout' : 'Photo';
+}
+
+function formatPreview(message: InboxThread['lastMessage'], staffId: string): string {
+  const { body, planUpdate, senderId, isFromMember } = message;
   if (planUpdate) return PLAN_UPDATES[planUpdate.kind].title;
-  const text = body.replace(/\s+/g, ' ') || 'Photo';
+  const text = body.replace(/\s+/g, ' ') || describeAttachment(message);
   if (isFromMember) return text;
   return `${senderId === staffId ? 'You' : 'Team'}: ${text}`;
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Icon, Row, Touchable } from '../../components';
 import { colors, spacing } from '../../theme';
 import { SignedImage } from '../media/shared/SignedImage';
+import { AttachmentCard } from './attachments/AttachmentCard';
 import { Bubble, PHOTO_WIDTH } from './Bubble';
 import { PlanUpdateCard } from './PlanUpdateCard';
 import type { MessageItem } from './threadItems';
@@ -22,14 +23,15 @@ export const MessageRow = memo(function MessageRow({
   caption,
   onOpenPhoto,
 }: MessageRowProps) {
-  const { body, image, planUpdate, memberId } = message;
+  const { body, image, attachment, planUpdate, memberId } = message;
   if (planUpdate) return <PlanUpdateCard planUpdate={planUpdate} memberId={memberId} />;
   return (
     <Bubble
       origin={origin}
       body={body}
       senderName={senderName}
-      photo={(image || !body) && <Photo message={message} onOpenPhoto={onOpenPhoto} />}
+      photo={(image || (!body && !attachment)) && <Photo message={message} onOpenPhoto={onOpenPhoto} />}
+      attachment={attachment && <AttachmentCard attachment={attachment} memberId={memberId} />}
       caption={
         caption && (
           <AppText variant="small" tone="muted">

@@ -6,6 +6,7 @@ import { AppText, Button, Card, requestConfirmation, Row, SectionHeader, Stack }
 import { messageQueue } from '../../offline/messageQueue';
 import { radii } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
+import { AttachmentRow } from './attachments/AttachmentRow';
 import { LocalPhoto } from './LocalPhoto';
 import type { UnsentMessage } from './threadItems';
 
@@ -25,7 +26,7 @@ export function RefusedMessages({ entries }: { entries: UnsentMessage[] }) {
 }
 
 function RefusedMessageCard({ entry, problem }: { entry: UnsentMessage; problem: ApiProblem }) {
-  const { memberName = 'a member', body, imageId } = entry.payload;
+  const { memberName = 'a member', body, imageId, attachment } = entry.payload;
   const hasThreadMoved = problem.kind === 'refused' && problem.code === 'not_found';
 
   async function confirmMessageDiscard(): Promise<void> {
@@ -50,6 +51,7 @@ function RefusedMessageCard({ entry, problem }: { entry: UnsentMessage; problem:
       </Row>
       {imageId && <LocalPhoto imageId={imageId} style={styles.photo} />}
       {body ? <AppText selectable>{body}</AppText> : null}
+      {attachment && <AttachmentRow attachment={attachment} />}
       <Row gap="lg">
         <AppText variant="caption" tone="error" style={styles.fill}>
           {hasThreadMoved ? THREAD_MOVED_REASON : getProblemMessage(problem)}

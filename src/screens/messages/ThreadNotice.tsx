@@ -16,7 +16,7 @@ function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: str
   return otherCoachName && `${otherCoachName} is coaching her. You write under your own name.`;
 }
 
-/** Shows staff the responsible coach, and can mark as answered a thread that still waits after a lead's message. */
+/** Shows staff the responsible coach, and can mark as answered a thread that still waits after a lead's message or a broadcast. */
 export function ThreadNotice({ thread }: { thread: Thread }) {
   const { member, memberStatus, hasCoach, isWeightHidden, contact, waitingSince } = thread;
   const { id: staffId } = useAccount();
@@ -26,7 +26,9 @@ export function ThreadNotice({ thread }: { thread: Thread }) {
     hasCoach && contact && contact.id !== staffId ? getFirstName(contact.displayName) : null;
   const isLastFromTeammate = lastMessage?.isFromMember === false && lastMessage.sender?.id !== staffId;
   const canMarkAnswered =
-    waitingSince !== null && lastMessage && (otherCoachName !== null || isLastFromTeammate);
+    waitingSince !== null &&
+    lastMessage &&
+    (otherCoachName !== null || isLastFromTeammate || lastMessage.isBroadcast);
   const statusNotice =
     canMarkAnswered && memberStatus !== 'lapsed' ? null : getStatusNotice(thread, otherCoachName);
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff, MEMBER_ID } from '../../../test/factories/accounts';
+import { createMemberOverview } from '../../../test/factories/coaching';
 import { createMedia } from '../../../test/factories/media';
 import { COACH, createMessage, MEMBER } from '../../../test/factories/messages';
 import { emitServerEvent, fakeSocket } from '../../../test/fakeSocket';
@@ -29,6 +30,8 @@ async function renderWaitingThread(messages, account = createStaff()) {
     waitingSince: question.sentAt,
   });
   mockMessages(messages);
+  mockApi('get', '/members/:memberId/overview', createMemberOverview());
+  mockApi('get', '/me/saved-replies', []);
   fakeSocket.emitWithAck.mockResolvedValue({ result: { items: [], nextCursor: null } });
   const result = await renderWithProviders(<ThreadScreen route={{ params: { memberId: MEMBER_ID } }} />, {
     account,

@@ -9,6 +9,7 @@ import { Composer } from './Composer';
 import { RefusedMessages, THREAD_MOVED_REASON } from './RefusedMessages';
 import { ThreadNotice } from './ThreadNotice';
 import { ThreadView } from './ThreadView';
+import { WeekStrip } from './WeekStrip';
 
 /** A member's thread, for staff. */
 export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>) {
@@ -55,7 +56,14 @@ export function ThreadScreen({ route }: StaticScreenProps<{ memberId: string }>)
     <ThreadView
       key={memberId}
       memberId={memberId}
-      header={thread && <ThreadNotice thread={thread} />}
+      header={
+        thread && (
+          <>
+            {thread.memberStatus === 'active' && <WeekStrip memberId={memberId} />}
+            <ThreadNotice thread={thread} />
+          </>
+        )
+      }
       emptyState={
         <EmptyState
           icon="chatbubbles"

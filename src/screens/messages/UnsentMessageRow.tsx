@@ -4,13 +4,14 @@ import { getProblemMessage } from '../../api/problemMessages';
 import { AppText, Button, Row } from '../../components';
 import { messageQueue } from '../../offline/messageQueue';
 import { useIsOffline } from '../../stores/connectivity';
+import { AttachmentCard } from './attachments/AttachmentCard';
 import { Bubble, PHOTO_WIDTH } from './Bubble';
 import { LocalPhoto } from './LocalPhoto';
 import type { UnsentMessage } from './threadItems';
 
 export function UnsentMessageRow({ entry, isLast }: { entry: UnsentMessage; isLast: boolean }) {
   const isOffline = useIsOffline();
-  const { body, imageId } = entry.payload;
+  const { body, imageId, attachment, memberId } = entry.payload;
 
   const failureCaption = entry.problem && (
     <>
@@ -35,6 +36,7 @@ export function UnsentMessageRow({ entry, isLast }: { entry: UnsentMessage; isLa
       isUnsent
       body={body}
       photo={imageId && <LocalPhoto key={imageId} imageId={imageId} style={styles.photo} />}
+      attachment={attachment && <AttachmentCard attachment={attachment} memberId={memberId} />}
       caption={failureCaption ?? pendingCaption}
     />
   );

@@ -2,7 +2,7 @@ import type { ActivityLevel, ExperienceLevel, Goal, Intake, UnitSystem } from '.
 import { getOptionLabel, type Choice, type Option } from '../../components';
 import type { FieldTexts } from '../../utils/fieldChanges';
 import { formatHeight, formatWeight } from '../../utils/units';
-import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
+import { EXCLUSION_OPTIONS } from '../exclusionOptions';
 import { LIFE_STAGE_OPTIONS } from './lifeStageOptions';
 
 export const UNIT_OPTIONS: Option<UnitSystem>[] = [

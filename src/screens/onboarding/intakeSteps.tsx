@@ -7,7 +7,7 @@ import { useIsWeightHidden } from '../../hooks/useAccount';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getUnitLabel } from '../../utils/units';
 import { CookingPreferencesFields } from '../nutrition/cooking/CookingPreferencesFields';
-import { EXCLUSION_OPTIONS } from '../nutrition/shared/exclusionOptions';
+import { EXCLUSION_OPTIONS } from '../exclusionOptions';
 import { EMPTY_TRAINING_SETUP, TrainingSetupFields } from '../training/exercises/TrainingSetupFields';
 import { DislikeMatches } from './DislikeMatches';
 import {

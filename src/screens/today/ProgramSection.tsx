@@ -15,7 +15,7 @@ import {
 } from '../../components';
 import { isItemCompleted, setItemCompleted } from '../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../hooks/useAccount';
-import { ContentCover } from '../training/shared/ContentCover';
+import { ContentCover } from '../media/shared/ContentCover';
 import { describeContent } from '../training/shared/contentLabels';
 import { describeProgramWeek } from '../training/shared/scheduleLabels';
 import { UpNextCard } from './UpNextCard';

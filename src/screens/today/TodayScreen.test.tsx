@@ -175,3 +175,17 @@ test('loads again on Retry after an error', async () => {
 
   await waitFor(() => expect(screen.getByText('Macros')).toBeOnTheScreen());
 });
+
+test('dismissing an announcement shows the next one while the request fails', async () => {
+  const announcements = ['Newer', 'Older'].map((excerpt) => ({
+    postId: excerpt,
+    authorName: 'Rosa',
+    excerpt,
+  }));
+  const { user } = await renderToday({ summary: { announcements } });
+
+  await user.press(screen.getByRole('button', { name: 'Dismiss announcement' }));
+
+  expect(await screen.findByText('Older')).toBeOnTheScreen();
+  expect(screen.queryByText('Newer')).toBeNull();
+});

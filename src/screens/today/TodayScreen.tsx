@@ -6,6 +6,7 @@ import { useTodaySummary } from '../../hooks/useDays';
 import { GraceBanner } from '../billing/GraceBanner';
 import { CheckInPromptCard } from '../coaching/checkIns/CheckInPromptCard';
 import { CycleTodayRow } from '../cycle/CycleTodayRow';
+import { AnnouncementCard } from './AnnouncementCard';
 import { ConnectCard } from './ConnectCard';
 import { GettingStartedCard } from './GettingStartedCard';
 import { Greeting } from './Greeting';
@@ -47,11 +48,13 @@ function TodayCards({
   checkInPrompt,
   nextSession,
   unreadMessageCount,
+  announcements: [announcement],
 }: TodaySummary) {
   const { date } = day;
   return (
     <>
       <FadeIn>
+        {announcement && <AnnouncementCard {...announcement} />}
         <ProgramSection
           date={date}
           program={day.program}

@@ -5,7 +5,7 @@ import type { ContentItem } from '../../api/generated';
 import { AppText, Icon, Row, Stack, Touchable } from '../../components';
 import { applyOpacity, colors, layout, radii, spacing } from '../../theme';
 import { formatDuration } from '../../utils/units';
-import { ContentCover } from '../training/shared/ContentCover';
+import { ContentCover } from '../media/shared/ContentCover';
 
 const PLAY_DIAMETER = layout.touchTarget;
 

@@ -41,6 +41,7 @@ export const forumPosts = pgTable(
     /** Null after deletion by the author. The row is kept as the parent of its replies. */
     body: text(),
     state: postStateEnum().notNull(),
+    isAnnouncement: boolean().notNull().default(false),
     createdAt: createTimestampColumn().notNull(),
     /** Null while it has been held since its creation. */
     publishedAt: createTimestampColumn(),
@@ -73,6 +74,17 @@ export const forumLikes = pgTable(
   'forum_likes',
   { postId: createPostIdColumn(), userId: createOwnerIdColumn() },
   (table) => [primaryKey({ columns: [table.postId, table.userId] }), index().on(table.userId)],
+);
+
+/** The members who were subscribed when the announcement was delivered. Only they see it on Today. */
+export const announcementRecipients = pgTable(
+  'announcement_recipients',
+  {
+    memberId: createOwnerIdColumn(),
+    postId: createPostIdColumn(),
+    isDismissed: boolean().notNull().default(false),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.postId] }), index().on(table.postId)],
 );
 
 export const forumReports = pgTable(

@@ -71,12 +71,29 @@ function hasTag(recipe: TaggedRecipe, tag: ExclusionTag): boolean {
   );
 }
 
+function breaksPregnancyRule(recipe: TaggedRecipe, lifeStage: LifeStage | null): boolean {
+  if (!forbidsPregnancyRiskFoods(lifeStage)) return false;
+  return recipe.isUnsafeInPregnancy === true || listPregnancyRisks(recipe).length > 0;
+}
+
 /** Whether `recipe` is free of every excluded tag, disliked food and, in pregnancy, unsafe food. */
 export function isRecipeAllowed(recipe: TaggedRecipe, restrictions: DietaryRestrictions): boolean {
   if (restrictions.exclusions.some((tag) => hasTag(recipe, tag))) return false;
-  const hasPregnancyRisk = () => recipe.isUnsafeInPregnancy || listPregnancyRisks(recipe).length > 0;
-  if (forbidsPregnancyRiskFoods(restrictions.lifeStage) && hasPregnancyRisk()) return false;
+  if (breaksPregnancyRule(recipe, restrictions.lifeStage)) return false;
   return !restrictions.dislikedIngredients
     .flatMap(parseDislike)
     .some((food) => isRecipeDisliked(recipe, food));
+}
+
+/** The restrictions that `recipe` breaks; null when it is allowed. */
+export function findRecipeConflicts(recipe: TaggedRecipe, restrictions: DietaryRestrictions) {
+  if (isRecipeAllowed(recipe, restrictions)) return null;
+  const dislikedFoods = restrictions.dislikedIngredients
+    .flatMap(parseDislike)
+    .filter((food) => isRecipeDisliked(recipe, food));
+  return {
+    exclusions: restrictions.exclusions.filter((tag) => hasTag(recipe, tag)),
+    dislikedFoods: [...new Set(dislikedFoods.map(({ name }) => name))],
+    isUnsafeInPregnancy: breaksPregnancyRule(recipe, restrictions.lifeStage),
+  };
 }

@@ -8,6 +8,7 @@ import {
   reportInputSchema,
 } from '../../schemas/community/community.js';
 import { ACCESS } from '../../services/access.js';
+import { dismissAnnouncement } from '../../services/community/announcements.js';
 import { getVisiblePost, listPosts, listReplies } from '../../services/community/postQueries.js';
 import { deletePost, savePost } from '../../services/community/posts.js';
 import { reportPost, setPostLike } from '../../services/community/reactions.js';
@@ -70,6 +71,15 @@ export const postRoutes = [
     access: ACCESS.subscriberOrStaff,
     params: postParamsSchema,
     handle: ({ context, actor, params }) => deletePost(context, actor, params.postId),
+  }),
+  defineRoute({
+    operationId: 'dismissAnnouncement',
+    summary: "Remove an announcement from the member's Today",
+    method: 'put',
+    path: '/members/{memberId}/announcements/{postId}/dismissal',
+    access: ACCESS.anyMember,
+    params: postParamsSchema,
+    handle: ({ context, member, params }) => dismissAnnouncement(context, member.id, params.postId),
   }),
   defineRoute({
     operationId: 'setForumPostLike',

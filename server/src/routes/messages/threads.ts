@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
+import { createPageSchema, idSchema, pageQuerySchema } from '../../schemas/common.js';
+import { broadcastInputSchema, broadcastSchema } from '../../schemas/messages/broadcasts.js';
 import {
   inboxThreadSchema,
   messagePageSchema,
@@ -8,6 +9,7 @@ import {
 } from '../../schemas/messages/messages.js';
 import { ACCESS } from '../../services/access.js';
 import { markThreadAnswered } from '../../services/messages/answers.js';
+import { sendBroadcast } from '../../services/messages/broadcasts.js';
 import { countInboxUnread, listInboxThreads } from '../../services/messages/inbox.js';
 import { getThread, listMessages } from '../../services/messages/threads.js';
 import { defineRoute } from '../defineRoute.js';
@@ -40,6 +42,17 @@ export const threadRoutes = [
     query: pageQuerySchema,
     response: messagePageSchema,
     handle: ({ context, member, query }) => listMessages(context, member.id, query),
+  }),
+  defineRoute({
+    operationId: 'sendBroadcast',
+    summary: "Queue one message for several members' threads, under a client UUID",
+    method: 'put',
+    path: '/broadcasts/{broadcastId}',
+    access: ACCESS.staff,
+    params: z.object({ broadcastId: idSchema }),
+    body: broadcastInputSchema,
+    response: broadcastSchema,
+    handle: ({ context, actor, params, body }) => sendBroadcast(context, actor, params.broadcastId, body),
   }),
   defineRoute({
     operationId: 'listInboxThreads',

@@ -55,6 +55,7 @@ export const forumPostSchema = z
     createdAt: timestampSchema,
     isEdited: z.boolean(),
     isPinned: z.boolean(),
+    isAnnouncement: z.boolean(),
     likeCount: z.int(),
     replyCount: z.int(),
     isLiked: z.boolean(),
@@ -72,9 +73,20 @@ export const forumPostInputSchema = z
     topicId: idSchema,
     parentId: idSchema.nullable(),
     body: createTextSchema(1, 4000),
+    isAnnouncement: z.boolean().optional().meta({
+      description: 'True notifies every member and shows the post on Today, once. Lead and admin only.',
+    }),
     version: versionInputSchema,
   })
+  .refine(({ isAnnouncement, parentId }) => !isAnnouncement || parentId === null, {
+    path: ['isAnnouncement'],
+    message: 'must not be true with a parentId',
+  })
   .meta({ id: 'ForumPostInput' });
+
+export const announcementSchema = z
+  .object({ postId: z.uuid(), authorName: z.string(), excerpt: z.string() })
+  .meta({ id: 'Announcement' });
 
 export const reportInputSchema = z
   .object({ reason: z.enum(REPORT_REASONS), details: createTextSchema(0, 500) })

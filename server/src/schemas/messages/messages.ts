@@ -1,5 +1,7 @@
 import { z } from 'zod';
+import { CONTENT_TYPES } from '../../domain/enums.js';
 import { PLAN_UPDATE_KINDS } from '../../domain/messages/messages.js';
+import { WORKOUT_STYLES } from '../../domain/training/training.js';
 import { memberStatusSchema } from '../accounts/accounts.js';
 import {
   createPageSchema,
@@ -15,6 +17,36 @@ const planUpdateSchema = z
   .object({ kind: z.enum(PLAN_UPDATE_KINDS), from: z.string(), to: z.string().nullable() })
   .meta({ id: 'PlanUpdate' });
 
+const MAX_BODY_LENGTH = 4000;
+
+export const messageTemplateSchema = createTextSchema(1, MAX_BODY_LENGTH).meta({
+  description: "`{name}` stands for the member's first name.",
+});
+
+const attachmentSchema = z
+  .discriminatedUnion('kind', [
+    z.object({
+      kind: z.literal('recipe'),
+      id: z.uuid(),
+      title: z.string(),
+      pictureId: z.string().nullable(),
+      prepMinutes: z.int().nullable(),
+    }),
+    z.object({
+      kind: z.literal('content'),
+      id: z.uuid(),
+      title: z.string(),
+      type: z.enum(CONTENT_TYPES),
+      workoutStyle: z.enum(WORKOUT_STYLES).nullable(),
+      durationMin: z.int(),
+      coverId: z.uuid().nullable(),
+      exercises: z.array(z.object({ sets: z.int(), demonstration: z.string().nullable() })),
+    }),
+  ])
+  .meta({ id: 'MessageAttachment' });
+
+export type MessageAttachment = z.output<typeof attachmentSchema>;
+
 export const messageSchema = z
   .object({
     id: z.uuid(),
@@ -23,6 +55,8 @@ export const messageSchema = z
     isFromMember: z.boolean(),
     body: z.string(),
     image: mediaSchema.nullable(),
+    attachment: attachmentSchema.nullable(),
+    isBroadcast: z.boolean(),
     planUpdate: planUpdateSchema.nullable(),
     sentAt: timestampSchema,
     readAt: timestampSchema.nullable(),
@@ -44,13 +78,19 @@ export const newMessageSchema = z
   .object({
     id: idSchema,
     memberId: idSchema,
-    body: createTextSchema(0, 4000),
+    body: createTextSchema(0, MAX_BODY_LENGTH),
     imageId: idSchema.optional(),
+    recipeId: idSchema.optional().meta({ description: 'Staff only.' }),
+    contentId: idSchema.optional().meta({ description: 'Staff only.' }),
     seenUntil: seenUntilSchema.optional(),
   })
-  .refine(({ body, imageId }) => body !== '' || imageId !== undefined, {
+  .refine(({ body, imageId, recipeId, contentId }) => Boolean(body || imageId || recipeId || contentId), {
     path: ['body'],
-    message: 'must not be empty without imageId',
+    message: 'must not be empty without imageId, recipeId or contentId',
+  })
+  .refine(({ recipeId, contentId }) => !recipeId || !contentId, {
+    path: ['contentId'],
+    message: 'must not be combined with recipeId',
   })
   .meta({ id: 'NewMessage' });
 
@@ -108,6 +148,8 @@ export const inboxThreadSchema = z
         senderId: z.uuid().nullable(),
         isFromMember: z.boolean(),
         body: z.string(),
+        recipeId: z.uuid().nullable(),
+        contentId: z.uuid().nullable(),
         planUpdate: planUpdateSchema.nullable(),
         sentAt: timestampSchema,
       })

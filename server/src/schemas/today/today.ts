@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { checkInPromptSchema } from '../coaching/checkIns.js';
+import { announcementSchema } from '../community/community.js';
 import { groupSessionSchema } from '../groupSessions/groupSessions.js';
 import { customHabitSchema } from '../habits/customHabits.js';
 import { habitEntrySchema, habitGoalsSchema } from '../habits/habits.js';
@@ -28,6 +29,7 @@ export const todaySummarySchema = z
     nextSession: groupSessionSchema.nullable(),
     onboarding: onboardingSchema.nullable().meta({ description: 'Null once the member is active.' }),
     checkInPrompt: checkInPromptSchema.nullable(),
+    announcements: z.array(announcementSchema).meta({ description: 'Not dismissed, newest first.' }),
     unreadMessageCount: z.int(),
     unreadNotificationCount: z.int(),
   })

@@ -8,7 +8,7 @@ import { findHeldTerms, type PostState } from '../../domain/community/community.
 import type { decisionInputSchema } from '../../schemas/community/community.js';
 import type { User } from '../members.js';
 import { assertNoEditConflict } from '../versions.js';
-import { announcePostChange, announceQueueChange } from './announcements.js';
+import { announcePostChange, announceQueueChange } from './liveUpdates.js';
 import { listHeldTerms } from './heldTerms.js';
 import { hasPinCapacity } from './pins.js';
 import { notifyAuthorOfState, notifyOfReply } from './postNotifications.js';
@@ -97,7 +97,7 @@ export function moderatePost(
     if (state !== post.state && post.author?.id !== moderator.id)
       await notifyAuthorOfState(transaction, post, state);
     if (state === 'visible' && post.publishedAt === null) await notifyOfReply(transaction, post);
-    await (state === post.state ? announceQueueChange(transaction) : announcePostChange(transaction));
+    await (state === post.state ? announceQueueChange(transaction) : announcePostChange(transaction, [post]));
     return getPostIncludingDeleted(transaction, moderator, postId);
   });
 }

@@ -56,6 +56,7 @@ export function selectPermittedPosts({ db }: Context, viewer: Viewer, condition:
       flaggedAt: forumPosts.flaggedAt,
       isEdited: sql<boolean>`${forumPosts.editedAt} is not null`,
       isPinned: hasActivePin,
+      isAnnouncement: forumPosts.isAnnouncement,
       likeCount: db.$count(forumLikes, eq(forumLikes.postId, forumPosts.id)),
       replyCount: countReplies(viewer),
       isLiked: sql<boolean>`exists (select from ${forumLikes}

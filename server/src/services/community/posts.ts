@@ -5,11 +5,14 @@ import { forumPosts, forumReports } from '../../db/schema/community.js';
 import { findHeldTerms } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
 import type { forumPostInputSchema } from '../../schemas/community/community.js';
+import { isLeadOrAdmin } from '../access.js';
 import { lockMembers } from '../locks.js';
 import type { User } from '../members.js';
+import { deleteNotificationsAbout } from '../notifications/notifications.js';
 import { assertNoEditConflict } from '../versions.js';
-import { announcePostChange } from './announcements.js';
+import { publishAnnouncement } from './announcements.js';
 import { listHeldTerms } from './heldTerms.js';
+import { announcePostChange } from './liveUpdates.js';
 import { notifyModerators, notifyOfReply } from './postNotifications.js';
 import {
   createPostNotFoundProblem,
@@ -31,8 +34,11 @@ async function isHeldForReview(context: Context, author: User, body: string): Pr
 async function assertCanPost(
   context: Context,
   author: User,
-  { topicId, parentId }: PostInput,
+  { topicId, parentId, isAnnouncement }: PostInput,
 ): Promise<void> {
+  if (isAnnouncement && !isLeadOrAdmin(author)) {
+    throw new Problem('role_forbidden', `role ${author.role} may not set isAnnouncement`);
+  }
   if (await findSuspension(context, author.id)) {
     throw new Problem('posting_suspended', `member ${author.id} is suspended from posting`);
   }
@@ -75,7 +81,7 @@ async function editPost(
     .set({ body, editedAt: now, ...hold })
     .where(eq(forumPosts.id, postId));
   if (hold) await notifyModerators(context, 'held');
-  await announcePostChange(context);
+  await announcePostChange(context, [post]);
 }
 
 /** Creates the post or reply, or replaces the text of the author's own. Repeating a request changes nothing. */
@@ -94,6 +100,7 @@ export function savePost(context: Context, author: User, postId: string, input: 
       .onConflictDoNothing()
       .returning({ id: forumPosts.id });
     if (!insertedRow) await editPost(transaction, author, postId, input, isHeld);
+    if (input.isAnnouncement) await publishAnnouncement(transaction, postId);
 
     const post = await getVisiblePost(transaction, author, postId);
     if (insertedRow)
@@ -109,11 +116,12 @@ async function erasePosts(context: Context, condition: SQL): Promise<void> {
     .update(forumPosts)
     .set({ state: 'visible' })
     .where(and(condition, eq(forumPosts.state, 'held')));
-  await db
+  const erasedPosts = await db
     .update(forumPosts)
     .set({ body: null, authorId: null, editedAt: null, pinnedAt: null })
-    .where(condition);
-  await announcePostChange(context);
+    .where(condition)
+    .returning({ isAnnouncement: forumPosts.isAnnouncement });
+  await announcePostChange(context, erasedPosts);
 }
 
 /** The post's open reports keep their copy of its text until the decision. */
@@ -121,7 +129,8 @@ export function deletePost(context: Context, author: User, postId: string): Prom
   return runInTransaction(context, async (transaction) => {
     const isDeleted = (await lockPostRow(transaction, postId)).body === null;
     if (isDeleted) return;
-    await lockOwnPost(transaction, author, postId);
+    const { isAnnouncement } = await lockOwnPost(transaction, author, postId);
+    if (isAnnouncement) await deleteNotificationsAbout(transaction, author.id, { kind: 'post', postId });
     await erasePosts(transaction, eq(forumPosts.id, postId));
   });
 }

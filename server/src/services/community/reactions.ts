@@ -4,7 +4,7 @@ import { forumLikes, forumPosts, forumReports } from '../../db/schema/community.
 import { REPORT_THRESHOLD, type ReportReason } from '../../domain/community/community.js';
 import { Problem } from '../../problems/index.js';
 import type { User } from '../members.js';
-import { announcePostChange, announceQueueChange } from './announcements.js';
+import { announcePostChange, announceQueueChange } from './liveUpdates.js';
 import { notifyAuthorOfState, notifyModerators } from './postNotifications.js';
 import { lockPost, lockPostAuthor, type Post } from './postQueries.js';
 
@@ -55,7 +55,7 @@ export function reportPost(
       .set({ flaggedAt: post.flaggedAt ?? clock.now(), state: isOverThreshold ? 'reported' : post.state })
       .where(eq(forumPosts.id, postId));
     if (!isOverThreshold) return announceQueueChange(transaction);
-    await announcePostChange(transaction);
+    await announcePostChange(transaction, [post]);
     await notifyModerators(transaction, 'reported');
     await notifyAuthorOfState(transaction, post, 'reported');
   });

@@ -11,12 +11,13 @@ import { defineJob, enqueueJob } from '../jobQueue.js';
 import { attachMedia } from '../media/files.js';
 import { getMember, type Member, type User } from '../members.js';
 import { recordAnswer } from './answers.js';
+import { assertCanAttach } from './attachments.js';
 import {
   findMessage,
   getUnreadCounts,
   listAudienceIds,
   type Message,
-  presentMessage,
+  presentMessages,
   unreadCountColumns,
 } from './threads.js';
 import { scheduleUnreadNotification } from './unreadNotifications.js';
@@ -41,7 +42,7 @@ async function lockThread({ db, clock }: TransactionContext, memberId: string) {
   return { sentAt: max([now, addMilliseconds(lastMessageAt, 1)]), waitingSince };
 }
 
-async function emitMessage(context: Context, member: Member, event: MessageWithCounts): Promise<void> {
+export async function emitMessage(context: Context, member: Member, event: MessageWithCounts): Promise<void> {
   context.socketHub.emit(await listAudienceIds(context, member), messageCreatedEvent, event);
 }
 
@@ -55,23 +56,24 @@ function getThreadChanges(isFromMember: boolean, sentAt: Date) {
     : { memberUnreadCount: sql`${threads.memberUnreadCount} + 1` };
 }
 
-/** Stores the message without emitting it. Only a responder's message answers the thread. */
+/** Stores the message without emitting it. Only a responder's message that is no broadcast answers the thread. */
 export async function storeMessage(
   transaction: TransactionContext,
   sender: User,
   member: Member,
-  { id, body, imageId, seenUntil }: NewMessage,
+  { seenUntil, ...fields }: NewMessage & { isBroadcast?: boolean },
 ): Promise<MessageWithCounts> {
+  const { id, imageId, isBroadcast } = fields;
   const { sentAt, waitingSince } = await lockThread(transaction, member.id);
   const isFromMember = sender.id === member.id;
-  const isAnswer = waitingSince !== null && !isFromMember && isResponder(sender.id, member);
+  const isAnswer = waitingSince !== null && !isFromMember && !isBroadcast && isResponder(sender.id, member);
   const askedAt = isAnswer && waitingSince <= (seenUntil ?? sentAt) ? waitingSince : null;
   const image = imageId
     ? await attachMedia(transaction, imageId, { kind: 'message_image', memberId: member.id })
     : null;
   const [row] = await transaction.db
     .insert(messages)
-    .values({ id, body, imageId, sentAt, askedAt, isFromMember, memberId: member.id, senderId: sender.id })
+    .values({ ...fields, sentAt, askedAt, isFromMember, memberId: member.id, senderId: sender.id })
     .onConflictDoNothing()
     .returning();
   if (!row) {
@@ -90,7 +92,7 @@ export async function storeMessage(
       .returning(unreadCountColumns),
   );
   await scheduleUnreadNotification(transaction, { messageId: id, memberId: member.id, isFromMember });
-  return { message: presentMessage(transaction, { ...row, sender, image }), counts };
+  return { message: getFirstRow(await presentMessages(transaction, [{ ...row, sender, image }])), counts };
 }
 
 /** Idempotent on `newMessage.id`. A repeat is emitted again, since the first attempt may have failed before that. */
@@ -104,6 +106,7 @@ export async function sendMessage(
     throw new Problem('member_not_subscribed', `member ${member.id} has status pending_payment`);
   }
   await context.rateLimiter.consume(SEND_RATE_LIMIT, sender.id);
+  await assertCanAttach(context, sender, newMessage);
   const { message, counts } = await runInTransaction(context, (transaction) =>
     storeMessage(transaction, sender, member, newMessage),
   );

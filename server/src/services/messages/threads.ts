@@ -10,9 +10,10 @@ import { listCoachIds, listOnDutyCoachIds } from '../coverage.js';
 import { listLeadAndAdminIds, listLeadsAndAdmins } from '../leads.js';
 import { signMedia } from '../media/signedUrls.js';
 import { personColumns, type Member } from '../members.js';
+import { addAttachments } from './attachments.js';
 
 type MessageRow = Awaited<ReturnType<typeof selectMessages>>[number];
-export type Message = ReturnType<typeof presentMessage>;
+export type Message = Awaited<ReturnType<typeof presentMessages>>[number];
 
 export const unreadCountColumns = {
   memberUnreadCount: threads.memberUnreadCount,
@@ -28,6 +29,9 @@ function selectMessages({ db }: Context) {
       isFromMember: messages.isFromMember,
       body: messages.body,
       image: mediaFiles,
+      recipeId: messages.recipeId,
+      contentId: messages.contentId,
+      isBroadcast: messages.isBroadcast,
       planUpdate: messages.planUpdate,
       sentAt: messages.sentAt,
       readAt: messages.readAt,
@@ -37,13 +41,16 @@ function selectMessages({ db }: Context) {
     .leftJoin(mediaFiles, eq(mediaFiles.id, messages.imageId));
 }
 
-export function presentMessage(context: Context, row: MessageRow) {
-  return { ...row, image: row.image && signMedia(context, row.image) };
+export function presentMessages(context: Context, rows: MessageRow[]) {
+  return addAttachments(
+    context,
+    rows.map((row) => ({ ...row, image: row.image && signMedia(context, row.image) })),
+  );
 }
 
 export async function findMessage(context: Context, messageId: string): Promise<Message | undefined> {
-  const [row] = await selectMessages(context).where(eq(messages.id, messageId));
-  return row && presentMessage(context, row);
+  const rows = await selectMessages(context).where(eq(messages.id, messageId));
+  return (await presentMessages(context, rows))[0];
 }
 
 export async function listMessages(context: Context, memberId: string, { cursor, limit }: PageRequest) {
@@ -51,11 +58,7 @@ export async function listMessages(context: Context, memberId: string, { cursor,
     .where(and(eq(messages.memberId, memberId), isBeforeCursor(messages.sentAt, messages.id, cursor)))
     .orderBy(desc(messages.sentAt), desc(messages.id))
     .limit(limit + 1);
-  return toPage(
-    rows.map((row) => presentMessage(context, row)),
-    limit,
-    ({ sentAt }) => sentAt,
-  );
+  return toPage(await presentMessages(context, rows), limit, ({ sentAt }) => sentAt);
 }
 
 /**

@@ -11,6 +11,7 @@ import {
 } from '../../db/schema/billing.js';
 import { checkIns, confirmedFoodDays, pregnancyReports } from '../../db/schema/coaching.js';
 import {
+  announcementRecipients,
   forumBlocks,
   forumLikes,
   forumPosts,
@@ -160,6 +161,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
 
   exportByOwner(messages.memberId),
   exportByOwner(forumPosts.authorId),
+  exportByOwner(announcementRecipients.memberId),
   exportByOwner(forumLikes.userId),
   exportByOwner(forumReports.reporterId, {
     omittedColumns: [forumReports.reportedBody, forumReports.reportedAuthorId],

@@ -8,13 +8,13 @@ import { findNextGroupSession } from '../groupSessions/nextSession.js';
 import { listHabitEntries } from '../habits/habitEntries.js';
 import { getHabitDefinitions } from '../habits/habitGoals.js';
 import { findLapseDate, type Member } from '../members.js';
-import { getUnreadCounts } from '../messages/threads.js';
 import { countUnreadNotifications } from '../notifications/notifications.js';
 import { listFoodLogs } from '../nutrition/foodLogs.js';
 import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
 import { listPlannedMeals } from '../nutrition/plannedMeals.js';
 import { listProgramDays } from '../training/programDays.js';
 import { listWorkoutLogs } from '../training/workoutLogs.js';
+import { getTodayInbox } from './inbox.js';
 
 export async function listDaySummaries(context: Context, member: Member, range: DateRange) {
   const memberId = member.id;
@@ -44,14 +44,14 @@ export async function listDaySummaries(context: Context, member: Member, range: 
 }
 
 export async function getTodaySummary(context: Context, member: Member, date: LocalDate) {
-  const [days, habits, nextSession, onboarding, unreadNotificationCount, unreadCounts, checkInPrompt] =
+  const [days, habits, nextSession, onboarding, unreadNotificationCount, inbox, checkInPrompt] =
     await Promise.all([
       listDaySummaries(context, member, { from: date, to: date }),
       getHabitDefinitions(context, member.id),
       findNextGroupSession(context, member),
       member.status === 'onboarding' ? getOnboarding(context, member) : null,
       countUnreadNotifications(context, member.id),
-      getUnreadCounts(context, member.id),
+      getTodayInbox(context, member.id),
       findCheckInPrompt(context, member, date),
     ]);
   return {
@@ -62,6 +62,6 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
     onboarding,
     checkInPrompt,
     unreadNotificationCount,
-    unreadMessageCount: unreadCounts.memberUnreadCount,
+    ...inbox,
   };
 }

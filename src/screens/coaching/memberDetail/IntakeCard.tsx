@@ -16,7 +16,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { spacing } from '../../../theme';
 import { formatDateWithYear } from '../../../utils/dates';
 import { formatHeight, formatWeight } from '../../../utils/units';
-import { EXCLUSION_OPTIONS } from '../../nutrition/shared/exclusionOptions';
+import { EXCLUSION_OPTIONS } from '../../exclusionOptions';
 import { DislikeMatches } from '../../onboarding/DislikeMatches';
 import { describeIntakeFields, GOAL_OPTIONS } from '../../onboarding/intakeOptions';
 import { LIFE_STAGE_OPTIONS } from '../../onboarding/lifeStageOptions';

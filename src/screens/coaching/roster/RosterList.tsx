@@ -20,6 +20,7 @@ import { useRoster } from '../../../hooks/coaching/useRoster';
 import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
+import { BroadcastButton } from '../../messages/broadcast/BroadcastButton';
 import { WeeklyPlansLink } from '../weeklyPlans/WeeklyPlansLink';
 import { EmptyRoster } from './EmptyRoster';
 import { formatAdherence, getAdherenceTone } from './needLabels';
@@ -85,12 +86,13 @@ export function RosterList({ coachId, header }: RosterListProps) {
     setFilter('all');
   }
 
+  const selectedMembers = selectMembers(members, filter, searchText);
   const isNarrowed = filter !== 'all' || searchText !== '';
   return (
     <ListScreen
       query={query}
       header={header}
-      items={query.data && createRosterItems(selectMembers(members, filter, searchText))}
+      items={query.data && createRosterItems(selectedMembers)}
       variant="plain"
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
@@ -131,6 +133,7 @@ export function RosterList({ coachId, header }: RosterListProps) {
                 isScrollable
               />
             )}
+            <BroadcastButton members={selectedMembers} />
           </>
         )
       }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createPost } from '../../../../test/factories/community';
+import { createStaff } from '../../../../test/factories/accounts';
+import { createPost, WINS_TOPIC } from '../../../../test/factories/community';
 import { emitServerEvent } from '../../../../test/fakeSocket';
 import { createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
@@ -53,3 +54,23 @@ test('the editor keeps the typed text when the post is hidden', async () => {
   expect(await screen.findByText(/It may have been removed/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('A long rewrite.')).toBeOnTheScreen();
 });
+
+test.each([
+  { role: 'lead', label: 'Post and notify everyone', isAnnouncement: true },
+  { role: 'coach', label: 'Post', isAnnouncement: undefined },
+])(
+  "a $role's post in a staff-only topic has isAnnouncement $isAnnouncement",
+  async ({ role, label, isAnnouncement }) => {
+    const requests = mockApi('put', POST_PATH, post);
+    const topic = { ...WINS_TOPIC, isStaffOnly: true };
+    const { user } = await renderWithProviders(<PostForm topics={[topic]} topicId={topic.id} />, {
+      account: createStaff({ role }),
+    });
+    await user.paste(screen.getByLabelText('Your post'), 'A new class starts on Monday.');
+
+    await user.press(screen.getByRole('button', { name: label }));
+
+    await screen.findByText('Posted');
+    expect(requests[0].body.isAnnouncement).toBe(isAnnouncement);
+  },
+);

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { ForumPost, ForumTopic } from '../../../api/generated';
@@ -12,11 +12,14 @@ import {
   ErrorBanner,
   FormChipsField,
   FormTextField,
+  RowGroup,
   Screen,
   showToast,
+  SwitchRow,
   useDiscardGuard,
 } from '../../../components';
 import { useSaveForumPost } from '../../../hooks/community/useForum';
+import { useAccount } from '../../../hooks/useAccount';
 import { findLengthError, HELD_MESSAGE } from '../shared/postText';
 import { usePostConflict } from './usePostConflict';
 
@@ -28,6 +31,12 @@ const postSchema = z.object({
     .min(1, 'Write something first.')
     .refine((body) => !findLengthError(body), { error: ({ input }) => findLengthError(String(input)) }),
 });
+
+function describeSave({ state, isAnnouncement }: ForumPost, isEdit: boolean): string {
+  if (state === 'held') return HELD_MESSAGE;
+  if (isEdit) return 'Saved';
+  return isAnnouncement ? 'Posted. Members are being notified.' : 'Posted';
+}
 
 type PostFormProps =
   | { post: ForumPost; topics?: never; topicId?: never }
@@ -44,9 +53,15 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
   });
   const { base, changes, handleSaveError } = usePostConflict(postId, post);
   const { allowLeaving } = useDiscardGuard(formState.dirtyFields.body === true);
+  const { role } = useAccount();
+  const canAnnounce = !post && (role === 'lead' || role === 'admin');
+  const selectedTopicId = useWatch({ control, name: 'topicId' });
+  const [announcementChoice, setAnnouncementChoice] = useState<boolean>();
+  const isStaffTopic = topics?.find(({ id }) => id === selectedTopicId)?.isStaffOnly ?? false;
+  const isAnnouncement = canAnnounce && (announcementChoice ?? isStaffTopic);
 
-  function finishSave({ state }: ForumPost): void {
-    showToast(state === 'held' ? HELD_MESSAGE : post ? 'Saved' : 'Posted');
+  function finishSave(savedPost: ForumPost): void {
+    showToast(describeSave(savedPost, post !== undefined));
     allowLeaving();
     navigation.goBack();
   }
@@ -59,18 +74,20 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
           topicId: base?.topic.id ?? values.topicId,
           parentId: base?.parentId ?? null,
           version: base?.version,
+          ...(isAnnouncement && { isAnnouncement }),
         },
       },
       { onSuccess: finishSave, onError: handleSaveError },
     ),
   );
 
+  const createLabel = isAnnouncement ? 'Post and notify everyone' : 'Post';
   return (
     <Screen
       footer={
         <>
           <ErrorBanner error={save.error} changes={changes} />
-          <Button label={post ? 'Save' : 'Post'} isLoading={save.isPending} onPress={savePost} />
+          <Button label={post ? 'Save' : createLabel} isLoading={save.isPending} onPress={savePost} />
         </>
       }
     >
@@ -89,6 +106,18 @@ export function PostForm({ post, topics, topicId }: PostFormProps) {
         placeholder="A win, a question, a recipe you loved…"
         multiline
       />
+      {canAnnounce && (
+        <RowGroup>
+          <SwitchRow
+            icon="megaphone"
+            iconTone="violet"
+            title="Announcement"
+            subtitle="Notifies every member, and stays on her Today until she dismisses it."
+            value={isAnnouncement}
+            onChange={setAnnouncementChoice}
+          />
+        </RowGroup>
+      )}
       <AppText variant="caption" tone="muted">
         Every member and coach can read this. Be kind, and keep personal details private.
       </AppText>

@@ -49,6 +49,11 @@ export function PostContent({ post, menu, onOpen }: PostContentProps) {
       {body !== null && (
         <PostHeader post={post} onOpenMenu={menu.hasActions(post) ? () => menu.open(post) : undefined} />
       )}
+      {post.isAnnouncement && body !== null && (
+        <Row>
+          <Chip label="Announcement" tone="violet" icon="megaphone" />
+        </Row>
+      )}
       {onOpen ? <Touchable onPress={onOpen}>{text}</Touchable> : text}
       <Row gap="md" wrap style={styles.footer}>
         {body !== null && (

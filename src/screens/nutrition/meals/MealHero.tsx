@@ -10,8 +10,17 @@ import { formatSlotAndTime } from '../shared/batchLabels';
 const PICTURE_SIZE = 220;
 const GLOW_SIZE = 250;
 
-/** The dish on a warm glow, above its title and the macros of the member's plate. */
 export function MealHero({ meal }: { meal: DayMeal }) {
+  return <DishHero dish={meal} overline={formatSlotAndTime(meal)} />;
+}
+
+interface DishHeroProps {
+  dish: Pick<DayMeal, 'title' | 'pictureId' | 'proteinG' | 'carbsG' | 'fatG'>;
+  overline: string;
+}
+
+/** The dish on a warm glow, above its title and the macros of one plate. */
+export function DishHero({ dish, overline }: DishHeroProps) {
   return (
     <Stack gap="xs">
       <View style={styles.picture}>
@@ -24,17 +33,17 @@ export function MealHero({ meal }: { meal: DayMeal }) {
           </Defs>
           <Circle r={1} fill="url(#mealGlow)" />
         </Svg>
-        <RecipePicture pictureId={meal.pictureId} size={PICTURE_SIZE} />
+        <RecipePicture pictureId={dish.pictureId} size={PICTURE_SIZE} />
       </View>
       <AppText variant="overline" tone="amber">
-        {formatSlotAndTime(meal)}
+        {overline}
       </AppText>
       <AppText variant="display" role="heading">
-        {meal.title}
+        {dish.title}
       </AppText>
       <Row gap="md" wrap>
-        <AppText variant="bodyStrong">{formatKcal(meal)}</AppText>
-        <MacroChips {...meal} />
+        <AppText variant="bodyStrong">{formatKcal(dish)}</AppText>
+        <MacroChips {...dish} />
       </Row>
     </Stack>
   );

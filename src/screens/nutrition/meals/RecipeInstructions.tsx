@@ -22,7 +22,6 @@ function describeMethodScale(servings: number, yieldServings = 1): string | unde
 
 /** The ingredients scaled to the batch of `meal` or to the member's plate, then the steps. */
 export function RecipeInstructions({ recipe, meal }: { recipe: PlannedRecipe; meal: DayMeal }) {
-  const { units } = useAccount();
   const [chosenScale, setChosenScale] = useState<'batch' | 'plate'>();
   const batch = findBatch(meal);
   const isShared = countPortions(batch) > 1;
@@ -34,10 +33,27 @@ export function RecipeInstructions({ recipe, meal }: { recipe: PlannedRecipe; me
   return (
     <>
       {isShared && <SegmentedControl options={SCALE_OPTIONS} value={scale} onChange={setChosenScale} />}
+      <RecipeCards recipe={recipe} servings={servings} note={plateShare} />
+    </>
+  );
+}
+
+interface RecipeCardsProps {
+  recipe: Pick<PlannedRecipe, 'ingredients' | 'steps' | 'yieldServings'>;
+  servings: number;
+  /** Appended to the subtitle of the ingredients. */
+  note?: string;
+}
+
+/** The ingredients scaled to `servings`, then the steps. */
+export function RecipeCards({ recipe, servings, note = '' }: RecipeCardsProps) {
+  const { units } = useAccount();
+  return (
+    <>
       <Card style={styles.ingredients}>
         <CardHeader
           title="Ingredients"
-          subtitle={`${formatServings(servings)}, weighed before cooking.${plateShare}`}
+          subtitle={`${formatServings(servings)}, weighed before cooking.${note}`}
         />
         <RowGroup variant="plain">
           {recipe.ingredients.map((ingredient, index) => (

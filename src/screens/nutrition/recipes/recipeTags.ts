@@ -1,5 +1,5 @@
 import type { ExclusionTag, RecipeIngredient } from '../../../api/generated';
-import { EXCLUSION_OPTIONS } from '../shared/exclusionOptions';
+import { EXCLUSION_OPTIONS } from '../../exclusionOptions';
 
 export const CONTAINS_OPTIONS = EXCLUSION_OPTIONS.map((option) =>
   option.value === 'animal_products' ? { ...option, label: 'Animal products' } : option,

@@ -17,7 +17,7 @@ import {
   useDownloadSelection,
   type VideoItem,
 } from '../../../stores/downloads';
-import { ContentCover } from '../shared/ContentCover';
+import { ContentCover } from '../../media/shared/ContentCover';
 import { DownloadActions } from './DownloadActions';
 import { useDownloadStatus, useStorageSummary } from './downloadStatus';
 

@@ -14,7 +14,7 @@ import {
 } from '../../../components';
 import { useTodaySummary } from '../../../hooks/useDays';
 import { applyOpacity, colors, figureBackdrops, radii, spacing } from '../../../theme';
-import { selectCoverDemonstration } from '../shared/coverDemonstration';
+import { selectCoverDemonstration } from '../../media/shared/coverDemonstration';
 
 const REST_DEMONSTRATION = 'mermaid';
 

@@ -4,7 +4,7 @@ import type { LibraryItem } from '../../../api/generated';
 import { AppText, Button, Row, Stack, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 import { formatDuration } from '../../../utils/units';
-import { ContentCover } from '../shared/ContentCover';
+import { ContentCover } from '../../media/shared/ContentCover';
 import { describeEquipment, getContentAppearance } from '../shared/contentLabels';
 
 /** Leaves the edge of a third tile visible, as a hint that the shelf scrolls. */

@@ -6,7 +6,7 @@ import { AppText, Chip, Row } from '../../../components';
 import { formatDuration } from '../../../utils/units';
 import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { DownloadControl } from '../downloads/DownloadControl';
-import { ContentCover } from '../shared/ContentCover';
+import { ContentCover } from '../../media/shared/ContentCover';
 import { EQUIPMENT_LABELS, getContentAppearance } from '../shared/contentLabels';
 import type { UpdateDraft } from './useWorkoutDraft';
 

@@ -8,7 +8,7 @@ import { findCatalogExercise } from '../../../utils/memberExercises';
 import { formatCount } from '../../../utils/numbers';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
 import { useLibraryFilters } from '../library/useLibraryFilters';
-import { ContentCover } from '../shared/ContentCover';
+import { ContentCover } from '../../media/shared/ContentCover';
 import { describeContent } from '../shared/contentLabels';
 import { DayCard } from '../shared/DayCard';
 import { describeScheduledItem } from '../shared/scheduleLabels';

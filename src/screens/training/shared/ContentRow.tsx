@@ -2,7 +2,7 @@ import type { ComponentProps } from 'react';
 
 import type { LibraryItem } from '../../../api/generated';
 import { ListRow } from '../../../components';
-import { ContentCover } from './ContentCover';
+import { ContentCover } from '../../media/shared/ContentCover';
 import { describeContent, describeEquipment } from './contentLabels';
 
 interface ContentRowProps extends Pick<ComponentProps<typeof ListRow>, 'onPress' | 'trailing' | 'control'> {

@@ -18,7 +18,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { addDaysToDate, formatRelativeDay } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';
-import { ContentCover } from '../shared/ContentCover';
+import { ContentCover } from '../../media/shared/ContentCover';
 import { DayCard } from '../shared/DayCard';
 import { describePause, describeScheduledItem } from '../shared/scheduleLabels';
 import { MoveSheet, type MoveSource } from './MoveSheet';

@@ -5,10 +5,10 @@ import { CoverArt, MindfulnessArt, THUMBNAIL_MAX_HEIGHT, WorkoutArt } from '../.
 import { selectByKey } from '../../../components/figures/drawFigure';
 import { useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
 import { figureBackdrops } from '../../../theme';
-import { selectCoverDemonstration } from './coverDemonstration';
+import { selectCoverDemonstration, type CoverSubject } from './coverDemonstration';
 
 type CoverArtProps = ComponentProps<typeof CoverArt>;
-type CoverItem = Pick<ContentItem, 'type' | 'workoutStyle' | 'title' | 'exercises' | 'coverId'>;
+type CoverItem = CoverSubject & Pick<ContentItem, 'type' | 'workoutStyle' | 'coverId'>;
 
 interface ContentCoverProps extends Pick<CoverArtProps, 'height' | 'children' | 'style'> {
   item: CoverItem & { cover?: Media | null };

@@ -1,5 +1,5 @@
-import type { ExclusionTag } from '../../../api/generated';
-import type { Option } from '../../../components';
+import type { ExclusionTag } from '../api/generated';
+import type { Option } from '../components';
 
 export const EXCLUSION_OPTIONS: Option<ExclusionTag>[] = [
   { value: 'dairy', label: 'Dairy' },
