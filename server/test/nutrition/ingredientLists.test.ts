@@ -29,6 +29,8 @@ test.each([
   ['Juice of 1 lemon', '1 piece lemons'],
   ['half an avocado', '0.5 piece avocados'],
   ['160 g onions', '1.45 piece onions'],
+  ['200 g seitan', '200 g seitan'],
+  ['30g pea protein powder', '30 g pea protein powder'],
   ['salmon 300g', '300 g salmon fillet'],
 ])('reads "%s" as %s', async (line, expectedSummary) => {
   expect(await readSummaries(line)).toEqual([expectedSummary]);
@@ -44,6 +46,12 @@ test('skips blank lines and headings, with Windows line ends', async () => {
   );
 
   expect(rows.map(({ text }) => text)).toEqual(['2 eggs', '1 banana']);
+});
+
+test('omits the ndbNumber of a table ingredient, which would suggest soy for pea protein', async () => {
+  const { rows } = await readList('30 g pea protein powder');
+
+  expect(rows[0].food).not.toHaveProperty('ndbNumber');
 });
 
 test('reads the yield', async () => {

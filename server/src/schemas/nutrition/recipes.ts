@@ -120,7 +120,10 @@ export const ingredientListSchema = z
           food: z
             .object({
               ...ingredientFields,
-              ndbNumber: z.string(),
+              ndbNumber: z.string().optional().meta({
+                description:
+                  'Missing for an entry of the ingredient table, whose USDA food can be a substitute with other allergens.',
+              }),
               macrosPerUnit: z.object(macroFields),
               exclusionTags: exclusionTagsSchema
                 .optional()

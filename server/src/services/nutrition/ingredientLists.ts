@@ -38,7 +38,7 @@ export async function readIngredientList(context: Context, text: string) {
       `${lines.length} lines exceed MAX_INGREDIENT_COUNT ${MAX_INGREDIENT_COUNT}`,
     );
   }
-  const catalog = await listCatalogIngredients();
+  const catalog = (await listCatalogIngredients()).map((entry) => ({ ...entry, ndbNumber: undefined }));
   const rows = [];
   for (const { text: lineText, name, amount } of lines) {
     const food = findTableIngredient(name, catalog) ?? (await findUsdaIngredient(context, name)) ?? null;

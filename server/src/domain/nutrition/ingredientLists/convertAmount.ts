@@ -69,6 +69,7 @@ function findGramsPerUnit(food: MeasuredFood, unit: Amount['unit']): number | nu
 export function convertAmount(amount: Amount, food: MeasuredFood): number | null {
   const gramsPerUnit = findGramsPerUnit(food, amount.unit);
   if (!gramsPerUnit) return null;
-  const quantity = (amount.value * gramsPerUnit) / food.gramsPerUnit;
+  // For a food in grams, `food.gramsPerUnit` only scales the nutrients of a USDA substitute.
+  const quantity = (amount.value * gramsPerUnit) / (food.unit === 'g' ? 1 : food.gramsPerUnit);
   return Number(quantity.toFixed(quantity >= 10 ? 0 : 2)) || null;
 }
