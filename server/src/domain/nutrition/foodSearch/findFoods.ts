@@ -54,7 +54,7 @@ function listCandidates({ vocabulary }: FoodIndex, terms: Term[]): IndexedFood[]
   const estimatesByFood = new Map<IndexedFood, number>();
   for (const term of terms) {
     const foods = new Set<IndexedFood>();
-    for (const stem of [term.stem, ...term.completions])
+    for (const stem of [term.stem, ...term.completions, ...term.genericStems])
       vocabulary.get(stem)?.foods.forEach((food) => foods.add(food));
     const isOptional = hasRequiredTerm && isOptionalTerm(term);
     for (const food of foods) {

@@ -92,6 +92,7 @@ const UNIT_REWRITES: [pattern: RegExp, replacement: string][] = [
   [/^([\d.]+ (?:fl oz|oz|calorie)) (.+)$/, '$2 ($1)'],
   [/piece\/slice|slice\/chunk/, 'slice'],
   [/^(small|medium|large)( or |\/)(regular|thin\/very thin|thin|thick|individual)/, '$1'],
+  [/ or \d[^()]*(?=\))/, ''],
   [/^(.+?) or \d.*$| with sauce$/, '$1'],
   [/^piece, (.+) pizza$/, 'slice, $1 pizza'],
   [/^item$/, 'serving'],

@@ -41,6 +41,7 @@ export interface VocabularyEntry {
   nameCount: number;
   /** The stem names an everyday food by itself, as "rice" does and "red" does not. */
   isFoodName: boolean;
+  isFruitName: boolean;
 }
 
 export interface FoodIndex {
@@ -52,6 +53,8 @@ export interface FoodIndex {
 const NEGATION = /\b(?=(?:no|not|without|other than|excluding|except|from raw)\b)|\b(?=\w+ not eaten)/;
 const ADDITION = /\b(?=(?:made with|with|on|in|from|for)\b)/;
 const CHOICE = /\bor\b|\//;
+const FRUIT_CATEGORY =
+  /^(Apples|Bananas|Blueberries|Citrus fruits|Grapes|Mango|Melons|Other fruits|Peaches|Pears|Pineapple|Strawberries)/;
 
 function splitOnce(text: string, pattern: RegExp): [before: string, after: string] {
   const offset = text.search(pattern);
@@ -93,7 +96,13 @@ function parseDescription(description: string): NameWord[] {
 
 function registerWord({ vocabulary }: FoodIndex, word: string): VocabularyEntry {
   const stem = stemWord(word);
-  const entry = vocabulary.get(stem) ?? { word, foods: [], nameCount: 0, isFoodName: false };
+  const entry = vocabulary.get(stem) ?? {
+    word,
+    foods: [],
+    nameCount: 0,
+    isFoodName: false,
+    isFruitName: false,
+  };
   if (word.length < entry.word.length) entry.word = word;
   vocabulary.set(stem, entry);
   return entry;
@@ -122,7 +131,9 @@ export function addFood(index: FoodIndex, food: CatalogFood): void {
   }
   const [firstWord] = indexedFood.words;
   const nounEntry = firstWord?.role === 'noun' ? index.vocabulary.get(firstWord.stem) : undefined;
-  if (nounEntry && food.source === 'everyday') nounEntry.isFoodName = true;
+  if (!nounEntry || food.source !== 'everyday') return;
+  nounEntry.isFoodName = true;
+  nounEntry.isFruitName ||= FRUIT_CATEGORY.test(food.category);
 }
 
 export function addSynonym(index: FoodIndex, name: string, usdaPhrases: string[]): void {

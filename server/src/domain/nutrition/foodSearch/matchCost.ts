@@ -17,7 +17,7 @@ const DEFAULT_FORM_STEMS = createStemSet(
 const OPTIONAL_STEMS = createStemSet(
   `cooked fresh plain regular whole hot cold warm homemade organic natural lean boneless skinless fillet filet
   sliced chopped diced grated shredded steamed boiled grilled baked roasted toasted smashed frozen ripe mixed
-  small medium large mini leftover takeaway takeout slice piece bowl cup glass some my on free range extra`,
+  small medium large mini leftover takeaway takeout slice piece stick floret bowl cup glass some my on free range extra`,
 );
 /** A cooked food in place of a raw one would misstate the calories, so a query never loses these. */
 const UNCOOKED_STEMS = createStemSet('raw dry uncooked');
@@ -41,6 +41,8 @@ const CATEGORY_TERM_COST = 2.5;
 const CATEGORY_BONUS = 1;
 /** The most that an other name costs when it only adds a variety to the noun: "vanilla" on a yogurt. */
 const MAX_VARIETY_COST = 2.2;
+/** Added when a description has a term only in general: "Yogurt, fruit" for "peach yogurt". */
+const GENERIC_VARIETY_COST = 2;
 const TYPICAL_NAME_COST = -0.5;
 const COMPLETION_COSTS = { ofWord: 5, ofFragment: 0.3 };
 /** The share of the description's cost that remains when the query is one of the food's other names. */
@@ -136,9 +138,15 @@ export function calculateMatchCost(index: FoodIndex, indexedFood: IndexedFood, t
     const word =
       words.find(({ stem }) => stem === term.stem) ??
       words.find(({ stem }) => term.completions.includes(stem));
+    const genericWord = words.find(
+      ({ stem, role }) => role !== 'negated' && term.genericStems.includes(stem),
+    );
     if (word && (word.role !== 'negated' || allowsNegated)) {
       matchedWords.push(word);
       baseCost += calculateCompletionCost(index, term, word.stem);
+    } else if (genericWord) {
+      matchedWords.push(genericWord);
+      baseCost += GENERIC_VARIETY_COST;
     } else {
       remainingTerms.push(term);
     }

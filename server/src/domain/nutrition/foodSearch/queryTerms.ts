@@ -1,4 +1,4 @@
-import { splitWords, stemWord } from '../../words.js';
+import { extractStems, splitWords, stemWord } from '../../words.js';
 import { isWithinEdits } from '../spelling.js';
 import type { FoodIndex } from './foodIndex.js';
 
@@ -9,11 +9,14 @@ const MAX_COMPLETION_COUNT = 12;
 const MAX_WORD_COMPLETION_COUNT = 4;
 const MAX_SYNONYM_WORD_COUNT = 4;
 const MIN_COMPOUND_PART_LENGTH = 3;
+const FLAVOR_STEMS = new Set(extractStems('vanilla caramel toffee hazelnut chocolate honey maple coconut'));
 
 export interface Term {
   stem: string;
   /** The stems that a word still being typed can become. */
   completions: string[];
+  /** USDA's words for the variety that the term names: "fruit" for "peach" in "peach yogurt". */
+  genericStems: string[];
   /** The query names the food with this word: "salad" in "chicken salad with ranch". */
   isNoun: boolean;
 }
@@ -41,7 +44,7 @@ function findNearestWord({ vocabulary }: FoodIndex, word: string, editCount: num
   let nearest: { word: string; score: number } | undefined;
   for (const [stem, entry] of vocabulary) {
     const hasSameInitial = stem[0] === word[0];
-    const isShifted = editCount === 1 && (stem[0] === word[1] || stem[1] === word[0]);
+    const isShifted = editCount === 1 && entry.nameCount > 0 && (stem[0] === word[1] || stem[1] === word[0]);
     if (!(hasSameInitial || isShifted) || Math.abs(stem.length - typedStem.length) > editCount) continue;
     if (!isWithinEdits(typedStem, stem, editCount) && !isWithinEdits(word, entry.word, editCount)) continue;
     const score = (entry.nameCount + 1) * (hasSameInitial ? 20 : 1);
@@ -59,10 +62,25 @@ function splitCompound({ vocabulary }: FoodIndex, word: string): string | undefi
   return undefined;
 }
 
+/** "meatloaf" as "meat loaf", if an everyday food's description has those words in sequence. */
+function findOpenCompound(index: FoodIndex, stem: string): string[] | undefined {
+  const [firstStem = '', secondStem = ''] = extractStems(splitCompound(index, stem) ?? '');
+  const isListed = index.vocabulary
+    .get(firstStem)
+    ?.foods.some(
+      ({ food, words }) =>
+        food.source === 'everyday' &&
+        words.some((word, position) => word.stem === firstStem && words[position + 1]?.stem === secondStem),
+    );
+  return isListed ? [firstStem, secondStem] : undefined;
+}
+
 function correctWord(index: FoodIndex, word: string, isLastWord: boolean): string {
   const stem = stemWord(word);
   const isKnown = index.vocabulary.has(stem) || (isLastWord && listCompletions(index, stem).length > 0);
-  if (isKnown || word.length < 3 || /\d/.test(word)) return word;
+  if (isKnown || word.length < 3) return word;
+  // "7up" is listed as "7 up".
+  if (/\d/.test(word)) return word.replace(/^(\d+)(?=[a-z])/, '$1 ');
   return (
     findNearestWord(index, word, 1) ??
     splitCompound(index, word) ??
@@ -87,17 +105,20 @@ interface Translation {
   untranslatedCount: number;
 }
 
-/** The longest phrase at the start of `stems` that has a synonym or is also written as one word. */
-function findSynonyms({ synonyms, vocabulary }: FoodIndex, stems: string[]) {
+/** The longest phrase at the start of `stems` that has a synonym, or is written both as one word and as two. */
+function findSynonyms(index: FoodIndex, stems: string[]) {
+  const { synonyms, vocabulary } = index;
   for (let length = Math.min(stems.length, MAX_SYNONYM_WORD_COUNT); length > 0; length--) {
     const phrase = stems.slice(0, length);
     const replacements = synonyms.get(phrase.join(' '));
     if (replacements) return { length, replacements };
-    const compound = phrase.join('');
-    if (length === 2 && vocabulary.get(compound)?.nameCount)
-      return { length, replacements: [[compound], phrase] };
+    // The first word keeps its spelling: the stem of "jelly" is "jelli".
+    const compound = (vocabulary.get(phrase[0] ?? '')?.word ?? phrase[0]) + phrase.slice(1).join('');
+    if (length === 2 && vocabulary.has(compound)) return { length, replacements: [[compound], phrase] };
   }
-  return { length: 1, replacements: [] };
+  const [stem = ''] = stems;
+  const openCompound = findOpenCompound(index, stem);
+  return { length: 1, replacements: openCompound ? [[stem], openCompound] : [] };
 }
 
 function translate(index: FoodIndex, stems: string[]): Translation[] {
@@ -115,6 +136,11 @@ function translate(index: FoodIndex, stems: string[]): Translation[] {
       })),
     )
     .slice(0, MAX_READING_COUNT);
+}
+
+function listGenericStems({ vocabulary }: FoodIndex, stem: string): string[] {
+  if (vocabulary.get(stem)?.isFruitName) return ['fruit'];
+  return FLAVOR_STEMS.has(stem) ? ['flavor', 'flavored'] : [];
 }
 
 export function listReadings(index: FoodIndex, text: string): Reading[] {
@@ -143,6 +169,7 @@ export function listReadings(index: FoodIndex, text: string): Reading[] {
     const terms = [...new Set(translation.stems)].map((stem) => ({
       stem,
       completions: stem === lastStem ? completions : [],
+      genericStems: stem === noun ? [] : listGenericStems(index, stem),
       isNoun: stem === noun,
     }));
     return { terms, untranslatedCount: translation.untranslatedCount };
