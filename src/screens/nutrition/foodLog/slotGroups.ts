@@ -1,5 +1,6 @@
 import type { FoodLog, MealSlot } from '../../../api/generated';
 import { MEAL_SLOTS } from '../../../hooks/nutrition/useMeals';
+import { toTimeOfDay } from '../../../utils/dates';
 import { SLOT_STYLES } from '../shared/mealLabels';
 
 export interface SlotGroup {
@@ -28,7 +29,7 @@ export function groupBySlot(foodLogs: FoodLog[]): SlotGroup[] {
 
 /** The slot that is usual at the local time of `now`. */
 export function suggestSlot(now: Date): MealSlot {
-  const hour = now.getHours();
+  const hour = Number(toTimeOfDay(now).slice(0, 2));
   if (hour >= 4 && hour < 11) return 'breakfast';
   if (hour >= 11 && hour < 15) return 'lunch';
   return hour >= 17 && hour < 21 ? 'dinner' : 'snack';
