@@ -21,6 +21,10 @@ describe('formatGroceryAmount', () => {
 });
 
 describe('formatPortionAmount', () => {
+  test('converts the teaspoons of a batch to tablespoons', () => {
+    expect(formatPortionAmount({ name: 'cumin', quantity: 1, unit: 'tsp' }, 9, 'metric')).toBe('3 tbsp');
+  });
+
   test('rounds a tie down to the nearest half slice', () => {
     expect(formatPortionAmount({ name: 'bread', quantity: 1, unit: 'slice' }, 2.25, 'metric')).toBe(
       '2 slices',

@@ -49,13 +49,15 @@ export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem
 
 const EGG_PATTERN = /\b(eggs?|yolks?)\b/i;
 
-/** An ingredient's amount for `servings`. Eggs round to whole ones, and slices and cloves to halves. */
+/** An ingredient's amount for `servings`. Eggs round to whole ones, slices and cloves to halves, and 6 tsp or more are tbsp. */
 export function formatPortionAmount(
   { name, quantity, unit }: Amount & { name: string },
   servings: number,
   units: UnitSystem,
 ): string {
   const scaledQuantity = quantity * servings;
+  if (unit === 'tsp' && scaledQuantity >= 2 * TEASPOONS_PER_TABLESPOON)
+    return formatKitchenMeasure({ quantity: scaledQuantity / TEASPOONS_PER_TABLESPOON, unit: 'tbsp' });
   const isEgg = unit === 'piece' && EGG_PATTERN.test(name);
   if (!isEgg && unit !== 'slice' && unit !== 'clove')
     return formatRecipeAmount({ quantity: scaledQuantity, unit }, units);

@@ -49,7 +49,8 @@ export function AmountForm<Item extends FoodItem>({
 
   function describeMeasure({ unit, factor }: Measure): string {
     if (isWeightUnit(unit) || !item.grams) return UNIT_LABELS[unit] ?? unit;
-    return `${unit} (${formatQuantity('foodMass', item.grams * factor, units)})`;
+    const weightText = formatQuantity('foodMass', item.grams * factor, units);
+    return unit.endsWith(')') ? `${unit.slice(0, -1)}, ${weightText})` : `${unit} (${weightText})`;
   }
 
   /** A weight keeps the chosen amount; a household unit starts at 1. */
