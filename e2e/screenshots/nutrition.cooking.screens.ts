@@ -18,7 +18,10 @@ async function createHousehold() {
   await callApi(member, 'PATCH', `${path}/cooking-preferences`, { householdSize: 4, shoppingWeekday: 6 });
   const { from, to } = await callApi(coach, 'GET', `${path}/meal-plan`);
   const week = await callApi(coach, 'POST', `${path}/meal-plan/draft`, { from });
-  await callApi(coach, 'POST', `${path}/meal-plan/publication`, { version: week.draft.version });
+  await callApi(coach, 'POST', `${path}/meal-plan/publication`, {
+    version: week.draft.version,
+    confirmedReplacementCount: week.draft.groceryImpact?.replacedMealCount,
+  });
   await callApi(member, 'PUT', `${path}/grocery-list`, { from, to });
   return { coach, member, path, week };
 }

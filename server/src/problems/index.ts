@@ -46,6 +46,7 @@ export const STATUS_BY_PROBLEM_CODE = {
   meal_already_eaten: 409,
   meal_date_past: 409,
   meal_plan_conflict: 409,
+  meal_plan_replaces_groceries: 409,
   meal_plan_unchanged: 409,
   meal_swap_invalid: 409,
   meal_target_required: 409,

@@ -214,6 +214,29 @@ describe('groceries', () => {
     });
   });
 
+  test('refuse a publication that replaces a meal which was listed after the draft was read', async () => {
+    const plan = await createBatchPlan();
+    await plan.draftMeal(await plan.createStew('beans'));
+    const version = await plan.getDraftVersion();
+    await plan.generateGroceries();
+
+    const { body } = await plan.coach.api.post(`${plan.path}/meal-plan/publication`).send({ version });
+
+    expect(body.code).toBe('meal_plan_replaces_groceries');
+  });
+
+  test('accept a publication whose replacements are confirmed', async () => {
+    const plan = await createBatchPlan();
+    await plan.generateGroceries();
+    await plan.draftMeal(await plan.createStew('beans'));
+
+    const { status } = await plan.coach.api
+      .post(`${plan.path}/meal-plan/publication`)
+      .send({ version: await plan.getDraftVersion(), confirmedReplacementCount: 1 });
+
+    expect(status).toBe(204);
+  });
+
   test('report no impact for a drafted change of portion', async () => {
     const plan = await createBatchPlan();
     await plan.generateGroceries();

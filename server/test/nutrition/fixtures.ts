@@ -54,8 +54,13 @@ export async function createMemberWithTarget({ createCoachedMember, db }, member
     coach.api
       .put(`${path}/meal-plan/draft/${date}/${slot}`)
       .send({ recipeId: recipe.id, servings, version: await getMealVersion(date, slot) });
-  const publishWeek = async () =>
-    coach.api.post(`${path}/meal-plan/publication`).send({ version: await getDraftVersion() });
+  const publishWeek = async () => {
+    const { draft } = await getWeek();
+    const confirmedReplacementCount = draft?.groceryImpact?.replacedMealCount;
+    return coach.api
+      .post(`${path}/meal-plan/publication`)
+      .send({ version: draft?.version, confirmedReplacementCount });
+  };
   const getDay = async (date = TODAY) =>
     (await member.api.get(`${path}/days`).query({ from: date, to: date })).body[0];
 

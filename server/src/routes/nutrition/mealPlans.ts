@@ -113,7 +113,14 @@ export const mealPlanRoutes = [
     method: 'post',
     path: '/members/{memberId}/meal-plan/publication',
     access: ACCESS.planEditor,
-    body: versionedSchema,
-    handle: ({ context, actor, member, body }) => publishMealPlan(context, actor.id, member, body.version),
+    body: versionedSchema.extend({
+      confirmedReplacementCount: z
+        .int()
+        .min(0)
+        .optional()
+        .meta({ description: "The draft's groceryImpact.replacedMealCount that the caller has confirmed." }),
+    }),
+    handle: ({ context, actor, member, body }) =>
+      publishMealPlan(context, actor.id, member, body.version, body.confirmedReplacementCount),
   }),
 ];

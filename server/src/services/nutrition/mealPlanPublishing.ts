@@ -4,6 +4,7 @@ import { Problem } from '../../problems/index.js';
 import type { Member } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
+import { findGroceryImpact } from './draftedMeals.js';
 import { type DraftChange, editDraft, listDraftChanges, presentDraft } from './mealDraftChanges.js';
 import { deleteMealEntries, saveUpcomingMeals } from './mealEntries.js';
 import { discardDraft } from './mealPlanDrafts.js';
@@ -50,6 +51,23 @@ async function applyDraftChanges(
   return { from: draft.from, to: draft.to };
 }
 
+/** The member can generate a grocery list after staff have read the draft, which leaves its version unchanged. */
+async function assertReplacementsConfirmed(
+  transaction: TransactionContext,
+  member: Member,
+  changes: DraftChange[],
+  confirmedReplacementCount: number,
+): Promise<void> {
+  const preferences = await getCookingPreferences(transaction, member.id);
+  const impact = await findGroceryImpact(transaction, member, changes, preferences);
+  if (impact && impact.replacedMealCount > confirmedReplacementCount) {
+    throw new Problem(
+      'meal_plan_replaces_groceries',
+      `replacedMealCount ${impact.replacedMealCount} exceeds confirmedReplacementCount ${confirmedReplacementCount}`,
+    );
+  }
+}
+
 /** Publishes the draft's seven days from `from`, without a notification. The rest stays a draft. */
 export function applyDraftWeek(
   context: Context,
@@ -75,9 +93,12 @@ export function publishMealPlan(
   staffId: string,
   member: Member,
   version: string | undefined,
+  confirmedReplacementCount = 0,
 ): Promise<void> {
   return editDraft(context, member, version, async (transaction) => {
-    const range = await applyDraftChanges(transaction, member, await listDraftChanges(transaction, member));
+    const changes = await listDraftChanges(transaction, member);
+    await assertReplacementsConfirmed(transaction, member, changes, confirmedReplacementCount);
+    const range = await applyDraftChanges(transaction, member, changes);
     await discardDraft(transaction, member.id);
     await postPlanUpdate(transaction, staffId, member.id, { kind: 'meal_plan', ...range });
     const plannedRange = await findPlannedRange(transaction, member.id, range.from);

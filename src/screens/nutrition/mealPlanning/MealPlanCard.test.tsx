@@ -56,6 +56,19 @@ test('asks before publishing a draft that replaces meals on the grocery list', a
   ).toBeOnTheScreen();
 });
 
+test('sends the count of replaced meals that was confirmed', async () => {
+  const week = createMealPlanWeek();
+  week.draft.groceryImpact = { replacedMealCount: 3, addedItemCount: 4, removedItemCount: 2 };
+  const requests = mockApi('post', `${PLAN_PATH}/publication`);
+  const user = await renderCard(week);
+
+  await user.press(await screen.findByRole('button', { name: 'Publish and notify Maya' }));
+  await user.press(await screen.findByRole('button', { name: 'Replace and publish' }));
+
+  await screen.findByText('Published. Maya has been notified.');
+  expect(requests).toMatchObject([{ body: { confirmedReplacementCount: 3 } }]);
+});
+
 test('a plan that is ending continues from its first empty day', async () => {
   const week = createMealPlanWeek({ hasDraft: false });
   for (const day of week.days.slice(2)) day.meals = [];

@@ -48,7 +48,11 @@ export function PublishButton({ memberId, firstName, week, draft }: PublishButto
     if (!isConfirmed) return;
     // A refetched week without a draft unmounts this button, with its banner and any `mutate` callback.
     try {
-      await publish.mutateAsync({ path: { memberId }, body: { version: captureVersion() } });
+      const confirmedReplacementCount = draft.groceryImpact?.replacedMealCount;
+      await publish.mutateAsync({
+        path: { memberId },
+        body: { version: captureVersion(), confirmedReplacementCount },
+      });
       showToast(`Published. ${firstName} has been notified.`);
     } catch (error) {
       if (getProblemCode(error) === 'meal_plan_unchanged') showErrorToast(error);
