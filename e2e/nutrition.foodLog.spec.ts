@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { createMemberWithTarget, expect, restartApp, setOffline, test } from './support/fixtures';
+import { callApi, createMemberWithTarget, expect, restartApp, setOffline, test } from './support/fixtures';
 
 const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).first().click();
@@ -80,4 +80,42 @@ test('a home recipe is built once and logged by weight, and an edit leaves that 
   await expect(page.getByRole('button', { name: /^Sunday chili.*200\skcal/ })).toBeVisible();
   await clickButton(page, 'Back');
   await expect(getCaloriesRing(page, '350')).toBeVisible();
+});
+
+test('two devices log offline and online, and both show the sum', async ({ openApp }) => {
+  const { member } = await createMemberWithTarget();
+  const offlinePage = await openApp(member, '/meals/log');
+  await clickButton(offlinePage, 'Add to lunch');
+  await expect(offlinePage.getByText('What did you eat?')).toBeVisible();
+  await setOffline(offlinePage, true);
+  await addTypedFood(offlinePage, { Food: 'Oats', Carbs: '50' });
+  await clickButton(offlinePage, 'Log 1 food');
+  const onlinePage = await openApp(member, '/meals/log');
+  await clickButton(onlinePage, 'Add to lunch');
+  await addTypedFood(onlinePage, { Food: 'Skyr', Protein: '25' });
+  await clickButton(onlinePage, 'Log 1 food');
+  await expect(getCaloriesRing(onlinePage, '100')).toBeVisible();
+
+  await setOffline(offlinePage, false);
+
+  await expect(getCaloriesRing(offlinePage, '300')).toBeVisible();
+  await restartApp(onlinePage);
+  await expect(getCaloriesRing(onlinePage, '300')).toBeVisible();
+});
+
+test('foods that were selected before midnight are logged on that day', async ({ openApp }) => {
+  const { member } = await createMemberWithTarget();
+  const { day } = await callApi(member, 'GET', `/members/${member.id}/today`);
+  const page = await openApp(member, '/meals/log', { preparePage: (newPage) => newPage.clock.install() });
+  await clickButton(page, 'Add to snack');
+  await addTypedFood(page, { Food: 'Oats', Carbs: '50' });
+
+  await page.clock.fastForward('24:00:00');
+
+  await expect(page.getByText('Add to snack · Yesterday')).toBeVisible();
+  await clickButton(page, 'Log 1 food');
+  await expect(getCaloriesRing(page, '0')).toBeVisible();
+  await expect
+    .poll(() => callApi(member, 'GET', `/members/${member.id}/recent-foods`))
+    .toMatchObject([{ name: 'Oats', date: day.date }]);
 });
