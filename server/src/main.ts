@@ -6,6 +6,7 @@ import { sharpPictureRenderer } from './adapters/pictureRenderer.js';
 import { createApp } from './app.js';
 import { parseConfig, parseEnvironment } from './config.js';
 import { getFoodIndex } from './db/foodCatalog.js';
+import { getFiberTable } from './db/nutritionData.js';
 import { createLogger } from './logger.js';
 import { runCommand } from './runCommand.js';
 import { createSorrelServer, stopOnSignal } from './server.js';
@@ -27,6 +28,7 @@ await runCommand(async () => {
   const port = await server.listen(createApp(server.context));
   stopOnSignal(server);
   logger.info({ port }, 'listening');
-  // Built while requests are already served, so that neither the start nor the first search waits for it.
+  // Built while requests are already served, so that neither the start nor the first search waits for them.
+  await getFiberTable();
   await getFoodIndex();
 });

@@ -40,6 +40,19 @@ export function scaleMacros({ proteinG, carbsG, fatG }: Macros, factor: number, 
   };
 }
 
+/** `scaleMacros` for a planned or eaten meal, with its fiber if that is known. */
+export function scalePortion(
+  portion: Macros & { fiberG?: number | null },
+  factor: number,
+  fractionDigits = 2,
+) {
+  const fiberG = portion.fiberG ?? null;
+  return {
+    ...scaleMacros(portion, factor, fractionDigits),
+    fiberG: fiberG && roundNumber(fiberG * factor, fractionDigits),
+  };
+}
+
 export function sumMacros(items: readonly Macros[]): Macros {
   return items.reduce(
     (total, item) => ({

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { subDays, subHours } from 'date-fns';
 import { cookingPreferences } from '../../src/db/schema/cooking.js';
+import { getFiberTable } from '../../src/db/nutritionData.js';
+import { calculateRecipeFiber } from '../../src/domain/nutrition/recipeFiber.js';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays, countDaysBetween, listDates, type LocalDate } from '../../src/domain/dates.js';
 import { generateMealPlan } from '../../src/domain/nutrition/mealPlanGenerator.js';
@@ -78,12 +80,14 @@ async function seedMember(context: DevContext, member: DemoMember, library: Reci
     if (date === today) return slot === 'breakfast' || slot === 'lunch';
     return drawNumber(member.email, date, slot) < Math.sqrt(member.adherenceRatio);
   });
+  const fiberTable = await getFiberTable();
   await context.db.insert(foodLogs).values([
     ...eatenMeals.map((meal) => ({
       ...meal,
       ...createLogFields(meal.date),
       name: meal.recipe.title,
       plannedSlot: meal.slot,
+      fiberG: calculateRecipeFiber(meal.recipe.ingredients, meal.servings, fiberTable),
     })),
     ...loggedDates.flatMap((date) =>
       EXTRA_FOODS.filter(({ name }) => drawNumber(member.email, date, name) < 0.12).map((food) => ({

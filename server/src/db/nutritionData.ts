@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { EXCLUSION_TAGS, MEAL_SLOTS } from '../domain/enums.js';
 import { countAlcoholAsCarbs } from '../domain/nutrition/alcohol.js';
 import { expandExclusionTags } from '../domain/nutrition/exclusionTags.js';
+import { createFiberKey } from '../domain/nutrition/recipeFiber.js';
 import {
   AISLES,
   calculateRecipeMacros,
@@ -100,15 +101,21 @@ export function readUsdaFoods() {
   return collectRows(streamUsdaFoods());
 }
 
-async function readIngredientTable() {
-  const foodsByNumber = new Map((await readUsdaFoods()).map((food) => [food.ndbNumber, food]));
+async function readIngredientTables() {
+  const foods = await readUsdaFoods();
+  const foodsByNumber = new Map(foods.map((food) => [food.ndbNumber, food]));
   const rows = await collectRows(streamCsvRows('ingredients.csv', ingredientRowSchema));
-  return new Map(
+  const fiberTable = new Map<string, number>();
+  for (const { description: name, fiberG } of foods) {
+    if (fiberG !== null) fiberTable.set(createFiberKey({ name, unit: 'g' }), fiberG / 100);
+  }
+  const ingredientTable = new Map(
     rows.map((row) => {
       const food = foodsByNumber.get(row.ndb_number);
       if (!food)
         throw new Error(`ndb_number ${row.ndb_number} of ingredient "${row.name}" is not a USDA food`);
       const factor = row.grams_per_unit / 100;
+      if (food.fiberG !== null) fiberTable.set(createFiberKey(row), food.fiberG * factor);
       const ingredient = {
         name: row.name,
         ndbNumber: row.ndb_number,
@@ -127,14 +134,19 @@ async function readIngredientTable() {
       return [normalizeIngredientName(row.name), ingredient];
     }),
   );
+  return { ingredientTable, fiberTable };
 }
 
-let ingredientTable: ReturnType<typeof readIngredientTable> | undefined;
+let ingredientTables: ReturnType<typeof readIngredientTables> | undefined;
 
 /** Returns the ingredient table, keyed by normalized name. The files are read once per process. */
-export function getIngredientTable() {
-  ingredientTable ??= readIngredientTable();
-  return ingredientTable;
+export async function getIngredientTable() {
+  return (await (ingredientTables ??= readIngredientTables())).ingredientTable;
+}
+
+/** Returns the fiber of the ingredient table's entries and of the USDA foods. */
+export async function getFiberTable() {
+  return (await (ingredientTables ??= readIngredientTables())).fiberTable;
 }
 
 /** Reads the starter recipes, with macros and exclusion tags computed from the ingredient table. */

@@ -5,7 +5,7 @@ import { addLocalDays } from '../../src/domain/dates.js';
 import { getFoodMeans } from '../../src/services/coaching/checkInForm.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createMemberWithTarget, createRecipeInput } from './fixtures.js';
+import { createIngredient, createMemberWithTarget, createRecipeInput } from './fixtures.js';
 
 const server = await startTestServer();
 
@@ -157,6 +157,17 @@ describe('saveEatenMeal', () => {
     expect((await plan.getDay()).foodLogs).toMatchObject([
       { name: recipe.title, plannedSlot: 'lunch', proteinG: 40 },
     ]);
+  });
+
+  test('stores the fiberG that the planned meal states', async () => {
+    const plan = await createMemberWithTarget(server);
+    const recipe = await plan.createRecipe({ ingredients: [createIngredient('chia seeds', 50)] });
+    await plan.publishMeal(recipe, { servings: 2 });
+    const [{ fiberG }] = (await plan.getDay()).meals;
+
+    await plan.markEaten(recipe, { fiberG });
+
+    expect((await plan.getDay()).foodLogs).toMatchObject([{ fiberG: 34.4 }]);
   });
 
   test('removes the snapshot when the meal is unmarked', async () => {

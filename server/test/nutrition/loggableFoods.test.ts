@@ -39,6 +39,21 @@ describe('ranking', () => {
     );
   });
 
+  test.each([
+    ['strawberry yoghurt', 'Fruit yogurt'],
+    ['vanilla yogurt', 'Yogurt, flavors other than fruit'],
+  ])('matches the flavor of "%s" to the generic variety', async (search, expectedName) => {
+    expect((await listFoods(search))[0].name).toBe(expectedName);
+  });
+
+  test('finds a two-word name that is typed as one word', async () => {
+    expect((await listFoods('meatloaf'))[0].name).toBe('Meat loaf');
+  });
+
+  test('finds a one-word name that is typed as two words', async () => {
+    expect((await listFoods('jelly beans'))[0].name).toMatch(/jellybeans/i);
+  });
+
   test('falls back to the reference foods for a raw ingredient', async () => {
     const [food] = await listFoods('raw chicken breast');
 
@@ -81,6 +96,13 @@ describe('servings', () => {
     expect(serving.fiberG).toBeGreaterThan(10);
   });
 
+  test("derives a recipe's fiber from its ingredients", async () => {
+    const [recipe] = (await searchFoods('bean chili')).results;
+
+    expect(recipe.source).toBe('recipe');
+    expect(recipe.serving.fiberG).toBeGreaterThan(8);
+  });
+
   test('includes the calories of alcohol', async () => {
     expect((await listFoods('100 g vodka'))[0]).toMatchObject({ hasAlcohol: true, serving: { kcal: 234 } });
   });
@@ -89,18 +111,20 @@ describe('servings', () => {
 test.each([
   ['2 cups of brocoli', 'broccoli'],
   ['peanutbutter', 'peanut butter'],
+  ['7up', '7 up'],
+  ['cantelope', 'cantaloupe'],
   ['avoc', null],
   ['courgette', null],
 ])('reports the correction of "%s" as %s', async (search, expectedCorrection) => {
   expect((await searchFoods(search)).correctedQuery).toBe(expectedCorrection);
 });
 
-test("shows none of USDA's survey codes in a name or a portion", () => {
+test('shows no survey code or unclosed parenthesis in a name or a portion', () => {
   const foods = new Set(
     [...index.vocabulary.values()].flatMap((entry) => entry.foods.map(({ food }) => food)),
   );
 
   const texts = [...foods].flatMap(({ name, portions }) => [name, ...portions.map(({ unit }) => unit)]);
 
-  expect(texts.filter((text) => /\bNFS\b|\bNS\b|Guideline|^$/.test(text))).toEqual([]);
+  expect(texts.filter((text) => /\bNFS\b|\bNS\b|Guideline|^$|\([^)]*$/.test(text))).toEqual([]);
 });

@@ -13,7 +13,7 @@ import {
   swapMealMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { addDaysToDate } from '../../utils/dates';
-import { scaleMacros } from '../../utils/macros';
+import { scalePortion } from '../../utils/macros';
 import { createUpdatedAt } from '../../utils/timestamps';
 import { useAccount } from '../useAccount';
 import { saveLog } from '../useLogs';
@@ -41,7 +41,7 @@ const NEXT_MEAL_LOOKAHEAD_DAYS = 14;
 function toUneatenMeal(meal: PlannedMeal): DayMeal {
   const servings = Math.min(meal.servings, meal.reducedServings ?? Infinity);
   const isReduced = servings < meal.servings;
-  return { ...meal, ...scaleMacros(meal, servings / meal.servings, 1), servings, isEaten: false, isReduced };
+  return { ...meal, ...scalePortion(meal, servings / meal.servings, 1), servings, isEaten: false, isReduced };
 }
 
 /** The day's meals in slot order. An eaten meal uses its snapshot, regardless of later plan changes. */
@@ -51,9 +51,9 @@ export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'fo
     const snapshot = foodLogs.find(({ plannedSlot }) => plannedSlot === slot);
     if (!snapshot?.recipeId || !snapshot.servings) return plannedMeal ? [toUneatenMeal(plannedMeal)] : [];
 
-    const { date, name: title, recipeId, servings, pictureId, proteinG, carbsG, fatG } = snapshot;
+    const { date, name: title, recipeId, servings, pictureId, proteinG, carbsG, fatG, fiberG } = snapshot;
     const planFields = plannedMeal?.recipeId === recipeId ? plannedMeal : { ...UNPLANNED_FIELDS, pictureId };
-    const eatenFields = { date, slot, title, recipeId, servings, proteinG, carbsG, fatG };
+    const eatenFields = { date, slot, title, recipeId, servings, proteinG, carbsG, fatG, fiberG };
     return [
       { ...planFields, ...eatenFields, status: 'planned', isFlagged: false, isEaten: true, isReduced: false },
     ];
@@ -61,7 +61,7 @@ export function listDayMeals({ meals, foodLogs }: Pick<DaySummary, 'meals' | 'fo
 }
 
 export function setMealEaten(meal: PlannedMeal, isEaten: boolean): Promise<boolean> {
-  const { date, slot, title, recipeId, pictureId, servings, proteinG, carbsG, fatG } = meal;
+  const { date, slot, title, recipeId, pictureId, servings, proteinG, carbsG, fatG, fiberG = null } = meal;
   return saveLog('eatenMeal', {
     date,
     slot,
@@ -72,6 +72,7 @@ export function setMealEaten(meal: PlannedMeal, isEaten: boolean): Promise<boole
     proteinG,
     carbsG,
     fatG,
+    fiberG,
     isDeleted: !isEaten,
     updatedAt: createUpdatedAt(),
   });

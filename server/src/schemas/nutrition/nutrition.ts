@@ -66,7 +66,7 @@ export const foodLogInputSchema = z
   .meta({ id: 'FoodLogInput' });
 
 export const eatenMealInputSchema = portionInputSchema
-  .extend({ ...foodFields, updatedAt: logFields.updatedAt })
+  .extend({ ...foodFields, fiberG: foodItemInputSchema.shape.fiberG, updatedAt: logFields.updatedAt })
   .meta({ id: 'EatenMealInput', description: 'A snapshot of the meal. `isDeleted` unmarks it.' });
 
 export const foodLogSchema = z
@@ -136,6 +136,7 @@ export const cookingFields = {
 export const plannedMealSchema = scheduledPortionSchema
   .extend({
     ...cookingFields,
+    fiberG: z.number().nullish().meta({ description: 'Null when unknown.' }),
     rating: recipeRatingSchema.nullable(),
     reducedServings: z.number().nullable().meta({ description: 'A smaller portion that the member chose.' }),
     minServings: z.number().meta({ description: 'The smallest portion that may be offered.' }),

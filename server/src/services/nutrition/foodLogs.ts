@@ -22,7 +22,7 @@ import { getRecipe } from './recipeLibrary.js';
 
 export type FoodLog = typeof foodLogs.$inferSelect;
 type FoodLogInput = Omit<FoodLog, 'memberId' | 'plannedSlot' | 'servings'>;
-type EatenMealInput = Pick<FoodLog, 'date' | 'name' | 'isDeleted' | 'updatedAt'> &
+type EatenMealInput = Pick<FoodLog, 'date' | 'name' | 'fiberG' | 'isDeleted' | 'updatedAt'> &
   Macros & {
     slot: MealSlot;
     recipeId: string;

@@ -1,6 +1,7 @@
 import { and, asc, eq, gte, max, min, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
+import { getFiberTable } from '../../db/nutritionData.js';
 import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
@@ -8,6 +9,7 @@ import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { forbidsDeficit } from '../../domain/lifeStage.js';
 import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
 import { createPortion, scaleMacros } from '../../domain/nutrition/portions.js';
+import { calculateRecipeFiber } from '../../domain/nutrition/recipeFiber.js';
 import type { Database } from '../../db/database.js';
 import { mealAdjustments, recipeRatings } from '../../db/schema/cooking.js';
 import type { BatchMeal } from '../../domain/nutrition/batches.js';
@@ -86,11 +88,14 @@ const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) => {
  */
 export async function listPlannedMeals({ db }: Context, memberId: string, range: DateRange) {
   const rows = await plannedMealsQuery(db).execute({ memberId, ...range });
+  if (rows.length === 0) return [];
+  const fiberTable = await getFiberTable();
   return rows.map(({ entry, revision, currentRecipe, intake, adjustment, rating, batchCandidates }) => {
     const meal = { ...entry, status: adjustment?.status ?? 'planned' };
     return {
       ...meal,
       ...scaleMacros(revision, entry.servings),
+      fiberG: calculateRecipeFiber(revision.ingredients, entry.servings, fiberTable),
       title: revision.title,
       pictureId: currentRecipe.pictureId,
       prepMinutes: revision.prepMinutes,

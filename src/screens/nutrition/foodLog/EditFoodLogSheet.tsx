@@ -4,7 +4,7 @@ import type { FoodLog } from '../../../api/generated';
 import { Button, ChipGroup, Row, Sheet } from '../../../components';
 import { deleteFoodLog, writeFoodLog } from '../../../hooks/nutrition/useFoodLogs';
 import { isCaloriesOnly } from '../../../utils/foodItems';
-import { scaleMacros } from '../../../utils/macros';
+import { scalePortion } from '../../../utils/macros';
 import { KcalSummary } from '../shared/KcalSummary';
 import { SLOT_OPTIONS } from '../shared/mealLabels';
 import { ServingsField } from '../shared/ServingsField';
@@ -97,12 +97,12 @@ interface EatenPortionFormProps {
 
 function EatenPortionForm({ log, loggedServings, onSubmit }: EatenPortionFormProps) {
   const [servings, setServings] = useState(loggedServings);
-  const macros = scaleMacros(log, servings / loggedServings);
+  const nutrients = scalePortion(log, servings / loggedServings);
   return (
     <>
       <ServingsField value={servings} onChange={setServings} />
-      <KcalSummary macros={macros} />
-      <Button label="Save" onPress={() => onSubmit({ ...macros, servings })} />
+      <KcalSummary macros={nutrients} />
+      <Button label="Save" onPress={() => onSubmit({ ...nutrients, servings })} />
     </>
   );
 }

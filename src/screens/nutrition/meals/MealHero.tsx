@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { AppText, MacroChips, RecipePicture, Row, Stack } from '../../../components';
+import { AppText, Chip, MacroChips, RecipePicture, Row, Stack } from '../../../components';
 import type { DayMeal } from '../../../hooks/nutrition/useMeals';
 import { colors } from '../../../theme';
 import { formatKcal } from '../../../utils/macros';
+import { formatNumber } from '../../../utils/numbers';
 import { formatSlotAndTime } from '../shared/batchLabels';
 
 const PICTURE_SIZE = 220;
@@ -15,7 +16,7 @@ export function MealHero({ meal }: { meal: DayMeal }) {
 }
 
 interface DishHeroProps {
-  dish: Pick<DayMeal, 'title' | 'pictureId' | 'proteinG' | 'carbsG' | 'fatG'>;
+  dish: Pick<DayMeal, 'title' | 'pictureId' | 'proteinG' | 'carbsG' | 'fatG' | 'fiberG'>;
   overline: string;
 }
 
@@ -43,7 +44,10 @@ export function DishHero({ dish, overline }: DishHeroProps) {
       </AppText>
       <Row gap="md" wrap>
         <AppText variant="bodyStrong">{formatKcal(dish)}</AppText>
-        <MacroChips {...dish} />
+        <Row gap="xs" wrap>
+          <MacroChips {...dish} />
+          {typeof dish.fiberG === 'number' && <Chip label={`Fiber ${formatNumber(dish.fiberG)}`} />}
+        </Row>
       </Row>
     </Stack>
   );

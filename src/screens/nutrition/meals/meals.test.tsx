@@ -71,6 +71,16 @@ describe('meal plan', () => {
     expect(await screen.findByRole('checkbox', { name: 'Lunch eaten', checked: true })).toBeOnTheScreen();
   });
 
+  test('logs the fiber of a reduced portion', async () => {
+    mockDays({ meals: [createPlannedMeal({ servings: 2, reducedServings: 1.5, fiberG: 12 })] });
+    const requests = mockApi('put', '/members/:memberId/eaten-meals/:date/:slot', createNetworkError());
+    const { user } = await renderMeals();
+
+    await user.press(await screen.findByRole('checkbox', { name: 'Lunch eaten' }));
+
+    await waitFor(() => expect(requests[0]).toMatchObject({ body: { servings: 1.5, fiberG: 9 } }));
+  });
+
   test('shows an eaten meal as its snapshot after the plan has changed', async () => {
     const snapshot = createFoodLog({
       name: 'Old lunch',

@@ -54,7 +54,7 @@ export function toFoodResult(food: WeighedFood, amount: Amount | null) {
 
 /** A recipe has no weight, so only a count of servings applies to it. */
 export function toRecipeResult(
-  recipe: Macros & { id: string; title: string; pictureId?: string | null },
+  recipe: Nutrients & { id: string; title: string; pictureId?: string | null },
   amount: Amount | null,
 ) {
   const quantity = amount && [null, 'serving', 'bowl'].includes(amount.unit) ? amount.quantity : 1;
@@ -67,11 +67,6 @@ export function toRecipeResult(
     hasAlcohol: false,
     per100g: null,
     portions: [],
-    serving: describeServing(
-      quantity,
-      'serving',
-      null,
-      scaleNutrients({ ...recipe, fiberG: null }, quantity),
-    ),
+    serving: describeServing(quantity, 'serving', null, scaleNutrients(recipe, quantity)),
   };
 }
