@@ -88,7 +88,7 @@ export function formatFoodName(description: string, category: string): string {
 const CODER_PORTION = /^Guideline|(cubic|surface|linear) inch/;
 
 const UNIT_REWRITES: [pattern: RegExp, replacement: string][] = [
-  [/,? (any (size|cut)|yields?( after cooking)?)\b|, cooked\b| \((yield|no ice|[^)]*")[^)]*\)/g, ''],
+  [/,? (any (size|cut)|yields?( after cooking)?)\b|, cooked\b| \((yield|no ice|[^)]*")[^)]*\)?/g, ''],
   [/^([\d.]+ (?:fl oz|oz|calorie)) (.+)$/, '$2 ($1)'],
   [/piece\/slice|slice\/chunk/, 'slice'],
   [/^(small|medium|large)( or |\/)(regular|thin\/very thin|thin|thick|individual)/, '$1'],
