@@ -118,7 +118,7 @@ export const ASSIGNMENT_ACTIONS = {
   async refundOrResubscribe({ server, member }) {
     const { advanceSubscription, checkOut, getMembership, verifyToken } = createBillingHelpers(server);
     if ((await getMembership(member)).entitlement.state === 'active') {
-      return () => advanceSubscription(member, 'refund');
+      return async () => advanceSubscription(member, 'refund');
     }
     const { purchaseToken } = await checkOut(member);
     return async () => verifyToken(member, purchaseToken);
