@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sendMessage } from '../../src/services/messages/sending.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createCoachedMember, createStaff } = await startTestServer();
+const { context, clock, createCoachedMember, createStaff, runJobs } = await startTestServer();
 const lead = await createStaff('lead');
 
 async function askQuestion() {
@@ -11,7 +11,8 @@ async function askQuestion() {
   const createMessage = () => ({ id: crypto.randomUUID(), memberId: member.id, body: 'Hello' });
   const { sentAt } = await sendMessage(context, member, member, createMessage());
   clock.advance({ minutes: 10 });
-  const findReplies = async () => (await lead.api.get('/insights')).body.replies.find((row) => row.coach.id === coach.id);
+  const findReplies = async () =>
+    (await lead.api.get('/insights')).body.replies.find((row) => row.coach.id === coach.id);
   return { coach, member, sentAt, reply: createMessage(), findReplies };
 }
 
@@ -30,4 +31,18 @@ test('a queued message whose seenUntil precedes the question is no reply', async
   await sendMessage(context, coach, member, { ...reply, seenUntil: subMinutes(sentAt, 1) });
 
   expect(await findReplies()).toBeUndefined();
+});
+
+test('a broadcast does not end the wait', async () => {
+  const { coach, member, reply, findReplies } = await askQuestion();
+  await coach.api
+    .put(`/broadcasts/${crypto.randomUUID()}`)
+    .send({ body: 'Hello all', memberIds: [member.id] })
+    .expect(200);
+  await runJobs();
+  clock.advance({ minutes: 20 });
+
+  await sendMessage(context, coach, member, reply);
+
+  expect(await findReplies()).toMatchObject({ questionCount: 1, medianMinutes: 30 });
 });
