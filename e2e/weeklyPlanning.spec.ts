@@ -10,7 +10,7 @@ async function createDraftedMember(coach: Account, index: number): Promise<Accou
 }
 
 async function listNotificationTitles(member: Account): Promise<string[]> {
-  const { items } = await callApi(member, 'GET', '/notifications');
+  const { items } = await callApi(member, 'GET', '/me/notifications');
   return items.map(({ title }: { title: string }) => title);
 }
 
@@ -19,6 +19,7 @@ test('a coach publishes a week for 60 members in at most 5 taps, and each is not
 }) => {
   test.slow();
   const coach = await createAccount({ role: 'coach' });
+  await callApi(await createAccount({ role: 'lead' }), 'POST', '/starter-recipes');
   const members: Account[] = [];
   for (let index = 0; index < MEMBER_COUNT; index++) members.push(await createDraftedMember(coach, index));
   let tapCount = 0;

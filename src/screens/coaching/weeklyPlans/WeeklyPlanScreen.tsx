@@ -65,8 +65,8 @@ function PlanFacts({ plan }: { plan: WeeklyPlan }) {
           iconTone="blue"
           title={
             meals.shoppingDate < today
-              ? 'Her shopping day has passed'
-              : `She shops ${formatNearDay(meals.shoppingDate, today)}`
+              ? 'She needs her grocery list now'
+              : `She needs her grocery list ${formatNearDay(meals.shoppingDate, today)}`
           }
         />
       )}
