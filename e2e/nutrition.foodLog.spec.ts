@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { format } from 'date-fns';
 
 import { callApi, createMemberWithTarget, expect, restartApp, setOffline, test } from './support/fixtures';
 
@@ -105,7 +106,7 @@ test('two devices log offline and online, and both show the sum', async ({ openA
 
 test('foods that were selected before midnight are logged on that day', async ({ openApp }) => {
   const { member } = await createMemberWithTarget();
-  const { day } = await callApi(member, 'GET', `/members/${member.id}/today`);
+  const date = format(new Date(), 'yyyy-MM-dd');
   const page = await openApp(member, '/meals/log', { preparePage: (newPage) => newPage.clock.install() });
   await clickButton(page, 'Add to snack');
   await addTypedFood(page, { Food: 'Oats', Carbs: '50' });
@@ -117,5 +118,5 @@ test('foods that were selected before midnight are logged on that day', async ({
   await expect(getCaloriesRing(page, '0')).toBeVisible();
   await expect
     .poll(() => callApi(member, 'GET', `/members/${member.id}/recent-foods`))
-    .toMatchObject([{ name: 'Oats', date: day.date }]);
+    .toMatchObject([{ name: 'Oats', date }]);
 });
