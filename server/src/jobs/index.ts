@@ -17,6 +17,7 @@ import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
 import type { Job } from '../services/jobQueue.js';
 import { cleanUpMediaJob } from '../services/media/cleanup.js';
 import { deleteStoredFilesJob } from '../services/media/deletion.js';
+import { remuxStoredVideosJob } from '../services/media/remuxStoredVideos.js';
 import { deliverBroadcastJob } from '../services/messages/broadcasts.js';
 import { alertOfWaitingThreadsJob } from '../services/messages/replyAlerts.js';
 import { emitPlanUpdateJob } from '../services/messages/sending.js';
@@ -65,6 +66,7 @@ export const generalJobs: Job[] = [
   refreshRecipeMealsJob,
   remindCheckInsJob,
   remindOfSessionsJob,
+  remuxStoredVideosJob,
   renderRecipePicturesJob,
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,

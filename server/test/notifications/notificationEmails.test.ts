@@ -173,6 +173,31 @@ describe('the daily limit', () => {
   });
 });
 
+describe.each([
+  ['activity', MOVE],
+  ['billing', FAILED_PAYMENT],
+])('a job that is interrupted while it sends to the %s list', (list, content) => {
+  async function createInterruptedMember() {
+    const member = await createNotifiedMember(content);
+    await new Promise((resolve) => {
+      const mailer = { send: () => new Promise(() => resolve(undefined)) };
+      void sendNotificationEmailJob.run({ ...context, mailer }, { userId: member.id, list });
+    });
+    return member;
+  }
+
+  test('is not retried within the claim timeout', async () => {
+    expect(await listEmailsAfter(9, await createInterruptedMember())).toEqual([]);
+  });
+
+  test('is retried once after the claim timeout', async () => {
+    const member = await createInterruptedMember();
+
+    expect(await listEmailsAfter(10, member)).toHaveLength(1);
+    expect(await listEmailsAfter(10, member)).toHaveLength(1);
+  });
+});
+
 describe('over SMTP', () => {
   const runJob = (mailer, { id }, list = 'activity') =>
     sendNotificationEmailJob.run({ ...context, mailer }, { userId: id, list });

@@ -82,6 +82,8 @@ export const mediaFiles = pgTable(
     refusalCode: text({ enum: PHOTO_REFUSAL_CODES }),
     /** The stored size, or during the upload the maximum for the kind. Null until it is measured. */
     sizeBytes: bigint({ mode: 'number' }),
+    /** True for a video that was stored before uploads were checked for `hev1`, until `remuxStoredVideosJob` runs. */
+    isRemuxCheckDue: boolean().notNull().default(false),
     width: integer(),
     height: integer(),
     durationSeconds: doublePrecision(),

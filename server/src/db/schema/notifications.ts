@@ -25,6 +25,8 @@ export const notifications = pgTable(
     /** With `emailExpiresAt`, the period in which it may be emailed. Null if it is never emailed. */
     emailDueAt: createTimestampColumn(),
     emailExpiresAt: createTimestampColumn(),
+    /** When a job last started to email it. With a null `emailedAt`, that job is running or was interrupted. */
+    emailClaimedAt: createTimestampColumn(),
     emailedAt: createTimestampColumn(),
   },
   (table) => [

@@ -131,17 +131,22 @@ async function isPlayableOnApple(input: Input): Promise<boolean> {
   return !APPLE_REFUSED_SAMPLE_ENTRIES.includes(String(sampleEntry));
 }
 
+/** Writes a copy that Apple's players accept and measures it. Returns null, and writes nothing, if they accept the source. */
+export async function remuxForApple(sourcePath: string, outputPath: string) {
+  if (await readVideo(sourcePath, isPlayableOnApple)) return null;
+  await readVideo(sourcePath, async (input) =>
+    remuxWithoutTags(input, outputPath, await readTrimEndSeconds(input, sourcePath)),
+  );
+  return measureRemuxedVideo(outputPath);
+}
+
 /**
  * Stores a content video or group session recording and measures its playback duration. Its bytes stay
  * unmodified if Apple's players accept them.
  */
 export async function processOrganizationVideo(sourcePath: string, outputPath: string) {
-  if (!(await readVideo(sourcePath, isPlayableOnApple))) {
-    await readVideo(sourcePath, async (input) =>
-      remuxWithoutTags(input, outputPath, await readTrimEndSeconds(input, sourcePath)),
-    );
-    return measureRemuxedVideo(outputPath);
-  }
+  const remuxedMeasurements = await remuxForApple(sourcePath, outputPath);
+  if (remuxedMeasurements) return remuxedMeasurements;
   const measurements = await readVideo(sourcePath, async (input) => {
     const untrimmed = await measureVideo(input);
     const edits = await readVideoEdits(input, sourcePath);

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours, subMinutes } from 'date-fns';
 import { and, desc, eq, gt, inArray, isNotNull, isNull, lte, notExists, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { isPermanentRejection } from '../../adapters/mailer.js';
@@ -21,6 +21,9 @@ import { type Account, findAccount } from '../members.js';
 import { isVisibleToRecipient } from './notifications.js';
 import { isChannelEnabled } from './notificationSettings.js';
 import { createUnsubscribeUrl, type ListMembership } from './unsubscribe.js';
+
+/** Longer than any SMTP exchange, so an older claim without `emailedAt` belongs to an interrupted job. */
+const CLAIM_TIMEOUT_MINUTES = 10;
 
 const isPending = (now: Date) =>
   and(isNull(notifications.emailedAt), isNull(notifications.readAt), gt(notifications.emailExpiresAt, now));
@@ -48,6 +51,10 @@ function isDue(context: Context, list: MailingList) {
   return and(
     isPending(now),
     lte(notifications.emailDueAt, now),
+    or(
+      isNull(notifications.emailClaimedAt),
+      lte(notifications.emailClaimedAt, subMinutes(now, CLAIM_TIMEOUT_MINUTES)),
+    ),
     inArray(notifications.category, listCategories(list)),
     isChannelEnabled('email'),
     isVisibleToRecipient(now),
@@ -63,22 +70,29 @@ function canReceiveEmail({ emailStatus, timezone, member }: Account, list: Maili
   return emailStatus === 'confirmed' && isListOpen && !isNight(now, timezone);
 }
 
-/** The upsert decides between concurrent jobs: it returns a row to only one of them per interval. */
-async function claimActivityEmail({ db, clock }: TransactionContext, userId: string): Promise<boolean> {
-  const claimedAt = clock.now();
+/**
+ * The upsert decides between concurrent jobs: it returns a row to only one of them per interval. A job also
+ * takes over the claim of an interrupted one, which is identified by one of `interruptedClaimTimes`.
+ */
+async function claimActivityEmail(
+  { db }: TransactionContext,
+  userId: string,
+  interruptedClaimTimes: Date[],
+  claimedAt: Date,
+): Promise<boolean> {
   const rows = await db
     .insert(activityEmailClaims)
     .values({ userId, claimedAt })
     .onConflictDoUpdate({
       target: activityEmailClaims.userId,
       set: { claimedAt },
-      setWhere: isClaimExpired(claimedAt),
+      setWhere: or(isClaimExpired(claimedAt), inArray(activityEmailClaims.claimedAt, interruptedClaimTimes)),
     })
     .returning({ userId: activityEmailClaims.userId });
   return rows.length > 0;
 }
 
-/** Sets `emailedAt` before the email is sent, so that no other process or retry sends it too. */
+/** Sets `emailClaimedAt` before the email is sent, so that no concurrent job sends it too. */
 async function claimDueNotifications(transaction: TransactionContext, { userId, list }: ListMembership) {
   const { db, clock } = transaction;
   const rows = await db
@@ -87,24 +101,30 @@ async function claimDueNotifications(transaction: TransactionContext, { userId, 
     .where(and(eq(notifications.userId, userId), isDue(transaction, list)))
     .orderBy(desc(notifications.createdAt))
     .for('no key update', { skipLocked: true });
-  if (rows.length === 0 || (list === 'activity' && !(await claimActivityEmail(transaction, userId))))
+  if (rows.length === 0) return [];
+  const claimedAt = clock.now();
+  const interruptedClaimTimes = rows.flatMap(({ emailClaimedAt }) => emailClaimedAt ?? []);
+  if (
+    list === 'activity' &&
+    !(await claimActivityEmail(transaction, userId, interruptedClaimTimes, claimedAt))
+  )
     return [];
   const ids = rows.map(({ id }) => id);
-  await db.update(notifications).set({ emailedAt: clock.now() }).where(inArray(notifications.id, ids));
+  await db.update(notifications).set({ emailClaimedAt: claimedAt }).where(inArray(notifications.id, ids));
   return rows;
 }
 
 async function releaseClaim({ db }: Context, { userId, list }: ListMembership, ids: string[]): Promise<void> {
-  await db.update(notifications).set({ emailedAt: null }).where(inArray(notifications.id, ids));
+  await db.update(notifications).set({ emailClaimedAt: null }).where(inArray(notifications.id, ids));
   if (list === 'activity') await db.delete(activityEmailClaims).where(eq(activityEmailClaims.userId, userId));
 }
 
-/** Sends one email for all due notifications of a list. After a temporary failure, the next sweep retries. */
+/** Sends one email for all due notifications of a list. A later sweep retries a temporary failure or a crash. */
 export const sendNotificationEmailJob = defineJob({
   name: 'sendNotificationEmail',
   isLowPriority: true,
   async run(context, membership: ListMembership) {
-    const { config, clock, mailer, logger } = context;
+    const { config, clock, db, mailer, logger } = context;
     const account = await findAccount(context, membership.userId);
     if (!account || !canReceiveEmail(account, membership.list, clock.now())) return;
     const rows = await runInTransaction(context, (transaction) =>
@@ -112,6 +132,7 @@ export const sendNotificationEmailJob = defineJob({
     );
     if (rows.length === 0) return;
 
+    const ids = rows.map(({ id }) => id);
     const unsubscribeUrl = createUnsubscribeUrl(context, membership);
     try {
       await mailer.send({
@@ -123,9 +144,9 @@ export const sendNotificationEmailJob = defineJob({
       });
     } catch (error) {
       logger.warn({ err: error, userId: account.id }, 'notification email failed');
-      const ids = rows.map(({ id }) => id);
-      if (!isPermanentRejection(error)) await releaseClaim(context, membership, ids);
+      if (!isPermanentRejection(error)) return releaseClaim(context, membership, ids);
     }
+    await db.update(notifications).set({ emailedAt: clock.now() }).where(inArray(notifications.id, ids));
   },
 });
 
@@ -136,7 +157,11 @@ export const sweepNotificationEmailsJob = defineJob({
   async run(context) {
     const now = context.clock.now();
     for (const list of MAILING_LISTS) {
-      const isBelowDailyLimit = or(isNull(activityEmailClaims.claimedAt), isClaimExpired(now));
+      const isBelowDailyLimit = or(
+        isNull(activityEmailClaims.claimedAt),
+        isClaimExpired(now),
+        eq(activityEmailClaims.claimedAt, notifications.emailClaimedAt),
+      );
       const recipients = await context.db
         .selectDistinct({ userId: users.id, timezone: users.timezone })
         .from(notifications)
