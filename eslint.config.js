@@ -76,6 +76,11 @@ module.exports = defineConfig([
             "CatchClause[param=null], CallExpression[callee.property.name='catch'] > :function[params.length=0]",
           message: 'Pass the caught error to reportError.',
         },
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal[value=/^ +$/]',
+          message: 'React Native renders a string only inside a text component.',
+        },
       ],
     },
   },

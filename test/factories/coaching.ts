@@ -38,6 +38,7 @@ export function createRosterMember(overrides: Partial<RosterMember> = {}): Roste
     id: MEMBER_ID,
     displayName: 'Maya Thompson',
     status: 'active',
+    suspension: null,
     coach: { id: COACH_ID, displayName: 'Dana Reyes' },
     hasIntake: true,
     adherencePercent: 82,

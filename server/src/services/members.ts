@@ -8,7 +8,12 @@ import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
 import { intakes, memberProfiles } from '../db/schema/members.js';
 import { deriveActivatedAt, deriveMemberStatus } from '../domain/billing/memberStatus.js';
-import { deriveEntitlement, type Entitlement, listAccessWindows } from '../domain/billing/subscription.js';
+import {
+  deriveEntitlement,
+  type Entitlement,
+  listAccessWindows,
+  type Suspension,
+} from '../domain/billing/subscription.js';
 import { toLocalDate, type LocalDate } from '../domain/dates.js';
 import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
 import { Problem } from '../problems/index.js';
@@ -27,6 +32,8 @@ export interface Member extends User, CoachIds {
   emailStatus: EmailStatus;
   status: MemberStatus;
   entitlement: Entitlement | null;
+  /** The store's pause or hold that makes `status` lapsed; null for any other lapse or status. */
+  suspension: Suspension | null;
   isCoachChosen: boolean;
   isWeightHidden: boolean;
   cohortId: string | null;
@@ -54,6 +61,7 @@ const storeAccess = new QueryBuilder({ casing: 'snake_case' })
   .select({
     activeUntil: max(subscriptions.activeUntil).as('store_active_until'),
     accessEndsAt: max(subscriptions.accessEndsAt).as('store_access_ends_at'),
+    suspension: sql<Suspension | null>`max(${subscriptions.suspension})`.as('store_suspension'),
   })
   .from(subscriptions)
   .where(eq(subscriptions.userId, users.id))
@@ -94,6 +102,7 @@ export function selectAccountRows(db: Database, now: Instant) {
       welcomeSessionAt: groupSessions.startsAt,
       storeActiveUntil: storeAccess.activeUntil,
       storeAccessEndsAt: storeAccess.accessEndsAt,
+      storeSuspension: storeAccess.suspension,
       complimentaryEndsAt: complimentaryGrants.endsAt,
     })
     .from(users)
@@ -115,6 +124,7 @@ export function toMember(row: AccountRow, now: Date): Member {
     entitlement,
     activatedAt,
     status,
+    suspension: status === 'lapsed' ? row.storeSuspension : null,
     isCoachChosen: row.isCoachChosen ?? false,
     isWeightHidden: row.isWeightHidden ?? false,
   };

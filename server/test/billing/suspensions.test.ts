@@ -102,3 +102,17 @@ test.each([
 
   expect((await getSubscription(member)).billedPlans).toHaveLength(expectedCount);
 });
+
+test.each([
+  [['pause'], 'paused'],
+  [['hold'], 'on_hold'],
+  [['pause', 'resume'], null],
+  [['refund'], null],
+])('after %j, staff see suspension %s', async (actions, suspension) => {
+  const admin = await server.createStaff('admin');
+  const member = await createMemberAfter(...actions);
+
+  for (const view of ['membership', 'overview']) {
+    expect((await admin.api.get(`/members/${member.id}/${view}`)).body).toMatchObject({ suspension });
+  }
+});

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Membership, MemberStatus } from '../../api/generated';
 import { Avatar, Chip, ListRow } from '../../components';
 import type { Tone } from '../../theme';
+import { SUSPENSION_LABELS } from '../../utils/suspensions';
 
 const STATUS_CHIPS: Record<MemberStatus, { label: string; tone: Tone }> = {
   pending_payment: { label: 'Not subscribed', tone: 'muted' },
@@ -11,7 +12,10 @@ const STATUS_CHIPS: Record<MemberStatus, { label: string; tone: Tone }> = {
   lapsed: { label: 'Lapsed', tone: 'error' },
 };
 
-export function MembershipChip({ membership: { status, entitlement } }: { membership: Membership }) {
+export function MembershipChip({ membership }: { membership: Membership }) {
+  const { status, entitlement, suspension } = membership;
+  if (suspension)
+    return <Chip label={SUSPENSION_LABELS[suspension]} tone={suspension === 'paused' ? 'muted' : 'amber'} />;
   return entitlement?.state === 'grace' ? (
     <Chip label="Payment due" tone="amber" />
   ) : (

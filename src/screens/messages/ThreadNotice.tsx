@@ -11,7 +11,7 @@ import { HiddenWeightNotice } from './HiddenWeightNotice';
 function getStatusNotice({ memberStatus, hasCoach }: Thread, otherCoachName: string | null): string | null {
   if (memberStatus === 'pending_payment') return "She hasn't subscribed yet, so she can't get messages.";
   if (memberStatus === 'lapsed')
-    return "Her subscription has ended. She can read your reply, but can't answer.";
+    return "Her subscription isn't active. She can read your reply, but can't answer.";
   if (!hasCoach) return 'She has no coach yet, so the program leads answer her.';
   return otherCoachName && `${otherCoachName} is coaching her. You write under your own name.`;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isReservedName, isVisibleName, normalizeDisplayName } from '../../domain/accounts/displayNames.js';
 import { normalizeCode } from '../../domain/accounts/longCodes.js';
+import { SUSPENSIONS } from '../../domain/billing/subscription.js';
 import {
   EMAIL_STATUSES,
   MEMBER_STATUSES,
@@ -44,6 +45,8 @@ function isTimezone(timeZone: string): boolean {
 }
 
 export const timezoneSchema = createTextSchema(1, 64).refine(isTimezone, 'must be an IANA time zone');
+
+export const suspensionSchema = z.enum(SUSPENSIONS).meta({ id: 'Suspension' });
 
 export const entitlementSchema = z
   .object({ state: z.enum(SUBSCRIPTION_STATES), accessEndsAt: timestampSchema })

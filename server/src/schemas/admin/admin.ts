@@ -6,6 +6,7 @@ import {
   entitlementSchema,
   memberStatusSchema,
   roleSchema,
+  suspensionSchema,
 } from '../accounts/accounts.js';
 import { idSchema, personSchema, timestampSchema, versionSchema } from '../common.js';
 import { cohortSchema, isCoachChosenSchema } from '../onboarding/onboarding.js';
@@ -58,6 +59,7 @@ export const membershipSchema = z
     emailStatus: emailStatusSchema,
     status: memberStatusSchema,
     entitlement: entitlementSchema.nullable(),
+    suspension: suspensionSchema.nullable(),
     coach: personSchema.nullable(),
     isCoachChosen: isCoachChosenSchema,
     version: versionSchema,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { PRICE_PHASES, PRODUCT_IDS, STORES, SUSPENSIONS } from '../../domain/billing/subscription.js';
+import { PRICE_PHASES, PRODUCT_IDS, STORES } from '../../domain/billing/subscription.js';
 import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/billing/subscriptionEvents.js';
-import { entitlementSchema } from '../accounts/accounts.js';
+import { entitlementSchema, suspensionSchema } from '../accounts/accounts.js';
 import { localDateSchema, personSchema, timestampSchema, versionSchema } from '../common.js';
 
 const productIdSchema = z.enum(PRODUCT_IDS).meta({ id: 'ProductId' });
@@ -16,7 +16,7 @@ export const planSchema = z
     expiresAt: timestampSchema,
     isAutoRenewing: z.boolean(),
     isRefunded: z.boolean(),
-    suspension: z.enum(SUSPENSIONS).meta({ id: 'Suspension' }).nullable(),
+    suspension: suspensionSchema.nullable(),
     resumesAt: timestampSchema.nullable(),
     store: storeSchema.nullable(),
     isSandbox: z.boolean(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { HABIT_KEYS } from '../../domain/enums.js';
-import { memberStatusSchema } from '../accounts/accounts.js';
+import { memberStatusSchema, suspensionSchema } from '../accounts/accounts.js';
 import { personSchema, timestampSchema } from '../common.js';
 import { macroTargetSchema } from '../nutrition/macroTargets.js';
 import { intakeSchema } from '../onboarding/onboarding.js';
@@ -45,6 +45,7 @@ const rosterFields = {
   id: z.uuid(),
   displayName: z.string(),
   status: memberStatusSchema,
+  suspension: suspensionSchema.nullable(),
   coach: personSchema.nullable(),
   hasIntake: z.boolean(),
   adherencePercent: z.int().nullable(),

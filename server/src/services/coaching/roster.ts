@@ -72,6 +72,7 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     id: member.id,
     displayName: member.displayName,
     status: member.status,
+    suspension: member.suspension,
     coach:
       member.coachId && activity.coachName ? { id: member.coachId, displayName: activity.coachName } : null,
     hasIntake,

@@ -13,6 +13,12 @@ import { NeedsCard } from './NeedsCard';
 import { describeStart } from './PlanConfirmation';
 import { StaffNotesCard } from './StaffNotesCard';
 
+const LAPSE_TITLES = {
+  paused: 'She has paused her subscription.',
+  on_hold: 'Her subscription is on hold after a failed payment.',
+  ended: 'Her subscription has ended.',
+};
+
 interface OverviewTabProps {
   member: MemberOverview;
   onSelectTab: (tab: MemberTab) => void;
@@ -24,7 +30,7 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
   return (
     <Screen onRefresh={onRefresh}>
       {member.status === 'lapsed' && (
-        <Banner title="Her subscription has ended." message="She can only read her history." />
+        <Banner title={LAPSE_TITLES[member.suspension ?? 'ended']} message="She can only read her history." />
       )}
       {member.status === 'onboarding' && member.intake && (
         <Banner tone="blue" icon="calendar" message={describeStart(member)} />

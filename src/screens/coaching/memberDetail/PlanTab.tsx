@@ -69,7 +69,7 @@ export function PlanTab({ member, targetEditor, onRefresh }: PlanTabProps) {
             icon="pause"
             tone="muted"
             title="Her plan is on hold"
-            message="Her subscription has ended. You can plan for her again once she renews."
+            message="Her subscription isn't active. You can plan for her again once she is back."
           />
         </Card>
         <TargetHistoryCard memberId={memberId} />

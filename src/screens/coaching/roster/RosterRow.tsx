@@ -15,6 +15,7 @@ import { useAccount } from '../../../hooks/useAccount';
 import { spacing, type Tone } from '../../../theme';
 import { getFirstName } from '../../../utils/names';
 import { formatCount } from '../../../utils/numbers';
+import { SUSPENSION_LABELS } from '../../../utils/suspensions';
 import {
   describeLatestLog,
   describeNeed,
@@ -59,7 +60,8 @@ export function RosterRow({ member, coachId, onPress }: RosterRowProps) {
       ? `Food ${member.foodDayCount}/7 days · Protein ${member.proteinDayCount}/7`
       : null;
   const fallback = member.status === 'onboarding' ? describeOnboarding(member) : null;
-  const activity = latestLog ? describeLatestLog(latestLog, account.units) : fallback;
+  const latestActivity = latestLog ? describeLatestLog(latestLog, account.units) : fallback;
+  const activity = member.suspension ? SUSPENSION_LABELS[member.suspension] : latestActivity;
   const coachLabel =
     coach && coach.id !== (coachId ?? account.id) ? `with ${getFirstName(coach.displayName)}` : null;
   const [topNeed, ...otherNeeds] = needs;
@@ -81,7 +83,6 @@ export function RosterRow({ member, coachId, onPress }: RosterRowProps) {
       <Avatar name={displayName} size={42} />
       <Stack flex gap={1}>
         <Row gap="xs">
-          {' '}
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
             {displayName}
             {coachLabel && <AppText variant="small" tone="muted">{`  ${coachLabel}`}</AppText>}

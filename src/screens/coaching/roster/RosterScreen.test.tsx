@@ -112,3 +112,16 @@ describe('for a lead without members', () => {
     expect(await screen.findByText('Zoë Park')).toBeOnTheScreen();
   });
 });
+
+test('a member on hold is listed apart from lapsed members', async () => {
+  const { user } = await renderRoster([
+    PRIYA,
+    createRosterMember({ id: 'bea', displayName: 'Bea Cole', status: 'lapsed', suspension: 'on_hold' }),
+    createRosterMember({ id: 'lena', displayName: 'Lena Berg', status: 'lapsed' }),
+  ]);
+
+  await user.press(await screen.findByText('Paused or on hold 1'));
+
+  expect(screen.getByLabelText(/^Bea Cole, Payment on hold/)).toBeOnTheScreen();
+  expect(screen.getByText('Lapsed 1')).toBeOnTheScreen();
+});

@@ -35,7 +35,8 @@ const FILTERS = {
       ]),
   },
   onboarding: { label: 'Onboarding', matches: ({ status }) => status === 'onboarding' },
-  lapsed: { label: 'Lapsed', matches: ({ status }) => status === 'lapsed' },
+  suspended: { label: 'Paused or on hold', matches: ({ suspension }) => suspension !== null },
+  lapsed: { label: 'Lapsed', matches: ({ status, suspension }) => status === 'lapsed' && !suspension },
 } satisfies Record<string, FilterDefinition>;
 
 export type RosterFilter = keyof typeof FILTERS;
@@ -70,11 +71,12 @@ export function selectMembers(members: RosterMember[], filter: RosterFilter, sea
   );
 }
 
-const SECTION_TITLES = ['Needs you', 'On track', 'Getting started', 'Lapsed'] as const;
+const SECTION_TITLES = ['Needs you', 'On track', 'Getting started', 'Paused or on hold', 'Lapsed'] as const;
 
-function getSectionTitle({ needs, status }: RosterMember): (typeof SECTION_TITLES)[number] {
+function getSectionTitle({ needs, status, suspension }: RosterMember): (typeof SECTION_TITLES)[number] {
   if (needs.length > 0) return 'Needs you';
   if (status === 'active') return 'On track';
+  if (suspension) return 'Paused or on hold';
   return status === 'lapsed' ? 'Lapsed' : 'Getting started';
 }
 
