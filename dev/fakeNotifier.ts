@@ -16,6 +16,8 @@ export interface FakeNotifierState {
   permission: NotificationPermission;
   /** The result of the permission prompt. */
   promptAnswer: 'granted' | 'denied';
+  /** Read once, when the fake is created. True stands for Android 12 and later. */
+  needsExactAlarmAccess: boolean;
   token: DeviceToken | null;
   scheduled: RecordedReminder[];
   sent: RecordedReminder[];
@@ -27,6 +29,7 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
   const state = createStoredState<FakeNotifierState>(storage, FAKE_NOTIFIER_STORAGE_KEY, {
     permission: 'undetermined',
     promptAnswer: 'granted',
+    needsExactAlarmAccess: false,
     token: null,
     scheduled: [],
     sent: [],
@@ -67,6 +70,7 @@ export function createFakeNotifier(storage = createMemoryStorage()) {
     listScheduledIds: async () => getState().scheduled.map(({ id }) => id),
     raise: async (notification) => setState({ raised: [...getState().raised, notification] }),
     dismissAll: async () => setState({ raised: [] }),
+    ...(state.getState().needsExactAlarmAccess && { openExactAlarmSettings: async () => undefined }),
     onReceive(handler) {
       if (launchTap) handler(...launchTap);
       launchTap = undefined;

@@ -1,14 +1,18 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 
 import type { createFakeBackgroundTask } from '../dev/fakeBackgroundTask';
 import { createFakeHealthSource } from '../dev/fakeHealthSource';
 import { createFakeNotifier } from '../dev/fakeNotifier';
 import { createMember, createStaff } from '../test/factories/accounts';
+import { createMessage } from '../test/factories/messages';
+import { emitServerEvent, fakeSocket } from '../test/fakeSocket';
 import { createNetworkError, createProblemResponse, mockApi } from '../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../test/mockMemberApi';
 import { createTestServices } from '../test/testServices';
 import { clearAuthSession } from './api/authSession';
 import { getCurrentUser } from './api/generated';
+import { openSocket, useSocketStore } from './api/socket';
 import { runBackgroundSync } from './backgroundSync';
 import { holdAccountScope } from './hooks/accounts/useAccountScope';
 import { recordForegroundDelivery } from './hooks/notifications/phoneNotifications';
@@ -125,6 +129,17 @@ describe('habits', () => {
     expect(notifier.getState().scheduled).toHaveLength(12);
   });
 
+  test('health data is not read without background access', async () => {
+    const settings = { healthSync: { isEnabled: true, lastSyncedAt: null } };
+    const { services } = createPhone(createMember(), { settings });
+    services.healthSource.setState({ hasBackgroundAccess: false });
+    const readDailyTotals = jest.spyOn(services.healthSource, 'readDailyTotals');
+
+    await runBackgroundSync(services);
+
+    expect(readDailyTotals).not.toHaveBeenCalled();
+  });
+
   test('reminders are cancelled after a lapse', async () => {
     const { services, notifier } = createPhone(createMember(), { settings: { reminders: [STEPS_REMINDER] } });
     await runBackgroundSync(services);
@@ -133,6 +148,43 @@ describe('habits', () => {
     await runBackgroundSync(services);
 
     expect(notifier.getState().scheduled).toEqual([]);
+  });
+});
+
+describe('a stored message', () => {
+  async function runWithStoredMessage() {
+    const { account, services } = createPhone();
+    const payload = { id: 'message-1', memberId: account.id, body: 'Hello' };
+    const entry = { id: 1, payload, createdAt: STEPS_LOG.updatedAt, failureCount: 0, problem: null };
+    await createQueueStorage('messages', account.id).saveEntry(entry);
+    fakeSocket.emitWithAck.mockResolvedValue({ result: createMessage(payload) });
+
+    const run = runBackgroundSync(services);
+    await waitFor(() => expect(useSocketStore.getState().socket).not.toBeNull());
+    await emitServerEvent('connect');
+    await run;
+    return payload;
+  }
+
+  test('is sent once', async () => {
+    const payload = await runWithStoredMessage();
+
+    expect(fakeSocket.emitWithAck.mock.calls).toEqual([['message:send', payload]]);
+  });
+
+  test('leaves no socket open', async () => {
+    await runWithStoredMessage();
+
+    expect(fakeSocket.disconnect).toHaveBeenCalledTimes(1);
+  });
+
+  test("uses the running app's socket and leaves it open", async () => {
+    const closeSocket = openSocket('http://localhost');
+
+    await runWithStoredMessage();
+
+    expect(fakeSocket.disconnect).not.toHaveBeenCalled();
+    closeSocket();
   });
 });
 

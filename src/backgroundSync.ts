@@ -3,6 +3,7 @@ import type { FetchQueryOptions, QueryClient, QueryKey } from '@tanstack/react-q
 import { getCredentials } from './api/authSession';
 import { updateCurrentUser } from './api/generated';
 import { getCurrentUserOptions, getHabitSettingsOptions } from './api/generated/@tanstack/react-query.gen';
+import { runWithSocket } from './api/socket';
 import { holdAccountScope } from './hooks/accounts/useAccountScope';
 import { getHabitHistoryOptions } from './hooks/habits/useHabits';
 import { sendHealthReadings } from './hooks/habits/useHealthSync';
@@ -10,8 +11,11 @@ import { reconcileReminders } from './hooks/habits/useReminders';
 import { raiseUnreadNotifications, stopPhoneNotifications } from './hooks/notifications/phoneNotifications';
 import { findNewTimezone, isEnrolledMember } from './hooks/useAccount';
 import { applyPendingLogs, logOutbox } from './offline/logOutbox';
+import { messageQueue } from './offline/messageQueue';
 import { savePersistedQueries, type AccountScope } from './offline/queryPersistence';
+import { uploadQueue } from './offline/uploadQueue';
 import { reportError } from './services/errorReporting';
+import type { HealthSource } from './services/health/healthSource';
 import type { Services } from './services/services';
 import { startServices } from './startServices';
 import { useAuthSessionStore } from './stores/authSession';
@@ -30,6 +34,10 @@ async function fetchOrReadCache<Response, QueryError, Key extends QueryKey>(
   return queryClient.getQueryData<Response>(options.queryKey);
 }
 
+async function canReadInBackground({ getAccess, backgroundAccess }: HealthSource): Promise<boolean> {
+  return (await getAccess()) === 'granted' && (!backgroundAccess || (await backgroundAccess.isGranted()));
+}
+
 async function syncHabits({ healthSource, notifier }: Services, { accountId, queryClient }: AccountScope) {
   const settings = await fetchOrReadCache(
     queryClient,
@@ -37,9 +45,9 @@ async function syncHabits({ healthSource, notifier }: Services, { accountId, que
   );
   if (!settings) return;
 
-  // iOS refuses reads while the phone is locked, and Android without its background permission.
+  // iOS refuses reads while the phone is locked.
   try {
-    if (settings.healthSync.isEnabled && (await healthSource.getAccess()) === 'granted') {
+    if (settings.healthSync.isEnabled && (await canReadInBackground(healthSource))) {
       await sendHealthReadings(healthSource, accountId, settings.healthSync.lastSyncedAt);
     }
   } catch (error) {
@@ -63,7 +71,15 @@ async function syncAccount(services: Services, scope: AccountScope): Promise<voi
   await (isEnrolledMember(account) ? syncHabits(services, scope) : reconcileReminders(services.notifier, []));
 }
 
-/** Logs go first, so that a reminder is not renewed for a goal that a waiting log meets. */
+async function sendWaitingMessages({ apiUrl }: Services): Promise<void> {
+  const hasPendingMessage = messageQueue.store.getState().some(({ problem }) => problem === null);
+  if (hasPendingMessage) await runWithSocket(apiUrl, messageQueue.drain);
+}
+
+/**
+ * Logs go first, so that a reminder is not renewed for a goal that a waiting log meets. Uploads are awaited
+ * last, because the system can end the run during one.
+ */
 async function syncInAccountScope(services: Services, accountId: string): Promise<void> {
   const { ready, release } = holdAccountScope(accountId);
   // Releasing at once keeps the cache from being written again after a sign-out has deleted it.
@@ -75,6 +91,7 @@ async function syncInAccountScope(services: Services, accountId: string): Promis
     await logOutbox.drain();
     if (isSignedIn(accountId)) await syncAccount(services, scope);
     if (isSignedIn(accountId)) await savePersistedQueries(scope);
+    await Promise.all([sendWaitingMessages(services), uploadQueue.drain()]);
   } finally {
     unsubscribe();
     release();

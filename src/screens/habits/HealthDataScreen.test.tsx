@@ -116,3 +116,11 @@ describe('after access is granted outside the app', () => {
     expect(settingsRequests.map(({ body }) => body)).toEqual([{ isHealthSyncEnabled: false }]);
   });
 });
+
+test('a connection without background access offers it until it is granted', async () => {
+  await renderScreen({ hasBackgroundAccess: false }, { isEnabled: true, lastSyncedAt: null });
+
+  fireEvent.press(await screen.findByText('Sync while closed'));
+
+  await waitFor(() => expect(screen.queryByText('Sync while closed')).toBeNull());
+});

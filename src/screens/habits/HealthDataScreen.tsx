@@ -3,6 +3,7 @@ import { useHabitSettings } from '../../hooks/habits/useHabits';
 import { useLastHealthSync, useSyncHealth } from '../../hooks/habits/useHealthSync';
 import { useServices } from '../../services/services';
 import { HABIT_NAMES } from '../../utils/habits';
+import { BackgroundHealthRow } from './BackgroundHealthRow';
 import { HABIT_APPEARANCE } from './habitAppearance';
 import { HealthSyncSwitch } from './HealthSyncSwitch';
 
@@ -35,6 +36,7 @@ export function HealthDataScreen() {
           </HealthSyncSwitch>
         )}
       </QueryView>
+      {(outcome === 'synced' || outcome === 'noData') && <BackgroundHealthRow />}
       <SectionHeader title="What Sorrel reads" />
       <RowGroup>
         {SYNCED_HABITS.map(({ habitKey, description }) => (

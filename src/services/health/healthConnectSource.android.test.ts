@@ -139,3 +139,22 @@ test('marks sleep that a watch recorded as wearable', async () => {
 
   expect(await readDay()).toMatchObject([{ source: 'wearable', value: 400 }]);
 });
+
+describe('background access', () => {
+  const BACKGROUND_PERMISSION = { accessType: 'read', recordType: 'BackgroundAccessPermission' };
+
+  test.each([
+    [false, ALL_PERMISSIONS],
+    [true, [...ALL_PERMISSIONS, BACKGROUND_PERMISSION]],
+  ])('is reported as %s from its own permission', async (isGranted, permissions) => {
+    nativeModule.getGrantedPermissions.mockResolvedValue(permissions);
+
+    expect(await healthSource.backgroundAccess.isGranted()).toBe(isGranted);
+  });
+
+  test('is requested without the record types', async () => {
+    await healthSource.backgroundAccess.request();
+
+    expect(nativeModule.requestPermission.mock.calls[0][0]).toEqual([BACKGROUND_PERMISSION]);
+  });
+});

@@ -23,6 +23,8 @@ const STORE_LISTING_URL = 'market://details?id=com.google.android.apps.healthdat
 /** The values of Health Connect's `Device.type` for a watch, a ring and a fitness band. */
 const WEARABLE_DEVICE_TYPES = [1, 4, 6];
 
+const BACKGROUND_PERMISSION = { accessType: 'read', recordType: 'BackgroundAccessPermission' } as const;
+
 type TimeRangeFilter = ReturnType<typeof createTimeRangeFilter>;
 
 function createTimeRangeFilter(start: Date, end: Date) {
@@ -120,6 +122,12 @@ async function getAccess(): Promise<HealthAccess> {
   return (await listGrantedTypes()).length > 0 ? 'granted' : 'denied';
 }
 
+async function hasBackgroundPermission(): Promise<boolean> {
+  return (await getGrantedPermissions()).some(
+    ({ recordType }) => recordType === BACKGROUND_PERMISSION.recordType,
+  );
+}
+
 export function createHealthConnectSource(): HealthSource {
   return {
     name: 'Health Connect',
@@ -128,9 +136,13 @@ export function createHealthConnectSource(): HealthSource {
       if (!(await initializeClient())) return 'unavailable';
       await requestPermission([
         ...RECORD_TYPES.map((recordType) => ({ accessType: 'read' as const, recordType })),
-        { accessType: 'read', recordType: 'BackgroundAccessPermission' },
+        BACKGROUND_PERMISSION,
       ]);
       return getAccess();
+    },
+    backgroundAccess: {
+      isGranted: hasBackgroundPermission,
+      request: async () => void (await requestPermission([BACKGROUND_PERMISSION])),
     },
     async readDailyTotals(from, to) {
       const [start, end] = [toInstant(from), toInstant(addDaysToDate(to, 1))];

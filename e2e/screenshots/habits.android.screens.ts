@@ -1,0 +1,20 @@
+import { FAKE_HEALTH_STORAGE_KEY } from '../../dev/fakeHealthSource';
+import { FAKE_NOTIFIER_STORAGE_KEY } from '../../dev/fakeNotifier';
+import { expect, test } from './fixtures';
+
+test('exact alarms', async ({ openDemo, capture }) => {
+  const notifierState = { permission: 'granted', needsExactAlarmAccess: true };
+  const page = await openDemo('maya', '/reminders', {
+    storage: { [FAKE_NOTIFIER_STORAGE_KEY]: JSON.stringify(notifierState) },
+  });
+  await page.getByText('Reminders arriving late?').scrollIntoViewIfNeeded();
+  await capture(page, 'exact-alarms');
+});
+
+test('background health access', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/health-data', {
+    storage: { [FAKE_HEALTH_STORAGE_KEY]: JSON.stringify({ hasBackgroundAccess: false }) },
+  });
+  await expect(page.getByText('Sync while closed')).toBeVisible();
+  await capture(page, 'background-health-access');
+});
