@@ -123,16 +123,21 @@ function checkSceneLifecycle(projectDirectory) {
   assert.match(readFile(projectDirectory, 'ios/Sorrel/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
 }
 
-/** The config plugins of expo-video and expo-audio both write these entries. */
+/** Only expo-video plays in the background. The timer sounds of expo-audio need no service. */
 function checkBackgroundPlayback(projectDirectory) {
   assert.match(
     readFile(projectDirectory, 'ios/Sorrel/Info.plist'),
     /UIBackgroundModes<\/key>\s*<array>(\s*<string>.*<\/string>)*?\s*<string>audio</,
   );
-  assert.match(
-    readFile(projectDirectory, 'android/app/src/main/AndroidManifest.xml'),
-    /ExpoVideoPlaybackService/,
-  );
+  const manifest = readFile(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  assert.match(manifest, /ExpoVideoPlaybackService/);
+  assert.doesNotMatch(manifest, /AudioControlsService|AudioRecordingService/);
+}
+
+/** Each release of Expo Go runs one SDK, so the README must name the installed one. */
+function checkExpoGoVersion() {
+  const [sdkVersion] = require('expo/package.json').version.split('.');
+  assert.match(readFile(ROOT_DIRECTORY, 'README.md'), new RegExp(`Expo Go for SDK ${sdkVersion}\\b`));
 }
 
 function checkHealthPrivacyLink(projectDirectory) {
@@ -178,6 +183,7 @@ try {
   checkBackgroundPlayback(projectDirectory);
   checkHealthPrivacyLink(projectDirectory);
   checkHealthKitErrorGuards();
+  checkExpoGoVersion();
   console.log('The native projects declare the expected entitlements, usage texts and permissions.');
 } finally {
   fs.rmSync(projectDirectory, { recursive: true });

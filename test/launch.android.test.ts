@@ -1,0 +1,3 @@
+import { defineLaunchTests } from './launchCases';
+
+defineLaunchTests();
