@@ -1,4 +1,4 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { cleanup, render, screen, userEvent } from '@testing-library/react-native';
 
 import { createMember, createStaff } from '../test/factories/accounts';
 import { mockApi } from '../test/mockApi';
@@ -12,29 +12,35 @@ function startApp(account) {
   render(<App services={createTestServices(account?.id)} />);
 }
 
-test('opens on Welcome when signed out', async () => {
-  startApp(null);
+describe('App', () => {
+  // BottomTabView sets state from a 32 ms timer, which can fire while the library's own cleanup yields. The
+  // hook of a `describe` runs before that cleanup.
+  afterEach(cleanup);
 
-  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
-});
+  test('opens on Welcome when signed out', async () => {
+    startApp(null);
 
-test('opens on Today for an active member', async () => {
-  startApp(createMember());
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole('button', { name: 'Log food' })).toBeOnTheScreen();
-});
+  test('opens on Today for an active member', async () => {
+    startApp(createMember());
 
-test('hides the screen from TalkBack while the side menu is open', async () => {
-  startApp(createMember());
-  await screen.findByRole('button', { name: 'Log food' });
+    expect(await screen.findByRole('button', { name: 'Log food' })).toBeOnTheScreen();
+  });
 
-  await userEvent.press(screen.getByRole('button', { name: 'Open menu' }));
+  test('hides the screen from TalkBack while the side menu is open', async () => {
+    startApp(createMember());
+    await screen.findByRole('button', { name: 'Log food' });
 
-  expect(screen.queryByRole('button', { name: 'Log food' })).toBeNull();
-});
+    await userEvent.press(screen.getByRole('button', { name: 'Open menu' }));
 
-test('opens on the roster for a coach', async () => {
-  startApp(createStaff());
+    expect(screen.queryByRole('button', { name: 'Log food' })).toBeNull();
+  });
 
-  expect(await screen.findByRole('tab', { name: 'Roster' })).toBeSelected();
+  test('opens on the roster for a coach', async () => {
+    startApp(createStaff());
+
+    expect(await screen.findByRole('tab', { name: 'Roster' })).toBeSelected();
+  });
 });

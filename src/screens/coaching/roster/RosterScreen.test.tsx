@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { createStaff } from '../../../../test/factories/accounts';
 import { createRosterMember } from '../../../../test/factories/coaching';
@@ -83,7 +83,7 @@ test('an unreachable server shows the offline state', async () => {
 test('a row shows the pending review count beside a more urgent need', async () => {
   await renderRoster([{ ...PRIYA, pendingReviewCount: 4 }]);
 
-  expect(await screen.findByText('4')).toBeOnTheScreen();
+  expect(within(await screen.findByLabelText(/^Priya Nair/)).getByText('4')).toBeOnTheScreen();
 });
 
 describe('for a lead without members', () => {
