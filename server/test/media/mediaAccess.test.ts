@@ -149,11 +149,16 @@ describe('a signed URL', () => {
 });
 
 describe('uploading', () => {
-  test('program media is refused for a member and a coach', async () => {
-    const { member, coach } = await createCoachedMember();
+  test('a content video is refused for a member', async () => {
+    const { member } = await createCoachedMember();
 
-    for (const user of [member, coach])
-      expect((await uploadFile(user, { kind: 'content_video' }, VIDEO)).body.code).toBe('role_forbidden');
+    expect((await uploadFile(member, { kind: 'content_video' }, VIDEO)).body.code).toBe('role_forbidden');
+  });
+
+  test('a session recording is refused for a coach', async () => {
+    const { coach } = await createCoachedMember();
+
+    expect((await uploadFile(coach, { kind: 'session_recording' }, VIDEO)).body.code).toBe('role_forbidden');
   });
 
   test('a form check is refused for staff', async () => {

@@ -38,6 +38,13 @@ describe('saving an exercise', () => {
     });
   });
 
+  test('a coach can add an exercise', async () => {
+    const coach = await createStaff('coach');
+    const body = { ...(await findExercise('wallSit')), version: undefined, name: 'Spanish squat hold' };
+
+    expect((await coach.api.put(`/exercises/${randomUUID()}`).send(body)).status).toBe(200);
+  });
+
   test('refuses a name that differs from another only in case and punctuation', async () => {
     expect((await createExercise({ name: 'WALL-SIT' })).body.code).toBe('exercise_name_taken');
   });

@@ -91,7 +91,7 @@ export const trainingRoutes = {
   Content: defineTab({
     component: ContentScreen,
     title: 'Content',
-    path: 'content/:section(library|programs|recipes|sessions)?',
+    path: 'content/:section(library|programs|recipes|sessions|exercises)?',
     audiences: STAFF_AUDIENCES,
     icon: 'albums',
     order: 4,
@@ -106,13 +106,13 @@ export const trainingRoutes = {
     component: ExercisesScreen,
     title: 'Exercises',
     path: 'exercises',
-    audiences: LEAD_AUDIENCES,
+    audiences: STAFF_AUDIENCES,
   }),
   ExerciseEditor: defineScreen({
     component: ExerciseEditorScreen,
     title: '',
     path: 'exercise-editor/:exerciseId?',
-    audiences: LEAD_AUDIENCES,
+    audiences: STAFF_AUDIENCES,
   }),
   MemberExercises: defineScreen({
     component: MemberExercisesScreen,

@@ -40,7 +40,7 @@ export const exerciseRoutes = [
     summary: 'Create or edit a catalog exercise; an existing one keeps its measure',
     method: 'put',
     path: '/exercises/{exerciseId}',
-    access: ACCESS.lead,
+    access: ACCESS.staff,
     params: exerciseParamsSchema,
     body: catalogExerciseInputSchema,
     response: versionedExerciseSchema,

@@ -18,7 +18,8 @@ export const UPLOAD_ACCESS: Record<MediaKind, AccessRule> = {
   form_check: ACCESS.subscriber,
   progress_photo: ACCESS.subscriber,
   message_image: ACCESS.subscriberOrStaff,
-  content_video: ACCESS.lead,
+  // A coach uploads it as an exercise's clip.
+  content_video: ACCESS.staff,
   content_cover: ACCESS.lead,
   recipe_photo: ACCESS.staff,
   session_recording: ACCESS.lead,
