@@ -28,6 +28,8 @@ export interface PlaybackOptions {
   /** Shown on the lock screen in `background` mode. */
   title?: string;
   startSeconds?: number;
+  /** Restarts at the end, and never calls `onEnd`. Read when the player is created. */
+  isLooping?: boolean;
   /** Called on each change while the video plays or seeks, about four times a second. */
   onPositionChange?: (positionSeconds: number) => void;
   onEnd?: () => void;
@@ -51,10 +53,19 @@ function subscribeToStatus(player: VideoPlayer, listener: (status: VideoPlayerSt
 /** Plays `uri`. A new `uri` continues from the same position, at the same speed, playing if it was. */
 export function usePlayback(
   uri: string | null,
-  { audioMode = 'mixed', title, startSeconds = 0, onPositionChange, onEnd, onError }: PlaybackOptions,
+  {
+    audioMode = 'mixed',
+    title,
+    startSeconds = 0,
+    isLooping = false,
+    onPositionChange,
+    onEnd,
+    onError,
+  }: PlaybackOptions,
 ) {
   const player = useVideoPlayer(uri === null ? null : { uri, metadata: { title } }, (newPlayer) => {
     Object.assign(newPlayer, AUDIO_SETTINGS[audioMode]);
+    newPlayer.loop = isLooping;
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
   });
   const [loaded, setLoaded] = useState<{ player: VideoPlayer; durationSeconds: number } | null>(null);
@@ -96,7 +107,7 @@ export function usePlayback(
   });
   useEventListener(player, 'timeUpdate', ({ currentTime }) => isLoaded && updatePosition(currentTime));
   useEventListener(player, 'playToEnd', () => {
-    if (!isLoaded) return;
+    if (!isLoaded || isLooping) return;
     hasEndedRef.current = true;
     setIsPlaying(false);
     onEnd?.();

@@ -30,7 +30,7 @@ export function ExerciseDemonstration({ exercise }: Pick<ExerciseRows, 'exercise
         layout.height > 0 && setAspectRatio(layout.width / layout.height)
       }
     >
-      <VideoPlayer media={clipId} audioMode="mixed" title={name} aspectRatio={aspectRatio} poster={figure} />
+      <VideoPlayer media={clipId} isLooping title={name} aspectRatio={aspectRatio} poster={figure} />
     </View>
   );
 }

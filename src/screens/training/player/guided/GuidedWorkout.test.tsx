@@ -11,6 +11,7 @@ import {
   createMemberCatalog,
   createPersonalizedExercise,
 } from '../../../../../test/factories/training';
+import { getVideoPlayer } from '../../../../../test/fakeMedia';
 import { mockApi } from '../../../../../test/mockApi';
 import { renderWithProviders } from '../../../../../test/renderWithProviders';
 import { shiftDate } from '../../../../../test/shiftDate';
@@ -139,6 +140,15 @@ test('the staff clip is replaced by the figure while offline', async () => {
 
   expect(screen.queryByRole('button', { name: 'Play' })).toBeNull();
   expect(screen.queryByText('Video needs a connection')).toBeNull();
+});
+
+test('the staff clip loops', async () => {
+  const clip = createMedia({ kind: 'content_video' });
+  mockApi('get', '/media/:mediaId', clip);
+
+  await renderGuided({ squat: { clipId: clip.id } });
+
+  await waitFor(() => expect(getVideoPlayer().loop).toBe(true));
 });
 
 test('a swap survives a restart', async () => {
