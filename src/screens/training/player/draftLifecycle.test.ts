@@ -44,20 +44,45 @@ describe('resumeDraft', () => {
 
     expect(resumeDraft({ ...draft, countdown }, item).countdown).toBeNull();
   });
+});
 
-  test('assigns the sets of a legacy draft by name when their index has changed', () => {
+describe('resumeDraft with a draft of release 0.1.0', () => {
+  const tickedSets = [{ isDone: true }];
+
+  function resumeLegacyDraft(setsByExercise, exerciseNames) {
     const legacyDraft = {
-      units: 'metric',
+      units: 'imperial',
       positionSeconds: 0,
       activeMs: 0,
       lastActiveAtMs: Date.now(),
-      setsByExercise: { '0:Goblet squat': [{ isDone: true }] },
+      setsByExercise,
     };
-    const exercises = [createExercise({ name: 'Row' }), createExercise()];
+    const exercises = exerciseNames.map((name) => createExercise({ name }));
+    return resumeDraft(legacyDraft, { ...item, exercises }).exercises.map(({ sets }) => sets);
+  }
 
-    const draft = resumeDraft(legacyDraft, { ...item, exercises });
+  test('keeps the typed load with its units', () => {
+    const sets = [{ loadText: '35', repsText: '8', isDone: true }];
 
-    expect(draft.exercises.map(({ sets }) => sets)).toEqual([[], [{ isDone: true }]]);
+    expect(resumeLegacyDraft({ '0:Squat': sets }, ['Squat'])).toEqual([
+      [{ load: { text: '35', units: 'imperial' }, repsText: '8', isDone: true }],
+    ]);
+  });
+
+  test('keeps the sets of a moved exercise', () => {
+    expect(resumeLegacyDraft({ '0:Squat': tickedSets }, ['Row', 'Squat'])).toEqual([[], tickedSets]);
+  });
+
+  test('keeps the sets of a renamed exercise', () => {
+    expect(resumeLegacyDraft({ '1:Squat': tickedSets }, ['Row', 'Air squat'])).toEqual([[], tickedSets]);
+  });
+
+  test('keeps both rounds of an exercise after they shift', () => {
+    const secondSets = [{ repsText: '6' }];
+
+    expect(
+      resumeLegacyDraft({ '0:Squat': tickedSets, '2:Squat': secondSets }, ['Lunge', 'Squat', 'Row', 'Squat']),
+    ).toEqual([[], tickedSets, [], secondSets]);
   });
 });
 

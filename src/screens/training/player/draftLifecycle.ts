@@ -22,18 +22,31 @@ export function createDraft(openedDate: string | undefined): WorkoutDraft {
   };
 }
 
+/** Matches by index and name, then by name for a moved exercise, then by index for a renamed one. */
+function assignLegacySets(setsByExercise: LegacyWorkoutDraft['setsByExercise'], exercises: Exercise[]) {
+  const unmatchedEntries = new Map(Object.entries(setsByExercise));
+  const setsByIndex = new Map<number, LegacyWorkoutDraft['setsByExercise'][string]>();
+  const hasIndex = (key: string, index: number) => parseInt(key, 10) === index;
+  const hasName = (key: string, index: number) =>
+    key.replace(/^\d+:/, '').toLowerCase() === exercises[index]?.name.toLowerCase();
+  for (const conditions of [[hasIndex, hasName], [hasName], [hasIndex]]) {
+    for (const [key, sets] of unmatchedEntries) {
+      const matchedIndex = exercises.findIndex(
+        (_, index) => !setsByIndex.has(index) && conditions.every((isMatch) => isMatch(key, index)),
+      );
+      if (matchedIndex === -1) continue;
+      setsByIndex.set(matchedIndex, sets);
+      unmatchedEntries.delete(key);
+    }
+  }
+  return setsByIndex;
+}
+
 function upgradeLegacyDraft(
   { units, setsByExercise, ...draft }: LegacyWorkoutDraft,
   exercises: Exercise[],
 ): WorkoutDraft {
-  const setsByIndex = new Map<number, LegacyWorkoutDraft['setsByExercise'][string]>();
-  for (const [key, sets] of Object.entries(setsByExercise)) {
-    const storedIndex = parseInt(key, 10);
-    const hasStoredName = ({ name }: Exercise) =>
-      key.toLowerCase() === `${storedIndex}:${name.toLowerCase()}`;
-    const isUnmoved = exercises.some((exercise, index) => index === storedIndex && hasStoredName(exercise));
-    setsByIndex.set(isUnmoved ? storedIndex : exercises.findIndex(hasStoredName), sets);
-  }
+  const setsByIndex = assignLegacySets(setsByExercise, exercises);
   const exerciseDrafts = exercises.map((exercise, index) => ({
     exercise,
     sets: (setsByIndex.get(index) ?? []).map(({ loadText, ...set }) => ({
