@@ -13,12 +13,25 @@ type FreeTextExercise = ExerciseName &
   Pick<ExercisePrescription, 'sets' | 'reps' | 'isWeighted' | 'restSeconds' | 'cue'>;
 
 const PER_SIDE_PHRASE = /\b(each|per) (side|way|leg|arm)\b/i;
+const MIGRATED_RANGE_WIDTH = 2;
+/** A longer set trains endurance, and keeps its fixed repetitions. */
+const MAX_PROGRESSIVE_REPS = 20;
+
+/** Progression needs a range, so a loaded entry gets one that starts at its fixed repetitions. */
+function deriveMaxReps({
+  isWeighted,
+  measure,
+  reps,
+}: Pick<FreeTextExercise, 'isWeighted' | 'measure' | 'reps'>) {
+  const isProgressive = isWeighted && measure === 'reps' && reps <= MAX_PROGRESSIVE_REPS;
+  return isProgressive ? reps + MIGRATED_RANGE_WIDTH : null;
+}
 
 function toPrescription({ name, measure, ...fields }: FreeTextExercise): ExercisePrescription {
   return {
     ...fields,
     exerciseId: deriveExerciseId({ name, measure }),
-    maxReps: null,
+    maxReps: deriveMaxReps({ ...fields, measure }),
     isPerSide: PER_SIDE_PHRASE.test(`${name} ${fields.cue}`),
     isSupersetWithNext: false,
   };

@@ -67,6 +67,15 @@ test('takes sides from a cue that says "Each side"', async () => {
   ]);
 });
 
+test.each([
+  ['Goblet squat', { reps: 10, maxReps: 12 }],
+  ['Glute bridge', { maxReps: null }],
+])('gives a range only to a loaded exercise: %s', async (name, expectedFields) => {
+  const { body } = await maya.api.get('/content-items').query({ search: 'Lower body strength' });
+
+  expect(body.items[0].exercises.find((exercise) => exercise.name === name)).toMatchObject(expectedFields);
+});
+
 // Version 1 stored no `template_id`, so this runs the migration's last statement on days of a later version.
 test("counts a program's weeks back from its last day", async () => {
   const directory = new URL('../../migrations/', import.meta.url);
