@@ -54,7 +54,7 @@ export const PILATES = {
     'Classical challenge',
     'The full hundred, the abdominal series and the teaser, for those at home on the mat.',
     [
-      createSequence(['catCow', 6], ['hundred', 100], ['rollUp', 6], ['legCircles', 8]),
+      createSequence(['catCow', 6], ['hundred', 60], ['rollUp', 6], ['legCircles', 8]),
       createBlock(2, 30, ['singleLegStretch', 8, 10], ['doubleLegStretch', 6, 10], ['scissors', 6, 8]),
       createSequence(['spineStretch', 5], ['swan', 6], ['spineTwist', 6], ['sideKick', 10]),
       createBlock(3, 30, ['teaser', 3, 5]),

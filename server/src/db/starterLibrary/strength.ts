@@ -3,6 +3,8 @@ import { createBlock, createSequence, createWorkout } from './builders.js';
 const LOWER_WARM_UP = createSequence(['standingMarch', 60], ['hipHinge', 10], ['bodyweightSquat', 8]);
 const UPPER_WARM_UP = createSequence(['standingMarch', 45], ['catCow', 6], ['wallAngel', 8]);
 const FULL_WARM_UP = createSequence(['standingMarch', 60], ['hipHinge', 8], ['wallAngel', 8]);
+/** Omits the exercises that the basics train: progression continues from the latest log, even of a warm-up. */
+const BASICS_WARM_UP = createSequence(['standingMarch', 60], ['catCow', 6]);
 
 export const STRENGTH = {
   dumbbellLegs: createWorkout(
@@ -44,7 +46,7 @@ export const STRENGTH = {
     'Bodyweight basics A',
     'New to strength? Start here. Learn to squat, push and brace, and finish feeling that you could do more.',
     [
-      FULL_WARM_UP,
+      BASICS_WARM_UP,
       createBlock(2, 60, ['bodyweightSquat', 8, 12], ['wallPushUp', 8, 12]),
       createBlock(2, 60, ['gluteBridge', 10, 15], ['proneRaise', 8, 10]),
       createBlock(2, 45, ['deadBug', 5, 8]),
@@ -55,7 +57,7 @@ export const STRENGTH = {
     'Bodyweight basics B',
     'Your first split squats and planks. Keep a hand on the wall for balance, and go only as low as feels good.',
     [
-      createSequence(['standingMarch', 45], ['catCow', 6]),
+      BASICS_WARM_UP,
       createBlock(2, 60, ['splitSquat', 5, 8], ['wallAngel', 8, 10]),
       createBlock(2, 60, ['hipHinge', 10, 15], ['kneelingPlank', 15, 30]),
       createBlock(2, 45, ['birdDog', 5, 8], ['calfRaise', 10, 15]),
