@@ -71,9 +71,9 @@ test('editing saved replies', async ({ openDemo, capture }) => {
   await capture(page, 'replies-list');
 });
 
-test('one message to a Roster filter', async ({ openDemo, capture }) => {
+test('one message to the Roster', async ({ openDemo, capture }) => {
   const page = await openDemo('dana', '/roster');
-  await page.getByRole('radio', { name: /^Messages/ }).click();
+  await expect(page.getByText('Sana Khan')).toBeVisible();
   await capture(page, 'broadcast-roster');
   await clickButton(page, /^Message these/);
   await clickButton(page, 'Saved replies');

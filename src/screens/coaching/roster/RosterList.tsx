@@ -119,11 +119,16 @@ export function RosterList({ coachId, header }: RosterListProps) {
               />
             </Row>
             <WeeklyPlansLink coachId={coachId} />
-            <SearchField
-              label={`Search ${formatCount(summary.memberCount, 'member')}`}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            <Row>
+              <Stack flex>
+                <SearchField
+                  label={`Search ${formatCount(summary.memberCount, 'member')}`}
+                  value={searchText}
+                  onChangeText={setSearchText}
+                />
+              </Stack>
+              <BroadcastButton members={selectedMembers} />
+            </Row>
             {filterOptions.length > 1 && (
               <ChipGroup
                 label="Filter"
@@ -133,7 +138,6 @@ export function RosterList({ coachId, header }: RosterListProps) {
                 isScrollable
               />
             )}
-            <BroadcastButton members={selectedMembers} />
           </>
         )
       }

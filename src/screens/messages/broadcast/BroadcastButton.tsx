@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { RosterMember } from '../../../api/generated';
-import { Button } from '../../../components';
+import { IconButton } from '../../../components';
 
 /** Opens one message to the subscribed members among `members`. Renders nothing for fewer than two. */
 export function BroadcastButton({ members }: { members: RosterMember[] }) {
@@ -11,9 +11,7 @@ export function BroadcastButton({ members }: { members: RosterMember[] }) {
     .map(({ id, displayName }) => ({ id, displayName }));
   if (recipients.length < 2) return null;
   return (
-    <Button
-      variant="secondary"
-      size="small"
+    <IconButton
       icon="paper-plane-outline"
       label={`Message these ${recipients.length} members`}
       onPress={() => navigation.navigate('Broadcast', { members: recipients })}
