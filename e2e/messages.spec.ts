@@ -77,7 +77,7 @@ test('a photo from the coach increments the unread count until the thread is ope
   const memberPage = await openApp(member, '/today');
   const coachPage = await openApp(coach, `/members/${member.id}/messages`);
 
-  await coachPage.getByRole('button', { name: 'Add a photo' }).click();
+  await coachPage.getByRole('button', { name: 'Add to your message' }).click();
   const fileChooser = coachPage.waitForEvent('filechooser');
   await coachPage.getByRole('button', { name: 'Choose from library' }).click();
   await (await fileChooser).setFiles(path.join(ROOT_DIRECTORY, 'assets/icon.png'));

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns';
 /** The hours of waiting after which each alert is due. */
 export const REPLY_ALERT_HOURS = { reminder: 20, escalation: 24 } as const;
 
-export type ReplyAlert = keyof typeof REPLY_ALERT_HOURS;
+type ReplyAlert = keyof typeof REPLY_ALERT_HOURS;
 
 interface ThreadWait {
   waitingSince: Date | null;
