@@ -1,4 +1,5 @@
 import { type SQL, sql } from 'drizzle-orm';
+import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { BillingGateway } from './adapters/billingGateway.js';
 import type { Clock } from './adapters/clock.js';
@@ -26,6 +27,7 @@ export interface Infrastructure {
   db: Database;
   logger: Logger;
   mediaStorage: MediaStorage;
+  pool: Pool;
   rateLimiter: RateLimiter;
   socketHub: SocketHub;
 }

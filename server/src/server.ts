@@ -36,7 +36,7 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
   logger: Logger,
   createAdapters: (infrastructure: Infrastructure) => ServerAdapters,
 ): Promise<Server<ServerAdapters>> {
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger, { pipeline: true });
   const workerPool = createPool(config.DATABASE_URL, logger);
   const socketPool = createPool(config.DATABASE_URL, logger);
   await migrateDatabase(pool);
@@ -48,6 +48,7 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
     logger,
     db: createDatabase(pool),
     mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
+    pool,
     rateLimiter: createRateLimiter(pool),
     socketHub: createSocketHub(io),
   };

@@ -1,8 +1,8 @@
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
-import type { LocalDate } from '../../domain/dates.js';
+import { countDaysBetween, type DateRange, type LocalDate } from '../../domain/dates.js';
 import { toTargetValues } from '../../domain/nutrition/macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
 import { calculateVersion } from '../versions.js';
@@ -27,13 +27,37 @@ export async function listMacroTargets({ db }: Context, memberId: string): Promi
   return (await macroTargetsQuery(db).execute({ memberId })).map(toMacroTarget);
 }
 
+const rangeTargetsQuery = definePreparedQuery('rangeMacroTargets', (db) =>
+  db
+    .select()
+    .from(macroTargets)
+    .where(
+      and(
+        eq(macroTargets.memberId, sql.placeholder('memberId')),
+        lte(macroTargets.effectiveFrom, sql.placeholder('to')),
+      ),
+    )
+    .orderBy(desc(macroTargets.effectiveFrom))
+    .limit(sql.placeholder('dayCount')),
+);
+
+/** Newest first, and at least every target that applies in `range`: a date has at most one. */
+export async function listTargetsForRange(
+  { db }: Context,
+  memberId: string,
+  { from, to }: DateRange,
+): Promise<MacroTarget[]> {
+  const dayCount = countDaysBetween(from, to) + 1;
+  return (await rangeTargetsQuery(db).execute({ memberId, to, dayCount })).map(toMacroTarget);
+}
+
 export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: LocalDate): MacroTarget | null {
   return targetsNewestFirst.find(({ effectiveFrom }) => effectiveFrom <= date) ?? null;
 }
 
 export async function findCurrentTarget(context: Context, member: Member): Promise<MacroTarget | null> {
   const today = getMemberToday(context, member);
-  return findTargetForDate(await listMacroTargets(context, member.id), today);
+  return findTargetForDate(await listTargetsForRange(context, member.id, { from: today, to: today }), today);
 }
 
 /** Stores a target that applies from the member's today on, replacing one set earlier today. */

@@ -10,7 +10,7 @@ import { getHabitDefinitions } from '../habits/habitGoals.js';
 import { findLapseDate, type Member } from '../members.js';
 import { countUnreadNotifications } from '../notifications/notifications.js';
 import { listFoodLogs } from '../nutrition/foodLogs.js';
-import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
+import { findTargetForDate, listTargetsForRange } from '../nutrition/macroTargets.js';
 import { listPlannedMeals } from '../nutrition/plannedMeals.js';
 import { listProgramDays } from '../training/programDays.js';
 import { listWorkoutLogs } from '../training/workoutLogs.js';
@@ -20,7 +20,7 @@ export async function listDaySummaries(context: Context, member: Member, range: 
   const memberId = member.id;
   const [programDays, targets, meals, workoutLogs, foodLogs, habitEntries] = await Promise.all([
     listProgramDays(context, memberId, range),
-    listMacroTargets(context, memberId),
+    listTargetsForRange(context, memberId, range),
     listPlannedMeals(context, memberId, range),
     listWorkoutLogs(context, memberId, range),
     listFoodLogs(context, memberId, range),
