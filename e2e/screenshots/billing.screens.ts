@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
-import { callControl, createAccount, expect, setOffline, test } from './fixtures';
+import { callControl, createAccount, createMemberWithTarget, expect, setOffline, test } from './fixtures';
 
 const SUBSCRIBE_BUTTON = { name: /^(Start my free trial|Subscribe for)/ };
 
@@ -115,4 +115,16 @@ test('the grace banner on Today', async ({ openDemo, capture }) => {
   const page = await openDemo('bea');
   await expect(page.getByText('Your payment is due.')).toBeVisible();
   await capture(page, 'today-grace');
+});
+
+test('a member on hold, as the coach sees it', async ({ openDemo, capture }) => {
+  const { coach, member } = await createMemberWithTarget();
+  await callControl('POST', `/store/${member.id}/actions`, { action: 'hold' });
+  const page = await openDemo(coach);
+  await page.getByText('Paused or on hold 1').click();
+  await capture(page, 'roster-hold');
+
+  await page.getByRole('button', { name: /^Maya Thompson, Payment on hold/ }).click();
+  await expect(page.getByText('Her subscription is on hold')).toBeVisible();
+  await capture(page, 'member-hold');
 });

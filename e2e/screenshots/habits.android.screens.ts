@@ -7,7 +7,8 @@ test('exact alarms', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/reminders', {
     storage: { [FAKE_NOTIFIER_STORAGE_KEY]: JSON.stringify(notifierState) },
   });
-  await page.getByText('Reminders arriving late?').scrollIntoViewIfNeeded();
+  await expect(page.getByRole('switch', { name: 'Water' })).toBeVisible();
+  await page.getByText('Reminders arriving late?').evaluate((row) => row.scrollIntoView());
   await capture(page, 'exact-alarms');
 });
 

@@ -27,13 +27,13 @@ export function BackgroundHealthRow() {
   return (
     <RowGroup>
       <ListRow
-        icon="moon"
-        iconTone="blue"
+        icon="time"
+        iconTone="amber"
         title="Sync while closed"
         subtitle={
           wasRequested
             ? `Allow background access in ${name}, if your phone offers it.`
-            : 'Your habits fill in without opening Sorrel.'
+            : 'Allow it, and habits fill in all day'
         }
         onPress={() => requestAccess().catch(reportAccessError)}
       />
