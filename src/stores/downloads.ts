@@ -88,5 +88,6 @@ export async function deleteDownloads(videoStorage: VideoStorage): Promise<void>
   // A hydration that finished later would restore the selection.
   await loadSelection();
   clearSelection();
+  useDownloadSelection.persist.clearStorage();
   await reconcileVideos(videoStorage);
 }
