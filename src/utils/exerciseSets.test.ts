@@ -1,4 +1,4 @@
-import { formatSet, matchLoggedEntries } from './exerciseSets';
+import { calculateVolumeKg, formatSet, matchLoggedEntries } from './exerciseSets';
 import { convertToMetric } from './units';
 
 const convertPounds = (pounds) => convertToMetric('weight', pounds, 'imperial');
@@ -38,4 +38,15 @@ describe('matchLoggedEntries', () => {
   test('repeats a single entry for equal rounds', () => {
     expect(matchLoggedEntries([10, 10], [light])).toEqual([light, light]);
   });
+});
+
+test.each([
+  ['total', 'reps', 80],
+  ['per_hand', 'reps', 160],
+  ['assisted', 'reps', 0],
+  ['total', 'seconds', 0],
+])('the volume of 10 kg × 8 with loadType %s and measure %s is %d kg', (loadType, measure, expectedKg) => {
+  const exercise = { name: 'Row', loadType, measure, sets: [{ loadKg: 10, reps: 8 }] };
+
+  expect(calculateVolumeKg([exercise])).toBe(expectedKg);
 });

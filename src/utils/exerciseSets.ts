@@ -42,6 +42,19 @@ export function getBestSet(sets: ExerciseSet[], loadType?: LoadType): ExerciseSe
   return sets.reduce((best, set) => (isBetterSet(set, best, loadType) ? set : best));
 }
 
+/** A load per hand is lifted twice, and assistance is not lifted. */
+const VOLUME_FACTORS: Record<LoadType, number> = { total: 1, none: 1, per_hand: 2, assisted: 0 };
+
+/** The sum of load × repetitions. Timed sets do not count. */
+export function calculateVolumeKg(exercises: (ExerciseIdentity & { sets: ExerciseSet[] })[]): number {
+  return exercises
+    .filter(({ measure }) => measure === 'reps')
+    .flatMap(({ loadType = 'total', sets }) =>
+      sets.map(({ loadKg, reps }) => (loadKg ?? 0) * reps * VOLUME_FACTORS[loadType]),
+    )
+    .reduce((sum, volumeKg) => sum + volumeKg, 0);
+}
+
 /** `14 kg × 10`, `12 reps`, `30 s`, `8 kg × 30 s`. */
 export function formatSet(
   { loadKg, reps }: ExerciseSet,

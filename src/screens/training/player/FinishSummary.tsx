@@ -18,7 +18,7 @@ import {
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
 import { spacing, type Tone } from '../../../theme';
-import { formatSet, groupExerciseEntries } from '../../../utils/exerciseSets';
+import { calculateVolumeKg, formatSet, groupExerciseEntries } from '../../../utils/exerciseSets';
 import { formatNumber } from '../../../utils/numbers';
 import { convertFromMetric, formatDuration, getUnitLabel, type UnitSystem } from '../../../utils/units';
 import { formatDayInSentence } from './WorkoutSessionNotices';
@@ -38,9 +38,7 @@ interface Stat {
 function listStatRows({ exercises, rpe, durationSeconds }: FinishedSession, units: UnitSystem): Stat[][] {
   const exerciseCount = groupExerciseEntries(exercises).length;
   const setCount = exercises.flatMap(({ sets }) => sets).length;
-  const volumeKg = exercises
-    .flatMap(({ measure, sets }) => (measure === 'reps' ? sets : []))
-    .reduce((sum, { loadKg, reps }) => sum + (loadKg ?? 0) * reps, 0);
+  const volumeKg = calculateVolumeKg(exercises);
 
   const stats: Stat[] = [];
   if (durationSeconds)
