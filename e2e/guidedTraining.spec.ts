@@ -1,4 +1,5 @@
-import { callApi, createAccount, expect, restartApp, setOffline, test } from './support/fixtures';
+import { test } from './support/emptyOrganization';
+import { callApi, createAccount, expect, restartApp, setOffline } from './support/fixtures';
 import { pressButton } from './support/joining';
 import { createWorkout, saveTrainingProfile, scheduleToday } from './support/training';
 
@@ -116,6 +117,43 @@ test('"This hurts", sent offline, reaches the Roster', async ({ openApp }) => {
 
   const coachPage = await openApp(coach);
   await expect(coachPage.getByText('Reverse lunge hurts')).toBeVisible();
+});
+
+test('an empty database gets the starter library, and a member completes a workout of it', async ({
+  openApp,
+  emptyOrganization: { apiUrl, storage },
+}) => {
+  const admin = await createAccount({ role: 'admin' }, apiUrl);
+  const adminPage = await openApp(admin, '/', { storage });
+  await pressButton(adminPage, 'Set up your program');
+  await pressButton(adminPage, 'Load the starter library');
+  await expect(adminPage.getByText('1 of 6 done')).toBeVisible();
+
+  const member = await createAccount({}, apiUrl);
+  const page = await openApp(member, '/library', { storage });
+  await page.getByRole('searchbox').fill('glutes');
+  await expect(page.getByText('Results')).toBeVisible();
+  await pressButton(page, /^Glutes on the mat/);
+  // The superset's two exercises share one rest.
+  for (const setCountBeforeRest of [1, 1, 1, 1, 2]) {
+    for (let setIndex = 0; setIndex < setCountBeforeRest; setIndex++) await pressButton(page, 'Set done');
+    await pressButton(page, 'Skip rest');
+  }
+  await pressButton(page, 'Set done');
+  await pressButton(page, 'Set done');
+  await expect(page.getByRole('heading', { name: '8 sets done' })).toBeVisible();
+  await pressButton(page, 'Complete');
+  await pressButton(page, 'Save workout');
+
+  const expectedExercises = [
+    { name: 'Cat and cow', sets: [{ reps: 6 }] },
+    { name: 'Glute bridge', sets: Array(3).fill({ reps: 12 }) },
+    { name: 'Donkey kick', sets: Array(2).fill({ reps: 10 }) },
+    { name: 'Fire hydrant', sets: Array(2).fill({ reps: 10 }) },
+  ];
+  await expect
+    .poll(async () => (await callApi(admin, 'GET', `${apiUrl}/members/${member.id}/workout-logs`)).items)
+    .toMatchObject([{ exercises: expectedExercises }]);
 });
 
 test('the demonstration moves while Reduce Motion is off', async ({ openApp }) => {

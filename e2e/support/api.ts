@@ -5,14 +5,14 @@ export type Account = CurrentUser & Pick<Authentication, 'tokens'> & { password?
 
 type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-/** Calls the API as `account`. Rejects on any status other than 2xx. */
+/** Calls the API as `account`. `path` can be a URL of another dev server. Rejects on any status other than 2xx. */
 export async function callApi(
   account: Account | null,
   method: Method,
   path: string,
   body?: unknown,
 ): Promise<any> {
-  const response = await fetch(API_URL + path, {
+  const response = await fetch(new URL(path, API_URL), {
     method,
     headers: {
       'Content-Type': 'application/json',
@@ -45,8 +45,8 @@ interface AccountOptions extends Partial<
   activeDayCount?: number;
 }
 
-export async function createAccount(options: AccountOptions = {}): Promise<Account> {
-  const { user, tokens, password } = await callControl('POST', '/accounts', {
+export async function createAccount(options: AccountOptions = {}, apiUrl = API_URL): Promise<Account> {
+  const { user, tokens, password } = await callApi(null, 'POST', `${apiUrl}/dev/accounts`, {
     timezone: TIMEZONE,
     ...options,
   });

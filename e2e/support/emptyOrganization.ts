@@ -19,6 +19,8 @@ function runServerScript(scriptArguments: string[], environment: Record<string, 
 }
 
 const emptyOrganization = {
+  apiUrl: API_URL,
+
   /** The `storage` option of `openApp` that points the app at this server. */
   storage: { [PREVIEW_STORAGE_KEYS.apiUrl]: API_URL },
 
