@@ -15,8 +15,14 @@ export function createPreviewVideoStorage(): VideoStorage {
     async downloadVideo({ videoId, url, signal, onProgress }) {
       const response = await fetch(url, { signal });
       if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-      const blob = await response.blob();
-      onProgress(blob.size);
+      let receivedBytes = 0;
+      const byteCounter = new TransformStream<Uint8Array, Uint8Array>({
+        transform(chunk, controller) {
+          onProgress((receivedBytes += chunk.length));
+          controller.enqueue(chunk);
+        },
+      });
+      const blob = await new Response(response.body?.pipeThrough(byteCounter), response).blob();
       await (await openCache()).put(`/${videoId}`, new Response(blob));
     },
     async listVideos() {

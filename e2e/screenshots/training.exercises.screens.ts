@@ -29,12 +29,17 @@ test('exercise catalog', async ({ openDemo, capture }) => {
   await capture(page, 'editor-invalid');
 });
 
-test('workout entry', async ({ openDemo, capture }) => {
+test('exercise picker', async ({ openDemo, capture }) => {
   const page = await openDemo('rosa', '/content-editor');
   await pressButton(page, 'Add exercise');
   await page.getByLabel('Search by name or equipment').fill('lunge');
   await capture(page, 'picker');
-  await pressButton(page, /^Reverse lunge/);
+});
+
+test('workout entry form', async ({ openDemo, capture }) => {
+  const page = await openDemo('rosa', '/content-editor');
+  await pressButton(page, 'Add exercise');
+  await pressButton(page, /^Bent-over row/);
   await expect(page.getByRole('button', { name: 'Add to workout' })).toBeInViewport();
   await capture(page, 'entry');
 });
@@ -51,7 +56,7 @@ test("a member's exercises", async ({ openDemo, capture }) => {
 });
 
 test('pain report and pregnancy', async ({ openDemo, capture }) => {
-  const page = await openDemo('rosa');
+  const page = await openDemo('dana');
   await expect(page.getByText('Romanian deadlift hurts')).toBeVisible();
   await capture(page, 'roster-pain');
   await page.goto(`/members/${(await signInAccount('priya@example.com')).id}/exercises`);
@@ -65,9 +70,9 @@ test('pain report and pregnancy', async ({ openDemo, capture }) => {
     member,
     await createWorkout(lead, 'Core', [{ name: 'The hundred' }, { name: 'Floor press' }]),
   );
-  await page.goto(`/members/${member.id}/exercises`);
-  await expect(page.getByText('Replaced for pregnancy')).toBeVisible();
-  await capture(page, 'pregnancy');
+  const leadPage = await openDemo(lead, `/members/${member.id}/exercises`);
+  await expect(leadPage.getByText('Replaced for pregnancy')).toBeVisible();
+  await capture(leadPage, 'pregnancy');
 });
 
 test('training setup and history', async ({ openDemo, capture }) => {

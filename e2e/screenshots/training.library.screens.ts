@@ -50,6 +50,32 @@ test('downloads', async ({ openDemo, capture }) => {
   await capture(page, 'player-downloaded-offline');
 });
 
+test('download progress and failures', async ({ openDemo, capture }) => {
+  const page = await openDemo('maya', '/library');
+  await page.getByRole('searchbox').fill('kettlebell');
+  await expect(page.getByText('Results')).toBeVisible();
+  await pressButton(page, /^Kettlebell power/);
+
+  await page.evaluate(() => (navigator.storage.estimate = async () => ({ quota: 0, usage: 0 })));
+  await pressButton(page, /^Download ·/);
+  await expect(page.getByText('Not enough space on this phone')).toBeVisible();
+  await capture(page, 'download-storage-full');
+
+  await page.route(/\/content\?variant=full/, (route) => route.abort());
+  await page.goto('/downloads');
+  await expect(page.getByText('The download was interrupted')).toBeVisible();
+  await capture(page, 'download-interrupted');
+
+  await page.unrouteAll();
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  const throughputs = { downloadThroughput: 4_000, uploadThroughput: -1 };
+  await session.send('Network.emulateNetworkConditions', { offline: false, latency: 0, ...throughputs });
+  await pressButton(page, /^Retry/);
+  await expect(page.getByText(/Downloading · [1-9]/)).toBeVisible();
+  await capture(page, 'download-progress');
+});
+
 test('starter library', async ({ openDemo, capture }) => {
   const leadPage = await openDemo('rosa', '/content');
   await expect(leadPage.getByText('Starter library', { exact: true })).toBeVisible();
