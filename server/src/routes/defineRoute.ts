@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { ZodOpenApiOperationObject } from 'zod-openapi';
 import type { RateLimit } from '../adapters/rateLimiter.js';
 import type { Context } from '../context.js';
+import { excludeFromRequestLog } from '../middleware/requestLog.js';
 import { parseInput } from '../problems/parseInput.js';
 import { idSchema } from '../schemas/common.js';
 import { type AccessRule, assertAccess, assertSubscribed, getAccessibleMember } from '../services/access.js';
@@ -21,6 +22,8 @@ interface RouteOptions<Path, RouteAccess, Params, Query, Body, Result> {
   access: RouteAccess;
   /** Counted per client IP address. */
   rateLimit?: RateLimit;
+  /** Omits the request from the request log, for a route whose use is itself private. */
+  isUnlogged?: boolean;
   params?: Params;
   query?: Query;
   body?: Body;
@@ -83,6 +86,7 @@ export function defineRoute<
       ? memberParamsSchema.extend(options.params?.shape ?? {})
       : options.params,
     async serve(context, request, response) {
+      if (options.isUnlogged) excludeFromRequestLog(response);
       if (options.rateLimit) await context.rateLimiter.consume(options.rateLimit, request.ip ?? '');
       const result = await handle({
         context,
