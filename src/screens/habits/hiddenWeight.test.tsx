@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../test/factories/accounts';
+import { createTodaySummary } from '../../../test/factories/days';
+import { createCustomHabit } from '../../../test/factories/habits';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { getBuiltInIdentity } from '../../utils/habitDefinitions';
+import { CycleWeekCard } from '../cycle/CycleWeekCard';
+import { HabitTiles } from '../today/HabitTiles';
 import { HabitEntrySheet } from './HabitEntrySheet';
 import { HabitsScreen } from './HabitsScreen';
 import { WeighInsScreen } from './WeighInsScreen';
@@ -22,13 +27,36 @@ async function renderHidden(element: React.ReactElement) {
 }
 
 const renderSheet = () =>
-  renderHidden(<HabitEntrySheet habitKey="weight_kg" isVisible onClose={jest.fn()} />);
+  renderHidden(<HabitEntrySheet habit={getBuiltInIdentity('weight_kg')} isVisible onClose={jest.fn()} />);
 
 function expectNoWeight() {
   expect(screen.queryAllByText(WEIGHT_PATTERN)).toEqual([]);
   expect(screen.queryAllByLabelText(WEIGHT_PATTERN)).toEqual([]);
   expect(screen.queryAllByDisplayValue(WEIGHT_PATTERN)).toEqual([]);
 }
+
+test("Today's tile says that a weight is logged, beside a custom habit", async () => {
+  await renderHidden(
+    <HabitTiles
+      date="2027-01-11"
+      entries={[createHabitEntry('weight_kg', 70.1)]}
+      goals={createTodaySummary().habitGoals}
+      customHabits={[createCustomHabit()]}
+    />,
+  );
+
+  expect(screen.getByLabelText('Weight, Logged')).toBeOnTheScreen();
+  expectNoWeight();
+});
+
+test("the check-in's cycle card omits the weight pattern", async () => {
+  await renderHidden(
+    <CycleWeekCard cycle={{ days: [], weightPattern: { changeKg: 0.8, periodCount: 2 } }} />,
+  );
+
+  expect(screen.getByText('Cycle and symptoms')).toBeOnTheScreen();
+  expect(screen.queryByText(/weight/)).toBeNull();
+});
 
 test('Habits counts the weigh-ins in place of the chart', async () => {
   await renderHidden(<HabitsScreen route={{ params: { habitKey: 'weight_kg' } }} />);

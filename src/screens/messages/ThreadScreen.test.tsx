@@ -21,13 +21,14 @@ const mockMessages = (items) => mockApi('get', '/members/:memberId/messages', { 
 const listSocketPayloads = (eventName: string) =>
   fakeSocket.emitWithAck.mock.calls.filter(([name]) => name === eventName).map(([, payload]) => payload);
 
-async function renderWaitingThread(messages, account = createStaff()) {
+async function renderWaitingThread(messages, account = createStaff(), isWeightHidden = false) {
   mockApi('get', '/members/:memberId/thread', {
     member: MEMBER,
     memberStatus: 'active',
     hasCoach: true,
     contact: COACH,
     waitingSince: question.sentAt,
+    isWeightHidden,
   });
   mockMessages(messages);
   mockApi('get', '/members/:memberId/overview', createMemberOverview());
@@ -48,6 +49,12 @@ async function sendRefusedReply(user) {
   await user.press(screen.getByRole('button', { name: 'Send' }));
   await screen.findByText(/^Not sent/);
 }
+
+test('tells staff that the member hides weight', async () => {
+  await renderWaitingThread([question], createStaff(), true);
+
+  expect(screen.getByText(/She hides her weight/)).toBeOnTheScreen();
+});
 
 test('a lead marks the thread answered up to the newest message on screen', async () => {
   const requests = mockApi('post', '/members/:memberId/thread/answer');

@@ -268,6 +268,21 @@ describe('EditIntakeScreen', () => {
     expect(requests[0].body).toEqual({ ...INTAKE, goal: 'maintain' });
   });
 
+  it('keeps the starting weight without showing it when isWeightHidden is true', async () => {
+    mockApi('get', INTAKE_PATH, { ...INTAKE, submittedAt: '2027-01-01T12:00:00Z' });
+    const requests = mockApi('put', INTAKE_PATH, ONBOARDING);
+    const { user } = await renderWithProviders(<EditIntakeScreen />, {
+      account: createMember({ member: { isWeightHidden: true } }),
+    });
+    await user.press(await screen.findByRole('radio', { name: /Maintain/ }));
+    expect(screen.queryByDisplayValue('70.5')).toBeNull();
+
+    await pressButton(user, 'Save changes');
+
+    await screen.findByText(/^Saved/);
+    expect(requests[0].body.startWeightKg).toBe(70.5);
+  });
+
   it('shows the matches of each dislike', async () => {
     mockApi('get', INTAKE_PATH, { ...INTAKE, dislikedIngredients: ['prawns and xyzzy'] });
     const foods = [

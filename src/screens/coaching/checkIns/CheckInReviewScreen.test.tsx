@@ -28,9 +28,14 @@ const ADJUSTMENT = {
   proposal: { target: PROPOSED_TARGET, goalFactor: 0.85, goalKcal: 1683, limit: null, cautions: [] },
 };
 
-async function renderReview({ adjustment = ADJUSTMENT, roster = [], replyResponse = createCheckIn() } = {}) {
+async function renderReview({
+  adjustment = ADJUSTMENT,
+  roster = [],
+  replyResponse = createCheckIn(),
+  isWeightHidden = false,
+} = {}) {
   const rosterRequests = mockApi('get', '/roster', [createRosterMember(), ...roster]);
-  mockApi('get', '/members/:memberId/overview', createMemberOverview());
+  mockApi('get', '/members/:memberId/overview', createMemberOverview({ isWeightHidden }));
   mockApi('get', '/members/:memberId/check-ins/:checkInId', createCheckIn());
   mockApi('get', '/members/:memberId/weekly-adjustment', adjustment);
   mockApi('post', '/members/:memberId/weekly-adjustment/meal-draft', {
@@ -54,6 +59,12 @@ async function renderReview({ adjustment = ADJUSTMENT, roster = [], replyRespons
   }
   return { user, onNavigate, sendReply };
 }
+
+test('tells staff that the member hides weight', async () => {
+  await renderReview({ isWeightHidden: true });
+
+  expect(await screen.findByText(/She hides her weight/)).toBeOnTheScreen();
+});
 
 test('keeping the current target sends no target', async () => {
   const { user, sendReply } = await renderReview();
