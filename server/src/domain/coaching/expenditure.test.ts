@@ -79,6 +79,15 @@ describe('with 10 weeks of history', () => {
     expect(estimateExpenditure(days, weighIns, TODAY, [createPeriod(2)]).estimate.expenditureKcal).toBe(1980);
   });
 
+  test('leaves out recurring water without a log, and reports no period', () => {
+    const weighIns = createDailyWeighIns((daysAgo) => (daysAgo % 28 < 5 ? 1 : 0));
+
+    expect(estimateExpenditure(days, weighIns, TODAY).estimate).toMatchObject({
+      expenditureKcal: 1980,
+      excludesPeriodWater: false,
+    });
+  });
+
   test('leaves out the water of a period that has not begun', () => {
     const weighIns = createDailyWeighIns((daysAgo) =>
       daysAgo % 28 < 3 || (daysAgo >= 26 && daysAgo < 28) ? 1 : 0,

@@ -1,6 +1,6 @@
-import { removePeriodWater } from '../cycle/periodWater.js';
+import { estimatePeriodWater } from '../cycle/periodWater.js';
 import { addLocalDays, countDaysBetween, type DateRange, type LocalDate } from '../dates.js';
-import { calculateMean, fitLine, type Point } from '../habits/lineFit.js';
+import { calculateMean, fitLine, type Point, subtractValues } from '../habits/lineFit.js';
 import { hasJump, type WeighIn } from '../habits/weightOutliers.js';
 import {
   FIT_DAY_COUNT,
@@ -20,6 +20,8 @@ const MAX_DAY_COUNT = 49;
 const MIN_CONFIRMED_DAYS_PER_WEEK = 3;
 /** A weigh-in counts as at most this far from the line, which limits a typo too small to be an outlier. */
 const MAX_RESIDUAL_KG = 1;
+/** Less water than this is not reported as left out. */
+const MIN_REPORTED_WATER_KG = 0.25;
 
 interface ConfirmedDay {
   date: LocalDate;
@@ -33,6 +35,7 @@ export interface ExpenditureEstimate {
   confirmedDayCount: number;
   /** The length of the range that the estimate rests on. */
   dayCount: number;
+  /** Whether the water of a logged period was left out. */
   excludesPeriodWater: boolean;
 }
 
@@ -88,15 +91,13 @@ function limitResiduals(weights: Point[]): Point[] {
   });
 }
 
-/**
- * The slope of cumulative kcal at the `x` of `weights`. It weights each day as the slope of `weights` does,
- * so a change of target within the range adds no error. An unconfirmed day counts as the mean.
- */
-function calculateMatchingMeanKcal(dailyKcal: Point[], weights: Point[]): number {
+/** The kcal above the mean, summed over the days before each of `weights`. An unconfirmed day counts as the mean. */
+function accumulateExcessKcal(dailyKcal: Point[], weights: Point[]): Point[] {
   const meanKcal = calculateMean(dailyKcal.map(({ y }) => y));
-  const sumExcessBefore = (x: number) =>
-    dailyKcal.filter((day) => day.x < x).reduce((sum, day) => sum + day.y - meanKcal, 0);
-  return meanKcal + fitLine(weights.map(({ x }) => ({ x, y: sumExcessBefore(x) }))).slope;
+  return weights.map(({ x }) => ({
+    x,
+    y: dailyKcal.filter((day) => day.x < x).reduce((sum, day) => sum + day.y - meanKcal, 0),
+  }));
 }
 
 /** Estimates daily expenditure by energy balance. Pass only `periods` that the reader of the result may see. */
@@ -116,16 +117,20 @@ export function estimateExpenditure(
   const scaleWeights = selectFitWeighIns(weighIns, range).map(({ date, weightKg }) =>
     toPoint(date, weightKg),
   );
-  const weights = removePeriodWater(scaleWeights, periods, endDate);
-  const slopeKgPerDay = fitLine(limitResiduals(weights)).slope;
-  const meanKcal = calculateMatchingMeanKcal(dailyKcal, weights);
+  const excessKcal = accumulateExcessKcal(dailyKcal, scaleWeights);
+  // A bend in the weights that the consumed kcal explain must not count as water.
+  const excessKg = excessKcal.map(({ y }) => y / KCAL_PER_KG);
+  const waterKg = estimatePeriodWater(subtractValues(scaleWeights, excessKg), periods, endDate);
+  const slopeKgPerDay = fitLine(limitResiduals(subtractValues(scaleWeights, waterKg))).slope;
+  // Weights each day as `slopeKgPerDay` does, so a change of target within the range adds no error.
+  const meanKcal = calculateMean(dailyKcal.map(({ y }) => y)) + fitLine(excessKcal).slope;
   const estimate = {
     expenditureKcal: Math.round(meanKcal - slopeKgPerDay * KCAL_PER_KG),
     meanIntakeKcal: Math.round(meanKcal),
     weeklyRateKg: slopeKgPerDay * 7,
     confirmedDayCount: dailyKcal.length,
     dayCount,
-    excludesPeriodWater: weights !== scaleWeights,
+    excludesPeriodWater: periods.length > 0 && Math.max(...waterKg) >= MIN_REPORTED_WATER_KG,
   };
   return { estimate, missing: null };
 }

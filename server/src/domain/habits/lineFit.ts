@@ -16,3 +16,8 @@ export function fitLine(points: Point[]) {
   const calculateResidual = ({ x, y }: Point) => y - meanY - slope * (x - meanX);
   return { slope, calculateResidual };
 }
+
+/** Subtracts `values[index]` from the `y` of `points[index]`. */
+export function subtractValues(points: Point[], values: number[]): Point[] {
+  return points.map(({ x, y }, index) => ({ x, y: y - (values[index] ?? 0) }));
+}
