@@ -5,7 +5,7 @@ import { habitEntries } from '../../src/db/schema/habits.js';
 import { addLocalDays, listDates } from '../../src/domain/dates.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 
-export const LOG_PATH = '/me/cycle-log';
+const LOG_PATH = '/me/cycle-log';
 /** In days after `TODAY`. Each period has 1 kg of water on its first 5 days. */
 const PERIOD_START_DAYS = [-60, -32, -4];
 const PERIOD_DATES = PERIOD_START_DAYS.flatMap((day) =>
@@ -46,11 +46,11 @@ export async function insertWaterHistory(context, memberId) {
   );
 }
 
-export async function submitCheckIn(member) {
+export async function submitCheckIn(member, id = randomUUID()) {
   const confirmedDates = listDates({ from: addLocalDays(TODAY, -20), to: addLocalDays(TODAY, -1) });
   const { body } = await member.api
     .post(`/members/${member.id}/check-ins`)
-    .send({ id: randomUUID(), energy: 4, hunger: 2, stress: 3, win: '', question: '', confirmedDates })
+    .send({ id, energy: 4, hunger: 2, stress: 3, win: '', question: '', confirmedDates })
     .expect(200);
   return body.id;
 }
