@@ -16,6 +16,7 @@ import {
 } from '../domain/billing/subscription.js';
 import { toLocalDate, type LocalDate } from '../domain/dates.js';
 import type { EmailStatus, MemberStatus, Role, UnitSystem } from '../domain/enums.js';
+import type { LifeStage } from '../domain/lifeStage.js';
 import { Problem } from '../problems/index.js';
 import { type CoachIds, type Instant, selectCoveringCoachId } from './coverage.js';
 
@@ -38,6 +39,7 @@ export interface Member extends User, CoachIds {
   isWeightHidden: boolean;
   cohortId: string | null;
   intakeSubmittedAt: Date | null;
+  lifeStage: LifeStage | null;
   welcomeSessionAt: Date | null;
   planConfirmedAt: Date | null;
   activatedAt: Date | null;
@@ -99,6 +101,7 @@ export function selectAccountRows(db: Database, now: Instant) {
       cohortId: memberProfiles.cohortId,
       planConfirmedAt: memberProfiles.planConfirmedAt,
       intakeSubmittedAt: intakes.submittedAt,
+      lifeStage: intakes.lifeStage,
       welcomeSessionAt: groupSessions.startsAt,
       storeActiveUntil: storeAccess.activeUntil,
       storeAccessEndsAt: storeAccess.accessEndsAt,

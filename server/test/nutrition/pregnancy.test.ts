@@ -88,6 +88,15 @@ describe('reporting a pregnancy', () => {
 });
 
 describe('the roster need', () => {
+  test.each(['pregnant', 'breastfeeding'])('has the lifeStage %s', async (lifeStage) => {
+    const { coach, member } = await createCoachedMember();
+    await saveIntake(member, { lifeStage });
+
+    const [{ needs }] = (await coach.api.get('/roster')).body;
+
+    expect(needs[0]).toMatchObject({ reason: 'pregnancy_review', lifeStage });
+  });
+
   test('precedes a waiting check-in', async () => {
     const people = await createPregnantMember();
     await insertCheckIn(context, { memberId: people.member.id, date: TODAY });

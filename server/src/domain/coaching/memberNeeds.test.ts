@@ -7,6 +7,7 @@ const listNeeds = (overrides) =>
     isInGrace: false,
     isAwaitingConfirmation: false,
     pregnancyWaitingSince: null,
+    lifeStage: null,
     messageWaitingSince: null,
     checkInWaitingSince: null,
     waitingCheckInId: null,

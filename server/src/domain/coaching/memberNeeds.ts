@@ -1,4 +1,5 @@
 import type { MemberStatus } from '../enums.js';
+import type { LifeStage } from '../lifeStage.js';
 
 const PLAN_ENDING_DAYS = 3;
 const NO_LOGS_DAYS = 3;
@@ -8,7 +9,7 @@ const FAST_LOSS_PERCENT_PER_WEEK = 1;
 
 /** A reason why a member needs the coach's attention. */
 export type MemberNeed =
-  | { reason: 'pregnancy_review'; since: Date }
+  | { reason: 'pregnancy_review'; since: Date; lifeStage: LifeStage }
   | { reason: 'pain_report'; since: Date; exerciseName: string }
   | { reason: 'unanswered_message'; since: Date }
   | { reason: 'check_in_waiting'; since: Date; checkInId: string }
@@ -45,6 +46,7 @@ export interface MemberSignals {
   isInGrace: boolean;
   isAwaitingConfirmation: boolean;
   pregnancyWaitingSince: Date | null;
+  lifeStage: LifeStage | null;
   /** The oldest unresolved pain report. */
   painWaitingSince: Date | null;
   painfulExerciseName: string | null;
@@ -109,8 +111,12 @@ export function listMemberNeeds(signals: MemberSignals): MemberNeed[] {
   if (signals.status === 'lapsed') return [];
   const { messageWaitingSince, checkInWaitingSince, waitingCheckInId, reviewWaitingSince } = signals;
   const needs: MemberNeed[] = [];
-  if (signals.pregnancyWaitingSince) {
-    needs.push({ reason: 'pregnancy_review', since: signals.pregnancyWaitingSince });
+  if (signals.pregnancyWaitingSince && signals.lifeStage) {
+    needs.push({
+      reason: 'pregnancy_review',
+      since: signals.pregnancyWaitingSince,
+      lifeStage: signals.lifeStage,
+    });
   }
   if (signals.painWaitingSince && signals.painfulExerciseName) {
     needs.push({

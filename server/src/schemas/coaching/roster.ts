@@ -3,11 +3,11 @@ import { HABIT_KEYS } from '../../domain/enums.js';
 import { memberStatusSchema, suspensionSchema } from '../accounts/accounts.js';
 import { personSchema, timestampSchema } from '../common.js';
 import { macroTargetSchema } from '../nutrition/macroTargets.js';
-import { intakeSchema } from '../onboarding/onboarding.js';
+import { intakeSchema, lifeStageSchema } from '../onboarding/onboarding.js';
 
 const memberNeedSchema = z
   .discriminatedUnion('reason', [
-    z.object({ reason: z.literal('pregnancy_review'), since: timestampSchema }),
+    z.object({ reason: z.literal('pregnancy_review'), since: timestampSchema, lifeStage: lifeStageSchema }),
     z.object({ reason: z.literal('pain_report'), since: timestampSchema, exerciseName: z.string() }),
     z.object({ reason: z.literal('unanswered_message'), since: timestampSchema }),
     z.object({ reason: z.literal('check_in_waiting'), since: timestampSchema, checkInId: z.uuid() }),

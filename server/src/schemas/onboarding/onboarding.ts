@@ -10,6 +10,8 @@ import {
   versionSchema,
 } from '../common.js';
 
+export const lifeStageSchema = z.enum(LIFE_STAGES).meta({ id: 'LifeStage' });
+
 const exclusionTagSchema = z.enum(EXCLUSION_TAGS).meta({ id: 'ExclusionTag' });
 
 export const MAX_DISLIKE_COUNT = 30;
@@ -25,7 +27,7 @@ const intakeFields = {
   injuries: createTextSchema(0, 1000),
   exclusions: z.array(exclusionTagSchema).max(EXCLUSION_TAGS.length),
   dislikedIngredients: dislikesSchema,
-  lifeStage: z.enum(LIFE_STAGES).meta({ id: 'LifeStage' }).nullable(),
+  lifeStage: lifeStageSchema.nullable(),
 };
 
 export const intakeInputSchema = z

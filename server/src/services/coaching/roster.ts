@@ -57,6 +57,7 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     mealDaysLeft,
     programDaysLeft,
     status: member.status,
+    lifeStage: member.lifeStage,
     isInGrace: member.entitlement?.state === 'grace',
     isAwaitingConfirmation: member.cohortId !== null && member.planConfirmedAt === null,
     inactiveDayCount: countInactiveDays({

@@ -2,6 +2,7 @@ import type { MemberOverview } from '../../../api/generated';
 import { AppText, Button, Card, CardHeader, ErrorBanner } from '../../../components';
 import { useMarkPregnancyReviewed } from '../../../hooks/nutrition/useMacroTargets';
 import { formatNumber } from '../../../utils/numbers';
+import { describeNeed } from '../roster/needLabels';
 import { findNeed } from '../roster/rosterItems';
 
 function describeTarget({ target }: MemberOverview): string {
@@ -14,10 +15,11 @@ function describeTarget({ target }: MemberOverview): string {
 /** Renders nothing once staff have reviewed the plan. */
 export function PregnancyReviewCard({ member }: { member: MemberOverview }) {
   const markReviewed = useMarkPregnancyReviewed();
-  if (!findNeed(member, 'pregnancy_review')) return null;
+  const need = findNeed(member, 'pregnancy_review');
+  if (!need) return null;
   return (
     <Card>
-      <CardHeader title="Pregnant or breastfeeding" subtitle="From her intake" />
+      <CardHeader title={describeNeed(need)} subtitle="From her intake" />
       <AppText>{describeTarget(member)} Check that her meals and workouts suit her.</AppText>
       <ErrorBanner error={markReviewed.error} />
       <Button

@@ -1,9 +1,10 @@
 import type { LatestLog, MemberNeed, UnitSystem } from '../../../api/generated';
-import type { IconName } from '../../../components';
+import { getOptionLabel, type IconName } from '../../../components';
 import type { Tone } from '../../../theme';
 import { formatElapsedTime } from '../../../utils/dates';
 import { formatHabitValue, HABIT_NAMES } from '../../../utils/habits';
 import { formatCount, formatNumber } from '../../../utils/numbers';
+import { LIFE_STAGE_OPTIONS } from '../../onboarding/lifeStageOptions';
 
 export const NEED_STYLES: Record<MemberNeed['reason'], { icon: IconName; tone: Tone }> = {
   pregnancy_review: { icon: 'heart', tone: 'error' },
@@ -32,7 +33,7 @@ function describePlanEnding({ plan, daysLeft }: Extract<MemberNeed, { reason: 'p
 export function describeNeed(need: MemberNeed): string {
   switch (need.reason) {
     case 'pregnancy_review':
-      return 'Pregnant or breastfeeding';
+      return getOptionLabel(LIFE_STAGE_OPTIONS, need.lifeStage);
     case 'pain_report':
       return `${need.exerciseName} hurts`;
     case 'unanswered_message':
