@@ -16,6 +16,7 @@ import type { DevContext } from '../fakeAdapters.js';
 import { createPastContext } from './history.js';
 import type { DemoSeed } from './index.js';
 import { type ActiveSubscriber, seedExchanges, seedSchedules } from './insights/activity.js';
+import { seedMealsAndWater } from './insights/meals.js';
 import { type PastSubscriber, simulateSubscribers } from './insights/subscribers.js';
 
 const COACHES = [
@@ -129,4 +130,9 @@ export const seedInsights: DemoSeed = async (context, { members: { maya } }) => 
   const active = seated.filter(({ periods }) => periods.some(({ expiresAt }) => expiresAt > now));
   await seedExchanges(context, active);
   await seedSchedules(context, active, maya);
+  await seedMealsAndWater(
+    context,
+    active.map(({ id }) => id),
+    maya,
+  );
 };
