@@ -195,7 +195,7 @@ test('a reported pregnancy', async ({ openDemo, capture }) => {
   await capture(memberPage, 'pregnancy-deficit-refused');
 
   const page = await openDemo(coach);
-  await expect(page.getByText('Pregnant or breastfeeding')).toBeVisible();
+  await expect(page.getByRole('button', { name: /, Pregnant,/ })).toBeVisible();
   await capture(page, 'pregnancy-roster');
   await page.goto(`/members/${member.id}?tab=plan`);
   await expect(page.getByRole('button', { name: 'Mark as reviewed' })).toBeVisible();
@@ -295,16 +295,23 @@ test('a late reply while the next check-in is due', async ({ openDemo, capture }
 
 test("a lead's roster by coach", async ({ openDemo, capture }) => {
   const page = await openDemo('rosa', '/roster');
+  await capture(page, 'roster-of-lead');
   await page.getByRole('tab', { name: 'Team' }).click();
-  await expect(page.getByText('Dana Reyes')).toBeVisible();
+  await expect(page.getByText('Imani Brooks')).toBeVisible();
   await capture(page, 'roster-team');
 
   await page.getByLabel('Search all members').fill('an');
   await expect(page.getByText(/^Ana Lima/)).toBeVisible();
   await capture(page, 'roster-team-search');
 
-  await page.getByLabel('Search all members').clear();
-  await page.getByText('Dana Reyes').click();
-  await expect(page.getByText("Dana's members")).toBeVisible();
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await expect(page.getByLabel('Search all members')).toHaveValue('');
+  await page.getByText('Imani Brooks').click();
+  await expect(page.getByText("Imani's members")).toBeVisible();
   await capture(page, 'roster-of-coach');
+
+  await page.goBack();
+  await page.getByText('Noor Rahman').click();
+  await expect(page.getByText("Noor's members")).toBeVisible();
+  await capture(page, 'roster-of-large-coach');
 });
