@@ -56,7 +56,6 @@ test('a new organization', async ({ openDemo, capture }) => {
       retention: { curve: [], groups: [] },
       funnel: [],
       replies: [],
-      content: { mostFinished: [], leastFinished: [], mostLogged: [] },
     })),
   });
   await expect(page.getByText('Still with you')).toBeVisible();

@@ -8,6 +8,7 @@ const lead = await signInUser(staff.rosa);
 const sydneyAdmin = await createStaff('admin', { timezone: 'Australia/Sydney' });
 
 const { body: insights } = await lead.api.get('/insights').expect(200);
+const { body: contentRanking } = await lead.api.get('/insights/content').expect(200);
 const { body: sydneyInsights } = await sydneyAdmin.api.get('/insights').expect(200);
 
 const toMicros = (amount: number) => amount * 1_000_000;
@@ -169,17 +170,17 @@ describe('content', () => {
   test('ranks by the share of due items that were finished on their day', () => {
     // From 12 December to 10 January. Ada 4 of 4, Bea 1 of 1 before the lapse, Cleo 0 of 1 unpaused, Tia none
     // outside the access gap.
-    expect(insights.content.mostFinished).toMatchObject([
+    expect(contentRanking.mostFinished).toMatchObject([
       { title: 'Strength, "día 1"', plannedCount: 6, finishedCount: 5, finishedPercent: 83 },
     ]);
     // Eva 2 of 5. Breathing was planned once, which is too few to rank.
-    expect(insights.content.leastFinished).toMatchObject([
+    expect(contentRanking.leastFinished).toMatchObject([
       { title: '+Pilates', plannedCount: 5, finishedCount: 2, finishedPercent: 40 },
     ]);
   });
 
   test('counts unplanned logs too, once per member and day', () => {
-    expect(insights.content.mostLogged.map(({ logCount }) => logCount)).toEqual([7, 5, 3]);
+    expect(contentRanking.mostLogged.map(({ logCount }) => logCount)).toEqual([7, 5, 3]);
   });
 });
 
@@ -254,6 +255,7 @@ describe('CSV', () => {
 
 test.each([
   '/insights',
+  '/insights/content',
   '/insights/export?report=revenue',
   '/insights/members?group=paying',
   '/insights/members/export?group=paying',

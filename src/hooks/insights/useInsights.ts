@@ -8,6 +8,7 @@ import {
   type ExportInsightReportData,
 } from '../../api/generated';
 import {
+  getContentRankingOptions,
   getInsightsOptions,
   listInsightMembersInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
@@ -26,6 +27,10 @@ export type CsvExport = { fileName: string } & (
 
 export function useInsights() {
   return useQuery({ ...getInsightsOptions(), staleTime: STALE_TIME_MS, subscribed: useIsFocused() });
+}
+
+export function useContentRanking() {
+  return useQuery({ ...getContentRankingOptions(), staleTime: STALE_TIME_MS, subscribed: useIsFocused() });
 }
 
 export function useInsightMembers(query: MemberGroup) {

@@ -1,5 +1,6 @@
 import type { ContentCompletion } from '../../api/generated';
 import { AppText, EmptyState, ListRow, RowGroup, SectionHeader } from '../../components';
+import { useContentRanking } from '../../hooks/insights/useInsights';
 import type { Tone } from '../../theme';
 import { LIMITS } from '../../utils/limits';
 import { formatCount, formatNumber } from '../../utils/numbers';
@@ -33,9 +34,10 @@ function Ranking({ title, items, tone }: { title: string; items: ContentCompleti
 }
 
 export function ContentReportScreen() {
+  const query = useContentRanking();
   return (
-    <ReportScreen report="content" method={METHOD}>
-      {({ content: { mostFinished, leastFinished, mostLogged } }) => (
+    <ReportScreen query={query} report="content" method={METHOD}>
+      {({ mostFinished, leastFinished, mostLogged }) => (
         <>
           <Ranking title="Most finished" items={mostFinished} tone="primary" />
           <Ranking title="Least finished" items={leastFinished} tone="amber" />

@@ -1,4 +1,5 @@
 import { AppText, EmptyState, RowGroup } from '../../components';
+import { useInsights } from '../../hooks/insights/useInsights';
 import { LIMITS } from '../../utils/limits';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { STEP_TEXTS } from './formats';
@@ -14,9 +15,10 @@ const METHOD = [
 ];
 
 export function FunnelReportScreen() {
+  const query = useInsights();
   const { openMembers } = useOpenMembers();
   return (
-    <ReportScreen report="funnel" method={METHOD}>
+    <ReportScreen query={query} report="funnel" method={METHOD}>
       {({ funnel }) =>
         funnel[0]?.reachedCount ? (
           <>

@@ -88,8 +88,7 @@ function describeFunnel({ funnel }: Insights): string {
 function Overview(insights: Insights) {
   const navigation = useNavigation();
   const { openFigure } = useOpenMembers();
-  const { members, retention, replies, content } = insights;
-  const [topItem] = content.mostFinished;
+  const { members, retention, replies } = insights;
   return (
     <>
       <Row align="stretch">
@@ -153,9 +152,7 @@ function Overview(insights: Insights) {
           icon="barbell"
           iconTone="amber"
           title="Most and least finished"
-          subtitle={
-            topItem ? `${topItem.title} leads with ${topItem.finishedPercent}%` : 'Nothing to rank yet'
-          }
+          subtitle="What members complete, and what they skip"
           onPress={() => navigation.navigate('ContentReport')}
         />
       </RowGroup>

@@ -1,4 +1,5 @@
 import { AppText, ListRow, RowGroup } from '../../components';
+import { useInsights } from '../../hooks/insights/useInsights';
 import { formatNumber } from '../../utils/numbers';
 import { MEMBER_FIGURES, type MemberFigure } from './memberFigures';
 import { ReportScreen } from './ReportScreen';
@@ -10,9 +11,10 @@ const METHOD = [
 ];
 
 export function MembersReportScreen() {
+  const query = useInsights();
   const { openFigure } = useOpenMembers();
   return (
-    <ReportScreen report="members" method={METHOD}>
+    <ReportScreen query={query} report="members" method={METHOD}>
       {({ members }) => (
         <RowGroup>
           {Object.entries(MEMBER_FIGURES).map(([group, { countKey, title, method, icon, tone }]) => (

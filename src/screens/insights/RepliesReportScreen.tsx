@@ -1,5 +1,6 @@
 import type { CoachReplies } from '../../api/generated';
 import { AppText, EmptyState, RowGroup } from '../../components';
+import { useInsights } from '../../hooks/insights/useInsights';
 import { LIMITS } from '../../utils/limits';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { describeReplyTime, getCoachName, getReplyTone } from './formats';
@@ -42,8 +43,9 @@ function CoachRow({ replies }: { replies: CoachReplies }) {
 }
 
 export function RepliesReportScreen() {
+  const query = useInsights();
   return (
-    <ReportScreen report="replies" method={METHOD}>
+    <ReportScreen query={query} report="replies" method={METHOD}>
       {({ replies }) =>
         replies.length === 0 ? (
           <EmptyState

@@ -1,26 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import type { InsightReport, Insights } from '../../api/generated';
+import type { InsightReport } from '../../api/generated';
 import { AppText, Card, QueryView, Screen, SectionHeader, SkeletonCards } from '../../components';
-import { useInsights } from '../../hooks/insights/useInsights';
 import { ExportButton } from './ExportButton';
 
-interface ReportScreenProps {
+interface ReportScreenProps<Data> {
+  query: UseQueryResult<Data, unknown>;
   report: InsightReport;
   /** The paragraphs of "How it's counted". */
   method: string[];
-  children: (insights: Insights) => ReactNode;
+  children: (data: Data) => ReactNode;
 }
 
 /** The frame of one report: its figures, its method and its export. */
-export function ReportScreen({ report, method, children }: ReportScreenProps) {
-  const query = useInsights();
+export function ReportScreen<Data>({ query, report, method, children }: ReportScreenProps<Data>) {
   return (
     <Screen onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<SkeletonCards heights={[220, 140]} />}>
-        {(insights) => (
+        {(data) => (
           <>
-            {children(insights)}
+            {children(data)}
             <SectionHeader title="How it's counted" />
             <Card>
               {method.map((paragraph) => (

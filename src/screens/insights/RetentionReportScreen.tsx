@@ -13,6 +13,7 @@ import {
   Stack,
   Touchable,
 } from '../../components';
+import { useInsights } from '../../hooks/insights/useInsights';
 import { applyOpacity, colors, spacing } from '../../theme';
 import { formatNumber } from '../../utils/numbers';
 import { formatMonth } from './formats';
@@ -72,8 +73,9 @@ function JoinMonthRow({ month, memberCount, currentCount, points }: Insights['re
 }
 
 export function RetentionReportScreen() {
+  const query = useInsights();
   return (
-    <ReportScreen report="retention" method={METHOD}>
+    <ReportScreen query={query} report="retention" method={METHOD}>
       {({ retention: { curve, groups } }) =>
         groups.length === 0 ? (
           <EmptyState

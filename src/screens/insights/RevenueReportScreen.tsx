@@ -1,5 +1,6 @@
 import type { Insights } from '../../api/generated';
 import { AppText, Banner, Card, EmptyState, Icon, Row, Stack } from '../../components';
+import { useInsights } from '../../hooks/insights/useInsights';
 import { formatCount, formatNumber } from '../../utils/numbers';
 import { ColumnChart } from './ColumnChart';
 import { formatMonth, formatRevenue } from './formats';
@@ -90,8 +91,9 @@ function UnpricedBanner({ month, revenue: { unpricedMonths } }: Insights) {
 }
 
 export function RevenueReportScreen() {
+  const query = useInsights();
   return (
-    <ReportScreen report="revenue" method={METHOD}>
+    <ReportScreen query={query} report="revenue" method={METHOD}>
       {(insights) => (
         <>
           <UnpricedBanner {...insights} />

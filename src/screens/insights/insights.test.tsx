@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createStaff } from '../../../test/factories/accounts';
 import { API_URL, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { ContentReportScreen } from './ContentReportScreen';
 import { InsightMembersScreen } from './InsightMembersScreen';
 import { InsightsSegment } from './InsightsSegment';
 import { RepliesReportScreen } from './RepliesReportScreen';
@@ -15,7 +16,6 @@ const EMPTY_INSIGHTS = {
   retention: { curve: [], groups: [] },
   funnel: [],
   replies: [],
-  content: { mostFinished: [], leastFinished: [], mostLogged: [] },
 };
 
 const LATE_REPLIES = {
@@ -62,6 +62,21 @@ test('a tile opens the members behind it', async () => {
     'InsightMembers',
     expect.objectContaining({ query: { group: 'not_renewing' } }),
   );
+});
+
+test('the content report lists the ranking from its own request', async () => {
+  const item = {
+    id: 'legs',
+    title: 'Legs',
+    plannedCount: 6,
+    finishedCount: 5,
+    finishedPercent: 83,
+    logCount: 5,
+  };
+  mockApi('get', '/insights/content', { mostFinished: [item], leastFinished: [], mostLogged: [] });
+  await renderForLead(<ContentReportScreen />);
+
+  expect(await screen.findByText('Finished 5 of 6 times')).toBeOnTheScreen();
 });
 
 test('a failed request offers Retry', async () => {

@@ -3,12 +3,14 @@ import { z } from 'zod';
 import { toPage } from '../../db/pagination.js';
 import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
+  contentRankingSchema,
   insightMemberSchema,
   insightReportSchema,
   insightsSchema,
   memberGroupQuerySchema,
 } from '../../schemas/insights/insights.js';
 import { ACCESS } from '../../services/access.js';
+import { getContentRanking } from '../../services/insights/content.js';
 import { formatReportCsv, generateGroupCsv } from '../../services/insights/exports.js';
 import { getInsights } from '../../services/insights/insights.js';
 import { listGroupMembers } from '../../services/insights/memberGroups.js';
@@ -29,6 +31,15 @@ export const insightRoutes = [
     access: ACCESS.lead,
     response: insightsSchema,
     handle: ({ context, actor }) => getInsights(context, actor),
+  }),
+  defineRoute({
+    operationId: 'getContentRanking',
+    summary: 'Get the most and least finished content',
+    method: 'get',
+    path: '/insights/content',
+    access: ACCESS.lead,
+    response: contentRankingSchema,
+    handle: ({ context }) => getContentRanking(context),
   }),
   defineRoute({
     operationId: 'exportInsightReport',

@@ -72,13 +72,16 @@ export const insightsSchema = z
       z.object({ step: funnelStepSchema, reachedCount: z.int(), percent: z.int(), stoppedCount: z.int() }),
     ),
     replies: z.array(coachRepliesSchema),
-    content: z.object({
-      mostFinished: z.array(contentCompletionSchema),
-      leastFinished: z.array(contentCompletionSchema),
-      mostLogged: z.array(contentCompletionSchema),
-    }),
   })
   .meta({ id: 'Insights' });
+
+export const contentRankingSchema = z
+  .object({
+    mostFinished: z.array(contentCompletionSchema),
+    leastFinished: z.array(contentCompletionSchema),
+    mostLogged: z.array(contentCompletionSchema),
+  })
+  .meta({ id: 'ContentRanking' });
 
 export const memberGroupQuerySchema = z.object({
   group: z.enum(MEMBER_GROUPS),

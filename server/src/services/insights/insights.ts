@@ -1,9 +1,7 @@
 import type { Context } from '../../context.js';
 import { toLocalDate } from '../../domain/dates.js';
-import { rankContent } from '../../domain/insights/contentRanking.js';
 import { listReportMonths } from '../../domain/insights/months.js';
 import type { User } from '../members.js';
-import { listContentCompletion } from './content.js';
 import { getFunnel } from './funnel.js';
 import { getRetention, getRevenue } from './paidPeriods.js';
 import { listCoachReplies } from './replies.js';
@@ -24,13 +22,11 @@ export async function getSubscriptionInsights(context: Context, viewer: User) {
   return { month, members, retention, revenue: await getRevenue(context, months) };
 }
 
-/** Uses two connections at a time, which leaves the rest of the pool to other requests. */
+/** Uses one connection at a time. The content ranking reads far more rows, so it has its own operation. */
 export async function getInsights(context: Context, viewer: User) {
-  const getMemberInsights = async () => ({
+  return {
     ...(await getSubscriptionInsights(context, viewer)),
     funnel: await getFunnel(context),
     replies: await listCoachReplies(context),
-  });
-  const [memberInsights, content] = await Promise.all([getMemberInsights(), listContentCompletion(context)]);
-  return { ...memberInsights, content: rankContent(content) };
+  };
 }
