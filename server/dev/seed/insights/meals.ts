@@ -57,7 +57,7 @@ export async function seedMealsAndWater(context: DevContext, memberIds: string[]
         and(
           eq(habitEntries.memberId, model.id),
           gte(habitEntries.date, firstDate),
-          eq(habitEntries.habitKey, 'water'),
+          eq(habitEntries.habitKey, 'water_ml'),
         ),
       ),
   );
