@@ -295,6 +295,7 @@ test('a late reply while the next check-in is due', async ({ openDemo, capture }
 
 test("a lead's roster by coach", async ({ openDemo, capture }) => {
   const page = await openDemo('rosa', '/roster');
+  await page.getByRole('tab', { name: 'Mine' }).click();
   await capture(page, 'roster-of-lead');
   await page.getByRole('tab', { name: 'Team' }).click();
   await expect(page.getByText('Imani Brooks')).toBeVisible();

@@ -4,6 +4,7 @@ import { createStaff } from '../../../../test/factories/accounts';
 import { createRosterMember } from '../../../../test/factories/coaching';
 import { createNetworkError, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import type { RosterMember } from '../../../api/generated';
 import { RosterScreen } from './RosterScreen';
 
 const PRIYA = createRosterMember({
@@ -87,14 +88,26 @@ test('a row shows the pending review count beside a more urgent need', async () 
 });
 
 describe('for a lead without members', () => {
-  function renderTeamRoster() {
-    mockApi('get', '/roster', []);
+  function renderTeamRoster(unassignedMembers: RosterMember[] = []) {
+    mockApi('get', '/roster', unassignedMembers);
     mockApi('get', '/roster/coaches', [
       { id: 'imani', displayName: 'Imani Cole', memberCount: 60, waitingThreadCount: 2, coveringCoach: null },
     ]);
     mockApi('get', '/roster/search', { items: [ZOE], nextCursor: null });
     return renderWithProviders(<RosterScreen />, { account: createStaff({ role: 'lead' }) });
   }
+
+  test('opens on the team while no unassigned member has a need', async () => {
+    await renderTeamRoster([createRosterMember({ coach: null, needs: [] })]);
+
+    expect(await screen.findByText('Imani Cole')).toBeOnTheScreen();
+  });
+
+  test('opens on an unassigned member who has a need', async () => {
+    await renderTeamRoster([createRosterMember({ coach: null, needs: [{ reason: 'plan_to_confirm' }] })]);
+
+    expect(await screen.findByText('Needs you')).toBeOnTheScreen();
+  });
 
   test("a coach's row opens that coach's roster", async () => {
     const { user, onNavigate } = await renderTeamRoster();

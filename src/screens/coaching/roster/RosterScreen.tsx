@@ -18,7 +18,8 @@ function LeadRoster() {
   const [chosenScope, setChosenScope] = useState<'own' | 'team'>();
   if (coaches?.every(({ id }) => id === staffId)) return <RosterList />;
 
-  const scope = chosenScope ?? (ownMembers?.length === 0 ? 'team' : 'own');
+  const hasNoOwnWork = ownMembers?.every(({ coach, needs }) => coach === null && needs.length === 0);
+  const scope = chosenScope ?? (hasNoOwnWork ? 'team' : 'own');
   const header = <SegmentedControl options={SCOPE_OPTIONS} value={scope} onChange={setChosenScope} />;
   return scope === 'own' ? <RosterList header={header} /> : <TeamRoster header={header} />;
 }
