@@ -14,13 +14,11 @@ await createMember({ status: 'onboarding', intake: null });
 await createMember({ status: 'onboarding', cohortId: null });
 await createMember({ activeDayCount: -3 });
 const complimentaryMember = await createMember({ status: 'lapsed' });
-await db
-  .insert(complimentaryGrants)
-  .values({
-    userId: complimentaryMember.id,
-    lastDate: '2027-01-14',
-    endsAt: new Date(start.getTime() + 3 * DAY_MS),
-  });
+await db.insert(complimentaryGrants).values({
+  userId: complimentaryMember.id,
+  lastDate: '2027-01-14',
+  endsAt: new Date(start.getTime() + 3 * DAY_MS),
+});
 
 test.each([0, 3, 400])('selectMemberStatus equals deriveMemberStatus after %i days', async (dayCount) => {
   const now = new Date(start.getTime() + dayCount * DAY_MS);

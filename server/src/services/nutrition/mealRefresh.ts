@@ -87,7 +87,9 @@ async function planRefresh(
   const openMeals = meals.filter(
     ({ isUpcoming, isCooked, isFlagged }) => isUpcoming && (!isCooked || isFlagged),
   );
-  const library = openMeals.some(({ isFlagged }) => isFlagged) ? await listAcceptedRecipes(context, member.id) : [];
+  const library = openMeals.some(({ isFlagged }) => isFlagged)
+    ? await listAcceptedRecipes(context, member.id)
+    : [];
   const uses = meals.map(({ date, recipeId, eatenRecipeId }) => ({
     date,
     recipeId: eatenRecipeId ?? recipeId,

@@ -72,7 +72,7 @@ export function ScanBarcodeScreen() {
         <Card>
           {isOfflineError(error) ? (
             <AppText aria-live="polite">
-              This code isn't one of your foods yet, and we can't look it up offline.
+              This code isn&apos;t one of your foods yet, and we can&apos;t look it up offline.
             </AppText>
           ) : (
             <ErrorBanner error={error} />

@@ -40,7 +40,11 @@ function formatDay(date: string, today: string): string {
   return date === addDaysToDate(today, 1) ? 'tomorrow' : `on ${formatWeekday(date, 'long')}`;
 }
 
-function describeBatchMeal({ date, slot, dinerCount }: BatchMeal, previousMeal: BatchMeal | undefined, today: string): string {
+function describeBatchMeal(
+  { date, slot, dinerCount }: BatchMeal,
+  previousMeal: BatchMeal | undefined,
+  today: string,
+): string {
   if (previousMeal?.slot === slot && previousMeal.dinerCount === dinerCount) return formatDay(date, today);
   if (dinerCount === 1) return `your ${slot} ${formatDay(date, today)}`;
   return date === today ? `${dinerCount} tonight` : `${dinerCount} for dinner ${formatDay(date, today)}`;
