@@ -151,7 +151,7 @@ describe('publishMealPlan', () => {
 
     expect(week.days[0].meals).toMatchObject(
       (await plan.getDay()).meals.map(
-        ({ recipeRevisionId, rating, reducedServings, minServings, ...meal }) => meal,
+        ({ recipeRevisionId, rating, reducedServings, minServings, fiberG, ...meal }) => meal,
       ),
     );
   });
