@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { rateLimits } from '../src/db/schema/infrastructure.js';
 import { routes } from '../src/routes/index.js';
+import { pageOptions } from '../src/routes/pages.js';
 import { callOperation, createSampleRequest } from './support/operations.js';
 import { startTestServer } from './support/testServer.js';
 
@@ -55,14 +56,15 @@ describe.each(routes.filter(({ params, query, body }) => params ?? query ?? body
       await db.delete(rateLimits);
       const { api, memberId } = await createCaller(route);
       const request = createSampleRequest(route, memberId);
+      const isPage = route.openApi === pageOptions.openApi;
+      const expectedTypes = ['application/problem+json', ...(isPage ? ['text/html'] : [])];
       const unrefusedFields = [];
 
       for (const [location, values] of Object.entries(INVALID_VALUES)) {
         for (const value of values) {
           for (const { path, input } of replaceEachField(request[location], value)) {
             const { status, type } = await callOperation(api, route, { ...request, [location]: input });
-            const isRefused =
-              status >= 400 && status < 500 && ['application/problem+json', 'text/html'].includes(type);
+            const isRefused = status >= 400 && status < 500 && expectedTypes.includes(type);
             if (!isRefused)
               unrefusedFields.push(`${location}${path} = ${JSON.stringify(value).slice(0, 20)}: ${status}`);
           }
