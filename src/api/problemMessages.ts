@@ -55,7 +55,7 @@ export const MESSAGES_BY_CODE: Partial<Record<ProblemCode, string>> = {
   meal_plan_conflict:
     'A meal in this draft has something she avoids, or was archived. Replace it, then publish.',
   meal_plan_replaces_groceries:
-    'Some of these meals are now on her grocery list. Publish again to see what would change.',
+    'Some of these meals are now on her grocery list. Check what changes before you send them.',
   meal_plan_unchanged: 'This draft has already been published or discarded.',
   meal_swap_invalid: 'That swap no longer fits this meal. Please choose another.',
   meal_target_required: 'Set her daily targets first, then draft her meals.',

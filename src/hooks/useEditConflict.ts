@@ -42,7 +42,7 @@ export function useEditConflict<Stored>({
     if (getProblemCode(error) === 'edit_conflict') rebase.mutate();
   }
 
-  return { base, setBase, changes, handleSaveError };
+  return { base, setBase, reloadBase: rebase.mutate, changes, handleSaveError };
 }
 
 /** Makes `latestValues` the form's defaults. Each top-level field that the user edited keeps its value. */

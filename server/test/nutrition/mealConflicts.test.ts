@@ -130,7 +130,7 @@ describe('a recipe edit that adds an excluded tag', () => {
     const version = await plan.getDraftVersion();
 
     await runInTransaction(server.context, async (transaction) => {
-      await publishMealPlan(transaction, plan.coach.id, plan.member, version);
+      await publishMealPlan(transaction, plan.coach.id, plan.member, { version });
       await plan.editRecipe(lunch, { exclusionTags: ['peanut'] });
       await server.runJobs();
     });

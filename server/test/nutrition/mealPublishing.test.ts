@@ -199,3 +199,46 @@ describe('two editors of one draft', () => {
     expect(body.code).toBe('edit_conflict');
   });
 });
+
+describe('a request that is repeated after a lost response', () => {
+  async function sendRequestTwice(plan, action, fields = {}) {
+    const body = { ...fields, version: await plan.getDraftVersion() };
+    const first = await plan.postPlanAction(action, body);
+    return { first, repeat: await plan.postPlanAction(action, body) };
+  }
+
+  test('succeeds for a publication, without a second notification', async () => {
+    const plan = await createPlannedLunch();
+    await plan.draftMeal(plan.other);
+    const earlierTitles = await server.listNotificationTitles(plan.member);
+
+    const { repeat } = await sendRequestTwice(plan, 'publication');
+
+    expect(repeat.status).toBe(204);
+    expect(await server.listNotificationTitles(plan.member)).toHaveLength(earlierTitles.length + 1);
+  });
+
+  test('returns the same drafted week', async () => {
+    const { first, repeat } = await sendRequestTwice(await createPlannedLunch(), 'draft', { from: TODAY });
+
+    expect(repeat.body.draft.version).toBe(first.body.draft.version);
+  });
+
+  test('names the same recipes that a copy omitted', async () => {
+    const plan = await createPlannedLunch();
+    await plan.archiveRecipe(plan.lunch);
+    const copy = { source: { from: TODAY, to: TODAY }, startDates: [TOMORROW] };
+
+    const { repeat } = await sendRequestTwice(plan, 'copies', copy);
+
+    expect(repeat.body).toEqual({ omittedTitles: [plan.lunch.title] });
+  });
+
+  test('is an edit conflict once the draft has changed again', async () => {
+    const plan = await createPlannedLunch();
+    await plan.postPlanAction('draft', { from: TODAY });
+    await plan.draftMeal(plan.other, { date: '2027-01-25' });
+
+    expect((await plan.postPlanAction('draft', { from: TODAY })).body.code).toBe('edit_conflict');
+  });
+});

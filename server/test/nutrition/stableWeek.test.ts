@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { insertCheckIn } from '../../dev/factories/coaching.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
 import { TODAY } from '../support/fakeClock.js';
@@ -138,6 +140,29 @@ describe('the meals of a check-in reply with a new target', () => {
 
     expect(week.from).toBe(TOMORROW);
     expect(week.draft.groceryImpact.addedItemCount).toBeGreaterThan(0);
+  });
+
+  async function sendReplacingReply(isConfirmed) {
+    const plan = await createPublishedPlan();
+    await plan.member.api.put(`${plan.path}/grocery-list`).send(WEEK);
+    const checkInId = await insertCheckIn(server.context, { memberId: plan.member.id, date: TODAY });
+    const { from, draft } = await draftReplyMeals(plan, { replacesPlannedMeals: true });
+    return plan.coach.api.post(`${plan.path}/check-ins/${checkInId}/reply`).send({
+      id: randomUUID(),
+      reply: 'Great week!',
+      target: null,
+      mealPlanFrom: from,
+      mealDraftVersion: draft.version,
+      confirmedReplacementCount: isConfirmed ? draft.groceryImpact.replacedMealCount : undefined,
+    });
+  }
+
+  test('do not replace meals on the grocery list without a confirmation', async () => {
+    expect((await sendReplacingReply(false)).body.code).toBe('meal_plan_replaces_groceries');
+  });
+
+  test('replace the confirmed meals on the grocery list', async () => {
+    expect((await sendReplacingReply(true)).status).toBe(200);
   });
 });
 

@@ -30,6 +30,7 @@ const UNEXPORTED_TABLES = {
     'absences',
     'automatic_drafts',
     'broadcasts',
+    'meal_draft_requests',
     'meal_plan_drafts',
     'saved_replies',
     'staff_notes',

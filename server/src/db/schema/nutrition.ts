@@ -127,6 +127,14 @@ export const mealPlanDrafts = pgTable(
   ],
 );
 
+/** The latest request on the member's whole draft, which identifies a repeat after a lost response. */
+export const mealDraftRequests = pgTable('meal_draft_requests', {
+  memberId: createOwnerIdColumn().primaryKey(),
+  /** Of the request and the draft version that it produced. */
+  hash: text().notNull(),
+  result: jsonb(),
+});
+
 export const foodLogs = pgTable(
   'food_logs',
   {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { createDateRangeSchema, localDateSchema, versionInputSchema } from '../../schemas/common.js';
-import { mealPlanWeekSchema } from '../../schemas/nutrition/mealPlans.js';
+import { confirmedReplacementCountSchema, mealPlanWeekSchema } from '../../schemas/nutrition/mealPlans.js';
 import { mealKeySchema, mealOptionSchema, portionInputSchema } from '../../schemas/nutrition/nutrition.js';
 import { ACCESS } from '../../services/access.js';
 import { editDraft } from '../../services/nutrition/mealDraftChanges.js';
+import { editDraftOnce } from '../../services/nutrition/mealDraftRequests.js';
 import {
   copyMealPlanDays,
   discardDraft,
@@ -37,9 +38,12 @@ export const mealPlanRoutes = [
     access: ACCESS.planEditor,
     body: versionedSchema.extend(weekStartSchema.shape),
     response: mealPlanWeekSchema,
-    async handle({ context, member, body }) {
-      await editDraft(context, member, body.version, (transaction) =>
-        draftMealPlanWeek(transaction, member, body.from),
+    async handle({ context, actor, member, body }) {
+      await editDraftOnce(
+        context,
+        member,
+        { ...body, action: 'generate', staffId: actor.id },
+        (transaction) => draftMealPlanWeek(transaction, member, body.from),
       );
       return getMealPlanWeek(context, member, body.from);
     },
@@ -102,8 +106,8 @@ export const mealPlanRoutes = [
         .array(z.string())
         .meta({ description: 'Archived or excluded recipes, which were not copied.' }),
     }),
-    handle: ({ context, member, body }) =>
-      editDraft(context, member, body.version, (transaction) =>
+    handle: ({ context, actor, member, body }) =>
+      editDraftOnce(context, member, { ...body, action: 'copy', staffId: actor.id }, (transaction) =>
         copyMealPlanDays(transaction, member, body.source, body.startDates),
       ),
   }),
@@ -114,13 +118,8 @@ export const mealPlanRoutes = [
     path: '/members/{memberId}/meal-plan/publication',
     access: ACCESS.planEditor,
     body: versionedSchema.extend({
-      confirmedReplacementCount: z
-        .int()
-        .min(0)
-        .optional()
-        .meta({ description: "The draft's groceryImpact.replacedMealCount that the caller has confirmed." }),
+      confirmedReplacementCount: confirmedReplacementCountSchema,
     }),
-    handle: ({ context, actor, member, body }) =>
-      publishMealPlan(context, actor.id, member, body.version, body.confirmedReplacementCount),
+    handle: ({ context, actor, member, body }) => publishMealPlan(context, actor.id, member, body),
   }),
 ];

@@ -16,6 +16,7 @@ import {
   targetCautionSchema,
   targetValuesSchema,
 } from '../nutrition/macroTargets.js';
+import { confirmedReplacementCountSchema } from '../nutrition/mealPlans.js';
 
 const ratingSchema = z.int().min(1).max(5);
 const dateRangeSchema = z.object({ from: z.string(), to: z.string() });
@@ -147,5 +148,6 @@ export const checkInReplyInputSchema = z
       .nullable()
       .meta({ description: 'The first day of a drafted week to publish.' }),
     mealDraftVersion: versionInputSchema,
+    confirmedReplacementCount: confirmedReplacementCountSchema,
   })
   .meta({ id: 'CheckInReplyInput' });

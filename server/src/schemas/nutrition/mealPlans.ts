@@ -78,3 +78,9 @@ export const mealPlanWeekSchema = z
     id: 'MealPlanWeek',
     description: 'The staff view of seven days: the published plan with the draft applied.',
   });
+
+export const confirmedReplacementCountSchema = z
+  .int()
+  .min(0)
+  .optional()
+  .meta({ description: "The draft's groceryImpact.replacedMealCount that the caller has confirmed." });

@@ -9,7 +9,7 @@ import { lockMembers } from '../locks.js';
 import type { Member, User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
-import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
+import { applyDraftWeek, type DraftApproval } from '../nutrition/mealPlanPublishing.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { applyTargetSave, type TargetSave } from '../nutrition/targetEditing.js';
 import { getCheckIn } from './checkIns.js';
@@ -26,10 +26,10 @@ async function publishMeals(
   staff: User,
   member: Member,
   from: LocalDate,
-  draftVersion?: string,
+  approval: DraftApproval,
 ) {
   const range = createWeekRange(from);
-  await applyDraftWeek(transaction, member, from, draftVersion);
+  await applyDraftWeek(transaction, member, from, approval);
   await postPlanUpdate(transaction, staff.id, member.id, { kind: 'meal_plan', ...range });
   return range;
 }
@@ -40,6 +40,7 @@ interface CheckInReply {
   target: TargetSave | null;
   mealPlanFrom: LocalDate | null;
   mealDraftVersion?: string;
+  confirmedReplacementCount?: number;
 }
 
 /**
@@ -51,7 +52,7 @@ export function replyToCheckIn(
   staff: User,
   member: Member,
   checkInId: string,
-  { id: replyId, reply, target, mealPlanFrom, mealDraftVersion }: CheckInReply,
+  { id: replyId, reply, target, mealPlanFrom, mealDraftVersion, confirmedReplacementCount }: CheckInReply,
 ) {
   if (target || mealPlanFrom) assertSubscribed(member);
   return runInTransaction(context, async (transaction) => {
@@ -72,7 +73,10 @@ export function replyToCheckIn(
       ? { previous: (stored.targetChange ?? newChange).previous, next: newChange.next }
       : stored.targetChange;
     const mealPlanRange = hasNewMeals
-      ? await publishMeals(transaction, staff, member, mealPlanFrom, mealDraftVersion)
+      ? await publishMeals(transaction, staff, member, mealPlanFrom, {
+          version: mealDraftVersion,
+          confirmedReplacementCount,
+        })
       : stored.mealPlanRange;
     if (newChange?.previous) {
       const { previous, next } = newChange;

@@ -9,7 +9,7 @@ import { lockMembers } from '../locks.js';
 import { findAccount, type User } from '../members.js';
 import { postPlanUpdate } from '../messages/sending.js';
 import { type NotificationContent, notifyUsers } from '../notifications/notifications.js';
-import { listDraftChanges, presentDraft } from '../nutrition/mealDraftChanges.js';
+import { findDraftVersion } from '../nutrition/mealDraftChanges.js';
 import { applyDraftWeek } from '../nutrition/mealPlanPublishing.js';
 import { applyTemplate } from '../training/templateApplications.js';
 import { listWeeklyPlanInputs } from './weeklyPlanInputs.js';
@@ -45,8 +45,8 @@ function createNotification({ meals, program }: WeeklyPlan): NotificationContent
 async function applyWeeklyPlan(transaction: TransactionContext, staffId: string, plan: WeeklyPlan) {
   const { member, meals, program, version } = plan;
   if (meals) {
-    const draft = presentDraft(await listDraftChanges(transaction, member));
-    await applyDraftWeek(transaction, member, meals.from, draft?.version);
+    const draftVersion = await findDraftVersion(transaction, member);
+    await applyDraftWeek(transaction, member, meals.from, { version: draftVersion });
     await postPlanUpdate(transaction, staffId, member.id, {
       kind: 'meal_plan',
       from: meals.from,

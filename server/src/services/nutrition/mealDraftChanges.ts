@@ -121,6 +121,11 @@ export function presentDraft(changes: DraftChange[]) {
   return from && to ? { from, to, changes, version: calculateVersion(pickDraftFields(changes)) } : null;
 }
 
+/** Undefined without a draft. */
+export async function findDraftVersion(context: Context, member: Member): Promise<string | undefined> {
+  return presentDraft(await listDraftChanges(context, member))?.version;
+}
+
 /** Runs `operation` under the member's lock, unless the draft has changes that `version` does not cover. */
 export function editDraft<Result>(
   context: Context,

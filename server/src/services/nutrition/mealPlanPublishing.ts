@@ -6,6 +6,7 @@ import { postPlanUpdate } from '../messages/sending.js';
 import { notifyUsers } from '../notifications/notifications.js';
 import { findGroceryImpact } from './draftedMeals.js';
 import { type DraftChange, editDraft, listDraftChanges, presentDraft } from './mealDraftChanges.js';
+import { editDraftOnce } from './mealDraftRequests.js';
 import { deleteMealEntries, saveUpcomingMeals } from './mealEntries.js';
 import { discardDraft } from './mealPlanDrafts.js';
 import { createWeekRange } from './mealPlanWeek.js';
@@ -13,6 +14,12 @@ import { enqueueMealRefresh } from './mealRefresh.js';
 import { findPlannedRange } from './plannedMeals.js';
 import { countDiners } from '../../domain/nutrition/cookingPreferences.js';
 import { getCookingPreferences } from './cookingPreferences.js';
+
+/** What the caller has read of the draft that it publishes. */
+export interface DraftApproval {
+  version?: string | undefined;
+  confirmedReplacementCount?: number | undefined;
+}
 
 /** Writes `changes` to the published plan, and returns the range of their dates. */
 async function applyDraftChanges(
@@ -56,7 +63,7 @@ async function assertReplacementsConfirmed(
   transaction: TransactionContext,
   member: Member,
   changes: DraftChange[],
-  confirmedReplacementCount: number,
+  confirmedReplacementCount = 0,
 ): Promise<void> {
   const preferences = await getCookingPreferences(transaction, member.id);
   const impact = await findGroceryImpact(transaction, member, changes, preferences);
@@ -73,16 +80,14 @@ export function applyDraftWeek(
   context: Context,
   member: Member,
   from: LocalDate,
-  version: string | undefined,
+  { version, confirmedReplacementCount }: DraftApproval,
 ): Promise<void> {
   const range = createWeekRange(from);
   return editDraft(context, member, version, async (transaction) => {
     const changes = await listDraftChanges(transaction, member);
-    await applyDraftChanges(
-      transaction,
-      member,
-      changes.filter(({ date }) => date >= range.from && date <= range.to),
-    );
+    const weekChanges = changes.filter(({ date }) => date >= range.from && date <= range.to);
+    await assertReplacementsConfirmed(transaction, member, weekChanges, confirmedReplacementCount);
+    await applyDraftChanges(transaction, member, weekChanges);
     await discardDraft(transaction, member.id, range);
   });
 }
@@ -92,10 +97,9 @@ export function publishMealPlan(
   context: Context,
   staffId: string,
   member: Member,
-  version: string | undefined,
-  confirmedReplacementCount = 0,
+  { version, confirmedReplacementCount }: DraftApproval,
 ): Promise<void> {
-  return editDraft(context, member, version, async (transaction) => {
+  return editDraftOnce(context, member, { action: 'publish', staffId, version }, async (transaction) => {
     const changes = await listDraftChanges(transaction, member);
     await assertReplacementsConfirmed(transaction, member, changes, confirmedReplacementCount);
     const range = await applyDraftChanges(transaction, member, changes);

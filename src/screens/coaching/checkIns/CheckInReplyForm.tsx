@@ -117,6 +117,7 @@ export function CheckInReplyForm({
           target,
           mealPlanFrom: mealWeek?.from ?? null,
           mealDraftVersion: mealWeek?.draft?.version,
+          confirmedReplacementCount: mealWeek?.draft?.groceryImpact?.replacedMealCount,
         },
       },
       { onSuccess: leaveScreen, onError: meals.handleSaveError },

@@ -125,6 +125,28 @@ test('replacing the planned meals is a choice that shows the grocery items that 
   expect(requests).toMatchObject([{ body: { replacesPlannedMeals: true } }]);
 });
 
+test('a reply that is refused for the grocery list is sent again with the replacements that it then shows', async () => {
+  const { user } = await renderReview();
+  const week = createMealPlanWeek();
+  week.draft.groceryImpact = { replacedMealCount: 23, addedItemCount: 18, removedItemCount: 15 };
+  mockApi('get', '/members/:memberId/meal-plan', week);
+  const requests = mockApi(
+    'post',
+    '/members/:memberId/check-ins/:checkInId/reply',
+    createProblemResponse(409, 'meal_plan_replaces_groceries'),
+  );
+  await user.press(screen.getByLabelText('Draft meals'));
+  await screen.findByText('Meals · Jan 12–18');
+  await user.paste(screen.getByLabelText('Your reply'), 'Great week!');
+  await user.press(screen.getByLabelText(/^Send /));
+  await screen.findByText(/23 meals on her grocery list/);
+
+  await user.press(screen.getByLabelText(/^Send /));
+
+  await screen.findByText(/now on her grocery list/);
+  expect(requests.map(({ body }) => body.confirmedReplacementCount)).toEqual([undefined, 23]);
+});
+
 test('a draft that is omitted from the reply is discarded', async () => {
   const requests = mockApi('delete', '/members/:memberId/meal-plan/draft');
   const { user } = await renderReview();

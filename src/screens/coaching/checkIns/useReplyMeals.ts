@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { getProblemCode } from '../../../api/apiProblem';
 import { getMealPlanWeek, type MealPlanWeek, type TargetValues } from '../../../api/generated';
 import { useDraftNextWeekMeals } from '../../../hooks/coaching/useCheckIns';
 import { useDiscardMealPlanDraft } from '../../../hooks/nutrition/useMealPlanning';
@@ -15,7 +16,7 @@ function describeWeek(week: MealPlanWeek | undefined): FieldTexts {
   );
 }
 
-/** The drafted week that a check-in reply publishes. After an edit conflict, `week` is the latest draft. */
+/** The drafted week that a check-in reply publishes. After a refusal of its meals, `week` is the latest draft. */
 export function useReplyMeals(memberId: string) {
   const path = { memberId };
   const [replacesPlannedMeals, setReplacesPlannedMeals] = useState(false);
@@ -24,14 +25,20 @@ export function useReplyMeals(memberId: string) {
   const {
     base: week,
     setBase: setWeek,
+    reloadBase: reloadWeek,
     changes,
-    handleSaveError,
+    handleSaveError: handleEditConflict,
   } = useEditConflict<MealPlanWeek | undefined>({
     record: undefined,
     fetchLatest: async () =>
       draft.data && (await getMealPlanWeek({ path, query: { from: draft.data.from } })).data,
     describeFields: describeWeek,
   });
+
+  function handleSaveError(error: unknown) {
+    handleEditConflict(error);
+    if (getProblemCode(error) === 'meal_plan_replaces_groceries') reloadWeek();
+  }
 
   function draftWeek(target: TargetValues | null) {
     setWeek(undefined);
