@@ -1,4 +1,6 @@
 import { type Column, type GetColumnData, type SQL, sql, type Table } from 'drizzle-orm';
+import type { Database } from './database.js';
+import { definePreparedQuery, getFirstRow } from './queries.js';
 
 type FieldValue<Field> =
   Field extends SQL<infer Value> ? Value : Field extends Column ? GetColumnData<Field> : never;
@@ -8,25 +10,55 @@ type JsonValue<Value> = Value extends Date ? string : Value;
 
 type JsonRow<Fields> = { [Key in keyof Fields]: JsonValue<FieldValue<Fields[Key]>> };
 
+type JsonFields = Record<string, Column | SQL>;
+
 interface JsonRowsQuery<Fields> {
   select: Fields;
-  from: Table;
+  /** Join with inner joins only: the row type does not account for a missing side. */
+  from: Table | SQL;
   where: SQL | undefined;
   groupBy?: Column;
   orderBy?: (Column | SQL)[];
   limit?: number;
 }
 
-/**
- * A subquery that returns its rows as one JSON array, typed by `select`. It lets one statement load
- * several tables for many members, and skips Drizzle's row mapping, which is slow for thousands of rows.
- */
-export function selectJsonRows<Fields extends Record<string, Column | SQL>>(query: JsonRowsQuery<Fields>) {
-  const { select, from, where, groupBy, orderBy, limit } = query;
-  const fields = Object.entries(select).map(([key, field]) => sql`${field} as ${sql.identifier(key)}`);
-  const rows = sql`select ${sql.join(fields, sql`, `)} from ${from} where ${where}`;
+function aliasFields(fields: JsonFields): SQL {
+  const aliasedFields = Object.entries(fields).map(([key, field]) => sql`${field} as ${sql.identifier(key)}`);
+  return sql.join(aliasedFields, sql`, `);
+}
+
+function buildRowsQuery({ select, from, where, groupBy, orderBy, limit }: JsonRowsQuery<JsonFields>): SQL {
+  const rows = sql`select ${aliasFields(select)} from ${from} where ${where}`;
   if (groupBy) rows.append(sql` group by ${groupBy}`);
   if (orderBy) rows.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
   if (limit) rows.append(sql.raw(` limit ${limit}`));
-  return sql<JsonRow<Fields>[]>`to_json(array(select json_row from (${rows}) json_row))`;
+  return rows;
+}
+
+/**
+ * A subquery that returns its rows as one JSON array, typed by `select`. It lets one statement load several
+ * tables, and skips the driver's and Drizzle's work per column, which costs more than parsing JSON.
+ */
+export function selectJsonRows<Fields extends JsonFields>(query: JsonRowsQuery<Fields>) {
+  return sql<JsonRow<Fields>[]>`to_json(array(select json_row from (${buildRowsQuery(query)}) json_row))`;
+}
+
+/** `selectJsonRows` for a query with at most one row; null without one. */
+export function selectJsonRow<Fields extends JsonFields>(query: JsonRowsQuery<Fields>) {
+  return sql<JsonRow<Fields> | null>`(select to_json(json_row) from (${buildRowsQuery(query)}) json_row)`;
+}
+
+/** `fields` of the enclosing query as one JSON object. */
+export function selectJsonObject<Fields extends JsonFields>(fields: Fields) {
+  return sql<JsonRow<Fields>>`(select to_json(json_row) from (select ${aliasFields(fields)}) json_row)`;
+}
+
+/** The value of a JSON subquery. */
+export type JsonResult<Field extends SQL> = Field['_']['type'];
+
+/** A prepared statement that selects only `field`, with the values of its placeholders as the input. */
+export function defineJsonQuery<Value>(name: string, field: SQL<Value>) {
+  const query = definePreparedQuery(name, (db) => db.select({ value: field }).from(sql`(select) one_row`));
+  return async (db: Database, placeholders: Record<string, unknown>): Promise<Value> =>
+    getFirstRow(await query(db).execute(placeholders)).value;
 }

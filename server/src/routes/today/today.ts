@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { runPipelined } from '../../db/database.js';
 import { createDateRangeSchema, localDateSchema } from '../../schemas/common.js';
 import { daySummarySchema, todaySummarySchema } from '../../schemas/today/today.js';
 import { ACCESS } from '../../services/access.js';
-import { getTodaySummary, listDaySummaries } from '../../services/today/today.js';
+import { listDaySummaries } from '../../services/today/daySummaries.js';
+import { getTodaySummary } from '../../services/today/today.js';
 import { defineRoute } from '../defineRoute.js';
 
 export const todayRoutes = [
@@ -15,8 +15,7 @@ export const todayRoutes = [
     access: ACCESS.subscriber,
     query: z.object({ date: localDateSchema }),
     response: todaySummarySchema,
-    handle: ({ context, member, query }) =>
-      runPipelined(context.pool, (db) => getTodaySummary({ ...context, db }, member, query.date)),
+    handle: ({ context, member, query }) => getTodaySummary(context, member, query.date),
   }),
   defineRoute({
     operationId: 'listDaySummaries',
@@ -26,7 +25,6 @@ export const todayRoutes = [
     access: ACCESS.history,
     query: createDateRangeSchema(31),
     response: z.array(daySummarySchema),
-    handle: ({ context, member, query }) =>
-      runPipelined(context.pool, (db) => listDaySummaries({ ...context, db }, member, query)),
+    handle: ({ context, member, query }) => listDaySummaries(context, member, query),
   }),
 ];

@@ -1,8 +1,9 @@
 import { tz } from '@date-fns/tz';
-import { getHours, subHours } from 'date-fns';
+import { getHours } from 'date-fns';
 import { and, eq, gt, inArray, lte, max, notExists, sql } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
-import { definePreparedQuery, takeInsertedValues } from '../../db/queries.js';
+import { type JsonResult, selectJsonObject } from '../../db/jsonRows.js';
+import { takeInsertedValues } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkInReminders, checkIns } from '../../db/schema/coaching.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
@@ -17,19 +18,15 @@ import { notifyUsers } from '../notifications/notifications.js';
 const REPLY_PROMPT_HOURS = 48;
 const REMINDER_HOURS = { first: 9, last: 19 };
 
-/** The check-in with the newest reply, or one without a reply, with the date of the newest check-in. */
-const latestReplyQuery = definePreparedQuery('latestCheckInReply', (db) =>
-  db
-    .select({
-      id: checkIns.id,
-      repliedAt: checkIns.repliedAt,
-      latestCheckInDate: sql<LocalDate>`max(${checkIns.date}) over ()`,
-    })
-    .from(checkIns)
-    .where(eq(checkIns.memberId, sql.placeholder('memberId')))
-    .orderBy(sql`${checkIns.repliedAt} desc nulls last`)
-    .limit(1),
-);
+const isMemberCheckIn = eq(checkIns.memberId, sql.placeholder('memberId'));
+
+/** The input of `findCheckInPrompt`. */
+export const checkInStateField = selectJsonObject({
+  latestCheckInDate: sql<LocalDate | null>`(select max(${checkIns.date}) from ${checkIns} where ${isMemberCheckIn})`,
+  repliedCheckInId: sql<string | null>`(select ${checkIns.id} from ${checkIns} where ${isMemberCheckIn}
+    and ${checkIns.repliedAt} > ${sql.placeholder('now')}::timestamptz - make_interval(hours => ${REPLY_PROMPT_HOURS})
+    order by ${checkIns.repliedAt} desc limit 1)`,
+});
 
 /** The start date of the current check-in period; null unless the member is active. */
 export function findPeriodStart(member: Member, latestCheckInDate?: LocalDate | null): LocalDate | null {
@@ -38,12 +35,14 @@ export function findPeriodStart(member: Member, latestCheckInDate?: LocalDate | 
 }
 
 /** Whether a check-in is due, and which one has a recent reply; null when neither applies. */
-export async function findCheckInPrompt({ db, clock }: Context, member: Member, today: LocalDate) {
-  const [row] = await latestReplyQuery(db).execute({ memberId: member.id });
-  const periodStart = findPeriodStart(member, row?.latestCheckInDate);
+export function findCheckInPrompt(
+  member: Member,
+  today: LocalDate,
+  { latestCheckInDate, repliedCheckInId }: JsonResult<typeof checkInStateField>,
+) {
+  const periodStart = findPeriodStart(member, latestCheckInDate);
   const isDue = periodStart !== null && getCheckInDueDate(periodStart) <= today;
-  const isReplyRecent = row?.repliedAt && row.repliedAt > subHours(clock.now(), REPLY_PROMPT_HOURS);
-  return isDue || isReplyRecent ? { isDue, repliedCheckInId: isReplyRecent ? row.id : null } : null;
+  return isDue || repliedCheckInId ? { isDue, repliedCheckInId } : null;
 }
 
 function isReminderHour(now: Date, timezone: string): boolean {

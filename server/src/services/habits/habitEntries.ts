@@ -1,5 +1,6 @@
-import { and, asc, eq, isNotNull } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineJsonQuery, selectJsonRows } from '../../db/jsonRows.js';
 import {
   createPlaceholders,
   definePreparedQuery,
@@ -75,15 +76,16 @@ export async function saveManualHabitEntry(
   return getFirstRow(await db.select().from(habitEntries).where(isSameEntry));
 }
 
-const habitEntriesQuery = definePreparedQuery('habitEntries', (db) =>
-  db
-    .select({ date, habitKey, source, value, tally })
-    .from(habitEntries)
-    .where(and(isInMemberRange(habitEntries), isNotNull(value)))
-    .orderBy(asc(date)),
-);
+export const habitEntriesField = selectJsonRows({
+  select: { date, habitKey, source, value, tally },
+  from: habitEntries,
+  where: and(isInMemberRange(habitEntries), isNotNull(value)),
+  orderBy: [date],
+});
+
+const queryHabitEntries = defineJsonQuery('habitEntries', habitEntriesField);
 
 /** Manual and synced entries alike; where a day has both, the manual one is shown. */
 export function listHabitEntries({ db }: Context, memberId: string, range: DateRange) {
-  return habitEntriesQuery(db).execute({ memberId, ...range });
+  return queryHabitEntries(db, { memberId, ...range });
 }

@@ -1,6 +1,7 @@
-import { and, asc, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, inArray, sql } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
-import { definePreparedQuery } from '../../db/queries.js';
+import { defineJsonQuery, type JsonResult, selectJsonObject, selectJsonRows } from '../../db/jsonRows.js';
+import { getFirstRow } from '../../db/queries.js';
 import { customHabits, habitGoals } from '../../db/schema/habits.js';
 import { HABIT_KEYS, type HabitKey } from '../../domain/enums.js';
 import {
@@ -8,6 +9,7 @@ import {
   type HabitSchedule,
   normalizeHabitFields,
 } from '../../domain/habits/customHabits.js';
+import { isBuiltInHabitKey } from '../../domain/habits/habits.js';
 import { lockMember } from '../locks.js';
 import { getMemberToday, type Member } from '../members.js';
 import { calculateVersion } from '../versions.js';
@@ -20,29 +22,47 @@ export interface CustomHabit extends CustomHabitFields {
   version: string;
 }
 
-const goalChangesQuery = definePreparedQuery('goalChanges', (db) =>
-  db
-    .select({ change: habitGoals, habit: customHabits })
-    .from(habitGoals)
-    .leftJoin(customHabits, eq(customHabits.id, habitGoals.habitKey))
-    .where(eq(habitGoals.memberId, sql.placeholder('memberId')))
-    .orderBy(asc(customHabits.createdAt), asc(customHabits.id), asc(habitGoals.effectiveFrom)),
-);
+const goalChangesField = selectJsonRows({
+  select: {
+    habitKey: habitGoals.habitKey,
+    dailyGoal: habitGoals.dailyGoal,
+    weekdays: habitGoals.weekdays,
+    isStopped: habitGoals.isStopped,
+    effectiveFrom: habitGoals.effectiveFrom,
+  },
+  from: habitGoals,
+  where: eq(habitGoals.memberId, sql.placeholder('memberId')),
+  orderBy: [habitGoals.effectiveFrom],
+});
 
-/** The goal changes of the built-in habits, and the custom habits, in one statement. Both are oldest first. */
-export async function getHabitDefinitions({ db }: Context, memberId: string) {
-  const rows = await goalChangesQuery(db).execute({ memberId });
-  const habitsById = new Map<string, CustomHabit>();
-  for (const { change, habit } of rows) {
-    if (!habit) continue;
-    const fields = normalizeHabitFields({ ...habit, ...change });
-    const schedules = [...(habitsById.get(habit.id)?.schedules ?? []), change];
-    habitsById.set(habit.id, { ...habit, ...fields, schedules, version: calculateVersion(fields) });
-  }
+const customHabitsField = selectJsonRows({
+  select: getTableColumns(customHabits),
+  from: customHabits,
+  where: eq(customHabits.memberId, sql.placeholder('memberId')),
+  orderBy: [customHabits.createdAt, customHabits.id],
+});
+
+export const habitDefinitionsField = selectJsonObject({
+  changes: goalChangesField,
+  habits: customHabitsField,
+});
+
+const queryHabitDefinitions = defineJsonQuery('habitDefinitions', habitDefinitionsField);
+
+/** The goal changes of the built-in habits, and the custom habits. Both are oldest first. */
+export function toHabitDefinitions({ changes, habits }: JsonResult<typeof habitDefinitionsField>) {
   return {
-    goalChanges: rows.filter(({ habit }) => !habit).map(({ change }) => change),
-    customHabits: [...habitsById.values()],
+    goalChanges: changes.filter(({ habitKey }) => isBuiltInHabitKey(habitKey)),
+    customHabits: habits.map((habit): CustomHabit => {
+      const schedules = changes.filter(({ habitKey }) => habitKey === habit.id);
+      const fields = normalizeHabitFields({ ...habit, ...getFirstRow(schedules.slice(-1)) });
+      return { ...habit, ...fields, schedules, version: calculateVersion(fields) };
+    }),
   };
+}
+
+export async function getHabitDefinitions({ db }: Context, memberId: string) {
+  return toHabitDefinitions(await queryHabitDefinitions(db, { memberId }));
 }
 
 /** Applies `changes` from the local date of `member`, whom the caller has locked. Earlier dates keep their goals. */

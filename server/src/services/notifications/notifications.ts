@@ -1,9 +1,9 @@
-import { and, count, eq, getTableColumns, inArray, isNull, notExists, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNull, notExists, or, type Placeholder, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { Notification } from '../../adapters/notifier.js';
 import type { Context } from '../../context.js';
-import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { defineJsonQuery } from '../../db/jsonRows.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -143,19 +143,21 @@ export function announceAccountChange(context: Context, userId: string, runAt?: 
   return enqueueJob(context, emitAccountChangeJob, { userId }, { runAt });
 }
 
-const unreadCountQuery = definePreparedQuery('unreadNotificationCount', (db) =>
-  db
-    .select({ unreadCount: count() })
-    .from(notifications)
-    .where(
-      and(
-        eq(notifications.userId, sql.placeholder('userId')),
-        isNull(notifications.readAt),
-        isVisibleToRecipient(sql.placeholder('now')),
-      ),
-    ),
+/** The number of unread notifications of `userId`, at the placeholder `now`. */
+export function selectUnreadCount(userId: Placeholder) {
+  const isUnread = and(
+    eq(notifications.userId, userId),
+    isNull(notifications.readAt),
+    isVisibleToRecipient(sql.placeholder('now')),
+  );
+  return sql<number>`(select count(*)::int from ${notifications} where ${isUnread})`;
+}
+
+const queryUnreadCount = defineJsonQuery(
+  'unreadNotificationCount',
+  selectUnreadCount(sql.placeholder('userId')),
 );
 
-export async function countUnreadNotifications({ db, clock }: Context, userId: string): Promise<number> {
-  return getFirstRow(await unreadCountQuery(db).execute({ userId, now: clock.now() })).unreadCount;
+export function countUnreadNotifications({ db, clock }: Context, userId: string): Promise<number> {
+  return queryUnreadCount(db, { userId, now: clock.now() });
 }

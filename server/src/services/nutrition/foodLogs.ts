@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { and, asc, desc, eq, getTableColumns, gte, isNull, ne, not, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, isNull, ne, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineJsonQuery, type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
 import {
   createPlaceholders,
   definePreparedQuery,
@@ -15,7 +16,6 @@ import type { MealSlot } from '../../domain/enums.js';
 import { doesItemFitWeight, MAX_FOOD_LOG_DAYS_AHEAD } from '../../domain/nutrition/foodItems.js';
 import type { Macros } from '../../domain/nutrition/macros.js';
 import { Problem } from '../../problems/index.js';
-import { assertBelowLimit } from '../limits.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';
 import { getMemberToday, type Member } from '../members.js';
 import { getRecipe } from './recipeLibrary.js';
@@ -50,54 +50,53 @@ const EDITABLE_COLUMNS = [
   'updatedAt',
 ] as const;
 
-const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) =>
-  db
+/** Writes nothing when the date has `MAX_FOOD_LOGS_PER_DAY` other logs, or the stored log is newer. */
+const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) => {
+  const log = createPlaceholders(Object.keys(getTableColumns(foodLogs)) as (keyof FoodLog)[]);
+  const otherLogCount = db.$count(
+    foodLogs,
+    and(
+      eq(foodLogs.memberId, log.memberId),
+      eq(foodLogs.date, log.date),
+      ne(foodLogs.id, log.id),
+      not(foodLogs.isDeleted),
+    ),
+  );
+  return db
     .insert(foodLogs)
-    .values(createPlaceholders(['memberId', 'id', ...EDITABLE_COLUMNS]))
+    .select(
+      sql`select ${sql.join(Object.values(log), sql`, `)}
+        where ${log.isDeleted} or ${otherLogCount} < ${MAX_FOOD_LOGS_PER_DAY}`,
+    )
     .onConflictDoUpdate({
       target: [foodLogs.memberId, foodLogs.id],
       set: takeInsertedValues(EDITABLE_COLUMNS),
       // The snapshot of an eaten meal changes only through `saveEatenMeal`.
       setWhere: and(isNewerWrite(foodLogs), isNull(foodLogs.plannedSlot)),
     })
-    .returning(),
-);
-
-async function assertStorable(context: Context, memberId: string, log: FoodLogInput): Promise<void> {
-  if (!doesItemFitWeight(log)) {
-    throw new Problem('macros_exceed_weight', 'proteinG + carbsG + fatG exceeds grams');
-  }
-  await assertBelowLimit(context, {
-    table: foodLogs,
-    condition: and(
-      eq(foodLogs.memberId, memberId),
-      eq(foodLogs.date, log.date),
-      ne(foodLogs.id, log.id),
-      not(foodLogs.isDeleted),
-    ),
-    maxRowCount: MAX_FOOD_LOGS_PER_DAY,
-    description: `food logs on ${log.date}`,
-  });
-}
+    .returning({ id: foodLogs.id });
+});
 
 /** Returns the stored row, which is the existing one when that is newer than `log`. */
 export async function saveFoodLog(context: Context, member: Member, log: FoodLogInput): Promise<FoodLog> {
   const { db } = context;
   // One more day than the app offers, since the phone can reach a new time zone before the account does.
-  const row = acceptLog(context, member, log, MAX_FOOD_LOG_DAYS_AHEAD + 1);
+  const acceptedLog = acceptLog(context, member, log, MAX_FOOD_LOG_DAYS_AHEAD + 1);
+  const row = { ...acceptedLog, plannedSlot: null, servings: null };
   if (log.recipeId) await getRecipe(context, log.recipeId);
-  if (!log.isDeleted) await assertStorable(context, member.id, log);
-  const [savedLog] = await upsertFoodLogQuery(db).execute(row);
+  if (!log.isDeleted && !doesItemFitWeight(log)) {
+    throw new Problem('macros_exceed_weight', 'proteinG + carbsG + fatG exceeds grams');
+  }
+  const [writtenRow] = await upsertFoodLogQuery(db).execute(row);
   await announceLogRemoval(context, member, log);
-  return (
-    savedLog ??
-    getFirstRow(
-      await db
-        .select()
-        .from(foodLogs)
-        .where(and(eq(foodLogs.memberId, member.id), eq(foodLogs.id, log.id))),
-    )
-  );
+  if (writtenRow) return row;
+
+  const [storedLog] = await db
+    .select()
+    .from(foodLogs)
+    .where(and(eq(foodLogs.memberId, member.id), eq(foodLogs.id, log.id)));
+  if (storedLog && (storedLog.updatedAt > row.updatedAt || storedLog.plannedSlot)) return storedLog;
+  throw new Problem('limit_reached', `food logs on ${log.date}: the limit is ${MAX_FOOD_LOGS_PER_DAY}`);
 }
 
 /** Marks or unmarks a planned meal as eaten. Each date and slot has one snapshot. */
@@ -149,15 +148,24 @@ export function listRecentFoods(context: Context, member: Member) {
   return db.select().from(latestLogs).orderBy(desc(latestLogs.updatedAt)).limit(RECENT_FOOD_LIMIT);
 }
 
-const foodLogsQuery = definePreparedQuery('foodLogs', (db) =>
-  db
-    .select({ ...getTableColumns(foodLogs), pictureId: recipes.pictureId })
-    .from(foodLogs)
-    .leftJoin(recipes, eq(recipes.id, foodLogs.recipeId))
-    .where(and(isInMemberRange(foodLogs), not(foodLogs.isDeleted)))
-    .orderBy(asc(foodLogs.updatedAt)),
-);
+export const foodLogsField = selectJsonRows({
+  select: {
+    ...getTableColumns(foodLogs),
+    pictureId: sql<
+      string | null
+    >`(select ${recipes.pictureId} from ${recipes} where ${recipes.id} = ${foodLogs.recipeId})`,
+  },
+  from: foodLogs,
+  where: and(isInMemberRange(foodLogs), not(foodLogs.isDeleted)),
+  orderBy: [foodLogs.updatedAt, foodLogs.id],
+});
 
-export function listFoodLogs({ db }: Context, memberId: string, range: DateRange): Promise<FoodLog[]> {
-  return foodLogsQuery(db).execute({ memberId, ...range });
+const queryFoodLogs = defineJsonQuery('foodLogs', foodLogsField);
+
+export function toFoodLogs(rows: JsonResult<typeof foodLogsField>): FoodLog[] {
+  return rows.map((row) => ({ ...row, updatedAt: new Date(row.updatedAt) }));
+}
+
+export async function listFoodLogs({ db }: Context, memberId: string, range: DateRange): Promise<FoodLog[]> {
+  return toFoodLogs(await queryFoodLogs(db, { memberId, ...range }));
 }

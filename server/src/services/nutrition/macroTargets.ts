@@ -1,8 +1,9 @@
-import { and, desc, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
+import { defineJsonQuery, selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
-import { countDaysBetween, type DateRange, type LocalDate } from '../../domain/dates.js';
+import type { LocalDate } from '../../domain/dates.js';
 import { toTargetValues } from '../../domain/nutrition/macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
 import { calculateVersion } from '../versions.js';
@@ -10,7 +11,7 @@ import { calculateVersion } from '../versions.js';
 type MacroTargetRow = typeof macroTargets.$inferSelect;
 export type MacroTarget = MacroTargetRow & { version: string };
 
-function toMacroTarget(row: MacroTargetRow): MacroTarget {
+export function toMacroTarget(row: MacroTargetRow): MacroTarget {
   return { ...row, version: calculateVersion(toTargetValues(row)) };
 }
 
@@ -27,29 +28,26 @@ export async function listMacroTargets({ db }: Context, memberId: string): Promi
   return (await macroTargetsQuery(db).execute({ memberId })).map(toMacroTarget);
 }
 
-const rangeTargetsQuery = definePreparedQuery('rangeMacroTargets', (db) =>
-  db
-    .select()
-    .from(macroTargets)
-    .where(
-      and(
-        eq(macroTargets.memberId, sql.placeholder('memberId')),
-        lte(macroTargets.effectiveFrom, sql.placeholder('to')),
-      ),
-    )
-    .orderBy(desc(macroTargets.effectiveFrom))
-    .limit(sql.placeholder('dayCount')),
-);
+const isMemberTarget = eq(macroTargets.memberId, sql.placeholder('memberId'));
+const firstEffectiveDate = sql`(select max(${macroTargets.effectiveFrom}) from ${macroTargets}
+  where ${isMemberTarget} and ${macroTargets.effectiveFrom} <= ${sql.placeholder('from')})`;
 
-/** Newest first, and at least every target that applies in `range`: a date has at most one. */
-export async function listTargetsForRange(
-  { db }: Context,
-  memberId: string,
-  { from, to }: DateRange,
-): Promise<MacroTarget[]> {
-  const dayCount = countDaysBetween(from, to) + 1;
-  return (await rangeTargetsQuery(db).execute({ memberId, to, dayCount })).map(toMacroTarget);
-}
+/** The targets that apply between the placeholders `from` and `to`, newest first. */
+export const rangeTargetsField = selectJsonRows({
+  select: getTableColumns(macroTargets),
+  from: macroTargets,
+  where: and(
+    isMemberTarget,
+    between(
+      macroTargets.effectiveFrom,
+      sql`coalesce(${firstEffectiveDate}, '-infinity')`,
+      sql.placeholder('to'),
+    ),
+  ),
+  orderBy: [desc(macroTargets.effectiveFrom)],
+});
+
+const queryRangeTargets = defineJsonQuery('rangeMacroTargets', rangeTargetsField);
 
 export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: LocalDate): MacroTarget | null {
   return targetsNewestFirst.find(({ effectiveFrom }) => effectiveFrom <= date) ?? null;
@@ -57,7 +55,8 @@ export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: Local
 
 export async function findCurrentTarget(context: Context, member: Member): Promise<MacroTarget | null> {
   const today = getMemberToday(context, member);
-  return findTargetForDate(await listTargetsForRange(context, member.id, { from: today, to: today }), today);
+  const [target] = await queryRangeTargets(context.db, { memberId: member.id, from: today, to: today });
+  return target ? toMacroTarget(target) : null;
 }
 
 /** Stores a target that applies from the member's today on, replacing one set earlier today. */

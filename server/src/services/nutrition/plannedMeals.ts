@@ -1,8 +1,15 @@
-import { and, asc, eq, gte, max, min, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, max, min, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { getFiberTable } from '../../db/nutritionData.js';
-import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
+import {
+  defineJsonQuery,
+  type JsonResult,
+  selectJsonObject,
+  selectJsonRow,
+  selectJsonRows,
+} from '../../db/jsonRows.js';
+import { getFirstRow, isInMemberRange } from '../../db/queries.js';
 import { intakes } from '../../db/schema/members.js';
 import { mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
 import type { DateRange, LocalDate } from '../../domain/dates.js';
@@ -10,87 +17,89 @@ import { forbidsDeficit } from '../../domain/lifeStage.js';
 import { isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
 import { createPortion, scaleMacros } from '../../domain/nutrition/portions.js';
 import { calculateRecipeFiber } from '../../domain/nutrition/recipeFiber.js';
-import type { Database } from '../../db/database.js';
+import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
 import { mealAdjustments, recipeRatings } from '../../db/schema/cooking.js';
-import type { BatchMeal } from '../../domain/nutrition/batches.js';
+import type { MealStatus } from '../../domain/nutrition/batches.js';
+import type { RecipeRating } from '../../domain/nutrition/cookingPreferences.js';
 import { calculateMinServings } from '../../domain/nutrition/portionScaling.js';
 
 const groupEntries = alias(mealPlanEntries, 'group_entries');
-const groupAdjustments = alias(mealAdjustments, 'group_adjustments');
 
-function isAdjustmentOf(
-  adjustment: typeof mealAdjustments | typeof groupAdjustments,
-  entry: typeof mealPlanEntries | typeof groupEntries,
-) {
+function isAdjustmentOf(entry: typeof mealPlanEntries | typeof groupEntries) {
   return and(
-    eq(adjustment.memberId, entry.memberId),
-    eq(adjustment.date, entry.date),
-    eq(adjustment.slot, entry.slot),
+    eq(mealAdjustments.memberId, entry.memberId),
+    eq(mealAdjustments.date, entry.date),
+    eq(mealAdjustments.slot, entry.slot),
   );
 }
 
-/** The meals with the batch group and revision of the outer query's entry; null when it has no group. */
-function selectBatchCandidates(db: Database) {
-  return db
-    .select({
-      meals: sql<BatchMeal[] | null>`json_agg(json_build_object(
-        'date', ${groupEntries.date},
-        'slot', ${groupEntries.slot},
-        'servings', ${groupEntries.servings},
-        'dinerCount', ${groupEntries.dinerCount},
-        'status', coalesce(${groupAdjustments.status}, 'planned')
-      ) order by ${groupEntries.date}, ${groupEntries.slot})`.as('meals'),
-    })
-    .from(groupEntries)
-    .leftJoin(groupAdjustments, isAdjustmentOf(groupAdjustments, groupEntries))
-    .where(
-      and(
-        eq(groupEntries.batchGroupId, mealPlanEntries.batchGroupId),
-        eq(groupEntries.recipeRevisionId, mealPlanEntries.recipeRevisionId),
-      ),
-    )
-    .as('batch_candidates');
-}
-
-const plannedMealsQuery = definePreparedQuery('plannedMeals', (db) => {
-  const batchCandidates = selectBatchCandidates(db);
-  return db
-    .select({
-      entry: mealPlanEntries,
-      revision: recipeRevisions,
-      currentRecipe: recipes,
-      intake: intakes,
-      adjustment: mealAdjustments,
-      rating: recipeRatings.rating,
-      batchCandidates: batchCandidates.meals,
-    })
-    .from(mealPlanEntries)
-    .innerJoin(recipeRevisions, eq(recipeRevisions.id, mealPlanEntries.recipeRevisionId))
-    .innerJoin(recipes, eq(recipes.id, mealPlanEntries.recipeId))
-    .innerJoin(intakes, eq(intakes.memberId, mealPlanEntries.memberId))
-    .leftJoin(mealAdjustments, isAdjustmentOf(mealAdjustments, mealPlanEntries))
-    .leftJoin(
-      recipeRatings,
-      and(
-        eq(recipeRatings.memberId, mealPlanEntries.memberId),
-        eq(recipeRatings.recipeId, mealPlanEntries.recipeId),
-      ),
-    )
-    .crossJoinLateral(batchCandidates)
-    .where(isInMemberRange(mealPlanEntries))
-    .orderBy(asc(mealPlanEntries.date), asc(mealPlanEntries.slot));
+/** The meals with the batch group and revision of the enclosing query's entry; empty when it has no group. */
+const batchCandidatesField = selectJsonRows({
+  select: {
+    date: groupEntries.date,
+    slot: groupEntries.slot,
+    servings: groupEntries.servings,
+    dinerCount: groupEntries.dinerCount,
+    status: sql<MealStatus>`coalesce((select ${mealAdjustments.status} from ${mealAdjustments}
+      where ${isAdjustmentOf(groupEntries)}), 'planned')`,
+  },
+  from: sql`${mealPlanEntries} as ${groupEntries}`,
+  where: and(
+    eq(groupEntries.batchGroupId, mealPlanEntries.batchGroupId),
+    eq(groupEntries.recipeRevisionId, mealPlanEntries.recipeRevisionId),
+  ),
+  orderBy: [groupEntries.date, groupEntries.slot],
 });
 
+const { exclusions, dislikedIngredients, lifeStage } = intakes;
+const { status, reducedServings, recipeId } = mealAdjustments;
+
+export const plannedMealsField = selectJsonRows({
+  select: {
+    entry: selectJsonObject(getTableColumns(mealPlanEntries)),
+    revision: selectJsonObject(getTableColumns(recipeRevisions)),
+    // `ingredients` and `steps` are most of a meal's bytes, so they are null where they equal the revision's.
+    recipe: selectJsonObject({
+      ...getTableColumns(recipes),
+      ingredients: sql<
+        RecipeIngredient[] | null
+      >`nullif(${recipes.ingredients}, ${recipeRevisions.ingredients})`,
+      steps: sql<string[] | null>`nullif(${recipes.steps}, ${recipeRevisions.steps})`,
+    }),
+    intake: selectJsonObject({ exclusions, dislikedIngredients, lifeStage }),
+    adjustment: selectJsonRow({
+      select: { status, reducedServings, recipeId },
+      from: mealAdjustments,
+      where: isAdjustmentOf(mealPlanEntries),
+    }),
+    rating: sql<RecipeRating | null>`(select ${recipeRatings.rating} from ${recipeRatings}
+      where ${recipeRatings.memberId} = ${mealPlanEntries.memberId} and ${recipeRatings.recipeId} = ${recipes.id})`,
+    batchCandidates: batchCandidatesField,
+  },
+  from: sql`${mealPlanEntries}
+    join ${recipeRevisions} on ${recipeRevisions.id} = ${mealPlanEntries.recipeRevisionId}
+    join ${recipes} on ${recipes.id} = ${mealPlanEntries.recipeId}
+    join ${intakes} on ${intakes.memberId} = ${mealPlanEntries.memberId}`,
+  where: isInMemberRange(mealPlanEntries),
+  orderBy: [mealPlanEntries.date, mealPlanEntries.slot],
+});
+
+const queryPlannedMeals = defineJsonQuery('plannedMeals', plannedMealsField);
+
 /**
- * The published meals in `range`. Title, ingredients (for one serving) and macros (for the whole portion)
- * come from the meal's recipe revision. `isFlagged` is derived on every read: the current intake rules
- * out that revision or the current recipe. `keepsDays` is the current recipe's, so a lower limit applies at once.
+ * Title, ingredients (for one serving) and macros (for the whole portion) come from the meal's recipe
+ * revision. `isFlagged` is derived on every read: the current intake rules out that revision or the current
+ * recipe. `keepsDays` is the current recipe's, so a lower limit applies at once.
  */
-export async function listPlannedMeals({ db }: Context, memberId: string, range: DateRange) {
-  const rows = await plannedMealsQuery(db).execute({ memberId, ...range });
+export async function toPlannedMeals(rows: JsonResult<typeof plannedMealsField>) {
   if (rows.length === 0) return [];
   const fiberTable = await getFiberTable();
-  return rows.map(({ entry, revision, currentRecipe, intake, adjustment, rating, batchCandidates }) => {
+  return rows.map(({ entry, revision, recipe, intake, adjustment, rating, batchCandidates }) => {
+    const currentRecipe = {
+      ...recipe,
+      ingredients: recipe.ingredients ?? revision.ingredients,
+      steps: recipe.steps ?? revision.steps,
+    };
     const meal = { ...entry, status: adjustment?.status ?? 'planned' };
     return {
       ...meal,
@@ -103,7 +112,7 @@ export async function listPlannedMeals({ db }: Context, memberId: string, range:
       currentRecipe,
       isFlagged: !isRecipeAllowed(revision, intake) || !isRecipeAllowed(currentRecipe, intake),
       keepsDays: currentRecipe.keepsDays,
-      batchCandidates: batchCandidates ?? [meal],
+      batchCandidates: batchCandidates.length > 0 ? batchCandidates : [meal],
       rating,
       reducedServings: adjustment?.recipeId === entry.recipeId ? adjustment.reducedServings : null,
       minServings: forbidsDeficit(intake.lifeStage)
@@ -111,6 +120,11 @@ export async function listPlannedMeals({ db }: Context, memberId: string, range:
         : calculateMinServings(entry.slot, createPortion(revision, entry.servings)),
     };
   });
+}
+
+/** The published meals in `range`. */
+export async function listPlannedMeals({ db }: Context, memberId: string, range: DateRange) {
+  return toPlannedMeals(await queryPlannedMeals(db, { memberId, ...range }));
 }
 
 export type PlannedMeal = Awaited<ReturnType<typeof listPlannedMeals>>[number];

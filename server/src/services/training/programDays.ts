@@ -1,54 +1,45 @@
-import { and, asc, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
+import { defineJsonQuery, type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
+import { isInMemberRange } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
-import type { DateRange, LocalDate } from '../../domain/dates.js';
+import type { DateRange } from '../../domain/dates.js';
 import { createDetailsLookup } from '../../domain/training/contentRevisions.js';
-import { attachExerciseDetails, type DetailedContentItem, exerciseDetailsField } from './workoutExercises.js';
+import { attachExerciseDetails, exerciseDetailsField } from './workoutExercises.js';
 
-type ProgramDay = typeof programDays.$inferSelect & {
-  items: (DetailedContentItem & { movedFromDate: LocalDate | null })[];
-};
+const dayItemsField = selectJsonRows({
+  select: {
+    ...getTableColumns(contentItems),
+    exerciseDetails: exerciseDetailsField,
+    movedFromDate: programDayItems.movedFromDate,
+  },
+  from: sql`${programDayItems} join ${contentItems} on ${contentItems.id} = ${programDayItems.contentId}`,
+  where: and(eq(programDayItems.memberId, programDays.memberId), eq(programDayItems.date, programDays.date)),
+  orderBy: [programDayItems.position, programDayItems.contentId],
+});
 
-const programDaysQuery = definePreparedQuery('programDays', (db) =>
-  db
-    .select({
-      day: programDays,
-      item: contentItems,
-      exerciseDetails: exerciseDetailsField,
-      movedFromDate: programDayItems.movedFromDate,
-      timezone: users.timezone,
-    })
-    .from(programDays)
-    .innerJoin(users, eq(users.id, programDays.memberId))
-    .leftJoin(
-      programDayItems,
-      and(eq(programDayItems.memberId, programDays.memberId), eq(programDayItems.date, programDays.date)),
-    )
-    .leftJoin(contentItems, eq(contentItems.id, programDayItems.contentId))
-    .where(isInMemberRange(programDays))
-    .orderBy(asc(programDays.date), asc(programDayItems.position), asc(programDayItems.contentId)),
-);
+export const programDaysField = selectJsonRows({
+  select: { ...getTableColumns(programDays), items: dayItemsField, timezone: users.timezone },
+  from: sql`${programDays} join ${users} on ${users.id} = ${programDays.memberId}`,
+  where: isInMemberRange(programDays),
+  orderBy: [programDays.date],
+});
+
+const queryProgramDays = defineJsonQuery('programDays', programDaysField);
 
 /** The items of a past day have the type, title and length that they had on that day. */
-export async function listProgramDays(
-  { db }: Context,
-  memberId: string,
-  range: DateRange,
-): Promise<ProgramDay[]> {
-  const daysByDate = new Map<LocalDate, ProgramDay>();
-  for (const row of await programDaysQuery(db).execute({ memberId, ...range })) {
-    const day = daysByDate.get(row.day.date) ?? { ...row.day, items: [] };
-    if (row.item) {
-      const details = createDetailsLookup(row.item, row.timezone)(day.date);
-      day.items.push({
-        ...attachExerciseDetails({ ...row, item: row.item }),
-        ...details,
-        movedFromDate: row.movedFromDate,
-      });
-    }
-    daysByDate.set(day.date, day);
-  }
-  return [...daysByDate.values()];
+export function toProgramDays(rows: JsonResult<typeof programDaysField>) {
+  return rows.map(({ timezone, items, ...day }) => ({
+    ...day,
+    items: items.map(({ exerciseDetails, movedFromDate, ...item }) => ({
+      ...attachExerciseDetails({ item: { ...item, createdAt: new Date(item.createdAt) }, exerciseDetails }),
+      ...createDetailsLookup(item, timezone)(day.date),
+      movedFromDate,
+    })),
+  }));
+}
+
+export async function listProgramDays({ db }: Context, memberId: string, range: DateRange) {
+  return toProgramDays(await queryProgramDays(db, { memberId, ...range }));
 }

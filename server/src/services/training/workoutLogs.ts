@@ -1,5 +1,7 @@
-import { and, eq, getTableColumns, lte, not, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
+import { type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
 import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
@@ -65,22 +67,28 @@ export function saveWorkoutLog(
   });
 }
 
-const workoutLogsQuery = definePreparedQuery('workoutLogs', (db) => {
-  const { date, completedAt, id } = workoutLogs;
-  const rankedLogs = db
-    .select({
-      ...getTableColumns(workoutLogs),
-      rank: sql`row_number() over (partition by ${date} order by ${completedAt} desc, ${id})`.as('rank'),
-    })
-    .from(workoutLogs)
-    .where(and(isInMemberRange(workoutLogs), not(workoutLogs.isDeleted)))
-    .as('ranked_logs');
-  return db.select().from(rankedLogs).where(lte(rankedLogs.rank, MAX_WORKOUT_LOGS_PER_DAY));
-});
+const rankedLogs = new QueryBuilder({ casing: 'snake_case' })
+  .select({
+    ...getTableColumns(workoutLogs),
+    rank: sql`row_number() over (partition by ${workoutLogs.date}
+      order by ${workoutLogs.completedAt} desc, ${workoutLogs.id})`.as('rank'),
+  })
+  .from(workoutLogs)
+  .where(and(isInMemberRange(workoutLogs), not(workoutLogs.isDeleted)));
 
 /** At most the newest `MAX_WORKOUT_LOGS_PER_DAY` of each date, since stored data can exceed that limit. */
-export function listWorkoutLogs({ db }: Context, memberId: string, range: DateRange): Promise<WorkoutLog[]> {
-  return workoutLogsQuery(db).execute({ memberId, ...range });
+export const workoutLogsField = selectJsonRows({
+  select: getTableColumns(workoutLogs),
+  from: sql`${rankedLogs} as ${workoutLogs}`,
+  where: sql`rank <= ${MAX_WORKOUT_LOGS_PER_DAY}`,
+});
+
+export function toWorkoutLogs(rows: JsonResult<typeof workoutLogsField>): WorkoutLog[] {
+  return rows.map((row) => ({
+    ...row,
+    completedAt: new Date(row.completedAt),
+    updatedAt: new Date(row.updatedAt),
+  }));
 }
 
 const completedItemsQuery = definePreparedQuery('completedItems', (db) =>
