@@ -1,5 +1,4 @@
 import { type SQL, sql } from 'drizzle-orm';
-import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import type { BillingGateway } from './adapters/billingGateway.js';
 import type { Clock } from './adapters/clock.js';
@@ -27,7 +26,6 @@ export interface Infrastructure {
   db: Database;
   logger: Logger;
   mediaStorage: MediaStorage;
-  pool: Pool;
   rateLimiter: RateLimiter;
   socketHub: SocketHub;
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
+import type { Server as HttpServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import { createDiskMediaStorage } from './adapters/mediaStorage.js';
@@ -10,13 +11,12 @@ import type { Config } from './config.js';
 import type { Adapters, Context, Infrastructure } from './context.js';
 import { createDatabase, createPool } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
+import { createHttpServer } from './httpServer.js';
 import { generalJobs, mailJobs } from './jobs/index.js';
 import { superviseWorker } from './jobs/worker.js';
 import { serveSockets } from './realtime/serveSockets.js';
 import { createSocketServer } from './realtime/socketServer.js';
 
-/** Long enough for a 2 GB content video on a slow connection. */
-const REQUEST_TIMEOUT_MS = 2 * 60 * 60 * 1000;
 const IDLE_CONNECTION_SWEEP_MS = 50;
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
@@ -24,7 +24,7 @@ export interface Server<ServerAdapters extends Adapters = Adapters> {
   context: Infrastructure & ServerAdapters;
   pool: pg.Pool;
   /** Starts accepting requests and sockets, and returns the port. */
-  listen(requestListener: RequestListener): Promise<number>;
+  listen(app: Express): Promise<number>;
   startWorkers(): void;
   /** Finishes requests and jobs in progress, then closes every connection. */
   stop(): Promise<void>;
@@ -36,33 +36,32 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
   logger: Logger,
   createAdapters: (infrastructure: Infrastructure) => ServerAdapters,
 ): Promise<Server<ServerAdapters>> {
-  const pool = createPool(config.DATABASE_URL, logger, { pipeline: true });
+  const pool = createPool(config.DATABASE_URL, logger);
   const workerPool = createPool(config.DATABASE_URL, logger);
   const socketPool = createPool(config.DATABASE_URL, logger);
   await migrateDatabase(pool);
 
-  const httpServer = createServer({ requestTimeout: REQUEST_TIMEOUT_MS });
   const io = createSocketServer(socketPool, logger);
   const infrastructure = {
     config,
     logger,
     db: createDatabase(pool),
     mediaStorage: createDiskMediaStorage(config.MEDIA_DIRECTORY),
-    pool,
     rateLimiter: createRateLimiter(pool),
     socketHub: createSocketHub(io),
   };
   const context = { ...infrastructure, ...createAdapters(infrastructure) } satisfies Context;
   const stopSocketExpiry = serveSockets(context, io);
+  let httpServer: HttpServer | undefined;
   // `io.close` also closes the HTTP server, and requires one.
-  const closeSockets = () => (httpServer.listening ? io.close() : io.sockets.adapter.close());
+  const closeSockets = () => (httpServer?.listening ? io.close() : io.sockets.adapter.close());
   let workerStopFunctions: (() => Promise<void>)[] = [];
 
   return {
     context,
     pool,
-    async listen(requestListener) {
-      httpServer.on('request', requestListener);
+    async listen(app) {
+      httpServer = createHttpServer(app);
       io.attach(httpServer);
       await once(httpServer.listen(config.PORT, config.HOST), 'listening');
       return (httpServer.address() as AddressInfo).port;
@@ -73,7 +72,7 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
     async stop() {
       stopSocketExpiry();
       // A keep-alive connection that was busy when the server closed would otherwise stay open.
-      const sweepTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
+      const sweepTimer = setInterval(() => httpServer?.closeIdleConnections(), IDLE_CONNECTION_SWEEP_MS);
       await Promise.all([closeSockets(), ...workerStopFunctions.map((stopWorker) => stopWorker())]);
       clearInterval(sweepTimer);
       await Promise.all([pool.end(), workerPool.end(), socketPool.end()]);

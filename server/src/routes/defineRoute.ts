@@ -80,6 +80,7 @@ export function defineRoute<
   ): Promise<Result extends z.ZodType ? z.input<Result> : unknown>;
 }): Route {
   const access: Access = options.access;
+  let compiledResponse: z.ZodType | undefined;
   return {
     ...options,
     params: options.path.includes('{memberId}')
@@ -99,7 +100,8 @@ export function defineRoute<
       } as HandlerInput<Path, RouteAccess, Params, Query, Body>);
 
       // Parsing drops undeclared fields, so that no column leaks.
-      if (options.response) response.json(options.response.parse(result));
+      compiledResponse ??= options.response && z.compile(options.response);
+      if (compiledResponse) response.json(compiledResponse.parse(result));
       else if (!response.headersSent) response.status(204).end();
     },
   };
