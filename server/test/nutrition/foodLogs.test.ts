@@ -91,15 +91,42 @@ describe('saveFoodLog', () => {
     expect(status).toBe(200);
   });
 
-  test('refuses the 501st log of a day', async () => {
-    const plan = await createMemberWithTarget(server);
-    const { body: log } = await saveFoodLog(plan);
-    const row = { ...log, memberId: plan.member.id, updatedAt: new Date(log.updatedAt) };
-    await server.db
-      .insert(foodLogs)
-      .values(Array.from({ length: 499 }, () => ({ ...row, id: randomUUID() })));
+  describe('on a day with 500 logs', () => {
+    async function createFullDay() {
+      const plan = await createMemberWithTarget(server);
+      const { body: log } = await saveFoodLog(plan);
+      const row = { ...log, memberId: plan.member.id, updatedAt: new Date(log.updatedAt) };
+      await server.db
+        .insert(foodLogs)
+        .values(Array.from({ length: 499 }, () => ({ ...row, id: randomUUID() })));
+      return { plan, id: log.id };
+    }
 
-    expect((await saveFoodLog(plan)).body.code).toBe('limit_reached');
+    test('refuses another log', async () => {
+      const { plan } = await createFullDay();
+
+      expect((await saveFoodLog(plan)).body.code).toBe('limit_reached');
+    });
+
+    test('accepts an edit of one of them', async () => {
+      const { plan, id } = await createFullDay();
+
+      expect((await saveFoodLog(plan, { id, name: 'Edited' })).body.name).toBe('Edited');
+    });
+
+    test('accepts the removal of a log that never arrived', async () => {
+      const { plan } = await createFullDay();
+
+      expect((await saveFoodLog(plan, { isDeleted: true })).body.isDeleted).toBe(true);
+    });
+  });
+
+  test('answers with the values that it stored', async () => {
+    const plan = await createMemberWithTarget(server);
+
+    const { body } = await saveFoodLog(plan, { grams: 60.1 + 0.2, slot: 'lunch', fiberG: 1e-7 });
+
+    expect((await plan.getDay()).foodLogs).toEqual([{ ...body, pictureId: null }]);
   });
 
   test('keeps a deletion when an older edit arrives after it', async () => {
