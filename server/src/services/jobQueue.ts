@@ -16,6 +16,9 @@ export function defineJob<Payload = void>(job: Job<Payload>): Job<Payload> {
   return job;
 }
 
+/** A statement locks the job keys of its batch until it ends. */
+const ENQUEUE_BATCH_SIZE = 500;
+
 const getPriority = ({ isLowPriority }: Pick<Job, 'isLowPriority'>) => (isLowPriority ? 1 : 0);
 
 interface EnqueueOptions {
@@ -41,18 +44,20 @@ export async function enqueueJob<Payload>(
   )`);
 }
 
-/** `enqueueJob` for many payloads in one statement. */
+/** `enqueueJob` for many payloads, with one statement per ENQUEUE_BATCH_SIZE of them. */
 export async function enqueueJobs<Payload>(
   { db }: Context,
   job: Job<Payload>,
   entries: { payload: Payload; jobKey: string }[],
 ): Promise<void> {
-  if (entries.length === 0) return;
-  await db.execute(sql`select count(graphile_worker.add_job(
+  for (let offset = 0; offset < entries.length; offset += ENQUEUE_BATCH_SIZE) {
+    const batch = entries.slice(offset, offset + ENQUEUE_BATCH_SIZE);
+    await db.execute(sql`select count(graphile_worker.add_job(
     ${job.name},
     entry -> 'payload',
     job_key => entry ->> 'jobKey',
     max_attempts => ${job.maxAttempts ?? null},
     priority => ${getPriority(job)}
-  )) from json_array_elements(${JSON.stringify(entries)}::json) as entry`);
+  )) from json_array_elements(${JSON.stringify(batch)}::json) as entry`);
+  }
 }

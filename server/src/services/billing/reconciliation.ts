@@ -1,9 +1,9 @@
 import { subDays } from 'date-fns';
-import { and, eq, gt, isNotNull, isNull, lte, or } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { announcedStates, subscriptions } from '../../db/schema/billing.js';
 import { defineJob } from '../jobQueue.js';
-import { listMembers } from '../members.js';
+import { processMemberPages } from '../members.js';
 import { announceEntitlement } from './entitlements.js';
 import { refreshSubscriptions } from './snapshots.js';
 
@@ -13,11 +13,17 @@ const BILLING_RETRY_DAYS = 60;
 const isRecentAt = (now: Date) => gt(subscriptions.accessEndsAt, subDays(now, BILLING_RETRY_DAYS));
 
 async function announceMissedStates(context: Context): Promise<void> {
-  const rows = await context.db.select().from(announcedStates);
-  const announcedStateByUserId = new Map(rows.map(({ userId, state }) => [userId, state]));
-  for (const { id, entitlement } of await listMembers(context)) {
-    if (entitlement?.state !== announcedStateByUserId.get(id)) await announceEntitlement(context, id);
-  }
+  const missedIds: string[] = [];
+  await processMemberPages(context, undefined, async ({ db }, members) => {
+    const memberIds = members.map(({ id }) => id);
+    const rows = await db.select().from(announcedStates).where(inArray(announcedStates.userId, memberIds));
+    const announcedStateByUserId = new Map(rows.map(({ userId, state }) => [userId, state]));
+    for (const { id, entitlement } of members) {
+      if (entitlement?.state !== announcedStateByUserId.get(id)) missedIds.push(id);
+    }
+  });
+  // One transaction per member, since locking several needs `lockAssignments`.
+  for (const memberId of missedIds) await announceEntitlement(context, memberId);
 }
 
 /**

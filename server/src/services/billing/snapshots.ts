@@ -138,7 +138,11 @@ export function applySnapshot(context: Context, userId: string, snapshot: StoreS
  */
 export async function refreshSubscriptions(context: Context, condition: SQL | undefined): Promise<void> {
   const rows = await context.db
-    .select()
+    .select({
+      userId: subscriptions.userId,
+      purchaseId: subscriptions.purchaseId,
+      purchaseToken: subscriptions.purchaseToken,
+    })
     .from(subscriptions)
     .where(condition)
     .orderBy(desc(subscriptions.expiresAt));

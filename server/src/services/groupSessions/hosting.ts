@@ -1,12 +1,12 @@
-import { and, eq, gt, inArray, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
-import { sessionEndsAt } from './nextSession.js';
+import { isUnfinishedAt } from './nextSession.js';
 import { notifyOfNewHost } from './notices.js';
 
 /** Group sessions that are not cancelled and have not ended. */
 function isUpcoming({ clock }: Context) {
-  return and(isNull(groupSessions.cancelledAt), gt(sessionEndsAt, clock.now().toISOString()));
+  return and(isNull(groupSessions.cancelledAt), isUnfinishedAt(clock.now()));
 }
 
 /** Counts each active series of a host once, plus each upcoming group session outside that host's series. */

@@ -1,5 +1,5 @@
 import { addMinutes } from 'date-fns';
-import { and, asc, desc, eq, gt, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
 import { users } from '../../db/schema/accounts.js';
@@ -13,22 +13,26 @@ import { signMedia } from '../media/signedUrls.js';
 import type { Account } from '../members.js';
 import { calculateVersion } from '../versions.js';
 import { listCohorts } from './cohorts.js';
-import { sessionEndsAt } from './nextSession.js';
+import { isUnfinishedAt, sessionEndsAt } from './nextSession.js';
 import { pickVersionedFields } from './storedSessions.js';
 
 /** A weekly group session is visible to every viewer; an onboarding one to its cohort, its coach and leads. */
-function isVisibleTo(viewer: Account): SQL | undefined {
+function isVisibleTo({ db }: Context, viewer: Account): SQL | undefined {
   if (isLeadOrAdmin(viewer)) return undefined;
   const cohortId = viewer.member?.cohortId;
+  const hostedCohortIds = db
+    .select({ id: onboardingCohorts.id })
+    .from(onboardingCohorts)
+    .where(eq(onboardingCohorts.coachId, viewer.id));
   return or(
     eq(groupSessions.kind, 'weekly'),
-    eq(onboardingCohorts.coachId, viewer.id),
+    sql`${groupSessions.cohortId} = any(array${hostedCohortIds})`,
     cohortId ? eq(groupSessions.cohortId, cohortId) : undefined,
   );
 }
 
-function selectGroupSessions({ db }: Context, viewer: Account, condition: SQL | undefined) {
-  return db
+function selectGroupSessions(context: Context, viewer: Account, condition: SQL | undefined) {
+  return context.db
     .select({
       session: groupSessions,
       recording: mediaFiles,
@@ -39,8 +43,7 @@ function selectGroupSessions({ db }: Context, viewer: Account, condition: SQL | 
     .leftJoin(users, eq(users.id, groupSessions.hostId))
     .leftJoin(sessionSeries, eq(sessionSeries.id, groupSessions.seriesId))
     .leftJoin(mediaFiles, eq(mediaFiles.id, groupSessions.recordingId))
-    .leftJoin(onboardingCohorts, eq(onboardingCohorts.id, groupSessions.cohortId))
-    .where(and(isVisibleTo(viewer), condition));
+    .where(and(isVisibleTo(context, viewer), condition));
 }
 
 async function presentGroupSessions(
@@ -83,14 +86,18 @@ export async function listGroupSessions(
   { period, kind, cursor, limit }: SessionListRequest,
 ) {
   const { startsAt, id, cancelledAt } = groupSessions;
-  const now = context.clock.now().toISOString();
+  const now = context.clock.now();
   const { condition, order } = {
     upcoming: {
-      condition: and(gt(sessionEndsAt, now), isAfterCursor(startsAt, id, cursor)),
+      condition: and(isUnfinishedAt(now), isAfterCursor(startsAt, id, cursor)),
       order: [asc(startsAt), asc(id)],
     },
     past: {
-      condition: and(lte(sessionEndsAt, now), isNull(cancelledAt), isBeforeCursor(startsAt, id, cursor)),
+      condition: and(
+        lte(sessionEndsAt, now.toISOString()),
+        isNull(cancelledAt),
+        isBeforeCursor(startsAt, id, cursor),
+      ),
       order: [desc(startsAt), desc(id)],
     },
   }[period];

@@ -5,6 +5,14 @@ import { MAX_SESSION_MINUTES } from '../../domain/groupSessions/groupSessions.js
 
 export const sessionEndsAt = sql`${groupSessions.startsAt} + make_interval(mins => ${groupSessions.durationMin})`;
 
+/** Matches the group sessions that end after `now`. The bound on `startsAt` limits the index scan. */
+export function isUnfinishedAt(now: Date) {
+  return and(
+    gt(groupSessions.startsAt, subMinutes(now, MAX_SESSION_MINUTES)),
+    gt(sessionEndsAt, now.toISOString()),
+  );
+}
+
 const { id, kind, title, startsAt, durationMin, joinUrl } = groupSessions;
 const now = sql.placeholder('now');
 

@@ -61,6 +61,7 @@ async function assignSeat(
 /** Assigns waitlisted members to cohorts with capacity, and returns their ids. Requires `lockAssignments`. */
 async function fillFreeSeats(transaction: TransactionContext, actorId?: string): Promise<string[]> {
   const waitlist = await listWaitlistedMembers(transaction);
+  if (waitlist.length === 0) return [];
   const seatedIds: string[] = [];
   for (const cohort of await listOpenCohorts(transaction)) {
     for (const member of waitlist.splice(0, cohort.capacity - cohort.seatedCount)) {

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { and, eq, getTableColumns, inArray, isNull, notExists, or, type Placeholder, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { v5 as createNameBasedUuid } from 'uuid';
@@ -15,8 +16,10 @@ import { defineJob, enqueueJob } from '../jobQueue.js';
 import { listDeviceTokens } from './deviceTokens.js';
 import { isChannelEnabled } from './notificationSettings.js';
 
-/** Keeps an insert under PostgreSQL's limit of 65,535 parameters. */
-const INSERT_BATCH_SIZE = 1000;
+/** Building an insert holds the event loop for a time proportional to its rows. */
+const INSERT_BATCH_SIZE = 100;
+/** Spaces the sends of a broadcast, so that requests and other socket events do not queue behind them. */
+const BROADCAST_INTERVAL_MS = 1;
 /** The default threshold of `isBroadcast`. A caller that notifies in batches sets `isBroadcast` itself. */
 const MIN_BROADCAST_SIZE = 20;
 
@@ -77,6 +80,7 @@ export const deliverNotificationsJob = defineJob({
         { ...notification, isBroadcast },
         deviceTokens.filter(({ userId }) => isPhoneEnabled && userId === notification.userId),
       );
+      if (isBroadcast) await sleep(BROADCAST_INTERVAL_MS);
     }
   },
 });

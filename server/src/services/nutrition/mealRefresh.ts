@@ -8,7 +8,7 @@ import { findReplacement, keepsRepeatLimits } from '../../domain/nutrition/mealR
 import { findSwapOptions, refitPortion } from '../../domain/nutrition/mealSwaps.js';
 import { type Portion, scaleMacros } from '../../domain/nutrition/portions.js';
 import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
-import { defineJob, enqueueJob } from '../jobQueue.js';
+import { defineJob, enqueueJob, enqueueJobs } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
 import { findAccount, type Member } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
@@ -156,6 +156,8 @@ export async function refreshMealsAfterIntake(
 /** Moves a member's upcoming meals to the current recipes. A meal that was already flagged sends no notice. */
 export const refreshMemberMealsJob = defineJob({
   name: 'refreshMemberMeals',
+  // One recipe edit can queue thousands. Until then, a conflicting meal is flagged on every read.
+  isLowPriority: true,
   run: (context, { memberId }: { memberId: string }) =>
     runInTransaction(context, async (transaction) => {
       await lockMembers(transaction, [memberId]);
@@ -166,17 +168,14 @@ export const refreshMemberMealsJob = defineJob({
     }),
 });
 
+const getRefreshJobKey = (memberId: string) => `refreshMemberMeals:${memberId}`;
+
 /**
  * Call it after writing plan entries. The job of a concurrent recipe edit cannot read uncommitted entries, so
  * this one compares them with their recipes after the commit.
  */
 export function enqueueMealRefresh(context: Context, memberId: string): Promise<void> {
-  return enqueueJob(
-    context,
-    refreshMemberMealsJob,
-    { memberId },
-    { jobKey: `refreshMemberMeals:${memberId}` },
-  );
+  return enqueueJob(context, refreshMemberMealsJob, { memberId }, { jobKey: getRefreshJobKey(memberId) });
 }
 
 /** Queues a refresh for each member with an upcoming meal of the edited recipe. */
@@ -188,7 +187,10 @@ export const refreshRecipeMealsJob = defineJob({
     const rows = await context.db
       .selectDistinct({ memberId: mealPlanEntries.memberId })
       .from(mealPlanEntries)
-      .where(and(eq(mealPlanEntries.recipeId, recipeId), gte(mealPlanEntries.date, earliestDate)));
-    for (const { memberId } of rows) await enqueueMealRefresh(context, memberId);
+      .where(and(eq(mealPlanEntries.recipeId, recipeId), gte(mealPlanEntries.date, earliestDate)))
+      // Concurrent jobs lock the job keys in the same order.
+      .orderBy(mealPlanEntries.memberId);
+    const entries = rows.map((payload) => ({ payload, jobKey: getRefreshJobKey(payload.memberId) }));
+    await enqueueJobs(context, refreshMemberMealsJob, entries);
   },
 });
