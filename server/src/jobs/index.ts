@@ -14,6 +14,7 @@ import { deliverAnnouncementJob } from '../services/community/announcements.js';
 import { broadcastSessionNoticeJob, remindOfSessionsJob } from '../services/groupSessions/notices.js';
 import { seatWaitlistJob } from '../services/groupSessions/seating.js';
 import { extendSessionSeriesJob } from '../services/groupSessions/series.js';
+import { refreshInsightsJob } from '../services/insights/storedReports.js';
 import type { Job } from '../services/jobQueue.js';
 import { cleanUpMediaJob } from '../services/media/cleanup.js';
 import { deleteStoredFilesJob } from '../services/media/deletion.js';
@@ -62,6 +63,7 @@ export const generalJobs: Job[] = [
   extendSessionSeriesJob,
   notifyUnreadMessageJob,
   queueWeeklyDraftsJob,
+  refreshInsightsJob,
   refreshMemberMealsJob,
   refreshRecipeMealsJob,
   remindCheckInsJob,

@@ -1,8 +1,8 @@
-import { and, count, eq, gt, max, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../context.js';
 import type { Database } from '../db/database.js';
-import { definePreparedQuery } from '../db/queries.js';
+import { countWhere, definePreparedQuery } from '../db/queries.js';
 import { users } from '../db/schema/accounts.js';
 import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
 import { groupSessions } from '../db/schema/groupSessions.js';
@@ -215,6 +215,27 @@ export function countMembersByCoach({ db, clock }: Context) {
     .leftJoin(groupSessions, eq(groupSessions.cohortId, memberProfiles.cohortId))
     .where(eq(users.role, 'member'))
     .groupBy(sql`1, 2`);
+}
+
+/** Has no entry for a coach without members. `lapsedCount` excludes the members of `suspendedCount`. */
+export async function countMembersOfCoaches({ db, clock }: Context, coachIds: string[]) {
+  const status = selectMemberStatus(clock.now());
+  const rows = await db
+    .select({
+      coachId: memberProfiles.coachId,
+      activeCount: countWhere(eq(status, 'active')),
+      onboardingCount: countWhere(eq(status, 'onboarding')),
+      suspendedCount: countWhere(sql`${status} = 'lapsed' and ${storeAccess.suspension} is not null`),
+      lapsedCount: countWhere(sql`${status} = 'lapsed' and ${storeAccess.suspension} is null`),
+    })
+    .from(users)
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, users.id))
+    .crossJoinLateral(storeAccess)
+    .leftJoin(complimentaryGrants, eq(complimentaryGrants.userId, users.id))
+    .leftJoin(groupSessions, eq(groupSessions.cohortId, memberProfiles.cohortId))
+    .where(and(eq(users.role, 'member'), inArray(memberProfiles.coachId, coachIds)))
+    .groupBy(memberProfiles.coachId);
+  return new Map(rows.map(({ coachId, ...counts }) => [coachId, counts]));
 }
 
 /** The current date in the member's time zone. */

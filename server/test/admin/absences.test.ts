@@ -185,7 +185,7 @@ describe('during an absence', () => {
 
   test('removing the covering coach from the team cancels it and notifies the absent coach', async () => {
     const admin = await createStaff('admin');
-    const { version } = (await admin.api.get('/team')).body.staff.find(({ id }) => id === cover.id);
+    const { version } = (await admin.api.get(`/team/${cover.id}`)).body;
 
     await admin.api.put(`/team/${cover.id}/role`).send({ role: 'member', version }).expect(204);
 

@@ -1,7 +1,9 @@
 /** Requests of the admin that `getAdmin` returns. Each is based on the stored version, unless `fields` has one. */
 export function createAdminRequests(getAdmin) {
-  const getStaff = async ({ id }) =>
-    (await getAdmin().api.get('/team')).body.staff?.find((staff) => staff.id === id);
+  async function getStaff({ id }) {
+    const { ok, body } = await getAdmin().api.get(`/team/${id}`);
+    return ok ? body : undefined;
+  }
 
   async function changeRole(staff, role, fields = {}) {
     const version = (await getStaff(staff))?.version;

@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { subscriptions } from '../../src/db/schema/billing.js';
 import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
@@ -17,6 +19,41 @@ beforeEach(async () => {
 });
 
 const listAuditEvents = async () => (await admin.api.get('/program/audit-events')).body.items;
+
+describe('getTeam', () => {
+  const getTeam = async (query) => (await admin.api.get('/team').query(query).expect(200)).body;
+
+  test('a cursor continues in name order', async () => {
+    const { nextCursor } = await getTeam({ limit: 2 });
+
+    expect(await getTeam({ limit: 2, cursor: nextCursor })).toMatchObject({
+      staff: [{ id: newCoach.id }],
+      nextCursor: null,
+    });
+  });
+
+  test('search ignores case and accents', async () => {
+    const { id } = await createStaff('coach', { displayName: 'Lucía' });
+
+    expect((await getTeam({ search: 'LUCIA' })).staff).toMatchObject([{ id }]);
+  });
+});
+
+describe('getTeamMember', () => {
+  test('isLastAdmin is true for the only admin', async () => {
+    expect((await getStaff(admin)).isLastAdmin).toBe(true);
+  });
+
+  test('isLastAdmin is false with a second admin', async () => {
+    await createStaff('admin');
+
+    expect((await getStaff(admin)).isLastAdmin).toBe(false);
+  });
+
+  test("a member's id answers 404", async () => {
+    await admin.api.get(`/team/${(await createMember()).id}`).expect(404);
+  });
+});
 
 describe('changeRole', () => {
   test('applies to the next request', async () => {
@@ -195,6 +232,13 @@ describe("a coach's load", () => {
 
   test('counts members by status', async () => {
     expect(await getStaff(coach)).toMatchObject({ activeCount: 2, onboardingCount: 1, lapsedCount: 1 });
+  });
+
+  test.each(['paused', 'on_hold'])('counts a %s member as suspended, not lapsed', async (suspension) => {
+    const { id } = await createMember({ status: 'lapsed', coachId: coach.id });
+    await context.db.update(subscriptions).set({ suspension }).where(eq(subscriptions.userId, id));
+
+    expect(await getStaff(coach)).toMatchObject({ suspendedCount: 1, lapsedCount: 1 });
   });
 
   test('is transferred in full, including lapsed members', async () => {

@@ -1,21 +1,45 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type InfiniteData,
+} from '@tanstack/react-query';
 
-import { getTeam } from '../../api/generated';
+import { getTeamMember, type Team } from '../../api/generated';
 import {
   changeRoleMutation,
-  getTeamOptions,
+  getTeamInfiniteOptions,
+  getTeamMemberOptions,
   inviteStaffMutation,
   revokeInvitationMutation,
   transferMembersMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 
-export function useTeam() {
-  return useQuery(getTeamOptions());
+function mergeTeamPages({ pages }: InfiniteData<Team>) {
+  return {
+    staff: pages.flatMap(({ staff }) => staff),
+    invitations: pages[0]?.invitations ?? [],
+    isPaged: Boolean(pages[0]?.nextCursor),
+  };
 }
 
-/** Undefined when the user has left the team. */
+export function useTeam(search: string) {
+  return useInfiniteQuery({
+    ...getTeamInfiniteOptions({ query: { search } }),
+    initialPageParam: {},
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    placeholderData: keepPreviousData,
+    select: mergeTeamPages,
+  });
+}
+
+export function useTeamMember(staffId: string) {
+  return useQuery(getTeamMemberOptions({ path: { staffId } }));
+}
+
 export async function fetchTeamMember(staffId: string) {
-  return (await getTeam({ throwOnError: true })).data.staff.find(({ id }) => id === staffId);
+  return (await getTeamMember({ path: { staffId }, throwOnError: true })).data;
 }
 
 export function useInviteStaff() {

@@ -16,7 +16,7 @@ import { client } from '../../api/generated/client.gen';
 import { useServices } from '../../services/services';
 import { usePagedQuery } from '../usePagedQuery';
 
-/** The figures change slowly and are costly to count, so the screens share one response. */
+/** A refetch can make the server recalculate every report, so the screens share one response. */
 const STALE_TIME_MS = 5 * 60_000;
 
 export type MemberGroup = ExportInsightMembersData['query'];

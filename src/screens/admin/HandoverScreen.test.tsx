@@ -8,6 +8,7 @@ import { HandoverScreen } from './HandoverScreen';
 const noLoad = {
   activeCount: 0,
   onboardingCount: 0,
+  suspendedCount: 0,
   lapsedCount: 0,
   upcomingCohortCount: 0,
   weeklySessionCount: 0,
@@ -19,12 +20,16 @@ const rosa = {
   displayName: 'Rosa',
   role: 'lead',
   version: 'v1',
-  lapsedCount: 2,
+  suspendedCount: 1,
+  lapsedCount: 1,
   upcomingCohortCount: 1,
   weeklySessionCount: 1,
 };
 
-const mockTeam = (staff) => mockApi('get', '/team', { staff: [avery, staff], invitations: [] });
+function mockTeam(staff) {
+  mockApi('get', '/team', { staff: [avery, staff], nextCursor: null, invitations: [] });
+  mockApi('get', '/team/rosa', staff);
+}
 
 async function renderHandover(role?, staff = rosa) {
   mockTeam(staff);
@@ -39,7 +44,7 @@ async function renderHandover(role?, staff = rosa) {
   return { user, chooseAvery };
 }
 
-test('counts lapsed members among those to hand over', async () => {
+test('counts suspended and lapsed members among those to hand over', async () => {
   await renderHandover('member');
 
   expect(await screen.findByText('2 members and 1 upcoming cohort')).toBeOnTheScreen();

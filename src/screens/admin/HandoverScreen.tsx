@@ -1,5 +1,4 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { useState } from 'react';
 
 import type { Role, TeamMember } from '../../api/generated';
 import {
@@ -8,41 +7,30 @@ import {
   Button,
   EmptyState,
   ErrorBanner,
-  QueryView,
   Screen,
   ScreenIntro,
   SectionHeader,
   showToast,
-  SkeletonCards,
 } from '../../components';
-import { useTeam, useTransferMembers } from '../../hooks/admin/useTeam';
+import { useTeamMember, useTransferMembers } from '../../hooks/admin/useTeam';
 import { getFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
-import { countLoad, getHandoverNeeds, REMOVAL_NOTICE } from './roles';
+import { countAssignedMembers, getHandoverNeeds, REMOVAL_NOTICE } from './roles';
 import { StaffChoices } from './StaffChoices';
+import { TeamMemberFallback } from './TeamMemberFallback';
 import { useRoleChange } from './useRoleChange';
+import { useStaffChoice } from './useTeamSearch';
 
 /** With `role`, the hand-over and the role change are one request. */
 export function HandoverScreen({ route }: StaticScreenProps<{ staffId: string; role?: Role }>) {
   const { staffId, role } = route.params;
-  const query = useTeam();
-  const team = query.data?.staff ?? [];
-  const staff = team.find(({ id }) => id === staffId);
-
-  if (staff)
-    return <HandoverForm staff={staff} role={role} colleagues={team.filter(({ id }) => id !== staffId)} />;
-  return (
-    <Screen>
-      <QueryView query={query} skeleton={<SkeletonCards heights={[90, 70, 70]} />}>
-        {() => <EmptyState icon="person-remove" tone="muted" title="She is no longer on the team" />}
-      </QueryView>
-    </Screen>
-  );
+  const query = useTeamMember(staffId);
+  return query.data ? <HandoverForm staff={query.data} role={role} /> : <TeamMemberFallback query={query} />;
 }
 
 /** `8 members and 1 upcoming cohort`. */
 function describeCoaching(staff: TeamMember): string {
-  const memberCount = countLoad(staff) + staff.lapsedCount;
+  const memberCount = countAssignedMembers(staff);
   return [
     memberCount > 0 && formatCount(memberCount, 'member'),
     staff.upcomingCohortCount > 0 && formatCount(staff.upcomingCohortCount, 'upcoming cohort'),
@@ -72,19 +60,17 @@ function getHandoverLabels({ displayName }: TeamMember, role: Role | undefined) 
 interface HandoverFormProps {
   staff: TeamMember;
   role: Role | undefined;
-  colleagues: TeamMember[];
 }
 
-function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
+function HandoverForm({ staff, role }: HandoverFormProps) {
   const navigation = useNavigation();
   const roleChange = useRoleChange(staff);
   const transfer = useTransferMembers();
-  const [coachId, setCoachId] = useState<string>();
-  const [hostId, setHostId] = useState<string>();
+  const coachChoice = useStaffChoice(staff.id);
+  const hostChoice = useStaffChoice(staff.id);
   const { needsCoach, needsHost, needsHandover } = getHandoverNeeds(staff, role);
   const { title, buttonLabel, toast } = getHandoverLabels(staff, role);
-  const findColleagueId = (staffId: string | undefined) => colleagues.find(({ id }) => id === staffId)?.id;
-  const handover = { coachId: findColleagueId(coachId), hostId: findColleagueId(hostId) };
+  const handover = { coachId: coachChoice.selected?.id, hostId: hostChoice.selected?.id };
   const isCoachMissing = needsCoach && !handover.coachId;
   const isHostMissing = needsHost && !handover.hostId;
   const hasSuccessor = Boolean(handover.coachId ?? handover.hostId);
@@ -115,7 +101,7 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
       </Screen>
     );
   }
-  if (colleagues.length === 0) {
+  if (coachChoice.hasNoColleague) {
     return (
       <Screen>
         <EmptyState icon="person-add" title="No one else is on the team" message="Invite a coach first." />
@@ -150,12 +136,7 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
           <AppText variant="caption" tone="muted">
             Messages and waiting reviews move too.
           </AppText>
-          <StaffChoices
-            label="New coach"
-            candidates={colleagues}
-            selectedId={coachId}
-            onSelect={setCoachId}
-          />
+          <StaffChoices label="New coach" choice={coachChoice} />
         </>
       )}
       {needsHost && (
@@ -164,7 +145,7 @@ function HandoverForm({ staff, role, colleagues }: HandoverFormProps) {
           <AppText variant="caption" tone="muted">
             Times and meeting links stay the same.
           </AppText>
-          <StaffChoices label="New host" candidates={colleagues} selectedId={hostId} onSelect={setHostId} />
+          <StaffChoices label="New host" choice={hostChoice} />
         </>
       )}
     </Screen>

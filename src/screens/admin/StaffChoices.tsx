@@ -1,26 +1,23 @@
-import type { TeamMember } from '../../api/generated';
 import { ChoiceCard, Stack } from '../../components';
 import { describeTeamMember } from './roles';
+import { TeamSearchFrame } from './TeamSearchFrame';
+import type { StaffChoice } from './useTeamSearch';
 
-interface StaffChoicesProps {
-  label: string;
-  candidates: TeamMember[];
-  selectedId: string | undefined;
-  onSelect: (staffId: string) => void;
-}
-
-export function StaffChoices({ label, candidates, selectedId, onSelect }: StaffChoicesProps) {
+export function StaffChoices({ label, choice }: { label: string; choice: StaffChoice }) {
+  const { teamSearch, candidates, selected, setSelectedId } = choice;
   return (
-    <Stack role="radiogroup" aria-label={label} gap="sm">
-      {candidates.map((staff) => (
-        <ChoiceCard
-          key={staff.id}
-          title={staff.displayName}
-          description={describeTeamMember(staff)}
-          isSelected={staff.id === selectedId}
-          onPress={() => onSelect(staff.id)}
-        />
-      ))}
-    </Stack>
+    <TeamSearchFrame teamSearch={teamSearch} listedCount={candidates.length}>
+      <Stack role="radiogroup" aria-label={label} gap="sm">
+        {candidates.map((staff) => (
+          <ChoiceCard
+            key={staff.id}
+            title={staff.displayName}
+            description={describeTeamMember(staff)}
+            isSelected={staff.id === selected?.id}
+            onPress={() => setSelectedId(staff.id)}
+          />
+        ))}
+      </Stack>
+    </TeamSearchFrame>
   );
 }

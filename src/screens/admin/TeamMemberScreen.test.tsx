@@ -8,6 +8,7 @@ import { TeamMemberScreen } from './TeamMemberScreen';
 const noLoad = {
   activeCount: 0,
   onboardingCount: 0,
+  suspendedCount: 0,
   lapsedCount: 0,
   upcomingCohortCount: 0,
   weeklySessionCount: 0,
@@ -23,7 +24,9 @@ const dana = {
 };
 
 function renderTeamMember(staffId) {
-  mockApi('get', '/team', { staff: [avery, dana], invitations: [] });
+  mockApi('get', '/team/avery', { ...avery, isLastAdmin: true });
+  mockApi('get', '/team/dana', { ...dana, suspendedCount: 2 });
+  mockApi('get', '/team/imani', () => createProblemResponse(404, 'not_found'));
   mockApi('get', '/memberships', { items: [], nextCursor: null });
   return renderWithProviders(<TeamMemberScreen route={{ params: { staffId } }} />, {
     account: createStaff({ role: 'admin' }),
@@ -37,11 +40,17 @@ test('explains why the last admin cannot be demoted', async () => {
   expect(screen.queryByRole('button', { name: /^(Role|Remove from the team)/ })).toBeNull();
 });
 
+test('shows suspendedCount in its own tile', async () => {
+  await renderTeamMember('dana');
+
+  expect(await screen.findByText('paused or on hold')).toBeOnTheScreen();
+});
+
 async function submitStaleRoleChange() {
   const { user } = await renderTeamMember('dana');
   await user.press(await screen.findByRole('button', { name: /^Role/ }));
   await user.press(screen.getByRole('radio', { name: /Program lead/ }));
-  mockApi('get', '/team', { staff: [avery, { ...dana, role: 'admin', version: 'v2' }], invitations: [] });
+  mockApi('get', '/team/dana', { ...dana, role: 'admin', version: 'v2' });
   mockApi('put', '/team/dana/role', () => createProblemResponse(409, 'edit_conflict'));
   await user.press(screen.getByRole('button', { name: 'Change role' }));
   return { user };

@@ -1,44 +1,24 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 
-import {
-  Chip,
-  EmptyState,
-  ListScreen,
-  QueryView,
-  Row,
-  Screen,
-  SectionHeader,
-  SkeletonCards,
-  SkeletonRows,
-  StatTile,
-} from '../../components';
+import { Chip, EmptyState, ListScreen, Row, SectionHeader, SkeletonRows, StatTile } from '../../components';
 import { useMemberships } from '../../hooks/admin/useMemberships';
-import { useTeam } from '../../hooks/admin/useTeam';
+import { useTeamMember } from '../../hooks/admin/useTeam';
 import { MembershipRow } from './MembershipRow';
 import { PersonHeader } from './PersonHeader';
 import { ROLE_LABELS } from './roles';
 import { TeamMemberActions } from './TeamMemberActions';
+import { TeamMemberFallback } from './TeamMemberFallback';
 
 export function TeamMemberScreen({ route }: StaticScreenProps<{ staffId: string }>) {
   const { staffId } = route.params;
-  const teamQuery = useTeam();
+  const staffQuery = useTeamMember(staffId);
   const membersQuery = useMemberships({ coachId: staffId });
-  const staff = teamQuery.data?.staff.find(({ id }) => id === staffId);
+  const staff = staffQuery.data;
 
-  const adminCount = teamQuery.data?.staff.filter(({ role }) => role === 'admin').length;
-
-  if (!staff) {
-    return (
-      <Screen>
-        <QueryView query={teamQuery} skeleton={<SkeletonCards heights={[72, 70, 130]} />}>
-          {() => <EmptyState icon="person-remove" tone="muted" title="She is no longer on the team" />}
-        </QueryView>
-      </Screen>
-    );
-  }
+  if (!staff) return <TeamMemberFallback query={staffQuery} />;
   return (
     <ListScreen
-      query={{ ...membersQuery, refetch: () => Promise.all([teamQuery.refetch(), membersQuery.refetch()]) }}
+      query={{ ...membersQuery, refetch: () => Promise.all([staffQuery.refetch(), membersQuery.refetch()]) }}
       items={membersQuery.data}
       variant="rows"
       keyExtractor={({ id }) => id}
@@ -57,9 +37,12 @@ export function TeamMemberScreen({ route }: StaticScreenProps<{ staffId: string 
           <Row align="stretch">
             <StatTile value={staff.activeCount} label="active" tone="primary" />
             <StatTile value={staff.onboardingCount} label="onboarding" tone="blue" />
+            {staff.suspendedCount > 0 && (
+              <StatTile value={staff.suspendedCount} label="paused or on hold" tone="amber" />
+            )}
             <StatTile value={staff.lapsedCount} label="lapsed" tone="muted" />
           </Row>
-          <TeamMemberActions staff={staff} isLastAdmin={staff.role === 'admin' && adminCount === 1} />
+          <TeamMemberActions staff={staff} isLastAdmin={staff.isLastAdmin} />
           {membersQuery.data?.length !== 0 && <SectionHeader title="Her members" />}
         </>
       }

@@ -35,13 +35,16 @@ export const ROLE_CHOICES: Choice<StaffRole>[] = [
 export const REMOVAL_NOTICE =
   'Her account loses all team access at once. To come back she needs a new invitation.';
 
-/** Excludes lapsed members. */
+/** Excludes the members without access. */
 export const countLoad = ({ activeCount, onboardingCount }: TeamMember) => activeCount + onboardingCount;
+
+/** The members that a hand-over moves. */
+export const countAssignedMembers = (staff: TeamMember) =>
+  countLoad(staff) + staff.suspendedCount + staff.lapsedCount;
 
 /** What `staff` must hand over before taking `role`. Without a `role`, everything that can be handed over. */
 export function getHandoverNeeds(staff: TeamMember, role: Role = 'member') {
-  const needsCoach =
-    role === 'member' && countLoad(staff) + staff.lapsedCount + staff.upcomingCohortCount > 0;
+  const needsCoach = role === 'member' && countAssignedMembers(staff) + staff.upcomingCohortCount > 0;
   const needsHost = (role === 'member' || role === 'coach') && staff.weeklySessionCount > 0;
   return { needsCoach, needsHost, needsHandover: needsCoach || needsHost };
 }

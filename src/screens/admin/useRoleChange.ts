@@ -6,10 +6,10 @@ import { ROLE_LABELS } from './roles';
 /** Changes the role that `staff` had when the caller mounted. A change made since then is a conflict. */
 export function useRoleChange(staff: TeamMember) {
   const { mutate, isPending, error } = useChangeRole();
-  const { base, changes, handleSaveError } = useEditConflict<TeamMember | undefined>({
+  const { base, changes, handleSaveError } = useEditConflict<TeamMember>({
     record: staff,
     fetchLatest: () => fetchTeamMember(staff.id),
-    describeFields: (record) => ({ Role: record ? ROLE_LABELS[record.role] : '' }),
+    describeFields: (record) => ({ Role: ROLE_LABELS[record.role] }),
   });
 
   function changeRole(change: { role: Role; handover?: Handover }, onSuccess: () => void) {

@@ -18,6 +18,7 @@ import {
 import { useInsights } from '../../hooks/insights/useInsights';
 import { LIMITS } from '../../utils/limits';
 import { formatCount, formatNumber, formatSignedNumber } from '../../utils/numbers';
+import { CalculatedAt } from './CalculatedAt';
 import { describeReplyTime, formatRevenue, getCoachName, getReplyTone } from './formats';
 import { RetentionChart } from './RetentionChart';
 import { ShareBar } from './ShareBar';
@@ -91,6 +92,7 @@ function Overview(insights: Insights) {
   const { members, retention, replies } = insights;
   return (
     <>
+      <CalculatedAt calculatedAt={insights.calculatedAt} />
       <Row align="stretch">
         <StatTile
           value={formatNumber(members.payingCount)}

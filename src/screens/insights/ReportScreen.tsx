@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { InsightReport } from '../../api/generated';
 import { AppText, Card, QueryView, Screen, SectionHeader, SkeletonCards } from '../../components';
+import { CalculatedAt } from './CalculatedAt';
 import { ExportButton } from './ExportButton';
 
 interface ReportScreenProps<Data> {
@@ -14,7 +15,12 @@ interface ReportScreenProps<Data> {
 }
 
 /** The frame of one report: its figures, its method and its export. */
-export function ReportScreen<Data>({ query, report, method, children }: ReportScreenProps<Data>) {
+export function ReportScreen<Data extends { calculatedAt: string }>({
+  query,
+  report,
+  method,
+  children,
+}: ReportScreenProps<Data>) {
   return (
     <Screen onRefresh={query.refetch}>
       <QueryView query={query} skeleton={<SkeletonCards heights={[220, 140]} />}>
@@ -28,6 +34,7 @@ export function ReportScreen<Data>({ query, report, method, children }: ReportSc
                   {paragraph}
                 </AppText>
               ))}
+              <CalculatedAt calculatedAt={data.calculatedAt} />
             </Card>
             <ExportButton csvExport={{ url: '/insights/export', query: { report }, fileName: report }} />
           </>

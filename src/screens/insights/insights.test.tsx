@@ -10,6 +10,7 @@ import { RepliesReportScreen } from './RepliesReportScreen';
 import { RevenueReportScreen } from './RevenueReportScreen';
 
 const EMPTY_INSIGHTS = {
+  calculatedAt: new Date(2026, 11, 20, 9, 23).toISOString(),
   month: '2027-01',
   members: { payingCount: 0, newCount: 0, trialCount: 0, notRenewingCount: 0, paymentDueCount: 0 },
   revenue: { currencies: [], unpricedMonths: [] },
@@ -53,6 +54,12 @@ test('the overview lists each currency separately', async () => {
   expect(await screen.findByText('$426 · €105')).toBeOnTheScreen();
 });
 
+test('the overview shows calculatedAt', async () => {
+  await renderForLead(<InsightsSegment />);
+
+  expect(await screen.findByText('Last updated: Dec 20, 2026 at 9:23 AM')).toBeOnTheScreen();
+});
+
 test('a tile opens the members behind it', async () => {
   const { user, onNavigate } = await renderForLead(<InsightsSegment />);
 
@@ -73,7 +80,12 @@ test('the content report lists the ranking from its own request', async () => {
     finishedPercent: 83,
     logCount: 5,
   };
-  mockApi('get', '/insights/content', { mostFinished: [item], leastFinished: [], mostLogged: [] });
+  mockApi('get', '/insights/content', {
+    calculatedAt: EMPTY_INSIGHTS.calculatedAt,
+    mostFinished: [item],
+    leastFinished: [],
+    mostLogged: [],
+  });
   await renderForLead(<ContentReportScreen />);
 
   expect(await screen.findByText('Finished 5 of 6 times')).toBeOnTheScreen();

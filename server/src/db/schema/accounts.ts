@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  type ExtraConfigColumn,
   index,
   pgEnum,
   pgTable,
@@ -52,6 +53,12 @@ export const createOwnerIdColumn = () =>
 
 /** References the user who acted on the row. Deleting the user sets it to null. */
 export const createAuthorIdColumn = () => uuid().references(() => users.id, { onDelete: 'set null' });
+
+/** Without it, deleting any user scans the table of `column`, which comes from `createAuthorIdColumn`. */
+export const createAuthorIndex = (column: ExtraConfigColumn) =>
+  index()
+    .on(column)
+    .where(sql`${column} is not null`);
 
 export const sessions = pgTable(
   'sessions',

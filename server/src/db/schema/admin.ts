@@ -1,7 +1,7 @@
 import { boolean, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
 import type { StaffRole } from '../../domain/enums.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
-import { createAuthorIdColumn, createOwnerIdColumn, roleEnum } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex, createOwnerIdColumn, roleEnum } from './accounts.js';
 
 export const auditEventTypeEnum = pgEnum('audit_event_type', [
   'staff_joined',
@@ -38,5 +38,11 @@ export const auditEvents = pgTable(
     coachId: createAuthorIdColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index().on(table.createdAt, table.id), index().on(table.subjectId)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.subjectId),
+    createAuthorIndex(table.actorId),
+    createAuthorIndex(table.previousCoachId),
+    createAuthorIndex(table.coachId),
+  ],
 );

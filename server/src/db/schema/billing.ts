@@ -20,7 +20,7 @@ import {
 import { SUBSCRIPTION_EVENT_TYPES } from '../../domain/billing/subscriptionEvents.js';
 import { SUBSCRIPTION_STATES } from '../../domain/enums.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
-import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex, createOwnerIdColumn } from './accounts.js';
 
 export const productIdEnum = pgEnum('product_id', PRODUCT_IDS);
 export const paymentStateEnum = pgEnum('payment_state', PAYMENT_STATES);
@@ -132,5 +132,5 @@ export const subscriptionEvents = pgTable(
     actorId: createAuthorIdColumn(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index().on(table.userId, table.sequence)],
+  (table) => [index().on(table.userId, table.sequence), createAuthorIndex(table.actorId)],
 );

@@ -14,7 +14,7 @@ import {
 import type { WeekFigures } from '../../domain/coaching/checkIns.js';
 import type { TargetValues } from '../../domain/nutrition/macroTargets.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
-import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex, createOwnerIdColumn } from './accounts.js';
 
 export const checkIns = pgTable(
   'check_ins',
@@ -41,6 +41,7 @@ export const checkIns = pgTable(
   (table) => [
     unique().on(table.memberId, table.date),
     index().on(table.memberId, table.submittedAt, table.id),
+    createAuthorIndex(table.repliedBy),
     index('check_ins_waiting_index').on(table.memberId, table.submittedAt).where(isNull(table.repliedAt)),
     check(
       'rating_range',
@@ -81,5 +82,5 @@ export const staffNotes = pgTable(
     body: text().notNull(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index().on(table.memberId, table.createdAt, table.id)],
+  (table) => [index().on(table.memberId, table.createdAt, table.id), createAuthorIndex(table.authorId)],
 );

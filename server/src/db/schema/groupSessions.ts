@@ -3,7 +3,7 @@ import { check, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzl
 import { SESSION_KINDS } from '../../domain/enums.js';
 import type { SessionFieldName } from '../../domain/groupSessions/sessionSeries.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
-import { createAuthorIdColumn } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex } from './accounts.js';
 import { createMediaIdColumn } from './media.js';
 import { onboardingCohorts } from './members.js';
 
@@ -50,7 +50,14 @@ export const groupSessions = pgTable(
   },
   (table) => [
     index().on(table.startsAt, table.id),
+    index('group_sessions_weekly_index')
+      .on(table.startsAt, table.id)
+      .where(sql`${table.kind} = 'weekly'`),
     index().on(table.seriesId, table.seriesDate),
+    createAuthorIndex(table.hostId),
+    index()
+      .on(table.recordingId)
+      .where(sql`${table.recordingId} is not null`),
     check('cohort_matches_kind', sql`(${table.kind} = 'onboarding') = (${table.cohortId} is not null)`),
   ],
 );

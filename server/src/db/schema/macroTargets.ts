@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { boolean, check, date, integer, pgTable, unique } from 'drizzle-orm/pg-core';
 import { createIdColumn } from '../columns.js';
-import { createAuthorIdColumn, createOwnerIdColumn } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex, createOwnerIdColumn } from './accounts.js';
 
 export const macroTargets = pgTable(
   'macro_targets',
@@ -18,6 +18,7 @@ export const macroTargets = pgTable(
   },
   (table) => [
     unique().on(table.memberId, table.effectiveFrom),
+    createAuthorIndex(table.setBy),
     check('minimum_kcal', sql`${table.kcal} >= 1200`),
   ],
 );

@@ -22,7 +22,7 @@ import {
   SUBMISSION_STATUSES,
 } from '../../domain/media/media.js';
 import { createTimestampColumn } from '../columns.js';
-import { createAuthorIdColumn, createOwnerIdColumn, users } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex, createOwnerIdColumn, users } from './accounts.js';
 
 export const mediaKindEnum = pgEnum('media_kind', MEDIA_KINDS);
 export const mediaStatusEnum = pgEnum('media_status', MEDIA_STATUSES);
@@ -110,5 +110,5 @@ export const feedback = pgTable(
     atSeconds: doublePrecision(),
     createdAt: createTimestampColumn().notNull(),
   },
-  (table) => [index().on(table.submissionId)],
+  (table) => [index().on(table.submissionId), createAuthorIndex(table.coachId)],
 );

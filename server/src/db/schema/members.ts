@@ -13,7 +13,7 @@ import {
 import { type ActivityLevel, EXCLUSION_TAGS, EXPERIENCE_LEVELS, GOALS } from '../../domain/enums.js';
 import { LIFE_STAGES } from '../../domain/lifeStage.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
-import { createAuthorIdColumn, createOwnerIdColumn, users } from './accounts.js';
+import { createAuthorIdColumn, createAuthorIndex, createOwnerIdColumn, users } from './accounts.js';
 
 export const goalEnum = pgEnum('goal', GOALS);
 export const experienceLevelEnum = pgEnum('experience_level', EXPERIENCE_LEVELS);
@@ -24,7 +24,10 @@ export const exclusionTagEnum = pgEnum('exclusion_tag', EXCLUSION_TAGS);
 export const onboardingCohorts = pgTable(
   'onboarding_cohorts',
   { id: createIdColumn(), coachId: createAuthorIdColumn(), capacity: integer().notNull() },
-  (table) => [check('capacity_range', sql`${table.capacity} between 1 and 8`)],
+  (table) => [
+    createAuthorIndex(table.coachId),
+    check('capacity_range', sql`${table.capacity} between 1 and 8`),
+  ],
 );
 
 export const memberProfiles = pgTable(

@@ -59,7 +59,7 @@ export const messages = pgTable(
   (table) => [
     index().on(table.memberId, table.sentAt, table.id),
     index('messages_unread_index').on(table.memberId).where(isNull(table.readAt)),
-    index().on(table.senderId),
+    index().on(table.senderId, table.askedAt),
     index()
       .on(table.askedAt)
       .where(sql`${table.askedAt} is not null`),

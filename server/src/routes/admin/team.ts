@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { roleSchema } from '../../schemas/accounts/accounts.js';
-import { handoverSchema, teamSchema } from '../../schemas/admin/admin.js';
-import { idSchema, versionInputSchema } from '../../schemas/common.js';
+import { handoverSchema, teamMemberDetailSchema, teamSchema } from '../../schemas/admin/admin.js';
+import { createTextSchema, idSchema, pageQuerySchema, versionInputSchema } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { handOverResponsibilities } from '../../services/admin/handover.js';
 import { listInvitations } from '../../services/admin/invitations.js';
 import { changeRole } from '../../services/admin/roles.js';
-import { listStaffWithLoad } from '../../services/admin/team.js';
+import { getTeamMember, listStaffWithLoad } from '../../services/admin/team.js';
 import { defineRoute } from '../defineRoute.js';
 
 const staffParamsSchema = z.object({ staffId: idSchema });
@@ -14,15 +14,29 @@ const staffParamsSchema = z.object({ staffId: idSchema });
 export const teamRoutes = [
   defineRoute({
     operationId: 'getTeam',
-    summary: "List staff with each one's member load, and open invitations",
+    summary: "List a page of the staff by name, with each one's member load, and all open invitations",
     method: 'get',
     path: '/team',
     access: ACCESS.admin,
+    query: pageQuerySchema.extend({
+      cursor: idSchema.optional(),
+      search: createTextSchema(0, 254).optional(),
+    }),
     response: teamSchema,
-    handle: async ({ context }) => ({
-      staff: await listStaffWithLoad(context),
+    handle: async ({ context, query }) => ({
+      ...(await listStaffWithLoad(context, query)),
       invitations: await listInvitations(context),
     }),
+  }),
+  defineRoute({
+    operationId: 'getTeamMember',
+    summary: 'Get a staff user with the member load',
+    method: 'get',
+    path: '/team/{staffId}',
+    access: ACCESS.admin,
+    params: staffParamsSchema,
+    response: teamMemberDetailSchema,
+    handle: ({ context, params }) => getTeamMember(context, params.staffId),
   }),
   defineRoute({
     operationId: 'changeRole',

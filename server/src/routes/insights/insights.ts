@@ -1,6 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import { z } from 'zod';
 import { toPage } from '../../db/pagination.js';
+import { rankContent } from '../../domain/insights/contentRanking.js';
 import { createPageSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   contentRankingSchema,
@@ -10,10 +11,9 @@ import {
   memberGroupQuerySchema,
 } from '../../schemas/insights/insights.js';
 import { ACCESS } from '../../services/access.js';
-import { getContentRanking } from '../../services/insights/content.js';
 import { formatReportCsv, generateGroupCsv } from '../../services/insights/exports.js';
-import { getInsights } from '../../services/insights/insights.js';
 import { listGroupMembers } from '../../services/insights/memberGroups.js';
+import { getContentCompletion, getInsights } from '../../services/insights/storedReports.js';
 import { defineRoute } from '../defineRoute.js';
 
 const CSV_RESPONSE = {
@@ -30,7 +30,7 @@ export const insightRoutes = [
     path: '/insights',
     access: ACCESS.lead,
     response: insightsSchema,
-    handle: ({ context, actor }) => getInsights(context, actor),
+    handle: ({ context, actor }) => getInsights(context, actor.timezone),
   }),
   defineRoute({
     operationId: 'getContentRanking',
@@ -39,7 +39,10 @@ export const insightRoutes = [
     path: '/insights/content',
     access: ACCESS.lead,
     response: contentRankingSchema,
-    handle: ({ context }) => getContentRanking(context),
+    async handle({ context }) {
+      const { items, calculatedAt } = await getContentCompletion(context);
+      return { ...rankContent(items), calculatedAt };
+    },
   }),
   defineRoute({
     operationId: 'exportInsightReport',

@@ -20,12 +20,17 @@ const teamMemberSchema = z
     role: roleSchema,
     activeCount: z.int(),
     onboardingCount: z.int(),
-    lapsedCount: z.int(),
+    suspendedCount: z.int().meta({ description: 'Members without access whose plan is paused or on hold.' }),
+    lapsedCount: z.int().meta({ description: 'The other members whose access has ended.' }),
     upcomingCohortCount: z.int(),
     weeklySessionCount: z.int().meta({ description: 'A series counts once.' }),
     version: versionSchema,
   })
   .meta({ id: 'TeamMember', description: 'A staff user, with counts of what a hand-over would move.' });
+
+export const teamMemberDetailSchema = z
+  .object({ ...teamMemberSchema.shape, isLastAdmin: z.boolean() })
+  .meta({ id: 'TeamMemberDetail' });
 
 export const handoverSchema = z
   .object({
@@ -49,7 +54,11 @@ const invitationSchema = z
   .meta({ id: 'StaffInvitation' });
 
 export const teamSchema = z
-  .object({ staff: z.array(teamMemberSchema), invitations: z.array(invitationSchema) })
+  .object({
+    staff: z.array(teamMemberSchema),
+    nextCursor: z.string().nullable(),
+    invitations: z.array(invitationSchema),
+  })
   .meta({ id: 'Team' });
 
 export const membershipSchema = z

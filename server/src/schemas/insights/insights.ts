@@ -8,6 +8,11 @@ const funnelStepSchema = z.enum(FUNNEL_STEPS).meta({ id: 'FunnelStep' });
 
 export const insightReportSchema = z.enum(INSIGHT_REPORTS).meta({ id: 'InsightReport' });
 
+const calculatedAtSchema = timestampSchema.meta({
+  description:
+    'A request for figures older than a minute queues a refresh, which emits the topic `insights`.',
+});
+
 const revenueFields = { memberCount: z.int(), monthlyMicros: z.int() };
 
 const retentionPointSchema = z
@@ -39,7 +44,8 @@ const contentCompletionSchema = z
 
 export const insightsSchema = z
   .object({
-    month: monthSchema.meta({ description: "The current month in the caller's time zone." }),
+    calculatedAt: calculatedAtSchema,
+    month: monthSchema.meta({ description: "The month of `calculatedAt` in the caller's time zone." }),
     members: z.object({
       payingCount: z.int(),
       newCount: z.int(),
@@ -77,6 +83,7 @@ export const insightsSchema = z
 
 export const contentRankingSchema = z
   .object({
+    calculatedAt: calculatedAtSchema,
     mostFinished: z.array(contentCompletionSchema),
     leastFinished: z.array(contentCompletionSchema),
     mostLogged: z.array(contentCompletionSchema),

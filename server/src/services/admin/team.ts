@@ -1,29 +1,61 @@
+import { and, eq, ne, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
-import type { MemberStatus } from '../../domain/enums.js';
-import { listUpcomingCohorts } from '../groupSessions/cohorts.js';
+import { users } from '../../db/schema/accounts.js';
+import { createNameMatcher } from '../../domain/nameSearch.js';
+import { Problem } from '../../problems/index.js';
+import { countUpcomingCohortsByHost } from '../groupSessions/cohorts.js';
 import { countWeeklySessionsByHost } from '../groupSessions/hosting.js';
-import { countMembersByCoach } from '../members.js';
+import { countMembersOfCoaches } from '../members.js';
 import { listStaff } from '../team/staff.js';
 import { calculateVersion } from '../versions.js';
 
-export async function listStaffWithLoad(context: Context) {
-  const [team, memberCounts, cohorts, weeklySessionCounts] = await Promise.all([
-    listStaff(context),
-    countMembersByCoach(context),
-    listUpcomingCohorts(context),
+type Staff = Awaited<ReturnType<typeof listStaff>>[number];
+
+interface TeamRequest {
+  /** Matches parts of a name and an email address. */
+  search?: string;
+  /** The id of the last staff user of the previous page. */
+  cursor?: string;
+  limit: number;
+}
+
+const NO_MEMBERS = { activeCount: 0, onboardingCount: 0, suspendedCount: 0, lapsedCount: 0 };
+
+async function attachLoads(context: Context, team: Staff[]) {
+  const staffIds = team.map(({ id }) => id);
+  const [memberCounts, cohortCounts, weeklySessionCounts] = await Promise.all([
+    countMembersOfCoaches(context, staffIds),
+    countUpcomingCohortsByHost(context, staffIds),
     countWeeklySessionsByHost(context),
   ]);
-  return team.map((staff) => {
-    const counts = memberCounts.filter(({ coachId }) => coachId === staff.id);
-    const getCount = (status: MemberStatus) => counts.find((row) => row.status === status)?.memberCount ?? 0;
-    return {
-      ...staff,
-      version: calculateVersion({ role: staff.role }),
-      activeCount: getCount('active'),
-      onboardingCount: getCount('onboarding'),
-      lapsedCount: getCount('lapsed'),
-      upcomingCohortCount: cohorts.filter(({ coachId }) => coachId === staff.id).length,
-      weeklySessionCount: weeklySessionCounts.get(staff.id) ?? 0,
-    };
-  });
+  return team.map((staff) => ({
+    ...staff,
+    ...(memberCounts.get(staff.id) ?? NO_MEMBERS),
+    version: calculateVersion({ role: staff.role }),
+    upcomingCohortCount: cohortCounts.get(staff.id) ?? 0,
+    weeklySessionCount: weeklySessionCounts.get(staff.id) ?? 0,
+  }));
+}
+
+function isListedAfter({ db }: Context, staffId: string) {
+  const last = alias(users, 'last_user');
+  const lastKey = db.select({ name: last.displayName, id: last.id }).from(last).where(eq(last.id, staffId));
+  return sql`(${users.displayName}, ${users.id}) > ${lastKey}`;
+}
+
+/** A page in name order. Only the members of that page's staff are counted. */
+export async function listStaffWithLoad(context: Context, { search = '', cursor, limit }: TeamRequest) {
+  const isMatch = createNameMatcher(search);
+  const candidates = await listStaff(context, cursor ? isListedAfter(context, cursor) : undefined);
+  const matches = candidates.filter(({ displayName, email }) => isMatch(`${displayName} ${email}`));
+  const staff = await attachLoads(context, matches.slice(0, limit));
+  return { staff, nextCursor: matches.length > limit ? (staff.at(-1)?.id ?? null) : null };
+}
+
+export async function getTeamMember(context: Context, staffId: string) {
+  const [staff] = await attachLoads(context, await listStaff(context, eq(users.id, staffId)));
+  if (!staff) throw new Problem('not_found', `staff user ${staffId} does not exist`);
+  const otherAdminCount = await context.db.$count(users, and(eq(users.role, 'admin'), ne(users.id, staffId)));
+  return { ...staff, isLastAdmin: staff.role === 'admin' && otherAdminCount === 0 };
 }

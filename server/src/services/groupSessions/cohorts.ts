@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
@@ -72,6 +72,17 @@ export function listUpcomingCohorts(context: Context, coachId?: string): Promise
       coachId ? eq(onboardingCohorts.coachId, coachId) : undefined,
     ),
   );
+}
+
+/** Has no entry for a host without an upcoming cohort. */
+export async function countUpcomingCohortsByHost({ db, clock }: Context, hostIds: string[]) {
+  const rows = await db
+    .select({ hostId: onboardingCohorts.coachId, cohortCount: count() })
+    .from(onboardingCohorts)
+    .innerJoin(groupSessions, eq(groupSessions.cohortId, onboardingCohorts.id))
+    .where(and(gt(groupSessions.startsAt, clock.now()), inArray(onboardingCohorts.coachId, hostIds)))
+    .groupBy(onboardingCohorts.coachId);
+  return new Map(rows.map(({ hostId, cohortCount }) => [hostId, cohortCount]));
 }
 
 /** Upcoming cohorts that have a coach and a free seat, earliest first. */

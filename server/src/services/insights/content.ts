@@ -6,7 +6,6 @@ import { users } from '../../db/schema/accounts.js';
 import { accessGaps, complimentaryGrants, subscriptions } from '../../db/schema/billing.js';
 import { contentItems, programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import { addLocalDays, type DateRange, toLocalDate } from '../../domain/dates.js';
-import { rankContent } from '../../domain/insights/contentRanking.js';
 import { ACTIVITY_DAY_COUNT, calculatePercent } from '../../domain/insights/insights.js';
 
 /** A date ends last at UTC−12. */
@@ -98,8 +97,4 @@ export async function listContentCompletion(context: Context) {
     ...row,
     finishedPercent: calculatePercent(row.finishedCount, row.plannedCount),
   }));
-}
-
-export async function getContentRanking(context: Context) {
-  return rankContent(await listContentCompletion(context));
 }

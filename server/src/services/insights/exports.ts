@@ -5,11 +5,8 @@ import { calculatePercent, type FunnelStep, type InsightReport } from '../../dom
 import type { MemberGroupQuery } from '../../schemas/insights/insights.js';
 import { formatCsv } from '../csv.js';
 import type { User } from '../members.js';
-import { listContentCompletion } from './content.js';
-import { getFunnel } from './funnel.js';
-import { getSubscriptionInsights } from './insights.js';
 import { listGroupMembers } from './memberGroups.js';
-import { listCoachReplies } from './replies.js';
+import { getContentCompletion, getInsights } from './storedReports.js';
 
 const BATCH_ROW_COUNT = 300;
 const MICROS_PER_UNIT = 1_000_000;
@@ -42,7 +39,7 @@ const REPORT_TABLES: Record<InsightReport, ReportTable> = {
   members: {
     columns: ['Figure', 'Members'],
     async listRows(context, viewer) {
-      const { members } = await getSubscriptionInsights(context, viewer);
+      const { members } = await getInsights(context, viewer.timezone);
       return [
         ['Paying', members.payingCount],
         ['New this month', members.newCount],
@@ -55,7 +52,7 @@ const REPORT_TABLES: Record<InsightReport, ReportTable> = {
   revenue: {
     columns: ['Month', 'Currency', 'Members', 'Monthly recurring revenue'],
     async listRows(context, viewer) {
-      const { currencies, unpricedMonths } = (await getSubscriptionInsights(context, viewer)).revenue;
+      const { currencies, unpricedMonths } = (await getInsights(context, viewer.timezone)).revenue;
       return [
         ...currencies.flatMap(({ currencyCode, history }) =>
           history.map(({ month, memberCount, monthlyMicros }) => {
@@ -69,7 +66,7 @@ const REPORT_TABLES: Record<InsightReport, ReportTable> = {
   retention: {
     columns: ['Month of joining', 'Joined', 'Month since joining', 'Still paying', 'Still paying (%)'],
     async listRows(context, viewer) {
-      const { groups } = (await getSubscriptionInsights(context, viewer)).retention;
+      const { groups } = (await getInsights(context, viewer.timezone)).retention;
       return groups.flatMap(({ month, memberCount, currentCount, points }) => [
         ...points.map((point, index) => [month, memberCount, index + 1, point.retainedCount, point.percent]),
         [month, memberCount, 'Now', currentCount, calculatePercent(currentCount, memberCount)],
@@ -78,8 +75,8 @@ const REPORT_TABLES: Record<InsightReport, ReportTable> = {
   },
   funnel: {
     columns: ['Step', 'Reached', 'Reached (%)', 'Last step for'],
-    listRows: async (context) =>
-      (await getFunnel(context)).map((row) => [
+    listRows: async (context, viewer) =>
+      (await getInsights(context, viewer.timezone)).funnel.map((row) => [
         STEP_LABELS[row.step],
         row.reachedCount,
         row.percent,
@@ -88,8 +85,8 @@ const REPORT_TABLES: Record<InsightReport, ReportTable> = {
   },
   replies: {
     columns: ['Coach', 'Questions', 'Within a day', 'Within a day (%)', 'Still waiting', 'Median minutes'],
-    listRows: async (context) =>
-      (await listCoachReplies(context)).map((row) => [
+    listRows: async (context, viewer) =>
+      (await getInsights(context, viewer.timezone)).replies.map((row) => [
         row.coach?.displayName ?? 'No coach',
         row.questionCount,
         row.onTimeCount,
@@ -101,7 +98,7 @@ const REPORT_TABLES: Record<InsightReport, ReportTable> = {
   content: {
     columns: ['Title', 'Planned', 'Finished', 'Finished (%)', 'Finished, planned or not'],
     listRows: async (context) =>
-      (await listContentCompletion(context)).map((row) => [
+      (await getContentCompletion(context)).items.map((row) => [
         row.title,
         row.plannedCount,
         row.finishedCount,

@@ -20,7 +20,7 @@ function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): S
   switch (query.group) {
     case 'joined': {
       const months = listReportMonths(context.clock.now(), viewer.timezone);
-      return selectJoinedGroup(context, months, query.month ?? getCurrentMonth(context, viewer));
+      return selectJoinedGroup(context, months, query.month ?? getCurrentMonth(context, viewer.timezone));
     }
     case 'revenue':
       return selectRevenueGroup(context, query.currencyCode);
@@ -44,7 +44,7 @@ export function listGroupMembers(context: Context, viewer: User, query: MemberGr
     })
     .from(users)
     .innerJoin(
-      sql`${selectGroup(context, viewer, query)} as member_group (member_id, date)`,
+      sql`lateral ${selectGroup(context, viewer, query)} as member_group (member_id, date)`,
       eq(users.id, sql`member_group.member_id`),
     )
     .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))

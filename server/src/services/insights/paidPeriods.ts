@@ -1,12 +1,13 @@
 import { and, count, countDistinct, eq, isNull, lte, not, type SQL, sql, sum } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { users } from '../../db/schema/accounts.js';
 import { subscriptionPeriods } from '../../db/schema/billing.js';
 import type { ReportMonth } from '../../domain/insights/months.js';
 import { summarizeRetention } from '../../domain/insights/retention.js';
 import { summarizeRevenue } from '../../domain/insights/revenue.js';
 
 /** The real, paid periods that have started. Those of one member do not overlap. */
-function selectPaidPeriods({ db, clock }: Context) {
+function selectPaidPeriods({ db, clock }: Context, condition?: SQL) {
   const { id, userId, startsAt, expiresAt, refundedAt, currencyCode, billingPeriod, priceMicros } =
     subscriptionPeriods;
   const memberWindow = sql`(partition by ${userId} order by ${startsAt}, ${expiresAt}, ${id})`;
@@ -26,6 +27,7 @@ function selectPaidPeriods({ db, clock }: Context) {
         not(subscriptionPeriods.isSandbox),
         sql`${subscriptionPeriods.pricePhase} is distinct from 'trial'`,
         lte(startsAt, clock.now()),
+        condition,
       ),
     )
     .as('paid_periods');
@@ -88,8 +90,11 @@ export async function getRetention(context: Context, months: ReportMonth[]) {
   return summarizeRetention({ months: months.map((entry) => entry.month), joinedCounts, paidCounts });
 }
 
+const isOfJoinedUser = eq(subscriptionPeriods.userId, users.id);
+
+/** For a lateral join with `users`. */
 export function selectJoinedGroup(context: Context, months: ReportMonth[], month: string) {
-  const periods = selectPaidPeriods(context);
+  const periods = selectPaidPeriods(context, isOfJoinedUser);
   return context.db
     .select({ memberId: periods.userId, date: sql`max(${periods.endsAt})` })
     .from(periods)
@@ -97,9 +102,9 @@ export function selectJoinedGroup(context: Context, months: ReportMonth[], month
     .groupBy(periods.userId);
 }
 
-/** Without `currencyCode`, the members whose current period has no price. */
+/** For a lateral join with `users`. Without `currencyCode`, the members whose current period has no price. */
 export function selectRevenueGroup(context: Context, currencyCode?: string) {
-  const periods = selectPaidPeriods(context);
+  const periods = selectPaidPeriods(context, isOfJoinedUser);
   const hasCurrency = currencyCode ? eq(periods.currencyCode, currencyCode) : isNull(periods.currencyCode);
   return context.db
     .select({ memberId: periods.userId, date: periods.endsAt })

@@ -1,11 +1,12 @@
 import { and, desc, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { countWhere, getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
 import type { SubscriberGroup } from '../../domain/insights/insights.js';
 
 /** One row per member with access through a real purchase. A paid plan takes precedence over a trial. */
-function selectSubscribers({ db, clock }: Context) {
+function selectSubscribers({ db, clock }: Context, condition?: SQL) {
   const now = clock.now();
   const { userId, activeUntil, accessEndsAt, isAutoRenewing } = subscriptions;
   const isTrial = sql<boolean>`${subscriptions.pricePhase} is not distinct from 'trial'`;
@@ -18,7 +19,7 @@ function selectSubscribers({ db, clock }: Context) {
       isTrial: isTrial.as('is_trial'),
     })
     .from(subscriptions)
-    .where(and(not(subscriptions.isSandbox), gt(accessEndsAt, now)))
+    .where(and(not(subscriptions.isSandbox), gt(accessEndsAt, now), condition))
     .orderBy(userId, isTrial, desc(isAutoRenewing), desc(accessEndsAt))
     .as('subscribers');
   const conditions: Record<SubscriberGroup, SQL> = {
@@ -44,8 +45,9 @@ export async function countSubscribers(context: Context) {
   );
 }
 
+/** For a lateral join with `users`. */
 export function selectSubscriberGroup(context: Context, group: SubscriberGroup) {
-  const { subscribers, conditions } = selectSubscribers(context);
+  const { subscribers, conditions } = selectSubscribers(context, eq(subscriptions.userId, users.id));
   const date = group === 'payment_due' ? subscribers.accessEndsAt : subscribers.activeUntil;
   return context.db.select({ memberId: subscribers.userId, date }).from(subscribers).where(conditions[group]);
 }

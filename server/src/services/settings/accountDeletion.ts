@@ -7,6 +7,7 @@ import type { Client } from '../accounts/knownDevices.js';
 import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { seatWaitlistJob } from '../groupSessions/seating.js';
+import { deleteReportsNaming } from '../insights/storedReports.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
 import { cancelAbsencesOf } from '../team/absences.js';
@@ -27,6 +28,7 @@ export async function deleteAccount(
     await cancelAbsencesOf(transaction, user.id);
     if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
     await deleteUserMedia(transaction, user.id);
+    await deleteReportsNaming(transaction, user.id);
     await enqueueJob(transaction, seatWaitlistJob, undefined);
     await revokeUserAuthSessions(transaction, user.id, 'account_deleted');
     await transaction.db.delete(users).where(eq(users.id, user.id));

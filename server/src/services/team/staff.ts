@@ -1,6 +1,7 @@
-import { and, asc, eq, ne } from 'drizzle-orm';
+import { and, asc, eq, inArray, ne, type SQL } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
+import { STAFF_ROLES } from '../../domain/enums.js';
 import { Problem } from '../../problems/index.js';
 import { lockAssignments } from '../locks.js';
 
@@ -23,6 +24,10 @@ export async function lockStaff(transaction: TransactionContext, staffId: string
   return staff;
 }
 
-export function listStaff({ db }: Context) {
-  return db.select(staffColumns).from(users).where(ne(users.role, 'member')).orderBy(asc(users.displayName));
+export function listStaff({ db }: Context, condition?: SQL) {
+  return db
+    .select(staffColumns)
+    .from(users)
+    .where(and(inArray(users.role, STAFF_ROLES), condition))
+    .orderBy(asc(users.displayName), asc(users.id));
 }
