@@ -1,18 +1,17 @@
 import { subMinutes } from 'date-fns';
 import { expect, test } from 'vitest';
+import { listCoachReplies } from '../../src/services/insights/replies.js';
 import { sendMessage } from '../../src/services/messages/sending.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createCoachedMember, createStaff, runJobs } = await startTestServer();
-const lead = await createStaff('lead');
+const { context, clock, createCoachedMember, runJobs } = await startTestServer();
 
 async function askQuestion() {
   const { coach, member } = await createCoachedMember();
   const createMessage = () => ({ id: crypto.randomUUID(), memberId: member.id, body: 'Hello' });
   const { sentAt } = await sendMessage(context, member, member, createMessage());
   clock.advance({ minutes: 10 });
-  const findReplies = async () =>
-    (await lead.api.get('/insights')).body.replies.find((row) => row.coach.id === coach.id);
+  const findReplies = async () => (await listCoachReplies(context)).find((row) => row.coach.id === coach.id);
   return { coach, member, sentAt, reply: createMessage(), findReplies };
 }
 
