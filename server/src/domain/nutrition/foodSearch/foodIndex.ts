@@ -1,3 +1,4 @@
+import { memoize } from '../../memoize.js';
 import { extractStems, splitWords, stemWord } from '../../words.js';
 import { IMPLIED_KIND, removeUnspecified } from './fnddsText.js';
 import type { WeighedFood } from './foodResults.js';
@@ -48,6 +49,8 @@ export interface FoodIndex {
   vocabulary: Map<string, VocabularyEntry>;
   /** From a phrase's stems, joined by spaces, to the stems of each phrase that USDA uses for it. */
   synonyms: Map<string, string[][]>;
+  /** Foods share equal words, which saves about 7 MB. */
+  wordsByKey: Map<string, NameWord>;
 }
 
 const NEGATION = /\b(?=(?:no|not|without|other than|excluding|except|from raw)\b)|\b(?=\w+ not eaten)/;
@@ -94,6 +97,15 @@ function parseDescription(description: string): NameWord[] {
   return words.filter((word, index) => words.findIndex(({ stem }) => stem === word.stem) === index);
 }
 
+const extractCategoryStems = memoize((category) => extractStems(splitOnce(category, /,|\bexcludes\b|\bnot\b/)[0]));
+
+function internWord({ wordsByKey }: FoodIndex, word: NameWord): NameWord {
+  const key = [word.stem, word.role, word.choice?.phraseId, word.choice?.optionIndex].join();
+  const storedWord = wordsByKey.get(key) ?? word;
+  wordsByKey.set(key, storedWord);
+  return storedWord;
+}
+
 function registerWord({ vocabulary }: FoodIndex, word: string): VocabularyEntry {
   const stem = stemWord(word);
   const entry = vocabulary.get(stem) ?? {
@@ -109,19 +121,19 @@ function registerWord({ vocabulary }: FoodIndex, word: string): VocabularyEntry 
 }
 
 export function createFoodIndex(): FoodIndex {
-  return { vocabulary: new Map(), synonyms: new Map() };
+  return { vocabulary: new Map(), synonyms: new Map(), wordsByKey: new Map() };
 }
 
 export function addFood(index: FoodIndex, food: CatalogFood): void {
   const otherNames = food.otherNames.map((name) => splitOnce(removeUnspecified(name), NEGATION)[0]);
   const indexedFood = {
     food,
-    words: parseDescription(food.description),
+    words: parseDescription(food.description).map((word) => internWord(index, word)),
     otherNames: otherNames.map(extractStems).filter((stems) => stems.length > 0),
     typicalNames: food.otherNames
       .filter((name) => name.endsWith(', NFS'))
       .map((name) => extractStems(removeUnspecified(name))),
-    categoryStems: extractStems(splitOnce(food.category, /,|\bexcludes\b|\bnot\b/)[0]),
+    categoryStems: extractCategoryStems(food.category),
   };
   const registerText = (text: string) => new Set(splitWords(text).map((word) => registerWord(index, word)));
   const nameEntries = registerText(removeUnspecified(food.description));
