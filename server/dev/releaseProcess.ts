@@ -6,7 +6,11 @@ import packageJson from '../package.json' with { type: 'json' };
 import { parseDevConfig } from './devConfig.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-export const RELEASE_NODE_ARGUMENTS = packageJson.scripts.start.replace('exec node ', '').split(' ');
+const [startVariables = '', startArguments = ''] = packageJson.scripts.start.split(' exec node ');
+const START_ENVIRONMENT = Object.fromEntries(
+  startVariables.split(' ').map((variable) => variable.split('=')),
+);
+export const RELEASE_NODE_ARGUMENTS = startArguments.split(' ');
 
 export interface ListeningProcess {
   url: string;
@@ -50,6 +54,7 @@ export async function startListeningProcess(
 export function createReleaseEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
   const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET, PUBLIC_URL } = parseDevConfig({ DATABASE_URL: databaseUrl });
   return {
+    ...START_ENVIRONMENT,
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,

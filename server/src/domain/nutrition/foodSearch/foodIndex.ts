@@ -97,7 +97,9 @@ function parseDescription(description: string): NameWord[] {
   return words.filter((word, index) => words.findIndex(({ stem }) => stem === word.stem) === index);
 }
 
-const extractCategoryStems = memoize((category) => extractStems(splitOnce(category, /,|\bexcludes\b|\bnot\b/)[0]));
+const extractCategoryStems = memoize((category) =>
+  extractStems(splitOnce(category, /,|\bexcludes\b|\bnot\b/)[0]),
+);
 
 function internWord({ wordsByKey }: FoodIndex, word: NameWord): NameWord {
   const key = [word.stem, word.role, word.choice?.phraseId, word.choice?.optionIndex].join();
