@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { getHours } from 'date-fns';
 import { and, eq, gt, inArray, lte, max, notExists, sql } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { type JsonResult, selectJsonObject } from '../../db/jsonRows.js';
@@ -14,6 +12,7 @@ import { defineJob } from '../jobQueue.js';
 import { attachLocalDates } from '../memberBatch.js';
 import { type Member, processMemberPages, selectMemberStatus } from '../members.js';
 import { notifyUsers } from '../notifications/notifications.js';
+import { listTimezonesInHours } from './localHours.js';
 
 const REPLY_PROMPT_HOURS = 48;
 const REMINDER_HOURS = { first: 9, last: 19 };
@@ -43,11 +42,6 @@ export function findCheckInPrompt(
   const periodStart = findPeriodStart(member, latestCheckInDate);
   const isDue = periodStart !== null && getCheckInDueDate(periodStart) <= today;
   return isDue || repliedCheckInId ? { isDue, repliedCheckInId } : null;
-}
-
-function isReminderHour(now: Date, timezone: string): boolean {
-  const hour = getHours(now, { in: tz(timezone) });
-  return hour >= REMINDER_HOURS.first && hour <= REMINDER_HOURS.last;
 }
 
 /** Matches active members whose check-in may be due in some time zone, and who have no reminder for it. */
@@ -84,9 +78,7 @@ async function listDueReminders(context: Context, members: Member[]) {
   return attachLocalDates(members, now).flatMap(({ member, today }) => {
     const periodStart = findPeriodStart(member, latestDateByMemberId.get(member.id));
     const dueDate = periodStart && getCheckInDueDate(periodStart);
-    return dueDate && dueDate <= today && isReminderHour(now, member.timezone)
-      ? [{ memberId: member.id, dueDate }]
-      : [];
+    return dueDate && dueDate <= today ? [{ memberId: member.id, dueDate }] : [];
   });
 }
 
@@ -118,5 +110,8 @@ async function sendDueReminders(transaction: TransactionContext, members: Member
 export const remindCheckInsJob = defineJob({
   name: 'remindCheckIns',
   schedule: '0 * * * *',
-  run: (context) => processMemberPages(context, isReminderCandidate(context), sendDueReminders),
+  async run(context) {
+    const isDaytime = inArray(users.timezone, await listTimezonesInHours(context, REMINDER_HOURS));
+    await processMemberPages(context, and(isDaytime, isReminderCandidate(context)), sendDueReminders);
+  },
 });

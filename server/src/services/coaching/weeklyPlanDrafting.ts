@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { getHours } from 'date-fns';
 import { and, eq, inArray } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
@@ -17,11 +15,12 @@ import { attachLocalDates } from '../memberBatch.js';
 import { findAccount, type Member, processMemberPages, selectMemberStatus, type User } from '../members.js';
 import { discardDraft } from '../nutrition/mealPlanDrafts.js';
 import { draftMealPlanWeek } from '../nutrition/mealPlanGeneration.js';
+import { listTimezonesInHours } from './localHours.js';
 import { listWeeklyPlanInputs, selectLastMealDate } from './weeklyPlanInputs.js';
 import { calculateInputVersions, deriveWeeklyPlan } from './weeklyPlans.js';
 
 /** In the member's time zone. Two hours, since a clock change or a restart can skip one. */
-const DRAFTING_HOURS = [3, 4];
+const DRAFTING_HOURS = { first: 3, last: 4 };
 
 /** Marks the member's draft as an automatic one from `startDate`, made from the current inputs. */
 export async function recordAutomaticDraft(
@@ -117,9 +116,7 @@ export const queueWeeklyDraftsJob = defineJob({
   schedule: '10 * * * *',
   async run(context) {
     const now = context.clock.now();
-    const timezones = (await context.db.selectDistinct({ timezone: users.timezone }).from(users))
-      .map(({ timezone }) => timezone)
-      .filter((timezone) => DRAFTING_HOURS.includes(getHours(now, { in: tz(timezone) })));
+    const timezones = await listTimezonesInHours(context, DRAFTING_HOURS);
     const isCandidate = and(inArray(users.timezone, timezones), eq(selectMemberStatus(now), 'active'));
     await processMemberPages(context, isCandidate, queueDueDrafts);
   },

@@ -95,7 +95,7 @@ async function lockFutureCohort(transaction: TransactionContext, cohortId: strin
   return { cohort, members: await listMembers(transaction, isInCohort) };
 }
 
-function isFollowingHost(member: Member, cohort: Cohort): boolean {
+function isFollowingHost(member: Cohort['seatedMembers'][number], cohort: Cohort): boolean {
   return !member.isCoachChosen && member.coachId === cohort.coachId;
 }
 

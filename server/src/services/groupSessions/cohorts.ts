@@ -1,9 +1,9 @@
-import { and, asc, count, eq, gt, inArray, isNotNull, isNull, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, inArray, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
-import { listMembers, type Member, type Person } from '../members.js';
+import { listMembers, type Member, type Person, selectAccountRows, selectMemberStatus } from '../members.js';
 import { calculateVersion } from '../versions.js';
 
 export type Cohort = Awaited<ReturnType<typeof listCohorts>>[number];
@@ -28,6 +28,24 @@ export function getEditableFields({
   return { coachId, capacity, sessionAt, durationMin, joinUrl };
 }
 
+/** Excludes lapsed members, since a lapse frees the seat without a write. */
+function listSeatedMembers({ db, clock }: Context, cohortIds: string[]) {
+  const now = clock.now();
+  const accounts = selectAccountRows(db, now)
+    .where(
+      and(
+        eq(users.role, 'member'),
+        inArray(memberProfiles.cohortId, cohortIds),
+        ne(selectMemberStatus(now), 'lapsed'),
+      ),
+    )
+    .as('accounts');
+  const { id, displayName, cohortId, coachId, coveringCoachId, isCoachChosen, planConfirmedAt } = accounts;
+  return db
+    .select({ id, displayName, cohortId, coachId, coveringCoachId, isCoachChosen, planConfirmedAt })
+    .from(accounts);
+}
+
 /** Ordered by start time. `condition` may use `onboardingCohorts` and `groupSessions`. */
 export async function listCohorts(context: Context, condition: SQL | undefined) {
   const cohorts = await context.db
@@ -46,18 +64,12 @@ export async function listCohorts(context: Context, condition: SQL | undefined) 
     .leftJoin(users, eq(users.id, onboardingCohorts.coachId))
     .where(condition)
     .orderBy(asc(groupSessions.startsAt), asc(groupSessions.id));
-  const members = await listMembers(
+  const members = await listSeatedMembers(
     context,
-    inArray(
-      memberProfiles.cohortId,
-      cohorts.map(({ id }) => id),
-    ),
+    cohorts.map(({ id }) => id),
   );
   return cohorts.map((cohort) => {
-    // A lapse frees the seat without a write.
-    const seatedMembers = members.filter(
-      ({ cohortId, status }) => cohortId === cohort.id && status !== 'lapsed',
-    );
+    const seatedMembers = members.filter(({ cohortId }) => cohortId === cohort.id);
     const version = calculateVersion(getEditableFields(cohort));
     return { ...cohort, version, seatedMembers, seatedCount: seatedMembers.length };
   });
