@@ -1,4 +1,4 @@
-import { cleanup, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { createMember, createStaff } from '../test/factories/accounts';
 import { mockApi } from '../test/mockApi';
@@ -13,10 +13,6 @@ function startApp(account) {
 }
 
 describe('App', () => {
-  // BottomTabView sets state from a 32 ms timer, which can fire while the library's own cleanup yields. The
-  // hook of a `describe` runs before that cleanup.
-  afterEach(cleanup);
-
   test('opens on Welcome when signed out', async () => {
     startApp(null);
 
