@@ -73,7 +73,9 @@ describe('verifyPurchase', () => {
     const { purchaseToken } = await checkOut(member);
     store.setReachable(false);
     onTestFinished(() => store.setReachable(true));
+    const logError = server.captureErrorLog();
     await verifyToken(member, purchaseToken).expect(503);
+    expect(logError).toHaveBeenCalledOnce();
     store.setReachable(true);
 
     const { body } = await verifyToken(member, purchaseToken);

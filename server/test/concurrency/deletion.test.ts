@@ -62,6 +62,7 @@ test("a transaction that holds a row of the deletion's cascade can still referen
 test('deleteAccount times out behind a stalled transaction, and the writes queued behind it succeed', async () => {
   const organization = await createOrganization(server);
   const [member] = organization.members;
+  const logError = server.captureErrorLog();
 
   const responses = await runInTransaction(server.context, async () => {
     const pendingDeletion = prepareDeletion(member)();
@@ -70,4 +71,5 @@ test('deleteAccount times out behind a stalled transaction, and the writes queue
   });
 
   expect(responses.map(({ status }) => status)).toEqual([503, 200]);
+  expect(logError).toHaveBeenCalled();
 }, 20_000);

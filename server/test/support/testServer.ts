@@ -2,7 +2,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 import { io } from 'socket.io-client';
 import supertest from 'supertest';
-import { afterAll, beforeEach, onTestFinished } from 'vitest';
+import { afterAll, beforeEach, onTestFinished, vi } from 'vitest';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.js';
 import { createDevApp } from '../../dev/devApp.js';
 import { parseDevConfig } from '../../dev/devConfig.js';
@@ -22,6 +22,7 @@ import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { createSorrelServer } from '../../src/server.js';
 import { createAuthSession } from '../../src/services/accounts/authSessions.js';
+import { deleteAccountRows } from './accountRows.js';
 import { getTestDatabaseUrl, TEMPLATE_DATABASE_URL } from './databaseUrls.js';
 import { createFakeClock, START_TIME } from './fakeClock.js';
 
@@ -103,6 +104,12 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
     createMember,
     createStaff,
     listSentNotifications,
+    /** For a test that causes a server error. Returns a mock that receives the error log until the test ends. */
+    captureErrorLog() {
+      const logError = vi.spyOn(context.logger, 'error').mockImplementation(() => {});
+      onTestFinished(() => logError.mockRestore());
+      return logError;
+    },
     /** A coach, an assigned member, and the path of the member's resources. */
     async createCoachedMember(memberOptions?: MemberOptions) {
       const coach = await createStaff('coach');
@@ -114,8 +121,8 @@ export async function startTestServer(createTestDatabase = cloneTemplate) {
     },
     /** For tests of organization-wide state. Empties `users`, every table that references it, and the job queue. */
     async deleteAllAccounts() {
-      await db.execute(sql`truncate users, rate_limits cascade`);
-      // The cascade reaches `exercises` through `media_files`.
+      await deleteAccountRows(context);
+      // `exercises` references `users` through `media_files`.
       await loadExercises(db);
       await db.execute(sql`select graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`);
     },
