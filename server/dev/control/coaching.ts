@@ -5,6 +5,7 @@ import { getMember } from '../../src/services/members.js';
 import { loadStarterRecipes } from '../../src/services/nutrition/recipeLibrary.js';
 import { insertDailyFoodLogs, insertDailyWeighIns, insertMacroTarget } from '../factories/coaching.js';
 import type { DevContext } from '../fakeAdapters.js';
+import { seedLargeData } from '../seed/largeData.js';
 
 export function createCoachingControls(context: DevContext): Router {
   const router = Router();
@@ -32,6 +33,11 @@ export function createCoachingControls(context: DevContext): Router {
     const { memberId } = request.params;
     await insertMacroTarget(context, memberId);
     await draftWeeklyPlanJob.run(context, { memberId });
+    response.status(204).end();
+  });
+
+  router.post('/members/:memberId/large-data', async (request, response) => {
+    await seedLargeData(context, await getMember(context, request.params.memberId));
     response.status(204).end();
   });
 
