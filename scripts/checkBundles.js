@@ -1,6 +1,7 @@
 // Exports the iOS and Android release bundles and checks what they contain.
 const { execFileSync, spawnSync } = require('node:child_process');
 const fs = require('node:fs');
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
@@ -21,7 +22,9 @@ const readJson = (file) => JSON.parse(fs.readFileSync(path.join(OUTPUT_DIRECTORY
 
 function exportBundles() {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  execFileSync('npx', ['expo', 'export', ...platformArguments, '--source-maps', '--dump-assetmap'], {
+  // Metro's default is one worker on two cores.
+  const options = ['--source-maps', '--dump-assetmap', '--max-workers', String(availableParallelism())];
+  execFileSync('npx', ['expo', 'export', ...platformArguments, ...options], {
     cwd: ROOT_DIRECTORY,
     env: { ...RELEASE_SETTINGS, ...process.env },
     stdio: ['ignore', 'ignore', 'inherit'],

@@ -10,6 +10,9 @@ import {
   TIMEZONE,
 } from './environment';
 
+// Playwright sets FORCE_COLOR in its child processes, and Node warns when NO_COLOR is also set.
+delete process.env.NO_COLOR;
+
 function createServerConfig(serverArguments: string) {
   return {
     command: `node --import tsx dev/main.ts ${serverArguments}`,
