@@ -50,6 +50,10 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: [{ target: '.', from: './server' }] }],
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import from date-fns/<function>. The root loads about 300 modules.' },
+      ],
       // The type checker covers these rules, which parse every imported package.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

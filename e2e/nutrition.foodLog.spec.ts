@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import { callApi, createMemberWithTarget, expect, restartApp, setOffline, test } from './support/fixtures';
 

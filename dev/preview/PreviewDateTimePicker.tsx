@@ -1,4 +1,6 @@
-import { format, isValid, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 
 import type { DateTimePickerProps } from '../../src/components';
 import { colors, fonts, radii, spacing } from '../../src/theme';

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { randomUUID } from 'node:crypto';
 
 import { getSamplePath, pickFile } from '../support/media';

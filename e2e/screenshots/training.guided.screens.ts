@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'node:crypto';
 
 import { toLocalDate } from '../../src/utils/dates';

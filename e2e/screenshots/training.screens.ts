@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import { toLocalDate } from '../../src/utils/dates';
 import { callApi, createAccount, expect, setOffline, signInAccount, test } from './fixtures';

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { BatchMeal, PlannedMeal } from '../api/generated';
 import { parseDate } from './dates';

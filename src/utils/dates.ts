@@ -1,11 +1,9 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  differenceInMinutes,
-  format,
-  isSameMonth,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { parseISO } from 'date-fns/parseISO';
 
 import { getChangedTimeZone, toInstant, toLocalDateTime } from './timeZone';
 

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { getBestSet, type ExerciseSet, type LoadType } from './exerciseSets';
 import { LIMITS } from './limits';

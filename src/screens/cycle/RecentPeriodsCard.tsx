@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 
 import type { CycleLog } from '../../api/generated';
 import { AppText, Card, CardHeader, Chip, Row, Stack } from '../../components';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { openURL } from 'expo-linking';
 import { StyleSheet } from 'react-native';
 

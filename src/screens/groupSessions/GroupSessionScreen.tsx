@@ -1,5 +1,5 @@
 import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import { getProblemCode } from '../../api/apiProblem';
 import type { GroupSessionDetail } from '../../api/generated';

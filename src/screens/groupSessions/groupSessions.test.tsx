@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 
 import { createStaff } from '../../../test/factories/accounts';
 import { createGroupSession, MEMBER } from '../../../test/factories/messages';

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 
 import type { CoachReplies, FunnelStep } from '../../api/generated';
 import { formatElapsedMinutes, parseDate } from '../../utils/dates';

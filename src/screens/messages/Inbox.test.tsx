@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 import { COACH_ID, createStaff, MEMBER_ID } from '../../../test/factories/accounts';
 import { createInboxThread } from '../../../test/factories/messages';

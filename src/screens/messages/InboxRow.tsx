@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 import { StyleSheet } from 'react-native';
 
 import type { InboxThread } from '../../api/generated';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import type { Message } from '../../api/generated';
 import type { QueueEntry } from '../../offline/durableQueue';

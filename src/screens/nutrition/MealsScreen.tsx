@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation, type StaticScreenProps } from '@react-navigation/native';
-import { isMatch } from 'date-fns';
+import { isMatch } from 'date-fns/isMatch';
 
 import { ScreenFrame, SegmentedControl } from '../../components';
 import { useIsEnrolledMember } from '../../hooks/useAccount';

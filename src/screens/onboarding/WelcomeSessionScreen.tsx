@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import { useState } from 'react';
 
 import type { Cohort } from '../../api/generated';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { memo } from 'react';
 
 import type { TodaySummary } from '../../api/generated';

@@ -1,4 +1,5 @@
-import { eachDayOfInterval, parseISO } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
 import { Linking } from 'react-native';
 import HealthKit, { type HealthInputOptions, type HealthValue } from 'react-native-health';
 

@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 
 import type { MemberOverview } from '../../../api/generated';
 import { Button, Card, CardHeader, Chip, ErrorBanner, requestConfirmation, Row } from '../../../components';

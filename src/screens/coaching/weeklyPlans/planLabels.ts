@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { daysInWeek } from 'date-fns/constants';
 
 import type { PlanBlocker, WeeklyPlan } from '../../../api/generated';

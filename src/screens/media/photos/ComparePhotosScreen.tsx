@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { differenceInCalendarDays, parseISO } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useState } from 'react';
 
 import type { MediaSubmission } from '../../../api/generated';

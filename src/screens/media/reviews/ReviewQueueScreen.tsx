@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInHours } from 'date-fns';
+import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { MediaSubmission } from '../../../api/generated';
 import { Avatar, Chip, EmptyState, ListRow, ListScreen, SectionHeader } from '../../../components';

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { addDaysToDate, formatWeekday, parseDate } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';

@@ -1,4 +1,5 @@
-import { differenceInCalendarDays, format } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
 
 import type { OwnExpenditure, Results, WeightGoal } from '../../../api/generated';
 import { parseDate } from '../../../utils/dates';
