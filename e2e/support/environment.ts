@@ -10,10 +10,13 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 /** The browser, the accounts and the test process share this time zone, so that they agree on today. */
 export const TIMEZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
+/** In order of preference. The headless shell opens no browser interface, and uses about half the CPU time. */
+const CHROMIUM_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+const PATH_DIRECTORIES = (process.env.PATH ?? '').split(path.delimiter);
+
 /** `CHROMIUM_PATH`, or Chromium on `PATH`. Undefined selects Playwright's own download. */
 export const CHROMIUM_PATH =
   process.env.CHROMIUM_PATH ??
-  (process.env.PATH ?? '')
-    .split(path.delimiter)
-    .flatMap((directory) => ['chromium', 'chromium-browser'].map((name) => path.join(directory, name)))
-    .find((file) => existsSync(file));
+  CHROMIUM_NAMES.flatMap((name) => PATH_DIRECTORIES.map((directory) => path.join(directory, name))).find(
+    (file) => existsSync(file),
+  );
