@@ -8,13 +8,13 @@ const HIDDEN = { includeHiddenElements: true };
 test('shows an empty plate without a pictureId', async () => {
   await renderWithProviders(<RecipePicture pictureId={null} size={56} />);
 
-  expect(screen.getByTestId('empty-plate', HIDDEN)).toBeOnTheScreen();
+  expect(screen.getByTestId('empty-plate', HIDDEN)).toHaveStyle({ opacity: 1 });
 });
 
-test('removes the empty plate once the image has loaded', async () => {
+test('hides the empty plate once the image has loaded', async () => {
   await renderWithProviders(<RecipePicture pictureId="picture-1" size={56} />);
 
   fireEvent(screen.getByTestId('recipe-picture', HIDDEN), 'load', { nativeEvent: {} });
 
-  expect(screen.queryByTestId('empty-plate', HIDDEN)).toBeNull();
+  expect(screen.getByTestId('empty-plate', HIDDEN)).toHaveStyle({ opacity: 0 });
 });

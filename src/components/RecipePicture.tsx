@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -24,7 +24,10 @@ export function RecipePicture({ pictureId, size }: RecipePictureProps) {
 
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      {!isLoaded && <EmptyPlate size={size} />}
+      {/* Stays mounted, so that a recycled list row reuses its native views. */}
+      <View testID="empty-plate" style={{ opacity: isLoaded ? 0 : 1 }}>
+        <EmptyPlate size={size} />
+      </View>
       {pictureId ? (
         <Image
           testID="recipe-picture"
@@ -40,9 +43,9 @@ export function RecipePicture({ pictureId, size }: RecipePictureProps) {
   );
 }
 
-function EmptyPlate({ size }: { size: number }) {
+const EmptyPlate = memo(function EmptyPlate({ size }: { size: number }) {
   return (
-    <Svg testID="empty-plate" width={size} height={size} viewBox="-50 -50 100 100">
+    <Svg width={size} height={size} viewBox="-50 -50 100 100">
       <Circle r={45} fill={applyOpacity(colors.text, 0.08)} stroke={applyOpacity(colors.text, 0.12)} />
       <Circle r={33} fill={applyOpacity(colors.background, 0.3)} stroke={applyOpacity(colors.text, 0.08)} />
       <Path
@@ -55,4 +58,4 @@ function EmptyPlate({ size }: { size: number }) {
       />
     </Svg>
   );
-}
+});

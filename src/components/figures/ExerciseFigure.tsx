@@ -108,7 +108,6 @@ export function ExerciseFigure({
   const demonstration = DEMONSTRATIONS.get(key ?? '');
   if (!key || !demonstration) return null;
 
-  const Drawing = isAnimated && !isMotionReduced ? MovingDrawing : StillDrawing;
   return (
     <View aria-hidden testID={`figure-${key}`} style={[styles.frame, style]}>
       {isTransparent ? null : (
@@ -120,7 +119,12 @@ export function ExerciseFigure({
         />
       )}
       <View style={styles.drawing}>
-        <Drawing key={key} demonstration={demonstration} appearanceKey={key} />
+        {isAnimated && !isMotionReduced ? (
+          <MovingDrawing key={key} demonstration={demonstration} appearanceKey={key} />
+        ) : (
+          // No `key`, so that a recycled list row reuses its native views.
+          <StillDrawing demonstration={demonstration} appearanceKey={key} />
+        )}
       </View>
     </View>
   );
