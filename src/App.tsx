@@ -1,5 +1,4 @@
 import { useFonts } from 'expo-font';
-import { getCalendars } from 'expo-localization';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,13 +7,14 @@ import { AppProviders } from './AppProviders';
 import { RootNavigator } from './navigation/RootNavigator';
 import { subscribeToDeviceState } from './offline/queryClient';
 import { ErrorBoundary } from './screens/accounts/startup/ErrorBoundary';
+import { getPhoneTimeZone } from './services/phoneTimeZone';
 import type { Services } from './services/services';
 import { startServices } from './startServices';
 import { fontAssets } from './theme';
 import { configureTimeZone } from './utils/timeZone';
 
 // At import, because a background launch does not render `App`.
-configureTimeZone(() => getCalendars()[0].timeZone);
+configureTimeZone(getPhoneTimeZone);
 
 export function App({ services }: { services: Services }) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);

@@ -24,6 +24,11 @@ interface StoredQuery {
   updatedAt: number;
 }
 
+interface SerializedQuery extends Pick<Query['state'], 'data' | 'dataUpdatedAt'> {
+  json: string;
+  sizeBytes: number;
+}
+
 /** JSON by storage key, one row per response. */
 type Rows = Map<string, string>;
 
@@ -34,6 +39,9 @@ export interface AccountScope {
 
 /** The rows that are known to be on disk, so that a save writes only those that changed. */
 const storedRowsByClient = new WeakMap<QueryClient, Rows>();
+
+/** Each query's latest row, so that a save serializes only the responses that changed. */
+const serializedQueries = new WeakMap<Query, SerializedQuery>();
 
 const getKeyPrefix = (accountId: string) => `queries:${accountId}`;
 
@@ -71,6 +79,22 @@ function comparePriority(first: Query, second: Query): number {
   );
 }
 
+function serializeQuery(query: Query): SerializedQuery {
+  const { data, dataUpdatedAt } = query.state;
+  const previous = serializedQueries.get(query);
+  if (previous && previous.data === data && previous.dataUpdatedAt === dataUpdatedAt) return previous;
+
+  const json = JSON.stringify({
+    appVersion: Constants.expoConfig?.version,
+    queryKey: query.queryKey,
+    data: getPersistedData(query),
+    updatedAt: dataUpdatedAt,
+  } satisfies StoredQuery);
+  const serialized = { data, dataUpdatedAt, json, sizeBytes: new TextEncoder().encode(json).length };
+  serializedQueries.set(query, serialized);
+  return serialized;
+}
+
 /** Serializes the persisted queries that fit within MAX_ROW_BYTES and MAX_TOTAL_BYTES. */
 function serializeQueries({ accountId, queryClient }: AccountScope): Rows {
   const queries = queryClient
@@ -79,13 +103,7 @@ function serializeQueries({ accountId, queryClient }: AccountScope): Rows {
   const rows: Rows = new Map();
   let remainingBytes = MAX_TOTAL_BYTES;
   for (const query of queries.sort(comparePriority)) {
-    const json = JSON.stringify({
-      appVersion: Constants.expoConfig?.version,
-      queryKey: query.queryKey,
-      data: getPersistedData(query),
-      updatedAt: query.state.dataUpdatedAt,
-    } satisfies StoredQuery);
-    const sizeBytes = new TextEncoder().encode(json).length;
+    const { json, sizeBytes } = serializeQuery(query);
     if (sizeBytes > Math.min(MAX_ROW_BYTES, remainingBytes)) continue;
     remainingBytes -= sizeBytes;
     rows.set(`${getKeyPrefix(accountId)}:${query.queryHash}`, json);

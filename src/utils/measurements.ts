@@ -1,7 +1,6 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Measurement, MeasurementSite } from '../api/generated';
-import { parseDate } from './dates';
 import { formatSignedNumber } from './numbers';
 import { convertFromMetric, getUnitLabel, type UnitSystem } from './units';
 
@@ -28,7 +27,7 @@ export interface SiteEntry {
 
 function isPlausibleChange(first: SiteEntry, second: SiteEntry): boolean {
   const { base, perDay, max } = PLAUSIBLE_CHANGE;
-  const dayCount = Math.abs(differenceInCalendarDays(parseDate(first.date), parseDate(second.date)));
+  const dayCount = Math.abs(Date.parse(first.date) - Date.parse(second.date)) / millisecondsInDay;
   const change = Math.abs(first.valueCm - second.valueCm) / Math.min(first.valueCm, second.valueCm);
   return change <= Math.min(base + perDay * dayCount, max);
 }
@@ -54,7 +53,10 @@ export function summarizeSite(measurements: Measurement[], site: MeasurementSite
       other.site === site && value !== null ? { date, valueCm: value } : [],
     )
     .sort((first, second) => first.date.localeCompare(second.date));
-  const entries = siteEntries.map((entry) => ({ ...entry, isUnusual: isUnusualEntry(entry, siteEntries) }));
+  const entries = siteEntries.map((entry, index) => {
+    const nearbyEntries = siteEntries.slice(Math.max(0, index - NEIGHBOR_COUNT), index + NEIGHBOR_COUNT + 1);
+    return { ...entry, isUnusual: isUnusualEntry(entry, nearbyEntries) };
+  });
   const keptEntries = entries.filter(({ isUnusual }) => !isUnusual);
   const [first] = keptEntries;
   const last = keptEntries.at(-1);

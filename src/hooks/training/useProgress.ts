@@ -1,7 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { usePrefetchQuery, useQuery } from '@tanstack/react-query';
 
 import {
   getProgressSummaryOptions,
+  getResultsOptions,
   getWeightTrendOptions,
   listExerciseHistoryInfiniteOptions,
   listWorkoutDaysOptions,
@@ -13,6 +14,12 @@ import { usePagedQuery } from '../usePagedQuery';
 
 export function useProgressSummary(memberId: string) {
   return useQuery(getProgressSummaryOptions({ path: { memberId } }));
+}
+
+/** Starts the requests of the first cards, which mount only once the summary has loaded. */
+export function useProgressPrefetch(memberId: string): void {
+  usePrefetchQuery(getResultsOptions({ path: { memberId } }));
+  usePrefetchQuery(getWeightTrendOptions({ path: { memberId } }));
 }
 
 export function useWeightTrend(memberId: string) {

@@ -15,7 +15,7 @@ import {
   SkeletonCards,
   StatTile,
 } from '../../../components';
-import { useProgressSummary } from '../../../hooks/training/useProgress';
+import { useProgressPrefetch, useProgressSummary } from '../../../hooks/training/useProgress';
 import { useAccount, useIsEnrolledMember, useIsWeightHidden } from '../../../hooks/useAccount';
 import { getBuiltInIdentity } from '../../../utils/habitDefinitions';
 import { HabitEntrySheet } from '../../habits/HabitEntrySheet';
@@ -34,6 +34,7 @@ export function ProgressScreen() {
   const canLog = useIsEnrolledMember();
   const isWeightHidden = useIsWeightHidden();
   const summary = useProgressSummary(memberId);
+  useProgressPrefetch(memberId);
   const [isWeightSheetVisible, setIsWeightSheetVisible] = useState(false);
   const weighInAction = {
     label: 'Weigh in',
