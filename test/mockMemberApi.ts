@@ -65,6 +65,8 @@ export function mockMemberApi({
   mockApi('get', '/members/:memberId/weight-entries', () => ({
     entries: entries.filter(({ habitKey }) => habitKey === 'weight_kg'),
     startingWeight,
+    cursor: null,
+    nextCursor: null,
   }));
   mockApi('get', '/members/:memberId/habit-settings', () => currentSettings);
   return {

@@ -9,7 +9,7 @@ import { generateMealPlan } from '../../src/domain/nutrition/mealPlanGenerator.j
 import { getIntake } from '../../src/services/intakeAnswers.js';
 import { getMemberToday } from '../../src/services/members.js';
 import { generateGroceryList, saveManualGroceryItem } from '../../src/services/nutrition/groceries.js';
-import { findTargetForDate, listMacroTargets } from '../../src/services/nutrition/macroTargets.js';
+import { findTargetForDate, listTargetsForRange } from '../../src/services/nutrition/macroTargets.js';
 import { upsertMealEntries } from '../../src/services/nutrition/mealEntries.js';
 import {
   listActiveRecipes,
@@ -30,7 +30,10 @@ async function seedMealPlans(context: DevContext, member: DemoMember, library: R
   const today = getMemberToday(context, member);
   const restrictions = await getIntake(context, member.id);
   const preferences = await getCookingPreferences(context, member.id);
-  const targets = await listMacroTargets(context, member.id);
+  const targets = await listTargetsForRange(context, member.id, {
+    from: addLocalDays(today, -DEMO_HISTORY_DAYS),
+    to: today,
+  });
   const meals: (PlannedMeal<Recipe> & { date: LocalDate; batchGroupId: string })[] = [];
   for (let from = addLocalDays(today, -DEMO_HISTORY_DAYS); from <= today; from = addLocalDays(from, 7)) {
     const dates = listDates({ from, to: addLocalDays(from, 6) });

@@ -1,7 +1,10 @@
 import { expect, test } from 'vitest';
+import { habitEntries } from '../../src/db/schema/habits.js';
+import { listDates } from '../../src/domain/dates.js';
+import { HABIT_SOURCES } from '../../src/domain/enums.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { createMember, clock } = await startTestServer();
+const { createMember, clock, db } = await startTestServer();
 
 const DATE = '2026-06-05';
 
@@ -89,4 +92,28 @@ test('returns the intake weight as startingWeight', async () => {
   const member = await createSyncingMember();
 
   expect((await member.getWeightEntries()).startingWeight).toMatchObject({ value: 70 });
+});
+
+test('pages through every entry once, without splitting a date', async () => {
+  const { id: memberId, api } = await createMember();
+  const rows = listDates({ from: '2026-01-01', to: '2026-03-01' }).flatMap((date) =>
+    HABIT_SOURCES.map((source) => ({
+      memberId,
+      date,
+      source,
+      habitKey: 'weight_kg',
+      value: 70,
+      updatedAt: clock.now(),
+    })),
+  );
+  await db.insert(habitEntries).values(rows);
+  const url = `/members/${memberId}/weight-entries`;
+
+  const { body: firstPage } = await api.get(url);
+  const { body: lastPage } = await api.get(url).query({ cursor: firstPage.nextCursor });
+
+  expect([...lastPage.entries, ...firstPage.entries].map(({ date }) => date)).toEqual(
+    rows.map(({ date }) => date),
+  );
+  expect([firstPage.entries.length, lastPage.nextCursor]).toEqual([102, null]);
 });

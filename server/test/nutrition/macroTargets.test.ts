@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_TARGET, insertDailyWeighIns, insertMacroTarget } from '../../dev/factories/coaching.js';
-import { getTarget, saveTarget } from '../coaching/fixtures.js';
+import { getTarget, saveTarget, saveWeight } from '../coaching/fixtures.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -26,6 +26,20 @@ describe('getTargetSuggestion', () => {
     expect(body).toMatchObject({ weightKg: 70, target: DEFAULT_TARGET });
   });
 
+  test.each([
+    ['a plausible latest weigh-in', 69.5, 69.5],
+    ['the weigh-in before an outlier', 31.8, 70],
+  ])('uses %s after months of weigh-ins', async (_description, latestKg, expectedKg) => {
+    const { coach, member, path } = await createCoachedMember();
+    for (const endDate of ['2026-11-29', '2026-12-20', '2027-01-10'])
+      await insertDailyWeighIns(context, member.id, endDate, 0);
+    await saveWeight(context, member.id, TODAY, latestKg);
+
+    const { body } = await coach.api.get(`${path}/target-suggestion`);
+
+    expect(body.weightKg).toBe(expectedKg);
+  });
+
   test('ignores a weigh-in that is dated in the future', async () => {
     const { coach, member, path } = await createCoachedMember({ intake: { startWeightKg: 80 } });
     await insertDailyWeighIns(context, member.id, '2028-01-11', -0.5);
@@ -34,6 +48,16 @@ describe('getTargetSuggestion', () => {
 
     expect(body.weightKg).toBe(80);
   });
+});
+
+test('listMacroTargets returns up to limit targets before the cursor', async () => {
+  const { member, path } = await createCoachedMember();
+  for (const effectiveFrom of ['2026-01-01', '2026-02-01', '2026-03-01', '2026-04-01'])
+    await insertMacroTarget(context, member.id, { effectiveFrom });
+
+  const { body } = await member.api.get(`${path}/macro-targets`).query({ cursor: '2026-04-01', limit: 2 });
+
+  expect(body.map(({ effectiveFrom }) => effectiveFrom)).toEqual(['2026-03-01', '2026-02-01']);
 });
 
 describe('saveMacroTarget', () => {

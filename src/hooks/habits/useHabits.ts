@@ -1,15 +1,23 @@
-import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+} from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { updateHabitSettings, type HabitSettingsChanges } from '../../api/generated';
+import { updateHabitSettings, type HabitSettingsChanges, type WeightEntries } from '../../api/generated';
 import {
   getHabitSettingsOptions,
   getHabitSettingsQueryKey,
-  getWeightEntriesOptions,
+  getWeightEntriesInfiniteOptions,
   listHabitEntriesOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { invalidateOperations } from '../../api/queryKeys';
 import { findCachedDay, getStaleTimestamp, listCachedResponses } from '../../offline/cachedDays';
+import { useQueueEntries } from '../../offline/durableQueue';
+import { applyPendingLogs, logOutbox } from '../../offline/logOutbox';
 import { addDaysToDate } from '../../utils/dates';
 import { createUpdatedAt } from '../../utils/timestamps';
 import { useAccount } from '../useAccount';
@@ -46,10 +54,27 @@ export function useHabitHistory({ isEnabled = true } = {}) {
   });
 }
 
-/** All weigh-ins of the signed-in member, with the unsent logs applied. */
+export function getWeightPagesOptions(memberId: string) {
+  return {
+    ...getWeightEntriesInfiniteOptions({ path: { memberId } }),
+    // A generated queryFn reads an object as request overrides, and a string as the cursor.
+    initialPageParam: { path: { memberId } },
+    getNextPageParam: ({ nextCursor }: WeightEntries) => nextCursor,
+  };
+}
+
+/** The loaded weigh-ins of the signed-in member, with the unsent logs applied. */
 export function useWeightEntries() {
   const { id: memberId } = useAccount();
-  return useQueryWithPendingLogs(getWeightEntriesOptions({ path: { memberId } }));
+  const queueEntries = useQueueEntries(logOutbox);
+  const options = getWeightPagesOptions(memberId);
+  return useInfiniteQuery({
+    ...options,
+    select(data) {
+      const { pages } = applyPendingLogs(options.queryKey, data, queueEntries);
+      return { entries: pages.flatMap(({ entries }) => entries), startingWeight: pages[0]?.startingWeight };
+    },
+  });
 }
 
 export function useHabitSettings() {

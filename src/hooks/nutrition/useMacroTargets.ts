@@ -1,15 +1,24 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 
 import {
   getCurrentMacroTargetOptions,
   getTargetSuggestionOptions,
-  listMacroTargetsOptions,
+  listMacroTargetsInfiniteOptions,
   markPregnancyReviewedMutation,
   saveMacroTargetMutation,
 } from '../../api/generated/@tanstack/react-query.gen';
 
+const TARGET_PAGE_SIZE = 20;
+
+/** Newest first. */
 export function useMacroTargets(memberId: string) {
-  return useQuery(listMacroTargetsOptions({ path: { memberId } }));
+  return useInfiniteQuery({
+    ...listMacroTargetsInfiniteOptions({ path: { memberId }, query: { limit: TARGET_PAGE_SIZE } }),
+    // A generated queryFn reads an object as request overrides, and a string as the cursor.
+    initialPageParam: { path: { memberId } },
+    getNextPageParam: (targets) => targets[TARGET_PAGE_SIZE - 1]?.effectiveFrom,
+    select: ({ pages }) => pages.flat(),
+  });
 }
 
 export function useCurrentMacroTarget(memberId: string) {

@@ -3,13 +3,12 @@ import { useEffect } from 'react';
 
 import {
   getMemberCatalogOptions,
-  getWeightEntriesOptions,
   listDaySummariesOptions,
   listExerciseSummariesOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
 import { createQueryKey, parseQueryKey, type OperationId, type OperationRequest } from '../../api/queryKeys';
 import { addDaysToDate } from '../../utils/dates';
-import { getHabitHistoryOptions } from '../habits/useHabits';
+import { getHabitHistoryOptions, getWeightPagesOptions } from '../habits/useHabits';
 import { usePrefetchNutrition } from '../nutrition/useMeals';
 import { useRecipePicturePrefetch } from '../nutrition/useRecipePicturePrefetch';
 import { useAccount } from '../useAccount';
@@ -73,8 +72,9 @@ export function useOfflinePrefetch(): void {
     void Promise.allSettled([
       prefetchWeek(queryClient, memberId, today),
       prefetchHabitHistory(queryClient, memberId, today),
-      queryClient.fetchQuery({
-        ...getWeightEntriesOptions({ path: { memberId } }),
+      queryClient.fetchInfiniteQuery({
+        ...getWeightPagesOptions(memberId),
+        pages: 1,
         staleTime: STALE_TIME_MS,
       }),
       queryClient.fetchQuery({

@@ -7,6 +7,7 @@ import {
   type WaterAdditionInput,
   type WaterTally,
   type WeighInRemoval,
+  type WeightEntries,
 } from '../../api/generated';
 import { formatShortDate } from '../../utils/dates';
 import { findDayEntries, HABIT_NAMES, isBuiltInHabitKey } from '../../utils/habits';
@@ -87,6 +88,10 @@ function applyWeighInRemoval(entries: HabitEntry[], log: WeighInRemoval): HabitE
   );
 }
 
+function isInWeightPage({ cursor, nextCursor }: WeightEntries, date: string): boolean {
+  return (!cursor || date < cursor) && (!nextCursor || date >= nextCursor);
+}
+
 export const habitEntryKind: LogKind<WithStoredEntry<HabitLog>> = {
   getRowKey: ({ date, habitKey }) => getEntryKey(date, habitKey),
   describe: ({ habitKey, customName = 'Habit', date }) =>
@@ -98,7 +103,7 @@ export const habitEntryKind: LogKind<WithStoredEntry<HabitLog>> = {
   apply: {
     ...applyToEntries(applyManualEntry),
     getWeightEntries: (response, log) =>
-      log.habitKey === 'weight_kg'
+      log.habitKey === 'weight_kg' && isInWeightPage(response, log.date)
         ? { ...response, entries: applyManualEntry(response.entries, log) }
         : response,
   },

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../test/factories/accounts';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { saveHabitValue } from '../../hooks/habits/useHabits';
 import { WeighInsScreen } from './WeighInsScreen';
 
 const DATE = '2025-06-05';
@@ -45,4 +46,26 @@ test('is read-only for a lapsed member', async () => {
   await renderWeighIns(createMember({ member: { status: 'lapsed' } }));
 
   expect(screen.queryByRole('button', { name: /^Remove/ })).toBeNull();
+});
+
+test('lists an unsent weigh-in of an earlier page once', async () => {
+  const createPage = (entry, cursor, nextCursor) => ({
+    entries: [entry],
+    cursor,
+    nextCursor,
+    startingWeight: null,
+  });
+  mockApi('get', '/members/:memberId/weight-entries', ({ query: { cursor } }) =>
+    cursor
+      ? createPage(createHabitEntry('weight_kg', 72, { date: '2025-01-01' }), cursor, null)
+      : createPage(createHabitEntry('weight_kg', 70.1, { date: DATE }), null, DATE),
+  );
+  mockApi('put', '/members/:memberId/habit-entries', createNetworkError());
+  await renderWithProviders(<WeighInsScreen />);
+  fireEvent(await screen.findByText('70.1 kg'), 'endReached');
+  await screen.findByText('72 kg');
+
+  await act(() => saveHabitValue('weight_kg', '2025-01-01', 71.5));
+
+  expect(await screen.findAllByText('71.5 kg')).toHaveLength(1);
 });

@@ -13,7 +13,7 @@ import { WeightJumpQuestion } from './WeightJumpQuestion';
 interface WeightFormProps {
   date: string;
   initialValue: number | null;
-  /** The comparison baseline until the full list of weigh-ins has loaded. */
+  /** The comparison baseline until the list of weigh-ins has loaded. */
   recentEntries: HabitEntry[];
   onSubmit: (weightKg: number) => Promise<unknown>;
   onDirtyChange: (isDirty: boolean) => void;

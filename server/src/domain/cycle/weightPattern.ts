@@ -1,4 +1,4 @@
-import { countDaysBetween, type DateRange } from '../dates.js';
+import { addLocalDays, countDaysBetween, type DateRange } from '../dates.js';
 import { calculateMean, fitLine, type Point } from '../habits/lineFit.js';
 import type { WeighIn } from '../habits/weightOutliers.js';
 
@@ -14,12 +14,12 @@ const MIN_AGREEING_SHARE = 2 / 3;
 
 /** The mean weight around `period`, less the line through the weeks on both sides. Null with too few weigh-ins. */
 function measureChangeKg(weighIns: WeighIn[], period: DateRange): number | null {
-  const points = weighIns.map(({ date, weightKg }) => ({
-    x: countDaysBetween(period.from, date),
-    y: weightKg,
-  }));
-  const selectPoints = ([from, to]: readonly [number, number]): Point[] =>
-    points.filter(({ x }) => x >= from && x <= to);
+  function selectPoints([firstDay, lastDay]: readonly [number, number]): Point[] {
+    const [from, to] = [addLocalDays(period.from, firstDay), addLocalDays(period.from, lastDay)];
+    return weighIns
+      .filter(({ date }) => date >= from && date <= to)
+      .map(({ date, weightKg }) => ({ x: countDaysBetween(period.from, date), y: weightKg }));
+  }
   const before = selectPoints(WINDOWS.before);
   const around = selectPoints(WINDOWS.around);
   const after = selectPoints(WINDOWS.after);

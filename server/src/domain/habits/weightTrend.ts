@@ -32,11 +32,11 @@ export function calculateWeightTrend(weighIns: WeighIn[]): WeightTrendPoint[] {
     for (let day = 1; day <= gapDays; day++) {
       const interpolatedKg = previous.weightKg + ((next.weightKg - previous.weightKg) * day) / gapDays;
       trendKg += SMOOTHING_FACTOR * (interpolatedKg - trendKg);
-      points.push({
-        date: addLocalDays(previous.date, day),
-        weightKg: day === gapDays ? next.weightKg : null,
-        trendKg,
-      });
+      points.push(
+        day === gapDays
+          ? { date: next.date, weightKg: next.weightKg, trendKg }
+          : { date: addLocalDays(previous.date, day), weightKg: null, trendKg },
+      );
     }
     previous = next;
   }

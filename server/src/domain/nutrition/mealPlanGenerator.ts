@@ -38,20 +38,22 @@ function chooseDish<Recipe>(
   return best.dish;
 }
 
-/** Local search: replaces one group's dish at a time, until a pass changes nothing. */
+/** Local search: replaces one group's dish at a time, until every group in a row keeps its dish. */
 async function chooseDishes<Recipe>(
   request: MealPlanRequest,
   shortlists: Dish<Recipe>[][],
 ): Promise<Dish<Recipe>[]> {
   const choices: (Dish<Recipe> | undefined)[] = [];
-  for (let passIndex = 0; passIndex < MAX_PASS_COUNT; passIndex++) {
-    const previousChoices = [...choices];
-    for (const [groupIndex, shortlist] of shortlists.entries()) {
-      const otherDishes = choices.filter((_, index) => index !== groupIndex).filter((dish) => !!dish);
-      choices[groupIndex] = chooseDish(request, shortlist, otherDishes);
-      await yieldToEventLoop();
-    }
-    if (choices.every((dish, index) => dish === previousChoices[index])) break;
+  const groupCount = shortlists.length;
+  // The groups whose dish is the best for the current other dishes.
+  let settledCount = 0;
+  for (let step = 0; step < MAX_PASS_COUNT * groupCount && settledCount < groupCount; step++) {
+    const groupIndex = step % groupCount;
+    const otherDishes = choices.filter((_, index) => index !== groupIndex).filter((dish) => !!dish);
+    const dish = chooseDish(request, shortlists[groupIndex] ?? [], otherDishes);
+    settledCount = dish === choices[groupIndex] ? settledCount + 1 : 1;
+    choices[groupIndex] = dish;
+    await yieldToEventLoop();
   }
   return choices.filter((dish) => !!dish);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createDateRangeSchema, idSchema } from '../../schemas/common.js';
+import { createDateRangeSchema, idSchema, localDateSchema } from '../../schemas/common.js';
 import {
   habitEntryInputSchema,
   habitEntrySchema,
@@ -49,12 +49,14 @@ export const habitEntryRoutes = [
   }),
   defineRoute({
     operationId: 'getWeightEntries',
-    summary: 'Get every manual and synced weight entry, and the starting weight',
+    summary:
+      'Get a page of manual and synced weight entries, from the latest dates back, and the starting weight',
     method: 'get',
     path: '/members/{memberId}/weight-entries',
     access: ACCESS.history,
+    query: z.object({ cursor: localDateSchema.optional() }),
     response: weightEntriesSchema,
-    handle: ({ context, member }) => getWeightEntries(context, member),
+    handle: ({ context, member, query }) => getWeightEntries(context, member, query.cursor),
   }),
   defineRoute({
     operationId: 'removeSyncedWeighIn',

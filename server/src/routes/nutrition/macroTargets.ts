@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { suggestTarget } from '../../domain/nutrition/macroTargets.js';
+import { localDateSchema, pageQuerySchema } from '../../schemas/common.js';
 import {
   currentMacroTargetSchema,
   macroTargetInputSchema,
@@ -19,12 +20,14 @@ import { defineRoute } from '../defineRoute.js';
 export const macroTargetRoutes = [
   defineRoute({
     operationId: 'listMacroTargets',
-    summary: "List a member's targets, newest first",
+    summary:
+      "List a member's targets, newest first. The cursor is the effectiveFrom of the last one received",
     method: 'get',
     path: '/members/{memberId}/macro-targets',
     access: ACCESS.history,
+    query: pageQuerySchema.extend({ cursor: localDateSchema.optional() }),
     response: z.array(macroTargetSchema),
-    handle: ({ context, member }) => listMacroTargets(context, member.id),
+    handle: ({ context, member, query }) => listMacroTargets(context, member.id, query),
   }),
   defineRoute({
     operationId: 'getCurrentMacroTarget',

@@ -88,6 +88,11 @@ export const habitEntrySchema = z
 export const weightEntriesSchema = z
   .object({
     entries: z.array(habitEntrySchema),
+    cursor: z.string().nullable().meta({ description: 'The page holds the dates before this one.' }),
+    nextCursor: z
+      .string()
+      .nullable()
+      .meta({ description: 'The earliest date of the page; null on the last page.' }),
     startingWeight: z
       .object({ date: z.string(), value: z.number() })
       .nullable()

@@ -17,7 +17,7 @@ import { listShownHabitValues } from '../habits/habitValues.js';
 import { listWeighIns } from '../habits/weighIns.js';
 import { getMemberToday, type Member } from '../members.js';
 import { listDailyFoodTotals } from '../nutrition/dailyFoodTotals.js';
-import { findTargetForDate, listMacroTargets } from '../nutrition/macroTargets.js';
+import { findTargetForDate, listTargetsForRange } from '../nutrition/macroTargets.js';
 import { getAdherence } from '../training/adherence.js';
 import { listWorkoutDays } from '../training/workoutDays.js';
 import { findPeriodStart } from './checkInSchedule.js';
@@ -88,7 +88,7 @@ export async function getCheckInPeriod(context: Context, member: Member) {
 
 export async function getCheckInForm(context: Context, member: Member) {
   const { today, confirmableRange, ...period } = await getCheckInPeriod(context, member);
-  const targets = await listMacroTargets(context, member.id);
+  const targets = await listTargetsForRange(context, member.id, confirmableRange);
   const foodDays = (await listDailyFoodTotals(context, member.id, confirmableRange)).map((day) => ({
     ...day,
     isPreselected: isLikelyFullyLogged(day.kcal, findTargetForDate(targets, day.date)?.kcal ?? null),

@@ -22,7 +22,7 @@ async function getPlanTarget(context: Context, member: Member): Promise<Notifica
 /** The member becomes active once the onboarding group session has also passed. Idempotent. */
 export async function confirmPlan(context: Context, staff: User, member: Member): Promise<void> {
   if (!member.intakeSubmittedAt) throw new Problem('intake_required', `member ${member.id} has no intake`);
-  if ((await listMacroTargets(context, member.id)).length === 0) {
+  if ((await listMacroTargets(context, member.id, { limit: 1 })).length === 0) {
     throw new Problem('target_required', `member ${member.id} has no macro target`);
   }
   await runInTransaction(context, async (transaction) => {

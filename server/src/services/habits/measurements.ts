@@ -1,6 +1,7 @@
-import { and, asc, eq, getTableColumns, isNotNull, lte, or, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { getFirstRow, isNewerWrite } from '../../db/queries.js';
+import { selectJsonRows } from '../../db/jsonRows.js';
+import { definePreparedQuery, getFirstRow, isNewerWrite } from '../../db/queries.js';
 import { bodyMeasurements } from '../../db/schema/progress.js';
 import { MAX_LISTED_MEASUREMENT_COUNT } from '../../domain/habits/measurements.js';
 import { announceMemberChange } from '../dataChanges.js';
@@ -11,22 +12,30 @@ type Measurement = Omit<typeof bodyMeasurements.$inferSelect, 'memberId'>;
 
 const { memberId, site, date, value } = bodyMeasurements;
 
-/** The first entry and the latest `MAX_LISTED_MEASUREMENT_COUNT` of each site, oldest first. */
-export function listMeasurements({ db }: Context, member: Member) {
-  const ranked = db
+const selectSiteEntries = (order: SQL, limit: number) =>
+  selectJsonRows({
+    select: { site, date, value },
+    from: bodyMeasurements,
+    where: and(eq(memberId, sql.placeholder('memberId')), eq(site, sql`listed_site`), isNotNull(value)),
+    orderBy: [order],
+    limit,
+  });
+
+const siteEntriesQuery = definePreparedQuery('siteMeasurements', (db) =>
+  db
     .select({
-      ...getTableColumns(bodyMeasurements),
-      oldestRank: sql`row_number() over (partition by ${site} order by ${date})`.as('oldest_rank'),
-      newestRank: sql`row_number() over (partition by ${site} order by ${date} desc)`.as('newest_rank'),
+      first: selectSiteEntries(asc(date), 1),
+      latest: selectSiteEntries(desc(date), MAX_LISTED_MEASUREMENT_COUNT),
     })
-    .from(bodyMeasurements)
-    .where(and(eq(memberId, member.id), isNotNull(value)))
-    .as('ranked');
-  return db
-    .select()
-    .from(ranked)
-    .where(or(eq(ranked.oldestRank, 1), lte(ranked.newestRank, MAX_LISTED_MEASUREMENT_COUNT)))
-    .orderBy(asc(ranked.date), asc(ranked.site));
+    .from(sql`unnest(enum_range(null::measurement_site)) as listed_site`),
+);
+
+/** The first entry and the latest `MAX_LISTED_MEASUREMENT_COUNT` of each site, oldest first. */
+export async function listMeasurements({ db }: Context, member: Member) {
+  const sites = await siteEntriesQuery(db).execute({ memberId: member.id });
+  return sites
+    .flatMap(({ first, latest }) => (first[0]?.date === latest.at(-1)?.date ? latest : [...latest, ...first]))
+    .sort((left, right) => left.date.localeCompare(right.date));
 }
 
 /** Returns the stored row, which is the existing one when that is newer than `measurement`. */

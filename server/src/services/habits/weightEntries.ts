@@ -1,29 +1,40 @@
-import { and, asc, eq, isNotNull, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { habitEntries, removedWeighIns } from '../../db/schema/habits.js';
 import { intakes } from '../../db/schema/members.js';
-import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { addLocalDays, type LocalDate, toLocalDate } from '../../domain/dates.js';
 import { isSameWeighIn } from '../../domain/habits/habits.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';
 import type { Member } from '../members.js';
+import { findWeightEntryDate, listWeightEntries } from './weighIns.js';
+
+/** Covers the 30 days that the app can edit, even with 3 sources a day. */
+const PAGE_ENTRY_COUNT = 100;
 
 const isWeightEntryOf = (memberId: string) =>
   and(eq(habitEntries.memberId, memberId), eq(habitEntries.habitKey, 'weight_kg'));
 
-/** Every manual and synced weight entry, oldest first, and the weight from the intake. */
-export async function getWeightEntries({ db }: Context, member: Member) {
-  const { date, habitKey, source, value } = habitEntries;
-  const [entries, [intake]] = await Promise.all([
-    db
-      .select({ date, habitKey, source, value })
-      .from(habitEntries)
-      .where(and(isWeightEntryOf(member.id), isNotNull(value)))
-      .orderBy(asc(date)),
-    db.select().from(intakes).where(eq(intakes.memberId, member.id)),
+/**
+ * The latest manual and synced weight entries dated before `cursor`, oldest first, and the weight from the
+ * intake. A page holds whole dates.
+ */
+export async function getWeightEntries(context: Context, member: Member, cursor?: LocalDate) {
+  const to = cursor ? addLocalDays(cursor, -1) : 'infinity';
+  const [from, [intake]] = await Promise.all([
+    findWeightEntryDate(
+      context,
+      member.id,
+      { from: null, to },
+      { end: 'newest', entryCount: PAGE_ENTRY_COUNT },
+    ),
+    context.db.select().from(intakes).where(eq(intakes.memberId, member.id)),
   ]);
+  const entries = await listWeightEntries(context, member.id, { from, to });
   return {
-    entries,
+    entries: entries.map((entry) => ({ ...entry, habitKey: 'weight_kg' })),
+    cursor: cursor ?? null,
+    nextCursor: from,
     startingWeight: intake
       ? { date: toLocalDate(intake.submittedAt, member.timezone), value: intake.startWeightKg }
       : null,

@@ -1,35 +1,16 @@
-import { and, asc, desc, eq, gte, isNotNull, lte, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { habitEntries } from '../../db/schema/habits.js';
-import { type LocalDate, toLocalDate } from '../../domain/dates.js';
+import { toLocalDate } from '../../domain/dates.js';
 import { removeOutliers } from '../../domain/habits/weightOutliers.js';
 import { calculateWeeklyRateKg, calculateWeightTrend } from '../../domain/habits/weightTrend.js';
 import { getIntake } from '../intakeAnswers.js';
 import { getLatestLogDate } from '../logs.js';
 import { getMemberToday, type Member } from '../members.js';
-import { listWeighIns } from './weighIns.js';
+import { findWeightEntryDate, listWeighIns } from './weighIns.js';
 
 /** Enough to detect an outlier among the first weigh-ins. */
 const EARLY_ENTRY_COUNT = 30;
 /** Older entries contribute under 1% of their difference to the trend, even with 3 sources a day. */
 const RECENT_ENTRY_COUNT = 150;
-
-/** The date of the `entryCount`th weight entry in `order`; undefined when there are fewer. */
-async function findEntryDate(
-  { db }: Context,
-  memberId: string,
-  { condition, order, entryCount }: { condition: SQL; order: SQL; entryCount: number },
-): Promise<LocalDate | undefined> {
-  const { habitKey, value, date } = habitEntries;
-  const [entry] = await db
-    .select({ date })
-    .from(habitEntries)
-    .where(and(eq(habitEntries.memberId, memberId), eq(habitKey, 'weight_kg'), isNotNull(value), condition))
-    .orderBy(order)
-    .offset(entryCount - 1)
-    .limit(1);
-  return entry?.date;
-}
 
 /**
  * The first weigh-in since the intake and the latest trend weight, read from the two ends of the history.
@@ -39,21 +20,22 @@ export async function getWeightSummary(context: Context, member: Member) {
   const intake = await getIntake(context, member.id);
   const startDate = toLocalDate(intake.submittedAt, member.timezone);
   const lastDate = getLatestLogDate(context, member);
-  const { date } = habitEntries;
-  const [earlyTo = lastDate, recentFrom = null] = await Promise.all([
-    findEntryDate(context, member.id, {
-      condition: gte(date, startDate),
-      order: asc(date),
-      entryCount: EARLY_ENTRY_COUNT,
-    }),
-    findEntryDate(context, member.id, {
-      condition: lte(date, lastDate),
-      order: desc(date),
-      entryCount: RECENT_ENTRY_COUNT,
-    }),
+  const [earlyTo, recentFrom] = await Promise.all([
+    findWeightEntryDate(
+      context,
+      member.id,
+      { from: startDate, to: lastDate },
+      { end: 'oldest', entryCount: EARLY_ENTRY_COUNT },
+    ),
+    findWeightEntryDate(
+      context,
+      member.id,
+      { from: null, to: lastDate },
+      { end: 'newest', entryCount: RECENT_ENTRY_COUNT },
+    ),
   ]);
   const [earlyWeighIns, recentWeighIns] = await Promise.all([
-    listWeighIns(context, member.id, { from: startDate, to: earlyTo }),
+    listWeighIns(context, member.id, { from: startDate, to: earlyTo ?? lastDate }),
     listWeighIns(context, member.id, { from: recentFrom, to: lastDate }),
   ]);
   const startingWeight = { date: startDate, weightKg: intake.startWeightKg };

@@ -1,9 +1,9 @@
-import { and, between, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, gt, lt, sql } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { defineJsonQuery, selectJsonRows } from '../../db/jsonRows.js';
-import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { getFirstRow } from '../../db/queries.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
-import type { LocalDate } from '../../domain/dates.js';
+import type { DateRange, LocalDate } from '../../domain/dates.js';
 import { toTargetValues } from '../../domain/nutrition/macroTargets.js';
 import { getMemberToday, type Member } from '../members.js';
 import { calculateVersion } from '../versions.js';
@@ -15,17 +15,21 @@ export function toMacroTarget(row: MacroTargetRow): MacroTarget {
   return { ...row, version: calculateVersion(toTargetValues(row)) };
 }
 
-const macroTargetsQuery = definePreparedQuery('macroTargets', (db) =>
-  db
+/** The latest `limit` targets that took effect before `cursor`, newest first. */
+export async function listMacroTargets(
+  { db }: Context,
+  memberId: string,
+  { cursor, limit }: { cursor?: LocalDate; limit: number },
+): Promise<MacroTarget[]> {
+  const rows = await db
     .select()
     .from(macroTargets)
-    .where(eq(macroTargets.memberId, sql.placeholder('memberId')))
-    .orderBy(desc(macroTargets.effectiveFrom)),
-);
-
-/** Newest first. */
-export async function listMacroTargets({ db }: Context, memberId: string): Promise<MacroTarget[]> {
-  return (await macroTargetsQuery(db).execute({ memberId })).map(toMacroTarget);
+    .where(
+      and(eq(macroTargets.memberId, memberId), cursor ? lt(macroTargets.effectiveFrom, cursor) : undefined),
+    )
+    .orderBy(desc(macroTargets.effectiveFrom))
+    .limit(limit);
+  return rows.map(toMacroTarget);
 }
 
 const isMemberTarget = eq(macroTargets.memberId, sql.placeholder('memberId'));
@@ -49,14 +53,23 @@ export const rangeTargetsField = selectJsonRows({
 
 const queryRangeTargets = defineJsonQuery('rangeMacroTargets', rangeTargetsField);
 
+/** The targets that apply in `range`, newest first. */
+export async function listTargetsForRange(
+  { db }: Context,
+  memberId: string,
+  range: DateRange,
+): Promise<MacroTarget[]> {
+  return (await queryRangeTargets(db, { memberId, ...range })).map(toMacroTarget);
+}
+
 export function findTargetForDate(targetsNewestFirst: MacroTarget[], date: LocalDate): MacroTarget | null {
   return targetsNewestFirst.find(({ effectiveFrom }) => effectiveFrom <= date) ?? null;
 }
 
 export async function findCurrentTarget(context: Context, member: Member): Promise<MacroTarget | null> {
   const today = getMemberToday(context, member);
-  const [target] = await queryRangeTargets(context.db, { memberId: member.id, from: today, to: today });
-  return target ? toMacroTarget(target) : null;
+  const [target] = await listTargetsForRange(context, member.id, { from: today, to: today });
+  return target ?? null;
 }
 
 /** Stores a target that applies from the member's today on, replacing one set earlier today. */

@@ -7,7 +7,7 @@ import { sumMacros } from '../../domain/nutrition/portions.js';
 import { getIntake } from '../intakeAnswers.js';
 import { getMemberToday, type Member } from '../members.js';
 import { type FoodLog, listFoodLogs } from './foodLogs.js';
-import { findTargetForDate, listMacroTargets } from './macroTargets.js';
+import { findTargetForDate, listTargetsForRange } from './macroTargets.js';
 import {
   calculateMealVersion,
   type DraftChange,
@@ -51,7 +51,7 @@ async function listDays(
   range: DateRange,
   { plannedMeals, draftChanges }: { plannedMeals: PreviewedMeal[]; draftChanges: DraftChange[] },
 ) {
-  const targets = await listMacroTargets(context, member.id);
+  const targets = await listTargetsForRange(context, member.id, range);
   const foodLogs = await listFoodLogs(context, member.id, range);
 
   function findMeal(key: MealKey) {

@@ -8,7 +8,7 @@ import { rescalePortions, type TargetChange } from '../../domain/nutrition/porti
 import type { Member } from '../members.js';
 import { type CurrentMeal, listCurrentMeals } from './currentMeals.js';
 import { listDraftChanges, upsertDraftRows } from './mealDraftChanges.js';
-import { saveUpcomingMeals } from './mealEntries.js';
+import { upsertMealEntries } from './mealEntries.js';
 import { enqueueMealRefresh } from './mealRefresh.js';
 import type { Recipe } from './recipeLibrary.js';
 
@@ -51,7 +51,7 @@ async function rescalePublishedMeals(
     ...meal,
     plannedKcal: meal.kcal,
   }));
-  await saveUpcomingMeals(transaction, member, entries);
+  await upsertMealEntries(transaction, member.id, entries);
   await enqueueMealRefresh(transaction, member.id);
 }
 

@@ -1,7 +1,8 @@
-import { asc, eq, ne } from 'drizzle-orm';
+import { eq, getTableColumns, ne, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction } from '../../context.js';
-import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
+import { defineJsonQuery, selectJsonRows } from '../../db/jsonRows.js';
+import { getFirstRow } from '../../db/queries.js';
 import { exercises } from '../../db/schema/exercises.js';
 import { MAX_CATALOG_SIZE } from '../../domain/training/exercises.js';
 import { splitWords } from '../../domain/words.js';
@@ -14,13 +15,19 @@ import { assertExercisesExist } from './workoutExercises.js';
 
 type CatalogExercise = typeof exercises.$inferSelect;
 
-const catalogQuery = definePreparedQuery('exerciseCatalog', (db) =>
-  db.select().from(exercises).orderBy(asc(exercises.name), asc(exercises.id)),
+const queryCatalog = defineJsonQuery(
+  'exerciseCatalog',
+  selectJsonRows({
+    select: getTableColumns(exercises),
+    from: exercises,
+    where: sql`true`,
+    orderBy: [exercises.name, exercises.id],
+  }),
 );
 
 /** Every exercise by name, including archived ones. */
 export function listCatalogExercises({ db }: Context): Promise<CatalogExercise[]> {
-  return catalogQuery(db).execute();
+  return queryCatalog(db, {});
 }
 
 function pickEditableFields({ id, demonstration, ...editableFields }: CatalogExercise) {

@@ -22,7 +22,8 @@ export async function listExerciseHistory(
       and(
         eq(workoutLogs.memberId, memberId),
         not(workoutLogs.isDeleted),
-        sql`${exercises} @> ${JSON.stringify([{ exerciseId }])}`,
+        // PostgreSQL expects `@>` to match few rows, and would then read and sort every log of the member.
+        sql`jsonb_path_exists(${exercises}, '$[*] ? (@.exerciseId == $exerciseId)', ${JSON.stringify({ exerciseId })})`,
         isBeforeCursor(completedAt, id, cursor),
       ),
     )

@@ -38,11 +38,20 @@ function TargetRow({
 
 /** Renders nothing unless the history has more than one target. */
 export function TargetHistoryCard({ memberId }: { memberId: string }) {
-  const { data: targets = [] } = useMacroTargets(memberId);
+  const {
+    data: targets = [],
+    hasNextPage,
+    fetchNextPage,
+    isFetchingNextPage,
+    isFetchNextPageError,
+  } = useMacroTargets(memberId);
   const [isExpanded, setIsExpanded] = useState(false);
   if (targets.length < 2) return null;
 
-  const visibleTargets = isExpanded ? targets : targets.slice(0, COLLAPSED_ROW_COUNT);
+  // A row shows its change from the previous target, so the oldest loaded one waits for the next page.
+  const completeTargets = hasNextPage ? targets.slice(0, -1) : targets;
+  const visibleTargets = isExpanded ? completeTargets : targets.slice(0, COLLAPSED_ROW_COUNT);
+  const expandLabel = hasNextPage ? 'Show earlier targets' : `Show all ${targets.length}`;
   return (
     <Card style={{ gap: 0 }}>
       <CardHeader title="Target history" />
@@ -57,7 +66,12 @@ export function TargetHistoryCard({ memberId }: { memberId: string }) {
         ))}
       </RowGroup>
       {visibleTargets.length < targets.length && (
-        <Button variant="text" label={`Show all ${targets.length}`} onPress={() => setIsExpanded(true)} />
+        <Button
+          variant="text"
+          label={isFetchNextPageError ? "Couldn't load more. Try again" : expandLabel}
+          isLoading={isFetchingNextPage}
+          onPress={() => (isExpanded ? void fetchNextPage() : setIsExpanded(true))}
+        />
       )}
     </Card>
   );

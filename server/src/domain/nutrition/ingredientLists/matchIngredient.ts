@@ -75,6 +75,15 @@ export function listUsdaStems(name: string): string[] {
   return usdaName ? extractStems(usdaName) : foodStems;
 }
 
+/** Holds only the names of the ingredient table, which is fixed. */
+const stemsByTableName = new Map<string, string[]>();
+
+function getTableStems(tableName: string): string[] {
+  const stems = stemsByTableName.get(tableName) ?? extractStems(tableName);
+  stemsByTableName.set(tableName, stems);
+  return stems;
+}
+
 /** The entry of the ingredient table that `name` means. It finds none rather than a different food. */
 export function findTableIngredient<Entry extends { name: string }>(
   name: string,
@@ -88,7 +97,7 @@ export function findTableIngredient<Entry extends { name: string }>(
 
   const allStems = extractStems(name);
   return entries.find((entry) => {
-    const entryStems = extractStems(entry.name);
+    const entryStems = getTableStems(entry.name);
     return (
       foodStems.every((stem) => entryStems.includes(stem)) &&
       entryStems.every((stem) => allStems.includes(stem) || OPTIONAL_STEMS.has(stem))
