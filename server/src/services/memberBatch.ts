@@ -1,4 +1,4 @@
-import { and, between, type Column, eq, sql } from 'drizzle-orm';
+import { and, between, type Column, eq, type SQL, sql, type Table } from 'drizzle-orm';
 import { type LocalDate, toLocalDate } from '../domain/dates.js';
 import type { Member } from './members.js';
 
@@ -23,17 +23,19 @@ export function attachLocalDates(members: Member[], now: Date): DatedMember[] {
  * Ordering by `rowIndex` keeps the order of the parameters.
  */
 export const memberBatch = {
-  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[])
-    with ordinality as batch (member_id, today, row_index)`,
+  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[],
+    ${sql.placeholder('coachIds')}::uuid[]) with ordinality as batch (member_id, today, coach_id, row_index)`,
   rowIndex: sql`batch.row_index`,
   memberId: sql`batch.member_id`,
   today: sql`batch.today`,
+  coachId: sql`batch.coach_id`,
 };
 
 export function toBatchParameters(datedMembers: DatedMember[]) {
   return {
     memberIds: datedMembers.map(({ member }) => member.id),
     todays: datedMembers.map(({ today }) => today),
+    coachIds: datedMembers.map(({ member }) => member.coachId),
   };
 }
 
@@ -52,4 +54,16 @@ export function isInRecentDays(table: { memberId: Column; date: Column }, dayCou
     isOfBatchMember(table),
     between(table.date, addDaysToBatchToday(1 - dayCount), memberBatch.today),
   );
+}
+
+/** For each row of `isInRecentDays` that matches `condition`, its day offset: 0 is today, 1 is yesterday. */
+export function selectRecentDayOffsets(
+  table: Table & { memberId: Column; date: Column },
+  dayCount: number,
+  condition?: SQL,
+) {
+  const where = and(isInRecentDays(table, dayCount), condition);
+  return sql<
+    number[]
+  >`to_json(array(select ${memberBatch.today} - ${table.date} from ${table} where ${where}))`;
 }

@@ -1,39 +1,45 @@
-import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { isBeforeCursor, type Page, type PageRequest, toPage } from '../db/pagination.js';
+import { definePreparedQuery } from '../db/queries.js';
 import { users } from '../db/schema/accounts.js';
-import { createNameMatcher } from '../domain/nameSearch.js';
-import { listMembers, type Member, selectAccountRows } from './members.js';
+import { containsEveryTerm } from '../db/searchText.js';
+import { type Member, selectAccountRows, toMember } from './members.js';
 
 export interface MemberSearch extends PageRequest {
   /** Matches parts of a member's name and email address. */
   search?: string;
 }
 
+const newestFirst = [desc(users.createdAt), desc(users.id)];
+
+const membersByIdQuery = definePreparedQuery('membersById', (db) =>
+  selectAccountRows(db, sql.placeholder('now'))
+    .where(sql`${users.id} = any(${sql.placeholder('memberIds')})`)
+    .orderBy(...newestFirst),
+);
+
 /** Newest account first. `condition` is as for `listMembers`. */
 export async function searchMembers(
-  context: Context,
+  { db, clock }: Context,
   { search, cursor, limit }: MemberSearch,
   condition: SQL | undefined,
 ): Promise<Page<Member>> {
-  const { db, clock } = context;
-  const candidates = selectAccountRows(db, clock.now())
-    .where(and(eq(users.role, 'member'), condition))
+  const now = clock.now();
+  const isMatch = search ? containsEveryTerm(users.searchText, search) : undefined;
+  const candidates = selectAccountRows(db, now)
+    .where(
+      and(eq(users.role, 'member'), condition, isMatch, isBeforeCursor(users.createdAt, users.id, cursor)),
+    )
+    .orderBy(...newestFirst)
+    .limit(limit + 1)
     .as('candidates');
-  const query = db
-    .select({ id: users.id, createdAt: users.createdAt, displayName: users.displayName, email: users.email })
+  const sortKeys = await db
+    .select({ id: users.id, createdAt: users.createdAt })
     .from(users)
     .innerJoin(candidates, eq(candidates.id, users.id))
-    .where(isBeforeCursor(users.createdAt, users.id, cursor))
-    .orderBy(desc(users.createdAt), desc(users.id));
-  // PostgreSQL's case folding depends on the database's locale, so the search runs here.
-  const isMatch = createNameMatcher(search ?? '');
-  const rows = search
-    ? (await query).filter(({ displayName, email }) => isMatch(`${displayName} ${email}`))
-    : await query.limit(limit + 1);
-  const { items, nextCursor } = toPage(rows, limit, (row) => row.createdAt);
-  const memberIds = items.map(({ id }) => id);
-  const members = await listMembers(context, inArray(users.id, memberIds));
-  members.sort((first, second) => memberIds.indexOf(first.id) - memberIds.indexOf(second.id));
-  return { items: members, nextCursor };
+    .orderBy(...newestFirst);
+  const { items, nextCursor } = toPage(sortKeys, limit, (row) => row.createdAt);
+  const rows = await membersByIdQuery(db).execute({ memberIds: items.map(({ id }) => id), now });
+  return { items: rows.map((row) => toMember(row, now)), nextCursor };
 }

@@ -73,7 +73,7 @@ const storeAccess = new QueryBuilder({ casing: 'snake_case' })
  * `deriveMemberStatus` for a query on `selectAccountRows`, where counting or filtering in TypeScript would
  * load every member. `test/billing/memberStatusQuery.test.ts` compares the two.
  */
-export function selectMemberStatus(now: Date) {
+export function selectMemberStatus(now: Instant) {
   const accessEndsAt = sql`greatest(${storeAccess.accessEndsAt}, ${complimentaryGrants.endsAt})`;
   return sql<MemberStatus>`case
     when ${accessEndsAt} is null then 'pending_payment'

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { EMAIL_STATUSES, ROLES, UNIT_SYSTEMS } from '../../domain/enums.js';
 import { createIdColumn, createTimestampColumn } from '../columns.js';
+import { toSearchText } from '../searchText.js';
 
 export const roleEnum = pgEnum('role', ROLES);
 export const unitSystemEnum = pgEnum('unit_system', UNIT_SYSTEMS);
@@ -34,6 +35,7 @@ export const users = pgTable(
     timezone: text().notNull(),
     units: unitSystemEnum().notNull(),
     createdAt: createTimestampColumn().notNull(),
+    searchText: text().generatedAlwaysAs(toSearchText(sql`display_name || ' ' || email`)),
   },
   (table) => [
     uniqueIndex('users_email_holder_index')
@@ -42,6 +44,7 @@ export const users = pgTable(
     index().on(table.email),
     index().on(table.role),
     index().on(table.createdAt, table.id),
+    index('users_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')),
   ],
 );
 

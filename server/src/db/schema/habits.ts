@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -51,7 +52,21 @@ export const habitEntries = pgTable(
     tally: jsonb().$type<WaterTally>(),
     updatedAt: createTimestampColumn().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.memberId, table.date, table.habitKey, table.source] })],
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.date, table.habitKey, table.source] }),
+    // Covers a read of one habit's values, in the order that `pickShownValues` requires.
+    index('habit_entries_values_index').on(
+      table.memberId,
+      table.habitKey,
+      table.date,
+      table.updatedAt,
+      table.source,
+      table.value,
+    ),
+    index('habit_entries_manual_index')
+      .on(table.memberId, table.date, table.updatedAt)
+      .where(sql`${table.source} = 'manual' and ${table.value} is not null`),
+  ],
 );
 
 /** Synced weigh-ins that the member removed. A sync skips them. */

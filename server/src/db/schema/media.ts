@@ -57,6 +57,9 @@ export const mediaSubmissions = pgTable(
     index('media_submissions_queue_index')
       .on(table.submittedAt, table.id)
       .where(sql`${table.status} = 'pending' and not ${table.isPrivate}`),
+    index('media_submissions_member_queue_index')
+      .on(table.memberId, table.submittedAt)
+      .where(sql`${table.status} = 'pending' and not ${table.isPrivate}`),
     check('only_photos_are_private', sql`${table.kind} = 'progress_photo' or not ${table.isPrivate}`),
   ],
 );

@@ -162,6 +162,10 @@ export const foodLogs = pgTable(
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
     uniqueIndex().on(table.memberId, table.date, table.plannedSlot),
+    // Covers the Roster's reads: protein per day, and the newest log.
+    index('food_logs_day_index')
+      .on(table.memberId, table.date, table.updatedAt, table.proteinG)
+      .where(sql`not ${table.isDeleted}`),
   ],
 );
 

@@ -83,6 +83,9 @@ export const programDays = pgTable(
     index('program_days_paused_index')
       .on(table.memberId, table.date)
       .where(sql`${table.isPaused}`),
+    index('program_days_template_index')
+      .on(table.memberId, table.date)
+      .where(sql`${table.templateId} is not null`),
   ],
 );
 
@@ -152,7 +155,14 @@ export const workoutLogs = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
-    index().on(table.memberId, table.date),
+    // Covers the Roster's reads: completed items, and the newest log.
+    index('workout_logs_day_index').on(
+      table.memberId,
+      table.date,
+      table.updatedAt,
+      table.contentId,
+      table.isDeleted,
+    ),
     index().on(table.memberId, table.completedAt, table.id),
     check('rpe_range', sql`${table.rpe} between 1 and 10`),
   ],

@@ -10,13 +10,11 @@ import { ADHERENCE_DAY_COUNT, type AdherenceHistory } from './adherence.js';
 export const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
 
 /** One member's rows in the `HISTORY_DAY_COUNT` days that end today. */
-export interface AdherenceRecords {
-  scheduledItems: { date: LocalDate; hasLog: boolean }[];
+export interface AdherenceRecords extends Omit<AdherenceHistory, 'waterGoalOffsets'> {
   /** In the order that `pickShownValues` requires. */
   waterEntries: HabitSourceEntry[];
   /** Oldest first, including those before the history. */
   goalChanges: GoalChange[];
-  pausedDays: { date: LocalDate }[];
   accessGaps: DateRange[];
 }
 
@@ -32,19 +30,14 @@ function listWaterGoalDays({ waterEntries, goalChanges }: AdherenceRecords) {
 }
 
 /** A date in an access gap counts as paused. */
-function isPausedOn({ pausedDays, accessGaps }: AdherenceRecords, date: LocalDate): boolean {
-  return pausedDays.some((day) => day.date === date) || isInGap(accessGaps, date);
-}
-
 export function buildAdherenceHistory(records: AdherenceRecords, today: LocalDate): AdherenceHistory {
   const dates = listHistoryDates(today);
   const toOffset = (date: LocalDate) => dates.indexOf(date);
+  const gapOffsets = dates.filter((date) => isInGap(records.accessGaps, date)).map(toOffset);
   return {
-    scheduledItemOffsets: records.scheduledItems.map(({ date }) => toOffset(date)),
-    completedItemOffsets: records.scheduledItems
-      .filter(({ hasLog }) => hasLog)
-      .map(({ date }) => toOffset(date)),
+    scheduledItemOffsets: records.scheduledItemOffsets,
+    completedItemOffsets: records.completedItemOffsets,
     waterGoalOffsets: listWaterGoalDays(records).map(({ date }) => toOffset(date)),
-    pausedOffsets: dates.filter((date) => isPausedOn(records, date)).map(toOffset),
+    pausedOffsets: [...records.pausedOffsets, ...gapOffsets],
   };
 }

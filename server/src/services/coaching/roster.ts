@@ -6,13 +6,13 @@ import { memberProfiles } from '../../db/schema/members.js';
 import { countFoodDays } from '../../domain/coaching/foodDays.js';
 import { countInactiveDays, findLatestLog } from '../../domain/coaching/memberActivity.js';
 import { compareNeeds, listMemberNeeds } from '../../domain/coaching/memberNeeds.js';
-import { countDaysBetween } from '../../domain/dates.js';
 import { pickShownValues } from '../../domain/habits/habitValues.js';
 import { calculateWeeklyRatePercent } from '../../domain/habits/weightTrend.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/training/adherence.js';
 import { Problem } from '../../problems/index.js';
 import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
 import { isCoachedBy } from '../coverage.js';
+import { toHabitSourceEntries } from '../habits/habitValues.js';
 import { getBodyProfile } from '../habits/weighIns.js';
 import { getIntake } from '../intakeAnswers.js';
 import { attachLocalDates, type DatedMember } from '../memberBatch.js';
@@ -31,29 +31,34 @@ import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
 
 const nameCollator = new Intl.Collator('en');
 
+const parseTimestamp = (text?: string | null) => (text ? new Date(text) : null);
+
 function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   const { member, today } = datedMember;
   const { history, activationOffset } = toAdherenceInput(datedMember, activity);
   const adherence = calculateAdherence(history, activationOffset);
-  const { lastMealDate, lastProgramDate, latestFoodLogs, latestWorkoutLogs, latestHabitLogs } = activity;
-  const latestLog = findLatestLog([...latestFoodLogs, ...latestWorkoutLogs, ...latestHabitLogs], today);
-  const mealDaysLeft = lastMealDate === null ? null : countDaysBetween(today, lastMealDate);
-  const programDaysLeft = lastProgramDate === null ? null : countDaysBetween(today, lastProgramDate);
-  const weighIns = pickShownValues(activity.weightEntries).map(({ date, value }) => ({
+  const { pregnancyReport, painReport, thread, checkIn, pendingReviews, mealDaysLeft, programDaysLeft } =
+    activity;
+  const latestLogs = [activity.latestFoodLog, activity.latestWorkoutLog, activity.latestHabitLog];
+  const latestLog = findLatestLog(
+    latestLogs.filter((log) => log !== null),
+    today,
+  );
+  const weighIns = pickShownValues(toHabitSourceEntries(activity.weightEntries)).map(({ date, value }) => ({
     date,
     weightKg: value,
   }));
+  const { foodDayCount, proteinDayCount } = countFoodDays(activity);
   const hasIntake = member.intakeSubmittedAt !== null;
-  // Spreading `activity` here measurably slows the roster, so its fields are listed.
   const needs = listMemberNeeds({
-    pregnancyWaitingSince: activity.pregnancyWaitingSince,
-    painWaitingSince: activity.painWaitingSince,
-    painfulExerciseName: activity.painfulExerciseName,
-    messageWaitingSince: activity.messageWaitingSince,
-    checkInWaitingSince: activity.checkInWaitingSince,
-    waitingCheckInId: activity.waitingCheckInId,
-    reviewWaitingSince: activity.reviewWaitingSince,
-    pendingReviewCount: activity.pendingReviewCount,
+    pregnancyWaitingSince: parseTimestamp(pregnancyReport?.reportedAt),
+    painWaitingSince: parseTimestamp(painReport?.updatedAt),
+    painfulExerciseName: painReport?.exerciseName ?? null,
+    messageWaitingSince: parseTimestamp(thread?.waitingSince),
+    checkInWaitingSince: parseTimestamp(checkIn?.submittedAt),
+    waitingCheckInId: checkIn?.id ?? null,
+    reviewWaitingSince: parseTimestamp(pendingReviews[0]?.submittedAt),
+    pendingReviewCount: pendingReviews.length,
     mealDaysLeft,
     programDaysLeft,
     status: member.status,
@@ -74,17 +79,17 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     displayName: member.displayName,
     status: member.status,
     suspension: member.suspension,
-    coach:
-      member.coachId && activity.coachName ? { id: member.coachId, displayName: activity.coachName } : null,
+    coach: activity.coach,
     hasIntake,
     today,
     needs,
     adherence,
     adherencePercent: member.status === 'active' ? adherence.percent : null,
-    ...countFoodDays(activity),
+    foodDayCount,
+    proteinDayCount,
     latestLog,
-    unreadMessageCount: activity.unreadMessageCount ?? 0,
-    pendingReviewCount: activity.pendingReviewCount,
+    unreadMessageCount: thread?.unreadCount ?? 0,
+    pendingReviewCount: pendingReviews.length,
     hasUpcomingMeals: mealDaysLeft !== null && mealDaysLeft >= 0,
     hasUpcomingProgram: programDaysLeft !== null && programDaysLeft >= 0,
   };

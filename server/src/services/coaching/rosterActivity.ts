@@ -1,14 +1,25 @@
-import { and, count, desc, eq, isNull, lte, max, min, not, sql } from 'drizzle-orm';
+import {
+  and,
+  between,
+  type Column,
+  desc,
+  eq,
+  isNull,
+  lte,
+  max,
+  not,
+  type SQL,
+  sql,
+  type Table,
+} from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import type { Database } from '../../db/database.js';
-import { selectJsonRows } from '../../db/jsonRows.js';
+import { type JsonResult, selectJsonObject, selectJsonRow, selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
 import { exercises, painReports } from '../../db/schema/exercises.js';
 import { macroTargets } from '../../db/schema/macroTargets.js';
 import { mediaSubmissions } from '../../db/schema/media.js';
-import { memberProfiles } from '../../db/schema/members.js';
 import { threads } from '../../db/schema/messages.js';
 import { foodLogs, mealPlanEntries } from '../../db/schema/nutrition.js';
 import { programDays } from '../../db/schema/training.js';
@@ -17,61 +28,65 @@ import { FIT_DAY_COUNT } from '../../domain/habits/weightTrend.js';
 import { selectRecentHabitEntries } from '../habits/habitValues.js';
 import { isAwaitingReview } from '../media/submissionStatus.js';
 import {
+  addDaysToBatchToday,
   type DatedMember,
   isInRecentDays,
   isOfBatchMember,
   memberBatch,
   toBatchParameters,
 } from '../memberBatch.js';
+import { personColumns } from '../members.js';
 import { adherenceFields } from '../training/adherence.js';
 import { isOpenPainReport } from '../training/painReports.js';
-import { createLatestLogFields } from './latestLogs.js';
+import { latestLogFields } from './latestLogs.js';
 
-/** Lateral subqueries, each with at most one row for a member of `memberBatch`. */
-function createSubqueries(db: Database) {
-  return {
-    coach: db
-      .select({ displayName: users.displayName })
-      .from(memberProfiles)
-      .innerJoin(users, eq(users.id, memberProfiles.coachId))
-      .where(eq(memberProfiles.userId, memberBatch.memberId))
-      .limit(1)
-      .as('coach'),
-    mealPlan: db
-      .select({ lastDate: max(mealPlanEntries.date).as('last_meal_date') })
-      .from(mealPlanEntries)
-      .where(isOfBatchMember(mealPlanEntries))
-      .as('meal_plan'),
-    program: db
-      .select({ lastDate: max(programDays.date).as('last_program_date') })
-      .from(programDays)
-      .where(and(isOfBatchMember(programDays), programDays.isPlanned))
-      .as('program'),
-    pendingReviews: db
-      .select({
-        reviewCount: count().as('review_count'),
-        firstSubmittedAt: min(mediaSubmissions.submittedAt).as('first_submitted_at'),
-      })
-      .from(mediaSubmissions)
-      .where(and(isOfBatchMember(mediaSubmissions), isAwaitingReview))
-      .as('pending_reviews'),
-    openPainReport: db
-      .select({ updatedAt: painReports.updatedAt, exerciseName: exercises.name })
-      .from(painReports)
-      .innerJoin(exercises, eq(exercises.id, painReports.exerciseId))
-      .where(and(isOfBatchMember(painReports), isOpenPainReport))
-      .orderBy(painReports.updatedAt)
-      .limit(1)
-      .as('open_pain_report'),
-    waitingCheckIn: db
-      .select({ id: checkIns.id, submittedAt: checkIns.submittedAt })
-      .from(checkIns)
-      .where(and(isOfBatchMember(checkIns), isNull(checkIns.repliedAt)))
-      .orderBy(checkIns.submittedAt)
-      .limit(1)
-      .as('waiting_check_in'),
-  };
+/** Days from the batch member's today to the last date in `table`; null without a row. */
+function selectDaysLeft(table: Table & Record<'memberId' | 'date', Column>, condition?: SQL) {
+  return sql<number | null>`(select ${max(table.date)} - ${memberBatch.today} from ${table}
+    where ${and(isOfBatchMember(table), condition)})`;
 }
+
+/** The fields of a `memberBatch` query that hold what waits for staff, oldest first. */
+const waitingFields = {
+  pregnancyReport: selectJsonRow({
+    select: { reportedAt: pregnancyReports.reportedAt },
+    from: pregnancyReports,
+    where: and(isOfBatchMember(pregnancyReports), isNull(pregnancyReports.reviewedAt)),
+  }),
+  painReport: selectJsonRow({
+    select: {
+      updatedAt: painReports.updatedAt,
+      exerciseName: sql<string>`(select ${exercises.name} from ${exercises} where ${eq(exercises.id, painReports.exerciseId)})`,
+    },
+    from: painReports,
+    where: and(isOfBatchMember(painReports), isOpenPainReport),
+    orderBy: [painReports.updatedAt],
+    limit: 1,
+  }),
+  thread: selectJsonRow({
+    select: { waitingSince: threads.waitingSince, unreadCount: threads.staffUnreadCount },
+    from: threads,
+    where: isOfBatchMember(threads),
+  }),
+  checkIn: selectJsonRow({
+    select: { id: checkIns.id, submittedAt: checkIns.submittedAt },
+    from: checkIns,
+    where: and(isOfBatchMember(checkIns), isNull(checkIns.repliedAt)),
+    orderBy: [checkIns.submittedAt],
+    limit: 1,
+  }),
+  pendingReviews: selectJsonRows({
+    select: { submittedAt: mediaSubmissions.submittedAt },
+    from: mediaSubmissions,
+    where: and(isOfBatchMember(mediaSubmissions), isAwaitingReview),
+    orderBy: [mediaSubmissions.submittedAt],
+  }),
+};
+
+const firstFoodDate = addDaysToBatchToday(1 - FOOD_DAY_COUNT);
+/** The start of the target that applied on `firstFoodDate`, or that date if none did. */
+const firstTargetDate = sql`(select coalesce(${max(macroTargets.effectiveFrom)}, ${firstFoodDate}) from ${macroTargets}
+  where ${and(isOfBatchMember(macroTargets), lte(macroTargets.effectiveFrom, firstFoodDate))})`;
 
 /** The fields of a `memberBatch` query that hold `FoodDayRecords`. */
 const foodDayFields = {
@@ -84,49 +99,33 @@ const foodDayFields = {
   proteinTargets: selectJsonRows({
     select: { effectiveFrom: macroTargets.effectiveFrom, proteinG: macroTargets.proteinG },
     from: macroTargets,
-    where: and(isOfBatchMember(macroTargets), lte(macroTargets.effectiveFrom, memberBatch.today)),
+    where: and(
+      isOfBatchMember(macroTargets),
+      between(macroTargets.effectiveFrom, firstTargetDate, memberBatch.today),
+    ),
     orderBy: [desc(macroTargets.effectiveFrom)],
-    // A member has at most one target per date.
-    limit: FOOD_DAY_COUNT,
   }),
 };
 
-const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) => {
-  const { coach, mealPlan, program, pendingReviews, openPainReport, waitingCheckIn } = createSubqueries(db);
-  return db
-    .select({
-      ...adherenceFields,
-      ...foodDayFields,
-      ...createLatestLogFields(db),
-      weightEntries: selectRecentHabitEntries('weight_kg', FIT_DAY_COUNT),
-      coachName: coach.displayName,
-      lastMealDate: mealPlan.lastDate,
-      lastProgramDate: program.lastDate,
-      pregnancyWaitingSince: pregnancyReports.reportedAt,
-      painWaitingSince: openPainReport.updatedAt,
-      painfulExerciseName: openPainReport.exerciseName,
-      messageWaitingSince: threads.waitingSince,
-      unreadMessageCount: threads.staffUnreadCount,
-      waitingCheckInId: waitingCheckIn.id,
-      checkInWaitingSince: waitingCheckIn.submittedAt,
-      pendingReviewCount: pendingReviews.reviewCount,
-      reviewWaitingSince: pendingReviews.firstSubmittedAt,
-    })
-    .from(memberBatch.table)
-    .crossJoinLateral(mealPlan)
-    .crossJoinLateral(program)
-    .crossJoinLateral(pendingReviews)
-    .leftJoinLateral(coach, sql`true`)
-    .leftJoinLateral(openPainReport, sql`true`)
-    .leftJoinLateral(waitingCheckIn, sql`true`)
-    .leftJoin(threads, isOfBatchMember(threads))
-    .leftJoin(pregnancyReports, and(isOfBatchMember(pregnancyReports), isNull(pregnancyReports.reviewedAt)))
-    .orderBy(memberBatch.rowIndex);
+const activityField = selectJsonObject({
+  ...adherenceFields,
+  ...foodDayFields,
+  ...latestLogFields,
+  ...waitingFields,
+  weightEntries: selectRecentHabitEntries('weight_kg', FIT_DAY_COUNT),
+  mealDaysLeft: selectDaysLeft(mealPlanEntries),
+  programDaysLeft: selectDaysLeft(programDays, sql`${programDays.isPlanned}`),
+  coach: selectJsonRow({ select: personColumns, from: users, where: eq(users.id, memberBatch.coachId) }),
 });
 
-export type RosterActivity = Awaited<ReturnType<typeof listRosterActivity>>[number];
+export type RosterActivity = JsonResult<typeof activityField>;
 
-/** One row for each of `datedMembers`, in the same order, from one query. */
-export function listRosterActivity({ db }: Context, datedMembers: DatedMember[]) {
-  return rosterActivityQuery(db).execute(toBatchParameters(datedMembers));
+const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
+  db.select({ activity: activityField }).from(memberBatch.table).orderBy(memberBatch.rowIndex),
+);
+
+/** One result for each of `datedMembers`, in the same order, from one query. */
+export async function listRosterActivity({ db }: Context, datedMembers: DatedMember[]) {
+  const rows = await rosterActivityQuery(db).execute(toBatchParameters(datedMembers));
+  return rows.map(({ activity }) => activity);
 }

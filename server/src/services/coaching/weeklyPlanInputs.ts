@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import type { Database } from '../../db/database.js';
 import { selectJsonRows } from '../../db/jsonRows.js';
+import { definePreparedQuery } from '../../db/queries.js';
 import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
 import { cookingPreferences, recipeRatings } from '../../db/schema/cooking.js';
 import { painReports } from '../../db/schema/exercises.js';
@@ -58,12 +59,10 @@ function createSubqueries(db: Database) {
   };
 }
 
-function selectInputRows({ db, clock }: Context, memberIds: string[]) {
+const inputRowsQuery = definePreparedQuery('weeklyPlanInputs', (db) => {
   const { target, waitingCheckIn, lastTemplateDay } = createSubqueries(db);
   const { date, slot, recipeId, servings } = mealPlanDrafts;
   const isMemberDay = eq(programDays.memberId, intakes.memberId);
-  // No time zone is more than a day behind UTC.
-  const earliestToday = addLocalDays(toLocalDate(clock.now(), 'UTC'), -1);
   return db
     .select({
       intake: intakes,
@@ -85,7 +84,11 @@ function selectInputRows({ db, clock }: Context, memberIds: string[]) {
       pausedDays: selectJsonRows({
         select: { date: programDays.date },
         from: programDays,
-        where: and(isMemberDay, programDays.isPaused, gte(programDays.date, earliestToday)),
+        where: and(
+          isMemberDay,
+          programDays.isPaused,
+          gte(programDays.date, sql.placeholder('earliestToday')),
+        ),
       }),
       waitingCheckInId: waitingCheckIn.id,
       unreviewedPregnancyAt: pregnancyReports.reportedAt,
@@ -113,8 +116,8 @@ function selectInputRows({ db, clock }: Context, memberIds: string[]) {
     .leftJoinLateral(lastTemplateDay, sql`true`)
     .leftJoin(programTemplates, eq(programTemplates.id, lastTemplateDay.templateId))
     .leftJoin(successors, eq(successors.id, programTemplates.successorId))
-    .where(inArray(intakes.memberId, memberIds));
-}
+    .where(sql`${intakes.memberId} = any(${sql.placeholder('memberIds')})`);
+});
 
 /** Derives each recipe's `version` and `groceryKeys` once, since members share recipes. */
 async function loadRecipesById({ db }: Context, recipeIds: string[]) {
@@ -136,10 +139,11 @@ async function loadRecipesById({ db }: Context, recipeIds: string[]) {
 
 /** Everything that the weekly plans of `members` derive from, in 2 queries. Omits members without an intake. */
 export async function listWeeklyPlanInputs(context: Context, members: Member[]) {
-  const rows = await selectInputRows(
-    context,
-    members.map(({ id }) => id),
-  );
+  const rows = await inputRowsQuery(context.db).execute({
+    memberIds: members.map(({ id }) => id),
+    // No time zone is more than a day behind UTC.
+    earliestToday: addLocalDays(toLocalDate(context.clock.now(), 'UTC'), -1),
+  });
   const rowsByMemberId = new Map(rows.map((row) => [row.intake.memberId, row]));
   const recipesById = await loadRecipesById(
     context,

@@ -1,6 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
-import { and, asc, eq, exists, gte, or } from 'drizzle-orm';
+import { and, asc, eq, exists, gte, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { definePreparedQuery } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { automaticDrafts } from '../../db/schema/weeklyPlans.js';
@@ -20,9 +21,9 @@ import {
 import { addLocalDays, type DateRange, findDateRange, toLocalDate } from '../../domain/dates.js';
 import { isPossiblyPregnant } from '../../domain/lifeStage.js';
 import { scaleMacros } from '../../domain/nutrition/portions.js';
-import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
+import { canAccessMember, isLeadOrAdmin } from '../access.js';
 import { isCoachedBy } from '../coverage.js';
-import { listMembers, personColumns, selectMemberStatus, type User } from '../members.js';
+import { personColumns, selectAccountRows, selectMemberStatus, toMember, type User } from '../members.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { calculateVersion } from '../versions.js';
 import { listWeeklyPlanInputs, type WeeklyPlanInputs } from './weeklyPlanInputs.js';
@@ -143,15 +144,33 @@ export function deriveWeeklyPlan(inputs: WeeklyPlanInputs) {
 
 export type WeeklyPlan = NonNullable<ReturnType<typeof deriveWeeklyPlan>>;
 
-/** Matches active members, and lapsed members who may still have an automatic draft. */
-function isPlannableMember({ db, clock }: Context) {
-  const status = selectMemberStatus(clock.now());
-  const earliestStartDate = addLocalDays(toLocalDate(clock.now(), 'UTC'), -daysInWeek);
+const plannableMembersQuery = definePreparedQuery('plannableMembers', (db) => {
+  const now = sql.placeholder('now');
+  const status = selectMemberStatus(now);
   const recentDraft = db
     .select()
     .from(automaticDrafts)
-    .where(and(eq(automaticDrafts.memberId, users.id), gte(automaticDrafts.startDate, earliestStartDate)));
-  return or(eq(status, 'active'), and(eq(status, 'lapsed'), exists(recentDraft)));
+    .where(
+      and(
+        eq(automaticDrafts.memberId, users.id),
+        gte(automaticDrafts.startDate, sql.placeholder('earliestStartDate')),
+      ),
+    );
+  return selectAccountRows(db, now).where(
+    and(
+      eq(users.role, 'member'),
+      isCoachedBy(sql.placeholder('coachId'), now),
+      or(eq(status, 'active'), and(eq(status, 'lapsed'), exists(recentDraft))),
+    ),
+  );
+});
+
+/** The active members of `coachId`, and the lapsed ones who may still have an automatic draft. */
+async function listPlannableMembers({ db, clock }: Context, coachId: string) {
+  const now = clock.now();
+  const earliestStartDate = addLocalDays(toLocalDate(now, 'UTC'), -daysInWeek);
+  const rows = await plannableMembersQuery(db).execute({ coachId, now, earliestStartDate });
+  return rows.map((row) => toMember(row, now));
 }
 
 function listCoachesWithMembers({ db }: Context) {
@@ -169,13 +188,8 @@ function listCoachesWithMembers({ db }: Context) {
 export async function listWeeklyPlans(context: Context, staff: User, requestedCoachId?: string) {
   const coaches = isLeadOrAdmin(staff) ? await listCoachesWithMembers(context) : [];
   const coachId = requestedCoachId ?? (coaches.find(({ id }) => id === staff.id) ?? coaches[0] ?? staff).id;
-  const members = await listMembers(
-    context,
-    and(
-      isCoachedBy(coachId, context.clock.now()),
-      isVisibleToStaff(context, staff),
-      isPlannableMember(context),
-    ),
+  const members = (await listPlannableMembers(context, coachId)).filter((member) =>
+    canAccessMember(staff, member),
   );
   const plans = (await listWeeklyPlanInputs(context, members))
     .flatMap((inputs) => deriveWeeklyPlan(inputs) ?? [])

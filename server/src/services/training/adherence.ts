@@ -1,6 +1,6 @@
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { selectJsonRows } from '../../db/jsonRows.js';
+import { type JsonResult, selectJsonObject, selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { accessGaps } from '../../db/schema/billing.js';
 import { habitGoals } from '../../db/schema/habits.js';
@@ -8,38 +8,29 @@ import { programDayItems, programDays, workoutLogs } from '../../db/schema/train
 import { findOpenGap } from '../../domain/billing/accessGaps.js';
 import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
 import { type Adherence, calculateAdherence } from '../../domain/training/adherence.js';
-import {
-  type AdherenceRecords,
-  buildAdherenceHistory,
-  HISTORY_DAY_COUNT,
-} from '../../domain/training/adherenceHistory.js';
-import { selectRecentHabitEntries } from '../habits/habitValues.js';
+import { buildAdherenceHistory, HISTORY_DAY_COUNT } from '../../domain/training/adherenceHistory.js';
+import { selectRecentHabitEntries, toHabitSourceEntries } from '../habits/habitValues.js';
 import {
   addDaysToBatchToday,
   type DatedMember,
   isInRecentDays,
   isOfBatchMember,
   memberBatch,
+  selectRecentDayOffsets,
   toBatchParameters,
 } from '../memberBatch.js';
 import { getMemberToday, type Member } from '../members.js';
 
-/** The date range lets PostgreSQL read the logs of a member once, not once per item. */
-const isLogOfItem = and(
-  isInRecentDays(workoutLogs, HISTORY_DAY_COUNT),
-  eq(workoutLogs.date, programDayItems.date),
-  eq(workoutLogs.contentId, programDayItems.contentId),
-  not(workoutLogs.isDeleted),
-);
-const hasLog = sql<boolean>`exists (select from ${workoutLogs} where ${isLogOfItem})`;
+const recentLogs = sql`select ${workoutLogs.date}, ${workoutLogs.contentId} from ${workoutLogs}
+  where ${and(isInRecentDays(workoutLogs, HISTORY_DAY_COUNT), not(workoutLogs.isDeleted))}`;
+/** `is true` makes PostgreSQL hash a member's logs once, instead of joining with one index lookup per item. */
+const hasLog = sql`((${programDayItems.date}, ${programDayItems.contentId}) in (${recentLogs})) is true`;
 
-/** The fields of a `memberBatch` query that hold `AdherenceRecords`. */
+/** The fields of a `memberBatch` query that `toAdherenceInput` reads. */
 export const adherenceFields = {
-  scheduledItems: selectJsonRows({
-    select: { date: programDayItems.date, hasLog },
-    from: programDayItems,
-    where: isInRecentDays(programDayItems, HISTORY_DAY_COUNT),
-  }),
+  scheduledItemOffsets: selectRecentDayOffsets(programDayItems, HISTORY_DAY_COUNT),
+  completedItemOffsets: selectRecentDayOffsets(programDayItems, HISTORY_DAY_COUNT, hasLog),
+  pausedOffsets: selectRecentDayOffsets(programDays, HISTORY_DAY_COUNT, sql`${programDays.isPaused}`),
   waterEntries: selectRecentHabitEntries('water_ml', HISTORY_DAY_COUNT),
   goalChanges: selectJsonRows({
     select: {
@@ -51,11 +42,6 @@ export const adherenceFields = {
     where: and(isOfBatchMember(habitGoals), eq(habitGoals.habitKey, 'water_ml')),
     orderBy: [habitGoals.effectiveFrom],
   }),
-  pausedDays: selectJsonRows({
-    select: { date: programDays.date },
-    from: programDays,
-    where: and(isInRecentDays(programDays, HISTORY_DAY_COUNT), programDays.isPaused),
-  }),
   accessGaps: selectJsonRows({
     select: { from: accessGaps.firstDate, to: accessGaps.lastDate },
     from: accessGaps,
@@ -63,25 +49,34 @@ export const adherenceFields = {
   }),
 };
 
+const adherenceQuery = definePreparedQuery('adherence', (db) =>
+  db.select({ records: selectJsonObject(adherenceFields) }).from(memberBatch.table),
+);
+
+type AdherenceRow = { [Key in keyof typeof adherenceFields]: JsonResult<(typeof adherenceFields)[Key]> };
+
 /** The arguments of `calculateAdherence`. Adds the open gap of a lapsed `member` to the stored ones. */
-export function toAdherenceInput({ member, today }: DatedMember, records: AdherenceRecords) {
+export function toAdherenceInput({ member, today }: DatedMember, row: AdherenceRow) {
   const { activatedAt, timezone } = member;
   const openGap = findOpenGap(member, today);
-  const allRecords = openGap ? { ...records, accessGaps: [...records.accessGaps, openGap] } : records;
+  const records = {
+    scheduledItemOffsets: row.scheduledItemOffsets,
+    completedItemOffsets: row.completedItemOffsets,
+    pausedOffsets: row.pausedOffsets,
+    waterEntries: toHabitSourceEntries(row.waterEntries),
+    goalChanges: row.goalChanges,
+    accessGaps: openGap ? [...row.accessGaps, openGap] : row.accessGaps,
+  };
   return {
-    history: buildAdherenceHistory(allRecords, today),
+    history: buildAdherenceHistory(records, today),
     activationOffset: activatedAt && countDaysBetween(toLocalDate(activatedAt, timezone), today),
   };
 }
 
-const adherenceQuery = definePreparedQuery('adherence', (db) =>
-  db.select(adherenceFields).from(memberBatch.table),
-);
-
 /** The adherence of `member` over the 7 days that end `endOffset` days before the member's today. */
 export async function getAdherence(context: Context, member: Member, endOffset = 0): Promise<Adherence> {
   const datedMember = { member, today: getMemberToday(context, member) };
-  const records = getFirstRow(await adherenceQuery(context.db).execute(toBatchParameters([datedMember])));
+  const { records } = getFirstRow(await adherenceQuery(context.db).execute(toBatchParameters([datedMember])));
   const { history, activationOffset } = toAdherenceInput(datedMember, records);
   return calculateAdherence(history, activationOffset, endOffset);
 }
