@@ -1,4 +1,4 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
@@ -111,6 +111,8 @@ const rosterMembersQuery = definePreparedQuery('rosterMembers', (db) =>
   ),
 );
 
+/** The condition on `userId` makes the join with `memberProfiles` an inner one, which can use its index. */
+const hasNoCoach = and(isNotNull(memberProfiles.userId), isNull(memberProfiles.coachId));
 const hasSubscribed = ({ clock }: Context) => ne(selectMemberStatus(clock.now()), 'pending_payment');
 
 /**
@@ -125,9 +127,7 @@ export async function listRosterMembers(context: Context, staff: User, coachId =
   const rows = await rosterMembersQuery(context.db).execute({ coachId, now });
   const members = rows.map((row) => toMember(row, now)).filter(({ status }) => status !== 'pending_payment');
   if (coachId === staff.id && isLeadOrAdmin(staff)) {
-    members.push(
-      ...(await listMembers(context, and(isNull(memberProfiles.coachId), hasSubscribed(context)))),
-    );
+    members.push(...(await listMembers(context, and(hasNoCoach, hasSubscribed(context)))));
   }
   return (await summarizeMembers(context, members)).sort(
     (a, b) => compareNeeds(a.needs, b.needs) || nameCollator.compare(a.displayName, b.displayName),
