@@ -1,4 +1,4 @@
-import { type Column, and, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, type SQL, sql } from 'drizzle-orm';
 
 /**
  * Removes the accents and apostrophes of `text`, and converts it to lower case. The ICU collation makes the
@@ -10,7 +10,8 @@ export function toSearchText(text: SQL): SQL {
 }
 
 /** Matches a `toSearchText` value that contains every word of `search`, in any order. */
-export function containsEveryTerm(searchText: Column | SQL, search: string): SQL | undefined {
+export function containsEveryTerm(searchText: Column, search: string | undefined): SQL | undefined {
+  if (!search) return undefined;
   const patterns = search.split(/\s+/).map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
   return and(...patterns.map((pattern) => sql`${searchText} like ${toSearchText(sql`${pattern}`)}`));
 }

@@ -26,7 +26,7 @@ export async function searchMembers(
   condition: SQL | undefined,
 ): Promise<Page<Member>> {
   const now = clock.now();
-  const isMatch = search ? containsEveryTerm(users.searchText, search) : undefined;
+  const isMatch = containsEveryTerm(users.searchText, search);
   const candidates = selectAccountRows(db, now)
     .where(
       and(eq(users.role, 'member'), condition, isMatch, isBeforeCursor(users.createdAt, users.id, cursor)),

@@ -2,7 +2,7 @@ import { and, eq, ne, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
-import { createNameMatcher } from '../../domain/nameSearch.js';
+import { containsEveryTerm } from '../../db/searchText.js';
 import { Problem } from '../../problems/index.js';
 import { countUpcomingCohortsByHost } from '../groupSessions/cohorts.js';
 import { countWeeklySessionsByHost } from '../groupSessions/hosting.js';
@@ -45,10 +45,11 @@ function isListedAfter({ db }: Context, staffId: string) {
 }
 
 /** A page in name order. Only the members of that page's staff are counted. */
-export async function listStaffWithLoad(context: Context, { search = '', cursor, limit }: TeamRequest) {
-  const isMatch = createNameMatcher(search);
-  const candidates = await listStaff(context, cursor ? isListedAfter(context, cursor) : undefined);
-  const matches = candidates.filter(({ displayName, email }) => isMatch(`${displayName} ${email}`));
+export async function listStaffWithLoad(context: Context, { search, cursor, limit }: TeamRequest) {
+  const matches = await listStaff(
+    context,
+    and(containsEveryTerm(users.searchText, search), cursor ? isListedAfter(context, cursor) : undefined),
+  );
   const staff = await attachLoads(context, matches.slice(0, limit));
   return { staff, nextCursor: matches.length > limit ? (staff.at(-1)?.id ?? null) : null };
 }
