@@ -122,8 +122,22 @@ export function toMember(row: AccountRow, now: Date): Member {
   const entitlement = deriveEntitlement(listAccessWindows(row), now);
   const activatedAt = deriveActivatedAt(row, now);
   const status = deriveMemberStatus(entitlement, activatedAt);
+  // Spreading a row of this many columns takes longer than the rest of this function.
   return {
-    ...row,
+    id: row.id,
+    email: row.email,
+    emailStatus: row.emailStatus,
+    role: row.role,
+    displayName: row.displayName,
+    timezone: row.timezone,
+    units: row.units,
+    coachId: row.coachId,
+    coveringCoachId: row.coveringCoachId,
+    cohortId: row.cohortId,
+    intakeSubmittedAt: row.intakeSubmittedAt,
+    lifeStage: row.lifeStage,
+    welcomeSessionAt: row.welcomeSessionAt,
+    planConfirmedAt: row.planConfirmedAt,
     entitlement,
     activatedAt,
     status,

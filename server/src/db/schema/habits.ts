@@ -64,7 +64,7 @@ export const habitEntries = pgTable(
       table.value,
     ),
     index('habit_entries_manual_index')
-      .on(table.memberId, table.date, table.updatedAt)
+      .on(table.memberId, table.date, table.updatedAt, table.habitKey)
       .where(sql`${table.source} = 'manual' and ${table.value} is not null`),
   ],
 );

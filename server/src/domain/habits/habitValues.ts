@@ -18,10 +18,15 @@ export interface HabitSourceEntry {
  * `entries` belong to one habit, and are sorted by date and then by update time, oldest first.
  */
 export function pickShownValues(entries: HabitSourceEntry[]): HabitValue[] {
-  const shownEntries = new Map<LocalDate, HabitSourceEntry & HabitValue>();
+  const shownEntries: (HabitSourceEntry & HabitValue)[] = [];
   for (const { date, source, value } of entries) {
-    if (value === null || shownEntries.get(date)?.source === 'manual') continue;
-    shownEntries.set(date, { date, source, value });
+    if (value === null) continue;
+    const previous = shownEntries.at(-1);
+    if (previous?.date === date) {
+      if (previous.source === 'manual') continue;
+      shownEntries.pop();
+    }
+    shownEntries.push({ date, source, value });
   }
-  return [...shownEntries.values()];
+  return shownEntries;
 }

@@ -1,4 +1,5 @@
-import { addLocalDays, countDaysBetween, type DateRange, type LocalDate } from '../dates.js';
+import { addLocalDays, countDaysBetween, type DateRange, listDates, type LocalDate } from '../dates.js';
+import { memoize } from '../memoize.js';
 import { calculateMean, fitLine } from './lineFit.js';
 import { removeOutliers, type WeighIn } from './weightOutliers.js';
 
@@ -84,10 +85,18 @@ export function selectFitWeighIns(weighIns: WeighIn[], { from, to }: DateRange):
   return removeOutliers(weighInsInRange, findMedianWeighIn(weighInsInRange));
 }
 
+/** Memoized, because the Roster fits many members with one `endDate`. `daysFromEnd` is 0 or negative. */
+const getFitCalendar = memoize((endDate) => {
+  const range = getFitRange(endDate);
+  const daysFromEnd = new Map(listDates(range).map((date) => [date, countDaysBetween(endDate, date)]));
+  return { range, daysFromEnd };
+});
+
 /** Fits a line to the weigh-ins in `getFitRange(endDate)`, excluding outliers. */
 export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit {
-  const points = selectFitWeighIns(weighIns, getFitRange(endDate)).map(({ date, weightKg }) => ({
-    x: countDaysBetween(endDate, date),
+  const { range, daysFromEnd } = getFitCalendar(endDate);
+  const points = selectFitWeighIns(weighIns, range).map(({ date, weightKg }) => ({
+    x: daysFromEnd.get(date) as number,
     y: weightKg,
   }));
   if (points.length < 2)

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { buildAdherenceHistory } from './adherenceHistory.js';
+import { buildAdherenceHistory, getActivationOffset } from './adherenceHistory.js';
 
 const NO_RECORDS = {
   scheduledItemOffsets: [],
@@ -23,3 +23,13 @@ test('the dates of an access gap count as paused', () => {
 
   expect(buildHistory({ accessGaps }).pausedOffsets).toEqual([2, 3]);
 });
+
+test.each([
+  { activatedAt: '2027-01-09T02:00:00Z', expectedOffset: 3 },
+  { activatedAt: '2026-10-01T02:00:00Z', expectedOffset: Infinity },
+])(
+  'activation at $activatedAt has the offset $expectedOffset in New York',
+  ({ activatedAt, expectedOffset }) => {
+    expect(getActivationOffset(new Date(activatedAt), 'America/New_York', '2027-01-11')).toBe(expectedOffset);
+  },
+);

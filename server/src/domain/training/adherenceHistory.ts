@@ -1,5 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { isInGap } from '../billing/accessGaps.js';
-import { addLocalDays, type DateRange, type LocalDate } from '../dates.js';
+import { addLocalDays, countDaysBetween, type DateRange, type LocalDate, toLocalDate } from '../dates.js';
 import { getGoalsForDate, type GoalChange } from '../habits/habitGoals.js';
 import { isWaterGoalMet } from '../habits/habits.js';
 import { type HabitSourceEntry, pickShownValues } from '../habits/habitValues.js';
@@ -8,6 +9,9 @@ import { ADHERENCE_DAY_COUNT, type AdherenceHistory } from './adherence.js';
 
 /** The current week and the week before it. */
 export const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
+
+/** No rule distinguishes between activations older than this. */
+const OLD_ACTIVATION_MS = 2 * HISTORY_DAY_COUNT * millisecondsInDay;
 
 /** One member's rows in the `HISTORY_DAY_COUNT` days that end today. */
 export interface AdherenceRecords extends Omit<AdherenceHistory, 'waterGoalOffsets'> {
@@ -40,4 +44,10 @@ export function buildAdherenceHistory(records: AdherenceRecords, today: LocalDat
     waterGoalOffsets: listWaterGoalDays(records).map(({ date }) => toOffset(date)),
     pausedOffsets: [...records.pausedOffsets, ...gapOffsets],
   };
+}
+
+/** The day offset of `activatedAt`, or Infinity for an old one, which skips the slow time zone conversion. */
+export function getActivationOffset(activatedAt: Date, timezone: string, today: LocalDate): number {
+  if (Date.parse(today) - activatedAt.getTime() > OLD_ACTIVATION_MS) return Infinity;
+  return countDaysBetween(toLocalDate(activatedAt, timezone), today);
 }

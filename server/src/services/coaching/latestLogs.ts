@@ -15,11 +15,11 @@ const isLoggedAhead = sql`(${foodLogs.date} > (${foodLogs.updatedAt} at time zon
 const isManualValue = sql`${habitEntries.source} = 'manual' and ${habitEntries.value} is not null`;
 
 /** Includes tomorrow, the date that a log can have after a time zone change to the west. */
-function matchNewestRow(table: LogTable, condition: SQL | undefined) {
+function matchNewestRow(table: LogTable, condition: SQL | undefined, ...tieBreakers: SQL[]) {
   return {
     from: table,
     where: and(isOfBatchMember(table), lte(table.date, addDaysToBatchToday(1)), condition),
-    orderBy: [desc(table.date), desc(table.updatedAt)],
+    orderBy: [desc(table.date), desc(table.updatedAt), ...tieBreakers],
     limit: 1,
   };
 }
@@ -63,6 +63,6 @@ export const latestLogFields = {
       value: sql<number>`${habitEntries.value}`,
       name: sql<string | null>`${customHabitTitle}`,
     },
-    ...matchNewestRow(habitEntries, isManualValue),
+    ...matchNewestRow(habitEntries, isManualValue, desc(habitEntries.habitKey)),
   }),
 };

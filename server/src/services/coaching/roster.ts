@@ -1,7 +1,6 @@
-import { and, eq, isNotNull, isNull, ne, sql } from 'drizzle-orm';
+import { and, isNotNull, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
-import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { countFoodDays } from '../../domain/coaching/foodDays.js';
 import { countInactiveDays, findLatestLog } from '../../domain/coaching/memberActivity.js';
@@ -11,22 +10,15 @@ import { calculateWeeklyRatePercent } from '../../domain/habits/weightTrend.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/training/adherence.js';
 import { Problem } from '../../problems/index.js';
 import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
-import { isCoachedBy } from '../coverage.js';
 import { toHabitSourceEntries } from '../habits/habitValues.js';
 import { getBodyProfile } from '../habits/weighIns.js';
 import { getIntake } from '../intakeAnswers.js';
 import { attachLocalDates, type DatedMember } from '../memberBatch.js';
-import {
-  listMembers,
-  type Member,
-  selectAccountRows,
-  selectMemberStatus,
-  toMember,
-  type User,
-} from '../members.js';
+import { listMembers, type Member, selectMemberStatus, toMember, type User } from '../members.js';
 import { type MemberSearch, searchMembers } from '../memberSearch.js';
 import { findCurrentTarget } from '../nutrition/macroTargets.js';
 import { toAdherenceInput } from '../training/adherence.js';
+import { selectCoachedMemberRows } from './coachedMembers.js';
 import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
 
 const nameCollator = new Intl.Collator('en');
@@ -104,12 +96,7 @@ async function summarizeMembers(context: Context, members: Member[]) {
   });
 }
 
-const nowPlaceholder = sql.placeholder('now');
-const rosterMembersQuery = definePreparedQuery('rosterMembers', (db) =>
-  selectAccountRows(db, nowPlaceholder).where(
-    and(eq(users.role, 'member'), isCoachedBy(sql.placeholder('coachId'), nowPlaceholder)),
-  ),
-);
+const rosterMembersQuery = definePreparedQuery('rosterMembers', selectCoachedMemberRows);
 
 /** The condition on `userId` makes the join with `memberProfiles` an inner one, which can use its index. */
 const hasNoCoach = and(isNotNull(memberProfiles.userId), isNull(memberProfiles.coachId));

@@ -22,10 +22,10 @@ import { addLocalDays, type DateRange, findDateRange, toLocalDate } from '../../
 import { isPossiblyPregnant } from '../../domain/lifeStage.js';
 import { scaleMacros } from '../../domain/nutrition/portions.js';
 import { canAccessMember, isLeadOrAdmin } from '../access.js';
-import { isCoachedBy } from '../coverage.js';
-import { personColumns, selectAccountRows, selectMemberStatus, toMember, type User } from '../members.js';
+import { personColumns, selectMemberStatus, toMember, type User } from '../members.js';
 import { createWeekRange } from '../nutrition/mealPlanWeek.js';
 import { calculateVersion } from '../versions.js';
+import { selectCoachedMemberRows } from './coachedMembers.js';
 import { listWeeklyPlanInputs, type WeeklyPlanInputs } from './weeklyPlanInputs.js';
 
 const PICTURE_COUNT = 2;
@@ -145,8 +145,7 @@ export function deriveWeeklyPlan(inputs: WeeklyPlanInputs) {
 export type WeeklyPlan = NonNullable<ReturnType<typeof deriveWeeklyPlan>>;
 
 const plannableMembersQuery = definePreparedQuery('plannableMembers', (db) => {
-  const now = sql.placeholder('now');
-  const status = selectMemberStatus(now);
+  const status = selectMemberStatus(sql.placeholder('now'));
   const recentDraft = db
     .select()
     .from(automaticDrafts)
@@ -156,12 +155,9 @@ const plannableMembersQuery = definePreparedQuery('plannableMembers', (db) => {
         gte(automaticDrafts.startDate, sql.placeholder('earliestStartDate')),
       ),
     );
-  return selectAccountRows(db, now).where(
-    and(
-      eq(users.role, 'member'),
-      isCoachedBy(sql.placeholder('coachId'), now),
-      or(eq(status, 'active'), and(eq(status, 'lapsed'), exists(recentDraft))),
-    ),
+  return selectCoachedMemberRows(
+    db,
+    or(eq(status, 'active'), and(eq(status, 'lapsed'), exists(recentDraft))),
   );
 });
 

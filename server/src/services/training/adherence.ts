@@ -6,9 +6,12 @@ import { accessGaps } from '../../db/schema/billing.js';
 import { habitGoals } from '../../db/schema/habits.js';
 import { programDayItems, programDays, workoutLogs } from '../../db/schema/training.js';
 import { findOpenGap } from '../../domain/billing/accessGaps.js';
-import { countDaysBetween, toLocalDate } from '../../domain/dates.js';
 import { type Adherence, calculateAdherence } from '../../domain/training/adherence.js';
-import { buildAdherenceHistory, HISTORY_DAY_COUNT } from '../../domain/training/adherenceHistory.js';
+import {
+  buildAdherenceHistory,
+  getActivationOffset,
+  HISTORY_DAY_COUNT,
+} from '../../domain/training/adherenceHistory.js';
 import { selectRecentHabitEntries, toHabitSourceEntries } from '../habits/habitValues.js';
 import {
   addDaysToBatchToday,
@@ -69,7 +72,7 @@ export function toAdherenceInput({ member, today }: DatedMember, row: AdherenceR
   };
   return {
     history: buildAdherenceHistory(records, today),
-    activationOffset: activatedAt && countDaysBetween(toLocalDate(activatedAt, timezone), today),
+    activationOffset: activatedAt && getActivationOffset(activatedAt, timezone, today),
   };
 }
 
