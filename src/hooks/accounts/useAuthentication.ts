@@ -1,8 +1,10 @@
 import { useMutation, type UseMutationOptions } from '@tanstack/react-query';
+import { useRef } from 'react';
 
+import { getProblemCode, isOfflineError } from '../../api/apiProblem';
 import { getDeviceKey } from '../../api/authSession';
+import { changePassword } from '../../api/generated';
 import {
-  changePasswordMutation,
   deleteAccountMutation,
   redeemInvitationMutation,
   requestPasswordResetMutation,
@@ -44,8 +46,22 @@ export function useResetPassword() {
   return useMutation({ ...addDeviceKey(resetPasswordMutation()), onSuccess: startAuthSession });
 }
 
+/** An attempt without a response may have been applied, in which case its `newPassword` is the current one. */
 export function useChangePassword() {
-  return useMutation(addDeviceKey(changePasswordMutation()));
+  const unconfirmedPassword = useRef<string>(undefined);
+  return useMutation({
+    async mutationFn({ currentPassword, newPassword }: { currentPassword: string; newPassword: string }) {
+      const sendChange = (password: string) =>
+        changePassword({ body: { currentPassword: password, newPassword, deviceKey: getDeviceKey() } });
+      await sendChange(currentPassword).catch((error: unknown) => {
+        if (getProblemCode(error) !== 'invalid_credentials' || !unconfirmedPassword.current) throw error;
+        return sendChange(unconfirmedPassword.current);
+      });
+    },
+    onError(error, { newPassword }) {
+      if (isOfflineError(error)) unconfirmedPassword.current = newPassword;
+    },
+  });
 }
 
 export function useDeleteAccount() {

@@ -26,18 +26,15 @@ export function ChangePasswordScreen() {
   });
 
   const submitForm = handleSubmit((body) =>
-    changePassword(
-      { body },
-      {
-        onSuccess() {
-          showToast('Password changed');
-          navigation.goBack();
-        },
-        onError(requestError) {
-          if (isIncorrectPassword(requestError)) setError('currentPassword', INCORRECT_PASSWORD_ERROR);
-        },
+    changePassword(body, {
+      onSuccess() {
+        showToast('Password changed');
+        navigation.goBack();
       },
-    ),
+      onError(requestError) {
+        if (isIncorrectPassword(requestError)) setError('currentPassword', INCORRECT_PASSWORD_ERROR);
+      },
+    }),
   );
 
   return (

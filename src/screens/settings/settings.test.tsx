@@ -45,6 +45,24 @@ describe('ChangePasswordScreen', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent("That isn't your current password.");
   });
+
+  it('succeeds when repeated after a lost response', async () => {
+    mockApi('put', '/me/password', createNetworkError);
+    const { user } = await renderWithProviders(<ChangePasswordScreen />);
+    await user.paste(screen.getByLabelText('Current password'), 'the old password');
+    await user.paste(screen.getByLabelText('New password'), 'the new password');
+    await user.press(screen.getByRole('button', { name: 'Change password' }));
+    await screen.findByText("You're offline.");
+    mockApi('put', '/me/password', ({ body }) =>
+      body.currentPassword === 'the new password'
+        ? undefined
+        : createProblemResponse(400, 'invalid_credentials'),
+    );
+
+    await user.press(screen.getByRole('button', { name: 'Change password' }));
+
+    expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+  });
 });
 
 describe('DeleteAccountScreen', () => {
