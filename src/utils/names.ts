@@ -10,3 +10,8 @@ const PLACEHOLDER_PATTERN = /[{[]+\s*(?:first[\s_-]?)?name\s*[}\]]+/gi;
 export function fillFirstName(template: string, displayName: string): string {
   return template.replace(PLACEHOLDER_PATTERN, () => getFirstName(displayName));
 }
+
+/** The first text in braces that `fillFirstName` would leave in `template`, such as `{nmae}`. */
+export function findUnknownPlaceholder(template: string): string | undefined {
+  return /\{[^{}\n]{1,20}\}/.exec(template.replace(PLACEHOLDER_PATTERN, ''))?.[0];
+}

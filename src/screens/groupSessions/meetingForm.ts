@@ -6,12 +6,21 @@ import { addDaysToDate, toLocalDate, toTimeOfDay } from '../../utils/dates';
 import { createIntegerSchema } from '../../utils/numbers';
 import { toInstant } from '../../utils/timeZone';
 
-/** Prepends `https://` to a link without a scheme, such as `meet.example.com/abc`. */
+/**
+ * Takes the first `https` link out of a pasted invitation, and prepends `https://` to a link without a scheme,
+ * such as `meet.example.com/abc`.
+ */
+function extractJoinUrl(text: string): string {
+  const embeddedUrl = /\s/.test(text) && /https:\/\/[^\s<>]*[^\s<>.,)]/i.exec(text)?.[0];
+  if (embeddedUrl) return embeddedUrl;
+  return /^[a-z][\w+.-]*:(?!\d)/i.test(text) ? text : `https://${text}`;
+}
+
 const joinUrlSchema = z
   .string()
   .trim()
   .min(1, 'Paste the meeting link.')
-  .transform((text) => (/^[a-z][\w+.-]*:(?!\d)/i.test(text) ? text : `https://${text}`))
+  .transform(extractJoinUrl)
   .pipe(
     z
       .string()

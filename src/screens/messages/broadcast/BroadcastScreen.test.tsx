@@ -29,6 +29,15 @@ test("previews the message with the first recipient's name", async () => {
   expect(await screen.findByText('Hi Maya!')).toBeOnTheScreen();
 });
 
+test('names a mistyped placeholder instead of sending it', async () => {
+  const user = await renderDraft();
+  await user.paste(screen.getByLabelText('Message'), 'Hi {nmae}!');
+
+  await user.press(screen.getByRole('button', { name: /^Send to/ }));
+
+  expect(await screen.findByText(/^{nmae} won't be filled in/)).toBeOnTheScreen();
+});
+
 test('omits a deselected member', async () => {
   const requests = mockApi('put', BROADCAST_PATH, { recipientCount: 1 });
   const user = await renderDraft();

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { zSavedReplyInput } from '../../../api/generated/zod.gen';
 import { Button, FormTextField, Row, Stack } from '../../../components';
-import { NAME_PLACEHOLDER } from '../../../utils/names';
+import { findUnknownPlaceholder, NAME_PLACEHOLDER } from '../../../utils/names';
 import { formatNumber } from '../../../utils/numbers';
 
 const MAX_TEMPLATE_LENGTH = zSavedReplyInput.shape.body.maxLength ?? Infinity;
@@ -13,7 +13,12 @@ export const templateSchema = z
   .string()
   .trim()
   .min(1, 'Write your message first.')
-  .max(MAX_TEMPLATE_LENGTH, `Keep it to ${formatNumber(MAX_TEMPLATE_LENGTH)} characters.`);
+  .max(MAX_TEMPLATE_LENGTH, `Keep it to ${formatNumber(MAX_TEMPLATE_LENGTH)} characters.`)
+  .superRefine((template, context) => {
+    const placeholder = findUnknownPlaceholder(template);
+    if (placeholder)
+      context.addIssue(`${placeholder} won't be filled in. Use ${NAME_PLACEHOLDER} for her first name.`);
+  });
 
 interface TemplateFieldProps<Values extends FieldValues> {
   control: Control<Values>;
