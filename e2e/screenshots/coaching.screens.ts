@@ -37,8 +37,6 @@ test('member detail', async ({ openDemo, capture }) => {
   await capture(page, 'member-overview');
   await scrollToTop(page.getByRole('heading', { name: 'Staff notes' }));
   await capture(page, 'member-overview-notes');
-  await scrollToTop(page.getByRole('heading', { name: 'Intake' }));
-  await capture(page, 'member-overview-intake');
 
   await page.getByRole('tab', { name: 'Plan' }).click();
   await expect(page.getByRole('button', { name: 'Show all 7 days' }).first()).toBeVisible();
@@ -88,7 +86,7 @@ test('members who are waitlisted, without an intake or lapsed', async ({ openDem
   await capture(page, 'member-no-intake');
 
   await page.goto(`/members/${(await signInAccount('lena@example.com')).id}?tab=plan`);
-  await expect(page.getByText('Her plan is on hold')).toBeVisible();
+  await expect(page.getByText('Her plan is locked')).toBeVisible();
   await capture(page, 'member-lapsed');
 });
 

@@ -51,8 +51,8 @@ test("saves an unedited last day unchanged when it ends on the admin's next day"
   );
 
   await user.press(screen.getByRole('button', { name: 'Change the last day' }));
-  await user.press(screen.getByRole('button', { name: 'Grant access' }));
+  await user.press(screen.getByRole('button', { name: 'Save last day' }));
 
-  await screen.findByText('Complimentary access granted');
+  await screen.findByText('Last day saved');
   expect(requests).toMatchObject([{ body: { lastDate: '2030-06-15' } }]);
 });

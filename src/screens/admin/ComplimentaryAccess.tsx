@@ -50,7 +50,7 @@ function GrantForm({
       <DateField label="Last day" value={lastDate} onChange={setLastDate} minimumDate={minimumDate} />
       <ErrorBanner error={grantAccess.error} changes={changes} />
       <Button
-        label="Grant access"
+        label={subscription.complimentary ? 'Save last day' : 'Grant access'}
         isLoading={grantAccess.isPending}
         onPress={() =>
           grantAccess.mutate(
@@ -70,7 +70,7 @@ export function ComplimentaryAccess({ memberId, subscription }: ComplimentaryAcc
   const isPaying = plan !== null && plan.state !== 'expired';
 
   function handleGranted() {
-    showToast('Complimentary access granted');
+    showToast(complimentary ? 'Last day saved' : 'Complimentary access granted');
     setIsSheetVisible(false);
   }
 

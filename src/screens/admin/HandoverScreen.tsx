@@ -128,7 +128,7 @@ function HandoverForm({ staff, role }: HandoverFormProps) {
         </>
       }
     >
-      <ScreenIntro title={title} message="Choose who takes over. Everyone affected hears from us." />
+      <ScreenIntro title={title} message="Choose who takes over. We'll tell everyone." />
       {role === 'member' && <Banner message={REMOVAL_NOTICE} />}
       {needsCoach && (
         <>

@@ -28,7 +28,7 @@ export function PasswordResetScreen({ route }: StaticScreenProps<{ email: string
       <ScreenIntro
         icon="key"
         title="Forgot your password?"
-        message="Enter your email and we'll send you a six-digit code."
+        message="Enter your email and we'll send you a code."
       />
       <FormTextField
         {...EMAIL_INPUT_PROPS}

@@ -116,7 +116,7 @@ test('confirming a plan without meals opens a confirmation dialog', async () => 
 test("a lapsed member's plan cannot be edited", async () => {
   await renderMember('plan', { status: 'lapsed' });
 
-  expect(await screen.findByText('Her plan is on hold')).toBeOnTheScreen();
+  expect(await screen.findByText('Her plan is locked')).toBeOnTheScreen();
   expect(screen.queryByText('Daily targets')).toBeNull();
 });
 

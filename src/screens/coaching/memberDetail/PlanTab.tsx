@@ -68,7 +68,7 @@ export function PlanTab({ member, targetEditor, onRefresh }: PlanTabProps) {
           <EmptyState
             icon="pause"
             tone="muted"
-            title="Her plan is on hold"
+            title="Her plan is locked"
             message="Her subscription isn't active. You can plan for her again once she is back."
           />
         </Card>

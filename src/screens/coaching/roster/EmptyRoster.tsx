@@ -13,7 +13,7 @@ export function EmptyRoster() {
     <EmptyState
       icon="people"
       title="No members yet"
-      message="They appear here when they join a welcome session."
+      message="New members appear here once they have a seat in a welcome session."
       action={isAdmin ? { label: 'Set up your program', onPress: openChecklist } : undefined}
     />
   );

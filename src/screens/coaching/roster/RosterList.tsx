@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { RosterMember } from '../../../api/generated';
 import {
+  type Action,
   ChipGroup,
   EmptyState,
   ListScreen,
@@ -21,7 +22,6 @@ import { useRefetchOnFocus } from '../../../hooks/useRefetchOnFocus';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/numbers';
 import { BroadcastButton } from '../../messages/broadcast/BroadcastButton';
-import { WeeklyPlansLink } from '../weeklyPlans/WeeklyPlansLink';
 import { EmptyRoster } from './EmptyRoster';
 import { formatAdherence, getAdherenceTone } from './needLabels';
 import {
@@ -66,11 +66,18 @@ export function RosterList({ coachId, header }: RosterListProps) {
     navigation.navigate('MemberDetail', { memberId, tab: needsPlan ? 'plan' : 'overview' });
   }
 
+  // Shows no counts, so that the Roster needs no second request.
+  const weeklyPlansAction: Action = {
+    label: "Next week's plans",
+    icon: 'calendar',
+    onPress: () => navigation.navigate('WeeklyPlans', { coachId }),
+  };
+
   function renderItem(item: RosterItem, index: number) {
     if (item.type === 'header') {
       return (
         <View style={[styles.sectionHeader, index === 0 && styles.firstSectionHeader]}>
-          <SectionHeader title={item.key} />
+          <SectionHeader title={item.key} action={index === 0 ? weeklyPlansAction : undefined} />
         </View>
       );
     }
@@ -118,11 +125,10 @@ export function RosterList({ coachId, header }: RosterListProps) {
                 tone={getAdherenceTone(summary.meanAdherencePercent)}
               />
             </Row>
-            <WeeklyPlansLink coachId={coachId} />
             <Row>
               <Stack flex>
                 <SearchField
-                  label={`Search ${formatCount(summary.memberCount, 'member')}`}
+                  label={`Search ${formatCount(members.length, 'member')}`}
                   value={searchText}
                   onChangeText={setSearchText}
                 />

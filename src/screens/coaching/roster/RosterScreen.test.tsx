@@ -69,6 +69,14 @@ test('under the messages filter, a row opens the thread', async () => {
   expect(onNavigate).toHaveBeenCalledWith('Thread', { memberId: 'priya' });
 });
 
+test("opens next week's plans", async () => {
+  const { user, onNavigate } = await renderRoster();
+
+  await user.press(await screen.findByRole('button', { name: "Next week's plans" }));
+
+  expect(onNavigate).toHaveBeenCalledWith('WeeklyPlans', { coachId: undefined });
+});
+
 test('shows the empty state to a coach without members', async () => {
   await renderRoster([]);
 
@@ -137,4 +145,13 @@ test('a member on hold is listed apart from lapsed members', async () => {
 
   expect(screen.getByLabelText(/^Bea Cole, Payment on hold/)).toBeOnTheScreen();
   expect(screen.getByText('Lapsed 1')).toBeOnTheScreen();
+});
+
+test('lists and counts a member on hold when there is no other', async () => {
+  await renderRoster([
+    createRosterMember({ displayName: 'Bea Cole', status: 'lapsed', suspension: 'on_hold' }),
+  ]);
+
+  expect(await screen.findByText('Bea Cole')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search 1 member')).toBeOnTheScreen();
 });

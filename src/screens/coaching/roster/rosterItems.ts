@@ -62,10 +62,12 @@ function normalizeName(text: string): string {
     .toLowerCase();
 }
 
-/** A search ignores case, accents and word order. Under "All" it also finds lapsed members. */
+/** A search ignores case, accents and word order. "All" includes lapsed members in a search, or if there are no others. */
 export function selectMembers(members: RosterMember[], filter: RosterFilter, searchText: string) {
   const terms = normalizeName(searchText).split(/\s+/).filter(Boolean);
-  const candidates = filter === 'all' && terms.length > 0 ? members : filterMembers(members, filter);
+  const filteredMembers = filterMembers(members, filter);
+  const includesLapsed = filter === 'all' && (terms.length > 0 || filteredMembers.length === 0);
+  const candidates = includesLapsed ? members : filteredMembers;
   return candidates.filter(({ displayName }) =>
     terms.every((term) => normalizeName(displayName).includes(term)),
   );
@@ -105,7 +107,6 @@ export function summarizeRoster(members: RosterMember[]) {
   const percents = members.flatMap(({ adherencePercent }) => adherencePercent ?? []);
   const sumValues = (values: number[]) => values.reduce((total, value) => total + value, 0);
   return {
-    memberCount: currentMembers.length,
     needCount: members.filter(({ needs }) => needs.length > 0).length,
     reviewCount: sumValues(currentMembers.map(({ pendingReviewCount }) => pendingReviewCount)),
     meanAdherencePercent: percents.length > 0 ? Math.round(sumValues(percents) / percents.length) : null,
