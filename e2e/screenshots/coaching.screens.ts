@@ -30,6 +30,30 @@ test('roster', async ({ openDemo, capture }) => {
   await capture(newCoachPage, 'roster-empty');
 });
 
+test("a lead's roster by coach", async ({ openDemo, capture }) => {
+  const page = await openDemo('rosa', '/roster');
+  await page.getByRole('tab', { name: 'Mine' }).click();
+  await capture(page, 'roster-of-lead');
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await expect(page.getByText('Imani Brooks')).toBeVisible();
+  await capture(page, 'roster-team');
+
+  await page.getByLabel('Search all members').fill('an');
+  await expect(page.getByText(/^Ana Lima/)).toBeVisible();
+  await capture(page, 'roster-team-search');
+
+  await page.getByRole('button', { name: 'Clear search' }).click();
+  await expect(page.getByLabel('Search all members')).toHaveValue('');
+  await page.getByText('Imani Brooks').click();
+  await expect(page.getByText("Imani's members")).toBeVisible();
+  await capture(page, 'roster-of-coach');
+
+  await page.goBack();
+  await page.getByText('Noor Rahman').click();
+  await expect(page.getByText("Noor's members")).toBeVisible();
+  await capture(page, 'roster-of-large-coach');
+});
+
 test('member detail', async ({ openDemo, capture }) => {
   const maya = await signInAccount('maya@example.com');
   const page = await openDemo('dana', `/members/${maya.id}`);
@@ -117,7 +141,7 @@ test('a meal plan that is ending', async ({ openDemo, capture }) => {
       const response = await route.fetch();
       const week = await response.json();
       for (const day of week.days.slice(2)) Object.assign(day, { meals: [], misses: [] });
-      await route.fulfill({ response, json: week });
+      await route.fulfill({ response, json: { ...week, draft: null } });
     });
   const maya = await signInAccount('maya@example.com');
   const page = await openDemo('dana', `/members/${maya.id}?tab=plan`, { preparePage });
@@ -133,6 +157,7 @@ test('first plan', async ({ openDemo, capture }) => {
   await capture(page, 'first-plan');
   await page.getByRole('button', { name: 'Suggest' }).click();
   await expect(page.getByText(/No deficit/)).toBeVisible();
+  await scrollToTop(page.getByRole('heading', { name: 'Daily targets' }));
   await capture(page, 'first-plan-suggestion');
   await page.getByRole('textbox', { name: 'Calories' }).fill('900');
   await page.getByRole('button', { name: 'Save targets' }).click();
@@ -154,7 +179,7 @@ test("the coach's check-in", async ({ openDemo, capture }) => {
 
 test("the member's check-in", async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
-  await expect(page.getByText('Your weekly check-in')).toBeVisible();
+  await scrollToTop(page.getByText('Your weekly check-in'));
   await capture(page, 'check-in-prompt');
   await page.getByText('Your weekly check-in').click();
   await page.getByRole('radio', { name: /^Energy 4/ }).click();
@@ -289,28 +314,4 @@ test('a late reply while the next check-in is due', async ({ openDemo, capture }
   const page = await openDemo('maya', '/', { preparePage });
   await scrollToTop(page.getByText('Your coach replied'));
   await capture(page, 'check-in-prompt-late-reply');
-});
-
-test("a lead's roster by coach", async ({ openDemo, capture }) => {
-  const page = await openDemo('rosa', '/roster');
-  await page.getByRole('tab', { name: 'Mine' }).click();
-  await capture(page, 'roster-of-lead');
-  await page.getByRole('tab', { name: 'Team' }).click();
-  await expect(page.getByText('Imani Brooks')).toBeVisible();
-  await capture(page, 'roster-team');
-
-  await page.getByLabel('Search all members').fill('an');
-  await expect(page.getByText(/^Ana Lima/)).toBeVisible();
-  await capture(page, 'roster-team-search');
-
-  await page.getByRole('button', { name: 'Clear search' }).click();
-  await expect(page.getByLabel('Search all members')).toHaveValue('');
-  await page.getByText('Imani Brooks').click();
-  await expect(page.getByText("Imani's members")).toBeVisible();
-  await capture(page, 'roster-of-coach');
-
-  await page.goBack();
-  await page.getByText('Noor Rahman').click();
-  await expect(page.getByText("Noor's members")).toBeVisible();
-  await capture(page, 'roster-of-large-coach');
 });

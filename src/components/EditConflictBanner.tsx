@@ -29,7 +29,7 @@ export function EditConflictBanner({ changes }: { changes: FieldChange[] }) {
         ))}
       </ScrollView>
       <AppText variant="caption" tone="muted">
-        Your edits are still here. Check them, then try again.
+        Your edits are kept. Check them and try again.
       </AppText>
     </Stack>
   );

@@ -128,7 +128,7 @@ export function RosterList({ coachId, header }: RosterListProps) {
             <Row>
               <Stack flex>
                 <SearchField
-                  label={`Search ${formatCount(members.length, 'member')}`}
+                  label={`Search ${formatCount(selectMembers(members, 'all', '').length, 'member')}`}
                   value={searchText}
                   onChangeText={setSearchText}
                 />
