@@ -33,6 +33,7 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
   const account = useAccount();
   const today = useLocalToday();
   const [absenceId] = useState(() => absence?.id ?? randomUUID());
+  const [defaultFirstDate] = useState(() => addDaysToDate(today, 1));
   const [edits, setEdits] = useState<Partial<AbsenceInput>>({});
   const saveAbsence = useSaveAbsence();
   const deleteAbsence = useDeleteAbsence();
@@ -46,7 +47,7 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
   });
 
   const coachId = edits.coachId ?? base?.coach.id ?? account.id;
-  const firstDate = edits.firstDate ?? base?.firstDate ?? addDaysToDate(today, 1);
+  const firstDate = edits.firstDate ?? base?.firstDate ?? defaultFirstDate;
   const chosenLastDate = edits.lastDate ?? base?.lastDate ?? addDaysToDate(firstDate, 6);
   const lastDate = chosenLastDate < firstDate ? firstDate : chosenLastDate;
   const candidates = staff.filter(({ id }) => id !== coachId);

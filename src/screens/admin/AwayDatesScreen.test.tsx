@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { COACH_ID, createStaff } from '../../../test/factories/accounts';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { shiftDate } from '../../../test/shiftDate';
 import { AwayDatesScreen } from './AwayDatesScreen';
 
 const dana = { id: COACH_ID, displayName: 'Dana Reyes' };
@@ -32,4 +33,14 @@ test("does not let a coach open another coach's absence", async () => {
 
   expect(await screen.findByText(/You cover/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Imani Cole/ })).toBeNull();
+});
+
+test('keeps the proposed dates when midnight passes in the form', async () => {
+  const { user } = await renderAwayDates();
+  await user.press(await screen.findByRole('button', { name: 'Add away dates' }));
+
+  shiftDate(new Date('2027-01-12T00:01'));
+  await user.press(screen.getByText('Imani Cole'));
+
+  expect(screen.getByRole('button', { name: 'First day away, Tue, Jan 12, 2027' })).toBeOnTheScreen();
 });

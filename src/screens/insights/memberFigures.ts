@@ -3,7 +3,7 @@ export const MEMBER_FIGURES = {
   paying: {
     countKey: 'payingCount',
     title: 'Paying',
-    method: 'On a paid plan right now, even if it is not renewing or a payment is due.',
+    method: 'On a paid plan, even if it is ending or a payment is due.',
     icon: 'card',
     tone: 'primary',
   },
@@ -24,14 +24,14 @@ export const MEMBER_FIGURES = {
   not_renewing: {
     countKey: 'notRenewingCount',
     title: 'Not renewing',
-    method: 'Still on a plan or a trial, with renewal turned off.',
+    method: 'On a plan or trial, with renewal off.',
     icon: 'exit',
     tone: 'amber',
   },
   payment_due: {
     countKey: 'paymentDueCount',
     title: 'Payment due',
-    method: 'Still has access while the store tries her payment again.',
+    method: 'Has access while the store retries.',
     icon: 'alert-circle',
     tone: 'error',
   },

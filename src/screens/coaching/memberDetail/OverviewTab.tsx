@@ -45,7 +45,11 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
             tone={getAdherenceTone(adherencePercent)}
           />
           <StatTile
-            value={adherence.dueItemCount > 0 ? `${adherence.completedItemCount} of ${adherence.dueItemCount}` : '—'}
+            value={
+              adherence.dueItemCount > 0
+                ? `${adherence.completedItemCount} of ${adherence.dueItemCount}`
+                : '—'
+            }
             label="sessions done"
           />
           <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />

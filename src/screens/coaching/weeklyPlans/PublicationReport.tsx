@@ -34,7 +34,7 @@ export function PublicationReport({ plans, results }: PublicationReportProps) {
           tone="primary"
           icon="checkmark-circle"
           title={`${formatCount(publishedCount, 'plan')} published.`}
-          message={`${earlierNote}Each member was notified once.`}
+          message={`${earlierNote}${publishedCount === 1 ? 'She was' : 'Each member was'} notified.`}
         />
       )}
       {REFUSALS.map(({ outcome, title }) => {

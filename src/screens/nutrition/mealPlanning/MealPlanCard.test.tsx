@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { createStaff, MEMBER_ID } from '../../../../test/factories/accounts';
 import { createMealPlanWeek } from '../../../../test/factories/nutrition';
-import { createProblemResponse, mockApi } from '../../../../test/mockApi';
+import { emitServerEvent } from '../../../../test/fakeSocket';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { addDaysToDate, formatDateRange } from '../../../utils/dates';
 import { MealPlanCard } from './MealPlanCard';
@@ -31,6 +32,19 @@ test('asks for targets before it offers a draft', async () => {
 
   expect(await screen.findByText(/^Save her daily targets first/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Draft 7 days' })).toBeNull();
+});
+
+test('withdraws the error of a lost response once its draft has loaded', async () => {
+  const user = await renderCard(createMealPlanWeek({ meals: [], hasDraft: false }));
+  mockApi('post', `${PLAN_PATH}/draft`, createNetworkError);
+  await user.press(await screen.findByRole('button', { name: 'Draft 7 days' }));
+  await screen.findByText("You're offline.");
+  mockApi('get', PLAN_PATH, createMealPlanWeek());
+
+  await emitServerEvent('account:changed', { userId: createStaff().id });
+
+  await screen.findByRole('button', { name: 'Publish and notify Maya' });
+  expect(screen.queryByText("You're offline.")).toBeNull();
 });
 
 test('confirms a publication', async () => {

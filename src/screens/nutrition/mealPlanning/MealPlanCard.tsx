@@ -88,7 +88,8 @@ interface WeekOverviewProps extends MealPlanCardProps {
 
 function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: WeekOverviewProps) {
   const generate = useGenerateMealPlan();
-  const { captureVersion, listChanges } = useDraftVersion(week.draft);
+  const { captureVersion, listChanges, isAppliedWithoutResponse } = useDraftVersion(week.draft);
+  const draftError = isAppliedWithoutResponse(generate.error) ? null : generate.error;
   const [isExpanded, setIsExpanded] = useState(false);
   const isEditable = week.from >= week.today;
   const isEmpty = !hasDraft(week) && week.days.every(({ meals }) => meals.length === 0);
@@ -126,7 +127,7 @@ function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: Week
           tone="muted"
           align="center"
         >{`No meals yet. Draft a week to ${firstName}'s targets and exclusions, then adjust it before she sees it.`}</AppText>
-        <ErrorBanner error={generate.error} changes={listChanges(generate.error)} />
+        <ErrorBanner error={draftError} changes={listChanges(draftError)} />
         <Button label="Draft 7 days" icon="sparkles" isLoading={generate.isPending} onPress={draftWeek} />
         <Button label="Choose meals yourself" variant="text" onPress={() => onOpenDay(week.from)} />
       </>
@@ -147,7 +148,7 @@ function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: Week
         ))}
         {!isExpanded && <Button label="Show all 7 days" variant="text" onPress={() => setIsExpanded(true)} />}
       </RowGroup>
-      <ErrorBanner error={generate.error} changes={listChanges(generate.error)} />
+      <ErrorBanner error={draftError} changes={listChanges(draftError)} />
       {week.draft && (
         <PublishButton memberId={memberId} firstName={firstName} week={week} draft={week.draft} />
       )}

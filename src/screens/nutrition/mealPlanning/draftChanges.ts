@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { getProblemCode } from '../../../api/apiProblem';
+import { getProblemCode, isOfflineError } from '../../../api/apiProblem';
 import type { DraftedMeal, GroceryImpact, MealPlanWeek } from '../../../api/generated';
 import { formatDateRange, formatShortDate } from '../../../utils/dates';
 import { listFieldChanges, type FieldTexts } from '../../../utils/fieldChanges';
@@ -55,5 +55,10 @@ export function useDraftVersion(draft: Draft) {
     }));
   }
 
-  return { captureVersion, listChanges };
+  /** A request without a response has been applied if the refetched draft differs from the captured one. */
+  function isAppliedWithoutResponse(error: unknown) {
+    return isOfflineError(error) && capturedDraft?.version !== draft?.version;
+  }
+
+  return { captureVersion, listChanges, isAppliedWithoutResponse };
 }
