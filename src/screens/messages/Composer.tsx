@@ -167,7 +167,7 @@ export function Composer({ memberId, memberName, placeholder }: ComposerProps) {
         isVisible={openSheet === 'menu'}
         onClose={closeSheet}
         title={menuTitle}
-        subtitle="Only the people in this chat and the program leads can see it."
+        subtitle="Only this chat and the program leads can see it."
         actions={memberName ? [...staffActions, ...photoActions] : photoActions}
       />
       {memberName && (

@@ -145,7 +145,7 @@ export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
   {
     name: 'Starting point',
     question: 'Your starting point',
-    explanation: 'Your coach works out your macros from these.',
+    explanation: 'Your macros start from these.',
     fieldNames: ['ageYears', 'height', 'weight'],
     Fields: BodyFields,
   },
@@ -201,7 +201,7 @@ export const INTAKE_STEPS: [IntakeStep, ...IntakeStep[]] = [
   {
     name: 'Cooking',
     question: 'How do you cook?',
-    explanation: 'Optional. You can change this later in Settings.',
+    explanation: 'Optional, and easy to change later.',
     fieldNames: [],
     Fields: CookingPreferencesFields,
   },

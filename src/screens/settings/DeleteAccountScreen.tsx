@@ -77,6 +77,8 @@ export function DeleteAccountScreen() {
         <FormSwitchRow
           control={control}
           name="shouldErasePosts"
+          icon="chatbubbles"
+          iconTone="violet"
           title="Erase my community posts"
           subtitle="Otherwise they stay, shown as “Deleted member”."
         />

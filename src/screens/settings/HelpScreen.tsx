@@ -13,7 +13,7 @@ const MEMBER_QUESTIONS = [
   {
     question: 'Who can see my data?',
     answer:
-      'Your coach and the program leads. Other members see only your name and what you post in the community. Photos that you keep private are yours alone.',
+      "Your coach, whoever covers while she's away, and the program leads. Other members see only your name and your community posts. Private photos are yours alone, and so is your cycle log unless you share it.",
   },
   {
     question: 'Can I log without a connection?',

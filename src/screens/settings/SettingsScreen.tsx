@@ -17,7 +17,7 @@ export function SettingsScreen() {
     <Screen>
       <RowGroup>
         <ListRow
-          leading={<Avatar name={displayName} size={52} />}
+          leading={<Avatar name={displayName} />}
           title={displayName}
           subtitle={email}
           subtitleLines={1}

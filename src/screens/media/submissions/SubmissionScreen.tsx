@@ -139,7 +139,7 @@ function PrivacySwitch({ photoSet }: { photoSet: MediaSubmission }) {
         iconTone="violet"
         title="Keep to myself"
         subtitle={
-          isPrivate ? 'Only you can see this set.' : 'Your coach and the program leads can see this set.'
+          isPrivate ? 'Only you can see this set.' : 'Now shared with your coach and the program leads.'
         }
         value={isPrivate}
         disabled={isPending}

@@ -69,6 +69,7 @@ export function UploadStatus({ entry }: { entry: UploadEntry }) {
             />
             <Button
               size="small"
+              variant="secondary"
               icon="refresh"
               label="Retry"
               accessibilityLabel="Retry upload"
