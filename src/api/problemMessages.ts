@@ -106,7 +106,7 @@ const MESSAGES_BY_KIND: Record<ApiProblem['kind'], string> = {
   unauthenticated: "We couldn't confirm your sign-in. Please try again.",
   rateLimited: 'Too many tries. Wait a few minutes, then try again.',
   refused: "That didn't go through. Please try again.",
-  serverError: 'Something went wrong on our side. Please try again.',
+  serverError: 'Something went wrong on our side. Please try again in a moment.',
   unexpected: 'Something went wrong. Please try again.',
 };
 
