@@ -34,7 +34,14 @@ export async function seedMealsAndWater(context: DevContext, memberIds: string[]
   );
   await db.insert(mealPlanEntries).select(
     db
-      .select({ ...getTableColumns(mealPlanEntries), memberId: users.id })
+      .select({
+        ...getTableColumns(mealPlanEntries),
+        memberId: users.id,
+        // Entries with one `batchGroupId` are cooked together, so each member needs distinct ids.
+        batchGroupId: sql<string>`md5(${users.id}::text || ${mealPlanEntries.batchGroupId})::uuid`.as(
+          'batch_group_id',
+        ),
+      })
       .from(mealPlanEntries)
       .innerJoin(users, isRecipient)
       .where(and(eq(mealPlanEntries.memberId, model.id), gte(mealPlanEntries.date, firstDate))),
