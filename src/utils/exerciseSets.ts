@@ -1,3 +1,4 @@
+import type { ExerciseSummary } from '../api/generated';
 import { LIMITS } from './limits';
 import { formatLoad, type UnitSystem } from './units';
 
@@ -64,6 +65,30 @@ export function formatSet(
   const amount = measure === 'seconds' ? `${reps} s` : String(reps);
   if (loadKg) return `${formatLoad(loadKg, units)} × ${amount}`;
   return measure === 'seconds' ? amount : `${amount} ${reps === 1 ? 'rep' : 'reps'}`;
+}
+
+type LastLog = NonNullable<ExerciseSummary['multiSetLog']>;
+
+function getLatestLog({ lastEntries, lastCompletedAt, lastRpe }: ExerciseSummary): LastLog {
+  return { entries: lastEntries, completedAt: lastCompletedAt, rpe: lastRpe };
+}
+
+/** The latest log with several sets of the exercise. */
+export function findMultiSetLog(summary: ExerciseSummary): LastLog | undefined {
+  return summary.lastEntries.flat().length > 1 ? getLatestLog(summary) : summary.multiSetLog;
+}
+
+/**
+ * The log that a workout with `prescriptions` of the exercise continues from. For a workout with several sets, a
+ * single set that does not beat `multiSetLog` is a warm-up and is ignored.
+ */
+export function selectLastLog(summary: ExerciseSummary, prescriptions: { sets: number }[]): LastLog {
+  const { lastEntries, multiSetLog, loadType } = summary;
+  const setCount = prescriptions.reduce((sum, { sets }) => sum + sets, 0);
+  if (!multiSetLog || setCount === 1) return getLatestLog(summary);
+  const earlierBestSet = getBestSet(multiSetLog.entries.flat(), loadType);
+  const isWarmUp = !lastEntries.flat().some((set) => isBetterSet(set, earlierBestSet, loadType));
+  return isWarmUp ? multiSetLog : getLatestLog(summary);
 }
 
 function getRepsDistance(sets: ExerciseSet[] | undefined, prescribedReps: number): number {

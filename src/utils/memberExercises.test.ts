@@ -91,3 +91,28 @@ test.each([
 
   expect(proposal.sets[0]).toEqual({ loadKg: 26, reps: 8 });
 });
+
+describe('after 3 × 11 at 20 kg and a later log with a single set', () => {
+  function proposeFirstSet(prescription, singleSet) {
+    const summary = createExerciseSummary({ lastEntries: [Array(3).fill({ loadKg: 20, reps: 11 })] });
+    const log = createWorkoutLog({
+      exercises: [{ name: 'Goblet squat', measure: 'reps', sets: [singleSet] }],
+    });
+    const summaries = applyToExerciseSummaries([summary], log);
+    return personalize([createExercise(prescription)], {}, { summaries })[0].proposal.sets[0];
+  }
+  const workingEntry = { sets: 3, reps: 8, maxReps: 12 };
+  const warmUpSet = { loadKg: 8, reps: 8 };
+
+  test('a warm-up does not restart the progression', () => {
+    expect(proposeFirstSet(workingEntry, warmUpSet)).toEqual({ loadKg: 20, reps: 12 });
+  });
+
+  test('a heavier set continues the progression', () => {
+    expect(proposeFirstSet(workingEntry, { loadKg: 22, reps: 8 })).toEqual({ loadKg: 22, reps: 8 });
+  });
+
+  test('the next warm-up repeats the last one', () => {
+    expect(proposeFirstSet({ sets: 1, reps: 8, maxReps: null }, warmUpSet)).toEqual(warmUpSet);
+  });
+});

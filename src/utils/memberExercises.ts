@@ -5,7 +5,7 @@ import type {
   PersonalizedExercise,
   VersionedExercise,
 } from '../api/generated';
-import { isSameExercise, matchLoggedEntries } from './exerciseSets';
+import { isSameExercise, matchLoggedEntries, selectLastLog } from './exerciseSets';
 import { proposeSets, type Proposal } from './progression';
 import type { UnitSystem } from './units';
 
@@ -96,17 +96,16 @@ function attachProposal(
   const { coachLoadKg, ...exercise } = resolved;
   const summary = summaries.find((other) => isSameExercise(other, exercise));
   const entries = workout.filter((other) => isSameExercise(other, exercise));
+  const lastLog = summary && selectLastLog(summary, entries);
   const lastEntries = matchLoggedEntries(
     entries.map(({ reps }) => reps),
-    summary?.lastEntries ?? [],
+    lastLog?.entries ?? [],
   );
   const sets = lastEntries[entries.indexOf(resolved)] ?? [];
   const proposal = proposeSets({
     exercise,
     last:
-      summary && sets.length > 0
-        ? { sets, rpe: summary.lastRpe, completedAt: summary.lastCompletedAt }
-        : undefined,
+      lastLog && sets.length > 0 ? { sets, rpe: lastLog.rpe, completedAt: lastLog.completedAt } : undefined,
     coachLoadKg,
     hasPainReport: catalog?.painReports.some(({ exerciseId }) => exerciseId === exercise.exerciseId) ?? false,
     ownedWeightsKg: listOwnedWeights(exercise, catalog),

@@ -1,5 +1,11 @@
 import type { ExerciseSummary, LoadType, LoggedSet, WorkoutLog } from '../../api/generated';
-import { getBestSet, groupExerciseEntries, isBetterSet, isSameExercise } from '../../utils/exerciseSets';
+import {
+  findMultiSetLog,
+  getBestSet,
+  groupExerciseEntries,
+  isBetterSet,
+  isSameExercise,
+} from '../../utils/exerciseSets';
 import { replaceRow } from './logKind';
 
 type LogBest = NonNullable<ExerciseSummary['runnerUp']>;
@@ -34,7 +40,12 @@ function applyToSummary(
   return [
     {
       ...summary,
-      ...(isLastLog && { lastEntries: entries, lastCompletedAt: log.completedAt, lastRpe: log.rpe }),
+      ...(isLastLog && {
+        lastEntries: entries,
+        lastCompletedAt: log.completedAt,
+        lastRpe: log.rpe,
+        multiSetLog: entries.flat().length === 1 ? findMultiSetLog(summary) : undefined,
+      }),
       bestLogId: best.workoutLogId,
       bestDate: best.date,
       bestSet: best.set,

@@ -3,7 +3,6 @@ import { createBlock, createSequence, createWorkout } from './builders.js';
 const LOWER_WARM_UP = createSequence(['standingMarch', 60], ['hipHinge', 10], ['bodyweightSquat', 8]);
 const UPPER_WARM_UP = createSequence(['standingMarch', 45], ['catCow', 6], ['wallAngel', 8]);
 const FULL_WARM_UP = createSequence(['standingMarch', 60], ['hipHinge', 8], ['wallAngel', 8]);
-/** Omits the exercises that the basics train: progression continues from the latest log, even of a warm-up. */
 const BASICS_WARM_UP = createSequence(['standingMarch', 60], ['catCow', 6]);
 
 export const STRENGTH = {

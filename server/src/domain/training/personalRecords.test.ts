@@ -5,6 +5,7 @@ import { createExerciseHistory, MAX_SUMMARY_COUNT } from './personalRecords.js';
 const createLog = (id, sets, name = 'Goblet squat') => ({
   id,
   date: '2027-01-11',
+  completedAt: new Date('2027-01-11T12:00:00Z'),
   exercises: [identifyExercise({ name, measure: 'reps', sets })],
 });
 
@@ -47,6 +48,14 @@ describe('createExerciseHistory', () => {
     expect(summaries).toMatchObject([
       { bestSet: { loadKg: 16, reps: 10 }, lastEntries: [[{ loadKg: 12, reps: 8 }]] },
     ]);
+  });
+
+  test('keeps the latest log with several sets while later logs have a single set', () => {
+    const workingSets = Array(3).fill({ loadKg: 20, reps: 11 });
+
+    const { summaries } = summarizeExercises([createLog('working', workingSets), baseline, baseline]);
+
+    expect(summaries).toMatchObject([{ multiSetLog: { entries: [workingSets] } }]);
   });
 
   test('keeps the entries of an exercise listed twice separate', () => {

@@ -30,6 +30,13 @@ interface ExerciseEntries {
   entries: LoggedSet[][];
 }
 
+interface MultiSetLog {
+  entries: LoggedSet[][];
+  /** ISO 8601. */
+  completedAt: string;
+  rpe: number | null;
+}
+
 interface ExerciseSummary {
   /** Nested until the scan ends, because spreading it for each log dominates the scan's time. */
   exercise: ExerciseIdentity;
@@ -41,6 +48,8 @@ interface ExerciseSummary {
   lastEntries: LoggedSet[][];
   lastCompletedAt: Date;
   lastRpe: number | null;
+  /** The latest log with several sets, when the latest log has a single set, which can be a warm-up. */
+  multiSetLog?: MultiSetLog;
   bestSet: LoggedSet;
   bestDate: LocalDate;
   bestLogId: string;
@@ -69,6 +78,13 @@ function groupByExercise(exercises: LoggedExercise[]): Map<string, ExerciseEntri
     });
   }
   return exercisesByKey;
+}
+
+function findMultiSetLog(summary: ExerciseSummary): MultiSetLog | undefined {
+  const { lastEntries, lastCompletedAt, lastRpe, multiSetLog } = summary;
+  return lastEntries.flat().length > 1
+    ? { entries: lastEntries, completedAt: lastCompletedAt.toISOString(), rpe: lastRpe }
+    : multiSetLog;
 }
 
 /** The two best logs once `logBest` is added. Of equal sets, the earlier log ranks first. */
@@ -120,7 +136,8 @@ export function createExerciseHistory(
     const records: PersonalRecord[] = [];
     for (const [key, { exercise, entries }] of groupByExercise(exercises)) {
       const { name, loadType } = catalogById.get(key) ?? exercise;
-      const topSet = entries.flat().reduce((best, set) => (isBetterSet(set, best, loadType) ? set : best));
+      const sets = entries.flat();
+      const topSet = sets.reduce((best, set) => (isBetterSet(set, best, loadType) ? set : best));
       const previous = summariesByKey.get(key);
       const [best, runnerUp] = rankBests(previous, { workoutLogId: id, date, set: topSet }, loadType);
       if (previous && best.workoutLogId === id)
@@ -142,6 +159,7 @@ export function createExerciseHistory(
         lastEntries: entries.slice(0, MAX_LAST_ENTRY_COUNT),
         lastCompletedAt: completedAt,
         lastRpe: rpe,
+        multiSetLog: previous && sets.length === 1 ? findMultiSetLog(previous) : undefined,
         bestSet: best.set,
         bestDate: best.date,
         bestLogId: best.workoutLogId,

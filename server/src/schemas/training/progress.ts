@@ -53,6 +53,14 @@ export const exerciseSummarySchema = z
       .meta({ description: 'The sets in the latest log, for each entry that names the exercise.' }),
     lastCompletedAt: timestampSchema,
     lastRpe: z.int().nullable(),
+    multiSetLog: z
+      .object({
+        entries: z.array(z.array(loggedSetSchema)),
+        completedAt: z.string(),
+        rpe: z.int().nullable(),
+      })
+      .optional()
+      .meta({ description: 'The latest log with several sets, when the latest log has a single set.' }),
     bestSet: loggedSetSchema,
     bestDate: z.string(),
     bestLogId: z.uuid(),

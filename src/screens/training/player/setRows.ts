@@ -6,6 +6,7 @@ import {
   isBetterSet,
   isSameExercise,
   matchLoggedEntries,
+  selectLastLog,
 } from '../../../utils/exerciseSets';
 import type { UnitSystem } from '../../../utils/units';
 import { convertLoadInput, createLoadInput, parseSet, type ParsedSet, type SetInput } from './setInputs';
@@ -83,9 +84,11 @@ export function buildExerciseRows(
     const exercise = getPerformedExercise(entry);
     const listedEntries = drafts.filter((other) => isSameExercise(other.exercise, entry.exercise));
     const performedEntries = drafts.filter((other) => isSameExercise(getPerformedExercise(other), exercise));
+    const prescriptions = performedEntries.map(getPerformedExercise);
+    const summary = summaries.find((other) => isSameExercise(other, exercise));
     const lastEntries = matchLoggedEntries(
-      performedEntries.map((other) => getPerformedExercise(other).reps),
-      summaries.find((summary) => isSameExercise(summary, exercise))?.lastEntries ?? [],
+      prescriptions.map(({ reps }) => reps),
+      summary ? selectLastLog(summary, prescriptions).entries : [],
     );
     return {
       key: `${entry.exercise.measure}:${entry.exercise.name}:${listedEntries.indexOf(entry)}`,
