@@ -89,6 +89,7 @@ const ACCESS_TABLE = [
       'saveEatenMeal',
       'saveFoodLog',
       'saveGroceryCheck',
+      'saveCountAddition',
       'saveHabitEntry',
       'saveHealthReadings',
       'saveIntake',

@@ -13,15 +13,15 @@ import waterGoalCases from '../../rule-cases/waterGoal.json' with { type: 'json'
 import waterTallyCases from '../../rule-cases/waterTally.json' with { type: 'json' };
 import weightJumpCases from '../../rule-cases/weightJump.json' with { type: 'json' };
 import wholeEggsCases from '../../rule-cases/wholeEggs.json' with { type: 'json' };
-import { isWaterGoalMet } from '../src/domain/habits/habits.js';
+import { HABIT_TYPES, isWaterGoalMet } from '../src/domain/habits/habits.js';
 import { pickShownValues } from '../src/domain/habits/habitValues.js';
 import {
-  calculateTotalMl,
+  calculateTotal,
   createTally,
   enterTotal,
   excludeAdditions,
   includeAddition,
-} from '../src/domain/habits/waterTally.js';
+} from '../src/domain/habits/tally.js';
 import { hasJump } from '../src/domain/habits/weightOutliers.js';
 import { fillFirstName } from '../src/domain/messages/firstName.js';
 import { parseFoodQuery } from '../src/domain/nutrition/foodSearch/amounts.js';
@@ -93,7 +93,7 @@ test.each(waterTallyCases)('water tally: $title', ({ syncedMl, writes, expectedM
     createTally(null, null),
   );
 
-  expect(calculateTotalMl(tally)).toBe(expectedMl);
+  expect(calculateTotal(tally, HABIT_TYPES.water_ml.maxValue)).toBe(expectedMl);
 });
 
 test.each(weightJumpCases)('weight jump: $title', ({ previous, next, isJump }) => {

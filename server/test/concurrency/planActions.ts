@@ -282,6 +282,13 @@ export const PLAN_ACTIONS = {
       weekdays: [1, 3, 5],
       isStopped: false,
     }),
+  async addToCount({ member }) {
+    const { customHabits = [] } = (await member.api.get(`${member.path}/habit-settings`)).body;
+    return prepareRequest(member, 'put', `${member.path}/count-additions/${randomUUID()}`, {
+      ...LOG_FIELDS,
+      habitKey: customHabits[0]?.id ?? randomUUID(),
+    });
+  },
   saveHabitGoal: ({ member, pick }) =>
     prepareRequest(member, 'patch', `${member.path}/habit-settings`, {
       goals: { steps: pick([6000, 9000]) },

@@ -21,6 +21,10 @@ async function saveHabit(member, { id = randomUUID(), ...fields } = {}, actor = 
 }
 const saveEntry = ({ id, api }, habitKey, value) =>
   api.put(`/members/${id}/habit-entries`).send({ habitKey, date: TODAY, value, updatedAt: START_TIME });
+const saveAddition = ({ id, api }, habitKey, { additionId = randomUUID(), isDeleted = false } = {}) =>
+  api
+    .put(`/members/${id}/count-additions/${additionId}`)
+    .send({ habitKey, date: TODAY, isDeleted, updatedAt: START_TIME });
 const listEntries = async ({ id, api }) =>
   (await api.get(`/members/${id}/habit-entries`).query({ from: TODAY, to: TODAY })).body;
 const getSettings = async ({ id, api }) => (await api.get(`/members/${id}/habit-settings`)).body;
@@ -127,6 +131,51 @@ describe('saving a habit', () => {
     );
 
     expect(results.flatMap(({ code }) => code ?? [])).toEqual(['habit_limit_reached']);
+  });
+});
+
+describe('additions', () => {
+  test('concurrent additions all count on top of the entered total', async () => {
+    const member = await createMember();
+    const { id } = await saveHabit(member);
+    await saveEntry(member, id, 2);
+
+    await Promise.all([saveAddition(member, id), saveAddition(member, id)]);
+
+    expect(await listEntries(member)).toMatchObject([{ value: 4 }]);
+  });
+
+  test('an undo removes only its own addition', async () => {
+    const member = await createMember();
+    const { id } = await saveHabit(member);
+    const additionId = randomUUID();
+    await saveAddition(member, id, { additionId });
+    await saveAddition(member, id);
+
+    await saveAddition(member, id, { additionId, isDeleted: true });
+
+    expect(await listEntries(member)).toMatchObject([{ value: 1 }]);
+  });
+
+  test('the total stops at the maximum count', async () => {
+    const member = await createMember();
+    const { id } = await saveHabit(member);
+    await saveEntry(member, id, 999);
+
+    expect((await saveAddition(member, id)).body.value).toBe(999);
+  });
+
+  test('refuses a yes_no habit', async () => {
+    const member = await createMember();
+    const { id } = await saveHabit(member, { kind: 'yes_no' });
+
+    expect((await saveAddition(member, id)).body.code).toBe('invalid_request');
+  });
+
+  test("refuses the key of another member's habit", async () => {
+    const { id } = await saveHabit(await createMember());
+
+    expect((await saveAddition(await createMember(), id)).body.code).toBe('not_found');
   });
 });
 

@@ -110,12 +110,21 @@ export function saveHabitValue(
   return saveLog('habitEntry', { habitKey, date, value, customName, updatedAt: createUpdatedAt() });
 }
 
-/** Adds `volumeMl` to the water of `date`. Resolves to the function that undoes it, or to null on failure. */
-export async function saveWaterAddition(date: string, volumeMl: number) {
+/** Resolves to the function that undoes the addition, or to null on failure. */
+async function saveAddition(
+  save: (fields: { id: string; isDeleted: boolean; updatedAt: string }) => Promise<boolean>,
+) {
   const id = randomUUID();
-  const saveAddition = (isDeleted: boolean) =>
-    saveLog('waterAddition', { id, date, volumeMl, isDeleted, updatedAt: createUpdatedAt() });
-  return (await saveAddition(false)) ? () => saveAddition(true) : null;
+  const saveState = (isDeleted: boolean) => save({ id, isDeleted, updatedAt: createUpdatedAt() });
+  return (await saveState(false)) ? () => saveState(true) : null;
+}
+
+export function saveWaterAddition(date: string, volumeMl: number) {
+  return saveAddition((fields) => saveLog('waterAddition', { ...fields, date, volumeMl }));
+}
+
+export function saveCountAddition(habitKey: string, date: string, customName: string) {
+  return saveAddition((fields) => saveLog('countAddition', { ...fields, habitKey, date, customName }));
 }
 
 export function saveWeighInRemoval(date: string, weightKg: number): Promise<boolean> {

@@ -1,11 +1,13 @@
 import {
   removeSyncedWeighIn,
+  saveCountAddition,
   saveHabitEntry,
   saveWaterAddition,
+  type CountAdditionInput,
   type HabitEntry,
   type HabitEntryInput,
+  type HabitTally,
   type WaterAdditionInput,
-  type WaterTally,
   type WeighInRemoval,
   type WeightEntries,
 } from '../../api/generated';
@@ -18,6 +20,7 @@ import { applyToDay, replaceRow, type LogKind } from './logKind';
 type WithStoredEntry<Log> = Log & { storedEntry?: HabitEntry };
 type HabitLog = HabitEntryInput & { customName?: string };
 type WaterAddition = WaterAdditionInput & { id: string };
+type CountAddition = CountAdditionInput & { id: string; customName: string };
 
 const getEntryKey = (date: string, habitKey: string) => `${date}:${habitKey}`;
 
@@ -40,9 +43,13 @@ function replaceManualEntry(entries: HabitEntry[], entry: HabitEntry): HabitEntr
   );
 }
 
-/** Predicts the water entry that a pending log results in. */
-function updateTally(entries: HabitEntry[], date: string, update: (tally: WaterTally) => WaterTally) {
-  const { manualValue, syncedValue, tally: currentTally } = findDayEntries(entries, 'water_ml', date);
+/** Predicts the water or count entry that a pending log results in. */
+function updateTally(
+  entries: HabitEntry[],
+  { date, habitKey }: Pick<HabitEntry, 'date' | 'habitKey'>,
+  update: (tally: HabitTally) => HabitTally,
+) {
+  const { manualValue, syncedValue, tally: currentTally } = findDayEntries(entries, habitKey, date);
   const tally = update(
     currentTally?.additions.length
       ? currentTally
@@ -54,28 +61,32 @@ function updateTally(entries: HabitEntry[], date: string, update: (tally: WaterT
       ? enteredMl
       : Math.min(
           additions.reduce((sum, { volumeMl }) => sum + volumeMl, enteredMl ?? syncedMl),
-          LIMITS.MAX_WATER_ML,
+          habitKey === 'water_ml' ? LIMITS.MAX_WATER_ML : Infinity,
         );
-  return replaceManualEntry(entries, { date, habitKey: 'water_ml', source: 'manual', value, tally });
+  return replaceManualEntry(entries, { date, habitKey, source: 'manual', value, tally });
 }
 
 function applyManualEntry(entries: HabitEntry[], log: WithStoredEntry<HabitEntryInput>): HabitEntry[] {
   const { date, habitKey, value, updatedAt, storedEntry } = log;
   if (storedEntry) return replaceManualEntry(entries, storedEntry);
-  if (habitKey !== 'water_ml')
+  if (!findDayEntries(entries, habitKey, date).tally)
     return replaceManualEntry(entries, { date, habitKey, value, source: 'manual' });
-  return updateTally(entries, date, (tally) => ({
+  return updateTally(entries, log, (tally) => ({
     ...tally,
     enteredMl: value,
     additions: tally.additions.filter(({ addedAt }) => addedAt > updatedAt),
   }));
 }
 
-function applyWaterAddition(entries: HabitEntry[], log: WithStoredEntry<WaterAddition>): HabitEntry[] {
-  const { id, date, volumeMl, isDeleted, updatedAt, storedEntry } = log;
+function applyAddition(
+  entries: HabitEntry[],
+  log: WithStoredEntry<CountAdditionInput & { id: string }>,
+  amount: number,
+): HabitEntry[] {
+  const { id, isDeleted, updatedAt, storedEntry } = log;
   if (storedEntry) return replaceManualEntry(entries, storedEntry);
-  const addition = isDeleted ? null : { id, volumeMl, addedAt: updatedAt };
-  return updateTally(entries, date, (tally) => ({
+  const addition = isDeleted ? null : { id, volumeMl: amount, addedAt: updatedAt };
+  return updateTally(entries, log, (tally) => ({
     ...tally,
     additions: replaceRow(tally.additions, (other) => other.id === id, addition),
   }));
@@ -118,8 +129,22 @@ export const waterAdditionKind: LogKind<WithStoredEntry<WaterAddition>> = {
     const { data } = await saveWaterAddition({ path: { memberId, additionId: id }, body });
     return { id, ...body, storedEntry: data };
   },
-  apply: applyToEntries(applyWaterAddition),
+  apply: applyToEntries((entries, log) =>
+    applyAddition(entries, { ...log, habitKey: 'water_ml' }, log.volumeMl),
+  ),
   invalidates: ['getProgressSummary'],
+};
+
+export const countAdditionKind: LogKind<WithStoredEntry<CountAddition>> = {
+  getRowKey: ({ id }) => id,
+  getParentRow: ({ date, habitKey }) => ({ kind: 'habitEntry', rowKey: getEntryKey(date, habitKey) }),
+  describe: ({ customName, date, isDeleted }) =>
+    `${customName} ${isDeleted ? 'undone' : '+1'} for ${formatShortDate(date)}`,
+  async send({ id, customName, ...body }, memberId) {
+    const { data } = await saveCountAddition({ path: { memberId, additionId: id }, body });
+    return { id, customName, ...body, storedEntry: data };
+  },
+  apply: applyToEntries((entries, log) => applyAddition(entries, log, 1)),
 };
 
 export const weighInRemovalKind: LogKind<WeighInRemoval> = {

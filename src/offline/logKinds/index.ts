@@ -2,7 +2,7 @@ import { announcementDismissalKind } from './announcement';
 import { cycleDayKind } from './cycleDay';
 import { eatenMealKind, foodLogKind } from './foodLog';
 import { groceryCheckKind, groceryResetKind, manualGroceryItemKind } from './grocery';
-import { habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
+import { countAdditionKind, habitEntryKind, waterAdditionKind, weighInRemovalKind } from './habitEntry';
 import { painReportKind } from './painReport';
 import { ownFoodKind } from './ownFood';
 import { mealAdjustmentKind, recipeRatingKind } from './meals';
@@ -12,6 +12,7 @@ import { workoutLogKind } from './workoutLog';
 /** The keys are stored in the outbox, so renaming one makes the unsent logs of that kind undeliverable. */
 export const LOG_KINDS = {
   announcementDismissal: announcementDismissalKind,
+  countAddition: countAdditionKind,
   cycleDay: cycleDayKind,
   eatenMeal: eatenMealKind,
   foodLog: foodLogKind,

@@ -1,7 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 
 import { IconButton, showToast, Tick } from '../../components';
-import { saveHabitValue } from '../../hooks/habits/useHabits';
+import { saveCountAddition, saveHabitValue } from '../../hooks/habits/useHabits';
 import { useAccount } from '../../hooks/useAccount';
 import type { HabitIdentity } from '../../utils/habitDefinitions';
 import type { HabitDay } from '../../utils/habits';
@@ -23,11 +23,8 @@ export async function incrementCount({ habit, date, day }: HabitQuickLogProps): 
   if (count > max) return showToast(`You can log up to ${max} a day.`, { isError: true });
 
   void impactAsync(ImpactFeedbackStyle.Light);
-  if (!(await saveHabitValue(key, date, count, name))) return;
-  showToast(`${name}: ${count}`, {
-    onUndo: () => saveHabitValue(key, date, day.value, name),
-    position: 'top',
-  });
+  const onUndo = await saveCountAddition(key, date, name);
+  if (onUndo) showToast(`${name}: ${count}`, { onUndo, position: 'top' });
 }
 
 export function saveDone({ key, name }: HabitIdentity, date: string, isDone: boolean): Promise<boolean> {

@@ -13,7 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { HABIT_SOURCES } from '../../domain/enums.js';
 import { ALL_WEEKDAYS, CUSTOM_HABIT_KINDS } from '../../domain/habits/customHabits.js';
-import type { WaterTally } from '../../domain/habits/waterTally.js';
+import type { HabitTally } from '../../domain/habits/tally.js';
 import { createTimestampColumn } from '../columns.js';
 import { createOwnerIdColumn } from './accounts.js';
 
@@ -48,8 +48,8 @@ export const habitEntries = pgTable(
     source: habitSourceEnum().notNull(),
     /** Null once cleared. The row is a tombstone, so that an older write cannot restore the value. */
     value: doublePrecision(),
-    /** The components of a manual water `value`. Null means a total entered at `updatedAt`. */
-    tally: jsonb().$type<WaterTally>(),
+    /** The components of a manual water or counted `value`. Null means a total entered at `updatedAt`. */
+    tally: jsonb().$type<HabitTally>(),
     updatedAt: createTimestampColumn().notNull(),
   },
   (table) => [

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createDateRangeSchema, idSchema, localDateSchema } from '../../schemas/common.js';
 import {
+  countAdditionInputSchema,
   habitEntryInputSchema,
   habitEntrySchema,
   savedHabitEntrySchema,
@@ -9,8 +10,12 @@ import {
   weightEntriesSchema,
 } from '../../schemas/habits/habits.js';
 import { ACCESS } from '../../services/access.js';
-import { listHabitEntries, saveManualHabitEntry } from '../../services/habits/habitEntries.js';
-import { saveWaterAddition } from '../../services/habits/water.js';
+import {
+  listHabitEntries,
+  saveCountAddition,
+  saveManualHabitEntry,
+} from '../../services/habits/habitEntries.js';
+import { saveAddition } from '../../services/habits/tallies.js';
 import { getWeightEntries, removeSyncedWeighIn } from '../../services/habits/weightEntries.js';
 import { defineRoute } from '../defineRoute.js';
 
@@ -44,8 +49,25 @@ export const habitEntryRoutes = [
     params: z.object({ additionId: idSchema }),
     body: waterAdditionInputSchema,
     response: savedHabitEntrySchema,
+    handle: ({ context, member, params, body: { volumeMl, ...log } }) =>
+      saveAddition(context, member, {
+        ...log,
+        id: params.additionId,
+        habitKey: 'water_ml',
+        amount: volumeMl,
+      }),
+  }),
+  defineRoute({
+    operationId: 'saveCountAddition',
+    summary: 'Add 1 to a counted habit, or undo an addition; each id counts once, in any order',
+    method: 'put',
+    path: '/members/{memberId}/count-additions/{additionId}',
+    access: ACCESS.queuedLog,
+    params: z.object({ additionId: idSchema }),
+    body: countAdditionInputSchema,
+    response: savedHabitEntrySchema,
     handle: ({ context, member, params, body }) =>
-      saveWaterAddition(context, member, { ...body, id: params.additionId }),
+      saveCountAddition(context, member, { ...body, id: params.additionId }),
   }),
   defineRoute({
     operationId: 'getWeightEntries',

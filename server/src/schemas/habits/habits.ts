@@ -56,6 +56,10 @@ export const waterAdditionInputSchema = z
   })
   .meta({ id: 'WaterAdditionInput' });
 
+export const countAdditionInputSchema = z
+  .object({ ...logFields, habitKey: customHabitKeySchema, isDeleted: z.boolean() })
+  .meta({ id: 'CountAdditionInput' });
+
 export const weighInRemovalSchema = z
   .object({
     ...logFields,
@@ -63,16 +67,16 @@ export const weighInRemovalSchema = z
   })
   .meta({ id: 'WeighInRemoval' });
 
-const waterTallySchema = z
+const habitTallySchema = z
   .object({
     enteredMl: z.number().nullable(),
     syncedMl: z.number(),
     additions: z.array(z.object({ id: z.string(), volumeMl: z.number(), addedAt: z.string() })),
   })
   .meta({
-    id: 'WaterTally',
+    id: 'HabitTally',
     description:
-      'The parts of a manual water value: `additions` on top of `enteredMl`, or else of `syncedMl`.',
+      'The parts of a manual water value: `additions` on top of `enteredMl`, or else of `syncedMl`. For a counted habit, the `Ml` fields hold counts.',
   });
 
 export const habitEntrySchema = z
@@ -81,7 +85,7 @@ export const habitEntrySchema = z
     habitKey: z.string(),
     source: z.enum(HABIT_SOURCES).meta({ id: 'HabitSource' }),
     value: z.number().nullable(),
-    tally: waterTallySchema.nullish(),
+    tally: habitTallySchema.nullish(),
   })
   .meta({ id: 'HabitEntry' });
 

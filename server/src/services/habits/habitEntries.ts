@@ -17,7 +17,7 @@ import { Problem } from '../../problems/index.js';
 import { acceptLog, announceLogRemoval } from '../logs.js';
 import type { Member } from '../members.js';
 import { getCustomHabit } from './customHabits.js';
-import { saveWaterTotal } from './water.js';
+import { saveAddition, saveTotal } from './tallies.js';
 
 type HabitEntry = typeof habitEntries.$inferSelect;
 
@@ -36,19 +36,21 @@ const upsertHabitEntryQuery = definePreparedQuery('upsertHabitEntry', (db) =>
 );
 
 /** Ignores the habit's schedule: an entry can wait in the outbox while the habit is edited or stopped. */
-async function assertCustomEntry(
+async function getHabitKind(context: Context, memberId: string, key: string) {
+  return isBuiltInHabitKey(key) ? key : (await getCustomHabit(context, memberId, key)).kind;
+}
+
+/** Adds 1 to a counted habit, or undoes that addition. Returns the stored row. */
+export async function saveCountAddition(
   context: Context,
-  memberId: string,
-  entry: Pick<HabitEntry, 'habitKey' | 'value'>,
-) {
-  const { kind } = await getCustomHabit(context, memberId, entry.habitKey);
-  const maxValue = MAX_CUSTOM_HABIT_VALUES[kind];
-  if (entry.value !== null && entry.value > maxValue) {
-    throw new Problem(
-      'invalid_request',
-      `value ${entry.value} exceeds the maximum ${maxValue} of kind ${kind}`,
-    );
+  member: Member,
+  addition: Pick<HabitEntry, 'habitKey' | 'date' | 'updatedAt'> & { id: string; isDeleted: boolean },
+): Promise<HabitEntry> {
+  const kind = await getHabitKind(context, member.id, addition.habitKey);
+  if (kind !== 'count') {
+    throw new Problem('invalid_request', `habit ${addition.habitKey} has kind ${kind}, not count`);
   }
+  return saveAddition(context, member, { ...addition, amount: 1 });
 }
 
 /** Returns the stored row, which is the existing one when that is newer than `entry`. */
@@ -57,8 +59,15 @@ export async function saveManualHabitEntry(
   member: Member,
   entry: Omit<HabitEntry, 'memberId' | 'source' | 'tally'>,
 ): Promise<HabitEntry> {
-  if (entry.habitKey === 'water_ml') return saveWaterTotal(context, member, entry);
-  if (!isBuiltInHabitKey(entry.habitKey)) await assertCustomEntry(context, member.id, entry);
+  const kind = await getHabitKind(context, member.id, entry.habitKey);
+  if (kind === 'water_ml' || kind === 'count') return saveTotal(context, member, entry);
+  const maxValue = MAX_CUSTOM_HABIT_VALUES.yes_no;
+  if (kind === 'yes_no' && entry.value !== null && entry.value > maxValue) {
+    throw new Problem(
+      'invalid_request',
+      `value ${entry.value} exceeds the maximum ${maxValue} of kind ${kind}`,
+    );
+  }
 
   const { db } = context;
   const [savedEntry] = await upsertHabitEntryQuery(db).execute({

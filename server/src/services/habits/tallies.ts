@@ -4,19 +4,23 @@ import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { habitEntries } from '../../db/schema/habits.js';
 import type { LocalDate } from '../../domain/dates.js';
+import { MAX_CUSTOM_HABIT_VALUES } from '../../domain/habits/customHabits.js';
+import { HABIT_TYPES } from '../../domain/habits/habits.js';
 import {
-  calculateTotalMl,
+  calculateTotal,
   createTally,
   enterTotal,
   excludeAdditions,
+  type HabitTally,
   includeAddition,
-  type WaterTally,
-} from '../../domain/habits/waterTally.js';
+} from '../../domain/habits/tally.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
 
-interface WaterLog {
+interface TallyLog {
+  /** `water_ml`, or the id of a custom habit of kind `count`. */
+  habitKey: string;
   date: LocalDate;
   updatedAt: Date;
 }
@@ -24,9 +28,10 @@ interface WaterLog {
 /** Stores the updated tally of `date`, with its total as the entry's `value`. Returns the entry. */
 function updateTally(
   context: Context,
-  { memberId, date, updatedAt }: WaterLog & { memberId: string },
-  update: (tally: WaterTally, syncedMl: number) => WaterTally,
+  { memberId, habitKey, date, updatedAt }: TallyLog & { memberId: string },
+  update: (tally: HabitTally, syncedValue: number) => HabitTally,
 ) {
+  const maxValue = habitKey === 'water_ml' ? HABIT_TYPES.water_ml.maxValue : MAX_CUSTOM_HABIT_VALUES.count;
   return runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     await lockMembers(transaction, [memberId]);
@@ -37,7 +42,7 @@ function updateTally(
         and(
           eq(habitEntries.memberId, memberId),
           eq(habitEntries.date, date),
-          eq(habitEntries.habitKey, 'water_ml'),
+          eq(habitEntries.habitKey, habitKey),
         ),
       );
     const manual = entries.find(({ source }) => source === 'manual');
@@ -49,13 +54,13 @@ function updateTally(
     );
     const changes = {
       tally,
-      value: calculateTotalMl(tally),
+      value: calculateTotal(tally, maxValue),
       updatedAt: max([updatedAt, manual?.updatedAt ?? updatedAt]),
     };
     return getFirstRow(
       await db
         .insert(habitEntries)
-        .values({ memberId, date, habitKey: 'water_ml', source: 'manual', ...changes })
+        .values({ memberId, date, habitKey, source: 'manual', ...changes })
         .onConflictDoUpdate({
           target: [habitEntries.memberId, habitEntries.date, habitEntries.habitKey, habitEntries.source],
           set: changes,
@@ -65,7 +70,7 @@ function updateTally(
   });
 }
 
-export function saveWaterTotal(context: Context, member: Member, total: WaterLog & { value: number | null }) {
+export function saveTotal(context: Context, member: Member, total: TallyLog & { value: number | null }) {
   const log = acceptLog(context, member, total);
   return updateTally(context, log, (tally) => enterTotal(tally, log.value, log.updatedAt.toISOString()));
 }
@@ -74,16 +79,16 @@ export function saveWaterTotal(context: Context, member: Member, total: WaterLog
  * Additions are commutative and idempotent on `id`. A deletion is permanent, even if it arrives before the
  * addition.
  */
-export function saveWaterAddition(
+export function saveAddition(
   context: Context,
   member: Member,
-  addition: WaterLog & { id: string; volumeMl: number; isDeleted: boolean },
+  addition: TallyLog & { id: string; amount: number; isDeleted: boolean },
 ) {
   const log = acceptLog(context, member, addition);
-  const { id, volumeMl, isDeleted, updatedAt } = log;
-  return updateTally(context, log, (tally, syncedMl) =>
+  const { id, amount, isDeleted, updatedAt } = log;
+  return updateTally(context, log, (tally, syncedValue) =>
     isDeleted
       ? excludeAdditions(tally, [id])
-      : includeAddition(tally, { id, volumeMl, addedAt: updatedAt.toISOString() }, syncedMl),
+      : includeAddition(tally, { id, volumeMl: amount, addedAt: updatedAt.toISOString() }, syncedValue),
   );
 }

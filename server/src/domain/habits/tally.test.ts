@@ -1,11 +1,5 @@
 import { expect, test } from 'vitest';
-import {
-  calculateTotalMl,
-  createTally,
-  enterTotal,
-  excludeAdditions,
-  includeAddition,
-} from './waterTally.js';
+import { calculateTotal, createTally, enterTotal, excludeAdditions, includeAddition } from './tally.js';
 
 const toTimestamp = (time) => `2027-01-11T${time}:00.000Z`;
 const createAdditionWrite =
@@ -15,7 +9,10 @@ const createAdditionWrite =
 const createTotalWrite = (enteredMl, time) => (tally) => enterTotal(tally, enteredMl, toTimestamp(time));
 const createUndoWrite = (id) => (tally) => excludeAdditions(tally, [id]);
 const applyWrites = (writes) =>
-  calculateTotalMl(writes.reduce((tally, write) => write(tally), createTally(null, null)));
+  calculateTotal(
+    writes.reduce((tally, write) => write(tally), createTally(null, null)),
+    Infinity,
+  );
 
 function listPermutations(items) {
   if (items.length === 0) return [[]];
