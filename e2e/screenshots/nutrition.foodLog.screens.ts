@@ -63,7 +63,7 @@ test('food log', async ({ openDemo, capture }) => {
   await expect(page.getByRole('button', { name: /^Copy \d/ })).toBeVisible();
   await capture(page, 'copy');
   await closeSheet(page);
-  await clickButton(page, /^Your week/);
+  await clickButton(page, /^Weekly averages/);
   await expect(page.getByText(/g protein a day/)).toBeVisible();
   await capture(page, 'week');
 });

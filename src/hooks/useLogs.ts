@@ -45,6 +45,12 @@ export function usePendingLogCount(): number {
   return useStore(logOutbox.store, (entries) => entries.filter(({ problem }) => problem === null).length);
 }
 
+export function useHasPendingLog(kind: LogKindName): boolean {
+  return useStore(logOutbox.store, (entries) =>
+    entries.some(({ payload, problem }) => payload.kind === kind && problem === null),
+  );
+}
+
 export function useDeadLetteredLogCount(): number {
   return useStore(logOutbox.store, (entries) => entries.filter(({ problem }) => problem !== null).length);
 }

@@ -25,6 +25,10 @@ describe('formatPortionAmount', () => {
     expect(formatPortionAmount({ name: 'cumin', quantity: 1, unit: 'tsp' }, 9, 'metric')).toBe('3 tbsp');
   });
 
+  test('rounds the weight of a batch to the nearest 5 g', () => {
+    expect(formatPortionAmount({ name: 'turkey', quantity: 135, unit: 'g' }, 9.25, 'metric')).toBe('1,250 g');
+  });
+
   test('rounds a tie down to the nearest half slice', () => {
     expect(formatPortionAmount({ name: 'bread', quantity: 1, unit: 'slice' }, 2.25, 'metric')).toBe(
       '2 slices',

@@ -49,6 +49,9 @@ export function formatRecipeAmount({ quantity, unit }: Amount, units: UnitSystem
 
 const EGG_PATTERN = /\b(eggs?|yolks?)\b/i;
 
+/** From this many grams or milliliters, a portion rounds to the nearest 5. */
+const MIN_ROUNDED_QUANTITY = 250;
+
 /** An ingredient's amount for `servings`. Eggs round to whole ones, slices and cloves to halves, and 6 tsp or more are tbsp. */
 export function formatPortionAmount(
   { name, quantity, unit }: Amount & { name: string },
@@ -58,6 +61,8 @@ export function formatPortionAmount(
   const scaledQuantity = quantity * servings;
   if (unit === 'tsp' && scaledQuantity >= 2 * TEASPOONS_PER_TABLESPOON)
     return formatKitchenMeasure({ quantity: scaledQuantity / TEASPOONS_PER_TABLESPOON, unit: 'tbsp' });
+  if (units === 'metric' && (unit === 'g' || unit === 'ml') && scaledQuantity >= MIN_ROUNDED_QUANTITY)
+    return formatRecipeAmount({ quantity: Math.round(scaledQuantity / 5) * 5, unit }, units);
   const isEgg = unit === 'piece' && EGG_PATTERN.test(name);
   if (!isEgg && unit !== 'slice' && unit !== 'clove')
     return formatRecipeAmount({ quantity: scaledQuantity, unit }, units);

@@ -42,7 +42,7 @@ export const nutritionRoutes = {
   OwnDish: defineScreen({ component: OwnDishScreen, title: 'My recipe', audiences: ['member'] }),
   FoodWeek: defineScreen({
     component: FoodWeekScreen,
-    title: 'Your week',
+    title: 'Weekly averages',
     path: 'food-week',
     audiences: ['member', 'lapsed'],
   }),

@@ -14,7 +14,7 @@ function confirmSharing(): Promise<boolean> {
 function confirmErasure(): Promise<boolean> {
   return requestConfirmation({
     title: 'Erase your whole log?',
-    message: "Every period day and symptom is erased for good, and the log turns off. This can't be undone.",
+    message: "Every period day and symptom is erased, and the log turns off. This can't be undone.",
     confirmLabel: 'Erase',
     isDestructive: true,
   });

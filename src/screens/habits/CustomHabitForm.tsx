@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { CustomHabit } from '../../api/generated';
@@ -12,6 +12,7 @@ import {
   FormChipsField,
   FormNumberField,
   FormTextField,
+  LabeledField,
   requestConfirmation,
   Row,
   showToast,
@@ -20,8 +21,9 @@ import {
 import { fetchCustomHabit, useSaveCustomHabit } from '../../hooks/habits/useCustomHabits';
 import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
 import type { FieldTexts } from '../../utils/fieldChanges';
-import { ALL_WEEKDAYS, describeSchedule, WEEKDAY_OPTIONS } from '../../utils/habitDefinitions';
+import { ALL_WEEKDAYS, describeSchedule } from '../../utils/habitDefinitions';
 import { createIntegerSchema } from '../../utils/numbers';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const { title, unit, kind, dailyGoal } = zCustomHabitInput.shape;
 
@@ -133,7 +135,15 @@ export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: Cus
           </Stack>
         </Row>
       )}
-      <FormChipsField control={control} name="weekdays" label="Days" options={WEEKDAY_OPTIONS} isMultiple />
+      <Controller
+        control={control}
+        name="weekdays"
+        render={({ field, fieldState }) => (
+          <LabeledField label="Days" error={fieldState.error?.message}>
+            <WeekdayPicker weekdays={field.value} onChange={field.onChange} />
+          </LabeledField>
+        )}
+      />
       <ErrorBanner error={save.error} changes={changes} />
       <Button
         label={base?.isStopped ? 'Start again' : 'Save habit'}

@@ -6,12 +6,7 @@ import { useHabitFormat } from '../../hooks/habits/useHabitFormat';
 import { useAccount } from '../../hooks/useAccount';
 import { fonts, layout, spacing, type Tone } from '../../theme';
 import { findDailyGoal, type Habit } from '../../utils/habitDefinitions';
-import {
-  findHiddenSyncedValue,
-  formatHabitAmount,
-  formatHabitValue,
-  type HabitDay,
-} from '../../utils/habits';
+import { formatHabitAmount, formatHabitValue, type HabitDay } from '../../utils/habits';
 import type { UnitSystem } from '../../utils/units';
 import { getHabitAppearance, SOURCE_NAMES } from '../habits/habitAppearance';
 import { HabitQuickLog } from '../habits/HabitQuickLog';
@@ -41,13 +36,12 @@ export function HabitTile({ habit, date, day, onPress }: HabitTileProps) {
   const goal = findDailyGoal(habit, date) ?? 1;
   const { valueText, caption } = getTileTexts(habit, day.value, goal, units);
   const sourceText = day.source && day.source !== 'manual' ? ` · ${SOURCE_NAMES[day.source]}` : '';
-  const hasLargerSyncedValue = findHiddenSyncedValue(kind, day) !== null;
 
   return (
     <View style={styles.cell}>
       <Card
         onPress={onPress}
-        accessibilityLabel={`${name}, ${day.value === null ? 'not logged' : valueText}${sourceText}${hasLargerSyncedValue ? ', more in Health' : ''}`}
+        accessibilityLabel={`${name}, ${day.value === null ? 'not logged' : valueText}${sourceText}`}
         style={styles.tile}
       >
         <Icon name={icon} tone={tone} />
@@ -58,11 +52,6 @@ export function HabitTile({ habit, date, day, onPress }: HabitTileProps) {
           <AppText variant="small" tone="muted" numberOfLines={2}>
             {kind === 'water_ml' ? caption : `${caption}${sourceText}`}
           </AppText>
-          {hasLargerSyncedValue && (
-            <AppText variant="small" tone={tone}>
-              More in Health
-            </AppText>
-          )}
         </Stack>
         <ProgressBar progress={(day.value ?? 0) / goal} tone={tone} label={`${name} goal`} />
       </Card>

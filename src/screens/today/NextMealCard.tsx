@@ -2,15 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
 import type { DaySummary } from '../../api/generated';
-import { ListRow, RecipePicture, RowGroup, showToast, Tick } from '../../components';
-import { listDayMeals, setMealEaten, type DayMeal } from '../../hooks/nutrition/useMeals';
+import { IconDisc, ListRow, RecipePicture, RowGroup, showToast, Tick } from '../../components';
+import { setMealEaten, type DayMeal } from '../../hooks/nutrition/useMeals';
 import { formatKcal } from '../../utils/macros';
 import { describeDroppedMeal, isMealOpen } from '../nutrition/meals/mealStatus';
-import { listReservedMeals } from '../nutrition/meals/smallerPortion';
+import { listRemainingMeals, listReservedMeals } from '../nutrition/meals/smallerPortion';
 import { SmallerPortionOffer } from '../nutrition/meals/SmallerPortionOffer';
 import { getBatchLabel } from '../nutrition/shared/batchLabels';
 import { DROPPED_STYLES, formatMealSummary, SLOT_STYLES } from '../nutrition/shared/mealLabels';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
+
+const PICTURE_SIZE = 56;
 
 function FlaggedMealRow({ meal: { date, slot, title } }: { meal: DayMeal }) {
   const navigation = useNavigation();
@@ -19,8 +21,7 @@ function FlaggedMealRow({ meal: { date, slot, title } }: { meal: DayMeal }) {
       title={title}
       subtitle={`${SLOT_STYLES[slot].label} has something you avoid. Tap to swap it.`}
       subtitleTone="error"
-      icon="alert-circle"
-      iconTone="error"
+      leading={<IconDisc name="alert-circle" tone="error" size={PICTURE_SIZE} />}
       onPress={() => navigation.navigate('MealDetail', { date, slot })}
     />
   );
@@ -42,7 +43,7 @@ function NextMealRow({ meal }: { meal: DayMeal }) {
       key={meal.slot}
       title={meal.title}
       subtitle={batchLabel ? `${label} · ${formatKcal(meal)} · ${batchLabel.label}` : formatMealSummary(meal)}
-      leading={<RecipePicture pictureId={meal.pictureId} size={56} />}
+      leading={<RecipePicture pictureId={meal.pictureId} size={PICTURE_SIZE} />}
       control={
         <Tick label={`${meal.title} eaten`} isChecked={false} onChange={() => guardTap(markMealEaten)} />
       }
@@ -58,18 +59,17 @@ function MealOutRow({ meal }: { meal: DayMeal }) {
     <ListRow
       title={`${SLOT_STYLES[meal.slot].label} out`}
       subtitle={describeDroppedMeal(meal)}
-      icon={icon}
-      iconTone={tone}
+      leading={<IconDisc name={icon} tone={tone} size={PICTURE_SIZE} />}
       onPress={() => navigation.navigate('MealDetail', { date: meal.date, slot: meal.slot })}
     />
   );
 }
 
-/** The next uneaten meal with a tick. The first flagged meal and the first meal out have rows without one. */
+/** The next remaining meal with a tick. The first flagged meal and the first meal out have rows without one. */
 export const NextMealCard = memo(function NextMealCard(
   day: Pick<DaySummary, 'meals' | 'foodLogs' | 'target'>,
 ) {
-  const openMeals = listDayMeals(day).filter(isMealOpen);
+  const openMeals = listRemainingMeals(day).filter(isMealOpen);
   const flaggedMeal = openMeals.find(({ isFlagged }) => isFlagged);
   const nextMeal = openMeals.find(({ isFlagged }) => !isFlagged);
   const [mealOut] = listReservedMeals(day);

@@ -21,16 +21,20 @@ import { describeProgramWeek } from '../training/shared/scheduleLabels';
 import { UpNextCard } from './UpNextCard';
 import { useDoubleTapGuard } from './useDoubleTapGuard';
 
-type ProgramSectionProps = Pick<DaySummary, 'date' | 'program' | 'workoutLogs'> & { isOnboarding: boolean };
+type ProgramSectionProps = Pick<DaySummary, 'date' | 'program' | 'workoutLogs'> & {
+  isOnboarding: boolean;
+  hasMeals: boolean;
+};
 
 export const ProgramSection = memo(function ProgramSection({
   program,
   isOnboarding,
+  hasMeals,
   ...day
 }: ProgramSectionProps) {
   const navigation = useNavigation();
   const guardTap = useDoubleTapGuard();
-  if (!program) return <NoProgramCard isOnboarding={isOnboarding} />;
+  if (!program) return hasMeals ? <NoWorkoutRow /> : <NoProgramCard isOnboarding={isOnboarding} />;
   if (program.isPaused || program.items.length === 0) return <DayOffCard isPaused={program.isPaused} />;
 
   const nextItem = program.items.find(({ id }) => !isItemCompleted(day, id));
@@ -79,6 +83,21 @@ export const ProgramSection = memo(function ProgramSection({
     </>
   );
 });
+
+/** A single row, which keeps the day's meals in view. */
+function NoWorkoutRow() {
+  const navigation = useNavigation();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="barbell"
+        title="No workout planned today"
+        subtitle="The whole Library is yours"
+        onPress={() => navigation.navigate('Tabs', { screen: 'Library' })}
+      />
+    </RowGroup>
+  );
+}
 
 function NoProgramCard({ isOnboarding }: { isOnboarding: boolean }) {
   const navigation = useNavigation();

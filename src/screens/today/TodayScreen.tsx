@@ -60,6 +60,7 @@ function TodayCards({
           program={day.program}
           workoutLogs={day.workoutLogs}
           isOnboarding={onboarding !== null}
+          hasMeals={day.meals.length > 0}
         />
         {onboarding && <GettingStartedCard onboarding={onboarding} />}
       </FadeIn>

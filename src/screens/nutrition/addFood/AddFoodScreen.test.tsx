@@ -80,8 +80,8 @@ describe('search', () => {
   test.each([
     ['medium (120 g)', '2', { grams: 240, carbsG: 55.2, fiberG: 6 }],
     ['slice (6 g)', '10', { grams: 60, quantity: 10, unit: 'slice' }],
-    ['Grams', '50', { grams: 50, carbsG: 11.5 }],
-    ['Ounces', '4', { grams: 113.398, carbsG: 26.082 }],
+    ['grams', '50', { grams: 50, carbsG: 11.5 }],
+    ['ounces', '4', { grams: 113.398, carbsG: 26.082 }],
   ])('logs a result by the measure "%s"', async (measure, amount, expectedLog) => {
     mockSearch();
     const { user, pressButton } = await renderScreen();

@@ -39,11 +39,7 @@ export function PickerStatus({ filter, isSearching, isLoading, isEmpty, error, o
   if (isOfflineError(error)) {
     if (!isSearching && !isEmpty) return null;
     return (
-      <Banner
-        icon="cloud-offline"
-
-        message="Only your own foods show until you're connected."
-      />
+      <Banner icon="cloud-offline" tone="muted" message="Only your own foods show until you're connected." />
     );
   }
   if (error) {

@@ -59,7 +59,7 @@ function CookingSessions({ days }: { days: DaySummary[] }) {
   }
   return (
     <>
-      <AppText tone="muted">Everything else is leftovers, or takes 15 minutes at most.</AppText>
+      <AppText tone="muted">Your other meals are quick, or leftovers.</AppText>
       {cookingDays.map(({ date, meals }) => (
         <Fragment key={date}>
           <SectionHeader title={formatRelativeDay(date)} />

@@ -9,7 +9,7 @@ import { calculateMaxFactor, MAX_FOOD_QUANTITY } from './foodLimits';
 import { isWeightUnit, listMeasures, measureItem, type Measure } from './measures';
 import { NutrientSummary } from './NutrientSummary';
 
-const UNIT_LABELS: Record<string, string> = { g: 'Grams', oz: 'Ounces' };
+const UNIT_LABELS: Record<string, string> = { g: 'grams', oz: 'ounces' };
 
 interface AmountFormProps<Item> {
   item: Item;

@@ -28,8 +28,8 @@ export function FoodLogSegment() {
       <RowGroup>
         <ListRow
           icon="stats-chart"
-          title="Your week"
-          subtitle="Average calories and protein"
+          title="Weekly averages"
+          subtitle="Calories, protein and fiber"
           onPress={() => navigation.navigate('FoodWeek')}
         />
         <ListRow

@@ -32,12 +32,17 @@ export function MacroRings({ foodLogs, target }: MacroRingsProps) {
   const fiberText = describeFiber(foodLogs);
   return (
     <Stack gap="sm">
-      <Rings eaten={eaten} target={target} />
-      {fiberText !== null && (
-        <AppText variant="small" tone="muted" align="right">
-          {fiberText}
-        </AppText>
-      )}
+      <Row gap="xs">
+        <CalorieRing eaten={eaten} target={target} />
+        <Stack flex gap={4}>
+          <GramRings eaten={eaten} target={target} />
+          {fiberText !== null && (
+            <AppText variant="small" tone="muted" align="center">
+              {fiberText}
+            </AppText>
+          )}
+        </Stack>
+      </Row>
       {hasUnknownMacros(eaten) && (
         <AppText variant="caption" tone="amber">
           Macros are incomplete: {formatNumber(eaten.kcalWithoutMacros)} kcal came without them.
@@ -47,27 +52,36 @@ export function MacroRings({ foodLogs, target }: MacroRingsProps) {
   );
 }
 
-/** One ring for calories and one for each macro. */
-function Rings({ eaten, target }: { eaten: Nutrients; target: MacroTarget | null }) {
+interface RingProps {
+  eaten: Nutrients;
+  target: MacroTarget | null;
+}
+
+function CalorieRing({ eaten, target }: RingProps) {
   const eatenKcal = Math.round(calculateTotalKcal(eaten));
-  const isLowerBound = hasUnknownMacros(eaten);
   const { value, caption } = describeKcal(eatenKcal, target);
 
   return (
+    <ProgressRing
+      size={100}
+      strokeWidth={9}
+      progress={target ? eatenKcal / target.kcal : 0}
+      label={`Calories: ${formatNumber(eatenKcal)}${target ? ` of ${formatNumber(target.kcal)}` : ''} kcal`}
+    >
+      <AppText variant="title" maxFontSizeMultiplier={RING_FONT_SCALE}>
+        {formatNumber(value)}
+      </AppText>
+      <AppText variant="small" tone="muted" maxFontSizeMultiplier={RING_FONT_SCALE}>
+        {caption}
+      </AppText>
+    </ProgressRing>
+  );
+}
+
+function GramRings({ eaten, target }: RingProps) {
+  const isLowerBound = hasUnknownMacros(eaten);
+  return (
     <Row gap="xs">
-      <ProgressRing
-        size={100}
-        strokeWidth={9}
-        progress={target ? eatenKcal / target.kcal : 0}
-        label={`Calories: ${formatNumber(eatenKcal)}${target ? ` of ${formatNumber(target.kcal)}` : ''} kcal`}
-      >
-        <AppText variant="title" maxFontSizeMultiplier={RING_FONT_SCALE}>
-          {formatNumber(value)}
-        </AppText>
-        <AppText variant="small" tone="muted" maxFontSizeMultiplier={RING_FONT_SCALE}>
-          {caption}
-        </AppText>
-      </ProgressRing>
       {MACRO_RINGS.map(({ key, label, tone }) => {
         const targetText = target ? `of ${formatNumber(target[key])} g` : 'grams';
         return (

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { createGroceryList } from '../../../../test/factories/nutrition';
 import { createNetworkError, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { enqueueLog } from '../../../offline/logOutbox';
 import { addDaysToDate, toLocalDate } from '../../../utils/dates';
 import { GroceriesSegment } from './GroceriesSegment';
 
@@ -28,6 +29,17 @@ test('says when the meals have changed since the list was made', async () => {
   await renderGroceries(createGroceryList({ isOutdated: true }));
 
   expect(await screen.findByText(/Your meals have changed/)).toBeOnTheScreen();
+});
+
+test('says that an unsent meal change is not on the list yet', async () => {
+  mockApi('put', '/members/:memberId/meals/*', createNetworkError());
+  await renderGroceries(createGroceryList());
+
+  await act(() =>
+    enqueueLog('mealAdjustment', { date: toLocalDate(), slot: 'dinner', status: 'eating_out' }),
+  );
+
+  expect(await screen.findByText(/will show here once they sync/)).toBeOnTheScreen();
 });
 
 test('shares the unchecked items as text, by aisle', async () => {

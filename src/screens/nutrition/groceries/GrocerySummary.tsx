@@ -6,6 +6,7 @@ import { Banner, Button, Card, CardHeader, ProgressBar, Row, Sheet, showToast } 
 import { uncheckAllItems } from '../../../hooks/nutrition/useGroceryList';
 import { useAccount } from '../../../hooks/useAccount';
 import { useLocalToday } from '../../../hooks/useLocalToday';
+import { useHasPendingLog } from '../../../hooks/useLogs';
 import { reportError } from '../../../services/errorReporting';
 import { spacing } from '../../../theme';
 import { formatDateRange } from '../../../utils/dates';
@@ -21,6 +22,7 @@ interface GrocerySummaryProps {
 export function GrocerySummary({ list, range }: GrocerySummaryProps) {
   const { units } = useAccount();
   const today = useLocalToday();
+  const hasUnsentMealChange = useHasPendingLog('mealAdjustment');
   const [isRegenerating, setIsRegenerating] = useState(false);
   const items = [...list.generatedItems, ...list.manualItems];
   const checkedItems = items.filter(({ isChecked }) => isChecked);
@@ -71,6 +73,7 @@ export function GrocerySummary({ list, range }: GrocerySummaryProps) {
           <Banner message="Your meals have changed since you made this list." action={updateAction} />
         )
       )}
+      {hasUnsentMealChange && <Banner message="Your meal changes will show here once they sync." />}
       <Sheet
         title="Regenerate your list"
         subtitle="Your own items stay, and so do your ticks for these days."

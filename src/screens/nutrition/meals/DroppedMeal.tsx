@@ -19,17 +19,23 @@ export function DroppedMeal({ meal, status }: { meal: DayMeal; status: DroppedSt
     ? `${formatKcal(meal)} and ${formatNumber(meal.proteinG)} g of protein are set aside for this ${slot}, in place of ${meal.title}. Enjoy it!`
     : `${meal.title} is off your cooking and your grocery list.`;
 
-  const footer = (
-    <>
-      {isEatingOut && date <= today && (
-        <Button label="Log what you ate" onPress={() => navigation.navigate('AddFood', { date, slot })} />
-      )}
-      <Button label="Back to the planned meal" variant="secondary" onPress={() => void adjustMeal(meal)} />
-    </>
-  );
+  const logAction = {
+    label: 'Log what you ate',
+    onPress: () => navigation.navigate('AddFood', { date, slot }),
+  };
   return (
-    <Screen footer={footer}>
-      <EmptyState icon={icon} tone={tone} title={label} message={message} />
+    <Screen
+      footer={
+        <Button label="Back to the planned meal" variant="secondary" onPress={() => void adjustMeal(meal)} />
+      }
+    >
+      <EmptyState
+        icon={icon}
+        tone={tone}
+        title={label}
+        message={message}
+        action={isEatingOut && date <= today ? logAction : undefined}
+      />
     </Screen>
   );
 }

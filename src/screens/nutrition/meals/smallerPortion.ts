@@ -1,5 +1,6 @@
-import type { DaySummary } from '../../../api/generated';
+import type { DaySummary, MealSlot } from '../../../api/generated';
 import { listDayMeals, MEAL_SLOTS, type DayMeal } from '../../../hooks/nutrition/useMeals';
+import { calculateTotalKcal } from '../../../utils/foodItems';
 import { LIMITS } from '../../../utils/limits';
 import { calculateKcal, sumMacros } from '../../../utils/macros';
 
@@ -7,14 +8,29 @@ type Day = Pick<DaySummary, 'meals' | 'foodLogs' | 'target'>;
 
 /** A smaller excess is within the accuracy of a food log. */
 const MIN_EXCESS_KCAL = 100;
+/** Other food replaces a planned meal above this share of its calories, so a drink does not. */
+const MIN_REPLACEMENT_SHARE = 0.5;
 
-/** The meals still to come. Food logged for a later main meal means that the earlier ones have passed. */
-function listRemainingMeals(day: Day): DayMeal[] {
-  const loggedSlots = day.foodLogs.map((log) => log.plannedSlot ?? log.slot);
-  const lastLoggedIndex = MEAL_SLOTS.findLastIndex((slot) => slot !== 'snack' && loggedSlots.includes(slot));
-  return listDayMeals(day).filter(
+const sumKcal = (foodLogs: Day['foodLogs']) =>
+  foodLogs.reduce((total, log) => total + calculateTotalKcal(log), 0);
+
+function isSlotDone(slot: MealSlot, meals: DayMeal[], foodLogs: Day['foodLogs']): boolean {
+  const meal = meals.find((other) => other.slot === slot);
+  const slotLogs = foodLogs.filter((log) => (log.plannedSlot ?? log.slot) === slot);
+  return meal?.status === 'planned' && !meal.isEaten
+    ? sumKcal(slotLogs) > calculateKcal(meal) * MIN_REPLACEMENT_SHARE
+    : slotLogs.length > 0;
+}
+
+/** The meals still to come. Once a main meal is eaten or replaced, the earlier ones have passed. */
+export function listRemainingMeals(day: Day): DayMeal[] {
+  const meals = listDayMeals(day);
+  const lastDoneIndex = MEAL_SLOTS.findLastIndex(
+    (slot) => slot !== 'snack' && isSlotDone(slot, meals, day.foodLogs),
+  );
+  return meals.filter(
     ({ slot, status, isEaten }) =>
-      !isEaten && status !== 'skipped' && MEAL_SLOTS.indexOf(slot) > lastLoggedIndex,
+      !isEaten && status !== 'skipped' && MEAL_SLOTS.indexOf(slot) > lastDoneIndex,
   );
 }
 
@@ -34,12 +50,8 @@ export function findSmallerPortion(day: Day): { meal: DayMeal; servings: number 
   const meal = remainingMeals.find(({ status, isFlagged }) => status === 'planned' && !isFlagged);
   if (!day.target || !meal || meal.reducedServings !== null) return null;
 
-  const consumedKcal = day.foodLogs.reduce(
-    (total, log) => total + calculateKcal(log) + log.kcalWithoutMacros,
-    0,
-  );
   const budgetKcal = Math.max(day.target.kcal, calculateKcal(sumMacros(day.meals)));
-  const excessKcal = consumedKcal + calculateKcal(sumMacros(remainingMeals)) - budgetKcal;
+  const excessKcal = sumKcal(day.foodLogs) + calculateKcal(sumMacros(remainingMeals)) - budgetKcal;
   if (excessKcal < MIN_EXCESS_KCAL) return null;
 
   const stepKcal = (calculateKcal(meal) / meal.servings) * LIMITS.SERVING_STEP;
