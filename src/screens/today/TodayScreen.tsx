@@ -54,7 +54,6 @@ function TodayCards({
   return (
     <>
       <FadeIn>
-        {announcement && <AnnouncementCard {...announcement} />}
         <ProgramSection
           date={date}
           program={day.program}
@@ -63,6 +62,7 @@ function TodayCards({
           hasMeals={day.meals.length > 0}
         />
         {onboarding && <GettingStartedCard onboarding={onboarding} />}
+        {announcement && <AnnouncementCard {...announcement} />}
       </FadeIn>
       {(!onboarding || day.target) && (
         <FadeIn index={1}>

@@ -4,9 +4,9 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { MealOption } from '../../../api/generated';
 import { AppText, Icon, MacroChips, RecipePicture, Row, Stack, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
-import { formatIngredientName } from '../../../utils/ingredientAmounts';
+import { formatKcal } from '../../../utils/macros';
 import { RATING_STYLES } from './cookingLabels';
-import { formatPortion } from './mealLabels';
+import { formatServings } from './mealLabels';
 
 interface MealOptionRowProps {
   option: MealOption;
@@ -26,11 +26,11 @@ export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRow
           <Stack gap={1}>
             <AppText variant="bodyStrong">{option.title}</AppText>
             <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {prepTime + formatIngredientName(option.ingredientNames.join(', '))}
+              {`${formatServings(option.servings)} · ${prepTime}${option.ingredientNames.join(', ')}`}
             </AppText>
           </Stack>
           <Row justify="space-between" gap="xs" wrap>
-            <AppText variant="caption">{formatPortion(option)}</AppText>
+            <AppText variant="caption">{formatKcal(option)}</AppText>
             <MacroChips {...option} />
           </Row>
         </Stack>

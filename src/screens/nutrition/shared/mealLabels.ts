@@ -28,7 +28,7 @@ export function formatServings(servings: number): string {
 }
 
 /** `1.25 servings · 520 kcal`. */
-export function formatPortion(portion: Macros & { servings: number }): string {
+function formatPortion(portion: Macros & { servings: number }): string {
   return `${formatServings(portion.servings)} · ${formatKcal(portion).replace(' ', NO_BREAK_SPACE)}`;
 }
 
