@@ -79,6 +79,16 @@ test('eating out and a smaller portion', async ({ openDemo, capture }) => {
   await capture(page, 'today-meals');
 });
 
+test('an unsent meal change on the grocery list', async ({ openDemo, capture }) => {
+  const page = await openDemo((await createHousehold()).member, '/meals');
+  await page.route('**/adjustment', (route) => route.fulfill({ status: 429 }));
+  await clickButton(page, 'Eating out');
+  await page.getByRole('dialog').getByText('Dinner', { exact: true }).click();
+  await page.getByRole('tab', { name: 'Groceries' }).click();
+  await expect(page.getByText(/will show here once they sync/)).toBeVisible();
+  await capture(page, 'groceries-unsent-change');
+});
+
 test('pantry staples and the shopping day', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/meals/groceries');
   await clickButton(page, 'Regenerate');

@@ -136,3 +136,16 @@ test('guided mode at 130% text', async ({ openDemo, capture }) => {
     await page.getByRole('button', { name: buttonName }).click();
   }
 });
+
+test('a mistyped load', async ({ openDemo, capture }) => {
+  const lead = await signInAccount('rosa@example.com');
+  const contentId = await createWorkout(lead, 'Squats', [{ name: 'Goblet squat', sets: 1 }]);
+  const page = await openDemo('maya', `/player/${contentId}`);
+  await page.getByLabel('load in kg', { exact: true }).fill('140');
+  await pressButton(page, 'Set done');
+  await pressButton(page, 'Complete');
+  await expect(page.getByText(/over twice your best/)).toBeVisible();
+  await capture(page, 'unusual-load');
+  await pressButton(page, 'Check');
+  await expect(page.getByLabel('Goblet squat set 1 load')).toBeVisible();
+});

@@ -36,8 +36,10 @@ function writeManualItem({ id, name, isChecked }: Omit<ManualGroceryItem, 'updat
   return saveLog('manualGroceryItem', { id, name, isChecked, isDeleted, updatedAt: createUpdatedAt() });
 }
 
-export function addManualItem(name: string): Promise<boolean> {
-  return writeManualItem({ id: randomUUID(), name, isChecked: false });
+/** A `name` that `listedItems` already has, in any case, unchecks that item instead of adding a second. */
+export function addManualItem(name: string, listedItems: ManualGroceryItem[]): Promise<boolean> {
+  const listedItem = listedItems.find((item) => item.name.toLowerCase() === name.toLowerCase());
+  return writeManualItem({ ...(listedItem ?? { id: randomUUID(), name }), isChecked: false });
 }
 
 export async function deleteManualItem(item: ManualGroceryItem): Promise<void> {

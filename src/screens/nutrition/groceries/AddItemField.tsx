@@ -1,17 +1,18 @@
 import { useState } from 'react';
 
+import type { ManualGroceryItem } from '../../../api/generated';
 import { zSaveManualGroceryItemBody } from '../../../api/generated/zod.gen';
 import { IconButton, TextField } from '../../../components';
 import { addManualItem } from '../../../hooks/nutrition/useGroceryList';
 
-export function AddItemField() {
+export function AddItemField({ listedItems }: { listedItems: ManualGroceryItem[] }) {
   const [text, setText] = useState('');
   const name = text.trim();
 
   async function addItem() {
     if (name === '') return;
     setText('');
-    if (!(await addManualItem(name))) setText(text);
+    if (!(await addManualItem(name, listedItems))) setText(text);
   }
 
   return (

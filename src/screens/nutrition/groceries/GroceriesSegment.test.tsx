@@ -54,6 +54,16 @@ test('shares the unchecked items as text, by aisle', async () => {
   });
 });
 
+test('adding a listed item again unchecks it', async () => {
+  const manualItems = [{ id: 'tea', name: 'Tea', isChecked: true, updatedAt: '2020-01-01T00:00:00Z' }];
+  const user = await renderGroceries(createGroceryList({ manualItems }));
+
+  await user.paste(await screen.findByLabelText('Add an item'), 'tea ');
+  await user.press(screen.getByRole('button', { name: 'Add to list' }));
+
+  expect(await screen.findByText('0 of 3 in your basket')).toBeOnTheScreen();
+});
+
 test('unchecks every item while offline', async () => {
   const user = await renderGroceries(createGroceryList());
   await user.press(await screen.findByRole('checkbox', { name: 'Eggs, 8' }));

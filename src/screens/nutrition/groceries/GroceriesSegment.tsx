@@ -87,7 +87,7 @@ export function GroceriesSegment() {
                 message={`We left off ${formatCount(list.flaggedMealCount, 'meal')} with something you avoid.`}
               />
             )}
-            <AddItemField />
+            <AddItemField listedItems={list.manualItems} />
           </>
         )
       }

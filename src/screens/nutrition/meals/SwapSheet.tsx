@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
+import { toApiProblem } from '../../../api/apiProblem';
 import type { MealOption, PlannedMeal } from '../../../api/generated';
 import {
   AppText,
@@ -78,6 +79,20 @@ function SwapOptions({
   const query = useSwapOptions(meal, includesLeftovers);
   const swap = useSwapMeal();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  // After a lost response, a refetch shows the swap. The options then start with the previous recipe, which a
+  // repeated tap would restore.
+  const isAppliedAfterError =
+    swap.isError &&
+    toApiProblem(swap.error).kind !== 'refused' &&
+    swap.variables.body.recipeId === meal.recipeId;
+  const confirmSwap = useEffectEvent(() => {
+    onSwapped();
+    showToast(`Swapped for ${meal.title}`);
+  });
+  useEffect(() => {
+    if (isAppliedAfterError) confirmSwap();
+  }, [isAppliedAfterError]);
 
   function createRequest({ recipeId, servings }: MealOption | PlannedMeal) {
     return {

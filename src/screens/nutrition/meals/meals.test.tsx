@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../../test/factories/accounts';
 import {
@@ -135,6 +136,23 @@ describe('swap', () => {
         { recipeId: 'recipe-1', servings: 1, includesLeftovers: false },
       ]),
     );
+  });
+
+  test('confirms a swap whose response was lost once a refetch shows it', async () => {
+    const swappedMeal = createPlannedMeal({ recipeId: 'recipe-2', title: 'Turkey taco bowl' });
+    const options = [{ ...swappedMeal, ingredientNames: [] }];
+    mockDays({ meals: [createPlannedMeal()] });
+    mockApi('get', `${MEAL_PATH}/swap-options`, { minKcal: 468, maxKcal: 572, options });
+    mockApi('put', MEAL_PATH, createNetworkError());
+    const { user } = await renderLunch();
+    await user.press(await screen.findByRole('button', { name: 'Swap' }));
+    await user.press(await screen.findByText('Turkey taco bowl'));
+    await screen.findAllByText("You're offline.");
+
+    mockDays({ meals: [swappedMeal] });
+    await act(async () => [false, true].forEach((isOnline) => onlineManager.setOnline(isOnline)));
+
+    expect(await screen.findByText('Swapped for Turkey taco bowl')).toBeOnTheScreen();
   });
 
   async function submitRefusedSwap() {

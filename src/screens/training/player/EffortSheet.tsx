@@ -1,6 +1,9 @@
 import { useState } from 'react';
 
-import { Button, RowGroup, Sheet, SwitchRow, type SheetProps } from '../../../components';
+import type { PersonalRecord } from '../../../api/generated';
+import { Banner, Button, RowGroup, Sheet, SwitchRow, type SheetProps } from '../../../components';
+import { useAccount } from '../../../hooks/useAccount';
+import { formatSet } from '../../../utils/exerciseSets';
 import { formatCount } from '../../../utils/numbers';
 import { EffortPicker } from './EffortPicker';
 import type { SetStatus } from './setRows';
@@ -17,11 +20,19 @@ interface EffortFormProps {
   onSave: (answers: EffortAnswers) => void;
 }
 
+interface EffortSheetProps extends EffortFormProps, Pick<SheetProps, 'isVisible' | 'onClose'> {
+  unusualRecord: PersonalRecord | undefined;
+  onCheckRecord: (record: PersonalRecord) => void;
+}
+
 export function EffortSheet({
   isVisible,
   onClose,
+  unusualRecord,
+  onCheckRecord,
   ...formProps
-}: Pick<SheetProps, 'isVisible' | 'onClose'> & EffortFormProps) {
+}: EffortSheetProps) {
+  const { units } = useAccount();
   return (
     <Sheet
       isVisible={isVisible}
@@ -29,6 +40,13 @@ export function EffortSheet({
       title="How hard was it?"
       subtitle="Optional. It helps your coach adjust your plan."
     >
+      {unusualRecord && (
+        <Banner
+          title={`${unusualRecord.name}, ${formatSet(unusualRecord.set, unusualRecord.measure, units)}?`}
+          message="That's over twice your best."
+          action={{ label: 'Check', onPress: () => onCheckRecord(unusualRecord) }}
+        />
+      )}
       <EffortForm {...formProps} />
     </Sheet>
   );

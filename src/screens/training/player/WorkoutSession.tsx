@@ -1,9 +1,11 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
+import type { PersonalRecord } from '../../../api/generated';
 import { IconButton, showToast } from '../../../components';
 import { useExerciseSummaries } from '../../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../../hooks/useAccount';
+import { isSameExercise } from '../../../utils/exerciseSets';
 import { EffortSheet, type EffortAnswers } from './EffortSheet';
 import { matchExerciseDrafts } from './exerciseMatching';
 import { ExerciseSheets, type OpenSheet } from './ExerciseSheets';
@@ -11,6 +13,7 @@ import { GuidedWorkout } from './guided/GuidedWorkout';
 import {
   buildExerciseRows,
   findRecords,
+  findUnusualRecord,
   listLoggableRows,
   toLoggedExercises,
   type SetStatus,
@@ -68,6 +71,12 @@ export function WorkoutSession({
     showToast(`Check the numbers for ${invalidExercise.exercise.name}.`, { isError: true });
   }
 
+  function showRecordSets(record: PersonalRecord) {
+    setIsEffortSheetVisible(false);
+    const selectedKey = exercises.find(({ exercise }) => isSameExercise(exercise, record))?.key;
+    updateDraft({ view: 'list', selectedKey });
+  }
+
   function saveWorkout({ rpe, loggedStatuses }: EffortAnswers) {
     const loggedExercises = toLoggedExercises(exercises, loggedStatuses);
     onComplete({ rpe, exercises: loggedExercises, records: findRecords(loggedExercises, summaries) });
@@ -94,6 +103,8 @@ export function WorkoutSession({
         onClose={() => setIsEffortSheetVisible(false)}
         typedSetCount={countSets('typed')}
         openSetCount={countSets('open')}
+        unusualRecord={findUnusualRecord(exercises, summaries)}
+        onCheckRecord={showRecordSets}
         isSaving={isSaving}
         onSave={saveWorkout}
       />

@@ -1,5 +1,5 @@
 import { createExercise, createExerciseSummary } from '../../../../test/factories/training';
-import { buildExerciseRows, findRecords } from './setRows';
+import { buildExerciseRows, findRecords, findUnusualRecord } from './setRows';
 
 const SUMMARY = createExerciseSummary({
   name: 'goblet squat',
@@ -111,4 +111,17 @@ describe('units', () => {
 
     expect(findRecords([{ name: 'Goblet squat', measure: 'reps', sets }], [SUMMARY])).toEqual([]);
   });
+});
+
+test.each([
+  [16, '160', true],
+  [16, '24', false],
+  [2, '5', false],
+])('after a best of %d kg, a load of %s kg is unusual: %s', (bestKg, loadText, isUnusual) => {
+  const summaries = [{ ...SUMMARY, bestSet: { loadKg: bestKg, reps: 10 } }];
+  const drafts = [{ exercise: createExercise(), sets: [{ load: createLoad(loadText), isDone: true }] }];
+
+  const record = findUnusualRecord(buildExerciseRows(drafts, summaries, 'metric'), summaries);
+
+  expect(record !== undefined).toBe(isUnusual);
 });

@@ -138,3 +138,17 @@ export function findRecords(exercises: LoggedExercise[], summaries: ExerciseSumm
     return summary && isBetterSet(set, summary.bestSet, exercise.loadType) ? [{ ...exercise, set }] : [];
   });
 }
+
+const UNUSUAL_LOAD_FACTOR = 2;
+/** Light loads can double from one workout to the next. */
+const MIN_UNUSUAL_INCREASE_KG = 10;
+
+/** The first record whose load is so far above the earlier best that it suggests a typo. */
+export function findUnusualRecord(exercises: ExerciseRows[], summaries: ExerciseSummary[]) {
+  const enteredExercises = toLoggedExercises(exercises, { ticked: true, typed: true, open: false });
+  return findRecords(enteredExercises, summaries).find((record) => {
+    const bestKg = summaries.find((summary) => isSameExercise(summary, record))?.bestSet.loadKg;
+    const loadKg = record.set.loadKg ?? 0;
+    return bestKg && loadKg > bestKg * UNUSUAL_LOAD_FACTOR && loadKg - bestKg >= MIN_UNUSUAL_INCREASE_KG;
+  });
+}
