@@ -73,7 +73,7 @@ export function ResultsCard({ memberId, workoutDayCount = 0 }: ResultsCardProps)
           ))}
         </Row>
       ) : (
-        <AppText>What has changed will show here as the logs add up.</AppText>
+        <AppText>Changes show here as the logs add up.</AppText>
       )}
       {!isWeightHidden && <GoalSection results={results} />}
     </LinearGradient>

@@ -62,5 +62,5 @@ export function describeMissingEstimate(missing: OwnExpenditure['missing']): str
     missing.weighInCount > 0 && formatCount(missing.weighInCount, 'more weigh-in'),
     missing.spanDays > 0 && `weigh-ins at least ${LIMITS.MIN_FIT_SPAN_DAYS} days apart`,
   ].filter(Boolean);
-  return `To work it out, we need ${requirements.join(', and ')}.`;
+  return ['To work it out, we need:', ...requirements].join('\n• ');
 }
