@@ -6,7 +6,7 @@ import { IconDisc, ListRow, RecipePicture, RowGroup, showToast, Tick } from '../
 import { setMealEaten, type DayMeal } from '../../hooks/nutrition/useMeals';
 import { formatKcal } from '../../utils/macros';
 import { describeDroppedMeal, isMealOpen } from '../nutrition/meals/mealStatus';
-import { listRemainingMeals, listReservedMeals } from '../nutrition/meals/smallerPortion';
+import { listReservedMeals, listUpcomingMeals } from '../nutrition/meals/smallerPortion';
 import { SmallerPortionOffer } from '../nutrition/meals/SmallerPortionOffer';
 import { getBatchLabel } from '../nutrition/shared/batchLabels';
 import { DROPPED_STYLES, formatMealSummary, SLOT_STYLES } from '../nutrition/shared/mealLabels';
@@ -65,11 +65,11 @@ function MealOutRow({ meal }: { meal: DayMeal }) {
   );
 }
 
-/** The next remaining meal with a tick. The first flagged meal and the first meal out have rows without one. */
+/** The next open meal with a tick. The first flagged meal and the first meal out have rows without one. */
 export const NextMealCard = memo(function NextMealCard(
   day: Pick<DaySummary, 'meals' | 'foodLogs' | 'target'>,
 ) {
-  const openMeals = listRemainingMeals(day).filter(isMealOpen);
+  const openMeals = listUpcomingMeals(day).filter(isMealOpen);
   const flaggedMeal = openMeals.find(({ isFlagged }) => isFlagged);
   const nextMeal = openMeals.find(({ isFlagged }) => !isFlagged);
   const [mealOut] = listReservedMeals(day);

@@ -131,24 +131,22 @@ test('ticking the next meal shows the following meal', async () => {
 });
 
 test.each([
-  ['a drink', 60, 'Rice bowl'],
-  ['a meal', 400, 'Miso salmon'],
-])(
-  'after %s of %d kcal is logged for lunch, the next meal is %s',
-  async (_description, kcal, expectedTitle) => {
-    const foodLog = createFoodLog({
-      slot: 'lunch',
-      proteinG: 0,
-      carbsG: 0,
-      fatG: 0,
-      kcalWithoutMacros: kcal,
-    });
+  [60, 'lunch', 'Rice bowl'],
+  [400, 'lunch', 'Miso salmon'],
+  [400, 'dinner', 'Rice bowl'],
+])('after %d kcal of other food for %s, the next meal is %s', async (kcal, slot, expectedTitle) => {
+  const foodLog = createFoodLog({
+    slot,
+    proteinG: 0,
+    carbsG: 0,
+    fatG: 0,
+    kcalWithoutMacros: kcal,
+  });
 
-    await renderToday({ day: { meals: [LUNCH, DINNER], foodLogs: [foodLog] } });
+  await renderToday({ day: { meals: [LUNCH, DINNER], foodLogs: [foodLog] } });
 
-    expect(screen.getByRole('checkbox', { name: `${expectedTitle} eaten` })).toBeOnTheScreen();
-  },
-);
+  expect(screen.getByRole('checkbox', { name: `${expectedTitle} eaten` })).toBeOnTheScreen();
+});
 
 test('quick-add starts from the synced value shown', async () => {
   const { user } = await renderToday({

@@ -23,7 +23,7 @@ function isSlotDone(slot: MealSlot, meals: DayMeal[], foodLogs: Day['foodLogs'])
 }
 
 /** The meals still to come. Once a main meal is eaten or replaced, the earlier ones have passed. */
-export function listRemainingMeals(day: Day): DayMeal[] {
+function listRemainingMeals(day: Day): DayMeal[] {
   const meals = listDayMeals(day);
   const lastDoneIndex = MEAL_SLOTS.findLastIndex(
     (slot) => slot !== 'snack' && isSlotDone(slot, meals, day.foodLogs),
@@ -32,6 +32,16 @@ export function listRemainingMeals(day: Day): DayMeal[] {
     ({ slot, status, isEaten }) =>
       !isEaten && status !== 'skipped' && MEAL_SLOTS.indexOf(slot) > lastDoneIndex,
   );
+}
+
+/**
+ * The meals after the last eaten main meal, except those that other food replaced. Unlike `listRemainingMeals`, a
+ * dinner that is logged ahead leaves the earlier meals in the list.
+ */
+export function listUpcomingMeals(day: Day): DayMeal[] {
+  const meals = listDayMeals(day);
+  const lastEatenIndex = meals.findLastIndex(({ slot, isEaten }) => isEaten && slot !== 'snack');
+  return meals.slice(lastEatenIndex + 1).filter(({ slot }) => !isSlotDone(slot, meals, day.foodLogs));
 }
 
 /** The meals marked as eating out whose calories are still reserved, since their slot has no log. */
