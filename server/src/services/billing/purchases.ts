@@ -55,5 +55,11 @@ export async function receiveStoreNotification(
   const stored = await findSubscription(context, snapshot.purchaseId);
   const ownerId = stored?.userId ?? (await findNewOwnerId(context, snapshot));
   const owner = ownerId ? (await findAccount(context, ownerId))?.member : undefined;
-  if (owner) await applySnapshot(context, owner.id, snapshot);
+  if (!owner) return;
+  try {
+    await applySnapshot(context, owner.id, snapshot);
+  } catch (error) {
+    // `not_found` means that the account of `owner` was deleted since it was read.
+    if (!(error instanceof Problem && error.code === 'not_found')) throw error;
+  }
 }
