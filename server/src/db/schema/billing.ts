@@ -88,7 +88,11 @@ export const subscriptionPeriods = pgTable(
     refundedAt: createTimestampColumn(),
     ...createTermsColumns(),
   },
-  (table) => [unique().on(table.purchaseId, table.periodId), index().on(table.userId, table.startsAt)],
+  (table) => [
+    unique().on(table.purchaseId, table.periodId),
+    index().on(table.userId, table.startsAt),
+    index().on(table.currencyCode, table.expiresAt),
+  ],
 );
 
 export const complimentaryGrants = pgTable('complimentary_grants', {

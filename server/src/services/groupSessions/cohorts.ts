@@ -1,4 +1,4 @@
-import { and, asc, count, eq, gt, inArray, isNotNull, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, asc, count, eq, gt, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
@@ -107,10 +107,13 @@ export async function listOpenCohorts(context: Context): Promise<OpenCohort[]> {
 
 /** Ordered by wait time, longest first. */
 export async function listWaitlistedMembers(context: Context): Promise<Member[]> {
-  const members = await listMembers(
-    context,
-    and(isNull(memberProfiles.cohortId), isNotNull(intakes.submittedAt)),
-  );
+  const unseatedIds = context.db
+    .select({ id: memberProfiles.userId })
+    .from(memberProfiles)
+    .innerJoin(intakes, eq(intakes.memberId, memberProfiles.userId))
+    .where(isNull(memberProfiles.cohortId));
+  // As an array, the ids are read first. The planner overestimates their count, and would scan each table.
+  const members = await listMembers(context, sql`${users.id} = any(array${unseatedIds})`);
   return members
     .filter(({ status }) => status === 'onboarding')
     .sort((a, b) => Number(a.intakeSubmittedAt) - Number(b.intakeSubmittedAt));

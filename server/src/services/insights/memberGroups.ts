@@ -1,4 +1,4 @@
-import { desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest } from '../../db/pagination.js';
@@ -9,14 +9,14 @@ import type { MemberGroupQuery } from '../../schemas/insights/insights.js';
 import { personColumns, type User } from '../members.js';
 import { selectFunnelGroup } from './funnel.js';
 import { getCurrentMonth } from './insights.js';
+import type { MemberGroup } from './groupQueries.js';
 import { selectJoinedGroup, selectRevenueGroup } from './paidPeriods.js';
 import { selectLateReplyGroup } from './replies.js';
 import { selectSubscriberGroup } from './subscribers.js';
 
 const coaches = alias(users, 'coaches');
 
-/** A query of two columns: a member's id, and the `date` of `insightMemberSchema`. */
-function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): SQLWrapper {
+function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): MemberGroup {
   switch (query.group) {
     case 'joined': {
       const months = listReportMonths(context.clock.now(), viewer.timezone);
@@ -25,9 +25,9 @@ function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): S
     case 'revenue':
       return selectRevenueGroup(context, query.currencyCode);
     case 'funnel':
-      return selectFunnelGroup(context, query.step);
+      return { rows: selectFunnelGroup(context, query.step) };
     case 'late_reply':
-      return selectLateReplyGroup(context, query.coachId);
+      return { rows: selectLateReplyGroup(context, query.coachId) };
     default:
       return selectSubscriberGroup(context, query.group);
   }
@@ -35,6 +35,7 @@ function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): S
 
 /** Up to `limit` of the members behind a figure, newest account first. */
 export function listGroupMembers(context: Context, viewer: User, query: MemberGroupQuery & PageRequest) {
+  const { rows, candidateIds } = selectGroup(context, viewer, query);
   return context.db
     .select({
       ...personColumns,
@@ -44,12 +45,17 @@ export function listGroupMembers(context: Context, viewer: User, query: MemberGr
     })
     .from(users)
     .innerJoin(
-      sql`lateral ${selectGroup(context, viewer, query)} as member_group (member_id, date)`,
+      sql`lateral ${rows} as member_group (member_id, date)`,
       eq(users.id, sql`member_group.member_id`),
     )
     .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
     .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
-    .where(isBeforeCursor(users.createdAt, users.id, query.cursor))
+    .where(
+      and(
+        candidateIds && inArray(users.id, candidateIds),
+        isBeforeCursor(users.createdAt, users.id, query.cursor),
+      ),
+    )
     .orderBy(desc(users.createdAt), desc(users.id))
     .limit(query.limit);
 }

@@ -1,10 +1,25 @@
-import { and, count, countDistinct, eq, isNull, lte, not, type SQL, sql, sum } from 'drizzle-orm';
+import {
+  and,
+  between,
+  type Column,
+  count,
+  countDistinct,
+  eq,
+  gt,
+  isNull,
+  lte,
+  not,
+  type SQL,
+  sql,
+  sum,
+} from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptionPeriods } from '../../db/schema/billing.js';
 import type { ReportMonth } from '../../domain/insights/months.js';
 import { summarizeRetention } from '../../domain/insights/retention.js';
 import { summarizeRevenue } from '../../domain/insights/revenue.js';
+import type { MemberGroup } from './groupQueries.js';
 
 /** The real, paid periods that have started. Those of one member do not overlap. */
 function selectPaidPeriods({ db, clock }: Context, condition?: SQL) {
@@ -90,24 +105,39 @@ export async function getRetention(context: Context, months: ReportMonth[]) {
   return summarizeRetention({ months: months.map((entry) => entry.month), joinedCounts, paidCounts });
 }
 
-const isOfJoinedUser = eq(subscriptionPeriods.userId, users.id);
-
-/** For a lateral join with `users`. */
-export function selectJoinedGroup(context: Context, months: ReportMonth[], month: string) {
-  const periods = selectPaidPeriods(context, isOfJoinedUser);
-  return context.db
-    .select({ memberId: periods.userId, date: sql`max(${periods.endsAt})` })
-    .from(periods)
-    .where(eq(selectJoinMonth(periods, months), month))
-    .groupBy(periods.userId);
+function selectPeriodOwnerIds({ db }: Context, condition: SQL | undefined) {
+  return db.select({ userId: subscriptionPeriods.userId }).from(subscriptionPeriods).where(condition);
 }
 
-/** For a lateral join with `users`. Without `currencyCode`, the members whose current period has no price. */
-export function selectRevenueGroup(context: Context, currencyCode?: string) {
-  const periods = selectPaidPeriods(context, isOfJoinedUser);
-  const hasCurrency = currencyCode ? eq(periods.currencyCode, currencyCode) : isNull(periods.currencyCode);
-  return context.db
-    .select({ memberId: periods.userId, date: periods.endsAt })
-    .from(periods)
-    .where(and(isCovering(periods, context.clock.now()), hasCurrency));
+export function selectJoinedGroup(context: Context, months: ReportMonth[], month: string): MemberGroup {
+  const periods = selectPaidPeriods(context, eq(subscriptionPeriods.userId, users.id));
+  const bounds = months.find((entry) => entry.month === month);
+  return {
+    rows: context.db
+      .select({ memberId: periods.userId, date: sql`max(${periods.endsAt})` })
+      .from(periods)
+      .where(eq(selectJoinMonth(periods, months), month))
+      .groupBy(periods.userId),
+    candidateIds: selectPeriodOwnerIds(
+      context,
+      bounds ? between(subscriptionPeriods.startsAt, bounds.startsAt, bounds.measuredAt) : sql`false`,
+    ),
+  };
+}
+
+/** Without `currencyCode`, the members whose current period has no price. */
+export function selectRevenueGroup(context: Context, currencyCode?: string): MemberGroup {
+  const now = context.clock.now();
+  const periods = selectPaidPeriods(context, eq(subscriptionPeriods.userId, users.id));
+  const hasCurrency = (column: Column) => (currencyCode ? eq(column, currencyCode) : isNull(column));
+  return {
+    rows: context.db
+      .select({ memberId: periods.userId, date: periods.endsAt })
+      .from(periods)
+      .where(and(isCovering(periods, now), hasCurrency(periods.currencyCode))),
+    candidateIds: selectPeriodOwnerIds(
+      context,
+      and(hasCurrency(subscriptionPeriods.currencyCode), gt(subscriptionPeriods.expiresAt, now)),
+    ),
+  };
 }

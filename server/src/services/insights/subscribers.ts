@@ -1,15 +1,31 @@
-import { and, desc, eq, gt, lte, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { countWhere, getFirstRow } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
 import type { SubscriberGroup } from '../../domain/insights/insights.js';
+import type { MemberGroup } from './groupQueries.js';
+
+const isTrial = sql<boolean>`(${subscriptions.pricePhase} is not distinct from 'trial')`;
+
+const givesRealAccess = (now: Date) => and(not(subscriptions.isSandbox), gt(subscriptions.accessEndsAt, now));
+
+function createGroupConditions(
+  row: Record<'isTrial' | 'isAutoRenewing' | 'activeUntil', SQLWrapper>,
+  now: Date,
+): Record<SubscriberGroup, SQL> {
+  return {
+    paying: not(row.isTrial),
+    trial: sql`${row.isTrial}`,
+    not_renewing: not(row.isAutoRenewing),
+    payment_due: lte(row.activeUntil, now),
+  };
+}
 
 /** One row per member with access through a real purchase. A paid plan takes precedence over a trial. */
 function selectSubscribers({ db, clock }: Context, condition?: SQL) {
   const now = clock.now();
   const { userId, activeUntil, accessEndsAt, isAutoRenewing } = subscriptions;
-  const isTrial = sql<boolean>`${subscriptions.pricePhase} is not distinct from 'trial'`;
   const subscribers = db
     .selectDistinctOn([userId], {
       userId,
@@ -19,16 +35,10 @@ function selectSubscribers({ db, clock }: Context, condition?: SQL) {
       isTrial: isTrial.as('is_trial'),
     })
     .from(subscriptions)
-    .where(and(not(subscriptions.isSandbox), gt(accessEndsAt, now), condition))
+    .where(and(givesRealAccess(now), condition))
     .orderBy(userId, isTrial, desc(isAutoRenewing), desc(accessEndsAt))
     .as('subscribers');
-  const conditions: Record<SubscriberGroup, SQL> = {
-    paying: eq(subscribers.isTrial, false),
-    trial: eq(subscribers.isTrial, true),
-    not_renewing: not(subscribers.isAutoRenewing),
-    payment_due: lte(subscribers.activeUntil, now),
-  };
-  return { subscribers, conditions };
+  return { subscribers, conditions: createGroupConditions(subscribers, now) };
 }
 
 export async function countSubscribers(context: Context) {
@@ -45,9 +55,17 @@ export async function countSubscribers(context: Context) {
   );
 }
 
-/** For a lateral join with `users`. */
-export function selectSubscriberGroup(context: Context, group: SubscriberGroup) {
-  const { subscribers, conditions } = selectSubscribers(context, eq(subscriptions.userId, users.id));
+export function selectSubscriberGroup(context: Context, group: SubscriberGroup): MemberGroup {
+  const { db, clock } = context;
+  const { userId, activeUntil, isAutoRenewing } = subscriptions;
+  const isCandidate = createGroupConditions({ isTrial, isAutoRenewing, activeUntil }, clock.now())[group];
+  const { subscribers, conditions } = selectSubscribers(context, eq(userId, users.id));
   const date = group === 'payment_due' ? subscribers.accessEndsAt : subscribers.activeUntil;
-  return context.db.select({ memberId: subscribers.userId, date }).from(subscribers).where(conditions[group]);
+  return {
+    rows: db.select({ memberId: subscribers.userId, date }).from(subscribers).where(conditions[group]),
+    candidateIds: db
+      .select({ userId })
+      .from(subscriptions)
+      .where(and(givesRealAccess(clock.now()), isCandidate)),
+  };
 }

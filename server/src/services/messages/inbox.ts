@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, isNotNull, isNull, max, or, type SQL, sum } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNotNull, isNull, or, type SQL, sum } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
@@ -16,7 +16,7 @@ interface InboxRequest extends PageRequest {
 }
 
 const coaches = alias(users, 'coaches');
-const memberMessages = alias(messages, 'member_messages');
+const previews = alias(messages, 'previews');
 
 /** Matches the staff user's assigned and covered members; for a lead or admin, also the members who have no coach. */
 function isAnsweredBy({ clock }: Context, staff: User): SQL | undefined {
@@ -36,13 +36,19 @@ export async function listInboxThreads(
   { state, scope, cursor, limit }: InboxRequest,
 ) {
   const { db } = context;
-  const lastMemberSentAt = db
-    .select({ sentAt: max(memberMessages.sentAt) })
-    .from(memberMessages)
-    .where(and(eq(memberMessages.memberId, threads.memberId), eq(memberMessages.isFromMember, true)));
-  const { isPreview, condition, order } = {
+  const previewId = db
+    .select({ id: previews.id })
+    .from(previews)
+    .where(
+      and(
+        eq(previews.memberId, threads.memberId),
+        state === 'waiting' ? eq(previews.isFromMember, true) : undefined,
+      ),
+    )
+    .orderBy(desc(previews.sentAt))
+    .limit(1);
+  const { condition, order } = {
     waiting: {
-      isPreview: eq(messages.sentAt, lastMemberSentAt),
       condition: and(
         isNotNull(threads.waitingSince),
         isAfterCursor(threads.waitingSince, threads.memberId, cursor),
@@ -50,7 +56,6 @@ export async function listInboxThreads(
       order: [asc(threads.waitingSince), asc(threads.memberId)],
     },
     answered: {
-      isPreview: eq(messages.sentAt, threads.lastMessageAt),
       condition: and(
         isNull(threads.waitingSince),
         isBeforeCursor(threads.lastMessageAt, threads.memberId, cursor),
@@ -70,7 +75,7 @@ export async function listInboxThreads(
     .from(threads)
     .innerJoin(memberProfiles, eq(memberProfiles.userId, threads.memberId))
     .innerJoin(users, eq(users.id, threads.memberId))
-    .innerJoin(messages, and(eq(messages.memberId, threads.memberId), isPreview))
+    .innerJoin(messages, eq(messages.id, previewId))
     .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
     .where(
       and(

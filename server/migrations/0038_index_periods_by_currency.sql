@@ -1,0 +1,1 @@
+CREATE INDEX "subscription_periods_currency_code_expires_at_index" ON "subscription_periods" USING btree ("currency_code","expires_at");
