@@ -1,4 +1,4 @@
-import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type Column, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { Database } from './database.js';
 
@@ -22,6 +22,11 @@ export function definePreparedQuery<Prepared>(
 export function isInMemberRange(table: { memberId: Column; date: Column }): SQL {
   return sql`${table.memberId} = ${sql.placeholder('memberId')}
     and ${table.date} between coalesce(${sql.placeholder('from')}::date, '-infinity') and ${sql.placeholder('to')}`;
+}
+
+/** `inArray` for a subquery with few rows. It runs first, even if the planner overestimates its row count. */
+export function isAmongFew(column: Column, subquery: SQLWrapper): SQL {
+  return sql`${column} = any(array${subquery})`;
 }
 
 /** The `setWhere` of an upsert in which the newer `updatedAt` wins. */

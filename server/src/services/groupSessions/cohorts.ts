@@ -1,5 +1,6 @@
-import { and, asc, count, eq, gt, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, eq, gt, inArray, isNull, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { isAmongFew } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
@@ -112,8 +113,7 @@ export async function listWaitlistedMembers(context: Context): Promise<Member[]>
     .from(memberProfiles)
     .innerJoin(intakes, eq(intakes.memberId, memberProfiles.userId))
     .where(isNull(memberProfiles.cohortId));
-  // As an array, the ids are read first. The planner overestimates their count, and would scan each table.
-  const members = await listMembers(context, sql`${users.id} = any(array${unseatedIds})`);
+  const members = await listMembers(context, isAmongFew(users.id, unseatedIds));
   return members
     .filter(({ status }) => status === 'onboarding')
     .sort((a, b) => Number(a.intakeSubmittedAt) - Number(b.intakeSubmittedAt));

@@ -1,7 +1,8 @@
 import { addMinutes } from 'date-fns';
-import { and, asc, desc, eq, inArray, isNull, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';
+import { isAmongFew } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';
 import { mediaFiles } from '../../db/schema/media.js';
@@ -26,7 +27,7 @@ function isVisibleTo({ db }: Context, viewer: Account): SQL | undefined {
     .where(eq(onboardingCohorts.coachId, viewer.id));
   return or(
     eq(groupSessions.kind, 'weekly'),
-    sql`${groupSessions.cohortId} = any(array${hostedCohortIds})`,
+    isAmongFew(groupSessions.cohortId, hostedCohortIds),
     cohortId ? eq(groupSessions.cohortId, cohortId) : undefined,
   );
 }

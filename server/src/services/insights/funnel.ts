@@ -1,10 +1,11 @@
 import { subHours } from 'date-fns';
-import { and, count, eq, gte, sql } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { complimentaryGrants, subscriptionPeriods } from '../../db/schema/billing.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
 import { buildFunnel, FUNNEL_DAY_COUNT, type FunnelStep } from '../../domain/insights/insights.js';
+import type { MemberGroup } from './groupQueries.js';
 
 /** Recent member accounts with their last completed step. An account with only sandbox purchases is a tester's. */
 function selectSignUps({ db, clock }: Context) {
@@ -46,10 +47,13 @@ export async function getFunnel(context: Context) {
   );
 }
 
-export function selectFunnelGroup(context: Context, step: FunnelStep) {
+export function selectFunnelGroup(context: Context, step: FunnelStep): MemberGroup {
   const signUps = selectSignUps(context);
-  return context.db
-    .select({ memberId: signUps.id, date: signUps.createdAt })
-    .from(signUps)
-    .where(eq(signUps.step, step));
+  return {
+    isCandidate: inArray(
+      users.id,
+      context.db.select({ id: signUps.id }).from(signUps).where(eq(signUps.step, step)),
+    ),
+    date: sql`(select ${users.createdAt})`,
+  };
 }

@@ -1,9 +1,9 @@
-import type { SQLWrapper } from 'drizzle-orm';
+import type { SQL, SQLWrapper } from 'drizzle-orm';
 
 /** The queries for the members behind a figure. */
 export interface MemberGroup {
-  /** Two columns: a member's id, and the `date` of `insightMemberSchema`. It may refer to `users.id`. */
-  rows: SQLWrapper;
-  /** A superset of the ids in `rows`, so that a small group does not run `rows` for every user. */
-  candidateIds?: SQLWrapper;
+  /** A cheap condition on `users` that every member of the group meets, so that `date` runs for few others. */
+  isCandidate: SQL;
+  /** The `date` of `insightMemberSchema` for the candidate `users.id`. Without a row, that user is not listed. */
+  date: SQLWrapper;
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest } from '../../db/pagination.js';
@@ -25,9 +25,9 @@ function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): M
     case 'revenue':
       return selectRevenueGroup(context, query.currencyCode);
     case 'funnel':
-      return { rows: selectFunnelGroup(context, query.step) };
+      return selectFunnelGroup(context, query.step);
     case 'late_reply':
-      return { rows: selectLateReplyGroup(context, query.coachId) };
+      return selectLateReplyGroup(context, query.coachId);
     default:
       return selectSubscriberGroup(context, query.group);
   }
@@ -35,7 +35,7 @@ function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): M
 
 /** Up to `limit` of the members behind a figure, newest account first. */
 export function listGroupMembers(context: Context, viewer: User, query: MemberGroupQuery & PageRequest) {
-  const { rows, candidateIds } = selectGroup(context, viewer, query);
+  const { isCandidate, date } = selectGroup(context, viewer, query);
   return context.db
     .select({
       ...personColumns,
@@ -44,18 +44,10 @@ export function listGroupMembers(context: Context, viewer: User, query: MemberGr
       date: sql`member_group.date`.mapWith(users.createdAt),
     })
     .from(users)
-    .innerJoin(
-      sql`lateral ${rows} as member_group (member_id, date)`,
-      eq(users.id, sql`member_group.member_id`),
-    )
+    .crossJoinLateral(sql`${date} as member_group (date)`)
     .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
     .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
-    .where(
-      and(
-        candidateIds && inArray(users.id, candidateIds),
-        isBeforeCursor(users.createdAt, users.id, query.cursor),
-      ),
-    )
+    .where(and(isCandidate, isBeforeCursor(users.createdAt, users.id, query.cursor)))
     .orderBy(desc(users.createdAt), desc(users.id))
     .limit(query.limit);
 }

@@ -1,13 +1,14 @@
 import {
   and,
-  between,
   type Column,
   count,
   countDistinct,
   eq,
   gt,
+  inArray,
   isNull,
   lte,
+  min,
   not,
   type SQL,
   sql,
@@ -20,6 +21,11 @@ import type { ReportMonth } from '../../domain/insights/months.js';
 import { summarizeRetention } from '../../domain/insights/retention.js';
 import { summarizeRevenue } from '../../domain/insights/revenue.js';
 import type { MemberGroup } from './groupQueries.js';
+
+const isPaid = and(
+  not(subscriptionPeriods.isSandbox),
+  sql`${subscriptionPeriods.pricePhase} is distinct from 'trial'`,
+);
 
 /** The real, paid periods that have started. Those of one member do not overlap. */
 function selectPaidPeriods({ db, clock }: Context, condition?: SQL) {
@@ -37,14 +43,7 @@ function selectPaidPeriods({ db, clock }: Context, condition?: SQL) {
       joinedAt: sql`first_value(${startsAt}) over ${memberWindow}`.as('joined_at'),
     })
     .from(subscriptionPeriods)
-    .where(
-      and(
-        not(subscriptionPeriods.isSandbox),
-        sql`${subscriptionPeriods.pricePhase} is distinct from 'trial'`,
-        lte(startsAt, clock.now()),
-        condition,
-      ),
-    )
+    .where(and(isPaid, lte(startsAt, clock.now()), condition))
     .as('paid_periods');
 }
 
@@ -105,39 +104,40 @@ export async function getRetention(context: Context, months: ReportMonth[]) {
   return summarizeRetention({ months: months.map((entry) => entry.month), joinedCounts, paidCounts });
 }
 
-function selectPeriodOwnerIds({ db }: Context, condition: SQL | undefined) {
-  return db.select({ userId: subscriptionPeriods.userId }).from(subscriptionPeriods).where(condition);
-}
+const isOfListedUser = eq(subscriptionPeriods.userId, users.id);
 
 export function selectJoinedGroup(context: Context, months: ReportMonth[], month: string): MemberGroup {
-  const periods = selectPaidPeriods(context, eq(subscriptionPeriods.userId, users.id));
+  const { db } = context;
+  const periods = selectPaidPeriods(context, isOfListedUser);
   const bounds = months.find((entry) => entry.month === month);
+  const joinedAt = db
+    .select({ startsAt: min(subscriptionPeriods.startsAt) })
+    .from(subscriptionPeriods)
+    .where(and(isOfListedUser, isPaid));
   return {
-    rows: context.db
-      .select({ memberId: periods.userId, date: sql`max(${periods.endsAt})` })
-      .from(periods)
-      .where(eq(selectJoinMonth(periods, months), month))
-      .groupBy(periods.userId),
-    candidateIds: selectPeriodOwnerIds(
-      context,
-      bounds ? between(subscriptionPeriods.startsAt, bounds.startsAt, bounds.measuredAt) : sql`false`,
-    ),
+    isCandidate: bounds
+      ? sql`tstzrange(${bounds.startsAt}, ${bounds.measuredAt}, '[]') @> ${joinedAt}`
+      : sql`false`,
+    date: db.select({ date: sql`max(${periods.endsAt})` }).from(periods),
   };
 }
 
 /** Without `currencyCode`, the members whose current period has no price. */
 export function selectRevenueGroup(context: Context, currencyCode?: string): MemberGroup {
-  const now = context.clock.now();
-  const periods = selectPaidPeriods(context, eq(subscriptionPeriods.userId, users.id));
+  const { db, clock } = context;
+  const periods = selectPaidPeriods(context, isOfListedUser);
   const hasCurrency = (column: Column) => (currencyCode ? eq(column, currencyCode) : isNull(column));
+  const candidateIds = db
+    .select({ userId: subscriptionPeriods.userId })
+    .from(subscriptionPeriods)
+    .where(
+      and(hasCurrency(subscriptionPeriods.currencyCode), gt(subscriptionPeriods.expiresAt, clock.now())),
+    );
   return {
-    rows: context.db
-      .select({ memberId: periods.userId, date: periods.endsAt })
+    isCandidate: inArray(users.id, candidateIds),
+    date: db
+      .select({ date: periods.endsAt })
       .from(periods)
-      .where(and(isCovering(periods, now), hasCurrency(periods.currencyCode))),
-    candidateIds: selectPeriodOwnerIds(
-      context,
-      and(hasCurrency(subscriptionPeriods.currencyCode), gt(subscriptionPeriods.expiresAt, now)),
-    ),
+      .where(and(isCovering(periods, clock.now()), hasCurrency(periods.currencyCode))),
   };
 }

@@ -2,13 +2,14 @@ import { subHours } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
 import { and, count, eq, gte, isNull, lt, max, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { countWhere } from '../../db/queries.js';
+import { countWhere, isAmongFew } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { ACTIVITY_DAY_COUNT, calculatePercent } from '../../domain/insights/insights.js';
 import { selectCoveringCoachId } from '../coverage.js';
 import { personColumns } from '../members.js';
+import type { MemberGroup } from './groupQueries.js';
 
 /**
  * One row per recent wait for a reply. An answered one belongs to the reply's sender. One that has been open
@@ -66,12 +67,18 @@ export async function listCoachReplies(context: Context) {
 }
 
 /** Without `coachId`, the late questions that belong to no coach. */
-export function selectLateReplyGroup(context: Context, coachId?: string) {
+export function selectLateReplyGroup(context: Context, coachId?: string): MemberGroup {
   const { questions, isOnTime } = selectQuestions(context);
   const isOfCoach = coachId ? eq(questions.responderId, coachId) : isNull(questions.responderId);
-  return context.db
-    .select({ memberId: questions.memberId, date: max(questions.askedAt) })
-    .from(questions)
-    .where(and(isOfCoach, not(isOnTime)))
-    .groupBy(questions.memberId);
+  const isLate = and(isOfCoach, not(isOnTime));
+  return {
+    isCandidate: isAmongFew(
+      users.id,
+      context.db.select({ id: questions.memberId }).from(questions).where(isLate),
+    ),
+    date: context.db
+      .select({ date: max(questions.askedAt) })
+      .from(questions)
+      .where(and(isLate, eq(questions.memberId, users.id))),
+  };
 }

@@ -1,6 +1,6 @@
-import { and, desc, eq, gt, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, lte, not, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { countWhere, getFirstRow } from '../../db/queries.js';
+import { countWhere, getFirstRow, isAmongFew } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { subscriptions } from '../../db/schema/billing.js';
 import type { SubscriberGroup } from '../../domain/insights/insights.js';
@@ -58,14 +58,16 @@ export async function countSubscribers(context: Context) {
 export function selectSubscriberGroup(context: Context, group: SubscriberGroup): MemberGroup {
   const { db, clock } = context;
   const { userId, activeUntil, isAutoRenewing } = subscriptions;
-  const isCandidate = createGroupConditions({ isTrial, isAutoRenewing, activeUntil }, clock.now())[group];
+  const isInGroup = createGroupConditions({ isTrial, isAutoRenewing, activeUntil }, clock.now())[group];
   const { subscribers, conditions } = selectSubscribers(context, eq(userId, users.id));
   const date = group === 'payment_due' ? subscribers.accessEndsAt : subscribers.activeUntil;
+  const candidateIds = db
+    .select({ userId })
+    .from(subscriptions)
+    .where(and(givesRealAccess(clock.now()), isInGroup));
   return {
-    rows: db.select({ memberId: subscribers.userId, date }).from(subscribers).where(conditions[group]),
-    candidateIds: db
-      .select({ userId })
-      .from(subscriptions)
-      .where(and(givesRealAccess(clock.now()), isCandidate)),
+    isCandidate:
+      group === 'payment_due' ? isAmongFew(users.id, candidateIds) : inArray(users.id, candidateIds),
+    date: db.select({ date }).from(subscribers).where(conditions[group]),
   };
 }
