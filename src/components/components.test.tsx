@@ -51,7 +51,7 @@ describe('Sheet with unsaved changes', () => {
 
     await user.press(await screen.findByRole('button', { name: answer }));
 
-    await waitFor(() => expect(screen.queryByText('Discard your changes?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen());
     expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
   });
 });

@@ -46,7 +46,7 @@ test('a search replaces the list with the matches', async () => {
 
   await user.paste(screen.getByRole('searchbox'), 'noor');
 
-  await waitFor(() => expect(screen.queryByText('Dana')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Dana')).not.toBeOnTheScreen());
   expect(screen.getByText('Noor')).toBeOnTheScreen();
 });
 

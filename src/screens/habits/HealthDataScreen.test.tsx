@@ -122,5 +122,5 @@ test('a connection without background access offers it until it is granted', asy
 
   fireEvent.press(await screen.findByText('Sync while closed'));
 
-  await waitFor(() => expect(screen.queryByText('Sync while closed')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Sync while closed')).not.toBeOnTheScreen());
 });

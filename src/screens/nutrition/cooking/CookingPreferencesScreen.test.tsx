@@ -38,5 +38,5 @@ test('clears a rating while offline', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'Clear your rating of Chili' }));
 
-  await waitFor(() => expect(screen.queryByText('Chili')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Chili')).not.toBeOnTheScreen());
 });

@@ -40,5 +40,5 @@ test('explains a refused move', async () => {
 test('removes the day of a refused move from the list', async () => {
   await submitRefusedMove();
 
-  await waitFor(() => expect(screen.queryByText('Tomorrow')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Tomorrow')).not.toBeOnTheScreen());
 });
