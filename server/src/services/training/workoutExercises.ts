@@ -23,8 +23,6 @@ interface ItemRow {
   exerciseDetails: (typeof exerciseDetailsField)['_']['type'];
 }
 
-export type DetailedContentItem = ReturnType<typeof attachExerciseDetails>;
-
 /** Adds the catalog's current name and demonstration to each exercise. `isWeighted` overrides `loadType`. */
 export function attachExerciseDetails({ item, exerciseDetails }: ItemRow) {
   return {
