@@ -1,4 +1,4 @@
-import { and, asc, eq, lte, ne, not, or } from 'drizzle-orm';
+import { and, asc, eq, lte, ne, not, or, type SQL } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { isNewerWrite, takeInsertedValues } from '../../db/queries.js';
 import { groceryChecks, groceryLists, manualGroceryItems } from '../../db/schema/nutrition.js';
@@ -159,11 +159,12 @@ export async function saveManualGroceryItem(
 export function uncheckGroceries(context: Context, member: Member, log: { updatedAt: Date }): Promise<void> {
   const { updatedAt } = acceptLog(context, member, log);
   return runInTransaction(context, async ({ db }) => {
-    for (const table of [groceryChecks, manualGroceryItems]) {
-      await db
+    const uncheckRows = (table: typeof groceryChecks | typeof manualGroceryItems, condition?: SQL) =>
+      db
         .update(table)
         .set({ isChecked: false, updatedAt })
-        .where(and(eq(table.memberId, member.id), lte(table.updatedAt, updatedAt)));
-    }
+        .where(and(eq(table.memberId, member.id), lte(table.updatedAt, updatedAt), condition));
+    await uncheckRows(groceryChecks);
+    await uncheckRows(manualGroceryItems, not(manualGroceryItems.isDeleted));
   });
 }
