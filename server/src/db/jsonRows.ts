@@ -16,7 +16,7 @@ interface JsonRowsQuery<Fields> {
   select: Fields;
   /** Join with inner joins only: the row type does not account for a missing side. */
   from: Table | SQL;
-  where: SQL | undefined;
+  where?: SQL;
   groupBy?: Column;
   orderBy?: (Column | SQL)[];
   limit?: number;
@@ -28,7 +28,8 @@ function aliasFields(fields: JsonFields): SQL {
 }
 
 function buildRowsQuery({ select, from, where, groupBy, orderBy, limit }: JsonRowsQuery<JsonFields>): SQL {
-  const rows = sql`select ${aliasFields(select)} from ${from} where ${where}`;
+  const rows = sql`select ${aliasFields(select)} from ${from}`;
+  if (where) rows.append(sql` where ${where}`);
   if (groupBy) rows.append(sql` group by ${groupBy}`);
   if (orderBy) rows.append(sql` order by ${sql.join(orderBy, sql`, `)}`);
   if (limit) rows.append(sql.raw(` limit ${limit}`));

@@ -13,8 +13,7 @@ import {
   type Table,
 } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { type JsonResult, selectJsonObject, selectJsonRow, selectJsonRows } from '../../db/jsonRows.js';
-import { definePreparedQuery } from '../../db/queries.js';
+import { defineJsonQuery, type JsonResult, selectJsonRow, selectJsonRows } from '../../db/jsonRows.js';
 import { users } from '../../db/schema/accounts.js';
 import { checkIns, pregnancyReports } from '../../db/schema/coaching.js';
 import { exercises, painReports } from '../../db/schema/exercises.js';
@@ -107,25 +106,26 @@ const foodDayFields = {
   }),
 };
 
-const activityField = selectJsonObject({
-  ...adherenceFields,
-  ...foodDayFields,
-  ...latestLogFields,
-  ...waitingFields,
-  weightEntries: selectRecentHabitEntries('weight_kg', FIT_DAY_COUNT),
-  mealDaysLeft: selectDaysLeft(mealPlanEntries),
-  programDaysLeft: selectDaysLeft(programDays, sql`${programDays.isPlanned}`),
-  coach: selectJsonRow({ select: personColumns, from: users, where: eq(users.id, memberBatch.coachId) }),
+const activitiesField = selectJsonRows({
+  select: {
+    ...adherenceFields,
+    ...foodDayFields,
+    ...latestLogFields,
+    ...waitingFields,
+    weightEntries: selectRecentHabitEntries('weight_kg', FIT_DAY_COUNT),
+    mealDaysLeft: selectDaysLeft(mealPlanEntries),
+    programDaysLeft: selectDaysLeft(programDays, sql`${programDays.isPlanned}`),
+    coach: selectJsonRow({ select: personColumns, from: users, where: eq(users.id, memberBatch.coachId) }),
+  },
+  from: memberBatch.table,
+  orderBy: [memberBatch.rowIndex],
 });
 
-export type RosterActivity = JsonResult<typeof activityField>;
+export type RosterActivity = JsonResult<typeof activitiesField>[number];
 
-const rosterActivityQuery = definePreparedQuery('rosterActivity', (db) =>
-  db.select({ activity: activityField }).from(memberBatch.table).orderBy(memberBatch.rowIndex),
-);
+const queryActivities = defineJsonQuery('rosterActivity', activitiesField);
 
 /** One result for each of `datedMembers`, in the same order, from one query. */
-export async function listRosterActivity({ db }: Context, datedMembers: DatedMember[]) {
-  const rows = await rosterActivityQuery(db).execute(toBatchParameters(datedMembers));
-  return rows.map(({ activity }) => activity);
+export function listRosterActivity({ db }: Context, datedMembers: DatedMember[]) {
+  return queryActivities(db, toBatchParameters(datedMembers));
 }
