@@ -14,7 +14,6 @@ type JsonFields = Record<string, Column | SQL>;
 
 interface JsonRowsQuery<Fields> {
   select: Fields;
-  /** Join with inner joins only: the row type does not account for a missing side. */
   from: Table | SQL;
   where?: SQL;
   groupBy?: Column;
@@ -52,6 +51,15 @@ export function selectJsonRow<Fields extends JsonFields>(query: JsonRowsQuery<Fi
 /** `fields` of the enclosing query as one JSON object. */
 export function selectJsonObject<Fields extends JsonFields>(fields: Fields) {
   return sql<JsonRow<Fields>>`(select to_json(json_row) from (select ${aliasFields(fields)}) json_row)`;
+}
+
+/** Types a column of a left-joined table, which is null without a matching row. */
+export function toNullable<Field extends Column>(column: Field) {
+  return sql<GetColumnData<Field> | null>`${column}`;
+}
+
+export function parseTimestamp(isoText: string | null | undefined): Date | null {
+  return isoText ? new Date(isoText) : null;
 }
 
 /** The value of a JSON subquery. */

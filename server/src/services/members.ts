@@ -2,6 +2,7 @@ import { and, count, eq, gt, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../context.js';
 import type { Database } from '../db/database.js';
+import { parseTimestamp, selectJsonObject, toNullable } from '../db/jsonRows.js';
 import { countWhere, definePreparedQuery } from '../db/queries.js';
 import { users } from '../db/schema/accounts.js';
 import { complimentaryGrants, subscriptions } from '../db/schema/billing.js';
@@ -82,32 +83,32 @@ export function selectMemberStatus(now: Instant) {
     else 'onboarding' end`;
 }
 
-/** Selects users with every column that their status derives from. */
+/** Selects users with every column that their status derives from. Every request reads one, hence as JSON. */
 export function selectAccountRows(db: Database, now: Instant) {
+  const fields = selectJsonObject({
+    email: users.email,
+    emailStatus: users.emailStatus,
+    isEmailPromptDue: users.isEmailPromptDue,
+    role: users.role,
+    displayName: users.displayName,
+    timezone: users.timezone,
+    units: users.units,
+    coachId: memberProfiles.coachId,
+    coveringCoachId: selectCoveringCoachId(now),
+    isCoachChosen: toNullable(memberProfiles.isCoachChosen),
+    isWeightHidden: toNullable(memberProfiles.isWeightHidden),
+    cohortId: memberProfiles.cohortId,
+    planConfirmedAt: memberProfiles.planConfirmedAt,
+    intakeSubmittedAt: toNullable(intakes.submittedAt),
+    lifeStage: intakes.lifeStage,
+    welcomeSessionAt: toNullable(groupSessions.startsAt),
+    storeActiveUntil: sql<Date | null>`${storeAccess.activeUntil}`,
+    storeAccessEndsAt: sql<Date | null>`${storeAccess.accessEndsAt}`,
+    storeSuspension: sql<Suspension | null>`${storeAccess.suspension}`,
+    complimentaryEndsAt: toNullable(complimentaryGrants.endsAt),
+  });
   return db
-    .select({
-      id: users.id,
-      email: users.email,
-      emailStatus: users.emailStatus,
-      isEmailPromptDue: users.isEmailPromptDue,
-      role: users.role,
-      displayName: users.displayName,
-      timezone: users.timezone,
-      units: users.units,
-      coachId: memberProfiles.coachId,
-      coveringCoachId: selectCoveringCoachId(now).as('covering_coach_id'),
-      isCoachChosen: memberProfiles.isCoachChosen,
-      isWeightHidden: memberProfiles.isWeightHidden,
-      cohortId: memberProfiles.cohortId,
-      planConfirmedAt: memberProfiles.planConfirmedAt,
-      intakeSubmittedAt: intakes.submittedAt,
-      lifeStage: intakes.lifeStage,
-      welcomeSessionAt: groupSessions.startsAt,
-      storeActiveUntil: storeAccess.activeUntil,
-      storeAccessEndsAt: storeAccess.accessEndsAt,
-      storeSuspension: storeAccess.suspension,
-      complimentaryEndsAt: complimentaryGrants.endsAt,
-    })
+    .select({ id: users.id, fields: fields.as('fields') })
     .from(users)
     .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
     .leftJoin(intakes, eq(intakes.memberId, users.id))
@@ -118,39 +119,45 @@ export function selectAccountRows(db: Database, now: Instant) {
 
 type AccountRow = Awaited<ReturnType<typeof selectAccountRows>>[number];
 
-export function toMember(row: AccountRow, now: Date): Member {
-  const entitlement = deriveEntitlement(listAccessWindows(row), now);
-  const activatedAt = deriveActivatedAt(row, now);
+export function toMember({ id, fields }: AccountRow, now: Date): Member {
+  const welcomeSessionAt = parseTimestamp(fields.welcomeSessionAt);
+  const planConfirmedAt = parseTimestamp(fields.planConfirmedAt);
+  const accessWindows = listAccessWindows({
+    storeActiveUntil: parseTimestamp(fields.storeActiveUntil),
+    storeAccessEndsAt: parseTimestamp(fields.storeAccessEndsAt),
+    complimentaryEndsAt: parseTimestamp(fields.complimentaryEndsAt),
+  });
+  const entitlement = deriveEntitlement(accessWindows, now);
+  const activatedAt = deriveActivatedAt({ welcomeSessionAt, planConfirmedAt }, now);
   const status = deriveMemberStatus(entitlement, activatedAt);
-  // Spreading a row of this many columns takes longer than the rest of this function.
   return {
-    id: row.id,
-    email: row.email,
-    emailStatus: row.emailStatus,
-    role: row.role,
-    displayName: row.displayName,
-    timezone: row.timezone,
-    units: row.units,
-    coachId: row.coachId,
-    coveringCoachId: row.coveringCoachId,
-    cohortId: row.cohortId,
-    intakeSubmittedAt: row.intakeSubmittedAt,
-    lifeStage: row.lifeStage,
-    welcomeSessionAt: row.welcomeSessionAt,
-    planConfirmedAt: row.planConfirmedAt,
+    id,
+    email: fields.email,
+    emailStatus: fields.emailStatus,
+    role: fields.role,
+    displayName: fields.displayName,
+    timezone: fields.timezone,
+    units: fields.units,
+    coachId: fields.coachId,
+    coveringCoachId: fields.coveringCoachId,
+    cohortId: fields.cohortId,
+    intakeSubmittedAt: parseTimestamp(fields.intakeSubmittedAt),
+    lifeStage: fields.lifeStage,
+    welcomeSessionAt,
+    planConfirmedAt,
     entitlement,
     activatedAt,
     status,
-    suspension: status === 'lapsed' ? row.storeSuspension : null,
-    isCoachChosen: row.isCoachChosen ?? false,
-    isWeightHidden: row.isWeightHidden ?? false,
+    suspension: status === 'lapsed' ? fields.storeSuspension : null,
+    isCoachChosen: fields.isCoachChosen ?? false,
+    isWeightHidden: fields.isWeightHidden ?? false,
   };
 }
 
 export function toAccount(row: AccountRow, now: Date): Account {
-  const { id, email, emailStatus, isEmailPromptDue, role, displayName, timezone, units } = row;
+  const { email, emailStatus, isEmailPromptDue, role, displayName, timezone, units } = row.fields;
   return {
-    id,
+    id: row.id,
     email,
     emailStatus,
     isEmailPromptDue,

@@ -1,5 +1,6 @@
 import { and, isNotNull, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { parseTimestamp } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { countFoodDays } from '../../domain/coaching/foodDays.js';
@@ -22,8 +23,6 @@ import { selectCoachedMemberRows } from './coachedMembers.js';
 import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
 
 const nameCollator = new Intl.Collator('en');
-
-const parseTimestamp = (text?: string | null) => (text ? new Date(text) : null);
 
 function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
   const { member, today } = datedMember;
@@ -98,6 +97,12 @@ async function summarizeMembers(context: Context, members: Member[]) {
 
 const rosterMembersQuery = definePreparedQuery('rosterMembers', selectCoachedMemberRows);
 
+async function listCoachedMembers({ db, clock }: Context, coachId: string): Promise<Member[]> {
+  const now = clock.now();
+  const rows = await rosterMembersQuery(db).execute({ coachId, now });
+  return rows.map((row) => toMember(row, now)).filter(({ status }) => status !== 'pending_payment');
+}
+
 /** The condition on `userId` makes the join with `memberProfiles` an inner one, which can use its index. */
 const hasNoCoach = and(isNotNull(memberProfiles.userId), isNull(memberProfiles.coachId));
 const hasSubscribed = ({ clock }: Context) => ne(selectMemberStatus(clock.now()), 'pending_payment');
@@ -110,9 +115,7 @@ export async function listRosterMembers(context: Context, staff: User, coachId =
   if (coachId !== staff.id && !isLeadOrAdmin(staff)) {
     throw new Problem('role_forbidden', `role ${staff.role} may not read the roster of user ${coachId}`);
   }
-  const now = context.clock.now();
-  const rows = await rosterMembersQuery(context.db).execute({ coachId, now });
-  const members = rows.map((row) => toMember(row, now)).filter(({ status }) => status !== 'pending_payment');
+  const members = await listCoachedMembers(context, coachId);
   if (coachId === staff.id && isLeadOrAdmin(staff)) {
     members.push(...(await listMembers(context, and(hasNoCoach, hasSubscribed(context)))));
   }

@@ -4,7 +4,15 @@ import { isAmongFew } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { groupSessions } from '../../db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
-import { listMembers, type Member, type Person, selectAccountRows, selectMemberStatus } from '../members.js';
+import { selectCoveringCoachId } from '../coverage.js';
+import {
+  personColumns,
+  listMembers,
+  type Member,
+  type Person,
+  selectAccountRows,
+  selectMemberStatus,
+} from '../members.js';
 import { calculateVersion } from '../versions.js';
 
 export type Cohort = Awaited<ReturnType<typeof listCohorts>>[number];
@@ -41,10 +49,19 @@ function listSeatedMembers({ db, clock }: Context, cohortIds: string[]) {
       ),
     )
     .as('accounts');
-  const { id, displayName, cohortId, coachId, coveringCoachId, isCoachChosen, planConfirmedAt } = accounts;
+  const { cohortId, coachId, isCoachChosen, planConfirmedAt } = memberProfiles;
   return db
-    .select({ id, displayName, cohortId, coachId, coveringCoachId, isCoachChosen, planConfirmedAt })
-    .from(accounts);
+    .select({
+      ...personColumns,
+      cohortId,
+      coachId,
+      coveringCoachId: selectCoveringCoachId(now),
+      isCoachChosen,
+      planConfirmedAt,
+    })
+    .from(accounts)
+    .innerJoin(users, eq(users.id, accounts.id))
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, accounts.id));
 }
 
 /** Ordered by start time. `condition` may use `onboardingCohorts` and `groupSessions`. */
