@@ -51,7 +51,17 @@ export default defineConfig(
     },
   },
   {
-    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }], eqeqeq: 'error' },
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      eqeqeq: 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "ImportDeclaration[importKind='value'][source.value='date-fns']",
+          message: 'Import from date-fns/<function>. The root loads about 300 modules.',
+        },
+      ],
+    },
   },
   areaRules,
   forbidImports('src', []),

@@ -1,5 +1,5 @@
 import { createHmac, randomBytes } from 'node:crypto';
-import { subYears } from 'date-fns';
+import { subYears } from 'date-fns/subYears';
 import type { BillingGateway } from '../src/adapters/billingGateway.js';
 import type { Clock } from '../src/adapters/clock.js';
 import type { Database } from '../src/db/database.js';

@@ -1,4 +1,5 @@
-import { addDays, subHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subHours } from 'date-fns/subHours';
 import { eq } from 'drizzle-orm';
 import { Router } from 'express';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { Router } from 'express';
 import { z } from 'zod';
 import { MAILING_LISTS } from '../../src/domain/notifications/notificationRules.js';

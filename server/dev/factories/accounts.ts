@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import { eq } from 'drizzle-orm';
 import { groupSessions } from '../../src/db/schema/groupSessions.js';
 import { intakes, memberProfiles, onboardingCohorts } from '../../src/db/schema/members.js';

@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { add, addDays, addMonths, max, min } from 'date-fns';
+import { add } from 'date-fns/add';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import type { ProductId, StoreSnapshot } from '../../src/domain/billing/subscription.js';
 import { TRIAL_NOTICE_DAYS } from '../../src/domain/billing/trialNotice.js';
 import { CATALOG } from './catalog.js';

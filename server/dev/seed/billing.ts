@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
 import { recordAuditEvents } from '../../src/services/accounts/auditLog.js';
 import { inviteStaff } from '../../src/services/admin/invitations.js';

@@ -1,4 +1,6 @@
-import { addMinutes, subDays, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { confirmedFoodDays } from '../../src/db/schema/coaching.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { getCheckInForm } from '../../src/services/coaching/checkInForm.js';

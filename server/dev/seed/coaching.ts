@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { staffNotes } from '../../src/db/schema/coaching.js';
 import { macroTargets } from '../../src/db/schema/macroTargets.js';
 import { addLocalDays } from '../../src/domain/dates.js';

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { ReportReason } from '../../src/domain/community/community.js';
 import { addHeldTerm } from '../../src/services/community/heldTerms.js';
 import { setPostPin } from '../../src/services/community/pins.js';

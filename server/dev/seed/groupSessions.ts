@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { nextWednesday, set, subWeeks } from 'date-fns';
+import { nextWednesday } from 'date-fns/nextWednesday';
+import { set } from 'date-fns/set';
+import { subWeeks } from 'date-fns/subWeeks';
 import { groupSessions } from '../../src/db/schema/groupSessions.js';
 import { createSeries } from '../../src/services/groupSessions/series.js';
 import { getSampleUrl, insertMedia } from '../factories/media.js';

@@ -1,4 +1,5 @@
-import { addDays, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subDays } from 'date-fns/subDays';
 import { eq } from 'drizzle-orm';
 import { getFirstRow } from '../../src/db/queries.js';
 import { users } from '../../src/db/schema/accounts.js';

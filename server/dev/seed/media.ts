@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, lt } from 'drizzle-orm';
 import { notifications } from '../../src/db/schema/notifications.js';
 import { toLocalDate } from '../../src/domain/dates.js';

@@ -1,6 +1,6 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import type { TransactionContext } from '../../src/context.js';
 import { addLocalDays, toLocalDate } from '../../src/domain/dates.js';
 import type { Member, User } from '../../src/services/members.js';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { minutesInDay } from 'date-fns/constants';
 import { notifications } from '../../src/db/schema/notifications.js';
 import type { DemoSeed } from './index.js';

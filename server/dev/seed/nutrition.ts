@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { cookingPreferences } from '../../src/db/schema/cooking.js';
 import { getFiberTable } from '../../src/db/nutritionData.js';
 import { calculateRecipeFiber } from '../../src/domain/nutrition/recipeFiber.js';

@@ -1,4 +1,6 @@
-import { addDays, set, subDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { set } from 'date-fns/set';
+import { subDays } from 'date-fns/subDays';
 import type { MemberStatus } from '../../src/domain/enums.js';
 import type { Member, User } from '../../src/services/members.js';
 import type { IntakeAnswers } from '../../src/services/onboarding/intakes.js';

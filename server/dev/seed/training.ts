@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TZDate } from '@date-fns/tz';
-import { min, subHours } from 'date-fns';
+import { min } from 'date-fns/min';
+import { subHours } from 'date-fns/subHours';
 import { daysInWeek } from 'date-fns/constants';
 import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import {

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { beforeEach, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { seatWaitlist } from '../../src/services/groupSessions/seating.js';

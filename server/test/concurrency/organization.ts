@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { sql } from 'drizzle-orm';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { insertMacroTarget } from '../../dev/factories/coaching.js';

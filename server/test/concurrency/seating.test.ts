@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { beforeEach, expect, test } from 'vitest';
 import { DEFAULT_INTAKE, insertCohort } from '../../dev/factories/accounts.js';
 import { getMember } from '../../src/services/members.js';

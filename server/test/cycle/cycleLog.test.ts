@@ -1,4 +1,5 @@
-import { addDays, subHours } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { subHours } from 'date-fns/subHours';
 import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';

@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { expect, test } from 'vitest';
 import { listCoachReplies } from '../../src/services/insights/replies.js';
 import { sendMessage } from '../../src/services/messages/sending.js';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addMinutes, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { subHours } from 'date-fns/subHours';
 import { beforeEach, expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { storedReports } from '../../src/db/schema/insights.js';

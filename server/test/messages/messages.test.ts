@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { insertMedia } from '../../dev/factories/media.js';

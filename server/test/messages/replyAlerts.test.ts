@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { beforeEach, expect, test } from 'vitest';
 import { runInTransaction } from '../../src/context.js';
 import { getMember } from '../../src/services/members.js';

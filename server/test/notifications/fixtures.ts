@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { sweepNotificationEmailsJob } from '../../src/services/notifications/notificationEmails.js';
 import { type NotificationContent, notifyUsers } from '../../src/services/notifications/notifications.js';
 import { listEmails } from '../support/emails.js';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, test } from 'vitest';
 import { notifyUnreadMessageJob } from '../../src/services/messages/unreadNotifications.js';
 import {

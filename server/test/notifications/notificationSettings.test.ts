@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { describe, expect, test } from 'vitest';
 import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { startTestServer } from '../support/testServer.js';

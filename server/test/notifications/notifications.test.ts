@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { describe, expect, test } from 'vitest';
 import { notifyUsers } from '../../src/services/notifications/notifications.js';
 import { startTestServer } from '../support/testServer.js';

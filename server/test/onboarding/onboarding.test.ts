@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';

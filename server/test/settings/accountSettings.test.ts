@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { describe, expect, test } from 'vitest';
 import { DEFAULT_INTAKE, DEV_PASSWORD, insertCohort } from '../../dev/factories/accounts.js';
 import { DEFAULT_TARGET } from '../../dev/factories/coaching.js';

@@ -1,4 +1,5 @@
-import { add, type Duration } from 'date-fns';
+import { add } from 'date-fns/add';
+import type { Duration } from 'date-fns';
 
 /** Every test starts at noon UTC on Monday, 11 January 2027. */
 export const START_TIME = new Date('2027-01-11T12:00:00Z');

@@ -1,4 +1,8 @@
-import { addMinutes, max, min, subDays, subHours } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { eq } from 'drizzle-orm';
 import { messages, threads } from '../../../src/db/schema/messages.js';
 import { programDayItems, programDays, workoutLogs } from '../../../src/db/schema/training.js';

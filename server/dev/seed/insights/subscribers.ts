@@ -1,4 +1,5 @@
-import { addHours, subHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 import type { StoreSnapshot } from '../../../src/domain/billing/subscription.js';
 import { applyStoreAction, createPurchase } from '../../fakeStore/lifecycle.js';
 import { drawNumber } from '../history.js';

@@ -1,4 +1,4 @@
-import { addMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { type DateRange, type LocalDate, toLocalDate } from '../dates.js';
 import type { Entitlement } from './subscription.js';
 

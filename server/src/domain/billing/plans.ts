@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import type { Subscription } from './subscription.js';
 
 const DECLINE_VISIBLE_DAYS = 14;

@@ -1,4 +1,6 @@
-import { clamp, max, min } from 'date-fns';
+import { clamp } from 'date-fns/clamp';
+import { max } from 'date-fns/max';
+import { min } from 'date-fns/min';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { SubscriptionState } from '../enums.js';
 

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import type { PricePhase } from './subscription.js';
 
 export const TRIAL_NOTICE_DAYS = 2;

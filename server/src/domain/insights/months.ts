@@ -1,5 +1,8 @@
 import { TZDate } from '@date-fns/tz';
-import { addMonths, format, startOfMonth, subMilliseconds } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { format } from 'date-fns/format';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { INSIGHT_MONTH_COUNT } from './insights.js';
 
 export interface ReportMonth {

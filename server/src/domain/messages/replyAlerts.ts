@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 
 /** The hours of waiting after which each alert is due. */
 export const REPLY_ALERT_HOURS = { reminder: 20, escalation: 24 } as const;

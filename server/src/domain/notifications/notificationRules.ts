@@ -1,5 +1,6 @@
 import { TZDate } from '@date-fns/tz';
-import { addHours, addMinutes } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { NOTIFICATION_CATEGORIES, type Role } from '../enums.js';
 
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];

@@ -1,5 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { and, eq, lte, ne, or } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';

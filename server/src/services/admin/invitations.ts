@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { and, asc, eq, gt, lt, ne } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';

@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { endOfDay, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { complimentaryGrants } from '../../db/schema/billing.js';

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import type { subscriptions } from '../../db/schema/billing.js';
 import type { ProductId, Store, Suspension } from '../../domain/billing/subscription.js';
 import type { NotificationContent } from '../notifications/notifications.js';

@@ -1,4 +1,4 @@
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';

@@ -1,5 +1,5 @@
 import { tz } from '@date-fns/tz';
-import { getHours } from 'date-fns';
+import { getHours } from 'date-fns/getHours';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 

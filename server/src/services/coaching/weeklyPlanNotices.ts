@@ -1,5 +1,7 @@
 import { tz } from '@date-fns/tz';
-import { addHours, startOfDay, subDays } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import { and, eq, gte, not, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';

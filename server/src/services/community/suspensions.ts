@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { and, asc, eq, gt, isNull, or, type SQL } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { and, asc, desc, eq, inArray, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { isAfterCursor, isBeforeCursor, type PageRequest, toPage } from '../../db/pagination.js';

@@ -1,4 +1,4 @@
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context, TransactionContext } from '../../context.js';
 import { groupSessions, sessionSeries } from '../../db/schema/groupSessions.js';

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { and, between, count, eq, max, not, notExists, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { countWhere } from '../../db/queries.js';

@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { minutesInDay } from 'date-fns/constants';
 import { and, count, eq, gte, isNull, lt, max, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';

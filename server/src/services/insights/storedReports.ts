@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { eq, inArray, notInArray, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { takeInsertedValues } from '../../db/queries.js';

@@ -1,4 +1,5 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';

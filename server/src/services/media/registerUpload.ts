@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { min } from 'date-fns';
+import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import type { TransactionContext } from '../../context.js';
 import { mediaFiles, mediaSubmissions } from '../../db/schema/media.js';

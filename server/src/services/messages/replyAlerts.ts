@@ -1,4 +1,5 @@
-import { subDays, subHours } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { between, eq } from 'drizzle-orm';
 import { runInTransaction, type TransactionContext } from '../../context.js';
 import { threads } from '../../db/schema/messages.js';

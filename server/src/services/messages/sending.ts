@@ -1,4 +1,6 @@
-import { addMilliseconds, max, subMilliseconds } from 'date-fns';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { max } from 'date-fns/max';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { eq, sql } from 'drizzle-orm';
 import type { RateLimit } from '../../adapters/rateLimiter.js';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';

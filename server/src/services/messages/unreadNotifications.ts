@@ -1,4 +1,6 @@
-import { addSeconds, isValid, min } from 'date-fns';
+import { addSeconds } from 'date-fns/addSeconds';
+import { isValid } from 'date-fns/isValid';
+import { min } from 'date-fns/min';
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { notifications } from '../../db/schema/notifications.js';

@@ -1,4 +1,5 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { and, between, eq, max, not } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';

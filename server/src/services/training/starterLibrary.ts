@@ -1,4 +1,4 @@
-import { subSeconds } from 'date-fns';
+import { subSeconds } from 'date-fns/subSeconds';
 import { eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { contentItems, programTemplateItems, programTemplates } from '../../db/schema/training.js';
