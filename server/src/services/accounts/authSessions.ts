@@ -71,7 +71,7 @@ export async function authenticateToken({ db, clock }: Context, accessToken: str
     now: now.toISOString(),
   });
   if (!row) throw createTokenProblem();
-  return { ...toAccount(row, now), accessToken };
+  return Object.assign(toAccount(row, now), { accessToken });
 }
 
 export async function getActorAuthSession(

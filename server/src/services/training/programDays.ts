@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { defineJsonQuery, type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
+import { defineJsonQuery, type JsonResult, selectJsonObject, selectJsonRows } from '../../db/jsonRows.js';
 import { isInMemberRange } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { contentItems, programDayItems, programDays } from '../../db/schema/training.js';
@@ -10,7 +10,7 @@ import { attachExerciseDetails, exerciseDetailsField } from './workoutExercises.
 
 const dayItemsField = selectJsonRows({
   select: {
-    ...getTableColumns(contentItems),
+    item: selectJsonObject(getTableColumns(contentItems)),
     exerciseDetails: exerciseDetailsField,
     movedFromDate: programDayItems.movedFromDate,
   },
@@ -20,7 +20,11 @@ const dayItemsField = selectJsonRows({
 });
 
 export const programDaysField = selectJsonRows({
-  select: { ...getTableColumns(programDays), items: dayItemsField, timezone: users.timezone },
+  select: {
+    day: selectJsonObject(getTableColumns(programDays)),
+    items: dayItemsField,
+    timezone: users.timezone,
+  },
   from: sql`${programDays} join ${users} on ${users.id} = ${programDays.memberId}`,
   where: isInMemberRange(programDays),
   orderBy: [programDays.date],
@@ -30,9 +34,9 @@ const queryProgramDays = defineJsonQuery('programDays', programDaysField);
 
 /** The items of a past day have the type, title and length that they had on that day. */
 export function toProgramDays(rows: JsonResult<typeof programDaysField>) {
-  return rows.map(({ timezone, items, ...day }) => ({
+  return rows.map(({ day, items, timezone }) => ({
     ...day,
-    items: items.map(({ exerciseDetails, movedFromDate, ...item }) => ({
+    items: items.map(({ item, exerciseDetails, movedFromDate }) => ({
       ...attachExerciseDetails({ item: { ...item, createdAt: new Date(item.createdAt) }, exerciseDetails }),
       ...createDetailsLookup(item, timezone)(day.date),
       movedFromDate,
