@@ -60,6 +60,9 @@ export const pageQuerySchema = z.object({
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 
+/** The team is listed by name, and its cursor is the id of a page's last staff user. */
+export const staffPageQuerySchema = pageQuerySchema.extend({ cursor: idSchema.optional() });
+
 export function createPageSchema<Item extends z.ZodType>(itemSchema: Item) {
   return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
 }

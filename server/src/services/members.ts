@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, max, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, max, type SQL, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../context.js';
 import type { Database } from '../db/database.js';
@@ -219,23 +219,6 @@ export async function processMemberPages(
       return rows[MEMBER_PAGE_SIZE - 1]?.id;
     });
   } while (lastId);
-}
-
-/** One row per `coachId` and `status` that has members. */
-export function countMembersByCoach({ db, clock }: Context) {
-  return db
-    .select({
-      coachId: memberProfiles.coachId,
-      status: selectMemberStatus(clock.now()).as('status'),
-      memberCount: count(),
-    })
-    .from(users)
-    .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
-    .crossJoinLateral(storeAccess)
-    .leftJoin(complimentaryGrants, eq(complimentaryGrants.userId, users.id))
-    .leftJoin(groupSessions, eq(groupSessions.cohortId, memberProfiles.cohortId))
-    .where(eq(users.role, 'member'))
-    .groupBy(sql`1, 2`);
 }
 
 /** Has no entry for a coach without members. `lapsedCount` excludes the members of `suspendedCount`. */

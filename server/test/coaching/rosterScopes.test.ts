@@ -73,9 +73,19 @@ test('listRosterCoaches counts subscribed members and waiting threads', async ()
   await createMember({ coachId: coach.id, status: 'lapsed' });
   await sendMessage(context, member, member, { id: randomUUID(), body: 'Hello' });
 
-  expect(await getBody(lead, '/roster/coaches')).toMatchObject([
+  expect((await getBody(lead, '/roster/coaches')).items).toMatchObject([
     { id: coach.id, memberCount: 1, waitingThreadCount: 1 },
   ]);
+});
+
+test('listRosterCoaches lists each coach on one page', async () => {
+  await createMember({ coachId: lead.id });
+
+  const firstPage = await getBody(lead, '/roster/coaches?limit=1');
+  const lastPage = await getBody(lead, `/roster/coaches?limit=1&cursor=${firstPage.nextCursor}`);
+
+  const ids = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+  expect([ids.toSorted(), lastPage.nextCursor]).toEqual([[coach.id, lead.id].toSorted(), null]);
 });
 
 describe('food days', () => {

@@ -5,7 +5,7 @@ import {
   getHabitSettingsOptions,
   getMemberOverviewOptions,
   listDaySummariesOptions,
-  listRosterCoachesOptions,
+  listRosterCoachesInfiniteOptions,
   listRosterMembersOptions,
   searchRosterMembersInfiniteOptions,
 } from '../../api/generated/@tanstack/react-query.gen';
@@ -35,7 +35,10 @@ export function useRosterSearch(searchText: string, { isEnabled = true } = {}) {
 }
 
 export function useRosterCoaches() {
-  return useQuery({ ...listRosterCoachesOptions(), refetchInterval: ROSTER_REFETCH_INTERVAL_MS });
+  return usePagedQuery({
+    ...listRosterCoachesInfiniteOptions(),
+    refetchIntervalMs: ROSTER_REFETCH_INTERVAL_MS,
+  });
 }
 
 export function useMemberOverview(memberId: string) {

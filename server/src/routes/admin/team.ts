@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { roleSchema } from '../../schemas/accounts/accounts.js';
 import { handoverSchema, teamMemberDetailSchema, teamSchema } from '../../schemas/admin/admin.js';
-import { createTextSchema, idSchema, pageQuerySchema, versionInputSchema } from '../../schemas/common.js';
+import {
+  createTextSchema,
+  idSchema,
+  staffPageQuerySchema,
+  versionInputSchema,
+} from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { handOverResponsibilities } from '../../services/admin/handover.js';
 import { listInvitations } from '../../services/admin/invitations.js';
@@ -18,10 +23,7 @@ export const teamRoutes = [
     method: 'get',
     path: '/team',
     access: ACCESS.admin,
-    query: pageQuerySchema.extend({
-      cursor: idSchema.optional(),
-      search: createTextSchema(0, 254).optional(),
-    }),
+    query: staffPageQuerySchema.extend({ search: createTextSchema(0, 254).optional() }),
     response: teamSchema,
     handle: async ({ context, query }) => ({
       ...(await listStaffWithLoad(context, query)),

@@ -10,6 +10,7 @@ import {
   idSchema,
   MAX_SEARCH_LENGTH,
   pageQuerySchema,
+  staffPageQuerySchema,
 } from '../../schemas/common.js';
 import { ACCESS } from '../../services/access.js';
 import { confirmPlan } from '../../services/coaching/planConfirmation.js';
@@ -45,12 +46,13 @@ export const memberRoutes = [
   }),
   defineRoute({
     operationId: 'listRosterCoaches',
-    summary: 'List the staff who have members, with their counts',
+    summary: 'List a page of the staff who have members, with their counts',
     method: 'get',
     path: '/roster/coaches',
     access: ACCESS.lead,
-    response: z.array(rosterCoachSchema),
-    handle: ({ context }) => listRosterCoaches(context),
+    query: staffPageQuerySchema,
+    response: createPageSchema(rosterCoachSchema),
+    handle: ({ context, query }) => listRosterCoaches(context, query),
   }),
   defineRoute({
     operationId: 'getMemberOverview',

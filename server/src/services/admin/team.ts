@@ -1,5 +1,4 @@
-import { and, eq, ne, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, eq, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { containsEveryTerm } from '../../db/searchText.js';
@@ -7,17 +6,14 @@ import { Problem } from '../../problems/index.js';
 import { countUpcomingCohortsByHost } from '../groupSessions/cohorts.js';
 import { countWeeklySessionsByHost } from '../groupSessions/hosting.js';
 import { countMembersOfCoaches } from '../members.js';
-import { listStaff } from '../team/staff.js';
+import { listStaff, listStaffPage, type StaffPageRequest } from '../team/staff.js';
 import { calculateVersion } from '../versions.js';
 
 type Staff = Awaited<ReturnType<typeof listStaff>>[number];
 
-interface TeamRequest {
+interface TeamRequest extends StaffPageRequest {
   /** Matches parts of a name and an email address. */
   search?: string;
-  /** The id of the last staff user of the previous page. */
-  cursor?: string;
-  limit: number;
 }
 
 const NO_MEMBERS = { activeCount: 0, onboardingCount: 0, suspendedCount: 0, lapsedCount: 0 };
@@ -38,20 +34,11 @@ async function attachLoads(context: Context, team: Staff[]) {
   }));
 }
 
-function isListedAfter({ db }: Context, staffId: string) {
-  const last = alias(users, 'last_user');
-  const lastKey = db.select({ name: last.displayName, id: last.id }).from(last).where(eq(last.id, staffId));
-  return sql`(${users.displayName}, ${users.id}) > ${lastKey}`;
-}
-
 /** A page in name order. Only the members of that page's staff are counted. */
-export async function listStaffWithLoad(context: Context, { search, cursor, limit }: TeamRequest) {
-  const matches = await listStaff(
-    context,
-    and(containsEveryTerm(users.searchText, search), cursor ? isListedAfter(context, cursor) : undefined),
-  );
-  const staff = await attachLoads(context, matches.slice(0, limit));
-  return { staff, nextCursor: matches.length > limit ? (staff.at(-1)?.id ?? null) : null };
+export async function listStaffWithLoad(context: Context, request: TeamRequest) {
+  const isMatch = containsEveryTerm(users.searchText, request.search);
+  const { items, nextCursor } = await listStaffPage(context, request, isMatch);
+  return { staff: await attachLoads(context, items), nextCursor };
 }
 
 export async function getTeamMember(context: Context, staffId: string) {

@@ -1,4 +1,5 @@
-import { and, asc, eq, inArray, ne, type SQL } from 'drizzle-orm';
+import { and, asc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import type { Context, TransactionContext } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { STAFF_ROLES } from '../../domain/enums.js';
@@ -30,4 +31,24 @@ export function listStaff({ db }: Context, condition?: SQL) {
     .from(users)
     .where(and(inArray(users.role, STAFF_ROLES), condition))
     .orderBy(asc(users.displayName), asc(users.id));
+}
+
+export interface StaffPageRequest {
+  /** The id of the last staff user of the previous page. */
+  cursor?: string;
+  limit: number;
+}
+
+function isListedAfter({ db }: Context, staffId: string) {
+  const last = alias(users, 'last_user');
+  const lastKey = db.select({ name: last.displayName, id: last.id }).from(last).where(eq(last.id, staffId));
+  return sql`(${users.displayName}, ${users.id}) > ${lastKey}`;
+}
+
+/** A page of `listStaff`. */
+export async function listStaffPage(context: Context, { cursor, limit }: StaffPageRequest, condition?: SQL) {
+  const isAfterCursor = cursor ? isListedAfter(context, cursor) : undefined;
+  const matches = await listStaff(context, and(condition, isAfterCursor)).limit(limit + 1);
+  const items = matches.slice(0, limit);
+  return { items, nextCursor: matches.length > limit ? (items.at(-1)?.id ?? null) : null };
 }

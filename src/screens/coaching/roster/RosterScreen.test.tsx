@@ -98,9 +98,18 @@ test('a row shows the pending review count beside a more urgent need', async () 
 describe('for a lead without members', () => {
   function renderTeamRoster(unassignedMembers: RosterMember[] = []) {
     mockApi('get', '/roster', unassignedMembers);
-    mockApi('get', '/roster/coaches', [
-      { id: 'imani', displayName: 'Imani Cole', memberCount: 60, waitingThreadCount: 2, coveringCoach: null },
-    ]);
+    mockApi('get', '/roster/coaches', {
+      items: [
+        {
+          id: 'imani',
+          displayName: 'Imani Cole',
+          memberCount: 60,
+          waitingThreadCount: 2,
+          coveringCoach: null,
+        },
+      ],
+      nextCursor: null,
+    });
     mockApi('get', '/roster/search', { items: [ZOE], nextCursor: null });
     return renderWithProviders(<RosterScreen />, { account: createStaff({ role: 'lead' }) });
   }
