@@ -61,7 +61,8 @@ function listSeatedMembers({ db, clock }: Context, cohortIds: string[]) {
     })
     .from(accounts)
     .innerJoin(users, eq(users.id, accounts.id))
-    .innerJoin(memberProfiles, eq(memberProfiles.userId, accounts.id));
+    .innerJoin(memberProfiles, eq(memberProfiles.userId, accounts.id))
+    .orderBy(users.displayName, users.id);
 }
 
 /** Ordered by start time. `condition` may use `onboardingCohorts` and `groupSessions`. */

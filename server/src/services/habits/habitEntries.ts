@@ -89,7 +89,7 @@ export const habitEntriesField = selectJsonRows({
   select: { date, habitKey, source, value, tally },
   from: habitEntries,
   where: and(isInMemberRange(habitEntries), isNotNull(value)),
-  orderBy: [date],
+  orderBy: [date, habitKey, source],
 });
 
 const queryHabitEntries = defineJsonQuery('habitEntries', habitEntriesField);

@@ -32,7 +32,7 @@ const goalChangesField = selectJsonRows({
   },
   from: habitGoals,
   where: eq(habitGoals.memberId, sql.placeholder('memberId')),
-  orderBy: [habitGoals.effectiveFrom],
+  orderBy: [habitGoals.effectiveFrom, habitGoals.habitKey],
 });
 
 const customHabitsField = selectJsonRows({

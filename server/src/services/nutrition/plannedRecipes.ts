@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gte, inArray, lte, or } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, gte, inArray, lte, or } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { foodLogs, mealPlanEntries, recipeRevisions, recipes } from '../../db/schema/nutrition.js';
 import { Problem } from '../../problems/index.js';
@@ -44,9 +44,11 @@ export async function getPlannedRecipe(
   revisionId?: string,
 ): Promise<PlannedRecipe> {
   const isRecipeIn = (table: typeof mealPlanEntries | typeof foodLogs) =>
-    inArray(
-      recipes.id,
-      db.select({ recipeId: table.recipeId }).from(table).where(isRowVisibleToMember(table, member)),
+    exists(
+      db
+        .select()
+        .from(table)
+        .where(and(eq(table.recipeId, recipeId), isRowVisibleToMember(table, member))),
     );
   const [recipe] = await db
     .select()
