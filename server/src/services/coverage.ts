@@ -28,13 +28,25 @@ export function selectCoveringCoachId(now: Instant) {
     .where(and(eq(absences.coachId, memberProfiles.coachId), isAbsenceInProgress(now)))}`;
 }
 
-/** Matches the members whose `coachId` or `coveringCoachId` is `staffId`, in a query that joins `memberProfiles`. */
-export function isCoachedBy(staffId: string | Placeholder, now: Instant): SQL {
+/**
+ * The ids of the members whose `coachId` or `coveringCoachId` is `staffId`, as an array. PostgreSQL looks up each
+ * id of an array, whereas for a join or a filter it may scan every member.
+ */
+export function selectCoachedMemberIds(staffId: string | Placeholder, now: Instant): SQL {
   const absentCoachIds = queryBuilder
     .select({ coachId: absences.coachId })
     .from(absences)
     .where(and(eq(absences.coveringCoachId, staffId), isAbsenceInProgress(now)));
-  return sql`${memberProfiles.coachId} = any(array${absentCoachIds} || ${staffId}::uuid)`;
+  const memberIds = queryBuilder
+    .select({ id: memberProfiles.userId })
+    .from(memberProfiles)
+    .where(sql`${memberProfiles.coachId} = any(array${absentCoachIds} || ${staffId}::uuid)`);
+  return sql`array${memberIds}`;
+}
+
+/** Matches `selectCoachedMemberIds`, in a query that joins `memberProfiles`. */
+export function isCoachedBy(staffId: string | Placeholder, now: Instant): SQL {
+  return sql`${memberProfiles.userId} = any(${selectCoachedMemberIds(staffId, now)})`;
 }
 
 /** The coach and the covering coach, who both have access to the member. */
