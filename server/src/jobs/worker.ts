@@ -54,11 +54,13 @@ async function runWorker(context: Context, pool: pg.Pool, jobs: Job[], stopReque
     const poolCreation = once(events, 'pool:create');
     const runner = await startRunner({ ...createWorkerOptions(context, pool, jobs), events });
     const [{ workerPool }] = await poolCreation;
+    const interruption = Promise.race([runner.promise, holdWorkerLease(context, leaseClient, workerPool.id)]);
     try {
-      await Promise.race([stopRequest, runner.promise, holdWorkerLease(context, leaseClient, workerPool.id)]);
+      await Promise.race([stopRequest, interruption]);
     } finally {
-      // `stop` rejects when the runner has already stopped itself.
-      await Promise.allSettled([runner.stop(), runner.promise]);
+      // `stop` rejects when the runner has already stopped itself. After an `interruption` it may never
+      // settle, and the next worker unlocks and repeats the unfinished jobs.
+      await Promise.race([Promise.allSettled([runner.stop(), runner.promise]), interruption]);
     }
   } finally {
     leaseClient.release(true);
