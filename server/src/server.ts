@@ -42,6 +42,8 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
   await migrateDatabase(pool);
 
   const io = createSocketServer(socketPool, logger);
+  // Gives the adapter's own connection time to open: one that opens after `stop` is never released.
+  await socketPool.query('select');
   const infrastructure = {
     config,
     logger,
