@@ -10,7 +10,10 @@ import { getFiberTable } from './db/nutritionData.js';
 import { createLogger } from './logger.js';
 import { runCommand } from './runCommand.js';
 import { createSorrelServer, stopOnSignal } from './server.js';
+import { refreshInsightsJob } from './services/insights/storedReports.js';
+import { enqueueJob } from './services/jobQueue.js';
 import { enqueueAllRecipePictures } from './services/nutrition/recipePictures.js';
+import { backfillCheckpointsJob } from './services/training/checkpointBackfill.js';
 
 await runCommand(async () => {
   const config = parseConfig(process.env);
@@ -24,6 +27,9 @@ await runCommand(async () => {
     pictureRenderer: sharpPictureRenderer,
   }));
   await enqueueAllRecipePictures(server.context);
+  // These fill the caches that an upgrade can leave empty.
+  for (const job of [backfillCheckpointsJob, refreshInsightsJob])
+    await enqueueJob(server.context, job, undefined, { jobKey: job.name });
   server.startWorkers();
   const port = await server.listen(createApp(server.context));
   stopOnSignal(server);

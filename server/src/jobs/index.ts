@@ -32,6 +32,9 @@ import { refreshMemberMealsJob, refreshRecipeMealsJob } from '../services/nutrit
 import { syncPregnancyReportsJob } from '../services/nutrition/pregnancy.js';
 import { renderRecipePicturesJob } from '../services/nutrition/recipePictures.js';
 import { announceCoverageJob } from '../services/team/absenceNotices.js';
+import { backfillCheckpointsJob } from '../services/training/checkpointBackfill.js';
+import { saveExerciseCheckpointsJob } from '../services/training/exerciseScan.js';
+import { saveStreakCheckpointJob } from '../services/training/streak.js';
 import { unlockOrphanedJobsJob } from './workerLease.js';
 
 /** These run in a separate worker, so that a slow mail server delays no other job. */
@@ -48,6 +51,7 @@ export const generalJobs: Job[] = [
   alertOfWaitingThreadsJob,
   announceCoverageJob,
   announceWeeklyDraftsJob,
+  backfillCheckpointsJob,
   broadcastSessionNoticeJob,
   checkAccessJob,
   cleanUpMediaJob,
@@ -72,6 +76,8 @@ export const generalJobs: Job[] = [
   renderRecipePicturesJob,
   reconcileAllSubscriptionsJob,
   reconcileUnpaidSubscriptionsJob,
+  saveExerciseCheckpointsJob,
+  saveStreakCheckpointJob,
   seatWaitlistJob,
   sweepNotificationEmailsJob,
   unlockOrphanedJobsJob,

@@ -1,16 +1,20 @@
-import { and, asc, desc, eq, gte, lt, lte, not, type SQL, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, gte, lt, lte, not, notExists, type SQL, sql } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { type Cursor, isAfterCursor } from '../../db/pagination.js';
 import { exerciseCheckpoints } from '../../db/schema/progress.js';
 import { workoutLogs } from '../../db/schema/training.js';
 import type { LocalDate } from '../../domain/dates.js';
 import { createExerciseHistory, type PersonalRecord } from '../../domain/training/personalRecords.js';
-import { lockMember } from '../locks.js';
+import { defineJob } from '../jobQueue.js';
+import { lockMembers } from '../locks.js';
 import { calculateVersion } from '../versions.js';
+import { enqueueCheckpointJob } from './checkpointQueue.js';
 import { listCatalogExercises } from './exerciseCatalog.js';
 
 /** The logs per query and between checkpoints. The largest valid log is about 25 KB of JSON. */
 const LOG_BATCH_SIZE = 50;
+/** With current checkpoints, a replay of up to one batch of requested logs stays below this count. */
+const MAX_REPLAY_LOG_COUNT = 2 * LOG_BATCH_SIZE;
 
 interface Scan {
   memberId: string;
@@ -19,11 +23,18 @@ interface Scan {
   inputsHash: string;
 }
 
+async function loadCatalog(context: Context): Promise<Omit<Scan, 'memberId'>> {
+  const catalog = await listCatalogExercises(context);
+  const assistedIds = catalog.filter(({ loadType }) => loadType === 'assisted').map(({ id }) => id);
+  return { catalog, inputsHash: calculateVersion(assistedIds.sort()) };
+}
+
+const isExerciseLog = and(not(workoutLogs.isDeleted), sql`${workoutLogs.exercises} <> '[]'`);
+
 function isExerciseLogAfter(memberId: string, cursor: Cursor | undefined): SQL | undefined {
   return and(
     eq(workoutLogs.memberId, memberId),
-    not(workoutLogs.isDeleted),
-    sql`${workoutLogs.exercises} <> '[]'`,
+    isExerciseLog,
     isAfterCursor(workoutLogs.completedAt, workoutLogs.id, cursor),
   );
 }
@@ -56,39 +67,66 @@ async function findCheckpoint({ db }: Context, { memberId, inputsHash }: Scan, c
   return checkpoint;
 }
 
-/** Stores a checkpoint after each full batch. The member's lock keeps the logs unchanged meanwhile. */
-function saveCheckpoints(context: Context, scan: Scan): Promise<void> {
+/** Returns false when no full batch follows the last checkpoint. The member's lock keeps the logs unchanged. */
+async function saveNextCheckpoint(transaction: TransactionContext, scan: Scan): Promise<boolean> {
   const { memberId, catalog, inputsHash } = scan;
-  return runInTransaction(context, async (transaction) => {
-    await lockMember(transaction, memberId);
-    const checkpoint = await findCheckpoint(transaction, scan);
-    const history = createExerciseHistory(catalog, checkpoint?.summaries);
-    let cursor: Cursor | undefined = checkpoint;
-    let lastDate = checkpoint?.lastDate ?? '';
-    for (;;) {
-      const logs = await listLogBatch(transaction, isExerciseLogAfter(memberId, cursor));
-      const lastLog = logs[LOG_BATCH_SIZE - 1];
-      if (!lastLog) return;
-      for (const log of logs) {
-        history.addLog(log);
-        if (log.date > lastDate) lastDate = log.date;
-      }
-      const { completedAt, id } = lastLog;
-      const state = { lastDate, inputsHash, summaries: history.serializeSummaries() };
-      await transaction.db
-        .insert(exerciseCheckpoints)
-        .values({ memberId, completedAt, workoutLogId: id, ...state })
-        .onConflictDoUpdate({
-          target: [
-            exerciseCheckpoints.memberId,
-            exerciseCheckpoints.completedAt,
-            exerciseCheckpoints.workoutLogId,
-          ],
-          set: state,
-        });
-      cursor = { timestamp: completedAt, id };
-    }
-  });
+  await lockMembers(transaction, [memberId]);
+  const checkpoint = await findCheckpoint(transaction, scan);
+  const logs = await listLogBatch(transaction, isExerciseLogAfter(memberId, checkpoint));
+  const lastLog = logs[LOG_BATCH_SIZE - 1];
+  if (!lastLog) return false;
+
+  const history = createExerciseHistory(catalog, checkpoint?.summaries);
+  let lastDate = checkpoint?.lastDate ?? '';
+  for (const log of logs) {
+    history.addLog(log);
+    if (log.date > lastDate) lastDate = log.date;
+  }
+  const state = { lastDate, inputsHash, summaries: history.serializeSummaries() };
+  await transaction.db
+    .insert(exerciseCheckpoints)
+    .values({ memberId, completedAt: lastLog.completedAt, workoutLogId: lastLog.id, ...state })
+    .onConflictDoUpdate({
+      target: [
+        exerciseCheckpoints.memberId,
+        exerciseCheckpoints.completedAt,
+        exerciseCheckpoints.workoutLogId,
+      ],
+      set: state,
+    });
+  return true;
+}
+
+/** One transaction per checkpoint, so that a save of the member waits for at most one batch. */
+export const saveExerciseCheckpointsJob = defineJob({
+  name: 'saveExerciseCheckpoints',
+  async run(context, { memberId }: { memberId: string }) {
+    const scan = { memberId, ...(await loadCatalog(context)) };
+    let hasSaved: boolean;
+    do hasSaved = await runInTransaction(context, (transaction) => saveNextCheckpoint(transaction, scan));
+    while (hasSaved);
+  },
+});
+
+/** The members with a long history and no valid checkpoint. */
+export async function listMembersNeedingExerciseCheckpoints(context: Context) {
+  const { db } = context;
+  const { inputsHash } = await loadCatalog(context);
+  const validCheckpoints = db
+    .select()
+    .from(exerciseCheckpoints)
+    .where(
+      and(
+        eq(exerciseCheckpoints.memberId, workoutLogs.memberId),
+        eq(exerciseCheckpoints.inputsHash, inputsHash),
+      ),
+    );
+  return db
+    .select({ memberId: workoutLogs.memberId })
+    .from(workoutLogs)
+    .where(and(isExerciseLog, notExists(validCheckpoints)))
+    .groupBy(workoutLogs.memberId)
+    .having(gte(count(), MAX_REPLAY_LOG_COUNT));
 }
 
 async function replayLogs(context: Context, scan: Scan, checkpointCondition?: SQL, logCondition?: SQL) {
@@ -124,24 +162,23 @@ function toConditions(range: RecordRange | undefined): [checkpoint?: SQL, log?: 
  * and can have earlier ones. Records are derived from the logs, so that an edit or a deletion corrects them.
  */
 export async function scanExerciseLogs(context: Context, memberId: string, range?: RecordRange) {
-  const catalog = await listCatalogExercises(context);
-  const assistedIds = catalog.filter(({ loadType }) => loadType === 'assisted').map(({ id }) => id);
-  const scan = { memberId, catalog, inputsHash: calculateVersion(assistedIds.sort()) };
+  const scan = { memberId, ...(await loadCatalog(context)) };
   const { logCount, ...result } = await replayLogs(context, scan, ...toConditions(range));
-  // With current checkpoints, a replay of up to one batch of requested logs stays below this count.
-  if (logCount >= 2 * LOG_BATCH_SIZE) await saveCheckpoints(context, scan);
+  if (logCount >= MAX_REPLAY_LOG_COUNT)
+    await enqueueCheckpointJob(context, saveExerciseCheckpointsJob, { memberId });
   return result;
 }
 
-/** Call it under the member's lock when a log that was completed at `completedAt` changes. */
+/** Call it under the member's lock when a log that was completed at `completedAt` changes. Queues the rebuild. */
 export async function invalidateExerciseCheckpoints(
-  { db }: TransactionContext,
+  transaction: TransactionContext,
   memberId: string,
   completedAt: Date,
 ) {
-  await db
+  const deletedRows = await transaction.db
     .delete(exerciseCheckpoints)
-    .where(
-      and(eq(exerciseCheckpoints.memberId, memberId), gte(exerciseCheckpoints.completedAt, completedAt)),
-    );
+    .where(and(eq(exerciseCheckpoints.memberId, memberId), gte(exerciseCheckpoints.completedAt, completedAt)))
+    .returning({ memberId: exerciseCheckpoints.memberId });
+  if (deletedRows.length > 0)
+    await enqueueCheckpointJob(transaction, saveExerciseCheckpointsJob, { memberId });
 }
