@@ -43,7 +43,7 @@ const TOPIC_RULES: Record<Topic, TopicRule> = {
   forum: { operationIds: ['listForumPosts', 'getForumPost', 'listForumReplies'], maxJitterMs: 4_000 },
   forumSettings: { operationIds: ['getForum', 'listForumPosts'], maxJitterMs: 4_000 },
   groupSessions: { operationIds: ['listGroupSessions', 'getGroupSession'], maxJitterMs: 4_000 },
-  insights: { operationIds: ['getInsights', 'getContentRanking'] },
+  insights: { operationIds: ['getInsights', 'getContentRanking', 'listInsightMembers'] },
   moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
   notifications: { operationIds: NOTIFICATION_OPERATIONS },
   recipes: { operationIds: ['listRecipes'] },

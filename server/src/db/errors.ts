@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const SERIALIZATION_FAILURE = '40001';
 const UNIQUE_VIOLATION = '23505';
 
 /** Socket errors, SQLSTATE classes 08 (connection) and 57P (shutdown, start-up), too many connections, and a lock timeout. */
@@ -19,6 +20,10 @@ export function isForeignKeyViolation(error: unknown): boolean {
 
 export function isUniqueViolation(error: unknown): boolean {
   return getDriverError(error).code === UNIQUE_VIOLATION;
+}
+
+export function isSerializationFailure(error: unknown): boolean {
+  return getDriverError(error).code === SERIALIZATION_FAILURE;
 }
 
 export function isDatabaseUnavailable(error: unknown): boolean {

@@ -1,12 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
+import { addMonths } from 'date-fns/addMonths';
 import { subHours } from 'date-fns/subHours';
-import { beforeEach, expect, test } from 'vitest';
+import { eq } from 'drizzle-orm';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
-import { storedReports } from '../../src/db/schema/insights.js';
+import { users } from '../../src/db/schema/accounts.js';
+import { subscriptionPeriods } from '../../src/db/schema/billing.js';
+import { storedReportMembers, storedReports } from '../../src/db/schema/insights.js';
 import { messages, threads } from '../../src/db/schema/messages.js';
 import { deleteAccount } from '../../src/services/settings/accountDeletion.js';
 import { authenticateToken } from '../../src/services/accounts/authSessions.js';
+import { calculateInsights, listGroupQueries } from '../../src/services/insights/insights.js';
+import { refreshReport } from '../../src/services/insights/reportStorage.js';
 import { refreshInsightsJob } from '../../src/services/insights/storedReports.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
@@ -24,6 +30,24 @@ beforeEach(async () => {
 });
 
 const getInsights = async () => (await lead.api.get('/insights').expect(200)).body;
+
+async function listPayingIds() {
+  const { body } = await lead.api.get('/insights/members').query({ group: 'paying' }).expect(200);
+  return body.items.map(({ id }) => id);
+}
+
+/** Refreshes the overview, and runs `write` between the calculation of its figures and that of its members. */
+function refreshWithConcurrentWrite(write: () => Promise<unknown>) {
+  return refreshReport(context, {
+    key: 'overview:UTC',
+    async calculate(snapshot) {
+      const figures = await calculateInsights(snapshot, 'UTC');
+      await write();
+      return figures;
+    },
+    listGroupQueries: (snapshot) => listGroupQueries(snapshot, 'UTC'),
+  });
+}
 
 test('a request within a minute of calculatedAt queues no refresh', async () => {
   await getInsights();
@@ -86,4 +110,70 @@ test('a deleted coach leaves the stored overview at once', async () => {
   await deleteAccount(context, actor, { password: DEV_PASSWORD, shouldErasePosts: false });
 
   expect((await getInsights()).replies).toMatchObject([{ coach: null }]);
+});
+
+test('a member list calculates an overview that is not stored', async () => {
+  const member = await createMember();
+
+  expect(await listPayingIds()).toEqual([member.id]);
+});
+
+test('a member list omits a member whom the stored figure does not count', async () => {
+  await getInsights();
+  await createMember();
+
+  expect(await listPayingIds()).toEqual([]);
+});
+
+test('refreshInsightsJob replaces the member lists', async () => {
+  await getInsights();
+  const member = await createMember();
+
+  await refreshInsightsJob.run(context);
+
+  expect(await listPayingIds()).toEqual([member.id]);
+});
+
+test("refreshInsightsJob deletes the earlier result's members", async () => {
+  await createMember();
+  await refreshInsightsJob.run(context);
+  const expectedRowCount = await db.$count(storedReportMembers);
+
+  await refreshInsightsJob.run(context);
+
+  expect(await db.$count(storedReportMembers)).toBe(expectedRowCount);
+});
+
+test('the default joined list keeps the month of the stored overview', async () => {
+  const member = await createMember();
+  await db.update(subscriptionPeriods).set({ startsAt: subHours(START_TIME, 1) });
+  await getInsights();
+  clock.setTime(addMonths(START_TIME, 1));
+
+  const { body } = await lead.api.get('/insights/members').query({ group: 'joined' }).expect(200);
+
+  expect(body.items).toMatchObject([{ id: member.id }]);
+});
+
+test('a member who subscribes during a refresh is in neither the figure nor its list', async () => {
+  const { figures } = await refreshWithConcurrentWrite(createMember);
+
+  expect([figures.members.payingCount, await listPayingIds()]).toEqual([0, []]);
+});
+
+test('a member who is deleted during a refresh is in neither the figure nor its list', async () => {
+  const { id } = await createMember();
+
+  const { figures } = await refreshWithConcurrentWrite(() => db.delete(users).where(eq(users.id, id)));
+
+  expect([figures.members.payingCount, await listPayingIds()]).toEqual([0, []]);
+});
+
+test('an update of a listed member does not restart a refresh', async () => {
+  const member = await createMember();
+  const renameMember = vi.fn(async () => member.api.patch('/me').send({ displayName: 'Ada' }).expect(200));
+
+  await refreshWithConcurrentWrite(renameMember);
+
+  expect(renameMember).toHaveBeenCalledOnce();
 });

@@ -40,6 +40,7 @@ const UNEXPORTED_TABLES = {
     'announced_states',
     'check_in_reminders',
     'exercise_checkpoints',
+    'stored_report_members',
     'stored_reports',
     'streak_checkpoints',
     'threads',

@@ -88,11 +88,7 @@ export const subscriptionPeriods = pgTable(
     refundedAt: createTimestampColumn(),
     ...createTermsColumns(),
   },
-  (table) => [
-    unique().on(table.purchaseId, table.periodId),
-    index().on(table.userId, table.startsAt),
-    index().on(table.currencyCode, table.expiresAt),
-  ],
+  (table) => [unique().on(table.purchaseId, table.periodId), index().on(table.userId, table.startsAt)],
 );
 
 export const complimentaryGrants = pgTable('complimentary_grants', {

@@ -1,11 +1,11 @@
 import { subHours } from 'date-fns/subHours';
-import { and, count, eq, gte, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, gte, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { users } from '../../db/schema/accounts.js';
 import { complimentaryGrants, subscriptionPeriods } from '../../db/schema/billing.js';
 import { intakes, memberProfiles } from '../../db/schema/members.js';
 import { buildFunnel, FUNNEL_DAY_COUNT, type FunnelStep } from '../../domain/insights/insights.js';
-import type { MemberGroup } from './groupQueries.js';
+import { type GroupMembersQuery, toGroupKey } from './groupQueries.js';
 
 /** Recent member accounts with their last completed step. An account with only sandbox purchases is a tester's. */
 function selectSignUps({ db, clock }: Context) {
@@ -47,13 +47,9 @@ export async function getFunnel(context: Context) {
   );
 }
 
-export function selectFunnelGroup(context: Context, step: FunnelStep): MemberGroup {
+export function selectFunnelMembers(context: Context): GroupMembersQuery {
   const signUps = selectSignUps(context);
-  return {
-    isCandidate: inArray(
-      users.id,
-      context.db.select({ id: signUps.id }).from(signUps).where(eq(signUps.step, step)),
-    ),
-    date: sql`(select ${users.createdAt})`,
-  };
+  return context.db
+    .select({ groupKey: toGroupKey('funnel', signUps.step), memberId: signUps.id, date: signUps.createdAt })
+    .from(signUps);
 }

@@ -1,9 +1,10 @@
-import type { SQL, SQLWrapper } from 'drizzle-orm';
+import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import type { MemberGroupQuery } from '../../schemas/insights/insights.js';
 
-/** The queries for the members behind a figure. */
-export interface MemberGroup {
-  /** A cheap condition on `users` that every member of the group meets, so that `date` runs for few others. */
-  isCandidate: SQL;
-  /** The `date` of `insightMemberSchema` for the candidate `users.id`. Without a row, that user is not listed. */
-  date: SQLWrapper;
+/** Selects one row per member and group, with the columns `groupKey`, `memberId` and `date` in that order. */
+export type GroupMembersQuery = SQLWrapper;
+
+/** `qualifier` is the month, currency code, funnel step or coach id. Null equals an omitted one. */
+export function toGroupKey(group: MemberGroupQuery['group'], qualifier?: SQLWrapper | string): SQL<string> {
+  return sql`concat_ws(':', ${group}::text, (${qualifier ?? null})::text)`;
 }

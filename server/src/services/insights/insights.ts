@@ -1,20 +1,22 @@
 import type { Context } from '../../context.js';
 import { toLocalDate } from '../../domain/dates.js';
+import { SUBSCRIBER_GROUPS } from '../../domain/insights/insights.js';
 import { listReportMonths } from '../../domain/insights/months.js';
-import { getFunnel } from './funnel.js';
-import { getRetention, getRevenue } from './paidPeriods.js';
-import { listCoachReplies } from './replies.js';
-import { countSubscribers } from './subscribers.js';
+import { getFunnel, selectFunnelMembers } from './funnel.js';
+import type { GroupMembersQuery } from './groupQueries.js';
+import { getRetention, getRevenue, selectJoinedMembers, selectRevenueMembers } from './paidPeriods.js';
+import { listCoachReplies, selectLateReplyMembers } from './replies.js';
+import { countSubscribers, selectSubscriberMembers } from './subscribers.js';
 
 /** `YYYY-MM`. */
-export function getCurrentMonth({ clock }: Context, timezone: string): string {
-  return toLocalDate(clock.now(), timezone).slice(0, 7);
+export function toLocalMonth(instant: Date, timezone: string): string {
+  return toLocalDate(instant, timezone).slice(0, 7);
 }
 
 /** Reads every member's rows, on one connection at a time. Months are those of `timezone`. */
 export async function calculateInsights(context: Context, timezone: string) {
   const months = listReportMonths(context.clock.now(), timezone);
-  const month = getCurrentMonth(context, timezone);
+  const month = toLocalMonth(context.clock.now(), timezone);
   const retention = await getRetention(context, months);
   const newCount = retention.groups.find((group) => group.month === month)?.memberCount ?? 0;
   return {
@@ -25,4 +27,15 @@ export async function calculateInsights(context: Context, timezone: string) {
     funnel: await getFunnel(context),
     replies: await listCoachReplies(context),
   };
+}
+
+/** The members behind the figures of `calculateInsights`. */
+export function listGroupQueries(context: Context, timezone: string): GroupMembersQuery[] {
+  return [
+    ...SUBSCRIBER_GROUPS.map((group) => selectSubscriberMembers(context, group)),
+    selectJoinedMembers(context, listReportMonths(context.clock.now(), timezone)),
+    selectRevenueMembers(context),
+    selectFunnelMembers(context),
+    selectLateReplyMembers(context),
+  ];
 }

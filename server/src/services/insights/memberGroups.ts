@@ -1,53 +1,53 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context.js';
 import { isBeforeCursor, type PageRequest } from '../../db/pagination.js';
 import { users } from '../../db/schema/accounts.js';
+import { storedReportMembers } from '../../db/schema/insights.js';
 import { memberProfiles } from '../../db/schema/members.js';
-import { listReportMonths } from '../../domain/insights/months.js';
 import type { MemberGroupQuery } from '../../schemas/insights/insights.js';
 import { personColumns, type User } from '../members.js';
-import { selectFunnelGroup } from './funnel.js';
-import { getCurrentMonth } from './insights.js';
-import type { MemberGroup } from './groupQueries.js';
-import { selectJoinedGroup, selectRevenueGroup } from './paidPeriods.js';
-import { selectLateReplyGroup } from './replies.js';
-import { selectSubscriberGroup } from './subscribers.js';
+import { toGroupKey } from './groupQueries.js';
+import { toLocalMonth } from './insights.js';
+import { getOverviewReference } from './storedReports.js';
 
 const coaches = alias(users, 'coaches');
 
-function selectGroup(context: Context, viewer: User, query: MemberGroupQuery): MemberGroup {
+function findQualifier(query: MemberGroupQuery, reportMonth: string): string | undefined {
   switch (query.group) {
-    case 'joined': {
-      const months = listReportMonths(context.clock.now(), viewer.timezone);
-      return selectJoinedGroup(context, months, query.month ?? getCurrentMonth(context, viewer.timezone));
-    }
+    case 'joined':
+      return query.month ?? reportMonth;
     case 'revenue':
-      return selectRevenueGroup(context, query.currencyCode);
+      return query.currencyCode;
     case 'funnel':
-      return selectFunnelGroup(context, query.step);
+      return query.step;
     case 'late_reply':
-      return selectLateReplyGroup(context, query.coachId);
-    default:
-      return selectSubscriberGroup(context, query.group);
+      return query.coachId;
   }
 }
 
-/** Up to `limit` of the members behind a figure, newest account first. */
-export function listGroupMembers(context: Context, viewer: User, query: MemberGroupQuery & PageRequest) {
-  const { isCandidate, date } = selectGroup(context, viewer, query);
+/** Up to `limit` of the members behind a stored figure, newest account first, with their current names and coaches. */
+export async function listGroupMembers(
+  context: Context,
+  viewer: User,
+  query: MemberGroupQuery & PageRequest,
+) {
+  const { currentId, calculatedAt } = await getOverviewReference(context, viewer.timezone);
+  const qualifier = findQualifier(query, toLocalMonth(calculatedAt, viewer.timezone));
+  const { reportId, groupKey, memberCreatedAt, memberId, date } = storedReportMembers;
   return context.db
-    .select({
-      ...personColumns,
-      createdAt: users.createdAt,
-      coachName: coaches.displayName,
-      date: sql`member_group.date`.mapWith(users.createdAt),
-    })
-    .from(users)
-    .crossJoinLateral(sql`${date} as member_group (date)`)
-    .leftJoin(memberProfiles, eq(memberProfiles.userId, users.id))
+    .select({ ...personColumns, createdAt: memberCreatedAt, coachName: coaches.displayName, date })
+    .from(storedReportMembers)
+    .innerJoin(users, eq(users.id, memberId))
+    .leftJoin(memberProfiles, eq(memberProfiles.userId, memberId))
     .leftJoin(coaches, eq(coaches.id, memberProfiles.coachId))
-    .where(and(isCandidate, isBeforeCursor(users.createdAt, users.id, query.cursor)))
-    .orderBy(desc(users.createdAt), desc(users.id))
+    .where(
+      and(
+        eq(reportId, currentId),
+        eq(groupKey, toGroupKey(query.group, qualifier)),
+        isBeforeCursor(memberCreatedAt, memberId, query.cursor),
+      ),
+    )
+    .orderBy(desc(memberCreatedAt), desc(memberId))
     .limit(query.limit);
 }

@@ -1,26 +1,10 @@
-import {
-  and,
-  type Column,
-  count,
-  countDistinct,
-  eq,
-  gt,
-  inArray,
-  isNull,
-  lte,
-  min,
-  not,
-  type SQL,
-  sql,
-  sum,
-} from 'drizzle-orm';
+import { and, count, countDistinct, isNotNull, lte, not, type SQL, sql, sum } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { users } from '../../db/schema/accounts.js';
 import { subscriptionPeriods } from '../../db/schema/billing.js';
 import type { ReportMonth } from '../../domain/insights/months.js';
 import { summarizeRetention } from '../../domain/insights/retention.js';
 import { summarizeRevenue } from '../../domain/insights/revenue.js';
-import type { MemberGroup } from './groupQueries.js';
+import { type GroupMembersQuery, toGroupKey } from './groupQueries.js';
 
 const isPaid = and(
   not(subscriptionPeriods.isSandbox),
@@ -28,7 +12,7 @@ const isPaid = and(
 );
 
 /** The real, paid periods that have started. Those of one member do not overlap. */
-function selectPaidPeriods({ db, clock }: Context, condition?: SQL) {
+function selectPaidPeriods({ db, clock }: Context) {
   const { id, userId, startsAt, expiresAt, refundedAt, currencyCode, billingPeriod, priceMicros } =
     subscriptionPeriods;
   const memberWindow = sql`(partition by ${userId} order by ${startsAt}, ${expiresAt}, ${id})`;
@@ -43,7 +27,7 @@ function selectPaidPeriods({ db, clock }: Context, condition?: SQL) {
       joinedAt: sql`first_value(${startsAt}) over ${memberWindow}`.as('joined_at'),
     })
     .from(subscriptionPeriods)
-    .where(and(isPaid, lte(startsAt, clock.now()), condition))
+    .where(and(isPaid, lte(startsAt, clock.now())))
     .as('paid_periods');
 }
 
@@ -104,40 +88,27 @@ export async function getRetention(context: Context, months: ReportMonth[]) {
   return summarizeRetention({ months: months.map((entry) => entry.month), joinedCounts, paidCounts });
 }
 
-const isOfListedUser = eq(subscriptionPeriods.userId, users.id);
-
-export function selectJoinedGroup(context: Context, months: ReportMonth[], month: string): MemberGroup {
-  const { db } = context;
-  const periods = selectPaidPeriods(context, isOfListedUser);
-  const bounds = months.find((entry) => entry.month === month);
-  const joinedAt = db
-    .select({ startsAt: min(subscriptionPeriods.startsAt) })
-    .from(subscriptionPeriods)
-    .where(and(isOfListedUser, isPaid));
-  return {
-    isCandidate: bounds
-      ? sql`tstzrange(${bounds.startsAt}, ${bounds.measuredAt}, '[]') @> ${joinedAt}`
-      : sql`false`,
-    date: db.select({ date: sql`max(${periods.endsAt})` }).from(periods),
-  };
+/** One group per entry of `months`. */
+export function selectJoinedMembers(context: Context, months: ReportMonth[]): GroupMembersQuery {
+  const periods = selectPaidPeriods(context);
+  const joinMonth = selectJoinMonth(periods, months);
+  return context.db
+    .select({
+      groupKey: toGroupKey('joined', joinMonth),
+      memberId: periods.userId,
+      date: sql`max(${periods.endsAt})`,
+    })
+    .from(periods)
+    .where(isNotNull(joinMonth))
+    .groupBy(periods.userId, sql`${periods.joinedAt}`);
 }
 
-/** Without `currencyCode`, the members whose current period has no price. */
-export function selectRevenueGroup(context: Context, currencyCode?: string): MemberGroup {
-  const { db, clock } = context;
-  const periods = selectPaidPeriods(context, isOfListedUser);
-  const hasCurrency = (column: Column) => (currencyCode ? eq(column, currencyCode) : isNull(column));
-  const candidateIds = db
-    .select({ userId: subscriptionPeriods.userId })
-    .from(subscriptionPeriods)
-    .where(
-      and(hasCurrency(subscriptionPeriods.currencyCode), gt(subscriptionPeriods.expiresAt, clock.now())),
-    );
-  return {
-    isCandidate: inArray(users.id, candidateIds),
-    date: db
-      .select({ date: periods.endsAt })
-      .from(periods)
-      .where(and(isCovering(periods, clock.now()), hasCurrency(periods.currencyCode))),
-  };
+/** One group per currency, and one for the members whose current period has no price. */
+export function selectRevenueMembers(context: Context): GroupMembersQuery {
+  const periods = selectPaidPeriods(context);
+  const { currencyCode, userId, endsAt } = periods;
+  return context.db
+    .select({ groupKey: toGroupKey('revenue', currencyCode), memberId: userId, date: endsAt })
+    .from(periods)
+    .where(isCovering(periods, context.clock.now()));
 }

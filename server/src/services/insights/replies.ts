@@ -2,14 +2,14 @@ import { subHours } from 'date-fns/subHours';
 import { minutesInDay } from 'date-fns/constants';
 import { and, count, eq, gte, isNull, lt, max, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { countWhere, isAmongFew } from '../../db/queries.js';
+import { countWhere } from '../../db/queries.js';
 import { users } from '../../db/schema/accounts.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { messages, threads } from '../../db/schema/messages.js';
 import { ACTIVITY_DAY_COUNT, calculatePercent } from '../../domain/insights/insights.js';
 import { selectCoveringCoachId } from '../coverage.js';
 import { personColumns } from '../members.js';
-import type { MemberGroup } from './groupQueries.js';
+import { type GroupMembersQuery, toGroupKey } from './groupQueries.js';
 
 /**
  * One row per recent wait for a reply. An answered one belongs to the reply's sender. One that has been open
@@ -66,19 +66,13 @@ export async function listCoachReplies(context: Context) {
   return rows.map((row) => ({ ...row, onTimePercent: calculatePercent(row.onTimeCount, row.questionCount) }));
 }
 
-/** Without `coachId`, the late questions that belong to no coach. */
-export function selectLateReplyGroup(context: Context, coachId?: string): MemberGroup {
+/** One group per coach, and one for the late questions that belong to no coach. */
+export function selectLateReplyMembers(context: Context): GroupMembersQuery {
   const { questions, isOnTime } = selectQuestions(context);
-  const isOfCoach = coachId ? eq(questions.responderId, coachId) : isNull(questions.responderId);
-  const isLate = and(isOfCoach, not(isOnTime));
-  return {
-    isCandidate: isAmongFew(
-      users.id,
-      context.db.select({ id: questions.memberId }).from(questions).where(isLate),
-    ),
-    date: context.db
-      .select({ date: max(questions.askedAt) })
-      .from(questions)
-      .where(and(isLate, eq(questions.memberId, users.id))),
-  };
+  const { responderId, memberId, askedAt } = questions;
+  return context.db
+    .select({ groupKey: toGroupKey('late_reply', responderId), memberId, date: max(askedAt) })
+    .from(questions)
+    .where(not(isOnTime))
+    .groupBy(responderId, memberId);
 }

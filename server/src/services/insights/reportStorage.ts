@@ -1,0 +1,75 @@
+import { and, eq, lt, max, notInArray, sql } from 'drizzle-orm';
+import { type Context, runInTransaction } from '../../context.js';
+import { isSerializationFailure } from '../../db/errors.js';
+import { getFirstRow } from '../../db/queries.js';
+import { users } from '../../db/schema/accounts.js';
+import { storedReportMembers, storedReports } from '../../db/schema/insights.js';
+import type { GroupMembersQuery } from './groupQueries.js';
+
+export interface Report<Figures> {
+  key: string;
+  /** The result must survive a round trip through JSON. */
+  calculate(context: Context): Promise<Figures>;
+  listGroupQueries?(context: Context): GroupMembersQuery[];
+}
+
+/** One statement, whose foreign key checks lock the members' rows only at its end. */
+async function insertMembers({ db }: Context, reportId: number, queries: GroupMembersQuery[]): Promise<void> {
+  await db.insert(storedReportMembers).select(
+    sql`select ${reportId}, members.group_key, ${users.createdAt}, ${users.id}, members.date
+      from (${sql.join(queries, sql` union all `)}) as members (group_key, member_id, date)
+      join ${users} on ${users.id} = members.member_id`,
+  );
+}
+
+/**
+ * Calculates the figures and their members from one database snapshot and one instant, so that they agree. It
+ * only inserts, and avoids `runInTransaction`, whose lock would delay a deletion for the whole calculation.
+ */
+function insertReport<Figures>(context: Context, report: Report<Figures>) {
+  const calculatedAt = context.clock.now();
+  return context.db.transaction(
+    async (db) => {
+      const snapshot = { ...context, db, clock: { now: () => calculatedAt } };
+      const row = { key: report.key, calculatedAt, figures: await report.calculate(snapshot) };
+      const { id } = getFirstRow(
+        await db.insert(storedReports).values(row).returning({ id: storedReports.id }),
+      );
+      if (report.listGroupQueries) await insertMembers(snapshot, id, report.listGroupQueries(snapshot));
+      return { ...row, id };
+    },
+    { isolationLevel: 'repeatable read' },
+  );
+}
+
+/** Stores a new result of `report`, and deletes its earlier ones. */
+export async function refreshReport<Figures>(
+  context: Context,
+  report: Report<Figures>,
+): Promise<{ figures: Figures; calculatedAt: Date }> {
+  try {
+    const row = await insertReport(context, report);
+    await runInTransaction(context, ({ db }) =>
+      db.delete(storedReports).where(and(eq(storedReports.key, row.key), lt(storedReports.id, row.id))),
+    );
+    return row;
+  } catch (error) {
+    // A listed member was deleted after the snapshot was taken.
+    if (isSerializationFailure(error)) return refreshReport(context, report);
+    throw error;
+  }
+}
+
+/** A subquery, so that a statement never names a result that a refresh has just deleted. */
+export function selectCurrentReportId({ db }: Context, key: string) {
+  return db
+    .select({ id: max(storedReports.id) })
+    .from(storedReports)
+    .where(eq(storedReports.key, key));
+}
+
+export async function deleteReportsExcept(context: Context, keys: string[]): Promise<void> {
+  await runInTransaction(context, ({ db }) =>
+    db.delete(storedReports).where(notInArray(storedReports.key, keys)),
+  );
+}
