@@ -14,6 +14,7 @@ import { migrateDatabase } from './db/migrate.js';
 import { createHttpServer } from './httpServer.js';
 import { generalJobs, mailJobs } from './jobs/index.js';
 import { superviseWorker } from './jobs/worker.js';
+import { createAdapterPool } from './realtime/adapterPool.js';
 import { serveSockets } from './realtime/serveSockets.js';
 import { createSocketServer } from './realtime/socketServer.js';
 
@@ -38,12 +39,10 @@ export async function createSorrelServer<ServerAdapters extends Adapters>(
 ): Promise<Server<ServerAdapters>> {
   const pool = createPool(config.DATABASE_URL, logger);
   const workerPool = createPool(config.DATABASE_URL, logger);
-  const socketPool = createPool(config.DATABASE_URL, logger);
+  const socketPool = createAdapterPool(createPool(config.DATABASE_URL, logger));
   await migrateDatabase(pool);
 
   const io = createSocketServer(socketPool, logger);
-  // Gives the adapter's own connection time to open: one that opens after `stop` is never released.
-  await socketPool.query('select');
   const infrastructure = {
     config,
     logger,
