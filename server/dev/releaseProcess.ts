@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import packageJson from '../package.json' with { type: 'json' };
 import { parseDevConfig } from './devConfig.js';
+import { startSmtpSink } from './smtpSink.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const [startVariables = '', startArguments = ''] = packageJson.scripts.start.split(' exec node ');
@@ -51,7 +52,8 @@ export async function startListeningProcess(
   throw new Error(`${nodeArguments.join(' ')} exited before listening`);
 }
 
-export function createReleaseEnvironment(databaseUrl: string): NodeJS.ProcessEnv {
+/** `SMTP_URL` is a sink in the calling process, so the release process sends no email elsewhere. */
+export async function createReleaseEnvironment(databaseUrl: string): Promise<NodeJS.ProcessEnv> {
   const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET, PUBLIC_URL } = parseDevConfig({ DATABASE_URL: databaseUrl });
   return {
     ...START_ENVIRONMENT,
@@ -61,18 +63,18 @@ export function createReleaseEnvironment(databaseUrl: string): NodeJS.ProcessEnv
     MEDIA_DIRECTORY,
     MEDIA_SIGNING_SECRET,
     PUBLIC_URL,
-    SMTP_URL: 'smtp://127.0.0.1:1025',
+    SMTP_URL: await startSmtpSink(),
     MAIL_FROM: 'hello@example.com',
   };
 }
 
 /** Starts the built release entry (`npm run build`), for benchmarks and fault tests. */
-export function startReleaseProcess(
+export async function startReleaseProcess(
   databaseUrl: string,
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ListeningProcess> {
   return startListeningProcess(RELEASE_NODE_ARGUMENTS, {
-    ...createReleaseEnvironment(databaseUrl),
+    ...(await createReleaseEnvironment(databaseUrl)),
     ...environment,
   });
 }

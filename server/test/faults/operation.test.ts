@@ -27,7 +27,7 @@ const isServing = (url) =>
 /** Starts the server without reading its log, and waits until it serves. */
 async function spawnServer(command, commandArguments, stdout) {
   const PORT = String(await findFreePort());
-  const env = { ...process.env, ...createReleaseEnvironment(databaseUrl), PORT };
+  const env = { ...process.env, ...(await createReleaseEnvironment(databaseUrl)), PORT };
   const child = spawn(command, commandArguments, { env, stdio: ['ignore', stdout, 'inherit'] });
   onTestFinished(() => void child.kill('SIGTERM'));
   const url = `http://127.0.0.1:${PORT}`;
