@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageSource } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -19,7 +19,7 @@ const COVERS = {
 /** Gives white text a contrast of 4.5:1 on the left of bright art. */
 const TEXT_SCRIM = [applyOpacity(colors.background, 0.32), applyOpacity(colors.background, 0)] as const;
 const ARC_RADII = [0.38, 0.68, 0.98, 1.28];
-export const THUMBNAIL_MAX_HEIGHT = 88;
+const THUMBNAIL_MAX_HEIGHT = 88;
 
 interface CoverArtProps {
   type: keyof typeof COVERS;
@@ -29,7 +29,7 @@ interface CoverArtProps {
   /** Fills the cover in place of the arcs and the icon. */
   art?: ReactNode;
   /** An uploaded cover, drawn over the generated art. */
-  imageUrl?: string | null;
+  image?: Pick<ImageSource, 'uri' | 'cacheKey'>;
   /** Rendered at the bottom of the cover. */
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -40,7 +40,7 @@ export function CoverArt({
   height,
   icon = COVERS[type].icon,
   art,
-  imageUrl,
+  image,
   children,
   style,
 }: CoverArtProps) {
@@ -84,8 +84,16 @@ export function CoverArt({
           style={StyleSheet.absoluteFill}
         />
       ) : null}
-      {imageUrl ? <Image source={imageUrl} transition={200} style={StyleSheet.absoluteFill} /> : null}
-      {imageUrl && children ? (
+      {image ? (
+        <Image
+          source={image}
+          recyclingKey={image.cacheKey}
+          cachePolicy="memory-disk"
+          transition={200}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+      {image && children ? (
         <LinearGradient
           colors={[applyOpacity(colors.background, 0.3), applyOpacity(colors.background, 0.9)]}
           style={StyleSheet.absoluteFill}

@@ -5,9 +5,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useServices } from '../services/services';
 import { applyOpacity, colors } from '../theme';
-import { getRecipePictureUrl } from '../utils/recipePictures';
+import { getRecipePictureUrls } from '../utils/recipePictures';
 
 const FADE_MS = 120;
+/** The largest `size` at which the 240 px thumbnail is sharp on a 3x screen. */
+const MAX_THUMBNAIL_SIZE = 80;
 
 interface RecipePictureProps {
   /** The `pictureId` of a recipe, planned meal, meal option or food log. Missing until the server renders it. */
@@ -16,10 +18,18 @@ interface RecipePictureProps {
   size: number;
 }
 
+/** The variant that fits `size`. After a failure it is the other one, which may be cached while offline. */
+function selectUrl(apiUrl: string, pictureId: string, size: number, hasFailed: boolean): string {
+  const { thumbnailUrl, fullUrl } = getRecipePictureUrls(apiUrl, pictureId);
+  if (size <= MAX_THUMBNAIL_SIZE) return hasFailed ? fullUrl : thumbnailUrl;
+  return hasFailed ? thumbnailUrl : fullUrl;
+}
+
 /** A recipe's photo or illustration, cached on disk. An empty plate shows until it has loaded. Decorative. */
 export function RecipePicture({ pictureId, size }: RecipePictureProps) {
   const { apiUrl } = useServices();
   const [loadedId, setLoadedId] = useState<string>();
+  const [failedId, setFailedId] = useState<string>();
   const isLoaded = loadedId !== undefined && loadedId === pictureId;
 
   return (
@@ -31,11 +41,12 @@ export function RecipePicture({ pictureId, size }: RecipePictureProps) {
       {pictureId ? (
         <Image
           testID="recipe-picture"
-          source={getRecipePictureUrl(apiUrl, pictureId)}
+          source={selectUrl(apiUrl, pictureId, size, failedId === pictureId)}
           recyclingKey={pictureId}
           cachePolicy="memory-disk"
           transition={FADE_MS}
           onLoad={() => setLoadedId(pictureId)}
+          onError={() => setFailedId(pictureId)}
           style={StyleSheet.absoluteFill}
         />
       ) : null}

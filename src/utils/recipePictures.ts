@@ -1,3 +1,4 @@
-export function getRecipePictureUrl(apiUrl: string, pictureId: string): string {
-  return `${apiUrl}/recipe-pictures/${pictureId}`;
+export function getRecipePictureUrls(apiUrl: string, pictureId: string) {
+  const fullUrl = `${apiUrl}/recipe-pictures/${pictureId}`;
+  return { fullUrl, thumbnailUrl: `${fullUrl}?variant=thumbnail` };
 }

@@ -113,3 +113,41 @@ describe('a photo', () => {
     expect(body.code).toBe('media_not_ready');
   });
 });
+
+describe('a thumbnail', () => {
+  const requestThumbnail = (pictureId) => anonymousApi.get(`/recipe-pictures/${pictureId}?variant=thumbnail`);
+
+  test('is a 240 px WebP with transparency', async () => {
+    const pictureId = await getRenderedPictureId(await createRecipe({ photoId: await uploadPhoto() }));
+
+    const { body } = await requestThumbnail(pictureId).expect(200);
+
+    expect(await sharp(body).metadata()).toMatchObject({
+      format: 'webp',
+      width: 240,
+      height: 240,
+      hasAlpha: true,
+    });
+  });
+
+  test('is rendered only by its first request', async () => {
+    const pictureId = await getRenderedPictureId(await createRecipeOf('zucchini'));
+    const renderThumbnail = vi.spyOn(context.pictureRenderer, 'renderThumbnail');
+
+    const firstResponse = await requestThumbnail(pictureId).expect(200);
+    const secondResponse = await requestThumbnail(pictureId).expect(200);
+
+    expect(secondResponse.body).toEqual(firstResponse.body);
+    expect(renderThumbnail).toHaveBeenCalledOnce();
+  });
+
+  test('is no longer served after the removal of its photo', async () => {
+    const recipe = await createRecipe({ photoId: await uploadPhoto() });
+    const pictureId = await getRenderedPictureId(recipe);
+    await requestThumbnail(pictureId).expect(200);
+
+    await editRecipe(recipe, { photoId: null });
+
+    await requestThumbnail(pictureId).expect(404);
+  });
+});

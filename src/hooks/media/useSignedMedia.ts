@@ -8,6 +8,7 @@ import { useIsOffline } from '../../stores/connectivity';
 
 /** A `Media` from a response, or the id of one. */
 export type MediaReference = Media | string;
+export type MediaVariant = 'full' | 'thumbnail';
 
 /** A URL that fails sooner than this after it was issued has not expired, so renewing it would loop. */
 const MIN_RENEWAL_INTERVAL_MS = 30_000;
@@ -17,7 +18,7 @@ export function getMediaId(reference: MediaReference): string {
 }
 
 /** Keeps one signed URL for as long as it works, so that a refetched list reloads no image or video. */
-export function useSignedMedia(reference: MediaReference, variant: 'full' | 'thumbnail' = 'full') {
+export function useSignedMedia(reference: MediaReference, variant: MediaVariant = 'full') {
   const { apiUrl } = useServices();
   const isOffline = useIsOffline();
   const query = useQuery({
@@ -30,6 +31,8 @@ export function useSignedMedia(reference: MediaReference, variant: 'full' | 'thu
   const media = query.data;
   const path = (variant === 'thumbnail' && media?.thumbnailUrl) || media?.url;
   const uri = path ? apiUrl + path : null;
+  // The signature in `uri` changes with each response, so `uri` cannot key the image cache.
+  const cacheKey = `${getMediaId(reference)}:${variant}`;
   const hasFailed = !query.isFetching && (uri ? uri === failedUri : query.isError);
   // A renewal can return the URL that failed, which then is loaded again.
   const renewUrl = () => void query.refetch().then(({ isSuccess }) => isSuccess && setFailedUri(null));
@@ -44,5 +47,5 @@ export function useSignedMedia(reference: MediaReference, variant: 'full' | 'thu
     if (!query.isFetched || Date.now() - query.dataUpdatedAt > MIN_RENEWAL_INTERVAL_MS) renewUrl();
   }
 
-  return { media, uri, hasFailed, renewUrl, reportLoadError };
+  return { media, uri, cacheKey, hasFailed, renewUrl, reportLoadError };
 }

@@ -13,13 +13,14 @@ function Prefetcher() {
   return null;
 }
 
-test('caches the rendered pictures of the upcoming recipes on disk', async () => {
+test('caches both sizes of the rendered pictures of the upcoming recipes on disk', async () => {
   const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
   mockApi('get', '/members/:memberId/recipes', [{ pictureId: 'picture-1' }, { pictureId: null }]);
 
   await renderWithProviders(<Prefetcher />, { account: createMember() });
 
+  const fullUrl = `${API_URL}/recipe-pictures/picture-1`;
   await waitFor(() =>
-    expect(prefetch.mock.calls).toEqual([[`${API_URL}/recipe-pictures/picture-1`, 'disk']]),
+    expect(prefetch.mock.calls).toEqual([[[`${fullUrl}?variant=thumbnail`, fullUrl], 'disk']]),
   );
 });

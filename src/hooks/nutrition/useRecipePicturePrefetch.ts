@@ -4,10 +4,10 @@ import { useEffect } from 'react';
 
 import { listUpcomingRecipesOptions } from '../../api/generated/@tanstack/react-query.gen';
 import { useServices } from '../../services/services';
-import { getRecipePictureUrl } from '../../utils/recipePictures';
+import { getRecipePictureUrls } from '../../utils/recipePictures';
 import { useAccount } from '../useAccount';
 
-/** Downloads the pictures of the upcoming recipes to disk after each response, which also retries failures. */
+/** Downloads both sizes of the upcoming recipes' pictures after each response, which also retries failures. */
 export function useRecipePicturePrefetch(): void {
   const { apiUrl } = useServices();
   const { id: memberId } = useAccount();
@@ -18,7 +18,9 @@ export function useRecipePicturePrefetch(): void {
 
   useEffect(() => {
     for (const { pictureId } of recipes ?? []) {
-      if (pictureId) void Image.prefetch(getRecipePictureUrl(apiUrl, pictureId), 'disk');
+      if (!pictureId) continue;
+      const { thumbnailUrl, fullUrl } = getRecipePictureUrls(apiUrl, pictureId);
+      void Image.prefetch([thumbnailUrl, fullUrl], 'disk');
     }
   }, [apiUrl, recipes, dataUpdatedAt]);
 }

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -25,6 +24,7 @@ import type { PickSource } from '../../services/mediaPicker';
 import { radii, spacing } from '../../theme';
 import { fillFirstName } from '../../utils/names';
 import { formatCount } from '../../utils/numbers';
+import { LocalImage } from '../media/shared/LocalImage';
 import { AttachmentPicker } from './attachments/AttachmentPicker';
 import { AttachmentRow } from './attachments/AttachmentRow';
 import { useRecipeWarning } from './attachments/useRecipeWarning';
@@ -133,12 +133,7 @@ export function Composer({ memberId, memberName, placeholder }: ComposerProps) {
       {warning && <Banner icon="warning" message={warning} />}
       {photoUri && (
         <Row gap="sm">
-          <Image
-            source={photoUri}
-            cachePolicy="none"
-            accessibilityLabel="Attached photo"
-            style={styles.photo}
-          />
+          <LocalImage source={photoUri} accessibilityLabel="Attached photo" style={styles.photo} />
           <IconButton icon="close" label="Remove photo" size={32} onPress={() => setPhotoUri(null)} />
         </Row>
       )}

@@ -26,7 +26,7 @@ export function UpNextCard({
   return (
     <View>
       <Touchable aria-label={`Start ${item.title}`} onPress={onPress}>
-        <ContentCover item={item} height={156} style={styles.cover}>
+        <ContentCover item={item} variant="full" height={156} style={styles.cover}>
           <Stack gap={2} style={styles.text}>
             <AppText variant="overline">Up next · {formatDuration(item.durationMin)}</AppText>
             <AppText variant="title" numberOfLines={3}>

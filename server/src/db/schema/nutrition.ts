@@ -30,6 +30,8 @@ export const recipePictures = pgTable('recipe_pictures', {
   /** Null for an illustration. */
   photoId: uuid().references(() => mediaFiles.id, { onDelete: 'cascade' }),
   image: bytea().notNull(),
+  /** Null until its first request. */
+  thumbnail: bytea(),
 });
 
 /** Macros and ingredient quantities describe one serving. */

@@ -4,7 +4,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { recipePictures, recipes } from '../../db/schema/nutrition.js';
-import { getFileName } from '../../domain/media/media.js';
+import { getFileName, type MediaVariant } from '../../domain/media/media.js';
 import { illustrateRecipe } from '../../domain/nutrition/dishArt/illustrateRecipe.js';
 import { Problem } from '../../problems/index.js';
 import { announceChange } from '../dataChanges.js';
@@ -94,8 +94,33 @@ export function enqueueAllRecipePictures(context: Pick<Context, 'db'>): Promise<
   return enqueueJob(context, renderRecipePicturesJob, {}, { jobKey: renderRecipePicturesJob.name });
 }
 
-export async function getRecipePicture({ db }: Context, pictureId: string): Promise<Buffer> {
-  const [picture] = await db.select().from(recipePictures).where(eq(recipePictures.id, pictureId));
+async function readImage({ db }: Context, pictureId: string): Promise<Buffer> {
+  const [picture] = await db
+    .select({ image: recipePictures.image })
+    .from(recipePictures)
+    .where(eq(recipePictures.id, pictureId));
   if (!picture) throw new Problem('not_found', `recipe picture ${pictureId} does not exist`);
   return picture.image;
+}
+
+/** Renders and stores the thumbnail on its first request. */
+async function readThumbnail(context: Context, pictureId: string): Promise<Buffer> {
+  const { db, pictureRenderer } = context;
+  const [picture] = await db
+    .select({ thumbnail: recipePictures.thumbnail })
+    .from(recipePictures)
+    .where(eq(recipePictures.id, pictureId));
+  if (picture?.thumbnail) return picture.thumbnail;
+
+  const thumbnail = await pictureRenderer.renderThumbnail(await readImage(context, pictureId));
+  await db.update(recipePictures).set({ thumbnail }).where(eq(recipePictures.id, pictureId));
+  return thumbnail;
+}
+
+export function getRecipePicture(
+  context: Context,
+  pictureId: string,
+  variant: MediaVariant,
+): Promise<Buffer> {
+  return variant === 'thumbnail' ? readThumbnail(context, pictureId) : readImage(context, pictureId);
 }

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -23,6 +22,7 @@ import { useLocalToday } from '../../../hooks/useLocalToday';
 import { reportError } from '../../../services/errorReporting';
 import type { PickedFile, PickSource } from '../../../services/mediaPicker';
 import { LIMITS } from '../../../utils/limits';
+import { LocalImage } from '../shared/LocalImage';
 import { PhotoTile } from '../submissions/PhotoTile';
 import { COPY_FAILED_MESSAGE, POSE_LABELS, POSES } from '../submissions/submissionText';
 import { TakenDateField } from '../submissions/TakenDateField';
@@ -101,9 +101,7 @@ export function AddPhotosScreen() {
             accessibilityLabel={`${fileByPose[pose] ? 'Change' : 'Add'} ${pose} photo`}
             onPress={() => setMenu({ pose, isVisible: true })}
           >
-            {fileByPose[pose] && (
-              <Image source={fileByPose[pose].uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
-            )}
+            {fileByPose[pose] && <LocalImage source={fileByPose[pose].uri} style={StyleSheet.absoluteFill} />}
           </PhotoTile>
         ))}
       </Row>

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 
 import type { ContentItem, Media } from '../../../api/generated';
-import { CoverArt, MindfulnessArt, THUMBNAIL_MAX_HEIGHT, WorkoutArt } from '../../../components';
+import { CoverArt, MindfulnessArt, WorkoutArt } from '../../../components';
 import { selectByKey } from '../../../components/figures/drawFigure';
-import { useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
+import { useSignedMedia, type MediaReference, type MediaVariant } from '../../../hooks/media/useSignedMedia';
 import { figureBackdrops } from '../../../theme';
 import { selectCoverDemonstration, type CoverSubject } from './coverDemonstration';
 
@@ -12,6 +12,8 @@ type CoverItem = CoverSubject & Pick<ContentItem, 'type' | 'workoutStyle' | 'cov
 
 interface ContentCoverProps extends Pick<CoverArtProps, 'height' | 'children' | 'style'> {
   item: CoverItem & { cover?: Media | null };
+  /** `thumbnail` is sharp up to a width of about 220. */
+  variant?: MediaVariant;
 }
 
 /** Undefined for a workout without a drawn exercise. */
@@ -25,17 +27,22 @@ function renderArt(item: CoverItem, isBesideText: boolean) {
 }
 
 /** The uploaded cover of `item` over its drawn art. `children` must keep to the left half. */
-export function ContentCover({ item, ...frameProps }: ContentCoverProps) {
+export function ContentCover({ item, variant = 'thumbnail', ...frameProps }: ContentCoverProps) {
   const artProps: CoverArtProps = {
     ...frameProps,
     type: item.workoutStyle === 'pilates' ? item.workoutStyle : item.type,
     art: renderArt(item, Boolean(frameProps.children)),
   };
   const cover = item.cover ?? item.coverId;
-  return cover ? <UploadedCover cover={cover} {...artProps} /> : <CoverArt {...artProps} />;
+  return cover ? <UploadedCover cover={cover} variant={variant} {...artProps} /> : <CoverArt {...artProps} />;
 }
 
-function UploadedCover({ cover, ...artProps }: CoverArtProps & { cover: MediaReference }) {
-  const { uri } = useSignedMedia(cover, artProps.height <= THUMBNAIL_MAX_HEIGHT ? 'thumbnail' : 'full');
-  return <CoverArt {...artProps} imageUrl={uri} />;
+interface UploadedCoverProps extends CoverArtProps {
+  cover: MediaReference;
+  variant: MediaVariant;
+}
+
+function UploadedCover({ cover, variant, ...artProps }: UploadedCoverProps) {
+  const { uri, cacheKey } = useSignedMedia(cover, variant);
+  return <CoverArt {...artProps} image={uri ? { uri, cacheKey } : undefined} />;
 }

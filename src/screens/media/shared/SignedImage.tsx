@@ -2,12 +2,12 @@ import { Image } from 'expo-image';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
-import { useSignedMedia, type MediaReference } from '../../../hooks/media/useSignedMedia';
+import { useSignedMedia, type MediaReference, type MediaVariant } from '../../../hooks/media/useSignedMedia';
 import { colors } from '../../../theme';
 
 interface SignedImageProps {
   media: MediaReference;
-  variant?: 'full' | 'thumbnail';
+  variant?: MediaVariant;
   /** The accessibility label. Omit it inside a labelled control. */
   label?: string;
   contentFit?: 'cover' | 'contain';
@@ -22,13 +22,13 @@ export function SignedImage({
   contentFit = 'cover',
   style,
 }: SignedImageProps) {
-  const { media, uri, hasFailed, reportLoadError } = useSignedMedia(reference, variant);
+  const { media, uri, cacheKey, hasFailed, reportLoadError } = useSignedMedia(reference, variant);
   return (
     <View style={[styles.frame, contentFit === 'cover' && styles.placeholder, style]}>
       {hasFailed && <Icon name="image-outline" size={26} tone="muted" />}
       {media && uri && !hasFailed ? (
         <Image
-          source={{ uri, cacheKey: `${media.id}:${variant}` }}
+          source={{ uri, cacheKey }}
           recyclingKey={media.id}
           // Members' photos skip the disk cache, which persists after a sign-out.
           cachePolicy={media.kind === 'content_cover' ? 'memory-disk' : 'memory'}

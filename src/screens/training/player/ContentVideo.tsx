@@ -21,7 +21,7 @@ interface ContentVideoProps {
 /** The video of `item`, or its cover when it has none. Saves the position for a later resume. */
 export function ContentVideo({ item, startSeconds, updateDraft }: ContentVideoProps) {
   const savedSecondsRef = useRef(startSeconds);
-  if (!item.videoId) return <ContentCover item={item} height={130} />;
+  if (!item.videoId) return <ContentCover item={item} variant="full" height={130} />;
 
   function savePosition(positionSeconds: number) {
     if (Math.abs(positionSeconds - savedSecondsRef.current) < POSITION_SAVE_INTERVAL_SECONDS) return;
@@ -35,7 +35,7 @@ export function ContentVideo({ item, startSeconds, updateDraft }: ContentVideoPr
       audioMode={item.type === 'workout' ? 'mixed' : 'background'}
       title={item.title}
       startSeconds={startSeconds}
-      poster={<ContentCover item={item} height={170} style={styles.poster} />}
+      poster={<ContentCover item={item} variant="full" height={170} style={styles.poster} />}
       onPositionChange={savePosition}
       onEnd={() => updateDraft({ positionSeconds: 0 })}
     />

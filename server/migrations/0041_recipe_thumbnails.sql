@@ -1,0 +1,1 @@
+ALTER TABLE "recipe_pictures" ADD COLUMN "thumbnail" "bytea";
