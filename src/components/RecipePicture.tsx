@@ -7,7 +7,6 @@ import { useServices } from '../services/services';
 import { applyOpacity, colors } from '../theme';
 import { getRecipePictureUrls } from '../utils/recipePictures';
 
-const FADE_MS = 120;
 /** The largest `size` at which the 240 px thumbnail is sharp on a 3x screen. */
 const MAX_THUMBNAIL_SIZE = 80;
 
@@ -44,7 +43,6 @@ export function RecipePicture({ pictureId, size }: RecipePictureProps) {
           source={selectUrl(apiUrl, pictureId, size, failedId === pictureId)}
           recyclingKey={pictureId}
           cachePolicy="memory-disk"
-          transition={FADE_MS}
           onLoad={() => setLoadedId(pictureId)}
           onError={() => setFailedId(pictureId)}
           style={StyleSheet.absoluteFill}
