@@ -10,6 +10,8 @@ type JsonValue<Value> = Value extends Date ? string : Value;
 
 type JsonRow<Fields> = { [Key in keyof Fields]: JsonValue<FieldValue<Fields[Key]>> };
 
+type JsonColumns<Fields> = { [Key in keyof Fields]: JsonRow<Fields>[Key][] };
+
 type JsonFields = Record<string, Column | SQL>;
 
 interface JsonRowsQuery<Fields> {
@@ -46,6 +48,16 @@ export function selectJsonRows<Fields extends JsonFields>(query: JsonRowsQuery<F
 /** `selectJsonRows` for a query with at most one row; null without one. */
 export function selectJsonRow<Fields extends JsonFields>(query: JsonRowsQuery<Fields>) {
   return sql<JsonRow<Fields> | null>`(select to_json(json_row) from (${buildRowsQuery(query)}) json_row)`;
+}
+
+/** `selectJsonRows` as one array per field, which is cheaper to write and to parse for many short rows. */
+export function selectJsonColumns<Fields extends JsonFields>(query: JsonRowsQuery<Fields>) {
+  const arrays = Object.fromEntries(
+    Object.keys(query.select).map((key) => [key, sql`coalesce(array_agg(${sql.identifier(key)}), '{}')`]),
+  );
+  return selectJsonRow({ select: arrays, from: sql`(${buildRowsQuery(query)}) source_row` }) as SQL<
+    JsonColumns<Fields>
+  >;
 }
 
 /** `fields` of the enclosing query as one JSON object. */

@@ -40,7 +40,7 @@ export function selectCoachedMemberIds(staffId: string | Placeholder, now: Insta
   const memberIds = queryBuilder
     .select({ id: memberProfiles.userId })
     .from(memberProfiles)
-    .where(sql`${memberProfiles.coachId} = any(array${absentCoachIds} || ${staffId}::uuid)`);
+    .where(sql`${memberProfiles.coachId} = any(array(${absentCoachIds} union all select ${staffId}::uuid))`);
   return sql`array${memberIds}`;
 }
 

@@ -1,4 +1,4 @@
-import { and, between, type Column, eq, type SQL, sql, type Table } from 'drizzle-orm';
+import { and, between, type Column, eq, type SQL, sql } from 'drizzle-orm';
 import { type LocalDate, toLocalDate } from '../domain/dates.js';
 import type { Member } from './members.js';
 
@@ -18,25 +18,30 @@ export function attachLocalDates(members: Member[], now: Date): DatedMember[] {
   });
 }
 
+const memberIds = sql`${sql.placeholder('memberIds')}::uuid[]`;
+
 /**
  * The parameters of `toBatchParameters` as a table, for a query that returns one row per `DatedMember`.
  * Ordering by `rowIndex` keeps the order of the parameters.
  */
 export const memberBatch = {
-  table: sql`unnest(${sql.placeholder('memberIds')}::uuid[], ${sql.placeholder('todays')}::date[],
-    ${sql.placeholder('coachIds')}::uuid[]) with ordinality as batch (member_id, today, coach_id, row_index)`,
+  table: sql`unnest(${memberIds}, ${sql.placeholder('todays')}::date[])
+    with ordinality as batch (member_id, today, row_index)`,
   rowIndex: sql`batch.row_index`,
   memberId: sql`batch.member_id`,
   today: sql`batch.today`,
-  coachId: sql`batch.coach_id`,
 };
 
 export function toBatchParameters(datedMembers: DatedMember[]) {
   return {
     memberIds: datedMembers.map(({ member }) => member.id),
     todays: datedMembers.map(({ today }) => today),
-    coachIds: datedMembers.map(({ member }) => member.coachId),
   };
+}
+
+/** The days from `date` to the batch member's today: 0 is today, 1 is yesterday. */
+export function toDayOffset(date: Column | SQL) {
+  return sql<number>`${memberBatch.today} - ${date}`;
 }
 
 /** The date `dayCount` days after the batch member's today. */
@@ -48,6 +53,11 @@ export function isOfBatchMember(table: { memberId: Column }) {
   return eq(table.memberId, memberBatch.memberId);
 }
 
+/** For a subquery outside `memberBatch.table` that reads the rows of all its members at once. */
+export function isOfAnyBatchMember(table: { memberId: Column }) {
+  return sql`${table.memberId} = any(${memberIds})`;
+}
+
 /** Matches the batch member's rows in the `dayCount` days that end on that member's today. */
 export function isInRecentDays(table: { memberId: Column; date: Column }, dayCount: number) {
   return and(
@@ -56,14 +66,10 @@ export function isInRecentDays(table: { memberId: Column; date: Column }, dayCou
   );
 }
 
-/** For each row of `isInRecentDays` that matches `condition`, its day offset: 0 is today, 1 is yesterday. */
-export function selectRecentDayOffsets(
-  table: Table & { memberId: Column; date: Column },
-  dayCount: number,
-  condition?: SQL,
-) {
-  const where = and(isInRecentDays(table, dayCount), condition);
-  return sql<
-    number[]
-  >`to_json(array(select ${memberBatch.today} - ${table.date} from ${table} where ${where}))`;
+/**
+ * The result of `selectNewest` from the batch member's yesterday on, or from any date if that is null. Even for
+ * one row, PostgreSQL tests every entry of an index page that is in range, so the short range costs less.
+ */
+export function selectNewestInTwoRanges<Value>(selectNewest: (firstDate: SQL) => SQL<Value | null>) {
+  return sql<Value | null>`coalesce(${selectNewest(addDaysToBatchToday(-1))}, ${selectNewest(sql`'-infinity'`)})`;
 }

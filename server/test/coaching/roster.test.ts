@@ -158,6 +158,14 @@ describe('latest log', () => {
     });
   });
 
+  test.each([0, 1, 2, 60])('is found %i days ago, with its name', async (daysAgo) => {
+    const { coach, member } = await createCoachedMember();
+    await insertWater(member, daysAgo + 1, 750);
+    await logWorkout(member, daysAgo);
+
+    expect((await getRosterRow(coach)).latestLog).toEqual({ kind: 'workout', daysAgo, name: workout.title });
+  });
+
   test('is never a workout that was completed ahead of its day', async () => {
     const { coach, member } = await createCoachedMember();
     await logWorkout(member, 4);
@@ -199,6 +207,17 @@ describe('needs', () => {
       await insertSubmission(member, fields);
 
     expect((await findNeed(coach, 'review_waiting')).reviewCount).toBe(1);
+  });
+
+  test('a submission counts only for its own member', async () => {
+    const { coach, member } = await createCoachedMember();
+    const otherMember = await createMember({ coachId: coach.id });
+    await insertSubmission(member);
+
+    expect(await listRoster(coach)).toMatchObject([
+      { id: member.id, pendingReviewCount: 1 },
+      { id: otherMember.id, pendingReviewCount: 0 },
+    ]);
   });
 
   test('an onboarding member needs only plan confirmation', async () => {

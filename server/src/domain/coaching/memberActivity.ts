@@ -1,4 +1,3 @@
-import { countDaysBetween, type LocalDate } from '../dates.js';
 import type { HabitKey } from '../enums.js';
 import { isBuiltInHabitKey } from '../habits/habits.js';
 import { HISTORY_DAY_COUNT } from '../training/adherenceHistory.js';
@@ -18,22 +17,11 @@ interface HabitLog {
   name: string | null;
 }
 
-/** `updatedAt` is an ISO timestamp. */
-export type DatedLog = ({ kind: 'food' | 'workout'; name: string } | HabitLog) & {
-  date: LocalDate;
-  updatedAt: string;
-};
+/** `dayOffset` is negative for a log dated after the member's today, which follows a time zone change to the west. */
+export type LogRecord = ({ kind: 'food' | 'workout'; name: string } | HabitLog) & { dayOffset: number };
 
-function isNewerLog(log: DatedLog, other: DatedLog): boolean {
-  if (log.date !== other.date) return log.date > other.date;
-  return Date.parse(log.updatedAt) > Date.parse(other.updatedAt);
-}
-
-/** `daysAgo` is 0 for a log dated after `today`, which follows a time zone change to the west. */
-export function findLatestLog(logs: DatedLog[], today: LocalDate): (LogDetails & { daysAgo: number }) | null {
-  if (logs.length === 0) return null;
-  const log = logs.reduce((latest, candidate) => (isNewerLog(candidate, latest) ? candidate : latest));
-  const daysAgo = Math.max(countDaysBetween(log.date, today), 0);
+export function describeLog(log: LogRecord): LogDetails & { daysAgo: number } {
+  const daysAgo = Math.max(log.dayOffset, 0);
   if (log.kind !== 'habit') return { kind: log.kind, daysAgo, name: log.name };
   return isBuiltInHabitKey(log.habitKey)
     ? { kind: 'habit', daysAgo, habitKey: log.habitKey, value: log.value }

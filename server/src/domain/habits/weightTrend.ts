@@ -85,11 +85,14 @@ export function selectFitWeighIns(weighIns: WeighIn[], { from, to }: DateRange):
   return removeOutliers(weighInsInRange, findMedianWeighIn(weighInsInRange));
 }
 
-/** Memoized, because the Roster fits many members with one `endDate`. `daysFromEnd` is 0 or negative. */
-const getFitCalendar = memoize((endDate) => {
+/**
+ * Memoized, because the Roster fits many members with one `endDate`. `dates` is newest first, and `daysFromEnd`
+ * is 0 or negative.
+ */
+export const getFitCalendar = memoize((endDate) => {
   const range = getFitRange(endDate);
-  const daysFromEnd = new Map(listDates(range).map((date) => [date, countDaysBetween(endDate, date)]));
-  return { range, daysFromEnd };
+  const dates = listDates(range).reverse();
+  return { range, dates, daysFromEnd: new Map(dates.map((date) => [date, countDaysBetween(endDate, date)])) };
 });
 
 /** Fits a line to the weigh-ins in `getFitRange(endDate)`, excluding outliers. */

@@ -23,7 +23,7 @@ export interface AdherenceRecords extends Omit<AdherenceHistory, 'waterGoalOffse
 }
 
 /** The index of a date is its day offset. */
-const listHistoryDates = memoize((today) =>
+export const listHistoryDates = memoize((today) =>
   Array.from({ length: HISTORY_DAY_COUNT }, (_, offset) => addLocalDays(today, -offset)),
 );
 

@@ -1,13 +1,13 @@
 import { and, isNotNull, isNull, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { parseTimestamp } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { memberProfiles } from '../../db/schema/members.js';
 import { countFoodDays } from '../../domain/coaching/foodDays.js';
-import { countInactiveDays, findLatestLog } from '../../domain/coaching/memberActivity.js';
+import { countInactiveDays, describeLog } from '../../domain/coaching/memberActivity.js';
 import { compareNeeds, listMemberNeeds } from '../../domain/coaching/memberNeeds.js';
+import type { LocalDate } from '../../domain/dates.js';
 import { pickShownValues } from '../../domain/habits/habitValues.js';
-import { calculateWeeklyRatePercent } from '../../domain/habits/weightTrend.js';
+import { calculateWeeklyRatePercent, getFitCalendar } from '../../domain/habits/weightTrend.js';
 import { ADHERENCE_DAY_COUNT, calculateAdherence } from '../../domain/training/adherence.js';
 import { Problem } from '../../problems/index.js';
 import { isLeadOrAdmin, isVisibleToStaff } from '../access.js';
@@ -20,36 +20,31 @@ import { type MemberSearch, searchMembers } from '../memberSearch.js';
 import { findCurrentTarget } from '../nutrition/macroTargets.js';
 import { toAdherenceInput } from '../training/adherence.js';
 import { selectCoachedMemberRows } from './coachedMembers.js';
-import { listRosterActivity, type RosterActivity } from './rosterActivity.js';
+import { getRosterActivity, type MemberActivity, type RosterActivity } from './rosterActivity.js';
+import { summarizeWaitingItems } from './waitingItems.js';
 
 const nameCollator = new Intl.Collator('en');
 
-function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
+function calculateWeightRate({ weightEntries }: MemberActivity, today: LocalDate) {
+  const values = pickShownValues(toHabitSourceEntries(weightEntries, getFitCalendar(today).dates));
+  const weighIns = values.map(({ date, value }) => ({ date, weightKg: value }));
+  return calculateWeeklyRatePercent(weighIns, today);
+}
+
+function summarizeMember(
+  datedMember: DatedMember,
+  activity: MemberActivity,
+  { waitingItems, coaches }: RosterActivity,
+) {
   const { member, today } = datedMember;
   const { history, activationOffset } = toAdherenceInput(datedMember, activity);
   const adherence = calculateAdherence(history, activationOffset);
-  const { pregnancyReport, painReport, thread, checkIn, pendingReviews, mealDaysLeft, programDaysLeft } =
-    activity;
-  const latestLogs = [activity.latestFoodLog, activity.latestWorkoutLog, activity.latestHabitLog];
-  const latestLog = findLatestLog(
-    latestLogs.filter((log) => log !== null),
-    today,
-  );
-  const weighIns = pickShownValues(toHabitSourceEntries(activity.weightEntries)).map(({ date, value }) => ({
-    date,
-    weightKg: value,
-  }));
+  const { mealDaysLeft, programDaysLeft } = activity;
+  const latestLog = activity.latestLog && describeLog(activity.latestLog);
   const { foodDayCount, proteinDayCount } = countFoodDays(activity);
+  const waiting = summarizeWaitingItems(waitingItems, member.id);
   const hasIntake = member.intakeSubmittedAt !== null;
   const needs = listMemberNeeds({
-    pregnancyWaitingSince: parseTimestamp(pregnancyReport?.reportedAt),
-    painWaitingSince: parseTimestamp(painReport?.updatedAt),
-    painfulExerciseName: painReport?.exerciseName ?? null,
-    messageWaitingSince: parseTimestamp(thread?.waitingSince),
-    checkInWaitingSince: parseTimestamp(checkIn?.submittedAt),
-    waitingCheckInId: checkIn?.id ?? null,
-    reviewWaitingSince: parseTimestamp(pendingReviews[0]?.submittedAt),
-    pendingReviewCount: pendingReviews.length,
     mealDaysLeft,
     programDaysLeft,
     status: member.status,
@@ -63,14 +58,15 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     }),
     adherencePercent: adherence.percent,
     previousAdherencePercent: calculateAdherence(history, activationOffset, ADHERENCE_DAY_COUNT).percent,
-    weeklyRatePercent: calculateWeeklyRatePercent(weighIns, today),
+    weeklyRatePercent: calculateWeightRate(activity, today),
+    ...waiting,
   });
   return {
     id: member.id,
     displayName: member.displayName,
     status: member.status,
     suspension: member.suspension,
-    coach: activity.coach,
+    coach: coaches.find(({ id }) => id === member.coachId) ?? null,
     hasIntake,
     today,
     needs,
@@ -79,8 +75,8 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
     foodDayCount,
     proteinDayCount,
     latestLog,
-    unreadMessageCount: thread?.unreadCount ?? 0,
-    pendingReviewCount: pendingReviews.length,
+    unreadMessageCount: waiting.unreadMessageCount,
+    pendingReviewCount: waiting.pendingReviewCount,
     hasUpcomingMeals: mealDaysLeft !== null && mealDaysLeft >= 0,
     hasUpcomingProgram: programDaysLeft !== null && programDaysLeft >= 0,
   };
@@ -88,10 +84,10 @@ function summarizeMember(datedMember: DatedMember, activity: RosterActivity) {
 
 async function summarizeMembers(context: Context, members: Member[]) {
   const datedMembers = attachLocalDates(members, context.clock.now());
-  const activities = await listRosterActivity(context, datedMembers);
+  const rosterActivity = await getRosterActivity(context, datedMembers);
   return datedMembers.flatMap((datedMember, index) => {
-    const activity = activities[index];
-    return activity ? [summarizeMember(datedMember, activity)] : [];
+    const activity = rosterActivity.activities[index];
+    return activity ? [summarizeMember(datedMember, activity, rosterActivity)] : [];
   });
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
-import { type JsonResult, selectJsonObject, selectJsonRows } from '../../db/jsonRows.js';
+import { type JsonResult, selectJsonColumns, selectJsonObject, selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
 import { accessGaps } from '../../db/schema/billing.js';
 import { habitGoals } from '../../db/schema/habits.js';
@@ -11,6 +11,7 @@ import {
   buildAdherenceHistory,
   getActivationOffset,
   HISTORY_DAY_COUNT,
+  listHistoryDates,
 } from '../../domain/training/adherenceHistory.js';
 import { selectRecentHabitEntries, toHabitSourceEntries } from '../habits/habitValues.js';
 import {
@@ -19,21 +20,27 @@ import {
   isInRecentDays,
   isOfBatchMember,
   memberBatch,
-  selectRecentDayOffsets,
   toBatchParameters,
+  toDayOffset,
 } from '../memberBatch.js';
 import { getMemberToday, type Member } from '../members.js';
 
 const recentLogs = sql`select ${workoutLogs.date}, ${workoutLogs.contentId} from ${workoutLogs}
   where ${and(isInRecentDays(workoutLogs, HISTORY_DAY_COUNT), not(workoutLogs.isDeleted))}`;
-/** `is true` makes PostgreSQL hash a member's logs once, instead of joining with one index lookup per item. */
-const hasLog = sql`((${programDayItems.date}, ${programDayItems.contentId}) in (${recentLogs})) is true`;
+const isLogged = sql<boolean>`(${programDayItems.date}, ${programDayItems.contentId}) in (${recentLogs})`;
 
 /** The fields of a `memberBatch` query that `toAdherenceInput` reads. */
 export const adherenceFields = {
-  scheduledItemOffsets: selectRecentDayOffsets(programDayItems, HISTORY_DAY_COUNT),
-  completedItemOffsets: selectRecentDayOffsets(programDayItems, HISTORY_DAY_COUNT, hasLog),
-  pausedOffsets: selectRecentDayOffsets(programDays, HISTORY_DAY_COUNT, sql`${programDays.isPaused}`),
+  scheduledItems: selectJsonColumns({
+    select: { dayOffsets: toDayOffset(programDayItems.date), hasLog: isLogged },
+    from: programDayItems,
+    where: isInRecentDays(programDayItems, HISTORY_DAY_COUNT),
+  }),
+  pausedDays: selectJsonRows({
+    select: { dayOffset: toDayOffset(programDays.date) },
+    from: programDays,
+    where: and(isInRecentDays(programDays, HISTORY_DAY_COUNT), programDays.isPaused),
+  }),
   waterEntries: selectRecentHabitEntries('water_ml', HISTORY_DAY_COUNT),
   goalChanges: selectJsonRows({
     select: {
@@ -62,11 +69,12 @@ type AdherenceRow = { [Key in keyof typeof adherenceFields]: JsonResult<(typeof 
 export function toAdherenceInput({ member, today }: DatedMember, row: AdherenceRow) {
   const { activatedAt, timezone } = member;
   const openGap = findOpenGap(member, today);
+  const { dayOffsets, hasLog } = row.scheduledItems;
   const records = {
-    scheduledItemOffsets: row.scheduledItemOffsets,
-    completedItemOffsets: row.completedItemOffsets,
-    pausedOffsets: row.pausedOffsets,
-    waterEntries: toHabitSourceEntries(row.waterEntries),
+    scheduledItemOffsets: dayOffsets,
+    completedItemOffsets: dayOffsets.filter((_, index) => hasLog[index]),
+    pausedOffsets: row.pausedDays.map(({ dayOffset }) => dayOffset),
+    waterEntries: toHabitSourceEntries(row.waterEntries, listHistoryDates(today)),
     goalChanges: row.goalChanges,
     accessGaps: openGap ? [...row.accessGaps, openGap] : row.accessGaps,
   };
