@@ -106,6 +106,7 @@ export const mealPlanEntries = pgTable(
   (table) => [
     primaryKey({ columns: [table.memberId, table.date, table.slot] }),
     index().on(table.recipeId, table.date),
+    index().on(table.memberId, table.recipeId),
     index().on(table.batchGroupId, table.recipeRevisionId),
   ],
 );
@@ -164,6 +165,7 @@ export const foodLogs = pgTable(
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
     uniqueIndex().on(table.memberId, table.date, table.plannedSlot),
+    index().on(table.memberId, table.recipeId).where(sql`${table.recipeId} is not null`),
     // Covers the Roster's reads: protein per day, and the newest log.
     index('food_logs_day_index')
       .on(table.memberId, table.date, table.updatedAt, table.proteinG)

@@ -1,0 +1,2 @@
+CREATE INDEX "food_logs_member_id_recipe_id_index" ON "food_logs" USING btree ("member_id","recipe_id") WHERE "food_logs"."recipe_id" is not null;--> statement-breakpoint
+CREATE INDEX "meal_plan_entries_member_id_recipe_id_index" ON "meal_plan_entries" USING btree ("member_id","recipe_id");
