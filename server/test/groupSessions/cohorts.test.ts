@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
 import { getMember } from '../../src/services/members.js';
+import { createEmailFixtures } from '../notifications/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } =
-  await startTestServer();
+const server = await startTestServer();
+const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } = server;
+const { listEmailsAfter } = createEmailFixtures(server);
 
 let lead;
 let coach;
@@ -209,6 +211,16 @@ test('cancellation moves the members to the next cohort', async () => {
     cohortId: nextSession.cohort.id,
     coachId: nextCoach.id,
   });
+});
+
+test('cancellation is emailed to the members', async () => {
+  const session = await createGroupSession();
+  const member = await createSeatedMember(session);
+
+  await lead.api.delete(`/cohorts/${session.cohort.id}`).expect(204);
+
+  const [{ text }] = await listEmailsAfter(5, member);
+  expect(text).toContain('Your welcome session is cancelled');
 });
 
 test('cancellation keeps the coach of a member who becomes waitlisted', async () => {

@@ -217,6 +217,7 @@ export function deleteCohort(context: Context, editor: User, cohortId: string): 
       title: 'Your welcome session is cancelled',
       body: `It won't meet on ${SESSION_TIME}. Everyone moves to the next one with a seat.`,
       target: { kind: 'group_sessions' },
+      isEmailed: true,
     });
     await transaction.db
       .update(memberProfiles)
