@@ -59,13 +59,14 @@ test('cancelling a group session that has changed', async ({ openDemo, capture }
   await capture(page, 'cancel-conflict');
 });
 
-test('scheduling after a lost response', async ({ openDemo, capture }) => {
+test('turning off the repetition after a lost response', async ({ openDemo, capture }) => {
   const page = await openDemo('rosa', '/sessions/new');
   await page.route('**/group-sessions', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await page.getByRole('textbox', { name: 'Meeting link' }).fill('meet.example.com/protien');
   await clickButton(page, 'Schedule and notify members');
   await expect(page.getByRole('alert')).toBeVisible();
   await page.getByRole('textbox', { name: 'Meeting link' }).fill('meet.example.com/protein');
+  await page.getByRole('switch', { name: /^Repeat weekly/ }).click();
   await clickButton(page, 'Schedule and notify members');
   await expect(page.getByText('This changed while you were editing')).toBeVisible();
   await capture(page, 'create-conflict');

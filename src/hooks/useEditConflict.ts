@@ -6,7 +6,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { getProblemCode } from '../api/apiProblem';
 import { listFieldChanges, type FieldChange, type FieldTexts } from '../utils/fieldChanges';
 
-interface EditConflictOptions<Stored> {
+export interface EditConflictOptions<Stored> {
   /** The record that the editor opened with; undefined when the editor creates one. */
   record: Stored | undefined;
   fetchLatest: () => Promise<Stored>;
@@ -17,7 +17,8 @@ interface EditConflictOptions<Stored> {
 
 /**
  * Tracks the record that an editor's next save is based on. Send `base.version` with the save, pass
- * `handleSaveError` as its `onError`, and pass `changes` to `ErrorBanner`.
+ * `handleSaveError` as its `onError`, and pass `changes` to `ErrorBanner`. A form that can create its record
+ * uses it through `useVersionedSave`.
  */
 export function useEditConflict<Stored>({
   record,

@@ -14,8 +14,8 @@ import {
 } from '../../components';
 import { fetchAbsence, useDeleteAbsence, useSaveAbsence } from '../../hooks/admin/useAbsences';
 import { useAccount } from '../../hooks/useAccount';
-import { useEditConflict } from '../../hooks/useEditConflict';
 import { useLocalToday } from '../../hooks/useLocalToday';
+import { useVersionedSave } from '../../hooks/useVersionedSave';
 import { addDaysToDate, formatDateRange } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
 
@@ -35,10 +35,12 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
   const [absenceId] = useState(() => absence?.id ?? randomUUID());
   const [defaultFirstDate] = useState(() => addDaysToDate(today, 1));
   const [edits, setEdits] = useState<Partial<AbsenceInput>>({});
-  const saveAbsence = useSaveAbsence();
+  const absenceMutation = useSaveAbsence();
   const deleteAbsence = useDeleteAbsence();
-  const { base, changes, handleSaveError } = useEditConflict({
+  const save = useVersionedSave({
     record: absence,
+    sendSave: (input: AbsenceInput, stored) =>
+      absenceMutation.mutateAsync({ path: { absenceId }, body: { ...input, version: stored?.version } }),
     fetchLatest: () => fetchAbsence(absenceId),
     describeFields: ({ firstDate, lastDate, coveringCoach }) => ({
       Dates: formatDateRange(firstDate, lastDate),
@@ -46,6 +48,7 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
     }),
   });
 
+  const { base } = save;
   const coachId = edits.coachId ?? base?.coach.id ?? account.id;
   const firstDate = edits.firstDate ?? base?.firstDate ?? defaultFirstDate;
   const chosenLastDate = edits.lastDate ?? base?.lastDate ?? addDaysToDate(firstDate, 6);
@@ -55,11 +58,9 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
   const editFields = (fields: Partial<AbsenceInput>) => setEdits({ ...edits, ...fields });
 
   function submitAbsence({ id: coveringCoachId, displayName }: Person) {
-    const body = { coachId, coveringCoachId, firstDate, lastDate, version: base?.version };
-    saveAbsence.mutate(
-      { path: { absenceId }, body },
+    save.mutate(
+      { coachId, coveringCoachId, firstDate, lastDate },
       {
-        onError: handleSaveError,
         onSuccess() {
           showToast(`${displayName} covers ${formatDateRange(firstDate, lastDate)}`);
           onDone();
@@ -119,11 +120,11 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
           onChange={(id) => editFields({ coveringCoachId: id })}
         />
       </LabeledField>
-      <ErrorBanner error={deleteAbsence.error ?? saveAbsence.error} changes={changes} />
+      <ErrorBanner error={deleteAbsence.error ?? save.error} changes={save.changes} />
       <Button
         label="Save away dates"
         disabled={!coveringCoach}
-        isLoading={saveAbsence.isPending}
+        isLoading={save.isPending}
         onPress={() => coveringCoach && submitAbsence(coveringCoach)}
       />
       {absence && (

@@ -16,7 +16,7 @@ import {
   useEndComplimentaryAccess,
   useGrantComplimentaryAccess,
 } from '../../hooks/billing/useSubscription';
-import { useEditConflict } from '../../hooks/useEditConflict';
+import { useVersionedSave } from '../../hooks/useVersionedSave';
 import { addDaysToDate, formatShortDate, toLocalDate } from '../../utils/dates';
 
 const DEFAULT_DAY_COUNT = 30;
@@ -32,8 +32,13 @@ function GrantForm({
   onGranted,
 }: ComplimentaryAccessProps & { onGranted: () => void }) {
   const grantAccess = useGrantComplimentaryAccess();
-  const { base, changes, handleSaveError } = useEditConflict({
+  const save = useVersionedSave({
     record: subscription,
+    sendSave: (lastDate: string, base) =>
+      grantAccess.mutateAsync({
+        path: { memberId },
+        body: { lastDate, version: base?.complimentary?.version },
+      }),
     fetchLatest: () => fetchSubscription(memberId),
     describeFields: ({ complimentary }) => ({
       'Last day': complimentary ? formatShortDate(complimentary.lastDate) : '',
@@ -48,16 +53,11 @@ function GrantForm({
   return (
     <>
       <DateField label="Last day" value={lastDate} onChange={setLastDate} minimumDate={minimumDate} />
-      <ErrorBanner error={grantAccess.error} changes={changes} />
+      <ErrorBanner error={save.error} changes={save.changes} />
       <Button
         label={subscription.complimentary ? 'Save last day' : 'Grant access'}
-        isLoading={grantAccess.isPending}
-        onPress={() =>
-          grantAccess.mutate(
-            { path: { memberId }, body: { lastDate, version: base?.complimentary?.version } },
-            { onSuccess: onGranted, onError: handleSaveError },
-          )
-        }
+        isLoading={save.isPending}
+        onPress={() => save.mutate(lastDate, { onSuccess: onGranted })}
       />
     </>
   );

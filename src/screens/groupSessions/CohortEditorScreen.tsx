@@ -5,7 +5,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Controller, FormProvider, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { GroupSessionDetail } from '../../api/generated';
+import type { CohortUpdate, GroupSessionDetail } from '../../api/generated';
 import {
   Banner,
   Button,
@@ -21,7 +21,8 @@ import {
 } from '../../components';
 import { useCohortOptions, useSaveCohort } from '../../hooks/groupSessions/useCohorts';
 import { fetchGroupSession } from '../../hooks/groupSessions/useGroupSessions';
-import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { rebaseForm } from '../../hooks/useEditConflict';
+import { useVersionedSave } from '../../hooks/useVersionedSave';
 import { formatDateTime } from '../../utils/dates';
 import { LIMITS } from '../../utils/limits';
 import { formatCount } from '../../utils/numbers';
@@ -69,13 +70,15 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
   // A new cohort and its group session share this id.
   const [newId] = useState(randomUUID);
   const optionsQuery = useCohortOptions();
-  const { mutate, isPending, error } = useSaveCohort(session?.cohort?.id ?? newId);
+  const cohortMutation = useSaveCohort(session?.cohort?.id ?? newId);
   const form = useForm({
     resolver: zodResolver(formSchema.superRefine(createStartCheck(session))),
     defaultValues: getFormValues(session),
   });
-  const { base, changes, handleSaveError } = useEditConflict({
+  const { mutate, isPending, error, base, changes } = useVersionedSave({
     record: session,
+    sendSave: (input: CohortUpdate, stored) =>
+      cohortMutation.mutateAsync({ ...input, version: stored?.cohort?.version }),
     fetchLatest: () => fetchGroupSession(session?.id ?? newId),
     describeFields: describeCohortFields,
     onRebase: (latest) => rebaseForm(form, getFormValues(latest)),
@@ -90,9 +93,8 @@ function CohortForm({ session }: { session?: GroupSessionDetail }) {
 
   const submitForm = form.handleSubmit(({ date, time, ...details }) =>
     mutate(
-      { ...details, sessionAt: toStartsAt({ date, time }), version: cohort?.version },
+      { ...details, sessionAt: toStartsAt({ date, time }) },
       {
-        onError: handleSaveError,
         onSuccess() {
           showToast(cohort ? 'Cohort updated' : 'Cohort opened');
           allowLeaving();

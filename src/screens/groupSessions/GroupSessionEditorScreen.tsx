@@ -20,7 +20,8 @@ import {
 } from '../../components';
 import { fetchGroupSession, useSaveWeeklySession } from '../../hooks/groupSessions/useGroupSessions';
 import { useAccount } from '../../hooks/useAccount';
-import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { rebaseForm } from '../../hooks/useEditConflict';
+import { useVersionedSave } from '../../hooks/useVersionedSave';
 import { formatTimeOfDay, formatWeekday } from '../../utils/dates';
 import {
   describeGroupSessionFields,
@@ -30,6 +31,7 @@ import {
   sessionFormSchema,
   toGroupSessionInput,
   toGroupSessionValues,
+  type GroupSessionInput,
 } from './groupSessionForm';
 import { GroupSessionLoader } from './GroupSessionLoader';
 import { HostField } from './HostField';
@@ -53,14 +55,17 @@ function GroupSessionForm({ session }: { session?: GroupSessionDetail }) {
   const navigation = useNavigation();
   const account = useAccount();
   const [sessionId] = useState(() => session?.id ?? randomUUID());
-  const { mutate, isPending, error } = useSaveWeeklySession(sessionId);
+  const groupSessionMutation = useSaveWeeklySession(sessionId);
   const form = useForm({
     resolver: zodResolver(sessionFormSchema.superRefine(createStartCheck(session))),
     defaultValues: session ? toGroupSessionValues(session, 'single') : getNewGroupSessionValues(account.id),
   });
   const { control } = form;
-  const { base, changes, handleSaveError } = useEditConflict({
+  const { mutate, isPending, error, base, changes } = useVersionedSave({
     record: session,
+    sendSave: (input: GroupSessionInput, stored) =>
+      groupSessionMutation.mutateAsync({ ...input, version: stored?.version }),
+    immutableFields: ['isRepeating', 'scope'],
     fetchLatest: () => fetchGroupSession(sessionId),
     describeFields: describeGroupSessionFields,
     onRebase: (latest) => rebaseForm(form, toGroupSessionValues(latest, form.getValues('scope'))),
@@ -76,9 +81,8 @@ function GroupSessionForm({ session }: { session?: GroupSessionDetail }) {
     const input = toGroupSessionInput(values, base);
     if (base && isUnchanged(input, base)) return showToast("You haven't changed anything yet.");
     mutate(input, {
-      onError: handleSaveError,
       onSuccess(result) {
-        showToast(result ? describeUpdate(result) : 'Session scheduled');
+        showToast(base && result ? describeUpdate(result) : 'Session scheduled');
         allowLeaving();
         navigation.goBack();
       },

@@ -61,13 +61,12 @@ export function toGroupSessionInput(
   base: GroupSessionDetail | undefined,
 ) {
   const startsAt = base && !isStartChanged(base, { date, time }) ? base.startsAt : toStartsAt({ date, time });
-  return { ...fields, startsAt, version: base?.version };
+  return { ...fields, startsAt };
 }
 
-export function isUnchanged(
-  input: ReturnType<typeof toGroupSessionInput>,
-  base: GroupSessionDetail,
-): boolean {
+export type GroupSessionInput = ReturnType<typeof toGroupSessionInput>;
+
+export function isUnchanged(input: GroupSessionInput, base: GroupSessionDetail): boolean {
   const names = ['title', 'description', 'startsAt', 'durationMin', 'joinUrl'] as const;
   return names.every((name) => input[name] === base[name]) && input.hostId === base.host?.id;
 }

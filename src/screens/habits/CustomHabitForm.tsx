@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { CustomHabit } from '../../api/generated';
+import type { CustomHabit, CustomHabitInput } from '../../api/generated';
 import { zCustomHabitInput } from '../../api/generated/zod.gen';
 import {
   Button,
@@ -19,7 +19,8 @@ import {
   Stack,
 } from '../../components';
 import { fetchCustomHabit, useSaveCustomHabit } from '../../hooks/habits/useCustomHabits';
-import { rebaseForm, useEditConflict } from '../../hooks/useEditConflict';
+import { rebaseForm } from '../../hooks/useEditConflict';
+import { useVersionedSave } from '../../hooks/useVersionedSave';
 import type { FieldTexts } from '../../utils/fieldChanges';
 import { ALL_WEEKDAYS, describeSchedule } from '../../utils/habitDefinitions';
 import { createIntegerSchema } from '../../utils/numbers';
@@ -70,14 +71,20 @@ interface CustomHabitFormProps {
 /** Saving a stopped habit restarts it. */
 export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: CustomHabitFormProps) {
   const [habitId] = useState(() => habit?.id ?? randomUUID());
-  const save = useSaveCustomHabit();
+  const habitMutation = useSaveCustomHabit();
   const form = useForm<z.input<typeof habitSchema>, unknown, z.output<typeof habitSchema>>({
     resolver: zodResolver(habitSchema),
     defaultValues: habit ? toFormValues(habit) : BLANK_HABIT,
   });
   const { control, handleSubmit, formState } = form;
-  const { base, changes, handleSaveError } = useEditConflict({
+  const save = useVersionedSave({
     record: habit,
+    sendSave: (input: CustomHabitInput, stored) =>
+      habitMutation.mutateAsync({
+        path: { memberId, habitId },
+        body: { ...input, version: stored?.version },
+      }),
+    immutableFields: ['kind'],
     fetchLatest: () => fetchCustomHabit(memberId, habitId),
     describeFields: describeHabitFields,
     onRebase(latest) {
@@ -86,8 +93,9 @@ export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: Cus
       form.setValue('kind', latest.kind);
     },
   });
+  const { base } = save;
   const isCounted = useWatch({ control, name: 'kind' }) === 'count';
-  const isStopping = save.isPending && save.variables.body.isStopped;
+  const isStopping = save.isPending && save.variables.isStopped;
 
   useEffect(() => {
     onDirtyChange(formState.isDirty);
@@ -99,10 +107,7 @@ export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: Cus
       onSaved(savedHabit);
       showToast(isStopped ? 'Habit stopped' : 'Habit saved');
     }
-    save.mutate(
-      { path: { memberId, habitId }, body: { ...values, isStopped, version: base?.version } },
-      { onSuccess, onError: handleSaveError },
-    );
+    save.mutate({ ...values, isStopped }, { onSuccess });
   }
 
   async function stopHabit(storedHabit: CustomHabit) {
@@ -144,7 +149,7 @@ export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: Cus
           </LabeledField>
         )}
       />
-      <ErrorBanner error={save.error} changes={changes} />
+      <ErrorBanner error={save.error} changes={save.changes} />
       <Button
         label={base?.isStopped ? 'Start again' : 'Save habit'}
         isLoading={save.isPending && !isStopping}

@@ -4,12 +4,13 @@ import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { ForumTopic } from '../../../api/generated';
+import type { ForumTopic, ForumTopicInput } from '../../../api/generated';
 import { zForumTopicInput } from '../../../api/generated/zod.gen';
 import { Button, ErrorBanner, FormSwitchRow, FormTextField, RowGroup } from '../../../components';
 import { fetchForumTopic } from '../../../hooks/community/useForum';
 import { useSaveTopic } from '../../../hooks/community/useModeration';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { rebaseForm } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import type { FieldTexts } from '../../../utils/fieldChanges';
 
 const { name, description } = zForumTopicInput.shape;
@@ -37,22 +38,19 @@ interface TopicFormProps {
 
 export function TopicForm({ topic, onDirtyChange, onDone }: TopicFormProps) {
   const [topicId] = useState(() => topic?.id ?? randomUUID());
-  const save = useSaveTopic();
+  const topicMutation = useSaveTopic();
   const form = useForm({ resolver: zodResolver(topicSchema), defaultValues: topic ?? BLANK_TOPIC });
   const { control, handleSubmit, formState } = form;
-  const conflict = useEditConflict({
+  const save = useVersionedSave({
     record: topic,
+    sendSave: (input: ForumTopicInput, base) =>
+      topicMutation.mutateAsync({ path: { topicId }, body: { ...input, version: base?.version } }),
     fetchLatest: () => fetchForumTopic(topicId),
     describeFields: describeTopicFields,
     onRebase: (latest) => rebaseForm(form, latest),
   });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
-  const saveTopic = handleSubmit((values) =>
-    save.mutate(
-      { path: { topicId }, body: { ...values, version: conflict.base?.version } },
-      { onSuccess: onDone, onError: conflict.handleSaveError },
-    ),
-  );
+  const saveTopic = handleSubmit((values) => save.mutate(values, { onSuccess: onDone }));
 
   return (
     <>
@@ -80,7 +78,7 @@ export function TopicForm({ topic, onDirtyChange, onDone }: TopicFormProps) {
           />
         )}
       </RowGroup>
-      <ErrorBanner error={save.error} changes={conflict.changes} />
+      <ErrorBanner error={save.error} changes={save.changes} />
       <Button label="Save topic" isLoading={save.isPending} onPress={saveTopic} />
     </>
   );

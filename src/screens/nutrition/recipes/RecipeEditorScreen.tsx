@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { getProblemCode } from '../../../api/apiProblem';
-import type { Recipe } from '../../../api/generated';
+import type { Recipe, RecipeInput } from '../../../api/generated';
 import { zRecipeInput } from '../../../api/generated/zod.gen';
 import { getErrorMessage } from '../../../api/problemMessages';
 import {
@@ -28,7 +28,8 @@ import {
   useSaveRecipe,
   useSetRecipeArchived,
 } from '../../../hooks/nutrition/useRecipes';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { rebaseForm } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { SLOT_OPTIONS } from '../shared/mealLabels';
 import { IngredientsCard } from './IngredientsCard';
 import { mergeRecipeEdits } from './mergeRecipeEdits';
@@ -63,15 +64,17 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
   const { control, formState } = form;
   const [isUploading, setIsUploading] = useState(false);
   const { allowLeaving } = useDiscardGuard(formState.isDirty || isUploading);
-  const save = useSaveRecipe();
+  const recipeMutation = useSaveRecipe();
   const archive = useSetRecipeArchived();
   const path = { recipeId };
-  const conflict = useEditConflict({
+  const save = useVersionedSave({
     record: recipe,
+    sendSave: (input: RecipeInput, base) =>
+      recipeMutation.mutateAsync({ path, body: { ...input, version: base?.version } }),
     fetchLatest: () => fetchRecipe(recipeId),
     describeFields: describeRecipeFields,
     onRebase(latest) {
-      const base = conflict.base && scaleToYield(conflict.base);
+      const base = save.base && scaleToYield(save.base);
       const merged = mergeRecipeEdits({ base, edited: form.getValues(), latest: scaleToYield(latest) });
       rebaseForm(form, createRecipeFormValues(latest));
       form.setValue('ingredients', merged.ingredients, { shouldDirty: true });
@@ -86,17 +89,13 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
   }
 
   function handleSaveError(error: unknown) {
-    conflict.handleSaveError(error);
     if (getProblemCode(error) !== 'recipe_title_taken') return;
     form.setError('title', { message: getErrorMessage(error) }, { shouldFocus: true });
   }
 
   const saveRecipe = form.handleSubmit(
     (values) =>
-      save.mutate(
-        { path, body: { ...values, version: conflict.base?.version } },
-        { onSuccess: () => leaveEditor('Recipe saved'), onError: handleSaveError },
-      ),
+      save.mutate(values, { onSuccess: () => leaveEditor('Recipe saved'), onError: handleSaveError }),
     () => showToast('A few things need your attention first.', { isError: true }),
   );
 
@@ -121,7 +120,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
     <Screen
       footer={
         <>
-          <ErrorBanner error={saveError ?? archive.error} changes={conflict.changes} />
+          <ErrorBanner error={saveError ?? archive.error} changes={save.changes} />
           <Button
             label="Save recipe"
             disabled={isUploading}
@@ -142,7 +141,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
           }}
         />
       )}
-      <RecipePictureField form={form} savedRecipe={conflict.base} onUploadingChange={setIsUploading} />
+      <RecipePictureField form={form} savedRecipe={save.base} onUploadingChange={setIsUploading} />
       <FormTextField
         control={control}
         name="title"
@@ -162,7 +161,7 @@ function RecipeEditor({ recipe }: { recipe?: Recipe }) {
       <RecipeMacrosCard form={form} />
       <StepsCard form={form} />
       <LeftoversCard form={form} />
-      <ContainsCard form={form} pregnancyRisks={conflict.base?.pregnancyRisks ?? []} />
+      <ContainsCard form={form} pregnancyRisks={save.base?.pregnancyRisks ?? []} />
       {recipe && !isArchived && (
         <Button
           label="Archive recipe"

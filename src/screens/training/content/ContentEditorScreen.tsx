@@ -29,7 +29,8 @@ import {
   useSaveContentItem,
   useSetContentItemArchived,
 } from '../../../hooks/training/useContentItems';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { rebaseForm } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { UploadField } from '../../media/shared/UploadField';
 import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { CATEGORY_OPTIONS, CONTENT_CATEGORIES, EQUIPMENT_OPTIONS } from '../shared/contentLabels';
@@ -71,9 +72,11 @@ function ContentForm({ item }: { item?: VersionedContentItem }) {
   const [category, videoId, coverId] = useWatch({ control, name: ['category', 'videoId', 'coverId'] });
   const { type } = CONTENT_CATEGORIES[category];
   const { allowLeaving } = useDiscardGuard(formState.isDirty || isUploading);
-  const save = useSaveContentItem();
-  const conflict = useEditConflict({
+  const itemMutation = useSaveContentItem();
+  const save = useVersionedSave({
     record: item,
+    sendSave: (input: ContentItemInput, base) =>
+      itemMutation.mutateAsync({ path: { contentId }, body: { ...input, version: base?.version } }),
     fetchLatest: () => fetchContentItem(contentId),
     describeFields: describeContentFields,
     onRebase: (latest) => rebaseForm(form, toContentFormValues(latest)),
@@ -86,24 +89,20 @@ function ContentForm({ item }: { item?: VersionedContentItem }) {
   }
 
   function saveItem(fields: ContentItemInput) {
-    save.mutate(
-      { path: { contentId }, body: { ...fields, version: conflict.base?.version } },
-      {
-        onError: conflict.handleSaveError,
-        onSuccess: () => {
-          showToast(item ? 'Changes saved' : 'Published to the Library');
-          allowLeaving();
-          navigation.goBack();
-        },
+    save.mutate(fields, {
+      onSuccess: () => {
+        showToast(item ? 'Changes saved' : 'Published to the Library');
+        allowLeaving();
+        navigation.goBack();
       },
-    );
+    });
   }
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error} changes={conflict.changes} />
+          <ErrorBanner error={save.error} changes={save.changes} />
           <FieldMessage error={formState.errors.videoId?.message} />
           <Button
             label={isUploading ? 'Waiting for the upload' : item ? 'Save changes' : 'Publish'}

@@ -17,7 +17,8 @@ import {
   useSaveExerciseAdjustment,
 } from '../../../hooks/training/useMemberExercises';
 import { useAccount } from '../../../hooks/useAccount';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { rebaseForm } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { findCatalogExercise } from '../../../utils/memberExercises';
 import { getNumberRange } from '../../../utils/numbers';
 import {
@@ -79,10 +80,15 @@ export function AdjustmentForm({ memberId, catalog, exercise, onDirtyChange, onS
   const reportIds = catalog.painReports
     .filter(({ exerciseId }) => exerciseId === exercise.id)
     .map(({ id }) => id);
-  const save = useSaveExerciseAdjustment();
+  const adjustmentMutation = useSaveExerciseAdjustment();
   const resolveReports = useResolvePainReports(memberId);
-  const conflict = useEditConflict({
+  const save = useVersionedSave({
     record: findAdjustment(catalog),
+    sendSave: (input: ExerciseAdjustmentInput, base) =>
+      adjustmentMutation.mutateAsync({
+        path: { memberId, exerciseId: exercise.id },
+        body: { ...input, version: base?.version },
+      }),
     fetchLatest: async () => findAdjustment(await fetchMemberCatalog(memberId)),
     describeFields: (adjustment) => ({
       Exercise: findCatalogExercise(catalog, adjustment?.substituteId ?? exercise.id)?.name ?? '',
@@ -93,16 +99,6 @@ export function AdjustmentForm({ memberId, catalog, exercise, onDirtyChange, onS
   });
   useEffect(() => onDirtyChange(formState.isDirty), [formState.isDirty, onDirtyChange]);
 
-  function sendAdjustment(adjustment: ExerciseAdjustmentInput, onSuccess: () => void) {
-    save.mutate(
-      {
-        path: { memberId, exerciseId: exercise.id },
-        body: { ...adjustment, version: conflict.base?.version },
-      },
-      { onError: conflict.handleSaveError, onSuccess },
-    );
-  }
-
   function finishSave(message: string) {
     onSaved();
     showToast(message);
@@ -112,9 +108,10 @@ export function AdjustmentForm({ memberId, catalog, exercise, onDirtyChange, onS
     const isKept = chosen.id === exercise.id;
     const confirmSave = () =>
       finishSave(isKept ? 'Saved for every workout' : `${chosen.name} replaces it in every workout`);
-    sendAdjustment(
+    const resolveAndConfirm = () => resolveReports.mutate(reportIds, { onSuccess: confirmSave });
+    save.mutate(
       { substituteId: isKept ? null : chosen.id, loadKg: load, cue, acceptedConflicts: chosen.conflicts },
-      reportIds.length > 0 ? () => resolveReports.mutate(reportIds, { onSuccess: confirmSave }) : confirmSave,
+      { onSuccess: reportIds.length > 0 ? resolveAndConfirm : confirmSave },
     );
   });
 
@@ -144,19 +141,19 @@ export function AdjustmentForm({ memberId, catalog, exercise, onDirtyChange, onS
         label="Your cue for her (optional)"
         maxLength={fields.cue.maxLength ?? undefined}
       />
-      <ErrorBanner error={save.error ?? resolveReports.error} changes={conflict.changes} />
+      <ErrorBanner error={save.error ?? resolveReports.error} changes={save.changes} />
       <Button
         label={reportIds.length > 0 ? 'Save and resolve' : 'Save'}
         isLoading={isSaving}
         onPress={saveAdjustment}
       />
-      {conflict.base && (
+      {save.base && (
         <Button
           label="Remove this adjustment"
           variant="text"
           tone="error"
           disabled={isSaving}
-          onPress={() => sendAdjustment(EMPTY_ADJUSTMENT, () => finishSave('Adjustment removed'))}
+          onPress={() => save.mutate(EMPTY_ADJUSTMENT, { onSuccess: () => finishSave('Adjustment removed') })}
         />
       )}
     </>

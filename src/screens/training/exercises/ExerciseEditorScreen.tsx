@@ -31,7 +31,8 @@ import {
   useExerciseCatalog,
   useSaveExercise,
 } from '../../../hooks/training/useExerciseCatalog';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { rebaseForm } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { UploadField } from '../../media/shared/UploadField';
 import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { EQUIPMENT_OPTIONS } from '../shared/contentLabels';
@@ -94,33 +95,31 @@ function ExerciseForm({
   const { control, formState, handleSubmit, setValue } = form;
   const clipId = useWatch({ control, name: 'clipId' });
   const { allowLeaving } = useDiscardGuard(formState.isDirty || isUploading);
-  const save = useSaveExercise();
-  const conflict = useEditConflict({
+  const exerciseMutation = useSaveExercise();
+  const save = useVersionedSave({
     record: exercise,
+    sendSave: (input: CatalogExerciseInput, base) =>
+      exerciseMutation.mutateAsync({ path: { exerciseId }, body: { ...input, version: base?.version } }),
     fetchLatest: () => fetchExercise(exerciseId),
     describeFields: (record) => describeCatalogFields(record, catalog),
     onRebase: (latest) => rebaseForm(form, toCatalogFormValues(latest)),
   });
 
   function saveExercise(fields: CatalogExerciseInput) {
-    save.mutate(
-      { path: { exerciseId }, body: { ...fields, version: conflict.base?.version } },
-      {
-        onError: conflict.handleSaveError,
-        onSuccess: () => {
-          showToast(exercise ? 'Changes saved' : 'Added to the catalog');
-          allowLeaving();
-          navigation.goBack();
-        },
+    save.mutate(fields, {
+      onSuccess: () => {
+        showToast(exercise ? 'Changes saved' : 'Added to the catalog');
+        allowLeaving();
+        navigation.goBack();
       },
-    );
+    });
   }
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error} changes={conflict.changes} />
+          <ErrorBanner error={save.error} changes={save.changes} />
           <FieldMessage error={formState.errors.pattern && 'Choose its movement, under Tags.'} />
           <Button
             label={isUploading ? 'Waiting for the upload' : exercise ? 'Save changes' : 'Add to the catalog'}

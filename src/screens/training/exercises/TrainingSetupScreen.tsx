@@ -20,7 +20,7 @@ import {
   useSaveTrainingProfile,
 } from '../../../hooks/training/useMemberExercises';
 import { useAccount } from '../../../hooks/useAccount';
-import { useEditConflict } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { mergeSets } from '../../../utils/mergeSets';
 import { describeJoints } from '../shared/exerciseLabels';
 import { EMPTY_TRAINING_SETUP, TrainingSetupFields, type TrainingSetup } from './TrainingSetupFields';
@@ -52,36 +52,34 @@ function TrainingSetupForm({ catalog: { profile, mentionedAreas } }: { catalog: 
   const navigation = useNavigation();
   const { id: memberId, units } = useAccount();
   const [setup, setSetup] = useState<TrainingSetup>(profile ?? EMPTY_TRAINING_SETUP);
-  const save = useSaveTrainingProfile();
-  const conflict = useEditConflict({
+  const profileMutation = useSaveTrainingProfile();
+  const save = useVersionedSave({
     record: profile,
+    sendSave: (input: TrainingSetup, base) =>
+      profileMutation.mutateAsync({ path: { memberId }, body: { ...input, version: base?.version } }),
     fetchLatest: async () => (await fetchMemberCatalog(memberId)).profile,
     describeFields: (record) => (record ? describeProfileFields(record, units) : {}),
     onRebase: (latest) =>
-      setSetup(mergeSetups(conflict.base ?? EMPTY_TRAINING_SETUP, setup, latest ?? EMPTY_TRAINING_SETUP)),
+      setSetup(mergeSetups(save.base ?? EMPTY_TRAINING_SETUP, setup, latest ?? EMPTY_TRAINING_SETUP)),
   });
-  const isDirty = !isEqual(setup, conflict.base ?? EMPTY_TRAINING_SETUP);
+  const isDirty = !isEqual(setup, save.base ?? EMPTY_TRAINING_SETUP);
   const { allowLeaving } = useDiscardGuard(isDirty);
 
   function saveSetup() {
-    save.mutate(
-      { path: { memberId }, body: { ...setup, version: conflict.base?.version } },
-      {
-        onError: conflict.handleSaveError,
-        onSuccess: () => {
-          showToast('Saved');
-          allowLeaving();
-          navigation.goBack();
-        },
+    save.mutate(setup, {
+      onSuccess: () => {
+        showToast('Saved');
+        allowLeaving();
+        navigation.goBack();
       },
-    );
+    });
   }
 
   return (
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error} changes={conflict.changes} />
+          <ErrorBanner error={save.error} changes={save.changes} />
           <Button label="Save changes" isLoading={save.isPending} onPress={saveSetup} />
         </>
       }

@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { useLayoutEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import type { ProgramTemplate } from '../../../api/generated';
+import type { ProgramTemplate, ProgramTemplateInput } from '../../../api/generated';
 import { zProgramTemplateInput } from '../../../api/generated/zod.gen';
 import {
   Button,
@@ -23,7 +23,8 @@ import {
   useEditableTemplate,
   useSaveProgramTemplate,
 } from '../../../hooks/training/useProgramTemplates';
-import { rebaseForm, useEditConflict } from '../../../hooks/useEditConflict';
+import { rebaseForm } from '../../../hooks/useEditConflict';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { SuccessorField } from './SuccessorField';
 import {
   createTemplateFormValues,
@@ -64,17 +65,19 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
   });
   const { control, handleSubmit, formState } = form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const save = useSaveProgramTemplate();
+  const templateMutation = useSaveProgramTemplate();
   const deletion = useDeleteProgramTemplate();
-  const conflict = useEditConflict({
+  const save = useVersionedSave({
     record: template,
+    sendSave: (input: ProgramTemplateInput, base) =>
+      templateMutation.mutateAsync({ path: { templateId }, body: { ...input, version: base?.version } }),
     fetchLatest: () => fetchProgramTemplate(templateId),
     describeFields: describeTemplateFields,
     onRebase: rebaseTemplate,
   });
 
   function rebaseTemplate(latest: ProgramTemplate): void {
-    const baseDays = createTemplateFormValues(conflict.base).days;
+    const baseDays = createTemplateFormValues(save.base).days;
     const days = mergeTemplateDays(baseDays, form.getValues('days'), latest.days);
     rebaseForm(form, createTemplateFormValues(latest));
     form.setValue('days', days, { shouldDirty: true });
@@ -87,16 +90,8 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
   }
 
   function saveTemplate({ days, successor, ...fields }: TemplateFormValues) {
-    const body = {
-      ...fields,
-      successorId: successor?.id ?? null,
-      days: listContentIds(days),
-      version: conflict.base?.version,
-    };
-    save.mutate(
-      { path: { templateId }, body },
-      { onSuccess: () => closeEditor('Program saved'), onError: conflict.handleSaveError },
-    );
+    const input = { ...fields, successorId: successor?.id ?? null, days: listContentIds(days) };
+    save.mutate(input, { onSuccess: () => closeEditor('Program saved') });
   }
 
   async function deleteTemplate() {
@@ -114,7 +109,7 @@ function TemplateForm({ template }: { template?: ProgramTemplate }) {
     <Screen
       footer={
         <>
-          <ErrorBanner error={save.error ?? deletion.error} changes={conflict.changes} />
+          <ErrorBanner error={save.error ?? deletion.error} changes={save.changes} />
           <Button label="Save program" isLoading={save.isPending} onPress={handleSubmit(saveTemplate)} />
         </>
       }
