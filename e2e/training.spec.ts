@@ -193,3 +193,35 @@ test("a deleted log is removed from the records on both of the member's phones a
   for (const page of [phone, otherPhone]) await expect(page.getByText('No records yet')).toBeVisible();
   await expect(leadPage.getByText('Goblet squat')).toBeHidden();
 });
+
+test('an offline tick and a workout played on another phone become one log', async ({ openApp }) => {
+  const [lead, member] = [await createAccount({ role: 'lead' }), await createAccount()];
+  await scheduleToday(lead, member, await createWorkout(lead, 'Garage legs'));
+  const offlinePhone = await openApp(await signInAccount(member.email));
+  const checkbox = offlinePhone.getByRole('checkbox', { name: 'Garage legs done' });
+  await expect(checkbox).toBeVisible();
+  await setOffline(offlinePhone, true);
+  await checkbox.click();
+  await expect(offlinePhone.getByText('1 log will sync later.')).toBeVisible();
+
+  const phone = await openApp(member);
+  await phone.getByRole('button', { name: 'Start Garage legs' }).click();
+  await phone.getByRole('button', { name: 'Show all exercises' }).click();
+  await phone.getByLabel('Goblet squat set 1 load').fill('10');
+  await phone.getByRole('button', { name: 'Complete' }).click();
+  await phone.getByRole('button', { name: 'Save workout' }).click();
+  const listLogs = async () => (await callApi(lead, 'GET', `/members/${member.id}/workout-logs`)).items;
+  await expect.poll(listLogs).toHaveLength(1);
+  await setOffline(offlinePhone, false);
+
+  await expect(offlinePhone.getByText('1 log will sync later.')).toBeHidden();
+  await expect(checkbox).toBeChecked();
+  expect(await listLogs()).toMatchObject([{ exercises: [{ name: 'Goblet squat' }] }]);
+
+  await test.step('unticking deletes the played log, and Undo restores it', async () => {
+    await checkbox.click();
+    await expect.poll(listLogs).toEqual([]);
+    await offlinePhone.getByRole('button', { name: 'Undo' }).click();
+    await expect.poll(listLogs).toMatchObject([{ exercises: [{ name: 'Goblet squat' }] }]);
+  });
+});

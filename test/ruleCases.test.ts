@@ -13,7 +13,9 @@ import waterGoalCases from '../rule-cases/waterGoal.json';
 import waterTallyCases from '../rule-cases/waterTally.json';
 import weightJumpCases from '../rule-cases/weightJump.json';
 import wholeEggsCases from '../rule-cases/wholeEggs.json';
+import workoutTickCases from '../rule-cases/workoutTick.json';
 import { habitEntryKind, waterAdditionKind } from '../src/offline/logKinds/habitEntry';
+import { isTick } from '../src/offline/logKinds/workoutLog';
 import { selectMembers } from '../src/screens/coaching/roster/rosterItems';
 import { parseFoodQuery } from '../src/screens/nutrition/addFood/foodQuery';
 import { formatServing } from '../src/screens/nutrition/foodLog/foodLabels';
@@ -115,4 +117,8 @@ test.each(mealBatchCases)('meal batch: $title', ({ keepsDays, batchCandidates, m
 
 test.each(firstNameCases)('first name: $title', ({ template, displayName, expectedText }) => {
   expect(fillFirstName(template, displayName)).toBe(expectedText);
+});
+
+test.each(workoutTickCases)('workout tick: $title', ({ log, isTick: expectedIsTick }) => {
+  expect(isTick(log)).toBe(expectedIsTick);
 });

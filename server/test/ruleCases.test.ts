@@ -13,6 +13,7 @@ import waterGoalCases from '../../rule-cases/waterGoal.json' with { type: 'json'
 import waterTallyCases from '../../rule-cases/waterTally.json' with { type: 'json' };
 import weightJumpCases from '../../rule-cases/weightJump.json' with { type: 'json' };
 import wholeEggsCases from '../../rule-cases/wholeEggs.json' with { type: 'json' };
+import workoutTickCases from '../../rule-cases/workoutTick.json' with { type: 'json' };
 import { HABIT_TYPES, isWaterGoalMet } from '../src/domain/habits/habits.js';
 import { pickShownValues } from '../src/domain/habits/habitValues.js';
 import {
@@ -33,6 +34,7 @@ import { calculateKcal, doMacrosFitWeight } from '../src/domain/nutrition/macros
 import { doMacrosMatchKcal } from '../src/domain/nutrition/macroTargets.js';
 import { sumMacros } from '../src/domain/nutrition/portions.js';
 import { isBetterSet } from '../src/domain/training/personalRecords.js';
+import { isTick } from '../src/domain/training/workoutTicks.js';
 
 const date = '2027-01-11';
 
@@ -115,4 +117,8 @@ test.each(mealBatchCases)('meal batch: $title', ({ keepsDays, batchCandidates, m
 
 test.each(firstNameCases)('first name: $title', ({ template, displayName, expectedText }) => {
   expect(fillFirstName(template, displayName)).toBe(expectedText);
+});
+
+test.each(workoutTickCases)('workout tick: $title', ({ log, isTick: expectedIsTick }) => {
+  expect(isTick(log)).toBe(expectedIsTick);
 });

@@ -15,7 +15,7 @@ const saveLog = ({ id, api }, logId = randomUUID(), fields = {}) =>
     contentId,
     completedAt: START_TIME,
     updatedAt: START_TIME,
-    rpe: null,
+    rpe: 5,
     isDeleted: false,
     ...fields,
   });
@@ -24,7 +24,7 @@ async function createMemberWithLogs(logCount) {
   const member = await createMember();
   const logs = await Promise.all(
     Array.from({ length: logCount }, () =>
-      insertWorkoutLog(context, { memberId: member.id, date: TODAY, contentId }),
+      insertWorkoutLog(context, { memberId: member.id, date: TODAY, contentId, rpe: 5 }),
     ),
   );
   return { member, logId: logs[0].id };

@@ -4,6 +4,18 @@ import { getBestSet, groupExerciseEntries, isBetterSet, isSameExercise } from '.
 import { applyToExerciseSummaries } from './exerciseSummaries';
 import { applyToDay, replaceRow, type LogKind } from './logKind';
 
+/** A tick is a log without details: it records only that its item was completed on its date. */
+export function isTick({ rpe, durationSeconds, exercises }: WorkoutLog): boolean {
+  return rpe === null && durationSeconds === null && exercises.length === 0;
+}
+
+/** The row of `rows` that `log` overwrites: its own, or else the tick that the server deletes for it. */
+function findReplacedRow<Row extends WorkoutLog>(rows: Row[], log: WorkoutLog): Row | undefined {
+  const ownRow = rows.find(({ id }) => id === log.id);
+  if (ownRow || log.isDeleted || isTick(log)) return ownRow;
+  return rows.find((row) => row.date === log.date && row.contentId === log.contentId && isTick(row));
+}
+
 /** Drops a record whose set `log` lowered or removed. The refetch restores it if it still is one. */
 function applyToHistoryEntry(entry: WorkoutHistoryEntry, log: WorkoutLog): WorkoutHistoryEntry {
   const records = groupExerciseEntries(log.exercises).flatMap(({ entries, ...exercise }) => {
@@ -21,10 +33,15 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
   send: async ({ id, ...body }, memberId) =>
     (await saveWorkoutLog({ path: { memberId, workoutLogId: id }, body })).data,
   apply: {
-    ...applyToDay((day, log) => ({
-      ...day,
-      workoutLogs: replaceRow(day.workoutLogs, ({ id }) => id === log.id, log.isDeleted ? null : log),
-    })),
+    ...applyToDay((day, log) => {
+      const replacedLog = findReplacedRow(day.workoutLogs, log);
+      const workoutLogs = replaceRow(
+        day.workoutLogs,
+        (row) => row === replacedLog,
+        log.isDeleted ? null : log,
+      );
+      return { ...day, workoutLogs };
+    }),
     getSchedule: (days, log) =>
       days.map((day) => ({
         ...day,
@@ -36,10 +53,13 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
       })),
     listExerciseSummaries: applyToExerciseSummaries,
     // A deleted entry stays in the page with `isDeleted`, so that Undo can restore it.
-    listWorkoutHistory: (page, log) => ({
-      ...page,
-      items: page.items.map((entry) => (entry.id === log.id ? applyToHistoryEntry(entry, log) : entry)),
-    }),
+    listWorkoutHistory(page, log) {
+      const replacedEntry = findReplacedRow(page.items, log);
+      const items = page.items.map((entry) =>
+        entry === replacedEntry ? applyToHistoryEntry(entry, log) : entry,
+      );
+      return { ...page, items };
+    },
   },
   invalidates: [
     'getProgressSummary',

@@ -147,7 +147,7 @@ export const workoutLogs = pgTable(
     contentId: createContentIdColumn(),
     completedAt: createTimestampColumn().notNull(),
     rpe: integer(),
-    /** Null when the item was marked complete without the player. */
+    /** Null when no time was tracked, or 0 when that log repeats its item on `date`. */
     durationSeconds: integer(),
     exercises: jsonb().$type<LoggedExercise[]>().notNull().default([]),
     isDeleted: boolean().notNull(),

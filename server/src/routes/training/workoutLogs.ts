@@ -10,7 +10,7 @@ export const workoutLogRoutes = [
   defineRoute({
     operationId: 'saveWorkoutLog',
     summary:
-      'Create, edit or delete a workout log; the newer updatedAt wins, and a full day answers limit_reached',
+      'Create, edit or delete a workout log; the newer updatedAt wins, a log without details merges into another of its item and date, and a full day answers limit_reached',
     method: 'put',
     path: '/members/{memberId}/workout-logs/{workoutLogId}',
     access: ACCESS.queuedLog,

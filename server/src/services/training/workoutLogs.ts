@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, ne, not, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
@@ -7,6 +7,7 @@ import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
 import { MAX_DAYS_AHEAD } from '../../domain/training/schedule.js';
 import { MAX_WORKOUT_LOGS_PER_DAY } from '../../domain/training/training.js';
+import { isTick } from '../../domain/training/workoutTicks.js';
 import { announceMemberChange } from '../dataChanges.js';
 import { assertBelowLimit } from '../limits.js';
 import { lockMembers } from '../locks.js';
@@ -33,7 +34,41 @@ function assertDayHasCapacity(
   });
 }
 
-/** Returns the stored row, which is the existing one when that is newer than `log`. */
+/** `isTick` in SQL. */
+const IS_TICK = and(
+  isNull(workoutLogs.rpe),
+  isNull(workoutLogs.durationSeconds),
+  sql`${workoutLogs.exercises} = '[]'`,
+);
+
+function isOtherLogOfItem({ memberId, date, contentId, id }: WorkoutLog) {
+  return and(
+    eq(workoutLogs.memberId, memberId),
+    eq(workoutLogs.date, date),
+    eq(workoutLogs.contentId, contentId),
+    ne(workoutLogs.id, id),
+    not(workoutLogs.isDeleted),
+  );
+}
+
+async function findOtherLogOfItem({ db }: TransactionContext, log: WorkoutLog) {
+  const [otherLog] = await db.select().from(workoutLogs).where(isOtherLogOfItem(log)).limit(1);
+  return otherLog;
+}
+
+/** Deletes and returns the ticks of the same item and date as `log`. */
+function deleteReplacedTicks({ db }: TransactionContext, log: WorkoutLog): Promise<WorkoutLog[]> {
+  return db
+    .update(workoutLogs)
+    .set({ isDeleted: true })
+    .where(and(isOtherLogOfItem(log), IS_TICK))
+    .returning();
+}
+
+/**
+ * Stores and returns `log`, which replaces the ticks of its item and date. Stores nothing and returns the
+ * existing log when that is a newer version of `log`, or when `log` is a new tick of a completed item.
+ */
 export function saveWorkoutLog(
   context: Context,
   member: Member,
@@ -50,13 +85,19 @@ export function saveWorkoutLog(
     if (stored && stored.updatedAt > row.updatedAt) return stored;
 
     const isCountedOnDate = stored?.date === row.date && !stored.isDeleted;
-    if (!row.isDeleted && !isCountedOnDate) await assertDayHasCapacity(transaction, row);
-    for (const { date, completedAt } of stored ? [stored, row] : [row]) {
+    const isAddedToDate = !row.isDeleted && !isCountedOnDate;
+    const existingLog = isAddedToDate && isTick(row) && (await findOtherLogOfItem(transaction, row));
+    if (existingLog) return existingLog;
+
+    const replacedTicks = row.isDeleted || isTick(row) ? [] : await deleteReplacedTicks(transaction, row);
+    if (isAddedToDate) await assertDayHasCapacity(transaction, row);
+    const previousLogs = stored ? [stored, ...replacedTicks] : replacedTicks;
+    for (const { date, completedAt } of [...previousLogs, row]) {
       await invalidateStreakCheckpoint(transaction, member.id, date);
       await invalidateExerciseCheckpoints(transaction, member.id, completedAt);
     }
     // A removal, its undo and an edit can each change the member's records.
-    if (stored) await announceMemberChange(transaction, 'logs', member);
+    if (previousLogs.length > 0) await announceMemberChange(transaction, 'logs', member);
     return getFirstRow(
       await db
         .insert(workoutLogs)

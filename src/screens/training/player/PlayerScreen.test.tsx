@@ -143,7 +143,7 @@ test('a form check link includes the workout and the exercise', async () => {
   });
 });
 
-test('updates the log of an earlier tick instead of adding another', async () => {
+test('a workout session after a tick is saved with a new id', async () => {
   const { logRequests } = await renderPlayer(createContentItem(), {
     workoutLogs: [createWorkoutLog({ id: 'tick' })],
   });
@@ -151,7 +151,19 @@ test('updates the log of an earlier tick instead of adding another', async () =>
 
   await completeWorkout();
 
-  await waitFor(() => expect(logRequests[0].params.id).toBe('tick'));
+  await waitForLog(logRequests);
+  expect(logRequests[0].params.id).not.toBe('tick');
+});
+
+test('a repeated workout session of under a minute has durationSeconds 0, so it is not a tick', async () => {
+  const { logRequests } = await renderPlayer(createContentItem(), {
+    workoutLogs: [createWorkoutLog({ rpe: 7 })],
+  });
+  await screen.findByText("You've done this today.");
+
+  await completeWorkout();
+
+  expect((await waitForLog(logRequests)).durationSeconds).toBe(0);
 });
 
 test('a workout with a video opens on the list, one tap from guided mode', async () => {

@@ -85,12 +85,10 @@ function ActiveSession({ item, memberExercises, openedDate, onFinish }: ActiveSe
   async function completeWorkoutSession({ records, ...result }: WorkoutSessionResult) {
     setIsSaving(true);
     const activeSeconds = Math.round(updateDraft().activeMs / 1000);
-    const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? null : activeSeconds;
-    // A log without details, created on Today, records the same workout session: update it, do not duplicate it.
-    const tickLog = savedLogs.find(
-      (log) => log.durationSeconds === null && log.rpe === null && log.exercises.length === 0,
-    );
-    const log = { ...result, id: tickLog?.id ?? randomUUID(), date, durationSeconds };
+    // A log without details would merge into `savedLogs`, so a repeated workout session always has a duration.
+    const untrackedSeconds = savedLogs.length > 0 ? 0 : null;
+    const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? untrackedSeconds : activeSeconds;
+    const log = { ...result, id: randomUUID(), date, durationSeconds };
     const isSaved = await createWorkoutLog({ ...log, contentId: item.id });
     setIsSaving(false);
     if (!isSaved) return;

@@ -78,3 +78,15 @@ test('sends a log queued by release 0.1.0', async () => {
 
   await waitFor(() => expect({ id: requests[0].params.id, ...requests[0].body }).toEqual(LOG));
 });
+
+test('an unsent log replaces the tick of its item and date', async () => {
+  const tickEntry = { ...ENTRY, id: 'tick', exercises: [], records: [] };
+  mockApi('get', HISTORY_PATH, { items: [tickEntry], nextCursor: null });
+  await renderWithProviders(<WorkoutHistoryScreen route={{ params: { memberId: MEMBER_ID } }} />);
+  await screen.findByRole('button', { name: 'Legs, Today' });
+
+  await act(() => updateWorkoutLog(LOG, { rpe: 7 }));
+
+  expect(await screen.findByRole('button', { name: /^Legs, Today · Effort 7/ })).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Legs/ })).toHaveLength(1);
+});

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import tickCases from '../../../rule-cases/workoutTick.json' with { type: 'json' };
+import { insertContentItem } from '../../dev/factories/training.js';
+import { addLocalDays } from '../../src/domain/dates.js';
+import { START_TIME, TODAY } from '../support/fakeClock.js';
+import { connectSocket, startTestServer } from '../support/testServer.js';
+
+const { context, createMember, url } = await startTestServer();
+const { id: contentId } = await insertContentItem(context);
+const { id: otherContentId } = await insertContentItem(context);
+
+const SQUATS = [{ name: 'Squat', measure: 'reps', sets: [{ loadKg: 20, reps: 10 }] }];
+
+const createTick = (fields = {}) => ({
+  id: randomUUID(),
+  date: TODAY,
+  contentId,
+  completedAt: START_TIME,
+  updatedAt: START_TIME,
+  rpe: null,
+  isDeleted: false,
+  ...fields,
+});
+const createDetailedLog = (fields = {}) => createTick({ exercises: SQUATS, ...fields });
+const toDeletion = (log) => ({ ...log, isDeleted: true });
+
+const saveLog = (member, { id, ...body }) =>
+  member.api.put(`/members/${member.id}/workout-logs/${id}`).send(body).expect(200);
+
+async function listHistory(member) {
+  return (await member.api.get(`/members/${member.id}/workout-logs`)).body.items;
+}
+
+/** Saves `logs` in order for a new member, and returns the resulting history. */
+async function saveLogs(...logs) {
+  const member = await createMember();
+  for (const log of logs) await saveLog(member, log);
+  return listHistory(member);
+}
+
+const tick = createTick();
+const detailedLog = createDetailedLog();
+const expectedHistory = [{ id: detailedLog.id, exercises: SQUATS }];
+
+describe.each([
+  ['before', [tick, detailedLog]],
+  ['after', [detailedLog, tick]],
+])('a tick that arrives %s a detailed log', (_order, logs) => {
+  test('leaves only the detailed log', async () => {
+    expect(await saveLogs(...logs)).toMatchObject(expectedHistory);
+  });
+
+  test('can be repeated', async () => {
+    expect(await saveLogs(...logs, tick)).toMatchObject(expectedHistory);
+  });
+
+  test('is deleted without the detailed log', async () => {
+    expect(await saveLogs(...logs, toDeletion(tick))).toMatchObject(expectedHistory);
+  });
+
+  test('adds no log when it is restored', async () => {
+    expect(await saveLogs(...logs, toDeletion(tick), tick)).toMatchObject(expectedHistory);
+  });
+
+  test('does not reappear when the detailed log is deleted', async () => {
+    expect(await saveLogs(...logs, toDeletion(detailedLog))).toEqual([]);
+  });
+
+  test('becomes a second log when it gains details', async () => {
+    expect(await saveLogs(...logs, { ...tick, rpe: 8 })).toHaveLength(2);
+  });
+});
+
+test('a tick and a detailed log that arrive concurrently leave the detailed log', async () => {
+  const member = await createMember();
+
+  await Promise.all([saveLog(member, tick), saveLog(member, detailedLog)]);
+
+  expect(await listHistory(member)).toMatchObject(expectedHistory);
+});
+
+test('a tick of a completed item is answered with the existing log', async () => {
+  const member = await createMember();
+  await saveLog(member, detailedLog);
+
+  expect((await saveLog(member, tick)).body).toMatchObject(expectedHistory[0]);
+});
+
+test("replacing a tick emits data:changed to the member's sockets", async () => {
+  const member = await createMember();
+  await saveLog(member, tick);
+  const events = [];
+  (await connectSocket(url, member.accessToken)).on('data:changed', (event) => events.push(event));
+
+  await saveLog(member, detailedLog);
+
+  await expect.poll(() => events).toMatchObject([{ topic: 'logs' }]);
+});
+
+test('a restored log replaces a tick made while it was deleted', async () => {
+  expect(await saveLogs(detailedLog, toDeletion(detailedLog), tick, detailedLog)).toMatchObject(
+    expectedHistory,
+  );
+});
+
+test('a second tick leaves the first', async () => {
+  expect(await saveLogs(tick, createTick())).toMatchObject([{ id: tick.id }]);
+});
+
+test("a detailed log with the tick's id, as versions up to 0.2.1 send it, overwrites the tick", async () => {
+  expect(await saveLogs(tick, { ...detailedLog, id: tick.id })).toMatchObject([
+    { id: tick.id, exercises: SQUATS },
+  ]);
+});
+
+test.each(tickCases)('a detailed log replaces only a tick: $title', async ({ log, isTick }) => {
+  expect(await saveLogs(createTick(log), detailedLog)).toHaveLength(isTick ? 1 : 2);
+});
+
+test.each([
+  ['date', { date: addLocalDays(TODAY, -1) }],
+  ['contentId', { contentId: otherContentId }],
+])('a tick with another %s is kept', async (_field, fields) => {
+  expect(await saveLogs(createTick(fields), detailedLog)).toHaveLength(2);
+});

@@ -1,0 +1,30 @@
+import { createDaySummary } from '../../../test/factories/days';
+import { createWorkoutLog } from '../../../test/factories/training';
+import { workoutLogKind } from './workoutLog';
+
+const tick = createWorkoutLog({ id: 'tick' });
+const detailedLog = createWorkoutLog({ id: 'detailed', rpe: 7 });
+
+function applyLog(workoutLogs, log) {
+  const [day] = workoutLogKind.apply.listDaySummaries(
+    [createDaySummary({ date: log.date, workoutLogs })],
+    log,
+  );
+  return day.workoutLogs;
+}
+
+test('a detailed log replaces the tick of its item', () => {
+  expect(applyLog([tick], detailedLog)).toEqual([detailedLog]);
+});
+
+test('a detailed log keeps the tick of another item', () => {
+  expect(applyLog([{ ...tick, contentId: 'other' }], detailedLog)).toHaveLength(2);
+});
+
+test('a detailed log keeps another detailed log of its item', () => {
+  expect(applyLog([{ ...detailedLog, id: 'first' }], detailedLog)).toHaveLength(2);
+});
+
+test('the deletion of a detailed log keeps a tick', () => {
+  expect(applyLog([tick], { ...detailedLog, isDeleted: true })).toEqual([tick]);
+});
