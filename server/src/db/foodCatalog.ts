@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createInterner, type Intern } from '../domain/intern.js';
 import { addAlcoholToCarbs } from '../domain/nutrition/alcohol.js';
 import { calculateObscurity, removeCategorySegment } from '../domain/nutrition/foodRanking.js';
 import { calculateEverydayObscurity } from '../domain/nutrition/foodSearch/findFoods.js';
@@ -6,6 +7,7 @@ import { formatFoodName, nameItemPortions, parsePortion } from '../domain/nutrit
 import {
   addFood,
   addSynonym,
+  type CatalogFood,
   createFoodIndex,
   type FoodIndex,
 } from '../domain/nutrition/foodSearch/foodIndex.js';
@@ -52,7 +54,7 @@ async function readPortionsByFoodCode(): Promise<Map<string, PortionedFood>> {
   return foodsByCode;
 }
 
-async function addEverydayFoods(index: FoodIndex): Promise<void> {
+async function addEverydayFoods(index: FoodIndex, intern: Intern): Promise<void> {
   const portionsByFoodCode = await readPortionsByFoodCode();
   for await (const row of streamCsvRows('fndds-foods.csv', foodRowSchema)) {
     const { food_code: id, description, category } = row;
@@ -60,7 +62,7 @@ async function addEverydayFoods(index: FoodIndex): Promise<void> {
     const otherNames = row.other_names.split('; ');
     const listedMacros = { proteinG: row.protein_g, carbsG: row.carbs_g, fatG: row.fat_g };
     const { hasAlcohol, ...macros } = addAlcoholToCarbs(listedMacros, row.alcohol_g);
-    addFood(index, {
+    const food: CatalogFood = {
       id,
       source: 'everyday',
       name: formatFoodName(description, category),
@@ -72,11 +74,12 @@ async function addEverydayFoods(index: FoodIndex): Promise<void> {
       hasAlcohol,
       per100g: { ...macros, fiberG: row.fiber_g },
       ...nameItemPortions(portionsByFoodCode.get(id) ?? { portions: [], typicalGrams: null }, description),
-    });
+    };
+    addFood(index, food, intern);
   }
 }
 
-async function addReferenceFoods(index: FoodIndex): Promise<void> {
+async function addReferenceFoods(index: FoodIndex, intern: Intern): Promise<void> {
   for await (const food of streamUsdaFoods()) {
     const { proteinG, carbsG, fatG, fiberG, portionDescription, portionGrams } = food;
     const portion =
@@ -84,7 +87,7 @@ async function addReferenceFoods(index: FoodIndex): Promise<void> {
     const description = removeCategorySegment(food.description);
     const [noun = '', ...otherStems] = extractStems(description.split(',', 1).join());
     const isUnlisted = otherStems.length === 0 && !index.vocabulary.get(noun)?.isFoodName;
-    addFood(index, {
+    const catalogFood: CatalogFood = {
       id: food.ndbNumber,
       source: 'ingredient',
       name: formatFoodName(description, ''),
@@ -99,14 +102,16 @@ async function addReferenceFoods(index: FoodIndex): Promise<void> {
       per100g: { proteinG, carbsG, fatG, fiberG },
       portions: portion ? [portion] : [],
       typicalGrams: portion ? portionGrams : null,
-    });
+    };
+    addFood(index, catalogFood, intern);
   }
 }
 
 async function buildFoodIndex(): Promise<FoodIndex> {
   const index = createFoodIndex();
-  await addEverydayFoods(index);
-  await addReferenceFoods(index);
+  const intern = createInterner();
+  await addEverydayFoods(index, intern);
+  await addReferenceFoods(index, intern);
   for await (const row of streamCsvRows('food-synonyms.csv', synonymRowSchema)) {
     for (const name of row.names.split('; ')) addSynonym(index, name, row.usda_words.split('; '));
   }

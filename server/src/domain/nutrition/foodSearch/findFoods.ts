@@ -20,8 +20,7 @@ const MAX_CANDIDATE_COUNT = 150;
 /** Exceeds any description's length, so that a candidate with more terms always comes first. */
 const TERM_WEIGHT = 100;
 
-interface FoodMatch {
-  food: CatalogFood;
+interface FoodMatch extends Pick<IndexedFood, 'food' | 'brands'> {
   cost: number;
   /** False when the food lacks a word of the query. */
   isComplete: boolean;
@@ -58,7 +57,7 @@ function listCandidates({ vocabulary }: FoodIndex, terms: Term[]): IndexedFood[]
       vocabulary.get(stem)?.foods.forEach((food) => foods.add(food));
     const isOptional = hasRequiredTerm && isOptionalTerm(term);
     for (const food of foods) {
-      const estimate = estimatesByFood.get(food) ?? food.food.obscurity + food.words.length;
+      const estimate = estimatesByFood.get(food) ?? food.obscurity + food.words.length;
       estimatesByFood.set(food, estimate - (isOptional ? 2 : TERM_WEIGHT));
     }
   }
@@ -76,10 +75,10 @@ function rankReading(
   isCanRequested: boolean,
 ): FoodMatch[] {
   const matches = listCandidates(index, terms).map((candidate) => {
-    const { food } = candidate;
+    const { food, brands } = candidate;
     const { cost, isComplete } = calculateMatchCost(index, candidate, terms);
     const canBonus = isCanRequested && food.portions.some(({ unit }) => /\bcan\b/.test(unit)) ? CAN_BONUS : 0;
-    return { food, cost: cost + untranslatedCount * UNTRANSLATED_COST - canBonus, isComplete };
+    return { food, brands, cost: cost + untranslatedCount * UNTRANSLATED_COST - canBonus, isComplete };
   });
   return matches
     .sort(compareCosts)
@@ -114,9 +113,7 @@ function listPartMatches(index: FoodIndex, text: string, bestMatch: FoodMatch | 
 /** Names the brand that the query found the food by, since "Sprite" is listed as a fruit-flavored soft drink. */
 function addMatchedBrand(match: FoodMatch, text: string): FoodMatch {
   const joinStems = (name: string) => extractStems(name).join(' ');
-  const brand = match.food.otherNames.find(
-    (name) => /^[A-Z\d]/.test(name) && joinStems(name) === joinStems(text),
-  );
+  const brand = match.brands.find((name) => joinStems(name) === joinStems(text));
   return brand ? { ...match, food: { ...match.food, brand } } : match;
 }
 

@@ -1,4 +1,4 @@
-import { memoize } from '../../memoize.js';
+import type { Intern } from '../../intern.js';
 import { extractStems, splitWords, stemWord } from '../../words.js';
 import { IMPLIED_KIND, removeUnspecified } from './fnddsText.js';
 import type { WeighedFood } from './foodResults.js';
@@ -26,7 +26,10 @@ export interface NameWord {
 }
 
 export interface IndexedFood {
-  food: CatalogFood;
+  food: WeighedFood & Pick<CatalogFood, 'description'>;
+  obscurity: number;
+  /** The other names that start with a capital letter or a digit, as USDA spells them. */
+  brands: string[];
   words: NameWord[];
   otherNames: string[][];
   /** The other names whose typical form this food is, as in "chicken salad, NFS". */
@@ -49,8 +52,6 @@ export interface FoodIndex {
   vocabulary: Map<string, VocabularyEntry>;
   /** From a phrase's stems, joined by spaces, to the stems of each phrase that USDA uses for it. */
   synonyms: Map<string, string[][]>;
-  /** Foods share equal words, which saves about 7 MB. */
-  wordsByKey: Map<string, NameWord>;
 }
 
 const NEGATION = /\b(?=(?:no|not|without|other than|excluding|except|from raw)\b)|\b(?=\w+ not eaten)/;
@@ -97,15 +98,39 @@ function parseDescription(description: string): NameWord[] {
   return words.filter((word, index) => words.findIndex(({ stem }) => stem === word.stem) === index);
 }
 
-const extractCategoryStems = memoize((category) =>
-  extractStems(splitOnce(category, /,|\bexcludes\b|\bnot\b/)[0]),
-);
+const extractCategoryStems = (category: string) =>
+  extractStems(splitOnce(category, /,|\bexcludes\b|\bnot\b/)[0]);
 
-function internWord({ wordsByKey }: FoodIndex, word: NameWord): NameWord {
-  const key = [word.stem, word.role, word.choice?.phraseId, word.choice?.optionIndex].join();
-  const storedWord = wordsByKey.get(key) ?? word;
-  wordsByKey.set(key, storedWord);
-  return storedWord;
+const listAffirmedNames = ({ otherNames }: CatalogFood) =>
+  otherNames.map((name) => splitOnce(removeUnspecified(name), NEGATION)[0]);
+
+/** The index lives as long as the process, so it keeps only what a search reads, and equal values once. */
+function toIndexedFood(food: CatalogFood, intern: Intern): IndexedFood {
+  const { id, source, name, brand, hasAlcohol, per100g, portions, typicalGrams } = food;
+  const typicalNames = food.otherNames.filter((otherName) => otherName.endsWith(', NFS'));
+  return {
+    food: {
+      id,
+      source,
+      name: intern(name),
+      description: intern(food.description),
+      brand,
+      hasAlcohol,
+      per100g: intern(per100g),
+      portions: intern(portions),
+      typicalGrams,
+    },
+    obscurity: food.obscurity,
+    brands: intern(food.otherNames.filter((otherName) => /^[A-Z\d]/.test(otherName))),
+    words: parseDescription(food.description).map(intern),
+    otherNames: intern(
+      listAffirmedNames(food)
+        .map(extractStems)
+        .filter((stems) => stems.length > 0),
+    ),
+    typicalNames: intern(typicalNames.map(removeUnspecified).map(extractStems)),
+    categoryStems: intern(extractCategoryStems(food.category)),
+  };
 }
 
 function registerWord({ vocabulary }: FoodIndex, word: string): VocabularyEntry {
@@ -123,23 +148,14 @@ function registerWord({ vocabulary }: FoodIndex, word: string): VocabularyEntry 
 }
 
 export function createFoodIndex(): FoodIndex {
-  return { vocabulary: new Map(), synonyms: new Map(), wordsByKey: new Map() };
+  return { vocabulary: new Map(), synonyms: new Map() };
 }
 
-export function addFood(index: FoodIndex, food: CatalogFood): void {
-  const otherNames = food.otherNames.map((name) => splitOnce(removeUnspecified(name), NEGATION)[0]);
-  const indexedFood = {
-    food,
-    words: parseDescription(food.description).map((word) => internWord(index, word)),
-    otherNames: otherNames.map(extractStems).filter((stems) => stems.length > 0),
-    typicalNames: food.otherNames
-      .filter((name) => name.endsWith(', NFS'))
-      .map((name) => extractStems(removeUnspecified(name))),
-    categoryStems: extractCategoryStems(food.category),
-  };
+export function addFood(index: FoodIndex, food: CatalogFood, intern: Intern): void {
+  const indexedFood = toIndexedFood(food, intern);
   const registerText = (text: string) => new Set(splitWords(text).map((word) => registerWord(index, word)));
   const nameEntries = registerText(removeUnspecified(food.description));
-  for (const entry of new Set([...nameEntries, ...registerText(otherNames.join(' '))])) {
+  for (const entry of new Set([...nameEntries, ...registerText(listAffirmedNames(food).join(' '))])) {
     entry.foods.push(indexedFood);
     if (food.source === 'everyday' && nameEntries.has(entry)) entry.nameCount += 1;
   }

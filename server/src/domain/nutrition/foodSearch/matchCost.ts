@@ -129,11 +129,11 @@ function matchOtherName(
 
 /** `isComplete` is false when the food lacks a word of the query that is not optional. */
 export function calculateMatchCost(index: FoodIndex, indexedFood: IndexedFood, terms: Term[]) {
-  const { food, words, otherNames, categoryStems } = indexedFood;
+  const { obscurity, words, otherNames, categoryStems } = indexedFood;
   const allowsNegated = terms.some(({ stem }) => NEGATION_STEMS.has(stem));
   const matchedWords: NameWord[] = [];
   const remainingTerms: Term[] = [];
-  let baseCost = food.obscurity;
+  let baseCost = obscurity;
   for (const term of terms) {
     const word =
       words.find(({ stem }) => stem === term.stem) ??
