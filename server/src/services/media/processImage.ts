@@ -2,6 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MAX_IMAGE_PIXELS, type MediaVariant } from '../../domain/media/media.js';
 import { Problem } from '../../problems/index.js';
+import { createSerialQueue } from '../serialQueue.js';
 
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_EDGE_PIXELS: Record<MediaVariant, number> = { full: 2400, thumbnail: 640 };
@@ -9,14 +10,8 @@ const MAX_EDGE_PIXELS: Record<MediaVariant, number> = { full: 2400, thumbnail: 6
 // Each image is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
 
-let lastDecoding: Promise<unknown> = Promise.resolve();
-
 /** A progressive JPEG or an interlaced PNG is decoded whole in memory, so a process decodes one at a time. */
-function enqueueDecoding<Result>(decode: () => Promise<Result>): Promise<Result> {
-  const decoding = lastDecoding.then(decode);
-  lastDecoding = decoding.catch(() => undefined);
-  return decoding;
-}
+const enqueueDecoding = createSerialQueue();
 
 /** Reads only the header, so that a refusal neither decodes the image nor waits for another. */
 async function assertDecodable(sourcePath: string): Promise<void> {
