@@ -63,13 +63,13 @@ function listClosestPortions<Recipe extends PlannableRecipe>(
     recipes,
     restrictions,
   }: { slot: MealSlot; macros: Macros; recipes: readonly Recipe[]; restrictions: DietaryRestrictions },
-  isEligible: (portion: Portion<Recipe>) => boolean,
+  listEligiblePortions: (recipe: Recipe) => Portion<Recipe>[],
 ): Portion<Recipe>[] {
   const compareDistance = (left: Macros, right: Macros) =>
     calculateMacroDistance(left, macros) - calculateMacroDistance(right, macros);
   return recipes
     .filter((recipe) => recipe.slots.includes(slot) && isRecipeAllowed(recipe, restrictions))
-    .flatMap((recipe) => listPortions(recipe).filter(isEligible).sort(compareDistance).slice(0, 1))
+    .flatMap((recipe) => listEligiblePortions(recipe).sort(compareDistance).slice(0, 1))
     .sort(compareDistance);
 }
 
@@ -79,9 +79,10 @@ export function findSwapOptions<Recipe extends PlannableRecipe>(
   recipes: readonly Recipe[],
   restrictions: DietaryRestrictions,
 ): Portion<Recipe>[] {
-  return listClosestPortions(
-    { slot: meal.slot, macros: meal, recipes, restrictions },
-    ({ recipe, kcal }) => recipe.id !== meal.recipeId && isInSwapRange(kcal, meal.plannedKcal),
+  return listClosestPortions({ slot: meal.slot, macros: meal, recipes, restrictions }, (recipe) =>
+    recipe.id === meal.recipeId
+      ? []
+      : listPortions(recipe).filter(({ kcal }) => isInSwapRange(kcal, meal.plannedKcal)),
   );
 }
 
@@ -102,10 +103,7 @@ export function rankMealOptions<Recipe extends PlannableRecipe>(
   const openShare = otherMeals.reduce((share, meal) => share - SLOT_KCAL_SHARES[meal.slot], 1);
   const remainingMacros = sumMacros(target ? [target, negatedPlannedMacros] : []);
   const macros = scaleMacros(remainingMacros, SLOT_KCAL_SHARES[slot] / openShare);
-  const chooseServings = (recipe: Recipe) =>
-    target ? findClosestPortion(listPortions(recipe), calculateKcal(macros)).servings : 1;
-  return listClosestPortions(
-    { slot, macros, recipes, restrictions },
-    ({ recipe, servings }) => servings === chooseServings(recipe),
-  );
+  return listClosestPortions({ slot, macros, recipes, restrictions }, (recipe) => [
+    target ? findClosestPortion(listPortions(recipe), calculateKcal(macros)) : createPortion(recipe, 1),
+  ]);
 }

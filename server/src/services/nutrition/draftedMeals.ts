@@ -11,11 +11,8 @@ import { listPlannedMeals, type PlannedMeal } from './plannedMeals.js';
 /** The days on either side of a range in which its batches can start or end. */
 const BATCH_MARGIN_DAYS = 7;
 
-export function listMealsAround(context: Context, memberId: string, { from, to }: DateRange) {
-  return listPlannedMeals(context, memberId, {
-    from: addLocalDays(from, -BATCH_MARGIN_DAYS),
-    to: addLocalDays(to, BATCH_MARGIN_DAYS),
-  });
+export function addBatchMargin({ from, to }: DateRange): DateRange {
+  return { from: addLocalDays(from, -BATCH_MARGIN_DAYS), to: addLocalDays(to, BATCH_MARGIN_DAYS) };
 }
 
 /** `publishedMeals` as they would be after `changes` are published, with the resulting batches. */
@@ -58,7 +55,7 @@ export async function findGroceryImpact(
 ) {
   const range = changes.length > 0 ? (await findGroceryList(context, member.id))?.range : undefined;
   if (!range || range.to < getMemberToday(context, member)) return null;
-  const publishedMeals = await listMealsAround(context, member.id, range);
+  const publishedMeals = await listPlannedMeals(context, member.id, addBatchMargin(range));
   const replacedMeals = publishedMeals.filter((meal) => {
     const change = changes.find((other) => isSameSlot(other, meal));
     const isListed =

@@ -74,7 +74,7 @@ async function getMealPlanDay(context: Context, member: Member, date: LocalDate)
 export async function listMealOptions(context: Context, member: Member, { date, slot }: MealKey) {
   const [{ target, meals }, library, intake, ratings] = await Promise.all([
     getMealPlanDay(context, member, date),
-    listActiveRecipes(context),
+    listActiveRecipes(context, slot),
     getIntake(context, member.id),
     loadRatings(context, member.id),
   ]);

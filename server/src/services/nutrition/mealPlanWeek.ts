@@ -15,7 +15,8 @@ import {
   presentDraft,
 } from './mealDraftChanges.js';
 import { getCookingPreferences } from './cookingPreferences.js';
-import { collectGroceryKeys, findGroceryImpact, listMealsAround, previewDraft } from './draftedMeals.js';
+import { addBatchMargin, collectGroceryKeys, findGroceryImpact, previewDraft } from './draftedMeals.js';
+import { listPlannedMeals } from './plannedMeals.js';
 import { isSameSlot, type MealKey } from '../../domain/nutrition/batches.js';
 
 export function createWeekRange(from: LocalDate): DateRange {
@@ -76,11 +77,14 @@ async function listDays(
 async function loadPlan(context: Context, member: Member, range: DateRange) {
   const draftChanges = await listDraftChanges(context, member);
   const preferences = await getCookingPreferences(context, member.id);
-  const publishedMeals = await listMealsAround(context, member.id, range);
+  const publishedMeals = await listPlannedMeals(context, member.id, range);
   return { draftChanges, preferences, plannedMeals: previewDraft(publishedMeals, draftChanges, preferences) };
 }
 
-/** The staff view of the days of `range`: the published plan with the draft applied. */
+/**
+ * The staff view of the days of `range`: the published plan with the draft applied. A meal's
+ * `batchCandidates` omit the published meals outside `range`.
+ */
 export async function listMealPlanDays(context: Context, member: Member, range: DateRange) {
   return listDays(context, member, range, await loadPlan(context, member, range));
 }
@@ -90,7 +94,7 @@ export async function getMealPlanWeek(context: Context, member: Member, from?: L
   await getIntake(context, member.id);
   const today = getMemberToday(context, member);
   const range = createWeekRange(from ?? today);
-  const plan = await loadPlan(context, member, range);
+  const plan = await loadPlan(context, member, addBatchMargin(range));
   const { draftChanges, preferences, plannedMeals } = plan;
   const draft = presentDraft(draftChanges);
   return {

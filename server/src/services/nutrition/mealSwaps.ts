@@ -71,7 +71,7 @@ function fitsEveryLeftover(recipe: Recipe, leftovers: PlannedMeal[]): boolean {
 export async function listSwapOptions(context: Context, member: Member, request: SwapRequest) {
   const [meal, library, intake, ratings] = await Promise.all([
     getSwappableMeal(context, member, request),
-    listActiveRecipes(context),
+    listActiveRecipes(context, request.slot),
     getIntake(context, member.id),
     loadRatings(context, member.id),
   ]);

@@ -38,9 +38,12 @@ export async function getRecipe({ db }: Context, recipeId: string): Promise<Reci
   return recipe;
 }
 
-/** Every recipe that a draft or swap may use. */
-export function listActiveRecipes({ db }: Context): Promise<Recipe[]> {
-  return db.select().from(recipes).where(not(recipes.isArchived));
+/** The recipes that a draft or swap may use, limited to those for `slot` when given. */
+export function listActiveRecipes({ db }: Context, slot?: MealSlot): Promise<Recipe[]> {
+  return db
+    .select()
+    .from(recipes)
+    .where(and(not(recipes.isArchived), slot && arrayContains(recipes.slots, [slot])));
 }
 
 /** A page in title order. `search` matches the title or an ingredient's name. */
@@ -64,22 +67,26 @@ export async function listRecipes({ db }: Context, filter: RecipeFilter) {
   return { items, nextCursor: rows.length > filter.limit ? (items.at(-1)?.title ?? null) : null };
 }
 
-/** The number of recipes that `loadStarterRecipes` would add. */
-export async function countMissingStarterRecipes({ db }: Context): Promise<{ missingCount: number }> {
+async function listMissingStarterRecipes({ db }: Pick<Context, 'db'>) {
   const rows = await db.select({ title: recipes.title, starterTitle: recipes.starterTitle }).from(recipes);
   const takenTitles = new Set(
     rows.flatMap((row) => [row.title.toLowerCase(), row.starterTitle?.toLowerCase()]),
   );
-  const starterRecipes = await readStarterRecipes();
-  return { missingCount: starterRecipes.filter(({ title }) => !takenTitles.has(title.toLowerCase())).length };
+  return (await readStarterRecipes()).filter(({ title }) => !takenTitles.has(title.toLowerCase()));
+}
+
+/** The number of recipes that `loadStarterRecipes` would add. */
+export async function countMissingStarterRecipes(context: Context): Promise<{ missingCount: number }> {
+  return { missingCount: (await listMissingStarterRecipes(context)).length };
 }
 
 /** Adds the starter recipes that are missing. Edited, renamed and archived ones stay as they are. */
 export async function loadStarterRecipes({ db }: Pick<Context, 'db'>): Promise<{ addedCount: number }> {
-  const starterRecipes = await readStarterRecipes();
+  const missingRecipes = await listMissingStarterRecipes({ db });
+  if (missingRecipes.length === 0) return { addedCount: 0 };
   const addedRows = await db
     .insert(recipes)
-    .values(starterRecipes.map((recipe) => ({ ...recipe, starterTitle: recipe.title })))
+    .values(missingRecipes.map((recipe) => ({ ...recipe, starterTitle: recipe.title })))
     .onConflictDoNothing()
     .returning({ id: recipes.id });
   if (addedRows.length > 0) await enqueueAllRecipePictures({ db });
