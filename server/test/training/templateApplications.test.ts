@@ -6,6 +6,7 @@ import { insertContentItem, insertProgramDay, insertWorkoutLog } from '../../dev
 import { runInTransaction } from '../../src/context.js';
 import { users } from '../../src/db/schema/accounts.js';
 import { subscriptions } from '../../src/db/schema/billing.js';
+import { programDayItems } from '../../src/db/schema/training.js';
 import { lockMembers } from '../../src/services/locks.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
@@ -71,6 +72,19 @@ describe('applying a template', () => {
 
     expect((await schedule.listTitles(0, 10)).flat().filter((title) => title === 'Legs')).toHaveLength(1);
     expect(await schedule.listTitles(toOffset)).toEqual([['Legs']]);
+  });
+
+  test('applying does not duplicate an upcoming item that was moved to a past day', async () => {
+    const templateId = await createTemplate();
+    await insertProgramDay(context, { memberId: member.id, date: getDate(-2), contentIds: [core.id] });
+    await context.db
+      .update(programDayItems)
+      .set({ movedFromDate: getDate(2) })
+      .where(eq(programDayItems.memberId, member.id));
+
+    await applyTemplate(templateId);
+
+    expect(await schedule.listTitles(-2, 2)).toEqual([['Core'], [], ['Legs'], [], []]);
   });
 
   test('applying does not change past days', async () => {

@@ -13,7 +13,7 @@ export interface TemplateApplication {
   title: string;
   /** Every date of the template, in order. */
   itemsByDate: Map<LocalDate, TemplateItem[]>;
-  /** Every date that the template or an earlier application covers, and every date that an item moved to. */
+  /** Every date from `today` that the template or an earlier application covers, and every date that their items moved to. */
   schedule: ScheduleDay[];
   today: LocalDate;
 }

@@ -1,11 +1,11 @@
-import { and, eq, inArray, max } from 'drizzle-orm';
+import { and, eq, gte, inArray, max, min, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { getFirstRow } from '../../db/queries.js';
 import { memberProfiles, onboardingCohorts } from '../../db/schema/members.js';
-import { programDays } from '../../db/schema/training.js';
+import { programDayItems, programDays } from '../../db/schema/training.js';
 import { hasAccess } from '../../domain/billing/subscription.js';
-import { addLocalDays, findDateRange } from '../../domain/dates.js';
+import { addLocalDays, type DateRange, findDateRange, type LocalDate } from '../../domain/dates.js';
 import { MAX_DAYS_AHEAD } from '../../domain/training/schedule.js';
 import {
   isOverwritingStaffEdit,
@@ -31,56 +31,77 @@ type ApplicationInput = z.output<typeof templateApplicationSchema> & {
   skipsNotification?: boolean;
 };
 
-async function loadApplications(
+/** From `today` to the end of the template or of the member's plan, and back to the earliest moved item. */
+async function findAffectedRange({ db }: Context, memberId: string, { from: today, to: endDate }: DateRange) {
+  const { lastDate, firstMovedDate } = getFirstRow(
+    await db
+      .select({
+        lastDate: max(programDays.date),
+        // An item of an upcoming day can have been moved to a day that has since passed.
+        firstMovedDate: sql<LocalDate | null>`${db
+          .select({ date: min(programDayItems.date) })
+          .from(programDayItems)
+          .where(
+            and(
+              eq(programDayItems.memberId, memberId),
+              gte(programDayItems.date, addLocalDays(today, -MAX_DAYS_AHEAD)),
+              gte(programDayItems.movedFromDate, today),
+            ),
+          )}`,
+      })
+      .from(programDays)
+      .where(and(eq(programDays.memberId, memberId), gte(programDays.date, today))),
+  );
+  return findDateRange([today, endDate, firstMovedDate ?? today, lastDate ?? today]);
+}
+
+/** Yields one member's application at a time, so that a cohort's schedules are never all in memory. */
+async function* streamApplications(
   context: Context,
   members: Member[],
   { templateId, startDate }: TemplateStart,
-): Promise<(TemplateApplication & { member: Member })[]> {
+): AsyncGenerator<TemplateApplication & { member: Member }> {
   const { title, days } = await getProgramTemplate(context, templateId);
   const itemsByDate = new Map(days.map((items, dayIndex) => [addLocalDays(startDate, dayIndex), items]));
   const endDate = addLocalDays(startDate, days.length - 1);
-  const applications = [];
   for (const member of members) {
     const today = getMemberToday(context, member);
     if (endDate < today)
       throw new Problem('template_already_ended', `every day from startDate ${startDate} is in the past`);
-    const { lastDate } = getFirstRow(
-      await context.db
-        .select({ lastDate: max(programDays.date) })
-        .from(programDays)
-        .where(eq(programDays.memberId, member.id)),
-    );
-    // An item of an upcoming day can have been moved to a day that has since passed.
-    const range = findDateRange([addLocalDays(today, -MAX_DAYS_AHEAD), endDate, lastDate ?? endDate]);
+    const range = await findAffectedRange(context, member.id, { from: today, to: endDate });
     const schedule = await getSchedule(context, member.id, range);
-    applications.push({ member, templateId, title, itemsByDate, today, schedule });
+    yield { member, templateId, title, itemsByDate, today, schedule };
   }
-  return applications;
+}
+
+function previewApplication(application: TemplateApplication) {
+  const listTitles = (items: { title: string }[]) => items.map(({ title }) => title);
+  const replacements = listDayReplacements(application);
+  const uncoveredDates = replacements
+    .filter(({ templateItems }) => !templateItems)
+    .map(({ day }) => day.date);
+  return {
+    replacedDayCount: replacements.filter(
+      ({ day, templateItems, isDifferent }) =>
+        templateItems && isDifferent && day.isPlanned && !day.isStaffEdited,
+    ).length,
+    earlierRange: uncoveredDates.length > 0 ? findDateRange(uncoveredDates) : null,
+    editedDays: replacements.filter(isOverwritingStaffEdit).map(({ day, currentItems, templateItems }) => ({
+      date: day.date,
+      version: calculateDayVersion(day),
+      titles: listTitles(currentItems),
+      templateTitles: templateItems && listTitles(templateItems),
+    })),
+  };
 }
 
 /** What applying would replace for each of `members`. */
 export async function previewTemplate(context: Context, members: Member[], start: TemplateStart) {
-  const listTitles = (items: { title: string }[]) => items.map(({ title }) => title);
-  return (await loadApplications(context, members, start)).map((application) => {
-    const replacements = listDayReplacements(application);
-    const uncoveredDates = replacements
-      .filter(({ templateItems }) => !templateItems)
-      .map(({ day }) => day.date);
-    return {
-      member: application.member,
-      replacedDayCount: replacements.filter(
-        ({ day, templateItems, isDifferent }) =>
-          templateItems && isDifferent && day.isPlanned && !day.isStaffEdited,
-      ).length,
-      earlierRange: uncoveredDates.length > 0 ? findDateRange(uncoveredDates) : null,
-      editedDays: replacements.filter(isOverwritingStaffEdit).map(({ day, currentItems, templateItems }) => ({
-        date: day.date,
-        version: calculateDayVersion(day),
-        titles: listTitles(currentItems),
-        templateTitles: templateItems && listTitles(templateItems),
-      })),
-    };
-  });
+  const previews = [];
+  for await (const application of streamApplications(context, members, start)) {
+    previews.push({ member: application.member, ...previewApplication(application) });
+  }
+  return previews;
 }
 
 /** Call it with `members` locked. Idempotent. */
@@ -91,7 +112,7 @@ export async function applyTemplate(
 ) {
   const { staffId, isRepeat, overwrittenDays, skipsNotification } = input;
   let keptDayCount = 0;
-  for (const application of await loadApplications(transaction, members, input)) {
+  for await (const application of streamApplications(transaction, members, input)) {
     const { member, schedule } = application;
     const candidates = listDayReplacements(application).filter(
       ({ templateItems }) => templateItems || !isRepeat,
