@@ -1,5 +1,5 @@
-import { existsSync, readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { IS_PEAK_MEMORY_REPORTED, readPeakResidentMb } from '../../dev/peakMemory.js';
 import { createImage, createPhotoFields, uploadFile } from '../media/fixtures.js';
 import { connectMember, startFaultServer } from './faultServer.js';
 
@@ -9,21 +9,17 @@ const { createMember, startProcess } = await startFaultServer();
 async function uploadCopies(image: Buffer, copyCount: number) {
   const releaseProcess = await startProcess();
   const member = connectMember(releaseProcess, await createMember());
-  const readPeakMegabytes = () =>
-    Number(/VmHWM:\s+(\d+) kB/.exec(readFileSync(`/proc/${releaseProcess.child.pid}/status`, 'utf8'))[1]) /
-    1024;
-  const initialMegabytes = readPeakMegabytes();
+  const initialMegabytes = readPeakResidentMb(releaseProcess.child.pid);
   const responses = await Promise.all(
     Array.from({ length: copyCount }, () => uploadFile(member, createPhotoFields(), image)),
   );
   return {
     bodies: responses.map(({ body }) => body),
-    addedMegabytes: readPeakMegabytes() - initialMegabytes,
+    addedMegabytes: readPeakResidentMb(releaseProcess.child.pid) - initialMegabytes,
   };
 }
 
-// Linux reports the peak resident memory of a process in /proc.
-describe.runIf(existsSync('/proc/self/status'))('a release process', () => {
+describe.runIf(IS_PEAK_MEMORY_REPORTED)('a release process', () => {
   test('refuses a PNG of 16,000 x 16,000 pixels without decoding it', async () => {
     const image = await createImage(16_000, 16_000)
       .toColourspace('b-w')
