@@ -2,16 +2,10 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
-import packageJson from '../package.json' with { type: 'json' };
 import { parseDevConfig } from './devConfig.js';
 import { startSmtpSink } from './smtpSink.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const [startVariables = '', startArguments = ''] = packageJson.scripts.start.split(' exec node ');
-const START_ENVIRONMENT = Object.fromEntries(
-  startVariables.split(' ').map((variable) => variable.split('=')),
-);
-export const RELEASE_NODE_ARGUMENTS = startArguments.split(' ');
 
 export interface ListeningProcess {
   url: string;
@@ -20,12 +14,13 @@ export interface ListeningProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-/** Starts a Node program on a free port, and waits for its JSON log line that names the `port`. */
+/** Starts a program on a free port, and waits for its JSON log line that names the `port`. */
 export async function startListeningProcess(
-  nodeArguments: string[],
+  command: string,
+  commandArguments: string[],
   environment: NodeJS.ProcessEnv,
 ): Promise<ListeningProcess> {
-  const child = spawn(process.execPath, nodeArguments, {
+  const child = spawn(command, commandArguments, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, PORT: '0', ...environment },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -49,14 +44,13 @@ export async function startListeningProcess(
       },
     };
   }
-  throw new Error(`${nodeArguments.join(' ')} exited before listening`);
+  throw new Error(`${command} ${commandArguments.join(' ')} exited before listening`);
 }
 
 /** `SMTP_URL` is a sink in the calling process, so the release process sends no email elsewhere. */
 export async function createReleaseEnvironment(databaseUrl: string): Promise<NodeJS.ProcessEnv> {
   const { MEDIA_DIRECTORY, MEDIA_SIGNING_SECRET, PUBLIC_URL } = parseDevConfig({ DATABASE_URL: databaseUrl });
   return {
-    ...START_ENVIRONMENT,
     NODE_ENV: 'production',
     LOG_LEVEL: 'info',
     DATABASE_URL: databaseUrl,
@@ -73,7 +67,7 @@ export async function startReleaseProcess(
   databaseUrl: string,
   environment: NodeJS.ProcessEnv = {},
 ): Promise<ListeningProcess> {
-  return startListeningProcess(RELEASE_NODE_ARGUMENTS, {
+  return startListeningProcess('sh', ['start.sh'], {
     ...(await createReleaseEnvironment(databaseUrl)),
     ...environment,
   });

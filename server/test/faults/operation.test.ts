@@ -5,7 +5,7 @@ import { Agent } from 'node:http';
 import { createServer } from 'node:net';
 import supertest from 'supertest';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createReleaseEnvironment, RELEASE_NODE_ARGUMENTS } from '../../dev/releaseProcess.js';
+import { createReleaseEnvironment } from '../../dev/releaseProcess.js';
 import { startFaultServer } from './faultServer.js';
 
 const { databaseUrl, startProcess } = await startFaultServer();
@@ -36,8 +36,7 @@ async function spawnServer(command, commandArguments, stdout) {
 }
 
 describe('with the log on a full disk', () => {
-  const spawnOnFullDisk = () =>
-    spawnServer(process.execPath, RELEASE_NODE_ARGUMENTS, openSync('/dev/full', 'w'));
+  const spawnOnFullDisk = () => spawnServer('sh', ['start.sh'], openSync('/dev/full', 'w'));
 
   test('requests are answered', async () => {
     const { url } = await spawnOnFullDisk();

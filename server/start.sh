@@ -1,0 +1,16 @@
+#!/bin/sh
+# Starts the built server with the settings that limit its memory. Run it from this directory.
+
+# glibc maps large buffers separately, and so returns them to the system when they are freed.
+export MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=32768
+
+# V8 otherwise sizes the heap by the machine's memory.
+set -- --max-old-space-size=512 --max-semi-space-size=8 --heap-growing-percent=10
+
+# While it marks the old generation, Node 24 grows the young generation instead of collecting it.
+# This flag turns that off. Node 26 refuses to start with it.
+if node --no-separate-gc-phases --eval '' 2>/dev/null; then
+  set -- "$@" --no-separate-gc-phases
+fi
+
+exec node "$@" dist/main.js
