@@ -31,8 +31,12 @@ export async function startServerOn(databaseUrl: string, clock: ReturnType<typeo
   const config = parseDevConfig({ DATABASE_URL: databaseUrl, PORT: '0' });
   const server = await createSorrelServer(config, createLogger('error'), (infrastructure) => ({
     ...createFakeAdapters(infrastructure, clock),
-    // Stores the SVG unrendered, since many tests load the starter library and then run the jobs.
-    pictureRenderer: { ...sharpPictureRenderer, renderSvg: async (svg: string) => Buffer.from(svg) },
+    // Stores the SVG unrendered in both sizes, since many tests load the starter library and then run the jobs.
+    pictureRenderer: {
+      ...sharpPictureRenderer,
+      renderSvg: async (svg: string) => Buffer.from(svg),
+      renderThumbnail: async (image: Buffer) => image,
+    },
   }));
   return { ...server, url: `http://127.0.0.1:${await server.listen(createDevApp(server.context))}` };
 }

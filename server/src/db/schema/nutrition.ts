@@ -30,7 +30,7 @@ export const recipePictures = pgTable('recipe_pictures', {
   /** Null for an illustration. */
   photoId: uuid().references(() => mediaFiles.id, { onDelete: 'cascade' }),
   image: bytea().notNull(),
-  /** Null until its first request. */
+  /** Null for a picture from a release before 0.2.2, until `renderRecipePicturesJob` has run. */
   thumbnail: bytea(),
 });
 

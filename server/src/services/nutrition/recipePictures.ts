@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { mediaFiles } from '../../db/schema/media.js';
 import { recipePictures, recipes } from '../../db/schema/nutrition.js';
@@ -48,12 +48,16 @@ async function updatePicture(
   recipe: Recipe,
   photoStorageKey: string | null,
 ): Promise<boolean> {
-  const { db } = context;
+  const { db, pictureRenderer } = context;
   const { id, render } = createPictureSource(context, recipe, photoStorageKey);
   if (id === recipe.pictureId) return false;
   if ((await db.$count(recipePictures, eq(recipePictures.id, id))) === 0) {
-    const picture = { id, photoId: recipe.photoId, image: await render() };
-    await db.insert(recipePictures).values(picture).onConflictDoNothing();
+    const image = await render();
+    const thumbnail = await pictureRenderer.renderThumbnail(image);
+    await db
+      .insert(recipePictures)
+      .values({ id, photoId: recipe.photoId, image, thumbnail })
+      .onConflictDoNothing();
   }
   await db.update(recipes).set({ pictureId: id }).where(isUnchanged(recipe));
   return true;
@@ -84,9 +88,22 @@ export async function renderRecipePictures(context: Context, recipeId?: string):
     throw new AggregateError(errors, `${errors.length} recipe pictures failed to render`);
 }
 
+/** Adds a thumbnail to each picture that a release before 0.2.2 stored, reading one picture at a time. */
+async function renderMissingThumbnails({ db, pictureRenderer }: Context): Promise<void> {
+  for (;;) {
+    const [picture] = await db.select().from(recipePictures).where(isNull(recipePictures.thumbnail)).limit(1);
+    if (!picture) return;
+    const thumbnail = await pictureRenderer.renderThumbnail(picture.image);
+    await db.update(recipePictures).set({ thumbnail }).where(eq(recipePictures.id, picture.id));
+  }
+}
+
 export const renderRecipePicturesJob = defineJob({
   name: 'renderRecipePictures',
-  run: (context, { recipeId }: { recipeId?: string }) => renderRecipePictures(context, recipeId),
+  async run(context, { recipeId }: { recipeId?: string }) {
+    if (!recipeId) await renderMissingThumbnails(context);
+    await renderRecipePictures(context, recipeId);
+  },
 });
 
 /** Also called at each start, since a release can change the illustrations. */
@@ -94,33 +111,22 @@ export function enqueueAllRecipePictures(context: Pick<Context, 'db'>): Promise<
   return enqueueJob(context, renderRecipePicturesJob, {}, { jobKey: renderRecipePicturesJob.name });
 }
 
-async function readImage({ db }: Context, pictureId: string): Promise<Buffer> {
-  const [picture] = await db
-    .select({ image: recipePictures.image })
-    .from(recipePictures)
-    .where(eq(recipePictures.id, pictureId));
-  if (!picture) throw new Problem('not_found', `recipe picture ${pictureId} does not exist`);
-  return picture.image;
-}
+/** The full picture stands in for a thumbnail that `renderMissingThumbnails` has not reached yet. */
+const IMAGE_COLUMNS = {
+  full: recipePictures.image,
+  thumbnail: sql`coalesce(${recipePictures.thumbnail}, ${recipePictures.image})`,
+};
 
-/** Renders and stores the thumbnail on its first request. */
-async function readThumbnail(context: Context, pictureId: string): Promise<Buffer> {
-  const { db, pictureRenderer } = context;
-  const [picture] = await db
-    .select({ thumbnail: recipePictures.thumbnail })
-    .from(recipePictures)
-    .where(eq(recipePictures.id, pictureId));
-  if (picture?.thumbnail) return picture.thumbnail;
-
-  const thumbnail = await pictureRenderer.renderThumbnail(await readImage(context, pictureId));
-  await db.update(recipePictures).set({ thumbnail }).where(eq(recipePictures.id, pictureId));
-  return thumbnail;
-}
-
-export function getRecipePicture(
-  context: Context,
+export async function getRecipePicture(
+  { db }: Context,
   pictureId: string,
   variant: MediaVariant,
 ): Promise<Buffer> {
-  return variant === 'thumbnail' ? readThumbnail(context, pictureId) : readImage(context, pictureId);
+  // A bytea would arrive as hex text, which is 1.5 times the length of base64.
+  const [picture] = await db
+    .select({ base64: sql<string>`encode(${IMAGE_COLUMNS[variant]}, 'base64')` })
+    .from(recipePictures)
+    .where(eq(recipePictures.id, pictureId));
+  if (!picture) throw new Problem('not_found', `recipe picture ${pictureId} does not exist`);
+  return Buffer.from(picture.base64, 'base64');
 }
