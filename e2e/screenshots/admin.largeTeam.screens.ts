@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { API_URL } from '../support/environment';
-import { expect, test } from './fixtures';
+import { createAccount, expect, test } from './fixtures';
 
 /** Makes the demo team span several pages, and gives each staff user suspended members. */
 async function enlargeTeam(page: Page) {
@@ -33,4 +33,54 @@ test('a large team', async ({ openDemo, capture }) => {
   await page.getByRole('button', { name: 'Hand over her work' }).click();
   await expect(page.getByRole('radio').first()).toBeVisible();
   await capture(page, 'large-team-handover');
+});
+
+const FIRST_NAMES = ['Amara', 'Bianca', 'Chloe', 'Farah', 'Hana', 'Lucia', 'Marta', 'Tess'];
+const LAST_NAMES = ['Adeyemi', 'Fitzgerald-Montgomery', 'Okafor', 'Silva'];
+
+test('more than one page of coaches', async ({ openDemo, capture }) => {
+  for (const firstName of FIRST_NAMES) {
+    for (const lastName of LAST_NAMES) {
+      const coach = await createAccount({ role: 'coach', displayName: `${firstName} ${lastName}` });
+      await createAccount({ coachId: coach.id });
+    }
+  }
+  const page = await openDemo('rosa', '/roster');
+  await page.getByRole('tab', { name: 'Team' }).click();
+  await page.getByText('Amara Adeyemi').hover();
+  await capture(page, 'roster-coaches');
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(page.getByText('Tess Silva')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await capture(page, 'roster-coaches-second-page');
+
+  await page.getByText('Tess Silva').click();
+  await expect(page.getByText("Tess's members")).toBeVisible();
+});
+
+test('a member without a coach', async ({ openDemo, capture }) => {
+  const member = await createAccount({
+    status: 'onboarding',
+    cohortId: null,
+    displayName: 'Nadia Haddad',
+    email: 'nadia.haddad@example.com',
+  });
+  const page = await openDemo('avery', `/members/${member.id}`);
+  await expect(page.getByText('She has no coach yet')).toBeVisible();
+  await capture(page, 'overview-without-coach');
+
+  await page.getByText('She has no coach yet').click();
+  await expect(page.getByText('None yet')).toBeVisible();
+  await capture(page, 'membership-without-coach');
+
+  await page.getByRole('button', { name: /^Coach/ }).click();
+  await page.getByRole('radio').first().click();
+  await expect(page.getByRole('button', { name: 'Assign coach' })).toBeInViewport();
+  await capture(page, 'choose-first-coach');
+
+  await page.getByRole('button', { name: 'Show more' }).scrollIntoViewIfNeeded();
+  await page.mouse.wheel(0, 2000);
+  await capture(page, 'choose-first-coach-end');
 });

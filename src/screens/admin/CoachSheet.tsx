@@ -1,5 +1,13 @@
 import type { Membership, TeamMember } from '../../api/generated';
-import { Button, EmptyState, ErrorBanner, Sheet, showToast, type SheetProps } from '../../components';
+import {
+  Button,
+  EmptyState,
+  ErrorBanner,
+  Sheet,
+  SheetFooter,
+  showToast,
+  type SheetProps,
+} from '../../components';
 import { fetchMembership, useAssignCoach } from '../../hooks/admin/useMemberships';
 import { useEditConflict } from '../../hooks/useEditConflict';
 import { StaffChoices } from './StaffChoices';
@@ -39,13 +47,15 @@ function CoachForm({ membership, onClose }: CoachFormProps) {
   return (
     <>
       <StaffChoices label="Coach" choice={choice} />
-      <ErrorBanner error={assignCoach.error} changes={changes} />
-      <Button
-        label="Assign coach"
-        disabled={!coach}
-        isLoading={assignCoach.isPending}
-        onPress={() => coach && saveCoach(coach)}
-      />
+      <SheetFooter>
+        <ErrorBanner error={assignCoach.error} changes={changes} />
+        <Button
+          label="Assign coach"
+          disabled={!coach}
+          isLoading={assignCoach.isPending}
+          onPress={() => coach && saveCoach(coach)}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   ErrorBanner,
   QueryView,
   Sheet,
+  SheetFooter,
   showToast,
   SkeletonCards,
   type SheetProps,
@@ -85,40 +86,42 @@ function ChangeSessionForm({
               onPress={() => setSelectedId(id)}
             />
           ))}
-          {nextCoach &&
-            (nextCoach.id === coach?.id ? (
-              <Banner
-                tone="blue"
-                icon="heart"
-                message={`${nextCoach.displayName} stays ${possessive} coach.`}
+          <SheetFooter>
+            {nextCoach &&
+              (nextCoach.id === coach?.id ? (
+                <Banner
+                  tone="blue"
+                  icon="heart"
+                  message={`${nextCoach.displayName} stays ${possessive} coach.`}
+                />
+              ) : (
+                <Banner
+                  icon="swap-horizontal"
+                  message={`${nextCoach.displayName} becomes ${possessive} coach.`}
+                />
+              ))}
+            <ErrorBanner error={moveToCohort.error} changes={changes} />
+            {cohorts.length === 0 ? (
+              <EmptyState
+                icon="calendar"
+                title="No other session has a free seat"
+                message="Nothing has changed. Check again when a new one opens."
               />
             ) : (
-              <Banner
-                icon="swap-horizontal"
-                message={`${nextCoach.displayName} becomes ${possessive} coach.`}
+              <Button
+                label="Move to this session"
+                disabled={!cohortId}
+                isLoading={moveToCohort.isPending}
+                onPress={() =>
+                  cohortId &&
+                  moveToCohort.mutate(
+                    { path: { memberId }, body: { cohortId, version: seat.version } },
+                    { onSuccess: handleMoved },
+                  )
+                }
               />
-            ))}
-          <ErrorBanner error={moveToCohort.error} changes={changes} />
-          {cohorts.length === 0 ? (
-            <EmptyState
-              icon="calendar"
-              title="No other session has a free seat"
-              message="Nothing has changed. Check again when a new one opens."
-            />
-          ) : (
-            <Button
-              label="Move to this session"
-              disabled={!cohortId}
-              isLoading={moveToCohort.isPending}
-              onPress={() =>
-                cohortId &&
-                moveToCohort.mutate(
-                  { path: { memberId }, body: { cohortId, version: seat.version } },
-                  { onSuccess: handleMoved },
-                )
-              }
-            />
-          )}
+            )}
+          </SheetFooter>
         </>
       )}
     </QueryView>

@@ -24,6 +24,18 @@ function renderMember(tab, overrides = {}) {
   });
 }
 
+test('links an admin to the membership of a member without a coach', async () => {
+  mockApi('get', OVERVIEW_PATH, createMemberOverview({ ...ONBOARDING, coach: null }));
+  const { user, onNavigate } = await renderWithProviders(<RoutedScreen />, {
+    account: createStaff({ role: 'admin' }),
+    params: { memberId: MEMBER_ID },
+  });
+
+  await user.press(await screen.findByText('She has no coach yet'));
+
+  expect(onNavigate).toHaveBeenCalledWith('Membership', { memberId: MEMBER_ID });
+});
+
 test('Suggest says why it proposes no deficit', async () => {
   mockApi('get', '/members/:memberId/target-suggestion', {
     target: { ...TARGET, kcal: 1952, carbsG: 244 },

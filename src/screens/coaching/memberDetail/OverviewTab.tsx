@@ -27,6 +27,8 @@ interface OverviewTabProps {
 
 export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps) {
   const { id: memberId, adherence, adherencePercent } = member;
+  const needsCoach = member.coach === null && member.intake !== null && member.status !== 'lapsed';
+  const membershipLink = <MembershipLink memberId={memberId} needsCoach={needsCoach} />;
   return (
     <Screen onRefresh={onRefresh}>
       {member.status === 'lapsed' && (
@@ -36,6 +38,7 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
         <Banner tone="blue" icon="calendar" message={describeStart(member)} />
       )}
       {member.isWeightHidden && <HiddenWeightNotice />}
+      {needsCoach && membershipLink}
       <NeedsCard member={member} onSelectTab={onSelectTab} />
       {member.status === 'active' && (
         <Row align="stretch">
@@ -65,7 +68,7 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
       {member.activatedAt && <RecentCheckInsCard memberId={memberId} />}
       <StaffNotesCard memberId={memberId} />
       <IntakeCard member={member} />
-      <MembershipLink memberId={memberId} />
+      {!needsCoach && membershipLink}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import {
   RowGroup,
   SectionHeader,
   Sheet,
+  SheetFooter,
   Stack,
   Tick,
 } from '../../../components';
@@ -129,12 +130,14 @@ function FoodChoices({ sourceLogs, targetDay, targetSlot, onClose }: CopyTarget 
           </Stack>
         );
       })}
-      <Button
-        label={`Copy ${formatCount(tickedLogs.length, 'food')} · ${formatTotalKcal(sumNutrients(tickedLogs))}`}
-        disabled={tickedLogs.length === 0}
-        isLoading={isCopying}
-        onPress={copyFoods}
-      />
+      <SheetFooter>
+        <Button
+          label={`Copy ${formatCount(tickedLogs.length, 'food')} · ${formatTotalKcal(sumNutrients(tickedLogs))}`}
+          disabled={tickedLogs.length === 0}
+          isLoading={isCopying}
+          onPress={copyFoods}
+        />
+      </SheetFooter>
     </>
   );
 }
