@@ -15,6 +15,9 @@ const PHONES = [
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ] as const;
 
+/** In a browser, react-native-safe-area-context reports new insets after a CSS transition of 50 ms. */
+const INSET_DELAY_MS = 200;
+
 type Phone = (typeof PHONES)[number];
 type OpenArguments = Parameters<OpenApp>;
 
@@ -26,9 +29,12 @@ interface ScreenshotFixtures {
 }
 
 async function emulatePhone(page: Page, { width, height, insets }: Phone): Promise<void> {
-  await page.setViewportSize({ width, height });
+  await page.setViewportSize({ width, height: height + 1 });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  // An open sheet reads the insets only when it is resized, so the last pixel of the resize follows them.
+  await page.waitForTimeout(INSET_DELAY_MS);
+  await page.setViewportSize({ width, height });
 }
 
 /** Resolves when two consecutive screenshots are equal, or after `maxAttemptCount` for an endless animation. */
