@@ -1,4 +1,5 @@
 import {
+  formatDateList,
   formatDateRange,
   formatLongDate,
   formatRelativeDay,
@@ -12,6 +13,10 @@ const NOW = new Date(2027, 0, 11, 12);
 describe('local dates', () => {
   it('keeps 23:55 in New York on its local date', () => {
     expect(toLocalDate('2026-12-18T04:55:00Z')).toBe('2026-12-17');
+  });
+
+  it('joins the consecutive dates of a list into ranges', () => {
+    expect(formatDateList(['2027-01-04', '2027-01-05', '2027-01-06', '2027-01-09'])).toBe('Jan 4–6, Jan 9');
   });
 
   it('formats a local date without shifting it', () => {

@@ -77,6 +77,13 @@ export function formatDateRange(startDate: DateInput, endDate: DateInput): strin
     : `${formatShortDate(startDate)} – ${formatShortDate(endDate)}`;
 }
 
+/** `Jan 4–6, Jan 9`: ascending `localDates`, with consecutive ones as a range. */
+export function formatDateList(localDates: string[]): string {
+  const startDates = localDates.filter((date) => !localDates.includes(addDaysToDate(date, -1)));
+  const endDates = localDates.filter((date) => !localDates.includes(addDaysToDate(date, 1)));
+  return startDates.map((startDate, index) => formatDateRange(startDate, endDates[index]!)).join(', ');
+}
+
 /** `6:00 PM` or `18:00`, following the device's locale. */
 export function formatTime(date: DateInput): string {
   return parseInstant(date).toLocaleTimeString(undefined, {

@@ -1,7 +1,7 @@
 import type { CycleSummary } from '../../api/generated';
 import { AppText, Card, CardHeader, Chip, Row } from '../../components';
 import { useAccount, useIsWeightHidden } from '../../hooks/useAccount';
-import { formatShortDate } from '../../utils/dates';
+import { formatDateList } from '../../utils/dates';
 import { formatCount } from '../../utils/numbers';
 import { describeWeightPattern, SYMPTOM_LABELS } from './cycleText';
 
@@ -11,7 +11,7 @@ export function CycleWeekCard({ cycle }: { cycle: CycleSummary | null }) {
   const isWeightHidden = useIsWeightHidden();
   if (!cycle) return null;
   const isOwn = role === 'member';
-  const periodDates = cycle.days.filter(({ isPeriod }) => isPeriod).map(({ date }) => formatShortDate(date));
+  const periodDates = cycle.days.filter(({ isPeriod }) => isPeriod).map(({ date }) => date);
   const loggedSymptoms = cycle.days.flatMap(({ symptoms }) => symptoms);
   return (
     <Card>
@@ -20,7 +20,7 @@ export function CycleWeekCard({ cycle }: { cycle: CycleSummary | null }) {
         subtitle={isOwn ? 'Shared with your coach' : 'She shares this with you'}
       />
       {cycle.days.length === 0 && <AppText tone="muted">Nothing logged that week.</AppText>}
-      {periodDates.length > 0 && <AppText>{`Period on ${periodDates.join(', ')}`}</AppText>}
+      {periodDates.length > 0 && <AppText>{`Period on ${formatDateList(periodDates)}`}</AppText>}
       {loggedSymptoms.length > 0 && (
         <Row gap="xs" wrap>
           {[...new Set(loggedSymptoms)].map((symptom) => {

@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 
-import { Card, EmptyState } from '../../components';
+import { Card, CardFallback, EmptyState, type QueryState } from '../../components';
 import { useHabitHistory, useHabitSettings } from '../../hooks/habits/useHabits';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useIsOffline } from '../../stores/connectivity';
 import { HabitTiles } from './HabitTiles';
 
-/** Keeps the habit tiles when the day's summary fails to load. `children` explains the failure. */
-export function TodayFallback({ children }: { children: ReactNode }) {
+interface TodayFallbackProps {
+  query: QueryState;
+  /** Rendered when the habits have not loaded either. */
+  children: ReactNode;
+}
+
+/** Keeps the habit tiles when `query`, the day's summary, fails to load. */
+export function TodayFallback({ query, children }: TodayFallbackProps) {
   const today = useLocalToday();
   const isOffline = useIsOffline();
   const { data: entries } = useHabitHistory();
@@ -16,13 +22,14 @@ export function TodayFallback({ children }: { children: ReactNode }) {
 
   return (
     <>
+      {!isOffline && <CardFallback query={query} skeletonHeight={64} />}
       <HabitTiles
         date={today}
         entries={entries}
         goals={settings.goals}
         customHabits={settings.customHabits}
       />
-      {isOffline ? (
+      {isOffline && (
         <Card>
           <EmptyState
             icon="calendar"
@@ -31,8 +38,6 @@ export function TodayFallback({ children }: { children: ReactNode }) {
             message="It will load once you're connected. Your habits still count."
           />
         </Card>
-      ) : (
-        children
       )}
     </>
   );

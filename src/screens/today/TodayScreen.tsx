@@ -36,7 +36,11 @@ function TodayContent() {
     <QueryFallback query={query} skeleton={<SkeletonCards heights={[132, 64, 168, 108, 64]} />} />
   );
   // Unlike `error`, the count survives a refetch, so an open habit sheet stays mounted.
-  return query.errorUpdateCount > 0 ? <TodayFallback>{queryFallback}</TodayFallback> : queryFallback;
+  return query.errorUpdateCount > 0 ? (
+    <TodayFallback query={query}>{queryFallback}</TodayFallback>
+  ) : (
+    queryFallback
+  );
 }
 
 /** Each card is memoized and receives only its part of the summary, so a log re-renders only the cards that show it. */

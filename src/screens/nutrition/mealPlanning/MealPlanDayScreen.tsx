@@ -19,9 +19,9 @@ import {
 import { useMealPlanWeek } from '../../../hooks/nutrition/useMealPlanning';
 import { MEAL_SLOTS } from '../../../hooks/nutrition/useMeals';
 import { formatRelativeDay, listDates } from '../../../utils/dates';
-import { formatMacros } from '../../../utils/macros';
+import { formatKcal, formatMacros } from '../../../utils/macros';
 import { getBatchLabel } from '../shared/batchLabels';
-import { formatMealSummary, SLOT_STYLES } from '../shared/mealLabels';
+import { formatServings, SLOT_STYLES } from '../shared/mealLabels';
 import { CopyDaySheet } from './CopyDaySheet';
 import { describeMealProblem, describeMisses, getDayStatus, getMealStatus } from './dayStatus';
 import { DraftMealSheet } from './DraftMealSheet';
@@ -99,7 +99,11 @@ function DayEditor({ memberId, week, day }: { memberId: string; week: MealPlanWe
     }
     const problem = describeMealProblem(meal);
     const mealStatus = getMealStatus(meal);
-    const lines = [formatMealSummary(meal), problem ?? formatMacros(meal), getBatchLabel(meal)?.label];
+    const lines = [
+      `${SLOT_STYLES[slot].label} · ${formatServings(meal.servings)}`,
+      problem ?? `${formatKcal(meal)} · ${formatMacros(meal)}`,
+      getBatchLabel(meal)?.label,
+    ];
     return (
       <ListRow
         key={slot}

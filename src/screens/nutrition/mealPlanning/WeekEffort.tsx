@@ -10,12 +10,9 @@ export function WeekEffort({ week }: { week: MealPlanWeek }) {
   return (
     <Stack gap="xs">
       <Row gap="xs" wrap>
-        <Chip
-          icon="book-outline"
-          label={formatCount(new Set(meals.map(({ recipeId }) => recipeId)).size, 'recipe')}
-        />
-        <Chip icon="flame-outline" label={`${meals.filter(isLongSession).length} over 15 min`} />
-        <Chip icon="cart-outline" label={formatCount(week.groceryItemCount, 'item')} />
+        <Chip label={formatCount(new Set(meals.map(({ recipeId }) => recipeId)).size, 'recipe')} />
+        <Chip label={`${meals.filter(isLongSession).length} over 15 min`} />
+        <Chip label={formatCount(week.groceryItemCount, 'item')} />
       </Row>
       <AppText variant="caption" tone="muted">
         {describeCookingPreferences(week.cookingPreferences)}
