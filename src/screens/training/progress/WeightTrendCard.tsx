@@ -44,8 +44,8 @@ export function WeightTrendCard({ memberId, action }: { memberId: string; action
 
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack flex gap={0}>
+      <Stack gap={0}>
+        <Row justify="space-between">
           <AppText
             variant={latestPoint ? 'caption' : 'heading'}
             tone={latestPoint ? 'muted' : 'default'}
@@ -53,17 +53,17 @@ export function WeightTrendCard({ memberId, action }: { memberId: string; action
           >
             Weight trend
           </AppText>
-          {latestPoint && (
-            <Row wrap style={styles.figures}>
-              <AppText variant="display">{formatWeight(latestPoint.trendKg, units)}</AppText>
-              {typeof trend?.weeklyRateKg === 'number' && (
-                <Chip label={`${formatWeightChange(trend.weeklyRateKg, units)} a week`} tone="primary" />
-              )}
-            </Row>
-          )}
-        </Stack>
-        {action && <Button variant="text" style={styles.action} {...action} />}
-      </Row>
+          {action && <Button variant="text" style={styles.action} {...action} />}
+        </Row>
+        {latestPoint && (
+          <Row wrap style={styles.figures}>
+            <AppText variant="display">{formatWeight(latestPoint.trendKg, units)}</AppText>
+            {typeof trend?.weeklyRateKg === 'number' && (
+              <Chip label={`${formatWeightChange(trend.weeklyRateKg, units)} a week`} tone="primary" />
+            )}
+          </Row>
+        )}
+      </Stack>
       {trend ? (
         <>
           <TrendHistory points={trend.points} cycle={trend.cycle} units={units} />
@@ -156,7 +156,8 @@ function TrendHistory({
 }
 
 const styles = StyleSheet.create({
-  figures: { rowGap: 0 },
+  // The action's touch target extends over this row.
+  figures: { rowGap: 0, pointerEvents: 'none' },
   legend: { marginBottom: -spacing.md },
   action: { marginVertical: -spacing.md },
 });
