@@ -23,7 +23,8 @@ export function useVersionedSave<Stored, Input, Result>({
   immutableFields = [],
   ...conflictOptions
 }: VersionedSaveOptions<Stored, Input, Result>) {
-  const { base, changes, handleSaveError } = useEditConflict(conflictOptions);
+  const conflict = useEditConflict(conflictOptions);
+  const { base } = conflict;
   const unconfirmedInputs = useRef<Input[]>([]);
 
   /** The server decides, since it normalizes fields: with a stale `base`, it accepts only the stored ones. */
@@ -58,12 +59,15 @@ export function useVersionedSave<Stored, Input, Result>({
     mutationFn: saveInput,
     // The mutation behind `sendSave` invalidates.
     meta: { skipsInvalidation: true },
+    onSuccess() {
+      unconfirmedInputs.current = [];
+    },
     onError(error, input) {
       const isListed = unconfirmedInputs.current.some((other) => isEqual(other, input));
       if (!isRefusal(error) && !isListed) unconfirmedInputs.current.push(input);
-      handleSaveError(error);
+      conflict.handleSaveError(error);
     },
   });
 
-  return { ...mutation, base, changes };
+  return { ...mutation, ...conflict };
 }

@@ -1,6 +1,5 @@
 import type { MemberOverview } from '../../../api/generated';
 import { Button, Card, EmptyState, ErrorBanner, Row, Screen, showToast } from '../../../components';
-import { useSaveMacroTarget } from '../../../hooks/nutrition/useMacroTargets';
 import { getFirstName } from '../../../utils/names';
 import { MealPlanCard } from '../../nutrition/mealPlanning/MealPlanCard';
 import { toTargetTexts } from '../../nutrition/targets/targetForm';
@@ -19,12 +18,10 @@ interface PlanTabProps {
 }
 
 function SaveTargetsFooter({ member, targetEditor }: Omit<PlanTabProps, 'onRefresh'>) {
-  const { form, changes, submitTarget } = targetEditor;
-  const saveTarget = useSaveMacroTarget();
-  const path = { memberId: member.id };
+  const { form, changes, error, isPending, saveTarget } = targetEditor;
 
   const submitForm = form.handleSubmit(async (values) => {
-    const isSaved = await submitTarget(values, (body) => saveTarget.mutateAsync({ path, body }));
+    const isSaved = await saveTarget(values);
     if (!isSaved) return;
     form.reset(toTargetTexts(values));
     showToast(`Targets saved. ${getFirstName(member.displayName)} has been notified.`);
@@ -32,20 +29,10 @@ function SaveTargetsFooter({ member, targetEditor }: Omit<PlanTabProps, 'onRefre
 
   return (
     <>
-      <ErrorBanner error={saveTarget.error} changes={changes} />
+      <ErrorBanner error={error} changes={changes} />
       <Row>
-        <Button
-          label="Undo"
-          variant="secondary"
-          disabled={saveTarget.isPending}
-          onPress={() => form.reset()}
-        />
-        <Button
-          label="Save targets"
-          isLoading={saveTarget.isPending}
-          onPress={submitForm}
-          style={{ flex: 1 }}
-        />
+        <Button label="Undo" variant="secondary" disabled={isPending} onPress={() => form.reset()} />
+        <Button label="Save targets" isLoading={isPending} onPress={submitForm} style={{ flex: 1 }} />
       </Row>
     </>
   );

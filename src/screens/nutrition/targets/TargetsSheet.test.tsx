@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { MEMBER_ID } from '../../../../test/factories/accounts';
 import { createMacroTarget, TARGET } from '../../../../test/factories/coaching';
-import { createNetworkError, mockApi } from '../../../../test/mockApi';
+import { createNetworkError, createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { TargetsSheet } from './TargetsSheet';
 
@@ -64,4 +64,17 @@ test('a failed save keeps what was typed', async () => {
 
   expect(await screen.findByText(/offline/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Protein')).toHaveDisplayValue('150');
+});
+
+test('a correction after a lost response is saved over the first attempt', async () => {
+  mockApi('get', '/members/:memberId/macro-target', { target: createMacroTarget({ version: 'version-2' }) });
+  const responses = [createNetworkError(), createProblemResponse(409, 'edit_conflict')];
+  const { requests, saveField } = await renderSheet(() => responses.shift() ?? TARGET);
+  await saveField('Protein', '105');
+  await screen.findByText(/offline/);
+
+  await saveField('Protein', '150');
+
+  await screen.findByText('Targets saved');
+  expect(requests.at(-1).body).toMatchObject({ proteinG: 150, version: 'version-2' });
 });

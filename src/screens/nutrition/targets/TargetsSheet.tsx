@@ -1,6 +1,5 @@
 import type { MacroTarget } from '../../../api/generated';
 import { AppText, Button, ErrorBanner, Sheet, showToast } from '../../../components';
-import { useSaveMacroTarget } from '../../../hooks/nutrition/useMacroTargets';
 import { formatNumber } from '../../../utils/numbers';
 import { TargetFields } from './TargetFields';
 import { useTargetEditor } from './useTargetEditor';
@@ -21,19 +20,15 @@ export function TargetsSheet({
   isVisible,
   onClose,
 }: TargetsSheetProps) {
-  const { form, isDirty, changes, submitTarget } = useTargetEditor(memberId, target);
-  const saveTarget = useSaveMacroTarget();
+  const { form, isDirty, changes, error, isPending, saveTarget } = useTargetEditor(memberId, target);
 
   function closeSheet() {
     form.reset();
-    saveTarget.reset();
     onClose();
   }
 
   const submitForm = form.handleSubmit(async (values) => {
-    const isSaved = await submitTarget(values, (body) =>
-      saveTarget.mutateAsync({ path: { memberId }, body }),
-    );
+    const isSaved = await saveTarget(values);
     if (!isSaved) return;
     showToast('Targets saved');
     closeSheet();
@@ -53,13 +48,8 @@ export function TargetsSheet({
         {pregnancyMinimumKcal !== null &&
           ` While you're pregnant or breastfeeding, your minimum is ${formatNumber(pregnancyMinimumKcal)} kcal.`}
       </AppText>
-      <ErrorBanner error={saveTarget.error} changes={changes} />
-      <Button
-        label="Save targets"
-        onPress={submitForm}
-        isLoading={saveTarget.isPending}
-        disabled={!isDirty}
-      />
+      <ErrorBanner error={error} changes={changes} />
+      <Button label="Save targets" onPress={submitForm} isLoading={isPending} disabled={!isDirty} />
     </Sheet>
   );
 }

@@ -10,7 +10,8 @@ import {
   type TargetValues,
 } from '../../../api/generated';
 import { requestConfirmation } from '../../../components';
-import { useEditConflict } from '../../../hooks/useEditConflict';
+import { useSaveMacroTarget } from '../../../hooks/nutrition/useMacroTargets';
+import { useVersionedSave } from '../../../hooks/useVersionedSave';
 import { reportError } from '../../../services/errorReporting';
 import { formatMacros } from '../../../utils/macros';
 import { formatNumber } from '../../../utils/numbers';
@@ -38,6 +39,24 @@ async function confirmDeficit(memberId: string, kcal: number): Promise<boolean> 
   });
 }
 
+/** Asks staff to confirm a deficit if the server requires it. Resolves to whether the save succeeded. */
+async function submitWithDeficitCheck<Save extends MacroTargetInput | null>(
+  memberId: string,
+  values: Save,
+  sendSave: (save: Save) => Promise<unknown>,
+): Promise<boolean> {
+  try {
+    await sendSave(values);
+    return true;
+  } catch (error) {
+    if (!values || getProblemCode(error) !== 'deficit_not_confirmed') return false;
+    const isDeficitConfirmed = await confirmDeficit(memberId, values.kcal);
+    return (
+      isDeficitConfirmed && submitWithDeficitCheck(memberId, { ...values, isDeficitConfirmed }, sendSave)
+    );
+  }
+}
+
 /**
  * A form that edits `target`. Until it is edited, it follows `target` and shows `initialValues`.
  * The four fields must add up, so a conflict keeps all of them as typed.
@@ -49,38 +68,38 @@ export function useTargetEditor(
 ) {
   const form = useForm({ resolver: zodResolver(targetSchema), defaultValues: toTargetTexts(initialValues) });
   const { isDirty } = form.formState;
-  const { base, setBase, changes, handleSaveError } = useEditConflict({
+  const targetMutation = useSaveMacroTarget();
+  const { base, setBase, changes, handleSaveError, mutateAsync, reset, error, isPending } = useVersionedSave({
     record: target,
+    sendSave: (input: MacroTargetInput, stored) =>
+      targetMutation.mutateAsync({ path: { memberId }, body: { ...input, version: stored?.version } }),
     fetchLatest: async () => (await fetchCurrentTarget(memberId)).target,
     describeFields: describeTarget,
   });
 
   useEffect(() => {
     if (isDirty) return;
+    reset();
     setBase(target);
     form.reset(toTargetTexts(initialValues));
-  }, [isDirty, target, initialValues, setBase, form]);
+  }, [isDirty, target, initialValues, reset, setBase, form]);
 
-  /**
-   * Calls `sendSave` with `values` and the edited version, and asks staff to confirm a deficit if the
-   * server requires it. Resolves to whether the save succeeded.
-   */
-  async function submitTarget<Save extends MacroTargetInput | null>(
+  const saveTarget = (values: MacroTargetInput) => submitWithDeficitCheck(memberId, values, mutateAsync);
+
+  /** Like `saveTarget`, for a request that carries `values` and the edited version among other fields. */
+  function submitTarget<Save extends MacroTargetInput | null>(
     values: Save,
     sendSave: (save: Save) => Promise<unknown>,
   ): Promise<boolean> {
-    try {
-      await sendSave(values && { ...values, version: base?.version });
-      return true;
-    } catch (error) {
-      handleSaveError(error);
-      if (!values || getProblemCode(error) !== 'deficit_not_confirmed') return false;
-      const isDeficitConfirmed = await confirmDeficit(memberId, values.kcal);
-      return isDeficitConfirmed && submitTarget({ ...values, isDeficitConfirmed }, sendSave);
-    }
+    return submitWithDeficitCheck(memberId, values, (save) =>
+      sendSave(save && { ...save, version: base?.version }).catch((saveError) => {
+        handleSaveError(saveError);
+        throw saveError;
+      }),
+    );
   }
 
-  return { form, isDirty, changes, submitTarget };
+  return { form, isDirty, changes, error, isPending, saveTarget, submitTarget };
 }
 
 export type TargetEditor = ReturnType<typeof useTargetEditor>;
