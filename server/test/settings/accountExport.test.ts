@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
+import { insertContentItem, insertWorkoutLog } from '../../dev/factories/training.js';
 import { foodLogs } from '../../src/db/schema/nutrition.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
 import { downloadExport } from './downloadExport.js';
 
-const { createMember, db } = await startTestServer();
+const { context, createMember, db } = await startTestServer();
 
 const createFoodLog = (member, date = TODAY) => ({
   id: randomUUID(),
@@ -42,6 +43,18 @@ describe('food_logs.csv', () => {
 
     expect(readRows('food_logs').map(toSortKey)).toEqual(logs.map(toSortKey).sort());
   });
+});
+
+test('workout_logs.csv, which has smaller batches, has each of 45 logs once', async () => {
+  const member = await createMember();
+  const { id: contentId } = await insertContentItem(context);
+  const expectedIds = [];
+  for (let index = 0; index < 45; index++)
+    expectedIds.push((await insertWorkoutLog(context, { memberId: member.id, contentId, date: TODAY })).id);
+
+  const { readRows } = await downloadExport(member);
+
+  expect(readRows('workout_logs').map(({ id }) => id)).toEqual(expectedIds.sort());
 });
 
 describe('getExportAvailability', () => {

@@ -5,8 +5,10 @@ import { calculateKcal, type Macros } from '../../domain/nutrition/macros.js';
 import { formatCsv } from '../csv.js';
 import type { ExportedTable } from './exportedTables.js';
 
-/** Bounds the memory of an export, whatever the number of rows. */
-const BATCH_ROW_COUNT = 200;
+/** Bounds the memory and the event loop time of an export, whatever the number of rows. */
+const BATCH_ROW_COUNT = 100;
+/** For rows with a JSON column, such as a workout log of up to 25 KB. */
+const JSON_BATCH_ROW_COUNT = 20;
 
 type Row = Record<string, unknown>;
 
@@ -46,6 +48,8 @@ export async function* generateTableCsv({ db }: Context, exportedTable: Exported
   const columnNames = Object.keys(columns);
   const needsKcal = 'proteinG' in columns && !('kcal' in columns);
   if (needsKcal) columnNames.splice(columnNames.indexOf('proteinG'), 0, 'kcal');
+  const hasJsonColumn = Object.values(columns).some(({ dataType }) => dataType === 'json');
+  const batchRowCount = hasJsonColumn ? JSON_BATCH_ROW_COUNT : BATCH_ROW_COUNT;
 
   let lastRow: Row | undefined;
   do {
@@ -54,12 +58,12 @@ export async function* generateTableCsv({ db }: Context, exportedTable: Exported
       .from(table)
       .where(and(createCondition(userId), lastRow && isAfterRow(sortColumns, lastRow)))
       .orderBy(...sortColumns.map(([, column]) => column))
-      .limit(BATCH_ROW_COUNT)
+      .limit(batchRowCount)
       .$dynamic();
     const rows: Row[] = await (titleSource
       ? query.leftJoin(titleSource.table, eq(titleSource.table.id, titleSource.foreignKey))
       : query);
     yield formatCsv(needsKcal ? rows.map(addKcal) : rows, columnNames, { hasHeader: !lastRow });
-    lastRow = rows[BATCH_ROW_COUNT - 1];
+    lastRow = rows[batchRowCount - 1];
   } while (lastRow);
 }
