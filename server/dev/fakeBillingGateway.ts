@@ -1,4 +1,4 @@
-import { createHmac, randomBytes } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { subYears } from 'date-fns/subYears';
 import type { BillingGateway } from '../src/adapters/billingGateway.js';
 import type { Clock } from '../src/adapters/clock.js';
@@ -15,6 +15,9 @@ import { createPurchaseTable, parseSnapshot } from './fakeStore/purchaseTable.js
 
 export const CHECKOUT_OUTCOMES = ['success', 'pending', 'expired', 'sandbox'] as const;
 
+/** Constant, so that one process can sign a notification for another. */
+const SIGNING_KEY = 'dev-only-store-signing-key';
+
 interface Checkout {
   /** The account that the phone is signed in to at the store. */
   storeAccountId: string;
@@ -29,8 +32,7 @@ interface Checkout {
 /** A fake app store that keeps purchases by store account and signs its notifications. */
 export function createFakeBillingGateway(db: Database, clock: Clock) {
   const table = createPurchaseTable(db);
-  const signingKey = randomBytes(32);
-  const signPayload = (payload: string) => createHmac('sha256', signingKey).update(payload).digest('hex');
+  const signPayload = (payload: string) => createHmac('sha256', SIGNING_KEY).update(payload).digest('hex');
   let isReachable = true;
 
   function assertReachable(): void {
