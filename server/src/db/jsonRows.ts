@@ -60,9 +60,10 @@ export function selectJsonColumns<Fields extends JsonFields>(query: JsonRowsQuer
   >;
 }
 
-/** `fields` of the enclosing query as one JSON object. */
-export function selectJsonObject<Fields extends JsonFields>(fields: Fields) {
-  return sql<JsonRow<Fields>>`(select to_json(json_row) from (select ${aliasFields(fields)}) json_row)`;
+/** `fields` as one JSON object. They read the enclosing query, or the one row of `from`. */
+export function selectJsonObject<Fields extends JsonFields>(fields: Fields, from?: SQL) {
+  const row = from ? buildRowsQuery({ select: fields, from }) : sql`select ${aliasFields(fields)}`;
+  return sql<JsonRow<Fields>>`(select to_json(json_row) from (${row}) json_row)`;
 }
 
 /** Types a column of a left-joined table, which is null without a matching row. */

@@ -53,9 +53,12 @@ export function isOfBatchMember(table: { memberId: Column }) {
   return eq(table.memberId, memberBatch.memberId);
 }
 
-/** For a subquery outside `memberBatch.table` that reads the rows of all its members at once. */
+/** The members of `toBatchParameters` as one row, for subqueries that read the rows of all of them at once. */
+export const memberIdsRow = sql`(select ${memberIds} as member_ids) batch`;
+
+/** For a subquery on `memberIdsRow`. */
 export function isOfAnyBatchMember(table: { memberId: Column }) {
-  return sql`${table.memberId} = any(${memberIds})`;
+  return sql`${table.memberId} = any(batch.member_ids)`;
 }
 
 /** Matches the batch member's rows in the `dayCount` days that end on that member's today. */

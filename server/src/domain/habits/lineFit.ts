@@ -9,12 +9,23 @@ export function calculateMean(values: number[]): number {
 
 /** The least-squares line through `points`, which must have at least 2 distinct `x`. */
 export function fitLine(points: Point[]) {
-  const meanX = calculateMean(points.map(({ x }) => x));
-  const meanY = calculateMean(points.map(({ y }) => y));
-  const covariance = calculateMean(points.map(({ x, y }) => (x - meanX) * (y - meanY)));
-  const slope = covariance / calculateMean(points.map(({ x }) => (x - meanX) ** 2));
+  let sumX = 0;
+  let sumY = 0;
+  for (const { x, y } of points) {
+    sumX += x;
+    sumY += y;
+  }
+  const meanX = sumX / points.length;
+  const meanY = sumY / points.length;
+  let sumOfProducts = 0;
+  let sumOfSquares = 0;
+  for (const { x, y } of points) {
+    sumOfProducts += (x - meanX) * (y - meanY);
+    sumOfSquares += (x - meanX) ** 2;
+  }
+  const slope = sumOfProducts / sumOfSquares;
   const calculateResidual = ({ x, y }: Point) => y - meanY - slope * (x - meanX);
-  return { slope, calculateResidual };
+  return { slope, meanY, calculateResidual };
 }
 
 /** Subtracts `values[index]` from the `y` of `points[index]`. */

@@ -1,6 +1,6 @@
 import { addLocalDays, countDaysBetween, type DateRange, listDates, type LocalDate } from '../dates.js';
 import { memoize } from '../memoize.js';
-import { calculateMean, fitLine } from './lineFit.js';
+import { fitLine } from './lineFit.js';
 import { removeOutliers, type WeighIn } from './weightOutliers.js';
 
 const SMOOTHING_FACTOR = 0.1;
@@ -105,11 +105,12 @@ export function fitWeighIns(weighIns: WeighIn[], endDate: LocalDate): WeightFit 
   if (points.length < 2)
     return { weighInCount: points.length, spanDays: 0, slopeKgPerDay: null, meanKg: null };
   const days = points.map(({ x }) => x);
+  const { slope, meanY } = fitLine(points);
   return {
     weighInCount: points.length,
     spanDays: Math.max(...days) - Math.min(...days),
-    slopeKgPerDay: fitLine(points).slope,
-    meanKg: calculateMean(points.map(({ y }) => y)),
+    slopeKgPerDay: slope,
+    meanKg: meanY,
   };
 }
 

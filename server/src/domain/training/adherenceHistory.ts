@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { isInGap } from '../billing/accessGaps.js';
 import { addLocalDays, countDaysBetween, type DateRange, type LocalDate, toLocalDate } from '../dates.js';
-import { getGoalsForDate, type GoalChange } from '../habits/habitGoals.js';
+import { getGoal, type GoalChange } from '../habits/habitGoals.js';
 import { isWaterGoalMet } from '../habits/habits.js';
 import { type HabitSourceEntry, pickShownValues } from '../habits/habitValues.js';
 import { memoize } from '../memoize.js';
@@ -29,7 +29,7 @@ export const listHistoryDates = memoize((today) =>
 
 function listWaterGoalDays({ waterEntries, goalChanges }: AdherenceRecords) {
   return pickShownValues(waterEntries).filter(({ date, value }) =>
-    isWaterGoalMet(value, getGoalsForDate(goalChanges, date).water_ml),
+    isWaterGoalMet(value, getGoal(goalChanges, 'water_ml', date)),
   );
 }
 

@@ -5,54 +5,57 @@ import { exercises, painReports } from '../../db/schema/exercises.js';
 import { mediaSubmissions } from '../../db/schema/media.js';
 import { threads } from '../../db/schema/messages.js';
 import { isAwaitingReview } from '../media/submissionStatus.js';
-import { isOfAnyBatchMember } from '../memberBatch.js';
+import { isOfAnyBatchMember, memberIdsRow } from '../memberBatch.js';
 import { isOpenPainReport } from '../training/painReports.js';
 
 /**
  * What waits for staff from the members of `toBatchParameters`, oldest first. Most members have no such row,
  * so each table is read once for all of them.
  */
-export const waitingItemsField = selectJsonObject({
-  pregnancyReports: selectJsonRows({
-    select: { memberId: pregnancyReports.memberId, reportedAt: pregnancyReports.reportedAt },
-    from: pregnancyReports,
-    where: and(isOfAnyBatchMember(pregnancyReports), isNull(pregnancyReports.reviewedAt)),
-  }),
-  painReports: selectJsonRows({
-    select: {
-      memberId: painReports.memberId,
-      updatedAt: painReports.updatedAt,
-      exerciseName: sql<string>`(select ${exercises.name} from ${exercises} where ${eq(exercises.id, painReports.exerciseId)})`,
-    },
-    from: painReports,
-    where: and(isOfAnyBatchMember(painReports), isOpenPainReport),
-    orderBy: [painReports.updatedAt],
-  }),
-  threads: selectJsonRows({
-    select: {
-      memberId: threads.memberId,
-      waitingSince: threads.waitingSince,
-      unreadCount: threads.staffUnreadCount,
-    },
-    from: threads,
-    where: and(
-      isOfAnyBatchMember(threads),
-      or(isNotNull(threads.waitingSince), gt(threads.staffUnreadCount, 0)),
-    ),
-  }),
-  checkIns: selectJsonRows({
-    select: { memberId: checkIns.memberId, id: checkIns.id, submittedAt: checkIns.submittedAt },
-    from: checkIns,
-    where: and(isOfAnyBatchMember(checkIns), isNull(checkIns.repliedAt)),
-    orderBy: [checkIns.submittedAt],
-  }),
-  reviews: selectJsonRows({
-    select: { memberId: mediaSubmissions.memberId, submittedAt: mediaSubmissions.submittedAt },
-    from: mediaSubmissions,
-    where: and(isOfAnyBatchMember(mediaSubmissions), isAwaitingReview),
-    orderBy: [mediaSubmissions.submittedAt],
-  }),
-});
+export const waitingItemsField = selectJsonObject(
+  {
+    pregnancyReports: selectJsonRows({
+      select: { memberId: pregnancyReports.memberId, reportedAt: pregnancyReports.reportedAt },
+      from: pregnancyReports,
+      where: and(isOfAnyBatchMember(pregnancyReports), isNull(pregnancyReports.reviewedAt)),
+    }),
+    painReports: selectJsonRows({
+      select: {
+        memberId: painReports.memberId,
+        updatedAt: painReports.updatedAt,
+        exerciseName: sql<string>`(select ${exercises.name} from ${exercises} where ${eq(exercises.id, painReports.exerciseId)})`,
+      },
+      from: painReports,
+      where: and(isOfAnyBatchMember(painReports), isOpenPainReport),
+      orderBy: [painReports.updatedAt],
+    }),
+    threads: selectJsonRows({
+      select: {
+        memberId: threads.memberId,
+        waitingSince: threads.waitingSince,
+        unreadCount: threads.staffUnreadCount,
+      },
+      from: threads,
+      where: and(
+        isOfAnyBatchMember(threads),
+        or(isNotNull(threads.waitingSince), gt(threads.staffUnreadCount, 0)),
+      ),
+    }),
+    checkIns: selectJsonRows({
+      select: { memberId: checkIns.memberId, id: checkIns.id, submittedAt: checkIns.submittedAt },
+      from: checkIns,
+      where: and(isOfAnyBatchMember(checkIns), isNull(checkIns.repliedAt)),
+      orderBy: [checkIns.submittedAt],
+    }),
+    reviews: selectJsonRows({
+      select: { memberId: mediaSubmissions.memberId, submittedAt: mediaSubmissions.submittedAt },
+      from: mediaSubmissions,
+      where: and(isOfAnyBatchMember(mediaSubmissions), isAwaitingReview),
+      orderBy: [mediaSubmissions.submittedAt],
+    }),
+  },
+  memberIdsRow,
+);
 
 export type WaitingItems = JsonResult<typeof waitingItemsField>;
 

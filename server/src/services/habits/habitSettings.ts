@@ -3,7 +3,7 @@ import { type Context, runInTransaction } from '../../context.js';
 import { healthConnections, reminders } from '../../db/schema/habits.js';
 import { HABIT_KEYS, type HabitKey } from '../../domain/enums.js';
 import { DEFAULT_CUSTOM_REMINDER_TIME } from '../../domain/habits/customHabits.js';
-import { getLatestGoals, listEarlierGoals } from '../../domain/habits/habitGoals.js';
+import { getGoals, listEarlierGoals } from '../../domain/habits/habitGoals.js';
 import { DEFAULT_REMINDER_TIMES, isBuiltInHabitKey } from '../../domain/habits/habits.js';
 import { getCustomHabit } from './customHabits.js';
 import { getHabitDefinitions, saveBuiltInGoals } from './habitGoals.js';
@@ -25,7 +25,7 @@ export async function getHabitSettings(context: Context, memberId: string) {
       isNameShown: false,
     };
   return {
-    goals: getLatestGoals(goalChanges),
+    goals: getGoals(goalChanges),
     earlierGoals: listEarlierGoals(goalChanges),
     customHabits,
     healthSync: connection ?? { isEnabled: false, lastSyncedAt: null },

@@ -4,7 +4,7 @@ import { defineJsonQuery, selectJsonObject } from '../../db/jsonRows.js';
 import { getFirstRow } from '../../db/queries.js';
 import { threads } from '../../db/schema/messages.js';
 import type { LocalDate } from '../../domain/dates.js';
-import { getGoalsForDate } from '../../domain/habits/habitGoals.js';
+import { getGoals } from '../../domain/habits/habitGoals.js';
 import { checkInStateField, findCheckInPrompt } from '../coaching/checkInSchedule.js';
 import { selectOpenAnnouncements } from '../community/announcements.js';
 import { getOnboarding } from '../groupSessions/cohorts.js';
@@ -41,7 +41,7 @@ export async function getTodaySummary(context: Context, member: Member, date: Lo
   const { goalChanges, customHabits } = toHabitDefinitions(row.habitDefinitions);
   return {
     day: getFirstRow(await toDaySummaries(member, range, row.days)),
-    habitGoals: getGoalsForDate(goalChanges, date),
+    habitGoals: getGoals(goalChanges, date),
     customHabits: customHabits.filter(({ isStopped }) => !isStopped),
     nextSession: toNextSession(row.nextSession),
     onboarding: member.status === 'onboarding' ? await getOnboarding(context, member) : null,
