@@ -46,7 +46,7 @@ const TOPIC_RULES: Record<Topic, TopicRule> = {
   insights: { operationIds: ['getInsights', 'getContentRanking', 'listInsightMembers'] },
   moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
   notifications: { operationIds: NOTIFICATION_OPERATIONS },
-  recipes: { operationIds: ['listRecipes'] },
+  recipes: { operationIds: ['listRecipes'], maxJitterMs: 4_000 },
   submissions: {
     operationIds: [
       'listSubmissions',
