@@ -20,6 +20,9 @@ const VIOLATION_QUERIES = {
     ) as unread where staff_unread_count <> staff_count or member_unread_count <> member_count`,
   'a member has two check-ins on one date': sql`select from check_ins group by member_id, date having count(*) > 1`,
   'a day has one workout twice': sql`select from program_day_items group by member_id, date, content_id having count(*) > 1`,
+  'a tick shares its item and date with another workout log': sql`select from workout_logs where not is_deleted
+    group by member_id, date, content_id
+    having count(*) > 1 and bool_or(rpe is null and duration_seconds is null and exercises = '[]')`,
   'a submission has no file': sql`select from media_submissions
     where not exists (select from media_files where submission_id = media_submissions.id)`,
   'a job has failed': sql`select from graphile_worker.jobs where last_error is not null`,

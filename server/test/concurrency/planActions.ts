@@ -257,6 +257,11 @@ export const PLAN_ACTIONS = {
       completedAt: START_TIME,
       rpe: 5,
     }),
+  async saveSecondWorkoutTick({ member, contentId }) {
+    const tick = { ...LOG_FIELDS, contentId, completedAt: START_TIME, rpe: null };
+    await member.api.put(`${member.path}/workout-logs/${randomUUID()}`).send(tick);
+    return prepareRequest(member, 'put', `${member.path}/workout-logs/${randomUUID()}`, tick);
+  },
   saveWeight: ({ member, pick }) =>
     prepareRequest(member, 'put', `${member.path}/habit-entries`, {
       ...LOG_FIELDS,

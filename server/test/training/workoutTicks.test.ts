@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { subMinutes } from 'date-fns/subMinutes';
 import { describe, expect, test } from 'vitest';
 import tickCases from '../../../rule-cases/workoutTick.json' with { type: 'json' };
-import { insertContentItem } from '../../dev/factories/training.js';
+import { insertContentItem, insertWorkoutLog } from '../../dev/factories/training.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
@@ -12,18 +13,22 @@ const { id: otherContentId } = await insertContentItem(context);
 
 const SQUATS = [{ name: 'Squat', measure: 'reps', sets: [{ loadKg: 20, reps: 10 }] }];
 
+/** Before `START_TIME`, since the server clamps a later `updatedAt`. */
+const getTimeAtMinute = (minute) => subMinutes(START_TIME, 60 - minute);
+
 const createTick = (fields = {}) => ({
   id: randomUUID(),
   date: TODAY,
   contentId,
   completedAt: START_TIME,
-  updatedAt: START_TIME,
+  updatedAt: getTimeAtMinute(0),
   rpe: null,
   isDeleted: false,
   ...fields,
 });
 const createDetailedLog = (fields = {}) => createTick({ exercises: SQUATS, ...fields });
-const toDeletion = (log) => ({ ...log, isDeleted: true });
+const toDeletion = (log, minute = 10) => ({ ...log, isDeleted: true, updatedAt: getTimeAtMinute(minute) });
+const toRestoration = (log) => ({ ...log, updatedAt: getTimeAtMinute(20) });
 
 const saveLog = (member, { id, ...body }) =>
   member.api.put(`/members/${member.id}/workout-logs/${id}`).send(body).expect(200);
@@ -60,11 +65,15 @@ describe.each([
   });
 
   test('adds no log when it is restored', async () => {
-    expect(await saveLogs(...logs, toDeletion(tick), tick)).toMatchObject(expectedHistory);
+    expect(await saveLogs(...logs, toDeletion(tick), toRestoration(tick))).toMatchObject(expectedHistory);
   });
 
   test('does not reappear when the detailed log is deleted', async () => {
     expect(await saveLogs(...logs, toDeletion(detailedLog))).toEqual([]);
+  });
+
+  test('does not reappear when it is repeated after the detailed log is deleted', async () => {
+    expect(await saveLogs(...logs, toDeletion(detailedLog), tick)).toEqual([]);
   });
 
   test('becomes a second log when it gains details', async () => {
@@ -99,13 +108,51 @@ test("replacing a tick emits data:changed to the member's sockets", async () => 
 });
 
 test('a restored log replaces a tick made while it was deleted', async () => {
-  expect(await saveLogs(detailedLog, toDeletion(detailedLog), tick, detailedLog)).toMatchObject(
-    expectedHistory,
-  );
+  expect(
+    await saveLogs(detailedLog, toDeletion(detailedLog), tick, toRestoration(detailedLog)),
+  ).toMatchObject(expectedHistory);
 });
 
-test('a second tick leaves the first', async () => {
-  expect(await saveLogs(tick, createTick())).toMatchObject([{ id: tick.id }]);
+test('a deleted tick is restored by a newer updatedAt', async () => {
+  expect(await saveLogs(tick, toDeletion(tick), toRestoration(tick))).toMatchObject([{ id: tick.id }]);
+});
+
+describe('a newer tick of the same item and date', () => {
+  const newerTick = createTick({ updatedAt: getTimeAtMinute(5) });
+  const olderDeletion = toDeletion(tick, 4);
+  const newerDeletion = toDeletion(tick, 6);
+
+  test.each([
+    ['before', [newerTick, tick]],
+    ['after', [tick, newerTick]],
+  ])('replaces the older tick when it arrives %s it', async (_order, logs) => {
+    expect(await saveLogs(...logs)).toMatchObject([{ id: newerTick.id }]);
+  });
+
+  test.each([
+    ['before', [newerTick, olderDeletion]],
+    ['after', [olderDeletion, newerTick]],
+  ])('is kept when it arrives %s an older deletion of the other tick', async (_order, logs) => {
+    expect(await saveLogs(tick, ...logs)).toMatchObject([{ id: newerTick.id }]);
+  });
+
+  test.each([
+    ['before', [newerTick, newerDeletion]],
+    ['after', [newerDeletion, newerTick]],
+  ])('is deleted when it arrives %s a newer deletion of the other tick', async (_order, logs) => {
+    expect(await saveLogs(tick, ...logs)).toEqual([]);
+  });
+});
+
+test('deleting one of two ticks that a version up to 0.2.1 stored keeps the other', async () => {
+  const member = await createMember();
+  const fields = { memberId: member.id, date: TODAY, contentId, updatedAt: getTimeAtMinute(0) };
+  const keptTick = await insertWorkoutLog(context, fields);
+  await insertWorkoutLog(context, { ...fields, id: tick.id });
+
+  await saveLog(member, toDeletion(tick));
+
+  expect(await listHistory(member)).toMatchObject([{ id: keptTick.id }]);
 });
 
 test("a detailed log with the tick's id, as versions up to 0.2.1 send it, overwrites the tick", async () => {

@@ -17,6 +17,12 @@ test('a detailed log replaces the tick of its item', () => {
   expect(applyLog([tick], detailedLog)).toEqual([detailedLog]);
 });
 
+test('a tick replaces the tick of its item', () => {
+  const newerTick = { ...tick, id: 'newer' };
+
+  expect(applyLog([tick], newerTick)).toEqual([newerTick]);
+});
+
 test('a detailed log keeps the tick of another item', () => {
   expect(applyLog([{ ...tick, contentId: 'other' }], detailedLog)).toHaveLength(2);
 });

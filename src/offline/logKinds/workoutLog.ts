@@ -12,7 +12,7 @@ export function isTick({ rpe, durationSeconds, exercises }: WorkoutLog): boolean
 /** The row of `rows` that `log` overwrites: its own, or else the tick that the server deletes for it. */
 function findReplacedRow<Row extends WorkoutLog>(rows: Row[], log: WorkoutLog): Row | undefined {
   const ownRow = rows.find(({ id }) => id === log.id);
-  if (ownRow || log.isDeleted || isTick(log)) return ownRow;
+  if (ownRow || log.isDeleted) return ownRow;
   return rows.find((row) => row.date === log.date && row.contentId === log.contentId && isTick(row));
 }
 

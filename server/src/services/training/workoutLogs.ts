@@ -1,4 +1,5 @@
-import { and, eq, getTableColumns, isNull, ne, not, sql } from 'drizzle-orm';
+import { isEqual } from 'date-fns/isEqual';
+import { and, eq, getTableColumns, gt, isNull, lte, ne, not, or, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
@@ -35,20 +36,21 @@ function assertDayHasCapacity(
 }
 
 /** `isTick` in SQL. */
-const IS_TICK = and(
-  isNull(workoutLogs.rpe),
-  isNull(workoutLogs.durationSeconds),
-  sql`${workoutLogs.exercises} = '[]'`,
-);
+const IS_TICK = sql`(${isNull(workoutLogs.rpe)} and ${isNull(workoutLogs.durationSeconds)}
+  and ${workoutLogs.exercises} = '[]')`;
 
-function isOtherLogOfItem({ memberId, date, contentId, id }: WorkoutLog) {
+/** Also matches deleted rows. */
+function isOtherRowOfItem({ memberId, date, contentId, id }: WorkoutLog) {
   return and(
     eq(workoutLogs.memberId, memberId),
     eq(workoutLogs.date, date),
     eq(workoutLogs.contentId, contentId),
     ne(workoutLogs.id, id),
-    not(workoutLogs.isDeleted),
   );
+}
+
+function isOtherLogOfItem(log: WorkoutLog) {
+  return and(isOtherRowOfItem(log), not(workoutLogs.isDeleted));
 }
 
 async function findOtherLogOfItem({ db }: TransactionContext, log: WorkoutLog) {
@@ -56,18 +58,57 @@ async function findOtherLogOfItem({ db }: TransactionContext, log: WorkoutLog) {
   return otherLog;
 }
 
-/** Deletes and returns the ticks of the same item and date as `log`. */
-function deleteReplacedTicks({ db }: TransactionContext, log: WorkoutLog): Promise<WorkoutLog[]> {
-  return db
-    .update(workoutLogs)
-    .set({ isDeleted: true })
-    .where(and(isOtherLogOfItem(log), IS_TICK))
-    .returning();
+/** Whether the item and date of `tick` have a detailed log, or a newer tick or untick. */
+async function isTickSuperseded({ db }: TransactionContext, tick: WorkoutLog): Promise<boolean> {
+  const isDetailedLog = and(not(IS_TICK), not(workoutLogs.isDeleted));
+  const isNewerTick = and(IS_TICK, gt(workoutLogs.updatedAt, tick.updatedAt));
+  return (await db.$count(workoutLogs, and(isOtherRowOfItem(tick), or(isDetailedLog, isNewerTick)))) > 0;
 }
 
 /**
- * Stores and returns `log`, which replaces the ticks of its item and date. Stores nothing and returns the
- * existing log when that is a newer version of `log`, or when `log` is a new tick of a completed item.
+ * Deletes and returns the ticks of its item and date that `log` replaces: all for a detailed log, and those
+ * that are not newer for a tick or an untick.
+ */
+async function deleteReplacedTicks(
+  { db }: TransactionContext,
+  log: WorkoutLog,
+  isCountedOnDate: boolean,
+): Promise<WorkoutLog[]> {
+  // Only the deletion of a tick that was replaced passes on to the tick that replaced it.
+  if (log.isDeleted && (isCountedOnDate || !isTick(log))) return [];
+  const isNotNewer = isTick(log) ? lte(workoutLogs.updatedAt, log.updatedAt) : undefined;
+  return db
+    .update(workoutLogs)
+    .set({ isDeleted: true })
+    .where(and(isOtherLogOfItem(log), IS_TICK, isNotNewer))
+    .returning();
+}
+
+/** Upserts `row`. `previousLogs` are its stored version and the ticks that it replaced. */
+async function storeLog(
+  transaction: TransactionContext,
+  member: Member,
+  row: WorkoutLog,
+  previousLogs: WorkoutLog[],
+): Promise<WorkoutLog> {
+  for (const { date, completedAt } of [...previousLogs, row]) {
+    await invalidateStreakCheckpoint(transaction, member.id, date);
+    await invalidateExerciseCheckpoints(transaction, member.id, completedAt);
+  }
+  // A removal, its undo and an edit can each change the member's records.
+  if (previousLogs.length > 0) await announceMemberChange(transaction, 'logs', member);
+  return getFirstRow(
+    await transaction.db
+      .insert(workoutLogs)
+      .values(row)
+      .onConflictDoUpdate({ target: [workoutLogs.memberId, workoutLogs.id], set: row })
+      .returning(),
+  );
+}
+
+/**
+ * Stores and returns `log`, or returns its stored version if that is newer. A superseded tick is stored as
+ * deleted, so that a retry cannot restore it, and is answered with the log of its item and date, if any.
  */
 export function saveWorkoutLog(
   context: Context,
@@ -76,35 +117,28 @@ export function saveWorkoutLog(
 ): Promise<WorkoutLog> {
   const row = acceptLog(context, member, log, MAX_DAYS_AHEAD);
   return runInTransaction(context, async (transaction) => {
-    const { db } = transaction;
     await lockMembers(transaction, [member.id]);
-    const [stored] = await db
+    const [stored] = await transaction.db
       .select()
       .from(workoutLogs)
       .where(and(eq(workoutLogs.memberId, member.id), eq(workoutLogs.id, log.id)));
     if (stored && stored.updatedAt > row.updatedAt) return stored;
 
+    const storedLogs = stored ? [stored] : [];
     const isCountedOnDate = stored?.date === row.date && !stored.isDeleted;
     const isAddedToDate = !row.isDeleted && !isCountedOnDate;
-    const existingLog = isAddedToDate && isTick(row) && (await findOtherLogOfItem(transaction, row));
-    if (existingLog) return existingLog;
-
-    const replacedTicks = row.isDeleted || isTick(row) ? [] : await deleteReplacedTicks(transaction, row);
-    if (isAddedToDate) await assertDayHasCapacity(transaction, row);
-    const previousLogs = stored ? [stored, ...replacedTicks] : replacedTicks;
-    for (const { date, completedAt } of [...previousLogs, row]) {
-      await invalidateStreakCheckpoint(transaction, member.id, date);
-      await invalidateExerciseCheckpoints(transaction, member.id, completedAt);
+    if (isAddedToDate && isTick(row)) {
+      // An Undo has a newer `updatedAt` than the deleted row.
+      const isRetry = stored?.isDeleted && isEqual(stored.updatedAt, row.updatedAt);
+      if (isRetry || (await isTickSuperseded(transaction, row))) {
+        const deletedTick = await storeLog(transaction, member, { ...row, isDeleted: true }, storedLogs);
+        return (await findOtherLogOfItem(transaction, row)) ?? deletedTick;
+      }
     }
-    // A removal, its undo and an edit can each change the member's records.
-    if (previousLogs.length > 0) await announceMemberChange(transaction, 'logs', member);
-    return getFirstRow(
-      await db
-        .insert(workoutLogs)
-        .values(row)
-        .onConflictDoUpdate({ target: [workoutLogs.memberId, workoutLogs.id], set: row })
-        .returning(),
-    );
+
+    const replacedTicks = await deleteReplacedTicks(transaction, row, isCountedOnDate);
+    if (isAddedToDate) await assertDayHasCapacity(transaction, row);
+    return storeLog(transaction, member, row, [...storedLogs, ...replacedTicks]);
   });
 }
 
