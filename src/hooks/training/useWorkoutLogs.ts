@@ -73,13 +73,21 @@ export async function setItemCompleted(
   else await deleteWorkoutLogs(workoutLogs.filter((log) => log.contentId === contentId));
 }
 
+export type WorkoutLogReference = {
+  workoutLogId: string;
+  date: string;
+  /** Selects the item's log on `date` when `workoutLogId` is a tick that was merged into it. */
+  contentId?: string;
+};
+
 /** A log of the signed-in member. Works offline when its day or its page of the history is cached. */
-export function useWorkoutLog(workoutLogId: string, date: string) {
+export function useWorkoutLog({ workoutLogId, date, contentId }: WorkoutLogReference) {
   const dayQuery = useDaySummary(date);
   const historyEntries = useWorkoutHistory(useAccount().id).data ?? [];
-  const log = [...(dayQuery.data?.workoutLogs ?? []), ...historyEntries].find(
-    ({ id }) => id === workoutLogId,
-  );
+  const dayLogs = dayQuery.data?.workoutLogs ?? [];
+  const log =
+    [...dayLogs, ...historyEntries].find(({ id }) => id === workoutLogId) ??
+    dayLogs.find((dayLog) => dayLog.contentId === contentId);
   return { log, dayQuery };
 }
 

@@ -67,7 +67,9 @@ export function FinishSummary({ item, session }: { item: ContentItem; session: F
   const duration = durationSeconds ? formatDuration(durationSeconds / 60) : 'A moment';
   // Replaces this screen, whose figures the edit would outdate.
   const openEditor = () =>
-    navigation.dispatch(StackActions.replace('WorkoutLogEditor', { workoutLogId: id, date }));
+    navigation.dispatch(
+      StackActions.replace('WorkoutLogEditor', { workoutLogId: id, date, contentId: item.id }),
+    );
 
   return (
     <Screen

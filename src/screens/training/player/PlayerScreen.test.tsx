@@ -155,6 +155,15 @@ test('a workout session after a tick is saved with a new id', async () => {
   expect(logRequests[0].params.id).not.toBe('tick');
 });
 
+test('a workout session of under a minute after a tick has no durationSeconds', async () => {
+  const { logRequests } = await renderPlayer(createContentItem(), { workoutLogs: [createWorkoutLog()] });
+  await screen.findByText("You've done this today.");
+
+  await completeWorkout();
+
+  expect((await waitForLog(logRequests)).durationSeconds).toBeNull();
+});
+
 test('a repeated workout session of under a minute has durationSeconds 0, so it is not a tick', async () => {
   const { logRequests } = await renderPlayer(createContentItem(), {
     workoutLogs: [createWorkoutLog({ rpe: 7 })],
@@ -231,7 +240,11 @@ test('a saved log links to its editor', async () => {
 
   await pressButton('Edit log');
 
-  expect(onNavigate).toHaveBeenCalledWith('WorkoutLogEditor', { workoutLogId: log.id, date: log.date });
+  expect(onNavigate).toHaveBeenCalledWith('WorkoutLogEditor', {
+    workoutLogId: log.id,
+    date: log.date,
+    contentId: log.contentId,
+  });
 });
 
 describe('typed sets without a tick', () => {
@@ -394,6 +407,7 @@ describe('the finish summary', () => {
     expect(onNavigate).toHaveBeenCalledWith('WorkoutLogEditor', {
       workoutLogId: logRequests[0].params.id,
       date,
+      contentId: item.id,
     });
   });
 

@@ -10,6 +10,7 @@ import { usePlayableItem } from '../../../hooks/training/useContentItems';
 import { useMemberExercises } from '../../../hooks/training/useMemberExercises';
 import { createWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
 import { useDaySummary } from '../../../hooks/useDays';
+import { isTick } from '../../../offline/logKinds/workoutLog';
 import { useIsOffline } from '../../../stores/connectivity';
 import type { MemberExercise } from '../../../utils/memberExercises';
 import { FinishSummary, type FinishedSession } from './FinishSummary';
@@ -85,8 +86,8 @@ function ActiveSession({ item, memberExercises, openedDate, onFinish }: ActiveSe
   async function completeWorkoutSession({ records, ...result }: WorkoutSessionResult) {
     setIsSaving(true);
     const activeSeconds = Math.round(updateDraft().activeMs / 1000);
-    // A log without details would merge into `savedLogs`, so a repeated workout session always has a duration.
-    const untrackedSeconds = savedLogs.length > 0 ? 0 : null;
+    // A log without details would merge into a detailed one, so a repeated workout session has a duration.
+    const untrackedSeconds = savedLogs.some((log) => !isTick(log)) ? 0 : null;
     const durationSeconds = activeSeconds < MIN_TRACKED_SECONDS ? untrackedSeconds : activeSeconds;
     const log = { ...result, id: randomUUID(), date, durationSeconds };
     const isSaved = await createWorkoutLog({ ...log, contentId: item.id });

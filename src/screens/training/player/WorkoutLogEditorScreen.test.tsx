@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../../test/factories/accounts';
 import { createDaySummary } from '../../../../test/factories/days';
 import { createContentItem, createExercise, createWorkoutLog } from '../../../../test/factories/training';
+import { emitServerEvent } from '../../../../test/fakeSocket';
 import { mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { WorkoutLogEditorScreen } from './WorkoutLogEditorScreen';
@@ -15,7 +16,7 @@ const LOG = createWorkoutLog({
   exercises: [{ name: 'Goblet squat', measure: 'reps', sets: [FIRST_SET, SECOND_SET] }],
 });
 
-async function renderEditor({ workoutLogs = [LOG], account } = {}) {
+async function renderEditor({ workoutLogs = [LOG], account, params } = {}) {
   const item = createContentItem({
     exercises: [createExercise(), createExercise({ name: 'Row', reps: 12 })],
   });
@@ -25,7 +26,7 @@ async function renderEditor({ workoutLogs = [LOG], account } = {}) {
     ...body,
     id: params.id,
   }));
-  const route = { params: { workoutLogId: LOG.id, date: LOG.date } };
+  const route = { params: { workoutLogId: LOG.id, date: LOG.date, ...params } };
   await renderWithProviders(<WorkoutLogEditorScreen route={route} />, { account });
   if (workoutLogs.length > 0) await screen.findByText(item.title);
 
@@ -101,4 +102,30 @@ test('reports a log that no longer exists', async () => {
   await renderEditor({ workoutLogs: [] });
 
   expect(await screen.findByText('This log was removed')).toBeOnTheScreen();
+});
+
+describe('a tick that the server merged into another log', () => {
+  const tick = createWorkoutLog({ id: 'tick' });
+  const params = { workoutLogId: tick.id, contentId: tick.contentId };
+
+  test('opens that log', async () => {
+    const { saveChanges } = await renderEditor({ params });
+
+    typeText(/^Time/, '40');
+
+    expect(await saveChanges()).toMatchObject({ id: LOG.id, exercises: LOG.exercises });
+  });
+
+  test('keeps the sets typed before the merge, and does not save them over that log', async () => {
+    const { saveChanges } = await renderEditor({ workoutLogs: [tick], params });
+    pressButton('Add set to Row');
+
+    const dayRequests = mockApi('get', '/members/:memberId/days', [createDaySummary({ workoutLogs: [LOG] })]);
+    await emitServerEvent('data:changed', { topic: 'logs', memberId: createMember().id });
+    await waitFor(() => expect(dayRequests).toHaveLength(1));
+    // React Query notifies its observers in a timer callback.
+    await act(() => new Promise((resolve) => setTimeout(resolve)));
+
+    expect(await saveChanges()).toMatchObject({ id: tick.id, exercises: [{ name: 'Row' }] });
+  });
 });

@@ -18,7 +18,11 @@ import {
 } from '../../../components';
 import { usePlayableItem } from '../../../hooks/training/useContentItems';
 import { useMemberExercises } from '../../../hooks/training/useMemberExercises';
-import { updateWorkoutLog, useWorkoutLog } from '../../../hooks/training/useWorkoutLogs';
+import {
+  updateWorkoutLog,
+  useWorkoutLog,
+  type WorkoutLogReference,
+} from '../../../hooks/training/useWorkoutLogs';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatRelativeDay } from '../../../utils/dates';
 import { EffortPicker } from './EffortPicker';
@@ -26,9 +30,9 @@ import { createLogFormValues, minutesSchema, toLogChanges, type LogFormValues } 
 import { LoggedExerciseCard } from './LoggedExerciseCard';
 import { parseSet, type SetInput } from './setInputs';
 
-export function WorkoutLogEditorScreen({ route }: StaticScreenProps<{ workoutLogId: string; date: string }>) {
-  const { log, dayQuery } = useWorkoutLog(route.params.workoutLogId, route.params.date);
-  if (log) return <WorkoutLogForm log={log} />;
+export function WorkoutLogEditorScreen({ route }: StaticScreenProps<WorkoutLogReference>) {
+  const { log, dayQuery } = useWorkoutLog(route.params);
+  if (log) return <WorkoutLogForm currentLog={log} />;
   return (
     <Screen>
       {dayQuery.data && dayQuery.fetchStatus !== 'fetching' ? (
@@ -40,9 +44,12 @@ export function WorkoutLogEditorScreen({ route }: StaticScreenProps<{ workoutLog
   );
 }
 
-function WorkoutLogForm({ log }: { log: WorkoutLog }) {
+function WorkoutLogForm({ currentLog }: { currentLog: WorkoutLog }) {
   const navigation = useNavigation();
   const { units } = useAccount();
+  // Edits stay with `editedLog` when it merges into `currentLog`, whose sets they must not overwrite.
+  const [editedLog, setEditedLog] = useState<WorkoutLog>();
+  const log = editedLog && editedLog.id !== currentLog.id ? editedLog : currentLog;
   // Undefined offline when it is not cached, which only hides the exercises that `log` lacks.
   const item: ContentItem | undefined = usePlayableItem(log.contentId).data;
   const plannedExercises = useMemberExercises(item?.exercises) ?? [];
@@ -55,11 +62,16 @@ function WorkoutLogForm({ log }: { log: WorkoutLog }) {
   const minutesError = minutesSchema.safeParse(values.minutesText).error?.issues[0]?.message;
   const { allowLeaving } = useDiscardGuard(hasChanges);
 
+  function editFields(fields: Partial<LogFormValues>) {
+    setEditedLog(log);
+    setEdits({ ...edits, ...fields });
+  }
+
   function changeSets(exerciseIndex: number, sets: SetInput[]) {
     const exercises = values.exercises.map((exercise, index) =>
       index === exerciseIndex ? { ...exercise, sets } : exercise,
     );
-    setEdits({ ...edits, exercises });
+    editFields({ exercises });
   }
 
   async function saveChanges() {
@@ -98,7 +110,7 @@ function WorkoutLogForm({ log }: { log: WorkoutLog }) {
       ))}
       <Card>
         <CardHeader title="How hard was it?" />
-        <EffortPicker rpe={values.rpe} onChange={(rpe) => setEdits({ ...edits, rpe })} />
+        <EffortPicker rpe={values.rpe} onChange={(rpe) => editFields({ rpe })} />
       </Card>
       <TextField
         label="Time (optional)"
@@ -107,7 +119,7 @@ function WorkoutLogForm({ log }: { log: WorkoutLog }) {
         maxLength={5}
         value={values.minutesText}
         error={minutesError}
-        onChangeText={(minutesText) => setEdits({ ...edits, minutesText })}
+        onChangeText={(minutesText) => editFields({ minutesText })}
       />
     </Screen>
   );

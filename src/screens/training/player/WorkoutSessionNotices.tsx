@@ -34,7 +34,12 @@ export function WorkoutSessionNotices({
   const dayName = formatDayInSentence(date);
   const editAction = savedLog && {
     label: 'Edit log',
-    onPress: () => navigation.navigate('WorkoutLogEditor', { workoutLogId: savedLog.id, date }),
+    onPress: () =>
+      navigation.navigate('WorkoutLogEditor', {
+        workoutLogId: savedLog.id,
+        date,
+        contentId: savedLog.contentId,
+      }),
   };
 
   return (
