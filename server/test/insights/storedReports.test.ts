@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
 import { subHours } from 'date-fns/subHours';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
 import { users } from '../../src/db/schema/accounts.js';
@@ -11,9 +11,8 @@ import { storedReportMembers, storedReports } from '../../src/db/schema/insights
 import { messages, threads } from '../../src/db/schema/messages.js';
 import { deleteAccount } from '../../src/services/settings/accountDeletion.js';
 import { authenticateToken } from '../../src/services/accounts/authSessions.js';
-import { calculateInsights, listGroupQueries } from '../../src/services/insights/insights.js';
-import { refreshReport } from '../../src/services/insights/reportStorage.js';
-import { refreshInsightsJob } from '../../src/services/insights/storedReports.js';
+import { insertReport, refreshReport } from '../../src/services/insights/reportStorage.js';
+import { createOverviewReport, refreshInsightsJob } from '../../src/services/insights/storedReports.js';
 import { START_TIME } from '../support/fakeClock.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
 
@@ -38,15 +37,35 @@ async function listPayingIds() {
 
 /** Refreshes the overview, and runs `write` between the calculation of its figures and that of its members. */
 function refreshWithConcurrentWrite(write: () => Promise<unknown>) {
+  const report = createOverviewReport('UTC');
   return refreshReport(context, {
-    key: 'overview:UTC',
+    ...report,
     async calculate(snapshot) {
-      const figures = await calculateInsights(snapshot, 'UTC');
+      const figures = await report.calculate(snapshot);
       await write();
       return figures;
     },
-    listGroupQueries: (snapshot) => listGroupQueries(snapshot, 'UTC'),
   });
+}
+
+async function createCoachWithReply() {
+  const coach = await createStaff('coach');
+  const { id: memberId } = await createMember();
+  const sentAt = clock.now();
+  await db.insert(threads).values({ memberId, lastMessageAt: sentAt });
+  const reply = { id: randomUUID(), memberId, senderId: coach.id, isFromMember: false, body: 'Hello' };
+  await db.insert(messages).values({ ...reply, sentAt, askedAt: subHours(sentAt, 1) });
+  return coach;
+}
+
+async function deleteAccountOf({ accessToken }) {
+  const actor = await authenticateToken(context, accessToken);
+  await deleteAccount(context, actor, { password: DEV_PASSWORD, shouldErasePosts: false });
+}
+
+async function countBlockedQueries() {
+  const query = sql`select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await db.execute(query)).rowCount;
 }
 
 test('a request within a minute of calculatedAt queues no refresh', async () => {
@@ -98,16 +117,32 @@ test("refreshInsightsJob keeps only the overviews of the viewers' time zones", a
 });
 
 test('a deleted coach leaves the stored overview at once', async () => {
-  const coach = await createStaff('coach');
-  const { id: memberId } = await createMember();
-  const sentAt = clock.now();
-  await db.insert(threads).values({ memberId, lastMessageAt: sentAt });
-  const reply = { id: randomUUID(), memberId, senderId: coach.id, isFromMember: false, body: 'Hello' };
-  await db.insert(messages).values({ ...reply, sentAt, askedAt: subHours(sentAt, 1) });
+  const coach = await createCoachWithReply();
   await getInsights();
 
-  const actor = await authenticateToken(context, coach.accessToken);
-  await deleteAccount(context, actor, { password: DEV_PASSWORD, shouldErasePosts: false });
+  await deleteAccountOf(coach);
+
+  expect((await getInsights()).replies).toMatchObject([{ coach: null }]);
+});
+
+test('a coach who is deleted during the calculation is not in the stored overview', async () => {
+  const coach = await createCoachWithReply();
+
+  await refreshWithConcurrentWrite(vi.fn().mockImplementationOnce(() => deleteAccountOf(coach)));
+
+  expect((await getInsights()).replies).toMatchObject([{ coach: null }]);
+});
+
+test('a coach whose deletion waits for the commit of a refresh is not in the stored overview', async () => {
+  const coach = await createCoachWithReply();
+
+  let deletion;
+  await db.transaction(async (transaction) => {
+    await insertReport({ ...context, db: transaction }, createOverviewReport('UTC'));
+    deletion = deleteAccountOf(coach);
+    await expect.poll(countBlockedQueries, { timeout: 5000 }).toBe(1);
+  });
+  await deletion;
 
   expect((await getInsights()).replies).toMatchObject([{ coach: null }]);
 });

@@ -1,4 +1,4 @@
-import { and, eq, lt, max, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, max, notInArray, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { isSerializationFailure } from '../../db/errors.js';
 import { getFirstRow } from '../../db/queries.js';
@@ -11,6 +11,8 @@ export interface Report<Figures> {
   /** The result must survive a round trip through JSON. */
   calculate(context: Context): Promise<Figures>;
   listGroupQueries?(context: Context): GroupMembersQuery[];
+  /** The users whose names `figures` contains. */
+  listNamedUserIds?(figures: Figures): string[];
 }
 
 /** One statement, whose foreign key checks lock the members' rows only at its end. */
@@ -22,11 +24,16 @@ async function insertMembers({ db }: Context, reportId: number, queries: GroupMe
   );
 }
 
+/** Fails if one of `userIds` was deleted after the snapshot, and delays a later deletion until the commit. */
+async function lockNamedUsers({ db }: Context, userIds: string[]): Promise<void> {
+  await db.select({ id: users.id }).from(users).where(inArray(users.id, userIds)).for('key share');
+}
+
 /**
  * Calculates the figures and their members from one database snapshot and one instant, so that they agree. It
  * only inserts, and avoids `runInTransaction`, whose lock would delay a deletion for the whole calculation.
  */
-function insertReport<Figures>(context: Context, report: Report<Figures>) {
+export function insertReport<Figures>(context: Context, report: Report<Figures>) {
   const calculatedAt = context.clock.now();
   return context.db.transaction(
     async (db) => {
@@ -36,6 +43,7 @@ function insertReport<Figures>(context: Context, report: Report<Figures>) {
         await db.insert(storedReports).values(row).returning({ id: storedReports.id }),
       );
       if (report.listGroupQueries) await insertMembers(snapshot, id, report.listGroupQueries(snapshot));
+      if (report.listNamedUserIds) await lockNamedUsers(snapshot, report.listNamedUserIds(row.figures));
       return { ...row, id };
     },
     { isolationLevel: 'repeatable read' },
@@ -54,7 +62,7 @@ export async function refreshReport<Figures>(
     );
     return row;
   } catch (error) {
-    // A listed member was deleted after the snapshot was taken.
+    // A listed member or a named user was deleted after the snapshot was taken.
     if (isSerializationFailure(error)) return refreshReport(context, report);
     throw error;
   }

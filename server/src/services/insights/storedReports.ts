@@ -13,10 +13,13 @@ import { deleteReportsExcept, refreshReport, type Report, selectCurrentReportId 
 /** A request for an older report queues `refreshInsightsJob`. */
 const MAX_REPORT_AGE_MINUTES = 1;
 
-const createOverviewReport = (timezone: string) => ({
+type Overview = Awaited<ReturnType<typeof calculateInsights>>;
+
+export const createOverviewReport = (timezone: string): Report<Overview> => ({
   key: `overview:${timezone}`,
-  calculate: (context: Context) => calculateInsights(context, timezone),
-  listGroupQueries: (context: Context) => listGroupQueries(context, timezone),
+  calculate: (context) => calculateInsights(context, timezone),
+  listGroupQueries: (context) => listGroupQueries(context, timezone),
+  listNamedUserIds: ({ replies }) => replies.flatMap(({ coach }) => coach?.id ?? []),
 });
 
 const contentReport = { key: 'content', calculate: listContentCompletion };

@@ -28,10 +28,11 @@ export async function deleteAccount(
     await cancelAbsencesOf(transaction, user.id);
     if (shouldErasePosts) await eraseUserPosts(transaction, user.id);
     await deleteUserMedia(transaction, user.id);
-    await deleteReportsNaming(transaction, user.id);
     await enqueueJob(transaction, seatWaitlistJob, undefined);
     await revokeUserAuthSessions(transaction, user.id, 'account_deleted');
     await transaction.db.delete(users).where(eq(users.id, user.id));
+    // Last, since deleting the user waits for a refresh that is storing a report with the user's name.
+    await deleteReportsNaming(transaction, user.id);
   });
 }
 
