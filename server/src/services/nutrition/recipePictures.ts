@@ -111,11 +111,7 @@ export function enqueueAllRecipePictures(context: Pick<Context, 'db'>): Promise<
   return enqueueJob(context, renderRecipePicturesJob, {}, { jobKey: renderRecipePicturesJob.name });
 }
 
-/** The full picture stands in for a thumbnail that `renderMissingThumbnails` has not reached yet. */
-const IMAGE_COLUMNS = {
-  full: recipePictures.image,
-  thumbnail: sql`coalesce(${recipePictures.thumbnail}, ${recipePictures.image})`,
-};
+const IMAGE_COLUMNS = { full: recipePictures.image, thumbnail: recipePictures.thumbnail };
 
 export async function getRecipePicture(
   { db }: Context,
@@ -124,9 +120,10 @@ export async function getRecipePicture(
 ): Promise<Buffer> {
   // A bytea would arrive as hex text, which is 1.5 times the length of base64.
   const [picture] = await db
-    .select({ base64: sql<string>`encode(${IMAGE_COLUMNS[variant]}, 'base64')` })
+    .select({ base64: sql<string | null>`encode(${IMAGE_COLUMNS[variant]}, 'base64')` })
     .from(recipePictures)
     .where(eq(recipePictures.id, pictureId));
-  if (!picture) throw new Problem('not_found', `recipe picture ${pictureId} does not exist`);
+  if (!picture?.base64)
+    throw new Problem('not_found', `variant ${variant} of recipe picture ${pictureId} does not exist`);
   return Buffer.from(picture.base64, 'base64');
 }
