@@ -165,7 +165,9 @@ export const foodLogs = pgTable(
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),
     uniqueIndex().on(table.memberId, table.date, table.plannedSlot),
-    index().on(table.memberId, table.recipeId).where(sql`${table.recipeId} is not null`),
+    index()
+      .on(table.memberId, table.recipeId)
+      .where(sql`${table.recipeId} is not null`),
     // Covers the Roster's reads: protein per day, and the newest log.
     index('food_logs_day_index')
       .on(table.memberId, table.date, table.updatedAt, table.proteinG)
