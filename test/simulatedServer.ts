@@ -1,6 +1,5 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
-import { toLocalDate } from '../src/utils/dates';
 import { createDaySummary, createTodaySummary } from './factories/days';
 
 export const FAULTS = [
@@ -18,9 +17,10 @@ const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENC
 
 /**
  * An axios adapter that follows the server's rules for logs (idempotent, newer `updatedAt` wins) and for
- * tokens, with latency in both directions. Each request consumes the first of `faults`.
+ * tokens, with latency in both directions. It holds the logs of `date`. Each request consumes the first of
+ * `faults`.
  */
-export function createSimulatedServer() {
+export function createSimulatedServer(date: string) {
   const rows = new Map<string, any>();
   const waterAdditions = new Map<string, any>();
   const state = { faults: [] as (typeof FAULTS)[number][], isOnline: true, accessTokenVersion: 1 };
@@ -37,7 +37,7 @@ export function createSimulatedServer() {
       .map(({ id, volumeMl, updatedAt }) => ({ id, volumeMl, addedAt: updatedAt }));
     const value = additions.reduce((sum, { volumeMl }) => (sum ?? 0) + volumeMl, enteredMl);
     const tally = { enteredMl, syncedMl: 0, additions };
-    return { date: toLocalDate(), habitKey: 'water_ml', source: 'manual', value, tally };
+    return { date, habitKey: 'water_ml', source: 'manual', value, tally };
   }
 
   function saveWaterAddition(addition: { id: string; volumeMl: number; updatedAt: string }) {
@@ -47,6 +47,7 @@ export function createSimulatedServer() {
 
   function getDay() {
     return createDaySummary({
+      date,
       habitEntries: [getWaterEntry(), rows.get('steps')].filter((entry) => entry && entry.value !== null),
       foodLogs: [...rows.values()].filter(({ id, isDeleted }) => id && !isDeleted),
     });

@@ -74,13 +74,13 @@ function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
 /** The real auth session, API client, query cache and outbox, against a simulated server. */
 async function startSimulation() {
   await AsyncStorage.clear();
-  const server = createSimulatedServer();
+  const date = toLocalDate();
+  const server = createSimulatedServer(date);
   const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
   configureApiClient(API_URL);
   client.setConfig({ adapter: server.adapter });
   await restoreAuthSession(tokenStorage);
 
-  const date = toLocalDate();
   const todayOptions = getTodaySummaryOptions({ path: { memberId: MEMBER_ID }, query: { date } });
   const expectedValues = new Map<string, number | null>();
   const foodIds: string[] = [];
