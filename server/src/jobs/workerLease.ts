@@ -13,6 +13,11 @@ export const unlockOrphanedJobsJob = defineJob({
       select locked_by from graphile_worker.jobs
       where locked_by is not null and pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))
     ))`);
+    // A job that is replaced while it runs loses its attempts, so an interrupted one would stay forever.
+    await db.execute(sql`select graphile_worker.complete_jobs(array(
+      select id from graphile_worker.jobs
+      where locked_by is null and attempts >= max_attempts and last_error is null
+    ))`);
   },
 });
 
