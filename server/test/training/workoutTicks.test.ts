@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMinutes } from 'date-fns/addMinutes';
 import { subMinutes } from 'date-fns/subMinutes';
 import { describe, expect, test } from 'vitest';
 import tickCases from '../../../rule-cases/workoutTick.json' with { type: 'json' };
@@ -7,7 +8,7 @@ import { addLocalDays } from '../../src/domain/dates.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
 
-const { context, createMember, url } = await startTestServer();
+const { clock, context, createMember, url } = await startTestServer();
 const { id: contentId } = await insertContentItem(context);
 const { id: otherContentId } = await insertContentItem(context);
 
@@ -108,8 +109,10 @@ test("replacing a tick emits data:changed to the member's sockets", async () => 
 });
 
 test('a restored log replaces a tick made while it was deleted', async () => {
+  const laterTick = createTick({ updatedAt: getTimeAtMinute(15) });
+
   expect(
-    await saveLogs(detailedLog, toDeletion(detailedLog), tick, toRestoration(detailedLog)),
+    await saveLogs(detailedLog, toDeletion(detailedLog), laterTick, toRestoration(detailedLog)),
   ).toMatchObject(expectedHistory);
 });
 
@@ -144,15 +147,101 @@ describe('a newer tick of the same item and date', () => {
   });
 });
 
-test('deleting one of two ticks that a version up to 0.2.1 stored keeps the other', async () => {
-  const member = await createMember();
-  const fields = { memberId: member.id, date: TODAY, contentId, updatedAt: getTimeAtMinute(0) };
-  const keptTick = await insertWorkoutLog(context, fields);
-  await insertWorkoutLog(context, { ...fields, id: tick.id });
+describe('a tick and the deletion of a detailed log', () => {
+  const newerTick = createTick({ updatedAt: getTimeAtMinute(5) });
+  const olderDeletion = toDeletion(detailedLog, 4);
+  const newerDeletion = toDeletion(detailedLog, 6);
 
-  await saveLog(member, toDeletion(tick));
+  test.each([
+    ['before', [newerTick, olderDeletion]],
+    ['after', [olderDeletion, newerTick]],
+  ])('keep a newer tick that arrives %s the deletion', async (_order, logs) => {
+    expect(await saveLogs(detailedLog, ...logs)).toMatchObject([{ id: newerTick.id }]);
+  });
 
-  expect(await listHistory(member)).toMatchObject([{ id: keptTick.id }]);
+  test.each([
+    ['before', [newerTick, newerDeletion]],
+    ['after', [newerDeletion, newerTick]],
+  ])('remove an older tick that arrives %s the deletion', async (_order, logs) => {
+    expect(await saveLogs(detailedLog, ...logs)).toEqual([]);
+  });
+
+  test('do not restore a tick that was unticked after it merged', async () => {
+    expect(await saveLogs(detailedLog, newerTick, toDeletion(newerTick), olderDeletion)).toEqual([]);
+  });
+});
+
+describe('a log whose details are cleared', () => {
+  const secondLog = createDetailedLog();
+  const clearedLog = { ...secondLog, exercises: [], updatedAt: getTimeAtMinute(5) };
+
+  test('stays as a tick when it is the only log of its item and date', async () => {
+    expect(await saveLogs(secondLog, clearedLog)).toMatchObject([{ id: secondLog.id, exercises: [] }]);
+  });
+
+  test('merges into another log of its item and date', async () => {
+    expect(await saveLogs(detailedLog, secondLog, clearedLog)).toMatchObject(expectedHistory);
+  });
+});
+
+describe.each([
+  ['still in the future', 2],
+  ['no longer in the future', 6],
+])('a retry whose updatedAt was clamped and is %s', (_state, retryMinute) => {
+  const futureTime = addMinutes(START_TIME, 5);
+
+  /** Saves `log`, then `laterLog` with server time, then `log` again. Returns the resulting history. */
+  async function retryAfterLog(log, laterLog) {
+    const member = await createMember();
+    await saveLog(member, { ...log, updatedAt: futureTime });
+    clock.advance({ minutes: 1 });
+    await saveLog(member, { ...laterLog, updatedAt: clock.now() });
+    clock.setTime(addMinutes(START_TIME, retryMinute));
+    await saveLog(member, { ...log, updatedAt: futureTime });
+    return listHistory(member);
+  }
+
+  test('does not restore an unticked tick', async () => {
+    expect(await retryAfterLog(tick, toDeletion(tick))).toEqual([]);
+  });
+
+  test('does not delete a later tick', async () => {
+    const laterTick = createTick();
+
+    expect(await retryAfterLog(toDeletion(tick), laterTick)).toMatchObject([{ id: laterTick.id }]);
+  });
+
+  test('does not revert a later edit', async () => {
+    expect(await retryAfterLog(detailedLog, { ...detailedLog, rpe: 9 })).toMatchObject([{ rpe: 9 }]);
+  });
+});
+
+describe('two ticks that a version up to 0.2.1 stored', () => {
+  async function createMemberWithTicks(...ids) {
+    const member = await createMember();
+    const fields = { memberId: member.id, date: TODAY, contentId, updatedAt: getTimeAtMinute(0) };
+    for (const id of ids) await insertWorkoutLog(context, { ...fields, id });
+    return member;
+  }
+
+  test.each([
+    ['once', [toDeletion(tick)]],
+    ['twice', [toDeletion(tick), toDeletion(tick)]],
+  ])('keep one when the deletion of the other is sent %s', async (_count, logs) => {
+    const keptId = randomUUID();
+    const member = await createMemberWithTicks(keptId, tick.id);
+
+    for (const log of logs) await saveLog(member, log);
+
+    expect(await listHistory(member)).toMatchObject([{ id: keptId }]);
+  });
+
+  test('give the same progress figures as one tick', async () => {
+    const getProgress = async ({ id, api }) => (await api.get(`/members/${id}/progress`).expect(200)).body;
+    const expectedProgress = await getProgress(await createMemberWithTicks(tick.id));
+
+    expect(await getProgress(await createMemberWithTicks(tick.id, randomUUID()))).toEqual(expectedProgress);
+  });
 });
 
 test("a detailed log with the tick's id, as versions up to 0.2.1 send it, overwrites the tick", async () => {

@@ -149,6 +149,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   }),
   exportByOwner(workoutLogs.memberId, {
     isDeletedColumn: workoutLogs.isDeleted,
+    omittedColumns: [workoutLogs.isMerged, workoutLogs.writeHashes],
     titleSource: { foreignKey: workoutLogs.contentId, table: contentItems },
   }),
 

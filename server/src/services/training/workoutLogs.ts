@@ -1,23 +1,27 @@
-import { isEqual } from 'date-fns/isEqual';
-import { and, eq, getTableColumns, gt, isNull, lte, ne, not, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, or, sql } from 'drizzle-orm';
 import { QueryBuilder } from 'drizzle-orm/pg-core';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { type JsonResult, selectJsonRows } from '../../db/jsonRows.js';
-import { definePreparedQuery, getFirstRow, isInMemberRange } from '../../db/queries.js';
+import { definePreparedQuery, isInMemberRange } from '../../db/queries.js';
 import { workoutLogs } from '../../db/schema/training.js';
 import type { DateRange } from '../../domain/dates.js';
 import { MAX_DAYS_AHEAD } from '../../domain/training/schedule.js';
 import { MAX_WORKOUT_LOGS_PER_DAY } from '../../domain/training/training.js';
-import { isTick } from '../../domain/training/workoutTicks.js';
+import { mergeTicks } from '../../domain/training/workoutTicks.js';
 import { announceMemberChange } from '../dataChanges.js';
 import { assertBelowLimit } from '../limits.js';
 import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
+import { calculateVersion } from '../versions.js';
 import { invalidateExerciseCheckpoints } from './exerciseScan.js';
 import { invalidateStreakCheckpoint } from './streak.js';
 
-type WorkoutLog = typeof workoutLogs.$inferSelect;
+type WorkoutLogRow = typeof workoutLogs.$inferSelect;
+type WorkoutLog = Omit<WorkoutLogRow, 'isMerged' | 'writeHashes'>;
+
+/** A retry is recognized until this many later writes of its log have been stored. */
+const MAX_WRITE_HASH_COUNT = 10;
 
 function assertDayHasCapacity(
   transaction: TransactionContext,
@@ -35,116 +39,78 @@ function assertDayHasCapacity(
   });
 }
 
-/** `isTick` in SQL. */
-const IS_TICK = sql`(${isNull(workoutLogs.rpe)} and ${isNull(workoutLogs.durationSeconds)}
-  and ${workoutLogs.exercises} = '[]')`;
-
-/** Also matches deleted rows. */
-function isOtherRowOfItem({ memberId, date, contentId, id }: WorkoutLog) {
-  return and(
-    eq(workoutLogs.memberId, memberId),
-    eq(workoutLogs.date, date),
-    eq(workoutLogs.contentId, contentId),
-    ne(workoutLogs.id, id),
-  );
+/** The stored version of `log`, and the other rows of its item and date with the deleted ones last. */
+async function loadRows({ db }: TransactionContext, { memberId, id, date, contentId }: WorkoutLog) {
+  const isOfItem = and(eq(workoutLogs.date, date), eq(workoutLogs.contentId, contentId));
+  const rows = await db
+    .select()
+    .from(workoutLogs)
+    .where(and(eq(workoutLogs.memberId, memberId), or(eq(workoutLogs.id, id), isOfItem)))
+    .orderBy(workoutLogs.isDeleted, workoutLogs.isMerged, workoutLogs.id);
+  return { stored: rows.find((row) => row.id === id), otherRows: rows.filter((row) => row.id !== id) };
 }
 
-function isOtherLogOfItem(log: WorkoutLog) {
-  return and(isOtherRowOfItem(log), not(workoutLogs.isDeleted));
-}
-
-async function findOtherLogOfItem({ db }: TransactionContext, log: WorkoutLog) {
-  const [otherLog] = await db.select().from(workoutLogs).where(isOtherLogOfItem(log)).limit(1);
-  return otherLog;
-}
-
-/** Whether the item and date of `tick` have a detailed log, or a newer tick or untick. */
-async function isTickSuperseded({ db }: TransactionContext, tick: WorkoutLog): Promise<boolean> {
-  const isDetailedLog = and(not(IS_TICK), not(workoutLogs.isDeleted));
-  const isNewerTick = and(IS_TICK, gt(workoutLogs.updatedAt, tick.updatedAt));
-  return (await db.$count(workoutLogs, and(isOtherRowOfItem(tick), or(isDetailedLog, isNewerTick)))) > 0;
-}
-
-/**
- * Deletes and returns the ticks of its item and date that `log` replaces: all for a detailed log, and those
- * that are not newer for a tick or an untick.
- */
-async function deleteReplacedTicks(
-  { db }: TransactionContext,
-  log: WorkoutLog,
-  isCountedOnDate: boolean,
-): Promise<WorkoutLog[]> {
-  // Only the deletion of a tick that was replaced passes on to the tick that replaced it.
-  if (log.isDeleted && (isCountedOnDate || !isTick(log))) return [];
-  const isNotNewer = isTick(log) ? lte(workoutLogs.updatedAt, log.updatedAt) : undefined;
-  return db
-    .update(workoutLogs)
-    .set({ isDeleted: true })
-    .where(and(isOtherLogOfItem(log), IS_TICK, isNotNewer))
-    .returning();
-}
-
-/** Upserts `row`. `previousLogs` are its stored version and the ticks that it replaced. */
-async function storeLog(
+/** `previousRow` is the stored version of `row`, if any. */
+async function storeRow(
   transaction: TransactionContext,
   member: Member,
-  row: WorkoutLog,
-  previousLogs: WorkoutLog[],
-): Promise<WorkoutLog> {
-  for (const { date, completedAt } of [...previousLogs, row]) {
+  row: WorkoutLogRow,
+  previousRow: WorkoutLogRow | undefined,
+): Promise<void> {
+  for (const { date, completedAt } of previousRow ? [previousRow, row] : [row]) {
     await invalidateStreakCheckpoint(transaction, member.id, date);
     await invalidateExerciseCheckpoints(transaction, member.id, completedAt);
   }
   // A removal, its undo and an edit can each change the member's records.
-  if (previousLogs.length > 0) await announceMemberChange(transaction, 'logs', member);
-  return getFirstRow(
-    await transaction.db
-      .insert(workoutLogs)
-      .values(row)
-      .onConflictDoUpdate({ target: [workoutLogs.memberId, workoutLogs.id], set: row })
-      .returning(),
-  );
+  if (previousRow) await announceMemberChange(transaction, 'logs', member);
+  await transaction.db
+    .insert(workoutLogs)
+    .values(row)
+    .onConflictDoUpdate({ target: [workoutLogs.memberId, workoutLogs.id], set: row });
 }
 
-/**
- * Stores and returns `log`, or returns its stored version if that is newer. A superseded tick is stored as
- * deleted, so that a retry cannot restore it, and is answered with the log of its item and date, if any.
- */
+/** `row`, or the log that counts instead of it if it is merged. */
+function selectResponse(row: WorkoutLogRow, otherRows: WorkoutLogRow[]): WorkoutLog {
+  return row.isMerged ? (otherRows.find(({ isDeleted }) => !isDeleted) ?? row) : row;
+}
+
+/** Stores `log` unless it is a retry or its stored version is newer, and merges the ticks of its item and date. */
 export function saveWorkoutLog(
   context: Context,
   member: Member,
   log: Omit<WorkoutLog, 'memberId'>,
 ): Promise<WorkoutLog> {
-  const row = acceptLog(context, member, log, MAX_DAYS_AHEAD);
+  const acceptedLog = acceptLog(context, member, log, MAX_DAYS_AHEAD);
+  const writeHash = calculateVersion(log);
   return runInTransaction(context, async (transaction) => {
     await lockMembers(transaction, [member.id]);
-    const [stored] = await transaction.db
-      .select()
-      .from(workoutLogs)
-      .where(and(eq(workoutLogs.memberId, member.id), eq(workoutLogs.id, log.id)));
-    if (stored && stored.updatedAt > row.updatedAt) return stored;
+    const { stored, otherRows } = await loadRows(transaction, acceptedLog);
+    if (stored && (stored.writeHashes.includes(writeHash) || stored.updatedAt > acceptedLog.updatedAt))
+      return selectResponse(stored, otherRows);
 
-    const storedLogs = stored ? [stored] : [];
-    const isCountedOnDate = stored?.date === row.date && !stored.isDeleted;
-    const isAddedToDate = !row.isDeleted && !isCountedOnDate;
-    if (isAddedToDate && isTick(row)) {
-      // An Undo has a newer `updatedAt` than the deleted row.
-      const isRetry = stored?.isDeleted && isEqual(stored.updatedAt, row.updatedAt);
-      if (isRetry || (await isTickSuperseded(transaction, row))) {
-        const deletedTick = await storeLog(transaction, member, { ...row, isDeleted: true }, storedLogs);
-        return (await findOtherLogOfItem(transaction, row)) ?? deletedTick;
-      }
+    const writeHashes = [...(stored?.writeHashes ?? []), writeHash].slice(-MAX_WRITE_HASH_COUNT);
+    const writtenRow = { ...acceptedLog, isMerged: false, writeHashes };
+    const wasCounted = stored?.date === log.date && !stored.isDeleted;
+    // Releases before 0.2.2 stored ticks beside other logs. Deleting one of those keeps the rest.
+    const keepsOtherRows = log.isDeleted && wasCounted && otherRows.some(({ isDeleted }) => !isDeleted);
+    const [row, ...mergedRows] = keepsOtherRows
+      ? [writtenRow, ...otherRows]
+      : mergeTicks(writtenRow, otherRows);
+
+    for (const [index, mergedRow] of mergedRows.entries()) {
+      if (mergedRow !== otherRows[index]) await storeRow(transaction, member, mergedRow, otherRows[index]);
     }
-
-    const replacedTicks = await deleteReplacedTicks(transaction, row, isCountedOnDate);
-    if (isAddedToDate) await assertDayHasCapacity(transaction, row);
-    return storeLog(transaction, member, row, [...storedLogs, ...replacedTicks]);
+    if (!row.isDeleted && !wasCounted) await assertDayHasCapacity(transaction, row);
+    await storeRow(transaction, member, row, stored);
+    return selectResponse(row, mergedRows);
   });
 }
 
+const { isMerged: _isMerged, writeHashes: _writeHashes, ...logColumns } = getTableColumns(workoutLogs);
+
 const rankedLogs = new QueryBuilder({ casing: 'snake_case' })
   .select({
-    ...getTableColumns(workoutLogs),
+    ...logColumns,
     rank: sql`row_number() over (partition by ${workoutLogs.date}
       order by ${workoutLogs.completedAt} desc, ${workoutLogs.id})`.as('rank'),
   })
@@ -153,7 +119,7 @@ const rankedLogs = new QueryBuilder({ casing: 'snake_case' })
 
 /** At most the newest `MAX_WORKOUT_LOGS_PER_DAY` of each date, since stored data can exceed that limit. */
 export const workoutLogsField = selectJsonRows({
-  select: getTableColumns(workoutLogs),
+  select: logColumns,
   from: sql`${rankedLogs} as ${workoutLogs}`,
   where: sql`rank <= ${MAX_WORKOUT_LOGS_PER_DAY}`,
 });
