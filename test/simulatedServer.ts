@@ -1,5 +1,6 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
+import { isTick } from '../src/offline/logKinds/workoutLog';
 import { createDaySummary, createTodaySummary } from './factories/days';
 
 export const FAULTS = [
@@ -17,17 +18,33 @@ const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENC
 
 /**
  * An axios adapter that follows the server's rules for logs (idempotent, newer `updatedAt` wins) and for
- * tokens, with latency in both directions. It holds the logs of `date`. Each request consumes the first of
+ * tokens, with latency in both directions. It holds the logs of `date`, with one workout item. Each request consumes the first of
  * `faults`.
  */
 export function createSimulatedServer(date: string) {
   const rows = new Map<string, any>();
   const waterAdditions = new Map<string, any>();
+  const workoutLogs = new Map<string, any>();
   const state = { faults: [] as (typeof FAULTS)[number][], isOnline: true, accessTokenVersion: 1 };
 
-  function upsertRow(key: string, row: { updatedAt: string }) {
-    if (!rows.has(key) || rows.get(key).updatedAt <= row.updatedAt) rows.set(key, row);
-    return rows.get(key);
+  function upsertRow(key: string, row: { updatedAt: string }, table = rows) {
+    if (!table.has(key) || table.get(key).updatedAt <= row.updatedAt) table.set(key, row);
+    return table.get(key);
+  }
+
+  /** The detailed logs, or else the newest row if it is a tick. */
+  function listWorkoutLogs() {
+    const logs = [...workoutLogs.values()];
+    const detailedLogs = logs.filter((log) => !log.isDeleted && !isTick(log));
+    if (detailedLogs.length > 0) return detailedLogs;
+    return logs.filter((log) => !log.isDeleted && logs.every(({ updatedAt }) => updatedAt <= log.updatedAt));
+  }
+
+  function saveWorkoutLog(log: { id: string; updatedAt: string }) {
+    const row = upsertRow(log.id, log, workoutLogs);
+    const countedLogs = listWorkoutLogs();
+    if (row.isDeleted || countedLogs.includes(row)) return row;
+    return countedLogs[0] ?? { ...row, isDeleted: true };
   }
 
   function getWaterEntry() {
@@ -49,6 +66,7 @@ export function createSimulatedServer(date: string) {
     return createDaySummary({
       date,
       habitEntries: [getWaterEntry(), rows.get('steps')].filter((entry) => entry && entry.value !== null),
+      workoutLogs: listWorkoutLogs(),
       foodLogs: [...rows.values()].filter(({ id, isDeleted }) => id && !isDeleted),
     });
   }
@@ -66,6 +84,7 @@ export function createSimulatedServer(date: string) {
     }
     const id = url.split('/').at(-1) ?? '';
     if (url.includes('/water-additions/')) return [200, saveWaterAddition({ ...body, id })];
+    if (url.includes('/workout-logs/')) return [200, saveWorkoutLog({ ...body, id })];
     return [200, upsertRow(id, { ...body, id })];
   }
 
@@ -84,5 +103,5 @@ export function createSimulatedServer(date: string) {
     return response;
   }
 
-  return { adapter, state, getDay, saveWaterAddition };
+  return { adapter, state, getDay, saveWaterAddition, saveWorkoutLog };
 }

@@ -2,24 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
 
 import { MEMBER_ID } from '../../test/factories/accounts';
-import { API_URL } from '../../test/mockApi';
-import { createSimulatedServer, FAULTS } from '../../test/simulatedServer';
-import { createCredentials, createMemoryTokenStorage } from '../../test/testServices';
-import { configureApiClient } from '../api/apiClient';
-import { restoreAuthSession } from '../api/authSession';
-import type { DaySummary } from '../api/generated';
-import { getTodaySummaryOptions } from '../api/generated/@tanstack/react-query.gen';
-import { client } from '../api/generated/client.gen';
+import { listRows, startSimulation } from '../../test/outboxSimulation';
+import { FAULTS } from '../../test/simulatedServer';
+import { workoutStepArbitraries } from '../../test/simulatedWorkouts';
+import type { WorkoutLog } from '../api/generated';
 import { toLocalDate } from '../utils/dates';
 import { createUpdatedAt } from '../utils/timestamps';
-import { openAccountScope } from './accountScope';
-import { applyPendingLogs, enqueueLog, logOutbox } from './logOutbox';
+import { isTick } from './logKinds/workoutLog';
+import { logOutbox } from './logOutbox';
 
 const SEED = 20_270_111;
 const HISTORY_COUNT = 500;
-const GLASS_ML = 250;
 
-const stepArbitrary = fc.oneof(
+const HABIT_AND_FOOD_STEPS = [
   {
     weight: 3,
     arbitrary: fc.record({
@@ -40,6 +35,21 @@ const stepArbitrary = fc.oneof(
       isDeleted: fc.boolean(),
     }),
   },
+];
+
+const WORKOUT_STEPS = [
+  { weight: 10, arbitrary: fc.record({ type: fc.constant('logWorkout'), ...workoutStepArbitraries }) },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      type: fc.constant('logWorkoutOnOtherPhone'),
+      isOnline: fc.boolean(),
+      ...workoutStepArbitraries,
+    }),
+  },
+];
+
+const DELIVERY_STEPS = [
   {
     weight: 4,
     arbitrary: fc.record({
@@ -61,162 +71,62 @@ const stepArbitrary = fc.oneof(
       type: fc.constantFrom('restart', 'refetch', 'expireToken', 'toggleNetwork', 'retryDeadLettered'),
     }),
   },
-);
+];
 
-/** One sorted line per row, so that a duplicated row shows as a repeated line. */
-function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
-  return [
-    ...habitEntries.map(({ habitKey, value }) => `${habitKey}=${value}`),
-    ...foodLogs.map(({ id, proteinG }) => `${id}=${proteinG}`),
-  ].sort();
-}
+const listWorkoutRows = (logs: WorkoutLog[]) => logs.map(({ id, rpe }) => `${id}=${rpe}`).sort();
 
-/** The real auth session, API client, query cache and outbox, against a simulated server. */
-async function startSimulation() {
-  await AsyncStorage.clear();
-  const date = toLocalDate();
-  const server = createSimulatedServer(date);
-  const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
-  configureApiClient(API_URL);
-  client.setConfig({ adapter: server.adapter });
-  await restoreAuthSession(tokenStorage);
+/** Logs from the other phone show only after a later response, so the checks are weaker once there is one. */
+function expectShownLogs(simulation: Awaited<ReturnType<typeof startSimulation>>) {
+  const day = simulation.getShownDay();
+  const ticks = day.workoutLogs.filter(isTick);
+  if (ticks.length > 0) expect(day.workoutLogs).toHaveLength(1);
+  // A dead-lettered log is shown only in the list of unsent logs.
+  if (simulation.hasDeadLettered()) return;
 
-  const todayOptions = getTodaySummaryOptions({ path: { memberId: MEMBER_ID }, query: { date } });
-  const expectedValues = new Map<string, number | null>();
-  const foodIds: string[] = [];
-  /** The additions since the last water total. */
-  let glasses: { id: string; isFromOtherPhone: boolean }[] = [];
-  let glassCount = 0;
-  let scope = openAccountScope(MEMBER_ID);
-  let { queryClient } = await scope.ready;
-
-  function saveFood(id: string, proteinG: number, isDeleted: boolean) {
-    expectedValues.set(id, isDeleted ? null : proteinG);
-    return enqueueLog('foodLog', {
-      id,
-      date,
-      name: 'Oats',
-      grams: null,
-      proteinG,
-      carbsG: 0,
-      fatG: 0,
-      isDeleted,
-      updatedAt: createUpdatedAt(),
-    });
-  }
-
-  function createGlass(isFromOtherPhone: boolean) {
-    const id = `glass-${++glassCount}`;
-    glasses.push({ id, isFromOtherPhone });
-    return createAddition(id, false);
-  }
-  const createAddition = (id: string, isDeleted: boolean) => ({
-    id,
-    date,
-    volumeMl: GLASS_ML,
-    isDeleted,
-    updatedAt: createUpdatedAt(),
-  });
-
-  function listExpectedRows() {
-    const values = new Map(expectedValues);
-    if (glasses.length > 0) values.set('water_ml', (values.get('water_ml') ?? 0) + glasses.length * GLASS_ML);
-    return [...values]
-      .filter(([, value]) => value !== null)
-      .map(([key, value]) => `${key}=${value}`)
-      .sort();
-  }
-  const hasGlassFromOtherPhone = () => glasses.some(({ isFromOtherPhone }) => isFromOtherPhone);
-  const listDeadLettered = () => logOutbox.store.getState().filter(({ problem }) => problem);
-
-  const actions = {
-    logHabit({ habitKey, value }) {
-      expectedValues.set(habitKey, value);
-      if (habitKey === 'water_ml') glasses = [];
-      return enqueueLog('habitEntry', { date, habitKey, value, updatedAt: createUpdatedAt() });
-    },
-    addWater: () => enqueueLog('waterAddition', createGlass(false)),
-    addWaterOnOtherPhone: () => server.saveWaterAddition(createGlass(true)),
-    undoWater() {
-      const glass = glasses.findLast(({ isFromOtherPhone }) => !isFromOtherPhone);
-      glasses = glasses.filter((other) => other !== glass);
-      return glass && enqueueLog('waterAddition', createAddition(glass.id, true));
-    },
-    addFood: ({ proteinG }) =>
-      saveFood(`food-${foodIds.push(`food-${foodIds.length + 1}`)}`, proteinG, false),
-    editFood: ({ index, proteinG, isDeleted }) =>
-      foodIds.length > 0 && saveFood(foodIds[index % foodIds.length], proteinG, isDeleted),
-    advanceTime: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
-    injectFaults: ({ fault, count }) => server.state.faults.push(...Array(count).fill(fault)),
-    expireToken: () => server.state.accessTokenVersion++,
-    toggleNetwork: () => (server.state.isOnline = !server.state.isOnline),
-    refetch: () => void queryClient.prefetchQuery({ ...todayOptions, staleTime: 0 }),
-    retryDeadLettered: () => Promise.all(listDeadLettered().map(logOutbox.retry)),
-    async restart() {
-      scope.close();
-      await restoreAuthSession(tokenStorage);
-      scope = openAccountScope(MEMBER_ID);
-      ({ queryClient } = await scope.ready);
-    },
-  };
-
-  actions.refetch();
-  await jest.runAllTimersAsync();
-
-  return {
-    actions,
-    server,
-    hasDeadLettered: () => listDeadLettered().length > 0,
-    hasGlassFromOtherPhone,
-    listExpectedRows,
-    listShownRows: () =>
-      listRows(
-        applyPendingLogs(
-          todayOptions.queryKey,
-          queryClient.getQueryData(todayOptions.queryKey),
-          logOutbox.store.getState(),
-        ).day,
-      ),
-    /** Ends the faults, and runs until the outbox has nothing left to send. */
-    async drainOutbox() {
-      Object.assign(server.state, { faults: [], isOnline: true });
-      await jest.runAllTimersAsync();
-      await actions.retryDeadLettered();
-      await jest.runAllTimersAsync();
-      if (!hasGlassFromOtherPhone()) return;
-      actions.refetch();
-      await jest.runAllTimersAsync();
-    },
-    closeScope: () => scope.close(),
-  };
+  if (!simulation.hasGlassFromOtherPhone()) expect(listRows(day)).toEqual(simulation.listExpectedRows());
+  if (!simulation.hasWorkoutFromOtherPhone())
+    expect(listWorkoutRows(day.workoutLogs)).toEqual(listWorkoutRows(simulation.listExpectedWorkoutLogs()));
+  if (simulation.getNewestOwnWorkoutWrite()?.isDeleted) expect(ticks).toEqual([]);
 }
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
 
-test(`neither loses nor duplicates a log in ${HISTORY_COUNT} random histories`, async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 8, maxLength: 30, size: 'max' }), async (steps) => {
-      const simulation = await startSimulation();
-      for (const step of steps) {
-        await simulation.actions[step.type](step);
-        // A dead-lettered log is shown only in the list of unsent logs.
-        // An addition from the other phone shows only after the next response.
-        if (!simulation.hasDeadLettered() && !simulation.hasGlassFromOtherPhone())
-          expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
-      }
+test.each([
+  ['habit or food log', HABIT_AND_FOOD_STEPS],
+  ['workout log', WORKOUT_STEPS],
+])(
+  `neither loses nor duplicates a %s in ${HISTORY_COUNT} random histories`,
+  async (_kind, logSteps) => {
+    const stepArbitrary = fc.oneof(...logSteps, ...DELIVERY_STEPS);
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(stepArbitrary, { minLength: 8, maxLength: 30, size: 'max' }),
+        async (steps) => {
+          const simulation = await startSimulation();
+          for (const step of steps) {
+            await simulation.actions[step.type](step);
+            expectShownLogs(simulation);
+          }
 
-      await simulation.drainOutbox();
+          await simulation.drainOutbox();
 
-      expect(logOutbox.store.getState()).toEqual([]);
-      expect(listRows(simulation.server.getDay())).toEqual(simulation.listExpectedRows());
-      await simulation.actions.restart();
-      expect(simulation.listShownRows()).toEqual(simulation.listExpectedRows());
-      simulation.closeScope();
-    }),
-    { seed: SEED, numRuns: HISTORY_COUNT },
-  );
-}, 180_000);
+          expect(logOutbox.store.getState()).toEqual([]);
+          await simulation.actions.restart();
+          for (const day of [simulation.server.getDay(), simulation.getShownDay()]) {
+            expect(listRows(day)).toEqual(simulation.listExpectedRows());
+            expect(listWorkoutRows(day.workoutLogs)).toEqual(
+              listWorkoutRows(simulation.listExpectedWorkoutLogs()),
+            );
+          }
+          simulation.closeScope();
+        },
+      ),
+      { seed: SEED, numRuns: HISTORY_COUNT },
+    );
+  },
+  180_000,
+);
 
 test('keeps a dead-lettered addition when the next one is acknowledged', async () => {
   const { actions, server, drainOutbox, closeScope } = await startSimulation();

@@ -58,7 +58,7 @@ async function deliverLog(queuedLog: QueuedLog, context: QueueContext): Promise<
   const { kind, log } = queuedLog;
   const { accountId, queryClient, signal } = context;
   const { send, apply, invalidates = [] } = getLogKind(kind);
-  const acknowledged = { kind, log: await send(log, accountId) };
+  const acknowledgedLogs = [await send(log, accountId)].flat();
 
   const operationIds = [...Object.keys(apply), ...invalidates];
   const predicate = ({ queryKey }: Query) => isKeyOfOperations(queryKey, operationIds);
@@ -70,7 +70,10 @@ async function deliverLog(queuedLog: QueuedLog, context: QueueContext): Promise<
 
   for (const { queryKey, state } of queryClient.getQueryCache().findAll({ predicate })) {
     if (state.data === undefined) continue;
-    const response = applyLog(queryKey, state.data, acknowledged);
+    const response = acknowledgedLogs.reduce(
+      (result, log) => applyLog(queryKey, result, { kind, log }),
+      state.data,
+    );
     queryClient.setQueryData(queryKey, response, { updatedAt: state.dataUpdatedAt });
   }
   // An unmounted query that `apply` has updated stays fresh, so a tick does not refetch the prefetched week.

@@ -9,8 +9,8 @@ export interface LogKind<Log> {
   getParentRow?(log: Log): { kind: string; rowKey: string };
   /** Returns the display text of `log`, for the list of unsent logs. */
   describe(log: Log): string;
-  /** Makes the idempotent request, and returns the log as the server stored it. */
-  send(log: Log, memberId: string): Promise<Log>;
+  /** Makes the idempotent request, and returns the log as the server stored it, or the rows that resulted. */
+  send(log: Log, memberId: string): Promise<Log | Log[]>;
   /**
    * Pure, idempotent functions that put `log` into a cached response, by operation. They overlay a
    * pending log on screen and write an acknowledged one to the cache. `request` holds the query's

@@ -31,6 +31,20 @@ test('a detailed log keeps another detailed log of its item', () => {
   expect(applyLog([{ ...detailedLog, id: 'first' }], detailedLog)).toHaveLength(2);
 });
 
-test('the deletion of a detailed log keeps a tick', () => {
+test('the deletion of a detailed log keeps a tick that is not older', () => {
   expect(applyLog([tick], { ...detailedLog, isDeleted: true })).toEqual([tick]);
+});
+
+test('a tick is not added beside a detailed log', () => {
+  expect(applyLog([detailedLog], tick)).toEqual([detailedLog]);
+});
+
+test('a log whose details are cleared is removed beside a detailed log', () => {
+  expect(applyLog([detailedLog, { ...tick, rpe: 5 }], tick)).toEqual([detailedLog]);
+});
+
+test('the deletion of an uncached log removes an older tick', () => {
+  const deletion = { ...detailedLog, isDeleted: true, updatedAt: '2027-01-11T09:00:00.000Z' };
+
+  expect(applyLog([tick], deletion)).toEqual([]);
 });

@@ -9,11 +9,27 @@ export function isTick({ rpe, durationSeconds, exercises }: WorkoutLog): boolean
   return rpe === null && durationSeconds === null && exercises.length === 0;
 }
 
+function listOtherLogsOfItem<Row extends WorkoutLog>(
+  rows: Row[],
+  { id, date, contentId }: WorkoutLog,
+): Row[] {
+  return rows.filter((row) => row.id !== id && row.date === date && row.contentId === contentId);
+}
+
+/** `log` as the server stores it: deleted if it is a tick and `rows` hold a detailed log of its item. */
+function mergeTick(rows: WorkoutLog[], log: WorkoutLog): WorkoutLog {
+  const hasDetailedLog = listOtherLogsOfItem(rows, log).some((row) => !row.isDeleted && !isTick(row));
+  return hasDetailedLog && isTick(log) ? { ...log, isDeleted: true } : log;
+}
+
 /** The row of `rows` that `log` overwrites: its own, or else the tick that the server deletes for it. */
 function findReplacedRow<Row extends WorkoutLog>(rows: Row[], log: WorkoutLog): Row | undefined {
-  const ownRow = rows.find(({ id }) => id === log.id);
-  if (ownRow || log.isDeleted) return ownRow;
-  return rows.find((row) => row.date === log.date && row.contentId === log.contentId && isTick(row));
+  return (
+    rows.find(({ id }) => id === log.id) ??
+    listOtherLogsOfItem(rows, log).find(
+      (row) => isTick(row) && (!log.isDeleted || row.updatedAt < log.updatedAt),
+    )
+  );
 }
 
 /** Drops a record whose set `log` lowered or removed. The refetch restores it if it still is one. */
@@ -30,10 +46,14 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
   getRowKey: ({ id }) => id,
   describe: ({ date, isDeleted }) =>
     `${isDeleted ? 'Removed' : 'Completed'} session for ${formatShortDate(date)}`,
-  send: async ({ id, ...body }, memberId) =>
-    (await saveWorkoutLog({ path: { memberId, workoutLogId: id }, body })).data,
+  async send({ id, ...body }, memberId) {
+    const { data } = await saveWorkoutLog({ path: { memberId, workoutLogId: id }, body });
+    // A merged tick is answered with the log that counts instead of it.
+    return data.id === id ? data : [{ ...body, id, isDeleted: true }, data];
+  },
   apply: {
-    ...applyToDay((day, log) => {
+    ...applyToDay((day, sentLog) => {
+      const log = mergeTick(day.workoutLogs, sentLog);
       const replacedLog = findReplacedRow(day.workoutLogs, log);
       const workoutLogs = replaceRow(
         day.workoutLogs,
@@ -53,7 +73,8 @@ export const workoutLogKind: LogKind<WorkoutLog> = {
       })),
     listExerciseSummaries: applyToExerciseSummaries,
     // A deleted entry stays in the page with `isDeleted`, so that Undo can restore it.
-    listWorkoutHistory(page, log) {
+    listWorkoutHistory(page, sentLog) {
+      const log = mergeTick(page.items, sentLog);
       const replacedEntry = findReplacedRow(page.items, log);
       const items = page.items.map((entry) =>
         entry === replacedEntry ? applyToHistoryEntry(entry, log) : entry,
