@@ -49,6 +49,18 @@ it('refetches only the queries of the topic and memberId', async () => {
   expect(queryFunctions.map((queryFn) => queryFn.mock.calls.length)).toEqual([1, 0, 0]);
 });
 
+it.each([
+  ['meals', 1],
+  ['recipes', 0],
+] as const)('on the %s topic, refetches Today and the meal plan %d times', async (topic, expectedCount) => {
+  const queryFunctions = [mountQuery('getTodaySummary', 'first'), mountQuery('listDaySummaries', 'first')];
+
+  scheduler.scheduleRefetch({ topic });
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  for (const queryFn of queryFunctions) expect(queryFn).toHaveBeenCalledTimes(expectedCount);
+});
+
 it('delays a forum refetch by a random time of under 5 seconds', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(0.99);
   const fetchPosts = mountQuery('listForumPosts');

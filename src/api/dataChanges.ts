@@ -12,7 +12,7 @@ type Topic = ChangeEvent['topic'];
 
 interface TopicRule {
   operationIds: OperationId[];
-  /** For a topic that reaches every app: the longest random extra delay, which spreads their requests. */
+  /** For a topic that reaches many apps: the longest random extra delay, which spreads their requests. */
   maxJitterMs?: number;
   /** Unmounted queries of these operations are removed, so that withdrawn data does not show before a refetch. */
   removedOperationIds?: OperationId[];
@@ -47,6 +47,16 @@ const TOPIC_RULES: Record<Topic, TopicRule> = {
   moderation: { operationIds: ['listModerationQueue', 'listForumPosts', 'getForumPost', 'listForumReplies'] },
   notifications: { operationIds: NOTIFICATION_OPERATIONS },
   recipes: { operationIds: ['listRecipes'], maxJitterMs: 4_000 },
+  meals: {
+    operationIds: [
+      'getTodaySummary',
+      'listDaySummaries',
+      'listUpcomingRecipes',
+      'getPlannedRecipe',
+      'getGroceryList',
+    ],
+    maxJitterMs: 4_000,
+  },
   submissions: {
     operationIds: [
       'listSubmissions',

@@ -15,6 +15,7 @@ const dataTopicSchema = z
     'groupSessions',
     'notifications',
     'recipes',
+    'meals',
     'insights',
   ])
   .meta({ id: 'DataTopic' });

@@ -8,6 +8,7 @@ import { findReplacement, keepsRepeatLimits } from '../../domain/nutrition/mealR
 import { findSwapOptions, refitPortion } from '../../domain/nutrition/mealSwaps.js';
 import { type Portion, scaleMacros } from '../../domain/nutrition/portions.js';
 import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
+import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob, enqueueJobs } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
 import { findAccount, type Member } from '../members.js';
@@ -16,6 +17,7 @@ import { listCurrentMeals } from './currentMeals.js';
 import { lockRestrictions, saveUpcomingMeals } from './mealEntries.js';
 import type { PlannedMeal } from './plannedMeals.js';
 import type { Recipe } from './recipeLibrary.js';
+import { renderRecipePictures } from './recipePictures.js';
 import { listAcceptedRecipes } from './recipeRatings.js';
 import { createRecipeRevision } from './recipeRevisions.js';
 import { findBatch, isSameSlot } from '../../domain/nutrition/batches.js';
@@ -163,8 +165,9 @@ export const refreshMemberMealsJob = defineJob({
       await lockMembers(transaction, [memberId]);
       const member = (await findAccount(transaction, memberId))?.member;
       if (!member) return;
-      const refreshedMeals = await refreshMeals(transaction, member);
-      await notifyOfRefresh(transaction, member, refreshedMeals.filter(isEntryOutdated));
+      const changedMeals = (await refreshMeals(transaction, member)).filter(isEntryOutdated);
+      if (changedMeals.length > 0) announceChange(transaction, 'meals', [memberId]);
+      await notifyOfRefresh(transaction, member, changedMeals);
     }),
 });
 
@@ -178,7 +181,10 @@ export function enqueueMealRefresh(context: Context, memberId: string): Promise<
   return enqueueJob(context, refreshMemberMealsJob, { memberId }, { jobKey: getRefreshJobKey(memberId) });
 }
 
-/** Queues a refresh for each member with an upcoming meal of the edited recipe. */
+/**
+ * Queues a refresh for each member with an upcoming meal of the edited recipe. Then renders its picture and
+ * announces to those members the fields that no revision holds, such as `pictureId` and `keepsDays`.
+ */
 export const refreshRecipeMealsJob = defineJob({
   name: 'refreshRecipeMeals',
   async run(context, { recipeId }: { recipeId: string }) {
@@ -192,5 +198,11 @@ export const refreshRecipeMealsJob = defineJob({
       .orderBy(mealPlanEntries.memberId);
     const entries = rows.map((payload) => ({ payload, jobKey: getRefreshJobKey(payload.memberId) }));
     await enqueueJobs(context, refreshMemberMealsJob, entries);
+    await renderRecipePictures(context, recipeId);
+    announceChange(
+      context,
+      'meals',
+      rows.map(({ memberId }) => memberId),
+    );
   },
 });

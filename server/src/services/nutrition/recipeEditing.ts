@@ -108,8 +108,7 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
         .values({ ...values, id: recipeId })
         .onConflictDoUpdate({ target: recipes.id, set: values })
         .returning();
-      if (stored) await enqueueJob(transaction, refreshRecipeMealsJob, { recipeId });
-      await enqueueJob(transaction, renderRecipePicturesJob, { recipeId });
+      await enqueueJob(transaction, stored ? refreshRecipeMealsJob : renderRecipePicturesJob, { recipeId });
       return getFirstRow(rows);
     });
   } catch (error) {
