@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { getProblemCode, toApiProblem } from '../api/apiProblem';
 import { useEditConflict, type EditConflictOptions } from './useEditConflict';
@@ -15,8 +15,9 @@ interface VersionedSaveOptions<Stored, Input, Result> extends EditConflictOption
 const isRefusal = (error: unknown) => toApiProblem(error).kind === 'refused';
 
 /**
- * The save of a form, with `useEditConflict`. A conflict with the form's own earlier attempt, whose response
- * was lost, is not shown: the save replaces that attempt.
+ * The save of a form, with `useEditConflict`. A conflict with the form's own earlier attempt is not shown: the
+ * save replaces that attempt. While `hasUnconfirmedSave`, the server may hold other values than `base`, so a
+ * form must allow a save that equals `base`.
  */
 export function useVersionedSave<Stored, Input, Result>({
   sendSave,
@@ -25,7 +26,9 @@ export function useVersionedSave<Stored, Input, Result>({
 }: VersionedSaveOptions<Stored, Input, Result>) {
   const conflict = useEditConflict(conflictOptions);
   const { base } = conflict;
-  const unconfirmedInputs = useRef<Input[]>([]);
+  /** The latest accepted input, and the later ones whose response was lost. */
+  const earlierInputs = useRef<Input[]>([]);
+  const [hasUnconfirmedSave, setHasUnconfirmedSave] = useState(false);
 
   /** The server decides, since it normalizes fields: with a stale `base`, it accepts only the stored ones. */
   async function isAnyStored(inputs: Input[]): Promise<boolean> {
@@ -44,7 +47,7 @@ export function useVersionedSave<Stored, Input, Result>({
     try {
       return await sendSave(input, base);
     } catch (error) {
-      const replaceableInputs = unconfirmedInputs.current.filter((earlierInput) =>
+      const replaceableInputs = earlierInputs.current.filter((earlierInput) =>
         immutableFields.every((name) => earlierInput[name] === input[name]),
       );
       if (getProblemCode(error) !== 'edit_conflict' || replaceableInputs.length === 0) throw error;
@@ -59,15 +62,18 @@ export function useVersionedSave<Stored, Input, Result>({
     mutationFn: saveInput,
     // The mutation behind `sendSave` invalidates.
     meta: { skipsInvalidation: true },
-    onSuccess() {
-      unconfirmedInputs.current = [];
+    onSuccess(_result, input) {
+      earlierInputs.current = [input];
+      setHasUnconfirmedSave(false);
     },
     onError(error, input) {
-      const isListed = unconfirmedInputs.current.some((other) => isEqual(other, input));
-      if (!isRefusal(error) && !isListed) unconfirmedInputs.current.push(input);
       conflict.handleSaveError(error);
+      if (isRefusal(error)) return;
+      if (!earlierInputs.current.some((other) => isEqual(other, input))) earlierInputs.current.push(input);
+      setHasUnconfirmedSave(true);
     },
   });
+  const discardUnconfirmedSave = () => setHasUnconfirmedSave(false);
 
-  return { ...mutation, ...conflict };
+  return { ...mutation, ...conflict, hasUnconfirmedSave, discardUnconfirmedSave };
 }

@@ -221,6 +221,16 @@ describe('saveAbsence', () => {
     expect(await listNotificationTitles(coach)).toEqual(['Your away dates are set']);
   });
 
+  test('a corrected coachId notifies the coach of the first attempt', async () => {
+    const lead = await createStaff('lead');
+    await saveAbsence({}, lead).expect(204);
+    const [{ version }] = (await lead.api.get('/absences')).body.absences;
+
+    await saveAbsence({ coachId: (await createStaff('coach')).id, version }, lead).expect(204);
+
+    expect(await listNotificationTitles(coach)).toContain('Your away dates have no cover now');
+  });
+
   test('refuses a member as coveringCoachId', async () => {
     expect(await getCode(saveAbsence({ coveringCoachId: member.id }))).toBe('not_found');
   });

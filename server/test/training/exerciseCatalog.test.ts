@@ -38,6 +38,15 @@ describe('saving an exercise', () => {
     });
   });
 
+  test('refuses a repeated create with another measure', async () => {
+    const exerciseId = randomUUID();
+    await createExercise({ name: 'Chair pose', measure: 'seconds' }, exerciseId);
+
+    expect((await createExercise({ name: 'Chair pose', measure: 'reps' }, exerciseId)).body.code).toBe(
+      'edit_conflict',
+    );
+  });
+
   test('a coach can add an exercise', async () => {
     const coach = await createStaff('coach');
     const body = { ...(await findExercise('wallSit')), version: undefined, name: 'Spanish squat hold' };

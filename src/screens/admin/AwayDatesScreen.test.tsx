@@ -4,13 +4,15 @@ import { COACH_ID, createStaff } from '../../../test/factories/accounts';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { shiftDate } from '../../../test/shiftDate';
+import { createRecordWithLostResponse } from '../../../test/versionedRecord';
 import { AwayDatesScreen } from './AwayDatesScreen';
 
 const dana = { id: COACH_ID, displayName: 'Dana Reyes' };
 const imani = { id: 'imani', displayName: 'Imani Cole' };
+const noor = { id: 'noor', displayName: 'Noor Haddad' };
 
 function renderAwayDates(absences = []) {
-  mockApi('get', '/absences', { absences, staff: [dana, imani] });
+  mockApi('get', '/absences', { absences, staff: [dana, imani, noor] });
   return renderWithProviders(<AwayDatesScreen />, { account: createStaff() });
 }
 
@@ -43,4 +45,21 @@ test('keeps the proposed dates when midnight passes in the form', async () => {
   await user.press(screen.getByText('Imani Cole'));
 
   expect(screen.getByRole('button', { name: 'First day away, Tue, Jan 12, 2027' })).toBeOnTheScreen();
+});
+
+test('a correction after a lost response replaces the first attempt', async () => {
+  const { user } = await renderAwayDates();
+  const record = createRecordWithLostResponse({ coach: dana, coveringCoach: imani });
+  mockApi('put', '/absences/:absenceId', record.save);
+  await user.press(await screen.findByRole('button', { name: 'Add away dates' }));
+  await user.press(screen.getByText('Imani Cole'));
+  await user.press(screen.getByRole('button', { name: 'Save away dates' }));
+  await screen.findByText("You're offline.");
+  mockApi('get', '/absences', () => ({ absences: [record.getStored()], staff: [dana, imani, noor] }));
+
+  await user.press(screen.getByText('Noor Haddad'));
+  await user.press(screen.getByRole('button', { name: 'Save away dates' }));
+
+  await screen.findByText(/^Noor Haddad covers/);
+  expect(record.getStored().coveringCoachId).toBe(noor.id);
 });

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../test/versionedRecord';
 import { ComplimentaryAccess } from './ComplimentaryAccess';
 
 const GRANT_PATH = '/members/tess/complimentary-access';
@@ -55,4 +56,26 @@ test("saves an unedited last day unchanged when it ends on the admin's next day"
 
   await screen.findByText('Last day saved');
   expect(requests).toMatchObject([{ body: { lastDate: '2030-06-15' } }]);
+});
+
+test('a correction after a lost response replaces the first grant', async () => {
+  const record = createRecordWithLostResponse();
+  mockApi('put', GRANT_PATH, record.save);
+  mockApi('get', '/members/tess/subscription', () => ({
+    ...subscription,
+    complimentary: record.getStored(),
+  }));
+  const { user } = await renderWithProviders(
+    <ComplimentaryAccess memberId="tess" subscription={subscription} />,
+  );
+  await user.press(screen.getByRole('button', { name: 'Grant complimentary access' }));
+  await user.press(screen.getByRole('button', { name: 'Grant access' }));
+  await screen.findByText("You're offline.");
+
+  await user.press(screen.getByRole('button', { name: /^Last day, / }));
+  fireEvent(screen.getByLabelText('Last day'), 'valueChange', {}, new Date('2030-06-15T12:00'));
+  await user.press(screen.getByRole('button', { name: 'Grant access' }));
+
+  await screen.findByText('Complimentary access granted');
+  expect(record.getStored().lastDate).toBe('2030-06-15');
 });

@@ -4,6 +4,7 @@ import { createStaff } from '../../../test/factories/accounts';
 import { COACH, createGroupSession } from '../../../test/factories/messages';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../test/versionedRecord';
 import { CohortEditorScreen } from './CohortEditorScreen';
 
 const cohort = { id: 'cohort-1', version: 'v1', capacity: 8, seatedCount: 0, members: [] };
@@ -62,4 +63,19 @@ test("after a conflict, saves the edited field with the other editor's change", 
   expect(requests).toMatchObject([
     { body: { version: 'v2', capacity: 5, joinUrl: 'https://meet.example.com/new' } },
   ]);
+});
+
+test('a correction after a lost response updates the new cohort', async () => {
+  const record = createRecordWithLostResponse();
+  mockApi('post', '/cohorts', record.save);
+  mockApi('put', '/cohorts/:cohortId', record.save);
+  mockApi('get', '/group-sessions/:sessionId', () => createGroupSession({ cohort: record.getStored() }));
+  const user = await submitNewCohort();
+  await screen.findByText("You're offline.");
+
+  fireEvent.changeText(screen.getByLabelText('Meeting link'), 'https://meet.example.com/corrected');
+  await user.press(screen.getByRole('button', { name: 'Open cohort' }));
+
+  await screen.findByText('Cohort opened');
+  expect(record.getStored().joinUrl).toBe('https://meet.example.com/corrected');
 });

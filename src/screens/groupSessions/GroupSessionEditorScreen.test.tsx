@@ -4,6 +4,7 @@ import { createStaff } from '../../../test/factories/accounts';
 import { COACH, createGroupSession } from '../../../test/factories/messages';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../test/versionedRecord';
 import { GroupSessionEditorScreen } from './GroupSessionEditorScreen';
 
 const SESSION_PATH = '/group-sessions/:sessionId';
@@ -122,6 +123,22 @@ describe('an existing group session', () => {
     await pressSave(user);
 
     expect(await screen.findByText("You haven't changed anything yet.")).toBeOnTheScreen();
+  });
+
+  test('saves the original title again after a lost response', async () => {
+    const user = await renderEditor();
+    const record = createRecordWithLostResponse({ ...session, updatedCount: 1, keptCount: 0 });
+    mockApi('put', SESSION_PATH, record.save);
+    mockApi('get', SESSION_PATH, record.getStored);
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Coaching hour');
+    await pressSave(user);
+    await screen.findByText("You're offline.");
+
+    fireEvent.changeText(screen.getByLabelText('Title'), session.title);
+    await pressSave(user);
+
+    await screen.findByText('Session updated');
+    expect(record.getStored().title).toBe(session.title);
   });
 
   test('after a conflict, is saved with the typed title, the latest link and the latest version', async () => {

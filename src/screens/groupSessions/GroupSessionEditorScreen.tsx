@@ -61,7 +61,7 @@ function GroupSessionForm({ session }: { session?: GroupSessionDetail }) {
     defaultValues: session ? toGroupSessionValues(session, 'single') : getNewGroupSessionValues(account.id),
   });
   const { control } = form;
-  const { mutate, isPending, error, base, changes } = useVersionedSave({
+  const { mutate, isPending, error, base, changes, hasUnconfirmedSave } = useVersionedSave({
     record: session,
     sendSave: (input: GroupSessionInput, stored) =>
       groupSessionMutation.mutateAsync({ ...input, version: stored?.version }),
@@ -79,7 +79,8 @@ function GroupSessionForm({ session }: { session?: GroupSessionDetail }) {
 
   const submitForm = form.handleSubmit((values) => {
     const input = toGroupSessionInput(values, base);
-    if (base && isUnchanged(input, base)) return showToast("You haven't changed anything yet.");
+    if (base && !hasUnconfirmedSave && isUnchanged(input, base))
+      return showToast("You haven't changed anything yet.");
     mutate(input, {
       onSuccess(result) {
         showToast(base && result ? describeUpdate(result) : 'Session scheduled');

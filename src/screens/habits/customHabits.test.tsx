@@ -5,6 +5,7 @@ import { createMember } from '../../../test/factories/accounts';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../test/versionedRecord';
 import { HabitsScreen } from './HabitsScreen';
 
 const SAVE_PATH = '/members/:memberId/custom-habits/:habitId';
@@ -123,4 +124,40 @@ test('an edit conflict keeps the edited name and takes the latest goal', async (
 
   await waitFor(() => expect(screen.getByLabelText('Daily goal')).toHaveDisplayValue('3'));
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Greens');
+});
+
+describe('after a create whose response was lost', () => {
+  async function saveWithLostResponse() {
+    const { user, pressButton } = await renderHabits();
+    const record = createRecordWithLostResponse(createCustomHabit());
+    mockApi('put', SAVE_PATH, record.save);
+    await pressButton('Add a habit');
+    await pressButton('Write your own');
+    await user.paste(screen.getByLabelText('Name'), 'Strech');
+    await pressButton('Save habit');
+    await screen.findByText("You're offline.");
+    mockMemberApi({ settings: { customHabits: [record.getStored()] } });
+    return { user, pressButton, record };
+  }
+
+  test('a corrected name replaces the first attempt', async () => {
+    const { user, pressButton, record } = await saveWithLostResponse();
+
+    await user.paste(screen.getByLabelText('Name'), 'Stretch');
+    await pressButton('Save habit');
+
+    await screen.findByText('Habit saved');
+    expect(record.getStored().title).toBe('Stretch');
+  });
+
+  test('a changed kind conflicts and reverts to the stored one', async () => {
+    const { user, pressButton } = await saveWithLostResponse();
+
+    await user.press(screen.getByRole('radio', { name: 'A count' }));
+    await user.paste(screen.getByLabelText('Daily goal'), '3');
+    await pressButton('Save habit');
+
+    await screen.findByText('This changed while you were editing');
+    await waitFor(() => expect(screen.queryByLabelText('Daily goal')).toBeNull());
+  });
 });

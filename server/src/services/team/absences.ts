@@ -114,7 +114,9 @@ export function saveAbsence(context: Context, actor: User, id: string, input: Ab
     await db.insert(absences).values(absence).onConflictDoUpdate({ target: absences.id, set: absence });
 
     if (stored) await scheduleCoverageRefresh(transaction, stored);
-    if (stored && stored.coveringCoachId !== absence.coveringCoachId) {
+    if (stored && stored.coachId !== absence.coachId) {
+      await notifyCoaches(transaction, actor, stored, 'cancelled');
+    } else if (stored && stored.coveringCoachId !== absence.coveringCoachId) {
       await notifyCoaches(transaction, { id: stored.coachId }, stored, 'cancelled');
     }
     await notifyCoaches(transaction, actor, absence, 'saved');

@@ -67,7 +67,8 @@ export function saveCatalogExercise(
       .for('no key update');
     const fields = {
       ...input,
-      measure: stored?.measure ?? input.measure,
+      // A repeated create with another `measure` must conflict.
+      measure: stored && version ? stored.measure : input.measure,
       equipment: [...new Set(input.equipment)],
       joints: [...new Set(input.joints)],
       easierIds: toLinkedIds(input.easierIds),

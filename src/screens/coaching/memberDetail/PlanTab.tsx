@@ -18,7 +18,7 @@ interface PlanTabProps {
 }
 
 function SaveTargetsFooter({ member, targetEditor }: Omit<PlanTabProps, 'onRefresh'>) {
-  const { form, changes, error, isPending, saveTarget } = targetEditor;
+  const { form, changes, error, isPending, discardEdits, saveTarget } = targetEditor;
 
   const submitForm = form.handleSubmit(async (values) => {
     const isSaved = await saveTarget(values);
@@ -31,7 +31,7 @@ function SaveTargetsFooter({ member, targetEditor }: Omit<PlanTabProps, 'onRefre
     <>
       <ErrorBanner error={error} changes={changes} />
       <Row>
-        <Button label="Undo" variant="secondary" disabled={isPending} onPress={() => form.reset()} />
+        <Button label="Undo" variant="secondary" disabled={isPending} onPress={discardEdits} />
         <Button label="Save targets" isLoading={isPending} onPress={submitForm} style={{ flex: 1 }} />
       </Row>
     </>

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { WINS_TOPIC } from '../../../../test/factories/community';
 import { createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../../test/versionedRecord';
 import { TopicForm } from './TopicForm';
 
 test("the save after a conflict has the typed name and the other lead's archiving", async () => {
@@ -23,4 +24,21 @@ test("the save after a conflict has the typed name and the other lead's archivin
 
   await waitFor(() => expect(onDone).toHaveBeenCalled());
   expect(requests[1].body).toMatchObject({ name: 'Small wins', isArchived: true });
+});
+
+test('a correction after a lost response replaces the new topic', async () => {
+  const record = createRecordWithLostResponse();
+  mockApi('put', '/forum/topics/:topicId', record.save);
+  mockApi('get', '/forum', () => ({ topics: [record.getStored()], suspension: null }));
+  const onDone = jest.fn();
+  const { user } = await renderWithProviders(<TopicForm onDirtyChange={jest.fn()} onDone={onDone} />);
+  await user.paste(screen.getByLabelText('Name'), 'Recpies');
+  await user.press(screen.getByRole('button', { name: 'Save topic' }));
+  await screen.findByText("You're offline.");
+
+  await user.paste(screen.getByLabelText('Name'), 'Recipes');
+  await user.press(screen.getByRole('button', { name: 'Save topic' }));
+
+  await waitFor(() => expect(onDone).toHaveBeenCalled());
+  expect(record.getStored().name).toBe('Recipes');
 });

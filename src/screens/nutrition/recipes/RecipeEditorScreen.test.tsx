@@ -4,6 +4,7 @@ import { createStaff } from '../../../../test/factories/accounts';
 import { createRecipe } from '../../../../test/factories/nutrition';
 import { createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../../test/versionedRecord';
 import { RecipeEditorScreen } from './RecipeEditorScreen';
 
 const EGGS = {
@@ -204,6 +205,22 @@ test('asks before closing an ingredient whose amount was edited', async () => {
   await user.press(screen.getByRole('button', { name: 'Close' }));
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a correction after a lost response replaces the first attempt', async () => {
+  const { user, saveButton } = await renderEditor(createRecipe());
+  const record = createRecordWithLostResponse(createRecipe());
+  mockApi('put', '/recipes/:recipeId', record.save);
+  mockApi('get', '/recipes/:recipeId', record.getStored);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Satya bowl');
+  await user.press(saveButton);
+  await screen.findByText("You're offline.");
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Satay bowl');
+  await user.press(saveButton);
+
+  await screen.findByText('Recipe saved');
+  expect(record.getStored().title).toBe('Satay bowl');
 });
 
 describe('after an edit conflict', () => {

@@ -4,6 +4,7 @@ import { MEMBER_ID } from '../../../../test/factories/accounts';
 import { createMacroTarget, TARGET } from '../../../../test/factories/coaching';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../../test/versionedRecord';
 import { TargetsSheet } from './TargetsSheet';
 
 async function renderSheet(response = TARGET) {
@@ -77,4 +78,17 @@ test('a correction after a lost response is saved over the first attempt', async
 
   await screen.findByText('Targets saved');
   expect(requests.at(-1).body).toMatchObject({ proteinG: 150, version: 'version-2' });
+});
+
+test('saves the original target again after a lost response', async () => {
+  const record = createRecordWithLostResponse(createMacroTarget());
+  mockApi('get', '/members/:memberId/macro-target', () => ({ target: record.getStored() }));
+  const { saveField } = await renderSheet(record.save);
+  await saveField('Calories', '1800');
+  await screen.findByText(/offline/);
+
+  await saveField('Calories', '1,659');
+
+  await screen.findByText('Targets saved');
+  expect(record.getStored()).toMatchObject(TARGET);
 });

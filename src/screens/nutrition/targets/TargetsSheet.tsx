@@ -20,10 +20,13 @@ export function TargetsSheet({
   isVisible,
   onClose,
 }: TargetsSheetProps) {
-  const { form, isDirty, changes, error, isPending, saveTarget } = useTargetEditor(memberId, target);
+  const { form, isDirty, changes, error, isPending, discardEdits, saveTarget } = useTargetEditor(
+    memberId,
+    target,
+  );
 
   function closeSheet() {
-    form.reset();
+    discardEdits();
     onClose();
   }
 

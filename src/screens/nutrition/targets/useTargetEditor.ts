@@ -67,15 +67,16 @@ export function useTargetEditor(
   initialValues: TargetValues | null = target,
 ) {
   const form = useForm({ resolver: zodResolver(targetSchema), defaultValues: toTargetTexts(initialValues) });
-  const { isDirty } = form.formState;
   const targetMutation = useSaveMacroTarget();
-  const { base, setBase, changes, handleSaveError, mutateAsync, reset, error, isPending } = useVersionedSave({
+  const targetSave = useVersionedSave({
     record: target,
     sendSave: (input: MacroTargetInput, stored) =>
       targetMutation.mutateAsync({ path: { memberId }, body: { ...input, version: stored?.version } }),
     fetchLatest: async () => (await fetchCurrentTarget(memberId)).target,
     describeFields: describeTarget,
   });
+  const { base, setBase, changes, handleSaveError, mutateAsync, reset, error, isPending } = targetSave;
+  const isDirty = form.formState.isDirty || targetSave.hasUnconfirmedSave;
 
   useEffect(() => {
     if (isDirty) return;
@@ -83,6 +84,11 @@ export function useTargetEditor(
     setBase(target);
     form.reset(toTargetTexts(initialValues));
   }, [isDirty, target, initialValues, reset, setBase, form]);
+
+  function discardEdits() {
+    form.reset();
+    targetSave.discardUnconfirmedSave();
+  }
 
   const saveTarget = (values: MacroTargetInput) => submitWithDeficitCheck(memberId, values, mutateAsync);
 
@@ -99,7 +105,7 @@ export function useTargetEditor(
     );
   }
 
-  return { form, isDirty, changes, error, isPending, saveTarget, submitTarget };
+  return { form, isDirty, changes, error, isPending, discardEdits, saveTarget, submitTarget };
 }
 
 export type TargetEditor = ReturnType<typeof useTargetEditor>;

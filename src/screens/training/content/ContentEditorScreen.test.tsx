@@ -4,6 +4,7 @@ import { createStaff } from '../../../../test/factories/accounts';
 import { createContentItem } from '../../../../test/factories/training';
 import { createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../../test/versionedRecord';
 import { ContentEditorScreen } from './ContentEditorScreen';
 
 const item = { ...createContentItem({ equipment: ['mat'] }), version: 'first' };
@@ -86,4 +87,19 @@ describe('after a stale save', () => {
       ]),
     );
   });
+});
+
+test('a correction after a lost response replaces the first attempt', async () => {
+  const record = createRecordWithLostResponse(item);
+  await renderEditor(record.save);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Leg dya');
+  saveChanges();
+  await screen.findByText("You're offline.");
+  mockApi('get', '/content-items/:contentId', record.getStored);
+
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Leg day');
+  saveChanges();
+
+  await screen.findByText('Changes saved');
+  expect(record.getStored().title).toBe('Leg day');
 });

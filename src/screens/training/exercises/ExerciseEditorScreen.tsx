@@ -37,11 +37,11 @@ import { UploadField } from '../../media/shared/UploadField';
 import { VideoPlayer } from '../../media/shared/VideoPlayer';
 import { EQUIPMENT_OPTIONS } from '../shared/contentLabels';
 import { JOINT_OPTIONS, LOAD_TYPE_LABELS, PATTERN_LABELS, toOptions } from '../shared/exerciseLabels';
-import { catalogFormSchema, describeCatalogFields, toCatalogFormValues } from './catalogForm';
+import { catalogFormSchema, describeCatalogFields, MEASURE_LABELS, toCatalogFormValues } from './catalogForm';
 import { LinkedExercisesField } from './LinkedExercisesField';
 
 const STYLE_OPTIONS = toOptions({ strength: 'Strength', pilates: 'Pilates' });
-const MEASURE_OPTIONS = toOptions({ reps: 'Reps', seconds: 'Time' });
+const MEASURE_OPTIONS = toOptions(MEASURE_LABELS);
 const LINKED_FIELDS = [
   {
     name: 'easierIds',
@@ -100,9 +100,14 @@ function ExerciseForm({
     record: exercise,
     sendSave: (input: CatalogExerciseInput, base) =>
       exerciseMutation.mutateAsync({ path: { exerciseId }, body: { ...input, version: base?.version } }),
+    immutableFields: ['measure'],
     fetchLatest: () => fetchExercise(exerciseId),
     describeFields: (record) => describeCatalogFields(record, catalog),
-    onRebase: (latest) => rebaseForm(form, toCatalogFormValues(latest)),
+    onRebase(latest) {
+      rebaseForm(form, toCatalogFormValues(latest));
+      // After a create whose response was lost, the stored `measure` is final.
+      setValue('measure', latest.measure);
+    },
   });
 
   function saveExercise(fields: CatalogExerciseInput) {
@@ -180,7 +185,7 @@ function ExerciseForm({
       )}
       <FormChipsField control={control} name="style" label="Style" options={STYLE_OPTIONS} />
       <FormChipsField control={control} name="pattern" label="Movement" options={toOptions(PATTERN_LABELS)} />
-      {!exercise && (
+      {!save.base && (
         <FormChipsField control={control} name="measure" label="Counted in" options={MEASURE_OPTIONS} />
       )}
       <FormChipsField

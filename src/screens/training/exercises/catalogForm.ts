@@ -29,6 +29,8 @@ export const catalogFormSchema = zCatalogExerciseInput.omit({ version: true }).e
     ),
 }) satisfies z.ZodType<CatalogExerciseInput>;
 
+export const MEASURE_LABELS = { reps: 'Reps', seconds: 'Time' };
+
 export type CatalogFormValues = z.input<typeof catalogFormSchema>;
 
 /** A new exercise is unsuited to pregnancy until staff say otherwise. */
@@ -70,6 +72,7 @@ export function describeCatalogFields(exercise: CatalogExercise, catalog: Catalo
     Cues: exercise.cues.join(' '),
     Style: CONTENT_CATEGORIES[exercise.style].label,
     Movement: exercise.pattern ? PATTERN_LABELS[exercise.pattern] : '',
+    'Counted in': MEASURE_LABELS[exercise.measure],
     Load: LOAD_TYPE_LABELS[exercise.loadType],
     Equipment: describeEquipment(exercise.equipment),
     Joints: describeJoints(exercise.joints),

@@ -4,6 +4,7 @@ import { MEMBER_ID } from '../../../../test/factories/accounts';
 import { createMemberCatalog, createPersonalizedExercise } from '../../../../test/factories/training';
 import { createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../../test/versionedRecord';
 import { ExerciseEditorScreen } from './ExerciseEditorScreen';
 import { MemberExercisesScreen } from './MemberExercisesScreen';
 import { TrainingSetupScreen } from './TrainingSetupScreen';
@@ -22,6 +23,15 @@ async function waitForBody(requests, index = 0) {
 }
 
 describe('MemberExercisesScreen', () => {
+  const RESOLUTION_PATH = '/members/:memberId/pain-reports/:reportId/resolution';
+  const report = {
+    id: 'report-1',
+    exerciseId: createPersonalizedExercise().id,
+    date: '2027-01-11',
+    area: 'knee',
+    note: '',
+  };
+
   async function renderExercises(squatFields, catalogFields = {}) {
     const squat = createPersonalizedExercise({ alternativeIds: [bridge.id], ...squatFields });
     mockApi('get', '/members/:memberId/overview', {
@@ -56,14 +66,7 @@ describe('MemberExercisesScreen', () => {
   });
 
   test('a substitution resolves the pain report of its exercise', async () => {
-    const report = {
-      id: 'report-1',
-      exerciseId: createPersonalizedExercise().id,
-      date: '2027-01-11',
-      area: 'knee',
-      note: '',
-    };
-    const resolutions = mockApi('put', '/members/:memberId/pain-reports/:reportId/resolution');
+    const resolutions = mockApi('put', RESOLUTION_PATH);
     await renderExercises({ conflicts: ['pain'] }, { painReports: [report] });
 
     await pressControl('button', 'Adjust Goblet squat');
@@ -72,6 +75,30 @@ describe('MemberExercisesScreen', () => {
 
     await screen.findByText('Glute bridge replaces it in every workout');
     expect(resolutions).toMatchObject([{ params: { reportId: 'report-1' } }]);
+  });
+
+  test("a correction replaces the saved adjustment after its report's resolution failed", async () => {
+    const exercises = [createPersonalizedExercise({ conflicts: ['pain'] })];
+    await renderExercises({ conflicts: ['pain'] }, { painReports: [report] });
+    const record = createRecordWithLostResponse({ exerciseId: report.exerciseId });
+    mockApi('put', `${CATALOG_PATH}/:exerciseId/adjustment`, record.save);
+    mockApi('put', RESOLUTION_PATH, createProblemResponse(500, 'internal_error'));
+    await pressControl('button', 'Adjust Goblet squat');
+    fireEvent.changeText(await screen.findByLabelText(/Your cue/), 'Slwoly');
+    await pressControl('button', 'Save and resolve');
+    await screen.findByText("You're offline.");
+    mockApi('get', CATALOG_PATH, () =>
+      createMemberCatalog({ exercises, painReports: [report], adjustments: [record.getStored()] }),
+    );
+    await pressControl('button', 'Save and resolve');
+    await screen.findByText(/Something went wrong/);
+    mockApi('put', RESOLUTION_PATH);
+
+    fireEvent.changeText(screen.getByLabelText(/Your cue/), 'Slowly');
+    await pressControl('button', 'Save and resolve');
+
+    await screen.findByText('Saved for every workout');
+    expect(record.getStored().cue).toBe('Slowly');
   });
 });
 
@@ -99,6 +126,21 @@ describe('TrainingSetupScreen', () => {
     await pressControl('button', 'Save changes');
 
     expect((await waitForBody(requests)).dumbbellsKg).toEqual([2.5, 4]);
+  });
+
+  test('a correction after a lost response replaces the first attempt', async () => {
+    const record = createRecordWithLostResponse(profile);
+    await renderSetup(record.save);
+    await pressControl('checkbox', 'Wrist');
+    await pressControl('button', 'Save changes');
+    await screen.findByText("You're offline.");
+    mockApi('get', CATALOG_PATH, () => createMemberCatalog({ profile: record.getStored() }));
+
+    await pressControl('checkbox', 'Wrist');
+    await pressControl('button', 'Save changes');
+
+    await screen.findByText('Saved');
+    expect(record.getStored().soreAreas).toEqual([]);
   });
 
   test("keeps another device's sore area after an edit conflict", async () => {
@@ -135,5 +177,39 @@ test('ExerciseEditorScreen saves one cue for each typed line', async () => {
     name: 'Skater',
     cues: ['Land softly.', 'Chest up.'],
     suitsPregnancy: false,
+  });
+});
+
+describe('ExerciseEditorScreen after a create whose response was lost', () => {
+  async function saveWithLostResponse() {
+    const record = createRecordWithLostResponse(bridge);
+    mockApi('get', '/exercises', () => [record.getStored()]);
+    mockApi('put', '/exercises/:exerciseId', record.save);
+    await renderWithProviders(<ExerciseEditorScreen route={{ params: undefined }} />);
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Sktaer');
+    await pressControl('radio', 'Lunge');
+    await pressControl('button', 'Add to the catalog');
+    await screen.findByText("You're offline.");
+    return record;
+  }
+
+  test('a corrected name replaces the first attempt', async () => {
+    const record = await saveWithLostResponse();
+
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Skater');
+    await pressControl('button', 'Add to the catalog');
+
+    await screen.findByText('Added to the catalog');
+    expect(record.getStored().name).toBe('Skater');
+  });
+
+  test('a changed measure conflicts and names the stored one', async () => {
+    await saveWithLostResponse();
+
+    await pressControl('radio', 'Time');
+    await pressControl('button', 'Add to the catalog');
+
+    expect(await screen.findByText(/Counted in: Reps/)).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Time' })).toBeNull();
   });
 });

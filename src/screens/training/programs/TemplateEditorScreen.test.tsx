@@ -4,6 +4,7 @@ import { createStaff } from '../../../../test/factories/accounts';
 import { createContentItem } from '../../../../test/factories/training';
 import { createProblemResponse, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { createRecordWithLostResponse } from '../../../../test/versionedRecord';
 import { TemplateEditorScreen } from './TemplateEditorScreen';
 
 const TEMPLATE_PATH = '/program-templates/:templateId';
@@ -73,4 +74,22 @@ test('the chosen successor is saved', async () => {
   await user.press(screen.getByRole('button', { name: 'Save program' }));
 
   await waitFor(() => expect(requests[0]?.body.successorId).toBe('template-2'));
+});
+
+test('a correction after a lost response replaces the new template', async () => {
+  const record = createRecordWithLostResponse();
+  mockApi('put', TEMPLATE_PATH, record.save);
+  mockApi('get', TEMPLATE_PATH, record.getStored);
+  const { user } = await renderWithProviders(<TemplateEditorScreen route={{ params: undefined }} />, {
+    account: createStaff(),
+  });
+  await user.paste(screen.getByLabelText('Name'), 'Fuondations');
+  await user.press(screen.getByRole('button', { name: 'Save program' }));
+  await screen.findByText("You're offline.");
+
+  await user.paste(screen.getByLabelText('Name'), 'Foundations');
+  await user.press(screen.getByRole('button', { name: 'Save program' }));
+
+  await screen.findByText('Program saved');
+  expect(record.getStored().title).toBe('Foundations');
 });
