@@ -84,7 +84,9 @@ test('recipe from a pasted list', async ({ openDemo, capture }) => {
   await capture(page, 'editor-leftovers');
   await clickButton(page, 'Save recipe');
   await page.getByRole('searchbox').fill('club');
-  await expect(page.getByRole('button', { name: /Chicken club/ }).locator('img')).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Chicken club/ }).locator('img[src*=recipe-pictures]'),
+  ).toBeVisible();
   await page.getByText('Chicken club sandwich').click();
   await expect(page.getByText('Macros per serving')).toBeVisible();
   await capture(page, 'editor-drawn');

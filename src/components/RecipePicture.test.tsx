@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { API_URL } from '../../test/mockApi';
 import { renderWithProviders } from '../../test/renderWithProviders';
@@ -8,18 +9,26 @@ const HIDDEN = { includeHiddenElements: true };
 const FULL_URL = `${API_URL}/recipe-pictures/picture-1`;
 const THUMBNAIL_URL = `${FULL_URL}?variant=thumbnail`;
 
-test('shows an empty plate without a pictureId', async () => {
+test('shows only the placeholder without a pictureId', async () => {
   await renderWithProviders(<RecipePicture pictureId={null} size={56} />);
 
-  expect(screen.getByTestId('empty-plate', HIDDEN)).toHaveStyle({ opacity: 1 });
+  const { source, placeholder } = screen.getByTestId('recipe-picture', HIDDEN).props;
+  expect(source).toEqual([]);
+  expect(placeholder).toHaveLength(1);
 });
 
-test('hides the empty plate once the image has loaded', async () => {
-  await renderWithProviders(<RecipePicture pictureId="picture-1" size={56} />);
+test('does not render again when the image loads', async () => {
+  const onRender = jest.fn();
+  await renderWithProviders(
+    <Profiler id="picture" onRender={onRender}>
+      <RecipePicture pictureId="picture-1" size={56} />
+    </Profiler>,
+  );
+  onRender.mockClear();
 
   fireEvent(screen.getByTestId('recipe-picture', HIDDEN), 'load', { nativeEvent: {} });
 
-  expect(screen.getByTestId('empty-plate', HIDDEN)).toHaveStyle({ opacity: 0 });
+  expect(onRender).not.toHaveBeenCalled();
 });
 
 test.each([

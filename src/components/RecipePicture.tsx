@@ -1,14 +1,17 @@
 import { Image } from 'expo-image';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useServices } from '../services/services';
-import { applyOpacity, colors } from '../theme';
 import { getRecipePictureUrls } from '../utils/recipePictures';
 
 /** The largest `size` at which the 240 px thumbnail is sharp on a 3x screen. */
 const MAX_THUMBNAIL_SIZE = 80;
+
+/** In both sizes, because expo-image does not downscale a placeholder. */
+const EMPTY_PLATES = {
+  thumbnail: require('../../assets/empty-plate-thumbnail.png'),
+  full: require('../../assets/empty-plate.png'),
+};
 
 interface RecipePictureProps {
   /** The `pictureId` of a recipe, planned meal, meal option or food log. Missing until the server renders it. */
@@ -24,47 +27,25 @@ function selectUrl(apiUrl: string, pictureId: string, size: number, hasFailed: b
   return hasFailed ? thumbnailUrl : fullUrl;
 }
 
-/** A recipe's photo or illustration, cached on disk. An empty plate shows until it has loaded. Decorative. */
-export function RecipePicture({ pictureId, size }: RecipePictureProps) {
+/**
+ * A recipe's photo or illustration, cached on disk. Decorative. The native view shows an empty plate until
+ * the picture has loaded, so a load causes no React render.
+ */
+export const RecipePicture = memo(function RecipePicture({ pictureId, size }: RecipePictureProps) {
   const { apiUrl } = useServices();
-  const [loadedId, setLoadedId] = useState<string>();
-  const [failedId, setFailedId] = useState<string>();
-  const isLoaded = loadedId !== undefined && loadedId === pictureId;
+  const [failedId, setFailedId] = useState<typeof pictureId>();
 
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      {/* Stays mounted, so that a recycled list row reuses its native views. */}
-      <View testID="empty-plate" style={{ opacity: isLoaded ? 0 : 1 }}>
-        <EmptyPlate size={size} />
-      </View>
-      {pictureId ? (
-        <Image
-          testID="recipe-picture"
-          source={selectUrl(apiUrl, pictureId, size, failedId === pictureId)}
-          recyclingKey={pictureId}
-          cachePolicy="memory-disk"
-          onLoad={() => setLoadedId(pictureId)}
-          onError={() => setFailedId(pictureId)}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
-    </View>
-  );
-}
-
-const EmptyPlate = memo(function EmptyPlate({ size }: { size: number }) {
-  return (
-    <Svg width={size} height={size} viewBox="-50 -50 100 100">
-      <Circle r={45} fill={applyOpacity(colors.text, 0.08)} stroke={applyOpacity(colors.text, 0.12)} />
-      <Circle r={33} fill={applyOpacity(colors.background, 0.3)} stroke={applyOpacity(colors.text, 0.08)} />
-      <Path
-        d="M-13 -15v8a5 5 0 0 0 10 0v-8M-8 -15v30M11 15v-30c-6 4 -7 12 -6 18h6"
-        fill="none"
-        stroke={applyOpacity(colors.text, 0.4)}
-        strokeWidth={2.2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-    </Svg>
+    <Image
+      aria-hidden
+      testID="recipe-picture"
+      source={pictureId ? selectUrl(apiUrl, pictureId, size, failedId === pictureId) : null}
+      placeholder={size <= MAX_THUMBNAIL_SIZE ? EMPTY_PLATES.thumbnail : EMPTY_PLATES.full}
+      placeholderContentFit="contain"
+      recyclingKey={pictureId}
+      cachePolicy="memory-disk"
+      onError={() => setFailedId(pictureId)}
+      style={{ width: size, height: size }}
+    />
   );
 });
