@@ -2,10 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import { createMedia } from '../../../../test/factories/media';
-import { createContentItem } from '../../../../test/factories/training';
+import { createContentItem, createExercise } from '../../../../test/factories/training';
 import { API_URL } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
-import { ContentCover } from './ContentCover';
+import { ContentCover, getCoverType } from './ContentCover';
 
 const cover = createMedia({ id: 'cover-1', kind: 'content_cover', url: '/full', thumbnailUrl: '/thumbnail' });
 const item = { ...createContentItem(), cover };
@@ -25,5 +25,22 @@ test('the full variant loads the full image', async () => {
   expect(screen.UNSAFE_getByType(Image).props.source).toEqual({
     uri: `${API_URL}/full`,
     cacheKey: 'cover-1:full',
+  });
+});
+
+describe('getCoverType', () => {
+  const createWorkout = (demonstration: string | null) =>
+    createContentItem({ exercises: [createExercise({ demonstration })] });
+
+  test('is the same for workouts with different figures', () => {
+    expect(getCoverType(createWorkout('push_up'))).toBe(getCoverType(createWorkout('plank')));
+  });
+
+  test.each([
+    ['a workout without a figure', createWorkout(null)],
+    ['a workout with an uploaded cover', { ...createWorkout('plank'), coverId: 'cover-1' }],
+    ['a meditation', createContentItem({ type: 'meditation', exercises: [] })],
+  ])('differs between a workout with a figure and %s', (_description, otherItem) => {
+    expect(getCoverType(otherItem)).not.toBe(getCoverType(createWorkout('plank')));
   });
 });

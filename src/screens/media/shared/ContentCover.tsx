@@ -26,6 +26,13 @@ function renderArt(item: CoverItem, isBesideText: boolean) {
   return <WorkoutArt demonstration={demonstration} backdrop={backdrop} isBesideText={isBesideText} />;
 }
 
+/** The `getItemType` of a list with covers. Covers of one type have the same views, which a recycled row reuses. */
+export function getCoverType({ type, exercises, coverId }: CoverItem): string {
+  const hasArt = type !== 'workout' || exercises.some(({ demonstration }) => demonstration);
+  const artType = hasArt ? type : 'icon';
+  return coverId ? `${artType}:uploaded` : artType;
+}
+
 /** The uploaded cover of `item` over its drawn art. `children` must keep to the left half. */
 export function ContentCover({ item, variant = 'thumbnail', ...frameProps }: ContentCoverProps) {
   const artProps: CoverArtProps = {

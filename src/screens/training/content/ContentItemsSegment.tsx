@@ -14,6 +14,7 @@ import {
   Stack,
 } from '../../../components';
 import { useContentItems } from '../../../hooks/training/useContentItems';
+import { getCoverType } from '../../media/shared/ContentCover';
 import { CATEGORY_FILTER_OPTIONS } from '../library/libraryFilters';
 import { useLibraryFilters } from '../library/useLibraryFilters';
 import { ContentRow } from '../shared/ContentRow';
@@ -39,6 +40,7 @@ export function ContentItemsSegment() {
       items={query.data}
       variant="rows"
       keyExtractor={({ id }) => id}
+      getItemType={getCoverType}
       header={
         <Stack gap="xs">
           <Row>

@@ -14,6 +14,7 @@ import {
   Stack,
 } from '../../../components';
 import { useContentItems, type ContentQuery } from '../../../hooks/training/useContentItems';
+import { getCoverType } from '../../media/shared/ContentCover';
 import { ContentRow } from '../shared/ContentRow';
 import { CATEGORY_FILTER_OPTIONS, NO_FILTERS, type LibraryFilters } from './libraryFilters';
 import { LibraryFilterSheet } from './LibraryFilterSheet';
@@ -91,6 +92,7 @@ function SearchResults({ contentQuery, onOpenItem, onFilter }: SearchResultsProp
       items={query.data}
       variant="rows"
       keyExtractor={({ id }) => id}
+      getItemType={getCoverType}
       renderItem={(item) => <ContentRow item={item} onPress={() => onOpenItem(item)} />}
       listHeader={query.data?.length ? <SectionHeader title="Results" action={clearAction} /> : undefined}
       emptyState={
