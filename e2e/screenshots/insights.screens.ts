@@ -65,3 +65,11 @@ test('a new organization', async ({ openDemo, capture }) => {
   await expect(page.getByText(/^Not included/)).toBeVisible();
   await capture(page, 'revenue-unpriced');
 });
+
+test('a time zone without a stored report', async ({ openDemo, capture }) => {
+  const page = await openDemo('rosa', '/manage/insights', {
+    preparePage: changeInsights(() => ({ timezone: 'Australia/Lord_Howe' })),
+  });
+  await expect(page.getByText(/Updating for your time zone/)).toBeVisible();
+  await capture(page, 'overview-other-time-zone');
+});

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { refreshInsightsJob } from '../../src/services/insights/storedReports.js';
 import { startTestServer } from '../support/testServer.js';
 import { FORMULA_NAME, insertFixture } from './fixture.js';
 
@@ -6,6 +7,7 @@ const { context, signInUser, createStaff } = await startTestServer();
 const staff = await insertFixture(context);
 const lead = await signInUser(staff.rosa);
 const sydneyAdmin = await createStaff('admin', { timezone: 'Australia/Sydney' });
+await refreshInsightsJob.run(context);
 
 const { body: insights } = await lead.api.get('/insights').expect(200);
 const { body: contentRanking } = await lead.api.get('/insights/content').expect(200);

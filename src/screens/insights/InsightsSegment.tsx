@@ -22,6 +22,7 @@ import { CalculatedAt } from './CalculatedAt';
 import { describeReplyTime, formatRevenue, getCoachName, getReplyTone } from './formats';
 import { RetentionChart } from './RetentionChart';
 import { ShareBar } from './ShareBar';
+import { TimezoneBanner } from './TimezoneBanner';
 import { useOpenMembers } from './useOpenMembers';
 
 const MAX_COACH_COUNT = 4;
@@ -92,6 +93,7 @@ function Overview(insights: Insights) {
   const { members, retention, replies } = insights;
   return (
     <>
+      <TimezoneBanner timezone={insights.timezone} />
       <CalculatedAt calculatedAt={insights.calculatedAt} />
       <Row align="stretch">
         <StatTile

@@ -5,6 +5,7 @@ import type { InsightReport } from '../../api/generated';
 import { AppText, Card, QueryView, Screen, SectionHeader, SkeletonCards } from '../../components';
 import { CalculatedAt } from './CalculatedAt';
 import { ExportButton } from './ExportButton';
+import { TimezoneBanner } from './TimezoneBanner';
 
 interface ReportScreenProps<Data> {
   query: UseQueryResult<Data, unknown>;
@@ -15,7 +16,7 @@ interface ReportScreenProps<Data> {
 }
 
 /** The frame of one report: its figures, its method and its export. */
-export function ReportScreen<Data extends { calculatedAt: string }>({
+export function ReportScreen<Data extends { calculatedAt: string; timezone?: string }>({
   query,
   report,
   method,
@@ -26,6 +27,7 @@ export function ReportScreen<Data extends { calculatedAt: string }>({
       <QueryView query={query} skeleton={<SkeletonCards heights={[220, 140]} />}>
         {(data) => (
           <>
+            {data.timezone ? <TimezoneBanner timezone={data.timezone} /> : null}
             {children(data)}
             <SectionHeader title="How it's counted" />
             <Card>

@@ -45,7 +45,11 @@ const contentCompletionSchema = z
 export const insightsSchema = z
   .object({
     calculatedAt: calculatedAtSchema,
-    month: monthSchema.meta({ description: "The month of `calculatedAt` in the caller's time zone." }),
+    timezone: z.string().meta({
+      description:
+        "The time zone of the months. It is another than the caller's until the refresh that this request queued has stored the caller's.",
+    }),
+    month: monthSchema.meta({ description: 'The month of `calculatedAt` in `timezone`.' }),
     members: z.object({
       payingCount: z.int(),
       newCount: z.int(),

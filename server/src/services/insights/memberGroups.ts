@@ -8,7 +8,6 @@ import { memberProfiles } from '../../db/schema/members.js';
 import type { MemberGroupQuery } from '../../schemas/insights/insights.js';
 import { personColumns, type User } from '../members.js';
 import { toGroupKey } from './groupQueries.js';
-import { toLocalMonth } from './insights.js';
 import { getOverviewReference } from './storedReports.js';
 
 const coaches = alias(users, 'coaches');
@@ -32,8 +31,8 @@ export async function listGroupMembers(
   viewer: User,
   query: MemberGroupQuery & PageRequest,
 ) {
-  const { currentId, calculatedAt } = await getOverviewReference(context, viewer.timezone);
-  const qualifier = findQualifier(query, toLocalMonth(calculatedAt, viewer.timezone));
+  const { currentId, month } = await getOverviewReference(context, viewer.timezone);
+  const qualifier = findQualifier(query, month);
   const { reportId, groupKey, memberCreatedAt, memberId, date } = storedReportMembers;
   return context.db
     .select({ ...personColumns, createdAt: memberCreatedAt, coachName: coaches.displayName, date })

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt, max, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, like, lt, sql } from 'drizzle-orm';
 import { type Context, runInTransaction } from '../../context.js';
 import { isSerializationFailure } from '../../db/errors.js';
 import { getFirstRow } from '../../db/queries.js';
@@ -8,6 +8,8 @@ import type { GroupMembersQuery } from './groupQueries.js';
 
 export interface Report<Figures> {
   key: string;
+  /** A `like` pattern for the keys whose results substitute for this report until it is stored. */
+  fallbackKeyPattern?: string;
   /** The result must survive a round trip through JSON. */
   calculate(context: Context): Promise<Figures>;
   listGroupQueries?(context: Context): GroupMembersQuery[];
@@ -54,7 +56,7 @@ export function insertReport<Figures>(context: Context, report: Report<Figures>)
 export async function refreshReport<Figures>(
   context: Context,
   report: Report<Figures>,
-): Promise<{ figures: Figures; calculatedAt: Date }> {
+): Promise<{ id: number; key: string; figures: Figures; calculatedAt: Date }> {
   try {
     const row = await insertReport(context, report);
     await runInTransaction(context, ({ db }) =>
@@ -68,16 +70,21 @@ export async function refreshReport<Figures>(
   }
 }
 
-/** A subquery, so that a statement never names a result that a refresh has just deleted. */
-export function selectCurrentReportId({ db }: Context, key: string) {
+/**
+ * The latest result of `key`, or else the latest fallback. It is a subquery, so that a statement never names a
+ * result that a refresh has just deleted.
+ */
+export function selectCurrentReportId({ db }: Context, { key, fallbackKeyPattern }: Report<unknown>) {
+  const isOwnResult = eq(storedReports.key, key);
   return db
-    .select({ id: max(storedReports.id) })
+    .select({ id: storedReports.id })
     .from(storedReports)
-    .where(eq(storedReports.key, key));
+    .where(fallbackKeyPattern ? like(storedReports.key, fallbackKeyPattern) : isOwnResult)
+    .orderBy(desc(isOwnResult), desc(storedReports.id))
+    .limit(1);
 }
 
-export async function deleteReportsExcept(context: Context, keys: string[]): Promise<void> {
-  await runInTransaction(context, ({ db }) =>
-    db.delete(storedReports).where(notInArray(storedReports.key, keys)),
-  );
+/** Deletes the results of every report that were stored before the result `reportId`. */
+export async function deleteReportsBefore(context: Context, reportId: number): Promise<void> {
+  await runInTransaction(context, ({ db }) => db.delete(storedReports).where(lt(storedReports.id, reportId)));
 }

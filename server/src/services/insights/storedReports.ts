@@ -7,20 +7,24 @@ import { ACCESS } from '../access.js';
 import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
 import { listContentCompletion } from './content.js';
-import { calculateInsights, listGroupQueries } from './insights.js';
-import { deleteReportsExcept, refreshReport, type Report, selectCurrentReportId } from './reportStorage.js';
+import { calculateInsights, listGroupQueries, toLocalMonth } from './insights.js';
+import { deleteReportsBefore, refreshReport, type Report, selectCurrentReportId } from './reportStorage.js';
 
 /** A request for an older report queues `refreshInsightsJob`. */
 const MAX_REPORT_AGE_MINUTES = 1;
+const OVERVIEW_KEY_PREFIX = 'overview:';
 
 type Overview = Awaited<ReturnType<typeof calculateInsights>>;
 
 export const createOverviewReport = (timezone: string): Report<Overview> => ({
-  key: `overview:${timezone}`,
+  key: OVERVIEW_KEY_PREFIX + timezone,
+  fallbackKeyPattern: `${OVERVIEW_KEY_PREFIX}%`,
   calculate: (context) => calculateInsights(context, timezone),
   listGroupQueries: (context) => listGroupQueries(context, timezone),
   listNamedUserIds: ({ replies }) => replies.flatMap(({ coach }) => coach?.id ?? []),
 });
+
+const toOverviewTimezone = (key: string) => key.slice(OVERVIEW_KEY_PREFIX.length);
 
 const contentReport = { key: 'content', calculate: listContentCompletion };
 
@@ -35,42 +39,47 @@ export const refreshInsightsJob = defineJob({
       .where(inArray(users.role, ACCESS.lead.staffRoles));
     const timezones = [...new Set(viewers.map(({ timezone }) => timezone))];
     const reports: Report<unknown>[] = [...timezones.map(createOverviewReport), contentReport];
-    for (const report of reports) await refreshReport(context, report);
-    const keys = reports.map(({ key }) => key);
-    await deleteReportsExcept(context, keys);
+    const reportIds = [];
+    for (const report of reports) reportIds.push((await refreshReport(context, report)).id);
+    // Removes the time zones that no viewer has, and keeps those that a concurrent run has stored.
+    await deleteReportsBefore(context, Math.min(...reportIds));
     const viewerIds = viewers.map(({ id }) => id);
     announceChange(context, 'insights', viewerIds);
   },
 });
 
-/** Calculates `report` inside the request only if no result is stored. */
+const enqueueRefresh = (context: Context) =>
+  enqueueJob(context, refreshInsightsJob, undefined, { jobKey: refreshInsightsJob.name });
+
+/** Calculates `report` inside the request only if neither a result nor a fallback is stored, as before the job's first run. */
 async function getReport<Figures>(context: Context, report: Report<Figures>) {
   const [stored] = await context.db
     .select()
     .from(storedReports)
-    .where(eq(storedReports.id, selectCurrentReportId(context, report.key)));
+    .where(eq(storedReports.id, selectCurrentReportId(context, report)));
   if (!stored) return refreshReport(context, report);
-  if (stored.calculatedAt < subMinutes(context.clock.now(), MAX_REPORT_AGE_MINUTES))
-    await enqueueJob(context, refreshInsightsJob, undefined, { jobKey: refreshInsightsJob.name });
+  const isStale = stored.calculatedAt < subMinutes(context.clock.now(), MAX_REPORT_AGE_MINUTES);
+  if (isStale || stored.key !== report.key) await enqueueRefresh(context);
   return { ...stored, figures: stored.figures as Figures };
 }
 
-/** Months are those of `timezone`. */
+/** The overview of `timezone`, or of another time zone until the job has stored it. */
 export async function getInsights(context: Context, timezone: string) {
-  const { figures, calculatedAt } = await getReport(context, createOverviewReport(timezone));
-  return { ...figures, calculatedAt };
+  const { key, figures, calculatedAt } = await getReport(context, createOverviewReport(timezone));
+  return { ...figures, calculatedAt, timezone: toOverviewTimezone(key) };
 }
 
-/** Identifies the stored overview of `timezone` without loading its figures, and queues no refresh. */
+/** Identifies the overview that `getInsights` returns without loading its figures. Only a fallback queues a refresh. */
 export async function getOverviewReference(context: Context, timezone: string) {
   const report = createOverviewReport(timezone);
-  const currentId = selectCurrentReportId(context, report.key);
+  const currentId = selectCurrentReportId(context, report);
   const [stored] = await context.db
-    .select({ calculatedAt: storedReports.calculatedAt })
+    .select({ key: storedReports.key, calculatedAt: storedReports.calculatedAt })
     .from(storedReports)
     .where(eq(storedReports.id, currentId));
-  const { calculatedAt } = stored ?? (await refreshReport(context, report));
-  return { currentId, calculatedAt };
+  const { key, calculatedAt } = stored ?? (await refreshReport(context, report));
+  if (key !== report.key) await enqueueRefresh(context);
+  return { currentId, month: toLocalMonth(calculatedAt, toOverviewTimezone(key)) };
 }
 
 export async function getContentCompletion(context: Context) {
@@ -78,8 +87,13 @@ export async function getContentCompletion(context: Context) {
   return { items: figures, calculatedAt };
 }
 
-/** Deletes the stored overviews that list `userId` as a coach. */
-export async function deleteReportsNaming({ db }: Context, userId: string): Promise<void> {
-  const namingFigures = JSON.stringify({ replies: [{ coach: { id: userId } }] });
-  await db.delete(storedReports).where(sql`${storedReports.figures} @> ${namingFigures}::jsonb`);
+/** Removes the replies of the coach `userId` from the stored overviews. The queued refresh counts them without a coach. */
+export async function removeCoachFromReports(context: Context, userId: string): Promise<void> {
+  const { figures } = storedReports;
+  const otherReplies = sql`jsonb_path_query_array(${figures}, '$.replies[*] ? (!(@.coach.id == $userId))', ${JSON.stringify({ userId })})`;
+  const { rowCount } = await context.db
+    .update(storedReports)
+    .set({ figures: sql`jsonb_set(${figures}, '{replies}', ${otherReplies})` })
+    .where(sql`${figures} @> ${JSON.stringify({ replies: [{ coach: { id: userId } }] })}::jsonb`);
+  if (rowCount) await enqueueRefresh(context);
 }

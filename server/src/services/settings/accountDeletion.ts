@@ -7,7 +7,7 @@ import type { Client } from '../accounts/knownDevices.js';
 import { assertHandedOver, assertNotLastAdmin } from '../admin/staffGuards.js';
 import { eraseUserPosts } from '../community/posts.js';
 import { seatWaitlistJob } from '../groupSessions/seating.js';
-import { deleteReportsNaming } from '../insights/storedReports.js';
+import { removeCoachFromReports } from '../insights/storedReports.js';
 import { enqueueJob } from '../jobQueue.js';
 import { deleteUserMedia } from '../media/deletion.js';
 import { cancelAbsencesOf } from '../team/absences.js';
@@ -32,7 +32,7 @@ export async function deleteAccount(
     await revokeUserAuthSessions(transaction, user.id, 'account_deleted');
     await transaction.db.delete(users).where(eq(users.id, user.id));
     // Last, since deleting the user waits for a refresh that is storing a report with the user's name.
-    await deleteReportsNaming(transaction, user.id);
+    await removeCoachFromReports(transaction, user.id);
   });
 }
 
