@@ -17,6 +17,20 @@ for (const [name, path, heading] of [
   });
 }
 
+test('an export in progress', async ({ openDemo, capture }) => {
+  const page = await openDemo('alexandria', '/settings/export');
+  // `page.route` cannot leave a response body open.
+  await page.evaluate(() => {
+    const { fetch } = window;
+    const body = new ReadableStream({ start: (controller) => controller.enqueue(new Uint8Array(42e6)) });
+    window.fetch = async (url, init) =>
+      String(url).endsWith('/me/export') ? new Response(body) : fetch(url, init);
+  });
+  await page.getByRole('button', { name: 'Export my data' }).click();
+  await expect(page.getByRole('button', { name: '42 MB downloaded' })).toBeVisible();
+  await capture(page, 'export-in-progress');
+});
+
 test('formula sources', async ({ openDemo, capture }) => {
   const page = await openDemo('alexandria', '/targets');
   await page.getByText('These give a starting estimate').scrollIntoViewIfNeeded();

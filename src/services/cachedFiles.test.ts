@@ -12,6 +12,7 @@ test('deletes a shared export', async () => {
     headers: {},
     fileName: 'sorrel-data.zip',
     mimeType: 'application/zip',
+    onProgress: jest.fn(),
   });
   const sharedFile = new File(jest.mocked(shareAsync).mock.calls[0][0]);
   expect(sharedFile.exists).toBe(true);

@@ -40,6 +40,14 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count, 2)} ${count === 1 ? singular : plural}`;
 }
 
+/** `300 KB`, `42 MB` or `1.2 GB`, in the decimal units that phones use. */
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1e3);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  const megabytes = Math.round(sizeBytes / 1e6);
+  return megabytes < 1000 ? `${megabytes} MB` : `${(megabytes / 1000).toFixed(1)} GB`;
+}
+
 /** Null for an empty `values`. */
 export function findMean(values: readonly number[]): number | null {
   return values.length > 0 ? values.reduce((sum, value) => sum + value, 0) / values.length : null;

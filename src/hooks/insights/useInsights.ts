@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { getCredentials } from '../../api/authSession';
 import {
   getCurrentUser,
   type ExportInsightMembersData,
@@ -15,6 +14,7 @@ import {
 import { client } from '../../api/generated/client.gen';
 import { useServices } from '../../services/services';
 import { usePagedQuery } from '../usePagedQuery';
+import { useSharedDownload } from '../useSharedDownload';
 
 /** A refetch can make the server recalculate every report, so the screens share one response. */
 const STALE_TIME_MS = 5 * 60_000;
@@ -38,18 +38,19 @@ export function useInsightMembers(query: MemberGroup) {
 }
 
 export function useShareCsv() {
-  const { apiUrl, fileSharer } = useServices();
-  return useMutation({
+  const { apiUrl } = useServices();
+  const { shareDownload, receivedBytes } = useSharedDownload();
+  const mutation = useMutation({
     meta: { skipsInvalidation: true },
     async mutationFn({ url, query, fileName }: CsvExport) {
       // The native download bypasses the API client, which refreshes an expired access token.
       await getCurrentUser({ throwOnError: true });
-      await fileSharer.shareDownload({
+      await shareDownload({
         url: client.buildUrl({ baseUrl: apiUrl, url, query }),
-        headers: { Authorization: `Bearer ${getCredentials()?.accessToken}` },
         fileName: `sorrel-${fileName}.csv`,
         mimeType: 'text/csv',
       });
     },
   });
+  return { ...mutation, receivedBytes };
 }

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { getCredentials } from '../../api/authSession';
 import { getExportAvailability, type ExportAccountDataData } from '../../api/generated';
 import { useServices } from '../../services/services';
+import { useSharedDownload } from '../useSharedDownload';
 
 const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';
 
@@ -11,20 +11,21 @@ const EXPORT_PATH: ExportAccountDataData['url'] = '/me/export';
  * Resolves to the export's availability; nothing was downloaded if its `waitSeconds` is above 0.
  */
 export function useExportAccountData() {
-  const { apiUrl, fileSharer } = useServices();
-  return useMutation({
+  const { apiUrl } = useServices();
+  const { shareDownload, receivedBytes } = useSharedDownload();
+  const mutation = useMutation({
     meta: { skipsInvalidation: true },
     async mutationFn() {
       // A native download exposes no problem code. This request also refreshes an expired access token.
       const { data: availability } = await getExportAvailability();
       if (availability.waitSeconds > 0) return availability;
-      await fileSharer.shareDownload({
+      await shareDownload({
         url: apiUrl + EXPORT_PATH,
-        headers: { Authorization: `Bearer ${getCredentials()?.accessToken}` },
         fileName: 'sorrel-data.zip',
         mimeType: 'application/zip',
       });
       return availability;
     },
   });
+  return { ...mutation, receivedBytes };
 }

@@ -11,6 +11,7 @@ import { RevenueReportScreen } from './RevenueReportScreen';
 
 const EMPTY_INSIGHTS = {
   calculatedAt: new Date(2026, 11, 20, 9, 23).toISOString(),
+  timezone: 'America/New_York',
   month: '2027-01',
   members: { payingCount: 0, newCount: 0, trialCount: 0, notRenewingCount: 0, paymentDueCount: 0 },
   revenue: { currencies: [], unpricedMonths: [] },
@@ -58,6 +59,33 @@ test('the overview shows calculatedAt', async () => {
   await renderForLead(<InsightsSegment />);
 
   expect(await screen.findByText('Last updated: Dec 20, 2026 at 9:23 AM')).toBeOnTheScreen();
+});
+
+test.each([
+  ['the overview', <InsightsSegment key="overview" />],
+  ['a report', <RevenueReportScreen key="report" />],
+])("%s names a timezone that differs from the account's", async (_, element) => {
+  await renderForLead(element, { timezone: 'America/Los_Angeles' });
+
+  expect(await screen.findByText(/months follow Los Angeles time/)).toBeOnTheScreen();
+});
+
+test("the overview has no banner in the account's time zone", async () => {
+  await renderForLead(<InsightsSegment />);
+
+  await screen.findByText('Still with you');
+
+  expect(screen.queryByText(/Updating for your time zone/)).toBeNull();
+});
+
+test('the export button shows receivedBytes during the download', async () => {
+  mockApi('get', '/me', createStaff({ role: 'lead' }));
+  const shareDownload = jest.fn(({ onProgress }) => new Promise(() => onProgress(300e3)));
+  const { user } = await renderMembers({ group: 'paying' }, [bea], shareDownload);
+
+  await user.press(await screen.findByRole('button', { name: 'Export as CSV' }));
+
+  expect(await screen.findByRole('button', { name: '300 KB downloaded' })).toBeOnTheScreen();
 });
 
 test('a tile opens the members behind it', async () => {
@@ -147,6 +175,7 @@ test("a member list's export has the list's query and the access token", async (
       headers: { Authorization: 'Bearer access-1' },
       fileName: 'sorrel-october-2026.csv',
       mimeType: 'text/csv',
+      onProgress: expect.any(Function),
     }),
   );
 });

@@ -4,9 +4,8 @@ import { API_URL, mockApi } from '../../../test/mockApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
 import { ExportDataScreen } from './ExportDataScreen';
 
-async function exportData(waitSeconds: number) {
+async function exportData(waitSeconds: number, shareDownload = jest.fn()) {
   mockApi('get', '/me/export/availability', { maxExportsPerHour: 10, waitSeconds });
-  const shareDownload = jest.fn();
   const { user } = await renderWithProviders(<ExportDataScreen />, {
     services: { fileSharer: { shareDownload } },
   });
@@ -22,6 +21,14 @@ test('shares the authenticated download', async () => {
       expect.objectContaining({ url: `${API_URL}/me/export`, headers: { Authorization: 'Bearer access-1' } }),
     ),
   );
+});
+
+test('shows receivedBytes during the download', async () => {
+  const shareDownload = jest.fn(({ onProgress }) => new Promise(() => onProgress(42e6)));
+
+  await exportData(0, shareDownload);
+
+  expect(await screen.findByRole('button', { name: '42 MB downloaded' })).toBeOnTheScreen();
 });
 
 test('names the hourly limit and the wait instead of downloading', async () => {

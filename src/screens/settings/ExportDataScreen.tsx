@@ -1,9 +1,20 @@
-import { Banner, Button, ErrorBanner, ListRow, RowGroup, Screen, ScreenIntro } from '../../components';
+import {
+  AppText,
+  Banner,
+  Button,
+  ErrorBanner,
+  ListRow,
+  RowGroup,
+  Screen,
+  ScreenIntro,
+} from '../../components';
 import { useExportAccountData } from '../../hooks/settings/useAccountExport';
-import { formatCount } from '../../utils/numbers';
+import { formatCount, formatFileSize } from '../../utils/numbers';
 
 export function ExportDataScreen() {
-  const { mutate: exportData, data: availability, isPending, error } = useExportAccountData();
+  const { mutate: exportData, data: availability, isPending, receivedBytes, error } = useExportAccountData();
+  const pendingLabel =
+    receivedBytes > 0 ? `${formatFileSize(receivedBytes)} downloaded` : 'Preparing your file';
   return (
     <Screen
       footer={
@@ -15,8 +26,13 @@ export function ExportDataScreen() {
               message={`You can export ${availability.maxExportsPerHour} times an hour. Try again in ${formatCount(Math.ceil(availability.waitSeconds / 60), 'minute')}.`}
             />
           )}
+          {isPending && (
+            <AppText variant="caption" tone="muted" align="center">
+              Keep the app open until your file is ready.
+            </AppText>
+          )}
           <Button
-            label={isPending ? 'Preparing your file' : 'Export my data'}
+            label={isPending ? pendingLabel : 'Export my data'}
             icon="download"
             onPress={exportData}
             isLoading={isPending}

@@ -6,7 +6,8 @@ import { useSignedMedia } from '../../../hooks/media/useSignedMedia';
 import { hasVideo, saveItem, type VideoItem } from '../../../stores/downloads';
 import { layout } from '../../../theme';
 import { DownloadActions } from './DownloadActions';
-import { formatFileSize, useDownloadStatus } from './downloadStatus';
+import { formatFileSize } from '../../../utils/numbers';
+import { useDownloadStatus } from './downloadStatus';
 
 /** Starts, follows and removes the download of the video of `item`. Renders nothing without a video. */
 export function DownloadControl({ item }: { item: ContentItem }) {

@@ -1,19 +1,11 @@
 import { useConnectivityStore } from '../../../stores/connectivity';
 import { useDownloadSelection, useTransferStore, type VideoItem } from '../../../stores/downloads';
-import { formatCount } from '../../../utils/numbers';
+import { formatCount, formatFileSize } from '../../../utils/numbers';
 
 const FAILURE_LABELS = {
   interrupted: 'The download was interrupted',
   storageFull: 'Not enough space on this phone',
 };
-
-/** `300 KB`, `42 MB` or `1.2 GB`, in the decimal units that phones use. */
-export function formatFileSize(sizeBytes: number): string {
-  const kilobytes = Math.ceil(sizeBytes / 1e3);
-  if (kilobytes < 1000) return `${kilobytes} KB`;
-  const megabytes = Math.round(sizeBytes / 1e6);
-  return megabytes < 1000 ? `${megabytes} MB` : `${(megabytes / 1000).toFixed(1)} GB`;
-}
 
 /** `1 video · 42 MB`, or undefined without a stored video. */
 export function useStorageSummary(): string | undefined {
