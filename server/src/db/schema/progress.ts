@@ -57,10 +57,14 @@ export const exerciseCheckpoints = pgTable(
 );
 
 /** A cache: the streak and the trained days through `lastDate`. Any row may be deleted. */
-export const streakCheckpoints = pgTable('streak_checkpoints', {
-  memberId: createOwnerIdColumn().primaryKey(),
-  lastDate: date().notNull(),
-  inputsHash: text().notNull(),
-  streak: jsonb().$type<{ current: number; best: number }>().notNull(),
-  workoutDayCount: integer().notNull(),
-});
+export const streakCheckpoints = pgTable(
+  'streak_checkpoints',
+  {
+    memberId: createOwnerIdColumn(),
+    lastDate: date().notNull(),
+    inputsHash: text().notNull(),
+    streak: jsonb().$type<{ current: number; best: number }>().notNull(),
+    workoutDayCount: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.memberId, table.lastDate] })],
+);

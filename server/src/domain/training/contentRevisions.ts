@@ -1,4 +1,4 @@
-import { type LocalDate, toLocalDate } from '../dates.js';
+import { addLocalDays, type LocalDate, toLocalDate } from '../dates.js';
 import type { CONTENT_TYPES } from '../enums.js';
 import type { WorkoutStyle } from './training.js';
 
@@ -47,4 +47,23 @@ export function createDetailsLookup(item: RevisedContent, timezone: string) {
         ({ replacedAt, replacedDate }) => date < replacedDate || (completedAt && completedAt <= replacedAt),
       ) ?? item,
     );
+}
+
+export interface TypeChange {
+  contentId: string;
+  changedAt: Date;
+  /** The dates that end before `changedAt` in some time zones and after it in others. */
+  ambiguousDates: LocalDate[];
+}
+
+export function listTypeChanges(
+  item: { id: string } & Pick<RevisedContent, 'type' | 'revisions'>,
+): TypeChange[] {
+  return item.revisions
+    .filter(({ type }, index) => type !== (item.revisions[index + 1] ?? item).type)
+    .map(({ replacedAt }) => {
+      const changedAt = new Date(replacedAt);
+      const utcDate = toLocalDate(changedAt, 'UTC');
+      return { contentId: item.id, changedAt, ambiguousDates: [addLocalDays(utcDate, -1), utcDate] };
+    });
 }

@@ -1,3 +1,4 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { and, asc, count, desc, eq, gte, lt, lte, not, notExists, type SQL, sql } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
 import { type Cursor, isAfterCursor } from '../../db/pagination.js';
@@ -15,6 +16,8 @@ import { listCatalogExercises } from './exerciseCatalog.js';
 const LOG_BATCH_SIZE = 50;
 /** With current checkpoints, a replay of up to one batch of requested logs stays below this count. */
 const MAX_REPLAY_LOG_COUNT = 2 * LOG_BATCH_SIZE;
+/** A rebuild inside a save leaves the rest to a job after this long, since its transaction delays account deletions. */
+const REBUILD_TIMEOUT_MS = 1000;
 
 interface Scan {
   memberId: string;
@@ -169,16 +172,23 @@ export async function scanExerciseLogs(context: Context, memberId: string, range
   return result;
 }
 
-/** Call it under the member's lock when a log that was completed at `completedAt` changes. Queues the rebuild. */
-export async function invalidateExerciseCheckpoints(
+/** Call it under the member's lock after a log that was completed at `completedAt` has changed. */
+export async function rebuildExerciseCheckpoints(
   transaction: TransactionContext,
   memberId: string,
   completedAt: Date,
-) {
-  const deletedRows = await transaction.db
+): Promise<void> {
+  const { rowCount } = await transaction.db
     .delete(exerciseCheckpoints)
-    .where(and(eq(exerciseCheckpoints.memberId, memberId), gte(exerciseCheckpoints.completedAt, completedAt)))
-    .returning({ memberId: exerciseCheckpoints.memberId });
-  if (deletedRows.length > 0)
-    await enqueueCheckpointJob(transaction, saveExerciseCheckpointsJob, { memberId });
+    .where(
+      and(eq(exerciseCheckpoints.memberId, memberId), gte(exerciseCheckpoints.completedAt, completedAt)),
+    );
+  if (!rowCount) return;
+
+  const deadline = addMilliseconds(transaction.clock.now(), REBUILD_TIMEOUT_MS);
+  const scan = { memberId, ...(await loadCatalog(transaction)) };
+  while (await saveNextCheckpoint(transaction, scan)) {
+    if (transaction.clock.now() > deadline)
+      return enqueueCheckpointJob(transaction, saveExerciseCheckpointsJob, { memberId });
+  }
 }

@@ -14,8 +14,7 @@ import { lockMembers } from '../locks.js';
 import { acceptLog } from '../logs.js';
 import type { Member } from '../members.js';
 import { calculateVersion } from '../versions.js';
-import { invalidateExerciseCheckpoints } from './exerciseScan.js';
-import { invalidateStreakCheckpoint } from './streak.js';
+import { updateCheckpoints } from './checkpointUpdate.js';
 
 type WorkoutLogRow = typeof workoutLogs.$inferSelect;
 type WorkoutLog = Omit<WorkoutLogRow, 'isMerged' | 'writeHashes'>;
@@ -57,16 +56,13 @@ async function storeRow(
   row: WorkoutLogRow,
   previousRow: WorkoutLogRow | undefined,
 ): Promise<void> {
-  for (const { date, completedAt } of previousRow ? [previousRow, row] : [row]) {
-    await invalidateStreakCheckpoint(transaction, member.id, date);
-    await invalidateExerciseCheckpoints(transaction, member.id, completedAt);
-  }
   // A removal, its undo and an edit can each change the member's records.
   if (previousRow) await announceMemberChange(transaction, 'logs', member);
   await transaction.db
     .insert(workoutLogs)
     .values(row)
     .onConflictDoUpdate({ target: [workoutLogs.memberId, workoutLogs.id], set: row });
+  await updateCheckpoints(transaction, member, row, previousRow);
 }
 
 /** `row`, or the log that counts instead of it if it is merged. */
