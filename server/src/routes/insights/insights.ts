@@ -1,4 +1,5 @@
 import { pipeline } from 'node:stream/promises';
+import type { Response } from 'express';
 import { z } from 'zod';
 import { toPage } from '../../db/pagination.js';
 import { rankContent } from '../../domain/insights/contentRanking.js';
@@ -21,6 +22,14 @@ const CSV_RESPONSE = {
     200: { description: 'UTF-8 with a byte order mark', content: { 'text/csv': { schema: z.string() } } },
   },
 };
+
+/** The compressor would otherwise hold back the first byte until the last batch. */
+async function* flushEachBatch(batches: AsyncIterable<string>, response: Response) {
+  for await (const batch of batches) {
+    yield batch;
+    response.flush();
+  }
+}
 
 export const insightRoutes = [
   defineRoute({
@@ -79,6 +88,9 @@ export const insightRoutes = [
     query: memberGroupQuerySchema,
     openApi: CSV_RESPONSE,
     handle: ({ context, actor, query, response }) =>
-      pipeline(generateGroupCsv(context, actor, query), response.attachment('sorrel-members.csv')),
+      pipeline(
+        flushEachBatch(generateGroupCsv(context, actor, query), response),
+        response.attachment('sorrel-members.csv'),
+      ),
   }),
 ];
