@@ -7,6 +7,10 @@ export MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=32768
 # V8 otherwise sizes the heap by the machine's memory.
 set -- --max-old-space-size=512 --max-semi-space-size=8 --heap-growing-percent=10
 
+# V8 otherwise allocates in the old generation what concurrent requests hold while they wait for a query,
+# and then needs a full collection to free it.
+set -- "$@" --no-allocation-site-pretenuring
+
 # While it marks the old generation, Node 24 grows the young generation instead of collecting it.
 # This flag turns that off. Node 26 refuses to start with it.
 if node --no-separate-gc-phases --eval '' 2>/dev/null; then
