@@ -9,9 +9,12 @@ export interface HabitValue {
 /** One source's entry for a habit and date. `value` is null once cleared. */
 export interface HabitSourceEntry {
   date: LocalDate;
-  source: (typeof HABIT_SOURCES)[number];
+  /** `synced` is any source other than `manual`. */
+  source: (typeof HABIT_SOURCES)[number] | 'synced';
   value: number | null;
 }
+
+const hasValue = (entry: HabitSourceEntry): entry is HabitSourceEntry & HabitValue => entry.value !== null;
 
 /**
  * One value per date: the manual one, or else the newest synced one.
@@ -19,14 +22,11 @@ export interface HabitSourceEntry {
  */
 export function pickShownValues(entries: HabitSourceEntry[]): HabitValue[] {
   const shownEntries: (HabitSourceEntry & HabitValue)[] = [];
-  for (const { date, source, value } of entries) {
-    if (value === null) continue;
+  for (const entry of entries) {
+    if (!hasValue(entry)) continue;
     const previous = shownEntries.at(-1);
-    if (previous?.date === date) {
-      if (previous.source === 'manual') continue;
-      shownEntries.pop();
-    }
-    shownEntries.push({ date, source, value });
+    if (previous?.date !== entry.date) shownEntries.push(entry);
+    else if (previous.source !== 'manual') shownEntries[shownEntries.length - 1] = entry;
   }
   return shownEntries;
 }

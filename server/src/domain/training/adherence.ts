@@ -19,6 +19,12 @@ export interface Adherence {
   dueDayCount: number;
 }
 
+function countOccurrences(offsets: number[], offset: number): number {
+  let count = 0;
+  for (const candidate of offsets) if (candidate === offset) count++;
+  return count;
+}
+
 /**
  * Adherence over the 7 days that end at `endOffset`. Days before `activationOffset` do not count,
  * and none does while it is null (not activated). Today counts only what is already done.
@@ -28,29 +34,31 @@ export function calculateAdherence(
   activationOffset: number | null,
   endOffset = 0,
 ): Adherence {
-  const countedOffsets: number[] = [];
-  for (let offset = endOffset; offset < endOffset + ADHERENCE_DAY_COUNT; offset++) {
-    const isActivated = activationOffset !== null && offset <= activationOffset;
-    if (isActivated && !history.pausedOffsets.includes(offset)) {
-      countedOffsets.push(offset);
-    }
+  const lastOffset = Math.min(endOffset + ADHERENCE_DAY_COUNT - 1, activationOffset ?? -1);
+  let hasScheduledItem = false;
+  let completedItemCount = 0;
+  let dueItemCount = 0;
+  let waterGoalDayCount = 0;
+  let dueDayCount = 0;
+  for (let offset = endOffset; offset <= lastOffset; offset++) {
+    if (history.pausedOffsets.includes(offset)) continue;
+    const isToday = offset === 0;
+    const scheduledCount = countOccurrences(history.scheduledItemOffsets, offset);
+    const completedCount = countOccurrences(history.completedItemOffsets, offset);
+    const hasMetWaterGoal = history.waterGoalOffsets.includes(offset);
+    hasScheduledItem ||= scheduledCount > 0;
+    completedItemCount += completedCount;
+    dueItemCount += isToday ? completedCount : scheduledCount;
+    if (hasMetWaterGoal) waterGoalDayCount++;
+    if (hasMetWaterGoal || !isToday) dueDayCount++;
   }
-  const filterCounted = (offsets: number[]) => offsets.filter((offset) => countedOffsets.includes(offset));
-  const countDue = (scheduled: number[], done: number[]) =>
-    scheduled.filter((offset) => offset > 0).length + done.filter((offset) => offset === 0).length;
-
-  const scheduledItems = filterCounted(history.scheduledItemOffsets);
-  const completedItems = filterCounted(history.completedItemOffsets);
-  const waterGoalDays = filterCounted(history.waterGoalOffsets);
-  const dueItemCount = countDue(scheduledItems, completedItems);
-  const dueDayCount = countDue(countedOffsets, waterGoalDays);
-  const doneCount = completedItems.length + waterGoalDays.length;
+  const doneCount = completedItemCount + waterGoalDayCount;
   const dueCount = dueItemCount + dueDayCount;
   return {
-    percent: scheduledItems.length > 0 && dueCount > 0 ? Math.round((100 * doneCount) / dueCount) : null,
-    completedItemCount: completedItems.length,
+    percent: hasScheduledItem && dueCount > 0 ? Math.round((100 * doneCount) / dueCount) : null,
+    completedItemCount,
     dueItemCount,
-    waterGoalDayCount: waterGoalDays.length,
+    waterGoalDayCount,
     dueDayCount,
   };
 }

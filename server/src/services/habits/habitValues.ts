@@ -16,7 +16,7 @@ export function selectRecentHabitEntries(habitKey: HabitKey, dayCount: number) {
   return selectJsonColumns({
     select: {
       dayOffsets: toDayOffset(habitEntries.date),
-      sources: habitEntries.source,
+      isManual: sql<boolean>`${habitEntries.source} = 'manual'`,
       values: habitEntries.value,
     },
     from: habitEntries,
@@ -27,13 +27,14 @@ export function selectRecentHabitEntries(habitKey: HabitKey, dayCount: number) {
 
 /** The index of a date in `recentDates` is its day offset. */
 export function toHabitSourceEntries(
-  { dayOffsets, sources, values }: JsonResult<ReturnType<typeof selectRecentHabitEntries>>,
+  { dayOffsets, isManual, values }: JsonResult<ReturnType<typeof selectRecentHabitEntries>>,
   recentDates: LocalDate[],
 ): HabitSourceEntry[] {
-  return dayOffsets.map(
-    (dayOffset, index) =>
-      ({ date: recentDates[dayOffset], source: sources[index], value: values[index] }) as HabitSourceEntry,
-  );
+  return dayOffsets.map((dayOffset, index) => ({
+    date: recentDates[dayOffset] as LocalDate,
+    source: isManual[index] ? 'manual' : 'synced',
+    value: values[index] ?? null,
+  }));
 }
 
 const habitSourceEntriesQuery = definePreparedQuery('habitSourceEntries', (db) =>
