@@ -5,6 +5,7 @@ import { startTestServer } from '../support/testServer.js';
 import { ASSIGNMENT_ACTIONS } from './assignmentActions.js';
 import { COMMUNICATION_ACTIONS } from './communicationActions.js';
 import { listViolations } from './invariants.js';
+import { LOG_ACTIONS } from './logActions.js';
 import { createOrganization, replaceDepartedUsers } from './organization.js';
 import { PLAN_ACTIONS } from './planActions.js';
 import { sendSimultaneously } from './simultaneousStart.js';
@@ -19,7 +20,7 @@ const ROUND_COUNT = Number(process.env.CONCURRENCY_ROUND_COUNT ?? 2);
  * An action makes the reads that a screen would make, and returns a function that sends its write. It
  * returns nothing when it has nothing to act on.
  */
-const ACTIONS = { ...ASSIGNMENT_ACTIONS, ...PLAN_ACTIONS, ...COMMUNICATION_ACTIONS };
+const ACTIONS = { ...ASSIGNMENT_ACTIONS, ...PLAN_ACTIONS, ...LOG_ACTIONS, ...COMMUNICATION_ACTIONS };
 const ACTION_NAMES = Object.keys(ACTIONS);
 
 function createPicker(seed) {

@@ -3,13 +3,11 @@ import { DEFAULT_TARGET } from '../../dev/factories/coaching.js';
 import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import { getTarget } from '../coaching/fixtures.js';
 import { createRecipeInput } from '../nutrition/fixtures.js';
-import { START_TIME, TODAY } from '../support/fakeClock.js';
+import { TODAY } from '../support/fakeClock.js';
 import { getDate } from '../training/scheduleRequests.js';
-import { getBody, prepareRequest } from './requests.js';
+import { FOOD_FIELDS, getBody, LOG_FIELDS, prepareRequest } from './requests.js';
 
-const LOG_FIELDS = { date: TODAY, updatedAt: START_TIME, isDeleted: false };
 const LUNGE_ID = getBuiltInExercise('reverseLunge').id;
-const FOOD_FIELDS = { ...LOG_FIELDS, name: 'Toast', proteinG: 5, carbsG: 20, fatG: 2 };
 
 const getWeek = ({ admin, member }) => getBody(admin, `${member.path}/meal-plan`, { from: TODAY });
 const getSchedule = ({ admin, member }) =>
@@ -38,7 +36,7 @@ const createCheckIn = (id = randomUUID()) => ({
   confirmedDates: [],
 });
 
-/** Targets, meals, recipes, programs, check-ins and logs. */
+/** Targets, meals, recipes, programs and check-ins. */
 export const PLAN_ACTIONS = {
   async adjustExercise({ admin, coach, member, pick }) {
     const version = (await getBody(admin, `${member.path}/exercises`)).adjustments?.[0]?.version;
@@ -61,11 +59,6 @@ export const PLAN_ACTIONS = {
       version,
     });
   },
-  saveMeasurement: ({ member }) =>
-    prepareRequest(member, 'put', `${member.path}/measurements`, { ...LOG_FIELDS, site: 'waist', value: 80 }),
-  saveWeightGoal: ({ member, pick }) =>
-    prepareRequest(member, 'put', `${member.path}/weight-goal`, { goalKg: pick([62, 64]) }),
-  deleteWeightGoal: ({ member }) => prepareRequest(member, 'delete', `${member.path}/weight-goal`),
   reportPain: ({ member }) =>
     prepareRequest(member, 'put', `${member.path}/pain-reports/${member.id}`, {
       ...LOG_FIELDS,
@@ -222,22 +215,6 @@ export const PLAN_ACTIONS = {
       id: randomUUID(),
       body: 'Travels in May.',
     }),
-  saveFoodLog: ({ member }) =>
-    prepareRequest(member, 'put', `${member.path}/food-logs/${randomUUID()}`, {
-      ...FOOD_FIELDS,
-      grams: null,
-    }),
-  saveOwnFood: ({ member }) =>
-    prepareRequest(member, 'put', `${member.path}/own-foods/${member.id}`, {
-      ...FOOD_FIELDS,
-      kind: 'food',
-      items: [{ ...FOOD_FIELDS, grams: null }],
-      portions: [],
-      cookedGrams: null,
-      servingCount: null,
-      barcode: null,
-      isStarred: false,
-    }),
   async saveEatenMeal(participants) {
     const { member, pick } = participants;
     const meal = (await getWeek(participants)).days?.[0].meals[0];
@@ -250,52 +227,4 @@ export const PLAN_ACTIONS = {
       })
     );
   },
-  saveWorkoutLog: ({ member, contentId }) =>
-    prepareRequest(member, 'put', `${member.path}/workout-logs/${randomUUID()}`, {
-      ...LOG_FIELDS,
-      contentId,
-      completedAt: START_TIME,
-      rpe: 5,
-    }),
-  async saveSecondWorkoutTick({ member, contentId }) {
-    const tick = { ...LOG_FIELDS, contentId, completedAt: START_TIME, rpe: null };
-    await member.api.put(`${member.path}/workout-logs/${randomUUID()}`).send(tick);
-    return prepareRequest(member, 'put', `${member.path}/workout-logs/${randomUUID()}`, tick);
-  },
-  saveWeight: ({ member, pick }) =>
-    prepareRequest(member, 'put', `${member.path}/habit-entries`, {
-      ...LOG_FIELDS,
-      habitKey: 'weight_kg',
-      value: pick([69, 70]),
-    }),
-  async saveCycleDay({ member }) {
-    const logId = (await member.api.put('/me/cycle-log')).body.log?.id ?? randomUUID();
-    return prepareRequest(member, 'put', '/me/cycle-log/days', {
-      ...LOG_FIELDS,
-      logId,
-      isPeriod: true,
-      symptoms: [],
-    });
-  },
-  eraseCycleLog: ({ member }) => prepareRequest(member, 'delete', '/me/cycle-log'),
-  assignHabit: ({ admin, member, pick }) =>
-    prepareRequest(admin, 'put', `${member.path}/custom-habits/${randomUUID()}`, {
-      title: 'Vegetables',
-      kind: 'count',
-      unit: 'servings',
-      dailyGoal: pick([3, 5]),
-      weekdays: [1, 3, 5],
-      isStopped: false,
-    }),
-  async addToCount({ member }) {
-    const { customHabits = [] } = (await member.api.get(`${member.path}/habit-settings`)).body;
-    return prepareRequest(member, 'put', `${member.path}/count-additions/${randomUUID()}`, {
-      ...LOG_FIELDS,
-      habitKey: customHabits[0]?.id ?? randomUUID(),
-    });
-  },
-  saveHabitGoal: ({ member, pick }) =>
-    prepareRequest(member, 'patch', `${member.path}/habit-settings`, {
-      goals: { steps: pick([6000, 9000]) },
-    }),
 };

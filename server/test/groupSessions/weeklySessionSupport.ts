@@ -12,6 +12,13 @@ export const DETAILS = {
 export const postGroupSession = (user, fields = {}) =>
   user.api.post('/group-sessions').send({ id: randomUUID(), ...DETAILS, isRepeating: false, ...fields });
 
+/** Creates a group session, runs its jobs and returns it. */
+export async function scheduleGroupSession({ runJobs }, user, fields = {}) {
+  const response = await postGroupSession(user, fields).expect(200);
+  await runJobs();
+  return response.body;
+}
+
 /** Sends `session` as an editor loaded it, with `fields` changed. */
 export const putGroupSession = (user, session, fields) =>
   user.api

@@ -3,53 +3,11 @@ import { addLocalDays } from '../../src/domain/dates.js';
 import { findBatch } from '../../src/domain/nutrition/batches.js';
 import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
-import { createIngredient, createMemberWithTarget, TOMORROW } from './fixtures.js';
+import { createBatchFixtures, DAY_AFTER_TOMORROW } from './batchFixtures.js';
+import { createIngredient, TOMORROW } from './fixtures.js';
 
 const server = await startTestServer();
-const DAY_AFTER_TOMORROW = addLocalDays(TODAY, 2);
-const UPDATED_AT = `${TODAY}T11:00:00Z`;
-const STEW_FIELDS = { slots: ['lunch', 'dinner'], keepsDays: 2 };
-
-/** A stew of 100 g of lentils per serving: lunch today, dinner tomorrow and lunch the day after. */
-async function createBatchPlan() {
-  const plan = await createMemberWithTarget(server);
-  const { member, path } = plan;
-  const createStew = (name, overrides) =>
-    plan.createRecipe({ ...STEW_FIELDS, ingredients: [createIngredient(name)], ...overrides });
-  const stew = await createStew('lentils');
-  await plan.draftMeal(stew);
-  await plan.draftMeal(stew, { date: TOMORROW, slot: 'dinner' });
-  await plan.publishMeal(stew, { date: DAY_AFTER_TOMORROW });
-
-  const getMeal = async (date) => (await plan.getDay(date)).meals[0];
-  const toQuantities = ({ body }) =>
-    Object.fromEntries(body.generatedItems.map(({ name, quantity }) => [name, quantity]));
-  return {
-    ...plan,
-    stew,
-    createStew,
-    getMeal,
-    listBatchDates: async (date) => findBatch(await getMeal(date)).map((meal) => meal.date),
-    adjustMeal: (date, slot, fields) =>
-      member.api
-        .put(`${path}/meals/${date}/${slot}/adjustment`)
-        .send({
-          status: 'planned',
-          recipeId: stew.id,
-          reducedServings: null,
-          updatedAt: UPDATED_AT,
-          ...fields,
-        })
-        .expect(200),
-    swapMeal: (date, slot, recipe, fields) =>
-      member.api.put(`${path}/meals/${date}/${slot}`).send({ recipeId: recipe.id, servings: 1, ...fields }),
-    setHouseholdSize: (householdSize) =>
-      member.api.patch(`${path}/cooking-preferences`).send({ householdSize }).expect(200),
-    generateGroceries: async (from = TODAY, to = DAY_AFTER_TOMORROW) =>
-      toQuantities(await member.api.put(`${path}/grocery-list`).send({ from, to })),
-    getGroceries: async () => toQuantities(await member.api.get(`${path}/grocery-list`)),
-  };
-}
+const { createBatchPlan } = createBatchFixtures(server);
 
 describe('a batch', () => {
   test('holds the meals of one recipe within its keepsDays', async () => {
@@ -168,101 +126,6 @@ describe('a swap', () => {
     await plan.swapMeal(TOMORROW, 'dinner', beanStew).expect(200);
 
     expect(await plan.listBatchDates(TOMORROW)).toEqual([TOMORROW]);
-  });
-});
-
-describe('groceries', () => {
-  test('cover the whole batch on the day that it is cooked', async () => {
-    const plan = await createBatchPlan();
-
-    expect(await plan.generateGroceries(TODAY, TODAY)).toEqual({ lentils: 300 });
-  });
-
-  test('omit the leftovers of a batch that is cooked before the range', async () => {
-    const plan = await createBatchPlan();
-
-    expect(await plan.generateGroceries(TOMORROW)).toEqual({});
-  });
-
-  test('add one serving for each other diner at dinner', async () => {
-    const plan = await createBatchPlan();
-
-    await plan.setHouseholdSize(4);
-
-    expect(await plan.generateGroceries()).toEqual({ lentils: 600 });
-  });
-
-  test('drop a meal that is eaten out, without regenerating', async () => {
-    const plan = await createBatchPlan();
-    await plan.generateGroceries();
-
-    await plan.adjustMeal(TOMORROW, 'dinner', { status: 'eating_out' });
-
-    expect(await plan.getGroceries()).toEqual({ lentils: 200 });
-  });
-
-  test('report the items that a draft would add and remove', async () => {
-    const plan = await createBatchPlan();
-    await plan.generateGroceries();
-
-    await plan.draftMeal(await plan.createStew('beans'));
-
-    expect((await plan.getWeek()).draft.groceryImpact).toEqual({
-      replacedMealCount: 1,
-      addedItemCount: 1,
-      removedItemCount: 0,
-    });
-  });
-
-  test('refuse a publication that replaces a meal which was listed after the draft was read', async () => {
-    const plan = await createBatchPlan();
-    await plan.draftMeal(await plan.createStew('beans'));
-    const version = await plan.getDraftVersion();
-    await plan.generateGroceries();
-
-    const { body } = await plan.coach.api.post(`${plan.path}/meal-plan/publication`).send({ version });
-
-    expect(body.code).toBe('meal_plan_replaces_groceries');
-  });
-
-  test('accept a publication whose replacements are confirmed', async () => {
-    const plan = await createBatchPlan();
-    await plan.generateGroceries();
-    await plan.draftMeal(await plan.createStew('beans'));
-
-    const { status } = await plan.coach.api
-      .post(`${plan.path}/meal-plan/publication`)
-      .send({ version: await plan.getDraftVersion(), confirmedReplacementCount: 1 });
-
-    expect(status).toBe(204);
-  });
-
-  test('report no impact for a drafted change of portion', async () => {
-    const plan = await createBatchPlan();
-    await plan.generateGroceries();
-
-    await plan.draftMeal(plan.stew, { servings: 1.5 });
-
-    expect((await plan.getWeek()).draft.groceryImpact).toBeNull();
-  });
-});
-
-describe('householdSize', () => {
-  test("leaves the macros of the member's plate unchanged", async () => {
-    const plan = await createBatchPlan();
-
-    await plan.setHouseholdSize(4);
-
-    expect(await plan.getMeal(TOMORROW)).toMatchObject({ servings: 1, proteinG: 40 });
-  });
-
-  test('leaves a cooked batch unchanged', async () => {
-    const plan = await createBatchPlan();
-    await plan.markEaten(plan.stew);
-
-    await plan.setHouseholdSize(4);
-
-    expect(await plan.generateGroceries()).toEqual({ lentils: 300 });
   });
 });
 

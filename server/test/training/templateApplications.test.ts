@@ -1,17 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { insertCohort } from '../../dev/factories/accounts.js';
 import { insertContentItem, insertProgramDay, insertWorkoutLog } from '../../dev/factories/training.js';
-import { runInTransaction } from '../../src/context.js';
-import { users } from '../../src/db/schema/accounts.js';
-import { subscriptions } from '../../src/db/schema/billing.js';
 import { programDayItems } from '../../src/db/schema/training.js';
-import { lockMembers } from '../../src/services/locks.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
-import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 import { createScheduleRequests, getDate } from './scheduleRequests.js';
+import { postApplication, putTemplate } from './templateRequests.js';
 
 const { context, createMember, createStaff, listSentNotifications } = await startTestServer();
 const lead = await createStaff('lead');
@@ -29,22 +24,9 @@ beforeEach(async () => {
   schedule = createScheduleRequests(member, lead);
 });
 
-async function createTemplate(days = WEEK) {
-  const templateId = randomUUID();
-  await lead.api
-    .put(`/program-templates/${templateId}`)
-    .send({ title: 'Foundations', description: '', days });
-  return templateId;
-}
-
-const applyTemplate = (templateId, startOffset = 0, options = {}) =>
-  lead.api
-    .post(`/members/${member.id}/template-applications`)
-    .send({ templateId, startDate: getDate(startOffset), ...options });
-const applyToCohort = (templateId, startOffset = 0) =>
-  lead.api
-    .post(`/cohorts/${cohortId}/template-applications`)
-    .send({ templateId, startDate: getDate(startOffset) });
+const createTemplate = (days = WEEK) => putTemplate(lead, days);
+const applyTemplate = (...args) => postApplication(lead, `/members/${member.id}`, ...args);
+const applyToCohort = (...args) => postApplication(lead, `/cohorts/${cohortId}`, ...args);
 const previewTemplate = async (templateId, startOffset = 0) =>
   (
     await lead.api
@@ -281,40 +263,5 @@ describe('a substitution by staff', () => {
     await applyTemplate(templateId);
 
     expect(await listAllTitles()).toEqual(['Pilates']);
-  });
-});
-
-describe.each([
-  ['is deleted', ({ db }) => db.delete(users).where(eq(users.id, member.id)), 'not_found'],
-  [
-    'lapses',
-    ({ db }) =>
-      db
-        .update(subscriptions)
-        .set({ activeUntil: START_TIME, accessEndsAt: START_TIME })
-        .where(eq(subscriptions.userId, member.id)),
-    'member_not_subscribed',
-  ],
-])('a member who %s while the application waits for the lock', (_, changeMember, expectedCode) => {
-  async function applyDuringChange(apply) {
-    const templateId = await createTemplate();
-    let responseBody;
-    await runInTransaction(context, async (transaction) => {
-      await lockMembers(transaction, [member.id]);
-      responseBody = apply(templateId).then(({ body }) => body);
-      await waitForBlockedQuery(context.db);
-      await changeMember(transaction);
-    });
-    return responseBody;
-  }
-
-  test('is refused', async () => {
-    expect((await applyDuringChange(applyTemplate)).code).toBe(expectedCode);
-  });
-
-  test('is skipped in a cohort', async () => {
-    await createMember({ cohortId });
-
-    expect((await applyDuringChange(applyToCohort)).memberCount).toBe(1);
   });
 });
