@@ -34,15 +34,17 @@ function selectUrl(apiUrl: string, pictureId: string, size: number, hasFailed: b
 export const RecipePicture = memo(function RecipePicture({ pictureId, size }: RecipePictureProps) {
   const { apiUrl } = useServices();
   const [failedId, setFailedId] = useState<typeof pictureId>();
+  const emptyPlate = size <= MAX_THUMBNAIL_SIZE ? EMPTY_PLATES.thumbnail : EMPTY_PLATES.full;
 
   return (
     <Image
       aria-hidden
       testID="recipe-picture"
-      source={pictureId ? selectUrl(apiUrl, pictureId, size, failedId === pictureId) : null}
-      placeholder={size <= MAX_THUMBNAIL_SIZE ? EMPTY_PLATES.thumbnail : EMPTY_PLATES.full}
+      // With a null source, iOS would finish a recycled row's pending load and show the previous recipe.
+      source={pictureId ? selectUrl(apiUrl, pictureId, size, failedId === pictureId) : emptyPlate}
+      placeholder={emptyPlate}
       placeholderContentFit="contain"
-      recyclingKey={pictureId}
+      recyclingKey={pictureId ?? 'empty-plate'}
       cachePolicy="memory-disk"
       onError={() => setFailedId(pictureId)}
       style={{ width: size, height: size }}
