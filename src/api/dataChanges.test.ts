@@ -61,6 +61,15 @@ it.each([
   for (const queryFn of queryFunctions) expect(queryFn).toHaveBeenCalledTimes(expectedCount);
 });
 
+it("on the meals topic, refetches the staff view of a member's meal plan", async () => {
+  const fetchWeek = mountQuery('getMealPlanWeek', 'first');
+
+  scheduler.scheduleRefetch({ topic: 'meals', memberId: 'first' });
+  await jest.advanceTimersByTimeAsync(5_000);
+
+  expect(fetchWeek).toHaveBeenCalledTimes(1);
+});
+
 it('delays a forum refetch by a random time of under 5 seconds', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(0.99);
   const fetchPosts = mountQuery('listForumPosts');

@@ -54,6 +54,7 @@ const TOPIC_RULES: Record<Topic, TopicRule> = {
       'listUpcomingRecipes',
       'getPlannedRecipe',
       'getGroceryList',
+      'getMealPlanWeek',
     ],
     maxJitterMs: 4_000,
   },

@@ -1,14 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import { and, eq, gte } from 'drizzle-orm';
 import { type Context, runInTransaction, type TransactionContext } from '../../context.js';
-import { mealPlanEntries } from '../../db/schema/nutrition.js';
-import { addLocalDays, toLocalDate } from '../../domain/dates.js';
 import { type DietaryRestrictions, isRecipeAllowed } from '../../domain/nutrition/exclusions.js';
 import { findReplacement, keepsRepeatLimits } from '../../domain/nutrition/mealReplacements.js';
 import { findSwapOptions, refitPortion } from '../../domain/nutrition/mealSwaps.js';
 import { type Portion, scaleMacros } from '../../domain/nutrition/portions.js';
 import type { RecipeIngredient } from '../../domain/nutrition/recipeIngredients.js';
-import { announceChange } from '../dataChanges.js';
+import { announceMemberChange } from '../dataChanges.js';
 import { defineJob, enqueueJob, enqueueJobs } from '../jobQueue.js';
 import { lockMembers } from '../locks.js';
 import { findAccount, type Member } from '../members.js';
@@ -16,8 +13,8 @@ import { notifyUsers } from '../notifications/notifications.js';
 import { listCurrentMeals } from './currentMeals.js';
 import { lockRestrictions, saveUpcomingMeals } from './mealEntries.js';
 import type { PlannedMeal } from './plannedMeals.js';
+import { announceRecipeChange, listRecipeMemberIds } from './recipeAudience.js';
 import type { Recipe } from './recipeLibrary.js';
-import { renderRecipePictures } from './recipePictures.js';
 import { listAcceptedRecipes } from './recipeRatings.js';
 import { createRecipeRevision } from './recipeRevisions.js';
 import { findBatch, isSameSlot } from '../../domain/nutrition/batches.js';
@@ -166,7 +163,7 @@ export const refreshMemberMealsJob = defineJob({
       const member = (await findAccount(transaction, memberId))?.member;
       if (!member) return;
       const changedMeals = (await refreshMeals(transaction, member)).filter(isEntryOutdated);
-      if (changedMeals.length > 0) announceChange(transaction, 'meals', [memberId]);
+      if (changedMeals.length > 0) await announceMemberChange(transaction, 'meals', member);
       await notifyOfRefresh(transaction, member, changedMeals);
     }),
 });
@@ -182,27 +179,18 @@ export function enqueueMealRefresh(context: Context, memberId: string): Promise<
 }
 
 /**
- * Queues a refresh for each member with an upcoming meal of the edited recipe. Then renders its picture and
- * announces to those members the fields that no revision holds, such as `pictureId` and `keepsDays`.
+ * Queues a refresh for each member with an upcoming meal of the edited recipe. The announcement precedes those
+ * refreshes, since a read already shows a conflict, and fields that no revision holds, such as `keepsDays`.
  */
 export const refreshRecipeMealsJob = defineJob({
   name: 'refreshRecipeMeals',
   async run(context, { recipeId }: { recipeId: string }) {
-    // No time zone is more than a day behind UTC.
-    const earliestDate = addLocalDays(toLocalDate(context.clock.now(), 'UTC'), -1);
-    const rows = await context.db
-      .selectDistinct({ memberId: mealPlanEntries.memberId })
-      .from(mealPlanEntries)
-      .where(and(eq(mealPlanEntries.recipeId, recipeId), gte(mealPlanEntries.date, earliestDate)))
-      // Concurrent jobs lock the job keys in the same order.
-      .orderBy(mealPlanEntries.memberId);
-    const entries = rows.map((payload) => ({ payload, jobKey: getRefreshJobKey(payload.memberId) }));
+    const memberIds = await listRecipeMemberIds(context, recipeId);
+    await announceRecipeChange(context, memberIds);
+    const entries = memberIds.map((memberId) => ({
+      payload: { memberId },
+      jobKey: getRefreshJobKey(memberId),
+    }));
     await enqueueJobs(context, refreshMemberMealsJob, entries);
-    await renderRecipePictures(context, recipeId);
-    announceChange(
-      context,
-      'meals',
-      rows.map(({ memberId }) => memberId),
-    );
   },
 });

@@ -108,7 +108,8 @@ export async function saveRecipe(context: Context, recipeId: string, input: Reci
         .values({ ...values, id: recipeId })
         .onConflictDoUpdate({ target: recipes.id, set: values })
         .returning();
-      await enqueueJob(transaction, stored ? refreshRecipeMealsJob : renderRecipePicturesJob, { recipeId });
+      if (stored) await enqueueJob(transaction, refreshRecipeMealsJob, { recipeId });
+      await enqueueJob(transaction, renderRecipePicturesJob, { recipeId });
       return getFirstRow(rows);
     });
   } catch (error) {

@@ -9,6 +9,7 @@ import { illustrateRecipe } from '../../domain/nutrition/dishArt/illustrateRecip
 import { Problem } from '../../problems/index.js';
 import { announceChange } from '../dataChanges.js';
 import { defineJob, enqueueJob } from '../jobQueue.js';
+import { announceRecipeChange, listRecipeMemberIds } from './recipeAudience.js';
 
 type Recipe = typeof recipes.$inferSelect;
 
@@ -84,6 +85,8 @@ export async function renderRecipePictures(context: Context, recipeId?: string):
     await setImmediate();
   }
   if (hasChanges) announceChange(context, 'recipes', 'everyone');
+  if (hasChanges && recipeId)
+    await announceRecipeChange(context, await listRecipeMemberIds(context, recipeId));
   if (errors.length > 0)
     throw new AggregateError(errors, `${errors.length} recipe pictures failed to render`);
 }
