@@ -41,7 +41,7 @@ export const refreshInsightsJob = defineJob({
     const reports: Report<unknown>[] = [...timezones.map(createOverviewReport), contentReport];
     const reportIds = [];
     for (const report of reports) reportIds.push((await refreshReport(context, report)).id);
-    // Removes the time zones that no viewer has, and keeps those that a concurrent run has stored.
+    // Removes the time zones that no viewer has. A request restores one that was set after `viewers` was read.
     await deleteReportsBefore(context, Math.min(...reportIds));
     const viewerIds = viewers.map(({ id }) => id);
     announceChange(context, 'insights', viewerIds);
