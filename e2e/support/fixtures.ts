@@ -82,10 +82,5 @@ export async function restartApp(page: Page): Promise<void> {
   // Chromium treats a fulfilled document as remote, so it needs this permission to reach the test server.
   await page.context().grantPermissions(['local-network-access']);
   await page.route(`${PREVIEW_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
-  // NetInfo listens to `navigator.connection`, which the headless shell leaves silent in a page loaded offline.
-  await page.addInitScript(() => {
-    const { connection } = navigator as Navigator & { connection: EventTarget };
-    window.addEventListener('online', () => connection.dispatchEvent(new Event('change')));
-  });
   await page.reload();
 }

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { use, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 
 import type { Tone } from '../theme';
 import { AppText } from './AppText';
@@ -8,6 +9,7 @@ import { ChoiceCard } from './ChoiceCard';
 import { DateField, TimeField, type DateFieldProps } from './DateTimeFields';
 import { IconButton } from './IconButton';
 import { SwitchRow, type SwitchRowProps } from './ListRow';
+import { RevealInSheetContext } from './SheetBody';
 import { Stack } from './Stack';
 import { FieldMessage, TextField, type TextFieldProps } from './TextField';
 
@@ -136,7 +138,7 @@ export function FormChipsField<Values extends FieldValues, Output>({
   );
 }
 
-/** A visible label and an error around a control that has neither. */
+/** A visible label and an error around a control that has neither. In a sheet, an error scrolls it into view. */
 export function LabeledField({
   label,
   error,
@@ -146,14 +148,20 @@ export function LabeledField({
   error?: string;
   children: ReactNode;
 }) {
+  const revealInSheet = use(RevealInSheetContext);
+  const fieldRef = useRef<View>(null);
+  useEffect(() => {
+    if (error) revealInSheet?.(fieldRef.current);
+  }, [error, revealInSheet]);
+
   return (
-    <Stack gap={4}>
+    <View ref={fieldRef} style={{ gap: 4 }}>
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
       {children}
       <FieldMessage error={error} />
-    </Stack>
+    </View>
   );
 }
 

@@ -1,12 +1,6 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { createContext, memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../theme';
@@ -14,11 +8,9 @@ import { AppText } from './AppText';
 import { confirmDiscard } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { useOverlay } from './Overlay';
+import { SheetBody } from './SheetBody';
 import { Row, Stack } from './Stack';
 import { hideToast } from './Toast';
-
-/** True inside a sheet, where a text input must report its focus to the sheet. */
-export const IsInSheetContext = createContext(false);
 
 export interface SheetProps {
   isVisible: boolean;
@@ -89,53 +81,32 @@ export function Sheet({
     >
       <FrozenWhileClosing isVisible={isVisible}>
         <View role="dialog" aria-modal style={styles.dialog}>
-          <Portal.Host>
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              <Stack style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
-                <Row align="flex-start">
-                  <Stack flex gap={2}>
-                    <AppText variant="title" role="heading">
-                      {title}
-                    </AppText>
-                    {subtitle ? (
-                      <AppText variant="caption" tone="muted">
-                        {subtitle}
-                      </AppText>
-                    ) : null}
-                  </Stack>
-                  <IconButton
-                    icon="close"
-                    label="Close"
-                    variant="tinted"
-                    tone="muted"
-                    size={30}
-                    onPress={requestClose}
-                  />
-                </Row>
-                <IsInSheetContext value>{children}</IsInSheetContext>
+          <SheetBody>
+            <Row align="flex-start">
+              <Stack flex gap={2}>
+                <AppText variant="title" role="heading">
+                  {title}
+                </AppText>
+                {subtitle ? (
+                  <AppText variant="caption" tone="muted">
+                    {subtitle}
+                  </AppText>
+                ) : null}
               </Stack>
-            </BottomSheetScrollView>
-          </Portal.Host>
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="tinted"
+                tone="muted"
+                size={30}
+                onPress={requestClose}
+              />
+            </Row>
+            {children}
+          </SheetBody>
         </View>
       </FrozenWhileClosing>
     </BottomSheetModal>
-  );
-}
-
-/** The last child of a sheet whose content can be long. Keeps its main action in view while the rest scrolls. */
-export function SheetFooter({ children }: { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
-  const [height, setHeight] = useState(0);
-  return (
-    <View style={{ height }}>
-      <Portal>
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.xl }]}>
-          <Stack gap="sm" onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-            {children}
-          </Stack>
-        </View>
-      </Portal>
-    </View>
   );
 }
 
@@ -158,12 +129,5 @@ function InertBackdrop(props: BottomSheetBackdropProps) {
 const styles = StyleSheet.create({
   background: { borderRadius: radii.panel, backgroundColor: colors.surface },
   handle: { width: 36, backgroundColor: colors.borderStrong },
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs },
   dialog: { flex: 1 },
-  footer: {
-    marginTop: 'auto',
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.sm,
-    backgroundColor: colors.surface,
-  },
 });

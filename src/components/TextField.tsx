@@ -14,14 +14,16 @@ import { LIMITS } from '../utils/limits';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { IsInSheetContext } from './Sheet';
+import { RevealInSheetContext } from './SheetBody';
 import { useVoiceOverAnnouncement } from './useVoiceOverAnnouncement';
 
 type BareInputProps = TextInputProps & { ref?: Ref<TextInput> };
 
 /** A themed text input without a frame or a label. It works both on a screen and in a sheet. */
 export function BareInput({ style, ...inputProps }: BareInputProps) {
-  const Input = (use(IsInSheetContext) ? BottomSheetTextInput : TextInput) as ComponentType<BareInputProps>;
+  const Input = (
+    use(RevealInSheetContext) ? BottomSheetTextInput : TextInput
+  ) as ComponentType<BareInputProps>;
   return (
     <Input
       keyboardAppearance="dark"

@@ -39,6 +39,7 @@ export const macroTones = { protein: 'blue', carbs: 'amber', fat: 'violet' } as 
 export const gradients = {
   background: [colors.background, '#0F1419', '#020617'],
   bottomFade: ['#02061700', '#020617'],
+  sheetFade: [`${colors.surface}00`, colors.surface],
   button: ['#14DB8F', '#00A86B'],
   coverGreen: ['#0B6B4B', '#0F4F45', '#12304A'],
   coverTeal: ['#0E6F7C', '#11506B', '#152A4A'],

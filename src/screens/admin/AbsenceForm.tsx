@@ -10,6 +10,7 @@ import {
   ErrorBanner,
   LabeledField,
   requestConfirmation,
+  SheetFooter,
   showToast,
 } from '../../components';
 import { fetchAbsence, useDeleteAbsence, useSaveAbsence } from '../../hooks/admin/useAbsences';
@@ -120,13 +121,6 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
           onChange={(id) => editFields({ coveringCoachId: id })}
         />
       </LabeledField>
-      <ErrorBanner error={deleteAbsence.error ?? save.error} changes={save.changes} />
-      <Button
-        label="Save away dates"
-        disabled={!coveringCoach}
-        isLoading={save.isPending}
-        onPress={() => coveringCoach && submitAbsence(coveringCoach)}
-      />
       {absence && (
         <Button
           label={absence.isInProgress ? 'End cover now' : 'Remove dates'}
@@ -135,6 +129,15 @@ export function AbsenceForm({ absence, staff, onDone }: AbsenceFormProps) {
           onPress={() => void confirmDeletion(absence)}
         />
       )}
+      <SheetFooter>
+        <ErrorBanner error={deleteAbsence.error ?? save.error} changes={save.changes} />
+        <Button
+          label="Save away dates"
+          disabled={!coveringCoach}
+          isLoading={save.isPending}
+          onPress={() => coveringCoach && submitAbsence(coveringCoach)}
+        />
+      </SheetFooter>
     </>
   );
 }

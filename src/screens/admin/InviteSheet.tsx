@@ -11,6 +11,7 @@ import {
   FormChoiceField,
   FormTextField,
   Sheet,
+  SheetFooter,
   showToast,
   type SheetProps,
 } from '../../components';
@@ -57,8 +58,10 @@ export function InviteSheet({ isVisible, onClose }: Pick<SheetProps, 'isVisible'
     >
       <FormTextField {...EMAIL_INPUT_PROPS} autoComplete="off" control={control} name="email" />
       <FormChoiceField control={control} name="role" label="Role" options={ROLE_CHOICES} />
-      <ErrorBanner error={inviteStaff.error} />
-      <Button label="Send invitation" isLoading={inviteStaff.isPending} onPress={submitForm} />
+      <SheetFooter>
+        <ErrorBanner error={inviteStaff.error} />
+        <Button label="Send invitation" isLoading={inviteStaff.isPending} onPress={submitForm} />
+      </SheetFooter>
     </Sheet>
   );
 }

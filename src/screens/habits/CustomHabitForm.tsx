@@ -15,6 +15,7 @@ import {
   LabeledField,
   requestConfirmation,
   Row,
+  SheetFooter,
   showToast,
   Stack,
 } from '../../components';
@@ -149,13 +150,6 @@ export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: Cus
           </LabeledField>
         )}
       />
-      <ErrorBanner error={save.error} changes={save.changes} />
-      <Button
-        label={base?.isStopped ? 'Start again' : 'Save habit'}
-        isLoading={save.isPending && !isStopping}
-        disabled={isStopping}
-        onPress={handleSubmit((values) => saveHabit(values, false))}
-      />
       {base && !base.isStopped && (
         <Button
           variant="text"
@@ -166,6 +160,15 @@ export function CustomHabitForm({ memberId, habit, onDirtyChange, onSaved }: Cus
           onPress={() => stopHabit(base)}
         />
       )}
+      <SheetFooter>
+        <ErrorBanner error={save.error} changes={save.changes} />
+        <Button
+          label={base?.isStopped ? 'Start again' : 'Save habit'}
+          isLoading={save.isPending && !isStopping}
+          disabled={isStopping}
+          onPress={handleSubmit((values) => saveHabit(values, false))}
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -6,7 +6,14 @@ import { z } from 'zod';
 
 import type { ForumTopic, ForumTopicInput } from '../../../api/generated';
 import { zForumTopicInput } from '../../../api/generated/zod.gen';
-import { Button, ErrorBanner, FormSwitchRow, FormTextField, RowGroup } from '../../../components';
+import {
+  Button,
+  ErrorBanner,
+  FormSwitchRow,
+  FormTextField,
+  RowGroup,
+  SheetFooter,
+} from '../../../components';
 import { fetchForumTopic } from '../../../hooks/community/useForum';
 import { useSaveTopic } from '../../../hooks/community/useModeration';
 import { rebaseForm } from '../../../hooks/useEditConflict';
@@ -78,8 +85,10 @@ export function TopicForm({ topic, onDirtyChange, onDone }: TopicFormProps) {
           />
         )}
       </RowGroup>
-      <ErrorBanner error={save.error} changes={save.changes} />
-      <Button label="Save topic" isLoading={save.isPending} onPress={saveTopic} />
+      <SheetFooter>
+        <ErrorBanner error={save.error} changes={save.changes} />
+        <Button label="Save topic" isLoading={save.isPending} onPress={saveTopic} />
+      </SheetFooter>
     </>
   );
 }

@@ -4,7 +4,14 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { zReportInput } from '../../../api/generated/zod.gen';
-import { Button, ErrorBanner, FormChipsField, FormTextField, showToast } from '../../../components';
+import {
+  Button,
+  ErrorBanner,
+  FormChipsField,
+  FormTextField,
+  SheetFooter,
+  showToast,
+} from '../../../components';
 import { useReportForumPost } from '../../../hooks/community/useForum';
 import { REPORT_REASON_LABELS } from './postText';
 
@@ -45,8 +52,10 @@ export function ReportForm({ postId, onDirtyChange, onDone }: ReportFormProps) {
         label="Anything to add? (optional)"
         maxLength={zReportInput.shape.details.maxLength ?? undefined}
       />
-      <ErrorBanner error={report.error} />
-      <Button label="Send report" isLoading={report.isPending} onPress={sendReport} />
+      <SheetFooter>
+        <ErrorBanner error={report.error} />
+        <Button label="Send report" isLoading={report.isPending} onPress={sendReport} />
+      </SheetFooter>
     </>
   );
 }

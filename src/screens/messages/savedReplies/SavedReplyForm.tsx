@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import type { SavedReply } from '../../../api/generated';
 import { zSavedReplyInput } from '../../../api/generated/zod.gen';
-import { Button, ErrorBanner, FormTextField, requestConfirmation } from '../../../components';
+import { Button, ErrorBanner, FormTextField, requestConfirmation, SheetFooter } from '../../../components';
 import { useDeleteSavedReply, useSaveSavedReply } from '../../../hooks/messages/useSavedReplies';
 import { TemplateField, templateSchema } from './TemplateField';
 
@@ -53,8 +53,6 @@ export function SavedReplyForm({ savedReply, onDirtyChange, onDone }: SavedReply
         maxLength={zSavedReplyInput.shape.title.maxLength ?? undefined}
       />
       <TemplateField control={control} name="body" />
-      <ErrorBanner error={save.error ?? deletion.error} />
-      <Button label="Save reply" isLoading={save.isPending} onPress={saveReply} />
       {savedReply && (
         <Button
           variant="text"
@@ -64,6 +62,10 @@ export function SavedReplyForm({ savedReply, onDirtyChange, onDone }: SavedReply
           onPress={confirmDeletion}
         />
       )}
+      <SheetFooter>
+        <ErrorBanner error={save.error ?? deletion.error} />
+        <Button label="Save reply" isLoading={save.isPending} onPress={saveReply} />
+      </SheetFooter>
     </>
   );
 }

@@ -2,7 +2,14 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useEffect, useLayoutEffect, useState } from 'react';
 
 import type { DaySummary, FoodItem, MealSlot, OwnFood } from '../../../api/generated';
-import { Button, IconButton, SegmentedControl, Sheet, useDiscardGuard } from '../../../components';
+import {
+  Button,
+  IconButton,
+  SegmentedControl,
+  Sheet,
+  SheetFooter,
+  useDiscardGuard,
+} from '../../../components';
 import { addFoods } from '../../../hooks/nutrition/useFoodLogs';
 import { useDaySummary } from '../../../hooks/useDays';
 import { useLocalToday } from '../../../hooks/useLocalToday';
@@ -113,13 +120,15 @@ export function AddFoodScreen({ route }: StaticScreenProps<{ date: string; slot?
         {slotControl}
         <SelectedChoices choices={choices} variant="plain" onChange={selectFood} onRemove={removeChoice} />
         <NutrientSummary nutrients={sumNutrients(foods)} />
-        <Button label="Done" onPress={closeSheet} />
         <Button
           label="Save as a meal"
           icon="bookmark-outline"
           variant="text"
           onPress={() => setSheetName('saveMeal')}
         />
+        <SheetFooter>
+          <Button label="Done" onPress={closeSheet} />
+        </SheetFooter>
       </Sheet>
       <SaveMealSheet items={foods} isVisible={sheetName === 'saveMeal'} onClose={closeSheet} />
     </>

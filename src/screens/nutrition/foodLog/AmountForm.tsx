@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import type { FoodItem, FoodPortion } from '../../../api/generated';
-import { Button, ChipGroup, Stack, TextField } from '../../../components';
+import { Button, ChipGroup, SheetFooter, Stack, TextField } from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
 import { formatNumberInput, parseNumberInput } from '../../../utils/numbers';
 import { formatQuantity, getUnitLabel } from '../../../utils/units';
@@ -85,7 +85,9 @@ export function AmountForm<Item extends FoodItem>({
       )}
       {children}
       <NutrientSummary nutrients={measuredItem} />
-      <Button label={submitLabel} disabled={!quantity.isValid} onPress={() => onSubmit(measuredItem)} />
+      <SheetFooter>
+        <Button label={submitLabel} disabled={!quantity.isValid} onPress={() => onSubmit(measuredItem)} />
+      </SheetFooter>
     </Stack>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, FormNumberField, FormTextField, Stack } from '../../../components';
+import { Button, FormNumberField, FormTextField, SheetFooter, Stack } from '../../../components';
 import { createNumberSchema, formatNumberInput } from '../../../utils/numbers';
 import type { FoodFormProps } from './FoodForm';
 import { MAX_FOOD_KCAL, MAX_FOOD_NAME_LENGTH } from './foodLimits';
@@ -59,11 +59,13 @@ export function CaloriesForm({
         maxLength={MAX_FOOD_NAME_LENGTH}
         autoCapitalize="sentences"
       />
-      <Button
-        label={submitLabel}
-        isLoading={formState.isSubmitting}
-        onPress={handleSubmit((fields) => onSubmit({ ...UNKNOWN_VALUES, ...fields }))}
-      />
+      <SheetFooter>
+        <Button
+          label={submitLabel}
+          isLoading={formState.isSubmitting}
+          onPress={handleSubmit((fields) => onSubmit({ ...UNKNOWN_VALUES, ...fields }))}
+        />
+      </SheetFooter>
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { FoodLog } from '../../../api/generated';
-import { Button, ChipGroup, Row, Sheet } from '../../../components';
+import { Button, ChipGroup, Row, Sheet, SheetFooter } from '../../../components';
 import { deleteFoodLog, writeFoodLog } from '../../../hooks/nutrition/useFoodLogs';
 import { isCaloriesOnly } from '../../../utils/foodItems';
 import { scalePortion } from '../../../utils/macros';
@@ -102,7 +102,9 @@ function EatenPortionForm({ log, loggedServings, onSubmit }: EatenPortionFormPro
     <>
       <ServingsField value={servings} onChange={setServings} />
       <KcalSummary macros={nutrients} />
-      <Button label="Save" onPress={() => onSubmit({ ...nutrients, servings })} />
+      <SheetFooter>
+        <Button label="Save" onPress={() => onSubmit({ ...nutrients, servings })} />
+      </SheetFooter>
     </>
   );
 }

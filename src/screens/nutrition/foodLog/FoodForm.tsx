@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import type { FoodItem } from '../../../api/generated';
-import { Button, FormNumberField, FormTextField, Stack } from '../../../components';
+import { Button, FormNumberField, FormTextField, SheetFooter, Stack } from '../../../components';
 import { useAccount } from '../../../hooks/useAccount';
 import { isCaloriesOnly } from '../../../utils/foodItems';
 import { getUnitLabel } from '../../../utils/units';
@@ -59,7 +59,9 @@ export function FoodForm({ food, initialName = '', submitLabel, onSubmit, onDirt
         hint="Enter the macros for the whole portion."
       />
       <NutrientFields control={control} onRevalidate={trigger} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+      <SheetFooter>
+        <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+      </SheetFooter>
     </Stack>
   );
 }

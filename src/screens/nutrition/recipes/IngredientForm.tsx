@@ -11,6 +11,7 @@ import {
   FormTextField,
   getOptionLabel,
   LabeledField,
+  SheetFooter,
   SwitchRow,
   type Option,
 } from '../../../components';
@@ -113,16 +114,20 @@ export function IngredientForm({
       )}
       <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
       <IngredientTagsField
+        // Each submit scrolls the unanswered question into view again.
+        key={formState.submitCount}
         tags={tags}
         onChange={setTags}
         hasSuggestion={hasSuggestion}
         error={formState.isSubmitted && !tags ? 'Choose what it contains, or None of these.' : undefined}
       />
-      <Button
-        label="Done"
-        isLoading={isChecking}
-        onPress={handleSubmit((ingredient) => tags && onSubmit({ ...ingredient, exclusionTags: tags }))}
-      />
+      <SheetFooter>
+        <Button
+          label="Done"
+          isLoading={isChecking}
+          onPress={handleSubmit((ingredient) => tags && onSubmit({ ...ingredient, exclusionTags: tags }))}
+        />
+      </SheetFooter>
     </>
   );
 }

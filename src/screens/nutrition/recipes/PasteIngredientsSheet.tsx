@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import type { IngredientList } from '../../../api/generated';
 import { zIngredientListInput } from '../../../api/generated/zod.gen';
-import { Button, ErrorBanner, Sheet, TextField } from '../../../components';
+import { Button, ErrorBanner, Sheet, SheetFooter, TextField } from '../../../components';
 import { useReadIngredientList } from '../../../hooks/nutrition/useRecipes';
 
 const EXAMPLE = '1/2 cup oats\n200g chicken breast\n2 eggs';
@@ -59,15 +59,17 @@ function PasteForm({
         autoCorrect={false}
         autoCapitalize="none"
       />
-      <ErrorBanner error={read.error} />
-      <Button
-        label="Add to recipe"
-        disabled={!isDirty || isTooLong}
-        isLoading={read.isPending}
-        onPress={() =>
-          read.mutate({ body: { text } }, { onSuccess: (list) => list.rows.length > 0 && onRead(list) })
-        }
-      />
+      <SheetFooter>
+        <ErrorBanner error={read.error} />
+        <Button
+          label="Add to recipe"
+          disabled={!isDirty || isTooLong}
+          isLoading={read.isPending}
+          onPress={() =>
+            read.mutate({ body: { text } }, { onSuccess: (list) => list.rows.length > 0 && onRead(list) })
+          }
+        />
+      </SheetFooter>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { MacroTarget } from '../../../api/generated';
-import { AppText, Button, ErrorBanner, Sheet, showToast } from '../../../components';
+import { AppText, Button, ErrorBanner, Sheet, SheetFooter, showToast } from '../../../components';
 import { formatNumber } from '../../../utils/numbers';
 import { TargetFields } from './TargetFields';
 import { useTargetEditor } from './useTargetEditor';
@@ -51,8 +51,10 @@ export function TargetsSheet({
         {pregnancyMinimumKcal !== null &&
           ` While you're pregnant or breastfeeding, your minimum is ${formatNumber(pregnancyMinimumKcal)} kcal.`}
       </AppText>
-      <ErrorBanner error={error} changes={changes} />
-      <Button label="Save targets" onPress={submitForm} isLoading={isPending} disabled={!isDirty} />
+      <SheetFooter>
+        <ErrorBanner error={error} changes={changes} />
+        <Button label="Save targets" onPress={submitForm} isLoading={isPending} disabled={!isDirty} />
+      </SheetFooter>
     </Sheet>
   );
 }

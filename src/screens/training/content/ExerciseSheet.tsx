@@ -15,6 +15,7 @@ import {
   Row,
   RowGroup,
   Sheet,
+  SheetFooter,
   SkeletonRows,
   type SheetProps,
 } from '../../../components';
@@ -118,12 +119,14 @@ function EntryForm({ exercise, entry, onSave, onRemove, onDirtyChange, onPickAga
           subtitle="Alternate sets, and rest after the pair"
         />
       </RowGroup>
-      <Button label={exercise ? 'Update exercise' : 'Add to workout'} onPress={handleSubmit(onSave)} />
       {exercise ? (
         <Button label="Remove exercise" variant="text" tone="error" onPress={onRemove} />
       ) : (
         <Button label="Choose another" variant="text" tone="muted" onPress={onPickAgain} />
       )}
+      <SheetFooter>
+        <Button label={exercise ? 'Update exercise' : 'Add to workout'} onPress={handleSubmit(onSave)} />
+      </SheetFooter>
     </>
   );
 }

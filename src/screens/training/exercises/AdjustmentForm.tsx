@@ -10,7 +10,14 @@ import type {
   PersonalizedExercise,
 } from '../../../api/generated';
 import { zExerciseAdjustmentInput } from '../../../api/generated/zod.gen';
-import { Button, ErrorBanner, FormNumberField, FormTextField, showToast } from '../../../components';
+import {
+  Button,
+  ErrorBanner,
+  FormNumberField,
+  FormTextField,
+  SheetFooter,
+  showToast,
+} from '../../../components';
 import {
   fetchMemberCatalog,
   useResolvePainReports,
@@ -141,12 +148,6 @@ export function AdjustmentForm({ memberId, catalog, exercise, onDirtyChange, onS
         label="Your cue for her (optional)"
         maxLength={fields.cue.maxLength ?? undefined}
       />
-      <ErrorBanner error={save.error ?? resolveReports.error} changes={save.changes} />
-      <Button
-        label={reportIds.length > 0 ? 'Save and resolve' : 'Save'}
-        isLoading={isSaving}
-        onPress={saveAdjustment}
-      />
       {save.base && (
         <Button
           label="Remove this adjustment"
@@ -156,6 +157,14 @@ export function AdjustmentForm({ memberId, catalog, exercise, onDirtyChange, onS
           onPress={() => save.mutate(EMPTY_ADJUSTMENT, { onSuccess: () => finishSave('Adjustment removed') })}
         />
       )}
+      <SheetFooter>
+        <ErrorBanner error={save.error ?? resolveReports.error} changes={save.changes} />
+        <Button
+          label={reportIds.length > 0 ? 'Save and resolve' : 'Save'}
+          isLoading={isSaving}
+          onPress={saveAdjustment}
+        />
+      </SheetFooter>
     </>
   );
 }

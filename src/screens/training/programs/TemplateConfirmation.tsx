@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import type { TemplatePreview } from '../../../api/generated';
-import { AppText, Button, ErrorBanner, SegmentedControl, showToast } from '../../../components';
+import { AppText, Button, ErrorBanner, SegmentedControl, SheetFooter, showToast } from '../../../components';
 import {
   useApplyTemplate,
   type TemplateStart,
@@ -102,9 +102,11 @@ export function TemplateConfirmation({ target, start, previews, onApplied }: Tem
           }
         />
       ))}
-      <ErrorBanner error={apply.error} />
       {previews.length > 0 ? (
-        <Button label="Apply and notify" isLoading={apply.isPending} onPress={applyTemplate} />
+        <SheetFooter>
+          <ErrorBanner error={apply.error} />
+          <Button label="Apply and notify" isLoading={apply.isPending} onPress={applyTemplate} />
+        </SheetFooter>
       ) : (
         <AppText variant="caption" tone="amber">
           Nobody in this cohort has a subscription at the moment.

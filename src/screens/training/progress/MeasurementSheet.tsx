@@ -11,6 +11,7 @@ import {
   FormNumberField,
   Row,
   Sheet,
+  SheetFooter,
   showToast,
   Stack,
 } from '../../../components';
@@ -109,13 +110,15 @@ function MeasurementForm({
           />
         ))}
       </Row>
-      {question !== '' && <Banner icon="help-circle" title="Could it be a typo?" message={question} />}
-      <Button
-        label={question ? "It's right, save it" : 'Save'}
-        isLoading={isSubmitting}
-        onPress={submitForm}
-      />
       {edited && <Button variant="text" tone="error" label="Remove" onPress={() => removeEntry(edited)} />}
+      <SheetFooter>
+        {question !== '' && <Banner icon="help-circle" title="Could it be a typo?" message={question} />}
+        <Button
+          label={question ? "It's right, save it" : 'Save'}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      </SheetFooter>
     </Stack>
   );
 }
