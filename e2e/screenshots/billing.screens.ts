@@ -56,7 +56,7 @@ for (const [outcome, expectedText] of Object.entries({
   test(`Subscribe, offers ${outcome}`, async ({ openDemo, capture }) => {
     const page = await openDemo('paige', '/', { storage: { [PREVIEW_STORAGE_KEYS.offersOutcome]: outcome } });
     await expect(page.getByText(expectedText)).toBeVisible();
-    await capture(page, `subscribe-offers-${outcome}`);
+    await capture(page, `subscribe-offers-${outcome}`, { isLoading: outcome === 'loading' });
   });
 }
 

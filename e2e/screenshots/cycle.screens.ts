@@ -12,8 +12,7 @@ test('a shared log', async ({ openDemo, capture }) => {
   await setOffline(page, true);
   await page.getByRole('switch', { name: 'Share with my coach' }).click();
   await page.getByRole('alert').waitFor();
-  await page.getByText(/predict fertility/).evaluate((note) => note.scrollIntoView());
-  await capture(page, 'privacy-offline');
+  await capture(page, 'privacy-offline', { subject: page.getByText(/predict fertility/) });
   await page.getByRole('button', { name: 'Erase and turn off' }).click();
   await capture(page, 'erase');
 });
@@ -21,8 +20,7 @@ test('a shared log', async ({ openDemo, capture }) => {
 test('Today and the check-in', async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
   await page.getByRole('checkbox', { name: 'Period today' }).click();
-  await page.getByText('Period today?').evaluate((row) => row.scrollIntoView({ block: 'center' }));
-  await capture(page, 'today');
+  await capture(page, 'today', { subject: page.getByText('Period today?') });
 
   const member = await signInAccount('maya@example.com');
   const { items } = await callApi(member, 'GET', `/members/${member.id}/check-ins`);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import path from 'node:path';
 
 import { PREVIEW_STORAGE_KEYS } from '../../dev/preview/storageKeys';
@@ -15,33 +15,68 @@ const PHONES = [
   { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
 ] as const;
 
-/** In a browser, react-native-safe-area-context reports new insets after a CSS transition of 50 ms. */
-const INSET_DELAY_MS = 200;
+/** Bounds the wait for a stable frame, which a spinner or a playing video never reaches. */
+const MAX_FRAME_COUNT = 12;
 
 type Phone = (typeof PHONES)[number];
 type OpenArguments = Parameters<OpenApp>;
 
+interface CaptureOptions {
+  /** Captures a skeleton. Otherwise the capture waits until none shows. */
+  isLoading?: boolean;
+  /** Scrolled to the center on each phone. */
+  subject?: Locator;
+}
+
 interface ScreenshotFixtures {
   /** Like `openApp`. A string is the first name of a demo account, such as `maya`. */
   openDemo: (account: string | Account | null, path?: string, options?: OpenArguments[2]) => Promise<Page>;
-  /** Writes `screenshots/<area>/<name>-<width>.png` for each phone. Wait for the content first. */
-  capture: (page: Page, name: string) => Promise<void>;
+  /** Writes `screenshots/<area>/<name>-<width>.png` for each phone. */
+  capture: (page: Page, name: string, options?: CaptureOptions) => Promise<void>;
+}
+
+export function scrollToTop(locator: Locator): Promise<void> {
+  return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}
+
+/** Resolves when the page's CSS transitions have ended and the renders that they caused are painted. */
+function waitForIdlePage(page: Page): Promise<void> {
+  return page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    const transitions = document.getAnimations().filter((animation) => animation instanceof CSSTransition);
+    await Promise.allSettled(transitions.map((transition) => transition.finished));
+    await new Promise(requestAnimationFrame);
+    // Without `timeout`, Chromium can withhold the callback until the next frame, which a still page never has.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+  });
+}
+
+/** Lazy images outside the viewport never load, so this covers only those inside it. */
+async function waitForVisibleImages(page: Page): Promise<void> {
+  await page.waitForFunction(() =>
+    [...document.images].every((image) => {
+      const { top, bottom, left, right } = image.getBoundingClientRect();
+      return image.complete || bottom <= 0 || top >= innerHeight || right <= 0 || left >= innerWidth;
+    }),
+  );
 }
 
 async function emulatePhone(page: Page, { width, height, insets }: Phone): Promise<void> {
   await page.setViewportSize({ width, height: height + 1 });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  // An open sheet reads the insets only when it is resized, so the last pixel of the resize follows them.
-  await page.waitForTimeout(INSET_DELAY_MS);
+  // react-native-safe-area-context reports insets at the end of a CSS transition. An open sheet applies them
+  // only when it is resized, so the last pixel of the resize follows them.
+  await waitForIdlePage(page);
   await page.setViewportSize({ width, height });
 }
 
-/** Resolves when two consecutive screenshots are equal, or after `maxAttemptCount` for an endless animation. */
-async function waitForStableFrame(page: Page, maxAttemptCount = 8): Promise<void> {
+/** Resolves when two consecutive screenshots are equal, or after `MAX_FRAME_COUNT` screenshots. */
+async function waitForStableFrame(page: Page): Promise<void> {
   let previousFrame: Buffer | undefined;
-  for (let attempt = 0; attempt < maxAttemptCount; attempt++) {
-    await page.waitForTimeout(150);
+  for (let frameIndex = 0; frameIndex < MAX_FRAME_COUNT; frameIndex++) {
+    await waitForVisibleImages(page);
+    await waitForIdlePage(page);
     const frame = await page.screenshot({ type: 'jpeg', quality: 40 });
     if (previousFrame?.equals(frame)) return;
     previousFrame = frame;
@@ -70,11 +105,13 @@ export const test = base.extend<ScreenshotFixtures, { demoServer: void }>({
     ),
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   capture: ({}, use, testInfo) =>
-    use(async (page, name) => {
+    use(async (page, name, { isLoading = false, subject } = {}) => {
       const area = path.basename(testInfo.file, '.screens.ts');
       await expect(page.locator('#root, [role=main]').first()).toContainText(/\S/);
+      if (!isLoading) await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
       for (const phone of PHONES) {
         await emulatePhone(page, phone);
+        await subject?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
         await waitForStableFrame(page);
         await page.screenshot({
           path: path.join(ROOT_DIRECTORY, 'screenshots', area, `${name}-${phone.width}.png`),

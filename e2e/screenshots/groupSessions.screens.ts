@@ -30,8 +30,7 @@ test('editing a series after another lead did', async ({ openDemo, capture }) =>
   await page.getByRole('button', { name: /^Start time,/ }).click();
   await capture(page, 'series-scope');
   await page.getByRole('radio', { name: 'Dana Reyes' }).click();
-  await page.getByRole('textbox', { name: /^What it's about/ }).focus();
-  await capture(page, 'host');
+  await capture(page, 'host', { subject: page.getByRole('radio', { name: 'Dana Reyes' }) });
 
   const change = { joinUrl: 'https://meet.example.com/spring', durationMin: 45, scope: 'single' };
   await callApi(admin, 'PUT', `/group-sessions/${session.id}`, { ...session, ...change });

@@ -8,8 +8,7 @@ test('exact alarms', async ({ openDemo, capture }) => {
     storage: { [FAKE_NOTIFIER_STORAGE_KEY]: JSON.stringify(notifierState) },
   });
   await expect(page.getByRole('switch', { name: 'Water' })).toBeVisible();
-  await page.getByText('Reminders arriving late?').evaluate((row) => row.scrollIntoView());
-  await capture(page, 'exact-alarms');
+  await capture(page, 'exact-alarms', { subject: page.getByText('Reminders arriving late?') });
 });
 
 test('background health access', async ({ openDemo, capture }) => {

@@ -3,10 +3,7 @@ import { expect, signInAccount, test } from './fixtures';
 
 test('custom habit tiles', async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
-  await page
-    .getByRole('button', { name: /^Vegetables/ })
-    .evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
-  await capture(page, 'custom-tiles');
+  await capture(page, 'custom-tiles', { subject: page.getByRole('button', { name: /^Vegetables/ }) });
 });
 
 test('custom habit editing', async ({ openDemo, capture }) => {
@@ -40,9 +37,7 @@ test('custom habit reminder', async ({ openDemo, capture }) => {
     storage: { [FAKE_NOTIFIER_STORAGE_KEY]: JSON.stringify({ permission: 'granted' }) },
   });
   await page.getByRole('switch', { name: 'Pelvic floor', exact: true }).check();
-  await expect(page.getByText('Show its name')).toBeAttached();
-  await page.getByText('Show its name').evaluate((row) => row.scrollIntoView({ block: 'center' }));
-  await capture(page, 'custom-reminder');
+  await capture(page, 'custom-reminder', { subject: page.getByText('Show its name') });
 });
 
 test('custom habits for the coach', async ({ openDemo, capture }) => {

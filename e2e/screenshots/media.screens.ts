@@ -49,7 +49,15 @@ test('form check feedback', async ({ openDemo, capture }) => {
   await page.getByText('Romanian deadlift').click();
   await page.getByRole('button', { name: 'Jump to 0:01' }).click();
   await capture(page, 'form-check-feedback');
+
+  await page.route(
+    (url) => url.pathname.startsWith('/media/'),
+    (route) => route.abort(),
+  );
+  await page.reload();
+  await expect(page.getByText('Romanian deadlift')).toBeVisible();
   await setOffline(page, true);
+  await expect(page.getByText('Video needs a connection')).toBeVisible();
   await capture(page, 'video-offline');
 });
 
@@ -95,8 +103,7 @@ test('a refused photo', async ({ openDemo, capture }) => {
   await expect(page.getByText("Side photo wasn't added", { exact: true })).toBeHidden();
   await page.getByRole('button', { name: /^Taken on/ }).click();
   await page.getByLabel('Taken on picker').fill('2024-06-15');
-  await page.getByRole('button', { name: 'Save date' }).scrollIntoViewIfNeeded();
-  await capture(page, 'photo-set-date');
+  await capture(page, 'photo-set-date', { subject: page.getByRole('button', { name: 'Save date' }) });
 });
 
 test('the export limit', async ({ openDemo, capture }) => {

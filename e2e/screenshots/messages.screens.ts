@@ -29,6 +29,7 @@ test("a member's thread", async ({ openDemo, capture }) => {
   await expect(page.getByRole('button', { name: 'Open photo' })).toBeVisible();
   await setOffline(page, true);
   await sendMessage(page, 'Will do');
+  await expect(page.getByText("Will send when you're back online")).toBeVisible();
   await capture(page, 'thread-offline');
 });
 

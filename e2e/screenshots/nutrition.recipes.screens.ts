@@ -55,7 +55,7 @@ test('recipe editor', async ({ openDemo, capture }) => {
   await capture(page, 'ingredient-typed');
   await clickButton(page, 'Done');
   await expect(page.getByText('Choose what it contains, or None of these.')).toBeVisible();
-  await capture(page, 'ingredient-unanswered');
+  await capture(page, 'ingredient-unanswered', { subject: page.getByText('Choose what it contains') });
 });
 
 test('recipe from a pasted list', async ({ openDemo, capture }) => {

@@ -99,7 +99,7 @@ test('loading and error', async ({ openDemo, capture }) => {
   await expect(page.getByRole('button', { name: /^Dinner ·/ })).toBeVisible();
   await page.route(daysUrl, () => {});
   await clickButton(page, 'Previous week');
-  await capture(page, 'plan-loading');
+  await capture(page, 'plan-loading', { isLoading: true });
   await page.route(daysUrl, (route) => route.fulfill({ status: 500 }));
   await clickButton(page, 'Previous week');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

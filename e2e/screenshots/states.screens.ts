@@ -29,7 +29,7 @@ for (const path of MEMBER_PATHS) {
       preparePage: (page) => page.route(isContentRequest, (route) => heldRequests.push(route)),
     });
     await expect(page.getByRole('heading').first()).toBeVisible();
-    await capture(page, `${path}-loading`);
+    await capture(page, `${path}-loading`, { isLoading: true });
 
     await page.route(isContentRequest, (route) => route.fulfill({ status: 500 }));
     await Promise.all(heldRequests.map((route) => route.fulfill({ status: 500 })));

@@ -77,7 +77,7 @@ test('rest day', async ({ openDemo, capture }) => {
 test('loading', async ({ openDemo, capture }) => {
   const page = await openDemo('maya', '/', { preparePage: (page) => page.route(TODAY_URL, () => {}) });
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
-  await capture(page, 'loading');
+  await capture(page, 'loading', { isLoading: true });
 });
 
 test('error', async ({ openDemo, capture }) => {
