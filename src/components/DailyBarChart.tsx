@@ -169,7 +169,13 @@ const styles = StyleSheet.create({
   content: { pointerEvents: 'none', gap: 4 },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  selectedColumn: { borderRadius: 4, backgroundColor: colors.border },
+  // An outline, since a fill looks like a goal track.
+  selectedColumn: {
+    borderRadius: 4,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
+    outlineColor: colors.borderStrong,
+  },
   valueLabel: { maxWidth: '100%', marginBottom: 2 },
   // Masks the goal line where it crosses the label.
   maskingLabel: { backgroundColor: colors.surface },

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     marginHorizontal: spacing.gutter,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
   },
   betweenHeaderButtons: { marginHorizontal: spacing.gutter + layout.touchTarget + 4, marginVertical: 4 },
   passThrough: { pointerEvents: 'none' },

@@ -53,7 +53,7 @@ export function TeamSegment() {
       <TeamSearchFrame teamSearch={teamSearch} listedCount={staff.length}>
         <StaffList staff={staff} isPartial={teamSearch.isPartial} />
       </TeamSearchFrame>
-      {invitations.length > 0 && (
+      {invitations.length > 0 && teamSearch.searchText === '' && (
         <>
           <SectionHeader title="Invited" />
           <RowGroup>

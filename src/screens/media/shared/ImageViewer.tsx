@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ZoomView, type SwipeDirection } from '../../../components/media/ZoomView';
 import { Row } from '../../../components/Stack';
 import { getMediaId, type MediaReference } from '../../../hooks/media/useSignedMedia';
-import { colors, layout, spacing } from '../../../theme';
+import { applyOpacity, colors, layout, spacing } from '../../../theme';
 import { SignedImage } from './SignedImage';
 
 interface ImageViewerProps {
@@ -85,7 +85,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
-  bar: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs, backgroundColor: colors.backdrop },
+  bar: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    backgroundColor: applyOpacity(colors.background, 0.72),
+  },
   title: { flex: 1 },
   titleWithoutAction: { marginRight: layout.touchTarget + spacing.sm },
 });

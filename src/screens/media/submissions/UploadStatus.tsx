@@ -1,7 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { getUploadProblemMessage } from '../../../api/problemMessages';
-import { AppText, Button, IconDisc, ProgressBar, requestConfirmation, Row, Stack } from '../../../components';
+import {
+  AppText,
+  Button,
+  hideToast,
+  IconDisc,
+  ProgressBar,
+  requestConfirmation,
+  Row,
+  Stack,
+} from '../../../components';
 import { useSubmissionUpload, type UploadEntry } from '../../../hooks/media/useSubmissionUpload';
 import { useIsOffline } from '../../../stores/connectivity';
 
@@ -17,6 +26,12 @@ export function UploadStatus({ entry }: { entry: UploadEntry }) {
   const { percent, retry, discard } = useSubmissionUpload(entry);
   const isOffline = useIsOffline();
   const { problem, payload } = entry;
+
+  /** Also hides the toast that announced the failure. */
+  function retryUpload(): void {
+    hideToast();
+    void retry();
+  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -73,7 +88,7 @@ export function UploadStatus({ entry }: { entry: UploadEntry }) {
               icon="refresh"
               label="Retry"
               accessibilityLabel="Retry upload"
-              onPress={retry}
+              onPress={retryUpload}
               style={styles.button}
             />
           </Row>
