@@ -39,15 +39,15 @@ export function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
 
-/** Resolves when the page's CSS transitions have ended and the renders that they caused are painted. */
+/** Resolves when the page's CSS transitions have ended and the renders that they caused have run. */
 function waitForIdlePage(page: Page): Promise<void> {
   return page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
     const transitions = document.getAnimations().filter((animation) => animation instanceof CSSTransition);
     await Promise.allSettled(transitions.map((transition) => transition.finished));
     await new Promise(requestAnimationFrame);
-    // Without `timeout`, Chromium can withhold the callback until the next frame, which a still page never has.
-    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 500 }));
+    // Runs after the pending tasks, such as React's. `requestIdleCallback` can stall on a page without new frames.
+    await scheduler.postTask(() => {}, { priority: 'background' });
   });
 }
 
