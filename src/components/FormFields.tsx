@@ -1,4 +1,4 @@
-import { use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -9,7 +9,7 @@ import { ChoiceCard } from './ChoiceCard';
 import { DateField, TimeField, type DateFieldProps } from './DateTimeFields';
 import { IconButton } from './IconButton';
 import { SwitchRow, type SwitchRowProps } from './ListRow';
-import { RevealInSheetContext } from './SheetBody';
+import { useRevealedErrorRef } from './SheetBody';
 import { Stack } from './Stack';
 import { FieldMessage, TextField, type TextFieldProps } from './TextField';
 
@@ -148,12 +148,7 @@ export function LabeledField({
   error?: string;
   children: ReactNode;
 }) {
-  const revealInSheet = use(RevealInSheetContext);
-  const fieldRef = useRef<View>(null);
-  useEffect(() => {
-    if (error) revealInSheet?.(fieldRef.current);
-  }, [error, revealInSheet]);
-
+  const fieldRef = useRevealedErrorRef(error);
   return (
     <View ref={fieldRef} style={{ gap: 4 }}>
       <AppText variant="label" tone="muted">

@@ -1,3 +1,4 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
@@ -5,7 +6,8 @@ import { ScrollView, TextInput, View } from 'react-native';
 import { renderWithProviders } from '../../test/renderWithProviders';
 import { Button, LabeledField, Sheet, SheetFooter, TextField } from '.';
 
-const FOOTER_HEIGHT = 72;
+/** With the padding below it, the footer covers 72 points. */
+const FOOTER_HEIGHT = 52;
 const scrollTo = jest.mocked(ScrollView.prototype.scrollTo);
 
 function reportHeight(element, height: number) {
@@ -81,4 +83,17 @@ test('scrolls a labeled field into view when it gets an error', async () => {
   await user.press(screen.getByRole('button', { name: 'Done' }));
 
   expect(scrollTo).toHaveBeenLastCalledWith({ y: 380, animated: false });
+});
+
+test('scrolls to the top when the content gains a footer', async () => {
+  await renderWithProviders(<FormSheet />, { account: null });
+  const button = await screen.findByRole('button', { name: 'Done' });
+  fireEvent.scroll(screen.UNSAFE_getByType(BottomSheetScrollView.type), {
+    nativeEvent: { contentOffset: { y: 400 } },
+  });
+  scrollTo.mockClear();
+
+  reportHeight(button, FOOTER_HEIGHT);
+
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 0, animated: false });
 });

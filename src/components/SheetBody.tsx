@@ -28,18 +28,25 @@ export function SheetBody({ children }: { children: ReactNode }) {
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
   const viewportHeight = useRef(0);
+  const hasFooter = footerHeight > 0;
+  const coveredHeight = hasFooter ? footerHeight + bottomPadding : 0;
+
+  // A sheet that steps between a list and a form gains or loses its footer. Each step starts at the top.
+  useEffect(() => {
+    if (scrollOffset.current > 0) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [hasFooter]);
 
   const revealView = useCallback(
     (view: HostInstance | null) => {
       if (!contentRef.current || viewportHeight.current === 0) return;
       view?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-        const minOffset = top + height + REVEAL_MARGIN - (viewportHeight.current - footerHeight);
+        const minOffset = top + height + REVEAL_MARGIN - (viewportHeight.current - coveredHeight);
         const maxOffset = top - REVEAL_MARGIN;
         const y = Math.max(0, minOffset, Math.min(scrollOffset.current, maxOffset));
         if (y !== scrollOffset.current) scrollRef.current?.scrollTo({ y, animated: false });
       });
     },
-    [footerHeight],
+    [coveredHeight],
   );
 
   const revealFocusedInput = () => revealView(TextInput.State.currentlyFocusedInput());
@@ -61,10 +68,7 @@ export function SheetBody({ children }: { children: ReactNode }) {
           ref={contentRef}
           collapsable={false}
           onFocus={revealFocusedInput}
-          style={[
-            styles.content,
-            { paddingBottom: footerHeight > 0 ? footerHeight + spacing.md : bottomPadding },
-          ]}
+          style={[styles.content, { paddingBottom: hasFooter ? coveredHeight + spacing.md : bottomPadding }]}
         >
           <SetFooterHeightContext value={setFooterHeight}>
             <RevealInSheetContext value={revealView}>{children}</RevealInSheetContext>
@@ -83,15 +87,24 @@ export function SheetFooter({ children }: { children: ReactNode }) {
 
   return (
     <Portal>
-      <View
-        style={[styles.footer, { paddingBottom: bottomPadding }]}
-        onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-      >
+      <View style={[styles.footer, { paddingBottom: bottomPadding }]}>
         <LinearGradient colors={gradients.sheetFade} style={styles.footerFade} />
-        <Stack gap="sm">{children}</Stack>
+        <Stack gap="sm" onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+          {children}
+        </Stack>
       </View>
     </Portal>
   );
+}
+
+/** Returns the ref for a view that shows `error`. In a sheet, a new error scrolls that view above the footer. */
+export function useRevealedErrorRef(error: string | undefined) {
+  const revealView = use(RevealInSheetContext);
+  const viewRef = useRef<View>(null);
+  useEffect(() => {
+    if (error) revealView?.(viewRef.current);
+  }, [error, revealView]);
+  return viewRef;
 }
 
 function useBottomPadding(): number {

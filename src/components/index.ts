@@ -36,7 +36,7 @@ export * from './Screen';
 export * from './ScreenIntro';
 export * from './SegmentedControl';
 export * from './Sheet';
-export { SheetFooter } from './SheetBody';
+export { SheetFooter, useRevealedErrorRef } from './SheetBody';
 export * from './Skeleton';
 export * from './Stack';
 export * from './States';

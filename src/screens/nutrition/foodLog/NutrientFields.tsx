@@ -1,6 +1,7 @@
 import { get, useFormState, useWatch, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
 
-import { Banner, FormNumberField } from '../../../components';
+import { Banner, FormNumberField, useRevealedErrorRef } from '../../../components';
 import { KcalSummary } from '../shared/KcalSummary';
 import { MacroFields, parseMacroTexts, type MacroTexts } from '../shared/MacroFields';
 import { MACRO_SCHEMAS } from './foodSchema';
@@ -19,6 +20,7 @@ export function NutrientFields<Values extends FieldValues & MacroTexts & { fiber
   const { errors, isSubmitted } = useFormState({ control });
   const texts = useWatch({ control }) as MacroTexts;
   const macrosMessage: string | undefined = get(errors, 'macros.message');
+  const errorRef = useRevealedErrorRef(macrosMessage);
   return (
     <>
       <MacroFields control={control} onChangeText={isSubmitted ? () => onRevalidate() : undefined} />
@@ -28,7 +30,11 @@ export function NutrientFields<Values extends FieldValues & MacroTexts & { fiber
         label="Fiber (optional)"
         suffix="g"
       />
-      {macrosMessage && <Banner tone="error" message={macrosMessage} />}
+      {macrosMessage && (
+        <View ref={errorRef}>
+          <Banner tone="error" message={macrosMessage} />
+        </View>
+      )}
       <KcalSummary macros={parseMacroTexts(texts, MACRO_SCHEMAS)} />
     </>
   );

@@ -112,7 +112,6 @@ export function IngredientForm({
           </LabeledField>
         </>
       )}
-      <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
       <IngredientTagsField
         // Each submit scrolls the unanswered question into view again.
         key={formState.submitCount}
@@ -121,6 +120,7 @@ export function IngredientForm({
         hasSuggestion={hasSuggestion}
         error={formState.isSubmitted && !tags ? 'Choose what it contains, or None of these.' : undefined}
       />
+      <FormChipsField control={control} name="aisle" label="Aisle" options={AISLE_OPTIONS} />
       <SheetFooter>
         <Button
           label="Done"
