@@ -53,7 +53,7 @@ export function selectJsonRow<Fields extends JsonFields>(query: JsonRowsQuery<Fi
 /** `selectJsonRows` as one array per field, which is cheaper to write and to parse for many short rows. */
 export function selectJsonColumns<Fields extends JsonFields>(query: JsonRowsQuery<Fields>) {
   const arrays = Object.fromEntries(
-    Object.keys(query.select).map((key) => [key, sql`coalesce(array_agg(${sql.identifier(key)}), '{}')`]),
+    Object.keys(query.select).map((key) => [key, sql`coalesce(json_agg(${sql.identifier(key)}), '[]')`]),
   );
   return selectJsonRow({ select: arrays, from: sql`(${buildRowsQuery(query)}) source_row` }) as SQL<
     JsonColumns<Fields>
