@@ -4,14 +4,14 @@
 # glibc maps large buffers separately, and so returns them to the system when they are freed.
 export MALLOC_ARENA_MAX=2 MALLOC_MMAP_THRESHOLD_=32768
 
-# A larger young generation saves CPU time. Only Node 20 has room for it within 250 MB.
-case $(node --version) in
-  v20.*) semi_space_mb=16 ;;
-  *) semi_space_mb=8 ;;
-esac
-
 # V8 otherwise sizes the heap by the machine's memory.
-set -- --max-old-space-size=512 --max-semi-space-size=$semi_space_mb --heap-growing-percent=10
+set -- --max-old-space-size=512 --heap-growing-percent=10
+
+# A larger young generation saves CPU time. It fits in 250 MB only on Node 20, without baseline-compiled code.
+case $(node --version) in
+  v20.*) set -- "$@" --max-semi-space-size=16 --no-sparkplug ;;
+  *) set -- "$@" --max-semi-space-size=8 ;;
+esac
 
 # V8 otherwise allocates in the old generation what concurrent requests hold while they wait for a query,
 # and then needs a full collection to free it.
