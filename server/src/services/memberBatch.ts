@@ -19,13 +19,14 @@ export function attachLocalDates(members: Member[], now: Date): DatedMember[] {
 }
 
 const memberIds = sql`${sql.placeholder('memberIds')}::uuid[]`;
+const todays = sql`${sql.placeholder('todays')}::date[]`;
 
 /**
  * The parameters of `toBatchParameters` as a table, for a query that returns one row per `DatedMember`.
  * Ordering by `rowIndex` keeps the order of the parameters.
  */
 export const memberBatch = {
-  table: sql`unnest(${memberIds}, ${sql.placeholder('todays')}::date[])
+  table: sql`unnest(${memberIds}, ${todays})
     with ordinality as batch (member_id, today, row_index)`,
   rowIndex: sql`batch.row_index`,
   memberId: sql`batch.member_id`,
@@ -59,6 +60,11 @@ export const memberIdsRow = sql`(select ${memberIds} as member_ids) batch`;
 /** For a subquery on `memberIdsRow`. */
 export function isOfAnyBatchMember(table: { memberId: Column }) {
   return sql`${table.memberId} = any(batch.member_ids)`;
+}
+
+/** The date `dayCount` days after the earliest today of all batch members. */
+export function addDaysToEarliestToday(dayCount: number) {
+  return sql`(select min(today) + ${sql.raw(String(dayCount))} from unnest(${todays}) as today)`;
 }
 
 /** Matches the batch member's rows in the `dayCount` days that end on that member's today. */

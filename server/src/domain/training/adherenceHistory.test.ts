@@ -6,7 +6,7 @@ const NO_RECORDS = {
   completedItemOffsets: [],
   waterEntries: [],
   goalChanges: [],
-  pausedOffsets: [],
+  pausedDates: [],
   accessGaps: [],
 };
 const buildHistory = (records) => buildAdherenceHistory({ ...NO_RECORDS, ...records }, '2027-01-11');
@@ -22,6 +22,12 @@ test('the dates of an access gap count as paused', () => {
   const accessGaps = [{ from: '2027-01-08', to: '2027-01-09' }];
 
   expect(buildHistory({ accessGaps }).pausedOffsets).toEqual([2, 3]);
+});
+
+test('a paused date outside the history is ignored', () => {
+  const pausedDates = ['2026-12-28', '2026-12-29', '2027-01-11', '2027-01-12'];
+
+  expect(buildHistory({ pausedDates }).pausedOffsets).toEqual([0, 13]);
 });
 
 test.each([

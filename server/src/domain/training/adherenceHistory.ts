@@ -14,7 +14,9 @@ export const HISTORY_DAY_COUNT = 2 * ADHERENCE_DAY_COUNT;
 const OLD_ACTIVATION_MS = 2 * HISTORY_DAY_COUNT * millisecondsInDay;
 
 /** One member's rows in the `HISTORY_DAY_COUNT` days that end today. */
-export interface AdherenceRecords extends Omit<AdherenceHistory, 'waterGoalOffsets'> {
+export interface AdherenceRecords extends Omit<AdherenceHistory, 'waterGoalOffsets' | 'pausedOffsets'> {
+  /** Those outside the history are ignored. */
+  pausedDates: LocalDate[];
   /** In the order that `pickShownValues` requires. */
   waterEntries: HabitSourceEntry[];
   /** Oldest first, including those before the history. */
@@ -37,12 +39,13 @@ function listWaterGoalDays({ waterEntries, goalChanges }: AdherenceRecords) {
 export function buildAdherenceHistory(records: AdherenceRecords, today: LocalDate): AdherenceHistory {
   const dates = listHistoryDates(today);
   const toOffset = (date: LocalDate) => dates.indexOf(date);
-  const gapOffsets = dates.filter((date) => isInGap(records.accessGaps, date)).map(toOffset);
+  const isPaused = (date: LocalDate) =>
+    records.pausedDates.includes(date) || isInGap(records.accessGaps, date);
   return {
     scheduledItemOffsets: records.scheduledItemOffsets,
     completedItemOffsets: records.completedItemOffsets,
     waterGoalOffsets: listWaterGoalDays(records).map(({ date }) => toOffset(date)),
-    pausedOffsets: [...records.pausedOffsets, ...gapOffsets],
+    pausedOffsets: dates.filter(isPaused).map(toOffset),
   };
 }
 

@@ -34,10 +34,10 @@ function calculateWeightRate({ weightEntries }: MemberActivity, today: LocalDate
 function summarizeMember(
   datedMember: DatedMember,
   activity: MemberActivity,
-  { waitingItems, coaches }: RosterActivity,
+  { adherenceExceptions, waitingItems, coaches }: RosterActivity,
 ) {
   const { member, today } = datedMember;
-  const { history, activationOffset } = toAdherenceInput(datedMember, activity);
+  const { history, activationOffset } = toAdherenceInput(datedMember, activity, adherenceExceptions);
   const adherence = calculateAdherence(history, activationOffset);
   const { mealDaysLeft, programDaysLeft } = activity;
   const latestLog = activity.latestLog && describeLog(activity.latestLog);

@@ -25,15 +25,16 @@ import {
   toDayOffset,
 } from '../memberBatch.js';
 import { personColumns } from '../members.js';
-import { adherenceFields } from '../training/adherence.js';
+import { adherenceExceptionsField, adherenceFields } from '../training/adherence.js';
 import { latestLogField } from './latestLog.js';
 import { waitingItemsField } from './waitingItems.js';
 
 /** Days from the batch member's today to the last date in `table`; null without a row. */
 function selectDaysLeft(table: Table & Record<'memberId' | 'date', Column>, condition?: SQL) {
   return selectNewestInTwoRanges(
-    (firstDate) => sql<number | null>`(select ${max(table.date)} - ${memberBatch.today} from ${table}
-      where ${and(isOfBatchMember(table), gte(table.date, firstDate), condition)})`,
+    (firstDate) => sql<number | null>`(select ${table.date} - ${memberBatch.today} from ${table}
+      where ${and(isOfBatchMember(table), gte(table.date, firstDate), condition)}
+      order by ${desc(table.date)} limit 1)`,
   );
 }
 
@@ -80,6 +81,7 @@ const queryRosterActivity = defineJsonQuery(
   'rosterActivity',
   selectJsonObject({
     activities: activitiesField,
+    adherenceExceptions: adherenceExceptionsField,
     waitingItems: waitingItemsField,
     coaches: selectJsonRows({
       select: personColumns,

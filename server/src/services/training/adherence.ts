@@ -1,4 +1,4 @@
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, eq, gte, not, sql } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { type JsonResult, selectJsonColumns, selectJsonObject, selectJsonRows } from '../../db/jsonRows.js';
 import { definePreparedQuery, getFirstRow } from '../../db/queries.js';
@@ -15,11 +15,12 @@ import {
 } from '../../domain/training/adherenceHistory.js';
 import { selectRecentHabitEntries, toHabitSourceEntries } from '../habits/habitValues.js';
 import {
-  addDaysToBatchToday,
+  addDaysToEarliestToday,
   type DatedMember,
   isInRecentDays,
-  isOfBatchMember,
+  isOfAnyBatchMember,
   memberBatch,
+  memberIdsRow,
   toBatchParameters,
   toDayOffset,
 } from '../memberBatch.js';
@@ -36,47 +37,69 @@ export const adherenceFields = {
     from: programDayItems,
     where: isInRecentDays(programDayItems, HISTORY_DAY_COUNT),
   }),
-  pausedDays: selectJsonRows({
-    select: { dayOffset: toDayOffset(programDays.date) },
-    from: programDays,
-    where: and(isInRecentDays(programDays, HISTORY_DAY_COUNT), programDays.isPaused),
-  }),
   waterEntries: selectRecentHabitEntries('water_ml', HISTORY_DAY_COUNT),
-  goalChanges: selectJsonRows({
-    select: {
-      habitKey: habitGoals.habitKey,
-      dailyGoal: habitGoals.dailyGoal,
-      effectiveFrom: habitGoals.effectiveFrom,
-    },
-    from: habitGoals,
-    where: and(isOfBatchMember(habitGoals), eq(habitGoals.habitKey, 'water_ml')),
-    orderBy: [habitGoals.effectiveFrom],
-  }),
-  accessGaps: selectJsonRows({
-    select: { from: accessGaps.firstDate, to: accessGaps.lastDate },
-    from: accessGaps,
-    where: and(isOfBatchMember(accessGaps), gt(accessGaps.lastDate, addDaysToBatchToday(-HISTORY_DAY_COUNT))),
-  }),
 };
 
+const firstHistoryDate = addDaysToEarliestToday(1 - HISTORY_DAY_COUNT);
+
+/** The other input of `toAdherenceInput`. Most members have no such row, so each table is read once for all. */
+export const adherenceExceptionsField = selectJsonObject(
+  {
+    pausedDays: selectJsonRows({
+      select: { memberId: programDays.memberId, date: programDays.date },
+      from: programDays,
+      where: and(
+        isOfAnyBatchMember(programDays),
+        gte(programDays.date, firstHistoryDate),
+        programDays.isPaused,
+      ),
+    }),
+    goalChanges: selectJsonRows({
+      select: {
+        memberId: habitGoals.memberId,
+        habitKey: habitGoals.habitKey,
+        dailyGoal: habitGoals.dailyGoal,
+        effectiveFrom: habitGoals.effectiveFrom,
+      },
+      from: habitGoals,
+      where: and(isOfAnyBatchMember(habitGoals), eq(habitGoals.habitKey, 'water_ml')),
+      orderBy: [habitGoals.effectiveFrom],
+    }),
+    accessGaps: selectJsonRows({
+      select: { memberId: accessGaps.memberId, from: accessGaps.firstDate, to: accessGaps.lastDate },
+      from: accessGaps,
+      where: and(isOfAnyBatchMember(accessGaps), gte(accessGaps.lastDate, firstHistoryDate)),
+    }),
+  },
+  memberIdsRow,
+);
+
 const adherenceQuery = definePreparedQuery('adherence', (db) =>
-  db.select({ records: selectJsonObject(adherenceFields) }).from(memberBatch.table),
+  db
+    .select({ row: selectJsonObject(adherenceFields), exceptions: adherenceExceptionsField })
+    .from(memberBatch.table),
 );
 
 type AdherenceRow = { [Key in keyof typeof adherenceFields]: JsonResult<(typeof adherenceFields)[Key]> };
 
 /** The arguments of `calculateAdherence`. Adds the open gap of a lapsed `member` to the stored ones. */
-export function toAdherenceInput({ member, today }: DatedMember, row: AdherenceRow) {
+export function toAdherenceInput(
+  { member, today }: DatedMember,
+  row: AdherenceRow,
+  exceptions: JsonResult<typeof adherenceExceptionsField>,
+) {
   const { activatedAt, timezone } = member;
+  const isOfMember = ({ memberId }: { memberId: string }) => memberId === member.id;
+  const storedGaps = exceptions.accessGaps.filter(isOfMember);
   const openGap = findOpenGap(member, today);
   const { dayOffsets, hasLog } = row.scheduledItems;
   const records = {
     scheduledItemOffsets: dayOffsets,
     completedItemOffsets: dayOffsets.filter((_, index) => hasLog[index]),
-    pausedOffsets: row.pausedDays.map(({ dayOffset }) => dayOffset),
+    pausedDates: exceptions.pausedDays.filter(isOfMember).map(({ date }) => date),
     waterEntries: toHabitSourceEntries(row.waterEntries, listHistoryDates(today)),
-    goalChanges: row.goalChanges,
-    accessGaps: openGap ? [...row.accessGaps, openGap] : row.accessGaps,
+    goalChanges: exceptions.goalChanges.filter(isOfMember),
+    accessGaps: openGap ? [...storedGaps, openGap] : storedGaps,
   };
   return {
     history: buildAdherenceHistory(records, today),
@@ -87,7 +110,9 @@ export function toAdherenceInput({ member, today }: DatedMember, row: AdherenceR
 /** The adherence of `member` over the 7 days that end `endOffset` days before the member's today. */
 export async function getAdherence(context: Context, member: Member, endOffset = 0): Promise<Adherence> {
   const datedMember = { member, today: getMemberToday(context, member) };
-  const { records } = getFirstRow(await adherenceQuery(context.db).execute(toBatchParameters([datedMember])));
-  const { history, activationOffset } = toAdherenceInput(datedMember, records);
+  const { row, exceptions } = getFirstRow(
+    await adherenceQuery(context.db).execute(toBatchParameters([datedMember])),
+  );
+  const { history, activationOffset } = toAdherenceInput(datedMember, row, exceptions);
   return calculateAdherence(history, activationOffset, endOffset);
 }
