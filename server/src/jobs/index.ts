@@ -7,6 +7,7 @@ import {
   reconcileUnpaidSubscriptionsJob,
 } from '../services/billing/reconciliation.js';
 import { acknowledgePurchaseJob, checkAccessJob } from '../services/billing/snapshots.js';
+import { deleteExpiredClampsJob } from '../services/clampedTimestamps.js';
 import { remindCheckInsJob } from '../services/coaching/checkInSchedule.js';
 import { draftWeeklyPlanJob, queueWeeklyDraftsJob } from '../services/coaching/weeklyPlanDrafting.js';
 import { announceWeeklyDraftsJob } from '../services/coaching/weeklyPlanNotices.js';
@@ -55,6 +56,7 @@ export const generalJobs: Job[] = [
   broadcastSessionNoticeJob,
   checkAccessJob,
   cleanUpMediaJob,
+  deleteExpiredClampsJob,
   deleteExpiredCredentialsJob,
   deleteExpiredInvitationsJob,
   deleteStoredFilesJob,

@@ -1,6 +1,7 @@
 import type { Context } from '../context.js';
 import { addLocalDays, type LocalDate, toLocalDate } from '../domain/dates.js';
 import { Problem } from '../problems/index.js';
+import { clampUpdatedAt } from './clampedTimestamps.js';
 import { announceMemberChange } from './dataChanges.js';
 import { getMemberToday, type Member } from './members.js';
 
@@ -31,12 +32,12 @@ export function getLatestLogDate(
  * is clamped to server time, `date` is at most `maxDaysAhead` after the member's today unless the log is
  * a removal, and a lapsed member may send only logs made before the lapse.
  */
-export function acceptLog<Log extends QueuedLog>(
+export async function acceptLog<Log extends QueuedLog>(
   context: Context,
   member: Member,
   log: Log,
   maxDaysAhead?: number,
-): Log & { memberId: string } {
+): Promise<Log & { memberId: string }> {
   const latestDate = getLatestLogDate(context, member, maxDaysAhead);
   if (log.date && log.date > latestDate && !isRemoval(log)) {
     throw new Problem(
@@ -44,8 +45,7 @@ export function acceptLog<Log extends QueuedLog>(
       `date ${log.date} is after the latest allowed date ${latestDate}`,
     );
   }
-  const now = context.clock.now();
-  const updatedAt = log.updatedAt > now ? now : log.updatedAt;
+  const updatedAt = await clampUpdatedAt(context, member, log.updatedAt);
   if (member.entitlement?.state === 'expired') {
     const { accessEndsAt } = member.entitlement;
     const isForLaterDay = log.date !== undefined && log.date > toLocalDate(accessEndsAt, member.timezone);

@@ -44,6 +44,7 @@ export interface Member extends User, CoachIds {
   welcomeSessionAt: Date | null;
   planConfirmedAt: Date | null;
   activatedAt: Date | null;
+  maxClampedUpdatedAt: Date | null;
 }
 
 /** A user with the membership, which is null for staff. */
@@ -93,6 +94,7 @@ export function selectAccountRows(db: Database, now: Instant) {
     displayName: users.displayName,
     timezone: users.timezone,
     units: users.units,
+    maxClampedUpdatedAt: users.maxClampedUpdatedAt,
     coachId: memberProfiles.coachId,
     coveringCoachId: selectCoveringCoachId(now),
     isCoachChosen: toNullable(memberProfiles.isCoachChosen),
@@ -151,6 +153,7 @@ export function toMember({ id, fields }: AccountRow, now: Date): Member {
     suspension: status === 'lapsed' ? fields.storeSuspension : null,
     isCoachChosen: fields.isCoachChosen ?? false,
     isWeightHidden: fields.isWeightHidden ?? false,
+    maxClampedUpdatedAt: parseTimestamp(fields.maxClampedUpdatedAt),
   };
 }
 

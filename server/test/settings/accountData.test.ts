@@ -46,7 +46,7 @@ const UNEXPORTED_TABLES = {
     'threads',
     'weekly_plan_publications',
   ],
-  infrastructure: ['rate_limits', 'socket_io_attachments'],
+  infrastructure: ['clamped_timestamps', 'rate_limits', 'socket_io_attachments'],
   program: [
     'content_items',
     'exercises',

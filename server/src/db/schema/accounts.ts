@@ -35,6 +35,8 @@ export const users = pgTable(
     timezone: text().notNull(),
     units: unitSystemEnum().notNull(),
     createdAt: createTimestampColumn().notNull(),
+    /** An upper bound of the user's `clampedTimestamps.sentUpdatedAt`, so that a later log needs no lookup. */
+    maxClampedUpdatedAt: createTimestampColumn(),
     searchText: text().generatedAlwaysAs(toSearchText(sql`display_name || ' ' || email`)),
   },
   (table) => [

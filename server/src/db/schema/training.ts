@@ -154,8 +154,6 @@ export const workoutLogs = pgTable(
     /** A tick whose `isDeleted` was set by `mergeTicks`, not by the member. It can count again. */
     isMerged: boolean().notNull().default(false),
     updatedAt: createTimestampColumn().notNull(),
-    /** Of the latest writes as they were sent. A clamped `updatedAt` cannot identify a retry. */
-    writeHashes: text().array().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.memberId, table.id] }),

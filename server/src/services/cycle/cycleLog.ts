@@ -84,7 +84,7 @@ export function saveCycleDay(context: Context, memberId: string, { logId, ...day
 
     const symptoms = [...new Set(day.symptoms)];
     const isDeleted = !day.isPeriod && symptoms.length === 0;
-    const { updatedAt } = acceptLog(transaction, member, { ...day, isDeleted });
+    const { updatedAt } = await acceptLog(transaction, member, { ...day, isDeleted });
     await db
       .insert(cycleDays)
       .values({ ...day, memberId, symptoms, updatedAt })

@@ -71,7 +71,7 @@ export async function saveManualHabitEntry(
 
   const { db } = context;
   const [savedEntry] = await upsertHabitEntryQuery(db).execute({
-    ...acceptLog(context, member, entry),
+    ...(await acceptLog(context, member, entry)),
     source: 'manual',
   });
   await announceLogRemoval(context, member, entry);

@@ -41,7 +41,7 @@ export async function listMeasurements({ db }: Context, member: Member) {
 /** Returns the stored row, which is the existing one when that is newer than `measurement`. */
 export async function saveMeasurement(context: Context, member: Member, measurement: Measurement) {
   const { db } = context;
-  const row = acceptLog(context, member, measurement);
+  const row = await acceptLog(context, member, measurement);
   const [saved] = await db
     .insert(bodyMeasurements)
     .values(row)

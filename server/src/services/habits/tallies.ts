@@ -70,8 +70,12 @@ function updateTally(
   });
 }
 
-export function saveTotal(context: Context, member: Member, total: TallyLog & { value: number | null }) {
-  const log = acceptLog(context, member, total);
+export async function saveTotal(
+  context: Context,
+  member: Member,
+  total: TallyLog & { value: number | null },
+) {
+  const log = await acceptLog(context, member, total);
   return updateTally(context, log, (tally) => enterTotal(tally, log.value, log.updatedAt.toISOString()));
 }
 
@@ -79,12 +83,12 @@ export function saveTotal(context: Context, member: Member, total: TallyLog & { 
  * Additions are commutative and idempotent on `id`. A deletion is permanent, even if it arrives before the
  * addition.
  */
-export function saveAddition(
+export async function saveAddition(
   context: Context,
   member: Member,
   addition: TallyLog & { id: string; amount: number; isDeleted: boolean },
 ) {
-  const log = acceptLog(context, member, addition);
+  const log = await acceptLog(context, member, addition);
   const { id, amount, isDeleted, updatedAt } = log;
   return updateTally(context, log, (tally, syncedValue) =>
     isDeleted

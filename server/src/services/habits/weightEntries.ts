@@ -47,7 +47,7 @@ export async function removeSyncedWeighIn(
   member: Member,
   removal: { date: LocalDate; value: number; updatedAt: Date },
 ): Promise<void> {
-  const log = acceptLog(context, member, { ...removal, isDeleted: true });
+  const log = await acceptLog(context, member, { ...removal, isDeleted: true });
   const { memberId, date, value } = log;
   await runInTransaction(context, async (transaction) => {
     const { db } = transaction;

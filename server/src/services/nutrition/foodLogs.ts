@@ -81,7 +81,7 @@ const upsertFoodLogQuery = definePreparedQuery('upsertFoodLog', (db) => {
 export async function saveFoodLog(context: Context, member: Member, log: FoodLogInput): Promise<FoodLog> {
   const { db } = context;
   // One more day than the app offers, since the phone can reach a new time zone before the account does.
-  const acceptedLog = acceptLog(context, member, log, MAX_FOOD_LOG_DAYS_AHEAD + 1);
+  const acceptedLog = await acceptLog(context, member, log, MAX_FOOD_LOG_DAYS_AHEAD + 1);
   const row = { ...acceptedLog, plannedSlot: null, servings: null };
   if (log.recipeId) await getRecipe(context, log.recipeId);
   if (!log.isDeleted && !doesItemFitWeight(log)) {
@@ -106,7 +106,7 @@ export async function saveEatenMeal(
   meal: EatenMealInput,
 ): Promise<FoodLog> {
   const { db } = context;
-  const { slot, ...log } = acceptLog(context, member, meal);
+  const { slot, ...log } = await acceptLog(context, member, meal);
   await getRecipe(context, log.recipeId);
   const [savedLog] = await db
     .insert(foodLogs)

@@ -110,7 +110,7 @@ export function generateGroceryList(context: Context, memberId: string, range: D
 
 /** A check of an item that has left the list changes nothing. `purchase` defaults to the listed amount. */
 export async function saveGroceryCheck(context: Context, member: Member, check: GroceryCheck): Promise<void> {
-  const log = acceptLog(context, member, check);
+  const log = await acceptLog(context, member, check);
   const list = await findGroceryList(context, member.id);
   const amount = list?.amounts.find((other) => createGroceryKey(other) === createGroceryKey(check));
   if (!list || !amount) return;
@@ -147,7 +147,7 @@ export async function saveManualGroceryItem(
   }
   await context.db
     .insert(manualGroceryItems)
-    .values(acceptLog(context, member, item))
+    .values(await acceptLog(context, member, item))
     .onConflictDoUpdate({
       target: [manualGroceryItems.memberId, manualGroceryItems.id],
       set: takeInsertedValues(['name', 'isChecked', 'isDeleted', 'updatedAt']),
@@ -156,8 +156,12 @@ export async function saveManualGroceryItem(
 }
 
 /** Clears every check made up to `log.updatedAt`. */
-export function uncheckGroceries(context: Context, member: Member, log: { updatedAt: Date }): Promise<void> {
-  const { updatedAt } = acceptLog(context, member, log);
+export async function uncheckGroceries(
+  context: Context,
+  member: Member,
+  log: { updatedAt: Date },
+): Promise<void> {
+  const { updatedAt } = await acceptLog(context, member, log);
   return runInTransaction(context, async ({ db }) => {
     const uncheckRows = (table: typeof groceryChecks | typeof manualGroceryItems, condition?: SQL) =>
       db

@@ -21,7 +21,7 @@ export async function saveMealAdjustment(
   adjustment: MealAdjustment,
 ): Promise<MealAdjustment> {
   const { db } = context;
-  const row = { ...acceptLog(context, member, adjustment), ...key };
+  const row = { ...(await acceptLog(context, member, adjustment)), ...key };
   const isSlotOf = (table: typeof mealPlanEntries | typeof mealAdjustments) =>
     and(eq(table.memberId, member.id), eq(table.date, key.date), eq(table.slot, key.slot));
   if ((await db.$count(mealPlanEntries, isSlotOf(mealPlanEntries))) === 0) return row;

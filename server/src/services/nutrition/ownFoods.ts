@@ -35,7 +35,7 @@ async function assertStorable(context: Context, memberId: string, food: OwnFoodI
 /** Returns the stored row, which is the existing one when that is newer than `food`. */
 export async function saveOwnFood(context: Context, member: Member, food: OwnFoodInput): Promise<OwnFood> {
   const { db } = context;
-  const row = acceptLog(context, member, food);
+  const row = await acceptLog(context, member, food);
   if (!food.isDeleted) await assertStorable(context, member.id, food);
   const [savedFood] = await db
     .insert(ownFoods)

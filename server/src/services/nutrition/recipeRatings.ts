@@ -36,7 +36,7 @@ export async function listAcceptedRecipes(context: Context, memberId: string): P
 /** Returns the stored rating, which is the existing one when that is newer than `log`. */
 export async function saveRecipeRating(context: Context, member: Member, log: RatingLog): Promise<RatingLog> {
   const { db } = context;
-  const row = acceptLog(context, member, log);
+  const row = await acceptLog(context, member, log);
   await getRecipe(context, log.recipeId);
   const [savedRow] = await db
     .insert(recipeRatings)

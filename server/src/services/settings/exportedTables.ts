@@ -89,7 +89,7 @@ export function isExportedMedia(userId: string): SQL | undefined {
 
 /** test/settings/accountData.test.ts fails when a table is neither listed here nor exempted there. */
 export const EXPORTED_TABLES: ExportedTable[] = [
-  exportByOwner(users.id, { omittedColumns: [users.passwordHash] }),
+  exportByOwner(users.id, { omittedColumns: [users.passwordHash, users.maxClampedUpdatedAt] }),
   exportByOwner(memberProfiles.userId),
   exportByOwner(intakes.memberId),
   exportByOwner(notificationMutes.userId),
@@ -149,7 +149,7 @@ export const EXPORTED_TABLES: ExportedTable[] = [
   }),
   exportByOwner(workoutLogs.memberId, {
     isDeletedColumn: workoutLogs.isDeleted,
-    omittedColumns: [workoutLogs.isMerged, workoutLogs.writeHashes],
+    omittedColumns: [workoutLogs.isMerged],
     titleSource: { foreignKey: workoutLogs.contentId, table: contentItems },
   }),
 

@@ -26,12 +26,12 @@ export function listOpenPainReports({ db }: Context, memberId: string): Promise<
 }
 
 /** Returns the stored row, which is the existing one when that is newer. A repeat does not reopen a resolved report. */
-export function savePainReport(
+export async function savePainReport(
   context: Context,
   member: Member,
   report: Omit<PainReport, 'memberId' | 'resolvedAt'>,
 ): Promise<PainReport> {
-  const row = acceptLog(context, member, report);
+  const row = await acceptLog(context, member, report);
   return runInTransaction(context, async (transaction) => {
     const { db } = transaction;
     const lockedMember = await lockMember(transaction, member.id);

@@ -17,10 +17,7 @@ import { calculateVersion } from '../versions.js';
 import { updateCheckpoints } from './checkpointUpdate.js';
 
 type WorkoutLogRow = typeof workoutLogs.$inferSelect;
-type WorkoutLog = Omit<WorkoutLogRow, 'isMerged' | 'writeHashes'>;
-
-/** A retry is recognized until this many later writes of its log have been stored. */
-const MAX_WRITE_HASH_COUNT = 10;
+type WorkoutLog = Omit<WorkoutLogRow, 'isMerged'>;
 
 function assertDayHasCapacity(
   transaction: TransactionContext,
@@ -70,22 +67,25 @@ function selectResponse(row: WorkoutLogRow, otherRows: WorkoutLogRow[]): Workout
   return row.isMerged ? (otherRows.find(({ isDeleted }) => !isDeleted) ?? row) : row;
 }
 
-/** Stores `log` unless it is a retry or its stored version is newer, and merges the ticks of its item and date. */
-export function saveWorkoutLog(
+/** Whether `row` equals `log`, apart from a deletion by `mergeTicks`. */
+function isStoredAs(log: WorkoutLog, { isMerged, ...row }: WorkoutLogRow): boolean {
+  return calculateVersion(log) === calculateVersion({ ...row, isDeleted: row.isDeleted && !isMerged });
+}
+
+/** Stores `log` unless its stored version is newer or equal, and merges the ticks of its item and date. */
+export async function saveWorkoutLog(
   context: Context,
   member: Member,
   log: Omit<WorkoutLog, 'memberId'>,
 ): Promise<WorkoutLog> {
-  const acceptedLog = acceptLog(context, member, log, MAX_DAYS_AHEAD);
-  const writeHash = calculateVersion(log);
+  const acceptedLog = await acceptLog(context, member, log, MAX_DAYS_AHEAD);
   return runInTransaction(context, async (transaction) => {
     await lockMembers(transaction, [member.id]);
     const { stored, otherRows } = await loadRows(transaction, acceptedLog);
-    if (stored && (stored.writeHashes.includes(writeHash) || stored.updatedAt > acceptedLog.updatedAt))
+    if (stored && (stored.updatedAt > acceptedLog.updatedAt || isStoredAs(acceptedLog, stored)))
       return selectResponse(stored, otherRows);
 
-    const writeHashes = [...(stored?.writeHashes ?? []), writeHash].slice(-MAX_WRITE_HASH_COUNT);
-    const writtenRow = { ...acceptedLog, isMerged: false, writeHashes };
+    const writtenRow = { ...acceptedLog, isMerged: false };
     const wasCounted = stored?.date === log.date && !stored.isDeleted;
     // Releases before 0.2.2 stored ticks beside other logs. Deleting one of those keeps the rest.
     const keepsOtherRows = log.isDeleted && wasCounted && otherRows.some(({ isDeleted }) => !isDeleted);
@@ -102,7 +102,7 @@ export function saveWorkoutLog(
   });
 }
 
-const { isMerged: _isMerged, writeHashes: _writeHashes, ...logColumns } = getTableColumns(workoutLogs);
+const { isMerged: _isMerged, ...logColumns } = getTableColumns(workoutLogs);
 
 const rankedLogs = new QueryBuilder({ casing: 'snake_case' })
   .select({
