@@ -26,10 +26,10 @@ export function listRows({ habitEntries, foodLogs }: DaySummary): string[] {
 }
 
 /** The real auth session, API client, query cache and outbox, against a simulated server. */
-export async function startSimulation() {
+export async function startSimulation(clockSkewMs = 0) {
   await AsyncStorage.clear();
   const date = toLocalDate();
-  const server = createSimulatedServer(date);
+  const server = createSimulatedServer(date, clockSkewMs);
   const tokenStorage = createMemoryTokenStorage(createCredentials(MEMBER_ID));
   configureApiClient(API_URL);
   client.setConfig({ adapter: server.adapter });

@@ -1,6 +1,7 @@
 import { AxiosError, type InternalAxiosRequestConfig } from 'axios';
 
 import { isTick } from '../src/offline/logKinds/workoutLog';
+import { createUpdatedAt } from '../src/utils/timestamps';
 import { createDaySummary, createTodaySummary } from './factories/days';
 
 export const FAULTS = [
@@ -18,16 +19,33 @@ const waitForLatency = () => new Promise((resolve) => setTimeout(resolve, LATENC
 
 /**
  * An axios adapter that follows the server's rules for logs (idempotent, newer `updatedAt` wins) and for
- * tokens, with latency in both directions. It holds the logs of `date`, with one workout item. Each request consumes the first of
- * `faults`.
+ * tokens, with latency in both directions. It holds the logs of `date`, with one workout item. Each request
+ * consumes the first of `faults`. The phones' clocks are `clockSkewMs` ahead of the server's.
  */
-export function createSimulatedServer(date: string) {
+export function createSimulatedServer(date: string, clockSkewMs: number) {
   const rows = new Map<string, any>();
   const waterAdditions = new Map<string, any>();
   const workoutLogs = new Map<string, any>();
   const state = { faults: [] as (typeof FAULTS)[number][], isOnline: true, accessTokenVersion: 1 };
 
-  function upsertRow(key: string, row: { updatedAt: string }, table = rows) {
+  /** The stored `updatedAt` by the sent one. */
+  const acceptedTimes = new Map<string, string>();
+
+  function acceptLog<Log extends { updatedAt: string }>(log: Log): Log {
+    const serverTime = new Date(Date.parse(createUpdatedAt()) - clockSkewMs).toISOString();
+    const updatedAt = acceptedTimes.get(log.updatedAt) ?? (log.updatedAt < serverTime ? log.updatedAt : serverTime);
+    acceptedTimes.set(log.updatedAt, updatedAt);
+    return { ...log, updatedAt };
+  }
+
+  /** Whether clamping ordered two logs differently from their sent `updatedAt`, because the older arrived last. */
+  function hasReorderedLogs() {
+    const times = [...acceptedTimes.keys()].sort().map((sentTime) => acceptedTimes.get(sentTime));
+    return times.join() !== [...times].sort().join();
+  }
+
+  function upsertRow(key: string, log: { updatedAt: string }, table = rows) {
+    const row = acceptLog(log);
     if (!table.has(key) || table.get(key).updatedAt <= row.updatedAt) table.set(key, row);
     return table.get(key);
   }
@@ -58,7 +76,8 @@ export function createSimulatedServer(date: string) {
   }
 
   function saveWaterAddition(addition: { id: string; volumeMl: number; updatedAt: string }) {
-    if (!waterAdditions.get(addition.id)?.isDeleted) waterAdditions.set(addition.id, addition);
+    const row = acceptLog(addition);
+    if (!waterAdditions.get(row.id)?.isDeleted) waterAdditions.set(row.id, row);
     return getWaterEntry();
   }
 
@@ -103,5 +122,5 @@ export function createSimulatedServer(date: string) {
     return response;
   }
 
-  return { adapter, state, getDay, saveWaterAddition, saveWorkoutLog };
+  return { adapter, state, getDay, hasReorderedLogs, saveWaterAddition, saveWorkoutLog };
 }

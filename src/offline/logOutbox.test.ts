@@ -13,6 +13,8 @@ import { logOutbox } from './logOutbox';
 
 const SEED = 20_270_111;
 const HISTORY_COUNT = 500;
+/** Server time reaches a sent `updatedAt` within its first retries, within later ones, or never. */
+const CLOCK_SKEWS_MS = [200, 5000, 3_600_000];
 
 const HABIT_AND_FOOD_STEPS = [
   {
@@ -73,15 +75,17 @@ const DELIVERY_STEPS = [
   },
 ];
 
+type Simulation = Awaited<ReturnType<typeof startSimulation>>;
+
 const listWorkoutRows = (logs: WorkoutLog[]) => logs.map(({ id, rpe }) => `${id}=${rpe}`).sort();
 
 /** Logs from the other phone show only after a later response, so the checks are weaker once there is one. */
-function expectShownLogs(simulation: Awaited<ReturnType<typeof startSimulation>>) {
+function expectShownLogs(simulation: Simulation) {
   const day = simulation.getShownDay();
   const ticks = day.workoutLogs.filter(isTick);
   if (ticks.length > 0) expect(day.workoutLogs).toHaveLength(1);
   // A dead-lettered log is shown only in the list of unsent logs.
-  if (simulation.hasDeadLettered()) return;
+  if (simulation.hasDeadLettered() || simulation.server.hasReorderedLogs()) return;
 
   if (!simulation.hasGlassFromOtherPhone()) expect(listRows(day)).toEqual(simulation.listExpectedRows());
   if (!simulation.hasWorkoutFromOtherPhone())
@@ -89,21 +93,35 @@ function expectShownLogs(simulation: Awaited<ReturnType<typeof startSimulation>>
   if (simulation.getNewestOwnWorkoutWrite()?.isDeleted) expect(ticks).toEqual([]);
 }
 
+/** The phone agrees with the server, and both with the order of the steps unless clamping changed that order. */
+function expectFinalLogs({ server, getShownDay, listExpectedRows, listExpectedWorkoutLogs }: Simulation) {
+  const storedDay = server.getDay();
+  expect(listRows(getShownDay())).toEqual(listRows(storedDay));
+  expect(listWorkoutRows(getShownDay().workoutLogs)).toEqual(listWorkoutRows(storedDay.workoutLogs));
+  if (server.hasReorderedLogs()) return;
+
+  expect(listRows(storedDay)).toEqual(listExpectedRows());
+  expect(listWorkoutRows(storedDay.workoutLogs)).toEqual(listWorkoutRows(listExpectedWorkoutLogs()));
+}
+
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] }));
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['habit or food log', HABIT_AND_FOOD_STEPS],
-  ['workout log', WORKOUT_STEPS],
+  ['habit or food log', 'correct', HABIT_AND_FOOD_STEPS, [0]],
+  ['workout log', 'correct', WORKOUT_STEPS, [0]],
+  ['habit or food log', 'ahead', HABIT_AND_FOOD_STEPS, CLOCK_SKEWS_MS],
+  ['workout log', 'ahead', WORKOUT_STEPS, CLOCK_SKEWS_MS],
 ])(
-  `neither loses nor duplicates a %s in ${HISTORY_COUNT} random histories`,
-  async (_kind, logSteps) => {
+  `neither loses nor duplicates a %s in ${HISTORY_COUNT} random histories with clocks that are %s`,
+  async (_kind, _clock, logSteps, clockSkewsMs) => {
     const stepArbitrary = fc.oneof(...logSteps, ...DELIVERY_STEPS);
     await fc.assert(
       fc.asyncProperty(
         fc.array(stepArbitrary, { minLength: 8, maxLength: 30, size: 'max' }),
-        async (steps) => {
-          const simulation = await startSimulation();
+        fc.constantFrom(...clockSkewsMs),
+        async (steps, clockSkewMs) => {
+          const simulation = await startSimulation(clockSkewMs);
           for (const step of steps) {
             await simulation.actions[step.type](step);
             expectShownLogs(simulation);
@@ -113,12 +131,7 @@ test.each([
 
           expect(logOutbox.store.getState()).toEqual([]);
           await simulation.actions.restart();
-          for (const day of [simulation.server.getDay(), simulation.getShownDay()]) {
-            expect(listRows(day)).toEqual(simulation.listExpectedRows());
-            expect(listWorkoutRows(day.workoutLogs)).toEqual(
-              listWorkoutRows(simulation.listExpectedWorkoutLogs()),
-            );
-          }
+          expectFinalLogs(simulation);
           simulation.closeScope();
         },
       ),
