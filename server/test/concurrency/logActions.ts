@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 import { START_TIME } from '../support/fakeClock.js';
 import { FOOD_FIELDS, LOG_FIELDS, prepareRequest } from './requests.js';
 
+/** The second is clamped, which also writes to `users`. */
+const UPDATE_TIMES = [START_TIME, new Date('2030-01-01')];
+
 /** Food, workout, body and habit logs, with their goals. */
 export const LOG_ACTIONS = {
-  saveFoodLog: ({ member }) =>
+  saveFoodLog: ({ member, pick }) =>
     prepareRequest(member, 'put', `${member.path}/food-logs/${randomUUID()}`, {
       ...FOOD_FIELDS,
       grams: null,
+      updatedAt: pick(UPDATE_TIMES),
     }),
   saveOwnFood: ({ member }) =>
     prepareRequest(member, 'put', `${member.path}/own-foods/${member.id}`, {
@@ -43,13 +47,14 @@ export const LOG_ACTIONS = {
       habitKey: 'weight_kg',
       value: pick([69, 70]),
     }),
-  async saveCycleDay({ member }) {
+  async saveCycleDay({ member, pick }) {
     const logId = (await member.api.put('/me/cycle-log')).body.log?.id ?? randomUUID();
     return prepareRequest(member, 'put', '/me/cycle-log/days', {
       ...LOG_FIELDS,
       logId,
       isPeriod: true,
       symptoms: [],
+      updatedAt: pick(UPDATE_TIMES),
     });
   },
   eraseCycleLog: ({ member }) => prepareRequest(member, 'delete', '/me/cycle-log'),
