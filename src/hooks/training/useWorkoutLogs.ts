@@ -10,6 +10,8 @@ import { saveLog, useQueryWithPendingLogs } from '../useLogs';
 import { useWorkoutHistory } from './useProgress';
 
 type NewWorkoutLog = Pick<WorkoutLog, 'date' | 'contentId'> & Partial<WorkoutLog>;
+/** A log keeps its item and date: the server would not merge the ticks of the previous ones again. */
+type WorkoutLogChanges = Partial<Omit<WorkoutLog, 'id' | 'date' | 'contentId'>>;
 
 /** Queues a log completed now. Resolves to false if the phone could not store it. */
 export function createWorkoutLog(fields: NewWorkoutLog): Promise<boolean> {
@@ -26,7 +28,7 @@ export function createWorkoutLog(fields: NewWorkoutLog): Promise<boolean> {
 }
 
 /** Queues `log` with `changes`. Resolves to false if the phone could not store it. */
-export function updateWorkoutLog(log: WorkoutLog, changes: Partial<WorkoutLog>): Promise<boolean> {
+export function updateWorkoutLog(log: WorkoutLog, changes: WorkoutLogChanges): Promise<boolean> {
   const { id, date, contentId, completedAt, rpe, durationSeconds, exercises, isDeleted } = {
     ...log,
     ...changes,
