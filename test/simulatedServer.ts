@@ -33,7 +33,8 @@ export function createSimulatedServer(date: string, clockSkewMs: number) {
 
   function acceptLog<Log extends { updatedAt: string }>(log: Log): Log {
     const serverTime = new Date(Date.parse(createUpdatedAt()) - clockSkewMs).toISOString();
-    const updatedAt = acceptedTimes.get(log.updatedAt) ?? (log.updatedAt < serverTime ? log.updatedAt : serverTime);
+    const updatedAt =
+      acceptedTimes.get(log.updatedAt) ?? (log.updatedAt < serverTime ? log.updatedAt : serverTime);
     acceptedTimes.set(log.updatedAt, updatedAt);
     return { ...log, updatedAt };
   }

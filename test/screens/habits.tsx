@@ -1,9 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { HabitsScreen } from '../../src/screens/habits/HabitsScreen';
+import { addDaysToDate, toLocalDate } from '../../src/utils/dates';
 import { createMember } from '../factories/accounts';
 import { mockMemberApi } from '../mockMemberApi';
 import { renderWithProviders } from '../renderWithProviders';
+
+export const YESTERDAY = addDaysToDate(toLocalDate(), -1);
 
 export async function renderHabits(habitKey, habitEntries = [], account = createMember(), data = {}) {
   const { entryRequests, settingsRequests } = mockMemberApi({ habitEntries, ...data });

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
-import { rateLimits } from '../../src/db/schema/infrastructure.js';
-import { startTestServer } from '../support/testServer.js';
-import { createAddressFixtures } from './addressFixtures.js';
+import { describe, expect, test } from 'vitest';
+import { startAddressServer } from './addressFixtures.js';
 
-const server = await startTestServer();
-const { createMember, createStaff, db } = server;
+const server = await startAddressServer();
 const {
+  createMember,
+  createStaff,
   createNewMember,
   createUnconfirmedMember,
   signUp,
@@ -14,9 +13,7 @@ const {
   confirmAsAdmin,
   resetPassword,
   requestResetCode,
-} = createAddressFixtures(server);
-
-beforeEach(() => db.delete(rateLimits));
+} = server;
 
 describe('a reset for an unconfirmed address', () => {
   test.each([

@@ -1,14 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { beforeEach } from 'vitest';
 import { DEFAULT_INTAKE, DEV_PASSWORD } from '../../dev/factories/accounts.js';
+import { rateLimits } from '../../src/db/schema/infrastructure.js';
 import { readCodes } from '../support/emails.js';
+import { startTestServer } from '../support/testServer.js';
 
 export const OWNER_PASSWORD = 'the password of the owner';
 
 export const createAddress = () => `${randomUUID()}@example.com`;
 
-/** Members with an unconfirmed address, and the requests that confirm, change or claim one. */
-export function createAddressFixtures(server) {
-  const { anonymousApi, createMember } = server;
+/**
+ * `startTestServer` with members whose address is unconfirmed, and the requests that confirm, change or claim
+ * one. Resets the rate limits before each test.
+ */
+export async function startAddressServer() {
+  const server = await startTestServer();
+  const { anonymousApi, createMember, db } = server;
+  beforeEach(() => db.delete(rateLimits));
+
   const createNewMember = () =>
     createMember({ status: 'onboarding', intake: null, emailStatus: 'unconfirmed' });
   const createUnconfirmedMember = () => createMember({ emailStatus: 'unconfirmed' });
@@ -45,6 +54,7 @@ export function createAddressFixtures(server) {
   }
 
   return {
+    ...server,
     createNewMember,
     createUnconfirmedMember,
     signUp,

@@ -1,13 +1,14 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DEV_PASSWORD } from '../../dev/factories/accounts.js';
-import { rateLimits } from '../../src/db/schema/infrastructure.js';
 import { listEmails, readCodes } from '../support/emails.js';
-import { startTestServer } from '../support/testServer.js';
-import { createAddress, createAddressFixtures, OWNER_PASSWORD } from './addressFixtures.js';
+import { createAddress, OWNER_PASSWORD, startAddressServer } from './addressFixtures.js';
 
-const server = await startTestServer();
-const { clock, createClient, createMember, createStaff, db } = server;
+const server = await startAddressServer();
 const {
+  clock,
+  createClient,
+  createMember,
+  createStaff,
   createNewMember,
   createUnconfirmedMember,
   signUp,
@@ -17,9 +18,7 @@ const {
   submitIntake,
   confirmAsAdmin,
   confirmByCode,
-} = createAddressFixtures(server);
-
-beforeEach(() => db.delete(rateLimits));
+} = server;
 
 describe('confirmEmail', () => {
   test('accepts the code that the sign-up sent', async () => {

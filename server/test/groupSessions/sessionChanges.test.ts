@@ -1,33 +1,22 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { groupSessions, sessionSeries } from '../../src/db/schema/groupSessions.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
-import {
-  DETAILS,
-  listGroupSessions,
-  postCancellation,
-  putGroupSession,
-  scheduleGroupSession,
-  toStartTimes,
-} from './weeklySessionSupport.js';
+import { createLeadFixtures, DETAILS, listGroupSessions, putGroupSession } from './weeklySessionSupport.js';
 import { createEmailFixtures } from '../notifications/fixtures.js';
 import { TODAY } from '../support/fakeClock.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } = server;
+const { context, clock, createMember, createStaff, listSentNotifications } = server;
 const { listEmailsAfter } = createEmailFixtures(server);
+const { resetAccounts, createGroupSession, updateGroupSession, cancelGroupSession, listStartTimes } =
+  createLeadFixtures(server);
 
 let lead;
 beforeEach(async () => {
-  await deleteAllAccounts();
-  lead = await createStaff('lead', { timezone: 'America/New_York' });
+  lead = await resetAccounts();
 });
-
-const createGroupSession = (fields) => scheduleGroupSession(server, lead, fields);
-const updateGroupSession = (session, fields) => putGroupSession(lead, session, fields);
-const cancelGroupSession = (session, scope) => postCancellation(lead, session, scope);
-const listStartTimes = async () => toStartTimes(await listGroupSessions(lead));
 
 describe('editing', () => {
   test('moving one group session leaves the rest of its series', async () => {

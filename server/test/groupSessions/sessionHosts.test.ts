@@ -9,54 +9,52 @@ import {
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
 import { lockAssignments } from '../../src/services/locks.js';
 import {
+  createLeadFixtures,
   listGroupSessions,
   postCancellation,
-  postGroupSession,
   putGroupSession,
 } from './weeklySessionSupport.js';
 import { waitForBlockedQuery } from '../support/locks.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
-  await startTestServer();
+const server = await startTestServer();
+const { context, clock, createMember, createStaff, listSentNotifications } = server;
+const { resetAccounts, createGroupSession } = createLeadFixtures(server);
 
 let lead;
 let coach;
 beforeEach(async () => {
-  await deleteAllAccounts();
-  lead = await createStaff('lead', { timezone: 'America/New_York' });
+  lead = await resetAccounts();
   coach = await createStaff('coach', { displayName: 'Dana Reyes', timezone: 'America/Los_Angeles' });
 });
 
-async function createGroupSession(isRepeating, fields = {}) {
-  const response = await postGroupSession(lead, { isRepeating, ...fields }).expect(200);
-  await runJobs();
-  return response.body;
-}
 const listHostIds = async (period) => (await listGroupSessions(lead, period)).map(({ host }) => host.id);
 const listTitles = async (user) => (await listSentNotifications(user.id)).map(({ title }) => title);
 
 describe('choosing a host', () => {
   test('a new group session notifies a host other than its author', async () => {
-    await createGroupSession(false, { hostId: coach.id });
+    await createGroupSession({ hostId: coach.id });
 
     expect(await listTitles(coach)).toEqual(["You're hosting Group coaching"]);
   });
 
   test('refuses a member', async () => {
-    const session = await createGroupSession(false);
+    const session = await createGroupSession();
 
     expect((await putGroupSession(lead, session, { hostId: (await createMember()).id })).status).toBe(404);
   });
 
   test('for one group session leaves the rest of its series', async () => {
-    await putGroupSession(lead, await createGroupSession(true), { hostId: coach.id });
+    await putGroupSession(lead, await createGroupSession({ isRepeating: true }), { hostId: coach.id });
 
     expect(await listHostIds('upcoming')).toEqual([coach.id, ...Array(7).fill(lead.id)]);
   });
 
   test('for the following group sessions covers those created later', async () => {
-    await putGroupSession(lead, await createGroupSession(true), { hostId: coach.id, scope: 'following' });
+    await putGroupSession(lead, await createGroupSession({ isRepeating: true }), {
+      hostId: coach.id,
+      scope: 'following',
+    });
     clock.advance({ weeks: 1 });
     await extendSessionSeriesJob.run(context);
 
@@ -64,7 +62,7 @@ describe('choosing a host', () => {
   });
 
   test('notifies the new host, the former host and each member once', async () => {
-    const session = await createGroupSession(true);
+    const session = await createGroupSession({ isRepeating: true });
     const member = await createMember();
 
     await putGroupSession(await createStaff('admin'), session, { hostId: coach.id, scope: 'following' });
@@ -75,7 +73,7 @@ describe('choosing a host', () => {
   });
 
   test('the host of a later group session is notified when the series ends before it', async () => {
-    const session = await createGroupSession(true);
+    const session = await createGroupSession({ isRepeating: true });
     await putGroupSession(lead, (await listGroupSessions(lead))[2], { hostId: coach.id });
 
     await postCancellation(lead, session, 'following');
@@ -84,7 +82,7 @@ describe('choosing a host', () => {
   });
 
   test('waits for a concurrent removal from the team, and then refuses that user', async () => {
-    const session = await createGroupSession(false);
+    const session = await createGroupSession();
     let status;
 
     await runInTransaction(context, async (transaction) => {
@@ -105,20 +103,20 @@ describe('a hand-over', () => {
     );
 
   test('counts a series once', async () => {
-    await createGroupSession(true);
-    await createGroupSession(false);
+    await createGroupSession({ isRepeating: true });
+    await createGroupSession();
 
     expect((await countWeeklySessionsByHost(context)).get(lead.id) ?? 0).toBe(2);
   });
 
   test('does not count a series that has ended', async () => {
-    await postCancellation(lead, await createGroupSession(true), 'following');
+    await postCancellation(lead, await createGroupSession({ isRepeating: true }), 'following');
 
     expect((await countWeeklySessionsByHost(context)).get(lead.id) ?? 0).toBe(0);
   });
 
   test('covers the group sessions that the series creates later, and no past one', async () => {
-    await createGroupSession(true);
+    await createGroupSession({ isRepeating: true });
     clock.advance({ weeks: 1 });
 
     await transferHosting();
@@ -129,7 +127,7 @@ describe('a hand-over', () => {
   });
 
   test('notifies the new host and each member once per series', async () => {
-    await createGroupSession(true);
+    await createGroupSession({ isRepeating: true });
     const member = await createMember({ timezone: 'America/New_York' });
 
     await transferHosting();

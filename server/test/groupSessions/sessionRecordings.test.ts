@@ -1,19 +1,17 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { getSampleUrl, insertMedia } from '../../dev/factories/media.js';
 import { dataChangedEvent } from '../../src/schemas/dataChanges.js';
-import { listGroupSessions, scheduleGroupSession } from './weeklySessionSupport.js';
+import { createLeadFixtures, listGroupSessions } from './weeklySessionSupport.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-const { context, clock, createMember, createStaff, deleteAllAccounts } = server;
+const { context, clock, createMember } = server;
+const { resetAccounts, createGroupSession } = createLeadFixtures(server);
 
 let lead;
 beforeEach(async () => {
-  await deleteAllAccounts();
-  lead = await createStaff('lead', { timezone: 'America/New_York' });
+  lead = await resetAccounts();
 });
-
-const createGroupSession = (fields) => scheduleGroupSession(server, lead, fields);
 
 describe('recordings', () => {
   const insertRecording = () =>

@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
 import {
+  createLeadFixtures,
   DETAILS,
   listGroupSessions,
   postCancellation,
@@ -10,24 +11,22 @@ import {
 } from './weeklySessionSupport.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications, runJobs } =
-  await startTestServer();
+const server = await startTestServer();
+const { context, clock, createMember, createStaff, listSentNotifications } = server;
+const { resetAccounts, createGroupSession, listStartTimes } = createLeadFixtures(server);
 
 let lead;
 /** Eight Wednesdays at 18:00 in New York, from January 13. */
 let sessions;
 beforeEach(async () => {
-  await deleteAllAccounts();
-  lead = await createStaff('lead', { timezone: 'America/New_York' });
-  await postGroupSession(lead, { isRepeating: true }).expect(200);
-  await runJobs();
+  lead = await resetAccounts();
+  await createGroupSession({ isRepeating: true });
   sessions = await listGroupSessions(lead);
 });
 
 const updateSingleOccurrence = (session, fields) => putGroupSession(lead, session, fields).expect(200);
 const updateFollowingOccurrences = (session, fields) =>
   putGroupSession(lead, session, { ...fields, scope: 'following' });
-const listStartTimes = async (count) => toStartTimes(await listGroupSessions(lead)).slice(0, count);
 const getGroupSession = async ({ id }) => (await lead.api.get(`/group-sessions/${id}`)).body;
 
 describe('the fields of later group sessions', () => {

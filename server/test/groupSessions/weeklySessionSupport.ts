@@ -12,13 +12,6 @@ export const DETAILS = {
 export const postGroupSession = (user, fields = {}) =>
   user.api.post('/group-sessions').send({ id: randomUUID(), ...DETAILS, isRepeating: false, ...fields });
 
-/** Creates a group session, runs its jobs and returns it. */
-export async function scheduleGroupSession({ runJobs }, user, fields = {}) {
-  const response = await postGroupSession(user, fields).expect(200);
-  await runJobs();
-  return response.body;
-}
-
 /** Sends `session` as an editor loaded it, with `fields` changed. */
 export const putGroupSession = (user, session, fields) =>
   user.api
@@ -33,3 +26,25 @@ export const listGroupSessions = async (user, period = 'upcoming') =>
 
 /** Each start as `MM-DDTHH:mm` in UTC. */
 export const toStartTimes = (sessions) => sessions.map(({ startsAt }) => startsAt.slice(5, 16));
+
+/** Requests by the lead that the latest `resetAccounts` created. */
+export function createLeadFixtures({ createStaff, deleteAllAccounts, runJobs }) {
+  let lead;
+  return {
+    /** Replaces all accounts with one lead in New York, and returns the lead. */
+    async resetAccounts() {
+      await deleteAllAccounts();
+      lead = await createStaff('lead', { timezone: 'America/New_York' });
+      return lead;
+    },
+    /** Creates a group session, runs its jobs and returns it. */
+    async createGroupSession(fields = {}) {
+      const response = await postGroupSession(lead, fields).expect(200);
+      await runJobs();
+      return response.body;
+    },
+    updateGroupSession: (session, fields) => putGroupSession(lead, session, fields),
+    cancelGroupSession: (session, scope) => postCancellation(lead, session, scope),
+    listStartTimes: async (count) => toStartTimes(await listGroupSessions(lead)).slice(0, count),
+  };
+}

@@ -2,30 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { remindOfSessionsJob } from '../../src/services/groupSessions/notices.js';
 import { extendSessionSeriesJob } from '../../src/services/groupSessions/series.js';
-import {
-  DETAILS,
-  listGroupSessions,
-  postCancellation,
-  postGroupSession,
-  putGroupSession,
-  scheduleGroupSession,
-  toStartTimes,
-} from './weeklySessionSupport.js';
+import { createLeadFixtures, DETAILS, listGroupSessions, postGroupSession } from './weeklySessionSupport.js';
 import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer();
-const { context, clock, createMember, createStaff, deleteAllAccounts, listSentNotifications } = server;
+const { context, clock, createMember, listSentNotifications } = server;
+const { resetAccounts, createGroupSession, updateGroupSession, cancelGroupSession, listStartTimes } =
+  createLeadFixtures(server);
 
 let lead;
 beforeEach(async () => {
-  await deleteAllAccounts();
-  lead = await createStaff('lead', { timezone: 'America/New_York' });
+  lead = await resetAccounts();
 });
-
-const createGroupSession = (fields) => scheduleGroupSession(server, lead, fields);
-const updateGroupSession = (session, fields) => putGroupSession(lead, session, fields);
-const cancelGroupSession = (session, scope) => postCancellation(lead, session, scope);
-const listStartTimes = async () => toStartTimes(await listGroupSessions(lead));
 
 describe('scheduling', () => {
   test.each(['http://meet.example.com', 'javascript:alert(1)', 'meet.example.com', 'https://'])(

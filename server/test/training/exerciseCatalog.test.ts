@@ -5,8 +5,9 @@ import { createPrescription, insertContentItem, insertWorkoutLog } from '../../d
 import { getBuiltInExercise } from '../../src/db/exerciseData.js';
 import { loadExercises } from '../../src/db/loadExercises.js';
 import { addLocalDays } from '../../src/domain/dates.js';
-import { START_TIME, TODAY } from '../support/fakeClock.js';
+import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
+import { putWorkoutLog } from './workoutLogRequests.js';
 
 const { context, db, createMember, createStaff } = await startTestServer();
 const lead = await createStaff('lead');
@@ -103,18 +104,7 @@ describe('after a rename', async () => {
     exercises: createCurls(4),
   });
   await editExercise('hammerCurl', { name: 'Neutral grip lift' });
-  await member.api
-    .put(`/members/${member.id}/workout-logs/${randomUUID()}`)
-    .send({
-      date: TODAY,
-      contentId: workout.id,
-      completedAt: START_TIME,
-      updatedAt: START_TIME,
-      rpe: 7,
-      exercises: createCurls(5),
-      isDeleted: false,
-    })
-    .expect(200);
+  await putWorkoutLog(member, { contentId: workout.id, rpe: 7, exercises: createCurls(5) }).expect(200);
   const historyPath = `/members/${member.id}/exercises/${getBuiltInExercise('hammerCurl').id}/history`;
 
   test('the Library finds the workout by the new name', async () => {

@@ -3,22 +3,15 @@ import { expect, test } from 'vitest';
 import { insertContentItem, insertWorkoutLog } from '../../dev/factories/training.js';
 import { addLocalDays } from '../../src/domain/dates.js';
 import { MAX_WORKOUT_LOGS_PER_DAY } from '../../src/domain/training/training.js';
-import { START_TIME, TODAY } from '../support/fakeClock.js';
+import { TODAY } from '../support/fakeClock.js';
 import { startTestServer } from '../support/testServer.js';
+import { putWorkoutLog } from './workoutLogRequests.js';
 
 const { context, createMember } = await startTestServer();
 const { id: contentId } = await insertContentItem(context);
 
-const saveLog = ({ id, api }, logId = randomUUID(), fields = {}) =>
-  api.put(`/members/${id}/workout-logs/${logId}`).send({
-    date: TODAY,
-    contentId,
-    completedAt: START_TIME,
-    updatedAt: START_TIME,
-    rpe: 5,
-    isDeleted: false,
-    ...fields,
-  });
+const saveLog = (member, id = randomUUID(), fields = {}) =>
+  putWorkoutLog(member, { id, contentId, rpe: 5, ...fields });
 
 async function createMemberWithLogs(logCount) {
   const member = await createMember();

@@ -7,6 +7,7 @@ import { insertContentItem, insertWorkoutLog } from '../../dev/factories/trainin
 import { addLocalDays } from '../../src/domain/dates.js';
 import { START_TIME, TODAY } from '../support/fakeClock.js';
 import { connectSocket, startTestServer } from '../support/testServer.js';
+import { putWorkoutLog } from './workoutLogRequests.js';
 
 const { clock, context, createMember, url } = await startTestServer();
 const { id: contentId } = await insertContentItem(context);
@@ -19,20 +20,15 @@ const getTimeAtMinute = (minute) => subMinutes(START_TIME, 60 - minute);
 
 const createTick = (fields = {}) => ({
   id: randomUUID(),
-  date: TODAY,
   contentId,
-  completedAt: START_TIME,
   updatedAt: getTimeAtMinute(0),
-  rpe: null,
-  isDeleted: false,
   ...fields,
 });
 const createDetailedLog = (fields = {}) => createTick({ exercises: SQUATS, ...fields });
 const toDeletion = (log, minute = 10) => ({ ...log, isDeleted: true, updatedAt: getTimeAtMinute(minute) });
 const toRestoration = (log) => ({ ...log, updatedAt: getTimeAtMinute(20) });
 
-const saveLog = (member, { id, ...body }) =>
-  member.api.put(`/members/${member.id}/workout-logs/${id}`).send(body).expect(200);
+const saveLog = (member, log) => putWorkoutLog(member, log).expect(200);
 
 async function listHistory(member) {
   return (await member.api.get(`/members/${member.id}/workout-logs`)).body.items;
@@ -45,14 +41,18 @@ async function saveLogs(...logs) {
   return listHistory(member);
 }
 
+/** The rows of an `each` table in which `log` arrives before, and after, `otherLog`. */
+const listOrders = (log, otherLog) => [
+  ['before', [log, otherLog]],
+  ['after', [otherLog, log]],
+];
+
 const tick = createTick();
+const newerTick = createTick({ updatedAt: getTimeAtMinute(5) });
 const detailedLog = createDetailedLog();
 const expectedHistory = [{ id: detailedLog.id, exercises: SQUATS }];
 
-describe.each([
-  ['before', [tick, detailedLog]],
-  ['after', [detailedLog, tick]],
-])('a tick that arrives %s a detailed log', (_order, logs) => {
+describe.each(listOrders(tick, detailedLog))('a tick that arrives %s a detailed log', (_order, logs) => {
   test('leaves only the detailed log', async () => {
     expect(await saveLogs(...logs)).toMatchObject(expectedHistory);
   });
@@ -121,50 +121,48 @@ test('a deleted tick is restored by a newer updatedAt', async () => {
 });
 
 describe('a newer tick of the same item and date', () => {
-  const newerTick = createTick({ updatedAt: getTimeAtMinute(5) });
   const olderDeletion = toDeletion(tick, 4);
   const newerDeletion = toDeletion(tick, 6);
 
-  test.each([
-    ['before', [newerTick, tick]],
-    ['after', [tick, newerTick]],
-  ])('replaces the older tick when it arrives %s it', async (_order, logs) => {
-    expect(await saveLogs(...logs)).toMatchObject([{ id: newerTick.id }]);
-  });
+  test.each(listOrders(newerTick, tick))(
+    'replaces the older tick when it arrives %s it',
+    async (_order, logs) => {
+      expect(await saveLogs(...logs)).toMatchObject([{ id: newerTick.id }]);
+    },
+  );
 
-  test.each([
-    ['before', [newerTick, olderDeletion]],
-    ['after', [olderDeletion, newerTick]],
-  ])('is kept when it arrives %s an older deletion of the other tick', async (_order, logs) => {
-    expect(await saveLogs(tick, ...logs)).toMatchObject([{ id: newerTick.id }]);
-  });
+  test.each(listOrders(newerTick, olderDeletion))(
+    'is kept when it arrives %s an older deletion of the other tick',
+    async (_order, logs) => {
+      expect(await saveLogs(tick, ...logs)).toMatchObject([{ id: newerTick.id }]);
+    },
+  );
 
-  test.each([
-    ['before', [newerTick, newerDeletion]],
-    ['after', [newerDeletion, newerTick]],
-  ])('is deleted when it arrives %s a newer deletion of the other tick', async (_order, logs) => {
-    expect(await saveLogs(tick, ...logs)).toEqual([]);
-  });
+  test.each(listOrders(newerTick, newerDeletion))(
+    'is deleted when it arrives %s a newer deletion of the other tick',
+    async (_order, logs) => {
+      expect(await saveLogs(tick, ...logs)).toEqual([]);
+    },
+  );
 });
 
 describe('a tick and the deletion of a detailed log', () => {
-  const newerTick = createTick({ updatedAt: getTimeAtMinute(5) });
   const olderDeletion = toDeletion(detailedLog, 4);
   const newerDeletion = toDeletion(detailedLog, 6);
 
-  test.each([
-    ['before', [newerTick, olderDeletion]],
-    ['after', [olderDeletion, newerTick]],
-  ])('keep a newer tick that arrives %s the deletion', async (_order, logs) => {
-    expect(await saveLogs(detailedLog, ...logs)).toMatchObject([{ id: newerTick.id }]);
-  });
+  test.each(listOrders(newerTick, olderDeletion))(
+    'keep a newer tick that arrives %s the deletion',
+    async (_order, logs) => {
+      expect(await saveLogs(detailedLog, ...logs)).toMatchObject([{ id: newerTick.id }]);
+    },
+  );
 
-  test.each([
-    ['before', [newerTick, newerDeletion]],
-    ['after', [newerDeletion, newerTick]],
-  ])('remove an older tick that arrives %s the deletion', async (_order, logs) => {
-    expect(await saveLogs(detailedLog, ...logs)).toEqual([]);
-  });
+  test.each(listOrders(newerTick, newerDeletion))(
+    'remove an older tick that arrives %s the deletion',
+    async (_order, logs) => {
+      expect(await saveLogs(detailedLog, ...logs)).toEqual([]);
+    },
+  );
 
   test('do not restore a tick that was unticked after it merged', async () => {
     expect(await saveLogs(detailedLog, newerTick, toDeletion(newerTick), olderDeletion)).toEqual([]);

@@ -4,12 +4,10 @@ import { createMember, MEMBER_ID } from '../../../test/factories/accounts';
 import { createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
 import { renderWithProviders } from '../../../test/renderWithProviders';
-import { renderHabits } from '../../../test/screens/habits';
+import { renderHabits, YESTERDAY } from '../../../test/screens/habits';
 import { useProgressSummary } from '../../hooks/training/useProgress';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 import { HabitsScreen } from './HabitsScreen';
-
-const YESTERDAY = addDaysToDate(toLocalDate(), -1);
 
 test('shows the manual value over a synced one', async () => {
   await renderHabits('water_ml', [

@@ -4,26 +4,19 @@ import { createCustomHabit, CUSTOM_HABIT_ID } from '../../../test/factories/habi
 import { createMember } from '../../../test/factories/accounts';
 import { createNetworkError, createProblemResponse, mockApi } from '../../../test/mockApi';
 import { createHabitEntry, mockMemberApi } from '../../../test/mockMemberApi';
-import { renderWithProviders } from '../../../test/renderWithProviders';
+import { renderHabits } from '../../../test/screens/habits';
 import { createRecordWithLostResponse } from '../../../test/versionedRecord';
-import { HabitsScreen } from './HabitsScreen';
 
 const SAVE_PATH = '/members/:memberId/custom-habits/:habitId';
 
 const createEntry = (date, value) => createHabitEntry(CUSTOM_HABIT_ID, value, { date });
 
-async function renderHabits(customHabits = [], habitEntries = []) {
-  mockMemberApi({ habitEntries, settings: { customHabits } });
+async function renderCustomHabits(customHabits = [], habitEntries = []) {
   const saveRequests = mockApi('put', SAVE_PATH, ({ body }) => createCustomHabit(body));
-  const { user } = await renderWithProviders(
-    <HabitsScreen route={{ params: { habitKey: CUSTOM_HABIT_ID } }} />,
-    {
-      account: createMember(),
-    },
-  );
-  await screen.findByRole('tab', { name: '7 days' });
-  const pressButton = async (name) => user.press(await screen.findByRole('button', { name }));
-  return { user, pressButton, saveRequests };
+  const result = await renderHabits(CUSTOM_HABIT_ID, habitEntries, createMember(), {
+    settings: { customHabits },
+  });
+  return { ...result, saveRequests };
 }
 
 async function waitForRequestBody(requests) {
@@ -35,7 +28,7 @@ describe('the chart', () => {
   test('counts neither a day off nor an open today as a miss', async () => {
     const habit = createCustomHabit({ kind: 'yes_no', dailyGoal: 1, weekdays: [1, 3, 5] });
 
-    await renderHabits([habit], [createEntry('2027-01-06', 1), createEntry('2027-01-09', 1)]);
+    await renderCustomHabits([habit], [createEntry('2027-01-06', 1), createEntry('2027-01-09', 1)]);
 
     expect(screen.getByRole('img', { name: /Done on 1 of 2 planned days, plus 1 extra$/ })).toBeOnTheScreen();
   });
@@ -47,14 +40,14 @@ describe('the chart', () => {
     ];
     const entries = ['2027-01-07', '2027-01-08', '2027-01-10'].map((date) => createEntry(date, 3));
 
-    await renderHabits([createCustomHabit({ schedules })], entries);
+    await renderCustomHabits([createCustomHabit({ schedules })], entries);
 
     expect(screen.getByRole('img', { name: /Goal met on 2 of 3 planned days$/ })).toBeOnTheScreen();
   });
 });
 
 test('+1 shows the incremented count and queues an addition', async () => {
-  const { pressButton } = await renderHabits([createCustomHabit()], [createEntry('2027-01-11', 2)]);
+  const { pressButton } = await renderCustomHabits([createCustomHabit()], [createEntry('2027-01-11', 2)]);
   const requests = mockApi('put', '/members/:memberId/count-additions/:additionId', createNetworkError());
 
   await pressButton('Add 1 to Vegetables');
@@ -66,7 +59,7 @@ test('+1 shows the incremented count and queues an addition', async () => {
 });
 
 test('one tap saves a suggestion', async () => {
-  const { pressButton, saveRequests } = await renderHabits();
+  const { pressButton, saveRequests } = await renderCustomHabits();
 
   await pressButton('Add a habit');
   await pressButton(/^Add Pelvic floor/);
@@ -76,7 +69,7 @@ test('one tap saves a suggestion', async () => {
 });
 
 test('a counted habit requires a name and a goal', async () => {
-  const { user, pressButton } = await renderHabits();
+  const { user, pressButton } = await renderCustomHabits();
 
   await pressButton('Add a habit');
   await pressButton('Write your own');
@@ -88,7 +81,7 @@ test('a counted habit requires a name and a goal', async () => {
 });
 
 test('unticking a weekday saves the other six', async () => {
-  const { user, pressButton, saveRequests } = await renderHabits([createCustomHabit()]);
+  const { user, pressButton, saveRequests } = await renderCustomHabits([createCustomHabit()]);
   await pressButton(/change habit$/);
 
   await user.press(await screen.findByRole('checkbox', { name: 'Sun' }));
@@ -99,7 +92,7 @@ test('unticking a weekday saves the other six', async () => {
 });
 
 test('stopping a habit saves isStopped with the edited version', async () => {
-  const { pressButton, saveRequests } = await renderHabits([createCustomHabit()]);
+  const { pressButton, saveRequests } = await renderCustomHabits([createCustomHabit()]);
 
   await pressButton(/change habit$/);
   await pressButton('Stop this habit');
@@ -114,7 +107,7 @@ test('stopping a habit saves isStopped with the edited version', async () => {
 });
 
 test('an edit conflict keeps the edited name and takes the latest goal', async () => {
-  const { user, pressButton } = await renderHabits([createCustomHabit()]);
+  const { user, pressButton } = await renderCustomHabits([createCustomHabit()]);
   await pressButton(/change habit$/);
   await user.paste(await screen.findByLabelText('Name'), 'Greens');
   mockMemberApi({ settings: { customHabits: [createCustomHabit({ dailyGoal: 3, version: 'v2' })] } });
@@ -128,7 +121,7 @@ test('an edit conflict keeps the edited name and takes the latest goal', async (
 
 describe('after a create whose response was lost', () => {
   async function saveWithLostResponse() {
-    const { user, pressButton } = await renderHabits();
+    const { user, pressButton } = await renderCustomHabits();
     const record = createRecordWithLostResponse(createCustomHabit());
     mockApi('put', SAVE_PATH, record.save);
     await pressButton('Add a habit');

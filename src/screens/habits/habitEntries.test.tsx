@@ -3,11 +3,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createMember } from '../../../test/factories/accounts';
 import { createNetworkError, mockApi } from '../../../test/mockApi';
 import { createHabitEntry } from '../../../test/mockMemberApi';
-import { renderHabits } from '../../../test/screens/habits';
+import { renderHabits, YESTERDAY } from '../../../test/screens/habits';
 import { addDaysToDate, toLocalDate } from '../../utils/dates';
 
 const POUND_KG = 0.45359237;
-const YESTERDAY = addDaysToDate(toLocalDate(), -1);
 const IMPERIAL_MEMBER = createMember({ units: 'imperial' });
 
 test('clearing the manual value shows the synced one', async () => {

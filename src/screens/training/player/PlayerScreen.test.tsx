@@ -9,13 +9,13 @@ import {
   completeWorkout,
   pressButton,
   renderPlayer,
+  resetPlayerState,
   setTime,
   tickSet,
   typeLoad,
   waitForLog,
 } from '../../../../test/screens/player';
 import { useConnectivityStore } from '../../../stores/connectivity';
-import { clearWorkoutDrafts } from '../../../stores/workoutDrafts';
 import { PlayerScreen } from './PlayerScreen';
 
 jest.mock('expo-haptics', () => ({
@@ -24,10 +24,7 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 
-beforeEach(() => {
-  clearWorkoutDrafts();
-  setTime('2027-01-11T12:00');
-});
+beforeEach(resetPlayerState);
 
 test('reports a heavier set as a record', async () => {
   await renderPlayer();

@@ -6,6 +6,7 @@ import { createContentItem, createExercise, createWorkoutLog } from '../../../..
 import { emitServerEvent } from '../../../../test/fakeSocket';
 import { mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { mockPlayerApi } from '../../../../test/screens/player';
 import { WorkoutLogEditorScreen } from './WorkoutLogEditorScreen';
 
 const FIRST_SET = { loadKg: 200, reps: 10 };
@@ -20,12 +21,7 @@ async function renderEditor({ workoutLogs = [LOG], account, params } = {}) {
   const item = createContentItem({
     exercises: [createExercise(), createExercise({ name: 'Row', reps: 12 })],
   });
-  mockApi('get', '/content-items/:contentId', item);
-  mockApi('get', '/members/:memberId/days', [createDaySummary({ workoutLogs })]);
-  const logRequests = mockApi('put', '/members/:memberId/workout-logs/:id', ({ params, body }) => ({
-    ...body,
-    id: params.id,
-  }));
+  const logRequests = mockPlayerApi(item, workoutLogs);
   const route = { params: { workoutLogId: LOG.id, date: LOG.date, ...params } };
   await renderWithProviders(<WorkoutLogEditorScreen route={route} />, { account });
   if (workoutLogs.length > 0) await screen.findByText(item.title);

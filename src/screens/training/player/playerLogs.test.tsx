@@ -5,19 +5,16 @@ import {
   completeWorkout,
   pressButton,
   renderPlayer,
+  resetPlayerState,
   setTime,
   tickSet,
   typeLoad,
   waitForLog,
 } from '../../../../test/screens/player';
-import { clearWorkoutDrafts } from '../../../stores/workoutDrafts';
 
 const LAST_SET = { loadKg: 14, reps: 10 };
 
-beforeEach(() => {
-  clearWorkoutDrafts();
-  setTime('2027-01-11T12:00');
-});
+beforeEach(resetPlayerState);
 
 test('omits sets that are neither ticked nor typed', async () => {
   const { logRequests } = await renderPlayer();

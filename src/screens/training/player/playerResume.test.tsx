@@ -10,18 +10,16 @@ import { renderWithProviders } from '../../../../test/renderWithProviders';
 import {
   completeWorkout,
   renderPlayer,
+  resetPlayerState,
   setTime,
   tickSet,
   typeLoad,
   waitForLog,
 } from '../../../../test/screens/player';
-import { clearWorkoutDrafts, useWorkoutDraftStore } from '../../../stores/workoutDrafts';
+import { useWorkoutDraftStore } from '../../../stores/workoutDrafts';
 import { PlayerScreen } from './PlayerScreen';
 
-beforeEach(() => {
-  clearWorkoutDrafts();
-  setTime('2027-01-11T12:00');
-});
+beforeEach(resetPlayerState);
 
 test('reopening resumes the video at its last position', async () => {
   const video = createMedia({ kind: 'content_video' });

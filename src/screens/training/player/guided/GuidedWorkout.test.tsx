@@ -1,30 +1,22 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { createDaySummary } from '../../../../../test/factories/days';
 import { createMedia } from '../../../../../test/factories/media';
 import {
   createContentItem,
   createExercise,
   createExerciseId,
-  createExerciseSummary,
   createMemberCatalog,
   createPersonalizedExercise,
 } from '../../../../../test/factories/training';
 import { getVideoPlayer } from '../../../../../test/fakeMedia';
 import { mockApi } from '../../../../../test/mockApi';
 import { renderWithProviders } from '../../../../../test/renderWithProviders';
+import { mockPlayerApi, pressButton, resetPlayerState } from '../../../../../test/screens/player';
 import { shiftDate } from '../../../../../test/shiftDate';
 import { useConnectivityStore } from '../../../../stores/connectivity';
 import { useTimerSettingsStore } from '../../../../stores/timerSettings';
-import { clearWorkoutDrafts } from '../../../../stores/workoutDrafts';
 import { PlayerScreen } from '../PlayerScreen';
-
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(),
-  notificationAsync: jest.fn(),
-}));
 
 const PLANK = createExercise({ name: 'Plank', measure: 'seconds', reps: 30, isWeighted: false });
 const ALTERNATIVES = [
@@ -33,7 +25,7 @@ const ALTERNATIVES = [
 ];
 
 beforeEach(() => {
-  clearWorkoutDrafts();
+  resetPlayerState();
   useTimerSettingsStore.setState({ isMuted: false });
   AppState.addEventListener.mockClear();
 });
@@ -43,9 +35,7 @@ async function renderGuided({ exercises = [createExercise()], squat = {}, profil
   const item = createContentItem({ exercises });
   const alternativeIds = ALTERNATIVES.map(({ id }) => id);
   const catalogExercises = [createPersonalizedExercise({ alternativeIds, ...squat }), ...ALTERNATIVES];
-  mockApi('get', '/content-items/:contentId', item);
-  mockApi('get', '/members/:memberId/days', ({ query }) => [createDaySummary({ date: query.from })]);
-  mockApi('get', '/members/:memberId/exercise-summaries', [createExerciseSummary()]);
+  mockPlayerApi(item);
   mockApi(
     'get',
     '/members/:memberId/exercises',
@@ -54,11 +44,6 @@ async function renderGuided({ exercises = [createExercise()], squat = {}, profil
   const result = await renderWithProviders(<PlayerScreen route={{ params: { contentId: item.id } }} />);
   await screen.findByText(/^Set \d of \d$/);
   return result;
-}
-
-async function pressButton(name, role = 'button') {
-  const button = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(button));
 }
 
 const advanceClock = (seconds) => shiftDate(new Date(Date.now() + seconds * 1000));
