@@ -21,6 +21,7 @@ import {
   useMissingStarterRecipeCount,
   useRecipes,
 } from '../../../hooks/nutrition/useRecipes';
+import { useThumbnailPrefetch } from '../../../hooks/nutrition/useThumbnailPrefetch';
 import { useAccount } from '../../../hooks/useAccount';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { formatKcal, formatMacros } from '../../../utils/macros';
@@ -45,6 +46,7 @@ export function RecipesSegment() {
     status: filter === 'archived' ? 'archived' : 'active',
     slot: filter === 'all' || filter === 'archived' ? undefined : filter,
   });
+  useThumbnailPrefetch(query.data);
   const { role } = useAccount();
   const isUnfiltered = search === '' && filter === 'all';
   const canAddStarters = role !== 'coach' && isUnfiltered && Boolean(query.data?.length);
