@@ -62,13 +62,11 @@ async function waitForVisibleImages(page: Page): Promise<void> {
 }
 
 async function emulatePhone(page: Page, { width, height, insets }: Phone): Promise<void> {
-  await page.setViewportSize({ width, height: height + 1 });
+  await page.setViewportSize({ width, height });
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  // react-native-safe-area-context reports insets at the end of a CSS transition. An open sheet applies them
-  // only when it is resized, so the last pixel of the resize follows them.
+  // react-native-safe-area-context reports insets at the end of a CSS transition.
   await waitForIdlePage(page);
-  await page.setViewportSize({ width, height });
 }
 
 /** Resolves when two consecutive screenshots are equal, or after `MAX_FRAME_COUNT` screenshots. */

@@ -52,6 +52,7 @@ test('recipe editor', async ({ openDemo, capture }) => {
   await page.getByRole('searchbox', { name: 'Search ingredients' }).fill('salt');
   await clickButton(page, /as typed/);
   await page.getByLabel('Amount for one serving').fill('1');
+  await capture(page, 'ingredient-typed');
   await clickButton(page, 'Done');
   await expect(page.getByText('Choose what it contains, or None of these.')).toBeVisible();
   await capture(page, 'ingredient-unanswered', { subject: page.getByText('Choose what it contains') });

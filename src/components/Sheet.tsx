@@ -1,6 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModal, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../theme';
@@ -33,7 +33,7 @@ export function Sheet({
   hasUnsavedChanges = false,
   children,
 }: SheetProps) {
-  const insets = useSafeAreaInsets();
+  const { topInset, maxHeight } = useSheetBounds(isVisible);
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
 
@@ -70,7 +70,8 @@ export function Sheet({
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.xl}
+      topInset={topInset}
+      maxDynamicContentSize={maxHeight}
       enablePanDownToClose={!hasUnsavedChanges}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
@@ -108,6 +109,19 @@ export function Sheet({
       </FrozenWhileClosing>
     </BottomSheetModal>
   );
+}
+
+/**
+ * Keeps an open sheet on the window's bottom edge when the window changes, as in split screen. The library
+ * does not remeasure for a new `topInset`, so that stays constant while `isVisible`. It also skips a move to
+ * position 0 after a resize, so `maxHeight` leaves a gap below `topInset`.
+ */
+function useSheetBounds(isVisible: boolean) {
+  const windowHeight = useWindowDimensions().height;
+  const safeAreaTop = useSafeAreaInsets().top;
+  const [topInset, setTopInset] = useState(safeAreaTop);
+  if (!isVisible && topInset !== safeAreaTop) setTopInset(safeAreaTop);
+  return { topInset, maxHeight: windowHeight - Math.max(topInset, safeAreaTop) - spacing.xl };
 }
 
 /** Keeps the last content while the sheet slides out, when the caller may have cleared the data behind it. */
