@@ -1,7 +1,7 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 
 import { createMember, createStaff } from '../test/factories/accounts';
-import { mockApi } from '../test/mockApi';
+import { createNetworkError, mockApi } from '../test/mockApi';
 import { mockMemberApi } from '../test/mockMemberApi';
 import { createTestServices } from '../test/testServices';
 import { App } from './App';
@@ -32,6 +32,17 @@ describe('App', () => {
     await userEvent.press(screen.getByRole('button', { name: 'Open menu' }));
 
     expect(screen.queryByRole('button', { name: 'Log food' })).toBeNull();
+  });
+
+  test('reports the offline state once on a screen without cached data', async () => {
+    startApp(createMember());
+    await screen.findByRole('button', { name: 'Log food' });
+    mockApi('get', '/*', createNetworkError());
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Library' }));
+
+    expect(await screen.findByText('This needs a connection.')).toBeOnTheScreen();
+    expect(screen.getAllByText("You're offline.")).toHaveLength(1);
   });
 
   test('opens on the roster for a coach', async () => {

@@ -36,7 +36,7 @@ test('library', async ({ openDemo, capture }) => {
   await capture(page, 'library-no-match');
   await setOffline(page, true);
   await page.getByRole('searchbox').fill('squat');
-  await expect(page.getByRole('heading', { name: "You're offline." })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'This needs a connection.' })).toBeVisible();
   await capture(page, 'library-offline');
 });
 

@@ -10,6 +10,7 @@ import { useDesignSystem } from './DesignSystemContext';
 import { EditConflictBanner } from './EditConflictBanner';
 import { IconDisc, type IconName } from './Icon';
 import { Stack } from './Stack';
+import { useErrorMessage, useOfflineMessage } from './useErrorMessage';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -42,12 +43,13 @@ export function EmptyState({ icon, tone = 'primary', title, message, action }: E
 }
 
 export function OfflineState({ onRetry }: { onRetry?: () => void }) {
+  const title = useOfflineMessage();
   return (
     <EmptyState
       icon="cloud-offline"
       tone="amber"
-      title="You're offline."
-      message="This will load once you're connected."
+      title={title}
+      message="It will load once you're back online."
       action={onRetry && { label: 'Retry', onPress: onRetry }}
     />
   );
@@ -76,10 +78,10 @@ interface ErrorBannerProps {
 
 /** Explains a failed save inside a form. Renders nothing without an `error`. */
 export function ErrorBanner({ error, changes }: ErrorBannerProps) {
-  const { getErrorMessage } = useDesignSystem();
+  const message = useErrorMessage(error);
   if (!error) return null;
   if (changes?.length) return <EditConflictBanner changes={changes} />;
-  return <Banner tone="error" message={getErrorMessage(error)} />;
+  return <Banner tone="error" message={message} />;
 }
 
 const styles = StyleSheet.create({

@@ -48,4 +48,5 @@ export * from './Tick';
 export * from './Toast';
 export * from './Touchable';
 export * from './useDiscardGuard';
+export { HasOfflineBannerContext } from './useErrorMessage';
 export * from './WeekPager';

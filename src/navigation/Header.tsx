@@ -60,6 +60,11 @@ export function TabHeader({
   );
 }
 
+/** Whether the header of a stack screen shows `SyncBanner` to a signed-in user. */
+export function allowsSyncBanner({ route, options }: Pick<NativeStackHeaderProps, 'route' | 'options'>) {
+  return !options.headerTransparent && route.name !== 'UnsentLogs';
+}
+
 /** Supports the `title`, `headerRight` and `headerTransparent` options. */
 export function StackHeader({
   navigation,
@@ -72,7 +77,7 @@ export function StackHeader({
     <Header
       title={options.title}
       isTransparent={options.headerTransparent}
-      hasSyncBanner={onOpenMenu !== undefined && !options.headerTransparent && route.name !== 'UnsentLogs'}
+      hasSyncBanner={onOpenMenu !== undefined && allowsSyncBanner({ route, options })}
       left={
         back ? (
           <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />

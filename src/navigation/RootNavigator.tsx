@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { use, useMemo, useState } from 'react';
 
-import { OverlayBackground } from '../components';
+import { HasOfflineBannerContext, OverlayBackground } from '../components';
 import { useCancelReminders } from '../hooks/habits/useReminders';
 import { AccountContext } from '../hooks/useAccount';
 import { HasRouteContext } from '../hooks/useOpenTarget';
@@ -11,7 +11,7 @@ import { AppDesignSystem } from '../screens/accounts/startup/AppDesignSystem';
 import { navigationTheme } from '../theme';
 import { AccountEffects } from './AccountEffects';
 import { getAudience, type Audience } from './audiences';
-import { StackHeader, TabHeader } from './Header';
+import { allowsSyncBanner, StackHeader, TabHeader } from './Header';
 import { createLinking } from './linking';
 import { getAudienceRoutes, type AudienceRoutes } from './routes';
 import { SideMenu } from './SideMenu';
@@ -41,6 +41,11 @@ function AudienceNavigator({ audience }: { audience: Audience }) {
           <OverlayBackground>
             <Stack.Navigator
               initialRouteName={routes.initialRouteName}
+              screenLayout={({ children, ...screen }) => (
+                <HasOfflineBannerContext value={isSignedIn && allowsSyncBanner(screen)}>
+                  {children}
+                </HasOfflineBannerContext>
+              )}
               screenOptions={{
                 header: (props) => <StackHeader {...props} onOpenMenu={openMenu} />,
                 // iOS 26 otherwise goes back on any rightward drag, including one on a video's seek bar.
