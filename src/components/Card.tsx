@@ -124,5 +124,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   firstItem: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  lastItem: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // The margin gives every item the same height. FlashList ignores a change of one pixel, which leaves a gap.
+  lastItem: {
+    marginBottom: -1,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 });
