@@ -44,7 +44,7 @@ test('dismissing the reports that hid a post restores it', async ({ openApp }) =
   await expect(leadPage.getByText('Hidden by reports')).toBeVisible();
   await expect(leadPage.getByText('Harmful advice')).toHaveCount(3);
 
-  await leadPage.getByRole('button', { name: 'Dismiss' }).click();
+  await leadPage.getByRole('button', { name: 'Restore' }).click();
 
   await expect(leadPage.getByText('Nothing to review')).toBeVisible();
   const page = await openApp(reporter, '/community');

@@ -88,7 +88,7 @@ export function FlaggedPostCard({
           <Button
             size="small"
             variant="danger"
-            label="Hide"
+            label={post.state === 'reported' ? 'Keep hidden' : 'Hide'}
             isLoading={pendingDecision === 'hide'}
             disabled={pendingDecision === 'dismiss'}
             onPress={() => onDecide('hide')}
@@ -102,7 +102,8 @@ export function FlaggedPostCard({
 
 function getDismissLabel({ body, state }: ForumPost): string {
   if (body === null) return 'Mark as reviewed';
-  return state === 'held' ? 'Approve' : 'Dismiss';
+  if (state === 'held') return 'Approve';
+  return state === 'reported' ? 'Restore' : 'Dismiss';
 }
 
 function VisibilityChip({ post: { body, state } }: { post: ForumPost }) {

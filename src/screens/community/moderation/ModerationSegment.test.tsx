@@ -54,6 +54,13 @@ test('offers only "Mark as reviewed" for a deleted post', async () => {
   expect(screen.queryByRole('button', { name: 'Hide' })).toBeNull();
 });
 
+test('offers Restore and Keep hidden for a post that reports have hidden', async () => {
+  await renderQueue({ ...reportedPost, state: 'reported' });
+
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Keep hidden' })).toBeOnTheScreen();
+});
+
 test('explains a stale Dismiss and reloads the queue', async () => {
   const user = await renderQueue(reportedPost);
   mockApi('put', DECISION_PATH, createProblemResponse(409, 'edit_conflict'));
