@@ -77,7 +77,11 @@ export function PlanTab({ member, targetEditor, onRefresh }: PlanTabProps) {
       <PregnancyReviewCard member={member} />
       {isOnboarding && <PlanStatusCard member={member} />}
       <TargetsCard member={member} form={targetEditor.form} />
-      <MealPlanCard memberId={memberId} firstName={getFirstName(member.displayName)} />
+      <MealPlanCard
+        memberId={memberId}
+        firstName={getFirstName(member.displayName)}
+        actionVariant={footer ? 'secondary' : 'primary'}
+      />
       <ProgramCard memberId={memberId} firstName={getFirstName(member.displayName)} today={member.today} />
       <TargetHistoryCard memberId={memberId} />
     </Screen>

@@ -7,11 +7,12 @@ import { formatShortDate } from '../../../utils/dates';
 interface ExtendPlanButtonProps {
   memberId: string;
   week: MealPlanWeek;
+  variant?: 'primary' | 'secondary';
   onShowWeek: (from: string) => void;
 }
 
 /** Drafts the seven days after the last published meal, if that meal is inside `week` and no draft exists. */
-export function ExtendPlanButton({ memberId, week, onShowWeek }: ExtendPlanButtonProps) {
+export function ExtendPlanButton({ memberId, week, variant, onShowWeek }: ExtendPlanButtonProps) {
   const generate = useGenerateMealPlan();
   const lastPlannedIndex = week.days.findLastIndex(({ meals }) => meals.length > 0);
   const from = week.days[lastPlannedIndex + 1]?.date;
@@ -22,6 +23,7 @@ export function ExtendPlanButton({ memberId, week, onShowWeek }: ExtendPlanButto
     <Button
       label={`Draft 7 days from ${formatShortDate(from)}`}
       icon="sparkles"
+      variant={variant}
       isLoading={generate.isPending}
       onPress={() =>
         generate.mutate(

@@ -33,12 +33,15 @@ const COLLAPSED_DAY_COUNT = 3;
 interface MealPlanCardProps {
   memberId: string;
   firstName: string;
+  /** `secondary` while the screen's footer holds its one gradient button. */
+  actionVariant?: 'primary' | 'secondary';
 }
 
 /** The coach's view of one week of a member's meals: draft, review, edit and publish. */
 export function MealPlanCard({
   memberId,
   firstName,
+  actionVariant,
   initialFrom,
 }: MealPlanCardProps & { initialFrom?: string }) {
   const navigation = useNavigation();
@@ -68,6 +71,7 @@ export function MealPlanCard({
             key={week.from}
             memberId={memberId}
             firstName={firstName}
+            actionVariant={actionVariant}
             week={week}
             onShowWeek={setFrom}
             onOpenDay={openDay}
@@ -86,7 +90,14 @@ interface WeekOverviewProps extends MealPlanCardProps {
   onOpenDay: (date: string) => void;
 }
 
-function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: WeekOverviewProps) {
+function WeekOverview({
+  memberId,
+  firstName,
+  actionVariant,
+  week,
+  onShowWeek,
+  onOpenDay,
+}: WeekOverviewProps) {
   const generate = useGenerateMealPlan();
   const { captureVersion, listChanges, isAppliedWithoutResponse } = useDraftVersion(week.draft);
   const draftError = isAppliedWithoutResponse(generate.error) ? null : generate.error;
@@ -128,7 +139,13 @@ function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: Week
           align="center"
         >{`No meals yet. Draft a week to ${firstName}'s targets and exclusions, then adjust it before she sees it.`}</AppText>
         <ErrorBanner error={draftError} changes={listChanges(draftError)} />
-        <Button label="Draft 7 days" icon="sparkles" isLoading={generate.isPending} onPress={draftWeek} />
+        <Button
+          label="Draft 7 days"
+          icon="sparkles"
+          variant={actionVariant}
+          isLoading={generate.isPending}
+          onPress={draftWeek}
+        />
         <Button label="Choose meals yourself" variant="text" onPress={() => onOpenDay(week.from)} />
       </>
     );
@@ -150,9 +167,15 @@ function WeekOverview({ memberId, firstName, week, onShowWeek, onOpenDay }: Week
       </RowGroup>
       <ErrorBanner error={draftError} changes={listChanges(draftError)} />
       {week.draft && (
-        <PublishButton memberId={memberId} firstName={firstName} week={week} draft={week.draft} />
+        <PublishButton
+          memberId={memberId}
+          firstName={firstName}
+          week={week}
+          draft={week.draft}
+          variant={actionVariant}
+        />
       )}
-      <ExtendPlanButton memberId={memberId} week={week} onShowWeek={onShowWeek} />
+      <ExtendPlanButton memberId={memberId} week={week} variant={actionVariant} onShowWeek={onShowWeek} />
       {isEditable && (
         <Button
           label="Draft again"

@@ -11,6 +11,7 @@ interface PublishButtonProps {
   firstName: string;
   week: MealPlanWeek;
   draft: MealPlanDraft;
+  variant?: 'primary' | 'secondary';
 }
 
 export function hasDraft(week: MealPlanWeek): boolean {
@@ -32,7 +33,7 @@ function listHiddenEffects(week: MealPlanWeek, draft: MealPlanDraft): string[] {
   ];
 }
 
-export function PublishButton({ memberId, firstName, week, draft }: PublishButtonProps) {
+export function PublishButton({ memberId, firstName, week, draft, variant }: PublishButtonProps) {
   const publish = usePublishMealPlan();
   const { captureVersion, listChanges } = useDraftVersion(draft);
 
@@ -64,6 +65,7 @@ export function PublishButton({ memberId, firstName, week, draft }: PublishButto
       <ErrorBanner error={publish.error} changes={listChanges(publish.error)} />
       <Button
         label={`Publish and notify ${firstName}`}
+        variant={variant}
         isLoading={publish.isPending}
         onPress={publishDraft}
       />
