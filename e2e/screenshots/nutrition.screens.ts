@@ -135,6 +135,6 @@ test('meal planning', async ({ openDemo, capture }) => {
   await clickButton(page, /Lunch ·/);
   await capture(page, 'coach-meal');
   await clickButton(page, 'Choose another recipe');
-  await expect(page.getByText(/ min · /).first()).toBeVisible();
+  await expect(page.getByText(/servings? · \d+ min$/).first()).toBeVisible();
   await capture(page, 'coach-meal-options');
 });

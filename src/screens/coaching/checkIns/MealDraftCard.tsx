@@ -35,9 +35,8 @@ function DraftDayRow({ day }: { day: MealPlanDay }) {
     <ListRow
       leading={<DayPicture day={day} />}
       title={formatDayTotals(day)}
-      subtitle={isOnTarget ? meals.map(({ title }) => title).join(', ') : describeMisses(misses)}
+      subtitle={isOnTarget ? meals.map(({ title }) => title).join('\n') : describeMisses(misses)}
       subtitleTone={isOnTarget ? 'muted' : 'amber'}
-      subtitleLines={1}
     />
   );
 }

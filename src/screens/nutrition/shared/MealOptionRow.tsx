@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { MealOption } from '../../../api/generated';
 import { AppText, Icon, MacroChips, RecipePicture, Row, Stack, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
+import { formatIngredientName } from '../../../utils/ingredientAmounts';
 import { formatKcal } from '../../../utils/macros';
 import { RATING_STYLES } from './cookingLabels';
 import { formatServings } from './mealLabels';
@@ -16,7 +17,7 @@ interface MealOptionRowProps {
 }
 
 export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRowProps) {
-  const prepTime = option.prepMinutes ? `${option.prepMinutes} min · ` : '';
+  const prepTime = option.prepMinutes ? ` · ${option.prepMinutes} min` : '';
   const ratingStyle = option.rating && RATING_STYLES[option.rating];
   return (
     <Touchable disabled={savingRecipeId !== undefined} onPress={onPress} style={styles.row}>
@@ -25,8 +26,11 @@ export function MealOptionRow({ option, savingRecipeId, onPress }: MealOptionRow
         <Stack flex gap="xs">
           <Stack gap={1}>
             <AppText variant="bodyStrong">{option.title}</AppText>
+            <AppText variant="caption" tone="muted">
+              {formatServings(option.servings) + prepTime}
+            </AppText>
             <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {`${formatServings(option.servings)} · ${prepTime}${option.ingredientNames.join(', ')}`}
+              {formatIngredientName(option.ingredientNames.join(', '))}
             </AppText>
           </Stack>
           <Row justify="space-between" gap="xs" wrap>
