@@ -17,8 +17,7 @@ test("the coach's check-in", async ({ openDemo, capture }) => {
 
 test("the member's check-in", async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
-  await scrollToTop(page.getByText('Your weekly check-in'));
-  await capture(page, 'check-in-prompt');
+  await capture(page, 'check-in-prompt', { subject: page.getByText('Your weekly check-in') });
   await page.getByText('Your weekly check-in').click();
   await page.getByRole('radio', { name: /^Energy 4/ }).click();
   await capture(page, 'check-in');
@@ -55,8 +54,7 @@ test('unusual weigh-ins and a second check-in', async ({ openDemo, capture }) =>
     });
   await saveWeight(date, 83.6);
   const page = await openDemo(coach, path);
-  await page.getByText(/^Left out as unusual/).scrollIntoViewIfNeeded();
-  await capture(page, 'weight-outlier');
+  await capture(page, 'weight-outlier', { subject: page.getByText(/^Left out as unusual/) });
 
   const memberPage = await openDemo(member, '/check-in');
   for (const name of [/^Energy 4/, /^Hunger 2/, /^Stress 3/]) {

@@ -10,7 +10,7 @@ test('roster', async ({ openDemo, capture }) => {
   await scrollToTop(page.getByRole('heading', { name: 'Needs you' }));
   await capture(page, 'roster-rows');
   await page.getByRole('searchbox').fill('zz');
-  await expect(page.getByText('Nobody matches')).toBeVisible();
+  await expect(page.getByText('No one matches')).toBeVisible();
   await capture(page, 'roster-no-match');
 
   const newCoachPage = await openDemo(await createAccount({ role: 'coach' }));

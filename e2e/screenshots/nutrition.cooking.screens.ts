@@ -45,7 +45,7 @@ test('a batch and its leftovers', async ({ openDemo, capture }) => {
   await expect(page.getByText('Method')).toBeVisible();
   await capture(page, 'leftovers-detail');
   await page.goto('/cooking');
-  await expect(page.getByText(/^Your other meals/)).toBeVisible();
+  await expect(page.getByText(/^These take some cooking/)).toBeVisible();
   await capture(page, 'cooking-week');
   await clickButton(page, /^How you cook/);
   await expect(page.getByText('Recipes you rated')).toBeVisible();

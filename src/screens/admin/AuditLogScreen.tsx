@@ -43,12 +43,12 @@ function describeChange(event: AuditEvent): { change: string; icon: IconName; ic
 
 function AuditEventRow({ event }: { event: AuditEvent }) {
   const { change, ...iconProps } = describeChange(event);
-  const author = event.actor ? `By ${event.actor.displayName}` : 'Recorded';
+  const author = event.actor ? `By ${event.actor.displayName} · ` : '';
   return (
     <ListRow
       {...iconProps}
       title={event.subject.displayName}
-      subtitle={`${change}\n${author} · ${formatRelativeTime(event.createdAt)}`}
+      subtitle={`${change}\n${author}${formatRelativeTime(event.createdAt)}`}
     />
   );
 }

@@ -66,7 +66,7 @@ export function CoachSheet({ isVisible, ...formProps }: CoachFormProps & Pick<Sh
       isVisible={isVisible}
       onClose={formProps.onClose}
       title="Choose her coach"
-      subtitle="Messages and waiting reviews move too."
+      subtitle={formProps.membership.coach ? 'Messages and waiting reviews move too.' : undefined}
     >
       <CoachForm {...formProps} />
     </Sheet>

@@ -10,7 +10,7 @@ import { useOpenMembers } from './useOpenMembers';
 const WINDOW_TEXT = `in the last ${LIMITS.FUNNEL_DAY_COUNT} days`;
 
 const METHOD = [
-  `Everyone who created an account ${WINDOW_TEXT}, and how far each has come. Recent sign-ups may simply not be there yet.`,
+  'Each bar is the share who reached that step. Recent sign-ups may still be on their way.',
   'A trial or complimentary access counts as subscribed. A first plan counts once her coach confirms it. Accounts with only test purchases are left out.',
 ];
 

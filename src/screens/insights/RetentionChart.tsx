@@ -8,7 +8,7 @@ export function RetentionChart({ curve }: { curve: RetentionPoint[] }) {
   if (curve.length === 0) {
     return (
       <AppText variant="caption" tone="muted">
-        This fills in once a month with paying members has ended.
+        This fills in at the end of your first month with paying members.
       </AppText>
     );
   }

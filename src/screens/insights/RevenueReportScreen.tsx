@@ -10,7 +10,7 @@ import { useOpenMembers } from './useOpenMembers';
 const COLUMN_COUNT = 6;
 
 const METHOD = [
-  "What members pay for a month, before the store's fee. A yearly plan counts as a twelfth of its price, and an introductory price as what it is.",
+  "What members pay for a month, before the store's fee. A yearly plan counts as a twelfth of its price, and an introductory offer at its reduced price.",
   'Earlier months show their last day in your time zone. Currencies are never converted or added together.',
   'Trials, complimentary access, test purchases and payments that are still due are left out. A refund stops counting when it is made.',
 ];

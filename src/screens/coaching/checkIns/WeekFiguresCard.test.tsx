@@ -25,5 +25,5 @@ test('omits the weight change when isWeightHidden is true', async () => {
     account: createMember({ member: { isWeightHidden: true } }),
   });
 
-  expect(screen.queryByText('weight a week')).toBeNull();
+  expect(screen.queryByText('weekly change')).toBeNull();
 });

@@ -36,7 +36,7 @@ export function WeekFiguresCard({ title, date, figures }: WeekFiguresCardProps) 
       format: (grams: number) => `${formatNumber(grams)} g`,
     },
     {
-      label: 'weight a week',
+      label: 'weekly change',
       value: figures.weeklyRateKg,
       format: (kg: number) => formatWeightChange(kg, units),
       isHidden: isWeightHidden,

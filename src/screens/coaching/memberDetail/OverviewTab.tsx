@@ -1,5 +1,5 @@
 import type { MemberOverview } from '../../../api/generated';
-import { Banner, Row, Screen, StatTile } from '../../../components';
+import { Banner, Row, Screen, SectionHeader, StatTile } from '../../../components';
 import { HiddenWeightNotice } from '../../messages/HiddenWeightNotice';
 import { ResultLinks } from '../../training/progress/ResultLinks';
 import { ResultsCard } from '../../training/progress/ResultsCard';
@@ -41,22 +41,28 @@ export function OverviewTab({ member, onSelectTab, onRefresh }: OverviewTabProps
       {needsCoach && membershipLink}
       <NeedsCard member={member} onSelectTab={onSelectTab} />
       {member.status === 'active' && (
-        <Row align="stretch">
-          <StatTile
-            value={formatAdherence(adherencePercent)}
-            label="last 7 days"
-            tone={getAdherenceTone(adherencePercent)}
-          />
-          <StatTile
-            value={
-              adherence.dueItemCount > 0
-                ? `${adherence.completedItemCount} of ${adherence.dueItemCount}`
-                : '—'
-            }
-            label="sessions done"
-          />
-          <StatTile value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`} label="water days" />
-        </Row>
+        <>
+          <SectionHeader title="Last 7 days" />
+          <Row align="stretch">
+            <StatTile
+              value={formatAdherence(adherencePercent)}
+              label="adherence"
+              tone={getAdherenceTone(adherencePercent)}
+            />
+            <StatTile
+              value={
+                adherence.dueItemCount > 0
+                  ? `${adherence.completedItemCount} of ${adherence.dueItemCount}`
+                  : '—'
+              }
+              label="sessions done"
+            />
+            <StatTile
+              value={`${adherence.waterGoalDayCount} of ${adherence.dueDayCount}`}
+              label="water days"
+            />
+          </Row>
+        </>
       )}
       {member.activatedAt && (
         <>

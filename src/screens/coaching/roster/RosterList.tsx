@@ -158,7 +158,7 @@ export function RosterList({ coachId, header }: RosterListProps) {
           <EmptyState
             icon="search"
             tone="muted"
-            title="Nobody matches"
+            title="No one matches"
             message="Try another name or filter."
             action={{ label: 'Show everyone', onPress: resetSelection }}
           />

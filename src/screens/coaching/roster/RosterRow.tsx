@@ -55,16 +55,17 @@ export function RosterRow({ member, coachId, onPress }: RosterRowProps) {
   const account = useAccount();
   const { displayName, coach, needs, latestLog, adherencePercent, unreadMessageCount, pendingReviewCount } =
     member;
+  const [topNeed, ...otherNeeds] = needs;
   const food =
     member.status === 'active'
       ? `Food ${member.foodDayCount}/7 days · Protein ${member.proteinDayCount}/7`
       : null;
   const fallback = member.status === 'onboarding' ? describeOnboarding(member) : null;
-  const latestActivity = latestLog ? describeLatestLog(latestLog, account.units) : fallback;
+  const isLatestLogShown = latestLog && topNeed?.reason !== 'no_logs';
+  const latestActivity = isLatestLogShown ? describeLatestLog(latestLog, account.units) : fallback;
   const activity = member.suspension ? SUSPENSION_LABELS[member.suspension] : latestActivity;
   const coachLabel =
     coach && coach.id !== (coachId ?? account.id) ? `with ${getFirstName(coach.displayName)}` : null;
-  const [topNeed, ...otherNeeds] = needs;
   const accessibilityLabel = [
     displayName,
     ...needs.map(describeNeed),

@@ -41,6 +41,18 @@ test("a row shows the member's needs, or else the latest log", async () => {
   ).toBeOnTheScreen();
 });
 
+test('a row omits the latest log when its top need is no_logs', async () => {
+  await renderRoster([
+    createRosterMember({
+      needs: [{ reason: 'no_logs', dayCount: 4 }],
+      latestLog: { kind: 'habit', daysAgo: 4, habitKey: 'water_ml', value: 500 },
+    }),
+  ]);
+
+  expect(await screen.findByText('No logs for 4 days')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Logged 4 days ago/)).toBeNull();
+});
+
 test('a search ignores case, accents and word order', async () => {
   const { user } = await renderRoster();
 

@@ -72,7 +72,7 @@ export function TeamRoster({ header }: { header: ReactNode }) {
         <EmptyState
           icon="search"
           tone="muted"
-          title="Nobody matches"
+          title="No one matches"
           message="Try another name or an email address."
         />
       }

@@ -59,7 +59,7 @@ function CookingSessions({ days }: { days: DaySummary[] }) {
   }
   return (
     <>
-      <AppText tone="muted">Your other meals are quick, or leftovers.</AppText>
+      <AppText tone="muted">These take some cooking. The rest of your meals are quick, or leftovers.</AppText>
       {cookingDays.map(({ date, meals }) => (
         <Fragment key={date}>
           <SectionHeader title={formatRelativeDay(date)} />

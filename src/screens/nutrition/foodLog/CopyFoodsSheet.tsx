@@ -37,7 +37,7 @@ export function CopyFoodsSheet({ isVisible, ...target }: CopyTarget & { isVisibl
   return (
     <Sheet
       title={targetSlot ? `Copy to ${SLOT_STYLES[targetSlot].label.toLowerCase()}` : 'Copy a day'}
-      subtitle={`${formatRelativeDay(targetDay.date)} gets the foods you tick.`}
+      subtitle={`Tick the foods to add to ${formatRelativeDay(targetDay.date)}.`}
       isVisible={isVisible}
       onClose={onClose}
     >

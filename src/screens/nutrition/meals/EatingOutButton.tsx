@@ -21,7 +21,7 @@ export function EatingOutButton({ meals, style }: { meals: DayMeal[]; style: Sty
         />
       )}
       <ActionSheet
-        title="Which meal is out?"
+        title="Eating out for which meal?"
         subtitle="We'll set its calories aside, and drop its groceries."
         actions={meals.map((meal) => ({
           label: SLOT_STYLES[meal.slot].label,
