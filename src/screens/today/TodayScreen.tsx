@@ -66,7 +66,6 @@ function TodayCards({
           hasMeals={day.meals.length > 0}
         />
         {onboarding && <GettingStartedCard onboarding={onboarding} />}
-        {announcement && <AnnouncementCard {...announcement} />}
       </FadeIn>
       {(!onboarding || day.target) && (
         <FadeIn index={1}>
@@ -80,6 +79,7 @@ function TodayCards({
       </FadeIn>
       <FadeIn index={3}>
         {checkInPrompt && <CheckInPromptCard prompt={checkInPrompt} />}
+        {announcement && <AnnouncementCard {...announcement} />}
         <ConnectCard nextSession={nextSession} unreadMessageCount={unreadMessageCount} />
       </FadeIn>
     </>
