@@ -4,9 +4,9 @@ import type { OwnExpenditure } from '../../../api/generated';
 import { AppText, ListRow, QueryView, RowGroup, Sheet, Stack } from '../../../components';
 import { useOwnExpenditure } from '../../../hooks/training/useResults';
 import { useAccount, useIsWeightHidden } from '../../../hooks/useAccount';
+import { LIMITS } from '../../../utils/limits';
 import { formatCount, formatNumber, roundNumber } from '../../../utils/numbers';
 import { formatWeightChange } from '../../../utils/units';
-import { describeMissingEstimate } from './resultsText';
 
 /** Rounded to 10, since the estimate is no more precise. */
 const formatExpenditure = (kcal: number) => `${formatNumber(roundNumber(kcal / 10) * 10)} kcal a day`;
@@ -31,10 +31,45 @@ export function ExpenditureRow() {
   );
 }
 
+function MissingLogs({ missing }: Pick<OwnExpenditure, 'missing'>) {
+  if (!missing) {
+    return (
+      <AppText tone="muted">
+        {"Your logs don't add up to a likely figure yet. Some food or a weigh-in may be off."}
+      </AppText>
+    );
+  }
+  const { confirmedDayCount, weighInCount, spanDays } = missing;
+  return (
+    <Stack gap={0}>
+      <AppText tone="muted">To work it out, we need:</AppText>
+      <RowGroup variant="plain">
+        {confirmedDayCount > 0 && (
+          <ListRow
+            icon="restaurant"
+            title={formatCount(confirmedDayCount, 'more fully logged day')}
+            subtitle="You confirm them in your check-in"
+          />
+        )}
+        {weighInCount > 0 && (
+          <ListRow icon="scale" iconTone="amber" title={formatCount(weighInCount, 'more weigh-in')} />
+        )}
+        {spanDays > 0 && (
+          <ListRow
+            icon="calendar"
+            iconTone="blue"
+            title={`Weigh-ins at least ${LIMITS.MIN_FIT_SPAN_DAYS} days apart`}
+          />
+        )}
+      </RowGroup>
+    </Stack>
+  );
+}
+
 function ExpenditureDetails({ estimate, missing }: OwnExpenditure) {
   const { units } = useAccount();
   const isWeightHidden = useIsWeightHidden();
-  if (!estimate) return <AppText tone="muted">{describeMissingEstimate(missing)}</AppText>;
+  if (!estimate) return <MissingLogs missing={missing} />;
   const { expenditureKcal, meanIntakeKcal, confirmedDayCount, dayCount, weeklyRateKg } = estimate;
   return (
     <Stack>

@@ -70,6 +70,25 @@ test('shows the changes since the start and the projection', async () => {
   expect(screen.getByText('Around late March')).toBeOnTheScreen();
 });
 
+test('omits the figure of a site without measurements', async () => {
+  await renderWithProviders(<ProgressScreen />);
+
+  await screen.findByLabelText('strength: +22%');
+
+  expect(screen.queryByText('waist')).toBeNull();
+});
+
+test('lists only the logs that the expenditure estimate lacks', async () => {
+  const missing = { confirmedDayCount: 5, weighInCount: 0, spanDays: 0 };
+  mockApi('get', '/members/:memberId/expenditure', { estimate: null, missing });
+  const { user } = await renderWithProviders(<ProgressScreen />);
+
+  await user.press(await screen.findByRole('button', { name: /What you burn/ }));
+
+  expect(await screen.findByText('5 more fully logged days')).toBeOnTheScreen();
+  expect(screen.queryByText(/more weigh-in|days apart/)).toBeNull();
+});
+
 test('saves a goal typed with a decimal comma', async () => {
   mockResults(null);
   mockApi('put', '/members/:memberId/weight-goal', ({ body }) =>

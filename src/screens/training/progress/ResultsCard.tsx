@@ -50,7 +50,7 @@ export function ResultsCard({ memberId, workoutDayCount = 0 }: ResultsCardProps)
         },
     { label: site, text: changeCm === null ? null : formatLengthChange(changeCm, units) },
     { label: 'strength', text: strength && `${formatSignedNumber(strength.changePercent)}%` },
-  ];
+  ].filter(({ text }) => text);
   const title = role === 'member' ? 'Since you started' : 'Since she started';
 
   return (
@@ -63,11 +63,11 @@ export function ResultsCard({ memberId, workoutDayCount = 0 }: ResultsCardProps)
       <AppText variant="overline" role="heading">
         {[title, formatElapsedPeriod(results)].filter(Boolean).join(' · ')}
       </AppText>
-      {figures.some(({ text }) => text) ? (
+      {figures.length > 0 ? (
         <Row align="flex-start" justify="space-between" wrap>
           {figures.map(({ label, text }) => (
-            <Stack key={label} accessible aria-label={`${label}: ${text ?? 'not enough logs yet'}`} gap={0}>
-              <AppText variant="display">{text ?? '—'}</AppText>
+            <Stack key={label} accessible aria-label={`${label}: ${text}`} gap={0}>
+              <AppText variant="display">{text}</AppText>
               <AppText variant="caption">{label}</AppText>
             </Stack>
           ))}

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 
-import type { OwnExpenditure, Results, WeightGoal } from '../../../api/generated';
+import type { Results, WeightGoal } from '../../../api/generated';
 import { parseDate } from '../../../utils/dates';
 import { LIMITS } from '../../../utils/limits';
 import { formatCount } from '../../../utils/numbers';
@@ -52,15 +52,4 @@ export function describeGoal(goal: WeightGoal | null): string {
   return goal.projectionGap
     ? PROJECTION_GAP_TEXTS[goal.projectionGap]
     : "The date is a cautious guess from your last 3 weeks, and assumes you'll slow down a little. It's not a deadline.";
-}
-
-export function describeMissingEstimate(missing: OwnExpenditure['missing']): string {
-  if (!missing) return "Your logs don't add up to a likely figure yet. Some food or a weigh-in may be off.";
-  const requirements = [
-    missing.confirmedDayCount > 0 &&
-      `${formatCount(missing.confirmedDayCount, 'more fully logged day')}, which you confirm in your check-in`,
-    missing.weighInCount > 0 && formatCount(missing.weighInCount, 'more weigh-in'),
-    missing.spanDays > 0 && `weigh-ins at least ${LIMITS.MIN_FIT_SPAN_DAYS} days apart`,
-  ].filter(Boolean);
-  return ['To work it out, we need:', ...requirements].join('\n• ');
 }
