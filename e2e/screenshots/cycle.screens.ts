@@ -20,7 +20,7 @@ test('a shared log', async ({ openDemo, capture }) => {
 test('Today and the check-in', async ({ openDemo, capture }) => {
   const page = await openDemo('maya');
   await page.getByRole('checkbox', { name: 'Period today' }).click();
-  await capture(page, 'today', { subject: page.getByText('Period today?') });
+  await capture(page, 'today', { subject: page.getByText('Period day', { exact: true }) });
 
   const member = await signInAccount('maya@example.com');
   const { items } = await callApi(member, 'GET', `/members/${member.id}/check-ins`);

@@ -23,7 +23,7 @@ export function MonthGrid({ month, renderDay }: MonthGridProps) {
     (monday) => listDates(formatIsoDate(monday), daysInWeek),
   );
   return (
-    <Stack gap={0}>
+    <Stack gap={4}>
       <Row gap={0} aria-hidden style={styles.weekdays}>
         {weeks[0]?.map((date) => (
           <AppText key={date} variant="small" tone="muted" align="center" style={styles.cell}>
@@ -44,4 +44,4 @@ export function MonthGrid({ month, renderDay }: MonthGridProps) {
   );
 }
 
-const styles = StyleSheet.create({ weekdays: { marginBottom: spacing.sm }, cell: { flex: 1 } });
+const styles = StyleSheet.create({ weekdays: { marginBottom: spacing.xs }, cell: { flex: 1 } });

@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   problem: {
     padding: spacing.lg,
     paddingBottom: spacing.lg,
-    backgroundColor: applyOpacity(colors.field, 0.94),
+    backgroundColor: applyOpacity(colors.surfaceRaised, 0.94),
   },
   playDisc: {
     width: 56,

@@ -11,12 +11,13 @@ export const CycleTodayRow = memo(function CycleTodayRow({ date }: { date: strin
   const log = useCycleLog().data?.log;
   if (!log) return null;
   const day = getCycleDay(log, date);
+  const periodTitle = day.isPeriod ? 'Period day' : 'Period today?';
   return (
     <RowGroup>
       <ListRow
         icon="flower"
         iconTone="error"
-        title={log.offersPeriod ? 'Period today?' : 'Symptoms today'}
+        title={log.offersPeriod ? periodTitle : 'Symptoms today'}
         subtitle={day.symptoms.map((symptom) => SYMPTOM_LABELS[symptom]).join(', ') || 'Add symptoms'}
         subtitleLines={1}
         onPress={() => navigation.navigate('Cycle')}

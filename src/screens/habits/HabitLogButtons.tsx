@@ -35,7 +35,7 @@ export function HabitLogButtons({ habit, date, day, onEdit }: HabitLogButtonsPro
       {kind === 'yes_no' && (
         <Button
           {...buttonProps}
-          label={isDone ? 'Undo today' : 'Done today'}
+          label={isDone ? 'Undo today' : 'Mark done'}
           icon={isDone ? 'arrow-undo' : 'checkmark'}
           onPress={() => saveDone(habit, date, !isDone)}
         />

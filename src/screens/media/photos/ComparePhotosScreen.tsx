@@ -52,7 +52,11 @@ function Comparison({ photoSets }: { photoSets: MediaSubmission[] }) {
   const after = photoSets.find(({ id }) => id === afterId) ?? photoSets[0];
   if (!before || !after || photoSets.length < 2) {
     return (
-      <EmptyState icon="git-compare" title="Nothing to compare yet" message="It takes two sets of photos." />
+      <EmptyState
+        icon="swap-horizontal"
+        title="Nothing to compare yet"
+        message="It takes two sets of photos."
+      />
     );
   }
   // Each list starts with its default set, so that the selected chip is in view.

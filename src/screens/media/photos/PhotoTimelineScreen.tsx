@@ -23,9 +23,7 @@ export function PhotoTimelineScreen({ route }: StaticScreenProps<{ memberId: str
     const openComparison = () => navigation.navigate('ComparePhotos', { memberId });
     navigation.setOptions({
       headerRight: () =>
-        canCompare && (
-          <IconButton icon="git-compare-outline" label="Compare photos" onPress={openComparison} />
-        ),
+        canCompare && <IconButton icon="swap-horizontal" label="Compare photos" onPress={openComparison} />,
     });
   }, [canCompare, memberId, navigation]);
 

@@ -67,7 +67,7 @@ export function PhotosCard({ memberId }: { memberId: string }) {
           <Button
             size="small"
             variant="secondary"
-            icon="git-compare-outline"
+            icon="swap-horizontal"
             label="Compare"
             onPress={() => navigation.navigate('ComparePhotos', { memberId })}
             style={styles.button}

@@ -115,7 +115,7 @@ export function ExerciseCard({ exerciseRows, state, updateDraft, onOpenSheet }: 
             {index + 1}
           </AppText>
           <AppText variant="caption" tone="muted" style={styles.fill}>
-            {`${doneAs.name} · ${value ? formatSet(value, doneAs.measure, units) : '–'}`}
+            {`Done as ${doneAs.name}\n${value ? formatSet(value, doneAs.measure, units) : '–'}`}
           </AppText>
           {tick}
         </Row>

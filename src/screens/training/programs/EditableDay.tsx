@@ -162,6 +162,7 @@ function ContentChoices({ catalog, excludedItems, onPick, onPickRest }: ContentC
               ]
                 .filter(Boolean)
                 .join('\n')}
+              subtitleTone={describeOpenConflicts(item, catalog) ? 'amber' : 'muted'}
               leading={<ContentCover item={item} height={48} />}
               trailing={null}
               onPress={() => onPick(item)}
