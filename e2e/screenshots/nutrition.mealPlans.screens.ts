@@ -47,7 +47,7 @@ test('a refused swap', async ({ openDemo, capture }) => {
   await clickButton(page, /^Swap$/);
   await page
     .getByRole('dialog')
-    .getByText(/ min · /)
+    .getByText(/servings? · \d+ min$/)
     .last()
     .click();
   await expect(page.getByText(/no longer fits this meal/)).toBeInViewport();
