@@ -11,6 +11,7 @@ describe('stepLoad', () => {
     ['8', -1, ''],
     ['20', 1, undefined],
     ['', -1, undefined],
+    ['900', 1, undefined],
   ])('from "%s" in direction %i gives %p', (text, direction, expectedText) => {
     expect(stepLoad({ text, units: 'metric' }, direction, OWNED_KG)?.load.text).toBe(expectedText);
   });
@@ -29,6 +30,14 @@ describe('stepLoad', () => {
 describe('stepAmount', () => {
   test('steps seconds by 5', () => {
     expect(stepAmount('30', 1, 'seconds')).toEqual({ repsText: '35' });
+  });
+
+  test.each([
+    ['', '1'],
+    ['0', '1'],
+    ['99999', undefined],
+  ])('an increase of the invalid "%s" gives %p', (repsText, expectedText) => {
+    expect(stepAmount(repsText, 1, 'reps')?.repsText).toBe(expectedText);
   });
 
   test('stops at 1 repetition', () => {
