@@ -257,3 +257,22 @@ test("an assigned habit is logged offline and reaches the member's and the coach
   await coachPage.getByRole('radio', { name: 'Fruit' }).click();
   await expect(coachPage.getByRole('img', { name: chartName })).toBeVisible();
 });
+
+test("a retry from a phone with a fast clock keeps another phone's later correction", async ({ openApp }) => {
+  const member = await createAccount();
+  const otherPhone = await openApp(member, '/habits');
+  const fastPhone = await openApp(member, '/habits', {
+    preparePage: (newPage) => newPage.clock.setSystemTime(Date.now() + 30_000),
+  });
+  const entryUrl = `${API_URL}/members/${member.id}/habit-entries`;
+  await fastPhone.route(entryUrl, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await Promise.all([fastPhone.waitForEvent('requestfailed'), logWater(fastPhone, 5000)]);
+  await Promise.all([otherPhone.waitForResponse(entryUrl), logWater(otherPhone, 500)]);
+
+  await Promise.all([fastPhone.waitForResponse(entryUrl), fastPhone.unrouteAll({ behavior: 'wait' })]);
+
+  await expect(fastPhone.getByText('500 of 2,000 ml', { exact: true })).toBeVisible();
+});
