@@ -17,7 +17,10 @@ interface ListQueryState extends QueryState {
   fetchNextPage?: () => Promise<unknown>;
 }
 
-interface ListScreenProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+interface ListScreenProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'onEndReachedThreshold'
+> {
   query: ListQueryState;
   /** The items of all loaded pages, or `undefined` until the first page has loaded. */
   items: readonly Item[] | undefined;

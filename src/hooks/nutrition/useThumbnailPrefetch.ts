@@ -5,16 +5,27 @@ import type { Recipe } from '../../api/generated';
 import { useServices } from '../../services/services';
 import { getRecipePictureUrls } from '../../utils/recipePictures';
 
-/** Downloads each thumbnail of `recipes` once, before its row scrolls into view. A row retries a failure. */
+/**
+ * Downloads each thumbnail of `recipes` once, before its row scrolls into view. It requests one at a time,
+ * so that a new page delays neither the visible rows' pictures nor the scroll. A row retries a failure.
+ */
 export function useThumbnailPrefetch(recipes: Pick<Recipe, 'pictureId'>[] | undefined): void {
   const { apiUrl } = useServices();
   const requestedIds = useRef(new Set<string>());
 
   useEffect(() => {
-    for (const { pictureId } of recipes ?? []) {
-      if (!pictureId || requestedIds.current.has(pictureId)) continue;
-      requestedIds.current.add(pictureId);
-      void Image.prefetch(getRecipePictureUrls(apiUrl, pictureId).thumbnailUrl);
+    let isCancelled = false;
+    async function prefetchThumbnails(): Promise<void> {
+      for (const { pictureId } of recipes ?? []) {
+        if (isCancelled) return;
+        if (!pictureId || requestedIds.current.has(pictureId)) continue;
+        requestedIds.current.add(pictureId);
+        await Image.prefetch(getRecipePictureUrls(apiUrl, pictureId).thumbnailUrl);
+      }
     }
+    void prefetchThumbnails();
+    return () => {
+      isCancelled = true;
+    };
   }, [apiUrl, recipes]);
 }

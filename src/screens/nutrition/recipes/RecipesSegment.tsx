@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import type { MealSlot, Recipe } from '../../../api/generated';
 import {
@@ -36,6 +36,9 @@ const FILTER_OPTIONS: Option<Filter>[] = [
   { value: 'archived', label: 'Archived' },
 ];
 
+/** In viewport heights from the end. An early page has its thumbnails before its rows show. */
+const NEXT_PAGE_THRESHOLD = 2;
+
 export function RecipesSegment() {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
@@ -50,7 +53,7 @@ export function RecipesSegment() {
   const { role } = useAccount();
   const isUnfiltered = search === '' && filter === 'all';
   const canAddStarters = role !== 'coach' && isUnfiltered && Boolean(query.data?.length);
-  const openEditor = (recipeId?: string) => navigation.navigate('RecipeEditor', { recipeId });
+  const openEmptyEditor = () => navigation.navigate('RecipeEditor', { recipeId: undefined });
 
   return (
     <ListScreen
@@ -64,16 +67,17 @@ export function RecipesSegment() {
             <Stack flex>
               <SearchField label="Search recipes" value={searchText} onChangeText={setSearchText} />
             </Stack>
-            <IconButton icon="add" label="New recipe" variant="filled" onPress={() => openEditor()} />
+            <IconButton icon="add" label="New recipe" variant="filled" onPress={openEmptyEditor} />
           </Row>
           <ChipGroup label="Show" isScrollable options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
           {canAddStarters && <StarterRecipesBanner />}
         </Stack>
       }
-      renderItem={(recipe) => <RecipeRow recipe={recipe} onPress={() => openEditor(recipe.id)} />}
+      renderItem={(recipe) => <RecipeRow recipe={recipe} />}
+      onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       emptyState={
         isUnfiltered ? (
-          <EmptyLibrary onCreate={() => openEditor()} />
+          <EmptyLibrary onCreate={openEmptyEditor} />
         ) : (
           <EmptyState
             icon="search"
@@ -87,16 +91,18 @@ export function RecipesSegment() {
   );
 }
 
-function RecipeRow({ recipe, onPress }: { recipe: Recipe; onPress: () => void }) {
+/** Memoized, because loading the next page renders the list twice during a scroll. */
+const RecipeRow = memo(function RecipeRow({ recipe }: { recipe: Recipe }) {
+  const navigation = useNavigation();
   return (
     <ListRow
       title={recipe.title}
       subtitle={`${formatKcal(recipe)} · ${formatMacros(recipe)}`}
       leading={<RecipePicture pictureId={recipe.pictureId} size={56} />}
-      onPress={onPress}
+      onPress={() => navigation.navigate('RecipeEditor', { recipeId: recipe.id })}
     />
   );
-}
+});
 
 function StarterRecipesBanner() {
   const missingCount = useMissingStarterRecipeCount();
