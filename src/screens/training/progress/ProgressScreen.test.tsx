@@ -5,6 +5,13 @@ import { createNetworkError, mockApi } from '../../../../test/mockApi';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
 import { ProgressScreen } from './ProgressScreen';
 
+const SUMMARY = {
+  streak: { current: 3, best: 5 },
+  workoutDayCount: 9,
+  adherencePercent: null,
+  recentRecordCount: 0,
+};
+
 function mockResults(goal: object | null) {
   const strength = { changePercent: 22, topGain: null };
   const results = { startDate: '2026-11-23', endDate: '2027-01-11', weightChangeKg: -1.9, strength, goal };
@@ -25,12 +32,7 @@ beforeEach(() => {
     },
     missing: null,
   });
-  mockApi('get', '/members/:memberId/progress', {
-    streak: { current: 3, best: 5 },
-    workoutDayCount: 9,
-    adherencePercent: null,
-    recentRecordCount: 0,
-  });
+  mockApi('get', '/members/:memberId/progress', SUMMARY);
   mockApi('get', '/members/:memberId/weight-trend', {
     points: [{ date: '2027-01-11', weightKg: 68, trendKg: 68.1 }],
     outliers: [],
@@ -87,6 +89,19 @@ test('lists only the logs that the expenditure estimate lacks', async () => {
 
   expect(await screen.findByText('5 more fully logged days')).toBeOnTheScreen();
   expect(screen.queryByText(/more weigh-in|days apart/)).toBeNull();
+});
+
+test('the expenditure sheet stays open when the summary arrives', async () => {
+  let sendSummary;
+  const summary = new Promise((resolve) => (sendSummary = resolve));
+  mockApi('get', '/members/:memberId/progress', () => summary);
+  const { user } = await renderWithProviders(<ProgressScreen />);
+  await user.press(await screen.findByRole('button', { name: /You burn about/ }));
+
+  sendSummary(SUMMARY);
+  await screen.findByText('workout streak', { includeHiddenElements: true });
+
+  expect(screen.getByText('What you burn')).toBeOnTheScreen();
 });
 
 test('saves a goal typed with a decimal comma', async () => {

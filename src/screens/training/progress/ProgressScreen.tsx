@@ -42,60 +42,52 @@ export function ProgressScreen() {
     onPress: () => setIsWeightSheetVisible(true),
   } as const;
 
-  const habitsLink = (
-    <RowGroup>
-      <ListRow
-        icon="water"
-        iconTone="blue"
-        title="Habits"
-        subtitle="Water, sleep, steps and more"
-        onPress={() => navigation.navigate('Habits')}
-      />
-      <ListRow
-        icon="scale"
-        iconTone="amber"
-        title="Weigh-ins"
-        subtitle={isWeightHidden ? 'The numbers are hidden' : 'Every weight, logged or synced'}
-        onPress={() => navigation.navigate('WeighIns')}
-      />
-      <ListRow
-        icon="flower"
-        iconTone="error"
-        title="Cycle and symptoms"
-        subtitle="Private unless you share it"
-        onPress={() => navigation.navigate('Cycle')}
-      />
-    </RowGroup>
-  );
-
   return (
     <Screen onRefresh={() => queryClient.refetchQueries({ type: 'active' })}>
       {summary.data ? (
-        <>
-          <FadeIn>
-            <ResultsCard memberId={memberId} workoutDayCount={summary.data.workoutDayCount} />
-            {!isWeightHidden && (
-              <WeightTrendCard memberId={memberId} action={canLog ? weighInAction : undefined} />
-            )}
-          </FadeIn>
-          <FadeIn index={1}>
-            <ResultLinks memberId={memberId} />
-            <ProgressTiles memberId={memberId} summary={summary.data} />
-            {habitsLink}
-          </FadeIn>
-          <FadeIn index={2}>
-            <PhotosCard memberId={memberId} />
-            <WorkoutHistoryCard memberId={memberId} />
-            <TrainingLinks memberId={memberId} />
-            <FormChecksCard memberId={memberId} />
-          </FadeIn>
-        </>
+        <FadeIn>
+          <ResultsCard memberId={memberId} workoutDayCount={summary.data.workoutDayCount} />
+          {!isWeightHidden && (
+            <WeightTrendCard memberId={memberId} action={canLog ? weighInAction : undefined} />
+          )}
+        </FadeIn>
       ) : (
-        <>
-          <QueryFallback query={summary} skeleton={<SkeletonCards heights={[160, 300]} />} />
-          <ResultLinks memberId={memberId} />
-          {habitsLink}
-        </>
+        <QueryFallback query={summary} skeleton={<SkeletonCards heights={[160, 300]} />} />
+      )}
+      <FadeIn index={1}>
+        <ResultLinks memberId={memberId} />
+        {summary.data && <ProgressTiles memberId={memberId} summary={summary.data} />}
+        <RowGroup>
+          <ListRow
+            icon="water"
+            iconTone="blue"
+            title="Habits"
+            subtitle="Water, sleep, steps and more"
+            onPress={() => navigation.navigate('Habits')}
+          />
+          <ListRow
+            icon="scale"
+            iconTone="amber"
+            title="Weigh-ins"
+            subtitle={isWeightHidden ? 'The numbers are hidden' : 'Every weight, logged or synced'}
+            onPress={() => navigation.navigate('WeighIns')}
+          />
+          <ListRow
+            icon="flower"
+            iconTone="error"
+            title="Cycle and symptoms"
+            subtitle="Private unless you share it"
+            onPress={() => navigation.navigate('Cycle')}
+          />
+        </RowGroup>
+      </FadeIn>
+      {summary.data && (
+        <FadeIn index={2}>
+          <PhotosCard memberId={memberId} />
+          <WorkoutHistoryCard memberId={memberId} />
+          <TrainingLinks memberId={memberId} />
+          <FormChecksCard memberId={memberId} />
+        </FadeIn>
       )}
       <HabitEntrySheet
         habit={getBuiltInIdentity('weight_kg')}
