@@ -42,6 +42,7 @@ test("Today's tile says that a weight is logged, beside a custom habit", async (
       entries={[createHabitEntry('weight_kg', 70.1)]}
       goals={createTodaySummary().habitGoals}
       customHabits={[createCustomHabit()]}
+      onOpenHabit={jest.fn()}
     />,
   );
 

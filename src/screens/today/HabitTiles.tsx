@@ -1,10 +1,9 @@
-import { memo, useState } from 'react';
+import { memo } from 'react';
 
 import type { CustomHabit, HabitEntry, HabitGoals } from '../../api/generated';
 import { Row } from '../../components';
-import { getBuiltInIdentity, isScheduledOn, listHabits, type Habit } from '../../utils/habitDefinitions';
+import { isScheduledOn, listHabits, type Habit } from '../../utils/habitDefinitions';
 import { findDayEntries, HABIT_KEYS, hasBuiltInGoal } from '../../utils/habits';
-import { HabitEntrySheet } from '../habits/HabitEntrySheet';
 import { SyncedValueOffer } from '../habits/SyncedValueOffer';
 import { AllHabitsTile, CompactHabitTile, HabitTile } from './HabitTile';
 
@@ -15,13 +14,17 @@ interface HabitTilesProps {
   entries: HabitEntry[];
   goals: HabitGoals;
   customHabits: CustomHabit[];
+  onOpenHabit: (habit: Habit) => void;
 }
 
 /** A custom habit has a tile only on its scheduled days. */
-export const HabitTiles = memo(function HabitTiles({ date, entries, goals, customHabits }: HabitTilesProps) {
-  // `habit` outlives `isVisible`, so that the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState({ habit: getBuiltInIdentity('water_ml'), isVisible: false });
-  const openSheet = (habit: Habit) => setSheet({ habit, isVisible: true });
+export const HabitTiles = memo(function HabitTiles({
+  date,
+  entries,
+  goals,
+  customHabits,
+  onOpenHabit,
+}: HabitTilesProps) {
   const habits = listHabits({ goals, customHabits }).filter((habit) => isScheduledOn(habit, date));
 
   return (
@@ -35,7 +38,7 @@ export const HabitTiles = memo(function HabitTiles({ date, entries, goals, custo
               habit={habit}
               date={date}
               day={findDayEntries(entries, habit.key, date)}
-              onPress={() => openSheet(habit)}
+              onPress={() => onOpenHabit(habit)}
             />
           ))}
       </Row>
@@ -53,12 +56,11 @@ export const HabitTiles = memo(function HabitTiles({ date, entries, goals, custo
             key={habit.key}
             habit={habit}
             value={findDayEntries(entries, habit.key, date).value}
-            onPress={() => openSheet(habit)}
+            onPress={() => onOpenHabit(habit)}
           />
         ))}
         <AllHabitsTile />
       </Row>
-      <HabitEntrySheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
     </>
   );
 });

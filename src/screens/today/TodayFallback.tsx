@@ -4,16 +4,18 @@ import { Card, CardFallback, EmptyState, type QueryState } from '../../component
 import { useHabitHistory, useHabitSettings } from '../../hooks/habits/useHabits';
 import { useLocalToday } from '../../hooks/useLocalToday';
 import { useIsOffline } from '../../stores/connectivity';
+import type { Habit } from '../../utils/habitDefinitions';
 import { HabitTiles } from './HabitTiles';
 
 interface TodayFallbackProps {
   query: QueryState;
+  onOpenHabit: (habit: Habit) => void;
   /** Rendered when the habits have not loaded either. */
   children: ReactNode;
 }
 
 /** Keeps the habit tiles when `query`, the day's summary, fails to load. */
-export function TodayFallback({ query, children }: TodayFallbackProps) {
+export function TodayFallback({ query, onOpenHabit, children }: TodayFallbackProps) {
   const today = useLocalToday();
   const isOffline = useIsOffline();
   const { data: entries } = useHabitHistory();
@@ -28,6 +30,7 @@ export function TodayFallback({ query, children }: TodayFallbackProps) {
         entries={entries}
         goals={settings.goals}
         customHabits={settings.customHabits}
+        onOpenHabit={onOpenHabit}
       />
       {isOffline && (
         <Card>

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMember } from '../../../test/factories/accounts';
 import { createFoodLog, createPlannedMeal } from '../../../test/factories/nutrition';
@@ -188,6 +188,20 @@ test('loads again on Retry after an error', async () => {
   await user.press(retryButton);
 
   await waitFor(() => expect(screen.getByText('Macros')).toBeOnTheScreen());
+});
+
+test('the habit sheet keeps its text when the summary loads after an error', async () => {
+  mockMemberApi();
+  mockApi('get', '/members/:memberId/today', createProblemResponse(400, 'invalid_request'));
+  const { user } = await renderWithProviders(<TodayScreen />);
+  await user.press(await screen.findByRole('button', { name: /^Weight/ }));
+  fireEvent.changeText(await screen.findByLabelText('Weight'), '68.4');
+  mockMemberApi();
+
+  fireEvent.press(screen.getByText('Retry', { includeHiddenElements: true }));
+  await screen.findByText('Macros', { includeHiddenElements: true });
+
+  expect(screen.getByDisplayValue('68.4')).toBeOnTheScreen();
 });
 
 test('dismissing an announcement shows the next one while the request fails', async () => {

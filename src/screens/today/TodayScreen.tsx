@@ -1,11 +1,14 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 
 import type { TodaySummary } from '../../api/generated';
 import { FadeIn, QueryFallback, Screen, SkeletonCards } from '../../components';
 import { useTodaySummary } from '../../hooks/useDays';
+import { getBuiltInIdentity, type Habit } from '../../utils/habitDefinitions';
 import { GraceBanner } from '../billing/GraceBanner';
 import { CheckInPromptCard } from '../coaching/checkIns/CheckInPromptCard';
 import { CycleTodayRow } from '../cycle/CycleTodayRow';
+import { HabitEntrySheet } from '../habits/HabitEntrySheet';
 import { AnnouncementCard } from './AnnouncementCard';
 import { ConnectCard } from './ConnectCard';
 import { GettingStartedCard } from './GettingStartedCard';
@@ -17,27 +20,38 @@ import { ProgramSection } from './ProgramSection';
 import { TodayFallback } from './TodayFallback';
 import { UnsavedSessionBanner } from './UnsavedSessionBanner';
 
+interface HabitSheetOpener {
+  onOpenHabit: (habit: Habit) => void;
+}
+
+/** Holds the habit sheet, so that it stays open when the summary replaces `TodayFallback`. */
 export function TodayScreen() {
   const queryClient = useQueryClient();
+  // `habit` outlives `isVisible`, so that the sheet keeps its content while it closes.
+  const [sheet, setSheet] = useState({ habit: getBuiltInIdentity('water_ml'), isVisible: false });
+  const openSheet = useCallback((habit: Habit) => setSheet({ habit, isVisible: true }), []);
   return (
     <Screen onRefresh={() => queryClient.invalidateQueries()}>
       <Greeting />
       <GraceBanner />
       <UnsavedSessionBanner />
-      <TodayContent />
+      <TodayContent onOpenHabit={openSheet} />
+      <HabitEntrySheet {...sheet} onClose={() => setSheet({ ...sheet, isVisible: false })} />
     </Screen>
   );
 }
 
-function TodayContent() {
+function TodayContent({ onOpenHabit }: HabitSheetOpener) {
   const query = useTodaySummary();
-  if (query.data) return <TodayCards {...query.data} />;
+  if (query.data) return <TodayCards {...query.data} onOpenHabit={onOpenHabit} />;
   const queryFallback = (
     <QueryFallback query={query} skeleton={<SkeletonCards heights={[132, 64, 168, 108, 64]} />} />
   );
-  // Unlike `error`, the count survives a refetch, so an open habit sheet stays mounted.
+  // Unlike `error`, the count survives a refetch, so the habit tiles stay mounted.
   return query.errorUpdateCount > 0 ? (
-    <TodayFallback query={query}>{queryFallback}</TodayFallback>
+    <TodayFallback query={query} onOpenHabit={onOpenHabit}>
+      {queryFallback}
+    </TodayFallback>
   ) : (
     queryFallback
   );
@@ -53,7 +67,8 @@ function TodayCards({
   nextSession,
   unreadMessageCount,
   announcements: [announcement],
-}: TodaySummary) {
+  onOpenHabit,
+}: TodaySummary & HabitSheetOpener) {
   const { date } = day;
   return (
     <>
@@ -74,7 +89,13 @@ function TodayCards({
         </FadeIn>
       )}
       <FadeIn index={2}>
-        <HabitTiles date={date} entries={day.habitEntries} goals={habitGoals} customHabits={customHabits} />
+        <HabitTiles
+          date={date}
+          entries={day.habitEntries}
+          goals={habitGoals}
+          customHabits={customHabits}
+          onOpenHabit={onOpenHabit}
+        />
         <CycleTodayRow date={date} />
       </FadeIn>
       <FadeIn index={3}>
